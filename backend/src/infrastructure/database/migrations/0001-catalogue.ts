@@ -1,0 +1,68 @@
+import { type Kysely, sql } from 'kysely';
+
+export async function up(database: Kysely<unknown>): Promise<void> {
+  await sql`
+    CREATE TABLE places (
+      id uuid PRIMARY KEY,
+      name text NOT NULL CHECK (char_length(name) BETWEEN 3 AND 80),
+      category text NOT NULL CHECK (category IN (
+        'beach', 'waterfall', 'castle', 'museum', 'trail', 'village', 'cave', 'lake', 'panorama',
+        'viewpoint', 'market', 'monument', 'natural_site'
+      )),
+      lat double precision NOT NULL,
+      lon double precision NOT NULL,
+      commune text,
+      department_code text,
+      department text,
+      region text,
+      description_fr text CHECK (char_length(description_fr) <= 2000),
+      description_en text CHECK (char_length(description_en) <= 2000),
+      elevation_m integer,
+      labels text[] NOT NULL DEFAULT '{}',
+      market_weekdays smallint[] NOT NULL DEFAULT '{}',
+      wikipedia_url text,
+      credits jsonb NOT NULL DEFAULT '[]',
+      status text NOT NULL CHECK (status IN ('pending', 'published', 'rejected')),
+      source text NOT NULL CHECK (source IN ('catalogue', 'community')),
+      rating_avg real,
+      rating_count integer NOT NULL DEFAULT 0,
+      notability integer NOT NULL DEFAULT 0,
+      community_score integer NOT NULL DEFAULT 0,
+      popularity integer NOT NULL GENERATED ALWAYS AS (notability + community_score) STORED,
+      cover_photo_id uuid,
+      created_at timestamptz NOT NULL DEFAULT now()
+    );
+
+    CREATE TABLE photos (
+      id uuid PRIMARY KEY,
+      place_id uuid NOT NULL REFERENCES places ON DELETE CASCADE,
+      width integer NOT NULL,
+      height integer NOT NULL,
+      status text NOT NULL DEFAULT 'visible' CHECK (status IN ('visible', 'hidden')),
+      credit jsonb,
+      created_at timestamptz NOT NULL DEFAULT now()
+    );
+    CREATE INDEX photos_place_id_index ON photos (place_id, created_at, id);
+
+    ALTER TABLE places ADD FOREIGN KEY (cover_photo_id) REFERENCES photos ON DELETE SET NULL;
+    CREATE INDEX places_cover_photo_id_index ON places (cover_photo_id)
+      WHERE cover_photo_id IS NOT NULL;
+
+    CREATE TABLE towns (
+      id integer PRIMARY KEY,
+      name text NOT NULL,
+      department text,
+      lat double precision NOT NULL,
+      lon double precision NOT NULL,
+      population integer NOT NULL,
+      elevation_m integer
+    );
+
+    CREATE TABLE imported_files (
+      path text PRIMARY KEY,
+      sha256 text NOT NULL,
+      attribution text,
+      imported_at timestamptz NOT NULL DEFAULT now()
+    );
+  `.execute(database);
+}

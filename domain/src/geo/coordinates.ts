@@ -1,0 +1,30 @@
+/** A WGS 84 position in degrees. */
+export interface Coordinates {
+  lon: number;
+  lat: number;
+}
+
+export type BoundingBox = readonly [minLon: number, minLat: number, maxLon: number, maxLat: number];
+
+/** Mean radius of the sphere that PostGIS uses, so both sides compute the same distances. */
+export const EARTH_RADIUS_M = 6_371_008.8;
+
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+
+/** Length of one degree of latitude. */
+export const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
+
+/** Returns the great-circle (haversine) distance in metres. */
+export function computeDistanceM(from: Coordinates, to: Coordinates): number {
+  const sinHalfLat = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2);
+  const sinHalfLon = Math.sin(((to.lon - from.lon) * RADIANS_PER_DEGREE) / 2);
+  const cosProduct =
+    Math.cos(from.lat * RADIANS_PER_DEGREE) * Math.cos(to.lat * RADIANS_PER_DEGREE);
+  const haversine = sinHalfLat ** 2 + cosProduct * sinHalfLon ** 2;
+  return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
+}
+
+export function isInBoundingBox({ lon, lat }: Coordinates, bbox: BoundingBox): boolean {
+  const [minLon, minLat, maxLon, maxLat] = bbox;
+  return lon >= minLon && lon <= maxLon && lat >= minLat && lat <= maxLat;
+}

@@ -1,0 +1,5 @@
+export const PLACE_NAME_MIN_LENGTH = 3;
+export const PLACE_NAME_MAX_LENGTH = 80;
+export const PLACE_DESCRIPTION_MAX_LENGTH = 2000;
+export const SEARCH_TEXT_MAX_LENGTH = 120;
+export const SEARCH_RADIUS_MAX_KM = 1500;

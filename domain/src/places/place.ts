@@ -1,0 +1,46 @@
+import { z } from 'zod';
+
+import { placeCategorySchema } from './category';
+
+export const placeStatusSchema = z.enum(['pending', 'published', 'rejected']);
+export type PlaceStatus = z.infer<typeof placeStatusSchema>;
+
+/** The fields of a place that a list card shows. */
+export const placeSummarySchema = z.object({
+  id: z.uuid(),
+  name: z.string(),
+  category: placeCategorySchema,
+  lat: z.number(),
+  lon: z.number(),
+  commune: z.string().nullable(),
+  department: z.string().nullable(),
+  ratingAvg: z.number().nullable().describe('Null while the place has no review.'),
+  ratingCount: z.int(),
+  popularity: z.int(),
+  distanceKm: z.number().optional().describe('Present when the request has `near`.'),
+  thumbnailUrl: z.string().nullable().describe('Relative to the API origin.'),
+});
+export type PlaceSummary = z.infer<typeof placeSummarySchema>;
+
+/** One data set that contributed to a place. */
+export const placeCreditSchema = z.object({
+  attribution: z.string().describe('Publisher and licence.'),
+  url: z.string().nullable().describe("The publisher's page for this place."),
+});
+export type PlaceCredit = z.infer<typeof placeCreditSchema>;
+
+export const placeSchema = placeSummarySchema.omit({ distanceKm: true }).extend({
+  region: z.string().nullable(),
+  description: z.string().nullable().describe('`descriptionFr`, or else `descriptionEn`.'),
+  descriptionFr: z.string().nullable(),
+  descriptionEn: z.string().nullable(),
+  elevationM: z.int().nullable(),
+  labels: z.array(z.string()).describe('Codes of official distinctions.'),
+  marketWeekdays: z.array(z.int()).describe('ISO weekdays of a market: 1 is Monday.'),
+  wikipediaUrl: z.string().nullable(),
+  status: placeStatusSchema,
+  source: z.enum(['catalogue', 'community']),
+  credits: z.array(placeCreditSchema),
+  createdAt: z.iso.datetime(),
+});
+export type Place = z.infer<typeof placeSchema>;
