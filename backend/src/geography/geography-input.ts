@@ -1,0 +1,29 @@
+import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
+import type { MultiPolygon, Polygon } from 'geojson';
+
+/** A GeoNames row of feature class P (towns and hamlets) or feature code ADM4 (communes). */
+export interface GazetteerEntry extends Coordinates {
+  name: string;
+  /** `PPL`, `PPLA2`, `PPLX`, `ADM4`, … */
+  featureCode: string;
+  /** GeoNames' admin2 code: `74`, `2A`. */
+  departmentCode: string | null;
+  /** GeoNames' admin4 code, which is the INSEE code of the commune: `74010`. */
+  communeCode: string | null;
+  population: number;
+  elevationM: number | null;
+}
+
+/** The outline of a department or a region, with its INSEE code. */
+export interface Boundary {
+  code: string;
+  name: string;
+  geometry: Polygon | MultiPolygon;
+}
+
+/** Any of the lists may be empty. */
+export interface GeographyInput {
+  gazetteer: readonly GazetteerEntry[];
+  departments: readonly Boundary[];
+  regions: readonly Boundary[];
+}

@@ -1,0 +1,39 @@
+import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
+import type { PlaceCategory } from '@vadrouille/domain/places/category';
+import type { PlaceCredit } from '@vadrouille/domain/places/place';
+import type { PlaceLabel } from '@vadrouille/domain/places/place-label';
+
+import type { SkipReason } from './source-record';
+
+/** One distinct place: the imported columns of the `places` table. */
+export interface CataloguePlace extends Coordinates {
+  /** Distinct ids of the merged records, best source first. An id belongs to one place only. */
+  sourceIds: string[];
+  name: string;
+  category: PlaceCategory;
+  commune: string | null;
+  departmentCode: string | null;
+  department: string | null;
+  region: string | null;
+  descriptionFr: string | null;
+  descriptionEn: string | null;
+  elevationM: number | null;
+  labels: PlaceLabel[];
+  marketWeekdays: number[];
+  wikipediaUrl: string | null;
+  credits: PlaceCredit[];
+  notability: number;
+}
+
+/** Each input record is counted once: `imported + merged + sum(skipped)` is the input length. */
+export interface CatalogueCounts {
+  imported: number;
+  merged: number;
+  skipped: Partial<Record<SkipReason, number>>;
+}
+
+export interface Catalogue {
+  /** In descending order of notability. */
+  places: CataloguePlace[];
+  counts: CatalogueCounts;
+}

@@ -1,0 +1,63 @@
+import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
+import type { PlaceCategory } from '@vadrouille/domain/places/category';
+import type { PlaceLabel } from '@vadrouille/domain/places/place-label';
+
+/** The figures of a track that distinguish two trails starting at the same position. */
+export interface TrackSummary {
+  lengthM: number;
+  /** Centre of the track's bounding box. */
+  center: Coordinates;
+  /** True when the source is simplified or its points are a median of over 100 m apart. */
+  isApproximate: boolean;
+}
+
+/** One row of a source file, as every parser yields it: typed, but not cleaned. */
+export interface SourceRecord extends Coordinates {
+  /** Stable and prefixed by its source: `osm:node/1`, `merimee:PA00090770`, `museofile:M0001`. */
+  id: string;
+  /** Publisher and licence of the file. */
+  attribution: string;
+  /** The publisher's page for this row. Derived from `id` for OSM, Wikidata, Mérimée, Muséofile. */
+  url?: string;
+  name?: string;
+  category: PlaceCategory;
+  commune?: string;
+  /** Plain text or HTML. */
+  descriptionFr?: string;
+  descriptionEn?: string;
+  elevationM?: number;
+  /** `Q1237974`. */
+  wikidata?: string;
+  /** `way/1173238617`. */
+  osm?: string;
+  /** URL of the article. */
+  wikipedia?: string;
+  sitelinkCount?: number;
+  monthlyPageviews?: number;
+  /** As the source spells them, or codes of `PLACE_LABELS`. Unknown values are dropped. */
+  labels?: string[];
+  /** ISO weekdays: 1 is Monday. */
+  marketWeekdays?: number[];
+  commonsFile?: string;
+  privatelyOwned?: boolean;
+  /** Present for a line; `lat` and `lon` are then its first point. */
+  track?: TrackSummary;
+}
+
+/** A record that passed `cleanSourceRecord`. Its name may still be generic or too long. */
+export interface CleanRecord extends SourceRecord {
+  name: string;
+  labels?: PlaceLabel[];
+}
+
+export const SKIP_REASONS = [
+  'outside_france',
+  'unnamed',
+  'war_memorial',
+  'large_area',
+  'not_a_destination',
+  'private_house',
+  'undocumented',
+] as const;
+
+export type SkipReason = (typeof SKIP_REASONS)[number];
