@@ -1,0 +1,30 @@
+import { z } from 'zod';
+
+import { placeCategorySchema } from '../places/category';
+import type { PlaceSummary } from '../places/place';
+
+/**
+ * The copy of a place that a device stores with a checklist or a favourite. It is declared apart
+ * from `placeSummarySchema` so that a field added to the API cannot invalidate stored data.
+ */
+export const savedPlaceSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  category: placeCategorySchema,
+  lat: z.number(),
+  lon: z.number(),
+  commune: z.string().nullable(),
+  department: z.string().nullable(),
+  thumbnailUrl: z.string().nullable(),
+});
+export type SavedPlace = z.infer<typeof savedPlaceSchema>;
+
+/** Copies the stored fields of `place` and drops all others. */
+export function toSavedPlace(place: SavedPlace): SavedPlace {
+  return savedPlaceSchema.parse(place);
+}
+
+/** Ratings go stale, so they are not stored and the summary has none. */
+export function toPlaceSummary(place: SavedPlace): PlaceSummary {
+  return { ...place, ratingAvg: null, ratingCount: 0, popularity: 0 };
+}
