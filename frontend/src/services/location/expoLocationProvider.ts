@@ -1,0 +1,44 @@
+import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
+import * as Location from 'expo-location';
+
+import type { LocationPermission, LocationProvider, PositionOptions } from './locationProvider';
+
+/** A cached fix up to this age (ms) is returned at once, without waking the location hardware. */
+const CACHED_FIX_MAX_AGE_MS = 60_000;
+
+async function getFix(): Promise<Location.LocationObject> {
+  const cachedFix = await Location.getLastKnownPositionAsync({ maxAge: CACHED_FIX_MAX_AGE_MS });
+  if (cachedFix) return cachedFix;
+
+  const options: Location.LocationOptions & { maximumAge: number } = {
+    accuracy: Location.Accuracy.Balanced,
+    // Android would otherwise open its accuracy dialog at launch.
+    mayShowUserSettingsDialog: false,
+    // Passed on to the browser's Geolocation API, where expo-location accepts any age by default.
+    maximumAge: CACHED_FIX_MAX_AGE_MS,
+  };
+  return Location.getCurrentPositionAsync(options);
+}
+
+export const expoLocationProvider: LocationProvider = {
+  async getPermission(): Promise<LocationPermission> {
+    return (await Location.getForegroundPermissionsAsync()).status;
+  },
+
+  async requestPermission(): Promise<LocationPermission> {
+    return (await Location.requestForegroundPermissionsAsync()).status;
+  },
+
+  getCurrentPosition({ timeoutMs }: PositionOptions): Promise<Coordinates> {
+    // expo-location has no timeout option and can wait indefinitely indoors.
+    return new Promise((resolve, reject) => {
+      const timer = setTimeout(
+        () => reject(new Error(`No position fix within timeoutMs (${timeoutMs})`)),
+        timeoutMs,
+      );
+      void getFix()
+        .then(({ coords }) => resolve({ lon: coords.longitude, lat: coords.latitude }), reject)
+        .finally(() => clearTimeout(timer));
+    });
+  },
+};
