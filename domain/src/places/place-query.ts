@@ -1,0 +1,64 @@
+import { z } from 'zod';
+
+import { boundingBoxQuerySchema, pointQuerySchema } from '../geo/geo-query';
+import { pageQuerySchema } from '../http/pagination';
+import { placeCategorySchema } from './category';
+import { SEARCH_RADIUS_MAX_KM, SEARCH_TEXT_MAX_LENGTH } from './limits';
+import { placeSummarySchema } from './place';
+import { travelRegionIdSchema } from './travel-regions';
+
+export const placeSortSchema = z.enum(['relevance', 'popularity', 'distance']);
+export type PlaceSort = z.infer<typeof placeSortSchema>;
+
+/** The query parameters that select places, whatever their order and presentation. */
+export const placeFilterSchema = z
+  .object({
+    q: z
+      .string()
+      .max(SEARCH_TEXT_MAX_LENGTH)
+      .optional()
+      .describe('Words of the name, commune or category. The last one is a prefix.'),
+    category: z
+      .string()
+      .transform((text) => text.split(',').filter((category) => category !== ''))
+      .pipe(z.array(placeCategorySchema))
+      .optional()
+      .describe('Comma-separated categories.'),
+    bbox: boundingBoxQuerySchema.optional().describe('`minLon,minLat,maxLon,maxLat`.'),
+    near: pointQuerySchema.optional().describe('`lon,lat`: the origin of `distanceKm`.'),
+    radiusKm: z.coerce
+      .number()
+      .positive()
+      .max(SEARCH_RADIUS_MAX_KM)
+      .optional()
+      .describe('Requires `near`.'),
+    region: travelRegionIdSchema.optional(),
+  })
+  .refine(({ radiusKm, near }) => radiusKm === undefined || near !== undefined, {
+    path: ['near'],
+    message: 'near is required with radiusKm',
+  });
+export type PlaceFilter = z.infer<typeof placeFilterSchema>;
+
+export const placeQuerySchema = placeFilterSchema
+  .safeExtend({
+    sort: placeSortSchema
+      .optional()
+      .describe('Defaults to `relevance`, which is `popularity` without `q`.'),
+    ...pageQuerySchema.shape,
+  })
+  .refine(({ sort, near }) => sort !== 'distance' || near !== undefined, {
+    path: ['near'],
+    message: 'near is required with sort=distance',
+  });
+export type PlaceQuery = z.infer<typeof placeQuerySchema>;
+
+export const placePageSchema = z.object({
+  items: z.array(placeSummarySchema),
+  nextCursor: z.string().nullable(),
+  correctedQuery: z
+    .string()
+    .optional()
+    .describe('The text that was searched instead of `q`, when `q` matched nothing.'),
+});
+export type PlacePage = z.infer<typeof placePageSchema>;

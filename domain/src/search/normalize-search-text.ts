@@ -1,0 +1,40 @@
+/** Latin letters that Unicode decomposition leaves unchanged. */
+const LETTER_EXPANSIONS: Record<string, string> = {
+  œ: 'oe',
+  æ: 'ae',
+  ß: 'ss',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+};
+
+const ABBREVIATIONS = new Map([
+  ['st', 'saint'],
+  ['ste', 'sainte'],
+  ['sts', 'saints'],
+  ['stes', 'saintes'],
+  ['mt', 'mont'],
+]);
+
+/** Splits `text` into lower-case ASCII words, without accents, ligatures or punctuation. */
+export function splitSearchWords(text: string): string[] {
+  return (
+    text
+      // A soft hyphen is invisible, so it must not split a word.
+      .replace(/\u00ad/g, '')
+      .normalize('NFKD')
+      .toLowerCase()
+      .replace(/[\u0300-\u036f]/g, '')
+      .replace(/[œæßøłđ]/g, (letter) => LETTER_EXPANSIONS[letter] ?? letter)
+      .match(/[a-z0-9]+/g) ?? []
+  );
+}
+
+export function expandAbbreviation(word: string): string {
+  return ABBREVIATIONS.get(word) ?? word;
+}
+
+/** Returns the form in which texts are compared: "St-Côme-d’Olt" gives "saint come d olt". */
+export function normalizeSearchText(text: string): string {
+  return splitSearchWords(text).map(expandAbbreviation).join(' ');
+}
