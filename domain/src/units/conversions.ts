@@ -1,0 +1,18 @@
+const KM_PER_MILE = 1.609344;
+const METERS_PER_FOOT = 0.3048;
+
+export function convertKmToMiles(distanceKm: number): number {
+  return distanceKm / KM_PER_MILE;
+}
+
+export function convertMilesToKm(distanceMiles: number): number {
+  return distanceMiles * KM_PER_MILE;
+}
+
+export function convertMetersToFeet(lengthM: number): number {
+  return lengthM / METERS_PER_FOOT;
+}
+
+export function convertCelsiusToFahrenheit(temperatureC: number): number {
+  return (temperatureC * 9) / 5 + 32;
+}

@@ -1,0 +1,105 @@
+import type { Locale } from '@vadrouille/domain/i18n/locale';
+import {
+  convertCelsiusToFahrenheit,
+  convertKmToMiles,
+  convertMetersToFeet,
+} from '@vadrouille/domain/units/conversions';
+import type { UnitSystem } from '@vadrouille/domain/units/unit-system';
+
+/** Every argument is metric; the result is in the user's language and unit system. */
+export interface Formatters {
+  formatNumber: (value: number, fractionDigits?: number) => string;
+  formatDistance: (distanceKm: number) => string;
+  formatElevation: (elevationM: number) => string;
+  formatTemperature: (temperatureC: number) => string;
+  formatSpeed: (speedKmh: number) => string;
+  formatDate: (date: Date) => string;
+}
+
+const LANGUAGE_TAGS: Record<Locale, string> = { fr: 'fr-FR', en: 'en-GB' };
+const NO_BREAK_SPACE = '\u00A0';
+
+/** Kilometers or miles from which a distance loses its decimal. */
+const WHOLE_DISTANCE_THRESHOLD = 10;
+/** Miles below which a distance is given in feet. */
+const FEET_THRESHOLD_MILES = 0.1;
+
+function roundToTens(value: number): number {
+  return Math.round(value / 10) * 10;
+}
+
+export function createFormatters(locale: Locale, units: UnitSystem): Formatters {
+  const languageTag = LANGUAGE_TAGS[locale];
+  const isMetric = units === 'metric';
+  // Constructing an Intl formatter is slow on Hermes, and lists format a number per row.
+  const numberFormats: Intl.NumberFormat[] = [];
+  let dateFormat: Intl.DateTimeFormat | undefined;
+
+  function formatNumber(value: number, fractionDigits: number = 0): string {
+    const numberFormat = (numberFormats[fractionDigits] ??= new Intl.NumberFormat(languageTag, {
+      minimumFractionDigits: fractionDigits,
+      maximumFractionDigits: fractionDigits,
+    }));
+    // Intl prints "-0" for a small negative value.
+    const roundsToZero = Number(value.toFixed(fractionDigits)) === 0;
+    return numberFormat.format(roundsToZero ? 0 : value);
+  }
+
+  function formatQuantity(value: number, unit: string, fractionDigits: number = 0): string {
+    return `${formatNumber(value, fractionDigits)}${NO_BREAK_SPACE}${unit}`;
+  }
+
+  function formatLongDistance(distance: number, unit: string): string {
+    const rounded = Math.round(distance * 10) / 10;
+    const hasDecimal = rounded < WHOLE_DISTANCE_THRESHOLD && !Number.isInteger(rounded);
+    return formatQuantity(distance, unit, hasDecimal ? 1 : 0);
+  }
+
+  function formatDistance(distanceKm: number): string {
+    const distanceM = distanceKm * 1000;
+    if (isMetric) {
+      const roundedM = roundToTens(distanceM);
+      return roundedM < 1000 ? formatQuantity(roundedM, 'm') : formatLongDistance(distanceKm, 'km');
+    }
+    const distanceMiles = convertKmToMiles(distanceKm);
+    return distanceMiles < FEET_THRESHOLD_MILES
+      ? formatQuantity(roundToTens(convertMetersToFeet(distanceM)), 'ft')
+      : formatLongDistance(distanceMiles, 'mi');
+  }
+
+  function formatElevation(elevationM: number): string {
+    return isMetric
+      ? formatQuantity(elevationM, 'm')
+      : formatQuantity(convertMetersToFeet(elevationM), 'ft');
+  }
+
+  function formatTemperature(temperatureC: number): string {
+    return isMetric
+      ? formatQuantity(temperatureC, '°C')
+      : formatQuantity(convertCelsiusToFahrenheit(temperatureC), '°F');
+  }
+
+  function formatSpeed(speedKmh: number): string {
+    return isMetric
+      ? formatQuantity(speedKmh, 'km/h')
+      : formatQuantity(convertKmToMiles(speedKmh), 'mph');
+  }
+
+  function formatDate(date: Date): string {
+    dateFormat ??= new Intl.DateTimeFormat(languageTag, {
+      day: 'numeric',
+      month: 'long',
+      year: 'numeric',
+    });
+    return dateFormat.format(date);
+  }
+
+  return {
+    formatNumber,
+    formatDistance,
+    formatElevation,
+    formatTemperature,
+    formatSpeed,
+    formatDate,
+  };
+}

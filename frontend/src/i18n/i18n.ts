@@ -1,0 +1,34 @@
+// Hermes has no Intl.PluralRules.
+import 'intl-pluralrules';
+
+import { type Locale, LOCALES } from '@vadrouille/domain/i18n/locale';
+import { createInstance, type ResourceLanguage } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import { messages } from './messages';
+import { FALLBACK_LOCALE } from './resolveLocale';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: { [Area in keyof typeof messages]: (typeof messages)[Area]['en'] };
+  }
+}
+
+function collectResources(locale: Locale): ResourceLanguage {
+  return Object.fromEntries(
+    Object.entries(messages).map(([area, translations]) => [area, translations[locale]]),
+  );
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  resources: Object.fromEntries(LOCALES.map((locale) => [locale, collectResources(locale)])),
+  lng: FALLBACK_LOCALE,
+  fallbackLng: FALLBACK_LOCALE,
+  defaultNS: 'common',
+  initAsync: false,
+  // React escapes text when it renders.
+  interpolation: { escapeValue: false },
+});

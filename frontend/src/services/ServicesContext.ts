@@ -1,0 +1,23 @@
+import { createContext, useContext } from 'react';
+
+import type { AdSlot } from '@/features/ads/AdSlot';
+
+import type { CrashReporter } from './crashReporting/CrashReporter';
+import type { LocationProvider } from './location/LocationProvider';
+
+/** What differs between production, development and tests. An entry passes it to `startApp`. */
+export interface AppServices {
+  /** Origin of the backend. */
+  apiUrl: string;
+  locationProvider: LocationProvider;
+  AdSlot: AdSlot;
+  crashReporter: CrashReporter;
+}
+
+export const ServicesContext = createContext<AppServices | null>(null);
+
+export function useServices(): AppServices {
+  const services = useContext(ServicesContext);
+  if (!services) throw new Error('useServices must be called inside AppProviders');
+  return services;
+}

@@ -1,0 +1,27 @@
+interface ApiErrorDetails {
+  status: number | null;
+  code: string;
+  fields?: Record<string, string>;
+}
+
+/** A failed API call. The message never holds a query string, which may contain a position. */
+export class ApiError extends Error {
+  override readonly name = 'ApiError';
+  /** HTTP status, or null when no response arrived. */
+  readonly status: number | null;
+  /** The server's error code, or `network`, `timeout` or `invalid_response`. */
+  readonly code: string;
+  /** Maps each invalid field to an error code. */
+  readonly fields: Record<string, string>;
+
+  constructor(message: string, { status, code, fields = {} }: ApiErrorDetails) {
+    super(message);
+    this.status = status;
+    this.code = code;
+    this.fields = fields;
+  }
+}
+
+export function isConnectionError(error: unknown): boolean {
+  return error instanceof ApiError && error.status === null;
+}

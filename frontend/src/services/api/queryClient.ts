@@ -1,0 +1,39 @@
+import { onlineManager, QueryCache, QueryClient } from '@tanstack/react-query';
+
+import type { CrashReporter } from '../crashReporting/CrashReporter';
+import { ApiError } from './ApiError';
+
+/** Milliseconds during which a cached response is shown without being fetched again. */
+const STALE_TIME_MS = 5 * 60_000;
+/** Automatic retries of a transient failure before the screen shows its error state. */
+const MAX_RETRY_COUNT = 1;
+
+export function shouldRetryQuery(failureCount: number, error: Error): boolean {
+  if (failureCount >= MAX_RETRY_COUNT || !(error instanceof ApiError)) return false;
+  if (error.status === null) return error.code === 'network' && onlineManager.isOnline();
+  return error.status >= 500;
+}
+
+/** Connection failures and error statuses are expected. Anything else is a defect. */
+function isDefect(error: Error): boolean {
+  return !(error instanceof ApiError) || (error.status !== null && error.status < 400);
+}
+
+export function createQueryClient(crashReporter: CrashReporter): QueryClient {
+  return new QueryClient({
+    queryCache: new QueryCache({
+      onError: (error: Error): void => {
+        if (isDefect(error)) crashReporter.reportError(error);
+      },
+    }),
+    defaultOptions: {
+      queries: {
+        staleTime: STALE_TIME_MS,
+        retry: shouldRetryQuery,
+        // The default pauses a query while offline, which would leave a skeleton on screen.
+        networkMode: 'always',
+        refetchOnReconnect: true,
+      },
+    },
+  });
+}

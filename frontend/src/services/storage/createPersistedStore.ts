@@ -1,0 +1,141 @@
+import { useEffect } from 'react';
+import { Platform } from 'react-native';
+import { create } from 'zustand';
+
+import { i18n } from '@/i18n/i18n';
+
+import { showToast } from '../toasts';
+import { createStorageEntry } from './storageEntry';
+import type { StoredFormat } from './storedState';
+
+const STORAGE_KEY_PREFIX = 'vadrouille.';
+
+type Updater<State> = (state: State) => State;
+type StorageFailure = 'saveFailed' | 'readFailed' | 'invalidData' | 'newerVersion';
+
+export interface PersistedStoreOptions<State> extends StoredFormat<State> {
+  /** The AsyncStorage key is `vadrouille.<name>`. */
+  name: string;
+  initialState: NoInfer<State>;
+}
+
+export interface PersistedStore<State> {
+  useStore: <Selection>(selector: (state: State) => Selection) => Selection;
+  useIsHydrated: () => boolean;
+  getState: () => State;
+  /** Applies `updater` now, and again to the stored state when saving, so it must be pure. */
+  update: (updater: Updater<State>) => void;
+  /** Resolves when the stored state has been read and pending updates have been processed. */
+  hydrate: () => Promise<void>;
+}
+
+interface Snapshot<State> {
+  state: State;
+  isHydrated: boolean;
+  unsavedUpdaters: Updater<State>[];
+}
+
+function applyUpdaters<State>(state: State, updaters: Updater<State>[]): State {
+  return updaters.reduce((current, updater) => updater(current), state);
+}
+
+/**
+ * Creates a zustand store kept in AsyncStorage. Every save is a read-modify-write of the unsaved
+ * updates. zustand's `persist` writes the whole in-memory state instead, which overwrites data
+ * that is not hydrated yet, is unreadable, or was saved by another browser tab.
+ */
+export function createPersistedStore<State>({
+  name,
+  initialState,
+  ...format
+}: PersistedStoreOptions<State>): PersistedStore<State> {
+  const key = STORAGE_KEY_PREFIX + name;
+  const entry = createStorageEntry(key, format);
+  const useSnapshot = create<Snapshot<State>>(() => ({
+    state: initialState,
+    isHydrated: false,
+    unsavedUpdaters: [],
+  }));
+  let lastSync = Promise.resolve();
+  let isSyncQueued = false;
+
+  function reportFailure(failure: StorageFailure): void {
+    const isRetryable = failure === 'saveFailed' || failure === 'readFailed';
+    showToast({
+      tone: 'error',
+      message: i18n.t(`storage.${failure}`),
+      action: isRetryable ? { label: i18n.t('actions.retry'), onPress: scheduleSync } : undefined,
+    });
+  }
+
+  async function syncWithStorage(): Promise<void> {
+    isSyncQueued = false;
+    const result = await entry.readState();
+    if (result.status !== 'valid' && result.status !== 'missing') reportFailure(result.status);
+    if (result.status === 'readFailed' || result.status === 'newerVersion') {
+      useSnapshot.setState({ isHydrated: true });
+      return;
+    }
+
+    const updaters = useSnapshot.getState().unsavedUpdaters;
+    try {
+      const state = applyUpdaters(
+        result.status === 'valid' ? result.state : initialState,
+        updaters,
+      );
+      useSnapshot.setState({ state, isHydrated: true });
+      if (updaters.length === 0) return;
+      await entry.writeState(state);
+      useSnapshot.setState(({ unsavedUpdaters }) => ({
+        unsavedUpdaters: unsavedUpdaters.slice(updaters.length),
+      }));
+    } catch {
+      reportFailure('saveFailed');
+    }
+  }
+
+  function scheduleSync(): Promise<void> {
+    if (!isSyncQueued) {
+      isSyncQueued = true;
+      lastSync = lastSync.then(syncWithStorage);
+    }
+    return lastSync;
+  }
+
+  function update(updater: Updater<State>): void {
+    useSnapshot.setState(({ state, unsavedUpdaters }) => ({
+      state: updater(state),
+      unsavedUpdaters: [...unsavedUpdaters, updater],
+    }));
+    void scheduleSync();
+  }
+
+  function useHydration(): void {
+    useEffect(() => {
+      if (!useSnapshot.getState().isHydrated) void scheduleSync();
+    }, []);
+  }
+
+  function useStore<Selection>(selector: (state: State) => Selection): Selection {
+    useHydration();
+    return useSnapshot(({ state }) => selector(state));
+  }
+
+  function useIsHydrated(): boolean {
+    useHydration();
+    return useSnapshot(({ isHydrated }) => isHydrated);
+  }
+
+  function getState(): State {
+    return useSnapshot.getState().state;
+  }
+
+  if (Platform.OS === 'web') {
+    // The event fires for writes made by other tabs.
+    window.addEventListener('storage', (event) => {
+      if (event.key === key) void scheduleSync();
+    });
+  }
+
+  return { useStore, useIsHydrated, getState, update, hydrate: scheduleSync };
+}
