@@ -30,7 +30,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       community_score integer NOT NULL DEFAULT 0,
       popularity integer NOT NULL GENERATED ALWAYS AS (notability + community_score) STORED,
       cover_photo_id uuid,
-      created_at timestamptz NOT NULL DEFAULT now()
+      created_at timestamptz(3) NOT NULL DEFAULT now()
     );
 
     CREATE TABLE photos (
@@ -40,7 +40,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       height integer NOT NULL,
       status text NOT NULL DEFAULT 'visible' CHECK (status IN ('visible', 'hidden')),
       credit jsonb,
-      created_at timestamptz NOT NULL DEFAULT now()
+      created_at timestamptz(3) NOT NULL DEFAULT now()
     );
     CREATE INDEX photos_place_id_index ON photos (place_id, created_at, id);
 

@@ -1,0 +1,24 @@
+import { rm } from 'node:fs/promises';
+
+import { build } from 'esbuild';
+
+import packageManifest from './package.json';
+
+const OUTPUT_DIRECTORY = 'dist';
+
+await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
+await build({
+  entryPoints: { main: 'src/main.ts', cli: 'src/cli/main.ts' },
+  outdir: OUTPUT_DIRECTORY,
+  bundle: true,
+  splitting: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  sourcemap: true,
+  // Workspaces export TypeScript source, so they are bundled. Packages load from node_modules.
+  external: Object.keys(packageManifest.dependencies).filter(
+    (packageName) => !packageName.startsWith('@vadrouille/'),
+  ),
+  logLevel: 'info',
+});

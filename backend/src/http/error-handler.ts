@@ -1,0 +1,50 @@
+import type { ErrorResponse } from '@vadrouille/domain/http/error-response';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { ZodError } from 'zod';
+
+import {
+  hasSqlState,
+  isConnectionError,
+  SQL_STATE,
+} from '../infrastructure/database/database-errors';
+import { HttpError, InvalidInputError } from './http-error';
+
+/** A field's code is `params.code` for a refinement that sets it, or else zod's issue code. */
+function convertValidationError({ issues }: ZodError): InvalidInputError {
+  const fields = new Map<string, string>();
+  const messages: string[] = [];
+  for (const issue of issues) {
+    const fieldName = String(issue.path[0] ?? 'request');
+    if (fields.has(fieldName)) continue;
+    const customCode: unknown = issue.code === 'custom' ? issue.params?.code : undefined;
+    fields.set(fieldName, typeof customCode === 'string' ? customCode : issue.code);
+    messages.push(`${fieldName}: ${issue.message}`);
+  }
+  return new InvalidInputError(messages.join('; '), Object.fromEntries(fields));
+}
+
+function convertToHttpError(error: FastifyError): HttpError {
+  const { statusCode = 500, validationContext } = error;
+  if (error instanceof HttpError) return error;
+  if (validationContext && error instanceof ZodError) return convertValidationError(error);
+  if (hasSqlState(error, SQL_STATE.characterNotInRepertoire)) {
+    return new InvalidInputError('Text must not contain a NUL character');
+  }
+  if (statusCode === 413) return new HttpError(413, 'too_large', error.message);
+  if (statusCode < 500) return new InvalidInputError(error.message);
+  if (isConnectionError(error)) {
+    return new HttpError(503, 'service_unavailable', 'A dependency of the server is unreachable');
+  }
+  return new HttpError(500, 'internal_error', 'Internal server error');
+}
+
+export function handleError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const { statusCode, code, message, fields } = convertToHttpError(error);
+  if (statusCode >= 500) request.log.error({ err: error }, 'Request failed');
+  const body: ErrorResponse = { error: { code, message, fields } };
+  void reply.status(statusCode).type('application/json').send(body);
+}

@@ -1,0 +1,62 @@
+import path from 'node:path';
+
+import { z } from 'zod';
+
+import { OperatorError } from './operator-error';
+
+const AUTH_SECRET_MIN_LENGTH = 32;
+
+/** Variables that every command needs. */
+export const storageConfigSchema = z.object({
+  DATABASE_URL: z
+    .string({ error: 'is required, such as postgres://user:password@localhost/vadrouille' })
+    .regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+  STORAGE_DIR: z
+    .string()
+    .default('storage')
+    .transform((directory) => path.resolve(directory)),
+});
+
+/** Variables of the HTTP listener. */
+export const listenerConfigSchema = z.object({
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
+  TRUST_PROXY: z
+    .string()
+    .transform((list) => list.split(',').map((address) => address.trim()))
+    .pipe(
+      z.array(
+        z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
+          error: 'must be a comma-separated list of IP addresses or CIDR ranges',
+        }),
+      ),
+    )
+    .default([]),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+});
+
+export const serverConfigSchema = z.object({
+  ...storageConfigSchema.shape,
+  ...listenerConfigSchema.shape,
+  AUTH_SECRET: z.string().min(AUTH_SECRET_MIN_LENGTH),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string().includes('@'),
+});
+
+/**
+ * Validates `environment` against `schema`, and reports every invalid variable in one error.
+ * An empty variable counts as unset. Values are never echoed, since some are secrets.
+ */
+export function parseConfig<Config>(
+  schema: z.ZodType<Config>,
+  environment: NodeJS.ProcessEnv = process.env,
+): Config {
+  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const result = schema.safeParse(variables, {
+    error: (issue) => (issue.input === undefined ? 'is required' : undefined),
+  });
+  if (result.success) return result.data;
+  const lines = result.error.issues.map((issue) => `  ${String(issue.path[0])}: ${issue.message}`);
+  throw new OperatorError(['Invalid environment variables:', ...lines].join('\n'));
+}

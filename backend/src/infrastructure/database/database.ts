@@ -1,0 +1,37 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+import type { Tables } from './tables';
+
+/** A connection pool or a transaction. Repositories accept either. */
+export type Database = Kysely<Tables>;
+
+const CONNECTION_TIMEOUT_MS = 5000;
+
+const typeParsers = new pg.TypeOverrides();
+// Counts are the only bigint values, and they stay far below Number.MAX_SAFE_INTEGER.
+typeParsers.setTypeParser(pg.types.builtins.INT8, Number);
+// A calendar date has no time zone, so it stays a YYYY-MM-DD string.
+typeParsers.setTypeParser(pg.types.builtins.DATE, String);
+
+export function createDatabase(databaseUrl: string, logger?: Logger): Database {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    types: typeParsers,
+    // PostGIS functions have high cost estimates, which trigger JIT compilation of short queries.
+    options: '-c jit=off',
+  });
+  // An `error` event with no listener ends the process. The pool replaces the connection.
+  const logConnectionError = (error: Error): void =>
+    logger?.warn({ err: error }, 'Database connection lost');
+  pool.on('error', logConnectionError);
+  pool.on('acquire', (client) => client.on('error', logConnectionError));
+  pool.on('release', (_error, client) => client.off('error', logConnectionError));
+
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}

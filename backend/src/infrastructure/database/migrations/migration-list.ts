@@ -1,0 +1,8 @@
+import type { Migration } from 'kysely';
+
+import * as catalogue from './0001-catalogue';
+
+/** Migrations run in key order. A released migration is never edited: add a new one. */
+export const MIGRATIONS: Record<string, Migration> = {
+  '0001-catalogue': catalogue,
+};

@@ -1,0 +1,7 @@
+import type { CatalogueTables } from '../../modules/catalogue/catalogue.tables';
+import type { PhotoTables } from '../../modules/photos/photos.tables';
+import type { PlaceTables } from '../../modules/places/places.tables';
+import type { TownTables } from '../../modules/towns/towns.tables';
+
+/** Every table, by name. Queries use camelCase, which Kysely maps to the snake_case of the SQL. */
+export type Tables = CatalogueTables & PhotoTables & PlaceTables & TownTables;

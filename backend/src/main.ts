@@ -1,0 +1,38 @@
+import { fileURLToPath } from 'node:url';
+
+import closeWithGrace from 'close-with-grace';
+
+import { systemClock } from './infrastructure/clock';
+import { parseConfig, serverConfigSchema } from './infrastructure/config';
+import { openProductionDatabase } from './infrastructure/database/open-production-database';
+import { createLogger } from './infrastructure/logger';
+import { DiskObjectStorage } from './infrastructure/object-storage/disk-object-storage';
+import { runEntryPoint } from './infrastructure/operator-error';
+import { createServer } from './server';
+
+/** After SIGINT or SIGTERM, requests in flight get this long to finish. */
+const SHUTDOWN_TIMEOUT_MS = 10_000;
+
+const WEB_DIRECTORY = fileURLToPath(new URL('../../frontend/dist', import.meta.url));
+
+await runEntryPoint(async () => {
+  const config = parseConfig(serverConfigSchema);
+  const logger = createLogger(config.LOG_LEVEL);
+  const database = await openProductionDatabase(config.DATABASE_URL, logger);
+  const server = await createServer({
+    database,
+    objectStorage: new DiskObjectStorage(config.STORAGE_DIR),
+    clock: systemClock,
+    logger,
+    trustedProxies: config.TRUST_PROXY,
+    webDirectory: WEB_DIRECTORY,
+    isDemoCatalogue: false,
+  });
+  await server.listen({ host: config.HOST, port: config.PORT });
+
+  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ err, signal }) => {
+    logger[err ? 'error' : 'info']({ err, signal }, 'Shutting down');
+    await server.close();
+    await database.destroy();
+  });
+});

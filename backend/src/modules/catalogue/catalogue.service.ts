@@ -1,0 +1,17 @@
+import type { CatalogueInfo } from '@vadrouille/domain/catalogue/catalogue-info';
+
+import type { ServerDependencies } from '../../server-dependencies';
+import { countPublishedPlaces, listAttributions } from './catalogue.repository';
+
+type Dependencies = Pick<ServerDependencies, 'database' | 'isDemoCatalogue'>;
+
+export async function getCatalogueInfo({
+  database,
+  isDemoCatalogue,
+}: Dependencies): Promise<CatalogueInfo> {
+  const [placeCount, attributions] = await Promise.all([
+    countPublishedPlaces(database),
+    listAttributions(database),
+  ]);
+  return { placeCount, attributions, isDemo: isDemoCatalogue };
+}

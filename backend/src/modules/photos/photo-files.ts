@@ -1,0 +1,36 @@
+import type { EncodedPhoto } from '../../infrastructure/images/encode-photo';
+import type { ObjectStorage } from '../../infrastructure/object-storage/object-storage';
+
+export const PHOTO_VARIANTS = ['full', 'thumbnail'] as const;
+export type PhotoVariant = (typeof PHOTO_VARIANTS)[number];
+
+/** Returns the URL of a photo file, relative to the API origin. */
+export function getPhotoUrl(photoId: string, variant: PhotoVariant): string {
+  return `/photos/${photoId}/${variant}.jpg`;
+}
+
+/** The two-character prefix bounds the number of files in one directory. */
+export function getPhotoKey(photoId: string, variant: PhotoVariant): string {
+  return `photos/${photoId.slice(0, 2)}/${photoId}-${variant}.jpg`;
+}
+
+export async function storePhotoFiles(
+  objectStorage: ObjectStorage,
+  photoId: string,
+  photo: EncodedPhoto,
+): Promise<void> {
+  await Promise.all(
+    PHOTO_VARIANTS.map((variant) =>
+      objectStorage.putObject(getPhotoKey(photoId, variant), photo[variant]),
+    ),
+  );
+}
+
+export async function deletePhotoFiles(
+  objectStorage: ObjectStorage,
+  photoId: string,
+): Promise<void> {
+  await Promise.all(
+    PHOTO_VARIANTS.map((variant) => objectStorage.deleteObject(getPhotoKey(photoId, variant))),
+  );
+}

@@ -1,0 +1,37 @@
+import type { PlaceCategory } from '@vadrouille/domain/places/category';
+import type { Place, PlaceCredit, PlaceStatus } from '@vadrouille/domain/places/place';
+import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
+
+export interface PlacesTable {
+  id: string;
+  name: string;
+  category: PlaceCategory;
+  lat: number;
+  lon: number;
+  commune: string | null;
+  departmentCode: string | null;
+  department: string | null;
+  region: string | null;
+  descriptionFr: string | null;
+  descriptionEn: string | null;
+  elevationM: number | null;
+  labels: Generated<string[]>;
+  marketWeekdays: Generated<number[]>;
+  wikipediaUrl: string | null;
+  credits: JSONColumnType<PlaceCredit[], string | undefined>;
+  status: PlaceStatus;
+  source: Place['source'];
+  ratingAvg: number | null;
+  ratingCount: Generated<number>;
+  /** The share of `popularity` that comes from the imported sources. */
+  notability: Generated<number>;
+  /** The share of `popularity` that comes from in-app reviews and photos. */
+  communityScore: Generated<number>;
+  popularity: GeneratedAlways<number>;
+  coverPhotoId: string | null;
+  createdAt: Generated<Date>;
+}
+
+export interface PlaceTables {
+  places: PlacesTable;
+}

@@ -1,0 +1,10 @@
+import type { RoutePlugin } from '../server-dependencies';
+import { registerCatalogueRoutes } from './catalogue/catalogue.routes';
+import { registerHealthRoutes } from './health/health.routes';
+import { registerPhotoRoutes } from './photos/photos.routes';
+
+export const ROUTE_PLUGINS: RoutePlugin[] = [
+  registerCatalogueRoutes,
+  registerHealthRoutes,
+  registerPhotoRoutes,
+];

@@ -1,0 +1,23 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import type { Logger } from 'pino';
+
+import type { Clock } from './infrastructure/clock';
+import type { Database } from './infrastructure/database/database';
+import type { ObjectStorage } from './infrastructure/object-storage/object-storage';
+
+/** Everything that differs between production, development and tests. */
+export interface ServerDependencies {
+  database: Database;
+  objectStorage: ObjectStorage;
+  clock: Clock;
+  logger: Logger;
+  /** Addresses or CIDR ranges whose X-Forwarded-* headers are trusted. */
+  trustedProxies: string[];
+  /** Directory of the web build. Without it, the server answers API requests only. */
+  webDirectory?: string;
+  /** Reported to the app, which then labels the catalogue as demo data. */
+  isDemoCatalogue: boolean;
+}
+
+/** The routes of one module. */
+export type RoutePlugin = FastifyPluginAsyncZod<ServerDependencies>;

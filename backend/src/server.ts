@@ -1,0 +1,48 @@
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { serializerCompiler } from 'fastify-type-provider-zod';
+
+import { handleError } from './http/error-handler';
+import { registerOpenApi } from './http/openapi';
+import { logRequest } from './http/request-log';
+import { compileValidator } from './http/validation';
+import { registerWebApp } from './http/web-app';
+import { ROUTE_PLUGINS } from './modules/route-list';
+import type { ServerDependencies } from './server-dependencies';
+
+const PREFLIGHT_MAX_AGE_S = 86_400;
+
+/** Builds the HTTP server. The caller listens, and closes the dependencies after the server. */
+export async function createServer(dependencies: ServerDependencies): Promise<FastifyInstance> {
+  const loggerInstance: FastifyBaseLogger = dependencies.logger;
+  const server = fastify({
+    loggerInstance,
+    disableRequestLogging: true,
+    trustProxy: dependencies.trustedProxies.length > 0 && dependencies.trustedProxies,
+    frameworkErrors: handleError,
+  });
+  server.setValidatorCompiler(compileValidator);
+  server.setSerializerCompiler(serializerCompiler);
+  server.setErrorHandler(handleError);
+  server.addHook('onResponse', logRequest);
+
+  await server.register(helmet, {
+    // A web build on another origin loads this server's images.
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+    // TLS ends at a proxy, if any; upgrading requests would break a plain HTTP origin.
+    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+  });
+  // Any origin is safe, since the API uses no cookies.
+  await server.register(cors, {
+    methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    maxAge: PREFLIGHT_MAX_AGE_S,
+  });
+  await server.register(compress, { globalDecompression: false });
+  await registerOpenApi(server);
+
+  for (const routePlugin of ROUTE_PLUGINS) await server.register(routePlugin, dependencies);
+  await registerWebApp(server, dependencies.webDirectory);
+  return server;
+}

@@ -1,0 +1,25 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Database } from '@vadrouille/backend/infrastructure/database/database';
+import type { PlacesTable } from '@vadrouille/backend/modules/places/places.tables';
+import type { Insertable } from 'kysely';
+
+export async function insertPlace(
+  database: Database,
+  overrides: Partial<Insertable<PlacesTable>> = {},
+) {
+  return database
+    .insertInto('places')
+    .values({
+      id: randomUUID(),
+      name: 'Lac Vert',
+      category: 'lake',
+      lat: 45.9,
+      lon: 6.15,
+      status: 'published',
+      source: 'catalogue',
+      ...overrides,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
