@@ -1,0 +1,30 @@
+import { defineMessages } from '../defineMessages';
+
+export const photos = defineMessages({
+  en: {
+    title: 'Photos',
+    seeAll: 'See all',
+    position: 'Photo {{position}} of {{total}}',
+    previous: 'Previous photo',
+    next: 'Next photo',
+    viewOriginal: 'View original',
+    empty: {
+      title: 'No photos yet',
+      message: 'This place has no photo so far.',
+      action: 'Back to the place',
+    },
+  },
+  fr: {
+    title: 'Photos',
+    seeAll: 'Tout voir',
+    position: 'Photo {{position}} sur {{total}}',
+    previous: 'Photo précédente',
+    next: 'Photo suivante',
+    viewOriginal: 'Voir l’original',
+    empty: {
+      title: 'Pas encore de photo',
+      message: 'Ce lieu n’a aucune photo pour le moment.',
+      action: 'Revenir au lieu',
+    },
+  },
+});
