@@ -3,7 +3,7 @@ import { createContext, useContext } from 'react';
 import type { AdSlot } from '@/features/ads/AdSlot';
 
 import type { CrashReporter } from './crashReporting/CrashReporter';
-import type { LocationProvider } from './location/LocationProvider';
+import type { LocationProvider } from './location/locationProvider';
 
 /** What differs between production, development and tests. An entry passes it to `startApp`. */
 export interface AppServices {

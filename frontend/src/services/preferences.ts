@@ -26,10 +26,6 @@ export function usePreferences(): Preferences {
   return preferencesStore.useStore((preferences) => preferences);
 }
 
-export function useArePreferencesHydrated(): boolean {
-  return preferencesStore.useIsHydrated();
-}
-
 export function updatePreferences(changes: Partial<Preferences>): void {
   preferencesStore.update((preferences) => ({ ...preferences, ...changes }));
 }

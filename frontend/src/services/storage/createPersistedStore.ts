@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { create } from 'zustand';
 
@@ -33,6 +32,13 @@ interface Snapshot<State> {
   state: State;
   isHydrated: boolean;
   unsavedUpdaters: Updater<State>[];
+}
+
+const hydratorsByKey = new Map<string, () => Promise<void>>();
+
+/** Reads the stored state of every store that has been created. Never rejects. */
+export async function hydratePersistedStores(): Promise<void> {
+  await Promise.all([...hydratorsByKey.values()].map((hydrateStore) => hydrateStore()));
 }
 
 function applyUpdaters<State>(state: State, updaters: Updater<State>[]): State {
@@ -110,19 +116,11 @@ export function createPersistedStore<State>({
     void scheduleSync();
   }
 
-  function useHydration(): void {
-    useEffect(() => {
-      if (!useSnapshot.getState().isHydrated) void scheduleSync();
-    }, []);
-  }
-
   function useStore<Selection>(selector: (state: State) => Selection): Selection {
-    useHydration();
     return useSnapshot(({ state }) => selector(state));
   }
 
   function useIsHydrated(): boolean {
-    useHydration();
     return useSnapshot(({ isHydrated }) => isHydrated);
   }
 
@@ -136,6 +134,9 @@ export function createPersistedStore<State>({
       if (event.key === key) void scheduleSync();
     });
   }
+
+  hydratorsByKey.set(key, scheduleSync);
+  void scheduleSync();
 
   return { useStore, useIsHydrated, getState, update, hydrate: scheduleSync };
 }

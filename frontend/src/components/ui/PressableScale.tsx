@@ -1,0 +1,86 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { type KeyboardEvent, type ReactElement, useState } from 'react';
+import {
+  type GestureResponderEvent,
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import Animated, { type CSSTransitionProperties, useReducedMotion } from 'react-native-reanimated';
+
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+
+const PRESSED_SCALE = 0.97;
+const PRESSED_OPACITY = 0.8;
+const DISABLED_OPACITY = 0.45;
+const SCALE_TRANSITION: CSSTransitionProperties = {
+  transitionProperty: 'transform',
+  transitionDuration: 100,
+};
+
+export interface PressableScaleProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** react-native-web activates only buttons with Space; ARIA expects it of toggles too. */
+function activateOnSpace(event: KeyboardEvent<HTMLElement>): void {
+  if (event.key !== ' ' || event.target !== event.currentTarget) return;
+  event.preventDefault();
+  if (!event.repeat) event.currentTarget.click();
+}
+
+function playPressHaptics(): void {
+  // A device without a vibration motor rejects, which must not affect the press.
+  if (Platform.OS !== 'web') impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined);
+}
+
+/** The base of every control. The web's focus ring is in `shell/useSystemAppearance.web.ts`. */
+export function PressableScale({
+  role = 'button',
+  style,
+  disabled,
+  onPress,
+  onPressIn,
+  onPressOut,
+  ...pressableProps
+}: PressableScaleProps): ReactElement {
+  const [isPressed, setIsPressed] = useState(false);
+  const isMotionReduced = useReducedMotion();
+  const needsSpaceHandler = Platform.OS === 'web' && role !== 'button' && role !== 'link';
+
+  function handlePress(event: GestureResponderEvent): void {
+    playPressHaptics();
+    onPress?.(event);
+  }
+
+  function handlePressIn(event: GestureResponderEvent): void {
+    setIsPressed(true);
+    onPressIn?.(event);
+  }
+
+  function handlePressOut(event: GestureResponderEvent): void {
+    setIsPressed(false);
+    onPressOut?.(event);
+  }
+
+  return (
+    <AnimatedPressable
+      {...pressableProps}
+      {...(needsSpaceHandler && { onKeyDown: activateOnSpace })}
+      role={role}
+      disabled={disabled}
+      onPress={handlePress}
+      onPressIn={handlePressIn}
+      onPressOut={handlePressOut}
+      style={[
+        style,
+        SCALE_TRANSITION,
+        { transform: [{ scale: isPressed && !isMotionReduced ? PRESSED_SCALE : 1 }] },
+        isPressed && { opacity: PRESSED_OPACITY },
+        disabled && { opacity: DISABLED_OPACITY },
+      ]}
+    />
+  );
+}

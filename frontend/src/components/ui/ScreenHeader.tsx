@@ -1,0 +1,65 @@
+import type { Href } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { goBackOrReplace } from '@/services/navigation';
+import { spacing } from '@/theme/metrics';
+
+import { Heading } from './Heading';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  hasBackButton?: boolean;
+  /** Where the back button leads when there is no history, as after a reload. */
+  parentHref?: Href;
+  trailing?: ReactNode;
+}
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  hasBackButton = false,
+  parentHref = '/',
+  trailing,
+}: ScreenHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={[styles.header, hasBackButton && styles.compact]}>
+      {hasBackButton && (
+        <IconButton
+          icon="arrow-back"
+          label={t('actions.back')}
+          onPress={() => goBackOrReplace(parentHref)}
+        />
+      )}
+      <View style={styles.texts}>
+        <Heading level={1} variant={hasBackButton ? 'heading' : 'display'} numberOfLines={2}>
+          {title}
+        </Heading>
+        {subtitle !== undefined && (
+          <Text variant="caption" color="textSecondary">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.md,
+  },
+  compact: { paddingHorizontal: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.sm },
+  texts: { flex: 1 },
+});

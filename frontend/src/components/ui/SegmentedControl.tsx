@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { MIN_TOUCH_TARGET, radii, spacing } from '@/theme/metrics';
+
+import { PressableScale } from './PressableScale';
+import { Text } from './Text';
+
+interface SegmentedControlProps<Value> {
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="tablist" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <PressableScale
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.touchTarget}
+          >
+            <View style={[styles.segment, isSelected && styles.selected]}>
+              <Text
+                variant="label"
+                align="center"
+                color={isSelected ? 'onPrimary' : 'textSecondary'}
+              >
+                {option.label}
+              </Text>
+            </View>
+          </PressableScale>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  track: {
+    flexDirection: 'row',
+    borderRadius: radii.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  touchTarget: {
+    flex: 1,
+    minHeight: MIN_TOUCH_TARGET,
+    padding: spacing.xs,
+    borderRadius: radii.lg,
+  },
+  segment: { flexGrow: 1, justifyContent: 'center', padding: spacing.xs, borderRadius: radii.md },
+  selected: { backgroundColor: colors.primary },
+}));

@@ -1,0 +1,88 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { contentColumn, radii, spacing } from '@/theme/metrics';
+
+import { Heading } from './Heading';
+import { IconButton } from './IconButton';
+import { ModalLayer } from './ModalLayer';
+
+const SLIDE_IN_ANIMATION: CSSAnimationProperties = {
+  animationName: {
+    from: { transform: [{ translateY: 80 }] },
+    to: { transform: [{ translateY: 0 }] },
+  },
+  animationDuration: 220,
+  animationTimingFunction: 'ease-out',
+};
+
+interface SheetProps {
+  visible: boolean;
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  /** Stays visible below the scrolling content. */
+  footer?: ReactNode;
+}
+
+export function Sheet({ visible, title, onClose, children, footer }: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <ModalLayer visible={visible} label={title} alignment="flex-end" onClose={onClose}>
+      <Animated.View
+        style={[
+          styles.sheet,
+          { paddingBottom: insets.bottom },
+          !isMotionReduced && SLIDE_IN_ANIMATION,
+        ]}
+      >
+        <View style={styles.header}>
+          <Heading level={2} numberOfLines={3} style={styles.title}>
+            {title}
+          </Heading>
+          <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
+        </View>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+        {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+      </Animated.View>
+    </ModalLayer>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  sheet: {
+    ...contentColumn,
+    flexShrink: 1,
+    borderTopLeftRadius: radii.xl,
+    borderTopRightRadius: radii.xl,
+    backgroundColor: colors.surface,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+    paddingTop: spacing.md,
+  },
+  title: { flex: 1 },
+  content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
+  footer: {
+    gap: spacing.sm,
+    padding: spacing.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));
