@@ -2,7 +2,7 @@ import { rm } from 'node:fs/promises';
 
 import { build } from 'esbuild';
 
-import packageManifest from './package.json';
+import packageManifest from './package.json' with { type: 'json' };
 
 const OUTPUT_DIRECTORY = 'dist';
 

@@ -1,4 +1,4 @@
-import { mkdtemp, rm } from 'node:fs/promises';
+import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -10,17 +10,25 @@ import type { ServerDependencies } from '@vadrouille/backend/server-dependencies
 import { FakeClock } from '../dev/server/fakes/fake-clock';
 import { createTemporaryDatabase } from './temporary-database';
 
+/** A database, and optionally a storage directory, that a test backend starts as a copy of. */
+interface BackendTemplate {
+  databaseName: string;
+  storageDirectory?: string;
+}
+
 export type TestBackend = Awaited<ReturnType<typeof createTestBackend>>;
 
-/** Builds the real server on its own copy of `templateName` and its own storage directory. */
-export async function createTestBackend(
-  templateName: string,
-  overrides: Partial<ServerDependencies> = {},
-) {
-  const { database, databaseUrl, dropDatabase } = await createTemporaryDatabase(templateName);
+/** Creates a temporary database and storage directory, and fakes for the other dependencies. */
+export async function createTestDependencies(template?: BackendTemplate) {
+  const { database, databaseName, databaseUrl, dropDatabase } = await createTemporaryDatabase(
+    template?.databaseName,
+  );
   const storageDirectory = await mkdtemp(path.join(tmpdir(), 'vadrouille-storage-'));
+  if (template?.storageDirectory) {
+    await cp(template.storageDirectory, storageDirectory, { recursive: true });
+  }
   const logLines: string[] = [];
-  const defaults = {
+  const dependencies = {
     database,
     objectStorage: new DiskObjectStorage(storageDirectory),
     clock: new FakeClock(),
@@ -28,12 +36,24 @@ export async function createTestBackend(
     trustedProxies: [],
     isDemoCatalogue: false,
   } satisfies ServerDependencies;
+  const close = async () => {
+    await dropDatabase();
+    await rm(storageDirectory, { recursive: true, force: true });
+  };
+  return { dependencies, databaseName, databaseUrl, storageDirectory, logLines, close };
+}
+
+/** Builds the real server on its own copy of `template`. */
+export async function createTestBackend(
+  template: BackendTemplate,
+  overrides: Partial<ServerDependencies> = {},
+) {
+  const { dependencies: defaults, ...resources } = await createTestDependencies(template);
   const dependencies = { ...defaults, ...overrides } as typeof defaults;
   const server = await createServer(dependencies);
   const close = async () => {
     await server.close();
-    await dropDatabase();
-    await rm(storageDirectory, { recursive: true, force: true });
+    await resources.close();
   };
-  return { ...dependencies, server, databaseUrl, storageDirectory, logLines, close };
+  return { ...dependencies, ...resources, server, close };
 }

@@ -8,7 +8,7 @@ import { openProductionDatabase } from './infrastructure/database/open-productio
 import { createLogger } from './infrastructure/logger';
 import { DiskObjectStorage } from './infrastructure/object-storage/disk-object-storage';
 import { runEntryPoint } from './infrastructure/operator-error';
-import { createServer } from './server';
+import { createServer, startListening } from './server';
 
 /** After SIGINT or SIGTERM, requests in flight get this long to finish. */
 const SHUTDOWN_TIMEOUT_MS = 10_000;
@@ -28,7 +28,7 @@ await runEntryPoint(async () => {
     webDirectory: WEB_DIRECTORY,
     isDemoCatalogue: false,
   });
-  await server.listen({ host: config.HOST, port: config.PORT });
+  await startListening(server, config);
 
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ err, signal }) => {
     logger[err ? 'error' : 'info']({ err, signal }, 'Shutting down');

@@ -1,7 +1,7 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
-import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { fastify, type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
 import { serializerCompiler } from 'fastify-type-provider-zod';
 
 import { handleError } from './http/error-handler';
@@ -9,6 +9,7 @@ import { registerOpenApi } from './http/openapi';
 import { logRequest } from './http/request-log';
 import { compileValidator } from './http/validation';
 import { registerWebApp } from './http/web-app';
+import { OperatorError } from './infrastructure/operator-error';
 import { ROUTE_PLUGINS } from './modules/route-list';
 import type { ServerDependencies } from './server-dependencies';
 
@@ -19,7 +20,8 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
   const loggerInstance: FastifyBaseLogger = dependencies.logger;
   const server = fastify({
     loggerInstance,
-    disableRequestLogging: true,
+    // Fastify's own request lines hold the whole URL, so `logRequest` replaces them.
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: dependencies.trustedProxies.length > 0 && dependencies.trustedProxies,
     frameworkErrors: handleError,
   });
@@ -45,4 +47,18 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
   for (const routePlugin of ROUTE_PLUGINS) await server.register(routePlugin, dependencies);
   await registerWebApp(server, dependencies.webDirectory);
   return server;
+}
+
+export async function startListening(
+  server: FastifyInstance,
+  { HOST, PORT }: { HOST: string; PORT: number },
+): Promise<void> {
+  await server.ready();
+  try {
+    await server.listen({ host: HOST, port: PORT });
+  } catch (error) {
+    throw new OperatorError(
+      `Cannot listen on HOST (${HOST}) and PORT (${PORT}): ${(error as Error).message}`,
+    );
+  }
 }

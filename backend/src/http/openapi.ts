@@ -3,7 +3,7 @@ import { errorResponseSchema } from '@vadrouille/domain/http/error-response';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 
-import packageManifest from '../../package.json';
+import packageManifest from '../../package.json' with { type: 'json' };
 
 /** Serves the OpenAPI document of every route registered after this call. */
 export async function registerOpenApi(server: FastifyInstance): Promise<void> {

@@ -1,0 +1,74 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { describe, expect, it } from 'vitest';
+
+import { startFileBackend, startTestBackend } from '../../test/backend-fixture';
+import { createDatabase } from './infrastructure/database/database';
+
+const { server, logLines, storageDirectory } = await startFileBackend();
+
+describe('GET /health', () => {
+  it('answers 200 when the database answers', async () => {
+    expect((await server.inject('/health')).json()).toEqual({ status: 'ok' });
+  });
+
+  it('answers 503 when the database is unreachable', async () => {
+    const database = createDatabase(`postgres:///none?host=${storageDirectory}`);
+    const backend = await startTestBackend({ database });
+
+    const response = await backend.server.inject('/health');
+
+    expect(response.statusCode).toBe(503);
+    expect(response.json().error.code).toBe('service_unavailable');
+  });
+});
+
+describe('errors', () => {
+  it.each([
+    ['/unknown', 404, 'not_found'],
+    ['/places/%E0%A4%A/photos', 422, 'invalid_input'],
+    ['/places/1/photos', 422, 'invalid_input'],
+  ])('answers %s with %i in the standard body', async (url, statusCode, code) => {
+    const response = await server.inject(url);
+
+    expect(response.statusCode).toBe(statusCode);
+    expect(response.json().error).toMatchObject({ code, message: expect.any(String) });
+  });
+});
+
+it('logs the route of a request and never its query string', async () => {
+  await server.inject('/catalogue?near=6.12345,45.54321');
+  await server.inject('/unknown?near=6.12345,45.54321');
+
+  expect(logLines.map((line) => JSON.parse(line))).toContainEqual(
+    expect.objectContaining({ method: 'GET', route: '/catalogue', statusCode: 200 }),
+  );
+  expect(logLines.join()).not.toContain('45.54321');
+});
+
+it('generates the OpenAPI document from the route schemas', async () => {
+  const { paths } = (await server.inject('/openapi.json')).json();
+  const { parameters, responses } = paths['/places/{id}/photos'].get;
+
+  expect(parameters.map(({ name }) => name).toSorted()).toEqual(['cursor', 'id', 'limit']);
+  expect(Object.keys(responses)).toEqual(['200', 'default']);
+});
+
+it('serves the web build beside the API', async () => {
+  const webDirectory = path.join(storageDirectory, 'web');
+  const bundleName = `index-${'a'.repeat(32)}.js`;
+  await mkdir(webDirectory);
+  await writeFile(path.join(webDirectory, 'index.html'), '<title>App</title>');
+  await writeFile(path.join(webDirectory, bundleName), 'run()');
+  const backend = await startTestBackend({ webDirectory });
+  const openPage = (url) => backend.server.inject({ url, headers: { accept: 'text/html' } });
+
+  const screenResponse = await openPage('/place/1');
+  expect(screenResponse.statusCode).toBe(200);
+  expect(screenResponse.body).toBe('<title>App</title>');
+  expect(screenResponse.headers['cache-control']).toBe('no-cache');
+  expect((await openPage(`/${bundleName}`)).headers['cache-control']).toContain('immutable');
+  expect((await openPage('/health')).json()).toEqual({ status: 'ok' });
+  expect((await backend.server.inject('/missing.js')).statusCode).toBe(404);
+});

@@ -1,0 +1,52 @@
+import type { Database } from '@vadrouille/backend/infrastructure/database/database';
+import {
+  DEVELOPMENT_MARKER_TABLE,
+  isDevelopmentDatabase,
+} from '@vadrouille/backend/infrastructure/database/development-marker';
+import { OperatorError } from '@vadrouille/backend/infrastructure/operator-error';
+import { sql } from 'kysely';
+
+export type DataSetName = 'sample' | 'open_data';
+
+const markerTable = sql.table(DEVELOPMENT_MARKER_TABLE);
+
+/** Returns a table that has rows, ignoring the migration log and the tables of extensions. */
+async function findNonEmptyTable(database: Database): Promise<string | undefined> {
+  const { rows: tables } = await sql<{ quotedName: string }>`
+    SELECT relid::regclass::text AS quoted_name
+    FROM pg_stat_user_tables
+    WHERE relname NOT LIKE '%migration%'
+      AND NOT EXISTS (SELECT FROM pg_depend WHERE objid = relid AND deptype = 'e')
+  `.execute(database);
+  for (const { quotedName } of tables) {
+    const { rows } = await sql`SELECT FROM ${sql.raw(quotedName)} LIMIT 1`.execute(database);
+    if (rows.length > 0) return quotedName;
+  }
+  return undefined;
+}
+
+/** Marks `database` as a development database for `dataSetName`. Throws if it holds other data. */
+export async function markDevelopmentDatabase(
+  database: Database,
+  dataSetName: DataSetName,
+): Promise<void> {
+  const remedy = 'Set DATABASE_URL to a new or empty database, or unset it.';
+  if (await isDevelopmentDatabase(database)) {
+    const { rows } = await sql<{ dataSetName: string }>`TABLE ${markerTable}`.execute(database);
+    const heldDataSetName = rows[0]?.dataSetName;
+    if (heldDataSetName === dataSetName) return;
+    throw new OperatorError(
+      `The database holds the ${heldDataSetName} data set, not ${dataSetName}. ${remedy}`,
+    );
+  }
+
+  const tableName = await findNonEmptyTable(database);
+  if (tableName) {
+    throw new OperatorError(
+      `Refusing to seed a database that already holds data (table ${tableName}). ${remedy}`,
+    );
+  }
+  await sql`
+    CREATE TABLE ${markerTable} AS SELECT ${sql.lit(dataSetName)} AS data_set_name
+  `.execute(database);
+}

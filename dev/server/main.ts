@@ -1,0 +1,85 @@
+import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
+import { parseArgs } from 'node:util';
+
+import { systemClock } from '@vadrouille/backend/infrastructure/clock';
+import { listenerConfigSchema, parseConfig } from '@vadrouille/backend/infrastructure/config';
+import { createDatabase } from '@vadrouille/backend/infrastructure/database/database';
+import { migrateDatabase } from '@vadrouille/backend/infrastructure/database/migrate';
+import { createLogger } from '@vadrouille/backend/infrastructure/logger';
+import { DiskObjectStorage } from '@vadrouille/backend/infrastructure/object-storage/disk-object-storage';
+import { runEntryPoint } from '@vadrouille/backend/infrastructure/operator-error';
+import { createServer, startListening } from '@vadrouille/backend/server';
+import type { ServerDependencies } from '@vadrouille/backend/server-dependencies';
+import closeWithGrace from 'close-with-grace';
+import createPrettyStream from 'pino-pretty';
+import { z } from 'zod';
+
+import {
+  createServerDatabaseIfMissing,
+  getConfiguredDatabaseName,
+  getDatabaseUrl,
+} from './database-server';
+import { markDevelopmentDatabase } from './development-database';
+import { startExpo } from './expo-process';
+import { seedDatabase } from './seed';
+
+const devConfigSchema = listenerConfigSchema.extend({
+  // Every interface, so that a phone on the same network can connect.
+  HOST: z.string().default('0.0.0.0'),
+  APP_PORT: listenerConfigSchema.shape.PORT.unwrap().default(8081),
+  LOG_LEVEL: listenerConfigSchema.shape.LOG_LEVEL.unwrap().default('warn'),
+  OPEN_DATA_DIR: z.string().optional(),
+});
+type DevConfig = z.infer<typeof devConfigSchema>;
+
+async function createDependencies(config: DevConfig): Promise<ServerDependencies> {
+  const dataSetName = config.OPEN_DATA_DIR ? 'open_data' : 'sample';
+  const databaseName = getConfiguredDatabaseName() ?? `vadrouille_dev_${dataSetName}`;
+  const storageDirectory = fileURLToPath(new URL(`../.storage/${databaseName}`, import.meta.url));
+  const logger = createLogger(config.LOG_LEVEL, createPrettyStream({ sync: true }));
+
+  await createServerDatabaseIfMissing(databaseName);
+  const database = createDatabase(getDatabaseUrl(databaseName), logger);
+  await markDevelopmentDatabase(database, dataSetName);
+  await migrateDatabase(database);
+  console.log(`Database: ${databaseName}`);
+
+  return {
+    database,
+    objectStorage: new DiskObjectStorage(storageDirectory),
+    clock: systemClock,
+    logger,
+    trustedProxies: config.TRUST_PROXY,
+    isDemoCatalogue: dataSetName === 'sample',
+  };
+}
+
+await runEntryPoint(async () => {
+  const { values: flags } = parseArgs({ options: { 'api-only': { type: 'boolean' } } });
+  const config = parseConfig(devConfigSchema);
+  const dependencies = await createDependencies(config);
+  await seedDatabase(dependencies, {
+    openDataDirectory: config.OPEN_DATA_DIR,
+    onProgress: console.log,
+  });
+
+  const server = await createServer(dependencies);
+  await startListening(server, config);
+  console.log(`\nAPI: http://localhost:${config.PORT}/openapi.json`);
+
+  const expo = flags['api-only']
+    ? undefined
+    : startExpo({ appPort: config.APP_PORT, apiPort: config.PORT });
+  const expoExit = expo && once(expo, 'exit');
+  if (expo) console.log(`App: http://localhost:${config.APP_PORT}\n`);
+
+  const shutdown = closeWithGrace({ logger: false }, async ({ err }) => {
+    if (err) console.error(err);
+    expo?.kill();
+    await Promise.all([expoExit, server.close()]);
+    await dependencies.database.destroy();
+  });
+  // In a terminal, Expo reads Ctrl-C as a key and this process gets no signal.
+  void expoExit?.then(() => shutdown.close());
+});
