@@ -2,13 +2,14 @@ import { randomUUID } from 'node:crypto';
 
 import type { Database } from '@vadrouille/backend/infrastructure/database/database';
 import type { PlacesTable } from '@vadrouille/backend/modules/places/places.tables';
+import { indexPlaces } from '@vadrouille/backend/modules/places/search-index.repository';
 import type { Insertable } from 'kysely';
 
 export async function insertPlace(
   database: Database,
   overrides: Partial<Insertable<PlacesTable>> = {},
 ) {
-  return database
+  const place = await database
     .insertInto('places')
     .values({
       id: randomUUID(),
@@ -22,4 +23,6 @@ export async function insertPlace(
     })
     .returningAll()
     .executeTakeFirstOrThrow();
+  await indexPlaces(database, [place.id]);
+  return place;
 }

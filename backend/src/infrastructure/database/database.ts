@@ -2,6 +2,7 @@ import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
+import { PreparingClient } from './prepared-statements';
 import type { Tables } from './tables';
 
 /** A connection pool or a transaction. Repositories accept either. */
@@ -17,11 +18,13 @@ typeParsers.setTypeParser(pg.types.builtins.DATE, String);
 
 export function createDatabase(databaseUrl: string, logger?: Logger): Database {
   const pool = new pg.Pool({
+    Client: PreparingClient,
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     types: typeParsers,
     // PostGIS functions have high cost estimates, which trigger JIT compilation of short queries.
-    options: '-c jit=off',
+    // The default random_page_cost models a spinning disk, and steers plans away from indexes.
+    options: '-c jit=off -c random_page_cost=1.1',
   });
   // An `error` event with no listener ends the process. The pool replaces the connection.
   const logConnectionError = (error: Error): void =>

@@ -1,8 +1,10 @@
 import type { Migration } from 'kysely';
 
 import * as catalogue from './0001-catalogue';
+import * as search from './0002-search';
 
 /** Migrations run in key order. A released migration is never edited: add a new one. */
 export const MIGRATIONS: Record<string, Migration> = {
   '0001-catalogue': catalogue,
+  '0002-search': search,
 };

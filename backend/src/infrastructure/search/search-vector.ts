@@ -1,0 +1,36 @@
+import {
+  expandAbbreviation,
+  splitSearchWords,
+} from '@vadrouille/domain/search/normalize-search-text';
+import { extractSearchTerms, STOP_WORDS } from '@vadrouille/domain/search/search-terms';
+
+/** The `tsvector` weight that marks the lexemes of each field. */
+export const FIELD_WEIGHTS = { name: 'A', commune: 'B', category: 'C' } as const;
+export type SearchField = keyof typeof FIELD_WEIGHTS;
+
+export interface SearchDocument {
+  name: string;
+  commune?: string;
+  category?: string;
+}
+
+/**
+ * Returns the single lexeme that stands for a whole name, without its leading article. Equality on
+ * it finds an exact name, and a prefix match finds the names that start with a text.
+ */
+export function buildNameLexeme(words: readonly string[]): string {
+  const firstTermIndex = words.findIndex((word) => !STOP_WORDS.has(word));
+  return `=${words.slice(Math.max(firstTermIndex, 0)).map(expandAbbreviation).join('_')}`;
+}
+
+/** Returns a `tsvector` literal. Its lexemes need no escaping, since terms are alphanumeric. */
+export function buildSearchVector({ name, commune = '', category = '' }: SearchDocument): string {
+  const formatField = (text: string, position: number, field: SearchField): string[] =>
+    extractSearchTerms(text).map((term) => `${term}:${position}${FIELD_WEIGHTS[field]}`);
+  return [
+    buildNameLexeme(splitSearchWords(name)),
+    ...formatField(name, 1, 'name'),
+    ...formatField(commune, 2, 'commune'),
+    ...formatField(category, 3, 'category'),
+  ].join(' ');
+}

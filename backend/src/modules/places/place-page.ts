@@ -1,0 +1,82 @@
+import { createHash } from 'node:crypto';
+
+import { computeDistanceM, type Coordinates } from '@vadrouille/domain/geo/coordinates';
+import type { Page } from '@vadrouille/domain/http/pagination';
+import { SEARCH_TEXT_MAX_LENGTH } from '@vadrouille/domain/places/limits';
+import type { PlaceSummary } from '@vadrouille/domain/places/place';
+import { z } from 'zod';
+
+import { createPage, decodeCursor } from '../../http/pagination';
+import { getPhotoUrl } from '../photos/photo-files';
+import type { PlaceSummaryRow, SortedPlaceRow } from './places.repository';
+
+/** Above any score or distance in metres, and within PostgreSQL's `integer`. */
+const SORT_KEY_MAX = 1e9;
+
+const positionSchema = z.object({
+  after: z.tuple([z.number().min(-SORT_KEY_MAX).max(SORT_KEY_MAX), z.guid()]),
+  /** Later pages keep the correction of the first, whatever has been published since. */
+  correctedWords: z
+    .array(z.string().regex(/^[a-z0-9]+$/))
+    .max(SEARCH_TEXT_MAX_LENGTH)
+    .optional(),
+});
+type ListPosition = z.infer<typeof positionSchema>;
+
+const cursorSchema = z.tuple([positionSchema, z.string()]);
+
+/** Detects an edited cursor, or one from another list. A cursor grants nothing, so no secret. */
+function computeChecksum(listIdentity: unknown, position: ListPosition): string {
+  const content = JSON.stringify([listIdentity, position.after, position.correctedWords]);
+  return createHash('sha1').update(content).digest('base64url').slice(0, 12);
+}
+
+/** `listIdentity` holds every parameter that determines the list's content and order. */
+export function decodePlaceCursor(
+  cursor: string | undefined,
+  listIdentity: unknown,
+): ListPosition | undefined {
+  if (!cursor) return undefined;
+  const listCursorSchema = cursorSchema.refine(
+    ([position, checksum]) => checksum === computeChecksum(listIdentity, position),
+  );
+  return decodeCursor(cursor, listCursorSchema)?.[0];
+}
+
+export function convertSummaryRow(row: PlaceSummaryRow, origin?: Coordinates): PlaceSummary {
+  return {
+    id: row.id,
+    name: row.name,
+    category: row.category,
+    lat: row.lat,
+    lon: row.lon,
+    commune: row.commune,
+    department: row.department,
+    ratingAvg: row.ratingAvg,
+    ratingCount: row.ratingCount,
+    popularity: row.popularity,
+    distanceKm: origin && Math.round(computeDistanceM(origin, row)) / 1000,
+    thumbnailUrl: row.coverPhotoId && getPhotoUrl(row.coverPhotoId, 'thumbnail'),
+  };
+}
+
+interface PlacePageOptions {
+  limit: number;
+  listIdentity: unknown;
+  origin?: Coordinates;
+  correctedWords?: string[];
+}
+
+export function createPlacePage(
+  rows: SortedPlaceRow[],
+  { limit, listIdentity, origin, correctedWords }: PlacePageOptions,
+): Page<PlaceSummary> {
+  return createPage(rows, {
+    limit,
+    getKey: ({ sortKey, id }) => {
+      const position: ListPosition = { after: [sortKey, id], correctedWords };
+      return [position, computeChecksum(listIdentity, position)];
+    },
+    convertRow: (row) => convertSummaryRow(row, origin),
+  });
+}

@@ -1,0 +1,91 @@
+import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
+import { type Expression, type RawBuilder, type Selectable, sql, type SqlBool } from 'kysely';
+
+import type { Database } from '../../infrastructure/database/database';
+import { prepareStatement } from '../../infrastructure/database/prepared-statements';
+import { buildDistanceM, buildPlaceCondition } from './place-conditions.repository';
+import { POPULAR_PLACE_MIN_POPULARITY } from './place-relevance';
+import type { PlacesTable } from './places.tables';
+
+/** Places farther than this (km) are never suggested as nearby. */
+const NEARBY_RADIUS_KM = 50;
+
+/** Nearby places are chosen among this many nearest places, and as many nearest popular ones. */
+const NEARBY_CANDIDATE_COUNT = 50;
+
+/** Popularity points that a nearby place loses each time that (1 km + its distance) doubles. */
+const NEARBY_DISTANCE_PENALTY = 80;
+
+export type PlaceRow = Omit<
+  Selectable<PlacesTable>,
+  'departmentCode' | 'notability' | 'communityScore'
+>;
+
+export type PlaceSummaryRow = Pick<
+  PlaceRow,
+  | 'id'
+  | 'name'
+  | 'category'
+  | 'lat'
+  | 'lon'
+  | 'commune'
+  | 'department'
+  | 'ratingAvg'
+  | 'ratingCount'
+  | 'popularity'
+  | 'coverPhotoId'
+>;
+
+export type SortedPlaceRow = PlaceSummaryRow & { sortKey: number };
+
+/** A slice of a sorted list of places. */
+export interface PlaceRange {
+  /** The last row of the previous page. */
+  after?: readonly [sortKey: number, id: string];
+  rowCount: number;
+}
+
+/** The columns of `PlaceSummaryRow`. */
+export const SUMMARY_COLUMNS = sql`
+  id, name, category, lat, lon, commune, department, rating_avg, rating_count, popularity,
+  cover_photo_id`;
+
+/** The bound is a literal, since a partial index cannot match a parameter. */
+export const IS_POPULAR = sql<SqlBool>`popularity >= ${sql.lit(POPULAR_PLACE_MIN_POPULARITY)}`;
+
+/** Finds the published place with `id`, or the one that an import merged it into. */
+export async function findPublishedPlace(
+  database: Database,
+  id: string,
+): Promise<PlaceRow | undefined> {
+  const selection = sql<PlaceRow>`
+    SELECT ${SUMMARY_COLUMNS}, region, description_fr, description_en, elevation_m, labels,
+      market_weekdays, wikipedia_url, status, source, credits, created_at
+    FROM places
+    WHERE status = 'published'
+      AND id = coalesce((SELECT place_id FROM place_redirects WHERE old_place_id = ${id}), ${id})`;
+  return (await prepareStatement(selection).execute(database)).rows[0];
+}
+
+/** Lists the places around `origin` by popularity less a distance penalty. */
+export async function listPlacesAround(
+  database: Database,
+  origin: Coordinates & { id: string },
+  { after, rowCount }: PlaceRange,
+): Promise<SortedPlaceRow[]> {
+  const selectNearest = (condition: Expression<SqlBool>): RawBuilder<unknown> => sql`(
+    SELECT ${SUMMARY_COLUMNS}, ${buildDistanceM(origin)} AS distance_m FROM places
+    WHERE ${buildPlaceCondition({})} AND id <> ${origin.id} AND ${condition}
+    ORDER BY distance_m FETCH FIRST ${sql.lit(NEARBY_CANDIDATE_COUNT)} ROWS WITH TIES
+  )`;
+  const selection = sql<SortedPlaceRow>`
+    SELECT * FROM (
+      SELECT ${SUMMARY_COLUMNS},
+        popularity - ${NEARBY_DISTANCE_PENALTY} * ln(1 + distance_m / 1000) / ln(2) AS sort_key
+      FROM (${selectNearest(sql`TRUE`)} UNION ${selectNearest(IS_POPULAR)}) AS candidates
+      WHERE distance_m <= ${sql.lit(NEARBY_RADIUS_KM * 1000)}
+    ) AS scored
+    WHERE ${after ? sql`(sort_key, id) < (${after[0]}, ${after[1]})` : sql`TRUE`}
+    ORDER BY sort_key DESC, id DESC LIMIT ${rowCount}`;
+  return (await prepareStatement(selection).execute(database)).rows;
+}

@@ -1,0 +1,86 @@
+import { CATEGORY_WORDS } from '@vadrouille/domain/search/category-words';
+import { normalizeSearchText } from '@vadrouille/domain/search/normalize-search-text';
+import { STOP_WORDS } from '@vadrouille/domain/search/search-terms';
+import { isCorrectableWord, listDeletionKeys } from '@vadrouille/domain/search/typos';
+import { sql } from 'kysely';
+
+import type { Database } from '../../infrastructure/database/database';
+import { prepareStatement } from '../../infrastructure/database/prepared-statements';
+import type { SearchDocument } from '../../infrastructure/search/search-vector';
+import {
+  flushPendingList,
+  updateSearchVectors,
+} from '../../infrastructure/search/search-vectors.repository';
+
+/** Words are never removed: a correction is used only if it matches a published place. */
+async function insertSearchWords(
+  database: Database,
+  documents: readonly SearchDocument[],
+): Promise<void> {
+  const texts = new Set(
+    documents.flatMap(({ name, commune = '', category = '' }) => [name, commune, category]),
+  );
+  const words = [...new Set([...texts].flatMap((text) => normalizeSearchText(text).split(' ')))]
+    .filter((word) => isCorrectableWord(word) && !STOP_WORDS.has(word))
+    // Concurrent writers that insert in the same order cannot deadlock.
+    .sort();
+  const keyLists = words.map((word) => listDeletionKeys(word).join(' '));
+  await sql`
+    INSERT INTO search_words (word, deletion_keys)
+    SELECT word, string_to_array(key_list, ' ')
+    FROM unnest(${words}::text[], ${keyLists}::text[]) AS input (word, key_list)
+    ON CONFLICT DO NOTHING
+  `.execute(database);
+  await flushPendingList(database, 'search_words_deletion_keys_index');
+}
+
+/**
+ * Makes places searchable by their current name, commune and category. Call it in the transaction
+ * that inserts a place or changes one of those columns. A change of status needs no call.
+ */
+export async function indexPlaces(database: Database, placeIds: readonly string[]): Promise<void> {
+  const rows = await database
+    .selectFrom('places')
+    .select(['id', 'name', 'commune', 'category'])
+    .where('id', '=', sql<string>`ANY(${placeIds}::uuid[])`)
+    .execute();
+  const documents = rows.map(({ id, name, commune, category }) => ({
+    id,
+    name,
+    commune: commune ?? '',
+    category: CATEGORY_WORDS[category],
+  }));
+  await updateSearchVectors(database, 'places', documents);
+  await insertSearchWords(database, documents);
+}
+
+/** Lists, in alphabetical order, a superset of the indexed words within one edit of `words`. */
+export async function listSimilarWords(
+  database: Database,
+  words: readonly string[],
+): Promise<string[]> {
+  const keys = words
+    .filter((word) => isCorrectableWord(word) && !STOP_WORDS.has(word))
+    .flatMap(listDeletionKeys);
+  const { rows } = await prepareStatement(
+    sql<{
+      word: string;
+    }>`SELECT word FROM search_words WHERE deletion_keys && (SELECT ${keys}::text[])`,
+  ).execute(database);
+  return rows.map(({ word }) => word).sort();
+}
+
+/** Keeps the `prefixes` that start at least one indexed word. */
+export async function filterIndexedPrefixes(
+  database: Database,
+  prefixes: readonly string[],
+): Promise<string[]> {
+  // In the C collation, "~" follows every letter and digit.
+  const { rows } = await sql<{ prefix: string }>`
+    SELECT prefix FROM unnest(${prefixes}::text[]) AS prefix,
+      LATERAL (SELECT FROM search_words WHERE word >= prefix AND word < prefix || '~'
+        ORDER BY word LIMIT 1) AS first_word
+    ORDER BY prefix
+  `.execute(database);
+  return rows.map(({ prefix }) => prefix);
+}

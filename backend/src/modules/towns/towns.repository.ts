@@ -1,0 +1,51 @@
+import type { Town } from '@vadrouille/domain/towns/town';
+import { sql } from 'kysely';
+
+import type { Database } from '../../infrastructure/database/database';
+import { prepareStatement } from '../../infrastructure/database/prepared-statements';
+import { selectRankedMatches } from '../../infrastructure/search/ranked-matches.repository';
+import { updateSearchVectors } from '../../infrastructure/search/search-vectors.repository';
+import {
+  buildExactNameQuery,
+  buildMatchQuery,
+  buildNameStartQuery,
+} from '../../infrastructure/search/text-query';
+
+/** Population from which a town is in the small partial index. Must equal its predicate. */
+const POPULOUS_TOWN_MIN_POPULATION = 5000;
+
+/** A town ranks as if its population were this many times larger, by how its name matches. */
+const EXACT_NAME_FACTOR = 200;
+const NAME_START_FACTOR = 5;
+
+export type SortedTownRow = Town & { sortKey: number };
+export type TownKey = [sortKey: number, id: number];
+
+/** Makes every town searchable by its current name. Call it after inserting or renaming towns. */
+export async function indexTowns(database: Database): Promise<void> {
+  const rows = await database.selectFrom('towns').select(['id', 'name']).execute();
+  await updateSearchVectors(database, 'towns', rows);
+}
+
+export async function listMatchingTowns(
+  database: Database,
+  { words, after, rowCount }: { words: readonly string[]; after?: TownKey; rowCount: number },
+): Promise<SortedTownRow[]> {
+  const exactNameQuery = sql.val(buildExactNameQuery(words));
+  const selection = selectRankedMatches<SortedTownRow>({
+    table: 'towns',
+    columns: sql`id, name, department, lat, lon`,
+    filter: sql`TRUE`,
+    isProminent: sql`population >= ${sql.lit(POPULOUS_TOWN_MIN_POPULATION)}`,
+    matchQuery: sql.val(buildMatchQuery(words)),
+    exactNameQuery,
+    score: sql`greatest(population, 1)::float8 * CASE
+      WHEN search_vector @@ ${exactNameQuery}::tsquery THEN ${sql.lit(EXACT_NAME_FACTOR)}
+      WHEN search_vector @@ ${buildNameStartQuery(words)}::tsquery THEN ${sql.lit(NAME_START_FACTOR)}
+      ELSE 1 END`,
+    prominentScore: sql.lit(POPULOUS_TOWN_MIN_POPULATION * NAME_START_FACTOR),
+    after,
+    rowCount,
+  });
+  return (await prepareStatement(selection).execute(database)).rows;
+}

@@ -1,0 +1,30 @@
+import { PLACE_CATEGORIES, type PlaceCategory } from '../places/category';
+import { extractSearchTerms } from './search-terms';
+
+/**
+ * French and English words that find every place of a category. A word that names only part of a
+ * category ("église", "gouffre") does not belong here: it is found in names.
+ */
+export const CATEGORY_WORDS: Record<PlaceCategory, string> = {
+  beach: 'plage baignade beach',
+  waterfall: 'cascade waterfall',
+  castle: 'château castle',
+  museum: 'musée museum',
+  trail: 'randonnée rando sentier balade trail hike hiking walk',
+  village: 'village',
+  cave: 'grotte cave',
+  lake: 'lac lake',
+  panorama: 'panorama',
+  viewpoint: 'point de vue belvédère viewpoint',
+  market: 'marché market',
+  monument: 'monument',
+  natural_site: 'site naturel natural nature',
+};
+
+const CATEGORY_TERMS = new Set(
+  PLACE_CATEGORIES.flatMap((category) => extractSearchTerms(CATEGORY_WORDS[category])),
+);
+
+export function isCategoryTerm(term: string): boolean {
+  return CATEGORY_TERMS.has(term);
+}
