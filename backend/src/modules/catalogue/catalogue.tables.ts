@@ -1,12 +1,70 @@
+import type { PhotoCredit } from '@vadrouille/domain/photos/photo';
+import type { PlaceStatus } from '@vadrouille/domain/places/place';
 import type { Generated } from 'kysely';
 
+import type { Boundary, GazetteerEntry } from '../../geography/geography-input';
+import type { CleanRecord } from '../../importers/catalogue/source-record';
+
 export interface ImportedFilesTable {
+  /** Absolute, so that files of one name in two directories are distinct. */
   path: string;
   sha256: string;
   attribution: string | null;
   importedAt: Generated<Date>;
 }
 
+/** The rows of every imported file, from which each import rebuilds the catalogue. */
+export interface SourceRecordsTable {
+  sourceId: string;
+  filePath: string;
+  position: string;
+  record: CleanRecord;
+}
+
+export interface GazetteerEntriesTable extends GazetteerEntry {
+  /** The GeoNames id. */
+  id: number;
+  /** True for the default entries, which the first imported gazetteer replaces. */
+  isBundled: boolean;
+}
+
+export interface BoundariesTable extends Boundary {
+  kind: 'region' | 'department' | 'land';
+}
+
+/** Stored photos. Each gets a `photos` row of the same id once its source has a place. */
+export interface ImportedPhotosTable {
+  id: string;
+  sourceId: string;
+  filePath: string;
+  sortIndex: number;
+  width: number;
+  height: number;
+  credit: PhotoCredit;
+}
+
+export interface ImportedPlacesTable {
+  placeId: string;
+  /** Best source first. */
+  sourceIds: string[];
+  /** Hash of the imported columns. The place is rewritten only when it changes. */
+  contentHash: string;
+  /** Set while an import keeps the place unpublished, because it was merged or filtered out. */
+  statusBeforeWithdrawal: PlaceStatus | null;
+}
+
+/** Maps the id of a merged place to the place that absorbed it. Redirects never chain. */
+export interface PlaceRedirectsTable {
+  oldPlaceId: string;
+  placeId: string;
+}
+
 export interface CatalogueTables {
+  boundaries: BoundariesTable;
+  gazetteerEntries: GazetteerEntriesTable;
   importedFiles: ImportedFilesTable;
+  importedPhotos: ImportedPhotosTable;
+  importedPlaces: ImportedPlacesTable;
+  placeRedirects: PlaceRedirectsTable;
+  sourceRecords: SourceRecordsTable;
 }

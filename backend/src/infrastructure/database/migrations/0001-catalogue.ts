@@ -64,5 +64,56 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       attribution text,
       imported_at timestamptz NOT NULL DEFAULT now()
     );
+
+    CREATE TABLE source_records (
+      source_id text COLLATE "C" NOT NULL,
+      file_path text NOT NULL,
+      position text NOT NULL,
+      record json NOT NULL
+    );
+    CREATE INDEX source_records_source_id_index ON source_records (source_id);
+
+    CREATE TABLE gazetteer_entries (
+      id integer PRIMARY KEY,
+      name text NOT NULL,
+      lat double precision NOT NULL,
+      lon double precision NOT NULL,
+      feature_code text NOT NULL,
+      department_code text,
+      commune_code text,
+      population integer NOT NULL,
+      elevation_m integer,
+      is_bundled boolean NOT NULL
+    );
+
+    CREATE TABLE boundaries (
+      kind text NOT NULL CHECK (kind IN ('region', 'department', 'land')),
+      code text NOT NULL,
+      name text NOT NULL,
+      geometry jsonb NOT NULL,
+      PRIMARY KEY (kind, code)
+    );
+
+    CREATE TABLE imported_photos (
+      id uuid PRIMARY KEY,
+      source_id text NOT NULL,
+      file_path text NOT NULL,
+      sort_index integer NOT NULL,
+      width integer NOT NULL,
+      height integer NOT NULL,
+      credit jsonb NOT NULL
+    );
+
+    CREATE TABLE imported_places (
+      place_id uuid PRIMARY KEY REFERENCES places ON DELETE CASCADE,
+      source_ids text[] NOT NULL,
+      content_hash text NOT NULL,
+      status_before_withdrawal text
+    );
+
+    CREATE TABLE place_redirects (
+      old_place_id uuid PRIMARY KEY,
+      place_id uuid NOT NULL REFERENCES places ON DELETE CASCADE
+    );
   `.execute(database);
 }
