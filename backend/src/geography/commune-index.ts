@@ -1,0 +1,82 @@
+import { computeDistanceM, type Coordinates } from '@vadrouille/domain/geo/coordinates';
+import { normalizeSearchText } from '@vadrouille/domain/search/normalize-search-text';
+
+import type { GazetteerEntry } from './geography-input';
+import { createPointIndex, type Neighbor } from './point-index';
+
+export interface CommuneIndex {
+  /** Returns the commune, or else the locality, with this name in any spelling near a position. */
+  findByName(name: string, near: Coordinates): GazetteerEntry | undefined;
+  /** Returns the commune that most probably contains the position. */
+  findByPosition(coordinates: Coordinates, departmentCode?: string): GazetteerEntry | undefined;
+  /** Returns the few nearest towns and hamlets, nearest first. */
+  findLocalities(coordinates: Coordinates): Neighbor<GazetteerEntry>[];
+}
+
+/** Metres. A commune of the same name farther away is a namesake; Arles extends 40 km. */
+const COMMUNE_MAX_DISTANCE_M = 45_000;
+
+/** Number of nearest localities that vote for the commune of a position. */
+const LOCALITY_COUNT = 6;
+
+const COMMUNE_FEATURE_CODE = 'ADM4';
+
+/** Drops the article, which registers move or omit, and the district of Paris, Lyon, Marseille. */
+function computeNameKey(name: string): string {
+  return normalizeSearchText(name).replace(/^(?:les?|la|l) | (?:les?|la|l)$| \d.*$/g, '');
+}
+
+/** Orders a commune's own row before its localities, and those by population. */
+function compareAuthority(left: GazetteerEntry, right: GazetteerEntry): number {
+  return (
+    Number(right.featureCode === COMMUNE_FEATURE_CODE) -
+      Number(left.featureCode === COMMUNE_FEATURE_CODE) || right.population - left.population
+  );
+}
+
+export function createCommuneIndex(gazetteer: readonly GazetteerEntry[]): CommuneIndex {
+  const entriesByNameKey = new Map<string, GazetteerEntry[]>();
+  const communesByCode = new Map<string | null, GazetteerEntry>();
+  for (const entry of gazetteer) {
+    const nameKey = computeNameKey(entry.name);
+    const namesakes = entriesByNameKey.get(nameKey);
+    if (namesakes) namesakes.push(entry);
+    else entriesByNameKey.set(nameKey, [entry]);
+
+    const commune = communesByCode.get(entry.communeCode);
+    if (entry.communeCode && (!commune || compareAuthority(entry, commune) < 0)) {
+      communesByCode.set(entry.communeCode, entry);
+    }
+  }
+  const localityIndex = createPointIndex(
+    gazetteer.filter(({ communeCode, population }) => communeCode !== null || population > 0),
+  );
+
+  function findLocalities(coordinates: Coordinates): Neighbor<GazetteerEntry>[] {
+    return localityIndex
+      .findNearest(coordinates, LOCALITY_COUNT)
+      .filter(({ distanceM }) => distanceM <= COMMUNE_MAX_DISTANCE_M);
+  }
+
+  return {
+    findLocalities,
+    findByName(name: string, near: Coordinates): GazetteerEntry | undefined {
+      return (entriesByNameKey.get(computeNameKey(name)) ?? [])
+        .map((entry) => ({ entry, distanceM: computeDistanceM(near, entry) }))
+        .filter(({ distanceM }) => distanceM <= COMMUNE_MAX_DISTANCE_M)
+        .sort((left, right) => left.distanceM - right.distanceM)
+        .map(({ entry }) => entry)
+        .filter((entry, _index, [nearest]) => entry.communeCode === nearest?.communeCode)
+        .sort(compareAuthority)[0];
+    },
+    findByPosition(coordinates: Coordinates, departmentCode?: string): GazetteerEntry | undefined {
+      const votes = new Map<GazetteerEntry, number>();
+      for (const { point, distanceM } of findLocalities(coordinates)) {
+        if (departmentCode !== undefined && point.departmentCode !== departmentCode) continue;
+        const commune = communesByCode.get(point.communeCode) ?? point;
+        votes.set(commune, (votes.get(commune) ?? 0) + 1 / (1 + distanceM) ** 2);
+      }
+      return [...votes].sort((left, right) => right[1] - left[1])[0]?.[0];
+    },
+  };
+}

@@ -1,0 +1,50 @@
+import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
+
+import { type CommuneIndex, createCommuneIndex } from './commune-index';
+import { findDepartment } from './departments';
+import type { GeographyInput } from './geography-input';
+import { createPolygonIndex } from './polygon-index';
+
+export interface AdministrativeAreas {
+  commune: string | null;
+  departmentCode: string | null;
+  department: string | null;
+  region: string | null;
+}
+
+export interface Geography {
+  communes: CommuneIndex;
+  /** `sourceCommune` is trusted over the position, and takes the gazetteer's spelling. */
+  findAreas(coordinates: Coordinates, sourceCommune?: string): AdministrativeAreas;
+}
+
+export function createGeography({ gazetteer, departments, regions }: GeographyInput): Geography {
+  const communes = createCommuneIndex(gazetteer);
+  const departmentIndex = createPolygonIndex(departments);
+  // A department determines its region, so region outlines matter only without departments.
+  const regionIndex = createPolygonIndex(departments.length === 0 ? regions : []);
+
+  function findAreas(coordinates: Coordinates, sourceCommune?: string): AdministrativeAreas {
+    const enclosingCode = departmentIndex.findContaining(coordinates)?.code;
+    const commune = sourceCommune
+      ? communes.findByName(sourceCommune, coordinates)
+      : communes.findByPosition(coordinates, enclosingCode);
+    // The commune comes first: a summit or a bridge on a border must agree with its commune.
+    const department =
+      findDepartment(commune?.departmentCode) ??
+      findDepartment(enclosingCode) ??
+      findDepartment(communes.findByPosition(coordinates)?.departmentCode) ??
+      findDepartment(departmentIndex.findNearest(coordinates)?.code);
+    return {
+      commune: commune?.name ?? sourceCommune ?? null,
+      departmentCode: department?.code ?? null,
+      department: department?.name ?? null,
+      region:
+        department?.region ??
+        (regionIndex.findContaining(coordinates) ?? regionIndex.findNearest(coordinates))?.name ??
+        null,
+    };
+  }
+
+  return { communes, findAreas };
+}

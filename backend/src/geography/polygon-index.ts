@@ -1,0 +1,71 @@
+import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
+import Flatbush from 'flatbush';
+import type { MultiPolygon, Polygon, Position } from 'geojson';
+
+interface Area {
+  geometry: Polygon | MultiPolygon;
+}
+
+export interface PolygonIndex<T> {
+  /** Applies the even-odd rule to all rings of an area, so a ring inside another is a hole. */
+  findContaining(coordinates: Coordinates): T | undefined;
+  /** Returns the area whose outline is nearest. */
+  findNearest(coordinates: Coordinates): T | undefined;
+}
+
+type Vertex = [lon: number, lat: number];
+
+interface Edge<T> {
+  start: Vertex;
+  end: Vertex;
+  area: T;
+}
+
+function listRings({ geometry }: Area): Position[][] {
+  return geometry.type === 'Polygon' ? geometry.coordinates : geometry.coordinates.flat();
+}
+
+function listEdges<T extends Area>(area: T): Edge<T>[] {
+  return listRings(area).flatMap((ring) =>
+    ring.slice(1).map((end, index) => ({ start: ring[index] as Vertex, end: end as Vertex, area })),
+  );
+}
+
+function isCrossedByEastwardRay({ start, end }: Edge<unknown>, origin: Coordinates): boolean {
+  if (start[1] > origin.lat === end[1] > origin.lat) return false;
+  const fraction = (origin.lat - start[1]) / (end[1] - start[1]);
+  return start[0] + fraction * (end[0] - start[0]) > origin.lon;
+}
+
+/** Indexes the edges of `areas` in an R-tree, so a query tests only the edges on its ray. */
+export function createPolygonIndex<T extends Area>(areas: readonly T[]): PolygonIndex<T> {
+  const edges = areas.flatMap(listEdges);
+  if (edges.length === 0) return { findContaining: () => undefined, findNearest: () => undefined };
+
+  const tree = new Flatbush(edges.length);
+  for (const { start, end } of edges) {
+    tree.add(
+      Math.min(start[0], end[0]),
+      Math.min(start[1], end[1]),
+      Math.max(start[0], end[0]),
+      Math.max(start[1], end[1]),
+    );
+  }
+  tree.finish();
+
+  return {
+    findContaining(coordinates: Coordinates): T | undefined {
+      const { lon, lat } = coordinates;
+      const enclosingAreas = new Set<T>();
+      for (const edgeIndex of tree.search(lon, lat, Infinity, lat)) {
+        const edge = edges[edgeIndex];
+        if (!edge || !isCrossedByEastwardRay(edge, coordinates)) continue;
+        if (!enclosingAreas.delete(edge.area)) enclosingAreas.add(edge.area);
+      }
+      return [...enclosingAreas][0];
+    },
+    findNearest({ lon, lat }: Coordinates): T | undefined {
+      return tree.neighbors(lon, lat, 1).map((edgeIndex) => edges[edgeIndex]?.area)[0];
+    },
+  };
+}

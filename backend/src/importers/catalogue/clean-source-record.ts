@@ -1,0 +1,87 @@
+import type { PlaceCategory } from '@vadrouille/domain/places/category';
+import { PLACE_NAME_MIN_LENGTH } from '@vadrouille/domain/places/limits';
+
+import { isInFrance } from '../../geography/is-in-france';
+import { findRecordSkipReason } from './filter/filter-record';
+import { mapLabels } from './labels';
+import type { CleanRecord, SkipReason, SourceRecord } from './source-record';
+import { getLocalId, getSource, keepHttpUrl, type Source } from './sources';
+import { cleanDescription, cleanName } from './text/clean-text';
+import { type ParsedName, parseName } from './text/parse-name';
+import type { FeatureKind } from './text/vocabulary';
+
+/** For a category that sources assign loosely, the category that the name's noun proves. */
+const CATEGORY_CORRECTIONS: Partial<
+  Record<PlaceCategory, Partial<Record<FeatureKind, PlaceCategory>>>
+> = {
+  monument: { museum: 'museum', cave: 'cave', fort: 'castle', waterfall: 'waterfall' },
+  castle: {
+    museum: 'museum',
+    church: 'monument',
+    chapel: 'monument',
+    abbey: 'monument',
+    gate: 'monument',
+    mill: 'monument',
+    bridge: 'monument',
+  },
+  natural_site: { lake: 'lake', beach: 'beach', waterfall: 'waterfall', cave: 'cave' },
+  viewpoint: { waterfall: 'waterfall' },
+  beach: { lake: 'lake' },
+};
+
+/** Nouns that are also common in the names of summits and meadows, and so prove nothing. */
+const AMBIGUOUS_NOUN = /^(?:les? )?(?:saut|plan(?! d eau))\b/;
+
+function correctCategory(record: SourceRecord, { kind, normalized }: ParsedName): PlaceCategory {
+  const { category } = record;
+  if (getSource(record) === 'other' || AMBIGUOUS_NOUN.test(normalized)) return category;
+  if (category === 'monument' && /^(?:ruines du |ancien )?chateau\b(?! d eau)/.test(normalized)) {
+    return 'castle';
+  }
+  if (category === 'natural_site' && normalized.endsWith(' beach')) return 'beach';
+  return (kind && CATEGORY_CORRECTIONS[category]?.[kind]) ?? category;
+}
+
+/** Returns the well-formed identifier held by the property, or else by the record's own id. */
+function readIdentifier(
+  record: SourceRecord,
+  source: Extract<Source, 'wikidata' | 'osm'>,
+  pattern: RegExp,
+): string | undefined {
+  const identifier = record[source] ?? (getSource(record) === source ? getLocalId(record) : '');
+  return pattern.test(identifier) ? identifier : undefined;
+}
+
+/** Applies the rules that need no other record. Returns the clean record, or why it is skipped. */
+export function cleanSourceRecord(record: SourceRecord): CleanRecord | SkipReason {
+  if (!isInFrance(record)) return 'outside_france';
+
+  const name = cleanName(record.name ?? '') || (record.category === 'market' ? 'Marché' : '');
+  if ([...name].length < PLACE_NAME_MIN_LENGTH || !/\p{L}/u.test(name)) return 'unnamed';
+
+  const parsedName = parseName(name);
+  const cleanRecord: CleanRecord = {
+    id: record.id,
+    attribution: record.attribution,
+    url: keepHttpUrl(record.url),
+    name,
+    category: correctCategory(record, parsedName),
+    lat: record.lat,
+    lon: record.lon,
+    commune: (record.commune && cleanName(record.commune.replace(/;.*/, ''))) || undefined,
+    descriptionFr: cleanDescription(record.descriptionFr),
+    descriptionEn: cleanDescription(record.descriptionEn),
+    elevationM: record.elevationM,
+    wikidata: readIdentifier(record, 'wikidata', /^Q\d+$/),
+    osm: readIdentifier(record, 'osm', /^(?:node|way|relation)\/\d+$/),
+    wikipedia: keepHttpUrl(record.wikipedia),
+    sitelinkCount: record.sitelinkCount,
+    monthlyPageviews: record.monthlyPageviews,
+    labels: record.labels && mapLabels(record.labels),
+    marketWeekdays: record.marketWeekdays,
+    commonsFile: record.commonsFile,
+    privatelyOwned: record.privatelyOwned,
+    track: record.track,
+  };
+  return findRecordSkipReason(cleanRecord, parsedName) ?? cleanRecord;
+}

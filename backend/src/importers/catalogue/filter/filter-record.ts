@@ -1,0 +1,51 @@
+import type { PlaceCategory } from '@vadrouille/domain/places/category';
+
+import type { CleanRecord, SkipReason } from '../source-record';
+import { getSource, isInventory } from '../sources';
+import type { ParsedName } from '../text/parse-name';
+
+// Name patterns are matched against the normalized name.
+
+const WAR_MEMORIAL_NAME =
+  /\b(?:monuments?|memorial|stele|plaque)(?: \w+)? (?:aux?|des|a nos) morts?\b|^(?:aux|a nos) (?:morts|enfants)\b|^war memorial|^(?:monument|stele|plaque)\b.*\b(?:1870|1914|1939|14 18|39 45|guerres?|combattants|fusilles|deportes|soldats)\b/;
+
+const WAR_MEMORIAL_DESCRIPTION = /^(?:monuments? aux morts|mémorial de guerre)/i;
+
+const PLACEHOLDER_NAME = /^(?:sans nom|unnamed|no name|inconnu|unknown|null|fixme|n a|q\d+)$/;
+
+/** Features that an inventory files under a category although nobody travels to see them. */
+const NON_DESTINATION_NAMES: Partial<Record<PlaceCategory, RegExp>> = {
+  market:
+    /\b(?:amap|locavor|drive|ruche|supermarche|superette|epicerie|magasin|de gros|depot|interet national)\b/,
+  lake: /^(?:port|darse|canal|bassin|lagunage|station)\b/,
+  castle: /^(?:mairie|ehpad|lycee|college|ecole|chateau d eau)\b/,
+  monument:
+    /^(?:mairie|gare|borne|stele|plaque|buste|tombe|salle|ecole|lycee|college|stade|parking|rond point)\b/,
+  cave: /\b(?:bunker|blockhaus|tunnel|de lourdes)\b/,
+};
+
+/** Connectors, variants and routes known only by their waymark. */
+const PARTIAL_ROUTE_NAME =
+  /^(?:liaison|variante|acces|raccourci|jonction|deviation|diverticule)\b|^(?:yellow|blue|red|green|white|orange)\b|^(?:anneau|disque|losange|triangle|rectangle|croix|chevalet|cercle) (?:jaune|bleue?|rouge|verte?)\b/;
+
+/** Returns why a record is no destination, judging from that record alone. */
+export function findRecordSkipReason(
+  record: CleanRecord,
+  { normalized }: ParsedName,
+): SkipReason | undefined {
+  if (PLACEHOLDER_NAME.test(normalized)) return 'unnamed';
+  if (record.category === 'trail') {
+    const isPartialRoute = record.track?.isApproximate && PARTIAL_ROUTE_NAME.test(normalized);
+    return isPartialRoute ? 'not_a_destination' : undefined;
+  }
+  if (
+    WAR_MEMORIAL_NAME.test(normalized) ||
+    WAR_MEMORIAL_DESCRIPTION.test(record.descriptionFr ?? '')
+  ) {
+    return 'war_memorial';
+  }
+  if (!isInventory(getSource(record))) return undefined;
+  // Survey codes, such as "T 12".
+  if (!/[a-z]{3}/.test(normalized)) return 'unnamed';
+  return NON_DESTINATION_NAMES[record.category]?.test(normalized) ? 'not_a_destination' : undefined;
+}

@@ -1,0 +1,78 @@
+import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
+
+import type { Geography } from '../../../geography/create-geography';
+import type { CleanRecord } from '../source-record';
+import { getSource, getSourceRank, type Source } from '../sources';
+import { nameBathingSite } from '../text/complete-name';
+import { type ParsedName, parseName } from '../text/parse-name';
+import {
+  convertToTitleCase,
+  createSpellingDictionary,
+  isInCapitals,
+  type SpellingDictionary,
+} from '../text/title-case';
+
+/** A record with the derived values that the merge compares. */
+export interface Candidate extends Coordinates {
+  record: CleanRecord;
+  source: Source;
+  name: ParsedName;
+}
+
+/** The records of one feature, most trusted first. */
+export type Cluster = [Candidate, ...Candidate[]];
+
+export function compareText(left: string, right: string): number {
+  return left < right ? -1 : Number(left > right);
+}
+
+/** A total order, so that no result depends on the order of the input. */
+export function compareCandidates(left: Candidate, right: Candidate): number {
+  return (
+    getSourceRank(left.source) - getSourceRank(right.source) ||
+    (right.record.monthlyPageviews ?? 0) - (left.record.monthlyPageviews ?? 0) ||
+    Number(left.record.track?.isApproximate ?? 0) -
+      Number(right.record.track?.isApproximate ?? 0) ||
+    compareText(left.record.id, right.record.id) ||
+    compareText(JSON.stringify(left.record), JSON.stringify(right.record))
+  );
+}
+
+function restoreCase(
+  record: CleanRecord,
+  geography: Geography,
+  dictionary: SpellingDictionary,
+): CleanRecord {
+  if (!isInCapitals(record.name) && !isInCapitals(record.commune ?? '')) return record;
+  let { name, commune } = record;
+  if (commune && isInCapitals(commune)) {
+    commune =
+      geography.communes.findByName(commune, record)?.name ??
+      convertToTitleCase(commune, [dictionary]);
+  }
+  // One short word in capitals names a museum by its acronym.
+  if (isInCapitals(name) && !(record.category === 'museum' && /^\S{3,6}$/.test(name))) {
+    name = convertToTitleCase(name, [createSpellingDictionary([commune ?? '']), dictionary]);
+  }
+  if (getSource(record) === 'baignade') name = nameBathingSite(name, commune);
+  return { ...record, name, commune };
+}
+
+/** Returns one candidate per record, most trusted first. */
+export function createCandidates(
+  records: readonly CleanRecord[],
+  geography: Geography,
+): Candidate[] {
+  const dictionary = createSpellingDictionary(
+    records
+      .flatMap(({ name, commune = '' }) => [name, commune])
+      .filter((text) => !isInCapitals(text)),
+  );
+  return records
+    .map((cleanRecord) => {
+      const record = restoreCase(cleanRecord, geography, dictionary);
+      const { lat, lon } = record;
+      return { lat, lon, record, source: getSource(record), name: parseName(record.name) };
+    })
+    .sort(compareCandidates);
+}

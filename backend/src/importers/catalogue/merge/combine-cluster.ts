@@ -1,0 +1,127 @@
+import type { PlaceCategory } from '@vadrouille/domain/places/category';
+import type { PlaceCredit } from '@vadrouille/domain/places/place';
+import { PLACE_LABELS } from '@vadrouille/domain/places/place-label';
+
+import type { Geography } from '../../../geography/create-geography';
+import type { CataloguePlace } from '../catalogue-place';
+import { groupBy } from '../group-by';
+import type { CleanRecord } from '../source-record';
+import { buildSourceUrl } from '../sources';
+import { isProse, shortenName } from '../text/clean-text';
+import { completeName } from '../text/complete-name';
+import type { FeatureKind } from '../text/vocabulary';
+import type { Candidate, Cluster } from './candidate';
+import { selectElevationM } from './select-elevation';
+
+/** When sources disagree, the category that the name's noun suggests wins if one of them gives it. */
+const CATEGORIES_BY_KIND: Partial<Record<FeatureKind, PlaceCategory>> = {
+  castle: 'castle',
+  fort: 'castle',
+  museum: 'museum',
+  house: 'museum',
+  cave: 'cave',
+  pit: 'cave',
+  lake: 'lake',
+  beach: 'beach',
+  tower: 'monument',
+  church: 'monument',
+  chapel: 'monument',
+  abbey: 'monument',
+  antiquity: 'monument',
+  lighthouse: 'monument',
+  megalith: 'monument',
+  gate: 'monument',
+  summit: 'natural_site',
+  island: 'natural_site',
+  headland: 'natural_site',
+  gorge: 'natural_site',
+};
+
+/** Otherwise the most specific category wins. */
+const CATEGORIES_BY_SPECIFICITY: readonly PlaceCategory[] = [
+  'trail',
+  'village',
+  'waterfall',
+  'cave',
+  'lake',
+  'beach',
+  'castle',
+  'museum',
+  'market',
+  'natural_site',
+  'monument',
+  'panorama',
+  'viewpoint',
+];
+
+export function selectCategory(cluster: Cluster): PlaceCategory {
+  const [{ name, record: primary }] = cluster;
+  const suggested = name.kind && CATEGORIES_BY_KIND[name.kind];
+  if (
+    suggested &&
+    primary.category !== 'village' &&
+    cluster.some(({ record }) => record.category === suggested)
+  )
+    return suggested;
+  // A source can repeat one id under several categories.
+  return (
+    CATEGORIES_BY_SPECIFICITY.find((category) =>
+      cluster.some(({ record }) => record.id === primary.id && record.category === category),
+    ) ?? primary.category
+  );
+}
+
+/** OSM positions are surveyed; the others are often rounded, or geocoded from an address. */
+function selectPosition(cluster: Cluster, category: PlaceCategory): Candidate {
+  const surveyed = cluster.filter(
+    ({ source, record }) => source === 'osm' && record.category === category,
+  );
+  return (surveyed.length === 1 && surveyed[0]) || cluster[0];
+}
+
+function selectDescription(descriptions: (string | undefined)[]): string | null {
+  return descriptions.find(isProse) ?? descriptions.find(Boolean) ?? null;
+}
+
+function listCredits(records: readonly CleanRecord[]): PlaceCredit[] {
+  return [...groupBy(records, ({ attribution }) => attribution)]
+    .filter(([attribution]) => attribution !== '')
+    .map(([attribution, [record]]) => ({ attribution, url: buildSourceUrl(record) }));
+}
+
+/** Builds a place from the best value of each field. Its notability is left at 0. */
+export function combineCluster(
+  cluster: Cluster,
+  category: PlaceCategory,
+  geography: Geography,
+): CataloguePlace {
+  const records = cluster.map(({ record }) => record);
+  const { lat, lon } = selectPosition(cluster, category);
+  const { name } = (
+    cluster.find((candidate) => !candidate.name.isGeneric || candidate.record.wikipedia) ??
+    cluster[0]
+  ).record;
+  const sourceCommune =
+    records.find(({ commune }) => commune)?.commune ??
+    (category === 'village' ? geography.communes.findByName(name, { lat, lon })?.name : undefined);
+  const areas = geography.findAreas({ lat, lon }, sourceCommune);
+
+  return {
+    sourceIds: [...new Set(records.map(({ id }) => id))],
+    name: shortenName(completeName(name, category, areas.commune)),
+    category,
+    lat,
+    lon,
+    ...areas,
+    descriptionFr: selectDescription(records.map(({ descriptionFr }) => descriptionFr)),
+    descriptionEn: selectDescription(records.map(({ descriptionEn }) => descriptionEn)),
+    elevationM: selectElevationM(cluster, { lat, lon, category }, geography),
+    labels: PLACE_LABELS.filter((label) => records.some(({ labels }) => labels?.includes(label))),
+    marketWeekdays: [
+      ...new Set(records.flatMap(({ marketWeekdays }) => marketWeekdays ?? [])),
+    ].sort(),
+    wikipediaUrl: records.find(({ wikipedia }) => wikipedia)?.wikipedia ?? null,
+    credits: listCredits(records),
+    notability: 0,
+  };
+}

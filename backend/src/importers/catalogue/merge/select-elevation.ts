@@ -1,0 +1,43 @@
+import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
+import type { PlaceCategory } from '@vadrouille/domain/places/category';
+
+import type { Geography } from '../../../geography/create-geography';
+import type { Cluster } from './candidate';
+
+/** Metres: the lowest and highest ground in France. */
+const ELEVATION_MIN_M = -10;
+const ELEVATION_MAX_M = 4811;
+
+/** Metres by which a figure may differ from a locality's at the same position. */
+const ELEVATION_TOLERANCE_M = 250;
+
+/** Steepest plausible average slope from a locality: to any feature, and to a lake. */
+const MAX_SLOPE = 0.9;
+const LAKE_MAX_SLOPE = 0.6;
+
+/** Returns the best elevation that a source gives, if plausible for the surrounding terrain. */
+export function selectElevationM(
+  cluster: Cluster,
+  place: Coordinates & { category: PlaceCategory },
+  geography: Geography,
+): number | null {
+  // Wikidata gives a village the highest point of its commune, and is often wrong elsewhere.
+  const elevationsM = [
+    ...cluster.filter(({ source }) => source !== 'wikidata'),
+    ...cluster.filter(({ source }) => source === 'wikidata' && place.category !== 'village'),
+  ]
+    .flatMap(({ record }) => record.elevationM ?? [])
+    .filter((elevationM) => elevationM >= ELEVATION_MIN_M && elevationM <= ELEVATION_MAX_M);
+  if (elevationsM.length === 0) return null;
+
+  const maxSlope = place.category === 'lake' ? LAKE_MAX_SLOPE : MAX_SLOPE;
+  const localities = geography.communes.findLocalities(place);
+  const plausibleM = elevationsM.find((elevationM) =>
+    localities.every(
+      ({ point, distanceM }) =>
+        point.elevationM === null ||
+        Math.abs(elevationM - point.elevationM) <= ELEVATION_TOLERANCE_M + maxSlope * distanceM,
+    ),
+  );
+  return plausibleM === undefined ? null : Math.round(plausibleM);
+}

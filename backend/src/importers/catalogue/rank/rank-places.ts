@@ -1,0 +1,132 @@
+import type { PlaceCategory } from '@vadrouille/domain/places/category';
+
+import type { Geography } from '../../../geography/create-geography';
+import { createPointIndex, type PointIndex } from '../../../geography/point-index';
+import type { CataloguePlace } from '../catalogue-place';
+import { groupBy } from '../group-by';
+import { type Cluster, compareText } from '../merge/candidate';
+import { isGenericWord, parseName } from '../text/parse-name';
+import { findMaximum, scoreEvidence, scorePageviews } from './score-evidence';
+
+export interface RankingEntry {
+  place: CataloguePlace;
+  cluster: Cluster;
+  hasImportedPhoto: boolean;
+}
+
+/** Inhabitants. Page views of a larger town are scaled down: most are not about visiting it. */
+const VILLAGE_MAX_POPULATION = 2500;
+
+/** The n-th most viewed place of a commune counts 1 / n^exponent of its page views. */
+const COMMUNE_DECAY_EXPONENT = 0.8;
+
+/** Categories for which no source gives popularity figures. */
+const UNMEASURED_CATEGORIES: readonly PlaceCategory[] = [
+  'trail',
+  'viewpoint',
+  'panorama',
+  'market',
+  'beach',
+];
+
+/** Notability from which a place raises its neighbours of an unmeasured category. */
+const LANDMARK_MIN_NOTABILITY = 400;
+
+/** Metres. The bonus falls linearly to half at this distance from the landmark, then to 0. */
+const LANDMARK_RADIUS_M = 2500;
+
+/** Share of the landmark's notability above the minimum: for any neighbour, and for a namesake. */
+const NEIGHBOR_SHARE = 0.25;
+const NAMESAKE_SHARE = 0.5;
+
+/** Points. Less than a precise track earns, so an approximate track never outranks one. */
+const LANDMARK_MAX_BONUS = 170;
+
+function computeVisitorPageviews({ place, cluster }: RankingEntry, geography: Geography): number {
+  const pageviews = findMaximum(cluster, 'monthlyPageviews');
+  if (place.category !== 'village') return pageviews;
+  const population = geography.communes.findByName(place.name, place)?.population ?? 0;
+  return pageviews / Math.max(1, population / VILLAGE_MAX_POPULATION);
+}
+
+/** The decay keeps one city from filling the first page, and leaves its own order unchanged. */
+function addPageviewPoints(entries: readonly RankingEntry[], geography: Geography): void {
+  const viewedPlaces = entries
+    .map((entry) => ({ place: entry.place, pageviews: computeVisitorPageviews(entry, geography) }))
+    .filter(({ pageviews }) => pageviews > 0)
+    .sort((left, right) => right.pageviews - left.pageviews);
+  const communes = groupBy(viewedPlaces, ({ place }) =>
+    place.commune === null ? place : `${place.departmentCode} ${place.commune}`,
+  );
+  for (const communePlaces of communes.values()) {
+    for (const [index, { place, pageviews }] of communePlaces.entries()) {
+      place.notability += scorePageviews(pageviews / (index + 1) ** COMMUNE_DECAY_EXPONENT);
+    }
+  }
+}
+
+interface LandmarkBonus {
+  place: CataloguePlace;
+  landmark: CataloguePlace;
+  points: number;
+}
+
+function findLandmarkBonus(
+  { place, cluster: [{ record, name }] }: RankingEntry,
+  landmarks: PointIndex<CataloguePlace>,
+): LandmarkBonus | undefined {
+  return landmarks
+    .findWithin(record.track?.center ?? place, LANDMARK_RADIUS_M)
+    .filter(({ point }) => point !== place)
+    .map(({ point: landmark, distanceM }) => {
+      const isNamesake = parseName(landmark.name).words.some(
+        (word) => !isGenericWord(word) && !word.startsWith('saint') && name.words.includes(word),
+      );
+      const share = isNamesake ? NAMESAKE_SHARE : NEIGHBOR_SHARE;
+      const proximity = 1 - distanceM / LANDMARK_RADIUS_M / 2;
+      const points = (landmark.notability - LANDMARK_MIN_NOTABILITY) * share * proximity;
+      return { place, landmark, points };
+    })
+    .sort((left, right) => right.points - left.points)[0];
+}
+
+/** The n-th place of one category beside a landmark gets 1 / n of its bonus. */
+function addLandmarkPoints(entries: readonly RankingEntry[]): void {
+  const landmarks = createPointIndex(
+    entries
+      .map(({ place }) => place)
+      .filter(({ notability }) => notability > LANDMARK_MIN_NOTABILITY),
+  );
+  const bonuses = entries
+    .filter(({ place }) => UNMEASURED_CATEGORIES.includes(place.category))
+    .filter(({ cluster }) => findMaximum(cluster, 'monthlyPageviews') === 0)
+    .flatMap((entry) => findLandmarkBonus(entry, landmarks) ?? [])
+    .sort((left, right) => right.points - left.points);
+  const groups = groupBy(
+    bonuses,
+    ({ place, landmark }) => `${place.category} ${landmark.sourceIds[0]}`,
+  );
+  for (const group of groups.values()) {
+    for (const [index, { place, points }] of group.entries()) {
+      place.notability += Math.min(points, LANDMARK_MAX_BONUS) / (index + 1);
+    }
+  }
+}
+
+/** Sets the notability of each entry's place, and returns the places, most notable first. */
+export function rankPlaces(
+  entries: readonly RankingEntry[],
+  geography: Geography,
+): CataloguePlace[] {
+  for (const { place, cluster, hasImportedPhoto } of entries) {
+    place.notability = scoreEvidence(place, cluster, hasImportedPhoto);
+  }
+  addPageviewPoints(entries, geography);
+  addLandmarkPoints(entries);
+  for (const { place } of entries) place.notability = Math.round(place.notability);
+  return entries
+    .map(({ place }) => place)
+    .sort(
+      (left, right) => right.notability - left.notability || compareText(left.name, right.name),
+    );
+}

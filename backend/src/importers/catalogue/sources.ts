@@ -1,0 +1,45 @@
+import type { SourceRecord } from './source-record';
+
+/** In order of trust for names and categories. `other` is any file with its own id prefix. */
+const SOURCES = ['wikidata', 'other', 'osm', 'museofile', 'merimee', 'baignade'] as const;
+
+export type Source = (typeof SOURCES)[number];
+
+const PAGE_URL_PREFIXES: Partial<Record<Source, string>> = {
+  wikidata: 'https://www.wikidata.org/wiki/',
+  osm: 'https://www.openstreetmap.org/',
+  museofile: 'https://pop.culture.gouv.fr/notice/museo/',
+  merimee: 'https://pop.culture.gouv.fr/notice/merimee/',
+};
+
+export function getSource({ id }: Pick<SourceRecord, 'id'>): Source {
+  const prefix = id.slice(0, Math.max(0, id.indexOf(':')));
+  return SOURCES.find((source) => source === prefix) ?? 'other';
+}
+
+/** Returns the id without its source prefix. */
+export function getLocalId({ id }: Pick<SourceRecord, 'id'>): string {
+  return id.slice(id.indexOf(':') + 1);
+}
+
+/** Returns 0 for the most trusted source. */
+export function getSourceRank(source: Source): number {
+  return SOURCES.indexOf(source);
+}
+
+/** Tests for a source that lists every feature, whether or not anyone would visit it. */
+export function isInventory(source: Source): boolean {
+  return source === 'osm' || source === 'merimee';
+}
+
+export function keepHttpUrl(url: string | undefined): string | undefined {
+  return url && /^https?:\/\//i.test(url) && URL.canParse(url) ? url : undefined;
+}
+
+/** Returns the publisher's page for the record. */
+export function buildSourceUrl(record: SourceRecord): string | null {
+  const prefix = PAGE_URL_PREFIXES[getSource(record)];
+  if (record.url) return record.url;
+  if (prefix) return prefix + encodeURI(getLocalId(record));
+  return record.osm ? `${PAGE_URL_PREFIXES.osm}${record.osm}` : null;
+}

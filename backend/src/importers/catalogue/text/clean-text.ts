@@ -1,0 +1,88 @@
+import {
+  PLACE_DESCRIPTION_MAX_LENGTH,
+  PLACE_NAME_MAX_LENGTH,
+} from '@vadrouille/domain/places/limits';
+import { compile } from 'html-to-text';
+
+import { capitalizeText } from './french-grammar';
+
+const HTML_MARKUP = /<\/?(?:p|br|div|span|em|strong|b|i|a|ul|li|h\d)\b[^<>]*>|&(?:[a-z]+|#\d+);/i;
+
+/** Characters. A longer description is prose even without a final full stop. */
+const LABEL_MAX_LENGTH = 120;
+
+const convertHtmlToText = compile({
+  wordwrap: false,
+  selectors: [
+    { selector: 'a', options: { ignoreHref: true } },
+    { selector: 'img', format: 'skip' },
+    { selector: 'ul', options: { itemPrefix: '• ' } },
+  ],
+});
+
+/** Administrative notes that registers append to a name. */
+const NAME_NOTE =
+  / ?\((?:également|ex |ancien|ruines|restes|vestiges)[^)]*\)|,? (?:actuellement|dite? aussi|aujourd'hui) .*$/gi;
+
+/** Pronunciations, footnote marks, and the empty brackets that remain in Wikipedia extracts. */
+const DESCRIPTION_NOTE =
+  / ?(?:\((?:prononc[^()]*|\/[^()]*|[ ,;]*)\)|\[(?:\d*|note \d+|réf\.[^\]]*)\])/g;
+
+/** Composes accents, unifies apostrophes and spaces, and removes control characters. */
+function normalizeCharacters(text: string): string {
+  return text
+    .normalize('NFC')
+    .replace(/[’´\u0092]/g, "'")
+    .replace(/[^\S\n]+/g, ' ')
+    .replace(/(?!\n)[\p{Cc}\p{Cs}\u00ad\u200b]/gu, '');
+}
+
+/** Cuts at the last `boundary` that keeps a fifth of `maxLength`, or else between two words. */
+function truncateText(text: string, maxLength: number, boundary: RegExp): string {
+  if (text.length <= maxLength) return text;
+  const boundaryIndex = [...text.slice(0, maxLength + 1).matchAll(boundary)].at(-1)?.index ?? 0;
+  if (boundaryIndex >= maxLength / 5) return text.slice(0, boundaryIndex).trimEnd();
+  return `${text.slice(0, maxLength - 1).replace(/ \S{0,30}$|\p{Cs}$/u, '')}…`;
+}
+
+/** Also restores the article that registers move to the end: "Mans (Le)" gives "Le Mans". */
+export function cleanName(rawName: string): string {
+  const name = normalizeCharacters(rawName.replaceAll('\n', ' '))
+    .trim()
+    .replace(NAME_NOTE, '')
+    .replace(/^(.+) \((les?|la|l')\)$/i, '$2 $1')
+    .replace(/\b([dl]') /gi, '$1')
+    .replace(/^"([^"]*)"$/, '$1')
+    .replace(/" ([^"]+) "/g, '"$1"')
+    .replace(/^[ ,;:-]+|[ ,;:-]{1,5}$/g, '');
+  return capitalizeText(name);
+}
+
+/** Fits a name to the length limit by dropping parentheses first, then trailing clauses. */
+export function shortenName(name: string): string {
+  if (name.length <= PLACE_NAME_MAX_LENGTH) return name;
+  const clauseBoundary = /, | [-–:/] |\. | (?:et|ou|avec|dite?) /g;
+  return truncateText(
+    name.replace(/(?<=.{3}) \([^()]*\)/g, ''),
+    PLACE_NAME_MAX_LENGTH,
+    clauseBoundary,
+  );
+}
+
+/** Returns plain text within the length limit, cut after a sentence, or undefined for no text. */
+export function cleanDescription(rawText: string | undefined): string | undefined {
+  if (!rawText) return undefined;
+  const text = normalizeCharacters(HTML_MARKUP.test(rawText) ? convertHtmlToText(rawText) : rawText)
+    .replace(DESCRIPTION_NOTE, '')
+    .replace(/ (?=[,)]|\.(?:\s|$))/g, '')
+    .replace(/ ?\n\s*/g, '\n\n')
+    .trim();
+  if (!/\p{L}{2}/u.test(text)) return undefined;
+  return capitalizeText(truncateText(text, PLACE_DESCRIPTION_MAX_LENGTH, /(?<=[.!?])\s/g));
+}
+
+/** Tells a description in sentences from a database label, such as "Montagne française". */
+export function isProse(description: string | null | undefined): boolean {
+  if (!description) return false;
+  return description.length > LABEL_MAX_LENGTH || /\S \S.*[.!?]$/.test(description);
+}

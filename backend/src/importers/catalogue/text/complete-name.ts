@@ -1,0 +1,43 @@
+import type { PlaceCategory } from '@vadrouille/domain/places/category';
+import { normalizeSearchText } from '@vadrouille/domain/search/normalize-search-text';
+
+import { appendComplement, capitalizeText } from './french-grammar';
+import { parseName } from './parse-name';
+
+const BATHING_NOUN =
+  /\b(?:plages?|plagette|lacs?|etangs?|plan d eau|baignade|calanque|crique|anse|base|bains?|piscine|baie)\b/;
+
+/** Nouns that only a sight opens with: "Le Puy" or "La Tour" alone can be a proper name. */
+const PROPER_NAME_CATEGORIES: ReadonlySet<PlaceCategory> = new Set(['village', 'natural_site']);
+
+/** Turns the label of a water sampling point ("Nice - Opéra") into a name ("Plage Opéra"). */
+export function nameBathingSite(label: string, commune = ''): string {
+  const [prefix = '', ...clauses] = label.split(' - ');
+  const isCommunePrefix = normalizeSearchText(commune).includes(normalizeSearchText(prefix));
+  const name = isCommunePrefix && clauses.length > 0 ? capitalizeText(clauses.join(' - ')) : label;
+
+  if (BATHING_NOUN.test(normalizeSearchText(name))) return name;
+  if (normalizeSearchText(name) === normalizeSearchText(commune)) {
+    return appendComplement('Plage', commune);
+  }
+  if (/^L(?:a |')/.test(name)) return `Plage de l${name.slice(1)}`;
+  return /^(?:Les?|Du|Des?) /.test(name) ? appendComplement('Plage', name) : `Plage ${name}`;
+}
+
+/** Adds the commune to a generic name: "Château" gives "Château d'Ancy". */
+export function completeName(
+  name: string,
+  category: PlaceCategory,
+  commune: string | null,
+): string {
+  if (commune === null || PROPER_NAME_CATEGORIES.has(category)) return name;
+  const { normalized, kind, isGeneric } = parseName(name);
+
+  // Mappers often give a market the name of its square.
+  if (category === 'market' && kind === 'square') {
+    const marketName = appendComplement('Marché', commune);
+    return isGeneric ? marketName : `${marketName} (${name})`;
+  }
+  if (!isGeneric || ` ${normalized} `.includes(` ${normalizeSearchText(commune)} `)) return name;
+  return appendComplement(capitalizeText(name.replace(/^(?:Les? |La |L')/, '')), commune);
+}
