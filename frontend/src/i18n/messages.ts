@@ -1,4 +1,10 @@
 import { common } from './areas/common';
+import { ads } from './areas/ads';
+import { explore } from './areas/explore';
+import { filters } from './areas/filters';
+import { location } from './areas/location';
+import { places } from './areas/places';
+import { profile } from './areas/profile';
 import { checklists } from './areas/checklists';
 import { favorites } from './areas/favorites';
 import { photos } from './areas/photos';
@@ -8,9 +14,15 @@ import { plan } from './areas/plan';
 /** Every area of the app. Each key is an i18next namespace. */
 export const messages = {
   common,
+  ads,
+  explore,
+  filters,
+  location,
+  places,
   checklists,
   favorites,
   photos,
   placeDetail,
   plan,
+  profile,
 };

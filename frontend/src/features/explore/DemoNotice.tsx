@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { useCatalogueInfo } from '@/services/api/useCatalogueInfo';
+import { spacing } from '@/theme/metrics';
+
+export function DemoNotice(): ReactElement | null {
+  const { t } = useTranslation('explore');
+  const { data: catalogue } = useCatalogueInfo();
+  if (!catalogue?.isDemo) return null;
+  return (
+    <View style={styles.notice}>
+      <Icon name="info-outline" color="textSecondary" size={16} />
+      <Text variant="caption" color="textSecondary" style={styles.text}>
+        {t('demoNotice', { count: catalogue.placeCount })}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginTop: spacing.xs,
+    paddingHorizontal: spacing.lg,
+  },
+  text: { flex: 1 },
+});

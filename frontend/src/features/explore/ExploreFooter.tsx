@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '@/components/ui/Banner';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { clearFilters } from '@/features/filters/filtersStore';
+import { hasActiveFilters } from '@/features/filters/resolveSearch';
+import { useResolvedSearch } from '@/features/filters/useResolvedSearch';
+import { PlaceCardSkeleton } from '@/features/places/PlaceCardSkeleton';
+import { spacing } from '@/theme/metrics';
+
+import type { PlaceSearch } from './usePlaceSearch';
+
+const FIRST_PAGE_SKELETON_COUNT = 4;
+
+function SkeletonList({ cardCount }: { cardCount: number }): ReactElement {
+  const { t } = useTranslation('explore');
+  return (
+    <View accessible role="progressbar" aria-label={t('loading')} style={styles.skeletonList}>
+      {Array.from({ length: cardCount }, (_, index) => (
+        <PlaceCardSkeleton key={index} />
+      ))}
+    </View>
+  );
+}
+
+/** What follows the rows, or replaces them: the loading, empty and error states. */
+export function ExploreFooter({ results }: { results: PlaceSearch }): ReactElement | null {
+  const { t } = useTranslation(['explore', 'common']);
+  const search = useResolvedSearch();
+  const retryLabel = t('common:actions.retry');
+  const retrySearch = (): void => void results.refreshResults();
+
+  if (results.isNextPageError) {
+    return (
+      <Banner
+        tone="warning"
+        message={t('nextPageFailed')}
+        action={{ label: retryLabel, onPress: results.loadNextPage }}
+      />
+    );
+  }
+  if (results.rows.length > 0) return results.hasNextPage ? <SkeletonList cardCount={1} /> : null;
+  if (results.isSearching) return <SkeletonList cardCount={FIRST_PAGE_SKELETON_COUNT} />;
+  if (results.error) return <ErrorState error={results.error} onRetry={retrySearch} />;
+  if (hasActiveFilters(search)) {
+    return (
+      <EmptyState
+        icon="search-off"
+        title={t('noMatch.title')}
+        message={t('noMatch.message')}
+        action={{ label: t('noMatch.action'), onPress: clearFilters }}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="explore"
+      title={t('emptyCatalogue.title')}
+      message={t('emptyCatalogue.message')}
+      action={{ label: retryLabel, onPress: retrySearch }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ skeletonList: { gap: spacing.md } });

@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Banner } from '@/components/ui/Banner';
+import { Text } from '@/components/ui/Text';
+import { AreaChips } from '@/features/filters/AreaChips';
+import { CategoryChips } from '@/features/filters/CategoryChips';
+import { FilterButton } from '@/features/filters/FilterButton';
+import { FilterSheet } from '@/features/filters/FilterSheet';
+import { updateFilters, useFiltersStore } from '@/features/filters/filtersStore';
+import { countAreaFilters } from '@/features/filters/resolveSearch';
+import { SearchField } from '@/features/filters/SearchField';
+import { SortButton } from '@/features/filters/SortButton';
+import { useFilterSheet } from '@/features/filters/useFilterSheet';
+import { useResolvedSearch } from '@/features/filters/useResolvedSearch';
+import { LocationBanner } from '@/features/location/LocationBanner';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { spacing } from '@/theme/metrics';
+
+import { DemoNotice } from './DemoNotice';
+import { ExploreHero, HERO_OVERLAP } from './ExploreHero';
+import { RegionCards } from './RegionCards';
+import type { PlaceSearch } from './usePlaceSearch';
+
+export function ExploreHeader({ results }: { results: PlaceSearch }): ReactElement {
+  const { t } = useTranslation(['explore', 'common']);
+  const styles = useStyles();
+  const text = useFiltersStore((filters) => filters.text);
+  const search = useResolvedSearch();
+  const filterSheet = useFilterSheet();
+  // Region cards suggest where to start; once there is an area or a text, results come first.
+  const hasRegionCards = search.text === '' && countAreaFilters(search) === 0;
+
+  return (
+    <View style={styles.header}>
+      <View>
+        <ExploreHero />
+        <SearchField
+          label={t('search.label')}
+          placeholder={t('search.placeholder')}
+          value={text}
+          onSearch={(searchText) => updateFilters({ text: searchText })}
+          isLoading={results.isSearching && results.rows.length > 0}
+          trailing={<FilterButton onPress={filterSheet.openFilters} />}
+          style={styles.searchField}
+        />
+      </View>
+      <View>
+        <CategoryChips />
+        <View style={styles.toolbar}>
+          <SortButton />
+          <AreaChips />
+        </View>
+      </View>
+      {!search.town && (
+        <LocationBanner onChooseTown={filterSheet.openTownSearch} style={styles.inset} />
+      )}
+      {hasRegionCards && <RegionCards />}
+      <DemoNotice />
+      {results.correctedQuery !== undefined && (
+        <Text aria-live="polite" color="textSecondary" style={styles.inset}>
+          {t('search.corrected', { query: results.correctedQuery })}
+        </Text>
+      )}
+      {results.isRefreshError && results.rows.length > 0 && (
+        <Banner
+          tone="warning"
+          message={t('refreshFailed')}
+          action={{
+            label: t('common:actions.retry'),
+            onPress: () => void results.refreshResults(),
+          }}
+          style={styles.inset}
+        />
+      )}
+      <FilterSheet state={filterSheet} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  header: { gap: spacing.sm, paddingBottom: spacing.md },
+  searchField: {
+    ...shadows.raised,
+    marginTop: -HERO_OVERLAP,
+    marginHorizontal: spacing.lg,
+    borderColor: colors.border,
+  },
+  toolbar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+  },
+  inset: { marginHorizontal: spacing.lg },
+}));

@@ -1,0 +1,103 @@
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useIsFocused, useScrollToTop } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, RefreshControl, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Screen } from '@/components/ui/Screen';
+import { useFilterRouteParams } from '@/features/filters/useFilterRouteParams';
+import { PlaceCard } from '@/features/places/PlaceCard';
+import { useServices } from '@/services/ServicesContext';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { spacing } from '@/theme/metrics';
+import { useTheme } from '@/theme/useTheme';
+
+import { ExploreFooter } from './ExploreFooter';
+import { ExploreHeader } from './ExploreHeader';
+import { HERO_HEIGHT } from './ExploreHero';
+import type { ExploreRow } from './exploreRows';
+import { usePlaceSearch } from './usePlaceSearch';
+
+/** Distance from the end of the list, in screen heights, at which the next page is requested. */
+const NEXT_PAGE_THRESHOLD = 1;
+/** Scroll offset in points from which the hero's text would run under the status bar. */
+const STATUS_BAR_BACKDROP_OFFSET = HERO_HEIGHT / 3;
+
+function ExploreListItem({ row }: { row: ExploreRow }): ReactElement {
+  const { AdSlot } = useServices();
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      {row.type === 'ad' ? <AdSlot slotIndex={row.slotIndex} /> : <PlaceCard place={row.place} />}
+    </View>
+  );
+}
+
+function renderRow({ item }: ListRenderItemInfo<ExploreRow>): ReactElement {
+  return <ExploreListItem row={item} />;
+}
+
+export function ExploreScreen(): ReactElement {
+  const { t } = useTranslation('common');
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const listRef = useRef<FlashListRef<ExploreRow>>(null);
+  const [isScrolled, setIsScrolled] = useState(false);
+  const results = usePlaceSearch();
+  useFilterRouteParams();
+  useScrollToTop(listRef);
+
+  return (
+    <Screen title={t('tabs.explore')} edges={[]}>
+      <FlashList
+        ref={listRef}
+        testID="explore-list"
+        data={results.rows}
+        renderItem={renderRow}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.type}
+        // Elements and not components, so that a new result does not remount the search field.
+        ListHeaderComponent={<ExploreHeader results={results} />}
+        ListFooterComponent={<ExploreFooter results={results} />}
+        ListFooterComponentStyle={styles.row}
+        onEndReached={results.isNextPageError ? undefined : results.loadNextPage}
+        onEndReachedThreshold={NEXT_PAGE_THRESHOLD}
+        // By default the list follows a visible card to its index in the next search's results.
+        maintainVisibleContentPosition={{ disabled: true }}
+        // On the web, on-drag blurs the field on any scroll, including one caused by new results.
+        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+        keyboardShouldPersistTaps="handled"
+        onScroll={({ nativeEvent }) =>
+          setIsScrolled(nativeEvent.contentOffset.y > STATUS_BAR_BACKDROP_OFFSET)
+        }
+        refreshControl={
+          <RefreshControl
+            refreshing={results.isRefreshing}
+            onRefresh={() => void results.refreshResults()}
+            progressViewOffset={top}
+            tintColor={colors.primary}
+            colors={[colors.primary]}
+            progressBackgroundColor={colors.surface}
+          />
+        }
+      />
+      {isScrolled && <View style={[styles.statusBarBackdrop, { height: top }]} />}
+      {isFocused && !isScrolled && <StatusBar style="light" />}
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  statusBarBackdrop: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    left: 0,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,0 +1,87 @@
+import {
+  infiniteQueryOptions,
+  keepPreviousData,
+  useInfiniteQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { placePageSchema } from '@vadrouille/domain/places/place-query';
+import { useMemo, useState } from 'react';
+
+import { buildPlaceQueryParams } from '@/features/filters/placeQueryParams';
+import { useResolvedSearch } from '@/features/filters/useResolvedSearch';
+import { useUserLocation } from '@/features/location/useUserLocation';
+import { useApi } from '@/services/api/useApi';
+
+import { buildExploreRows, type ExploreRow } from './exploreRows';
+
+export interface PlaceSearch {
+  /** The previous search's rows stay until the current one answers. */
+  rows: ExploreRow[];
+  correctedQuery: string | undefined;
+  /** True until the first page of the current filters has loaded or failed. */
+  isSearching: boolean;
+  isRefreshing: boolean;
+  hasNextPage: boolean;
+  error: Error | null;
+  isNextPageError: boolean;
+  /** True when the rows are shown from the cache because reloading them failed. */
+  isRefreshError: boolean;
+  loadNextPage: () => void;
+  refreshResults: () => Promise<void>;
+}
+
+export function usePlaceSearch(): PlaceSearch {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const search = useResolvedSearch();
+  const location = useUserLocation();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const params = buildPlaceQueryParams(search);
+
+  const options = infiniteQueryOptions({
+    queryKey: ['places', 'list', params],
+    queryFn: ({ pageParam, signal }) =>
+      api.get('/places', placePageSchema, { params: { ...params, cursor: pageParam }, signal }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor ?? undefined,
+  });
+  const query = useInfiniteQuery({
+    ...options,
+    enabled: !search.isAwaitingPosition,
+    placeholderData: keepPreviousData,
+    // A refetch requests every loaded page again, and could reorder the list being read.
+    refetchOnWindowFocus: false,
+  });
+
+  const pages = query.data?.pages;
+  const rows = useMemo(
+    () => buildExploreRows(pages?.flatMap((page) => page.items) ?? [], search.origin),
+    [pages, search.origin],
+  );
+  const isSearching = query.isPending || query.isPlaceholderData || search.isAwaitingPosition;
+
+  function loadNextPage(): void {
+    if (query.hasNextPage && !isSearching && !query.isFetchingNextPage) void query.fetchNextPage();
+  }
+
+  async function refreshResults(): Promise<void> {
+    setIsRefreshing(true);
+    if (location.status === 'located') void location.requestLocation();
+    // The list is at its top, so one page is enough. A failure keeps all the loaded pages.
+    await queryClient.prefetchInfiniteQuery({ ...options, pages: 1, staleTime: 0 });
+    setIsRefreshing(false);
+  }
+
+  return {
+    rows,
+    correctedQuery: pages?.[0]?.correctedQuery,
+    isSearching,
+    isRefreshing,
+    hasNextPage: query.hasNextPage,
+    error: query.error,
+    isNextPageError: query.isFetchNextPageError && !query.isFetching,
+    isRefreshError: query.isRefetchError && !query.isFetching,
+    loadNextPage,
+    refreshResults,
+  };
+}

@@ -1,0 +1,59 @@
+import type { Town } from '@vadrouille/domain/towns/town';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { usePreferences } from '@/services/preferences';
+import { spacing } from '@/theme/metrics';
+
+import { AreaFilters } from './AreaFilters';
+import { clearAreaFilters, selectTown } from './filtersStore';
+import { RADIUS_OPTIONS } from './radiusOptions';
+import { TownSearch } from './TownSearch';
+import type { FilterSheetState } from './useFilterSheet';
+
+/** Each choice applies at once, so closing the sheet never discards one. */
+export function FilterSheet({ state }: { state: FilterSheetState }): ReactElement {
+  const { t } = useTranslation(['filters', 'location']);
+  const { townRadiusKm } = RADIUS_OPTIONS[usePreferences().units];
+
+  function handleTownSelect(town: Town): void {
+    selectTown(town, townRadiusKm);
+    state.closePage();
+  }
+
+  if (state.page === 'town') {
+    return (
+      <Sheet visible={state.isVisible} title={t('location:chooseTown')} onClose={state.closePage}>
+        <TownSearch onSelect={handleTownSelect} />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet
+      visible={state.isVisible}
+      title={t('title')}
+      onClose={state.closePage}
+      footer={
+        <View style={styles.footer}>
+          <Button
+            variant="secondary"
+            label={t('reset')}
+            onPress={clearAreaFilters}
+            style={styles.button}
+          />
+          <Button label={t('showPlaces')} onPress={state.closePage} style={styles.button} />
+        </View>
+      }
+    >
+      <AreaFilters onChooseTown={state.openTownSearch} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1 },
+});

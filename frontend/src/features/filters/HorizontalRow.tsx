@@ -1,0 +1,31 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+
+import { MAX_CONTENT_WIDTH, spacing } from '@/theme/metrics';
+
+interface HorizontalRowProps {
+  label: string;
+  children: ReactNode;
+}
+
+/** A labelled row of controls that scrolls sideways, from one screen edge to the other. */
+export function HorizontalRow({ label, children }: HorizontalRowProps): ReactElement {
+  // A desktop mouse cannot swipe, so it needs the scrollbar.
+  const isWideWindow = useWindowDimensions().width > MAX_CONTENT_WIDTH;
+  return (
+    <ScrollView
+      horizontal
+      role="group"
+      aria-label={label}
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={isWideWindow}
+      contentContainerStyle={styles.content}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+});

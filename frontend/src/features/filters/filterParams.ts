@@ -1,0 +1,51 @@
+import { formatPointQuery, pointQuerySchema } from '@vadrouille/domain/geo/geo-query';
+import { PLACE_CATEGORIES } from '@vadrouille/domain/places/category';
+import { SEARCH_RADIUS_MAX_KM, SEARCH_TEXT_MAX_LENGTH } from '@vadrouille/domain/places/limits';
+import { placeSortSchema } from '@vadrouille/domain/places/place-query';
+import { travelRegionIdSchema } from '@vadrouille/domain/places/travel-regions';
+import { z } from 'zod';
+
+import type { PlaceFilters } from './placeFilters';
+
+const searchTextSchema = z.string().max(SEARCH_TEXT_MAX_LENGTH);
+
+// A URL can be edited or outdated: an invalid parameter is dropped and the others still apply.
+const filterParamsSchema = z.object({
+  q: searchTextSchema.catch(''),
+  category: z.string().catch(''),
+  region: travelRegionIdSchema.nullable().catch(null),
+  town: searchTextSchema.catch(''),
+  near: pointQuerySchema.nullable().catch(null),
+  radiusKm: z.coerce.number().positive().max(SEARCH_RADIUS_MAX_KM).nullable().catch(null),
+  sort: placeSortSchema.nullable().catch(null),
+});
+
+/** Route parameters. `undefined` removes a parameter from the URL. */
+export type FilterParams = Record<keyof typeof filterParamsSchema.shape, string | undefined>;
+
+export function parseFilterParams(params: Record<string, unknown>): PlaceFilters {
+  const { q, category, region, town, near, radiusKm, sort } = filterParamsSchema.parse(params);
+  const categoryNames = category.split(',');
+  return {
+    text: q,
+    categories: PLACE_CATEGORIES.filter((name) => categoryNames.includes(name)),
+    regionId: region,
+    town: town && near ? { name: town, ...near } : null,
+    radiusKm,
+    sort,
+  };
+}
+
+/** `near` is only ever a town's position, so a shared URL does not disclose the user's. */
+export function formatFilterParams(filters: PlaceFilters): FilterParams {
+  const { text, categories, regionId, town, radiusKm, sort } = filters;
+  return {
+    q: text || undefined,
+    category: categories.join(',') || undefined,
+    region: regionId ?? undefined,
+    town: town?.name,
+    near: town ? formatPointQuery(town) : undefined,
+    radiusKm: radiusKm?.toString(),
+    sort: sort ?? undefined,
+  };
+}

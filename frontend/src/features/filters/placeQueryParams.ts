@@ -1,0 +1,21 @@
+import { formatPointQuery } from '@vadrouille/domain/geo/geo-query';
+import type { placeQuerySchema } from '@vadrouille/domain/places/place-query';
+import type { z } from 'zod';
+
+import type { ResolvedSearch } from './resolveSearch';
+
+export type PlaceQueryParams = z.input<typeof placeQuerySchema>;
+
+/** Builds the parameters of `GET /places`. The origin is sent only when it changes the result. */
+export function buildPlaceQueryParams(search: ResolvedSearch): PlaceQueryParams {
+  const { text, categories, regionId, origin, radiusKm, sort } = search;
+  const needsOrigin = sort === 'distance' || radiusKm !== null;
+  return {
+    q: text || undefined,
+    category: categories.join(',') || undefined,
+    region: regionId ?? undefined,
+    near: origin && needsOrigin ? formatPointQuery(origin) : undefined,
+    radiusKm: radiusKm ?? undefined,
+    sort,
+  };
+}

@@ -1,0 +1,22 @@
+import { convertMilesToKm } from '@vadrouille/domain/units/conversions';
+import type { UnitSystem } from '@vadrouille/domain/units/unit-system';
+
+interface RadiusOptions {
+  radiiKm: readonly number[];
+  /** Applied when a town is chosen without a radius: about half an hour's drive. */
+  townRadiusKm: number;
+}
+
+/** Rounds to 100 m, which keeps the URL short. */
+function convertRadiusToKm(radiusMiles: number): number {
+  return Number(convertMilesToKm(radiusMiles).toFixed(1));
+}
+
+/** The radii of the filter sheet. Each is a round number in its own unit system. */
+export const RADIUS_OPTIONS: Record<UnitSystem, RadiusOptions> = {
+  metric: { radiiKm: [5, 10, 25, 50, 100, 200], townRadiusKm: 25 },
+  imperial: {
+    radiiKm: [3, 5, 15, 30, 60, 120].map(convertRadiusToKm),
+    townRadiusKm: convertRadiusToKm(15),
+  },
+};

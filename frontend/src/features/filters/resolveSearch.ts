@@ -1,0 +1,48 @@
+import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
+import type { PlaceSort } from '@vadrouille/domain/places/place-query';
+
+import type { UserLocation } from '@/features/location/useUserLocation';
+
+import type { PlaceFilters } from './placeFilters';
+
+/** The filters as they apply: without an origin, there is no radius and no order by distance. */
+export interface ResolvedSearch extends PlaceFilters {
+  sort: PlaceSort;
+  /** The chosen town, or else the user's position. */
+  origin: Coordinates | null;
+  /** True while the filters need the user's position and it is still being read. */
+  isAwaitingPosition: boolean;
+  /** False when there is no origin and a permission prompt cannot provide one. */
+  canUseDistance: boolean;
+}
+
+export function resolveSearch(
+  filters: PlaceFilters,
+  { status, coordinates }: Pick<UserLocation, 'status' | 'coordinates'>,
+): ResolvedSearch {
+  const text = filters.text.trim();
+  const origin = filters.town ?? coordinates;
+  const needsOrigin = filters.sort === 'distance' || filters.radiusKm !== null;
+
+  let sort: PlaceSort = text ? 'relevance' : 'popularity';
+  if (filters.sort === 'popularity' || (filters.sort === 'distance' && origin)) sort = filters.sort;
+
+  return {
+    ...filters,
+    text,
+    sort,
+    origin,
+    radiusKm: origin ? filters.radiusKm : null,
+    isAwaitingPosition: needsOrigin && !origin && (status === 'checking' || status === 'locating'),
+    canUseDistance: origin !== null || (status !== 'denied' && status !== 'unavailable'),
+  };
+}
+
+/** Counts the filters that restrict the area or move its origin. */
+export function countAreaFilters({ regionId, town, radiusKm }: ResolvedSearch): number {
+  return [regionId, town, radiusKm].filter((value) => value !== null).length;
+}
+
+export function hasActiveFilters(search: ResolvedSearch): boolean {
+  return search.text !== '' || search.categories.length > 0 || countAreaFilters(search) > 0;
+}

@@ -1,0 +1,66 @@
+import type { PlaceSummary } from '@vadrouille/domain/places/place';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { PressableScale } from '@/components/ui/PressableScale';
+import { Text } from '@/components/ui/Text';
+import { FavoriteButton } from '@/features/favorites/FavoriteButton';
+
+import { CategoryBadge } from './CategoryBadge';
+import { PlaceImage } from './PlaceImage';
+import { formatPlaceLocality } from './placeLocality';
+import { usePlaceCardStyles } from './usePlaceCardStyles';
+import { usePlaceFacts } from './usePlaceFacts';
+
+export function PlaceCard({ place }: { place: PlaceSummary }): ReactElement {
+  const { t } = useTranslation('common');
+  const styles = usePlaceCardStyles();
+  const facts = usePlaceFacts(place);
+  const locality = formatPlaceLocality(place);
+  const labelParts = [
+    place.name,
+    t(`category.${place.category}`),
+    locality,
+    ...facts.map((fact) => fact.accessibilityLabel),
+  ];
+
+  return (
+    <View testID="place-card">
+      <PressableScale
+        aria-label={labelParts.filter(Boolean).join(', ')}
+        onPress={() => router.push({ pathname: '/place/[id]', params: { id: place.id } })}
+        style={styles.card}
+      >
+        <PlaceImage place={place} style={styles.image} />
+        <View style={styles.body}>
+          <View style={styles.badgeRow}>
+            <CategoryBadge category={place.category} />
+          </View>
+          <Text variant="subtitle" numberOfLines={3}>
+            {place.name}
+          </Text>
+          {locality !== '' && (
+            <Text variant="caption" color="textSecondary" numberOfLines={2}>
+              {locality}
+            </Text>
+          )}
+          <View style={styles.facts}>
+            {facts.map(({ icon, iconColor, text }) => (
+              <View key={icon} style={styles.fact}>
+                <Icon name={icon} color={iconColor} size={15} />
+                <Text variant="label">{text}</Text>
+              </View>
+            ))}
+          </View>
+        </View>
+      </PressableScale>
+      {/* A sibling of the card, since screen readers cannot reach a button inside a button. */}
+      <View style={styles.favoriteButton}>
+        <FavoriteButton place={place} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,36 @@
+import type { PlaceSummary } from '@vadrouille/domain/places/place';
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { CategoryIllustration } from '@/components/illustrations/CategoryIllustration';
+import { useApi } from '@/services/api/useApi';
+
+const FADE_DURATION_MS = 150;
+
+interface PlaceImageProps {
+  place: Pick<PlaceSummary, 'id' | 'category' | 'thumbnailUrl'>;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The photo covers the illustration, which therefore shows while it loads or if it fails. */
+export function PlaceImage({ place, style }: PlaceImageProps): ReactElement {
+  const { resolveApiUrl } = useApi();
+  return (
+    <View aria-hidden style={[styles.container, style]}>
+      <CategoryIllustration category={place.category} seed={place.id} />
+      {place.thumbnailUrl !== null && (
+        <Image
+          accessibilityLabel=""
+          source={{ uri: resolveApiUrl(place.thumbnailUrl) }}
+          recyclingKey={place.id}
+          contentFit="cover"
+          transition={FADE_DURATION_MS}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { overflow: 'hidden' } });

@@ -1,0 +1,22 @@
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { radii, spacing } from '@/theme/metrics';
+
+/** Shared by the card and its skeleton, so that the list does not shift when it loads. */
+export const usePlaceCardStyles = createThemedStyles(({ colors, shadows }) => ({
+  card: {
+    ...shadows.card,
+    flexDirection: 'row',
+    minHeight: 112,
+    overflow: 'hidden',
+    borderRadius: radii.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  image: { width: '30%', maxWidth: 160 },
+  body: { flex: 1, justifyContent: 'center', gap: spacing.xxs, padding: spacing.md },
+  badgeRow: { flexDirection: 'row', marginBottom: spacing.xxs, paddingRight: spacing.xxl },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  fact: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  favoriteButton: { position: 'absolute', top: spacing.xxs, right: spacing.xxs },
+}));

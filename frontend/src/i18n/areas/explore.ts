@@ -1,0 +1,55 @@
+import { defineMessages } from '../defineMessages';
+
+export const explore = defineMessages({
+  en: {
+    greeting: {
+      morning: 'Good morning',
+      afternoon: 'Good afternoon',
+      evening: 'Good evening',
+      night: 'Good evening',
+    },
+    headline: 'Where to next?',
+    search: {
+      label: 'Search places',
+      placeholder: 'Waterfall, castle, town…',
+      corrected: 'Showing results for “{{query}}”',
+    },
+    loading: 'Loading places',
+    demoNotice_one: 'Demo data: a sample of {{count, number}} place',
+    demoNotice_other: 'Demo data: a sample of {{count, number}} places',
+    noMatch: {
+      title: 'No places found',
+      message: 'Try another spelling, a wider area or fewer filters.',
+      action: 'Clear filters',
+    },
+    emptyCatalogue: {
+      title: 'No places yet',
+      message: 'The catalogue is still empty. Please come back a little later.',
+    },
+    nextPageFailed: 'More places couldn’t be loaded.',
+    refreshFailed: 'This list couldn’t be refreshed and may be out of date.',
+  },
+  fr: {
+    greeting: { morning: 'Bonjour', afternoon: 'Bonjour', evening: 'Bonsoir', night: 'Bonsoir' },
+    headline: 'On part où\u00A0?',
+    search: {
+      label: 'Rechercher un lieu',
+      placeholder: 'Cascade, château, ville…',
+      corrected: 'Résultats pour «\u00A0{{query}}\u00A0»',
+    },
+    loading: 'Chargement des lieux',
+    demoNotice_one: 'Données de démo\u00A0: un échantillon de {{count, number}} lieu',
+    demoNotice_other: 'Données de démo\u00A0: un échantillon de {{count, number}} lieux',
+    noMatch: {
+      title: 'Aucun lieu trouvé',
+      message: 'Essayez une autre orthographe, une zone plus large ou moins de filtres.',
+      action: 'Effacer les filtres',
+    },
+    emptyCatalogue: {
+      title: 'Pas encore de lieux',
+      message: 'Le catalogue est encore vide. Revenez un peu plus tard.',
+    },
+    nextPageFailed: 'Impossible de charger la suite.',
+    refreshFailed: 'Cette liste n’a pas pu être actualisée et n’est peut-être plus à jour.',
+  },
+});
