@@ -28,3 +28,7 @@ export function toSavedPlace(place: SavedPlace): SavedPlace {
 export function toPlaceSummary(place: SavedPlace): PlaceSummary {
   return { ...place, ratingAvg: null, ratingCount: 0, popularity: 0 };
 }
+
+export function isSameSavedPlace(left: SavedPlace, right: SavedPlace): boolean {
+  return savedPlaceSchema.keyof().options.every((field) => left[field] === right[field]);
+}

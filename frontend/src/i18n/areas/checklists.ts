@@ -78,7 +78,7 @@ export const checklists = defineMessages({
       identity_document: 'Pièce d’identité',
       phone_charger: 'Chargeur de téléphone',
     },
-    addToPlan: 'Ajouter à mes sorties',
+    addToPlan: 'Préparer ma sortie',
     view: 'Voir la liste',
     created_one: 'Liste créée avec {{count}} élément',
     created_other: 'Liste créée avec {{count}} éléments',
@@ -91,7 +91,7 @@ export const checklists = defineMessages({
     },
     empty: {
       title: 'Pas encore de liste',
-      message: 'Ouvrez un lieu et touchez « Ajouter à mes sorties » pour savoir quoi emporter.',
+      message: 'Ouvrez un lieu et touchez « Préparer ma sortie » pour savoir quoi emporter.',
     },
     create: { title: 'Nouvelle liste', submit: 'Créer' },
     edit: {

@@ -7,7 +7,6 @@ export const photos = defineMessages({
     position: 'Photo {{position}} of {{total}}',
     previous: 'Previous photo',
     next: 'Next photo',
-    viewOriginal: 'View original',
     empty: {
       title: 'No photos yet',
       message: 'This place has no photo so far.',
@@ -20,7 +19,6 @@ export const photos = defineMessages({
     position: 'Photo {{position}} sur {{total}}',
     previous: 'Photo précédente',
     next: 'Photo suivante',
-    viewOriginal: 'Voir l’original',
     empty: {
       title: 'Pas encore de photo',
       message: 'Ce lieu n’a aucune photo pour le moment.',

@@ -2,10 +2,7 @@ import { defineMessages } from '../defineMessages';
 
 export const placeDetail = defineMessages({
   en: {
-    facts: {
-      elevation: 'alt. {{elevation}}',
-      distance: '{{distance}} away',
-    },
+    elevation: 'alt. {{elevation}}',
     share: {
       action: 'Share',
       copied: 'Link copied',
@@ -73,10 +70,7 @@ export const placeDetail = defineMessages({
     },
   },
   fr: {
-    facts: {
-      elevation: 'alt. {{elevation}}',
-      distance: 'à {{distance}}',
-    },
+    elevation: 'alt. {{elevation}}',
     share: {
       action: 'Partager',
       copied: 'Lien copié',

@@ -1,0 +1,68 @@
+import type { Checklist } from '@vadrouille/domain/checklists/checklist';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { PressableScale } from '@/components/ui/PressableScale';
+import { Text } from '@/components/ui/Text';
+import { PlaceImage } from '@/features/places/PlaceImage';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { radii, spacing } from '@/theme/metrics';
+
+/** Points. */
+const THUMBNAIL_SIZE = 52;
+
+interface ChecklistHeadingProps {
+  checklist: Checklist;
+  subtitle: string;
+}
+
+/** The picture and title of a checklist, which link to its place when it has one. */
+export function ChecklistHeading({ checklist, subtitle }: ChecklistHeadingProps): ReactElement {
+  const { t } = useTranslation('checklists');
+  const styles = useStyles();
+  const { place, title } = checklist;
+  const titles = (
+    <View style={styles.titles}>
+      <Text variant="subtitle">{title}</Text>
+      <Text variant="caption" color="textSecondary">
+        {subtitle}
+      </Text>
+    </View>
+  );
+
+  if (!place) {
+    return (
+      <View style={styles.row}>
+        <View style={[styles.thumbnail, styles.iconTile]}>
+          <Icon name="backpack" size={26} color="primary" />
+        </View>
+        {titles}
+      </View>
+    );
+  }
+  return (
+    <PressableScale
+      role="link"
+      accessibilityHint={t('openPlace', { name: place.name })}
+      style={styles.row}
+      onPress={() => router.push({ pathname: '/place/[id]', params: { id: place.id } })}
+    >
+      <PlaceImage place={place} style={styles.thumbnail} />
+      {titles}
+    </PressableScale>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  titles: { flex: 1, gap: spacing.xxs },
+  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radii.md },
+  iconTile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.primaryContainer,
+  },
+}));

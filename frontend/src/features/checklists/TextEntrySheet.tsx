@@ -1,0 +1,132 @@
+import { findEntryError, normalizeEntryText } from '@vadrouille/domain/checklists/entry-text';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { spacing } from '@/theme/metrics';
+
+import { SheetConfirmation, type Confirmation } from './SheetConfirmation';
+
+interface DeleteAction {
+  label: string;
+  onDelete: () => void;
+  /** Asked first. Omit it when the deletion can be undone. */
+  question?: { title: string; message: string };
+}
+
+interface TextEntrySheetProps {
+  title: string;
+  fieldLabel: string;
+  submitLabel: string;
+  maxLength: number;
+  initialText?: string;
+  /** Shown and announced under the field. */
+  statusMessage?: string;
+  deleteAction?: DeleteAction;
+  /** Receives valid, normalized text. The sheet stays open until the caller unmounts it. */
+  onSubmit: (text: string) => void;
+  onClose: () => void;
+}
+
+export function TextEntrySheet({
+  title,
+  fieldLabel,
+  submitLabel,
+  maxLength,
+  initialText = '',
+  statusMessage,
+  deleteAction,
+  onSubmit,
+  onClose,
+}: TextEntrySheetProps): ReactElement {
+  const { t } = useTranslation(['checklists', 'common']);
+  const [draft, setDraft] = useState(initialText);
+  const [isSubmitRefused, setIsSubmitRefused] = useState(false);
+  const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
+  const text = normalizeEntryText(draft);
+  const error = findEntryError(text, maxLength);
+  const isErrorShown = error === 'tooLong' || isSubmitRefused;
+  useAnnouncement(statusMessage);
+
+  function submitText(): void {
+    setIsSubmitRefused(error !== undefined);
+    if (error) return;
+    setDraft(initialText);
+    onSubmit(text);
+  }
+
+  function requestClose(): void {
+    if (confirmation) return setConfirmation(null);
+    if (text === '' || text === normalizeEntryText(initialText)) return onClose();
+    setConfirmation({
+      title: t('entry.discardTitle'),
+      message: t('entry.discardMessage'),
+      confirmLabel: t('entry.discard'),
+      onConfirm: onClose,
+    });
+  }
+
+  function requestDelete({ question, onDelete }: DeleteAction): void {
+    if (!question) return onDelete();
+    setConfirmation({ ...question, confirmLabel: t('common:actions.delete'), onConfirm: onDelete });
+  }
+
+  return (
+    <Sheet visible title={confirmation?.title ?? title} onClose={requestClose}>
+      {confirmation ? (
+        <SheetConfirmation confirmation={confirmation} onCancel={() => setConfirmation(null)} />
+      ) : (
+        <View style={styles.form}>
+          {/* No `maxLength`: it would silently truncate pasted text. */}
+          <TextField
+            label={fieldLabel}
+            value={draft}
+            error={error && isErrorShown ? t(`entry.${error}`, { limit: maxLength }) : undefined}
+            autoFocus={initialText === ''}
+            enterKeyHint="done"
+            submitBehavior="submit"
+            // react-native-web does not read `submitBehavior`.
+            blurOnSubmit={false}
+            onChangeText={setDraft}
+            onSubmitEditing={submitText}
+          />
+          <View style={styles.hints}>
+            <Text
+              variant="caption"
+              color="success"
+              aria-live="polite"
+              numberOfLines={1}
+              style={styles.status}
+            >
+              {statusMessage}
+            </Text>
+            <Text variant="caption" color={error === 'tooLong' ? 'danger' : 'textSecondary'}>
+              {`${text.length} / ${maxLength}`}
+            </Text>
+          </View>
+          <Button label={submitLabel} onPress={submitText} />
+          {deleteAction && (
+            <Button
+              label={deleteAction.label}
+              icon="delete-outline"
+              variant="text"
+              color="danger"
+              onPress={() => requestDelete(deleteAction)}
+            />
+          )}
+        </View>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: spacing.sm },
+  hints: { flexDirection: 'row', gap: spacing.md },
+  status: { flex: 1 },
+});

@@ -1,0 +1,60 @@
+import { checklistSchema, type Checklist } from '@vadrouille/domain/checklists/checklist';
+import type { SavedPlace } from '@vadrouille/domain/checklists/saved-place';
+import { z } from 'zod';
+
+import { createPersistedStore } from '@/services/storage/createPersistedStore';
+
+/** `checklists` is ordered from the most recently created or opened. */
+export const checklistsStore = createPersistedStore({
+  name: 'checklists',
+  version: 1,
+  schema: z.object({ checklists: z.array(checklistSchema) }),
+  initialState: { checklists: [] },
+});
+
+function updateChecklists(update: (checklists: Checklist[]) => Checklist[]): void {
+  checklistsStore.update(({ checklists }) => ({ checklists: update(checklists) }));
+}
+
+export function usePlaceChecklist(placeId: string): Checklist | undefined {
+  return checklistsStore.useStore(({ checklists }) =>
+    checklists.find(({ place }) => place?.id === placeId),
+  );
+}
+
+/** Changes nothing when `checklist.place` already has a checklist. */
+export function addChecklist(checklist: Checklist): void {
+  updateChecklists((checklists) => {
+    const isDuplicate = checklists.some(({ place }) => place && place.id === checklist.place?.id);
+    return isDuplicate ? checklists : [checklist, ...checklists];
+  });
+}
+
+export function updateChecklist(
+  checklistId: string,
+  update: (checklist: Checklist) => Checklist,
+): void {
+  updateChecklists((checklists) =>
+    checklists.map((checklist) => (checklist.id === checklistId ? update(checklist) : checklist)),
+  );
+}
+
+export function deleteChecklist(checklistId: string): void {
+  updateChecklists((checklists) => checklists.filter(({ id }) => id !== checklistId));
+}
+
+export function moveChecklistToFront(checklistId: string): void {
+  updateChecklists((checklists) => [
+    ...checklists.filter(({ id }) => id === checklistId),
+    ...checklists.filter(({ id }) => id !== checklistId),
+  ]);
+}
+
+/** Replaces the copy stored for `placeId`. `place.id` differs from it after a catalogue merge. */
+export function refreshChecklistPlace(placeId: string, place: SavedPlace): void {
+  updateChecklists((checklists) =>
+    checklists.map((checklist) =>
+      checklist.place?.id === placeId ? { ...checklist, place } : checklist,
+    ),
+  );
+}

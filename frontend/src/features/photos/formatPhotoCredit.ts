@@ -1,0 +1,5 @@
+import type { PhotoCredit } from '@vadrouille/domain/photos/photo';
+
+export function formatPhotoCredit({ author, license }: PhotoCredit): string {
+  return `${author} · ${license}`;
+}

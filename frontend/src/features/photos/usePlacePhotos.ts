@@ -1,0 +1,40 @@
+import { useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
+import { createPageSchema, PAGE_LIMIT_MAX, type Page } from '@vadrouille/domain/http/pagination';
+import { photoSchema, type Photo } from '@vadrouille/domain/photos/photo';
+
+import { useApi } from '@/services/api/useApi';
+
+const photoPageSchema = createPageSchema(photoSchema);
+
+export interface PlacePhotos {
+  /** Undefined until the first page has loaded. */
+  photos: Photo[] | undefined;
+  error: Error | null;
+  loadNextPage: () => void;
+  retryRequest: () => void;
+}
+
+function flattenPages({ pages }: InfiniteData<Page<Photo>>): Photo[] {
+  return pages.flatMap((page) => page.items);
+}
+
+export function usePlacePhotos(placeId: string): PlacePhotos {
+  const api = useApi();
+  const { data, error, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
+    queryKey: ['places', 'photos', placeId],
+    queryFn: ({ pageParam, signal }) =>
+      api.get(`/places/${encodeURIComponent(placeId)}/photos`, photoPageSchema, {
+        params: { limit: PAGE_LIMIT_MAX, cursor: pageParam },
+        signal,
+      }),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: flattenPages,
+  });
+
+  function loadNextPage(): void {
+    if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+  }
+
+  return { photos: data, error, loadNextPage, retryRequest: () => void refetch() };
+}

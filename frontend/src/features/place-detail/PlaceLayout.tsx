@@ -1,0 +1,40 @@
+import type { PlaceSummary } from '@vadrouille/domain/places/place';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Screen } from '@/components/ui/Screen';
+import { spacing } from '@/theme/metrics';
+
+import { COMPACT_BAR_SCROLL_OFFSET } from './layout';
+import { PlaceActionBar } from './PlaceActionBar';
+import { PlaceTopBar } from './PlaceTopBar';
+
+interface PlaceLayoutProps {
+  place: PlaceSummary | undefined;
+  hero: ReactNode;
+  children: ReactNode;
+}
+
+/** Holds the scroll state, so that scrolling renders the bars again but not the sections. */
+export function PlaceLayout({ place, hero, children }: PlaceLayoutProps): ReactElement {
+  const [isCompact, setIsCompact] = useState(false);
+  return (
+    <Screen title={place?.name} edges={[]}>
+      <PlaceTopBar place={place} isCompact={isCompact} />
+      <ScrollView
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) =>
+          setIsCompact(nativeEvent.contentOffset.y > COMPACT_BAR_SCROLL_OFFSET)
+        }
+      >
+        {hero}
+        <View style={styles.sections}>{children}</View>
+      </ScrollView>
+      {place && <PlaceActionBar place={place} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  sections: { gap: spacing.lg, padding: spacing.lg },
+});

@@ -1,0 +1,25 @@
+import type { Place } from '@vadrouille/domain/places/place';
+import type { ReactElement } from 'react';
+
+import { DescriptionSection } from './sections/DescriptionSection';
+import { LabelsSection } from './sections/LabelsSection';
+import { LocationSection } from './sections/LocationSection';
+import { MarketDaysSection } from './sections/MarketDaysSection';
+import { NearbySection } from './sections/NearbySection';
+import { PhotosSection } from './sections/PhotosSection';
+import { SourcesSection } from './sections/SourcesSection';
+
+/** Each section fetches its own data, and renders nothing when it has nothing to show. */
+export function PlaceSections({ place }: { place: Place }): ReactElement {
+  return (
+    <>
+      <DescriptionSection place={place} />
+      <LabelsSection place={place} />
+      <MarketDaysSection place={place} />
+      <PhotosSection place={place} />
+      <LocationSection place={place} />
+      <NearbySection place={place} />
+      <SourcesSection place={place} />
+    </>
+  );
+}

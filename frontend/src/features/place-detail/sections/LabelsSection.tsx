@@ -1,0 +1,21 @@
+import type { Place } from '@vadrouille/domain/places/place';
+import { PLACE_LABELS } from '@vadrouille/domain/places/place-label';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BadgeRow } from './BadgeRow';
+
+export function LabelsSection({ place }: { place: Place }): ReactElement | null {
+  const { t } = useTranslation('placeDetail');
+  // A newer server may send a code that this release cannot translate.
+  const knownLabels = PLACE_LABELS.filter((label) => place.labels.includes(label));
+  if (knownLabels.length === 0) return null;
+
+  return (
+    <BadgeRow
+      labels={knownLabels.map((label) => t(`labels.${label}`))}
+      icon="workspace-premium"
+      tone="warning"
+    />
+  );
+}

@@ -1,0 +1,82 @@
+import type { PlaceSummary } from '@vadrouille/domain/places/place';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { copyText } from '@/services/share/copyText';
+import { showToast } from '@/services/toasts';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { spacing } from '@/theme/metrics';
+
+import { Section } from './Section';
+
+/** Decimals of a degree: 5 is about 1 m. */
+const COORDINATE_DECIMAL_COUNT = 5;
+const AREA_FIELDS = ['commune', 'department', 'region'] as const;
+
+interface LocationSectionProps {
+  place: PlaceSummary & { region?: string | null };
+}
+
+export function LocationSection({ place }: LocationSectionProps): ReactElement {
+  const { t } = useTranslation('placeDetail');
+  const styles = useStyles();
+  // Map apps and GPS units expect latitude first and a decimal point, in every language.
+  const coordinatesText = [place.lat, place.lon]
+    .map((degrees) => degrees.toFixed(COORDINATE_DECIMAL_COUNT))
+    .join(', ');
+
+  function copyCoordinates(): void {
+    copyText(coordinatesText).then(
+      () => showToast({ message: t('location.copied') }),
+      () => showToast({ tone: 'error', message: t('location.copyFailed') }),
+    );
+  }
+
+  return (
+    <Section title={t('location.title')}>
+      <Card padded={false} style={styles.card}>
+        {AREA_FIELDS.filter((field) => place[field]).map((field) => (
+          <View key={field} style={styles.areaRow}>
+            <Text variant="caption" color="textSecondary">
+              {t(`location.${field}`)}
+            </Text>
+            <Text variant="label" align="right" selectable style={styles.value}>
+              {place[field]}
+            </Text>
+          </View>
+        ))}
+        <View style={styles.coordinatesRow}>
+          <Text variant="caption" color="textSecondary">
+            {t('location.coordinates')}
+          </Text>
+          <Text variant="label" align="right" selectable style={styles.value}>
+            {coordinatesText}
+          </Text>
+          <IconButton
+            icon="content-copy"
+            label={t('location.copy')}
+            color="accentText"
+            onPress={copyCoordinates}
+          />
+        </View>
+      </Card>
+    </Section>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  areaRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: spacing.md,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.border,
+  },
+  coordinatesRow: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
+  value: { flex: 1, marginLeft: spacing.md },
+}));

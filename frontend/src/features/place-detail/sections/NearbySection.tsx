@@ -1,0 +1,41 @@
+import type { Place } from '@vadrouille/domain/places/place';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { PlaceCard } from '@/features/places/PlaceCard';
+import { radii } from '@/theme/metrics';
+
+import { useNearbyQuery } from '../placeQueries';
+import { RetryBanner } from '../RetryBanner';
+import { Section } from './Section';
+
+export function NearbySection({ place }: { place: Place }): ReactElement | null {
+  const { t } = useTranslation('placeDetail');
+  const { data: page, isError, refetch } = useNearbyQuery(place.id);
+
+  if (!page) {
+    return (
+      <Section title={t('nearby.title')}>
+        {isError ? (
+          <RetryBanner message={t('errors.nearby')} onRetry={() => void refetch()} />
+        ) : (
+          <Skeleton height={112} radius={radii.lg} />
+        )}
+      </Section>
+    );
+  }
+  if (page.items.length === 0) return null;
+
+  return (
+    <Section title={t('nearby.title')}>
+      {page.items.map((nearbyPlace) => (
+        <PlaceCard key={nearbyPlace.id} place={nearbyPlace} />
+      ))}
+      <Text variant="caption" color="textSecondary">
+        {t('nearby.subtitle')}
+      </Text>
+    </Section>
+  );
+}

@@ -1,0 +1,42 @@
+import type { Place } from '@vadrouille/domain/places/place';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Skeleton } from '@/components/ui/Skeleton';
+import { PHOTO_TILE_SIZE, PhotoStrip } from '@/features/photos/PhotoStrip';
+import { usePlacePhotos } from '@/features/photos/usePlacePhotos';
+import { radii } from '@/theme/metrics';
+
+import { RetryBanner } from '../RetryBanner';
+import { Section } from './Section';
+
+export function PhotosSection({ place }: { place: Place }): ReactElement | null {
+  const { t } = useTranslation(['photos', 'placeDetail']);
+  const { photos, error, loadNextPage, retryRequest } = usePlacePhotos(place.id);
+
+  function openGallery(photo: { id: string }): void {
+    router.push({ pathname: '/place/[id]/photos', params: { id: place.id, photo: photo.id } });
+  }
+
+  if (!photos && place.thumbnailUrl) {
+    return (
+      <Section title={t('title')}>
+        {error ? (
+          <RetryBanner message={t('placeDetail:errors.photos')} onRetry={retryRequest} />
+        ) : (
+          <Skeleton {...PHOTO_TILE_SIZE} radius={radii.md} />
+        )}
+      </Section>
+    );
+  }
+  const firstPhoto = photos?.[0];
+  if (!firstPhoto) return null;
+
+  const seeAllAction = { label: t('seeAll'), onPress: (): void => openGallery(firstPhoto) };
+  return (
+    <Section title={t('title')} action={photos.length > 1 ? seeAllAction : undefined}>
+      <PhotoStrip photos={photos} onPhotoPress={openGallery} onEndReached={loadNextPage} />
+    </Section>
+  );
+}

@@ -1,0 +1,20 @@
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { spacing } from '@/theme/metrics';
+
+interface SectionProps extends ComponentProps<typeof SectionHeader> {
+  children: ReactNode;
+}
+
+export function Section({ children, ...headerProps }: SectionProps): ReactElement {
+  return (
+    <View style={styles.section}>
+      <SectionHeader {...headerProps} />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ section: { gap: spacing.sm } });

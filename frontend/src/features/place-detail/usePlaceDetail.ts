@@ -1,0 +1,43 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { toPlaceSummary } from '@vadrouille/domain/checklists/saved-place';
+import type { Place, PlaceSummary } from '@vadrouille/domain/places/place';
+import { useMemo } from 'react';
+
+import { ApiError } from '@/services/api/ApiError';
+
+import { findCachedSummary } from './findCachedSummary';
+import { usePlaceQuery } from './placeQueries';
+import { useSavedPlace } from './useSavedPlace';
+
+export interface PlaceDetail {
+  /** The full place, once fetched. */
+  place: Place | undefined;
+  /** `place`, or until then the copy held by a list, a favorite or a checklist. */
+  summary: PlaceSummary | undefined;
+  error: Error | null;
+  isNotFound: boolean;
+  retryRequests: () => void;
+}
+
+export function usePlaceDetail(placeId: string): PlaceDetail {
+  const queryClient = useQueryClient();
+  const { data: place, error } = usePlaceQuery(placeId);
+  const savedPlace = useSavedPlace(placeId, place);
+  const cachedSummary = useMemo(
+    () => findCachedSummary(queryClient, placeId),
+    [queryClient, placeId],
+  );
+
+  return {
+    place,
+    summary: place ?? cachedSummary ?? (savedPlace && toPlaceSummary(savedPlace)),
+    error,
+    // 422 is the reply to an id that is not a UUID, as in a truncated link.
+    isNotFound: error instanceof ApiError && (error.status === 404 || error.status === 422),
+    retryRequests: () =>
+      void queryClient.refetchQueries({
+        type: 'active',
+        predicate: ({ queryKey }) => queryKey.includes(placeId),
+      }),
+  };
+}
