@@ -1,0 +1,166 @@
+import { describe, expect, it } from 'vitest';
+
+import { startFileBackend } from '../../../../test/backend-fixture';
+import { insertPlace } from '../../../../test/factories/place-factory';
+import { getAllItems, getNames, getPage } from '../../../../test/list-requests';
+import { indexPlaces } from './search-index.repository';
+
+const { database, server } = await startFileBackend();
+
+for (const [name, category, commune, notability] of [
+  ['Château de Chambord', 'castle', 'Chambord', 900],
+  ["Château d'Annecy", 'castle', 'Annecy', 550],
+  ["Palais de l'Isle", 'monument', 'Annecy', 600],
+  ["Lac d'Annecy", 'lake', 'Annecy', 800],
+  ['Basilique du Sacré-Cœur', 'monument', 'Paris', 900],
+  ['Cathédrale Notre-Dame de Paris', 'monument', 'Paris', 980],
+  ['Notre-Dame', 'monument', 'Gap', 20],
+  ["Pont d'Arc", 'natural_site', "Vallon-Pont-d'Arc", 700],
+  ['Le Mont-Saint-Michel', 'village', 'Le Mont-Saint-Michel', 900],
+  ['Abbaye du Mont-Saint-Michel', 'monument', 'Le Mont-Saint-Michel', 920],
+  ['Sainte-Chapelle', 'monument', 'Paris', 850],
+  ['Petite France', 'monument', 'Strasbourg', 700],
+  ['Saut du Doubs', 'waterfall', 'Villers-le-Lac', 600],
+  ['Cascades du Hérisson', 'waterfall', 'Bonlieu', 650],
+  ['La Cascade', 'waterfall', 'Gap', 10],
+  ['Conleau', 'beach', 'Vannes', 200],
+  ['Remparts de Vannes', 'monument', 'Vannes', 500],
+  ['Plage de la Croisette', 'beach', 'Cannes', 500],
+  ['Pont du Gard', 'monument', 'Vers-Pont-du-Gard', 900],
+  ['Port Racine', 'monument', 'La Hague', 300],
+  ['Fort Saint-Jean', 'castle', 'Marseille', 500],
+  ['Marché des Lices', 'market', 'Rennes', 300],
+  ['GR 20', 'trail', 'Calenzana', 700],
+]) {
+  await insertPlace(database, { name, category, commune, notability });
+}
+
+const searchNames = (q) => getNames(server, { q });
+
+describe('matching', () => {
+  it.each([
+    ['Château de Chambord', ['chateau', 'CHÂTEAU', 'château'.normalize('NFD'), 'châteaux']],
+    ['Basilique du Sacré-Cœur', ['sacre coeur', 'Sacré-Cœur']],
+    ["Pont d'Arc", ["pont d'arc", 'pont d’arc', 'pont d arc', 'le pont de arc']],
+    ['Abbaye du Mont-Saint-Michel', ['st michel', 'saint-michel', 'St. Mich']],
+    ['Sainte-Chapelle', ['ste', 'sainte', 'ste chapelle']],
+    ['Saut du Doubs', ['Villers-le-Lac', 'villers le lac']],
+    ['Conleau', ['plage vannes', 'beaches in vannes', 'vannes plages']],
+  ])('puts %s first in the same list for %j', async (expectedName, queries) => {
+    const [firstList, ...otherLists] = await Promise.all(queries.map(searchNames));
+
+    expect(firstList[0]).toBe(expectedName);
+    for (const list of otherLists) expect(list).toEqual(firstList);
+  });
+
+  it('treats only the last word as a prefix', async () => {
+    expect(await searchNames('chambord cha')).toEqual(['Château de Chambord']);
+    expect(await searchNames('cha chambord')).toEqual([]);
+  });
+
+  it('does not shorten or expand an unfinished word', async () => {
+    expect(await searchNames('mars')).toEqual(['Fort Saint-Jean']);
+    expect(await searchNames('st')).toEqual(
+      expect.arrayContaining(['Petite France', 'Fort Saint-Jean']),
+    );
+    expect((await searchNames('la'))[0]).toBe("Lac d'Annecy");
+  });
+
+  it.each(['%', '_', '\\', ':*', '&', '\0', '🏰'])('matches nothing for %j', async (q) => {
+    expect(await getPage(server, { q })).toEqual({ items: [], nextCursor: null });
+  });
+
+  it('answers a query of stop words or spaces', async () => {
+    expect(await searchNames('de la')).toContain("Lac d'Annecy");
+    expect(await searchNames('  ')).toEqual(await getNames(server, {}));
+  });
+});
+
+describe('relevance', () => {
+  it.each([
+    ['annecy', ["Lac d'Annecy", "Château d'Annecy", "Palais de l'Isle"]],
+    ['mont st michel', ['Le Mont-Saint-Michel', 'Abbaye du Mont-Saint-Michel']],
+    ['notre dame', ['Cathédrale Notre-Dame de Paris', 'Notre-Dame']],
+    ['cascade', ['Cascades du Hérisson', 'Saut du Doubs', 'La Cascade']],
+    ['waterfall', ['Cascades du Hérisson', 'Saut du Doubs', 'La Cascade']],
+  ])('orders the matches of %j', async (q, expected) => {
+    expect(await searchNames(q)).toEqual(expected);
+  });
+
+  it('gives way to a chosen sort', async () => {
+    expect(await getNames(server, { q: 'annecy', sort: 'popularity' })).toEqual([
+      "Lac d'Annecy",
+      "Palais de l'Isle",
+      "Château d'Annecy",
+    ]);
+  });
+});
+
+describe('typo correction', () => {
+  it.each([
+    ['a deletion', 'chambrd', 'chambord'],
+    ['an insertion', 'chammbord', 'chambord'],
+    ['a swap', 'hcambord', 'chambord'],
+    ['a substitution', 'chanbord', 'chambord'],
+    ['two misspelled words', 'chatau de chanbord', 'chateau de chambord'],
+    ['a misspelled stop word', 'chateau ed chambord', 'chateau de chambord'],
+    ['a typo before an unfinished word', 'chatau de chamb', 'chateau de chamb'],
+    ['a typo in an unfinished word', 'chanbo', 'chambo'],
+    ['a typo that is another real word', 'port du gard', 'pont du gard'],
+    ['an ambiguous typo, by its context', 'remparts gannes', 'remparts vannes'],
+    ['a misspelled category word', 'waterfal doubs', 'waterfall doubs'],
+    ['a missing apostrophe', 'lac dannecy', 'lac annecy'],
+  ])('corrects %s', async (_title, q, correctedQuery) => {
+    const expectedPage = await getPage(server, { q: correctedQuery });
+
+    expect(expectedPage.items).toHaveLength(1);
+    expect(expectedPage).not.toHaveProperty('correctedQuery');
+    expect(await getPage(server, { q })).toEqual({ ...expectedPage, correctedQuery });
+  });
+
+  it('chooses the correction that matches under the filters', async () => {
+    const page = await getPage(server, { q: 'gannes', category: 'monument' });
+
+    expect(page.correctedQuery).toBe('vannes');
+  });
+
+  it.each([
+    ['a text that only the filters exclude', { q: 'cannes', category: 'monument' }],
+    ['a number', { q: 'gr 10' }],
+    ['an unrelated word', { q: 'xylophone' }],
+  ])('does not correct %s', async (_title, query) => {
+    expect(await getPage(server, query)).toEqual({ items: [], nextCursor: null });
+  });
+
+  it('keeps the correction on later pages', async () => {
+    expect(await getAllItems(server, { q: 'anecy', limit: '1' })).toEqual(
+      await getAllItems(server, { q: 'annecy' }),
+    );
+  });
+});
+
+describe('indexing', () => {
+  it('finds a place only while it is published, also through a correction', async () => {
+    const { id } = await insertPlace(database, { name: 'Gouffre de Padirac', status: 'pending' });
+    expect(await searchNames('padirac')).toEqual([]);
+    expect(await getPage(server, { q: 'padirak' })).toEqual({ items: [], nextCursor: null });
+
+    await database.updateTable('places').set('status', 'published').where('id', '=', id).execute();
+
+    expect(await searchNames('padirak')).toEqual(['Gouffre de Padirac']);
+  });
+
+  it('finds a renamed place by its new name only', async () => {
+    const { id } = await insertPlace(database, { name: 'Étang de Thau' });
+    await database
+      .updateTable('places')
+      .set('name', 'Étang de Berre')
+      .where('id', '=', id)
+      .execute();
+
+    await indexPlaces(database, [id]);
+
+    expect(await searchNames('berre')).toEqual(['Étang de Berre']);
+    expect(await searchNames('thau')).toEqual([]);
+  });
+});
