@@ -19,6 +19,9 @@ const COMMUNE_MAX_DISTANCE_M = 45_000;
 /** Number of nearest localities that vote for the commune of a position. */
 const LOCALITY_COUNT = 6;
 
+/** The same, when all the nearest ones are in another department. */
+const BORDER_LOCALITY_COUNT = 60;
+
 const COMMUNE_FEATURE_CODE = 'ADM4';
 
 /** Drops the article, which registers move or omit, and the district of Paris, Lyon, Marseille. */
@@ -52,10 +55,21 @@ export function createCommuneIndex(gazetteer: readonly GazetteerEntry[]): Commun
     gazetteer.filter(({ communeCode, population }) => communeCode !== null || population > 0),
   );
 
-  function findLocalities(coordinates: Coordinates): Neighbor<GazetteerEntry>[] {
+  function findLocalities(coordinates: Coordinates, count = LOCALITY_COUNT): Neighbor<GazetteerEntry>[] {
     return localityIndex
-      .findNearest(coordinates, LOCALITY_COUNT)
+      .findNearest(coordinates, count)
       .filter(({ distanceM }) => distanceM <= COMMUNE_MAX_DISTANCE_M);
+  }
+
+  /** Each locality votes for its commune, with a weight of 1 / distance². */
+  function selectCommune(localities: Neighbor<GazetteerEntry>[], departmentCode?: string): GazetteerEntry | undefined {
+    const votes = new Map<GazetteerEntry, number>();
+    for (const { point, distanceM } of localities) {
+      const commune = communesByCode.get(point.communeCode) ?? point;
+      if (departmentCode !== undefined && commune.departmentCode !== departmentCode) continue;
+      votes.set(commune, (votes.get(commune) ?? 0) + 1 / (1 + distanceM) ** 2);
+    }
+    return [...votes].sort((left, right) => right[1] - left[1])[0]?.[0];
   }
 
   return {
@@ -70,13 +84,9 @@ export function createCommuneIndex(gazetteer: readonly GazetteerEntry[]): Commun
         .sort(compareAuthority)[0];
     },
     findByPosition(coordinates: Coordinates, departmentCode?: string): GazetteerEntry | undefined {
-      const votes = new Map<GazetteerEntry, number>();
-      for (const { point, distanceM } of findLocalities(coordinates)) {
-        if (departmentCode !== undefined && point.departmentCode !== departmentCode) continue;
-        const commune = communesByCode.get(point.communeCode) ?? point;
-        votes.set(commune, (votes.get(commune) ?? 0) + 1 / (1 + distanceM) ** 2);
-      }
-      return [...votes].sort((left, right) => right[1] - left[1])[0]?.[0];
+return (
+ selectCommune(findLocalities(coordinates), departmentCode) ??
+ selectCommune(findLocalities(coordinates, BORDER_LOCALITY_COUNT), departmentCode));
     },
   };
 }

@@ -1,8 +1,8 @@
 import { createContext, useContext } from 'react';
 
-import type { AdSlot } from '@/features/ads/AdSlot';
+import type { AdSlot } from '@/features/ads/adSlot';
 
-import type { CrashReporter } from './crashReporting/CrashReporter';
+import type { CrashReporter } from './crashReporting/crashReporter';
 import type { LocationProvider } from './location/locationProvider';
 
 /** What differs between production, development and tests. An entry passes it to `startApp`. */

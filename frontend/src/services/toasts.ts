@@ -25,3 +25,7 @@ export function dismissToast(dismissedToast: ToastContent): void {
 export function useToasts(): ToastContent[] {
   return useToastStore((state) => state.toasts);
 }
+
+export function dismissAllToasts(): void {
+  useToastStore.setState({ toasts: [] });
+}

@@ -25,6 +25,7 @@ const lightColors = {
   onDanger: '#FFFFFF',
   dangerContainer: '#FCEAE7',
   rating: '#B0741A',
+  focusRing: '#C07F1E',
   skeleton: '#EBE5D8',
   /** Dims the screen behind a sheet or a dialog. */
   backdrop: 'rgba(14, 30, 26, 0.5)',
@@ -34,6 +35,8 @@ const lightColors = {
   inverseSurface: '#1D2B26',
   onInverseSurface: '#F5F2EA',
   inverseAccent: '#E3BE8E',
+  /** Behind the status bar while offline. Dark in both schemes, for `onScrim` text. */
+  offlineSurface: '#3A403B',
 };
 
 export type ColorToken = keyof typeof lightColors;
@@ -63,6 +66,7 @@ const darkColors: Colors = {
   onDanger: '#2B0F0C',
   dangerContainer: '#41211E',
   rating: '#E3B45F',
+  focusRing: '#E3A23C',
   skeleton: '#263B33',
   backdrop: 'rgba(0, 0, 0, 0.62)',
   scrim: 'rgba(14, 30, 26, 0.62)',
@@ -70,6 +74,7 @@ const darkColors: Colors = {
   inverseSurface: '#F0EBDF',
   onInverseSurface: '#1D211E',
   inverseAccent: '#7A4E1A',
+  offlineSurface: '#3A403B',
 };
 
 export const COLORS: Record<ColorScheme, Colors> = { light: lightColors, dark: darkColors };

@@ -6,9 +6,12 @@ import type { Tables } from './tables';
 /** Rows per statement. It bounds the JSON parameter to a few megabytes. */
 const BATCH_ROW_COUNT = 5000;
 
-type Row<Table extends keyof Tables> = Partial<Selectable<Tables[Table]>>;
+/** The rows of one call must all have the same keys, and be distinct on the key columns. */
+type Rows<Table extends keyof Tables> = readonly Partial<Selectable<Tables[Table]>>[];
+type Column<Table extends keyof Tables> = keyof Tables[Table] & string;
+type Fragment = RawBuilder<unknown>;
 
-function joinColumns(columns: readonly string[], table?: string): RawBuilder<unknown> {
+function joinColumns(columns: readonly string[], table?: string): Fragment {
   return sql.join(columns.map((column) => sql.ref(table ? `${table}.${column}` : column)));
 }
 
@@ -17,50 +20,72 @@ async function writeBatches(
   database: Database,
   table: string,
   rows: readonly Record<string, unknown>[],
-  conflictClause: RawBuilder<unknown>,
+  buildStatement: (columns: string[], batch: Fragment) => Fragment,
 ): Promise<number> {
   const columns = Object.keys(rows[0] ?? {});
   const sqlNames = columns.map((column) => column.replace(/[A-Z]/g, '_$&').toLowerCase());
   let writtenRowCount = 0;
   for (let start = 0; start < rows.length; start += BATCH_ROW_COUNT) {
-    const batch = rows
+    const values = rows
       .slice(start, start + BATCH_ROW_COUNT)
       .map((row) => Object.fromEntries(columns.map((key, index) => [sqlNames[index], row[key]])));
-    const { numAffectedRows } = await sql`
-      INSERT INTO ${sql.table(table)} (${joinColumns(columns)})
-      SELECT ${joinColumns(columns)}
-      FROM json_populate_recordset(NULL::${sql.table(table)}, ${JSON.stringify(batch)})
-      ${conflictClause}
-    `.execute(database);
+    const batch = sql`json_populate_recordset(NULL::${sql.table(table)}, ${JSON.stringify(values)})`;
+    const { numAffectedRows } = await buildStatement(columns, batch).execute(database);
     writtenRowCount += Number(numAffectedRows);
   }
   return writtenRowCount;
 }
 
-/** Inserts any number of rows, which must all have the same keys. */
-export async function insertRows<Table extends keyof Tables>(
-  database: Database,
-  table: Table,
-  rows: readonly Row<Table>[],
-): Promise<void> {
-  await writeBatches(database, table, rows, sql``);
+function buildInsert(table: string, columns: readonly string[], batch: Fragment): Fragment {
+  const columnList = joinColumns(columns);
+  return sql`INSERT INTO ${sql.table(table)} (${columnList}) SELECT ${columnList} FROM ${batch}`;
 }
 
-/**
- * Inserts rows, or updates those that differ, and returns the number written. The rows must all
- * have the same keys, and be distinct on `keyColumns`.
- */
+export function insertRows<Table extends keyof Tables>(
+  database: Database,
+  table: Table,
+  rows: Rows<Table>,
+): Promise<number> {
+  return writeBatches(database, table, rows, (columns, batch) =>
+    buildInsert(table, columns, batch),
+  );
+}
+
+export function updateRows<Table extends keyof Tables>(
+  database: Database,
+  table: Table,
+  keyColumn: Column<Table>,
+  rows: Rows<Table>,
+): Promise<number> {
+  return writeBatches(
+    database,
+    table,
+    rows,
+    (columns, batch) => sql`
+      UPDATE ${sql.table(table)}
+      SET (${joinColumns(columns)}) = ROW(${joinColumns(columns, 'batch')})
+      FROM ${batch} AS batch
+      WHERE ${joinColumns([keyColumn], table)} = ${joinColumns([keyColumn], 'batch')}
+    `,
+  );
+}
+
+/** Inserts the missing rows, updates those that differ, and returns the number written. */
 export function upsertRows<Table extends keyof Tables>(
   database: Database,
   table: Table,
-  keyColumns: readonly (keyof Tables[Table] & string)[],
-  rows: readonly Row<Table>[],
+  keyColumns: readonly Column<Table>[],
+  rows: Rows<Table>,
 ): Promise<number> {
-  const columns = Object.keys(rows[0] ?? {}).filter((key) => !keyColumns.some((id) => id === key));
-  const conflictClause = sql`
-    ON CONFLICT (${joinColumns(keyColumns)}) DO UPDATE
-    SET (${joinColumns(columns)}) = ROW(${joinColumns(columns, 'excluded')})
-    WHERE (${joinColumns(columns, table)}) IS DISTINCT FROM (${joinColumns(columns, 'excluded')})
-  `;
-  return writeBatches(database, table, rows, conflictClause);
+  return writeBatches(
+    database,
+    table,
+    rows,
+    (columns, batch) => sql`
+      ${buildInsert(table, columns, batch)}
+      ON CONFLICT (${joinColumns(keyColumns)}) DO UPDATE
+      SET (${joinColumns(columns)}) = ROW(${joinColumns(columns, 'excluded')})
+      WHERE (${joinColumns(columns, table)}) IS DISTINCT FROM (${joinColumns(columns, 'excluded')})
+    `,
+  );
 }

@@ -10,19 +10,21 @@ const FADE_DURATION_MS = 150;
 
 interface PlaceImageProps {
   place: Pick<PlaceSummary, 'id' | 'category' | 'thumbnailUrl'>;
+  /** A photo to show instead of the thumbnail, relative to the API origin. */
+  url?: string | null;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The photo covers the illustration, which therefore shows while it loads or if it fails. */
-export function PlaceImage({ place, style }: PlaceImageProps): ReactElement {
+export function PlaceImage({ place, url = place.thumbnailUrl, style }: PlaceImageProps): ReactElement {
   const { resolveApiUrl } = useApi();
   return (
     <View aria-hidden style={[styles.container, style]}>
       <CategoryIllustration category={place.category} seed={place.id} />
-      {place.thumbnailUrl !== null && (
+      {url !== null && (
         <Image
           accessibilityLabel=""
-          source={{ uri: resolveApiUrl(place.thumbnailUrl) }}
+          source={{ uri: resolveApiUrl(url) }}
           recyclingKey={place.id}
           contentFit="cover"
           transition={FADE_DURATION_MS}

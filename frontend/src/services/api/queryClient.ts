@@ -1,6 +1,6 @@
 import { onlineManager, QueryCache, QueryClient } from '@tanstack/react-query';
 
-import type { CrashReporter } from '../crashReporting/CrashReporter';
+import type { CrashReporter } from '../crashReporting/crashReporter';
 import { ApiError } from './ApiError';
 
 /** Milliseconds during which a cached response is shown without being fetched again. */

@@ -20,13 +20,14 @@ const NON_DESTINATION_NAMES: Partial<Record<PlaceCategory, RegExp>> = {
   lake: /^(?:port|darse|canal|bassin|lagunage|station)\b/,
   castle: /^(?:mairie|ehpad|lycee|college|ecole|chateau d eau)\b/,
   monument:
-    /^(?:mairie|gare|borne|stele|plaque|buste|tombe|salle|ecole|lycee|college|stade|parking|rond point)\b/,
-  cave: /\b(?:bunker|blockhaus|tunnel|de lourdes)\b/,
+    /^(?:mairie|gare|borne|stele|plaque|buste|tombe|salle|ecole|lycee|college|stade|parking|rond point)\b|\bimmergee?s?\b/,
+  natural_site: /^reserve de (?:peche|chasse)\b/,
+ cave: /\b(?:bunker|blockhaus|tunnel|de lourdes)\b/,
 };
 
 /** Connectors, variants and routes known only by their waymark. */
 const PARTIAL_ROUTE_NAME =
-  /^(?:liaison|variante|acces|raccourci|jonction|deviation|diverticule)\b|^(?:yellow|blue|red|green|white|orange)\b|^(?:anneau|disque|losange|triangle|rectangle|croix|chevalet|cercle) (?:jaune|bleue?|rouge|verte?)\b/;
+  /^(?:liaison|variante|acces|raccourci|jonction|deviation|diverticule)\b|^(?:yellow|blue|red|green|white|orange)\b|^(?:anneau|disque|losange|triangle|rectangle|croix|chevalet|cercle|rond) (?:jaune|bleue?|rouge|verte?)\b/;
 
 /** Returns why a record is no destination, judging from that record alone. */
 export function findRecordSkipReason(

@@ -33,7 +33,8 @@ export function compareCandidates(left: Candidate, right: Candidate): number {
     (right.record.monthlyPageviews ?? 0) - (left.record.monthlyPageviews ?? 0) ||
     Number(left.record.track?.isApproximate ?? 0) -
       Number(right.record.track?.isApproximate ?? 0) ||
-    compareText(left.record.id, right.record.id) ||
+    (right.record.track?.lengthM ?? 0) - (left.record.track?.lengthM ?? 0) ||
+ compareText(left.record.id, right.record.id) ||
     compareText(JSON.stringify(left.record), JSON.stringify(right.record))
   );
 }

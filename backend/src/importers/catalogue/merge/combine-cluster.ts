@@ -1,3 +1,4 @@
+import { computeDistanceM } from '@vadrouille/domain/geo/coordinates';
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
 import type { PlaceCredit } from '@vadrouille/domain/places/place';
 import { PLACE_LABELS } from '@vadrouille/domain/places/place-label';
@@ -71,12 +72,20 @@ export function selectCategory(cluster: Cluster): PlaceCategory {
   );
 }
 
+/** Metres. An OSM feature farther from the most trusted record is only a part of the place. */
+const POSITION_MAX_CORRECTION_M = 1000;
+
 /** OSM positions are surveyed; the others are often rounded, or geocoded from an address. */
 function selectPosition(cluster: Cluster, category: PlaceCategory): Candidate {
-  const surveyed = cluster.filter(
-    ({ source, record }) => source === 'osm' && record.category === category,
+  const surveyed = cluster.find(
+    (candidate) =>
+      candidate.source === 'osm' &&
+      candidate.record.category === category &&
+      candidate.name.kind === cluster[0].name.kind &&
+      computeDistanceM(candidate, cluster[0]) <= POSITION_MAX_CORRECTION_M,
   );
-  return (surveyed.length === 1 && surveyed[0]) || cluster[0];
+  // A trail starts where the track of its most trusted record does.
+  return category === 'trail' ? cluster[0] : (surveyed ?? cluster[0]);
 }
 
 function selectDescription(descriptions: (string | undefined)[]): string | null {

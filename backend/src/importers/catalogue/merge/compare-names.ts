@@ -1,18 +1,15 @@
 import { normalizeSearchText } from '@vadrouille/domain/search/normalize-search-text';
 import { distance } from 'fastest-levenshtein';
 
-import { isGenericWord } from '../text/parse-name';
-import { CONTRAST_WORDS } from '../text/vocabulary';
+import { isGenericWord, type ParsedName } from '../text/parse-name';
+import { CONTRAST_WORDS, DEDICATION_WORDS } from '../text/vocabulary';
 import type { Candidate } from './candidate';
 
-/** `equal`: the same identifying words. `partial`: one name contains the other, or most of it. */
+/** `equal`: the same identifying words. `partial`: one name contains the other, or half of it. */
 export type NameMatch = 'equal' | 'partial';
 
 /** Letters from which two words one edit apart are two spellings of one word. */
 const SPELLING_VARIANT_MIN_LENGTH = 5;
-
-/** Share of the shorter name's words that a partial match needs. */
-const PARTIAL_MATCH_MIN_SHARE = 0.5;
 
 function isContrastWord(word: string): boolean {
   return CONTRAST_WORDS.has(word) || /\d/.test(word);
@@ -32,35 +29,56 @@ function subtractWords(words: readonly string[], otherWords: readonly string[]):
   return words.filter((word) => !otherWords.some((other) => areSpellingsAlike(word, other)));
 }
 
+function listCommuneWords(commune: string | undefined): string[] {
+  return commune ? normalizeSearchText(commune).split(' ') : [];
+}
+
+/** Returns the words of both names that could identify a feature. */
+export function listSharedWords(left: ParsedName, right: ParsedName): string[] {
+  return left.words.filter(
+    (word) =>
+      right.words.some((other) => areSpellingsAlike(word, other)) &&
+      !isGenericWord(word) &&
+      !DEDICATION_WORDS.has(word),
+  );
+}
+
+/** Returns the words of `candidate` that neither the name nor the commune of `other` explains. */
+function listExtraWords(candidate: Candidate, other: Candidate): string[] {
+  const communeWords = listCommuneWords(other.record.commune ?? candidate.record.commune);
+  return subtractWords(candidate.name.words, [...other.name.words, ...communeWords]);
+}
+
+/** "Canigou" is "Pic du Canigou", but "Col du Canigou" is not. */
+function canDifferInKind(left: Candidate, right: Candidate): boolean {
+  const kinds = [left.name.kind, right.name.kind];
+  return (
+    left.record.category === right.record.category &&
+    (kinds.includes(undefined) || kinds.includes('museum')) &&
+    !kinds.includes('pass')
+  );
+}
+
 /** Compares the names of two records, ignoring accents, synonyms, qualifiers and the commune. */
 export function compareNames(left: Candidate, right: Candidate): NameMatch | undefined {
   if (left.name.normalized === right.name.normalized) return 'equal';
-  const { kind: leftKind, words: leftWords } = left.name;
-  const { kind: rightKind, words: rightWords } = right.name;
+  const isSameKind = left.name.kind === right.name.kind;
+  if (!isSameKind && !canDifferInKind(left, right)) return undefined;
+  if (left.name.words.join('') === right.name.words.join('')) return 'equal';
 
-  if (leftKind !== rightKind) {
-    // "Canigou" is "Pic du Canigou", but "Col du Canigou" is not.
-    const isNounOmitted = (!leftKind || !rightKind) && (leftKind ?? rightKind) !== 'pass';
-    const isSameCategory = left.record.category === right.record.category;
-    const isSameText = leftWords.length > 0 && leftWords.join('') === rightWords.join('');
-    return isNounOmitted && isSameCategory && isSameText ? 'equal' : undefined;
-  }
-  if (leftWords.join('') === rightWords.join('')) return 'equal';
-
-  const communeWords = normalizeSearchText(
-    `${left.record.commune ?? ''} ${right.record.commune ?? ''}`,
-  ).split(' ');
-  const leftUnshared = subtractWords(leftWords, rightWords);
-  const leftExtras = subtractWords(leftUnshared, communeWords);
-  const rightExtras = subtractWords(subtractWords(rightWords, leftWords), communeWords);
+  const leftExtras = listExtraWords(left, right);
+  const rightExtras = listExtraWords(right, left);
   const extras = [...leftExtras, ...rightExtras];
-  if (extras.length === 0) return 'equal';
   if (extras.some(isContrastWord)) return undefined;
-  if (leftExtras.length === 0 || rightExtras.length === 0) return 'partial';
 
-  const sharedWords = subtractWords(leftWords, [...leftUnshared, ...communeWords]).filter(
-    (word) => !isGenericWord(word) && !/^(?:sainte?|notre|dame)$/.test(word),
-  );
-  const shorterLength = sharedWords.length + Math.min(leftExtras.length, rightExtras.length);
-  return sharedWords.length >= shorterLength * PARTIAL_MATCH_MIN_SHARE ? 'partial' : undefined;
+  const unsharedCount = Math.min(leftExtras.length, rightExtras.length);
+  if (isSameKind && left.name.kind && unsharedCount === 0) {
+    return extras.length === 0 ? 'equal' : 'partial';
+  }
+  const sharedCount = subtractWords(
+    listSharedWords(left.name, right.name),
+    listCommuneWords(left.record.commune ?? right.record.commune),
+  ).length;
+  if (sharedCount === 0 || sharedCount < unsharedCount) return undefined;
+  return extras.length === 0 ? 'equal' : 'partial';
 }

@@ -1,6 +1,7 @@
 import { computeDistanceM } from '@vadrouille/domain/geo/coordinates';
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
 
+import type { Source } from '../sources';
 import type { Candidate } from './candidate';
 import { compareNames, type NameMatch } from './compare-names';
 
@@ -9,20 +10,27 @@ const MERGE_RADII_M: Record<PlaceCategory, number> = {
   beach: 800,
   waterfall: 500,
   castle: 1000,
-  museum: 600,
+  museum: 800,
   trail: 5000,
   village: 4000,
-  cave: 500,
+  cave: 700,
   lake: 2000,
-  panorama: 300,
-  viewpoint: 300,
-  market: 300,
+  panorama: 500,
+  viewpoint: 1500,
+  market: 400,
   monument: 500,
   natural_site: 1000,
 };
 
-/** Metres. The radius when one name only contains the other, or when both are generic. */
-const WEAK_MATCH_RADIUS_M = 200;
+/** Metres. These sources geocode an address, often only to the centre of its commune. */
+const GEOCODED_RADII_M: Partial<Record<Source, number>> = { museofile: 6000, merimee: 2000 };
+
+/** Metres. The radius when both names are generic. */
+const GENERIC_MATCH_RADIUS_M = 400;
+
+/** Metres. The radius of a partial match; in a town, distinct museums are a street apart. */
+const PARTIAL_MATCH_RADIUS_M = 200;
+const MUSEUM_PARTIAL_MATCH_RADIUS_M = 80;
 
 /** Metres between the centres of two tracks of one trail. A loop can start anywhere. */
 const TRACK_CENTER_MAX_DISTANCE_M = 1000;
@@ -34,7 +42,7 @@ const TRACK_MIN_LENGTH_RATIO = 0.8;
 const CATEGORY_FAMILIES: readonly (readonly PlaceCategory[])[] = [
   ['castle', 'monument', 'museum', 'cave'],
   ['viewpoint', 'panorama'],
-  ['lake', 'beach'],
+  
   ['natural_site', 'lake', 'waterfall', 'cave'],
 ];
 
@@ -48,8 +56,8 @@ const SIGHT_CATEGORIES: readonly PlaceCategory[] = [
   'lake',
 ];
 
-export function getMergeRadiusM({ record }: Candidate): number {
-  return MERGE_RADII_M[record.category];
+export function getMergeRadiusM({ record, source }: Candidate): number {
+  return GEOCODED_RADII_M[source] ?? MERGE_RADII_M[record.category];
 }
 
 export function areCategoriesCompatible(left: PlaceCategory, right: PlaceCategory): boolean {
@@ -63,18 +71,27 @@ function isViewpointOnSight(viewpoint: Candidate, sight: Candidate): boolean {
   return (
     viewpoint.record.category === 'viewpoint' &&
     SIGHT_CATEGORIES.includes(sight.record.category) &&
-    viewpoint.name.normalized === sight.name.normalized
+    !viewpoint.name.isGeneric && viewpoint.name.normalized === sight.name.normalized
   );
 }
 
 function areTracksAlike(left: Candidate, right: Candidate, distanceM: number): boolean {
   const [leftTrack, rightTrack] = [left.record.track, right.record.track];
-  if (!leftTrack || !rightTrack) return distanceM <= WEAK_MATCH_RADIUS_M;
+  if (!leftTrack || !rightTrack) return distanceM <= GENERIC_MATCH_RADIUS_M;
+ // Simplified sources cut one route into several lines.
+ if (leftTrack.isApproximate && rightTrack.isApproximate && !left.name.isGeneric) return true;
   const lengthsM = [leftTrack.lengthM, rightTrack.lengthM];
   return (
     computeDistanceM(leftTrack.center, rightTrack.center) <= TRACK_CENTER_MAX_DISTANCE_M &&
     Math.min(...lengthsM) >= Math.max(...lengthsM) * TRACK_MIN_LENGTH_RATIO
   );
+}
+
+/** One publisher that gives two different names means two features, unless one is a bare noun. */
+function areListedApart(left: Candidate, right: Candidate, match: NameMatch): boolean {
+  if (left.record.attribution !== right.record.attribution) return false;
+  const isBareNoun = left.name.words.length === 0 || right.name.words.length === 0;
+  return match === 'partial' && !isBareNoun;
 }
 
 /** Tells whether two records `distanceM` apart are one place, and on what evidence. */
@@ -90,13 +107,10 @@ export function matchCandidates(
     const isSameName = left.name.normalized === right.name.normalized;
     return isSameName && areTracksAlike(left, right, distanceM) ? 'equal' : undefined;
   }
-  const isAdjacent = distanceM <= WEAK_MATCH_RADIUS_M;
-  const isSameFile = left.record.attribution === right.record.attribution;
-  if (isSameFile && left.name.isGeneric && right.name.isGeneric && !isAdjacent) return undefined;
+  if (left.name.isGeneric && right.name.isGeneric && distanceM > GENERIC_MATCH_RADIUS_M) return undefined;
 
   const match = compareNames(left, right);
-  if (match !== 'partial') return match;
-  // Within one file, two names that differ are two features, unless one is no name at all.
-  const isUnnamed = left.name.words.length === 0 || right.name.words.length === 0;
-  return isAdjacent && (!isSameFile || isUnnamed) ? match : undefined;
+  if (!match || areListedApart(left, right, match)) return undefined;
+  const partialRadiusM = left.record.category === 'museum' ? MUSEUM_PARTIAL_MATCH_RADIUS_M : PARTIAL_MATCH_RADIUS_M;
+  return match === 'equal' || distanceM <= partialRadiusM ? match : undefined;
 }

@@ -5,7 +5,8 @@ import { createPointIndex, type PointIndex } from '../../../geography/point-inde
 import type { CataloguePlace } from '../catalogue-place';
 import { groupBy } from '../group-by';
 import { type Cluster, compareText } from '../merge/candidate';
-import { isGenericWord, parseName } from '../text/parse-name';
+import { listSharedWords } from '../merge/compare-names';
+import { parseName } from '../text/parse-name';
 import { findMaximum, scoreEvidence, scorePageviews } from './score-evidence';
 
 export interface RankingEntry {
@@ -18,7 +19,7 @@ export interface RankingEntry {
 const VILLAGE_MAX_POPULATION = 2500;
 
 /** The n-th most viewed place of a commune counts 1 / n^exponent of its page views. */
-const COMMUNE_DECAY_EXPONENT = 0.8;
+const COMMUNE_DECAY_EXPONENT = 0.55;
 
 /** Categories for which no source gives popularity figures. */
 const UNMEASURED_CATEGORIES: readonly PlaceCategory[] = [
@@ -79,9 +80,7 @@ function findLandmarkBonus(
     .findWithin(record.track?.center ?? place, LANDMARK_RADIUS_M)
     .filter(({ point }) => point !== place)
     .map(({ point: landmark, distanceM }) => {
-      const isNamesake = parseName(landmark.name).words.some(
-        (word) => !isGenericWord(word) && !word.startsWith('saint') && name.words.includes(word),
-      );
+      const isNamesake = listSharedWords(name, parseName(landmark.name)).length > 0;
       const share = isNamesake ? NAMESAKE_SHARE : NEIGHBOR_SHARE;
       const proximity = 1 - distanceM / LANDMARK_RADIUS_M / 2;
       const points = (landmark.notability - LANDMARK_MIN_NOTABILITY) * share * proximity;

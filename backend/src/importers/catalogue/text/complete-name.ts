@@ -4,10 +4,18 @@ import { normalizeSearchText } from '@vadrouille/domain/search/normalize-search-
 import { appendComplement, capitalizeText } from './french-grammar';
 import { parseName } from './parse-name';
 
-const BATHING_NOUN =
-  /\b(?:plages?|plagette|lacs?|etangs?|plan d eau|baignade|calanque|crique|anse|base|bains?|piscine|baie)\b/;
+const BATHING_NOUN = /\b(?:plages?|plagette|baignade|calanque|crique|anse|base|bains?|piscine|baie)\b/;
 
-/** Nouns that only a sight opens with: "Le Puy" or "La Tour" alone can be a proper name. */
+/** How "Plage" joins a label, by the label's first word. */
+const BEACH_PREFIXES: [start: RegExp, replacement: string][] = [
+  [/^L(?=a |')/, 'Plage de l'],
+  [/^Lac\b/, 'Plage du lac'],
+  [/^Plan d'eau/, "Plage du plan d'eau"],
+  [/^[EÉ]tang\b/, "Plage de l'étang"],
+  [/^(?=(?:Pont|Moulin|Camping|Centre|Bourg|Cap|Fort|Poste|Casino|Phare|Parc)\b)/, 'Plage du '],
+];
+
+/** Categories in which a bare noun, such as "Le Puy", is a proper name. */
 const PROPER_NAME_CATEGORIES: ReadonlySet<PlaceCategory> = new Set(['village', 'natural_site']);
 
 /** Turns the label of a water sampling point ("Nice - Opéra") into a name ("Plage Opéra"). */
@@ -20,7 +28,8 @@ export function nameBathingSite(label: string, commune = ''): string {
   if (normalizeSearchText(name) === normalizeSearchText(commune)) {
     return appendComplement('Plage', commune);
   }
-  if (/^L(?:a |')/.test(name)) return `Plage de l${name.slice(1)}`;
+  const beachPrefix = BEACH_PREFIXES.find(([start]) => start.test(name));
+  if (beachPrefix) return name.replace(...beachPrefix);
   return /^(?:Les?|Du|Des?) /.test(name) ? appendComplement('Plage', name) : `Plage ${name}`;
 }
 

@@ -10,9 +10,10 @@ import {
 
 export interface ParsedName {
   normalized: string;
-  /** The kind of feature that the opening noun denotes. */
+  /** The common noun that says what the feature is. */
+ noun: string | undefined;
   kind: FeatureKind | undefined;
-  /** The distinct words after that noun, without function words and qualifiers. */
+  /** The other distinct words, without function words and qualifiers. */
   words: string[];
   /** True when no word identifies the feature: "Ancien château", "Marché couvert". */
   isGeneric: boolean;
@@ -23,7 +24,7 @@ export function isGenericWord(word: string): boolean {
 }
 
 /** Returns the words of a normalized text that carry meaning. */
-export function listContentWords(normalizedText: string): string[] {
+function listContentWords(normalizedText: string): string[] {
   return normalizedText
     .split(' ')
     .filter((word) => word !== '' && !FUNCTION_WORDS.has(word) && !QUALIFIERS.has(word));
@@ -32,12 +33,22 @@ export function listContentWords(normalizedText: string): string[] {
 /** Nouns of several words; only the first word is kept. */
 const COMPOUND_NOUN = /\b(?:(plan) d eau|(point) de vue|(table) d orientation|(chateau) fort)\b/g;
 
+/** The noun opens the name, except in "Étretat-Plage". */
+function findNoun(contentWords: readonly string[]): string | undefined {
+  const [firstWord = ''] = contentWords;
+  if (KINDS_BY_NOUN.has(firstWord)) return firstWord;
+  return contentWords.at(-1) === 'plage' ? 'plage' : undefined;
+}
+
 export function parseName(name: string): ParsedName {
   const normalized = normalizeSearchText(name);
   const contentWords = listContentWords(normalized.replace(COMPOUND_NOUN, '$1$2$3$4'));
-  const kind = KINDS_BY_NOUN.get(contentWords[0] ?? '');
-  const words = [...new Set(contentWords)].filter(
-    (word) => kind === undefined || KINDS_BY_NOUN.get(word) !== kind,
+  const noun = findNoun(contentWords);
+  const kind = KINDS_BY_NOUN.get(noun ?? '');
+  const words = contentWords.filter(
+    (word, index) => contentWords.indexOf(word) === index && (!kind || KINDS_BY_NOUN.get(word) !== kind),
   );
-  return { normalized, kind, words, isGeneric: words.every(isGenericWord) };
+  // A second noun is a proper name: "Cascade du Moulin".
+  const isGeneric = words.every((word) => (kind ? GENERIC_WORDS.has(word) : isGenericWord(word)));
+  return { normalized, noun, kind, words, isGeneric };
 }

@@ -7,7 +7,7 @@ export function createWordSet(words: string): ReadonlySet<string> {
 /** The nouns that open a name, by kind of feature. Nouns of one kind are synonyms in a merge. */
 const NOUNS_BY_KIND = {
   castle: 'chateau chateaux castel domaine manoir logis palais malouiniere',
-  fort: 'fort forteresse citadelle ouvrage redoute batterie',
+  fort: 'fort forteresse citadelle ouvrage redoute batterie motte',
   tower: 'tour tours donjon beffroi',
   wall: 'remparts rempart enceinte fortifications',
   gate: 'porte portes arc',
@@ -62,7 +62,7 @@ export const QUALIFIERS = createWordSet(`
 export const GENERIC_WORDS = createWordSet(`
   grand grande petit petite vieux vieille vieil centre central centrale principale ville village
   bourg eau orientation panoramique ornithologique observation site archeologique archeologie
-  feodal feodale castrale motte fortifie fortifiee medieval medievale gallo romain romaine antique
+  feodal feodale castrale fortifie fortifiee medieval medievale gallo romain romaine antique
   horloge couverte art arts beaux histoire historique naturelle moderne contemporain sacre
   traditions populaires patrimoine local locale locaux couvert couvertes hebdomadaire hebdo
   alimentaire dominical producteurs producteur bio biologique paysan provencal plein air vent
@@ -74,3 +74,6 @@ export const CONTRAST_WORDS = createWordSet(`
   nord sud est ouest grand grande petit petite haut haute bas basse superieur superieure inferieur
   inferieure amont aval vieux vieille neuf nouveau milieu oriental orientale occidental occidentale
   central centrale i ii iii iv`);
+
+/** Words too frequent in proper names to link two of them. */
+export const DEDICATION_WORDS = createWordSet('saint sainte saints notre dame');

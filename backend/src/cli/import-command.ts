@@ -1,0 +1,59 @@
+import { closeSync, openSync, writeSync } from 'node:fs';
+import { resolve } from 'node:path';
+
+import { Command } from 'commander';
+
+import { importDataDirectory } from '../importers/import-data-directory';
+import { ImportError, nameFileInErrors } from '../importers/pipeline/import-error';
+import { parseConfig, storageConfigSchema } from '../infrastructure/config';
+import { openProductionDatabase } from '../infrastructure/database/open-production-database';
+import { DiskObjectStorage } from '../infrastructure/object-storage/disk-object-storage';
+import { OperatorError } from '../infrastructure/operator-error';
+import { createProblemPrinter, formatRowProblem, formatSummary } from './import-report';
+
+interface ImportFlags {
+  force?: boolean;
+  report?: string;
+}
+
+/** npm runs scripts from the repository root, and keeps the caller's directory in INIT_CWD. */
+function resolveArgumentPath(path: string): string {
+  return resolve(process.env.INIT_CWD ?? '', path);
+}
+
+async function runImport(directory: string, { force, report }: ImportFlags): Promise<void> {
+  const config = parseConfig(storageConfigSchema);
+  const reportDescriptor = report
+    ? await nameFileInErrors('--report', async () => openSync(resolveArgumentPath(report), 'w'))
+    : undefined;
+  const database = await openProductionDatabase(config.DATABASE_URL);
+  const printProblem = createProblemPrinter(console.warn);
+  try {
+    const summary = await importDataDirectory({
+      database,
+      objectStorage: new DiskObjectStorage(config.STORAGE_DIR),
+      directory: resolveArgumentPath(directory),
+      force,
+      onProgress: (message) => console.log(`[${process.uptime().toFixed(1)} s] ${message}`),
+      onRowProblem: (problem) => {
+        printProblem(problem);
+        if (reportDescriptor) writeSync(reportDescriptor, `${formatRowProblem(problem)}\n`);
+      },
+    });
+    console.log(formatSummary(summary));
+  } catch (cause) {
+    if (!(cause instanceof ImportError)) throw cause;
+    throw new OperatorError(`Import failed: ${cause.message}\nNothing was changed.`, { cause });
+  } finally {
+    if (reportDescriptor) closeSync(reportDescriptor);
+    await database.destroy();
+  }
+}
+
+export const importCommand = new Command('import')
+  .description('migrate the database, then add the files of a data directory to the catalogue')
+  .argument('<directory>', 'data directory, laid out as in docs/data.md')
+  .option('--force', 'read unchanged files too')
+  .option('--report <file>', 'write every skipped row to this file')
+  .showHelpAfterError()
+  .action(runImport);

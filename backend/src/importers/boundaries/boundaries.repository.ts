@@ -1,0 +1,22 @@
+import { upsertRows } from '../../infrastructure/database/bulk-write';
+import type { Database } from '../../infrastructure/database/database';
+import type { BoundariesTable } from '../../modules/catalogue/catalogue.tables';
+
+export async function saveBoundaries(
+  database: Database,
+  boundaries: readonly BoundariesTable[],
+): Promise<void> {
+  await upsertRows(database, 'boundaries', ['kind', 'code'], boundaries);
+}
+
+export function listBoundaries(
+  database: Database,
+  kind: BoundariesTable['kind'],
+): Promise<BoundariesTable[]> {
+  return database
+    .selectFrom('boundaries')
+    .selectAll()
+    .where('kind', '=', kind)
+    .orderBy('code')
+    .execute();
+}

@@ -1,0 +1,50 @@
+import { basename } from 'node:path';
+
+import { z } from 'zod';
+
+import type { BoundariesTable } from '../../modules/catalogue/catalogue.tables';
+import { assertAxisOrder } from '../files/assert-axis-order';
+import { identifier, parseOrThrow, requiredText } from '../files/field-schemas';
+import { areaGeometrySchema, listRings } from '../files/geometry-schemas';
+import { readGeoJson } from '../files/read-geojson';
+import { ImportError } from '../pipeline/import-error';
+
+const landSchema = z.object({ geometry: areaGeometrySchema });
+const divisionSchema = landSchema.extend({
+  properties: z.object({ code: identifier, nom: requiredText }),
+});
+
+/** Regions and departments have the same properties and share codes: only the name tells. */
+function getBoundaryKind(path: string): BoundariesTable['kind'] {
+  const fileName = basename(path).toLowerCase();
+  if (fileName.startsWith('regions')) return 'region';
+  return fileName.startsWith('departements') ? 'department' : 'land';
+}
+
+/** An invalid feature fails the file, since a missing outline would mislabel its places. */
+export async function parseBoundaries(
+  path: string,
+): Promise<{ boundaries: BoundariesTable[]; attribution?: string }> {
+  const kind = getBoundaryKind(path);
+  const boundaries: BoundariesTable[] = [];
+  const { attribution } = await readGeoJson(path, (feature, position) => {
+    if (kind === 'land') {
+      const { geometry } = parseOrThrow(landSchema, feature, position);
+      boundaries.push({ kind, code: String(boundaries.length), name: 'France', geometry });
+      return;
+    }
+    const { geometry, properties } = parseOrThrow(divisionSchema, feature, position);
+    const code = properties.code.padStart(2, '0');
+    if (boundaries.some((boundary) => boundary.code === code)) {
+      throw new ImportError(`${position}: properties.code (${code}) is repeated`);
+    }
+    boundaries.push({ kind, code, name: properties.nom, geometry });
+  });
+  if (boundaries.length === 0) throw new ImportError('no features');
+
+  const firstPositions = boundaries
+    .flatMap(({ geometry }) => listRings(geometry))
+    .flatMap((ring) => ring.slice(0, 1));
+  assertAxisOrder(firstPositions.map(([lon, lat]) => ({ lon, lat })));
+  return { boundaries, attribution };
+}

@@ -1,0 +1,41 @@
+import { createReadStream } from 'node:fs';
+import { pipeline } from 'node:stream';
+import { createGunzip } from 'node:zlib';
+
+import { getErrorMessage, ImportError } from '../pipeline/import-error';
+
+/** Decodes UTF-8 chunk by chunk and drops a byte order mark. */
+export async function* decodeText(bytes: AsyncIterable<Uint8Array>): AsyncGenerator<string> {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  try {
+    for await (const chunk of bytes) yield decoder.decode(chunk, { stream: true });
+    decoder.decode();
+  } catch (cause) {
+    const { code } = cause as NodeJS.ErrnoException;
+    if (code === 'ERR_ENCODING_INVALID_ENCODED_DATA') {
+      throw new ImportError('the text is not valid UTF-8; save the file as UTF-8', { cause });
+    }
+    if (code?.startsWith('Z_')) {
+      throw new ImportError(`truncated or invalid gzip: ${getErrorMessage(cause)}`, { cause });
+    }
+    throw cause;
+  }
+}
+
+/** Streams a text file, decompressing it when its name ends in `.gz`. */
+export function readText(path: string): AsyncGenerator<string> {
+  const bytes = createReadStream(path);
+  // pipeline() destroys the last stream with any error, so the iterator receives it.
+  return decodeText(/\.gz$/i.test(path) ? pipeline(bytes, createGunzip(), () => {}) : bytes);
+}
+
+/** Regroups text chunks into arrays of whole lines, which costs one promise per chunk. */
+export async function* splitLines(chunks: AsyncIterable<string>): AsyncGenerator<string[]> {
+  let remainder = '';
+  for await (const chunk of chunks) {
+    const lines = (remainder + chunk).split('\n');
+    remainder = lines.pop() ?? '';
+    yield lines;
+  }
+  yield [remainder];
+}

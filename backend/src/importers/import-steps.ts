@@ -1,0 +1,19 @@
+import { importBoundaries } from './boundaries/import-boundaries';
+import { importGazetteer } from './gazetteer/import-gazetteer';
+import { attachPhotos, importPhotos } from './photos/import-photos';
+import type { ImportStep } from './pipeline/import-context';
+import { publishCatalogue } from './publishing/publish-catalogue';
+import { importSourceFiles } from './sources/import-source-files';
+
+/** The steps of an import, in order. They share one transaction. */
+export const IMPORT_STEPS: readonly ImportStep[] = [
+  { filePattern: /^(places|trails)\/.+\.((geo)?json|[ct]sv|gpx)(\.gz)?$/i, run: importSourceFiles },
+  {
+    filePattern: /^boundaries\/(regions|departements|metropole)[^/]*\.(geo)?json(\.gz)?$/i,
+    run: importBoundaries,
+  },
+  { filePattern: /^gazetteer\/.+\.(zip|txt|txt\.gz)$/i, run: importGazetteer },
+  { filePattern: /^photos\/(credits\.json|.+\.(jpe?g|png|webp))$/i, run: importPhotos },
+  { run: publishCatalogue },
+  { run: attachPhotos },
+];

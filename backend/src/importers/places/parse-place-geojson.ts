@@ -1,0 +1,68 @@
+import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
+import { z } from 'zod';
+
+import { type AreaGeometry, geometrySchema, listRings } from '../files/geometry-schemas';
+import { readGeoJson } from '../files/read-geojson';
+import {
+  MISSING_POSITION,
+  type ParsedSourceFile,
+  type RowResult,
+  type SourceRow,
+  validateRow,
+} from '../sources/source-row';
+import { convertNationalTrail, isNationalTrail } from '../trails/national-trail-schema';
+import {
+  computeBoundingBoxCenter,
+  convertLineGeometry,
+  convertPosition,
+  summarizeTrack,
+} from '../trails/track';
+import { parsePlaceFields } from './place-fields';
+
+const featureSchema = z.object({
+  id: z.unknown().optional(),
+  geometry: geometrySchema.nullish(),
+  properties: z.record(z.string(), z.unknown()),
+});
+
+/** Uses the most detailed outline, so that a remote islet does not move the centre. */
+function computeAreaCenter(geometry: AreaGeometry): Coordinates {
+  const rings = listRings(geometry);
+  const outline = rings.reduce((longest, ring) => (ring.length > longest.length ? ring : longest));
+  return computeBoundingBoxCenter(outline.map(convertPosition));
+}
+
+function convertFeature(feature: z.infer<typeof featureSchema>): RowResult {
+  const { id, geometry, properties } = feature;
+  if (!geometry) return MISSING_POSITION;
+  if (isNationalTrail(properties)) return convertNationalTrail(feature);
+
+  switch (geometry.type) {
+    case 'Point': {
+      const [lon, lat] = geometry.coordinates;
+      return parsePlaceFields({ id, ...properties, lon, lat });
+    }
+    case 'LineString':
+    case 'MultiLineString': {
+      const { lon, lat, track } = summarizeTrack(convertLineGeometry(geometry));
+      return parsePlaceFields({ id, ...properties, lon, lat }, track);
+    }
+    case 'Polygon':
+    case 'MultiPolygon':
+      return parsePlaceFields({ id, ...properties, ...computeAreaCenter(geometry) });
+  }
+}
+
+/** Reads Place GeoJSON, or GeoJSON in the national trail schema. */
+export async function parsePlaceGeoJson(path: string): Promise<ParsedSourceFile> {
+  const rows: SourceRow[] = [];
+  const { attribution, isSimplified } = await readGeoJson(path, (feature, position) => {
+    rows.push({ position, ...validateRow(featureSchema, feature, convertFeature) });
+  });
+  if (isSimplified) {
+    for (const row of rows) {
+      if ('record' in row && row.record.track) row.record.track.isApproximate = true;
+    }
+  }
+  return { rows, attribution };
+}

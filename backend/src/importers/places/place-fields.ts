@@ -1,0 +1,80 @@
+import { placeCategorySchema } from '@vadrouille/domain/places/category';
+import { z } from 'zod';
+
+import type { TrackSummary } from '../catalogue/source-record';
+import {
+  allowBlank,
+  allowNumericText,
+  identifier,
+  latitude,
+  longitude,
+  optionalText,
+  requiredText,
+} from '../files/field-schemas';
+import { MISSING_POSITION, type RowResult, validateRow } from '../sources/source-row';
+
+/** In a CSV cell, a list is written `3,6`, `3;6`, `3|6` or `[3,6]`. */
+function allowListText<Item>(item: z.ZodType<Item>): z.ZodType<Item[]> {
+  return z.preprocess(
+    (value) =>
+      typeof value === 'string' ? value.split(/[,;|[\]"]/).filter((part) => part.trim()) : value,
+    z.array(item),
+  );
+}
+
+/** "1,363" is 1363 in an English spreadsheet and 1.363 in a French one. */
+function refuseDigitGroups(schema: z.ZodType<number>): z.ZodType<number> {
+  return z
+    .unknown()
+    .refine(
+      (value) => typeof value !== 'string' || !/^([1-9]\d{0,2},|[1-9]\.)\d{3}$/.test(value.trim()),
+      'ambiguous separator; write a whole number without separators',
+    )
+    .pipe(allowNumericText(schema));
+}
+
+const optionalCount = allowBlank(refuseDigitGroups(z.int32().nonnegative()));
+
+const placeFieldsSchema = z.object({
+  id: identifier,
+  name: optionalText,
+  category: z.string().trim().toLowerCase().pipe(placeCategorySchema),
+  lat: latitude,
+  lon: longitude,
+  commune: optionalText,
+  descriptionFr: optionalText,
+  descriptionEn: optionalText,
+  elevationM: allowBlank(refuseDigitGroups(z.number())),
+  wikidata: optionalText,
+  osm: optionalText,
+  wikipedia: optionalText,
+  sitelinkCount: optionalCount,
+  monthlyPageviews: optionalCount,
+  labels: allowBlank(allowListText(requiredText)),
+  marketWeekdays: allowBlank(allowListText(allowNumericText(z.int().min(1).max(7)))),
+  commonsFile: optionalText,
+  privatelyOwned: allowBlank(
+    z.union([
+      z.boolean(),
+      requiredText.pipe(
+        z.stringbool({
+          truthy: ['true', 'vrai', 'yes', 'oui', '1'],
+          falsy: ['false', 'faux', 'no', 'non', '0'],
+        }),
+      ),
+    ]),
+  ),
+  attribution: optionalText,
+});
+
+export type PlaceFields = Partial<Record<keyof typeof placeFieldsSchema.shape, unknown>>;
+
+export const PLACE_FIELD_NAMES = Object.keys(placeFieldsSchema.shape);
+
+/** Validates the fields that Place GeoJSON and every CSV layout share. */
+export function parsePlaceFields(fields: PlaceFields, track?: TrackSummary): RowResult {
+  if (!fields.lat && !fields.lon) return MISSING_POSITION;
+  return validateRow(placeFieldsSchema, fields, (record) => ({
+    record: track ? { ...record, track } : record,
+  }));
+}

@@ -1,0 +1,67 @@
+import { type Selectable, sql } from 'kysely';
+
+import { insertRows, updateRows, upsertRows } from '../../infrastructure/database/bulk-write';
+import type { Database } from '../../infrastructure/database/database';
+import type { PlacesTable } from '../../modules/places/places.tables';
+import type { HeldPlace, PlaceChanges, PlaceWrite } from './plan-place-changes';
+
+/** Lists held places by their priority in a merge: current ones first, then the oldest. */
+export function listHeldPlaces(database: Database): Promise<HeldPlace[]> {
+  return database
+    .selectFrom('importedPlaces')
+    .innerJoin('places', 'places.id', 'importedPlaces.placeId')
+    .select(['placeId', 'sourceIds', 'contentHash'])
+    .select(sql<boolean>`status_before_withdrawal IS NOT NULL`.as('isWithdrawn'))
+    .orderBy('isWithdrawn')
+    .orderBy('createdAt')
+    .orderBy('popularity', 'desc')
+    .orderBy('placeId')
+    .execute();
+}
+
+function createPlaceRow({ placeId, place }: PlaceWrite): Partial<Selectable<PlacesTable>> {
+  const { sourceIds: _sourceIds, ...columns } = place;
+  return { id: placeId, ...columns };
+}
+
+async function restoreStatuses(database: Database, placeIds: readonly string[]): Promise<void> {
+  await sql`
+    UPDATE places SET status = status_before_withdrawal FROM imported_places
+    WHERE place_id = id AND id = ANY(${placeIds}) AND status_before_withdrawal IS NOT NULL
+  `.execute(database);
+}
+
+/** Unpublishes places. They are never deleted, so nothing that refers to them is lost. */
+async function withdrawPlaces(database: Database, placeIds: readonly string[]): Promise<void> {
+  await sql`
+    WITH withdrawn AS (
+      UPDATE imported_places SET status_before_withdrawal = status FROM places
+      WHERE place_id = id AND id = ANY(${placeIds})
+      RETURNING place_id
+    )
+    UPDATE places SET status = 'rejected' FROM withdrawn WHERE id = place_id
+  `.execute(database);
+}
+
+export async function applyPlaceChanges(
+  database: Database,
+  { added, updated, withdrawnIds }: PlaceChanges,
+): Promise<void> {
+  const defaults = { status: 'published', source: 'catalogue' } as const;
+  const addedRows = added.map((write) => ({ ...defaults, ...createPlaceRow(write) }));
+  await insertRows(database, 'places', addedRows);
+  await updateRows(database, 'places', 'id', updated.map(createPlaceRow));
+  await restoreStatuses(
+    database,
+    updated.map((write) => write.placeId),
+  );
+  await withdrawPlaces(database, withdrawnIds);
+
+  const importedRows = [...added, ...updated].map(({ placeId, contentHash, place }) => ({
+    placeId,
+    contentHash,
+    sourceIds: place.sourceIds,
+    statusBeforeWithdrawal: null,
+  }));
+  await upsertRows(database, 'importedPlaces', ['placeId'], importedRows);
+}

@@ -1,0 +1,74 @@
+import { createHash, randomUUID } from 'node:crypto';
+
+import { v5 as createNameUuid } from 'uuid';
+
+import type { CataloguePlace } from '../catalogue/catalogue-place';
+
+const PLACE_ID_NAMESPACE = '7b0f3c52-8f4e-4d0a-b6a1-2c9d5e7f1a34';
+
+/** A place written by an earlier import. */
+export interface HeldPlace {
+  placeId: string;
+  sourceIds: readonly string[];
+  contentHash: string;
+  isWithdrawn: boolean;
+}
+
+export interface PlaceWrite {
+  placeId: string;
+  contentHash: string;
+  place: CataloguePlace;
+}
+
+export interface PlaceChanges {
+  added: PlaceWrite[];
+  /** Includes the withdrawn places that return. */
+  updated: PlaceWrite[];
+  withdrawnIds: string[];
+  /** Every redirect that holds after the import, old and new. */
+  redirects: { oldPlaceId: string; placeId: string }[];
+}
+
+function createWrite(placeId: string, place: CataloguePlace): PlaceWrite {
+  const contentHash = createHash('sha1').update(JSON.stringify(place)).digest('base64url');
+  return { placeId, contentHash, place };
+}
+
+/**
+ * Compares the rebuilt catalogue with the held places. A held id follows its best source that
+ * still has a place. When several ids lead to one place, the first in `heldPlaces` keeps it and the
+ * others redirect to it.
+ */
+export function planPlaceChanges(
+  places: readonly CataloguePlace[],
+  heldPlaces: readonly HeldPlace[],
+): PlaceChanges {
+  const placesBySourceId = new Map<string, CataloguePlace>();
+  for (const place of places) {
+    for (const sourceId of place.sourceIds) placesBySourceId.set(sourceId, place);
+  }
+
+  const changes: PlaceChanges = { added: [], updated: [], withdrawnIds: [], redirects: [] };
+  const idsByPlace = new Map<CataloguePlace, string>();
+  for (const { placeId, sourceIds, contentHash, isWithdrawn } of heldPlaces) {
+    const place = sourceIds.map((sourceId) => placesBySourceId.get(sourceId)).find(Boolean);
+    const survivorId = place && idsByPlace.get(place);
+    if (place && !survivorId) {
+      idsByPlace.set(place, placeId);
+      const write = createWrite(placeId, place);
+      if (isWithdrawn || write.contentHash !== contentHash) changes.updated.push(write);
+      continue;
+    }
+    if (!isWithdrawn) changes.withdrawnIds.push(placeId);
+    if (survivorId) changes.redirects.push({ oldPlaceId: placeId, placeId: survivorId });
+  }
+
+  const heldIds = new Set(heldPlaces.map((heldPlace) => heldPlace.placeId));
+  for (const place of places) {
+    if (idsByPlace.has(place)) continue;
+    // A derived id keeps links valid in a rebuilt database. It is taken only after a split.
+    const derivedId = createNameUuid(String(place.sourceIds[0]), PLACE_ID_NAMESPACE);
+    changes.added.push(createWrite(heldIds.has(derivedId) ? randomUUID() : derivedId, place));
+  }
+  return changes;
+}

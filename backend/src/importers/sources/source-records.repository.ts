@@ -1,0 +1,44 @@
+import { sql } from 'kysely';
+
+import { insertRows } from '../../infrastructure/database/bulk-write';
+import type { Database } from '../../infrastructure/database/database';
+import type { SourceRecordsTable } from '../../modules/catalogue/catalogue.tables';
+
+export type StoredRecord = SourceRecordsTable;
+
+/**
+ * Stores `records` in place of the held records of the same ids. Those from `siblingPaths` stay,
+ * since two files of one directory may each describe part of one object.
+ */
+export async function replaceSourceRecords(
+  database: Database,
+  records: readonly StoredRecord[],
+  siblingPaths: readonly string[],
+): Promise<void> {
+  await database
+    .deleteFrom('sourceRecords')
+    .where('sourceId', '=', sql<string>`ANY(${records.map((record) => record.sourceId)})`)
+    .where('filePath', '<>', sql<string>`ALL(${siblingPaths})`)
+    .execute();
+  await insertRows(database, 'sourceRecords', records);
+}
+
+export function listSourceRecords(database: Database): Promise<StoredRecord[]> {
+  return database.selectFrom('sourceRecords').selectAll().execute();
+}
+
+/** Lists the records whose id is one of `prefixes` followed by hexadecimal digits. */
+export async function listRecordsByIdPrefix(
+  database: Database,
+  prefixes: readonly string[],
+): Promise<(StoredRecord & { prefix: string })[]> {
+  const { rows } = await sql<StoredRecord & { prefix: string }>`
+    SELECT prefix, matches.*
+    FROM unnest(${prefixes}::text[]) AS prefix, LATERAL (
+      SELECT * FROM source_records
+      WHERE source_id > prefix AND source_id < prefix || 'g'
+      ORDER BY source_id
+    ) AS matches
+  `.execute(database);
+  return rows;
+}

@@ -1,0 +1,51 @@
+import type { z } from 'zod';
+
+import type { SkipReason, SourceRecord } from '../catalogue/source-record';
+import { describeIssues } from '../files/field-schemas';
+
+export type RowSkipReason =
+  | SkipReason
+  | 'invalid_row'
+  | 'missing_position'
+  | 'not_on_foot'
+  | 'closed_site'
+  | 'photo_without_place';
+
+export interface RowRejection {
+  reason: RowSkipReason;
+  message: string;
+}
+
+/** A record whose attribution may be left to its file. */
+export type ParsedRecord = Omit<SourceRecord, 'attribution'> & { attribution?: string };
+
+export type RowResult = { record: ParsedRecord } | RowRejection;
+
+/** `position` locates the row in its file: "row 12", "feature 3", "track 1". */
+export type SourceRow = RowResult & { position: string };
+
+/** What every parser of places or trails returns. */
+export interface ParsedSourceFile {
+  rows: SourceRow[];
+  attribution?: string;
+}
+
+export const MISSING_POSITION: RowRejection = {
+  reason: 'missing_position',
+  message: 'lat and lon are missing',
+};
+
+/** Converts `input` when it matches `schema`, and otherwise rejects the row. */
+export function validateRow<Output>(
+  schema: z.ZodType<Output>,
+  input: unknown,
+  convert: (output: Output) => RowResult,
+): RowResult {
+  const result = schema.safeParse(input, { reportInput: true });
+  if (result.success) return convert(result.data);
+  return { reason: 'invalid_row', message: describeIssues(result.error) };
+}
+
+export function describeRecord({ id, name, lat, lon }: ParsedRecord): string {
+  return `${id} ${JSON.stringify(name ?? '')} at lat ${lat}, lon ${lon}`;
+}

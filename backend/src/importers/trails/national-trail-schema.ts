@@ -1,0 +1,56 @@
+import { z } from 'zod';
+
+import { allowBlank, identifier, optionalText, requiredText, webUrl } from '../files/field-schemas';
+import { lineGeometrySchema } from '../files/geometry-schemas';
+import { type RowResult, validateRow } from '../sources/source-row';
+import { convertLineGeometry, summarizeTrack } from './track';
+
+/** Matches the values of `pratique` that mean walking or running. */
+const ON_FOOT_ACTIVITY = /p[ée]destre|^trail$/i;
+
+const trailFeatureSchema = z.object({
+  geometry: lineGeometrySchema,
+  properties: z.object({
+    id_local: allowBlank(identifier),
+    producteur: optionalText,
+    // The names of the two fields above in early versions of the schema.
+    eid: allowBlank(identifier),
+    proprietaire: optionalText,
+    nom_itineraire: optionalText,
+    pratique: requiredText.normalize(),
+    url: allowBlank(webUrl).catch(undefined),
+    id_osm: allowBlank(identifier),
+    presentation: optionalText,
+    presentation_courte: optionalText,
+  }),
+});
+
+export function isNationalTrail(properties: Record<string, unknown>): boolean {
+  return 'nom_itineraire' in properties;
+}
+
+/** Converts a feature of the French national schema for trails (itinéraires de randonnée). */
+export function convertNationalTrail(feature: unknown): RowResult {
+  return validateRow(trailFeatureSchema, feature, ({ geometry, properties }) => {
+    const { pratique, url, id_osm: osmId } = properties;
+    const localId = properties.id_local ?? properties.eid;
+    const producer = properties.producteur ?? properties.proprietaire;
+    if (!localId) return { reason: 'invalid_row', message: 'properties.id_local is missing' };
+    if (!ON_FOOT_ACTIVITY.test(pratique)) {
+      return { reason: 'not_on_foot', message: `pratique is "${pratique}"` };
+    }
+    return {
+      record: {
+        // An id is unique only within its producer's database.
+        id: producer ? `rando:${producer}/${localId}` : localId,
+        attribution: producer,
+        url,
+        name: properties.nom_itineraire,
+        category: 'trail',
+        descriptionFr: properties.presentation ?? properties.presentation_courte,
+        osm: osmId && `relation/${osmId}`,
+        ...summarizeTrack(convertLineGeometry(geometry)),
+      },
+    };
+  });
+}

@@ -1,0 +1,18 @@
+import type { ExpoConfig } from 'expo/config';
+
+import appJson from '../frontend/app.json';
+
+const productionConfig = JSON.parse(
+  JSON.stringify(appJson.expo).replaceAll('"./assets/', '"../frontend/assets/'),
+) as ExpoConfig;
+
+// Its own identifiers let a development build sit beside the store app, with separate data.
+const config: ExpoConfig = {
+  ...productionConfig,
+  name: `${appJson.expo.name} Dev`,
+  scheme: `${appJson.expo.scheme}-dev`,
+  ios: { ...productionConfig.ios, bundleIdentifier: `${appJson.expo.ios.bundleIdentifier}.dev` },
+  android: { ...productionConfig.android, package: `${appJson.expo.android.package}.dev` },
+};
+
+export default config;

@@ -1,0 +1,16 @@
+import type { ConfigContext, ExpoConfig } from 'expo/config';
+import { withAndroidManifest, withInfoPlist } from 'expo/config-plugins';
+
+function assertApiUrl<ModConfig>(modConfig: ModConfig): ModConfig {
+  if (!process.env.EXPO_PUBLIC_API_URL?.startsWith('https://')) {
+    throw new Error(
+      "EXPO_PUBLIC_API_URL must be the backend's https:// origin for an iOS or Android build",
+    );
+  }
+  return modConfig;
+}
+
+/** Extends app.json. Mods run when a native project is generated, not for `expo export`. */
+export default function createConfig({ config }: ConfigContext): ExpoConfig {
+  return withInfoPlist(withAndroidManifest(config as ExpoConfig, assertApiUrl), assertApiUrl);
+}

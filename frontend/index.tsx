@@ -1,0 +1,14 @@
+import '@expo/metro-runtime';
+
+import { HouseAdSlot } from '@/features/ads/HouseAdSlot';
+import { getApiUrl } from '@/services/api/getApiUrl';
+import { createCrashReporter } from '@/services/crashReporting/createCrashReporter';
+import { expoLocationProvider } from '@/services/location/expoLocationProvider';
+import { startApp } from '@/shell/startApp';
+
+startApp({
+  apiUrl: getApiUrl(process.env.EXPO_PUBLIC_API_URL),
+  locationProvider: expoLocationProvider,
+  AdSlot: HouseAdSlot,
+  crashReporter: createCrashReporter(process.env.EXPO_PUBLIC_BUGSNAG_API_KEY),
+});

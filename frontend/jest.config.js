@@ -1,0 +1,23 @@
+/** Packages published only as ES modules, which Babel must transform too. */
+const ES_MODULE_PACKAGES = ['uuid', '@shopify/flash-list'];
+
+function createProject(platform) {
+  const preset = `jest-expo/${platform}`;
+  const { transformIgnorePatterns } = require(`${preset}/jest-preset`);
+  return {
+    preset,
+    testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
+    ),
+    clearMocks: true,
+  };
+}
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  // A file's first test also transforms the whole app.
+  testTimeout: 120_000,
+};

@@ -1,0 +1,54 @@
+import { DarkTheme, DefaultTheme, Stack, type Theme as NavigationTheme, ThemeProvider } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useEffect, useMemo } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import type { Theme } from '@/theme/themes';
+import { useTheme } from '@/theme/useTheme';
+
+import { OfflineBanner } from './OfflineBanner';
+import { SiteSettingsDialog } from './SiteSettingsDialog';
+import { ToastHost } from './ToastHost';
+import { useIsAppReady } from './useIsAppReady';
+
+function createNavigationTheme({ scheme, colors }: Theme): NavigationTheme {
+  return {
+    ...(scheme === 'dark' ? DarkTheme : DefaultTheme),
+    colors: {
+      primary: colors.primary,
+      background: colors.background,
+      card: colors.surface,
+      text: colors.text,
+      border: colors.border,
+      notification: colors.danger,
+    },
+  };
+}
+
+export function RootLayout(): ReactElement | null {
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const isReady = useIsAppReady();
+
+  useEffect(() => {
+    if (isReady) hideSplashScreen();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <GestureHandlerRootView>
+      <ThemeProvider value={navigationTheme}>
+        <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
+        <OfflineBanner />
+        {/* Insets are relative to the provider: under the banner, screens get no top inset. */}
+        <SafeAreaProvider>
+          <Stack screenOptions={{ headerShown: false }} />
+          <ToastHost />
+        </SafeAreaProvider>
+        <SiteSettingsDialog />
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  );
+}

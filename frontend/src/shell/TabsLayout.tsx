@@ -1,0 +1,59 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import type { ColorToken } from '@/theme/colors';
+import { MAX_CONTENT_WIDTH, spacing } from '@/theme/metrics';
+
+import { MAX_TAB_LABEL_SCALE, useTabBarHeight } from './useTabBarHeight';
+
+const TABS = [
+  { routeName: 'index', labelKey: 'tabs.explore', icon: 'explore' },
+  { routeName: 'plan', labelKey: 'tabs.plan', icon: 'checklist' },
+  { routeName: 'profile', labelKey: 'tabs.profile', icon: 'person' },
+] as const;
+
+function getTabColor(isFocused: boolean): ColorToken {
+  return isFocused ? 'accentText' : 'textSecondary';
+}
+
+export function TabsLayout(): ReactElement {
+  const { t } = useTranslation();
+  const height = useTabBarHeight();
+  const paddingHorizontal = Math.max(0, (useWindowDimensions().width - MAX_CONTENT_WIDTH) / 2);
+  return (
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        tabBarLabelPosition: 'below-icon',
+        tabBarStyle: { height, paddingHorizontal, paddingTop: spacing.xxs },
+      }}
+    >
+      {TABS.map(({ routeName, labelKey, icon }) => (
+        <Tabs.Screen
+          key={routeName}
+          name={routeName}
+          options={{
+            title: t(labelKey),
+            tabBarAccessibilityLabel: t(labelKey),
+            tabBarIcon: ({ focused }) => <Icon name={icon} size={24} color={getTabColor(focused)} />,
+            tabBarLabel: ({ focused }) => (
+              <Text
+                variant="micro"
+                color={getTabColor(focused)}
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_TAB_LABEL_SCALE}
+                style={{ fontWeight: focused ? '700' : '500' }}
+              >
+                {t(labelKey)}
+              </Text>
+            ),
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Toast } from '@/components/ui/Toast';
+import { useToasts } from '@/services/toasts';
+import { contentColumn, spacing } from '@/theme/metrics';
+
+import { useTabBarHeight } from './useTabBarHeight';
+
+/** Floats above the tab bar, and above an action bar, which is slightly taller. */
+export function ToastHost(): ReactElement {
+  const toasts = useToasts();
+  const bottom = useTabBarHeight() + spacing.xl;
+  return (
+    <View aria-live="polite" style={[styles.host, { bottom }]}>
+      {toasts.map((toast) => (
+        <Toast key={toast.tone} toast={toast} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: {
+    ...contentColumn,
+    position: 'absolute',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,22 @@
+import { focusManager } from '@tanstack/react-query';
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ReactElement } from 'react';
+import { AppState } from 'react-native';
+
+import { startConnectivityMonitor } from '@/services/connectivity';
+import type { AppServices } from '@/services/ServicesContext';
+
+import { App } from './App';
+
+export function startApp(services: AppServices): void {
+  void preventAutoHideAsync();
+  // Bugsnag subscribes to NetInfo, so NetInfo is configured first.
+  startConnectivityMonitor(services.apiUrl);
+  services.crashReporter.startReporting();
+  AppState.addEventListener('change', (status) => focusManager.setFocused(status === 'active'));
+
+  registerRootComponent(function Root(): ReactElement {
+    return <App services={services} />;
+  });
+}

@@ -1,0 +1,36 @@
+import path from 'node:path';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, renderRouter } from 'expo-router/testing-library';
+
+import { HouseAdSlot } from '@/features/ads/HouseAdSlot';
+import { AppProviders } from '@/shell/AppProviders';
+
+import { createFakeLocationProvider } from './createFakeLocationProvider';
+import { stubHttp } from './stubHttp';
+
+const APP_DIRECTORY = path.resolve(__dirname, '../app');
+
+export const TEST_API_URL = 'https://api.test';
+
+/**
+ * Opens `url` in the real routes, under Jest's fake timers. Stores read AsyncStorage again on each
+ * call, so `unmount()` followed by another call is a restart.
+ */
+export async function renderApp(url, { routes = {}, services: overrides, storage = {} } = {}) {
+  await AsyncStorage.multiSet(Object.entries(storage));
+  const requests = stubHttp(routes);
+  const services = {
+    apiUrl: TEST_API_URL,
+    locationProvider: createFakeLocationProvider(),
+    AdSlot: HouseAdSlot,
+    crashReporter: { startReporting: jest.fn(), reportError: jest.fn() },
+    ...overrides,
+  };
+  const view = renderRouter(APP_DIRECTORY, {
+    initialUrl: url,
+    wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
+  });
+  await act(() => jest.advanceTimersByTimeAsync(0));
+  return Object.assign(view, { requests, services });
+}

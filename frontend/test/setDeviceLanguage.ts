@@ -1,0 +1,5 @@
+import { useLocales } from 'expo-localization';
+
+export function setDeviceLanguage(languageCode) {
+  jest.mocked(useLocales).mockReturnValue([{ languageCode }]);
+}

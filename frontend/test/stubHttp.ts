@@ -1,0 +1,39 @@
+import axios, { AxiosError } from 'axios';
+
+class ErrorReply {
+  constructor(status, body) {
+    this.status = status;
+    this.body = body;
+  }
+}
+
+/** A route, or a route handler's return value, that answers with the API's error format. */
+export function replyWithError(status, code, fields) {
+  return new ErrorReply(status, { error: { code, message: code, fields } });
+}
+
+/** A route handler for a request that receives no response. */
+export function failWithNetworkError() {
+  throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
+}
+
+/**
+ * Answers the requests of every axios instance created afterwards. `routes` maps a path to a JSON
+ * body or to a function of `{ path, params }`, and is read on each request. Other paths get 404.
+ * Returns the array that records the requests.
+ */
+export function stubHttp(routes) {
+  const requests = [];
+  axios.defaults.adapter = async (config) => {
+    const request = { path: config.url, params: config.params ?? {} };
+    requests.push(request);
+    const route = routes[request.path] ?? replyWithError(404, 'not_found');
+    const reply = await (typeof route === 'function' ? route(request) : route);
+    if (!(reply instanceof ErrorReply)) {
+      return { status: 200, data: JSON.stringify(reply), headers: {}, config };
+    }
+    const response = { status: reply.status, data: reply.body, headers: {}, config };
+    throw new AxiosError('Request failed', AxiosError.ERR_BAD_RESPONSE, config, null, response);
+  };
+  return requests;
+}
