@@ -55,14 +55,20 @@ export function createCommuneIndex(gazetteer: readonly GazetteerEntry[]): Commun
     gazetteer.filter(({ communeCode, population }) => communeCode !== null || population > 0),
   );
 
-  function findLocalities(coordinates: Coordinates, count = LOCALITY_COUNT): Neighbor<GazetteerEntry>[] {
+  function findLocalities(
+    coordinates: Coordinates,
+    count = LOCALITY_COUNT,
+  ): Neighbor<GazetteerEntry>[] {
     return localityIndex
       .findNearest(coordinates, count)
       .filter(({ distanceM }) => distanceM <= COMMUNE_MAX_DISTANCE_M);
   }
 
   /** Each locality votes for its commune, with a weight of 1 / distance². */
-  function selectCommune(localities: Neighbor<GazetteerEntry>[], departmentCode?: string): GazetteerEntry | undefined {
+  function selectCommune(
+    localities: Neighbor<GazetteerEntry>[],
+    departmentCode?: string,
+  ): GazetteerEntry | undefined {
     const votes = new Map<GazetteerEntry, number>();
     for (const { point, distanceM } of localities) {
       const commune = communesByCode.get(point.communeCode) ?? point;
@@ -84,9 +90,10 @@ export function createCommuneIndex(gazetteer: readonly GazetteerEntry[]): Commun
         .sort(compareAuthority)[0];
     },
     findByPosition(coordinates: Coordinates, departmentCode?: string): GazetteerEntry | undefined {
-return (
- selectCommune(findLocalities(coordinates), departmentCode) ??
- selectCommune(findLocalities(coordinates, BORDER_LOCALITY_COUNT), departmentCode));
+      return (
+        selectCommune(findLocalities(coordinates), departmentCode) ??
+        selectCommune(findLocalities(coordinates, BORDER_LOCALITY_COUNT), departmentCode)
+      );
     },
   };
 }

@@ -1,11 +1,11 @@
 import type { Geography } from '../../geography/create-geography';
-import type { Catalogue, CatalogueCounts } from './catalogue-place';
+import type { Catalogue } from './catalogue-place';
 import { findClusterSkipReason } from './filter/filter-cluster';
 import { createCandidates } from './merge/candidate';
 import { clusterCandidates } from './merge/cluster-candidates';
 import { combineCluster, selectCategory } from './merge/combine-cluster';
 import { type RankingEntry, rankPlaces } from './rank/rank-places';
-import type { CleanRecord } from './source-record';
+import type { CleanRecord, SkipReason } from './source-record';
 
 /**
  * Merges, filters, locates and ranks `records`. The result does not depend on their order.
@@ -16,7 +16,7 @@ export function buildCatalogue(
   geography: Geography,
   photographedSourceIds: ReadonlySet<string> = new Set(),
 ): Catalogue {
-  const counts: CatalogueCounts = { imported: 0, merged: 0, skipped: {} };
+  const skipReasonsById = new Map<string, SkipReason>();
   const entries: RankingEntry[] = [];
 
   for (const cluster of clusterCandidates(createCandidates(records, geography))) {
@@ -24,16 +24,14 @@ export function buildCatalogue(
     const hasImportedPhoto = cluster.some(({ record }) => photographedSourceIds.has(record.id));
     const skipReason = hasImportedPhoto ? undefined : findClusterSkipReason(cluster, category);
     if (skipReason) {
-      counts.skipped[skipReason] = (counts.skipped[skipReason] ?? 0) + cluster.length;
+      for (const { record } of cluster) skipReasonsById.set(record.id, skipReason);
       continue;
     }
-    counts.imported += 1;
-    counts.merged += cluster.length - 1;
     entries.push({
       place: combineCluster(cluster, category, geography),
       cluster,
       hasImportedPhoto,
     });
   }
-  return { places: rankPlaces(entries, geography), counts };
+  return { places: rankPlaces(entries, geography), skipReasonsById };
 }

@@ -25,15 +25,9 @@ export interface CataloguePlace extends Coordinates {
   notability: number;
 }
 
-/** Each input record is counted once: `imported + merged + sum(skipped)` is the input length. */
-export interface CatalogueCounts {
-  imported: number;
-  merged: number;
-  skipped: Partial<Record<SkipReason, number>>;
-}
-
 export interface Catalogue {
   /** In descending order of notability. */
   places: CataloguePlace[];
-  counts: CatalogueCounts;
+  /** Holds the id of every input record that is in no place's `sourceIds`. */
+  skipReasonsById: ReadonlyMap<string, SkipReason>;
 }

@@ -26,7 +26,6 @@ const CATEGORY_CORRECTIONS: Partial<
   },
   natural_site: { lake: 'lake', beach: 'beach', waterfall: 'waterfall', cave: 'cave' },
   viewpoint: { waterfall: 'waterfall' },
-  
 };
 
 /** Nouns that are also common in the names of summits and meadows, and so prove nothing. */

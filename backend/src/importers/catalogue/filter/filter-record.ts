@@ -22,7 +22,7 @@ const NON_DESTINATION_NAMES: Partial<Record<PlaceCategory, RegExp>> = {
   monument:
     /^(?:mairie|gare|borne|stele|plaque|buste|tombe|salle|ecole|lycee|college|stade|parking|rond point)\b|\bimmergee?s?\b/,
   natural_site: /^reserve de (?:peche|chasse)\b/,
- cave: /\b(?:bunker|blockhaus|tunnel|de lourdes)\b/,
+  cave: /\b(?:bunker|blockhaus|tunnel|de lourdes)\b/,
 };
 
 /** Connectors, variants and routes known only by their waymark. */

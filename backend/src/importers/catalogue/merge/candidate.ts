@@ -34,7 +34,7 @@ export function compareCandidates(left: Candidate, right: Candidate): number {
     Number(left.record.track?.isApproximate ?? 0) -
       Number(right.record.track?.isApproximate ?? 0) ||
     (right.record.track?.lengthM ?? 0) - (left.record.track?.lengthM ?? 0) ||
- compareText(left.record.id, right.record.id) ||
+    compareText(left.record.id, right.record.id) ||
     compareText(JSON.stringify(left.record), JSON.stringify(right.record))
   );
 }

@@ -24,7 +24,8 @@ function findMatchingCluster(
       if (areDistinctWikidataItems(group, cluster)) {
         // Wikidata has duplicate items: only their own names can show it.
         const arePrimaries = member === group[0] && neighbor === cluster[0];
- if (arePrimaries && match === 'equal' && member.name.noun === neighbor.name.noun) return cluster;
+        if (arePrimaries && match === 'equal' && member.name.noun === neighbor.name.noun)
+          return cluster;
       } else if (match === 'equal') {
         return cluster;
       } else if (neighbor === cluster[0] || !neighbor.name.isGeneric) {

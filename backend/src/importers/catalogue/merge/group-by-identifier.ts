@@ -30,7 +30,10 @@ function isOsmLinkPlausible(item: Candidate, other: Candidate): boolean {
   if (item.source !== 'wikidata') return true;
   if (itemCategory === 'village') return otherCategory === 'village';
   if (listSharedWords(item.name, other.name).length > 0) return true;
-  if (item.name.kind && other.name.kind) return item.name.kind === other.name.kind && areCategoriesCompatible(itemCategory, otherCategory);
+  if (item.name.kind && other.name.kind)
+    return (
+      item.name.kind === other.name.kind && areCategoriesCompatible(itemCategory, otherCategory)
+    );
   return itemCategory === otherCategory;
 }
 
@@ -45,7 +48,10 @@ function isLinkPlausible(field: IdentifierField, group: Cluster, rows: Cluster):
       distanceM <= getMergeRadiusM(row) * ARTICLE_MAX_RADII
     );
   }
-  return distanceM <= IDENTIFIER_MAX_DISTANCE_M && (field === 'wikidata' || isOsmLinkPlausible(first, row));
+  return (
+    distanceM <= IDENTIFIER_MAX_DISTANCE_M &&
+    (field === 'wikidata' || isOsmLinkPlausible(first, row))
+  );
 }
 
 function listIdentifiers({ record }: Candidate): { field: IdentifierField; value: string }[] {

@@ -42,7 +42,7 @@ const TRACK_MIN_LENGTH_RATIO = 0.8;
 const CATEGORY_FAMILIES: readonly (readonly PlaceCategory[])[] = [
   ['castle', 'monument', 'museum', 'cave'],
   ['viewpoint', 'panorama'],
-  
+
   ['natural_site', 'lake', 'waterfall', 'cave'],
 ];
 
@@ -71,15 +71,16 @@ function isViewpointOnSight(viewpoint: Candidate, sight: Candidate): boolean {
   return (
     viewpoint.record.category === 'viewpoint' &&
     SIGHT_CATEGORIES.includes(sight.record.category) &&
-    !viewpoint.name.isGeneric && viewpoint.name.normalized === sight.name.normalized
+    !viewpoint.name.isGeneric &&
+    viewpoint.name.normalized === sight.name.normalized
   );
 }
 
 function areTracksAlike(left: Candidate, right: Candidate, distanceM: number): boolean {
   const [leftTrack, rightTrack] = [left.record.track, right.record.track];
   if (!leftTrack || !rightTrack) return distanceM <= GENERIC_MATCH_RADIUS_M;
- // Simplified sources cut one route into several lines.
- if (leftTrack.isApproximate && rightTrack.isApproximate && !left.name.isGeneric) return true;
+  // Simplified sources cut one route into several lines.
+  if (leftTrack.isApproximate && rightTrack.isApproximate && !left.name.isGeneric) return true;
   const lengthsM = [leftTrack.lengthM, rightTrack.lengthM];
   return (
     computeDistanceM(leftTrack.center, rightTrack.center) <= TRACK_CENTER_MAX_DISTANCE_M &&
@@ -107,10 +108,12 @@ export function matchCandidates(
     const isSameName = left.name.normalized === right.name.normalized;
     return isSameName && areTracksAlike(left, right, distanceM) ? 'equal' : undefined;
   }
-  if (left.name.isGeneric && right.name.isGeneric && distanceM > GENERIC_MATCH_RADIUS_M) return undefined;
+  if (left.name.isGeneric && right.name.isGeneric && distanceM > GENERIC_MATCH_RADIUS_M)
+    return undefined;
 
   const match = compareNames(left, right);
   if (!match || areListedApart(left, right, match)) return undefined;
-  const partialRadiusM = left.record.category === 'museum' ? MUSEUM_PARTIAL_MATCH_RADIUS_M : PARTIAL_MATCH_RADIUS_M;
+  const partialRadiusM =
+    left.record.category === 'museum' ? MUSEUM_PARTIAL_MATCH_RADIUS_M : PARTIAL_MATCH_RADIUS_M;
   return match === 'equal' || distanceM <= partialRadiusM ? match : undefined;
 }

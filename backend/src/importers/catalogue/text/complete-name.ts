@@ -4,7 +4,8 @@ import { normalizeSearchText } from '@vadrouille/domain/search/normalize-search-
 import { appendComplement, capitalizeText } from './french-grammar';
 import { parseName } from './parse-name';
 
-const BATHING_NOUN = /\b(?:plages?|plagette|baignade|calanque|crique|anse|base|bains?|piscine|baie)\b/;
+const BATHING_NOUN =
+  /\b(?:plages?|plagette|baignade|calanque|crique|anse|base|bains?|piscine|baie)\b/;
 
 /** How "Plage" joins a label, by the label's first word. */
 const BEACH_PREFIXES: [start: RegExp, replacement: string][] = [

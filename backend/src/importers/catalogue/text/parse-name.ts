@@ -11,7 +11,7 @@ import {
 export interface ParsedName {
   normalized: string;
   /** The common noun that says what the feature is. */
- noun: string | undefined;
+  noun: string | undefined;
   kind: FeatureKind | undefined;
   /** The other distinct words, without function words and qualifiers. */
   words: string[];
@@ -46,7 +46,8 @@ export function parseName(name: string): ParsedName {
   const noun = findNoun(contentWords);
   const kind = KINDS_BY_NOUN.get(noun ?? '');
   const words = contentWords.filter(
-    (word, index) => contentWords.indexOf(word) === index && (!kind || KINDS_BY_NOUN.get(word) !== kind),
+    (word, index) =>
+      contentWords.indexOf(word) === index && (!kind || KINDS_BY_NOUN.get(word) !== kind),
   );
   // A second noun is a proper name: "Cascade du Moulin".
   const isGeneric = words.every((word) => (kind ? GENERIC_WORDS.has(word) : isGenericWord(word)));
