@@ -5,7 +5,7 @@ import { z } from 'zod';
 import type { BoundariesTable } from '../../modules/catalogue/catalogue.tables';
 import { assertAxisOrder } from '../files/assert-axis-order';
 import { identifier, parseOrThrow, requiredText } from '../files/field-schemas';
-import { areaGeometrySchema, listRings } from '../files/geometry-schemas';
+import { type AreaGeometry, areaGeometrySchema, listRings } from '../files/geometry-schemas';
 import { readGeoJson } from '../files/read-geojson';
 import { ImportError } from '../pipeline/import-error';
 
@@ -26,7 +26,7 @@ export async function parseBoundaries(
   path: string,
 ): Promise<{ boundaries: BoundariesTable[]; attribution?: string }> {
   const kind = getBoundaryKind(path);
-  const boundaries: BoundariesTable[] = [];
+  const boundaries: (BoundariesTable & { geometry: AreaGeometry })[] = [];
   const { attribution } = await readGeoJson(path, (feature, position) => {
     if (kind === 'land') {
       const { geometry } = parseOrThrow(landSchema, feature, position);
