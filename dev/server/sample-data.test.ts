@@ -1,0 +1,46 @@
+import { fileURLToPath } from 'node:url';
+
+import { importDataDirectory } from '@vadrouille/backend/importers/import-data-directory';
+import { PLACE_CATEGORIES } from '@vadrouille/domain/places/category';
+import { TRAVEL_REGION_IDS } from '@vadrouille/domain/places/travel-regions';
+import { describe, expect, it } from 'vitest';
+
+import { startFileBackend } from '../../test/backend-fixture';
+
+const { database, objectStorage, server } = await startFileBackend();
+const directory = fileURLToPath(new URL('../sample-data', import.meta.url));
+const summary = await importDataDirectory({ database, objectStorage, directory });
+const places = await database.selectFrom('places').selectAll().execute();
+
+async function countSearchResults(query) {
+  const response = await server.inject({ url: '/places', query });
+  return response.json().items.length;
+}
+
+describe('sample data', () => {
+  it('imports every row as a distinct place', () => {
+    expect(summary.unrecognizedFiles).toEqual([]);
+    expect(summary.skippedRowCounts).toEqual({});
+    expect(summary.mergedRowCount).toBe(0);
+    expect(summary.placeCount).toBeGreaterThanOrEqual(320);
+  });
+
+  it('covers the 13 regions of metropolitan France', () => {
+    expect(new Set(places.map((place) => place.region)).size).toBe(13);
+  });
+
+  it.each(PLACE_CATEGORIES)('has at least 10 places in the category %s', (category) => {
+    expect(places.filter((place) => place.category === category).length).toBeGreaterThanOrEqual(10);
+  });
+
+  it.each(TRAVEL_REGION_IDS)('has at least 8 places in the travel region %s', async (region) => {
+    expect(await countSearchResults({ region })).toBeGreaterThanOrEqual(8);
+  });
+
+  it.each(['descriptionFr', 'descriptionEn', 'elevationM', 'commune', 'region'] as const)(
+    'sets %s on every place',
+    (field) => {
+      expect(places.filter((place) => place[field] === null).map(({ name }) => name)).toEqual([]);
+    },
+  );
+});
