@@ -9,6 +9,7 @@ import { CategoryChips } from '@/features/filters/CategoryChips';
 import { FilterButton } from '@/features/filters/FilterButton';
 import { FilterSheet } from '@/features/filters/FilterSheet';
 import { updateFilters, useFiltersStore } from '@/features/filters/filtersStore';
+import { NearMeChip } from '@/features/filters/NearMeChip';
 import { countAreaFilters } from '@/features/filters/resolveSearch';
 import { SearchField } from '@/features/filters/SearchField';
 import { SortButton } from '@/features/filters/SortButton';
@@ -50,6 +51,7 @@ export function ExploreHeader({ results }: { results: PlaceSearch }): ReactEleme
         <CategoryChips />
         <View style={styles.toolbar}>
           <SortButton />
+          <NearMeChip />
           <AreaChips />
         </View>
       </View>
@@ -91,6 +93,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'space-between',
     columnGap: spacing.sm,
     paddingHorizontal: spacing.lg,
   },

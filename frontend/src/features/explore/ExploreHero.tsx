@@ -16,6 +16,8 @@ import { useDayPeriod } from './useDayPeriod';
 export const HERO_HEIGHT = 176;
 /** Points of the hero that the search field covers. */
 export const HERO_OVERLAP = 26;
+/** Slanted towards the text, so that the top right of the illustration stays bright. */
+const SCRIM_AXIS = { start: { x: 0.62, y: 0 }, end: { x: 0.38, y: 1 } };
 
 export function ExploreHero(): ReactElement {
   const { t } = useTranslation('explore');
@@ -24,7 +26,11 @@ export function ExploreHero(): ReactElement {
   return (
     <View style={[styles.hero, { minHeight: top + HERO_HEIGHT, paddingTop: top + spacing.xl }]}>
       <HeroIllustration timeOfDay={dayPeriod} />
-      <LinearGradient {...heroGradients[dayPeriod]} style={StyleSheet.absoluteFill} />
+      <LinearGradient
+        {...heroGradients[dayPeriod]}
+        {...SCRIM_AXIS}
+        style={StyleSheet.absoluteFill}
+      />
       <Text variant="label" color="onScrim">
         {t(`greeting.${dayPeriod}`)}
       </Text>

@@ -24,7 +24,7 @@ export const RegionCards = memo(function RegionCards(): ReactElement {
           style={styles.card}
         >
           <RegionIllustration regionId={regionId} />
-          <LinearGradient {...photoScrim} style={styles.scrim} />
+          <LinearGradient {...photoScrim} style={StyleSheet.absoluteFill} />
           <Text variant="label" color="onScrim">
             {t(`regions.${regionId}`)}
           </Text>
@@ -44,5 +44,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.lg,
   },
-  scrim: { position: 'absolute', top: '20%', right: 0, bottom: 0, left: 0 },
 });

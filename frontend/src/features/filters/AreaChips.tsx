@@ -27,11 +27,12 @@ function RemovableChip({ icon, label, onRemove }: RemovableChipProps): ReactElem
   );
 }
 
-/** One removable chip for each of the region, town and radius that apply. */
+/** Removable chips for the region, town and radius that apply. A town's chip includes its radius. */
 export function AreaChips(): ReactElement {
   const { t } = useTranslation('filters');
   const { formatDistance } = useFormatters();
   const { regionId, town, radiusKm } = useResolvedSearch();
+  const distance = radiusKm === null ? null : formatDistance(radiusKm);
   return (
     <>
       {regionId !== null && (
@@ -42,12 +43,16 @@ export function AreaChips(): ReactElement {
         />
       )}
       {town !== null && (
-        <RemovableChip icon="location-city" label={town.name} onRemove={clearTown} />
+        <RemovableChip
+          icon="location-city"
+          label={distance === null ? town.name : `${town.name} · ${distance}`}
+          onRemove={clearTown}
+        />
       )}
-      {radiusKm !== null && (
+      {town === null && distance !== null && (
         <RemovableChip
           icon="radar"
-          label={t('radius.within', { distance: formatDistance(radiusKm) })}
+          label={t('radius.within', { distance })}
           onRemove={() => updateFilters({ radiusKm: null })}
         />
       )}

@@ -1,6 +1,7 @@
-import { PLACE_CATEGORIES } from '@vadrouille/domain/places/category';
-import type { ReactElement } from 'react';
+import { PLACE_CATEGORIES, type PlaceCategory } from '@vadrouille/domain/places/category';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { LayoutChangeEvent, ScrollView } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { CATEGORY_ICONS } from '@/theme/categories';
@@ -9,12 +10,24 @@ import { useTheme } from '@/theme/useTheme';
 import { toggleCategory, updateFilters, useFiltersStore } from './filtersStore';
 import { HorizontalRow } from './HorizontalRow';
 
+/** Distance in points from the row's left edge to a selected chip that is scrolled into view. */
+const SELECTED_CHIP_INSET = 96;
+
 export function CategoryChips(): ReactElement {
   const { t } = useTranslation(['filters', 'common']);
   const { categoryColors } = useTheme();
   const selectedCategories = useFiltersStore((filters) => filters.categories);
+  const rowRef = useRef<ScrollView>(null);
+
+  /** A category selected by the URL can be outside the row's initial viewport. */
+  function scrollToSelection(category: PlaceCategory, { nativeEvent }: LayoutChangeEvent): void {
+    if (category !== selectedCategories[0]) return;
+    const x = Math.max(0, nativeEvent.layout.x - SELECTED_CHIP_INSET);
+    rowRef.current?.scrollTo({ x, animated: false });
+  }
+
   return (
-    <HorizontalRow label={t('categories.title')}>
+    <HorizontalRow ref={rowRef} label={t('categories.title')}>
       <Chip
         label={t('categories.all')}
         selected={selectedCategories.length === 0}
@@ -28,6 +41,7 @@ export function CategoryChips(): ReactElement {
           iconTint={categoryColors[category].foreground}
           selected={selectedCategories.includes(category)}
           onPress={() => toggleCategory(category)}
+          onLayout={(event) => scrollToSelection(category, event)}
         />
       ))}
     </HorizontalRow>

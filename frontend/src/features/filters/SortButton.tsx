@@ -1,11 +1,15 @@
 import type { PlaceSort } from '@vadrouille/domain/places/place-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Chip } from '@/components/ui/Chip';
+import { Icon } from '@/components/ui/Icon';
 import { OptionSheet } from '@/components/ui/OptionSheet';
+import { PressableScale } from '@/components/ui/PressableScale';
+import { Text } from '@/components/ui/Text';
 import { useUserLocation } from '@/features/location/useUserLocation';
 import type { IconName } from '@/theme/icons';
+import { MIN_TOUCH_TARGET, radii, spacing } from '@/theme/metrics';
 
 import { updateFilters } from './filtersStore';
 import { useResolvedSearch } from './useResolvedSearch';
@@ -46,13 +50,15 @@ export function SortButton(): ReactElement {
 
   return (
     <>
-      <Chip
-        icon="sort"
-        trailingIcon="expand-more"
-        label={label}
+      <PressableScale
         aria-label={t('sort.current', { label })}
         onPress={() => setIsSheetVisible(true)}
-      />
+        style={styles.button}
+      >
+        <Icon name="sort" size={18} />
+        <Text variant="label">{label}</Text>
+        <Icon name="expand-more" size={18} />
+      </PressableScale>
       <OptionSheet
         visible={isSheetVisible}
         title={t('sort.title')}
@@ -64,3 +70,13 @@ export function SortButton(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: MIN_TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    borderRadius: radii.sm,
+  },
+});

@@ -1,7 +1,7 @@
 import type { Town } from '@vadrouille/domain/towns/town';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ErrorState } from '@/components/ui/ErrorState';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -48,11 +48,17 @@ export function TownSearch({ onSelect }: { onSelect: (town: Town) => void }): Re
         onSearch={setText}
         isLoading={isFetching}
       />
-      {renderResults()}
+      <View style={styles.results}>
+        <ScrollView nestedScrollEnabled keyboardShouldPersistTaps="handled">
+          {renderResults()}
+        </ScrollView>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { gap: spacing.md },
+  // A fixed height keeps the bottom sheet and its field still as the result count changes.
+  results: { height: 340 },
 });

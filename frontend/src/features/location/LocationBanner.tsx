@@ -55,5 +55,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
   banner: { borderRadius: radii.lg, backgroundColor: colors.infoContainer },
   messageRow: { flexDirection: 'row', gap: spacing.md, padding: spacing.md, paddingBottom: 0 },
   message: { flex: 1 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    paddingHorizontal: spacing.xs,
+  },
 }));

@@ -11,7 +11,7 @@ export function PlaceCardSkeleton(): ReactElement {
   return (
     <View style={styles.card}>
       <View style={styles.image}>
-        <Skeleton height={110} radius={0} />
+        <Skeleton height={98} radius={0} />
       </View>
       <View style={[styles.body, { gap: spacing.sm }]}>
         <Skeleton width={72} height={20} radius={radii.pill} />

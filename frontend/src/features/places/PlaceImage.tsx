@@ -16,7 +16,11 @@ interface PlaceImageProps {
 }
 
 /** The photo covers the illustration, which therefore shows while it loads or if it fails. */
-export function PlaceImage({ place, url = place.thumbnailUrl, style }: PlaceImageProps): ReactElement {
+export function PlaceImage({
+  place,
+  url = place.thumbnailUrl,
+  style,
+}: PlaceImageProps): ReactElement {
   const { resolveApiUrl } = useApi();
   return (
     <View aria-hidden style={[styles.container, style]}>

@@ -6,7 +6,7 @@ export const usePlaceCardStyles = createThemedStyles(({ colors, shadows }) => ({
   card: {
     ...shadows.card,
     flexDirection: 'row',
-    minHeight: 112,
+    minHeight: 100,
     overflow: 'hidden',
     borderRadius: radii.lg,
     borderWidth: 1,

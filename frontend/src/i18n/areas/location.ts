@@ -2,14 +2,13 @@ import { defineMessages } from '../defineMessages';
 
 export const location = defineMessages({
   en: {
-    denied: 'Location is off. To search by distance, allow it in settings or choose a town.',
+    denied: 'Location is off. Allow it or choose a town to search by distance.',
     unavailable: 'We can’t find your position. Check that location is turned on, or choose a town.',
     locating: 'Finding your position…',
     chooseTown: 'Choose a town',
   },
   fr: {
-    denied:
-      'La localisation est désactivée. Pour chercher par distance, autorisez-la dans les réglages ou choisissez une ville.',
+    denied: 'Pour chercher par distance, autorisez la localisation ou choisissez une ville.',
     unavailable:
       'Position introuvable. Vérifiez que la localisation est activée, ou choisissez une ville.',
     locating: 'Recherche de votre position…',

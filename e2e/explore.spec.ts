@@ -1,0 +1,173 @@
+import { expect, test } from './support/fixtures';
+
+const ANNECY = { longitude: 6.129, latitude: 45.899 };
+const SCROLL_STEP_PX = 600;
+
+/** Returns the mounted rows in visual order, since the list recycles its DOM nodes. */
+function readRows(page) {
+  return page.getByTestId(/^(place-card|ad-banner)$/).evaluateAll((elements) =>
+    elements
+      .map((element) => ({
+        isAd: element.dataset.testid === 'ad-banner',
+        label: element.querySelector('[aria-label]')?.ariaLabel ?? '',
+        offset: Math.round(
+          element.getBoundingClientRect().top +
+            element.closest('[data-testid="explore-list"]').scrollTop,
+        ),
+      }))
+      .sort((first, second) => first.offset - second.offset),
+  );
+}
+
+async function readCardLabels(page) {
+  return (await readRows(page)).filter(({ isAd }) => !isAd).map(({ label }) => label);
+}
+
+function getScrollOffset(page) {
+  return page.getByTestId('explore-list').evaluate((list) => list.scrollTop);
+}
+
+/** Scrolls to `offset`, and waits until the mounted rows reach the bottom of the viewport. */
+async function scrollList(page, offset) {
+  await expect(async () => {
+    await page.getByTestId('explore-list').evaluate((list, top) => (list.scrollTop = top), offset);
+    expect(await getScrollOffset(page)).toBe(offset);
+    expect((await readRows(page)).at(-1).offset).toBeGreaterThan(offset + SCROLL_STEP_PX);
+  }).toPass({ intervals: [30], timeout: 15_000 });
+}
+
+async function expectCardsToMatch(page, pattern) {
+  await expect(async () => {
+    const labels = await readCardLabels(page);
+    expect(labels.length).toBeGreaterThan(1);
+    expect(labels.filter((label) => !pattern.test(label))).toEqual([]);
+  }).toPass({ timeout: 15_000 });
+}
+
+async function expectAscendingDistances(page, maxDistanceKm) {
+  await expect(async () => {
+    const distancesKm = (await readCardLabels(page)).map((label) => {
+      const [, value, unit] = /([\d.]+)\s(k?m) away/.exec(label);
+      return unit === 'km' ? Number(value) : value / 1000;
+    });
+    expect(distancesKm.length).toBeGreaterThan(1);
+    expect(distancesKm).toEqual(distancesKm.toSorted((first, second) => first - second));
+    expect(distancesKm.at(-1)).toBeLessThanOrEqual(maxDistanceKm);
+  }).toPass({ timeout: 15_000 });
+}
+
+/** Playwright can only grant or reset a permission, so denying it takes the DevTools protocol. */
+async function denyGeolocation(page) {
+  const session = await page.context().newCDPSession(page);
+  const { targetInfo } = await session.send('Target.getTargetInfo');
+  await session.send('Browser.setPermission', {
+    browserContextId: targetInfo.browserContextId,
+    permission: { name: 'geolocation' },
+    setting: 'denied',
+  });
+}
+
+test('acceptance check 1: "cascade" lists only matching places, and Plan is empty', async ({
+  page,
+}) => {
+  await page.goto('/');
+  await expect(page.getByText(/^Demo data/)).toBeVisible();
+  await page.getByRole('searchbox', { name: 'Search places' }).pressSequentially('cascade');
+
+  await expect(page).toHaveURL(/q=cascade/);
+  await expectCardsToMatch(page, /cascade|, Waterfall,/i);
+  await expect(page.getByRole('searchbox')).toBeFocused();
+
+  await page.getByRole('tab', { name: 'Plan' }).click();
+  await expect(page.getByText('No checklists yet')).toBeVisible();
+});
+
+test('going back keeps the filters and scroll offset, and a reload keeps the filters', async ({
+  page,
+}) => {
+  const categoryPattern = /, (Beach|Castle),/;
+  await page.goto('/');
+  await page.getByRole('checkbox', { name: 'Beaches' }).click();
+  await page.getByRole('checkbox', { name: 'Castles' }).click();
+  await expect.poll(async () => (await readCardLabels(page)).join()).toContain(', Castle,');
+  await expectCardsToMatch(page, categoryPattern);
+  await scrollList(page, 1200);
+  const { label } = (await readRows(page)).find(({ isAd, offset }) => !isAd && offset > 1400);
+  const card = page.getByRole('button', { name: label, exact: true });
+  const expectedBox = await card.boundingBox();
+
+  const backButton = page.getByRole('button', { name: 'Back', exact: true });
+  for (const navigateBack of [() => backButton.click(), () => page.goBack()]) {
+    await card.click();
+    await expect(page).toHaveURL(/\/place\//);
+    await navigateBack();
+
+    await expect(page).toHaveURL(/category=beach(,|%2C)castle/);
+    await expect.poll(() => card.boundingBox()).toEqual(expectedBox);
+  }
+
+  await page.reload();
+  await expect(page.getByRole('checkbox', { name: 'Castles' })).toBeChecked();
+  await expectCardsToMatch(page, categoryPattern);
+});
+
+test('with location denied, a town enables the distance sort', async ({ page }) => {
+  await denyGeolocation(page);
+  await page.goto('/');
+  await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
+  await page.getByRole('button', { name: /^Sort by/ }).click();
+  await expect(page.getByRole('radio', { name: /^Distance/ })).toBeDisabled();
+  await page.getByRole('radio', { name: /^Popularity/ }).click();
+
+  await page.getByRole('button', { name: 'Choose a town' }).click();
+  await page.getByRole('searchbox', { name: 'Town or village' }).fill('annec');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Annecy,/ })
+    .click();
+  await page.getByRole('button', { name: /^Sort by/ }).click();
+  await page.getByRole('radio', { name: 'Distance, Nearest to Annecy first' }).click();
+  await expectAscendingDistances(page, 25);
+
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Remove filter: Annecy' })).toBeVisible();
+  await expectAscendingDistances(page, 25);
+});
+
+test('with location granted, filters by distance and keeps the position out of the URL', async ({
+  page,
+  context,
+}) => {
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation(ANNECY);
+  await page.goto('/?sort=distance');
+  await page.getByRole('button', { name: 'Filters' }).click();
+  await page.getByRole('radio', { name: /^25\skm/ }).click();
+  await page.getByRole('button', { name: 'Show places' }).click();
+
+  await expectAscendingDistances(page, 25);
+  const searchParams = Object.fromEntries(new URL(page.url()).searchParams);
+  expect(searchParams).toEqual({ sort: 'distance', radiusKm: '25' });
+});
+
+test('a long scroll shows an ad every 10 cards and keeps the mounted row count flat', async ({
+  page,
+}) => {
+  await page.goto('/');
+  const cardLabels = new Set();
+  const cardCountsBeforeAds = new Set();
+  const mountedRowCounts = [];
+
+  for (let offset = 0; cardLabels.size <= 100; offset += SCROLL_STEP_PX) {
+    await scrollList(page, offset);
+    const rows = await readRows(page);
+    mountedRowCounts.push(rows.length);
+    for (const [index, { isAd, label }] of rows.entries()) {
+      if (!isAd) cardLabels.add(label);
+      if (rows[index + 1]?.isAd) cardCountsBeforeAds.add([...cardLabels].indexOf(label) + 1);
+    }
+  }
+
+  expect([...cardCountsBeforeAds]).toEqual([10, 20, 30, 40, 50, 60, 70, 80, 90, 100]);
+  expect(Math.max(...mountedRowCounts)).toBeLessThan(25);
+});

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '@/components/ui/Chip';
+import { useUserLocation } from '@/features/location/useUserLocation';
+
+import { updateFilters, useFiltersStore } from './filtersStore';
+
+/** Requests the location permission and sorts by distance. Hidden once the prompt is answered. */
+export function NearMeChip(): ReactElement | null {
+  const { t } = useTranslation('filters');
+  const { status, requestLocation } = useUserLocation();
+  const hasArea = useFiltersStore(({ town, regionId }) => town !== null || regionId !== null);
+  if (status !== 'undetermined' || hasArea) return null;
+
+  function sortByDistance(): void {
+    updateFilters({ sort: 'distance' });
+    void requestLocation();
+  }
+
+  return <Chip icon="near-me" label={t('nearMe')} onPress={sortByDistance} />;
+}

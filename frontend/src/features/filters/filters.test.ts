@@ -1,0 +1,113 @@
+import { formatFilterParams, parseFilterParams } from './filterParams';
+import {
+  clearFilters,
+  clearTown,
+  selectRadius,
+  selectRegion,
+  selectTown,
+  toggleCategory,
+  useFiltersStore,
+} from './filtersStore';
+import { DEFAULT_FILTERS } from './placeFilters';
+import { buildPlaceQueryParams } from './placeQueryParams';
+import { resolveSearch } from './resolveSearch';
+
+const ANNECY = { name: 'Annecy', lon: 6.13, lat: 45.9 };
+const LOCATED = { status: 'located', coordinates: { lon: 2.35, lat: 48.85 } };
+const DENIED = { status: 'denied', coordinates: null };
+
+function resolveFilters(filters, location) {
+  return resolveSearch({ ...DEFAULT_FILTERS, ...filters }, location);
+}
+
+describe('request parameters', () => {
+  test.each([
+    ['omit a position that no filter uses', {}, LOCATED, { sort: 'popularity' }],
+    ['sort a text by relevance', { text: ' lac ' }, LOCATED, { q: 'lac', sort: 'relevance' }],
+    ['ignore relevance without a text', { sort: 'relevance' }, LOCATED, { sort: 'popularity' }],
+    [
+      'include the position for a radius',
+      { radiusKm: 10 },
+      LOCATED,
+      { near: '2.35,48.85', radiusKm: 10, sort: 'popularity' },
+    ],
+    [
+      'prefer the town to the position',
+      { town: ANNECY, sort: 'distance' },
+      LOCATED,
+      { near: '6.13,45.9', sort: 'distance' },
+    ],
+    [
+      'drop radius and distance sort without an origin',
+      { radiusKm: 10, sort: 'distance' },
+      DENIED,
+      { sort: 'popularity' },
+    ],
+  ])('%s', (_title, filters, location, expectedParams) => {
+    expect(buildPlaceQueryParams(resolveFilters(filters, location))).toEqual(expectedParams);
+  });
+
+  test('wait for a pending position only when a filter uses it', () => {
+    const locating = { status: 'locating', coordinates: null };
+    const isAwaitingPosition = (filters) => resolveFilters(filters, locating).isAwaitingPosition;
+
+    expect(isAwaitingPosition({ sort: 'distance' })).toBe(true);
+    expect(isAwaitingPosition({ sort: 'distance', town: ANNECY })).toBe(false);
+    expect(isAwaitingPosition({})).toBe(false);
+  });
+});
+
+describe('route parameters', () => {
+  test('round-trip every filter', () => {
+    const filters = {
+      text: 'lac & château',
+      categories: ['castle', 'lake'],
+      regionId: 'alps',
+      town: ANNECY,
+      radiusKm: 24.1,
+      sort: 'distance',
+    };
+    expect(parseFilterParams(formatFilterParams(filters))).toEqual(filters);
+    expect(parseFilterParams({})).toEqual(DEFAULT_FILTERS);
+  });
+
+  test('drop invalid values and keep valid ones', () => {
+    const filters = parseFilterParams({
+      q: ['a', 'b'],
+      category: 'lake,volcano',
+      region: 'atlantis',
+      town: 'Annecy',
+      near: '6.13,945',
+      radiusKm: '-5',
+      sort: 'price',
+    });
+    expect(filters).toEqual({ ...DEFAULT_FILTERS, categories: ['lake'] });
+  });
+});
+
+describe('filters store', () => {
+  beforeEach(clearFilters);
+
+  test('keeps categories in catalogue order', () => {
+    ['lake', 'cave', 'beach', 'cave'].forEach(toggleCategory);
+    expect(useFiltersStore.getState().categories).toEqual(['beach', 'lake']);
+  });
+
+  test('holds either a region or a town', () => {
+    selectRegion('brittany');
+    selectTown(ANNECY, 25);
+    expect(useFiltersStore.getState()).toEqual({ ...DEFAULT_FILTERS, town: ANNECY, radiusKm: 25 });
+
+    selectRegion('alps');
+    expect(useFiltersStore.getState()).toEqual({ ...DEFAULT_FILTERS, regionId: 'alps' });
+  });
+
+  test('keeps the selected radius for a town, and clears it with the town', () => {
+    selectRadius(100);
+    selectTown(ANNECY, 25);
+    expect(useFiltersStore.getState().radiusKm).toBe(100);
+
+    clearTown();
+    expect(useFiltersStore.getState()).toEqual(DEFAULT_FILTERS);
+  });
+});
