@@ -26,7 +26,9 @@ export function ChecklistHeading({ checklist, subtitle }: ChecklistHeadingProps)
   const { place, title } = checklist;
   const titles = (
     <View style={styles.titles}>
-      <Text variant="subtitle">{title}</Text>
+      <Text variant="subtitle" numberOfLines={3}>
+        {title}
+      </Text>
       <Text variant="caption" color="textSecondary">
         {subtitle}
       </Text>

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { PlaceErrorState } from '@/features/place-detail/PlaceErrorState';
 import { goBackOrReplace } from '@/services/navigation';
 import { useDocumentTitle } from '@/services/useDocumentTitle';
 
@@ -46,7 +46,7 @@ export function PhotoGalleryScreen(): ReactElement {
         )}
         {!photos &&
           (error ? (
-            <ErrorState error={error} onRetry={retryRequest} />
+            <PlaceErrorState error={error} onRetry={retryRequest} />
           ) : (
             <Skeleton height={height / 2} />
           ))}

@@ -2,7 +2,7 @@ import type { Photo } from '@vadrouille/domain/photos/photo';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
@@ -25,6 +25,12 @@ export function PhotoStrip({ photos, onPhotoPress, onEndReached }: PhotoStripPro
   const { t } = useTranslation('photos');
   const { resolveApiUrl } = useApi();
   const styles = useStyles();
+
+  function formatTileLabel({ credit }: Photo, index: number): string {
+    const position = t('position', { position: index + 1, total: photos.length });
+    return credit ? `${position}, ${formatPhotoCredit(credit)}` : position;
+  }
+
   return (
     <FlatList
       horizontal
@@ -35,7 +41,7 @@ export function PhotoStrip({ photos, onPhotoPress, onEndReached }: PhotoStripPro
       onEndReached={onEndReached}
       renderItem={({ item: photo, index }) => (
         <PressableScale
-          aria-label={t('position', { position: index + 1, total: photos.length })}
+          aria-label={formatTileLabel(photo, index)}
           style={styles.tile}
           onPress={() => onPhotoPress(photo)}
         >
@@ -46,9 +52,14 @@ export function PhotoStrip({ photos, onPhotoPress, onEndReached }: PhotoStripPro
             style={styles.image}
           />
           {photo.credit && (
-            <Text variant="caption" color="textSecondary" numberOfLines={2}>
-              {formatPhotoCredit(photo.credit)}
-            </Text>
+            <View>
+              <Text variant="caption" numberOfLines={1}>
+                {photo.credit.author}
+              </Text>
+              <Text variant="caption" color="textSecondary" numberOfLines={1}>
+                {photo.credit.license}
+              </Text>
+            </View>
           )}
         </PressableScale>
       )}

@@ -1,43 +1,72 @@
 import type { PlaceSummary } from '@vadrouille/domain/places/place';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { PressableScale } from '@/components/ui/PressableScale';
+import { Text } from '@/components/ui/Text';
 import { createThemedStyles } from '@/theme/createThemedStyles';
-import { spacing } from '@/theme/metrics';
+import { MIN_TOUCH_TARGET, spacing } from '@/theme/metrics';
 
-import type { PlaceAction } from './placeAction';
-import { usePlanAction } from './usePlanAction';
+import { usePlaceActions } from './usePlaceActions';
 
+/** Secondary actions wrap to their own row, above the primary one, when the bar is too narrow. */
 export function PlaceActionBar({ place }: { place: PlaceSummary }): ReactElement {
   const styles = useStyles();
-  // The first action is the primary one.
-  const actions: PlaceAction[] = [usePlanAction(place)];
+  const insets = useSafeAreaInsets();
+  const [primaryAction, ...secondaryActions] = usePlaceActions(place);
 
   return (
-    <SafeAreaView edges={{ bottom: 'maximum' }} style={styles.bar}>
-      {actions.map(({ id, ...action }, index) => (
-        <Button
-          key={id}
-          {...action}
-          variant={index === 0 ? 'primary' : 'secondary'}
-          style={styles.action}
-        />
-      ))}
-    </SafeAreaView>
+    <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
+      <Button
+        label={primaryAction.label}
+        icon={primaryAction.icon}
+        style={styles.primaryAction}
+        onPress={primaryAction.onPress}
+      />
+      {secondaryActions.length > 0 && (
+        <View style={styles.secondaryActions}>
+          {secondaryActions.map(({ id, label, icon, onPress }) => (
+            <PressableScale
+              key={id}
+              aria-label={label}
+              style={styles.secondaryAction}
+              onPress={() => onPress()}
+            >
+              <Icon name={icon} size={22} color="primary" />
+              <Text variant="micro" color="primary" align="center">
+                {label}
+              </Text>
+            </PressableScale>
+          ))}
+        </View>
+      )}
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
     flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    paddingTop: spacing.md,
     backgroundColor: colors.surface,
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: colors.border,
   },
-  action: { flex: 1 },
+  primaryAction: { flexGrow: 3, flexShrink: 1 },
+  secondaryActions: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', gap: spacing.xs },
+  secondaryAction: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xxs,
+    minWidth: MIN_TOUCH_TARGET,
+    minHeight: MIN_TOUCH_TARGET,
+  },
 }));

@@ -2,11 +2,12 @@ import type { PlaceSummary } from '@vadrouille/domain/places/place';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Heading } from '@/components/ui/Heading';
 import { Text } from '@/components/ui/Text';
+import { openGallery } from '@/features/photos/openGallery';
 import { usePlacePhotos } from '@/features/photos/usePlacePhotos';
 import { CategoryBadge } from '@/features/places/CategoryBadge';
 import { PlaceImage } from '@/features/places/PlaceImage';
@@ -30,11 +31,12 @@ export function PlaceHero({ place, elevationM }: PlaceHeroProps): ReactElement {
   const { t } = useTranslation('placeDetail');
   const { formatElevation } = useFormatters();
   const insets = useSafeAreaInsets();
-  const { photos } = usePlacePhotos(place.id);
+  const coverPhoto = usePlacePhotos(place.id).photos?.[0];
   // `place.distanceKm` may be measured from a town or from another place.
   const cardFacts = usePlaceFacts({ ...place, distanceKm: useDistanceKm(place) });
   const facts = [
-    place.commune,
+    // A village has the name of its commune.
+    [place.commune, place.department].find((areaName) => areaName && areaName !== place.name),
     elevationM !== null && t('elevation', { elevation: formatElevation(elevationM) }),
     ...cardFacts.map((fact) =>
       fact.icon === 'star' ? `★\u00A0${fact.text}` : fact.accessibilityLabel,
@@ -43,12 +45,18 @@ export function PlaceHero({ place, elevationM }: PlaceHeroProps): ReactElement {
 
   return (
     <View style={[styles.hero, { minHeight: HERO_HEIGHT + insets.top, paddingTop: insets.top }]}>
-      <PlaceImage
-        place={{ ...place, thumbnailUrl: photos?.[0]?.url ?? place.thumbnailUrl }}
-        style={StyleSheet.absoluteFill}
-      />
-      <LinearGradient {...photoScrim} style={StyleSheet.absoluteFill} />
+      <PlaceImage place={place} url={coverPhoto?.url} style={StyleSheet.absoluteFill} />
+      {/* A pointer shortcut. Keyboards and screen readers use the Photos section. */}
+      {coverPhoto && (
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          style={StyleSheet.absoluteFill}
+          onPress={() => openGallery(coverPhoto)}
+        />
+      )}
       <View style={styles.caption}>
+        <LinearGradient {...photoScrim} style={styles.scrim} />
         <CategoryBadge category={place.category} />
         <Heading
           level={1}
@@ -68,6 +76,20 @@ export function PlaceHero({ place, elevationM }: PlaceHeroProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hero: { justifyContent: 'flex-end' },
-  caption: { gap: spacing.xs, padding: spacing.lg, marginTop: TOP_BAR_HEIGHT + spacing.xxl },
+  hero: { justifyContent: 'flex-end', overflow: 'hidden' },
+  caption: {
+    gap: spacing.xs,
+    padding: spacing.lg,
+    marginTop: TOP_BAR_HEIGHT + spacing.xxl,
+    pointerEvents: 'box-none',
+  },
+  // Sized from the caption, so that every line of a long name is over the dark part.
+  scrim: {
+    position: 'absolute',
+    top: '-110%',
+    bottom: 0,
+    left: 0,
+    right: 0,
+    pointerEvents: 'none',
+  },
 });

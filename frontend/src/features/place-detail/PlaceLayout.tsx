@@ -36,5 +36,5 @@ export function PlaceLayout({ place, hero, children }: PlaceLayoutProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  sections: { gap: spacing.lg, padding: spacing.lg },
+  sections: { gap: spacing.xl, padding: spacing.lg, paddingBottom: spacing.xl },
 });

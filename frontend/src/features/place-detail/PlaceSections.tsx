@@ -1,4 +1,4 @@
-import type { Place } from '@vadrouille/domain/places/place';
+import type { Place, PlaceSummary } from '@vadrouille/domain/places/place';
 import type { ReactElement } from 'react';
 
 import { DescriptionSection } from './sections/DescriptionSection';
@@ -22,4 +22,9 @@ export function PlaceSections({ place }: { place: Place }): ReactElement {
       <SourcesSection place={place} />
     </>
   );
+}
+
+/** The sections shown when the request for the place fails and the device holds its summary. */
+export function SummarySections({ place }: { place: PlaceSummary }): ReactElement {
+  return <LocationSection place={place} />;
 }

@@ -3,8 +3,6 @@ import { toPlaceSummary } from '@vadrouille/domain/checklists/saved-place';
 import type { Place, PlaceSummary } from '@vadrouille/domain/places/place';
 import { useMemo } from 'react';
 
-import { ApiError } from '@/services/api/ApiError';
-
 import { findCachedSummary } from './findCachedSummary';
 import { usePlaceQuery } from './placeQueries';
 import { useSavedPlace } from './useSavedPlace';
@@ -15,7 +13,6 @@ export interface PlaceDetail {
   /** `place`, or until then the copy held by a list, a favorite or a checklist. */
   summary: PlaceSummary | undefined;
   error: Error | null;
-  isNotFound: boolean;
   retryRequests: () => void;
 }
 
@@ -32,8 +29,6 @@ export function usePlaceDetail(placeId: string): PlaceDetail {
     place,
     summary: place ?? cachedSummary ?? (savedPlace && toPlaceSummary(savedPlace)),
     error,
-    // 422 is the reply to an id that is not a UUID, as in a truncated link.
-    isNotFound: error instanceof ApiError && (error.status === 404 || error.status === 422),
     retryRequests: () =>
       void queryClient.refetchQueries({
         type: 'active',

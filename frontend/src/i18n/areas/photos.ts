@@ -4,6 +4,7 @@ export const photos = defineMessages({
   en: {
     title: 'Photos',
     seeAll: 'See all',
+    open: 'View full screen',
     position: 'Photo {{position}} of {{total}}',
     previous: 'Previous photo',
     next: 'Next photo',
@@ -16,6 +17,7 @@ export const photos = defineMessages({
   fr: {
     title: 'Photos',
     seeAll: 'Tout voir',
+    open: 'Voir en plein écran',
     position: 'Photo {{position}} sur {{total}}',
     previous: 'Photo précédente',
     next: 'Photo suivante',

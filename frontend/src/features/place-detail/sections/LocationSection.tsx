@@ -3,13 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
+import { ListGroup } from '@/components/ui/ListGroup';
 import { Text } from '@/components/ui/Text';
 import { copyText } from '@/services/share/copyText';
 import { showToast } from '@/services/toasts';
-import { createThemedStyles } from '@/theme/createThemedStyles';
-import { spacing } from '@/theme/metrics';
+import { MIN_TOUCH_TARGET, spacing } from '@/theme/metrics';
 
 import { Section } from './Section';
 
@@ -23,7 +22,6 @@ interface LocationSectionProps {
 
 export function LocationSection({ place }: LocationSectionProps): ReactElement {
   const { t } = useTranslation('placeDetail');
-  const styles = useStyles();
   // Map apps and GPS units expect latitude first and a decimal point, in every language.
   const coordinatesText = [place.lat, place.lon]
     .map((degrees) => degrees.toFixed(COORDINATE_DECIMAL_COUNT))
@@ -38,9 +36,9 @@ export function LocationSection({ place }: LocationSectionProps): ReactElement {
 
   return (
     <Section title={t('location.title')}>
-      <Card padded={false} style={styles.card}>
+      <ListGroup>
         {AREA_FIELDS.filter((field) => place[field]).map((field) => (
-          <View key={field} style={styles.areaRow}>
+          <View key={field} style={styles.row}>
             <Text variant="caption" color="textSecondary">
               {t(`location.${field}`)}
             </Text>
@@ -49,7 +47,7 @@ export function LocationSection({ place }: LocationSectionProps): ReactElement {
             </Text>
           </View>
         ))}
-        <View style={styles.coordinatesRow}>
+        <View style={styles.row}>
           <Text variant="caption" color="textSecondary">
             {t('location.coordinates')}
           </Text>
@@ -60,23 +58,17 @@ export function LocationSection({ place }: LocationSectionProps): ReactElement {
             icon="content-copy"
             label={t('location.copy')}
             color="accentText"
+            style={styles.copyButton}
             onPress={copyCoordinates}
           />
         </View>
-      </Card>
+      </ListGroup>
     </Section>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  card: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
-  areaRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingVertical: spacing.md,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderBottomColor: colors.border,
-  },
-  coordinatesRow: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
-  value: { flex: 1, marginLeft: spacing.md },
-}));
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', minHeight: MIN_TOUCH_TARGET },
+  value: { flex: 1, marginLeft: spacing.md, paddingVertical: spacing.sm },
+  copyButton: { marginRight: -spacing.md },
+});

@@ -2,10 +2,9 @@ import type { Place } from '@vadrouille/domain/places/place';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { PlaceCard } from '@/features/places/PlaceCard';
-import { radii } from '@/theme/metrics';
+import { PlaceCardSkeleton } from '@/features/places/PlaceCardSkeleton';
 
 import { useNearbyQuery } from '../placeQueries';
 import { RetryBanner } from '../RetryBanner';
@@ -21,16 +20,20 @@ export function NearbySection({ place }: { place: Place }): ReactElement | null 
         {isError ? (
           <RetryBanner message={t('errors.nearby')} onRetry={() => void refetch()} />
         ) : (
-          <Skeleton height={112} radius={radii.lg} />
+          <PlaceCardSkeleton />
         )}
       </Section>
     );
   }
   if (page.items.length === 0) return null;
 
+  // The server ranks by popularity and distance combined.
+  const nearestFirst = [...page.items].sort(
+    (left, right) => (left.distanceKm ?? 0) - (right.distanceKm ?? 0),
+  );
   return (
     <Section title={t('nearby.title')}>
-      {page.items.map((nearbyPlace) => (
+      {nearestFirst.map((nearbyPlace) => (
         <PlaceCard key={nearbyPlace.id} place={nearbyPlace} />
       ))}
       <Text variant="caption" color="textSecondary">

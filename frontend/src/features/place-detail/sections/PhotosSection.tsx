@@ -1,9 +1,10 @@
 import type { Place } from '@vadrouille/domain/places/place';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Skeleton } from '@/components/ui/Skeleton';
+import { openGallery } from '@/features/photos/openGallery';
+import { PhotoRow } from '@/features/photos/PhotoRow';
 import { PHOTO_TILE_SIZE, PhotoStrip } from '@/features/photos/PhotoStrip';
 import { usePlacePhotos } from '@/features/photos/usePlacePhotos';
 import { radii } from '@/theme/metrics';
@@ -14,10 +15,6 @@ import { Section } from './Section';
 export function PhotosSection({ place }: { place: Place }): ReactElement | null {
   const { t } = useTranslation(['photos', 'placeDetail']);
   const { photos, error, loadNextPage, retryRequest } = usePlacePhotos(place.id);
-
-  function openGallery(photo: { id: string }): void {
-    router.push({ pathname: '/place/[id]/photos', params: { id: place.id, photo: photo.id } });
-  }
 
   if (!photos && place.thumbnailUrl) {
     return (
@@ -32,10 +29,17 @@ export function PhotosSection({ place }: { place: Place }): ReactElement | null 
   }
   const firstPhoto = photos?.[0];
   if (!firstPhoto) return null;
+  if (photos.length === 1) {
+    return (
+      <Section title={t('title')}>
+        <PhotoRow photo={firstPhoto} />
+      </Section>
+    );
+  }
 
   const seeAllAction = { label: t('seeAll'), onPress: (): void => openGallery(firstPhoto) };
   return (
-    <Section title={t('title')} action={photos.length > 1 ? seeAllAction : undefined}>
+    <Section title={t('title')} action={seeAllAction}>
       <PhotoStrip photos={photos} onPhotoPress={openGallery} onEndReached={loadNextPage} />
     </Section>
   );

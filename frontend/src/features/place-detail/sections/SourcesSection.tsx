@@ -1,11 +1,9 @@
 import type { Place } from '@vadrouille/domain/places/place';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
 import { ExternalLink } from '@/components/ui/ExternalLink';
-import { spacing } from '@/theme/metrics';
+import { ListGroup } from '@/components/ui/ListGroup';
 
 import { Section } from './Section';
 
@@ -22,13 +20,11 @@ export function SourcesSection({ place }: { place: Place }): ReactElement | null
 
   return (
     <Section title={t('sources.title')}>
-      <Card style={styles.card}>
+      <ListGroup>
         {sources.map(({ attribution, url }, index) => (
           <ExternalLink key={index} label={attribution} url={url} />
         ))}
-      </Card>
+      </ListGroup>
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ card: { paddingVertical: spacing.xs } });

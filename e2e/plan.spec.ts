@@ -1,0 +1,65 @@
+import { expect, test } from './support/fixtures';
+import { openPlace } from './support/open-place';
+
+async function addBeachToPlan(page) {
+  await openPlace(page, 'Plage de Conleau');
+  await page.getByRole('button', { name: 'Add to plan' }).click();
+  await page.getByRole('button', { name: 'View checklist' }).click();
+  return page.getByRole('group', { name: 'Plage de Conleau' });
+}
+
+async function expectItems(checklist, expectedNames) {
+  const checkboxes = checklist.getByRole('checkbox');
+  await expect(checkboxes).toHaveCount(expectedNames.length);
+  await expect(checkboxes).toContainText(expectedNames);
+}
+
+test('acceptance check 8: Add to plan on a beach creates its checklist', async ({ page }) => {
+  const checklist = await addBeachToPlan(page);
+
+  await expectItems(checklist, ['Sunscreen', 'Towel', 'Water', 'Hat']);
+  await expect(checklist.getByText('0 of 4 packed')).toBeVisible();
+});
+
+test('checklist edits survive a reload', async ({ page }) => {
+  const checklist = await addBeachToPlan(page);
+  const clickButton = (name) => page.getByRole('button', { name, exact: true }).click();
+  const itemField = page.getByRole('textbox', { name: 'Item name' });
+
+  await checklist.getByRole('checkbox', { name: 'Towel' }).click();
+  await clickButton('Add an item');
+  await expect(itemField).toBeFocused();
+  await page.keyboard.type('Snorkel\n<b>Kite</b>\n');
+  await page.keyboard.press('Escape');
+  await clickButton('Edit item: Hat');
+  await itemField.fill('Cap');
+  await clickButton('Save');
+  await clickButton('Edit item: Water');
+  await clickButton('Delete item');
+  await expect(checklist.getByText('1 of 5 packed')).toBeVisible();
+
+  await page.reload();
+  await expectItems(checklist, ['Sunscreen', 'Towel', 'Cap', 'Snorkel', '<b>Kite</b>']);
+  await expect(checklist.getByRole('checkbox', { checked: true })).toHaveAccessibleName('Towel');
+
+  await clickButton('Reset checklist: Plage de Conleau');
+  await clickButton('Reset');
+  await expect(checklist.getByText('0 of 5 packed')).toBeVisible();
+});
+
+test('a favourite survives a reload and opens offline', async ({ page, context }) => {
+  await openPlace(page, 'Plage de Conleau');
+  await page.getByRole('button', { name: 'Add to favourites: Plage de Conleau' }).click();
+
+  await page.goto('/plan?segment=favorites');
+  const card = page.getByRole('button', { name: /^Plage de Conleau/ });
+  await expect(card).toBeVisible();
+
+  await context.setOffline(true);
+  await card.click();
+  await expect(page.getByRole('heading', { name: 'Plage de Conleau' })).toBeVisible();
+  await expect(page.getByText('The rest of this page will load when you reconnect')).toBeVisible();
+
+  await context.setOffline(false);
+  await expect(page.getByRole('heading', { name: 'Sources' })).toBeVisible();
+});

@@ -1,0 +1,9 @@
+import type { PlaceSummary } from '@vadrouille/domain/places/place';
+
+import type { PlaceAction } from './placeAction';
+import { usePlanAction } from './usePlanAction';
+
+/** Returns the actions of the action bar in display order. The first is the primary one. */
+export function usePlaceActions(place: PlaceSummary): [PlaceAction, ...PlaceAction[]] {
+  return [usePlanAction(place)];
+}

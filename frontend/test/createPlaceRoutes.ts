@@ -1,0 +1,36 @@
+import type { Place } from '@vadrouille/domain/places/place';
+
+export const TEST_PLACE: Place = {
+  id: '00000000-0000-4000-8000-000000000001',
+  name: 'Plage de Conleau',
+  category: 'beach',
+  lat: 47.6287,
+  lon: -2.7774,
+  commune: 'Vannes',
+  department: 'Morbihan',
+  region: 'Bretagne',
+  ratingAvg: null,
+  ratingCount: 0,
+  popularity: 10,
+  thumbnailUrl: null,
+  description: 'Une petite plage sur le golfe.',
+  descriptionFr: 'Une petite plage sur le golfe.',
+  descriptionEn: 'A small beach on the gulf.',
+  elevationM: null,
+  labels: [],
+  marketWeekdays: [],
+  wikipediaUrl: null,
+  status: 'published',
+  source: 'catalogue',
+  credits: [{ attribution: 'Wikidata, CC0', url: null }],
+  createdAt: '2027-01-01T00:00:00.000Z',
+};
+
+/** Returns the `routes` of `renderApp` that Place detail requests. */
+export function createPlaceRoutes({ place = TEST_PLACE, photos = [], nearbyPlaces = [] } = {}) {
+  return {
+    [`/places/${place.id}`]: place,
+    [`/places/${place.id}/photos`]: { items: photos, nextCursor: null },
+    [`/places/${place.id}/nearby`]: { items: nearbyPlaces, nextCursor: null },
+  };
+}
