@@ -24,5 +24,4 @@ export async function updateSearchVectors(
       AS input (id, search_vector)
     WHERE target.id = input.id AND target.search_vector IS DISTINCT FROM input.search_vector
   `.execute(database);
-  await flushPendingList(database, `${table}_search_index`);
 }

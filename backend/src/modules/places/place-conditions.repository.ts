@@ -32,9 +32,9 @@ export function buildDistanceM(origin: Coordinates): RawBuilder<number> {
 }
 
 function buildCategoryCondition(categories: readonly PlaceCategory[]): Condition {
-  // An ordered index scan can use `=` but not `= ANY`.
+  // The indexes of one category need `=` and a literal.
   return categories.length === 1
-    ? sql`places.category = ${categories[0]}`
+    ? sql`places.category = ${sql.lit(categories[0])}`
     : sql`places.category = ANY(${categories})`;
 }
 

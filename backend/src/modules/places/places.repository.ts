@@ -18,7 +18,7 @@ const NEARBY_DISTANCE_PENALTY = 80;
 
 export type PlaceRow = Omit<
   Selectable<PlacesTable>,
-  'departmentCode' | 'notability' | 'communityScore'
+  'departmentCode' | 'notability' | 'communityScore' | 'searchVector'
 >;
 
 export type PlaceSummaryRow = Pick<

@@ -29,6 +29,8 @@ export interface PlacesTable {
   communityScore: Generated<number>;
   popularity: GeneratedAlways<number>;
   coverPhotoId: string | null;
+  /** A `tsvector` literal from `buildPlaceSearchVector`. */
+  searchVector: string | null;
   createdAt: Generated<Date>;
 }
 

@@ -1,3 +1,4 @@
+import type { PlaceSummary } from '@vadrouille/domain/places/place';
 import { CATEGORY_WORDS } from '@vadrouille/domain/search/category-words';
 import { normalizeSearchText } from '@vadrouille/domain/search/normalize-search-text';
 import { STOP_WORDS } from '@vadrouille/domain/search/search-terms';
@@ -6,20 +7,33 @@ import { sql } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/database';
 import { prepareStatement } from '../../infrastructure/database/prepared-statements';
-import type { SearchDocument } from '../../infrastructure/search/search-vector';
+import { buildSearchVector, type SearchDocument } from '../../infrastructure/search/search-vector';
 import {
   flushPendingList,
   updateSearchVectors,
 } from '../../infrastructure/search/search-vectors.repository';
 
-/** Words are never removed: a correction is used only if it matches a published place. */
-async function insertSearchWords(
+type SearchablePlace = Pick<PlaceSummary, 'name' | 'commune' | 'category'>;
+
+function createSearchDocument(place: SearchablePlace): Required<SearchDocument> {
+  const { name, commune, category } = place;
+  return { name, commune: commune ?? '', category: CATEGORY_WORDS[category] };
+}
+
+/** For a bulk writer, which stores the vector with its row and then calls `indexPlaceWords`. */
+export function buildPlaceSearchVector(place: SearchablePlace): string {
+  return buildSearchVector(createSearchDocument(place));
+}
+
+/**
+ * Adds the words of `places` to the vocabulary of typo correction. Words are never removed: a
+ * correction is used only if it matches a published place.
+ */
+export async function indexPlaceWords(
   database: Database,
-  documents: readonly SearchDocument[],
+  places: readonly SearchablePlace[],
 ): Promise<void> {
-  const texts = new Set(
-    documents.flatMap(({ name, commune = '', category = '' }) => [name, commune, category]),
-  );
+  const texts = new Set(places.flatMap((place) => Object.values(createSearchDocument(place))));
   const words = [...new Set([...texts].flatMap((text) => normalizeSearchText(text).split(' ')))]
     .filter((word) => isCorrectableWord(word) && !STOP_WORDS.has(word))
     // Concurrent writers that insert in the same order cannot deadlock.
@@ -32,6 +46,7 @@ async function insertSearchWords(
     ON CONFLICT DO NOTHING
   `.execute(database);
   await flushPendingList(database, 'search_words_deletion_keys_index');
+  await flushPendingList(database, 'places_search_index');
 }
 
 /**
@@ -44,14 +59,9 @@ export async function indexPlaces(database: Database, placeIds: readonly string[
     .select(['id', 'name', 'commune', 'category'])
     .where('id', '=', sql<string>`ANY(${placeIds}::uuid[])`)
     .execute();
-  const documents = rows.map(({ id, name, commune, category }) => ({
-    id,
-    name,
-    commune: commune ?? '',
-    category: CATEGORY_WORDS[category],
-  }));
+  const documents = rows.map((row) => ({ id: row.id, ...createSearchDocument(row) }));
   await updateSearchVectors(database, 'places', documents);
-  await insertSearchWords(database, documents);
+  await indexPlaceWords(database, rows);
 }
 
 /** Lists, in alphabetical order, a superset of the indexed words within one edit of `words`. */

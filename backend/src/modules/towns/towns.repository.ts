@@ -4,7 +4,10 @@ import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import { prepareStatement } from '../../infrastructure/database/prepared-statements';
 import { selectRankedMatches } from '../../infrastructure/search/ranked-matches.repository';
-import { updateSearchVectors } from '../../infrastructure/search/search-vectors.repository';
+import {
+  flushPendingList,
+  updateSearchVectors,
+} from '../../infrastructure/search/search-vectors.repository';
 import {
   buildExactNameQuery,
   buildMatchQuery,
@@ -25,6 +28,7 @@ export type TownKey = [sortKey: number, id: number];
 export async function indexTowns(database: Database): Promise<void> {
   const rows = await database.selectFrom('towns').select(['id', 'name']).execute();
   await updateSearchVectors(database, 'towns', rows);
+  await flushPendingList(database, 'towns_search_index');
 }
 
 export async function listMatchingTowns(
