@@ -25,7 +25,7 @@ export interface IllustrationPalette {
 
 const noon: IllustrationPalette = {
   skyTop: '#8FC3DE',
-  skyBottom: '#EAF3EA',
+  skyBottom: '#D3E8EE',
   sun: '#FFF6D8',
   highlight: '#FFFFFF',
   shadow: '#1B2F38',
@@ -47,8 +47,8 @@ const noon: IllustrationPalette = {
 
 const mist: IllustrationPalette = {
   ...noon,
-  skyTop: '#A9D2CB',
-  skyBottom: '#F7F1D9',
+  skyTop: '#9CCBC6',
+  skyBottom: '#DDEAD6',
   far: '#B4CBC4',
   mountain: '#83A6A6',
   meadow: '#A5BE8E',
@@ -63,7 +63,7 @@ const mist: IllustrationPalette = {
 const golden: IllustrationPalette = {
   ...noon,
   skyTop: '#EFB27C',
-  skyBottom: '#FCEBC6',
+  skyBottom: '#F9D9A6',
   highlight: '#FFF8EA',
   shadow: '#3A2A2A',
   far: '#DDB99C',
@@ -76,7 +76,7 @@ const golden: IllustrationPalette = {
   shallows: '#9CCBBB',
   sand: '#F0CD92',
   rock: '#C09468',
-  wall: '#FBE6BE',
+  wall: '#FFF0D2',
   tile: '#AC5034',
   slate: '#5A566A',
 };
@@ -105,8 +105,8 @@ const dusk: IllustrationPalette = {
 
 const autumn: IllustrationPalette = {
   ...noon,
-  skyTop: '#9DBFCB',
-  skyBottom: '#F9E8C8',
+  skyTop: '#8FBCD0',
+  skyBottom: '#EBDFC4',
   shadow: '#30292A',
   far: '#BFC0BC',
   mountain: '#929BA8',
@@ -126,10 +126,10 @@ export const scenePalettes = { noon, mist, golden, dusk, autumn } as const;
 export const heroPalettes = {
   morning: {
     ...mist,
-    skyTop: '#35688A',
-    skyBottom: '#EBC596',
+    skyTop: '#3F76A8',
+    skyBottom: '#FFC9AE',
     highlight: '#F6E3CD',
-    far: '#7F97A8',
+    far: '#8E9FBA',
     mountain: '#4A6F88',
     hill: '#37695F',
     forest: '#245144',

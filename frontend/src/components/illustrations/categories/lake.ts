@@ -1,15 +1,18 @@
+import { motifColors } from '@/theme/illustrationPalettes';
+
 import { drawForeground } from '../parts/hills';
 import { drawMountains } from '../parts/mountains';
 import { formatPath, traceSeries } from '../parts/shapes';
 import { drawSky } from '../parts/sky';
 import { traceConifer } from '../parts/trees';
-import { drawSailboat, drawWater } from '../parts/water';
-import { fillPath, type Layer, type SceneContext } from '../scene';
+import { drawCanoe, drawSailboat, drawWater } from '../parts/water';
+import { fillPath, type Layer, type SceneContext, strokePath, transformLayers } from '../scene';
 
 export function drawLake(context: SceneContext): Layer[] {
-  const { palette, sampleBoolean, sampleRange } = context;
+  const { palette, sampleBoolean, sampleItem, sampleRange } = context;
   const inletX = sampleRange(-18, 18);
   const pierX = sampleRange(-34, -22);
+  const drawBoat = sampleItem([drawSailboat, drawCanoe]);
   return [
     ...drawSky(context),
     ...drawMountains(context, {
@@ -32,9 +35,18 @@ export function drawLake(context: SceneContext): Layer[] {
       `M26 79Q60 72 160 72V84Z${traceSeries(38, 160, 7, (x) => traceConifer(x + sampleRange(-2, 2), 78, sampleRange(10, 20)))}`,
       palette.forest,
     ),
-    ...drawSailboat(context, { x: sampleRange(-6, 18), y: sampleRange(86, 94) }),
+    ...drawBoat(context, { x: sampleRange(-6, 18), y: sampleRange(86, 94) }),
     ...(sampleBoolean()
-      ? [fillPath(formatPath`M${pierX} 96v-3h1.2v3h7v-3h1.2v3l-2 24h-24Z`, palette.rock)]
+      ? transformLayers({ x: pierX, y: 94 }, [
+          fillPath('M0 0H10L8 26H-16Z', palette.sand),
+          strokePath('M0 1V-3M10 1V-3M-4.4 8V2.5M9.5 8V2.5', motifColors.timber, 1.1),
+          strokePath(
+            'M-1.2 2H9.8M-2.7 4.5H9.6M-4.5 7.5H9.4M-6.7 11H9.1M-9.2 15H8.8',
+            motifColors.timber,
+            0.4,
+            0.6,
+          ),
+        ])
       : []),
     drawForeground(context, traceConifer, 40),
   ];

@@ -1,16 +1,11 @@
+import { drawStag } from '../parts/figures';
 import { drawForeground, drawHill } from '../parts/hills';
-import { formatPath, traceArch, traceEllipse, traceSeries } from '../parts/shapes';
+import { drawMountains } from '../parts/mountains';
+import { formatPath, traceSeries } from '../parts/shapes';
 import { drawSky } from '../parts/sky';
-import { traceBush } from '../parts/trees';
-import { drawWater } from '../parts/water';
-import {
-  fillPath,
-  type Layer,
-  mirrorLayers,
-  type SceneContext,
-  strokePath,
-  transformLayers,
-} from '../scene';
+import { traceBroadleaf, traceBush, traceConifer } from '../parts/trees';
+import { drawCanoe, drawWater } from '../parts/water';
+import { fillPath, type Layer, mirrorLayers, type SceneContext, transformLayers } from '../scene';
 
 function drawRockArch({ palette, sampleRange }: SceneContext): Layer[] {
   const apexY = sampleRange(40, 48);
@@ -50,19 +45,46 @@ function drawGorge({ palette, sampleRange }: SceneContext): Layer[] {
   return [...drawCliff(sampleRange(26, 38)), ...mirrorLayers(drawCliff(sampleRange(26, 38)))];
 }
 
-export function drawNaturalSite(context: SceneContext): Layer[] {
+function drawRiver(context: SceneContext): Layer[] {
   const { palette, sampleItem, sampleRange } = context;
   return [
-    ...drawSky(context),
     drawHill(context, { y: 66, color: palette.far }),
     drawHill(context, { y: 77, depth: 5, color: palette.hill }),
     ...drawWater(context, 86),
     ...transformLayers({ x: sampleRange(-10, 10), y: 0 }, [
       ...sampleItem([drawRockArch, drawGorge])(context),
-      fillPath(traceArch(0, 100, 3, 4.5) + traceEllipse(0, 94, 1.3), palette.shadow),
-      fillPath('M-10 98.5Q0 100.5 10 98.5Q8 102 0 102T-10 98.5Z', palette.accent),
-      strokePath('M-4 94.5L5 103', palette.wall, 0.7),
+      ...drawCanoe(context, { x: 0, y: 100 }),
     ]),
     drawForeground(context, traceBush, 20),
   ];
+}
+
+function drawClearing(context: SceneContext): Layer[] {
+  const { palette, sampleItem, sampleRange } = context;
+  const x = sampleRange(-12, 12);
+  const traceTree = sampleItem([traceConifer, traceBroadleaf]);
+  return [
+    ...drawMountains(context, { baseY: 60, height: sampleRange(18, 32), color: palette.mountain }),
+    drawHill(context, {
+      y: 68,
+      depth: 5,
+      color: palette.hill,
+      trees: { traceTree: traceConifer, height: 13, spacing: 9 },
+    }),
+    drawHill(context, { y: 73, crestX: x, color: palette.meadow }),
+    drawHill(context, {
+      y: 98,
+      depth: 5,
+      crestX: x,
+      color: palette.forest,
+      trees: { traceTree, height: 42, spacing: 20, clearance: 42 },
+    }),
+    ...drawStag({ x, y: 98.5, scale: 1.15 }),
+    drawForeground(context, traceBush, 14),
+  ];
+}
+
+export function drawNaturalSite(context: SceneContext): Layer[] {
+  const drawLandscape = context.sampleItem([drawRiver, drawRiver, drawClearing]);
+  return [...drawSky(context), ...drawLandscape(context)];
 }

@@ -14,7 +14,7 @@ export function drawWaterfall(context: SceneContext): Layer[] {
   const drawBank = (side: number): Layer[] => {
     const edgeX = x + side * (width / 2);
     const bankY = topY - sampleRange(3, 9);
-    const trees = traceSeries(14, 170, 10, (offset) =>
+    const trees = traceSeries(14, 170, 13, (offset) =>
       traceTree(edgeX + side * (offset + sampleRange(-3, 3)), bankY + 2, sampleRange(10, 20)),
     );
     return [
@@ -22,6 +22,11 @@ export function drawWaterfall(context: SceneContext): Layer[] {
       fillPath(
         formatPath`M${side * 160} ${bankY}H${edgeX + side * 12}Q${edgeX} ${bankY} ${edgeX} ${topY + 2}q${side * 14} 0 ${side * 17} 12q${side * 12} 3 ${side * 13} 18q${side * 14} 6 ${side * 16} 32H${side * 160}Z`,
         palette.hill,
+      ),
+      fillPath(
+        formatPath`M${side * 160} ${bankY + 6}Q${edgeX + side * 70} ${bankY + 4} ${edgeX + side * 30} ${topY + 32}q${side * 14} 6 ${side * 16} 32H${side * 160}Z`,
+        palette.forest,
+        0.4,
       ),
     ];
   };
@@ -48,8 +53,8 @@ export function drawWaterfall(context: SceneContext): Layer[] {
     drawHill(context, {
       y: 91,
       depth: 2,
-      color: palette.forest,
-      trees: { traceTree, height: 32, spacing: 13, clearance: 46 },
+      color: palette.foreground,
+      trees: { traceTree, height: 36, spacing: 16, clearance: 40 },
     }),
     ...drawWater(context, 91),
     ...drawCascade(context, { x, topY, baseY: hasLowerTier ? 68 : 94, width }),

@@ -55,3 +55,23 @@ export function drawParasol({ palette, sampleItem }: SceneContext, transform: Tr
     ),
   ]);
 }
+
+/** Faces right, with the hooves at the origin. */
+export function drawStag(transform: Transform): Layer[] {
+  return transformLayers(transform, [
+    fillPath(
+      'M-9 -13Q-8 -16 -4 -15.5H3L5.5 -21L4 -23L7.5 -22.5L12 -20V-18.8L8.6 -18.5Q8.5 -10 4 -8.5H-3L-7.5 -8Z',
+      motifColors.timber,
+    ),
+    strokePath(
+      'M-7 -10L-8.4 -5L-8 0M-4.5 -10L-5.6 -5L-4.6 0M3 -10V0M5 -11L6.4 -5L6 0',
+      motifColors.timber,
+      1.2,
+    ),
+    strokePath(
+      'M7 -22Q2 -26 2.5 -31M4.2 -25L.5 -26M3 -27.5L5 -30M7.5 -22Q11 -26 10 -31M9.4 -25L12.6 -26.4M10.2 -27.5L8 -29.6',
+      motifColors.timber,
+      0.7,
+    ),
+  ]);
+}

@@ -8,7 +8,7 @@ import {
   type Transform,
   transformLayers,
 } from '../scene';
-import { formatPath, traceEllipse, traceRectangle, traceSeries } from './shapes';
+import { formatPath, traceArch, traceEllipse, traceRectangle, traceSeries } from './shapes';
 
 /** Water from `horizonY` to the lower edge, paler in the distance, with ripples. */
 export function drawWater({ palette, sampleRange }: SceneContext, horizonY: number): Layer[] {
@@ -58,4 +58,12 @@ export function drawCascade(
     strokePath(streaks, palette.shallows, 1.1, 0.8),
     fillPath(foam, palette.highlight),
   ];
+}
+
+export function drawCanoe({ palette }: SceneContext, transform: Transform): Layer[] {
+  return transformLayers(transform, [
+    fillPath(traceArch(0, 0, 3, 4.5) + traceEllipse(0, -6, 1.3), palette.shadow),
+    fillPath('M-10 -1.5Q0 .5 10 -1.5Q8 2 0 2T-10 -1.5Z', palette.accent),
+    strokePath('M-4 -5.5L5 3', palette.wall, 0.7),
+  ]);
 }

@@ -1,0 +1,54 @@
+import { render } from '@testing-library/react-native';
+import { PLACE_CATEGORIES } from '@vadrouille/domain/places/category';
+import { TRAVEL_REGION_IDS } from '@vadrouille/domain/places/travel-regions';
+import type { ReactElement } from 'react';
+import { Path } from 'react-native-svg';
+
+import { CategoryIllustration } from './CategoryIllustration';
+import { HeroIllustration } from './HeroIllustration';
+import { RegionIllustration } from './RegionIllustration';
+
+const SEEDS = ['a', 'b', 'c', 'd', 'e', 'f'];
+
+/** Each path is a native view, mounted once per list row. */
+const MAX_PATH_COUNT = 32;
+
+/** Path commands and decimal numbers only, which excludes NaN, Infinity and undefined. */
+const PATH_DATA = /^M(?!.*[a-z]{3})[MLHVCSQTAZ\d\s.-]+$/i;
+
+function renderPaths(illustration: ReactElement) {
+  const { root, unmount } = render(illustration);
+  const paths = root.findAllByType(Path).map((path) => String(path.props.d));
+  unmount();
+  return paths;
+}
+
+function expectValidPaths(paths: string[]) {
+  expect(paths.length).toBeGreaterThan(0);
+  expect(paths.length).toBeLessThanOrEqual(MAX_PATH_COUNT);
+  expect(paths.filter((path) => !PATH_DATA.test(path))).toEqual([]);
+}
+
+test.each(PLACE_CATEGORIES)(
+  'the %s scene is valid, deterministic and varied by seed',
+  (category) => {
+    const renderSeed = (seed: string) =>
+      renderPaths(<CategoryIllustration category={category} seed={seed} />);
+    const scenes = SEEDS.map(renderSeed);
+
+    scenes.forEach(expectValidPaths);
+    expect(renderSeed('a')).toEqual(scenes[0]);
+    expect(new Set(scenes.map(String)).size).toBe(SEEDS.length);
+  },
+);
+
+test.each(TRAVEL_REGION_IDS)('the %s region scene is valid', (regionId) => {
+  expectValidPaths(renderPaths(<RegionIllustration regionId={regionId} />));
+});
+
+test.each(['morning', 'afternoon', 'evening', 'night'] as const)(
+  'the %s hero scene is valid',
+  (timeOfDay) => {
+    expectValidPaths(renderPaths(<HeroIllustration timeOfDay={timeOfDay} />));
+  },
+);
