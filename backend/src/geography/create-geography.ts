@@ -14,8 +14,12 @@ export interface AdministrativeAreas {
 
 export interface Geography {
   communes: CommuneIndex;
-  /** `sourceCommune` is trusted over the position, and takes the gazetteer's spelling. */
-  findAreas(coordinates: Coordinates, sourceCommune?: string): AdministrativeAreas;
+  /** A source's values are trusted over the position. `sourceCommune` takes the gazetteer's spelling. */
+  findAreas(
+    coordinates: Coordinates,
+    sourceCommune?: string,
+    sourceDepartmentCode?: string,
+  ): AdministrativeAreas;
 }
 
 export function createGeography({ gazetteer, departments, regions }: GeographyInput): Geography {
@@ -24,13 +28,19 @@ export function createGeography({ gazetteer, departments, regions }: GeographyIn
   // A department determines its region, so region outlines matter only without departments.
   const regionIndex = createPolygonIndex(departments.length === 0 ? regions : []);
 
-  function findAreas(coordinates: Coordinates, sourceCommune?: string): AdministrativeAreas {
-    const enclosingCode = departmentIndex.findContaining(coordinates)?.code;
+  function findAreas(
+    coordinates: Coordinates,
+    sourceCommune?: string,
+    sourceDepartmentCode?: string,
+  ): AdministrativeAreas {
+    const sourceDepartment = findDepartment(sourceDepartmentCode);
+    const enclosingCode = (sourceDepartment ?? departmentIndex.findContaining(coordinates))?.code;
     const commune = sourceCommune
       ? communes.findByName(sourceCommune, coordinates)
       : communes.findByPosition(coordinates, enclosingCode);
-    // The commune comes first: a summit or a bridge on a border must agree with its commune.
+    // The commune precedes the outline: a summit or a bridge on a border must agree with it.
     const department =
+      sourceDepartment ??
       findDepartment(commune?.departmentCode) ??
       findDepartment(enclosingCode) ??
       findDepartment(communes.findByPosition(coordinates)?.departmentCode) ??

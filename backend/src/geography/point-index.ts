@@ -14,8 +14,12 @@ export interface Neighbor<T> {
 export interface PointIndex<T> {
   /** Returns up to `count` points, nearest first. */
   findNearest(center: Coordinates, count: number): Neighbor<T>[];
-  /** Returns the points within `radiusM`, nearest first. */
-  findWithin(center: Coordinates, radiusM: number): Neighbor<T>[];
+  /** Returns the points within `radiusM` that satisfy `predicate`, nearest first. */
+  findWithin(
+    center: Coordinates,
+    radiusM: number,
+    predicate?: (point: T) => boolean,
+  ): Neighbor<T>[];
 }
 
 /** Cosine of France's middle latitude: makes both axes of the tree about the same scale. */
@@ -45,12 +49,22 @@ export function createPointIndex<T extends Coordinates>(points: readonly T[]): P
         center,
       );
     },
-    findWithin(center: Coordinates, radiusM: number): Neighbor<T>[] {
+    findWithin(
+      center: Coordinates,
+      radiusM: number,
+      predicate?: (point: T) => boolean,
+    ): Neighbor<T>[] {
       const x = center.lon * LONGITUDE_SCALE;
       const y = center.lat;
       const halfHeight = radiusM / METERS_PER_DEGREE;
       const halfWidth = (halfHeight * LONGITUDE_SCALE) / Math.cos(y * RADIANS_PER_DEGREE);
-      const indexes = tree.search(x - halfWidth, y - halfHeight, x + halfWidth, y + halfHeight);
+      const indexes = tree.search(
+        x - halfWidth,
+        y - halfHeight,
+        x + halfWidth,
+        y + halfHeight,
+        predicate && ((index): boolean => predicate(points[index] as T)),
+      );
       return sortByDistance(indexes, center).filter(({ distanceM }) => distanceM <= radiusM);
     },
   };

@@ -1,4 +1,8 @@
-import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
+import {
+  type BoundingBox,
+  type Coordinates,
+  isInBoundingBox,
+} from '@vadrouille/domain/geo/coordinates';
 import Flatbush from 'flatbush';
 import type { MultiPolygon, Polygon, Position } from 'geojson';
 
@@ -31,6 +35,18 @@ function listEdges<T extends Area>(area: T): Edge<T>[] {
   );
 }
 
+function computeExtent(area: Area): BoundingBox {
+  return (listRings(area).flat() as Vertex[]).reduce<BoundingBox>(
+    ([west, south, east, north], [lon, lat]) => [
+      Math.min(west, lon),
+      Math.min(south, lat),
+      Math.max(east, lon),
+      Math.max(north, lat),
+    ],
+    [Infinity, Infinity, -Infinity, -Infinity],
+  );
+}
+
 function isCrossedByEastwardRay({ start, end }: Edge<unknown>, origin: Coordinates): boolean {
   if (start[1] > origin.lat === end[1] > origin.lat) return false;
   const fraction = (origin.lat - start[1]) / (end[1] - start[1]);
@@ -52,17 +68,19 @@ export function createPolygonIndex<T extends Area>(areas: readonly T[]): Polygon
     );
   }
   tree.finish();
+  const extents = areas.map((area) => ({ area, bbox: computeExtent(area) }));
 
   return {
     findContaining(coordinates: Coordinates): T | undefined {
       const { lon, lat } = coordinates;
-      const enclosingAreas = new Set<T>();
-      for (const edgeIndex of tree.search(lon, lat, Infinity, lat)) {
-        const edge = edges[edgeIndex];
-        if (!edge || !isCrossedByEastwardRay(edge, coordinates)) continue;
-        if (!enclosingAreas.delete(edge.area)) enclosingAreas.add(edge.area);
-      }
-      return [...enclosingAreas][0];
+      return extents.find(({ area, bbox }) => {
+        if (!isInBoundingBox(coordinates, bbox)) return false;
+        const crossings = tree.search(lon, lat, bbox[2], lat, (edgeIndex) => {
+          const edge = edges[edgeIndex];
+          return edge?.area === area && isCrossedByEastwardRay(edge, coordinates);
+        });
+        return crossings.length % 2 === 1;
+      })?.area;
     },
     findNearest({ lon, lat }: Coordinates): T | undefined {
       return tree.neighbors(lon, lat, 1).map((edgeIndex) => edges[edgeIndex]?.area)[0];

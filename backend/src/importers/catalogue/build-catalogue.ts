@@ -1,10 +1,11 @@
 import type { Geography } from '../../geography/create-geography';
-import type { Catalogue } from './catalogue-place';
+import type { Catalogue, CatalogueEntry } from './catalogue-place';
 import { findClusterSkipReason } from './filter/filter-cluster';
-import { createCandidates } from './merge/candidate';
+import { type Cluster, createCandidates } from './merge/candidate';
 import { clusterCandidates } from './merge/cluster-candidates';
 import { combineCluster, selectCategory } from './merge/combine-cluster';
-import { type RankingEntry, rankPlaces } from './rank/rank-places';
+import { resolveHomonyms } from './merge/resolve-homonyms';
+import { rankPlaces } from './rank/rank-places';
 import type { CleanRecord, SkipReason } from './source-record';
 
 /**
@@ -17,21 +18,25 @@ export function buildCatalogue(
   photographedSourceIds: ReadonlySet<string> = new Set(),
 ): Catalogue {
   const skipReasonsById = new Map<string, SkipReason>();
-  const entries: RankingEntry[] = [];
+  const entries: CatalogueEntry[] = [];
+
+  function hasImportedPhoto(cluster: Cluster): boolean {
+    return cluster.some(({ record }) => photographedSourceIds.has(record.id));
+  }
 
   for (const cluster of clusterCandidates(createCandidates(records, geography))) {
     const category = selectCategory(cluster);
-    const hasImportedPhoto = cluster.some(({ record }) => photographedSourceIds.has(record.id));
-    const skipReason = hasImportedPhoto ? undefined : findClusterSkipReason(cluster, category);
-    if (skipReason) {
+    const skipReason = findClusterSkipReason(cluster, category, geography);
+    if (skipReason && !hasImportedPhoto(cluster)) {
       for (const { record } of cluster) skipReasonsById.set(record.id, skipReason);
-      continue;
+    } else {
+      entries.push({ place: combineCluster(cluster, category, geography), cluster });
     }
-    entries.push({
-      place: combineCluster(cluster, category, geography),
-      cluster,
-      hasImportedPhoto,
-    });
   }
-  return { places: rankPlaces(entries, geography), skipReasonsById };
+  const rankingEntries = resolveHomonyms(entries, geography).map(({ place, cluster }) => ({
+    place,
+    cluster,
+    hasImportedPhoto: hasImportedPhoto(cluster),
+  }));
+  return { places: rankPlaces(rankingEntries, geography), skipReasonsById };
 }

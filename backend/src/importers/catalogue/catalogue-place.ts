@@ -3,6 +3,7 @@ import type { PlaceCategory } from '@vadrouille/domain/places/category';
 import type { PlaceCredit } from '@vadrouille/domain/places/place';
 import type { PlaceLabel } from '@vadrouille/domain/places/place-label';
 
+import type { Cluster } from './merge/candidate';
 import type { SkipReason } from './source-record';
 
 /** One distinct place: the imported columns of the `places` table. */
@@ -23,6 +24,12 @@ export interface CataloguePlace extends Coordinates {
   wikipediaUrl: string | null;
   credits: PlaceCredit[];
   notability: number;
+}
+
+/** A place with the records that it was built from. */
+export interface CatalogueEntry {
+  place: CataloguePlace;
+  cluster: Cluster;
 }
 
 export interface Catalogue {

@@ -2,11 +2,11 @@ import type { PlaceCategory } from '@vadrouille/domain/places/category';
 import { PLACE_NAME_MIN_LENGTH } from '@vadrouille/domain/places/limits';
 
 import { isInFrance } from '../../geography/is-in-france';
-import { findRecordSkipReason } from './filter/filter-record';
+import { findRecordSkipReason, isNamedByRouteCode } from './filter/filter-record';
 import { mapLabels } from './labels';
 import type { CleanRecord, SkipReason, SourceRecord } from './source-record';
 import { getLocalId, getSource, keepHttpUrl, type Source } from './sources';
-import { cleanDescription, cleanName } from './text/clean-text';
+import { applyArticleCase, cleanDescription, cleanName } from './text/clean-text';
 import { type ParsedName, parseName } from './text/parse-name';
 import type { FeatureKind } from './text/vocabulary';
 
@@ -31,13 +31,19 @@ const CATEGORY_CORRECTIONS: Partial<
 /** Nouns that are also common in the names of summits and meadows, and so prove nothing. */
 const AMBIGUOUS_NOUN = /^(?:les? )?(?:saut|plan(?! d eau))\b/;
 
+const BEACH_DEFINITION = /^[^.]{0,80} est (?:une plage|un lieu-dit.{0,200} plages? de sable)/;
+
 function correctCategory(record: SourceRecord, { kind, normalized }: ParsedName): PlaceCategory {
   const { category } = record;
   if (getSource(record) === 'other' || AMBIGUOUS_NOUN.test(normalized)) return category;
   if (category === 'monument' && /^(?:ruines du |ancien )?chateau\b(?! d eau)/.test(normalized)) {
     return 'castle';
   }
-  if (category === 'natural_site' && normalized.endsWith(' beach')) return 'beach';
+  if (category === 'natural_site' && !kind) {
+    const isBeach =
+      normalized.endsWith(' beach') || BEACH_DEFINITION.test(record.descriptionFr ?? '');
+    if (isBeach) return 'beach';
+  }
   return (kind && CATEGORY_CORRECTIONS[category]?.[kind]) ?? category;
 }
 
@@ -57,17 +63,20 @@ export function cleanSourceRecord(record: SourceRecord): CleanRecord | SkipReaso
 
   const name = cleanName(record.name ?? '') || (record.category === 'market' ? 'Marché' : '');
   if ([...name].length < PLACE_NAME_MIN_LENGTH || !/\p{L}/u.test(name)) return 'unnamed';
+  if (isNamedByRouteCode(record)) return 'unnamed';
 
   const parsedName = parseName(name);
   const cleanRecord: CleanRecord = {
     id: record.id,
     attribution: record.attribution,
     url: keepHttpUrl(record.url),
-    name,
+    name: applyArticleCase(name, record.wikipedia),
     category: correctCategory(record, parsedName),
     lat: record.lat,
     lon: record.lon,
     commune: (record.commune && cleanName(record.commune.replace(/;.*/, ''))) || undefined,
+    // Spreadsheets drop the leading zero.
+    departmentCode: record.departmentCode?.toUpperCase().padStart(2, '0'),
     descriptionFr: cleanDescription(record.descriptionFr),
     descriptionEn: cleanDescription(record.descriptionEn),
     elevationM: record.elevationM,

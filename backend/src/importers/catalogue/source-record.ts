@@ -22,6 +22,8 @@ export interface SourceRecord extends Coordinates {
   name?: string;
   category: PlaceCategory;
   commune?: string;
+  /** INSEE code: `74`, `2A`. An unknown code is ignored. */
+  departmentCode?: string;
   /** Plain text or HTML. */
   descriptionFr?: string;
   descriptionEn?: string;

@@ -32,6 +32,14 @@ export function isInventory(source: Source): boolean {
   return source === 'osm' || source === 'merimee';
 }
 
+/** Wikidata's first items were mostly created from articles that existed in several languages. */
+const EARLY_WIKIDATA_MAX_ID = 2_000_000;
+
+/** The only sign of fame that an OSM feature carries: it has no sitelinks or page views. */
+export function hasEarlyWikidataId({ wikidata }: SourceRecord): boolean {
+  return wikidata !== undefined && Number(wikidata.slice(1)) <= EARLY_WIKIDATA_MAX_ID;
+}
+
 export function keepHttpUrl(url: string | undefined): string | undefined {
   return url && /^https?:\/\//i.test(url) && URL.canParse(url) ? url : undefined;
 }

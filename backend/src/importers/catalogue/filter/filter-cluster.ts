@@ -1,30 +1,23 @@
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
-import { normalizeSearchText } from '@vadrouille/domain/search/normalize-search-text';
 
+import type { Geography } from '../../../geography/create-geography';
 import type { Candidate, Cluster } from '../merge/candidate';
 import type { SkipReason } from '../source-record';
-import { isInventory } from '../sources';
-import type { FeatureKind } from '../text/vocabulary';
-
-/** Characters of an encyclopedia extract that are searched for its definition. */
-const DEFINITION_MAX_LENGTH = 400;
+import { hasEarlyWikidataId, isInventory } from '../sources';
+import { type FeatureKind, VIEW_WORD } from '../text/vocabulary';
+import { findEncyclopediaSkipReason } from './filter-encyclopedia';
 
 /** Metres. A lower summit, pass or pond of which nothing is known is a hill or a farm pond. */
 const MOUNTAIN_MIN_ELEVATION_M = 1000;
 
-/** Captures the verb and the predicate of "X est une ancienne Y". */
-const DEFINITION =
-  /\b(est|sont|forment?|constituen?t?|designen?t?|etait|etaient|fut) (?:a la fois )?(?:une?|des|les?|la|l) (.*)/;
+/** Inhabitants. In a larger commune, mappers tag any photogenic street corner as a viewpoint. */
+const RURAL_MAX_POPULATION = 20_000;
 
-const LARGE_AREA_PREDICATE =
-  /^(?:(?:petite?|vaste|grande?|ancien) )?(?:chaine|massif(?! (?:forestier|dunaire))|region|sous ensemble|subdivision|province|pays)\b/;
-const LARGE_AREA_NAME = /^(?:massif|chaine|alpes|prealpes|pyrenees|peninsule|monts)\b/;
-
-const NON_DESTINATION_PREDICATE =
-  /^(?:(?:ancien|ancienne|petite?|grande?) )?(?:petrolier|navire|paquebot|cargo|sous marin|cuirasse|epave|gare|station de metro|stade|bataille|riviere|fleuve|cours d eau|ruisseau|circuit|parcours de montagnes|montagnes russes|attraction|parc (?:d attractions?|de loisirs|a themes?|aquatique)|complexe touristique|magasin|centre commercial|entreprise|societe|autoroute|aeroport|centrale|lycee|universite)\b/;
-
-const VANISHED_BUILDING =
-  /\b(?:aujourd hui|desormais|maintenant) (?:entierement |totalement |completement )?(?:detruit|disparu|demoli|rase)e?s?\b|\bil ne (?:reste|subsiste) (?:plus )?(?:rien|aucune)/;
+/** Matched against the one-line description that an OSM feature takes from Wikidata. */
+const STREET_FEATURE_DESCRIPTION =
+  /^(?:ancien(?:ne)? )?(?:place (?!forte)|square|voie (?!romaine)|rue |statue|sculpture|œuvre|buste|stèle|monument (?:à|aux?|commémoratif) |mairie|hôtel de ville|bibliothèque|salle|école|tribunal|palais de justice)/i;
+const NON_SIGHT_DESCRIPTION = /^(?:ancienne )?(?:gare|bataille)\b/i;
+const DWELLING_DESCRIPTION = /^(?:maison (?!forte)|immeuble|villa |hôtel particulier)/i;
 
 const RUIN = /\b(?:ruines?|vestiges|restes)\b/i;
 
@@ -42,23 +35,22 @@ const SCENIC_KINDS: ReadonlySet<FeatureKind | undefined> = new Set<FeatureKind>(
   'wilderness',
 ]);
 
-/** Reads the opening definition of the record's Wikipedia extract. */
-function findEncyclopediaSkipReason({ record, name }: Candidate): SkipReason | undefined {
-  const { category, descriptionFr = '', labels = [] } = record;
-  const opening = normalizeSearchText(descriptionFr.slice(0, DEFINITION_MAX_LENGTH));
-  const [, , predicate = ''] = DEFINITION.exec(opening) ?? [];
+function isStreetFeature({ record, name }: Candidate): boolean {
+  const description = record.descriptionFr ?? '';
+  if (NON_SIGHT_DESCRIPTION.test(description)) return true;
+  return (
+    !hasEarlyWikidataId(record) &&
+    (name.kind === 'square' || STREET_FEATURE_DESCRIPTION.test(description))
+  );
+}
 
-  if (category === 'natural_site' && name.kind !== 'summit' && name.kind !== 'wilderness') {
-    const isLargeArea =
-      LARGE_AREA_NAME.test(name.normalized) || LARGE_AREA_PREDICATE.test(predicate);
-    if (isLargeArea || (name.kind === undefined && predicate.startsWith('peninsule')))
-      return 'large_area';
-  }
-  const isBuilding = category === 'monument' || category === 'castle' || category === 'museum';
-  if (isBuilding && predicate.startsWith('commune ')) return 'not_a_destination';
-  if (labels.length > 0) return undefined;
-  if (isBuilding && VANISHED_BUILDING.test(opening)) return 'not_a_destination';
-  return NON_DESTINATION_PREDICATE.test(predicate) ? 'not_a_destination' : undefined;
+function isUrbanPhotoSpot([candidate]: Cluster, { communes }: Geography): boolean {
+  const { record, name } = candidate;
+  if (record.wikidata || name.kind === 'summit' || SCENIC_KINDS.has(name.kind)) return false;
+  return (
+    !VIEW_WORD.test(name.normalized) &&
+    (communes.findByPosition(candidate)?.population ?? 0) > RURAL_MAX_POPULATION
+  );
 }
 
 function isSelfEvident({ record, name }: Candidate, category: PlaceCategory): boolean {
@@ -89,6 +81,7 @@ function isSelfEvident({ record, name }: Candidate, category: PlaceCategory): bo
 function findInventorySkipReason(
   cluster: Cluster,
   category: PlaceCategory,
+  geography: Geography,
 ): SkipReason | undefined {
   const records = cluster.map(({ record }) => record);
   if (records.some(({ wikipedia, labels }) => wikipedia ?? labels?.length)) return undefined;
@@ -100,6 +93,7 @@ function findInventorySkipReason(
     const isRuin = records.some(({ name }) => RUIN.test(name));
     return hasPhoto && (isRuin || !isDwelling) ? undefined : 'private_house';
   }
+  if (category === 'viewpoint' && isUrbanPhotoSpot(cluster, geography)) return 'not_a_destination';
   if (cluster.some((candidate) => isSelfEvident(candidate, category))) return undefined;
 
   const isListed = cluster.some(
@@ -107,8 +101,13 @@ function findInventorySkipReason(
   );
   if (category === 'castle') {
     const isMansion =
-      kind === 'house' || /^(?:manoir|logis|domaine)\b/.test(cluster[0].name.normalized);
+      kind === 'house' ||
+      DWELLING_DESCRIPTION.test(cluster[0].record.descriptionFr ?? '') ||
+      /^(?:manoir|logis|domaine)\b/.test(cluster[0].name.normalized);
     return isListed || (hasPhoto && !isMansion) ? undefined : 'private_house';
+  }
+  if (category === 'monument' && !isListed && isStreetFeature(cluster[0])) {
+    return 'not_a_destination';
   }
   const hasEntry = records.some(({ wikidata, descriptionFr }) => wikidata ?? descriptionFr);
   return isListed || hasPhoto || (hasEntry && category !== 'monument') ? undefined : 'undocumented';
@@ -118,10 +117,11 @@ function findInventorySkipReason(
 export function findClusterSkipReason(
   cluster: Cluster,
   category: PlaceCategory,
+  geography: Geography,
 ): SkipReason | undefined {
-  if (cluster[0].source === 'wikidata') return findEncyclopediaSkipReason(cluster[0]);
+  if (cluster[0].source === 'wikidata') return findEncyclopediaSkipReason(cluster);
   if (cluster.every(({ source }) => isInventory(source))) {
-    return findInventorySkipReason(cluster, category);
+    return findInventorySkipReason(cluster, category, geography);
   }
   return undefined;
 }

@@ -1,13 +1,13 @@
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
 
-import type { CleanRecord, SkipReason } from '../source-record';
+import type { CleanRecord, SkipReason, SourceRecord } from '../source-record';
 import { getSource, isInventory } from '../sources';
 import type { ParsedName } from '../text/parse-name';
 
 // Name patterns are matched against the normalized name.
 
 const WAR_MEMORIAL_NAME =
-  /\b(?:monuments?|memorial|stele|plaque)(?: \w+)? (?:aux?|des|a nos) morts?\b|^(?:aux|a nos) (?:morts|enfants)\b|^war memorial|^(?:monument|stele|plaque)\b.*\b(?:1870|1914|1939|14 18|39 45|guerres?|combattants|fusilles|deportes|soldats)\b/;
+  /\b(?:monuments?|memorial|stele|plaque)(?: \w+)? (?:aux?|des|a nos) morts?\b|^(?:aux|a nos) (?:morts|enfants)\b|\bmorts? pour la\b|^war memorial|^(?:monument|stele|plaque)\b.*\b(?:1870|1914|1939|14 18|39 45|guerres?|combattants|fusilles|deportes|soldats)\b/;
 
 const WAR_MEMORIAL_DESCRIPTION = /^(?:monuments? aux morts|mémorial de guerre)/i;
 
@@ -28,6 +28,13 @@ const NON_DESTINATION_NAMES: Partial<Record<PlaceCategory, RegExp>> = {
 /** Connectors, variants and routes known only by their waymark. */
 const PARTIAL_ROUTE_NAME =
   /^(?:liaison|variante|acces|raccourci|jonction|deviation|diverticule)\b|^(?:yellow|blue|red|green|white|orange)\b|^(?:anneau|disque|losange|triangle|rectangle|croix|chevalet|cercle|rond) (?:jaune|bleue?|rouge|verte?)\b/;
+
+/** Matched against the raw name: "CTL_2", "Pdipr:1224", "Le Fein - ?". */
+const ROUTE_CODE = /_|:\d|\?\d|- \?|^\?/;
+
+export function isNamedByRouteCode({ name = '', track }: SourceRecord): boolean {
+  return Boolean(track?.isApproximate) && ROUTE_CODE.test(name);
+}
 
 /** Returns why a record is no destination, judging from that record alone. */
 export function findRecordSkipReason(

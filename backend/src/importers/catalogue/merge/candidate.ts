@@ -6,6 +6,7 @@ import { getSource, getSourceRank, type Source } from '../sources';
 import { nameBathingSite } from '../text/complete-name';
 import { type ParsedName, parseName } from '../text/parse-name';
 import {
+  convertLongCapitalWords,
   convertToTitleCase,
   createSpellingDictionary,
   isInCapitals,
@@ -44,7 +45,7 @@ function restoreCase(
   geography: Geography,
   dictionary: SpellingDictionary,
 ): CleanRecord {
-  if (!isInCapitals(record.name) && !isInCapitals(record.commune ?? '')) return record;
+  const isBathingSite = getSource(record) === 'baignade';
   let { name, commune } = record;
   if (commune && isInCapitals(commune)) {
     commune =
@@ -52,11 +53,12 @@ function restoreCase(
       convertToTitleCase(commune, [dictionary]);
   }
   // One short word in capitals names a museum by its acronym.
-  if (isInCapitals(name) && !(record.category === 'museum' && /^\S{3,6}$/.test(name))) {
+  const isAcronym = record.category === 'museum' && /^\S{3,6}$/.test(name);
+  if ((isInCapitals(name) && !isAcronym) || (isBathingSite && /\p{Lu}{4}/u.test(name))) {
     name = convertToTitleCase(name, [createSpellingDictionary([commune ?? '']), dictionary]);
   }
-  if (getSource(record) === 'baignade') name = nameBathingSite(name, commune);
-  return { ...record, name, commune };
+  name = isBathingSite ? nameBathingSite(name, commune) : convertLongCapitalWords(name);
+  return name === record.name && commune === record.commune ? record : { ...record, name, commune };
 }
 
 /** Returns one candidate per record, most trusted first. */

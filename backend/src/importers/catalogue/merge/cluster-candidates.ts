@@ -3,10 +3,7 @@ import { computeDistanceM } from '@vadrouille/domain/geo/coordinates';
 import { createPointIndex, type PointIndex } from '../../../geography/point-index';
 import { type Candidate, type Cluster, compareCandidates } from './candidate';
 import { areDistinctWikidataItems, groupByIdentifier } from './group-by-identifier';
-import { getMergeRadiusM, matchCandidates } from './match-candidates';
-
-/** A record may lie this many merge radii from the first record of its cluster. Stops chains. */
-const CLUSTER_MAX_RADII = 2;
+import { getClusterRadiusM, getMergeRadiusM, matchCandidates } from './match-candidates';
 
 /** Returns the nearest cluster with an equal name, or else the nearest with a partial match. */
 function findMatchingCluster(
@@ -16,11 +13,13 @@ function findMatchingCluster(
 ): Cluster | undefined {
   let partialMatch: Cluster | undefined;
   for (const member of group) {
-    const radiusM = getMergeRadiusM(member);
-    for (const { point: neighbor, distanceM } of index.findWithin(member, radiusM)) {
+    const neighbors = index.findWithin(member, getMergeRadiusM(member), (other) =>
+      clustersByMember.has(other),
+    );
+    for (const { point: neighbor, distanceM } of neighbors) {
       const cluster = clustersByMember.get(neighbor);
       const match = cluster && matchCandidates(member, neighbor, distanceM);
-      if (!match || computeDistanceM(member, cluster[0]) > radiusM * CLUSTER_MAX_RADII) continue;
+      if (!match || computeDistanceM(member, cluster[0]) > getClusterRadiusM(member)) continue;
       if (areDistinctWikidataItems(group, cluster)) {
         // Wikidata has duplicate items: only their own names can show it.
         const arePrimaries = member === group[0] && neighbor === cluster[0];

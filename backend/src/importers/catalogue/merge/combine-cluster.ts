@@ -19,7 +19,6 @@ const CATEGORIES_BY_KIND: Partial<Record<FeatureKind, PlaceCategory>> = {
   castle: 'castle',
   fort: 'castle',
   museum: 'museum',
-  house: 'museum',
   cave: 'cave',
   pit: 'cave',
   lake: 'lake',
@@ -106,22 +105,32 @@ export function combineCluster(
 ): CataloguePlace {
   const records = cluster.map(({ record }) => record);
   const { lat, lon } = selectPosition(cluster, category);
-  const { name } = (
+  const {
+    name: parsedName,
+    record: { name },
+  } =
     cluster.find((candidate) => !candidate.name.isGeneric || candidate.record.wikipedia) ??
-    cluster[0]
-  ).record;
+    cluster[0];
   const sourceCommune =
     records.find(({ commune }) => commune)?.commune ??
     (category === 'village' ? geography.communes.findByName(name, { lat, lon })?.name : undefined);
-  const areas = geography.findAreas({ lat, lon }, sourceCommune);
+  const sourceDepartmentCode = records.find((record) => record.departmentCode)?.departmentCode;
+  const { commune, departmentCode, department, region } = geography.findAreas(
+    { lat, lon },
+    sourceCommune,
+    sourceDepartmentCode,
+  );
 
   return {
     sourceIds: [...new Set(records.map(({ id }) => id))],
-    name: shortenName(completeName(name, category, areas.commune)),
+    name: shortenName(completeName(name, parsedName, category, commune)),
     category,
     lat,
     lon,
-    ...areas,
+    commune,
+    departmentCode,
+    department,
+    region,
     descriptionFr: selectDescription(records.map(({ descriptionFr }) => descriptionFr)),
     descriptionEn: selectDescription(records.map(({ descriptionEn }) => descriptionEn)),
     elevationM: selectElevationM(cluster, { lat, lon, category }, geography),

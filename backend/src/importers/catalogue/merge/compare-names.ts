@@ -66,6 +66,11 @@ export function compareNames(left: Candidate, right: Candidate): NameMatch | und
   if (!isSameKind && !canDifferInKind(left, right)) return undefined;
   if (left.name.words.join('') === right.name.words.join('')) return 'equal';
 
+  // Across kinds, a near spelling is a coincidence: "Maison carrée" and "Carré d'art".
+  if (!isSameKind && !left.name.words.some((word) => right.name.words.includes(word))) {
+    return undefined;
+  }
+
   const leftExtras = listExtraWords(left, right);
   const rightExtras = listExtraWords(right, left);
   const extras = [...leftExtras, ...rightExtras];

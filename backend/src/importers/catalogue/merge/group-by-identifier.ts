@@ -54,11 +54,20 @@ function isLinkPlausible(field: IdentifierField, group: Cluster, rows: Cluster):
   );
 }
 
-function listIdentifiers({ record }: Candidate): { field: IdentifierField; value: string }[] {
-  return IDENTIFIER_FIELDS.flatMap((field) => {
-    const value = record[field]?.replaceAll('%27', "'");
-    return value ? { field, value } : [];
-  });
+interface Identifier {
+  field: IdentifierField;
+  value: string;
+}
+
+function listIdentifiers(rows: Cluster): Identifier[] {
+  const identifiers: Identifier[] = [];
+  for (const { record } of rows) {
+    for (const field of IDENTIFIER_FIELDS) {
+      const value = record[field];
+      if (value) identifiers.push({ field, value: value.replaceAll('%27', "'") });
+    }
+  }
+  return identifiers;
 }
 
 /** Groups `candidates` by id, Wikidata id, OSM id and Wikipedia article, keeping their order. */
@@ -66,7 +75,7 @@ export function groupByIdentifier(candidates: readonly Candidate[]): Cluster[] {
   const groups: Cluster[] = [];
   const groupsByIdentifier = new Map<string, Cluster>();
   for (const rows of groupBy(candidates, ({ record }) => record.id).values()) {
-    const identifiers = rows.flatMap(listIdentifiers);
+    const identifiers = listIdentifiers(rows);
     const [group] = identifiers.flatMap(({ field, value }) => {
       const linkedGroup = groupsByIdentifier.get(value);
       return linkedGroup && isLinkPlausible(field, linkedGroup, rows) ? [linkedGroup] : [];

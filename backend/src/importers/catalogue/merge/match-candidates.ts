@@ -1,5 +1,6 @@
 import { computeDistanceM } from '@vadrouille/domain/geo/coordinates';
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
+import { normalizeSearchText } from '@vadrouille/domain/search/normalize-search-text';
 
 import type { Source } from '../sources';
 import type { Candidate } from './candidate';
@@ -23,7 +24,16 @@ const MERGE_RADII_M: Record<PlaceCategory, number> = {
 };
 
 /** Metres. These sources geocode an address, often only to the centre of its commune. */
-const GEOCODED_RADII_M: Partial<Record<Source, number>> = { museofile: 6000, merimee: 2000 };
+const GEOCODED_RADII_M: Partial<Record<Source, number>> = { museofile: 20_000, merimee: 2000 };
+
+/** Metres beyond which two records must also name the same commune. */
+const ANY_COMMUNE_RADIUS_M = 6000;
+
+/** A record may lie this many merge radii from the first record of its cluster. Stops chains. */
+const CLUSTER_MAX_RADII = 2;
+
+/** Characters at the start of a description that are searched for another name of its subject. */
+const SUBJECT_MAX_LENGTH = 160;
 
 /** Metres. The radius when both names are generic. */
 const GENERIC_MATCH_RADIUS_M = 400;
@@ -37,6 +47,9 @@ const TRACK_CENTER_MAX_DISTANCE_M = 1000;
 
 /** Length of the shorter of two tracks of one trail, as a share of the longer. */
 const TRACK_MIN_LENGTH_RATIO = 0.8;
+
+/** Metres. A shorter track is a fragment of the nearby trail of the same name. */
+const TRACK_FRAGMENT_MAX_LENGTH_M = 1000;
 
 /** Categories that sources use interchangeably for one feature. */
 const CATEGORY_FAMILIES: readonly (readonly PlaceCategory[])[] = [
@@ -58,6 +71,10 @@ const SIGHT_CATEGORIES: readonly PlaceCategory[] = [
 
 export function getMergeRadiusM({ record, source }: Candidate): number {
   return GEOCODED_RADII_M[source] ?? MERGE_RADII_M[record.category];
+}
+
+export function getClusterRadiusM(candidate: Candidate): number {
+  return getMergeRadiusM(candidate) * CLUSTER_MAX_RADII;
 }
 
 export function areCategoriesCompatible(left: PlaceCategory, right: PlaceCategory): boolean {
@@ -82,6 +99,7 @@ function areTracksAlike(left: Candidate, right: Candidate, distanceM: number): b
   // Simplified sources cut one route into several lines.
   if (leftTrack.isApproximate && rightTrack.isApproximate && !left.name.isGeneric) return true;
   const lengthsM = [leftTrack.lengthM, rightTrack.lengthM];
+  if (Math.min(...lengthsM) < TRACK_FRAGMENT_MAX_LENGTH_M) return true;
   return (
     computeDistanceM(leftTrack.center, rightTrack.center) <= TRACK_CENTER_MAX_DISTANCE_M &&
     Math.min(...lengthsM) >= Math.max(...lengthsM) * TRACK_MIN_LENGTH_RATIO
@@ -95,6 +113,20 @@ function areListedApart(left: Candidate, right: Candidate, match: NameMatch): bo
   return match === 'partial' && !isBareNoun;
 }
 
+/** Museums are often renamed, and a description then opens with both names. */
+function isMuseumAlias({ record, name }: Candidate, { record: other }: Candidate): boolean {
+  if (record.category !== 'museum' || name.words.length < 2 || !other.descriptionFr) return false;
+  const opening = normalizeSearchText(other.descriptionFr.slice(0, SUBJECT_MAX_LENGTH));
+  return opening.startsWith(name.normalized) || opening.includes(`anciennement ${name.normalized}`);
+}
+
+function isWithinNameRadius(left: Candidate, right: Candidate, distanceM: number): boolean {
+  const { commune } = left.record;
+  if (left.source === 'museofile' && commune && commune === right.record.commune) return true;
+  const areGeneric = left.name.isGeneric && right.name.isGeneric;
+  return distanceM <= (areGeneric ? GENERIC_MATCH_RADIUS_M : ANY_COMMUNE_RADIUS_M);
+}
+
 /** Tells whether two records `distanceM` apart are one place, and on what evidence. */
 export function matchCandidates(
   left: Candidate,
@@ -102,17 +134,21 @@ export function matchCandidates(
   distanceM: number,
 ): NameMatch | undefined {
   if (!areCategoriesCompatible(left.record.category, right.record.category)) {
+    if (distanceM > MERGE_RADII_M.viewpoint) return undefined;
     return isViewpointOnSight(left, right) || isViewpointOnSight(right, left) ? 'equal' : undefined;
   }
   if (left.record.category === 'trail') {
     const isSameName = left.name.normalized === right.name.normalized;
     return isSameName && areTracksAlike(left, right, distanceM) ? 'equal' : undefined;
   }
-  if (left.name.isGeneric && right.name.isGeneric && distanceM > GENERIC_MATCH_RADIUS_M)
-    return undefined;
+  if (!isWithinNameRadius(left, right, distanceM)) return undefined;
 
   const match = compareNames(left, right);
-  if (!match || areListedApart(left, right, match)) return undefined;
+  if (!match) {
+    const isAlias = distanceM <= MUSEUM_PARTIAL_MATCH_RADIUS_M && isMuseumAlias(left, right);
+    return isAlias ? 'partial' : undefined;
+  }
+  if (areListedApart(left, right, match)) return undefined;
   const partialRadiusM =
     left.record.category === 'museum' ? MUSEUM_PARTIAL_MATCH_RADIUS_M : PARTIAL_MATCH_RADIUS_M;
   return match === 'equal' || distanceM <= partialRadiusM ? match : undefined;

@@ -21,6 +21,8 @@ export function selectElevationM(
   place: Coordinates & { category: PlaceCategory },
   geography: Geography,
 ): number | null {
+  if (cluster.every(({ record }) => record.elevationM === undefined)) return null;
+
   // Wikidata gives a village the highest point of its commune, and is often wrong elsewhere.
   const elevationsM = [
     ...cluster.filter(({ source }) => source !== 'wikidata'),
@@ -28,7 +30,6 @@ export function selectElevationM(
   ]
     .flatMap(({ record }) => record.elevationM ?? [])
     .filter((elevationM) => elevationM >= ELEVATION_MIN_M && elevationM <= ELEVATION_MAX_M);
-  if (elevationsM.length === 0) return null;
 
   const maxSlope = place.category === 'lake' ? LAKE_MAX_SLOPE : MAX_SLOPE;
   const localities = geography.communes.findLocalities(place);

@@ -1,17 +1,17 @@
+import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
 
 import type { Geography } from '../../../geography/create-geography';
 import { createPointIndex, type PointIndex } from '../../../geography/point-index';
-import type { CataloguePlace } from '../catalogue-place';
+import type { CatalogueEntry, CataloguePlace } from '../catalogue-place';
 import { groupBy } from '../group-by';
-import { type Cluster, compareText } from '../merge/candidate';
+import { compareText } from '../merge/candidate';
 import { listSharedWords } from '../merge/compare-names';
-import { parseName } from '../text/parse-name';
-import { findMaximum, scoreEvidence, scorePageviews } from './score-evidence';
+import type { ParsedName } from '../text/parse-name';
+import { VIEW_WORD } from '../text/vocabulary';
+import { estimatePageviews, scoreEvidence, scorePageviews } from './score-evidence';
 
-export interface RankingEntry {
-  place: CataloguePlace;
-  cluster: Cluster;
+interface RankingEntry extends CatalogueEntry {
   hasImportedPhoto: boolean;
 }
 
@@ -44,7 +44,7 @@ const NAMESAKE_SHARE = 0.5;
 const LANDMARK_MAX_BONUS = 170;
 
 function computeVisitorPageviews({ place, cluster }: RankingEntry, geography: Geography): number {
-  const pageviews = findMaximum(cluster, 'monthlyPageviews');
+  const pageviews = estimatePageviews(place, cluster);
   if (place.category !== 'village') return pageviews;
   const population = geography.communes.findByName(place.name, place)?.population ?? 0;
   return pageviews / Math.max(1, population / VILLAGE_MAX_POPULATION);
@@ -66,6 +66,16 @@ function addPageviewPoints(entries: readonly RankingEntry[], geography: Geograph
   }
 }
 
+function canReceiveLandmarkBonus({ place, cluster }: CatalogueEntry): boolean {
+  if (place.category === 'viewpoint' && !VIEW_WORD.test(cluster[0].name.normalized)) return false;
+  return UNMEASURED_CATEGORIES.includes(place.category) && estimatePageviews(place, cluster) === 0;
+}
+
+interface Landmark extends Coordinates {
+  place: CataloguePlace;
+  name: ParsedName;
+}
+
 interface LandmarkBonus {
   place: CataloguePlace;
   landmark: CataloguePlace;
@@ -74,13 +84,13 @@ interface LandmarkBonus {
 
 function findLandmarkBonus(
   { place, cluster: [{ record, name }] }: RankingEntry,
-  landmarks: PointIndex<CataloguePlace>,
+  landmarks: PointIndex<Landmark>,
 ): LandmarkBonus | undefined {
   return landmarks
     .findWithin(record.track?.center ?? place, LANDMARK_RADIUS_M)
-    .filter(({ point }) => point !== place)
-    .map(({ point: landmark, distanceM }) => {
-      const isNamesake = listSharedWords(name, parseName(landmark.name)).length > 0;
+    .filter(({ point }) => point.place !== place)
+    .map(({ point: { place: landmark, name: landmarkName }, distanceM }) => {
+      const isNamesake = listSharedWords(name, landmarkName).length > 0;
       const share = isNamesake ? NAMESAKE_SHARE : NEIGHBOR_SHARE;
       const proximity = 1 - distanceM / LANDMARK_RADIUS_M / 2;
       const points = (landmark.notability - LANDMARK_MIN_NOTABILITY) * share * proximity;
@@ -93,12 +103,16 @@ function findLandmarkBonus(
 function addLandmarkPoints(entries: readonly RankingEntry[]): void {
   const landmarks = createPointIndex(
     entries
-      .map(({ place }) => place)
-      .filter(({ notability }) => notability > LANDMARK_MIN_NOTABILITY),
+      .filter(({ place }) => place.notability > LANDMARK_MIN_NOTABILITY)
+      .map(({ place, cluster }) => ({
+        lat: place.lat,
+        lon: place.lon,
+        place,
+        name: cluster[0].name,
+      })),
   );
   const bonuses = entries
-    .filter(({ place }) => UNMEASURED_CATEGORIES.includes(place.category))
-    .filter(({ cluster }) => findMaximum(cluster, 'monthlyPageviews') === 0)
+    .filter(canReceiveLandmarkBonus)
     .flatMap((entry) => findLandmarkBonus(entry, landmarks) ?? [])
     .sort((left, right) => right.points - left.points);
   const groups = groupBy(

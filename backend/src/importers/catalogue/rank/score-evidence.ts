@@ -4,6 +4,7 @@ import type { PlaceLabel } from '@vadrouille/domain/places/place-label';
 import type { CataloguePlace } from '../catalogue-place';
 import type { Cluster } from '../merge/candidate';
 import type { TrackSummary } from '../source-record';
+import { hasEarlyWikidataId } from '../sources';
 import { isProse } from '../text/clean-text';
 
 /** Notability points that each piece of evidence adds. */
@@ -12,6 +13,7 @@ const POINTS = {
   pageviewDecade: 135,
   sitelinkDecade: 70,
   article: 30,
+  earlyWikidataId: 250,
   prose: 50,
   shortDescription: 10,
   commonsPhoto: 30,
@@ -59,12 +61,29 @@ const COMMUNE_BOT_SITELINK_COUNT = 30;
 const DAY_HIKE_MIN_LENGTH_M = 3000;
 const DAY_HIKE_MAX_LENGTH_M = 25_000;
 
+/** Conservative estimates of monthly page views, used for ranking only. */
+const MAJOR_SITE_PAGEVIEWS = 2000;
+const PAGEVIEWS_PER_SITELINK = 30;
+const ESTIMATE_MIN_SITELINK_COUNT = 8;
+
 export function scorePageviews(monthlyPageviews: number): number {
   return POINTS.pageviewDecade * Math.log10(1 + monthlyPageviews);
 }
 
-export function findMaximum(cluster: Cluster, field: 'monthlyPageviews' | 'sitelinkCount'): number {
+function findMaximum(cluster: Cluster, field: 'monthlyPageviews' | 'sitelinkCount'): number {
   return cluster.reduce((maximum, { record }) => Math.max(maximum, record[field] ?? 0), 0);
+}
+
+/** Returns the measured monthly page views, or an estimate for a famous place that lacks them. */
+export function estimatePageviews({ labels }: CataloguePlace, cluster: Cluster): number {
+  const pageviews = findMaximum(cluster, 'monthlyPageviews');
+  if (pageviews > 0) return pageviews;
+  if (labels.includes('unesco') || labels.includes('grand_site')) return MAJOR_SITE_PAGEVIEWS;
+  const sitelinkCount = findMaximum(cluster, 'sitelinkCount');
+  // Without a known noun, the item may be a shipwreck or an event.
+  return cluster[0].name.kind && sitelinkCount >= ESTIMATE_MIN_SITELINK_COUNT
+    ? sitelinkCount * PAGEVIEWS_PER_SITELINK
+    : 0;
 }
 
 function scoreTrack(track: TrackSummary | undefined): number {
@@ -92,6 +111,7 @@ export function scoreEvidence(
     [place.wikipediaUrl, POINTS.article],
     [place.wikipediaUrl && OUTDOOR_CATEGORIES.includes(place.category), POINTS.outdoorArticle],
     [cluster.some(({ record }) => record.commonsFile), POINTS.commonsPhoto],
+    [cluster[0].source === 'osm' && hasEarlyWikidataId(cluster[0].record), POINTS.earlyWikidataId],
     [hasImportedPhoto, POINTS.importedPhoto],
     [place.category === 'market' && /\b(?:halles?|couvert)\b/i.test(place.name), POINTS.marketHall],
   ];

@@ -1,3 +1,5 @@
+import { unescape } from 'node:querystring';
+
 import {
   PLACE_DESCRIPTION_MAX_LENGTH,
   PLACE_NAME_MAX_LENGTH,
@@ -22,7 +24,18 @@ const convertHtmlToText = compile({
 
 /** Administrative notes that registers append to a name. */
 const NAME_NOTE =
-  / ?\((?:également|ex |ancien|ruines|restes|vestiges)[^)]*\)|,? (?:actuellement|dite? aussi|aujourd'hui) .*$/gi;
+  / ?\((?:également|ex |ancien|ruines|restes|vestiges|pédestre)[^)]*\)|,? (?:actuellement|dite? aussi|aujourd'hui) .*$/gi;
+
+/** A second name after a semicolon, as OSM separates values, or a postal address. */
+const NAME_SUFFIX = /(?<=\p{L});\p{Lu}.*$|,.*, \d{5} .*$/u;
+
+/** Frequent misspellings of common nouns. */
+const NOUN_CORRECTIONS: [pattern: RegExp, replacement: string][] = [
+  [/\b(presqu)e?'[iî]le\b/gi, "$1'île"],
+  [/(?<!\p{L})E(?=(?:glise|tang|comusée|cluse|cole)s?\b)/gu, 'É'],
+  [/(?<!\p{L})I(?=l(?:e|ot)s?(?!\p{L}))/gu, 'Î'],
+  [/\b([Cc]h)ateau\b/g, '$1âteau'],
+];
 
 /** Pronunciations, footnote marks, and the empty brackets that remain in Wikipedia extracts. */
 const DESCRIPTION_NOTE =
@@ -47,15 +60,29 @@ function truncateText(text: string, maxLength: number, boundary: RegExp): string
 
 /** Also restores the article that registers move to the end: "Mans (Le)" gives "Le Mans". */
 export function cleanName(rawName: string): string {
-  const name = normalizeCharacters(rawName.replaceAll('\n', ' '))
+  const name = normalizeCharacters(rawName.replace(/[\n_]/g, ' '))
     .trim()
     .replace(NAME_NOTE, '')
+    .replace(NAME_SUFFIX, '')
+    .replace(/ (?:De|Du|Des)(?= )/g, (preposition) => preposition.toLowerCase())
     .replace(/^(.+) \((les?|la|l')\)$/i, '$2 $1')
     .replace(/\b([dl]') /gi, '$1')
     .replace(/^"([^"]*)"$/, '$1')
     .replace(/" ([^"]+) "/g, '"$1"')
     .replace(/^[ ,;:-]+|[ ,;:-]{1,5}$/g, '');
-  return capitalizeText(name);
+  return NOUN_CORRECTIONS.reduce(
+    (text, correction) => text.replace(...correction),
+    capitalizeText(name),
+  );
+}
+
+/** Returns the title of the article when it differs from `name` by letter case only. */
+export function applyArticleCase(name: string, articleUrl: string | undefined): string {
+  if (!articleUrl) return name;
+  const title = unescape(articleUrl.slice(articleUrl.lastIndexOf('/') + 1))
+    .replaceAll('_', ' ')
+    .replace(/ \(.*\)$/, '');
+  return title.toLowerCase() === name.toLowerCase() ? title : name;
 }
 
 /** Fits a name to the length limit by dropping parentheses first, then trailing clauses. */

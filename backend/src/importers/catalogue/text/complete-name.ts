@@ -2,10 +2,12 @@ import type { PlaceCategory } from '@vadrouille/domain/places/category';
 import { normalizeSearchText } from '@vadrouille/domain/search/normalize-search-text';
 
 import { appendComplement, capitalizeText } from './french-grammar';
-import { parseName } from './parse-name';
+import type { ParsedName } from './parse-name';
 
 const BATHING_NOUN =
   /\b(?:plages?|plagette|baignade|calanque|crique|anse|base|bains?|piscine|baie)\b/;
+
+const MARKET_NOUN = /marche|halle|foire|brocante|criee|puces|market|mercat/;
 
 /** How "Plage" joins a label, by the label's first word. */
 const BEACH_PREFIXES: [start: RegExp, replacement: string][] = [
@@ -37,17 +39,19 @@ export function nameBathingSite(label: string, commune = ''): string {
 /** Adds the commune to a generic name: "Château" gives "Château d'Ancy". */
 export function completeName(
   name: string,
+  { normalized, kind, isGeneric }: ParsedName,
   category: PlaceCategory,
   commune: string | null,
 ): string {
   if (commune === null || PROPER_NAME_CATEGORIES.has(category)) return name;
-  const { normalized, kind, isGeneric } = parseName(name);
 
-  // Mappers often give a market the name of its square.
-  if (category === 'market' && kind === 'square') {
+  // Mappers often give a market the name of its square or district.
+  if (category === 'market' && (kind === 'square' || !MARKET_NOUN.test(normalized))) {
     const marketName = appendComplement('Marché', commune);
-    return isGeneric ? marketName : `${marketName} (${name})`;
+    return isGeneric || name === commune ? marketName : `${marketName} (${name})`;
   }
+  if (category === 'viewpoint' && name === commune)
+    return appendComplement('Point de vue', commune);
   if (!isGeneric || ` ${normalized} `.includes(` ${normalizeSearchText(commune)} `)) return name;
   return appendComplement(capitalizeText(name.replace(/^(?:Les? |La |L')/, '')), commune);
 }

@@ -23,6 +23,11 @@ export function isInCapitals(text: string): boolean {
   return !/\p{Ll}/u.test(mainText) && /\p{Lu}{3}/u.test(mainText);
 }
 
+/** "Point de vue REHFELSEN" gives "Point de vue Rehfelsen". A shorter word may be an acronym. */
+export function convertLongCapitalWords(text: string): string {
+  return text.replace(/\p{Lu}{7,}/gu, (word) => capitalizeText(word.toLowerCase()));
+}
+
 /** Learns from `texts` in mixed case the accents that names in capitals omit. */
 export function createSpellingDictionary(texts: readonly string[]): SpellingDictionary {
   const counts = new Map<string, number>();

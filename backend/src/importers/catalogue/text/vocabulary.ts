@@ -1,6 +1,6 @@
 // Every word of this module is in the form that `normalizeSearchText` returns.
 
-export function createWordSet(words: string): ReadonlySet<string> {
+function createWordSet(words: string): ReadonlySet<string> {
   return new Set(words.trim().split(/\s+/));
 }
 
@@ -18,6 +18,9 @@ const NOUNS_BY_KIND = {
   bridge: 'pont viaduc aqueduc passerelle',
   lighthouse: 'phare',
   mill: 'moulin',
+  theater: 'theatre',
+  fountain: 'fontaine lavoir',
+  calvary: 'calvaire autel',
   megalith: 'dolmen dolmens menhir menhirs tumulus cairn alignement alignements cromlech allee',
   antiquity: 'arenes amphitheatre thermes oppidum',
   statue: 'statue monument colonne obelisque stele buste borne',
@@ -67,13 +70,17 @@ export const GENERIC_WORDS = createWordSet(`
   traditions populaires patrimoine local locale locaux couvert couvertes hebdomadaire hebdo
   alimentaire dominical producteurs producteur bio biologique paysan provencal plein air vent
   nocturne estival forain traditionnel poissons fleurs puces grains matin soir
-  lundi mardi mercredi jeudi vendredi samedi dimanche base loisirs`);
+  lundi mardi mercredi jeudi vendredi samedi dimanche base loisirs nord sud est ouest`);
 
 /** Words that tell apart two neighbouring features of otherwise equal name. */
 export const CONTRAST_WORDS = createWordSet(`
   nord sud est ouest grand grande petit petite haut haute bas basse superieur superieure inferieur
   inferieure amont aval vieux vieille neuf nouveau milieu oriental orientale occidental occidentale
   central centrale i ii iii iv`);
+
+/** Words that say that a place has a view, or is high enough to have one. */
+export const VIEW_WORD =
+  /\b(?:vue|belvedere|panoram\w+|orientation|observatoire|terrasse|esplanade|plate ?forme|toit|etage|balcon|corniche|colline|butte|sommet|rocher?|roc|falaise|rempart)s?\b/;
 
 /** Words too frequent in proper names to link two of them. */
 export const DEDICATION_WORDS = createWordSet('saint sainte saints notre dame');

@@ -1,0 +1,75 @@
+import { describe, expect, it } from 'vitest';
+
+import { createSourceRecord } from '../../../../test/factories/source-record';
+import { cleanSourceRecord } from './clean-source-record';
+import type { SourceRecord } from './source-record';
+
+function cleanRecord(overrides: Partial<SourceRecord>) {
+  return cleanSourceRecord(createSourceRecord(overrides));
+}
+
+const approximateTrack = { lengthM: 5000, center: { lat: 45.9, lon: 6.12 }, isApproximate: true };
+
+describe('cleanSourceRecord', () => {
+  it.each([
+    ['  musée   d’Orsay\n', "Musée d'Orsay"],
+    ['Cha\u0302teau de Thuriès (restes du)', 'Château de Thuriès'],
+    ['Bastie (La)', 'La Bastie'],
+    ["Eglise De l'Ile", "Église de l'Île"],
+    ["Presque'île_de_Rhuys", "Presqu'île de Rhuys"],
+    ['Tour Magne;Tour romaine', 'Tour Magne'],
+    ['Halles du port, Quai de Monléon, 06500 Menton', 'Halles du port'],
+  ])('cleans the name %j', (name, expected) => {
+    expect(cleanRecord({ name })).toMatchObject({ name: expected });
+  });
+
+  it('takes the letter case of the article title, and tolerates a malformed URL escape', () => {
+    const name = 'Château de châteauvieux';
+    const wikipedia = encodeURI('https://fr.wikipedia.org/wiki/Château_de_Châteauvieux_(Duingt)');
+    expect(cleanRecord({ name, wikipedia })).toMatchObject({ name: 'Château de Châteauvieux' });
+    expect(cleanRecord({ name, wikipedia: 'https://fr.wikipedia.org/wiki/100%' })).toMatchObject({
+      name,
+    });
+  });
+
+  it('converts an HTML description to text without footnote marks', () => {
+    expect(
+      cleanRecord({ descriptionFr: '<p>un <b>donjon</b>[1] carr&eacute;.</p><p>Suite.</p>' }),
+    ).toMatchObject({ descriptionFr: 'Un donjon carré.\n\nSuite.' });
+  });
+
+  it('maps labels, reads identifiers from the id, and drops a URL that is not HTTP', () => {
+    expect(
+      cleanRecord({
+        id: 'osm:way/12',
+        wikidata: 'unknown',
+        url: 'javascript:alert(1)',
+        labels: ['Plus Beaux Villages de France', 'Ville fleurie'],
+      }),
+    ).toMatchObject({
+      osm: 'way/12',
+      wikidata: undefined,
+      url: undefined,
+      labels: ['most_beautiful_village'],
+    });
+  });
+
+  it("corrects a known publisher's category from the name, but not a custom file's", () => {
+    const museum = { name: 'Musée Fabre', category: 'monument' } as const;
+    expect(cleanRecord({ ...museum, id: 'osm:node/1' })).toMatchObject({ category: 'museum' });
+    expect(cleanRecord(museum)).toMatchObject({ category: 'monument' });
+  });
+
+  it.each<[string, Partial<SourceRecord>]>([
+    ['outside_france', { lat: -21.1, lon: 55.5 }],
+    ['unnamed', { name: undefined }],
+    ['unnamed', { name: 'Sans nom' }],
+    ['unnamed', { name: 'UTAN_For_2', category: 'trail', track: approximateTrack }],
+    ['war_memorial', { name: 'Monument aux Morts', category: 'monument' }],
+    ['war_memorial', { name: 'Aux Espagnols morts pour la Liberté', category: 'monument' }],
+    ['not_a_destination', { id: 'osm:way/1', name: "Château d'eau" }],
+    ['not_a_destination', { name: 'Variante du GR 5', category: 'trail', track: approximateTrack }],
+  ])('returns %s for %j', (expected, overrides) => {
+    expect(cleanRecord(overrides)).toBe(expected);
+  });
+});

@@ -1,0 +1,60 @@
+import { normalizeSearchText } from '@vadrouille/domain/search/normalize-search-text';
+
+import type { Cluster } from '../merge/candidate';
+import type { SkipReason } from '../source-record';
+import { VIEW_WORD } from '../text/vocabulary';
+
+/** Characters of an encyclopedia extract that are searched for its definition. */
+const DEFINITION_MAX_LENGTH = 400;
+
+/** Captures the predicate of "X est une ancienne Y". */
+const DEFINITION =
+  /\b(?:est|sont|forment?|constituen?t?|designen?t?|etait|etaient|fut) (?:a la fois )?(?:une?|des|les?|la|l) (.*)/;
+
+const LARGE_AREA_PREDICATE =
+  /^(?:(?:petite?|vaste|grande?|ancien) )?(?:chaine|massif(?! (?:forestier|dunaire))|region|sous ensemble|subdivision|province|pays)\b/;
+const LARGE_AREA_NAME = /^(?:massif|chaine|alpes|prealpes|pyrenees|peninsule|monts)\b/;
+
+const NON_DESTINATION_PREDICATE =
+  /^(?:(?:ancien|ancienne|petite?|grande?) )?(?:petrolier|navire|paquebot|cargo|sous marin|cuirasse|epave|gare|station de metro|stade|bataille|riviere|fleuve|cours d eau|ruisseau|circuit|parcours de montagnes|montagnes russes|attraction|parc (?:d attractions?|de loisirs|a themes?|aquatique)|complexe touristique|magasin|centre commercial|entreprise|societe|autoroute|aeroport|centrale|lycee|universite)\b/;
+
+const VANISHED_BUILDING =
+  /\b(?:aujourd hui|desormais|maintenant) (?:entierement |totalement |completement )?(?:detruit|disparu|demoli|rase)e?s?\b|\bil ne (?:reste|subsiste) (?:plus )?(?:rien|aucune)/;
+
+const FORMER_BUILDING = /\betait situee?\b|^(?:la|l) \w+ primitive\b/;
+const COPULA = /\b(?:est|sont|etait|etaient)\b/;
+const REMAINS = /\b(?:ruines?|vestiges?|restes?|subsisten?t?|abrite)\b/;
+
+/** An article in the past tense describes a former building, unless another source lists it. */
+function hasVanished(cluster: Cluster, opening: string): boolean {
+  if (VANISHED_BUILDING.test(opening)) return true;
+  const isPastTense = COPULA.exec(opening)?.[0].startsWith('etai') ?? false;
+  return (
+    (isPastTense || FORMER_BUILDING.test(opening)) &&
+    !REMAINS.test(opening) &&
+    cluster.every(({ source }) => source === 'wikidata')
+  );
+}
+
+/** Judges a Wikidata item from the opening definition of its Wikipedia extract. */
+export function findEncyclopediaSkipReason(cluster: Cluster): SkipReason | undefined {
+  const [{ record, name }] = cluster;
+  const { category, descriptionFr = '', labels = [] } = record;
+  const opening = normalizeSearchText(descriptionFr.slice(0, DEFINITION_MAX_LENGTH));
+  const [, predicate = ''] = DEFINITION.exec(opening) ?? [];
+
+  if (category === 'natural_site' && name.kind !== 'summit' && name.kind !== 'wilderness') {
+    const isLargeArea =
+      LARGE_AREA_NAME.test(name.normalized) ||
+      LARGE_AREA_PREDICATE.test(predicate) ||
+      (name.kind === undefined && predicate.startsWith('peninsule'));
+    if (isLargeArea) return 'large_area';
+  }
+  const isBuilding = category === 'monument' || category === 'castle' || category === 'museum';
+  if (isBuilding && predicate.startsWith('commune ')) return 'not_a_destination';
+  // The article of a spring is often that of its river.
+  if (labels.length > 0 || name.normalized.startsWith('source ')) return undefined;
+  if (isBuilding && !VIEW_WORD.test(name.normalized) && hasVanished(cluster, opening))
+    return 'not_a_destination';
+  return NON_DESTINATION_PREDICATE.test(predicate) ? 'not_a_destination' : undefined;
+}
