@@ -1,5 +1,7 @@
 /** Packages published only as ES modules, which Babel must transform too. */
 const ES_MODULE_PACKAGES = ['uuid', '@shopify/flash-list'];
+/** React Native's renderer is 700 kB of compiled CommonJS. */
+const PRECOMPILED_PATH = '/react-native/Libraries/Renderer/implementations/';
 
 function createProject(platform) {
   const preset = `jest-expo/${platform}`;
@@ -9,9 +11,12 @@ function createProject(platform) {
     testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
-    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
-    ),
+    transformIgnorePatterns: [
+      PRECOMPILED_PATH,
+      ...transformIgnorePatterns.map((pattern) =>
+        pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
+      ),
+    ],
     clearMocks: true,
   };
 }

@@ -1,1 +1,3 @@
-export { CreditsScreen as default } from '@/features/profile/CreditsScreen';
+import { createLazyScreen } from '@/shell/createLazyScreen';
+
+export default createLazyScreen('CreditsScreen', () => import('@/features/profile/CreditsScreen'));

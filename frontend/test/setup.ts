@@ -1,5 +1,3 @@
-import 'react-native-gesture-handler/jestSetup';
-
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 
@@ -8,12 +6,11 @@ import { dismissAllToasts } from '@/services/toasts';
 import { setDeviceLanguage } from './setDeviceLanguage';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
-// expo-router's testing library installs Reanimated's own mock, which lacks useReducedMotion.
-jest.mock('react-native-reanimated/mock', () => ({
-  ...jest.requireActual('react-native-reanimated/mock'),
-  useReducedMotion: jest.fn(() => false),
-}));
-jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+// expo-router's testing library requires Reanimated, which takes seconds: load it on first use.
+jest.mock(
+  'react-native-reanimated',
+  () => new Proxy({}, { get: (_target, name) => require('react-native-reanimated/mock')[name] }),
+);
 // The measuring half of FlashList's jestSetup. The other half makes FlashList undefined in 2.0.2.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),

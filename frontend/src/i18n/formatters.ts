@@ -12,8 +12,6 @@ export interface Formatters {
   formatDistance: (distanceKm: number) => string;
   formatElevation: (elevationM: number) => string;
   formatTemperature: (temperatureC: number) => string;
-  formatSpeed: (speedKmh: number) => string;
-  formatDate: (date: Date) => string;
 }
 
 const LANGUAGE_TAGS: Record<Locale, string> = { fr: 'fr-FR', en: 'en-GB' };
@@ -33,7 +31,6 @@ export function createFormatters(locale: Locale, units: UnitSystem): Formatters 
   const isMetric = units === 'metric';
   // Constructing an Intl formatter is slow on Hermes, and lists format a number per row.
   const numberFormats: Intl.NumberFormat[] = [];
-  let dateFormat: Intl.DateTimeFormat | undefined;
 
   function formatNumber(value: number, fractionDigits: number = 0): string {
     const numberFormat = (numberFormats[fractionDigits] ??= new Intl.NumberFormat(languageTag, {
@@ -79,27 +76,10 @@ export function createFormatters(locale: Locale, units: UnitSystem): Formatters 
       : formatQuantity(convertCelsiusToFahrenheit(temperatureC), '°F');
   }
 
-  function formatSpeed(speedKmh: number): string {
-    return isMetric
-      ? formatQuantity(speedKmh, 'km/h')
-      : formatQuantity(convertKmToMiles(speedKmh), 'mph');
-  }
-
-  function formatDate(date: Date): string {
-    dateFormat ??= new Intl.DateTimeFormat(languageTag, {
-      day: 'numeric',
-      month: 'long',
-      year: 'numeric',
-    });
-    return dateFormat.format(date);
-  }
-
   return {
     formatNumber,
     formatDistance,
     formatElevation,
     formatTemperature,
-    formatSpeed,
-    formatDate,
   };
 }

@@ -1,8 +1,13 @@
-import { DarkTheme, DefaultTheme, Stack, type Theme as NavigationTheme, ThemeProvider } from 'expo-router';
+import {
+  DarkTheme,
+  DefaultTheme,
+  Stack,
+  type Theme as NavigationTheme,
+  ThemeProvider,
+} from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect, useMemo } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { Theme } from '@/theme/themes';
@@ -38,17 +43,15 @@ export function RootLayout(): ReactElement | null {
 
   if (!isReady) return null;
   return (
-    <GestureHandlerRootView>
-      <ThemeProvider value={navigationTheme}>
-        <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
-        <OfflineBanner />
-        {/* Insets are relative to the provider: under the banner, screens get no top inset. */}
-        <SafeAreaProvider>
-          <Stack screenOptions={{ headerShown: false }} />
-          <ToastHost />
-        </SafeAreaProvider>
-        <SiteSettingsDialog />
-      </ThemeProvider>
-    </GestureHandlerRootView>
+    <ThemeProvider value={navigationTheme}>
+      <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
+      <OfflineBanner />
+      {/* Insets are relative to the provider: under the banner, screens get no top inset. */}
+      <SafeAreaProvider>
+        <Stack screenOptions={{ headerShown: false }} />
+        <ToastHost />
+      </SafeAreaProvider>
+      <SiteSettingsDialog />
+    </ThemeProvider>
   );
 }

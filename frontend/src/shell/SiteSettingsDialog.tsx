@@ -2,7 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { setSiteSettingsHelpVisible, useIsSiteSettingsHelpVisible } from '@/services/siteSettingsHelp';
+import {
+  setSiteSettingsHelpVisible,
+  useIsSiteSettingsHelpVisible,
+} from '@/services/siteSettingsHelp';
 
 /** Opened by the browser's `openAppSettings`. */
 export function SiteSettingsDialog(): ReactElement | null {

@@ -39,7 +39,9 @@ export function TabsLayout(): ReactElement {
           options={{
             title: t(labelKey),
             tabBarAccessibilityLabel: t(labelKey),
-            tabBarIcon: ({ focused }) => <Icon name={icon} size={24} color={getTabColor(focused)} />,
+            tabBarIcon: ({ focused }) => (
+              <Icon name={icon} size={24} color={getTabColor(focused)} />
+            ),
             tabBarLabel: ({ focused }) => (
               <Text
                 variant="micro"

@@ -12,6 +12,7 @@ export const typography = {
   display: { ...titleFont, fontSize: 34, lineHeight: 40 },
   title: { ...titleFont, fontSize: 26, lineHeight: 32 },
   heading: { ...titleFont, fontSize: 22, lineHeight: 28 },
+  statistic: { fontSize: 24, lineHeight: 30, fontWeight: '700' },
   subtitle: { fontSize: 17, lineHeight: 22, fontWeight: '600' },
   body: { fontSize: 16, lineHeight: 23 },
   bodyStrong: { fontSize: 16, lineHeight: 23, fontWeight: '600' },

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isConnectionError } from '@/services/api/ApiError';
+import { useIsOnline } from '@/services/connectivity';
 
 import { EmptyState } from './EmptyState';
 
@@ -12,7 +13,8 @@ interface ErrorStateProps {
 
 export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
   const { t } = useTranslation();
-  const cause = isConnectionError(error) ? 'connection' : 'server';
+  const isOnline = useIsOnline();
+  const cause = !isOnline || isConnectionError(error) ? 'connection' : 'server';
   return (
     <EmptyState
       icon={cause === 'connection' ? 'cloud-off' : 'error-outline'}

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
+
+import { useIsMotionReduced } from './motion';
 
 interface ModalLayerProps {
   visible: boolean;
@@ -25,7 +26,7 @@ export function ModalLayer({
 }: ModalLayerProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   return (
     <Modal
       aria-label={label}

@@ -1,6 +1,7 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { type KeyboardEvent, type ReactElement, useState } from 'react';
 import {
+  Animated,
   type GestureResponderEvent,
   Platform,
   Pressable,
@@ -8,17 +9,15 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import Animated, { type CSSTransitionProperties, useReducedMotion } from 'react-native-reanimated';
+
+import { HAS_NATIVE_DRIVER, useIsMotionReduced } from './motion';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 const PRESSED_SCALE = 0.97;
 const PRESSED_OPACITY = 0.8;
 const DISABLED_OPACITY = 0.45;
-const SCALE_TRANSITION: CSSTransitionProperties = {
-  transitionProperty: 'transform',
-  transitionDuration: 100,
-};
+const SCALE_DURATION_MS = 100;
 
 export interface PressableScaleProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -47,8 +46,17 @@ export function PressableScale({
   ...pressableProps
 }: PressableScaleProps): ReactElement {
   const [isPressed, setIsPressed] = useState(false);
-  const isMotionReduced = useReducedMotion();
+  const [scale] = useState(() => new Animated.Value(1));
+  const isMotionReduced = useIsMotionReduced();
   const needsSpaceHandler = Platform.OS === 'web' && role !== 'button' && role !== 'link';
+
+  function animateScale(toValue: number): void {
+    Animated.timing(scale, {
+      toValue,
+      duration: SCALE_DURATION_MS,
+      useNativeDriver: HAS_NATIVE_DRIVER,
+    }).start();
+  }
 
   function handlePress(event: GestureResponderEvent): void {
     playPressHaptics();
@@ -57,11 +65,13 @@ export function PressableScale({
 
   function handlePressIn(event: GestureResponderEvent): void {
     setIsPressed(true);
+    if (!isMotionReduced) animateScale(PRESSED_SCALE);
     onPressIn?.(event);
   }
 
   function handlePressOut(event: GestureResponderEvent): void {
     setIsPressed(false);
+    animateScale(1);
     onPressOut?.(event);
   }
 
@@ -76,8 +86,7 @@ export function PressableScale({
       onPressOut={handlePressOut}
       style={[
         style,
-        SCALE_TRANSITION,
-        { transform: [{ scale: isPressed && !isMotionReduced ? PRESSED_SCALE : 1 }] },
+        { transform: [{ scale }] },
         isPressed && { opacity: PRESSED_OPACITY },
         disabled && { opacity: DISABLED_OPACITY },
       ]}

@@ -1,7 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
-import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-native-reanimated';
+import { Animated, Easing, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '@/theme/createThemedStyles';
@@ -10,15 +9,10 @@ import { contentColumn, radii, spacing } from '@/theme/metrics';
 import { Heading } from './Heading';
 import { IconButton } from './IconButton';
 import { ModalLayer } from './ModalLayer';
+import { HAS_NATIVE_DRIVER, useIsMotionReduced } from './motion';
 
-const SLIDE_IN_ANIMATION: CSSAnimationProperties = {
-  animationName: {
-    from: { transform: [{ translateY: 80 }] },
-    to: { transform: [{ translateY: 0 }] },
-  },
-  animationDuration: 220,
-  animationTimingFunction: 'ease-out',
-};
+const SLIDE_DISTANCE = 80;
+const SLIDE_DURATION_MS = 220;
 
 interface SheetProps {
   visible: boolean;
@@ -33,15 +27,24 @@ export function Sheet({ visible, title, onClose, children, footer }: SheetProps)
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
+  const [translateY] = useState(() => new Animated.Value(0));
+
+  useLayoutEffect(() => {
+    if (!visible || isMotionReduced) return;
+    translateY.setValue(SLIDE_DISTANCE);
+    Animated.timing(translateY, {
+      toValue: 0,
+      duration: SLIDE_DURATION_MS,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: HAS_NATIVE_DRIVER,
+    }).start();
+  }, [visible, isMotionReduced, translateY]);
+
   return (
     <ModalLayer visible={visible} label={title} alignment="flex-end" onClose={onClose}>
       <Animated.View
-        style={[
-          styles.sheet,
-          { paddingBottom: insets.bottom },
-          !isMotionReduced && SLIDE_IN_ANIMATION,
-        ]}
+        style={[styles.sheet, { paddingBottom: insets.bottom, transform: [{ translateY }] }]}
       >
         <View style={styles.header}>
           <Heading level={2} numberOfLines={3} style={styles.title}>

@@ -19,7 +19,11 @@ export function CreditsScreen(): ReactElement {
     >
       <CatalogueCredits />
       <ListGroup title={t('credits.design')}>
-        <ListRow icon="text-fields" label="Cormorant Garamond" description={t('credits.fontCredit')} />
+        <ListRow
+          icon="text-fields"
+          label="Cormorant Garamond"
+          description={t('credits.fontCredit')}
+        />
         <ListRow icon="interests" label="Material Icons" description={t('credits.iconCredit')} />
       </ListGroup>
     </Screen>

@@ -15,7 +15,13 @@ interface PreferenceRowProps<Name extends keyof Preferences> {
 }
 
 /** Shows one preference and opens a sheet to change it. */
-export function PreferenceRow<Name extends keyof Preferences>({ name, label, icon, options, valueLabel }: PreferenceRowProps<Name>): ReactElement {
+export function PreferenceRow<Name extends keyof Preferences>({
+  name,
+  label,
+  icon,
+  options,
+  valueLabel,
+}: PreferenceRowProps<Name>): ReactElement {
   const value = usePreferences()[name];
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (

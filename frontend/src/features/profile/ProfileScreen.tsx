@@ -21,12 +21,32 @@ export function ProfileScreen(): ReactElement {
     <Screen scrollable title={t('title')} header={<ScreenHeader title={t('title')} />}>
       <VisitorCard />
       <ListGroup title={t('preferences')}>
-        <PreferenceRow name="language" icon="language" label={t('language.title')} valueLabel={t(`language.${locale}`)} options={options.language} />
-        <PreferenceRow name="units" icon="straighten" label={t('units.title')} options={options.units} />
-        <PreferenceRow name="appearance" icon="dark-mode" label={t('appearance.title')} options={options.appearance} />
+        <PreferenceRow
+          name="language"
+          icon="language"
+          label={t('language.title')}
+          valueLabel={t(`language.${locale}`)}
+          options={options.language}
+        />
+        <PreferenceRow
+          name="units"
+          icon="straighten"
+          label={t('units.title')}
+          options={options.units}
+        />
+        <PreferenceRow
+          name="appearance"
+          icon="dark-mode"
+          label={t('appearance.title')}
+          options={options.appearance}
+        />
       </ListGroup>
       <ListGroup title={t('about')}>
-        <ListRow icon="copyright" label={t('credits.title')} onPress={() => router.push('/credits')} />
+        <ListRow
+          icon="copyright"
+          label={t('credits.title')}
+          onPress={() => router.push('/credits')}
+        />
         <ListRow icon="info" label={t('version')} value={Constants.expoConfig?.version} />
       </ListGroup>
     </Screen>

@@ -6,7 +6,11 @@ import type { SheetOption } from '@/components/ui/OptionSheet';
 import { createFormatters } from '@/i18n/formatters';
 import { useDeviceLocale } from '@/i18n/useDeviceLocale';
 import { useLocale } from '@/i18n/useLocale';
-import { APPEARANCE_PREFERENCES, LANGUAGE_PREFERENCES, type Preferences } from '@/services/preferences';
+import {
+  APPEARANCE_PREFERENCES,
+  LANGUAGE_PREFERENCES,
+  type Preferences,
+} from '@/services/preferences';
 import type { IconName } from '@/theme/icons';
 
 type PreferenceOptions = { [Name in keyof Preferences]: SheetOption<Preferences[Name]>[] };

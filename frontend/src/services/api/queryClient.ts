@@ -8,7 +8,7 @@ const STALE_TIME_MS = 5 * 60_000;
 /** Automatic retries of a transient failure before the screen shows its error state. */
 const MAX_RETRY_COUNT = 1;
 
-export function shouldRetryQuery(failureCount: number, error: Error): boolean {
+function shouldRetryQuery(failureCount: number, error: Error): boolean {
   if (failureCount >= MAX_RETRY_COUNT || !(error instanceof ApiError)) return false;
   if (error.status === null) return error.code === 'network' && onlineManager.isOnline();
   return error.status >= 500;
@@ -16,7 +16,8 @@ export function shouldRetryQuery(failureCount: number, error: Error): boolean {
 
 /** Connection failures and error statuses are expected. Anything else is a defect. */
 function isDefect(error: Error): boolean {
-  return !(error instanceof ApiError) || (error.status !== null && error.status < 400);
+  if (error instanceof ApiError) return error.status !== null && error.status < 400;
+  return onlineManager.isOnline();
 }
 
 export function createQueryClient(crashReporter: CrashReporter): QueryClient {

@@ -1,0 +1,54 @@
+import NetInfo from '@react-native-community/netinfo';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+
+import { VisitorCard } from '@/features/profile/VisitorCard';
+import { startConnectivityMonitor } from '@/services/connectivity';
+
+import { renderApp, TEST_API_URL } from '../../test/renderApp';
+
+jest.mock('@/features/profile/VisitorCard', () => ({ VisitorCard: jest.fn(() => null) }));
+
+test('the error boundary reports a render error and recovers on retry', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const error = new Error('Render failed');
+  VisitorCard.mockImplementation(() => {
+    throw error;
+  });
+  const { services } = await renderApp('/profile');
+  consoleError.mockRestore();
+  VisitorCard.mockImplementation(() => null);
+  expect(screen.getByRole('heading', { name: 'Something went wrong' })).toBeVisible();
+  expect(services.crashReporter.reportError.mock.calls).toEqual([[error]]);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+
+  expect(await screen.findByRole('heading', { name: 'Profile' })).toBeVisible();
+});
+
+test('the offline banner follows the reachability of the backend', async () => {
+  startConnectivityMonitor(TEST_API_URL);
+  expect(NetInfo.configure).toHaveBeenCalledWith(
+    expect.objectContaining({ reachabilityUrl: `${TEST_API_URL}/health` }),
+  );
+  const [emitNetworkState] = NetInfo.addEventListener.mock.lastCall;
+  await renderApp('/profile');
+  expect(screen.queryByText(/^Offline/)).toBeNull();
+
+  act(() => emitNetworkState({ isConnected: false, isInternetReachable: null }));
+  expect(screen.getByText(/^Offline/)).toBeVisible();
+
+  act(() => emitNetworkState({ isConnected: true, isInternetReachable: null }));
+  expect(screen.getByText(/^Offline/)).toBeVisible();
+
+  act(() => emitNetworkState({ isConnected: true, isInternetReachable: true }));
+  expect(screen.queryByText(/^Offline/)).toBeNull();
+});
+
+test('an unknown URL links to Explore', async () => {
+  await renderApp('/no/such/page');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Explore places' }));
+  await act(() => jest.advanceTimersByTimeAsync(0));
+
+  expect(screen).toHavePathname('/');
+});
