@@ -9,7 +9,12 @@ import { parseConfig, storageConfigSchema } from '../infrastructure/config';
 import { openProductionDatabase } from '../infrastructure/database/open-production-database';
 import { DiskObjectStorage } from '../infrastructure/object-storage/disk-object-storage';
 import { OperatorError } from '../infrastructure/operator-error';
-import { createProblemPrinter, formatRowProblem, formatSummary } from './import-report';
+import {
+  createProblemPrinter,
+  formatResourceUsage,
+  formatRowProblem,
+  formatSummary,
+} from './import-report';
 
 interface ImportFlags {
   force?: boolean;
@@ -41,6 +46,7 @@ async function runImport(directory: string, { force, report }: ImportFlags): Pro
       },
     });
     console.log(formatSummary(summary));
+    console.log(formatResourceUsage(process.uptime(), process.resourceUsage()));
   } catch (cause) {
     if (!(cause instanceof ImportError)) throw cause;
     throw new OperatorError(`Import failed: ${cause.message}\nNothing was changed.`, { cause });

@@ -1,39 +1,28 @@
 import type { ImportSummary, RowProblem } from '../importers/pipeline/import-context';
+import { isRowFault } from '../importers/sources/source-row';
 
-/** Rows printed per file and reason. Faults get more lines than rows filtered on purpose. */
-const PRINTED_FAULT_COUNT = 10;
-const PRINTED_FILTERED_ROW_COUNT = 1;
-/** Rows printed in one run, over all files. */
-const PRINTED_TOTAL_COUNT = 200;
+/** Faulty rows printed per file and reason. Rows filtered on purpose are only counted. */
+const PRINTED_ROW_COUNT = 3;
+const PRINTED_INVALID_ROW_COUNT = 20;
 /** Unrecognized files named in the summary. */
 const PRINTED_FILE_COUNT = 30;
-
-const FAULT_REASONS = new Set<RowProblem['reason']>([
-  'invalid_row',
-  'missing_position',
-  'outside_france',
-  'photo_without_place',
-  'unnamed',
-]);
 
 export function formatRowProblem({ file, position, reason, message }: RowProblem): string {
   return `${file}, ${position}: ${reason}: ${message}`;
 }
 
-/** Returns a callback that prints only the first problems of each file and reason. */
+/** Returns a callback that prints only the first faulty rows of each file and reason. */
 export function createProblemPrinter(print: (line: string) => void): (problem: RowProblem) => void {
   const counts = new Map<string, number>();
-  let totalCount = 0;
   return (problem) => {
-    const key = `${problem.file} ${problem.reason}`;
+    const { file, reason } = problem;
+    if (!isRowFault(reason)) return;
+    const key = `${file} ${reason}`;
     const count = counts.get(key) ?? 0;
-    const limit = FAULT_REASONS.has(problem.reason)
-      ? PRINTED_FAULT_COUNT
-      : PRINTED_FILTERED_ROW_COUNT;
-    if (count >= limit || totalCount >= PRINTED_TOTAL_COUNT) return;
     counts.set(key, count + 1);
-    totalCount++;
-    print(`  Skipped ${formatRowProblem(problem)}`);
+    const limit = reason === 'invalid_row' ? PRINTED_INVALID_ROW_COUNT : PRINTED_ROW_COUNT;
+    if (count < limit) print(`  Skipped ${formatRowProblem(problem)}`);
+    if (count === limit) print(`  Skipped more rows of ${file}: ${reason}`);
   };
 }
 
@@ -64,4 +53,12 @@ export function formatSummary(summary: ImportSummary): string {
     `Places: ${summary.addedPlaceCount} added, ${summary.updatedPlaceCount} updated, ` +
       `${summary.withdrawnPlaceCount} withdrawn, ${summary.placeCount} in the catalogue`,
   ].join('\n');
+}
+
+export function formatResourceUsage(durationS: number, usage: NodeJS.ResourceUsage): string {
+  const cpuTimeS = (usage.userCPUTime + usage.systemCPUTime) / 1e6;
+  return (
+    `Finished in ${durationS.toFixed(1)} s ` +
+    `(CPU ${cpuTimeS.toFixed(1)} s, peak memory ${Math.round(usage.maxRSS / 1024)} MB)`
+  );
 }

@@ -9,10 +9,13 @@ import { type AreaGeometry, areaGeometrySchema, listRings } from '../files/geome
 import { readGeoJson } from '../files/read-geojson';
 import { ImportError } from '../pipeline/import-error';
 
-const landSchema = z.object({ geometry: areaGeometrySchema });
-const divisionSchema = landSchema.extend({
-  properties: z.object({ code: identifier, nom: requiredText }),
-});
+const landSchema = z.compile(z.object({ geometry: areaGeometrySchema }));
+const divisionSchema = z.compile(
+  z.object({
+    geometry: areaGeometrySchema,
+    properties: z.object({ code: identifier, nom: requiredText }),
+  }),
+);
 
 /** Regions and departments have the same properties and share codes: only the name tells. */
 function getBoundaryKind(path: string): BoundariesTable['kind'] {

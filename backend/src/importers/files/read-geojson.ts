@@ -1,7 +1,7 @@
-import { JSONParser } from '@streamparser/json';
 import { z } from 'zod';
 
-import { ImportError } from '../pipeline/import-error';
+import { getErrorMessage, ImportError } from '../pipeline/import-error';
+import { createFeatureSplitter } from './feature-splitter';
 import { optionalText, parseOrThrow } from './field-schemas';
 import { readText } from './read-text';
 
@@ -12,7 +12,13 @@ const metadataSchema = z.object({
 });
 export type GeoJsonMetadata = z.infer<typeof metadataSchema>;
 
-const ROOT_MEMBERS = [...Object.keys(metadataSchema.shape), 'id', 'geometry', 'properties'];
+function parseJson(text: string, position: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch (cause) {
+    throw new ImportError(`invalid JSON in ${position}: ${getErrorMessage(cause)}`, { cause });
+  }
+}
 
 /**
  * Streams a FeatureCollection or a lone Feature, holding one feature at a time.
@@ -22,26 +28,21 @@ export async function readGeoJson(
   path: string,
   onFeature: (feature: unknown, position: string) => void,
 ): Promise<GeoJsonMetadata> {
-  const root: Record<string, unknown> = {};
   let featureCount = 0;
-  const parser = new JSONParser({
-    paths: ['$.features.*', ...ROOT_MEMBERS.map((member) => `$.${member}`)],
-    keepStack: false,
+  const splitter = createFeatureSplitter((text) => {
+    const position = `feature ${++featureCount}`;
+    onFeature(parseJson(text, position), position);
   });
-  parser.onValue = ({ key, value, stack }): void => {
-    if (stack.length === 1) root[String(key)] = value;
-    else onFeature(value, `feature ${++featureCount}`);
-  };
-  parser.onError = (cause): never => {
-    if (cause instanceof ImportError) throw cause;
-    throw new ImportError(`invalid JSON after ${featureCount} features: ${cause.message}`);
-  };
+  for await (const chunk of readText(path)) splitter.write(chunk);
 
-  for await (const chunk of readText(path)) parser.write(chunk);
-  if (!parser.isEnded) {
-    throw new ImportError(`truncated JSON: unexpected end of file after ${featureCount} features`);
+  const rootText = splitter.end();
+  if (rootText === null) {
+    throw new ImportError(
+      `truncated JSON: a bracket or quote is still open after ${featureCount} complete features`,
+    );
   }
-
+  if (!rootText.trim()) throw new ImportError('the file is empty');
+  const root = parseJson(rootText, 'the root value');
   const metadata = parseOrThrow(metadataSchema, root, 'not GeoJSON');
   if (metadata.type === 'Feature') onFeature(root, 'feature 1');
   return metadata;

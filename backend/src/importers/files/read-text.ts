@@ -33,7 +33,8 @@ export function readText(path: string): AsyncGenerator<string> {
 export async function* splitLines(chunks: AsyncIterable<string>): AsyncGenerator<string[]> {
   let remainder = '';
   for await (const chunk of chunks) {
-    const lines = (remainder + chunk).split('\n');
+    // A final CR stays in the remainder, since the next chunk may start with its LF.
+    const lines = (remainder + chunk).split(/\r?\n|\r(?!$)/);
     remainder = lines.pop() ?? '';
     yield lines;
   }

@@ -2,6 +2,8 @@ import { sql } from 'kysely';
 
 import { upsertRows } from '../../infrastructure/database/bulk-write';
 import type { Database } from '../../infrastructure/database/database';
+import { buildSearchVector } from '../../infrastructure/search/search-vector';
+import { flushPendingList } from '../../infrastructure/search/search-vectors.repository';
 import type { TownsTable } from '../../modules/towns/towns.tables';
 import type { GeoNamesEntry } from './parse-geonames';
 
@@ -14,6 +16,10 @@ export function listGazetteerEntries(database: Database): Promise<GeoNamesEntry[
   return database.selectFrom('gazetteerEntries').selectAll().orderBy('id').execute();
 }
 
+export function listPopulatedEntries(database: Database): Promise<GeoNamesEntry[]> {
+  return database.selectFrom('gazetteerEntries').selectAll().where('population', '>', 0).execute();
+}
+
 /** Adds and updates entries, and drops the bundled ones that were held. */
 export async function saveGazetteerEntries(
   database: Database,
@@ -21,7 +27,7 @@ export async function saveGazetteerEntries(
   isBundled: boolean,
 ): Promise<void> {
   await database.deleteFrom('gazetteerEntries').where('isBundled', '=', true).execute();
-  const rows = entries.map((entry) => ({ ...entry, isBundled }));
+  const rows = entries.map((entry) => Object.assign({ isBundled }, entry));
   await upsertRows(database, 'gazetteerEntries', ['id'], rows);
 }
 
@@ -33,5 +39,7 @@ export async function replaceTowns(
     .deleteFrom('towns')
     .where('id', '<>', sql<number>`ALL(${towns.map((town) => town.id)})`)
     .execute();
-  await upsertRows(database, 'towns', ['id'], towns);
+  const rows = towns.map((town) => Object.assign({ searchVector: buildSearchVector(town) }, town));
+  await upsertRows(database, 'towns', ['id'], rows);
+  await flushPendingList(database, 'towns_search_index');
 }

@@ -38,17 +38,19 @@ const COLUMN_COUNT = 19;
 const NO_DATA_ELEVATION = '-9999';
 
 const integer = allowNumericText(z.int32());
-const entrySchema = z.object({
-  id: integer,
-  name: requiredText,
-  lat: latitude,
-  lon: longitude,
-  featureCode: z.string(),
-  departmentCode: z.string().nullable(),
-  communeCode: z.string().nullable(),
-  population: integer,
-  elevationM: integer.nullable(),
-}) satisfies z.ZodType<GeoNamesEntry>;
+const entrySchema = z.compile(
+  z.object({
+    id: integer,
+    name: requiredText,
+    lat: latitude,
+    lon: longitude,
+    featureCode: z.string(),
+    departmentCode: z.string().nullable(),
+    communeCode: z.string().nullable(),
+    population: integer,
+    elevationM: integer.nullable(),
+  }),
+) satisfies z.ZodType<GeoNamesEntry>;
 
 async function* readZippedText(path: string): AsyncGenerator<string> {
   const archive = await yauzl.openPromise(path);
@@ -57,6 +59,19 @@ async function* readZippedText(path: string): AsyncGenerator<string> {
     yield* decodeText(await archive.openReadStreamPromise(entry));
     yield '\n';
   }
+}
+
+/** Checks the columns that select a row, so that a damaged town is never silently left out. */
+function findRowError(values: readonly string[]): string | undefined {
+  const [featureClass = '', countryCode = ''] = [
+    values[COLUMN.featureClass],
+    values[COLUMN.countryCode],
+  ];
+  if (!/^[A-Z]?$/.test(featureClass))
+    return `feature class ("${featureClass}") must be one capital letter`;
+  if (!/^([A-Z]{2})?$/.test(countryCode))
+    return `country code ("${countryCode}") must be two capital letters`;
+  return undefined;
 }
 
 function isTownOrCommune(values: readonly string[]): boolean {
@@ -100,7 +115,9 @@ export async function parseGeoNames(
             `${COLUMN_COUNT} tab-separated columns`,
         );
       }
-      if (!isTownOrCommune(values)) continue;
+      const rowError = findRowError(values);
+      if (rowError) onInvalidRow(`line ${lineNumber}`, rowError);
+      if (rowError || !isTownOrCommune(values)) continue;
       const result = entrySchema.safeParse(selectFields(values), { reportInput: true });
       if (result.success) entriesById.set(result.data.id, result.data);
       else onInvalidRow(`line ${lineNumber}`, describeIssues(result.error));

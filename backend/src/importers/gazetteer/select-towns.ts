@@ -16,11 +16,11 @@ function comparePreference(left: GeoNamesEntry, right: GeoNamesEntry): number {
   );
 }
 
-/** Selects what the town search offers: each commune and populated town, once. */
+/** Selects what the town search offers among populated entries: each commune and town, once. */
 export function selectTowns(entries: readonly GeoNamesEntry[]): TownsTable[] {
   const townsByKey = new Map<string, TownsTable>();
   const candidates = entries
-    .filter(({ population, featureCode }) => population > 0 && !FORMER_TOWN_CODES.has(featureCode))
+    .filter(({ featureCode }) => !FORMER_TOWN_CODES.has(featureCode))
     .sort(comparePreference);
   for (const { id, name, lat, lon, population, elevationM, departmentCode } of candidates) {
     // GeoNames often has the article on only one of the town and its commune.

@@ -1,5 +1,7 @@
 import { readFile } from 'node:fs/promises';
+import { basename } from 'node:path';
 
+import pMap from 'p-map';
 import { v5 as createNameUuid } from 'uuid';
 
 import { encodePhoto } from '../../infrastructure/images/encode-photo';
@@ -17,6 +19,9 @@ import {
 
 const PHOTO_ID_NAMESPACE = '0c1d5f0e-6c0b-4b53-9a43-5f3f4c8f6e21';
 
+/** The size of libuv's thread pool, on which sharp runs. */
+const ENCODING_CONCURRENCY = 4;
+
 export interface PhotoInput extends Pick<ImportedPhoto, 'sourceId' | 'credit'> {
   image: DataFile;
 }
@@ -33,6 +38,11 @@ async function storeImage(
   return photo;
 }
 
+/** Identifies a photo across its edits, wherever the data directory is. */
+function getVersionKey({ sourceId, filePath }: ImportedPhoto): string {
+  return `${sourceId} ${basename(filePath)}`;
+}
+
 /** Encodes the images that are not held yet, and drops the former versions of edited ones. */
 export async function storeCreditedPhotos(
   context: ImportContext,
@@ -41,20 +51,32 @@ export async function storeCreditedPhotos(
   const { transaction, objectStorage, afterCommit } = context;
   const heldPhotos = await listImportedPhotos(transaction);
   const heldPhotosById = new Map(heldPhotos.map((photo) => [photo.id, photo]));
-  const photosById = new Map<string, ImportedPhoto>();
-  for (const [sortIndex, { image, sourceId, credit }] of inputs.entries()) {
+  const inputsById = new Map<string, PhotoInput>();
+  for (const input of inputs) {
     // Photo URLs are cached as immutable, so other content must have another id.
-    const id = createNameUuid(`${sourceId} ${await computeFileHash(image)}`, PHOTO_ID_NAMESPACE);
-    if (photosById.has(id)) continue;
-    const { width, height } = heldPhotosById.get(id) ?? (await storeImage(context, id, image));
-    photosById.set(id, { id, sourceId, filePath: image.path, sortIndex, width, height, credit });
+    const contentKey = `${input.sourceId} ${await computeFileHash(input.image)}`;
+    inputsById.set(createNameUuid(contentKey, PHOTO_ID_NAMESPACE), input);
   }
-  await saveImportedPhotos(transaction, [...photosById.values()]);
+
+  const photos = await pMap(
+    inputsById,
+    async ([id, { image, sourceId, credit }], sortIndex): Promise<ImportedPhoto> => {
+      const { width, height } = heldPhotosById.get(id) ?? (await storeImage(context, id, image));
+      return { id, sourceId, filePath: image.path, sortIndex, width, height, credit };
+    },
+    // Every write must have ended before a rollback deletes the stored files.
+    { concurrency: ENCODING_CONCURRENCY, stopOnError: false },
+  ).catch((error: AggregateError) => {
+    throw error.errors[0];
+  });
+  await saveImportedPhotos(transaction, photos);
 
   const imagePaths = new Set(inputs.map(({ image }) => image.path));
-  for (const { id, filePath } of heldPhotos) {
-    if (!imagePaths.has(filePath) || photosById.has(id)) continue;
-    await deleteImportedPhoto(transaction, id);
-    afterCommit.push(() => deletePhotoFiles(objectStorage, id));
+  const versionKeys = new Set(photos.map(getVersionKey));
+  for (const photo of heldPhotos) {
+    const hasNewVersion = imagePaths.has(photo.filePath) || versionKeys.has(getVersionKey(photo));
+    if (!hasNewVersion || inputsById.has(photo.id)) continue;
+    await deleteImportedPhoto(transaction, photo.id);
+    afterCommit.push(() => deletePhotoFiles(objectStorage, photo.id));
   }
 }

@@ -41,9 +41,12 @@ function convertMuseumRow(cells: CsvCells): RowResult {
 function convertBathingSiteRow(cells: CsvCells): RowResult {
   // The column's name changes each season: "Evolution 2024 vs. 2023".
   const change = Object.entries(cells).find(([column]) => column.startsWith('evolution'))?.[1];
-  if (change && /supprim/i.test(change)) return { reason: 'closed_site', message: change };
+  const id = prefixId('baignade', cells[BATHING_SITE_ID_COLUMN]);
+  if (change && /supprim/i.test(change)) {
+    return { reason: 'closed_site', message: change, sourceId: id };
+  }
   return parsePlaceFields({
-    id: prefixId('baignade', cells[BATHING_SITE_ID_COLUMN]),
+    id,
     name: cells.nomdusitedebaignade,
     category: 'beach',
     lat: cells.latitudeetrs89,

@@ -19,11 +19,13 @@ import {
 } from '../trails/track';
 import { parsePlaceFields } from './place-fields';
 
-const featureSchema = z.object({
-  id: z.unknown().optional(),
-  geometry: geometrySchema.nullish(),
-  properties: z.record(z.string(), z.unknown()),
-});
+const featureSchema = z.compile(
+  z.object({
+    id: z.unknown().optional(),
+    geometry: geometrySchema.nullish(),
+    properties: z.record(z.string(), z.unknown()),
+  }),
+);
 
 /** Uses the most detailed outline, so that a remote islet does not move the centre. */
 function computeAreaCenter(geometry: AreaGeometry): Coordinates {
@@ -37,19 +39,20 @@ function convertFeature(feature: z.infer<typeof featureSchema>): RowResult {
   if (!geometry) return MISSING_POSITION;
   if (isNationalTrail(properties)) return convertNationalTrail(feature);
 
+  properties.id ??= id;
   switch (geometry.type) {
     case 'Point': {
       const [lon, lat] = geometry.coordinates;
-      return parsePlaceFields({ id, ...properties, lon, lat });
+      return parsePlaceFields(Object.assign(properties, { lon, lat }));
     }
     case 'LineString':
     case 'MultiLineString': {
       const { lon, lat, track } = summarizeTrack(convertLineGeometry(geometry));
-      return parsePlaceFields({ id, ...properties, lon, lat }, track);
+      return parsePlaceFields(Object.assign(properties, { lon, lat }), track);
     }
     case 'Polygon':
     case 'MultiPolygon':
-      return parsePlaceFields({ id, ...properties, ...computeAreaCenter(geometry) });
+      return parsePlaceFields(Object.assign(properties, computeAreaCenter(geometry)));
   }
 }
 

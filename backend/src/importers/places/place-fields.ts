@@ -35,37 +35,39 @@ function refuseDigitGroups(schema: z.ZodType<number>): z.ZodType<number> {
 
 const optionalCount = allowBlank(refuseDigitGroups(z.int32().nonnegative()));
 
-const placeFieldsSchema = z.object({
-  id: identifier,
-  name: optionalText,
-  category: z.string().trim().toLowerCase().pipe(placeCategorySchema),
-  lat: latitude,
-  lon: longitude,
-  commune: optionalText,
-  descriptionFr: optionalText,
-  descriptionEn: optionalText,
-  elevationM: allowBlank(refuseDigitGroups(z.number())),
-  wikidata: optionalText,
-  osm: optionalText,
-  wikipedia: optionalText,
-  sitelinkCount: optionalCount,
-  monthlyPageviews: optionalCount,
-  labels: allowBlank(allowListText(requiredText)),
-  marketWeekdays: allowBlank(allowListText(allowNumericText(z.int().min(1).max(7)))),
-  commonsFile: optionalText,
-  privatelyOwned: allowBlank(
-    z.union([
-      z.boolean(),
-      requiredText.pipe(
-        z.stringbool({
-          truthy: ['true', 'vrai', 'yes', 'oui', '1'],
-          falsy: ['false', 'faux', 'no', 'non', '0'],
-        }),
-      ),
-    ]),
-  ),
-  attribution: optionalText,
-});
+const placeFieldsSchema = z.compile(
+  z.object({
+    id: identifier,
+    name: optionalText,
+    category: z.string().trim().toLowerCase().pipe(placeCategorySchema),
+    lat: latitude,
+    lon: longitude,
+    commune: optionalText,
+    descriptionFr: optionalText,
+    descriptionEn: optionalText,
+    elevationM: allowBlank(refuseDigitGroups(z.number())),
+    wikidata: optionalText,
+    osm: optionalText,
+    wikipedia: optionalText,
+    sitelinkCount: optionalCount,
+    monthlyPageviews: optionalCount,
+    labels: allowBlank(allowListText(requiredText)),
+    marketWeekdays: allowBlank(allowListText(allowNumericText(z.int().min(1).max(7)))),
+    commonsFile: optionalText,
+    privatelyOwned: allowBlank(
+      z.union([
+        z.boolean(),
+        requiredText.pipe(
+          z.stringbool({
+            truthy: ['true', 'vrai', 'yes', 'oui', '1'],
+            falsy: ['false', 'faux', 'no', 'non', '0'],
+          }),
+        ),
+      ]),
+    ),
+    attribution: optionalText,
+  }),
+);
 
 export type PlaceFields = Partial<Record<keyof typeof placeFieldsSchema.shape, unknown>>;
 

@@ -1,8 +1,9 @@
-import { type Selectable, sql } from 'kysely';
+import { sql } from 'kysely';
 
 import { insertRows, updateRows, upsertRows } from '../../infrastructure/database/bulk-write';
 import type { Database } from '../../infrastructure/database/database';
-import type { PlacesTable } from '../../modules/places/places.tables';
+import { buildPlaceSearchVector } from '../../modules/places/search-index.repository';
+import type { CataloguePlace } from '../catalogue/catalogue-place';
 import type { HeldPlace, PlaceChanges, PlaceWrite } from './plan-place-changes';
 
 /** Lists held places by their priority in a merge: current ones first, then the oldest. */
@@ -19,9 +20,29 @@ export function listHeldPlaces(database: Database): Promise<HeldPlace[]> {
     .execute();
 }
 
-function createPlaceRow({ placeId, place }: PlaceWrite): Partial<Selectable<PlacesTable>> {
-  const { sourceIds: _sourceIds, ...columns } = place;
-  return { id: placeId, ...columns };
+type PlaceRow = Omit<CataloguePlace, 'sourceIds'> & { id: string; searchVector: string };
+
+function createPlaceRow({ placeId, place }: PlaceWrite): PlaceRow {
+  return {
+    id: placeId,
+    name: place.name,
+    category: place.category,
+    lat: place.lat,
+    lon: place.lon,
+    commune: place.commune,
+    departmentCode: place.departmentCode,
+    department: place.department,
+    region: place.region,
+    descriptionFr: place.descriptionFr,
+    descriptionEn: place.descriptionEn,
+    elevationM: place.elevationM,
+    labels: place.labels,
+    marketWeekdays: place.marketWeekdays,
+    wikipediaUrl: place.wikipediaUrl,
+    credits: place.credits,
+    notability: place.notability,
+    searchVector: buildPlaceSearchVector(place),
+  };
 }
 
 async function restoreStatuses(database: Database, placeIds: readonly string[]): Promise<void> {
@@ -48,7 +69,7 @@ export async function applyPlaceChanges(
   { added, updated, withdrawnIds }: PlaceChanges,
 ): Promise<void> {
   const defaults = { status: 'published', source: 'catalogue' } as const;
-  const addedRows = added.map((write) => ({ ...defaults, ...createPlaceRow(write) }));
+  const addedRows = added.map((write) => Object.assign(createPlaceRow(write), defaults));
   await insertRows(database, 'places', addedRows);
   await updateRows(database, 'places', 'id', updated.map(createPlaceRow));
   await restoreStatuses(

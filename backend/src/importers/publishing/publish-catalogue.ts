@@ -1,5 +1,5 @@
 import { createGeography } from '../../geography/create-geography';
-import { indexPlaces } from '../../modules/places/search-index.repository';
+import { indexPlaceWords } from '../../modules/places/search-index.repository';
 import { listBoundaries } from '../boundaries/boundaries.repository';
 import { buildCatalogue } from '../catalogue/build-catalogue';
 import type { CataloguePlace } from '../catalogue/catalogue-place';
@@ -38,12 +38,12 @@ export async function publishCatalogue(context: ImportContext): Promise<void> {
 
   const places = await mergeHeldRecords(context);
   const changes = planPlaceChanges(places, await listHeldPlaces(transaction));
-  const writtenIds = [...changes.added, ...changes.updated].map((write) => write.placeId);
-  reportProgress(`Writing ${writtenIds.length} places`);
+  const writtenPlaces = [...changes.added, ...changes.updated].map((write) => write.place);
+  reportProgress(`Writing ${writtenPlaces.length} places`);
   await applyPlaceChanges(transaction, changes);
   await applyRedirects(transaction, changes.redirects);
   reportProgress('Updating the search index');
-  await indexPlaces(transaction, writtenIds);
+  await indexPlaceWords(transaction, writtenPlaces);
 
   summary.addedPlaceCount = changes.added.length;
   summary.updatedPlaceCount = changes.updated.length;

@@ -1,49 +1,44 @@
-import { cleanSourceRecord } from '../catalogue/clean-source-record';
-import type { CleanRecord } from '../catalogue/source-record';
 import type { DataFile } from '../pipeline/data-directory';
 import { type FileResult, importChangedFiles } from '../pipeline/import-changed-files';
 import type { ImportContext } from '../pipeline/import-context';
 import { nameFileInErrors } from '../pipeline/import-error';
+import { cleanSourceRows } from './clean-source-rows';
 import { qualifyLocalIds } from './local-ids';
 import { parseSourceFile } from './parse-source-file';
-import { replaceSourceRecords } from './source-records.repository';
-import { describeRecord } from './source-row';
+import { deleteSourceRecords, insertSourceRecords } from './source-records.repository';
+import { isRowFault } from './source-row';
 
 async function importSourceFile(
   { transaction, skipRow }: ImportContext,
-  { path, relativePath }: DataFile,
+  file: DataFile,
   siblingPaths: readonly string[],
 ): Promise<FileResult> {
+  const { path, relativePath } = file;
   const parsedFile = await nameFileInErrors(relativePath, () => parseSourceFile(path));
-  const attributions = new Set<string>();
-  const cleanRows: { position: string; record: CleanRecord }[] = [];
-  for (const row of parsedFile.rows) {
-    if ('reason' in row) {
-      skipRow({ file: relativePath, ...row });
-      continue;
-    }
-    const { position, record } = row;
-    const attribution = record.attribution ?? parsedFile.attribution;
-    const result = cleanSourceRecord({ ...record, attribution: attribution ?? '' });
-    if (typeof result === 'string') {
-      skipRow({ file: relativePath, position, reason: result, message: describeRecord(record) });
-      continue;
-    }
-    cleanRows.push({ position, record: result });
-    if (attribution) attributions.add(attribution);
-  }
+  // A row that is now filtered out loses its held version. A faulty row keeps it.
+  const filteredIds: string[] = [];
+  const cleanRows = cleanSourceRows(parsedFile, (position, { reason, message, sourceId }) => {
+    skipRow({ file: relativePath, position, reason, message });
+    if (sourceId && !isRowFault(reason)) filteredIds.push(sourceId);
+  });
 
-  await qualifyLocalIds(
+  const records = cleanRows.map((row) => row.record);
+  await qualifyLocalIds(transaction, records, file);
+  await deleteSourceRecords(
     transaction,
-    cleanRows.map((row) => row.record),
-    path,
+    [...filteredIds, ...records.map(({ id }) => id)],
+    siblingPaths,
   );
-  const storedRecords = cleanRows.map((row) => ({
-    ...row,
-    sourceId: row.record.id,
-    filePath: path,
-  }));
-  await replaceSourceRecords(transaction, storedRecords, siblingPaths);
+  await insertSourceRecords(
+    transaction,
+    cleanRows.map(({ position, record }) => ({
+      position,
+      record,
+      sourceId: record.id,
+      filePath: path,
+    })),
+  );
+  const attributions = new Set(records.map(({ attribution }) => attribution).filter(Boolean));
   return {
     rowCount: parsedFile.rows.length,
     attribution: [...attributions].join('; ') || undefined,

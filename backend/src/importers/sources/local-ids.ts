@@ -1,12 +1,15 @@
 import { createHash } from 'node:crypto';
+import { basename } from 'node:path';
 
 import { computeDistanceM } from '@vadrouille/domain/geo/coordinates';
 
 import type { Database } from '../../infrastructure/database/database';
+import { groupBy } from '../catalogue/group-by';
 import type { CleanRecord } from '../catalogue/source-record';
+import type { DataFile } from '../pipeline/data-directory';
 import { listRecordsByIdPrefix, type StoredRecord } from './source-records.repository';
 
-/** Distances, in metres, within which a row of another file with the same local id is an edit. */
+/** Distances, in metres, within which two rows of the same id describe one place. */
 const RENAMED_ROW_MAX_DISTANCE_M = 10;
 const MOVED_ROW_MAX_DISTANCE_M = 1000;
 
@@ -19,7 +22,8 @@ function getIdPrefix(localId: string): string {
   return `local:${localId}:`;
 }
 
-function isSameRow(left: CleanRecord, right: CleanRecord): boolean {
+/** Tests whether two records of the same id can describe one place. */
+export function isSameRow(left: CleanRecord, right: CleanRecord): boolean {
   const distanceM = computeDistanceM(left.track?.center ?? left, right.track?.center ?? right);
   if (left.name === right.name) return distanceM <= MOVED_ROW_MAX_DISTANCE_M;
   return left.category === right.category && distanceM <= RENAMED_ROW_MAX_DISTANCE_M;
@@ -37,6 +41,19 @@ export async function loadLocalRecords(
   return (localId) => recordsByPrefix.get(getIdPrefix(localId)) ?? [];
 }
 
+/** Lists the paths of the held files that have at least half of `records`. */
+function listMatchingPaths(
+  records: readonly CleanRecord[],
+  getHeldRecords: (localId: string) => StoredRecord[],
+): string[] {
+  const matches = records.flatMap((record) =>
+    getHeldRecords(record.id).filter((held) => isSameRow(held.record, record)),
+  );
+  return [...groupBy(matches, ({ filePath }) => filePath)]
+    .filter(([, fileMatches]) => fileMatches.length * 2 >= records.length)
+    .map(([filePath]) => filePath);
+}
+
 /**
  * Makes the local ids of `records` globally unique, in place, so that row "1" of one file never
  * overwrites row "1" of an unrelated file. A row of a moved or renamed file keeps its held id.
@@ -44,20 +61,24 @@ export async function loadLocalRecords(
 export async function qualifyLocalIds(
   database: Database,
   records: readonly CleanRecord[],
-  filePath: string,
+  { path, relativePath }: DataFile,
 ): Promise<void> {
   const localRecords = records.filter((record) => isLocalId(record.id));
   const getHeldRecords = await loadLocalRecords(
     database,
     localRecords.map(({ id }) => id),
   );
-  const pathHash = createHash('sha256').update(filePath).digest('hex').slice(0, 12);
+  const formerPaths = listMatchingPaths(localRecords, getHeldRecords).filter(
+    (heldPath) => basename(heldPath) === basename(path),
+  );
+  const pathHash = createHash('sha256').update(relativePath).digest('hex').slice(0, 12);
   for (const record of localRecords) {
     const candidates = getHeldRecords(record.id);
     const held =
-      candidates.find((candidate) => candidate.filePath === filePath) ??
-      candidates.find((candidate) => isSameRow(candidate.record, record));
-    // The count keeps the id new when an earlier row from this path has moved to another file.
+      candidates.find((candidate) => candidate.filePath === path) ??
+      candidates.find((candidate) => isSameRow(candidate.record, record)) ??
+      candidates.find((candidate) => formerPaths.includes(candidate.filePath));
+    // The count tells apart unrelated rows of the same relative path in two data directories.
     record.id = held?.sourceId ?? `${getIdPrefix(record.id)}${pathHash}${candidates.length}`;
   }
 }

@@ -7,19 +7,25 @@ import type { SourceRecordsTable } from '../../modules/catalogue/catalogue.table
 export type StoredRecord = SourceRecordsTable;
 
 /**
- * Stores `records` in place of the held records of the same ids. Those from `siblingPaths` stay,
- * since two files of one directory may each describe part of one object.
+ * Deletes the held records of `sourceIds`. Those from `siblingPaths` stay, since two
+ * files of one directory may each describe part of one object.
  */
-export async function replaceSourceRecords(
+export async function deleteSourceRecords(
   database: Database,
-  records: readonly StoredRecord[],
+  sourceIds: readonly string[],
   siblingPaths: readonly string[],
 ): Promise<void> {
   await database
     .deleteFrom('sourceRecords')
-    .where('sourceId', '=', sql<string>`ANY(${records.map((record) => record.sourceId)})`)
+    .where('sourceId', '=', sql<string>`ANY(${sourceIds})`)
     .where('filePath', '<>', sql<string>`ALL(${siblingPaths})`)
     .execute();
+}
+
+export async function insertSourceRecords(
+  database: Database,
+  records: readonly StoredRecord[],
+): Promise<void> {
   await insertRows(database, 'sourceRecords', records);
 }
 

@@ -11,9 +11,23 @@ export type RowSkipReason =
   | 'closed_site'
   | 'photo_without_place';
 
+const FAULT_REASONS = new Set<RowSkipReason>([
+  'invalid_row',
+  'missing_position',
+  'outside_france',
+  'photo_without_place',
+  'unnamed',
+]);
+
+/** Tests whether `reason` may be a mistake in the file, as opposed to a filter of the catalogue. */
+export function isRowFault(reason: RowSkipReason): boolean {
+  return FAULT_REASONS.has(reason);
+}
+
 export interface RowRejection {
   reason: RowSkipReason;
   message: string;
+  sourceId?: string;
 }
 
 /** A record whose attribution may be left to its file. */

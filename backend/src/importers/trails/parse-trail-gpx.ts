@@ -14,7 +14,7 @@ const EXPORTER_DESCRIPTION = /^Modifié ?:/;
 /** Reads a GPX file as one trail per track. An unnamed track takes the file's name. */
 export async function parseTrailGpx(path: string): Promise<ParsedSourceFile> {
   const { name, author, license, tracks } = await readGpx(readText(path));
-  const fileName = basename(path);
+  const fileName = basename(path).normalize();
   const fallbackName = name ?? fileName.replace(/\.gpx(\.gz)?$/i, '').replace(/[-_]+/g, ' ');
   const rows = tracks.map((track, index): SourceRow => ({
     position: `track ${index + 1}`,

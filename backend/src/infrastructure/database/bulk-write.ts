@@ -1,10 +1,12 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { type RawBuilder, type Selectable, sql } from 'kysely';
 
 import type { Database } from './database';
 import type { Tables } from './tables';
 
-/** Rows per statement. It bounds the JSON parameter to a few megabytes. */
-const BATCH_ROW_COUNT = 5000;
+/** Rows per statement. A batch fits in the socket's buffer, so it is sent without blocking. */
+const BATCH_ROW_COUNT = 200;
 
 /** The rows of one call must all have the same keys, and be distinct on the key columns. */
 type Rows<Table extends keyof Tables> = readonly Partial<Selectable<Tables[Table]>>[];
@@ -15,7 +17,21 @@ function joinColumns(columns: readonly string[], table?: string): Fragment {
   return sql.join(columns.map((column) => sql.ref(table ? `${table}.${column}` : column)));
 }
 
-/** Sends each batch as one JSON parameter, which PostgreSQL casts to the table's row type. */
+function serializeRows(rows: readonly Record<string, unknown>[], columns: string[]): string {
+  const names = columns.map((key) => [key, key.replace(/[A-Z]/g, '_$&').toLowerCase()] as const);
+  return JSON.stringify(
+    rows.map((row) => {
+      const sqlRow: Record<string, unknown> = {};
+      for (const [key, sqlName] of names) sqlRow[sqlName] = row[key];
+      return sqlRow;
+    }),
+  );
+}
+
+/**
+ * Sends each batch as one JSON parameter, which PostgreSQL casts to the table's row type. The next
+ * batch is serialized while the server runs the current one.
+ */
 async function writeBatches(
   database: Database,
   table: string,
@@ -23,15 +39,18 @@ async function writeBatches(
   buildStatement: (columns: string[], batch: Fragment) => Fragment,
 ): Promise<number> {
   const columns = Object.keys(rows[0] ?? {});
-  const sqlNames = columns.map((column) => column.replace(/[A-Z]/g, '_$&').toLowerCase());
+  const serializeBatch = (start: number): string =>
+    serializeRows(rows.slice(start, start + BATCH_ROW_COUNT), columns);
   let writtenRowCount = 0;
+  let json = serializeBatch(0);
   for (let start = 0; start < rows.length; start += BATCH_ROW_COUNT) {
-    const values = rows
-      .slice(start, start + BATCH_ROW_COUNT)
-      .map((row) => Object.fromEntries(columns.map((key, index) => [sqlNames[index], row[key]])));
-    const batch = sql`json_populate_recordset(NULL::${sql.table(table)}, ${JSON.stringify(values)})`;
-    const { numAffectedRows } = await buildStatement(columns, batch).execute(database);
+    const batch = sql`json_populate_recordset(NULL::${sql.table(table)}, ${json})`;
+    const [{ numAffectedRows }, nextJson] = await Promise.all([
+      buildStatement(columns, batch).execute(database),
+      setImmediate(start + BATCH_ROW_COUNT).then(serializeBatch),
+    ]);
     writtenRowCount += Number(numAffectedRows);
+    json = nextJson;
   }
   return writtenRowCount;
 }
