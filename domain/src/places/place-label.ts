@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-/** Codes of the official distinctions that a place can hold, most prestigious first. */
+/** Codes of a place's official distinctions, most prestigious first, then of its ownership. */
 export const PLACE_LABELS = [
   'unesco',
   'grand_site',
@@ -16,6 +16,7 @@ export const PLACE_LABELS = [
   'illustrious_house',
   'remarkable_garden',
   'exceptional_forest',
+  'private_property',
 ] as const;
 
 export const placeLabelSchema = z.enum(PLACE_LABELS);

@@ -183,6 +183,14 @@ describe('filtering', () => {
     expect(listNames(row)).toHaveLength(1);
   });
 
+  it('labels a private castle that Mérimée describes and OSM links to Wikidata', () => {
+    const { places } = buildFromRows([
+      { ...feature, wikidata: 'Q22000000' },
+      { id: 'merimee:PA1', descriptionFr: 'Un logis.', privatelyOwned: true },
+    ]);
+    expect(places).toMatchObject([{ labels: ['private_property'] }]);
+  });
+
   it('keeps a feature that has an imported photo', () => {
     expect(buildFromRows([feature], [feature.id]).places).toHaveLength(1);
   });

@@ -17,6 +17,7 @@ const LABEL_PATTERNS: Record<PlaceLabel, RegExp> = {
   illustrious_house: /maisons? des illustres/,
   remarkable_garden: /jardins? remarquable/,
   exceptional_forest: /forets? d exception/,
+  private_property: /propriete privee/,
 };
 
 /** Maps labels as sources spell them, or label codes, to distinct codes. Drops unknown labels. */

@@ -28,6 +28,7 @@ export const placeDetail = defineMessages({
       illustrious_house: 'Maison des Illustres',
       remarkable_garden: 'Remarkable Garden',
       exceptional_forest: 'Exceptional Forest',
+      private_property: 'Private property',
     },
     market: {
       title: 'Market days',
@@ -96,6 +97,7 @@ export const placeDetail = defineMessages({
       illustrious_house: 'Maison des Illustres',
       remarkable_garden: 'Jardin remarquable',
       exceptional_forest: 'Forêt d’Exception',
+      private_property: 'Propriété privée',
     },
     market: {
       title: 'Jours de marché',

@@ -77,6 +77,15 @@ function isSelfEvident({ record, name }: Candidate, category: PlaceCategory): bo
   }
 }
 
+function isMappedCastle({ source, record, name }: Candidate): boolean {
+  return (
+    source === 'osm' &&
+    Boolean(record.wikidata) &&
+    !name.isGeneric &&
+    name.normalized.startsWith('chateau ')
+  );
+}
+
 /** Judges a feature that only OSM and Mérimée know. */
 function findInventorySkipReason(
   cluster: Cluster,
@@ -88,7 +97,11 @@ function findInventorySkipReason(
 
   const { kind } = cluster[0].name;
   const hasPhoto = records.some(({ commonsFile }) => commonsFile);
+  const isListed = cluster.some(
+    ({ source, record }) => source === 'merimee' && record.descriptionFr,
+  );
   if (records.some(({ privatelyOwned }) => privatelyOwned)) {
+    if (isListed && cluster.some(isMappedCastle)) return undefined;
     const isDwelling = category === 'castle' || kind === 'abbey' || kind === 'house';
     const isRuin = records.some(({ name }) => RUIN.test(name));
     return hasPhoto && (isRuin || !isDwelling) ? undefined : 'private_house';
@@ -96,9 +109,6 @@ function findInventorySkipReason(
   if (category === 'viewpoint' && isUrbanPhotoSpot(cluster, geography)) return 'not_a_destination';
   if (cluster.some((candidate) => isSelfEvident(candidate, category))) return undefined;
 
-  const isListed = cluster.some(
-    ({ source, record }) => source === 'merimee' && record.descriptionFr,
-  );
   if (category === 'castle') {
     const isMansion =
       kind === 'house' ||

@@ -1,7 +1,7 @@
 import { computeDistanceM } from '@vadrouille/domain/geo/coordinates';
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
 import type { PlaceCredit } from '@vadrouille/domain/places/place';
-import { PLACE_LABELS } from '@vadrouille/domain/places/place-label';
+import { PLACE_LABELS, type PlaceLabel } from '@vadrouille/domain/places/place-label';
 
 import type { Geography } from '../../../geography/create-geography';
 import type { CataloguePlace } from '../catalogue-place';
@@ -97,6 +97,16 @@ function listCredits(records: readonly CleanRecord[]): PlaceCredit[] {
     .map(([attribution, [record]]) => ({ attribution, url: buildSourceUrl(record) }));
 }
 
+function listLabels(records: readonly CleanRecord[]): PlaceLabel[] {
+  const labels = new Set(records.flatMap((record) => record.labels ?? []));
+  // A private estate with an encyclopedia article, such as Chenonceau, usually receives visitors.
+  const hasArticle = records.some(({ wikipedia }) => wikipedia);
+  if (!hasArticle && records.some(({ privatelyOwned }) => privatelyOwned)) {
+    labels.add('private_property');
+  }
+  return PLACE_LABELS.filter((label) => labels.has(label));
+}
+
 /** Builds a place from the best value of each field. Its notability is left at 0. */
 export function combineCluster(
   cluster: Cluster,
@@ -134,7 +144,7 @@ export function combineCluster(
     descriptionFr: selectDescription(records.map(({ descriptionFr }) => descriptionFr)),
     descriptionEn: selectDescription(records.map(({ descriptionEn }) => descriptionEn)),
     elevationM: selectElevationM(cluster, { lat, lon, category }, geography),
-    labels: PLACE_LABELS.filter((label) => records.some(({ labels }) => labels?.includes(label))),
+    labels: listLabels(records),
     marketWeekdays: [
       ...new Set(records.flatMap(({ marketWeekdays }) => marketWeekdays ?? [])),
     ].sort(),

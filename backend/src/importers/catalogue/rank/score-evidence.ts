@@ -24,6 +24,7 @@ const POINTS = {
   preciseTrack: 250,
   dayHike: 40,
   outdoorArticle: 50,
+  privateProperty: -30,
 };
 
 /** A place earns the points of its best label only. */
@@ -42,6 +43,7 @@ const LABEL_POINTS: Record<PlaceLabel, number> = {
   illustrious_house: 30,
   remarkable_garden: 30,
   exceptional_forest: 30,
+  private_property: 0,
 };
 
 /** People read less about a lake than about a monument that as many people visit. */
@@ -113,6 +115,7 @@ export function scoreEvidence(
     [cluster.some(({ record }) => record.commonsFile), POINTS.commonsPhoto],
     [cluster[0].source === 'osm' && hasEarlyWikidataId(cluster[0].record), POINTS.earlyWikidataId],
     [hasImportedPhoto, POINTS.importedPhoto],
+    [place.labels.includes('private_property'), POINTS.privateProperty],
     [place.category === 'market' && /\b(?:halles?|couvert)\b/i.test(place.name), POINTS.marketHall],
   ];
   return (

@@ -11,11 +11,20 @@ export function LabelsSection({ place }: { place: Place }): ReactElement | null 
   const knownLabels = PLACE_LABELS.filter((label) => place.labels.includes(label));
   if (knownLabels.length === 0) return null;
 
+  const distinctions = knownLabels.filter((label) => label !== 'private_property');
+
   return (
-    <BadgeRow
-      labels={knownLabels.map((label) => t(`labels.${label}`))}
-      icon="workspace-premium"
-      tone="warning"
-    />
+    <>
+      {distinctions.length > 0 && (
+        <BadgeRow
+          labels={distinctions.map((label) => t(`labels.${label}`))}
+          icon="workspace-premium"
+          tone="warning"
+        />
+      )}
+      {knownLabels.includes('private_property') && (
+        <BadgeRow labels={[t('labels.private_property')]} icon="lock-outline" tone="danger" />
+      )}
+    </>
   );
 }
