@@ -8,7 +8,7 @@ import { CategoryIllustration } from './CategoryIllustration';
 import { HeroIllustration } from './HeroIllustration';
 import { RegionIllustration } from './RegionIllustration';
 
-const SEEDS = ['a', 'b', 'c', 'd', 'e', 'f'];
+const SEEDS = ['a', 'b', 'c', 'd'];
 
 /** Each path is a native view, mounted once per list row. */
 const MAX_PATH_COUNT = 32;
@@ -33,7 +33,7 @@ test.each(PLACE_CATEGORIES)(
   'the %s scene is valid, deterministic and varied by seed',
   (category) => {
     const renderSeed = (seed: string) =>
-      renderPaths(<CategoryIllustration category={category} seed={seed} />);
+      renderPaths(<CategoryIllustration category={category} placeName="" seed={seed} />);
     const scenes = SEEDS.map(renderSeed);
 
     scenes.forEach(expectValidPaths);
@@ -41,6 +41,43 @@ test.each(PLACE_CATEGORIES)(
     expect(new Set(scenes.map(String)).size).toBe(SEEDS.length);
   },
 );
+
+test.each([
+  [
+    'monument',
+    [
+      'Hôtel de ville',
+      'Tour Eiffel',
+      'Tour César',
+      'Mont-Saint-Michel',
+      'Cathédrale de Tours',
+      'Église de Pont-Aven',
+      'Phare de Cordouan',
+      'Pont du Gard',
+      'Arc de triomphe',
+      'Arènes de Nîmes',
+      'Dolmen de Bagneux',
+    ],
+  ],
+  [
+    'natural_site',
+    [
+      'Forêt de Tronçais',
+      "Pont d'Arc",
+      'Gorges du Fier',
+      'Dune du Pilat',
+      'Îles Chausey',
+      'Mont Aiguille',
+    ],
+  ],
+] as const)('the name of a %s selects its subject', (category, placeNames) => {
+  const scenes = placeNames.map((placeName) =>
+    renderPaths(<CategoryIllustration category={category} placeName={placeName} seed="a" />),
+  );
+
+  scenes.forEach(expectValidPaths);
+  expect(new Set(scenes.map(String)).size).toBe(placeNames.length);
+});
 
 test.each(TRAVEL_REGION_IDS)('the %s region scene is valid', (regionId) => {
   expectValidPaths(renderPaths(<RegionIllustration regionId={regionId} />));

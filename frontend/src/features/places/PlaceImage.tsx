@@ -9,7 +9,7 @@ import { useApi } from '@/services/api/useApi';
 const FADE_DURATION_MS = 150;
 
 interface PlaceImageProps {
-  place: Pick<PlaceSummary, 'id' | 'category' | 'thumbnailUrl'>;
+  place: Pick<PlaceSummary, 'id' | 'name' | 'category' | 'thumbnailUrl'>;
   /** A photo to show instead of the thumbnail, relative to the API origin. */
   url?: string | null;
   style?: StyleProp<ViewStyle>;
@@ -24,7 +24,7 @@ export function PlaceImage({
   const { resolveApiUrl } = useApi();
   return (
     <View aria-hidden style={[styles.container, style]}>
-      <CategoryIllustration category={place.category} seed={place.id} />
+      <CategoryIllustration category={place.category} placeName={place.name} seed={place.id} />
       {url !== null && (
         <Image
           accessibilityLabel=""

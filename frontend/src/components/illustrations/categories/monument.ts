@@ -1,102 +1,57 @@
-import { motifColors } from '@/theme/illustrationPalettes';
-
-import { drawBuildings, type RoofShape } from '../parts/buildings';
 import { drawForeground, drawHill } from '../parts/hills';
-import { formatPath, traceArch, traceEllipse, traceRectangle, traceSeries } from '../parts/shapes';
+import { formatPath, traceSeries } from '../parts/shapes';
 import { drawSky } from '../parts/sky';
 import { traceBroadleaf, traceBush, traceCypress } from '../parts/trees';
-import { fillPath, type Layer, type SceneContext, strokePath } from '../scene';
+import { drawCanoe, drawWater } from '../parts/water';
+import { fillPath, type Layer, type Scene, type SceneContext, strokePath } from '../scene';
 
-function drawCathedral(context: SceneContext): Layer[] {
-  const { palette, sampleItem } = context;
-  const roof = sampleItem<RoofShape>(['spire', 'battlement']);
-  return [
-    ...drawBuildings(
-      context,
-      [-31, 31].map((x) => ({ x, baseY: 90, width: 16, height: 20, roof: 'hip' })),
-      { roofColor: palette.slate, wallColor: palette.sand },
-    ),
-    fillPath('M-11 90V52L0 40L11 52V90Z', palette.sand),
-    ...drawBuildings(
-      context,
-      [-17, 17].map((x) => ({ x, baseY: 90, width: 13, height: 56, roof })),
-      { roofColor: palette.slate },
-    ),
-    fillPath(traceEllipse(0, 60, 6.5), palette.slate),
-    strokePath(
-      `M-6.5 60h13M0 53.5v13M-4.6 55.4l9.2 9.2M4.6 55.4l-9.2 9.2${traceEllipse(0, 60, 2.5)}`,
-      palette.sand,
-      0.6,
-    ),
-    fillPath(
-      `M-5.5 90V80Q-5 74 0 71Q5 74 5.5 80V90Z${traceArch(-17, 90, 5, 12)}${traceArch(17, 90, 5, 12)}`,
-      motifColors.timber,
-    ),
-  ];
-}
-
-function drawAbbey(context: SceneContext): Layer[] {
-  const { palette, sampleItem, sampleRange } = context;
-  const roofColor = sampleItem([palette.tile, palette.slate]);
-  return [
-    ...drawBuildings(
-      context,
-      [
-        {
-          x: sampleRange(4, 16),
-          baseY: 70,
-          width: 14,
-          height: sampleRange(30, 36),
-          roof: sampleItem(['spire', 'gable']),
-        },
-      ],
-      { roofColor },
-    ),
-    fillPath(traceRectangle(12, 90, 50, 24), palette.sand),
-    fillPath('M-20 56H32L39 67H-20ZM-38 61L-22 43L-6 61Z', roofColor),
-    fillPath('M-35 90V61L-22 47L-9 61V90Z', palette.wall),
-    strokePath('M-22 44V36M-24.5 38.5h5', palette.shadow, 0.9),
-    fillPath(
-      traceArch(-22, 90, 9, 16) +
-        traceEllipse(-22, 63, 3.8) +
-        traceSeries(-2, 30, 8, (x) => traceArch(x, 83, 3.6, 11)),
-      palette.shadow,
-      0.72,
-    ),
-  ];
-}
-
-function drawArcade({ palette }: SceneContext): Layer[] {
-  // The openings wind anticlockwise, so the landscape shows through them.
-  const traceOpenings = (endX: number, baseY: number): string =>
-    traceSeries(-30, endX, 15, (x) => formatPath`M${x + 4.5} ${baseY}v-11a4.5 4.5 0 0 0 -9 0v11Z`);
-  return [
-    fillPath(
-      `M-40 90V42H4v3h6v5h5v7h5v6h7v3H40V90Z${traceOpenings(30, 89)}${traceOpenings(0, 65)}`,
-      palette.sand,
-    ),
-    fillPath(
-      `M-40 67H40v2H-40ZM-40 45H4v1.5H-40Z${traceSeries(-35.5, 26, 15, (x) => traceRectangle(x, 89, 2, 12))}${traceSeries(-35.5, -4, 15, (x) => traceRectangle(x, 65, 2, 12))}`,
-      palette.shadow,
-      0.22,
-    ),
-  ];
-}
-
-export function drawMonument(context: SceneContext): Layer[] {
-  const { palette, sampleItem } = context;
+function drawBackground(context: SceneContext): Layer[] {
+  const { palette } = context;
   return [
     ...drawSky(context),
-    drawHill(context, { y: 54, depth: 14, color: palette.mountain }),
+    drawHill(context, { y: 46, depth: 12, color: palette.mountain }),
     drawHill(context, {
       y: 76,
       depth: 5,
       color: palette.forest,
       trees: { traceTree: traceBush, height: 11, spacing: 16 },
     }),
-    ...sampleItem([drawCathedral, drawAbbey, drawArcade])(context),
-    drawHill(context, { y: 88, depth: 3, crestX: 0, color: palette.meadow }),
-    drawHill(context, { y: 97, color: palette.hill }),
-    drawForeground(context, sampleItem([traceCypress, traceBroadleaf]), 34),
+  ];
+}
+
+/** `drawMonument` draws a subject centred on x = 0, with its base at y = 90. */
+export function createMonumentScene(drawMonument: Scene): Scene {
+  return (context) => [
+    ...drawBackground(context),
+    ...drawMonument(context),
+    drawHill(context, { y: 88, depth: 3, crestX: 0, color: context.palette.meadow }),
+    drawHill(context, { y: 97, color: context.palette.hill }),
+    drawForeground(context, context.sampleItem([traceCypress, traceBroadleaf]), 34),
+  ];
+}
+
+export function drawBridge(context: SceneContext): Layer[] {
+  const { palette, sampleItem, sampleRange } = context;
+  const deckY = sampleRange(60, 66);
+  const span = sampleItem([25, 30]);
+  const radius = span / 2 - 3.5;
+  const openings = traceSeries(
+    -150,
+    150,
+    span,
+    (x) =>
+      formatPath`M${x + radius} 92V${deckY + radius + 8}a${radius} ${radius} 0 0 0 ${-2 * radius} 0V92Z`,
+  );
+  return [
+    ...drawBackground(context),
+    ...drawWater(context, 83),
+    fillPath(formatPath`M-165 92V${deckY}H165V92Z` + openings, palette.sand),
+    strokePath(
+      formatPath`M-160 ${deckY + 3.5}H160` + openings.replaceAll('Z', ''),
+      palette.rock,
+      1.2,
+    ),
+    ...drawCanoe(context, { x: sampleRange(-20, 20), y: 100 }),
+    drawForeground(context, traceBush, 20),
   ];
 }

@@ -5,7 +5,14 @@ import { formatPath, traceSeries } from '../parts/shapes';
 import { drawSky } from '../parts/sky';
 import { traceBroadleaf, traceBush, traceConifer } from '../parts/trees';
 import { drawCanoe, drawWater } from '../parts/water';
-import { fillPath, type Layer, mirrorLayers, type SceneContext, transformLayers } from '../scene';
+import {
+  fillPath,
+  type Layer,
+  mirrorLayers,
+  type Scene,
+  type SceneContext,
+  transformLayers,
+} from '../scene';
 
 function drawRockArch({ palette, sampleRange }: SceneContext): Layer[] {
   const apexY = sampleRange(40, 48);
@@ -45,26 +52,30 @@ function drawGorge({ palette, sampleRange }: SceneContext): Layer[] {
   return [...drawCliff(sampleRange(26, 38)), ...mirrorLayers(drawCliff(sampleRange(26, 38)))];
 }
 
-function drawRiver(context: SceneContext): Layer[] {
-  const { palette, sampleItem, sampleRange } = context;
+function drawRiver(context: SceneContext, drawRocks: Scene): Layer[] {
+  const { palette, sampleRange } = context;
   return [
+    ...drawSky(context),
     drawHill(context, { y: 66, color: palette.far }),
     drawHill(context, { y: 77, depth: 5, color: palette.hill }),
     ...drawWater(context, 86),
     ...transformLayers({ x: sampleRange(-10, 10), y: 0 }, [
-      ...sampleItem([drawRockArch, drawGorge])(context),
+      ...drawRocks(context),
       ...drawCanoe(context, { x: 0, y: 100 }),
     ]),
     drawForeground(context, traceBush, 20),
   ];
 }
 
-function drawClearing(context: SceneContext): Layer[] {
-  const { palette, sampleItem, sampleRange } = context;
+export function drawNaturalSite(context: SceneContext): Layer[] {
+  const { palette, sampleBoolean, sampleItem, sampleRange } = context;
   const x = sampleRange(-12, 12);
   const traceTree = sampleItem([traceConifer, traceBroadleaf]);
   return [
-    ...drawMountains(context, { baseY: 60, height: sampleRange(18, 32), color: palette.mountain }),
+    ...drawSky(context),
+    ...(sampleBoolean()
+      ? drawMountains(context, { baseY: 60, height: sampleRange(18, 32), color: palette.mountain })
+      : [drawHill(context, { y: 46, depth: 14, color: palette.mountain })]),
     drawHill(context, {
       y: 68,
       depth: 5,
@@ -84,7 +95,10 @@ function drawClearing(context: SceneContext): Layer[] {
   ];
 }
 
-export function drawNaturalSite(context: SceneContext): Layer[] {
-  const drawLandscape = context.sampleItem([drawRiver, drawRiver, drawClearing]);
-  return [...drawSky(context), ...drawLandscape(context)];
+export function drawArchScene(context: SceneContext): Layer[] {
+  return drawRiver(context, drawRockArch);
+}
+
+export function drawGorgeScene(context: SceneContext): Layer[] {
+  return drawRiver(context, drawGorge);
 }
