@@ -4,7 +4,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import { scenePalettes } from '@/theme/illustrationPalettes';
 
-import { createSampler, mirrorLayers, type Scene } from './scene';
+import { createSampler, mirrorLayers } from './scene';
 import { SceneCanvas } from './SceneCanvas';
 import { selectScene } from './selectScene';
 

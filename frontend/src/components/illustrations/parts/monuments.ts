@@ -1,6 +1,6 @@
 import { motifColors } from '@/theme/illustrationPalettes';
 
-import { fillPath, type Layer, type SceneContext, strokePath } from '../scene';
+import { fillPath, type Layer, type SceneContext } from '../scene';
 import { drawBuildings } from './buildings';
 import { formatPath, traceArch, traceEllipse, traceRectangle, traceSeries } from './shapes';
 
