@@ -1,10 +1,5 @@
-import { readdir } from 'node:fs/promises';
+import { describe, expect, it } from 'vitest';
 
-import { sql } from 'kysely';
-import sharp from 'sharp';
-import { beforeEach, describe, expect, it } from 'vitest';
-
-import { startFileBackend } from '../../../test/backend-fixture';
 import {
   createDataDirectory,
   formatFeatures,
@@ -12,81 +7,18 @@ import {
   formatPlaceGeoJson,
   writeFiles,
 } from '../../../test/factories/data-directory-factory';
-import { importDataDirectory } from './import-data-directory';
-import { MERGE_HANDLERS } from './publishing/place-redirects.repository';
+import {
+  CASTLE,
+  createPhotoFiles,
+  createPlaceFiles,
+  GAZETTEER,
+  LAKE,
+  NAMESAKE,
+  startImportFixture,
+} from '../../../test/import-fixture';
 
-const { database, objectStorage, server, storageDirectory } = await startFileBackend();
-
-const CASTLE = {
-  id: 'test:castle',
-  name: 'Château de Chantilly',
-  category: 'castle',
-  lat: 49.194,
-  lon: 2.486,
-};
-const NAMESAKE = { ...CASTLE, id: 'test:namesake', lat: 47.474, lon: 0.308 };
-const LAKE = { id: 'test:lake', name: 'Lac Pavin', category: 'lake', lat: 45.496, lon: 2.888 };
-const GAZETTEER = { 'gazetteer/FR.txt': formatGeoNamesLine() };
-
-beforeEach(async () => {
-  for (const table of [
-    'places',
-    'towns',
-    'importedFiles',
-    'importedPhotos',
-    'sourceRecords',
-    'gazetteerEntries',
-    'boundaries',
-  ] as const) {
-    await database.deleteFrom(table).execute();
-  }
-});
-
-function importDirectory(directory, options = {}) {
-  return importDataDirectory({ database, objectStorage, directory, ...options });
-}
-
-function createPlaceFiles(...places) {
-  return { ...GAZETTEER, 'places/places.geojson': formatPlaceGeoJson(places) };
-}
-
-async function importFiles(files, options = {}) {
-  return importDirectory(await createDataDirectory(files), options);
-}
-
-/** `xmin` changes whenever a row is rewritten. */
-function listPlaces() {
-  return database
-    .selectFrom('places')
-    .selectAll()
-    .select(sql`xmin`.as('rowVersion'))
-    .where('status', '=', 'published')
-    .orderBy('lat', 'desc')
-    .execute();
-}
-
-async function getJson(url) {
-  return (await server.inject(url)).json();
-}
-
-async function listStoredPhotos() {
-  const paths = await readdir(storageDirectory, { recursive: true });
-  return paths.filter((path) => path.endsWith('.jpg')).sort();
-}
-
-async function createPhotoFiles(placeSourceId, background = 'green', fileNames = ['a.jpg']) {
-  const image = sharp({ create: { width: 30, height: 20, channels: 3, background } });
-  const credits = fileNames.map((file) => ({
-    file,
-    placeSourceId,
-    author: 'Test',
-    license: 'CC0',
-  }));
-  return {
-    'photos/a.jpg': await image.jpeg().toBuffer(),
-    'photos/credits.json': JSON.stringify(credits),
-  };
-}
+const { database, server, importDirectory, importFiles, listPlaces, getJson, listStoredPhotos } =
+  await startImportFixture();
 
 describe('a first import', () => {
   it('publishes searchable places and accounts for every row', async () => {
@@ -140,6 +72,26 @@ describe('a first import', () => {
     ]);
   });
 
+  it('reports an id that two places of one file share', async () => {
+    const messages = [];
+    await importFiles(createPlaceFiles(CASTLE, { ...LAKE, id: CASTLE.id }), {
+      onRowProblem: ({ message }) => messages.push(message),
+    });
+    expect(messages).toEqual(['id (test:castle) is that of another place, in feature 1']);
+    expect(await listPlaces()).toMatchObject([{ name: CASTLE.name, lat: CASTLE.lat }]);
+  });
+
+  it('reads a gazetteer with CR line ends, and reports a damaged town', async () => {
+    const lines = [{}, { id: 2, countryCode: 'fr' }, { id: 3, name: 'Gouvieux' }].map(
+      formatGeoNamesLine,
+    );
+    const summary = await importFiles({
+      'gazetteer/FR.txt': lines.join('').replaceAll('\n', '\r'),
+    });
+    expect(summary.skippedRowCounts).toEqual({ invalid_row: 1 });
+    expect((await getJson('/towns?q=gouvieux')).items).toHaveLength(1);
+  });
+
   it('takes the department from the boundaries', async () => {
     const ring = [
       [2, 45],
@@ -180,99 +132,7 @@ describe('a first import', () => {
   });
 });
 
-describe('a later import', () => {
-  it.each([false, true])('of the same files rewrites nothing (force: %s)', async (force) => {
-    const directory = await createDataDirectory({
-      ...createPlaceFiles(CASTLE, LAKE),
-      ...(await createPhotoFiles(LAKE.id)),
-    });
-    await importDirectory(directory);
-    const expected = await listPlaces();
-
-    const summary = await importDirectory(directory, { force });
-    expect(summary).toMatchObject({ unchangedFileCount: force ? 0 : 3, addedPhotoCount: 0 });
-    expect(await listPlaces()).toEqual(expected);
-  });
-
-  it('rewrites only the edited place, under the same id', async () => {
-    const directory = await createDataDirectory(createPlaceFiles(CASTLE, LAKE));
-    await importDirectory(directory);
-    const [castle, lake] = await listPlaces();
-
-    await writeFiles(directory, createPlaceFiles(CASTLE, { ...LAKE, name: 'Lac Chauvet' }));
-    await importDirectory(directory);
-    expect(await listPlaces()).toMatchObject([castle, { id: lake.id, name: 'Lac Chauvet' }]);
-    expect((await getJson('/places?q=chauvet')).items).toHaveLength(1);
-  });
-
-  it('merges another directory into the held places, keeping their ids', async () => {
-    await importFiles(createPlaceFiles({ ...CASTLE, descriptionEn: 'A castle on a lake.' }, LAKE));
-    const [castle, lake] = await listPlaces();
-
-    await importFiles(
-      createPlaceFiles({ ...CASTLE, id: 'wikidata:Q1', descriptionFr: 'Un château sur un lac.' }),
-    );
-    expect(await listPlaces()).toMatchObject([
-      {
-        id: castle.id,
-        descriptionEn: 'A castle on a lake.',
-        descriptionFr: 'Un château sur un lac.',
-      },
-      lake,
-    ]);
-  });
-
-  it('tells an unrelated row from an edit when ids have no prefix', async () => {
-    await importFiles(createPlaceFiles({ ...CASTLE, id: 1 }));
-    await importFiles({ ...createPlaceFiles({ ...LAKE, id: 1 }), ...(await createPhotoFiles(1)) });
-    await importFiles(createPlaceFiles({ ...LAKE, id: 1, name: 'Lac Chauvet' }));
-    expect(await listPlaces()).toMatchObject([
-      { name: CASTLE.name, coverPhotoId: null },
-      { name: 'Lac Chauvet', coverPhotoId: expect.any(String) },
-    ]);
-  });
-
-  it('keeps links and photos when two places become one, then two again', async () => {
-    await importFiles(createPlaceFiles(CASTLE));
-    await importFiles({ ...createPlaceFiles(NAMESAKE), ...(await createPhotoFiles(NAMESAKE.id)) });
-    const [{ id: castleId }, { id: namesakeId, coverPhotoId }] = await listPlaces();
-    const userPhoto = { id: crypto.randomUUID(), placeId: namesakeId, width: 1, height: 1 };
-    await database.insertInto('photos').values(userPhoto).execute();
-
-    await importFiles(createPlaceFiles({ ...CASTLE, id: NAMESAKE.id }));
-    expect(await listPlaces()).toMatchObject([{ id: castleId, coverPhotoId }]);
-    expect((await getJson(`/places/${castleId}/photos`)).items).toHaveLength(2);
-    expect((await getJson(`/places/${namesakeId}`)).id).toBe(castleId);
-
-    await importFiles(createPlaceFiles(NAMESAKE));
-    expect(await listPlaces()).toMatchObject([{ id: castleId }, { id: namesakeId, coverPhotoId }]);
-    expect((await getJson(`/places/${namesakeId}`)).id).toBe(namesakeId);
-  });
-
-  it('has a merge rule for every table that refers to places', async () => {
-    const { rows } = await sql<{ name: string }>`
-      SELECT DISTINCT conrelid::regclass::text AS name FROM pg_constraint
-      WHERE confrelid = 'places'::regclass
-    `.execute(database);
-    expect(Object.keys(MERGE_HANDLERS).sort()).toEqual(rows.map(({ name }) => name).sort());
-  });
-
-  it('does not republish a rejected place', async () => {
-    await importFiles(createPlaceFiles(LAKE));
-    await database.updateTable('places').set({ status: 'rejected' }).execute();
-    const summary = await importFiles(createPlaceFiles({ ...LAKE, elevationM: 1197 }));
-    expect(summary).toMatchObject({ updatedPlaceCount: 1, placeCount: 0 });
-  });
-
-  it('runs after a concurrent import', async () => {
-    const summaries = await Promise.all([
-      importFiles(createPlaceFiles(CASTLE)),
-      importFiles(createPlaceFiles({ ...CASTLE, id: 'other:1' })),
-    ]);
-    expect(summaries.map((summary) => summary.addedPlaceCount).sort()).toEqual([0, 1]);
-    expect(await listPlaces()).toHaveLength(1);
-  });
-
+describe('a failed import', () => {
   it.each([
     ['places/z.geojson', formatPlaceGeoJson([LAKE]).slice(0, -40)],
     ['places/z.csv', 'id,name,category,lat,lon\n1,Lac Pavin,lake,2.888,45.496\n'],

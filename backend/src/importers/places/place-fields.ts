@@ -1,6 +1,7 @@
 import { placeCategorySchema } from '@vadrouille/domain/places/category';
 import { z } from 'zod';
 
+import { findDepartment } from '../../geography/departments';
 import type { TrackSummary } from '../catalogue/source-record';
 import {
   allowBlank,
@@ -35,6 +36,11 @@ function refuseDigitGroups(schema: z.ZodType<number>): z.ZodType<number> {
 
 const optionalCount = allowBlank(refuseDigitGroups(z.int32().nonnegative()));
 
+/** A spreadsheet drops the leading zero of "06". */
+const departmentCode = identifier
+  .transform((code) => code.toUpperCase().padStart(2, '0'))
+  .refine((code) => findDepartment(code), 'must be the code of a metropolitan department');
+
 const placeFieldsSchema = z.compile(
   z.object({
     id: identifier,
@@ -43,6 +49,7 @@ const placeFieldsSchema = z.compile(
     lat: latitude,
     lon: longitude,
     commune: optionalText,
+    departmentCode: allowBlank(departmentCode),
     descriptionFr: optionalText,
     descriptionEn: optionalText,
     elevationM: allowBlank(refuseDigitGroups(z.number())),

@@ -54,14 +54,15 @@ describe('CSV', () => {
   it('converts lists, booleans and numbers', async () => {
     const [record] = await parseRecords(
       'places.csv',
-      'id,name,category,lat,lon,marketWeekdays,labels,privately_owned,elevationM,commune\n' +
-        'test:1,Marché,market,45,6,"3,6",unesco|grand_site,FAUX,1 363,\n',
+      'id,name,category,lat,lon,marketWeekdays,labels,privately_owned,elevationM,commune,departmentCode\n' +
+        'test:1,Marché,market,45,6,"3,6",unesco|grand_site,FAUX,1 363,,6\n',
     );
     expect(record).toMatchObject({
       marketWeekdays: [3, 6],
       labels: ['unesco', 'grand_site'],
       privatelyOwned: false,
       elevationM: 1363,
+      departmentCode: '06',
     });
   });
 

@@ -1,0 +1,154 @@
+import { sql } from 'kysely';
+import { describe, expect, it } from 'vitest';
+
+import { createDataDirectory, writeFiles } from '../../../test/factories/data-directory-factory';
+import {
+  CASTLE,
+  createPhotoFiles,
+  createPlaceFiles,
+  LAKE,
+  NAMESAKE,
+  startImportFixture,
+} from '../../../test/import-fixture';
+import { MERGE_HANDLERS } from './publishing/place-redirects.repository';
+
+const { database, importDirectory, importFiles, listPlaces, getJson, deleteImportedData } =
+  await startImportFixture();
+
+describe('a later import', () => {
+  it.each([false, true])('of the same files rewrites nothing (force: %s)', async (force) => {
+    const directory = await createDataDirectory({
+      ...createPlaceFiles(CASTLE, LAKE),
+      ...(await createPhotoFiles(LAKE.id)),
+    });
+    await importDirectory(directory);
+    const expected = await listPlaces();
+
+    const summary = await importDirectory(directory, { force });
+    expect(summary).toMatchObject({ unchangedFileCount: force ? 0 : 3, addedPhotoCount: 0 });
+    expect(await listPlaces()).toEqual(expected);
+  });
+
+  it('rewrites only the edited place, under the same id', async () => {
+    const directory = await createDataDirectory(createPlaceFiles(CASTLE, LAKE));
+    await importDirectory(directory);
+    const [castle, lake] = await listPlaces();
+
+    await writeFiles(directory, createPlaceFiles(CASTLE, { ...LAKE, name: 'Lac Chauvet' }));
+    await importDirectory(directory);
+    expect(await listPlaces()).toMatchObject([castle, { id: lake.id, name: 'Lac Chauvet' }]);
+    expect((await getJson('/places?q=chauvet')).items).toHaveLength(1);
+  });
+
+  it('merges another directory into the held places, keeping their ids', async () => {
+    await importFiles(createPlaceFiles({ ...CASTLE, descriptionEn: 'A castle on a lake.' }, LAKE));
+    const [castle, lake] = await listPlaces();
+
+    await importFiles(
+      createPlaceFiles({ ...CASTLE, id: 'wikidata:Q1', descriptionFr: 'Un château sur un lac.' }),
+    );
+    expect(await listPlaces()).toMatchObject([
+      {
+        id: castle.id,
+        descriptionEn: 'A castle on a lake.',
+        descriptionFr: 'Un château sur un lac.',
+      },
+      lake,
+    ]);
+  });
+
+  it('tells an unrelated row from an edit when ids have no prefix', async () => {
+    await importFiles(createPlaceFiles({ ...CASTLE, id: 1 }));
+    await importFiles({ ...createPlaceFiles({ ...LAKE, id: 1 }), ...(await createPhotoFiles(1)) });
+    await importFiles(createPlaceFiles({ ...LAKE, id: 1, name: 'Lac Chauvet' }));
+    expect(await listPlaces()).toMatchObject([
+      { name: CASTLE.name, coverPhotoId: null },
+      { name: 'Lac Chauvet', coverPhotoId: expect.any(String) },
+    ]);
+  });
+
+  it('keeps links and photos when two places become one, then two again', async () => {
+    await importFiles(createPlaceFiles(CASTLE));
+    await importFiles({ ...createPlaceFiles(NAMESAKE), ...(await createPhotoFiles(NAMESAKE.id)) });
+    const [{ id: castleId }, { id: namesakeId, coverPhotoId }] = await listPlaces();
+    const userPhoto = { id: crypto.randomUUID(), placeId: namesakeId, width: 1, height: 1 };
+    await database.insertInto('photos').values(userPhoto).execute();
+
+    await importFiles(createPlaceFiles({ ...CASTLE, id: NAMESAKE.id }));
+    expect(await listPlaces()).toMatchObject([{ id: castleId, coverPhotoId }]);
+    expect((await getJson(`/places/${castleId}/photos`)).items).toHaveLength(2);
+    expect((await getJson(`/places/${namesakeId}`)).id).toBe(castleId);
+
+    await importFiles(createPlaceFiles(NAMESAKE));
+    expect(await listPlaces()).toMatchObject([{ id: castleId }, { id: namesakeId, coverPhotoId }]);
+    expect((await getJson(`/places/${namesakeId}`)).id).toBe(namesakeId);
+  });
+
+  it('has a merge rule for every table that refers to places', async () => {
+    const { rows } = await sql<{ name: string }>`
+      SELECT DISTINCT conrelid::regclass::text AS name FROM pg_constraint
+      WHERE confrelid = 'places'::regclass
+    `.execute(database);
+    expect(Object.keys(MERGE_HANDLERS).sort()).toEqual(rows.map(({ name }) => name).sort());
+  });
+
+  it('does not republish a rejected place', async () => {
+    await importFiles(createPlaceFiles(LAKE));
+    await database.updateTable('places').set({ status: 'rejected' }).execute();
+    const summary = await importFiles(createPlaceFiles({ ...LAKE, elevationM: 1197 }));
+    expect(summary).toMatchObject({ updatedPlaceCount: 1, placeCount: 0 });
+  });
+
+  it('runs after a concurrent import', async () => {
+    const summaries = await Promise.all([
+      importFiles(createPlaceFiles(CASTLE)),
+      importFiles(createPlaceFiles({ ...CASTLE, id: 'other:1' })),
+    ]);
+    expect(summaries.map((summary) => summary.addedPlaceCount).sort()).toEqual([0, 1]);
+    expect(await listPlaces()).toHaveLength(1);
+  });
+
+  it('withdraws a place whose row is now filtered out, but not one whose row is faulty', async () => {
+    await importFiles(createPlaceFiles(CASTLE, LAKE));
+    const memorial = { ...CASTLE, name: 'Monument aux morts', category: 'monument' };
+    await importFiles(createPlaceFiles(memorial, { ...LAKE, name: '' }));
+    expect(await listPlaces()).toMatchObject([{ name: LAKE.name }]);
+  });
+});
+
+describe('a data directory at another path', () => {
+  const LOCAL_CASTLE = { ...CASTLE, id: 1 };
+  const LOCAL_LAKE = { ...LAKE, id: 2 };
+
+  it('rewrites nothing, and gives the same ids in a new database', async () => {
+    const files = { ...createPlaceFiles(LOCAL_CASTLE, LAKE), ...(await createPhotoFiles(1)) };
+    await importFiles(files);
+    const expected = await listPlaces();
+
+    expect(await importFiles(files)).toMatchObject({ addedPhotoCount: 0, mergedRowCount: 0 });
+    expect(await listPlaces()).toEqual(expected);
+    expect(await database.selectFrom('sourceRecords').selectAll().execute()).toHaveLength(2);
+
+    await deleteImportedData();
+    await importFiles(files);
+    expect(await listPlaces()).toMatchObject(
+      expected.map(({ id, coverPhotoId }) => ({ id, coverPhotoId })),
+    );
+  });
+
+  it('applies the edits made during the move', async () => {
+    await importFiles({
+      ...createPlaceFiles(LOCAL_CASTLE, LOCAL_LAKE),
+      ...(await createPhotoFiles(2, 'red')),
+    });
+    const [castle, lake] = await listPlaces();
+
+    const editedLake = { ...LOCAL_LAKE, name: 'Lac Chauvet', lat: 45.46, lon: 2.83 };
+    await importFiles({
+      ...createPlaceFiles(LOCAL_CASTLE, editedLake),
+      ...(await createPhotoFiles(2, 'blue')),
+    });
+    expect(await listPlaces()).toMatchObject([castle, { id: lake.id, name: 'Lac Chauvet' }]);
+    expect((await getJson(`/places/${lake.id}/photos`)).items).toHaveLength(1);
+  });
+});
