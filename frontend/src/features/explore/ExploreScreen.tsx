@@ -1,15 +1,12 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useIsFocused, useScrollToTop } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, RefreshControl, View } from 'react-native';
+import { FlatList, Platform, RefreshControl, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen } from '@/components/ui/Screen';
 import { useFilterRouteParams } from '@/features/filters/useFilterRouteParams';
-import { PlaceCard } from '@/features/places/PlaceCard';
-import { useServices } from '@/services/ServicesContext';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
@@ -18,26 +15,17 @@ import { ExploreFooter } from './ExploreFooter';
 import { ExploreHeader } from './ExploreHeader';
 import { HERO_HEIGHT } from './ExploreHero';
 import type { ExploreRow } from './exploreRows';
+import { renderExploreRow } from './renderExploreRow';
 import { usePlaceSearch } from './usePlaceSearch';
 
 /** Distance from the end of the list, in screen heights, at which the next page is requested. */
-const NEXT_PAGE_THRESHOLD = 1;
+const NEXT_PAGE_THRESHOLD = 2;
+/** Height of the mounted part of the list, in screen heights. */
+const RENDER_WINDOW_SIZE = 5;
+/** Rows that fill the screen below the header. */
+const INITIAL_ROW_COUNT = 5;
 /** Scroll offset in points from which the hero's text would run under the status bar. */
 const STATUS_BAR_BACKDROP_OFFSET = HERO_HEIGHT / 3;
-
-function ExploreListItem({ row }: { row: ExploreRow }): ReactElement {
-  const { AdSlot } = useServices();
-  const styles = useStyles();
-  return (
-    <View style={styles.row}>
-      {row.type === 'ad' ? <AdSlot slotIndex={row.slotIndex} /> : <PlaceCard place={row.place} />}
-    </View>
-  );
-}
-
-function renderRow({ item }: ListRenderItemInfo<ExploreRow>): ReactElement {
-  return <ExploreListItem row={item} />;
-}
 
 export function ExploreScreen(): ReactElement {
   const { t } = useTranslation('common');
@@ -45,7 +33,7 @@ export function ExploreScreen(): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const listRef = useRef<FlashListRef<ExploreRow>>(null);
+  const listRef = useRef<FlatList<ExploreRow>>(null);
   const [isScrolled, setIsScrolled] = useState(false);
   const results = usePlaceSearch();
   useFilterRouteParams();
@@ -53,21 +41,20 @@ export function ExploreScreen(): ReactElement {
 
   return (
     <Screen title={t('tabs.explore')} edges={[]}>
-      <FlashList
+      {/* A recycling list would reorder the DOM, and with it the focus and reading order. */}
+      <FlatList
         ref={listRef}
         testID="explore-list"
         data={results.rows}
-        renderItem={renderRow}
-        keyExtractor={(row) => row.key}
-        getItemType={(row) => row.type}
+        renderItem={renderExploreRow}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        windowSize={RENDER_WINDOW_SIZE}
         // Elements and not components, so that a new result does not remount the search field.
         ListHeaderComponent={<ExploreHeader results={results} />}
         ListFooterComponent={<ExploreFooter results={results} />}
-        ListFooterComponentStyle={styles.row}
+        ListFooterComponentStyle={styles.footer}
         onEndReached={results.isNextPageError ? undefined : results.loadNextPage}
         onEndReachedThreshold={NEXT_PAGE_THRESHOLD}
-        // By default the list follows a visible card to its index in the next search's results.
-        maintainVisibleContentPosition={{ disabled: true }}
         // On the web, on-drag blurs the field on any scroll, including one caused by new results.
         keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
         keyboardShouldPersistTaps="handled"
@@ -92,7 +79,7 @@ export function ExploreScreen(): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  footer: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   statusBarBackdrop: {
     position: 'absolute',
     top: 0,

@@ -149,6 +149,8 @@ test('recovers from a failed first page and a failed next page', async () => {
   routes['/places'] = ({ params }) =>
     params.cursor ? replyWithError(500, 'internal') : createPage(1, 2, 'page-2');
   await pressControl('button', 'Try again');
+  fireEvent(screen.getByTestId('explore-list'), 'endReached');
+  await advanceTimers();
   expect(screen.getByText('More places couldn’t be loaded.')).toBeOnTheScreen();
   expect(screen.getAllByTestId('place-card')).toHaveLength(2);
 
@@ -166,7 +168,7 @@ test('formats the card and the demo notice in French', async () => {
     isDemo: true,
   });
 
-  const name = 'Lac 1, Lac, Cruseilles · Haute-Savoie, à 11 km, note de 4,5 sur 5 pour 2 avis';
+  const name = 'Lac 1, Lac, Cruseilles · Haute-Savoie, 11 km, 4,5 sur 5 pour 2 avis';
   expect(screen.getByRole('button', { name })).toBeOnTheScreen();
   expect(screen.getByText(/Données de démo.*1 200 lieux/)).toBeOnTheScreen();
 });

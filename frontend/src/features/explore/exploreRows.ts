@@ -4,7 +4,7 @@ import type { PlaceSummary } from '@vadrouille/domain/places/place';
 import { CARDS_PER_AD_SLOT } from '@/features/ads/adSlot';
 
 export type ExploreRow =
-  | { type: 'place'; key: string; place: PlaceSummary }
+  | { type: 'place'; key: string; place: PlaceSummary; distanceKm: number | undefined }
   | { type: 'ad'; key: string; slotIndex: number };
 
 /**
@@ -19,7 +19,9 @@ export function buildExploreRows(
   const uniquePlaces = [...new Map(places.map((place) => [place.id, place])).values()];
   return uniquePlaces.flatMap((place, index): ExploreRow[] => {
     const distanceKm = origin ? computeDistanceM(origin, place) / 1000 : undefined;
-    const placeRow: ExploreRow = { type: 'place', key: place.id, place: { ...place, distanceKm } };
+    // The web measures a row only on mount or resize, so a row whose index changes must remount.
+    const key = `${index}-${place.id}`;
+    const placeRow: ExploreRow = { type: 'place', key, place, distanceKm };
     if ((index + 1) % CARDS_PER_AD_SLOT !== 0) return [placeRow];
 
     const slotIndex = Math.floor(index / CARDS_PER_AD_SLOT);

@@ -36,12 +36,14 @@ export function PlaceCard({ place }: { place: PlaceSummary }): ReactElement {
       >
         <PlaceImage place={place} style={styles.image} />
         <View style={styles.body}>
-          <View style={styles.badgeRow}>
-            <CategoryBadge category={place.category} />
+          <View style={styles.heading}>
+            <Text variant="subtitle" numberOfLines={3}>
+              {place.name}
+            </Text>
+            <View style={styles.badgeRow}>
+              <CategoryBadge category={place.category} />
+            </View>
           </View>
-          <Text variant="subtitle" numberOfLines={3}>
-            {place.name}
-          </Text>
           {locality !== '' && (
             <Text variant="caption" color="textSecondary" numberOfLines={2}>
               {locality}

@@ -15,7 +15,9 @@ export const usePlaceCardStyles = createThemedStyles(({ colors, shadows }) => ({
   },
   image: { width: '30%', maxWidth: 160 },
   body: { flex: 1, justifyContent: 'center', gap: spacing.xxs, padding: spacing.md },
-  badgeRow: { flexDirection: 'row', marginBottom: spacing.xxs, paddingRight: spacing.xxl },
+  // The badge is drawn above the name, and follows it in reading order.
+  heading: { flexDirection: 'column-reverse', gap: spacing.xs },
+  badgeRow: { flexDirection: 'row', paddingRight: spacing.xxl },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
   fact: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   favoriteButton: { position: 'absolute', top: spacing.xxs, right: spacing.xxs },

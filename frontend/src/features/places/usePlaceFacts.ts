@@ -9,7 +9,7 @@ export interface PlaceFact {
   icon: IconName;
   iconColor: ColorToken;
   text: string;
-  /** The same fact in words, for screen readers. */
+  /** For screen readers. Starts with the visible text, which voice control matches. */
   accessibilityLabel: string;
 }
 
@@ -25,7 +25,7 @@ export function usePlaceFacts({ distanceKm, ratingAvg, ratingCount }: PlaceSumma
       icon: 'near-me',
       iconColor: 'textSecondary',
       text: distance,
-      accessibilityLabel: t('distance', { distance }),
+      accessibilityLabel: distance,
     });
   }
   if (ratingAvg !== null && ratingCount > 0) {

@@ -2,13 +2,11 @@ import { defineMessages } from '../defineMessages';
 
 export const places = defineMessages({
   en: {
-    distance: '{{distance}} away',
-    rating_one: 'rated {{rating}} out of 5 in {{count, number}} review',
-    rating_other: 'rated {{rating}} out of 5 in {{count, number}} reviews',
+    rating_one: '{{rating}} out of 5 in {{count, number}} review',
+    rating_other: '{{rating}} out of 5 in {{count, number}} reviews',
   },
   fr: {
-    distance: 'à {{distance}}',
-    rating_one: 'note de {{rating}} sur 5 pour {{count, number}} avis',
-    rating_other: 'note de {{rating}} sur 5 pour {{count, number}} avis',
+    rating_one: '{{rating}} sur 5 pour {{count, number}} avis',
+    rating_other: '{{rating}} sur 5 pour {{count, number}} avis',
   },
 });
