@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: MIN_TOUCH_TARGET,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
   },
   label: { flexShrink: 1 },
 });

@@ -11,6 +11,8 @@ interface ScreenProps {
   title?: string;
   /** Puts the children in a padded scroll view. Leave it off for a virtualized list. */
   scrollable?: boolean;
+  /** For a child that scrolls across the whole window and applies `contentColumn` itself. */
+  fullWidth?: boolean;
   /** The vertical safe-area edges to stay clear of. The tab bar already covers the bottom. */
   edges?: readonly ('top' | 'bottom')[];
   /** Stays fixed above the content. */
@@ -21,6 +23,7 @@ interface ScreenProps {
 export function Screen({
   title,
   scrollable = false,
+  fullWidth = false,
   edges = ['top'],
   header,
   children,
@@ -57,7 +60,7 @@ export function Screen({
           </ScrollView>
         </KeyboardAvoidingView>
       ) : (
-        <View style={styles.content}>{children}</View>
+        <View style={fullWidth ? styles.fill : styles.content}>{children}</View>
       )}
     </View>
   );
