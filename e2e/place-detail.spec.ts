@@ -1,5 +1,6 @@
 import { insertPhoto } from '../test/factories/photo-factory';
 import { insertPlace } from '../test/factories/place-factory';
+import { expectNoAccessibilityViolations } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { openPlace } from './support/open-place';
 
@@ -47,7 +48,9 @@ test('the gallery credits each photo and keeps its index on reload', async ({ pa
   await page.reload();
   await expect(page.getByRole('img', { name: 'Photo 3 of 3' }).last()).toBeInViewport();
   await expect(page.getByRole('button', { name: 'Next photo' })).toBeDisabled();
+  await expectNoAccessibilityViolations(page);
 
   await page.getByRole('button', { name: 'Close' }).click();
   await expect(page.getByRole('heading', { level: 1 })).toHaveText(place.name);
+  await expectNoAccessibilityViolations(page);
 });

@@ -1,3 +1,4 @@
+import { expectNoAccessibilityViolations } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { openPlace } from './support/open-place';
 
@@ -19,12 +20,13 @@ test('acceptance check 8: Add to plan on a beach creates its checklist', async (
 
   await expectItems(checklist, ['Sunscreen', 'Towel', 'Water', 'Hat']);
   await expect(checklist.getByText('0 of 4 packed')).toBeVisible();
+  await expectNoAccessibilityViolations(page);
 });
 
 test('checklist edits survive a reload', async ({ page }) => {
   const checklist = await addBeachToPlan(page);
   const clickButton = (name) => page.getByRole('button', { name, exact: true }).click();
-  const itemField = page.getByRole('textbox', { name: 'Item name' });
+  const itemField = page.getByRole('dialog').getByRole('textbox', { name: 'Item name' });
 
   await checklist.getByRole('checkbox', { name: 'Towel' }).click();
   await clickButton('Add an item');

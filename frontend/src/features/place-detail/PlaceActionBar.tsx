@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import { createThemedStyles } from '@/theme/createThemedStyles';
-import { MIN_TOUCH_TARGET, spacing } from '@/theme/metrics';
+import { contentColumn, MIN_TOUCH_TARGET, spacing } from '@/theme/metrics';
 
 import { usePlaceActions } from './usePlaceActions';
 
@@ -49,6 +49,7 @@ export function PlaceActionBar({ place }: { place: PlaceSummary }): ReactElement
 
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
+    ...contentColumn,
     flexDirection: 'row',
     flexWrap: 'wrap-reverse',
     gap: spacing.sm,

@@ -1,9 +1,9 @@
 import type { PlaceSummary } from '@vadrouille/domain/places/place';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/ui/Screen';
-import { spacing } from '@/theme/metrics';
+import { contentColumn, spacing } from '@/theme/metrics';
 
 import { COMPACT_BAR_SCROLL_OFFSET } from './layout';
 import { PlaceActionBar } from './PlaceActionBar';
@@ -19,9 +19,12 @@ interface PlaceLayoutProps {
 export function PlaceLayout({ place, hero, children }: PlaceLayoutProps): ReactElement {
   const [isCompact, setIsCompact] = useState(false);
   return (
-    <Screen title={place?.name} edges={[]}>
+    <Screen title={place?.name} edges={[]} fullWidth>
       <PlaceTopBar place={place} isCompact={isCompact} />
       <ScrollView
+        contentContainerStyle={contentColumn}
+        // A desktop scrollbar would shift the content column away from the bars.
+        showsVerticalScrollIndicator={Platform.OS !== 'web'}
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) =>
           setIsCompact(nativeEvent.contentOffset.y > COMPACT_BAR_SCROLL_OFFSET)

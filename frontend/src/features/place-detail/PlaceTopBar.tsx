@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { FavoriteButton } from '@/features/favorites/FavoriteButton';
 import { goBack } from '@/services/navigation';
 import { createThemedStyles } from '@/theme/createThemedStyles';
-import { spacing } from '@/theme/metrics';
+import { contentColumn, spacing } from '@/theme/metrics';
 
 import { TOP_BAR_HEIGHT } from './layout';
 import { ShareButton } from './ShareButton';
@@ -56,10 +56,9 @@ export function PlaceTopBar({ place, isCompact }: PlaceTopBarProps): ReactElemen
 
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
+    ...contentColumn,
     position: 'absolute',
     top: 0,
-    left: 0,
-    right: 0,
     zIndex: 1,
     flexDirection: 'row',
     alignItems: 'center',

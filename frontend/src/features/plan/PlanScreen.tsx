@@ -8,7 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { NewChecklistButton } from '@/features/checklists/NewChecklistButton';
-import { spacing } from '@/theme/metrics';
+import { contentColumn, spacing } from '@/theme/metrics';
 
 import { ChecklistsSegment } from './ChecklistsSegment';
 import { FavoritesSegment } from './FavoritesSegment';
@@ -28,6 +28,7 @@ export function PlanScreen(): ReactElement {
   return (
     <Screen
       title={title}
+      fullWidth
       header={
         <ScreenHeader
           title={title}
@@ -51,5 +52,5 @@ export function PlanScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  segments: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  segments: { ...contentColumn, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });

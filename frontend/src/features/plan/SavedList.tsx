@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, type ListRenderItem } from 'react-native';
+import { FlatList, Platform, StyleSheet, type ListRenderItem } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Skeleton } from '@/components/ui/Skeleton';
 import type { IconName } from '@/theme/icons';
-import { radii, spacing } from '@/theme/metrics';
+import { contentColumn, radii, spacing } from '@/theme/metrics';
 
 interface SavedListProps<Item> {
   items: Item[];
@@ -31,7 +31,12 @@ export function SavedList<Item extends { id: string }>({
       ref={ref}
       data={items}
       renderItem={renderItem}
+      // A checklist row renders up to CHECKLIST_ITEM_MAX_COUNT items, so batches are small.
+      initialNumToRender={3}
+      maxToRenderPerBatch={4}
       contentContainerStyle={styles.content}
+      // A desktop scrollbar would shift the content column away from the header.
+      showsVerticalScrollIndicator={Platform.OS !== 'web'}
       // A sheet is a React child of its row: by default the list would consume its first tap.
       keyboardShouldPersistTaps="handled"
       ListEmptyComponent={
@@ -46,5 +51,11 @@ export function SavedList<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
+  content: {
+    ...contentColumn,
+    flexGrow: 1,
+    gap: spacing.md,
+    padding: spacing.lg,
+    paddingTop: spacing.xs,
+  },
 });
