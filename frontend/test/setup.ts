@@ -11,13 +11,6 @@ jest.mock(
   'react-native-reanimated',
   () => new Proxy({}, { get: (_target, name) => require('react-native-reanimated/mock')[name] }),
 );
-// The measuring half of FlashList's jestSetup. The other half makes FlashList undefined in 2.0.2.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
-}));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
