@@ -132,3 +132,7 @@ const DEPARTMENTS_BY_CODE = new Map<string, Department>(
 export function findDepartment(code: string | null | undefined): Department | undefined {
   return code ? DEPARTMENTS_BY_CODE.get(code) : undefined;
 }
+
+export function listDepartments(): Department[] {
+  return [...DEPARTMENTS_BY_CODE.values()];
+}
