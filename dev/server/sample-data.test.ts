@@ -29,6 +29,10 @@ describe('sample data', () => {
     expect(new Set(places.map((place) => place.region)).size).toBe(13);
   });
 
+  it('assigns a border commune that the bundled towns lack to its own region', () => {
+    expect(places.find(({ name }) => name === 'Mont-Saint-Michel')?.region).toBe('Normandie');
+  });
+
   it.each(PLACE_CATEGORIES)('has at least 10 places in the category %s', (category) => {
     expect(places.filter((place) => place.category === category).length).toBeGreaterThanOrEqual(10);
   });
