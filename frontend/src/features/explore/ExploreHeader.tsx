@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
-import { Text } from '@/components/ui/Text';
 import { AreaChips } from '@/features/filters/AreaChips';
 import { CategoryChips } from '@/features/filters/CategoryChips';
 import { FilterButton } from '@/features/filters/FilterButton';
@@ -21,6 +20,7 @@ import { spacing } from '@/theme/metrics';
 
 import { DemoNotice } from './DemoNotice';
 import { ExploreHero, HERO_OVERLAP } from './ExploreHero';
+import { QueryNotice } from './QueryNotice';
 import { RegionCards } from './RegionCards';
 import type { PlaceSearch } from './usePlaceSearch';
 
@@ -60,11 +60,7 @@ export function ExploreHeader({ results }: { results: PlaceSearch }): ReactEleme
       )}
       {hasRegionCards && <RegionCards />}
       <DemoNotice />
-      {results.correctedQuery !== undefined && (
-        <Text aria-live="polite" color="textSecondary" style={styles.inset}>
-          {t('search.corrected', { query: results.correctedQuery })}
-        </Text>
-      )}
+      <QueryNotice interpretation={results.interpretation} style={styles.inset} />
       {results.isRefreshError && results.rows.length > 0 && (
         <Banner
           tone="warning"

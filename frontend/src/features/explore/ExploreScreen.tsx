@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '@/components/ui/Screen';
 import { useFilterRouteParams } from '@/features/filters/useFilterRouteParams';
 import { createThemedStyles } from '@/theme/createThemedStyles';
-import { spacing } from '@/theme/metrics';
+import { contentColumn, spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 
 import { ExploreFooter } from './ExploreFooter';
@@ -40,13 +40,14 @@ export function ExploreScreen(): ReactElement {
   useScrollToTop(listRef);
 
   return (
-    <Screen title={t('tabs.explore')} edges={[]}>
+    <Screen title={t('tabs.explore')} edges={[]} fullWidth>
       {/* A recycling list would reorder the DOM, and with it the focus and reading order. */}
       <FlatList
         ref={listRef}
         testID="explore-list"
         data={results.rows}
         renderItem={renderExploreRow}
+        contentContainerStyle={contentColumn}
         initialNumToRender={INITIAL_ROW_COUNT}
         windowSize={RENDER_WINDOW_SIZE}
         // Elements and not components, so that a new result does not remount the search field.

@@ -83,6 +83,19 @@ test('sends one request per pause in typing and shows a corrected query', async 
   expect(screen.queryByText('Lac 1')).toBeNull();
 });
 
+test('searches for a suggested name, and names the town that it searched around', async () => {
+  const { routes, listSearchParams } = await renderExplore({
+    places: { ...createPage(1, 1), suggestedQuery: 'Avallon' },
+  });
+  routes['/places'] = { ...createPage(2, 1), aroundTown: 'Avallon' };
+
+  await pressControl('button', 'Search for this name');
+
+  expect(listSearchParams().at(-1)).toMatchObject({ q: 'Avallon' });
+  expect(screen.getByLabelText('Search places')).toHaveDisplayValue('Avallon');
+  expect(screen.getByText('Showing places around Avallon')).toBeOnTheScreen();
+});
+
 test('applies the filters of a link and clears them from the empty state', async () => {
   const { listSearchParams } = await renderExplore({
     url: '/?category=beach&region=alps',

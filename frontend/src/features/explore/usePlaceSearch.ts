@@ -4,7 +4,7 @@ import {
   useInfiniteQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import { placePageSchema } from '@vadrouille/domain/places/place-query';
+import { type PlacePage, placePageSchema } from '@vadrouille/domain/places/place-query';
 import { useMemo, useState } from 'react';
 
 import { buildPlaceQueryParams } from '@/features/filters/placeQueryParams';
@@ -17,7 +17,8 @@ import { buildExploreRows, type ExploreRow } from './exploreRows';
 export interface PlaceSearch {
   /** The previous search's rows stay until the current one answers. */
   rows: ExploreRow[];
-  correctedQuery: string | undefined;
+  /** How the server read the text, when not as typed. */
+  interpretation: Pick<PlacePage, 'correctedQuery' | 'aroundTown' | 'suggestedQuery'>;
   /** True until the first page of the current filters has loaded or failed. */
   isSearching: boolean;
   isRefreshing: boolean;
@@ -74,7 +75,7 @@ export function usePlaceSearch(): PlaceSearch {
 
   return {
     rows,
-    correctedQuery: pages?.[0]?.correctedQuery,
+    interpretation: pages?.[0] ?? {},
     isSearching,
     isRefreshing,
     hasNextPage: query.hasNextPage,

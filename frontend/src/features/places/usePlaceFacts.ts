@@ -9,6 +9,8 @@ export interface PlaceFact {
   icon: IconName;
   iconColor: ColorToken;
   text: string;
+  /** The same fact for a line of text that has no icons. */
+  inlineText: string;
   /** For screen readers. Starts with the visible text, which voice control matches. */
   accessibilityLabel: string;
 }
@@ -25,15 +27,18 @@ export function usePlaceFacts({ distanceKm, ratingAvg, ratingCount }: PlaceSumma
       icon: 'near-me',
       iconColor: 'textSecondary',
       text: distance,
+      inlineText: t('distance', { distance }),
       accessibilityLabel: distance,
     });
   }
   if (ratingAvg !== null && ratingCount > 0) {
     const rating = formatNumber(ratingAvg, 1);
+    const text = `${rating} (${formatNumber(ratingCount)})`;
     facts.push({
       icon: 'star',
       iconColor: 'rating',
-      text: `${rating} (${formatNumber(ratingCount)})`,
+      text,
+      inlineText: `★\u00A0${text}`,
       accessibilityLabel: t('rating', { rating, count: ratingCount }),
     });
   }

@@ -12,6 +12,9 @@ export const explore = defineMessages({
     search: {
       label: 'Search places',
       placeholder: 'Waterfall, castle, town…',
+      aroundTown: 'Showing places around {{town}}',
+      suggestion: 'Did you mean “{{query}}”?',
+      acceptSuggestion: 'Search for this name',
       corrected: 'Showing results for “{{query}}”',
     },
     loading: 'Loading places',
@@ -35,6 +38,9 @@ export const explore = defineMessages({
     search: {
       label: 'Rechercher un lieu',
       placeholder: 'Cascade, château, ville…',
+      aroundTown: 'Résultats pour {{town}} et ses environs',
+      suggestion: 'Vouliez-vous dire «\u00A0{{query}}\u00A0»\u00A0?',
+      acceptSuggestion: 'Chercher ce nom',
       corrected: 'Résultats pour «\u00A0{{query}}\u00A0»',
     },
     loading: 'Chargement des lieux',

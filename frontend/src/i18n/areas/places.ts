@@ -2,10 +2,12 @@ import { defineMessages } from '../defineMessages';
 
 export const places = defineMessages({
   en: {
+    distance: '{{distance}} away',
     rating_one: '{{rating}} out of 5 in {{count, number}} review',
     rating_other: '{{rating}} out of 5 in {{count, number}} reviews',
   },
   fr: {
+    distance: 'à {{distance}}',
     rating_one: '{{rating}} sur 5 pour {{count, number}} avis',
     rating_other: '{{rating}} sur 5 pour {{count, number}} avis',
   },

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+
+import { Banner } from '@/components/ui/Banner';
+import { Text } from '@/components/ui/Text';
+import { updateFilters } from '@/features/filters/filtersStore';
+
+import type { PlaceSearch } from './usePlaceSearch';
+
+interface QueryNoticeProps {
+  interpretation: PlaceSearch['interpretation'];
+  style?: StyleProp<ViewStyle>;
+}
+
+export function QueryNotice({ interpretation, style }: QueryNoticeProps): ReactElement | null {
+  const { t } = useTranslation('explore');
+  const { correctedQuery, aroundTown, suggestedQuery } = interpretation;
+  if (suggestedQuery) {
+    return (
+      <Banner
+        icon="search"
+        message={t('search.suggestion', { query: suggestedQuery })}
+        action={{
+          label: t('search.acceptSuggestion'),
+          onPress: () => updateFilters({ text: suggestedQuery }),
+        }}
+        style={style}
+      />
+    );
+  }
+  const message = aroundTown
+    ? t('search.aroundTown', { town: aroundTown })
+    : correctedQuery && t('search.corrected', { query: correctedQuery });
+  if (!message) return null;
+  return (
+    <View style={style}>
+      <Text aria-live="polite" color="textSecondary">
+        {message}
+      </Text>
+    </View>
+  );
+}
