@@ -2,12 +2,11 @@ import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import { fastify, type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
-import { serializerCompiler } from 'fastify-type-provider-zod';
 
 import { handleError } from './http/error-handler';
 import { registerOpenApi } from './http/openapi';
 import { logRequest } from './http/request-log';
-import { compileValidator } from './http/validation';
+import { compileSerializer, compileValidator } from './http/validation';
 import { registerWebApp } from './http/web-app';
 import { OperatorError } from './infrastructure/operator-error';
 import { ROUTE_PLUGINS } from './modules/route-list';
@@ -26,7 +25,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
     frameworkErrors: handleError,
   });
   server.setValidatorCompiler(compileValidator);
-  server.setSerializerCompiler(serializerCompiler);
+  server.setSerializerCompiler(compileSerializer);
   server.setErrorHandler(handleError);
   server.addHook('onResponse', logRequest);
 

@@ -60,5 +60,13 @@ export const placePageSchema = z.object({
     .string()
     .optional()
     .describe('The text that was searched instead of `q`, when `q` matched nothing.'),
+  aroundTown: z
+    .string()
+    .optional()
+    .describe('The town around which the category in `q` was searched, when `q` matched nothing.'),
+  suggestedQuery: z
+    .string()
+    .optional()
+    .describe('A popular name that `q` may misspell, when `q` matched only little-known places.'),
 });
 export type PlacePage = z.infer<typeof placePageSchema>;

@@ -1,5 +1,5 @@
 import { PLACE_CATEGORIES, type PlaceCategory } from '../places/category';
-import { extractSearchTerms } from './search-terms';
+import { extractSearchTerms, stemWord } from './search-terms';
 
 /**
  * French and English words that find every place of a category. A word that names only part of a
@@ -27,4 +27,11 @@ const CATEGORY_TERMS = new Set(
 
 export function isCategoryTerm(term: string): boolean {
   return CATEGORY_TERMS.has(term);
+}
+
+export function separateCategoryWords(
+  words: readonly string[],
+): Record<'categoryWords' | 'otherWords', string[]> {
+  const categoryWords = words.filter((word) => isCategoryTerm(stemWord(word)));
+  return { categoryWords, otherWords: words.filter((word) => !categoryWords.includes(word)) };
 }

@@ -1,3 +1,4 @@
+import { listFrenchTerms } from './name-translations';
 import { expandAbbreviation } from './normalize-search-text';
 import { stemWord, STOP_WORDS } from './search-terms';
 import { isCorrectableWord, isWithinOneEdit } from './typos';
@@ -51,7 +52,10 @@ export function listCorrectionGroups(
 ): string[][][] {
   const knownStems = new Set(vocabulary.map(stemWord));
   const isKnown = (word: string): boolean =>
-    STOP_WORDS.has(word) || expandAbbreviation(word) !== word || knownStems.has(stemWord(word));
+    STOP_WORDS.has(word) ||
+    expandAbbreviation(word) !== word ||
+    knownStems.has(stemWord(word)) ||
+    listFrenchTerms(stemWord(word)).length > 0;
   const replaceWords = (indexes: readonly number[]): string[][] =>
     combineAlternatives(
       words.map((word, index) =>

@@ -16,18 +16,24 @@ const ABBREVIATIONS = new Map([
   ['mt', 'mont'],
 ]);
 
-/** Splits `text` into lower-case ASCII words, without accents, ligatures or punctuation. */
-export function splitSearchWords(text: string): string[] {
+/** A long-distance path is written "GR20" or "GR 20", so its number is a word of its own. */
+const WORD_PATTERN = /gr(?=\d)|[a-z0-9]+/g;
+
+function removeDiacritics(text: string): string {
   return (
     text
-      // A soft hyphen is invisible, so it must not split a word.
-      .replace(/\u00ad/g, '')
       .normalize('NFKD')
       .toLowerCase()
-      .replace(/[\u0300-\u036f]/g, '')
+      // A soft hyphen is invisible, so it must not split a word.
+      .replace(/[\u0300-\u036f\u00ad]/g, '')
       .replace(/[œæßøłđ]/g, (letter) => LETTER_EXPANSIONS[letter] ?? letter)
-      .match(/[a-z0-9]+/g) ?? []
   );
+}
+
+/** Splits `text` into lower-case ASCII words, without accents, ligatures or punctuation. */
+export function splitSearchWords(text: string): string[] {
+  const lowerCaseText = /[^ -~]/.test(text) ? removeDiacritics(text) : text.toLowerCase();
+  return lowerCaseText.match(WORD_PATTERN) ?? [];
 }
 
 export function expandAbbreviation(word: string): string {

@@ -22,9 +22,11 @@ export function stemWord(word: string): string {
   return IRREGULAR_PLURALS.get(expanded) ?? expanded.replace(/([^s])s$|(u)x$/, '$1$2');
 }
 
-/** Returns the stems of the words of `text` that are not stop words, in order. */
+/** Returns the stems of the `words` that are not stop words, in order. */
+export function stemWords(words: readonly string[]): string[] {
+  return words.filter((word) => !STOP_WORDS.has(word)).map(stemWord);
+}
+
 export function extractSearchTerms(text: string): string[] {
-  return splitSearchWords(text)
-    .filter((word) => !STOP_WORDS.has(word))
-    .map(stemWord);
+  return stemWords(splitSearchWords(text));
 }

@@ -6,6 +6,8 @@ export interface RankedMatchOptions {
   columns: Expression<unknown>;
   /** Selects rows by anything but text. */
   filter: Expression<SqlBool>;
+  /** Hides the text from the planner, so that a prepared statement is planned only once. */
+  hasGenericPlan: boolean;
   /** The predicate of the table's small partial GIN index. */
   isProminent: Expression<SqlBool>;
   matchQuery: Expression<string>;
@@ -27,9 +29,12 @@ export interface RankedMatchOptions {
  */
 export function selectRankedMatches<Row>(options: RankedMatchOptions): RawBuilder<Row> {
   const { table, columns, filter, isProminent, score, prominentScore, after } = options;
-  // A subquery hides a value from the planner, so a prepared statement keeps its generic plan.
-  const isMatch = sql`search_vector @@ (SELECT ${options.matchQuery}::tsquery)`;
-  const hasExactName = sql`search_vector @@ (SELECT ${options.exactNameQuery}::tsquery)`;
+  const buildTextCondition = (query: Expression<string>): RawBuilder<SqlBool> =>
+    options.hasGenericPlan
+      ? sql`search_vector @@ (SELECT ${query}::tsquery)`
+      : sql`search_vector @@ ${query}::tsquery`;
+  const isMatch = buildTextCondition(options.matchQuery);
+  const hasExactName = buildTextCondition(options.exactNameQuery);
   const limit = sql`LIMIT ${options.rowCount}`;
 
   const selectBranch = (

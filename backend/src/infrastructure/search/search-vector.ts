@@ -12,6 +12,11 @@ export interface SearchDocument {
   name: string;
   commune?: string;
   category?: string;
+  departmentCode?: string | null;
+}
+
+export function buildDepartmentLexeme(departmentCode: string): string {
+  return `@${departmentCode}`;
 }
 
 /**
@@ -24,7 +29,8 @@ export function buildNameLexeme(words: readonly string[]): string {
 }
 
 /** Returns a `tsvector` literal. Its lexemes need no escaping, since terms are alphanumeric. */
-export function buildSearchVector({ name, commune = '', category = '' }: SearchDocument): string {
+export function buildSearchVector(document: SearchDocument): string {
+  const { name, commune = '', category = '', departmentCode } = document;
   const formatField = (text: string, position: number, field: SearchField): string[] =>
     extractSearchTerms(text).map((term) => `${term}:${position}${FIELD_WEIGHTS[field]}`);
   return [
@@ -32,5 +38,6 @@ export function buildSearchVector({ name, commune = '', category = '' }: SearchD
     ...formatField(name, 1, 'name'),
     ...formatField(commune, 2, 'commune'),
     ...formatField(category, 3, 'category'),
+    ...(departmentCode ? [buildDepartmentLexeme(departmentCode)] : []),
   ].join(' ');
 }

@@ -1,3 +1,4 @@
+import { listFrenchTerms } from '@vadrouille/domain/search/name-translations';
 import { stemWord, STOP_WORDS } from '@vadrouille/domain/search/search-terms';
 
 import { buildNameLexeme, FIELD_WEIGHTS, type SearchField } from './search-vector';
@@ -23,15 +24,25 @@ export function buildMatchQuery(
 ): string {
   // Alone, "la" is the start of "lac" rather than an article.
   const hasOnlyStopWords = words.every((word) => STOP_WORDS.has(word));
-  const operands = words.flatMap((word, index) => {
+  const weights = fields ? `:${formatWeights(fields)}` : '';
+  const operands = new Set<string>();
+  for (const [index, word] of words.entries()) {
     const isLast = index === words.length - 1;
-    if (STOP_WORDS.has(word) && !(isLast && hasOnlyStopWords)) return [];
-    const wholeWord = stemWord(word) + (fields ? `:${formatWeights(fields)}` : '');
-    if (!isLast || prefixFields?.length === 0) return [wholeWord];
-    // The prefix is not stemmed: "mars" starts "marseille", but its stem also starts "marché".
-    return [`(${wholeWord} | ${word}:*${formatWeights(prefixFields)})`];
-  });
-  return operands.length === 0 ? NO_MATCH_QUERY : [...new Set(operands)].join(' & ');
+    if (STOP_WORDS.has(word) && !(isLast && hasOnlyStopWords)) continue;
+    const term = stemWord(word);
+    const alternatives = [term, ...listFrenchTerms(term)].map((lexeme) => lexeme + weights);
+    if (isLast && prefixFields?.length !== 0) {
+      // The prefix is not stemmed: "mars" starts "marseille", but its stem also starts "marché".
+      alternatives.push(`${word}:*${formatWeights(prefixFields)}`);
+    }
+    operands.add(`(${alternatives.join(' | ')})`);
+  }
+  return operands.size === 0 ? NO_MATCH_QUERY : [...operands].join(' & ');
+}
+
+/** Returns a `tsquery` literal for the matches of `query` and those of `alternative`, if any. */
+export function addAlternative(query: string, alternative: string | undefined): string {
+  return alternative === undefined ? query : `${query} | ${alternative}`;
 }
 
 /** Returns a `tsquery` literal for the names that equal `words`. It implies `buildMatchQuery`. */

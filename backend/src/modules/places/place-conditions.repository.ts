@@ -1,4 +1,10 @@
-import type { BoundingBox, Coordinates } from '@vadrouille/domain/geo/coordinates';
+import { computeCircleBoundingBox } from '@vadrouille/domain/geo/circle';
+import {
+  type BoundingBox,
+  type Coordinates,
+  EARTH_RADIUS_M,
+  RADIANS_PER_DEGREE,
+} from '@vadrouille/domain/geo/coordinates';
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
 import type { PlaceFilter } from '@vadrouille/domain/places/place-query';
 import {
@@ -7,28 +13,34 @@ import {
 } from '@vadrouille/domain/places/travel-regions';
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
 
-import { buildMatchQuery } from '../../infrastructure/search/text-query';
+import { addAlternative, buildMatchQuery } from '../../infrastructure/search/text-query';
+import { buildAreaQuery } from './area-query';
+
+/** Places within this distance (km) are around a town. */
+const TOWN_RADIUS_KM = 25;
 
 type Condition = RawBuilder<SqlBool>;
 
 /** A filter whose text is already split into words, and corrected if need be. */
-export type PlaceCriteria = Omit<PlaceFilter, 'q'> & { words?: readonly string[] };
+export type PlaceCriteria = Omit<PlaceFilter, 'q'> & {
+  words?: readonly string[];
+  /** The town that the text names, when places around it are searched instead of its name. */
+  town?: Coordinates;
+};
+export type TextCriteria = PlaceCriteria & { words: readonly string[] };
 
-export function hasAreaCriterion({ bbox, radiusKm, region }: PlaceCriteria): boolean {
-  return Boolean(bbox ?? radiusKm ?? region);
+/** The great-circle distance of a place from a point, in metres. An index can order by it. */
+export function buildDistanceM({ lon, lat }: Coordinates): RawBuilder<number> {
+  // The subquery makes a prepared statement build the point once instead of once per row.
+  return sql`(places.location <-> (SELECT ST_MakePoint(${lon}, ${lat})::geography))`;
 }
 
-export function hasNonTextCriterion(criteria: PlaceCriteria): boolean {
-  return hasAreaCriterion(criteria) || Boolean(criteria.category?.length);
-}
-
-function buildGeography({ lon, lat }: Coordinates): RawBuilder<unknown> {
-  return sql`ST_MakePoint(${lon}, ${lat})::geography`;
-}
-
-/** The great-circle distance of a place from `origin`, in metres. An index can order by it. */
-export function buildDistanceM(origin: Coordinates): RawBuilder<number> {
-  return sql`(places.location <-> ${buildGeography(origin)})`;
+/** The same distance by the haversine formula: much faster per row, but with no index. */
+export function buildUnindexedDistanceM({ lon, lat }: Coordinates): RawBuilder<number> {
+  return sql`(${sql.lit(2 * EARTH_RADIUS_M)} * asin(least(1, sqrt((
+    1 - cos(radians(places.lat - ${lat}))
+    + cos(radians(places.lat)) * ${Math.cos(lat * RADIANS_PER_DEGREE)} * (1 - cos(radians(places.lon - ${lon})))
+  ) / 2))))`;
 }
 
 function buildCategoryCondition(categories: readonly PlaceCategory[]): Condition {
@@ -43,7 +55,10 @@ function buildBoundingBoxCondition([minLon, minLat, maxLon, maxLat]: BoundingBox
 }
 
 function buildRadiusCondition(origin: Coordinates, radiusKm: number): Condition {
-  return sql`ST_DWithin(places.location, ${buildGeography(origin)}, ${radiusKm * 1000}, false)`;
+  const radiusM = radiusKm * 1000;
+  // The planner estimates the rows of a box well, but assumes that ST_DWithin selects almost none.
+  return sql`${buildBoundingBoxCondition(computeCircleBoundingBox(origin, radiusM))}
+    AND ${buildUnindexedDistanceM(origin)} <= ${radiusM}`;
 }
 
 function buildRegionCondition(regionId: TravelRegionId): Condition {
@@ -64,14 +79,28 @@ function buildRegionCondition(regionId: TravelRegionId): Condition {
     AND (point(places.lon, places.lat) <@ ${extent.polygon.join(',')}::polygon)::integer <> 0`;
 }
 
-/** The condition on `places` that selects the published places meeting every criterion. */
-export function buildPlaceCondition(criteria: PlaceCriteria): Condition {
-  const { words, category, bbox, near, radiusKm, region } = criteria;
-  const conditions: Condition[] = [sql`places.status = 'published'`];
-  if (words) conditions.push(sql`places.search_vector @@ ${buildMatchQuery(words)}::tsquery`);
+/** Lists one condition for each criterion other than the text. */
+function listFilterConditions(criteria: PlaceCriteria): Condition[] {
+  const { category, bbox, near, radiusKm, region, town } = criteria;
+  const conditions: Condition[] = [];
   if (category?.length) conditions.push(buildCategoryCondition(category));
   if (bbox) conditions.push(buildBoundingBoxCondition(bbox));
   if (near && radiusKm) conditions.push(buildRadiusCondition(near, radiusKm));
   if (region) conditions.push(buildRegionCondition(region));
+  if (town) conditions.push(buildRadiusCondition(town, TOWN_RADIUS_KM));
+  return conditions;
+}
+
+export function hasNonTextCriterion(criteria: PlaceCriteria): boolean {
+  return listFilterConditions(criteria).length > 0;
+}
+
+/** The condition on `places` that selects the published places meeting every criterion. */
+export function buildPlaceCondition(criteria: PlaceCriteria): Condition {
+  const conditions = [sql`places.status = 'published'`, ...listFilterConditions(criteria)];
+  if (criteria.words) {
+    const query = addAlternative(buildMatchQuery(criteria.words), buildAreaQuery(criteria.words));
+    conditions.push(sql`places.search_vector @@ ${query}::tsquery`);
+  }
   return sql`${sql.join(conditions, sql` AND `)}`;
 }

@@ -13,13 +13,19 @@ import type { PlaceSummaryRow, SortedPlaceRow } from './places.repository';
 /** Above any score or distance in metres, and within PostgreSQL's `integer`. */
 const SORT_KEY_MAX = 1e9;
 
+/** What is searched instead of a text that matches nothing. */
+const rewriteSchema = z.object({
+  words: z.array(z.string().regex(/^[a-z0-9]+$/)).max(SEARCH_TEXT_MAX_LENGTH),
+  town: z
+    .object({ lon: z.number().min(-180).max(180), lat: z.number().min(-90).max(90) })
+    .optional(),
+});
+export type QueryRewrite = z.infer<typeof rewriteSchema>;
+
 const positionSchema = z.object({
   after: z.tuple([z.number().min(-SORT_KEY_MAX).max(SORT_KEY_MAX), z.guid()]),
-  /** Later pages keep the correction of the first, whatever has been published since. */
-  correctedWords: z
-    .array(z.string().regex(/^[a-z0-9]+$/))
-    .max(SEARCH_TEXT_MAX_LENGTH)
-    .optional(),
+  /** Later pages keep the rewrite of the first, whatever has been published since. */
+  rewrite: rewriteSchema.optional(),
 });
 type ListPosition = z.infer<typeof positionSchema>;
 
@@ -27,7 +33,7 @@ const cursorSchema = z.tuple([positionSchema, z.string()]);
 
 /** Detects an edited cursor, or one from another list. A cursor grants nothing, so no secret. */
 function computeChecksum(listIdentity: unknown, position: ListPosition): string {
-  const content = JSON.stringify([listIdentity, position.after, position.correctedWords]);
+  const content = JSON.stringify([listIdentity, position.after, position.rewrite]);
   return createHash('sha1').update(content).digest('base64url').slice(0, 12);
 }
 
@@ -64,17 +70,17 @@ interface PlacePageOptions {
   limit: number;
   listIdentity: unknown;
   origin?: Coordinates;
-  correctedWords?: string[];
+  rewrite?: QueryRewrite;
 }
 
 export function createPlacePage(
   rows: SortedPlaceRow[],
-  { limit, listIdentity, origin, correctedWords }: PlacePageOptions,
+  { limit, listIdentity, origin, rewrite }: PlacePageOptions,
 ): Page<PlaceSummary> {
   return createPage(rows, {
     limit,
     getKey: ({ sortKey, id }) => {
-      const position: ListPosition = { after: [sortKey, id], correctedWords };
+      const position: ListPosition = { after: [sortKey, id], rewrite };
       return [position, computeChecksum(listIdentity, position)];
     },
     convertRow: (row) => convertSummaryRow(row, origin),

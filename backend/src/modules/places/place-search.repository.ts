@@ -1,4 +1,4 @@
-import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
+import { type Coordinates, isInBoundingBox } from '@vadrouille/domain/geo/coordinates';
 import { type Expression, type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/database';
@@ -7,8 +7,10 @@ import { selectRankedMatches } from '../../infrastructure/search/ranked-matches.
 import {
   buildDistanceM,
   buildPlaceCondition,
-  hasAreaCriterion,
+  buildUnindexedDistanceM,
+  hasNonTextCriterion,
   type PlaceCriteria,
+  type TextCriteria,
 } from './place-conditions.repository';
 import {
   buildRelevanceQueries,
@@ -23,20 +25,35 @@ import {
   SUMMARY_COLUMNS,
 } from './places.repository';
 
+/** A shorter prefix matches places of every category and area. */
+const CORRELATED_TEXT_MIN_LENGTH = 3;
+
 type PlaceSelection = RawBuilder<SortedPlaceRow>;
 
 type GetRelevanceOperand = <Name extends keyof RelevanceQueries>(
   name: Name,
 ) => Expression<RelevanceQueries[Name]>;
 
-/** An area or a text selects ten places or all of them, so its best plan depends on its value. */
 async function executeSelection<Row>(
   database: Database,
-  criteria: PlaceCriteria,
   selection: RawBuilder<Row>,
+  isPrepared: boolean,
 ): Promise<Row[]> {
-  const hasStablePlan = !criteria.words && !hasAreaCriterion(criteria);
-  return (await (hasStablePlan ? prepareStatement(selection) : selection).execute(database)).rows;
+  return (await (isPrepared ? prepareStatement(selection) : selection).execute(database)).rows;
+}
+
+/** Any criterion but the category may select ten places or all, so its value decides the plan. */
+function hasStablePlan(criteria: PlaceCriteria): boolean {
+  return !criteria.words && !hasNonTextCriterion({ ...criteria, category: [] });
+}
+
+/**
+ * The planner assumes that a text and a filter are independent. For "château" among beaches, it
+ * would read a whole index in sort order to fill the page, so such a list is filtered, then sorted.
+ */
+function hasCorrelatedCriteria(criteria: PlaceCriteria): boolean {
+  const letterCount = criteria.words?.join('').length ?? 0;
+  return letterCount >= CORRELATED_TEXT_MIN_LENGTH && hasNonTextCriterion(criteria);
 }
 
 /** The text comes from `getOperand`, so `criteria` must have no `words`. */
@@ -53,6 +70,7 @@ function selectByRelevance(
     table: 'places',
     columns: SUMMARY_COLUMNS,
     filter: buildPlaceCondition(criteria),
+    hasGenericPlan: !hasNonTextCriterion(criteria),
     isProminent: IS_POPULAR,
     matchQuery: getOperand('match'),
     exactNameQuery: getOperand('exactName'),
@@ -64,12 +82,12 @@ function selectByRelevance(
 
 export function listPlacesByRelevance(
   database: Database,
-  { words, ...criteria }: PlaceCriteria & { words: readonly string[] },
+  { words, ...criteria }: TextCriteria,
   range: PlaceRange,
 ): Promise<SortedPlaceRow[]> {
   const queries = buildRelevanceQueries(words);
   const selection = selectByRelevance(criteria, (name) => sql.val(queries[name]), range);
-  return executeSelection(database, criteria, selection);
+  return executeSelection(database, selection, !hasNonTextCriterion(criteria));
 }
 
 export function listPlacesByPopularity(
@@ -77,12 +95,13 @@ export function listPlacesByPopularity(
   criteria: PlaceCriteria,
   { after, rowCount }: PlaceRange,
 ): Promise<SortedPlaceRow[]> {
+  const sortKey = hasCorrelatedCriteria(criteria) ? sql`popularity + 0` : sql`popularity`;
   const selection: PlaceSelection = sql`
-    SELECT ${SUMMARY_COLUMNS}, popularity AS sort_key FROM places
+    SELECT ${SUMMARY_COLUMNS}, ${sortKey} AS sort_key FROM places
     WHERE ${buildPlaceCondition(criteria)}
       AND ${after ? sql`(popularity, id) < (${after[0]}::float8::integer, ${after[1]})` : sql`TRUE`}
-    ORDER BY popularity DESC, id DESC LIMIT ${rowCount}`;
-  return executeSelection(database, criteria, selection);
+    ORDER BY sort_key DESC, id DESC LIMIT ${rowCount}`;
+  return executeSelection(database, selection, hasStablePlan(criteria));
 }
 
 export function listPlacesByDistance(
@@ -90,7 +109,13 @@ export function listPlacesByDistance(
   criteria: PlaceCriteria & { near: Coordinates },
   { after, rowCount }: PlaceRange,
 ): Promise<SortedPlaceRow[]> {
-  const distanceM = buildDistanceM(criteria.near);
+  const { near, bbox, region } = criteria;
+  // To reach a remote area, a nearest-neighbour scan would read every place that is nearer.
+  const mayBeRemote = region !== undefined || (bbox !== undefined && !isInBoundingBox(near, bbox));
+  const distanceM =
+    mayBeRemote || hasCorrelatedCriteria(criteria)
+      ? buildUnindexedDistanceM(near)
+      : buildDistanceM(near);
   // A nearest-neighbour scan cannot break ties, so it returns them all for the outer sort.
   const selection: PlaceSelection = sql`
     SELECT * FROM (
@@ -100,26 +125,37 @@ export function listPlacesByDistance(
       ORDER BY sort_key FETCH FIRST ${rowCount} ROWS WITH TIES
     ) AS nearest
     ORDER BY sort_key, id LIMIT ${rowCount}`;
-  return executeSelection(database, criteria, selection);
+  return executeSelection(database, selection, hasStablePlan(criteria));
 }
 
-/** Returns the correction whose best match under `criteria` is the most relevant, if any matches. */
+export interface Correction {
+  words: string[];
+  /** The first matches of `words`, by relevance. */
+  rows: SortedPlaceRow[];
+}
+
+/** Finds the candidate whose best match under `criteria` is the most relevant, if any matches. */
 export async function findBestCorrection(
   database: Database,
   criteria: PlaceCriteria,
-  corrections: readonly string[][],
-): Promise<string[] | undefined> {
-  const records = corrections.map((words, index) => ({ index, ...buildRelevanceQueries(words) }));
-  const bestMatch = selectByRelevance(criteria, (name) => sql.raw(`correction."${name}"`), {
-    rowCount: 1,
+  { candidates, rowCount }: { candidates: readonly string[][]; rowCount: number },
+): Promise<Correction | undefined> {
+  if (candidates.length === 0) return undefined;
+  const records = candidates.map((words, index) => ({ index, ...buildRelevanceQueries(words) }));
+  const matches = selectByRelevance(criteria, (name) => sql.raw(`candidate."${name}"`), {
+    rowCount,
   });
-  const selection = sql<{ index: number }>`
-    SELECT correction.index
-    FROM json_to_recordset(${JSON.stringify(records)}) AS correction (
-      index integer, match tsquery, "exactName" tsquery, phrase tsquery, subject tsquery,
-      "wholeWords" tsquery, "prominentScore" integer
-    ), LATERAL (${bestMatch}) AS best_match
-    ORDER BY best_match.sort_key DESC, correction.index LIMIT 1`;
-  const [row] = await executeSelection(database, criteria, selection);
-  return row && corrections[row.index];
+  const selection = sql<SortedPlaceRow & { index: number }>`
+    SELECT * FROM (
+      SELECT candidate.index, matches.*
+      FROM json_to_recordset(${JSON.stringify(records)}) AS candidate (
+        index integer, match tsquery, "exactName" tsquery, phrase tsquery, subject tsquery,
+        "wholeWords" tsquery, "prominentScore" integer
+      ), LATERAL (${matches}) AS matches
+      ORDER BY max(sort_key) OVER (PARTITION BY index) DESC, index FETCH FIRST ROW WITH TIES
+    ) AS best_matches
+    ORDER BY sort_key DESC, id DESC`;
+  const rows = await executeSelection(database, selection, !hasNonTextCriterion(criteria));
+  const words = rows[0] && candidates[rows[0].index];
+  return words && { words, rows };
 }

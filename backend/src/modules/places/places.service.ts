@@ -6,8 +6,14 @@ import { splitSearchWords } from '@vadrouille/domain/search/normalize-search-tex
 import { NotFoundError } from '../../http/http-error';
 import type { Database } from '../../infrastructure/database/database';
 import type { ServerDependencies } from '../../server-dependencies';
-import { hasNonTextCriterion, type PlaceCriteria } from './place-conditions.repository';
-import { convertSummaryRow, createPlacePage, decodePlaceCursor } from './place-page';
+import type { PlaceCriteria } from './place-conditions.repository';
+import {
+  convertSummaryRow,
+  createPlacePage,
+  decodePlaceCursor,
+  type QueryRewrite,
+} from './place-page';
+import { isPopularPlace } from './place-relevance';
 import {
   listPlacesByDistance,
   listPlacesByPopularity,
@@ -19,7 +25,7 @@ import {
   type PlaceRange,
   type SortedPlaceRow,
 } from './places.repository';
-import { generateCorrections } from './query-correction.service';
+import { findCorrection, findSuggestedName, findTownQuery } from './query-correction.service';
 
 type Dependencies = Pick<ServerDependencies, 'database'>;
 
@@ -39,16 +45,6 @@ function listSortedPlaces(
   return listPlacesByPopularity(database, criteria, range);
 }
 
-/** A text that matches outside the filters is not a typo: "lyon" among beaches is not "lion". */
-async function isExcludedByFilters(
-  database: Database,
-  criteria: PlaceCriteria,
-  words: readonly string[],
-): Promise<boolean> {
-  if (!hasNonTextCriterion(criteria)) return false;
-  return (await listPlacesByRelevance(database, { words }, { rowCount: 1 })).length > 0;
-}
-
 export async function searchPlaces(
   { database }: Dependencies,
   { q, sort = 'relevance', limit, cursor, ...criteria }: PlaceQuery,
@@ -56,28 +52,36 @@ export async function searchPlaces(
   const words = q?.trim() ? splitSearchWords(q) : undefined;
   const listIdentity = [words, sort, criteria];
   const position = decodePlaceCursor(cursor, listIdentity);
+  const range = { after: position?.after, rowCount: limit + 1 };
 
-  const fetchPage = async (correctedWords?: string[]): Promise<PlacePage> => {
-    const rows = await listSortedPlaces(
-      database,
-      { ...criteria, words: correctedWords ?? words },
-      sort,
-      { after: position?.after, rowCount: limit + 1 },
-    );
-    return {
-      ...createPlacePage(rows, { limit, listIdentity, origin: criteria.near, correctedWords }),
-      correctedQuery: correctedWords?.join(' '),
-    };
-  };
+  const listRows = (rewrite?: QueryRewrite): Promise<SortedPlaceRow[]> =>
+    listSortedPlaces(database, { words, ...criteria, ...rewrite }, sort, range);
+  const createSearchPage = (rows: SortedPlaceRow[], rewrite?: QueryRewrite): PlacePage => ({
+    correctedQuery: rewrite?.town ? undefined : rewrite?.words.join(' '),
+    ...createPlacePage(rows, { limit, listIdentity, origin: criteria.near, rewrite }),
+  });
 
-  const page = await fetchPage(position?.correctedWords);
-  if (page.items.length > 0 || position || !words) return page;
-  if (await isExcludedByFilters(database, criteria, words)) return page;
-  for await (const correctedWords of generateCorrections(database, criteria, words)) {
-    const correctedPage = await fetchPage(correctedWords);
-    if (correctedPage.items.length > 0) return correctedPage;
+  const page = createSearchPage(await listRows(position?.rewrite), position?.rewrite);
+  if (!words || position || page.nextCursor || page.items.some(isPopularPlace)) return page;
+  if (page.items.length > 0) {
+    return { suggestedQuery: await findSuggestedName(database, { words, ...criteria }), ...page };
   }
-  return page;
+
+  const correction = await findCorrection(database, { words, ...criteria }, range.rowCount);
+  // "plage lyon" asks for beaches around Lyon, not for the little-known one of Lion-sur-Mer.
+  const townQuery =
+    !correction?.rows.some(isPopularPlace) && (await findTownQuery(database, words));
+  if (townQuery) {
+    const { townName, rewrite } = townQuery;
+    const rows = await listRows(rewrite);
+    if (rows.length > 0) return { aroundTown: townName, ...createSearchPage(rows, rewrite) };
+  }
+  if (!correction) return page;
+  const rewrite = { words: correction.words };
+  return createSearchPage(
+    sort === 'relevance' ? correction.rows : await listRows(rewrite),
+    rewrite,
+  );
 }
 
 export async function getPlace({ database }: Dependencies, placeId: string): Promise<Place> {

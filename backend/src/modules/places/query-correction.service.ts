@@ -1,13 +1,28 @@
+import { separateCategoryWords } from '@vadrouille/domain/search/category-words';
 import {
   combineAlternatives,
   isCorrectableQuery,
   listCorrectionGroups,
 } from '@vadrouille/domain/search/corrections';
+import { splitSearchWords } from '@vadrouille/domain/search/normalize-search-text';
+import { extractSearchTerms, stemWords } from '@vadrouille/domain/search/search-terms';
 import { isCorrectableWord, listEditVariants } from '@vadrouille/domain/search/typos';
 
 import type { Database } from '../../infrastructure/database/database';
-import type { PlaceCriteria } from './place-conditions.repository';
-import { findBestCorrection } from './place-search.repository';
+import { buildNameLexeme } from '../../infrastructure/search/search-vector';
+import { listMatchingTowns } from '../towns/towns.repository';
+import {
+  hasNonTextCriterion,
+  type PlaceCriteria,
+  type TextCriteria,
+} from './place-conditions.repository';
+import type { QueryRewrite } from './place-page';
+import { isPopularPlace } from './place-relevance';
+import {
+  type Correction,
+  findBestCorrection,
+  listPlacesByRelevance,
+} from './place-search.repository';
 import { filterIndexedPrefixes, listSimilarWords } from './search-index.repository';
 
 /** A shorter unfinished word is within one edit of the start of too many words to guess from. */
@@ -25,19 +40,59 @@ async function* generateCorrectionGroups(
   yield combineAlternatives([...words.slice(0, -1).map((word) => [word]), prefixes]);
 }
 
-/**
- * Yields corrections of `words`, the likeliest first. One may match nothing under `criteria`:
- * the caller searches each in turn, which saves a round trip when there is a single candidate.
- */
-export async function* generateCorrections(
+/** A text that matches outside the filters is not a typo: "lyon" among beaches is not "lion". */
+async function isExcludedByFilters(
   database: Database,
   criteria: PlaceCriteria,
   words: readonly string[],
-): AsyncGenerator<string[]> {
-  if (!isCorrectableQuery(words)) return;
-  for await (const group of generateCorrectionGroups(database, words)) {
-    const correction =
-      group.length > 1 ? await findBestCorrection(database, criteria, group) : group[0];
-    if (correction) yield correction;
+): Promise<boolean> {
+  if (!hasNonTextCriterion(criteria)) return false;
+  return (await listPlacesByRelevance(database, { words }, { rowCount: 1 })).length > 0;
+}
+
+/** Finds the likeliest correction of `words`, which must match nothing under `criteria`. */
+export async function findCorrection(
+  database: Database,
+  { words, ...criteria }: TextCriteria,
+  rowCount: number,
+): Promise<Correction | undefined> {
+  if (!isCorrectableQuery(words) || (await isExcludedByFilters(database, criteria, words))) {
+    return undefined;
   }
+  for await (const candidates of generateCorrectionGroups(database, words)) {
+    const correction = await findBestCorrection(database, criteria, { candidates, rowCount });
+    if (correction) return correction;
+  }
+  return undefined;
+}
+
+/** Finds the whole name of a popular place that `words` may be a misspelling of. */
+export async function findSuggestedName(
+  database: Database,
+  { words, ...criteria }: TextCriteria,
+): Promise<string | undefined> {
+  if (!isCorrectableQuery(words)) return undefined;
+  const candidates = listCorrectionGroups(words, await listSimilarWords(database, words)).flat();
+  const correction = await findBestCorrection(database, criteria, { candidates, rowCount: 1 });
+  const place = correction?.rows.find(isPopularPlace);
+  if (!correction || !place) return undefined;
+  const isWholeName =
+    buildNameLexeme(splitSearchWords(place.name)) === buildNameLexeme(correction.words);
+  return isWholeName ? place.name : undefined;
+}
+
+/** Reads `words` as category words and the name of a town, or its first words: "cascade annecy". */
+export async function findTownQuery(
+  database: Database,
+  words: readonly string[],
+): Promise<{ townName: string; rewrite: QueryRewrite } | undefined> {
+  const { categoryWords, otherWords } = separateCategoryWords(words);
+  const terms = stemWords(otherWords);
+  if (categoryWords.length === 0 || terms.length === 0) return undefined;
+  const [town] = await listMatchingTowns(database, { words: otherWords, rowCount: 1 });
+  if (!town) return undefined;
+  const { name, lon, lat } = town;
+  const townTerms = extractSearchTerms(name);
+  if (terms.some((term, index) => term !== townTerms[index])) return undefined;
+  return { townName: name, rewrite: { words: categoryWords, town: { lon, lat } } };
 }

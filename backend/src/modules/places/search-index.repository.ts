@@ -1,23 +1,21 @@
-import type { PlaceSummary } from '@vadrouille/domain/places/place';
 import { CATEGORY_WORDS } from '@vadrouille/domain/search/category-words';
 import { normalizeSearchText } from '@vadrouille/domain/search/normalize-search-text';
 import { STOP_WORDS } from '@vadrouille/domain/search/search-terms';
 import { isCorrectableWord, listDeletionKeys } from '@vadrouille/domain/search/typos';
 import { sql } from 'kysely';
 
+import { updateRows } from '../../infrastructure/database/bulk-write';
 import type { Database } from '../../infrastructure/database/database';
 import { prepareStatement } from '../../infrastructure/database/prepared-statements';
 import { buildSearchVector, type SearchDocument } from '../../infrastructure/search/search-vector';
-import {
-  flushPendingList,
-  updateSearchVectors,
-} from '../../infrastructure/search/search-vectors.repository';
+import { flushPendingList } from '../../infrastructure/search/search-vectors.repository';
+import type { PlacesTable } from './places.tables';
 
-type SearchablePlace = Pick<PlaceSummary, 'name' | 'commune' | 'category'>;
+type SearchablePlace = Pick<PlacesTable, 'name' | 'commune' | 'category' | 'departmentCode'>;
 
 function createSearchDocument(place: SearchablePlace): Required<SearchDocument> {
-  const { name, commune, category } = place;
-  return { name, commune: commune ?? '', category: CATEGORY_WORDS[category] };
+  const { name, commune, category, departmentCode } = place;
+  return { name, commune: commune ?? '', category: CATEGORY_WORDS[category], departmentCode };
 }
 
 /** For a bulk writer, which stores the vector with its row and then calls `indexPlaceWords`. */
@@ -33,7 +31,11 @@ export async function indexPlaceWords(
   database: Database,
   places: readonly SearchablePlace[],
 ): Promise<void> {
-  const texts = new Set(places.flatMap((place) => Object.values(createSearchDocument(place))));
+  const texts = new Set(
+    places
+      .map(createSearchDocument)
+      .flatMap(({ name, commune, category }) => [name, commune, category]),
+  );
   const words = [...new Set([...texts].flatMap((text) => normalizeSearchText(text).split(' ')))]
     .filter((word) => isCorrectableWord(word) && !STOP_WORDS.has(word))
     // Concurrent writers that insert in the same order cannot deadlock.
@@ -50,17 +52,17 @@ export async function indexPlaceWords(
 }
 
 /**
- * Makes places searchable by their current name, commune and category. Call it in the transaction
- * that inserts a place or changes one of those columns. A change of status needs no call.
+ * Makes places searchable by their current name, commune, category and department. Call it in the
+ * transaction that inserts a place or changes one of those. A change of status needs no call.
  */
 export async function indexPlaces(database: Database, placeIds: readonly string[]): Promise<void> {
   const rows = await database
     .selectFrom('places')
-    .select(['id', 'name', 'commune', 'category'])
+    .select(['id', 'name', 'commune', 'category', 'departmentCode'])
     .where('id', '=', sql<string>`ANY(${placeIds}::uuid[])`)
     .execute();
-  const documents = rows.map((row) => ({ id: row.id, ...createSearchDocument(row) }));
-  await updateSearchVectors(database, 'places', documents);
+  const vectorRows = rows.map((row) => ({ id: row.id, searchVector: buildPlaceSearchVector(row) }));
+  await updateRows(database, 'places', 'id', vectorRows);
   await indexPlaceWords(database, rows);
 }
 

@@ -3,11 +3,12 @@ import { describe, expect, it } from 'vitest';
 import { startFileBackend } from '../../../../test/backend-fixture';
 import { insertPlace } from '../../../../test/factories/place-factory';
 import { getAllItems, getNames, getPage } from '../../../../test/list-requests';
+import { replaceTowns } from '../../importers/gazetteer/gazetteer.repository';
 import { indexPlaces } from './search-index.repository';
 
 const { database, server } = await startFileBackend();
 
-for (const [name, category, commune, notability] of [
+for (const [name, category, commune, notability, departmentCode] of [
   ['Château de Chambord', 'castle', 'Chambord', 900],
   ["Château d'Annecy", 'castle', 'Annecy', 550],
   ["Palais de l'Isle", 'monument', 'Annecy', 600],
@@ -21,18 +22,22 @@ for (const [name, category, commune, notability] of [
   ['Sainte-Chapelle', 'monument', 'Paris', 850],
   ['Petite France', 'monument', 'Strasbourg', 700],
   ['Saut du Doubs', 'waterfall', 'Villers-le-Lac', 600],
-  ['Cascades du Hérisson', 'waterfall', 'Bonlieu', 650],
+  ['Cascades du Hérisson', 'waterfall', 'Bonlieu', 650, '39'],
   ['La Cascade', 'waterfall', 'Gap', 10],
-  ['Conleau', 'beach', 'Vannes', 200],
-  ['Remparts de Vannes', 'monument', 'Vannes', 500],
-  ['Plage de la Croisette', 'beach', 'Cannes', 500],
+  ['Conleau', 'beach', 'Vannes', 200, '56'],
+  ['Remparts de Vannes', 'monument', 'Vannes', 500, '56'],
+  ['Plage de la Croisette', 'beach', 'Cannes', 500, '06'],
   ['Pont du Gard', 'monument', 'Vers-Pont-du-Gard', 900],
-  ['Port Racine', 'monument', 'La Hague', 300],
+  ['Port Racine', 'monument', 'La Hague', 300, '50'],
   ['Fort Saint-Jean', 'castle', 'Marseille', 500],
   ['Marché des Lices', 'market', 'Rennes', 300],
+  ['Tour Eiffel', 'monument', 'Paris', 950],
+  ['Cathédrale Notre-Dame de Laon', 'monument', 'Laon', 720],
+  ['Avallon', 'village', 'Avallon', 730],
+  ["Tour d'Avalon", 'castle', 'Pontcharra', 70],
   ['GR 20', 'trail', 'Calenzana', 700],
 ]) {
-  await insertPlace(database, { name, category, commune, notability });
+  await insertPlace(database, { name, category, commune, notability, departmentCode });
 }
 
 const searchNames = (q) => getNames(server, { q });
@@ -46,6 +51,10 @@ describe('matching', () => {
     ['Sainte-Chapelle', ['ste', 'sainte', 'ste chapelle']],
     ['Saut du Doubs', ['Villers-le-Lac', 'villers le lac']],
     ['Conleau', ['plage vannes', 'beaches in vannes', 'vannes plages']],
+    ['GR 20', ['gr20', 'GR 20']],
+    ['Tour Eiffel', ['tour eiffel', 'eiffel tower']],
+    ['Cascades du Hérisson', ['cascade jura', 'waterfalls in the Jura', 'jura']],
+    ['Conleau', ['plage morbihan', 'plages de Bretagne', 'brittany beaches']],
   ])('puts %s first in the same list for %j', async (expectedName, queries) => {
     const [firstList, ...otherLists] = await Promise.all(queries.map(searchNames));
 
@@ -56,6 +65,11 @@ describe('matching', () => {
   it('treats only the last word as a prefix', async () => {
     expect(await searchNames('chambord cha')).toEqual(['Château de Chambord']);
     expect(await searchNames('cha chambord')).toEqual([]);
+  });
+
+  it('matches a department or region by its whole name only', async () => {
+    expect(await searchNames('alpes maritimes')).toEqual(['Plage de la Croisette']);
+    expect(await searchNames('maritimes')).toEqual([]);
   });
 
   it('does not shorten or expand an unfinished word', async () => {
@@ -80,7 +94,14 @@ describe('relevance', () => {
   it.each([
     ['annecy', ["Lac d'Annecy", "Château d'Annecy", "Palais de l'Isle"]],
     ['mont st michel', ['Le Mont-Saint-Michel', 'Abbaye du Mont-Saint-Michel']],
-    ['notre dame', ['Cathédrale Notre-Dame de Paris', 'Notre-Dame']],
+    [
+      'notre dame',
+      ['Cathédrale Notre-Dame de Paris', 'Cathédrale Notre-Dame de Laon', 'Notre-Dame'],
+    ],
+    [
+      'cathedrale notre dame de la',
+      ['Cathédrale Notre-Dame de Laon', 'Cathédrale Notre-Dame de Paris'],
+    ],
     ['cascade', ['Cascades du Hérisson', 'Saut du Doubs', 'La Cascade']],
     ['waterfall', ['Cascades du Hérisson', 'Saut du Doubs', 'La Cascade']],
   ])('orders the matches of %j', async (q, expected) => {
@@ -132,11 +153,42 @@ describe('typo correction', () => {
     expect(await getPage(server, query)).toEqual({ items: [], nextCursor: null });
   });
 
-  it('keeps the correction on later pages', async () => {
-    expect(await getAllItems(server, { q: 'anecy', limit: '1' })).toEqual(
-      await getAllItems(server, { q: 'annecy' }),
-    );
+  it.each(['relevance', 'popularity'])(
+    'keeps the correction on later pages by %s',
+    async (sort) => {
+      expect(await getAllItems(server, { q: 'anecy', sort, limit: '2' })).toEqual(
+        await getAllItems(server, { q: 'annecy', sort }),
+      );
+    },
+  );
+
+  it('suggests a popular name without applying it when the text has a match', async () => {
+    const page = await getPage(server, { q: 'avalon' });
+
+    expect(page).toMatchObject({ items: [{ name: "Tour d'Avalon" }], suggestedQuery: 'Avallon' });
+    expect(page).not.toHaveProperty('correctedQuery');
+    expect(await getPage(server, { q: 'plage vannes' })).not.toHaveProperty('suggestedQuery');
   });
+});
+
+it('searches a category around a town that has no such place', async () => {
+  await replaceTowns(database, [
+    { id: 1, name: 'Grenoble', lon: 5.72, lat: 45.19, population: 160_000 },
+  ]);
+  for (const [name, lat, notability] of [
+    ['Cuves de Sassenage', 45.21, 300],
+    ['Gouffre Berger', 45.22, 200],
+    ['Choranche', 44.9, 350],
+  ]) {
+    await insertPlace(database, { name, category: 'cave', lon: 5.65, lat, notability });
+  }
+  const query = { q: 'caves in Grenoble', limit: '1' };
+
+  const items = await getAllItems(server, query);
+
+  expect(items.map(({ name }) => name)).toEqual(['Cuves de Sassenage', 'Gouffre Berger']);
+  expect((await getPage(server, query)).aroundTown).toBe('Grenoble');
+  expect(await searchNames('grotte greno')).toEqual([]);
 });
 
 describe('indexing', () => {

@@ -5,10 +5,6 @@ import type { Database } from '../../infrastructure/database/database';
 import { prepareStatement } from '../../infrastructure/database/prepared-statements';
 import { selectRankedMatches } from '../../infrastructure/search/ranked-matches.repository';
 import {
-  flushPendingList,
-  updateSearchVectors,
-} from '../../infrastructure/search/search-vectors.repository';
-import {
   buildExactNameQuery,
   buildMatchQuery,
   buildNameStartQuery,
@@ -24,13 +20,6 @@ const NAME_START_FACTOR = 5;
 export type SortedTownRow = Town & { sortKey: number };
 export type TownKey = [sortKey: number, id: number];
 
-/** Makes every town searchable by its current name. Call it after inserting or renaming towns. */
-export async function indexTowns(database: Database): Promise<void> {
-  const rows = await database.selectFrom('towns').select(['id', 'name']).execute();
-  await updateSearchVectors(database, 'towns', rows);
-  await flushPendingList(database, 'towns_search_index');
-}
-
 export async function listMatchingTowns(
   database: Database,
   { words, after, rowCount }: { words: readonly string[]; after?: TownKey; rowCount: number },
@@ -40,6 +29,7 @@ export async function listMatchingTowns(
     table: 'towns',
     columns: sql`id, name, department, lat, lon`,
     filter: sql`TRUE`,
+    hasGenericPlan: true,
     isProminent: sql`population >= ${sql.lit(POPULOUS_TOWN_MIN_POPULATION)}`,
     matchQuery: sql.val(buildMatchQuery(words)),
     exactNameQuery,

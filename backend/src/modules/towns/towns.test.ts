@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { startFileBackend } from '../../../../test/backend-fixture';
 import { getAllItems, getNames } from '../../../../test/list-requests';
-import { indexTowns } from './towns.repository';
+import { replaceTowns } from '../../importers/gazetteer/gazetteer.repository';
 
 const { database, server } = await startFileBackend();
 
@@ -17,8 +17,7 @@ const towns = [
   ['La Rochelle', 77_000],
   ['Laval', 50_000],
 ].map(([name, population], id) => ({ id, name, population, department: null, lat: 46, lon: 2 }));
-await database.insertInto('towns').values(towns).execute();
-await indexTowns(database);
+await replaceTowns(database, towns);
 
 describe('GET /towns', () => {
   it.each([

@@ -14,6 +14,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     CREATE INDEX places_popularity_index ON places (popularity, id) WHERE status = 'published';
     CREATE INDEX places_category_index ON places (category, popularity, id)
       WHERE status = 'published';
+    CREATE INDEX places_department_index ON places (department_code) WHERE status = 'published';
     CREATE INDEX places_lat_lon_index ON places (lat, lon) WHERE status = 'published';
     CREATE INDEX places_location_index ON places USING gist (location) WHERE status = 'published';
     CREATE INDEX places_popular_location_index ON places USING gist (location)
