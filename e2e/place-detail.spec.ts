@@ -22,7 +22,10 @@ test('Place detail shows a place, shares its URL and opens a nearby place', asyn
   await expect(page.getByText('Link copied')).toBeVisible();
   expect(await page.evaluate('navigator.clipboard.readText()')).toBe(page.url());
 
-  await page.getByRole('button', { name: /^Lac d.Annecy.*away/ }).click();
+  await page
+    .getByTestId('place-card')
+    .getByText(/^Lac d.Annecy$/)
+    .click();
   await expect(title).toHaveText(/^Lac d.Annecy$/);
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(title).toHaveText(place.name);

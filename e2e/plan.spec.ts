@@ -54,7 +54,7 @@ test('a favourite survives a reload and opens offline', async ({ page, context }
   await page.getByRole('button', { name: 'Add to favourites: Plage de Conleau' }).click();
 
   await page.goto('/plan?segment=favorites');
-  const card = page.getByRole('button', { name: /^Plage de Conleau/ });
+  const card = page.getByTestId('place-card').getByText('Plage de Conleau');
   await expect(card).toBeVisible();
 
   await context.setOffline(true);

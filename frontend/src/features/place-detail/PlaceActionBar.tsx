@@ -20,44 +20,48 @@ export function PlaceActionBar({ place }: { place: PlaceSummary }): ReactElement
 
   return (
     <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
-      <Button
-        label={primaryAction.label}
-        icon={primaryAction.icon}
-        style={styles.primaryAction}
-        onPress={primaryAction.onPress}
-      />
-      {secondaryActions.length > 0 && (
-        <View style={styles.secondaryActions}>
-          {secondaryActions.map(({ id, label, icon, onPress }) => (
-            <PressableScale
-              key={id}
-              aria-label={label}
-              style={styles.secondaryAction}
-              onPress={() => onPress()}
-            >
-              <Icon name={icon} size={22} color="primary" />
-              <Text variant="micro" color="primary" align="center">
-                {label}
-              </Text>
-            </PressableScale>
-          ))}
-        </View>
-      )}
+      <View style={styles.actions}>
+        <Button
+          label={primaryAction.label}
+          icon={primaryAction.icon}
+          style={styles.primaryAction}
+          onPress={primaryAction.onPress}
+        />
+        {secondaryActions.length > 0 && (
+          <View style={styles.secondaryActions}>
+            {secondaryActions.map(({ id, label, icon, onPress }) => (
+              <PressableScale
+                key={id}
+                aria-label={label}
+                style={styles.secondaryAction}
+                onPress={() => onPress()}
+              >
+                <Icon name={icon} size={22} color="primary" />
+                <Text variant="micro" color="primary" align="center">
+                  {label}
+                </Text>
+              </PressableScale>
+            ))}
+          </View>
+        )}
+      </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
+    paddingTop: spacing.md,
+    backgroundColor: colors.surface,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.border,
+  },
+  actions: {
     ...contentColumn,
     flexDirection: 'row',
     flexWrap: 'wrap-reverse',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-    backgroundColor: colors.surface,
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderTopColor: colors.border,
   },
   primaryAction: { flexGrow: 3, flexShrink: 1 },
   secondaryActions: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', gap: spacing.xs },

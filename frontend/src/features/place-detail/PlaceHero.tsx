@@ -38,9 +38,7 @@ export function PlaceHero({ place, elevationM }: PlaceHeroProps): ReactElement {
     // A village has the name of its commune.
     [place.commune, place.department].find((areaName) => areaName && areaName !== place.name),
     elevationM !== null && t('elevation', { elevation: formatElevation(elevationM) }),
-    ...cardFacts.map((fact) =>
-      fact.icon === 'star' ? `★\u00A0${fact.text}` : fact.accessibilityLabel,
-    ),
+    ...cardFacts.map((fact) => fact.inlineText),
   ].filter(Boolean);
 
   return (

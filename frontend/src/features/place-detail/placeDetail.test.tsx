@@ -2,6 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, screen } from 'expo-router/testing-library';
 import { Platform, Share } from 'react-native';
 
+import { createFakeLocationProvider } from '../../../test/createFakeLocationProvider';
 import { createPlaceRoutes, TEST_PLACE } from '../../../test/createPlaceRoutes';
 import { pressButton } from '../../../test/pressButton';
 import { renderApp, TEST_API_URL } from '../../../test/renderApp';
@@ -48,6 +49,20 @@ it('shows the place, its source and its nearby places, and shares its web URL', 
   expect(shareSpy.mock.calls[0][0]).toMatchObject(
     Platform.OS === 'ios' ? { url } : { message: `Plage de Conleau\n${url}` },
   );
+});
+
+it('shows the elevation, the distance from the user and the rating', async () => {
+  const place = { ...TEST_PLACE, elevationM: 3, ratingAvg: 4.8, ratingCount: 31 };
+  const locationProvider = createFakeLocationProvider({
+    permission: 'granted',
+    coordinates: { lat: place.lat + 0.02, lon: place.lon },
+  });
+  await renderApp(SCREEN_URL, {
+    routes: createPlaceRoutes({ place }),
+    services: { locationProvider },
+  });
+
+  expect(await screen.findByText('Vannes · alt. 3 m · 2.2 km away · ★ 4.8 (31)')).toBeOnTheScreen();
 });
 
 it('marks a description in the other language, and expands a long one', async () => {
