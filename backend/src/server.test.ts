@@ -37,6 +37,13 @@ describe('errors', () => {
   });
 });
 
+it.each(['/health', '/unknown'])('sets the security headers on %s', async (url) => {
+  expect((await server.inject(url)).headers).toMatchObject({
+    'content-security-policy': expect.stringContaining("default-src 'self'"),
+    'x-content-type-options': 'nosniff',
+  });
+});
+
 it('logs the route of a request and never its query string', async () => {
   await server.inject('/catalogue?near=6.12345,45.54321');
   await server.inject('/unknown?near=6.12345,45.54321');

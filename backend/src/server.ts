@@ -1,11 +1,11 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import { fastify, type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
 
 import { handleError } from './http/error-handler';
 import { registerOpenApi } from './http/openapi';
 import { logRequest } from './http/request-log';
+import { setSecurityHeaders } from './http/security-headers';
 import { compileSerializer, compileValidator } from './http/validation';
 import { registerWebApp } from './http/web-app';
 import { OperatorError } from './infrastructure/operator-error';
@@ -27,14 +27,9 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
   server.setValidatorCompiler(compileValidator);
   server.setSerializerCompiler(compileSerializer);
   server.setErrorHandler(handleError);
+  server.addHook('onRequest', setSecurityHeaders);
   server.addHook('onResponse', logRequest);
 
-  await server.register(helmet, {
-    // A web build on another origin loads this server's images.
-    crossOriginResourcePolicy: { policy: 'cross-origin' },
-    // TLS ends at a proxy, if any; upgrading requests would break a plain HTTP origin.
-    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
-  });
   // Any origin is safe, since the API uses no cookies.
   await server.register(cors, {
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],

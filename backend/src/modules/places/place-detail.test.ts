@@ -19,7 +19,10 @@ describe('GET /places/:id', () => {
       credits: JSON.stringify(credits),
     });
 
-    expect((await server.inject(`/places/${id}`)).json()).toMatchObject({
+    const place = (await server.inject(`/places/${id}`)).json();
+
+    expect(place).not.toHaveProperty('coverPhotoId');
+    expect(place).toMatchObject({
       id,
       description: 'A mountain lake.',
       descriptionFr: null,

@@ -1,0 +1,18 @@
+import type { FastifyReply, FastifyRequest, HookHandlerDoneFunction } from 'fastify';
+import helmet from 'helmet';
+
+// @fastify/helmet would parse these options again for every request.
+const helmetMiddleware = helmet({
+  // A web build on another origin loads this server's images.
+  crossOriginResourcePolicy: { policy: 'cross-origin' },
+  // TLS ends at a proxy, if any; upgrading requests would break a plain HTTP origin.
+  contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+});
+
+export function setSecurityHeaders(
+  request: FastifyRequest,
+  reply: FastifyReply,
+  done: HookHandlerDoneFunction,
+): void {
+  helmetMiddleware(request.raw, reply.raw, (error) => done(error as Error | undefined));
+}
