@@ -1,10 +1,14 @@
+import type { TFunction } from 'i18next';
 import { create } from 'zustand';
 
+/** A function is called at render time, for a toast shown before the language is known. */
+export type ToastText = string | ((t: TFunction) => string);
+
 export interface ToastContent {
-  message: string;
+  message: ToastText;
   /** An error stays until it is dismissed; a neutral toast expires. */
   tone?: 'neutral' | 'error';
-  action?: { label: string; onPress: () => void };
+  action?: { label: ToastText; onPress: () => void };
 }
 
 /** One slot per tone, so that a confirmation never replaces an unread error. */

@@ -1,9 +1,10 @@
 import NetInfo from '@react-native-community/netinfo';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { VisitorCard } from '@/features/profile/VisitorCard';
 import { startConnectivityMonitor } from '@/services/connectivity';
 
+import { pressButton } from '../../test/pressButton';
 import { renderApp, TEST_API_URL } from '../../test/renderApp';
 
 jest.mock('@/features/profile/VisitorCard', () => ({ VisitorCard: jest.fn(() => null) }));
@@ -20,7 +21,7 @@ test('the error boundary reports a render error and recovers on retry', async ()
   expect(screen.getByRole('heading', { name: 'Something went wrong' })).toBeVisible();
   expect(services.crashReporter.reportError.mock.calls).toEqual([[error]]);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  await pressButton('Try again');
 
   expect(await screen.findByRole('heading', { name: 'Profile' })).toBeVisible();
 });
@@ -47,8 +48,7 @@ test('the offline banner follows the reachability of the backend', async () => {
 test('an unknown URL links to Explore', async () => {
   await renderApp('/no/such/page');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Explore places' }));
-  await act(() => jest.advanceTimersByTimeAsync(0));
+  await pressButton('Explore places');
 
   expect(screen).toHavePathname('/');
 });

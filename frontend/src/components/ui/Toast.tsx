@@ -1,8 +1,9 @@
+import type { TFunction } from 'i18next';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { dismissToast, type ToastContent } from '@/services/toasts';
+import { dismissToast, type ToastContent, type ToastText } from '@/services/toasts';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { MIN_TOUCH_TARGET, radii, spacing } from '@/theme/metrics';
 
@@ -15,10 +16,15 @@ import { useAnnouncement } from './useAnnouncement';
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 7000;
 
+function resolveText(text: ToastText, t: TFunction): string {
+  return typeof text === 'string' ? text : text(t);
+}
+
 export function Toast({ toast }: { toast: ToastContent }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { message, action } = toast;
+  const { action } = toast;
+  const message = resolveText(toast.message, t);
   const isError = toast.tone === 'error';
   useAnnouncement(message);
 
@@ -43,7 +49,7 @@ export function Toast({ toast }: { toast: ToastContent }): ReactElement {
           <Button
             variant="text"
             color={isError ? 'onDanger' : 'inverseAccent'}
-            label={action.label}
+            label={resolveText(action.label, t)}
             onPress={() => {
               dismissToast(toast);
               action.onPress();

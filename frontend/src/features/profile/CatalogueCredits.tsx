@@ -13,6 +13,11 @@ import { useCatalogueInfo } from '@/services/api/useCatalogueInfo';
 import { spacing } from '@/theme/metrics';
 import { typography } from '@/theme/typography';
 
+function AttributionRow({ attribution }: { attribution: string }): ReactElement {
+  const [publisher = attribution, ...details] = attribution.split(', ');
+  return <ListRow label={publisher} description={details.join(', ') || undefined} />;
+}
+
 export function CatalogueCredits(): ReactElement {
   const { t } = useTranslation(['profile', 'common']);
   const { data: catalogue, error, refetch } = useCatalogueInfo();
@@ -37,7 +42,7 @@ export function CatalogueCredits(): ReactElement {
       {catalogue.attributions.length > 0 && (
         <ListGroup title={t('credits.sources')}>
           {catalogue.attributions.map((attribution) => (
-            <ListRow key={attribution} label={attribution} />
+            <AttributionRow key={attribution} attribution={attribution} />
           ))}
         </ListGroup>
       )}

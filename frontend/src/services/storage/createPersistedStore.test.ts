@@ -1,8 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 
-import { common } from '@/i18n/areas/common';
-
 import { showToast } from '../toasts';
 import { createPersistedStore } from './createPersistedStore';
 
@@ -34,9 +32,8 @@ async function readEntry() {
 }
 
 function expectFailureToast(failure) {
-  expect(showToast).toHaveBeenLastCalledWith(
-    expect.objectContaining({ tone: 'error', message: common.en.storage[failure] }),
-  );
+  const [{ tone, message }] = showToast.mock.lastCall;
+  expect([tone, message((key) => key)]).toEqual(['error', `storage.${failure}`]);
 }
 
 test.each([

@@ -1,8 +1,6 @@
 import { Platform } from 'react-native';
 import { create } from 'zustand';
 
-import { i18n } from '@/i18n/i18n';
-
 import { showToast } from '../toasts';
 import { createStorageEntry } from './storageEntry';
 import type { StoredFormat } from './storedState';
@@ -69,8 +67,8 @@ export function createPersistedStore<State>({
     const isRetryable = failure === 'saveFailed' || failure === 'readFailed';
     showToast({
       tone: 'error',
-      message: i18n.t(`storage.${failure}`),
-      action: isRetryable ? { label: i18n.t('actions.retry'), onPress: scheduleSync } : undefined,
+      message: (t) => t(`storage.${failure}`),
+      action: isRetryable ? { label: (t) => t('actions.retry'), onPress: scheduleSync } : undefined,
     });
   }
 
