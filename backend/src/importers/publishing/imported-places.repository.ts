@@ -2,7 +2,6 @@ import { sql } from 'kysely';
 
 import { insertRows, updateRows, upsertRows } from '../../infrastructure/database/bulk-write';
 import type { Database } from '../../infrastructure/database/database';
-import { buildPlaceSearchVector } from '../../modules/places/search-index.repository';
 import type { CataloguePlace } from '../catalogue/catalogue-place';
 import type { HeldPlace, PlaceChanges, PlaceWrite } from './plan-place-changes';
 
@@ -22,7 +21,7 @@ export function listHeldPlaces(database: Database): Promise<HeldPlace[]> {
 
 type PlaceRow = Omit<CataloguePlace, 'sourceIds'> & { id: string; searchVector: string };
 
-function createPlaceRow({ placeId, place }: PlaceWrite): PlaceRow {
+function createPlaceRow({ placeId, place, searchVector }: PlaceWrite): PlaceRow {
   return {
     id: placeId,
     name: place.name,
@@ -41,7 +40,7 @@ function createPlaceRow({ placeId, place }: PlaceWrite): PlaceRow {
     wikipediaUrl: place.wikipediaUrl,
     credits: place.credits,
     notability: place.notability,
-    searchVector: buildPlaceSearchVector(place),
+    searchVector,
   };
 }
 

@@ -1,7 +1,8 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 
 import { v5 as createNameUuid } from 'uuid';
 
+import { buildPlaceSearchVector } from '../../modules/places/search-index.repository';
 import type { CataloguePlace } from '../catalogue/catalogue-place';
 
 const PLACE_ID_NAMESPACE = '7b0f3c52-8f4e-4d0a-b6a1-2c9d5e7f1a34';
@@ -18,6 +19,7 @@ export interface PlaceWrite {
   placeId: string;
   contentHash: string;
   place: CataloguePlace;
+  searchVector: string;
 }
 
 export interface PlaceChanges {
@@ -30,8 +32,10 @@ export interface PlaceChanges {
 }
 
 function createWrite(placeId: string, place: CataloguePlace): PlaceWrite {
-  const contentHash = createHash('sha1').update(JSON.stringify(place)).digest('base64url');
-  return { placeId, contentHash, place };
+  const searchVector = buildPlaceSearchVector(place);
+  // The vector is hashed too, so that a release with other search rules rewrites the place.
+  const contentHash = hash('sha1', JSON.stringify(place) + searchVector, 'base64url');
+  return { placeId, contentHash, place, searchVector };
 }
 
 /**
