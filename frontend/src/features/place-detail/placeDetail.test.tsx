@@ -79,7 +79,7 @@ it('marks a description in the other language, and expands a long one', async ()
 it('opens the gallery at the pressed photo, with its credit', async () => {
   const photos = [createPhoto(0, 'Anne'), createPhoto(1, 'Bruno')];
   const app = await renderApp(SCREEN_URL, { routes: createPlaceRoutes({ photos }) });
-  await screen.findByText('Anne · CC BY 4.0');
+  await screen.findByRole('button', { name: 'Photo 1 of 2, Anne · CC BY 4.0' });
 
   await pressButton(/^Photo 2 of 2/);
   expect(screen.getByRole('link', { name: 'Bruno · CC BY 4.0' })).toBeOnTheScreen();
