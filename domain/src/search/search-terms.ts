@@ -18,8 +18,8 @@ const IRREGULAR_PLURALS = new Map([
 /** Returns the indexed form of a word from `splitSearchWords`: unabbreviated and singular. */
 export function stemWord(word: string): string {
   const expanded = expandAbbreviation(word);
-  if (expanded.length < PLURAL_MIN_LENGTH) return expanded;
-  return IRREGULAR_PLURALS.get(expanded) ?? expanded.replace(/([^s])s$|(u)x$/, '$1$2');
+  if (expanded.length < PLURAL_MIN_LENGTH || !/[^s]s$|ux$/.test(expanded)) return expanded;
+  return IRREGULAR_PLURALS.get(expanded) ?? expanded.slice(0, -1);
 }
 
 /** Returns the stems of the `words` that are not stop words, in order. */

@@ -14,13 +14,22 @@ export function prepareStatement<Row>(query: RawBuilder<Row>): RawBuilder<Row> {
   return sql<Row>`${sql.raw(PREPARED_MARKER)} ${query}`;
 }
 
+const nameByStatement = new Map<string, string>();
+
+function getStatementName(statement: string): string {
+  const name =
+    nameByStatement.get(statement) ?? createHash('sha1').update(statement).digest('base64url');
+  nameByStatement.set(statement, name);
+  return name;
+}
+
 /** Names the statements that `prepareStatement` marked, since Kysely passes only their text. */
 export class PreparingClient extends pg.Client {
   // `never` is assignable to the return type of each overload.
   override query(statement: unknown, ...otherArguments: unknown[]): never {
     const config =
       typeof statement === 'string' && statement.startsWith(PREPARED_MARKER)
-        ? { name: createHash('sha1').update(statement).digest('base64url'), text: statement }
+        ? { name: getStatementName(statement), text: statement }
         : statement;
     return Reflect.apply(super.query, this, [config, ...otherArguments]) as never;
   }

@@ -47,6 +47,11 @@ function hasStablePlan(criteria: PlaceCriteria): boolean {
   return !criteria.words && !hasNonTextCriterion({ ...criteria, category: [] });
 }
 
+/** With a visible parameter as its limit, a prepared statement would be planned at each run. */
+function buildRowLimit(criteria: PlaceCriteria, rowCount: number): RawBuilder<number> {
+  return hasStablePlan(criteria) ? sql`(SELECT ${rowCount}::integer)` : sql.val(rowCount);
+}
+
 /**
  * The planner assumes that a text and a filter are independent. For "château" among beaches, it
  * would read a whole index in sort order to fill the page, so such a list is filtered, then sorted.
@@ -100,7 +105,7 @@ export function listPlacesByPopularity(
     SELECT ${SUMMARY_COLUMNS}, ${sortKey} AS sort_key FROM places
     WHERE ${buildPlaceCondition(criteria)}
       AND ${after ? sql`(popularity, id) < (${after[0]}::float8::integer, ${after[1]})` : sql`TRUE`}
-    ORDER BY sort_key DESC, id DESC LIMIT ${rowCount}`;
+    ORDER BY sort_key DESC, id DESC LIMIT ${buildRowLimit(criteria, rowCount)}`;
   return executeSelection(database, selection, hasStablePlan(criteria));
 }
 
@@ -122,7 +127,7 @@ export function listPlacesByDistance(
       SELECT ${SUMMARY_COLUMNS}, ${distanceM} AS sort_key FROM places
       WHERE ${buildPlaceCondition(criteria)}
         AND ${after ? sql`(${distanceM}, id) > (${after[0]}, ${after[1]})` : sql`TRUE`}
-      ORDER BY sort_key FETCH FIRST ${rowCount} ROWS WITH TIES
+      ORDER BY sort_key FETCH FIRST ${buildRowLimit(criteria, rowCount)} ROWS WITH TIES
     ) AS nearest
     ORDER BY sort_key, id LIMIT ${rowCount}`;
   return executeSelection(database, selection, hasStablePlan(criteria));

@@ -25,7 +25,12 @@ import {
   type PlaceRange,
   type SortedPlaceRow,
 } from './places.repository';
-import { findCorrection, findSuggestedName, findTownQuery } from './query-correction.service';
+import {
+  findCorrection,
+  findNamedPlace,
+  findSuggestedName,
+  findTownQuery,
+} from './query-correction.service';
 
 type Dependencies = Pick<ServerDependencies, 'database'>;
 
@@ -68,9 +73,9 @@ export async function searchPlaces(
   }
 
   const correction = await findCorrection(database, { words, ...criteria }, range.rowCount);
-  // "plage lyon" asks for beaches around Lyon, not for the little-known one of Lion-sur-Mer.
+  // "plage lyon" asks for beaches around Lyon, not for those of Lion-sur-Mer.
   const townQuery =
-    !correction?.rows.some(isPopularPlace) && (await findTownQuery(database, words));
+    !(correction && findNamedPlace(correction)) && (await findTownQuery(database, words));
   if (townQuery) {
     const { townName, rewrite } = townQuery;
     const rows = await listRows(rewrite);

@@ -23,6 +23,7 @@ import {
   findBestCorrection,
   listPlacesByRelevance,
 } from './place-search.repository';
+import type { SortedPlaceRow } from './places.repository';
 import { filterIndexedPrefixes, listSimilarWords } from './search-index.repository';
 
 /** A shorter unfinished word is within one edit of the start of too many words to guess from. */
@@ -66,6 +67,12 @@ export async function findCorrection(
   return undefined;
 }
 
+/** Returns the best match of a correction if the correction is its whole name. */
+export function findNamedPlace({ words, rows: [place] }: Correction): SortedPlaceRow | undefined {
+  const nameWords = splitSearchWords(place?.name ?? '');
+  return buildNameLexeme(nameWords) === buildNameLexeme(words) ? place : undefined;
+}
+
 /** Finds the whole name of a popular place that `words` may be a misspelling of. */
 export async function findSuggestedName(
   database: Database,
@@ -74,11 +81,8 @@ export async function findSuggestedName(
   if (!isCorrectableQuery(words)) return undefined;
   const candidates = listCorrectionGroups(words, await listSimilarWords(database, words)).flat();
   const correction = await findBestCorrection(database, criteria, { candidates, rowCount: 1 });
-  const place = correction?.rows.find(isPopularPlace);
-  if (!correction || !place) return undefined;
-  const isWholeName =
-    buildNameLexeme(splitSearchWords(place.name)) === buildNameLexeme(correction.words);
-  return isWholeName ? place.name : undefined;
+  const place = correction && findNamedPlace(correction);
+  return place && isPopularPlace(place) ? place.name : undefined;
 }
 
 /** Reads `words` as category words and the name of a town, or its first words: "cascade annecy". */
