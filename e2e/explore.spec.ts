@@ -127,7 +127,7 @@ test('with location denied, a town enables the distance sort', async ({ page }) 
   await expectAscendingDistances(page, 25);
 
   await page.reload();
-  await expect(page.getByRole('button', { name: 'Remove filter: Annecy' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Remove filter.*Annecy/ })).toBeVisible();
   await expectAscendingDistances(page, 25);
 });
 

@@ -45,7 +45,7 @@ export function AreaChips(): ReactElement {
       {town !== null && (
         <RemovableChip
           icon="location-city"
-          label={distance === null ? town.name : `${town.name} · ${distance}`}
+          label={distance === null ? town.name : `${distance} · ${town.name}`}
           onRemove={clearTown}
         />
       )}

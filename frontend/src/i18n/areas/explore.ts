@@ -44,8 +44,8 @@ export const explore = defineMessages({
       corrected: 'Résultats pour «\u00A0{{query}}\u00A0»',
     },
     loading: 'Chargement des lieux',
-    demoNotice_one: 'Données de démo\u00A0: un échantillon de {{count, number}} lieu',
-    demoNotice_other: 'Données de démo\u00A0: un échantillon de {{count, number}} lieux',
+    demoNotice_one: 'Données de démo\u00A0: {{count, number}} lieu',
+    demoNotice_other: 'Données de démo\u00A0: {{count, number}} lieux',
     noMatch: {
       title: 'Aucun lieu trouvé',
       message: 'Essayez une autre orthographe, une zone plus large ou moins de filtres.',
