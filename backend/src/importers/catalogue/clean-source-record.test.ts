@@ -19,6 +19,10 @@ describe('cleanSourceRecord', () => {
     ["Presque'île_de_Rhuys", "Presqu'île de Rhuys"],
     ['Tour Magne;Tour romaine', 'Tour Magne'],
     ['Halles du port, Quai de Monléon, 06500 Menton', 'Halles du port'],
+    ['Cascade <b>du</b><br>Ray&nbsp;Pic', 'Cascade du Ray Pic'],
+    ['Tour Magne<script>alert(1)</script>', 'Tour Magne'],
+    ['\u001b[1;31mTour Magne\u001b[0m', 'Tour Magne'],
+    ['Arts & Métiers <annexe>', 'Arts & Métiers <annexe>'],
   ])('cleans the name %j', (name, expected) => {
     expect(cleanRecord({ name })).toMatchObject({ name: expected });
   });

@@ -1,4 +1,5 @@
 import { unescape } from 'node:querystring';
+import { stripVTControlCharacters } from 'node:util';
 
 import {
   PLACE_DESCRIPTION_MAX_LENGTH,
@@ -8,7 +9,8 @@ import { compile } from 'html-to-text';
 
 import { capitalizeText } from './french-grammar';
 
-const HTML_MARKUP = /<\/?(?:p|br|div|span|em|strong|b|i|a|ul|li|h\d)\b[^<>]*>|&(?:[a-z]+|#\d+);/i;
+const HTML_MARKUP =
+  /<\/?(?:p|br|div|span|em|strong|b|i|u|a|ul|li|sup|font|img|script|h\d)\b[^<>]*>|&(?:[a-z]+|#\d+);/i;
 
 /** Characters. A longer description is prose even without a final full stop. */
 const LABEL_MAX_LENGTH = 120;
@@ -41,9 +43,12 @@ const NOUN_CORRECTIONS: [pattern: RegExp, replacement: string][] = [
 const DESCRIPTION_NOTE =
   / ?(?:\((?:prononc[^()]*|\/[^()]*|[ ,;]*)\)|\[(?:\d*|note \d+|réf\.[^\]]*)\])/g;
 
-/** Composes accents, unifies apostrophes and spaces, and removes control characters. */
-function normalizeCharacters(text: string): string {
-  return text
+/**
+ * Removes HTML markup, ANSI escape sequences and control characters, composes accents, and
+ * unifies apostrophes and spaces.
+ */
+function convertToPlainText(text: string): string {
+  return stripVTControlCharacters(HTML_MARKUP.test(text) ? convertHtmlToText(text) : text)
     .normalize('NFC')
     .replace(/[’´\u0092]/g, "'")
     .replace(/[^\S\n]+/g, ' ')
@@ -60,7 +65,8 @@ function truncateText(text: string, maxLength: number, boundary: RegExp): string
 
 /** Also restores the article that registers move to the end: "Mans (Le)" gives "Le Mans". */
 export function cleanName(rawName: string): string {
-  const name = normalizeCharacters(rawName.replace(/[\n_]/g, ' '))
+  const name = convertToPlainText(rawName)
+    .replace(/[\n_ ]+/g, ' ')
     .trim()
     .replace(NAME_NOTE, '')
     .replace(NAME_SUFFIX, '')
@@ -99,7 +105,7 @@ export function shortenName(name: string): string {
 /** Returns plain text within the length limit, cut after a sentence, or undefined for no text. */
 export function cleanDescription(rawText: string | undefined): string | undefined {
   if (!rawText) return undefined;
-  const text = normalizeCharacters(HTML_MARKUP.test(rawText) ? convertHtmlToText(rawText) : rawText)
+  const text = convertToPlainText(rawText)
     .replace(DESCRIPTION_NOTE, '')
     .replace(/ (?=[,)]|\.(?:\s|$))/g, '')
     .replace(/ ?\n\s*/g, '\n\n')
