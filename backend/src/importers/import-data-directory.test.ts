@@ -185,3 +185,31 @@ describe('photos', () => {
     expect((await listStoredPhotos()).join()).not.toContain(oldPhotoId);
   });
 });
+
+describe('the data credits', () => {
+  it("list each trail producer with the licence of its portal, or else the file's", async () => {
+    const features = [
+      { producteur: 'PNC', url: 'https://destination.cevennes-parcnational.fr/trek/1' },
+      { producteur: 'Syndicat du Tarn', url: 'https://example.org/1' },
+    ].map((properties) => ({
+      type: 'Feature',
+      geometry: {
+        type: 'LineString',
+        coordinates: [
+          [3.6, 44.3],
+          [3.6, 44.35],
+        ],
+      },
+      properties: { id_local: '1', nom_itineraire: 'Les crêtes', pratique: 'trail', ...properties },
+    }));
+    const collection = { type: 'FeatureCollection', features, attribution: 'Lozère, ODbL 1.0' };
+    await importFiles({ 'trails/trails.geojson': JSON.stringify(collection) });
+
+    expect((await getJson('/catalogue')).attributions).toEqual(
+      expect.arrayContaining([
+        'PNC, Parc national des Cévennes, Licence Ouverte',
+        'Syndicat du Tarn, Lozère, ODbL 1.0',
+      ]),
+    );
+  });
+});

@@ -62,6 +62,7 @@ export async function importDataDirectory(options: ImportOptions): Promise<Impor
     force,
     summary,
     readPaths: new Map(),
+    readSourceIds: new Set(),
     reportProgress: (message) => onProgress?.(message),
     skipRow: (problem) => {
       const counts = summary.skippedRowCounts;

@@ -40,6 +40,14 @@ describe('a later import', () => {
     expect((await getJson('/places?q=chauvet')).items).toHaveLength(1);
   });
 
+  it('keeps the place of a removed row, without counting that row', async () => {
+    const directory = await createDataDirectory(createPlaceFiles(CASTLE, LAKE));
+    await importDirectory(directory);
+
+    await writeFiles(directory, createPlaceFiles(CASTLE));
+    expect(await importDirectory(directory)).toMatchObject({ importedRowCount: 1, placeCount: 2 });
+  });
+
   it('merges another directory into the held places, keeping their ids', async () => {
     await importFiles(createPlaceFiles({ ...CASTLE, descriptionEn: 'A castle on a lake.' }, LAKE));
     const [castle, lake] = await listPlaces();

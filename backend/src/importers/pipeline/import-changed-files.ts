@@ -8,7 +8,7 @@ import { findFileHash, saveImportedFile } from './import.repository';
 
 export interface FileResult {
   rowCount: number;
-  /** Publisher and licence, for the app's data credits. */
+  /** Publisher and licence, one per line, for the app's data credits. */
   attribution?: string;
 }
 

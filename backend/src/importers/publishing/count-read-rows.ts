@@ -5,14 +5,14 @@ import { describeRecord } from '../sources/source-row';
 
 /** Counts each record read in this run as imported, merged or skipped. */
 export function countReadRows(
-  { readPaths, summary, skipRow }: ImportContext,
+  { readPaths, readSourceIds, summary, skipRow }: ImportContext,
   storedRecords: readonly StoredRecord[],
   { places, skipReasonsById }: Catalogue,
 ): void {
   const uncountedBestIds = new Set(places.map((place) => place.sourceIds[0]));
   for (const { filePath, position, record } of storedRecords) {
     const file = readPaths.get(filePath);
-    if (!file) continue;
+    if (!file || !readSourceIds.has(record.id)) continue;
     const reason = skipReasonsById.get(record.id);
     if (reason) skipRow({ file, position, reason, message: describeRecord(record) });
     else if (uncountedBestIds.delete(record.id)) summary.importedRowCount++;

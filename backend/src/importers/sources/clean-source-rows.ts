@@ -21,9 +21,8 @@ export function cleanSourceRows(
       continue;
     }
     const { position, record } = row;
-    const result = cleanSourceRecord(
-      Object.assign(record, { attribution: record.attribution ?? attribution }),
-    );
+    const credits = [record.producer, record.attribution ?? attribution].filter(Boolean);
+    const result = cleanSourceRecord(Object.assign(record, { attribution: credits.join(', ') }));
     if (typeof result === 'string') {
       onRejection(position, {
         reason: result,

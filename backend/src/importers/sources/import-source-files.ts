@@ -9,7 +9,7 @@ import { deleteSourceRecords, insertSourceRecords } from './source-records.repos
 import { isRowFault } from './source-row';
 
 async function importSourceFile(
-  { transaction, skipRow }: ImportContext,
+  { transaction, readSourceIds, skipRow }: ImportContext,
   file: DataFile,
   siblingPaths: readonly string[],
 ): Promise<FileResult> {
@@ -24,6 +24,7 @@ async function importSourceFile(
 
   const records = cleanRows.map((row) => row.record);
   await qualifyLocalIds(transaction, records, file);
+  for (const { id } of records) readSourceIds.add(id);
   await deleteSourceRecords(
     transaction,
     [...filteredIds, ...records.map(({ id }) => id)],
@@ -41,7 +42,7 @@ async function importSourceFile(
   const attributions = new Set(records.map(({ attribution }) => attribution).filter(Boolean));
   return {
     rowCount: parsedFile.rows.length,
-    attribution: [...attributions].join('; ') || undefined,
+    attribution: [...attributions].join('\n') || undefined,
   };
 }
 

@@ -159,7 +159,7 @@ describe('GeoJSON', () => {
     }));
     expect(await parseRecords('trails.json', formatFeatures(features))).toMatchObject([
       { id: 'rando:Parc/7', name: 'Les crêtes', category: 'trail', url: undefined },
-      { id: 'rando:Parc/8', attribution: 'Parc', url: 'https://example.org/8' },
+      { id: 'rando:Parc/8', producer: 'Parc', url: 'https://example.org/8' },
       { reason: 'not_on_foot' },
     ]);
   });

@@ -31,7 +31,11 @@ export interface RowRejection {
 }
 
 /** A record whose attribution may be left to its file. */
-export type ParsedRecord = Omit<SourceRecord, 'attribution'> & { attribution?: string };
+export type ParsedRecord = Omit<SourceRecord, 'attribution'> & {
+  attribution?: string;
+  /** The organisation that wrote the record, credited before the publisher. */
+  producer?: string;
+};
 
 export type RowResult = { record: ParsedRecord } | RowRejection;
 

@@ -8,6 +8,11 @@ import { convertLineGeometry, summarizeTrack } from './track';
 /** Matches the values of `pratique` that mean walking or running. */
 const ON_FOOT_ACTIVITY = /p[ée]destre|^trail$/i;
 
+/** The schema has no licence field. Publisher and licence, by the host name of a trail's `url`. */
+const PORTAL_ATTRIBUTIONS = new Map([
+  ['destination.cevennes-parcnational.fr', 'Parc national des Cévennes, Licence Ouverte'],
+]);
+
 const trailFeatureSchema = z.object({
   geometry: lineGeometrySchema,
   properties: z.object({
@@ -43,7 +48,8 @@ export function convertNationalTrail(feature: unknown): RowResult {
       record: {
         // An id is unique only within its producer's database.
         id: producer ? `rando:${producer}/${localId}` : localId,
-        attribution: producer,
+        producer,
+        attribution: url && PORTAL_ATTRIBUTIONS.get(new URL(url).hostname),
         url,
         name: properties.nom_itineraire,
         category: 'trail',

@@ -1,17 +1,15 @@
-import type { NotNull } from 'kysely';
+import { sql } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/database';
 
 export async function listAttributions(database: Database): Promise<string[]> {
   const rows = await database
     .selectFrom('importedFiles')
-    .select('attribution')
+    .select(sql<string>`unnest(string_to_array(attribution, chr(10)))`.as('line'))
     .distinct()
-    .where('attribution', 'is not', null)
-    .orderBy('attribution')
-    .$narrowType<{ attribution: NotNull }>()
+    .orderBy('line')
     .execute();
-  return rows.map((row) => row.attribution);
+  return rows.map((row) => row.line);
 }
 
 export async function countPublishedPlaces(database: Database): Promise<number> {

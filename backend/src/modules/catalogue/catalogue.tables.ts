@@ -9,6 +9,7 @@ export interface ImportedFilesTable {
   /** Absolute, so that files of one name in two directories are distinct. */
   path: string;
   sha256: string;
+  /** One line per publisher. */
   attribution: string | null;
   importedAt: Generated<Date>;
 }
