@@ -6,7 +6,7 @@ import { describe, expect, it } from 'vitest';
 import { startFileBackend, startTestBackend } from '../../test/backend-fixture';
 import { createDatabase } from './infrastructure/database/database';
 
-const { server, logLines, storageDirectory } = await startFileBackend();
+const { server, databaseUrl, logLines, storageDirectory } = await startFileBackend();
 
 describe('GET /health', () => {
   it('answers 200 when the database answers', async () => {
@@ -21,6 +21,13 @@ describe('GET /health', () => {
 
     expect(response.statusCode).toBe(503);
     expect(response.json().error.code).toBe('service_unavailable');
+  });
+
+  it('answers 503 when the database server refuses the session', async () => {
+    const url = Object.assign(new URL(databaseUrl), { pathname: '/vadrouille_missing' });
+    const backend = await startTestBackend({ database: createDatabase(url.href) });
+
+    expect((await backend.server.inject('/health')).statusCode).toBe(503);
   });
 });
 

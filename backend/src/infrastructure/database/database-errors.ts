@@ -21,7 +21,8 @@ export function hasSqlState(error: unknown, sqlState: string): boolean {
 /** Tells whether `error` means that a server could not be reached, so a retry may succeed. */
 export function isConnectionError(error: NodeJS.ErrnoException): boolean {
   if (error instanceof pg.DatabaseError) {
-    return UNAVAILABLE_SQL_STATE_PATTERN.test(error.code ?? '');
+    // A FATAL error refuses or ends the session, as when the database is closed for maintenance.
+    return error.severity === 'FATAL' || UNAVAILABLE_SQL_STATE_PATTERN.test(error.code ?? '');
   }
   return (
     ['connect', 'getaddrinfo'].includes(error.syscall ?? '') ||
