@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { request } from 'node:http';
 import { fileURLToPath } from 'node:url';
 
 import { expect, it, onTestFinished, vi } from 'vitest';
@@ -34,14 +35,25 @@ function startServerProcess(variables) {
   return { child, exitCode, getOutput: () => output };
 }
 
-it('migrates an empty database, serves it and exits with 0 on SIGTERM', async () => {
+it('migrates an empty database, serves it and drains its requests on repeated SIGTERM', async () => {
   const { variables } = await createEnvironment();
   const { child, exitCode, getOutput } = startServerProcess(variables);
 
   const url = await vi.waitUntil(() => /listening at (http[^"]+)/.exec(getOutput())?.[1], 50_000);
   const catalogue = await (await fetch(`${url}/catalogue`)).json();
+  const pendingRequest = request(`${url}/unknown`, {
+    method: 'POST',
+    agent: false,
+    headers: { 'content-type': 'application/json', expect: '100-continue' },
+  });
+  const response = once(pendingRequest, 'response');
+  await once(pendingRequest, 'continue');
   child.kill('SIGTERM');
+  await vi.waitUntil(() => getOutput().includes('Shutting down'), 10_000);
+  child.kill('SIGTERM');
+  pendingRequest.end('{}');
 
+  expect((await response)[0].statusCode).toBe(404);
   expect(catalogue).toMatchObject({ placeCount: 0, isDemo: false });
   expect(await exitCode).toBe(0);
 });

@@ -13,6 +13,8 @@ import { createServer, startListening } from './server';
 /** After SIGINT or SIGTERM, requests in flight get this long to finish. */
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 
+const SHUTDOWN_SIGNALS: closeWithGrace.Signals[] = ['SIGINT', 'SIGTERM'];
+
 const WEB_DIRECTORY = fileURLToPath(new URL('../../frontend/dist', import.meta.url));
 
 await runEntryPoint(async () => {
@@ -30,9 +32,14 @@ await runEntryPoint(async () => {
   });
   await startListening(server, config);
 
-  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ err, signal }) => {
+  const options = { delay: SHUTDOWN_TIMEOUT_MS, logger, skip: SHUTDOWN_SIGNALS };
+  const shutdown = closeWithGrace(options, async ({ err, signal }) => {
     logger[err ? 'error' : 'info']({ err, signal }, 'Shutting down');
     await server.close();
     await database.destroy();
   });
+  // npm forwards signals, so one sent to the process group arrives twice, and closeWithGrace
+  // would exit on the second without waiting for requests in flight.
+  await new Promise((resolve) => SHUTDOWN_SIGNALS.forEach((signal) => process.on(signal, resolve)));
+  shutdown.close();
 });
