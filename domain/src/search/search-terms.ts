@@ -22,6 +22,10 @@ export function stemWord(word: string): string {
   return IRREGULAR_PLURALS.get(expanded) ?? expanded.slice(0, -1);
 }
 
+export function isPluralWord(word: string): boolean {
+  return stemWord(word) !== expandAbbreviation(word);
+}
+
 /** Returns the stems of the `words` that are not stop words, in order. */
 export function stemWords(words: readonly string[]): string[] {
   return words.filter((word) => !STOP_WORDS.has(word)).map(stemWord);

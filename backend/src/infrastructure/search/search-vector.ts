@@ -2,7 +2,12 @@ import {
   expandAbbreviation,
   splitSearchWords,
 } from '@vadrouille/domain/search/normalize-search-text';
-import { extractSearchTerms, STOP_WORDS } from '@vadrouille/domain/search/search-terms';
+import {
+  isPluralWord,
+  stemWord,
+  stemWords,
+  STOP_WORDS,
+} from '@vadrouille/domain/search/search-terms';
 
 /** The `tsvector` weight that marks the lexemes of each field. */
 export const FIELD_WEIGHTS = { name: 'A', commune: 'B', category: 'C' } as const;
@@ -19,6 +24,11 @@ export function buildDepartmentLexeme(departmentCode: string): string {
   return `@${departmentCode}`;
 }
 
+/** Marks a word that is written as a plural, which tells "Lyons" from "Lyon". */
+export function buildPluralLexeme(word: string): string {
+  return `+${stemWord(word)}`;
+}
+
 /**
  * Returns the single lexeme that stands for a whole name, without its leading article. Equality on
  * it finds an exact name, and a prefix match finds the names that start with a text.
@@ -31,13 +41,16 @@ export function buildNameLexeme(words: readonly string[]): string {
 /** Returns a `tsvector` literal. Its lexemes need no escaping, since terms are alphanumeric. */
 export function buildSearchVector(document: SearchDocument): string {
   const { name, commune = '', category = '', departmentCode } = document;
-  const formatField = (text: string, position: number, field: SearchField): string[] =>
-    extractSearchTerms(text).map((term) => `${term}:${position}${FIELD_WEIGHTS[field]}`);
+  const nameWords = splitSearchWords(name);
+  const communeWords = splitSearchWords(commune);
+  const formatField = (words: string[], position: number, field: SearchField): string[] =>
+    stemWords(words).map((term) => `${term}:${position}${FIELD_WEIGHTS[field]}`);
   return [
-    buildNameLexeme(splitSearchWords(name)),
-    ...formatField(name, 1, 'name'),
-    ...formatField(commune, 2, 'commune'),
-    ...formatField(category, 3, 'category'),
+    buildNameLexeme(nameWords),
+    ...formatField(nameWords, 1, 'name'),
+    ...formatField(communeWords, 2, 'commune'),
+    ...formatField(splitSearchWords(category), 3, 'category'),
+    ...[...nameWords, ...communeWords].filter(isPluralWord).map(buildPluralLexeme),
     ...(departmentCode ? [buildDepartmentLexeme(departmentCode)] : []),
   ].join(' ');
 }

@@ -1,7 +1,12 @@
 import { listFrenchTerms } from '@vadrouille/domain/search/name-translations';
-import { stemWord, STOP_WORDS } from '@vadrouille/domain/search/search-terms';
+import { isPluralWord, stemWord, STOP_WORDS } from '@vadrouille/domain/search/search-terms';
 
-import { buildNameLexeme, FIELD_WEIGHTS, type SearchField } from './search-vector';
+import {
+  buildNameLexeme,
+  buildPluralLexeme,
+  FIELD_WEIGHTS,
+  type SearchField,
+} from './search-vector';
 
 /** A `tsquery` that matches no search vector. */
 export const NO_MATCH_QUERY = '_';
@@ -43,6 +48,11 @@ export function buildMatchQuery(
 /** Returns a `tsquery` literal for the matches of `query` and those of `alternative`, if any. */
 export function addAlternative(query: string, alternative: string | undefined): string {
   return alternative === undefined ? query : `${query} | ${alternative}`;
+}
+
+/** Returns a `tsquery` literal for the rows that write `word` in the same grammatical number. */
+export function buildSameNumberQuery(word: string): string {
+  return (isPluralWord(word) ? '' : '!') + buildPluralLexeme(word);
 }
 
 /** Returns a `tsquery` literal for the names that equal `words`. It implies `buildMatchQuery`. */

@@ -6,6 +6,7 @@ import {
   buildExactNameQuery,
   buildMatchQuery,
   buildNameStartQuery,
+  buildSameNumberQuery,
   NO_MATCH_QUERY,
 } from '../../infrastructure/search/text-query';
 import { buildAreaQuery } from './area-query';
@@ -60,17 +61,19 @@ function buildBonusQueries(
   const nameStart = buildNameStartQuery(words);
   const subject = buildMatchQuery(words, { fields: ['name', 'category'], prefixFields: ['name'] });
   const lastWord = words.at(-1) ?? '';
+  // A single word is usually a proper noun, in which a final "s" matters: Vannes is not Saint-Vanne.
+  const sameNumber = words.length === 1 ? ` & ${buildSameNumberQuery(lastWord)}` : '';
   return {
     exactName: terms.every(isCategoryTerm) ? NO_MATCH_QUERY : buildExactNameQuery(words),
     phrase:
       words.length > 1
         ? nameStart
-        : addAlternative(`${nameStart} | ${buildNameWordsQuery(words)}`, areaQuery),
+        : addAlternative(`${nameStart} | ${buildNameWordsQuery(words)}${sameNumber}`, areaQuery),
     // A match ignores a final stop word, but it may be a prefix: "cathédrale de la" starts "Laon".
     subject: STOP_WORDS.has(lastWord)
       ? `${subject} & (${nameStart} | ${buildMatchQuery([lastWord], { prefixFields: ['name'] })})`
       : addAlternative(subject, areaQuery),
-    wholeWords: addAlternative(wholeWords, areaQuery),
+    wholeWords: addAlternative(wholeWords + sameNumber, areaQuery),
   };
 }
 

@@ -31,6 +31,9 @@ for (const [name, category, commune, notability, departmentCode] of [
   ['Port Racine', 'monument', 'La Hague', 300, '50'],
   ['Fort Saint-Jean', 'castle', 'Marseille', 500],
   ['Marché des Lices', 'market', 'Rennes', 300],
+  ['Abbaye Saint-Vanne', 'monument', 'Verdun', 520],
+  ['Lyons-la-Forêt', 'village', 'Lyons-la-Forêt', 750],
+  ['Opéra de Lyon', 'monument', 'Lyon', 700],
   ['Tour Eiffel', 'monument', 'Paris', 950],
   ['Cathédrale Notre-Dame de Laon', 'monument', 'Laon', 720],
   ['Avallon', 'village', 'Avallon', 730],
@@ -102,6 +105,8 @@ describe('relevance', () => {
       'cathedrale notre dame de la',
       ['Cathédrale Notre-Dame de Laon', 'Cathédrale Notre-Dame de Paris'],
     ],
+    ['lyon', ['Opéra de Lyon', 'Lyons-la-Forêt']],
+    ['vannes', ['Remparts de Vannes', 'Abbaye Saint-Vanne', 'Conleau']],
     ['cascade', ['Cascades du Hérisson', 'Saut du Doubs', 'La Cascade']],
     ['waterfall', ['Cascades du Hérisson', 'Saut du Doubs', 'La Cascade']],
   ])('orders the matches of %j', async (q, expected) => {
