@@ -1,0 +1,40 @@
+import { FAVORABLE_LIMITS, isFavorableDay } from './favorable-weather';
+import type { DailyValues, SkyCondition, WeatherDay } from './weather';
+
+const WET_DAY_MIN_PRECIPITATION_MM = 0.5;
+const SNOW_MAX_MEAN_TEMPERATURE_C = 1;
+const CLEAR_MAX_CLOUD_COVER = 0.35;
+const PARTLY_CLOUDY_MAX_CLOUD_COVER = 0.7;
+
+export type AssessedDay = Omit<WeatherDay, 'date' | 'source' | 'uvIndex' | 'sunrise' | 'sunset'>;
+
+function roundToTenth(value: number): number {
+  // Adding 0 converts -0 to 0.
+  return Math.round(value * 10) / 10 + 0;
+}
+
+function classifySky(day: DailyValues): SkyCondition {
+  const precipitationMm = roundToTenth(day.precipitationMm);
+  if (precipitationMm >= WET_DAY_MIN_PRECIPITATION_MM) {
+    const meanTemperatureC = (day.minTemperatureC + day.maxTemperatureC) / 2;
+    if (meanTemperatureC <= SNOW_MAX_MEAN_TEMPERATURE_C) return 'snow';
+    return precipitationMm < FAVORABLE_LIMITS.precipitationMm ? 'light_rain' : 'rain';
+  }
+  if (day.cloudCover <= CLEAR_MAX_CLOUD_COVER) return 'clear';
+  return day.cloudCover <= PARTLY_CLOUDY_MAX_CLOUD_COVER ? 'partly_cloudy' : 'cloudy';
+}
+
+/** Applies the rules to the rounded values, so that `isFavorable` agrees with the reported figures. */
+export function assessDay(values: DailyValues): AssessedDay {
+  const maxTemperatureC = roundToTenth(values.maxTemperatureC);
+  const windKmh = Math.round(values.windKmh);
+  const precipitationMm = roundToTenth(values.precipitationMm);
+  return {
+    minTemperatureC: roundToTenth(values.minTemperatureC),
+    maxTemperatureC,
+    windKmh,
+    precipitationMm,
+    condition: classifySky(values),
+    isFavorable: isFavorableDay({ maxTemperatureC, windKmh, precipitationMm }),
+  };
+}
