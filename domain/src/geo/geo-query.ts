@@ -5,8 +5,8 @@ import type { BoundingBox, Coordinates } from './coordinates';
 const DECIMAL_PATTERN = String.raw`\s*[-+]?(?:\d+(?:\.\d*)?|\.\d+)(?:[eE][-+]?\d+)?\s*`;
 const NUMBER_LIST_MAX_LENGTH = 200;
 
-const lonSchema = z.number().min(-180).max(180);
-const latSchema = z.number().min(-90).max(90);
+export const lonSchema = z.number().min(-180).max(180);
+export const latSchema = z.number().min(-90).max(90);
 
 /** `format` names the comma-separated numbers, as in "lon,lat". */
 function createNumberListSchema(format: string): z.ZodType<unknown, string> {

@@ -1,7 +1,24 @@
 import { z } from 'zod';
 
+import {
+  clientIdSchema,
+  contributionSchema,
+  idSchema,
+  placeReferenceSchema,
+} from '../contributions/contribution';
+
 export const PHOTO_MAX_SIDE_PX = 2048;
 export const THUMBNAIL_MAX_SIDE_PX = 480;
+
+/** The size to which the app compresses a photo, and the server its stored copy. */
+export const PHOTO_MAX_BYTES = 1_500_000;
+
+/** The server also accepts a camera's original file, within these limits. */
+export const UPLOAD_MAX_BYTES = 15_000_000;
+export const UPLOAD_MAX_PIXEL_COUNT = 60_000_000;
+
+/** An upload that is attached to nothing is deleted after this many days. */
+export const UNATTACHED_PHOTO_LIFETIME_DAYS = 7;
 
 export const photoCreditSchema = z.object({
   author: z.string(),
@@ -10,14 +27,31 @@ export const photoCreditSchema = z.object({
 });
 export type PhotoCredit = z.infer<typeof photoCreditSchema>;
 
-export const photoSchema = z.object({
-  id: z.uuid(),
+const photoUrlSchema = z
+  .string()
+  .describe('Relative to the API origin. Lists sign the URL of a photo that is not public.');
+
+export const photoSchema = contributionSchema.extend({
   placeId: z.uuid(),
-  url: z.string().describe('Relative to the API origin.'),
-  thumbnailUrl: z.string().describe('Relative to the API origin.'),
+  url: photoUrlSchema,
+  thumbnailUrl: photoUrlSchema,
   width: z.int(),
   height: z.int(),
-  credit: photoCreditSchema.nullable(),
-  createdAt: z.iso.datetime(),
+  credit: photoCreditSchema.nullable().describe('Null for a photo by an explorer.'),
 });
 export type Photo = z.infer<typeof photoSchema>;
+
+export const uploadedPhotoSchema = photoSchema.extend({
+  placeId: z.uuid().nullable().describe('Null while the photo waits for a submission.'),
+});
+export type UploadedPhoto = z.infer<typeof uploadedPhotoSchema>;
+
+export const photoWithPlaceSchema = photoSchema.extend({ place: placeReferenceSchema });
+export type PhotoWithPlace = z.infer<typeof photoWithPlaceSchema>;
+
+/** The text fields of `POST /photos`. */
+export const photoFieldsSchema = z.object({ id: clientIdSchema, placeId: idSchema.optional() });
+export type PhotoFields = z.infer<typeof photoFieldsSchema>;
+
+/** The codes of `fields.file` in a 422 reply. */
+export type PhotoFileError = 'required' | 'unsupported_format' | 'too_many_pixels' | 'corrupt_image';

@@ -23,6 +23,14 @@ function createPhoto(index, author) {
     height: 600,
     credit: { author, license: 'CC BY 4.0', sourceUrl: 'https://example.org/photo' },
     createdAt: TEST_PLACE.createdAt,
+    userId: null,
+    author: null,
+    status: 'visible',
+    hiddenReason: null,
+    checkReasons: [],
+    helpful: 0,
+    flags: 0,
+    viewerVote: null,
   };
 }
 
