@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -8,6 +9,8 @@ import { createServer } from '@vadrouille/backend/server';
 import type { ServerDependencies } from '@vadrouille/backend/server-dependencies';
 
 import { FakeClock } from '../dev/server/fakes/fake-clock';
+import { FakeMailer } from '../dev/server/fakes/fake-mailer';
+import { runPendingJobs } from './run-pending-jobs';
 import { createTemporaryDatabase } from './temporary-database';
 
 /** A database, and optionally a storage directory, that a test backend starts as a copy of. */
@@ -33,6 +36,8 @@ export async function createTestDependencies(template?: BackendTemplate) {
     objectStorage: new DiskObjectStorage(storageDirectory),
     clock: new FakeClock(),
     logger: createLogger('info', { write: (line) => logLines.push(line) }),
+    mailer: new FakeMailer(),
+    authSecret: randomUUID(),
     trustedProxies: [],
     isDemoCatalogue: false,
   } satisfies ServerDependencies;
@@ -55,5 +60,11 @@ export async function createTestBackend(
     await server.close();
     await resources.close();
   };
-  return { ...dependencies, ...resources, server, close };
+  return {
+    ...dependencies,
+    ...resources,
+    server,
+    close,
+    runPendingJobs: () => runPendingJobs(dependencies),
+  };
 }

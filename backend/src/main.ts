@@ -6,6 +6,7 @@ import { systemClock } from './infrastructure/clock';
 import { parseConfig, serverConfigSchema } from './infrastructure/config';
 import { openProductionDatabase } from './infrastructure/database/open-production-database';
 import { createLogger } from './infrastructure/logger';
+import { SmtpMailer } from './infrastructure/mail/smtp-mailer';
 import { DiskObjectStorage } from './infrastructure/object-storage/disk-object-storage';
 import { runEntryPoint } from './infrastructure/operator-error';
 import { createServer, startListening } from './server';
@@ -26,6 +27,8 @@ await runEntryPoint(async () => {
     objectStorage: new DiskObjectStorage(config.STORAGE_DIR),
     clock: systemClock,
     logger,
+    mailer: new SmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    authSecret: config.AUTH_SECRET,
     trustedProxies: config.TRUST_PROXY,
     webDirectory: WEB_DIRECTORY,
     isDemoCatalogue: false,

@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 
 import type { Clock } from './infrastructure/clock';
 import type { Database } from './infrastructure/database/database';
+import type { Mailer } from './infrastructure/mail/mailer';
 import type { ObjectStorage } from './infrastructure/object-storage/object-storage';
 
 /** Everything that differs between production, development and tests. */
@@ -11,6 +12,9 @@ export interface ServerDependencies {
   objectStorage: ObjectStorage;
   clock: Clock;
   logger: Logger;
+  mailer: Mailer;
+  /** The HMAC key of sign-in codes and rate limit keys. */
+  authSecret: string;
   /** Addresses or CIDR ranges whose X-Forwarded-* headers are trusted. */
   trustedProxies: string[];
   /** Directory of the web build. Without it, the server answers API requests only. */

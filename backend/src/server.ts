@@ -2,6 +2,7 @@ import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import { fastify, type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
 
+import { registerAccessControl } from './http/access';
 import { handleError } from './http/error-handler';
 import { registerOpenApi } from './http/openapi';
 import { logRequest } from './http/request-log';
@@ -33,9 +34,11 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
   // Any origin is safe, since the API uses no cookies.
   await server.register(cors, {
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['Retry-After'],
     maxAge: PREFLIGHT_MAX_AGE_S,
   });
   await server.register(compress, { globalDecompression: false });
+  registerAccessControl(server, dependencies);
   await registerOpenApi(server);
 
   for (const routePlugin of ROUTE_PLUGINS) await server.register(routePlugin, dependencies);

@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
@@ -6,9 +7,11 @@ import { systemClock } from '@vadrouille/backend/infrastructure/clock';
 import { listenerConfigSchema, parseConfig } from '@vadrouille/backend/infrastructure/config';
 import { createDatabase } from '@vadrouille/backend/infrastructure/database/database';
 import { migrateDatabase } from '@vadrouille/backend/infrastructure/database/migrate';
+import { startJobWorker } from '@vadrouille/backend/infrastructure/jobs/job-worker';
 import { createLogger } from '@vadrouille/backend/infrastructure/logger';
 import { DiskObjectStorage } from '@vadrouille/backend/infrastructure/object-storage/disk-object-storage';
 import { runEntryPoint } from '@vadrouille/backend/infrastructure/operator-error';
+import { JOBS } from '@vadrouille/backend/modules/job-list';
 import { createServer, startListening } from '@vadrouille/backend/server';
 import type { ServerDependencies } from '@vadrouille/backend/server-dependencies';
 import closeWithGrace from 'close-with-grace';
@@ -22,6 +25,7 @@ import {
 } from './database-server';
 import { markDevelopmentDatabase } from './development-database';
 import { startExpo } from './expo-process';
+import { FakeMailer } from './fakes/fake-mailer';
 import { seedDatabase } from './seed';
 
 const devConfigSchema = listenerConfigSchema.extend({
@@ -50,6 +54,8 @@ async function createDependencies(config: DevConfig): Promise<ServerDependencies
     objectStorage: new DiskObjectStorage(storageDirectory),
     clock: systemClock,
     logger,
+    mailer: new FakeMailer(console.log),
+    authSecret: randomBytes(32).toString('hex'),
     trustedProxies: config.TRUST_PROXY,
     isDemoCatalogue: dataSetName === 'sample',
   };
@@ -66,6 +72,7 @@ await runEntryPoint(async () => {
 
   const server = await createServer(dependencies);
   await startListening(server, config);
+  const jobWorker = startJobWorker(dependencies, JOBS);
   console.log(`\nAPI: http://localhost:${config.PORT}/openapi.json`);
 
   const expo = flags['api-only']
@@ -77,7 +84,7 @@ await runEntryPoint(async () => {
   const shutdown = closeWithGrace({ logger: false }, async ({ err }) => {
     if (err) console.error(err);
     expo?.kill();
-    await Promise.all([expoExit, server.close()]);
+    await Promise.all([expoExit, server.close(), jobWorker.stop()]);
     await dependencies.database.destroy();
   });
   // In a terminal, Expo reads Ctrl-C as a key and this process gets no signal.

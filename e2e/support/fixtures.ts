@@ -1,6 +1,8 @@
 import path from 'node:path';
 
 import { test as baseTest, expect } from '@playwright/test';
+import { startJobWorker } from '@vadrouille/backend/infrastructure/jobs/job-worker';
+import { JOBS } from '@vadrouille/backend/modules/job-list';
 
 import { createTestBackend, type TestBackend } from '../../test/test-backend';
 
@@ -15,7 +17,9 @@ export const test = baseTest.extend<{ backend: TestBackend & { url: string } }>(
       isDemoCatalogue: true,
     });
     const url = await backend.server.listen({ host: '127.0.0.1', port: 0 });
+    const jobWorker = startJobWorker(backend, JOBS);
     await use({ ...backend, url });
+    await jobWorker.stop();
     await backend.close();
   },
 

@@ -43,8 +43,8 @@ export function handleError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const { statusCode, code, message, fields } = convertToHttpError(error);
+  const { statusCode, code, message, fields, headers } = convertToHttpError(error);
   if (statusCode >= 500) request.log.error({ err: error }, 'Request failed');
   const body: ErrorResponse = { error: { code, message, fields } };
-  void reply.status(statusCode).type('application/json').send(body);
+  void reply.status(statusCode).headers(headers).type('application/json').send(body);
 }

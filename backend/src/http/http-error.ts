@@ -1,6 +1,7 @@
 /** An expected failure of a request. The error handler sends it as the standard error body. */
 export class HttpError extends Error {
   override readonly name: string = 'HttpError';
+  readonly headers: Record<string, string> = {};
 
   constructor(
     readonly statusCode: number,
@@ -22,5 +23,34 @@ export class NotFoundError extends HttpError {
 export class InvalidInputError extends HttpError {
   constructor(message: string, fields?: Record<string, string>) {
     super(422, 'invalid_input', message, fields);
+  }
+}
+
+export class UnauthorizedError extends HttpError {
+  override readonly headers = { 'WWW-Authenticate': 'Bearer' };
+
+  constructor() {
+    super(401, 'unauthorized', 'The Authorization header must hold a valid bearer token');
+  }
+}
+
+export class ForbiddenError extends HttpError {
+  constructor(code: string, message: string) {
+    super(403, code, message);
+  }
+}
+
+export class ConflictError extends HttpError {
+  constructor(code: string, message: string) {
+    super(409, code, message);
+  }
+}
+
+export class RateLimitError extends HttpError {
+  override readonly headers: Record<string, string>;
+
+  constructor(retryAfterS: number) {
+    super(429, 'rate_limited', `Rate limit exceeded: retry after ${retryAfterS} s`);
+    this.headers = { 'Retry-After': String(retryAfterS) };
   }
 }

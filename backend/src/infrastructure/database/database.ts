@@ -16,6 +16,15 @@ typeParsers.setTypeParser(pg.types.builtins.INT8, Number);
 // A calendar date has no time zone, so it stays a YYYY-MM-DD string.
 typeParsers.setTypeParser(pg.types.builtins.DATE, String);
 
+const connectionStrings = new WeakMap<Database, string>();
+
+/** For a library that opens its own connections. `database` must not be a transaction. */
+export function getConnectionString(database: Database): string {
+  const connectionString = connectionStrings.get(database);
+  if (!connectionString) throw new Error('database must be a result of createDatabase');
+  return connectionString;
+}
+
 export function createDatabase(databaseUrl: string, logger?: Logger): Database {
   const pool = new pg.Pool({
     Client: PreparingClient,
@@ -33,8 +42,10 @@ export function createDatabase(databaseUrl: string, logger?: Logger): Database {
   pool.on('acquire', (client) => client.on('error', logConnectionError));
   pool.on('release', (_error, client) => client.off('error', logConnectionError));
 
-  return new Kysely<Tables>({
+  const database = new Kysely<Tables>({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
+  connectionStrings.set(database, databaseUrl);
+  return database;
 }

@@ -1,5 +1,6 @@
 import { type Migration, Migrator, sql } from 'kysely';
 
+import { migrateJobQueue } from '../jobs/job-queue';
 import { OperatorError } from '../operator-error';
 import type { Database } from './database';
 import { hasSqlState, SQL_STATE } from './database-errors';
@@ -48,4 +49,8 @@ export async function migrateDatabase(database: Database): Promise<void> {
   });
   const { error } = await migrator.migrateToLatest();
   if (error) throw error;
+  await database.transaction().execute(async (transaction) => {
+    await sql`SELECT pg_advisory_xact_lock(hashtext('migrate job queue'))`.execute(transaction);
+    await migrateJobQueue(database);
+  });
 }

@@ -7,6 +7,7 @@ export const registerCatalogueRoutes: RoutePlugin = async (server, dependencies)
   server.get(
     '/catalogue',
     {
+      config: { access: 'visitor' },
       schema: {
         summary: 'Get the size and the data credits of the catalogue',
         tags: ['places'],

@@ -7,6 +7,7 @@ export const registerHealthRoutes: RoutePlugin = async (server, { database }) =>
   server.get(
     '/health',
     {
+      config: { access: 'visitor' },
       schema: {
         summary: 'Check that the database answers',
         tags: ['operations'],

@@ -10,6 +10,7 @@ export const registerPlaceRoutes: RoutePlugin = async (server, dependencies) => 
   server.get(
     '/places',
     {
+      config: { access: 'visitor' },
       schema: {
         summary: 'Search the published places',
         tags: ['places'],
@@ -23,6 +24,7 @@ export const registerPlaceRoutes: RoutePlugin = async (server, dependencies) => 
   server.get(
     '/places/:id',
     {
+      config: { access: 'visitor' },
       schema: {
         summary: 'Get a place',
         description: 'The id of a place that was merged into another returns that other place.',
@@ -37,6 +39,7 @@ export const registerPlaceRoutes: RoutePlugin = async (server, dependencies) => 
   server.get(
     '/places/:id/nearby',
     {
+      config: { access: 'visitor' },
       schema: {
         summary: 'List places worth a visit near a place',
         tags: ['places'],

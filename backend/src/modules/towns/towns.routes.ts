@@ -9,6 +9,7 @@ export const registerTownRoutes: RoutePlugin = async (server, dependencies) => {
   server.get(
     '/towns',
     {
+      config: { access: 'visitor' },
       schema: {
         summary: 'Search towns by name',
         tags: ['towns'],

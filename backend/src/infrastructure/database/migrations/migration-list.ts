@@ -3,10 +3,12 @@ import type { Migration } from 'kysely';
 import * as catalogue from './0001-catalogue';
 import * as search from './0002-search';
 import * as osm from './0006-osm';
+import * as accounts from './0009-accounts';
 
 /** Migrations run in key order. A released migration is never edited: add a new one. */
 export const MIGRATIONS: Record<string, Migration> = {
   '0001-catalogue': catalogue,
   '0002-search': search,
   '0006-osm': osm,
+  '0009-accounts': accounts,
 };

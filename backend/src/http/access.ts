@@ -1,0 +1,73 @@
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+
+import { consumeRateLimit, type RateLimit } from '../infrastructure/rate-limits/rate-limit';
+import { isProfileComplete, type SessionUser } from '../modules/auth/session-user';
+import { authenticateToken } from '../modules/auth/sessions.service';
+import type { ServerDependencies } from '../server-dependencies';
+import { getClientNetwork } from './client-network';
+import { ForbiddenError, UnauthorizedError } from './http-error';
+
+/**
+ * Who may call a route. Each rule narrows the one before it.
+ * - `visitor`: anyone. An invalid token is ignored.
+ * - `account`: any valid session.
+ * - `explorer`: a user with a complete profile who is not suspended.
+ * - `moderator`: an explorer with the moderator role.
+ */
+export type AccessRule = 'visitor' | 'account' | 'explorer' | 'moderator';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    access?: AccessRule;
+    /** Counted per user, or per IP address for a visitor. */
+    rateLimit?: RateLimit;
+  }
+  interface FastifyRequest {
+    /** Null for a visitor, and on every route that declares no `access`. */
+    user: SessionUser | null;
+  }
+}
+
+const BEARER_PATTERN = /^Bearer +(\S+)$/i;
+
+export function getSignedInUser({ user }: FastifyRequest): SessionUser {
+  if (!user) throw new UnauthorizedError();
+  return user;
+}
+
+function assertAccess(request: FastifyRequest, access: AccessRule): void {
+  if (access === 'visitor') return;
+  const user = getSignedInUser(request);
+  if (access === 'account') return;
+  if (access === 'moderator' && user.role !== 'moderator') {
+    throw new ForbiddenError('forbidden', 'This route requires the moderator role');
+  }
+  if (user.suspensionReason !== null) {
+    throw new ForbiddenError('account_suspended', 'The account is suspended');
+  }
+  if (!isProfileComplete(user)) {
+    throw new ForbiddenError(
+      'profile_incomplete',
+      'Set displayName and acceptsTerms with PATCH /me first',
+    );
+  }
+}
+
+/** Enforces each route's `config.access` and `config.rateLimit` before its body is read. */
+export function registerAccessControl(
+  server: FastifyInstance,
+  dependencies: ServerDependencies,
+): void {
+  server.decorateRequest('user', null);
+  server.addHook('onRequest', async (request, reply) => {
+    const { access, rateLimit, method, url } = request.routeOptions.config;
+    if (!access) return;
+    const token = BEARER_PATTERN.exec(request.headers.authorization ?? '')?.[1];
+    if (token) request.user = await authenticateToken(dependencies, token);
+    if (access !== 'visitor') reply.header('Cache-Control', 'no-store');
+    assertAccess(request, access);
+    if (!rateLimit) return;
+    const key = `${method} ${url} ${request.user?.id ?? getClientNetwork(request)}`;
+    await consumeRateLimit(dependencies, { ...rateLimit, key });
+  });
+}

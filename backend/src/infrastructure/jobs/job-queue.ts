@@ -1,0 +1,47 @@
+import type { RunnerOptions } from 'graphile-worker';
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+import { type Database, getConnectionString } from '../database/database';
+
+type JobQueueCallback = (
+  library: typeof import('graphile-worker'),
+  options: RunnerOptions,
+) => Promise<void>;
+
+/** One connection listens for new jobs. Each of the others fetches and completes them. */
+const POOL_SIZE = 3;
+const CONCURRENT_JOB_COUNT = POOL_SIZE - 1;
+
+/** Calls `callback` with graphile-worker and its options, on a connection pool of its own. */
+export async function withJobQueue(
+  { database, logger }: { database: Database; logger?: Logger },
+  callback: JobQueueCallback,
+): Promise<void> {
+  const library = await import('graphile-worker');
+  const pgPool = new pg.Pool({ connectionString: getConnectionString(database), max: POOL_SIZE });
+  const logConnectionError = (error: Error): void =>
+    logger?.warn({ err: error }, 'Job queue connection lost');
+  pgPool.on('error', logConnectionError);
+  pgPool.on('connect', (client) => client.on('error', logConnectionError));
+
+  const libraryLogger = new library.Logger(() => (level, message, metadata) => {
+    // The task logs its own failure, since this message holds the unredacted error.
+    if (['error', 'warning'].includes(level) && !metadata?.failure) logger?.warn(message);
+  });
+  try {
+    await callback(library, {
+      pgPool,
+      logger: libraryLogger,
+      concurrency: CONCURRENT_JOB_COUNT,
+      noHandleSignals: true,
+    });
+  } finally {
+    await pgPool.end();
+  }
+}
+
+/** Creates or updates the `graphile_worker` schema. */
+export function migrateJobQueue(database: Database): Promise<void> {
+  return withJobQueue({ database }, ({ runMigrations }, options) => runMigrations(options));
+}

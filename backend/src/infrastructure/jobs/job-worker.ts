@@ -1,0 +1,65 @@
+import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import type { Task, TaskList } from 'graphile-worker';
+
+import type { ServerDependencies } from '../../server-dependencies';
+import type { Job } from './job';
+import { withJobQueue } from './job-queue';
+
+/** A runner exits during a long database outage, and a new one starts after this delay. */
+const RESTART_DELAY_MS = 5000;
+
+export interface JobWorker {
+  /** Resolves once the running jobs have finished. */
+  stop(): Promise<void>;
+}
+
+function createTask(dependencies: ServerDependencies, job: Job): Task {
+  return async (payload, { job: { attempts, max_attempts: maxAttempts } }) => {
+    const isLastAttempt = attempts >= maxAttempts;
+    try {
+      await job.run(dependencies, job.payloadSchema.parse(payload), { isLastAttempt });
+    } catch (error) {
+      dependencies.logger.error({ err: error, job: job.name, attempts, maxAttempts }, 'Job failed');
+      throw error;
+    }
+  };
+}
+
+export function createTaskList(dependencies: ServerDependencies, jobs: Job[]): TaskList {
+  return Object.fromEntries(jobs.map((job) => [job.name, createTask(dependencies, job)]));
+}
+
+/** Runs queued and scheduled `jobs` until stopped. Any number of processes may do so at once. */
+export function startJobWorker(dependencies: ServerDependencies, jobs: Job[]): JobWorker {
+  const taskList = createTaskList(dependencies, jobs);
+  const cronItems = jobs.flatMap(({ name, cron, maxAttempts }) =>
+    cron ? [{ task: name, match: cron, options: { backfillPeriod: 0, maxAttempts } }] : [],
+  );
+  const abortController = new AbortController();
+  const stopRequest = once(abortController.signal, 'abort');
+
+  async function runUntilStopped(): Promise<void> {
+    while (!abortController.signal.aborted) {
+      await withJobQueue(dependencies, async ({ run, parseCronItems }, options) => {
+        const runner = await run({
+          ...options,
+          taskList,
+          parsedCronItems: parseCronItems(cronItems),
+        });
+        await Promise.race([runner.promise, stopRequest]);
+        if (abortController.signal.aborted) await runner.stop();
+      }).catch((error: unknown) => dependencies.logger.error({ err: error }, 'Job worker failed'));
+      await Promise.allSettled([sleep(RESTART_DELAY_MS, null, { signal: abortController.signal })]);
+    }
+  }
+
+  const completion = runUntilStopped();
+  return {
+    stop: () => {
+      abortController.abort();
+      return completion;
+    },
+  };
+}

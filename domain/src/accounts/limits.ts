@@ -1,0 +1,17 @@
+/** The longest address that SMTP carries (RFC 5321). */
+export const EMAIL_MAX_LENGTH = 254;
+export const DISPLAY_NAME_MIN_LENGTH = 2;
+export const DISPLAY_NAME_MAX_LENGTH = 40;
+
+export const SIGN_IN_CODE_LENGTH = 6;
+export const SIGN_IN_CODE_LIFETIME_MIN = 10;
+export const SIGN_IN_CODE_MAX_ATTEMPTS = 5;
+export const SESSION_IDLE_TIMEOUT_DAYS = 90;
+
+/** Per email address and hour. */
+export const CODE_REQUESTS_PER_EMAIL = 5;
+export const FAILED_ATTEMPTS_PER_EMAIL = 10;
+
+/** Per IP address and hour. Mobile carriers put many users behind one address. */
+export const CODE_REQUESTS_PER_IP = 100;
+export const FAILED_ATTEMPTS_PER_IP = 200;

@@ -1,0 +1,18 @@
+import { withJobQueue } from '@vadrouille/backend/infrastructure/jobs/job-queue';
+import { createTaskList } from '@vadrouille/backend/infrastructure/jobs/job-worker';
+import { JOBS } from '@vadrouille/backend/modules/job-list';
+import type { ServerDependencies } from '@vadrouille/backend/server-dependencies';
+import { sql } from 'kysely';
+
+/** Makes one attempt at each queued job, in order, without waiting for a failed job's backoff. */
+export async function runPendingJobs(dependencies: ServerDependencies, jobs = JOBS) {
+  await sql`
+    SELECT FROM graphile_worker.reschedule_jobs(
+      ARRAY(SELECT id FROM graphile_worker.jobs WHERE attempts > 0), run_at => now()
+    )
+  `.execute(dependencies.database);
+  const taskList = createTaskList(dependencies, jobs);
+  await withJobQueue(dependencies, ({ runOnce }, options) =>
+    runOnce({ ...options, taskList, concurrency: 1 }),
+  );
+}
