@@ -65,6 +65,7 @@ export async function startImportFixture() {
       'sourceRecords',
       'gazetteerEntries',
       'boundaries',
+      'elevationModels',
     ] as const) {
       await database.deleteFrom(table).execute();
     }

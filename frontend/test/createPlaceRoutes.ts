@@ -17,6 +17,7 @@ export const TEST_PLACE: Place = {
   descriptionFr: 'Une petite plage sur le golfe.',
   descriptionEn: 'A small beach on the gulf.',
   elevationM: null,
+  isElevationEstimated: false,
   labels: [],
   marketWeekdays: [],
   wikipediaUrl: null,

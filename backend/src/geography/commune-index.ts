@@ -17,7 +17,7 @@ export interface CommuneIndex {
 const COMMUNE_MAX_DISTANCE_M = 45_000;
 
 /** Number of nearest localities that vote for the commune of a position. */
-const LOCALITY_COUNT = 6;
+export const LOCALITY_COUNT = 6;
 
 /** The same, when all the nearest ones are in another department. */
 const BORDER_LOCALITY_COUNT = 60;

@@ -1,4 +1,5 @@
 import { importBoundaries } from './boundaries/import-boundaries';
+import { importElevation } from './elevation/import-elevation';
 import { importGazetteer } from './gazetteer/import-gazetteer';
 import { attachPhotos, importPhotos } from './photos/import-photos';
 import type { ImportStep } from './pipeline/import-context';
@@ -13,6 +14,10 @@ export const IMPORT_STEPS: readonly ImportStep[] = [
     run: importBoundaries,
   },
   { filePattern: /^gazetteer\/.+\.(zip|txt|txt\.gz)$/i, run: importGazetteer },
+  {
+    filePattern: /^elevation(\/.+\.(tiff?|hgt|hgt\.zip)|(\/.+)?\/attribution\.txt)$/i,
+    run: importElevation,
+  },
   { filePattern: /^photos\/(credits\.json|.+\.(jpe?g|png|webp))$/i, run: importPhotos },
   { run: publishCatalogue },
   { run: attachPhotos },

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { weatherSummarySchema } from '../weather/weather';
 import { placeCategorySchema } from './category';
 
 export const placeStatusSchema = z.enum(['pending', 'published', 'rejected']);
@@ -19,6 +20,8 @@ export const placeSummarySchema = z.object({
   popularity: z.int(),
   distanceKm: z.number().optional().describe('Present when the request has `near`.'),
   thumbnailUrl: z.string().nullable().describe('Relative to the API origin.'),
+  // Present in search results and nearby lists.
+  ...weatherSummarySchema.partial().shape,
 });
 export type PlaceSummary = z.infer<typeof placeSummarySchema>;
 
@@ -29,18 +32,21 @@ export const placeCreditSchema = z.object({
 });
 export type PlaceCredit = z.infer<typeof placeCreditSchema>;
 
-export const placeSchema = placeSummarySchema.omit({ distanceKm: true }).extend({
-  region: z.string().nullable(),
-  description: z.string().nullable().describe('`descriptionFr`, or else `descriptionEn`.'),
-  descriptionFr: z.string().nullable(),
-  descriptionEn: z.string().nullable(),
-  elevationM: z.int().nullable(),
-  labels: z.array(z.string()).describe('Codes of official distinctions.'),
-  marketWeekdays: z.array(z.int()).describe('ISO weekdays of a market: 1 is Monday.'),
-  wikipediaUrl: z.string().nullable(),
-  status: placeStatusSchema,
-  source: z.enum(['catalogue', 'community']),
-  credits: z.array(placeCreditSchema),
-  createdAt: z.iso.datetime(),
-});
+export const placeSchema = placeSummarySchema
+  .omit({ distanceKm: true, weatherScore: true, weatherToday: true })
+  .extend({
+    region: z.string().nullable(),
+    description: z.string().nullable().describe('`descriptionFr`, or else `descriptionEn`.'),
+    descriptionFr: z.string().nullable(),
+    descriptionEn: z.string().nullable(),
+    elevationM: z.int().nullable(),
+    isElevationEstimated: z.boolean(),
+    labels: z.array(z.string()).describe('Codes of official distinctions.'),
+    marketWeekdays: z.array(z.int()).describe('ISO weekdays of a market: 1 is Monday.'),
+    wikipediaUrl: z.string().nullable(),
+    status: placeStatusSchema,
+    source: z.enum(['catalogue', 'community']),
+    credits: z.array(placeCreditSchema),
+    createdAt: z.iso.datetime(),
+  });
 export type Place = z.infer<typeof placeSchema>;

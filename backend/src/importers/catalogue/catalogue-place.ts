@@ -18,7 +18,9 @@ export interface CataloguePlace extends Coordinates {
   region: string | null;
   descriptionFr: string | null;
   descriptionEn: string | null;
+  /** The plausible figure of the sources, until `assignElevations` replaces it. */
   elevationM: number | null;
+  isElevationEstimated: boolean;
   labels: PlaceLabel[];
   marketWeekdays: number[];
   wikipediaUrl: string | null;

@@ -35,6 +35,7 @@ function createPlaceRow({ placeId, place, searchVector }: PlaceWrite): PlaceRow 
     descriptionFr: place.descriptionFr,
     descriptionEn: place.descriptionEn,
     elevationM: place.elevationM,
+    isElevationEstimated: place.isElevationEstimated,
     labels: place.labels,
     marketWeekdays: place.marketWeekdays,
     wikipediaUrl: place.wikipediaUrl,

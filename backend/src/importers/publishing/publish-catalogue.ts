@@ -3,6 +3,7 @@ import { indexPlaceWords } from '../../modules/places/search-index.repository';
 import { listBoundaries } from '../boundaries/boundaries.repository';
 import { buildCatalogue } from '../catalogue/build-catalogue';
 import type { CataloguePlace } from '../catalogue/catalogue-place';
+import { assignElevations, updateCommunityElevations } from '../elevation/assign-elevations';
 import { listGazetteerEntries } from '../gazetteer/gazetteer.repository';
 import { listImportedPhotos } from '../photos/imported-photos.repository';
 import type { ImportContext } from '../pipeline/import-context';
@@ -28,6 +29,8 @@ async function mergeHeldRecords(context: ImportContext): Promise<CataloguePlace[
     new Set(photos.map((photo) => photo.sourceId)),
   );
   countReadRows(context, storedRecords, catalogue);
+  await assignElevations(transaction, catalogue.places, geography);
+  await updateCommunityElevations(transaction, geography);
   return catalogue.places;
 }
 

@@ -1,14 +1,18 @@
 import type { AuthTables } from '../../modules/auth/auth.tables';
 import type { CatalogueTables } from '../../modules/catalogue/catalogue.tables';
+import type { ElevationTables } from '../../modules/elevation/elevation.tables';
 import type { PhotoTables } from '../../modules/photos/photos.tables';
 import type { PlaceTables } from '../../modules/places/places.tables';
 import type { TownTables } from '../../modules/towns/towns.tables';
+import type { WeatherTables } from '../../modules/weather/weather.tables';
 import type { UserTables } from '../../modules/users/users.tables';
 
 /** Every table, by name. Queries use camelCase, which Kysely maps to the snake_case of the SQL. */
 export type Tables = AuthTables &
   UserTables &
   CatalogueTables &
+  ElevationTables &
   PhotoTables &
   PlaceTables &
+  WeatherTables &
   TownTables;

@@ -3,6 +3,7 @@ import { type Expression, type RawBuilder, type Selectable, sql, type SqlBool } 
 
 import type { Database } from '../../infrastructure/database/database';
 import { prepareStatement } from '../../infrastructure/database/prepared-statements';
+import { selectWithWeather, type WeatherCodesColumn } from '../weather/weather-search.repository';
 import { buildDistanceM, buildPlaceCondition } from './place-conditions.repository';
 import { POPULAR_PLACE_MIN_POPULARITY } from './place-relevance';
 import type { PlacesTable } from './places.tables';
@@ -34,7 +35,8 @@ export type PlaceSummaryRow = Pick<
   | 'ratingCount'
   | 'popularity'
   | 'coverPhotoId'
->;
+> &
+  WeatherCodesColumn;
 
 export type SortedPlaceRow = PlaceSummaryRow & { sortKey: number };
 
@@ -43,6 +45,8 @@ export interface PlaceRange {
   /** The last row of the previous page. */
   after?: readonly [sortKey: number, id: string];
   rowCount: number;
+  /** The date of the rows' weather. Without it, the rows have none. */
+  today?: string;
 }
 
 /** The columns of `PlaceSummaryRow`. */
@@ -60,7 +64,7 @@ export async function findPublishedPlace(
 ): Promise<PlaceRow | undefined> {
   const selection = sql<PlaceRow>`
     SELECT ${SUMMARY_COLUMNS}, region, description_fr, description_en, elevation_m, labels,
-      market_weekdays, wikipedia_url, status, source, credits, created_at
+      is_elevation_estimated, market_weekdays, wikipedia_url, status, source, credits, created_at
     FROM places
     WHERE status = 'published'
       AND id = coalesce((SELECT place_id FROM place_redirects WHERE old_place_id = ${id}), ${id})`;
@@ -71,7 +75,7 @@ export async function findPublishedPlace(
 export async function listPlacesAround(
   database: Database,
   origin: Coordinates & { id: string },
-  { after, rowCount }: PlaceRange,
+  { after, rowCount, today }: PlaceRange & { today: string },
 ): Promise<SortedPlaceRow[]> {
   const selectNearest = (condition: Expression<SqlBool>): RawBuilder<unknown> => sql`(
     SELECT ${SUMMARY_COLUMNS}, ${buildDistanceM(origin)} AS distance_m FROM places
@@ -87,5 +91,5 @@ export async function listPlacesAround(
     ) AS scored
     WHERE ${after ? sql`(sort_key, id) < (${after[0]}, ${after[1]})` : sql`TRUE`}
     ORDER BY sort_key DESC, id DESC LIMIT ${rowCount}`;
-  return (await prepareStatement(selection).execute(database)).rows;
+  return (await prepareStatement(selectWithWeather(selection, today)).execute(database)).rows;
 }

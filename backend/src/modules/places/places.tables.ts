@@ -15,6 +15,7 @@ export interface PlacesTable {
   descriptionFr: string | null;
   descriptionEn: string | null;
   elevationM: number | null;
+  isElevationEstimated: Generated<boolean>;
   labels: Generated<string[]>;
   marketWeekdays: Generated<number[]>;
   wikipediaUrl: string | null;

@@ -144,6 +144,7 @@ export function combineCluster(
     descriptionFr: selectDescription(records.map(({ descriptionFr }) => descriptionFr)),
     descriptionEn: selectDescription(records.map(({ descriptionEn }) => descriptionEn)),
     elevationM: selectElevationM(cluster, { lat, lon, category }, geography),
+    isElevationEstimated: false,
     labels: listLabels(records),
     marketWeekdays: [
       ...new Set(records.flatMap(({ marketWeekdays }) => marketWeekdays ?? [])),

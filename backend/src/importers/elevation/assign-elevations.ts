@@ -1,0 +1,26 @@
+import type { Geography } from '../../geography/create-geography';
+import { updateRows } from '../../infrastructure/database/bulk-write';
+import type { Database } from '../../infrastructure/database/database';
+import { type PlaceSite, resolvePlaceElevations } from '../../modules/elevation/elevation.service';
+import { listCommunitySites } from './elevation-import.repository';
+
+/** Replaces the sources' figure in each of `places` by the best elevation held. */
+export async function assignElevations(
+  database: Database,
+  places: readonly (PlaceSite & { elevationM: number | null })[],
+  { communes }: Geography,
+): Promise<void> {
+  const elevations = await resolvePlaceElevations(database, places, communes.findLocalities);
+  places.forEach((place, index) => Object.assign(place, elevations[index]));
+}
+
+/** Applies newly imported models and towns to the places that users submitted. */
+export async function updateCommunityElevations(
+  database: Database,
+  { communes }: Geography,
+): Promise<void> {
+  const sites = (await listCommunitySites(database)).map((site) => ({ ...site, elevationM: null }));
+  const elevations = await resolvePlaceElevations(database, sites, communes.findLocalities);
+  const rows = sites.map(({ id }, index) => ({ id, ...elevations[index] }));
+  await updateRows(database, 'places', 'id', rows);
+}

@@ -1,0 +1,34 @@
+import type { Database } from '../../infrastructure/database/database';
+import type { ElevationModel } from '../../modules/elevation/elevation.repository';
+import type { PlaceSite } from '../../modules/elevation/elevation.service';
+import type { ElevationBlocksTable } from '../../modules/elevation/elevation.tables';
+
+/** Replaces the model of `filePath`, if any, by one that has no blocks yet. */
+export async function replaceElevationModel(
+  database: Database,
+  filePath: string,
+  model: Omit<ElevationModel, 'id'>,
+): Promise<ElevationModel> {
+  await database.deleteFrom('elevationModels').where('filePath', '=', filePath).execute();
+  const { id } = await database
+    .insertInto('elevationModels')
+    .values({ ...model, filePath, levels: JSON.stringify(model.levels) })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return { ...model, id };
+}
+
+export async function insertBlocks(
+  database: Database,
+  blocks: readonly ElevationBlocksTable[],
+): Promise<void> {
+  await database.insertInto('elevationBlocks').values(blocks).execute();
+}
+
+export function listCommunitySites(database: Database): Promise<(PlaceSite & { id: string })[]> {
+  return database
+    .selectFrom('places')
+    .select(['id', 'lat', 'lon', 'category'])
+    .where('source', '=', 'community')
+    .execute();
+}

@@ -1,0 +1,74 @@
+import { computeDistanceM, type Coordinates } from '@vadrouille/domain/geo/coordinates';
+import type { PlaceCategory } from '@vadrouille/domain/places/category';
+
+import { LOCALITY_COUNT } from '../../geography/commune-index';
+import type { GazetteerEntry } from '../../geography/geography-input';
+import type { Neighbor } from '../../geography/point-index';
+import type { Database } from '../../infrastructure/database/database';
+import {
+  createElevationSampler,
+  type ElevationSampler,
+  FINE_RESOLUTION_M,
+} from './elevation-sampler';
+import { listNearestLocalities } from './elevation.repository';
+import { type PlaceElevation, selectPlaceElevation } from './select-place-elevation';
+
+/** A beach is on the sea when a model is at most `SEA_LEVEL_M` at one of these offsets (degrees). */
+const SEA_PROBE_OFFSETS = [-0.04, 0, 0.04];
+const SEA_LEVEL_M = 2;
+
+export interface PlaceSite extends Coordinates {
+  category: PlaceCategory;
+}
+
+type LocalityFinder = (site: Coordinates) => Neighbor<GazetteerEntry>[];
+
+async function findSeaBeaches(
+  sampler: ElevationSampler,
+  sites: readonly PlaceSite[],
+): Promise<Set<PlaceSite>> {
+  const probes = sites
+    .filter((site) => site.category === 'beach')
+    .flatMap((site) => SEA_PROBE_OFFSETS.map((offset) => ({ site, lat: site.lat + offset })))
+    .flatMap((row) => SEA_PROBE_OFFSETS.map((offset) => ({ ...row, lon: row.site.lon + offset })));
+  const elevationsM = await sampler.samplePoints(probes);
+  const seaProbes = probes.filter((_probe, index) => (elevationsM[index] ?? NaN) <= SEA_LEVEL_M);
+  return new Set(seaProbes.map((probe) => probe.site));
+}
+
+/** Returns one elevation per site. A site's `elevationM` is the plausible figure of its sources. */
+export async function resolvePlaceElevations(
+  database: Database,
+  sites: readonly (PlaceSite & { elevationM: number | null })[],
+  findLocalities: LocalityFinder,
+): Promise<PlaceElevation[]> {
+  const sampler = createElevationSampler(database);
+  const fineElevationsM = await sampler.samplePoints(sites, { maxResolutionM: FINE_RESOLUTION_M });
+  const coarseElevationsM = await sampler.samplePoints(sites);
+  const seaBeaches = await findSeaBeaches(sampler, sites);
+  return sites.map((site, index) =>
+    selectPlaceElevation({
+      category: site.category,
+      fineModelM: fineElevationsM[index] ?? null,
+      sourceM: site.elevationM,
+      coarseModelM: coarseElevationsM[index] ?? null,
+      localities: findLocalities(site).flatMap(({ point: { elevationM }, distanceM }) =>
+        elevationM === null ? [] : { elevationM, distanceM },
+      ),
+      isSeaBeach: seaBeaches.has(site),
+    }),
+  );
+}
+
+/** Returns the elevation columns of a place that has no source, such as a submission. */
+export async function findPlaceElevation(
+  database: Database,
+  { lat, lon, category }: PlaceSite,
+): Promise<PlaceElevation> {
+  const site = { lat, lon, category, elevationM: null };
+  const localities = await listNearestLocalities(database, site, LOCALITY_COUNT);
+  const [elevation] = await resolvePlaceElevations(database, [site], () =>
+    localities.map((point) => ({ point, distanceM: computeDistanceM(site, point) })),
+  );
+  return elevation as PlaceElevation;
+}

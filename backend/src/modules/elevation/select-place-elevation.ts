@@ -1,0 +1,75 @@
+import type { PlaceCategory } from '@vadrouille/domain/places/category';
+
+/** A fine model that differs more from the source's figure has rounded off a summit or a cliff. */
+const FINE_MODEL_TOLERANCE_M = 10;
+
+/** Distances within which a locality's elevation stands for any place, and for a village. */
+const LOCALITY_RADIUS_M = 500;
+const VILLAGE_RADIUS_M = 3000;
+
+/** Ground is flat when the localities around and the coarse model span at most this height. */
+const FLAT_RELIEF_M = 60;
+
+export interface PlaceElevation {
+  /** Null only when neither an elevation model nor a town is held around the place. */
+  elevationM: number | null;
+  isElevationEstimated: boolean;
+}
+
+export interface LocalityElevation {
+  elevationM: number;
+  distanceM: number;
+}
+
+export interface ElevationEvidence {
+  category: PlaceCategory;
+  fineModelM: number | null;
+  /** The figure of the place's sources, if plausible. */
+  sourceM: number | null;
+  coarseModelM: number | null;
+  /** Nearest first. */
+  localities: readonly LocalityElevation[];
+  isSeaBeach: boolean;
+}
+
+function averageByInverseSquareDistance(localities: readonly LocalityElevation[]): number {
+  let sum = 0;
+  let weightSum = 0;
+  for (const { elevationM, distanceM } of localities) {
+    sum += elevationM / distanceM ** 2;
+    weightSum += 1 / distanceM ** 2;
+  }
+  return sum / weightSum;
+}
+
+function estimateElevationM(evidence: ElevationEvidence): number | null {
+  const { category, coarseModelM, localities, isSeaBeach } = evidence;
+  const [nearest] = localities;
+  if (isSeaBeach) return 0;
+  if (!nearest) return coarseModelM;
+  if (nearest.distanceM <= (category === 'village' ? VILLAGE_RADIUS_M : LOCALITY_RADIUS_M)) {
+    return nearest.elevationM;
+  }
+  if (coarseModelM !== null) {
+    const elevationsM = [coarseModelM, ...localities.map((locality) => locality.elevationM)];
+    if (Math.max(...elevationsM) - Math.min(...elevationsM) > FLAT_RELIEF_M) return coarseModelM;
+  }
+  return averageByInverseSquareDistance(localities);
+}
+
+/** Prefers a fine model, then the source's figure, then an estimate. */
+export function selectPlaceElevation(evidence: ElevationEvidence): PlaceElevation {
+  const { fineModelM, sourceM } = evidence;
+  if (fineModelM !== null) {
+    // Along the shore, a model holds radar noise or the depth of the sea.
+    const elevationM = Math.max(0, Math.round(fineModelM));
+    const differenceM = Math.abs(elevationM - (sourceM ?? elevationM));
+    return { elevationM, isElevationEstimated: differenceM > FINE_MODEL_TOLERANCE_M };
+  }
+  if (sourceM !== null) return { elevationM: sourceM, isElevationEstimated: false };
+  const estimateM = estimateElevationM(evidence);
+  return {
+    elevationM: estimateM === null ? null : Math.max(0, Math.round(estimateM)),
+    isElevationEstimated: estimateM !== null,
+  };
+}
