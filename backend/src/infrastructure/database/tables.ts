@@ -1,6 +1,7 @@
 import type { AuthTables } from '../../modules/auth/auth.tables';
 import type { CatalogueTables } from '../../modules/catalogue/catalogue.tables';
 import type { ElevationTables } from '../../modules/elevation/elevation.tables';
+import type { ForecastTables } from '../../modules/forecast/forecast.tables';
 import type { PhotoTables } from '../../modules/photos/photos.tables';
 import type { PlaceTables } from '../../modules/places/places.tables';
 import type { TownTables } from '../../modules/towns/towns.tables';
@@ -12,6 +13,7 @@ export type Tables = AuthTables &
   UserTables &
   CatalogueTables &
   ElevationTables &
+  ForecastTables &
   PhotoTables &
   PlaceTables &
   WeatherTables &

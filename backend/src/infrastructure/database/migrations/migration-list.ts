@@ -3,6 +3,7 @@ import type { Migration } from 'kysely';
 import * as catalogue from './0001-catalogue';
 import * as search from './0002-search';
 import * as elevation from './0003-elevation';
+import * as forecast from './0004-forecast';
 import * as placeWeather from './0005-place-weather';
 import * as osm from './0006-osm';
 import * as accounts from './0009-accounts';
@@ -12,6 +13,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0001-catalogue': catalogue,
   '0002-search': search,
   '0003-elevation': elevation,
+  '0004-forecast': forecast,
   '0005-place-weather': placeWeather,
   '0006-osm': osm,
   '0009-accounts': accounts,

@@ -1,0 +1,23 @@
+import type { Generated } from 'kysely';
+
+import type { ForecastGrid } from './forecast-grid';
+import type { DayAggregate, RunIdentity } from './forecast-run';
+
+/** One run per model. Buffers hold the little-endian typed arrays of a `ForecastRun`. */
+interface ForecastRunsTable extends RunIdentity {
+  /** New at each import, so it also identifies the content. */
+  id: Generated<string>;
+  grid: ForecastGrid;
+  terrain: Buffer;
+  cellTypes: Buffer;
+}
+
+interface ForecastAggregatesTable extends Omit<DayAggregate, 'cellValues'> {
+  runId: string;
+  cellValues: Buffer;
+}
+
+export interface ForecastTables {
+  forecastRuns: ForecastRunsTable;
+  forecastAggregates: ForecastAggregatesTable;
+}
