@@ -7,7 +7,7 @@ import { SEARCH_RADIUS_MAX_KM, SEARCH_TEXT_MAX_LENGTH } from './limits';
 import { placeSummarySchema } from './place';
 import { travelRegionIdSchema } from './travel-regions';
 
-export const placeSortSchema = z.enum(['relevance', 'popularity', 'distance']);
+export const placeSortSchema = z.enum(['relevance', 'popularity', 'distance', 'weather']);
 export type PlaceSort = z.infer<typeof placeSortSchema>;
 
 /** The query parameters that select places, whatever their order and presentation. */
@@ -33,6 +33,21 @@ export const placeFilterSchema = z
       .optional()
       .describe('Requires `near`.'),
     region: travelRegionIdSchema.optional(),
+    favorableWeather: z
+      .stringbool()
+      .optional()
+      .describe('`true` keeps the places whose `weatherScore` is 3.'),
+    favorableDate: z.iso
+      .date()
+      .optional()
+      .describe('Keeps the places where that day is favourable.'),
+    bestMonth: z.coerce
+      .number()
+      .int()
+      .min(1)
+      .max(12)
+      .optional()
+      .describe('Keeps the places whose `bestMonths` include it.'),
   })
   .refine(({ radiusKm, near }) => radiusKm === undefined || near !== undefined, {
     path: ['near'],

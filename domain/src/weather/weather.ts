@@ -63,9 +63,7 @@ export type WeatherReport = z.infer<typeof weatherReportSchema>;
 /** The weather fields of a place in a list. */
 export const weatherSummarySchema = z.object({
   weatherScore: z.int().describe('Favourable days among today and the next two.'),
-  weatherToday: weatherDaySchema
-    .pick({ condition: true, maxTemperatureC: true, source: true })
-    .nullable(),
+  weatherToday: weatherDaySchema.pick({ condition: true, maxTemperatureC: true, source: true }),
 });
 export type WeatherSummary = z.infer<typeof weatherSummarySchema>;
 

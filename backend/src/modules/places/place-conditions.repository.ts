@@ -11,9 +11,16 @@ import {
   TRAVEL_REGION_EXTENTS,
   type TravelRegionId,
 } from '@vadrouille/domain/places/travel-regions';
+import { SCORED_DAY_COUNT } from '@vadrouille/domain/weather/favorable-weather';
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
 
 import { addAlternative, buildMatchQuery } from '../../infrastructure/search/text-query';
+import {
+  buildBestMonthCondition,
+  buildFavorableDayCondition,
+  buildScoreCondition,
+  buildWeatherSemiJoin,
+} from '../weather/weather-search.repository';
 import { buildAreaQuery } from './area-query';
 
 /** Places within this distance (km) are around a town. */
@@ -22,12 +29,23 @@ const TOWN_RADIUS_KM = 25;
 type Condition = RawBuilder<SqlBool>;
 
 /** A filter whose text is already split into words, and corrected if need be. */
-export type PlaceCriteria = Omit<PlaceFilter, 'q'> & {
+export type PlaceCriteria = Omit<PlaceFilter, 'q' | 'favorableWeather'> & {
+  /** `createPlaceCriteria` replaces it with `topScoreDate`. */
+  favorableWeather?: never;
+  /** The date on which the weather score must be the highest possible. */
+  topScoreDate?: string;
   words?: readonly string[];
   /** The town that the text names, when places around it are searched instead of its name. */
   town?: Coordinates;
 };
 export type TextCriteria = PlaceCriteria & { words: readonly string[] };
+
+export function createPlaceCriteria(
+  { favorableWeather, ...filter }: Omit<PlaceFilter, 'q'>,
+  today: string,
+): PlaceCriteria {
+  return { ...filter, topScoreDate: favorableWeather ? today : undefined };
+}
 
 /** The great-circle distance of a place from a point, in metres. An index can order by it. */
 export function buildDistanceM({ lon, lat }: Coordinates): RawBuilder<number> {
@@ -79,6 +97,16 @@ function buildRegionCondition(regionId: TravelRegionId): Condition {
     AND (point(places.lon, places.lat) <@ ${extent.polygon.join(',')}::polygon)::integer <> 0`;
 }
 
+/** Lists the conditions on `place_weather`. */
+function listWeatherConditions(criteria: PlaceCriteria): Condition[] {
+  const { topScoreDate, favorableDate, bestMonth } = criteria;
+  const conditions: Condition[] = [];
+  if (topScoreDate) conditions.push(buildScoreCondition(topScoreDate, SCORED_DAY_COUNT));
+  if (favorableDate) conditions.push(buildFavorableDayCondition(favorableDate));
+  if (bestMonth) conditions.push(buildBestMonthCondition(bestMonth));
+  return conditions;
+}
+
 /** Lists one condition for each criterion other than the text. */
 function listFilterConditions(criteria: PlaceCriteria): Condition[] {
   const { category, bbox, near, radiusKm, region, town } = criteria;
@@ -88,7 +116,7 @@ function listFilterConditions(criteria: PlaceCriteria): Condition[] {
   if (near && radiusKm) conditions.push(buildRadiusCondition(near, radiusKm));
   if (region) conditions.push(buildRegionCondition(region));
   if (town) conditions.push(buildRadiusCondition(town, TOWN_RADIUS_KM));
-  return conditions;
+  return [...conditions, ...listWeatherConditions(criteria).map(buildWeatherSemiJoin)];
 }
 
 export function hasNonTextCriterion(criteria: PlaceCriteria): boolean {

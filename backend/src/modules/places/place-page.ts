@@ -8,6 +8,7 @@ import { z } from 'zod';
 
 import { createPage, decodeCursor } from '../../http/pagination';
 import { getPhotoUrl } from '../photos/photo-files';
+import { decodeWeatherSummary } from '../weather/day-code';
 import type { PlaceSummaryRow, SortedPlaceRow } from './places.repository';
 
 /** Above any score or distance in metres, and within PostgreSQL's `integer`. */
@@ -26,6 +27,8 @@ const positionSchema = z.object({
   after: z.tuple([z.number().min(-SORT_KEY_MAX).max(SORT_KEY_MAX), z.guid()]),
   /** Later pages keep the rewrite of the first, whatever has been published since. */
   rewrite: rewriteSchema.optional(),
+  /** Later pages of a list sorted or filtered by weather keep the date of the first. */
+  weatherDate: z.iso.date().optional(),
 });
 type ListPosition = z.infer<typeof positionSchema>;
 
@@ -33,7 +36,12 @@ const cursorSchema = z.tuple([positionSchema, z.string()]);
 
 /** Detects an edited cursor, or one from another list. A cursor grants nothing, so no secret. */
 function computeChecksum(listIdentity: unknown, position: ListPosition): string {
-  const content = JSON.stringify([listIdentity, position.after, position.rewrite]);
+  const content = JSON.stringify([
+    listIdentity,
+    position.after,
+    position.rewrite,
+    position.weatherDate,
+  ]);
   return createHash('sha1').update(content).digest('base64url').slice(0, 12);
 }
 
@@ -63,6 +71,7 @@ export function convertSummaryRow(row: PlaceSummaryRow, origin?: Coordinates): P
     popularity: row.popularity,
     distanceKm: origin && Math.round(computeDistanceM(origin, row)) / 1000,
     thumbnailUrl: row.coverPhotoId && getPhotoUrl(row.coverPhotoId, 'thumbnail'),
+    ...decodeWeatherSummary(row.weatherCodes ?? []),
   };
 }
 
@@ -71,16 +80,17 @@ interface PlacePageOptions {
   listIdentity: unknown;
   origin?: Coordinates;
   rewrite?: QueryRewrite;
+  weatherDate?: string;
 }
 
 export function createPlacePage(
   rows: SortedPlaceRow[],
-  { limit, listIdentity, origin, rewrite }: PlacePageOptions,
+  { limit, listIdentity, origin, rewrite, weatherDate }: PlacePageOptions,
 ): Page<PlaceSummary> {
   return createPage(rows, {
     limit,
     getKey: ({ sortKey, id }) => {
-      const position: ListPosition = { after: [sortKey, id], rewrite };
+      const position: ListPosition = { after: [sortKey, id], rewrite, weatherDate };
       return [position, computeChecksum(listIdentity, position)];
     },
     convertRow: (row) => convertSummaryRow(row, origin),

@@ -4,6 +4,7 @@ import { type Expression, type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import { prepareStatement } from '../../infrastructure/database/prepared-statements';
 import { selectRankedMatches } from '../../infrastructure/search/ranked-matches.repository';
+import { selectWithWeather } from '../weather/weather-search.repository';
 import {
   buildDistanceM,
   buildPlaceCondition,
@@ -34,16 +35,17 @@ type GetRelevanceOperand = <Name extends keyof RelevanceQueries>(
   name: Name,
 ) => Expression<RelevanceQueries[Name]>;
 
-async function executeSelection<Row>(
+export async function executeSelection<Row extends SortedPlaceRow>(
   database: Database,
   selection: RawBuilder<Row>,
-  isPrepared: boolean,
+  { isPrepared, today }: { isPrepared: boolean; today?: string },
 ): Promise<Row[]> {
-  return (await (isPrepared ? prepareStatement(selection) : selection).execute(database)).rows;
+  const query = today ? selectWithWeather(selection, today) : selection;
+  return (await (isPrepared ? prepareStatement(query) : query).execute(database)).rows;
 }
 
 /** Any criterion but the category may select ten places or all, so its value decides the plan. */
-function hasStablePlan(criteria: PlaceCriteria): boolean {
+export function hasStablePlan(criteria: PlaceCriteria): boolean {
   return !criteria.words && !hasNonTextCriterion({ ...criteria, category: [] });
 }
 
@@ -56,7 +58,7 @@ function buildRowLimit(criteria: PlaceCriteria, rowCount: number): RawBuilder<nu
  * The planner assumes that a text and a filter are independent. For "château" among beaches, it
  * would read a whole index in sort order to fill the page, so such a list is filtered, then sorted.
  */
-function hasCorrelatedCriteria(criteria: PlaceCriteria): boolean {
+export function hasCorrelatedCriteria(criteria: PlaceCriteria): boolean {
   const letterCount = criteria.words?.join('').length ?? 0;
   return letterCount >= CORRELATED_TEXT_MIN_LENGTH && hasNonTextCriterion(criteria);
 }
@@ -92,13 +94,16 @@ export function listPlacesByRelevance(
 ): Promise<SortedPlaceRow[]> {
   const queries = buildRelevanceQueries(words);
   const selection = selectByRelevance(criteria, (name) => sql.val(queries[name]), range);
-  return executeSelection(database, selection, !hasNonTextCriterion(criteria));
+  return executeSelection(database, selection, {
+    isPrepared: !hasNonTextCriterion(criteria),
+    today: range.today,
+  });
 }
 
 export function listPlacesByPopularity(
   database: Database,
   criteria: PlaceCriteria,
-  { after, rowCount }: PlaceRange,
+  { after, rowCount, today }: PlaceRange,
 ): Promise<SortedPlaceRow[]> {
   const sortKey = hasCorrelatedCriteria(criteria) ? sql`popularity + 0` : sql`popularity`;
   const selection: PlaceSelection = sql`
@@ -106,13 +111,13 @@ export function listPlacesByPopularity(
     WHERE ${buildPlaceCondition(criteria)}
       AND ${after ? sql`(popularity, id) < (${after[0]}::float8::integer, ${after[1]})` : sql`TRUE`}
     ORDER BY sort_key DESC, id DESC LIMIT ${buildRowLimit(criteria, rowCount)}`;
-  return executeSelection(database, selection, hasStablePlan(criteria));
+  return executeSelection(database, selection, { isPrepared: hasStablePlan(criteria), today });
 }
 
 export function listPlacesByDistance(
   database: Database,
   criteria: PlaceCriteria & { near: Coordinates },
-  { after, rowCount }: PlaceRange,
+  { after, rowCount, today }: PlaceRange,
 ): Promise<SortedPlaceRow[]> {
   const { near, bbox, region } = criteria;
   // To reach a remote area, a nearest-neighbour scan would read every place that is nearer.
@@ -130,7 +135,7 @@ export function listPlacesByDistance(
       ORDER BY sort_key FETCH FIRST ${buildRowLimit(criteria, rowCount)} ROWS WITH TIES
     ) AS nearest
     ORDER BY sort_key, id LIMIT ${rowCount}`;
-  return executeSelection(database, selection, hasStablePlan(criteria));
+  return executeSelection(database, selection, { isPrepared: hasStablePlan(criteria), today });
 }
 
 export interface Correction {
@@ -143,7 +148,7 @@ export interface Correction {
 export async function findBestCorrection(
   database: Database,
   criteria: PlaceCriteria,
-  { candidates, rowCount }: { candidates: readonly string[][]; rowCount: number },
+  { candidates, rowCount, today }: PlaceRange & { candidates: readonly string[][] },
 ): Promise<Correction | undefined> {
   if (candidates.length === 0) return undefined;
   const records = candidates.map((words, index) => ({ index, ...buildRelevanceQueries(words) }));
@@ -160,7 +165,10 @@ export async function findBestCorrection(
       ORDER BY max(sort_key) OVER (PARTITION BY index) DESC, index FETCH FIRST ROW WITH TIES
     ) AS best_matches
     ORDER BY sort_key DESC, id DESC`;
-  const rows = await executeSelection(database, selection, !hasNonTextCriterion(criteria));
+  const rows = await executeSelection(database, selection, {
+    isPrepared: !hasNonTextCriterion(criteria),
+    today,
+  });
   const words = rows[0] && candidates[rows[0].index];
   return words && { words, rows };
 }

@@ -2,11 +2,12 @@ import type { Page, PageQuery } from '@vadrouille/domain/http/pagination';
 import type { Place, PlaceSummary } from '@vadrouille/domain/places/place';
 import type { PlacePage, PlaceQuery, PlaceSort } from '@vadrouille/domain/places/place-query';
 import { splitSearchWords } from '@vadrouille/domain/search/normalize-search-text';
+import { addDays, getParisDate } from '@vadrouille/domain/weather/paris-days';
 
 import { NotFoundError } from '../../http/http-error';
 import type { Database } from '../../infrastructure/database/database';
 import type { ServerDependencies } from '../../server-dependencies';
-import type { PlaceCriteria } from './place-conditions.repository';
+import { createPlaceCriteria, type PlaceCriteria } from './place-conditions.repository';
 import {
   convertSummaryRow,
   createPlacePage,
@@ -19,6 +20,7 @@ import {
   listPlacesByPopularity,
   listPlacesByRelevance,
 } from './place-search.repository';
+import { listPlacesByWeather } from './place-weather-order.repository';
 import {
   findPublishedPlace,
   listPlacesAround,
@@ -32,13 +34,13 @@ import {
   findTownQuery,
 } from './query-correction.service';
 
-type Dependencies = Pick<ServerDependencies, 'database'>;
+type Dependencies = Pick<ServerDependencies, 'database' | 'clock'>;
 
 function listSortedPlaces(
   database: Database,
   criteria: PlaceCriteria,
   sort: PlaceSort,
-  range: PlaceRange,
+  range: PlaceRange & { today: string },
 ): Promise<SortedPlaceRow[]> {
   const { words, near } = criteria;
   if (sort === 'distance' && near) {
@@ -47,23 +49,34 @@ function listSortedPlaces(
   if (sort === 'relevance' && words) {
     return listPlacesByRelevance(database, { ...criteria, words }, range);
   }
+  // Places with the same score are in order of popularity.
+  if (sort === 'weather' || criteria.topScoreDate)
+    return listPlacesByWeather(database, criteria, range);
   return listPlacesByPopularity(database, criteria, range);
 }
 
+/** A list that was opened before midnight keeps its date, so that no row repeats or is skipped. */
+function selectListDate(currentDate: string, cursorDate: string | undefined): string {
+  return cursorDate && cursorDate === addDays(currentDate, -1) ? cursorDate : currentDate;
+}
+
 export async function searchPlaces(
-  { database }: Dependencies,
-  { q, sort = 'relevance', limit, cursor, ...criteria }: PlaceQuery,
+  { database, clock }: Dependencies,
+  { q, sort = 'relevance', limit, cursor, ...filter }: PlaceQuery,
 ): Promise<PlacePage> {
   const words = q?.trim() ? splitSearchWords(q) : undefined;
-  const listIdentity = [words, sort, criteria];
+  const listIdentity = [words, sort, filter];
   const position = decodePlaceCursor(cursor, listIdentity);
-  const range = { after: position?.after, rowCount: limit + 1 };
+  const today = selectListDate(getParisDate(clock.getNow()), position?.weatherDate);
+  const weatherDate = sort === 'weather' || filter.favorableWeather ? today : undefined;
+  const criteria = createPlaceCriteria(filter, today);
+  const range = { after: position?.after, rowCount: limit + 1, today };
 
   const listRows = (rewrite?: QueryRewrite): Promise<SortedPlaceRow[]> =>
     listSortedPlaces(database, { words, ...criteria, ...rewrite }, sort, range);
   const createSearchPage = (rows: SortedPlaceRow[], rewrite?: QueryRewrite): PlacePage => ({
     correctedQuery: rewrite?.town ? undefined : rewrite?.words.join(' '),
-    ...createPlacePage(rows, { limit, listIdentity, origin: criteria.near, rewrite }),
+    ...createPlacePage(rows, { limit, listIdentity, origin: criteria.near, rewrite, weatherDate }),
   });
 
   const page = createSearchPage(await listRows(position?.rewrite), position?.rewrite);
@@ -72,7 +85,7 @@ export async function searchPlaces(
     return { suggestedQuery: await findSuggestedName(database, { words, ...criteria }), ...page };
   }
 
-  const correction = await findCorrection(database, { words, ...criteria }, range.rowCount);
+  const correction = await findCorrection(database, { words, ...criteria }, range);
   // "plage lyon" asks for beaches around Lyon, not for those of Lion-sur-Mer.
   const townQuery =
     !(correction && findNamedPlace(correction)) && (await findTownQuery(database, words));
@@ -89,7 +102,10 @@ export async function searchPlaces(
   );
 }
 
-export async function getPlace({ database }: Dependencies, placeId: string): Promise<Place> {
+export async function getPlace(
+  { database }: Pick<Dependencies, 'database'>,
+  placeId: string,
+): Promise<Place> {
   const row = await findPublishedPlace(database, placeId);
   if (!row) throw new NotFoundError('place', placeId);
   return {
@@ -101,12 +117,13 @@ export async function getPlace({ database }: Dependencies, placeId: string): Pro
 }
 
 export async function listNearbyPlaces(
-  { database }: Dependencies,
+  { database, clock }: Dependencies,
   placeId: string,
   { limit, cursor }: PageQuery,
 ): Promise<Page<PlaceSummary>> {
   const origin = await getPlace({ database }, placeId);
   const after = decodePlaceCursor(cursor, origin.id)?.after;
-  const rows = await listPlacesAround(database, origin, { after, rowCount: limit + 1 });
+  const today = getParisDate(clock.getNow());
+  const rows = await listPlacesAround(database, origin, { after, rowCount: limit + 1, today });
   return createPlacePage(rows, { limit, listIdentity: origin.id, origin });
 }

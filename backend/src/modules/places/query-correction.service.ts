@@ -23,7 +23,7 @@ import {
   findBestCorrection,
   listPlacesByRelevance,
 } from './place-search.repository';
-import type { SortedPlaceRow } from './places.repository';
+import type { PlaceRange, SortedPlaceRow } from './places.repository';
 import { filterIndexedPrefixes, listSimilarWords } from './search-index.repository';
 
 /** A shorter unfinished word is within one edit of the start of too many words to guess from. */
@@ -55,13 +55,13 @@ async function isExcludedByFilters(
 export async function findCorrection(
   database: Database,
   { words, ...criteria }: TextCriteria,
-  rowCount: number,
+  range: PlaceRange,
 ): Promise<Correction | undefined> {
   if (!isCorrectableQuery(words) || (await isExcludedByFilters(database, criteria, words))) {
     return undefined;
   }
   for await (const candidates of generateCorrectionGroups(database, words)) {
-    const correction = await findBestCorrection(database, criteria, { candidates, rowCount });
+    const correction = await findBestCorrection(database, criteria, { candidates, ...range });
     if (correction) return correction;
   }
   return undefined;

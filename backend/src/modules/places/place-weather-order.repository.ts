@@ -1,0 +1,74 @@
+import { PAGE_LIMIT_DEFAULT } from '@vadrouille/domain/http/pagination';
+import { SCORED_DAY_COUNT } from '@vadrouille/domain/weather/favorable-weather';
+import { type RawBuilder, sql } from 'kysely';
+
+import type { Database } from '../../infrastructure/database/database';
+import {
+  buildScoreCondition,
+  buildWeatherSemiJoin,
+  WEATHER_SCORES,
+} from '../weather/weather-search.repository';
+import {
+  buildPlaceCondition,
+  hasNonTextCriterion,
+  type PlaceCriteria,
+} from './place-conditions.repository';
+import { executeSelection, hasCorrelatedCriteria, hasStablePlan } from './place-search.repository';
+import { type PlaceRange, type SortedPlaceRow, SUMMARY_COLUMNS } from './places.repository';
+
+/** A row's sort key is `score * SCORE_WEIGHT + popularity`. */
+const SCORE_WEIGHT = 1_000_000;
+
+/** Selects, by popularity, the places that have one weather score. */
+function selectScoreGroup(
+  criteria: PlaceCriteria,
+  score: number,
+  { after, rowCount, today }: PlaceRange & { today: string },
+): RawBuilder<SortedPlaceRow> {
+  const hasScore = buildScoreCondition(today, score);
+  const baseKey = score * SCORE_WEIGHT;
+  const columns = sql`${SUMMARY_COLUMNS}, popularity + ${sql.lit(baseKey)} AS sort_key`;
+  const buildRangeClauses = (popularity: string, id: string): RawBuilder<unknown> => {
+    const order = sql.raw(`ORDER BY ${popularity} DESC, ${id} DESC LIMIT ${rowCount}`);
+    if (!after || after[0] > baseKey + SCORE_WEIGHT / 2) return order;
+    const rowKey = sql.raw(`(${popularity}, ${id})`);
+    // The subquery hides the value from the planner, so that every page has the same plan.
+    return sql`AND ${rowKey} < ((SELECT ${after[0] - baseKey}::float8::integer), ${after[1]}) ${order}`;
+  };
+
+  if (criteria.words || hasNonTextCriterion(criteria)) {
+    return sql`(
+      SELECT ${columns} FROM places
+      WHERE ${buildPlaceCondition(criteria)} AND ${buildWeatherSemiJoin(hasScore)}
+      ${buildRangeClauses(hasCorrelatedCriteria(criteria) ? 'popularity + 0' : 'popularity', 'id')}
+    )`;
+  }
+  // OFFSET 0 makes the narrow table filter and sort, so `places` is read only for the page's rows.
+  return sql`(
+    SELECT ${columns} FROM place_weather, LATERAL (
+      SELECT ${SUMMARY_COLUMNS} FROM places WHERE id = place_id AND status = 'published' OFFSET 0
+    ) AS place
+    WHERE ${hasScore} ${buildRangeClauses('place_popularity', 'place_id')}
+  )`;
+}
+
+/** Lists by weather score, then popularity. A lower score is read only if the page is not full. */
+export async function listPlacesByWeather(
+  database: Database,
+  { topScoreDate, ...criteria }: PlaceCriteria,
+  range: PlaceRange & { today: string },
+): Promise<SortedPlaceRow[]> {
+  const { after, rowCount, today } = range;
+  const groups = (topScoreDate ? [SCORED_DAY_COUNT] : WEATHER_SCORES)
+    .filter((score) => !after || score <= Math.round(after[0] / SCORE_WEIGHT))
+    .map((score) => selectScoreGroup(criteria, score, range));
+  if (groups.length === 0) return [];
+  const selection = sql<SortedPlaceRow>`${sql.join(groups, sql` UNION ALL `)}`;
+  // The limit is a literal, so preparing one page size only bounds the number of statements.
+  const isPrepared = hasStablePlan(criteria) && rowCount === PAGE_LIMIT_DEFAULT + 1;
+  return executeSelection(
+    database,
+    sql<SortedPlaceRow>`SELECT * FROM (${selection}) AS score_groups LIMIT ${sql.lit(rowCount)}`,
+    { isPrepared, today },
+  );
+}

@@ -1,0 +1,82 @@
+import { SCORED_DAY_COUNT } from '@vadrouille/domain/weather/favorable-weather';
+import { getEpochDay, getMonth, listDates } from '@vadrouille/domain/weather/paris-days';
+import { type RawBuilder, sql, type SqlBool } from 'kysely';
+
+import { FAVORABLE_BIT } from './day-code';
+import {
+  buildSearchKey,
+  countOverflowDays,
+  FAVORABLE_DAY_TAG,
+  getTypicalDayIndex,
+} from './search-keys';
+
+type Condition = RawBuilder<SqlBool>;
+
+export interface WeatherCodesColumn {
+  /** The input of `decodeWeatherSummary`. */
+  weatherCodes?: number[] | null;
+}
+
+/** Every weather score, highest first. */
+export const WEATHER_SCORES = Array.from(
+  { length: SCORED_DAY_COUNT + 1 },
+  (_, index) => SCORED_DAY_COUNT - index,
+);
+
+/** Values are literals, so that a prepared statement is planned with the frequency of its keys. */
+function buildKeyCondition(date: string, overflowCount: number, tags: number[]): Condition {
+  const epochDay = getEpochDay(date);
+  const formatKeys = (dayIndex: number): string =>
+    `'{${tags.map((tag) => buildSearchKey(dayIndex, tag)).join()}}'`;
+  return sql.raw(`(dated_keys && ${formatKeys(epochDay)}
+    OR (first_day > ${epochDay} OR last_day < ${epochDay})
+      AND typical_keys && ${formatKeys(getTypicalDayIndex(getMonth(date), overflowCount))})`);
+}
+
+/** The condition on `place_weather` that the weather score on `date` equals `score`. */
+export function buildScoreCondition(date: string, score: number): Condition {
+  const overflowCount = countOverflowDays(date);
+  return score > 0
+    ? buildKeyCondition(date, overflowCount, [score])
+    : sql`${buildKeyCondition(date, overflowCount, WEATHER_SCORES.slice(0, -1))} IS FALSE`;
+}
+
+export function buildFavorableDayCondition(date: string): Condition {
+  return buildKeyCondition(date, 0, [FAVORABLE_DAY_TAG]);
+}
+
+export function buildBestMonthCondition(month: number): Condition {
+  return sql`best_months && ${[month]}`;
+}
+
+/** Converts a condition on `place_weather` to a condition on `places`. */
+export function buildWeatherSemiJoin(condition: Condition): Condition {
+  return sql`places.id IN (SELECT place_id FROM place_weather WHERE ${condition})`;
+}
+
+function listScoredDayCodes(today: string): RawBuilder<unknown>[] {
+  // Subscripts start at 1, and one that is out of range gives NULL.
+  return listDates(today, SCORED_DAY_COUNT).map(
+    (date) =>
+      sql`coalesce(dated_codes[${getEpochDay(date) + 1} - first_day], typical_codes[${getMonth(date)}])`,
+  );
+}
+
+/** The weather score of a row of `places`. */
+export function buildWeatherScore(today: string): RawBuilder<number | null> {
+  const terms = listScoredDayCodes(today).map((code) => sql`(${code} & ${sql.lit(FAVORABLE_BIT)})`);
+  return sql`(SELECT ${sql.join(terms, sql` + `)} FROM place_weather WHERE place_id = places.id)`;
+}
+
+/** Adds the scored days from `today` to each row of `selection`, keeping the order of its rows. */
+export function selectWithWeather<Row extends { id: string }>(
+  selection: RawBuilder<Row>,
+  today: string,
+): RawBuilder<Row & WeatherCodesColumn> {
+  const codes = listScoredDayCodes(today);
+  return sql`
+    SELECT selection.*, (
+      SELECT json_build_array(${sql.join(codes)}) FROM place_weather WHERE place_id = selection.id
+    ) AS weather_codes
+    FROM (${selection}) AS selection`;
+}

@@ -1,0 +1,20 @@
+/** What a search needs of a place's weather. Derived data, which `refreshPlaceWeather` writes. */
+export interface PlaceWeatherTable {
+  placeId: string;
+  /** A copy of `places.popularity`, maintained by a trigger. */
+  placePopularity: number;
+  /** The epoch days of the first and last of `datedCodes`. Other dates use the typical columns. */
+  firstDay: number;
+  lastDay: number;
+  /** Index keys: see search-keys.ts. */
+  datedKeys: number[];
+  typicalKeys: number[];
+  bestMonths: number[];
+  /** One day code per date, and one per month: see day-code.ts. */
+  datedCodes: number[];
+  typicalCodes: number[];
+}
+
+export interface WeatherTables {
+  placeWeather: PlaceWeatherTable;
+}
