@@ -1,5 +1,7 @@
 import type { Place } from '@vadrouille/domain/places/place';
 
+import weatherReport from '../../test/fixtures/weather-report.json';
+
 export const TEST_PLACE: Place = {
   id: '00000000-0000-4000-8000-000000000001',
   name: 'Plage de Conleau',
@@ -20,6 +22,7 @@ export const TEST_PLACE: Place = {
   isElevationEstimated: false,
   labels: [],
   marketWeekdays: [],
+  practicalInfo: {},
   wikipediaUrl: null,
   status: 'published',
   source: 'catalogue',
@@ -32,6 +35,7 @@ export function createPlaceRoutes({ place = TEST_PLACE, photos = [], nearbyPlace
   return {
     [`/places/${place.id}`]: place,
     [`/places/${place.id}/photos`]: { items: photos, nextCursor: null },
+    [`/places/${place.id}/weather`]: weatherReport,
     [`/places/${place.id}/nearby`]: { items: nearbyPlaces, nextCursor: null },
   };
 }

@@ -1,5 +1,6 @@
 const KM_PER_MILE = 1.609344;
 const METERS_PER_FOOT = 0.3048;
+const MM_PER_INCH = 25.4;
 
 export function convertKmToMiles(distanceKm: number): number {
   return distanceKm / KM_PER_MILE;
@@ -11,6 +12,10 @@ export function convertMilesToKm(distanceMiles: number): number {
 
 export function convertMetersToFeet(lengthM: number): number {
   return lengthM / METERS_PER_FOOT;
+}
+
+export function convertMmToInches(lengthMm: number): number {
+  return lengthMm / MM_PER_INCH;
 }
 
 export function convertCelsiusToFahrenheit(temperatureC: number): number {

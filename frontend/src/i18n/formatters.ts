@@ -3,6 +3,7 @@ import {
   convertCelsiusToFahrenheit,
   convertKmToMiles,
   convertMetersToFeet,
+  convertMmToInches,
 } from '@vadrouille/domain/units/conversions';
 import type { UnitSystem } from '@vadrouille/domain/units/unit-system';
 
@@ -11,16 +12,22 @@ export interface Formatters {
   formatNumber: (value: number, fractionDigits?: number) => string;
   formatDistance: (distanceKm: number) => string;
   formatElevation: (elevationM: number) => string;
+  formatSpeed: (speedKmh: number) => string;
+  formatPrecipitation: (depthMm: number) => string;
+  /** A temperature without the letter of its scale. */
+  formatDegrees: (temperatureC: number) => string;
   formatTemperature: (temperatureC: number) => string;
 }
 
-const LANGUAGE_TAGS: Record<Locale, string> = { fr: 'fr-FR', en: 'en-GB' };
+export const LANGUAGE_TAGS: Record<Locale, string> = { fr: 'fr-FR', en: 'en-GB' };
 const NO_BREAK_SPACE = '\u00A0';
 
 /** Kilometers or miles from which a distance loses its decimal. */
 const WHOLE_DISTANCE_THRESHOLD = 10;
 /** Miles below which a distance is given in feet. */
 const FEET_THRESHOLD_MILES = 0.1;
+/** Millimeters from which precipitation loses its decimal. */
+const WHOLE_PRECIPITATION_THRESHOLD_MM = 10;
 
 function roundToTens(value: number): number {
   return Math.round(value / 10) * 10;
@@ -70,6 +77,22 @@ export function createFormatters(locale: Locale, units: UnitSystem): Formatters 
       : formatQuantity(convertMetersToFeet(elevationM), 'ft');
   }
 
+  function formatSpeed(speedKmh: number): string {
+    return isMetric
+      ? formatQuantity(speedKmh, 'km/h')
+      : formatQuantity(convertKmToMiles(speedKmh), 'mph');
+  }
+
+  function formatPrecipitation(depthMm: number): string {
+    if (!isMetric) return formatQuantity(convertMmToInches(depthMm), 'in', depthMm > 0 ? 2 : 0);
+    const hasDecimal = depthMm < WHOLE_PRECIPITATION_THRESHOLD_MM && !Number.isInteger(depthMm);
+    return formatQuantity(depthMm, 'mm', hasDecimal ? 1 : 0);
+  }
+
+  function formatDegrees(temperatureC: number): string {
+    return `${formatNumber(isMetric ? temperatureC : convertCelsiusToFahrenheit(temperatureC))}°`;
+  }
+
   function formatTemperature(temperatureC: number): string {
     return isMetric
       ? formatQuantity(temperatureC, '°C')
@@ -80,6 +103,9 @@ export function createFormatters(locale: Locale, units: UnitSystem): Formatters 
     formatNumber,
     formatDistance,
     formatElevation,
+    formatSpeed,
+    formatPrecipitation,
+    formatDegrees,
     formatTemperature,
   };
 }

@@ -9,6 +9,7 @@ import { checklists } from './areas/checklists';
 import { favorites } from './areas/favorites';
 import { photos } from './areas/photos';
 import { placeDetail } from './areas/placeDetail';
+import { weather } from './areas/weather';
 import { plan } from './areas/plan';
 
 /** Every area of the app. Each key is an i18next namespace. */
@@ -25,4 +26,5 @@ export const messages = {
   placeDetail,
   plan,
   profile,
+  weather,
 };

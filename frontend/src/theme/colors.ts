@@ -25,6 +25,7 @@ const lightColors = {
   onDanger: '#FFFFFF',
   dangerContainer: '#FCEAE7',
   rating: '#B0741A',
+  cloud: '#66829B',
   focusRing: '#C07F1E',
   skeleton: '#EBE5D8',
   /** Dims the screen behind a sheet or a dialog. */
@@ -66,6 +67,7 @@ const darkColors: Colors = {
   onDanger: '#2B0F0C',
   dangerContainer: '#41211E',
   rating: '#E3B45F',
+  cloud: '#A9BCCB',
   focusRing: '#E3A23C',
   skeleton: '#263B33',
   backdrop: 'rgba(0, 0, 0, 0.62)',

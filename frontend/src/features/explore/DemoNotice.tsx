@@ -4,18 +4,21 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useWeatherCoverage } from '@/features/weather/useWeatherCoverage';
 import { useCatalogueInfo } from '@/services/api/useCatalogueInfo';
 import { spacing } from '@/theme/metrics';
 
 export function DemoNotice(): ReactElement | null {
   const { t } = useTranslation('explore');
   const { data: catalogue } = useCatalogueInfo();
+  const coverage = useWeatherCoverage();
   if (!catalogue?.isDemo) return null;
   return (
     <View style={styles.notice}>
       <Icon name="info-outline" color="textSecondary" size={16} />
       <Text variant="caption" color="textSecondary" style={styles.text}>
         {t('demoNotice', { count: catalogue.placeCount })}
+        {coverage?.isDemo && `, ${t('demoWeather')}`}
       </Text>
     </View>
   );

@@ -5,10 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
-import { clearFilters } from '@/features/filters/filtersStore';
+import { clearFilters, updateFilters } from '@/features/filters/filtersStore';
 import { hasActiveFilters } from '@/features/filters/resolveSearch';
 import { useResolvedSearch } from '@/features/filters/useResolvedSearch';
 import { PlaceCardSkeleton } from '@/features/places/PlaceCardSkeleton';
+import { useWeatherCoverage } from '@/features/weather/useWeatherCoverage';
 import { spacing } from '@/theme/metrics';
 
 import type { PlaceSearch } from './usePlaceSearch';
@@ -30,6 +31,7 @@ function SkeletonList({ cardCount }: { cardCount: number }): ReactElement {
 export function ExploreFooter({ results }: { results: PlaceSearch }): ReactElement | null {
   const { t } = useTranslation(['explore', 'common']);
   const search = useResolvedSearch();
+  const coverage = useWeatherCoverage();
   const retryLabel = t('common:actions.retry');
   const retrySearch = (): void => void results.refreshResults();
 
@@ -45,6 +47,17 @@ export function ExploreFooter({ results }: { results: PlaceSearch }): ReactEleme
   if (results.rows.length > 0) return results.hasNextPage ? <SkeletonList cardCount={1} /> : null;
   if (results.isSearching) return <SkeletonList cardCount={FIRST_PAGE_SKELETON_COUNT} />;
   if (results.error) return <ErrorState error={results.error} onRetry={retrySearch} />;
+  if (search.favorableWeather && coverage) {
+    const sortByWeather = (): void => updateFilters({ favorableWeather: false, sort: 'weather' });
+    return (
+      <EmptyState
+        icon="cloud"
+        title={t('noMatch.title')}
+        message={t(`noGoodWeather.${coverage.source}`)}
+        action={{ label: t('noGoodWeather.action'), onPress: sortByWeather }}
+      />
+    );
+  }
   if (hasActiveFilters(search)) {
     return (
       <EmptyState

@@ -14,6 +14,7 @@ import { SearchField } from '@/features/filters/SearchField';
 import { SortButton } from '@/features/filters/SortButton';
 import { useFilterSheet } from '@/features/filters/useFilterSheet';
 import { useResolvedSearch } from '@/features/filters/useResolvedSearch';
+import { WeatherToggle } from '@/features/filters/WeatherToggle';
 import { LocationBanner } from '@/features/location/LocationBanner';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { spacing } from '@/theme/metrics';
@@ -51,6 +52,7 @@ export function ExploreHeader({ results }: { results: PlaceSearch }): ReactEleme
         <CategoryChips />
         <View style={styles.toolbar}>
           <SortButton />
+          <WeatherToggle />
           <NearMeChip />
           <AreaChips />
         </View>

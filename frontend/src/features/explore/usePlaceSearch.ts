@@ -10,6 +10,7 @@ import { useMemo, useState } from 'react';
 import { buildPlaceQueryParams } from '@/features/filters/placeQueryParams';
 import { useResolvedSearch } from '@/features/filters/useResolvedSearch';
 import { useUserLocation } from '@/features/location/useUserLocation';
+import { useMidnightInvalidation } from '@/features/weather/useMidnightInvalidation';
 import { useApi } from '@/services/api/useApi';
 
 import { buildExploreRows, type ExploreRow } from './exploreRows';
@@ -38,6 +39,7 @@ export function usePlaceSearch(): PlaceSearch {
   const location = useUserLocation();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const params = buildPlaceQueryParams(search);
+  useMidnightInvalidation();
 
   const options = infiniteQueryOptions({
     queryKey: ['places', 'list', params],

@@ -8,6 +8,7 @@ import { OptionSheet } from '@/components/ui/OptionSheet';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import { useUserLocation } from '@/features/location/useUserLocation';
+import { useWeatherCoverage } from '@/features/weather/useWeatherCoverage';
 import type { IconName } from '@/theme/icons';
 import { MIN_TOUCH_TARGET, radii, spacing } from '@/theme/metrics';
 
@@ -18,6 +19,7 @@ const SORT_OPTIONS: readonly { value: PlaceSort; icon: IconName }[] = [
   { value: 'relevance', icon: 'search' },
   { value: 'popularity', icon: 'trending-up' },
   { value: 'distance', icon: 'near-me' },
+  { value: 'weather', icon: 'sunny' },
 ];
 
 export function SortButton(): ReactElement {
@@ -25,11 +27,16 @@ export function SortButton(): ReactElement {
   const { text, sort, origin, town, canUseDistance } = useResolvedSearch();
   const { requestLocation } = useUserLocation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const isSeasonal = useWeatherCoverage()?.source === 'climatology';
+
+  function getMessageKey(value: PlaceSort): PlaceSort | 'seasonalWeather' {
+    return value === 'weather' && isSeasonal ? 'seasonalWeather' : value;
+  }
 
   function getDescription(value: PlaceSort): string {
     if (value === 'distance' && !canUseDistance) return t('needsOrigin');
     if (value === 'distance' && town) return t('sort.distanceFromTown', { town: town.name });
-    return t(`sort.${value}.description`);
+    return t(`sort.${getMessageKey(value)}.description`);
   }
 
   function selectSort(value: PlaceSort): void {
@@ -41,12 +48,12 @@ export function SortButton(): ReactElement {
     ({ value, icon }) => ({
       value,
       icon,
-      label: t(`sort.${value}.label`),
+      label: t(`sort.${getMessageKey(value)}.label`),
       description: getDescription(value),
       disabled: value === 'distance' && !canUseDistance,
     }),
   );
-  const label = t(`sort.${sort}.label`);
+  const label = t(`sort.${getMessageKey(sort)}.label`);
 
   return (
     <>

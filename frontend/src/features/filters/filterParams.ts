@@ -17,6 +17,7 @@ const filterParamsSchema = z.object({
   town: searchTextSchema.catch(''),
   near: pointQuerySchema.nullable().catch(null),
   radiusKm: z.coerce.number().positive().max(SEARCH_RADIUS_MAX_KM).nullable().catch(null),
+  favorableWeather: z.stringbool().catch(false),
   sort: placeSortSchema.nullable().catch(null),
 });
 
@@ -24,7 +25,8 @@ const filterParamsSchema = z.object({
 export type FilterParams = Record<keyof typeof filterParamsSchema.shape, string | undefined>;
 
 export function parseFilterParams(params: Record<string, unknown>): PlaceFilters {
-  const { q, category, region, town, near, radiusKm, sort } = filterParamsSchema.parse(params);
+  const { q, category, region, town, near, radiusKm, favorableWeather, sort } =
+    filterParamsSchema.parse(params);
   const categoryNames = category.split(',');
   return {
     text: q,
@@ -32,6 +34,7 @@ export function parseFilterParams(params: Record<string, unknown>): PlaceFilters
     regionId: region,
     town: town && near ? { name: town, ...near } : null,
     radiusKm,
+    favorableWeather,
     sort,
   };
 }
@@ -46,6 +49,7 @@ export function formatFilterParams(filters: PlaceFilters): FilterParams {
     town: town?.name,
     near: town ? formatPointQuery(town) : undefined,
     radiusKm: radiusKm?.toString(),
+    favorableWeather: filters.favorableWeather ? 'true' : undefined,
     sort: sort ?? undefined,
   };
 }

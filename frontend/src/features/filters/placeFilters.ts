@@ -14,6 +14,7 @@ export interface PlaceFilters {
   /** The origin of distances; null for the user's position. */
   town: SearchTown | null;
   radiusKm: number | null;
+  favorableWeather: boolean;
   /** Null until the user chooses an order. */
   sort: PlaceSort | null;
 }
@@ -24,5 +25,6 @@ export const DEFAULT_FILTERS: PlaceFilters = {
   regionId: null,
   town: null,
   radiusKm: null,
+  favorableWeather: false,
   sort: null,
 };

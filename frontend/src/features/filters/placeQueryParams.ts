@@ -16,6 +16,7 @@ export function buildPlaceQueryParams(search: ResolvedSearch): PlaceQueryParams 
     region: regionId ?? undefined,
     near: origin && needsOrigin ? formatPointQuery(origin) : undefined,
     radiusKm: radiusKm ?? undefined,
+    favorableWeather: search.favorableWeather ? 'true' : undefined,
     sort,
   };
 }

@@ -25,7 +25,8 @@ export function resolveSearch(
   const needsOrigin = filters.sort === 'distance' || filters.radiusKm !== null;
 
   let sort: PlaceSort = text ? 'relevance' : 'popularity';
-  if (filters.sort === 'popularity' || (filters.sort === 'distance' && origin)) sort = filters.sort;
+  if (filters.sort === 'popularity' || filters.sort === 'weather') sort = filters.sort;
+  if (filters.sort === 'distance' && origin) sort = filters.sort;
 
   return {
     ...filters,
@@ -44,5 +45,10 @@ export function countAreaFilters({ regionId, town, radiusKm }: ResolvedSearch): 
 }
 
 export function hasActiveFilters(search: ResolvedSearch): boolean {
-  return search.text !== '' || search.categories.length > 0 || countAreaFilters(search) > 0;
+  return (
+    search.text !== '' ||
+    search.categories.length > 0 ||
+    search.favorableWeather ||
+    countAreaFilters(search) > 0
+  );
 }

@@ -1,6 +1,8 @@
 import type { Place, PlaceSummary } from '@vadrouille/domain/places/place';
 import type { ReactElement } from 'react';
 
+import { WeatherPanel } from '@/features/weather/WeatherPanel';
+
 import { DescriptionSection } from './sections/DescriptionSection';
 import { LabelsSection } from './sections/LabelsSection';
 import { LocationSection } from './sections/LocationSection';
@@ -16,6 +18,7 @@ export function PlaceSections({ place }: { place: Place }): ReactElement {
       <DescriptionSection place={place} />
       <LabelsSection place={place} />
       <MarketDaysSection place={place} />
+      <WeatherPanel place={place} />
       <PhotosSection place={place} />
       <LocationSection place={place} />
       <NearbySection place={place} />
@@ -26,5 +29,10 @@ export function PlaceSections({ place }: { place: Place }): ReactElement {
 
 /** The sections shown when the request for the place fails and the device holds its summary. */
 export function SummarySections({ place }: { place: PlaceSummary }): ReactElement {
-  return <LocationSection place={place} />;
+  return (
+    <>
+      <WeatherPanel place={place} />
+      <LocationSection place={place} />
+    </>
+  );
 }

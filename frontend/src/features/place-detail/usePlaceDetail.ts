@@ -3,6 +3,8 @@ import { toPlaceSummary } from '@vadrouille/domain/checklists/saved-place';
 import type { Place, PlaceSummary } from '@vadrouille/domain/places/place';
 import { useMemo } from 'react';
 
+import { useWeatherEntry } from '@/features/weather/weatherCache';
+
 import { findCachedSummary } from './findCachedSummary';
 import { usePlaceQuery } from './placeQueries';
 import { useSavedPlace } from './useSavedPlace';
@@ -10,7 +12,7 @@ import { useSavedPlace } from './useSavedPlace';
 export interface PlaceDetail {
   /** The full place, once fetched. */
   place: Place | undefined;
-  /** `place`, or until then the copy held by a list, a favorite or a checklist. */
+  /** `place`, or until then the copy held by a list, a favorite, a checklist or the weather cache. */
   summary: PlaceSummary | undefined;
   error: Error | null;
   retryRequests: () => void;
@@ -19,7 +21,8 @@ export interface PlaceDetail {
 export function usePlaceDetail(placeId: string): PlaceDetail {
   const queryClient = useQueryClient();
   const { data: place, error } = usePlaceQuery(placeId);
-  const savedPlace = useSavedPlace(placeId, place);
+  const weatherEntry = useWeatherEntry(placeId);
+  const savedPlace = useSavedPlace(placeId, place) ?? weatherEntry?.place;
   const cachedSummary = useMemo(
     () => findCachedSummary(queryClient, placeId),
     [queryClient, placeId],

@@ -8,6 +8,8 @@ import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import { FavoriteButton } from '@/features/favorites/FavoriteButton';
+import { TodayWeather } from '@/features/weather/TodayWeather';
+import { useTodayWeatherText } from '@/features/weather/useTodayWeatherText';
 
 import { CategoryBadge } from './CategoryBadge';
 import { PlaceImage } from './PlaceImage';
@@ -19,12 +21,14 @@ export function PlaceCard({ place }: { place: PlaceSummary }): ReactElement {
   const { t } = useTranslation('common');
   const styles = usePlaceCardStyles();
   const facts = usePlaceFacts(place);
+  const weatherText = useTodayWeatherText(place.weatherToday);
   const locality = formatPlaceLocality(place);
   const labelParts = [
     place.name,
     t(`category.${place.category}`),
     locality,
     ...facts.map((fact) => fact.accessibilityLabel),
+    weatherText?.accessibilityLabel,
   ];
 
   return (
@@ -56,6 +60,7 @@ export function PlaceCard({ place }: { place: PlaceSummary }): ReactElement {
                 <Text variant="label">{text}</Text>
               </View>
             ))}
+            {place.weatherToday && <TodayWeather weather={place.weatherToday} />}
           </View>
         </View>
       </PressableScale>

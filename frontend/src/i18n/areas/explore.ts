@@ -20,6 +20,12 @@ export const explore = defineMessages({
     loading: 'Loading places',
     demoNotice_one: 'Demo data: a sample of {{count, number}} place',
     demoNotice_other: 'Demo data: a sample of {{count, number}} places',
+    demoWeather: 'generated weather',
+    noGoodWeather: {
+      forecast: 'No place in this search has three days of good weather ahead.',
+      climatology: 'No place in this search usually has good weather at this time of year.',
+      action: 'Sort by weather instead',
+    },
     noMatch: {
       title: 'No places found',
       message: 'Try another spelling, a wider area or fewer filters.',
@@ -46,6 +52,12 @@ export const explore = defineMessages({
     loading: 'Chargement des lieux',
     demoNotice_one: 'Données de démo\u00A0: {{count, number}} lieu',
     demoNotice_other: 'Données de démo\u00A0: {{count, number}} lieux',
+    demoWeather: 'météo fictive',
+    noGoodWeather: {
+      forecast: 'Aucun lieu de cette recherche n’annonce trois jours de beau temps.',
+      climatology: 'En cette saison, le beau temps est rare dans les lieux de cette recherche.',
+      action: 'Trier plutôt par météo',
+    },
     noMatch: {
       title: 'Aucun lieu trouvé',
       message: 'Essayez une autre orthographe, une zone plus large ou moins de filtres.',

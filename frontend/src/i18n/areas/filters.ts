@@ -26,6 +26,11 @@ export const filters = defineMessages({
       relevance: { label: 'Relevance', description: 'Best matches first' },
       popularity: { label: 'Popularity', description: 'Best-known places first' },
       distance: { label: 'Distance', description: 'Nearest to you first' },
+      weather: { label: 'Weather', description: 'Best weather over the next 3 days first' },
+      seasonalWeather: {
+        label: 'Typical weather',
+        description: 'Usually good at this time of year first',
+      },
       distanceFromTown: 'Nearest to {{town}} first',
     },
     regionsTitle: 'Regions',
@@ -69,6 +74,11 @@ export const filters = defineMessages({
       relevance: { label: 'Pertinence', description: 'Les meilleurs résultats d’abord' },
       popularity: { label: 'Popularité', description: 'Les lieux les plus connus d’abord' },
       distance: { label: 'Distance', description: 'Les plus proches de vous d’abord' },
+      weather: { label: 'Météo', description: 'Le plus beau temps sur 3 jours d’abord' },
+      seasonalWeather: {
+        label: 'Temps de saison',
+        description: 'Les lieux agréables en cette saison d’abord',
+      },
       distanceFromTown: 'Les plus proches d’abord, depuis {{town}}',
     },
     regionsTitle: 'Régions',

@@ -1,0 +1,106 @@
+import type { WeatherDay } from '@vadrouille/domain/weather/weather';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text, type TextProps } from '@/components/ui/Text';
+import { useFormatters } from '@/i18n/useFormatters';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { spacing } from '@/theme/metrics';
+
+import { TemperatureBar, type TemperatureRange } from './TemperatureBar';
+import { useWeatherDateFormatter } from './useWeatherDateFormatter';
+import { WeatherIcon } from './WeatherIcon';
+
+/** Points at 100% text size. The details wrap under the temperatures when both do not fit. */
+const TEMPERATURES_MIN_WIDTH = 168;
+const DETAILS_WIDTH = 152;
+const MARK_SIZE = 14;
+
+interface WeatherDayRowProps {
+  day: WeatherDay;
+  week: TemperatureRange;
+  isToday: boolean;
+}
+
+/** A column of `minWidth` points at 100% text size. */
+function Cell({ minWidth, ...textProps }: TextProps & { minWidth: number }): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Text
+      variant="caption"
+      color="textSecondary"
+      align="right"
+      style={{ minWidth: minWidth * fontScale }}
+      {...textProps}
+    />
+  );
+}
+
+export function WeatherDayRow({ day, week, isToday }: WeatherDayRowProps): ReactElement {
+  const { t } = useTranslation('weather');
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const { formatDegrees, formatTemperature, formatSpeed, formatPrecipitation } = useFormatters();
+  const formatDate = useWeatherDateFormatter();
+  const wind = formatSpeed(day.windKmh);
+  const precipitation = formatPrecipitation(day.precipitationMm);
+  const labelParts = [
+    t('dayLabel', {
+      day: isToday ? t('today') : formatDate(day.date, 'longDay'),
+      condition: t(`condition.${day.condition}`),
+      low: formatTemperature(day.minTemperatureC),
+      high: formatTemperature(day.maxTemperatureC),
+      wind,
+      precipitation,
+      uvIndex: day.uvIndex,
+    }),
+    day.isFavorable && t('favorable'),
+    day.source === 'climatology' && t('typical'),
+  ];
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={labelParts.filter(Boolean).join('. ')}
+      testID="weather-day"
+      style={styles.row}
+    >
+      <View style={[styles.temperatures, { flexBasis: TEMPERATURES_MIN_WIDTH * fontScale }]}>
+        <Cell minWidth={52} variant="label" color="text" align="left">
+          {isToday ? t('todayShort') : formatDate(day.date, 'shortDay')}
+        </Cell>
+        <WeatherIcon condition={day.condition} size={20} />
+        <Cell minWidth={24}>{formatDegrees(day.minTemperatureC)}</Cell>
+        <TemperatureBar day={day} week={week} />
+        <Cell minWidth={26} variant="label" color="text" align="left">
+          {formatDegrees(day.maxTemperatureC)}
+        </Cell>
+      </View>
+      <View style={[styles.details, { width: DETAILS_WIDTH * fontScale }]}>
+        <Cell minWidth={50}>{wind}</Cell>
+        <Cell minWidth={48}>{precipitation}</Cell>
+        <Cell minWidth={36}>{t('uv', { index: day.uvIndex })}</Cell>
+        <View style={styles.mark}>
+          {day.isFavorable && <Icon name="check-circle" color="success" size={MARK_SIZE} />}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    paddingVertical: spacing.sm + spacing.xxs,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  temperatures: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  details: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
+  mark: { width: MARK_SIZE, marginLeft: spacing.xs },
+}));

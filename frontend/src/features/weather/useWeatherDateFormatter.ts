@@ -1,0 +1,28 @@
+import { WEATHER_TIME_ZONE } from '@vadrouille/domain/weather/paris-days';
+
+import { LANGUAGE_TAGS } from '@/i18n/formatters';
+import { useLocale } from '@/i18n/useLocale';
+
+const CLOCK_OPTIONS = { hour: '2-digit', minute: '2-digit' } as const;
+
+const FORMAT_OPTIONS = {
+  // A YYYY-MM-DD date is parsed as UTC midnight.
+  shortDay: { weekday: 'short', day: 'numeric', timeZone: 'UTC' },
+  longDay: { weekday: 'long', day: 'numeric', month: 'long', timeZone: 'UTC' },
+  parisTime: { ...CLOCK_OPTIONS, timeZone: WEATHER_TIME_ZONE },
+  deviceDateTime: { day: 'numeric', month: 'short', ...CLOCK_OPTIONS },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+type FormatDate = (value: string | number, formatName: keyof typeof FORMAT_OPTIONS) => string;
+
+// Constructing an Intl formatter is slow on Hermes.
+const formatCache: Record<string, Intl.DateTimeFormat> = {};
+
+export function useWeatherDateFormatter(): FormatDate {
+  const languageTag = LANGUAGE_TAGS[useLocale()];
+  return (value, formatName) => {
+    const key = `${languageTag} ${formatName}`;
+    formatCache[key] ??= new Intl.DateTimeFormat(languageTag, FORMAT_OPTIONS[formatName]);
+    return formatCache[key].format(new Date(value));
+  };
+}
