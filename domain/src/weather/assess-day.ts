@@ -2,20 +2,23 @@ import { FAVORABLE_LIMITS, isFavorableDay } from './favorable-weather';
 import type { DailyValues, SkyCondition, WeatherDay } from './weather';
 
 const WET_DAY_MIN_PRECIPITATION_MM = 0.5;
+/** A typical day's precipitation is a mean, so it is shown as wet only when most days are. */
+const WET_MONTH_MIN_RAIN_SHARE = 0.5;
 const SNOW_MAX_MEAN_TEMPERATURE_C = 1;
 const CLEAR_MAX_CLOUD_COVER = 0.35;
 const PARTLY_CLOUDY_MAX_CLOUD_COVER = 0.7;
 
 export type AssessedDay = Omit<WeatherDay, 'date' | 'source' | 'uvIndex' | 'sunrise' | 'sunset'>;
 
-function roundToTenth(value: number): number {
+export function roundToTenth(value: number): number {
   // Adding 0 converts -0 to 0.
   return Math.round(value * 10) / 10 + 0;
 }
 
 function classifySky(day: DailyValues): SkyCondition {
   const precipitationMm = roundToTenth(day.precipitationMm);
-  if (precipitationMm >= WET_DAY_MIN_PRECIPITATION_MM) {
+  const isUsuallyDry = day.rainShare !== undefined && day.rainShare < WET_MONTH_MIN_RAIN_SHARE;
+  if (precipitationMm >= WET_DAY_MIN_PRECIPITATION_MM && !isUsuallyDry) {
     const meanTemperatureC = (day.minTemperatureC + day.maxTemperatureC) / 2;
     if (meanTemperatureC <= SNOW_MAX_MEAN_TEMPERATURE_C) return 'snow';
     return precipitationMm < FAVORABLE_LIMITS.precipitationMm ? 'light_rain' : 'rain';

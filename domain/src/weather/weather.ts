@@ -28,6 +28,8 @@ export interface DailyValues {
   precipitationMm: number;
   /** Daytime mean, from 0 to 1. */
   cloudCover: number;
+  /** For a typical day, the share of the month's days that are wet. */
+  rainShare?: number;
 }
 
 export const weatherDaySchema = z.object({
@@ -69,5 +71,6 @@ export type WeatherSummary = z.infer<typeof weatherSummarySchema>;
 
 export const weatherCoverageSchema = z.object({
   source: weatherSourceSchema.describe('`forecast` when one covers today and the next two days.'),
+  isDemo: z.boolean().describe('True for generated data.'),
 });
 export type WeatherCoverage = z.infer<typeof weatherCoverageSchema>;

@@ -2,6 +2,7 @@ import { computeWeatherScore } from '@vadrouille/domain/weather/favorable-weathe
 import {
   SKY_CONDITIONS,
   type WeatherDay,
+  type WeatherSource,
   type WeatherSummary,
 } from '@vadrouille/domain/weather/weather';
 
@@ -12,22 +13,19 @@ const CONDITION_MASK = 0b111;
 /** The 11 remaining bits hold the high in tenths of °C, with its sign. */
 const HIGH_SHIFT = 5;
 
-export type DaySummary = Pick<
-  WeatherDay,
-  'isFavorable' | 'source' | 'condition' | 'maxTemperatureC'
->;
+export type DaySummary = Pick<WeatherDay, 'isFavorable' | 'condition' | 'maxTemperatureC'>;
 
 /** Packs a day into a `smallint`. */
-export function encodeDay(day: DaySummary): number {
+export function encodeDay(day: DaySummary, source: WeatherSource): number {
   return (
     (Math.round(day.maxTemperatureC * 10) << HIGH_SHIFT) |
     (SKY_CONDITIONS.indexOf(day.condition) << CONDITION_SHIFT) |
-    (day.source === 'forecast' ? FORECAST_BIT : 0) |
+    (source === 'forecast' ? FORECAST_BIT : 0) |
     (day.isFavorable ? FAVORABLE_BIT : 0)
   );
 }
 
-function decodeDay(code: number): DaySummary {
+function decodeDay(code: number): DaySummary & { source: WeatherSource } {
   return {
     isFavorable: (code & FAVORABLE_BIT) !== 0,
     source: code & FORECAST_BIT ? 'forecast' : 'climatology',

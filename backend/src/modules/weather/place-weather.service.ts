@@ -1,0 +1,76 @@
+import { summarizeClimate } from '@vadrouille/domain/climate/climate-score';
+import { assessDay } from '@vadrouille/domain/weather/assess-day';
+import { SCORED_DAY_COUNT } from '@vadrouille/domain/weather/favorable-weather';
+import { addDays, getEpochDay, listDates } from '@vadrouille/domain/weather/paris-days';
+
+import type { Database } from '../../infrastructure/database/database';
+import { loadHeldForecast } from '../forecast/forecast.service';
+import type { HeldForecast } from '../forecast/sample-forecast';
+import { encodeDay } from './day-code';
+import {
+  acquireRefreshLock,
+  analyzePlaceWeather,
+  listPlacePositions,
+  type PlacePosition,
+  savePlaceWeather,
+} from './place-weather.repository';
+import { createWeatherPoint, resolvePointWeather } from './point-weather';
+import { listDatedKeys, listTypicalKeys } from './search-keys';
+import type { PlaceWeatherTable } from './weather.tables';
+
+/** The days after a date that count towards its score. */
+const LOOKAHEAD_DAY_COUNT = SCORED_DAY_COUNT - 1;
+
+/** The epoch days whose score depends on the forecast. `dates` also holds the last lookahead. */
+interface DatedRange {
+  firstDay: number;
+  lastDay: number;
+  dates: string[];
+}
+
+function computeDatedRange({ dates }: HeldForecast): DatedRange {
+  const [firstDate, lastDate] = [dates[0], dates.at(-1)];
+  if (!firstDate || !lastDate) return { firstDay: 0, lastDay: -1, dates: [] };
+  const startDate = addDays(firstDate, -LOOKAHEAD_DAY_COUNT);
+  const [firstDay, lastDay] = [getEpochDay(startDate), getEpochDay(lastDate)];
+  return { firstDay, lastDay, dates: listDates(startDate, lastDay - firstDay + SCORED_DAY_COUNT) };
+}
+
+function buildWeatherRow(
+  place: PlacePosition,
+  forecast: HeldForecast,
+  { firstDay, lastDay, dates }: DatedRange,
+): PlaceWeatherTable {
+  const weather = resolvePointWeather(forecast, createWeatherPoint(place), dates);
+  const days = weather.days.map(({ values }) => assessDay(values));
+  const typicalDays = weather.typicalDays.map(assessDay);
+  return {
+    placeId: place.id,
+    placePopularity: place.popularity,
+    firstDay,
+    lastDay,
+    datedKeys: listDatedKeys(firstDay, days),
+    typicalKeys: listTypicalKeys(typicalDays),
+    bestMonths: summarizeClimate(weather.normals).bestMonths,
+    datedCodes: weather.days
+      .slice(0, -LOOKAHEAD_DAY_COUNT)
+      .map(({ source }, index) => encodeDay(days[index]!, source)),
+    typicalCodes: typicalDays.map((day) => encodeDay(day, 'climatology')),
+  };
+}
+
+/**
+ * Recomputes the search data of `placeIds`, or of every place. Call it last in the transaction that
+ * stores a forecast run, inserts a place, or changes a place's position or altitude.
+ */
+export async function refreshPlaceWeather(
+  database: Database,
+  placeIds?: readonly string[],
+): Promise<void> {
+  await acquireRefreshLock(database, placeIds ? 'shared' : 'exclusive');
+  const forecast = await loadHeldForecast(database);
+  const range = computeDatedRange(forecast);
+  const places = await listPlacePositions(database, placeIds);
+  await savePlaceWeather(database, places, (place) => buildWeatherRow(place, forecast, range));
+  if (!placeIds) await analyzePlaceWeather(database);
+}

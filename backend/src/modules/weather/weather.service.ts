@@ -1,0 +1,67 @@
+import { SCORED_DAY_COUNT } from '@vadrouille/domain/weather/favorable-weather';
+import { getParisDate, listDates } from '@vadrouille/domain/weather/paris-days';
+import {
+  WEATHER_DAY_COUNT,
+  type WeatherCoverage,
+  type WeatherReport,
+} from '@vadrouille/domain/weather/weather';
+import { createWeatherDay } from '@vadrouille/domain/weather/weather-day';
+
+import { NotFoundError } from '../../http/http-error';
+import type { ServerDependencies } from '../../server-dependencies';
+import { FORECAST_MODELS } from '../forecast/forecast-models';
+import type { RunIdentity } from '../forecast/forecast-run';
+import { listHeldRuns } from '../forecast/forecast.repository';
+import { loadHeldForecast } from '../forecast/forecast.service';
+import { findPublishedPlace } from '../places/places.repository';
+import { createWeatherPoint, resolvePointWeather, type WeatherPoint } from './point-weather';
+
+type Dependencies = Pick<ServerDependencies, 'database' | 'clock'>;
+
+function describeRuns(runs: readonly RunIdentity[]): WeatherReport['forecast'] {
+  if (runs.length === 0) return null;
+  return {
+    publishers: [...new Set(runs.map((run) => FORECAST_MODELS[run.model].publisher))],
+    updatedAt: new Date(Math.max(...runs.map((run) => run.runTime.getTime()))).toISOString(),
+    isDemo: runs.some((run) => run.isDemo),
+  };
+}
+
+/** Returns seven days from today, for any position and altitude. */
+export async function getPointWeather(
+  { database, clock }: Dependencies,
+  point: WeatherPoint,
+): Promise<Omit<WeatherReport, 'isElevationEstimated'>> {
+  const dates = listDates(getParisDate(clock.getNow()), WEATHER_DAY_COUNT);
+  const { days } = resolvePointWeather(await loadHeldForecast(database), point, dates);
+  return {
+    days: days.map((day) => createWeatherDay(point, day, day.values)),
+    elevationM: Math.round(point.elevationM),
+    forecast: describeRuns(days.flatMap((day) => day.forecastDay ?? [])),
+  };
+}
+
+export async function getPlaceWeather(
+  dependencies: Dependencies,
+  placeId: string,
+): Promise<WeatherReport> {
+  const place = await findPublishedPlace(dependencies.database, placeId);
+  if (!place) throw new NotFoundError('place', placeId);
+  return {
+    ...(await getPointWeather(dependencies, createWeatherPoint(place))),
+    isElevationEstimated: place.isElevationEstimated || place.elevationM === null,
+  };
+}
+
+export async function getWeatherCoverage({
+  database,
+  clock,
+}: Dependencies): Promise<WeatherCoverage> {
+  const { dates } = await loadHeldForecast(database);
+  const scoredDates = listDates(getParisDate(clock.getNow()), SCORED_DAY_COUNT);
+  const coveredDateCount = scoredDates.filter((date) => dates.includes(date)).length;
+  return {
+    source: coveredDateCount === SCORED_DAY_COUNT ? 'forecast' : 'climatology',
+    isDemo: coveredDateCount > 0 && (await listHeldRuns(database)).some((run) => run.isDemo),
+  };
+}
