@@ -32,6 +32,7 @@ async function runSteps(context: ImportContext, files: readonly DataFile[]): Pro
       const stepFiles = files.filter((file) => filePattern?.test(file.relativePath));
       await run(context, stepFiles);
     }
+    for (const action of context.beforeCommit) await action();
   } catch (error) {
     // The lock is still held, so this cannot delete what the next import writes.
     await Promise.allSettled(context.beforeRollback.map((action) => action()));
@@ -69,6 +70,7 @@ export async function importDataDirectory(options: ImportOptions): Promise<Impor
       counts[problem.reason] = (counts[problem.reason] ?? 0) + 1;
       onRowProblem?.(problem);
     },
+    beforeCommit: [],
     afterCommit: [],
     beforeRollback: [],
   };

@@ -1,6 +1,7 @@
 import { importBoundaries } from './boundaries/import-boundaries';
 import { importElevation } from './elevation/import-elevation';
 import { importGazetteer } from './gazetteer/import-gazetteer';
+import { importOsmExtracts } from './osm/import-osm';
 import { attachPhotos, importPhotos } from './photos/import-photos';
 import type { ImportStep } from './pipeline/import-context';
 import { publishCatalogue } from './publishing/publish-catalogue';
@@ -18,6 +19,7 @@ export const IMPORT_STEPS: readonly ImportStep[] = [
     filePattern: /^elevation(\/.+\.(tiff?|hgt|hgt\.zip)|(\/.+)?\/attribution\.txt)$/i,
     run: importElevation,
   },
+  { filePattern: /^osm\/.+\.pbf$/i, run: importOsmExtracts },
   { filePattern: /^photos\/(credits\.json|.+\.(jpe?g|png|webp))$/i, run: importPhotos },
   { run: publishCatalogue },
   { run: attachPhotos },

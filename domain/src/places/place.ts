@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { weatherSummarySchema } from '../weather/weather';
 import { placeCategorySchema } from './category';
+import { practicalInfoSchema } from './practical-info';
 
 export const placeStatusSchema = z.enum(['pending', 'published', 'rejected']);
 export type PlaceStatus = z.infer<typeof placeStatusSchema>;
@@ -43,6 +44,7 @@ export const placeSchema = placeSummarySchema
     isElevationEstimated: z.boolean(),
     labels: z.array(z.string()).describe('Codes of official distinctions.'),
     marketWeekdays: z.array(z.int()).describe('ISO weekdays of a market: 1 is Monday.'),
+    practicalInfo: practicalInfoSchema,
     wikipediaUrl: z.string().nullable(),
     status: placeStatusSchema,
     source: z.enum(['catalogue', 'community']),

@@ -2,6 +2,7 @@ import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
 import type { PlaceCredit } from '@vadrouille/domain/places/place';
 import type { PlaceLabel } from '@vadrouille/domain/places/place-label';
+import type { PracticalInfo } from '@vadrouille/domain/places/practical-info';
 
 import type { Cluster } from './merge/candidate';
 import type { SkipReason } from './source-record';
@@ -23,6 +24,7 @@ export interface CataloguePlace extends Coordinates {
   isElevationEstimated: boolean;
   labels: PlaceLabel[];
   marketWeekdays: number[];
+  practicalInfo: PracticalInfo;
   wikipediaUrl: string | null;
   credits: PlaceCredit[];
   notability: number;

@@ -89,6 +89,7 @@ export function cleanSourceRecord(record: SourceRecord): CleanRecord | SkipReaso
     marketWeekdays: record.marketWeekdays,
     commonsFile: record.commonsFile,
     privatelyOwned: record.privatelyOwned,
+    practicalInfo: record.practicalInfo,
     track: record.track,
   };
   return findRecordSkipReason(cleanRecord, parsedName) ?? cleanRecord;

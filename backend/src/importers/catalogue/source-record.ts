@@ -1,6 +1,7 @@
 import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
 import type { PlaceLabel } from '@vadrouille/domain/places/place-label';
+import type { PracticalInfo } from '@vadrouille/domain/places/practical-info';
 
 /** The figures of a track that distinguish two trails starting at the same position. */
 export interface TrackSummary {
@@ -42,6 +43,9 @@ export interface SourceRecord extends Coordinates {
   marketWeekdays?: number[];
   commonsFile?: string;
   privatelyOwned?: boolean;
+  practicalInfo?: PracticalInfo;
+  /** Present for a record of an OSM extract: the Unix time of its data, or 0 when unknown. */
+  extractTimestampMs?: number;
   /** Present for a line; `lat` and `lon` are then its first point. */
   track?: TrackSummary;
 }

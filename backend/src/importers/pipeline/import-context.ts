@@ -40,6 +40,8 @@ export interface ImportContext {
   reportProgress: (message: string) => void;
   /** Counts and reports a row that is left out. */
   skipRow: (problem: RowProblem) => void;
+  /** Statements that block readers, which run after the last step so that their locks are brief. */
+  beforeCommit: (() => Promise<void>)[];
   /** Deletions outside the database, which wait for the commit. */
   afterCommit: (() => Promise<void>)[];
   /** Actions that undo writes outside the database when a step fails. */

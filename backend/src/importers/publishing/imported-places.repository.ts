@@ -38,6 +38,7 @@ function createPlaceRow({ placeId, place, searchVector }: PlaceWrite): PlaceRow 
     isElevationEstimated: place.isElevationEstimated,
     labels: place.labels,
     marketWeekdays: place.marketWeekdays,
+    practicalInfo: place.practicalInfo,
     wikipediaUrl: place.wikipediaUrl,
     credits: place.credits,
     notability: place.notability,

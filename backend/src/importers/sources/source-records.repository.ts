@@ -8,7 +8,8 @@ export type StoredRecord = SourceRecordsTable;
 
 /**
  * Deletes the held records of `sourceIds`. Those from `siblingPaths` stay, since two
- * files of one directory may each describe part of one object.
+ * files of one directory may each describe part of one object. So do those of OSM extracts, which
+ * only a new version of the extract replaces.
  */
 export async function deleteSourceRecords(
   database: Database,
@@ -19,6 +20,7 @@ export async function deleteSourceRecords(
     .deleteFrom('sourceRecords')
     .where('sourceId', '=', sql<string>`ANY(${sourceIds})`)
     .where('filePath', '<>', sql<string>`ALL(${siblingPaths})`)
+    .where('filePath', 'not in', database.selectFrom('osmExtracts').select('path'))
     .execute();
 }
 

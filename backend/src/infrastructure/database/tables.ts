@@ -1,7 +1,9 @@
+import type { OsmTables } from '../../importers/osm/osm.tables';
 import type { AuthTables } from '../../modules/auth/auth.tables';
 import type { CatalogueTables } from '../../modules/catalogue/catalogue.tables';
 import type { ElevationTables } from '../../modules/elevation/elevation.tables';
 import type { ForecastTables } from '../../modules/forecast/forecast.tables';
+import type { ModerationTables } from '../../modules/moderation/moderation.tables';
 import type { PhotoTables } from '../../modules/photos/photos.tables';
 import type { PlaceTables } from '../../modules/places/places.tables';
 import type { TownTables } from '../../modules/towns/towns.tables';
@@ -14,6 +16,8 @@ export type Tables = AuthTables &
   CatalogueTables &
   ElevationTables &
   ForecastTables &
+  ModerationTables &
+  OsmTables &
   PhotoTables &
   PlaceTables &
   WeatherTables &

@@ -1,5 +1,6 @@
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
 import type { Place, PlaceCredit, PlaceStatus } from '@vadrouille/domain/places/place';
+import type { PracticalInfo } from '@vadrouille/domain/places/practical-info';
 import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 
 export interface PlacesTable {
@@ -18,6 +19,7 @@ export interface PlacesTable {
   isElevationEstimated: Generated<boolean>;
   labels: Generated<string[]>;
   marketWeekdays: Generated<number[]>;
+  practicalInfo: JSONColumnType<PracticalInfo, string | undefined>;
   wikipediaUrl: string | null;
   credits: JSONColumnType<PlaceCredit[], string | undefined>;
   status: PlaceStatus;

@@ -27,6 +27,11 @@ export function compareText(left: string, right: string): number {
   return left < right ? -1 : Number(left > right);
 }
 
+/** A file of places is curated, so it precedes the OSM extracts, of which the newest comes first. */
+function getRecency({ extractTimestampMs }: CleanRecord): number {
+  return extractTimestampMs ?? Number.MAX_SAFE_INTEGER;
+}
+
 /** A total order, so that no result depends on the order of the input. */
 export function compareCandidates(left: Candidate, right: Candidate): number {
   return (
@@ -35,6 +40,7 @@ export function compareCandidates(left: Candidate, right: Candidate): number {
     Number(left.record.track?.isApproximate ?? 0) -
       Number(right.record.track?.isApproximate ?? 0) ||
     (right.record.track?.lengthM ?? 0) - (left.record.track?.lengthM ?? 0) ||
+    getRecency(right.record) - getRecency(left.record) ||
     compareText(left.record.id, right.record.id) ||
     compareText(JSON.stringify(left.record), JSON.stringify(right.record))
   );

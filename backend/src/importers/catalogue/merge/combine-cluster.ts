@@ -2,6 +2,7 @@ import { computeDistanceM } from '@vadrouille/domain/geo/coordinates';
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
 import type { PlaceCredit } from '@vadrouille/domain/places/place';
 import { PLACE_LABELS, type PlaceLabel } from '@vadrouille/domain/places/place-label';
+import type { PracticalInfo } from '@vadrouille/domain/places/practical-info';
 
 import type { Geography } from '../../../geography/create-geography';
 import type { CataloguePlace } from '../catalogue-place';
@@ -107,6 +108,20 @@ function listLabels(records: readonly CleanRecord[]): PlaceLabel[] {
   return PLACE_LABELS.filter((label) => labels.has(label));
 }
 
+/** Takes each field from the first record that has it, preferring those of the place's category. */
+function mergePracticalInfo(
+  records: readonly CleanRecord[],
+  category: PlaceCategory,
+): PracticalInfo {
+  const entries = records
+    .toSorted(
+      (left, right) => Number(right.category === category) - Number(left.category === category),
+    )
+    .flatMap(({ practicalInfo }) => (practicalInfo ? Object.entries(practicalInfo) : []))
+    .filter(([, value]) => value !== undefined);
+  return Object.fromEntries(entries.reverse());
+}
+
 /** Builds a place from the best value of each field. Its notability is left at 0. */
 export function combineCluster(
   cluster: Cluster,
@@ -149,6 +164,7 @@ export function combineCluster(
     marketWeekdays: [
       ...new Set(records.flatMap(({ marketWeekdays }) => marketWeekdays ?? [])),
     ].sort(),
+    practicalInfo: mergePracticalInfo(records, category),
     wikipediaUrl: records.find(({ wikipedia }) => wikipedia)?.wikipedia ?? null,
     credits: listCredits(records),
     notability: 0,

@@ -1,0 +1,83 @@
+import type { SourceRow } from '../sources/source-row';
+import { buildMultipolygon } from './geometry/build-multipolygon';
+import { buildArea, buildLine, isRing } from './geometry/build-way-shape';
+import { findRepresentativePosition, type Shape } from './geometry/shape';
+import { createFeature } from './layers/create-feature';
+import type { FeatureBatch } from './layers/feature-batch';
+import {
+  COASTLINE_RULE,
+  findAreaRule,
+  findLineRule,
+  findPointRule,
+  type LayerRule,
+} from './layers/layer-rules';
+import type { ElementType, Tags } from './pbf/osm-elements';
+import type { OsmHandler } from './pbf/read-osm-file';
+import { createPlaceRow } from './places/create-place-row';
+import { findPlaceCategory } from './places/find-place-category';
+
+interface TaggedElement {
+  id: number;
+  tags: Tags;
+}
+
+/** Returns a handler that adds each element's map features to `batch`, and its place to `placeRows`. */
+export function createElementHandler(batch: FeatureBatch, placeRows: SourceRow[]): OsmHandler {
+  function addFeature(
+    type: ElementType,
+    { id, tags }: TaggedElement,
+    rule: LayerRule,
+    shape: Shape | undefined,
+  ): void {
+    if (shape) batch.addFeature(type, id, createFeature(rule, tags, shape));
+  }
+
+  /** Adds the symbol and the place of an element. A cut shape gives neither: its centre is unknown. */
+  function addPoints(
+    type: ElementType,
+    element: TaggedElement,
+    buildShape: () => Shape | undefined,
+  ): void {
+    const rule = findPointRule(element.tags);
+    const category = findPlaceCategory(element.tags);
+    const shape = (rule ?? category) && buildShape();
+    if (!shape || shape.isCut) return;
+    const position = findRepresentativePosition(shape);
+    // A settlement's outline repeats the name of its node.
+    const isSettlementOutline =
+      type !== 'node' && rule?.layer === 'place_label' && !['island', 'islet'].includes(rule.class);
+    if (rule && !isSettlementOutline)
+      addFeature(type, element, rule, { kind: 'point', isCut: false, position });
+    if (category)
+      placeRows.push(createPlaceRow(type, element.id, element.tags, category, position));
+  }
+
+  return {
+    selectRelation: ({ tags }) =>
+      (tags.get('type') === 'multipolygon' || tags.get('type') === 'boundary') &&
+      Boolean(findAreaRule(tags) ?? findPointRule(tags) ?? findPlaceCategory(tags)),
+
+    onNode(node): void {
+      addPoints('node', node, () => ({ kind: 'point', isCut: false, position: node.position }));
+    },
+
+    onWay(way, lookup): void {
+      const { tags, nodeIds } = way;
+      const isClosed = isRing(nodeIds);
+      const areaRule = isClosed && findAreaRule(tags);
+      if (areaRule) addFeature('way', way, areaRule, buildArea(nodeIds, lookup));
+      const lineRule = findLineRule(tags);
+      if (lineRule) addFeature('way', way, lineRule, buildLine(nodeIds, lookup));
+      if (tags.get('natural') === 'coastline')
+        addFeature('way', way, COASTLINE_RULE, buildLine(nodeIds, lookup));
+      addPoints('way', way, () => (isClosed ? buildArea : buildLine)(nodeIds, lookup));
+    },
+
+    onRelation(relation, lookup): void {
+      const shape = buildMultipolygon(relation, lookup);
+      const areaRule = findAreaRule(relation.tags);
+      if (areaRule) addFeature('relation', relation, areaRule, shape);
+      addPoints('relation', relation, () => shape);
+    },
+  };
+}

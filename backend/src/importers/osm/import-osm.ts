@@ -1,0 +1,137 @@
+import type { Database } from '../../infrastructure/database/database';
+import type { DataFile } from '../pipeline/data-directory';
+import { type FileResult, importChangedFiles } from '../pipeline/import-changed-files';
+import type { ImportContext } from '../pipeline/import-context';
+import { nameFileInErrors } from '../pipeline/import-error';
+import { cleanSourceRows } from '../sources/clean-source-rows';
+import { insertSourceRecords } from '../sources/source-records.repository';
+import type { SourceRow } from '../sources/source-row';
+import { createElementHandler } from './create-element-handler';
+import {
+  deleteExtract,
+  insertExtract,
+  listOsmExtracts,
+  type NewOsmExtract,
+} from './extracts.repository';
+import { isSameExtract } from './is-same-extract';
+import { FeatureBatch } from './layers/feature-batch';
+import {
+  createPartition,
+  createStagingTable,
+  dropPartition,
+  markDuplicates,
+  stageFeatures,
+} from './layers/features.repository';
+import { readOsmFile } from './pbf/read-osm-file';
+
+const OSM_ATTRIBUTION = '© OpenStreetMap contributors, ODbL 1.0';
+const BATCH_MIN_FEATURE_COUNT = 2000;
+const PROGRESS_INTERVAL_FEATURE_COUNT = 2_000_000;
+
+interface StagedExtract {
+  extract: NewOsmExtract;
+  featureCount: number;
+  placeRows: SourceRow[];
+}
+
+/** Streams a file into the staging table. The server inserts one batch while the next is built. */
+async function stageExtract(
+  transaction: Database,
+  path: string,
+  onProgress: (featureCount: number) => void,
+): Promise<StagedExtract> {
+  const batch = new FeatureBatch();
+  const placeRows: SourceRow[] = [];
+  let featureCount = 0;
+  let reportedFeatureCount = 0;
+  let pendingInsert = Promise.resolve();
+
+  async function flushBatch(): Promise<void> {
+    await pendingInsert;
+    featureCount += batch.featureCount;
+    pendingInsert = stageFeatures(transaction, batch.takeColumns());
+    // The next await rethrows a failure. Until then it must not count as an unhandled rejection.
+    pendingInsert.catch(() => undefined);
+    if (featureCount - reportedFeatureCount < PROGRESS_INTERVAL_FEATURE_COUNT) return;
+    reportedFeatureCount = featureCount;
+    onProgress(featureCount);
+  }
+
+  await createStagingTable(transaction);
+  const { header, nodeBbox } = await readOsmFile(path, {
+    ...createElementHandler(batch, placeRows),
+    async onBlockEnd() {
+      if (batch.featureCount >= BATCH_MIN_FEATURE_COUNT) await flushBatch();
+    },
+  });
+  await flushBatch();
+  await pendingInsert;
+  if (featureCount + placeRows.length === 0) throw new Error('holds no map feature and no place');
+
+  const [minLon, minLat, maxLon, maxLat] = header.bbox ?? nodeBbox;
+  const extract = {
+    path,
+    minLon,
+    minLat,
+    maxLon,
+    maxLat,
+    hasHeaderBox: header.bbox !== undefined,
+    replicatedAt: header.replicatedAt ?? null,
+  };
+  return { extract, featureCount, placeRows };
+}
+
+async function savePlaceRows(
+  { transaction, readSourceIds, skipRow }: ImportContext,
+  { path, relativePath }: DataFile,
+  { extract, placeRows }: StagedExtract,
+): Promise<void> {
+  const cleanRows = cleanSourceRows(
+    { rows: placeRows, attribution: OSM_ATTRIBUTION },
+    (position, { reason, message }) => skipRow({ file: relativePath, position, reason, message }),
+  );
+  const extractTimestampMs = extract.replicatedAt?.getTime() ?? 0;
+  for (const { record } of cleanRows) readSourceIds.add(record.id);
+  await insertSourceRecords(
+    transaction,
+    cleanRows.map(({ position, record }) => ({
+      position,
+      record: { ...record, extractTimestampMs },
+      sourceId: record.id,
+      filePath: path,
+    })),
+  );
+}
+
+async function importExtract(
+  context: ImportContext,
+  file: DataFile,
+  files: readonly DataFile[],
+): Promise<FileResult> {
+  const { transaction, beforeCommit, reportProgress } = context;
+  const staged = await nameFileInErrors(file.relativePath, () =>
+    stageExtract(transaction, file.path, (featureCount) =>
+      reportProgress(`Reading ${file.relativePath}: ${featureCount} map features`),
+    ),
+  );
+  for (const held of await listOsmExtracts(transaction)) {
+    const isSibling = files.some((other) => other !== file && other.path === held.path);
+    if (isSibling || !isSameExtract(held, staged.extract)) continue;
+    await deleteExtract(transaction, held);
+    beforeCommit.push(() => dropPartition(transaction, held.id));
+  }
+  await createPartition(transaction, await insertExtract(transaction, staged.extract));
+  await savePlaceRows(context, file, staged);
+  return { rowCount: staged.featureCount + staged.placeRows.length, attribution: OSM_ATTRIBUTION };
+}
+
+/** Reads OpenStreetMap extracts into the map layers and the held source records. */
+export async function importOsmExtracts(
+  context: ImportContext,
+  files: readonly DataFile[],
+): Promise<void> {
+  const { transaction, readPaths } = context;
+  await importChangedFiles(context, files, (file) => importExtract(context, file, files));
+  if (!files.some(({ path }) => readPaths.has(path))) return;
+  if ((await listOsmExtracts(transaction)).length > 1) await markDuplicates(transaction);
+}

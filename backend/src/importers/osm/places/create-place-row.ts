@@ -1,0 +1,51 @@
+import type { PlaceCategory } from '@vadrouille/domain/places/category';
+
+import type { SourceRow } from '../../sources/source-row';
+import { type ElementType, type LonLat, type Tags, UNITS_PER_DEGREE } from '../pbf/osm-elements';
+import { isPrivate, parseElevationM } from '../tag-values';
+import { listHeritageLabels, listVillageLabels } from './list-labels';
+import { parseOpenWeekdays } from './parse-open-weekdays';
+import { parsePracticalInfo } from './parse-practical-info';
+
+/** Converts "fr:Lac Pavin". A link to a section or a list is not an article about the place. */
+function parseWikipediaUrl(value = ''): string | undefined {
+  const [, language, title] = /^([a-z]{2,3}):(?!Liste? )([^#]+)$/.exec(value) ?? [];
+  if (!title) return undefined;
+  const path = encodeURI(title.trim().replaceAll(' ', '_')).replaceAll('?', '%3F');
+  return `https://${language}.wikipedia.org/wiki/${path}`;
+}
+
+function roundCoordinate(degrees: number): number {
+  return Math.round(degrees * UNITS_PER_DEGREE) / UNITS_PER_DEGREE;
+}
+
+export function createPlaceRow(
+  type: ElementType,
+  id: number,
+  tags: Tags,
+  category: PlaceCategory,
+  [lon, lat]: LonLat,
+): SourceRow {
+  const practicalInfo = parsePracticalInfo(tags);
+  return {
+    position: `${type} ${id}`,
+    record: {
+      id: `osm:${type}/${id}`,
+      name: tags.get('name:fr') ?? tags.get('name'),
+      category,
+      lon: roundCoordinate(lon),
+      lat: roundCoordinate(lat),
+      descriptionFr: tags.get('description:fr') ?? tags.get('description'),
+      descriptionEn: tags.get('description:en'),
+      elevationM: parseElevationM(tags),
+      wikidata: tags.get('wikidata'),
+      wikipedia: parseWikipediaUrl(tags.get('wikipedia')),
+      labels: category === 'village' ? listVillageLabels(tags) : listHeritageLabels(tags),
+      marketWeekdays:
+        category === 'market' ? parseOpenWeekdays(practicalInfo.openingHours ?? '') : undefined,
+      commonsFile: /^File:(.+)/.exec(tags.get('wikimedia_commons') ?? '')?.[1],
+      privatelyOwned: isPrivate(tags) || undefined,
+      practicalInfo,
+    },
+  };
+}

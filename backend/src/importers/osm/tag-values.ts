@@ -1,0 +1,47 @@
+import type { Tags } from './pbf/osm-elements';
+
+/** Returns a function that finds the result of the first rule whose `key=value|value` matches. */
+export function createTagMatcher<Result>(
+  rules: readonly (readonly [selectors: string, result: Result])[],
+): (tags: Tags) => Result | undefined {
+  const ruleIndexes = new Map<string, Map<string, number>>();
+  rules.forEach(([selectors], ruleIndex) => {
+    for (const selector of selectors.split(' ')) {
+      const [key = '', values = ''] = selector.split('=');
+      const indexesByValue = ruleIndexes.get(key) ?? new Map<string, number>();
+      for (const value of values.split('|')) indexesByValue.set(value, ruleIndex);
+      ruleIndexes.set(key, indexesByValue);
+    }
+  });
+  return (tags) => {
+    let firstIndex = rules.length;
+    tags.forEach((value, key) => {
+      firstIndex = Math.min(firstIndex, ruleIndexes.get(key)?.get(value) ?? firstIndex);
+    });
+    return firstIndex < rules.length ? rules[firstIndex]?.[1] : undefined;
+  };
+}
+
+/** Tests whether `key` is present with another value than "no". */
+export function hasTag(tags: Tags, key: string): boolean {
+  const value = tags.get(key);
+  return value !== undefined && value !== 'no';
+}
+
+/** Tests whether the public may not pass on foot. */
+export function isPrivate(tags: Tags): boolean {
+  const access = tags.get('access');
+  if (access !== 'private' && access !== 'no') return false;
+  return !['yes', 'designated', 'permissive'].includes(tags.get('foot') ?? '');
+}
+
+/** Parses "1363", "1363,5" and "1363 m". Other units and the ambiguous "1,363" give undefined. */
+export function parseElevationM(tags: Tags): number | undefined {
+  const match = /^(?!\d[.,]\d{3}\b)(-?\d{1,4}(?:[.,]\d+)?) ?m?$/.exec(tags.get('ele') ?? '');
+  return match?.[1] ? Math.round(Number(match[1].replace(',', '.'))) : undefined;
+}
+
+export function parsePopulation(tags: Tags): number | undefined {
+  const digits = tags.get('population')?.replace(/\s/g, '') ?? '';
+  return /^\d{1,8}$/.test(digits) ? Number(digits) : undefined;
+}
