@@ -5,8 +5,15 @@ import helmet from 'helmet';
 const helmetMiddleware = helmet({
   // A web build on another origin loads this server's images.
   crossOriginResourcePolicy: { policy: 'cross-origin' },
-  // TLS ends at a proxy, if any; upgrading requests would break a plain HTTP origin.
-  contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+  contentSecurityPolicy: {
+    directives: {
+      // TLS ends at a proxy, if any; upgrading requests would break a plain HTTP origin.
+      upgradeInsecureRequests: null,
+      // MapLibre starts its worker, and in some browsers decodes tiles, from object URLs.
+      workerSrc: ["'self'", 'blob:'],
+      imgSrc: ["'self'", 'data:', 'blob:'],
+    },
+  },
 });
 
 export function setSecurityHeaders(

@@ -6,7 +6,10 @@ import * as elevation from './0003-elevation';
 import * as forecast from './0004-forecast';
 import * as placeWeather from './0005-place-weather';
 import * as osm from './0006-osm';
+import * as clusters from './0008-clusters';
 import * as accounts from './0009-accounts';
+import * as contributions from './0010-contributions';
+import * as moderation from './0011-moderation';
 
 /** Migrations run in key order. A released migration is never edited: add a new one. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -16,5 +19,8 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0004-forecast': forecast,
   '0005-place-weather': placeWeather,
   '0006-osm': osm,
+  '0008-clusters': clusters,
   '0009-accounts': accounts,
+  '0010-contributions': contributions,
+  '0011-moderation': moderation,
 };

@@ -1,0 +1,70 @@
+import type { BoundingBox } from '@vadrouille/domain/geo/coordinates';
+import { type Cluster, CLUSTER_MAX_COUNT } from '@vadrouille/domain/map/clusters';
+import { computeWorldSize, projectCoordinates } from '@vadrouille/domain/map/mercator';
+
+import { PointGroup } from './point-group';
+import type { PointSet } from './point-set';
+
+const CELL_SIZE_PX = 32;
+/** Smallest distances between markers. A cluster's marker is wider than a pin. */
+const PIN_SPACING_PX = 48;
+const CLUSTER_SPACING_PX = 64;
+/** A larger box is clustered at the zoom where its longer side has this length. */
+const MAX_VIEW_SIZE_PX = 4096;
+/** Scale applied to the world while a view has more than `CLUSTER_MAX_COUNT` clusters. */
+const RETRY_SCALE = 0.75;
+
+function groupByCell(points: PointSet, bbox: BoundingBox, worldSize: number): PointGroup[] {
+  const { lons, lats, xs, ys } = points;
+  const [minLon, minLat, maxLon, maxLat] = bbox;
+  const scale = worldSize / CELL_SIZE_PX;
+  const min = projectCoordinates({ lon: minLon, lat: maxLat });
+  const max = projectCoordinates({ lon: maxLon, lat: minLat });
+  const firstColumn = Math.floor(min.x * scale);
+  const firstRow = Math.floor(min.y * scale);
+  const columnCount = Math.floor(max.x * scale) - firstColumn + 1;
+  const rowCount = Math.floor(max.y * scale) - firstRow + 1;
+
+  const cells = new Array<PointGroup | undefined>(columnCount * rowCount);
+  for (let index = 0; index < lons.length; index++) {
+    const lon = lons[index]!;
+    const lat = lats[index]!;
+    if (lon < minLon || lon > maxLon || lat < minLat || lat > maxLat) continue;
+    const column = Math.floor(xs[index]! * scale) - firstColumn;
+    const row = Math.floor(ys[index]! * scale) - firstRow;
+    (cells[row * columnCount + column] ??= new PointGroup(index)).addPoint(points, index);
+  }
+  return cells.filter((cell) => cell !== undefined);
+}
+
+/** Merges each cell into the nearest fuller one that is too close. Null if too many remain. */
+function mergeCells(cells: PointGroup[], worldSize: number): PointGroup[] | null {
+  const groups: { group: PointGroup; x: number; y: number }[] = [];
+  for (const cell of cells.sort((left, right) => right.pointCount - left.pointCount)) {
+    const x = cell.x * worldSize;
+    const y = cell.y * worldSize;
+    let nearestGroup: PointGroup | undefined;
+    let nearestSquaredDistance = Infinity;
+    for (const other of groups) {
+      const spacing = other.group.pointCount > 1 ? CLUSTER_SPACING_PX : PIN_SPACING_PX;
+      const squaredDistance = (other.x - x) ** 2 + (other.y - y) ** 2;
+      if (squaredDistance >= spacing ** 2 || squaredDistance >= nearestSquaredDistance) continue;
+      nearestGroup = other.group;
+      nearestSquaredDistance = squaredDistance;
+    }
+    if (nearestGroup) nearestGroup.mergeGroup(cell);
+    else if (groups.push({ group: cell, x, y }) > CLUSTER_MAX_COUNT) return null;
+  }
+  return groups.map(({ group }) => group);
+}
+
+/** Puts each point inside `bbox` in exactly one of at most `CLUSTER_MAX_COUNT` clusters. */
+export function clusterPoints(points: PointSet, bbox: BoundingBox, zoom: number): Cluster[] {
+  const min = projectCoordinates({ lon: bbox[0], lat: bbox[3] });
+  const max = projectCoordinates({ lon: bbox[2], lat: bbox[1] });
+  const maxWorldSize = MAX_VIEW_SIZE_PX / Math.max(max.x - min.x, max.y - min.y);
+  for (let worldSize = Math.min(computeWorldSize(zoom), maxWorldSize); ; worldSize *= RETRY_SCALE) {
+    const groups = mergeCells(groupByCell(points, bbox, worldSize), worldSize);
+    if (groups) return groups.map((group) => group.createCluster(points));
+  }
+}

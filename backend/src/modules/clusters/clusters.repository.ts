@@ -1,0 +1,44 @@
+import type { PlaceSummary } from '@vadrouille/domain/places/place';
+import { sql } from 'kysely';
+
+import type { Database } from '../../infrastructure/database/database';
+import { prepareStatement } from '../../infrastructure/database/prepared-statements';
+import { buildPlaceCondition, type PlaceCriteria } from '../places/place-conditions.repository';
+import { buildWeatherScore } from '../weather/weather-search.repository';
+import { UNKNOWN_WEATHER_SCORE } from './point-set';
+
+type PinRow = Pick<PlaceSummary, 'id' | 'name' | 'category'>;
+
+/** Returns a value that changes with each committed write to the places or their weather. */
+export async function readPlaceRevision(database: Database): Promise<string> {
+  const selection = sql<{ revision: string | null }>`
+    SELECT string_agg(transaction_id::text, ',' ORDER BY transaction_id) AS revision
+    FROM place_revisions`;
+  return (await prepareStatement(selection).execute(database)).rows[0]?.revision ?? '';
+}
+
+/** Reads the input of `decodePointSet`. One binary value avoids creating an object for each row. */
+export async function readPointRecords(
+  database: Database,
+  criteria: PlaceCriteria,
+  weatherDate?: string,
+): Promise<Buffer> {
+  const weatherScore = weatherDate ? buildWeatherScore(weatherDate) : sql`NULL`;
+  const { rows } = await sql<{ records: Buffer | null }>`
+    SELECT string_agg(
+      float8send(lon) || float8send(lat)
+        || int2send(coalesce(${weatherScore}, ${sql.lit(UNKNOWN_WEATHER_SCORE)})::smallint)
+        || uuid_send(id),
+      ''
+    ) AS records
+    FROM places WHERE ${buildPlaceCondition(criteria)}`.execute(database);
+  return rows[0]?.records ?? Buffer.alloc(0);
+}
+
+export async function listPins(database: Database, placeIds: string[]): Promise<PinRow[]> {
+  if (placeIds.length === 0) return [];
+  const selection = sql<PinRow>`
+    SELECT id, name, category FROM places
+    WHERE id = ANY(${placeIds}) AND ${buildPlaceCondition({})}`;
+  return (await prepareStatement(selection).execute(database)).rows;
+}

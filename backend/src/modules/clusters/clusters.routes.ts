@@ -1,0 +1,27 @@
+import {
+  CLUSTER_MAX_COUNT,
+  clusterListSchema,
+  clusterQuerySchema,
+} from '@vadrouille/domain/map/clusters';
+
+import type { RoutePlugin } from '../../server-dependencies';
+import { listClusters } from './clusters.service';
+import { PointSetCache } from './point-set-cache';
+
+export const registerClusterRoutes: RoutePlugin = async (server, dependencies) => {
+  const cache = new PointSetCache();
+  server.get(
+    '/clusters',
+    {
+      config: { access: 'visitor' },
+      schema: {
+        summary: 'Group the published places of a map view',
+        description: `Each place that \`GET /places\` lists for the same filters is in exactly one of at most ${CLUSTER_MAX_COUNT} clusters.`,
+        tags: ['map'],
+        querystring: clusterQuerySchema,
+        response: { 200: clusterListSchema },
+      },
+    },
+    (request) => listClusters(dependencies, cache, request.query),
+  );
+};

@@ -1,0 +1,74 @@
+import type { Cluster } from '@vadrouille/domain/map/clusters';
+import { unprojectPoint } from '@vadrouille/domain/map/mercator';
+
+import { type PointSet, UNKNOWN_WEATHER_SCORE } from './point-set';
+
+/** The totals of the points in one grid cell, and of the groups merged into it. */
+export class PointGroup {
+  pointCount = 0;
+  private cellPointCount = 0;
+  private xSum = 0;
+  private ySum = 0;
+  private scoreSum = 0;
+  private scoreCount = 0;
+  private minLon = Infinity;
+  private minLat = Infinity;
+  private maxLon = -Infinity;
+  private maxLat = -Infinity;
+  private readonly firstPointIndex: number;
+
+  constructor(firstPointIndex: number) {
+    this.firstPointIndex = firstPointIndex;
+  }
+
+  /** With `y`, the centroid of the cell's own points. A merge keeps it, so groups stay apart. */
+  get x(): number {
+    return this.xSum / this.cellPointCount;
+  }
+
+  get y(): number {
+    return this.ySum / this.cellPointCount;
+  }
+
+  addPoint(points: PointSet, index: number): void {
+    const lon = points.lons[index]!;
+    const lat = points.lats[index]!;
+    const score = points.weatherScores[index]!;
+    this.pointCount++;
+    this.cellPointCount++;
+    this.xSum += points.xs[index]!;
+    this.ySum += points.ys[index]!;
+    this.extendBounds(lon, lat);
+    if (score === UNKNOWN_WEATHER_SCORE) return;
+    this.scoreSum += score;
+    this.scoreCount++;
+  }
+
+  mergeGroup(other: PointGroup): void {
+    this.pointCount += other.pointCount;
+    this.scoreSum += other.scoreSum;
+    this.scoreCount += other.scoreCount;
+    this.extendBounds(other.minLon, other.minLat);
+    this.extendBounds(other.maxLon, other.maxLat);
+  }
+
+  createCluster(points: PointSet): Cluster {
+    const { lon, lat } =
+      this.pointCount === 1 ? { lon: this.minLon, lat: this.minLat } : unprojectPoint(this);
+    return {
+      id: points.getId(this.firstPointIndex),
+      lon,
+      lat,
+      placeCount: this.pointCount,
+      bbox: [this.minLon, this.minLat, this.maxLon, this.maxLat],
+      weatherScore: this.scoreCount > 0 ? Math.round(this.scoreSum / this.scoreCount) : undefined,
+    };
+  }
+
+  private extendBounds(lon: number, lat: number): void {
+    if (lon < this.minLon) this.minLon = lon;
+    if (lon > this.maxLon) this.maxLon = lon;
+    if (lat < this.minLat) this.minLat = lat;
+    if (lat > this.maxLat) this.maxLat = lat;
+  }
+}
