@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Database } from '@vadrouille/backend/infrastructure/database/database';
 import type { PlacesTable } from '@vadrouille/backend/modules/places/places.tables';
 import { indexPlaces } from '@vadrouille/backend/modules/places/search-index.repository';
+import { refreshPlaceWeather } from '@vadrouille/backend/modules/weather/place-weather.service';
 import type { Insertable } from 'kysely';
 
 export async function insertPlace(
@@ -24,5 +25,6 @@ export async function insertPlace(
     .returningAll()
     .executeTakeFirstOrThrow();
   await indexPlaces(database, [place.id]);
+  await refreshPlaceWeather(database, [place.id]);
   return place;
 }

@@ -1,3 +1,4 @@
+import { refreshCatalogueWeather } from '../modules/weather/refresh-catalogue-weather';
 import { importBoundaries } from './boundaries/import-boundaries';
 import { importElevation } from './elevation/import-elevation';
 import { importGazetteer } from './gazetteer/import-gazetteer';
@@ -23,4 +24,5 @@ export const IMPORT_STEPS: readonly ImportStep[] = [
   { filePattern: /^photos\/(credits\.json|.+\.(jpe?g|png|webp))$/i, run: importPhotos },
   { run: publishCatalogue },
   { run: attachPhotos },
+  { run: refreshCatalogueWeather },
 ];
