@@ -8,7 +8,12 @@ const OUTPUT_DIRECTORY = 'dist';
 
 await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
 await build({
-  entryPoints: { main: 'src/main.ts', cli: 'src/cli/main.ts' },
+  entryPoints: {
+    main: 'src/main.ts',
+    worker: 'src/worker.ts',
+    cli: 'src/cli/main.ts',
+    'image-classifier.worker': 'src/infrastructure/images/image-classifier.worker.js',
+  },
   outdir: OUTPUT_DIRECTORY,
   bundle: true,
   splitting: true,

@@ -10,6 +10,8 @@ import type { ServerDependencies } from '@vadrouille/backend/server-dependencies
 
 import { FakeClock } from '../dev/server/fakes/fake-clock';
 import { FakeMailer } from '../dev/server/fakes/fake-mailer';
+import { FAKE_OPERATOR } from '../dev/server/fakes/fake-operator';
+import { FakeSubmissionChecker } from '../dev/server/fakes/fake-submission-checker';
 import { runPendingJobs } from './run-pending-jobs';
 import { createTemporaryDatabase } from './temporary-database';
 
@@ -37,7 +39,9 @@ export async function createTestDependencies(template?: BackendTemplate) {
     clock: new FakeClock(),
     logger: createLogger('info', { write: (line) => logLines.push(line) }),
     mailer: new FakeMailer(),
+    submissionChecker: new FakeSubmissionChecker(),
     authSecret: randomUUID(),
+    operator: FAKE_OPERATOR,
     trustedProxies: [],
     isDemoCatalogue: false,
   } satisfies ServerDependencies;

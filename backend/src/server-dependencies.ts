@@ -1,3 +1,4 @@
+import type { Operator } from '@vadrouille/domain/accounts/operator';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import type { Logger } from 'pino';
 
@@ -5,6 +6,7 @@ import type { Clock } from './infrastructure/clock';
 import type { Database } from './infrastructure/database/database';
 import type { Mailer } from './infrastructure/mail/mailer';
 import type { ObjectStorage } from './infrastructure/object-storage/object-storage';
+import type { SubmissionChecker } from './modules/submissions/check/submission-checker';
 
 /** Everything that differs between production, development and tests. */
 export interface ServerDependencies {
@@ -13,8 +15,10 @@ export interface ServerDependencies {
   clock: Clock;
   logger: Logger;
   mailer: Mailer;
-  /** The HMAC key of sign-in codes and rate limit keys. */
+  submissionChecker: SubmissionChecker;
+  /** The HMAC key of sign-in codes, rate limit keys and photo URLs. */
   authSecret: string;
+  operator: Operator;
   /** Addresses or CIDR ranges whose X-Forwarded-* headers are trusted. */
   trustedProxies: string[];
   /** Directory of the web build. Without it, the server answers API requests only. */

@@ -12,6 +12,7 @@ import { createLogger } from '@vadrouille/backend/infrastructure/logger';
 import { DiskObjectStorage } from '@vadrouille/backend/infrastructure/object-storage/disk-object-storage';
 import { runEntryPoint } from '@vadrouille/backend/infrastructure/operator-error';
 import { JOBS } from '@vadrouille/backend/modules/job-list';
+import { automaticChecker } from '@vadrouille/backend/modules/submissions/check/automatic-checker';
 import { createServer, startListening } from '@vadrouille/backend/server';
 import type { ServerDependencies } from '@vadrouille/backend/server-dependencies';
 import closeWithGrace from 'close-with-grace';
@@ -26,7 +27,9 @@ import {
 import { markDevelopmentDatabase } from './development-database';
 import { startExpo } from './expo-process';
 import { FakeMailer } from './fakes/fake-mailer';
+import { FAKE_OPERATOR } from './fakes/fake-operator';
 import { seedDatabase } from './seed';
+import { formatTestLogins } from './test-logins';
 
 const devConfigSchema = listenerConfigSchema.extend({
   // Every interface, so that a phone on the same network can connect.
@@ -55,7 +58,9 @@ async function createDependencies(config: DevConfig): Promise<ServerDependencies
     clock: systemClock,
     logger,
     mailer: new FakeMailer(console.log),
+    submissionChecker: automaticChecker,
     authSecret: randomBytes(32).toString('hex'),
+    operator: FAKE_OPERATOR,
     trustedProxies: config.TRUST_PROXY,
     isDemoCatalogue: dataSetName === 'sample',
   };
@@ -73,6 +78,7 @@ await runEntryPoint(async () => {
   const server = await createServer(dependencies);
   await startListening(server, config);
   const jobWorker = startJobWorker(dependencies, JOBS);
+  console.log(`\n${formatTestLogins()}`);
   console.log(`\nAPI: http://localhost:${config.PORT}/openapi.json`);
 
   const expo = flags['api-only']

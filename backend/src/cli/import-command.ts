@@ -7,7 +7,7 @@ import { importDataDirectory } from '../importers/import-data-directory';
 import { ImportError, nameFileInErrors } from '../importers/pipeline/import-error';
 import { parseConfig, storageConfigSchema } from '../infrastructure/config';
 import { openProductionDatabase } from '../infrastructure/database/open-production-database';
-import { DiskObjectStorage } from '../infrastructure/object-storage/disk-object-storage';
+import { createObjectStorage } from '../infrastructure/object-storage/create-object-storage';
 import { OperatorError } from '../infrastructure/operator-error';
 import {
   createProblemPrinter,
@@ -22,12 +22,13 @@ interface ImportFlags {
 }
 
 /** npm runs scripts from the repository root, and keeps the caller's directory in INIT_CWD. */
-function resolveArgumentPath(path: string): string {
+export function resolveArgumentPath(path: string): string {
   return resolve(process.env.INIT_CWD ?? '', path);
 }
 
 async function runImport(directory: string, { force, report }: ImportFlags): Promise<void> {
   const config = parseConfig(storageConfigSchema);
+  const objectStorage = await createObjectStorage(config.STORAGE_DIR);
   const reportDescriptor = report
     ? await nameFileInErrors('--report', async () => openSync(resolveArgumentPath(report), 'w'))
     : undefined;
@@ -36,7 +37,7 @@ async function runImport(directory: string, { force, report }: ImportFlags): Pro
   try {
     const summary = await importDataDirectory({
       database,
-      objectStorage: new DiskObjectStorage(config.STORAGE_DIR),
+      objectStorage,
       directory: resolveArgumentPath(directory),
       force,
       onProgress: (message) => console.log(`[${process.uptime().toFixed(1)} s] ${message}`),

@@ -1,4 +1,4 @@
-import type { Page } from '@vadrouille/domain/http/pagination';
+import type { Page, PageQuery } from '@vadrouille/domain/http/pagination';
 import { z } from 'zod';
 
 import { InvalidInputError } from './http-error';
@@ -6,6 +6,13 @@ import { InvalidInputError } from './http-error';
 /** The sort key of a list in order of creation. Its column must have millisecond precision. */
 export const creationKeySchema = z.tuple([z.iso.datetime().startsWith('2'), z.guid()]);
 export type CreationKey = z.infer<typeof creationKeySchema>;
+
+/** A slice of a list in order of creation. */
+export interface CreationRange {
+  /** The last row of the previous page. */
+  after?: CreationKey;
+  rowCount: number;
+}
 
 export function getCreationKey({ createdAt, id }: { createdAt: Date; id: string }): CreationKey {
   return [createdAt.toISOString(), id];
@@ -42,4 +49,9 @@ export function createPage<Row, Item>(
     items: rows.slice(0, limit).map((row) => convertRow(row)),
     nextCursor: lastRow ? Buffer.from(JSON.stringify(getKey(lastRow))).toString('base64url') : null,
   };
+}
+
+/** Returns the rows to fetch for a page of a list in order of creation. */
+export function getCreationRange({ limit, cursor }: PageQuery): CreationRange {
+  return { after: decodeCursor(cursor, creationKeySchema), rowCount: limit + 1 };
 }

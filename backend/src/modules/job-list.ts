@@ -1,4 +1,11 @@
 import type { Job } from '../infrastructure/jobs/job';
 import { deleteExpiredCredentialsJob } from './auth/auth.jobs';
+import { deletePhotoFilesJob, expireUnattachedPhotosJob } from './photos/photo-deletion.service';
+import { checkSubmissionJob } from './submissions/submission-check.jobs';
 
-export const JOBS: Job[] = [deleteExpiredCredentialsJob];
+export const JOBS: Job[] = [
+  checkSubmissionJob,
+  deletePhotoFilesJob,
+  expireUnattachedPhotosJob,
+  deleteExpiredCredentialsJob,
+];

@@ -3,11 +3,15 @@ import { registerAuthRoutes } from './auth/auth.routes';
 import { registerCatalogueRoutes } from './catalogue/catalogue.routes';
 import { registerClimateRoutes } from './climate/climate.routes';
 import { registerClusterRoutes } from './clusters/clusters.routes';
+import { registerCommunityRoutes } from './community/community.routes';
 import { registerHealthRoutes } from './health/health.routes';
 import { registerOperatorRoutes } from './operator/operator.routes';
 import { registerPhotoRoutes } from './photos/photos.routes';
 import { registerPlaceRoutes } from './places/places.routes';
+import { registerReviewRoutes } from './reviews/reviews.routes';
+import { registerSubmissionRoutes } from './submissions/submissions.routes';
 import { registerTownRoutes } from './towns/towns.routes';
+import { registerVoteRoutes } from './votes/votes.routes';
 import { registerWeatherRoutes } from './weather/weather.routes';
 
 export const ROUTE_PLUGINS: RoutePlugin[] = [
@@ -15,10 +19,14 @@ export const ROUTE_PLUGINS: RoutePlugin[] = [
   registerCatalogueRoutes,
   registerClimateRoutes,
   registerClusterRoutes,
+  registerCommunityRoutes,
   registerHealthRoutes,
   registerOperatorRoutes,
   registerPhotoRoutes,
   registerPlaceRoutes,
+  registerReviewRoutes,
+  registerSubmissionRoutes,
   registerTownRoutes,
+  registerVoteRoutes,
   registerWeatherRoutes,
 ];

@@ -54,4 +54,5 @@ export const photoFieldsSchema = z.object({ id: clientIdSchema, placeId: idSchem
 export type PhotoFields = z.infer<typeof photoFieldsSchema>;
 
 /** The codes of `fields.file` in a 422 reply. */
-export type PhotoFileError = 'required' | 'unsupported_format' | 'too_many_pixels' | 'corrupt_image';
+export type PhotoFileError =
+  'required' | 'unsupported_format' | 'too_many_pixels' | 'corrupt_image';

@@ -11,14 +11,40 @@ async function movePhotos(database: Database): Promise<void> {
   `.execute(database);
 }
 
+async function moveListingReports(database: Database): Promise<void> {
+  await sql`
+    UPDATE listing_reports SET place_id = place_redirects.place_id
+    FROM place_redirects WHERE listing_reports.place_id = place_redirects.old_place_id
+  `.execute(database);
+}
+
+/** An author has one review per place, so their other reviews stay on the withdrawn places. */
+async function moveReviews(database: Database): Promise<void> {
+  await sql`
+    UPDATE reviews SET place_id = moved.place_id
+    FROM (
+      SELECT DISTINCT ON (place_redirects.place_id, user_id) id, place_redirects.place_id
+      FROM reviews AS merged JOIN place_redirects ON merged.place_id = old_place_id
+      WHERE NOT EXISTS (
+        SELECT FROM reviews WHERE place_id = place_redirects.place_id AND user_id = merged.user_id
+      )
+      ORDER BY place_redirects.place_id, user_id, created_at DESC
+    ) AS moved
+    WHERE reviews.id = moved.id
+  `.execute(database);
+}
+
 /**
  * For each table with a foreign key to `places`: how its rows follow `place_redirects` after a
  * merge, or null when they stay. A test fails when a table is missing here.
  */
 export const MERGE_HANDLERS: Record<string, ((database: Database) => Promise<void>) | null> = {
   imported_places: null,
+  listing_reports: moveListingReports,
   photos: movePhotos,
   place_redirects: null,
+  reviews: moveReviews,
+  submissions: null,
 };
 
 /** Replaces the held redirects, and moves the content of merged places to their successors. */

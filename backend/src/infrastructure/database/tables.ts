@@ -6,7 +6,10 @@ import type { ForecastTables } from '../../modules/forecast/forecast.tables';
 import type { ModerationTables } from '../../modules/moderation/moderation.tables';
 import type { PhotoTables } from '../../modules/photos/photos.tables';
 import type { PlaceTables } from '../../modules/places/places.tables';
+import type { ReviewTables } from '../../modules/reviews/reviews.tables';
+import type { SubmissionTables } from '../../modules/submissions/submissions.tables';
 import type { TownTables } from '../../modules/towns/towns.tables';
+import type { VoteTables } from '../../modules/votes/votes.tables';
 import type { WeatherTables } from '../../modules/weather/weather.tables';
 import type { UserTables } from '../../modules/users/users.tables';
 
@@ -20,5 +23,8 @@ export type Tables = AuthTables &
   OsmTables &
   PhotoTables &
   PlaceTables &
+  ReviewTables &
+  SubmissionTables &
+  VoteTables &
   WeatherTables &
   TownTables;

@@ -1,9 +1,17 @@
-import { PHOTO_MAX_SIDE_PX, THUMBNAIL_MAX_SIDE_PX } from '@vadrouille/domain/photos/photo';
-import sharp, { type OutputInfo } from 'sharp';
+import {
+  PHOTO_MAX_BYTES,
+  PHOTO_MAX_SIDE_PX,
+  THUMBNAIL_MAX_SIDE_PX,
+  UPLOAD_MAX_PIXEL_COUNT,
+} from '@vadrouille/domain/photos/photo';
+import type { OutputInfo } from 'sharp';
 
-/** Larger images are refused from their header, before any pixel is decoded. */
-const MAX_INPUT_PIXEL_COUNT = 60_000_000;
+import { openImage } from './open-image';
+
 const JPEG_QUALITY = 80;
+
+/** Quality drops by this much until the file fits in `PHOTO_MAX_BYTES`. */
+const JPEG_QUALITY_STEP = 15;
 
 export interface EncodedPhoto {
   full: Buffer;
@@ -13,12 +21,23 @@ export interface EncodedPhoto {
   height: number;
 }
 
-function encodeJpeg(input: Buffer, maxSidePx: number): Promise<{ data: Buffer; info: OutputInfo }> {
-  return sharp(input, { autoOrient: true, limitInputPixels: MAX_INPUT_PIXEL_COUNT })
+async function encodeJpeg(
+  input: Buffer,
+  maxSidePx: number,
+  quality = JPEG_QUALITY,
+): Promise<{ data: Buffer; info: OutputInfo }> {
+  const image = await openImage(input, {
+    autoOrient: true,
+    limitInputPixels: UPLOAD_MAX_PIXEL_COUNT,
+  });
+  const output = await image
     .resize(maxSidePx, maxSidePx, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .jpeg({ quality: JPEG_QUALITY })
+    .jpeg({ quality })
     .toBuffer({ resolveWithObject: true });
+  return output.data.length > PHOTO_MAX_BYTES && quality > JPEG_QUALITY_STEP
+    ? encodeJpeg(input, maxSidePx, quality - JPEG_QUALITY_STEP)
+    : output;
 }
 
 /** Re-encodes `input` as upright JPEGs with no metadata. Rejects when it cannot be decoded. */

@@ -1,35 +1,137 @@
-import { type Selectable, type SelectQueryBuilder, sql } from 'kysely';
+import { type Insertable, type Selectable, type SelectQueryBuilder, sql } from 'kysely';
 
+import type { CreationRange } from '../../http/pagination';
+import { applyCreationRange } from '../../infrastructure/database/creation-order';
 import type { Database } from '../../infrastructure/database/database';
 import type { Tables } from '../../infrastructure/database/tables';
-import type { CreationKey } from '../../http/pagination';
+import { SAME_PICTURE_MAX_BIT_DISTANCE } from '../../infrastructure/images/image-analysis';
+import { buildContributionColumns, type ContributionColumns } from '../votes/votes.repository';
 import type { PhotosTable } from './photos.tables';
 
-export type PhotoRow = Selectable<PhotosTable>;
+export type PhotoRow = Selectable<PhotosTable> & ContributionColumns;
+export type UploadRow = Omit<PhotoRow, 'place' | 'placeStatus'>;
+type PhotoSelection = SelectQueryBuilder<Tables, 'photos' | 'places', PhotoRow>;
 
-function selectVisiblePhotos(
-  database: Database,
-): SelectQueryBuilder<Tables, 'photos' | 'places', PhotoRow> {
+export const PHOTO_ORDER_COLUMNS = ['photos.createdAt', 'photos.id'] as const;
+
+/** Selects the photos that have a place, whatever the status of either. */
+export function selectPhotos(database: Database, viewerId?: string): PhotoSelection {
   return database
     .selectFrom('photos')
     .innerJoin('places', 'places.id', 'photos.placeId')
+    .selectAll('photos')
+    .select(buildContributionColumns('photo', viewerId));
+}
+
+export function selectPublicPhotos(database: Database, viewerId?: string): PhotoSelection {
+  return selectPhotos(database, viewerId)
     .where('photos.status', '=', 'visible')
-    .where('places.status', '=', 'published')
-    .selectAll('photos');
+    .where('places.status', '=', 'published');
 }
 
-export function findVisiblePhoto(database: Database, id: string): Promise<PhotoRow | undefined> {
-  return selectVisiblePhotos(database).where('photos.id', '=', id).executeTakeFirst();
+export async function isPhotoPublic(database: Database, id: string): Promise<boolean> {
+  const selection = selectPublicPhotos(database).clearSelect().select('photos.id');
+  return (await selection.where('photos.id', '=', id).executeTakeFirst()) !== undefined;
 }
 
-/** Lists the photos of `placeId`, oldest first. */
-export function listVisiblePhotos(
+/** Finds a photo with or without a place. */
+export function findUpload(database: Database, id: string): Promise<UploadRow | undefined> {
+  return database
+    .selectFrom('photos')
+    .leftJoin('places', 'places.id', 'photos.placeId')
+    .selectAll('photos')
+    .select(buildContributionColumns('photo'))
+    .where('photos.id', '=', id)
+    .executeTakeFirst();
+}
+
+/** Lists the public photos of `placeId`, oldest first. */
+export function listPhotosOfPlace(
   database: Database,
-  { placeId, after, rowCount }: { placeId: string; after?: CreationKey; rowCount: number },
+  placeId: string,
+  range: CreationRange,
+  viewerId?: string,
 ): Promise<PhotoRow[]> {
-  let query = selectVisiblePhotos(database).where('photos.placeId', '=', placeId);
-  if (after) {
-    query = query.where(sql`(photos.created_at, photos.id)`, '>', sql`(${after[0]}, ${after[1]})`);
-  }
-  return query.orderBy('photos.createdAt').orderBy('photos.id').limit(rowCount).execute();
+  const selection = selectPublicPhotos(database, viewerId).where('photos.placeId', '=', placeId);
+  return applyCreationRange(selection, PHOTO_ORDER_COLUMNS, range, 'asc').execute();
+}
+
+/** Lists the photos that `userId` has on published places, hidden ones included, newest first. */
+export function listPhotosOfUser(
+  database: Database,
+  userId: string,
+  range: CreationRange,
+): Promise<PhotoRow[]> {
+  const selection = selectPhotos(database)
+    .where('photos.userId', '=', userId)
+    .where('places.status', '=', 'published');
+  return applyCreationRange(selection, PHOTO_ORDER_COLUMNS, range).execute();
+}
+
+/** Returns false when a photo already has `values.id`. */
+export async function insertPhoto(
+  database: Database,
+  values: Insertable<PhotosTable>,
+): Promise<boolean> {
+  const result = await database
+    .insertInto('photos')
+    .values(values)
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .executeTakeFirstOrThrow();
+  return result.numInsertedOrUpdatedRows === 1n;
+}
+
+/** Tells whether a published or pending place, other than `ignoredPlaceId`, has this picture. */
+export async function isPictureInUse(
+  database: Database,
+  perceptualHash: string | null,
+  ignoredPlaceId: string | null = null,
+): Promise<boolean> {
+  const bitDistance = sql<number>`bit_count(perceptual_hash # ${perceptualHash}::bit(256))`;
+  const row = await database
+    .selectFrom('photos')
+    .innerJoin('places', 'places.id', 'photos.placeId')
+    .select('photos.id')
+    .where(bitDistance, '<=', SAME_PICTURE_MAX_BIT_DISTANCE)
+    .where('places.status', '<>', 'rejected')
+    .where('places.id', 'is distinct from', ignoredPlaceId)
+    .limit(1)
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
+/** Locks the uploads made before `time` that are still attached to nothing. */
+export function lockUnattachedPhotos(transaction: Database, time: Date): Promise<{ id: string }[]> {
+  return transaction
+    .selectFrom('photos')
+    .select('id')
+    .where('placeId', 'is', null)
+    .where('createdAt', '<', time)
+    .forUpdate()
+    .skipLocked()
+    .execute();
+}
+
+export function deletePhotoRows(
+  database: Database,
+  photoIds: readonly string[],
+): Promise<{ id: string; placeId: string | null }[]> {
+  return database
+    .deleteFrom('photos')
+    .where('id', '=', sql<string>`ANY(${photoIds})`)
+    .returning(['id', 'placeId'])
+    .execute();
+}
+
+export async function listPhotoIds(
+  database: Database,
+  column: 'placeId' | 'userId',
+  values: readonly string[],
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom('photos')
+    .select('id')
+    .where(column, '=', sql<string>`ANY(${values})`)
+    .execute();
+  return rows.map(({ id }) => id);
 }

@@ -1,46 +1,83 @@
 import type { Page, PageQuery } from '@vadrouille/domain/http/pagination';
-import type { Photo } from '@vadrouille/domain/photos/photo';
+import type { Photo, PhotoWithPlace } from '@vadrouille/domain/photos/photo';
 
 import { NotFoundError } from '../../http/http-error';
-import { createPage, creationKeySchema, decodeCursor, getCreationKey } from '../../http/pagination';
+import { createPage, getCreationKey, getCreationRange } from '../../http/pagination';
 import type { ServerDependencies } from '../../server-dependencies';
 import { isPlacePublished } from '../places/place-visibility.repository';
 import { getPhotoKey, getPhotoUrl, type PhotoVariant } from './photo-files';
-import { findVisiblePhoto, listVisiblePhotos, type PhotoRow } from './photos.repository';
+import {
+  createPhotoSignature,
+  isPhotoSignatureValid,
+  type SigningDependencies,
+} from './photo-signature';
+import {
+  findUpload,
+  isPhotoPublic,
+  listPhotosOfPlace,
+  listPhotosOfUser,
+  type PhotoRow,
+} from './photos.repository';
 
-type Dependencies = Pick<ServerDependencies, 'database' | 'objectStorage'>;
+type Dependencies = SigningDependencies & Pick<ServerDependencies, 'database' | 'objectStorage'>;
 
-function convertPhotoRow({ id, placeId, width, height, credit, createdAt }: PhotoRow): Photo {
+/** Signs the URLs of a photo that is not public: give one only to its author or a moderator. */
+export function convertPhotoRow(
+  dependencies: SigningDependencies,
+  { perceptualHash, placeStatus, ...row }: PhotoRow,
+): PhotoWithPlace {
+  const isPublic = row.status === 'visible' && placeStatus === 'published';
+  const query = isPublic ? '' : `?signature=${createPhotoSignature(dependencies, row.id)}`;
   return {
-    id,
-    placeId,
-    url: getPhotoUrl(id, 'full'),
-    thumbnailUrl: getPhotoUrl(id, 'thumbnail'),
-    width,
-    height,
-    credit,
-    createdAt: createdAt.toISOString(),
+    ...row,
+    placeId: row.place.id,
+    url: getPhotoUrl(row.id, 'full') + query,
+    thumbnailUrl: getPhotoUrl(row.id, 'thumbnail') + query,
+    createdAt: row.createdAt.toISOString(),
   };
 }
 
+function createPhotoPage(
+  dependencies: SigningDependencies,
+  rows: PhotoRow[],
+  { limit }: PageQuery,
+): Page<PhotoWithPlace> {
+  const convertRow = (row: PhotoRow): PhotoWithPlace => convertPhotoRow(dependencies, row);
+  return createPage(rows, { limit, getKey: getCreationKey, convertRow });
+}
+
 export async function listPlacePhotos(
-  { database }: Dependencies,
+  dependencies: Dependencies,
   placeId: string,
-  { limit, cursor }: PageQuery,
+  query: PageQuery,
+  viewerId?: string,
 ): Promise<Page<Photo>> {
+  const { database } = dependencies;
   if (!(await isPlacePublished(database, placeId))) throw new NotFoundError('place', placeId);
-  const after = decodeCursor(cursor, creationKeySchema);
-  const rows = await listVisiblePhotos(database, { placeId, after, rowCount: limit + 1 });
-  return createPage(rows, { limit, getKey: getCreationKey, convertRow: convertPhotoRow });
+  const rows = await listPhotosOfPlace(database, placeId, getCreationRange(query), viewerId);
+  return createPhotoPage(dependencies, rows, query);
+}
+
+export async function listOwnPhotos(
+  dependencies: Dependencies,
+  userId: string,
+  query: PageQuery,
+): Promise<Page<PhotoWithPlace>> {
+  const rows = await listPhotosOfUser(dependencies.database, userId, getCreationRange(query));
+  return createPhotoPage(dependencies, rows, query);
 }
 
 export async function readPhotoFile(
-  { database, objectStorage }: Dependencies,
-  photoId: string,
-  variant: PhotoVariant,
+  dependencies: Dependencies,
+  { id, variant }: { id: string; variant: PhotoVariant },
+  signature?: string,
 ): Promise<Buffer> {
-  const photo = await findVisiblePhoto(database, photoId);
-  const content = photo && (await objectStorage.getObject(getPhotoKey(photo.id, variant)));
-  if (!content) throw new NotFoundError('photo', photoId);
+  const { database, objectStorage } = dependencies;
+  const isReadable =
+    signature && isPhotoSignatureValid(dependencies, id, signature)
+      ? (await findUpload(database, id)) !== undefined
+      : await isPhotoPublic(database, id);
+  const content = isReadable && (await objectStorage.getObject(getPhotoKey(id, variant)));
+  if (!content) throw new NotFoundError('photo', id);
   return content;
 }

@@ -1,14 +1,18 @@
 import type { PhotoCredit } from '@vadrouille/domain/photos/photo';
-import type { Generated, JSONColumnType } from 'kysely';
+import type { JSONColumnType } from 'kysely';
 
-export interface PhotosTable {
-  id: string;
-  placeId: string;
+import type { VoteTargetColumns } from '../votes/votes.tables';
+
+export interface PhotosTable extends VoteTargetColumns {
+  /** Null for an upload that waits for a submission. */
+  placeId: string | null;
+  /** Null for an imported photo. */
+  userId: string | null;
   width: number;
   height: number;
-  status: Generated<'visible' | 'hidden'>;
   credit: JSONColumnType<PhotoCredit | null, string | null, string | null>;
-  createdAt: Generated<Date>;
+  /** A bit string from `computePerceptualHash`. */
+  perceptualHash: string | null;
 }
 
 export interface PhotoTables {

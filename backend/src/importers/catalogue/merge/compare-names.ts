@@ -11,7 +11,7 @@ export type NameMatch = 'equal' | 'partial';
 /** Letters from which two words one edit apart are two spellings of one word. */
 const SPELLING_VARIANT_MIN_LENGTH = 5;
 
-function isContrastWord(word: string): boolean {
+export function isContrastWord(word: string): boolean {
   return CONTRAST_WORDS.has(word) || /\d/.test(word);
 }
 
@@ -25,7 +25,7 @@ function areSpellingsAlike(left: string, right: string): boolean {
   );
 }
 
-function subtractWords(words: readonly string[], otherWords: readonly string[]): string[] {
+export function subtractWords(words: readonly string[], otherWords: readonly string[]): string[] {
   return words.filter((word) => !otherWords.some((other) => areSpellingsAlike(word, other)));
 }
 

@@ -1,0 +1,74 @@
+import { UNATTACHED_PHOTO_LIFETIME_DAYS } from '@vadrouille/domain/photos/photo';
+import { z } from 'zod';
+
+import { ConflictError } from '../../http/http-error';
+import type { Database } from '../../infrastructure/database/database';
+import { defineJob } from '../../infrastructure/jobs/job';
+import { enqueueJob } from '../../infrastructure/jobs/jobs.repository';
+import type { ServerDependencies } from '../../server-dependencies';
+import { refreshPlaceStatistics } from '../reviews/place-statistics.service';
+import { isPlacePending } from '../submissions/submissions.repository';
+import { lockOwnContent } from '../votes/visibility.service';
+import { deletePhotoFiles } from './photo-files';
+import { deletePhotoRows, findUpload, lockUnattachedPhotos } from './photos.repository';
+
+const DAY_MS = 86_400_000;
+
+export const deletePhotoFilesJob = defineJob({
+  name: 'delete_photo_files',
+  payloadSchema: z.object({ photoIds: z.array(z.guid()) }),
+  async run({ database, objectStorage }, { photoIds }) {
+    for (const photoId of photoIds) {
+      // A client may have uploaded under the same id since the deletion.
+      if (!(await findUpload(database, photoId))) await deletePhotoFiles(objectStorage, photoId);
+    }
+  },
+});
+
+/** Deletes photos with their votes. A job removes the files once `transaction` has committed. */
+export async function deletePhotos(
+  transaction: Database,
+  photoIds: readonly string[],
+): Promise<void> {
+  const rows = await deletePhotoRows(transaction, photoIds);
+  if (rows.length === 0) return;
+  await enqueueJob(transaction, deletePhotoFilesJob, { photoIds: rows.map(({ id }) => id) });
+  await refreshPlaceStatistics(
+    transaction,
+    rows.flatMap(({ placeId }) => placeId ?? []),
+  );
+}
+
+export function deleteOwnPhoto(
+  { database }: Pick<ServerDependencies, 'database'>,
+  userId: string,
+  photoId: string,
+): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    const target = { targetType: 'photo', targetId: photoId } as const;
+    const { placeId } = await lockOwnContent(transaction, target, userId);
+    if (placeId && (await isPlacePending(transaction, placeId))) {
+      throw new ConflictError(
+        'submission_pending',
+        `photo (${photoId}) belongs to a pending submission (${placeId})`,
+      );
+    }
+    await deletePhotos(transaction, [photoId]);
+  });
+}
+
+export const expireUnattachedPhotosJob = defineJob({
+  name: 'expire_unattached_photos',
+  payloadSchema: z.unknown(),
+  cron: '17 * * * *',
+  async run({ database, clock }) {
+    const time = new Date(clock.getNow().getTime() - UNATTACHED_PHOTO_LIFETIME_DAYS * DAY_MS);
+    await database.transaction().execute(async (transaction) => {
+      const photos = await lockUnattachedPhotos(transaction, time);
+      await deletePhotos(
+        transaction,
+        photos.map(({ id }) => id),
+      );
+    });
+  },
+});

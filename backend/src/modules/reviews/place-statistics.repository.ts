@@ -1,0 +1,51 @@
+import type { CommunityActivity } from '@vadrouille/domain/reviews/community-score';
+import { sql } from 'kysely';
+
+import { updateRows } from '../../infrastructure/database/bulk-write';
+import type { Database } from '../../infrastructure/database/database';
+
+export interface PlaceActivity extends CommunityActivity {
+  id: string;
+  notability: number;
+  coverPhotoId: string | null;
+}
+
+export interface PlaceStatistics {
+  id: string;
+  ratingAvg: number | null;
+  ratingCount: number;
+  communityScore: number;
+  coverPhotoId: string | null;
+}
+
+/** Locks the places, then totals their visible reviews and photos. */
+export async function lockPlaceActivities(
+  transaction: Database,
+  placeIds: readonly string[],
+): Promise<PlaceActivity[]> {
+  // The totals need a snapshot taken after the lock, so they are a statement of their own.
+  await sql`
+    SELECT FROM places WHERE id = ANY(${placeIds}) ORDER BY id FOR NO KEY UPDATE
+  `.execute(transaction);
+  // SKIP LOCKED passes over a photo whose deletion waits for this place, which would deadlock.
+  const { rows } = await sql<PlaceActivity>`
+    SELECT id, notability, ratings.*,
+      (SELECT count(DISTINCT user_id) FROM photos WHERE place_id = places.id AND status = 'visible')
+        AS photographer_count,
+      (SELECT id FROM photos WHERE place_id = places.id AND status = 'visible'
+        ORDER BY credit IS NULL, created_at, id LIMIT 1 FOR KEY SHARE SKIP LOCKED) AS cover_photo_id
+    FROM places, LATERAL (
+      SELECT count(*) AS rating_count, coalesce(sum(rating), 0) AS rating_sum
+      FROM reviews WHERE place_id = places.id AND status = 'visible'
+    ) AS ratings
+    WHERE id = ANY(${placeIds})
+  `.execute(transaction);
+  return rows;
+}
+
+export async function savePlaceStatistics(
+  database: Database,
+  rows: readonly PlaceStatistics[],
+): Promise<void> {
+  await updateRows(database, 'places', 'id', rows);
+}

@@ -1,0 +1,162 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Page, PageQuery } from '@vadrouille/domain/http/pagination';
+import type {
+  OwnReviewQuery,
+  Review,
+  ReviewChanges,
+  ReviewInput,
+  ReviewWithPlace,
+} from '@vadrouille/domain/reviews/review';
+
+import { assertOwnClientId } from '../../http/client-id';
+import { ConflictError, InvalidInputError, NotFoundError } from '../../http/http-error';
+import { createPage, getCreationKey, getCreationRange } from '../../http/pagination';
+import type { Database } from '../../infrastructure/database/database';
+import type { ServerDependencies } from '../../server-dependencies';
+import { isPlacePublished } from '../places/place-visibility.repository';
+import { findPublishedPlace } from '../places/places.repository';
+import { type CheckDependencies, checkContent } from '../submissions/check/check-content';
+import {
+  getVisibilityAfterCheck,
+  lockOwnContent,
+  type Visibility,
+} from '../votes/visibility.service';
+import { deleteDismissedFlags } from '../votes/votes.repository';
+import { refreshPlaceStatistics } from './place-statistics.service';
+import {
+  deleteReviews,
+  findReview,
+  insertReview,
+  listReviewsOfPlace,
+  listReviewsOfUser,
+  type ReviewRow,
+  updateReview,
+} from './reviews.repository';
+
+type Dependencies = CheckDependencies & Pick<ServerDependencies, 'database' | 'clock'>;
+
+/** The author's calendar may be this far ahead of UTC. */
+const MAX_UTC_OFFSET_MS = 14 * 3_600_000;
+
+export function convertReviewRow({ placeStatus, ...row }: ReviewRow): ReviewWithPlace {
+  return {
+    ...row,
+    createdAt: row.createdAt.toISOString(),
+    editedAt: row.editedAt?.toISOString() ?? null,
+  };
+}
+
+function createReviewPage(rows: ReviewRow[], { limit }: PageQuery): Page<ReviewWithPlace> {
+  return createPage(rows, { limit, getKey: getCreationKey, convertRow: convertReviewRow });
+}
+
+async function getReview(database: Database, id: string): Promise<Review> {
+  const row = await findReview(database, id);
+  if (!row) throw new NotFoundError('review', id);
+  return convertReviewRow(row);
+}
+
+function assertVisitMonth({ clock }: Dependencies, visitMonth?: string | null): void {
+  if (visitMonth && Date.parse(visitMonth) > clock.getNow().getTime() + MAX_UTC_OFFSET_MS) {
+    throw new InvalidInputError(`visitMonth (${visitMonth}) must not be in the future`, {
+      visitMonth: 'in_future',
+    });
+  }
+}
+
+/** A rejected text is a 422, so that its author keeps the draft and can correct it. */
+async function checkReviewText(dependencies: Dependencies, text: string): Promise<Visibility> {
+  const result = await checkContent(dependencies, { text });
+  if (result.verdict !== 'reject') return getVisibilityAfterCheck(result);
+  const [reason = 'check_failed'] = result.reasons;
+  throw new InvalidInputError(`text was rejected (${reason})`, { text: reason });
+}
+
+/** A new text lifts only the automatic check's own hold. Other hidden reviews need a moderator. */
+function getVisibilityAfterEdit({ hiddenReason }: Visibility, checked: Visibility): Visibility {
+  return hiddenReason === 'flags' || hiddenReason === 'moderator'
+    ? { ...checked, status: 'hidden', hiddenReason: 'flags' }
+    : checked;
+}
+
+export async function createReview(
+  dependencies: Dependencies,
+  userId: string,
+  placeId: string,
+  { id = randomUUID(), ...input }: ReviewInput,
+): Promise<Review> {
+  const { database, clock } = dependencies;
+  let row = await findReview(database, id);
+  if (!row) {
+    const place = await findPublishedPlace(database, placeId);
+    if (!place) throw new NotFoundError('place', placeId);
+    assertVisitMonth(dependencies, input.visitMonth);
+    const visibility = await checkReviewText(dependencies, input.text);
+    const values = { id, userId, placeId: place.id, createdAt: clock.getNow() };
+    row = await database.transaction().execute(async (transaction) => {
+      await insertReview(transaction, { ...values, ...input, ...visibility });
+      await refreshPlaceStatistics(transaction, [place.id]);
+      return findReview(transaction, id);
+    });
+  }
+  if (!row) {
+    throw new ConflictError('already_reviewed', `The user has already reviewed place (${placeId})`);
+  }
+  assertOwnClientId(row, userId, id);
+  return convertReviewRow(row);
+}
+
+export async function editOwnReview(
+  dependencies: Dependencies,
+  userId: string,
+  id: string,
+  changes: ReviewChanges,
+): Promise<Review> {
+  const { database, clock } = dependencies;
+  const { text, visitMonth } = changes;
+  assertVisitMonth(dependencies, visitMonth);
+  const checked = text === undefined ? undefined : await checkReviewText(dependencies, text);
+
+  return database.transaction().execute(async (transaction) => {
+    const target = { targetType: 'review', targetId: id } as const;
+    await lockOwnContent(transaction, target, userId);
+    const review = await getReview(transaction, id);
+    const visibility = checked && text !== review.text && getVisibilityAfterEdit(review, checked);
+    if (visibility) await deleteDismissedFlags(transaction, target);
+    await updateReview(transaction, id, { ...changes, ...visibility, editedAt: clock.getNow() });
+    await refreshPlaceStatistics(transaction, [review.placeId]);
+    return getReview(transaction, id);
+  });
+}
+
+export function deleteOwnReview(
+  { database }: Dependencies,
+  userId: string,
+  id: string,
+): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    await lockOwnContent(transaction, { targetType: 'review', targetId: id }, userId);
+    await refreshPlaceStatistics(transaction, await deleteReviews(transaction, { id }));
+  });
+}
+
+export async function listPlaceReviews(
+  { database }: Dependencies,
+  placeId: string,
+  query: PageQuery,
+  viewerId?: string,
+): Promise<Page<Review>> {
+  if (!(await isPlacePublished(database, placeId))) throw new NotFoundError('place', placeId);
+  const rows = await listReviewsOfPlace(database, placeId, getCreationRange(query), viewerId);
+  return createReviewPage(rows, query);
+}
+
+export async function listOwnReviews(
+  { database }: Dependencies,
+  userId: string,
+  { placeId, ...query }: OwnReviewQuery,
+): Promise<Page<ReviewWithPlace>> {
+  const rows = await listReviewsOfUser(database, { userId, placeId }, getCreationRange(query));
+  return createReviewPage(rows, query);
+}

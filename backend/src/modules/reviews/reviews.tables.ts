@@ -1,0 +1,17 @@
+import type { Generated } from 'kysely';
+
+import type { VoteTargetColumns } from '../votes/votes.tables';
+
+export interface ReviewsTable extends VoteTargetColumns {
+  placeId: string;
+  userId: string;
+  rating: number;
+  text: Generated<string>;
+  /** YYYY-MM. */
+  visitMonth: string | null;
+  editedAt: Date | null;
+}
+
+export interface ReviewTables {
+  reviews: ReviewsTable;
+}

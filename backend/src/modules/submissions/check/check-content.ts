@@ -1,0 +1,19 @@
+import { type CheckResult, createCheckResult } from '@vadrouille/domain/contributions/check-reason';
+
+import type { ServerDependencies } from '../../../server-dependencies';
+import type { CheckedContent } from './submission-checker';
+
+export type CheckDependencies = Pick<ServerDependencies, 'submissionChecker' | 'logger'>;
+
+/** Never fails open: when `content` or the checker rejects, the verdict is `review`. */
+export async function checkContent(
+  { submissionChecker, logger }: CheckDependencies,
+  content: CheckedContent | Promise<CheckedContent>,
+): Promise<CheckResult> {
+  try {
+    return await submissionChecker.checkContent(await content);
+  } catch (error) {
+    logger.error({ err: error }, 'Content check failed');
+    return createCheckResult(['check_failed']);
+  }
+}

@@ -1,0 +1,68 @@
+import { z } from 'zod';
+
+import { defineJob } from '../../infrastructure/jobs/job';
+import type { ServerDependencies } from '../../server-dependencies';
+import { getPhotoKey } from '../photos/photo-files';
+import { isPictureInUse } from '../photos/photos.repository';
+import { checkContent } from './check/check-content';
+import type { CheckedPhoto } from './check/submission-checker';
+import { lockPlace } from './place-editing.repository';
+import { listSubmissionPhotos } from './submission-photos.repository';
+import {
+  findSubmissionRow,
+  listPossibleDuplicates,
+  lockVerdicts,
+  publishSubmission,
+  rejectSubmission,
+  saveCheckResult,
+} from './submissions.repository';
+
+async function loadPhotos(
+  { database, objectStorage }: ServerDependencies,
+  placeId: string,
+): Promise<CheckedPhoto[]> {
+  const photos: CheckedPhoto[] = [];
+  for (const { id, perceptualHash } of await listSubmissionPhotos(database, [placeId])) {
+    const content = await objectStorage.getObject(getPhotoKey(id, 'thumbnail'));
+    if (!content) throw new Error(`photo (${id}) has no stored thumbnail`);
+    photos.push({ content, isReused: await isPictureInUse(database, perceptualHash, placeId) });
+  }
+  return photos;
+}
+
+async function checkSubmission(dependencies: ServerDependencies, placeId: string): Promise<void> {
+  const { database, clock } = dependencies;
+  const submission = await findSubmissionRow(database, { id: placeId });
+  if (submission?.status !== 'pending' || submission.verdict) return;
+
+  const neighbors = await listPossibleDuplicates(database, submission);
+  const content = loadPhotos(dependencies, placeId).then((photos) => ({
+    name: submission.name,
+    nearbyPlaceNames: neighbors.map(({ name }) => name),
+    text: submission.description ?? '',
+    photos,
+  }));
+  const result = await checkContent(dependencies, content);
+
+  const hasNewNeighbor = await database.transaction().execute(async (transaction) => {
+    // Of two concurrent submissions of one place, the second must be checked against the first.
+    await lockVerdicts(transaction);
+    const currentNeighbors = await listPossibleDuplicates(transaction, submission);
+    if (currentNeighbors.length > neighbors.length) return true;
+
+    const checkedAt = clock.getNow();
+    await lockPlace(transaction, placeId);
+    if (await saveCheckResult(transaction, placeId, { ...result, checkedAt })) {
+      if (result.verdict === 'approve') await publishSubmission(transaction, placeId, checkedAt);
+      if (result.verdict === 'reject') await rejectSubmission(transaction, placeId);
+    }
+    return false;
+  });
+  if (hasNewNeighbor) await checkSubmission(dependencies, placeId);
+}
+
+export const checkSubmissionJob = defineJob({
+  name: 'check_submission',
+  payloadSchema: z.object({ placeId: z.guid() }),
+  run: (dependencies, { placeId }) => checkSubmission(dependencies, placeId),
+});

@@ -1,0 +1,70 @@
+import { randomUUID } from 'node:crypto';
+
+import { PENDING_SUBMISSION_MAX_COUNT } from '@vadrouille/domain/submissions/limits';
+import type { Submission, SubmissionInput } from '@vadrouille/domain/submissions/submission';
+
+import { assertOwnClientId } from '../../http/client-id';
+import { ConflictError, InvalidInputError, UnauthorizedError } from '../../http/http-error';
+import type { Database } from '../../infrastructure/database/database';
+import { enqueueJob } from '../../infrastructure/jobs/jobs.repository';
+import type { ServerDependencies } from '../../server-dependencies';
+import { refreshPlaceStatistics } from '../reviews/place-statistics.service';
+import { lockUser } from '../users/users.repository';
+import type { UserRow } from '../users/users.tables';
+import { locatePlace, refreshSearchData } from './place-editing.service';
+import { checkSubmissionJob } from './submission-check.jobs';
+import { attachPhotos } from './submission-photos.repository';
+import {
+  findSubmissionRow,
+  insertSubmission,
+  lockUnpublishedSubmissions,
+} from './submissions.repository';
+import { getSubmission } from './submissions.service';
+
+type Dependencies = Pick<ServerDependencies, 'database' | 'clock' | 'authSecret'>;
+
+async function assertPendingCount(transaction: Database, userId: string): Promise<void> {
+  const submissions = await lockUnpublishedSubmissions(transaction, userId);
+  const pendingCount = submissions.filter(({ status }) => status === 'pending').length;
+  if (pendingCount > PENDING_SUBMISSION_MAX_COUNT) {
+    throw new ConflictError(
+      'too_many_pending_submissions',
+      `A user may have at most ${PENDING_SUBMISSION_MAX_COUNT} pending submissions`,
+    );
+  }
+}
+
+/** Stores a complete pending place, so that publishing it only changes its status. */
+export async function submitPlace(
+  dependencies: Dependencies,
+  { id: userId, locale }: Pick<UserRow, 'id' | 'locale'>,
+  { id = randomUUID(), photoIds, description, ...fields }: SubmissionInput,
+): Promise<Submission> {
+  const { database, clock } = dependencies;
+  const place = {
+    id,
+    ...fields,
+    ...(await locatePlace(database, fields)),
+    [locale === 'fr' ? 'descriptionFr' : 'descriptionEn']: description || null,
+    createdAt: clock.getNow(),
+  };
+
+  await database.transaction().execute(async (transaction) => {
+    // The lock serializes one user's submissions, so concurrent ones cannot exceed the limit.
+    if (!(await lockUser(transaction, userId))) throw new UnauthorizedError();
+    if (!(await insertSubmission(transaction, userId, place))) {
+      assertOwnClientId(await findSubmissionRow(transaction, { id }), userId, id);
+      return;
+    }
+    await assertPendingCount(transaction, userId);
+    if ((await attachPhotos(transaction, { placeId: id, userId, photoIds })) < photoIds.length) {
+      throw new InvalidInputError("photoIds must be the user's own unattached uploads", {
+        photoIds: 'photo_unavailable',
+      });
+    }
+    await refreshPlaceStatistics(transaction, [id]);
+    await refreshSearchData(transaction, id);
+    await enqueueJob(transaction, checkSubmissionJob, { placeId: id });
+  });
+  return getSubmission(dependencies, { id });
+}

@@ -1,0 +1,175 @@
+import type { CheckResult } from '@vadrouille/domain/contributions/check-reason';
+import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
+import type { PlaceCategory } from '@vadrouille/domain/places/category';
+import { DUPLICATE_RADIUS_M } from '@vadrouille/domain/submissions/limits';
+import type { DuplicatePlace, Submission } from '@vadrouille/domain/submissions/submission';
+import { type Insertable, sql } from 'kysely';
+
+import type { CreationRange } from '../../http/pagination';
+import { applyCreationRange } from '../../infrastructure/database/creation-order';
+import type { Database } from '../../infrastructure/database/database';
+import {
+  buildPlaceCondition,
+  buildUnindexedDistanceM,
+} from '../places/place-conditions.repository';
+import type { PlacesTable } from '../places/places.tables';
+import { buildAuthorColumn } from '../votes/votes.repository';
+
+export type SubmissionRow = Omit<
+  Submission,
+  'photos' | 'submittedBy' | 'createdAt' | 'checkedAt'
+> & {
+  userId: string | null;
+  createdAt: Date;
+  checkedAt: Date | null;
+};
+
+export interface SubmissionFilter {
+  id?: string;
+  userId?: string;
+  /** Keeps the submissions that await a moderator. */
+  isFlagged?: true;
+}
+
+/** Lists the moderators' queue oldest first, and any other selection newest first. */
+export function listSubmissionRows(
+  database: Database,
+  { id, userId, isFlagged }: SubmissionFilter,
+  range: CreationRange,
+): Promise<SubmissionRow[]> {
+  let query = database
+    .selectFrom('submissions')
+    .innerJoin('places', 'places.id', 'submissions.placeId')
+    .select(['id', 'name', 'category', 'lat', 'lon', 'commune', 'department', 'status', 'source'])
+    .select(['createdAt', 'userId', 'verdict', 'reasons', 'checkedAt'])
+    .select(({ fn }) => fn.coalesce('descriptionFr', 'descriptionEn').as('description'))
+    .select(buildAuthorColumn('submissions.userId'));
+  if (id) query = query.where('id', '=', id);
+  if (userId) query = query.where('userId', '=', userId);
+  if (isFlagged) query = query.where('status', '=', 'pending').where('verdict', '=', 'review');
+  return applyCreationRange(
+    query,
+    ['createdAt', 'id'],
+    range,
+    isFlagged ? 'asc' : 'desc',
+  ).execute();
+}
+
+export async function findSubmissionRow(
+  database: Database,
+  filter: SubmissionFilter & { id: string },
+): Promise<SubmissionRow | undefined> {
+  return (await listSubmissionRows(database, filter, { rowCount: 1 }))[0];
+}
+
+export async function isPlacePending(database: Database, placeId: string): Promise<boolean> {
+  return (await findSubmissionRow(database, { id: placeId }))?.status === 'pending';
+}
+
+/** Locks and returns the pending and rejected submissions of `userId`. */
+export function lockUnpublishedSubmissions(
+  transaction: Database,
+  userId: string,
+): Promise<Pick<SubmissionRow, 'id' | 'status'>[]> {
+  return transaction
+    .selectFrom('submissions')
+    .innerJoin('places', 'places.id', 'submissions.placeId')
+    .select(['id', 'status'])
+    .where('userId', '=', userId)
+    .where('status', '<>', 'published')
+    .orderBy('id')
+    .forNoKeyUpdate('places')
+    .execute();
+}
+
+/** Returns false when a place already has `place.id`. */
+export async function insertSubmission(
+  transaction: Database,
+  userId: string,
+  place: Omit<Insertable<PlacesTable>, 'status' | 'source'>,
+): Promise<boolean> {
+  const row = await transaction
+    .insertInto('places')
+    .values({ ...place, status: 'pending', source: 'community' })
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (row)
+    await transaction.insertInto('submissions').values({ placeId: row.id, userId }).execute();
+  return row !== undefined;
+}
+
+/** Returns false when the submission is gone or already has a verdict. */
+export async function saveCheckResult(
+  database: Database,
+  placeId: string,
+  result: CheckResult & { checkedAt: Date },
+): Promise<boolean> {
+  const { numUpdatedRows } = await database
+    .updateTable('submissions')
+    .set(result)
+    .where('placeId', '=', placeId)
+    .where('verdict', 'is', null)
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows === 1n;
+}
+
+async function replacePendingStatus(
+  database: Database,
+  placeId: string,
+  status: 'published' | 'rejected',
+): Promise<boolean> {
+  const { numUpdatedRows } = await database
+    .updateTable('places')
+    .set({ status })
+    .where('id', '=', placeId)
+    .where('status', '=', 'pending')
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows === 1n;
+}
+
+/** Returns false when the place is not pending. */
+export async function publishSubmission(
+  transaction: Database,
+  placeId: string,
+  publishedAt: Date,
+): Promise<boolean> {
+  if (!(await replacePendingStatus(transaction, placeId, 'published'))) return false;
+  await transaction
+    .updateTable('submissions')
+    .set({ publishedAt })
+    .where('placeId', '=', placeId)
+    .execute();
+  return true;
+}
+
+/** Returns false when the place is not pending. */
+export function rejectSubmission(database: Database, placeId: string): Promise<boolean> {
+  return replacePendingStatus(database, placeId, 'rejected');
+}
+
+/** Serializes automatic verdicts until the transaction ends. */
+export async function lockVerdicts(transaction: Database): Promise<void> {
+  await sql`SELECT pg_advisory_xact_lock(hashtext('submission_verdicts'))`.execute(transaction);
+}
+
+export async function deletePlaces(database: Database, placeIds: readonly string[]): Promise<void> {
+  await database
+    .deleteFrom('places')
+    .where('id', '=', sql<string>`ANY(${placeIds})`)
+    .execute();
+}
+
+/** Lists the published places of the same category within `DUPLICATE_RADIUS_M`, nearest first. */
+export function listPossibleDuplicates(
+  database: Database,
+  { category, ...near }: Coordinates & { category: PlaceCategory },
+): Promise<DuplicatePlace[]> {
+  return database
+    .selectFrom('places')
+    .select(['id', 'name', sql<number>`round(${buildUnindexedDistanceM(near)})`.as('distanceM')])
+    .where(buildPlaceCondition({ category: [category], near, radiusKm: DUPLICATE_RADIUS_M / 1000 }))
+    .orderBy('distanceM')
+    .orderBy('id')
+    .execute();
+}

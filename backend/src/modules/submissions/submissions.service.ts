@@ -1,0 +1,92 @@
+import type { Page, PageQuery } from '@vadrouille/domain/http/pagination';
+import type {
+  DuplicatePlace,
+  DuplicateQuery,
+  Submission,
+} from '@vadrouille/domain/submissions/submission';
+
+import { ConflictError, NotFoundError } from '../../http/http-error';
+import { createPage, getCreationKey, getCreationRange } from '../../http/pagination';
+import type { Database } from '../../infrastructure/database/database';
+import type { ServerDependencies } from '../../server-dependencies';
+import { deletePhotos } from '../photos/photo-deletion.service';
+import type { SigningDependencies } from '../photos/photo-signature';
+import { listPhotoIds } from '../photos/photos.repository';
+import { convertPhotoRow } from '../photos/photos.service';
+import { listSubmissionPhotos } from './submission-photos.repository';
+import {
+  deletePlaces,
+  findSubmissionRow,
+  listPossibleDuplicates,
+  listSubmissionRows,
+  lockUnpublishedSubmissions,
+  type SubmissionFilter,
+  type SubmissionRow,
+} from './submissions.repository';
+
+type Dependencies = SigningDependencies & Pick<ServerDependencies, 'database'>;
+
+/** The result holds signed photo URLs: give it only to the author or a moderator. */
+export async function listSubmissions(
+  dependencies: Dependencies,
+  filter: SubmissionFilter,
+  query: PageQuery,
+): Promise<Page<Submission>> {
+  const { database } = dependencies;
+  const rows = await listSubmissionRows(database, filter, getCreationRange(query));
+  const photoRows = await listSubmissionPhotos(
+    database,
+    rows.map(({ id }) => id),
+  );
+  const convertRow = ({ userId, ...row }: SubmissionRow): Submission => ({
+    ...row,
+    submittedBy: userId,
+    createdAt: row.createdAt.toISOString(),
+    checkedAt: row.checkedAt?.toISOString() ?? null,
+    photos: photoRows
+      .filter(({ placeId }) => placeId === row.id)
+      .map((photoRow) => convertPhotoRow(dependencies, photoRow)),
+  });
+  return createPage(rows, { limit: query.limit, getKey: getCreationKey, convertRow });
+}
+
+export async function getSubmission(
+  dependencies: Dependencies,
+  filter: SubmissionFilter & { id: string },
+): Promise<Submission> {
+  const [submission] = (await listSubmissions(dependencies, filter, { limit: 1 })).items;
+  if (!submission) throw new NotFoundError('submission', filter.id);
+  return submission;
+}
+
+export async function findDuplicates(
+  { database }: Dependencies,
+  { near, category }: DuplicateQuery,
+): Promise<Page<DuplicatePlace>> {
+  return { items: await listPossibleDuplicates(database, { ...near, category }), nextCursor: null };
+}
+
+/** Deletes places with their photo files. */
+export async function deleteSubmissions(
+  transaction: Database,
+  placeIds: readonly string[],
+): Promise<void> {
+  await deletePhotos(transaction, await listPhotoIds(transaction, 'placeId', placeIds));
+  await deletePlaces(transaction, placeIds);
+}
+
+export function withdrawSubmission(
+  { database }: Dependencies,
+  userId: string,
+  id: string,
+): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    await lockUnpublishedSubmissions(transaction, userId);
+    const submission = await findSubmissionRow(transaction, { id, userId });
+    if (!submission) throw new NotFoundError('submission', id);
+    if (submission.status === 'published') {
+      throw new ConflictError('already_published', `submission (${id}) is already published`);
+    }
+    await deleteSubmissions(transaction, [id]);
+  });
+}

@@ -1,0 +1,65 @@
+import type { CheckResult } from '@vadrouille/domain/contributions/check-reason';
+import type { Contribution, HiddenReason } from '@vadrouille/domain/contributions/contribution';
+import type { VoteTarget } from '@vadrouille/domain/votes/vote';
+
+import { ForbiddenError, NotFoundError } from '../../http/http-error';
+import type { Database } from '../../infrastructure/database/database';
+import { isPlacePublished } from '../places/place-visibility.repository';
+import { refreshPlaceStatistics } from '../reviews/place-statistics.service';
+import {
+  dismissFlags,
+  lockVoteTarget,
+  updateVoteTarget,
+  type VoteTargetRow,
+} from './votes.repository';
+
+export type Visibility = Pick<Contribution, 'status' | 'hiddenReason' | 'checkReasons'>;
+
+const VISIBLE: Visibility = { status: 'visible', hiddenReason: null, checkReasons: [] };
+
+export function getVisibilityAfterCheck({ verdict, reasons }: CheckResult): Visibility {
+  if (verdict === 'approve') return VISIBLE;
+  return { status: 'hidden', hiddenReason: 'check', checkReasons: reasons };
+}
+
+export async function isContentPublic(database: Database, row?: VoteTargetRow): Promise<boolean> {
+  return (
+    row?.status === 'visible' && row.placeId !== null && isPlacePublished(database, row.placeId)
+  );
+}
+
+/** Answers 403 for another user's content, or 404 when that content is not public. */
+export async function lockOwnContent(
+  transaction: Database,
+  target: VoteTarget,
+  userId: string,
+): Promise<VoteTargetRow> {
+  const { targetType, targetId } = target;
+  const row = await lockVoteTarget(transaction, target);
+  if (row?.userId === userId) return row;
+  if (!(await isContentPublic(transaction, row))) throw new NotFoundError(targetType, targetId);
+  throw new ForbiddenError('not_author', `${targetType} (${targetId}) belongs to another user`);
+}
+
+async function setVisibility(
+  transaction: Database,
+  target: VoteTarget,
+  visibility: Partial<Visibility>,
+): Promise<void> {
+  const row = await updateVoteTarget(transaction, target, visibility);
+  if (row?.placeId) await refreshPlaceStatistics(transaction, [row.placeId]);
+}
+
+export function hideContent(
+  transaction: Database,
+  target: VoteTarget,
+  hiddenReason: HiddenReason,
+): Promise<void> {
+  return setVisibility(transaction, target, { status: 'hidden', hiddenReason });
+}
+
+/** Makes `target` visible. Its current flags never count again. */
+export async function restoreContent(transaction: Database, target: VoteTarget): Promise<void> {
+  await setVisibility(transaction, target, VISIBLE);
+  await dismissFlags(transaction, target);
+}

@@ -1,0 +1,39 @@
+import { fileURLToPath } from 'node:url';
+
+import parseAddresses from 'nodemailer/lib/addressparser';
+
+import { systemClock } from './infrastructure/clock';
+import type { ServerConfig } from './infrastructure/config';
+import { openProductionDatabase } from './infrastructure/database/open-production-database';
+import { createLogger } from './infrastructure/logger';
+import { SmtpMailer } from './infrastructure/mail/smtp-mailer';
+import { createObjectStorage } from './infrastructure/object-storage/create-object-storage';
+import { automaticChecker } from './modules/submissions/check/automatic-checker';
+import type { ServerDependencies } from './server-dependencies';
+
+const WEB_DIRECTORY = fileURLToPath(new URL('../../frontend/dist', import.meta.url));
+
+/** Builds the real adapters for the server and the job worker, and migrates the database. */
+export async function createProductionDependencies(config: ServerConfig): Promise<ServerDependencies> {
+  const logger = createLogger(config.LOG_LEVEL);
+  const objectStorage = await createObjectStorage(config.STORAGE_DIR);
+  const database = await openProductionDatabase(config.DATABASE_URL, logger);
+  return {
+    database,
+    objectStorage,
+    clock: systemClock,
+    logger,
+    mailer: new SmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    submissionChecker: automaticChecker,
+    authSecret: config.AUTH_SECRET,
+    operator: {
+      name: config.OPERATOR_NAME ?? null,
+      postalAddress: config.OPERATOR_ADDRESS ?? null,
+      email: config.OPERATOR_EMAIL ?? parseAddresses(config.MAIL_FROM)[0]?.address ?? config.MAIL_FROM,
+      hostingProvider: config.HOSTING_PROVIDER ?? null,
+    },
+    trustedProxies: config.TRUST_PROXY,
+    webDirectory: WEB_DIRECTORY,
+    isDemoCatalogue: false,
+  };
+}
