@@ -1,6 +1,7 @@
 import type { CatalogueInfo } from '@vadrouille/domain/catalogue/catalogue-info';
 
 import type { ServerDependencies } from '../../server-dependencies';
+import { CLIMATE_ATTRIBUTION } from '../climate/climate-model';
 import { countPublishedPlaces, listAttributions } from './catalogue.repository';
 
 type Dependencies = Pick<ServerDependencies, 'database' | 'isDemoCatalogue'>;
@@ -13,5 +14,9 @@ export async function getCatalogueInfo({
     countPublishedPlaces(database),
     listAttributions(database),
   ]);
-  return { placeCount, attributions, isDemo: isDemoCatalogue };
+  return {
+    placeCount,
+    attributions: [...attributions, CLIMATE_ATTRIBUTION],
+    isDemo: isDemoCatalogue,
+  };
 }

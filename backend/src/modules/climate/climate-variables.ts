@@ -1,0 +1,43 @@
+import type { MonthlyNormals } from '@vadrouille/domain/climate/climate';
+
+export type ClimateVariable = Exclude<keyof MonthlyNormals, 'month'>;
+
+/** Maps a variable to the units in which it is fitted, and stored as integers. */
+interface Transform {
+  apply(value: number): number;
+  invert(units: number): number;
+}
+
+/** Twentieths of a degree. */
+const TEMPERATURE: Transform = { apply: (value) => value * 20, invert: (units) => units / 20 };
+
+/** Hundredths of a logarithm, which keeps a result positive and makes altitude a factor. */
+const AMOUNT: Transform = {
+  apply: (value) => 100 * Math.log(Math.max(1, value)),
+  invert: (units) => Math.exp(units / 100),
+};
+
+/** Five-hundredths. */
+const SHARE: Transform = {
+  apply: (value) => value * 500,
+  invert: (units) => Math.min(1, Math.max(0, units / 500)),
+};
+
+/** Part of the model's file format, in this order. */
+export const TRANSFORMS: Record<ClimateVariable, Transform> = {
+  avgHighC: TEMPERATURE,
+  avgLowC: TEMPERATURE,
+  rainMm: AMOUNT,
+  rainShare: SHARE,
+  sunshineShare: SHARE,
+  meanWindKmh: AMOUNT,
+};
+
+export const CLIMATE_VARIABLES = Object.keys(TRANSFORMS) as ClimateVariable[];
+
+export function mapVariables<Value>(
+  getValue: (variable: ClimateVariable) => Value,
+): Record<ClimateVariable, Value> {
+  const entries = CLIMATE_VARIABLES.map((variable) => [variable, getValue(variable)]);
+  return Object.fromEntries(entries) as Record<ClimateVariable, Value>;
+}

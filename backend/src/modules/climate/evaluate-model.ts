@@ -1,0 +1,92 @@
+import { type MonthlyNormals, MONTHS } from '@vadrouille/domain/climate/climate';
+import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
+
+import { locateOnAxis, type RasterGrid } from '../../geography/raster-grid';
+import { LAPSE_RATE_C_PER_M } from '../forecast/sample-forecast';
+import { type ClimateVariable, TRANSFORMS } from './climate-variables';
+
+/** The high and the low are fitted separately, and converge on summits. */
+const MIN_DAILY_RANGE_C = 3;
+
+/** Twelve values, January first, for each node of `grid` in row-major order. */
+export interface MonthlyLayer {
+  grid: RasterGrid;
+  values: Int16Array;
+}
+
+/** A transformed value is intercept + slope × elevation in km + residual. */
+export interface VariableModel {
+  /** Above it, temperatures follow the standard lapse rate and other variables are constant. */
+  maxElevationM: number;
+  intercept: MonthlyLayer;
+  slope: MonthlyLayer;
+  residual: MonthlyLayer;
+}
+
+export interface ClimateModel {
+  stationCount: number;
+  variables: Record<ClimateVariable, VariableModel>;
+}
+
+export interface ClimateSite extends Coordinates {
+  elevationM: number;
+}
+
+/** Adds the bilinear interpolation of `layer`, multiplied by `factor`, to the twelve `sums`. */
+function addLayer(sums: number[], layer: MonthlyLayer, point: Coordinates, factor: number): void {
+  const { grid, values } = layer;
+  const x = locateOnAxis(grid.lon, point.lon);
+  const y = locateOnAxis(grid.lat, point.lat);
+  for (let row = 0; row < 2; row++) {
+    for (let column = 0; column < 2; column++) {
+      const weight = (row ? y.fraction : 1 - y.fraction) * (column ? x.fraction : 1 - x.fraction);
+      const offset = ((y.index + row) * grid.lon.count + x.index + column) * sums.length;
+      for (let index = 0; index < sums.length; index++) {
+        sums[index] =
+          (sums[index] as number) + factor * weight * (values[offset + index] as number);
+      }
+    }
+  }
+}
+
+/** Returns twelve transformed values, without the residual. */
+export function evaluateTrend(model: Omit<VariableModel, 'residual'>, site: ClimateSite): number[] {
+  const sums = MONTHS.map((): number => 0);
+  addLayer(sums, model.intercept, site, 1);
+  addLayer(sums, model.slope, site, Math.min(site.elevationM, model.maxElevationM) / 1000);
+  return sums;
+}
+
+/** Returns twelve values, January first. */
+export function evaluateVariable(
+  variable: ClimateVariable,
+  model: VariableModel,
+  site: ClimateSite,
+): number[] {
+  const sums = evaluateTrend(model, site);
+  addLayer(sums, model.residual, site, 1);
+  const isTemperature = variable === 'avgHighC' || variable === 'avgLowC';
+  const extrapolatedM = isTemperature ? Math.max(0, site.elevationM - model.maxElevationM) : 0;
+  const { invert } = TRANSFORMS[variable];
+  return sums.map((units) => invert(units) - LAPSE_RATE_C_PER_M * extrapolatedM);
+}
+
+export function evaluateModel({ variables }: ClimateModel, site: ClimateSite): MonthlyNormals[] {
+  const listValues = (variable: ClimateVariable): number[] =>
+    evaluateVariable(variable, variables[variable], site);
+  const highsC = listValues('avgHighC');
+  const lowsC = listValues('avgLowC');
+  const rainsMm = listValues('rainMm');
+  const rainShares = listValues('rainShare');
+  const sunshineShares = listValues('sunshineShare');
+  const windsKmh = listValues('meanWindKmh');
+  return highsC.map((avgHighC, index) => ({
+    month: index + 1,
+    avgHighC,
+    avgLowC: Math.min(lowsC[index] as number, avgHighC - MIN_DAILY_RANGE_C),
+    rainMm: rainsMm[index] as number,
+    rainShare: rainShares[index] as number,
+    sunshineShare: sunshineShares[index] as number,
+    meanWindKmh: windsKmh[index] as number,
+  }));
+}

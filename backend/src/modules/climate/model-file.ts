@@ -1,0 +1,69 @@
+import { gunzipSync, gzipSync } from 'node:zlib';
+
+import { MONTHS } from '@vadrouille/domain/climate/climate';
+
+import { CLIMATE_VARIABLES } from './climate-variables';
+import type { ClimateModel, MonthlyLayer } from './evaluate-model';
+
+// The file is gzipped. It holds one line of JSON, which is the model without its values, then each
+// layer: the differences between successive nodes, as all their low bytes and all their high bytes.
+
+const FORMAT_VERSION = 1;
+
+/** Added to each difference, so that a small one of either sign has a high byte of 0. */
+const DIFFERENCE_BIAS = 128;
+
+function listLayers({ variables }: ClimateModel): MonthlyLayer[] {
+  return CLIMATE_VARIABLES.flatMap((variable) => {
+    const { intercept, slope, residual } = variables[variable];
+    return [intercept, slope, residual];
+  });
+}
+
+function encodeValues(values: Int16Array): Uint8Array {
+  const bytes = new Uint8Array(2 * values.length);
+  values.forEach((value, index) => {
+    const difference = value - (values[index - MONTHS.length] ?? 0) + DIFFERENCE_BIAS;
+    bytes[index] = difference;
+    bytes[values.length + index] = difference >> 8;
+  });
+  return bytes;
+}
+
+function decodeValues(bytes: Uint8Array): Int16Array {
+  const values = new Int16Array(bytes.length / 2);
+  const stride = MONTHS.length;
+  for (let index = 0; index < values.length; index++) {
+    const difference = (bytes[index] as number) | ((bytes[values.length + index] as number) << 8);
+    const previous = index < stride ? 0 : (values[index - stride] as number);
+    values[index] = previous + difference - DIFFERENCE_BIAS;
+  }
+  return values;
+}
+
+export function encodeClimateModel(model: ClimateModel): Buffer {
+  const header = JSON.stringify({ version: FORMAT_VERSION, ...model }, (key, value: unknown) =>
+    key === 'values' ? undefined : value,
+  );
+  const layers = listLayers(model).map((layer) => encodeValues(layer.values));
+  return gzipSync(Buffer.concat([Buffer.from(`${header}\n`), ...layers]));
+}
+
+export function decodeClimateModel(file: Uint8Array): ClimateModel {
+  const bytes = gunzipSync(file);
+  let offset = bytes.indexOf('\n') + 1;
+  const header = JSON.parse(bytes.toString('utf8', 0, offset));
+  const { version, ...model } = header as ClimateModel & { version: number };
+  if (version !== FORMAT_VERSION) {
+    throw new Error(
+      `The climate model's format version (${version}) must be ${FORMAT_VERSION}. ` +
+        'Run "npm run data:climate" again.',
+    );
+  }
+  for (const layer of listLayers(model)) {
+    const byteCount = 2 * MONTHS.length * layer.grid.lon.count * layer.grid.lat.count;
+    layer.values = decodeValues(bytes.subarray(offset, offset + byteCount));
+    offset += byteCount;
+  }
+  return model;
+}
