@@ -1,5 +1,6 @@
 import type { Place } from '@vadrouille/domain/places/place';
 
+import climate from '../../test/fixtures/place-climate.json';
 import weatherReport from '../../test/fixtures/weather-report.json';
 
 export const TEST_PLACE: Place = {
@@ -36,6 +37,7 @@ export function createPlaceRoutes({ place = TEST_PLACE, photos = [], nearbyPlace
     [`/places/${place.id}`]: place,
     [`/places/${place.id}/photos`]: { items: photos, nextCursor: null },
     [`/places/${place.id}/weather`]: weatherReport,
+    [`/places/${place.id}/climate`]: climate,
     [`/places/${place.id}/nearby`]: { items: nearbyPlaces, nextCursor: null },
   };
 }

@@ -1,18 +1,18 @@
 import { MONTHS } from './climate';
 
-function getNextMonth(month: number): number {
-  return (month % MONTHS.length) + 1;
+/** Wraps around the year. `monthCount` is at least -12. */
+export function addMonths(month: number, monthCount: number): number {
+  return ((month - 1 + monthCount + MONTHS.length) % MONTHS.length) + 1;
 }
 
 /** Groups sorted `months` into consecutive ranges, which may continue past December. */
 export function groupConsecutiveMonths(months: readonly number[]): number[][] {
   if (months.length === MONTHS.length) return [[...months]];
-  const successors = months.map(getNextMonth);
   return months
-    .filter((month) => !successors.includes(month))
+    .filter((month) => !months.includes(addMonths(month, -1)))
     .map((firstMonth) => {
       const range = [];
-      for (let month = firstMonth; months.includes(month); month = getNextMonth(month)) {
+      for (let month = firstMonth; months.includes(month); month = addMonths(month, 1)) {
         range.push(month);
       }
       return range;

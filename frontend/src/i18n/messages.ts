@@ -3,9 +3,11 @@ import { ads } from './areas/ads';
 import { explore } from './areas/explore';
 import { filters } from './areas/filters';
 import { location } from './areas/location';
+import { map } from './areas/map';
 import { places } from './areas/places';
 import { profile } from './areas/profile';
 import { checklists } from './areas/checklists';
+import { climate } from './areas/climate';
 import { favorites } from './areas/favorites';
 import { photos } from './areas/photos';
 import { placeDetail } from './areas/placeDetail';
@@ -19,8 +21,10 @@ export const messages = {
   explore,
   filters,
   location,
+  map,
   places,
   checklists,
+  climate,
   favorites,
   photos,
   placeDetail,

@@ -26,6 +26,8 @@ const lightColors = {
   dangerContainer: '#FCEAE7',
   rating: '#B0741A',
   cloud: '#66829B',
+  chartNeutral: '#A5C4B6',
+  chartDanger: '#E0978B',
   focusRing: '#C07F1E',
   skeleton: '#EBE5D8',
   /** Dims the screen behind a sheet or a dialog. */
@@ -68,6 +70,8 @@ const darkColors: Colors = {
   dangerContainer: '#41211E',
   rating: '#E3B45F',
   cloud: '#A9BCCB',
+  chartNeutral: '#4B7566',
+  chartDanger: '#A85F56',
   focusRing: '#E3A23C',
   skeleton: '#263B33',
   backdrop: 'rgba(0, 0, 0, 0.62)',

@@ -50,7 +50,11 @@ export function PlaceDetailScreen(): ReactElement {
   }
 
   const hero = summary ? (
-    <PlaceHero place={summary} elevationM={place?.elevationM ?? null} />
+    <PlaceHero
+      place={summary}
+      elevationM={place?.elevationM ?? null}
+      isElevationEstimated={place?.isElevationEstimated}
+    />
   ) : (
     <Skeleton height={HERO_HEIGHT} radius={0} />
   );

@@ -25,9 +25,14 @@ const LONG_NAME_LENGTH = 36;
 interface PlaceHeroProps {
   place: PlaceSummary;
   elevationM: number | null;
+  isElevationEstimated?: boolean;
 }
 
-export function PlaceHero({ place, elevationM }: PlaceHeroProps): ReactElement {
+export function PlaceHero({
+  place,
+  elevationM,
+  isElevationEstimated,
+}: PlaceHeroProps): ReactElement {
   const { t } = useTranslation('placeDetail');
   const { formatElevation } = useFormatters();
   const insets = useSafeAreaInsets();
@@ -37,7 +42,10 @@ export function PlaceHero({ place, elevationM }: PlaceHeroProps): ReactElement {
   const facts = [
     // A village has the name of its commune.
     [place.commune, place.department].find((areaName) => areaName && areaName !== place.name),
-    elevationM !== null && t('elevation', { elevation: formatElevation(elevationM) }),
+    elevationM !== null &&
+      t(isElevationEstimated ? 'estimatedElevation' : 'elevation', {
+        elevation: formatElevation(elevationM),
+      }),
     ...cardFacts.map((fact) => fact.inlineText),
   ].filter(Boolean);
 

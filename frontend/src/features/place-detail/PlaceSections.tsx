@@ -1,6 +1,7 @@
 import type { Place, PlaceSummary } from '@vadrouille/domain/places/place';
 import type { ReactElement } from 'react';
 
+import { ClimatePanel } from '@/features/climate/ClimatePanel';
 import { WeatherPanel } from '@/features/weather/WeatherPanel';
 
 import { DescriptionSection } from './sections/DescriptionSection';
@@ -19,6 +20,7 @@ export function PlaceSections({ place }: { place: Place }): ReactElement {
       <LabelsSection place={place} />
       <MarketDaysSection place={place} />
       <WeatherPanel place={place} />
+      <ClimatePanel placeId={place.id} />
       <PhotosSection place={place} />
       <LocationSection place={place} />
       <NearbySection place={place} />

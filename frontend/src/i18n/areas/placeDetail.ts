@@ -3,6 +3,7 @@ import { defineMessages } from '../defineMessages';
 export const placeDetail = defineMessages({
   en: {
     elevation: 'alt. {{elevation}}',
+    estimatedElevation: 'alt. about {{elevation}}',
     share: {
       action: 'Share',
       copied: 'Link copied',
@@ -72,6 +73,7 @@ export const placeDetail = defineMessages({
   },
   fr: {
     elevation: 'alt. {{elevation}}',
+    estimatedElevation: 'alt. env. {{elevation}}',
     share: {
       action: 'Partager',
       copied: 'Lien copié',

@@ -1,0 +1,86 @@
+import { useQuery } from '@tanstack/react-query';
+import {
+  EXTRAPOLATION_ELEVATION_M,
+  type PlaceClimate,
+  placeClimateSchema,
+} from '@vadrouille/domain/climate/climate';
+import { getMonth, getParisDate } from '@vadrouille/domain/weather/paris-days';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Heading } from '@/components/ui/Heading';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { RetryBanner } from '@/features/place-detail/RetryBanner';
+import { useFormatters } from '@/i18n/useFormatters';
+import { useApi } from '@/services/api/useApi';
+import { useIsOnline } from '@/services/connectivity';
+import { spacing } from '@/theme/metrics';
+
+import { ClimateChart } from './ClimateChart';
+import { MonthDetails } from './MonthDetails';
+import { useClimateText } from './useClimateText';
+
+/** About the height of the loaded content, in points. */
+const SKELETON_HEIGHT = 320;
+
+function ClimateContent({ climate }: { climate: PlaceClimate }): ReactElement {
+  const { t } = useTranslation('climate');
+  const { summary } = useClimateText(climate);
+  const elevation = useFormatters().formatElevation(climate.elevationM);
+  const [selectedMonth, onSelectMonth] = useState(() => getMonth(getParisDate(new Date())));
+  const selectionProps = { climate, selectedMonth, onSelectMonth };
+  return (
+    <>
+      <Text color="textSecondary">{summary}</Text>
+      <ClimateChart {...selectionProps} />
+      <MonthDetails {...selectionProps} />
+      {climate.elevationM > EXTRAPOLATION_ELEVATION_M && (
+        <Text variant="caption" color="warning">
+          {t('extrapolated')}
+        </Text>
+      )}
+      <Text variant="caption" color="textSecondary">
+        {t('source', {
+          elevation: climate.isElevationEstimated
+            ? t('estimatedElevation', { elevation })
+            : elevation,
+        })}
+      </Text>
+    </>
+  );
+}
+
+export function ClimatePanel({ placeId }: { placeId: string }): ReactElement {
+  const { t } = useTranslation('climate');
+  const api = useApi();
+  const isOnline = useIsOnline();
+  const query = useQuery({
+    queryKey: ['climate', placeId],
+    queryFn: ({ signal }) => api.get(`/places/${placeId}/climate`, placeClimateSchema, { signal }),
+  });
+
+  function renderContent(): ReactElement {
+    if (query.data) return <ClimateContent climate={query.data} />;
+    if (query.isError) {
+      const message = t(isOnline ? 'loadFailed' : 'unavailableOffline');
+      return <RetryBanner message={message} onRetry={() => void query.refetch()} />;
+    }
+    return (
+      <View accessible role="progressbar" aria-label={t('loading')}>
+        <Skeleton height={SKELETON_HEIGHT} />
+      </View>
+    );
+  }
+
+  return (
+    <Card testID="climate-panel" style={styles.card}>
+      <Heading level={2}>{t('title')}</Heading>
+      {renderContent()}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: spacing.sm } });

@@ -1,0 +1,85 @@
+import type { ClimateMonth } from '@vadrouille/domain/climate/climate';
+import { addMonths } from '@vadrouille/domain/climate/month-ranges';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { radii, spacing } from '@/theme/metrics';
+
+import type { MonthSelectionProps } from './ClimateChart';
+import { findMonthRating, RATING_STYLES } from './monthRating';
+import { useClimateText } from './useClimateText';
+
+/** The arrows are the full-size alternative to the bars, which are narrower than a touch target. */
+export function MonthDetails({
+  climate,
+  selectedMonth,
+  onSelectMonth,
+}: MonthSelectionProps): ReactElement {
+  const { t } = useTranslation('climate');
+  const { formatMonthTitle, listFacts } = useClimateText(climate);
+  const styles = useStyles();
+  const values = climate.months[selectedMonth - 1] as ClimateMonth;
+  const rating = findMonthRating(climate, selectedMonth);
+  return (
+    <View testID="climate-month" aria-live="polite" style={styles.details}>
+      <View style={styles.header}>
+        <IconButton
+          icon="chevron-left"
+          label={t('previousMonth')}
+          onPress={() => onSelectMonth(addMonths(selectedMonth, -1))}
+        />
+        <View style={styles.heading}>
+          <View style={styles.title}>
+            <Text variant="bodyStrong">{formatMonthTitle(selectedMonth)}</Text>
+            <View>
+              {rating && <Badge label={t(`${rating}.label`)} {...RATING_STYLES[rating]} />}
+            </View>
+          </View>
+          <Text variant="caption" color="textSecondary" align="center">
+            {t('facts.rainyDays', { count: values.rainyDays })}
+          </Text>
+        </View>
+        <IconButton
+          icon="chevron-right"
+          label={t('nextMonth')}
+          onPress={() => onSelectMonth(addMonths(selectedMonth, 1))}
+        />
+      </View>
+      <View style={styles.facts}>
+        {listFacts(values).map(({ label, value }) => (
+          <View key={label} accessible style={styles.fact}>
+            <Text variant="caption" color="textSecondary">
+              {label}
+            </Text>
+            <Text variant="bodyStrong">{value}</Text>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  details: {
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.md,
+    backgroundColor: colors.surfaceMuted,
+  },
+  header: { flexDirection: 'row', alignItems: 'flex-start' },
+  heading: { flex: 1 },
+  title: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: spacing.sm,
+  },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingHorizontal: spacing.sm },
+  fact: { flexGrow: 1, alignItems: 'center' },
+}));
