@@ -3,7 +3,7 @@ import type { ExpoConfig } from 'expo/config';
 import appJson from '../frontend/app.json';
 
 const productionConfig = JSON.parse(
-  JSON.stringify(appJson.expo).replaceAll('"./assets/', '"../frontend/assets/'),
+  JSON.stringify(appJson.expo).replaceAll('"./', '"../frontend/'),
 ) as ExpoConfig;
 
 // Its own identifiers let a development build sit beside the store app, with separate data.

@@ -10,7 +10,19 @@ function assertApiUrl<ModConfig>(modConfig: ModConfig): ModConfig {
   return modConfig;
 }
 
+function assertAndroidMapKey<ModConfig>(modConfig: ModConfig): ModConfig {
+  if (!process.env.ANDROID_MAPS_API_KEY) {
+    throw new Error(
+      'ANDROID_MAPS_API_KEY must be a key of the Maps SDK for Android: the map view crashes without one',
+    );
+  }
+  return modConfig;
+}
+
 /** Extends app.json. Mods run when a native project is generated, not for `expo export`. */
 export default function createConfig({ config }: ConfigContext): ExpoConfig {
-  return withInfoPlist(withAndroidManifest(config as ExpoConfig, assertApiUrl), assertApiUrl);
+  const androidConfig = withAndroidManifest(config as ExpoConfig, (modConfig) =>
+    assertAndroidMapKey(assertApiUrl(modConfig)),
+  );
+  return withInfoPlist(androidConfig, assertApiUrl);
 }

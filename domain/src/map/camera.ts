@@ -23,6 +23,12 @@ export interface ViewSize {
 /** Logical pixels from each edge of a view. */
 export type EdgeInsets = Partial<Record<'top' | 'right' | 'bottom' | 'left', number>>;
 
+export interface FitOptions {
+  insets?: EdgeInsets;
+  minZoom?: number;
+  maxZoom?: number;
+}
+
 function clampValue(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
 }
@@ -77,7 +83,7 @@ export function offsetCamera(
 export function fitBoundingBox(
   [minLon, minLat, maxLon, maxLat]: BoundingBox,
   size: ViewSize,
-  { insets = {}, maxZoom = MAX_TILE_ZOOM }: { insets?: EdgeInsets; maxZoom?: number } = {},
+  { insets = {}, minZoom = MIN_CAMERA_ZOOM, maxZoom = MAX_TILE_ZOOM }: FitOptions = {},
 ): Camera {
   const { top = 0, right = 0, bottom = 0, left = 0 } = insets;
   const min = projectCoordinates({ lon: minLon, lat: maxLat });
@@ -86,7 +92,7 @@ export function fitBoundingBox(
     Math.max(1, size.width - left - right) / (max.x - min.x),
     Math.max(1, size.height - top - bottom) / (max.y - min.y),
   );
-  const zoom = clampValue(Math.log2(worldSize / computeWorldSize(0)), MIN_CAMERA_ZOOM, maxZoom);
+  const zoom = clampValue(Math.log2(worldSize / computeWorldSize(0)), minZoom, maxZoom);
   const center = unprojectPoint({ x: (min.x + max.x) / 2, y: (min.y + max.y) / 2 });
   return offsetCamera({ center, zoom }, insets);
 }

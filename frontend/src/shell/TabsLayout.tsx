@@ -12,6 +12,7 @@ import { MAX_TAB_LABEL_SCALE, useTabBarHeight } from './useTabBarHeight';
 
 const TABS = [
   { routeName: 'index', labelKey: 'tabs.explore', icon: 'explore' },
+  { routeName: 'map', labelKey: 'tabs.map', icon: 'map' },
   { routeName: 'plan', labelKey: 'tabs.plan', icon: 'checklist' },
   { routeName: 'profile', labelKey: 'tabs.profile', icon: 'person' },
 ] as const;

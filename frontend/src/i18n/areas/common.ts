@@ -13,7 +13,7 @@ export const common = defineMessages({
       save: 'Save',
       undo: 'Undo',
     },
-    tabs: { explore: 'Explore', plan: 'Plan', profile: 'Profile' },
+    tabs: { explore: 'Explore', map: 'Map', plan: 'Plan', profile: 'Profile' },
     category: {
       beach: 'Beach',
       waterfall: 'Waterfall',
@@ -91,7 +91,7 @@ export const common = defineMessages({
       save: 'Enregistrer',
       undo: 'Annuler',
     },
-    tabs: { explore: 'Explorer', plan: 'Préparer', profile: 'Profil' },
+    tabs: { explore: 'Explorer', map: 'Carte', plan: 'Préparer', profile: 'Profil' },
     category: {
       beach: 'Plage',
       waterfall: 'Cascade',

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Text } from '@/components/ui/Text';
+import { PlaceMapPreview } from '@/features/map/PlaceMapPreview';
 import { copyText } from '@/services/share/copyText';
 import { showToast } from '@/services/toasts';
 import { MIN_TOUCH_TARGET, spacing } from '@/theme/metrics';
@@ -36,6 +37,7 @@ export function LocationSection({ place }: LocationSectionProps): ReactElement {
 
   return (
     <Section title={t('location.title')}>
+      <PlaceMapPreview place={place} />
       <ListGroup>
         {AREA_FIELDS.filter((field) => place[field]).map((field) => (
           <View key={field} style={styles.row}>

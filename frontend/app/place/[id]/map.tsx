@@ -1,0 +1,1 @@
+export { PlaceMapScreen as default } from '@/features/map/PlaceMapScreen';

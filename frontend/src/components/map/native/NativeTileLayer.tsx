@@ -1,0 +1,73 @@
+import { onlineManager } from '@tanstack/react-query';
+import { MAX_TILE_ZOOM, MIN_TILE_ZOOM, TILE_SIZE_PX } from '@vadrouille/domain/tiles/limits';
+import { getTilePathTemplate } from '@vadrouille/domain/tiles/tile';
+import {
+  createContext,
+  Fragment,
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useState,
+} from 'react';
+import { Polygon, UrlTile } from 'react-native-maps';
+
+import { useApi } from '@/services/api/useApi';
+import { MAP_COLORS } from '@/theme/mapColors';
+import { useTheme } from '@/theme/useTheme';
+
+/** Every supported phone has a high-density screen. */
+const TILE_SCALE = 2;
+
+/** Covers every reachable view. An edge of 180 degrees or more would be drawn the other way round. */
+const DARK_OVERLAY_CORNERS = [
+  { latitude: -30, longitude: -80 },
+  { latitude: -30, longitude: 90 },
+  { latitude: 84, longitude: 90 },
+  { latitude: 84, longitude: -80 },
+];
+
+/**
+ * Changes when the tile layer is mounted again. MapKit ignores `zIndex` and draws the overlay that
+ * was added last on top, so each line uses it as a key.
+ */
+export const TileLayerKeyContext = createContext('');
+
+export function NativeTileLayer({ children }: { children: ReactNode }): ReactElement {
+  const { resolveApiUrl } = useApi();
+  const { scheme } = useTheme();
+  const [reconnectionCount, setReconnectionCount] = useState(0);
+  useEffect(
+    () =>
+      onlineManager.subscribe((isOnline) => {
+        if (isOnline) setReconnectionCount((count) => count + 1);
+      }),
+    [],
+  );
+
+  // A new layer requests the tiles that failed while offline.
+  const layerKey = `${scheme}-${reconnectionCount}`;
+  return (
+    <TileLayerKeyContext value={layerKey}>
+      <Fragment key={layerKey}>
+        {/* No `tileCachePath`: iOS would store the body of an error response as a tile. */}
+        <UrlTile
+          urlTemplate={resolveApiUrl(getTilePathTemplate(TILE_SCALE))}
+          tileSize={TILE_SIZE_PX * TILE_SCALE}
+          minimumZ={MIN_TILE_ZOOM}
+          maximumNativeZ={MAX_TILE_ZOOM}
+          shouldReplaceMapContent
+          zIndex={-2}
+        />
+        {scheme === 'dark' && (
+          <Polygon
+            coordinates={DARK_OVERLAY_CORNERS}
+            fillColor={MAP_COLORS.darkOverlay}
+            strokeColor="transparent"
+            zIndex={-1}
+          />
+        )}
+      </Fragment>
+      {children}
+    </TileLayerKeyContext>
+  );
+}

@@ -1,0 +1,59 @@
+import { Marker } from 'maplibre-gl';
+import { type ReactElement, useLayoutEffect, useState } from 'react';
+import { createPortal } from 'react-dom';
+import { View } from 'react-native';
+
+import { PressableScale } from '@/components/ui/PressableScale';
+import { radii } from '@/theme/metrics';
+
+import type { MapMarkerProps } from '../mapTypes';
+import { useMapLibre } from './MapLibreContext';
+
+export function WebMarker({
+  coordinates: { lon, lat },
+  label,
+  heading,
+  zIndex = 1,
+  onPress,
+  children,
+}: MapMarkerProps): ReactElement {
+  const map = useMapLibre();
+  const [marker] = useState(() => new Marker({ element: document.createElement('div') }));
+  const isPressable = onPress !== undefined;
+
+  useLayoutEffect(() => {
+    marker.setLngLat([lon, lat]);
+    marker.setRotation(heading).setRotationAlignment(heading === undefined ? 'viewport' : 'map');
+  }, [marker, lon, lat, heading]);
+
+  useLayoutEffect(() => {
+    const { style } = marker.getElement();
+    style.setProperty('z-index', String(zIndex));
+    style.setProperty('pointer-events', isPressable ? 'inherit' : 'none');
+  }, [marker, zIndex, isPressable]);
+
+  useLayoutEffect(() => {
+    const element = marker.addTo(map).getElement();
+    // MapLibre labels its element as a button, which would nest the one inside it.
+    element.removeAttribute('role');
+    element.removeAttribute('aria-label');
+    return () => void marker.remove();
+  }, [map, marker]);
+
+  return createPortal(
+    onPress ? (
+      <PressableScale
+        aria-label={label}
+        onPress={() => onPress()}
+        style={{ borderRadius: radii.pill }}
+      >
+        {children}
+      </PressableScale>
+    ) : (
+      <View role="img" aria-label={label}>
+        {children}
+      </View>
+    ),
+    marker.getElement(),
+  );
+}

@@ -1,0 +1,48 @@
+import { onlineManager } from '@tanstack/react-query';
+import { MAX_TILE_ZOOM, MIN_TILE_ZOOM, TILE_SIZE_PX } from '@vadrouille/domain/tiles/limits';
+import { getTilePathTemplate } from '@vadrouille/domain/tiles/tile';
+import { useEffect, useLayoutEffect } from 'react';
+
+import { useApi } from '@/services/api/useApi';
+import { MAP_COLORS } from '@/theme/mapColors';
+import { useTheme } from '@/theme/useTheme';
+
+import { useMapLibre } from './MapLibreContext';
+
+const LAND_ID = 'land';
+const TILES_ID = 'tiles';
+const DARK_OVERLAY_ID = 'dark-overlay';
+
+export function WebTileLayer(): null {
+  const map = useMapLibre();
+  const { scheme } = useTheme();
+  const scale = window.devicePixelRatio > 1 ? 2 : 1;
+  const urlTemplate = useApi().resolveApiUrl(getTilePathTemplate(scale));
+
+  useLayoutEffect(() => {
+    const [lowestLineId] = map.getLayersOrder();
+    const addBackground = (id: string, color: string): unknown =>
+      map.addLayer({ id, type: 'background', paint: { 'background-color': color } }, lowestLineId);
+    map.addSource(TILES_ID, {
+      type: 'raster',
+      tiles: [urlTemplate],
+      tileSize: TILE_SIZE_PX,
+      minzoom: MIN_TILE_ZOOM,
+      maxzoom: MAX_TILE_ZOOM,
+    });
+    addBackground(LAND_ID, MAP_COLORS.land);
+    map.addLayer({ id: TILES_ID, type: 'raster', source: TILES_ID }, lowestLineId);
+    addBackground(DARK_OVERLAY_ID, scheme === 'dark' ? MAP_COLORS.darkOverlay : 'transparent');
+    return () => {
+      for (const layerId of [LAND_ID, TILES_ID, DARK_OVERLAY_ID]) map.removeLayer(layerId);
+      map.removeSource(TILES_ID);
+    };
+  }, [map, urlTemplate, scheme]);
+
+  // MapLibre does not request a failed tile again by itself.
+  useEffect(
+    () => onlineManager.subscribe((isOnline) => isOnline && map.refreshTiles(TILES_ID)),
+    [map],
+  );
+  return null;
+}

@@ -1,0 +1,62 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { BoundingBox } from '@vadrouille/domain/geo/coordinates';
+import type { ClusterList } from '@vadrouille/domain/map/clusters';
+import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Banner } from '@/components/ui/Banner';
+import { clearFilters } from '@/features/filters/filtersStore';
+import { hasActiveFilters } from '@/features/filters/resolveSearch';
+import { useResolvedSearch } from '@/features/filters/useResolvedSearch';
+import { useIsOnline } from '@/services/connectivity';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { contentColumn, spacing } from '@/theme/metrics';
+
+interface MapStatusProps {
+  /** Has failed, or has no item. */
+  clusters: UseQueryResult<ClusterList>;
+  onShowExtent: (extent: BoundingBox) => void;
+}
+
+/** Says why the map has no places, and what to do next. */
+export function MapStatus({ clusters, onShowExtent }: MapStatusProps): ReactElement {
+  const { t } = useTranslation(['map', 'common']);
+  const styles = useStyles();
+  const isOnline = useIsOnline();
+  const isFiltered = hasActiveFilters(useResolvedSearch());
+  const extent = clusters.data?.extent;
+
+  function getBannerProps(): ComponentProps<typeof Banner> {
+    if (clusters.isError && !isOnline) return { icon: 'cloud-off', message: t('status.offline') };
+    if (clusters.isError) {
+      return {
+        tone: 'warning',
+        message: t('status.failed'),
+        action: { label: t('common:actions.retry'), onPress: () => void clusters.refetch() },
+      };
+    }
+    if (extent) {
+      return {
+        message: t('status.noneInView'),
+        action: { label: t('status.showAll'), onPress: () => onShowExtent(extent) },
+      };
+    }
+    if (!isFiltered) return { message: t('status.noneInView') };
+    return {
+      message: t('status.noMatch'),
+      action: { label: t('status.clearFilters'), onPress: clearFilters },
+    };
+  }
+
+  return (
+    <View style={styles.container}>
+      <Banner {...getBannerProps()} style={styles.banner} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ shadows }) => ({
+  container: { ...contentColumn, padding: spacing.md, paddingTop: 0 },
+  banner: shadows.raised,
+}));

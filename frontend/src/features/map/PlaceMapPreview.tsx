@@ -1,0 +1,52 @@
+import type { PlaceSummary } from '@vadrouille/domain/places/place';
+import { router, useIsFocused } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { radii, spacing } from '@/theme/metrics';
+
+import { PlaceMap } from './PlaceMap';
+
+const PREVIEW_ZOOM = 12;
+
+/** A still map for a scrolling page. A press opens it in full. */
+export function PlaceMapPreview({ place }: { place: PlaceSummary }): ReactElement {
+  const { t } = useTranslation('map');
+  const styles = useStyles();
+  // Places stack up without limit, while a browser allows about 16 WebGL contexts.
+  const isFocused = useIsFocused();
+
+  function openMap(): void {
+    router.push({ pathname: '/place/[id]/map', params: { id: place.id } });
+  }
+
+  return (
+    <View style={styles.frame}>
+      <Pressable accessible={false} tabIndex={-1} onPress={openMap} style={StyleSheet.absoluteFill}>
+        {isFocused && <PlaceMap place={place} zoom={PREVIEW_ZOOM} isInteractive={false} />}
+      </Pressable>
+      <IconButton
+        variant="surface"
+        icon="fullscreen"
+        label={t('place.open')}
+        onPress={openMap}
+        style={styles.button}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  frame: {
+    height: 190,
+    overflow: 'hidden',
+    borderRadius: radii.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.primaryContainer,
+  },
+  button: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+}));

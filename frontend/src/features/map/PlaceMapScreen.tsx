@@ -1,0 +1,43 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { PlaceErrorState } from '@/features/place-detail/PlaceErrorState';
+import { usePlaceDetail } from '@/features/place-detail/usePlaceDetail';
+import { useTheme } from '@/theme/useTheme';
+
+import { PlaceMap } from './PlaceMap';
+
+const PLACE_ZOOM = 14;
+
+export function PlaceMapScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { summary, error, retryRequests } = usePlaceDetail(id);
+  const title = summary?.name ?? t('tabs.map');
+  const parentHref = { pathname: '/place/[id]', params: { id } };
+
+  return (
+    <Screen
+      title={title}
+      fullWidth
+      header={<ScreenHeader title={title} hasBackButton parentHref={parentHref} />}
+    >
+      {summary && <PlaceMap place={summary} zoom={PLACE_ZOOM} isInteractive bottomInset={bottom} />}
+      {!summary && error && <PlaceErrorState error={error} onRetry={retryRequests} />}
+      {!summary && !error && (
+        <ActivityIndicator
+          aria-label={t('loading')}
+          color={colors.primary}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </Screen>
+  );
+}

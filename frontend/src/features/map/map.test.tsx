@@ -1,0 +1,207 @@
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import Constants from 'expo-constants';
+import { router } from 'expo-router';
+import { renderRouter } from 'expo-router/testing-library';
+import { createRef, useState } from 'react';
+import { Platform, View } from 'react-native';
+
+import { MapLine } from '@/components/map/MapLine';
+import { MapView } from '@/components/map/MapView';
+import { MovingMarker } from '@/components/map/MovingMarker';
+import { PointPicker } from '@/components/map/PointPicker';
+import { UserPositionMarker } from '@/components/map/UserPositionMarker';
+import { clearFilters } from '@/features/filters/filtersStore';
+import { AppProviders } from '@/shell/AppProviders';
+
+import { createFakeLocationProvider } from '../../../test/createFakeLocationProvider';
+import { createPlaceRoutes, TEST_PLACE } from '../../../test/createPlaceRoutes';
+import { layOutMap, TEST_MAP_SIZE } from '../../../test/layOutMap';
+import { nativeMapMethods } from '../../../test/nativeMapsMock';
+import { renderApp, TEST_API_URL } from '../../../test/renderApp';
+import { replyWithError } from '../../../test/stubHttp';
+
+const IS_IOS = Platform.OS === 'ios';
+const { id, lon, lat, name, category } = TEST_PLACE;
+const bbox = [lon, lat, lon, lat];
+const latLng = { latitude: lat, longitude: lon };
+const pin = { id, lon, lat, bbox, placeCount: 1, place: { name, category } };
+const cluster = { id: 'other', lon: 6, lat: 45, bbox: [5.9, 44.9, 6.1, 45.1], placeCount: 1200 };
+
+const getMapProps = () => screen.getByTestId('native-map').props;
+
+async function renderMap(Component) {
+  const services = { apiUrl: TEST_API_URL, crashReporter: { startReporting: jest.fn() } };
+  const wrapper = ({ children }) => <AppProviders services={services}>{children}</AppProviders>;
+  renderRouter({ index: Component }, { wrapper });
+  await layOutMap();
+}
+
+async function renderMapTab(url, { routes: overrides, ...options } = {}) {
+  const routes = {
+    ...createPlaceRoutes(),
+    '/clusters': { items: [pin, cluster], extent: bbox },
+    '/places': { items: [], nextCursor: null },
+    ...overrides,
+  };
+  const app = await renderApp(url, { routes, ...options });
+  await layOutMap();
+  return Object.assign(app, { routes });
+}
+
+/** Returns the center and zoom of the last north-up animation, from either platform's method. */
+function getLastCamera() {
+  if (!IS_IOS) return nativeMapMethods.animateCamera.mock.lastCall[0];
+  const [{ latitude, longitude, longitudeDelta }] = nativeMapMethods.animateToRegion.mock.lastCall;
+  const zoom = Math.log2((360 * TEST_MAP_SIZE.width) / 256 / longitudeDelta);
+  return { center: { latitude, longitude }, zoom };
+}
+
+beforeEach(clearFilters);
+
+describe('MapView', () => {
+  test('draws only our tiles, with their credit, and takes no gesture inside a page', async () => {
+    await renderMap(() => <MapView label="Map" isInteractive={false} />);
+    expect(getMapProps()).toMatchObject({
+      mapType: IS_IOS ? 'standard' : 'none',
+      scrollEnabled: false,
+      zoomEnabled: false,
+      toolbarEnabled: false,
+    });
+    const tileProps = screen.getByTestId('native-url-tile').props;
+    expect(tileProps).toMatchObject({
+      urlTemplate: `${TEST_API_URL}/tiles/{z}/{x}/{y}@2x.png`,
+      tileSize: 512,
+      maximumNativeZ: 16,
+      shouldReplaceMapContent: true,
+    });
+    expect(tileProps.tileCachePath).toBeUndefined();
+    expect(screen.getByText('© OpenStreetMap contributors')).toBeVisible();
+  });
+
+  test('shows a message instead of the map on Android without a key', async () => {
+    await renderMap(() => <MapView label="Map" />);
+    Constants.expoConfig.extra = {};
+    fireEvent(screen.getByTestId('map-view'), 'layout', { nativeEvent: { layout: TEST_MAP_SIZE } });
+    expect(screen.queryAllByTestId('native-map')).toHaveLength(IS_IOS ? 1 : 0);
+    expect(screen.queryAllByText(/ANDROID_MAPS_API_KEY/)).toHaveLength(IS_IOS ? 0 : 1);
+  });
+
+  test('draws segments apart, and moves a marker without rendering its screen', async () => {
+    const markerRef = createRef();
+    const segments = [[TEST_PLACE, cluster], [cluster], [cluster, { lon: 7, lat: 46 }]];
+    const TrailScreen = jest.fn(() => (
+      <MapView label="Map">
+        <MapLine segments={segments} color="red" />
+        <MovingMarker ref={markerRef} label="Cursor">
+          <View />
+        </MovingMarker>
+      </MapView>
+    ));
+    await renderMap(TrailScreen);
+    const lines = screen.getAllByTestId('native-polyline').map(({ props }) => props);
+    expect(lines.map((line) => line.strokeColor)).toEqual(['#FFFFFF', '#FFFFFF', 'red', 'red']);
+    expect(lines[2].coordinates).toEqual([latLng, { latitude: 45, longitude: 6 }]);
+
+    TrailScreen.mockClear();
+    act(() => markerRef.current.setCoordinates(TEST_PLACE));
+    const marker = screen.getByTestId('native-marker');
+    expect(marker.props).toMatchObject({ coordinate: latLng, tracksViewChanges: true });
+    expect(TrailScreen).not.toHaveBeenCalled();
+    await act(() => jest.advanceTimersByTimeAsync(500));
+    expect(marker.props.tracksViewChanges).toBe(false);
+  });
+
+  test('follows a position with a bearing, and tells a gesture from an animation', async () => {
+    const mapRef = createRef();
+    const onUserGesture = jest.fn();
+    await renderMap(() => (
+      <MapView ref={mapRef} label="Map" onUserGesture={onUserGesture}>
+        <UserPositionMarker coordinates={TEST_PLACE} heading={100} />
+      </MapView>
+    ));
+    const target = { center: TEST_PLACE, zoom: 16, bearing: 90 };
+    act(() => mapRef.current.moveCamera(target, { durationMs: 1000 }));
+    expect(nativeMapMethods.animateCamera).toHaveBeenLastCalledWith(
+      expect.objectContaining({ heading: 90, zoom: 16, altitude: expect.closeTo(2340, -1) }),
+      { duration: 1000 },
+    );
+    const marker = screen.getByTestId('native-marker');
+    expect(marker.props).toMatchObject({ flat: true, rotation: 100 });
+    const [rotatedView] = marker.findAll(({ props }) => props.style?.transform);
+    expect(rotatedView.props.style.transform).toEqual([{ rotate: IS_IOS ? '10deg' : '0deg' }]);
+
+    getMapProps().onRegionChangeStart({}, { isGesture: false });
+    expect(onUserGesture).not.toHaveBeenCalled();
+    if (IS_IOS) getMapProps().onPanDrag();
+    else getMapProps().onRegionChangeStart({}, { isGesture: true });
+    expect(onUserGesture).toHaveBeenCalledTimes(1);
+  });
+
+  test('the point picker puts its pin where the map is pressed', async () => {
+    await renderMap(function Form() {
+      const [value, setValue] = useState(null);
+      return <PointPicker label="Position" value={value} onChange={setValue} />;
+    });
+    expect(screen.queryByTestId('native-marker')).toBeNull();
+    act(() => getMapProps().onPress({ nativeEvent: { coordinate: latLng } }));
+    expect(screen.getByTestId('native-marker').props.coordinate).toEqual(latLng);
+  });
+});
+
+describe('Map tab', () => {
+  test('zooms into a cluster, opens a pin, and keeps the camera in the URL', async () => {
+    const app = await renderMapTab('/map?category=beach');
+    fireEvent.press(await screen.findByRole('button', { name: '1,200 places' }));
+    expect(getLastCamera()).toMatchObject({
+      center: { longitude: expect.closeTo(6, 1) },
+      zoom: expect.closeTo(10.9, 1),
+    });
+
+    const region = { ...latLng, latitudeDelta: 0.18, longitudeDelta: (360 * 390) / 256 / 2 ** 12 };
+    act(() => getMapProps().onRegionChangeComplete(region));
+    await waitFor(() =>
+      expect(app.requests.findLast(({ path }) => path === '/clusters').params).toMatchObject({
+        category: 'beach',
+        zoom: 12,
+      }),
+    );
+    fireEvent.press(screen.getByRole('button', { name: `${name}, Beach` }));
+    await waitFor(() => expect(app.getPathname()).toBe(`/place/${id}`));
+    await act(async () => router.back());
+    expect(app.getSearchParams()).toMatchObject({ center: '-2.77740,47.62870', zoom: '12.00' });
+  });
+
+  test('asks for the position on demand, and explains a refusal', async () => {
+    const locationProvider = createFakeLocationProvider({ coordinates: { lon, lat } });
+    await renderMapTab('/map', { services: { locationProvider } });
+    expect(locationProvider.state.promptCount).toBe(0);
+    fireEvent.press(screen.getByRole('button', { name: 'Show my position' }));
+    expect(await screen.findByRole('image', { name: 'Your position' })).toBeVisible();
+    expect(getLastCamera()).toMatchObject({
+      center: { latitude: expect.closeTo(lat), longitude: expect.closeTo(lon) },
+      zoom: expect.closeTo(13),
+    });
+
+    screen.unmount();
+    const deniedProvider = createFakeLocationProvider({ promptResult: 'denied' });
+    await renderMapTab('/map', { services: { locationProvider: deniedProvider } });
+    fireEvent.press(screen.getByRole('button', { name: 'Show my position' }));
+    expect(await screen.findByText(/Allow location to see where you are/)).toBeVisible();
+  });
+
+  test('explains a failure, a lost connection and filters without a match', async () => {
+    const { routes } = await renderMapTab('/map?q=zzz', {
+      routes: { '/clusters': replyWithError(429, 'rate_limited') },
+    });
+    expect(await screen.findByText('Places couldn’t be loaded.')).toBeVisible();
+    act(() => onlineManager.setOnline(false));
+    expect(screen.getByText('Places will load when you’re back online.')).toBeVisible();
+
+    routes['/clusters'] = ({ params }) =>
+      params.q ? { items: [], extent: null } : { items: [cluster], extent: bbox };
+    act(() => onlineManager.setOnline(true));
+    fireEvent.press(await screen.findByRole('button', { name: 'Clear filters' }));
+    expect(await screen.findByRole('button', { name: '1,200 places' })).toBeVisible();
+  });
+});

@@ -1,0 +1,67 @@
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type ClusterList, clusterListSchema } from '@vadrouille/domain/map/clusters';
+import type { PlaceSummary } from '@vadrouille/domain/places/place';
+import { placePageSchema } from '@vadrouille/domain/places/place-query';
+import { findTileRange, getTileRangeBoundingBox } from '@vadrouille/domain/tiles/tile';
+
+import type { MapViewport } from '@/components/map/mapTypes';
+import { buildPlaceQueryParams } from '@/features/filters/placeQueryParams';
+import type { ResolvedSearch } from '@/features/filters/resolveSearch';
+import { useApi } from '@/services/api/useApi';
+
+const BEST_PLACE_COUNT = 10;
+/** Tiles this many zooms above the camera's form a grid of about 32 px. */
+const GRID_ZOOM_OFFSET = 3;
+/** Absorbs the error of a zoom that is derived from a phone's region. */
+const ZOOM_TOLERANCE = 0.01;
+
+/** Snaps a viewport to half zooms and to a grid, so that a small move keeps the same clusters. */
+function buildViewportParams({ camera, bbox }: MapViewport): { bbox: string; zoom: number } {
+  const zoom = Math.floor((camera.zoom + ZOOM_TOLERANCE) * 2) / 2;
+  const gridRange = findTileRange(bbox, Math.ceil(zoom) + GRID_ZOOM_OFFSET);
+  return { bbox: getTileRangeBoundingBox(gridRange).join(), zoom };
+}
+
+/** The previous view's clusters stay until those of `viewport` arrive. */
+export function useClusters(
+  search: ResolvedSearch,
+  viewport: MapViewport | undefined,
+  { includeWeather, isEnabled }: { includeWeather: boolean; isEnabled: boolean },
+): UseQueryResult<ClusterList> {
+  const api = useApi();
+  const { sort, ...filterParams } = buildPlaceQueryParams(search);
+  const params = {
+    ...filterParams,
+    ...(viewport && buildViewportParams(viewport)),
+    includeWeather: includeWeather || undefined,
+  };
+  return useQuery({
+    queryKey: ['clusters', params],
+    queryFn: ({ signal }) => api.get('/clusters', clusterListSchema, { params, signal }),
+    enabled: isEnabled && viewport !== undefined,
+    placeholderData: keepPreviousData,
+    // A place may have been published since this view was last shown.
+    staleTime: 0,
+  });
+}
+
+/** Returns the first places of `viewport`, in the order chosen on Explore. */
+export function useBestPlaces(
+  search: ResolvedSearch,
+  viewport: MapViewport | undefined,
+  { isEnabled }: { isEnabled: boolean },
+): UseQueryResult<PlaceSummary[]> {
+  const api = useApi();
+  const params = {
+    ...buildPlaceQueryParams(search),
+    bbox: viewport?.bbox.map((degrees) => degrees.toFixed(5)).join(),
+    limit: BEST_PLACE_COUNT,
+  };
+  return useQuery({
+    queryKey: ['places', 'inView', params],
+    queryFn: ({ signal }) => api.get('/places', placePageSchema, { params, signal }),
+    select: (page) => page.items,
+    enabled: isEnabled && viewport !== undefined,
+    placeholderData: keepPreviousData,
+  });
+}

@@ -1,0 +1,23 @@
+import { CATEGORY_COLORS } from './categories';
+import { COLORS } from './colors';
+
+/** Tiles are only dimmed in the dark scheme, so what is drawn on them has one color for both. */
+export const MAP_COLORS = {
+  /** Shown until the tiles load. */
+  land: '#F4F0E4',
+  /** Covers the tiles in the dark scheme. */
+  darkOverlay: 'rgba(10, 24, 22, 0.5)',
+  /** Outline, icon and text of a marker, and casing of a line. */
+  outline: '#FFFFFF',
+  cluster: COLORS.light.primary,
+  userPosition: COLORS.light.info,
+  userPositionHalo: 'rgba(29, 92, 140, 0.22)',
+  highlight: COLORS.dark.focusRing,
+};
+
+export const MARKER_SHADOW = { boxShadow: '0 1px 4px rgba(14, 30, 26, 0.4)' };
+
+export const CATEGORY_PIN_COLORS = CATEGORY_COLORS.light;
+
+/** Indexed by weather score. */
+export const WEATHER_SCORE_COLORS = ['#474F7C', '#2F6F94', '#7A6A14', '#B4530A'] as const;
