@@ -14,7 +14,9 @@ import type { ServerDependencies } from './server-dependencies';
 const WEB_DIRECTORY = fileURLToPath(new URL('../../frontend/dist', import.meta.url));
 
 /** Builds the real adapters for the server and the job worker, and migrates the database. */
-export async function createProductionDependencies(config: ServerConfig): Promise<ServerDependencies> {
+export async function createProductionDependencies(
+  config: ServerConfig,
+): Promise<ServerDependencies> {
   const logger = createLogger(config.LOG_LEVEL);
   const objectStorage = await createObjectStorage(config.STORAGE_DIR);
   const database = await openProductionDatabase(config.DATABASE_URL, logger);
@@ -29,7 +31,8 @@ export async function createProductionDependencies(config: ServerConfig): Promis
     operator: {
       name: config.OPERATOR_NAME ?? null,
       postalAddress: config.OPERATOR_ADDRESS ?? null,
-      email: config.OPERATOR_EMAIL ?? parseAddresses(config.MAIL_FROM)[0]?.address ?? config.MAIL_FROM,
+      email:
+        config.OPERATOR_EMAIL ?? parseAddresses(config.MAIL_FROM)[0]?.address ?? config.MAIL_FROM,
       hostingProvider: config.HOSTING_PROVIDER ?? null,
     },
     trustedProxies: config.TRUST_PROXY,

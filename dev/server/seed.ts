@@ -3,6 +3,9 @@ import { fileURLToPath } from 'node:url';
 import { importDataDirectory } from '@vadrouille/backend/importers/import-data-directory';
 import type { ServerDependencies } from '@vadrouille/backend/server-dependencies';
 
+import { seedForecast } from './forecast/seed-forecast';
+import { seedTestLogins } from './test-logins';
+
 const SAMPLE_DATA_DIRECTORY = fileURLToPath(new URL('../sample-data', import.meta.url));
 
 interface SeedOptions {
@@ -18,4 +21,6 @@ export async function seedDatabase(
 ): Promise<void> {
   const directory = openDataDirectory ?? SAMPLE_DATA_DIRECTORY;
   await importDataDirectory({ ...dependencies, directory, onProgress });
+  await seedForecast(dependencies);
+  await seedTestLogins(dependencies.database);
 }

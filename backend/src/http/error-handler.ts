@@ -7,7 +7,7 @@ import {
   isConnectionError,
   SQL_STATE,
 } from '../infrastructure/database/database-errors';
-import { HttpError, InvalidInputError } from './http-error';
+import { ConflictError, HttpError, InvalidInputError } from './http-error';
 
 /** A field's code is `params.code` for a refinement that sets it, or else zod's issue code. */
 function convertValidationError({ issues }: ZodError): InvalidInputError {
@@ -29,6 +29,16 @@ function convertToHttpError(error: FastifyError): HttpError {
   if (validationContext && error instanceof ZodError) return convertValidationError(error);
   if (hasSqlState(error, SQL_STATE.characterNotInRepertoire)) {
     return new InvalidInputError('Text must not contain a NUL character');
+  }
+  if (hasSqlState(error, SQL_STATE.foreignKeyViolation)) {
+    return new ConflictError('conflict', 'A concurrent request changed a referenced record');
+  }
+  if (hasSqlState(error, SQL_STATE.deadlockDetected)) {
+    return new HttpError(
+      503,
+      'service_unavailable',
+      'A deadlock rolled the request back: retry it',
+    );
   }
   if (statusCode === 413) return new HttpError(413, 'too_large', error.message);
   if (statusCode < 500) return new InvalidInputError(error.message);

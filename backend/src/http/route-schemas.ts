@@ -1,3 +1,5 @@
 import { z } from 'zod';
 
 export const idParamsSchema = z.object({ id: z.guid().toLowerCase() });
+
+export const noContentResponse = { 204: z.undefined().describe('No content') };

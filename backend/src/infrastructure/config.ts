@@ -17,6 +17,14 @@ export const storageConfigSchema = z.object({
     .transform((directory) => path.resolve(directory)),
 });
 
+const baseUrlSchema = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, ''));
+
+/** Variables of the forecast download. */
+export const forecastConfigSchema = storageConfigSchema.extend({
+  IFS_BASE_URL: baseUrlSchema.default('https://data.ecmwf.int/forecasts'),
+  AROME_BASE_URL: baseUrlSchema.default('https://meteofrance-pnt.s3.rbx.io.cloud.ovh.net/pnt'),
+});
+
 /** Variables of the HTTP listener. */
 export const listenerConfigSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
@@ -42,7 +50,13 @@ export const serverConfigSchema = z.object({
   AUTH_SECRET: z.string().min(AUTH_SECRET_MIN_LENGTH),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().includes('@'),
+  OPERATOR_NAME: z.string().optional(),
+  OPERATOR_ADDRESS: z.string().optional(),
+  OPERATOR_EMAIL: z.email().optional(),
+  HOSTING_PROVIDER: z.string().optional(),
+  RUN_JOBS: z.stringbool().default(true),
 });
+export type ServerConfig = z.infer<typeof serverConfigSchema>;
 
 /**
  * Validates `environment` against `schema`, and reports every invalid variable in one error.

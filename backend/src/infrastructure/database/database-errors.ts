@@ -3,6 +3,8 @@ import pg from 'pg';
 /** SQLSTATE codes, from Appendix A of the PostgreSQL manual. */
 export const SQL_STATE = {
   characterNotInRepertoire: '22021',
+  deadlockDetected: '40P01',
+  foreignKeyViolation: '23503',
   insufficientPrivilege: '42501',
   invalidCatalogName: '3D000',
 } as const;

@@ -1,0 +1,68 @@
+import type { ContributionCounts } from '@vadrouille/domain/accounts/user';
+import { type Insertable, sql, type Updateable } from 'kysely';
+
+import type { Database } from '../../infrastructure/database/database';
+import type { UserRow, UsersTable } from './users.tables';
+
+export function findUserByEmail(database: Database, email: string): Promise<UserRow | undefined> {
+  return database.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
+}
+
+/** Returns the account of `user.email`, which is inserted when it does not exist. */
+export function findOrInsertUser(
+  database: Database,
+  user: Insertable<UsersTable>,
+): Promise<UserRow> {
+  // DO NOTHING would return no row for an existing account.
+  return database
+    .insertInto('users')
+    .values(user)
+    .onConflict((conflict) => conflict.column('email').doUpdateSet({ email: user.email }))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+/** Until `transaction` ends, no other transaction can insert a row that references the user. */
+export function lockUser(transaction: Database, id: string): Promise<UserRow | undefined> {
+  return transaction
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', id)
+    .forUpdate()
+    .executeTakeFirst();
+}
+
+export function updateUser(
+  database: Database,
+  id: string,
+  changes: Updateable<UsersTable>,
+): Promise<UserRow | undefined> {
+  // Setting `id` keeps the statement valid when `changes` is empty.
+  return database
+    .updateTable('users')
+    .set({ ...changes, id })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirst();
+}
+
+export async function deleteUser(database: Database, id: string): Promise<void> {
+  await database.deleteFrom('users').where('id', '=', id).execute();
+}
+
+export function countContributions(
+  database: Database,
+  userId: string,
+): Promise<ContributionCounts> {
+  return database
+    .selectNoFrom([
+      sql<number>`(SELECT count(*) FROM submissions WHERE user_id = ${userId})`.as(
+        'submissionCount',
+      ),
+      sql<number>`(SELECT count(*) FROM reviews WHERE user_id = ${userId})`.as('reviewCount'),
+      sql<number>`(
+        SELECT count(*) FROM photos WHERE user_id = ${userId} AND place_id IS NOT NULL
+      )`.as('photoCount'),
+    ])
+    .executeTakeFirstOrThrow();
+}

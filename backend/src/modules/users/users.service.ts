@@ -1,0 +1,45 @@
+import type { Profile, UserRole, UserUpdate } from '@vadrouille/domain/accounts/user';
+
+import { UnauthorizedError } from '../../http/http-error';
+import type { ServerDependencies } from '../../server-dependencies';
+import { isProfileComplete } from '../auth/session-user';
+import { countContributions, findUserByEmail, updateUser } from './users.repository';
+import type { UserRow } from './users.tables';
+
+type Dependencies = Pick<ServerDependencies, 'database'>;
+
+export async function getProfile({ database }: Dependencies, user: UserRow): Promise<Profile> {
+  return {
+    id: user.id,
+    email: user.email,
+    displayName: user.displayName,
+    locale: user.locale,
+    role: user.role,
+    acceptsTerms: user.termsAcceptedAt !== null,
+    isProfileComplete: isProfileComplete(user),
+    suspensionReason: user.suspensionReason,
+    createdAt: user.createdAt.toISOString(),
+    ...(await countContributions(database, user.id)),
+  };
+}
+
+export async function updateProfile(
+  { database, clock }: Pick<ServerDependencies, 'database' | 'clock'>,
+  user: UserRow,
+  { displayName, locale, acceptsTerms }: UserUpdate,
+): Promise<Profile> {
+  const termsAcceptedAt = acceptsTerms && (user.termsAcceptedAt ?? clock.getNow());
+  const updatedUser = await updateUser(database, user.id, { displayName, locale, termsAcceptedAt });
+  if (!updatedUser) throw new UnauthorizedError();
+  return getProfile({ database }, updatedUser);
+}
+
+/** Returns false when `email` has no account. */
+export async function assignRole(
+  { database }: Dependencies,
+  email: string,
+  role: UserRole,
+): Promise<boolean> {
+  const user = await findUserByEmail(database, email);
+  return Boolean(user && (await updateUser(database, user.id, { role })));
+}
