@@ -2,15 +2,22 @@ import { sql } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/database';
 
+const LOCK_KEY = sql`hashtext('data import')`;
+
 /** Takes the import lock until the transaction ends, calling `onWait` if another import has it. */
 export async function acquireImportLock(transaction: Database, onWait: () => void): Promise<void> {
-  const lockKey = sql`hashtext('data import')`;
-  const { rows } = await sql`SELECT 1 WHERE pg_try_advisory_xact_lock(${lockKey})`.execute(
+  const { rows } = await sql`SELECT 1 WHERE pg_try_advisory_xact_lock(${LOCK_KEY})`.execute(
     transaction,
   );
   if (rows.length > 0) return;
   onWait();
-  await sql`SELECT pg_advisory_xact_lock(${lockKey})`.execute(transaction);
+  await sql`SELECT pg_advisory_xact_lock(${LOCK_KEY})`.execute(transaction);
+}
+
+/** Delays new imports until the transaction ends. Returns false when one is already running. */
+export async function tryShareImportLock(transaction: Database): Promise<boolean> {
+  const query = sql`SELECT 1 WHERE pg_try_advisory_xact_lock_shared(${LOCK_KEY})`;
+  return (await query.execute(transaction)).rows.length > 0;
 }
 
 export async function findFileHash(database: Database, path: string): Promise<string | undefined> {

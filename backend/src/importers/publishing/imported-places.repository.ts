@@ -5,14 +5,19 @@ import type { Database } from '../../infrastructure/database/database';
 import type { CataloguePlace } from '../catalogue/catalogue-place';
 import type { HeldPlace, PlaceChanges, PlaceWrite } from './plan-place-changes';
 
-/** Lists held places by their priority in a merge: current ones first, then the oldest. */
+/**
+ * Lists held places by their priority in a merge: current ones first, then those that a moderator
+ * has not rejected, then edited ones, then the oldest.
+ */
 export function listHeldPlaces(database: Database): Promise<HeldPlace[]> {
   return database
     .selectFrom('importedPlaces')
     .innerJoin('places', 'places.id', 'importedPlaces.placeId')
-    .select(['placeId', 'sourceIds', 'contentHash'])
+    .select(['placeId', 'sourceIds', 'contentHash', 'overrides'])
     .select(sql<boolean>`status_before_withdrawal IS NOT NULL`.as('isWithdrawn'))
     .orderBy('isWithdrawn')
+    .orderBy(sql`status = 'rejected'`)
+    .orderBy(sql`overrides IS NULL`)
     .orderBy('createdAt')
     .orderBy('popularity', 'desc')
     .orderBy('placeId')

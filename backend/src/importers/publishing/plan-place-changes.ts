@@ -2,6 +2,7 @@ import { hash, randomUUID } from 'node:crypto';
 
 import { v5 as createNameUuid } from 'uuid';
 
+import type { PlaceOverrides } from '../../modules/catalogue/catalogue.tables';
 import { buildPlaceSearchVector } from '../../modules/places/search-index.repository';
 import type { CataloguePlace } from '../catalogue/catalogue-place';
 
@@ -13,6 +14,7 @@ export interface HeldPlace {
   sourceIds: readonly string[];
   contentHash: string;
   isWithdrawn: boolean;
+  overrides: PlaceOverrides | null;
 }
 
 export interface PlaceWrite {
@@ -54,12 +56,12 @@ export function planPlaceChanges(
 
   const changes: PlaceChanges = { added: [], updated: [], withdrawnIds: [], redirects: [] };
   const idsByPlace = new Map<CataloguePlace, string>();
-  for (const { placeId, sourceIds, contentHash, isWithdrawn } of heldPlaces) {
+  for (const { placeId, sourceIds, contentHash, isWithdrawn, overrides } of heldPlaces) {
     const place = sourceIds.map((sourceId) => placesBySourceId.get(sourceId)).find(Boolean);
     const survivorId = place && idsByPlace.get(place);
     if (place && !survivorId) {
       idsByPlace.set(place, placeId);
-      const write = createWrite(placeId, place);
+      const write = createWrite(placeId, overrides ? { ...place, ...overrides } : place);
       if (isWithdrawn || write.contentHash !== contentHash) changes.updated.push(write);
       continue;
     }

@@ -1,9 +1,10 @@
 import type { PhotoCredit } from '@vadrouille/domain/photos/photo';
 import type { PlaceStatus } from '@vadrouille/domain/places/place';
-import type { Generated } from 'kysely';
+import type { Generated, Selectable } from 'kysely';
 
 import type { Boundary, GazetteerEntry } from '../../geography/geography-input';
 import type { CleanRecord } from '../../importers/catalogue/source-record';
+import type { PlacesTable } from '../places/places.tables';
 
 export interface ImportedFilesTable {
   /** Absolute, so that files of one name in two directories are distinct. */
@@ -44,6 +45,26 @@ export interface ImportedPhotosTable {
   credit: PhotoCredit;
 }
 
+/** The columns that a moderator's edit can change. Those of one group are overridden together. */
+export const OVERRIDE_COLUMN_GROUPS = [
+  ['name'],
+  ['category'],
+  ['descriptionFr', 'descriptionEn'],
+  [
+    'lat',
+    'lon',
+    'commune',
+    'departmentCode',
+    'department',
+    'region',
+    'elevationM',
+    'isElevationEstimated',
+  ],
+] as const;
+export type PlaceOverrides = Partial<
+  Pick<Selectable<PlacesTable>, (typeof OVERRIDE_COLUMN_GROUPS)[number][number]>
+>;
+
 export interface ImportedPlacesTable {
   placeId: string;
   /** Best source first. */
@@ -52,6 +73,8 @@ export interface ImportedPlacesTable {
   contentHash: string;
   /** Set while an import keeps the place unpublished, because it was merged or filtered out. */
   statusBeforeWithdrawal: PlaceStatus | null;
+  /** Values set by moderators, which replace the imported ones. */
+  overrides: PlaceOverrides | null;
 }
 
 /** Maps the id of a merged place to the place that absorbed it. Redirects never chain. */
