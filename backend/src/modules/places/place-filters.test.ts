@@ -42,7 +42,7 @@ const FILTERS = [
 const getSortedIds = (items) => items.map(({ id }) => id).toSorted();
 
 describe('filters and paging', () => {
-  it.each(['relevance', 'popularity', 'distance'])(
+  it.each(['relevance', 'popularity', 'distance', 'weather'])(
     'lists each match once, for every combination of filters, by %s',
     async (sort) => {
       for (let mask = 0; mask < 2 ** FILTERS.length; mask += 1) {
@@ -164,7 +164,10 @@ describe('invalid input', () => {
         near: allowInvalid(joinValues(createNumber(-180, 180), createNumber(-90, 90))),
         radiusKm: allowInvalid(joinValues(createNumber(0, 1500))),
         region: allowInvalid(fc.constantFrom('alps', 'brittany')),
-        sort: allowInvalid(fc.constantFrom('relevance', 'popularity', 'distance')),
+        sort: allowInvalid(fc.constantFrom('relevance', 'popularity', 'distance', 'weather')),
+        favorableWeather: allowInvalid(fc.constantFrom('true', 'false')),
+        favorableDate: allowInvalid(fc.constantFrom('0000-01-01', '2027-07-14', '9999-12-31')),
+        bestMonth: allowInvalid(fc.constantFrom('1', '12')),
         limit: allowInvalid(joinValues(fc.integer({ min: 1, max: 100 }))),
         cursor: allowInvalid(fc.constant('')),
       },

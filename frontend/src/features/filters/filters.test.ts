@@ -65,6 +65,7 @@ describe('route parameters', () => {
       regionId: 'alps',
       town: ANNECY,
       radiusKm: 24.1,
+      favorableWeather: true,
       sort: 'distance',
     };
     expect(parseFilterParams(formatFilterParams(filters))).toEqual(filters);
