@@ -1,16 +1,22 @@
 import type { Tags } from './pbf/osm-elements';
 
-/** Returns a function that finds the result of the first rule whose `key=value|value` matches. */
+/** Lists the tags of `selectors`, which is written "key=value|value key=value". */
+export function parseSelectors(selectors: string): [key: string, value: string][] {
+  return selectors.split(' ').flatMap((selector) => {
+    const [key = '', values = ''] = selector.split('=');
+    return values.split('|').map((value): [string, string] => [key, value]);
+  });
+}
+
+/** Returns a function that finds the result of the first rule that selects any of its `tags`. */
 export function createTagMatcher<Result>(
   rules: readonly (readonly [selectors: string, result: Result])[],
 ): (tags: Tags) => Result | undefined {
   const ruleIndexes = new Map<string, Map<string, number>>();
   rules.forEach(([selectors], ruleIndex) => {
-    for (const selector of selectors.split(' ')) {
-      const [key = '', values = ''] = selector.split('=');
+    for (const [key, value] of parseSelectors(selectors)) {
       const indexesByValue = ruleIndexes.get(key) ?? new Map<string, number>();
-      for (const value of values.split('|')) indexesByValue.set(value, ruleIndex);
-      ruleIndexes.set(key, indexesByValue);
+      ruleIndexes.set(key, indexesByValue.set(value, ruleIndex));
     }
   });
   return (tags) => {

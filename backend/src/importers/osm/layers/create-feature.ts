@@ -49,7 +49,7 @@ const ZOOM_0_PIXEL_SIZE_M = 108_000;
 const AREA_MIN_SIDE_PX = 3;
 const ALL_AREAS_ZOOM = 15;
 
-export function parseSacScale(tags: Tags): number | undefined {
+function parseSacScale(tags: Tags): number | undefined {
   const values = tags.get('sac_scale')?.split(';') ?? [];
   return Math.max(0, ...values.map((value) => SAC_SCALES.indexOf(value.trim()) + 1)) || undefined;
 }

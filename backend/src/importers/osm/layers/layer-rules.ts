@@ -1,21 +1,18 @@
 import type { Tags } from '../pbf/osm-elements';
 import { createTagMatcher, hasTag, isPrivate } from '../tag-values';
 
-export const LAYERS = [
-  'land_cover',
-  'water_area',
-  'building',
-  'waterway',
-  'coastline',
-  'landform',
-  'road',
-  'path',
-  'railway',
-  'point',
-  'place_label',
-] as const;
-
-export type Layer = (typeof LAYERS)[number];
+type Layer =
+  | 'land_cover'
+  | 'water_area'
+  | 'building'
+  | 'waterway'
+  | 'coastline'
+  | 'landform'
+  | 'road'
+  | 'path'
+  | 'railway'
+  | 'point'
+  | 'place_label';
 
 export interface LayerRule {
   layer: Layer;

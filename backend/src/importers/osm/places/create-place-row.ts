@@ -35,7 +35,8 @@ export function createPlaceRow(
       category,
       lon: roundCoordinate(lon),
       lat: roundCoordinate(lat),
-      descriptionFr: tags.get('description:fr') ?? tags.get('description'),
+      // The plain `description` tag has no known language, and is often a surveyor's note.
+      descriptionFr: tags.get('description:fr'),
       descriptionEn: tags.get('description:en'),
       elevationM: parseElevationM(tags),
       wikidata: tags.get('wikidata'),

@@ -32,6 +32,9 @@ const matchCategory = createTagMatcher<PlaceCategory | null>([
 
 const LAKE_TYPES = new Set(['lake', 'reservoir', 'lagoon', 'pond', 'oxbow']);
 
+/** Features so numerous that a name alone does not make them a destination. */
+const matchMinorFeature = createTagMatcher([['natural=cliff|rock|stone|spring place=islet', true]]);
+
 function isAttraction(tags: Tags): boolean {
   return tags.get('tourism') === 'attraction' || tags.get('tourism') === 'yes';
 }
@@ -43,11 +46,13 @@ function isPanoramic(tags: Tags): boolean {
   );
 }
 
+function isNotable(tags: Tags): boolean {
+  return hasTag(tags, 'heritage') || tags.has('wikipedia') || isAttraction(tags);
+}
+
 /** Most protected buildings are private houses, so protection alone does not make a monument. */
 function isNotableBuilding(tags: Tags): boolean {
-  if (tags.get('amenity') === 'place_of_worship') {
-    return hasTag(tags, 'heritage') || tags.has('wikipedia') || isAttraction(tags);
-  }
+  if (tags.get('amenity') === 'place_of_worship') return isNotable(tags);
   return isAttraction(tags) && (hasTag(tags, 'heritage') || hasTag(tags, 'historic'));
 }
 
@@ -65,6 +70,9 @@ export function findPlaceCategory(tags: Tags): PlaceCategory | undefined {
       return isAttraction(tags) || hasTag(tags, 'heritage') || listVillageLabels(tags).length > 0
         ? category
         : undefined;
+    case 'natural_site':
+      if (!matchMinorFeature(tags) || isNotable(tags)) return category;
+      return tags.get('tourism') === 'viewpoint' ? 'viewpoint' : undefined;
     case 'lake':
       return LAKE_TYPES.has(tags.get('water') ?? 'lake') && !tags.has('amenity')
         ? category

@@ -30,8 +30,8 @@ function parseWebsiteUrl(value = ''): string | undefined {
   const [address = ''] = value.trim().split(/\s|;(?=\s|https?:|www\.|$)/);
   const text = keepHttpUrl(BARE_HOST.test(address) ? `http://${address}` : address);
   if (!text) return undefined;
-  const { href, username, password } = new URL(text);
-  return username || password ? undefined : href;
+  const { href, hostname, username, password } = new URL(text);
+  return username || password || hostname.endsWith('.wikipedia.org') ? undefined : href;
 }
 
 export function parsePracticalInfo(tags: Tags): PracticalInfo {
