@@ -5,12 +5,16 @@ import { registerClimateRoutes } from './climate/climate.routes';
 import { registerClusterRoutes } from './clusters/clusters.routes';
 import { registerCommunityRoutes } from './community/community.routes';
 import { registerHealthRoutes } from './health/health.routes';
+import { registerDecisionRoutes } from './moderation/decisions.routes';
+import { registerListingReportRoutes } from './moderation/listing-reports.routes';
+import { registerQueueRoutes } from './moderation/queues.routes';
 import { registerOperatorRoutes } from './operator/operator.routes';
 import { registerPhotoRoutes } from './photos/photos.routes';
 import { registerPlaceRoutes } from './places/places.routes';
 import { registerReviewRoutes } from './reviews/reviews.routes';
 import { registerSubmissionRoutes } from './submissions/submissions.routes';
 import { registerTownRoutes } from './towns/towns.routes';
+import { registerUserRoutes } from './users/users.routes';
 import { registerVoteRoutes } from './votes/votes.routes';
 import { registerWeatherRoutes } from './weather/weather.routes';
 
@@ -20,13 +24,17 @@ export const ROUTE_PLUGINS: RoutePlugin[] = [
   registerClimateRoutes,
   registerClusterRoutes,
   registerCommunityRoutes,
+  registerDecisionRoutes,
   registerHealthRoutes,
+  registerListingReportRoutes,
   registerOperatorRoutes,
   registerPhotoRoutes,
   registerPlaceRoutes,
+  registerQueueRoutes,
   registerReviewRoutes,
   registerSubmissionRoutes,
   registerTownRoutes,
+  registerUserRoutes,
   registerVoteRoutes,
   registerWeatherRoutes,
 ];

@@ -5,7 +5,12 @@ import { reviewChangesSchema } from '../reviews/review';
 import { placeFieldsSchema } from '../submissions/submission';
 import { decisionReasonSchema } from './decision';
 
-export const placeEditSchema = placeFieldsSchema.partial().extend({ reason: decisionReasonSchema });
+export const placeEditSchema = placeFieldsSchema.partial().extend({
+  descriptionEn: placeFieldsSchema.shape.description.describe(
+    'For a place described in both languages, whose `description` is the French text.',
+  ),
+  reason: decisionReasonSchema,
+});
 export type PlaceEdit = z.infer<typeof placeEditSchema>;
 
 /** A moderator may change a review's text, and never its rating. */

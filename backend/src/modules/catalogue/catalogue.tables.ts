@@ -49,7 +49,8 @@ export interface ImportedPhotosTable {
 export const OVERRIDE_COLUMN_GROUPS = [
   ['name'],
   ['category'],
-  ['descriptionFr', 'descriptionEn'],
+  ['descriptionFr'],
+  ['descriptionEn'],
   [
     'lat',
     'lon',

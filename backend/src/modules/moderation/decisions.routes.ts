@@ -1,0 +1,92 @@
+import { createPageSchema } from '@vadrouille/domain/http/pagination';
+import {
+  decisionInputSchema,
+  decisionQuerySchema,
+  decisionSchema,
+  loggedDecisionSchema,
+} from '@vadrouille/domain/moderation/decision';
+import {
+  photoEditSchema,
+  placeEditSchema,
+  reviewEditSchema,
+} from '@vadrouille/domain/moderation/edits';
+
+import { getSignedInUser } from '../../http/access';
+import { idParamsSchema } from '../../http/route-schemas';
+import type { RoutePlugin } from '../../server-dependencies';
+import { decideTarget, editTarget, listDecisions } from './decisions.service';
+
+const tags = ['moderation'];
+
+const EDIT_ROUTES = [
+  { targetType: 'place', body: placeEditSchema, summary: 'Edit a place' },
+  { targetType: 'photo', body: photoEditSchema, summary: 'Move a photo to another place' },
+  { targetType: 'review', body: reviewEditSchema, summary: 'Edit the text of a review' },
+] as const;
+
+export const registerDecisionRoutes: RoutePlugin = async (server, dependencies) => {
+  server.post(
+    '/moderation/decisions',
+    {
+      config: { access: 'moderator' },
+      schema: {
+        summary: 'Approve, reject or restore content, close a report, or suspend a user',
+        tags,
+        body: decisionInputSchema,
+        response: { 201: loggedDecisionSchema },
+      },
+    },
+    async (request, reply) => {
+      const decision = await decideTarget(dependencies, getSignedInUser(request).id, request.body);
+      return reply.status(201).send(decision);
+    },
+  );
+
+  for (const { targetType, body, summary } of EDIT_ROUTES) {
+    server.patch(
+      `/moderation/${targetType}s/:id`,
+      {
+        config: { access: 'moderator' },
+        schema: {
+          summary,
+          tags,
+          params: idParamsSchema,
+          body,
+          response: { 200: loggedDecisionSchema },
+        },
+      },
+      (request) => {
+        const target = { targetType, targetId: request.params.id };
+        return editTarget(dependencies, getSignedInUser(request).id, target, request.body);
+      },
+    );
+  }
+
+  server.get(
+    '/moderation/decisions',
+    {
+      config: { access: 'moderator' },
+      schema: {
+        summary: 'List every decision, newest first',
+        tags,
+        querystring: decisionQuerySchema,
+        response: { 200: createPageSchema(loggedDecisionSchema) },
+      },
+    },
+    (request) => listDecisions(dependencies, request.query),
+  );
+
+  server.get(
+    '/me/moderation-decisions',
+    {
+      config: { access: 'account' },
+      schema: {
+        summary: 'List the decisions on my content, my reports and my account',
+        tags,
+        querystring: decisionQuerySchema,
+        response: { 200: createPageSchema(decisionSchema) },
+      },
+    },
+    (request) => listDecisions(dependencies, request.query, getSignedInUser(request).id),
+  );
+};

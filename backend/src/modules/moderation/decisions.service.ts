@@ -1,0 +1,94 @@
+import type { Page } from '@vadrouille/domain/http/pagination';
+import type {
+  Decision,
+  DecisionInput,
+  DecisionQuery,
+  LoggedDecision,
+  ModerationTargetType,
+} from '@vadrouille/domain/moderation/decision';
+import type { PhotoEdit, PlaceEdit, ReviewEdit } from '@vadrouille/domain/moderation/edits';
+
+import { createPage, getCreationKey, getCreationRange } from '../../http/pagination';
+import type { Database } from '../../infrastructure/database/database';
+import type { ServerDependencies } from '../../server-dependencies';
+import { applyPhotoEdit, applyReviewEdit, decideContent } from './content-moderation.service';
+import type { DecisionOutcome } from './decision-outcome';
+import { type DecisionRow, insertDecision, listDecisionRows } from './decisions.repository';
+import { decideReport } from './listing-reports.service';
+import { applyPlaceEdit, decidePlace } from './place-moderation.service';
+import { decideSuspension } from './suspension.service';
+
+type Dependencies = Pick<ServerDependencies, 'database' | 'clock'>;
+type Edits = { place: PlaceEdit; photo: PhotoEdit; review: ReviewEdit };
+
+const DECISION_HANDLERS: Record<
+  ModerationTargetType,
+  (transaction: Database, input: DecisionInput, now: Date) => Promise<DecisionOutcome>
+> = {
+  place: decidePlace,
+  photo: (transaction, input) => decideContent(transaction, { ...input, targetType: 'photo' }),
+  review: (transaction, input) => decideContent(transaction, { ...input, targetType: 'review' }),
+  report: decideReport,
+  user: decideSuspension,
+};
+
+const EDIT_HANDLERS: {
+  [Type in keyof Edits]: (
+    transaction: Database,
+    targetId: string,
+    fields: Omit<Edits[Type], 'reason'>,
+  ) => Promise<DecisionOutcome>;
+} = { place: applyPlaceEdit, photo: applyPhotoEdit, review: applyReviewEdit };
+
+function convertDecisionRow(row: DecisionRow): LoggedDecision {
+  return { ...row, createdAt: row.createdAt.toISOString() };
+}
+
+/** Applies a decision and logs it in one transaction. */
+function commitDecision(
+  { database, clock }: Dependencies,
+  moderatorId: string,
+  decision: Pick<Decision, 'targetType' | 'targetId' | 'action' | 'reason'>,
+  applyDecision: (transaction: Database, now: Date) => Promise<DecisionOutcome>,
+): Promise<LoggedDecision> {
+  return database.transaction().execute(async (transaction) => {
+    const createdAt = clock.getNow();
+    const outcome = await applyDecision(transaction, createdAt);
+    const previousValues = JSON.stringify(outcome.previousValues ?? {});
+    const values = { ...decision, ...outcome, moderatorId, previousValues, createdAt };
+    return convertDecisionRow(await insertDecision(transaction, values));
+  });
+}
+
+export function decideTarget(
+  dependencies: Dependencies,
+  moderatorId: string,
+  input: DecisionInput,
+): Promise<LoggedDecision> {
+  return commitDecision(dependencies, moderatorId, input, (transaction, now) =>
+    DECISION_HANDLERS[input.targetType](transaction, input, now),
+  );
+}
+
+/** Edits a target without changing its status. */
+export function editTarget<Type extends keyof Edits>(
+  dependencies: Dependencies,
+  moderatorId: string,
+  target: { targetType: Type; targetId: string },
+  { reason, ...fields }: Edits[Type],
+): Promise<LoggedDecision> {
+  const decision = { ...target, action: 'edit', reason } as const;
+  return commitDecision(dependencies, moderatorId, decision, (transaction) =>
+    EDIT_HANDLERS[target.targetType](transaction, target.targetId, fields),
+  );
+}
+
+/** Lists the whole log, or only the decisions that concern `authorId`. */
+export async function listDecisions(
+  { database }: Dependencies,
+  { targetId, ...query }: DecisionQuery,
+  authorId?: string,
+): Promise<Page<LoggedDecision>> {
+  const rows = await listDecisionRows(database, { authorId, targetId }, getCreationRange(query));
+  return createPage(rows, { ...query, getKey: getCreationKey, convertRow: convertDecisionRow });
+}

@@ -1,0 +1,35 @@
+import { type Selectable, sql } from 'kysely';
+
+import type { Database } from '../../infrastructure/database/database';
+import type { PlaceOverrides } from '../catalogue/catalogue.tables';
+import type { PlacesTable } from '../places/places.tables';
+
+export interface ModeratedPlace extends Selectable<PlacesTable> {
+  authorId: string | null;
+  /** An import unpublished the place, because it was merged or filtered out. */
+  isWithdrawn: boolean;
+}
+
+export function lockPlace(transaction: Database, id: string): Promise<ModeratedPlace | undefined> {
+  return transaction
+    .selectFrom('places')
+    .leftJoin('submissions', 'submissions.placeId', 'places.id')
+    .leftJoin('importedPlaces', 'importedPlaces.placeId', 'places.id')
+    .selectAll('places')
+    .select('submissions.userId as authorId')
+    .select(sql<boolean>`status_before_withdrawal IS NOT NULL`.as('isWithdrawn'))
+    .where('places.id', '=', id)
+    .forNoKeyUpdate('places')
+    .executeTakeFirst();
+}
+
+export async function addPlaceOverrides(
+  database: Database,
+  placeId: string,
+  overrides: PlaceOverrides,
+): Promise<void> {
+  await sql`
+    UPDATE imported_places SET overrides = coalesce(overrides, '{}') || ${JSON.stringify(overrides)}
+    WHERE place_id = ${placeId}
+  `.execute(database);
+}

@@ -1,0 +1,63 @@
+import type { Decision, DecisionInput } from '@vadrouille/domain/moderation/decision';
+import type { PlaceEdit } from '@vadrouille/domain/moderation/edits';
+
+import { ConflictError, NotFoundError } from '../../http/http-error';
+import { tryShareImportLock } from '../../importers/pipeline/import.repository';
+import type { Database } from '../../infrastructure/database/database';
+import { OVERRIDE_COLUMN_GROUPS } from '../catalogue/catalogue.tables';
+import { updatePlace } from '../submissions/place-editing.repository';
+import { editPlace } from '../submissions/place-editing.service';
+import { publishSubmission } from '../submissions/submissions.repository';
+import { type DecisionOutcome, StaleDecisionError } from './decision-outcome';
+import { addPlaceOverrides, lockPlace, type ModeratedPlace } from './place-moderation.repository';
+
+async function lockExistingPlace(transaction: Database, id: string): Promise<ModeratedPlace> {
+  const place = await lockPlace(transaction, id);
+  if (!place || place.isWithdrawn) throw new NotFoundError('place', id);
+  return place;
+}
+
+export async function decidePlace(
+  transaction: Database,
+  input: DecisionInput,
+  now: Date,
+): Promise<DecisionOutcome> {
+  const { id, status, authorId } = await lockExistingPlace(transaction, input.targetId);
+  if (input.action === 'approve' && status === 'pending') {
+    await publishSubmission(transaction, id, now);
+  } else if (input.action === 'restore' && status === 'rejected') {
+    await updatePlace(transaction, id, { status: 'pending' });
+    await publishSubmission(transaction, id, now);
+  } else if (input.action === 'reject' && status !== 'rejected') {
+    await updatePlace(transaction, id, { status: 'rejected' });
+  } else {
+    throw new StaleDecisionError(input);
+  }
+  return { authorId, placeId: id };
+}
+
+/** Edits a place. The changed columns of a catalogue place override those of later imports. */
+export async function applyPlaceEdit(
+  transaction: Database,
+  placeId: string,
+  { descriptionEn, ...fields }: Omit<PlaceEdit, 'reason'>,
+): Promise<DecisionOutcome> {
+  const original = await lockExistingPlace(transaction, placeId);
+  // A running import has read the overrides already, so it could overwrite this edit.
+  if (original.source === 'catalogue' && !(await tryShareImportLock(transaction))) {
+    throw new ConflictError('import_running', 'A catalogue place cannot change during an import');
+  }
+  await editPlace(transaction, placeId, fields);
+  if (descriptionEn !== undefined) {
+    await updatePlace(transaction, placeId, { descriptionEn: descriptionEn || null });
+  }
+  const edited = await lockExistingPlace(transaction, placeId);
+
+  const changedColumns = OVERRIDE_COLUMN_GROUPS.filter((group) =>
+    group.some((column) => edited[column] !== original[column]),
+  ).flat();
+  const pickChangedColumns = (place: ModeratedPlace): Decision['previousValues'] =>
+    Object.fromEntries(changedColumns.map((column) => [column, place[column]]));
+  await addPlaceOverrides(transaction, placeId, pickChangedColumns(edited));
+  return { authorId: original.authorId, placeId, previousValues: pickChangedColumns(original) };
+}

@@ -1,0 +1,58 @@
+import type { Page, PageQuery } from '@vadrouille/domain/http/pagination';
+import type { ListingReport } from '@vadrouille/domain/moderation/listing-report';
+import type { QueueCounts, SuspendedUser } from '@vadrouille/domain/moderation/queue';
+import type { PhotoWithPlace } from '@vadrouille/domain/photos/photo';
+import type { ReviewWithPlace } from '@vadrouille/domain/reviews/review';
+
+import { createPage, getCreationKey as getKey, getCreationRange } from '../../http/pagination';
+import type { ServerDependencies } from '../../server-dependencies';
+import { convertPhotoRow } from '../photos/photos.service';
+import { convertReviewRow } from '../reviews/reviews.service';
+import { listOpenReports } from './listing-reports.repository';
+import { convertReportRow } from './listing-reports.service';
+import {
+  countQueuedItems,
+  listHiddenPhotos,
+  listHiddenReviews,
+  listSuspendedUserRows,
+} from './queues.repository';
+
+export function getQueueCounts({ database }: ServerDependencies): Promise<QueueCounts> {
+  return countQueuedItems(database);
+}
+
+export async function listQueuedPhotos(
+  dependencies: ServerDependencies,
+  query: PageQuery,
+): Promise<Page<PhotoWithPlace>> {
+  const rows = await listHiddenPhotos(dependencies.database, getCreationRange(query));
+  return createPage(rows, {
+    ...query,
+    getKey,
+    convertRow: (row) => convertPhotoRow(dependencies, row),
+  });
+}
+
+export async function listQueuedReviews(
+  { database }: ServerDependencies,
+  query: PageQuery,
+): Promise<Page<ReviewWithPlace>> {
+  const rows = await listHiddenReviews(database, getCreationRange(query));
+  return createPage(rows, { ...query, getKey, convertRow: convertReviewRow });
+}
+
+export async function listQueuedReports(
+  { database }: ServerDependencies,
+  query: PageQuery,
+): Promise<Page<ListingReport>> {
+  const rows = await listOpenReports(database, getCreationRange(query));
+  return createPage(rows, { ...query, getKey, convertRow: convertReportRow });
+}
+
+export async function listSuspendedUsers(
+  { database }: ServerDependencies,
+  query: PageQuery,
+): Promise<Page<SuspendedUser>> {
+  const rows = await listSuspendedUserRows(database, getCreationRange(query));
+  return createPage(rows, { ...query, getKey, convertRow: (row) => row });
+}

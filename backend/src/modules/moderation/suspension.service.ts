@@ -1,0 +1,21 @@
+import type { DecisionInput } from '@vadrouille/domain/moderation/decision';
+
+import { ForbiddenError, NotFoundError } from '../../http/http-error';
+import type { Database } from '../../infrastructure/database/database';
+import { lockUser, updateUser } from '../users/users.repository';
+import { type DecisionOutcome, StaleDecisionError } from './decision-outcome';
+
+export async function decideSuspension(
+  transaction: Database,
+  input: DecisionInput,
+): Promise<DecisionOutcome> {
+  const user = await lockUser(transaction, input.targetId);
+  if (!user) throw new NotFoundError('user', input.targetId);
+  const shouldSuspend = input.action === 'suspend';
+  if (shouldSuspend && user.role === 'moderator') {
+    throw new ForbiddenError('target_is_moderator', 'A moderator cannot be suspended');
+  }
+  if (shouldSuspend === (user.suspensionReason !== null)) throw new StaleDecisionError(input);
+  await updateUser(transaction, user.id, { suspensionReason: shouldSuspend ? input.reason : null });
+  return { authorId: user.id, placeId: null };
+}

@@ -1,0 +1,21 @@
+import type { ServerDependencies } from '../../server-dependencies';
+import { revokeSignInCode } from '../auth/sign-in.service';
+import { deleteUserContributions } from '../community/contribution-deletion.service';
+import { deleteUser, lockUser } from './users.repository';
+
+/**
+ * Deletes an account in one transaction, which also queues the job that deletes its files. Foreign
+ * keys delete or anonymize the rows that no step here handles.
+ */
+export async function deleteAccount(
+  { database, authSecret }: Pick<ServerDependencies, 'database' | 'authSecret'>,
+  userId: string,
+): Promise<void> {
+  await database.transaction().execute(async (transaction) => {
+    const user = await lockUser(transaction, userId);
+    if (!user) return;
+    await deleteUserContributions(transaction, userId);
+    await revokeSignInCode({ database: transaction, authSecret }, user.email);
+    await deleteUser(transaction, userId);
+  });
+}

@@ -1,0 +1,67 @@
+import { type RawBuilder, sql } from 'kysely';
+
+import type { Database } from '../../infrastructure/database/database';
+
+interface UserDataSection {
+  /** The foreign key to `users` that the section covers, as `table.column`. */
+  userColumn: string;
+  selection: RawBuilder<unknown>;
+}
+
+/** The sections of a data export. A test fails when a foreign key to `users` has none. */
+export const USER_DATA_SECTIONS: Record<string, UserDataSection> = {
+  sessions: {
+    userColumn: 'sessions.user_id',
+    selection: sql`SELECT created_at, last_used_at FROM sessions`,
+  },
+  submissions: {
+    userColumn: 'submissions.user_id',
+    selection: sql`
+      SELECT id, name, category, lat, lon, description_fr, description_en, status, verdict, reasons,
+        created_at
+      FROM submissions JOIN places ON places.id = place_id`,
+  },
+  photos: {
+    userColumn: 'photos.user_id',
+    selection: sql`
+      SELECT photos.id, place_id, name AS place_name, photos.status, hidden_reason, photos.created_at
+      FROM photos LEFT JOIN places ON places.id = place_id`,
+  },
+  reviews: {
+    userColumn: 'reviews.user_id',
+    selection: sql`
+      SELECT reviews.id, place_id, name AS place_name, rating, text, visit_month, reviews.status,
+        hidden_reason, reviews.created_at, edited_at
+      FROM reviews JOIN places ON places.id = place_id`,
+  },
+  votes: {
+    userColumn: 'votes.user_id',
+    selection: sql`SELECT target_type, target_id, kind, created_at FROM votes`,
+  },
+  listingReports: {
+    userColumn: 'listing_reports.user_id',
+    selection: sql`SELECT id, place_id, problem, note, status, created_at FROM listing_reports`,
+  },
+  decisionsReceived: {
+    userColumn: 'moderation_decisions.author_id',
+    selection: sql`
+      SELECT target_type, target_id, place_name, action, reason, previous_values, created_at
+      FROM moderation_decisions`,
+  },
+  decisionsMade: {
+    userColumn: 'moderation_decisions.moderator_id',
+    selection: sql`SELECT target_type, action, reason, created_at FROM moderation_decisions`,
+  },
+};
+
+export async function readUserData(
+  database: Database,
+  userId: string,
+): Promise<Record<string, unknown[]>> {
+  const rowsBySection: Record<string, unknown[]> = {};
+  for (const [name, { userColumn, selection }] of Object.entries(USER_DATA_SECTIONS)) {
+    const query = sql`${selection} WHERE ${sql.ref(userColumn)} = ${userId}`;
+    rowsBySection[name] = (await query.execute(database)).rows;
+  }
+  return rowsBySection;
+}

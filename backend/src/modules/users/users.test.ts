@@ -1,0 +1,187 @@
+import { randomUUID } from 'node:crypto';
+import { on } from 'node:events';
+import { buffer } from 'node:stream/consumers';
+import { promisify } from 'node:util';
+
+import { sql } from 'kysely';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import yauzl from 'yauzl';
+
+import { startFileBackend } from '../../../../test/backend-fixture';
+import { dumpDatabase } from '../../../../test/dump-database';
+import { insertActivity } from '../../../../test/factories/activity-factory';
+import { createSignedInUser } from '../../../../test/factories/user-factory';
+import { moderatorCommand } from '../../cli/moderator-command';
+import { getPhotoKey } from '../photos/photo-files';
+import { USER_DATA_SECTIONS } from './user-data.repository';
+
+const backend = await startFileBackend();
+const { server, database, objectStorage } = backend;
+
+const send = ({ headers }, method, url, payload?) =>
+  server.inject({ method, url, payload, headers });
+const getJson = async (url) => (await server.inject(url)).json();
+const readPhoto = ({ id }) => objectStorage.getObject(getPhotoKey(id, 'full'));
+
+async function readZipEntries(content: Buffer) {
+  const archive = await promisify(yauzl.fromBuffer)(content, { lazyEntries: true });
+  const events = on(archive, 'entry', { close: ['end'] });
+  const entries = {};
+  archive.readEntry();
+  for await (const [entry] of events) {
+    entries[entry.fileName] = await buffer(
+      await promisify(archive.openReadStream).call(archive, entry),
+    );
+    archive.readEntry();
+  }
+  return entries;
+}
+
+/** Creates a user with a row in every table that references `users`. */
+async function createActiveUser() {
+  const user = await createSignedInUser(backend, { role: 'moderator' });
+  const otherUser = await createSignedInUser(backend);
+  const published = await insertActivity(backend, user.id);
+  const pending = await insertActivity(backend, user.id, { place: { status: 'pending' } });
+  const visited = await insertActivity(backend, otherUser.id);
+  const reportId = randomUUID();
+  for (const [url, payload] of Object.entries({
+    [`/places/${visited.place.id}/reviews`]: { rating: 1, text: 'Too crowded.' },
+    [`/places/${visited.place.id}/reports`]: { id: reportId, problem: 'closed' },
+    '/votes': { targetType: 'review', targetId: visited.review.id, kind: 'helpful' },
+    '/moderation/decisions': { targetType: 'report', targetId: reportId, action: 'approve' },
+    '/auth/request': { email: user.email },
+  })) {
+    expect((await send(user, 'POST', url, payload)).statusCode, url).toBeLessThan(300);
+  }
+  return { user, otherUser, published, pending, visited };
+}
+
+describe('PATCH /me', () => {
+  it('completes a new profile and changes only the given fields', async () => {
+    const user = await createSignedInUser(backend, { displayName: null, termsAcceptedAt: null });
+
+    await send(user, 'PATCH', '/me', { displayName: ' Zoé \n  L. ', acceptsTerms: true });
+    await send(user, 'PATCH', '/me', { locale: 'fr' });
+    const response = await send(user, 'PATCH', '/me', { role: 'moderator' });
+
+    expect(response.json()).toMatchObject({
+      displayName: 'Zoé L.',
+      locale: 'fr',
+      role: 'explorer',
+      isProfileComplete: true,
+    });
+  });
+
+  it.each([
+    ['displayName', ' \u200b\0 ', 'too_small'],
+    ['displayName', 'a'.repeat(41), 'too_big'],
+    ['displayName', '...', 'invalid_format'],
+    ['displayName', 'zoe@example.org', 'contains_email'],
+    ['acceptsTerms', false, 'invalid_value'],
+  ])('refuses %s %j', async (field, value, expectedCode) => {
+    const response = await send(await createSignedInUser(backend), 'PATCH', '/me', {
+      [field]: value,
+    });
+
+    expect(response.json().error.fields).toEqual({ [field]: expectedCode });
+  });
+});
+
+describe('GET /me/export', () => {
+  it('has a section for every foreign key to users', async () => {
+    const { rows } = await sql`
+      SELECT conrelid::regclass || '.' || attname AS name
+      FROM pg_constraint JOIN pg_attribute ON attrelid = conrelid AND attnum = ANY(conkey)
+      WHERE confrelid = 'users'::regclass
+    `.execute(database);
+
+    const coveredColumns = Object.values(USER_DATA_SECTIONS).map(({ userColumn }) => userColumn);
+    expect(coveredColumns.sort()).toEqual(rows.map(({ name }) => name).sort());
+  });
+
+  it("holds the user's rows and photos, and nothing of other users", async () => {
+    const { user, otherUser, published, pending } = await createActiveUser();
+
+    const response = await send(user, 'GET', '/me/export');
+    const { 'data.json': json, ...files } = await readZipEntries(response.rawPayload);
+    const { profile, ...sections } = JSON.parse(json);
+
+    const expectedCounts = { submissionCount: 2, reviewCount: 3, photoCount: 2 };
+    expect(profile).toMatchObject({ email: user.email, ...expectedCounts });
+    for (const name of Object.keys(USER_DATA_SECTIONS))
+      expect(sections[name], name).not.toEqual([]);
+    expect(sections.reviews).toContainEqual(expect.objectContaining({ text: 'Too crowded.' }));
+    expect(String(json)).not.toContain(otherUser.id);
+    expect(files).toEqual({
+      [`photos/${published.photo.id}.jpg`]: await readPhoto(published.photo),
+      [`photos/${pending.photo.id}.jpg`]: await readPhoto(pending.photo),
+    });
+  });
+});
+
+describe('DELETE /me', () => {
+  it('leaves no trace of the user, keeps published places and recomputes totals', async () => {
+    const { user, published, pending, visited } = await createActiveUser();
+    const code = backend.mailer.findSignInCode(user.email);
+
+    expect((await send(user, 'DELETE', '/me')).statusCode).toBe(204);
+    await backend.runPendingJobs();
+
+    const dump = await dumpDatabase(database);
+    for (const trace of [user.id, user.email, pending.place.id, published.photo.id]) {
+      expect(dump.includes(trace), trace).toBe(false);
+    }
+    expect([await readPhoto(published.photo), await readPhoto(pending.photo)]).toEqual([
+      null,
+      null,
+    ]);
+    expect((await send(user, 'GET', '/me')).statusCode).toBe(401);
+    expect((await send({}, 'POST', '/auth/verify', { email: user.email, code })).statusCode).toBe(
+      422,
+    );
+    expect(await getJson(`/places/${published.place.id}`)).toMatchObject({
+      ratingAvg: null,
+      thumbnailUrl: null,
+    });
+    const visitedUrl = `/places/${visited.place.id}`;
+    expect(await getJson(visitedUrl)).toMatchObject({ ratingAvg: 4, ratingCount: 1 });
+    expect((await getJson(`${visitedUrl}/reviews`)).items).toMatchObject([{ helpful: 0 }]);
+  });
+
+  it('loses nothing when it fails midway, and retries until the files are deleted', async () => {
+    const { user, published } = await createActiveUser();
+    await sql`CREATE TABLE blockers (user_id uuid REFERENCES users)`.execute(database);
+    await sql`INSERT INTO blockers VALUES (${user.id})`.execute(database);
+    const expectedDump = await dumpDatabase(database);
+
+    expect((await send(user, 'DELETE', '/me')).statusCode).toBe(409);
+    expect(await dumpDatabase(database)).toBe(expectedDump);
+
+    await sql`DROP TABLE blockers`.execute(database);
+    const deleteObject = vi
+      .spyOn(objectStorage, 'deleteObject')
+      .mockRejectedValue(new Error('EIO'));
+    expect((await send(user, 'DELETE', '/me')).statusCode).toBe(204);
+    await backend.runPendingJobs();
+    expect(await readPhoto(published.photo)).not.toBeNull();
+
+    deleteObject.mockRestore();
+    await backend.runPendingJobs();
+    expect(await readPhoto(published.photo)).toBeNull();
+  });
+});
+
+it('appoints and revokes a moderator from the command line, with immediate effect', async () => {
+  vi.stubEnv('DATABASE_URL', backend.databaseUrl);
+  onTestFinished(() => void vi.unstubAllEnvs());
+  vi.spyOn(console, 'log').mockReturnValue();
+  const user = await createSignedInUser(backend);
+  const runCommand = (...values) => moderatorCommand.parseAsync(values, { from: 'user' });
+
+  await runCommand(user.email.toUpperCase());
+  expect((await send(user, 'GET', '/moderation/counts')).statusCode).toBe(200);
+  await runCommand(user.email, '--revoke');
+  expect((await send(user, 'GET', '/moderation/counts')).statusCode).toBe(403);
+  await expect(runCommand('unknown@example.org')).rejects.toThrow('has no account');
+});
