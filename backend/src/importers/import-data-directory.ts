@@ -1,3 +1,4 @@
+import { type Clock, systemClock } from '../infrastructure/clock';
 import type { Database } from '../infrastructure/database/database';
 import type { ObjectStorage } from '../infrastructure/object-storage/object-storage';
 import { countPublishedPlaces } from '../modules/catalogue/catalogue.repository';
@@ -16,6 +17,7 @@ export interface ImportOptions {
   /** A migrated database, not a transaction. */
   database: Database;
   objectStorage: ObjectStorage;
+  clock?: Clock;
   directory: string;
   /** Reads unchanged files too, which applies the rules of a newer release to them. */
   force?: boolean;
@@ -60,6 +62,7 @@ export async function importDataDirectory(options: ImportOptions): Promise<Impor
 
   const context: Omit<ImportContext, 'transaction'> = {
     objectStorage,
+    clock: options.clock ?? systemClock,
     force,
     summary,
     readPaths: new Map(),

@@ -1,6 +1,8 @@
+import { refreshCoast } from '../modules/tiles/refresh-coast';
 import { refreshCatalogueWeather } from '../modules/weather/refresh-catalogue-weather';
 import { importBoundaries } from './boundaries/import-boundaries';
 import { importElevation } from './elevation/import-elevation';
+import { importForecast } from './forecast/import-forecast';
 import { importGazetteer } from './gazetteer/import-gazetteer';
 import { importOsmExtracts } from './osm/import-osm';
 import { attachPhotos, importPhotos } from './photos/import-photos';
@@ -21,8 +23,10 @@ export const IMPORT_STEPS: readonly ImportStep[] = [
     run: importElevation,
   },
   { filePattern: /^osm\/.+\.pbf$/i, run: importOsmExtracts },
+  { run: refreshCoast },
   { filePattern: /^photos\/(credits\.json|.+\.(jpe?g|png|webp))$/i, run: importPhotos },
   { run: publishCatalogue },
   { run: attachPhotos },
+  { filePattern: /^forecast\/.+\.gri?b2?$/i, run: importForecast },
   { run: refreshCatalogueWeather },
 ];

@@ -1,3 +1,4 @@
+import type { Clock } from '../../infrastructure/clock';
 import type { Database } from '../../infrastructure/database/database';
 import type { ObjectStorage } from '../../infrastructure/object-storage/object-storage';
 import type { RowRejection, RowSkipReason } from '../sources/source-row';
@@ -30,6 +31,7 @@ export interface ImportSummary {
 export interface ImportContext {
   transaction: Database;
   objectStorage: ObjectStorage;
+  clock: Clock;
   /** True when unchanged files are read again. */
   force: boolean;
   summary: ImportSummary;

@@ -2,6 +2,7 @@ import type { CatalogueInfo } from '@vadrouille/domain/catalogue/catalogue-info'
 
 import type { ServerDependencies } from '../../server-dependencies';
 import { CLIMATE_ATTRIBUTION } from '../climate/climate-model';
+import { listForecastAttributions } from '../forecast/forecast.service';
 import { countPublishedPlaces, listAttributions } from './catalogue.repository';
 
 type Dependencies = Pick<ServerDependencies, 'database' | 'isDemoCatalogue'>;
@@ -10,13 +11,14 @@ export async function getCatalogueInfo({
   database,
   isDemoCatalogue,
 }: Dependencies): Promise<CatalogueInfo> {
-  const [placeCount, attributions] = await Promise.all([
+  const [placeCount, attributions, forecastAttributions] = await Promise.all([
     countPublishedPlaces(database),
     listAttributions(database),
+    listForecastAttributions(database),
   ]);
   return {
     placeCount,
-    attributions: [...attributions, CLIMATE_ATTRIBUTION],
+    attributions: [...attributions, ...forecastAttributions, CLIMATE_ATTRIBUTION],
     isDemo: isDemoCatalogue,
   };
 }

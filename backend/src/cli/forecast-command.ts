@@ -1,0 +1,46 @@
+import { Command, Option } from 'commander';
+
+import { createAromeSource } from '../importers/forecast/download/arome-source';
+import { createIfsSource } from '../importers/forecast/download/ifs-source';
+import { updateForecast } from '../importers/forecast/download/update-forecast';
+import { systemClock } from '../infrastructure/clock';
+import { forecastConfigSchema, parseConfig } from '../infrastructure/config';
+import { openProductionDatabase } from '../infrastructure/database/open-production-database';
+import { createDownloadClient } from '../infrastructure/download/download-client';
+import { OperatorError } from '../infrastructure/operator-error';
+import { FORECAST_MODELS, type ForecastModel } from '../modules/forecast/forecast-models';
+import { formatResourceUsage } from './import-report';
+
+async function runForecastUpdate({ model }: { model?: ForecastModel }): Promise<void> {
+  const config = parseConfig(forecastConfigSchema);
+  const sources = [createIfsSource(config.IFS_BASE_URL), createAromeSource(config.AROME_BASE_URL)];
+  const dependencies = {
+    database: await openProductionDatabase(config.DATABASE_URL),
+    clock: systemClock,
+    client: createDownloadClient(),
+    reportProgress: console.log,
+  };
+  const failures: string[] = [];
+  try {
+    for (const source of sources.filter((source) => !model || source.model === model)) {
+      // An outage at one publisher does not hold back the other.
+      await updateForecast(dependencies, source).catch((error: unknown) => {
+        if (!(error instanceof OperatorError)) throw error;
+        const { name } = FORECAST_MODELS[source.model];
+        failures.push(`${name} update failed: ${error.message}\nIts held run is unchanged.`);
+      });
+    }
+  } finally {
+    await dependencies.database.destroy();
+  }
+  if (failures.length > 0) throw new OperatorError(failures.join('\n'));
+  console.log(formatResourceUsage(process.uptime(), process.resourceUsage()));
+}
+
+export const forecastCommand = new Command('forecast')
+  .description('download and import the newest complete run of each forecast model')
+  .addOption(
+    new Option('--model <name>', 'update this model only').choices(Object.keys(FORECAST_MODELS)),
+  )
+  .showHelpAfterError()
+  .action(runForecastUpdate);

@@ -1,0 +1,43 @@
+import { refreshPlaceWeather } from '../../modules/weather/place-weather.service';
+import type { ServerDependencies } from '../../server-dependencies';
+import type { DataFile } from '../pipeline/data-directory';
+import { importChangedFiles } from '../pipeline/import-changed-files';
+import type { ImportContext } from '../pipeline/import-context';
+import { acquireImportLock } from '../pipeline/import.repository';
+import { importRuns } from './import-runs';
+import { type Field, listFields } from './read-fields';
+
+async function listAllFields(files: readonly DataFile[]): Promise<Field[]> {
+  const fields: Field[][] = [];
+  for (const file of files) fields.push(await listFields(file));
+  return fields.flat();
+}
+
+/** The step of a data import. A run may span several files, so one change reads them all. */
+export async function importForecast(
+  context: ImportContext,
+  files: readonly DataFile[],
+): Promise<void> {
+  await importChangedFiles(context, files, async (file) => ({
+    rowCount: (await listFields(file)).length,
+  }));
+  if (files.some((file) => context.readPaths.has(file.path))) {
+    await importRuns(context, await listAllFields(files));
+  }
+}
+
+/** Imports GRIB2 files and updates the weather of every place, in one transaction. */
+export async function importForecastFiles(
+  { database, clock }: Pick<ServerDependencies, 'database' | 'clock'>,
+  files: readonly DataFile[],
+  reportProgress: (message: string) => void = () => {},
+): Promise<void> {
+  const fields = await listAllFields(files);
+  await database.transaction().execute(async (transaction) => {
+    await acquireImportLock(transaction, () =>
+      reportProgress('Waiting for another import to finish'),
+    );
+    await importRuns({ transaction, clock, reportProgress }, fields);
+    await refreshPlaceWeather(transaction);
+  });
+}

@@ -1,0 +1,55 @@
+import { createElevationSampler } from '../../modules/elevation/elevation-sampler';
+import { CELL_TYPE } from '../../modules/forecast/forecast-grid';
+import type { RunIdentity } from '../../modules/forecast/forecast-run';
+import {
+  findCheckpoint,
+  listHeldRuns,
+  replaceHeldRun,
+} from '../../modules/forecast/forecast.repository';
+import type { ImportContext } from '../pipeline/import-context';
+import { ImportError, nameFileInErrors } from '../pipeline/import-error';
+import { aggregateDays } from './aggregate-days';
+import { cropGridToFrance } from './crop-grid';
+import { formatRunName, groupRuns, type SourceRun } from './group-runs';
+import type { Field } from './read-fields';
+import { readSurface } from './read-surface';
+
+type Context = Pick<ImportContext, 'transaction' | 'clock' | 'reportProgress'>;
+
+/** Neither demo data nor a run that is wrongly dated in the future can block a current run. */
+function isSupersededBy(run: RunIdentity, heldRun: RunIdentity, now: Date): boolean {
+  if (heldRun.model !== run.model || heldRun.isDemo) return false;
+  return heldRun.runTime > run.runTime && (heldRun.runTime <= now || run.runTime > now);
+}
+
+/** Returns the outcome, for the progress report. */
+async function importRun({ transaction, clock }: Context, run: SourceRun): Promise<string> {
+  const { identity, relativePath } = run;
+  const heldRuns = await listHeldRuns(transaction);
+  const newerRun = heldRuns.find((heldRun) => isSupersededBy(identity, heldRun, clock.getNow()));
+  if (newerRun) return `skipped, older than the held ${formatRunName(newerRun)}`;
+
+  const crop = await nameFileInErrors(relativePath, async () => cropGridToFrance(run.grid));
+  const checkpoint = await findCheckpoint(transaction, identity, crop.grid);
+  const aggregates = await aggregateDays(run, crop, checkpoint);
+  const days = aggregates.filter((aggregate) => aggregate.isComplete);
+  if (days.length === 0) return 'skipped, covers no whole day in Europe/Paris';
+
+  const surface = await readSurface(run, crop, days, createElevationSampler(transaction));
+  if (surface.cellTypes.every((cellType) => cellType === CELL_TYPE.masked)) {
+    throw new ImportError(`${relativePath}: ${formatRunName(identity)} has no value over France`);
+  }
+  await replaceHeldRun(transaction, { ...identity, ...surface, grid: crop.grid, aggregates });
+  return `imported ${days[0]?.date} to ${days.at(-1)?.date}`;
+}
+
+/** Replaces the held run of each model with the newest run of `fields`. */
+export async function importRuns(context: Context, fields: readonly Field[]): Promise<void> {
+  const runs = groupRuns(fields);
+  if (runs.length === 0) {
+    throw new ImportError('the GRIB2 files hold no temperature, wind or precipitation field');
+  }
+  for (const run of runs) {
+    context.reportProgress(`${formatRunName(run.identity)}: ${await importRun(context, run)}`);
+  }
+}

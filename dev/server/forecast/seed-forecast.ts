@@ -1,0 +1,29 @@
+import { listHeldRuns } from '@vadrouille/backend/modules/forecast/forecast.repository';
+import type { ServerDependencies } from '@vadrouille/backend/server-dependencies';
+import { addDays, getParisDate } from '@vadrouille/domain/weather/paris-days';
+import { WEATHER_DAY_COUNT } from '@vadrouille/domain/weather/weather';
+
+import { computeDemoDay } from './demo-weather';
+import { importGeneratedRun } from './generated-run';
+
+/** Days beyond the week, for a server that keeps running. */
+const SPARE_DAY_COUNT = 3;
+const REAL_RUN_MAX_AGE_DAYS = 2;
+
+/** Imports a demo run that starts today, unless it or a recent real IFS run is already held. */
+export async function seedForecast(
+  dependencies: Pick<ServerDependencies, 'database' | 'clock'>,
+): Promise<void> {
+  const today = getParisDate(dependencies.clock.getNow());
+  const heldRun = (await listHeldRuns(dependencies.database)).find((run) => run.model === 'ifs');
+  if (heldRun) {
+    const runDate = getParisDate(heldRun.runTime);
+    const maxAgeDays = heldRun.isDemo ? 0 : REAL_RUN_MAX_AGE_DAYS;
+    if (runDate <= today && today <= addDays(runDate, maxAgeDays)) return;
+  }
+  await importGeneratedRun(dependencies, {
+    firstDate: today,
+    dayCount: WEATHER_DAY_COUNT + SPARE_DAY_COUNT,
+    getDay: computeDemoDay,
+  });
+}
