@@ -69,7 +69,7 @@ export function MapControls({
               />
             )}
           </View>
-          {hasWeatherLayer && <WeatherLegend isSeasonal={weatherSource === 'climatology'} />}
+          {hasWeatherLayer && <WeatherLegend />}
         </View>
         <View style={styles.buttons}>
           <View style={styles.filterButton}>

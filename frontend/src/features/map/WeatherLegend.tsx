@@ -3,16 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import { useWeatherCoverage } from '@/features/weather/useWeatherCoverage';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { WEATHER_SCORE_COLORS } from '@/theme/mapColors';
 import { radii, spacing } from '@/theme/metrics';
 
 import { WeatherScoreDots } from './WeatherScoreDots';
 
-/** `isSeasonal` is true while scores come from climate normals instead of a forecast. */
-export function WeatherLegend({ isSeasonal }: { isSeasonal: boolean }): ReactElement {
+export function WeatherLegend(): ReactElement {
   const { t } = useTranslation('map');
   const styles = useStyles();
+  const coverage = useWeatherCoverage();
+  const isSeasonal = coverage?.source === 'climatology';
   return (
     <View style={styles.legend}>
       <Text variant="micro">{t('weather.legend')}</Text>
@@ -26,9 +28,9 @@ export function WeatherLegend({ isSeasonal }: { isSeasonal: boolean }): ReactEle
           </View>
         ))}
       </View>
-      {isSeasonal && (
+      {(isSeasonal || coverage?.isDemo) && (
         <Text variant="caption" color="textSecondary">
-          {t('weather.seasonal')}
+          {t(isSeasonal ? 'weather.seasonal' : 'weather.demo')}
         </Text>
       )}
     </View>

@@ -70,7 +70,7 @@ describe('MapView', () => {
     });
     const tileProps = screen.getByTestId('native-url-tile').props;
     expect(tileProps).toMatchObject({
-      urlTemplate: `${TEST_API_URL}/tiles/{z}/{x}/{y}@2x.png`,
+      urlTemplate: `${TEST_API_URL}/tiles/2x/{z}/{x}/{y}.png`,
       tileSize: 512,
       maximumNativeZ: 16,
       shouldReplaceMapContent: true,
