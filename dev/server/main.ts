@@ -19,6 +19,7 @@ import closeWithGrace from 'close-with-grace';
 import createPrettyStream from 'pino-pretty';
 import { z } from 'zod';
 
+import { seedContributions } from './contributions/seed-contributions';
 import {
   createServerDatabaseIfMissing,
   getConfiguredDatabaseName,
@@ -54,6 +55,8 @@ async function createDependencies(config: DevConfig): Promise<ServerDependencies
 
   return {
     database,
+    databaseUrl: getDatabaseUrl(databaseName),
+    storageDirectory,
     objectStorage: new DiskObjectStorage(storageDirectory),
     clock: systemClock,
     logger,
@@ -74,6 +77,7 @@ await runEntryPoint(async () => {
     openDataDirectory: config.OPEN_DATA_DIR,
     onProgress: console.log,
   });
+  await seedContributions(dependencies);
 
   const server = await createServer(dependencies);
   await startListening(server, config);

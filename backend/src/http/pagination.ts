@@ -42,7 +42,7 @@ interface PageOptions<Row, Item> {
 /** Builds a page from up to `limit + 1` rows. The extra row only shows that a next page exists. */
 export function createPage<Row, Item>(
   rows: Row[],
-  { limit, getKey, convertRow }: PageOptions<Row, Item>,
+  { limit, getKey, convertRow }: PageOptions<NoInfer<Row>, Item>,
 ): Page<Item> {
   const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
   return {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { authorSchema } from '../contributions/contribution';
+import { authorSchema } from '../contributions/author';
 import { photoWithPlaceSchema } from '../photos/photo';
 import { placeSummarySchema } from '../places/place';
 import { reviewWithPlaceSchema } from '../reviews/review';

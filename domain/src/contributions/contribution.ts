@@ -2,17 +2,17 @@ import { z } from 'zod';
 
 import { placeSummarySchema } from '../places/place';
 import { voteSummarySchema } from '../votes/vote';
+import { authorSchema } from './author';
 import { checkReasonSchema } from './check-reason';
 
 /** PostgreSQL returns a uuid in lower case, so ids are compared and stored in that form. */
 export const idSchema = z.uuid().toLowerCase();
 
+/** Imports derive version 5 ids from their sources, so a client must not take one first. */
 export const clientIdSchema = idSchema
+  .regex(/^.{14}[^5]/, 'must not be a version 5 uuid')
   .optional()
   .describe('Made by the client. The same user sending it again gets the first result.');
-
-export const authorSchema = z.object({ id: z.uuid(), displayName: z.string().nullable() });
-export type Author = z.infer<typeof authorSchema>;
 
 /** Names the place of a contribution that is listed away from the place's own page. */
 export const placeReferenceSchema = placeSummarySchema.pick({

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { authorSchema } from '../contributions/author';
 import { weatherSummarySchema } from '../weather/weather';
 import { placeCategorySchema } from './category';
 import { practicalInfoSchema } from './practical-info';
@@ -48,6 +49,10 @@ export const placeSchema = placeSummarySchema
     wikipediaUrl: z.string().nullable(),
     status: placeStatusSchema,
     source: z.enum(['catalogue', 'community']),
+    submittedBy: z.uuid().nullish(),
+    author: authorSchema
+      .nullish()
+      .describe('Who submitted a community place, while their account exists.'),
     credits: z.array(placeCreditSchema),
     createdAt: z.iso.datetime(),
   });

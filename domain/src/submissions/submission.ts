@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
+import { authorSchema } from '../contributions/author';
 import { checkReasonSchema, checkVerdictSchema } from '../contributions/check-reason';
-import { authorSchema, clientIdSchema, idSchema } from '../contributions/contribution';
+import { clientIdSchema, idSchema } from '../contributions/contribution';
 import { multilineTextSchema, singleLineTextSchema } from '../contributions/user-text';
 import { latSchema, lonSchema, pointQuerySchema } from '../geo/geo-query';
 import { photoSchema } from '../photos/photo';

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 
 import { upsertRows } from '../../infrastructure/database/bulk-write';
 import type { Database } from '../../infrastructure/database/database';
+import { refreshPlaceStatistics } from '../../modules/reviews/place-statistics.service';
 import type { PlaceChanges } from './plan-place-changes';
 
 async function movePhotos(database: Database): Promise<void> {
@@ -58,4 +59,6 @@ export async function applyRedirects(
     .execute();
   if ((await upsertRows(database, 'placeRedirects', ['oldPlaceId'], redirects)) === 0) return;
   for (const moveRows of Object.values(MERGE_HANDLERS)) await moveRows?.(database);
+  const placeIds = redirects.flatMap(({ oldPlaceId, placeId }) => [oldPlaceId, placeId]);
+  await refreshPlaceStatistics(database, placeIds);
 }

@@ -1,6 +1,5 @@
 import { createGeography } from '../../geography/create-geography';
 import { indexPlaceWords } from '../../modules/places/search-index.repository';
-import { refreshPlaceStatistics } from '../../modules/reviews/place-statistics.service';
 import { listBoundaries } from '../boundaries/boundaries.repository';
 import { buildCatalogue } from '../catalogue/build-catalogue';
 import type { CataloguePlace } from '../catalogue/catalogue-place';
@@ -46,8 +45,6 @@ export async function publishCatalogue(context: ImportContext): Promise<void> {
   reportProgress(`Writing ${writtenPlaces.length} places`);
   await applyPlaceChanges(transaction, changes);
   await applyRedirects(transaction, changes.redirects);
-  const mergedIds = changes.redirects.flatMap(({ oldPlaceId, placeId }) => [oldPlaceId, placeId]);
-  await refreshPlaceStatistics(transaction, mergedIds);
   reportProgress('Updating the search index');
   await indexPlaceWords(transaction, writtenPlaces);
 

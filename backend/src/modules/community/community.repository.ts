@@ -1,4 +1,4 @@
-import type { Author } from '@vadrouille/domain/contributions/contribution';
+import type { Author } from '@vadrouille/domain/contributions/author';
 
 import type { CreationRange } from '../../http/pagination';
 import { applyCreationRange } from '../../infrastructure/database/creation-order';

@@ -59,8 +59,8 @@ export function deleteOwnPhoto(
 
 export const expireUnattachedPhotosJob = defineJob({
   name: 'expire_unattached_photos',
-  payloadSchema: z.unknown(),
-  cron: '17 * * * *',
+  payloadSchema: z.object({}),
+  cron: '43 * * * *',
   async run({ database, clock }) {
     const time = new Date(clock.getNow().getTime() - UNATTACHED_PHOTO_LIFETIME_DAYS * DAY_MS);
     await database.transaction().execute(async (transaction) => {

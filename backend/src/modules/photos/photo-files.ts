@@ -19,11 +19,10 @@ export async function storePhotoFiles(
   photoId: string,
   photo: EncodedPhoto,
 ): Promise<void> {
-  await Promise.all(
-    PHOTO_VARIANTS.map((variant) =>
-      objectStorage.putObject(getPhotoKey(photoId, variant), photo[variant]),
-    ),
-  );
+  // One at a time, so that no write is still in flight when the caller cleans up after a failure.
+  for (const variant of PHOTO_VARIANTS) {
+    await objectStorage.putObject(getPhotoKey(photoId, variant), photo[variant]);
+  }
 }
 
 export async function deletePhotoFiles(

@@ -11,7 +11,7 @@ import { z } from 'zod';
 
 import { getSignedInUser } from '../../http/access';
 import { fileSchema, readMultipartBody } from '../../http/multipart-body';
-import { idParamsSchema } from '../../http/route-schemas';
+import { idParamsSchema, noContentResponse } from '../../http/route-schemas';
 import type { RoutePlugin } from '../../server-dependencies';
 import { deleteOwnPhoto } from './photo-deletion.service';
 import { PHOTO_VARIANTS } from './photo-files';
@@ -52,6 +52,7 @@ export const registerPhotoRoutes: RoutePlugin = async (server, dependencies) => 
         summary: "Delete one of the signed-in user's photos",
         tags: ['photos'],
         params: idParamsSchema,
+        response: noContentResponse,
       },
     },
     async (request, reply) => {

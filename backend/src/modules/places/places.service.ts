@@ -7,6 +7,7 @@ import { addDays, getParisDate } from '@vadrouille/domain/weather/paris-days';
 import { NotFoundError } from '../../http/http-error';
 import type { Database } from '../../infrastructure/database/database';
 import type { ServerDependencies } from '../../server-dependencies';
+import { findSubmissionRow } from '../submissions/submissions.repository';
 import { createPlaceCriteria, type PlaceCriteria } from './place-conditions.repository';
 import {
   convertSummaryRow,
@@ -108,10 +109,14 @@ export async function getPlace(
 ): Promise<Place> {
   const row = await findPublishedPlace(database, placeId);
   if (!row) throw new NotFoundError('place', placeId);
+  const submission =
+    row.source === 'community' ? await findSubmissionRow(database, { id: row.id }) : undefined;
   return {
     ...row,
     ...convertSummaryRow(row),
     description: row.descriptionFr ?? row.descriptionEn,
+    submittedBy: submission?.userId,
+    author: submission?.author,
     createdAt: row.createdAt.toISOString(),
   };
 }

@@ -8,7 +8,7 @@ import {
 } from '@vadrouille/domain/reviews/review';
 
 import { getSignedInUser } from '../../http/access';
-import { idParamsSchema } from '../../http/route-schemas';
+import { idParamsSchema, noContentResponse } from '../../http/route-schemas';
 import type { RoutePlugin } from '../../server-dependencies';
 import {
   createReview,
@@ -80,6 +80,7 @@ export const registerReviewRoutes: RoutePlugin = async (server, dependencies) =>
         summary: "Delete one of the signed-in user's reviews",
         tags: ['reviews'],
         params: idParamsSchema,
+        response: noContentResponse,
       },
     },
     async (request, reply) => {

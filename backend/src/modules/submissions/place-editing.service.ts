@@ -9,6 +9,7 @@ import { listNearestLocalities } from '../elevation/elevation.repository';
 import { findPlaceElevation, type PlaceSite } from '../elevation/elevation.service';
 import type { PlaceElevation } from '../elevation/select-place-elevation';
 import { indexPlaces } from '../places/search-index.repository';
+import { refreshPlaceWeather } from '../weather/place-weather.service';
 import { lockPlace, updatePlace } from './place-editing.repository';
 
 /** Enough gazetteer entries around a position to include the communes of its nearest hamlets. */
@@ -36,6 +37,7 @@ export async function locatePlace(
 /** Rebuilds what searches need of a place. Call it after inserting or editing one. */
 export async function refreshSearchData(transaction: Database, placeId: string): Promise<void> {
   await indexPlaces(transaction, [placeId]);
+  await refreshPlaceWeather(transaction, [placeId]);
 }
 
 /** `description` replaces the French text, or the English one when that is the only text. */

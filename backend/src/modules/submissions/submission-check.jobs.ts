@@ -30,7 +30,10 @@ async function loadPhotos(
   return photos;
 }
 
-async function checkSubmission(dependencies: ServerDependencies, placeId: string): Promise<void> {
+export async function checkSubmission(
+  dependencies: ServerDependencies,
+  placeId: string,
+): Promise<void> {
   const { database, clock } = dependencies;
   const submission = await findSubmissionRow(database, { id: placeId });
   if (submission?.status !== 'pending' || submission.verdict) return;

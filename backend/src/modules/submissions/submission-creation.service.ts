@@ -63,8 +63,8 @@ export async function submitPlace(
       });
     }
     await refreshPlaceStatistics(transaction, [id]);
-    await refreshSearchData(transaction, id);
     await enqueueJob(transaction, checkSubmissionJob, { placeId: id });
+    await refreshSearchData(transaction, id);
   });
   return getSubmission(dependencies, { id });
 }

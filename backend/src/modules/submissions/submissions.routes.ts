@@ -7,7 +7,7 @@ import {
 } from '@vadrouille/domain/submissions/submission';
 
 import { getSignedInUser } from '../../http/access';
-import { idParamsSchema } from '../../http/route-schemas';
+import { idParamsSchema, noContentResponse } from '../../http/route-schemas';
 import type { RoutePlugin } from '../../server-dependencies';
 import { submitPlace } from './submission-creation.service';
 import { findDuplicates, listSubmissions, withdrawSubmission } from './submissions.service';
@@ -68,6 +68,7 @@ export const registerSubmissionRoutes: RoutePlugin = async (server, dependencies
         summary: 'Delete a pending or rejected submission',
         tags: ['submissions'],
         params: idParamsSchema,
+        response: noContentResponse,
       },
     },
     async (request, reply) => {

@@ -1,4 +1,5 @@
-import type { Author, PlaceReference } from '@vadrouille/domain/contributions/contribution';
+import type { Author } from '@vadrouille/domain/contributions/author';
+import type { PlaceReference } from '@vadrouille/domain/contributions/contribution';
 import type { PlaceStatus } from '@vadrouille/domain/places/place';
 import type {
   VoteKind,

@@ -1,6 +1,7 @@
 import { voteInputSchema, voteResultSchema, voteTargetSchema } from '@vadrouille/domain/votes/vote';
 
 import { getSignedInUser } from '../../http/access';
+import { noContentResponse } from '../../http/route-schemas';
 import type { RoutePlugin } from '../../server-dependencies';
 import { castVote, withdrawVote } from './votes.service';
 
@@ -23,7 +24,12 @@ export const registerVoteRoutes: RoutePlugin = async (server, dependencies) => {
     '/votes/:targetType/:targetId',
     {
       config: { access: 'account' },
-      schema: { summary: 'Withdraw a vote', tags: ['votes'], params: voteTargetSchema },
+      schema: {
+        summary: 'Withdraw a vote',
+        tags: ['votes'],
+        params: voteTargetSchema,
+        response: noContentResponse,
+      },
     },
     async (request, reply) => {
       await withdrawVote(dependencies, getSignedInUser(request).id, request.params);

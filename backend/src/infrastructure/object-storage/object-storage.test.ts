@@ -1,0 +1,57 @@
+import { randomBytes } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+
+import { isSeaweedInstalled, startSeaweed } from '../../../../test/seaweed-server';
+import { createObjectStorage } from './create-object-storage';
+
+const directory = await mkdtemp(path.join(tmpdir(), 'vadrouille-objects-'));
+afterAll(() => rm(directory, { recursive: true }));
+
+function describeContract(title, startStore) {
+  describe(title, () => {
+    let storage;
+    beforeAll(async () => {
+      const { environment, stop } = await startStore();
+      storage = await createObjectStorage(directory, environment);
+      return stop;
+    });
+
+    it('returns the latest bytes of a key', async () => {
+      const content = randomBytes(1_500_000);
+      await storage.putObject('photos/ab/one.jpg', Buffer.from('first'));
+      await storage.putObject('photos/ab/one.jpg', content);
+
+      expect((await storage.getObject('photos/ab/one.jpg')).equals(content)).toBe(true);
+    });
+
+    it('deletes one key, repeatably, and then returns null for it', async () => {
+      await storage.putObject('photos/cd/deleted.jpg', Buffer.from('deleted'));
+      await storage.putObject('photos/cd/kept.jpg', Buffer.from('kept'));
+
+      await storage.deleteObject('photos/cd/deleted.jpg');
+      await storage.deleteObject('photos/cd/deleted.jpg');
+
+      expect(await storage.getObject('photos/cd/deleted.jpg')).toBeNull();
+      expect(String(await storage.getObject('photos/cd/kept.jpg'))).toBe('kept');
+    });
+  });
+}
+
+describeContract('disk storage', () => ({ environment: {} }));
+
+if (isSeaweedInstalled()) {
+  describeContract('S3 storage', startSeaweed);
+} else {
+  console.warn('Skipped "S3 storage": weed (SeaweedFS) is not on PATH.');
+  it.skip('S3 storage (weed is not on PATH)');
+}
+
+it('refuses a partial S3 configuration', async () => {
+  await expect(createObjectStorage(directory, { S3_BUCKET: 'photos' })).rejects.toThrow(
+    /S3_ACCESS_KEY_ID: is required/,
+  );
+});

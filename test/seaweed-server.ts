@@ -1,0 +1,85 @@
+import { spawn, spawnSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { createServer } from 'node:net';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { CreateBucketCommand, S3Client } from '@aws-sdk/client-s3';
+import { vi } from 'vitest';
+
+const PORT_FLAGS = ['-s3.port', '-master.port', '-volume.port', '-filer.port'];
+const CANDIDATE_PORTS = Array.from({ length: 10 }, (_port, index) => 4270 + index);
+
+/** Each service also listens for gRPC this far above its HTTP port. */
+const GRPC_PORT_OFFSET = 10_000;
+
+export function isSeaweedInstalled() {
+  return spawnSync('weed', ['version']).status === 0;
+}
+
+function isPortFree(port: number) {
+  return new Promise((resolve) => {
+    const server = createServer().on('error', () => resolve(false));
+    server.listen(port, '127.0.0.1', () => server.close(() => resolve(true)));
+  });
+}
+
+async function findFreePorts(portCount: number) {
+  const ports = [];
+  for (const port of CANDIDATE_PORTS) {
+    if ((await isPortFree(port)) && (await isPortFree(port + GRPC_PORT_OFFSET))) ports.push(port);
+  }
+  if (ports.length < portCount) throw new Error(`${portCount} of ${CANDIDATE_PORTS} must be free`);
+  return ports;
+}
+
+/** Starts SeaweedFS on loopback with one bucket, and returns the `S3_*` variables that reach it. */
+export async function startSeaweed() {
+  const directory = await mkdtemp(path.join(tmpdir(), 'vadrouille-seaweed-'));
+  const ports = await findFreePorts(PORT_FLAGS.length);
+  const credentials = { accessKeyId: 'test', secretAccessKey: randomUUID() };
+  const child = spawn(
+    'weed',
+    [
+      ...['server', '-s3', `-dir=${directory}`, '-ip=127.0.0.1', '-ip.bind=127.0.0.1'],
+      ...['-master.telemetry=false', '-master.volumeSizeLimitMB=16', '-master.peers=none'],
+      ...['-s3.port.iceberg=0', '-s3.localSocket=s3.sock', '-filer.localSocket=filer.sock'],
+      ...PORT_FLAGS.map((flag, index) => `${flag}=${ports[index]}`),
+    ],
+    {
+      cwd: directory,
+      stdio: 'ignore',
+      env: {
+        PATH: process.env.PATH,
+        AWS_ACCESS_KEY_ID: credentials.accessKeyId,
+        AWS_SECRET_ACCESS_KEY: credentials.secretAccessKey,
+      },
+    },
+  );
+  const exit = once(child, 'exit');
+  const stop = async () => {
+    child.kill('SIGKILL');
+    await exit;
+    await rm(directory, { recursive: true });
+  };
+
+  const environment = {
+    S3_ENDPOINT: `http://127.0.0.1:${ports[0]}`,
+    S3_BUCKET: 'photos',
+    S3_ACCESS_KEY_ID: credentials.accessKeyId,
+    S3_SECRET_ACCESS_KEY: credentials.secretAccessKey,
+  };
+  const endpoint = environment.S3_ENDPOINT;
+  const client = new S3Client({ endpoint, credentials, region: 'us-east-1', forcePathStyle: true });
+  const createBucket = () =>
+    client.send(new CreateBucketCommand({ Bucket: environment.S3_BUCKET }));
+  try {
+    await vi.waitFor(createBucket, { timeout: 50_000, interval: 200 });
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+  return { environment, stop };
+}
