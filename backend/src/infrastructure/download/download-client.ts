@@ -1,4 +1,4 @@
-import got, { HTTPError, type PlainResponse } from 'got';
+import got, { HTTPError } from 'got';
 
 import packageManifest from '../../../package.json' with { type: 'json' };
 import { OperatorError } from '../operator-error';
@@ -94,9 +94,11 @@ export function createDownloadClient({
           headers: { range: `bytes=${range}` },
           responseType: 'buffer',
           signal: controller.signal,
-        }).on('response', ({ statusCode }: PlainResponse) => {
-          if (statusCode === 200) controller.abort(new Error('the server ignores byte ranges'));
-        });
+        }).on('request', (request) =>
+          request.once('response', ({ statusCode }) => {
+            if (statusCode === 200) controller.abort(new Error('the server ignores byte ranges'));
+          }),
+        );
         if (!headers['content-range']?.startsWith(`bytes ${range}/`) || rawBody.length !== length) {
           throw new Error(
             `the response (${rawBody.length} bytes, Content-Range ${headers['content-range']}) ` +

@@ -1,0 +1,74 @@
+import { expect, it, onTestFinished, vi } from 'vitest';
+
+import { startFileServer } from '../../../../test/file-server';
+import { createDownloadClient } from './download-client';
+
+const FILES = { '/digits': '0123456789' };
+const RANGE = { offset: 2, length: 3 };
+
+const client = createDownloadClient({ retryCount: 2, maxBackoffMs: 1, idleTimeoutMs: 500 });
+
+const createStatusFault = (status, headers?) => (_request, response) =>
+  response.writeHead(status, headers).end('fault');
+
+it('fetches a length, a text and a range, with a User-Agent', async () => {
+  const { origin, requests } = await startFileServer(FILES);
+
+  expect(await client.fetchByteCount(`${origin}/digits`)).toBe(10);
+  expect(await client.fetchText(`${origin}/digits`)).toBe('0123456789');
+  expect(String(await client.fetchRange(`${origin}/digits`, RANGE))).toBe('234');
+  expect(requests[0].headers['user-agent']).toMatch(/^Vadrouille\/\d/);
+});
+
+it.each([
+  ['status 503', createStatusFault(503)],
+  ['a reset connection', (request) => request.destroy()],
+  [
+    'an interrupted body',
+    (request, response) =>
+      response.writeHead(206, { 'content-length': 3 }).write('2', () => request.destroy()),
+  ],
+  ['a stalled body', (_, response) => response.writeHead(206, { 'content-length': 3 }).write('2')],
+])('retries after %s', async (_title, fault) => {
+  const { origin, faults } = await startFileServer(FILES);
+  faults.push(fault);
+
+  expect(String(await client.fetchRange(`${origin}/digits`, RANGE))).toBe('234');
+});
+
+it('waits for the delay of Retry-After', async () => {
+  const { origin, faults } = await startFileServer(FILES);
+  faults.push(createStatusFault(429, { 'retry-after': '7' }));
+  const { setTimeout } = globalThis;
+  const timerSpy = vi
+    .spyOn(globalThis, 'setTimeout')
+    .mockImplementation((callback, delayMs, ...rest) =>
+      setTimeout(callback, delayMs === 7000 ? 0 : delayMs, ...rest),
+    );
+  onTestFinished(() => timerSpy.mockRestore());
+
+  expect(await client.fetchText(`${origin}/digits`)).toBe('0123456789');
+  expect(timerSpy).toHaveBeenCalledWith(expect.any(Function), 7000);
+});
+
+it.each([
+  ['the retry limit', Array(3).fill(createStatusFault(500)), 'HTTP status 500'],
+  ['status 404', [createStatusFault(404)], 'HTTP status 404'],
+  ['a Retry-After of a day', [createStatusFault(429, { 'retry-after': '86400' })], 'status 429'],
+  ['an ignored range', [(_, response) => response.write('012')], 'ignores byte ranges'],
+  [
+    'another range',
+    [(_, response) => response.writeHead(206, { 'content-range': 'bytes 0-2/10' }).end('012')],
+    'does not match the range 2-4',
+  ],
+])('fails at %s, with no credentials in the message', async (_title, responses, expected) => {
+  const { origin, faults, requests } = await startFileServer(FILES);
+  faults.push(...responses);
+  const url = `${origin.replace('//', '//user:secret@')}/digits`;
+  const { message } = await client.fetchRange(url, RANGE).catch((error) => error);
+
+  expect(message).toContain(`${origin}/digits: `);
+  expect(message).toContain(expected);
+  expect(message).not.toContain('secret');
+  expect(requests).toHaveLength(responses.length);
+});

@@ -1,0 +1,37 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+import { onTestFinished } from 'vitest';
+
+/**
+ * Serves `files` by URL path, with byte ranges, on a loopback port until the current test ends.
+ * Each listener pushed to `faults` answers one request in place of the file.
+ */
+export async function startFileServer(files: Record<string, Buffer | string> = {}) {
+  const requests = [];
+  const faults: RequestListener[] = [];
+  const server = createServer((request, response) => {
+    requests.push({ method: request.method, url: request.url, headers: request.headers });
+    const fault = faults.shift();
+    if (fault) return fault(request, response);
+    if (!(request.url in files)) return response.writeHead(404).end();
+
+    const content = Buffer.from(files[request.url]);
+    if (!request.headers.range) {
+      return response.writeHead(200, { 'content-length': content.length }).end(content);
+    }
+    const [start, end] = request.headers.range.match(/\d+/g).map(Number);
+    const body = content.subarray(start, end + 1);
+    if (body.length === 0) return response.writeHead(416).end();
+    const contentRange = `bytes ${start}-${start + body.length - 1}/${content.length}`;
+    response.writeHead(206, { 'content-range': contentRange }).end(body);
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => {
+    server.closeAllConnections();
+    server.close();
+  });
+  const origin = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+  return { origin, files, requests, faults };
+}
