@@ -12,6 +12,7 @@ await build({
     main: 'src/main.ts',
     worker: 'src/worker.ts',
     cli: 'src/cli/main.ts',
+    'tile-renderer': 'src/modules/tiles/renderer/main.ts',
     'image-classifier.worker': 'src/infrastructure/images/image-classifier.worker.js',
   },
   outdir: OUTPUT_DIRECTORY,

@@ -35,6 +35,8 @@ export async function createTestDependencies(template?: BackendTemplate) {
   const logLines: string[] = [];
   const dependencies = {
     database,
+    databaseUrl,
+    storageDirectory,
     objectStorage: new DiskObjectStorage(storageDirectory),
     clock: new FakeClock(),
     logger: createLogger('info', { write: (line) => logLines.push(line) }),

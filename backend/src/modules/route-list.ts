@@ -13,6 +13,7 @@ import { registerPhotoRoutes } from './photos/photos.routes';
 import { registerPlaceRoutes } from './places/places.routes';
 import { registerReviewRoutes } from './reviews/reviews.routes';
 import { registerSubmissionRoutes } from './submissions/submissions.routes';
+import { registerTileRoutes } from './tiles/tiles.routes';
 import { registerTownRoutes } from './towns/towns.routes';
 import { registerUserRoutes } from './users/users.routes';
 import { registerVoteRoutes } from './votes/votes.routes';
@@ -33,6 +34,7 @@ export const ROUTE_PLUGINS: RoutePlugin[] = [
   registerQueueRoutes,
   registerReviewRoutes,
   registerSubmissionRoutes,
+  registerTileRoutes,
   registerTownRoutes,
   registerUserRoutes,
   registerVoteRoutes,

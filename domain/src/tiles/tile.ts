@@ -64,5 +64,5 @@ export function listTiles({ z, minX, minY, maxX, maxY }: TileRange): Tile[] {
 
 /** Returns the API path of tiles, with the placeholders that map libraries fill. */
 export function getTilePathTemplate(scale: TileScale): string {
-  return `/tiles/{z}/{x}/{y}${scale === 1 ? '' : `@${scale}x`}.png`;
+  return `/tiles${scale === 1 ? '' : `/${scale}x`}/{z}/{x}/{y}.png`;
 }

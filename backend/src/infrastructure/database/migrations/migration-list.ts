@@ -6,6 +6,7 @@ import * as elevation from './0003-elevation';
 import * as forecast from './0004-forecast';
 import * as placeWeather from './0005-place-weather';
 import * as osm from './0006-osm';
+import * as tiles from './0007-tiles';
 import * as clusters from './0008-clusters';
 import * as accounts from './0009-accounts';
 import * as contributions from './0010-contributions';
@@ -19,6 +20,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0004-forecast': forecast,
   '0005-place-weather': placeWeather,
   '0006-osm': osm,
+  '0007-tiles': tiles,
   '0008-clusters': clusters,
   '0009-accounts': accounts,
   '0010-contributions': contributions,

@@ -1,0 +1,26 @@
+import { parseConfig, storageConfigSchema } from '../../../infrastructure/config';
+import { createDatabase } from '../../../infrastructure/database/database';
+import type { RenderRequest } from '../metatile';
+import type { RenderReply } from '../render-process';
+import { createRenderer } from './create-renderer';
+
+const renderTiles = createRenderer(createDatabase(parseConfig(storageConfigSchema).DATABASE_URL));
+
+/** Mapnik appends the SQL to its errors, and the box would reveal in the log what a user looks at. */
+function removeSql(error: Error): Error {
+  return error.message.includes('\n') ? new Error(error.message.split('\n')[0]) : error;
+}
+
+function sendReply(reply: RenderReply): void {
+  process.send?.(reply);
+}
+
+process.on('message', (request: RenderRequest) => {
+  renderTiles(request).then(
+    (tiles) => sendReply({ tiles }),
+    (error: Error) => sendReply({ error: removeSql(error) }),
+  );
+});
+process.on('disconnect', () => process.exit());
+// A signal to the process group must not interrupt the requests that the server is finishing.
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => undefined);

@@ -1,0 +1,67 @@
+import path from 'node:path';
+
+import type { TileScale } from '@vadrouille/domain/tiles/limits';
+import type { Tile } from '@vadrouille/domain/tiles/tile';
+import { LRUCache } from 'lru-cache';
+
+import type { ServerDependencies } from '../../server-dependencies';
+import { createVersionReader } from './map-version';
+import { findMetatile, type RenderRequest } from './metatile';
+import { MetatileDiskCache } from './metatile-disk-cache';
+import { RenderPool } from './render-pool';
+import { RenderProcess } from './render-process';
+
+const MEMORY_CACHE_BYTES = 64 * 2 ** 20;
+const DISK_CACHE_BYTES = 2 * 2 ** 30;
+
+type TileSourceDependencies = Pick<
+  ServerDependencies,
+  'database' | 'databaseUrl' | 'storageDirectory' | 'clock' | 'logger'
+>;
+
+export interface TileSource {
+  /** Identifies the style and the imported data. A tile never changes within a version. */
+  getVersion(): Promise<string>;
+  /** Resolves to a PNG file. Rejects with a 503 `HttpError` when it cannot be rendered now. */
+  getTile(tile: Tile, scale: TileScale): Promise<Buffer>;
+  /** Ends the render processes, and waits for pending cache writes. */
+  close(): Promise<void>;
+}
+
+/** Reads tiles from memory, then from disk, then from render processes started at first use. */
+export function createTileSource(dependencies: TileSourceDependencies): TileSource {
+  const { databaseUrl, storageDirectory, logger } = dependencies;
+  const getVersion = createVersionReader(dependencies);
+  const pool = new RenderPool(() => new RenderProcess(databaseUrl), logger);
+  const directory = path.join(storageDirectory, 'tile-cache');
+  const diskCache = new MetatileDiskCache(directory, DISK_CACHE_BYTES, logger);
+
+  // Simultaneous fetches of a key share one call of `fetchMethod`.
+  const memoryCache = new LRUCache<string, Buffer[], RenderRequest>({
+    maxSize: MEMORY_CACHE_BYTES,
+    sizeCalculation: (tiles) => tiles.reduce((byteCount, tile) => byteCount + tile.length, 0),
+    ignoreFetchAbort: true,
+    fetchMethod: async (key, _staleTiles, { context: request }) => {
+      const cachedTiles = await diskCache.read(key);
+      if (cachedTiles) return cachedTiles;
+      const tiles = await pool.render(request);
+      diskCache.enqueueWrite(key, tiles);
+      return tiles;
+    },
+  });
+
+  return {
+    getVersion,
+    async getTile(tile, scale): Promise<Buffer> {
+      const { range, tileIndex } = findMetatile(tile);
+      const key = [await getVersion(), scale, range.z, range.minX, range.minY].join('-');
+      const content = (await memoryCache.fetch(key, { context: { range, scale } }))?.[tileIndex];
+      if (!content) throw new Error(`Metatile (${key}) has no tile at index ${tileIndex}`);
+      return content;
+    },
+    async close(): Promise<void> {
+      await pool.close();
+      await diskCache.flush();
+    },
+  };
+}

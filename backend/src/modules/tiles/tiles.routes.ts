@@ -1,0 +1,50 @@
+import { MAX_TILE_ZOOM, MIN_TILE_ZOOM, TILE_SIZE_PX } from '@vadrouille/domain/tiles/limits';
+import { z } from 'zod';
+
+import type { RoutePlugin } from '../../server-dependencies';
+import { createTileSource } from './tile-source';
+
+const TILE_CACHE_CONTROL = 'public, max-age=3600, stale-while-revalidate=604800';
+
+const TILE_ROUTES = [
+  { url: '/tiles/:z/:x/:y.png', scale: 1 },
+  { url: '/tiles/2x/:z/:x/:y.png', scale: 2 },
+] as const;
+
+const indexSchema = z.string().regex(/^\d+$/).transform(Number);
+const tileParamsSchema = z
+  .object({
+    z: indexSchema.pipe(z.int().min(MIN_TILE_ZOOM).max(MAX_TILE_ZOOM)),
+    x: indexSchema,
+    y: indexSchema,
+  })
+  .refine((tile) => tile.x < 2 ** tile.z, { path: ['x'], error: 'must be less than 2^z' })
+  .refine((tile) => tile.y < 2 ** tile.z, { path: ['y'], error: 'must be less than 2^z' });
+
+export const registerTileRoutes: RoutePlugin = async (server, dependencies) => {
+  const tileSource = createTileSource(dependencies);
+  server.addHook('onClose', () => tileSource.close());
+
+  for (const { url, scale } of TILE_ROUTES) {
+    server.get(
+      url,
+      {
+        config: { access: 'visitor' },
+        schema: {
+          summary: `Get a map tile as a PNG file of ${TILE_SIZE_PX * scale} pixels`,
+          tags: ['tiles'],
+          params: tileParamsSchema,
+        },
+      },
+      async (request, reply) => {
+        const etag = `"${await tileSource.getVersion()}"`;
+        const headers = { ETag: etag, 'Cache-Control': TILE_CACHE_CONTROL };
+        if (request.headers['if-none-match']?.includes(etag)) {
+          return reply.status(304).headers(headers).send();
+        }
+        const content = await tileSource.getTile(request.params, scale);
+        return reply.type('image/png').headers(headers).send(content);
+      },
+    );
+  }
+};
