@@ -5,6 +5,7 @@ import { filters } from './areas/filters';
 import { location } from './areas/location';
 import { map } from './areas/map';
 import { places } from './areas/places';
+import { practicalInfo } from './areas/practicalInfo';
 import { profile } from './areas/profile';
 import { checklists } from './areas/checklists';
 import { climate } from './areas/climate';
@@ -29,6 +30,7 @@ export const messages = {
   photos,
   placeDetail,
   plan,
+  practicalInfo,
   profile,
   weather,
 };

@@ -10,6 +10,7 @@ import { LocationSection } from './sections/LocationSection';
 import { MarketDaysSection } from './sections/MarketDaysSection';
 import { NearbySection } from './sections/NearbySection';
 import { PhotosSection } from './sections/PhotosSection';
+import { PracticalInfoSection } from './sections/PracticalInfoSection';
 import { SourcesSection } from './sections/SourcesSection';
 
 /** Each section fetches its own data, and renders nothing when it has nothing to show. */
@@ -19,6 +20,7 @@ export function PlaceSections({ place }: { place: Place }): ReactElement {
       <DescriptionSection place={place} />
       <LabelsSection place={place} />
       <MarketDaysSection place={place} />
+      <PracticalInfoSection place={place} />
       <WeatherPanel place={place} />
       <ClimatePanel placeId={place.id} />
       <PhotosSection place={place} />

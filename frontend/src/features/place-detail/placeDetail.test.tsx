@@ -1,5 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, screen } from 'expo-router/testing-library';
+import { createInstance } from 'i18next';
 import { Platform, Share } from 'react-native';
 
 import { createFakeLocationProvider } from '../../../test/createFakeLocationProvider';
@@ -7,6 +8,8 @@ import { createPlaceRoutes, TEST_PLACE } from '../../../test/createPlaceRoutes';
 import { pressButton } from '../../../test/pressButton';
 import { renderApp, TEST_API_URL } from '../../../test/renderApp';
 import { failWithNetworkError, replyWithError } from '../../../test/stubHttp';
+import { practicalInfo } from '../../i18n/areas/practicalInfo';
+import { formatOpeningHours } from './sections/formatOpeningHours';
 
 const SCREEN_URL = `/place/${TEST_PLACE.id}`;
 const API_PATH = `/places/${TEST_PLACE.id}`;
@@ -71,6 +74,44 @@ it('shows the elevation, the distance from the user and the rating', async () =>
   });
 
   expect(await screen.findByText('Vannes · alt. 3 m · 2.2 km away · ★ 4.8 (31)')).toBeOnTheScreen();
+});
+
+it('shows the practical information that is known', async () => {
+  const place = {
+    ...TEST_PLACE,
+    practicalInfo: {
+      openingHours: '24/7',
+      fee: 'free',
+      dogAccess: 'leashed',
+      websiteUrl: 'https://www.example.org/conleau',
+    },
+  };
+  await renderApp(SCREEN_URL, { routes: createPlaceRoutes({ place }) });
+
+  expect(await screen.findByRole('link', { name: 'Website: example.org' })).toBeOnTheScreen();
+  for (const text of ['Open at all times', 'Free entry', 'Dogs allowed on a lead']) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+  expect(screen.queryByText(/wheelchair/i)).toBeNull();
+});
+
+it.each([
+  [
+    'en',
+    'Tu-Su 10:00-12:00,14:00-18:30; PH off',
+    'Tue–Sun 10:00–12:00, 14:00–18:30\nPublic holidays closed',
+  ],
+  ['fr', 'Mo-We 07:30-12:00, Th off', 'Lun.–mer. 7 h 30–12 h\nJeu. fermé'],
+  ['fr', 'Apr-Jun: Mo-Su 10:00-sunset', 'Avr.–juin : tous les jours 10 h–coucher du soleil'],
+  ['fr', 'Jul 10:00-19:00; May 01,Dec 24-26 off', 'Juil. 10 h–19 h\n1er mai, 24–26 déc. fermé'],
+  ['en', 'Su[1,-1] "Mo; off"', '1st, last Sun of the month Mo; off'],
+  ['en', 'Mardi et Samedi matin', 'Mardi et Samedi matin'],
+])('words opening hours in %s: %s', async (locale, value, expected) => {
+  const t = await createInstance().init({
+    lng: locale,
+    resources: { [locale]: { translation: practicalInfo[locale] } },
+  });
+  expect(formatOpeningHours(value, locale, t).replaceAll('\u00a0', ' ')).toBe(expected);
 });
 
 it('marks a description in the other language, and expands a long one', async () => {
