@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { authorSchema, idSchema } from '../contributions/contribution';
+import { authorSchema } from '../contributions/author';
+import { idSchema } from '../contributions/contribution';
 import { multilineTextSchema } from '../contributions/user-text';
 import { pageQuerySchema } from '../http/pagination';
 

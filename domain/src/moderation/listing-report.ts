@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { authorSchema, clientIdSchema, placeReferenceSchema } from '../contributions/contribution';
+import { authorSchema } from '../contributions/author';
+import { clientIdSchema, placeReferenceSchema } from '../contributions/contribution';
 import { multilineTextSchema } from '../contributions/user-text';
 import { placeStatusSchema } from '../places/place';
 

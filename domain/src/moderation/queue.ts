@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { authorSchema } from '../contributions/contribution';
+import { authorSchema } from '../contributions/author';
 
 /** The number of items that await a decision in each queue. */
 export const queueCountsSchema = z.object({
