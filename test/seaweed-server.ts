@@ -9,7 +9,7 @@ import path from 'node:path';
 import { CreateBucketCommand, S3Client } from '@aws-sdk/client-s3';
 import { vi } from 'vitest';
 
-const PORT_FLAGS = ['-s3.port', '-master.port', '-volume.port', '-filer.port'];
+const SERVICES = ['s3', 'master', 'volume', 'filer'];
 const CANDIDATE_PORTS = Array.from({ length: 10 }, (_port, index) => 4270 + index);
 
 /** Each service also listens for gRPC this far above its HTTP port. */
@@ -38,7 +38,7 @@ async function findFreePorts(portCount: number) {
 /** Starts SeaweedFS on loopback with one bucket, and returns the `S3_*` variables that reach it. */
 export async function startSeaweed() {
   const directory = await mkdtemp(path.join(tmpdir(), 'vadrouille-seaweed-'));
-  const ports = await findFreePorts(PORT_FLAGS.length);
+  const ports = await findFreePorts(SERVICES.length);
   const credentials = { accessKeyId: 'test', secretAccessKey: randomUUID() };
   const child = spawn(
     'weed',
@@ -46,7 +46,7 @@ export async function startSeaweed() {
       ...['server', '-s3', `-dir=${directory}`, '-ip=127.0.0.1', '-ip.bind=127.0.0.1'],
       ...['-master.telemetry=false', '-master.volumeSizeLimitMB=16', '-master.peers=none'],
       ...['-s3.port.iceberg=0', '-s3.localSocket=s3.sock', '-filer.localSocket=filer.sock'],
-      ...PORT_FLAGS.map((flag, index) => `${flag}=${ports[index]}`),
+      ...SERVICES.map((service, index) => `-${service}.port=${ports[index]}`),
     ],
     {
       cwd: directory,
@@ -63,6 +63,12 @@ export async function startSeaweed() {
     child.kill('SIGKILL');
     await exit;
     await rm(directory, { recursive: true });
+    // No flag sets the path of these sockets.
+    for (const [index, service] of SERVICES.entries()) {
+      await rm(`/tmp/seaweedfs-${service}-grpc-${ports[index] + GRPC_PORT_OFFSET}.sock`, {
+        force: true,
+      });
+    }
   };
 
   const environment = {

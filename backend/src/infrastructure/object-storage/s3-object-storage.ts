@@ -9,7 +9,7 @@ import {
 import type { ObjectStorage } from './object-storage';
 
 const CONNECTION_TIMEOUT_MS = 5000;
-const SOCKET_TIMEOUT_MS = 15_000;
+const SOCKET_TIMEOUT_MS = 30_000;
 
 export interface S3Options {
   bucket: string;
