@@ -12,6 +12,7 @@ export interface MapViewport {
   camera: Required<Camera>;
   /** Contains everything that is visible. */
   bbox: BoundingBox;
+  size: ViewSize;
 }
 
 export interface MapHandle {

@@ -70,7 +70,8 @@ export function useMapCamera({
   function reportViewport(): void {
     const camera = cameraRef.current;
     if (!camera || !layout) return;
-    onViewportChange?.({ camera, bbox: computeVisibleBoundingBox(camera, layout.size) });
+    const { size } = layout;
+    onViewportChange?.({ camera, size, bbox: computeVisibleBoundingBox(camera, size) });
   }
 
   function moveCamera(target: CameraTarget, { durationMs = MOVE_DURATION_MS } = {}): void {

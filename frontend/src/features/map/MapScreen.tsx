@@ -20,6 +20,7 @@ import { useUserLocation } from '@/features/location/useUserLocation';
 import { canSeparateCluster, findEnclosingCluster } from './clusterGeometry';
 import { ClusterMarker } from './ClusterMarker';
 import { ClusterSheet } from './ClusterSheet';
+import { FRAME_INSETS, OVERVIEW_INSETS } from './layout';
 import { MapControls } from './MapControls';
 import { useBestPlaces, useClusters } from './mapQueries';
 import { MapStatus } from './MapStatus';
@@ -29,8 +30,6 @@ import { useSearchFraming } from './useSearchFraming';
 
 /** Shows the surroundings of the user, or of a single result. */
 const NEIGHBORHOOD_ZOOM = 13;
-/** Points that keep a framed marker clear of the controls and the strip. */
-const FRAME_INSETS = { top: 120, right: 84, bottom: 190, left: 36 };
 
 export function MapScreen(): ReactElement {
   const { t } = useTranslation(['map', 'common']);
@@ -114,7 +113,7 @@ export function MapScreen(): ReactElement {
       <MapView
         ref={mapRef}
         label={t('label')}
-        initialTarget={route.initialCamera ?? FRANCE_TARGET}
+        initialTarget={route.initialCamera ?? { ...FRANCE_TARGET, insets: OVERVIEW_INSETS }}
         bottomInset={footerHeight}
         onViewportChange={handleViewportChange}
         style={StyleSheet.absoluteFill}

@@ -1,4 +1,5 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { computeVisibleBoundingBox, offsetCamera } from '@vadrouille/domain/map/camera';
 import { type ClusterList, clusterListSchema } from '@vadrouille/domain/map/clusters';
 import type { PlaceSummary } from '@vadrouille/domain/places/place';
 import { placePageSchema } from '@vadrouille/domain/places/place-query';
@@ -8,6 +9,8 @@ import type { MapViewport } from '@/components/map/mapTypes';
 import { buildPlaceQueryParams } from '@/features/filters/placeQueryParams';
 import type { ResolvedSearch } from '@/features/filters/resolveSearch';
 import { useApi } from '@/services/api/useApi';
+
+import { COVERED_INSETS } from './layout';
 
 const BEST_PLACE_COUNT = 10;
 /** Tiles this many zooms above the camera's form a grid of about 32 px. */
@@ -20,6 +23,16 @@ function buildViewportParams({ camera, bbox }: MapViewport): { bbox: string; zoo
   const zoom = Math.floor((camera.zoom + ZOOM_TOLERANCE) * 2) / 2;
   const gridRange = findTileRange(bbox, Math.ceil(zoom) + GRID_ZOOM_OFFSET);
   return { bbox: getTileRangeBoundingBox(gridRange).join(), zoom };
+}
+
+/** Leaves out the part of the map that lies under the chips and the strip. */
+function formatUncoveredBoundingBox({ camera, size }: MapViewport): string {
+  const { top, bottom } = COVERED_INSETS;
+  const height = Math.max(size.height - top - bottom, size.height / 2);
+  const uncoveredCamera = offsetCamera(camera, { top: -top, bottom: -bottom });
+  return computeVisibleBoundingBox(uncoveredCamera, { ...size, height })
+    .map((degrees) => degrees.toFixed(5))
+    .join();
 }
 
 /** The previous view's clusters stay until those of `viewport` arrive. */
@@ -54,7 +67,7 @@ export function useBestPlaces(
   const api = useApi();
   const params = {
     ...buildPlaceQueryParams(search),
-    bbox: viewport?.bbox.map((degrees) => degrees.toFixed(5)).join(),
+    bbox: viewport && formatUncoveredBoundingBox(viewport),
     limit: BEST_PLACE_COUNT,
   };
   return useQuery({

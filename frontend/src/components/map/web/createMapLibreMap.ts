@@ -1,8 +1,10 @@
 import { type Camera, MAX_CAMERA_ZOOM, MIN_CAMERA_ZOOM } from '@vadrouille/domain/map/camera';
-import { type CameraOptions, Map as MapLibreMap } from 'maplibre-gl';
+import { type CameraOptions, Map as MapLibreMap, setMaxParallelImageRequests } from 'maplibre-gl';
 
 /** MapLibre counts zooms in tiles of 512 px, so its zoom is lower than a tile zoom by this much. */
 const ZOOM_OFFSET = 1;
+/** Over HTTP/1.1 a browser opens 6 connections per origin: slow tiles must leave some to the API. */
+const MAX_TILE_REQUEST_COUNT = 4;
 
 export function convertToCameraOptions({ center, zoom, bearing }: Required<Camera>): CameraOptions {
   return { center, zoom: zoom - ZOOM_OFFSET, bearing };
@@ -23,6 +25,7 @@ export function createMapLibreMap(
   camera: Required<Camera>,
   isInteractive: boolean,
 ): MapLibreMap {
+  setMaxParallelImageRequests(MAX_TILE_REQUEST_COUNT);
   const map = new MapLibreMap({
     ...convertToCameraOptions(camera),
     container,
