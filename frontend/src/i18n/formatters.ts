@@ -15,7 +15,7 @@ export interface Formatters {
   formatSpeed: (speedKmh: number) => string;
   formatPrecipitation: (depthMm: number) => string;
   /** A temperature without the letter of its scale. */
-  formatDegrees: (temperatureC: number) => string;
+  formatDegrees: (temperatureC: number, fractionDigits?: number) => string;
   formatTemperature: (temperatureC: number) => string;
 }
 
@@ -89,8 +89,9 @@ export function createFormatters(locale: Locale, units: UnitSystem): Formatters 
     return formatQuantity(depthMm, 'mm', hasDecimal ? 1 : 0);
   }
 
-  function formatDegrees(temperatureC: number): string {
-    return `${formatNumber(isMetric ? temperatureC : convertCelsiusToFahrenheit(temperatureC))}°`;
+  function formatDegrees(temperatureC: number, fractionDigits: number = 0): string {
+    const degrees = isMetric ? temperatureC : convertCelsiusToFahrenheit(temperatureC);
+    return `${formatNumber(degrees, fractionDigits)}°`;
   }
 
   function formatTemperature(temperatureC: number): string {

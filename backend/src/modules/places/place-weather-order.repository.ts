@@ -5,6 +5,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import {
   buildScoreCondition,
+  buildWeatherScore,
   buildWeatherSemiJoin,
   WEATHER_SCORES,
 } from '../weather/weather-search.repository';
@@ -18,6 +19,24 @@ import { type PlaceRange, type SortedPlaceRow, SUMMARY_COLUMNS } from './places.
 
 /** A row's sort key is `score * SCORE_WEIGHT + popularity`. */
 const SCORE_WEIGHT = 1_000_000;
+
+/** Up to this radius, scoring every match is faster than planning one query per score. */
+const SINGLE_PASS_MAX_RADIUS_KM = 50;
+
+function selectInSinglePass(
+  criteria: PlaceCriteria,
+  { after, rowCount, today }: PlaceRange & { today: string },
+): RawBuilder<SortedPlaceRow> {
+  return sql`
+    SELECT * FROM (
+      SELECT ${SUMMARY_COLUMNS},
+        popularity + ${sql.lit(SCORE_WEIGHT)} * coalesce(${buildWeatherScore(today)}, 0) AS sort_key
+      FROM places WHERE ${buildPlaceCondition(criteria)}
+      OFFSET 0 -- Prevents inlining, which would compute the score at each use.
+    ) AS scored
+    WHERE ${after ? sql`(sort_key, id) < (${after[0]}::float8, ${after[1]})` : sql`TRUE`}
+    ORDER BY sort_key DESC, id DESC LIMIT ${rowCount}`;
+}
 
 /** Selects, by popularity, the places that have one weather score. */
 function selectScoreGroup(
@@ -59,6 +78,12 @@ export async function listPlacesByWeather(
   range: PlaceRange & { today: string },
 ): Promise<SortedPlaceRow[]> {
   const { after, rowCount, today } = range;
+  if (!topScoreDate && criteria.radiusKm && criteria.radiusKm <= SINGLE_PASS_MAX_RADIUS_KM) {
+    return executeSelection(database, selectInSinglePass(criteria, range), {
+      isPrepared: false,
+      today,
+    });
+  }
   const groups = (topScoreDate ? [SCORED_DAY_COUNT] : WEATHER_SCORES)
     .filter((score) => !after || score <= Math.round(after[0] / SCORE_WEIGHT))
     .map((score) => selectScoreGroup(criteria, score, range));

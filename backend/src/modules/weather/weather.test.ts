@@ -147,6 +147,16 @@ describe('search by weather', () => {
     }
   });
 
+  it('gives the same order within a small radius', async () => {
+    const query = { sort: 'weather', near: '3,44.25', limit: '1' };
+    const expectedItems = (await getAllItems(server, query)).filter(
+      (item) => item.distanceKm <= 50,
+    );
+
+    expect(expectedItems.map(({ weatherScore }) => weatherScore)).toEqual([3, 2]);
+    expect(await getAllItems(server, { ...query, radiusKm: '50' })).toEqual(expectedItems);
+  });
+
   it('keeps the order of a list that is paged across midnight', async () => {
     const query = { sort: 'weather', limit: '5' };
     const expectedItems = await getAllItems(server, query);

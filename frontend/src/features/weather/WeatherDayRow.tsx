@@ -1,3 +1,4 @@
+import { isFavorableDay } from '@vadrouille/domain/weather/favorable-weather';
 import type { WeatherDay } from '@vadrouille/domain/weather/weather';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +16,7 @@ import { WeatherIcon } from './WeatherIcon';
 
 /** Points at 100% text size. The details wrap under the temperatures when both do not fit. */
 const TEMPERATURES_MIN_WIDTH = 168;
-const DETAILS_WIDTH = 152;
+const DETAILS_MIN_WIDTH = 152;
 const MARK_SIZE = 14;
 
 interface WeatherDayRowProps {
@@ -36,6 +37,12 @@ function Cell({ minWidth, ...textProps }: TextProps & { minWidth: number }): Rea
       {...textProps}
     />
   );
+}
+
+/** A high of 11.6 °C keeps its decimal, since "12°" would contradict the missing good-day mark. */
+function countHighFractionDigits(day: WeatherDay): number {
+  const roundedDay = { ...day, maxTemperatureC: Math.round(day.maxTemperatureC) };
+  return isFavorableDay(roundedDay) === day.isFavorable ? 0 : 1;
 }
 
 export function WeatherDayRow({ day, week, isToday }: WeatherDayRowProps): ReactElement {
@@ -76,10 +83,10 @@ export function WeatherDayRow({ day, week, isToday }: WeatherDayRowProps): React
         <Cell minWidth={24}>{formatDegrees(day.minTemperatureC)}</Cell>
         <TemperatureBar day={day} week={week} />
         <Cell minWidth={26} variant="label" color="text" align="left">
-          {formatDegrees(day.maxTemperatureC)}
+          {formatDegrees(day.maxTemperatureC, countHighFractionDigits(day))}
         </Cell>
       </View>
-      <View style={[styles.details, { width: DETAILS_WIDTH * fontScale }]}>
+      <View style={[styles.details, { flexBasis: DETAILS_MIN_WIDTH * fontScale }]}>
         <Cell minWidth={50}>{wind}</Cell>
         <Cell minWidth={48}>{precipitation}</Cell>
         <Cell minWidth={36}>{t('uv', { index: day.uvIndex })}</Cell>
@@ -95,12 +102,16 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'flex-end',
     paddingVertical: spacing.sm + spacing.xxs,
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
-  temperatures: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  details: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
+  temperatures: { flexGrow: 3, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  details: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   mark: { width: MARK_SIZE, marginLeft: spacing.xs },
 }));

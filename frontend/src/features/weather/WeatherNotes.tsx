@@ -79,7 +79,7 @@ export function WeatherNotes({ report, day }: WeatherNotesProps): ReactElement {
         />
       )}
       <Text variant="caption" color="textSecondary">
-        {`${describeSource(report)} · ${t('source.uv')}`}
+        {`${describeSource(report)}. ${t('source.uv')}.`}
       </Text>
     </>
   );

@@ -92,7 +92,7 @@ export const weather = defineMessages({
       demo: 'Météo de démo à {{elevation}} d’altitude\u00A0: données fictives',
       climatology:
         'Moyennes mensuelles à {{elevation}} d’altitude, d’après les normales de Météo-France',
-      uv: 'UV estimé',
+      uv: 'L’indice UV est estimé',
     },
     card: {
       forecast: '{{high}}',
