@@ -2,6 +2,7 @@ import type { Shape } from '../geometry/shape';
 import { WkbWriter } from '../geometry/wkb-writer';
 import type { ElementType, LonLat } from '../pbf/osm-elements';
 import type { MapFeature } from './create-feature';
+import type { LayerRule } from './layer-rules';
 
 /** Features by column. Most share their attributes with others, so each set is sent once. */
 export interface FeatureColumns {
@@ -45,10 +46,24 @@ function createRowColumns(): RowColumns {
   return { attributeSetIndexes: [], osmIds: [], mortonCodes: [], wkbOffsets: [], wkbLengths: [] };
 }
 
+function serializeAttributeSet(osmType: ElementType, feature: MapFeature): string {
+  const { rule, shape, minZoom, areaM2, attributes } = feature;
+  return JSON.stringify({
+    osmType,
+    layer: rule.layer,
+    class: rule.class,
+    minZoom,
+    isCut: shape.isCut,
+    areaM2,
+    ...attributes,
+  });
+}
+
 /** Accumulates the features of one INSERT statement. */
 export class FeatureBatch {
   private readonly wkbWriter = new WkbWriter();
-  private readonly indexesByAttributeSet = new Map<string, number>();
+  private readonly attributeSetIndexes = new Map<string | LayerRule, number>();
+  private attributeSets: string[] = [];
   private columns = createRowColumns();
 
   get featureCount(): number {
@@ -56,23 +71,11 @@ export class FeatureBatch {
   }
 
   addFeature(osmType: ElementType, osmId: number, feature: MapFeature): void {
-    const { rule, shape, minZoom, areaM2, attributes } = feature;
-    const { columns, wkbWriter, indexesByAttributeSet } = this;
-    const attributeSet = JSON.stringify({
-      osmType,
-      layer: rule.layer,
-      class: rule.class,
-      minZoom,
-      isCut: shape.isCut,
-      areaM2,
-      ...attributes,
-    });
-    const attributeSetIndex = indexesByAttributeSet.get(attributeSet) ?? indexesByAttributeSet.size;
-    indexesByAttributeSet.set(attributeSet, attributeSetIndex);
-
+    const { columns, wkbWriter } = this;
+    const { shape } = feature;
     const wkbOffset = wkbWriter.byteCount;
     wkbWriter.writeShape(shape);
-    columns.attributeSetIndexes.push(attributeSetIndex);
+    columns.attributeSetIndexes.push(this.internAttributeSet(osmType, feature));
     columns.osmIds.push(osmId);
     columns.mortonCodes.push(computeMortonCode(shape));
     columns.wkbOffsets.push(wkbOffset);
@@ -83,11 +86,29 @@ export class FeatureBatch {
   takeColumns(): FeatureColumns {
     const columns = {
       ...this.columns,
-      attributeSets: `[${[...this.indexesByAttributeSet.keys()].join()}]`,
+      attributeSets: `[${this.attributeSets.join()}]`,
       wkb: this.wkbWriter.takeBytes(),
     };
     this.columns = createRowColumns();
-    this.indexesByAttributeSet.clear();
+    this.attributeSets = [];
+    this.attributeSetIndexes.clear();
     return columns;
+  }
+
+  private internAttributeSet(osmType: ElementType, feature: MapFeature): number {
+    const { rule, shape, attributes } = feature;
+    // Most features are unnamed buildings, whose rule alone determines their attributes.
+    const isPlainBuilding =
+      rule.layer === 'building' && osmType === 'way' && !shape.isCut && !attributes.name;
+    const key = isPlainBuilding ? rule : serializeAttributeSet(osmType, feature);
+    let index = this.attributeSetIndexes.get(key);
+    if (index === undefined) {
+      index = this.attributeSets.length;
+      this.attributeSets.push(
+        typeof key === 'string' ? key : serializeAttributeSet(osmType, feature),
+      );
+      this.attributeSetIndexes.set(key, index);
+    }
+    return index;
   }
 }

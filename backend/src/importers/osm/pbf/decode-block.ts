@@ -9,6 +9,7 @@ import {
   type Tags,
   UNITS_PER_DEGREE,
 } from './osm-elements';
+import { readDeltaColumn, readDeltas, readIndexes } from './packed-fields';
 
 // Field numbers: osmformat.proto, in https://github.com/openstreetmap/OSM-binary
 
@@ -17,7 +18,8 @@ const NANODEGREES_PER_UNIT = 100;
 export interface OsmBlock {
   nodeGroups: NodeColumns[];
   taggedNodes: OsmNode[];
-  ways: OsmWay[];
+  /** Each way is decoded on demand, so that it is garbage before the next minor collection. */
+  wayDecoders: (() => OsmWay)[];
   relations: OsmRelation[];
 }
 
@@ -30,29 +32,16 @@ interface BlockContext {
   latOffset: number;
 }
 
+type NodeLists = Record<keyof NodeColumns, number[]>;
+
+function createColumns({ ids, lons, lats }: NodeLists): NodeColumns {
+  return { ids: new Float64Array(ids), lons: new Float64Array(lons), lats: new Float64Array(lats) };
+}
+
 function getItem<Item>(items: readonly Item[], index: number | undefined): Item {
   const item = items[index ?? -1];
   if (item === undefined) throw new Error(`index ${index} is outside a list of ${items.length}`);
   return item;
-}
-
-/** Appends a packed, delta-coded field to `values`. */
-function readDeltas(pbf: Pbf, values: number[]): void {
-  const end = readFieldEnd(pbf);
-  let value = values.at(-1) ?? 0;
-  while (pbf.pos < end) values.push((value += pbf.readSVarint()));
-}
-
-function readIndexes(pbf: Pbf, indexes: number[]): void {
-  const end = readFieldEnd(pbf);
-  while (pbf.pos < end) indexes.push(pbf.readVarint());
-}
-
-/** `Pbf` reads zeros past its buffer, so a corrupt length would otherwise exhaust the heap. */
-function readFieldEnd(pbf: Pbf): number {
-  const end = pbf.readPackedEnd();
-  if (end > pbf.length) throw new Error(`field end ${end} exceeds message length ${pbf.length}`);
-  return end;
 }
 
 function createTags(strings: string[], keys: number[], values: number[]): Tags {
@@ -63,7 +52,7 @@ function createTags(strings: string[], keys: number[], values: number[]): Tags {
 
 /** Converts `values` in place from the block's grid to `UNITS_PER_DEGREE`. */
 function scaleCoordinates(
-  values: number[],
+  values: Float64Array,
   granularity: number,
   offset: number,
   maxDegrees: number,
@@ -103,12 +92,12 @@ function addNodes(
 }
 
 function readDenseNodes(pbf: Pbf, context: BlockContext): void {
-  const columns: NodeColumns = { ids: [], lons: [], lats: [] };
+  const columns = createColumns({ ids: [], lons: [], lats: [] });
   const keysAndValues: number[] = [];
   pbf.readMessage((field) => {
-    if (field === 1) readDeltas(pbf, columns.ids);
-    else if (field === 8) readDeltas(pbf, columns.lats);
-    else if (field === 9) readDeltas(pbf, columns.lons);
+    if (field === 1) columns.ids = readDeltaColumn(pbf);
+    else if (field === 8) columns.lats = readDeltaColumn(pbf);
+    else if (field === 9) columns.lons = readDeltaColumn(pbf);
     else if (field === 10) readIndexes(pbf, keysAndValues);
   }, null);
 
@@ -141,7 +130,7 @@ function readElement(pbf: Pbf, strings: string[], readField: (field: number) => 
   return createTags(strings, keys, values);
 }
 
-function readPlainNode(pbf: Pbf, strings: string[], { ids, lons, lats }: NodeColumns): Tags {
+function readPlainNode(pbf: Pbf, strings: string[], { ids, lons, lats }: NodeLists): Tags {
   return readElement(pbf, strings, (field) => {
     if (field === 1) ids.push(pbf.readSVarint());
     else if (field === 8) lats.push(pbf.readSVarint());
@@ -149,7 +138,8 @@ function readPlainNode(pbf: Pbf, strings: string[], { ids, lons, lats }: NodeCol
   });
 }
 
-function readWay(pbf: Pbf, strings: string[]): OsmWay {
+function readWay(pbf: Pbf, offset: number, strings: string[]): OsmWay {
+  pbf.pos = offset;
   let id = 0;
   const nodeIds: number[] = [];
   const tags = readElement(pbf, strings, (field) => {
@@ -181,22 +171,22 @@ function readRelation(pbf: Pbf, strings: string[]): OsmRelation {
 function decodeGroup(bytes: Uint8Array, context: BlockContext): void {
   const { block, strings } = context;
   const pbf = new Pbf(bytes);
-  const plainNodes: NodeColumns = { ids: [], lons: [], lats: [] };
+  const plainNodes: NodeLists = { ids: [], lons: [], lats: [] };
   const tagsByIndex = new Map<number, Tags>();
   pbf.readFields((field) => {
     if (field === 1) {
       const tags = readPlainNode(pbf, strings, plainNodes);
       if (tags.size > 0) tagsByIndex.set(plainNodes.ids.length - 1, tags);
     } else if (field === 2) readDenseNodes(pbf, context);
-    else if (field === 3) block.ways.push(readWay(pbf, strings));
+    else if (field === 3) block.wayDecoders.push(readWay.bind(null, pbf, pbf.pos, strings));
     else if (field === 4) block.relations.push(readRelation(pbf, strings));
   }, null);
-  addNodes(context, plainNodes, tagsByIndex);
+  addNodes(context, createColumns(plainNodes), tagsByIndex);
 }
 
 /** Decodes a `PrimitiveBlock`. Untagged nodes, the vast majority, never become objects. */
 export function decodeBlock(bytes: Uint8Array): OsmBlock {
-  const block: OsmBlock = { nodeGroups: [], taggedNodes: [], ways: [], relations: [] };
+  const block: OsmBlock = { nodeGroups: [], taggedNodes: [], wayDecoders: [], relations: [] };
   const context: BlockContext = {
     block,
     strings: [],

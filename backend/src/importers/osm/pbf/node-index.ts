@@ -1,90 +1,127 @@
-import Pbf from 'pbf';
-
 import { findFloorIndex } from './binary-search';
 import { type LonLat, type NodeColumns, UNITS_PER_DEGREE } from './osm-elements';
 
 /** Nodes per delta-coded run. A longer run takes less memory and more time to search. */
-const RUN_LENGTH = 32;
+const RUN_MAX_LENGTH = 32;
+/** Keeps an id's offset within its run in an int32. */
+const RUN_MAX_ID_SPAN = 2 ** 31 - 1;
+/** The id's offset, the longitude and the latitude. */
+const NODE_FIELD_COUNT = 3;
+const VARINT_MAX_BYTES = 5;
+const CACHE_SLOT_COUNT = 8192;
+const SLOT_FIELD_COUNT = RUN_MAX_LENGTH * NODE_FIELD_COUNT;
 
 interface Page {
+  /** The number of runs in the previous pages. */
+  firstRunNumber: number;
   runFirstIds: Float64Array;
   /** Has one more entry than `runFirstIds`, for the end of the last run. */
   runOffsets: Uint32Array;
-  reader: Pbf;
+  bytes: Uint8Array;
+}
+
+/** Writes `value` modulo 2^32 as a zigzag varint, and returns the next offset. */
+function writeInt32(bytes: Uint8Array, startOffset: number, value: number): number {
+  let offset = startOffset;
+  let bits = (value << 1) ^ (value >> 31);
+  for (; bits >>> 7 !== 0; bits >>>= 7) bytes[offset++] = bits | 0x80;
+  bytes[offset] = bits;
+  return offset + 1;
 }
 
 /**
  * The position of every node of a file, in about 6 bytes each. The varint pages lie outside the V8
- * heap, and none nears the size limits of a `Map` (2^24 entries) or of a typed array.
+ * heap, and none nears the size limits of a `Map` (2^24 entries) or of a typed array. The varints
+ * use int32 arithmetic, since the 64-bit ones of `pbf` would dominate the import's time.
  */
 export class NodeIndex {
   private readonly pages: Page[] = [];
   private readonly pageFirstIds: number[] = [];
-  private readonly writer = new Pbf();
+  private scratchBytes = new Uint8Array();
+  private runCount = 0;
 
-  // The last decoded node. A way's node ids are often consecutive, so a lookup resumes from it.
-  private reader = new Pbf();
-  private runEndOffset = 0;
-  private nextRunFirstId = -Infinity;
-  private id = Infinity;
-  private lon = 0;
-  private lat = 0;
+  // A direct-mapped cache of decoded runs: neighbouring ways use nodes of close ids, in any order.
+  private readonly cachedRunNumbers = new Int32Array(CACHE_SLOT_COUNT).fill(-1);
+  private readonly cachedFieldEnds = new Int32Array(CACHE_SLOT_COUNT);
+  private readonly cachedFields = new Int32Array(CACHE_SLOT_COUNT * SLOT_FIELD_COUNT);
 
   /** `ids` must be ascending, and above those added before. */
   addNodes({ ids, lons, lats }: NodeColumns): void {
-    const { writer } = this;
-    const runCount = Math.ceil(ids.length / RUN_LENGTH);
-    const runFirstIds = new Float64Array(runCount);
-    const runOffsets = new Uint32Array(runCount + 1);
-    writer.pos = 0;
-    for (let runIndex = 0; runIndex < runCount; runIndex++) {
-      const start = runIndex * RUN_LENGTH;
-      const end = Math.min(start + RUN_LENGTH, ids.length);
-      runFirstIds[runIndex] = ids[start] as number;
-      writer.writeSVarint(lons[start] as number);
-      writer.writeSVarint(lats[start] as number);
-      for (let index = start + 1; index < end; index++) {
-        writer.writeVarint(computeDelta(ids, index));
-        writer.writeSVarint(computeDelta(lons, index));
-        writer.writeSVarint(computeDelta(lats, index));
+    const maxByteCount = ids.length * NODE_FIELD_COUNT * VARINT_MAX_BYTES;
+    if (this.scratchBytes.length < maxByteCount) this.scratchBytes = new Uint8Array(maxByteCount);
+    const bytes = this.scratchBytes;
+    const runFirstIds: number[] = [];
+    const runOffsets = [0];
+    let offset = 0;
+    for (let index = 0; index < ids.length;) {
+      const firstId = ids[index] as number;
+      const endIndex = Math.min(index + RUN_MAX_LENGTH, ids.length);
+      let id = firstId;
+      let lon = 0;
+      let lat = 0;
+      for (; index < endIndex && (ids[index] as number) - firstId <= RUN_MAX_ID_SPAN; index++) {
+        offset = writeInt32(bytes, offset, ((ids[index] as number) - id) | 0);
+        offset = writeInt32(bytes, offset, ((lons[index] as number) - lon) | 0);
+        offset = writeInt32(bytes, offset, ((lats[index] as number) - lat) | 0);
+        id = ids[index] as number;
+        lon = lons[index] as number;
+        lat = lats[index] as number;
       }
-      runOffsets[runIndex + 1] = writer.pos;
+      runFirstIds.push(firstId);
+      runOffsets.push(offset);
     }
     this.pageFirstIds.push(ids[0] as number);
-    this.pages.push({ runFirstIds, runOffsets, reader: new Pbf(writer.buf.slice(0, writer.pos)) });
+    this.pages.push({
+      firstRunNumber: this.runCount,
+      runFirstIds: new Float64Array(runFirstIds),
+      runOffsets: new Uint32Array(runOffsets),
+      bytes: bytes.slice(0, offset),
+    });
+    this.runCount += runFirstIds.length;
   }
 
-  /** Must not be called before the last `addNodes`. */
   findPosition(nodeId: number): LonLat | undefined {
-    const isInCurrentRun = nodeId >= this.id && nodeId < this.nextRunFirstId;
-    if (!isInCurrentRun && !this.seekRun(nodeId)) return undefined;
-    const { reader, runEndOffset } = this;
-    while (this.id < nodeId && reader.pos < runEndOffset) {
-      this.id += reader.readVarint();
-      this.lon += reader.readSVarint();
-      this.lat += reader.readSVarint();
-    }
-    if (this.id !== nodeId) return undefined;
-    return [this.lon / UNITS_PER_DEGREE, this.lat / UNITS_PER_DEGREE];
-  }
-
-  /** Moves to the first node of the run that may hold `nodeId`. Returns false if there is none. */
-  private seekRun(nodeId: number): boolean {
     const pageIndex = findFloorIndex(this.pageFirstIds, nodeId);
-    if (pageIndex < 0) return false;
-    const { runFirstIds, runOffsets, reader } = this.pages[pageIndex] as Page;
-    const runIndex = findFloorIndex(runFirstIds, nodeId);
-    reader.pos = runOffsets[runIndex] as number;
-    this.reader = reader;
-    this.runEndOffset = runOffsets[runIndex + 1] as number;
-    this.nextRunFirstId = runFirstIds[runIndex + 1] ?? this.pageFirstIds[pageIndex + 1] ?? Infinity;
-    this.id = runFirstIds[runIndex] as number;
-    this.lon = reader.readSVarint();
-    this.lat = reader.readSVarint();
-    return true;
-  }
-}
+    if (pageIndex < 0) return undefined;
+    const page = this.pages[pageIndex] as Page;
+    const runIndex = findFloorIndex(page.runFirstIds, nodeId);
+    const runNumber = page.firstRunNumber + runIndex;
+    const slot = runNumber % CACHE_SLOT_COUNT;
+    if (this.cachedRunNumbers[slot] !== runNumber) {
+      this.decodeRun(page, runIndex, slot);
+      this.cachedRunNumbers[slot] = runNumber;
+    }
 
-function computeDelta(values: readonly number[], index: number): number {
-  return (values[index] as number) - (values[index - 1] as number);
+    const fields = this.cachedFields;
+    const endIndex = this.cachedFieldEnds[slot] as number;
+    const idOffset = nodeId - (page.runFirstIds[runIndex] as number);
+    for (let index = slot * SLOT_FIELD_COUNT; index < endIndex; index += NODE_FIELD_COUNT) {
+      if (fields[index] !== idOffset) continue;
+      return [
+        (fields[index + 1] as number) / UNITS_PER_DEGREE,
+        (fields[index + 2] as number) / UNITS_PER_DEGREE,
+      ];
+    }
+    return undefined;
+  }
+
+  private decodeRun({ runOffsets, bytes }: Page, runIndex: number, slot: number): void {
+    const fields = this.cachedFields;
+    const startIndex = slot * SLOT_FIELD_COUNT;
+    const endOffset = runOffsets[runIndex + 1] as number;
+    let offset = runOffsets[runIndex] as number;
+    let index = startIndex;
+    while (offset < endOffset) {
+      let byte = bytes[offset++] as number;
+      let bits = byte & 0x7f;
+      for (let shift = 7; byte > 0x7f; shift += 7) {
+        byte = bytes[offset++] as number;
+        bits |= (byte & 0x7f) << shift;
+      }
+      const previousIndex = index - NODE_FIELD_COUNT;
+      const previous = previousIndex < startIndex ? 0 : (fields[previousIndex] as number);
+      fields[index++] = previous + ((bits >>> 1) ^ -(bits & 1));
+    }
+    this.cachedFieldEnds[slot] = index;
+  }
 }

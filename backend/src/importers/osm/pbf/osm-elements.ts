@@ -42,9 +42,9 @@ export interface OsmRelation {
 
 /** Parallel arrays. Coordinates are in `UNITS_PER_DEGREE`. */
 export interface NodeColumns {
-  ids: number[];
-  lons: number[];
-  lats: number[];
+  ids: Float64Array;
+  lons: Float64Array;
+  lats: Float64Array;
 }
 
 /** Each method returns undefined for an element that is not in the file. */

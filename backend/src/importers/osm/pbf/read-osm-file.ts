@@ -77,12 +77,12 @@ async function listMemberWayIds(
   handler: OsmHandler,
 ): Promise<Float64Array[]> {
   const idLists: Float64Array[] = [];
-  for await (const { nodeGroups, ways, relations } of blocksFromEnd) {
+  for await (const { nodeGroups, wayDecoders, relations } of blocksFromEnd) {
     const members = relations
       .filter((relation) => handler.selectRelation(relation))
       .flatMap((relation) => relation.members.filter(({ type }) => type === 'way'));
     idLists.push(Float64Array.from(members, ({ id }) => id));
-    if (nodeGroups.length > 0 || ways.length > 0) break;
+    if (nodeGroups.length > 0 || wayDecoders.length > 0) break;
   }
   return idLists;
 }
@@ -152,7 +152,8 @@ async function readElements(file: FileHandle, handler: OsmHandler): Promise<OsmF
       untaggedNodeCount += group.ids.length;
     }
     for (const node of block.taggedNodes) handler.onNode(node);
-    for (const way of block.ways) {
+    for (const decodeWay of block.wayDecoders) {
+      const way = decodeWay();
       assertOrder('way', way.id);
       memberWays.addWay(way);
       if (way.tags.size > 0) handler.onWay(way, lookup);
@@ -162,7 +163,7 @@ async function readElements(file: FileHandle, handler: OsmHandler): Promise<OsmF
       if (handler.selectRelation(relation)) handler.onRelation(relation, lookup);
     }
     untaggedNodeCount -= block.taggedNodes.length;
-    wayCount += block.ways.length;
+    wayCount += block.wayDecoders.length;
     await handler.onBlockEnd?.();
   }
   // The format has no end marker, so this is the only sign of a cut between two blocks.

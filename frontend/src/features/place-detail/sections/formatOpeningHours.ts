@@ -2,9 +2,10 @@ import type { Locale } from '@vadrouille/domain/i18n/locale';
 import { OPENING_HOURS_WEEKDAYS } from '@vadrouille/domain/places/practical-info';
 import type { TFunction } from 'i18next';
 
+import { LANGUAGE_TAGS } from '@/i18n/formatters';
+
 const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth'] as const;
-const DATE_LOCALES: Record<Locale, string> = { en: 'en-GB', fr: 'fr-FR' };
 /** A leap year that starts on a Monday. */
 const REFERENCE_YEAR = 2024;
 
@@ -51,7 +52,7 @@ function formatDate(
   options: Intl.DateTimeFormatOptions,
 ): string {
   return new Date(REFERENCE_YEAR, monthIndex, day).toLocaleDateString(
-    DATE_LOCALES[locale],
+    LANGUAGE_TAGS[locale],
     options,
   );
 }
