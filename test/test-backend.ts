@@ -35,7 +35,6 @@ export async function createTestDependencies(template?: BackendTemplate) {
   const logLines: string[] = [];
   const dependencies = {
     database,
-    databaseUrl,
     storageDirectory,
     objectStorage: new DiskObjectStorage(storageDirectory),
     clock: new FakeClock(),

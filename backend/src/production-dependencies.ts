@@ -22,7 +22,6 @@ export async function createProductionDependencies(
   const database = await openProductionDatabase(config.DATABASE_URL, logger);
   return {
     database,
-    databaseUrl: config.DATABASE_URL,
     storageDirectory: config.STORAGE_DIR,
     objectStorage,
     clock: systemClock,

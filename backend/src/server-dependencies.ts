@@ -11,8 +11,6 @@ import type { SubmissionChecker } from './modules/submissions/check/submission-c
 /** Everything that differs between production, development and tests. */
 export interface ServerDependencies {
   database: Database;
-  /** The address of `database`, for child processes. */
-  databaseUrl: string;
   /** A local directory for files that can be rebuilt, such as the tile cache. */
   storageDirectory: string;
   objectStorage: ObjectStorage;

@@ -55,7 +55,6 @@ async function createDependencies(config: DevConfig): Promise<ServerDependencies
 
   return {
     database,
-    databaseUrl: getDatabaseUrl(databaseName),
     storageDirectory,
     objectStorage: new DiskObjectStorage(storageDirectory),
     clock: systemClock,

@@ -1,4 +1,5 @@
-import { type BoundingBox, type Coordinates, RADIANS_PER_DEGREE } from '../geo/coordinates';
+import type { BoundingBox, Coordinates } from '../geo/coordinates';
+import { projectCoordinates, unprojectPoint } from '../map/mercator';
 import type { TileScale } from './limits';
 
 /** A tile of the XYZ scheme: `x` grows eastwards and `y` southwards. */
@@ -17,27 +18,17 @@ export interface TileRange {
   maxY: number;
 }
 
-/** Web Mercator is a square that ends at this latitude. */
-const MAX_LATITUDE = 85.051_128;
-
 /** Returns the tile of zoom `z` that contains a position. */
-export function findTile({ lon, lat }: Coordinates, z: number): Tile {
-  const latRadians = Math.max(-MAX_LATITUDE, Math.min(MAX_LATITUDE, lat)) * RADIANS_PER_DEGREE;
+export function findTile(position: Coordinates, z: number): Tile {
+  const { x, y } = projectCoordinates(position);
   const computeIndex = (fraction: number): number =>
     Math.max(0, Math.min(2 ** z - 1, Math.floor(fraction * 2 ** z)));
-  return {
-    z,
-    x: computeIndex((lon + 180) / 360),
-    y: computeIndex((1 - Math.asinh(Math.tan(latRadians)) / Math.PI) / 2),
-  };
+  return { z, x: computeIndex(x), y: computeIndex(y) };
 }
 
 /** Returns the north-west corner of a tile. Fractional indexes give a position inside it. */
 export function getTileOrigin({ z, x, y }: Tile): Coordinates {
-  return {
-    lon: (x / 2 ** z) * 360 - 180,
-    lat: Math.atan(Math.sinh(Math.PI * (1 - (2 * y) / 2 ** z))) / RADIANS_PER_DEGREE,
-  };
+  return unprojectPoint({ x: x / 2 ** z, y: y / 2 ** z });
 }
 
 export function getTileRangeBoundingBox({ z, minX, minY, maxX, maxY }: TileRange): BoundingBox {

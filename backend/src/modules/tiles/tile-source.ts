@@ -4,6 +4,7 @@ import type { TileScale } from '@vadrouille/domain/tiles/limits';
 import type { Tile } from '@vadrouille/domain/tiles/tile';
 import { LRUCache } from 'lru-cache';
 
+import { getConnectionString } from '../../infrastructure/database/database';
 import type { ServerDependencies } from '../../server-dependencies';
 import { createVersionReader } from './map-version';
 import { findMetatile, type RenderRequest } from './metatile';
@@ -16,7 +17,7 @@ const DISK_CACHE_BYTES = 2 * 2 ** 30;
 
 type TileSourceDependencies = Pick<
   ServerDependencies,
-  'database' | 'databaseUrl' | 'storageDirectory' | 'clock' | 'logger'
+  'database' | 'storageDirectory' | 'clock' | 'logger'
 >;
 
 export interface TileSource {
@@ -30,9 +31,9 @@ export interface TileSource {
 
 /** Reads tiles from memory, then from disk, then from render processes started at first use. */
 export function createTileSource(dependencies: TileSourceDependencies): TileSource {
-  const { databaseUrl, storageDirectory, logger } = dependencies;
+  const { database, storageDirectory, logger } = dependencies;
   const getVersion = createVersionReader(dependencies);
-  const pool = new RenderPool(() => new RenderProcess(databaseUrl), logger);
+  const pool = new RenderPool(() => new RenderProcess(getConnectionString(database)), logger);
   const directory = path.join(storageDirectory, 'tile-cache');
   const diskCache = new MetatileDiskCache(directory, DISK_CACHE_BYTES, logger);
 

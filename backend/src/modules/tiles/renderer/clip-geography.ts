@@ -1,4 +1,5 @@
 import { findTileRange } from '@vadrouille/domain/tiles/tile';
+import { pairs, sum } from 'd3-array';
 import type { Feature, Position } from 'geojson';
 import createTileIndex from 'geojson-vt';
 
@@ -24,6 +25,20 @@ function isRegional({ range }: Viewport): boolean {
   return range.z >= REGIONAL_MIN_ZOOM && x >= minX && x <= maxX && y >= minY && y <= maxY;
 }
 
+/** In a tile, a clockwise ring starts a polygon, and its holes follow. */
+function groupRings(rings: Position[][]): Position[][][] {
+  const polygons: Position[][][] = [];
+  for (const ring of rings) {
+    const signedArea = sum(
+      pairs(ring),
+      ([[x1 = 0, y1 = 0], [x2 = 0, y2 = 0]]) => (x2 - x1) * (y2 + y1),
+    );
+    if (signedArea > 0) polygons.push([ring]);
+    else polygons.at(-1)?.push(ring);
+  }
+  return polygons;
+}
+
 /** Returns a bundled layer in Web Mercator, clipped to `viewport` and simplified for its zoom. */
 export function clipGeography(layer: GeographyLayer, viewport: Viewport): Feature[] {
   const readRegionalLayer = isRegional(viewport) ? REGIONAL_READERS[layer] : undefined;
@@ -41,15 +56,17 @@ export function clipGeography(layer: GeographyLayer, viewport: Viewport): Featur
   const tile = index.tiles.getTile(z - shift, minX >> shift, minY >> shift);
   const [west, , east, north] = viewport.extent;
   const unitM = (east - west) / INDEX_OPTIONS.extent;
-  return (tile?.features ?? []).map(({ type, geometry }) => ({
-    type: 'Feature',
-    properties: {},
-    geometry: {
-      // Mapnik fills by the even-odd rule, so the rings of several polygons can share one.
-      type: type === POLYGON_TYPE ? 'Polygon' : 'MultiLineString',
-      coordinates: (geometry as unknown as Position[][]).map((line) =>
-        line.map(([x = 0, y = 0]) => [Math.round(west + x * unitM), Math.round(north - y * unitM)]),
-      ),
-    },
-  }));
+  return (tile?.features ?? []).map(({ type, geometry }) => {
+    const lines = (geometry as unknown as Position[][]).map((line) =>
+      line.map(([x = 0, y = 0]) => [Math.round(west + x * unitM), Math.round(north - y * unitM)]),
+    );
+    return {
+      type: 'Feature',
+      properties: {},
+      geometry:
+        type === POLYGON_TYPE
+          ? { type: 'MultiPolygon', coordinates: groupRings(lines) }
+          : { type: 'MultiLineString', coordinates: lines },
+    };
+  });
 }

@@ -10,7 +10,7 @@ import { hasTowns, listOsmPoints, listTowns, type MapPoint } from './map-points.
 import { getPaddedBoundingBox, projectToMercator, type Viewport } from './viewport';
 
 const MIN_POPULATION_BY_ZOOM = {
-  4: 450_000,
+  4: 500_000,
   5: 190_000,
   6: 50_000,
   7: 15_000,
@@ -21,11 +21,11 @@ const MIN_POPULATION_BY_ZOOM = {
 };
 
 /** A point is hidden by a more important one within this horizontal distance. */
-const SPACING_PX_BY_ZOOM = { 4: 40, 6: 52, 10: 52, 12: 36, 14: 24 };
+const SPACING_PX_BY_ZOOM = { 4: 34, 6: 44, 8: 52, 10: 52, 12: 40, 14: 26 };
 const VERTICAL_SPACING_RATIO = 0.6;
 
-/** Exceeds any spacing plus an icon, so that neighbouring metatiles select the same icons. */
-const MARGIN_PX = 64;
+/** Exceeds three spacings plus an icon, so that neighbouring metatiles select the same icons. */
+const MARGIN_PX = 170;
 
 /** A gazetteer town this close to an OSM settlement, or to one of its name, is that settlement. */
 const SAME_TOWN_DISTANCE_M = 800;
@@ -97,9 +97,15 @@ export async function selectMapPoints(database: Database, viewport: Viewport): P
   const [west, south, east, north] = viewport.extent;
   const dx = interpolateByZoom(viewport.zoom, SPACING_PX_BY_ZOOM) * viewport.metersPerPixel;
   const dy = dx * VERTICAL_SPACING_RATIO;
-  return points.flatMap((point, rank): Feature[] => {
+  const conflicts = points.map((point, rank) => {
     const [x, y] = projectToMercator(point);
-    if (tree.search(x - dx, y - dy, x + dx, y + dy).some((other) => other < rank)) return [];
+    return tree.search(x - dx, y - dy, x + dx, y + dy, (otherRank) => otherRank < rank);
+  });
+  // A full greedy selection would depend on points at any distance, so it stops after two rounds.
+  const isHidden = conflicts.map((ranks) => ranks.some((rank) => conflicts[rank]?.length === 0));
+  return points.flatMap((point, rank): Feature[] => {
+    if (conflicts[rank]?.some((otherRank) => !isHidden[otherRank])) return [];
+    const [x, y] = projectToMercator(point);
     const isInside = x >= west && x < east && y >= south && y < north;
     const properties = {
       class: point.kind,

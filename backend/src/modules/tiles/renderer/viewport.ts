@@ -1,13 +1,9 @@
-import {
-  type BoundingBox,
-  type Coordinates,
-  RADIANS_PER_DEGREE,
-} from '@vadrouille/domain/geo/coordinates';
+import type { BoundingBox, Coordinates } from '@vadrouille/domain/geo/coordinates';
+import { projectCoordinates } from '@vadrouille/domain/map/mercator';
 import { TILE_SIZE_PX } from '@vadrouille/domain/tiles/limits';
 import { getTileRangeBoundingBox, type TileRange } from '@vadrouille/domain/tiles/tile';
 
-const MERCATOR_RADIUS_M = 6_378_137;
-const WORLD_SIZE_M = 2 * Math.PI * MERCATOR_RADIUS_M;
+const WORLD_SIZE_M = 2 * Math.PI * 6_378_137;
 
 /** The square that one render draws. Pixels are logical, and metres are those of Web Mercator. */
 export interface Viewport {
@@ -47,9 +43,7 @@ export function getPaddedBoundingBox({ range }: Viewport, marginPx: number): Bou
   });
 }
 
-export function projectToMercator({ lon, lat }: Coordinates): [x: number, y: number] {
-  return [
-    MERCATOR_RADIUS_M * lon * RADIANS_PER_DEGREE,
-    MERCATOR_RADIUS_M * Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)),
-  ];
+export function projectToMercator(position: Coordinates): [x: number, y: number] {
+  const { x, y } = projectCoordinates(position);
+  return [(x - 0.5) * WORLD_SIZE_M, (0.5 - y) * WORLD_SIZE_M];
 }

@@ -11,7 +11,7 @@ import {
   type Rule,
 } from './style-builder';
 
-/** Up to this zoom, relief comes from any elevation model, and only France is shaded. */
+/** Up to this zoom, relief comes from any elevation model, however coarse. */
 export const OVERVIEW_RELIEF_MAX_ZOOM = 9;
 
 /** From this zoom, an extract's coast and waters replace the bundled ones. */
@@ -30,20 +30,24 @@ function createCoverRules(colors: Record<string, string>, attributes?: Attribute
   }));
 }
 
+export function createBundledWaterLayers(zoom: number): MapLayer[] {
+  const riverWidth = interpolateByZoom(zoom, { 4: 0.5, 9: 1.6 });
+  const rivers = createUniformLayer('rivers', createStroke(COLORS.waterLine, riverWidth, ON_LAND));
+  const lakes = createUniformLayer(
+    'lakes',
+    createStroke(COLORS.waterLine, 1, ON_LAND),
+    createFill(COLORS.water, ON_LAND),
+  );
+  return zoom <= BUNDLED_RIVER_MAX_ZOOM ? [rivers, lakes] : [lakes];
+}
+
 /** The layers under the hillshade. They leave the sea transparent, which masks later layers. */
 export function createGroundLayers(zoom: number): MapLayer[] {
   const shoreWidth = interpolateByZoom(zoom, { 4: 0.8, 10: 1.4 });
-  const riverWidth = interpolateByZoom(zoom, { 4: 0.5, 9: 1.6 });
   const hasOsmWater = zoom >= OSM_WATER_MIN_ZOOM;
   return [
     createUniformLayer('land', createStroke(COLORS.waterLine, shoreWidth), createFill(COLORS.land)),
-    zoom <= BUNDLED_RIVER_MAX_ZOOM &&
-      createUniformLayer('rivers', createStroke(COLORS.waterLine, riverWidth, ON_LAND)),
-    createUniformLayer(
-      'lakes',
-      createStroke(COLORS.waterLine, shoreWidth, ON_LAND),
-      createFill(COLORS.water, ON_LAND),
-    ),
+    ...(hasOsmWater ? createBundledWaterLayers(zoom) : []),
     hasOsmWater && createUniformLayer(EXTRACT_BOXES, createFill(COLORS.land, ON_LAND)),
     hasOsmWater && {
       source: COAST_POLYGONS,

@@ -20,7 +20,7 @@ function createLineLabelLayer(source: MapLayer['source'], attributes: Attributes
       size: 10.5,
       spacing: 320,
       'repeat-distance': 180,
-      'max-char-angle-delta': 25,
+      'max-char-angle-delta': 20,
       ...attributes,
     }),
   );

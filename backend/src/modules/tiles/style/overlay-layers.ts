@@ -1,4 +1,4 @@
-import { ON_LAND, OSM_WATER_MIN_ZOOM, OVERVIEW_RELIEF_MAX_ZOOM } from './ground-layers';
+import { createBundledWaterLayers, ON_LAND, OSM_WATER_MIN_ZOOM } from './ground-layers';
 import { createLabelLayers } from './label-layers';
 import { DRAWN_BOX, selectFeatures } from './layers.repository';
 import { COLORS } from './palette';
@@ -37,9 +37,11 @@ function createWaterLayers(zoom: number): MapLayer[] {
     return [
       {
         filter: `${filter} and [is_intermittent]`,
-        symbolizers: [createStroke(COLORS.waterLine, width, { 'stroke-dasharray': '5,2' })],
+        symbolizers: [
+          createStroke(COLORS.waterLine, width, { ...ON_LAND, 'stroke-dasharray': '5,2' }),
+        ],
       },
-      { filter, symbolizers: [createStroke(COLORS.waterLine, width)] },
+      { filter, symbolizers: [createStroke(COLORS.waterLine, width, ON_LAND)] },
     ];
   });
   return [
@@ -102,18 +104,18 @@ export function createOverlayLayers(zoom: number): MapLayer[] {
   const borderWidth = interpolateByZoom(zoom, { 4: 0.5, 8: 1, 14: 4 });
   const borderOpacity = interpolateByZoom(zoom, { 8: 0.7, 14: 0.25 });
   return [
-    zoom <= OVERVIEW_RELIEF_MAX_ZOOM &&
+    zoom < OSM_WATER_MIN_ZOOM &&
       createUniformLayer(
         'countries',
-        createFill(COLORS.foreignLand, { ...ON_LAND, 'fill-opacity': 0.6 }),
+        createFill(COLORS.foreignLand, { ...ON_LAND, 'fill-opacity': 0.7 }),
       ),
     createContourLayer(),
+    ...(zoom < OSM_WATER_MIN_ZOOM ? createBundledWaterLayers(zoom) : createWaterLayers(zoom)),
     createUniformLayer(
       'countries',
       createStroke(COLORS.border, borderWidth, { ...ON_LAND, 'stroke-opacity': borderOpacity }),
     ),
     createUniformLayer(DRAWN_BOX, createFill(COLORS.water, { 'comp-op': 'dst-over' })),
-    ...(zoom >= OSM_WATER_MIN_ZOOM ? createWaterLayers(zoom) : []),
     zoom >= 13 && createLandformLayer(zoom),
     zoom >= 14 && createBuildingLayer(zoom),
     createRoadLayer(zoom),

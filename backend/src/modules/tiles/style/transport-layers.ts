@@ -91,7 +91,7 @@ export function createRoadLayer(zoom: number): MapLayer {
 }
 
 export function createPathLayer(zoom: number): MapLayer {
-  const width = interpolateByZoom(zoom, { 12: 0.7, 14: 1.2, 16: 1.7 });
+  const width = interpolateByZoom(zoom, { 12: 0.75, 14: 1.35, 16: 1.8 });
   const casingRule = {
     filter: `[is_private] = false and [is_tunnel] = false and ${matchClasses('path bridleway track')}`,
     symbolizers: [
