@@ -10,7 +10,7 @@ test('"When to go" marks the seasons of an Alpine lake and shows a tapped month'
   const panel = page.getByTestId('climate-panel');
 
   await expect(panel.getByRole('radio')).toHaveCount(12);
-  await expect(panel.getByRole('radio', { name: /Best time/ })).toHaveCount(3);
+  await expect(panel.getByRole('radio', { name: /Best/ })).toHaveCount(3);
   await expect(panel.getByRole('radio', { name: /^January, Avoid/ })).toBeVisible();
   await expect(panel).toContainText(`Averages for ${place.elevationM} m`);
 

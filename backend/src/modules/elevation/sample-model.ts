@@ -11,6 +11,9 @@ import {
 } from './elevation-block';
 import type { BlockKey, ElevationModel } from './elevation.repository';
 
+/** An overview may be enlarged this much, since the next finer level has 16 times the blocks. */
+const MAX_OVERVIEW_MAGNIFICATION = 1.5;
+
 export type BlockReader = (key: BlockKey) => Promise<ElevationBlock>;
 
 export interface ModelLevel {
@@ -25,9 +28,10 @@ interface AxisSample {
   position: BlockPosition;
 }
 
-/** Returns the coarsest level whose rows are at most `latSpacing` degrees apart, or 0. */
+/** Returns the coarsest level that is fine enough for rows `latSpacing` degrees apart, or 0. */
 export function selectLevel({ levels }: ElevationModel, latSpacing: number): number {
-  const level = levels.findLastIndex((grid) => Math.abs(grid.lat.step) <= latSpacing);
+  const maxStep = latSpacing * MAX_OVERVIEW_MAGNIFICATION;
+  const level = levels.findLastIndex((grid) => Math.abs(grid.lat.step) <= maxStep);
   return Math.max(0, level);
 }
 

@@ -23,12 +23,12 @@ it('loads after a retry, marks the months and shows the one that is pressed', as
 
   await screen.findByText('Best from June to August. Avoid December and January.');
   expect(screen.getAllByRole('radio', { name: /out of 100/ })).toHaveLength(12);
-  const name = 'January, Avoid, score 29, High 6°, Low -1°, Rain 95 mm, Sun 10 days';
+  const name = 'January, Avoid, score 29 out of 100, High 6°, Low -1°, Rain 95 mm, Sun 10 days';
   fireEvent.press(screen.getByRole('radio', { name }));
   await pressButton('Previous month');
   expect(screen.getByRole('radio', { name: /^December/ })).toBeChecked();
 
-  fireEvent.press(screen.getByRole('radio', { name: /^July, Best time/ }));
+  fireEvent.press(screen.getByRole('radio', { name: /^July, Best/ }));
   expect(screen.getByTestId('climate-month')).toHaveTextContent(/July.*High27°.*Sun19 days/);
 });
 

@@ -81,6 +81,6 @@ export function useClimateText(climate: ClimateSummary): ClimateText {
   const summary =
     bestMonths.length === 0
       ? t('avoidAllYear')
-      : `${formatSentence('best', bestMonths)} ${formatSentence('avoid', avoidMonths)}`.trim();
+      : `${formatSentence('best', bestMonths)}\n${formatSentence('avoid', avoidMonths)}`.trim();
   return { summary, formatMonthTitle, listFacts, describeMonth };
 }

@@ -9,7 +9,7 @@ export const climate = defineMessages({
     unavailableOffline: 'Climate unavailable offline',
     pair: '{{first}} and {{last}}',
     best: {
-      label: 'Best time',
+      label: 'Best',
       list: 'Best in {{months}}.',
       range: 'Best from {{first}} to {{last}}.',
       elidedRange: 'Best from {{first}} to {{last}}.',
@@ -36,7 +36,7 @@ export const climate = defineMessages({
     previousMonth: 'Previous month',
     nextMonth: 'Next month',
     estimatedElevation: 'about {{elevation}}',
-    source: 'Averages for {{elevation}} · from Météo-France data, 1991–2020',
+    source: 'Averages for {{elevation}} · from Météo-France, 1991–2020',
     extrapolated:
       'High mountain: these are rough estimates, and say nothing about snow, ice or access.',
   },
