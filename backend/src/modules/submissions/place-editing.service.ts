@@ -26,9 +26,11 @@ export async function locatePlace(
       lon: 'outside_france',
     });
   }
+  const gazetteer = await listNearestLocalities(database, site, LOCAL_GAZETTEER_SIZE);
+  const departmentCodes = new Set(gazetteer.flatMap(({ departmentCode }) => departmentCode ?? []));
   const geography = createGeography({
-    gazetteer: await listNearestLocalities(database, site, LOCAL_GAZETTEER_SIZE),
-    departments: await listBoundaries(database, 'department'),
+    gazetteer,
+    departments: await listBoundaries(database, 'department', [...departmentCodes]),
     regions: [],
   });
   return { ...geography.findAreas(site), ...(await findPlaceElevation(database, site)) };
