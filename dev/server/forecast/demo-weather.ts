@@ -43,6 +43,6 @@ export function computeDemoDay(point: Coordinates, date: string): DailyValues {
     maxTemperatureC,
     windKmh: 7 + 14 * computeWave(point, epochDay, 3.7) + 26 * disturbance,
     precipitationMm: 14 * disturbance ** 2,
-    cloudCover: Math.min(1, 0.6 * computeWave(point, epochDay, 3.2) ** 2 + 1.5 * disturbance),
+    cloudCover: Math.min(1, 0.9 * computeWave(point, epochDay, 3.2) ** 3 + 1.5 * disturbance),
   };
 }
