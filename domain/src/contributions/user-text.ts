@@ -1,9 +1,7 @@
 import { z } from 'zod';
 
 /** Control characters other than tab and line feed, zero-width spaces and direction overrides. */
-// eslint-disable-next-line no-control-regex
-const INVISIBLE_PATTERN =
-  /[\0-\x08\x0b-\x1f\x7f-\x9f\u200b\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
+const INVISIBLE_PATTERN = /(?![\t\n])[\p{Cc}\u200b\u202a-\u202e\u2060\u2066-\u2069\ufeff]/gu;
 
 function normalizeParagraphs(text: string): string {
   return text
