@@ -7,6 +7,7 @@ import { HouseAdSlot } from '@/features/ads/HouseAdSlot';
 import { AppProviders } from '@/shell/AppProviders';
 
 import { createFakeLocationProvider } from './createFakeLocationProvider';
+import { storeSession } from './storeSession';
 import { stubHttp } from './stubHttp';
 
 const APP_DIRECTORY = path.resolve(__dirname, '../app');
@@ -15,9 +16,17 @@ export const TEST_API_URL = 'https://api.test';
 
 /**
  * Opens `url` in the real routes, under Jest's fake timers. Stores read AsyncStorage again on each
- * call, so `unmount()` followed by another call is a restart.
+ * call, so `unmount()` followed by another call is a restart. With `user`, a `createProfile()` result,
+ * the app starts signed in, and `/me` answers with it unless `routes` says otherwise.
  */
-export async function renderApp(url, { routes = {}, services: overrides, storage = {} } = {}) {
+export async function renderApp(
+  url,
+  { routes = {}, services: overrides, storage = {}, user } = {},
+) {
+  if (user) {
+    await storeSession(user);
+    routes['/me'] ??= user;
+  }
   await AsyncStorage.multiSet(Object.entries(storage));
   const requests = stubHttp(routes);
   const services = {

@@ -3,6 +3,7 @@ import { onlineManager } from '@tanstack/react-query';
 
 import { dismissAllToasts } from '@/services/toasts';
 
+import { secureItems } from './secureStoreMock';
 import { setDeviceLanguage } from './setDeviceLanguage';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
@@ -18,6 +19,7 @@ jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('react-native-maps', () => require('./nativeMapsMock'));
+jest.mock('expo-secure-store', () => require('./secureStoreMock'));
 jest.mock('expo-localization', () => ({ useLocales: jest.fn() }));
 jest.mock('expo-crypto', () => ({
   getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
@@ -29,6 +31,7 @@ jest.mock('expo-haptics', () => ({
 
 beforeEach(async () => {
   await AsyncStorage.clear();
+  secureItems.clear();
   dismissAllToasts();
   onlineManager.setOnline(true);
   setDeviceLanguage('en');

@@ -1,4 +1,4 @@
-import type { ErrorResponse } from '@vadrouille/domain/http/error-response';
+import { type ErrorResponse, getFieldCode } from '@vadrouille/domain/http/error-response';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ZodError } from 'zod';
 
@@ -9,15 +9,13 @@ import {
 } from '../infrastructure/database/database-errors';
 import { ConflictError, HttpError, InvalidInputError } from './http-error';
 
-/** A field's code is `params.code` for a refinement that sets it, or else zod's issue code. */
 function convertValidationError({ issues }: ZodError): InvalidInputError {
   const fields = new Map<string, string>();
   const messages: string[] = [];
   for (const issue of issues) {
     const fieldName = String(issue.path[0] ?? 'request');
     if (fields.has(fieldName)) continue;
-    const customCode: unknown = issue.code === 'custom' ? issue.params?.code : undefined;
-    fields.set(fieldName, typeof customCode === 'string' ? customCode : issue.code);
+    fields.set(fieldName, getFieldCode(issue));
     messages.push(`${fieldName}: ${issue.message}`);
   }
   return new InvalidInputError(messages.join('; '), Object.fromEntries(fields));

@@ -11,3 +11,9 @@ export const errorResponseSchema = z.object({
   }),
 });
 export type ErrorResponse = z.infer<typeof errorResponseSchema>;
+
+/** A field's code is `params.code` for a refinement that sets it, or else zod's issue code. */
+export function getFieldCode(issue: z.core.$ZodIssue): string {
+  const customCode: unknown = issue.code === 'custom' ? issue.params?.code : undefined;
+  return typeof customCode === 'string' ? customCode : issue.code;
+}

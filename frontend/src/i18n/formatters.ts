@@ -17,6 +17,8 @@ export interface Formatters {
   /** A temperature without the letter of its scale. */
   formatDegrees: (temperatureC: number, fractionDigits?: number) => string;
   formatTemperature: (temperatureC: number) => string;
+  /** The day of an ISO timestamp in the device's time zone, such as "14 May 2026". */
+  formatDate: (timestamp: string) => string;
 }
 
 export const LANGUAGE_TAGS: Record<Locale, string> = { fr: 'fr-FR', en: 'en-GB' };
@@ -38,6 +40,7 @@ export function createFormatters(locale: Locale, units: UnitSystem): Formatters 
   const isMetric = units === 'metric';
   // Constructing an Intl formatter is slow on Hermes, and lists format a number per row.
   const numberFormats: Intl.NumberFormat[] = [];
+  let dateFormat: Intl.DateTimeFormat | undefined;
 
   function formatNumber(value: number, fractionDigits: number = 0): string {
     const numberFormat = (numberFormats[fractionDigits] ??= new Intl.NumberFormat(languageTag, {
@@ -100,7 +103,17 @@ export function createFormatters(locale: Locale, units: UnitSystem): Formatters 
       : formatQuantity(convertCelsiusToFahrenheit(temperatureC), '°F');
   }
 
+  function formatDate(timestamp: string): string {
+    dateFormat ??= new Intl.DateTimeFormat(languageTag, {
+      day: 'numeric',
+      month: 'short',
+      year: 'numeric',
+    });
+    return dateFormat.format(new Date(timestamp));
+  }
+
   return {
+    formatDate,
     formatNumber,
     formatDistance,
     formatElevation,

@@ -1,5 +1,6 @@
 import { common } from './areas/common';
 import { ads } from './areas/ads';
+import { errors } from './areas/errors';
 import { explore } from './areas/explore';
 import { filters } from './areas/filters';
 import { location } from './areas/location';
@@ -7,6 +8,7 @@ import { map } from './areas/map';
 import { places } from './areas/places';
 import { practicalInfo } from './areas/practicalInfo';
 import { profile } from './areas/profile';
+import { auth } from './areas/auth';
 import { checklists } from './areas/checklists';
 import { climate } from './areas/climate';
 import { favorites } from './areas/favorites';
@@ -19,6 +21,8 @@ import { plan } from './areas/plan';
 export const messages = {
   common,
   ads,
+  auth,
+  errors,
   explore,
   filters,
   location,

@@ -10,6 +10,7 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect, useMemo } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { SessionSync } from '@/services/session/SessionSync';
 import type { Theme } from '@/theme/themes';
 import { useTheme } from '@/theme/useTheme';
 
@@ -52,6 +53,7 @@ export function RootLayout(): ReactElement | null {
         <ToastHost />
       </SafeAreaProvider>
       <SiteSettingsDialog />
+      <SessionSync />
     </ThemeProvider>
   );
 }

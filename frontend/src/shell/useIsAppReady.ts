@@ -2,6 +2,7 @@ import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 
+import { restoreSession } from '@/services/session/session';
 import { hydratePersistedStores } from '@/services/storage/createPersistedStore';
 import { BUNDLED_FONTS } from '@/theme/typography';
 
@@ -11,7 +12,9 @@ export function useIsAppReady(): boolean {
   const [areStoresHydrated, setAreStoresHydrated] = useState(false);
 
   useEffect(() => {
-    void hydratePersistedStores().then(() => setAreStoresHydrated(true));
+    void Promise.all([hydratePersistedStores(), restoreSession()]).then(() =>
+      setAreStoresHydrated(true),
+    );
   }, []);
 
   return areStoresHydrated && (areFontsLoaded || fontError !== null);

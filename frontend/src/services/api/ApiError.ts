@@ -2,6 +2,7 @@ interface ApiErrorDetails {
   status: number | null;
   code: string;
   fields?: Record<string, string>;
+  retryAfterS?: number;
 }
 
 /** A failed API call. The message never holds a query string, which may contain a position. */
@@ -13,12 +14,15 @@ export class ApiError extends Error {
   readonly code: string;
   /** Maps each invalid field to an error code. */
   readonly fields: Record<string, string>;
+  /** The Retry-After header of a 429 response. */
+  readonly retryAfterS?: number;
 
-  constructor(message: string, { status, code, fields = {} }: ApiErrorDetails) {
+  constructor(message: string, { status, code, fields = {}, retryAfterS }: ApiErrorDetails) {
     super(message);
     this.status = status;
     this.code = code;
     this.fields = fields;
+    this.retryAfterS = retryAfterS;
   }
 }
 

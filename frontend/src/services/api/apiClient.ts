@@ -1,58 +1,78 @@
-import { errorResponseSchema } from '@vadrouille/domain/http/error-response';
 import { AxiosError, create as createAxios, isAxiosError, isCancel } from 'axios';
 import { z } from 'zod';
 
 import { ApiError } from './ApiError';
+import { createRequestContext, REQUEST_TIMEOUT_MS } from './requestContext';
 
-/** Milliseconds after which a request fails with the code `timeout`. */
-const REQUEST_TIMEOUT_MS = 15_000;
+/** Allows a photo of 1.5 MB at 100 kbit/s. */
+const UPLOAD_TIMEOUT_MS = 120_000;
+
+/** The schema of a response whose body is empty or unused. */
+export const ignoredBodySchema = z.unknown();
 
 export interface RequestOptions {
   /** Query parameters. Undefined and null values are omitted. */
   params?: object;
   signal?: AbortSignal;
+  /** Fails with status 401, and sends nothing, unless this user is the one signed in. */
+  userId?: string;
 }
 
+type RequestWithoutBody = <Result>(
+  path: string,
+  responseSchema: z.ZodType<Result>,
+  options?: RequestOptions,
+) => Promise<Result>;
+
+/** A `FormData` body is sent as multipart, and any other as JSON. */
+type RequestWithBody = <Result>(
+  path: string,
+  responseSchema: z.ZodType<Result>,
+  body?: object,
+  options?: RequestOptions,
+) => Promise<Result>;
+
+/** Requests reject with an `ApiError`, also when the response does not match `responseSchema`. */
 export interface ApiClient {
-  /** Rejects with an `ApiError`, also when the response body does not match `schema`. */
-  get: <Body>(path: string, schema: z.ZodType<Body>, options?: RequestOptions) => Promise<Body>;
+  get: RequestWithoutBody;
+  post: RequestWithBody;
+  patch: RequestWithBody;
+  delete: RequestWithoutBody;
   /** Makes a server-relative URL, such as a photo's, absolute. */
   resolveApiUrl: (url: string) => string;
 }
 
-function convertAxiosError(error: AxiosError, requestLabel: string): ApiError {
-  if (!error.response) {
-    const code = error.code === AxiosError.ETIMEDOUT ? 'timeout' : 'network';
-    return new ApiError(`${requestLabel} received no response (${code})`, { status: null, code });
-  }
-  const { status, data } = error.response;
-  const details = errorResponseSchema.safeParse(data).data?.error;
-  const code = details?.code ?? 'invalid_response';
-  return new ApiError(`${requestLabel} failed with status ${status} (${code})`, {
-    status,
-    code,
-    fields: details?.fields,
-  });
-}
-
 export function createApiClient(apiUrl: string): ApiClient {
-  const httpClient = createAxios({
-    baseURL: apiUrl,
-    timeout: REQUEST_TIMEOUT_MS,
-    transitional: { clarifyTimeoutError: true },
-  });
+  const httpClient = createAxios({ baseURL: apiUrl, transitional: { clarifyTimeoutError: true } });
 
-  async function get<Body>(
+  async function sendRequest<Result>(
+    method: string,
     path: string,
-    schema: z.ZodType<Body>,
-    options?: RequestOptions,
-  ): Promise<Body> {
-    const requestLabel = `GET ${path}`;
-    const response = await httpClient.get<unknown>(path, options).catch((error: unknown) => {
-      if (isCancel(error) || !isAxiosError(error)) throw error;
-      throw convertAxiosError(error, requestLabel);
-    });
-    const result = schema.safeParse(response.data);
+    responseSchema: z.ZodType<Result>,
+    body?: object,
+    { userId, ...options }: RequestOptions = {},
+  ): Promise<Result> {
+    const requestLabel = `${method} ${path}`;
+    const context = createRequestContext(requestLabel, userId);
+    const isUpload = body instanceof FormData;
+    const response = await httpClient
+      .request<unknown>({
+        ...options,
+        method,
+        url: path,
+        data: body,
+        // Outside browsers, axios would label the form as URL-encoded, which Android refuses.
+        headers: { ...context.headers, ...(isUpload && { 'Content-Type': 'multipart/form-data' }) },
+        timeout: isUpload ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
+      })
+      .catch((error: unknown) => {
+        if (!isAxiosError(error)) throw error;
+        const { response: refusal, code } = error;
+        if (isCancel(error)) throw error;
+        if (!refusal) throw context.createConnectionError(code === AxiosError.ETIMEDOUT);
+        throw context.handleRefusal(refusal.status, refusal.data, refusal.headers['retry-after']);
+      });
+    const result = responseSchema.safeParse(response.data);
     if (result.success) return result.data;
     throw new ApiError(
       `${requestLabel} returned an invalid body: ${z.prettifyError(result.error)}`,
@@ -60,9 +80,11 @@ export function createApiClient(apiUrl: string): ApiClient {
     );
   }
 
-  function resolveApiUrl(url: string): string {
-    return httpClient.getUri({ url });
-  }
-
-  return { get, resolveApiUrl };
+  return {
+    get: (path, schema, options) => sendRequest('GET', path, schema, undefined, options),
+    post: (...parameters) => sendRequest('POST', ...parameters),
+    patch: (...parameters) => sendRequest('PATCH', ...parameters),
+    delete: (path, schema, options) => sendRequest('DELETE', path, schema, undefined, options),
+    resolveApiUrl: (url) => httpClient.getUri({ url }),
+  };
 }

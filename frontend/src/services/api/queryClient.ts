@@ -35,6 +35,7 @@ export function createQueryClient(crashReporter: CrashReporter): QueryClient {
         networkMode: 'always',
         refetchOnReconnect: true,
       },
+      mutations: { networkMode: 'always' },
     },
   });
 }

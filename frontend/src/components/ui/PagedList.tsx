@@ -1,0 +1,68 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { radii, spacing } from '@/theme/metrics';
+
+import { ErrorState } from './ErrorState';
+import { Skeleton } from './Skeleton';
+
+interface PagedListProps<Item> {
+  query: UseInfiniteQueryResult<Item[]>;
+  renderItem: (item: Item) => ReactElement;
+  emptyState: ReactElement;
+  header?: ReactElement;
+}
+
+/** Lists the result of `usePagedQuery`, with its loading, empty and error states. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  renderItem,
+  emptyState,
+  header,
+}: PagedListProps<Item>): ReactElement {
+  const { t } = useTranslation();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { data, error, hasNextPage, isFetching, isFetchNextPageError, fetchNextPage, refetch } =
+    query;
+
+  function refreshItems(): void {
+    setIsRefreshing(true);
+    void refetch().finally(() => setIsRefreshing(false));
+  }
+
+  function renderFooter(): ReactElement | null {
+    if (error && !isFetching) {
+      const retryQuery = isFetchNextPageError ? fetchNextPage : refetch;
+      return <ErrorState error={error} onRetry={() => void retryQuery()} />;
+    }
+    if (data && !hasNextPage) return data.length === 0 ? emptyState : null;
+    return (
+      <View accessible role="progressbar" aria-label={t('loading')} style={styles.skeletons}>
+        <Skeleton height={120} radius={radii.lg} />
+        <Skeleton height={120} radius={radii.lg} />
+      </View>
+    );
+  }
+
+  return (
+    <FlatList
+      data={data}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item }) => renderItem(item)}
+      ListHeaderComponent={header}
+      ListFooterComponent={renderFooter()}
+      refreshing={isRefreshing}
+      onRefresh={refreshItems}
+      onEndReached={hasNextPage && !isFetching && !error ? () => void fetchNextPage() : undefined}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
+  skeletons: { gap: spacing.md },
+});

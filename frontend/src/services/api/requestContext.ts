@@ -1,0 +1,48 @@
+import { errorResponseSchema } from '@vadrouille/domain/http/error-response';
+
+import { expireSession, getSession } from '../session/session';
+import { ApiError } from './ApiError';
+
+/** Milliseconds after which a request fails with the code `timeout`. */
+export const REQUEST_TIMEOUT_MS = 15_000;
+
+interface RequestContext {
+  headers: Record<string, string>;
+  createConnectionError: (isTimeout: boolean) => ApiError;
+  /** Converts an error response, and ends the session on a 401. */
+  handleRefusal: (status: number, body: unknown, retryAfterHeader: unknown) => ApiError;
+}
+
+/** Binds a request to the current session. Throws unless that session is `userId`'s, if given. */
+export function createRequestContext(requestLabel: string, userId?: string): RequestContext {
+  const session = getSession();
+  if (userId !== undefined && session?.user.id !== userId) {
+    throw new ApiError(`${requestLabel} was not sent: userId (${userId}) is not signed in`, {
+      status: 401,
+      code: 'unauthorized',
+    });
+  }
+
+  function createConnectionError(isTimeout: boolean): ApiError {
+    const code = isTimeout ? 'timeout' : 'network';
+    return new ApiError(`${requestLabel} received no response (${code})`, { status: null, code });
+  }
+
+  function handleRefusal(status: number, body: unknown, retryAfterHeader: unknown): ApiError {
+    if (status === 401 && session) expireSession(session.token);
+    const details = errorResponseSchema.safeParse(body).data?.error;
+    const code = details?.code ?? 'invalid_response';
+    return new ApiError(`${requestLabel} failed with status ${status} (${code})`, {
+      status,
+      code,
+      fields: details?.fields,
+      retryAfterS: Number(retryAfterHeader) || undefined,
+    });
+  }
+
+  return {
+    headers: session ? { Authorization: `Bearer ${session.token}` } : {},
+    createConnectionError,
+    handleRefusal,
+  };
+}

@@ -1,0 +1,47 @@
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import {
+  type Profile,
+  profileSchema,
+  type UserUpdate,
+  userUpdateSchema,
+} from '@vadrouille/domain/accounts/user';
+
+import { useApi } from '../api/useApi';
+import { updateSessionUser, useSessionUser } from './session';
+
+const PROFILE_QUERY_KEY = ['me', 'profile'];
+
+/** Copies the server's profile to the session, from which screens read it. */
+export function useProfileQuery(): UseQueryResult<Profile> {
+  const api = useApi();
+  const userId = useSessionUser()?.id;
+  return useQuery({
+    queryKey: [...PROFILE_QUERY_KEY, userId],
+    enabled: userId !== undefined,
+    queryFn: async ({ signal }) => {
+      const profile = await api.get('/me', profileSchema, { signal });
+      updateSessionUser(profile);
+      return profile;
+    },
+  });
+}
+
+export function useProfileMutation(): UseMutationResult<Profile, Error, UserUpdate> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    // Mutations of one scope run in sequence, so that responses apply in order.
+    scope: { id: 'profile' },
+    mutationFn: async (changes) => api.patch('/me', profileSchema, userUpdateSchema.parse(changes)),
+    onSuccess: async (profile) => {
+      await queryClient.cancelQueries({ queryKey: PROFILE_QUERY_KEY });
+      updateSessionUser(profile);
+    },
+  });
+}
