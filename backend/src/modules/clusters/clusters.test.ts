@@ -8,7 +8,7 @@ import { startFileBackend } from '../../../../test/backend-fixture';
 import { insertPlace } from '../../../../test/factories/place-factory';
 import { createDatabase } from '../../infrastructure/database/database';
 
-const { database, databaseUrl, server } = await startFileBackend();
+const { clock, database, databaseUrl, server } = await startFileBackend();
 
 const WORLD = [-180, -90, 180, 90];
 const CORSICA = [8, 41, 10, 43.2];
@@ -84,6 +84,7 @@ test('two places on one point form a cluster whose box has no area', async () =>
 });
 
 test('a pin has the weather score of its list card', async () => {
+  clock.setNow('2027-06-10T10:00:00Z');
   await insertTemporaryPlace({ elevationM: 5 });
   await insertTemporaryPlace({ lat: 42.4, elevationM: 4000 });
   const getScores = ({ items }) => new Map(items.map((item) => [item.id, item.weatherScore]));
