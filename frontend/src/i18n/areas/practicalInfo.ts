@@ -3,7 +3,7 @@ import { defineMessages } from '../defineMessages';
 export const practicalInfo = defineMessages({
   en: {
     title: 'Practical information',
-    subtitle: 'This may have changed. Check before you go.',
+    notice: 'This may have changed. Check before you go.',
     hours: {
       title: 'Opening hours',
       always: 'Open at all times',
@@ -51,7 +51,7 @@ export const practicalInfo = defineMessages({
   },
   fr: {
     title: 'Infos pratiques',
-    subtitle: 'Elles ont pu changer. Vérifiez avant de partir.',
+    notice: 'Ces informations ont pu changer. Vérifiez avant de partir.',
     hours: {
       title: 'Horaires',
       always: 'Ouvert en permanence',

@@ -110,7 +110,8 @@ export async function markDuplicates(transaction: Database): Promise<void> {
       SELECT extract_id, ctid AS row_id FROM osm_features
       WHERE is_duplicate AND extract_id IN (SELECT id FROM extracts)
     ), changes AS (
-      (TABLE duplicates EXCEPT TABLE marked) UNION ALL (TABLE marked EXCEPT TABLE duplicates)
+      SELECT extract_id, row_id FROM duplicates FULL JOIN marked USING (extract_id, row_id)
+      WHERE duplicates.row_id IS NULL OR marked.row_id IS NULL
     )
     UPDATE osm_features SET is_duplicate = NOT is_duplicate FROM changes
     WHERE osm_features.extract_id = changes.extract_id AND osm_features.ctid = row_id

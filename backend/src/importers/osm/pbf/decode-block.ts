@@ -38,7 +38,7 @@ function createColumns({ ids, lons, lats }: NodeLists): NodeColumns {
   return { ids: new Float64Array(ids), lons: new Float64Array(lons), lats: new Float64Array(lats) };
 }
 
-function getItem<Item>(items: readonly Item[], index: number | undefined): Item {
+function getItem<Item>(items: ArrayLike<Item>, index: number | undefined): Item {
   const item = items[index ?? -1];
   if (item === undefined) throw new Error(`index ${index} is outside a list of ${items.length}`);
   return item;

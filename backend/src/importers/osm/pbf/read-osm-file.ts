@@ -117,7 +117,7 @@ function extendBbox(bbox: BoundingBox, { lons, lats }: NodeColumns): BoundingBox
   ];
 }
 
-function computeRange(coordinates: readonly number[]): [minDegrees: number, maxDegrees: number] {
+function computeRange(coordinates: Float64Array): [minDegrees: number, maxDegrees: number] {
   let min = Infinity;
   let max = -Infinity;
   for (const coordinate of coordinates) {

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ExternalLink } from '@/components/ui/ExternalLink';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/i18n/useLocale';
 
 import { formatOpeningHours } from './formatOpeningHours';
@@ -17,7 +18,7 @@ export function PracticalInfoSection({ place }: { place: Place }): ReactElement 
 
   const { openingHours, fee, wheelchairAccess, dogAccess, websiteUrl } = place.practicalInfo;
   return (
-    <Section title={t('title')} subtitle={t('subtitle')}>
+    <Section title={t('title')}>
       <ListGroup>
         {openingHours && (
           <ListRow
@@ -41,6 +42,9 @@ export function PracticalInfoSection({ place }: { place: Place }): ReactElement 
           />
         )}
       </ListGroup>
+      <Text variant="caption" color="textSecondary">
+        {t('notice')}
+      </Text>
     </Section>
   );
 }
