@@ -12,7 +12,7 @@ import {
   type ClimateModel,
   type ClimateSite,
   evaluateTrend,
-  type MonthlyLayer,
+  type Layer,
   type VariableModel,
 } from '../../modules/climate/evaluate-model';
 import { ImportError } from '../pipeline/import-error';
@@ -25,6 +25,9 @@ export const MODEL_BBOX: BoundingBox = [-5.25, 41.25, 9.75, 51.25];
 const MIN_STATION_COUNT = 8;
 
 const TREND = { stepDegrees: 0.25, stationCount: 40, ridge: 0.1, halfWeightDistanceM: 50_000 };
+
+/** A slope applies up to `marginM` above the highest of the nearest stations. */
+const SLOPE_RANGE = { stationCount: 16, marginM: 100 };
 
 /** Weights are 1 / (distance² + smoothingM²). A zero residual is assumed at `decayDistanceM`. */
 const RESIDUAL = { stepDegrees: 0.1, stationCount: 8, smoothingM: 3000, decayDistanceM: 20_000 };
@@ -47,10 +50,9 @@ function listNodes(grid: RasterGrid): Coordinates[] {
   return listAxisCoordinates(grid.lat).flatMap((lat) => lons.map((lon) => ({ lon, lat })));
 }
 
-function createLayer(grid: RasterGrid, nodeValues: readonly number[][]): MonthlyLayer {
-  const values = new Int16Array(nodeValues.length * MONTHS.length);
-  nodeValues.forEach((months, index) => values.set(months.map(Math.round), index * MONTHS.length));
-  return { grid, values };
+function createLayer(grid: RasterGrid, nodeValues: readonly number[][]): Layer {
+  const values = Int16Array.from(nodeValues.flat(), Math.round);
+  return { grid, channelCount: values.length / nodeValues.length, values };
 }
 
 function createSample(point: Observation, origin: Coordinates, weight: number): RegressionSample {
@@ -74,15 +76,19 @@ function fitTrend(observations: readonly Observation[]): Omit<VariableModel, 're
   });
   const intercepts = fits.map((fit) => fit.getRow(0));
   const slopes = fits.map((fit) => fit.getRow(1));
-  const highestStationM = Math.max(...observations.map((point) => point.elevationM));
+  const maxElevationsM = listNodes(grid).map((node) => {
+    const neighbors = index.findNearest(node, SLOPE_RANGE.stationCount);
+    const highestM = Math.max(...neighbors.map(({ point }) => point.elevationM));
+    return [Math.min(highestM + SLOPE_RANGE.marginM, EXTRAPOLATION_ELEVATION_M)];
+  });
   return {
-    maxElevationM: Math.min(highestStationM, EXTRAPOLATION_ELEVATION_M),
+    maxElevationM: createLayer(grid, maxElevationsM),
     intercept: createLayer(grid, intercepts),
     slope: createLayer(grid, slopes),
   };
 }
 
-function interpolateResiduals(residuals: readonly Observation[]): MonthlyLayer {
+function interpolateResiduals(residuals: readonly Observation[]): Layer {
   const index = createPointIndex(residuals);
   const grid = createGrid(RESIDUAL.stepDegrees);
   const nodeValues = listNodes(grid).map((node) => {
@@ -116,13 +122,11 @@ export function fitVariable(
   }
   const trend = fitTrend(observations);
   const residuals = observations.map((point) => {
-    const trendValues = evaluateTrend(trend, point);
+    const trendValues = evaluateTrend(variable, trend, point);
     const values = point.values.map((value, index) => value - (trendValues[index] as number));
     return { ...point, values };
   });
-  // Above `maxElevationM`, a residual would repeat the lapse rate that evaluation applies.
-  const usableResiduals = residuals.filter((point) => point.elevationM <= trend.maxElevationM);
-  return { ...trend, residual: interpolateResiduals(usableResiduals) };
+  return { ...trend, residual: interpolateResiduals(residuals) };
 }
 
 export function fitClimateModel(stations: readonly Station[]): ClimateModel {

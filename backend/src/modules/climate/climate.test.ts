@@ -51,7 +51,7 @@ it('gives a plausible typical day at any position and altitude', () => {
     day.minTemperatureC < day.maxTemperatureC &&
     day.maxTemperatureC < 40 &&
     day.precipitationMm > 0 &&
-    day.precipitationMm < 30 &&
+    day.precipitationMm < 15 &&
     day.windKmh > 0 &&
     day.windKmh < 100 &&
     day.cloudCover > 0 &&

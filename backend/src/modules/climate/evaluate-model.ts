@@ -8,19 +8,20 @@ import { type ClimateVariable, TRANSFORMS } from './climate-variables';
 /** The high and the low are fitted separately, and converge on summits. */
 const MIN_DAILY_RANGE_C = 3;
 
-/** Twelve values, January first, for each node of `grid` in row-major order. */
-export interface MonthlyLayer {
+/** `channelCount` values for each node of `grid`, in row-major order. */
+export interface Layer {
   grid: RasterGrid;
+  channelCount: number;
   values: Int16Array;
 }
 
-/** A transformed value is intercept + slope × elevation in km + residual. */
+/** A transformed value is intercept + slope × elevation in km + residual, with a channel per month. */
 export interface VariableModel {
+  intercept: Layer;
+  slope: Layer;
+  residual: Layer;
   /** Above it, temperatures follow the standard lapse rate and other variables are constant. */
-  maxElevationM: number;
-  intercept: MonthlyLayer;
-  slope: MonthlyLayer;
-  residual: MonthlyLayer;
+  maxElevationM: Layer;
 }
 
 export interface ClimateModel {
@@ -32,8 +33,8 @@ export interface ClimateSite extends Coordinates {
   elevationM: number;
 }
 
-/** Adds the bilinear interpolation of `layer`, multiplied by `factor`, to the twelve `sums`. */
-function addLayer(sums: number[], layer: MonthlyLayer, point: Coordinates, factor: number): void {
+/** Adds the bilinear interpolation of `layer`, multiplied by `factor`, to one sum per channel. */
+function addLayer(sums: number[], layer: Layer, point: Coordinates, factor: number): void {
   const { grid, values } = layer;
   const x = locateOnAxis(grid.lon, point.lon);
   const y = locateOnAxis(grid.lat, point.lat);
@@ -50,10 +51,19 @@ function addLayer(sums: number[], layer: MonthlyLayer, point: Coordinates, facto
 }
 
 /** Returns twelve transformed values, without the residual. */
-export function evaluateTrend(model: Omit<VariableModel, 'residual'>, site: ClimateSite): number[] {
-  const sums = MONTHS.map((): number => 0);
+export function evaluateTrend(
+  variable: ClimateVariable,
+  model: Omit<VariableModel, 'residual'>,
+  site: ClimateSite,
+): number[] {
+  const maxElevationM: [number] = [0];
+  addLayer(maxElevationM, model.maxElevationM, site, 1);
+  const excessM = Math.max(0, site.elevationM - maxElevationM[0]);
+  const isTemperature = variable === 'avgHighC' || variable === 'avgLowC';
+  const offset = isTemperature ? TRANSFORMS[variable].apply(-LAPSE_RATE_C_PER_M * excessM) : 0;
+  const sums = MONTHS.map(() => offset);
   addLayer(sums, model.intercept, site, 1);
-  addLayer(sums, model.slope, site, Math.min(site.elevationM, model.maxElevationM) / 1000);
+  addLayer(sums, model.slope, site, (site.elevationM - excessM) / 1000);
   return sums;
 }
 
@@ -63,12 +73,9 @@ export function evaluateVariable(
   model: VariableModel,
   site: ClimateSite,
 ): number[] {
-  const sums = evaluateTrend(model, site);
+  const sums = evaluateTrend(variable, model, site);
   addLayer(sums, model.residual, site, 1);
-  const isTemperature = variable === 'avgHighC' || variable === 'avgLowC';
-  const extrapolatedM = isTemperature ? Math.max(0, site.elevationM - model.maxElevationM) : 0;
-  const { invert } = TRANSFORMS[variable];
-  return sums.map((units) => invert(units) - LAPSE_RATE_C_PER_M * extrapolatedM);
+  return sums.map(TRANSFORMS[variable].invert);
 }
 
 export function evaluateModel({ variables }: ClimateModel, site: ClimateSite): MonthlyNormals[] {

@@ -1,9 +1,7 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
 
-import { MONTHS } from '@vadrouille/domain/climate/climate';
-
 import { CLIMATE_VARIABLES } from './climate-variables';
-import type { ClimateModel, MonthlyLayer } from './evaluate-model';
+import type { ClimateModel, Layer } from './evaluate-model';
 
 // The file is gzipped. It holds one line of JSON, which is the model without its values, then each
 // layer: the differences between successive nodes, as all their low bytes and all their high bytes.
@@ -13,29 +11,28 @@ const FORMAT_VERSION = 1;
 /** Added to each difference, so that a small one of either sign has a high byte of 0. */
 const DIFFERENCE_BIAS = 128;
 
-function listLayers({ variables }: ClimateModel): MonthlyLayer[] {
+function listLayers({ variables }: ClimateModel): Layer[] {
   return CLIMATE_VARIABLES.flatMap((variable) => {
-    const { intercept, slope, residual } = variables[variable];
-    return [intercept, slope, residual];
+    const { intercept, slope, residual, maxElevationM } = variables[variable];
+    return [intercept, slope, residual, maxElevationM];
   });
 }
 
-function encodeValues(values: Int16Array): Uint8Array {
+function encodeValues({ values, channelCount }: Layer): Uint8Array {
   const bytes = new Uint8Array(2 * values.length);
   values.forEach((value, index) => {
-    const difference = value - (values[index - MONTHS.length] ?? 0) + DIFFERENCE_BIAS;
+    const difference = value - (values[index - channelCount] ?? 0) + DIFFERENCE_BIAS;
     bytes[index] = difference;
     bytes[values.length + index] = difference >> 8;
   });
   return bytes;
 }
 
-function decodeValues(bytes: Uint8Array): Int16Array {
+function decodeValues(bytes: Uint8Array, channelCount: number): Int16Array {
   const values = new Int16Array(bytes.length / 2);
-  const stride = MONTHS.length;
   for (let index = 0; index < values.length; index++) {
     const difference = (bytes[index] as number) | ((bytes[values.length + index] as number) << 8);
-    const previous = index < stride ? 0 : (values[index - stride] as number);
+    const previous = index < channelCount ? 0 : (values[index - channelCount] as number);
     values[index] = previous + difference - DIFFERENCE_BIAS;
   }
   return values;
@@ -45,7 +42,7 @@ export function encodeClimateModel(model: ClimateModel): Buffer {
   const header = JSON.stringify({ version: FORMAT_VERSION, ...model }, (key, value: unknown) =>
     key === 'values' ? undefined : value,
   );
-  const layers = listLayers(model).map((layer) => encodeValues(layer.values));
+  const layers = listLayers(model).map(encodeValues);
   return gzipSync(Buffer.concat([Buffer.from(`${header}\n`), ...layers]));
 }
 
@@ -61,8 +58,8 @@ export function decodeClimateModel(file: Uint8Array): ClimateModel {
     );
   }
   for (const layer of listLayers(model)) {
-    const byteCount = 2 * MONTHS.length * layer.grid.lon.count * layer.grid.lat.count;
-    layer.values = decodeValues(bytes.subarray(offset, offset + byteCount));
+    const byteCount = 2 * layer.channelCount * layer.grid.lon.count * layer.grid.lat.count;
+    layer.values = decodeValues(bytes.subarray(offset, offset + byteCount), layer.channelCount);
     offset += byteCount;
   }
   return model;
