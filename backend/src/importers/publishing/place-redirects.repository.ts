@@ -44,6 +44,7 @@ export const MERGE_HANDLERS: Record<string, ((database: Database) => Promise<voi
   listing_reports: moveListingReports,
   photos: movePhotos,
   place_redirects: null,
+  place_weather: null,
   reviews: moveReviews,
   submissions: null,
 };
