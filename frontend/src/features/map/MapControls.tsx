@@ -1,7 +1,7 @@
 import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
 import type { ReactElement, RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { MapHandle } from '@/components/map/mapTypes';
@@ -49,7 +49,12 @@ export function MapControls({
       <CategoryChips />
       <View style={styles.columns}>
         <View style={styles.summary}>
-          <View style={styles.activeFilters}>
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            style={styles.activeFilters}
+            contentContainerStyle={styles.chips}
+          >
             {text !== '' && (
               <Chip
                 icon="search"
@@ -68,7 +73,7 @@ export function MapControls({
                 onPress={() => updateFilters({ favorableWeather: !favorableWeather })}
               />
             )}
-          </View>
+          </ScrollView>
           {hasWeatherLayer && <WeatherLegend />}
         </View>
         <View style={styles.buttons}>
@@ -102,12 +107,8 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     pointerEvents: 'box-none',
   },
   summary: { flex: 1, gap: spacing.xs, pointerEvents: 'box-none' },
-  activeFilters: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
-    pointerEvents: 'box-none',
-  },
+  activeFilters: { flexGrow: 0, alignSelf: 'flex-start', maxWidth: '100%' },
+  chips: { gap: spacing.sm },
   buttons: { gap: spacing.sm, paddingTop: spacing.xs, pointerEvents: 'box-none' },
   filterButton: { ...shadows.raised, borderRadius: radii.pill, backgroundColor: colors.surface },
 }));
