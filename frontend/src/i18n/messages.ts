@@ -3,6 +3,7 @@ import { ads } from './areas/ads';
 import { errors } from './areas/errors';
 import { explore } from './areas/explore';
 import { filters } from './areas/filters';
+import { legal } from './areas/legal';
 import { location } from './areas/location';
 import { map } from './areas/map';
 import { places } from './areas/places';
@@ -14,6 +15,7 @@ import { climate } from './areas/climate';
 import { favorites } from './areas/favorites';
 import { photos } from './areas/photos';
 import { placeDetail } from './areas/placeDetail';
+import { uploads } from './areas/uploads';
 import { weather } from './areas/weather';
 import { plan } from './areas/plan';
 
@@ -25,6 +27,7 @@ export const messages = {
   errors,
   explore,
   filters,
+  legal,
   location,
   map,
   places,
@@ -36,5 +39,6 @@ export const messages = {
   plan,
   practicalInfo,
   profile,
+  uploads,
   weather,
 };

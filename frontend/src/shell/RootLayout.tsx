@@ -10,6 +10,7 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect, useMemo } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { UploadScheduler } from '@/features/uploads/UploadScheduler';
 import { SessionSync } from '@/services/session/SessionSync';
 import type { Theme } from '@/theme/themes';
 import { useTheme } from '@/theme/useTheme';
@@ -54,6 +55,7 @@ export function RootLayout(): ReactElement | null {
       </SafeAreaProvider>
       <SiteSettingsDialog />
       <SessionSync />
+      <UploadScheduler />
     </ThemeProvider>
   );
 }

@@ -13,6 +13,47 @@ export const photos = defineMessages({
       message: 'This place has no photo so far.',
       action: 'Back to the place',
     },
+    field: {
+      label: 'Photos · {{photoCount}} of {{maxCount}}',
+      sources: { camera: 'Camera', library: 'Library' },
+      remove: 'Remove photo {{position}}',
+      preparing: 'Preparing your photos',
+      denied: {
+        camera: 'Vadrouille needs the camera to photograph the place. Allow it in the settings.',
+        library:
+          'Vadrouille needs access to your photos to add the ones you choose. Allow it in the settings.',
+      },
+      failures: {
+        cameraUnavailable: 'The camera couldn’t be opened. Choose a photo from your library.',
+        unreadable: 'A file couldn’t be opened as a photo. Choose a JPEG, PNG or WebP image.',
+        saveFailed: 'A photo couldn’t be saved. Check that this device has free space.',
+        tooMany: 'Some photos were left out: the limit is {{maxCount}}.',
+      },
+    },
+    add: {
+      action: 'Photo',
+      title: 'Add photos',
+      notice:
+        'Share only photos that you took. Everyone will see them with your display name, but without their location data.',
+      submit: 'Publish',
+      sent_one: 'Thank you! Your photo is published.',
+      sent_other: 'Thank you! Your photos are published.',
+      held: 'Thank you! A moderator will check before publishing.',
+      discardTitle: 'Discard these photos?',
+      discardMessage: 'They haven’t been published yet.',
+    },
+    mine: {
+      title: 'My photos',
+      emptyMessage: 'Open a place that you have visited and choose Photo to share yours.',
+      emptyAction: 'Explore places',
+      visible: 'Published',
+      hidden: 'Hidden',
+      helpful_one: '{{count}} explorer found it helpful',
+      helpful_other: '{{count}} explorers found it helpful',
+      delete: 'Delete the photo of {{name}}',
+      deleteTitle: 'Delete this photo?',
+      deleteMessage: 'It will be removed from {{name}} for good.',
+    },
   },
   fr: {
     title: 'Photos',
@@ -25,6 +66,51 @@ export const photos = defineMessages({
       title: 'Pas encore de photo',
       message: 'Ce lieu n’a aucune photo pour le moment.',
       action: 'Revenir au lieu',
+    },
+    field: {
+      label: 'Photos · {{photoCount}} sur {{maxCount}}',
+      sources: { camera: 'Appareil photo', library: 'Galerie' },
+      remove: 'Retirer la photo {{position}}',
+      preparing: 'Préparation de vos photos',
+      denied: {
+        camera:
+          'Vadrouille a besoin de l’appareil photo pour photographier le lieu. Autorisez-le dans les réglages.',
+        library:
+          'Vadrouille a besoin d’accéder à vos photos pour ajouter celles que vous choisissez. Autorisez cet accès dans les réglages.',
+      },
+      failures: {
+        cameraUnavailable:
+          'Impossible d’ouvrir l’appareil photo. Choisissez une photo dans votre galerie.',
+        unreadable: 'Un fichier n’a pas pu être ouvert. Choisissez une image JPEG, PNG ou WebP.',
+        saveFailed:
+          'Une photo n’a pas pu être enregistrée. Vérifiez l’espace libre de cet appareil.',
+        tooMany: 'Certaines photos n’ont pas été ajoutées\u00A0: la limite est de {{maxCount}}.',
+      },
+    },
+    add: {
+      action: 'Photo',
+      title: 'Ajouter des photos',
+      notice:
+        'Ne partagez que vos propres photos. Elles seront visibles par tous avec votre nom public, mais sans leurs données de localisation.',
+      submit: 'Publier',
+      sent_one: 'Merci\u00A0! Votre photo est publiée.',
+      sent_other: 'Merci\u00A0! Vos photos sont publiées.',
+      held: 'Merci\u00A0! La modération vérifiera votre envoi avant publication.',
+      discardTitle: 'Abandonner ces photos\u00A0?',
+      discardMessage: 'Elles n’ont pas encore été publiées.',
+    },
+    mine: {
+      title: 'Mes photos',
+      emptyMessage:
+        'Ouvrez un lieu que vous avez visité et choisissez Photo pour partager les vôtres.',
+      emptyAction: 'Explorer les lieux',
+      visible: 'Publiée',
+      hidden: 'Masquée',
+      helpful_one: '{{count}} personne l’a trouvée utile',
+      helpful_other: '{{count}} personnes l’ont trouvée utile',
+      delete: 'Supprimer la photo\u00A0: {{name}}',
+      deleteTitle: 'Supprimer cette photo\u00A0?',
+      deleteMessage: 'Elle sera définitivement retirée du lieu «\u00A0{{name}}\u00A0».',
     },
   },
 });

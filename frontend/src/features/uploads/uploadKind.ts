@@ -1,0 +1,40 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { UploadedPhoto } from '@vadrouille/domain/photos/photo';
+import type { Href } from 'expo-router';
+import type { TFunction } from 'i18next';
+import type { z } from 'zod';
+
+import type { ApiClient } from '@/services/api/apiClient';
+import type { IconName } from '@/theme/icons';
+
+export interface SendContext {
+  /** Sends nothing unless the upload's author is the user signed in. */
+  api: ApiClient;
+  /** Posts a photo stored on the device, with the other text fields of `POST /photos`. */
+  uploadPhoto: (photoId: string, fields?: Record<string, string>) => Promise<UploadedPhoto>;
+}
+
+/** One kind of contribution that the queue can store, show and send. */
+export interface UploadKind<Payload, Result> {
+  /** Part of the stored format: a breaking change needs a migration in `uploadsStore.ts`. */
+  payloadSchema: z.ZodType<Payload>;
+  icon: IconName;
+  /** For example, `{ label: 'Review', subject: 'Pont du Gard' }`. */
+  describePayload(payload: Payload, t: TFunction): { label: string; subject: string };
+  /** Must be idempotent, since a lost response makes it run again. */
+  sendPayload(payload: Payload, context: SendContext): Promise<Result>;
+  /** Awaited before the upload leaves the queue. Queries under `me` are always invalidated. */
+  handleSent?(result: Result, payload: Payload, queryClient: QueryClient): Promise<unknown> | void;
+  /** An upload replaces its author's queued one of the same kind and key. */
+  getReplacementKey?(payload: Payload): string;
+  /** The files to delete from the device once the upload is sent or discarded. */
+  getPhotoIds?(payload: Payload): string[];
+  /** The form that corrects a refused upload. It reads the draft with `useUploads`. */
+  getEditHref?(payload: Payload, uploadId: string): Href;
+}
+
+export function defineUploadKind<Payload, Result>(
+  kind: UploadKind<Payload, Result>,
+): UploadKind<Payload, Result> {
+  return kind;
+}

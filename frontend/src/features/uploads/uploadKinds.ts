@@ -1,0 +1,18 @@
+import { photoUpload } from '@/features/photos/photoUpload';
+
+import type { UploadKind } from './uploadKind';
+
+/** The keys are stored on devices. A kind's module must not import the queue, which imports it. */
+export const UPLOAD_KINDS = {
+  photo: photoUpload,
+};
+
+export type UploadKindName = keyof typeof UPLOAD_KINDS;
+
+type SendFunction<Name extends UploadKindName> = (typeof UPLOAD_KINDS)[Name]['sendPayload'];
+export type UploadPayload<Name extends UploadKindName> = Parameters<SendFunction<Name>>[0];
+export type UploadResult<Name extends UploadKindName> = Awaited<ReturnType<SendFunction<Name>>>;
+
+export function getUploadKind(name: UploadKindName): UploadKind<unknown, unknown> {
+  return UPLOAD_KINDS[name];
+}

@@ -1,0 +1,86 @@
+import { useMemo } from 'react';
+import { z } from 'zod';
+
+import { deletePhotoFile } from '@/services/photos/photoFiles';
+import { useSessionUser } from '@/services/session/session';
+import { createPersistedStore } from '@/services/storage/createPersistedStore';
+
+import { type Refusal, refusalSchema } from './refusal';
+import {
+  getUploadKind,
+  UPLOAD_KINDS,
+  type UploadKindName,
+  type UploadPayload,
+} from './uploadKinds';
+
+export interface Upload<Name extends UploadKindName = UploadKindName> {
+  id: string;
+  userId: string;
+  kind: Name;
+  payload: UploadPayload<Name>;
+  createdAt: string;
+  /** A refused upload is not sent again until the user retries or edits it. */
+  refusal: Refusal | null;
+}
+
+const uploadSchema = z.union(
+  Object.entries(UPLOAD_KINDS).map(([name, { payloadSchema }]) =>
+    z.object({
+      id: z.string(),
+      userId: z.string(),
+      kind: z.literal(name),
+      payload: payloadSchema,
+      createdAt: z.iso.datetime(),
+      refusal: refusalSchema.nullable(),
+    }),
+  ),
+) as z.ZodType as z.ZodType<Upload>;
+
+/** The unsent uploads of every user of the device, oldest first. */
+export const uploadsStore = createPersistedStore({
+  name: 'uploads',
+  version: 1,
+  schema: z.array(uploadSchema),
+  initialState: [],
+});
+
+/** Returns the signed-in user's unsent uploads, oldest first. */
+export function useUploads<Name extends UploadKindName>(kind?: Name): Upload<Name>[] {
+  const userId = useSessionUser()?.id;
+  const uploads = uploadsStore.useStore((state) => state);
+  return useMemo(
+    () =>
+      uploads.filter(
+        (upload) => upload.userId === userId && upload.kind === (kind ?? upload.kind),
+      ) as Upload<Name>[],
+    [uploads, userId, kind],
+  );
+}
+
+export function listPhotoIds({ kind, payload }: Upload): string[] {
+  return getUploadKind(kind).getPhotoIds?.(payload) ?? [];
+}
+
+/** Deletes the files of `photoIds`, except those that a queued upload needs. */
+export function releasePhotos(photoIds: readonly string[]): void {
+  const queuedPhotoIds = uploadsStore.getState().flatMap(listPhotoIds);
+  const unusedPhotoIds = photoIds.filter((photoId) => !queuedPhotoIds.includes(photoId));
+  void Promise.allSettled(unusedPhotoIds.map(deletePhotoFile));
+}
+
+/** Keeps the upload's photo files, for a form that takes them back. */
+export function dequeueUpload(uploadId: string): void {
+  uploadsStore.update((uploads) => uploads.filter(({ id }) => id !== uploadId));
+}
+
+/** Removes `upload` and its photo files. */
+export function discardUpload(upload: Upload): void {
+  dequeueUpload(upload.id);
+  releasePhotos(listPhotoIds(upload));
+}
+
+export function setRefusal(uploadId: string, refusal: Refusal | null): void {
+  uploadsStore.update((uploads) =>
+    uploads.map((upload) => (upload.id === uploadId ? { ...upload, refusal } : upload)),
+  );
+}

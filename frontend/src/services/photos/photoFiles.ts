@@ -1,0 +1,42 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+const DIRECTORY_NAME = 'unsent-photos';
+
+/** Only `photoId` is ever stored, because an iOS update moves the document directory. */
+function getPhotoFile(photoId: string): File {
+  return new File(Paths.document, DIRECTORY_NAME, `${photoId}.jpg`);
+}
+
+/** Moves the JPEG at `temporaryUri` out of the cache, which the system may empty. */
+export async function savePhotoFile(photoId: string, temporaryUri: string): Promise<void> {
+  new Directory(Paths.document, DIRECTORY_NAME).create({ idempotent: true });
+  await new File(temporaryUri).move(getPhotoFile(photoId));
+}
+
+/** Returns null when the file is missing. */
+export async function getPhotoUri(photoId: string): Promise<string | null> {
+  const file = getPhotoFile(photoId);
+  return file.exists ? file.uri : null;
+}
+
+/** Appends the field `file`. Returns false when the file is missing. */
+export async function appendPhotoFile(form: FormData, photoId: string): Promise<boolean> {
+  const uri = await getPhotoUri(photoId);
+  if (uri === null) return false;
+  // React Native's FormData streams a file from this descriptor, which the DOM types lack.
+  form.append('file', { uri, name: 'photo.jpg', type: 'image/jpeg' } as unknown as Blob);
+  return true;
+}
+
+export async function deletePhotoFile(photoId: string): Promise<void> {
+  const file = getPhotoFile(photoId);
+  if (file.exists) file.delete();
+}
+
+export async function getTemporaryFileSize(temporaryUri: string): Promise<number> {
+  return new File(temporaryUri).size;
+}
+
+export function deleteTemporaryFile(temporaryUri: string): void {
+  new File(temporaryUri).delete();
+}
