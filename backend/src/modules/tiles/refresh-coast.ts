@@ -1,8 +1,24 @@
-import { isInBoundingBox } from '@vadrouille/domain/geo/coordinates';
+import { type Coordinates, isInBoundingBox } from '@vadrouille/domain/geo/coordinates';
+import type { Position } from 'geojson';
 
 import { METROPOLITAN_BBOX } from '../../geography/is-in-france';
 import type { ImportContext } from '../../importers/pipeline/import-context';
 import { deleteCoastPolygons, hasCoastlines, insertCoastPolygons } from './coast.repository';
+
+/** A straight shore has few positions, so points are added at most this far apart. */
+const POINT_SPACING_DEGREES = 0.005;
+
+function densifyRing(ring: Position[]): Coordinates[] {
+  return ring.flatMap(([lon = 0, lat = 0], index) => {
+    if (!isInBoundingBox({ lon, lat }, METROPOLITAN_BBOX)) return [];
+    const [nextLon = lon, nextLat = lat] = ring[index + 1] ?? [];
+    const stepCount = Math.ceil(Math.hypot(nextLon - lon, nextLat - lat) / POINT_SPACING_DEGREES);
+    return Array.from({ length: stepCount }, (_, step) => ({
+      lon: lon + ((nextLon - lon) * step) / stepCount,
+      lat: lat + ((nextLat - lat) * step) / stepCount,
+    }));
+  });
+}
 
 /** The import step that follows the OSM extracts. */
 export async function refreshCoast({
@@ -16,9 +32,8 @@ export async function refreshCoast({
 
   reportProgress('Building the coast');
   const { readRegionalLand } = await import('./renderer/bundled-geography');
-  const bundledCoast = readRegionalLand()
-    .flatMap(({ geometry }) => geometry.coordinates.flat())
-    .map(([lon = 0, lat = 0]) => ({ lon, lat }))
-    .filter((point) => isInBoundingBox(point, METROPOLITAN_BBOX));
+  const bundledCoast = readRegionalLand().flatMap(({ geometry }) =>
+    geometry.coordinates.flatMap(densifyRing),
+  );
   await insertCoastPolygons(transaction, bundledCoast);
 }

@@ -18,7 +18,7 @@ interface RenderTask {
 }
 
 /** Half of the cores stay free for the API and PostgreSQL. */
-export const RENDER_LIMITS = {
+const RENDER_LIMITS = {
   workerCount: Math.min(4, Math.ceil(availableParallelism() / 2)),
   queueLength: 64,
 };

@@ -6,8 +6,9 @@ import { beforeEach, expect, test, vi } from 'vitest';
 
 import { createDataDirectory } from '../../../../test/factories/data-directory-factory';
 import { createLogger } from '../../infrastructure/logger';
+import { findMetatile } from './metatile';
 import { MetatileDiskCache } from './metatile-disk-cache';
-import { RENDER_LIMITS } from './render-pool';
+import { RenderPool } from './render-pool';
 import { createTileSource } from './tile-source';
 import { readMapDataHash } from './tiles.repository';
 
@@ -75,24 +76,14 @@ test('without the database, cached tiles are served and others give 503', async 
   await source.close();
 });
 
-test('a full render queue refuses its oldest requests', async () => {
-  const source = await createSource();
-  const { workerCount, queueLength } = RENDER_LIMITS;
-  const statusCodes = await Promise.all(
-    Array.from({ length: workerCount + queueLength + 2 }, (_value, index) =>
-      source.getTile({ ...TILE, x: 4 * index }, 1).then(
-        () => 200,
-        (error) => error.statusCode,
-      ),
-    ),
+test('the render queue runs its newest request first, and refuses its oldest when full', async () => {
+  const limits = { workerCount: 1, queueLength: 2 };
+  const pool = new RenderPool(() => ({ render }), logger, limits);
+  const results = await Promise.allSettled(
+    [0, 4, 8, 12].map((x) => pool.render(findMetatile({ ...TILE, x }))),
   );
-  await source.close();
-  expect(statusCodes).toEqual([
-    ...Array(workerCount).fill(200),
-    503,
-    503,
-    ...Array(queueLength).fill(200),
-  ]);
+  expect(results.map(({ reason }) => reason?.statusCode ?? 200)).toEqual([200, 503, 200, 200]);
+  expect(render.mock.calls.map(([{ range }]) => range.minX)).toEqual([0, 12, 8]);
 });
 
 test('the disk cache evicts the least recently used files', async () => {

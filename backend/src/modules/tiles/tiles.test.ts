@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 
+import { encodeOsmPbf } from '../../../../dev/server/osm/encode-osm-pbf';
 import { startFileBackend } from '../../../../test/backend-fixture';
 import { createDataDirectory } from '../../../../test/factories/data-directory-factory';
 import { createGeoTiff } from '../../../../test/factories/elevation-factory';
@@ -74,20 +75,25 @@ test.each(['3/0/0', '17/0/0', '4/16/0', '4/0/16', '4/-1/0', '4/1e0/0', `4/${'9'.
 test('an import replaces cached tiles, with its land cover and its coast', async () => {
   expect(await readColor(-2.757, 47.663, 14)).toBe(COLORS.land);
   const { headers } = await server.inject(getTileUrl(-2.757, 47.663, 14));
-  // An island 1 km off the straight shore of the Landes, which the extract does not hold.
-  const nodes = [
-    { id: 1, lon: -1.345, lat: 44.1 },
-    { id: 2, lon: -1.34, lat: 44.1 },
-    { id: 3, lon: -1.34, lat: 44.105 },
-  ];
+  // An island 1 km off the shore of the Landes, which its extract does not hold.
+  const island = encodeOsmPbf({
+    nodes: [
+      { id: 1, lon: -1.345, lat: 44.1 },
+      { id: 2, lon: -1.34, lat: 44.1 },
+      { id: 3, lon: -1.34, lat: 44.105 },
+    ],
+    ways: [{ id: 1, nodeIds: [1, 2, 3, 1], tags: { natural: 'coastline' } }],
+  });
   const ways = [
-    { id: 1, nodeIds: [1, 2, 3, 1], tags: { natural: 'coastline' } },
     createGridWay(2, '0,0 6,0 6,6 0,6 0,0', { landuse: 'forest' }),
     // A clockwise coastline encloses sea.
     createGridWay(3, '0,90 0,96 6,96', { natural: 'coastline' }),
     createGridWay(4, '6,96 6,90 0,90', { natural: 'coastline' }),
   ];
-  await importFiles({ 'osm/test.osm.pbf': encodeGridExtract({ nodes, ways }) });
+  await importFiles({
+    'osm/test.osm.pbf': encodeGridExtract({ ways }),
+    'osm/island.osm.pbf': island,
+  });
 
   expect(await readColor(-2.757, 47.663, 14)).toBe(LAND_COVER_COLORS.forest);
   expect((await server.inject(getTileUrl(-2.757, 47.663, 14))).headers.etag).not.toBe(headers.etag);
@@ -106,9 +112,11 @@ test('a slope is shaded when it faces away from the light, and has contours', as
   expect(getRed(await readColor(3.008, 45.015, 11))).toBeGreaterThanOrEqual(getRed(COLORS.land));
   expect(getRed(await readColor(3.022, 45.015, 11))).toBeLessThan(getRed(COLORS.land) - 20);
   // The tile spans 165 m of height, with a contour every 10 m.
-  const row = (await readTileColors(3.008, 45.015, 16)).slice(0, 256).map(getRed);
-  const minima = row.filter((red, x) => red < row[x - 1] && red <= row[x + 1] && red < 241);
-  expect(minima.length).toBeOneOf([16, 17]);
+  const reds = (await readTileColors(3.008, 45.015, 16)).map(getRed);
+  const minima = reds.filter(
+    (red, index) => red < reds[index - 1] && red <= reds[index + 1] && red < 241,
+  );
+  expect(Math.round(minima.length / 256)).toBeOneOf([16, 17]);
 });
 
 test('a name beside the edge of a metatile is drawn whole on its own side', async () => {

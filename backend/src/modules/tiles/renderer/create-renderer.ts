@@ -16,29 +16,30 @@ import { computeContours } from './contours';
 import { computeHillshade } from './hillshade';
 import { selectMapPoints } from './map-points';
 import { compileLayers, type DrawLayers, type Scene } from './styled-map';
-import { MARGIN_CELL_COUNT, readTerrainGrid, type TerrainGrid } from './terrain-grid';
+import { readTerrainGrid, type TerrainGrid } from './terrain-grid';
 import { createViewport } from './viewport';
 
 const PNG_FORMAT = 'png8:m=h:t=0';
 
 const INPUT_PLUGINS = ['geojson.input', 'postgis+pgraster.input'];
 
-/** Shades only what `image` already holds, which is the land. */
-async function drawHillshade(
-  image: mapnik.Image,
+/** The image includes the margin of `grid`. */
+function createHillshadeImage(
   grid: TerrainGrid,
   { viewport, scale }: Scene,
-): Promise<void> {
-  const cellSize = grid.cellSizePx * scale;
-  const pixels = computeHillshade(grid, viewport);
-  const shade = mapnik.Image.fromBufferSync(grid.size, grid.size, pixels, {
-    premultiplied: true,
-  }).resizeSync(grid.size * cellSize, grid.size * cellSize, {
-    scaling_method: mapnik.imageScaling.bilinear,
-  });
-  const offset = -MARGIN_CELL_COUNT * cellSize;
+): Promise<mapnik.Image> {
+  const image = new mapnik.Image(grid.size, grid.size, { premultiplied: true });
+  computeHillshade(grid, viewport).copy(image.buffer());
+  const size = grid.size * grid.cellSizePx * scale;
+  const options = { scaling_method: mapnik.imageScaling.bilinear };
+  return promisify(image.resize.bind(image))(size, size, options);
+}
+
+/** Shades only what `image` already holds, which is the land. */
+async function drawHillshade(image: mapnik.Image, hillshade: mapnik.Image): Promise<void> {
+  const offset = (image.width() - hillshade.width()) / 2;
   const options = { comp_op: mapnik.compositeOp.src_atop, dx: offset, dy: offset };
-  await promisify(image.composite.bind(image))(shade, options);
+  await promisify(image.composite.bind(image))(hillshade, options);
 }
 
 /** The renderer takes one request at a time, of a square range whose side is a power of two. */
@@ -56,24 +57,34 @@ export function createRenderer(database: Database): RenderTiles {
       drawOverlay: compileLayers(createOverlayLayers(range.z)),
     });
     const viewport = createViewport(range);
-    const grid = await readTerrainGrid(sampler, viewport);
-    const features = {
+    const [grid, points] = await Promise.all([
+      readTerrainGrid(sampler, viewport),
+      selectMapPoints(database, viewport),
+    ]);
+    const features: Scene['features'] = {
       land: clipGeography('land', viewport),
       countries: clipGeography('countries', viewport),
       lakes: clipGeography('lakes', viewport),
       rivers: clipGeography('rivers', viewport),
-      contours: grid ? computeContours(grid, viewport) : [],
-      points: await selectMapPoints(database, viewport),
+      contours: [],
+      points,
     };
     const scene = { viewport, scale, features };
 
     const image = new mapnik.Image(viewport.sizePx * scale, viewport.sizePx * scale);
-    await drawGround(image, scene);
+    // These run in the thread pool while this thread computes the contours.
+    const nativeTasks = Promise.all([
+      grid && createHillshadeImage(grid, scene),
+      drawGround(image, scene),
+    ]);
+    if (grid) features.contours = computeContours(grid, viewport);
+    const [hillshade] = await nativeTasks;
     // A render expects premultiplied pixels, and leaves them demultiplied.
     image.premultiplySync();
-    if (grid) await drawHillshade(image, grid, scene);
+    if (hillshade) await drawHillshade(image, hillshade);
     await drawOverlay(image, scene);
 
+    // `encodeSync` would encode the whole image, not the view.
     const size = TILE_SIZE_PX * scale;
     return Promise.all(
       listTiles(range).map(({ x, y }) => {

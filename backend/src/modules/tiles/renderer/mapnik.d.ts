@@ -17,16 +17,18 @@ declare module '@mapnik/mapnik' {
     }
 
     class Image {
-      static fromBufferSync(
-        width: number,
-        height: number,
-        pixels: Buffer,
-        options: { premultiplied: boolean },
-      ): Image;
-      constructor(width: number, height: number);
+      constructor(width: number, height: number, options?: { premultiplied: boolean });
+      width(): number;
+      /** The image's own memory. */
+      buffer(): Buffer;
       view(x: number, y: number, width: number, height: number): ImageView;
       premultiplySync(): void;
-      resizeSync(width: number, height: number, options: { scaling_method: number }): Image;
+      resize(
+        width: number,
+        height: number,
+        options: { scaling_method: number },
+        callback: Callback<Image>,
+      ): void;
       composite(
         source: Image,
         options: { comp_op: number; dx: number; dy: number },
