@@ -13,6 +13,7 @@ import { auth } from './areas/auth';
 import { checklists } from './areas/checklists';
 import { climate } from './areas/climate';
 import { favorites } from './areas/favorites';
+import { moderation } from './areas/moderation';
 import { photos } from './areas/photos';
 import { placeDetail } from './areas/placeDetail';
 import { uploads } from './areas/uploads';
@@ -30,6 +31,7 @@ export const messages = {
   legal,
   location,
   map,
+  moderation,
   places,
   checklists,
   climate,

@@ -5,12 +5,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
+import { type Confirmation, SheetConfirmation } from '@/components/ui/SheetConfirmation';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { spacing } from '@/theme/metrics';
-
-import { SheetConfirmation, type Confirmation } from './SheetConfirmation';
 
 interface DeleteAction {
   label: string;
@@ -63,12 +62,7 @@ export function TextEntrySheet({
   function requestClose(): void {
     if (confirmation) return setConfirmation(null);
     if (text === '' || text === normalizeEntryText(initialText)) return onClose();
-    setConfirmation({
-      title: t('entry.discardTitle'),
-      message: t('entry.discardMessage'),
-      confirmLabel: t('entry.discard'),
-      onConfirm: onClose,
-    });
+    setConfirmation({ ...t('common:discard', { returnObjects: true }), onConfirm: onClose });
   }
 
   function requestDelete({ question, onDelete }: DeleteAction): void {

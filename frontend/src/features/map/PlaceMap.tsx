@@ -10,7 +10,7 @@ import { UserPositionMarker } from '@/components/map/UserPositionMarker';
 import { useUserLocation } from '@/features/location/useUserLocation';
 
 interface PlaceMapProps {
-  place: PlaceSummary;
+  place: Pick<PlaceSummary, 'name' | 'category' | 'lat' | 'lon'>;
   zoom: number;
   isInteractive: boolean;
   bottomInset?: number;

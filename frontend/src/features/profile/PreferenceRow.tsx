@@ -1,7 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
 import { ListRow } from '@/components/ui/ListRow';
-import { OptionSheet, type SheetOption } from '@/components/ui/OptionSheet';
+import type { ListOption } from '@/components/ui/OptionList';
+import { OptionSheet } from '@/components/ui/OptionSheet';
 import { type Preferences, updatePreferences, usePreferences } from '@/services/preferences';
 import type { IconName } from '@/theme/icons';
 
@@ -9,7 +10,7 @@ interface PreferenceRowProps<Name extends keyof Preferences> {
   name: Name;
   label: string;
   icon: IconName;
-  options: readonly SheetOption<Preferences[Name]>[];
+  options: readonly ListOption<Preferences[Name]>[];
   /** Shown in place of the selected option's label. */
   valueLabel?: string;
 }

@@ -2,7 +2,7 @@ import type { Locale } from '@vadrouille/domain/i18n/locale';
 import { UNIT_SYSTEMS, type UnitSystem } from '@vadrouille/domain/units/unit-system';
 import { useTranslation } from 'react-i18next';
 
-import type { SheetOption } from '@/components/ui/OptionSheet';
+import type { ListOption } from '@/components/ui/OptionList';
 import { createFormatters } from '@/i18n/formatters';
 import { useDeviceLocale } from '@/i18n/useDeviceLocale';
 import { useLocale } from '@/i18n/useLocale';
@@ -13,7 +13,7 @@ import {
 } from '@/services/preferences';
 import type { IconName } from '@/theme/icons';
 
-type PreferenceOptions = { [Name in keyof Preferences]: SheetOption<Preferences[Name]>[] };
+type PreferenceOptions = { [Name in keyof Preferences]: ListOption<Preferences[Name]>[] };
 
 const APPEARANCE_ICONS: Record<Preferences['appearance'], IconName> = {
   system: 'brightness-auto',

@@ -58,9 +58,6 @@ export const checklists = defineMessages({
     entry: {
       required: 'Enter a name.',
       tooLong: 'Use {{limit}} characters or fewer.',
-      discardTitle: 'Discard your text?',
-      discardMessage: 'What you typed has not been saved.',
-      discard: 'Discard',
     },
   },
   fr: {
@@ -124,9 +121,6 @@ export const checklists = defineMessages({
     entry: {
       required: 'Saisissez un nom.',
       tooLong: 'Utilisez {{limit}} caractères au plus.',
-      discardTitle: 'Abandonner la saisie ?',
-      discardMessage: 'Votre texte n’a pas été enregistré.',
-      discard: 'Abandonner',
     },
   },
 });

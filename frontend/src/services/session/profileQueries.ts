@@ -17,6 +17,8 @@ import { updateSessionUser, useSessionUser } from './session';
 
 const PROFILE_QUERY_KEY = ['me', 'profile'];
 
+type ProfileFormValues = Partial<Record<keyof UserUpdate, unknown>>;
+
 /** Copies the server's profile to the session, from which screens read it. */
 export function useProfileQuery(): UseQueryResult<Profile> {
   const api = useApi();
@@ -32,7 +34,8 @@ export function useProfileQuery(): UseQueryResult<Profile> {
   });
 }
 
-export function useProfileMutation(): UseMutationResult<Profile, Error, UserUpdate> {
+/** Validates form values, then saves them. */
+export function useProfileMutation(): UseMutationResult<Profile, Error, ProfileFormValues> {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({

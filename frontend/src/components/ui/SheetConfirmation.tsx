@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { Text } from '@/components/ui/Text';
-import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { Button } from './Button';
+import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface Confirmation {
   title: string;

@@ -1,0 +1,6 @@
+import { createLazyScreen } from '@/shell/createLazyScreen';
+
+export default createLazyScreen(
+  'ModerationScreen',
+  () => import('@/features/moderation/ModerationScreens'),
+);

@@ -1,0 +1,71 @@
+import { useIsFocused } from 'expo-router';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from './Button';
+import { FormError } from './FormError';
+import { Sheet } from './Sheet';
+import { SheetConfirmation } from './SheetConfirmation';
+
+interface FormSheetProps {
+  title: string;
+  submitLabel?: string;
+  destructive?: boolean;
+  mutation: { error: unknown; isPending: boolean };
+  /** The fields whose own error is always in view. Any other error is noted above the button. */
+  fieldNames?: readonly string[];
+  /** Closing asks first. The caller holds the values, since `children` unmount meanwhile. */
+  isDirty: boolean;
+  isSubmitDisabled?: boolean;
+  onSubmit: () => void;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A sheet that saves a form. It is open while it is mounted and its screen has focus. */
+export function FormSheet({
+  title,
+  submitLabel,
+  destructive = false,
+  mutation,
+  fieldNames,
+  isDirty,
+  isSubmitDisabled,
+  onSubmit,
+  onClose,
+  children,
+}: FormSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  const [isDiscarding, setIsDiscarding] = useState(false);
+
+  if (isDiscarding) {
+    const confirmation = { ...t('discard', { returnObjects: true }), onConfirm: onClose };
+    return (
+      <Sheet visible={isFocused} title={confirmation.title} onClose={() => setIsDiscarding(false)}>
+        <SheetConfirmation confirmation={confirmation} onCancel={() => setIsDiscarding(false)} />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet
+      visible={isFocused}
+      title={title}
+      onClose={isDirty ? () => setIsDiscarding(true) : onClose}
+      footer={
+        <>
+          <FormError error={mutation.error} fieldNames={fieldNames} />
+          <Button
+            variant={destructive ? 'danger' : 'primary'}
+            label={submitLabel ?? t('actions.save')}
+            disabled={isSubmitDisabled}
+            loading={mutation.isPending}
+            onPress={onSubmit}
+          />
+        </>
+      }
+    >
+      {children}
+    </Sheet>
+  );
+}

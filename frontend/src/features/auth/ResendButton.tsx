@@ -1,0 +1,44 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+
+/** A new code voids the previous one, which needs this long to arrive. */
+const RESEND_DELAY_S = 30;
+
+interface ResendButtonProps {
+  isSending: boolean;
+  /** The delay restarts when it resolves. The caller shows a failure. */
+  onResend: () => Promise<void>;
+}
+
+export function ResendButton({ isSending, onResend }: ResendButtonProps): ReactElement {
+  const { t } = useTranslation('auth');
+  const [delayS, setDelayS] = useState(RESEND_DELAY_S);
+  const isDelayed = delayS > 0;
+
+  useEffect(() => {
+    if (!isDelayed) return undefined;
+    // Reads the clock, because timers pause while the user is in their mail app.
+    const deadlineMs = Date.now() + RESEND_DELAY_S * 1000;
+    const timer = setInterval(() => setDelayS(Math.round((deadlineMs - Date.now()) / 1000)), 1000);
+    return (): void => clearInterval(timer);
+  }, [isDelayed]);
+
+  function resendCode(): void {
+    onResend().then(
+      () => setDelayS(RESEND_DELAY_S),
+      () => undefined,
+    );
+  }
+
+  return (
+    <Button
+      variant="text"
+      label={isDelayed ? t('code.resendDelay', { delayS }) : t('code.resend')}
+      disabled={isDelayed}
+      loading={isSending}
+      onPress={resendCode}
+    />
+  );
+}

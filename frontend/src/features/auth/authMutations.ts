@@ -1,0 +1,44 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import {
+  codeRequestSchema,
+  codeVerificationSchema,
+  sessionSchema,
+} from '@vadrouille/domain/accounts/sign-in';
+
+import { useLocale } from '@/i18n/useLocale';
+import { ignoredBodySchema } from '@/services/api/apiClient';
+import { useApi } from '@/services/api/useApi';
+import { setSession } from '@/services/session/session';
+
+/** Mails a code to the typed address, and resolves with that address normalized. */
+export function useCodeRequest(): UseMutationResult<string, Error, string> {
+  const api = useApi();
+  const locale = useLocale();
+  return useMutation({
+    mutationFn: async (email) => {
+      const codeRequest = codeRequestSchema.parse({ email, locale });
+      await api.post('/auth/request', ignoredBodySchema, codeRequest);
+      return codeRequest.email;
+    },
+  });
+}
+
+/** Exchanges a code for a session. */
+export function useCodeVerification(email: string): UseMutationResult<void, Error, string> {
+  const api = useApi();
+  return useMutation({
+    mutationFn: async (code) => {
+      const verification = codeVerificationSchema.parse({ email, code });
+      await setSession(await api.post('/auth/verify', sessionSchema, verification));
+    },
+  });
+}
+
+/** Works offline too: the device deletes the token, which then expires on the server. */
+export function useSignOut(): () => void {
+  const api = useApi();
+  return () => {
+    api.post('/auth/sign-out', ignoredBodySchema).catch(() => undefined);
+    void setSession(null);
+  };
+}

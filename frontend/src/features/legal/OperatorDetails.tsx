@@ -1,0 +1,50 @@
+import { useQuery } from '@tanstack/react-query';
+import { operatorSchema } from '@vadrouille/domain/accounts/operator';
+import { openURL } from 'expo-linking';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ErrorState } from '@/components/ui/ErrorState';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { useApi } from '@/services/api/useApi';
+import { showToast } from '@/services/toasts';
+import { radii } from '@/theme/metrics';
+
+export function OperatorDetails(): ReactElement {
+  const { t } = useTranslation('legal');
+  const api = useApi();
+  const { data, error, refetch } = useQuery({
+    queryKey: ['operator'],
+    queryFn: ({ signal }) => api.get('/operator', operatorSchema, { signal }),
+  });
+
+  if (!data) {
+    return error ? (
+      <ErrorState error={error} onRetry={() => void refetch()} />
+    ) : (
+      <Skeleton height={200} radius={radii.lg} />
+    );
+  }
+  const { name, email, postalAddress, hostingProvider } = data;
+
+  function composeEmail(): void {
+    openURL(`mailto:${email}`).catch(() =>
+      showToast({ tone: 'error', message: t('operator.noMailApp', { email }) }),
+    );
+  }
+
+  return (
+    <ListGroup title={t('operator.title')}>
+      {name !== null && <ListRow icon="business" label={t('operator.name')} description={name} />}
+      <ListRow icon="mail" label={t('operator.email')} description={email} onPress={composeEmail} />
+      {postalAddress !== null && (
+        <ListRow icon="place" label={t('operator.postalAddress')} description={postalAddress} />
+      )}
+      {hostingProvider !== null && (
+        <ListRow icon="dns" label={t('operator.hostingProvider')} description={hostingProvider} />
+      )}
+    </ListGroup>
+  );
+}

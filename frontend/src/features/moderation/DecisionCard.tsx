@@ -1,0 +1,76 @@
+import type { Decision } from '@vadrouille/domain/moderation/decision';
+import { placeCategorySchema } from '@vadrouille/domain/places/category';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Heading } from '@/components/ui/Heading';
+import { Text } from '@/components/ui/Text';
+import { useFormatters } from '@/i18n/useFormatters';
+import { spacing } from '@/theme/metrics';
+
+const ACTION_BADGES = {
+  approve: { tone: 'success', icon: 'check' },
+  reject: { tone: 'danger', icon: 'close' },
+  restore: { tone: 'success', icon: 'undo' },
+  suspend: { tone: 'danger', icon: 'block' },
+  edit: { tone: 'info', icon: 'edit' },
+} as const;
+
+const LOGGED_FIELDS = [
+  'name',
+  'category',
+  'position',
+  'descriptionFr',
+  'descriptionEn',
+  'text',
+] as const;
+
+function PreviousValues({ values }: { values: Decision['previousValues'] }): ReactElement[] {
+  const { t } = useTranslation(['moderation', 'common']);
+  const texts = { ...values };
+  const category = placeCategorySchema.safeParse(values.category).data;
+  if (category) texts.category = t(`common:category.${category}`);
+  if (typeof values.lat === 'number' && typeof values.lon === 'number') {
+    texts.position = `${values.lat.toFixed(5)}, ${values.lon.toFixed(5)}`;
+  }
+  return LOGGED_FIELDS.filter((name) => name in texts).map((name) => (
+    <Text key={name} selectable variant="caption" color="textSecondary">
+      {t('previousValue', { field: t(`fields.${name}`), value: texts[name] || '–' })}
+    </Text>
+  ));
+}
+
+interface DecisionCardProps {
+  decision: Decision;
+  children?: ReactNode;
+}
+
+export function DecisionCard({ decision, children }: DecisionCardProps): ReactElement {
+  const { t } = useTranslation('moderation');
+  const { formatDate } = useFormatters();
+  const { action, targetType, placeName, reason, previousValues, createdAt } = decision;
+  return (
+    <Card role="article" style={styles.card}>
+      <View style={styles.header}>
+        <Badge {...ACTION_BADGES[action]} label={t(`outcomes.${action}`)} />
+        <Text variant="caption" color="textSecondary">
+          {formatDate(createdAt)}
+        </Text>
+      </View>
+      <Heading level={2} variant="subtitle">
+        {[t(`targets.${targetType}`), placeName].filter(Boolean).join(' · ')}
+      </Heading>
+      {reason !== '' && <Text>{reason}</Text>}
+      <PreviousValues values={previousValues} />
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  header: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+});

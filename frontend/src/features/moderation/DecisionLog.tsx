@@ -1,0 +1,61 @@
+import { type LoggedDecision, loggedDecisionSchema } from '@vadrouille/domain/moderation/decision';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { PagedList } from '@/components/ui/PagedList';
+import { Text } from '@/components/ui/Text';
+import { usePagedQuery } from '@/services/api/usePagedQuery';
+
+import { DecisionButton } from './DecisionButton';
+import { DecisionCard } from './DecisionCard';
+
+/** Only the latest status change of a place, photo or review. `decisions` is newest first. */
+function isReversible(decision: LoggedDecision, decisions: LoggedDecision[]): boolean {
+  const latestDecision = decisions.find(
+    ({ targetId, action }) => targetId === decision.targetId && action !== 'edit',
+  );
+  return decision === latestDecision && ['place', 'photo', 'review'].includes(decision.targetType);
+}
+
+export function DecisionLog(): ReactElement {
+  const { t } = useTranslation('moderation');
+  const query = usePagedQuery(
+    ['moderation', 'decisions'],
+    '/moderation/decisions',
+    loggedDecisionSchema,
+  );
+
+  function renderDecision(decision: LoggedDecision): ReactElement {
+    const { targetType, targetId, author, moderator } = decision;
+    const action = decision.action === 'reject' ? 'restore' : 'reject';
+    const names = [
+      author && t('log.author', { name: author.displayName }),
+      t('log.moderator', { name: moderator?.displayName ?? t('log.deletedAccount') }),
+    ];
+    return (
+      <DecisionCard decision={decision}>
+        <Text variant="caption" color="textSecondary">
+          {names.filter(Boolean).join(' · ')}
+        </Text>
+        {isReversible(decision, query.data ?? []) && (
+          <DecisionButton
+            variant="secondary"
+            label={t(`actions.${action}`)}
+            decision={{ targetType, targetId, action }}
+          />
+        )}
+      </DecisionCard>
+    );
+  }
+
+  return (
+    <PagedList
+      query={query}
+      renderItem={renderDecision}
+      emptyState={
+        <EmptyState icon="history" title={t('log.emptyTitle')} message={t('log.empty')} />
+      }
+    />
+  );
+}

@@ -1,0 +1,106 @@
+import { listingReportSchema } from '@vadrouille/domain/moderation/listing-report';
+import { suspendedUserSchema } from '@vadrouille/domain/moderation/queue';
+import { photoWithPlaceSchema } from '@vadrouille/domain/photos/photo';
+import { reviewWithPlaceSchema } from '@vadrouille/domain/reviews/review';
+import { submissionSchema } from '@vadrouille/domain/submissions/submission';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ComponentType, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { z } from 'zod';
+
+import { Chip } from '@/components/ui/Chip';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { PagedList } from '@/components/ui/PagedList';
+import type { moderation } from '@/i18n/areas/moderation';
+import { usePagedQuery } from '@/services/api/usePagedQuery';
+import { spacing } from '@/theme/metrics';
+
+import { DecisionLog } from './DecisionLog';
+import { useQueueCounts } from './useQueueCounts';
+import { PhotoCard, ReportCard, ReviewCard, SubmissionCard } from './queueCards';
+import { SuspendedUserCard } from './SuspendedUserCard';
+
+function createQueueList<Item extends { id: string }>(
+  name: keyof typeof moderation.en.empty,
+  itemSchema: z.ZodType<Item>,
+  ItemCard: ComponentType<{ item: Item }>,
+): ComponentType {
+  return function QueueList(): ReactElement {
+    const { t } = useTranslation('moderation');
+    const query = usePagedQuery(['moderation', name], `/moderation/${name}`, itemSchema);
+    return (
+      <PagedList
+        query={query}
+        renderItem={(item) => <ItemCard item={item} />}
+        emptyState={
+          <EmptyState icon="task-alt" title={t('emptyTitle')} message={t(`empty.${name}`)} />
+        }
+      />
+    );
+  };
+}
+
+const SECTIONS = [
+  {
+    name: 'submissions',
+    countName: 'submissionCount',
+    List: createQueueList('submissions', submissionSchema, SubmissionCard),
+  },
+  {
+    name: 'photos',
+    countName: 'photoCount',
+    List: createQueueList('photos', photoWithPlaceSchema, PhotoCard),
+  },
+  {
+    name: 'reviews',
+    countName: 'reviewCount',
+    List: createQueueList('reviews', reviewWithPlaceSchema, ReviewCard),
+  },
+  {
+    name: 'reports',
+    countName: 'reportCount',
+    List: createQueueList('reports', listingReportSchema, ReportCard),
+  },
+  {
+    name: 'suspended',
+    countName: null,
+    List: createQueueList('suspended-users', suspendedUserSchema, SuspendedUserCard),
+  },
+  { name: 'log', countName: null, List: DecisionLog },
+] as const;
+
+export function ModerationSections(): ReactElement {
+  const { t } = useTranslation('moderation');
+  const counts = useQueueCounts();
+  const params = useLocalSearchParams();
+  const section = SECTIONS.find(({ name }) => name === params.section) ?? SECTIONS[0];
+  return (
+    <>
+      <View role="radiogroup" aria-label={t('title')} style={styles.chips}>
+        {SECTIONS.map(({ name, countName }) => (
+          <Chip
+            key={name}
+            role="radio"
+            label={[t(`sections.${name}`), countName && counts?.[countName]]
+              .filter(Boolean)
+              .join(' · ')}
+            selected={name === section.name}
+            onPress={() => router.setParams({ section: name })}
+          />
+        ))}
+      </View>
+      <section.List />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
+});

@@ -1,0 +1,125 @@
+import type { Author } from '@vadrouille/domain/contributions/author';
+import type { PlaceReference } from '@vadrouille/domain/contributions/contribution';
+import type { ModerationTargetType } from '@vadrouille/domain/moderation/decision';
+import { router } from 'expo-router';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Heading } from '@/components/ui/Heading';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { CategoryBadge } from '@/features/places/CategoryBadge';
+import { useFormatters } from '@/i18n/useFormatters';
+import { spacing } from '@/theme/metrics';
+
+import { DecisionButton } from './DecisionButton';
+
+interface QueueCardProps {
+  targetType: ModerationTargetType;
+  item: { id: string; author: Author | null; createdAt: string };
+  place: PlaceReference;
+  isPlacePublished?: boolean;
+  /** Why the item is queued. */
+  reasons: string[];
+  /** Omit it for an item that cannot be edited. */
+  renderEditSheet?: (closeSheet: () => void) => ReactElement;
+  extraAction?: ReactNode;
+  children: ReactNode;
+}
+
+export function QueueCard({
+  targetType,
+  item: { id: targetId, author, createdAt },
+  place,
+  isPlacePublished = true,
+  reasons,
+  renderEditSheet,
+  extraAction,
+  children,
+}: QueueCardProps): ReactElement {
+  const { t } = useTranslation('moderation');
+  const { formatDate } = useFormatters();
+  const [isEditing, setIsEditing] = useState(false);
+  return (
+    <Card role="article" aria-label={place.name} style={styles.card}>
+      <View style={styles.header}>
+        <View style={styles.texts}>
+          <Heading level={2} variant="subtitle">
+            {place.name}
+          </Heading>
+          <Text variant="caption" color="textSecondary">
+            {[place.commune, author?.displayName, formatDate(createdAt)]
+              .filter(Boolean)
+              .join(' · ')}
+          </Text>
+        </View>
+        {isPlacePublished && (
+          <IconButton
+            icon="chevron-right"
+            label={t('openPlace')}
+            onPress={() => router.push({ pathname: '/place/[id]', params: { id: place.id } })}
+          />
+        )}
+      </View>
+      <View style={styles.row}>
+        <CategoryBadge category={place.category} />
+        {reasons.map((reason) => (
+          <Badge key={reason} tone="warning" icon="flag" label={reason} />
+        ))}
+      </View>
+      {children}
+      <View style={styles.row}>
+        <DecisionButton
+          label={t('actions.approve')}
+          decision={{ targetType, targetId, action: 'approve' }}
+          style={styles.mainAction}
+        />
+        <DecisionButton
+          variant="secondary"
+          label={t('actions.reject')}
+          decision={{ targetType, targetId, action: 'reject' }}
+          style={styles.mainAction}
+        />
+        {renderEditSheet && (
+          <Button
+            variant="secondary"
+            label={t('actions.edit')}
+            onPress={() => setIsEditing(true)}
+            style={styles.mainAction}
+          />
+        )}
+      </View>
+      <View style={styles.secondaryActions}>
+        {extraAction}
+        {author && (
+          <DecisionButton
+            variant="text"
+            label={t('actions.suspend', { name: author.displayName })}
+            decision={{ targetType: 'user', targetId: author.id, action: 'suspend' }}
+            style={styles.suspendAction}
+          />
+        )}
+      </View>
+      {isEditing && renderEditSheet?.(() => setIsEditing(false))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  texts: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  mainAction: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  secondaryActions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-evenly',
+    marginVertical: -spacing.sm,
+  },
+  suspendAction: { flexShrink: 1 },
+});

@@ -1,0 +1,59 @@
+import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+import {
+  type DecisionInput,
+  decisionInputSchema,
+  type LoggedDecision,
+  loggedDecisionSchema,
+} from '@vadrouille/domain/moderation/decision';
+import {
+  photoEditSchema,
+  placeEditSchema,
+  reviewEditSchema,
+} from '@vadrouille/domain/moderation/edits';
+
+import { ApiError } from '@/services/api/ApiError';
+import { useApi } from '@/services/api/useApi';
+import { showToast } from '@/services/toasts';
+
+const EDIT_SCHEMAS = { place: placeEditSchema, photo: photoEditSchema, review: reviewEditSchema };
+
+function useModerationMutation<Input>(
+  sendInput: (input: Input) => Promise<LoggedDecision>,
+): UseMutationResult<LoggedDecision, Error, Input> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: sendInput,
+    onSuccess: ({ action }) => {
+      showToast({ message: (t) => t(`outcomes.${action}`, { ns: 'moderation' }) });
+      // A decision also changes searches, ratings and the map.
+      void queryClient.invalidateQueries();
+    },
+    onError: (error) => {
+      if (!(error instanceof ApiError)) return;
+      const { code } = error;
+      if (code !== 'already_decided' && code !== 'not_found') return;
+      // The refetch removes the item, and with it the sheet that would show this error.
+      showToast({ tone: 'error', message: (t) => t(`codes.${code}`, { ns: 'errors' }) });
+      void queryClient.invalidateQueries({ queryKey: ['moderation'] });
+    },
+  });
+}
+
+export function useDecisionMutation(): UseMutationResult<LoggedDecision, Error, DecisionInput> {
+  const api = useApi();
+  return useModerationMutation(async (input) =>
+    api.post('/moderation/decisions', loggedDecisionSchema, decisionInputSchema.parse(input)),
+  );
+}
+
+/** Validates form values, then saves them. */
+export function useEditMutation(
+  targetType: keyof typeof EDIT_SCHEMAS,
+  targetId: string,
+): UseMutationResult<LoggedDecision, Error, object> {
+  const api = useApi();
+  return useModerationMutation(async (values) => {
+    const edit = EDIT_SCHEMAS[targetType].parse(values);
+    return api.patch(`/moderation/${targetType}s/${targetId}`, loggedDecisionSchema, edit);
+  });
+}

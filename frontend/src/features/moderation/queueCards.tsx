@@ -1,0 +1,112 @@
+import type { Contribution } from '@vadrouille/domain/contributions/contribution';
+import type { ListingReport } from '@vadrouille/domain/moderation/listing-report';
+import type { PhotoWithPlace } from '@vadrouille/domain/photos/photo';
+import { RATING_MAX, type ReviewWithPlace } from '@vadrouille/domain/reviews/review';
+import type { Submission } from '@vadrouille/domain/submissions/submission';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Text } from '@/components/ui/Text';
+
+import { DecisionButton } from './DecisionButton';
+import { PhotoEditSheet } from './edits/PhotoEditSheet';
+import { PlaceEditSheet } from './edits/PlaceEditSheet';
+import { PublishedPlaceEditSheet } from './edits/PublishedPlaceEditSheet';
+import { ReviewEditSheet } from './edits/ReviewEditSheet';
+import { PhotoPreviews } from './PhotoPreviews';
+import { QueueCard } from './QueueCard';
+import { SubmissionPosition } from './SubmissionPosition';
+
+function useHidingReasons({ flags, checkReasons }: Contribution): string[] {
+  const { t } = useTranslation(['moderation', 'errors']);
+  const reasons = checkReasons.map((reason) => t(`errors:checkReasons.${reason}`));
+  return flags > 0 ? [t('flagCount', { count: flags }), ...reasons] : reasons;
+}
+
+export function SubmissionCard({ item }: { item: Submission }): ReactElement {
+  const { t } = useTranslation('errors');
+  return (
+    <QueueCard
+      targetType="place"
+      item={item}
+      place={item}
+      isPlacePublished={false}
+      reasons={item.reasons.map((reason) => t(`checkReasons.${reason}`))}
+      renderEditSheet={(closeSheet) => <PlaceEditSheet place={item} onClose={closeSheet} />}
+    >
+      <PhotoPreviews title={item.name} photos={item.photos} />
+      {item.description !== null && <Text>{item.description}</Text>}
+      <SubmissionPosition submission={item} />
+    </QueueCard>
+  );
+}
+
+export function PhotoCard({ item }: { item: PhotoWithPlace }): ReactElement {
+  const reasons = useHidingReasons(item);
+  return (
+    <QueueCard
+      targetType="photo"
+      item={item}
+      place={item.place}
+      reasons={reasons}
+      renderEditSheet={
+        item.author
+          ? (closeSheet) => <PhotoEditSheet photo={item} onClose={closeSheet} />
+          : undefined
+      }
+    >
+      <PhotoPreviews title={item.place.name} photos={[item]} />
+    </QueueCard>
+  );
+}
+
+export function ReviewCard({ item }: { item: ReviewWithPlace }): ReactElement {
+  const { t } = useTranslation('moderation');
+  const reasons = useHidingReasons(item);
+  return (
+    <QueueCard
+      targetType="review"
+      item={item}
+      place={item.place}
+      reasons={reasons}
+      renderEditSheet={(closeSheet) => <ReviewEditSheet review={item} onClose={closeSheet} />}
+    >
+      <Text variant="label">{t('rating', { rating: item.rating, maximum: RATING_MAX })}</Text>
+      {item.text !== '' && <Text>{item.text}</Text>}
+    </QueueCard>
+  );
+}
+
+export function ReportCard({ item }: { item: ListingReport }): ReactElement {
+  const { t } = useTranslation('moderation');
+  const { id: placeId, status } = item.place;
+  const isPublished = status === 'published';
+  return (
+    <QueueCard
+      targetType="report"
+      item={item}
+      place={item.place}
+      isPlacePublished={isPublished}
+      reasons={[t(`problems.${item.problem}`)]}
+      renderEditSheet={
+        isPublished
+          ? (closeSheet) => <PublishedPlaceEditSheet placeId={placeId} onClose={closeSheet} />
+          : undefined
+      }
+      extraAction={
+        isPublished && (
+          <DecisionButton
+            variant="text"
+            label={t('actions.removePlace')}
+            decision={{ targetType: 'place', targetId: placeId, action: 'reject' }}
+          />
+        )
+      }
+    >
+      {item.note !== '' && <Text>{item.note}</Text>}
+      <Text variant="caption" color="textSecondary">
+        {t(isPublished ? 'reportHint' : 'placeRemoved')}
+      </Text>
+    </QueueCard>
+  );
+}
