@@ -9,15 +9,16 @@ import { CategoryPin } from '@/components/map/Pin';
 import { UserPositionMarker } from '@/components/map/UserPositionMarker';
 import { useUserLocation } from '@/features/location/useUserLocation';
 
+const PLACE_ZOOM = 12;
+
 interface PlaceMapProps {
   place: Pick<PlaceSummary, 'name' | 'category' | 'lat' | 'lon'>;
-  zoom: number;
   isInteractive: boolean;
   bottomInset?: number;
 }
 
 /** Fills its parent with a map centered on `place`. */
-export function PlaceMap({ place, zoom, ...mapProps }: PlaceMapProps): ReactElement {
+export function PlaceMap({ place, ...mapProps }: PlaceMapProps): ReactElement {
   const { t } = useTranslation(['map', 'common']);
   const userPosition = useUserLocation().coordinates;
   return (
@@ -25,7 +26,7 @@ export function PlaceMap({ place, zoom, ...mapProps }: PlaceMapProps): ReactElem
       {...mapProps}
       key={`${place.lon},${place.lat}`}
       label={t('place.label', { name: place.name })}
-      initialTarget={{ center: place, zoom }}
+      initialTarget={{ center: place, zoom: PLACE_ZOOM }}
       style={StyleSheet.absoluteFill}
     >
       <MapMarker coordinates={place} label={t(`common:category.${place.category}`)}>

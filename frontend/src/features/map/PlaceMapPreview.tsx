@@ -10,8 +10,6 @@ import { radii, spacing } from '@/theme/metrics';
 
 import { PlaceMap } from './PlaceMap';
 
-const PREVIEW_ZOOM = 12;
-
 /** A still map for a scrolling page. A press opens it in full. */
 export function PlaceMapPreview({ place }: { place: PlaceSummary }): ReactElement {
   const { t } = useTranslation('map');
@@ -26,7 +24,7 @@ export function PlaceMapPreview({ place }: { place: PlaceSummary }): ReactElemen
   return (
     <View style={styles.frame}>
       <Pressable accessible={false} tabIndex={-1} onPress={openMap} style={StyleSheet.absoluteFill}>
-        {isFocused && <PlaceMap place={place} zoom={PREVIEW_ZOOM} isInteractive={false} />}
+        {isFocused && <PlaceMap place={place} isInteractive={false} />}
       </Pressable>
       <IconButton
         variant="surface"

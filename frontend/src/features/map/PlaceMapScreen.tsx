@@ -12,8 +12,6 @@ import { useTheme } from '@/theme/useTheme';
 
 import { PlaceMap } from './PlaceMap';
 
-const PLACE_ZOOM = 14;
-
 export function PlaceMapScreen(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -29,7 +27,7 @@ export function PlaceMapScreen(): ReactElement {
       fullWidth
       header={<ScreenHeader title={title} hasBackButton parentHref={parentHref} />}
     >
-      {summary && <PlaceMap place={summary} zoom={PLACE_ZOOM} isInteractive bottomInset={bottom} />}
+      {summary && <PlaceMap place={summary} isInteractive bottomInset={bottom} />}
       {!summary && error && <PlaceErrorState error={error} onRetry={retryRequests} />}
       {!summary && !error && (
         <ActivityIndicator
