@@ -36,6 +36,7 @@ export function createPlaceRoutes({ place = TEST_PLACE, photos = [], nearbyPlace
   return {
     [`/places/${place.id}`]: place,
     [`/places/${place.id}/photos`]: { items: photos, nextCursor: null },
+    [`/places/${place.id}/reviews`]: { items: [], nextCursor: null },
     [`/places/${place.id}/weather`]: weatherReport,
     [`/places/${place.id}/climate`]: climate,
     [`/places/${place.id}/nearby`]: { items: nearbyPlaces, nextCursor: null },

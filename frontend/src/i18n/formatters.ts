@@ -19,6 +19,8 @@ export interface Formatters {
   formatTemperature: (temperatureC: number) => string;
   /** The day of an ISO timestamp in the device's time zone, such as "14 May 2026". */
   formatDate: (timestamp: string) => string;
+  /** A YYYY-MM month, such as "May 2026". */
+  formatMonth: (month: string) => string;
 }
 
 export const LANGUAGE_TAGS: Record<Locale, string> = { fr: 'fr-FR', en: 'en-GB' };
@@ -41,6 +43,7 @@ export function createFormatters(locale: Locale, units: UnitSystem): Formatters 
   // Constructing an Intl formatter is slow on Hermes, and lists format a number per row.
   const numberFormats: Intl.NumberFormat[] = [];
   let dateFormat: Intl.DateTimeFormat | undefined;
+  let monthFormat: Intl.DateTimeFormat | undefined;
 
   function formatNumber(value: number, fractionDigits: number = 0): string {
     const numberFormat = (numberFormats[fractionDigits] ??= new Intl.NumberFormat(languageTag, {
@@ -112,8 +115,14 @@ export function createFormatters(locale: Locale, units: UnitSystem): Formatters 
     return dateFormat.format(new Date(timestamp));
   }
 
+  function formatMonth(month: string): string {
+    monthFormat ??= new Intl.DateTimeFormat(languageTag, { month: 'long', year: 'numeric' });
+    return monthFormat.format(new Date(`${month}-15`));
+  }
+
   return {
     formatDate,
+    formatMonth,
     formatNumber,
     formatDistance,
     formatElevation,

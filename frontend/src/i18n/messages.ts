@@ -16,6 +16,11 @@ import { favorites } from './areas/favorites';
 import { moderation } from './areas/moderation';
 import { photos } from './areas/photos';
 import { placeDetail } from './areas/placeDetail';
+import { community } from './areas/community';
+import { reports } from './areas/reports';
+import { reviews } from './areas/reviews';
+import { votes } from './areas/votes';
+import { submissions } from './areas/submissions';
 import { uploads } from './areas/uploads';
 import { weather } from './areas/weather';
 import { plan } from './areas/plan';
@@ -35,12 +40,17 @@ export const messages = {
   places,
   checklists,
   climate,
+  community,
   favorites,
   photos,
   placeDetail,
   plan,
   practicalInfo,
   profile,
+  reports,
+  reviews,
+  submissions,
   uploads,
+  votes,
   weather,
 };

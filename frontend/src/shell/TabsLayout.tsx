@@ -14,6 +14,7 @@ const TABS = [
   { routeName: 'index', labelKey: 'tabs.explore', icon: 'explore' },
   { routeName: 'map', labelKey: 'tabs.map', icon: 'map' },
   { routeName: 'plan', labelKey: 'tabs.plan', icon: 'checklist' },
+  { routeName: 'community', labelKey: 'tabs.community', icon: 'groups' },
   { routeName: 'profile', labelKey: 'tabs.profile', icon: 'person' },
 ] as const;
 

@@ -11,7 +11,7 @@ import { Skeleton } from './Skeleton';
 interface PagedListProps<Item> {
   query: UseInfiniteQueryResult<Item[]>;
   renderItem: (item: Item) => ReactElement;
-  emptyState: ReactElement;
+  emptyState: ReactElement | null;
   header?: ReactElement;
 }
 

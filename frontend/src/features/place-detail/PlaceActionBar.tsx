@@ -1,5 +1,5 @@
 import type { PlaceSummary } from '@vadrouille/domain/places/place';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,7 +16,8 @@ import { usePlaceActions } from './usePlaceActions';
 export function PlaceActionBar({ place }: { place: PlaceSummary }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const [primaryAction, ...secondaryActions] = usePlaceActions(place);
+  const actions = usePlaceActions(place);
+  const [primaryAction, ...secondaryActions] = actions;
 
   return (
     <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
@@ -45,6 +46,9 @@ export function PlaceActionBar({ place }: { place: PlaceSummary }): ReactElement
           </View>
         )}
       </View>
+      {actions.map(({ id, overlay }) => (
+        <Fragment key={id}>{overlay}</Fragment>
+      ))}
     </View>
   );
 }

@@ -2,6 +2,7 @@ import type { Place, PlaceSummary } from '@vadrouille/domain/places/place';
 import type { ReactElement } from 'react';
 
 import { ClimatePanel } from '@/features/climate/ClimatePanel';
+import { ReviewsSection } from '@/features/reviews/ReviewsSection';
 import { WeatherPanel } from '@/features/weather/WeatherPanel';
 
 import { DescriptionSection } from './sections/DescriptionSection';
@@ -24,6 +25,7 @@ export function PlaceSections({ place }: { place: Place }): ReactElement {
       <WeatherPanel place={place} />
       <ClimatePanel placeId={place.id} />
       <PhotosSection place={place} />
+      <ReviewsSection place={place} />
       <LocationSection place={place} />
       <NearbySection place={place} />
       <SourcesSection place={place} />
@@ -36,6 +38,7 @@ export function SummarySections({ place }: { place: PlaceSummary }): ReactElemen
   return (
     <>
       <WeatherPanel place={place} />
+      <ReviewsSection isOwnReviewOnly place={place} />
       <LocationSection place={place} />
     </>
   );

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import type { IconName } from '@/theme/icons';
 
 /** One button of the action bar. */
@@ -6,4 +8,6 @@ export interface PlaceAction {
   label: string;
   icon: IconName;
   onPress: () => void;
+  /** The sheet that `onPress` opens. */
+  overlay?: ReactNode;
 }

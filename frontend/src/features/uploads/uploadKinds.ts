@@ -1,10 +1,18 @@
 import { photoUpload } from '@/features/photos/photoUpload';
+import { submissionUpload } from '@/features/submissions/submissionUpload';
+import { listingReportUpload } from '@/features/reports/listingReportUpload';
+import { reviewUpload } from '@/features/reviews/reviewUpload';
+import { voteUpload } from '@/features/votes/voteUpload';
 
 import type { UploadKind } from './uploadKind';
 
 /** The keys are stored on devices. A kind's module must not import the queue, which imports it. */
 export const UPLOAD_KINDS = {
+  listingReport: listingReportUpload,
   photo: photoUpload,
+  submission: submissionUpload,
+  review: reviewUpload,
+  vote: voteUpload,
 };
 
 export type UploadKindName = keyof typeof UPLOAD_KINDS;

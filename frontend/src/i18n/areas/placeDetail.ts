@@ -11,8 +11,6 @@ export const placeDetail = defineMessages({
     },
     description: {
       onlyIn: { fr: 'Available in French only', en: 'Available in English only' },
-      expand: 'Read more',
-      collapse: 'Show less',
     },
     labels: {
       unesco: 'UNESCO World Heritage',
@@ -81,8 +79,6 @@ export const placeDetail = defineMessages({
     },
     description: {
       onlyIn: { fr: 'Disponible en français uniquement', en: 'Disponible en anglais uniquement' },
-      expand: 'Lire la suite',
-      collapse: 'Réduire',
     },
     labels: {
       unesco: 'Patrimoine mondial de l’UNESCO',

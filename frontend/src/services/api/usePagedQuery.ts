@@ -18,12 +18,16 @@ export function usePagedQuery<Item>(
   queryKey: QueryKey,
   path: string,
   itemSchema: z.ZodType<Item>,
+  params?: Record<string, string>,
 ): UseInfiniteQueryResult<Item[]> {
   const api = useApi();
   return useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam, signal }) =>
-      api.get(path, createPageSchema(itemSchema), { params: { cursor: pageParam }, signal }),
+      api.get(path, createPageSchema(itemSchema), {
+        params: { ...params, cursor: pageParam },
+        signal,
+      }),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages<Item>,

@@ -1,0 +1,63 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MIN_TOUCH_TARGET, spacing } from '@/theme/metrics';
+
+import { Icon } from './Icon';
+import { PressableScale } from './PressableScale';
+import { Text, type TextProps } from './Text';
+
+/** Text above either limit is folded. */
+const FOLD_THRESHOLD = { length: 320, lineCount: 6 };
+/** What folded text keeps at most. */
+const EXCERPT_LIMIT = { length: 220, lineCount: 4 };
+
+/** Cuts a long `text` between two words. Returns undefined when it is short enough to show whole. */
+function createExcerpt(text: string): string | undefined {
+  const lines = text.split('\n');
+  if ([...text].length <= FOLD_THRESHOLD.length && lines.length <= FOLD_THRESHOLD.lineCount) {
+    return undefined;
+  }
+  const characters = [...lines.slice(0, EXCERPT_LIMIT.lineCount).join('\n'), ' '];
+  return `${characters
+    .slice(0, EXCERPT_LIMIT.length)
+    .join('')
+    .replace(/[\s.,;:]*\s\S*$/, '')}…`;
+}
+
+export function FoldedText({ text, ...textProps }: TextProps & { text: string }): ReactElement {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const excerpt = createExcerpt(text);
+  return (
+    <View>
+      <Text selectable {...textProps}>
+        {excerpt && !isExpanded ? excerpt : text}
+      </Text>
+      {excerpt && (
+        <PressableScale
+          aria-expanded={isExpanded}
+          style={styles.toggle}
+          onPress={() => setIsExpanded(!isExpanded)}
+        >
+          <Text variant="label" color="accentText">
+            {t(isExpanded ? 'actions.collapse' : 'actions.expand')}
+          </Text>
+          <Icon name={isExpanded ? 'expand-less' : 'expand-more'} size={20} color="accentText" />
+        </PressableScale>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toggle: {
+    alignSelf: 'flex-start',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: MIN_TOUCH_TARGET,
+    marginBottom: -spacing.sm,
+  },
+});

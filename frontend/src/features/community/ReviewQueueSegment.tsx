@@ -1,0 +1,46 @@
+import {
+  type ReviewQueueItem,
+  reviewQueueItemSchema,
+} from '@vadrouille/domain/community/community';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { PagedList } from '@/components/ui/PagedList';
+import { Text } from '@/components/ui/Text';
+import { ReviewCard } from '@/features/reviews/ReviewCard';
+import { usePagedQuery } from '@/services/api/usePagedQuery';
+
+import { QueuePhotoCard } from './QueuePhotoCard';
+import { useRefetchOnFocus } from './useRefetchOnFocus';
+
+function renderItem(item: ReviewQueueItem): ReactElement {
+  if (item.targetType === 'photo') return <QueuePhotoCard photo={item} />;
+  return <ReviewCard review={item} place={item.place} />;
+}
+
+export function ReviewQueueSegment(): ReactElement {
+  const { t } = useTranslation(['community', 'common']);
+  const query = usePagedQuery(['reviewQueue'], '/review-queue', reviewQueueItemSchema);
+  useRefetchOnFocus(query.refetch);
+  return (
+    <PagedList
+      query={query}
+      renderItem={renderItem}
+      header={
+        <Text variant="caption" color="textSecondary">
+          {t('queue.introduction')}
+        </Text>
+      }
+      emptyState={
+        <EmptyState
+          icon="fact-check"
+          title={t('queue.emptyTitle')}
+          message={t('queue.emptyMessage')}
+          action={{ label: t('common:notFound.action'), onPress: () => router.navigate('/') }}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import type { Photo } from '@vadrouille/domain/photos/photo';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ExternalLink } from '@/components/ui/ExternalLink';
+import { Text } from '@/components/ui/Text';
+import { VoteButtons } from '@/features/votes/VoteButtons';
+import { useFormatters } from '@/i18n/useFormatters';
+
+import { formatPhotoCredit } from './formatPhotoCredit';
+
+/** The author and the votes of the gallery's photo in view. */
+export function PhotoFooter({ photo }: { photo: Photo }): ReactElement {
+  const { t } = useTranslation(['votes', 'community']);
+  const { formatDate } = useFormatters();
+  const { credit, author, createdAt } = photo;
+  const name = author?.displayName ?? t('community:unnamedAuthor');
+  return (
+    <>
+      {credit ? (
+        <ExternalLink url={credit.sourceUrl} label={formatPhotoCredit(credit)} color="onScrim" />
+      ) : (
+        <Text variant="label" color="onScrim">
+          {`${t('byline.photo', { name })} · ${formatDate(createdAt)}`}
+        </Text>
+      )}
+      <VoteButtons isOnImage targetType="photo" content={photo} />
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import {
+  listingReportInputSchema,
+  listingReportSchema,
+} from '@vadrouille/domain/moderation/listing-report';
+import { z } from 'zod';
+
+import { defineUploadKind } from '@/features/uploads/uploadKind';
+
+export const listingReportUpload = defineUploadKind({
+  payloadSchema: z.object({
+    placeId: z.string(),
+    placeName: z.string(),
+    report: listingReportInputSchema,
+  }),
+  icon: 'flag',
+  describePayload: ({ placeName }, t) => ({
+    label: t('uploadLabel', { ns: 'reports' }),
+    subject: placeName,
+  }),
+  sendPayload: ({ placeId, report }, { api }) =>
+    api.post(`/places/${placeId}/reports`, listingReportSchema, report),
+});

@@ -1,0 +1,66 @@
+import { reviewSchema } from '@vadrouille/domain/reviews/review';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { RetryBanner } from '@/features/place-detail/RetryBanner';
+import { usePagedQuery } from '@/services/api/usePagedQuery';
+import { radii } from '@/theme/metrics';
+
+import { ReviewCard } from './ReviewCard';
+
+const INITIAL_REVIEW_COUNT = 3;
+const REVIEW_COUNT_STEP = 10;
+
+interface PlaceReviewListProps {
+  placeId: string;
+  /** The author whose review is already shown above the list. */
+  excludedUserId?: string | null;
+}
+
+export function PlaceReviewList({ placeId, excludedUserId }: PlaceReviewListProps): ReactElement {
+  const { t } = useTranslation('reviews');
+  const [visibleCount, setVisibleCount] = useState(INITIAL_REVIEW_COUNT);
+  const {
+    data,
+    error,
+    hasNextPage,
+    isFetchingNextPage,
+    isFetchNextPageError,
+    fetchNextPage,
+    refetch,
+  } = usePagedQuery(['reviews', placeId], `/places/${placeId}/reviews`, reviewSchema);
+  const reviews = data?.filter(({ userId }) => userId !== excludedUserId) ?? [];
+
+  function showMoreReviews(): void {
+    const nextCount = Math.min(visibleCount, reviews.length) + REVIEW_COUNT_STEP;
+    setVisibleCount(nextCount);
+    if (hasNextPage && nextCount > reviews.length) void fetchNextPage();
+  }
+
+  if (!data && !error) return <Skeleton height={120} radius={radii.lg} />;
+  return (
+    <>
+      {data?.length === 0 && !excludedUserId && <Text color="textSecondary">{t('empty')}</Text>}
+      {reviews.slice(0, visibleCount).map((review) => (
+        <ReviewCard key={review.id} review={review} />
+      ))}
+      {(reviews.length > visibleCount || (hasNextPage && !error)) && (
+        <Button
+          variant="secondary"
+          label={t('showMore')}
+          loading={isFetchingNextPage}
+          onPress={showMoreReviews}
+        />
+      )}
+      {error && (
+        <RetryBanner
+          message={t('loadFailed')}
+          onRetry={() => void (isFetchNextPageError ? fetchNextPage() : refetch())}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { Text } from '@/components/ui/Text';
+import { HorizontalRow } from '@/features/filters/HorizontalRow';
+import { useFormatters } from '@/i18n/useFormatters';
+import { spacing } from '@/theme/metrics';
+
+const RECENT_MONTH_COUNT = 24;
+
+/** Lists recent months as YYYY-MM, newest first. `initialMonth` leads, so that it is in view. */
+function listMonthOptions(initialMonth: string | null): string[] {
+  const today = new Date();
+  const months = Array.from({ length: RECENT_MONTH_COUNT }, (_, index) =>
+    new Date(Date.UTC(today.getFullYear(), today.getMonth() - index)).toISOString().slice(0, 7),
+  );
+  return initialMonth === null ? months : [...new Set([initialMonth, ...months])];
+}
+
+interface VisitMonthFieldProps {
+  value: string | null;
+  onChange: (month: string | null) => void;
+}
+
+export function VisitMonthField({ value, onChange }: VisitMonthFieldProps): ReactElement {
+  const { t } = useTranslation('reviews');
+  const { formatMonth } = useFormatters();
+  const [months] = useState(() => listMonthOptions(value));
+  return (
+    <View>
+      <Text aria-hidden variant="label">
+        {t('form.visitMonth')}
+      </Text>
+      <View style={styles.chips}>
+        <HorizontalRow label={t('form.visitMonth')}>
+          {months.map((month) => (
+            <Chip
+              key={month}
+              label={formatMonth(month)}
+              selected={month === value}
+              onPress={() => onChange(month === value ? null : month)}
+            />
+          ))}
+        </HorizontalRow>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { marginTop: spacing.xs, marginHorizontal: -spacing.lg },
+});

@@ -1,0 +1,48 @@
+import { defineMessages } from '../defineMessages';
+
+export const reports = defineMessages({
+  en: {
+    action: 'Report',
+    uploadLabel: 'Report',
+    title: 'Report a problem',
+    question: 'What is wrong with this listing?',
+    problemRequired: 'Choose a problem.',
+    problems: {
+      wrong_position: 'The pin is in the wrong place',
+      wrong_information: 'Some information is wrong',
+      closed: 'Closed or no longer there',
+      private_or_protected: 'Private or protected site',
+      duplicate: 'Listed twice',
+      inappropriate: 'Inappropriate content',
+      other: 'Something else',
+    },
+    note: 'Details',
+    optionalNote: 'Details (optional)',
+    notePlaceholder: 'Only moderators will read this.',
+    send: 'Send report',
+    sent: 'Thank you. The moderators will look into it.',
+    changeProblem: 'Choose another problem',
+  },
+  fr: {
+    action: 'Signaler',
+    uploadLabel: 'Signalement',
+    title: 'Signaler un problème',
+    question: 'Quel est le problème avec cette fiche\u00A0?',
+    problemRequired: 'Choisissez un problème.',
+    problems: {
+      wrong_position: 'Le repère est mal placé',
+      wrong_information: 'Une information est fausse',
+      closed: 'Lieu fermé ou disparu',
+      private_or_protected: 'Site privé ou protégé',
+      duplicate: 'Fiche en double',
+      inappropriate: 'Contenu inapproprié',
+      other: 'Autre chose',
+    },
+    note: 'Précisions',
+    optionalNote: 'Précisions (facultatif)',
+    notePlaceholder: 'Seule la modération lira ce message.',
+    send: 'Envoyer le signalement',
+    sent: 'Merci. La modération va examiner votre signalement.',
+    changeProblem: 'Choisir un autre problème',
+  },
+});
