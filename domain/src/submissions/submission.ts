@@ -68,7 +68,7 @@ export type Submission = z.infer<typeof submissionSchema>;
 
 export const duplicateQuerySchema = z.object({
   near: pointQuerySchema,
-  category: placeCategorySchema,
+  category: placeCategorySchema.optional().describe('Without it, only `near` is checked.'),
 });
 export type DuplicateQuery = z.infer<typeof duplicateQuerySchema>;
 

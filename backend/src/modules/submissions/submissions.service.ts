@@ -5,7 +5,8 @@ import type {
   Submission,
 } from '@vadrouille/domain/submissions/submission';
 
-import { ConflictError, NotFoundError } from '../../http/http-error';
+import { isInFrance } from '../../geography/is-in-france';
+import { ConflictError, InvalidInputError, NotFoundError } from '../../http/http-error';
 import { createPage, getCreationKey, getCreationRange } from '../../http/pagination';
 import type { Database } from '../../infrastructure/database/database';
 import type { ServerDependencies } from '../../server-dependencies';
@@ -63,7 +64,11 @@ export async function findDuplicates(
   { database }: Dependencies,
   { near, category }: DuplicateQuery,
 ): Promise<Page<DuplicatePlace>> {
-  return { items: await listPossibleDuplicates(database, { ...near, category }), nextCursor: null };
+  if (!isInFrance(near)) {
+    throw new InvalidInputError('near must be in metropolitan France', { near: 'outside_france' });
+  }
+  const items = category ? await listPossibleDuplicates(database, { ...near, category }) : [];
+  return { items, nextCursor: null };
 }
 
 /** Deletes places with their photo files. */

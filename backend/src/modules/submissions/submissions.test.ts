@@ -95,6 +95,12 @@ it('acceptance check 4: the duplicate lookup names a published beach 100 m away'
   ]);
 });
 
+it('checks that a pin is in France before a category is chosen', async () => {
+  expect(await author.listItems('/places/duplicates?near=6.2,43')).toEqual([]);
+  const genevaResponse = await server.inject('/places/duplicates?near=6.14,46.2');
+  expect(genevaResponse.json().error.fields).toEqual({ near: 'outside_france' });
+});
+
 it.each([
   ['review', 'pending', 'profanity'],
   ['reject', 'rejected', 'gibberish'],

@@ -16,6 +16,8 @@ interface FormSheetProps {
   fieldNames?: readonly string[];
   /** Closing asks first. The caller holds the values, since `children` unmount meanwhile. */
   isDirty: boolean;
+  /** Replaces the question's default wording, which is about typed text. */
+  discardText?: { title: string; message: string };
   isSubmitDisabled?: boolean;
   onSubmit: () => void;
   onClose: () => void;
@@ -30,6 +32,7 @@ export function FormSheet({
   mutation,
   fieldNames,
   isDirty,
+  discardText,
   isSubmitDisabled,
   onSubmit,
   onClose,
@@ -40,7 +43,11 @@ export function FormSheet({
   const [isDiscarding, setIsDiscarding] = useState(false);
 
   if (isDiscarding) {
-    const confirmation = { ...t('discard', { returnObjects: true }), onConfirm: onClose };
+    const confirmation = {
+      ...t('discard', { returnObjects: true }),
+      ...discardText,
+      onConfirm: onClose,
+    };
     return (
       <Sheet visible={isFocused} title={confirmation.title} onClose={() => setIsDiscarding(false)}>
         <SheetConfirmation confirmation={confirmation} onCancel={() => setIsDiscarding(false)} />

@@ -17,6 +17,8 @@ interface ScreenProps {
   edges?: readonly ('top' | 'bottom')[];
   /** Stays fixed above the content. */
   header?: ReactNode;
+  /** An action bar below the content. It covers the bottom safe area itself. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -26,6 +28,7 @@ export function Screen({
   fullWidth = false,
   edges = ['top'],
   header,
+  footer,
   children,
 }: ScreenProps): ReactElement {
   const styles = useStyles();
@@ -62,6 +65,11 @@ export function Screen({
       ) : (
         <View style={fullWidth ? styles.fill : styles.content}>{children}</View>
       )}
+      {Boolean(footer) && (
+        <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
+          <View style={styles.footerContent}>{footer}</View>
+        </View>
+      )}
     </View>
   );
 }
@@ -69,6 +77,13 @@ export function Screen({
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
+  footer: {
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  footerContent: { ...contentColumn, gap: spacing.sm, paddingHorizontal: spacing.lg },
   content: { ...contentColumn, flex: 1 },
   scrollContent: {
     ...contentColumn,

@@ -16,6 +16,8 @@ interface ScreenHeaderProps {
   hasBackButton?: boolean;
   /** Where the back button leads when there is no history, as after a reload. */
   parentHref?: Href;
+  /** Shows a close button, for a form. */
+  onClose?: () => void;
   trailing?: ReactNode;
 }
 
@@ -24,11 +26,14 @@ export function ScreenHeader({
   subtitle,
   hasBackButton = false,
   parentHref = '/',
+  onClose,
   trailing,
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const isCompact = hasBackButton || onClose !== undefined;
   return (
-    <View style={[styles.header, hasBackButton && styles.compact]}>
+    <View style={[styles.header, isCompact && styles.compact]}>
+      {onClose && <IconButton icon="close" label={t('actions.close')} onPress={onClose} />}
       {hasBackButton && (
         <IconButton
           icon="arrow-back"
@@ -37,7 +42,7 @@ export function ScreenHeader({
         />
       )}
       <View style={styles.texts}>
-        <Heading level={1} variant={hasBackButton ? 'heading' : 'display'} numberOfLines={2}>
+        <Heading level={1} variant={isCompact ? 'heading' : 'display'} numberOfLines={2}>
           {title}
         </Heading>
         {subtitle !== undefined && (

@@ -9,6 +9,7 @@ import { clearFilters, updateFilters } from '@/features/filters/filtersStore';
 import { hasActiveFilters } from '@/features/filters/resolveSearch';
 import { useResolvedSearch } from '@/features/filters/useResolvedSearch';
 import { PlaceCardSkeleton } from '@/features/places/PlaceCardSkeleton';
+import { SubmitPlacePrompt } from '@/features/submissions/SubmitPlacePrompt';
 import { useWeatherCoverage } from '@/features/weather/useWeatherCoverage';
 import { spacing } from '@/theme/metrics';
 
@@ -60,12 +61,15 @@ export function ExploreFooter({ results }: { results: PlaceSearch }): ReactEleme
   }
   if (hasActiveFilters(search)) {
     return (
-      <EmptyState
-        icon="search-off"
-        title={t('noMatch.title')}
-        message={t('noMatch.message')}
-        action={{ label: t('noMatch.action'), onPress: clearFilters }}
-      />
+      <>
+        <EmptyState
+          icon="search-off"
+          title={t('noMatch.title')}
+          message={t('noMatch.message')}
+          action={{ label: t('noMatch.action'), onPress: clearFilters }}
+        />
+        <SubmitPlacePrompt />
+      </>
     );
   }
   return (

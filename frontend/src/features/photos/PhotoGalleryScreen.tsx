@@ -59,7 +59,7 @@ export function PhotoGalleryScreen(): ReactElement {
     <>
       <StatusBar style="light" />
       <PhotoPager
-        key={width}
+        key={[width, ...photos.map(({ id }) => id)].join()}
         photos={photos}
         index={Math.max(0, requestedIndex)}
         width={width}

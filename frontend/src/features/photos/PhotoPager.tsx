@@ -1,5 +1,4 @@
 import type { Photo } from '@vadrouille/domain/photos/photo';
-import { Image } from 'expo-image';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -11,19 +10,18 @@ import {
 } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { ExternalLink } from '@/components/ui/ExternalLink';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { useApi } from '@/services/api/useApi';
 import { COLORS } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
 
-import { formatPhotoCredit } from './formatPhotoCredit';
+import { PhotoFooter } from './PhotoFooter';
+import { GalleryPhoto } from './GalleryPhoto';
 
 interface PhotoPagerProps {
   photos: Photo[];
   index: number;
-  /** Size of one page in points. Remount the pager when `width` changes. */
+  /** Size of one page in points. Remount the pager when `width` or the photos' ids change. */
   width: number;
   height: number;
   onIndexChange: (index: number) => void;
@@ -41,10 +39,10 @@ export function PhotoPager({
   onClose,
 }: PhotoPagerProps): ReactElement {
   const { t } = useTranslation(['photos', 'common']);
-  const { resolveApiUrl } = useApi();
   const listRef = useRef<FlatList<Photo>>(null);
   const [initialIndex] = useState(index);
-  const credit = photos[index]?.credit;
+  const [isZoomed, setIsZoomed] = useState(false);
+  const currentPhoto = photos[index];
 
   function formatPosition(photoIndex: number): string {
     return t('position', { position: photoIndex + 1, total: photos.length });
@@ -56,6 +54,7 @@ export function PhotoPager({
   }
 
   function scrollToPhoto(photoIndex: number): void {
+    setIsZoomed(false);
     listRef.current?.scrollToIndex({ index: photoIndex, animated: false });
   }
 
@@ -65,6 +64,7 @@ export function PhotoPager({
         ref={listRef}
         horizontal
         pagingEnabled
+        scrollEnabled={!isZoomed}
         tabIndex={0}
         data={photos}
         initialScrollIndex={initialIndex}
@@ -80,14 +80,13 @@ export function PhotoPager({
         onScroll={trackIndex}
         onEndReached={onEndReached}
         renderItem={({ item: photo, index: photoIndex }) => (
-          <Image
-            accessible
-            accessibilityLabel={formatPosition(photoIndex)}
-            source={resolveApiUrl(photo.url)}
-            placeholder={{ uri: resolveApiUrl(photo.thumbnailUrl) }}
-            contentFit="contain"
-            placeholderContentFit="contain"
-            style={{ width, height }}
+          <GalleryPhoto
+            photo={photo}
+            label={formatPosition(photoIndex)}
+            width={width}
+            height={height}
+            isZoomed={isZoomed && photoIndex === index}
+            onZoomChange={setIsZoomed}
           />
         )}
       />
@@ -120,9 +119,9 @@ export function PhotoPager({
           </>
         )}
       </SafeAreaView>
-      {credit && (
+      {currentPhoto && (
         <SafeAreaView edges={['bottom', 'left', 'right']} style={[styles.bar, styles.creditBar]}>
-          <ExternalLink url={credit.sourceUrl} label={formatPhotoCredit(credit)} color="onScrim" />
+          <PhotoFooter photo={currentPhoto} />
         </SafeAreaView>
       )}
     </View>

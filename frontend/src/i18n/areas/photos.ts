@@ -17,13 +17,13 @@ export const photos = defineMessages({
       label: 'Photos · {{photoCount}} of {{maxCount}}',
       sources: { camera: 'Camera', library: 'Library' },
       remove: 'Remove photo {{position}}',
+      required: 'Add at least one photo',
       preparing: 'Preparing your photos',
-      denied: {
-        camera: 'Vadrouille needs the camera to photograph the place. Allow it in the settings.',
-        library:
-          'Vadrouille needs access to your photos to add the ones you choose. Allow it in the settings.',
-      },
       failures: {
+        cameraDenied:
+          'Vadrouille needs the camera to photograph the place. Allow it in the settings.',
+        libraryDenied:
+          'Vadrouille needs access to your photos to add the ones you choose. Allow it in the settings.',
         cameraUnavailable: 'The camera couldn’t be opened. Choose a photo from your library.',
         unreadable: 'A file couldn’t be opened as a photo. Choose a JPEG, PNG or WebP image.',
         saveFailed: 'A photo couldn’t be saved. Check that this device has free space.',
@@ -39,8 +39,7 @@ export const photos = defineMessages({
       sent_one: 'Thank you! Your photo is published.',
       sent_other: 'Thank you! Your photos are published.',
       held: 'Thank you! A moderator will check before publishing.',
-      discardTitle: 'Discard these photos?',
-      discardMessage: 'They haven’t been published yet.',
+      discard: { title: 'Discard these photos?', message: 'They haven’t been published yet.' },
     },
     mine: {
       title: 'My photos',
@@ -50,7 +49,6 @@ export const photos = defineMessages({
       hidden: 'Hidden',
       helpful_one: '{{count}} explorer found it helpful',
       helpful_other: '{{count}} explorers found it helpful',
-      delete: 'Delete the photo of {{name}}',
       deleteTitle: 'Delete this photo?',
       deleteMessage: 'It will be removed from {{name}} for good.',
     },
@@ -71,14 +69,13 @@ export const photos = defineMessages({
       label: 'Photos · {{photoCount}} sur {{maxCount}}',
       sources: { camera: 'Appareil photo', library: 'Galerie' },
       remove: 'Retirer la photo {{position}}',
+      required: 'Ajoutez au moins une photo',
       preparing: 'Préparation de vos photos',
-      denied: {
-        camera:
-          'Vadrouille a besoin de l’appareil photo pour photographier le lieu. Autorisez-le dans les réglages.',
-        library:
-          'Vadrouille a besoin d’accéder à vos photos pour ajouter celles que vous choisissez. Autorisez cet accès dans les réglages.',
-      },
       failures: {
+        cameraDenied:
+          'Vadrouille a besoin de l’appareil photo pour photographier le lieu. Autorisez-le dans les réglages.',
+        libraryDenied:
+          'Vadrouille a besoin d’accéder à vos photos pour ajouter celles que vous choisissez. Autorisez cet accès dans les réglages.',
         cameraUnavailable:
           'Impossible d’ouvrir l’appareil photo. Choisissez une photo dans votre galerie.',
         unreadable: 'Un fichier n’a pas pu être ouvert. Choisissez une image JPEG, PNG ou WebP.',
@@ -96,8 +93,10 @@ export const photos = defineMessages({
       sent_one: 'Merci\u00A0! Votre photo est publiée.',
       sent_other: 'Merci\u00A0! Vos photos sont publiées.',
       held: 'Merci\u00A0! La modération vérifiera votre envoi avant publication.',
-      discardTitle: 'Abandonner ces photos\u00A0?',
-      discardMessage: 'Elles n’ont pas encore été publiées.',
+      discard: {
+        title: 'Abandonner ces photos\u00A0?',
+        message: 'Elles n’ont pas encore été publiées.',
+      },
     },
     mine: {
       title: 'Mes photos',
@@ -108,7 +107,6 @@ export const photos = defineMessages({
       hidden: 'Masquée',
       helpful_one: '{{count}} personne l’a trouvée utile',
       helpful_other: '{{count}} personnes l’ont trouvée utile',
-      delete: 'Supprimer la photo\u00A0: {{name}}',
       deleteTitle: 'Supprimer cette photo\u00A0?',
       deleteMessage: 'Elle sera définitivement retirée du lieu «\u00A0{{name}}\u00A0».',
     },

@@ -6,16 +6,18 @@ import type { LocationPermission, LocationProvider, PositionOptions } from './lo
 /** A cached fix up to this age (ms) is returned at once, without waking the location hardware. */
 const CACHED_FIX_MAX_AGE_MS = 60_000;
 
-async function getFix(): Promise<Location.LocationObject> {
-  const cachedFix = await Location.getLastKnownPositionAsync({ maxAge: CACHED_FIX_MAX_AGE_MS });
+async function getFix(isPrecise: boolean): Promise<Location.LocationObject> {
+  const cachedFix = isPrecise
+    ? null
+    : await Location.getLastKnownPositionAsync({ maxAge: CACHED_FIX_MAX_AGE_MS });
   if (cachedFix) return cachedFix;
 
   const options: Location.LocationOptions & { maximumAge: number } = {
-    accuracy: Location.Accuracy.Balanced,
+    accuracy: isPrecise ? Location.Accuracy.High : Location.Accuracy.Balanced,
     // Android would otherwise open its accuracy dialog at launch.
     mayShowUserSettingsDialog: false,
     // Passed on to the browser's Geolocation API, where expo-location accepts any age by default.
-    maximumAge: CACHED_FIX_MAX_AGE_MS,
+    maximumAge: isPrecise ? 0 : CACHED_FIX_MAX_AGE_MS,
   };
   return Location.getCurrentPositionAsync(options);
 }
@@ -29,14 +31,14 @@ export const expoLocationProvider: LocationProvider = {
     return (await Location.requestForegroundPermissionsAsync()).status;
   },
 
-  getCurrentPosition({ timeoutMs }: PositionOptions): Promise<Coordinates> {
+  getCurrentPosition({ timeoutMs, isPrecise = false }: PositionOptions): Promise<Coordinates> {
     // expo-location has no timeout option and can wait indefinitely indoors.
     return new Promise((resolve, reject) => {
       const timer = setTimeout(
         () => reject(new Error(`No position fix within timeoutMs (${timeoutMs})`)),
         timeoutMs,
       );
-      void getFix()
+      void getFix(isPrecise)
         .then(({ coords }) => resolve({ lon: coords.longitude, lat: coords.latitude }), reject)
         .finally(() => clearTimeout(timer));
     });

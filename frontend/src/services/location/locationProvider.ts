@@ -4,6 +4,8 @@ export type LocationPermission = 'undetermined' | 'granted' | 'denied';
 
 export interface PositionOptions {
   timeoutMs: number;
+  /** Waits for a new satellite fix. The default may be a minute old and 100 m off. */
+  isPrecise?: boolean;
 }
 
 /** The device's position and the foreground permission to read it. */

@@ -7,10 +7,10 @@ function getPhotoFile(photoId: string): File {
   return new File(Paths.document, DIRECTORY_NAME, `${photoId}.jpg`);
 }
 
-/** Moves the JPEG at `temporaryUri` out of the cache, which the system may empty. */
-export async function savePhotoFile(photoId: string, temporaryUri: string): Promise<void> {
+/** Moves `cachedFile` out of the cache directory, which the system may empty. */
+export async function savePhotoFile(photoId: string, cachedFile: File): Promise<void> {
   new Directory(Paths.document, DIRECTORY_NAME).create({ idempotent: true });
-  await new File(temporaryUri).move(getPhotoFile(photoId));
+  await cachedFile.move(getPhotoFile(photoId));
 }
 
 /** Returns null when the file is missing. */
@@ -31,12 +31,4 @@ export async function appendPhotoFile(form: FormData, photoId: string): Promise<
 export async function deletePhotoFile(photoId: string): Promise<void> {
   const file = getPhotoFile(photoId);
   if (file.exists) file.delete();
-}
-
-export async function getTemporaryFileSize(temporaryUri: string): Promise<number> {
-  return new File(temporaryUri).size;
-}
-
-export function deleteTemporaryFile(temporaryUri: string): void {
-  new File(temporaryUri).delete();
 }

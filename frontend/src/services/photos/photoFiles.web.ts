@@ -3,19 +3,14 @@ import { createStore, del, get, set } from 'idb-keyval';
 const photoStore = createStore('vadrouille.unsentPhotos', 'photos');
 const objectUrlsByPhotoId = new Map<string, string>();
 
-async function readTemporaryFile(temporaryUri: string): Promise<ArrayBuffer> {
-  return (await fetch(temporaryUri)).arrayBuffer();
-}
-
 async function readPhotoBlob(photoId: string): Promise<Blob | null> {
   const content = await get<ArrayBuffer>(photoId, photoStore);
   return content ? new Blob([content], { type: 'image/jpeg' }) : null;
 }
 
 /** Stores an ArrayBuffer, because Safari's private mode refuses a Blob in IndexedDB. */
-export async function savePhotoFile(photoId: string, temporaryUri: string): Promise<void> {
-  await set(photoId, await readTemporaryFile(temporaryUri), photoStore);
-  deleteTemporaryFile(temporaryUri);
+export async function savePhotoFile(photoId: string, blob: Blob): Promise<void> {
+  await set(photoId, await blob.arrayBuffer(), photoStore);
 }
 
 export async function getPhotoUri(photoId: string): Promise<string | null> {
@@ -35,12 +30,4 @@ export async function deletePhotoFile(photoId: string): Promise<void> {
   if (objectUrl) URL.revokeObjectURL(objectUrl);
   objectUrlsByPhotoId.delete(photoId);
   await del(photoId, photoStore);
-}
-
-export async function getTemporaryFileSize(temporaryUri: string): Promise<number> {
-  return (await readTemporaryFile(temporaryUri)).byteLength;
-}
-
-export function deleteTemporaryFile(temporaryUri: string): void {
-  URL.revokeObjectURL(temporaryUri);
 }

@@ -1,0 +1,1 @@
+export { MySubmissionsScreen as default } from '@/features/submissions/MySubmissionsScreen';

@@ -1,0 +1,1 @@
+export { SubmitPlaceScreen as default } from '@/features/submissions/SubmitPlaceScreen';

@@ -1,0 +1,44 @@
+import { useQuery } from '@tanstack/react-query';
+import type { Photo } from '@vadrouille/domain/photos/photo';
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+
+import { useApi } from '@/services/api/useApi';
+
+interface GalleryPhotoProps {
+  photo: Photo;
+  label: string;
+  width: number;
+  height: number;
+  isZoomed: boolean;
+  onZoomChange: (isZoomed: boolean) => void;
+}
+
+/** Shows the photo at once, and makes it zoomable when the gesture code has loaded. */
+export function GalleryPhoto({ photo, label, ...zoomProps }: GalleryPhotoProps): ReactElement {
+  const { resolveApiUrl } = useApi();
+  const { data: zoomModule } = useQuery({
+    queryKey: ['zoomModule'],
+    queryFn: () => import('./ZoomView'),
+    staleTime: Infinity,
+    gcTime: Infinity,
+  });
+  const image = (
+    <Image
+      accessible
+      accessibilityLabel={label}
+      draggable={false}
+      source={resolveApiUrl(photo.url)}
+      placeholder={{ uri: resolveApiUrl(photo.thumbnailUrl) }}
+      contentFit="contain"
+      placeholderContentFit="contain"
+      style={{ width: zoomProps.width, height: zoomProps.height }}
+    />
+  );
+  if (!zoomModule) return image;
+  return (
+    <zoomModule.ZoomView {...zoomProps} aspectRatio={photo.width / photo.height}>
+      {image}
+    </zoomModule.ZoomView>
+  );
+}

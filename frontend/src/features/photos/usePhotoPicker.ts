@@ -1,0 +1,50 @@
+import { useEffect, useRef, useState } from 'react';
+
+import { releasePhotos } from '@/features/uploads/uploadsStore';
+import { type PhotoSource, type PickFailure, pickPhotos } from '@/services/photos/pickPhotos';
+
+export interface PhotoPicker {
+  photoIds: string[];
+  maxCount: number;
+  /** The form must not be sent meanwhile, since photos are about to be added. */
+  isPicking: boolean;
+  failure: PickFailure | null;
+  addPhotos: (source: PhotoSource) => Promise<void>;
+  removePhoto: (photoId: string) => void;
+}
+
+/** The state of a `PhotoField`. The form owns the files: it queues them or calls `releasePhotos`. */
+export function usePhotoPicker(
+  photoIds: string[],
+  maxCount: number,
+  onChange: (photoIds: string[]) => void,
+): PhotoPicker {
+  const [isPicking, setIsPicking] = useState(false);
+  const [failure, setFailure] = useState<PickFailure | null>(null);
+  const isMountedRef = useRef(false);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return (): void => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
+  async function addPhotos(source: PhotoSource): Promise<void> {
+    setIsPicking(true);
+    setFailure(null);
+    const result = await pickPhotos(source, maxCount - photoIds.length);
+    if (!isMountedRef.current) return releasePhotos(result.photoIds);
+    setIsPicking(false);
+    setFailure(result.failure);
+    if (result.photoIds.length > 0) onChange([...photoIds, ...result.photoIds]);
+  }
+
+  function removePhoto(removedId: string): void {
+    setFailure(null);
+    onChange(photoIds.filter((photoId) => photoId !== removedId));
+    releasePhotos([removedId]);
+  }
+
+  return { photoIds, maxCount, isPicking, failure, addPhotos, removePhoto };
+}

@@ -1,0 +1,26 @@
+import type { DuplicatePlace } from '@vadrouille/domain/submissions/submission';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/Banner';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { useFormatters } from '@/i18n/useFormatters';
+
+export function DuplicateWarning({ place }: { place: DuplicatePlace }): ReactElement {
+  const { t } = useTranslation(['submissions', 'uploads']);
+  const { formatDistance } = useFormatters();
+  const message = t('duplicate', {
+    name: place.name,
+    distance: formatDistance(place.distanceM / 1000),
+  });
+  const openPlace = (): void => router.push({ pathname: '/place/[id]', params: { id: place.id } });
+  useAnnouncement(message);
+  return (
+    <Banner
+      tone="warning"
+      message={message}
+      action={{ label: t('uploads:view'), onPress: openPlace }}
+    />
+  );
+}

@@ -1,0 +1,139 @@
+import { useMutation } from '@tanstack/react-query';
+import { type Coordinates, isInBoundingBox } from '@vadrouille/domain/geo/coordinates';
+import type { PlaceCategory } from '@vadrouille/domain/places/category';
+import { MAP_BBOX } from '@vadrouille/domain/tiles/limits';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { PointPicker } from '@/components/map/PointPicker';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Field } from '@/components/ui/Field';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { TownSearch } from '@/features/filters/TownSearch';
+import { openAppSettings } from '@/services/openAppSettings';
+import { useServices } from '@/services/ServicesContext';
+import { CATEGORY_COLORS, CATEGORY_ICONS } from '@/theme/categories';
+import { radii, spacing } from '@/theme/metrics';
+
+/** Without a network, a first satellite fix is slow. */
+const POSITION_TIMEOUT_MS = 45_000;
+
+type PositionFailure = 'denied' | 'unavailable' | 'abroad';
+
+interface PositionFieldProps {
+  value: Coordinates | null;
+  category: PlaceCategory | null;
+  error?: string;
+  onChange: (coordinates: Coordinates) => void;
+}
+
+/** Without a `value`, the pin starts at a new, precise fix: the one that lists use can be 100 m off. */
+export function PositionField({
+  value,
+  category,
+  error,
+  onChange,
+}: PositionFieldProps): ReactElement {
+  const { t } = useTranslation(['submissions', 'location', 'common']);
+  const { locationProvider } = useServices();
+  const [isSearchingTown, setIsSearchingTown] = useState(false);
+
+  const positionRequest = useMutation({
+    mutationFn: async (): Promise<Coordinates | PositionFailure> => {
+      try {
+        if ((await locationProvider.requestPermission()) !== 'granted') return 'denied';
+        const position = await locationProvider.getCurrentPosition({
+          timeoutMs: POSITION_TIMEOUT_MS,
+          isPrecise: true,
+        });
+        return isInBoundingBox(position, MAP_BBOX) ? position : 'abroad';
+      } catch {
+        return 'unavailable';
+      }
+    },
+  });
+  const failure = typeof positionRequest.data === 'string' ? positionRequest.data : null;
+  const settingsAction = {
+    label: t('common:actions.openSettings'),
+    onPress: (): void => void openAppSettings(),
+  };
+
+  function requestPosition(): void {
+    positionRequest.mutate(undefined, {
+      onSuccess: (position) => typeof position !== 'string' && onChange(position),
+    });
+  }
+
+  /** The reset keeps a late fix from moving the pin that the user placed. */
+  function placePin({ lon, lat }: Coordinates): void {
+    positionRequest.reset();
+    setIsSearchingTown(false);
+    onChange({ lon, lat });
+  }
+
+  const placeInitialPin = useEffectEvent(() => {
+    if (!value) requestPosition();
+  });
+  useEffect(() => placeInitialPin(), []);
+
+  return (
+    <Field label={t('fields.position')}>
+      <PointPicker
+        label={t('position.map')}
+        value={value}
+        onChange={placePin}
+        pinIcon={category ? CATEGORY_ICONS[category] : undefined}
+        pinColor={category ? CATEGORY_COLORS.light[category].foreground : undefined}
+        style={styles.map}
+      />
+      <View>
+        <Text variant="caption" color="textSecondary">
+          {positionRequest.isPending ? t('location:locating') : t('position.hint')}
+        </Text>
+        <View style={styles.actions}>
+          <Button
+            variant="text"
+            icon="my-location"
+            label={t('position.useMine')}
+            loading={positionRequest.isPending}
+            onPress={requestPosition}
+          />
+          <Button
+            variant="text"
+            icon="search"
+            label={t('location:chooseTown')}
+            onPress={() => setIsSearchingTown(true)}
+          />
+        </View>
+      </View>
+      {error !== undefined && <Banner tone="danger" message={error} />}
+      {failure && (
+        <Banner
+          icon="location-off"
+          message={t(`position.${failure}`)}
+          action={failure === 'denied' ? settingsAction : undefined}
+        />
+      )}
+      <Sheet
+        visible={isSearchingTown}
+        title={t('location:chooseTown')}
+        onClose={() => setIsSearchingTown(false)}
+      >
+        <TownSearch onSelect={placePin} />
+      </Sheet>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { height: 220, borderRadius: radii.lg },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    marginHorizontal: -spacing.sm,
+  },
+});

@@ -1,0 +1,70 @@
+import { placeCategorySchema } from '@vadrouille/domain/places/category';
+import { z } from 'zod';
+
+import { refusalSchema } from '@/features/uploads/refusal';
+import { dequeueUpload, releasePhotos, type Upload } from '@/features/uploads/uploadsStore';
+import { createPersistedStore } from '@/services/storage/createPersistedStore';
+
+const draftSchema = z.object({
+  photoIds: z.array(z.string()),
+  name: z.string(),
+  category: placeCategorySchema.nullable(),
+  coordinates: z.object({ lon: z.number(), lat: z.number() }).nullable(),
+  description: z.string(),
+  /** The server's answer when this draft was last sent. */
+  refusal: refusalSchema.nullable(),
+});
+export type Draft = z.infer<typeof draftSchema>;
+
+export const EMPTY_DRAFT: Draft = {
+  photoIds: [],
+  name: '',
+  category: null,
+  coordinates: null,
+  description: '',
+  refusal: null,
+};
+
+/** One draft per user id. */
+const draftsStore = createPersistedStore({
+  name: 'submissionDrafts',
+  version: 1,
+  schema: z.record(z.string(), draftSchema),
+  initialState: {},
+});
+
+/** The pin does not count, since the form places it by itself. */
+export function hasContent({ photoIds, name, category, description }: Draft): boolean {
+  return photoIds.length > 0 || category !== null || (name + description).trim() !== '';
+}
+
+export function findDraft(userId: string): Draft | undefined {
+  return draftsStore.getState()[userId];
+}
+
+/** A `draft` without content removes the stored one, and leaves its photo files. */
+export function saveDraft(userId: string, draft: Draft): void {
+  draftsStore.update(({ [userId]: _previousDraft, ...otherDrafts }) =>
+    hasContent(draft) ? { ...otherDrafts, [userId]: draft } : otherDrafts,
+  );
+}
+
+export function discardDraft(userId: string): void {
+  releasePhotos(findDraft(userId)?.photoIds ?? []);
+  saveDraft(userId, EMPTY_DRAFT);
+}
+
+/** Takes a refused submission out of the queue, to replace its author's draft. */
+export function moveUploadToDraft({ id, userId, payload, refusal }: Upload<'submission'>): void {
+  const { photoIds, name, category, lon, lat, description } = payload;
+  releasePhotos(findDraft(userId)?.photoIds.filter((photoId) => !photoIds.includes(photoId)) ?? []);
+  saveDraft(userId, {
+    photoIds,
+    name,
+    category,
+    coordinates: { lon, lat },
+    description: description ?? '',
+    refusal,
+  });
+  dequeueUpload(id);
+}

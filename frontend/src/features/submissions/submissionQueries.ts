@@ -1,0 +1,87 @@
+import {
+  type UseInfiniteQueryResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { createPageSchema, type Page } from '@vadrouille/domain/http/pagination';
+import {
+  type DuplicatePlace,
+  duplicatePlaceSchema,
+  type Submission,
+  submissionSchema,
+} from '@vadrouille/domain/submissions/submission';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useRef } from 'react';
+
+import { type Upload, useUploads } from '@/features/uploads/uploadsStore';
+import { useApi } from '@/services/api/useApi';
+import { usePagedQuery } from '@/services/api/usePagedQuery';
+
+import type { Draft } from './draftsStore';
+import { invalidatePlaceLists } from './submissionUpload';
+
+const CHECK_POLL_INTERVAL_MS = 1500;
+const MODERATION_POLL_INTERVAL_MS = 30_000;
+
+interface OwnSubmissions {
+  query: UseInfiniteQueryResult<Submission[]>;
+  /** The submissions that the server does not have yet. */
+  uploads: Upload<'submission'>[];
+  /** Includes the uploads that are waiting to be sent. */
+  pendingCount: number;
+}
+
+export function useOwnSubmissions(): OwnSubmissions {
+  const query = usePagedQuery(['me', 'submissions'], '/me/submissions', submissionSchema);
+  const submissions = query.data ?? [];
+  const uploads = useUploads('submission').filter(
+    ({ payload }) => !submissions.some(({ id }) => id === payload.id),
+  );
+  const pendingCount =
+    submissions.filter(({ status }) => status === 'pending').length +
+    uploads.filter(({ refusal }) => refusal === null).length;
+  return { query, uploads, pendingCount };
+}
+
+/** Refetches `query` while the screen has focus and a submission is pending. */
+export function useSubmissionPolling({ data = [], refetch }: OwnSubmissions['query']): void {
+  const queryClient = useQueryClient();
+  const pendingSubmissions = data.filter(({ status }) => status === 'pending');
+  const pendingCount = pendingSubmissions.length;
+  const previousCountRef = useRef(pendingCount);
+  const isCheckRunning = pendingSubmissions.some(({ verdict }) => verdict === null);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (pendingCount === 0) return;
+      const intervalMs = isCheckRunning ? CHECK_POLL_INTERVAL_MS : MODERATION_POLL_INTERVAL_MS;
+      const timer = setInterval(() => void refetch({ cancelRefetch: false }), intervalMs);
+      return (): void => clearInterval(timer);
+    }, [pendingCount, isCheckRunning, refetch]),
+  );
+
+  useEffect(() => {
+    const isDecided = pendingCount < previousCountRef.current;
+    previousCountRef.current = pendingCount;
+    if (isDecided) invalidatePlaceLists(queryClient);
+  }, [pendingCount, queryClient]);
+}
+
+/** Fails with the field code `outside_france` for such a pin, even before a category is chosen. */
+export function useDuplicatesQuery({
+  coordinates,
+  category,
+}: Draft): UseQueryResult<Page<DuplicatePlace>> {
+  const api = useApi();
+  const params = {
+    near: coordinates && `${coordinates.lon.toFixed(6)},${coordinates.lat.toFixed(6)}`,
+    category,
+  };
+  return useQuery({
+    queryKey: ['places', 'duplicates', params],
+    queryFn: ({ signal }) =>
+      api.get('/places/duplicates', createPageSchema(duplicatePlaceSchema), { params, signal }),
+    enabled: coordinates !== null,
+  });
+}

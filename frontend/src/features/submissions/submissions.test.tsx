@@ -1,0 +1,279 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
+import { Directory, Paths } from 'expo-file-system';
+import * as ImagePicker from 'expo-image-picker';
+import { openSettings } from 'expo-linking';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+
+import { clampZoom, IDENTITY_ZOOM, scaleAroundPoint } from '@/features/photos/zoomTransform';
+import { discardUnsentContributions } from '@/features/uploads/discardUnsentContributions';
+import { setSession } from '@/services/session/session';
+
+import { createFakeLocationProvider } from '../../../test/createFakeLocationProvider';
+import { TEST_PLACE } from '../../../test/createPlaceRoutes';
+import { savedImages } from '../../../test/imageManipulatorMock';
+import { pressButton } from '../../../test/pressButton';
+import { renderApp } from '../../../test/renderApp';
+import { createProfile } from '../../../test/storeSession';
+import { failWithNetworkError, replyWithError } from '../../../test/stubHttp';
+
+jest.mock('expo-image-manipulator', () => require('../../../test/imageManipulatorMock'));
+jest.mock('expo-image-picker', () => ({
+  CameraType: { back: 'back' },
+  requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  launchCameraAsync: jest.fn(async () => ({ assets: [{ uri: 'file:///camera/image.jpg' }] })),
+  launchImageLibraryAsync: jest.fn(async () => ({
+    assets: [{ uri: 'file:///a/image.jpg' }, { uri: 'file:///b/image.jpg' }],
+  })),
+}));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  openSettings: jest.fn(),
+}));
+
+const user = createProfile();
+const PHOTO_IDS = ['00000000-0000-4000-8000-0000000000a1', '00000000-0000-4000-8000-0000000000a2'];
+const COORDINATES = { lon: -2.79, lat: 47.62 };
+
+/** Version 1 of the stored queue. Every later release must open it: do not edit. */
+const UPLOAD_V1 = {
+  id: 'upload-1',
+  userId: user.id,
+  kind: 'submission',
+  payload: {
+    id: '00000000-0000-4000-8000-0000000000b1',
+    name: 'Crique de Moréac',
+    category: 'beach',
+    lon: -2.79,
+    lat: 47.62,
+    description: '',
+    photoIds: PHOTO_IDS,
+  },
+  createdAt: '2027-01-01T10:00:00.000Z',
+  refusal: null,
+};
+
+const UPLOADED_PHOTO = {
+  id: PHOTO_IDS[0],
+  userId: user.id,
+  author: null,
+  placeId: null,
+  status: 'visible',
+  hiddenReason: null,
+  checkReasons: [],
+  helpful: 0,
+  flags: 0,
+  viewerVote: null,
+  url: '/full.jpg',
+  thumbnailUrl: '/thumbnail.jpg',
+  width: 1536,
+  height: 2048,
+  credit: null,
+  createdAt: UPLOAD_V1.createdAt,
+};
+const PENDING_SUBMISSION = {
+  ...TEST_PLACE,
+  status: 'pending',
+  submittedBy: user.id,
+  author: null,
+  verdict: null,
+  reasons: [],
+  checkedAt: null,
+  photos: [],
+};
+
+const getPhotoDirectory = () => new Directory(Paths.document, 'unsent-photos');
+const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+const listPosts = ({ requests }, path) =>
+  requests.filter((request) => request.method === 'POST' && request.path === path);
+
+let submissions;
+let routes;
+
+beforeEach(() => {
+  if (getPhotoDirectory().exists) getPhotoDirectory().delete();
+  submissions = [];
+  routes = {
+    '/me/submissions': () => ({ items: submissions, nextCursor: null }),
+    '/places/duplicates': { items: [], nextCursor: null },
+    'POST /photos': UPLOADED_PHOTO,
+    'POST /places': ({ body }) => (submissions[0] = { ...PENDING_SUBMISSION, ...body }),
+  };
+});
+
+async function renderForm() {
+  const services = { locationProvider: createFakeLocationProvider({ coordinates: COORDINATES }) };
+  const app = await renderApp('/submit-place', { user, routes, services });
+  await advanceTime(10);
+  return app;
+}
+
+async function fillForm() {
+  await pressButton('Library');
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Crique de Moréac');
+  fireEvent.press(screen.getByRole('radio', { name: 'Beach' }));
+  await advanceTime(10);
+}
+
+async function renderQueue() {
+  getPhotoDirectory().create({ intermediates: true });
+  for (const photoId of PHOTO_IDS) getPhotoDirectory().createFile(`${photoId}.jpg`, 'image/jpeg');
+  const storage = { 'vadrouille.uploads': JSON.stringify({ version: 1, state: [UPLOAD_V1] }) };
+  const app = await renderApp('/uploads', { user, routes, storage });
+  await advanceTime(0);
+  return app;
+}
+
+describe('the form', () => {
+  it('compresses two files of the same name, sends both and shows the verdict', async () => {
+    const app = await renderForm();
+    await fillForm();
+    expect(savedImages.at(-1)).toEqual({ width: 1536, height: 2048, compress: 0.7 });
+    expect(
+      getPhotoDirectory()
+        .list()
+        .map(({ size }) => size),
+    ).toEqual([1_400_000, 1_400_000]);
+
+    await pressButton('Submit');
+    expect(await screen.findByText('Pending')).toBeVisible();
+    const photoIds = listPosts(app, '/photos').map(({ body }) => body.get('id'));
+    expect(new Set(photoIds).size).toBe(2);
+    expect(listPosts(app, '/places')).toMatchObject([{ body: { ...COORDINATES, photoIds } }]);
+    expect(getPhotoDirectory().list()).toEqual([]);
+    expect(await AsyncStorage.getItem('vadrouille.submissionDrafts')).not.toContain('Moréac');
+
+    Object.assign(submissions[0], {
+      status: 'rejected',
+      verdict: 'reject',
+      reasons: ['duplicate'],
+    });
+    await advanceTime(2000);
+    expect(await screen.findByText('This place is already listed')).toBeVisible();
+  });
+
+  it('explains a denied camera and links to the settings', async () => {
+    ImagePicker.requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false });
+    await renderForm();
+    await pressButton('Camera');
+    expect(screen.getByText(/needs the camera/)).toBeVisible();
+    await pressButton('Open settings');
+    expect(openSettings).toHaveBeenCalled();
+
+    await pressButton('Camera');
+    expect(screen.getByText('Photos · 1 of 6')).toBeVisible();
+  });
+
+  it('keeps a refused draft across a restart, and discards it only after a question', async () => {
+    routes['POST /places'] = replyWithError(422, 'invalid_input', { name: 'gibberish' });
+    const app = await renderForm();
+    await fillForm();
+    await pressButton('Submit');
+    expect(await screen.findByText(/couldn’t make sense/)).toBeVisible();
+    app.unmount();
+
+    const restartedApp = await renderForm();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Crique de Moréac');
+    expect(listPosts(restartedApp, '/places')).toEqual([]);
+    await pressButton('Close');
+    expect(getPhotoDirectory().list()).toHaveLength(2);
+    await pressButton('Discard the draft');
+    expect(getPhotoDirectory().list()).toEqual([]);
+  });
+
+  it('disables Submit with 5 pending submissions', async () => {
+    submissions = Array(5).fill(PENDING_SUBMISSION);
+    await renderForm();
+    await fillForm();
+    expect(screen.getByText(/5 places pending/)).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Submit' })).toBeDisabled();
+  });
+});
+
+describe('the queue', () => {
+  it('retries 3 times with backoff and the same id, then resumes on reconnect', async () => {
+    const savePlace = routes['POST /places'];
+    routes['POST /places'] = failWithNetworkError;
+    const app = await renderQueue();
+    const attemptCounts = [];
+    for (const delayMs of [1000, 1000, 8000, 30_000, 600_000]) {
+      await advanceTime(delayMs);
+      attemptCounts.push(listPosts(app, '/places').length);
+    }
+    expect(attemptCounts).toEqual([1, 2, 3, 4, 4]);
+
+    routes['POST /places'] = savePlace;
+    act(() => onlineManager.setOnline(false));
+    act(() => onlineManager.setOnline(true));
+    expect(await screen.findByText('Everything is sent')).toBeVisible();
+    expect(listPosts(app, '/places').map(({ body }) => body)).toEqual(
+      Array(5).fill(UPLOAD_V1.payload),
+    );
+    expect(listPosts(app, '/photos')).toHaveLength(2);
+  });
+
+  it('sends nothing as another user, even in the middle of an upload', async () => {
+    routes['POST /photos'] = async () => {
+      routes['POST /photos'] = UPLOADED_PHOTO;
+      await setSession({ token: 'other-token', user: createProfile({ id: TEST_PLACE.id }) });
+      return UPLOADED_PHOTO;
+    };
+    const app = await renderQueue();
+    await advanceTime(60_000);
+    expect(screen.queryByText('Crique de Moréac')).toBeNull();
+    expect(listPosts(app, '/photos')).toHaveLength(1);
+    expect(listPosts(app, '/places')).toEqual([]);
+
+    await act(() => setSession({ token: 'new-token', user }));
+    await advanceTime(0);
+    expect(listPosts(app, '/places')).toMatchObject([
+      { headers: { Authorization: 'Bearer new-token' } },
+    ]);
+  });
+
+  it('does not retry a 422, and opens the draft with its field message', async () => {
+    routes['POST /places'] = replyWithError(422, 'invalid_input', { lat: 'outside_france' });
+    const app = await renderQueue();
+    await advanceTime(60_000);
+    expect(listPosts(app, '/places')).toHaveLength(1);
+    expect(screen.getByText(/must be in mainland France/)).toBeVisible();
+
+    await pressButton('Edit');
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Crique de Moréac');
+    expect(screen.getByText(/must be in mainland France/)).toBeVisible();
+    expect(getPhotoDirectory().list()).toHaveLength(2);
+  });
+
+  it('finds its photos after the document directory has moved', async () => {
+    routes['POST /photos'] = failWithNetworkError;
+    const app = await renderForm();
+    await fillForm();
+    await pressButton('Submit');
+    expect(await screen.findByText('Waiting to send')).toBeVisible();
+    app.unmount();
+
+    const movedDirectory = new Directory(Paths.cache, 'moved');
+    movedDirectory.create();
+    await getPhotoDirectory().move(new Directory(movedDirectory, 'unsent-photos'));
+    const documentSpy = jest.spyOn(Paths, 'document', 'get').mockReturnValue(movedDirectory);
+    routes['POST /photos'] = UPLOADED_PHOTO;
+    await renderApp('/my-submissions', { user, routes });
+    expect(await screen.findByText('Pending')).toBeVisible();
+    documentSpy.mockRestore();
+  });
+
+  it('removes the uploads and files of a deleted account', async () => {
+    routes['POST /photos'] = failWithNetworkError;
+    await renderQueue();
+    await act(async () => discardUnsentContributions(user.id));
+    expect(screen.getByText('Everything is sent')).toBeVisible();
+    expect(getPhotoDirectory().list()).toEqual([]);
+  });
+});
+
+it('zooms a photo around the focal point and within its edges', () => {
+  const bounds = { width: 400, height: 800, aspectRatio: 2 };
+  const zoom = scaleAroundPoint(IDENTITY_ZOOM, 2, { x: 300, y: 400 }, bounds);
+  expect(zoom).toEqual({ scale: 2, x: -100, y: 0 });
+  expect(clampZoom({ scale: 2, x: 900, y: 50 }, bounds)).toEqual({ scale: 2, x: 200, y: 0 });
+});

@@ -1,0 +1,70 @@
+import { useMutation } from '@tanstack/react-query';
+import { router, useNavigation } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useExplorerGate } from '@/features/auth/useExplorerGate';
+import { enqueueUpload } from '@/features/uploads/enqueueUpload';
+import { ApiError } from '@/services/api/ApiError';
+import { createUuid } from '@/services/createUuid';
+import { showToast } from '@/services/toasts';
+
+import { applyChanges } from './draftErrors';
+import { type Draft, EMPTY_DRAFT, findDraft, saveDraft } from './draftsStore';
+import { submissionUpload } from './submissionUpload';
+
+interface SubmissionForm {
+  draft: Draft;
+  isSending: boolean;
+  updateDraft: (changes: Partial<Draft>) => void;
+  submitDraft: () => void;
+}
+
+/** A submission is always stored exactly once: as the user's draft, or in the upload queue. */
+export function useSubmissionForm(userId: string): SubmissionForm {
+  const { t } = useTranslation('uploads');
+  const navigation = useNavigation();
+  const runAsExplorer = useExplorerGate();
+  const [draft, setDraft] = useState(() => findDraft(userId) ?? EMPTY_DRAFT);
+  // A mutation's `isPending` renders a tick late, which would let a second press through.
+  const [isSending, setIsSending] = useState(false);
+
+  const { mutate } = useMutation({
+    mutationFn: () => {
+      const input = { ...draft, ...draft.coordinates, id: createUuid() };
+      const outcome = enqueueUpload('submission', submissionUpload.payloadSchema.parse(input));
+      saveDraft(userId, EMPTY_DRAFT);
+      return outcome;
+    },
+    // This also runs when the user has left the screen during the request.
+    onError: (error) => {
+      const { code, fields } =
+        error instanceof ApiError ? error : { code: 'invalid_input', fields: {} };
+      const refusedDraft = { ...draft, refusal: { code, fields } };
+      saveDraft(userId, refusedDraft);
+      setDraft(refusedDraft);
+      setIsSending(false);
+      if (navigation.isFocused()) return;
+      showToast({
+        message: t('refusedNotice'),
+        action: { label: t('view'), onPress: () => router.navigate('/submit-place') },
+      });
+    },
+  });
+
+  useEffect(() => {
+    if (!isSending) saveDraft(userId, draft);
+  }, [userId, draft, isSending]);
+
+  function sendDraft(): void {
+    setIsSending(true);
+    mutate(undefined, { onSuccess: () => router.dismissTo('/my-submissions') });
+  }
+
+  return {
+    draft,
+    isSending,
+    updateDraft: (changes) => setDraft((currentDraft) => applyChanges(currentDraft, changes)),
+    submitDraft: () => runAsExplorer(sendDraft),
+  };
+}

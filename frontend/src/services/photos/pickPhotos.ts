@@ -1,0 +1,67 @@
+import * as ImagePicker from 'expo-image-picker';
+
+import { createUuid } from '../createUuid';
+import { compressPhoto } from './compressPhoto';
+import { decodePhoto } from './decodePhoto';
+import { savePhotoFile } from './photoFiles';
+
+export type PhotoSource = 'camera' | 'library';
+export type PickFailure =
+  `${PhotoSource}Denied` | 'cameraUnavailable' | 'unreadable' | 'saveFailed' | 'tooMany';
+
+export interface PickResult {
+  /** The photos that were stored, even when others failed. */
+  photoIds: string[];
+  failure: PickFailure | null;
+}
+
+async function launchPicker(
+  source: PhotoSource,
+  maxCount: number,
+): Promise<ImagePicker.ImagePickerAsset[] | PickFailure> {
+  try {
+    if (source === 'camera') {
+      if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) return 'cameraDenied';
+      return (
+        (await ImagePicker.launchCameraAsync({ cameraType: ImagePicker.CameraType.back })).assets ??
+        []
+      );
+    }
+    // The system's picker hands over the chosen photos without access to the whole library.
+    const { assets } = await ImagePicker.launchImageLibraryAsync({
+      allowsMultipleSelection: maxCount > 1,
+      selectionLimit: maxCount,
+      orderedSelection: true,
+    });
+    return assets ?? [];
+  } catch (error) {
+    if (String((error as { code?: string }).code).includes('PERMISSION')) return `${source}Denied`;
+    return source === 'camera' ? 'cameraUnavailable' : 'unreadable';
+  }
+}
+
+/** Stores compressed copies of at most `maxCount` photos that the user picks. Never rejects. */
+export async function pickPhotos(source: PhotoSource, maxCount: number): Promise<PickResult> {
+  const assets = await launchPicker(source, maxCount);
+  if (typeof assets === 'string') return { photoIds: [], failure: assets };
+
+  const result: PickResult = { photoIds: [], failure: assets.length > maxCount ? 'tooMany' : null };
+  // One at a time, because a decoded 48-megapixel photo takes about 200 MB.
+  for (const asset of assets.slice(0, maxCount)) {
+    const file = await decodePhoto(asset)
+      .then(compressPhoto)
+      .catch(() => null);
+    if (!file) {
+      result.failure = 'unreadable';
+      continue;
+    }
+    const photoId = createUuid();
+    try {
+      await savePhotoFile(photoId, file);
+      result.photoIds.push(photoId);
+    } catch {
+      result.failure = 'saveFailed';
+    }
+  }
+  return result;
+}
