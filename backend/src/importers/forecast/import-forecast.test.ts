@@ -159,6 +159,8 @@ describe('replacement', () => {
   it.each([
     [/message at byte \d+: truncated/, concatenateMessages(messages).subarray(0, -50)],
     [/step 60 h lacks precipitationMm/, concatenateMessages(messages.slice(0, -2))],
+    [/ends at 36 h of 192 h/, createRunFile({ hours: listHours(36) })],
+    [/held run ends on 2027-07-15/, createRunFile({ runTime: '2027-07-14', hours: listHours(24) })],
     [/no step between 6 h and 18 h/, createRunFile({ runTime, hours: [0, 6, 18, 24, 30, 36] })],
     [/temperatureK \(20\) must be from/, createRunFile({ runTime, fields: { '2t': 20 } })],
     [/does not cover France/, createRunFile({ runTime, grid: { ...ALPS_GRID, firstLon: 30 } })],

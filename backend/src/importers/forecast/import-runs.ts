@@ -1,8 +1,11 @@
 import { createElevationSampler } from '../../modules/elevation/elevation-sampler';
 import { CELL_TYPE } from '../../modules/forecast/forecast-grid';
+import { FORECAST_MODELS } from '../../modules/forecast/forecast-models';
 import type { RunIdentity } from '../../modules/forecast/forecast-run';
 import {
   findCheckpoint,
+  findLastDate,
+  type HeldRun,
   listHeldRuns,
   replaceHeldRun,
 } from '../../modules/forecast/forecast.repository';
@@ -22,6 +25,28 @@ function isSupersededBy(run: RunIdentity, heldRun: RunIdentity, now: Date): bool
   return heldRun.runTime > run.runTime && (heldRun.runTime <= now || run.runTime > now);
 }
 
+/** A file truncated between two steps is valid GRIB2, so only its range reveals the truncation. */
+async function assertRangeNotReduced(
+  transaction: Context['transaction'],
+  run: SourceRun,
+  lastDate: string,
+  heldRuns: readonly HeldRun[],
+): Promise<void> {
+  const { model, runTime, isDemo } = run.identity;
+  const { rangeHours } = FORECAST_MODELS[model];
+  const lastHour = Math.max(...run.fieldsByHour.keys());
+  const heldRun = heldRuns.find(
+    (other) => other.model === model && !other.isDemo && other.runTime <= runTime,
+  );
+  if (!heldRun || isDemo || lastHour >= rangeHours) return;
+  const heldLastDate = await findLastDate(transaction, heldRun.id);
+  if (heldLastDate && heldLastDate > lastDate) {
+    throw new ImportError(
+      `${run.relativePath}: ${formatRunName(run.identity)} is incomplete: it ends at ${lastHour} h of ${rangeHours} h, on ${lastDate}, and the held run ends on ${heldLastDate}`,
+    );
+  }
+}
+
 /** Returns the outcome, for the progress report. */
 async function importRun({ transaction, clock }: Context, run: SourceRun): Promise<string> {
   const { identity, relativePath } = run;
@@ -33,14 +58,16 @@ async function importRun({ transaction, clock }: Context, run: SourceRun): Promi
   const checkpoint = await findCheckpoint(transaction, identity, crop.grid);
   const aggregates = await aggregateDays(run, crop, checkpoint);
   const days = aggregates.filter((aggregate) => aggregate.isComplete);
-  if (days.length === 0) return 'skipped, covers no whole day in Europe/Paris';
+  const lastDate = days.at(-1)?.date;
+  if (!lastDate) return 'skipped, covers no whole day in Europe/Paris';
+  await assertRangeNotReduced(transaction, run, lastDate, heldRuns);
 
   const surface = await readSurface(run, crop, days, createElevationSampler(transaction));
   if (surface.cellTypes.every((cellType) => cellType === CELL_TYPE.masked)) {
     throw new ImportError(`${relativePath}: ${formatRunName(identity)} has no value over France`);
   }
   await replaceHeldRun(transaction, { ...identity, ...surface, grid: crop.grid, aggregates });
-  return `imported ${days[0]?.date} to ${days.at(-1)?.date}`;
+  return `imported ${days[0]?.date} to ${lastDate}`;
 }
 
 /** Replaces the held run of each model with the newest run of `fields`. */

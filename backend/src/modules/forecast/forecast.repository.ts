@@ -64,6 +64,19 @@ export async function findCheckpoint(
   return row && new Int16Array(copyToArrayBuffer(row.cellValues));
 }
 
+/** Returns the last date that the held run `runId` covers whole. */
+export async function findLastDate(database: Database, runId: string): Promise<string | undefined> {
+  const row = await database
+    .selectFrom('forecastAggregates')
+    .select('date')
+    .where('runId', '=', runId)
+    .where('isComplete', '=', true)
+    .orderBy('date', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return row?.date;
+}
+
 /** Replaces the held run of the same model. */
 export async function replaceHeldRun(
   transaction: Database,
