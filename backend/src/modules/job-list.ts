@@ -2,10 +2,12 @@ import type { Job } from '../infrastructure/jobs/job';
 import { deleteExpiredCredentialsJob } from './auth/auth.jobs';
 import { deletePhotoFilesJob, expireUnattachedPhotosJob } from './photos/photo-deletion.service';
 import { checkSubmissionJob } from './submissions/submission-check.jobs';
+import { refreshStaleWeatherJob } from './weather/weather.jobs';
 
 export const JOBS: Job[] = [
   checkSubmissionJob,
   deletePhotoFilesJob,
   expireUnattachedPhotosJob,
   deleteExpiredCredentialsJob,
+  refreshStaleWeatherJob,
 ];

@@ -36,6 +36,19 @@ export function listPlacePositions(
   ).execute();
 }
 
+/** Returns `rowCount` rows. Ids are unrelated to position, so the rows are spread over France. */
+export function samplePlaceWeather(
+  database: Database,
+  rowCount: number,
+): Promise<PlaceWeatherTable[]> {
+  return database
+    .selectFrom('placeWeather')
+    .selectAll()
+    .orderBy('placeId')
+    .limit(rowCount)
+    .execute();
+}
+
 /** Builds each batch of rows while the server writes the previous one. */
 export async function savePlaceWeather(
   database: Database,

@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { summarizeClimate } from '@vadrouille/domain/climate/climate-score';
 import { assessDay } from '@vadrouille/domain/weather/assess-day';
 import { SCORED_DAY_COUNT } from '@vadrouille/domain/weather/favorable-weather';
@@ -12,6 +14,7 @@ import {
   analyzePlaceWeather,
   listPlacePositions,
   type PlacePosition,
+  samplePlaceWeather,
   savePlaceWeather,
 } from './place-weather.repository';
 import { createWeatherPoint, resolvePointWeather } from './point-weather';
@@ -20,6 +23,8 @@ import type { PlaceWeatherTable } from './weather.tables';
 
 /** The days after a date that count towards its score. */
 const LOOKAHEAD_DAY_COUNT = SCORED_DAY_COUNT - 1;
+
+const STALENESS_SAMPLE_ROW_COUNT = 500;
 
 /** The epoch days whose score depends on the forecast. `dates` also holds the last lookahead. */
 interface DatedRange {
@@ -73,4 +78,17 @@ export async function refreshPlaceWeather(
   const places = await listPlacePositions(database, placeIds);
   await savePlaceWeather(database, places, (place) => buildWeatherRow(place, forecast, range));
   if (!placeIds) await analyzePlaceWeather(database);
+}
+
+/** Recomputes a sample of the stored rows, and returns true if any differs. */
+export async function isPlaceWeatherStale(database: Database): Promise<boolean> {
+  const forecast = await loadHeldForecast(database);
+  const range = computeDatedRange(forecast);
+  const rows = await samplePlaceWeather(database, STALENESS_SAMPLE_ROW_COUNT);
+  const rowByPlaceId = new Map(rows.map((row) => [row.placeId, row]));
+  const places = await listPlacePositions(database, [...rowByPlaceId.keys()]);
+  return places.some(
+    (place) =>
+      !isDeepStrictEqual(rowByPlaceId.get(place.id), buildWeatherRow(place, forecast, range)),
+  );
 }

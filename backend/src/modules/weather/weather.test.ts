@@ -8,6 +8,8 @@ import { importGeneratedRun } from '../../../../dev/server/forecast/generated-ru
 import { startFileBackend, startTestBackend } from '../../../../test/backend-fixture';
 import { insertPlace } from '../../../../test/factories/place-factory';
 import { getAllItems, getPage } from '../../../../test/list-requests';
+import { isPlaceWeatherStale } from './place-weather.service';
+import { refreshStaleWeatherJob } from './weather.jobs';
 
 const RUN_TIME = '2027-07-14T10:00Z';
 
@@ -204,4 +206,18 @@ describe('search by weather', () => {
     expect(getIds(items)).toEqual([second.id, first.id]);
     expect(items[0].weatherToday).toMatchObject({ source: 'climatology', condition: 'clear' });
   });
+});
+
+it('detects and refreshes search data that an earlier release computed', async () => {
+  const expected = await getAllItems(server, { bestMonth: '7' });
+  expect(await isPlaceWeatherStale(database)).toBe(false);
+  await database
+    .updateTable('placeWeather')
+    .set({ bestMonths: [1] })
+    .execute();
+  expect(await getAllItems(server, { bestMonth: '7' })).not.toEqual(expected);
+
+  await refreshStaleWeatherJob.run(backend, {}, { isLastAttempt: true });
+
+  expect(await getAllItems(server, { bestMonth: '7' })).toEqual(expected);
 });
