@@ -5,23 +5,29 @@ import { useTranslation } from 'react-i18next';
 import { favoritesStore } from '@/features/favorites/favoritesStore';
 import { useDistanceKm } from '@/features/place-detail/useDistanceKm';
 import { PlaceCard } from '@/features/places/PlaceCard';
+import { useParisDate } from '@/features/weather/useParisDate';
+import { usePlaceWeather } from '@/features/weather/usePlaceWeather';
+import { weatherCache } from '@/features/weather/weatherCache';
 
 import { SavedList } from './SavedList';
 
 function FavoriteCard({ place }: { place: SavedPlace }): ReactElement {
   const distanceKm = useDistanceKm(place);
-  return <PlaceCard place={{ ...toPlaceSummary(place), distanceKm }} />;
+  const today = useParisDate();
+  const weatherToday = usePlaceWeather(place).data?.report.days.find((day) => day.date === today);
+  return <PlaceCard place={{ ...toPlaceSummary(place), distanceKm, weatherToday }} />;
 }
 
 export function FavoritesSegment(): ReactElement {
   const { t } = useTranslation('favorites');
   const places = favoritesStore.useStore((state) => state.places);
   const isHydrated = favoritesStore.useIsHydrated();
+  const isWeatherHydrated = weatherCache.useIsHydrated();
 
   return (
     <SavedList
       items={places}
-      isHydrated={isHydrated}
+      isHydrated={isHydrated && isWeatherHydrated}
       renderItem={({ item }) => <FavoriteCard place={item} />}
       emptyState={{ icon: 'favorite-border', title: t('empty.title'), message: t('empty.message') }}
     />

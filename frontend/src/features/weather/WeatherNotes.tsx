@@ -1,3 +1,4 @@
+import { EXTRAPOLATION_ELEVATION_M } from '@vadrouille/domain/climate/climate';
 import { FAVORABLE_LIMITS } from '@vadrouille/domain/weather/favorable-weather';
 import type { WeatherDay, WeatherReport } from '@vadrouille/domain/weather/weather';
 import type { ComponentProps, ReactElement } from 'react';
@@ -77,6 +78,9 @@ export function WeatherNotes({ report, day }: WeatherNotesProps): ReactElement {
             wind: formatSpeed(FAVORABLE_LIMITS.windKmh),
           })}
         />
+      )}
+      {report.elevationM > EXTRAPOLATION_ELEVATION_M && (
+        <Note name="air" color="cloud" text={t('highMountain')} />
       )}
       <Text variant="caption" color="textSecondary">
         {`${describeSource(report)}. ${t('source.uv')}.`}

@@ -1,4 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import report from '../../../../test/fixtures/weather-report.json';
@@ -79,6 +80,12 @@ it('retries after an error, and words climatology as typical', async () => {
   expect(screen.queryByText(/Forecast for|good days ahead/)).toBeNull();
 });
 
+it('warns that the wind is understated in high mountains', async () => {
+  await openPlaceAt('2027-07-14T08:00Z', { [WEATHER_PATH]: { ...report, elevationM: 4806 } });
+
+  expect(screen.getByText(/wind on summits/)).toBeOnTheScreen();
+});
+
 it('words the card, the toggle and the sort for the season when no forecast is held', async () => {
   const weatherToday = { condition: 'cloudy', maxTemperatureC: 8.4, source: 'climatology' };
   const routes = {
@@ -97,6 +104,15 @@ it('words the card, the toggle and the sort for the season when no forecast is h
 
   expect(screen.getByRole('button', { name: 'Sort by: Typical weather' })).toBeOnTheScreen();
   expect(await screen.findByText('Usually 8°')).toBeOnTheScreen();
+});
+
+it("shows today's high on a favourite's card, from the cached report", async () => {
+  const app = await openPlaceAt('2027-07-15T10:00Z');
+  await pressButton(/favourites/i);
+  act(() => router.navigate('/plan?segment=favorites'));
+
+  expect(await screen.findByLabelText(/27.* today/)).toBeOnTheScreen();
+  expect(countWeatherRequests(app)).toBe(1);
 });
 
 it('evicts the oldest entry from a full cache', async () => {

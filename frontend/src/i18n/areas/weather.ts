@@ -29,6 +29,7 @@ export const weather = defineMessages({
     favorable: 'Good day',
     favorableRule:
       'Good day: a high of {{minHigh}} to {{maxHigh}}, under {{precipitation}} of rain, wind under {{wind}}',
+    highMountain: 'High mountain: wind on summits and ridges can be much stronger than shown',
     refresh: 'Refresh',
     forecast: 'Forecast',
     typical: 'Typical for the season, not a forecast',
@@ -81,6 +82,8 @@ export const weather = defineMessages({
     favorable: 'Belle journée',
     favorableRule:
       'Belle journée\u00A0: maximale de {{minHigh}} à {{maxHigh}}, moins de {{precipitation}} de pluie, vent sous {{wind}}',
+    highMountain:
+      'Haute montagne\u00A0: sur les sommets et les crêtes, le vent peut être bien plus fort qu’indiqué',
     refresh: 'Actualiser',
     forecast: 'Prévision',
     typical: 'Valeurs de saison, pas une prévision',
