@@ -17,10 +17,12 @@ interface RenderTask {
   reject: (error: unknown) => void;
 }
 
-/** Half of the cores stay free for the API and PostgreSQL. */
 const RENDER_LIMITS = {
+  /** Half of the cores stay free for the API and PostgreSQL. */
   workerCount: Math.min(4, Math.ceil(availableParallelism() / 2)),
   queueLength: 64,
+  /** Without this delay, clients that retry at once would saturate the event loop. */
+  rejectionDelayMs: 1000,
 };
 
 const MAX_ATTEMPTS = 2;
@@ -48,10 +50,11 @@ export class RenderPool {
 
   render(request: RenderRequest): Promise<Buffer[]> {
     return new Promise((resolve, reject) => {
-      const { queueLength } = this.limits;
+      const { queueLength, rejectionDelayMs } = this.limits;
       if (this.queue.push({ request, resolve, reject }) > queueLength) {
         const message = `The render queue is full (${queueLength} metatiles)`;
-        this.queue.shift()?.reject(createUnavailableError(message));
+        const oldestTask = this.queue.shift();
+        setTimeout(() => oldestTask?.reject(createUnavailableError(message)), rejectionDelayMs);
       }
       void this.drainQueue();
     });

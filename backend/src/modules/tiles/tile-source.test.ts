@@ -77,7 +77,7 @@ test('without the database, cached tiles are served and others give 503', async 
 });
 
 test('the render queue runs its newest request first, and refuses its oldest when full', async () => {
-  const limits = { workerCount: 1, queueLength: 2 };
+  const limits = { workerCount: 1, queueLength: 2, rejectionDelayMs: 0 };
   const pool = new RenderPool(() => ({ render }), logger, limits);
   const results = await Promise.allSettled(
     [0, 4, 8, 12].map((x) => pool.render(findMetatile({ ...TILE, x }))),
