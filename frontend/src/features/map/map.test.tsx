@@ -79,6 +79,18 @@ describe('MapView', () => {
     expect(screen.getByText('© OpenStreetMap contributors')).toBeVisible();
   });
 
+  test('limits the zoom by level on Android, and by altitude on iOS', async () => {
+    await renderMap(() => <MapView label="Map" />);
+    const { minZoomLevel, maxZoomLevel, cameraZoomRange } = getMapProps();
+    const altitudeRange = {
+      minCenterCoordinateDistance: expect.closeTo(545, -1),
+      maxCenterCoordinateDistance: expect.closeTo(8_930_000, -5),
+    };
+    expect({ minZoomLevel, maxZoomLevel, cameraZoomRange }).toEqual(
+      IS_IOS ? { cameraZoomRange: altitudeRange } : { minZoomLevel: 4, maxZoomLevel: 18 },
+    );
+  });
+
   test('shows a message instead of the map on Android without a key', async () => {
     await renderMap(() => <MapView label="Map" />);
     Constants.expoConfig.extra = {};

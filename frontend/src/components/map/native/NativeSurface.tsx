@@ -8,6 +8,7 @@ import { useTheme } from '@/theme/useTheme';
 import type { MapSurfaceProps } from '../mapTypes';
 import {
   BearingContext,
+  computeCameraZoomRange,
   convertFromLatLng,
   convertFromRegion,
   convertToNativeCamera,
@@ -61,8 +62,9 @@ export function NativeSurface({
         // MapKit has no "none": there, the tile layer replaces the base map.
         mapType={isMapKit ? 'standard' : 'none'}
         userInterfaceStyle={scheme}
-        minZoomLevel={MIN_CAMERA_ZOOM}
-        maxZoomLevel={MAX_CAMERA_ZOOM}
+        {...(isMapKit
+          ? { cameraZoomRange: computeCameraZoomRange(size) }
+          : { minZoomLevel: MIN_CAMERA_ZOOM, maxZoomLevel: MAX_CAMERA_ZOOM })}
         scrollEnabled={isInteractive}
         zoomEnabled={isInteractive}
         rotateEnabled={false}
