@@ -49,6 +49,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactElement 
   function changeCode(text: string): void {
     const nextCode = extractCode(text);
     setCode(nextCode);
+    if (verification.isError) verification.reset();
     if (nextCode.length === SIGN_IN_CODE_LENGTH && nextCode !== code) submitCode(nextCode);
   }
 

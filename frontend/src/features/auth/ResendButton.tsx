@@ -1,7 +1,10 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/theme/metrics';
 
 /** A new code voids the previous one, which needs this long to arrive. */
 const RESEND_DELAY_S = 30;
@@ -32,13 +35,16 @@ export function ResendButton({ isSending, onResend }: ResendButtonProps): ReactE
     );
   }
 
+  if (isDelayed) {
+    return (
+      <Text variant="label" color="textSecondary" align="center" style={styles.delay}>
+        {t('code.resendDelay', { delayS })}
+      </Text>
+    );
+  }
   return (
-    <Button
-      variant="text"
-      label={isDelayed ? t('code.resendDelay', { delayS }) : t('code.resend')}
-      disabled={isDelayed}
-      loading={isSending}
-      onPress={resendCode}
-    />
+    <Button variant="text" label={t('code.resend')} loading={isSending} onPress={resendCode} />
   );
 }
+
+const styles = StyleSheet.create({ delay: { paddingVertical: spacing.md } });

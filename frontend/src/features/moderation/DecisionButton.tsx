@@ -40,6 +40,7 @@ export function DecisionButton({ decision, ...buttonProps }: DecisionButtonProps
       <Button
         color={needsReason ? 'danger' : undefined}
         {...buttonProps}
+        disabled={mutation.isSuccess}
         loading={mutation.isPending}
         onPress={needsReason ? () => setReason('') : sendWithoutReason}
       />

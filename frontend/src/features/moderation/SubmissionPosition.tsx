@@ -1,16 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 import { createPageSchema } from '@vadrouille/domain/http/pagination';
 import { duplicatePlaceSchema, type Submission } from '@vadrouille/domain/submissions/submission';
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { PlaceMap } from '@/features/map/PlaceMap';
-import { useFormatters } from '@/i18n/useFormatters';
+import { DuplicateWarning } from '@/features/submissions/DuplicateWarning';
 import { useApi } from '@/services/api/useApi';
 import { radii, spacing } from '@/theme/metrics';
 
@@ -19,7 +17,6 @@ const PIN_ZOOM = 14;
 /** The map opens in a sheet, since a browser allows too few WebGL contexts for one per card. */
 export function SubmissionPosition({ submission }: { submission: Submission }): ReactElement {
   const { t } = useTranslation('moderation');
-  const { formatDistance } = useFormatters();
   const api = useApi();
   const [isMapOpen, setIsMapOpen] = useState(false);
   const params = { near: `${submission.lon},${submission.lat}`, category: submission.category };
@@ -30,16 +27,8 @@ export function SubmissionPosition({ submission }: { submission: Submission }): 
   });
   return (
     <>
-      {duplicates?.items.map(({ id, name, distanceM }) => (
-        <Banner
-          key={id}
-          tone="warning"
-          message={t('duplicate', { name, distance: formatDistance(distanceM / 1000) })}
-          action={{
-            label: t('openPlace'),
-            onPress: () => router.push({ pathname: '/place/[id]', params: { id } }),
-          }}
-        />
+      {duplicates?.items.map((place) => (
+        <DuplicateWarning key={place.id} place={place} />
       ))}
       <Button
         variant="text"

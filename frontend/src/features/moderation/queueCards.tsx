@@ -1,12 +1,13 @@
 import type { Contribution } from '@vadrouille/domain/contributions/contribution';
 import type { ListingReport } from '@vadrouille/domain/moderation/listing-report';
 import type { PhotoWithPlace } from '@vadrouille/domain/photos/photo';
-import { RATING_MAX, type ReviewWithPlace } from '@vadrouille/domain/reviews/review';
+import type { ReviewWithPlace } from '@vadrouille/domain/reviews/review';
 import type { Submission } from '@vadrouille/domain/submissions/submission';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/ui/Text';
+import { RatingStars } from '@/features/reviews/RatingStars';
 
 import { DecisionButton } from './DecisionButton';
 import { PhotoEditSheet } from './edits/PhotoEditSheet';
@@ -61,7 +62,6 @@ export function PhotoCard({ item }: { item: PhotoWithPlace }): ReactElement {
 }
 
 export function ReviewCard({ item }: { item: ReviewWithPlace }): ReactElement {
-  const { t } = useTranslation('moderation');
   const reasons = useHidingReasons(item);
   return (
     <QueueCard
@@ -71,14 +71,14 @@ export function ReviewCard({ item }: { item: ReviewWithPlace }): ReactElement {
       reasons={reasons}
       renderEditSheet={(closeSheet) => <ReviewEditSheet review={item} onClose={closeSheet} />}
     >
-      <Text variant="label">{t('rating', { rating: item.rating, maximum: RATING_MAX })}</Text>
+      <RatingStars rating={item.rating} />
       {item.text !== '' && <Text>{item.text}</Text>}
     </QueueCard>
   );
 }
 
 export function ReportCard({ item }: { item: ListingReport }): ReactElement {
-  const { t } = useTranslation('moderation');
+  const { t } = useTranslation(['moderation', 'reports']);
   const { id: placeId, status } = item.place;
   const isPublished = status === 'published';
   return (
@@ -87,7 +87,7 @@ export function ReportCard({ item }: { item: ListingReport }): ReactElement {
       item={item}
       place={item.place}
       isPlacePublished={isPublished}
-      reasons={[t(`problems.${item.problem}`)]}
+      reasons={[t(`reports:problems.${item.problem}`)]}
       renderEditSheet={
         isPublished
           ? (closeSheet) => <PublishedPlaceEditSheet placeId={placeId} onClose={closeSheet} />

@@ -6,6 +6,7 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { useSignOut } from '@/features/auth/authMutations';
+import { useUploads } from '@/features/uploads/uploadsStore';
 
 import { useDataExport } from './useDataExport';
 
@@ -13,6 +14,7 @@ export function AccountRows({ email }: { email: string }): ReactElement {
   const { t } = useTranslation(['profile', 'auth']);
   const { isExporting, exportData } = useDataExport();
   const signOut = useSignOut();
+  const unsentCount = useUploads().length;
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
@@ -35,7 +37,9 @@ export function AccountRows({ email }: { email: string }): ReactElement {
       <ConfirmDialog
         visible={isConfirming}
         title={t('signOut.question')}
-        message={t('signOut.message')}
+        message={
+          unsentCount > 0 ? t('signOut.unsent', { count: unsentCount }) : t('signOut.message')
+        }
         confirmLabel={t('signOut.title')}
         onConfirm={signOut}
         onCancel={() => setIsConfirming(false)}

@@ -9,6 +9,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { AccountScreen } from '@/features/auth/AccountScreen';
+import { discardUnsentContributions } from '@/features/uploads/discardUnsentContributions';
 import { ignoredBodySchema } from '@/services/api/apiClient';
 import { useApi } from '@/services/api/useApi';
 import { goBackOrReplace } from '@/services/navigation';
@@ -20,12 +21,13 @@ import { useDataExport } from './useDataExport';
 export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation('profile');
   const api = useApi();
-  const email = useSessionUser()?.email;
+  const user = useSessionUser();
   const { isExporting, exportData } = useDataExport();
   const [isConfirming, setIsConfirming] = useState(false);
   const deletion = useMutation({
-    mutationFn: () => api.delete('/me', ignoredBodySchema),
-    onSuccess: () => {
+    mutationFn: (userId: string) => api.delete('/me', ignoredBodySchema, { userId }),
+    onSuccess: (_body, userId) => {
+      discardUnsentContributions(userId);
       void setSession(null);
       showToast({ message: t('deletion.done') });
     },
@@ -33,12 +35,12 @@ export function DeleteAccountScreen(): ReactElement {
 
   function deleteAccount(): void {
     setIsConfirming(false);
-    deletion.mutate(undefined, { onSuccess: () => goBackOrReplace('/profile') });
+    if (user) deletion.mutate(user.id, { onSuccess: () => goBackOrReplace('/profile') });
   }
 
   return (
     <AccountScreen scrollable title={t('deletion.title')}>
-      <Text>{t('deletion.introduction', { email })}</Text>
+      <Text>{t('deletion.introduction', { email: user?.email })}</Text>
       <ListGroup title={t('deletion.deleted')}>
         <ListRow destructive icon="person" label={t('deletion.identity')} />
         <ListRow destructive icon="rate-review" label={t('deletion.content')} />

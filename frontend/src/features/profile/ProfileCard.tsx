@@ -8,8 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { LANGUAGE_TAGS } from '@/i18n/formatters';
-import { useLocale } from '@/i18n/useLocale';
+import { useFormatters } from '@/i18n/useFormatters';
 import { useSessionUser } from '@/services/session/session';
 import { spacing } from '@/theme/metrics';
 
@@ -19,18 +18,14 @@ import { PlanStatistics } from './PlanStatistics';
 
 export function ProfileCard(): ReactElement {
   const { t } = useTranslation(['profile', 'auth']);
-  const locale = useLocale();
+  const { formatMonth } = useFormatters();
   const user = useSessionUser();
   const [isEditing, setIsEditing] = useState(false);
   const explorer = user?.isProfileComplete ? user : null;
 
   function getDescription(): string {
     if (!explorer) return t(user ? 'account.incomplete' : 'visitor.description');
-    const month = new Date(explorer.createdAt).toLocaleDateString(LANGUAGE_TAGS[locale], {
-      month: 'long',
-      year: 'numeric',
-    });
-    return t('account.since', { month });
+    return t('account.since', { month: formatMonth(explorer.createdAt.slice(0, 7)) });
   }
 
   return (

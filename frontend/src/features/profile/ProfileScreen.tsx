@@ -43,7 +43,7 @@ export function ProfileScreen(): ReactElement {
           action={{ label: t('suspension.appeal'), onPress: () => router.push('/contact') }}
         />
       )}
-      {user?.role === 'moderator' && <ModerationRow />}
+      {user?.role === 'moderator' && user.isProfileComplete && <ModerationRow />}
       {user && <ContributionRows />}
       <ListGroup title={t('preferences')}>
         <PreferenceRow

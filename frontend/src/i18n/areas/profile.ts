@@ -33,6 +33,10 @@ export const profile = defineMessages({
     signOut: {
       title: 'Sign out',
       question: 'Sign out?',
+      unsent_one:
+        '{{count}} contribution hasn’t been sent. It will wait on this device until you sign in again.',
+      unsent_other:
+        '{{count}} contributions haven’t been sent. They will wait on this device until you sign in again.',
       message:
         'Your checklists and favourites stay on this device. You’ll need a new code to sign in again.',
     },
@@ -108,6 +112,10 @@ export const profile = defineMessages({
     signOut: {
       title: 'Se déconnecter',
       question: 'Vous déconnecter\u00A0?',
+      unsent_one:
+        '{{count}} contribution n’a pas été envoyée. Elle attendra votre prochaine connexion sur cet appareil.',
+      unsent_other:
+        '{{count}} contributions n’ont pas été envoyées. Elles attendront votre prochaine connexion sur cet appareil.',
       message:
         'Vos listes et favoris restent sur cet appareil. Un nouveau code sera nécessaire pour vous reconnecter.',
     },

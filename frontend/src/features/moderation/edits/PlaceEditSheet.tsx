@@ -1,15 +1,13 @@
-import { PLACE_CATEGORIES } from '@vadrouille/domain/places/category';
 import type { Place } from '@vadrouille/domain/places/place';
 import type { Submission } from '@vadrouille/domain/submissions/submission';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { PointPicker } from '@/components/map/PointPicker';
-import { Banner } from '@/components/ui/Banner';
-import { Chip } from '@/components/ui/Chip';
-import { Text } from '@/components/ui/Text';
+import { Field } from '@/components/ui/Field';
 import { TextField } from '@/components/ui/TextField';
+import { CategoryField } from '@/features/submissions/CategoryField';
 import { CATEGORY_ICONS } from '@/theme/categories';
 import { radii, spacing } from '@/theme/metrics';
 
@@ -46,28 +44,19 @@ export function PlaceEditSheet({ place, onClose }: PlaceEditSheetProps): ReactEl
             error={errors.name}
             onChangeText={(name) => changeValues({ name })}
           />
-          <Text variant="label">{t('fields.category')}</Text>
-          <View role="radiogroup" aria-label={t('fields.category')} style={styles.chips}>
-            {PLACE_CATEGORIES.map((category) => (
-              <Chip
-                key={category}
-                role="radio"
-                icon={CATEGORY_ICONS[category]}
-                label={t(`common:category.${category}`)}
-                selected={category === values.category}
-                onPress={() => changeValues({ category })}
-              />
-            ))}
-          </View>
-          <Text variant="label">{t('fields.position')}</Text>
-          <PointPicker
-            label={t('fields.position')}
-            value={{ lat: values.lat, lon: values.lon }}
-            pinIcon={CATEGORY_ICONS[values.category]}
-            onChange={changeValues}
-            style={styles.map}
+          <CategoryField
+            value={values.category}
+            onChange={(category) => changeValues({ category })}
           />
-          {errors.lat !== undefined && <Banner tone="danger" message={errors.lat} />}
+          <Field label={t('fields.position')} error={errors.lat}>
+            <PointPicker
+              label={t('fields.position')}
+              value={{ lat: values.lat, lon: values.lon }}
+              pinIcon={CATEGORY_ICONS[values.category]}
+              onChange={changeValues}
+              style={styles.map}
+            />
+          </Field>
           <TextField
             multiline
             label={t(englishText ? 'fields.descriptionFr' : 'fields.description')}
@@ -91,6 +80,5 @@ export function PlaceEditSheet({ place, onClose }: PlaceEditSheetProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   map: { height: 240, borderRadius: radii.lg },
 });

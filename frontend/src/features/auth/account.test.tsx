@@ -1,0 +1,158 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { File } from 'expo-file-system';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { shareAsync } from 'expo-sharing';
+
+import { createApiClient, ignoredBodySchema } from '@/services/api/apiClient';
+import { getSession, setSession } from '@/services/session/session';
+
+import { pressButton } from '../../../test/pressButton';
+import { renderApp, TEST_API_URL } from '../../../test/renderApp';
+import { getItemAsync, secureItems } from '../../../test/secureStoreMock';
+import { createProfile, TEST_TOKEN } from '../../../test/storeSession';
+import { failWithNetworkError, replyWithError, stubHttp } from '../../../test/stubHttp';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+const user = createProfile();
+const otherUser = createProfile({ id: '22222222-2222-4222-8222-222222222222', displayName: 'Sam' });
+
+async function typeText(label, text) {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
+}
+
+async function requestCode(email = user.email) {
+  await typeText('Email address', email);
+  await pressButton('Email me a code');
+}
+
+test('explains each failure of a code request, and stays a visitor', async () => {
+  const routes = {};
+  await renderApp('/sign-in', { routes });
+  await requestCode('camille@');
+  expect(await screen.findByText(/^Enter an address such as/)).toBeVisible();
+
+  for (const [reply, expectedMessage] of [
+    [failWithNetworkError, /^We can’t reach Vadrouille/],
+    [replyWithError(422, 'invalid_input', { email: 'undeliverable' }), /can’t be delivered/],
+    [replyWithError(429, 'rate_limited', {}, { 'retry-after': '601' }), /in 11 minutes/],
+  ]) {
+    routes['/auth/request'] = reply;
+    await requestCode();
+    expect(await screen.findByText(expectedMessage)).toBeVisible();
+  }
+  expect(getSession()).toBeNull();
+});
+
+test('replaces an expired code after the delay, and keeps the token in the secure store', async () => {
+  const routes = {
+    '/me': user,
+    '/auth/request': {},
+    '/auth/verify': ({ body }) =>
+      body.code === '654321'
+        ? { token: 'new-token', user }
+        : replyWithError(422, 'invalid_input', { code: 'expired_code' }),
+  };
+  const { requests } = await renderApp('/profile', { routes });
+  await pressButton('Sign in');
+  await requestCode();
+  await typeText('6-digit code', '123456');
+  expect(await screen.findByText(/no longer valid/)).toBeVisible();
+  expect(screen.getByText(/^Send a new code in 30/)).toBeVisible();
+
+  // The clock advances while the app is in the background, and timers do not.
+  jest.setSystemTime(Date.now() + 30_000);
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await pressButton('Send a new code');
+  expect(await screen.findByText(/^Send a new code in 30/)).toBeVisible();
+  await typeText('6-digit code', ' 654 321\n');
+
+  expect(await screen.findByText('Exploring since May 2026')).toBeVisible();
+  expect(screen).toHavePathname('/profile');
+  expect(requests.at(-1).headers.Authorization).toBe('Bearer new-token');
+  expect(secureItems.get('vadrouille.credential')).toContain('new-token');
+  expect(await AsyncStorage.getItem('vadrouille.account')).not.toContain('new-token');
+});
+
+test('starts signed in while offline, survives a keychain error, and not a reinstall', async () => {
+  const routes = { '/me': failWithNetworkError };
+  getItemAsync.mockRejectedValueOnce(new Error('User interaction is not allowed'));
+  (await renderApp('/profile', { user, routes })).unmount();
+
+  const { unmount } = await renderApp('/profile', { routes });
+  expect(screen.getByText('Camille')).toBeVisible();
+  unmount();
+
+  await AsyncStorage.clear();
+  await renderApp('/profile', { routes });
+  expect(screen.getByText('Visitor')).toBeVisible();
+  expect(secureItems.size).toBe(0);
+});
+
+test('never shows a user the cached lists of the previous one', async () => {
+  const decision = {
+    id: user.id,
+    targetType: 'user',
+    targetId: user.id,
+    action: 'suspend',
+    reason: 'Repeated insults',
+    placeName: null,
+    previousValues: {},
+    createdAt: user.createdAt,
+  };
+  const routes = { '/me/moderation-decisions': { items: [decision], nextCursor: null } };
+  await renderApp('/my-decisions', { user, routes });
+  expect(await screen.findByText('Repeated insults')).toBeVisible();
+
+  routes['/me/moderation-decisions'] = failWithNetworkError;
+  await act(() => setSession({ token: 'other-token', user: otherUser }));
+  await act(() => jest.advanceTimersByTimeAsync(5000));
+
+  expect(screen.getByText('No connection')).toBeVisible();
+  expect(screen.queryByText('Repeated insults')).toBeNull();
+});
+
+test('binds each request to the session in which it was made', async () => {
+  const requests = stubHttp({ '/photos': replyWithError(401, 'unauthorized') });
+  const api = createApiClient(TEST_API_URL);
+  const uploadAs = ({ id }) =>
+    api.post('/photos', ignoredBodySchema, new FormData(), { userId: id }).catch((error) => error);
+  await setSession({ token: TEST_TOKEN, user });
+
+  await Promise.all([uploadAs(user), setSession({ token: 'other-token', user: otherUser })]);
+  expect(await uploadAs(user)).toMatchObject({ status: 401 });
+  expect(requests).toMatchObject([
+    { headers: { Authorization: `Bearer ${TEST_TOKEN}`, 'Content-Type': 'multipart/form-data' } },
+  ]);
+  expect(getSession().user).toEqual(otherUser);
+
+  await uploadAs(otherUser);
+  expect(getSession()).toBeNull();
+});
+
+test('streams the data export to a file and shares it, or says why not', async () => {
+  const body = new ReadableStream({
+    start(controller) {
+      for (const chunk of ['ZIP ', 'bytes']) controller.enqueue(new TextEncoder().encode(chunk));
+      controller.close();
+    },
+  });
+  const headers = new Headers({ 'Retry-After': '60' });
+  globalThis.fetch = jest
+    .fn()
+    .mockResolvedValueOnce({ status: 429, headers, json: async () => ({}) })
+    .mockResolvedValueOnce({ ok: true, body });
+  await renderApp('/profile', { user });
+
+  await pressButton('Export my data');
+  expect(await screen.findByText(/Try again in 1 minute\./)).toBeVisible();
+  await screen.findByRole('button', { name: 'Export my data' });
+  await pressButton('Export my data');
+  await act(() => jest.advanceTimersByTimeAsync(0));
+
+  expect(fetch.mock.lastCall[1].headers).toEqual({ Authorization: `Bearer ${TEST_TOKEN}` });
+  const [uri, options] = shareAsync.mock.lastCall;
+  expect(options.mimeType).toBe('application/zip');
+  expect(await new File(uri).text()).toBe('ZIP bytes');
+});
