@@ -32,6 +32,12 @@ test('draws every place on our tiles, and keeps its camera and filters', async (
   await expectColorShare(getMap(page), SEA_COLOR, 0.1);
   await expectColorShare(getMap(page), CLUSTER_COLOR, 0.02);
   await expectNoAccessibilityViolations(page);
+  const cardButtons = page.getByTestId('place-card').locator('> [role=button]');
+  await expect(cardButtons).toHaveCount(10);
+  const cardHeights = await cardButtons.evaluateAll((nodes) =>
+    nodes.map((node) => node.offsetHeight),
+  );
+  expect(new Set(cardHeights).size).toBe(1);
 
   await page.getByRole('checkbox', { name: 'Beaches' }).click();
   const beachCount = places.filter(({ category }) => category === 'beach').length;

@@ -14,8 +14,8 @@ import { radii } from '@/theme/metrics';
 
 import { WeatherScoreDots } from './WeatherScoreDots';
 
-/** Diameters in points for counts of one, two, and more digits. */
-const CLUSTER_DIAMETERS = [32, 36, 40];
+/** Diameters in points for counts of one to five digits. */
+const CLUSTER_DIAMETERS = [32, 36, 40, 42, 48];
 
 interface ClusterMarkerProps {
   cluster: Cluster;

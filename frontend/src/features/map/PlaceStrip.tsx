@@ -66,6 +66,7 @@ export const PlaceStrip = memo(function PlaceStrip({
       {places.map((place) => (
         <View key={place.id} style={itemStyle}>
           <PlaceCard
+            isCompact
             place={
               origin ? { ...place, distanceKm: computeDistanceM(origin, place) / 1000 } : place
             }
@@ -77,6 +78,7 @@ export const PlaceStrip = memo(function PlaceStrip({
 });
 
 const styles = StyleSheet.create({
-  content: { alignItems: 'flex-end', paddingRight: spacing.md },
-  item: { paddingLeft: spacing.md, paddingBottom: spacing.md },
+  content: { paddingRight: spacing.md },
+  // The web's paging wraps each item in a column, which the item must fill.
+  item: { flexGrow: 1, paddingLeft: spacing.md, paddingBottom: spacing.md },
 });

@@ -17,7 +17,13 @@ import { formatPlaceLocality } from './placeLocality';
 import { usePlaceCardStyles } from './usePlaceCardStyles';
 import { usePlaceFacts } from './usePlaceFacts';
 
-export function PlaceCard({ place }: { place: PlaceSummary }): ReactElement {
+interface PlaceCardProps {
+  place: PlaceSummary;
+  /** For a row of cards: shortens the texts and fills the parent's height. */
+  isCompact?: boolean;
+}
+
+export function PlaceCard({ place, isCompact = false }: PlaceCardProps): ReactElement {
   const { t } = useTranslation('common');
   const styles = usePlaceCardStyles();
   const facts = usePlaceFacts(place);
@@ -32,16 +38,16 @@ export function PlaceCard({ place }: { place: PlaceSummary }): ReactElement {
   ];
 
   return (
-    <View testID="place-card">
+    <View testID="place-card" style={isCompact && styles.fullHeight}>
       <PressableScale
         aria-label={labelParts.filter(Boolean).join(', ')}
         onPress={() => router.push({ pathname: '/place/[id]', params: { id: place.id } })}
-        style={styles.card}
+        style={[styles.card, isCompact && styles.fullHeight]}
       >
         <PlaceImage place={place} style={styles.image} />
         <View style={styles.body}>
           <View style={styles.heading}>
-            <Text variant="subtitle" numberOfLines={3}>
+            <Text variant="subtitle" numberOfLines={isCompact ? 2 : 3}>
               {place.name}
             </Text>
             <View style={styles.badgeRow}>
@@ -49,7 +55,7 @@ export function PlaceCard({ place }: { place: PlaceSummary }): ReactElement {
             </View>
           </View>
           {locality !== '' && (
-            <Text variant="caption" color="textSecondary" numberOfLines={2}>
+            <Text variant="caption" color="textSecondary" numberOfLines={isCompact ? 1 : 2}>
               {locality}
             </Text>
           )}

@@ -13,6 +13,7 @@ export const usePlaceCardStyles = createThemedStyles(({ colors, shadows }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  fullHeight: { flexGrow: 1 },
   image: { width: '30%', maxWidth: 160 },
   body: { flex: 1, justifyContent: 'center', gap: spacing.xxs, padding: spacing.md },
   // The badge is drawn above the name, and follows it in reading order.
