@@ -1,0 +1,31 @@
+export const TRAIL_SURFACES = ['paved', 'gravel', 'dirt', 'rock', 'mixed'] as const;
+export type TrailSurface = (typeof TRAIL_SURFACES)[number];
+
+/** In ascending order. */
+export const TRAIL_DIFFICULTIES = ['easy', 'moderate', 'hard', 'expert'] as const;
+export type TrailDifficulty = (typeof TRAIL_DIFFICULTIES)[number];
+
+/** A part of a track, between two distances from its start. Stretches do not overlap. */
+export interface TrackStretch {
+  startM: number;
+  endM: number;
+  surface?: TrailSurface;
+  /** OpenStreetMap's `sac_scale`, from 1 (T1) to 6 (T6). */
+  sacScale?: number;
+  isTunnelOrBridge?: boolean;
+}
+
+export interface PublishedFigures {
+  gainM?: number;
+  lossM?: number;
+  durationMin?: number;
+  difficulty?: TrailDifficulty;
+}
+
+/** What a source states about a trail besides its track. */
+export interface TrailAttributes {
+  /** The source declares its lines generalised. */
+  isSimplified?: boolean;
+  stretches?: TrackStretch[];
+  published?: PublishedFigures;
+}

@@ -1,0 +1,130 @@
+import { gradeDifficulty } from './difficulty';
+import { computeDurationMin } from './duration';
+import {
+  computeElevationProfile,
+  type ElevationProfile,
+  type ProfilePoint,
+} from './elevation-profile';
+import {
+  computeGainAndLoss,
+  computeMaxSlopePct,
+  computeSustainedSlopePct,
+} from './profile-figures';
+import { classifySurface } from './surface';
+import { getLengthM, measureTrack, type Track } from './track';
+import { levelTunnelsAndBridges } from './track-elevation';
+import { isLoopTrack, isSparseTrack } from './track-shape';
+import type {
+  PublishedFigures,
+  TrailAttributes,
+  TrailDifficulty,
+  TrailSurface,
+} from './trail-attributes';
+
+const PRECISE_STEPS = { distanceKm: 0.01, elevationM: 1, slopePct: 0.1, durationMin: 1 };
+const APPROXIMATE_STEPS = { distanceKm: 0.5, elevationM: 10, slopePct: 1, durationMin: 15 };
+type RoundingSteps = typeof PRECISE_STEPS;
+
+/** Null means unknown. */
+interface ElevationFigures {
+  /** The origin of `gainM`, `lossM`, `durationMin` and `difficulty`. */
+  figureSource: 'track' | 'publisher' | null;
+  gainM: number | null;
+  lossM: number | null;
+  maxSlopePct: number | null;
+  avgSlopePct: number | null;
+  durationMin: number | null;
+  highestPoint: ProfilePoint | null;
+  lowestPoint: ProfilePoint | null;
+}
+
+export interface TrailStatistics extends ElevationFigures {
+  distanceKm: number;
+  surface: TrailSurface | null;
+  difficulty: TrailDifficulty | null;
+  isLoop: boolean;
+  isApproximate: boolean;
+  /** Not rounded. Empty without elevation. */
+  profile: ElevationProfile;
+}
+
+function roundToStep(value: number, step: number): number {
+  return Number((Math.round(value / step) * step).toFixed(2));
+}
+
+function computeTrackFigures(
+  profile: ElevationProfile,
+  lengthM: number,
+  steps: RoundingSteps,
+): ElevationFigures {
+  const { gainM, lossM } = computeGainAndLoss(profile);
+  const durationMin = computeDurationMin(lengthM / 1000, gainM, lossM);
+  const points = profile.flat();
+  const findExtremum = (sign: number): ProfilePoint => {
+    const point = points.reduce((best, next) =>
+      sign * next.elevationM > sign * best.elevationM ? next : best,
+    );
+    return { ...point, elevationM: roundToStep(point.elevationM, steps.elevationM) };
+  };
+  return {
+    figureSource: 'track',
+    gainM: roundToStep(gainM, steps.elevationM),
+    lossM: roundToStep(lossM, steps.elevationM),
+    maxSlopePct: roundToStep(computeMaxSlopePct(profile), steps.slopePct),
+    avgSlopePct: roundToStep(((gainM + lossM) / lengthM) * 100, steps.slopePct),
+    durationMin: Math.max(steps.durationMin, roundToStep(durationMin, steps.durationMin)),
+    highestPoint: findExtremum(1),
+    lowestPoint: findExtremum(-1),
+  };
+}
+
+function convertPublishedFigures(published: PublishedFigures): ElevationFigures {
+  const roundFigure = (value?: number): number | null =>
+    value === undefined ? null : Math.round(value);
+  return {
+    figureSource: Object.values(published).some((value) => value !== undefined)
+      ? 'publisher'
+      : null,
+    gainM: roundFigure(published.gainM),
+    lossM: roundFigure(published.lossM),
+    maxSlopePct: null,
+    avgSlopePct: null,
+    durationMin: roundFigure(published.durationMin),
+    highestPoint: null,
+    lowestPoint: null,
+  };
+}
+
+/** Computes every figure of a trail, rounded as it is shown. docs/trails.md has the method. */
+export function computeTrailStatistics(
+  track: Track,
+  { isSimplified = false, stretches = [], published = {} }: TrailAttributes = {},
+): TrailStatistics {
+  const segments = measureTrack(levelTunnelsAndBridges(track, stretches));
+  const lengthM = getLengthM(segments);
+  const isApproximate = isSimplified || isSparseTrack(segments);
+  const steps = isApproximate ? APPROXIMATE_STEPS : PRECISE_STEPS;
+  const distanceKm = Math.max(steps.distanceKm, roundToStep(lengthM / 1000, steps.distanceKm));
+  const profile = computeElevationProfile(segments);
+  const hasProfile = profile.length > 0;
+  const figures = hasProfile
+    ? computeTrackFigures(profile, lengthM, steps)
+    : convertPublishedFigures(published);
+  return {
+    distanceKm,
+    ...figures,
+    surface: classifySurface(stretches, lengthM),
+    difficulty: gradeDifficulty({
+      distanceKm,
+      gainM: figures.gainM ?? undefined,
+      sustainedSlopePct: hasProfile
+        ? roundToStep(computeSustainedSlopePct(profile), PRECISE_STEPS.slopePct)
+        : undefined,
+      sacScale: stretches.reduce((highest, { sacScale = 0 }) => Math.max(highest, sacScale), 0),
+      publishedDifficulty: published.difficulty,
+    }),
+    isLoop: isLoopTrack(segments),
+    isApproximate,
+    profile,
+  };
+}

@@ -1,0 +1,28 @@
+/** Absorbs rounding errors, so that a change of exactly the threshold counts. */
+const EPSILON_M = 1e-6;
+
+/**
+ * Returns the indexes of the alternating lows and highs that bound every rise and fall of at least
+ * `thresholdM`. The reversed input gives the same elevations in reverse.
+ */
+export function findTurningPoints(elevationsM: readonly number[], thresholdM: number): number[] {
+  const indexes: number[] = [];
+  let direction: 'up' | 'down' | undefined;
+  let [lowIndex, lowM] = [0, Infinity];
+  let [highIndex, highM] = [0, -Infinity];
+  elevationsM.forEach((elevationM, index) => {
+    if (direction !== 'up' && elevationM - lowM >= thresholdM - EPSILON_M) {
+      indexes.push(lowIndex);
+      direction = 'up';
+      highM = -Infinity;
+    } else if (direction !== 'down' && highM - elevationM >= thresholdM - EPSILON_M) {
+      indexes.push(highIndex);
+      direction = 'down';
+      lowM = Infinity;
+    }
+    if (elevationM < lowM) [lowIndex, lowM] = [index, elevationM];
+    if (elevationM > highM) [highIndex, highM] = [index, elevationM];
+  });
+  if (direction) indexes.push(direction === 'up' ? highIndex : lowIndex);
+  return indexes;
+}

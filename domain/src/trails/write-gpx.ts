@@ -1,0 +1,48 @@
+import type { Track, TrackPoint } from './track';
+
+export const GPX_MEDIA_TYPE = 'application/gpx+xml';
+
+/** Control characters and lone surrogates, which XML 1.0 cannot hold even when escaped. */
+const NON_XML_CHARACTERS = /[^\t\n\r\u0020-\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu;
+
+export interface GpxExport {
+  name: string;
+  description?: string | null;
+  /** Publisher and licence, written as the copyright holder. */
+  attribution?: string | null;
+  track: Track;
+}
+
+function escapeXml(text: string): string {
+  return text
+    .replace(NON_XML_CHARACTERS, '')
+    .replaceAll('&', '&amp;')
+    .replaceAll('<', '&lt;')
+    .replaceAll('>', '&gt;')
+    .replaceAll('"', '&quot;');
+}
+
+/** `xsd:decimal` has no exponent, which `String(value)` would write near the Greenwich meridian. */
+function formatDecimal(value: number, fractionDigits: number): string {
+  return value.toFixed(fractionDigits).replace(/\.?0+$/, '');
+}
+
+function writePoint([lon, lat, elevationM]: TrackPoint): string {
+  const elevation = elevationM === undefined ? '' : `<ele>${formatDecimal(elevationM, 2)}</ele>`;
+  return `<trkpt lat="${formatDecimal(lat, 7)}" lon="${formatDecimal(lon, 7)}">${elevation}</trkpt>`;
+}
+
+/** Returns a GPX 1.1 document of one track. */
+export function writeGpx({ name, description, attribution, track }: GpxExport): string {
+  const nameElement = `<name>${escapeXml(name)}</name>`;
+  const copyright = attribution ? `<copyright author="${escapeXml(attribution)}"/>` : '';
+  return [
+    '<?xml version="1.0" encoding="UTF-8"?>',
+    '<gpx version="1.1" creator="Vadrouille" xmlns="http://www.topografix.com/GPX/1/1">',
+    `<metadata>${nameElement}${copyright}</metadata>`,
+    `<trk>${nameElement}${description ? `<desc>${escapeXml(description)}</desc>` : ''}`,
+    ...track.map((points) => `<trkseg>\n${points.map(writePoint).join('\n')}\n</trkseg>`),
+    '</trk>',
+    '</gpx>\n',
+  ].join('\n');
+}
