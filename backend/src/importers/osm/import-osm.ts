@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import type { Database } from '../../infrastructure/database/database';
 import type { DataFile } from '../pipeline/data-directory';
 import { type FileResult, importChangedFiles } from '../pipeline/import-changed-files';
@@ -60,7 +62,9 @@ async function stageExtract(
   await createStagingTable(transaction);
   const { header, nodeBbox } = await readOsmFile(path, {
     ...createElementHandler(batch, placeRows),
-    async onBlockEnd() {
+    async flushOutput() {
+      // A statement exceeds the socket's buffer, so sending it takes several event loop turns.
+      await setImmediate();
       if (batch.featureCount >= BATCH_MIN_FEATURE_COUNT) await flushBatch();
     },
   });

@@ -22,7 +22,7 @@ function formatArray(values: readonly number[]): string {
 /** Creates the session's table for the features of the file being read. */
 export async function createStagingTable(transaction: Database): Promise<void> {
   await sql`
-    SET LOCAL work_mem = '128MB';
+    SET LOCAL work_mem = '256MB';
     SET LOCAL maintenance_work_mem = '256MB';
     CREATE TEMPORARY TABLE staged_features (morton_code integer, LIKE osm_features);
     ALTER TABLE staged_features DROP extract_id, DROP is_duplicate, DROP overview_geometry,

@@ -23,6 +23,7 @@ import { type BlobLocation, listBlobs, readBlob } from './read-blobs';
 
 /** Blobs that the thread pool reads and inflates while the main thread decodes. */
 const READ_AHEAD_BLOB_COUNT = 8;
+const FLUSH_INTERVAL_WAY_COUNT = 256;
 
 export interface OsmHandler {
   /** Chooses the relations that `onRelation` receives. Called twice for each, so it must be pure. */
@@ -32,8 +33,8 @@ export interface OsmHandler {
   /** Receives the tagged ways. */
   onWay(way: OsmWay, lookup: ElementLookup): void;
   onRelation(relation: OsmRelation, lookup: ElementLookup): void;
-  /** Awaited after every block of a few thousand elements, which gives backpressure. */
-  onBlockEnd?(): Promise<void>;
+  /** Awaited after each block and every few hundred ways, which gives backpressure. */
+  flushOutput?(): Promise<void>;
 }
 
 export interface OsmFileSummary {
@@ -157,14 +158,14 @@ async function readElements(file: FileHandle, handler: OsmHandler): Promise<OsmF
       assertOrder('way', way.id);
       memberWays.addWay(way);
       if (way.tags.size > 0) handler.onWay(way, lookup);
+      if (++wayCount % FLUSH_INTERVAL_WAY_COUNT === 0) await handler.flushOutput?.();
     }
     for (const relation of block.relations) {
       assertOrder('relation', relation.id);
       if (handler.selectRelation(relation)) handler.onRelation(relation, lookup);
     }
     untaggedNodeCount -= block.taggedNodes.length;
-    wayCount += block.wayDecoders.length;
-    await handler.onBlockEnd?.();
+    await handler.flushOutput?.();
   }
   // The format has no end marker, so this is the only sign of a cut between two blocks.
   if (wayCount === 0 && untaggedNodeCount > 0) {
