@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { boundingBoxQuerySchema, pointQuerySchema } from '../geo/geo-query';
 import { pageQuerySchema } from '../http/pagination';
+import { trailDifficultySchema } from '../trails/trail-summary';
 import { placeCategorySchema } from './category';
 import { SEARCH_RADIUS_MAX_KM, SEARCH_TEXT_MAX_LENGTH } from './limits';
 import { placeSummarySchema } from './place';
@@ -9,6 +10,9 @@ import { travelRegionIdSchema } from './travel-regions';
 
 export const placeSortSchema = z.enum(['relevance', 'popularity', 'distance', 'weather']);
 export type PlaceSort = z.infer<typeof placeSortSchema>;
+
+const commaListSchema = z.string().transform((text) => text.split(',').filter(Boolean));
+const durationQuerySchema = z.coerce.number().pipe(z.int32().nonnegative()).optional();
 
 /** The query parameters that select places, whatever their order and presentation. */
 export const placeFilterSchema = z
@@ -18,9 +22,7 @@ export const placeFilterSchema = z
       .max(SEARCH_TEXT_MAX_LENGTH)
       .optional()
       .describe('Words of the name, commune or category. The last one is a prefix.'),
-    category: z
-      .string()
-      .transform((text) => text.split(',').filter((category) => category !== ''))
+    category: commaListSchema
       .pipe(z.array(placeCategorySchema))
       .optional()
       .describe('Comma-separated categories.'),
@@ -48,6 +50,17 @@ export const placeFilterSchema = z
       .max(12)
       .optional()
       .describe('Keeps the places whose `bestMonths` include it.'),
+    difficulty: commaListSchema
+      .pipe(z.array(trailDifficultySchema))
+      .optional()
+      .describe('Keeps the hikes of these comma-separated difficulties.'),
+    minDurationMin: durationQuerySchema.describe('Keeps the hikes that take at least this long.'),
+    maxDurationMin: durationQuerySchema.describe('Keeps the hikes that take at most this long.'),
+    loop: z.stringbool().optional().describe('`true` keeps the hikes that end at their start.'),
+    withChildren: z
+      .stringbool()
+      .optional()
+      .describe('`true` keeps short easy hikes and the other places that suit children.'),
   })
   .refine(({ radiusKm, near }) => radiusKm === undefined || near !== undefined, {
     path: ['near'],

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { authorSchema } from '../contributions/author';
+import { trailSummarySchema } from '../trails/trail-summary';
 import { weatherSummarySchema } from '../weather/weather';
 import { placeCategorySchema } from './category';
 import { practicalInfoSchema } from './practical-info';
@@ -22,6 +23,7 @@ export const placeSummarySchema = z.object({
   popularity: z.int(),
   distanceKm: z.number().optional().describe('Present when the request has `near`.'),
   thumbnailUrl: z.string().nullable().describe('Relative to the API origin.'),
+  trail: trailSummarySchema.optional().describe('Present for a hike that has a track.'),
   // Present in search results and nearby lists.
   ...weatherSummarySchema.partial().shape,
 });
