@@ -1,14 +1,17 @@
 import type { Coordinates } from '../geo/coordinates';
 import { averageSeries, findIndexAtDistance, interpolateSeries, type Series } from './series';
 import type { MeasuredSegment } from './track';
-import { extractElevations, hasElevationCoverage } from './track-elevation';
+import { listCleanElevations } from './track-elevation';
 import { findTurningPoints } from './turning-points';
 
 const PROFILE_SPACING_M = 50;
-const AVERAGING_RADIUS_M = 50;
 
-/** A summit or valley with this rise and fall on both sides is terrain, and is not averaged. */
-const MIN_PROMINENCE_M = 50;
+/** Linear weights over this radius equal a 100 m moving average applied twice. */
+const AVERAGING_RADIUS_M = 100;
+
+/** A summit or valley whose two flanks are this high and long is terrain, and is not averaged. */
+const FLANK_MIN_HEIGHT_M = 20;
+const FLANK_MIN_POINT_COUNT = 300 / PROFILE_SPACING_M;
 
 export interface ProfilePoint extends Coordinates {
   /** From the start of the track, without the gaps between segments. */
@@ -19,66 +22,77 @@ export interface ProfilePoint extends Coordinates {
 /** One list per track segment that has elevation, with points about 50 m apart. */
 export type ElevationProfile = ProfilePoint[][];
 
-/** Resamples and averages between consecutive `anchorsM`, which keep their own elevation. */
-function smoothBetweenAnchors(elevations: Series, anchorsM: readonly number[]): Series {
-  const smoothed: Series = { distancesM: [], values: [] };
-  anchorsM.forEach((startM, anchorIndex) => {
-    const endM = anchorsM[anchorIndex + 1] ?? startM;
-    const stepCount = Math.max(1, Math.round((endM - startM) / PROFILE_SPACING_M));
-    for (let step = 0; step < stepCount; step++) {
-      const distanceM = startM + ((endM - startM) * step) / stepCount;
-      const radiusM = Math.min(AVERAGING_RADIUS_M, distanceM - startM, endM - distanceM);
-      smoothed.distancesM.push(distanceM);
-      smoothed.values.push(averageSeries(elevations, distanceM - radiusM, distanceM + radiusM));
-    }
+interface Extremum {
+  distanceM: number;
+  /** 1 for a summit, −1 for a valley. */
+  sign: number;
+}
+
+function listTerrainExtrema({ distancesM, values }: Series): Extremum[] {
+  return findTurningPoints(values, FLANK_MIN_HEIGHT_M).flatMap((index, position, indexes) => {
+    const previousIndex = indexes[position - 1] ?? index;
+    const nextIndex = indexes[position + 1] ?? index;
+    if (Math.min(index - previousIndex, nextIndex - index) < FLANK_MIN_POINT_COUNT) return [];
+    const sign = Math.sign((values[index] ?? 0) - (values[previousIndex] ?? 0));
+    return { distanceM: distancesM[index] ?? 0, sign };
   });
-  return smoothed;
 }
 
-/** Returns the distance of the highest (`sign` 1) or lowest (−1) point around `centerM`. */
-function locateExtremum({ distancesM, values }: Series, centerM: number, sign: number): number {
-  const firstIndex = findIndexAtDistance(distancesM, centerM - AVERAGING_RADIUS_M);
-  const lastIndex = findIndexAtDistance(distancesM, centerM + AVERAGING_RADIUS_M) + 1;
-  const candidates = values.slice(firstIndex, lastIndex + 1).map((value) => value * sign);
-  const extremum = candidates.reduce((left, right) => Math.max(left, right));
-  return distancesM[firstIndex + candidates.indexOf(extremum)] ?? centerM;
+/** Returns the distance of the recorded point that an averaged extremum stands for. */
+function locateExtremum(elevations: Series, { distanceM: centerM, sign }: Extremum): number {
+  const { distancesM } = elevations;
+  const computeHeightM = (distanceM: number): number =>
+    sign * interpolateSeries(elevations, distanceM);
+  const [extremumM = centerM] = distancesM
+    .slice(
+      findIndexAtDistance(distancesM, centerM - AVERAGING_RADIUS_M) + 1,
+      findIndexAtDistance(distancesM, centerM + AVERAGING_RADIUS_M) + 1,
+    )
+    .sort(
+      (left, right) =>
+        computeHeightM(right) - computeHeightM(left) ||
+        Math.abs(left - centerM) - Math.abs(right - centerM),
+    );
+  return extremumM;
 }
 
+/** Resamples and averages. The radius shrinks to 0 at both ends and at each summit and valley. */
 function smoothElevations(elevations: Series): Series {
   const startM = elevations.distancesM[0] ?? 0;
   const endM = elevations.distancesM.at(-1) ?? 0;
-  const { distancesM, values } = smoothBetweenAnchors(elevations, [startM, endM]);
-  const turningIndexes = findTurningPoints(values, MIN_PROMINENCE_M);
-  const extremaM = turningIndexes.slice(1, -1).map((index, previousPosition) => {
-    const previousM = values[turningIndexes[previousPosition] ?? 0] ?? 0;
-    const sign = Math.sign((values[index] ?? 0) - previousM);
-    return locateExtremum(elevations, distancesM[index] ?? 0, sign);
-  });
-  return smoothBetweenAnchors(elevations, [startM, ...extremaM, endM]);
+  const stepCount = Math.max(1, Math.round((endM - startM) / PROFILE_SPACING_M));
+  const stepM = (endM - startM) / stepCount;
+  const computeAverageM = (distanceM: number, maxRadiusM = Infinity): number => {
+    const radiusM = Math.min(AVERAGING_RADIUS_M, maxRadiusM, distanceM - startM, endM - distanceM);
+    return averageSeries(elevations, distanceM, radiusM);
+  };
+  const distancesM = Array.from({ length: stepCount + 1 }, (_, index) => startM + index * stepM);
+  const values = distancesM.map((distanceM) => computeAverageM(distanceM));
+
+  const radiusStepCount = Math.ceil(AVERAGING_RADIUS_M / stepM);
+  for (const extremum of listTerrainExtrema({ distancesM, values })) {
+    const extremumM = locateExtremum(elevations, extremum);
+    const nearestIndex = Math.round((extremumM - startM) / stepM);
+    distancesM[nearestIndex] = extremumM;
+    for (let offset = -radiusStepCount; offset <= radiusStepCount; offset++) {
+      const distanceM = distancesM[nearestIndex + offset] ?? NaN;
+      values[nearestIndex + offset] = computeAverageM(distanceM, Math.abs(distanceM - extremumM));
+    }
+  }
+  return { distancesM, values };
 }
 
-/** Returns the smoothed profile, which is empty when too much of the track lacks elevation. */
+/** Returns the smoothed profile, which is empty without usable elevation. */
 export function computeElevationProfile(segments: readonly MeasuredSegment[]): ElevationProfile {
-  if (!hasElevationCoverage(segments)) return [];
-  return segments.flatMap((segment) => {
-    const elevations = extractElevations(segment);
-    if (elevations.values.length < 2) return [];
-    const { distancesM, values } = smoothElevations(elevations);
-    const lons = {
-      distancesM: segment.distancesM,
-      values: segment.points.map((point) => point[0]),
-    };
-    const lats = {
-      distancesM: segment.distancesM,
-      values: segment.points.map((point) => point[1]),
-    };
-    return [
-      distancesM.map((distanceM, index) => ({
-        lon: interpolateSeries(lons, distanceM),
-        lat: interpolateSeries(lats, distanceM),
-        distanceM,
-        elevationM: values[index] ?? NaN,
-      })),
-    ];
+  return listCleanElevations(segments).map(({ segment: { points, distancesM }, elevations }) => {
+    const lons = { distancesM, values: points.map((point) => point[0]) };
+    const lats = { distancesM, values: points.map((point) => point[1]) };
+    const smoothed = smoothElevations(elevations);
+    return smoothed.distancesM.map((distanceM, index) => ({
+      lon: interpolateSeries(lons, distanceM),
+      lat: interpolateSeries(lats, distanceM),
+      distanceM,
+      elevationM: smoothed.values[index] ?? NaN,
+    }));
   });
 }

@@ -1,5 +1,5 @@
 import type { ElevationProfile, ProfilePoint } from './elevation-profile';
-import { interpolateSeries } from './series';
+import { computeMaxChange } from './series';
 import { findTurningPoints } from './turning-points';
 
 /** Smaller rises and falls count for neither D+ nor D−. */
@@ -45,19 +45,10 @@ export function computeMaxSlopePct(profile: ElevationProfile): number {
 
 /** Returns the slope of the steepest 300 m, up or down. */
 export function computeSustainedSlopePct(profile: ElevationProfile): number {
-  let maxChangeM = 0;
-  for (const points of profile) {
-    const series = {
-      distancesM: points.map(({ distanceM }) => distanceM),
-      values: points.map(({ elevationM }) => elevationM),
-    };
-    for (const { distanceM, elevationM } of points) {
-      maxChangeM = Math.max(
-        maxChangeM,
-        Math.abs(interpolateSeries(series, distanceM - SUSTAINED_SLOPE_LENGTH_M) - elevationM),
-        Math.abs(interpolateSeries(series, distanceM + SUSTAINED_SLOPE_LENGTH_M) - elevationM),
-      );
-    }
-  }
+  const maxChangeM = profile.reduce((changeM, points) => {
+    const distancesM = points.map(({ distanceM }) => distanceM);
+    const values = points.map(({ elevationM }) => elevationM);
+    return Math.max(changeM, computeMaxChange({ distancesM, values }, SUSTAINED_SLOPE_LENGTH_M));
+  }, 0);
   return (maxChangeM / SUSTAINED_SLOPE_LENGTH_M) * 100;
 }

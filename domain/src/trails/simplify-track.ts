@@ -4,6 +4,9 @@ import type { Track, TrackPoint, TrackSegment } from './track';
 /** Less than the width of a path, and well within the accuracy of a phone's position. */
 const DEFAULT_TOLERANCE_M = 1;
 
+/** Bounds the algorithm's quadratic worst case, at the cost of one kept point per range. */
+const RANGE_MAX_POINT_COUNT = 500;
+
 /** Rounds the position and the elevation to about 0.1 m. */
 function roundPoint([lon, lat, elevationM]: TrackPoint): TrackPoint {
   const point: TrackPoint = [Math.round(lon * 1e6) / 1e6, Math.round(lat * 1e6) / 1e6];
@@ -47,8 +50,12 @@ function findFarthestIndex(
  */
 export function simplifyTrack(track: Track, toleranceM = DEFAULT_TOLERANCE_M): Track {
   return track.map((points) => {
-    const isKept = points.map((_, index) => index === 0 || index === points.length - 1);
-    const ranges: [number, number][] = [[0, points.length - 1]];
+    const isKept = points.map((_, index) => index === points.length - 1);
+    const ranges: [number, number][] = [];
+    for (let index = 0; index < points.length; index += RANGE_MAX_POINT_COUNT) {
+      isKept[index] = true;
+      ranges.push([index, Math.min(index + RANGE_MAX_POINT_COUNT, points.length - 1)]);
+    }
     for (let range = ranges.pop(); range; range = ranges.pop()) {
       const index = findFarthestIndex(points, range, toleranceM);
       if (index === undefined) continue;

@@ -1,4 +1,5 @@
-import { interpolateSeries, type Series } from './series';
+import { removeSpikes } from './remove-spikes';
+import { computeMaxChange, interpolateSeries, type Series } from './series';
 import {
   computePointDistanceM,
   getLengthM,
@@ -19,6 +20,10 @@ const MAX_DROPOUT_LENGTH_M = 100;
 
 /** Share of the distance that longer runs may cover before the elevation is unknown. */
 const MAX_UNCOVERED_SHARE = 0.1;
+
+/** No path rises or falls this much within this length, so such elevations are corrupt. */
+const CORRUPT_CHANGE_M = 450;
+const CORRUPT_CHANGE_LENGTH_M = 300;
 
 /** Keeps a portal outside its tunnel when the distances of a stretch were rounded. */
 const PORTAL_TOLERANCE_M = 1;
@@ -45,20 +50,15 @@ function measureUncoveredM({ points, distancesM }: MeasuredSegment): number {
   return uncoveredM;
 }
 
-export function hasElevationCoverage(segments: readonly MeasuredSegment[]): boolean {
+function hasElevationCoverage(segments: readonly MeasuredSegment[]): boolean {
   // Some exporters write 0 on every point when they have no elevation.
   if (!segments.some(({ points }) => points.some(getElevationM))) return false;
   const uncoveredM = segments.reduce((sum, segment) => sum + measureUncoveredM(segment), 0);
   return uncoveredM <= MAX_UNCOVERED_SHARE * getLengthM(segments);
 }
 
-/** Tests whether the track's own elevations give a profile. If not, it needs an elevation model. */
-export function hasUsableElevation(track: Track): boolean {
-  return hasElevationCoverage(measureTrack(track));
-}
-
 /** Returns the known elevations. Points at one position give the middle of their range. */
-export function extractElevations({ points, distancesM }: MeasuredSegment): Series {
+function extractElevations({ points, distancesM }: MeasuredSegment): Series {
   const series: Series = { distancesM: [], values: [] };
   let [previousM, minM, maxM] = [NaN, NaN, NaN];
   points.forEach((point, index) => {
@@ -77,6 +77,28 @@ export function extractElevations({ points, distancesM }: MeasuredSegment): Seri
     series.values.push(elevationM);
   });
   return series;
+}
+
+/**
+ * Returns each segment that has elevation, with its elevations free of spikes. The list is empty
+ * when the elevations are corrupt, or absent from too much of the track.
+ */
+export function listCleanElevations(
+  segments: readonly MeasuredSegment[],
+): { segment: MeasuredSegment; elevations: Series }[] {
+  if (!hasElevationCoverage(segments)) return [];
+  const cleanSegments = segments
+    .map((segment) => ({ segment, elevations: removeSpikes(extractElevations(segment)) }))
+    .filter(({ elevations }) => elevations.values.length >= 2);
+  const isCorrupt = cleanSegments.some(
+    ({ elevations }) => computeMaxChange(elevations, CORRUPT_CHANGE_LENGTH_M) > CORRUPT_CHANGE_M,
+  );
+  return isCorrupt ? [] : cleanSegments;
+}
+
+/** Tests whether the track's own elevations give a profile. If not, it needs an elevation model. */
+export function hasUsableElevation(track: Track): boolean {
+  return listCleanElevations(measureTrack(track)).length > 0;
 }
 
 /** Inserts points without elevation, at most `maxSpacingM` apart, to sample an elevation model. */
