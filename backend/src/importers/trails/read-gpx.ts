@@ -1,12 +1,27 @@
+import { isUtf8 } from 'node:buffer';
+
+import {
+  GPX_MAX_BYTES,
+  GPX_MAX_DISTANCE_KM,
+  GPX_MAX_POINT_COUNT,
+} from '@vadrouille/domain/trails/gpx-limits';
+import {
+  getLengthM,
+  measureTrack,
+  type TrackPoint,
+  type TrackSegment,
+} from '@vadrouille/domain/trails/track';
 import { SaxesParser } from 'saxes';
 
-import { ImportError } from '../pipeline/import-error';
-import type { TrackPoint, TrackSegment } from './track';
+import { GpxError } from './gpx-error';
+
+/** Extensions nest about seven elements deep. */
+const MAX_ELEMENT_DEPTH = 64;
 
 export interface GpxTrack {
   name?: string;
   description?: string;
-  /** Each has at least two points. */
+  /** Each has at least two distinct positions. */
   segments: TrackSegment[];
 }
 
@@ -14,15 +29,18 @@ export interface GpxDocument {
   name?: string;
   author?: string;
   license?: string;
+  keywords?: string;
   /** The file's tracks, or its routes when it has no usable track. Never empty. */
   tracks: GpxTrack[];
 }
 
 /** Keyed by `parent/element`. GPX 1.0 has these under <gpx>, and 1.1 under <metadata>. */
-const METADATA_FIELDS = new Map<string, 'name' | 'author' | 'license'>([
+const METADATA_FIELDS = new Map<string, 'name' | 'author' | 'license' | 'keywords'>([
   ['gpx/name', 'name'],
   ['gpx/author', 'author'],
+  ['gpx/keywords', 'keywords'],
   ['metadata/name', 'name'],
+  ['metadata/keywords', 'keywords'],
   ['author/name', 'author'],
   ['copyright/license', 'license'],
 ]);
@@ -34,16 +52,45 @@ function parseDecimal(text: string | undefined): number {
 function parsePoint(attributes: Record<string, string>, lineNumber: number): TrackPoint {
   const lat = parseDecimal(attributes.lat);
   const lon = parseDecimal(attributes.lon);
-  if (Math.abs(lat) <= 90 && Math.abs(lon) <= 180) return { lon, lat, elevationM: undefined };
-  throw new ImportError(
+  if (Math.abs(lat) <= 90 && Math.abs(lon) <= 180) return [lon, lat];
+  throw new GpxError(
+    'invalid_position',
     `line ${lineNumber}: lat (${attributes.lat}) and lon (${attributes.lon}) must be WGS 84 degrees`,
+  );
+}
+
+function filterUsableSegments(segments: readonly TrackSegment[]): TrackSegment[] {
+  return (
+    segments
+      // A receiver without a fix writes 0, 0.
+      .map((points) => points.filter((point) => point[0] !== 0 || point[1] !== 0))
+      .filter((points) =>
+        points.some(([lon, lat]) => lon !== points[0]?.[0] || lat !== points[0][1]),
+      )
   );
 }
 
 function filterUsableTracks(tracks: readonly GpxTrack[]): GpxTrack[] {
   return tracks
-    .map((track) => ({ ...track, segments: track.segments.filter(({ length }) => length >= 2) }))
+    .map((track) => ({ ...track, segments: filterUsableSegments(track.segments) }))
     .filter(({ segments }) => segments.length > 0);
+}
+
+function assertWithinLimit(value: number, limit: number, unit: string): void {
+  if (value > limit) throw new GpxError('too_large', `the file has more than ${limit} ${unit}`);
+}
+
+/** The parser expands only XML's five predefined entities, and loads no external resource. */
+function createXmlParser(): SaxesParser {
+  const parser = new SaxesParser();
+  parser.on('error', ({ message }) => {
+    throw new GpxError('invalid_xml', `truncated or invalid XML at ${message}`);
+  });
+  parser.on('doctype', (doctype) => {
+    if (!doctype.includes('<!ENTITY')) return;
+    throw new GpxError('invalid_xml', 'the DOCTYPE declares entities, which GPX does not use');
+  });
+  return parser;
 }
 
 /** Streams a GPX 1.0 or 1.1 document. Waypoints and extensions are ignored. */
@@ -57,19 +104,18 @@ export async function readGpx(
   let track: GpxTrack = { segments: [] };
   let segment: TrackSegment = [];
   let text = '';
+  let pointCount = 0;
 
-  const parser = new SaxesParser();
-  parser.on('error', ({ message }) => {
-    throw new ImportError(`truncated or invalid XML at ${message}`);
-  });
+  const parser = createXmlParser();
   parser.on('text', (value) => (text += value));
   parser.on('cdata', (value) => (text += value));
   parser.on('opentag', ({ name, attributes }) => {
     const element = name.slice(name.indexOf(':') + 1);
     const parent = openElements.at(-1);
-    openElements.push(element);
+    assertWithinLimit(openElements.push(element), MAX_ELEMENT_DEPTH, 'nested elements');
     text = '';
     if ((element === 'trkpt' && parent === 'trkseg') || (element === 'rtept' && parent === 'rte')) {
+      assertWithinLimit(++pointCount, GPX_MAX_POINT_COUNT, 'points');
       segment.push(parsePoint(attributes, parser.line));
     } else if (element === 'trkseg' && parent === 'trk') {
       segment = [];
@@ -81,7 +127,7 @@ export async function readGpx(
     } else if (element === 'copyright' && parent === 'metadata') {
       metadata.author = attributes.author || metadata.author;
     } else if (!parent && element !== 'gpx') {
-      throw new ImportError(`not GPX: the root element is <${name}>`);
+      throw new GpxError('not_gpx', `not GPX: the root element is <${name}>`);
     }
   });
   parser.on('closetag', () => {
@@ -91,7 +137,9 @@ export async function readGpx(
     if (parent === 'trkpt' || parent === 'rtept') {
       const point = segment.at(-1);
       const elevationM = element === 'ele' ? parseDecimal(text) : NaN;
-      if (point && Number.isFinite(elevationM)) point.elevationM = elevationM;
+      if (point && Number.isFinite(elevationM)) {
+        segment[segment.length - 1] = [point[0], point[1], elevationM];
+      }
       return;
     }
     const value = text.trim();
@@ -105,10 +153,27 @@ export async function readGpx(
     if (field) metadata[field] = value;
   });
 
-  for await (const chunk of chunks) parser.write(chunk);
+  let byteCount = 0;
+  for await (const chunk of chunks) {
+    // Some exporters write a blank line before the XML declaration.
+    const xml = byteCount === 0 ? chunk.trimStart() : chunk;
+    byteCount += Buffer.byteLength(chunk);
+    assertWithinLimit(byteCount, GPX_MAX_BYTES, 'bytes');
+    parser.write(xml);
+  }
+  if (byteCount === 0) throw new GpxError('not_gpx', 'the file is empty');
   parser.close();
 
   const usableTracks = [tracks, routes].map(filterUsableTracks).find(({ length }) => length > 0);
-  if (!usableTracks) throw new ImportError('no track or route has at least two points');
+  if (!usableTracks) throw new GpxError('no_track', 'no track or route has two distinct points');
+  const lengthM = getLengthM(measureTrack(usableTracks.flatMap(({ segments }) => segments)));
+  assertWithinLimit(lengthM / 1000, GPX_MAX_DISTANCE_KM, 'km of tracks');
   return { ...metadata, tracks: usableTracks };
+}
+
+/** Reads an uploaded file. Every fault of its content is a `GpxError`. */
+export async function readGpxBuffer(bytes: Buffer): Promise<GpxDocument> {
+  assertWithinLimit(bytes.length, GPX_MAX_BYTES, 'bytes');
+  if (!isUtf8(bytes)) throw new GpxError('invalid_encoding', 'the text is not valid UTF-8');
+  return readGpx([bytes.toString()]);
 }

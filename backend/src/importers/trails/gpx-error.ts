@@ -1,0 +1,14 @@
+import { ImportError } from '../pipeline/import-error';
+
+export type GpxErrorReason =
+  'invalid_encoding' | 'invalid_xml' | 'not_gpx' | 'invalid_position' | 'no_track' | 'too_large';
+
+/** An unusable GPX file. The message is for operators, and `reason` can be translated for users. */
+export class GpxError extends ImportError {
+  constructor(
+    readonly reason: GpxErrorReason,
+    message: string,
+  ) {
+    super(message);
+  }
+}
