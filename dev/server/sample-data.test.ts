@@ -1,14 +1,14 @@
-import { fileURLToPath } from 'node:url';
-
 import { importDataDirectory } from '@vadrouille/backend/importers/import-data-directory';
 import { PLACE_CATEGORIES } from '@vadrouille/domain/places/category';
 import { TRAVEL_REGION_IDS } from '@vadrouille/domain/places/travel-regions';
 import { describe, expect, it } from 'vitest';
 
 import { startFileBackend } from '../../test/backend-fixture';
+import { writeSampleDirectory } from './sample-directory';
+import { DEMO_HIKES } from './trails/demo-hikes';
 
-const { database, objectStorage, server } = await startFileBackend();
-const directory = fileURLToPath(new URL('../sample-data', import.meta.url));
+const { database, objectStorage, server, storageDirectory } = await startFileBackend();
+const directory = await writeSampleDirectory(storageDirectory);
 const summary = await importDataDirectory({ database, objectStorage, directory });
 const places = await database.selectFrom('places').selectAll().execute();
 
@@ -18,11 +18,24 @@ async function countSearchResults(query) {
 }
 
 describe('sample data', () => {
-  it('imports every row as a distinct place', () => {
+  it('imports every row as a distinct place, and each demo track into one of them', () => {
     expect(summary.unrecognizedFiles).toEqual([]);
     expect(summary.skippedRowCounts).toEqual({});
-    expect(summary.mergedRowCount).toBe(0);
+    expect(summary.mergedRowCount).toBe(DEMO_HIKES.length);
     expect(summary.placeCount).toBeGreaterThanOrEqual(320);
+  });
+
+  it('gives each demo hike a precise track that is marked as a demo', () => {
+    for (const { name, distanceKm } of DEMO_HIKES) {
+      const { trail } = places.find((place) => place.name === name);
+      expect(trail, name).toMatchObject({ distanceKm, isDemo: true, isApproximate: false });
+    }
+  });
+
+  it('computes 1 h 48 min for the hike of 4 km with 400 m up and down', async () => {
+    const { id } = places.find(({ name }) => name === 'Sentier du puy de Pariou');
+    const trail = (await server.inject(`/places/${id}/trail`)).json();
+    expect(trail).toMatchObject({ distanceKm: 4, gainM: 400, lossM: 400, durationMin: 108 });
   });
 
   it('covers the 13 regions of metropolitan France', () => {

@@ -1,12 +1,9 @@
-import { fileURLToPath } from 'node:url';
-
 import { importDataDirectory } from '@vadrouille/backend/importers/import-data-directory';
 import type { ServerDependencies } from '@vadrouille/backend/server-dependencies';
 
 import { seedForecast } from './forecast/seed-forecast';
+import { writeSampleDirectory } from './sample-directory';
 import { seedTestLogins } from './test-logins';
-
-const SAMPLE_DATA_DIRECTORY = fileURLToPath(new URL('../sample-data', import.meta.url));
 
 interface SeedOptions {
   /** Open data to load in place of the sample data. */
@@ -19,7 +16,8 @@ export async function seedDatabase(
   dependencies: ServerDependencies,
   { openDataDirectory, onProgress }: SeedOptions = {},
 ): Promise<void> {
-  const directory = openDataDirectory ?? SAMPLE_DATA_DIRECTORY;
+  const directory =
+    openDataDirectory ?? (await writeSampleDirectory(dependencies.storageDirectory));
   await importDataDirectory({ ...dependencies, directory, onProgress });
   await seedForecast(dependencies);
   await seedTestLogins(dependencies.database);

@@ -9,6 +9,7 @@ import { attachPhotos, importPhotos } from './photos/import-photos';
 import type { ImportStep } from './pipeline/import-context';
 import { publishCatalogue } from './publishing/publish-catalogue';
 import { importSourceFiles } from './sources/import-source-files';
+import { refreshTrails } from './trails/refresh-trails';
 
 /** The steps of an import, in order. They share one transaction. */
 export const IMPORT_STEPS: readonly ImportStep[] = [
@@ -26,6 +27,7 @@ export const IMPORT_STEPS: readonly ImportStep[] = [
   { run: refreshCoast },
   { filePattern: /^photos\/(credits\.json|.+\.(jpe?g|png|webp))$/i, run: importPhotos },
   { run: publishCatalogue },
+  { run: refreshTrails },
   { run: attachPhotos },
   { filePattern: /^forecast\/.+\.gri?b2?$/i, run: importForecast },
   { run: refreshCatalogueWeather },

@@ -15,6 +15,7 @@ import { registerReviewRoutes } from './reviews/reviews.routes';
 import { registerSubmissionRoutes } from './submissions/submissions.routes';
 import { registerTileRoutes } from './tiles/tiles.routes';
 import { registerTownRoutes } from './towns/towns.routes';
+import { registerTrailRoutes } from './trails/trails.routes';
 import { registerUserRoutes } from './users/users.routes';
 import { registerVoteRoutes } from './votes/votes.routes';
 import { registerWeatherRoutes } from './weather/weather.routes';
@@ -36,6 +37,7 @@ export const ROUTE_PLUGINS: RoutePlugin[] = [
   registerSubmissionRoutes,
   registerTileRoutes,
   registerTownRoutes,
+  registerTrailRoutes,
   registerUserRoutes,
   registerVoteRoutes,
   registerWeatherRoutes,

@@ -2,8 +2,11 @@
 export const TRAIL_PLACE_RADIUS_M = 150;
 export const TRAIL_PLACE_MAX_COUNT = 30;
 
+/** A longer imported line has a faulty point, such as one at 0°, 0°. */
+export const TRACK_MAX_LENGTH_M = 4_000_000;
+
 /** Limits of a GPX file attached to a submission. */
-export const GPX_MAX_BYTES = 10_000_000;
+export const SUBMITTED_GPX_MAX_BYTES = 10_000_000;
 export const SUBMITTED_TRACK_MIN_LENGTH_M = 100;
 export const SUBMITTED_TRACK_MAX_LENGTH_M = 300_000;
 export const SUBMITTED_TRACK_MAX_PIN_DISTANCE_M = 500;

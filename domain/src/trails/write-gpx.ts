@@ -2,6 +2,9 @@ import type { Track, TrackPoint } from './track';
 
 export const GPX_MEDIA_TYPE = 'application/gpx+xml';
 
+/** The `<keywords>` of a file whose track is generated. */
+export const GPX_DEMO_KEYWORD = 'generated-demo';
+
 /** Control characters and lone surrogates, which XML 1.0 cannot hold even when escaped. */
 const NON_XML_CHARACTERS = /[^\t\n\r\u0020-\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu;
 
@@ -11,6 +14,7 @@ export interface GpxExport {
   /** Publisher and licence, written as the copyright holder. */
   attribution?: string | null;
   track: Track;
+  isDemo?: boolean;
 }
 
 function escapeXml(text: string): string {
@@ -33,13 +37,14 @@ function writePoint([lon, lat, elevationM]: TrackPoint): string {
 }
 
 /** Returns a GPX 1.1 document of one track. */
-export function writeGpx({ name, description, attribution, track }: GpxExport): string {
+export function writeGpx({ name, description, attribution, track, isDemo }: GpxExport): string {
   const nameElement = `<name>${escapeXml(name)}</name>`;
   const copyright = attribution ? `<copyright author="${escapeXml(attribution)}"/>` : '';
+  const keywords = isDemo ? `<keywords>${GPX_DEMO_KEYWORD}</keywords>` : '';
   return [
     '<?xml version="1.0" encoding="UTF-8"?>',
     '<gpx version="1.1" creator="Vadrouille" xmlns="http://www.topografix.com/GPX/1/1">',
-    `<metadata>${nameElement}${copyright}</metadata>`,
+    `<metadata>${nameElement}${copyright}${keywords}</metadata>`,
     `<trk>${nameElement}${description ? `<desc>${escapeXml(description)}</desc>` : ''}`,
     ...track.map((points) => `<trkseg>\n${points.map(writePoint).join('\n')}\n</trkseg>`),
     '</trk>',

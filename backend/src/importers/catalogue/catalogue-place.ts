@@ -11,6 +11,8 @@ import type { SkipReason } from './source-record';
 export interface CataloguePlace extends Coordinates {
   /** Distinct ids of the merged records, best source first. An id belongs to one place only. */
   sourceIds: string[];
+  /** The hash of the track selected for a hike. */
+  trackHash: string | undefined;
   name: string;
   category: PlaceCategory;
   commune: string | null;

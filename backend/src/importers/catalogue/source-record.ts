@@ -10,6 +10,11 @@ export interface TrackSummary {
   center: Coordinates;
   /** True when the source is simplified or its points are a median of over 100 m apart. */
   isApproximate: boolean;
+  isLoop: boolean;
+  /** The hash of `data`. */
+  hash: string;
+  /** The result of `encodeTrack`. It is stored apart from the record, so a merge never loads it. */
+  data?: Buffer;
 }
 
 /** One row of a source file, as every parser yields it: typed, but not cleaned. */

@@ -44,5 +44,5 @@ export async function saveImportedFile(
 
 /** Updates planner statistics and visibility maps. It cannot run inside a transaction. */
 export async function vacuumSearchedTables(database: Database): Promise<void> {
-  await sql`VACUUM ANALYZE places, place_weather, towns, search_words`.execute(database);
+  await sql`VACUUM ANALYZE places, place_weather, trails, towns, search_words`.execute(database);
 }

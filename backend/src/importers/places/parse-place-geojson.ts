@@ -14,8 +14,8 @@ import { convertNationalTrail, isNationalTrail } from '../trails/national-trail-
 import {
   computeBoundingBoxCenter,
   convertLineGeometry,
-  convertPosition,
-  summarizeTrack,
+  createTrackFields,
+  markTrackSimplified,
 } from '../trails/track';
 import { parsePlaceFields } from './place-fields';
 
@@ -31,7 +31,7 @@ const featureSchema = z.compile(
 function computeAreaCenter(geometry: AreaGeometry): Coordinates {
   const rings = listRings(geometry);
   const outline = rings.reduce((longest, ring) => (ring.length > longest.length ? ring : longest));
-  return computeBoundingBoxCenter(outline.map(convertPosition));
+  return computeBoundingBoxCenter(outline);
 }
 
 function convertFeature(feature: z.infer<typeof featureSchema>): RowResult {
@@ -47,7 +47,7 @@ function convertFeature(feature: z.infer<typeof featureSchema>): RowResult {
     }
     case 'LineString':
     case 'MultiLineString': {
-      const { lon, lat, track } = summarizeTrack(convertLineGeometry(geometry));
+      const { lon, lat, track } = createTrackFields({ track: convertLineGeometry(geometry) });
       return parsePlaceFields(Object.assign(properties, { lon, lat }), track);
     }
     case 'Polygon':
@@ -64,7 +64,9 @@ export async function parsePlaceGeoJson(path: string): Promise<ParsedSourceFile>
   });
   if (isSimplified) {
     for (const row of rows) {
-      if ('record' in row && row.record.track) row.record.track.isApproximate = true;
+      if ('record' in row && row.record.track) {
+        row.record.track = markTrackSimplified(row.record.track);
+      }
     }
   }
   return { rows, attribution };

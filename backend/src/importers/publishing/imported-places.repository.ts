@@ -24,7 +24,10 @@ export function listHeldPlaces(database: Database): Promise<HeldPlace[]> {
     .execute();
 }
 
-type PlaceRow = Omit<CataloguePlace, 'sourceIds'> & { id: string; searchVector: string };
+type PlaceRow = Omit<CataloguePlace, 'sourceIds' | 'trackHash'> & {
+  id: string;
+  searchVector: string;
+};
 
 function createPlaceRow({ placeId, place, searchVector }: PlaceWrite): PlaceRow {
   return {
@@ -88,6 +91,7 @@ export async function applyPlaceChanges(
     placeId,
     contentHash,
     sourceIds: place.sourceIds,
+    trackHash: place.trackHash ?? null,
     statusBeforeWithdrawal: null,
   }));
   await upsertRows(database, 'importedPlaces', ['placeId'], importedRows);

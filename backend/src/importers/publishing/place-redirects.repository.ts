@@ -47,6 +47,7 @@ export const MERGE_HANDLERS: Record<string, ((database: Database) => Promise<voi
   place_weather: null,
   reviews: moveReviews,
   submissions: null,
+  trails: null,
 };
 
 /** Replaces the held redirects, and moves the content of merged places to their successors. */

@@ -1,3 +1,5 @@
+import { TRACK_MAX_LENGTH_M } from '@vadrouille/domain/trails/limits';
+
 import { cleanSourceRecord } from '../catalogue/clean-source-record';
 import type { CleanRecord } from '../catalogue/source-record';
 import { isSameRow } from './local-ids';
@@ -21,6 +23,12 @@ export function cleanSourceRows(
       continue;
     }
     const { position, record } = row;
+    const lengthM = record.track?.lengthM;
+    if (lengthM !== undefined && (lengthM === 0 || lengthM > TRACK_MAX_LENGTH_M)) {
+      const message = `the line's length (${lengthM} m) must be from 1 to ${TRACK_MAX_LENGTH_M} m`;
+      onRejection(position, { reason: 'invalid_row', message });
+      continue;
+    }
     const credits = [record.producer, record.attribution ?? attribution].filter(Boolean);
     const result = cleanSourceRecord(Object.assign(record, { attribution: credits.join(', ') }));
     if (typeof result === 'string') {

@@ -171,7 +171,7 @@ describe('GPX', () => {
   it.each([
     ['<name>9157996-Tête de la Maye</name>', 'Tête de la Maye'],
     ['<name><![CDATA[Lacs & cols]]></name>', 'Lacs & cols'],
-    ['', 'tour du lac'],
+    ['', 'TOUR DU LAC'],
   ])('names a track with "%s"', async (nameElement, name) => {
     const content = `<gpx><wpt lat="1" lon="1"><name>Parking</name></wpt><trk>${nameElement}${SEGMENT}</trk></gpx>`;
     expect(await parseRecords('tour-du-lac.gpx', content)).toMatchObject([

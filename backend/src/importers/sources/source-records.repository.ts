@@ -4,7 +4,7 @@ import { insertRows } from '../../infrastructure/database/bulk-write';
 import type { Database } from '../../infrastructure/database/database';
 import type { SourceRecordsTable } from '../../modules/catalogue/catalogue.tables';
 
-export type StoredRecord = SourceRecordsTable;
+export type StoredRecord = Omit<SourceRecordsTable, 'trackHash' | 'trackData'>;
 
 /**
  * Deletes the held records of `sourceIds`. Those from `siblingPaths` stay, since two
@@ -24,15 +24,30 @@ export async function deleteSourceRecords(
     .execute();
 }
 
+function createRow({ sourceId, filePath, position, record }: StoredRecord): SourceRecordsTable {
+  const { track } = record;
+  return {
+    sourceId,
+    filePath,
+    position,
+    record: track ? { ...record, track: { ...track, data: undefined } } : record,
+    trackHash: track?.hash ?? null,
+    trackData: track?.data ?? null,
+  };
+}
+
 export async function insertSourceRecords(
   database: Database,
   records: readonly StoredRecord[],
 ): Promise<void> {
-  await insertRows(database, 'sourceRecords', records);
+  await insertRows(database, 'sourceRecords', records.map(createRow));
 }
 
 export function listSourceRecords(database: Database): Promise<StoredRecord[]> {
-  return database.selectFrom('sourceRecords').selectAll().execute();
+  return database
+    .selectFrom('sourceRecords')
+    .select(['sourceId', 'filePath', 'position', 'record'])
+    .execute();
 }
 
 /** Lists the records whose id is one of `prefixes` followed by hexadecimal digits. */
@@ -43,7 +58,7 @@ export async function listRecordsByIdPrefix(
   const { rows } = await sql<StoredRecord & { prefix: string }>`
     SELECT prefix, matches.*
     FROM unnest(${prefixes}::text[]) AS prefix, LATERAL (
-      SELECT * FROM source_records
+      SELECT source_id, file_path, position, record FROM source_records
       WHERE source_id > prefix AND source_id < prefix || 'g'
       ORDER BY source_id
     ) AS matches

@@ -1,9 +1,12 @@
+import { getLengthM, measureTrack } from '@vadrouille/domain/trails/track';
 import { z } from 'zod';
 
 import { allowBlank, identifier, optionalText, requiredText, webUrl } from '../files/field-schemas';
 import { lineGeometrySchema } from '../files/geometry-schemas';
 import { type RowResult, validateRow } from '../sources/source-row';
-import { convertLineGeometry, summarizeTrack } from './track';
+import { mergeUnorderedLines } from './merge-lines';
+import { convertPublishedProperties, publishedPropertiesSchema } from './published-attributes';
+import { convertLineGeometry, createTrackFields } from './track';
 
 /** Matches the values of `pratique` that mean walking or running. */
 const ON_FOOT_ACTIVITY = /p[ée]destre|^trail$/i;
@@ -15,7 +18,7 @@ const PORTAL_ATTRIBUTIONS = new Map([
 
 const trailFeatureSchema = z.object({
   geometry: lineGeometrySchema,
-  properties: z.object({
+  properties: publishedPropertiesSchema.extend({
     id_local: allowBlank(identifier),
     producteur: optionalText,
     // The names of the two fields above in early versions of the schema.
@@ -44,6 +47,8 @@ export function convertNationalTrail(feature: unknown): RowResult {
     if (!ON_FOOT_ACTIVITY.test(pratique)) {
       return { reason: 'not_on_foot', message: `pratique is "${pratique}"` };
     }
+    const track = mergeUnorderedLines(convertLineGeometry(geometry));
+    const attributes = convertPublishedProperties(properties, getLengthM(measureTrack(track)));
     return {
       record: {
         // An id is unique only within its producer's database.
@@ -55,7 +60,7 @@ export function convertNationalTrail(feature: unknown): RowResult {
         category: 'trail',
         descriptionFr: properties.presentation ?? properties.presentation_courte,
         osm: osmId && `relation/${osmId}`,
-        ...summarizeTrack(convertLineGeometry(geometry)),
+        ...createTrackFields({ track, ...attributes }),
       },
     };
   });

@@ -1,30 +1,30 @@
-import { computeDistanceM, type Coordinates } from '@vadrouille/domain/geo/coordinates';
+import { hash } from 'node:crypto';
 
+import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
+import {
+  getCoordinates,
+  getLengthM,
+  measureTrack,
+  type Track,
+  type TrackPoint,
+} from '@vadrouille/domain/trails/track';
+import { isLoopTrack, isSparseTrack } from '@vadrouille/domain/trails/track-shape';
+
+import { type AttributedTrack, decodeTrack, encodeTrack } from '../../modules/trails/track-codec';
 import type { TrackSummary } from '../catalogue/source-record';
-import type { GeoJsonPosition, LineGeometry } from '../files/geometry-schemas';
+import type { LineGeometry } from '../files/geometry-schemas';
+import { joinAdjacentSegments } from './merge-lines';
 
-/** Median distance between points, in metres, above which a track is approximate. */
-const PRECISE_TRACK_MAX_SPACING_M = 100;
-
-export interface TrackPoint extends Coordinates {
-  elevationM?: number;
-}
-
-/** A continuous run of points. The gap between two segments is not part of the track. */
-export type TrackSegment = TrackPoint[];
-
-export function convertPosition([lon, lat, elevationM]: GeoJsonPosition): TrackPoint {
-  return { lon, lat, elevationM: elevationM ?? undefined };
-}
-
-export function convertLineGeometry(geometry: LineGeometry): TrackSegment[] {
+export function convertLineGeometry(geometry: LineGeometry): Track {
   const lines = geometry.type === 'LineString' ? [geometry.coordinates] : geometry.coordinates;
-  return lines.map((line) => line.map(convertPosition));
+  return lines.map((line) =>
+    line.map(([lon, lat, elevationM]): TrackPoint => [lon, lat, elevationM ?? undefined]),
+  );
 }
 
-export function computeBoundingBoxCenter(points: readonly Coordinates[]): Coordinates {
+export function computeBoundingBoxCenter(points: readonly TrackPoint[]): Coordinates {
   let [minLon, minLat, maxLon, maxLat] = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const { lon, lat } of points) {
+  for (const [lon, lat] of points) {
     minLon = Math.min(minLon, lon);
     minLat = Math.min(minLat, lat);
     maxLon = Math.max(maxLon, lon);
@@ -33,26 +33,32 @@ export function computeBoundingBoxCenter(points: readonly Coordinates[]): Coordi
   return { lon: (minLon + maxLon) / 2, lat: (minLat + maxLat) / 2 };
 }
 
-/** Returns the fields that a track gives to its record, whatever the file format. */
-export function summarizeTrack(
-  segments: readonly TrackSegment[],
-): Coordinates & { track: TrackSummary } {
-  const start = segments[0]?.[0];
-  if (!start) throw new RangeError('segments must hold at least one point');
+function encodeWithHash(source: AttributedTrack): Pick<TrackSummary, 'data' | 'hash'> {
+  const data = encodeTrack(source);
+  return { data, hash: hash('sha1', data, 'base64url') };
+}
 
-  const spacingsM = segments
-    .flatMap((points) =>
-      points.slice(1).map((point, index) => computeDistanceM(points[index] ?? point, point)),
-    )
-    .sort((left, right) => left - right);
-  const medianSpacingM = spacingsM[Math.floor(spacingsM.length / 2)] ?? 0;
+/** Returns the fields that a track gives to its record. Storing the record stores the track. */
+export function createTrackFields(source: AttributedTrack): Coordinates & { track: TrackSummary } {
+  const track = joinAdjacentSegments(source.track);
+  const start = track[0]?.[0];
+  if (!start) throw new RangeError('source.track must hold at least one point');
+
+  const segments = measureTrack(track);
   return {
-    lon: start.lon,
-    lat: start.lat,
+    ...getCoordinates(start),
     track: {
-      lengthM: Math.round(spacingsM.reduce((sum, spacingM) => sum + spacingM, 0)),
-      center: computeBoundingBoxCenter(segments.flat()),
-      isApproximate: medianSpacingM > PRECISE_TRACK_MAX_SPACING_M,
+      lengthM: Math.round(getLengthM(segments)),
+      center: computeBoundingBoxCenter(track.flat()),
+      isLoop: isLoopTrack(segments),
+      isApproximate: source.isSimplified === true || isSparseTrack(segments),
+      ...encodeWithHash({ ...source, track }),
     },
   };
+}
+
+/** Sets `isSimplified` on a track that is already encoded. */
+export function markTrackSimplified(summary: TrackSummary): TrackSummary {
+  const source = summary.data && { ...decodeTrack(summary.data), isSimplified: true };
+  return { ...summary, isApproximate: true, ...(source && encodeWithHash(source)) };
 }

@@ -17,12 +17,16 @@ function joinColumns(columns: readonly string[], table?: string): Fragment {
   return sql.join(columns.map((column) => sql.ref(table ? `${table}.${column}` : column)));
 }
 
+function encodeBytea(value: unknown): unknown {
+  return Buffer.isBuffer(value) ? `\\x${value.toString('hex')}` : value;
+}
+
 function serializeRows(rows: readonly Record<string, unknown>[], columns: string[]): string {
   const names = columns.map((key) => [key, key.replace(/[A-Z]/g, '_$&').toLowerCase()] as const);
   return JSON.stringify(
     rows.map((row) => {
       const sqlRow: Record<string, unknown> = {};
-      for (const [key, sqlName] of names) sqlRow[sqlName] = row[key];
+      for (const [key, sqlName] of names) sqlRow[sqlName] = encodeBytea(row[key]);
       return sqlRow;
     }),
   );

@@ -9,6 +9,7 @@ import type { PlaceTables } from '../../modules/places/places.tables';
 import type { ReviewTables } from '../../modules/reviews/reviews.tables';
 import type { SubmissionTables } from '../../modules/submissions/submissions.tables';
 import type { TownTables } from '../../modules/towns/towns.tables';
+import type { TrailTables } from '../../modules/trails/trails.tables';
 import type { VoteTables } from '../../modules/votes/votes.tables';
 import type { WeatherTables } from '../../modules/weather/weather.tables';
 import type { UserTables } from '../../modules/users/users.tables';
@@ -25,6 +26,7 @@ export type Tables = AuthTables &
   PlaceTables &
   ReviewTables &
   SubmissionTables &
+  TrailTables &
   VoteTables &
   WeatherTables &
   TownTables;

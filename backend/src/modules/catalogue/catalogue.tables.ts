@@ -21,6 +21,8 @@ export interface SourceRecordsTable {
   filePath: string;
   position: string;
   record: CleanRecord;
+  trackHash: string | null;
+  trackData: Buffer | null;
 }
 
 export interface GazetteerEntriesTable extends GazetteerEntry {
@@ -72,6 +74,8 @@ export interface ImportedPlacesTable {
   sourceIds: string[];
   /** Hash of the imported columns. The place is rewritten only when it changes. */
   contentHash: string;
+  /** Identifies the source record whose track the place has. */
+  trackHash: string | null;
   /** Set while an import keeps the place unpublished, because it was merged or filtered out. */
   statusBeforeWithdrawal: PlaceStatus | null;
   /** Values set by moderators, which replace the imported ones. */

@@ -13,7 +13,7 @@ export const FINE_RESOLUTION_M = 100;
 /** 34 MB of decoded blocks. */
 const CACHED_BLOCK_COUNT = 256;
 
-const WORLD_BBOX: BoundingBox = [-180, -90, 180, 90];
+export const WORLD_BBOX: BoundingBox = [-180, -90, 180, 90];
 
 export interface SamplingOptions {
   /** Coarser models are ignored. By default, every model is used. */

@@ -15,6 +15,7 @@ import { SCORED_DAY_COUNT } from '@vadrouille/domain/weather/favorable-weather';
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
 
 import { addAlternative, buildMatchQuery } from '../../infrastructure/search/text-query';
+import { listTrailConditions } from '../trails/trail-conditions.repository';
 import {
   buildBestMonthCondition,
   buildFavorableDayCondition,
@@ -116,6 +117,7 @@ function listFilterConditions(criteria: PlaceCriteria): Condition[] {
   if (near && radiusKm) conditions.push(buildRadiusCondition(near, radiusKm));
   if (region) conditions.push(buildRegionCondition(region));
   if (town) conditions.push(buildRadiusCondition(town, TOWN_RADIUS_KM));
+  conditions.push(...listTrailConditions(criteria));
   return [...conditions, ...listWeatherConditions(criteria).map(buildWeatherSemiJoin)];
 }
 

@@ -71,6 +71,8 @@ export function convertSummaryRow(row: PlaceSummaryRow, origin?: Coordinates): P
     popularity: row.popularity,
     distanceKm: origin && Math.round(computeDistanceM(origin, row)) / 1000,
     thumbnailUrl: row.coverPhotoId && getPhotoUrl(row.coverPhotoId, 'thumbnail'),
+    // A moderator may have changed the category of a place that has a track.
+    trail: (row.category === 'trail' && row.trail) || undefined,
     ...decodeWeatherSummary(row.weatherCodes ?? []),
   };
 }

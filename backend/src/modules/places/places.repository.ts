@@ -35,6 +35,7 @@ export type PlaceSummaryRow = Pick<
   | 'ratingCount'
   | 'popularity'
   | 'coverPhotoId'
+  | 'trail'
 > &
   WeatherCodesColumn;
 
@@ -52,7 +53,7 @@ export interface PlaceRange {
 /** The columns of `PlaceSummaryRow`. */
 export const SUMMARY_COLUMNS = sql`
   id, name, category, lat, lon, commune, department, rating_avg, rating_count, popularity,
-  cover_photo_id`;
+  cover_photo_id, trail`;
 
 /** The bound is a literal, since a partial index cannot match a parameter. */
 export const IS_POPULAR = sql<SqlBool>`popularity >= ${sql.lit(POPULAR_PLACE_MIN_POPULARITY)}`;

@@ -111,9 +111,11 @@ export async function getPlace(
   if (!row) throw new NotFoundError('place', placeId);
   const submission =
     row.source === 'community' ? await findSubmissionRow(database, { id: row.id }) : undefined;
+  const summary = convertSummaryRow(row);
   return {
     ...row,
-    ...convertSummaryRow(row),
+    ...summary,
+    trail: summary.trail,
     description: row.descriptionFr ?? row.descriptionEn,
     submittedBy: submission?.userId,
     author: submission?.author,

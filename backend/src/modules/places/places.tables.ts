@@ -1,6 +1,7 @@
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
 import type { Place, PlaceCredit, PlaceStatus } from '@vadrouille/domain/places/place';
 import type { PracticalInfo } from '@vadrouille/domain/places/practical-info';
+import type { TrailSummary } from '@vadrouille/domain/trails/trail-summary';
 import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 
 export interface PlacesTable {
@@ -32,6 +33,8 @@ export interface PlacesTable {
   communityScore: Generated<number>;
   popularity: GeneratedAlways<number>;
   coverPhotoId: string | null;
+  /** The figures of the place's row in `trails`. */
+  trail: TrailSummary | null;
   /** A `tsvector` literal from `buildPlaceSearchVector`. */
   searchVector: string | null;
   createdAt: Generated<Date>;

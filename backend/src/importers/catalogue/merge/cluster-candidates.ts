@@ -4,6 +4,7 @@ import { createPointIndex, type PointIndex } from '../../../geography/point-inde
 import { type Candidate, type Cluster, compareCandidates } from './candidate';
 import { areDistinctWikidataItems, groupByIdentifier } from './group-by-identifier';
 import { getClusterRadiusM, getMergeRadiusM, matchCandidates } from './match-candidates';
+import { areDistinctTrails } from './match-tracks';
 
 /** Returns the nearest cluster with an equal name, or else the nearest with a partial match. */
 function findMatchingCluster(
@@ -20,6 +21,7 @@ function findMatchingCluster(
       const cluster = clustersByMember.get(neighbor);
       const match = cluster && matchCandidates(member, neighbor, distanceM);
       if (!match || computeDistanceM(member, cluster[0]) > getClusterRadiusM(member)) continue;
+      if (areDistinctTrails(group, cluster)) continue;
       if (areDistinctWikidataItems(group, cluster)) {
         // Wikidata has duplicate items: only their own names can show it.
         const arePrimaries = member === group[0] && neighbor === cluster[0];

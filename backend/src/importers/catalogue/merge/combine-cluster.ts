@@ -13,6 +13,7 @@ import { isProse, shortenName } from '../text/clean-text';
 import { completeName } from '../text/complete-name';
 import type { FeatureKind } from '../text/vocabulary';
 import type { Candidate, Cluster } from './candidate';
+import { selectTrackCandidate } from './match-tracks';
 import { selectElevationM } from './select-elevation';
 
 /** When sources disagree, the category that the name's noun suggests wins if one of them gives it. */
@@ -84,7 +85,6 @@ function selectPosition(cluster: Cluster, category: PlaceCategory): Candidate {
       candidate.name.kind === cluster[0].name.kind &&
       computeDistanceM(candidate, cluster[0]) <= POSITION_MAX_CORRECTION_M,
   );
-  // A trail starts where the track of its most trusted record does.
   return category === 'trail' ? cluster[0] : (surveyed ?? cluster[0]);
 }
 
@@ -129,7 +129,8 @@ export function combineCluster(
   geography: Geography,
 ): CataloguePlace {
   const records = cluster.map(({ record }) => record);
-  const { lat, lon } = selectPosition(cluster, category);
+  const trackCandidate = category === 'trail' ? selectTrackCandidate(cluster) : undefined;
+  const { lat, lon } = trackCandidate ?? selectPosition(cluster, category);
   const {
     name: parsedName,
     record: { name },
@@ -148,6 +149,7 @@ export function combineCluster(
 
   return {
     sourceIds: [...new Set(records.map(({ id }) => id))],
+    trackHash: trackCandidate?.record.track?.hash,
     name: shortenName(completeName(name, parsedName, category, commune)),
     category,
     lat,

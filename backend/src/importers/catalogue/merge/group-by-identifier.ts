@@ -4,6 +4,7 @@ import { groupBy } from '../group-by';
 import type { Candidate, Cluster } from './candidate';
 import { listSharedWords } from './compare-names';
 import { areCategoriesCompatible, getMergeRadiusM } from './match-candidates';
+import { areDistinctTrails } from './match-tracks';
 
 const IDENTIFIER_FIELDS = ['wikidata', 'osm', 'wikipedia'] as const;
 
@@ -41,6 +42,7 @@ function isLinkPlausible(field: IdentifierField, group: Cluster, rows: Cluster):
   const [[first], [row]] = [group, rows];
   if ((first.record.category === 'trail') !== (row.record.category === 'trail')) return false;
   if (areDistinctWikidataItems(group, rows)) return false;
+  if (field !== 'osm' && areDistinctTrails(group, rows)) return false;
   const distanceM = computeDistanceM(first, row);
   if (field === 'wikipedia') {
     return (

@@ -5,6 +5,7 @@ import { normalizeSearchText } from '@vadrouille/domain/search/normalize-search-
 import type { Source } from '../sources';
 import type { Candidate } from './candidate';
 import { compareNames, type NameMatch } from './compare-names';
+import { haveDistinctTracks } from './match-tracks';
 
 /** Metres within which two records of the same name are one place. Large features get more. */
 const MERGE_RADII_M: Record<PlaceCategory, number> = {
@@ -41,15 +42,6 @@ const GENERIC_MATCH_RADIUS_M = 400;
 /** Metres. The radius of a partial match; in a town, distinct museums are a street apart. */
 const PARTIAL_MATCH_RADIUS_M = 200;
 const MUSEUM_PARTIAL_MATCH_RADIUS_M = 80;
-
-/** Metres between the centres of two tracks of one trail. A loop can start anywhere. */
-const TRACK_CENTER_MAX_DISTANCE_M = 1000;
-
-/** Length of the shorter of two tracks of one trail, as a share of the longer. */
-const TRACK_MIN_LENGTH_RATIO = 0.8;
-
-/** Metres. A shorter track is a fragment of the nearby trail of the same name. */
-const TRACK_FRAGMENT_MAX_LENGTH_M = 1000;
 
 /** Categories that sources use interchangeably for one feature. */
 const CATEGORY_FAMILIES: readonly (readonly PlaceCategory[])[] = [
@@ -94,16 +86,8 @@ function isViewpointOnSight(viewpoint: Candidate, sight: Candidate): boolean {
 }
 
 function areTracksAlike(left: Candidate, right: Candidate, distanceM: number): boolean {
-  const [leftTrack, rightTrack] = [left.record.track, right.record.track];
-  if (!leftTrack || !rightTrack) return distanceM <= GENERIC_MATCH_RADIUS_M;
-  // Simplified sources cut one route into several lines.
-  if (leftTrack.isApproximate && rightTrack.isApproximate && !left.name.isGeneric) return true;
-  const lengthsM = [leftTrack.lengthM, rightTrack.lengthM];
-  if (Math.min(...lengthsM) < TRACK_FRAGMENT_MAX_LENGTH_M) return true;
-  return (
-    computeDistanceM(leftTrack.center, rightTrack.center) <= TRACK_CENTER_MAX_DISTANCE_M &&
-    Math.min(...lengthsM) >= Math.max(...lengthsM) * TRACK_MIN_LENGTH_RATIO
-  );
+  if (!left.record.track || !right.record.track) return distanceM <= GENERIC_MATCH_RADIUS_M;
+  return !haveDistinctTracks(left, right);
 }
 
 /** One publisher that gives two different names means two features, unless one is a bare noun. */

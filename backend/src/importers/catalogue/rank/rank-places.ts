@@ -9,6 +9,7 @@ import { compareText } from '../merge/candidate';
 import { listSharedWords } from '../merge/compare-names';
 import type { ParsedName } from '../text/parse-name';
 import { VIEW_WORD } from '../text/vocabulary';
+import { rankHikes } from './rank-hikes';
 import { estimatePageviews, scoreEvidence, scorePageviews } from './score-evidence';
 
 interface RankingEntry extends CatalogueEntry {
@@ -136,6 +137,7 @@ export function rankPlaces(
   }
   addPageviewPoints(entries, geography);
   addLandmarkPoints(entries);
+  rankHikes(entries);
   for (const { place } of entries) place.notability = Math.round(place.notability);
   return entries
     .map(({ place }) => place)

@@ -3,6 +3,7 @@ import type { PlaceLabel } from '@vadrouille/domain/places/place-label';
 
 import type { CataloguePlace } from '../catalogue-place';
 import type { Cluster } from '../merge/candidate';
+import { selectTrackCandidate } from '../merge/match-tracks';
 import type { TrackSummary } from '../source-record';
 import { hasEarlyWikidataId } from '../sources';
 import { isProse } from '../text/clean-text';
@@ -26,6 +27,9 @@ const POINTS = {
   outdoorArticle: 50,
   privateProperty: -30,
 };
+
+/** The least that a named hike with a precise track earns. */
+export const PRECISE_TRACK_POINTS = POINTS.preciseTrack + POINTS.properName;
 
 /** A place earns the points of its best label only. */
 const LABEL_POINTS: Record<PlaceLabel, number> = {
@@ -125,6 +129,6 @@ export function scoreEvidence(
     POINTS.extraSource * Math.max(0, place.credits.length - 1) +
     POINTS.marketWeekday * place.marketWeekdays.length +
     scoreDescription(place) +
-    scoreTrack(cluster[0].record.track)
+    scoreTrack(selectTrackCandidate(cluster)?.record.track)
   );
 }

@@ -11,6 +11,7 @@ import * as clusters from './0008-clusters';
 import * as accounts from './0009-accounts';
 import * as contributions from './0010-contributions';
 import * as moderation from './0011-moderation';
+import * as trails from './0012-trails';
 
 /** Migrations run in key order. A released migration is never edited: add a new one. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -25,4 +26,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0009-accounts': accounts,
   '0010-contributions': contributions,
   '0011-moderation': moderation,
+  '0012-trails': trails,
 };

@@ -1,0 +1,60 @@
+import { isInBoundingBox } from '@vadrouille/domain/geo/coordinates';
+import { getCoordinates, measureTrack, type TrackPoint } from '@vadrouille/domain/trails/track';
+import {
+  densifyTrack,
+  hasUsableElevation,
+  levelTunnelsAndBridges,
+} from '@vadrouille/domain/trails/track-elevation';
+import { isSparseTrack } from '@vadrouille/domain/trails/track-shape';
+
+import type { Database } from '../../infrastructure/database/database';
+import {
+  createElevationSampler,
+  FINE_RESOLUTION_M,
+  WORLD_BBOX,
+} from '../elevation/elevation-sampler';
+import { listElevationModels } from '../elevation/elevation.repository';
+import type { AttributedTrack } from './track-codec';
+
+const SAMPLE_SPACING_M = 25;
+
+export interface ElevationFiller {
+  /** The id of the newest fine model, or 0 without one. */
+  latestModelId: number;
+  /** Takes every elevation from the fine models. Returns `source` when they do not cover it. */
+  fillElevation(source: AttributedTrack): Promise<AttributedTrack>;
+}
+
+export function needsElevationModel({ track, hasModelElevation }: AttributedTrack): boolean {
+  return hasModelElevation === true || !hasUsableElevation(track);
+}
+
+export async function createElevationFiller(database: Database): Promise<ElevationFiller> {
+  const sampler = createElevationSampler(database);
+  const models = await listElevationModels(database, WORLD_BBOX, FINE_RESOLUTION_M);
+  const isCovered = (point: TrackPoint): boolean =>
+    models.some(({ bbox }) => isInBoundingBox(getCoordinates(point), bbox));
+
+  return {
+    latestModelId: models.reduce((latestId, { id }) => Math.max(latestId, id), 0),
+    async fillElevation(source): Promise<AttributedTrack> {
+      if (!source.track.some((points) => points.some(isCovered))) return source;
+      const denseTrack = densifyTrack(source.track, SAMPLE_SPACING_M);
+      const elevationsM = await sampler.samplePoints(denseTrack.flat().map(getCoordinates), {
+        maxResolutionM: FINE_RESOLUTION_M,
+      });
+      let pointIndex = 0;
+      const sampledTrack = denseTrack.map((points) =>
+        points.map(([lon, lat]): TrackPoint => [lon, lat, elevationsM[pointIndex++] ?? undefined]),
+      );
+      if (!hasUsableElevation(sampledTrack)) return source;
+      return {
+        ...source,
+        track: levelTunnelsAndBridges(sampledTrack, source.stretches ?? []),
+        // The inserted points would otherwise make a sparse track look precise.
+        isSimplified: source.isSimplified === true || isSparseTrack(measureTrack(source.track)),
+        hasModelElevation: true,
+      };
+    },
+  };
+}

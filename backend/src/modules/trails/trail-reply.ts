@@ -1,0 +1,56 @@
+import type { ProfilePoint } from '@vadrouille/domain/trails/elevation-profile';
+import { simplifyTrack } from '@vadrouille/domain/trails/simplify-track';
+import type { Track, TrackPoint } from '@vadrouille/domain/trails/track';
+import type { TrackGeometry, Trail } from '@vadrouille/domain/trails/trail';
+import { computeTrailStatistics } from '@vadrouille/domain/trails/trail-statistics';
+
+import type { AttributedTrack } from './track-codec';
+
+/** A longer trail gets a proportionally coarser line and profile, which bounds the reply's size. */
+const FULL_DETAIL_MAX_DISTANCE_KM = 200;
+
+function roundProfilePoint({ lon, lat, distanceM, elevationM }: ProfilePoint): ProfilePoint {
+  return {
+    lon: Number(lon.toFixed(5)),
+    lat: Number(lat.toFixed(5)),
+    distanceM: Number(distanceM.toFixed(1)),
+    elevationM: Number(elevationM.toFixed(1)),
+  };
+}
+
+/** Keeps every `stride`-th point, and the last. */
+function thinProfile(points: readonly ProfilePoint[], stride: number): ProfilePoint[] {
+  return points.filter((_, index) => index % stride === 0 || index === points.length - 1);
+}
+
+export function removeElevations(track: Track): Track {
+  return track.map((points) => points.map(([lon, lat]): TrackPoint => [lon, lat]));
+}
+
+function createGeometry(track: Track): TrackGeometry {
+  return track.length === 1
+    ? { type: 'LineString', coordinates: track.flat() }
+    : { type: 'MultiLineString', coordinates: track };
+}
+
+export function createTrailReply(placeId: string, source: AttributedTrack): Trail {
+  const statistics = computeTrailStatistics(source.track, source);
+  const { distanceKm, profile, highestPoint, lowestPoint } = statistics;
+  const coarseness = Math.ceil(distanceKm / FULL_DETAIL_MAX_DISTANCE_KM);
+  const track = simplifyTrack(source.track, coarseness);
+  const hasProfile = profile.length > 0;
+  const elevationSource = source.hasModelElevation ? 'model' : 'file';
+  const [publishedMinM = null, publishedMaxM = null] = source.publishedElevationRangeM ?? [];
+  return {
+    ...statistics,
+    placeId,
+    isDemo: source.isDemo ?? false,
+    track: createGeometry(hasProfile ? track : removeElevations(track)),
+    elevationSource: hasProfile ? elevationSource : null,
+    maxElevationM: highestPoint?.elevationM ?? publishedMaxM,
+    minElevationM: lowestPoint?.elevationM ?? publishedMinM,
+    highestPoint: highestPoint && roundProfilePoint(highestPoint),
+    lowestPoint: lowestPoint && roundProfilePoint(lowestPoint),
+    profile: profile.map((points) => thinProfile(points, coarseness).map(roundProfilePoint)),
+  };
+}

@@ -1,0 +1,71 @@
+import { TRAIL_PLACE_MAX_COUNT, TRAIL_PLACE_RADIUS_M } from '@vadrouille/domain/trails/limits';
+import type { Track } from '@vadrouille/domain/trails/track';
+import type { TrailSummary } from '@vadrouille/domain/trails/trail-summary';
+import { sql } from 'kysely';
+
+import type { Database } from '../../infrastructure/database/database';
+import { buildPlaceCondition } from '../places/place-conditions.repository';
+import { type PlaceSummaryRow, SUMMARY_COLUMNS } from '../places/places.repository';
+import { selectWithWeather } from '../weather/weather-search.repository';
+import type { TrailsTable } from './trails.tables';
+
+export type TrailInput = Pick<TrailsTable, 'placeId' | 'trackHash' | 'trackData'>;
+
+export interface TrailWrite extends Omit<TrailsTable, 'line'> {
+  /** Without elevations. */
+  line: Track;
+  summary: TrailSummary;
+}
+
+export async function upsertTrails(
+  database: Database,
+  writes: readonly TrailWrite[],
+): Promise<void> {
+  const lines = writes.map(({ line }) => ({ type: 'MultiLineString', coordinates: line }));
+  await sql`
+    WITH batch (place_id, track_hash, track_data, latest_model_id, line, summary) AS (
+      SELECT * FROM unnest(
+        ${writes.map(({ placeId }) => placeId)}::uuid[],
+        ${writes.map(({ trackHash }) => trackHash)}::text[],
+        ${writes.map(({ trackData }) => trackData)}::bytea[],
+        ${writes.map(({ latestModelId }) => latestModelId)}::integer[],
+        ${lines}::text[],
+        ${writes.map(({ summary }) => summary)}::jsonb[]
+      )
+    ), updated_places AS (
+      UPDATE places SET trail = summary FROM batch
+      WHERE id = place_id AND trail IS DISTINCT FROM summary
+    )
+    INSERT INTO trails (place_id, track_hash, track_data, latest_model_id, line)
+    SELECT place_id, track_hash, track_data, latest_model_id, ST_GeomFromGeoJSON(line) FROM batch
+    ON CONFLICT (place_id) DO UPDATE SET (track_hash, track_data, latest_model_id, line) =
+      (excluded.track_hash, excluded.track_data, excluded.latest_model_id, excluded.line)
+  `.execute(database);
+}
+
+/** It does not test whether the place is published. */
+export async function findTrackData(
+  database: Database,
+  placeId: string,
+): Promise<Buffer | undefined> {
+  const row = await database
+    .selectFrom('trails')
+    .select('trackData')
+    .where('placeId', '=', placeId)
+    .executeTakeFirst();
+  return row?.trackData;
+}
+
+/** Lists the most popular places, other than hikes, that are close to the track of `placeId`. */
+export async function listPlacesNearTrack(
+  database: Database,
+  placeId: string,
+  today: string,
+): Promise<PlaceSummaryRow[]> {
+  const selection = sql<PlaceSummaryRow>`
+    SELECT ${SUMMARY_COLUMNS} FROM trails
+    JOIN places ON ST_DWithin(location, line, ${sql.lit(TRAIL_PLACE_RADIUS_M)}, false)
+    WHERE place_id = ${placeId} AND ${buildPlaceCondition({})} AND category <> 'trail'
+    ORDER BY popularity + 0 DESC, id LIMIT ${sql.lit(TRAIL_PLACE_MAX_COUNT)}`;
+  return (await selectWithWeather(selection, today).execute(database)).rows;
+}

@@ -1,0 +1,15 @@
+export interface TrailsTable {
+  placeId: string;
+  /** The hash of the source's track. Null for a submitted track. */
+  trackHash: string | null;
+  /** The result of `encodeTrack`, with any missing elevation filled. */
+  trackData: Buffer;
+  /** The newest fine elevation model when the track was filled, or 0. Null if it needs none. */
+  latestModelId: number | null;
+  /** The simplified track as an indexed `geography`, for `ST_DWithin`. */
+  line: string;
+}
+
+export interface TrailTables {
+  trails: TrailsTable;
+}
