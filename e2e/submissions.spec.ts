@@ -5,6 +5,7 @@ import sharp from 'sharp';
 
 import { drawLandscape } from '../dev/server/contributions/draw-landscape';
 import { createContributor, listPhotoFiles } from '../test/contribution-client';
+import { formatUnnamedGpx } from '../test/factories/trail-factory';
 import { expectNoAccessibilityViolations } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { openPlace } from './support/open-place';
@@ -62,6 +63,36 @@ test('acceptance check 3: an approved place is published to a second account', a
   await page.getByText(PLACE_NAME).click();
   await expect(page.getByRole('heading', { name: PLACE_NAME })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Photo 2 of 2' })).toBeVisible();
+});
+
+test('a hike is published with its GPX track, after a file without one is refused', async ({
+  page,
+}) => {
+  async function submitWithGpx(content) {
+    const fileChooser = page.waitForEvent('filechooser');
+    await getButton(page, 'Attach a GPX file').click();
+    await (
+      await fileChooser
+    ).setFiles({ name: 'rive.gpx', mimeType: 'text/xml', buffer: Buffer.from(content) });
+    await expect(page.getByText('rive.gpx')).toBeVisible();
+    await getButton(page, 'Submit').click();
+  }
+
+  await fillForm(page);
+  await choosePhotos(page, [await drawLandscape('cove')]);
+  await page.getByRole('radio', { name: 'Hike' }).click();
+  await submitWithGpx('<gpx/>');
+  await expect(page.getByText('This file has no usable track.')).toBeVisible();
+  await getButton(page, 'Remove the GPX file').click();
+  await submitWithGpx(
+    formatUnnamedGpx([
+      [-2.79, 47.62],
+      [-2.79, 47.638],
+    ]),
+  );
+  await expect(page.getByRole('group', { name: PLACE_NAME })).toContainText('Published');
+  const { items } = await (await page.request.get('/places?q=moreac')).json();
+  expect(items).toMatchObject([{ trail: { distanceKm: 2 } }]);
 });
 
 test('acceptance check 4: a warning names the beach 100 m away', async ({ page, context }) => {
@@ -133,9 +164,11 @@ test('a rotated 12-megapixel photo is sent upright under 1.5 MB, zoomed and dele
   await page.getByText('View full screen').click();
   const image = page.getByRole('img', { name: 'Photo 1 of 1' }).last();
   const getImageWidth = async () => Math.round((await image.boundingBox()).width);
-  await page.getByTestId('zoom-view').dblclick();
+  // Gesture Handler sets this style once it has loaded.
+  const zoomView = page.locator('[style*="touch-action"]').filter({ has: image });
+  await zoomView.dblclick();
   await expect.poll(getImageWidth).toBe(390 * 2.5);
-  await page.getByTestId('zoom-view').dblclick();
+  await zoomView.dblclick();
   await expect.poll(getImageWidth).toBe(390);
 
   await page.goto('/my-photos');

@@ -13,6 +13,7 @@ import {
   PLACE_NAME_MIN_LENGTH,
 } from '../places/limits';
 import { placeSchema, placeSummarySchema } from '../places/place';
+import { SUBMITTED_GPX_MAX_BYTES } from '../trails/limits';
 import { SUBMISSION_MAX_PHOTO_COUNT, SUBMISSION_MIN_PHOTO_COUNT } from './limits';
 
 /** The fields of a place that its author writes and a moderator may edit. */
@@ -39,6 +40,11 @@ export const submissionInputSchema = placeFieldsSchema.extend({
     .max(SUBMISSION_MAX_PHOTO_COUNT)
     .overwrite((photoIds) => [...new Set(photoIds)])
     .describe("The user's own unattached uploads. The first is the cover."),
+  gpx: z
+    .string()
+    .max(SUBMITTED_GPX_MAX_BYTES)
+    .optional()
+    .describe('For a hike, a GPX document whose track passes near the position.'),
 });
 export type SubmissionInput = z.infer<typeof submissionInputSchema>;
 

@@ -35,7 +35,7 @@ function createTrail(name: string, lengthM: number, isApproximate = false): Row 
   return {
     name,
     category: 'trail',
-    track: { lengthM, isApproximate, center: { lat: 45.9, lon: 6.12 } },
+    track: { hash: name, lengthM, isApproximate, center: { lat: 45.9, lon: 6.12 } },
   };
 }
 
@@ -233,5 +233,16 @@ describe('ranking', () => {
         createRemoteTrail('Boucle Charlie', false),
       ).slice(1),
     ).toEqual(['Boucle Charlie', 'Boucle Bravo', 'Boucle Alpha']);
+  });
+
+  it('ranks the best hike of an area above the third of a better documented one', () => {
+    const descriptionFr =
+      'Ce sentier grimpe sous les châtaigniers jusqu’à un hameau, puis redescend le long du ruisseau.';
+    const parkHikes = ['Alpha', 'Bravo', 'Charlie'].map((name) => ({
+      ...createTrail(`Boucle ${name}`, 9000),
+      descriptionFr,
+    }));
+    const names = listNames(...parkHikes, { ...createTrail('Boucle Delta', 9000), lat: 45 });
+    expect([names[0], names[3]]).toEqual(['Boucle Alpha', 'Boucle Charlie']);
   });
 });

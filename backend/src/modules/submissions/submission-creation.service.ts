@@ -9,6 +9,9 @@ import type { Database } from '../../infrastructure/database/database';
 import { enqueueJob } from '../../infrastructure/jobs/jobs.repository';
 import type { ServerDependencies } from '../../server-dependencies';
 import { refreshPlaceStatistics } from '../reviews/place-statistics.service';
+import { createElevationFiller } from '../trails/fill-elevation';
+import { encodeSubmittedTrack } from '../trails/submitted-track';
+import { saveTrails } from '../trails/trail-storage.service';
 import { lockUser } from '../users/users.repository';
 import type { UserRow } from '../users/users.tables';
 import { locatePlace, refreshSearchData } from './place-editing.service';
@@ -38,7 +41,7 @@ async function assertPendingCount(transaction: Database, userId: string): Promis
 export async function submitPlace(
   dependencies: Dependencies,
   { id: userId, locale }: Pick<UserRow, 'id' | 'locale'>,
-  { id = randomUUID(), photoIds, description, ...fields }: SubmissionInput,
+  { id = randomUUID(), photoIds, description, gpx, ...fields }: SubmissionInput,
 ): Promise<Submission> {
   const { database, clock } = dependencies;
   const place = {
@@ -48,6 +51,7 @@ export async function submitPlace(
     [locale === 'fr' ? 'descriptionFr' : 'descriptionEn']: description || null,
     createdAt: clock.getNow(),
   };
+  const trackData = gpx === undefined ? undefined : await encodeSubmittedTrack(gpx, fields);
 
   await database.transaction().execute(async (transaction) => {
     // The lock serializes one user's submissions, so concurrent ones cannot exceed the limit.
@@ -61,6 +65,10 @@ export async function submitPlace(
       throw new InvalidInputError("photoIds must be the user's own unattached uploads", {
         photoIds: 'photo_unavailable',
       });
+    }
+    if (trackData) {
+      const filler = await createElevationFiller(transaction);
+      await saveTrails(transaction, [{ placeId: id, trackHash: null, trackData }], filler);
     }
     await refreshPlaceStatistics(transaction, [id]);
     await enqueueJob(transaction, checkSubmissionJob, { placeId: id });

@@ -5,6 +5,7 @@ import {
   submissionInputSchema,
   submissionSchema,
 } from '@vadrouille/domain/submissions/submission';
+import { SUBMITTED_GPX_MAX_BYTES } from '@vadrouille/domain/trails/limits';
 
 import { getSignedInUser } from '../../http/access';
 import { idParamsSchema, noContentResponse } from '../../http/route-schemas';
@@ -17,6 +18,8 @@ export const registerSubmissionRoutes: RoutePlugin = async (server, dependencies
     '/places',
     {
       config: { access: 'explorer', rateLimit: { maxCount: 30, windowS: 3600 } },
+      // JSON escapes the quotes, tabs and line ends of `gpx`.
+      bodyLimit: 1.5 * SUBMITTED_GPX_MAX_BYTES,
       schema: {
         summary: 'Submit a place',
         description: 'The place is pending until the automatic check or a moderator decides.',

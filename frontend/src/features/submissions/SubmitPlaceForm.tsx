@@ -26,6 +26,7 @@ import { spacing } from '@/theme/metrics';
 import { CategoryField } from './CategoryField';
 import { type DraftField, findFieldCode, findMissingField } from './draftErrors';
 import { DuplicateWarning } from './DuplicateWarning';
+import { GpxField } from './GpxField';
 import { PositionField } from './PositionField';
 import { useDuplicatesQuery, useOwnSubmissions } from './submissionQueries';
 import { SubmitPlaceHeader } from './SubmitPlaceHeader';
@@ -117,6 +118,13 @@ export function SubmitPlaceForm({ userId }: { userId: string }): ReactElement {
             <DuplicateWarning key={place.id} place={place} />
           ))}
         </View>
+        {draft.category === 'trail' && (
+          <GpxField
+            value={draft.gpxFile}
+            error={describeRefusedField('gpxFile')}
+            onChange={(gpxFile) => updateDraft({ gpxFile })}
+          />
+        )}
         <TextField
           multiline
           label={t('fields.description')}

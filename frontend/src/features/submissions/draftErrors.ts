@@ -13,10 +13,13 @@ const DRAFT_FIELDS: Partial<Record<string, DraftField>> = {
   lat: 'coordinates',
   lon: 'coordinates',
   description: 'description',
+  gpx: 'gpxFile',
 };
 
 /** Returns the first required field, in the form's order, that has no valid value. */
-export function findMissingField(draft: Draft): Exclude<DraftField, 'description'> | null {
+export function findMissingField(
+  draft: Draft,
+): Exclude<DraftField, 'description' | 'gpxFile'> | null {
   if (draft.photoIds.length === 0) return 'photoIds';
   if (!placeFieldsSchema.shape.name.safeParse(draft.name).success) return 'name';
   if (!draft.category) return 'category';
@@ -31,7 +34,9 @@ export function findFieldCode({ refusal }: Draft, field: DraftField): string | u
 /** Applies `changes`, and removes the refusal of each changed field. */
 export function applyChanges(draft: Draft, changes: Partial<Draft>): Draft {
   const fields = Object.entries(draft.refusal?.fields ?? {}).filter(
-    ([name]) => !((DRAFT_FIELDS[name] ?? name) in changes),
+    ([name, code]) =>
+      !((DRAFT_FIELDS[name] ?? name) in changes) &&
+      !(code === 'track_far_from_pin' && 'coordinates' in changes),
   );
   const refusal =
     draft.refusal && fields.length > 0

@@ -3,6 +3,8 @@ import { z } from 'zod';
 
 import { refusalSchema } from '@/features/uploads/refusal';
 import { dequeueUpload, releasePhotos, type Upload } from '@/features/uploads/uploadsStore';
+import { releaseGpxFile } from '@/services/gpx/releaseGpxFile';
+import { storedGpxSchema } from '@/services/gpx/storedGpx';
 import { createPersistedStore } from '@/services/storage/createPersistedStore';
 
 const draftSchema = z.object({
@@ -11,6 +13,7 @@ const draftSchema = z.object({
   category: placeCategorySchema.nullable(),
   coordinates: z.object({ lon: z.number(), lat: z.number() }).nullable(),
   description: z.string(),
+  gpxFile: storedGpxSchema.optional(),
   /** The server's answer when this draft was last sent. */
   refusal: refusalSchema.nullable(),
 });
@@ -51,19 +54,23 @@ export function saveDraft(userId: string, draft: Draft): void {
 
 export function discardDraft(userId: string): void {
   releasePhotos(findDraft(userId)?.photoIds ?? []);
+  releaseGpxFile(findDraft(userId)?.gpxFile);
   saveDraft(userId, EMPTY_DRAFT);
 }
 
 /** Takes a refused submission out of the queue, to replace its author's draft. */
 export function moveUploadToDraft({ id, userId, payload, refusal }: Upload<'submission'>): void {
-  const { photoIds, name, category, lon, lat, description } = payload;
+  const { photoIds, name, category, lon, lat, description, gpxFile } = payload;
   releasePhotos(findDraft(userId)?.photoIds.filter((photoId) => !photoIds.includes(photoId)) ?? []);
+  const replacedGpxFile = findDraft(userId)?.gpxFile;
+  if (replacedGpxFile?.id !== gpxFile?.id) releaseGpxFile(replacedGpxFile);
   saveDraft(userId, {
     photoIds,
     name,
     category,
     coordinates: { lon, lat },
     description: description ?? '',
+    gpxFile,
     refusal,
   });
   dequeueUpload(id);

@@ -2,6 +2,10 @@ import type { QueryClient } from '@tanstack/react-query';
 import { submissionInputSchema, submissionSchema } from '@vadrouille/domain/submissions/submission';
 
 import { defineUploadKind } from '@/features/uploads/uploadKind';
+import { ApiError } from '@/services/api/ApiError';
+import { readGpxFile } from '@/services/gpx/gpxFiles';
+import { releaseGpxFile } from '@/services/gpx/releaseGpxFile';
+import { type StoredGpx, storedGpxSchema } from '@/services/gpx/storedGpx';
 
 /** Makes a newly published place appear in searches and on the map. */
 export function invalidatePlaceLists(queryClient: QueryClient): void {
@@ -9,16 +13,37 @@ export function invalidatePlaceLists(queryClient: QueryClient): void {
   void queryClient.invalidateQueries({ queryKey: ['clusters'] });
 }
 
+async function readAttachedGpx({ id }: StoredGpx): Promise<string> {
+  const gpx = await readGpxFile(id);
+  if (gpx !== null) return gpx;
+  throw new ApiError(`The GPX file of id (${id}) is missing from the device`, {
+    status: 422,
+    code: 'invalid_input',
+    fields: { gpx: 'not_found' },
+  });
+}
+
 export const submissionUpload = defineUploadKind({
-  payloadSchema: submissionInputSchema.required({ id: true }),
+  payloadSchema: submissionInputSchema
+    .required({ id: true })
+    .omit({ gpx: true })
+    .extend({ gpxFile: storedGpxSchema.optional() }),
   icon: 'add-location-alt',
   describePayload: ({ name }, t) => ({
     label: t('uploadLabel', { ns: 'submissions' }),
     subject: name,
   }),
-  sendPayload: async (submission, { api, uploadPhoto }) => {
+  sendPayload: async ({ gpxFile, ...submission }, { api, uploadPhoto }) => {
+    // A draft keeps its file while another category is selected.
+    const gpx =
+      gpxFile && submission.category === 'trail' ? await readAttachedGpx(gpxFile) : undefined;
     for (const photoId of submission.photoIds) await uploadPhoto(photoId);
-    return api.post('/places', submissionSchema, submission);
+    return api.post(
+      '/places',
+      submissionSchema,
+      { ...submission, gpx },
+      { isUpload: gpx !== undefined },
+    );
   },
   // The check can end before the app has seen the submission as pending.
   handleSent: async (_submission, _payload, queryClient) => {
@@ -26,6 +51,7 @@ export const submissionUpload = defineUploadKind({
     invalidatePlaceLists(queryClient);
   },
   getPhotoIds: ({ photoIds }) => photoIds,
+  releaseFiles: ({ gpxFile }) => releaseGpxFile(gpxFile),
   getEditHref: (_submission, uploadId) => ({
     pathname: '/submit-place',
     params: { upload: uploadId },

@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
-import { Directory, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-import { clampZoom, IDENTITY_ZOOM, scaleAroundPoint } from '@/features/photos/zoomTransform';
+import { clampZoom, IDENTITY_ZOOM, scaleAroundPoint } from '@/components/gestures/zoomTransform';
 import { discardUnsentContributions } from '@/features/uploads/discardUnsentContributions';
 import { setSession } from '@/services/session/session';
 
@@ -181,6 +181,28 @@ describe('the form', () => {
     expect(getPhotoDirectory().list()).toEqual([]);
   });
 
+  it("sends a hike's GPX file, shows its refusal, and deletes its copy once sent", async () => {
+    const pickedFile = new File(Paths.cache, 'ridge.gpx');
+    pickedFile.create({ overwrite: true });
+    pickedFile.write('<gpx/>');
+    jest.spyOn(File, 'pickFileAsync').mockResolvedValue({ result: pickedFile, canceled: false });
+    const savePlace = routes['POST /places'];
+    routes['POST /places'] = replyWithError(422, 'invalid_input', { gpx: 'track_far_from_pin' });
+    const app = await renderForm();
+    await fillForm();
+    fireEvent.press(screen.getByRole('radio', { name: 'Hike' }));
+    await pressButton('Attach a GPX file');
+    expect(await screen.findByText('ridge.gpx')).toBeVisible();
+    await pressButton('Submit');
+    expect(await screen.findByText(/doesn’t pass near the pin/)).toBeVisible();
+
+    routes['POST /places'] = savePlace;
+    await pressButton('Submit');
+    expect(await screen.findByText('Pending')).toBeVisible();
+    expect(listPosts(app, '/places').map(({ body }) => body.gpx)).toEqual(['<gpx/>', '<gpx/>']);
+    expect(new Directory(Paths.document, 'unsent-tracks').list()).toEqual([]);
+  });
+
   it('disables Submit with 5 pending submissions', async () => {
     submissions = Array(5).fill(PENDING_SUBMISSION);
     await renderForm();
@@ -253,9 +275,10 @@ describe('the queue', () => {
     app.unmount();
 
     const movedDirectory = new Directory(Paths.cache, 'moved');
-    movedDirectory.create();
-    await getPhotoDirectory().move(new Directory(movedDirectory, 'unsent-photos'));
+    const files = getPhotoDirectory().list();
     const documentSpy = jest.spyOn(Paths, 'document', 'get').mockReturnValue(movedDirectory);
+    getPhotoDirectory().create({ intermediates: true });
+    for (const file of files) await file.move(getPhotoDirectory());
     routes['POST /photos'] = UPLOADED_PHOTO;
     await renderApp('/my-submissions', { user, routes });
     expect(await screen.findByText('Pending')).toBeVisible();

@@ -29,6 +29,8 @@ export interface UploadKind<Payload, Result> {
   getReplacementKey?(payload: Payload): string;
   /** The files to delete from the device once the upload is sent or discarded. */
   getPhotoIds?(payload: Payload): string[];
+  /** Deletes the upload's files other than photos, once it is sent or discarded. */
+  releaseFiles?(payload: Payload): void;
   /** The form that corrects a refused upload. It reads the draft with `useUploads`. */
   getEditHref?(payload: Payload, uploadId: string): Href;
 }

@@ -73,10 +73,11 @@ export function dequeueUpload(uploadId: string): void {
   uploadsStore.update((uploads) => uploads.filter(({ id }) => id !== uploadId));
 }
 
-/** Removes `upload` and its photo files. */
+/** Removes `upload` and its files. */
 export function discardUpload(upload: Upload): void {
   dequeueUpload(upload.id);
   releasePhotos(listPhotoIds(upload));
+  getUploadKind(upload.kind).releaseFiles?.(upload.payload);
 }
 
 export function setRefusal(uploadId: string, refusal: Refusal | null): void {

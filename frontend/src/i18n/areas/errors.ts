@@ -37,6 +37,11 @@ export const errors = defineMessages({
       in_future: 'Choose a date that isn’t in the future.',
       invalid_value: 'Check this value.',
       not_found: 'This is no longer available.',
+      invalid_gpx: 'This isn’t a readable GPX file. Export the track again in GPX format.',
+      no_track: 'This file has no usable track. Export the whole route, not just its waypoints.',
+      several_tracks: 'This file has several hikes. Export only the one you are sharing.',
+      track_far_from_pin: 'The track doesn’t pass near the pin. Move the pin to its start.',
+      track_too_long: 'This track is too long. Share one stage at a time.',
       outside_france: 'The pin must be in mainland France or Corsica.',
       photo_unavailable: 'A photo is no longer available. Add it again.',
       required: 'This field is required.',
@@ -97,6 +102,15 @@ export const errors = defineMessages({
       in_future: 'Choisissez une date qui n’est pas dans le futur.',
       invalid_value: 'Vérifiez cette valeur.',
       not_found: 'Cet élément n’est plus disponible.',
+      invalid_gpx:
+        'Ce fichier n’est pas un GPX lisible. Exportez à nouveau la trace au format GPX.',
+      no_track:
+        'Ce fichier n’a pas de trace exploitable. Exportez tout l’itinéraire, pas seulement ses repères.',
+      several_tracks:
+        'Ce fichier contient plusieurs randonnées. N’exportez que celle que vous proposez.',
+      track_far_from_pin:
+        'La trace ne passe pas près du repère. Placez-le au départ de la randonnée.',
+      track_too_long: 'Cette trace est trop longue. Proposez une étape à la fois.',
       outside_france: 'Le repère doit se trouver en France métropolitaine.',
       photo_unavailable: 'Une photo n’est plus disponible. Ajoutez-la à nouveau.',
       required: 'Ce champ est obligatoire.',

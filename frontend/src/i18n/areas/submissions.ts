@@ -26,6 +26,15 @@ export const submissions = defineMessages({
       unavailable: 'We can’t find your position. Choose a town or move the map to find the place.',
       abroad: 'You are outside France. Choose a town or move the map to find the place.',
     },
+    gpx: {
+      label: 'GPS track (optional)',
+      attach: 'Attach a GPX file',
+      unnamed: 'GPX file',
+      remove: 'Remove the GPX file',
+      hint: 'The whole track will be public, so make sure it doesn’t start at your home.',
+      tooLarge: 'This file is too large. The limit is {{maxMegabytes}} MB.',
+      unreadable: 'We couldn’t open this file. Try again, or choose another.',
+    },
     duplicate: '{{name}} is {{distance}} away. Is it the same place?',
     limit:
       'You can have {{maxCount}} places pending at a time. This draft is kept until you can send it.',
@@ -80,6 +89,15 @@ export const submissions = defineMessages({
       unavailable: 'Position introuvable. Choisissez une ville ou déplacez la carte.',
       abroad:
         'Vous n’êtes pas en France métropolitaine. Choisissez une ville ou déplacez la carte.',
+    },
+    gpx: {
+      label: 'Trace GPS (facultative)',
+      attach: 'Joindre un fichier GPX',
+      unnamed: 'Fichier GPX',
+      remove: 'Retirer le fichier GPX',
+      hint: 'Toute la trace sera publique\u00A0: vérifiez qu’elle ne part pas de chez vous.',
+      tooLarge: 'Ce fichier est trop lourd. La limite est de {{maxMegabytes}}\u00A0Mo.',
+      unreadable: 'Impossible d’ouvrir ce fichier. Réessayez ou choisissez-en un autre.',
     },
     duplicate: '«\u00A0{{name}}\u00A0» se trouve à {{distance}}. Est-ce le même lieu\u00A0?',
     limit:

@@ -16,6 +16,8 @@ export interface RequestOptions {
   signal?: AbortSignal;
   /** Fails with status 401, and sends nothing, unless this user is the one signed in. */
   userId?: string;
+  /** Gives a large JSON body the longer timeout of a `FormData` one. */
+  isUpload?: boolean;
 }
 
 type RequestWithoutBody = <Result>(
@@ -50,11 +52,11 @@ export function createApiClient(apiUrl: string): ApiClient {
     path: string,
     responseSchema: z.ZodType<Result>,
     body?: object,
-    { userId, ...options }: RequestOptions = {},
+    { userId, isUpload = false, ...options }: RequestOptions = {},
   ): Promise<Result> {
     const requestLabel = `${method} ${path}`;
     const context = createRequestContext(requestLabel, userId);
-    const isUpload = body instanceof FormData;
+    const isMultipart = body instanceof FormData;
     const response = await httpClient
       .request<unknown>({
         ...options,
@@ -62,8 +64,11 @@ export function createApiClient(apiUrl: string): ApiClient {
         url: path,
         data: body,
         // Outside browsers, axios would label the form as URL-encoded, which Android refuses.
-        headers: { ...context.headers, ...(isUpload && { 'Content-Type': 'multipart/form-data' }) },
-        timeout: isUpload ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
+        headers: {
+          ...context.headers,
+          ...(isMultipart && { 'Content-Type': 'multipart/form-data' }),
+        },
+        timeout: isUpload || isMultipart ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
       })
       .catch((error: unknown) => {
         if (!isAxiosError(error)) throw error;

@@ -1,0 +1,80 @@
+import { setImmediate } from 'node:timers/promises';
+
+import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
+import type { PlaceCategory } from '@vadrouille/domain/places/category';
+import {
+  SUBMITTED_TRACK_MAX_LENGTH_M,
+  SUBMITTED_TRACK_MAX_PIN_DISTANCE_M,
+  SUBMITTED_TRACK_MAX_SEGMENT_COUNT,
+  SUBMITTED_TRACK_MIN_LENGTH_M,
+} from '@vadrouille/domain/trails/limits';
+import { locateOnTrack } from '@vadrouille/domain/trails/locate-on-track';
+import { getLengthM, measureTrack, type Track } from '@vadrouille/domain/trails/track';
+
+import { InvalidInputError } from '../../http/http-error';
+import { GpxError } from '../../importers/trails/gpx-error';
+import { groupGpxTracks } from '../../importers/trails/group-gpx-tracks';
+import { joinAdjacentSegments } from '../../importers/trails/merge-lines';
+import { readGpx } from '../../importers/trails/read-gpx';
+import { encodeTrack } from './track-codec';
+
+/** Characters parsed between two turns of the event loop. */
+const CHUNK_LENGTH = 256 * 1024;
+
+const FIELD_CODES: Partial<Record<GpxError['reason'], string>> = {
+  no_track: 'no_track',
+  too_large: 'track_too_long',
+};
+
+function refuseGpx(code: string, message: string): never {
+  throw new InvalidInputError(`gpx: ${message}`, { gpx: code });
+}
+
+async function* splitIntoChunks(text: string): AsyncIterable<string> {
+  for (let start = 0; start < text.length; start += CHUNK_LENGTH) {
+    yield await setImmediate(text.slice(start, start + CHUNK_LENGTH));
+  }
+}
+
+async function readSingleTrack(gpx: string): Promise<Track> {
+  const { tracks } = await readGpx(splitIntoChunks(gpx)).catch((error: unknown) => {
+    if (!(error instanceof GpxError)) throw error;
+    return refuseGpx(FIELD_CODES[error.reason] ?? 'invalid_gpx', error.message);
+  });
+  if (tracks.flatMap(({ segments }) => segments).length > SUBMITTED_TRACK_MAX_SEGMENT_COUNT) {
+    refuseGpx('track_too_long', `must have at most ${SUBMITTED_TRACK_MAX_SEGMENT_COUNT} segments`);
+  }
+  const trails = groupGpxTracks(tracks);
+  if (trails.length > 1) refuseGpx('several_tracks', `must hold one trail, not ${trails.length}`);
+  return joinAdjacentSegments(trails.flatMap(({ segments }) => segments));
+}
+
+/** Returns the encoded positions and elevations of `gpx`. An unusable document is a 422. */
+export async function encodeSubmittedTrack(
+  gpx: string,
+  place: Coordinates & { category: PlaceCategory },
+): Promise<Buffer> {
+  if (place.category !== 'trail') {
+    refuseGpx('invalid_value', `category (${place.category}) must be trail`);
+  }
+  const track = await readSingleTrack(gpx);
+  const segments = measureTrack(track);
+  const lengthM = Math.round(getLengthM(segments));
+  if (lengthM < SUBMITTED_TRACK_MIN_LENGTH_M) {
+    refuseGpx('no_track', `the length (${lengthM} m) is under ${SUBMITTED_TRACK_MIN_LENGTH_M} m`);
+  }
+  if (lengthM > SUBMITTED_TRACK_MAX_LENGTH_M) {
+    refuseGpx(
+      'track_too_long',
+      `the length (${lengthM} m) is over ${SUBMITTED_TRACK_MAX_LENGTH_M} m`,
+    );
+  }
+  const offsetM = Math.round(locateOnTrack(segments, place).offsetM);
+  if (offsetM > SUBMITTED_TRACK_MAX_PIN_DISTANCE_M) {
+    refuseGpx(
+      'track_far_from_pin',
+      `the distance to lat and lon (${offsetM} m) is over ${SUBMITTED_TRACK_MAX_PIN_DISTANCE_M} m`,
+    );
+  }
+  return encodeTrack({ track });
+}
