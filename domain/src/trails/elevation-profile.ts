@@ -13,6 +13,9 @@ const AVERAGING_RADIUS_M = 100;
 const FLANK_MIN_HEIGHT_M = 20;
 const FLANK_MIN_POINT_COUNT = 300 / PROFILE_SPACING_M;
 
+/** Averaging cuts less than this from a plateau, which then needs no correction. */
+const MIN_CUT_HEIGHT_M = 0.01;
+
 export interface ProfilePoint extends Coordinates {
   /** From the start of the track, without the gaps between segments. */
   distanceM: number;
@@ -24,22 +27,30 @@ export type ElevationProfile = ProfilePoint[][];
 
 interface Extremum {
   distanceM: number;
+  elevationM: number;
   /** 1 for a summit, −1 for a valley. */
   sign: number;
 }
 
 function listTerrainExtrema({ distancesM, values }: Series): Extremum[] {
+  // A flank includes the plateau at its far end, which makes it independent of the direction.
+  const plateauEndIndexes = findTurningPoints([...values].reverse(), FLANK_MIN_HEIGHT_M)
+    .map((index) => values.length - 1 - index)
+    .reverse();
   return findTurningPoints(values, FLANK_MIN_HEIGHT_M).flatMap((index, position, indexes) => {
     const previousIndex = indexes[position - 1] ?? index;
-    const nextIndex = indexes[position + 1] ?? index;
+    const nextIndex = plateauEndIndexes[position + 1] ?? index;
     if (Math.min(index - previousIndex, nextIndex - index) < FLANK_MIN_POINT_COUNT) return [];
     const sign = Math.sign((values[index] ?? 0) - (values[previousIndex] ?? 0));
-    return { distanceM: distancesM[index] ?? 0, sign };
+    return { distanceM: distancesM[index] ?? 0, elevationM: values[index] ?? 0, sign };
   });
 }
 
-/** Returns the distance of the recorded point that an averaged extremum stands for. */
-function locateExtremum(elevations: Series, { distanceM: centerM, sign }: Extremum): number {
+/** Returns the distance of the recorded point that an averaged extremum has cut off, if any. */
+function locateExtremum(
+  elevations: Series,
+  { distanceM: centerM, sign, elevationM }: Extremum,
+): number | undefined {
   const { distancesM } = elevations;
   const computeHeightM = (distanceM: number): number =>
     sign * interpolateSeries(elevations, distanceM);
@@ -53,7 +64,7 @@ function locateExtremum(elevations: Series, { distanceM: centerM, sign }: Extrem
         computeHeightM(right) - computeHeightM(left) ||
         Math.abs(left - centerM) - Math.abs(right - centerM),
     );
-  return extremumM;
+  return computeHeightM(extremumM) - sign * elevationM > MIN_CUT_HEIGHT_M ? extremumM : undefined;
 }
 
 /** Resamples and averages. The radius shrinks to 0 at both ends and at each summit and valley. */
@@ -69,16 +80,24 @@ function smoothElevations(elevations: Series): Series {
   const distancesM = Array.from({ length: stepCount + 1 }, (_, index) => startM + index * stepM);
   const values = distancesM.map((distanceM) => computeAverageM(distanceM));
 
-  const radiusStepCount = Math.ceil(AVERAGING_RADIUS_M / stepM);
-  for (const extremum of listTerrainExtrema({ distancesM, values })) {
-    const extremumM = locateExtremum(elevations, extremum);
-    const nearestIndex = Math.round((extremumM - startM) / stepM);
-    distancesM[nearestIndex] = extremumM;
-    for (let offset = -radiusStepCount; offset <= radiusStepCount; offset++) {
-      const distanceM = distancesM[nearestIndex + offset] ?? NaN;
-      values[nearestIndex + offset] = computeAverageM(distanceM, Math.abs(distanceM - extremumM));
+  const extremaM = listTerrainExtrema({ distancesM, values }).flatMap(
+    (extremum) => locateExtremum(elevations, extremum) ?? [],
+  );
+  const findNearestIndex = (distanceM: number): number => Math.round((distanceM - startM) / stepM);
+  for (const extremumM of extremaM) distancesM[findNearestIndex(extremumM)] = extremumM;
+  extremaM.forEach((extremumM, position) => {
+    const previousM = extremaM[position - 1] ?? -Infinity;
+    const lastIndex = findNearestIndex(extremumM + AVERAGING_RADIUS_M);
+    for (
+      let index = findNearestIndex(extremumM - AVERAGING_RADIUS_M);
+      index <= lastIndex;
+      index++
+    ) {
+      const distanceM = distancesM[index] ?? NaN;
+      const maxRadiusM = Math.min(Math.abs(distanceM - extremumM), Math.abs(distanceM - previousM));
+      values[index] = computeAverageM(distanceM, maxRadiusM);
     }
-  }
+  });
   return { distancesM, values };
 }
 

@@ -1,9 +1,9 @@
-/** Absorbs rounding errors, so that a change of exactly the threshold counts. */
+/** Absorbs rounding errors on a plateau, and in a change of exactly the threshold. */
 const EPSILON_M = 1e-6;
 
 /**
  * Returns the indexes of the alternating lows and highs that bound every rise and fall of at least
- * `thresholdM`. The reversed input gives the same elevations in reverse.
+ * `thresholdM`. Among equal elevations, the first is the turning point.
  */
 export function findTurningPoints(elevationsM: readonly number[], thresholdM: number): number[] {
   const indexes: number[] = [];
@@ -20,8 +20,8 @@ export function findTurningPoints(elevationsM: readonly number[], thresholdM: nu
       direction = 'down';
       lowM = Infinity;
     }
-    if (elevationM < lowM) [lowIndex, lowM] = [index, elevationM];
-    if (elevationM > highM) [highIndex, highM] = [index, elevationM];
+    if (elevationM < lowM - EPSILON_M) [lowIndex, lowM] = [index, elevationM];
+    if (elevationM > highM + EPSILON_M) [highIndex, highM] = [index, elevationM];
   });
   if (direction) indexes.push(direction === 'up' ? highIndex : lowIndex);
   return indexes;

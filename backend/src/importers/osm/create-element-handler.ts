@@ -15,6 +15,7 @@ import type { ElementType, Tags } from './pbf/osm-elements';
 import type { OsmHandler } from './pbf/read-osm-file';
 import { createPlaceRow } from './places/create-place-row';
 import { findPlaceCategory } from './places/find-place-category';
+import { createRouteRow, isHikingRoute } from './routes/create-route-row';
 
 interface TaggedElement {
   id: number;
@@ -54,8 +55,9 @@ export function createElementHandler(batch: FeatureBatch, placeRows: SourceRow[]
 
   return {
     selectRelation: ({ tags }) =>
-      (tags.get('type') === 'multipolygon' || tags.get('type') === 'boundary') &&
-      Boolean(findAreaRule(tags) ?? findPointRule(tags) ?? findPlaceCategory(tags)),
+      isHikingRoute(tags) ||
+      ((tags.get('type') === 'multipolygon' || tags.get('type') === 'boundary') &&
+        Boolean(findAreaRule(tags) ?? findPointRule(tags) ?? findPlaceCategory(tags))),
 
     onNode(node): void {
       addPoints('node', node, () => ({ kind: 'point', isCut: false, position: node.position }));
@@ -74,6 +76,10 @@ export function createElementHandler(batch: FeatureBatch, placeRows: SourceRow[]
     },
 
     onRelation(relation, lookup): void {
+      if (isHikingRoute(relation.tags)) {
+        placeRows.push(createRouteRow(relation, lookup));
+        return;
+      }
       const shape = buildMultipolygon(relation, lookup);
       const areaRule = findAreaRule(relation.tags);
       if (areaRule) addFeature('relation', relation, areaRule, shape);

@@ -288,3 +288,28 @@ describe('places', () => {
     });
   });
 });
+
+it('serves a whole hiking relation as a trail, and skips an incomplete one', async () => {
+  const createRoute = (id, name, wayIds) => ({
+    id,
+    tags: { type: 'route', route: 'hiking', name },
+    members: wayIds.map((wayId) => ({ type: 'way', id: wayId, role: '' })),
+  });
+  const tags = { highway: 'path', surface: 'gravel' };
+  await importExtracts({
+    vannes: {
+      ways: [createGridWay(1, '0,0 1,0 2,0', tags), createGridWay(2, '4,0 3,0 2,0', tags)],
+      relations: [
+        createRoute(1, 'Sentier de Conleau', [1, 2]),
+        createRoute(2, 'Tour du golfe', [2, 3]),
+      ],
+    },
+  });
+  const places = await listPlaces();
+  expect(places).toMatchObject([{ name: 'Sentier de Conleau', category: 'trail', lon: -2.76 }]);
+  expect(await getJson(`/places/${places[0].id}/trail`)).toMatchObject({
+    distanceKm: 0.3,
+    surface: 'gravel',
+    gainM: null,
+  });
+});

@@ -1,5 +1,15 @@
 import type { Tags } from './pbf/osm-elements';
 
+/** T1 to T6. */
+const SAC_SCALES = [
+  'hiking',
+  'mountain_hiking',
+  'demanding_mountain_hiking',
+  'alpine_hiking',
+  'demanding_alpine_hiking',
+  'difficult_alpine_hiking',
+];
+
 /** Lists the tags of `selectors`, which is written "key=value|value key=value". */
 export function parseSelectors(selectors: string): [key: string, value: string][] {
   return selectors.split(' ').flatMap((selector) => {
@@ -50,4 +60,9 @@ export function parseElevationM(tags: Tags): number | undefined {
 export function parsePopulation(tags: Tags): number | undefined {
   const digits = tags.get('population')?.replace(/\s/g, '') ?? '';
   return /^\d{1,8}$/.test(digits) ? Number(digits) : undefined;
+}
+
+export function parseSacScale(tags: Tags): number | undefined {
+  const values = tags.get('sac_scale')?.split(';') ?? [];
+  return Math.max(0, ...values.map((value) => SAC_SCALES.indexOf(value.trim()) + 1)) || undefined;
 }

@@ -8,6 +8,7 @@ export type RowSkipReason =
   | 'invalid_row'
   | 'missing_position'
   | 'not_on_foot'
+  | 'incomplete_route'
   | 'closed_site'
   | 'photo_without_place';
 

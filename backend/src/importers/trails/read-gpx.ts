@@ -1,11 +1,6 @@
 import { isUtf8 } from 'node:buffer';
 
 import {
-  GPX_MAX_BYTES,
-  GPX_MAX_DISTANCE_KM,
-  GPX_MAX_POINT_COUNT,
-} from '@vadrouille/domain/trails/gpx-limits';
-import {
   getLengthM,
   measureTrack,
   type TrackPoint,
@@ -14,6 +9,11 @@ import {
 import { SaxesParser } from 'saxes';
 
 import { GpxError } from './gpx-error';
+
+/** Limits of one file. A whole day recorded every second has under 90,000 points. */
+const MAX_BYTE_COUNT = 50_000_000;
+const MAX_POINT_COUNT = 250_000;
+const MAX_DISTANCE_KM = 10_000;
 
 /** Extensions nest about seven elements deep. */
 const MAX_ELEMENT_DEPTH = 64;
@@ -115,7 +115,7 @@ export async function readGpx(
     assertWithinLimit(openElements.push(element), MAX_ELEMENT_DEPTH, 'nested elements');
     text = '';
     if ((element === 'trkpt' && parent === 'trkseg') || (element === 'rtept' && parent === 'rte')) {
-      assertWithinLimit(++pointCount, GPX_MAX_POINT_COUNT, 'points');
+      assertWithinLimit(++pointCount, MAX_POINT_COUNT, 'points');
       segment.push(parsePoint(attributes, parser.line));
     } else if (element === 'trkseg' && parent === 'trk') {
       segment = [];
@@ -158,7 +158,7 @@ export async function readGpx(
     // Some exporters write a blank line before the XML declaration.
     const xml = byteCount === 0 ? chunk.trimStart() : chunk;
     byteCount += Buffer.byteLength(chunk);
-    assertWithinLimit(byteCount, GPX_MAX_BYTES, 'bytes');
+    assertWithinLimit(byteCount, MAX_BYTE_COUNT, 'bytes');
     parser.write(xml);
   }
   if (byteCount === 0) throw new GpxError('not_gpx', 'the file is empty');
@@ -167,13 +167,13 @@ export async function readGpx(
   const usableTracks = [tracks, routes].map(filterUsableTracks).find(({ length }) => length > 0);
   if (!usableTracks) throw new GpxError('no_track', 'no track or route has two distinct points');
   const lengthM = getLengthM(measureTrack(usableTracks.flatMap(({ segments }) => segments)));
-  assertWithinLimit(lengthM / 1000, GPX_MAX_DISTANCE_KM, 'km of tracks');
+  assertWithinLimit(lengthM / 1000, MAX_DISTANCE_KM, 'km of tracks');
   return { ...metadata, tracks: usableTracks };
 }
 
 /** Reads an uploaded file. Every fault of its content is a `GpxError`. */
 export async function readGpxBuffer(bytes: Buffer): Promise<GpxDocument> {
-  assertWithinLimit(bytes.length, GPX_MAX_BYTES, 'bytes');
+  assertWithinLimit(bytes.length, MAX_BYTE_COUNT, 'bytes');
   if (!isUtf8(bytes)) throw new GpxError('invalid_encoding', 'the text is not valid UTF-8');
   return readGpx([bytes.toString()]);
 }

@@ -1,6 +1,6 @@
 import { computeAreaM2, type Shape } from '../geometry/shape';
 import type { Tags } from '../pbf/osm-elements';
-import { hasTag, isPrivate, parseElevationM, parsePopulation } from '../tag-values';
+import { hasTag, isPrivate, parseElevationM, parsePopulation, parseSacScale } from '../tag-values';
 import type { LayerRule } from './layer-rules';
 
 /** The optional columns of `osm_features`. */
@@ -26,16 +26,6 @@ export interface MapFeature {
   attributes: FeatureAttributes;
 }
 
-/** T1 to T6. */
-const SAC_SCALES = [
-  'hiking',
-  'mountain_hiking',
-  'demanding_mountain_hiking',
-  'alpine_hiking',
-  'demanding_alpine_hiking',
-  'difficult_alpine_hiking',
-];
-
 /** From the lowest drawn to the highest. */
 const ROAD_CLASSES = 'service pedestrian minor tertiary secondary primary trunk motorway'.split(
   ' ',
@@ -48,11 +38,6 @@ const ZOOM_0_PIXEL_SIZE_M = 108_000;
 /** An area appears at the zoom where it covers a square of this side. */
 const AREA_MIN_SIDE_PX = 3;
 const ALL_AREAS_ZOOM = 15;
-
-function parseSacScale(tags: Tags): number | undefined {
-  const values = tags.get('sac_scale')?.split(';') ?? [];
-  return Math.max(0, ...values.map((value) => SAC_SCALES.indexOf(value.trim()) + 1)) || undefined;
-}
 
 function readLabel(tags: Tags, key: string): string | undefined {
   return (

@@ -1,6 +1,6 @@
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
 
-import type { SourceRow } from '../../sources/source-row';
+import type { ParsedRecord } from '../../sources/source-row';
 import { type ElementType, type LonLat, type Tags, UNITS_PER_DEGREE } from '../pbf/osm-elements';
 import { isPrivate, parseElevationM } from '../tag-values';
 import { listHeritageLabels, listVillageLabels } from './list-labels';
@@ -25,7 +25,7 @@ export function createPlaceRow(
   tags: Tags,
   category: PlaceCategory,
   [lon, lat]: LonLat,
-): SourceRow {
+): { position: string; record: ParsedRecord } {
   const practicalInfo = parsePracticalInfo(tags);
   return {
     position: `${type} ${id}`,
