@@ -1,4 +1,5 @@
 import type { Locale } from '@vadrouille/domain/i18n/locale';
+import { splitDuration } from '@vadrouille/domain/trails/duration';
 import {
   convertCelsiusToFahrenheit,
   convertKmToMiles,
@@ -11,6 +12,11 @@ import type { UnitSystem } from '@vadrouille/domain/units/unit-system';
 export interface Formatters {
   formatNumber: (value: number, fractionDigits?: number) => string;
   formatDistance: (distanceKm: number) => string;
+  /** A length of trail, which always has one decimal. */
+  formatTrackDistance: (distanceKm: number) => string;
+  /** Such as "45 min", "1 h 48 min" or "32 h". */
+  formatDuration: (durationMin: number) => string;
+  formatPercent: (valuePct: number) => string;
   formatElevation: (elevationM: number) => string;
   formatSpeed: (speedKmh: number) => string;
   formatPrecipitation: (depthMm: number) => string;
@@ -77,6 +83,23 @@ export function createFormatters(locale: Locale, units: UnitSystem): Formatters 
       : formatLongDistance(distanceMiles, 'mi');
   }
 
+  function formatTrackDistance(distanceKm: number): string {
+    return isMetric
+      ? formatQuantity(distanceKm, 'km', 1)
+      : formatQuantity(convertKmToMiles(distanceKm), 'mi', 1);
+  }
+
+  function formatDuration(durationMin: number): string {
+    const { hours, minutes } = splitDuration(durationMin);
+    const [hoursText, minutesText] = [formatQuantity(hours, 'h'), formatQuantity(minutes, 'min')];
+    if (hours === 0) return minutesText;
+    return minutes === 0 ? hoursText : `${hoursText} ${minutesText}`;
+  }
+
+  function formatPercent(valuePct: number): string {
+    return locale === 'fr' ? formatQuantity(valuePct, '%') : `${formatNumber(valuePct)}%`;
+  }
+
   function formatElevation(elevationM: number): string {
     return isMetric
       ? formatQuantity(elevationM, 'm')
@@ -125,6 +148,9 @@ export function createFormatters(locale: Locale, units: UnitSystem): Formatters 
     formatMonth,
     formatNumber,
     formatDistance,
+    formatTrackDistance,
+    formatDuration,
+    formatPercent,
     formatElevation,
     formatSpeed,
     formatPrecipitation,

@@ -21,6 +21,7 @@ import { reports } from './areas/reports';
 import { reviews } from './areas/reviews';
 import { votes } from './areas/votes';
 import { submissions } from './areas/submissions';
+import { trails } from './areas/trails';
 import { uploads } from './areas/uploads';
 import { weather } from './areas/weather';
 import { plan } from './areas/plan';
@@ -50,6 +51,7 @@ export const messages = {
   reports,
   reviews,
   submissions,
+  trails,
   uploads,
   votes,
   weather,

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
-import { AreaChips } from '@/features/filters/AreaChips';
+import { SheetFilterChips } from '@/features/filters/SheetFilterChips';
 import { CategoryChips } from '@/features/filters/CategoryChips';
 import { FilterButton } from '@/features/filters/FilterButton';
 import { FilterSheet } from '@/features/filters/FilterSheet';
 import { updateFilters, useFiltersStore } from '@/features/filters/filtersStore';
 import { NearMeChip } from '@/features/filters/NearMeChip';
-import { countAreaFilters } from '@/features/filters/resolveSearch';
+import { countSheetFilters } from '@/features/filters/resolveSearch';
 import { SearchField } from '@/features/filters/SearchField';
 import { SortButton } from '@/features/filters/SortButton';
 import { useFilterSheet } from '@/features/filters/useFilterSheet';
@@ -31,8 +31,8 @@ export function ExploreHeader({ results }: { results: PlaceSearch }): ReactEleme
   const text = useFiltersStore((filters) => filters.text);
   const search = useResolvedSearch();
   const filterSheet = useFilterSheet();
-  // Region cards suggest where to start; once there is an area or a text, results come first.
-  const hasRegionCards = search.text === '' && countAreaFilters(search) === 0;
+  // Region cards suggest where to start; once there is a filter or a text, results come first.
+  const hasRegionCards = search.text === '' && countSheetFilters(search) === 0;
 
   return (
     <View style={styles.header}>
@@ -54,7 +54,7 @@ export function ExploreHeader({ results }: { results: PlaceSearch }): ReactEleme
           <SortButton />
           <WeatherToggle />
           <NearMeChip />
-          <AreaChips />
+          <SheetFilterChips />
         </View>
       </View>
       {!search.town && (

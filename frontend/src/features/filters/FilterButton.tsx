@@ -7,14 +7,14 @@ import { Text } from '@/components/ui/Text';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { radii, spacing } from '@/theme/metrics';
 
-import { countAreaFilters } from './resolveSearch';
+import { countSheetFilters } from './resolveSearch';
 import { useResolvedSearch } from './useResolvedSearch';
 
 /** Opens the filter sheet. Its badge counts the sheet's filters that apply. */
 export function FilterButton({ onPress }: { onPress: () => void }): ReactElement {
   const { t } = useTranslation('filters');
   const styles = useStyles();
-  const filterCount = countAreaFilters(useResolvedSearch());
+  const filterCount = countSheetFilters(useResolvedSearch());
   return (
     <View>
       <IconButton

@@ -9,7 +9,9 @@ import { usePreferences } from '@/services/preferences';
 import { spacing } from '@/theme/metrics';
 
 import { AreaFilters } from './AreaFilters';
-import { clearAreaFilters, selectTown } from './filtersStore';
+import { ChildrenFilter } from './ChildrenFilter';
+import { clearSheetFilters, selectTown } from './filtersStore';
+import { HikeFilters } from './HikeFilters';
 import { RADIUS_OPTIONS } from './radiusOptions';
 import { TownSearch } from './TownSearch';
 import type { FilterSheetState } from './useFilterSheet';
@@ -41,14 +43,16 @@ export function FilterSheet({ state }: { state: FilterSheetState }): ReactElemen
           <Button
             variant="secondary"
             label={t('reset')}
-            onPress={clearAreaFilters}
+            onPress={clearSheetFilters}
             style={styles.button}
           />
           <Button label={t('showPlaces')} onPress={state.closePage} style={styles.button} />
         </View>
       }
     >
+      <ChildrenFilter />
       <AreaFilters onChooseTown={state.openTownSearch} />
+      <HikeFilters />
     </Sheet>
   );
 }

@@ -3,8 +3,10 @@ import { PLACE_CATEGORIES } from '@vadrouille/domain/places/category';
 import { SEARCH_RADIUS_MAX_KM, SEARCH_TEXT_MAX_LENGTH } from '@vadrouille/domain/places/limits';
 import { placeSortSchema } from '@vadrouille/domain/places/place-query';
 import { travelRegionIdSchema } from '@vadrouille/domain/places/travel-regions';
+import { TRAIL_DIFFICULTIES } from '@vadrouille/domain/trails/trail-attributes';
 import { z } from 'zod';
 
+import { durationIdSchema } from './durationOptions';
 import type { PlaceFilters } from './placeFilters';
 
 const searchTextSchema = z.string().max(SEARCH_TEXT_MAX_LENGTH);
@@ -18,6 +20,10 @@ const filterParamsSchema = z.object({
   near: pointQuerySchema.nullable().catch(null),
   radiusKm: z.coerce.number().positive().max(SEARCH_RADIUS_MAX_KM).nullable().catch(null),
   favorableWeather: z.stringbool().catch(false),
+  withChildren: z.stringbool().catch(false),
+  difficulty: z.string().catch(''),
+  duration: durationIdSchema.nullable().catch(null),
+  loop: z.stringbool().catch(false),
   sort: placeSortSchema.nullable().catch(null),
 });
 
@@ -25,17 +31,19 @@ const filterParamsSchema = z.object({
 export type FilterParams = Record<keyof typeof filterParamsSchema.shape, string | undefined>;
 
 export function parseFilterParams(params: Record<string, unknown>): PlaceFilters {
-  const { q, category, region, town, near, radiusKm, favorableWeather, sort } =
+  const { q, category, region, town, near, difficulty, duration, loop, ...otherFilters } =
     filterParamsSchema.parse(params);
   const categoryNames = category.split(',');
+  const difficultyNames = difficulty.split(',');
   return {
+    ...otherFilters,
     text: q,
     categories: PLACE_CATEGORIES.filter((name) => categoryNames.includes(name)),
     regionId: region,
     town: town && near ? { name: town, ...near } : null,
-    radiusKm,
-    favorableWeather,
-    sort,
+    difficulties: TRAIL_DIFFICULTIES.filter((name) => difficultyNames.includes(name)),
+    durationId: duration,
+    isLoop: loop,
   };
 }
 
@@ -50,6 +58,10 @@ export function formatFilterParams(filters: PlaceFilters): FilterParams {
     near: town ? formatPointQuery(town) : undefined,
     radiusKm: radiusKm?.toString(),
     favorableWeather: filters.favorableWeather ? 'true' : undefined,
+    withChildren: filters.withChildren ? 'true' : undefined,
+    difficulty: filters.difficulties.join(',') || undefined,
+    duration: filters.durationId ?? undefined,
+    loop: filters.isLoop ? 'true' : undefined,
     sort: sort ?? undefined,
   };
 }

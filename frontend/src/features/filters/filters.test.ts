@@ -6,6 +6,7 @@ import {
   selectRegion,
   selectTown,
   toggleCategory,
+  toggleDifficulty,
   useFiltersStore,
 } from './filtersStore';
 import { DEFAULT_FILTERS } from './placeFilters';
@@ -30,6 +31,18 @@ describe('request parameters', () => {
       { radiusKm: 10 },
       LOCATED,
       { near: '2.35,48.85', radiusKm: 10, sort: 'popularity' },
+    ],
+    [
+      'convert the hike filters',
+      { difficulties: ['easy', 'hard'], durationId: 'half_day', isLoop: true },
+      DENIED,
+      {
+        difficulty: 'easy,hard',
+        minDurationMin: 120,
+        maxDurationMin: 240,
+        loop: 'true',
+        sort: 'popularity',
+      },
     ],
     [
       'prefer the town to the position',
@@ -66,6 +79,10 @@ describe('route parameters', () => {
       town: ANNECY,
       radiusKm: 24.1,
       favorableWeather: true,
+      withChildren: true,
+      difficulties: ['easy', 'hard'],
+      durationId: 'half_day',
+      isLoop: true,
       sort: 'distance',
     };
     expect(parseFilterParams(formatFilterParams(filters))).toEqual(filters);
@@ -81,6 +98,8 @@ describe('route parameters', () => {
       near: '6.13,945',
       radiusKm: '-5',
       sort: 'price',
+      difficulty: 'extreme',
+      duration: 'week',
     });
     expect(filters).toEqual({ ...DEFAULT_FILTERS, categories: ['lake'] });
   });
@@ -92,6 +111,14 @@ describe('filters store', () => {
   test('keeps categories in catalogue order', () => {
     ['lake', 'cave', 'beach', 'cave'].forEach(toggleCategory);
     expect(useFiltersStore.getState().categories).toEqual(['beach', 'lake']);
+  });
+
+  test('holds either hike filters or categories without hikes', () => {
+    toggleCategory('beach');
+    toggleDifficulty('easy');
+    expect(useFiltersStore.getState()).toEqual({ ...DEFAULT_FILTERS, difficulties: ['easy'] });
+    toggleCategory('beach');
+    expect(useFiltersStore.getState()).toEqual({ ...DEFAULT_FILTERS, categories: ['beach'] });
   });
 
   test('holds either a region or a town', () => {

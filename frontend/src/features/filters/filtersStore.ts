@@ -1,8 +1,18 @@
 import { PLACE_CATEGORIES, type PlaceCategory } from '@vadrouille/domain/places/category';
 import type { TravelRegionId } from '@vadrouille/domain/places/travel-regions';
+import {
+  TRAIL_DIFFICULTIES,
+  type TrailDifficulty,
+} from '@vadrouille/domain/trails/trail-attributes';
 import { create } from 'zustand';
 
-import { DEFAULT_FILTERS, type PlaceFilters, type SearchTown } from './placeFilters';
+import {
+  DEFAULT_FILTERS,
+  DEFAULT_HIKE_FILTERS,
+  type HikeFilterValues,
+  type PlaceFilters,
+  type SearchTown,
+} from './placeFilters';
 
 /** Shared by every screen that lists places. Not persisted: each launch starts unfiltered. */
 export const useFiltersStore = create<PlaceFilters>(() => DEFAULT_FILTERS);
@@ -15,13 +25,40 @@ export function clearFilters(): void {
   updateFilters(DEFAULT_FILTERS);
 }
 
-/** Keeps the categories in catalogue order, so that one selection has one URL and cache key. */
-export function toggleCategory(toggledCategory: PlaceCategory): void {
+/** Keeps the order of `options`, so that one selection has one URL and cache key. */
+function toggleOption<Option>(
+  options: readonly Option[],
+  selection: readonly Option[],
+  toggledOption: Option,
+): Option[] {
+  return options.filter((option) => selection.includes(option) !== (option === toggledOption));
+}
+
+function includesHikes(categories: readonly PlaceCategory[]): boolean {
+  return categories.length === 0 || categories.includes('trail');
+}
+
+/** Categories that exclude hikes clear the hike filters, since nothing would match both. */
+export function toggleCategory(category: PlaceCategory): void {
+  const categories = toggleOption(
+    PLACE_CATEGORIES,
+    useFiltersStore.getState().categories,
+    category,
+  );
+  updateFilters({ categories, ...(!includesHikes(categories) && DEFAULT_HIKE_FILTERS) });
+}
+
+/** A hike filter clears categories that exclude hikes. */
+export function updateHikeFilters(changes: Partial<HikeFilterValues>): void {
   useFiltersStore.setState(({ categories }) => ({
-    categories: PLACE_CATEGORIES.filter((category) =>
-      category === toggledCategory ? !categories.includes(category) : categories.includes(category),
-    ),
+    ...changes,
+    categories: includesHikes(categories) ? categories : [],
   }));
+}
+
+export function toggleDifficulty(difficulty: TrailDifficulty): void {
+  const { difficulties } = useFiltersStore.getState();
+  updateHikeFilters({ difficulties: toggleOption(TRAIL_DIFFICULTIES, difficulties, difficulty) });
 }
 
 /** A region replaces the town and radius: the two areas would rarely intersect. */
@@ -48,6 +85,12 @@ export function selectRadius(radiusKm: number): void {
   updateFilters({ radiusKm, regionId: null });
 }
 
-export function clearAreaFilters(): void {
-  updateFilters({ regionId: null, town: null, radiusKm: null });
+export function clearSheetFilters(): void {
+  updateFilters({
+    ...DEFAULT_HIKE_FILTERS,
+    withChildren: false,
+    regionId: null,
+    town: null,
+    radiusKm: null,
+  });
 }

@@ -2,11 +2,21 @@ import type { PlaceCategory } from '@vadrouille/domain/places/category';
 import type { PlaceSort } from '@vadrouille/domain/places/place-query';
 import type { TravelRegionId } from '@vadrouille/domain/places/travel-regions';
 import type { Town } from '@vadrouille/domain/towns/town';
+import type { TrailDifficulty } from '@vadrouille/domain/trails/trail-attributes';
+
+import type { DurationId } from './durationOptions';
 
 export type SearchTown = Pick<Town, 'name' | 'lon' | 'lat'>;
 
+/** Each of these filters keeps only hikes. */
+export interface HikeFilterValues {
+  difficulties: readonly TrailDifficulty[];
+  durationId: DurationId | null;
+  isLoop: boolean;
+}
+
 /** What the user asked for. `resolveSearch` works out which parts can be applied. */
-export interface PlaceFilters {
+export interface PlaceFilters extends HikeFilterValues {
   text: string;
   /** Empty for all categories. */
   categories: readonly PlaceCategory[];
@@ -15,16 +25,25 @@ export interface PlaceFilters {
   town: SearchTown | null;
   radiusKm: number | null;
   favorableWeather: boolean;
+  withChildren: boolean;
   /** Null until the user chooses an order. */
   sort: PlaceSort | null;
 }
 
+export const DEFAULT_HIKE_FILTERS: HikeFilterValues = {
+  difficulties: [],
+  durationId: null,
+  isLoop: false,
+};
+
 export const DEFAULT_FILTERS: PlaceFilters = {
+  ...DEFAULT_HIKE_FILTERS,
   text: '',
   categories: [],
   regionId: null,
   town: null,
   radiusKm: null,
   favorableWeather: false,
+  withChildren: false,
   sort: null,
 };

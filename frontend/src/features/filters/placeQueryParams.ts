@@ -2,6 +2,7 @@ import { formatPointQuery } from '@vadrouille/domain/geo/geo-query';
 import type { placeQuerySchema } from '@vadrouille/domain/places/place-query';
 import type { z } from 'zod';
 
+import { DURATION_PARAMS } from './durationOptions';
 import type { ResolvedSearch } from './resolveSearch';
 
 export type PlaceQueryParams = z.input<typeof placeQuerySchema>;
@@ -17,6 +18,10 @@ export function buildPlaceQueryParams(search: ResolvedSearch): PlaceQueryParams 
     near: origin && needsOrigin ? formatPointQuery(origin) : undefined,
     radiusKm: radiusKm ?? undefined,
     favorableWeather: search.favorableWeather ? 'true' : undefined,
+    withChildren: search.withChildren ? 'true' : undefined,
+    difficulty: search.difficulties.join(',') || undefined,
+    ...(search.durationId && DURATION_PARAMS[search.durationId]),
+    loop: search.isLoop ? 'true' : undefined,
     sort,
   };
 }

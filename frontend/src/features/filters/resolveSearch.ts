@@ -39,9 +39,11 @@ export function resolveSearch(
   };
 }
 
-/** Counts the filters that restrict the area or move its origin. */
-export function countAreaFilters({ regionId, town, radiusKm }: ResolvedSearch): number {
-  return [regionId, town, radiusKm].filter((value) => value !== null).length;
+/** Counts the filters that are chosen in the filter sheet. */
+export function countSheetFilters(search: ResolvedSearch): number {
+  const { regionId, town, radiusKm, withChildren, difficulties, durationId, isLoop } = search;
+  const values = [regionId, town, radiusKm, withChildren, ...difficulties, durationId, isLoop];
+  return values.filter(Boolean).length;
 }
 
 export function hasActiveFilters(search: ResolvedSearch): boolean {
@@ -49,6 +51,6 @@ export function hasActiveFilters(search: ResolvedSearch): boolean {
     search.text !== '' ||
     search.categories.length > 0 ||
     search.favorableWeather ||
-    countAreaFilters(search) > 0
+    countSheetFilters(search) > 0
   );
 }

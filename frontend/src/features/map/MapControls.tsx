@@ -8,7 +8,7 @@ import type { MapHandle } from '@/components/map/mapTypes';
 import { ZoomButtons } from '@/components/map/ZoomButtons';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
-import { AreaChips } from '@/features/filters/AreaChips';
+import { SheetFilterChips } from '@/features/filters/SheetFilterChips';
 import { CategoryChips } from '@/features/filters/CategoryChips';
 import { FilterButton } from '@/features/filters/FilterButton';
 import { FilterSheet } from '@/features/filters/FilterSheet';
@@ -64,7 +64,7 @@ export function MapControls({
                 onPress={() => updateFilters({ text: '' })}
               />
             )}
-            <AreaChips />
+            <SheetFilterChips />
             {(favorableWeather || hasWeatherLayer) && (
               <Chip
                 icon="filter-alt"

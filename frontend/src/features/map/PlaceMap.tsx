@@ -1,5 +1,6 @@
 import type { PlaceSummary } from '@vadrouille/domain/places/place';
-import type { ReactElement } from 'react';
+import type { Trail } from '@vadrouille/domain/trails/trail';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -8,30 +9,43 @@ import { MapView } from '@/components/map/MapView';
 import { CategoryPin } from '@/components/map/Pin';
 import { UserPositionMarker } from '@/components/map/UserPositionMarker';
 import { useUserLocation } from '@/features/location/useUserLocation';
+import { computeTrackBounds } from '@/features/trails/trackBounds';
+import { TrackLayer } from '@/features/trails/TrackLayer';
 
 const PLACE_ZOOM = 12;
+/** Keeps the pins of a track inside the map, and clear of the preview's button. */
+const TRACK_FIT = { insets: { top: 24, right: 56, bottom: 32, left: 40 }, maxZoom: 16 };
 
 interface PlaceMapProps {
   place: Pick<PlaceSummary, 'name' | 'category' | 'lat' | 'lon'>;
+  trail?: Trail;
   isInteractive: boolean;
   bottomInset?: number;
+  /** Additional markers. */
+  children?: ReactNode;
 }
 
-/** Fills its parent with a map centered on `place`. */
-export function PlaceMap({ place, ...mapProps }: PlaceMapProps): ReactElement {
+/** Fills its parent with a map centered on `place`, or fitted to its `trail`. */
+export function PlaceMap({ place, trail, children, ...mapProps }: PlaceMapProps): ReactElement {
   const { t } = useTranslation(['map', 'common']);
   const userPosition = useUserLocation().coordinates;
+  const bbox = useMemo(() => trail && computeTrackBounds(trail.track), [trail]);
   return (
     <MapView
       {...mapProps}
-      key={`${place.lon},${place.lat}`}
+      key={(bbox ?? [place.lon, place.lat]).join()}
       label={t('place.label', { name: place.name })}
-      initialTarget={{ center: place, zoom: PLACE_ZOOM }}
+      initialTarget={bbox ? { bbox, ...TRACK_FIT } : { center: place, zoom: PLACE_ZOOM }}
       style={StyleSheet.absoluteFill}
     >
-      <MapMarker coordinates={place} label={t(`common:category.${place.category}`)}>
-        <CategoryPin category={place.category} />
-      </MapMarker>
+      {trail ? (
+        <TrackLayer trail={trail} />
+      ) : (
+        <MapMarker coordinates={place} label={t(`common:category.${place.category}`)}>
+          <CategoryPin category={place.category} />
+        </MapMarker>
+      )}
+      {children}
       {userPosition && <UserPositionMarker coordinates={userPosition} />}
     </MapView>
   );

@@ -1,8 +1,9 @@
 import type { PlaceSummary } from '@vadrouille/domain/places/place';
+import type { Trail } from '@vadrouille/domain/trails/trail';
 import { router, useIsFocused } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { createThemedStyles } from '@/theme/createThemedStyles';
@@ -10,8 +11,16 @@ import { radii, spacing } from '@/theme/metrics';
 
 import { PlaceMap } from './PlaceMap';
 
+interface PlaceMapPreviewProps {
+  place: PlaceSummary;
+  trail?: Trail;
+  style?: StyleProp<ViewStyle>;
+  /** Additional markers. */
+  children?: ReactNode;
+}
+
 /** A still map for a scrolling page. A press opens it in full. */
-export function PlaceMapPreview({ place }: { place: PlaceSummary }): ReactElement {
+export function PlaceMapPreview({ place, style, ...mapProps }: PlaceMapPreviewProps): ReactElement {
   const { t } = useTranslation('map');
   const styles = useStyles();
   // Places stack up without limit, while a browser allows about 16 WebGL contexts.
@@ -22,9 +31,9 @@ export function PlaceMapPreview({ place }: { place: PlaceSummary }): ReactElemen
   }
 
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, style]}>
       <Pressable accessible={false} tabIndex={-1} onPress={openMap} style={StyleSheet.absoluteFill}>
-        {isFocused && <PlaceMap place={place} isInteractive={false} />}
+        {isFocused && <PlaceMap {...mapProps} place={place} isInteractive={false} />}
       </Pressable>
       <IconButton
         variant="surface"

@@ -7,17 +7,20 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { PlaceErrorState } from '@/features/place-detail/PlaceErrorState';
+import { RetryBanner } from '@/features/place-detail/RetryBanner';
 import { usePlaceDetail } from '@/features/place-detail/usePlaceDetail';
+import { useTrailQuery } from '@/features/trails/trailQueries';
 import { useTheme } from '@/theme/useTheme';
 
 import { PlaceMap } from './PlaceMap';
 
 export function PlaceMapScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'trails']);
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { summary, error, retryRequests } = usePlaceDetail(id);
+  const trailQuery = useTrailQuery(summary?.id ?? id, { isEnabled: summary?.trail !== undefined });
   const title = summary?.name ?? t('tabs.map');
   const parentHref = { pathname: '/place/[id]', params: { id } };
 
@@ -27,7 +30,12 @@ export function PlaceMapScreen(): ReactElement {
       fullWidth
       header={<ScreenHeader title={title} hasBackButton parentHref={parentHref} />}
     >
-      {summary && <PlaceMap place={summary} isInteractive bottomInset={bottom} />}
+      {trailQuery.isLoadingError && (
+        <RetryBanner message={t('trails:loadFailed')} onRetry={() => void trailQuery.refetch()} />
+      )}
+      {summary && (
+        <PlaceMap place={summary} trail={trailQuery.data} isInteractive bottomInset={bottom} />
+      )}
       {!summary && error && <PlaceErrorState error={error} onRetry={retryRequests} />}
       {!summary && !error && (
         <ActivityIndicator

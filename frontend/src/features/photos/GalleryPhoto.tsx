@@ -1,8 +1,8 @@
-import { useQuery } from '@tanstack/react-query';
 import type { Photo } from '@vadrouille/domain/photos/photo';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 
+import { useGestureViews } from '@/components/gestures/useGestureViews';
 import { useApi } from '@/services/api/useApi';
 
 interface GalleryPhotoProps {
@@ -17,12 +17,7 @@ interface GalleryPhotoProps {
 /** Shows the photo at once, and makes it zoomable when the gesture code has loaded. */
 export function GalleryPhoto({ photo, label, ...zoomProps }: GalleryPhotoProps): ReactElement {
   const { resolveApiUrl } = useApi();
-  const { data: zoomModule } = useQuery({
-    queryKey: ['zoomModule'],
-    queryFn: () => import('./ZoomView'),
-    staleTime: Infinity,
-    gcTime: Infinity,
-  });
+  const gestureViews = useGestureViews();
   const image = (
     <Image
       accessible
@@ -35,10 +30,10 @@ export function GalleryPhoto({ photo, label, ...zoomProps }: GalleryPhotoProps):
       style={{ width: zoomProps.width, height: zoomProps.height }}
     />
   );
-  if (!zoomModule) return image;
+  if (!gestureViews) return image;
   return (
-    <zoomModule.ZoomView {...zoomProps} aspectRatio={photo.width / photo.height}>
+    <gestureViews.ZoomView {...zoomProps} aspectRatio={photo.width / photo.height}>
       {image}
-    </zoomModule.ZoomView>
+    </gestureViews.ZoomView>
   );
 }

@@ -3,6 +3,9 @@ import type { ReactElement } from 'react';
 
 import { ClimatePanel } from '@/features/climate/ClimatePanel';
 import { ReviewsSection } from '@/features/reviews/ReviewsSection';
+import { HighestPointWeather } from '@/features/trails/HighestPointWeather';
+import { TrailPlacesSection } from '@/features/trails/TrailPlacesSection';
+import { TrailSection } from '@/features/trails/TrailSection';
 import { WeatherPanel } from '@/features/weather/WeatherPanel';
 
 import { DescriptionSection } from './sections/DescriptionSection';
@@ -18,11 +21,14 @@ import { SourcesSection } from './sections/SourcesSection';
 export function PlaceSections({ place }: { place: Place }): ReactElement {
   return (
     <>
+      {place.trail && <TrailSection place={place} />}
       <DescriptionSection place={place} />
       <LabelsSection place={place} />
       <MarketDaysSection place={place} />
       <PracticalInfoSection place={place} />
+      {place.trail && <TrailPlacesSection placeId={place.id} />}
       <WeatherPanel place={place} />
+      {place.trail && <HighestPointWeather place={place} />}
       <ClimatePanel placeId={place.id} />
       <PhotosSection place={place} />
       <ReviewsSection place={place} />
@@ -37,6 +43,7 @@ export function PlaceSections({ place }: { place: Place }): ReactElement {
 export function SummarySections({ place }: { place: PlaceSummary }): ReactElement {
   return (
     <>
+      {place.trail && <TrailSection place={place} />}
       <WeatherPanel place={place} />
       <ReviewsSection isOwnReviewOnly place={place} />
       <LocationSection place={place} />

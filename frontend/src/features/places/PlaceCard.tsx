@@ -8,6 +8,8 @@ import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import { FavoriteButton } from '@/features/favorites/FavoriteButton';
+import { DifficultyBadge } from '@/features/trails/DifficultyBadge';
+import { useTrailSummaryText } from '@/features/trails/trailText';
 import { TodayWeather } from '@/features/weather/TodayWeather';
 import { useTodayWeatherText } from '@/features/weather/useTodayWeatherText';
 
@@ -24,15 +26,20 @@ interface PlaceCardProps {
 }
 
 export function PlaceCard({ place, isCompact = false }: PlaceCardProps): ReactElement {
-  const { t } = useTranslation('common');
+  const { t } = useTranslation(['common', 'trails']);
   const styles = usePlaceCardStyles();
   const facts = usePlaceFacts(place);
   const weatherText = useTodayWeatherText(place.weatherToday);
-  const locality = formatPlaceLocality(place);
+  // In a row of cards, a hike's figures replace its locality, so that the row keeps its height.
+  const locality = isCompact && place.trail ? '' : formatPlaceLocality(place);
+  const trailText = useTrailSummaryText(place.trail);
+  const difficulty = place.trail?.difficulty;
   const labelParts = [
     place.name,
     t(`category.${place.category}`),
+    difficulty && t(`trails:difficulty.${difficulty}`),
     locality,
+    trailText,
     ...facts.map((fact) => fact.accessibilityLabel),
     weatherText?.accessibilityLabel,
   ];
@@ -52,6 +59,7 @@ export function PlaceCard({ place, isCompact = false }: PlaceCardProps): ReactEl
             </Text>
             <View style={styles.badgeRow}>
               <CategoryBadge category={place.category} />
+              {difficulty && <DifficultyBadge difficulty={difficulty} />}
             </View>
           </View>
           {locality !== '' && (
@@ -59,6 +67,7 @@ export function PlaceCard({ place, isCompact = false }: PlaceCardProps): ReactEl
               {locality}
             </Text>
           )}
+          {trailText !== undefined && <Text variant="caption">{trailText}</Text>}
           <View style={styles.facts}>
             {facts.map(({ icon, iconColor, text }) => (
               <View key={icon} style={styles.fact}>

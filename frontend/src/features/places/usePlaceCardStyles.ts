@@ -18,7 +18,7 @@ export const usePlaceCardStyles = createThemedStyles(({ colors, shadows }) => ({
   body: { flex: 1, justifyContent: 'center', gap: spacing.xxs, padding: spacing.md },
   // The badge is drawn above the name, and follows it in reading order.
   heading: { flexDirection: 'column-reverse', gap: spacing.xs },
-  badgeRow: { flexDirection: 'row', paddingRight: spacing.xxl },
+  badgeRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, paddingRight: spacing.xxl },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
   fact: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   favoriteButton: { position: 'absolute', top: spacing.xxs, right: spacing.xxs },

@@ -12,6 +12,7 @@ import { spacing } from '@/theme/metrics';
 
 import { TemperatureBar, type TemperatureRange } from './TemperatureBar';
 import { useWeatherDateFormatter } from './useWeatherDateFormatter';
+import { useWeatherDayLabel } from './useWeatherDayLabel';
 import { WeatherIcon } from './WeatherIcon';
 
 /** Points at 100% text size. The details wrap under the temperatures when both do not fit. */
@@ -49,32 +50,12 @@ export function WeatherDayRow({ day, week, isToday }: WeatherDayRowProps): React
   const { t } = useTranslation('weather');
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
-  const { formatDegrees, formatTemperature, formatSpeed, formatPrecipitation } = useFormatters();
+  const { formatDegrees, formatSpeed, formatPrecipitation } = useFormatters();
   const formatDate = useWeatherDateFormatter();
-  const wind = formatSpeed(day.windKmh);
-  const precipitation = formatPrecipitation(day.precipitationMm);
-  const labelParts = [
-    t('dayLabel', {
-      day: isToday ? t('today') : formatDate(day.date, 'longDay'),
-      condition: t(`condition.${day.condition}`),
-      low: formatTemperature(day.minTemperatureC),
-      high: formatTemperature(day.maxTemperatureC),
-      wind,
-      precipitation,
-      uvIndex: day.uvIndex,
-    }),
-    day.isFavorable && t('favorable'),
-    day.source === 'climatology' && t('typical'),
-  ];
+  const label = useWeatherDayLabel(day, isToday);
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={labelParts.filter(Boolean).join('. ')}
-      testID="weather-day"
-      style={styles.row}
-    >
+    <View accessible role="img" aria-label={label} testID="weather-day" style={styles.row}>
       <View style={[styles.temperatures, { flexBasis: TEMPERATURES_MIN_WIDTH * fontScale }]}>
         <Cell minWidth={52} variant="label" color="text" align="left">
           {isToday ? t('todayShort') : formatDate(day.date, 'shortDay')}
@@ -87,8 +68,8 @@ export function WeatherDayRow({ day, week, isToday }: WeatherDayRowProps): React
         </Cell>
       </View>
       <View style={[styles.details, { flexBasis: DETAILS_MIN_WIDTH * fontScale }]}>
-        <Cell minWidth={50}>{wind}</Cell>
-        <Cell minWidth={48}>{precipitation}</Cell>
+        <Cell minWidth={50}>{formatSpeed(day.windKmh)}</Cell>
+        <Cell minWidth={48}>{formatPrecipitation(day.precipitationMm)}</Cell>
         <Cell minWidth={36}>{t('uv', { index: day.uvIndex })}</Cell>
         <View style={styles.mark}>
           {day.isFavorable && <Icon name="check-circle" color="success" size={MARK_SIZE} />}

@@ -13,7 +13,23 @@ interface WeatherDaysProps {
   today: string;
 }
 
-/** One row per day, with a caption wherever the source changes. */
+interface SourceCaptionProps {
+  days: readonly WeatherDay[];
+  index: number;
+}
+
+/** Names the source of the day at `index` when it differs from the previous day's. */
+export function SourceCaption({ days, index }: SourceCaptionProps): ReactElement | null {
+  const { t } = useTranslation('weather');
+  const source = days[index]?.source;
+  if (source === (days[index - 1]?.source ?? 'forecast')) return null;
+  return (
+    <Text variant="micro" color="accentText" style={styles.caption}>
+      {t(source === 'forecast' ? 'forecast' : 'typical')}
+    </Text>
+  );
+}
+
 export function WeatherDays({ days, today }: WeatherDaysProps): ReactElement {
   const { t } = useTranslation('weather');
   const week = {
@@ -24,11 +40,7 @@ export function WeatherDays({ days, today }: WeatherDaysProps): ReactElement {
     <View>
       {days.map((day, index) => (
         <Fragment key={day.date}>
-          {day.source !== (days[index - 1]?.source ?? 'forecast') && (
-            <Text variant="micro" color="accentText" style={styles.caption}>
-              {t(day.source === 'forecast' ? 'forecast' : 'typical')}
-            </Text>
-          )}
+          <SourceCaption days={days} index={index} />
           <WeatherDayRow day={day} week={week} isToday={day.date === today} />
         </Fragment>
       ))}

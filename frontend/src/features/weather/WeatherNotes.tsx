@@ -32,9 +32,16 @@ function Note({
   );
 }
 
-export function WeatherNotes({ report, day }: WeatherNotesProps): ReactElement {
+interface SourceNotesProps {
+  report: WeatherReport;
+  /** A sentence that follows the source. */
+  suffix?: string;
+}
+
+/** The origin of a report, after a warning in high mountains. */
+export function SourceNotes({ report, suffix }: SourceNotesProps): ReactElement {
   const { t } = useTranslation('weather');
-  const { formatDegrees, formatElevation, formatPrecipitation, formatSpeed } = useFormatters();
+  const { formatElevation } = useFormatters();
   const formatDate = useWeatherDateFormatter();
 
   function describeSource({ forecast, elevationM, isElevationEstimated }: WeatherReport): string {
@@ -51,6 +58,22 @@ export function WeatherNotes({ report, day }: WeatherNotesProps): ReactElement {
     });
   }
 
+  return (
+    <>
+      {report.elevationM > EXTRAPOLATION_ELEVATION_M && (
+        <Note name="air" color="cloud" text={t('highMountain')} />
+      )}
+      <Text variant="caption" color="textSecondary">
+        {`${[describeSource(report), suffix].filter(Boolean).join('. ')}.`}
+      </Text>
+    </>
+  );
+}
+
+export function WeatherNotes({ report, day }: WeatherNotesProps): ReactElement {
+  const { t } = useTranslation('weather');
+  const { formatDegrees, formatPrecipitation, formatSpeed } = useFormatters();
+  const formatDate = useWeatherDateFormatter();
   return (
     <>
       {day.sunrise !== null && day.sunset !== null && (
@@ -79,12 +102,7 @@ export function WeatherNotes({ report, day }: WeatherNotesProps): ReactElement {
           })}
         />
       )}
-      {report.elevationM > EXTRAPOLATION_ELEVATION_M && (
-        <Note name="air" color="cloud" text={t('highMountain')} />
-      )}
-      <Text variant="caption" color="textSecondary">
-        {`${describeSource(report)}. ${t('source.uv')}.`}
-      </Text>
+      <SourceNotes report={report} suffix={t('source.uv')} />
     </>
   );
 }

@@ -33,6 +33,16 @@ export const filters = defineMessages({
       },
       distanceFromTown: 'Nearest to {{town}} first',
     },
+    children: {
+      label: 'With children',
+      hint: 'Easy hikes up to {{distance}}, beaches, museums, villages, markets, and lowland lakes and castles.',
+    },
+    hikes: {
+      difficulty: 'Hike difficulty',
+      duration: 'Hike duration',
+      durations: { short: 'Up to 2 h', half_day: '2 to 4 h', day: '4 to 8 h', long: '8 h or more' },
+      loop: 'Loop hikes',
+    },
     regionsTitle: 'Regions',
     regions: {
       pyrenees: 'Pyrenees',
@@ -80,6 +90,16 @@ export const filters = defineMessages({
         description: 'Les lieux agréables en cette saison d’abord',
       },
       distanceFromTown: 'Les plus proches d’abord, depuis {{town}}',
+    },
+    children: {
+      label: 'Avec des enfants',
+      hint: 'Randonnées faciles jusqu’à {{distance}}, plages, musées, villages, marchés, lacs et châteaux de basse altitude.',
+    },
+    hikes: {
+      difficulty: 'Niveau de la randonnée',
+      duration: 'Durée de la randonnée',
+      durations: { short: 'Jusqu’à 2 h', half_day: '2 à 4 h', day: '4 à 8 h', long: '8 h et plus' },
+      loop: 'Randonnées en boucle',
     },
     regionsTitle: 'Régions',
     regions: {

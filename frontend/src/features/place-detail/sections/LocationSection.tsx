@@ -37,7 +37,8 @@ export function LocationSection({ place }: LocationSectionProps): ReactElement {
 
   return (
     <Section title={t('location.title')}>
-      <PlaceMapPreview place={place} />
+      {/* The Trail section has the map of a hike. */}
+      {!place.trail && <PlaceMapPreview place={place} />}
       <ListGroup>
         {AREA_FIELDS.filter((field) => place[field]).map((field) => (
           <View key={field} style={styles.row}>

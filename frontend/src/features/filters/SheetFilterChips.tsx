@@ -5,7 +5,7 @@ import { Chip } from '@/components/ui/Chip';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { IconName } from '@/theme/icons';
 
-import { clearTown, updateFilters } from './filtersStore';
+import { clearTown, toggleDifficulty, updateFilters } from './filtersStore';
 import { useResolvedSearch } from './useResolvedSearch';
 
 interface RemovableChipProps {
@@ -27,11 +27,12 @@ function RemovableChip({ icon, label, onRemove }: RemovableChipProps): ReactElem
   );
 }
 
-/** Removable chips for the region, town and radius that apply. A town's chip includes its radius. */
-export function AreaChips(): ReactElement {
-  const { t } = useTranslation('filters');
+/** Removable chips for the filter sheet's choices that apply. A town's chip includes its radius. */
+export function SheetFilterChips(): ReactElement {
+  const { t } = useTranslation(['filters', 'trails']);
   const { formatDistance } = useFormatters();
-  const { regionId, town, radiusKm } = useResolvedSearch();
+  const { regionId, town, radiusKm, withChildren, difficulties, durationId, isLoop } =
+    useResolvedSearch();
   const distance = radiusKm === null ? null : formatDistance(radiusKm);
   return (
     <>
@@ -54,6 +55,35 @@ export function AreaChips(): ReactElement {
           icon="radar"
           label={t('radius.within', { distance })}
           onRemove={() => updateFilters({ radiusKm: null })}
+        />
+      )}
+      {withChildren && (
+        <RemovableChip
+          icon="family-restroom"
+          label={t('children.label')}
+          onRemove={() => updateFilters({ withChildren: false })}
+        />
+      )}
+      {difficulties.map((difficulty) => (
+        <RemovableChip
+          key={difficulty}
+          icon="hiking"
+          label={t(`trails:difficulty.${difficulty}`)}
+          onRemove={() => toggleDifficulty(difficulty)}
+        />
+      ))}
+      {durationId !== null && (
+        <RemovableChip
+          icon="schedule"
+          label={t(`hikes.durations.${durationId}`)}
+          onRemove={() => updateFilters({ durationId: null })}
+        />
+      )}
+      {isLoop && (
+        <RemovableChip
+          icon="loop"
+          label={t('hikes.loop')}
+          onRemove={() => updateFilters({ isLoop: false })}
         />
       )}
     </>

@@ -19,7 +19,7 @@ interface ZoomViewProps extends ZoomBounds {
   children: ReactNode;
 }
 
-/** Pinch, double-tap and drag. Load it with `import()`: its libraries are large. */
+/** Pinch, double-tap and drag. Load it with `useGestureViews`: its libraries are large. */
 export function ZoomView({
   isZoomed,
   onZoomChange,

@@ -1,0 +1,51 @@
+import { getCoordinates } from '@vadrouille/domain/trails/track';
+import { getTrackSegments, type Trail } from '@vadrouille/domain/trails/trail';
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MapLine } from '@/components/map/MapLine';
+import { MapMarker } from '@/components/map/MapMarker';
+import { Pin } from '@/components/map/Pin';
+import { Icon } from '@/components/ui/Icon';
+import { MAP_COLORS } from '@/theme/mapColors';
+
+const PIN_DIAMETER = 26;
+
+interface TrackLayerProps {
+  trail: Pick<Trail, 'track' | 'isLoop' | 'isApproximate'>;
+}
+
+/** Draws a track with its start and end in the parent `MapView`. */
+export function TrackLayer({ trail }: TrackLayerProps): ReactElement {
+  const { t } = useTranslation('trails');
+  const { track, isLoop, isApproximate } = trail;
+  const segments = useMemo(
+    () => getTrackSegments(track).map((points) => points.map(getCoordinates)),
+    [track],
+  );
+  const start = segments[0]?.[0];
+  const end = segments.at(-1)?.at(-1);
+  return (
+    <>
+      <MapLine segments={segments} color={MAP_COLORS.track} isDashed={isApproximate} />
+      {end && !isLoop && (
+        <MapMarker coordinates={end} label={t('map.end')}>
+          <Pin color={MAP_COLORS.track} diameter={PIN_DIAMETER}>
+            <Icon name="sports-score" size={18} tint={MAP_COLORS.outline} />
+          </Pin>
+        </MapMarker>
+      )}
+      {start && (
+        <MapMarker
+          coordinates={start}
+          label={t(isLoop ? 'map.startAndEnd' : 'map.start')}
+          zIndex={2}
+        >
+          <Pin color={MAP_COLORS.trackStart} diameter={PIN_DIAMETER}>
+            <Icon name="hiking" size={16} tint={MAP_COLORS.outline} />
+          </Pin>
+        </MapMarker>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
+import type { PlaceSummary } from '@vadrouille/domain/places/place';
+import type { Trail } from '@vadrouille/domain/trails/trail';
+import { type ReactElement, useCallback, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { MovingMarker, type MovingMarkerHandle } from '@/components/map/MovingMarker';
+import { Pin } from '@/components/map/Pin';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { PlaceMapPreview } from '@/features/map/PlaceMapPreview';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { MAP_COLORS } from '@/theme/mapColors';
+import { radii, spacing } from '@/theme/metrics';
+
+import { ChartCursor } from './chart/ChartCursor';
+import { ChartMarker } from './chart/ChartMarker';
+import { READOUT_HEIGHT } from './chart/CursorReadout';
+import { ElevationChart } from './chart/ElevationChart';
+import type { Plot } from './chart/plotGeometry';
+import { SlopeLegend } from './chart/SlopeLegend';
+
+interface TrailOverviewProps {
+  place: PlaceSummary;
+  trail: Trail;
+}
+
+/** The map above the elevation chart, whose cursor moves a marker along the track. */
+export function TrailOverview({ place, trail }: TrailOverviewProps): ReactElement {
+  const { t } = useTranslation('trails');
+  const styles = useStyles();
+  const markerRef = useRef<MovingMarkerHandle>(null);
+  const moveMarker = useCallback(
+    (coordinates: Coordinates) => markerRef.current?.setCoordinates(coordinates),
+    [],
+  );
+
+  function renderOverlay(plot: Plot): ReactElement {
+    return (
+      <>
+        {trail.highestPoint && (
+          <ChartMarker plot={plot} distanceM={trail.highestPoint.distanceM}>
+            <View style={styles.highestPoint}>
+              <Icon name="terrain" size={12} color="onPrimary" />
+            </View>
+          </ChartMarker>
+        )}
+        <ChartCursor plot={plot} onMove={moveMarker} />
+      </>
+    );
+  }
+
+  return (
+    <Card padded={false} style={styles.card}>
+      <PlaceMapPreview place={place} trail={trail} style={styles.map}>
+        <MovingMarker ref={markerRef} label={t('map.cursor')} zIndex={5}>
+          <Pin color={MAP_COLORS.trackCursor} diameter={18} />
+        </MovingMarker>
+      </PlaceMapPreview>
+      {trail.profile.length > 0 && (
+        <View style={styles.chart}>
+          <ElevationChart profile={trail.profile} renderOverlay={renderOverlay} />
+          <SlopeLegend />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: { overflow: 'hidden' },
+  map: { height: 220, borderWidth: 0, borderRadius: 0 },
+  chart: {
+    gap: spacing.md,
+    padding: spacing.md,
+    paddingTop: READOUT_HEIGHT,
+    paddingRight: spacing.lg,
+  },
+  highestPoint: { padding: spacing.xxs, borderRadius: radii.pill, backgroundColor: colors.primary },
+}));

@@ -1,0 +1,55 @@
+import type { PlaceSummary } from '@vadrouille/domain/places/place';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '@/components/ui/Banner';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { RetryBanner } from '@/features/place-detail/RetryBanner';
+import { useIsOnline } from '@/services/connectivity';
+import { radii, spacing } from '@/theme/metrics';
+
+import { GpxExportButton } from './GpxExportButton';
+import { TrailOverview } from './TrailOverview';
+import { useTrailQuery } from './trailQueries';
+import { TrailStatisticsCard } from './TrailStatisticsCard';
+import { useTrailSummaryText } from './trailText';
+
+export function TrailSection({ place }: { place: PlaceSummary }): ReactElement {
+  const { t } = useTranslation('trails');
+  const isOnline = useIsOnline();
+  const summaryText = useTrailSummaryText(place.trail);
+  const { data: trail, isError, refetch } = useTrailQuery(place.id);
+
+  if (trail) {
+    return (
+      <View role="region" aria-label={t('title')} style={styles.section}>
+        <TrailOverview place={place} trail={trail} />
+        {trail.isDemo && <Banner tone="warning" icon="science" message={t('notes.demo')} />}
+        {trail.isApproximate && <Banner tone="warning" message={t('notes.approximate')} />}
+        <TrailStatisticsCard trail={trail} />
+        <GpxExportButton place={place} />
+      </View>
+    );
+  }
+  if (isError) {
+    return (
+      <View style={styles.section}>
+        <Text variant="bodyStrong">{summaryText}</Text>
+        <RetryBanner
+          message={t(isOnline ? 'loadFailed' : 'unavailableOffline')}
+          onRetry={() => void refetch()}
+        />
+      </View>
+    );
+  }
+  return (
+    <View accessible role="progressbar" aria-label={t('loading')} style={styles.section}>
+      <Skeleton height={450} radius={radii.lg} />
+      <Skeleton height={220} radius={radii.lg} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ section: { gap: spacing.md } });

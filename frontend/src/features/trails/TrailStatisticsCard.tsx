@@ -1,0 +1,92 @@
+import type { Trail } from '@vadrouille/domain/trails/trail';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { useFormatters } from '@/i18n/useFormatters';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { spacing } from '@/theme/metrics';
+
+import { formatFigure } from './trailText';
+import { useTrailStatistics } from './useTrailStatistics';
+
+/** Window width in points, at 100% text size, from which the grid has four columns. */
+const WIDE_GRID_MIN_WIDTH = 375;
+/** The second column holds the duration, which is the longest value. */
+const WIDE_COLUMN_WIDTHS = ['23%', '31%', '23%', '22.9%'] as const;
+
+export function TrailStatisticsCard({ trail }: { trail: Trail }): ReactElement {
+  const { t } = useTranslation('trails');
+  const styles = useStyles();
+  const { formatElevation } = useFormatters();
+  const { width, fontScale } = useWindowDimensions();
+  const statistics = useTrailStatistics(trail);
+  const isWide = width / fontScale >= WIDE_GRID_MIN_WIDTH;
+  const highest = formatFigure(trail, trail.maxElevationM, formatElevation);
+  const lowest = formatFigure(trail, trail.minElevationM, formatElevation);
+  const notes = [
+    trail.figureSource === 'publisher' && t('notes.publisher'),
+    trail.figureSource === null && t('notes.noElevation'),
+    trail.elevationSource === 'model' && t('notes.model'),
+  ].filter(Boolean);
+
+  return (
+    <Card padded={false} testID="trail-statistics">
+      <View style={styles.grid}>
+        {statistics.map(({ icon, label, accessibilityLabel = label, value }, index) => (
+          <View
+            key={icon}
+            accessible
+            role="group"
+            aria-label={`${accessibilityLabel}, ${value ?? t('unknown')}`}
+            style={[
+              styles.cell,
+              isWide && { width: WIDE_COLUMN_WIDTHS[index % WIDE_COLUMN_WIDTHS.length] },
+            ]}
+          >
+            <Icon name={icon} size={20} color="primary" />
+            <Text variant="label" align="center" color={value ? 'text' : 'textSecondary'}>
+              {value ?? t('unknown')}
+            </Text>
+            <Text variant="micro" align="center" color="textSecondary" style={styles.label}>
+              {label}
+            </Text>
+          </View>
+        ))}
+      </View>
+      <View style={styles.footer}>
+        <View style={styles.badges}>
+          <Badge
+            icon={trail.isLoop ? 'loop' : 'trending-flat'}
+            label={t(trail.isLoop ? 'loop' : 'oneWay')}
+          />
+          {highest && <Badge icon="terrain" label={t('highest', { elevation: highest })} />}
+          {lowest && <Badge label={t('lowest', { elevation: lowest })} />}
+        </View>
+        {notes.length > 0 && (
+          <Text variant="caption" color="textSecondary" align="center">
+            {notes.join(' ')}
+          </Text>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.md,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.lg,
+  },
+  cell: { width: '50%', alignItems: 'center', gap: spacing.xxs },
+  label: { fontWeight: '400' },
+  footer: { gap: spacing.sm, padding: spacing.md, borderTopWidth: 1, borderColor: colors.border },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.xs },
+}));

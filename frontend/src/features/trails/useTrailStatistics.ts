@@ -1,0 +1,68 @@
+import type { Trail } from '@vadrouille/domain/trails/trail';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '@/i18n/useFormatters';
+import type { IconName } from '@/theme/icons';
+
+import { formatFigure, markApproximate } from './trailText';
+
+interface TrailStatistic {
+  icon: IconName;
+  label: string;
+  /** Replaces an abbreviated `label` for screen readers. */
+  accessibilityLabel?: string;
+  /** Null when unknown. */
+  value: string | null;
+}
+
+export function useTrailStatistics(trail: Trail): TrailStatistic[] {
+  const { t } = useTranslation('trails');
+  const { formatDuration, formatElevation, formatPercent, formatTrackDistance } = useFormatters();
+  const isPublished = trail.figureSource === 'publisher';
+  return [
+    {
+      icon: 'straighten',
+      label: t('statistics.distance'),
+      value: markApproximate(formatTrackDistance(trail.distanceKm), trail.isApproximate),
+    },
+    {
+      icon: 'schedule',
+      label: t(isPublished ? 'statistics.publishedDuration' : 'statistics.duration'),
+      value: formatFigure(trail, trail.durationMin, formatDuration),
+    },
+    {
+      icon: 'north-east',
+      label: t('statistics.gain'),
+      accessibilityLabel: t('statisticNames.gain'),
+      value: formatFigure(trail, trail.gainM, formatElevation),
+    },
+    {
+      icon: 'south-east',
+      label: t('statistics.loss'),
+      accessibilityLabel: t('statisticNames.loss'),
+      value: formatFigure(trail, trail.lossM, formatElevation),
+    },
+    {
+      icon: 'trending-up',
+      label: t('statistics.maxSlope'),
+      accessibilityLabel: t('statisticNames.maxSlope'),
+      value: formatFigure(trail, trail.maxSlopePct, formatPercent),
+    },
+    {
+      icon: 'show-chart',
+      label: t('statistics.avgSlope'),
+      accessibilityLabel: t('statisticNames.avgSlope'),
+      value: formatFigure(trail, trail.avgSlopePct, formatPercent),
+    },
+    {
+      icon: 'texture',
+      label: t('statistics.surface'),
+      value: trail.surface && t(`surface.${trail.surface}`),
+    },
+    {
+      icon: 'speed',
+      label: t('statistics.difficulty'),
+      value: trail.difficulty && t(`difficulty.${trail.difficulty}`),
+    },
+  ];
+}
