@@ -156,3 +156,42 @@ test('streams the data export to a file and shares it, or says why not', async (
   expect(options.mimeType).toBe('application/zip');
   expect(await new File(uri).text()).toBe('ZIP bytes');
 });
+
+test('a rejection needs a reason, and one that comes too late refreshes the queue', async () => {
+  const report = {
+    id: user.id,
+    place: {
+      id: user.id,
+      name: 'Fort du Loch',
+      category: 'castle',
+      commune: null,
+      status: 'published',
+    },
+    author: otherUser,
+    problem: 'closed',
+    note: '',
+    status: 'open',
+    createdAt: user.createdAt,
+  };
+  const routes = {
+    '/moderation/reports': { items: [report], nextCursor: null },
+    'POST /moderation/decisions': replyWithError(409, 'already_decided'),
+  };
+  const confirmRejection = () =>
+    act(async () => fireEvent.press(screen.getAllByRole('button', { name: 'Reject' }).at(-1)));
+  await renderApp('/moderation?section=reports', {
+    user: createProfile({ role: 'moderator' }),
+    routes,
+  });
+  await screen.findByText('Fort du Loch');
+
+  await pressButton('Reject');
+  await confirmRejection();
+  expect(await screen.findByText('This field is required.')).toBeVisible();
+  await typeText(/^Reason/, 'Still open');
+  routes['/moderation/reports'].items = [];
+  await confirmRejection();
+
+  expect(await screen.findByText('All clear')).toBeVisible();
+  expect(screen.getByText('A moderator has already decided on this.')).toBeVisible();
+});

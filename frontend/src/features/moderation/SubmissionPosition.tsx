@@ -12,8 +12,6 @@ import { DuplicateWarning } from '@/features/submissions/DuplicateWarning';
 import { useApi } from '@/services/api/useApi';
 import { radii, spacing } from '@/theme/metrics';
 
-const PIN_ZOOM = 14;
-
 /** The map opens in a sheet, since a browser allows too few WebGL contexts for one per card. */
 export function SubmissionPosition({ submission }: { submission: Submission }): ReactElement {
   const { t } = useTranslation('moderation');
@@ -39,7 +37,7 @@ export function SubmissionPosition({ submission }: { submission: Submission }): 
       />
       <Sheet visible={isMapOpen} title={submission.name} onClose={() => setIsMapOpen(false)}>
         <View style={styles.map}>
-          <PlaceMap isInteractive place={submission} zoom={PIN_ZOOM} />
+          <PlaceMap isInteractive place={submission} />
         </View>
       </Sheet>
     </>

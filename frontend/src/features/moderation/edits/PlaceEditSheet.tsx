@@ -9,7 +9,7 @@ import { Field } from '@/components/ui/Field';
 import { TextField } from '@/components/ui/TextField';
 import { CategoryField } from '@/features/submissions/CategoryField';
 import { CATEGORY_ICONS } from '@/theme/categories';
-import { radii, spacing } from '@/theme/metrics';
+import { radii } from '@/theme/metrics';
 
 import { EditSheet } from './EditSheet';
 
