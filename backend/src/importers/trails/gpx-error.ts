@@ -1,7 +1,7 @@
 import { ImportError } from '../pipeline/import-error';
 
 export type GpxErrorReason =
-  'invalid_encoding' | 'invalid_xml' | 'not_gpx' | 'invalid_position' | 'no_track' | 'too_large';
+  'invalid_xml' | 'not_gpx' | 'invalid_position' | 'no_track' | 'too_large';
 
 /** An unusable GPX file. The message is for operators, and `reason` can be translated for users. */
 export class GpxError extends ImportError {

@@ -8,7 +8,7 @@ import { describe, expect, it } from 'vitest';
 
 import { describeWithRealFiles } from '../../../../test/real-files';
 import { readText } from '../files/read-text';
-import { readGpx, readGpxBuffer } from './read-gpx';
+import { readGpx } from './read-gpx';
 
 const POINTS = '<trkpt lat="45" lon="6"><ele>10.5</ele></trkpt><trkpt lat="45.001" lon="6"/>';
 
@@ -17,7 +17,7 @@ function formatGpx(points = POINTS) {
 }
 
 function readContent(content) {
-  return readGpxBuffer(Buffer.from(content));
+  return readGpx([content]);
 }
 
 it.each([
@@ -39,12 +39,11 @@ it.each([
 it.each([
   ['not_gpx', 'the file is empty', ''],
   ['not_gpx', 'the root element is <kml>', '<kml/>'],
-  ['invalid_encoding', 'UTF-8', Buffer.from(formatGpx(), 'latin1')],
   ['invalid_xml', 'truncated', formatGpx().slice(0, -8)],
   ['invalid_xml', 'declares entities', `<!DOCTYPE gpx [<!ENTITY a "b">]>${formatGpx()}`],
   ['invalid_position', 'lat (6450000)', formatGpx('<trkpt lat="6450000" lon="915000"/>')],
   ['no_track', 'two distinct points', formatGpx('<trkpt lat="45" lon="6"/>'.repeat(3))],
-  ['too_large', '50000000 bytes', Buffer.alloc(50_000_001)],
+  ['too_large', '50000000 bytes', ' '.repeat(50_000_001)],
   ['too_large', '250000 points', formatGpx('<trkpt lat="4" lon="6"/>'.repeat(250_001))],
   ['too_large', '10000 km', formatGpx(`${POINTS}<trkpt lat="-45" lon="170"/>`)],
   ['too_large', 'nested elements', `<gpx>${'<a>'.repeat(100)}`],

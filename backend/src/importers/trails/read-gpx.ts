@@ -1,5 +1,3 @@
-import { isUtf8 } from 'node:buffer';
-
 import {
   getLengthM,
   measureTrack,
@@ -46,7 +44,7 @@ const METADATA_FIELDS = new Map<string, 'name' | 'author' | 'license' | 'keyword
 ]);
 
 function parseDecimal(text: string | undefined): number {
-  return text?.trim() ? Number(text.replace(',', '.')) : NaN;
+  return Number(text) || (text?.trim() ? Number(text.replace(',', '.')) : NaN);
 }
 
 function parsePoint(attributes: Record<string, string>, lineNumber: number): TrackPoint {
@@ -93,7 +91,7 @@ function createXmlParser(): SaxesParser {
   return parser;
 }
 
-/** Streams a GPX 1.0 or 1.1 document. Waypoints and extensions are ignored. */
+/** Streams a GPX 1.0 or 1.1 file or upload. Waypoints and extensions are ignored. */
 export async function readGpx(
   chunks: AsyncIterable<string> | Iterable<string>,
 ): Promise<GpxDocument> {
@@ -169,11 +167,4 @@ export async function readGpx(
   const lengthM = getLengthM(measureTrack(usableTracks.flatMap(({ segments }) => segments)));
   assertWithinLimit(lengthM / 1000, MAX_DISTANCE_KM, 'km of tracks');
   return { ...metadata, tracks: usableTracks };
-}
-
-/** Reads an uploaded file. Every fault of its content is a `GpxError`. */
-export async function readGpxBuffer(bytes: Buffer): Promise<GpxDocument> {
-  assertWithinLimit(bytes.length, MAX_BYTE_COUNT, 'bytes');
-  if (!isUtf8(bytes)) throw new GpxError('invalid_encoding', 'the text is not valid UTF-8');
-  return readGpx([bytes.toString()]);
 }
