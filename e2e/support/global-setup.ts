@@ -1,10 +1,12 @@
 import { execFile } from 'node:child_process';
-import { mkdir, mkdtemp, rm } from 'node:fs/promises';
+import { mkdir, mkdtemp, rm, symlink } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 
 import { migrateDatabase } from '@vadrouille/backend/infrastructure/database/migrate';
+import { getTileCacheDirectory } from '@vadrouille/backend/modules/tiles/tile-source';
 
 import { seedDatabase } from '../../dev/server/seed';
 import { createTestDependencies } from '../../test/test-backend';
@@ -24,9 +26,11 @@ async function exportWebBuild() {
 }
 
 /** Seeds a database and a storage directory with the sample data. Each test copies both. */
-async function createTemplate() {
+async function createTemplate(tileCacheDirectory: string) {
   const { dependencies, databaseName, storageDirectory, close } = await createTestDependencies();
   try {
+    // All copies share one tile cache, whose keys include a hash of the imported data.
+    await symlink(tileCacheDirectory, getTileCacheDirectory(storageDirectory));
     await migrateDatabase(dependencies.database);
     await seedDatabase(dependencies);
   } catch (error) {
@@ -41,9 +45,11 @@ async function createTemplate() {
 export default async function setUpBrowserTests() {
   const temporaryWebDirectory = process.env.E2E_WEB_DIR ? undefined : await exportWebBuild();
   process.env.E2E_WEB_DIR ||= temporaryWebDirectory;
-  const deleteTemplate = await createTemplate();
+  const tileCacheDirectory = await mkdtemp(path.join(tmpdir(), 'vadrouille-tiles-'));
+  const deleteTemplate = await createTemplate(tileCacheDirectory);
   return async () => {
     await deleteTemplate();
+    await rm(tileCacheDirectory, { recursive: true });
     if (temporaryWebDirectory) await rm(temporaryWebDirectory, { recursive: true });
   };
 }

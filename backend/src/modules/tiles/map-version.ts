@@ -1,8 +1,8 @@
 import type { ServerDependencies } from '../../server-dependencies';
 import { readMapDataHash } from './tiles.repository';
 
-/** Increment it with any change to what is drawn, so that cached tiles are replaced. */
-const STYLE_VERSION = 1;
+/** Increment it with any change to what is drawn, so that the cache is replaced. */
+export const STYLE_VERSION = 1;
 
 /** An import by any process changes the served tiles within this delay. */
 const VERSION_TTL_MS = 1000;

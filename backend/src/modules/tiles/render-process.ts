@@ -11,6 +11,8 @@ import type { RenderWorker } from './render-pool';
 
 export type RenderReply = { tiles: Buffer[] } | { error: unknown };
 
+export type RendererEnvironment = Record<'DATABASE_URL' | 'TILE_CACHE_DIR', string>;
+
 const RENDER_TIMEOUT_MS = 60_000;
 
 /** The nice value of a render process: under load, the scheduler serves the API first. */
@@ -31,13 +33,13 @@ function createLibpqEnvironment(databaseUrl: string): NodeJS.ProcessEnv {
   };
 }
 
-function forkRenderer(databaseUrl: string): ChildProcess {
+function forkRenderer(environment: RendererEnvironment): ChildProcess {
   const isBundled = import.meta.url.endsWith('.js');
   return fork(new URL(isBundled ? 'tile-renderer.js' : 'renderer/main.ts', import.meta.url), {
     execArgv: isBundled
       ? []
       : ['--import', pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href],
-    env: { ...process.env, ...createLibpqEnvironment(databaseUrl), DATABASE_URL: databaseUrl },
+    env: { ...process.env, ...createLibpqEnvironment(environment.DATABASE_URL), ...environment },
     serialization: 'advanced',
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
   });
@@ -51,13 +53,16 @@ export class RenderProcess implements RenderWorker {
   private readonly child: ChildProcess;
   private readonly exitController = new AbortController();
 
-  constructor(databaseUrl: string) {
-    this.child = forkRenderer(databaseUrl)
+  constructor(databaseUrl: string, cacheDirectory: string) {
+    this.child = forkRenderer({ DATABASE_URL: databaseUrl, TILE_CACHE_DIR: cacheDirectory })
       .on('error', (error) => this.exitController.abort(error))
       .on('exit', (code, signal) =>
         this.exitController.abort(new Error(`The render process exited (${signal ?? code})`)),
       );
     if (this.child.pid) setPriority(this.child.pid, Math.max(getPriority(), RENDER_PRIORITY));
+    // An idle child must not keep the event loop alive. During a render, the timeout does.
+    this.child.unref();
+    this.child.channel?.unref();
   }
 
   async render(request: RenderRequest): Promise<Buffer[]> {
@@ -75,6 +80,7 @@ export class RenderProcess implements RenderWorker {
 
   async terminate(): Promise<void> {
     const { signal } = this.exitController;
+    this.child.ref();
     this.child.kill('SIGKILL');
     if (!signal.aborted) await once(signal, 'abort');
   }

@@ -29,12 +29,19 @@ export interface TileSource {
   close(): Promise<void>;
 }
 
+export function getTileCacheDirectory(storageDirectory: string): string {
+  return path.join(storageDirectory, 'tile-cache');
+}
+
 /** Reads tiles from memory, then from disk, then from render processes started at first use. */
 export function createTileSource(dependencies: TileSourceDependencies): TileSource {
   const { database, storageDirectory, logger } = dependencies;
   const getVersion = createVersionReader(dependencies);
-  const pool = new RenderPool(() => new RenderProcess(getConnectionString(database)), logger);
-  const directory = path.join(storageDirectory, 'tile-cache');
+  const directory = getTileCacheDirectory(storageDirectory);
+  const pool = new RenderPool(
+    () => new RenderProcess(getConnectionString(database), directory),
+    logger,
+  );
   const diskCache = new MetatileDiskCache(directory, DISK_CACHE_BYTES, logger);
 
   // Simultaneous fetches of a key share one call of `fetchMethod`.

@@ -30,7 +30,9 @@ const TOWN_PATTERN =
 /** French towns get the space first: Strasbourg before Stuttgart. */
 const FOREIGN_POPULATION_WEIGHT = 0.3;
 
-let towns: (Town & { isFrench: boolean })[] | undefined;
+export interface BundledTown extends Town {
+  isFrench: boolean;
+}
 
 export function listRegionLabels(zoom: number): MapPoint[] {
   return REGION_LABELS.filter((label) => zoom >= label[4] && zoom <= REGION_LABEL_MAX_ZOOM).map(
@@ -38,9 +40,9 @@ export function listRegionLabels(zoom: number): MapPoint[] {
   );
 }
 
-export function getBundledTowns(): NonNullable<typeof towns> {
+export function readBundledTowns(): BundledTown[] {
   // Only the names are decoded as UTF-8, which is several times faster than decoding the file.
-  towns ??= [...readFileSync(bundledTowns.file, 'latin1').matchAll(TOWN_PATTERN)]
+  return [...readFileSync(bundledTowns.file, 'latin1').matchAll(TOWN_PATTERN)]
     .map(([, name = '', lat, lon, countryCode, population]) => ({
       name: Buffer.from(name, 'latin1').toString(),
       lat: Number(lat),
@@ -49,5 +51,4 @@ export function getBundledTowns(): NonNullable<typeof towns> {
       isFrench: countryCode === 'FR',
     }))
     .filter((town) => isInBoundingBox(town, MAP_BBOX));
-  return towns;
 }

@@ -11,6 +11,7 @@ import type { RenderTiles } from '../metatile';
 import { listFontDirectories } from '../style/assets';
 import { createGroundLayers } from '../style/ground-layers';
 import { createOverlayLayers } from '../style/overlay-layers';
+import type { BaseMap } from './base-map';
 import { clipGeography } from './clip-geography';
 import { computeContours } from './contours';
 import { computeHillshade } from './hillshade';
@@ -43,7 +44,7 @@ async function drawHillshade(image: mapnik.Image, hillshade: mapnik.Image): Prom
 }
 
 /** The renderer takes one request at a time, of a square range whose side is a power of two. */
-export function createRenderer(database: Database): RenderTiles {
+export function createRenderer(database: Database, baseMap: BaseMap): RenderTiles {
   for (const plugin of INPUT_PLUGINS) {
     mapnik.registerDatasource(path.join(mapnik.settings.paths.input_plugins, plugin));
   }
@@ -59,13 +60,13 @@ export function createRenderer(database: Database): RenderTiles {
     const viewport = createViewport(range);
     const [grid, points] = await Promise.all([
       readTerrainGrid(sampler, viewport),
-      selectMapPoints(database, viewport),
+      selectMapPoints(database, baseMap, viewport),
     ]);
     const features: Scene['features'] = {
-      land: clipGeography('land', viewport),
-      countries: clipGeography('countries', viewport),
-      lakes: clipGeography('lakes', viewport),
-      rivers: clipGeography('rivers', viewport),
+      land: clipGeography(baseMap, 'land', viewport),
+      countries: clipGeography(baseMap, 'countries', viewport),
+      lakes: clipGeography(baseMap, 'lakes', viewport),
+      rivers: clipGeography(baseMap, 'rivers', viewport),
       contours: [],
       points,
     };

@@ -1,10 +1,14 @@
-import { parseConfig, storageConfigSchema } from '../../../infrastructure/config';
 import { createDatabase } from '../../../infrastructure/database/database';
 import type { RenderRequest } from '../metatile';
-import type { RenderReply } from '../render-process';
+import type { RendererEnvironment, RenderReply } from '../render-process';
+import { loadBaseMap } from './base-map';
 import { createRenderer } from './create-renderer';
 
-const renderTiles = createRenderer(createDatabase(parseConfig(storageConfigSchema).DATABASE_URL));
+// A signal to the process group must not interrupt the requests that the server is finishing.
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => undefined);
+
+const { DATABASE_URL, TILE_CACHE_DIR } = process.env as RendererEnvironment;
+const renderTiles = createRenderer(createDatabase(DATABASE_URL), await loadBaseMap(TILE_CACHE_DIR));
 
 /** Mapnik appends the SQL to its errors, and the box would reveal in the log what a user looks at. */
 function removeSql(error: Error): Error {
@@ -22,5 +26,5 @@ process.on('message', (request: RenderRequest) => {
   );
 });
 process.on('disconnect', () => process.exit());
-// A signal to the process group must not interrupt the requests that the server is finishing.
-for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => undefined);
+// The server can exit while this module loads.
+if (!process.connected) process.exit();

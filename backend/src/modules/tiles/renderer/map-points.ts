@@ -5,7 +5,8 @@ import type { Feature } from 'geojson';
 import type { Database } from '../../../infrastructure/database/database';
 import { POINT_KINDS } from '../style/point-layers';
 import { interpolateByZoom } from '../style/style-builder';
-import { getBundledTowns, listRegionLabels } from './bundled-labels';
+import type { BaseMap } from './base-map';
+import { listRegionLabels } from './bundled-labels';
 import { hasTowns, listOsmPoints, listTowns, type MapPoint } from './map-points.repository';
 import { getPaddedBoundingBox, projectToMercator, type Viewport } from './viewport';
 
@@ -37,7 +38,11 @@ function getTownKind(population: number): string {
   return population >= 90_000 ? 'city' : population >= 8000 ? 'town' : 'village';
 }
 
-async function listCandidates(database: Database, viewport: Viewport): Promise<MapPoint[]> {
+async function listCandidates(
+  database: Database,
+  baseMap: BaseMap,
+  viewport: Viewport,
+): Promise<MapPoint[]> {
   const { zoom, metersPerPixel } = viewport;
   const bbox = getPaddedBoundingBox(viewport, MARGIN_PX);
   // A metre on the ground is under two Mercator metres in France.
@@ -50,7 +55,7 @@ async function listCandidates(database: Database, viewport: Viewport): Promise<M
   );
   const osmTowns = osmPoints.filter(({ kind }) => TOWN_KINDS.includes(kind));
   const hasGazetteer = await hasTowns(database);
-  const bundledTowns = getBundledTowns().filter(
+  const bundledTowns = baseMap.towns.filter(
     (town) =>
       town.population >= minPopulation &&
       !(hasGazetteer && town.isFrench) &&
@@ -85,8 +90,12 @@ function compareImportance(left: MapPoint, right: MapPoint): number {
  * Returns the points to draw in Web Mercator, the most important first. Only those inside
  * `viewport` have a text, so that each label belongs to one metatile.
  */
-export async function selectMapPoints(database: Database, viewport: Viewport): Promise<Feature[]> {
-  const points = (await listCandidates(database, viewport))
+export async function selectMapPoints(
+  database: Database,
+  baseMap: BaseMap,
+  viewport: Viewport,
+): Promise<Feature[]> {
+  const points = (await listCandidates(database, baseMap, viewport))
     .filter(({ kind }) => POINT_KINDS.includes(kind))
     .sort(compareImportance);
   if (points.length === 0) return [];
