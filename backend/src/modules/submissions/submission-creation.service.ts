@@ -9,9 +9,8 @@ import type { Database } from '../../infrastructure/database/database';
 import { enqueueJob } from '../../infrastructure/jobs/jobs.repository';
 import type { ServerDependencies } from '../../server-dependencies';
 import { refreshPlaceStatistics } from '../reviews/place-statistics.service';
-import { createElevationFiller } from '../trails/fill-elevation';
 import { encodeSubmittedTrack } from '../trails/submitted-track';
-import { saveTrails } from '../trails/trail-storage.service';
+import { saveTrail } from '../trails/trail-storage.service';
 import { lockUser } from '../users/users.repository';
 import type { UserRow } from '../users/users.tables';
 import { locatePlace, refreshSearchData } from './place-editing.service';
@@ -66,10 +65,7 @@ export async function submitPlace(
         photoIds: 'photo_unavailable',
       });
     }
-    if (trackData) {
-      const filler = await createElevationFiller(transaction);
-      await saveTrails(transaction, [{ placeId: id, trackHash: null, trackData }], filler);
-    }
+    if (trackData) await saveTrail(transaction, id, trackData);
     await refreshPlaceStatistics(transaction, [id]);
     await enqueueJob(transaction, checkSubmissionJob, { placeId: id });
     await refreshSearchData(transaction, id);

@@ -38,7 +38,9 @@ export async function createElevationFiller(database: Database): Promise<Elevati
   return {
     latestModelId: models.reduce((latestId, { id }) => Math.max(latestId, id), 0),
     async fillElevation(source): Promise<AttributedTrack> {
-      if (!source.track.some((points) => points.some(isCovered))) return source;
+      // Sampling is skipped for a long trail that only crosses the corner of a model.
+      const sourcePoints = source.track.flat();
+      if (sourcePoints.filter(isCovered).length < sourcePoints.length / 2) return source;
       const denseTrack = densifyTrack(source.track, SAMPLE_SPACING_M);
       const elevationsM = await sampler.samplePoints(denseTrack.flat().map(getCoordinates), {
         maxResolutionM: FINE_RESOLUTION_M,

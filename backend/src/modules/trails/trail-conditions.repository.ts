@@ -26,7 +26,10 @@ const SUITS_CHILDREN: Condition = sql`(
   OR places.category = ANY(${CHILD_CATEGORIES})
   OR places.category = ANY(${CHILD_LOWLAND_CATEGORIES})
     AND places.elevation_m < ${sql.lit(CHILD_LOWLAND_MAX_ELEVATION_M)}
-  OR places.category <> 'trail' AND places.practical_info ->> 'wheelchairAccess' = 'yes'
+  OR places.category <> 'trail' AND (
+    places.practical_info ->> 'wheelchairAccess' = 'yes'
+    OR places.practical_info ->> 'fee' = 'paid' AND places.practical_info ? 'openingHours'
+  )
 ) AND 'private_property' <> ALL(places.labels)`;
 
 function listHikeConditions(filter: TrailFilter): Condition[] {

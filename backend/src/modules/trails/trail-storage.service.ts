@@ -3,7 +3,7 @@ import { computeTrailStatistics } from '@vadrouille/domain/trails/trail-statisti
 import { trailSummarySchema } from '@vadrouille/domain/trails/trail-summary';
 
 import type { Database } from '../../infrastructure/database/database';
-import { type ElevationFiller, needsElevationModel } from './fill-elevation';
+import { createElevationFiller, type ElevationFiller, needsElevationModel } from './fill-elevation';
 import { type AttributedTrack, decodeTrack, encodeTrack } from './track-codec';
 import { removeElevations } from './trail-reply';
 import { type TrailInput, type TrailWrite, upsertTrails } from './trails.repository';
@@ -16,7 +16,11 @@ function describeTrack(source: AttributedTrack): Pick<TrailWrite, 'summary' | 'l
   };
 }
 
-async function prepareTrail(input: TrailInput, filler: ElevationFiller): Promise<TrailWrite> {
+/** Fills missing elevation, and computes the figures and the indexed line. */
+export async function prepareTrail(
+  input: TrailInput,
+  filler: ElevationFiller,
+): Promise<TrailWrite> {
   const source = decodeTrack(input.trackData);
   if (!needsElevationModel(source)) {
     return { ...input, ...describeTrack(source), latestModelId: null };
@@ -27,13 +31,13 @@ async function prepareTrail(input: TrailInput, filler: ElevationFiller): Promise
   return { ...input, ...description, trackData, latestModelId: filler.latestModelId };
 }
 
-/** Fills missing elevation, stores each track and sets the figures of its place. */
-export async function saveTrails(
+/** Stores the track of a place that no import owns, and sets the figures of that place. */
+export async function saveTrail(
   transaction: Database,
-  inputs: readonly TrailInput[],
-  filler: ElevationFiller,
+  placeId: string,
+  trackData: Buffer,
 ): Promise<void> {
-  const writes: TrailWrite[] = [];
-  for (const input of inputs) writes.push(await prepareTrail(input, filler));
-  await upsertTrails(transaction, writes);
+  const filler = await createElevationFiller(transaction);
+  const write = await prepareTrail({ placeId, trackHash: null, trackData }, filler);
+  await upsertTrails(transaction, [write]);
 }

@@ -1,6 +1,7 @@
 import type { Page } from '@vadrouille/domain/http/pagination';
 import { locateOnTrack } from '@vadrouille/domain/trails/locate-on-track';
 import { measureTrack } from '@vadrouille/domain/trails/track';
+import { hasUsableElevation } from '@vadrouille/domain/trails/track-elevation';
 import type { Trail, TrailPlace } from '@vadrouille/domain/trails/trail';
 import { computeTrailStatistics } from '@vadrouille/domain/trails/trail-statistics';
 import { writeGpx } from '@vadrouille/domain/trails/write-gpx';
@@ -13,7 +14,7 @@ import { convertSummaryRow } from '../places/place-page';
 import { findPublishedPlace, type PlaceRow } from '../places/places.repository';
 import { getPointWeather } from '../weather/weather.service';
 import { type AttributedTrack, decodeTrack } from './track-codec';
-import { createTrailReply } from './trail-reply';
+import { createTrailReply, removeElevations } from './trail-reply';
 import { findTrackData, listPlacesNearTrack } from './trails.repository';
 
 type Dependencies = Pick<ServerDependencies, 'database' | 'clock'>;
@@ -66,7 +67,7 @@ export async function exportTrailGpx(dependencies: Dependencies, placeId: string
     name: place.name,
     description: place.descriptionFr ?? place.descriptionEn,
     attribution: place.credits.map(({ attribution }) => attribution).join('; '),
-    track: source.track,
+    track: hasUsableElevation(source.track) ? source.track : removeElevations(source.track),
     isDemo: source.isDemo,
   });
 }

@@ -17,9 +17,8 @@ import {
 import { getAllItems } from '../../../../test/list-requests';
 import { describeWithRealFiles } from '../../../../test/real-files';
 import { readGpx } from '../../importers/trails/read-gpx';
-import { createElevationFiller } from './fill-elevation';
 import { encodeTrack } from './track-codec';
-import { saveTrails } from './trail-storage.service';
+import { saveTrail } from './trail-storage.service';
 
 const backend = await startFileBackend();
 const { database, server } = backend;
@@ -44,8 +43,7 @@ async function insertHike(track, name = 'Crête des Izards') {
     elevationM: 1000,
     ...TRAILHEAD,
   });
-  const input = { placeId: id, trackHash: null, trackData: encodeTrack({ track }) };
-  await saveTrails(database, [input], await createElevationFiller(database));
+  await saveTrail(database, id, encodeTrack({ track }));
   return `/places/${id}`;
 }
 
@@ -137,6 +135,11 @@ it('applies the hike filters to every sort and to clusters', async () => {
     { name: 'Lake', elevationM: 400 },
     { name: 'Tarn', elevationM: 2400 },
     { name: 'Manor', category: 'castle', elevationM: 50, labels: ['private_property'] },
+    {
+      name: 'Grotto',
+      category: 'cave',
+      practicalInfo: '{"fee":"paid","openingHours":"10:00-18:00"}',
+    },
     { name: 'Pit', category: 'cave' },
     { name: 'Terrace', category: 'viewpoint', practicalInfo },
   ]) {
@@ -149,8 +152,8 @@ it('applies the hike filters to every sort and to clusters', async () => {
     [{ maxDurationMin: '60' }, ['Short', 'Sparse']],
     [{ minDurationMin: '91', maxDurationMin: '94' }, ['Long', 'Steep']],
     [{ loop: 'true' }, ['Loop']],
-    [{ withChildren: 'true' }, ['Beach', 'Lake', 'Short', 'Terrace']],
-    [{ withChildren: 'true', category: 'lake,cave' }, ['Lake']],
+    [{ withChildren: 'true' }, ['Beach', 'Grotto', 'Lake', 'Short', 'Terrace']],
+    [{ withChildren: 'true', category: 'lake,cave' }, ['Grotto', 'Lake']],
     [{ withChildren: 'true', q: 's', radiusKm: '5', difficulty: 'easy' }, ['Short']],
   ]) {
     const query = { ...filter, near: '6,45', bbox: '5,44,7,47' };

@@ -18,7 +18,7 @@ export const USER_DATA_SECTIONS: Record<string, UserDataSection> = {
     userColumn: 'submissions.user_id',
     selection: sql`
       SELECT id, name, category, lat, lon, description_fr, description_en, status, verdict, reasons,
-        created_at
+        created_at, (SELECT ST_AsGeoJSON(line)::json FROM trails WHERE place_id = id) AS track
       FROM submissions JOIN places ON places.id = place_id`,
   },
   photos: {
