@@ -72,7 +72,7 @@ export function useSubmissionPolling({ data = [], refetch }: OwnSubmissions['que
 export function useDuplicatesQuery({
   coordinates,
   category,
-}: Draft): UseQueryResult<Page<DuplicatePlace>> {
+}: Pick<Draft, 'coordinates' | 'category'>): UseQueryResult<Page<DuplicatePlace>> {
   const api = useApi();
   const params = {
     near: coordinates && `${coordinates.lon.toFixed(6)},${coordinates.lat.toFixed(6)}`,
