@@ -76,5 +76,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.md,
     backgroundColor: colors.primaryContainer,
   },
-  name: { flex: 1 },
+  name: { flex: 1, paddingVertical: spacing.xs },
 }));
