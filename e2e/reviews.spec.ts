@@ -23,9 +23,11 @@ test('a visitor signs in with a draft review, edits it, votes and deletes it', a
   await textField.fill('Lovely pools, see https://example.com');
   await sheet.getByRole('checkbox').nth(1).click();
   await sheet.getByRole('button', { name: 'Publish' }).click();
+  backend.submissionChecker.setVerdict('reject', ['spam_link']);
   await submitSignIn(page, backend, explorer.email);
   await expect(sheet.getByText('Remove the links from this text.')).toBeVisible();
   await expect(textField).toHaveValue('Lovely pools, see https://example.com');
+  backend.submissionChecker.setVerdict('approve', []);
   await textField.fill('Lovely pools.');
   await sheet.getByRole('button', { name: 'Publish' }).click();
 
@@ -88,9 +90,9 @@ test('acceptance check 12: deleting an account removes its reviews and signs out
   backend,
 }) => {
   const place = await insertPlace(backend.database, PLACE);
-  const [author, viewer] = await createContributors(backend, 2);
+  const [author, otherAuthor, viewer] = await createContributors(backend, 3);
   await author.writeReview(place.id, { rating: 1, text: 'Dry in August.' });
-  await viewer.writeReview(place.id, { rating: 5, text: 'Superb in spring.' });
+  await otherAuthor.writeReview(place.id, { rating: 5, text: 'Superb in spring.' });
   await storeSession(page, author);
   await page.goto(`/place/${place.id}`);
   await expect(page.getByTestId('own-review')).toContainText('Dry in August.');
@@ -104,7 +106,7 @@ test('acceptance check 12: deleting an account removes its reviews and signs out
   expect((await author.sendRequest('GET', '/me')).statusCode).toBe(401);
 
   await storeSession(page, viewer);
-  await page.goto(`/place/${place.id}`, { waitUntil: 'networkidle' });
+  await page.goto(`/place/${place.id}`);
   await expect(page.getByText('Superb in spring.')).toBeVisible();
   await expect(page.getByText('★ 5.0 (1)')).toBeVisible();
   await expect(page.getByText('Dry in August.')).toHaveCount(0);

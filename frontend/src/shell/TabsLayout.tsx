@@ -6,7 +6,7 @@ import { useWindowDimensions } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { ColorToken } from '@/theme/colors';
-import { MAX_CONTENT_WIDTH, spacing } from '@/theme/metrics';
+import { MAX_CONTENT_WIDTH, MIN_TOUCH_TARGET, spacing } from '@/theme/metrics';
 
 import { MAX_TAB_LABEL_SCALE, useTabBarHeight } from './useTabBarHeight';
 
@@ -31,6 +31,14 @@ export function TabsLayout(): ReactElement {
       screenOptions={{
         headerShown: false,
         tabBarLabelPosition: 'below-icon',
+        // Items are sized by their labels: five equal widths truncate the longest one on a phone.
+        tabBarItemStyle: {
+          flex: 0,
+          flexGrow: 1,
+          flexShrink: 1,
+          flexBasis: 'auto',
+          minWidth: MIN_TOUCH_TARGET,
+        },
         tabBarStyle: { height, paddingHorizontal, paddingTop: spacing.xxs },
       }}
     >

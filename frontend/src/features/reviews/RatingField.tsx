@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Field } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
-import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { MIN_TOUCH_TARGET, spacing } from '@/theme/metrics';
 
 import { RATING_VALUES } from './RatingStars';
@@ -19,13 +19,8 @@ interface RatingFieldProps {
 
 export function RatingField({ value, hasError, onChange }: RatingFieldProps): ReactElement {
   const { t } = useTranslation('reviews');
-  const error = hasError ? t('form.ratingRequired') : null;
-  useAnnouncement(error);
   return (
-    <View>
-      <Text aria-hidden variant="label">
-        {t('form.rating')}
-      </Text>
+    <Field label={t('form.rating')} error={hasError ? t('form.ratingRequired') : undefined}>
       <View style={styles.row}>
         <View role="radiogroup" aria-label={t('form.rating')} style={styles.stars}>
           {RATING_VALUES.map((rating) => (
@@ -45,12 +40,7 @@ export function RatingField({ value, hasError, onChange }: RatingFieldProps): Re
           {Object.values(t('form.ratingNames', { returnObjects: true }))[value - 1]}
         </Text>
       </View>
-      {error !== null && (
-        <Text role="alert" variant="caption" color="danger">
-          {error}
-        </Text>
-      )}
-    </View>
+    </Field>
   );
 }
 

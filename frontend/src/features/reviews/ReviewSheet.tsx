@@ -88,7 +88,7 @@ export function ReviewSheet({ place, listedReview, onClose }: ReviewSheetProps):
       mutation={
         isReplacing && isAlreadyReviewed(mutation.error) ? { ...mutation, error: null } : mutation
       }
-      fieldNames={['text']}
+      fieldNames={['text', 'visitMonth']}
       isDirty={!hasSameValues(values, savedVersion ?? EMPTY_VALUES)}
       onSubmit={submitReview}
       onClose={onClose}
@@ -118,6 +118,7 @@ export function ReviewSheet({ place, listedReview, onClose }: ReviewSheetProps):
       </View>
       <VisitMonthField
         value={values.visitMonth}
+        error={fieldErrors.visitMonth}
         onChange={(visitMonth) => setDraft({ ...values, visitMonth })}
       />
     </FormSheet>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
-import { Text } from '@/components/ui/Text';
+import { Field } from '@/components/ui/Field';
 import { HorizontalRow } from '@/features/filters/HorizontalRow';
 import { useFormatters } from '@/i18n/useFormatters';
 import { spacing } from '@/theme/metrics';
@@ -21,18 +21,16 @@ function listMonthOptions(initialMonth: string | null): string[] {
 
 interface VisitMonthFieldProps {
   value: string | null;
+  error?: string;
   onChange: (month: string | null) => void;
 }
 
-export function VisitMonthField({ value, onChange }: VisitMonthFieldProps): ReactElement {
+export function VisitMonthField({ value, error, onChange }: VisitMonthFieldProps): ReactElement {
   const { t } = useTranslation('reviews');
   const { formatMonth } = useFormatters();
   const [months] = useState(() => listMonthOptions(value));
   return (
-    <View>
-      <Text aria-hidden variant="label">
-        {t('form.visitMonth')}
-      </Text>
+    <Field label={t('form.visitMonth')} error={error}>
       <View style={styles.chips}>
         <HorizontalRow label={t('form.visitMonth')}>
           {months.map((month) => (
@@ -45,10 +43,10 @@ export function VisitMonthField({ value, onChange }: VisitMonthFieldProps): Reac
           ))}
         </HorizontalRow>
       </View>
-    </View>
+    </Field>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { marginTop: spacing.xs, marginHorizontal: -spacing.lg },
+  chips: { marginHorizontal: -spacing.lg },
 });
