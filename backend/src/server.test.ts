@@ -1,5 +1,6 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { brotliDecompressSync } from 'node:zlib';
 
 import { describe, expect, it } from 'vitest';
 
@@ -83,6 +84,13 @@ it('serves the web build beside the API', async () => {
   expect(screenResponse.body).toBe('<title>App</title>');
   expect(screenResponse.headers['cache-control']).toBe('no-cache');
   expect((await openPage(`/${bundleName}`)).headers['cache-control']).toContain('immutable');
+  const { headers, rawPayload } = await backend.server.inject({
+    url: `/${bundleName}`,
+    headers: { 'accept-encoding': 'gzip, br' },
+  });
+  expect(headers).toMatchObject({ 'content-encoding': 'br', vary: 'accept-encoding' });
+  expect(Number(headers['content-length'])).toBe(rawPayload.length);
+  expect(brotliDecompressSync(rawPayload).toString()).toBe('run()');
   expect((await openPage('/health')).json()).toEqual({ status: 'ok' });
   expect((await backend.server.inject('/missing.js')).statusCode).toBe(404);
 });

@@ -1,6 +1,7 @@
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
+import { sendCompressedBundle } from './compressed-bundles';
 import { HttpError } from './http-error';
 
 /** Expo puts a content hash in the name of every bundle and asset. */
@@ -19,6 +20,9 @@ export async function registerWebApp(
   webDirectory?: string,
 ): Promise<void> {
   if (webDirectory) {
+    server.addHook('onRoute', (route) => {
+      route.onSend = [sendCompressedBundle, route.onSend ?? []].flat();
+    });
     await server.register(fastifyStatic, {
       root: webDirectory,
       cacheControl: false,
