@@ -70,7 +70,7 @@ export const ScrubView = memo(function ScrubView({
     <GestureHandlerRootView style={StyleSheet.absoluteFill}>
       <GestureDetector gesture={Gesture.Simultaneous(pan, tap, hover)} touchAction="pan-y">
         <View collapsable={false} style={StyleSheet.absoluteFill}>
-          <Animated.View style={[styles.cursor, cursorStyle]}>
+          <Animated.View testID="scrub-cursor" style={[styles.cursor, cursorStyle]}>
             <Animated.View style={[styles.thumb, thumbStyle]} />
           </Animated.View>
         </View>

@@ -50,9 +50,11 @@ export function ExploreHeader({ results }: { results: PlaceSearch }): ReactEleme
       </View>
       <View>
         <CategoryChips />
-        <View style={styles.toolbar}>
+        <View style={[styles.controlRow, styles.toolbar]}>
           <SortButton />
           <WeatherToggle />
+        </View>
+        <View style={styles.controlRow}>
           <NearMeChip />
           <SheetFilterChips />
         </View>
@@ -87,11 +89,11 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     marginHorizontal: spacing.lg,
     borderColor: colors.border,
   },
-  toolbar: {
+  toolbar: { justifyContent: 'space-between' },
+  controlRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: spacing.sm,
     paddingHorizontal: spacing.lg,
   },

@@ -13,8 +13,8 @@ import { computeTrackBounds } from '@/features/trails/trackBounds';
 import { TrackLayer } from '@/features/trails/TrackLayer';
 
 const PLACE_ZOOM = 12;
-/** Keeps the pins of a track inside the map, and clear of the preview's button. */
-const TRACK_FIT = { insets: { top: 24, right: 56, bottom: 32, left: 40 }, maxZoom: 16 };
+/** Keeps the pins of a track inside the map, and clear of its button and credit. */
+const TRACK_FIT = { insets: { top: 24, right: 56, bottom: 44, left: 40 }, maxZoom: 16 };
 
 interface PlaceMapProps {
   place: Pick<PlaceSummary, 'name' | 'category' | 'lat' | 'lon'>;

@@ -15,12 +15,26 @@ export interface PlaceFact {
   accessibilityLabel: string;
 }
 
+function createTextFact(icon: IconName, text: string): PlaceFact {
+  return { icon, iconColor: 'textSecondary', text, inlineText: text, accessibilityLabel: text };
+}
+
 /** Returns the figures of a card's last row, leaving out those that the place does not have. */
-export function usePlaceFacts({ distanceKm, ratingAvg, ratingCount }: PlaceSummary): PlaceFact[] {
-  const { t } = useTranslation('places');
+export function usePlaceFacts({
+  distanceKm,
+  ratingAvg,
+  ratingCount,
+  trail,
+}: PlaceSummary): PlaceFact[] {
+  const { t } = useTranslation(['places', 'trails']);
   const { formatDistance, formatNumber } = useFormatters();
   const facts: PlaceFact[] = [];
 
+  if (trail?.figureSource === 'publisher') {
+    facts.push(createTextFact('info-outline', t('trails:card.publisher')));
+  }
+  if (trail?.isDemo) facts.push(createTextFact('science', t('trails:card.demo')));
+  if (trail?.isLoop) facts.push(createTextFact('loop', t('trails:loop')));
   if (distanceKm !== undefined) {
     const distance = formatDistance(distanceKm);
     facts.push({

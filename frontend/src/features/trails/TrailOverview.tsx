@@ -31,10 +31,18 @@ export function TrailOverview({ place, trail }: TrailOverviewProps): ReactElemen
   const { t } = useTranslation('trails');
   const styles = useStyles();
   const markerRef = useRef<MovingMarkerHandle>(null);
-  const moveMarker = useCallback(
-    (coordinates: Coordinates) => markerRef.current?.setCoordinates(coordinates),
-    [],
-  );
+  const coordinatesRef = useRef<Coordinates>(null);
+
+  const moveMarker = useCallback((coordinates: Coordinates): void => {
+    coordinatesRef.current = coordinates;
+    markerRef.current?.setCoordinates(coordinates);
+  }, []);
+
+  /** The map unmounts while another screen covers it, and the chart keeps its cursor. */
+  function attachMarker(marker: MovingMarkerHandle | null): void {
+    markerRef.current = marker;
+    marker?.setCoordinates(coordinatesRef.current);
+  }
 
   function renderOverlay(plot: Plot): ReactElement {
     return (
@@ -54,7 +62,7 @@ export function TrailOverview({ place, trail }: TrailOverviewProps): ReactElemen
   return (
     <Card padded={false} style={styles.card}>
       <PlaceMapPreview place={place} trail={trail} style={styles.map}>
-        <MovingMarker ref={markerRef} label={t('map.cursor')} zIndex={5}>
+        <MovingMarker ref={attachMarker} label={t('map.cursor')} zIndex={5}>
           <Pin color={MAP_COLORS.trackCursor} diameter={18} />
         </MovingMarker>
       </PlaceMapPreview>

@@ -15,6 +15,7 @@ import { radii } from '@/theme/metrics';
 import { useTrailPlacesQuery } from './trailQueries';
 
 const COLLAPSED_PLACE_COUNT = 5;
+const START_RADIUS_KM = 0.1;
 
 export function TrailPlacesSection({ placeId }: { placeId: string }): ReactElement | null {
   const { t } = useTranslation(['trails', 'common']);
@@ -44,10 +45,13 @@ export function TrailPlacesSection({ placeId }: { placeId: string }): ReactEleme
             key={id}
             icon={CATEGORY_ICONS[category]}
             label={name}
-            description={t('places.position', {
-              category: t(`common:category.${category}`),
-              distance: formatTrackDistance(trackDistanceKm),
-            })}
+            description={t(
+              trackDistanceKm < START_RADIUS_KM ? 'places.atStart' : 'places.position',
+              {
+                category: t(`common:category.${category}`),
+                distance: formatTrackDistance(trackDistanceKm),
+              },
+            )}
             onPress={() => router.push({ pathname: '/place/[id]', params: { id } })}
           />
         ))}

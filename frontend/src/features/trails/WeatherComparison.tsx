@@ -97,8 +97,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
-  dateCell: { flex: 1 },
-  cell: { flex: 2 },
+  dateCell: { flex: 3 },
+  cell: { flex: 5 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   detail: { fontWeight: '400' },
 }));

@@ -27,8 +27,6 @@ export function useTrailSummaryText(trail: TrailSummary | undefined): string | u
     markApproximate(formatTrackDistance(trail.distanceKm), trail.isApproximate),
     gain && `${t('statistics.gain')} ${gain}`,
     formatFigure(trail, trail.durationMin, formatDuration),
-    trail.figureSource === 'publisher' && t('card.publisher'),
-    trail.isDemo && t('card.demo'),
   ]
     .flatMap((part) => (part ? part.replaceAll(' ', '\u00A0') : []))
     .join('\u00A0· ');

@@ -31,7 +31,6 @@ export function SourceCaption({ days, index }: SourceCaptionProps): ReactElement
 }
 
 export function WeatherDays({ days, today }: WeatherDaysProps): ReactElement {
-  const { t } = useTranslation('weather');
   const week = {
     minTemperatureC: Math.min(...days.map((day) => day.minTemperatureC)),
     maxTemperatureC: Math.max(...days.map((day) => day.maxTemperatureC)),

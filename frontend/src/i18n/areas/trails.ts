@@ -32,13 +32,13 @@ export const trails = defineMessages({
       avgSlope: 'Average slope',
     },
     notes: {
-      demo: 'Demo track: generated, not a real path. Don’t follow it.',
+      demo: 'Demo track: it’s generated, so don’t follow it on the ground.',
       approximate: 'Approximate track: its figures are rounded, and it’s too rough to follow.',
       publisher: 'This track has no altitudes. Climb, duration and difficulty are the publisher’s.',
       noElevation: 'This track has no altitudes, so its climb and duration are unknown.',
       model: 'Altitudes are estimated from a terrain model.',
     },
-    card: { demo: 'demo', publisher: 'publisher’s figures' },
+    card: { demo: 'Demo', publisher: 'Publisher’s figures' },
     map: {
       start: 'Start',
       end: 'Finish',
@@ -62,6 +62,7 @@ export const trails = defineMessages({
     places: {
       title: 'Along the way',
       position: '{{category}} · after {{distance}}',
+      atStart: '{{category}} · at the start',
       showAll: 'Show all {{placeCount}} places',
       loadFailed: 'The places along the way couldn’t be loaded.',
     },
@@ -105,7 +106,7 @@ export const trails = defineMessages({
       noElevation: 'Ce tracé n’a pas d’altitudes\u00A0: son dénivelé et sa durée sont inconnus.',
       model: 'Les altitudes sont estimées d’après un modèle de terrain.',
     },
-    card: { demo: 'démo', publisher: 'selon l’éditeur' },
+    card: { demo: 'Démo', publisher: 'Chiffres de l’éditeur' },
     map: {
       start: 'Départ',
       end: 'Arrivée',
@@ -129,6 +130,7 @@ export const trails = defineMessages({
     places: {
       title: 'En chemin',
       position: '{{category}} · à {{distance}} du départ',
+      atStart: '{{category}} · au départ',
       showAll: 'Voir les {{placeCount}} lieux',
       loadFailed: 'Impossible de charger les lieux en chemin.',
     },
