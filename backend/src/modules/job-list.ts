@@ -1,4 +1,5 @@
 import type { Job } from '../infrastructure/jobs/job';
+import { unlockOrphanedJobsJob } from '../infrastructure/jobs/recovery.jobs';
 import { deleteExpiredCredentialsJob } from './auth/auth.jobs';
 import { deletePhotoFilesJob, expireUnattachedPhotosJob } from './photos/photo-deletion.service';
 import { checkSubmissionJob } from './submissions/submission-check.jobs';
@@ -10,4 +11,5 @@ export const JOBS: Job[] = [
   expireUnattachedPhotosJob,
   deleteExpiredCredentialsJob,
   refreshStaleWeatherJob,
+  unlockOrphanedJobsJob,
 ];

@@ -1,11 +1,12 @@
-import { once } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import type { Task, TaskList } from 'graphile-worker';
+import type { Task, TaskList, WorkerEvents } from 'graphile-worker';
 
 import type { ServerDependencies } from '../../server-dependencies';
 import type { Job } from './job';
 import { withJobQueue } from './job-queue';
+import { acquireWorkerLock } from './jobs.repository';
 
 /** A runner exits during a long database outage, and a new one starts after this delay. */
 const RESTART_DELAY_MS = 5000;
@@ -17,9 +18,8 @@ export interface JobWorker {
 
 function createTask(dependencies: ServerDependencies, job: Job): Task {
   return async (payload, { job: { attempts, max_attempts: maxAttempts } }) => {
-    const isLastAttempt = attempts >= maxAttempts;
     try {
-      await job.run(dependencies, job.payloadSchema.parse(payload), { isLastAttempt });
+      await job.run(dependencies, job.payloadSchema.parse(payload), attempts);
     } catch (error) {
       dependencies.logger.error({ err: error, job: job.name, attempts, maxAttempts }, 'Job failed');
       throw error;
@@ -39,12 +39,22 @@ export function startJobWorker(dependencies: ServerDependencies, jobs: Job[]): J
   );
   const abortController = new AbortController();
   const stopRequest = once(abortController.signal, 'abort');
+  const events: WorkerEvents = new EventEmitter();
+  events.on('pool:listen:success', ({ client, workerPool }) => {
+    // `drain` follows the library's LISTEN statement on this connection.
+    once(client, 'drain')
+      .then(() => acquireWorkerLock(client, workerPool.id))
+      .catch((error: unknown) =>
+        dependencies.logger.warn({ err: error }, 'Job worker lock failed'),
+      );
+  });
 
   async function runUntilStopped(): Promise<void> {
     while (!abortController.signal.aborted) {
       await withJobQueue(dependencies, async ({ run, parseCronItems }, options) => {
         const runner = await run({
           ...options,
+          events,
           taskList,
           parsedCronItems: parseCronItems(cronItems),
         });

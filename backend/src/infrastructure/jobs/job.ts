@@ -11,11 +11,8 @@ export interface Job<Payload = unknown> {
   maxAttempts?: number;
   /** A crontab pattern in UTC, on which the job also runs with an empty payload. */
   cron?: string;
-  run(
-    dependencies: ServerDependencies,
-    payload: Payload,
-    attempt: { isLastAttempt: boolean },
-  ): Promise<void>;
+  /** `attemptCount` includes this attempt, and those whose process was killed. */
+  run(dependencies: ServerDependencies, payload: Payload, attemptCount: number): Promise<void>;
 }
 
 /** Infers the payload type of `job`. List the result in `modules/job-list.ts`. */

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import type { ClientBase } from 'pg';
 
 import type { Database } from '../database/database';
 import type { Job } from './job';
@@ -13,5 +14,21 @@ export async function enqueueJob<Payload>(
     SELECT FROM graphile_worker.add_job(
       ${name}, ${JSON.stringify(payload)}::json, max_attempts => ${maxAttempts ?? null}
     )
+  `.execute(database);
+}
+
+/** Marks `workerId` as alive until the connection of `client` closes. */
+export async function acquireWorkerLock(client: ClientBase, workerId: string): Promise<void> {
+  await client.query('SELECT pg_advisory_lock_shared(hashtextextended($1, 0))', [workerId]);
+}
+
+/** Unlocks the jobs of workers that hold no lock. The interval lets a new worker acquire its own. */
+export async function unlockOrphanedJobs(database: Database): Promise<void> {
+  await sql`
+    SELECT graphile_worker.force_unlock_workers(ARRAY(
+      SELECT locked_by FROM graphile_worker.jobs
+      WHERE locked_at < now() - interval '10 seconds'
+        AND pg_try_advisory_xact_lock(hashtextextended(locked_by, 0))
+    ))
   `.execute(database);
 }

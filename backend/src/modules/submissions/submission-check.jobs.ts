@@ -1,3 +1,4 @@
+import { createCheckResult } from '@vadrouille/domain/contributions/check-reason';
 import { z } from 'zod';
 
 import { defineJob } from '../../infrastructure/jobs/job';
@@ -16,6 +17,9 @@ import {
   rejectSubmission,
   saveCheckResult,
 } from './submissions.repository';
+
+/** A check that keeps killing its process is left to the moderators after this many attempts. */
+const CHECK_MAX_ATTEMPT_COUNT = 3;
 
 async function loadPhotos(
   { database, objectStorage }: ServerDependencies,
@@ -67,5 +71,11 @@ export async function checkSubmission(
 export const checkSubmissionJob = defineJob({
   name: 'check_submission',
   payloadSchema: z.object({ placeId: z.guid() }),
-  run: (dependencies, { placeId }) => checkSubmission(dependencies, placeId),
+  async run(dependencies, { placeId }, attemptCount) {
+    if (attemptCount <= CHECK_MAX_ATTEMPT_COUNT) return checkSubmission(dependencies, placeId);
+    await saveCheckResult(dependencies.database, placeId, {
+      ...createCheckResult(['check_failed']),
+      checkedAt: dependencies.clock.getNow(),
+    });
+  },
 });

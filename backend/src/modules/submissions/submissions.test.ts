@@ -10,6 +10,7 @@ import {
   listPhotoFiles,
 } from '../../../../test/contribution-client';
 import { insertPlace } from '../../../../test/factories/place-factory';
+import { checkSubmissionJob } from './submission-check.jobs';
 
 const backend = await startFileBackend();
 const { database, server, submissionChecker } = backend;
@@ -148,6 +149,17 @@ it.each([
   expect((await otherUser.writeReview(id)).statusCode).toBe(404);
   expect((await otherUser.uploadPhoto({ placeId: id })).statusCode).toBe(404);
   expect((await otherUser.castVote('photo', photo.id, 'flag')).statusCode).toBe(404);
+});
+
+it('holds a submission for the moderators after three interrupted checks', async () => {
+  const user = await createContributor(backend);
+  const { id } = (await user.submitPlace()).json();
+
+  await checkSubmissionJob.run(backend, { placeId: id }, 4);
+
+  expect(await user.listItems('/me/submissions')).toMatchObject([
+    { status: 'pending', verdict: 'review', reasons: ['check_failed'] },
+  ]);
 });
 
 it('accepts 5 of 20 parallel submissions', async () => {

@@ -217,7 +217,7 @@ it('detects and refreshes search data that an earlier release computed', async (
     .execute();
   expect(await getAllItems(server, { bestMonth: '7' })).not.toEqual(expected);
 
-  await refreshStaleWeatherJob.run(backend, {}, { isLastAttempt: true });
+  await refreshStaleWeatherJob.run(backend, {}, 1);
 
   expect(await getAllItems(server, { bestMonth: '7' })).toEqual(expected);
 });
