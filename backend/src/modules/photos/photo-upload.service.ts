@@ -61,7 +61,7 @@ async function saveUpload(
   });
 }
 
-/** The returned URLs are permanent and unsigned, so they answer 404 until the photo is public. */
+/** The returned URLs are permanent and unsigned, so only the author reads a private photo. */
 export async function uploadPhoto(
   dependencies: Dependencies,
   userId: string,

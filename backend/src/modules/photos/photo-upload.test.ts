@@ -72,6 +72,16 @@ describe('POST /photos', () => {
     );
   });
 
+  it('serves an unattached upload to its author only', async () => {
+    const { url } = (await author.uploadPhoto()).json();
+
+    const { statusCode, headers } = await author.sendRequest('GET', url);
+
+    expect([statusCode, headers['cache-control']]).toEqual([200, 'no-store']);
+    expect((await otherUser.sendRequest('GET', url)).statusCode).toBe(404);
+    expect((await backend.server.inject(url)).statusCode).toBe(404);
+  });
+
   it('keeps two different files with the same name', async () => {
     const first = (await author.uploadPhoto({ placeId, file: await createJpeg(300, 200) })).json();
     const second = (await author.uploadPhoto({ placeId, file: await createJpeg(400, 200) })).json();
@@ -160,7 +170,7 @@ it('expires only the unattached uploads that are older than seven days', async (
   ids.push((await author.uploadPhoto()).json().id);
 
   clock.setNow(new Date(Date.now() + 7.5 * 86_400_000));
-  await expireUnattachedPhotosJob.run(backend, {}, { isLastAttempt: false });
+  await expireUnattachedPhotosJob.run(backend, {}, 1);
   await backend.runPendingJobs();
 
   const fileLists = await Promise.all(ids.map((id) => listPhotoFiles(backend, id)));

@@ -96,15 +96,17 @@ export const registerPhotoRoutes: RoutePlugin = async (server, dependencies) => 
       config: { access: 'visitor' },
       schema: {
         summary: 'Get a photo as a JPEG file',
-        description: 'A photo that is not public answers 404 without a valid `signature`.',
+        description: "A photo that is not public needs a valid `signature` or its author's token.",
         tags: ['photos'],
         params: idParamsSchema.extend({ variant: z.enum(PHOTO_VARIANTS) }),
         querystring: z.object({ signature: z.string().optional() }),
       },
     },
     async (request, reply) => {
-      const content = await readPhotoFile(dependencies, request.params, request.query.signature);
-      return reply.type('image/jpeg').header('Cache-Control', PHOTO_CACHE_CONTROL).send(content);
+      const { params, query, user } = request;
+      const content = await readPhotoFile(dependencies, params, { ...query, viewerId: user?.id });
+      const cacheControl = user ? 'no-store' : PHOTO_CACHE_CONTROL;
+      return reply.type('image/jpeg').header('Cache-Control', cacheControl).send(content);
     },
   );
 };

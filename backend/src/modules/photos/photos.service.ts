@@ -67,17 +67,30 @@ export async function listOwnPhotos(
   return createPhotoPage(dependencies, rows, query);
 }
 
+interface PhotoCredentials {
+  signature?: string;
+  viewerId?: string;
+}
+
+async function isPhotoReadable(
+  dependencies: Dependencies,
+  id: string,
+  { signature, viewerId }: PhotoCredentials,
+): Promise<boolean> {
+  if (await isPhotoPublic(dependencies.database, id)) return true;
+  const row = await findUpload(dependencies.database, id);
+  if (!row) return false;
+  return row.userId === viewerId || isPhotoSignatureValid(dependencies, id, signature ?? '');
+}
+
 export async function readPhotoFile(
   dependencies: Dependencies,
   { id, variant }: { id: string; variant: PhotoVariant },
-  signature?: string,
+  credentials: PhotoCredentials,
 ): Promise<Buffer> {
-  const { database, objectStorage } = dependencies;
-  const isReadable =
-    signature && isPhotoSignatureValid(dependencies, id, signature)
-      ? (await findUpload(database, id)) !== undefined
-      : await isPhotoPublic(database, id);
-  const content = isReadable && (await objectStorage.getObject(getPhotoKey(id, variant)));
+  const content =
+    (await isPhotoReadable(dependencies, id, credentials)) &&
+    (await dependencies.objectStorage.getObject(getPhotoKey(id, variant)));
   if (!content) throw new NotFoundError('photo', id);
   return content;
 }
