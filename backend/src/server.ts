@@ -4,6 +4,7 @@ import { fastify, type FastifyBaseLogger, type FastifyInstance, LogController } 
 
 import { registerAccessControl } from './http/access';
 import { handleError } from './http/error-handler';
+import { registerJsonParser } from './http/json-body';
 import { registerOpenApi } from './http/openapi';
 import { logRequest } from './http/request-log';
 import { setSecurityHeaders } from './http/security-headers';
@@ -25,6 +26,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
     trustProxy: dependencies.trustedProxies.length > 0 && dependencies.trustedProxies,
     frameworkErrors: handleError,
   });
+  registerJsonParser(server);
   server.setValidatorCompiler(compileValidator);
   server.setSerializerCompiler(compileSerializer);
   server.setErrorHandler(handleError);

@@ -61,7 +61,8 @@ export function countContributions(
       ),
       sql<number>`(SELECT count(*) FROM reviews WHERE user_id = ${userId})`.as('reviewCount'),
       sql<number>`(
-        SELECT count(*) FROM photos WHERE user_id = ${userId} AND place_id IS NOT NULL
+        SELECT count(*) FROM photos JOIN places ON places.id = place_id
+        WHERE user_id = ${userId} AND places.status = 'published'
       )`.as('photoCount'),
     ])
     .executeTakeFirstOrThrow();

@@ -2,7 +2,6 @@ import { DATA_EXPORTS_PER_HOUR } from '@vadrouille/domain/accounts/limits';
 import { profileSchema, userUpdateSchema } from '@vadrouille/domain/accounts/user';
 
 import { getSignedInUser } from '../../http/access';
-import { noContentResponse } from '../../http/route-schemas';
 import type { RoutePlugin } from '../../server-dependencies';
 import { deleteAccount } from './account-deletion.service';
 import { createDataExport } from './data-export.service';
@@ -38,11 +37,17 @@ export const registerUserRoutes: RoutePlugin = async (server, dependencies) => {
     '/me',
     {
       config: { access: 'account' },
-      schema: { summary: 'Delete my account', tags, response: noContentResponse },
+      schema: {
+        summary: 'Delete my account',
+        description: 'Returns the profile as it was before the deletion.',
+        tags,
+        response: { 200: profileSchema },
+      },
     },
-    async (request, reply) => {
-      await deleteAccount(dependencies, getSignedInUser(request).id);
-      return reply.status(204).send();
+    async (request) => {
+      const profile = await getProfile(dependencies, getSignedInUser(request));
+      await deleteAccount(dependencies, profile.id);
+      return profile;
     },
   );
 
