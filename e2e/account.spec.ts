@@ -47,7 +47,9 @@ test('a new user signs in, names their account and signs out of every tab', asyn
   await getButton(page, 'Sign out').click();
   await getButton(page.getByRole('dialog'), 'Sign out').click();
   await expect(getButton(secondTab, 'Sign in')).toBeVisible();
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/token|lea@/);
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .not.toMatch(/token|lea@/);
   await expect
     .poll(() => backend.database.selectFrom('sessions').selectAll().execute())
     .toEqual([]);

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
 import { File } from 'expo-file-system';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
@@ -88,6 +89,30 @@ test('starts signed in while offline, survives a keychain error, and not a reins
   await renderApp('/profile', { routes });
   expect(screen.getByText('Visitor')).toBeVisible();
   expect(secureItems.size).toBe(0);
+});
+
+test('ends the server session of an offline sign-out after a restart, and no other', async () => {
+  const routes = { '/auth/sign-out': failWithNetworkError };
+  const { unmount } = await renderApp('/profile', { user, routes });
+  await pressButton('Sign out');
+  await act(async () =>
+    fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1)),
+  );
+  expect(await screen.findByText('Visitor')).toBeVisible();
+  unmount();
+
+  const { requests } = await renderApp('/profile', { routes });
+  await act(() => setSession({ token: 'other-token', user: otherUser }));
+  expect(secureItems.get('vadrouille.pendingSignOuts')).toContain(TEST_TOKEN);
+  routes['/auth/sign-out'] = replyWithError(401, 'unauthorized');
+  await act(async () => onlineManager.setOnline(false));
+  await act(async () => onlineManager.setOnline(true));
+  await act(() => jest.advanceTimersByTimeAsync(0));
+
+  const { headers } = requests.findLast(({ path }) => path === '/auth/sign-out');
+  expect(headers.Authorization).toBe(`Bearer ${TEST_TOKEN}`);
+  expect([...secureItems.keys()]).toEqual(['vadrouille.credential']);
+  expect(getSession().token).toBe('other-token');
 });
 
 test('never shows a user the cached lists of the previous one', async () => {

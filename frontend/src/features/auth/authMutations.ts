@@ -9,6 +9,7 @@ import { useLocale } from '@/i18n/useLocale';
 import { ignoredBodySchema } from '@/services/api/apiClient';
 import { useApi } from '@/services/api/useApi';
 import { setSession } from '@/services/session/session';
+import { signOut } from '@/services/session/signOut';
 
 /** Mails a code to the typed address, and resolves with that address normalized. */
 export function useCodeRequest(): UseMutationResult<string, Error, string> {
@@ -34,11 +35,7 @@ export function useCodeVerification(email: string): UseMutationResult<void, Erro
   });
 }
 
-/** Works offline too: the device deletes the token, which then expires on the server. */
 export function useSignOut(): () => void {
   const api = useApi();
-  return () => {
-    api.post('/auth/sign-out', ignoredBodySchema).catch(() => undefined);
-    void setSession(null);
-  };
+  return () => void signOut(api);
 }

@@ -2,7 +2,7 @@ import { AxiosError, create as createAxios, isAxiosError, isCancel } from 'axios
 import { z } from 'zod';
 
 import { ApiError } from './ApiError';
-import { createRequestContext, REQUEST_TIMEOUT_MS } from './requestContext';
+import { createRequestContext, REQUEST_TIMEOUT_MS, type SessionOptions } from './requestContext';
 
 /** Allows a photo of 1.5 MB at 100 kbit/s. */
 const UPLOAD_TIMEOUT_MS = 120_000;
@@ -10,12 +10,10 @@ const UPLOAD_TIMEOUT_MS = 120_000;
 /** The schema of a response whose body is empty or unused. */
 export const ignoredBodySchema = z.unknown();
 
-export interface RequestOptions {
+export interface RequestOptions extends SessionOptions {
   /** Query parameters. Undefined and null values are omitted. */
   params?: object;
   signal?: AbortSignal;
-  /** Fails with status 401, and sends nothing, unless this user is the one signed in. */
-  userId?: string;
   /** Gives a large JSON body the longer timeout of a `FormData` one. */
   isUpload?: boolean;
 }
@@ -52,10 +50,10 @@ export function createApiClient(apiUrl: string): ApiClient {
     path: string,
     responseSchema: z.ZodType<Result>,
     body?: object,
-    { userId, isUpload = false, ...options }: RequestOptions = {},
+    { userId, token, isUpload = false, ...options }: RequestOptions = {},
   ): Promise<Result> {
     const requestLabel = `${method} ${path}`;
-    const context = createRequestContext(requestLabel, userId);
+    const context = createRequestContext(requestLabel, { userId, token });
     const isMultipart = body instanceof FormData;
     const response = await httpClient
       .request<unknown>({

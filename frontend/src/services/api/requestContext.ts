@@ -6,6 +6,13 @@ import { ApiError } from './ApiError';
 /** Milliseconds after which a request fails with the code `timeout`. */
 export const REQUEST_TIMEOUT_MS = 15_000;
 
+export interface SessionOptions {
+  /** Fails with status 401, and sends nothing, unless this user is the one signed in. */
+  userId?: string;
+  /** Replaces the current session's token. */
+  token?: string;
+}
+
 interface RequestContext {
   headers: Record<string, string>;
   createConnectionError: (isTimeout: boolean) => ApiError;
@@ -14,8 +21,12 @@ interface RequestContext {
 }
 
 /** Binds a request to the current session. Throws unless that session is `userId`'s, if given. */
-export function createRequestContext(requestLabel: string, userId?: string): RequestContext {
+export function createRequestContext(
+  requestLabel: string,
+  options: SessionOptions = {},
+): RequestContext {
   const session = getSession();
+  const { userId, token = session?.token } = options;
   if (userId !== undefined && session?.user.id !== userId) {
     throw new ApiError(`${requestLabel} was not sent: userId (${userId}) is not signed in`, {
       status: 401,
@@ -29,7 +40,7 @@ export function createRequestContext(requestLabel: string, userId?: string): Req
   }
 
   function handleRefusal(status: number, body: unknown, retryAfterHeader: unknown): ApiError {
-    if (status === 401 && session) expireSession(session.token);
+    if (status === 401 && token) expireSession(token);
     const details = errorResponseSchema.safeParse(body).data?.error;
     const code = details?.code ?? 'invalid_response';
     return new ApiError(`${requestLabel} failed with status ${status} (${code})`, {
@@ -41,7 +52,7 @@ export function createRequestContext(requestLabel: string, userId?: string): Req
   }
 
   return {
-    headers: session ? { Authorization: `Bearer ${session.token}` } : {},
+    headers: token ? { Authorization: `Bearer ${token}` } : {},
     createConnectionError,
     handleRefusal,
   };

@@ -3,9 +3,11 @@ import { useEffect, useRef } from 'react';
 
 import { useLocale } from '@/i18n/useLocale';
 
+import { useApi } from '../api/useApi';
 import { useIsOnline } from '../connectivity';
 import { useProfileMutation, useProfileQuery } from './profileQueries';
 import { useSessionUser } from './session';
+import { revokePendingTokens } from './signOut';
 
 /** The first key element of every query that needs an account. */
 const PRIVATE_QUERY_ROOTS: unknown[] = ['me', 'moderation'];
@@ -19,14 +21,16 @@ function discardUserQueries(queryClient: QueryClient): void {
   void queryClient.invalidateQueries();
 }
 
-/** Keeps the profile, the account's locale and the query cache consistent with the session. */
+/** Keeps the server, the profile and the query cache consistent with the session and its locale. */
 export function SessionSync(): null {
+  const api = useApi();
+  const isOnline = useIsOnline();
   const queryClient = useQueryClient();
   const user = useSessionUser();
   const userId = user?.id;
   const previousUserIdRef = useRef(userId);
   const locale = useLocale();
-  const shouldSendLocale = useIsOnline() && user !== null && user.locale !== locale;
+  const shouldSendLocale = isOnline && user !== null && user.locale !== locale;
   const { mutate: updateProfile } = useProfileMutation();
   useProfileQuery();
 
@@ -38,6 +42,10 @@ export function SessionSync(): null {
   useEffect(() => {
     if (shouldSendLocale) updateProfile({ locale });
   }, [shouldSendLocale, locale, updateProfile]);
+
+  useEffect(() => {
+    if (isOnline) void revokePendingTokens(api);
+  }, [api, isOnline]);
 
   return null;
 }
