@@ -33,7 +33,8 @@ export function TabsLayout(): ReactElement {
         tabBarLabelPosition: 'below-icon',
         // Items are sized by their labels: five equal widths truncate the longest one on a phone.
         tabBarItemStyle: {
-          flex: 0,
+          // The default of 1 overrides `flexBasis` on native, and 0 collapses the button on the web.
+          flex: undefined,
           flexGrow: 1,
           flexShrink: 1,
           flexBasis: 'auto',
