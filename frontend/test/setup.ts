@@ -6,12 +6,21 @@ import { dismissAllToasts } from '@/services/toasts';
 import { secureItems } from './secureStoreMock';
 import { setDeviceLanguage } from './setDeviceLanguage';
 
+/** Returns a module that calls `loadModule` only when an export is read. */
+function mockLazyModule(loadModule) {
+  return new Proxy({}, { get: (_target, name) => name === '__esModule' || loadModule()[name] });
+}
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
-// expo-router's testing library requires Reanimated, which takes seconds: load it on first use.
-jest.mock(
-  'react-native-reanimated',
-  () => new Proxy({}, { get: (_target, name) => require('react-native-reanimated/mock')[name] }),
+// Every rendered app imports these two, which take seconds to load, and few tests use them.
+jest.mock('react-native-reanimated', () =>
+  mockLazyModule(() => require('react-native-reanimated/mock')),
 );
+jest.mock('react-native-gesture-handler', () =>
+  mockLazyModule(() => jest.requireActual('react-native-gesture-handler')),
+);
+// Instantiates the lazy mock before expo-router's testing library registers an eager one.
+require('react-native-reanimated');
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -20,7 +29,12 @@ jest.mock('@react-native-community/netinfo', () =>
 );
 jest.mock('react-native-maps', () => require('./nativeMapsMock'));
 jest.mock('expo-secure-store', () => require('./secureStoreMock'));
-jest.mock('expo-localization', () => ({ useLocales: jest.fn() }));
+jest.mock('expo-localization', () => ({ useLocales: jest.fn(), getLocales: jest.fn() }));
+jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn(async () => undefined) }));
+jest.mock('expo-audio', () => ({
+  setAudioModeAsync: jest.fn(async () => undefined),
+  setIsAudioActiveAsync: jest.fn(async () => undefined),
+}));
 jest.mock('expo-crypto', () => ({
   getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
 }));
