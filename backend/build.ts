@@ -13,6 +13,8 @@ await build({
     worker: 'src/worker.ts',
     cli: 'src/cli/main.ts',
     'tile-renderer': 'src/modules/tiles/renderer/main.ts',
+    'routing-engine': 'src/modules/routing/engine/main.ts',
+    'prepare-network': 'src/importers/routing/prepare-network.main.ts',
     'image-classifier.worker': 'src/infrastructure/images/image-classifier.worker.js',
   },
   outdir: OUTPUT_DIRECTORY,

@@ -4,12 +4,15 @@ import { TRAVEL_REGION_IDS } from '@vadrouille/domain/places/travel-regions';
 import { describe, expect, it } from 'vitest';
 
 import { startFileBackend } from '../../test/backend-fixture';
+import { MIN_TOWN_POPULATION } from './roads/junctions';
 import { writeSampleDirectory } from './sample-directory';
 import { DEMO_HIKES } from './trails/demo-hikes';
 
-const { database, objectStorage, server, storageDirectory } = await startFileBackend();
+const { database, objectStorage, server, storageDirectory } = await startFileBackend({
+  isDemoCatalogue: true,
+});
 const directory = await writeSampleDirectory(storageDirectory);
-const summary = await importDataDirectory({ database, objectStorage, directory });
+const summary = await importDataDirectory({ database, objectStorage, storageDirectory, directory });
 const places = await database.selectFrom('places').selectAll().execute();
 
 async function countSearchResults(query) {
@@ -60,4 +63,42 @@ describe('sample data', () => {
       expect(places.filter((place) => place[field] === null).map(({ name }) => name)).toEqual([]);
     },
   );
+});
+
+describe('demo roads', () => {
+  const PARIS = { lon: 2.3488, lat: 48.8534 };
+
+  async function getRoute(from, to, mode) {
+    const query = { from: `${from.lon},${from.lat}`, to: `${to.lon},${to.lat}`, mode };
+    return (await server.inject({ url: '/route', query })).json();
+  }
+
+  it('lead from Paris to within 1.5 km of every place, by ferry to Corsica', async () => {
+    for (const place of places) {
+      const route = await getRoute(PARIS, place, 'car');
+      expect(route, place.name).toMatchObject({ isDemo: true });
+      expect(route.destinationGapM, place.name).toBeLessThan(1500);
+      if (place.region === 'Corse') expect(route.warnings).toEqual(['ferry']);
+    }
+  });
+
+  it('start in every sizeable town', async () => {
+    const towns = await database
+      .selectFrom('towns')
+      .selectAll()
+      .where('population', '>=', 5 * MIN_TOWN_POPULATION)
+      .execute();
+    expect(towns.length).toBeGreaterThan(90);
+    for (const town of towns) {
+      expect((await getRoute(town, PARIS, 'car')).originGapM, town.name).toBeLessThan(1500);
+    }
+  });
+
+  it('end a drive before a waterfall, and a walk at it', async () => {
+    const [from, to] = ["Château d'Annecy", "Cascade d'Angon"].map((name) =>
+      places.find((place) => place.name === name),
+    );
+    expect((await getRoute(from, to, 'car')).destinationGapM).toBeGreaterThan(100);
+    expect((await getRoute(from, to, 'walk')).destinationGapM).toBe(0);
+  });
 });

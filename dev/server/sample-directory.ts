@@ -1,13 +1,22 @@
-import { cp, mkdir, rm, writeFile } from 'node:fs/promises';
+import { cp, mkdir, readdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
+import { parseSourceFile } from '@vadrouille/backend/importers/sources/parse-source-file';
+import type { ParsedRecord } from '@vadrouille/backend/importers/sources/source-row';
 import { normalizeSearchText } from '@vadrouille/domain/search/normalize-search-text';
 import { writeGpx } from '@vadrouille/domain/trails/write-gpx';
 
+import { encodeDemoRoads } from './roads/encode-demo-roads';
 import { DEMO_HIKES } from './trails/demo-hikes';
 import { generateTrack } from './trails/generate-track';
 
-/** Writes a data directory of the sample places and the demo GPX files, and returns its path. */
+async function readPlaces(directory: string): Promise<ParsedRecord[]> {
+  const fileNames = (await readdir(directory)).sort();
+  const files = await Promise.all(fileNames.map((name) => parseSourceFile(join(directory, name))));
+  return files.flatMap(({ rows }) => rows.flatMap((row) => ('record' in row ? row.record : [])));
+}
+
+/** Writes a data directory of the sample places, the demo tracks and roads, and returns its path. */
 export async function writeSampleDirectory(parentDirectory: string): Promise<string> {
   const directory = join(parentDirectory, 'sample-data');
   await rm(directory, { recursive: true, force: true });
@@ -20,5 +29,8 @@ export async function writeSampleDirectory(parentDirectory: string): Promise<str
       writeGpx({ name, attribution: 'Vadrouille', track: [generateTrack(hike)], isDemo: true }),
     );
   }
+  const places = await readPlaces(join(directory, 'places'));
+  await mkdir(join(directory, 'osm'));
+  await writeFile(join(directory, 'osm', 'demo-roads.osm.pbf'), encodeDemoRoads(places));
   return directory;
 }

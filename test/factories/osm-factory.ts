@@ -1,4 +1,4 @@
-import { encodeOsmPbf } from '../../dev/server/osm/encode-osm-pbf';
+import { encodeOsmPbf } from '@vadrouille/backend/importers/osm/pbf/encode-osm-pbf';
 
 /** Node ids are `1xxyy` on a grid near Vannes with a step of 0.001°, so every file agrees on them. */
 function getGridNodeId(x: number, y: number) {

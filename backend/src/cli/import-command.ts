@@ -38,6 +38,7 @@ async function runImport(directory: string, { force, report }: ImportFlags): Pro
     const summary = await importDataDirectory({
       database,
       objectStorage,
+      storageDirectory: config.STORAGE_DIR,
       directory: resolveArgumentPath(directory),
       force,
       onProgress: (message) => console.log(`[${process.uptime().toFixed(1)} s] ${message}`),

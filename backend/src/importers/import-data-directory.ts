@@ -17,6 +17,8 @@ export interface ImportOptions {
   /** A migrated database, not a transaction. */
   database: Database;
   objectStorage: ObjectStorage;
+  /** Where the routing graph is stored. Without it, the import leaves the graph unchanged. */
+  storageDirectory?: string;
   clock?: Clock;
   directory: string;
   /** Reads unchanged files too, which applies the rules of a newer release to them. */
@@ -62,6 +64,7 @@ export async function importDataDirectory(options: ImportOptions): Promise<Impor
 
   const context: Omit<ImportContext, 'transaction'> = {
     objectStorage,
+    storageDirectory: options.storageDirectory,
     clock: options.clock ?? systemClock,
     force,
     summary,

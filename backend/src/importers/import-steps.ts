@@ -8,6 +8,7 @@ import { importOsmExtracts } from './osm/import-osm';
 import { attachPhotos, importPhotos } from './photos/import-photos';
 import type { ImportStep } from './pipeline/import-context';
 import { publishCatalogue } from './publishing/publish-catalogue';
+import { refreshRoutingGraph } from './routing/refresh-routing-graph';
 import { importSourceFiles } from './sources/import-source-files';
 import { refreshTrails } from './trails/refresh-trails';
 
@@ -24,6 +25,7 @@ export const IMPORT_STEPS: readonly ImportStep[] = [
     run: importElevation,
   },
   { filePattern: /^osm\/.+\.pbf$/i, run: importOsmExtracts },
+  { run: refreshRoutingGraph },
   { run: refreshCoast },
   { filePattern: /^photos\/(credits\.json|.+\.(jpe?g|png|webp))$/i, run: importPhotos },
   { run: publishCatalogue },

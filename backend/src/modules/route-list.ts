@@ -12,6 +12,7 @@ import { registerOperatorRoutes } from './operator/operator.routes';
 import { registerPhotoRoutes } from './photos/photos.routes';
 import { registerPlaceRoutes } from './places/places.routes';
 import { registerReviewRoutes } from './reviews/reviews.routes';
+import { registerRoutingRoutes } from './routing/routing.routes';
 import { registerSubmissionRoutes } from './submissions/submissions.routes';
 import { registerTileRoutes } from './tiles/tiles.routes';
 import { registerTownRoutes } from './towns/towns.routes';
@@ -34,6 +35,7 @@ export const ROUTE_PLUGINS: RoutePlugin[] = [
   registerPlaceRoutes,
   registerQueueRoutes,
   registerReviewRoutes,
+  registerRoutingRoutes,
   registerSubmissionRoutes,
   registerTileRoutes,
   registerTownRoutes,

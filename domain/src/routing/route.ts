@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { pointQuerySchema } from '../geo/geo-query';
 import { localeSchema } from '../i18n/locale';
+import { UNIT_SYSTEMS } from '../units/unit-system';
 
 export const TRAVEL_MODES = ['walk', 'car'] as const;
 export const travelModeSchema = z.enum(TRAVEL_MODES);
@@ -12,6 +13,7 @@ export const routeQuerySchema = z.object({
   to: pointQuerySchema.describe('lon,lat'),
   mode: travelModeSchema,
   locale: localeSchema.default('fr'),
+  units: z.enum(UNIT_SYSTEMS).default('metric').describe('For the distances in spoken texts.'),
   heading: z.coerce
     .number()
     .min(0)

@@ -31,6 +31,7 @@ export interface ImportSummary {
 export interface ImportContext {
   transaction: Database;
   objectStorage: ObjectStorage;
+  storageDirectory?: string;
   clock: Clock;
   /** True when unchanged files are read again. */
   force: boolean;

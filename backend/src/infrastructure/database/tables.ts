@@ -7,6 +7,7 @@ import type { ModerationTables } from '../../modules/moderation/moderation.table
 import type { PhotoTables } from '../../modules/photos/photos.tables';
 import type { PlaceTables } from '../../modules/places/places.tables';
 import type { ReviewTables } from '../../modules/reviews/reviews.tables';
+import type { RoutingTables } from '../../modules/routing/routing.tables';
 import type { SubmissionTables } from '../../modules/submissions/submissions.tables';
 import type { TownTables } from '../../modules/towns/towns.tables';
 import type { TrailTables } from '../../modules/trails/trails.tables';
@@ -25,6 +26,7 @@ export type Tables = AuthTables &
   PhotoTables &
   PlaceTables &
   ReviewTables &
+  RoutingTables &
   SubmissionTables &
   TrailTables &
   VoteTables &

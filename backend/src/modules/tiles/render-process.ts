@@ -1,11 +1,9 @@
-import { type ChildProcess, fork } from 'node:child_process';
+import type { ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { createRequire } from 'node:module';
-import { getPriority, setPriority } from 'node:os';
-import { pathToFileURL } from 'node:url';
 
 import { parse as parseDatabaseUrl } from 'pg-connection-string';
 
+import { forkEntryPoint, lowerPriority } from '../../infrastructure/child-processes';
 import type { RenderRequest } from './metatile';
 import type { RenderWorker } from './render-pool';
 
@@ -15,8 +13,7 @@ export type RendererEnvironment = Record<'DATABASE_URL' | 'TILE_CACHE_DIR', stri
 
 const RENDER_TIMEOUT_MS = 60_000;
 
-/** The nice value of a render process: under load, the scheduler serves the API first. */
-const RENDER_PRIORITY = 5;
+const RENDER_NICE_VALUE = 5;
 
 /** Mapnik connects through libpq, and has no parameter for TLS or for a value that needs quotes. */
 function createLibpqEnvironment(databaseUrl: string): NodeJS.ProcessEnv {
@@ -34,15 +31,13 @@ function createLibpqEnvironment(databaseUrl: string): NodeJS.ProcessEnv {
 }
 
 function forkRenderer(environment: RendererEnvironment): ChildProcess {
-  const isBundled = import.meta.url.endsWith('.js');
-  return fork(new URL(isBundled ? 'tile-renderer.js' : 'renderer/main.ts', import.meta.url), {
-    execArgv: isBundled
-      ? []
-      : ['--import', pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href],
-    env: { ...process.env, ...createLibpqEnvironment(environment.DATABASE_URL), ...environment },
-    serialization: 'advanced',
-    stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
-  });
+  return forkEntryPoint(
+    { bundleName: 'tile-renderer', sourceUrl: new URL('renderer/main.ts', import.meta.url) },
+    {
+      env: { ...process.env, ...createLibpqEnvironment(environment.DATABASE_URL), ...environment },
+      serialization: 'advanced',
+    },
+  );
 }
 
 /**
@@ -59,7 +54,7 @@ export class RenderProcess implements RenderWorker {
       .on('exit', (code, signal) =>
         this.exitController.abort(new Error(`The render process exited (${signal ?? code})`)),
       );
-    if (this.child.pid) setPriority(this.child.pid, Math.max(getPriority(), RENDER_PRIORITY));
+    lowerPriority(this.child, RENDER_NICE_VALUE);
     // An idle child must not keep the event loop alive. During a render, the timeout does.
     this.child.unref();
     this.child.channel?.unref();

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 
-import { encodeOsmPbf } from '../../../../dev/server/osm/encode-osm-pbf';
+import { encodeOsmPbf } from '../../importers/osm/pbf/encode-osm-pbf';
 import { startFileBackend } from '../../../../test/backend-fixture';
 import { createDataDirectory } from '../../../../test/factories/data-directory-factory';
 import { createGeoTiff } from '../../../../test/factories/elevation-factory';

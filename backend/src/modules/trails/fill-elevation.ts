@@ -29,8 +29,10 @@ export function needsElevationModel({ track, hasModelElevation }: AttributedTrac
   return hasModelElevation === true || !hasUsableElevation(track);
 }
 
-export async function createElevationFiller(database: Database): Promise<ElevationFiller> {
-  const sampler = createElevationSampler(database);
+export async function createElevationFiller(
+  database: Database,
+  sampler = createElevationSampler(database),
+): Promise<ElevationFiller> {
   const models = await listElevationModels(database, WORLD_BBOX, FINE_RESOLUTION_M);
   const isCovered = (point: TrackPoint): boolean =>
     models.some(({ bbox }) => isInBoundingBox(getCoordinates(point), bbox));

@@ -48,7 +48,7 @@ function createBlockError({ offset }: BlobLocation, cause: unknown): Error {
   });
 }
 
-async function* decodeBlobs<Block>(
+export async function* decodeBlobs<Block>(
   file: FileHandle,
   locations: readonly BlobLocation[],
   decode: (bytes: Uint8Array) => Block,

@@ -12,6 +12,7 @@ import * as accounts from './0009-accounts';
 import * as contributions from './0010-contributions';
 import * as moderation from './0011-moderation';
 import * as trails from './0012-trails';
+import * as routing from './0013-routing';
 
 /** Migrations run in key order. A released migration is never edited: add a new one. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -27,4 +28,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0010-contributions': contributions,
   '0011-moderation': moderation,
   '0012-trails': trails,
+  '0013-routing': routing,
 };

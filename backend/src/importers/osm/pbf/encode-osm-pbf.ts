@@ -1,17 +1,13 @@
 import { deflateSync } from 'node:zlib';
 
-import {
-  ELEMENT_TYPES,
-  type OsmHeader,
-  type OsmMember,
-  UNITS_PER_DEGREE,
-} from '@vadrouille/backend/importers/osm/pbf/osm-elements';
 import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
 import Pbf from 'pbf';
 
+import { ELEMENT_TYPES, type OsmHeader, type OsmMember, UNITS_PER_DEGREE } from './osm-elements';
+
 // Field numbers: https://wiki.openstreetmap.org/wiki/PBF_Format
 
-const BLOCK_ELEMENT_COUNT = 8000;
+export const BLOCK_ELEMENT_COUNT = 8000;
 const NANODEGREES_PER_DEGREE = 1e9;
 
 interface ElementInput {

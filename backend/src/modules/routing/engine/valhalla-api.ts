@@ -1,0 +1,54 @@
+// The parts of Valhalla's replies that are read: https://valhalla.github.io/valhalla/api/
+
+export interface ValhallaManeuver {
+  type: number;
+  instruction: string;
+  verbal_transition_alert_instruction?: string;
+  verbal_pre_transition_instruction?: string;
+  /** Seconds. */
+  time: number;
+  begin_shape_index: number;
+  end_shape_index: number;
+  roundabout_exit_count?: number;
+  ferry?: boolean;
+}
+
+export interface ValhallaLeg {
+  /** A polyline with 6 decimals. */
+  shape: string;
+  maneuvers: ValhallaManeuver[];
+  summary: { has_toll: boolean; has_ferry: boolean };
+}
+
+export interface ValhallaEdge {
+  begin_shape_index: number;
+  end_shape_index: number;
+  sac_scale?: number;
+  tunnel?: boolean;
+  bridge?: boolean;
+}
+
+/** The reply of each method of Valhalla's `Actor`. Another method needs only an entry here. */
+export interface ValhallaReplies {
+  route: { trip: { legs: [ValhallaLeg] } };
+  locate: { edges: { correlated_lon: number; correlated_lat: number }[] | null }[];
+  traceAttributes: { edges: ValhallaEdge[] };
+}
+export type ValhallaAction = keyof ValhallaReplies;
+
+export type CallValhalla = <Action extends ValhallaAction>(
+  action: Action,
+  request: object,
+) => Promise<ValhallaReplies[Action]>;
+
+/** A request that Valhalla refused. */
+export class ValhallaError extends Error {
+  override readonly name = 'ValhallaError';
+
+  constructor(
+    message: string,
+    readonly code?: number,
+  ) {
+    super(message);
+  }
+}

@@ -1,0 +1,117 @@
+import { computeDurationMin } from '@vadrouille/domain/trails/duration';
+import {
+  computeElevationProfile,
+  type ElevationProfile,
+} from '@vadrouille/domain/trails/elevation-profile';
+import { computeGainAndLoss } from '@vadrouille/domain/trails/profile-figures';
+import { interpolateSeries, type Series } from '@vadrouille/domain/trails/series';
+import { type MeasuredSegment, measureTrack } from '@vadrouille/domain/trails/track';
+import { levelTunnelsAndBridges } from '@vadrouille/domain/trails/track-elevation';
+
+import type { ElevationFiller } from '../trails/fill-elevation';
+import {
+  type CallValhalla,
+  type ValhallaEdge,
+  ValhallaError,
+  type ValhallaLeg,
+} from './engine/valhalla-api';
+import { COSTINGS, MAX_SAC_SCALE } from './valhalla-request';
+
+/** Under this climb, the terrain over a tunnel or below a bridge cannot add more than 5 minutes. */
+const MIN_LEVELED_GAIN_M = 30;
+
+const EDGE_ATTRIBUTES = ['begin_shape_index', 'end_shape_index', 'sac_scale', 'tunnel', 'bridge'];
+
+export interface WalkFigures {
+  /** One per maneuver. */
+  durationsS: number[];
+  gainM: number | null;
+  hasDemandingPath: boolean;
+}
+
+/** Resolves to undefined when Valhalla cannot match the line, as when it has no length. */
+async function listEdges(
+  callValhalla: CallValhalla,
+  { shape }: ValhallaLeg,
+): Promise<ValhallaEdge[] | undefined> {
+  try {
+    const { edges } = await callValhalla('traceAttributes', {
+      ...COSTINGS.walk,
+      encoded_polyline: shape,
+      shape_match: 'walk_or_snap',
+      filters: { action: 'include', attributes: EDGE_ATTRIBUTES.map((name) => `edge.${name}`) },
+    });
+    return edges;
+  } catch (error) {
+    if (error instanceof ValhallaError) return undefined;
+    throw error;
+  }
+}
+
+/** Returns the seconds that the slopes add up to each point. Their total is the trail formula's. */
+function accumulateClimbTimes(profile: ElevationProfile): Series {
+  const points = profile.flat();
+  let totalMin = 0;
+  const minutes = points.map(({ elevationM }, index) => {
+    const changeM = elevationM - (points[index - 1]?.elevationM ?? elevationM);
+    return (totalMin += computeDurationMin(0, Math.max(changeM, 0), Math.max(-changeM, 0)));
+  });
+  const { gainM, lossM } = computeGainAndLoss(profile);
+  const scale = totalMin > 0 ? computeDurationMin(0, gainM, lossM) / totalMin : 0;
+  return {
+    distancesM: points.map(({ distanceM }) => distanceM),
+    values: minutes.map((value) => value * scale * 60),
+  };
+}
+
+function listDurations(
+  { maneuvers }: ValhallaLeg,
+  { distancesM }: MeasuredSegment,
+  profile: ElevationProfile,
+): number[] {
+  const climbTimes = accumulateClimbTimes(profile);
+  return maneuvers.map((maneuver) => {
+    if (maneuver.ferry) return maneuver.time;
+    const startM = distancesM[maneuver.begin_shape_index] ?? 0;
+    const endM = distancesM[maneuver.end_shape_index] ?? 0;
+    const climbS = interpolateSeries(climbTimes, endM) - interpolateSeries(climbTimes, startM);
+    return computeDurationMin((endM - startM) / 1000, 0, 0) * 60 + climbS;
+  });
+}
+
+/** Times a walk by the trail formula where fine elevation is held, and finds its T3 paths. */
+export async function measureWalk(
+  callValhalla: CallValhalla,
+  filler: ElevationFiller,
+  leg: ValhallaLeg,
+  line: MeasuredSegment,
+): Promise<WalkFigures> {
+  const { track, hasModelElevation } = await filler.fillElevation({ track: [line.points] });
+  let profile = hasModelElevation ? computeElevationProfile(measureTrack(track)) : [];
+
+  // The importer tags T3 paths as toll ways, so a walk without a toll has none.
+  const mayBeDemanding = leg.summary.has_toll;
+  const isHilly = computeGainAndLoss(profile).gainM >= MIN_LEVELED_GAIN_M;
+  const edges = mayBeDemanding || isHilly ? await listEdges(callValhalla, leg) : undefined;
+  const hasDemandingPath =
+    edges?.some((edge) => edge.sac_scale === MAX_SAC_SCALE) ?? mayBeDemanding;
+  if (profile.length === 0) {
+    return { durationsS: leg.maneuvers.map(({ time }) => time), gainM: null, hasDemandingPath };
+  }
+
+  const structures = (edges ?? [])
+    .filter(({ tunnel, bridge }) => tunnel || bridge)
+    .map((edge) => ({
+      startM: line.distancesM[edge.begin_shape_index] ?? 0,
+      endM: line.distancesM[edge.end_shape_index] ?? 0,
+      isTunnelOrBridge: true,
+    }));
+  if (structures.length > 0) {
+    profile = computeElevationProfile(measureTrack(levelTunnelsAndBridges(track, structures)));
+  }
+  return {
+    durationsS: listDurations(leg, line, profile),
+    gainM: Math.round(computeGainAndLoss(profile).gainM),
+    hasDemandingPath,
+  };
+}

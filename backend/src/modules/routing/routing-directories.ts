@@ -1,0 +1,11 @@
+import path from 'node:path';
+
+/** Holds one directory of Valhalla tiles per graph, named by its id. */
+export function getGraphsDirectory(storageDirectory: string): string {
+  return path.resolve(storageDirectory, 'routing', 'graphs');
+}
+
+/** Holds the roads and paths of each imported extract, from which graphs are built. */
+export function getNetworksDirectory(storageDirectory: string): string {
+  return path.resolve(storageDirectory, 'routing', 'networks');
+}

@@ -1,0 +1,91 @@
+import {
+  encodeOsmPbf,
+  type NodeInput,
+  type WayInput,
+} from '@vadrouille/backend/importers/osm/pbf/encode-osm-pbf';
+import type { ParsedRecord } from '@vadrouille/backend/importers/sources/source-row';
+import { computeDistanceM, type Coordinates } from '@vadrouille/domain/geo/coordinates';
+import { createSeededRandom } from '@vadrouille/domain/random/seeded-random';
+
+import { interpolatePosition, listJunctions } from './junctions';
+import { type Link, listLinks } from './links';
+
+const MAX_STREET_LENGTH_M = 2000;
+const QUAY_LENGTH_M = 80;
+const POINT_SPACING_M = 60;
+const MAX_SEGMENT_COUNT = 24;
+
+/** The largest sideways offset of each harmonic of a curve, as a share of the way's length. */
+const BEND_AMPLITUDES = [0.05, 0.04, 0.02, 0.015, 0.01];
+
+const STREET_NAMES = [
+  'Rue des Tilleuls',
+  'Rue du Moulin',
+  'Avenue des Peupliers',
+  'Rue de la Fontaine',
+  'Rue des Remparts',
+  'Boulevard des Platanes',
+  'Rue du Lavoir',
+];
+
+function createRoadTags({ to, lengthM }: Link, linkIndex: number): Record<string, string> {
+  if (lengthM <= MAX_STREET_LENGTH_M) {
+    const name = STREET_NAMES[linkIndex % STREET_NAMES.length] as string;
+    return { highway: 'tertiary', maxspeed: '30', name };
+  }
+  const name = `Route de ${to.townName}`
+    .replace(/^Route de (?=[AEÉÈIÎOU])/, "Route d'")
+    .replace('de Les ', 'des ')
+    .replace('de Le ', 'du ');
+  return { highway: 'secondary', maxspeed: '80', name };
+}
+
+/** Encodes invented roads, footpaths and ferries that link `places` and the sizeable towns. */
+export function encodeDemoRoads(places: readonly ParsedRecord[]): Buffer {
+  const getRandom = createSeededRandom('demo roads');
+  const nodes = new Map<Coordinates, NodeInput>();
+  const ways: WayInput[] = [];
+
+  function getNodeId(position: Coordinates): number {
+    const node = nodes.get(position) ?? {
+      id: nodes.size + 1,
+      lon: position.lon,
+      lat: position.lat,
+    };
+    nodes.set(position, node);
+    return node.id;
+  }
+
+  function addWay(from: Coordinates, to: Coordinates, tags: Record<string, string>): void {
+    const amplitudes = BEND_AMPLITUDES.map((amplitude) => amplitude * (2 * getRandom() - 1));
+    const segmentCount = Math.min(
+      Math.ceil(computeDistanceM(from, to) / POINT_SPACING_M),
+      MAX_SEGMENT_COUNT,
+    );
+    const bends = Array.from({ length: segmentCount - 1 }, (_, index): Coordinates => {
+      const fraction = (index + 1) / segmentCount;
+      const { lon, lat } = interpolatePosition(from, to, fraction);
+      const offset = amplitudes.reduce(
+        (sum, amplitude, harmonic) =>
+          sum + amplitude * Math.sin((harmonic + 1) * Math.PI * fraction),
+        0,
+      );
+      return { lon: lon - offset * (to.lat - from.lat), lat: lat + offset * (to.lon - from.lon) };
+    });
+    ways.push({ id: ways.length + 1, tags, nodeIds: [from, ...bends, to].map(getNodeId) });
+  }
+
+  const junctions = listJunctions(places);
+  listLinks(junctions).forEach((link, linkIndex) => {
+    const { from, to, lengthM } = link;
+    if (!link.isFerry) return addWay(from, to, createRoadTags(link, linkIndex));
+    // A route cannot end on a ferry, so even an islet has a road.
+    const landing = interpolatePosition(to, from, QUAY_LENGTH_M / lengthM);
+    addWay(from, landing, { route: 'ferry', name: `${from.townName} - ${to.townName}` });
+    addWay(landing, to, { highway: 'tertiary', maxspeed: '30', name: 'Quai du Port' });
+  });
+  for (const junction of junctions) {
+    if (junction.pathEnd) addWay(junction, junction.pathEnd, { highway: 'path' });
+  }
+  return encodeOsmPbf({ nodes: [...nodes.values()], ways });
+}

@@ -1,0 +1,66 @@
+import { createPointIndex } from '@vadrouille/backend/geography/point-index';
+import type { ParsedRecord } from '@vadrouille/backend/importers/sources/source-row';
+import { readBundledTowns } from '@vadrouille/backend/modules/tiles/renderer/bundled-labels';
+import { computeDistanceM, type Coordinates } from '@vadrouille/domain/geo/coordinates';
+import type { PlaceCategory } from '@vadrouille/domain/places/category';
+
+export interface Junction extends Coordinates {
+  /** The town or commune that names the roads leading here. */
+  townName: string;
+  /** The place that a footpath leads to. */
+  pathEnd?: Coordinates;
+}
+
+export const MIN_TOWN_POPULATION = 10_000;
+
+/** A town or a lake this near to another junction is reached from that one. */
+const SHARED_JUNCTION_RADIUS_M = 1500;
+
+/** How far from a place its road ends. */
+const WALK_LENGTHS_M: Partial<Record<PlaceCategory, number>> = {
+  beach: 120,
+  cave: 200,
+  natural_site: 300,
+  waterfall: 400,
+  panorama: 900,
+  lake: 900,
+};
+
+export function interpolatePosition(
+  from: Coordinates,
+  to: Coordinates,
+  fraction: number,
+): Coordinates {
+  return {
+    lon: from.lon + (to.lon - from.lon) * fraction,
+    lat: from.lat + (to.lat - from.lat) * fraction,
+  };
+}
+
+/** Lists a junction for each sizeable town, and one near each place on the side of a town. */
+export function listJunctions(places: readonly ParsedRecord[]): Junction[] {
+  const towns = readBundledTowns()
+    .filter((town) => town.isFrench && town.population >= MIN_TOWN_POPULATION)
+    .map(({ lon, lat, name }): Junction => ({ lon, lat, townName: name }));
+  const townIndex = createPointIndex(towns);
+
+  function createJunction({ lon, lat, category, commune }: ParsedRecord): Junction {
+    const position = { lon, lat };
+    const town = townIndex.findNearest(position, 1)[0]?.point as Junction;
+    const walkLengthM = WALK_LENGTHS_M[category] ?? 0;
+    const fraction = Math.min(walkLengthM / (computeDistanceM(position, town) || 1), 0.5);
+    return {
+      ...interpolatePosition(position, town, fraction),
+      townName: commune ?? town.townName,
+      pathEnd: walkLengthM > 0 && category !== 'lake' ? position : undefined,
+    };
+  }
+
+  const junctions = places.filter(({ category }) => category !== 'lake').map(createJunction);
+  const junctionIndex = createPointIndex(junctions);
+  const optionalJunctions = [
+    ...towns,
+    ...places.filter(({ category }) => category === 'lake').map(createJunction),
+  ].filter((point) => junctionIndex.findWithin(point, SHARED_JUNCTION_RADIUS_M).length === 0);
+  return [...junctions, ...optionalJunctions];
+}

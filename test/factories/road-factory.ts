@@ -1,0 +1,37 @@
+import { encodeOsmPbf } from '@vadrouille/backend/importers/osm/pbf/encode-osm-pbf';
+import { METERS_PER_DEGREE, RADIANS_PER_DEGREE } from '@vadrouille/domain/geo/coordinates';
+import { formatPointQuery } from '@vadrouille/domain/geo/geo-query';
+import type { FastifyInstance } from 'fastify';
+
+export const ROAD_ORIGIN = { lon: 3.1, lat: 45.1 };
+
+/** A point is "x,y", in metres east and north of `ROAD_ORIGIN`. Every file agrees on its id. */
+function createNode(point: string) {
+  const [x = 0, y = 0] = point.split(',').map(Number);
+  return {
+    id: 1 + x * 100_000 + y,
+    lon: ROAD_ORIGIN.lon + x / METERS_PER_DEGREE / Math.cos(ROAD_ORIGIN.lat * RADIANS_PER_DEGREE),
+    lat: ROAD_ORIGIN.lat + y / METERS_PER_DEGREE,
+  };
+}
+
+type Road = [points: string, highway: string, tags?: Record<string, string>];
+
+/** Encodes ways numbered from `firstWayId`, with their nodes except `missingPoint`. */
+export function encodeRoads(roads: Road[], { firstWayId = 1, missingPoint = '' } = {}) {
+  const points = new Set(roads.flatMap(([wayPoints]) => wayPoints.split(' ')));
+  points.delete(missingPoint);
+  return encodeOsmPbf({
+    nodes: [...points].map(createNode).sort((left, right) => left.id - right.id),
+    ways: roads.map(([wayPoints, highway, tags], index) => ({
+      id: firstWayId + index,
+      tags: { highway, ...tags },
+      nodeIds: wayPoints.split(' ').map((point) => createNode(point).id),
+    })),
+  });
+}
+
+export function requestRoute(server: FastifyInstance, from: string, to: string, query = {}) {
+  const ends = { from: formatPointQuery(createNode(from)), to: formatPointQuery(createNode(to)) };
+  return server.inject({ url: '/route', query: { mode: 'car', ...ends, ...query } });
+}
