@@ -1,6 +1,11 @@
 import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
+import type { PositionFix } from '@vadrouille/domain/navigation/position-fix';
 
-import type { LocationPermission, LocationProvider } from '@/services/location/locationProvider';
+import type {
+  LocationPermission,
+  LocationProvider,
+  WatchOptions,
+} from '@/services/location/locationProvider';
 
 interface FakeLocationState {
   permission: LocationPermission;
@@ -9,17 +14,26 @@ interface FakeLocationState {
   /** Null simulates a device without a fix. */
   coordinates: Coordinates | null;
   promptCount: number;
+  /** The running position watch. */
+  watch: WatchOptions | null;
+}
+
+interface FakeLocationProvider extends LocationProvider {
+  state: FakeLocationState;
+  /** Delivers a fix, accurate by default, to the running watch. */
+  emitFix(fix: Coordinates & Partial<PositionFix>): void;
 }
 
 /** A test can change `state` to simulate a move or a change in the system settings. */
 export function createFakeLocationProvider(
   initialState: Partial<FakeLocationState> = {},
-): LocationProvider & { state: FakeLocationState } {
+): FakeLocationProvider {
   const state: FakeLocationState = {
     permission: 'undetermined',
     promptResult: 'granted',
     coordinates: null,
     promptCount: 0,
+    watch: null,
     ...initialState,
   };
   return {
@@ -35,6 +49,17 @@ export function createFakeLocationProvider(
     async getCurrentPosition(): Promise<Coordinates> {
       if (!state.coordinates) throw new Error('state.coordinates is null');
       return state.coordinates;
+    },
+    async startPositionWatch(options) {
+      if (state.permission !== 'granted') throw new Error('state.permission is not granted');
+      state.watch = options;
+    },
+    async stopPositionWatch() {
+      state.watch = null;
+    },
+    emitFix(fix) {
+      const defaults = { accuracyM: 5, altitudeM: null, headingDeg: null, speedMps: null };
+      state.watch?.onFix({ ...defaults, timestampMs: Date.now(), ...fix });
     },
   };
 }

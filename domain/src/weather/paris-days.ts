@@ -2,7 +2,7 @@
 export const WEATHER_TIME_ZONE = 'Europe/Paris';
 
 export const HOUR_MS = 3_600_000;
-const DAY_MS = 24 * HOUR_MS;
+export const DAY_MS = 24 * HOUR_MS;
 
 // Only the hour is read from Intl, since date patterns differ between Hermes and V8.
 const hourFormat = new Intl.DateTimeFormat('en-GB', {

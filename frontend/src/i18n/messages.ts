@@ -3,6 +3,7 @@ import { ads } from './areas/ads';
 import { errors } from './areas/errors';
 import { explore } from './areas/explore';
 import { filters } from './areas/filters';
+import { guidance } from './areas/guidance';
 import { legal } from './areas/legal';
 import { location } from './areas/location';
 import { map } from './areas/map';
@@ -34,6 +35,7 @@ export const messages = {
   errors,
   explore,
   filters,
+  guidance,
   legal,
   location,
   map,

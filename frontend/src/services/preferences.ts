@@ -26,6 +26,10 @@ export function usePreferences(): Preferences {
   return preferencesStore.useStore((preferences) => preferences);
 }
 
+export function getPreferences(): Preferences {
+  return preferencesStore.getState();
+}
+
 export function updatePreferences(changes: Partial<Preferences>): void {
   preferencesStore.update((preferences) => ({ ...preferences, ...changes }));
 }

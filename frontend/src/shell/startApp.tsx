@@ -4,6 +4,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 import { AppState } from 'react-native';
 
+import { getNavigationSession } from '@/features/navigation/session/navigationSession';
 import { startConnectivityMonitor } from '@/services/connectivity';
 import type { AppServices } from '@/services/ServicesContext';
 
@@ -15,6 +16,8 @@ export function startApp(services: AppServices): void {
   startConnectivityMonitor(services.apiUrl);
   services.crashReporter.startReporting();
   AppState.addEventListener('change', (status) => focusManager.setFocused(status === 'active'));
+  // The system can relaunch the app for a position update, without mounting any component.
+  getNavigationSession(services);
 
   registerRootComponent(function Root(): ReactElement {
     return <App services={services} />;

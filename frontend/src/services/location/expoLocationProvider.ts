@@ -2,6 +2,7 @@ import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
 import * as Location from 'expo-location';
 
 import type { LocationPermission, LocationProvider, PositionOptions } from './locationProvider';
+import { startPositionWatch, stopPositionWatch } from './positionWatch';
 
 /** A cached fix up to this age (ms) is returned at once, without waking the location hardware. */
 const CACHED_FIX_MAX_AGE_MS = 60_000;
@@ -43,4 +44,7 @@ export const expoLocationProvider: LocationProvider = {
         .finally(() => clearTimeout(timer));
     });
   },
+
+  startPositionWatch,
+  stopPositionWatch,
 };

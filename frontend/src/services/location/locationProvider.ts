@@ -1,4 +1,6 @@
 import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
+import type { PositionFix } from '@vadrouille/domain/navigation/position-fix';
+import type { TravelMode } from '@vadrouille/domain/routing/route';
 
 export type LocationPermission = 'undetermined' | 'granted' | 'denied';
 
@@ -6,6 +8,13 @@ export interface PositionOptions {
   timeoutMs: number;
   /** Waits for a new satellite fix. The default may be a minute old and 100 m off. */
   isPrecise?: boolean;
+}
+
+export interface WatchOptions {
+  mode: TravelMode;
+  /** Shown by Android for as long as the watch runs. */
+  notification: { title: string; body: string };
+  onFix: (fix: PositionFix) => void;
 }
 
 /** The device's position and the foreground permission to read it. */
@@ -16,4 +25,11 @@ export interface LocationProvider {
   requestPermission(): Promise<LocationPermission>;
   /** Rejects when there is no fix within `timeoutMs`. Requires a granted permission. */
   getCurrentPosition(options: PositionOptions): Promise<Coordinates>;
+  /**
+   * Delivers about one fix a second, on phones also with the screen locked. There is one watch at
+   * a time, which a second call replaces. Rejects without the permission or with location off.
+   */
+  startPositionWatch(options: WatchOptions): Promise<void>;
+  /** Also stops a watch that the system kept from a previous run of the app. */
+  stopPositionWatch(): Promise<void>;
 }

@@ -1,0 +1,85 @@
+import type { Maneuver } from '../routing/route';
+import type { Course } from './course';
+import type { NavigationProgress, NextManeuver, OffRoute } from './navigation-progress';
+import { CUE_THRESHOLDS } from './thresholds';
+
+export type Announcement =
+  | { type: 'maneuver_alert'; maneuver: Maneuver; distanceM: number }
+  | { type: 'maneuver_instruction'; maneuver: Maneuver }
+  | { type: 'off_route'; offRoute: OffRoute }
+  | { type: 'on_route'; remainingDistanceM: number }
+  | { type: 'wrong_way' | 'after_sunset' | 'gps_lost' | 'arrival' };
+
+/** What has been announced already. */
+export interface AnnouncementState {
+  status: 'on_route' | 'off_route' | 'wrong_way' | 'arrival' | null;
+  /** The last cue: twice its maneuver's index for an alert, and one more for an instruction. */
+  cueIndex: number;
+  isSunsetAnnounced: boolean;
+}
+
+export const INITIAL_ANNOUNCEMENT_STATE: AnnouncementState = {
+  status: null,
+  cueIndex: 0,
+  isSunsetAnnounced: false,
+};
+
+function findDueCue(
+  { maneuvers, mode }: Course,
+  { maneuver, index, distanceM }: NextManeuver,
+): { cueIndex: number; announcement: Announcement } | null {
+  const approach = maneuvers[index - 1];
+  const speedMps = approach?.durationS ? approach.distanceM / approach.durationS : 0;
+  const [alertM = 0, instructionM = 0] = [CUE_THRESHOLDS.alert, CUE_THRESHOLDS.instruction].map(
+    ({ leadTimeS, minDistanceM }) => Math.max(minDistanceM[mode], speedMps * leadTimeS),
+  );
+  if (distanceM <= instructionM && maneuver.type !== 'arrive') {
+    return { cueIndex: 2 * index + 1, announcement: { type: 'maneuver_instruction', maneuver } };
+  }
+  // A later alert would still be playing when the instruction is due.
+  if (distanceM > alertM || distanceM < 2 * instructionM) return null;
+  return { cueIndex: 2 * index, announcement: { type: 'maneuver_alert', maneuver, distanceM } };
+}
+
+function describeStatus(
+  progress: NavigationProgress,
+): (Announcement & { type: AnnouncementState['status'] }) | null {
+  const { offRoute, remainingDistanceM } = progress;
+  if (progress.hasArrived) return { type: 'arrival' };
+  if (offRoute) return { type: 'off_route', offRoute };
+  if (progress.isWrongWay) return { type: 'wrong_way' };
+  return progress.snappedPosition ? { type: 'on_route', remainingDistanceM } : null;
+}
+
+/** Returns what `progress` makes due, in speaking order, and the state that records it. */
+export function selectAnnouncements(
+  course: Course,
+  previousState: AnnouncementState,
+  progress: NavigationProgress,
+): { state: AnnouncementState; announcements: Announcement[] } {
+  const state = { ...previousState };
+  const announcements: Announcement[] = [];
+
+  const status = describeStatus(progress);
+  if (status && status.type !== state.status) {
+    state.status = status.type;
+    state.cueIndex = 0;
+    const [maneuver] = course.maneuvers;
+    const isAtStart = progress.progressM <= CUE_THRESHOLDS.instruction.minDistanceM[course.mode];
+    const isDeparture = maneuver && isAtStart && status.type === 'on_route';
+    announcements.push(isDeparture ? { type: 'maneuver_instruction', maneuver } : status);
+  }
+
+  const { nextManeuver, snappedPosition } = progress;
+  const cue = nextManeuver && snappedPosition && findDueCue(course, nextManeuver);
+  if (cue && cue.cueIndex > state.cueIndex && !progress.hasArrived) {
+    state.cueIndex = cue.cueIndex;
+    announcements.push(cue.announcement);
+  }
+
+  if (progress.isAfterSunset && !state.isSunsetAnnounced && !progress.hasArrived) {
+    state.isSunsetAnnounced = true;
+    announcements.push({ type: 'after_sunset' });
+  }
+  return { state, announcements };
+}

@@ -1,0 +1,118 @@
+import { z } from 'zod';
+
+import { computeDistanceM, type Coordinates } from '../geo/coordinates';
+import type { Course } from './course';
+import { getPoseAtDistance, listProjections } from './indexed-line';
+import { type MatchCandidate, rankCandidates } from './map-matching';
+import { isAccurateFix, type PositionFix } from './position-fix';
+import {
+  ARRIVAL_THRESHOLD_M,
+  BACKWARD_TOLERANCE_M,
+  LOOP_APPROACH_M,
+  LOOP_DEPARTURE_M,
+  OFF_ROUTE_FIX_COUNT,
+  OFF_ROUTE_THRESHOLD_M,
+  REJOIN_THRESHOLD_M,
+  WRONG_WAY_RECOVERY_M,
+  WRONG_WAY_THRESHOLD_M,
+} from './thresholds';
+
+/** The part of the state that is stored, from which a navigation resumes. */
+export const checkpointSchema = z.object({
+  /** Distance along the course's line. */
+  progressM: z.number(),
+  /** The progress at which the user joined the line. Null until then. */
+  joinedAtM: z.number().nullable(),
+});
+export type Checkpoint = z.infer<typeof checkpointSchema>;
+
+export interface NavigationState extends Checkpoint {
+  /** The last accurate fix. */
+  fix: PositionFix | null;
+  /** The last position that was matched to the line. */
+  matchedPosition: Coordinates | null;
+  candidates: MatchCandidate[];
+  offRouteFixCount: number;
+  /** Progress recently lost by going backward. */
+  backtrackM: number;
+  isWrongWay: boolean;
+  hasArrived: boolean;
+}
+
+export function createNavigationState(
+  course: Course,
+  { progressM, joinedAtM }: Checkpoint = { progressM: 0, joinedAtM: null },
+): NavigationState {
+  return {
+    progressM,
+    joinedAtM,
+    fix: null,
+    matchedPosition: joinedAtM === null ? null : getPoseAtDistance(course.line, progressM).point,
+    candidates: [{ distanceM: progressM, costM: 0 }],
+    offRouteFixCount: 0,
+    backtrackM: 0,
+    isWrongWay: false,
+    hasArrived: false,
+  };
+}
+
+export function isOffRoute({ offRouteFixCount }: NavigationState): boolean {
+  return offRouteFixCount >= OFF_ROUTE_FIX_COUNT;
+}
+
+/** Excludes the end of a loop until departure, so that walking to its start is not an arrival. */
+function getMaxMatchDistanceM({ isLoop, line }: Course, state: NavigationState): number {
+  const approachM = Math.min(LOOP_APPROACH_M, line.lengthM / 4);
+  const advanceM = state.progressM - (state.joinedAtM ?? state.progressM);
+  const hasDeparted = advanceM >= Math.min(LOOP_DEPARTURE_M, approachM);
+  return isLoop && !hasDeparted ? line.lengthM - approachM : Infinity;
+}
+
+function updateWrongWay(
+  state: NavigationState,
+  progressM: number,
+  movedM: number,
+): Pick<NavigationState, 'backtrackM' | 'isWrongWay'> {
+  if (isOffRoute(state)) return { backtrackM: 0, isWrongWay: false };
+  const lostM = Math.min(state.progressM - progressM, movedM);
+  const backtrackM = Math.min(WRONG_WAY_THRESHOLD_M, Math.max(0, state.backtrackM + lostM));
+  const thresholdM = WRONG_WAY_THRESHOLD_M - (state.isWrongWay ? WRONG_WAY_RECOVERY_M : 0);
+  return { backtrackM, isWrongWay: backtrackM >= thresholdM };
+}
+
+/** Returns the state after `fix`. An inaccurate fix, or any fix after arrival, returns `state`. */
+export function updateNavigationState(
+  course: Course,
+  state: NavigationState,
+  fix: PositionFix,
+): NavigationState {
+  if (state.hasArrived || !isAccurateFix(fix)) return state;
+
+  const radiusM = isOffRoute(state) ? REJOIN_THRESHOLD_M : OFF_ROUTE_THRESHOLD_M;
+  const projections = listProjections(course.line, fix, radiusM);
+  if (projections.length === 0) {
+    return { ...state, fix, offRouteFixCount: state.offRouteFixCount + 1 };
+  }
+
+  const maxDistanceM = getMaxMatchDistanceM(course, state);
+  const movedM = computeDistanceM(state.matchedPosition ?? fix, fix);
+  const candidates = rankCandidates(
+    state.candidates,
+    projections.filter(({ distanceM }) => distanceM <= maxDistanceM),
+    movedM,
+  );
+  const matchM = candidates[0]?.distanceM;
+  if (matchM === undefined) return { ...createNavigationState(course), fix };
+
+  const progressM = Math.min(Math.max(state.progressM, matchM), matchM + BACKWARD_TOLERANCE_M);
+  return {
+    progressM,
+    joinedAtM: state.joinedAtM ?? progressM,
+    fix,
+    matchedPosition: fix,
+    candidates,
+    offRouteFixCount: 0,
+    ...updateWrongWay(state, progressM, movedM),
+    hasArrived: course.line.lengthM - matchM <= ARRIVAL_THRESHOLD_M[course.mode],
+  };
+}

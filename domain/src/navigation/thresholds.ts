@@ -1,0 +1,58 @@
+import type { TravelMode } from '../routing/route';
+
+/** A fix whose accuracy (m) is worse changes neither the progress nor the off-route count. */
+export const MAX_ACCURACY_M = 50;
+
+/** Time (ms) without an accurate fix after which the GPS signal is reported as lost. */
+export const GPS_TIMEOUT_MS = 20_000;
+
+/** Minimum time (ms) between two announcements of a lost signal. */
+export const GPS_ANNOUNCEMENT_INTERVAL_MS = 300_000;
+
+/** Below this speed (m/s), the heading of a fix is ignored. */
+export const MIN_HEADING_SPEED_MPS = 0.7;
+
+/** A fix farther (m) from the line counts as off route. */
+export const OFF_ROUTE_THRESHOLD_M = 50;
+
+/** Number of consecutive fixes beyond the threshold that raises the off-route alert. */
+export const OFF_ROUTE_FIX_COUNT = 3;
+
+/** Distance (m) from the line that ends the alert. The margin keeps it from repeating at 50 m. */
+export const REJOIN_THRESHOLD_M = 35;
+
+/** Leaving a track within this distance (m) of a segment's end is crossing a gap, not straying. */
+export const TRACK_GAP_MARGIN_M = 60;
+
+/** A backward move up to this distance (m) is treated as noise, and does not lower the progress. */
+export const BACKWARD_TOLERANCE_M = 30;
+
+/** Lost progress (m) that raises the wrong-way alert. An out-and-back switches legs before it. */
+export const WRONG_WAY_THRESHOLD_M = 150;
+
+/** Regained progress (m) that ends the wrong-way alert. */
+export const WRONG_WAY_RECOVERY_M = 20;
+
+/** Remaining distance (m) at which the user has arrived. */
+export const ARRIVAL_THRESHOLD_M: Record<TravelMode, number> = { walk: 20, car: 30 };
+
+/** Length (m) of the end of a loop that counts as the approach to its start, until departure. */
+export const LOOP_APPROACH_M = 500;
+
+/** Progress (m) since joining a loop after which the user has departed. */
+export const LOOP_DEPARTURE_M = 100;
+
+/** A maneuver stays the next one until it is this far (m) behind. */
+export const MANEUVER_PASSED_M = 10;
+
+/** A cue is spoken this time (s) before its maneuver, or at this distance (m) if that is earlier. */
+export const CUE_THRESHOLDS = {
+  alert: { leadTimeS: 40, minDistanceM: { walk: 100, car: 300 } },
+  instruction: { leadTimeS: 8, minDistanceM: { walk: 25, car: 60 } },
+} as const;
+
+/** Minimum time (ms) between two reroute requests. It doubles after each failure. */
+export const REROUTE_INTERVAL_MS = 5000;
+
+/** Upper bound (ms) of the doubled interval. */
+export const REROUTE_MAX_INTERVAL_MS = 30_000;

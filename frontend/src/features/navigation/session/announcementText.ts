@@ -1,0 +1,65 @@
+import type { Locale } from '@vadrouille/domain/i18n/locale';
+import type { Announcement } from '@vadrouille/domain/navigation/announcements';
+import type { NavigationPlan } from '@vadrouille/domain/navigation/navigation-plan';
+import { OFF_ROUTE_THRESHOLD_M } from '@vadrouille/domain/navigation/thresholds';
+import { convertKmToMiles, convertMetersToFeet } from '@vadrouille/domain/units/conversions';
+import type { UnitSystem } from '@vadrouille/domain/units/unit-system';
+
+import { LANGUAGE_TAGS } from '@/i18n/formatters';
+import { i18n } from '@/i18n/i18n';
+
+type SpokenUnit = 'meter' | 'kilometer' | 'foot' | 'mile';
+
+/** Rounds more coarsely than the screen does, since the distance changes while it is spoken. */
+function roundDistance(distanceM: number, units: UnitSystem): [count: number, unit: SpokenUnit] {
+  const isMetric = units === 'metric';
+  const shortDistance = isMetric ? distanceM : convertMetersToFeet(distanceM);
+  const step = shortDistance < 100 ? 10 : 50;
+  const shortCount = Math.round(shortDistance / step) * step;
+  if (shortCount < 1000) return [shortCount, isMetric ? 'meter' : 'foot'];
+  const longDistance = isMetric ? distanceM / 1000 : convertKmToMiles(distanceM / 1000);
+  return [Number(longDistance.toFixed(longDistance < 10 ? 1 : 0)), isMetric ? 'kilometer' : 'mile'];
+}
+
+export function formatAnnouncement(
+  announcement: Announcement,
+  plan: NavigationPlan,
+  locale: Locale,
+  units: UnitSystem,
+): string {
+  const t = i18n.getFixedT(locale, 'guidance');
+
+  function formatDistance(distanceM: number): string {
+    const [count, unit] = roundDistance(distanceM, units);
+    return t(`units.${unit}`, { count, value: count.toLocaleString(LANGUAGE_TAGS[locale]) });
+  }
+
+  switch (announcement.type) {
+    case 'maneuver_alert':
+      return t('maneuverAlert', {
+        distance: formatDistance(announcement.distanceM),
+        instruction: announcement.maneuver.spokenAlert,
+      });
+    case 'maneuver_instruction':
+      return announcement.maneuver.spokenInstruction;
+    case 'on_route':
+      return t(`${plan.kind}.onRoute`, {
+        distance: formatDistance(announcement.remainingDistanceM),
+      });
+    case 'off_route': {
+      const { reason, distanceM } = announcement.offRoute;
+      const distance = formatDistance(distanceM);
+      return t(reason === 'track_gap' ? 'trackGap' : `${plan.kind}.${reason}`, { distance });
+    }
+    case 'wrong_way':
+      return t('wrongWay');
+    case 'after_sunset':
+      return t('afterSunset');
+    case 'gps_lost':
+      return t('gpsLost');
+    case 'arrival':
+      return plan.kind === 'route' && plan.route.destinationGapM > OFF_ROUTE_THRESHOLD_M
+        ? t('destinationGap', { distance: formatDistance(plan.route.destinationGapM) })
+        : t(`${plan.kind}.arrival`);
+  }
+}

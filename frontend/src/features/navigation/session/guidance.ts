@@ -1,0 +1,20 @@
+import type { NavigationPlan } from '@vadrouille/domain/navigation/navigation-plan';
+import type { NavigationProgress } from '@vadrouille/domain/navigation/navigation-progress';
+import type { PositionFix } from '@vadrouille/domain/navigation/position-fix';
+
+/** What the session publishes after each fix. `nextManeuver` is also null while `isGpsLost`. */
+export interface NavigationSnapshot extends NavigationProgress {
+  /** A reroute replaces it. */
+  plan: NavigationPlan;
+  /** The last fix, whatever its accuracy. */
+  position: PositionFix | null;
+  isRerouting: boolean;
+  /** The `ApiError.code` of the last reroute request, while a new route is still needed. */
+  rerouteErrorCode: string | null;
+  isGpsLost: boolean;
+}
+
+export interface Guidance extends NavigationSnapshot {
+  isOffline: boolean;
+  isMuted: boolean;
+}

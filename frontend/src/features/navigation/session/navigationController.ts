@@ -1,0 +1,131 @@
+import {
+  type Announcement,
+  INITIAL_ANNOUNCEMENT_STATE,
+  selectAnnouncements,
+} from '@vadrouille/domain/navigation/announcements';
+import { createCourse } from '@vadrouille/domain/navigation/course';
+import { computeProgress } from '@vadrouille/domain/navigation/navigation-progress';
+import {
+  type Checkpoint,
+  createNavigationState,
+  updateNavigationState,
+} from '@vadrouille/domain/navigation/navigation-state';
+import { isAccurateFix, type PositionFix } from '@vadrouille/domain/navigation/position-fix';
+import {
+  GPS_ANNOUNCEMENT_INTERVAL_MS,
+  GPS_TIMEOUT_MS,
+} from '@vadrouille/domain/navigation/thresholds';
+
+import type { ApiClient } from '@/services/api/apiClient';
+import { createUuid } from '@/services/createUuid';
+
+import type { NavigationSnapshot } from './guidance';
+import { type PlanRecord, saveCheckpoint, savePlan } from './navigationStorage';
+import { playAnnouncement } from './playAnnouncement';
+import { createRerouter } from './rerouter';
+
+/** Time (ms) between two saves of the progress. */
+const CHECKPOINT_INTERVAL_MS = 30_000;
+
+/** A change of progress (m) that is saved without waiting for the interval. */
+const CHECKPOINT_DISTANCE_M = 200;
+
+interface ControllerOptions {
+  record: PlanRecord;
+  checkpoint?: Checkpoint;
+  api: ApiClient;
+  onSnapshot: (snapshot: NavigationSnapshot) => void;
+  onError: (error: Error) => void;
+}
+
+/** Runs the side effects of one navigation: announcements, reroutes, checkpoints, GPS timeout. */
+export interface NavigationController {
+  publishSnapshot(): void;
+  handleFix(fix: PositionFix): void;
+  handleGpsLoss(): void;
+  dispose(): void;
+}
+
+export function createNavigationController(options: ControllerOptions): NavigationController {
+  const { api, onSnapshot, onError } = options;
+  let { record } = options;
+  let course = createCourse(record.plan);
+  let state = createNavigationState(course, options.checkpoint);
+  let announcementState = INITIAL_ANNOUNCEMENT_STATE;
+  let position: PositionFix | null = null;
+  let lastCheckpoint = { savedAtMs: -Infinity, progressM: 0 };
+  let isGpsLost = false;
+  let gpsLossAnnouncedAtMs = -Infinity;
+  // It repeats, so that the ETA keeps moving while there is no fix.
+  let gpsTimer = setInterval(handleGpsLoss, GPS_TIMEOUT_MS);
+
+  const rerouter = createRerouter({
+    api,
+    onFailure: publishSnapshot,
+    onSuccess(plan, maneuverLocale): void {
+      const { fix } = state;
+      record = { id: createUuid(), plan, maneuverLocale };
+      savePlan(record);
+      lastCheckpoint.savedAtMs = -Infinity;
+      course = createCourse(plan);
+      state = createNavigationState(course);
+      if (fix) state = updateNavigationState(course, state, fix);
+      announcementState = { ...announcementState, status: null };
+      publishSnapshot();
+    },
+  });
+
+  function queueAnnouncement(announcement: Announcement): void {
+    playAnnouncement(announcement, record).catch(onError);
+  }
+
+  function saveCheckpointIfDue(nowMs: number): void {
+    const isDue =
+      nowMs - lastCheckpoint.savedAtMs >= CHECKPOINT_INTERVAL_MS ||
+      Math.abs(state.progressM - lastCheckpoint.progressM) >= CHECKPOINT_DISTANCE_M;
+    if (!isDue) return;
+    lastCheckpoint = { savedAtMs: nowMs, progressM: state.progressM };
+    saveCheckpoint(record.id, state);
+  }
+
+  function publishSnapshot(): void {
+    const { plan } = record;
+    const nowMs = Date.now();
+    const progress = computeProgress(course, state, nowMs);
+    const selection = selectAnnouncements(course, announcementState, progress);
+    announcementState = selection.state;
+    selection.announcements.forEach(queueAnnouncement);
+    saveCheckpointIfDue(nowMs);
+    if (plan.kind === 'route' && !isGpsLost) rerouter.handleState(plan, state);
+    const nextManeuver = isGpsLost ? null : progress.nextManeuver;
+    onSnapshot({ ...progress, ...rerouter.getStatus(), nextManeuver, plan, position, isGpsLost });
+  }
+
+  function handleGpsLoss(): void {
+    const isNewLoss = !isGpsLost && state.fix !== null;
+    if (isNewLoss && Date.now() - gpsLossAnnouncedAtMs >= GPS_ANNOUNCEMENT_INTERVAL_MS) {
+      gpsLossAnnouncedAtMs = Date.now();
+      queueAnnouncement({ type: 'gps_lost' });
+    }
+    isGpsLost = true;
+    publishSnapshot();
+  }
+
+  function handleFix(fix: PositionFix): void {
+    position = fix;
+    if (isAccurateFix(fix)) {
+      isGpsLost = false;
+      clearInterval(gpsTimer);
+      gpsTimer = setInterval(handleGpsLoss, GPS_TIMEOUT_MS);
+    }
+    state = updateNavigationState(course, state, fix);
+    publishSnapshot();
+  }
+
+  function dispose(): void {
+    clearInterval(gpsTimer);
+    rerouter.cancelRequest();
+  }
+
+  return { publishSnapshot, handleFix, handleGpsLoss, dispose };
+}
