@@ -169,6 +169,31 @@ describe('place altitudes', () => {
     ]);
   });
 
+  it('prefers the surveyed altitude of a summit or viewpoint up to 200 m above a fine model', async () => {
+    const places = [
+      ['Aiguille du Midi', 'natural_site', 1663],
+      ['Belvédère du Chazelet', 'viewpoint', 1540],
+      ['Col du Lautaret', 'natural_site', 1450],
+      ['Lac Lérié', 'lake', 1663],
+      ['Pic Gaspard', 'natural_site', 1720],
+    ].map(([name, category, elevationM], index) => ({
+      id: `guide:${index}`,
+      name,
+      category,
+      elevationM,
+      lat: 45.06 + 0.02 * index,
+      lon: 6.3,
+    }));
+    await importElevations(places, { 'elevation/fine.tif': createGeoTiff(FINE_AREA, () => 1500) });
+    expect(await listPlaces()).toMatchObject([
+      { name: 'Aiguille du Midi', elevationM: 1663, isElevationEstimated: false },
+      { name: 'Belvédère du Chazelet', elevationM: 1540, isElevationEstimated: false },
+      { name: 'Col du Lautaret', elevationM: 1500, isElevationEstimated: true },
+      { name: 'Lac Lérié', elevationM: 1500, isElevationEstimated: true },
+      { name: 'Pic Gaspard', elevationM: 1500, isElevationEstimated: true },
+    ]);
+  });
+
   it('estimates a submission from a town, flat ground, the sea or the coarse model', async () => {
     const terrain = createGeoTiff(COARSE_AREA, (lon) => (lon > 6 ? 1700 : lon > 5.5 ? 270 : 0));
     await importElevations([village], { 'elevation/coarse.tif': terrain });

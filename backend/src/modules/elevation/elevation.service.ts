@@ -52,9 +52,11 @@ export async function resolvePlaceElevations(
       fineModelM: fineElevationsM[index] ?? null,
       sourceM: site.elevationM,
       coarseModelM: coarseElevationsM[index] ?? null,
-      localities: findLocalities(site).flatMap(({ point: { elevationM }, distanceM }) =>
-        elevationM === null ? [] : { elevationM, distanceM },
-      ),
+      listLocalities() {
+        return findLocalities(site).flatMap(({ point: { elevationM }, distanceM }) =>
+          elevationM === null ? [] : { elevationM, distanceM },
+        );
+      },
       isSeaBeach: seaBeaches.has(site),
     }),
   );

@@ -1,7 +1,11 @@
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
 
-/** A fine model that differs more from the source's figure has rounded off a summit or a cliff. */
+/** A fine model's elevation is an estimate when it differs more from the source's figure. */
 const FINE_MODEL_TOLERANCE_M = 10;
+
+/** A model averages each cell, which lowers a sharp summit or a cliff top by up to this height. */
+const SUMMIT_MAX_UNDERESTIMATE_M = 200;
+const SUMMIT_CATEGORIES = new Set<PlaceCategory>(['natural_site', 'panorama', 'viewpoint']);
 
 /** Distances within which a locality's elevation stands for any place, and for a village. */
 const LOCALITY_RADIUS_M = 500;
@@ -27,8 +31,8 @@ export interface ElevationEvidence {
   /** The figure of the place's sources, if plausible. */
   sourceM: number | null;
   coarseModelM: number | null;
-  /** Nearest first. */
-  localities: readonly LocalityElevation[];
+  /** Nearest first. Called only for an estimate, since it searches a spatial index. */
+  listLocalities(): readonly LocalityElevation[];
   isSeaBeach: boolean;
 }
 
@@ -43,7 +47,8 @@ function averageByInverseSquareDistance(localities: readonly LocalityElevation[]
 }
 
 function estimateElevationM(evidence: ElevationEvidence): number | null {
-  const { category, coarseModelM, localities, isSeaBeach } = evidence;
+  const { category, coarseModelM, isSeaBeach } = evidence;
+  const localities = evidence.listLocalities();
   const [nearest] = localities;
   if (isSeaBeach) return 0;
   if (!nearest) return coarseModelM;
@@ -57,10 +62,15 @@ function estimateElevationM(evidence: ElevationEvidence): number | null {
   return averageByInverseSquareDistance(localities);
 }
 
-/** Prefers a fine model, then the source's figure, then an estimate. */
+function isUnderestimatedSummit({ category, fineModelM, sourceM }: ElevationEvidence): boolean {
+  if (fineModelM === null || sourceM === null || !SUMMIT_CATEGORIES.has(category)) return false;
+  return sourceM > fineModelM && sourceM - fineModelM <= SUMMIT_MAX_UNDERESTIMATE_M;
+}
+
+/** Prefers a fine model, except below a surveyed summit, then `sourceM`, then an estimate. */
 export function selectPlaceElevation(evidence: ElevationEvidence): PlaceElevation {
   const { fineModelM, sourceM } = evidence;
-  if (fineModelM !== null) {
+  if (fineModelM !== null && !isUnderestimatedSummit(evidence)) {
     // Along the shore, a model holds radar noise or the depth of the sea.
     const elevationM = Math.max(0, Math.round(fineModelM));
     const differenceM = Math.abs(elevationM - (sourceM ?? elevationM));
