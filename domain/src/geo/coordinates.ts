@@ -25,6 +25,6 @@ export function computeDistanceM(from: Coordinates, to: Coordinates): number {
 }
 
 export function isInBoundingBox({ lon, lat }: Coordinates, bbox: BoundingBox): boolean {
-  const [minLon, minLat, maxLon, maxLat] = bbox;
-  return lon >= minLon && lon <= maxLon && lat >= minLat && lat <= maxLat;
+  // Destructuring `bbox` would allocate an iterator in each of the import's millions of calls.
+  return lon >= bbox[0] && lon <= bbox[2] && lat >= bbox[1] && lat <= bbox[3];
 }

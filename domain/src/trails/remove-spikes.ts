@@ -12,16 +12,19 @@ const SETTLING_LENGTH_M = 100;
 const JUMP_MIN_SLOPE = 2;
 const JUMP_MARGIN_M = 20;
 
-function isSpike(elevations: Series, distanceM: number, elevationM: number): boolean {
-  const findExcessSign = (direction: number): number => {
-    for (const offsetM of PROBE_OFFSETS_M) {
-      const heightM = elevationM - interpolateSeries(elevations, distanceM + direction * offsetM);
-      if (Math.abs(heightM) > SPIKE_MARGIN_M + SPIKE_MIN_SLOPE * offsetM) return Math.sign(heightM);
-    }
-    return 0;
-  };
-  const sign = findExcessSign(-1);
-  return sign !== 0 && sign === findExcessSign(1);
+function findExcessSign(elevations: Series, index: number, direction: number): number {
+  const distanceM = elevations.distancesM[index] ?? 0;
+  const elevationM = elevations.values[index] ?? 0;
+  for (const offsetM of PROBE_OFFSETS_M) {
+    const heightM = elevationM - interpolateSeries(elevations, distanceM + direction * offsetM);
+    if (Math.abs(heightM) > SPIKE_MARGIN_M + SPIKE_MIN_SLOPE * offsetM) return Math.sign(heightM);
+  }
+  return 0;
+}
+
+function isSpike(elevations: Series, index: number): boolean {
+  const sign = findExcessSign(elevations, index, -1);
+  return sign !== 0 && sign === findExcessSign(elevations, index, 1);
 }
 
 function filterSeries({ distancesM, values }: Series, isKept: readonly boolean[]): Series {
@@ -53,8 +56,6 @@ function trimUnsettledEnds(elevations: Series): Series {
 
 /** Removes the points that no path can reach: receiver faults, and cliffs beside the track. */
 export function removeSpikes(elevations: Series): Series {
-  const isKept = elevations.distancesM.map(
-    (distanceM, index) => !isSpike(elevations, distanceM, elevations.values[index] ?? 0),
-  );
+  const isKept = elevations.distancesM.map((_, index) => !isSpike(elevations, index));
   return trimUnsettledEnds(filterSeries(elevations, isKept));
 }

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { upsertRows } from '../../infrastructure/database/bulk-write';
+import { mapLazily, upsertRows } from '../../infrastructure/database/bulk-write';
 import type { Database } from '../../infrastructure/database/database';
 import { buildSearchVector } from '../../infrastructure/search/search-vector';
 import { flushPendingList } from '../../infrastructure/search/search-vectors.repository';
@@ -27,7 +27,7 @@ export async function saveGazetteerEntries(
   isBundled: boolean,
 ): Promise<void> {
   await database.deleteFrom('gazetteerEntries').where('isBundled', '=', true).execute();
-  const rows = entries.map((entry) => Object.assign({ isBundled }, entry));
+  const rows = mapLazily(entries, (entry) => Object.assign({ isBundled }, entry));
   await upsertRows(database, 'gazetteerEntries', ['id'], rows);
 }
 
@@ -39,7 +39,9 @@ export async function replaceTowns(
     .deleteFrom('towns')
     .where('id', '<>', sql<number>`ALL(${towns.map((town) => town.id)})`)
     .execute();
-  const rows = towns.map((town) => Object.assign({ searchVector: buildSearchVector(town) }, town));
+  const rows = mapLazily(towns, (town) =>
+    Object.assign({ searchVector: buildSearchVector(town) }, town),
+  );
   await upsertRows(database, 'towns', ['id'], rows);
   await flushPendingList(database, 'towns_search_index');
 }

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 
 const LOCK_KEY = sql`hashtext('data import')`;
+const SEARCHED_TABLES = ['places', 'placeWeather', 'trails', 'towns', 'searchWords'];
 
 /** Takes the import lock until the transaction ends, calling `onWait` if another import has it. */
 export async function acquireImportLock(transaction: Database, onWait: () => void): Promise<void> {
@@ -44,5 +45,7 @@ export async function saveImportedFile(
 
 /** Updates planner statistics and visibility maps. It cannot run inside a transaction. */
 export async function vacuumSearchedTables(database: Database): Promise<void> {
-  await sql`VACUUM ANALYZE places, place_weather, trails, towns, search_words`.execute(database);
+  await Promise.all(
+    SEARCHED_TABLES.map((table) => sql`VACUUM ANALYZE ${sql.table(table)}`.execute(database)),
+  );
 }

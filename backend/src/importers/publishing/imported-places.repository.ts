@@ -1,9 +1,20 @@
 import { sql } from 'kysely';
 
-import { insertRows, updateRows, upsertRows } from '../../infrastructure/database/bulk-write';
+import {
+  insertRows,
+  mapLazily,
+  updateRows,
+  upsertRows,
+} from '../../infrastructure/database/bulk-write';
 import type { Database } from '../../infrastructure/database/database';
+import { buildPlaceSearchVector } from '../../modules/places/search-index.repository';
 import type { CataloguePlace } from '../catalogue/catalogue-place';
-import type { HeldPlace, PlaceChanges, PlaceWrite } from './plan-place-changes';
+import {
+  computeContentHash,
+  type HeldPlace,
+  type PlaceChanges,
+  type PlaceWrite,
+} from './plan-place-changes';
 
 /**
  * Lists held places by their priority in a merge: current ones first, then those that a moderator
@@ -29,7 +40,7 @@ type PlaceRow = Omit<CataloguePlace, 'sourceIds' | 'trackHash'> & {
   searchVector: string;
 };
 
-function createPlaceRow({ placeId, place, searchVector }: PlaceWrite): PlaceRow {
+function createPlaceRow({ placeId, place }: PlaceWrite): PlaceRow {
   return {
     id: placeId,
     name: place.name,
@@ -50,7 +61,7 @@ function createPlaceRow({ placeId, place, searchVector }: PlaceWrite): PlaceRow 
     wikipediaUrl: place.wikipediaUrl,
     credits: place.credits,
     notability: place.notability,
-    searchVector,
+    searchVector: buildPlaceSearchVector(place),
   };
 }
 
@@ -78,18 +89,18 @@ export async function applyPlaceChanges(
   { added, updated, withdrawnIds }: PlaceChanges,
 ): Promise<void> {
   const defaults = { status: 'published', source: 'catalogue' } as const;
-  const addedRows = added.map((write) => Object.assign(createPlaceRow(write), defaults));
+  const addedRows = mapLazily(added, (write) => Object.assign(createPlaceRow(write), defaults));
   await insertRows(database, 'places', addedRows);
-  await updateRows(database, 'places', 'id', updated.map(createPlaceRow));
+  await updateRows(database, 'places', 'id', mapLazily(updated, createPlaceRow));
   await restoreStatuses(
     database,
     updated.map((write) => write.placeId),
   );
   await withdrawPlaces(database, withdrawnIds);
 
-  const importedRows = [...added, ...updated].map(({ placeId, contentHash, place }) => ({
+  const importedRows = mapLazily([...added, ...updated], ({ placeId, place }) => ({
     placeId,
-    contentHash,
+    contentHash: computeContentHash(place),
     sourceIds: place.sourceIds,
     trackHash: place.trackHash ?? null,
     statusBeforeWithdrawal: null,

@@ -1,12 +1,12 @@
 import { hash, randomUUID } from 'node:crypto';
 
-import { v5 as createNameUuid } from 'uuid';
+import { parse as parseUuid, v5 as createNameUuid } from 'uuid';
 
 import type { PlaceOverrides } from '../../modules/catalogue/catalogue.tables';
 import { buildPlaceSearchVector } from '../../modules/places/search-index.repository';
 import type { CataloguePlace } from '../catalogue/catalogue-place';
 
-const PLACE_ID_NAMESPACE = '7b0f3c52-8f4e-4d0a-b6a1-2c9d5e7f1a34';
+const PLACE_ID_NAMESPACE = parseUuid('7b0f3c52-8f4e-4d0a-b6a1-2c9d5e7f1a34');
 
 /** A place written by an earlier import. */
 export interface HeldPlace {
@@ -19,9 +19,7 @@ export interface HeldPlace {
 
 export interface PlaceWrite {
   placeId: string;
-  contentHash: string;
   place: CataloguePlace;
-  searchVector: string;
 }
 
 export interface PlaceChanges {
@@ -33,11 +31,9 @@ export interface PlaceChanges {
   redirects: { oldPlaceId: string; placeId: string }[];
 }
 
-function createWrite(placeId: string, place: CataloguePlace): PlaceWrite {
-  const searchVector = buildPlaceSearchVector(place);
+export function computeContentHash(place: CataloguePlace): string {
   // The vector is hashed too, so that a release with other search rules rewrites the place.
-  const contentHash = hash('sha1', JSON.stringify(place) + searchVector, 'base64url');
-  return { placeId, contentHash, place, searchVector };
+  return hash('sha1', JSON.stringify(place) + buildPlaceSearchVector(place), 'base64url');
 }
 
 /**
@@ -61,8 +57,9 @@ export function planPlaceChanges(
     const survivorId = place && idsByPlace.get(place);
     if (place && !survivorId) {
       idsByPlace.set(place, placeId);
-      const write = createWrite(placeId, overrides ? { ...place, ...overrides } : place);
-      if (isWithdrawn || write.contentHash !== contentHash) changes.updated.push(write);
+      const write = { placeId, place: overrides ? { ...place, ...overrides } : place };
+      if (isWithdrawn || computeContentHash(write.place) !== contentHash)
+        changes.updated.push(write);
       continue;
     }
     if (!isWithdrawn) changes.withdrawnIds.push(placeId);
@@ -74,7 +71,7 @@ export function planPlaceChanges(
     if (idsByPlace.has(place)) continue;
     // A derived id keeps links valid in a rebuilt database. It is taken only after a split.
     const derivedId = createNameUuid(String(place.sourceIds[0]), PLACE_ID_NAMESPACE);
-    changes.added.push(createWrite(heldIds.has(derivedId) ? randomUUID() : derivedId, place));
+    changes.added.push({ placeId: heldIds.has(derivedId) ? randomUUID() : derivedId, place });
   }
   return changes;
 }

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { insertRows } from '../../infrastructure/database/bulk-write';
+import { insertRows, mapLazily } from '../../infrastructure/database/bulk-write';
 import type { Database } from '../../infrastructure/database/database';
 import type { SourceRecordsTable } from '../../modules/catalogue/catalogue.tables';
 
@@ -40,7 +40,7 @@ export async function insertSourceRecords(
   database: Database,
   records: readonly StoredRecord[],
 ): Promise<void> {
-  await insertRows(database, 'sourceRecords', records.map(createRow));
+  await insertRows(database, 'sourceRecords', mapLazily(records, createRow));
 }
 
 export function listSourceRecords(database: Database): Promise<StoredRecord[]> {

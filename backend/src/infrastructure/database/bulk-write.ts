@@ -9,9 +9,14 @@ import type { Tables } from './tables';
 const BATCH_ROW_COUNT = 200;
 
 /** The rows of one call must all have the same keys, and be distinct on the key columns. */
-type Rows<Table extends keyof Tables> = readonly Partial<Selectable<Tables[Table]>>[];
+type Rows<Table extends keyof Tables> = Iterable<Partial<Selectable<Tables[Table]>>>;
 type Column<Table extends keyof Tables> = keyof Tables[Table] & string;
 type Fragment = RawBuilder<unknown>;
+
+interface SerializedBatch {
+  columns: string[];
+  json: string;
+}
 
 function joinColumns(columns: readonly string[], table?: string): Fragment {
   return sql.join(columns.map((column) => sql.ref(table ? `${table}.${column}` : column)));
@@ -21,15 +26,33 @@ function encodeBytea(value: unknown): unknown {
   return Buffer.isBuffer(value) ? `\\x${value.toString('hex')}` : value;
 }
 
-function serializeRows(rows: readonly Record<string, unknown>[], columns: string[]): string {
+function serializeRows(rows: readonly Record<string, unknown>[]): SerializedBatch {
+  const columns = Object.keys(rows[0] ?? {});
   const names = columns.map((key) => [key, key.replace(/[A-Z]/g, '_$&').toLowerCase()] as const);
-  return JSON.stringify(
-    rows.map((row) => {
-      const sqlRow: Record<string, unknown> = {};
-      for (const [key, sqlName] of names) sqlRow[sqlName] = encodeBytea(row[key]);
-      return sqlRow;
-    }),
-  );
+  const sqlRows = rows.map((row) => {
+    const sqlRow: Record<string, unknown> = {};
+    for (const [key, sqlName] of names) sqlRow[sqlName] = encodeBytea(row[key]);
+    return sqlRow;
+  });
+  return { columns, json: JSON.stringify(sqlRows) };
+}
+
+/** Defers `createRow`, so that a bulk write builds each batch while the server runs the previous. */
+export function* mapLazily<Item, Row>(
+  items: Iterable<Item>,
+  createRow: (item: Item) => Row,
+): Generator<Row> {
+  for (const item of items) yield createRow(item);
+}
+
+function* serializeBatches(rows: Iterable<Record<string, unknown>>): Generator<SerializedBatch> {
+  let batchRows: Record<string, unknown>[] = [];
+  for (const row of rows) {
+    if (batchRows.push(row) < BATCH_ROW_COUNT) continue;
+    yield serializeRows(batchRows);
+    batchRows = [];
+  }
+  if (batchRows.length > 0) yield serializeRows(batchRows);
 }
 
 /**
@@ -39,22 +62,21 @@ function serializeRows(rows: readonly Record<string, unknown>[], columns: string
 async function writeBatches(
   database: Database,
   table: string,
-  rows: readonly Record<string, unknown>[],
+  rows: Iterable<Record<string, unknown>>,
   buildStatement: (columns: string[], batch: Fragment) => Fragment,
 ): Promise<number> {
-  const columns = Object.keys(rows[0] ?? {});
-  const serializeBatch = (start: number): string =>
-    serializeRows(rows.slice(start, start + BATCH_ROW_COUNT), columns);
+  const batches = serializeBatches(rows);
   let writtenRowCount = 0;
-  let json = serializeBatch(0);
-  for (let start = 0; start < rows.length; start += BATCH_ROW_COUNT) {
+  let current = batches.next();
+  while (!current.done) {
+    const { columns, json } = current.value;
     const batch = sql`json_populate_recordset(NULL::${sql.table(table)}, ${json})`;
-    const [{ numAffectedRows }, nextJson] = await Promise.all([
+    const [{ numAffectedRows }, next] = await Promise.all([
       buildStatement(columns, batch).execute(database),
-      setImmediate(start + BATCH_ROW_COUNT).then(serializeBatch),
+      setImmediate().then(() => batches.next()),
     ]);
     writtenRowCount += Number(numAffectedRows);
-    json = nextJson;
+    current = next;
   }
   return writtenRowCount;
 }

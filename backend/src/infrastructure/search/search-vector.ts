@@ -38,13 +38,15 @@ export function buildNameLexeme(words: readonly string[]): string {
   return `=${words.slice(Math.max(firstTermIndex, 0)).map(expandAbbreviation).join('_')}`;
 }
 
+function formatField(words: readonly string[], position: number, field: SearchField): string[] {
+  return stemWords(words).map((term) => `${term}:${position}${FIELD_WEIGHTS[field]}`);
+}
+
 /** Returns a `tsvector` literal. Its lexemes need no escaping, since terms are alphanumeric. */
 export function buildSearchVector(document: SearchDocument): string {
   const { name, commune = '', category = '', departmentCode } = document;
   const nameWords = splitSearchWords(name);
   const communeWords = splitSearchWords(commune);
-  const formatField = (words: string[], position: number, field: SearchField): string[] =>
-    stemWords(words).map((term) => `${term}:${position}${FIELD_WEIGHTS[field]}`);
   return [
     buildNameLexeme(nameWords),
     ...formatField(nameWords, 1, 'name'),

@@ -32,6 +32,9 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       cover_photo_id uuid,
       created_at timestamptz(3) NOT NULL DEFAULT now()
     );
+    -- No query filters on these columns, and sorting their samples is half the cost of ANALYZE.
+    ALTER TABLE places ALTER description_fr SET STATISTICS 0, ALTER description_en SET STATISTICS 0,
+      ALTER wikipedia_url SET STATISTICS 0, ALTER credits SET STATISTICS 0;
 
     CREATE TABLE photos (
       id uuid PRIMARY KEY,
