@@ -43,7 +43,8 @@ async function expectCardsToMatch(page, pattern) {
 async function expectAscendingDistances(page, maxDistanceKm) {
   await expect(async () => {
     const distancesKm = (await readCardLabels(page)).map((label) => {
-      const [, value, unit] = /([\d.]+)\s(k?m)\b/.exec(label);
+      // A hike's own length is followed by its other figures, and not by a comma.
+      const [, value, unit] = /, ([\d.]+)\s(k?m)(,|$)/.exec(label);
       return unit === 'km' ? Number(value) : value / 1000;
     });
     expect(distancesKm.length).toBeGreaterThan(1);
