@@ -73,12 +73,15 @@ describe('demo roads', () => {
     return (await server.inject({ url: '/route', query })).json();
   }
 
-  it('lead from Paris to within 1.5 km of every place, by ferry to Corsica', async () => {
-    for (const place of places) {
-      const route = await getRoute(PARIS, place, 'car');
+  it('link every place to the next, by ferry to and from Corsica', async () => {
+    const stops = places.toSorted((left, right) => left.department.localeCompare(right.department));
+    for (const [index, place] of stops.entries()) {
+      const previous = stops.at(index - 1);
+      const route = await getRoute(previous, place, 'car');
       expect(route, place.name).toMatchObject({ isDemo: true });
       expect(route.destinationGapM, place.name).toBeLessThan(1500);
-      if (place.region === 'Corse') expect(route.warnings).toEqual(['ferry']);
+      const crossesSea = (place.region === 'Corse') !== (previous.region === 'Corse');
+      if (crossesSea) expect(route.warnings).toEqual(['ferry']);
     }
   });
 
@@ -94,8 +97,8 @@ describe('demo roads', () => {
     }
   });
 
-  it('end a drive before a waterfall, and a walk at it', async () => {
-    const [from, to] = ["Château d'Annecy", "Cascade d'Angon"].map((name) =>
+  it('end a drive before a summit, and a walk at it', async () => {
+    const [from, to] = ["Château d'Annecy", 'La Tournette'].map((name) =>
       places.find((place) => place.name === name),
     );
     expect((await getRoute(from, to, 'car')).destinationGapM).toBeGreaterThan(100);

@@ -76,6 +76,7 @@ export async function importDataDirectory(options: ImportOptions): Promise<Impor
       counts[problem.reason] = (counts[problem.reason] ?? 0) + 1;
       onRowProblem?.(problem);
     },
+    duringMerge: [],
     beforeCommit: [],
     afterCommit: [],
     beforeRollback: [],

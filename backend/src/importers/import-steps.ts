@@ -19,13 +19,14 @@ export const IMPORT_STEPS: readonly ImportStep[] = [
     filePattern: /^boundaries\/(regions|departements|metropole)[^/]*\.(geo)?json(\.gz)?$/i,
     run: importBoundaries,
   },
+  { filePattern: /^osm\/.+\.pbf$/i, run: importOsmExtracts },
+  // Early, so that the builder's memory is released before the catalogue's merge needs its own.
+  { run: refreshRoutingGraph },
   { filePattern: /^gazetteer\/.+\.(zip|txt|txt\.gz)$/i, run: importGazetteer },
   {
     filePattern: /^elevation(\/.+\.(tiff?|hgt|hgt\.zip)|(\/.+)?\/attribution\.txt)$/i,
     run: importElevation,
   },
-  { filePattern: /^osm\/.+\.pbf$/i, run: importOsmExtracts },
-  { run: refreshRoutingGraph },
   { run: refreshCoast },
   { filePattern: /^photos\/(credits\.json|.+\.(jpe?g|png|webp))$/i, run: importPhotos },
   { run: publishCatalogue },

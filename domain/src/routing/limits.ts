@@ -1,4 +1,8 @@
+import type { BoundingBox } from '../geo/coordinates';
 import type { TravelMode } from './route';
+
+/** France with a wide margin. A point outside it is out of coverage. */
+export const ROUTING_BBOX: BoundingBox = [-10, 38, 15, 55];
 
 /** The longest straight distance between the two ends of a route. */
 export const MAX_ROUTE_SPAN_M: Record<TravelMode, number> = { walk: 100_000, car: 1_500_000 };

@@ -43,6 +43,8 @@ export interface ImportContext {
   reportProgress: (message: string) => void;
   /** Counts and reports a row that is left out. */
   skipRow: (problem: RowProblem) => void;
+  /** Long statements that the catalogue does not depend on. PostgreSQL runs them during the merge. */
+  duringMerge: (() => Promise<void>)[];
   /** Statements that block readers, which run after the last step so that their locks are brief. */
   beforeCommit: (() => Promise<void>)[];
   /** Deletions outside the database, which wait for the commit. */

@@ -5,6 +5,8 @@ import { createRequire } from 'node:module';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
+import { ROUTING_BBOX } from '@vadrouille/domain/routing/limits';
+
 import { forkEntryPoint } from '../../infrastructure/child-processes';
 import { createValhallaConfig } from '../../modules/routing/engine/valhalla-config';
 import { encodeOsmPbf } from '../osm/pbf/encode-osm-pbf';
@@ -56,11 +58,12 @@ export function canRunValhalla(): Promise<boolean> {
  * rules. Valhalla skips a country named "France", whose relation includes the overseas regions.
  */
 function encodeCountry(): Buffer {
+  const [minLon, minLat, maxLon, maxLat] = ROUTING_BBOX;
   const corners = [
-    { lon: -10, lat: 38 },
-    { lon: 15, lat: 38 },
-    { lon: 15, lat: 55 },
-    { lon: -10, lat: 55 },
+    { lon: minLon, lat: minLat },
+    { lon: maxLon, lat: minLat },
+    { lon: maxLon, lat: maxLat },
+    { lon: minLon, lat: maxLat },
   ];
   const tags = {
     type: 'boundary',

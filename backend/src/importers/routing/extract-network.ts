@@ -9,30 +9,9 @@ import {
   type RelationInput,
   type WayInput,
 } from '../osm/pbf/encode-osm-pbf';
-import type { ElementLookup, Tags } from '../osm/pbf/osm-elements';
+import type { ElementLookup } from '../osm/pbf/osm-elements';
 import { readOsmFile } from '../osm/pbf/read-osm-file';
-
-/** Valhalla reads nothing from these nodes, which are most of those with a `highway` tag. */
-const IGNORED_HIGHWAY_NODES = new Set(['crossing', 'street_lamp', 'bus_stop', 'turning_circle']);
-
-function isRoutingNode(tags: Tags): boolean {
-  const highway = tags.get('highway');
-  return (
-    tags.has('barrier') ||
-    tags.has('access') ||
-    (highway !== undefined && !IGNORED_HIGHWAY_NODES.has(highway))
-  );
-}
-
-function isRoutingWay(tags: Tags): boolean {
-  return tags.has('highway') || tags.get('route') === 'ferry';
-}
-
-/** A route's summary tells tolls but not grades, so a T3 path is tagged as a toll way. */
-function convertWayTags(tags: Tags): Record<string, string> {
-  const isDemanding = tags.get('sac_scale')?.includes('demanding_mountain_hiking');
-  return { ...Object.fromEntries(tags), ...(isDemanding && { toll: 'yes' }) };
-}
+import { convertWayTags, isRoutingNode, isRoutingWay } from './routing-tags';
 
 function sortIds(idLists: readonly Float64Array[]): Float64Array {
   const ids = new Float64Array(idLists.reduce((count, { length }) => count + length, 0));

@@ -12,6 +12,7 @@ import { NodeIndex } from '../osm/pbf/node-index';
 import { UNITS_PER_DEGREE } from '../osm/pbf/osm-elements';
 import { listBlobs } from '../osm/pbf/read-blobs';
 import { decodeBlobs } from '../osm/pbf/read-osm-file';
+import { ImportError } from '../pipeline/import-error';
 
 export interface NetworkFile {
   networkPath: string;
@@ -64,6 +65,10 @@ async function* readBlocks({ networkPath, idOffset }: NetworkFile): Cursor['bloc
   try {
     const dataBlobs = (await listBlobs(file)).slice(1);
     yield* decodeBlobs(file, dataBlobs, (bytes) => decodeElements(bytes, idOffset));
+  } catch (cause) {
+    throw new ImportError(`${networkPath} is corrupt: delete it and import its extract again`, {
+      cause,
+    });
   } finally {
     await file.close();
   }

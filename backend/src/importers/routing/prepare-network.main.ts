@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 
+import { runEntryPoint } from '../../infrastructure/operator-error';
 import { extractNetwork } from './extract-network';
 import { mergeNetworks, type NetworkFile } from './merge-networks';
 
@@ -16,8 +17,10 @@ export interface NetworkJob {
   outputPath: string;
 }
 
-const [{ sources, outputPath }] = (await once(process, 'message')) as [NetworkJob];
-for (const { extractPath, networkPath } of sources) {
-  if (!existsSync(networkPath)) await extractNetwork(extractPath, networkPath);
-}
-if ((await mergeNetworks(sources, outputPath)) === 0) await rm(outputPath);
+await runEntryPoint(async () => {
+  const [{ sources, outputPath }] = (await once(process, 'message')) as [NetworkJob];
+  for (const { extractPath, networkPath } of sources) {
+    if (!existsSync(networkPath)) await extractNetwork(extractPath, networkPath);
+  }
+  if ((await mergeNetworks(sources, outputPath)) === 0) await rm(outputPath);
+});

@@ -1,42 +1,50 @@
-import { computeDistanceM } from '@vadrouille/domain/geo/coordinates';
-import { MAX_DESTINATION_GAP_M, MAX_ORIGIN_GAP_M } from '@vadrouille/domain/routing/limits';
+import { computeDistanceM, isInBoundingBox } from '@vadrouille/domain/geo/coordinates';
+import {
+  MAX_DESTINATION_GAP_M,
+  MAX_ORIGIN_GAP_M,
+  MAX_ROUTE_SPAN_M,
+  ROUTING_BBOX,
+} from '@vadrouille/domain/routing/limits';
 import type { RouteQuery } from '@vadrouille/domain/routing/route';
 
 import { type CallValhalla, ValhallaError, type ValhallaLeg } from './engine/valhalla-api';
-import { createCoverageError, type RouteEnd, RouteError } from './route-error';
+import { createCoverageError, ROUTE_ENDS, type RouteEnd, RouteError } from './route-error';
 import { createRouteRequest } from './valhalla-request';
 
 /** Valhalla's codes for unconnected regions, no edge near a location, and no path. */
 const NO_PATH_ERROR_CODES = [170, 171, 442];
 
-async function listUncoveredEnds(
-  callValhalla: CallValhalla,
-  query: RouteQuery,
-): Promise<RouteEnd[]> {
-  const locations = await callValhalla('locate', createRouteRequest(query));
-  const maxGapsM = { from: MAX_ORIGIN_GAP_M, to: MAX_DESTINATION_GAP_M[query.mode] };
-  return (['from', 'to'] as const).filter(
-    (end, index) =>
-      !locations[index]?.edges?.some(
-        ({ correlated_lon: lon, correlated_lat: lat }) =>
-          computeDistanceM(query[end], { lon, lat }) <= maxGapsM[end],
-      ),
-  );
+function assertCoverage(isCovered: (end: RouteEnd, index: number) => boolean | undefined): void {
+  const uncoveredEnds = ROUTE_ENDS.filter((end, index) => !isCovered(end, index));
+  if (uncoveredEnds.length > 0) throw createCoverageError(uncoveredEnds);
 }
 
-/** Throws a `RouteError` that tells an end out of coverage from two ends that no way connects. */
+/** Throws a `RouteError` for the first that applies: out of coverage, too long, unconnected. */
 export async function findLeg(callValhalla: CallValhalla, query: RouteQuery): Promise<ValhallaLeg> {
+  const { from, to, mode } = query;
+  assertCoverage((end) => isInBoundingBox(query[end], ROUTING_BBOX));
+  const request = createRouteRequest(query);
+  const isTooLong = computeDistanceM(from, to) > MAX_ROUTE_SPAN_M[mode];
   try {
-    return (await callValhalla('route', createRouteRequest(query))).trip.legs[0];
+    if (!isTooLong) return (await callValhalla('route', request)).trip.legs[0];
   } catch (error) {
-    if (!(error instanceof ValhallaError && NO_PATH_ERROR_CODES.includes(error.code ?? 0))) {
-      throw error;
-    }
+    const hasNoPath =
+      error instanceof ValhallaError && NO_PATH_ERROR_CODES.includes(error.code ?? 0);
+    if (!hasNoPath) throw error;
   }
-  const uncoveredEnds = await listUncoveredEnds(callValhalla, query);
-  if (uncoveredEnds.length > 0) throw createCoverageError(uncoveredEnds);
-  throw new RouteError(
-    'route_unconnected',
-    `No way that is open to the mode (${query.mode}) connects "from" and "to"`,
+
+  const locations = await callValhalla('locate', request);
+  const maxGapsM = { from: MAX_ORIGIN_GAP_M, to: MAX_DESTINATION_GAP_M[mode] };
+  assertCoverage((end, index) =>
+    locations[index]?.edges?.some(
+      ({ correlated_lon: lon, correlated_lat: lat }) =>
+        computeDistanceM(query[end], { lon, lat }) <= maxGapsM[end],
+    ),
   );
+  if (isTooLong) {
+    const maxSpanKm = MAX_ROUTE_SPAN_M[mode] / 1000;
+    const message = `With mode (${mode}), "from" and "to" must be at most ${maxSpanKm} km apart`;
+    throw new RouteError('route_too_long', message);
+  }
+  throw new RouteError('route_unconnected', `With mode (${mode}), no way connects "from" and "to"`);
 }

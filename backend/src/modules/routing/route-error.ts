@@ -2,7 +2,8 @@ import type { RouteErrorCode } from '@vadrouille/domain/routing/route';
 
 import { HttpError } from '../../http/http-error';
 
-export type RouteEnd = 'from' | 'to';
+export const ROUTE_ENDS = ['from', 'to'] as const;
+export type RouteEnd = (typeof ROUTE_ENDS)[number];
 
 const STATUS_CODES: Record<RouteErrorCode, number> = {
   no_route: 422,

@@ -1,6 +1,5 @@
 import polyline from '@googlemaps/polyline-codec';
 import { computeDistanceM, type Coordinates } from '@vadrouille/domain/geo/coordinates';
-import { MAX_ROUTE_SPAN_M } from '@vadrouille/domain/routing/limits';
 import {
   type Route,
   ROUTE_WARNINGS,
@@ -22,21 +21,12 @@ import { createRoutingEngine } from './engine/routing-engine';
 import type { CallValhalla } from './engine/valhalla-api';
 import { findLeg } from './find-leg';
 import { measureWalk } from './measure-walk';
-import { RouteError } from './route-error';
 
 const SHAPE_DECIMAL_COUNT = 6;
 
 export interface RoutingService {
   findRoute(query: RouteQuery): Promise<Route>;
   close(): Promise<void>;
-}
-
-function assertSpanWithinLimit({ from, to, mode }: RouteQuery): void {
-  if (computeDistanceM(from, to) <= MAX_ROUTE_SPAN_M[mode]) return;
-  throw new RouteError(
-    'route_too_long',
-    `"from" and "to" must be at most ${MAX_ROUTE_SPAN_M[mode] / 1000} km apart for the mode (${mode})`,
-  );
 }
 
 export function createRoutingService(dependencies: ServerDependencies): RoutingService {
@@ -82,10 +72,7 @@ export function createRoutingService(dependencies: ServerDependencies): RoutingS
   }
 
   return {
-    async findRoute(query): Promise<Route> {
-      assertSpanWithinLimit(query);
-      return engine.runTask((callValhalla) => computeRoute(callValhalla, query));
-    },
+    findRoute: (query) => engine.runTask((callValhalla) => computeRoute(callValhalla, query)),
     close: () => engine.close(),
   };
 }

@@ -40,6 +40,7 @@ await writeFiles(directory, {
     ['300,0 300,600', 'footway', { tunnel: 'yes' }],
     ['300,600 300,700', 'footway'],
     ['9000,9000 9500,9000', 'residential'],
+    ['101000,0 101500,0', 'residential'],
   ]),
 });
 await importDataDirectory({ ...backend, directory });

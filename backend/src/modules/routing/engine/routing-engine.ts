@@ -5,13 +5,13 @@ import pLimit from 'p-limit';
 
 import { createCachedReader } from '../../../infrastructure/cached-reader';
 import type { ServerDependencies } from '../../../server-dependencies';
-import { createCoverageError, RouteError } from '../route-error';
+import { createCoverageError, ROUTE_ENDS, RouteError } from '../route-error';
 import { getGraphsDirectory } from '../routing-directories';
 import { findRoutingGraph } from '../routing.repository';
 import { EngineProcess } from './engine-process';
 import type { CallValhalla } from './valhalla-api';
 
-export const ENGINE_THREAD_COUNT = 4;
+const ENGINE_THREAD_COUNT = 4;
 
 /** Twice the threads, so that no thread idles while a reply and the next call cross the pipe. */
 export const MAX_RUNNING_TASK_COUNT = 2 * ENGINE_THREAD_COUNT;
@@ -78,7 +78,7 @@ export function createRoutingEngine({
       }
       return limit(async () => {
         const graph = await readGraph();
-        if (!graph) throw createCoverageError(['from', 'to']);
+        if (!graph) throw createCoverageError(ROUTE_ENDS);
         const session = getSession(graph.id);
         session.taskCount++;
         try {
