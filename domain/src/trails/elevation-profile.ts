@@ -1,4 +1,5 @@
 import type { Coordinates } from '../geo/coordinates';
+import { PATH_MAX_SLOPE_PCT } from './limits';
 import { averageSeries, findIndexAtDistance, interpolateSeries, type Series } from './series';
 import type { MeasuredSegment } from './track';
 import { listCleanElevations } from './track-elevation';
@@ -46,7 +47,7 @@ function listTerrainExtrema({ distancesM, values }: Series): Extremum[] {
   });
 }
 
-/** Returns the distance of the recorded point that an averaged extremum has cut off, if any. */
+/** Returns the distance of the recorded point that averaging has cut off, unless it is on a cliff. */
 function locateExtremum(
   elevations: Series,
   { distanceM: centerM, sign, elevationM }: Extremum,
@@ -64,6 +65,13 @@ function locateExtremum(
         computeHeightM(right) - computeHeightM(left) ||
         Math.abs(left - centerM) - Math.abs(right - centerM),
     );
+  const flankHeightM =
+    computeHeightM(extremumM) -
+    Math.min(
+      computeHeightM(extremumM - PROFILE_SPACING_M),
+      computeHeightM(extremumM + PROFILE_SPACING_M),
+    );
+  if ((flankHeightM / PROFILE_SPACING_M) * 100 > PATH_MAX_SLOPE_PCT) return undefined;
   return computeHeightM(extremumM) - sign * elevationM > MIN_CUT_HEIGHT_M ? extremumM : undefined;
 }
 

@@ -11,3 +11,6 @@ export const SUBMITTED_TRACK_MIN_LENGTH_M = 100;
 export const SUBMITTED_TRACK_MAX_LENGTH_M = 300_000;
 export const SUBMITTED_TRACK_MAX_SEGMENT_COUNT = 1000;
 export const SUBMITTED_TRACK_MAX_PIN_DISTANCE_M = 500;
+
+/** No path is steeper over 50 m. Such elevations come from a receiver fault or a nearby cliff. */
+export const PATH_MAX_SLOPE_PCT = 100;

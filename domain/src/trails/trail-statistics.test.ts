@@ -72,6 +72,20 @@ describe('elevation', () => {
     expect(maxSlopePct).toBeLessThan(10);
   });
 
+  it('averages a summit that is recorded on the edge of a cliff', () => {
+    const { maxSlopePct } = computeForSegment(
+      2000,
+      (distanceM) => 1000 - Math.abs(distanceM - 1000) / 5 + (distanceM >= 1000 ? 50 : 0),
+    );
+    expect(maxSlopePct).toBeGreaterThan(20);
+    expect(maxSlopePct).toBeLessThan(70);
+  });
+
+  it('has no maximum slope when the profile is steeper than any path', () => {
+    const statistics = computeForSegment(2000, (distanceM) => (distanceM < 1000 ? 1000 : 1230));
+    expect(statistics).toMatchObject({ maxSlopePct: null, gainM: 230, difficulty: 'hard' });
+  });
+
   it.each([[[50]], [[40, 41, 42]], [[0, 1]], [[100]]])(
     'removes a drop to 0 m at points %j',
     (indexes) => {

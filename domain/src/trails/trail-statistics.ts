@@ -5,6 +5,7 @@ import {
   type ElevationProfile,
   type ProfilePoint,
 } from './elevation-profile';
+import { PATH_MAX_SLOPE_PCT } from './limits';
 import {
   computeGainAndLoss,
   computeMaxSlopePct,
@@ -59,6 +60,7 @@ function computeTrackFigures(
 ): ElevationFigures {
   const { gainM, lossM } = computeGainAndLoss(profile);
   const durationMin = computeDurationMin(lengthM / 1000, gainM, lossM);
+  const maxSlopePct = roundToStep(computeMaxSlopePct(profile), steps.slopePct);
   const points = profile.flat();
   const findExtremum = (sign: number): ProfilePoint => {
     const point = points.reduce((best, next) =>
@@ -70,7 +72,7 @@ function computeTrackFigures(
     figureSource: 'track',
     gainM: roundToStep(gainM, steps.elevationM),
     lossM: roundToStep(lossM, steps.elevationM),
-    maxSlopePct: roundToStep(computeMaxSlopePct(profile), steps.slopePct),
+    maxSlopePct: maxSlopePct > PATH_MAX_SLOPE_PCT ? null : maxSlopePct,
     avgSlopePct: roundToStep(((gainM + lossM) / lengthM) * 100, steps.slopePct),
     durationMin: Math.max(steps.durationMin, roundToStep(durationMin, steps.durationMin)),
     highestPoint: findExtremum(1),

@@ -42,6 +42,13 @@ async function importTrails(files, options?) {
 }
 
 describe('GPX', () => {
+  it('uses the file name when the name of the track is a date', async () => {
+    const gpx = formatUnnamedGpx(NORTH_LINE).replace('<trk>', '<trk><name>2023-04-30 09:12</name>');
+    expect(await importTrails({ 'trails/tour-du-lac.gpx': gpx })).toMatchObject([
+      { place: { name: 'Tour du Lac' } },
+    ]);
+  });
+
   it('fills missing elevation from a later fine model, never from a coarse one', async () => {
     const files = { 'trails/tour-du-lac.gpx': formatUnnamedGpx(NORTH_LINE) };
     expect(await importTrails({ ...files, ...createModelFile(0.03) })).toMatchObject([

@@ -19,11 +19,18 @@ function capitalizeCaselessName(name: string): string {
   return name === name.toLowerCase() ? name.toUpperCase() : name;
 }
 
+/** Returns undefined for a name without a letter, such as the date that a receiver writes. */
+function cleanGpxName(name = ''): string | undefined {
+  const cleanName = name.replace(EXPORTER_NAME_PREFIX, '');
+  return /\p{L}/u.test(cleanName) ? cleanName : undefined;
+}
+
 /** Reads a GPX file as one trail per track. An unnamed track takes the file's name. */
 export async function parseTrailGpx(path: string): Promise<ParsedSourceFile> {
   const { name, author, license, keywords, tracks } = await readGpx(readText(path));
   const fileName = basename(path).normalize();
-  const documentName = name ?? fileName.replace(/\.gpx(\.gz)?$/i, '').replace(/[-_]+/g, ' ');
+  const documentName =
+    cleanGpxName(name) ?? fileName.replace(/\.gpx(\.gz)?$/i, '').replace(/[-_]+/g, ' ');
   const isDemo = keywords === GPX_DEMO_KEYWORD;
   const rows = groupGpxTracks(tracks).map((track, index, { length: trailCount }): SourceRow => {
     const fallbackName = trailCount > 1 ? `${documentName} ${index + 1}` : documentName;
@@ -32,7 +39,7 @@ export async function parseTrailGpx(path: string): Promise<ParsedSourceFile> {
       record: {
         // No source prefix: two directories may hold different trails under one file name.
         id: `${encodeURIComponent(fileName)}#${index + 1}`,
-        name: capitalizeCaselessName(track.name?.replace(EXPORTER_NAME_PREFIX, '') || fallbackName),
+        name: capitalizeCaselessName(cleanGpxName(track.name) ?? fallbackName),
         category: 'trail',
         descriptionFr: EXPORTER_DESCRIPTION.test(track.description ?? '')
           ? undefined

@@ -9,6 +9,7 @@ import {
   exportTrailGpx,
   getHighestPointWeather,
   getTrail,
+  getTrailForModeration,
   listTrailPlaces,
 } from './trails.service';
 
@@ -26,6 +27,20 @@ export const registerTrailRoutes: RoutePlugin = async (server, dependencies) => 
       },
     },
     (request) => getTrail(dependencies, request.params.id),
+  );
+
+  server.get(
+    '/moderation/places/:id/trail',
+    {
+      config: { access: 'moderator' },
+      schema: {
+        summary: 'Get the trail of a hike, whether it is published or not',
+        tags: ['moderation'],
+        params: idParamsSchema,
+        response: { 200: trailSchema },
+      },
+    },
+    (request) => getTrailForModeration(dependencies, request.params.id),
   );
 
   server.get(

@@ -34,6 +34,16 @@ export async function getTrail(dependencies: Dependencies, placeId: string): Pro
   return createTrailReply(place.id, source);
 }
 
+/** Ignores the status of the place: give the result only to a moderator. */
+export async function getTrailForModeration(
+  { database }: Dependencies,
+  placeId: string,
+): Promise<Trail> {
+  const trackData = await findTrackData(database, placeId);
+  if (!trackData) throw new NotFoundError('trail', placeId);
+  return createTrailReply(placeId, decodeTrack(trackData));
+}
+
 export async function getHighestPointWeather(
   dependencies: Dependencies,
   placeId: string,

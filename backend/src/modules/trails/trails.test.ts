@@ -14,6 +14,7 @@ import {
   formatUnnamedGpx,
   TRAILHEAD,
 } from '../../../../test/factories/trail-factory';
+import { createSignedInUser } from '../../../../test/factories/user-factory';
 import { getAllItems } from '../../../../test/list-requests';
 import { describeWithRealFiles } from '../../../../test/real-files';
 import { readGpx } from '../../importers/trails/read-gpx';
@@ -194,6 +195,18 @@ describe('a submitted track', () => {
       for (const url of urls) expect((await server.inject(url)).statusCode).toBe(statusCode);
     },
   );
+
+  it('is served to a moderator while pending, and to no other user', async () => {
+    const url = `/moderation/places/${(await submitHike()).json().id}/trail`;
+    const requestTrail = async (role) =>
+      server.inject({ url, headers: (await createSignedInUser(backend, { role })).headers });
+
+    expect((await requestTrail('moderator')).json()).toMatchObject({
+      isLoop: true,
+      track: { type: 'LineString' },
+    });
+    expect((await requestTrail('explorer')).statusCode).toBe(403);
+  });
 
   it.each([
     ['invalid_gpx', { gpx: gpx.slice(0, 500) }],

@@ -1,14 +1,15 @@
 import type { Submission } from '@vadrouille/domain/submissions/submission';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
-import { PlaceMap } from '@/features/map/PlaceMap';
 import { DuplicateWarning } from '@/features/submissions/DuplicateWarning';
 import { useDuplicatesQuery } from '@/features/submissions/submissionQueries';
-import { radii, spacing } from '@/theme/metrics';
+import { spacing } from '@/theme/metrics';
+
+import { SubmissionMap } from './SubmissionMap';
 
 /** The map opens in a sheet, since a browser allows too few WebGL contexts for one per card. */
 export function SubmissionPosition({ submission }: { submission: Submission }): ReactElement {
@@ -31,9 +32,7 @@ export function SubmissionPosition({ submission }: { submission: Submission }): 
         style={styles.button}
       />
       <Sheet visible={isMapOpen} title={submission.name} onClose={() => setIsMapOpen(false)}>
-        <View style={styles.map}>
-          <PlaceMap isInteractive place={submission} />
-        </View>
+        <SubmissionMap submission={submission} />
       </Sheet>
     </>
   );
@@ -41,5 +40,4 @@ export function SubmissionPosition({ submission }: { submission: Submission }): 
 
 const styles = StyleSheet.create({
   button: { alignSelf: 'flex-start', margin: -spacing.sm },
-  map: { height: 360, overflow: 'hidden', borderRadius: radii.lg },
 });
