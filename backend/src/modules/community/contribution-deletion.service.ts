@@ -15,7 +15,7 @@ export async function deleteUserContributions(
   userId: string,
 ): Promise<void> {
   const reviewedPlaceIds = await deleteReviews(transaction, { userId });
-  await deletePhotos(transaction, await listPhotoIds(transaction, 'userId', [userId]));
+  await deletePhotos(transaction, await listPhotoIds(transaction, userId));
   await refreshPlaceStatistics(transaction, reviewedPlaceIds);
   const submissions = await lockUnpublishedSubmissions(transaction, userId);
   await deleteSubmissions(

@@ -5,6 +5,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { startFileBackend } from '../../../../test/backend-fixture';
 import { insertActivity } from '../../../../test/factories/activity-factory';
 import { createDataDirectory } from '../../../../test/factories/data-directory-factory';
+import { insertPhoto } from '../../../../test/factories/photo-factory';
 import { insertPlace } from '../../../../test/factories/place-factory';
 import { createSignedInUser } from '../../../../test/factories/user-factory';
 import { CASTLE, createPlaceFiles, LAKE, NAMESAKE } from '../../../../test/import-fixture';
@@ -33,6 +34,8 @@ const decide = (action, targetType, { id }, fields = { reason }) =>
   send(moderator, 'POST', '/moderation/decisions', { action, targetType, targetId: id, ...fields });
 const editItem = (collection, { id }, fields) =>
   send(moderator, 'PATCH', `/moderation/${collection}/${id}`, fields);
+const resubmitPhoto = ({ name, category, lat, lon }, { id }) =>
+  send(author, 'POST', '/places', { name, category, lat, lon, photoIds: [id] });
 
 describe('a flagged submission', () => {
   const insertFlaggedPlace = async () =>
@@ -83,6 +86,52 @@ describe('a flagged submission', () => {
     await decide('restore', 'place', place);
     expect(await getJson(visitor, `/places/${place.id}`)).toMatchObject({ status: 'published' });
   });
+
+  it('cannot be restored once its photos were resubmitted', async () => {
+    const { place, photo } = await insertActivity(backend, author.id, {
+      place: { status: 'rejected' },
+    });
+    expect((await resubmitPhoto(place, photo)).statusCode).toBe(201);
+
+    const response = await decide('restore', 'place', place);
+
+    expect(response.json().error.code).toBe('submission_without_photos');
+    expect((await send(visitor, 'GET', `/places/${place.id}`)).statusCode).toBe(404);
+  });
+});
+
+describe('a place removed after its publication', () => {
+  it('keeps its photos for a restoration', async () => {
+    const { place, photo } = await insertActivity(backend, author.id);
+    await decide('reject', 'place', place);
+
+    expect((await resubmitPhoto(place, photo)).statusCode).toBe(422);
+    await decide('restore', 'place', place);
+
+    expect(await listItems(visitor, `/places/${place.id}/photos`)).toHaveLength(1);
+  });
+
+  it.each(['place', 'account'])(
+    "keeps other users' content when the author deletes the %s",
+    async (target) => {
+      const { place } = await insertActivity(backend, author.id);
+      const explorer = await createSignedInUser(backend);
+      const photo = await insertPhoto(backend, { placeId: place.id, userId: explorer.id });
+      await send(explorer, 'POST', `/places/${place.id}/reviews`, { rating: 5 });
+      await decide('reject', 'place', place);
+
+      await send(author, 'DELETE', target === 'place' ? `/me/submissions/${place.id}` : '/me');
+
+      expect(await database.selectFrom('submissions').select('userId').execute()).toEqual([
+        { userId: null },
+      ]);
+      await decide('restore', 'place', place);
+      expect(await listItems(visitor, `/places/${place.id}/photos`)).toMatchObject([
+        { id: photo.id },
+      ]);
+      expect(await listItems(explorer, '/me/reviews')).toMatchObject([{ rating: 5 }]);
+    },
+  );
 });
 
 describe.each(['photo', 'review'])('a hidden %s', (targetType) => {

@@ -7,6 +7,7 @@ import type { Database } from '../../infrastructure/database/database';
 import { OVERRIDE_COLUMN_GROUPS } from '../catalogue/catalogue.tables';
 import { updatePlace } from '../submissions/place-editing.repository';
 import { editPlace } from '../submissions/place-editing.service';
+import { listSubmissionPhotos } from '../submissions/submission-photos.repository';
 import { publishSubmission } from '../submissions/submissions.repository';
 import { type DecisionOutcome, StaleDecisionError } from './decision-outcome';
 import { addPlaceOverrides, lockPlace, type ModeratedPlace } from './place-moderation.repository';
@@ -17,15 +18,28 @@ async function lockExistingPlace(transaction: Database, id: string): Promise<Mod
   return place;
 }
 
+/** The author of a rejected submission may have deleted its photos, or moved them to a new one. */
+async function assertRestorable(
+  transaction: Database,
+  { id, source, publishedAt }: ModeratedPlace,
+): Promise<void> {
+  if (source !== 'community' || publishedAt !== null) return;
+  if ((await listSubmissionPhotos(transaction, [id])).length === 0) {
+    throw new ConflictError('submission_without_photos', `submission (${id}) has no photo left`);
+  }
+}
+
 export async function decidePlace(
   transaction: Database,
   input: DecisionInput,
   now: Date,
 ): Promise<DecisionOutcome> {
-  const { id, status, authorId } = await lockExistingPlace(transaction, input.targetId);
+  const place = await lockExistingPlace(transaction, input.targetId);
+  const { id, status, authorId } = place;
   if (input.action === 'approve' && status === 'pending') {
     await publishSubmission(transaction, id, now);
   } else if (input.action === 'restore' && status === 'rejected') {
+    await assertRestorable(transaction, place);
     await updatePlace(transaction, id, { status: 'pending' });
     await publishSubmission(transaction, id, now);
   } else if (input.action === 'reject' && status !== 'rejected') {

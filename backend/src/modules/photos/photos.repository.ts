@@ -123,15 +123,11 @@ export function deletePhotoRows(
     .execute();
 }
 
-export async function listPhotoIds(
-  database: Database,
-  column: 'placeId' | 'userId',
-  values: readonly string[],
-): Promise<string[]> {
+export async function listPhotoIds(database: Database, userId: string): Promise<string[]> {
   const rows = await database
     .selectFrom('photos')
     .select('id')
-    .where(column, '=', sql<string>`ANY(${values})`)
+    .where('userId', '=', userId)
     .execute();
   return rows.map(({ id }) => id);
 }

@@ -19,7 +19,7 @@ export function listSubmissionPhotos(
 
 /**
  * Moves to `placeId` those of `photoIds` that `userId` uploaded and that are unattached or on a
- * rejected submission of theirs. Returns their number.
+ * rejected submission of theirs that was never published. Returns their number.
  */
 export async function attachPhotos(
   database: Database,
@@ -33,7 +33,7 @@ export async function attachPhotos(
     WHERE id = ANY(${photoIds}) AND user_id = ${userId} AND status = 'visible'
       AND (place_id IS NULL OR place_id IN (
         SELECT id FROM submissions JOIN places ON id = submissions.place_id
-        WHERE submissions.user_id = ${userId} AND places.status = 'rejected'
+        WHERE submissions.user_id = ${userId} AND places.status = 'rejected' AND published_at IS NULL
       ))
   `.execute(database);
   return Number(numAffectedRows);

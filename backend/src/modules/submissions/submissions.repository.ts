@@ -153,6 +153,24 @@ export async function lockVerdicts(transaction: Database): Promise<void> {
   await sql`SELECT pg_advisory_xact_lock(hashtext('submission_verdicts'))`.execute(transaction);
 }
 
+/** Clears the author of those of `placeIds` that other users reviewed or photographed. Returns their ids. */
+export async function anonymizeSharedSubmissions(
+  transaction: Database,
+  placeIds: readonly string[],
+): Promise<string[]> {
+  const { rows } = await sql<{ placeId: string }>`
+    UPDATE submissions SET user_id = NULL
+    WHERE place_id = ANY(${placeIds}) AND EXISTS (
+      SELECT FROM (
+        SELECT place_id, user_id FROM reviews UNION ALL SELECT place_id, user_id FROM photos
+      ) AS content
+      WHERE content.place_id = submissions.place_id AND content.user_id <> submissions.user_id
+    )
+    RETURNING place_id
+  `.execute(transaction);
+  return rows.map(({ placeId }) => placeId);
+}
+
 export async function deletePlaces(database: Database, placeIds: readonly string[]): Promise<void> {
   await database
     .deleteFrom('places')

@@ -12,10 +12,10 @@ import type { Database } from '../../infrastructure/database/database';
 import type { ServerDependencies } from '../../server-dependencies';
 import { deletePhotos } from '../photos/photo-deletion.service';
 import type { SigningDependencies } from '../photos/photo-signature';
-import { listPhotoIds } from '../photos/photos.repository';
 import { convertPhotoRow } from '../photos/photos.service';
 import { listSubmissionPhotos } from './submission-photos.repository';
 import {
+  anonymizeSharedSubmissions,
   deletePlaces,
   findSubmissionRow,
   listPossibleDuplicates,
@@ -71,13 +71,24 @@ export async function findDuplicates(
   return { items, nextCursor: null };
 }
 
-/** Deletes places with their photo files. */
+/**
+ * Deletes unpublished places with their author's photos. A place that holds other users' reviews or
+ * photos stays, unpublished and without an author.
+ */
 export async function deleteSubmissions(
   transaction: Database,
   placeIds: readonly string[],
 ): Promise<void> {
-  await deletePhotos(transaction, await listPhotoIds(transaction, 'placeId', placeIds));
-  await deletePlaces(transaction, placeIds);
+  const photos = await listSubmissionPhotos(transaction, placeIds);
+  await deletePhotos(
+    transaction,
+    photos.map(({ id }) => id),
+  );
+  const sharedIds = await anonymizeSharedSubmissions(transaction, placeIds);
+  await deletePlaces(
+    transaction,
+    placeIds.filter((id) => !sharedIds.includes(id)),
+  );
 }
 
 export function withdrawSubmission(

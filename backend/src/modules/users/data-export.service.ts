@@ -18,7 +18,7 @@ export async function createDataExport(
     profile: { ...(await getProfile({ database }, user)), termsAcceptedAt: user.termsAcceptedAt },
     ...(await readUserData(database, user.id)),
   };
-  const photoIds = await listPhotoIds(database, 'userId', [user.id]);
+  const photoIds = await listPhotoIds(database, user.id);
 
   const archive = new ZipFile();
   const output = archive.outputStream as Readable;

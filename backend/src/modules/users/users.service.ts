@@ -1,8 +1,9 @@
 import type { Profile, UserRole, UserUpdate } from '@vadrouille/domain/accounts/user';
 
-import { UnauthorizedError } from '../../http/http-error';
+import { InvalidInputError, UnauthorizedError } from '../../http/http-error';
 import type { ServerDependencies } from '../../server-dependencies';
 import { isProfileComplete } from '../auth/session-user';
+import { listTextReasons } from '../submissions/check/text-rules';
 import { countContributions, findUserByEmail, updateUser } from './users.repository';
 import type { UserRow } from './users.tables';
 
@@ -23,11 +24,20 @@ export async function getProfile({ database }: Dependencies, user: UserRow): Pro
   };
 }
 
+/** Initials and nicknames need not be pronounceable, so the gibberish rule does not apply. */
+function assertAcceptableName(displayName: string): void {
+  const reason = listTextReasons(displayName).find((code) => code !== 'gibberish');
+  if (reason) {
+    throw new InvalidInputError(`displayName fails the ${reason} check`, { displayName: reason });
+  }
+}
+
 export async function updateProfile(
   { database, clock }: Pick<ServerDependencies, 'database' | 'clock'>,
   user: UserRow,
   { displayName, locale, acceptsTerms }: UserUpdate,
 ): Promise<Profile> {
+  if (displayName !== undefined) assertAcceptableName(displayName);
   const termsAcceptedAt = acceptsTerms && (user.termsAcceptedAt ?? clock.getNow());
   const updatedUser = await updateUser(database, user.id, { displayName, locale, termsAcceptedAt });
   if (!updatedUser) throw new UnauthorizedError();

@@ -88,6 +88,8 @@ describe('PATCH /me', () => {
     ['displayName', 'a'.repeat(41), 'too_big'],
     ['displayName', '...', 'invalid_format'],
     ['displayName', 'zoe@example.org', 'contains_email'],
+    ['displayName', 'Promo example.com', 'spam_link'],
+    ['displayName', 'Gros connard', 'profanity'],
     ['acceptsTerms', false, 'invalid_value'],
   ])('refuses %s %j', async (field, value, expectedCode) => {
     const response = await sendRequest(await createSignedInUser(backend), 'PATCH', '/me', {

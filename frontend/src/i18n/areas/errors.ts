@@ -24,6 +24,8 @@ export const errors = defineMessages({
       rate_limited: 'Too many attempts. Try again later.',
       service_unavailable: 'Vadrouille is unavailable for the moment. Please try again shortly.',
       submission_pending: 'This photo belongs to a place that is still being checked.',
+      submission_without_photos:
+        'This place can’t be restored: its author has withdrawn its photos.',
       target_is_moderator: 'A moderator can’t be suspended.',
       too_large: 'This file is too large.',
       too_many_pending_submissions: 'You have too many pending places. Wait until one is checked.',
@@ -44,6 +46,7 @@ export const errors = defineMessages({
       track_too_long: 'This track is too long. Share one stage at a time.',
       outside_france: 'The pin must be in mainland France or Corsica.',
       photo_unavailable: 'A photo is no longer available. Add it again.',
+      profanity: 'This may offend other explorers. Please choose other words.',
       required: 'This field is required.',
       spam_link: 'Remove the links from this text.',
       too_big: 'This is too long.',
@@ -88,6 +91,8 @@ export const errors = defineMessages({
       rate_limited: 'Trop de tentatives. Réessayez plus tard.',
       service_unavailable: 'Vadrouille est momentanément indisponible. Réessayez dans un instant.',
       submission_pending: 'Cette photo appartient à un lieu en cours de vérification.',
+      submission_without_photos:
+        'Ce lieu ne peut pas être rétabli, car son auteur en a retiré les photos.',
       target_is_moderator: 'Un compte de modération ne peut pas être suspendu.',
       too_large: 'Ce fichier est trop volumineux.',
       too_many_pending_submissions:
@@ -113,6 +118,7 @@ export const errors = defineMessages({
       track_too_long: 'Cette trace est trop longue. Proposez une étape à la fois.',
       outside_france: 'Le repère doit se trouver en France métropolitaine.',
       photo_unavailable: 'Une photo n’est plus disponible. Ajoutez-la à nouveau.',
+      profanity: 'Ces mots peuvent choquer. Choisissez-en d’autres.',
       required: 'Ce champ est obligatoire.',
       spam_link: 'Retirez les liens de ce texte.',
       too_big: 'C’est trop long.',

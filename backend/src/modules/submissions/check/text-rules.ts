@@ -20,6 +20,9 @@ const KEYBOARD_RUN_LENGTH = 5;
 /** A long run of consonants, a word with no vowel, or one short unit three times or more. */
 const UNPRONOUNCEABLE_PATTERN = /[^aeiouy]{7}|^[^aeiouy]{5,}$|^(?=.{5})(.{1,4})\1{2,}$/;
 
+const LAUGHTER_PATTERN =
+  /(?<![\p{L}\d.])(?:[aeéio]?(?:h[aeéio]){2,}h?|(?:lo){2,}l?|(?:m|pt)dr+)(?![\p{L}\d]|\.\p{L})/giu;
+
 let profanePhrases: string[] | undefined;
 
 /** Accents are kept, since they tell "râpé" from "rape". A space surrounds every word. */
@@ -52,6 +55,11 @@ function isGibberish(text: string): boolean {
     (word) => UNPRONOUNCEABLE_PATTERN.test(word.replaceAll('sch', 's')) || isKeyboardRun(word),
   );
   return meaninglessWords.join('').length > words.join('').length / 2;
+}
+
+/** Removes "hahaha", "mdrrr" and the like, which the gibberish rule would count as repetitions. */
+export function removeLaughter(text: string): string {
+  return text.replace(LAUGHTER_PATTERN, ' ');
 }
 
 export function listTextReasons(text: string): CheckReason[] {
