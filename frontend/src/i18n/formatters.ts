@@ -27,6 +27,8 @@ export interface Formatters {
   formatDate: (timestamp: string) => string;
   /** A YYYY-MM month, such as "May 2026". */
   formatMonth: (month: string) => string;
+  /** The time of day in the device's time zone, such as "15:42". */
+  formatTime: (timestampMs: number) => string;
 }
 
 export const LANGUAGE_TAGS: Record<Locale, string> = { fr: 'fr-FR', en: 'en-GB' };
@@ -49,6 +51,7 @@ export function createFormatters(locale: Locale, units: UnitSystem): Formatters 
   // Constructing an Intl formatter is slow on Hermes, and lists format a number per row.
   const numberFormats: Intl.NumberFormat[] = [];
   let dateFormat: Intl.DateTimeFormat | undefined;
+  let timeFormat: Intl.DateTimeFormat | undefined;
   let monthFormat: Intl.DateTimeFormat | undefined;
 
   function formatNumber(value: number, fractionDigits: number = 0): string {
@@ -143,8 +146,14 @@ export function createFormatters(locale: Locale, units: UnitSystem): Formatters 
     return monthFormat.format(new Date(`${month}-15`));
   }
 
+  function formatTime(timestampMs: number): string {
+    timeFormat ??= new Intl.DateTimeFormat(languageTag, { hour: '2-digit', minute: '2-digit' });
+    return timeFormat.format(timestampMs);
+  }
+
   return {
     formatDate,
+    formatTime,
     formatMonth,
     formatNumber,
     formatDistance,

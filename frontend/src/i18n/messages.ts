@@ -1,5 +1,8 @@
 import { common } from './areas/common';
 import { ads } from './areas/ads';
+import { directions } from './areas/directions';
+import { emergency } from './areas/emergency';
+import { navigation } from './areas/navigation';
 import { errors } from './areas/errors';
 import { explore } from './areas/explore';
 import { filters } from './areas/filters';
@@ -32,6 +35,8 @@ export const messages = {
   common,
   ads,
   auth,
+  directions,
+  emergency,
   errors,
   explore,
   filters,
@@ -40,6 +45,7 @@ export const messages = {
   location,
   map,
   moderation,
+  navigation,
   places,
   checklists,
   climate,

@@ -10,6 +10,7 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect, useMemo } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { ActiveNavigationBar } from '@/features/navigation/ActiveNavigationBar';
 import { UploadScheduler } from '@/features/uploads/UploadScheduler';
 import { SessionSync } from '@/services/session/SessionSync';
 import type { Theme } from '@/theme/themes';
@@ -48,6 +49,7 @@ export function RootLayout(): ReactElement | null {
     <ThemeProvider value={navigationTheme}>
       <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
       <OfflineBanner />
+      <ActiveNavigationBar />
       {/* Insets are relative to the provider: under the banner, screens get no top inset. */}
       <SafeAreaProvider>
         <Stack screenOptions={{ headerShown: false }} />

@@ -40,6 +40,8 @@ const lightColors = {
   inverseAccent: '#E3BE8E',
   /** Behind the status bar while offline. Dark in both schemes, for `onScrim` text. */
   offlineSurface: '#3A403B',
+  /** Behind navigation instructions. Dark in both schemes, for `onScrim` text. */
+  guidanceSurface: '#1C4236',
 };
 
 export type ColorToken = keyof typeof lightColors;
@@ -81,6 +83,7 @@ const darkColors: Colors = {
   onInverseSurface: '#1D211E',
   inverseAccent: '#7A4E1A',
   offlineSurface: '#3A403B',
+  guidanceSurface: '#1C4236',
 };
 
 export const COLORS: Record<ColorScheme, Colors> = { light: lightColors, dark: darkColors };

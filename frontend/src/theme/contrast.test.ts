@@ -24,6 +24,7 @@ const TEXT_PAIRS = [
   ['onAccent', 'accent'],
   ['onDanger', 'danger'],
   ['onScrim', 'offlineSurface'],
+  ...createPairs(['onScrim', 'accent'], ['guidanceSurface']),
 ];
 const GRAPHIC_PAIRS = createPairs(
   ['borderStrong', 'focusRing', 'rating'],

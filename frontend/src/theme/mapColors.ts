@@ -12,6 +12,7 @@ export const MAP_COLORS = {
   cluster: COLORS.light.primary,
   userPosition: COLORS.light.info,
   userPositionHalo: 'rgba(29, 92, 140, 0.22)',
+  route: COLORS.light.info,
   track: '#B5482A',
   trackStart: COLORS.light.primary,
   trackCursor: COLORS.light.text,

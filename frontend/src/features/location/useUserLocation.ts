@@ -53,6 +53,7 @@ export function useUserLocation(): UserLocation {
     queryFn: async (): Promise<Coordinates | null> => {
       const current = await locationProvider
         .getCurrentPosition({ timeoutMs: POSITION_TIMEOUT_MS })
+        .then(({ lon, lat }) => ({ lon, lat }))
         .catch(() => null);
       const previous = queryClient.getQueryData<Coordinates | null>(POSITION_QUERY_KEY);
       if (!previous || !current) return current;

@@ -12,41 +12,44 @@ import { contentColumn, MIN_TOUCH_TARGET, spacing } from '@/theme/metrics';
 
 import { usePlaceActions } from './usePlaceActions';
 
-/** Secondary actions wrap to their own row, above the primary one, when the bar is too narrow. */
+/** Secondary actions wrap to their own row, above the primary ones, when the bar is too narrow. */
 export function PlaceActionBar({ place }: { place: PlaceSummary }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const actions = usePlaceActions(place);
-  const [primaryAction, ...secondaryActions] = actions;
+  const { primary, secondary } = usePlaceActions(place);
 
   return (
     <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
       <View style={styles.actions}>
-        <Button
-          label={primaryAction.label}
-          icon={primaryAction.icon}
-          style={styles.primaryAction}
-          onPress={primaryAction.onPress}
-        />
-        {secondaryActions.length > 0 && (
-          <View style={styles.secondaryActions}>
-            {secondaryActions.map(({ id, label, icon, onPress }) => (
-              <PressableScale
-                key={id}
-                aria-label={label}
-                style={styles.secondaryAction}
-                onPress={() => onPress()}
-              >
-                <Icon name={icon} size={22} color="primary" />
-                <Text variant="micro" color="primary" align="center">
-                  {label}
-                </Text>
-              </PressableScale>
-            ))}
-          </View>
-        )}
+        <View style={styles.primaryActions}>
+          {primary.map(({ id, label, icon, onPress }, index) => (
+            <Button
+              key={id}
+              variant={index === 0 ? 'primary' : 'accent'}
+              label={label}
+              icon={icon}
+              style={styles.primaryAction}
+              onPress={onPress}
+            />
+          ))}
+        </View>
+        <View style={styles.secondaryActions}>
+          {secondary.map(({ id, label, icon, onPress }) => (
+            <PressableScale
+              key={id}
+              aria-label={label}
+              style={styles.secondaryAction}
+              onPress={() => onPress()}
+            >
+              <Icon name={icon} size={22} color="primary" />
+              <Text variant="micro" color="primary" align="center">
+                {label}
+              </Text>
+            </PressableScale>
+          ))}
+        </View>
       </View>
-      {actions.map(({ id, overlay }) => (
+      {[...primary, ...secondary].map(({ id, overlay }) => (
         <Fragment key={id}>{overlay}</Fragment>
       ))}
     </View>
@@ -67,7 +70,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
   },
-  primaryAction: { flexGrow: 3, flexShrink: 1 },
+  primaryActions: {
+    flexGrow: 3,
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+  },
+  primaryAction: { flexGrow: 1, paddingHorizontal: spacing.sm },
   secondaryActions: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', gap: spacing.xs },
   secondaryAction: {
     flexGrow: 1,

@@ -2,6 +2,7 @@ import type { Place, PlaceSummary } from '@vadrouille/domain/places/place';
 import type { ReactElement } from 'react';
 
 import { ClimatePanel } from '@/features/climate/ClimatePanel';
+import { EmergencyRow } from '@/features/emergency/EmergencyRow';
 import { ReviewsSection } from '@/features/reviews/ReviewsSection';
 import { HighestPointWeather } from '@/features/trails/HighestPointWeather';
 import { TrailPlacesSection } from '@/features/trails/TrailPlacesSection';
@@ -22,6 +23,7 @@ export function PlaceSections({ place }: { place: Place }): ReactElement {
   return (
     <>
       {place.trail && <TrailSection place={place} />}
+      {place.category === 'trail' && <EmergencyRow />}
       <DescriptionSection place={place} />
       <LabelsSection place={place} />
       <MarketDaysSection place={place} />
@@ -44,6 +46,7 @@ export function SummarySections({ place }: { place: PlaceSummary }): ReactElemen
   return (
     <>
       {place.trail && <TrailSection place={place} />}
+      {place.category === 'trail' && <EmergencyRow />}
       <WeatherPanel place={place} />
       <ReviewsSection isOwnReviewOnly place={place} />
       <LocationSection place={place} />

@@ -45,11 +45,11 @@ export function PositionField({
     mutationFn: async (): Promise<Coordinates | PositionFailure> => {
       try {
         if ((await locationProvider.requestPermission()) !== 'granted') return 'denied';
-        const position = await locationProvider.getCurrentPosition({
+        const { lon, lat } = await locationProvider.getCurrentPosition({
           timeoutMs: POSITION_TIMEOUT_MS,
           isPrecise: true,
         });
-        return isInBoundingBox(position, MAP_BBOX) ? position : 'abroad';
+        return isInBoundingBox({ lon, lat }, MAP_BBOX) ? { lon, lat } : 'abroad';
       } catch {
         return 'unavailable';
       }

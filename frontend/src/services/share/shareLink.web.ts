@@ -1,17 +1,7 @@
-import { copyText } from './copyText';
+import { shareInBrowser } from './shareInBrowser';
 import type { ShareOutcome, ShareRequest } from './shareTypes';
 
-export async function shareLink({ title, path }: ShareRequest): Promise<ShareOutcome> {
+export function shareLink({ title, path }: ShareRequest): Promise<ShareOutcome> {
   const url = new URL(path, window.location.origin).href;
-  if (typeof navigator.share !== 'function') {
-    await copyText(url);
-    return 'copied';
-  }
-  try {
-    await navigator.share({ title, url });
-    return 'shared';
-  } catch (error) {
-    if (error instanceof DOMException && error.name === 'AbortError') return 'dismissed';
-    throw error;
-  }
+  return shareInBrowser({ title, url }, url);
 }

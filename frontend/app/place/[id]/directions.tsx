@@ -1,0 +1,1 @@
+export { DirectionsScreen as default } from '@/features/directions/DirectionsScreen';

@@ -1,0 +1,46 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { PlaceErrorState } from '@/features/place-detail/PlaceErrorState';
+import { usePlaceDetail } from '@/features/place-detail/usePlaceDetail';
+import { useTrailQuery } from '@/features/trails/trailQueries';
+import { radii } from '@/theme/metrics';
+
+import { createDestination } from './createDestination';
+import { RoutePreview } from './RoutePreview';
+
+export function DirectionsScreen(): ReactElement {
+  const { t } = useTranslation(['directions', 'common']);
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { summary: place, error, retryRequests } = usePlaceDetail(id);
+  const hasTrack = place?.trail !== undefined;
+  const trailQuery = useTrailQuery(place?.id ?? id, { isEnabled: hasTrack });
+  const header = (
+    <ScreenHeader
+      title={place?.name ?? t('title')}
+      subtitle={place && t(place.category === 'trail' ? 'toTrailhead' : 'title')}
+      hasBackButton
+      parentHref={{ pathname: '/place/[id]', params: { id } }}
+    />
+  );
+
+  if (place && (!hasTrack || trailQuery.isFetched)) {
+    return <RoutePreview destination={createDestination(place, trailQuery.data)} header={header} />;
+  }
+  return (
+    <Screen title={t('title')} scrollable edges={['top', 'bottom']} header={header}>
+      {error && !place ? (
+        <PlaceErrorState error={error} onRetry={retryRequests} />
+      ) : (
+        <View accessible role="progressbar" aria-label={t('common:loading')}>
+          <Skeleton height={280} radius={radii.lg} />
+        </View>
+      )}
+    </Screen>
+  );
+}

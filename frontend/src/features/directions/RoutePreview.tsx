@@ -1,0 +1,126 @@
+import type { Destination } from '@vadrouille/domain/navigation/navigation-plan';
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { StartNotice } from '@/features/navigation/StartNotice';
+import { useNavigationStart } from '@/features/navigation/useNavigationStart';
+import { ApiError } from '@/services/api/ApiError';
+import { goBackOrReplace } from '@/services/navigation';
+import { contentColumn, radii, spacing } from '@/theme/metrics';
+
+import { MapAppsSheet } from './MapAppsSheet';
+import { OriginPicker } from './OriginPicker';
+import { OriginRow } from './OriginRow';
+import { RouteDetails } from './RouteDetails';
+import { RouteMap } from './RouteMap';
+import { useRouteQuery } from './routeQueries';
+import { TravelModeControl } from './TravelModeControl';
+import { useRouteErrorText } from './useRouteErrorText';
+import { useRouteRequest } from './useRouteRequest';
+
+interface RoutePreviewProps {
+  destination: Destination;
+  header: ReactElement;
+}
+
+export function RoutePreview({ destination, header }: RoutePreviewProps): ReactElement {
+  const { t } = useTranslation(['directions', 'common']);
+  const describeRouteError = useRouteErrorText();
+  const { origin, isOriginPicked, isOriginRequired, mode, setMode, setOrigin } =
+    useRouteRequest(destination);
+  const { data: route, error, isFetching, refetch } = useRouteQuery(origin, destination, mode);
+  const { startNavigation, isStarting, failure } = useNavigationStart(() =>
+    router.replace('/navigation'),
+  );
+  const [overlay, setOverlay] = useState<'origin' | 'mapApps' | null>(null);
+
+  if (isOriginRequired || overlay === 'origin') {
+    return (
+      <OriginPicker
+        destination={destination}
+        initialValue={isOriginPicked ? origin : null}
+        onConfirm={(point) => {
+          setOrigin(point);
+          setOverlay(null);
+        }}
+        onClose={() =>
+          isOriginRequired ? goBackOrReplace(`/place/${destination.placeId}`) : setOverlay(null)
+        }
+      />
+    );
+  }
+
+  function renderResult(): ReactElement {
+    if (route) return <RouteDetails route={route} />;
+    if (error && !isFetching) {
+      const isPermanent = error instanceof ApiError && error.status === 422;
+      const retryAction = { label: t('common:actions.retry'), onPress: () => void refetch() };
+      return (
+        <Banner
+          tone="warning"
+          icon={isPermanent ? 'wrong-location' : 'cloud-off'}
+          title={t('errors.title')}
+          message={describeRouteError(error, mode)}
+          action={isPermanent ? undefined : retryAction}
+        />
+      );
+    }
+    const label = t(origin ? 'calculating' : 'locating');
+    return (
+      <View accessible role="progressbar" aria-label={label} style={styles.loading}>
+        <Text color="textSecondary">{label}</Text>
+        <Skeleton height={160} radius={radii.lg} />
+      </View>
+    );
+  }
+
+  const footer = (
+    <>
+      {route && <StartNotice failure={failure} />}
+      <View style={styles.actions}>
+        <Button
+          variant="secondary"
+          icon="open-in-new"
+          label={t('mapApps.action')}
+          onPress={() => setOverlay('mapApps')}
+          style={styles.action}
+        />
+        <Button
+          icon="navigation"
+          label={t('start')}
+          disabled={!route}
+          loading={isStarting}
+          onPress={() => route && startNavigation({ kind: 'route', destination, route })}
+          style={styles.action}
+        />
+      </View>
+    </>
+  );
+  return (
+    <Screen title={t('title')} fullWidth header={header} footer={footer}>
+      <RouteMap origin={origin} destination={destination} route={route} />
+      <ScrollView contentContainerStyle={styles.content}>
+        <OriginRow isPicked={isOriginPicked} onChange={() => setOverlay('origin')} />
+        <TravelModeControl value={mode} onChange={setMode} />
+        {renderResult()}
+      </ScrollView>
+      {overlay === 'mapApps' && (
+        <MapAppsSheet destination={destination} mode={mode} onClose={() => setOverlay(null)} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { ...contentColumn, gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
+  loading: { gap: spacing.md },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1, paddingHorizontal: spacing.sm },
+});

@@ -1,0 +1,43 @@
+import { useQuery } from '@tanstack/react-query';
+import type { PositionFix } from '@vadrouille/domain/navigation/position-fix';
+
+import { useGuidance } from '@/features/navigation/session/useNavigationSession';
+import type { LocationProvider } from '@/services/location/locationProvider';
+import { useServices } from '@/services/ServicesContext';
+
+/** Without a network, a receiver needs over 30 s for its first fix. */
+const FIX_TIMEOUT_MS = 60_000;
+const REFRESH_INTERVAL_MS = 10_000;
+
+export interface EmergencyFix {
+  /** The latest fix, which may be old. */
+  fix: PositionFix | null;
+  /** Why `fix` is null. */
+  status: 'locating' | 'denied' | 'unavailable';
+}
+
+/** Returns the position of the active navigation, or else reads one at intervals while mounted. */
+export function useEmergencyFix(): EmergencyFix {
+  const { locationProvider } = useServices();
+  const navigationFix = useGuidance()?.position;
+  const { data } = useQuery({
+    queryKey: ['location', 'emergency'],
+    queryFn: async ({ client, queryKey }): Promise<EmergencyFix> => {
+      const previous = client.getQueryData<EmergencyFix>(queryKey);
+      // Only the first read prompts for the permission.
+      const permission = await (
+        previous ? locationProvider.getPermission() : locationProvider.requestPermission()
+      ).catch(() => 'denied');
+      if (permission !== 'granted') return { fix: previous?.fix ?? null, status: 'denied' };
+      const fix = await locationProvider
+        .getCurrentPosition({ timeoutMs: FIX_TIMEOUT_MS, isPrecise: true })
+        .catch(() => previous?.fix ?? null);
+      return { fix, status: 'unavailable' };
+    },
+    enabled: !navigationFix,
+    staleTime: 0,
+    gcTime: 0,
+    refetchInterval: REFRESH_INTERVAL_MS,
+  });
+  return { fix: navigationFix ?? data?.fix ?? null, status: data?.status ?? 'locating' };
+}

@@ -1,0 +1,30 @@
+import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
+import { formatPointQuery } from '@vadrouille/domain/geo/geo-query';
+import { type Route, routeSchema, type TravelMode } from '@vadrouille/domain/routing/route';
+
+import { getLocale } from '@/i18n/getLocale';
+import type { ApiClient } from '@/services/api/apiClient';
+import { getPreferences } from '@/services/preferences';
+
+interface RouteRequest {
+  from: Coordinates;
+  to: Coordinates;
+  mode: TravelMode;
+  heading?: number | null;
+}
+
+/** Requests a route in the user's language and units. */
+export function fetchRoute(
+  api: ApiClient,
+  { from, to, ...options }: RouteRequest,
+  signal?: AbortSignal,
+): Promise<Route> {
+  const params = {
+    ...options,
+    from: formatPointQuery(from),
+    to: formatPointQuery(to),
+    locale: getLocale(),
+    units: getPreferences().units,
+  };
+  return api.get('/route', routeSchema, { params, signal });
+}

@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+
+import { MANEUVER_ICONS } from '@/features/directions/maneuverIcons';
+import { MIN_REPORTED_GAP_M } from '@/features/directions/routeGaps';
+import { useFormatters } from '@/i18n/useFormatters';
+import type { IconName } from '@/theme/icons';
+
+import { getCompassPoint } from './compassPoint';
+import type { Guidance } from './session/guidance';
+
+interface Instruction {
+  icon: IconName;
+  title: string;
+  detail: string;
+  /** The `title` of a maneuver is a distance, which changes with each fix. */
+  kind: 'maneuver' | 'status' | 'alert';
+}
+
+export function useInstruction(guidance: Guidance): Instruction {
+  const { t } = useTranslation(['navigation', 'directions']);
+  const { formatDistance } = useFormatters();
+  const { plan, offRoute, nextManeuver } = guidance;
+  const { name } = plan.destination;
+
+  if (guidance.hasArrived) {
+    if (plan.kind === 'route' && plan.route.destinationGapM >= MIN_REPORTED_GAP_M) {
+      const distance = formatDistance(plan.route.destinationGapM / 1000);
+      const detail = t(`directions:destinationGap.${plan.route.mode}`, { distance });
+      return { kind: 'status', icon: 'directions-walk', title: t('route.ended'), detail };
+    }
+    return { kind: 'status', icon: 'sports-score', title: t(`${plan.kind}.arrived`), detail: name };
+  }
+  if (guidance.isGpsLost) {
+    return { kind: 'alert', icon: 'gps-off', title: t('gps.lost'), detail: t('gps.advice') };
+  }
+  if (!guidance.position) {
+    return { kind: 'status', icon: 'gps-not-fixed', title: t('gps.searching'), detail: name };
+  }
+  if (offRoute) {
+    const hasStrayed = offRoute.reason === 'strayed';
+    return {
+      kind: hasStrayed ? 'alert' : 'status',
+      icon: hasStrayed ? 'wrong-location' : 'explore',
+      title: t(offRoute.reason === 'track_gap' ? 'trail.gap' : `${plan.kind}.${offRoute.reason}`),
+      detail: t(`${plan.kind}.offset`, {
+        distance: formatDistance(offRoute.distanceM / 1000),
+        direction: t(`compass.${getCompassPoint(offRoute.bearingDeg)}`),
+      }),
+    };
+  }
+  if (guidance.isWrongWay) {
+    return {
+      kind: 'alert',
+      icon: 'u-turn-left',
+      title: t('wrongWay.title'),
+      detail: t('wrongWay.advice'),
+    };
+  }
+  if (nextManeuver) {
+    return {
+      kind: 'maneuver',
+      icon: MANEUVER_ICONS[nextManeuver.maneuver.type],
+      title: formatDistance(nextManeuver.distanceM / 1000),
+      detail: nextManeuver.maneuver.instruction,
+    };
+  }
+  const icon = plan.kind === 'trail' ? 'hiking' : 'straight';
+  return { kind: 'status', icon, title: t(`${plan.kind}.follow`), detail: name };
+}

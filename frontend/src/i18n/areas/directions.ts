@@ -1,0 +1,135 @@
+import { defineMessages } from '../defineMessages';
+
+export const directions = defineMessages({
+  en: {
+    title: 'Directions',
+    toTrailhead: 'Directions to the trailhead',
+    mapLabel: 'Route map: {{name}}',
+    start: 'Start',
+    locating: 'Finding your position…',
+    calculating: 'Finding the best route…',
+    steps: 'Steps',
+    gain: 'D+\u00A0{{elevation}}',
+    mode: { label: 'Travel mode', walk: 'Walk', car: 'Car' },
+    origin: {
+      title: 'Choose a starting point',
+      hint: 'Tap the map where you will set off.',
+      mapLabel: 'Map for choosing a starting point',
+      marker: 'Starting point',
+      position: 'From your position',
+      picked: 'From the point you chose',
+      change: 'Change',
+      changeLabel: 'Change the starting point',
+      confirm: 'Start from here',
+      usePosition: 'Use my position',
+      denied: 'Location is off, so choose your starting point on the map.',
+      unavailable: 'We couldn’t find your position. Choose your starting point on the map.',
+    },
+    demo: 'Demo route: these roads are made up. Don’t follow them.',
+    originGap: 'The route begins {{distance}} from your starting point.',
+    destinationGap: {
+      car: 'The road ends short of the place: {{distance}} left on foot, as the crow flies.',
+      walk: 'The mapped path ends short of the place: {{distance}} left, as the crow flies.',
+    },
+    warnings: {
+      demanding_path:
+        'Includes a demanding mountain path (T3). It can be exposed, and needs a sure foot and hiking boots.',
+      ferry: 'Includes a ferry. Check its timetable.',
+      toll: 'Includes toll roads.',
+    },
+    errors: {
+      title: 'No route',
+      connection: 'Finding a route needs a connection. Check yours and try again.',
+      no_route: {
+        from: 'Our road map doesn’t cover your starting point. Change it, or use another app.',
+        to: 'Our road map doesn’t reach this place. Another app may get you there.',
+      },
+      route_too_long: {
+        walk: 'It’s too far to walk: over {{limit}}. Go by car, or start closer.',
+        car: 'This place is over {{limit}} away. Start closer, or use another app.',
+      },
+      route_unconnected: {
+        walk: 'No path we know links your starting point to this place. Try by car, or use another app.',
+        car: 'No road we know links your starting point to this place. Try on foot, or use another app.',
+      },
+      routing_busy: 'Lots of people are asking for routes. Try again in a moment.',
+      routing_unavailable:
+        'Directions are unavailable for now. Try again later, or use another app.',
+    },
+    mapApps: {
+      action: 'Other app',
+      title: 'Open in another app',
+      apple: 'Apple Maps',
+      google: 'Google Maps',
+      waze: 'Waze',
+      system: 'Another map app on this phone',
+      failed: 'This app couldn’t be opened. Choose another one.',
+    },
+  },
+  fr: {
+    title: 'Itinéraire',
+    toTrailhead: 'Itinéraire jusqu’au départ',
+    mapLabel: 'Carte de l’itinéraire\u00A0: {{name}}',
+    start: 'Démarrer',
+    locating: 'Recherche de votre position…',
+    calculating: 'Calcul de l’itinéraire…',
+    steps: 'Étapes',
+    gain: 'D+\u00A0{{elevation}}',
+    mode: { label: 'Mode de déplacement', walk: 'À pied', car: 'En voiture' },
+    origin: {
+      title: 'Choisir un point de départ',
+      hint: 'Touchez la carte pour le placer.',
+      mapLabel: 'Carte pour choisir un point de départ',
+      marker: 'Point de départ',
+      position: 'Depuis votre position',
+      picked: 'Depuis le point choisi',
+      change: 'Modifier',
+      changeLabel: 'Modifier le point de départ',
+      confirm: 'Partir d’ici',
+      usePosition: 'Utiliser ma position',
+      denied: 'La localisation est désactivée\u00A0: choisissez votre départ sur la carte.',
+      unavailable: 'Votre position est introuvable. Choisissez votre départ sur la carte.',
+    },
+    demo: 'Itinéraire de démonstration\u00A0: ces routes sont fictives. Ne les suivez pas.',
+    originGap: 'L’itinéraire commence à {{distance}} de votre point de départ.',
+    destinationGap: {
+      car: 'La route s’arrête avant le lieu\u00A0: il reste {{distance}} à pied, à vol d’oiseau.',
+      walk: 'Le chemin connu s’arrête avant le lieu\u00A0: il reste {{distance}} à vol d’oiseau.',
+    },
+    warnings: {
+      demanding_path:
+        'Emprunte un sentier de montagne exigeant (T3), parfois exposé. Pied sûr et chaussures de randonnée indispensables.',
+      ferry: 'Comprend une traversée en bateau. Vérifiez les horaires.',
+      toll: 'Comprend des péages.',
+    },
+    errors: {
+      title: 'Pas d’itinéraire',
+      connection:
+        'Le calcul d’un itinéraire demande une connexion. Vérifiez la vôtre et réessayez.',
+      no_route: {
+        from: 'Notre carte routière ne couvre pas votre point de départ. Modifiez-le ou utilisez une autre appli.',
+        to: 'Notre carte routière ne va pas jusqu’à ce lieu. Une autre appli pourra peut-être vous y mener.',
+      },
+      route_too_long: {
+        walk: 'C’est trop loin à pied\u00A0: plus de {{limit}}. Prenez la voiture ou partez de plus près.',
+        car: 'Ce lieu est à plus de {{limit}}. Partez de plus près ou utilisez une autre appli.',
+      },
+      route_unconnected: {
+        walk: 'Aucun chemin connu ne relie votre départ à ce lieu. Essayez en voiture ou avec une autre appli.',
+        car: 'Aucune route connue ne relie votre départ à ce lieu. Essayez à pied ou avec une autre appli.',
+      },
+      routing_busy: 'Les demandes d’itinéraire sont nombreuses. Réessayez dans un instant.',
+      routing_unavailable:
+        'Les itinéraires sont indisponibles pour le moment. Réessayez plus tard ou utilisez une autre appli.',
+    },
+    mapApps: {
+      action: 'Autre appli',
+      title: 'Ouvrir dans une autre appli',
+      apple: 'Plans d’Apple',
+      google: 'Google Maps',
+      waze: 'Waze',
+      system: 'Une autre appli de ce téléphone',
+      failed: 'Impossible d’ouvrir cette appli. Choisissez-en une autre.',
+    },
+  },
+});
