@@ -28,3 +28,9 @@ export function isInBoundingBox({ lon, lat }: Coordinates, bbox: BoundingBox): b
   // Destructuring `bbox` would allocate an iterator in each of the import's millions of calls.
   return lon >= bbox[0] && lon <= bbox[2] && lat >= bbox[1] && lat <= bbox[3];
 }
+
+/** Returns the position `eastM` and `northM` from `origin`, for distances of a few kilometres. */
+export function offsetCoordinates(origin: Coordinates, eastM: number, northM: number): Coordinates {
+  const metersPerLon = METERS_PER_DEGREE * Math.cos(origin.lat * RADIANS_PER_DEGREE);
+  return { lon: origin.lon + eastM / metersPerLon, lat: origin.lat + northM / METERS_PER_DEGREE };
+}

@@ -8,8 +8,11 @@ import { isAccurateFix, type PositionFix } from './position-fix';
 import {
   ARRIVAL_THRESHOLD_M,
   BACKWARD_TOLERANCE_M,
+  CORRECTION_STEP_M,
+  FIX_GAP_M,
   LOOP_APPROACH_M,
   LOOP_DEPARTURE_M,
+  MAX_SMOOTHED_CORRECTION_M,
   OFF_ROUTE_FIX_COUNT,
   OFF_ROUTE_THRESHOLD_M,
   REJOIN_THRESHOLD_M,
@@ -68,6 +71,16 @@ function getMaxMatchDistanceM({ isLoop, line }: Course, state: NavigationState):
   return isLoop && !hasDeparted ? line.lengthM - approachM : Infinity;
 }
 
+/** Ignores backward noise, and spreads a small correction of the match over several fixes. */
+function smoothProgressM(state: NavigationState, matchM: number, movedM: number): number {
+  const { progressM } = state;
+  const targetM = Math.min(Math.max(progressM, matchM), matchM + BACKWARD_TOLERANCE_M);
+  const isJoining = state.joinedAtM === null || state.offRouteFixCount > 0 || movedM > FIX_GAP_M;
+  if (isJoining || Math.abs(targetM - progressM) > MAX_SMOOTHED_CORRECTION_M) return matchM;
+  const maxStepM = movedM + CORRECTION_STEP_M;
+  return Math.min(Math.max(targetM, progressM - maxStepM), progressM + maxStepM);
+}
+
 function updateWrongWay(
   state: NavigationState,
   progressM: number,
@@ -104,7 +117,7 @@ export function updateNavigationState(
   const matchM = candidates[0]?.distanceM;
   if (matchM === undefined) return { ...createNavigationState(course), fix };
 
-  const progressM = Math.min(Math.max(state.progressM, matchM), matchM + BACKWARD_TOLERANCE_M);
+  const progressM = smoothProgressM(state, matchM, movedM);
   return {
     progressM,
     joinedAtM: state.joinedAtM ?? progressM,

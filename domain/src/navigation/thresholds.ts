@@ -27,6 +27,15 @@ export const TRACK_GAP_MARGIN_M = 60;
 /** A backward move up to this distance (m) is treated as noise, and does not lower the progress. */
 export const BACKWARD_TOLERANCE_M = 30;
 
+/** One fix changes the progress by at most this distance (m) more than the user moved. */
+export const CORRECTION_STEP_M = 20;
+
+/** A larger correction (m), as after a shortcut or an early return, applies at once. */
+export const MAX_SMOOTHED_CORRECTION_M = 300;
+
+/** Two fixes farther apart (m) surround a gap in the signal, after which nothing is smoothed. */
+export const FIX_GAP_M = 75;
+
 /** Lost progress (m) that raises the wrong-way alert. An out-and-back switches legs before it. */
 export const WRONG_WAY_THRESHOLD_M = 150;
 

@@ -15,6 +15,7 @@ import { AppState } from 'react-native';
 import { getLocale } from '@/i18n/getLocale';
 import type { ApiClient } from '@/services/api/apiClient';
 import { ApiError } from '@/services/api/ApiError';
+import { getPreferences } from '@/services/preferences';
 
 import type { NavigationSnapshot } from './guidance';
 
@@ -63,6 +64,7 @@ export function createRerouter({ api, onSuccess, onFailure }: RerouterOptions): 
       to: formatPointQuery(plan.destination),
       mode,
       locale: getLocale(),
+      units: getPreferences().units,
       heading: mode === 'car' ? getMovingHeadingDeg(fix) : null,
     };
     api.get('/route', routeSchema, { params, signal }).then(
