@@ -19,7 +19,10 @@ export interface EmergencyFix {
 /** Returns the position of the active navigation, or else reads one at intervals while mounted. */
 export function useEmergencyFix(): EmergencyFix {
   const { locationProvider } = useServices();
-  const navigationFix = useGuidance()?.position;
+  const guidance = useGuidance();
+  // The position watch stops at arrival, after which the user may have moved far.
+  const navigationFix = guidance?.hasArrived ? null : guidance?.position;
+  const liveFix = guidance?.isGpsLost ? null : navigationFix;
   const { data } = useQuery({
     queryKey: ['location', 'emergency'],
     queryFn: async ({ client, queryKey }): Promise<EmergencyFix> => {
@@ -34,10 +37,10 @@ export function useEmergencyFix(): EmergencyFix {
         .catch(() => previous?.fix ?? null);
       return { fix, status: 'unavailable' };
     },
-    enabled: !navigationFix,
+    enabled: !liveFix,
     staleTime: 0,
     gcTime: 0,
     refetchInterval: REFRESH_INTERVAL_MS,
   });
-  return { fix: navigationFix ?? data?.fix ?? null, status: data?.status ?? 'locating' };
+  return { fix: liveFix ?? data?.fix ?? navigationFix ?? null, status: data?.status ?? 'locating' };
 }
