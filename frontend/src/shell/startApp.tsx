@@ -1,7 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { AppState } from 'react-native';
 
 import { getNavigationSession } from '@/features/navigation/session/navigationSession';
@@ -10,7 +10,8 @@ import type { AppServices } from '@/services/ServicesContext';
 
 import { App } from './App';
 
-export function startApp(services: AppServices): void {
+/** `children` are mounted above every screen, inside the app's providers. */
+export function startApp(services: AppServices, children?: ReactNode): void {
   void preventAutoHideAsync();
   // Bugsnag subscribes to NetInfo, so NetInfo is configured first.
   startConnectivityMonitor(services.apiUrl);
@@ -20,6 +21,6 @@ export function startApp(services: AppServices): void {
   getNavigationSession(services);
 
   registerRootComponent(function Root(): ReactElement {
-    return <App services={services} />;
+    return <App services={services}>{children}</App>;
   });
 }

@@ -1,0 +1,113 @@
+import { useQueryClient } from '@tanstack/react-query';
+import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { TownSearch } from '@/features/filters/TownSearch';
+import { useLocale } from '@/i18n/useLocale';
+import { spacing } from '@/theme/metrics';
+
+import { MOVEMENTS, simulationStore, SPEED_FACTORS, updateSimulation } from './simulationStore';
+
+const MESSAGES = {
+  en: {
+    title: 'Simulated location',
+    hint: 'Choose a town to replace the real position.',
+    movement: 'During navigation',
+    speed: 'Speed',
+    pause: 'Pause',
+    follow: 'Follow',
+    stray: 'Stray',
+    changeTown: 'Change town',
+    reset: 'Use the real position',
+  },
+  fr: {
+    title: 'Position simulée',
+    hint: 'Choisissez une ville pour remplacer la position réelle.',
+    movement: 'Pendant le guidage',
+    speed: 'Vitesse',
+    pause: 'Pause',
+    follow: 'Suivre',
+    stray: 'S’écarter',
+    changeTown: 'Changer de ville',
+    reset: 'Utiliser la position réelle',
+  },
+};
+
+/** A button above every screen, which opens the settings of the simulated location. */
+export function SimulatedLocationControl(): ReactElement {
+  const messages = MESSAGES[useLocale()];
+  const queryClient = useQueryClient();
+  const [view, setView] = useState<'settings' | 'town' | null>(null);
+  const { position, movement, speedFactor } = simulationStore.useStore((simulation) => simulation);
+
+  function selectPosition(selection: Coordinates | null): void {
+    updateSimulation({ position: selection && { lon: selection.lon, lat: selection.lat } });
+    void queryClient.invalidateQueries({ queryKey: ['location'] });
+    setView(null);
+  }
+
+  return (
+    <SafeAreaProvider style={styles.overlay}>
+      <Chip
+        label="GPS"
+        icon={position ? 'edit-location-alt' : 'gps-fixed'}
+        onPress={() => setView('settings')}
+      />
+      <Sheet visible={view !== null} title={messages.title} onClose={() => setView(null)}>
+        <View style={styles.content}>
+          {position && view === 'settings' ? (
+            <>
+              <Text>{messages.movement}</Text>
+              <SegmentedControl
+                label={messages.movement}
+                options={MOVEMENTS.map((value) => ({ value, label: messages[value] }))}
+                value={movement}
+                onChange={(value) => updateSimulation({ movement: value })}
+              />
+              <SegmentedControl
+                label={messages.speed}
+                options={SPEED_FACTORS.map((value) => ({ value, label: `×${value}` }))}
+                value={speedFactor}
+                onChange={(value) => updateSimulation({ speedFactor: value })}
+              />
+              <Button
+                label={messages.changeTown}
+                variant="secondary"
+                onPress={() => setView('town')}
+              />
+              <Button
+                label={messages.reset}
+                variant="secondary"
+                onPress={() => selectPosition(null)}
+              />
+            </>
+          ) : (
+            <>
+              <Text>{messages.hint}</Text>
+              <TownSearch onSelect={selectPosition} />
+            </>
+          )}
+        </View>
+      </Sheet>
+    </SafeAreaProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'flex-start',
+    justifyContent: 'center',
+    padding: spacing.xs,
+    pointerEvents: 'box-none',
+  },
+  content: { gap: spacing.md },
+});

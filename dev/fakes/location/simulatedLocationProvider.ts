@@ -1,0 +1,73 @@
+import { computeBearingDeg } from '@vadrouille/domain/geo/bearing';
+import { computeDistanceM, type Coordinates } from '@vadrouille/domain/geo/coordinates';
+import type { NavigationPlan } from '@vadrouille/domain/navigation/navigation-plan';
+
+import type { NavigationSnapshot } from '@/features/navigation/session/guidance';
+import type { LocationProvider, WatchOptions } from '@/services/location/locationProvider';
+
+import { createMovementSimulator, type MovementSimulator } from './movementSimulator';
+import { simulationStore, updateSimulation } from './simulationStore';
+
+const FIX_INTERVAL_MS = 1000;
+
+/** Reports the simulated position when one is set, and otherwise defers to `deviceProvider`. */
+export function createSimulatedLocationProvider(
+  deviceProvider: LocationProvider,
+  getSnapshot: () => NavigationSnapshot | null,
+): LocationProvider {
+  let fixTimer: ReturnType<typeof setInterval> | undefined;
+  let trip: { plan: NavigationPlan; simulateMovement: MovementSimulator } | undefined;
+
+  function getSimulatedPosition(): Coordinates | null {
+    return simulationStore.getState().position;
+  }
+
+  function emitSimulatedFix(onFix: WatchOptions['onFix']): void {
+    const previousPosition = getSimulatedPosition();
+    const snapshot = getSnapshot();
+    if (!previousPosition || !snapshot) return;
+    const { plan, progressM } = snapshot;
+    if (trip?.plan !== plan) {
+      trip = { plan, simulateMovement: createMovementSimulator(plan, progressM) };
+      if (simulationStore.getState().movement === 'stray') updateSimulation({ movement: 'follow' });
+    }
+    const position = trip.simulateMovement(previousPosition, simulationStore.getState());
+    updateSimulation({ position });
+    onFix({
+      ...position,
+      accuracyM: 5,
+      altitudeM: null,
+      headingDeg: computeBearingDeg(previousPosition, position),
+      speedMps: computeDistanceM(previousPosition, position) / (FIX_INTERVAL_MS / 1000),
+      timestampMs: Date.now(),
+    });
+  }
+
+  return {
+    getPermission: async () =>
+      getSimulatedPosition() ? 'granted' : deviceProvider.getPermission(),
+    requestPermission: async () =>
+      getSimulatedPosition() ? 'granted' : deviceProvider.requestPermission(),
+    getCurrentPosition: async (options) =>
+      getSimulatedPosition() ?? deviceProvider.getCurrentPosition(options),
+
+    async startPositionWatch({ onFix, ...options }): Promise<void> {
+      clearInterval(fixTimer);
+      fixTimer = setInterval(() => emitSimulatedFix(onFix), FIX_INTERVAL_MS);
+      if (getSimulatedPosition() && (await deviceProvider.getPermission()) !== 'granted') return;
+      // The device's watch also keeps a simulation running on a locked phone.
+      await deviceProvider.startPositionWatch({
+        ...options,
+        onFix(fix): void {
+          if (!getSimulatedPosition()) onFix(fix);
+        },
+      });
+    },
+
+    stopPositionWatch(): Promise<void> {
+      clearInterval(fixTimer);
+      trip = undefined;
+      return deviceProvider.stopPositionWatch();
+    },
+  };
+}
