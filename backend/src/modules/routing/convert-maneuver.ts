@@ -25,9 +25,18 @@ const VALHALLA_TYPES: Partial<Record<ManeuverType, number[]>> = {
   stairs: [40, 41],
 };
 
-/** Valhalla's French ordinals are masculine, and its "Move left" reads as a change of lane. */
+/** Valhalla's phrases that are ungrammatical, or that suggest another maneuver. */
+const TEXT_CORRECTIONS: Record<string, string> = {
+  '1er sortie': '1re sortie',
+  'Gardez la route': 'Continuez tout droit',
+  'Tournez tout de suite': 'Tournez franchement',
+  'Move left': 'Bear left',
+  'Move right': 'Bear right',
+};
+const CORRECTED_PATTERN = new RegExp(Object.keys(TEXT_CORRECTIONS).join('|'), 'g');
+
 function correctText(text: string): string {
-  return text.replaceAll('1er sortie', '1re sortie').replace(/\bMove (?=left|right)/g, 'Bear ');
+  return text.replace(CORRECTED_PATTERN, (phrase) => TEXT_CORRECTIONS[phrase] ?? phrase);
 }
 
 export function convertManeuver(
