@@ -4,6 +4,9 @@ import { createGunzip } from 'node:zlib';
 
 import { getErrorMessage, ImportError } from '../pipeline/import-error';
 
+/** Each chunk is a round trip to the thread pool, and the default is 16 kB. */
+const GUNZIP_OPTIONS = { chunkSize: 256 * 1024 };
+
 /** Decodes UTF-8 chunk by chunk and drops a byte order mark. */
 export async function* decodeText(bytes: AsyncIterable<Uint8Array>): AsyncGenerator<string> {
   const decoder = new TextDecoder('utf-8', { fatal: true });
@@ -26,7 +29,9 @@ export async function* decodeText(bytes: AsyncIterable<Uint8Array>): AsyncGenera
 export function readText(path: string): AsyncGenerator<string> {
   const bytes = createReadStream(path);
   // pipeline() destroys the last stream with any error, so the iterator receives it.
-  return decodeText(/\.gz$/i.test(path) ? pipeline(bytes, createGunzip(), () => {}) : bytes);
+  return decodeText(
+    /\.gz$/i.test(path) ? pipeline(bytes, createGunzip(GUNZIP_OPTIONS), () => {}) : bytes,
+  );
 }
 
 /** Regroups text chunks into arrays of whole lines, which costs one promise per chunk. */

@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { createGeography } from '../../geography/create-geography';
 import { indexPlaceWords } from '../../modules/places/search-index.repository';
 import { listBoundaries } from '../boundaries/boundaries.repository';
@@ -14,7 +16,7 @@ import { applyRedirects } from './place-redirects.repository';
 import { planPlaceChanges } from './plan-place-changes';
 
 async function mergeHeldRecords(context: ImportContext): Promise<CataloguePlace[]> {
-  const { transaction, reportProgress } = context;
+  const { transaction, reportProgress, duringMerge } = context;
   const geography = createGeography({
     gazetteer: await listGazetteerEntries(transaction),
     departments: await listBoundaries(transaction, 'department'),
@@ -23,11 +25,13 @@ async function mergeHeldRecords(context: ImportContext): Promise<CataloguePlace[
   const photos = await listImportedPhotos(transaction);
   const storedRecords = await listSourceRecords(transaction);
   reportProgress(`Merging ${storedRecords.length} source records`);
-  const catalogue = buildCatalogue(
-    storedRecords.map(({ record }) => record),
-    geography,
-    new Set(photos.map((photo) => photo.sourceId)),
-  );
+  const records = storedRecords.map(({ record }) => record);
+  const photographedSourceIds = new Set(photos.map((photo) => photo.sourceId));
+  const [catalogue] = await Promise.all([
+    // The merge blocks the event loop, so it starts once the first statement is sent.
+    setImmediate().then(() => buildCatalogue(records, geography, photographedSourceIds)),
+    ...duringMerge.map((runStatement) => runStatement()),
+  ]);
   countReadRows(context, storedRecords, catalogue);
   await assignElevations(transaction, catalogue.places, geography);
   await updateCommunityElevations(transaction, geography);

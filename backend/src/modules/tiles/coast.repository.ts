@@ -36,8 +36,14 @@ export async function hasCoastlines(database: Database): Promise<boolean> {
   return (await sql`SELECT FROM osm_coastlines LIMIT 1`.execute(database)).rows.length > 0;
 }
 
-/** Stages the coastlines, and the points of the bundled coast far from any. */
-async function stageCoast(transaction: Database, bundledCoast: Coordinates[]): Promise<void> {
+/**
+ * Stages the coastlines, and the points of `bundledCoast` far from any. Those points reveal the
+ * shores that no extract holds, which must not become sea.
+ */
+export async function stageCoast(
+  transaction: Database,
+  bundledCoast: Coordinates[],
+): Promise<void> {
   await sql`
     CREATE TEMPORARY TABLE held_coastlines ON COMMIT DROP AS
     SELECT geometry AS line FROM osm_coastlines
@@ -61,13 +67,9 @@ async function stageCoast(transaction: Database, bundledCoast: Coordinates[]): P
 /**
  * Derives land and sea polygons from OSM coastlines, which are open lines with the land on their
  * left. Each cell of a grid is cut along them, so a gap in the data affects only its surroundings.
- * `bundledCoast` reveals the shores that no extract holds, which must not become sea.
+ * Call `stageCoast` first.
  */
-export async function insertCoastPolygons(
-  transaction: Database,
-  bundledCoast: Coordinates[],
-): Promise<void> {
-  await stageCoast(transaction, bundledCoast);
+export async function insertCoastPolygons(transaction: Database): Promise<void> {
   await sql`
     WITH RECURSIVE grid AS (
       SELECT DISTINCT square.geom AS square

@@ -3,7 +3,12 @@ import type { Position } from 'geojson';
 
 import { METROPOLITAN_BBOX } from '../../geography/is-in-france';
 import type { ImportContext } from '../../importers/pipeline/import-context';
-import { deleteCoastPolygons, hasCoastlines, insertCoastPolygons } from './coast.repository';
+import {
+  deleteCoastPolygons,
+  hasCoastlines,
+  insertCoastPolygons,
+  stageCoast,
+} from './coast.repository';
 
 /** A straight shore has few positions, so points are added at most this far apart. */
 const POINT_SPACING_DEGREES = 0.005;
@@ -25,6 +30,7 @@ export async function refreshCoast({
   transaction,
   readPaths,
   reportProgress,
+  duringMerge,
 }: ImportContext): Promise<void> {
   if (![...readPaths.values()].some((path) => /^osm\//i.test(path))) return;
   await deleteCoastPolygons(transaction);
@@ -35,5 +41,6 @@ export async function refreshCoast({
   const bundledCoast = readRegionalLand().flatMap(({ geometry }) =>
     geometry.coordinates.flatMap(densifyRing),
   );
-  await insertCoastPolygons(transaction, bundledCoast);
+  await stageCoast(transaction, bundledCoast);
+  duringMerge.push(() => insertCoastPolygons(transaction));
 }

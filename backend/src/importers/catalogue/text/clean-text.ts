@@ -51,7 +51,7 @@ function convertToPlainText(text: string): string {
   return stripVTControlCharacters(HTML_MARKUP.test(text) ? convertHtmlToText(text) : text)
     .normalize('NFC')
     .replace(/[’´\u0092]/g, "'")
-    .replace(/[^\S\n]+/g, ' ')
+    .replace(/[^\S\n]{2,}|[^\S\n ]/g, ' ')
     .replace(/(?!\n)[\p{Cc}\p{Cs}\u00ad\u200b]/gu, '');
 }
 
@@ -66,7 +66,7 @@ function truncateText(text: string, maxLength: number, boundary: RegExp): string
 /** Also restores the article that registers move to the end: "Mans (Le)" gives "Le Mans". */
 export function cleanName(rawName: string): string {
   const name = convertToPlainText(rawName)
-    .replace(/[\n_ ]+/g, ' ')
+    .replace(/[\n_ ]{2,}|[\n_]/g, ' ')
     .trim()
     .replace(NAME_NOTE, '')
     .replace(NAME_SUFFIX, '')
