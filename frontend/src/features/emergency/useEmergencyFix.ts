@@ -2,7 +2,6 @@ import { useQuery } from '@tanstack/react-query';
 import type { PositionFix } from '@vadrouille/domain/navigation/position-fix';
 
 import { useGuidance } from '@/features/navigation/session/useNavigationSession';
-import type { LocationProvider } from '@/services/location/locationProvider';
 import { useServices } from '@/services/ServicesContext';
 
 /** Without a network, a receiver needs over 30 s for its first fix. */
