@@ -101,6 +101,13 @@ export function hasUsableElevation(track: Track): boolean {
   return listCleanElevations(measureTrack(track)).length > 0;
 }
 
+/** Returns the first elevation that is no spike, unless it is far from the start or unusable. */
+export function findTrailheadElevationM(track: Track): number | undefined {
+  const elevations = listCleanElevations(measureTrack(track))[0]?.elevations;
+  if (!elevations || (elevations.distancesM[0] ?? 0) > MAX_DROPOUT_LENGTH_M) return undefined;
+  return Math.round(interpolateSeries(elevations, 0));
+}
+
 /** Inserts points without elevation, at most `maxSpacingM` apart, to sample an elevation model. */
 export function densifyTrack(track: Track, maxSpacingM: number): Track {
   return track.map((points) =>

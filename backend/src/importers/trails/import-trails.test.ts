@@ -42,6 +42,15 @@ async function importTrails(files, options?) {
 }
 
 describe('GPX', () => {
+  it("gives the place the elevation of the track's start", async () => {
+    const gpx = writeGpx({ name: HIKE.name, track: [CLIMB] });
+    const [{ place }] = await importTrails({ 'trails/climb.gpx': gpx });
+    expect(await getJson(`/places/${place.id}`)).toMatchObject({
+      elevationM: 1000,
+      isElevationEstimated: false,
+    });
+  });
+
   it('uses the file name when the name of the track is a date', async () => {
     const gpx = formatUnnamedGpx(NORTH_LINE).replace('<trk>', '<trk><name>2023-04-30 09:12</name>');
     expect(await importTrails({ 'trails/tour-du-lac.gpx': gpx })).toMatchObject([

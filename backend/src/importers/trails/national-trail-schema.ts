@@ -1,4 +1,5 @@
 import { getLengthM, measureTrack } from '@vadrouille/domain/trails/track';
+import { findTrailheadElevationM } from '@vadrouille/domain/trails/track-elevation';
 import { z } from 'zod';
 
 import { allowBlank, identifier, optionalText, requiredText, webUrl } from '../files/field-schemas';
@@ -16,14 +17,18 @@ const PORTAL_ATTRIBUTIONS = new Map([
   ['destination.cevennes-parcnational.fr', 'Parc national des Cévennes, Licence Ouverte'],
 ]);
 
+const identitySchema = z.object({
+  id_local: allowBlank(identifier),
+  producteur: optionalText,
+  // The names of the two fields above in early versions of the schema.
+  eid: allowBlank(identifier),
+  proprietaire: optionalText,
+});
+
 const trailFeatureSchema = z.object({
   geometry: lineGeometrySchema,
   properties: publishedPropertiesSchema.extend({
-    id_local: allowBlank(identifier),
-    producteur: optionalText,
-    // The names of the two fields above in early versions of the schema.
-    eid: allowBlank(identifier),
-    proprietaire: optionalText,
+    ...identitySchema.shape,
     nom_itineraire: optionalText,
     pratique: requiredText.normalize(),
     url: allowBlank(webUrl).catch(undefined),
@@ -37,13 +42,21 @@ export function isNationalTrail(properties: Record<string, unknown>): boolean {
   return 'nom_itineraire' in properties;
 }
 
+export function findNationalTrailId(properties: unknown): string | undefined {
+  const { data } = identitySchema.safeParse(properties);
+  const localId = data?.id_local ?? data?.eid;
+  const producer = data?.producteur ?? data?.proprietaire;
+  // An id is unique only within its producer's database.
+  return localId && producer ? `rando:${producer}/${localId}` : localId;
+}
+
 /** Converts a feature of the French national schema for trails (itinéraires de randonnée). */
 export function convertNationalTrail(feature: unknown): RowResult {
   return validateRow(trailFeatureSchema, feature, ({ geometry, properties }) => {
     const { pratique, url, id_osm: osmId } = properties;
-    const localId = properties.id_local ?? properties.eid;
+    const id = findNationalTrailId(properties);
     const producer = properties.producteur ?? properties.proprietaire;
-    if (!localId) return { reason: 'invalid_row', message: 'properties.id_local is missing' };
+    if (!id) return { reason: 'invalid_row', message: 'properties.id_local is missing' };
     if (!ON_FOOT_ACTIVITY.test(pratique)) {
       return { reason: 'not_on_foot', message: `pratique is "${pratique}"` };
     }
@@ -51,8 +64,7 @@ export function convertNationalTrail(feature: unknown): RowResult {
     const attributes = convertPublishedProperties(properties, getLengthM(measureTrack(track)));
     return {
       record: {
-        // An id is unique only within its producer's database.
-        id: producer ? `rando:${producer}/${localId}` : localId,
+        id,
         producer,
         attribution: url && PORTAL_ATTRIBUTIONS.get(new URL(url).hostname),
         url,
@@ -60,6 +72,7 @@ export function convertNationalTrail(feature: unknown): RowResult {
         category: 'trail',
         descriptionFr: properties.presentation ?? properties.presentation_courte,
         osm: osmId && `relation/${osmId}`,
+        elevationM: findTrailheadElevationM(track),
         ...createTrackFields({ track, ...attributes }),
       },
     };

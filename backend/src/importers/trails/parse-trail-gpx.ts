@@ -1,5 +1,6 @@
 import { basename } from 'node:path';
 
+import { findTrailheadElevationM } from '@vadrouille/domain/trails/track-elevation';
 import { GPX_DEMO_KEYWORD } from '@vadrouille/domain/trails/write-gpx';
 
 import { readText } from '../files/read-text';
@@ -44,6 +45,7 @@ export async function parseTrailGpx(path: string): Promise<ParsedSourceFile> {
         descriptionFr: EXPORTER_DESCRIPTION.test(track.description ?? '')
           ? undefined
           : track.description,
+        elevationM: findTrailheadElevationM(track.segments),
         ...createTrackFields({ track: track.segments, isDemo }),
       },
     };
