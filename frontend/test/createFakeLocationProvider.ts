@@ -24,6 +24,11 @@ interface FakeLocationProvider extends LocationProvider {
   emitFix(fix: Coordinates & Partial<PositionFix>): void;
 }
 
+function completeFix(fix: Coordinates & Partial<PositionFix>): PositionFix {
+  const defaults = { accuracyM: 5, altitudeM: null, headingDeg: null, speedMps: null };
+  return { ...defaults, timestampMs: Date.now(), ...fix };
+}
+
 /** A test can change `state` to simulate a move or a change in the system settings. */
 export function createFakeLocationProvider(
   initialState: Partial<FakeLocationState> = {},
@@ -46,9 +51,9 @@ export function createFakeLocationProvider(
       if (state.permission === 'undetermined') state.permission = state.promptResult;
       return state.permission;
     },
-    async getCurrentPosition(): Promise<Coordinates> {
+    async getCurrentPosition(): Promise<PositionFix> {
       if (!state.coordinates) throw new Error('state.coordinates is null');
-      return state.coordinates;
+      return completeFix(state.coordinates);
     },
     async startPositionWatch(options) {
       if (state.permission !== 'granted') throw new Error('state.permission is not granted');
@@ -58,8 +63,7 @@ export function createFakeLocationProvider(
       state.watch = null;
     },
     emitFix(fix) {
-      const defaults = { accuracyM: 5, altitudeM: null, headingDeg: null, speedMps: null };
-      state.watch?.onFix({ ...defaults, timestampMs: Date.now(), ...fix });
+      state.watch?.onFix(completeFix(fix));
     },
   };
 }

@@ -1,6 +1,7 @@
 import { computeBearingDeg } from '@vadrouille/domain/geo/bearing';
 import { computeDistanceM, type Coordinates } from '@vadrouille/domain/geo/coordinates';
 import type { NavigationPlan } from '@vadrouille/domain/navigation/navigation-plan';
+import type { PositionFix } from '@vadrouille/domain/navigation/position-fix';
 
 import type { NavigationSnapshot } from '@/features/navigation/session/guidance';
 import type { LocationProvider, WatchOptions } from '@/services/location/locationProvider';
@@ -9,6 +10,17 @@ import { createMovementSimulator, type MovementSimulator } from './movementSimul
 import { simulationStore, updateSimulation } from './simulationStore';
 
 const FIX_INTERVAL_MS = 1000;
+
+function createStationaryFix(position: Coordinates): PositionFix {
+  return {
+    ...position,
+    accuracyM: 5,
+    altitudeM: null,
+    headingDeg: null,
+    speedMps: 0,
+    timestampMs: Date.now(),
+  };
+}
 
 /** Reports the simulated position when one is set, and otherwise defers to `deviceProvider`. */
 export function createSimulatedLocationProvider(
@@ -34,12 +46,9 @@ export function createSimulatedLocationProvider(
     const position = trip.simulateMovement(previousPosition, simulationStore.getState());
     updateSimulation({ position });
     onFix({
-      ...position,
-      accuracyM: 5,
-      altitudeM: null,
+      ...createStationaryFix(position),
       headingDeg: computeBearingDeg(previousPosition, position),
       speedMps: computeDistanceM(previousPosition, position) / (FIX_INTERVAL_MS / 1000),
-      timestampMs: Date.now(),
     });
   }
 
@@ -48,8 +57,11 @@ export function createSimulatedLocationProvider(
       getSimulatedPosition() ? 'granted' : deviceProvider.getPermission(),
     requestPermission: async () =>
       getSimulatedPosition() ? 'granted' : deviceProvider.requestPermission(),
-    getCurrentPosition: async (options) =>
-      getSimulatedPosition() ?? deviceProvider.getCurrentPosition(options),
+
+    async getCurrentPosition(options): Promise<PositionFix> {
+      const position = getSimulatedPosition();
+      return position ? createStationaryFix(position) : deviceProvider.getCurrentPosition(options);
+    },
 
     async startPositionWatch({ onFix, ...options }): Promise<void> {
       clearInterval(fixTimer);

@@ -109,12 +109,14 @@ describe('crash reporter', () => {
 });
 
 describe('location provider', () => {
-  test('returns the coordinates of the fix', async () => {
-    Location.getCurrentPositionAsync.mockResolvedValue({ coords: { longitude: 6, latitude: 45 } });
+  test('returns the coordinates and altitude of the fix', async () => {
+    Location.getCurrentPositionAsync.mockResolvedValue({
+      coords: { longitude: 6, latitude: 45, altitude: 450 },
+    });
 
     const coordinates = await expoLocationProvider.getCurrentPosition({ timeoutMs: 60_000 });
 
-    expect(coordinates).toEqual({ lon: 6, lat: 45 });
+    expect(coordinates).toMatchObject({ lon: 6, lat: 45, altitudeM: 450 });
   });
 
   test('rejects when there is no fix within timeoutMs', async () => {

@@ -1,6 +1,7 @@
-import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
+import type { PositionFix } from '@vadrouille/domain/navigation/position-fix';
 import * as Location from 'expo-location';
 
+import { createPositionFix } from './createPositionFix';
 import type { LocationPermission, LocationProvider, PositionOptions } from './locationProvider';
 import { startPositionWatch, stopPositionWatch } from './positionWatch';
 
@@ -32,7 +33,7 @@ export const expoLocationProvider: LocationProvider = {
     return (await Location.requestForegroundPermissionsAsync()).status;
   },
 
-  getCurrentPosition({ timeoutMs, isPrecise = false }: PositionOptions): Promise<Coordinates> {
+  getCurrentPosition({ timeoutMs, isPrecise = false }: PositionOptions): Promise<PositionFix> {
     // expo-location has no timeout option and can wait indefinitely indoors.
     return new Promise((resolve, reject) => {
       const timer = setTimeout(
@@ -40,7 +41,7 @@ export const expoLocationProvider: LocationProvider = {
         timeoutMs,
       );
       void getFix(isPrecise)
-        .then(({ coords }) => resolve({ lon: coords.longitude, lat: coords.latitude }), reject)
+        .then((location) => resolve(createPositionFix(location)), reject)
         .finally(() => clearTimeout(timer));
     });
   },

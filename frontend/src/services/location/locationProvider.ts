@@ -1,4 +1,3 @@
-import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
 import type { PositionFix } from '@vadrouille/domain/navigation/position-fix';
 import type { TravelMode } from '@vadrouille/domain/routing/route';
 
@@ -24,7 +23,7 @@ export interface LocationProvider {
   /** Shows the system prompt, if the system still allows one. */
   requestPermission(): Promise<LocationPermission>;
   /** Rejects when there is no fix within `timeoutMs`. Requires a granted permission. */
-  getCurrentPosition(options: PositionOptions): Promise<Coordinates>;
+  getCurrentPosition(options: PositionOptions): Promise<PositionFix>;
   /**
    * Delivers about one fix a second, on phones also with the screen locked. There is one watch at
    * a time, which a second call replaces. Rejects without the permission or with location off.

@@ -1,5 +1,4 @@
 import { onlineManager } from '@tanstack/react-query';
-import { formatPointQuery } from '@vadrouille/domain/geo/geo-query';
 import type { Locale } from '@vadrouille/domain/i18n/locale';
 import type { RoutePlan } from '@vadrouille/domain/navigation/navigation-plan';
 import type { NavigationState } from '@vadrouille/domain/navigation/navigation-state';
@@ -9,14 +8,13 @@ import {
   isRerouteDue,
   needsReroute,
 } from '@vadrouille/domain/navigation/reroute';
-import { routeSchema } from '@vadrouille/domain/routing/route';
 import { AppState } from 'react-native';
 
 import { getLocale } from '@/i18n/getLocale';
 import type { ApiClient } from '@/services/api/apiClient';
 import { ApiError } from '@/services/api/ApiError';
-import { getPreferences } from '@/services/preferences';
 
+import { fetchRoute } from './fetchRoute';
 import type { NavigationSnapshot } from './guidance';
 
 interface RerouterOptions {
@@ -59,20 +57,14 @@ export function createRerouter({ api, onSuccess, onFailure }: RerouterOptions): 
     rerouteState.requestedAtMs = Date.now();
     const { signal } = abortController;
     const { mode } = plan.route;
-    const params = {
-      from: formatPointQuery(fix),
-      to: formatPointQuery(plan.destination),
-      mode,
-      locale: getLocale(),
-      units: getPreferences().units,
-      heading: mode === 'car' ? getMovingHeadingDeg(fix) : null,
-    };
-    api.get('/route', routeSchema, { params, signal }).then(
+    const locale = getLocale();
+    const heading = mode === 'car' ? getMovingHeadingDeg(fix) : null;
+    fetchRoute(api, { from: fix, to: plan.destination, mode, heading }, signal).then(
       (route) => {
         if (signal.aborted) return;
         Object.assign(rerouteState, { isInFlight: false, failureCount: 0, origin: fix });
         rerouteErrorCode = null;
-        onSuccess({ ...plan, route }, params.locale);
+        onSuccess({ ...plan, route }, locale);
       },
       (error: unknown) => {
         if (signal.aborted) return;
