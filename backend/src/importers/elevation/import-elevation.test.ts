@@ -185,7 +185,8 @@ describe('place altitudes', () => {
       lon: 6.3,
     }));
     await importElevations(places, { 'elevation/fine.tif': createGeoTiff(FINE_AREA, () => 1500) });
-    expect(await listPlaces()).toMatchObject([
+    const rows = (await listPlaces()).sort((left, right) => left.lat - right.lat);
+    expect(rows).toMatchObject([
       { name: 'Aiguille du Midi', elevationM: 1663, isElevationEstimated: false },
       { name: 'Belvédère du Chazelet', elevationM: 1540, isElevationEstimated: false },
       { name: 'Col du Lautaret', elevationM: 1500, isElevationEstimated: true },
