@@ -9,7 +9,7 @@ import { createServer, startListening } from './server';
 await runEntryPoint(async () => {
   const config = parseConfig(serverConfigSchema);
   const dependencies = await createProductionDependencies(config);
-  const server = await createServer(dependencies);
+  const server = await createServer({ ...dependencies, shouldWarmTiles: true });
   await startListening(server, config);
   const jobWorker = config.RUN_JOBS ? startJobWorker(dependencies, JOBS) : undefined;
 

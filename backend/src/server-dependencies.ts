@@ -10,6 +10,8 @@ import type { SubmissionChecker } from './modules/submissions/check/submission-c
 
 /** Everything that differs between production, development and tests. */
 export interface ServerDependencies {
+  /** Whether the server renders the opening view of the map once it listens. */
+  shouldWarmTiles?: boolean;
   database: Database;
   /** A local directory for files that can be rebuilt, such as the tile cache. */
   storageDirectory: string;

@@ -78,7 +78,7 @@ await runEntryPoint(async () => {
   });
   await seedContributions(dependencies);
 
-  const server = await createServer(dependencies);
+  const server = await createServer({ ...dependencies, shouldWarmTiles: true });
   await startListening(server, config);
   const jobWorker = startJobWorker(dependencies, JOBS);
   console.log(`\n${formatTestLogins()}`);

@@ -60,6 +60,10 @@ export class RenderPool {
     });
   }
 
+  hasWorkers(): boolean {
+    return this.workers.size > 0;
+  }
+
   async close(): Promise<void> {
     this.isClosed = true;
     await Promise.all([...this.workers].map((worker) => worker.terminate()));

@@ -45,6 +45,21 @@ test('simultaneous requests for the tiles of a metatile share one render', async
   expect(render).toHaveBeenCalledOnce();
 });
 
+test('the warm-up caches the opening view, and starts a renderer even when it is cached', async () => {
+  const source = await createSource();
+  await source.warmCache();
+  render.mockClear();
+  await source.getTile({ z: 5, x: 15, y: 12 }, 2);
+  await source.getTile({ z: 6, x: 32, y: 22 }, 1);
+  await source.close();
+  expect(render).not.toHaveBeenCalled();
+
+  const restartedSource = await createSource(source.storageDirectory);
+  await restartedSource.warmCache();
+  await restartedSource.close();
+  expect(render).toHaveBeenCalledOnce();
+});
+
 test('the disk cache survives a restart, and a truncated file is rendered again', async () => {
   const storageDirectory = await createDataDirectory({});
   async function readAfterRestart() {

@@ -24,6 +24,9 @@ const tileParamsSchema = z
 export const registerTileRoutes: RoutePlugin = async (server, dependencies) => {
   const tileSource = createTileSource(dependencies);
   server.addHook('onClose', () => tileSource.close());
+  if (dependencies.shouldWarmTiles) {
+    server.addHook('onListen', async () => void tileSource.warmCache());
+  }
 
   for (const { url, scale } of TILE_ROUTES) {
     server.get(

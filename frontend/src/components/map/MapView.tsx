@@ -1,5 +1,5 @@
 import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
@@ -9,6 +9,7 @@ import { MapCredit } from './MapCredit';
 import { MapFailure } from './MapFailure';
 import { MapRendererContext } from './MapRendererContext';
 import type { CameraTarget, MapHandle, MapViewport } from './mapTypes';
+import { TileLoadingIndicator } from './TileLoadingIndicator';
 import { FRANCE_TARGET, useMapCamera } from './useMapCamera';
 import { useMapRenderer } from './useMapRenderer';
 
@@ -48,6 +49,7 @@ export function MapView({
   const { colors } = useTheme();
   const { renderer, failure, retryLoading } = useMapRenderer();
   const { handleLayout, surfaceProps } = useMapCamera({ ref, initialTarget, onViewportChange });
+  const [isLoadingTiles, setIsLoadingTiles] = useState(false);
 
   return (
     <View
@@ -62,8 +64,14 @@ export function MapView({
       {renderer && surfaceProps && (
         <MapRendererContext value={renderer}>
           <View style={[StyleSheet.absoluteFill, !isInteractive && styles.inert]}>
-            <renderer.Surface {...otherProps} {...surfaceProps} isInteractive={isInteractive} />
+            <renderer.Surface
+              {...otherProps}
+              {...surfaceProps}
+              isInteractive={isInteractive}
+              onTileLoadingChange={setIsLoadingTiles}
+            />
           </View>
+          {isLoadingTiles && <TileLoadingIndicator bottomInset={bottomInset} />}
           <MapCredit bottomInset={bottomInset} isLink={isInteractive} />
         </MapRendererContext>
       )}

@@ -57,6 +57,8 @@ export interface MapSurfaceProps {
   /** Called once, when `setCamera` starts to have an effect. */
   onReady: () => void;
   onCameraIdle: (camera: Required<Camera>) => void;
+  /** Must keep its identity between renders. */
+  onTileLoadingChange: (isLoading: boolean) => void;
   onUserGesture?: () => void;
   onPress?: (coordinates: Coordinates) => void;
   children?: ReactNode;

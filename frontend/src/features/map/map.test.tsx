@@ -19,7 +19,7 @@ import { createPlaceRoutes, TEST_PLACE } from '../../../test/createPlaceRoutes';
 import { layOutMap, TEST_MAP_SIZE } from '../../../test/layOutMap';
 import { nativeMapMethods } from '../../../test/nativeMapsMock';
 import { renderApp, TEST_API_URL } from '../../../test/renderApp';
-import { replyWithError } from '../../../test/stubHttp';
+import { replyWithError, stubHttp } from '../../../test/stubHttp';
 
 const IS_IOS = Platform.OS === 'ios';
 const { id, lon, lat, name, category } = TEST_PLACE;
@@ -30,7 +30,8 @@ const cluster = { id: 'other', lon: 6, lat: 45, bbox: [5.9, 44.9, 6.1, 45.1], pl
 
 const getMapProps = () => screen.getByTestId('native-map').props;
 
-async function renderMap(Component) {
+async function renderMap(Component, routes = {}) {
+  stubHttp(routes);
   const services = { apiUrl: TEST_API_URL, crashReporter: { startReporting: jest.fn() } };
   const wrapper = ({ children }) => <AppProviders services={services}>{children}</AppProviders>;
   renderRouter({ index: Component }, { wrapper });
@@ -60,6 +61,23 @@ function getLastCamera() {
 beforeEach(clearFilters);
 
 describe('MapView', () => {
+  test('shows that tiles are loading, and reloads them after a 503', async () => {
+    const getReply = jest
+      .fn(() => '')
+      .mockReturnValueOnce(replyWithError(503, 'service_unavailable'));
+    const target = { center: { lon: 2, lat: 47 }, zoom: 6 };
+    await renderMap(() => <MapView label="Map" initialTarget={target} />, {
+      'HEAD /tiles/2x/6/32/22.png': getReply,
+    });
+    const failedLayer = screen.getByTestId('native-url-tile');
+
+    await act(() => jest.advanceTimersByTimeAsync(600));
+    expect(screen.getByLabelText('Loading the map')).toBeOnTheScreen();
+    await act(() => jest.advanceTimersByTimeAsync(600));
+    expect(screen.queryByLabelText('Loading the map')).toBeNull();
+    expect(screen.getByTestId('native-url-tile') === failedLayer).toBe(false);
+  });
+
   test('draws only our tiles, with their credit, and takes no gesture inside a page', async () => {
     await renderMap(() => <MapView label="Map" isInteractive={false} />);
     expect(getMapProps()).toMatchObject({

@@ -3,6 +3,7 @@ import { defineMessages } from '../defineMessages';
 export const map = defineMessages({
   en: {
     credit: '© OpenStreetMap contributors',
+    loadingTiles: 'Loading the map',
     userPosition: 'Your position',
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
@@ -43,6 +44,7 @@ export const map = defineMessages({
   },
   fr: {
     credit: '© Contributeurs OpenStreetMap',
+    loadingTiles: 'Chargement de la carte',
     userPosition: 'Votre position',
     zoomIn: 'Zoomer',
     zoomOut: 'Dézoomer',

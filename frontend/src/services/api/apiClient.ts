@@ -35,6 +35,7 @@ type RequestWithBody = <Result>(
 /** Requests reject with an `ApiError`, also when the response does not match `responseSchema`. */
 export interface ApiClient {
   get: RequestWithoutBody;
+  head: RequestWithoutBody;
   post: RequestWithBody;
   patch: RequestWithBody;
   delete: RequestWithoutBody;
@@ -85,6 +86,7 @@ export function createApiClient(apiUrl: string): ApiClient {
 
   return {
     get: (path, schema, options) => sendRequest('GET', path, schema, undefined, options),
+    head: (path, schema, options) => sendRequest('HEAD', path, schema, undefined, options),
     post: (...parameters) => sendRequest('POST', ...parameters),
     patch: (...parameters) => sendRequest('PATCH', ...parameters),
     delete: (path, schema, options) => sendRequest('DELETE', path, schema, undefined, options),

@@ -1,7 +1,7 @@
 import { type Camera, MAX_CAMERA_ZOOM, MIN_CAMERA_ZOOM } from '@vadrouille/domain/map/camera';
 import { type ReactElement, useImperativeHandle, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import NativeMapView, { type MapPressEvent } from 'react-native-maps';
+import NativeMapView, { type MapPressEvent, type Region } from 'react-native-maps';
 
 import { useTheme } from '@/theme/useTheme';
 
@@ -24,6 +24,7 @@ export function NativeSurface({
   isInteractive,
   onReady,
   onCameraIdle,
+  onTileLoadingChange,
   onUserGesture,
   onPress,
   children,
@@ -32,6 +33,7 @@ export function NativeSurface({
   const mapRef = useRef<NativeMapView>(null);
   // Rotation gestures are off, so the bearing is always the last one that was set.
   const [bearing, setBearing] = useState(0);
+  const [idleCamera, setIdleCamera] = useState(initialCamera);
   const isMapKit = Platform.OS === 'ios';
 
   function setCamera(camera: Required<Camera>, durationMs: number): void {
@@ -47,6 +49,12 @@ export function NativeSurface({
     setBearing(camera.bearing);
   }
   useImperativeHandle(ref, () => ({ setCamera }));
+
+  function handleRegionChangeComplete(region: Region): void {
+    const camera = convertFromRegion(region, size, bearing);
+    setIdleCamera(camera);
+    onCameraIdle(camera);
+  }
 
   function handlePress({ nativeEvent }: MapPressEvent): void {
     if (nativeEvent.action !== 'marker-press') onPress?.(convertFromLatLng(nativeEvent.coordinate));
@@ -78,9 +86,11 @@ export function NativeSurface({
         // MapKit does not report `isGesture`.
         onPanDrag={isMapKit && onUserGesture ? () => onUserGesture() : undefined}
         onDoublePress={isMapKit && onUserGesture ? () => onUserGesture() : undefined}
-        onRegionChangeComplete={(region) => onCameraIdle(convertFromRegion(region, size, bearing))}
+        onRegionChangeComplete={handleRegionChangeComplete}
       >
-        <NativeTileLayer>{children}</NativeTileLayer>
+        <NativeTileLayer camera={idleCamera} onTileLoadingChange={onTileLoadingChange}>
+          {children}
+        </NativeTileLayer>
       </NativeMapView>
     </BearingContext>
   );

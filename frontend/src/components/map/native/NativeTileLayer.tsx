@@ -1,4 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
+import type { Camera } from '@vadrouille/domain/map/camera';
 import { MAX_TILE_ZOOM, MIN_TILE_ZOOM, TILE_SIZE_PX } from '@vadrouille/domain/tiles/limits';
 import { getTilePathTemplate } from '@vadrouille/domain/tiles/tile';
 import {
@@ -15,8 +16,12 @@ import { useApi } from '@/services/api/useApi';
 import { MAP_COLORS } from '@/theme/mapColors';
 import { useTheme } from '@/theme/useTheme';
 
+import type { MapSurfaceProps } from '../mapTypes';
+import { useTileProbe } from './useTileProbe';
+
 /** Every supported phone has a high-density screen. */
 const TILE_SCALE = 2;
+const PATH_TEMPLATE = getTilePathTemplate(TILE_SCALE);
 
 /** Covers every reachable view. An edge of 180 degrees or more would be drawn the other way round. */
 const DARK_OVERLAY_CORNERS = [
@@ -32,26 +37,37 @@ const DARK_OVERLAY_CORNERS = [
  */
 export const TileLayerKeyContext = createContext('');
 
-export function NativeTileLayer({ children }: { children: ReactNode }): ReactElement {
+interface NativeTileLayerProps extends Pick<MapSurfaceProps, 'onTileLoadingChange'> {
+  camera: Camera;
+  children: ReactNode;
+}
+
+export function NativeTileLayer({
+  camera,
+  onTileLoadingChange,
+  children,
+}: NativeTileLayerProps): ReactElement {
   const { resolveApiUrl } = useApi();
   const { scheme } = useTheme();
-  const [reconnectionCount, setReconnectionCount] = useState(0);
+  const [reloadCount, setReloadCount] = useState(0);
   useEffect(
     () =>
       onlineManager.subscribe((isOnline) => {
-        if (isOnline) setReconnectionCount((count) => count + 1);
+        if (isOnline) setReloadCount((count) => count + 1);
       }),
     [],
   );
+  const isLoading = useTileProbe(PATH_TEMPLATE, camera, () => setReloadCount((count) => count + 1));
+  useEffect(() => onTileLoadingChange(isLoading), [isLoading, onTileLoadingChange]);
 
-  // A new layer requests the tiles that failed while offline.
-  const layerKey = `${scheme}-${reconnectionCount}`;
+  // A new layer requests the tiles that failed while offline or with a 503.
+  const layerKey = `${scheme}-${reloadCount}`;
   return (
     <TileLayerKeyContext value={layerKey}>
       <Fragment key={layerKey}>
         {/* No `tileCachePath`: iOS would store the body of an error response as a tile. */}
         <UrlTile
-          urlTemplate={resolveApiUrl(getTilePathTemplate(TILE_SCALE))}
+          urlTemplate={resolveApiUrl(PATH_TEMPLATE)}
           tileSize={TILE_SIZE_PX * TILE_SCALE}
           minimumZ={MIN_TILE_ZOOM}
           maximumNativeZ={MAX_TILE_ZOOM}

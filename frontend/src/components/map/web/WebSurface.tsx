@@ -24,6 +24,7 @@ export function WebSurface({
   isInteractive,
   onReady,
   onCameraIdle,
+  onTileLoadingChange,
   onUserGesture,
   onPress,
   children,
@@ -85,7 +86,7 @@ export function WebSurface({
       <div ref={containerRef} style={CONTAINER_STYLE} />
       {map && (
         <MapLibreContext value={map}>
-          <WebTileLayer />
+          <WebTileLayer onTileLoadingChange={onTileLoadingChange} />
           {children}
         </MapLibreContext>
       )}

@@ -7,13 +7,24 @@ import { useApi } from '@/services/api/useApi';
 import { MAP_COLORS } from '@/theme/mapColors';
 import { useTheme } from '@/theme/useTheme';
 
+import type { MapSurfaceProps } from '../mapTypes';
 import { useMapLibre } from './MapLibreContext';
+import { TILE_PROTOCOL } from './tileProtocol';
 
 const LAND_ID = 'land';
 const TILES_ID = 'tiles';
 const DARK_OVERLAY_ID = 'dark-overlay';
+const LOADING_EVENTS = [
+  'sourcedataloading',
+  'sourcedata',
+  'sourcedataabort',
+  'error',
+  'idle',
+] as const;
 
-export function WebTileLayer(): null {
+export function WebTileLayer({
+  onTileLoadingChange,
+}: Pick<MapSurfaceProps, 'onTileLoadingChange'>): null {
   const map = useMapLibre();
   const { scheme } = useTheme();
   const scale = window.devicePixelRatio > 1 ? 2 : 1;
@@ -25,7 +36,7 @@ export function WebTileLayer(): null {
       map.addLayer({ id, type: 'background', paint: { 'background-color': color } }, lowestLineId);
     map.addSource(TILES_ID, {
       type: 'raster',
-      tiles: [urlTemplate],
+      tiles: [`${TILE_PROTOCOL}://${urlTemplate}`],
       tileSize: TILE_SIZE_PX,
       minzoom: MIN_TILE_ZOOM,
       maxzoom: MAX_TILE_ZOOM,
@@ -39,7 +50,13 @@ export function WebTileLayer(): null {
     };
   }, [map, urlTemplate, scheme]);
 
-  // MapLibre does not request a failed tile again by itself.
+  useLayoutEffect(() => {
+    const reportLoading = (): void => onTileLoadingChange(!map.areTilesLoaded());
+    const subscriptions = LOADING_EVENTS.map((type) => map.on(type, reportLoading));
+    return () => subscriptions.forEach((subscription) => subscription.unsubscribe());
+  }, [map, onTileLoadingChange]);
+
+  // Requests the tiles that failed while offline.
   useEffect(
     () => onlineManager.subscribe((isOnline) => isOnline && map.refreshTiles(TILES_ID)),
     [map],
