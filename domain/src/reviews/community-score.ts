@@ -7,9 +7,12 @@ const NEUTRAL_RATING = 2.5;
 const REVIEW_POINTS = 160;
 const PHOTO_POINTS = 40;
 
-/** Points shrink as notability nears this value, so one review does not reorder famous places. */
-const NOTABILITY_CEILING = 1000;
-const MIN_POINT_SHARE = 0.05;
+/**
+ * About the 400th place of France. Points shrink as notability nears it, so that a lesser place
+ * needs about twenty five-star reviews to pass it.
+ */
+const NOTABILITY_CEILING = 700;
+const MIN_POINT_SHARE = 0.02;
 
 /** Totals over the visible reviews and photos of one place. */
 export interface CommunityActivity {
