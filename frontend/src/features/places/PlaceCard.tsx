@@ -17,7 +17,7 @@ import { CategoryBadge } from './CategoryBadge';
 import { PlaceImage } from './PlaceImage';
 import { formatPlaceLocality } from './placeLocality';
 import { usePlaceCardStyles } from './usePlaceCardStyles';
-import { usePlaceFacts } from './usePlaceFacts';
+import { type PlaceFact, usePlaceFacts } from './usePlaceFacts';
 
 interface PlaceCardProps {
   place: PlaceSummary;
@@ -30,8 +30,7 @@ export function PlaceCard({ place, isCompact = false }: PlaceCardProps): ReactEl
   const styles = usePlaceCardStyles();
   const facts = usePlaceFacts(place);
   const weatherText = useTodayWeatherText(place.weatherToday);
-  // In a row of cards, a hike's figures replace its locality, so that the row keeps its height.
-  const locality = isCompact && place.trail ? '' : formatPlaceLocality(place);
+  const locality = formatPlaceLocality(place);
   const trailText = useTrailSummaryText(place.trail);
   const difficulty = place.trail?.difficulty;
   const labelParts = [
@@ -43,6 +42,16 @@ export function PlaceCard({ place, isCompact = false }: PlaceCardProps): ReactEl
     ...facts.map((fact) => fact.accessibilityLabel),
     weatherText?.accessibilityLabel,
   ];
+
+  const renderFacts = (row: PlaceFact['row']): ReactElement[] =>
+    facts
+      .filter((fact) => fact.row === row)
+      .map(({ icon, iconColor, text }) => (
+        <View key={icon} style={styles.fact}>
+          <Icon name={icon} color={iconColor} size={15} />
+          {row === 'footer' && <Text variant="label">{text}</Text>}
+        </View>
+      ));
 
   return (
     <View testID="place-card" style={isCompact && styles.fullHeight}>
@@ -60,21 +69,35 @@ export function PlaceCard({ place, isCompact = false }: PlaceCardProps): ReactEl
             <View style={styles.badgeRow}>
               <CategoryBadge category={place.category} />
               {difficulty && <DifficultyBadge difficulty={difficulty} />}
+              {renderFacts('badges')}
             </View>
           </View>
-          {locality !== '' && (
+          {!place.trail && locality !== '' && (
             <Text variant="caption" color="textSecondary" numberOfLines={isCompact ? 1 : 2}>
               {locality}
             </Text>
           )}
-          {trailText !== undefined && <Text variant="caption">{trailText}</Text>}
+          {place.trail && (
+            <View style={styles.fact}>
+              <Text variant="caption" color="textSecondary" style={styles.figures}>
+                {trailText}
+              </Text>
+              {renderFacts('figures')}
+            </View>
+          )}
           <View style={styles.facts}>
-            {facts.map(({ icon, iconColor, text }) => (
-              <View key={icon} style={styles.fact}>
-                <Icon name={icon} color={iconColor} size={15} />
-                <Text variant="label">{text}</Text>
-              </View>
-            ))}
+            {/* A hike's figures take the locality's line, so it shows here if no distance does. */}
+            {place.trail && place.distanceKm === undefined && (
+              <Text
+                variant="caption"
+                color="textSecondary"
+                numberOfLines={1}
+                style={styles.footerLocality}
+              >
+                {place.commune ?? place.department}
+              </Text>
+            )}
+            {renderFacts('footer')}
             {place.weatherToday && <TodayWeather weather={place.weatherToday} />}
           </View>
         </View>

@@ -19,7 +19,9 @@ export const usePlaceCardStyles = createThemedStyles(({ colors, shadows }) => ({
   // The badge is drawn above the name, and follows it in reading order.
   heading: { flexDirection: 'column-reverse', gap: spacing.xs },
   badgeRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, paddingRight: spacing.xxl },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  figures: { flexShrink: 1 },
+  footerLocality: { flex: 1, minWidth: 48 },
   fact: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   favoriteButton: { position: 'absolute', top: spacing.xxs, right: spacing.xxs },
 }));

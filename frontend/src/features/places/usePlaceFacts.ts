@@ -6,6 +6,8 @@ import type { ColorToken } from '@/theme/colors';
 import type { IconName } from '@/theme/icons';
 
 export interface PlaceFact {
+  /** The row of a card that shows it. Only `footer` shows the text beside the icon. */
+  row: 'badges' | 'figures' | 'footer';
   icon: IconName;
   iconColor: ColorToken;
   text: string;
@@ -15,11 +17,18 @@ export interface PlaceFact {
   accessibilityLabel: string;
 }
 
-function createTextFact(icon: IconName, text: string): PlaceFact {
-  return { icon, iconColor: 'textSecondary', text, inlineText: text, accessibilityLabel: text };
+function createTextFact(row: PlaceFact['row'], icon: IconName, text: string): PlaceFact {
+  return {
+    row,
+    icon,
+    iconColor: 'textSecondary',
+    text,
+    inlineText: text,
+    accessibilityLabel: text,
+  };
 }
 
-/** Returns the figures of a card's last row, leaving out those that the place does not have. */
+/** Returns the facts of a card, leaving out those that the place does not have. */
 export function usePlaceFacts({
   distanceKm,
   ratingAvg,
@@ -31,13 +40,14 @@ export function usePlaceFacts({
   const facts: PlaceFact[] = [];
 
   if (trail?.figureSource === 'publisher') {
-    facts.push(createTextFact('info-outline', t('trails:card.publisher')));
+    facts.push(createTextFact('figures', 'info-outline', t('trails:card.publisher')));
   }
-  if (trail?.isDemo) facts.push(createTextFact('science', t('trails:card.demo')));
-  if (trail?.isLoop) facts.push(createTextFact('loop', t('trails:loop')));
+  if (trail?.isDemo) facts.push(createTextFact('figures', 'science', t('trails:card.demo')));
+  if (trail?.isLoop) facts.push(createTextFact('badges', 'loop', t('trails:loop')));
   if (distanceKm !== undefined) {
     const distance = formatDistance(distanceKm);
     facts.push({
+      row: 'footer',
       icon: 'near-me',
       iconColor: 'textSecondary',
       text: distance,
@@ -49,6 +59,7 @@ export function usePlaceFacts({
     const rating = formatNumber(ratingAvg, 1);
     const text = `${rating} (${formatNumber(ratingCount)})`;
     facts.push({
+      row: 'footer',
       icon: 'star',
       iconColor: 'rating',
       text,

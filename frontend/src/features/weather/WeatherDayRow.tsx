@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text, type TextProps } from '@/components/ui/Text';
 import { useFormatters } from '@/i18n/useFormatters';
 import { createThemedStyles } from '@/theme/createThemedStyles';
-import { spacing } from '@/theme/metrics';
+import { radii, spacing } from '@/theme/metrics';
 
 import { TemperatureBar, type TemperatureRange } from './TemperatureBar';
 import { useWeatherDateFormatter } from './useWeatherDateFormatter';
@@ -16,9 +16,10 @@ import { useWeatherDayLabel } from './useWeatherDayLabel';
 import { WeatherIcon } from './WeatherIcon';
 
 /** Points at 100% text size. The details wrap under the temperatures when both do not fit. */
-const TEMPERATURES_MIN_WIDTH = 168;
-const DETAILS_MIN_WIDTH = 152;
-const MARK_SIZE = 14;
+const TEMPERATURES_MIN_WIDTH = 172;
+const DETAILS_MIN_WIDTH = 134;
+const MARK_SIZE = 12;
+const DETAIL_PROPS = { variant: 'micro', style: { fontWeight: '400' } } as const;
 
 interface WeatherDayRowProps {
   day: WeatherDay;
@@ -27,14 +28,14 @@ interface WeatherDayRowProps {
 }
 
 /** A column of `minWidth` points at 100% text size. */
-function Cell({ minWidth, ...textProps }: TextProps & { minWidth: number }): ReactElement {
+function Cell({ minWidth, style, ...textProps }: TextProps & { minWidth: number }): ReactElement {
   const { fontScale } = useWindowDimensions();
   return (
     <Text
       variant="caption"
       color="textSecondary"
       align="right"
-      style={{ minWidth: minWidth * fontScale }}
+      style={[{ minWidth: minWidth * fontScale }, style]}
       {...textProps}
     />
   );
@@ -57,23 +58,33 @@ export function WeatherDayRow({ day, week, isToday }: WeatherDayRowProps): React
   return (
     <View accessible role="img" aria-label={label} testID="weather-day" style={styles.row}>
       <View style={[styles.temperatures, { flexBasis: TEMPERATURES_MIN_WIDTH * fontScale }]}>
-        <Cell minWidth={52} variant="label" color="text" align="left">
+        <Cell minWidth={54} variant="label" color="text" align="left">
           {isToday ? t('todayShort') : formatDate(day.date, 'shortDay')}
         </Cell>
-        <WeatherIcon condition={day.condition} size={20} />
-        <Cell minWidth={24}>{formatDegrees(day.minTemperatureC)}</Cell>
+        <View>
+          <WeatherIcon condition={day.condition} size={20} />
+          {day.isFavorable && (
+            <View style={styles.mark}>
+              <Icon name="check-circle" color="success" size={MARK_SIZE} />
+            </View>
+          )}
+        </View>
+        <Cell minWidth={22}>{formatDegrees(day.minTemperatureC)}</Cell>
         <TemperatureBar day={day} week={week} />
-        <Cell minWidth={26} variant="label" color="text" align="left">
+        <Cell minWidth={33} variant="label" color="text" align="center">
           {formatDegrees(day.maxTemperatureC, countHighFractionDigits(day))}
         </Cell>
       </View>
       <View style={[styles.details, { flexBasis: DETAILS_MIN_WIDTH * fontScale }]}>
-        <Cell minWidth={50}>{formatSpeed(day.windKmh)}</Cell>
-        <Cell minWidth={48}>{formatPrecipitation(day.precipitationMm)}</Cell>
-        <Cell minWidth={36}>{t('uv', { index: day.uvIndex })}</Cell>
-        <View style={styles.mark}>
-          {day.isFavorable && <Icon name="check-circle" color="success" size={MARK_SIZE} />}
-        </View>
+        <Cell minWidth={52} {...DETAIL_PROPS}>
+          {formatSpeed(day.windKmh)}
+        </Cell>
+        <Cell minWidth={46} {...DETAIL_PROPS}>
+          {formatPrecipitation(day.precipitationMm)}
+        </Cell>
+        <Cell minWidth={36} {...DETAIL_PROPS}>
+          {t('uv', { index: day.uvIndex })}
+        </Cell>
       </View>
     </View>
   );
@@ -94,5 +105,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  mark: { width: MARK_SIZE, marginLeft: spacing.xs },
+  mark: {
+    position: 'absolute',
+    right: -spacing.xs,
+    bottom: -spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
 }));
