@@ -14,6 +14,9 @@ export interface ToastContent {
 /** One slot per tone, so that a confirmation never replaces an unread error. */
 const useToastStore = create<{ toasts: ToastContent[] }>(() => ({ toasts: [] }));
 
+/** Height in points of the focused screen's action bar, or 0. Toasts float above it. */
+export const useActionBarStore = create<{ height: number }>(() => ({ height: 0 }));
+
 export function showToast({ tone = 'neutral', ...content }: ToastContent): void {
   useToastStore.setState(({ toasts }) => ({
     toasts: [...toasts.filter((toast) => toast.tone !== tone), { ...content, tone }],

@@ -6,6 +6,8 @@ import { useDocumentTitle } from '@/services/useDocumentTitle';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { contentColumn, spacing } from '@/theme/metrics';
 
+import { ActionBar } from './ActionBar';
+
 interface ScreenProps {
   /** Names the browser tab. */
   title?: string;
@@ -66,9 +68,9 @@ export function Screen({
         <View style={fullWidth ? styles.fill : styles.content}>{children}</View>
       )}
       {Boolean(footer) && (
-        <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
+        <ActionBar>
           <View style={styles.footerContent}>{footer}</View>
-        </View>
+        </ActionBar>
       )}
     </View>
   );
@@ -77,12 +79,6 @@ export function Screen({
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
-  footer: {
-    paddingTop: spacing.sm,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-    backgroundColor: colors.surface,
-  },
   footerContent: { ...contentColumn, gap: spacing.sm, paddingHorizontal: spacing.lg },
   content: { ...contentColumn, flex: 1 },
   scrollContent: {

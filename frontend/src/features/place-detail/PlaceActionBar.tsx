@@ -1,25 +1,22 @@
 import type { PlaceSummary } from '@vadrouille/domain/places/place';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
-import { createThemedStyles } from '@/theme/createThemedStyles';
 import { contentColumn, MIN_TOUCH_TARGET, spacing } from '@/theme/metrics';
 
 import { usePlaceActions } from './usePlaceActions';
 
 /** Secondary actions wrap to their own row, above the primary ones, when the bar is too narrow. */
 export function PlaceActionBar({ place }: { place: PlaceSummary }): ReactElement {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const { primary, secondary } = usePlaceActions(place);
 
   return (
-    <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
+    <ActionBar>
       <View style={styles.actions}>
         <View style={styles.primaryActions}>
           {primary.map(({ id, label, icon, onPress }, index) => (
@@ -52,17 +49,11 @@ export function PlaceActionBar({ place }: { place: PlaceSummary }): ReactElement
       {[...primary, ...secondary].map(({ id, overlay }) => (
         <Fragment key={id}>{overlay}</Fragment>
       ))}
-    </View>
+    </ActionBar>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  bar: {
-    paddingTop: spacing.md,
-    backgroundColor: colors.surface,
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderTopColor: colors.border,
-  },
+const styles = StyleSheet.create({
   actions: {
     ...contentColumn,
     flexDirection: 'row',
@@ -88,4 +79,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minWidth: MIN_TOUCH_TARGET,
     minHeight: MIN_TOUCH_TARGET,
   },
-}));
+});

@@ -50,7 +50,7 @@ it('creates the checklist of a place, whose unedited items follow the language',
   setDeviceLanguage('fr');
   const app = await renderApp(`/place/${TEST_PLACE.id}`, { routes: createPlaceRoutes() });
   await screen.findByText(TEST_PLACE.descriptionFr);
-  await pressButton('Préparer ma sortie');
+  await pressButton('Préparer');
   await pressButton('Voir la liste');
   expect(app.getPathname()).toBe('/plan');
   expectItems(['Crème solaire', 'Serviette', 'Eau', 'Chapeau']);

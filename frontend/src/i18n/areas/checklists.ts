@@ -75,7 +75,7 @@ export const checklists = defineMessages({
       identity_document: 'Pièce d’identité',
       phone_charger: 'Chargeur de téléphone',
     },
-    addToPlan: 'Préparer ma sortie',
+    addToPlan: 'Préparer',
     view: 'Voir la liste',
     created_one: 'Liste créée avec {{count}} élément',
     created_other: 'Liste créée avec {{count}} éléments',
@@ -88,7 +88,7 @@ export const checklists = defineMessages({
     },
     empty: {
       title: 'Pas encore de liste',
-      message: 'Ouvrez un lieu et touchez « Préparer ma sortie » pour savoir quoi emporter.',
+      message: 'Ouvrez un lieu et touchez « Préparer » pour savoir quoi emporter.',
     },
     create: { title: 'Nouvelle liste', submit: 'Créer' },
     edit: {
