@@ -1,0 +1,90 @@
+import { z } from 'zod';
+
+import { placeClimateSchema } from '../climate/climate';
+import { photoSchema } from '../photos/photo';
+import { placeSchema, placeSummarySchema } from '../places/place';
+import type { Tile } from '../tiles/tile';
+import { trailPlaceSchema, trailSchema } from '../trails/trail';
+import { weatherDaySchema, weatherReportSchema } from '../weather/weather';
+import { archiveRequestSchema } from './archive';
+
+/** Increment it only when an older app cannot read the archive. New fields must be optional. */
+export const ARCHIVE_FORMAT_VERSION = 1;
+
+export const MANIFEST_PATH = 'manifest.json';
+export const PLACE_INDEX_PATH = 'index.json';
+export const TILE_DIRECTORY = 'tiles';
+
+/** A PNG file. react-native-maps reads this name, without an extension, in place. */
+export function getTileEntryPath({ z, x, y }: Tile): string {
+  return `${TILE_DIRECTORY}/${z}/${x}/${y}`;
+}
+
+export function getPlaceEntryPath(placeId: string): string {
+  return `places/${placeId}.json`;
+}
+
+/** The entry exists for each place whose `thumbnailUrl` is not null. */
+export function getThumbnailEntryPath(placeId: string): string {
+  return `thumbnails/${placeId}.jpg`;
+}
+
+export const manifestSchema = archiveRequestSchema.extend({
+  formatVersion: z.literal(ARCHIVE_FORMAT_VERSION),
+  minZoom: z.int(),
+  maxZoom: z.int(),
+  tileCount: z.int(),
+  placeCount: z.int(),
+  createdAt: z.iso.datetime(),
+});
+export type Manifest = z.infer<typeof manifestSchema>;
+
+/** What a card, the text search and the filters need of a place. */
+export const indexedPlaceSchema = placeSummarySchema
+  .omit({ distanceKm: true, weatherScore: true, weatherToday: true })
+  .extend({
+    departmentCode: z.string().nullable(),
+    suitsChildren: z.boolean(),
+    bestMonths: placeClimateSchema.shape.bestMonths,
+    weatherDays: z.array(
+      weatherDaySchema.pick({
+        date: true,
+        condition: true,
+        maxTemperatureC: true,
+        source: true,
+        isFavorable: true,
+      }),
+    ),
+  });
+export type IndexedPlace = z.infer<typeof indexedPlaceSchema>;
+
+/** The content of `PLACE_INDEX_PATH`, most popular place first. */
+export const placeIndexSchema = z.object({ places: z.array(indexedPlaceSchema) });
+export type PlaceIndex = z.infer<typeof placeIndexSchema>;
+
+/** The API's replies about one place. */
+export const placeEntrySchema = z.object({
+  place: placeSchema,
+  /** Only its thumbnail is in the archive. */
+  coverPhoto: photoSchema.nullable(),
+  climate: placeClimateSchema,
+  weather: weatherReportSchema,
+  weatherFetchedAt: z.iso.datetime(),
+  trail: trailSchema.nullable(),
+  highestPointWeather: weatherReportSchema.nullable(),
+  /** The places along the trail that the same archive holds. */
+  trailPlaces: z.array(trailPlaceSchema.omit({ weatherScore: true, weatherToday: true })),
+});
+export type PlaceEntry = z.infer<typeof placeEntrySchema>;
+
+export function createIndexedPlace(
+  { place, climate, weather }: PlaceEntry,
+  filterFields: Pick<IndexedPlace, 'departmentCode' | 'suitsChildren'>,
+): IndexedPlace {
+  return indexedPlaceSchema.parse({
+    ...place,
+    ...filterFields,
+    bestMonths: climate.bestMonths,
+    weatherDays: weather.days,
+  });
+}
