@@ -17,7 +17,9 @@ export const storageConfigSchema = z.object({
     .transform((directory) => path.resolve(directory)),
 });
 
-const baseUrlSchema = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, ''));
+export const baseUrlSchema = z
+  .url({ protocol: /^https?$/ })
+  .transform((url) => url.replace(/\/+$/, ''));
 
 /** Variables of the forecast download. */
 export const forecastConfigSchema = storageConfigSchema.extend({

@@ -1,5 +1,8 @@
-import { expect, it, onTestFinished, vi } from 'vitest';
+import { readFile } from 'node:fs/promises';
 
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+
+import { createDataFile } from '../../../../test/factories/data-directory-factory';
 import { startFileServer } from '../../../../test/file-server';
 import { createDownloadClient } from './download-client';
 
@@ -10,6 +13,12 @@ const client = createDownloadClient({ retryCount: 2, maxBackoffMs: 1, idleTimeou
 
 const createStatusFault = (status, headers?) => (_request, response) =>
   response.writeHead(status, headers).end('fault');
+
+async function downloadText(url, options?, heldText = '') {
+  const path = await createDataFile('digits', heldText);
+  await client.downloadFile(url, path, options);
+  return readFile(path, 'utf8');
+}
 
 it('fetches a length, a text and a range, with a User-Agent', async () => {
   const { origin, requests } = await startFileServer(FILES);
@@ -36,7 +45,10 @@ it.each([
   expect(String(await client.fetchRange(`${origin}/digits`, RANGE))).toBe('234');
 });
 
-it('waits for the delay of Retry-After', async () => {
+it.each([
+  ['a text', client.fetchText],
+  ['a file', downloadText],
+])('waits for the Retry-After of %s', async (_title, fetchText) => {
   const { origin, faults } = await startFileServer(FILES);
   faults.push(createStatusFault(429, { 'retry-after': '7' }));
   const { setTimeout } = globalThis;
@@ -47,7 +59,7 @@ it('waits for the delay of Retry-After', async () => {
     );
   onTestFinished(() => timerSpy.mockRestore());
 
-  expect(await client.fetchText(`${origin}/digits`)).toBe('0123456789');
+  expect(await fetchText(`${origin}/digits`)).toBe('0123456789');
   expect(timerSpy).toHaveBeenCalledWith(expect.any(Function), 7000);
 });
 
@@ -71,4 +83,37 @@ it.each([
   expect(message).toContain(expected);
   expect(message).not.toContain('secret');
   expect(requests).toHaveLength(responses.length);
+});
+
+describe('downloadFile', () => {
+  it.each(['a timeout', 'a cut connection'])('resumes after %s', async (fault) => {
+    const { origin, faults, requests } = await startFileServer(FILES);
+    const metadata = await client.fetchMetadata(`${origin}/digits`);
+    let socket;
+    faults.push((request, response) => {
+      socket = request.socket;
+      response.writeHead(200, { 'content-length': 10 }).write('0123');
+    });
+    const onProgress = () => fault === 'a cut connection' && socket.destroy();
+
+    expect(await downloadText(metadata.url, { ...metadata, onProgress })).toBe('0123456789');
+    expect(requests.at(-1).headers.range).toBe('bytes=4-');
+  });
+
+  it('restarts when the file has changed since its first bytes were written', async () => {
+    const { origin } = await startFileServer(FILES);
+    const options = { byteCount: 10, validator: '"former"' };
+    expect(await downloadText(`${origin}/digits`, options, 'abcd')).toBe('0123456789');
+  });
+
+  it.each([
+    ['the retry limit', Array(3).fill(createStatusFault(503)), 'HTTP status 503'],
+    ['an HTML page', [createStatusFault(200, { 'content-type': 'text/html' })], 'an HTML page'],
+    ['an empty body', [(_, response) => response.end()], 'is empty'],
+    ['a short body', [createStatusFault(200)], 'received 5 bytes, expected 10'],
+  ])('fails at %s', async (_title, responses, expected) => {
+    const { origin, faults } = await startFileServer(FILES);
+    faults.push(...responses);
+    await expect(downloadText(`${origin}/digits`, { byteCount: 10 })).rejects.toThrow(expected);
+  });
 });

@@ -1,9 +1,11 @@
-import got, { HTTPError } from 'got';
+import { setTimeout } from 'node:timers/promises';
+
+import got, { HTTPError, type OptionsOfTextResponseBody } from 'got';
 
 import packageManifest from '../../../package.json' with { type: 'json' };
 import { OperatorError } from '../operator-error';
+import { streamToFile, type TransferOptions } from './stream-to-file';
 
-const USER_AGENT = `Vadrouille/${packageManifest.version} (open data import)`;
 const MAX_RETRY_AFTER_MS = 120_000;
 /** Bounds a transfer that is too slow to finish, but never idle. */
 const REQUEST_TIMEOUT_MS = 300_000;
@@ -14,7 +16,19 @@ export interface ByteRange {
   length: number;
 }
 
+export interface RemoteFile {
+  /** The URL after redirects. */
+  url: string;
+  byteCount?: number;
+  /** A strong ETag or else the modification date, as `If-Range` takes them. */
+  validator?: string;
+}
+
 export interface DownloadOptions {
+  /** The operator's email address or website, sent in the User-Agent. */
+  contact?: string;
+  /** The shortest delay between the starts of two requests. */
+  minIntervalMs?: number;
   /** The longest wait for a connection, or for the next byte of a response. */
   idleTimeoutMs?: number;
   retryCount?: number;
@@ -25,8 +39,12 @@ export interface DownloadOptions {
 /** Each method retries network errors, timeouts and transient statuses, then throws a `DownloadError`. */
 export interface DownloadClient {
   fetchByteCount(url: string): Promise<number>;
+  fetchMetadata(url: string): Promise<RemoteFile>;
   fetchText(url: string): Promise<string>;
+  fetchJson(url: string, mediaType?: string): Promise<unknown>;
   fetchRange(url: string, range: ByteRange): Promise<Buffer>;
+  /** Streams to `path`. With a `validator`, it resumes after the bytes that `path` holds. */
+  downloadFile(url: string, path: string, options?: TransferOptions): Promise<void>;
 }
 
 export class DownloadError extends OperatorError {
@@ -56,36 +74,77 @@ async function wrapErrors<Result>(
   }
 }
 
+function createThrottle(minIntervalMs: number): () => Promise<void> {
+  let nextStartMs = 0;
+  return async () => {
+    const nowMs = performance.now();
+    const delayMs = Math.max(0, nextStartMs - nowMs);
+    nextStartMs = nowMs + delayMs + minIntervalMs;
+    if (delayMs > 0) await setTimeout(delayMs);
+  };
+}
+
 export function createDownloadClient({
+  contact,
+  minIntervalMs = 0,
   idleTimeoutMs = 30_000,
   retryCount = 4,
   maxBackoffMs = 30_000,
 }: DownloadOptions = {}): DownloadClient {
+  const comment = ['open data import', contact].filter(Boolean).join('; ');
   const http = got.extend({
-    headers: { 'user-agent': USER_AGENT },
+    headers: { 'user-agent': `Vadrouille/${packageManifest.version} (${comment})` },
+    hooks: { beforeRequest: [createThrottle(minIntervalMs)] },
     // Ranges and lengths must refer to the bytes of the file itself.
     decompress: false,
     timeout: { connect: idleTimeoutMs, socket: idleTimeoutMs, request: REQUEST_TIMEOUT_MS },
     retry: { limit: retryCount, backoffLimit: maxBackoffMs, maxRetryAfter: MAX_RETRY_AFTER_MS },
   });
 
-  return {
-    fetchByteCount: (url) =>
-      wrapErrors(url, async () => {
-        const byteCount = Number((await http.head(url)).headers['content-length']);
-        if (!Number.isInteger(byteCount)) throw new Error('the response has no Content-Length');
-        return byteCount;
-      }),
+  function fetchMetadata(url: string): Promise<RemoteFile> {
+    return wrapErrors(url, async () => {
+      const { headers, url: finalUrl } = await http.head(url);
+      const byteCount = Number(headers['content-length']);
+      return {
+        url: finalUrl,
+        byteCount: Number.isInteger(byteCount) ? byteCount : undefined,
+        validator: headers.etag?.startsWith('"') ? headers.etag : headers['last-modified'],
+      };
+    });
+  }
 
-    fetchText: (url) =>
-      wrapErrors(url, (controller) =>
-        http(url, { signal: controller.signal })
-          .on('downloadProgress', ({ transferred }) => {
-            if (transferred <= MAX_TEXT_BYTE_COUNT) return;
-            controller.abort(new Error(`the response exceeds ${MAX_TEXT_BYTE_COUNT} bytes`));
-          })
-          .text(),
-      ),
+  function fetchText(url: string, options?: OptionsOfTextResponseBody): Promise<string> {
+    return wrapErrors(url, (controller) =>
+      http(url, { ...options, signal: controller.signal })
+        .on('downloadProgress', ({ transferred }) => {
+          if (transferred <= MAX_TEXT_BYTE_COUNT) return;
+          controller.abort(new Error(`the response exceeds ${MAX_TEXT_BYTE_COUNT} bytes`));
+        })
+        .text(),
+    );
+  }
+
+  return {
+    fetchMetadata,
+    fetchText: (url) => fetchText(url),
+
+    async fetchByteCount(url) {
+      const { byteCount } = await fetchMetadata(url);
+      if (byteCount !== undefined) return byteCount;
+      throw new DownloadError(url, new Error('the response has no Content-Length'));
+    },
+
+    async fetchJson(url, mediaType = 'application/json') {
+      const text = await fetchText(url, { headers: { accept: mediaType }, decompress: true });
+      try {
+        return JSON.parse(text) as unknown;
+      } catch (cause) {
+        throw new DownloadError(url, new Error('the response is not complete JSON', { cause }));
+      }
+    },
+
+    downloadFile: (url, path, options = {}) =>
+      wrapErrors(url, () => streamToFile(http, url, path, options)),
 
     fetchRange: (url, { offset, length }) =>
       wrapErrors(url, async (controller) => {

@@ -1,0 +1,64 @@
+import { Command, InvalidArgumentError, Option } from 'commander';
+
+import { downloadConfigSchema } from '../downloaders/download-config';
+import { downloadDataDirectory } from '../downloaders/download-data-directory';
+import { listSources } from '../downloaders/list-sources';
+import { type Region, REGIONS } from '../downloaders/publishers/geofabrik';
+import { WIKIMEDIA_CLIENT_OPTIONS } from '../downloaders/wikimedia/client-options';
+import { parseConfig } from '../infrastructure/config';
+import { createDownloadClient } from '../infrastructure/download/download-client';
+import { OperatorError } from '../infrastructure/operator-error';
+import { resolveArgumentPath } from './import-command';
+
+const DEFAULT_PHOTO_COUNT = 500;
+const DEFAULT_ARTICLE_COUNT = 2000;
+
+interface DownloadFlags {
+  region?: Region;
+  photos: number;
+  articles: number;
+  dryRun?: boolean;
+}
+
+function parseCount(text: string): number {
+  if (!/^\d{1,6}$/.test(text))
+    throw new InvalidArgumentError('Expected an integer from 0 to 999999.');
+  return Number(text);
+}
+
+async function runDownload(directory: string, flags: DownloadFlags): Promise<void> {
+  const { region, photos: photoCount, articles: articleCount, dryRun } = flags;
+  const config = parseConfig(downloadConfigSchema);
+  const contact = config.DOWNLOAD_CONTACT;
+  const failures = await downloadDataDirectory({
+    config,
+    client: createDownloadClient({ contact }),
+    wikimediaClient: createDownloadClient({ contact, ...WIKIMEDIA_CLIENT_OPTIONS }),
+    dataDirectory: resolveArgumentPath(directory),
+    sources: listSources(config, { region, photoCount, articleCount }),
+    dryRun,
+    onProgress: console.log,
+  });
+  if (failures.length > 0) {
+    throw new OperatorError(
+      [
+        'These downloads failed, and their held files are unchanged:',
+        ...failures.map((failure) => `  ${failure}`),
+        'Run the same command again to resume.',
+      ].join('\n'),
+    );
+  }
+  if (!dryRun) console.log(`Finished. Next: npm run data:import -- ${directory}`);
+}
+
+export const downloadCommand = new Command('download')
+  .description('fill a data directory from the publishers of open data')
+  .argument('<directory>', 'data directory, created if it is missing')
+  .addOption(
+    new Option('--region <name>', 'add the OpenStreetMap extract and elevation').choices(REGIONS),
+  )
+  .option('--photos <count>', 'places that get a photo', parseCount, DEFAULT_PHOTO_COUNT)
+  .option('--articles <count>', 'places that get Wikipedia text', parseCount, DEFAULT_ARTICLE_COUNT)
+  .option('--dry-run', 'list the downloads and their sizes, then stop')
+  .showHelpAfterError()
+  .action(runDownload);

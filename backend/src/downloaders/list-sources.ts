@@ -1,0 +1,34 @@
+import type { DownloadConfig } from './download-config';
+import type { DownloadSource } from './pipeline/download-source';
+import { BATHING_SITES_SOURCE } from './publishers/bathing-sites';
+import { createOsmSource, type Region } from './publishers/geofabrik';
+import { createGeotrekSource } from './publishers/geotrek';
+import { MERIMEE_SOURCE } from './publishers/merimee';
+import { createElevationSource } from './publishers/terrain-tiles';
+import { BOUNDARIES_SOURCE, GEONAMES_SOURCE, MUSEOFILE_SOURCE } from './publishers/verbatim-files';
+import { createPhotoSource } from './wikimedia/photo-source';
+import { createWikidataSource } from './wikimedia/wikidata-source';
+
+export interface SourceSelection {
+  articleCount: number;
+  photoCount: number;
+  region?: Region;
+}
+
+/** The sources of a download, in order. The photos need the Wikidata file. */
+export function listSources(
+  config: DownloadConfig,
+  { articleCount, photoCount, region }: SourceSelection,
+): DownloadSource[] {
+  return [
+    BOUNDARIES_SOURCE,
+    GEONAMES_SOURCE,
+    MUSEOFILE_SOURCE,
+    MERIMEE_SOURCE,
+    BATHING_SITES_SOURCE,
+    ...config.GEOTREK_FEEDS.map(createGeotrekSource),
+    createWikidataSource(articleCount),
+    ...(photoCount > 0 ? [createPhotoSource(photoCount)] : []),
+    ...(region ? [createOsmSource(region), createElevationSource(region)] : []),
+  ];
+}

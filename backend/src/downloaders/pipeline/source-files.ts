@@ -1,0 +1,36 @@
+import { writeFile } from 'node:fs/promises';
+
+import { parseSourceFile } from '../../importers/sources/parse-source-file';
+
+interface Feature {
+  geometry: unknown;
+  properties: object;
+}
+
+export function createPointFeature<Place extends { lon?: number; lat?: number }>({
+  lon,
+  lat,
+  ...properties
+}: Place): Feature {
+  const hasPosition = lon !== undefined && lat !== undefined;
+  return { geometry: hasPosition ? { type: 'Point', coordinates: [lon, lat] } : null, properties };
+}
+
+export async function writeFeatureCollection(
+  path: string,
+  attribution: string,
+  features: readonly Feature[],
+): Promise<void> {
+  const collection = {
+    type: 'FeatureCollection',
+    attribution,
+    features: features.map((feature) => ({ type: 'Feature', ...feature })),
+  };
+  await writeFile(path, JSON.stringify(collection));
+}
+
+/** Reads a file of places or trails as the import does, and returns the count of valid rows. */
+export async function verifySourceFile(path: string): Promise<number> {
+  const { rows } = await parseSourceFile(path);
+  return rows.filter((row) => 'record' in row).length;
+}

@@ -1,0 +1,53 @@
+import { readFile, writeFile } from 'node:fs/promises';
+
+import { normalizeSearchText } from '@vadrouille/domain/search/normalize-search-text';
+import { greatest } from 'd3-array';
+import { z } from 'zod';
+
+import type { DownloadContext, DownloadSource } from '../pipeline/download-source';
+import { fetchResponse } from '../pipeline/fetch-response';
+import { planRemoteFile } from '../pipeline/plan-remote-file';
+import { verifySourceFile } from '../pipeline/source-files';
+
+/** "Données de rapportage de la saison balnéaire", which gains several files each season. */
+const DATASET_ID = '57fce28ac751df0e4079df72';
+const ENCODING = 'windows-1252';
+
+const datasetSchema = z.object({
+  resources: z.array(
+    z.object({ title: z.string().transform(normalizeSearchText), url: z.string() }),
+  ),
+});
+
+async function findNewestListUrl({ client, config }: DownloadContext): Promise<string> {
+  const { resources } = await fetchResponse(client, {
+    url: `${config.DATA_GOUV_API_URL}/datasets/${DATASET_ID}/`,
+    schema: datasetSchema,
+  });
+  const lists = resources.filter(
+    ({ title, url }) => title.includes('liste des sites de baignade') && url.endsWith('.csv'),
+  );
+  const newestList = greatest(lists, ({ title }) => Number(/\b20\d\d\b/.exec(title)?.[0]));
+  if (!newestList) throw new Error(`dataset ${DATASET_ID} has no CSV list of bathing sites`);
+  return newestList.url;
+}
+
+async function convertToUtf8(inputPath: string, outputPath: string): Promise<void> {
+  const text = new TextDecoder(ENCODING).decode(await readFile(inputPath));
+  if (!text.includes('Saison balnéaire')) {
+    throw new Error(`expected ${ENCODING} text with the column "Saison balnéaire"`);
+  }
+  await writeFile(outputPath, text);
+}
+
+export const BATHING_SITES_SOURCE: DownloadSource = {
+  name: 'Bathing sites',
+  planFiles: async (context) => [
+    await planRemoteFile(context.client, {
+      url: await findNewestListUrl(context),
+      relativePath: 'places/bathing-sites.csv',
+      convertFile: convertToUtf8,
+      verifyFile: verifySourceFile,
+    }),
+  ],
+};

@@ -1,0 +1,106 @@
+import { normalizeSearchText } from '@vadrouille/domain/search/normalize-search-text';
+import { z } from 'zod';
+
+import type { DownloadClient } from '../../infrastructure/download/download-client';
+import type { GeotrekFeed } from '../download-config';
+import type { DownloadSource } from '../pipeline/download-source';
+import { fetchResponse } from '../pipeline/fetch-response';
+import { verifySourceFile, writeFeatureCollection } from '../pipeline/source-files';
+
+const PAGE_SIZE = 50;
+const ESTIMATED_BYTE_COUNT = 15e6;
+
+/** Each publisher names its own activities. Matches normalized text. */
+const WALKING_PRACTICE = /\b(?:pieds?|pedestres?)\b|^sentiers? |^(?:trail|rando|randonnees?)$/;
+
+/** The field of the API for each property of the national trail schema. */
+const FIELDS_BY_PROPERTY = {
+  id_local: 'id',
+  nom_itineraire: 'name',
+  presentation: 'ambiance',
+  presentation_courte: 'description_teaser',
+  duree: 'duration',
+  denivele_positif: 'ascent',
+  denivele_negatif: 'descent',
+  altitude_min: 'min_elevation',
+  altitude_max: 'max_elevation',
+};
+
+const pageSchema = z.object({
+  count: z.int(),
+  next: z.string().nullable(),
+  // The import validates the other fields, and skips an invalid trail.
+  results: z.array(z.looseObject({ id: z.int() })),
+});
+type ApiObject = z.infer<typeof pageSchema>['results'][number];
+
+async function fetchAllPages(
+  client: DownloadClient,
+  url: string,
+  filters: Record<string, string> = {},
+): Promise<Map<unknown, ApiObject>> {
+  const objectsById = new Map<unknown, ApiObject>();
+  for (let pageNumber = 1; ; pageNumber++) {
+    const paging = { page: String(pageNumber), page_size: String(PAGE_SIZE) };
+    const { count, next, results } = await fetchResponse(client, {
+      url,
+      parameters: { format: 'json', language: 'fr', ...filters, ...paging },
+      schema: pageSchema,
+    });
+    const previousCount = objectsById.size;
+    for (const object of results) objectsById.set(object.id, object);
+    if (objectsById.size >= count) return objectsById;
+    if (!next || objectsById.size === previousCount) {
+      throw new Error(
+        `the list ends at page ${pageNumber}, after ${objectsById.size} of ${count} rows`,
+      );
+    }
+  }
+}
+
+/** Writes the walks of a feed in the national trail schema. */
+async function writeTrails(client: DownloadClient, feed: GeotrekFeed, path: string): Promise<void> {
+  const practices = await fetchAllPages(client, `${feed.apiUrl}/trek_practice/`);
+  const walkingIds = [...practices.values()]
+    .filter(({ name }) => WALKING_PRACTICE.test(normalizeSearchText(String(name))))
+    .map(({ id }) => id);
+  if (walkingIds.length === 0) throw new Error('trek_practice lists no walking activity');
+
+  const difficulties = await fetchAllPages(client, `${feed.apiUrl}/trek_difficulty/`);
+  const treks = await fetchAllPages(client, `${feed.apiUrl}/trek/`, {
+    practices: walkingIds.join(),
+    fields: [...Object.values(FIELDS_BY_PROPERTY), 'difficulty', 'geometry', 'published'].join(),
+  });
+  const features = [...treks.values()]
+    .filter((trek) => trek.published !== false)
+    .map((trek) => ({
+      geometry: trek.geometry,
+      properties: {
+        ...Object.fromEntries(
+          Object.entries(FIELDS_BY_PROPERTY).map(([property, field]) => [property, trek[field]]),
+        ),
+        producteur: feed.publisher,
+        pratique: 'pédestre',
+        difficulte: difficulties.get(trek.difficulty)?.label,
+      },
+    }));
+  await writeFeatureCollection(path, feed.license, features);
+}
+
+export function createGeotrekSource(feed: GeotrekFeed): DownloadSource {
+  return {
+    name: `Trails of ${feed.publisher}`,
+    planFiles: async ({ client }) => [
+      {
+        relativePath: `trails/geotrek-${feed.id}.geojson`,
+        byteCount: ESTIMATED_BYTE_COUNT,
+        isSizeEstimated: true,
+        requestKey: `${new URL(feed.apiUrl).host} ${feed.publisher} ${feed.license}`,
+        async createFile({ outputPath }): Promise<number> {
+          await writeTrails(client, feed, outputPath);
+          return verifySourceFile(outputPath);
+        },
+      },
+    ],
+  };
+}

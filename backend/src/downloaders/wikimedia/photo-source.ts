@@ -1,0 +1,116 @@
+import { existsSync } from 'node:fs';
+import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { json } from 'node:stream/consumers';
+
+import { z } from 'zod';
+
+import { getLocalId } from '../../importers/catalogue/sources';
+import { parseOrThrow } from '../../importers/files/field-schemas';
+import { readText } from '../../importers/files/read-text';
+import { type DownloadClient, DownloadError } from '../../infrastructure/download/download-client';
+import type { DownloadContext, DownloadSource, Staging } from '../pipeline/download-source';
+import { fetchCommonsImages } from './fetch-commons-images';
+import { listPhotoCandidates } from './list-photo-candidates';
+import { TITLE_BATCH_SIZE } from './query-pages';
+import { splitBatches } from './split-batches';
+
+const CREDITS_PATH = 'photos/credits.json';
+const ESTIMATED_PHOTO_BYTE_COUNT = 350_000;
+/** Other entries of credits.json are the operator's own, and are kept. */
+const DOWNLOADED_FILE_NAME = /^commons-Q\d+\.jpg$/;
+
+const entrySchema = z.looseObject({ file: z.string() });
+type CreditEntry = z.infer<typeof entrySchema>;
+
+async function readCreditEntries(path: string): Promise<CreditEntry[]> {
+  if (!existsSync(path)) return [];
+  return parseOrThrow(z.array(entrySchema), await json(readText(path)), 'invalid held file');
+}
+
+/** Yields the images that may be used, from the most popular place down. */
+async function* listUsableImages(
+  context: DownloadContext,
+  staging: Staging,
+): AsyncGenerator<{ url: string; entry: CreditEntry }> {
+  const candidates = await listPhotoCandidates(context.dataDirectory);
+  for (const batch of splitBatches(candidates, TITLE_BATCH_SIZE)) {
+    const fileNames = batch.map(({ commonsFile }) => commonsFile);
+    const imagesByFileName = await fetchCommonsImages(context, fileNames, staging.directory);
+    for (const { id, commonsFile } of batch) {
+      const image = imagesByFileName.get(commonsFile);
+      const file = `commons-${getLocalId({ id })}.jpg`;
+      if (image) yield { url: image.url, entry: { file, placeSourceId: id, ...image.credit } };
+    }
+  }
+}
+
+/** Returns false when the image is deleted or cannot be decoded. */
+async function stageImage(client: DownloadClient, url: string, path: string): Promise<boolean> {
+  if (existsSync(path)) return true;
+  const { default: sharp } = await import('sharp');
+  const partialPath = `${path}.part`;
+  try {
+    await client.downloadFile(url, partialPath);
+    await sharp(await readFile(partialPath))
+      .raw()
+      .toBuffer();
+  } catch (error) {
+    if (error instanceof DownloadError && !error.isNotFound) throw error;
+    return false;
+  }
+  await rename(partialPath, path);
+  return true;
+}
+
+async function downloadPhotos(
+  context: DownloadContext,
+  staging: Staging,
+  photoCount: number,
+): Promise<void> {
+  const photoDirectory = join(context.dataDirectory, 'photos');
+  const heldEntries = await readCreditEntries(join(context.dataDirectory, CREDITS_PATH));
+  const heldUrlsByFile = new Map(heldEntries.map(({ file, sourceUrl }) => [file, sourceUrl]));
+  const entriesByFile = new Map<string, CreditEntry>();
+  const stagedFiles: string[] = [];
+  for await (const { url, entry } of listUsableImages(context, staging)) {
+    const { file, sourceUrl } = entry;
+    if (heldUrlsByFile.get(file) !== sourceUrl || !existsSync(join(photoDirectory, file))) {
+      if (!(await stageImage(context.wikimediaClient, url, join(staging.directory, file))))
+        continue;
+      stagedFiles.push(file);
+    }
+    entriesByFile.set(file, entry);
+    staging.reportProgress(`${entriesByFile.size} of ${photoCount} photos`);
+    if (entriesByFile.size === photoCount) break;
+  }
+  if (entriesByFile.size === 0) throw new Error('Wikimedia Commons returned no usable photo');
+
+  const ownEntries = heldEntries.filter(({ file }) => !DOWNLOADED_FILE_NAME.test(file));
+  const entries = [...ownEntries, ...entriesByFile.values()];
+  await writeFile(staging.outputPath, JSON.stringify(entries, null, 2));
+  // Images move last, so that a failed run leaves none without its credit.
+  await mkdir(photoDirectory, { recursive: true });
+  for (const file of stagedFiles) {
+    await rename(join(staging.directory, file), join(photoDirectory, file));
+  }
+  for (const { file } of heldEntries) {
+    const isObsolete = DOWNLOADED_FILE_NAME.test(file) && !entriesByFile.has(file);
+    if (isObsolete) await rm(join(photoDirectory, file), { force: true });
+  }
+}
+
+export function createPhotoSource(photoCount: number): DownloadSource {
+  return {
+    name: 'Wikimedia Commons',
+    planFiles: async (context) => [
+      {
+        relativePath: CREDITS_PATH,
+        byteCount: photoCount * ESTIMATED_PHOTO_BYTE_COUNT,
+        isSizeEstimated: true,
+        requestKey: `photoCount=${photoCount}`,
+        createFile: (staging) => downloadPhotos(context, staging, photoCount),
+      },
+    ],
+  };
+}

@@ -1,0 +1,51 @@
+import type { PlaceCategory } from '@vadrouille/domain/places/category';
+
+import { LABELS_BY_ID, VILLAGE_LABELS_BY_ID, WIKIDATA_CLASSES } from './wikidata-classes';
+
+// A query has 60 s. So one query per class selects only ids, and details are fetched by id.
+
+/** Member of, heritage designation, award received, instance of. */
+const DESIGNATION_PATH = 'wdt:P463|wdt:P1435|wdt:P166|wdt:P31';
+/** The country is France, and the item has coordinates. */
+const LOCATED_IN_FRANCE = '?item wdt:P17 wd:Q142; wdt:P625 ?point.';
+
+function formatEntities(ids: readonly string[], separator = ' '): string {
+  return ids.map((id) => `wd:${id}`).join(separator);
+}
+
+/** Lists the queries that select item ids, by decreasing priority of their category. */
+export function listIdQueries(): { category: PlaceCategory; query: string }[] {
+  const villageQuery = `SELECT DISTINCT ?item WHERE {
+VALUES ?designation { ${formatEntities(Object.keys(VILLAGE_LABELS_BY_ID))} }
+?item ${DESIGNATION_PATH} ?designation.
+${LOCATED_IN_FRANCE}
+}`;
+  const classQueries = WIKIDATA_CLASSES.map(([id, category, minSitelinkCount]) => ({
+    category,
+    query: `SELECT DISTINCT ?item WHERE {
+?item wdt:P31/wdt:P279* wd:${id} .
+${LOCATED_IN_FRANCE}
+?item wikibase:sitelinks ?sitelinks. FILTER(?sitelinks >= ${minSitelinkCount})
+}`,
+  }));
+  return [{ category: 'village', query: villageQuery }, ...classQueries];
+}
+
+/** Every pattern is optional, so a complete response has at least one row for each id. */
+export function buildDetailQuery(itemIds: readonly string[]): string {
+  return `SELECT ?item ?itemLabel ?point ?sitelinks ?image ?elevation ?designation
+?descriptionFr ?descriptionEn ?articleFr ?articleEn WHERE {
+VALUES ?item { ${formatEntities(itemIds)} }
+OPTIONAL { ?item wdt:P625 ?point }
+OPTIONAL { ?item wikibase:sitelinks ?sitelinks }
+OPTIONAL { ?item wdt:P18 ?image }
+OPTIONAL { ?item wdt:P2044 ?elevation }
+OPTIONAL { ?item ${DESIGNATION_PATH} ?designation.
+FILTER(?designation IN (${formatEntities(Object.keys(LABELS_BY_ID), ',')})) }
+OPTIONAL { ?item schema:description ?descriptionFr. FILTER(LANG(?descriptionFr) = "fr") }
+OPTIONAL { ?item schema:description ?descriptionEn. FILTER(LANG(?descriptionEn) = "en") }
+OPTIONAL { ?articleFr schema:about ?item; schema:isPartOf <https://fr.wikipedia.org/> }
+OPTIONAL { ?articleEn schema:about ?item; schema:isPartOf <https://en.wikipedia.org/> }
+SERVICE wikibase:label { bd:serviceParam wikibase:language "fr,en". }
+}`;
+}

@@ -1,0 +1,6 @@
+const MAX_REMOVED_SHARE = 0.1;
+
+/** Tests whether a source loses so many rows that its new version is probably incomplete. */
+export function isMassRemoval(removedRowCount: number, heldRowCount: number): boolean {
+  return removedRowCount / heldRowCount > MAX_REMOVED_SHARE;
+}

@@ -1,0 +1,143 @@
+import { downloadConfigSchema } from '@vadrouille/backend/downloaders/download-config';
+import { downloadDataDirectory } from '@vadrouille/backend/downloaders/download-data-directory';
+import { listSources } from '@vadrouille/backend/downloaders/list-sources';
+import { createDownloadClient } from '@vadrouille/backend/infrastructure/download/download-client';
+
+import { createDataDirectory } from '../factories/data-directory-factory';
+import { startFileServer } from '../file-server';
+import { createCommonsApi, createSparqlApi, createWikipediaApi } from './wikimedia-api';
+
+const MERIMEE_HEADER =
+  'Reference|Titre_editorial_de_la_notice|Denomination_de_l_edifice|Commune_forme_editoriale|' +
+  'Historique|Statut_juridique_de_l_edifice|coordonnees_au_format_WGS84';
+
+export function formatMerimeeCsv(monuments) {
+  const lines = monuments.map(({ id, name, commune, descriptionFr, privatelyOwned, lat, lon }) => {
+    const owner = privatelyOwned ? 'propriété privée' : 'propriété de la commune';
+    return [
+      id.replace('merimee:', ''),
+      name,
+      '',
+      commune,
+      descriptionFr,
+      owner,
+      lat && `${lat},${lon}`,
+    ]
+      .map((value) => `"${(value ?? '').replaceAll('"', '""')}"`)
+      .join('|');
+  });
+  return [MERIMEE_HEADER, ...lines, ''].join('\n');
+}
+
+function createPagedApi(listResults) {
+  return (parameters) => {
+    const results = listResults(parameters);
+    const [page, pageSize] = ['page', 'page_size'].map((name) => Number(parameters.get(name)));
+    return {
+      count: results.length,
+      next: page * pageSize < results.length ? `?page=${page + 1}` : null,
+      results: results.slice((page - 1) * pageSize, page * pageSize),
+    };
+  };
+}
+
+/** Serves features of the national trail schema as the Geotrek API does. */
+function createGeotrekApi(trails) {
+  const listValues = (name) => [...new Set(trails.map(({ properties }) => properties[name]))];
+  const [practices, difficulties] = [listValues('pratique'), listValues('difficulte')];
+  const treks = trails.map(({ geometry, properties }) => ({
+    id: properties.eid,
+    name: properties.nom_itineraire,
+    description_teaser: properties.presentation_courte,
+    duration: properties.duree,
+    ascent: properties.denivele_positif,
+    practice: practices.indexOf(properties.pratique),
+    difficulty: difficulties.indexOf(properties.difficulte),
+    published: true,
+    geometry,
+  }));
+  return {
+    '/trek_practice/': createPagedApi(() => practices.map((name, id) => ({ id, name }))),
+    '/trek_difficulty/': createPagedApi(() => difficulties.map((label, id) => ({ id, label }))),
+    '/trek/': createPagedApi((parameters) => {
+      const practiceIds = parameters.get('practices').split(',').map(Number);
+      return treks.filter(({ practice }) => practiceIds.includes(practice));
+    }),
+  };
+}
+
+/** Points every URL variable at `origin`, so that none keeps its default. */
+function createEnvironment(origin) {
+  const urlVariables = Object.keys(downloadConfigSchema.shape).filter((name) =>
+    name.endsWith('_URL'),
+  );
+  const feed = { id: 'park', apiUrl: origin, publisher: 'Test park', license: 'Licence Ouverte' };
+  return {
+    ...Object.fromEntries(urlVariables.map((name) => [name, origin])),
+    DOWNLOAD_CONTACT: 'operator@example.org',
+    WIKIDATA_SPARQL_URL: `${origin}/sparql`,
+    WIKIPEDIA_FR_API_URL: `${origin}/fr/api.php`,
+    WIKIPEDIA_EN_API_URL: `${origin}/en/api.php`,
+    COMMONS_API_URL: `${origin}/commons/api.php`,
+    GEOTREK_FEEDS: JSON.stringify([feed]),
+  };
+}
+
+/** Serves data in the format of each publisher, on a loopback port, until the current test ends. */
+export async function startPublisherServer({
+  items,
+  photos,
+  monuments,
+  trails,
+  bathingCsv,
+  files,
+}) {
+  const server = await startFileServer();
+  const { origin } = server;
+  Object.assign(server.files, files, createGeotrekApi(trails), {
+    ...Object.fromEntries(photos.map(({ content }, index) => [`/thumb/${index}.jpg`, content])),
+    '/sparql': createSparqlApi(items),
+    '/fr/api.php': createWikipediaApi(items.flatMap((item) => item.fr ?? [])),
+    '/en/api.php': createWikipediaApi(items.flatMap((item) => item.en ?? [])),
+    '/commons/api.php': createCommonsApi(photos, origin),
+    '/merimee.csv': formatMerimeeCsv(monuments),
+    '/sites.csv': Buffer.from(bathingCsv, 'latin1'),
+    '/datasets/57fce28ac751df0e4079df72/': () => ({
+      resources: [
+        {
+          title: 'saison-balneaire-2023-liste-des-sites-de-baignade.csv',
+          url: `${origin}/old.csv`,
+        },
+        {
+          title: 'liste des sites de baignade saison 2024 opendata.csv',
+          url: `${origin}/sites.csv`,
+        },
+        { title: 'saison-balneaire-2025-resultats-danalyses.csv', url: `${origin}/analyses.csv` },
+      ],
+    }),
+  });
+  const environment = createEnvironment(origin);
+  const config = downloadConfigSchema.parse(environment);
+  const dataDirectory = await createDataDirectory({});
+  const client = createDownloadClient({ retryCount: 0 });
+
+  /** Downloads the sources whose name matches `sourcePattern`. */
+  function downloadSources(sourcePattern = /./, { clock, ...selection } = {}) {
+    const sources = listSources(config, {
+      articleCount: 100,
+      photoCount: photos.length,
+      ...selection,
+    });
+    return downloadDataDirectory({
+      config,
+      client,
+      wikimediaClient: client,
+      dataDirectory,
+      clock,
+      sources: sources.filter(({ name }) => sourcePattern.test(name)),
+      onProgress: () => undefined,
+    });
+  }
+
+  return { ...server, environment, dataDirectory, downloadSources };
+}
