@@ -24,6 +24,8 @@ export interface PersistedStore<State> {
   update: (updater: Updater<State>) => void;
   /** Resolves when the stored state has been read and pending updates have been processed. */
   hydrate: () => Promise<void>;
+  /** False while the state may differ from the stored one, as after a failed read or write. */
+  isSynced: () => boolean;
 }
 
 interface Snapshot<State> {
@@ -62,6 +64,7 @@ export function createPersistedStore<State>({
   }));
   let lastSync = Promise.resolve();
   let isSyncQueued = false;
+  let isReadable = false;
 
   function reportFailure(failure: StorageFailure): void {
     const isRetryable = failure === 'saveFailed' || failure === 'readFailed';
@@ -76,7 +79,8 @@ export function createPersistedStore<State>({
     isSyncQueued = false;
     const result = await entry.readState();
     if (result.status !== 'valid' && result.status !== 'missing') reportFailure(result.status);
-    if (result.status === 'readFailed' || result.status === 'newerVersion') {
+    isReadable = result.status !== 'readFailed' && result.status !== 'newerVersion';
+    if (!isReadable) {
       useSnapshot.setState({ isHydrated: true });
       return;
     }
@@ -126,6 +130,10 @@ export function createPersistedStore<State>({
     return useSnapshot.getState().state;
   }
 
+  function isSynced(): boolean {
+    return isReadable && useSnapshot.getState().unsavedUpdaters.length === 0;
+  }
+
   if (Platform.OS === 'web') {
     // The event fires for writes made by other tabs.
     window.addEventListener('storage', (event) => {
@@ -136,5 +144,5 @@ export function createPersistedStore<State>({
   hydratorsByKey.set(key, scheduleSync);
   void scheduleSync();
 
-  return { useStore, useIsHydrated, getState, update, hydrate: scheduleSync };
+  return { useStore, useIsHydrated, getState, update, hydrate: scheduleSync, isSynced };
 }
