@@ -1,13 +1,13 @@
 import path from 'node:path';
 
 import { MAP_BBOX, type TileScale } from '@vadrouille/domain/tiles/limits';
-import { findTileRange, listTiles, type Tile } from '@vadrouille/domain/tiles/tile';
+import { findTileRange, listTiles, type Tile, type TileRange } from '@vadrouille/domain/tiles/tile';
 import { LRUCache } from 'lru-cache';
 
 import { getConnectionString } from '../../infrastructure/database/database';
 import type { ServerDependencies } from '../../server-dependencies';
 import { createVersionReader } from './map-version';
-import { findMetatile, type RenderRequest } from './metatile';
+import { findMetatile, type RenderRequest, splitByMetatile } from './metatile';
 import { MetatileDiskCache } from './metatile-disk-cache';
 import { RenderPool } from './render-pool';
 import { RenderProcess } from './render-process';
@@ -23,11 +23,20 @@ type TileSourceDependencies = Pick<
   'database' | 'storageDirectory' | 'clock' | 'logger'
 >;
 
+interface TileFile {
+  tile: Tile;
+  content: Buffer;
+}
+
 export interface TileSource {
   /** Identifies the style and the imported data. A tile never changes within a version. */
   getVersion(): Promise<string>;
   /** Resolves to a PNG file. Rejects with a 503 `HttpError` when it cannot be rendered now. */
   getTile(tile: Tile, scale: TileScale): Promise<Buffer>;
+  /** Reads a range one metatile at a time, without filling the memory cache. */
+  readTiles(range: TileRange, scale: TileScale): AsyncIterable<TileFile>;
+  /** Resolves to a size in bytes. An uncached tile is rendered without its metatile, and not kept. */
+  measureTile(tile: Tile, scale: TileScale): Promise<number>;
   /** Caches the opening view and starts a render process. Logs a failure, and never rejects. */
   warmCache(): Promise<void>;
   /** Ends the render processes, and waits for pending cache writes. */
@@ -36,6 +45,17 @@ export interface TileSource {
 
 export function getTileCacheDirectory(storageDirectory: string): string {
   return path.join(storageDirectory, 'tile-cache');
+}
+
+export function getMetatileKey(version: string, { range, scale }: RenderRequest): string {
+  return [version, scale, range.z, range.minX, range.minY].join('-');
+}
+
+function extractTile(metatile: Buffer[] | undefined, tile: Tile): Buffer {
+  const { tileIndex } = findMetatile(tile);
+  const content = metatile?.[tileIndex];
+  if (!content) throw new Error(`The metatile has no tile at index ${tileIndex}`);
+  return content;
 }
 
 /** Reads tiles from memory, then from disk, then from render processes started at first use. */
@@ -49,28 +69,45 @@ export function createTileSource(dependencies: TileSourceDependencies): TileSour
   );
   const diskCache = new MetatileDiskCache(directory, DISK_CACHE_BYTES, logger);
 
+  async function loadMetatile(key: string, request: RenderRequest): Promise<Buffer[]> {
+    const cachedTiles = await diskCache.read(key);
+    if (cachedTiles) return cachedTiles;
+    const tiles = await pool.render(request);
+    diskCache.enqueueWrite(key, tiles);
+    return tiles;
+  }
+
   // Simultaneous fetches of a key share one call of `fetchMethod`.
   const memoryCache = new LRUCache<string, Buffer[], RenderRequest>({
     maxSize: MEMORY_CACHE_BYTES,
     sizeCalculation: (tiles) => tiles.reduce((byteCount, tile) => byteCount + tile.length, 0),
     ignoreFetchAbort: true,
-    fetchMethod: async (key, _staleTiles, { context: request }) => {
-      const cachedTiles = await diskCache.read(key);
-      if (cachedTiles) return cachedTiles;
-      const tiles = await pool.render(request);
-      diskCache.enqueueWrite(key, tiles);
-      return tiles;
-    },
+    fetchMethod: (key, _staleTiles, { context: request }) => loadMetatile(key, request),
   });
 
   let isClosed = false;
 
   async function getTile(tile: Tile, scale: TileScale): Promise<Buffer> {
-    const { range, tileIndex } = findMetatile(tile);
-    const key = [await getVersion(), scale, range.z, range.minX, range.minY].join('-');
-    const content = (await memoryCache.fetch(key, { context: { range, scale } }))?.[tileIndex];
-    if (!content) throw new Error(`Metatile (${key}) has no tile at index ${tileIndex}`);
-    return content;
+    const request = { range: findMetatile(tile).range, scale };
+    const key = getMetatileKey(await getVersion(), request);
+    return extractTile(await memoryCache.fetch(key, { context: request }), tile);
+  }
+
+  async function* readTiles(range: TileRange, scale: TileScale): AsyncGenerator<TileFile> {
+    for (const part of splitByMetatile(range)) {
+      const request = { range: findMetatile({ z: part.z, x: part.minX, y: part.minY }).range, scale };
+      const metatile = await loadMetatile(getMetatileKey(await getVersion(), request), request);
+      for (const tile of listTiles(part)) yield { tile, content: extractTile(metatile, tile) };
+    }
+  }
+
+  async function measureTile(tile: Tile, scale: TileScale): Promise<number> {
+    const key = getMetatileKey(await getVersion(), { range: findMetatile(tile).range, scale });
+    const metatile = await diskCache.read(key);
+    if (metatile) return extractTile(metatile, tile).length;
+    const { z, x, y } = tile;
+    const range = { z, minX: x, minY: y, maxX: x, maxY: y };
+    return Buffer.concat(await pool.render({ range, scale })).length;
   }
 
   /** Sequential, so that a user's request waits for at most one of these renders. */
@@ -88,6 +125,8 @@ export function createTileSource(dependencies: TileSourceDependencies): TileSour
   return {
     getVersion,
     getTile,
+    readTiles,
+    measureTile,
     warmCache: () =>
       loadOpeningTiles().catch((error: unknown) => {
         if (!isClosed) logger.warn({ err: error }, 'Tile cache warm-up failed');

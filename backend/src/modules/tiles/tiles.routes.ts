@@ -1,8 +1,15 @@
 import { MAX_TILE_ZOOM, MIN_TILE_ZOOM, TILE_SIZE_PX } from '@vadrouille/domain/tiles/limits';
+import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 
-import type { RoutePlugin } from '../../server-dependencies';
-import { createTileSource } from './tile-source';
+import type { RoutePlugin, ServerDependencies } from '../../server-dependencies';
+import { createTileSource, type TileSource } from './tile-source';
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    tileSource: TileSource;
+  }
+}
 
 const TILE_CACHE_CONTROL = 'public, max-age=3600, stale-while-revalidate=604800';
 
@@ -21,13 +28,18 @@ const tileParamsSchema = z
   .refine((tile) => tile.x < 2 ** tile.z, { path: ['x'], error: 'must be less than 2^z' })
   .refine((tile) => tile.y < 2 ** tile.z, { path: ['y'], error: 'must be less than 2^z' });
 
-export const registerTileRoutes: RoutePlugin = async (server, dependencies) => {
+/** Gives every route plugin the same cache and render processes, as `server.tileSource`. */
+export function registerTileSource(server: FastifyInstance, dependencies: ServerDependencies): void {
   const tileSource = createTileSource(dependencies);
+  server.decorate('tileSource', tileSource);
   server.addHook('onClose', () => tileSource.close());
   if (dependencies.shouldWarmTiles) {
     server.addHook('onListen', async () => void tileSource.warmCache());
   }
+}
 
+export const registerTileRoutes: RoutePlugin = async (server) => {
+  const { tileSource } = server;
   for (const { url, scale } of TILE_ROUTES) {
     server.get(
       url,

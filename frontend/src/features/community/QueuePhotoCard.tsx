@@ -38,7 +38,9 @@ export function QueuePhotoCard({ photo }: { photo: PhotoWithPlace }): ReactEleme
         onPress={openPhoto}
       >
         <Image
-          source={resolveApiUrl(photo.thumbnailUrl)}
+          source={resolveApiUrl(photo.url)}
+          placeholder={{ uri: resolveApiUrl(photo.thumbnailUrl) }}
+          placeholderContentFit="cover"
           accessibilityLabel=""
           style={styles.image}
         />

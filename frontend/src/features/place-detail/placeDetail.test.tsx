@@ -3,6 +3,7 @@ import { act, screen } from 'expo-router/testing-library';
 import { createInstance } from 'i18next';
 import { Platform, Share } from 'react-native';
 
+import { createPhoto } from '../../../test/contributionFactory';
 import { createFakeLocationProvider } from '../../../test/createFakeLocationProvider';
 import { createPlaceRoutes, TEST_PLACE } from '../../../test/createPlaceRoutes';
 import { pressButton } from '../../../test/pressButton';
@@ -16,25 +17,9 @@ const API_PATH = `/places/${TEST_PLACE.id}`;
 /** Longer than the delay of the automatic retry. */
 const RETRY_WAIT_OPTIONS = { timeout: 3000, interval: 500 };
 
-function createPhoto(index, author) {
-  return {
-    id: `00000000-0000-4000-8000-00000000010${index}`,
-    placeId: TEST_PLACE.id,
-    url: `/photos/${index}/full.jpg`,
-    thumbnailUrl: `/photos/${index}/thumbnail.jpg`,
-    width: 800,
-    height: 600,
-    credit: { author, license: 'CC BY 4.0', sourceUrl: 'https://example.org/photo' },
-    createdAt: TEST_PLACE.createdAt,
-    userId: null,
-    author: null,
-    status: 'visible',
-    hiddenReason: null,
-    checkReasons: [],
-    helpful: 0,
-    flags: 0,
-    viewerVote: null,
-  };
+function createImportedPhoto(index, author) {
+  const credit = { author, license: 'CC BY 4.0', sourceUrl: 'https://example.org/photo' };
+  return createPhoto(index, { credit, userId: null, author: null });
 }
 
 it('shows the place, its source and its nearby places, and shares its web URL', async () => {
@@ -126,7 +111,7 @@ it('marks a description in the other language, and expands a long one', async ()
 });
 
 it('opens the gallery at the pressed photo, with its credit', async () => {
-  const photos = [createPhoto(0, 'Anne'), createPhoto(1, 'Bruno')];
+  const photos = [createImportedPhoto(0, 'Anne'), createImportedPhoto(1, 'Bruno')];
   const app = await renderApp(SCREEN_URL, { routes: createPlaceRoutes({ photos }) });
   await screen.findByRole('button', { name: 'Photo 1 of 2, Anne · CC BY 4.0' });
 

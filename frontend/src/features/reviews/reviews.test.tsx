@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { createReview } from '../../../test/contributionFactory';
 import { createPlaceRoutes, TEST_PLACE } from '../../../test/createPlaceRoutes';
 import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
@@ -8,29 +9,6 @@ import { failWithNetworkError, replyWithError } from '../../../test/stubHttp';
 
 const REVIEWS_PATH = `/places/${TEST_PLACE.id}/reviews`;
 const user = createProfile();
-
-function createReview(index, overrides = {}) {
-  const id = `00000000-0000-4000-9000-${String(index).padStart(12, '0')}`;
-  return {
-    id,
-    userId: id,
-    author: { id, displayName: `Explorer ${index}` },
-    placeId: TEST_PLACE.id,
-    place: TEST_PLACE,
-    rating: 4,
-    text: `Text ${index}`,
-    visitMonth: null,
-    status: 'visible',
-    hiddenReason: null,
-    checkReasons: [],
-    helpful: 0,
-    flags: 0,
-    viewerVote: null,
-    createdAt: '2026-06-01T10:00:00.000Z',
-    editedAt: null,
-    ...overrides,
-  };
-}
 
 const createPage = (items, nextCursor = null) => ({ items, nextCursor });
 

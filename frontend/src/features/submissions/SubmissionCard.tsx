@@ -11,6 +11,7 @@ import { DeleteButton } from '@/features/uploads/DeleteButton';
 import { useContributionDeletion } from '@/features/uploads/useContributionDeletion';
 import { useFormatters } from '@/i18n/useFormatters';
 
+import { ResubmitButton } from './ResubmitButton';
 import { SubmissionNotice } from './SubmissionNotice';
 
 const STATUS_BADGES = {
@@ -22,7 +23,7 @@ const STATUS_BADGES = {
 export function SubmissionCard({ submission }: { submission: Submission }): ReactElement {
   const { t } = useTranslation(['submissions', 'common']);
   const { formatDate } = useFormatters();
-  const { id, name, category, commune, status, photos, createdAt } = submission;
+  const { id, name, category, commune, status, photos, createdAt, submittedBy } = submission;
   const deletion = useContributionDeletion(`/me/submissions/${id}`);
   const thumbnailUrl = photos[0]?.thumbnailUrl ?? null;
   const facts = [t(`common:category.${category}`), commune, formatDate(createdAt)];
@@ -38,6 +39,9 @@ export function SubmissionCard({ submission }: { submission: Submission }): Reac
       {status !== 'published' && (
         <>
           <SubmissionNotice submission={submission} />
+          {status === 'rejected' && submittedBy !== null && (
+            <ResubmitButton submission={submission} userId={submittedBy} />
+          )}
           <FormError error={deletion.error} />
           <DeleteButton
             title={t('mine.deleteTitle')}

@@ -9,6 +9,7 @@ import { clampZoom, IDENTITY_ZOOM, scaleAroundPoint } from '@/components/gesture
 import { discardUnsentContributions } from '@/features/uploads/discardUnsentContributions';
 import { setSession } from '@/services/session/session';
 
+import { createPhoto } from '../../../test/contributionFactory';
 import { createFakeLocationProvider } from '../../../test/createFakeLocationProvider';
 import { TEST_PLACE } from '../../../test/createPlaceRoutes';
 import { savedImages } from '../../../test/imageManipulatorMock';
@@ -53,24 +54,7 @@ const UPLOAD_V1 = {
   refusal: null,
 };
 
-const UPLOADED_PHOTO = {
-  id: PHOTO_IDS[0],
-  userId: user.id,
-  author: null,
-  placeId: null,
-  status: 'visible',
-  hiddenReason: null,
-  checkReasons: [],
-  helpful: 0,
-  flags: 0,
-  viewerVote: null,
-  url: '/full.jpg',
-  thumbnailUrl: '/thumbnail.jpg',
-  width: 1536,
-  height: 2048,
-  credit: null,
-  createdAt: UPLOAD_V1.createdAt,
-};
+const UPLOADED_PHOTO = createPhoto(0, { id: PHOTO_IDS[0], userId: user.id, placeId: null });
 const PENDING_SUBMISSION = {
   ...TEST_PLACE,
   status: 'pending',
@@ -150,6 +134,23 @@ describe('the form', () => {
     });
     await advanceTime(2000);
     expect(await screen.findByText('This place is already listed')).toBeVisible();
+  });
+
+  it('resubmits a rejected submission with its fields and photos', async () => {
+    const photos = [createPhoto(0, { userId: user.id })];
+    submissions = [{ ...PENDING_SUBMISSION, status: 'rejected', verdict: 'reject', photos }];
+    const { id, name, category, lon, lat } = PENDING_SUBMISSION;
+    const app = await renderApp('/my-submissions', { user, routes });
+    await screen.findByText(name);
+    await pressButton('Edit and resubmit');
+    expect(await screen.findByText('Photos · 1 of 6')).toBeVisible();
+    await pressButton('Submit');
+    await advanceTime(10);
+
+    const [{ body }] = listPosts(app, '/places');
+    expect(body).toMatchObject({ name, category, lon, lat });
+    expect(body.id).not.toBe(id);
+    expect(listPosts(app, '/photos')).toHaveLength(1);
   });
 
   it('explains a denied camera and links to the settings', async () => {

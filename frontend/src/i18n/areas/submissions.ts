@@ -60,6 +60,8 @@ export const submissions = defineMessages({
       held: 'A moderator will look at this place',
       rejected: 'Why it wasn’t published',
       moderatorDecision: 'A moderator decided not to publish it.',
+      resubmit: 'Edit and resubmit',
+      photosMissing: 'Some photos couldn’t be loaded. Add them again.',
       deleteTitle: 'Delete this submission?',
       deleteMessage: '{{name}} and its photos will be deleted for good.',
     },
@@ -126,6 +128,8 @@ export const submissions = defineMessages({
       held: 'La modération va examiner ce lieu',
       rejected: 'Motif du refus',
       moderatorDecision: 'La modération a décidé de ne pas le publier.',
+      resubmit: 'Modifier et renvoyer',
+      photosMissing: 'Certaines photos n’ont pas pu être chargées. Ajoutez-les à nouveau.',
       deleteTitle: 'Supprimer cette proposition\u00A0?',
       deleteMessage:
         'Le lieu «\u00A0{{name}}\u00A0» et ses photos seront définitivement supprimés.',

@@ -13,6 +13,12 @@ export async function savePhotoFile(photoId: string, cachedFile: File): Promise<
   await cachedFile.move(getPhotoFile(photoId));
 }
 
+export async function downloadPhotoFile(photoId: string, url: string): Promise<void> {
+  const cachedFile = new File(Paths.cache, `${photoId}.jpg`);
+  await File.downloadFileAsync(url, cachedFile);
+  await savePhotoFile(photoId, cachedFile);
+}
+
 /** Returns null when the file is missing. */
 export async function getPhotoUri(photoId: string): Promise<string | null> {
   const file = getPhotoFile(photoId);

@@ -13,6 +13,13 @@ export async function savePhotoFile(photoId: string, blob: Blob): Promise<void> 
   await set(photoId, await blob.arrayBuffer(), photoStore);
 }
 
+export async function downloadPhotoFile(photoId: string, url: string): Promise<void> {
+  const response = await fetch(url);
+  if (!response.ok)
+    throw new Error(`The download of photoId (${photoId}) gave status ${response.status}`);
+  await savePhotoFile(photoId, await response.blob());
+}
+
 export async function getPhotoUri(photoId: string): Promise<string | null> {
   const blob = objectUrlsByPhotoId.has(photoId) ? null : await readPhotoBlob(photoId);
   if (blob) objectUrlsByPhotoId.set(photoId, URL.createObjectURL(blob));
