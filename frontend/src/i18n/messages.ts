@@ -18,6 +18,7 @@ import { checklists } from './areas/checklists';
 import { climate } from './areas/climate';
 import { favorites } from './areas/favorites';
 import { moderation } from './areas/moderation';
+import { offlineMaps } from './areas/offlineMaps';
 import { photos } from './areas/photos';
 import { placeDetail } from './areas/placeDetail';
 import { community } from './areas/community';
@@ -46,6 +47,7 @@ export const messages = {
   map,
   moderation,
   navigation,
+  offlineMaps,
   places,
   checklists,
   climate,

@@ -11,6 +11,7 @@ import { type ReactElement, useEffect, useMemo } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ActiveNavigationBar } from '@/features/navigation/ActiveNavigationBar';
+import { RegionDownloadScheduler } from '@/features/offline-maps/RegionDownloadScheduler';
 import { UploadScheduler } from '@/features/uploads/UploadScheduler';
 import { SessionSync } from '@/services/session/SessionSync';
 import type { Theme } from '@/theme/themes';
@@ -58,6 +59,7 @@ export function RootLayout(): ReactElement | null {
       <SiteSettingsDialog />
       <SessionSync />
       <UploadScheduler />
+      <RegionDownloadScheduler />
     </ThemeProvider>
   );
 }

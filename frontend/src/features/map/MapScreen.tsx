@@ -16,6 +16,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useFilterRouteParams } from '@/features/filters/useFilterRouteParams';
 import { useResolvedSearch } from '@/features/filters/useResolvedSearch';
 import { useUserLocation } from '@/features/location/useUserLocation';
+import { setVisibleArea } from '@/features/offline-maps/regionNavigation';
 
 import { canSeparateCluster, findEnclosingCluster } from './clusterGeometry';
 import { ClusterMarker } from './ClusterMarker';
@@ -80,6 +81,7 @@ export function MapScreen(): ReactElement {
 
   function handleViewportChange(nextViewport: MapViewport): void {
     setViewport(nextViewport);
+    setVisibleArea(nextViewport.bbox);
     route.saveCamera(nextViewport.camera);
   }
 

@@ -9,6 +9,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ModerationRow } from '@/features/moderation/ModerationRow';
+import { OfflineMapsRow } from '@/features/offline-maps/OfflineMapsRow';
 import { useLocale } from '@/i18n/useLocale';
 import { useProfileQuery } from '@/services/session/profileQueries';
 import { getSession, useSessionUser } from '@/services/session/session';
@@ -45,6 +46,7 @@ export function ProfileScreen(): ReactElement {
       )}
       {user?.role === 'moderator' && user.isProfileComplete && <ModerationRow />}
       {user && <ContributionRows />}
+      <OfflineMapsRow />
       <ListGroup title={t('preferences')}>
         <PreferenceRow
           name="language"

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import { SaveHikeButton } from '@/features/offline-maps/SaveHikeButton';
 import { RetryBanner } from '@/features/place-detail/RetryBanner';
 import { useIsOnline } from '@/services/connectivity';
 import { radii, spacing } from '@/theme/metrics';
@@ -29,6 +30,7 @@ export function TrailSection({ place }: { place: PlaceSummary }): ReactElement {
         {trail.isDemo && <Banner tone="warning" icon="science" message={t('notes.demo')} />}
         {trail.isApproximate && <Banner tone="warning" message={t('notes.approximate')} />}
         <TrailStatisticsCard trail={trail} />
+        <SaveHikeButton place={place} trail={trail} />
         <GpxExportButton place={place} />
       </View>
     );

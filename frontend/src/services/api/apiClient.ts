@@ -16,6 +16,8 @@ export interface RequestOptions extends SessionOptions {
   signal?: AbortSignal;
   /** Gives a large JSON body the longer timeout of a `FormData` one. */
   isUpload?: boolean;
+  /** Replaces the default timeout, for an endpoint that is known to be slow. */
+  timeoutMs?: number;
 }
 
 type RequestWithoutBody = <Result>(
@@ -51,7 +53,7 @@ export function createApiClient(apiUrl: string): ApiClient {
     path: string,
     responseSchema: z.ZodType<Result>,
     body?: object,
-    { userId, token, isUpload = false, ...options }: RequestOptions = {},
+    { userId, token, isUpload = false, timeoutMs, ...options }: RequestOptions = {},
   ): Promise<Result> {
     const requestLabel = `${method} ${path}`;
     const context = createRequestContext(requestLabel, { userId, token });
@@ -67,7 +69,7 @@ export function createApiClient(apiUrl: string): ApiClient {
           ...context.headers,
           ...(isMultipart && { 'Content-Type': 'multipart/form-data' }),
         },
-        timeout: isUpload || isMultipart ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
+        timeout: timeoutMs ?? (isUpload || isMultipart ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS),
       })
       .catch((error: unknown) => {
         if (!isAxiosError(error)) throw error;

@@ -1,18 +1,34 @@
 import type { ApiClient } from './apiClient';
 import { createRequestContext, REQUEST_TIMEOUT_MS } from './requestContext';
 
+interface StreamOptions {
+  headers?: Record<string, string>;
+  /** Lets the caller abort the request, also while it reads the body. */
+  controller?: AbortController;
+}
+
 /** Gets a body too large for memory, which axios cannot stream. The timeout covers the headers. */
-export async function fetchStream(
+export async function fetchResponse(
   { resolveApiUrl }: ApiClient,
   path: string,
-): Promise<ReadableStream<Uint8Array>> {
+  { headers: extraHeaders, controller = new AbortController() }: StreamOptions = {},
+): Promise<{ status: number; body: ReadableStream<Uint8Array> }> {
   const { headers, createConnectionError, handleRefusal } = createRequestContext(`GET ${path}`);
-  const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
-  const response = await fetch(resolveApiUrl(path), { headers, signal: controller.signal })
+  const response = await fetch(resolveApiUrl(path), {
+    headers: { ...headers, ...extraHeaders },
+    signal: controller.signal,
+  })
     .catch(() => Promise.reject(createConnectionError(controller.signal.aborted)))
     .finally(() => clearTimeout(timer));
-  if (response.ok && response.body) return response.body;
+  if (response.ok && response.body) return { status: response.status, body: response.body };
   const errorBody: unknown = await response.json().catch(() => null);
   throw handleRefusal(response.status, errorBody, response.headers.get('Retry-After'));
+}
+
+export async function fetchStream(
+  api: ApiClient,
+  path: string,
+): Promise<ReadableStream<Uint8Array>> {
+  return (await fetchResponse(api, path)).body;
 }

@@ -1,0 +1,1 @@
+export { NewRegionScreen as default } from '@/features/offline-maps/NewRegionScreen';

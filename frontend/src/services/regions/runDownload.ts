@@ -1,0 +1,98 @@
+import { ApiError } from '../api/ApiError';
+import { requestArchive, type TransferContext } from './archiveRequests';
+import { setDownloadProgress } from './downloadProgress';
+import { isStorageFullError } from './freeSpace';
+import { deleteOrphanedFiles } from './regionActions';
+import { RegionError } from './RegionError';
+import {
+  commitDownload,
+  findDownload,
+  patchDownload,
+  type RegionDownload,
+  regionsStore,
+} from './regionsStore';
+import { regionStorage } from './regionStorage';
+import { transferArchive } from './transferArchive';
+import { unpackArchive } from './unpackArchive';
+import { waitForDelay } from './waitForDelay';
+
+const FIRST_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 30_000;
+
+interface DownloadContext extends TransferContext {
+  /** Called once the region is saved, or with the `errorCode` of a failure that needs the user. */
+  onSettled: (download: RegionDownload) => void;
+  reportError: (error: unknown) => void;
+}
+
+async function discardArchive(directory: string): Promise<void> {
+  await regionStorage.deleteDirectory(directory);
+  patchDownload(directory, { archive: null });
+}
+
+async function installRegion(download: RegionDownload, context: TransferContext): Promise<void> {
+  const { directory } = download;
+  let { archive } = download;
+  if (!archive) {
+    archive = await requestArchive(download, context);
+    // Any stored bytes belong to another archive.
+    await regionStorage.deleteDirectory(directory);
+    patchDownload(directory, { archive });
+    await regionsStore.hydrate();
+  }
+  await transferArchive(directory, archive, context);
+  const manifest = await unpackArchive(directory, context.signal);
+  const downloadedAt = new Date().toISOString();
+  commitDownload(directory, { manifest, sizeBytes: archive.sizeBytes, downloadedAt });
+}
+
+/** Retries through lost connections and server outages, and rejects on any other failure. */
+async function installWithRetries(directory: string, context: DownloadContext): Promise<void> {
+  for (let delayMs = FIRST_RETRY_DELAY_MS; ; delayMs = Math.min(2 * delayMs, MAX_RETRY_DELAY_MS)) {
+    // Another browser tab may have finished or canceled it.
+    await regionsStore.hydrate();
+    const download = findDownload(directory);
+    if (context.signal.aborted || download?.errorCode !== null) return;
+    try {
+      await installRegion(download, context);
+      return context.onSettled(download);
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      // The server has evicted the archive, so the next attempt requests a new one.
+      if (error.status === 404) await discardArchive(directory);
+      else if (error.status !== null && error.status <= 500) throw error;
+      setDownloadProgress(directory, 'paused');
+      await waitForDelay(delayMs, context.signal);
+    }
+  }
+}
+
+async function recordFailure(
+  directory: string,
+  error: unknown,
+  { onSettled, reportError }: DownloadContext,
+): Promise<void> {
+  let errorCode = 'storage_failed';
+  if (error instanceof RegionError || error instanceof ApiError) errorCode = error.code;
+  else if (await isStorageFullError(error)) errorCode = 'storage_full';
+  else reportError(error);
+
+  if (!(error instanceof ApiError)) await discardArchive(directory).catch(reportError);
+  patchDownload(directory, { errorCode });
+  const download = findDownload(directory);
+  if (download) onSettled(download);
+}
+
+/** Runs the download of `directory` until it settles or `context.signal` aborts. Never rejects. */
+export async function runDownload(directory: string, context: DownloadContext): Promise<void> {
+  try {
+    await regionStorage.runWithWriteLock(() => {
+      setDownloadProgress(directory, 'preparing', 0);
+      return installWithRetries(directory, context);
+    });
+  } catch (error) {
+    setDownloadProgress(directory, 'queued', 0);
+    if (!context.signal.aborted) await recordFailure(directory, error, context);
+  }
+  await deleteOrphanedFiles().catch(context.reportError);
+}
