@@ -12,6 +12,7 @@ import { compileSerializer, compileValidator } from './http/validation';
 import { registerWebApp } from './http/web-app';
 import { OperatorError } from './infrastructure/operator-error';
 import { ROUTE_PLUGINS } from './modules/route-list';
+import { registerTileSource } from './modules/tiles/tiles.routes';
 import type { ServerDependencies } from './server-dependencies';
 
 const PREFLIGHT_MAX_AGE_S = 86_400;
@@ -36,11 +37,12 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
   // Any origin is safe, since the API uses no cookies.
   await server.register(cors, {
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
-    exposedHeaders: ['Retry-After'],
+    exposedHeaders: ['Content-Range', 'ETag', 'Retry-After'],
     maxAge: PREFLIGHT_MAX_AGE_S,
   });
   await server.register(compress, { globalDecompression: false });
   registerAccessControl(server, dependencies);
+  registerTileSource(server, dependencies);
   await registerOpenApi(server);
 
   for (const routePlugin of ROUTE_PLUGINS) await server.register(routePlugin, dependencies);

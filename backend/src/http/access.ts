@@ -35,6 +35,11 @@ export function getSignedInUser({ user }: FastifyRequest): SessionUser {
   return user;
 }
 
+/** Identifies the subject of a limit: the user, or a visitor's network. */
+export function getClientKey(request: FastifyRequest): string {
+  return request.user?.id ?? getClientNetwork(request);
+}
+
 function assertAccess(request: FastifyRequest, access: AccessRule): void {
   if (access === 'visitor') return;
   const user = getSignedInUser(request);
@@ -67,7 +72,7 @@ export function registerAccessControl(
     if (access !== 'visitor') reply.header('Cache-Control', 'no-store');
     assertAccess(request, access);
     if (!rateLimit) return;
-    const key = `${method} ${url} ${request.user?.id ?? getClientNetwork(request)}`;
+    const key = `${method} ${url} ${getClientKey(request)}`;
     await consumeRateLimit(dependencies, { ...rateLimit, key });
   });
 }

@@ -2,14 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+/** A rejection handler that rethrows any error but ENOENT. */
+export function ignoreMissingFile(error: NodeJS.ErrnoException): null {
+  if (error.code === 'ENOENT') return null;
+  throw error;
+}
+
 /** Resolves to null when `filePath` does not exist. */
-export async function readOptionalFile(filePath: string): Promise<Buffer | null> {
-  try {
-    return await readFile(filePath);
-  } catch (error) {
-    if ((error as NodeJS.ErrnoException).code === 'ENOENT') return null;
-    throw error;
-  }
+export function readOptionalFile(filePath: string): Promise<Buffer | null> {
+  return readFile(filePath).catch(ignoreMissingFile);
 }
 
 /**

@@ -1,11 +1,14 @@
 import type { Job } from '../infrastructure/jobs/job';
 import { unlockOrphanedJobsJob } from '../infrastructure/jobs/recovery.jobs';
 import { deleteExpiredCredentialsJob } from './auth/auth.jobs';
+import { buildArchiveJob, evictArchivesJob } from './offline/offline.jobs';
 import { deletePhotoFilesJob, expireUnattachedPhotosJob } from './photos/photo-deletion.service';
 import { checkSubmissionJob } from './submissions/submission-check.jobs';
 import { refreshStaleWeatherJob } from './weather/weather.jobs';
 
 export const JOBS: Job[] = [
+  buildArchiveJob,
+  evictArchivesJob,
   checkSubmissionJob,
   deletePhotoFilesJob,
   expireUnattachedPhotosJob,

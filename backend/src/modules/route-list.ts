@@ -8,6 +8,7 @@ import { registerHealthRoutes } from './health/health.routes';
 import { registerDecisionRoutes } from './moderation/decisions.routes';
 import { registerListingReportRoutes } from './moderation/listing-reports.routes';
 import { registerQueueRoutes } from './moderation/queues.routes';
+import { registerOfflineRoutes } from './offline/offline.routes';
 import { registerOperatorRoutes } from './operator/operator.routes';
 import { registerPhotoRoutes } from './photos/photos.routes';
 import { registerPlaceRoutes } from './places/places.routes';
@@ -30,6 +31,7 @@ export const ROUTE_PLUGINS: RoutePlugin[] = [
   registerDecisionRoutes,
   registerHealthRoutes,
   registerListingReportRoutes,
+  registerOfflineRoutes,
   registerOperatorRoutes,
   registerPhotoRoutes,
   registerPlaceRoutes,

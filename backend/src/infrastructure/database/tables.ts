@@ -4,6 +4,7 @@ import type { CatalogueTables } from '../../modules/catalogue/catalogue.tables';
 import type { ElevationTables } from '../../modules/elevation/elevation.tables';
 import type { ForecastTables } from '../../modules/forecast/forecast.tables';
 import type { ModerationTables } from '../../modules/moderation/moderation.tables';
+import type { OfflineTables } from '../../modules/offline/offline.tables';
 import type { PhotoTables } from '../../modules/photos/photos.tables';
 import type { PlaceTables } from '../../modules/places/places.tables';
 import type { ReviewTables } from '../../modules/reviews/reviews.tables';
@@ -22,6 +23,7 @@ export type Tables = AuthTables &
   ElevationTables &
   ForecastTables &
   ModerationTables &
+  OfflineTables &
   OsmTables &
   PhotoTables &
   PlaceTables &

@@ -9,9 +9,11 @@ type JobQueueCallback = (
   options: RunnerOptions,
 ) => Promise<void>;
 
+/** Builds of offline archives take at most two of these. */
+const CONCURRENT_JOB_COUNT = 4;
+
 /** One connection listens for new jobs. Each of the others fetches and completes them. */
-const POOL_SIZE = 3;
-const CONCURRENT_JOB_COUNT = POOL_SIZE - 1;
+const POOL_SIZE = CONCURRENT_JOB_COUNT + 1;
 
 /** Calls `callback` with graphile-worker and its options, on a connection pool of its own. */
 export async function withJobQueue(

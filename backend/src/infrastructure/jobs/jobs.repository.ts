@@ -4,15 +4,20 @@ import type { ClientBase } from 'pg';
 import type { Database } from '../database/database';
 import type { Job } from './job';
 
-/** Queues `job`. In a transaction, the job exists only if that transaction commits. */
+/**
+ * Queues `job`. In a transaction, the job exists only if that transaction commits.
+ * Jobs that share a `queueName` run one at a time, across all processes.
+ */
 export async function enqueueJob<Payload>(
   database: Database,
   { name, maxAttempts }: Job<Payload>,
   payload: NoInfer<Payload>,
+  { queueName }: { queueName?: string } = {},
 ): Promise<void> {
   await sql`
     SELECT FROM graphile_worker.add_job(
-      ${name}, ${JSON.stringify(payload)}::json, max_attempts => ${maxAttempts ?? null}
+      ${name}, ${JSON.stringify(payload)}::json, max_attempts => ${maxAttempts ?? null},
+      queue_name => ${queueName ?? null}
     )
   `.execute(database);
 }

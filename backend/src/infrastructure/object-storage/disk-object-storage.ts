@@ -1,8 +1,12 @@
-import { rm } from 'node:fs/promises';
+import { mkdir, open, rm } from 'node:fs/promises';
 import path from 'node:path';
+import type { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
 
-import { readOptionalFile, writeFileAtomically } from '../files';
-import type { ObjectStorage } from './object-storage';
+import { ignoreMissingFile, readOptionalFile, writeFileAtomically } from '../files';
+import type { ByteRange, ObjectStorage } from './object-storage';
+
+const WRITE_BUFFER_BYTES = 2 ** 20;
 
 export class DiskObjectStorage implements ObjectStorage {
   private readonly rootDirectory: string;
@@ -17,6 +21,21 @@ export class DiskObjectStorage implements ObjectStorage {
 
   async getObject(key: string): Promise<Buffer | null> {
     return readOptionalFile(this.resolveKey(key));
+  }
+
+  async putObjectStream(key: string, body: Readable): Promise<void> {
+    const filePath = this.resolveKey(key);
+    await mkdir(path.dirname(filePath), { recursive: true });
+    const file = await open(filePath, 'w');
+    await pipeline(
+      body,
+      file.createWriteStream({ highWaterMark: WRITE_BUFFER_BYTES, flush: true }),
+    );
+  }
+
+  async getObjectStream(key: string, range?: ByteRange): Promise<Readable | null> {
+    const file = await open(this.resolveKey(key)).catch(ignoreMissingFile);
+    return file && file.createReadStream(range);
   }
 
   async deleteObject(key: string): Promise<void> {

@@ -2,6 +2,8 @@ import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
 
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
@@ -26,6 +28,17 @@ function describeContract(title, startStore) {
       await storage.putObject('photos/ab/one.jpg', content);
 
       expect((await storage.getObject('photos/ab/one.jpg')).equals(content)).toBe(true);
+    });
+
+    it('streams an object of several upload parts, whole or by range', async () => {
+      const chunks = [randomBytes(4_000_000), randomBytes(2_000_000)];
+      await storage.putObjectStream('archives/one.zip', Readable.from(chunks));
+      const readObject = async (range?) =>
+        buffer(await storage.getObjectStream('archives/one.zip', range));
+
+      expect((await readObject()).equals(Buffer.concat(chunks))).toBe(true);
+      expect(await readObject({ start: 10, end: 19 })).toEqual(chunks[0].subarray(10, 20));
+      expect(await storage.getObjectStream('archives/missing.zip')).toBeNull();
     });
 
     it('deletes one key, repeatably, and then returns null for it', async () => {

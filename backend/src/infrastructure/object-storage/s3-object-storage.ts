@@ -1,3 +1,5 @@
+import { Readable } from 'node:stream';
+
 import {
   DeleteObjectCommand,
   GetObjectCommand,
@@ -5,8 +7,9 @@ import {
   PutObjectCommand,
   S3Client,
 } from '@aws-sdk/client-s3';
+import { Upload } from '@aws-sdk/lib-storage';
 
-import type { ObjectStorage } from './object-storage';
+import type { ByteRange, ObjectStorage } from './object-storage';
 
 const CONNECTION_TIMEOUT_MS = 5000;
 const SOCKET_TIMEOUT_MS = 30_000;
@@ -46,11 +49,23 @@ export class S3ObjectStorage implements ObjectStorage {
   }
 
   async getObject(key: string): Promise<Buffer | null> {
+    const stream = await this.getObjectStream(key);
+    return stream && Buffer.concat((await stream.toArray()) as Buffer[]);
+  }
+
+  async putObjectStream(key: string, body: Readable): Promise<void> {
+    // The SDK accepts only instances of Node's own class, which a `readable-stream` is not.
+    const params = { Bucket: this.bucket, Key: key, Body: Readable.from(body) };
+    await new Upload({ client: this.client, params }).done();
+  }
+
+  async getObjectStream(key: string, range?: ByteRange): Promise<Readable | null> {
+    const rangeHeader = range && `bytes=${range.start}-${range.end}`;
     try {
       const { Body } = await this.client.send(
-        new GetObjectCommand({ Bucket: this.bucket, Key: key }),
+        new GetObjectCommand({ Bucket: this.bucket, Key: key, Range: rangeHeader }),
       );
-      return Buffer.from((await Body?.transformToByteArray()) ?? []);
+      return Body as Readable;
     } catch (error) {
       if (error instanceof NoSuchKey) return null;
       throw error;

@@ -29,6 +29,10 @@ export function selectPublicPhotos(database: Database, viewerId?: string): Photo
     .where('places.status', '=', 'published');
 }
 
+export function findPublicPhoto(database: Database, id: string): Promise<PhotoRow | undefined> {
+  return selectPublicPhotos(database).where('photos.id', '=', id).executeTakeFirst();
+}
+
 export async function isPhotoPublic(database: Database, id: string): Promise<boolean> {
   const selection = selectPublicPhotos(database).clearSelect().select('photos.id');
   return (await selection.where('photos.id', '=', id).executeTakeFirst()) !== undefined;

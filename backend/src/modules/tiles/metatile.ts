@@ -12,6 +12,24 @@ export interface RenderRequest {
 /** Resolves to one PNG file per tile of the range, in the order of `listTiles`. */
 export type RenderTiles = (request: RenderRequest) => Promise<Buffer[]>;
 
+/** Splits `range` into parts that each lie within one metatile. */
+export function splitByMetatile({ z, minX, minY, maxX, maxY }: TileRange): TileRange[] {
+  const parts: TileRange[] = [];
+  for (let y = minY; y <= maxY; y += METATILE_SIZE - (y % METATILE_SIZE)) {
+    for (let x = minX; x <= maxX; x += METATILE_SIZE - (x % METATILE_SIZE)) {
+      const { range } = findMetatile({ z, x, y });
+      parts.push({
+        z,
+        minX: x,
+        minY: y,
+        maxX: Math.min(range.maxX, maxX),
+        maxY: Math.min(range.maxY, maxY),
+      });
+    }
+  }
+  return parts;
+}
+
 /** Returns the metatile that contains `tile`, and the index of `tile` in it. */
 export function findMetatile({ z, x, y }: Tile): { range: TileRange; tileIndex: number } {
   const minX = x - (x % METATILE_SIZE);

@@ -95,7 +95,10 @@ export function createTileSource(dependencies: TileSourceDependencies): TileSour
 
   async function* readTiles(range: TileRange, scale: TileScale): AsyncGenerator<TileFile> {
     for (const part of splitByMetatile(range)) {
-      const request = { range: findMetatile({ z: part.z, x: part.minX, y: part.minY }).range, scale };
+      const request = {
+        range: findMetatile({ z: part.z, x: part.minX, y: part.minY }).range,
+        scale,
+      };
       const metatile = await loadMetatile(getMetatileKey(await getVersion(), request), request);
       for (const tile of listTiles(part)) yield { tile, content: extractTile(metatile, tile) };
     }

@@ -29,7 +29,10 @@ const tileParamsSchema = z
   .refine((tile) => tile.y < 2 ** tile.z, { path: ['y'], error: 'must be less than 2^z' });
 
 /** Gives every route plugin the same cache and render processes, as `server.tileSource`. */
-export function registerTileSource(server: FastifyInstance, dependencies: ServerDependencies): void {
+export function registerTileSource(
+  server: FastifyInstance,
+  dependencies: ServerDependencies,
+): void {
   const tileSource = createTileSource(dependencies);
   server.decorate('tileSource', tileSource);
   server.addHook('onClose', () => tileSource.close());

@@ -17,7 +17,7 @@ type TrailFilter = Pick<
 // An unknown figure is NULL, so it meets no condition.
 const DURATION_MIN = sql`(places.trail ->> 'durationMin')::integer`;
 
-const SUITS_CHILDREN: Condition = sql`(
+export const SUITS_CHILDREN: Condition = sql`(
   places.category = 'trail'
     AND places.trail ->> 'isApproximate' = 'false'
     AND places.trail ->> 'difficulty' = 'easy'

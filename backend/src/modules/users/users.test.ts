@@ -1,16 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { on } from 'node:events';
-import { buffer } from 'node:stream/consumers';
-import { promisify } from 'node:util';
 
 import { sql } from 'kysely';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import yauzl from 'yauzl';
 
 import { startFileBackend } from '../../../../test/backend-fixture';
 import { dumpDatabase } from '../../../../test/dump-database';
 import { insertActivity } from '../../../../test/factories/activity-factory';
 import { createSignedInUser } from '../../../../test/factories/user-factory';
+import { readZipEntries } from '../../../../test/read-zip-entries';
 import { moderatorCommand } from '../../cli/moderator-command';
 import { getPhotoKey } from '../photos/photo-files';
 import { USER_DATA_SECTIONS } from './user-data.repository';
@@ -22,20 +19,6 @@ const sendRequest = ({ headers }, method, url, payload?) =>
   server.inject({ method, url, payload, headers });
 const getJson = async (url) => (await server.inject(url)).json();
 const readPhoto = ({ id }) => objectStorage.getObject(getPhotoKey(id, 'full'));
-
-async function readZipEntries(content: Buffer) {
-  const archive = await promisify(yauzl.fromBuffer)(content, { lazyEntries: true });
-  const events = on(archive, 'entry', { close: ['end'] });
-  const entries = {};
-  archive.readEntry();
-  for await (const [entry] of events) {
-    entries[entry.fileName] = await buffer(
-      await promisify(archive.openReadStream).call(archive, entry),
-    );
-    archive.readEntry();
-  }
-  return entries;
-}
 
 /** Creates a user with a row in every table that references `users`. */
 async function createActiveUser() {

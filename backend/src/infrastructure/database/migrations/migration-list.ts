@@ -13,6 +13,7 @@ import * as contributions from './0010-contributions';
 import * as moderation from './0011-moderation';
 import * as trails from './0012-trails';
 import * as routing from './0013-routing';
+import * as offline from './0014-offline';
 
 /** Migrations run in key order. A released migration is never edited: add a new one. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -29,4 +30,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0011-moderation': moderation,
   '0012-trails': trails,
   '0013-routing': routing,
+  '0014-offline': offline,
 };

@@ -1,0 +1,122 @@
+import type { Archive, ArchiveRequest } from '@vadrouille/domain/offline/archive';
+import { MAX_REGION_BYTES } from '@vadrouille/domain/offline/limits';
+
+import { HttpError, NotFoundError, RateLimitError } from '../../http/http-error';
+import type { RangedFile } from '../../http/ranged-file';
+import { computeHmac } from '../../infrastructure/hmac';
+import type { ServerDependencies } from '../../server-dependencies';
+import type { TileSource } from '../tiles/tile-source';
+import {
+  computeContentHash,
+  deleteArchive,
+  getArchiveKey,
+  getBuildIdleCutoff,
+  readDataVersion,
+} from './archive-cache.service';
+import {
+  findReusableArchive,
+  insertArchive,
+  listPendingArchives,
+  lockArchiveCreation,
+  updateArchive,
+} from './archives.repository';
+import { createBusyError, type EstimateArchive } from './estimate.service';
+import { enqueueBuild } from './offline.jobs';
+import type { ArchiveRow } from './offline.tables';
+import { listArchivedPlaces, listRegionPlaces } from './region-places.repository';
+
+const MAX_PENDING_BUILD_COUNT = 50;
+const MAX_PENDING_BUILD_COUNT_PER_CLIENT = 3;
+const PENDING_BUILD_RETRY_AFTER_S = 60;
+
+function getArchiveEtag({ fileId }: ArchiveRow): string {
+  return `"${fileId}"`;
+}
+
+function convertArchiveRow(row: ArchiveRow): Archive {
+  const { id, status, progress, sizeBytes, errorCode } = row;
+  if (status === 'failed') return { id, status, errorCode: errorCode ?? 'build_failed' };
+  if (status !== 'ready') return { id, status, progress };
+  return { id, status, sizeBytes, url: `/offline/archives/${id}/file`, etag: getArchiveEtag(row) };
+}
+
+async function assertBuildCapacity(
+  { database, clock }: Pick<ServerDependencies, 'database' | 'clock'>,
+  clientHash: Buffer,
+): Promise<void> {
+  const rows = await listPendingArchives(database, getBuildIdleCutoff(clock));
+  const clientRows = rows.filter((row) => row.clientHash?.equals(clientHash));
+  if (clientRows.length >= MAX_PENDING_BUILD_COUNT_PER_CLIENT) {
+    throw new RateLimitError(PENDING_BUILD_RETRY_AFTER_S);
+  }
+  if (rows.length >= MAX_PENDING_BUILD_COUNT) {
+    throw createBusyError(`${MAX_PENDING_BUILD_COUNT} builds are already pending`);
+  }
+}
+
+/** Returns the archive of an identical request, or else queues a build. */
+export async function requestArchive(
+  dependencies: ServerDependencies & { tileSource: TileSource; estimateArchive: EstimateArchive },
+  request: ArchiveRequest,
+  clientKey: string,
+): Promise<Archive> {
+  const { database, clock, authSecret, tileSource, estimateArchive } = dependencies;
+  const { sizeBytes, tileCount, isTooLarge } = await estimateArchive(request);
+  if (isTooLarge) {
+    const message = `The estimated size of bbox (${sizeBytes} bytes) exceeds ${MAX_REGION_BYTES} bytes`;
+    throw new HttpError(422, 'region_too_large', message);
+  }
+  const places = await listRegionPlaces(database, request.bbox);
+  const dataVersion = await readDataVersion(dependencies, await tileSource.getVersion(), places);
+  const clientHash = computeHmac(authSecret, 'offline archive', clientKey);
+  const usedAt = clock.getNow();
+
+  return database.transaction().execute(async (transaction) => {
+    await lockArchiveCreation(transaction);
+    const match = await findReusableArchive(transaction, request, dataVersion);
+    const reusedRow = match && (await updateArchive(transaction, match, { usedAt }));
+    if (reusedRow) return convertArchiveRow(reusedRow);
+
+    await assertBuildCapacity({ database: transaction, clock }, clientHash);
+    const row = await insertArchive(transaction, { ...request, clientHash, usedAt });
+    await enqueueBuild(transaction, row.id, tileCount);
+    return convertArchiveRow(row);
+  });
+}
+
+/** Records a use of the archive, or deletes it when it holds content that is no longer public. */
+async function loadArchive(dependencies: ServerDependencies, id: string): Promise<ArchiveRow> {
+  const { database, clock } = dependencies;
+  const row = await updateArchive(database, { id }, { usedAt: clock.getNow() });
+  if (!row) throw new NotFoundError('archive', id);
+  if (row.status !== 'ready') return row;
+  const places = await listArchivedPlaces(database, row.placeIds);
+  if (computeContentHash(places) === row.contentHash) return row;
+  await deleteArchive(dependencies, row);
+  throw new NotFoundError('archive', id);
+}
+
+export async function getArchive(dependencies: ServerDependencies, id: string): Promise<Archive> {
+  return convertArchiveRow(await loadArchive(dependencies, id));
+}
+
+export async function getArchiveFile(
+  dependencies: ServerDependencies,
+  id: string,
+): Promise<RangedFile> {
+  const row = await loadArchive(dependencies, id);
+  if (row.status !== 'ready' || !row.fileId) throw new NotFoundError('file of archive', id);
+  const key = getArchiveKey(row.fileId);
+  return {
+    contentType: 'application/zip',
+    sizeBytes: row.sizeBytes,
+    etag: getArchiveEtag(row),
+    openStream: async (range) => {
+      const stream = await dependencies.objectStorage.getObjectStream(key, range);
+      if (stream) return stream;
+      // Without its row, the next request builds the archive again.
+      await deleteArchive(dependencies, row);
+      throw new NotFoundError('file of archive', id);
+    },
+  };
+}

@@ -1,0 +1,289 @@
+import { readdir, rm } from 'node:fs/promises';
+import path from 'node:path';
+
+import {
+  getTileEntryPath,
+  manifestSchema,
+  placeIndexSchema,
+} from '@vadrouille/domain/offline/archive-format';
+import { BUILD_IDLE_TIMEOUT_MS } from '@vadrouille/domain/offline/limits';
+import { listRegionTileRanges } from '@vadrouille/domain/offline/region-tiles';
+import { listTiles } from '@vadrouille/domain/tiles/tile';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
+
+import { startFileBackend } from '../../../../test/backend-fixture';
+import { insertActivity } from '../../../../test/factories/activity-factory';
+import { insertPlace } from '../../../../test/factories/place-factory';
+import { createLine, TRAILHEAD } from '../../../../test/factories/trail-factory';
+import { createSignedInUser } from '../../../../test/factories/user-factory';
+import { readZipEntries } from '../../../../test/read-zip-entries';
+import { encodeTrack } from '../trails/track-codec';
+import { saveTrail } from '../trails/trail-storage.service';
+import { storeZip, ZipSizeError } from './store-zip';
+
+const render = vi.hoisted(() => vi.fn());
+vi.mock('../tiles/render-process', () => ({
+  RenderProcess: class {
+    render = render;
+    terminate = vi.fn();
+  },
+}));
+
+const backend = await startFileBackend();
+const { server, database, clock, objectStorage, storageDirectory } = backend;
+const archiveDirectory = path.join(storageDirectory, 'offline-archives');
+
+/** Starts about 550 m north of `TRAILHEAD`. */
+const BBOX = [5.99, 45.005, 6.02, 45.02];
+const INSIDE = { lon: 6, lat: 45.01 };
+
+const renderTilePaths = async ({ range }) =>
+  listTiles(range).map((tile) => Buffer.from(getTileEntryPath(tile)));
+const getJson = async (url) => (await server.inject(url)).json();
+const getStatusCode = async (url) => (await server.inject(url)).statusCode;
+const getEstimate = (bbox) => getJson(`/offline/estimate?bbox=${bbox}&scale=2`);
+const listArchiveFiles = () => readdir(archiveDirectory).catch(() => []);
+const removeDirectory = (directory) => rm(directory, { recursive: true, force: true });
+const shiftBox = (index) => BBOX.map((degrees) => degrees + index / 1e6);
+const postArchive = (bbox = BBOX, remoteAddress = '192.0.2.1') =>
+  server.inject({
+    method: 'POST',
+    url: '/offline/archives',
+    payload: { bbox, scale: 2 },
+    remoteAddress,
+  });
+
+async function buildArchive(bbox = BBOX) {
+  const { id } = (await postArchive(bbox)).json();
+  await backend.runPendingJobs();
+  return getJson(`/offline/archives/${id}`);
+}
+
+async function downloadEntries({ url }) {
+  return readZipEntries((await server.inject(url)).rawPayload);
+}
+
+beforeEach(async () => {
+  render.mockReset().mockImplementation(renderTilePaths);
+  clock.setNow(null);
+  for (const table of ['offlineArchives', 'places', 'rateLimits']) {
+    await database.deleteFrom(table).execute();
+  }
+  await removeDirectory(archiveDirectory);
+});
+
+describe('content', () => {
+  it("holds each tile, and the API's replies for the published places of the box", async () => {
+    const author = await createSignedInUser(backend);
+    const { place } = await insertActivity(backend, author.id, { place: INSIDE });
+    const hike = await insertPlace(database, { category: 'trail', notability: 900, ...TRAILHEAD });
+    const line = createLine([
+      [0, 0, 1000],
+      [0, 2000, 1100],
+    ]);
+    await saveTrail(database, hike.id, encodeTrack({ track: [line] }));
+    await insertPlace(database, { ...INSIDE, status: 'pending' });
+    await insertPlace(database, TRAILHEAD);
+
+    const entries = await downloadEntries(await buildArchive());
+
+    const tilePaths = listRegionTileRanges(BBOX).flatMap(listTiles).map(getTileEntryPath);
+    expect(tilePaths.map((tilePath) => String(entries[tilePath]))).toEqual(tilePaths);
+    expect(Object.keys(entries).slice(tilePaths.length)).toEqual([
+      `places/${hike.id}.json`,
+      `places/${place.id}.json`,
+      `thumbnails/${place.id}.jpg`,
+      'index.json',
+      'manifest.json',
+    ]);
+    expect(manifestSchema.parse(JSON.parse(entries['manifest.json']))).toMatchObject({
+      bbox: BBOX,
+      tileCount: tilePaths.length,
+      placeCount: 2,
+    });
+    expect(placeIndexSchema.parse(JSON.parse(entries['index.json'])).places).toMatchObject([
+      { id: hike.id, suitsChildren: true, trail: { gainM: 100 } },
+      { id: place.id, suitsChildren: false },
+    ]);
+    expect(JSON.parse(entries[`places/${hike.id}.json`])).toMatchObject({
+      trail: await getJson(`/places/${hike.id}/trail`),
+      highestPointWeather: await getJson(`/places/${hike.id}/trail/weather`),
+      trailPlaces: [{ id: place.id }],
+    });
+    const placeEntry = JSON.parse(entries[`places/${place.id}.json`]);
+    expect(placeEntry).toEqual({
+      place: await getJson(`/places/${place.id}`),
+      coverPhoto: (await getJson(`/places/${place.id}/photos`)).items[0],
+      climate: await getJson(`/places/${place.id}/climate`),
+      weather: await getJson(`/places/${place.id}/weather`),
+      weatherFetchedAt: expect.any(String),
+      trail: null,
+      highestPointWeather: null,
+      trailPlaces: [],
+    });
+    const thumbnail = (await server.inject(placeEntry.place.thumbnailUrl)).rawPayload;
+    expect(entries[`thumbnails/${place.id}.jpg`]).toEqual(thumbnail);
+  });
+
+  it.each([
+    ['a place is removed', 'places', { status: 'rejected' }],
+    ['a text is edited', 'places', { descriptionFr: 'Edited' }],
+    ['a photo is hidden', 'photos', { status: 'hidden', hiddenReason: 'flags' }],
+    ['an author is removed', 'submissions', { userId: null }],
+  ])('is no longer served once %s', async (_name, table, values) => {
+    await insertActivity(backend, (await createSignedInUser(backend)).id, { place: INSIDE });
+    const archive = await buildArchive();
+
+    await database.updateTable(table).set(values).execute();
+
+    const newArchive = await buildArchive();
+    expect(await getStatusCode(archive.url)).toBe(404);
+    expect(await listArchiveFiles()).toHaveLength(1);
+    const paths = Object.keys(await downloadEntries(newArchive));
+    expect(paths.some((entryPath) => entryPath.startsWith('thumbnails/'))).toBe(!values.status);
+  });
+});
+
+describe('limits', () => {
+  it('estimates a box that is half sea within 25%', async () => {
+    const bbox = [-3, 47.5, -2.9, 47.57];
+    render.mockImplementation(async ({ range }) =>
+      listTiles(range).map(({ z, x }) => Buffer.alloc((x / 2 ** z) * 360 < 177.05 ? 100 : 5000)),
+    );
+    const { sizeBytes } = await getEstimate(bbox);
+
+    expect(Math.abs(sizeBytes / (await buildArchive(bbox)).sizeBytes - 1)).toBeLessThan(0.25);
+  });
+
+  it.each([
+    ['too many tiles', [-5, 42, 9, 51], 0],
+    ['too many bytes', [2, 48, 2.5, 48.4], 32],
+  ])('refuses a box of %s before any build', async (_name, bbox, expectedRenderCount) => {
+    render.mockResolvedValue([Buffer.alloc(60_000)]);
+
+    expect(await getEstimate(bbox)).toMatchObject({ isTooLarge: true });
+    expect((await postArchive(bbox)).json().error.code).toBe('region_too_large');
+    expect(render).toHaveBeenCalledTimes(expectedRenderCount);
+  });
+
+  it.each([[[6, 45, 5, 46]], [[100, 10, 100.01, 10.01]], [[6, 45, 7]], [null]])(
+    'refuses the box %j',
+    async (bbox) => {
+      expect((await postArchive(bbox)).json().error.fields).toHaveProperty('bbox');
+      expect((await getEstimate(bbox)).error.fields).toHaveProperty('bbox');
+    },
+  );
+
+  it('stops writing a file that exceeds its limit', async () => {
+    async function* generateEntries() {
+      for (let index = 0; ; index++) yield { name: `${index}`, content: Buffer.alloc(1000) };
+    }
+    await expect(
+      storeZip(objectStorage, generateEntries(), { key: 'endless.zip', maxBytes: 5000 }),
+    ).rejects.toThrow(ZipSizeError);
+  });
+
+  it('allows a client three pending builds', async () => {
+    const responses = await Promise.all(
+      [1, 2, 3, 4, 5].map((index) => postArchive(shiftBox(index))),
+    );
+
+    expect(responses.map(({ statusCode }) => statusCode).sort()).toEqual([200, 200, 200, 429, 429]);
+    const { id } = (await postArchive(BBOX, '192.0.2.2')).json();
+    // A run can end before the previous job of a named queue has released that queue.
+    for (let runIndex = 0; runIndex < 4; runIndex++) await backend.runPendingJobs();
+    expect((await getJson(`/offline/archives/${id}`)).status).toBe('ready');
+    expect((await buildArchive(shiftBox(6))).status).toBe('ready');
+  });
+});
+
+describe('builds', () => {
+  it('shares an archive between identical requests until its data changes', async () => {
+    const responses = await Promise.all([1, 2, 3, 4].map(() => postArchive()));
+    const { id } = await buildArchive();
+    expect(responses.map((response) => response.json().id)).toEqual([id, id, id, id]);
+    expect((await postArchive()).json()).toMatchObject({ id, status: 'ready' });
+
+    await insertPlace(database, INSIDE);
+    const withNewPlace = await buildArchive();
+    clock.setNow(new Date(Date.now() + 26 * 3_600_000));
+    const withNewWeather = await buildArchive();
+
+    expect(new Set([id, withNewPlace.id, withNewWeather.id]).size).toBe(3);
+    expect(await listArchiveFiles()).toHaveLength(1);
+  });
+
+  it('evicts the least recently used archive beyond the size bound', async () => {
+    const archives = [];
+    for (const index of [1, 2, 3, 4, 5]) archives.push(await buildArchive(shiftBox(index)));
+    await database.updateTable('offlineArchives').set({ sizeBytes: 2e9 }).execute();
+    await server.inject(`/offline/archives/${archives[0].id}`);
+
+    await buildArchive();
+
+    const statusCodes = archives.map(({ id }) => getStatusCode(`/offline/archives/${id}`));
+    expect(await Promise.all(statusCodes)).toEqual([200, 404, 200, 200, 200]);
+    expect(await listArchiveFiles()).toHaveLength(5);
+  });
+
+  it('cancels a running build that no client polls', async () => {
+    await removeDirectory(path.join(storageDirectory, 'tile-cache'));
+    const { id } = (await postArchive()).json();
+    render.mockClear().mockImplementation((request) => {
+      clock.setNow(new Date(Date.now() + 2 * BUILD_IDLE_TIMEOUT_MS));
+      return renderTilePaths(request);
+    });
+
+    await backend.runPendingJobs();
+
+    expect(render).toHaveBeenCalledOnce();
+    expect(await getStatusCode(`/offline/archives/${id}`)).toBe(404);
+    expect(await listArchiveFiles()).toEqual([]);
+  });
+
+  it.each([
+    ['renderer', () => render],
+    ['storage', () => vi.spyOn(objectStorage, 'putObjectStream')],
+  ])('reports a failure of the %s, and builds again on request', async (_name, getMock) => {
+    await removeDirectory(path.join(storageDirectory, 'tile-cache'));
+    const { id } = (await postArchive()).json();
+    const mock = getMock().mockRejectedValue(new Error('Unavailable'));
+
+    for (let attempt = 1; attempt <= 3; attempt++) await backend.runPendingJobs();
+
+    expect(await getJson(`/offline/archives/${id}`)).toMatchObject({ errorCode: 'build_failed' });
+    expect(await listArchiveFiles()).toEqual([]);
+    mock.mockRestore();
+    render.mockImplementation(renderTilePaths);
+    expect((await buildArchive()).status).toBe('ready');
+  });
+
+  it('builds an archive again when its file is lost', async () => {
+    const { url } = await buildArchive();
+    await removeDirectory(archiveDirectory);
+
+    expect(await getStatusCode(url)).toBe(404);
+    expect(await getStatusCode((await buildArchive()).url)).toBe(200);
+  });
+});
+
+it('resumes a download with Range and If-Range', async () => {
+  const { url, etag, sizeBytes } = await buildArchive();
+  const getFile = (headers) => server.inject({ url, headers });
+
+  const whole = await getFile({ 'accept-encoding': 'gzip' });
+  const first = await getFile({ range: 'bytes=0-99' });
+  const rest = await getFile({ range: 'bytes=100-', 'if-range': etag });
+
+  const expectedHeaders = { etag, 'content-length': `${sizeBytes}`, 'cache-control': 'no-store' };
+  expect(whole.headers).toMatchObject(expectedHeaders);
+  expect((await server.inject({ method: 'HEAD', url })).headers).toMatchObject(expectedHeaders);
+  expect(rest.statusCode).toBe(206);
+  expect(rest.headers['content-range']).toBe(`bytes 100-${sizeBytes - 1}/${sizeBytes}`);
+  expect(Buffer.concat([first.rawPayload, rest.rawPayload]).equals(whole.rawPayload)).toBe(true);
+  expect((await getFile({ range: 'bytes=100-', 'if-range': '"other"' })).statusCode).toBe(200);
+  expect(await getFile({ range: `bytes=${sizeBytes}-` })).toMatchObject({
+    statusCode: 416,
+    headers: { 'content-range': `bytes */${sizeBytes}` },
+  });
+});

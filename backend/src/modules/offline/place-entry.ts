@@ -1,0 +1,43 @@
+import { type PlaceEntry, placeEntrySchema } from '@vadrouille/domain/offline/archive-format';
+
+import type { ServerDependencies } from '../../server-dependencies';
+import { getPlaceClimate } from '../climate/climate.service';
+import { getPhotoKey } from '../photos/photo-files';
+import { findPublicPhoto } from '../photos/photos.repository';
+import { convertPhotoRow } from '../photos/photos.service';
+import { getPlace } from '../places/places.service';
+import { getHighestPointWeather, getTrail, listTrailPlaces } from '../trails/trails.service';
+import { getPlaceWeather } from '../weather/weather.service';
+import type { RegionPlaceRow } from './region-places.repository';
+
+/** Reads a place as a visitor gets it. `archivedPlaceIds` limits the places along its trail. */
+export async function readPlaceEntry(
+  dependencies: ServerDependencies,
+  { id, coverPhotoId }: RegionPlaceRow,
+  archivedPlaceIds: ReadonlySet<string>,
+): Promise<{ entry: PlaceEntry; thumbnail: Buffer | null }> {
+  const { database, objectStorage, clock } = dependencies;
+  const place = await getPlace(dependencies, id);
+  const photoRow = coverPhotoId ? await findPublicPhoto(database, coverPhotoId) : undefined;
+  const thumbnail = photoRow
+    ? await objectStorage.getObject(getPhotoKey(photoRow.id, 'thumbnail'))
+    : null;
+  const coverPhoto = photoRow && thumbnail ? convertPhotoRow(dependencies, photoRow) : null;
+  const trail = place.trail ? await getTrail(dependencies, id) : null;
+  const trailPlaces = trail ? (await listTrailPlaces(dependencies, id)).items : [];
+
+  // As in a reply, parsing drops the columns that the schemas omit.
+  const entry = placeEntrySchema.parse({
+    place: { ...place, thumbnailUrl: coverPhoto?.thumbnailUrl ?? null },
+    coverPhoto,
+    climate: await getPlaceClimate(dependencies, id),
+    weather: await getPlaceWeather(dependencies, id),
+    weatherFetchedAt: clock.getNow().toISOString(),
+    trail,
+    highestPointWeather: trail?.highestPoint
+      ? await getHighestPointWeather(dependencies, id)
+      : null,
+    trailPlaces: trailPlaces.filter((trailPlace) => archivedPlaceIds.has(trailPlace.id)),
+  } satisfies PlaceEntry);
+  return { entry, thumbnail };
+}
