@@ -18,7 +18,7 @@ export async function seedDatabase(
 ): Promise<void> {
   const directory =
     openDataDirectory ?? (await writeSampleDirectory(dependencies.storageDirectory));
-  await importDataDirectory({ ...dependencies, directory, onProgress });
+  await importDataDirectory({ ...dependencies, directory, allowRemovals: true, onProgress });
   await seedForecast(dependencies);
   await seedTestLogins(dependencies.database);
 }

@@ -18,6 +18,7 @@ import {
 
 interface ImportFlags {
   force?: boolean;
+  allowRemovals?: boolean;
   report?: string;
 }
 
@@ -26,7 +27,10 @@ export function resolveArgumentPath(path: string): string {
   return resolve(process.env.INIT_CWD ?? '', path);
 }
 
-async function runImport(directory: string, { force, report }: ImportFlags): Promise<void> {
+async function runImport(
+  directory: string,
+  { force, allowRemovals, report }: ImportFlags,
+): Promise<void> {
   const config = parseConfig(storageConfigSchema);
   const objectStorage = await createObjectStorage(config.STORAGE_DIR);
   const reportDescriptor = report
@@ -41,6 +45,7 @@ async function runImport(directory: string, { force, report }: ImportFlags): Pro
       storageDirectory: config.STORAGE_DIR,
       directory: resolveArgumentPath(directory),
       force,
+      allowRemovals,
       onProgress: (message) => console.log(`[${process.uptime().toFixed(1)} s] ${message}`),
       onRowProblem: (problem) => {
         printProblem(problem);
@@ -62,6 +67,7 @@ export const importCommand = new Command('import')
   .description('migrate the database, then add the files of a data directory to the catalogue')
   .argument('<directory>', 'data directory, laid out as in docs/data.md')
   .option('--force', 'read unchanged files too')
+  .option('--allow-removals', 'accept a file that has lost over a tenth of its rows')
   .option('--report <file>', 'write every skipped row to this file')
   .showHelpAfterError()
   .action(runImport);

@@ -23,6 +23,8 @@ export interface ImportOptions {
   directory: string;
   /** Reads unchanged files too, which applies the rules of a newer release to them. */
   force?: boolean;
+  /** Accepts a file that has lost over a tenth of its rows. */
+  allowRemovals?: boolean;
   onProgress?: (message: string) => void;
   onRowProblem?: (problem: RowProblem) => void;
 }
@@ -67,6 +69,7 @@ export async function importDataDirectory(options: ImportOptions): Promise<Impor
     storageDirectory: options.storageDirectory,
     clock: options.clock ?? systemClock,
     force,
+    allowRemovals: options.allowRemovals,
     summary,
     readPaths: new Map(),
     readSourceIds: new Set(),

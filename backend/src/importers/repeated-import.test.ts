@@ -1,7 +1,14 @@
+import { rm } from 'node:fs/promises';
+
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 
-import { createDataDirectory, writeFiles } from '../../../test/factories/data-directory-factory';
+import {
+  createDataDirectory,
+  formatPlaceGeoJson,
+  writeFiles,
+} from '../../../test/factories/data-directory-factory';
+import { insertUser } from '../../../test/factories/user-factory';
 import {
   CASTLE,
   createPhotoFiles,
@@ -38,14 +45,6 @@ describe('a later import', () => {
     await importDirectory(directory);
     expect(await listPlaces()).toMatchObject([castle, { id: lake.id, name: 'Lac Chauvet' }]);
     expect((await getJson('/places?q=chauvet')).items).toHaveLength(1);
-  });
-
-  it('keeps the place of a removed row, without counting that row', async () => {
-    const directory = await createDataDirectory(createPlaceFiles(CASTLE, LAKE));
-    await importDirectory(directory);
-
-    await writeFiles(directory, createPlaceFiles(CASTLE));
-    expect(await importDirectory(directory)).toMatchObject({ importedRowCount: 1, placeCount: 2 });
   });
 
   it('merges another directory into the held places, keeping their ids', async () => {
@@ -121,6 +120,78 @@ describe('a later import', () => {
     const memorial = { ...CASTLE, name: 'Monument aux morts', category: 'monument' };
     await importFiles(createPlaceFiles(memorial, { ...LAKE, name: '' }));
     expect(await listPlaces()).toMatchObject([{ name: LAKE.name }]);
+  });
+});
+
+describe('a row that vanishes from its file', () => {
+  const LAKES = Array.from({ length: 10 }, (_, index) => ({
+    ...LAKE,
+    id: index % 2 ? `test:${index}` : index,
+    lat: 47 - index / 10,
+  }));
+
+  async function importLakes() {
+    const directory = await createDataDirectory(createPlaceFiles(...LAKES));
+    await importDirectory(directory);
+    return { directory, places: await listPlaces() };
+  }
+
+  it('unpublishes its place until it returns, unless someone has contributed to it', async () => {
+    const { directory, places } = await importLakes();
+    const [reviewedId, photographedId, editedId] = places.map(({ id }) => id);
+    const { id: userId } = await insertUser(database);
+    const review = { id: crypto.randomUUID(), placeId: reviewedId, userId, rating: 4 };
+    const photo = { id: crypto.randomUUID(), placeId: photographedId, userId, width: 1, height: 1 };
+    await database.insertInto('reviews').values(review).execute();
+    await database.insertInto('photos').values(photo).execute();
+    await database
+      .updateTable('importedPlaces')
+      .set({ overrides: { name: 'Lac Chauvet' } })
+      .where('placeId', '=', editedId)
+      .execute();
+    const expected = places.map(({ id }) => ({ id }));
+
+    await writeFiles(directory, createPlaceFiles(...LAKES.slice(4)));
+    expect(await importDirectory(directory)).toMatchObject({
+      importedRowCount: 6,
+      withdrawnPlaceCount: 1,
+    });
+    expect(await listPlaces()).toMatchObject(expected.toSpliced(3, 1));
+
+    await writeFiles(directory, createPlaceFiles(...LAKES));
+    await importDirectory(directory);
+    expect(await listPlaces()).toMatchObject(expected);
+  });
+
+  it('stops the import when over a tenth vanish, until that is confirmed', async () => {
+    const { directory, places } = await importLakes();
+    await writeFiles(directory, createPlaceFiles(CASTLE, ...LAKES.slice(2)));
+
+    await expect(importDirectory(directory)).rejects.toThrow(
+      /places.geojson: .* 2 of 10 rows.* --allow-removals/,
+    );
+    expect(await listPlaces()).toEqual(places);
+    expect(await importDirectory(directory, { allowRemovals: true })).toMatchObject({
+      placeCount: 9,
+    });
+  });
+
+  it('is told from a faulty row, a moved row and a missing file', async () => {
+    const { directory, places } = await importLakes();
+    const faultyRows = [
+      { ...LAKES[0], lat: 'north' },
+      { ...LAKES[1], category: 'pond' },
+    ];
+    await writeFiles(directory, {
+      ...createPlaceFiles(...faultyRows, ...LAKES.slice(2, 6)),
+      'places/south.geojson': formatPlaceGeoJson(LAKES.slice(6)),
+    });
+    await importDirectory(directory);
+
+    await rm(`${directory}/places/south.geojson`);
+    await writeFiles(directory, createPlaceFiles({ ...LAKES[0], id: '' }, ...LAKES.slice(1, 6)));
+    await importDirectory(directory);
+    expect(await listPlaces()).toEqual(places);
   });
 });
 

@@ -19,9 +19,8 @@ export async function insertExtract(database: Database, extract: NewOsmExtract):
   return id;
 }
 
-/** Deletes an extract with its source records and file hash, but not its partition. */
+/** Deletes an extract with its file hash, but not its partition or its source records. */
 export async function deleteExtract(database: Database, { id, path }: OsmExtract): Promise<void> {
   await database.deleteFrom('osmExtracts').where('id', '=', id).execute();
-  await database.deleteFrom('sourceRecords').where('filePath', '=', path).execute();
   await database.deleteFrom('importedFiles').where('path', '=', path).execute();
 }

@@ -160,7 +160,7 @@ describe('overlapping extracts', () => {
     expect(await listPlaces()).toMatchObject([{ name: 'Nouveau' }]);
 
     await writeFiles(directory, createExtractFiles({ a: { ways: [FOREST] } }));
-    await importDirectory(directory);
+    await importDirectory(directory, { allowRemovals: true });
     expect(await listFeatures('osm_roads')).toMatchObject([{ name: 'Jadis' }]);
     expect(await listPlaces()).toMatchObject([{ name: 'Jadis' }]);
   });
@@ -171,7 +171,9 @@ describe('a new version of an extract', () => {
 
   it('drops what it no longer holds, but spares a namesake of another area', async () => {
     await importExtracts({ 'vannes-250101': { bbox, ways: [ROAD, FOREST], nodes: [MUSEUM] } });
-    await importExtracts({ 'vannes-latest': { bbox, ways: [FOREST] } });
+    const newVersion = { 'vannes-latest': { bbox, ways: [FOREST] } };
+    await expect(importExtracts(newVersion)).rejects.toThrow('would remove 1 of 1 rows');
+    await importExtracts(newVersion, { allowRemovals: true });
     expect(await listFeatures('osm_roads')).toEqual([]);
     expect(await listPlaces()).toEqual([]);
 

@@ -6,7 +6,13 @@ import { type FileResult, importChangedFiles } from '../pipeline/import-changed-
 import type { ImportContext } from '../pipeline/import-context';
 import { nameFileInErrors } from '../pipeline/import-error';
 import { cleanSourceRows } from '../sources/clean-source-rows';
-import { insertSourceRecords } from '../sources/source-records.repository';
+import { removeVanishedRecords } from '../sources/remove-vanished-records';
+import {
+  deleteFileRecords,
+  insertSourceRecords,
+  listFileSourceIds,
+  moveFileRecords,
+} from '../sources/source-records.repository';
 import type { SourceRow } from '../sources/source-row';
 import { createElementHandler } from './create-element-handler';
 import {
@@ -86,16 +92,23 @@ async function stageExtract(
 }
 
 async function savePlaceRows(
-  { transaction, readSourceIds, skipRow }: ImportContext,
-  { path, relativePath }: DataFile,
+  context: ImportContext,
+  file: DataFile,
   { extract, placeRows }: StagedExtract,
+  heldIds: readonly string[],
 ): Promise<void> {
+  const { transaction, readSourceIds, skipRow } = context;
+  const { path, relativePath } = file;
   const cleanRows = cleanSourceRows(
     { rows: placeRows, attribution: OSM_ATTRIBUTION },
     (position, { reason, message }) => skipRow({ file: relativePath, position, reason, message }),
   );
   const extractTimestampMs = extract.replicatedAt?.getTime() ?? 0;
-  for (const { record } of cleanRows) readSourceIds.add(record.id);
+  const readIds = new Set(cleanRows.map(({ record }) => record.id));
+  for (const id of readIds) readSourceIds.add(id);
+  const absentIds = heldIds.filter((id) => !readIds.has(id));
+  await removeVanishedRecords(context, { file, heldRowCount: heldIds.length, absentIds });
+  if (heldIds.length > 0) await deleteFileRecords(transaction, path, [...readIds]);
   await insertSourceRecords(
     transaction,
     cleanRows.map(({ position, record }) => ({
@@ -118,14 +131,17 @@ async function importExtract(
       reportProgress(`Reading ${file.relativePath}: ${featureCount} map features`),
     ),
   );
+  let heldIds: string[] = [];
   for (const held of await listOsmExtracts(transaction)) {
     const isSibling = files.some((other) => other !== file && other.path === held.path);
     if (isSibling || !isSameExtract(held, staged.extract)) continue;
     await deleteExtract(transaction, held);
+    await moveFileRecords(transaction, held.path, file.path);
+    heldIds = await listFileSourceIds(transaction, file.path);
     beforeCommit.push(() => dropPartition(transaction, held.id));
   }
   await createPartition(transaction, await insertExtract(transaction, staged.extract));
-  await savePlaceRows(context, file, staged);
+  await savePlaceRows(context, file, staged, heldIds);
   return { rowCount: staged.featureCount + staged.placeRows.length, attribution: OSM_ATTRIBUTION };
 }
 

@@ -35,10 +35,12 @@ export interface ImportContext {
   clock: Clock;
   /** True when unchanged files are read again. */
   force: boolean;
+  /** True when a file may lose over a tenth of its rows. */
+  allowRemovals?: boolean;
   summary: ImportSummary;
   /** Relative path by absolute path, for the files read so far in this run. */
   readPaths: Map<string, string>;
-  /** Ids of the source records read in this run. A file's held records also include removed rows. */
+  /** Ids of the source records read in this run. A file's held records may include removed rows. */
   readSourceIds: Set<string>;
   reportProgress: (message: string) => void;
   /** Counts and reports a row that is left out. */

@@ -4,13 +4,18 @@ import { z } from 'zod';
 import { type AreaGeometry, geometrySchema, listRings } from '../files/geometry-schemas';
 import { readGeoJson } from '../files/read-geojson';
 import {
+  identifyRejection,
   MISSING_POSITION,
   type ParsedSourceFile,
   type RowResult,
   type SourceRow,
   validateRow,
 } from '../sources/source-row';
-import { convertNationalTrail, isNationalTrail } from '../trails/national-trail-schema';
+import {
+  convertNationalTrail,
+  findNationalTrailId,
+  isNationalTrail,
+} from '../trails/national-trail-schema';
 import {
   computeBoundingBoxCenter,
   convertLineGeometry,
@@ -19,12 +24,12 @@ import {
 } from '../trails/track';
 import { parsePlaceFields } from './place-fields';
 
+const identifiedFeatureSchema = z.object({
+  id: z.unknown().optional(),
+  properties: z.record(z.string(), z.unknown()),
+});
 const featureSchema = z.compile(
-  z.object({
-    id: z.unknown().optional(),
-    geometry: geometrySchema.nullish(),
-    properties: z.record(z.string(), z.unknown()),
-  }),
+  identifiedFeatureSchema.extend({ geometry: geometrySchema.nullish() }),
 );
 
 /** Uses the most detailed outline, so that a remote islet does not move the centre. */
@@ -56,11 +61,18 @@ function convertFeature(feature: z.infer<typeof featureSchema>): RowResult {
   }
 }
 
+function findFeatureId(feature: unknown): unknown {
+  const { id, properties = {} } = identifiedFeatureSchema.safeParse(feature).data ?? {};
+  return isNationalTrail(properties) ? findNationalTrailId(properties) : (properties.id ?? id);
+}
+
 /** Reads Place GeoJSON, or GeoJSON in the national trail schema. */
 export async function parsePlaceGeoJson(path: string): Promise<ParsedSourceFile> {
   const rows: SourceRow[] = [];
   const { attribution, isSimplified } = await readGeoJson(path, (feature, position) => {
-    rows.push({ position, ...validateRow(featureSchema, feature, convertFeature) });
+    const result = validateRow(featureSchema, feature, convertFeature);
+    if ('record' in result) rows.push({ position, ...result });
+    else rows.push({ position, ...identifyRejection(result, findFeatureId(feature)) });
   });
   if (isSimplified) {
     for (const row of rows) {

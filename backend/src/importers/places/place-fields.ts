@@ -12,7 +12,12 @@ import {
   optionalText,
   requiredText,
 } from '../files/field-schemas';
-import { MISSING_POSITION, type RowResult, validateRow } from '../sources/source-row';
+import {
+  identifyRejection,
+  MISSING_POSITION,
+  type RowResult,
+  validateRow,
+} from '../sources/source-row';
 
 /** In a CSV cell, a list is written `3,6`, `3;6`, `3|6` or `[3,6]`. */
 function allowListText<Item>(item: z.ZodType<Item>): z.ZodType<Item[]> {
@@ -82,8 +87,9 @@ export const PLACE_FIELD_NAMES = Object.keys(placeFieldsSchema.shape);
 
 /** Validates the fields that Place GeoJSON and every CSV layout share. */
 export function parsePlaceFields(fields: PlaceFields, track?: TrackSummary): RowResult {
-  if (!fields.lat && !fields.lon) return MISSING_POSITION;
-  return validateRow(placeFieldsSchema, fields, (record) => ({
+  if (!fields.lat && !fields.lon) return identifyRejection(MISSING_POSITION, fields.id);
+  const result = validateRow(placeFieldsSchema, fields, (record) => ({
     record: track ? { ...record, track } : record,
   }));
+  return identifyRejection(result, fields.id);
 }

@@ -26,7 +26,7 @@ export function cleanSourceRows(
     const lengthM = record.track?.lengthM;
     if (lengthM !== undefined && (lengthM === 0 || lengthM > TRACK_MAX_LENGTH_M)) {
       const message = `the line's length (${lengthM} m) must be from 1 to ${TRACK_MAX_LENGTH_M} m`;
-      onRejection(position, { reason: 'invalid_row', message });
+      onRejection(position, { reason: 'invalid_row', message, sourceId: record.id });
       continue;
     }
     const credits = [record.producer, record.attribution ?? attribution].filter(Boolean);
@@ -42,7 +42,7 @@ export function cleanSourceRows(
     const firstRow = firstRowsById.get(result.id);
     if (firstRow && !isSameRow(firstRow.record, result)) {
       const message = `id (${result.id}) is that of another place, in ${firstRow.position}`;
-      onRejection(position, { reason: 'invalid_row', message });
+      onRejection(position, { reason: 'invalid_row', message, sourceId: record.id });
       continue;
     }
     const cleanRow = { position, record: result };

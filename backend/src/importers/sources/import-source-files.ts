@@ -2,34 +2,45 @@ import type { DataFile } from '../pipeline/data-directory';
 import { type FileResult, importChangedFiles } from '../pipeline/import-changed-files';
 import type { ImportContext } from '../pipeline/import-context';
 import { nameFileInErrors } from '../pipeline/import-error';
+import { findFileHash } from '../pipeline/import.repository';
 import { cleanSourceRows } from './clean-source-rows';
-import { qualifyLocalIds } from './local-ids';
+import { getUnqualifiedId, qualifyLocalIds } from './local-ids';
 import { parseSourceFile } from './parse-source-file';
-import { deleteSourceRecords, insertSourceRecords } from './source-records.repository';
+import { type FileRevision, removeVanishedRecords } from './remove-vanished-records';
+import {
+  deleteSourceRecords,
+  insertSourceRecords,
+  listFileSourceIds,
+} from './source-records.repository';
 import { isRowFault } from './source-row';
 
 async function importSourceFile(
   { transaction, readSourceIds, skipRow }: ImportContext,
   file: DataFile,
   siblingPaths: readonly string[],
-): Promise<FileResult> {
+): Promise<FileResult & { revision: FileRevision }> {
   const { path, relativePath } = file;
   const parsedFile = await nameFileInErrors(relativePath, () => parseSourceFile(path));
   // A row that is now filtered out loses its held version. A faulty row keeps it.
   const filteredIds: string[] = [];
+  const faultyIds = new Set<string | undefined>();
   const cleanRows = cleanSourceRows(parsedFile, (position, { reason, message, sourceId }) => {
     skipRow({ file: relativePath, position, reason, message });
-    if (sourceId && !isRowFault(reason)) filteredIds.push(sourceId);
+    if (isRowFault(reason)) faultyIds.add(sourceId);
+    else if (sourceId) filteredIds.push(sourceId);
   });
 
   const records = cleanRows.map((row) => row.record);
   await qualifyLocalIds(transaction, records, file);
-  for (const { id } of records) readSourceIds.add(id);
-  await deleteSourceRecords(
-    transaction,
-    [...filteredIds, ...records.map(({ id }) => id)],
-    siblingPaths,
-  );
+  const readIds = new Set(records.map(({ id }) => id));
+  for (const id of readIds) readSourceIds.add(id);
+  const isHeld = (await findFileHash(transaction, path)) !== undefined;
+  const heldIds = isHeld ? await listFileSourceIds(transaction, path) : [];
+  // A faulty row whose id is unreadable may be any of the held rows.
+  const absentIds = faultyIds.has(undefined)
+    ? []
+    : heldIds.filter((id) => !readIds.has(id) && !faultyIds.has(getUnqualifiedId(id)));
+  await deleteSourceRecords(transaction, [...filteredIds, ...readIds], siblingPaths);
   await insertSourceRecords(
     transaction,
     cleanRows.map(({ position, record }) => ({
@@ -43,16 +54,22 @@ async function importSourceFile(
   return {
     rowCount: parsedFile.rows.length,
     attribution: [...attributions].join('\n') || undefined,
+    revision: { file, heldRowCount: heldIds.length, absentIds },
   };
 }
 
 /** Reads the files of places and trails into the held source records. */
-export function importSourceFiles(
+export async function importSourceFiles(
   context: ImportContext,
   files: readonly DataFile[],
 ): Promise<void> {
-  return importChangedFiles(context, files, (file) => {
+  const revisions: FileRevision[] = [];
+  await importChangedFiles(context, files, async (file) => {
     const siblingPaths = files.filter((other) => other !== file).map((other) => other.path);
-    return importSourceFile(context, file, siblingPaths);
+    const { revision, ...result } = await importSourceFile(context, file, siblingPaths);
+    revisions.push(revision);
+    return result;
   });
+  // Removals come last, since a row may have moved to a file that is read later.
+  for (const revision of revisions) await removeVanishedRecords(context, revision);
 }

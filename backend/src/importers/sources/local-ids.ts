@@ -22,6 +22,11 @@ function getIdPrefix(localId: string): string {
   return `local:${localId}:`;
 }
 
+/** Returns a held id as its file writes it. */
+export function getUnqualifiedId(sourceId: string): string {
+  return /^local:([^:]+):/.exec(sourceId)?.[1] ?? sourceId;
+}
+
 /** Tests whether two records of the same id can describe one place. */
 export function isSameRow(left: CleanRecord, right: CleanRecord): boolean {
   const distanceM = computeDistanceM(left.track?.center ?? left, right.track?.center ?? right);

@@ -24,6 +24,41 @@ export async function deleteSourceRecords(
     .execute();
 }
 
+export async function listFileSourceIds(database: Database, filePath: string): Promise<string[]> {
+  const rows = await database
+    .selectFrom('sourceRecords')
+    .select('sourceId')
+    .distinct()
+    .where('filePath', '=', filePath)
+    .execute();
+  return rows.map(({ sourceId }) => sourceId);
+}
+
+export async function deleteFileRecords(
+  database: Database,
+  filePath: string,
+  sourceIds: readonly string[],
+): Promise<void> {
+  await database
+    .deleteFrom('sourceRecords')
+    .where('sourceId', '=', sql<string>`ANY(${sourceIds})`)
+    .where('filePath', '=', filePath)
+    .execute();
+}
+
+export async function moveFileRecords(
+  database: Database,
+  oldPath: string,
+  newPath: string,
+): Promise<void> {
+  if (oldPath === newPath) return;
+  await database
+    .updateTable('sourceRecords')
+    .set({ filePath: newPath })
+    .where('filePath', '=', oldPath)
+    .execute();
+}
+
 function createRow({ sourceId, filePath, position, record }: StoredRecord): SourceRecordsTable {
   const { track } = record;
   return {

@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 
 import type { SkipReason, SourceRecord } from '../catalogue/source-record';
-import { describeIssues } from '../files/field-schemas';
+import { describeIssues, identifier } from '../files/field-schemas';
 
 export type RowSkipReason =
   | SkipReason
@@ -63,6 +63,12 @@ export function validateRow<Output>(
   const result = schema.safeParse(input, { reportInput: true });
   if (result.success) return convert(result.data);
   return { reason: 'invalid_row', message: describeIssues(result.error) };
+}
+
+/** Gives a faulty row its id, if that is valid, so that it is not taken for a removed row. */
+export function identifyRejection(result: RowResult, id: unknown): RowResult {
+  if ('record' in result || !isRowFault(result.reason)) return result;
+  return { ...result, sourceId: identifier.safeParse(id).data };
 }
 
 export function describeRecord({ id, name, lat, lon }: ParsedRecord): string {

@@ -1,0 +1,39 @@
+import type { DataFile } from '../pipeline/data-directory';
+import type { ImportContext } from '../pipeline/import-context';
+import { ImportError } from '../pipeline/import-error';
+import { listContributedSourceIds } from '../publishing/contributed-places.repository';
+import { isMassRemoval } from './is-mass-removal';
+import { deleteFileRecords } from './source-records.repository';
+
+/** What the former version of a file held, and its new version lacks. */
+export interface FileRevision {
+  file: DataFile;
+  heldRowCount: number;
+  absentIds: readonly string[];
+}
+
+/**
+ * Deletes the records that a file no longer has, which unpublishes the places that have no other
+ * source. The records of a place with contributions stay, and so does the place.
+ */
+export async function removeVanishedRecords(
+  { transaction, readSourceIds, allowRemovals, reportProgress }: ImportContext,
+  { file, heldRowCount, absentIds }: FileRevision,
+): Promise<void> {
+  if (absentIds.length === 0) return;
+  const contributedIds = new Set(await listContributedSourceIds(transaction));
+  const movedIds = absentIds.filter((id) => readSourceIds.has(id));
+  const removedIds = absentIds.filter((id) => !readSourceIds.has(id) && !contributedIds.has(id));
+  if (!allowRemovals && isMassRemoval(removedIds.length, heldRowCount)) {
+    throw new ImportError(
+      `${file.relativePath}: this version would remove ${removedIds.length} of ${heldRowCount} ` +
+        'rows, which is over a tenth. If the file is complete, run again with --allow-removals.',
+    );
+  }
+  await deleteFileRecords(transaction, file.path, [...movedIds, ...removedIds]);
+  const keptCount = absentIds.length - movedIds.length - removedIds.length;
+  reportProgress(
+    `Rows no longer in ${file.relativePath}: ${removedIds.length} removed, ` +
+      `${movedIds.length} moved, ${keptCount} kept for their contributions`,
+  );
+}
