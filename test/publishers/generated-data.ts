@@ -98,7 +98,13 @@ export async function createPublisherData() {
       content,
     })),
     monuments: [
-      { id: 'PA1', name: 'Ancienne abbaye de Bonneval', lat: 44.55, lon: 2.79 },
+      {
+        id: 'PA1',
+        name: 'Ancienne abbaye de Bonneval',
+        descriptionFr: 'Fondée en 1147.',
+        lat: 44.55,
+        lon: 2.79,
+      },
       { id: 'PA2', name: 'Manoir du Clos', lat: 48.1, lon: -1.5, privatelyOwned: true },
       { id: 'PA3', name: 'Immeuble', descriptionFr: 'Façade de 1780.', lat: 48.8, lon: 2.3 },
     ],

@@ -64,7 +64,6 @@ describeWithRealFiles('OPEN_DATA_DIR', 'a replay of the open data', (directory) 
       objectStorage,
       directory: dataDirectory,
     });
-    console.log('TMP', JSON.stringify(summary), process.cpuUsage());
     const covers = await database
       .selectFrom('places')
       .innerJoin('photos', 'photos.id', 'places.coverPhotoId')
