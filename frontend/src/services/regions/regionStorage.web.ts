@@ -25,8 +25,8 @@ function deleteRange(range: IDBKeyRange): Promise<void> {
 
 function listKeys<Key extends IDBValidKey>(range: IDBKeyRange, count?: number): Promise<Key[]> {
   return store('readonly', (objectStore) =>
-    promisifyRequest(objectStore.getAllKeys(range, count) as IDBRequest<Key[]>),
-  );
+    promisifyRequest(objectStore.getAllKeys(range, count)),
+  ) as Promise<Key[]>;
 }
 
 async function listChunkEndOffsets(directory: string): Promise<number[]> {

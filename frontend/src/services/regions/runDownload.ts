@@ -22,7 +22,7 @@ const MAX_RETRY_DELAY_MS = 30_000;
 interface DownloadContext extends TransferContext {
   /** Called once the region is saved, or with the `errorCode` of a failure that needs the user. */
   onSettled: (download: RegionDownload) => void;
-  reportError: (error: unknown) => void;
+  reportError: (error: Error) => void;
 }
 
 async function discardArchive(directory: string): Promise<void> {
@@ -72,15 +72,16 @@ async function recordFailure(
   error: unknown,
   { onSettled, reportError }: DownloadContext,
 ): Promise<void> {
+  const download = findDownload(directory);
+  if (!download) return;
   let errorCode = 'storage_failed';
   if (error instanceof RegionError || error instanceof ApiError) errorCode = error.code;
   else if (await isStorageFullError(error)) errorCode = 'storage_full';
-  else reportError(error);
+  else reportError(error as Error);
 
   if (!(error instanceof ApiError)) await discardArchive(directory).catch(reportError);
   patchDownload(directory, { errorCode });
-  const download = findDownload(directory);
-  if (download) onSettled(download);
+  onSettled({ ...download, errorCode });
 }
 
 /** Runs the download of `directory` until it settles or `context.signal` aborts. Never rejects. */
@@ -91,8 +92,8 @@ export async function runDownload(directory: string, context: DownloadContext): 
       return installWithRetries(directory, context);
     });
   } catch (error) {
-    setDownloadProgress(directory, 'queued', 0);
     if (!context.signal.aborted) await recordFailure(directory, error, context);
   }
+  setDownloadProgress(directory, 'queued', 0);
   await deleteOrphanedFiles().catch(context.reportError);
 }

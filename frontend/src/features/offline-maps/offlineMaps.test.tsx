@@ -1,0 +1,73 @@
+import { act, screen } from 'expo-router/testing-library';
+
+import { createArchiveFiles, zipArchiveFiles } from '../../../../test/factories/archive-factory';
+import { createArchiveServer } from '../../../test/createArchiveServer';
+import { TEST_PLACE } from '../../../test/createPlaceRoutes';
+import { layOutMap } from '../../../test/layOutMap';
+import { pressButton } from '../../../test/pressButton';
+import { renderApp } from '../../../test/renderApp';
+import { storeRegion } from '../../../test/storeRegion';
+
+jest.mock('react-native-zip-archive', () => require('../../../test/zipArchiveMock'));
+
+const NEW_REGION_URL = '/offline-maps/new?bbox=-2.8,47.6,-2.75,47.65';
+
+let archiveBytes;
+
+beforeAll(async () => {
+  archiveBytes = await zipArchiveFiles(createArchiveFiles());
+});
+
+function advanceTime(durationMs) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+async function openNewRegion(estimate, routes = {}) {
+  const view = await renderApp(NEW_REGION_URL, {
+    routes: {
+      ...routes,
+      '/offline/estimate': { tileCount: 300, placeCount: 12, isTooLarge: false, ...estimate },
+      '/places': { items: [{ ...TEST_PLACE, commune: 'Vannes' }], nextCursor: null, total: 1 },
+    },
+  });
+  await layOutMap();
+  await advanceTime(500);
+  return view;
+}
+
+it('shows the estimate, reports a damaged download, and saves the region on retry', async () => {
+  const server = createArchiveServer(archiveBytes.subarray(0, 500));
+  const { requests } = await openNewRegion({ sizeBytes: 24_000_000 }, server.routes);
+  expect(screen.getByText('About 24 MB · 12 places')).toBeVisible();
+  expect(screen.getByDisplayValue('Vannes')).toBeVisible();
+
+  await pressButton('Download');
+  expect(await screen.findByText('Preparing the map… 40%')).toBeVisible();
+  expect(requests.find(({ method }) => method === 'POST').body.scale).toBe(2);
+  await advanceTime(1000);
+  expect(await screen.findByText('The download was damaged. Please try again.')).toBeVisible();
+
+  server.bytes = archiveBytes;
+  await pressButton('Try again');
+  await advanceTime(1000);
+  expect(await screen.findByText(/^Saved on/)).toBeVisible();
+  expect(screen.getByText('1 of 10')).toBeVisible();
+});
+
+it.each([
+  [{ sizeBytes: 620_000_000, isTooLarge: true }, /too large.*500 MB/],
+  [{ sizeBytes: 300_000_000 }, /needs 620 MB of storage, and only 500 MB is free/],
+])('refuses the estimate %j', async (estimate, message) => {
+  await openNewRegion(estimate);
+
+  expect(screen.getByText(message)).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Download' })).toBeDisabled();
+});
+
+it('refuses an eleventh region', async () => {
+  for (let index = 0; index < 10; index++) await storeRegion();
+  await openNewRegion({ sizeBytes: 1_000_000 });
+
+  expect(screen.getByText('You can keep 10 areas. Delete one to add another.')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Download' })).toBeDisabled();
+});
