@@ -17,6 +17,8 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: 'Europe/Paris',
     screenshot: 'only-on-failure',
+    // Precaching would download every chunk in every test.
+    serviceWorkers: 'block',
     launchOptions: {
       executablePath: findChromium(),
       // Neither a page nor a background service of Chromium can reach another host.

@@ -4,8 +4,10 @@ import { HouseAdSlot } from '@/features/ads/HouseAdSlot';
 import { getApiUrl } from '@/services/api/getApiUrl';
 import { createCrashReporter } from '@/services/crashReporting/createCrashReporter';
 import { expoLocationProvider } from '@/services/location/expoLocationProvider';
+import { registerServiceWorker } from '@/services/offline/registerServiceWorker';
 import { startApp } from '@/shell/startApp';
 
+registerServiceWorker();
 startApp({
   apiUrl: getApiUrl(process.env.EXPO_PUBLIC_API_URL),
   locationProvider: expoLocationProvider,

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 
+import { useIsServerDown } from '@/services/offline/offlineMode';
 import { dismissAllToasts } from '@/services/toasts';
 
 import { secureItems } from './secureStoreMock';
@@ -48,5 +49,6 @@ beforeEach(async () => {
   secureItems.clear();
   dismissAllToasts();
   onlineManager.setOnline(true);
+  useIsServerDown.setState(false);
   setDeviceLanguage('en');
 });

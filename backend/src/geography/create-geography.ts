@@ -1,7 +1,7 @@
 import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
+import { findDepartment } from '@vadrouille/domain/places/departments';
 
 import { type CommuneIndex, createCommuneIndex } from './commune-index';
-import { findDepartment } from './departments';
 import type { GeographyInput } from './geography-input';
 import { createPolygonIndex } from './polygon-index';
 

@@ -4,6 +4,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { createApiClient } from '@/services/api/apiClient';
 import { createQueryClient } from '@/services/api/queryClient';
 import { ApiContext } from '@/services/api/useApi';
+import { addOfflineFallback } from '@/services/offline/addOfflineFallback';
 import { type AppServices, ServicesContext } from '@/services/ServicesContext';
 
 import { PreferencesProvider } from './PreferencesProvider';
@@ -15,7 +16,7 @@ interface AppProvidersProps {
 
 /** Wraps the router, so that the error boundary has the theme, language and services too. */
 export function AppProviders({ services, children }: AppProvidersProps): ReactElement {
-  const [apiClient] = useState(() => createApiClient(services.apiUrl));
+  const [apiClient] = useState(() => addOfflineFallback(createApiClient(services.apiUrl)));
   const [queryClient] = useState(() => createQueryClient(services.crashReporter));
   return (
     <ServicesContext value={services}>

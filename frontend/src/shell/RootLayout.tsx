@@ -13,6 +13,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ActiveNavigationBar } from '@/features/navigation/ActiveNavigationBar';
 import { RegionDownloadScheduler } from '@/features/offline-maps/RegionDownloadScheduler';
 import { UploadScheduler } from '@/features/uploads/UploadScheduler';
+import { ReconnectionSync } from '@/services/offline/ReconnectionSync';
 import { SessionSync } from '@/services/session/SessionSync';
 import type { Theme } from '@/theme/themes';
 import { useTheme } from '@/theme/useTheme';
@@ -57,6 +58,7 @@ export function RootLayout(): ReactElement | null {
         <ToastHost />
       </SafeAreaProvider>
       <SiteSettingsDialog />
+      <ReconnectionSync />
       <SessionSync />
       <UploadScheduler />
       <RegionDownloadScheduler />

@@ -1,6 +1,6 @@
 import { normalizeSearchText } from '@vadrouille/domain/search/normalize-search-text';
+import { findDepartment } from '@vadrouille/domain/places/departments';
 
-import { findDepartment } from '../../geography/departments';
 import type { TownsTable } from '../../modules/towns/towns.tables';
 import type { GeoNamesEntry } from './parse-geonames';
 

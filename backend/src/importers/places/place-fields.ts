@@ -1,7 +1,7 @@
 import { placeCategorySchema } from '@vadrouille/domain/places/category';
+import { findDepartment } from '@vadrouille/domain/places/departments';
 import { z } from 'zod';
 
-import { findDepartment } from '../../geography/departments';
 import type { TrackSummary } from '../catalogue/source-record';
 import {
   allowBlank,

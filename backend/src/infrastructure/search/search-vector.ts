@@ -1,7 +1,5 @@
-import {
-  expandAbbreviation,
-  splitSearchWords,
-} from '@vadrouille/domain/search/normalize-search-text';
+import { splitSearchWords } from '@vadrouille/domain/search/normalize-search-text';
+import { buildNameKey } from '@vadrouille/domain/search/query-operands';
 import {
   isPluralWord,
   stemWord,
@@ -34,8 +32,7 @@ export function buildPluralLexeme(word: string): string {
  * it finds an exact name, and a prefix match finds the names that start with a text.
  */
 export function buildNameLexeme(words: readonly string[]): string {
-  const firstTermIndex = words.findIndex((word) => !STOP_WORDS.has(word));
-  return `=${words.slice(Math.max(firstTermIndex, 0)).map(expandAbbreviation).join('_')}`;
+  return `=${buildNameKey(words)}`;
 }
 
 function formatField(words: readonly string[], position: number, field: SearchField): string[] {

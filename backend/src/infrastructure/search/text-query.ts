@@ -1,5 +1,5 @@
-import { listFrenchTerms } from '@vadrouille/domain/search/name-translations';
-import { isPluralWord, stemWord, STOP_WORDS } from '@vadrouille/domain/search/search-terms';
+import { listQueryOperands } from '@vadrouille/domain/search/query-operands';
+import { isPluralWord, STOP_WORDS } from '@vadrouille/domain/search/search-terms';
 
 import {
   buildNameLexeme,
@@ -27,18 +27,12 @@ export function buildMatchQuery(
   words: readonly string[],
   { fields, prefixFields }: MatchOptions = {},
 ): string {
-  // Alone, "la" is the start of "lac" rather than an article.
-  const hasOnlyStopWords = words.every((word) => STOP_WORDS.has(word));
   const weights = fields ? `:${formatWeights(fields)}` : '';
   const operands = new Set<string>();
-  for (const [index, word] of words.entries()) {
-    const isLast = index === words.length - 1;
-    if (STOP_WORDS.has(word) && !(isLast && hasOnlyStopWords)) continue;
-    const term = stemWord(word);
-    const alternatives = [term, ...listFrenchTerms(term)].map((lexeme) => lexeme + weights);
-    if (isLast && prefixFields?.length !== 0) {
-      // The prefix is not stemmed: "mars" starts "marseille", but its stem also starts "marché".
-      alternatives.push(`${word}:*${formatWeights(prefixFields)}`);
+  for (const { terms, prefix } of listQueryOperands(words)) {
+    const alternatives = terms.map((lexeme) => lexeme + weights);
+    if (prefix && prefixFields?.length !== 0) {
+      alternatives.push(`${prefix}:*${formatWeights(prefixFields)}`);
     }
     operands.add(`(${alternatives.join(' | ')})`);
   }

@@ -1,3 +1,4 @@
+import { UNKNOWN_WEATHER_SCORE } from '@vadrouille/domain/map/point-set';
 import type { PlaceSummary } from '@vadrouille/domain/places/place';
 import { sql } from 'kysely';
 
@@ -5,7 +6,6 @@ import type { Database } from '../../infrastructure/database/database';
 import { prepareStatement } from '../../infrastructure/database/prepared-statements';
 import { buildPlaceCondition, type PlaceCriteria } from '../places/place-conditions.repository';
 import { buildWeatherScore } from '../weather/weather-search.repository';
-import { UNKNOWN_WEATHER_SCORE } from './point-set';
 
 type PinRow = Pick<PlaceSummary, 'id' | 'name' | 'category'>;
 

@@ -1,4 +1,6 @@
+import { clusterPoints } from '@vadrouille/domain/map/cluster-points';
 import type { Cluster, ClusterList, ClusterQuery } from '@vadrouille/domain/map/clusters';
+import type { PointSet } from '@vadrouille/domain/map/point-set';
 import { splitSearchWords } from '@vadrouille/domain/search/normalize-search-text';
 import { getParisDate } from '@vadrouille/domain/weather/paris-days';
 
@@ -8,9 +10,8 @@ import { createPlaceCriteria } from '../places/place-conditions.repository';
 import type { QueryRewrite } from '../places/place-page';
 import { searchPlaces } from '../places/places.service';
 import { findTownQuery } from '../places/query-correction.service';
-import { clusterPoints } from './cluster-points';
 import { listPins, readPlaceRevision, readPointRecords } from './clusters.repository';
-import { decodePointSet, type PointSet } from './point-set';
+import { decodePointSet } from './decode-point-set';
 import type { PointSetCache } from './point-set-cache';
 
 type Dependencies = Pick<ServerDependencies, 'database' | 'clock'>;

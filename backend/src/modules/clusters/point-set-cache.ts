@@ -1,6 +1,5 @@
+import type { PointSet } from '@vadrouille/domain/map/point-set';
 import { LRUCache } from 'lru-cache';
-
-import type { PointSet } from './point-set';
 
 /** About 70 MB, at 67 bytes per point. */
 const MAX_POINT_COUNT = 1_000_000;

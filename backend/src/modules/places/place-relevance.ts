@@ -1,3 +1,4 @@
+import { RELEVANCE_BONUSES, type RelevanceBonusName } from '@vadrouille/domain/places/ranking';
 import { isCategoryTerm } from '@vadrouille/domain/search/category-words';
 import { stemWords, STOP_WORDS } from '@vadrouille/domain/search/search-terms';
 
@@ -17,22 +18,6 @@ export const POPULAR_PLACE_MIN_POPULARITY = 400;
 export function isPopularPlace({ popularity }: { popularity: number }): boolean {
   return popularity >= POPULAR_PLACE_MIN_POPULARITY;
 }
-
-/**
- * Popularity points added for each property of a match. They are finite so that, for "notre dame",
- * the cathedral of Paris outranks an unknown chapel with exactly that name.
- */
-export const RELEVANCE_BONUSES = {
-  /** The query is the whole name. */
-  exactName: 200,
-  /** The name starts with the query, or contains its only word or its category words. */
-  phrase: 150,
-  /** The query describes the place itself rather than its commune. */
-  subject: 200,
-  /** The last word is complete: "pau" is Pau before it is Saint-Paul. */
-  wholeWords: 100,
-} as const;
-export type RelevanceBonusName = keyof typeof RELEVANCE_BONUSES;
 
 /** The `tsquery` that selects the matches, the one that earns each bonus, and a score bound. */
 export type RelevanceQueries = Record<'match' | RelevanceBonusName, string> & {

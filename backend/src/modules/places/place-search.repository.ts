@@ -1,4 +1,5 @@
 import { type Coordinates, isInBoundingBox } from '@vadrouille/domain/geo/coordinates';
+import { RELEVANCE_BONUSES, type RelevanceBonusName } from '@vadrouille/domain/places/ranking';
 import { type Expression, type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/database';
@@ -13,12 +14,7 @@ import {
   type PlaceCriteria,
   type TextCriteria,
 } from './place-conditions.repository';
-import {
-  buildRelevanceQueries,
-  RELEVANCE_BONUSES,
-  type RelevanceBonusName,
-  type RelevanceQueries,
-} from './place-relevance';
+import { buildRelevanceQueries, type RelevanceQueries } from './place-relevance';
 import {
   IS_POPULAR,
   type PlaceRange,

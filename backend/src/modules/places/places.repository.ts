@@ -1,4 +1,5 @@
 import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
+import { NEARBY_DISTANCE_PENALTY, NEARBY_RADIUS_KM } from '@vadrouille/domain/places/ranking';
 import { type Expression, type RawBuilder, type Selectable, sql, type SqlBool } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/database';
@@ -8,14 +9,8 @@ import { buildDistanceM, buildPlaceCondition } from './place-conditions.reposito
 import { POPULAR_PLACE_MIN_POPULARITY } from './place-relevance';
 import type { PlacesTable } from './places.tables';
 
-/** Places farther than this (km) are never suggested as nearby. */
-const NEARBY_RADIUS_KM = 50;
-
 /** Nearby places are chosen among this many nearest places, and as many nearest popular ones. */
 const NEARBY_CANDIDATE_COUNT = 50;
-
-/** Popularity points that a nearby place loses each time that (1 km + its distance) doubles. */
-const NEARBY_DISTANCE_PENALTY = 80;
 
 export type PlaceRow = Omit<
   Selectable<PlacesTable>,

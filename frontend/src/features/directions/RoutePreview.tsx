@@ -13,14 +13,17 @@ import { StartNotice } from '@/features/navigation/StartNotice';
 import { useNavigationStart } from '@/features/navigation/useNavigationStart';
 import { ApiError } from '@/services/api/ApiError';
 import { goBackOrReplace } from '@/services/navigation';
+import { useIsOfflineMode } from '@/services/offline/offlineMode';
 import { contentColumn, radii, spacing } from '@/theme/metrics';
 
 import { MapAppsSheet } from './MapAppsSheet';
 import { OriginPicker } from './OriginPicker';
 import { OriginRow } from './OriginRow';
+import { ReusedRouteNotice } from './ReusedRouteNotice';
 import { RouteDetails } from './RouteDetails';
 import { RouteMap } from './RouteMap';
 import { useRouteQuery } from './routeQueries';
+import { StraightLineNotice } from './StraightLineNotice';
 import { TravelModeControl } from './TravelModeControl';
 import { useRouteErrorText } from './useRouteErrorText';
 import { useRouteRequest } from './useRouteRequest';
@@ -35,7 +38,9 @@ export function RoutePreview({ destination, header }: RoutePreviewProps): ReactE
   const describeRouteError = useRouteErrorText();
   const { origin, isOriginPicked, isOriginRequired, mode, setMode, setOrigin } =
     useRouteRequest(destination);
-  const { data: route, error, isFetching, refetch } = useRouteQuery(origin, destination, mode);
+  const { data, error, isFetching, refetch } = useRouteQuery(origin, destination, mode);
+  const { route, junction } = data ?? {};
+  const isOffline = useIsOfflineMode();
   const { startNavigation, isStarting, failure } = useNavigationStart(() =>
     router.replace('/navigation'),
   );
@@ -59,6 +64,17 @@ export function RoutePreview({ destination, header }: RoutePreviewProps): ReactE
 
   function renderResult(): ReactElement {
     if (route) return <RouteDetails route={route} />;
+    if (origin && isOffline) {
+      return (
+        <StraightLineNotice
+          from={origin}
+          to={destination}
+          mode={mode}
+          isOriginPicked={isOriginPicked}
+          onModeChange={setMode}
+        />
+      );
+    }
     if (error && !isFetching) {
       const isPermanent = error instanceof ApiError && error.status === 422;
       const retryAction = { label: t('common:actions.retry'), onPress: () => void refetch() };
@@ -109,6 +125,7 @@ export function RoutePreview({ destination, header }: RoutePreviewProps): ReactE
       <ScrollView contentContainerStyle={styles.content}>
         <OriginRow isPicked={isOriginPicked} onChange={() => setOverlay('origin')} />
         <TravelModeControl value={mode} onChange={setMode} />
+        {junction && <ReusedRouteNotice {...junction} />}
         {renderResult()}
       </ScrollView>
       {overlay === 'mapApps' && (

@@ -48,6 +48,19 @@ export function ExploreFooter({ results }: { results: PlaceSearch }): ReactEleme
   if (results.rows.length > 0) return results.hasNextPage ? <SkeletonList cardCount={1} /> : null;
   if (results.isSearching) return <SkeletonList cardCount={FIRST_PAGE_SKELETON_COUNT} />;
   if (results.error) return <ErrorState error={results.error} onRetry={retrySearch} />;
+  if (results.isSaved) {
+    const action = hasActiveFilters(search)
+      ? { label: t('noMatch.action'), onPress: clearFilters }
+      : { label: retryLabel, onPress: retrySearch };
+    return (
+      <EmptyState
+        icon="search-off"
+        title={t('saved.emptyTitle')}
+        message={t('saved.emptyMessage')}
+        action={action}
+      />
+    );
+  }
   if (search.favorableWeather && coverage) {
     const sortByWeather = (): void => updateFilters({ favorableWeather: false, sort: 'weather' });
     return (

@@ -64,6 +64,9 @@ export function ExploreHeader({ results }: { results: PlaceSearch }): ReactEleme
       )}
       {hasRegionCards && <RegionCards />}
       <DemoNotice />
+      {results.isSaved && (
+        <Banner icon="offline-pin" message={t('saved.notice')} style={styles.inset} />
+      )}
       <QueryNotice interpretation={results.interpretation} style={styles.inset} />
       {results.isRefreshError && results.rows.length > 0 && (
         <Banner

@@ -4,7 +4,7 @@ import {
   useInfiniteQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import { type PlacePage, placePageSchema } from '@vadrouille/domain/places/place-query';
+import type { PlacePage } from '@vadrouille/domain/places/place-query';
 import { useMemo, useState } from 'react';
 
 import { buildPlaceQueryParams } from '@/features/filters/placeQueryParams';
@@ -12,6 +12,7 @@ import { useResolvedSearch } from '@/features/filters/useResolvedSearch';
 import { useUserLocation } from '@/features/location/useUserLocation';
 import { useMidnightInvalidation } from '@/features/weather/useMidnightInvalidation';
 import { useApi } from '@/services/api/useApi';
+import { savablePlacePageSchema } from '@/services/offline/savedReplies';
 
 import { buildExploreRows, type ExploreRow } from './exploreRows';
 
@@ -20,6 +21,8 @@ export interface PlaceSearch {
   rows: ExploreRow[];
   /** How the server read the text, when not as typed. */
   interpretation: Pick<PlacePage, 'correctedQuery' | 'aroundTown' | 'suggestedQuery'>;
+  /** True when the rows come from the offline regions. */
+  isSaved: boolean;
   /** True until the first page of the current filters has loaded or failed. */
   isSearching: boolean;
   isRefreshing: boolean;
@@ -44,7 +47,10 @@ export function usePlaceSearch(): PlaceSearch {
   const options = infiniteQueryOptions({
     queryKey: ['places', 'list', params],
     queryFn: ({ pageParam, signal }) =>
-      api.get('/places', placePageSchema, { params: { ...params, cursor: pageParam }, signal }),
+      api.get('/places', savablePlacePageSchema, {
+        params: { ...params, cursor: pageParam },
+        signal,
+      }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor ?? undefined,
   });
@@ -78,6 +84,7 @@ export function usePlaceSearch(): PlaceSearch {
   return {
     rows,
     interpretation: pages?.[0] ?? {},
+    isSaved: pages?.[0]?.isSaved ?? false,
     isSearching,
     isRefreshing,
     hasNextPage: query.hasNextPage,

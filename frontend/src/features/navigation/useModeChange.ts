@@ -4,11 +4,11 @@ import type { Destination } from '@vadrouille/domain/navigation/navigation-plan'
 import type { Route, TravelMode } from '@vadrouille/domain/routing/route';
 import { useTranslation } from 'react-i18next';
 
+import { findRoute } from '@/features/directions/findRoute';
 import { useRouteErrorText } from '@/features/directions/useRouteErrorText';
 import { useApi } from '@/services/api/useApi';
 import { showToast } from '@/services/toasts';
 
-import { fetchRoute } from './session/fetchRoute';
 import { useNavigationSession } from './session/useNavigationSession';
 
 interface ModeChange {
@@ -23,7 +23,7 @@ export function useModeChange(from: Coordinates, destination: Destination): Mode
   const session = useNavigationSession();
   const describeRouteError = useRouteErrorText();
   const { mutate, isPending, variables } = useMutation({
-    mutationFn: (mode: TravelMode) => fetchRoute(api, { from, to: destination, mode }),
+    mutationFn: (mode: TravelMode) => findRoute(api, { from, to: destination }, mode),
   });
 
   async function startRoute(route: Route): Promise<void> {
@@ -34,7 +34,7 @@ export function useModeChange(from: Coordinates, destination: Destination): Mode
   return {
     changeMode: (mode) =>
       mutate(mode, {
-        onSuccess: (route) => void startRoute(route),
+        onSuccess: ({ route }) => void startRoute(route),
         onError: (error) => showToast({ tone: 'error', message: describeRouteError(error, mode) }),
       }),
     pendingMode: isPending ? variables : undefined,

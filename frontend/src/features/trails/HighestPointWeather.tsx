@@ -13,7 +13,7 @@ import { useParisDate } from '@/features/weather/useParisDate';
 import { useWeatherDateFormatter } from '@/features/weather/useWeatherDateFormatter';
 import { useWeatherEntry } from '@/features/weather/weatherCache';
 import { SourceNotes } from '@/features/weather/WeatherNotes';
-import { useIsOnline } from '@/services/connectivity';
+import { useIsOfflineMode } from '@/services/offline/offlineMode';
 import { spacing } from '@/theme/metrics';
 
 import { useHighestPointWeatherQuery, useTrailQuery } from './trailQueries';
@@ -24,27 +24,22 @@ const COLLAPSED_DAY_COUNT = 3;
 function ComparisonContent({ placeId }: { placeId: string }): ReactElement {
   const { t } = useTranslation(['trails', 'weather']);
   const formatDate = useWeatherDateFormatter();
-  const isOnline = useIsOnline();
+  const isOnline = !useIsOfflineMode();
   const today = useParisDate();
   // `WeatherPanel` fetches and caches the trailhead's report.
   const trailheadReport = useWeatherEntry(placeId)?.report;
-  const {
-    data: report,
-    dataUpdatedAt,
-    isFetching,
-    isStale,
-    refetch,
-  } = useHighestPointWeatherQuery(placeId);
+  const { data, isFetching, isStale, refetch } = useHighestPointWeatherQuery(placeId);
   const [isExpanded, setIsExpanded] = useState(false);
-  const days = report?.days.filter(({ date }) => date >= today) ?? [];
+  const days = data?.report.days.filter(({ date }) => date >= today) ?? [];
   const refreshReport = (): void => void refetch();
 
-  if (!report || days.length === 0) {
+  if (!data || days.length === 0) {
     if (isOnline && isFetching) return <Skeleton height={280} />;
     const message = t(isOnline ? 'weather:loadFailed' : 'weather:unavailableOffline');
     return <RetryBanner message={message} onRetry={refreshReport} />;
   }
 
+  const { report, fetchedAt } = data;
   const visibleDays = isExpanded ? days : days.slice(0, COLLAPSED_DAY_COUNT);
   const columns = [
     ...(trailheadReport ? [{ title: t('weather.trailhead'), report: trailheadReport }] : []),
@@ -55,7 +50,7 @@ function ComparisonContent({ placeId }: { placeId: string }): ReactElement {
       {(!isOnline || isStale) && (
         <Banner
           icon="history"
-          message={t('weather:lastUpdated', { time: formatDate(dataUpdatedAt, 'deviceDateTime') })}
+          message={t('weather:lastUpdated', { time: formatDate(fetchedAt, 'deviceDateTime') })}
           action={isOnline ? { label: t('weather:refresh'), onPress: refreshReport } : undefined}
         />
       )}

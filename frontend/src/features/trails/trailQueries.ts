@@ -6,9 +6,12 @@ import {
   trailPlaceSchema,
   trailSchema,
 } from '@vadrouille/domain/trails/trail';
-import { type WeatherReport, weatherReportSchema } from '@vadrouille/domain/weather/weather';
 
-import { WEATHER_CACHE_TTL_MS } from '@/features/weather/weatherCache';
+import {
+  computeStaleTimeMs,
+  type DatedWeather,
+  fetchWeather,
+} from '@/features/weather/fetchWeather';
 import { useApi } from '@/services/api/useApi';
 
 const trailPlacePageSchema = createPageSchema(trailPlaceSchema);
@@ -22,13 +25,12 @@ export function useTrailQuery(placeId: string, { isEnabled = true } = {}): UseQu
   });
 }
 
-export function useHighestPointWeatherQuery(placeId: string): UseQueryResult<WeatherReport> {
+export function useHighestPointWeatherQuery(placeId: string): UseQueryResult<DatedWeather> {
   const api = useApi();
   return useQuery({
     queryKey: ['weather', 'highestPoint', placeId],
-    queryFn: ({ signal }) =>
-      api.get(`/places/${placeId}/trail/weather`, weatherReportSchema, { signal }),
-    staleTime: WEATHER_CACHE_TTL_MS,
+    queryFn: ({ signal }) => fetchWeather(api, `/places/${placeId}/trail/weather`, signal),
+    staleTime: computeStaleTimeMs,
   });
 }
 

@@ -8,7 +8,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Heading } from '@/components/ui/Heading';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { useIsOnline } from '@/services/connectivity';
+import { useIsOfflineMode } from '@/services/offline/offlineMode';
 import { spacing } from '@/theme/metrics';
 
 import { useParisDate } from './useParisDate';
@@ -54,7 +54,7 @@ function LoadingPanel(): ReactElement {
 function HydratedPanel({ place }: { place: SavedPlace }): ReactElement {
   const { t } = useTranslation(['weather', 'common']);
   const formatDate = useWeatherDateFormatter();
-  const isOnline = useIsOnline();
+  const isOnline = !useIsOfflineMode();
   const { data: entry, isFetching, isError, isStale, refetch } = usePlaceWeather(place);
   const today = useParisDate();
   const days = entry?.report.days.filter((day) => day.date >= today) ?? [];

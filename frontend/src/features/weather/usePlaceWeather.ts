@@ -1,16 +1,11 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { type SavedPlace, toSavedPlace } from '@vadrouille/domain/checklists/saved-place';
-import { weatherReportSchema } from '@vadrouille/domain/weather/weather';
 
 import { useApi } from '@/services/api/useApi';
 
+import { computeStaleTimeMs, fetchWeather } from './fetchWeather';
 import { useMidnightInvalidation } from './useMidnightInvalidation';
-import {
-  saveWeatherEntry,
-  useWeatherEntry,
-  WEATHER_CACHE_TTL_MS,
-  type WeatherEntry,
-} from './weatherCache';
+import { saveWeatherEntry, useWeatherEntry, type WeatherEntry } from './weatherCache';
 
 /** The cached entry is the query's initial data, so `weatherCache` must be hydrated. */
 export function usePlaceWeather(place: SavedPlace): UseQueryResult<WeatherEntry> {
@@ -20,12 +15,15 @@ export function usePlaceWeather(place: SavedPlace): UseQueryResult<WeatherEntry>
   return useQuery({
     queryKey: ['weather', 'place', place.id],
     queryFn: async ({ signal }): Promise<WeatherEntry> => {
-      const report = await api.get(`/places/${place.id}/weather`, weatherReportSchema, { signal });
-      const entry = { place: toSavedPlace(place), fetchedAt: Date.now(), report };
+      const weather = await fetchWeather(api, `/places/${place.id}/weather`, signal);
+      // The report of an offline region may be older than the cached one.
+      const cachedAt = cachedEntry?.fetchedAt ?? 0;
+      if (cachedEntry && cachedAt > weather.fetchedAt && cachedAt <= Date.now()) return cachedEntry;
+      const entry = { place: toSavedPlace(place), ...weather };
       saveWeatherEntry(entry);
       return entry;
     },
-    staleTime: WEATHER_CACHE_TTL_MS,
+    staleTime: computeStaleTimeMs,
     initialData: cachedEntry,
     // A `fetchedAt` in the future means that the device's clock was set back: the entry is stale.
     initialDataUpdatedAt: () =>

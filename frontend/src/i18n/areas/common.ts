@@ -79,6 +79,7 @@ export const common = defineMessages({
       action: 'Explore places',
     },
     storage: {
+      routeNotSaved: 'This route couldn’t be saved for offline use.',
       saveFailed: 'Your changes couldn’t be saved on this device. Check that it has free space.',
       readFailed: 'Your saved data couldn’t be opened. Changes won’t be saved until it is.',
       invalidData: 'Some saved data was damaged and couldn’t be opened. A copy has been kept.',
@@ -170,6 +171,7 @@ export const common = defineMessages({
       action: 'Explorer les lieux',
     },
     storage: {
+      routeNotSaved: 'Cet itinéraire n’a pas pu être enregistré pour servir hors ligne.',
       saveFailed:
         'Vos modifications n’ont pas pu être enregistrées. Vérifiez l’espace libre de cet appareil.',
       readFailed:

@@ -26,6 +26,21 @@ export const directions = defineMessages({
       unavailable: 'We couldn’t find your position. Choose your starting point on the map.',
     },
     demo: 'Demo route: these roads are made up. Don’t follow them.',
+    reused: {
+      title: 'Saved route',
+      onRoute:
+        'We can’t get a new route, so here is one you viewed earlier. You’re on it, with {{remaining}} to go.',
+      nearRoute:
+        'We can’t get a new route, so here is one you viewed earlier. It passes {{offset}} away, with {{remaining}} to go from there.',
+      walk: 'Use the saved walking route',
+      car: 'Use the saved driving route',
+    },
+    straightLine: {
+      title: '{{distance}} {{direction}} ({{bearing}}°)',
+      message:
+        'This is a straight line, not a route: it ignores paths, cliffs and water. Finding a route needs a connection.',
+      refresh: 'Update my position',
+    },
     originGap: 'The route begins {{distance}} from your starting point.',
     destinationGap: {
       car: 'The road ends short of the place: {{distance}} left on foot, as the crow flies.',
@@ -91,6 +106,21 @@ export const directions = defineMessages({
       unavailable: 'Votre position est introuvable. Choisissez votre départ sur la carte.',
     },
     demo: 'Itinéraire de démonstration\u00A0: ces routes sont fictives. Ne les suivez pas.',
+    reused: {
+      title: 'Itinéraire enregistré',
+      onRoute:
+        'Faute de pouvoir en calculer un nouveau, voici un itinéraire déjà consulté. Vous y êtes, à {{remaining}} de l’arrivée.',
+      nearRoute:
+        'Faute de pouvoir en calculer un nouveau, voici un itinéraire déjà consulté. Il passe à {{offset}}, puis il reste {{remaining}}.',
+      walk: 'Reprendre l’itinéraire à pied',
+      car: 'Reprendre l’itinéraire en voiture',
+    },
+    straightLine: {
+      title: '{{distance}} {{direction}} ({{bearing}}°)',
+      message:
+        'C’est à vol d’oiseau, pas un itinéraire\u00A0: sentiers, falaises et cours d’eau sont ignorés. Le calcul d’un itinéraire demande une connexion.',
+      refresh: 'Actualiser ma position',
+    },
     originGap: 'L’itinéraire commence à {{distance}} de votre point de départ.',
     destinationGap: {
       car: 'La route s’arrête avant le lieu\u00A0: il reste {{distance}} à pied, à vol d’oiseau.',

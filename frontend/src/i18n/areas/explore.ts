@@ -26,6 +26,11 @@ export const explore = defineMessages({
       climatology: 'No place in this search usually has good weather at this time of year.',
       action: 'Sort by weather instead',
     },
+    saved: {
+      notice: 'Showing places from your offline maps only.',
+      emptyTitle: 'No saved place found',
+      emptyMessage: 'Check the spelling, or search all of France once you’re back online.',
+    },
     noMatch: {
       title: 'No places found',
       message: 'Try another spelling, a wider area or fewer filters.',
@@ -57,6 +62,11 @@ export const explore = defineMessages({
       forecast: 'Aucun lieu de cette recherche n’annonce trois jours de beau temps.',
       climatology: 'En cette saison, le beau temps est rare dans les lieux de cette recherche.',
       action: 'Trier plutôt par météo',
+    },
+    saved: {
+      notice: 'Seuls les lieux de vos cartes hors ligne sont affichés.',
+      emptyTitle: 'Aucun lieu enregistré trouvé',
+      emptyMessage: 'Vérifiez l’orthographe, ou cherchez dans toute la France au retour du réseau.',
     },
     noMatch: {
       title: 'Aucun lieu trouvé',

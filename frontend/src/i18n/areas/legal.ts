@@ -61,7 +61,7 @@ export const legal = defineMessages({
         },
         position: {
           title: 'Your position',
-          text: 'If you allow it, your position is sent to our server to answer a request, such as finding places near you. That position is neither stored nor logged. During navigation only, the app also reads your position with the screen locked, and keeps your route and progress on your device. We remove the location and other metadata from the photos you upload. The pin of a place you share is public.',
+          text: 'If you allow it, your position is sent to our server to answer a request, such as finding places near you. That position is neither stored nor logged. During navigation only, the app also reads your position with the screen locked, and keeps your route and progress on your device. The last 20 routes you viewed also stay on your device, for offline use. We remove the location and other metadata from the photos you upload. The pin of a place you share is public.',
         },
         account: {
           title: 'With an account',
@@ -146,7 +146,7 @@ export const legal = defineMessages({
         },
         position: {
           title: 'Votre position',
-          text: 'Si vous l’autorisez, votre position est envoyée à notre serveur pour répondre à une demande, par exemple trouver les lieux autour de vous. Cette position n’est ni conservée ni journalisée. Pendant un guidage uniquement, l’application lit aussi votre position écran verrouillé, et garde l’itinéraire et votre progression sur votre appareil. Nous retirons la localisation et les autres métadonnées des photos que vous envoyez. Le repère d’un lieu que vous partagez est public.',
+          text: 'Si vous l’autorisez, votre position est envoyée à notre serveur pour répondre à une demande, par exemple trouver les lieux autour de vous. Cette position n’est ni conservée ni journalisée. Pendant un guidage uniquement, l’application lit aussi votre position écran verrouillé, et garde l’itinéraire et votre progression sur votre appareil. Les 20 derniers itinéraires consultés y restent aussi, pour servir hors ligne. Nous retirons la localisation et les autres métadonnées des photos que vous envoyez. Le repère d’un lieu que vous partagez est public.',
         },
         account: {
           title: 'Avec un compte',

@@ -1,4 +1,3 @@
-import { onlineManager } from '@tanstack/react-query';
 import type { Camera } from '@vadrouille/domain/map/camera';
 import { MAX_TILE_ZOOM, MIN_TILE_ZOOM, TILE_SIZE_PX } from '@vadrouille/domain/tiles/limits';
 import { getTilePathTemplate } from '@vadrouille/domain/tiles/tile';
@@ -13,10 +12,14 @@ import {
 import { Polygon, UrlTile } from 'react-native-maps';
 
 import { useApi } from '@/services/api/useApi';
+import { isOfflineMode, subscribeToSettledMode } from '@/services/offline/offlineMode';
+import { buildRegionsKey } from '@/services/offline/savedPlaces';
+import { useRegions } from '@/services/regions/regionsStore';
 import { MAP_COLORS } from '@/theme/mapColors';
 import { useTheme } from '@/theme/useTheme';
 
 import type { MapSurfaceProps } from '../mapTypes';
+import { SavedTileLayers } from './SavedTileLayers';
 import { useTileProbe } from './useTileProbe';
 
 /** Every supported phone has a high-density screen. */
@@ -49,31 +52,41 @@ export function NativeTileLayer({
 }: NativeTileLayerProps): ReactElement {
   const { resolveApiUrl } = useApi();
   const { scheme } = useTheme();
+  const regions = useRegions();
+  const [isOffline, setIsOffline] = useState(isOfflineMode);
   const [reloadCount, setReloadCount] = useState(0);
   useEffect(
     () =>
-      onlineManager.subscribe((isOnline) => {
-        if (isOnline) setReloadCount((count) => count + 1);
+      subscribeToSettledMode((isNowOffline) => {
+        setIsOffline(isNowOffline);
+        if (!isNowOffline) setReloadCount((count) => count + 1);
       }),
     [],
   );
-  const isLoading = useTileProbe(PATH_TEMPLATE, camera, () => setReloadCount((count) => count + 1));
+  const isProbing = useTileProbe(PATH_TEMPLATE, camera, () => setReloadCount((count) => count + 1));
+  const usesSavedTiles = isOffline && regions.length > 0;
+  const isLoading = isProbing && !usesSavedTiles;
   useEffect(() => onTileLoadingChange(isLoading), [isLoading, onTileLoadingChange]);
 
+  const sourceKey = usesSavedTiles ? buildRegionsKey(regions) : reloadCount;
   // A new layer requests the tiles that failed while offline or with a 503.
-  const layerKey = `${scheme}-${reloadCount}`;
+  const layerKey = `${scheme}-${sourceKey}`;
   return (
     <TileLayerKeyContext value={layerKey}>
       <Fragment key={layerKey}>
-        {/* No `tileCachePath`: iOS would store the body of an error response as a tile. */}
-        <UrlTile
-          urlTemplate={resolveApiUrl(PATH_TEMPLATE)}
-          tileSize={TILE_SIZE_PX * TILE_SCALE}
-          minimumZ={MIN_TILE_ZOOM}
-          maximumNativeZ={MAX_TILE_ZOOM}
-          shouldReplaceMapContent
-          zIndex={-2}
-        />
+        {usesSavedTiles ? (
+          <SavedTileLayers regions={regions} />
+        ) : (
+          // No `tileCachePath`: iOS would store the body of an error response as a tile.
+          <UrlTile
+            urlTemplate={resolveApiUrl(PATH_TEMPLATE)}
+            tileSize={TILE_SIZE_PX * TILE_SCALE}
+            minimumZ={MIN_TILE_ZOOM}
+            maximumNativeZ={MAX_TILE_ZOOM}
+            shouldReplaceMapContent
+            zIndex={-2}
+          />
+        )}
         {scheme === 'dark' && (
           <Polygon
             coordinates={DARK_OVERLAY_CORNERS}

@@ -1,15 +1,16 @@
-import { onlineManager } from '@tanstack/react-query';
 import { MAX_TILE_ZOOM, MIN_TILE_ZOOM, TILE_SIZE_PX } from '@vadrouille/domain/tiles/limits';
 import { getTilePathTemplate } from '@vadrouille/domain/tiles/tile';
+import { addProtocol } from 'maplibre-gl';
 import { useEffect, useLayoutEffect } from 'react';
 
 import { useApi } from '@/services/api/useApi';
+import { subscribeToSettledMode } from '@/services/offline/offlineMode';
 import { MAP_COLORS } from '@/theme/mapColors';
 import { useTheme } from '@/theme/useTheme';
 
 import type { MapSurfaceProps } from '../mapTypes';
 import { useMapLibre } from './MapLibreContext';
-import { TILE_PROTOCOL } from './tileProtocol';
+import { createTileLoader, TILE_PROTOCOL } from './tileProtocol';
 
 const LAND_ID = 'land';
 const TILES_ID = 'tiles';
@@ -28,7 +29,10 @@ export function WebTileLayer({
   const map = useMapLibre();
   const { scheme } = useTheme();
   const scale = window.devicePixelRatio > 1 ? 2 : 1;
-  const urlTemplate = useApi().resolveApiUrl(getTilePathTemplate(scale));
+  const api = useApi();
+  const urlTemplate = api.resolveApiUrl(getTilePathTemplate(scale));
+
+  useLayoutEffect(() => addProtocol(TILE_PROTOCOL, createTileLoader(api)), [api]);
 
   useLayoutEffect(() => {
     const [lowestLineId] = map.getLayersOrder();
@@ -58,7 +62,7 @@ export function WebTileLayer({
 
   // Requests the tiles that failed while offline.
   useEffect(
-    () => onlineManager.subscribe((isOnline) => isOnline && map.refreshTiles(TILES_ID)),
+    () => subscribeToSettledMode((isOffline) => !isOffline && map.refreshTiles(TILES_ID)),
     [map],
   );
   return null;

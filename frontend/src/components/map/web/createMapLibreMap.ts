@@ -1,12 +1,5 @@
 import { type Camera, MAX_CAMERA_ZOOM, MIN_CAMERA_ZOOM } from '@vadrouille/domain/map/camera';
-import {
-  addProtocol,
-  type CameraOptions,
-  Map as MapLibreMap,
-  setMaxParallelImageRequests,
-} from 'maplibre-gl';
-
-import { loadTile, TILE_PROTOCOL } from './tileProtocol';
+import { type CameraOptions, Map as MapLibreMap, setMaxParallelImageRequests } from 'maplibre-gl';
 
 /** MapLibre counts zooms in tiles of 512 px, so its zoom is lower than a tile zoom by this much. */
 const ZOOM_OFFSET = 1;
@@ -33,7 +26,6 @@ export function createMapLibreMap(
   isInteractive: boolean,
 ): MapLibreMap {
   setMaxParallelImageRequests(MAX_TILE_REQUEST_COUNT);
-  addProtocol(TILE_PROTOCOL, loadTile);
   const map = new MapLibreMap({
     ...convertToCameraOptions(camera),
     container,

@@ -1,6 +1,5 @@
-import type { Cluster } from '@vadrouille/domain/map/clusters';
-import { unprojectPoint } from '@vadrouille/domain/map/mercator';
-
+import type { Cluster } from './clusters';
+import { unprojectPoint } from './mercator';
 import { type PointSet, UNKNOWN_WEATHER_SCORE } from './point-set';
 
 /** The totals of the points in one grid cell, and of the groups merged into it. */

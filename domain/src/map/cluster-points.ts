@@ -1,7 +1,6 @@
-import type { BoundingBox } from '@vadrouille/domain/geo/coordinates';
-import { type Cluster, CLUSTER_MAX_COUNT } from '@vadrouille/domain/map/clusters';
-import { computeWorldSize, projectCoordinates } from '@vadrouille/domain/map/mercator';
-
+import type { BoundingBox } from '../geo/coordinates';
+import { type Cluster, CLUSTER_MAX_COUNT } from './clusters';
+import { computeWorldSize, projectCoordinates } from './mercator';
 import { PointGroup } from './point-group';
 import type { PointSet } from './point-set';
 

@@ -1,8 +1,5 @@
-import type { BoundingBox } from '@vadrouille/domain/geo/coordinates';
-import { projectCoordinates } from '@vadrouille/domain/map/mercator';
-
-/** Byte offsets in a record of `readPointRecords`. */
-const RECORD = { lon: 0, lat: 8, weatherScore: 16, id: 18, length: 34 } as const;
+import type { BoundingBox, Coordinates } from '../geo/coordinates';
+import { projectCoordinates } from './mercator';
 
 export const UNKNOWN_WEATHER_SCORE = -1;
 
@@ -18,9 +15,11 @@ export interface PointSet {
   getId: (index: number) => string;
 }
 
-export function decodePointSet(records: Buffer): PointSet {
-  const pointCount = records.length / RECORD.length;
-  const view = new DataView(records.buffer, records.byteOffset, records.length);
+export function createPointSet(
+  pointCount: number,
+  getPoint: (index: number) => Coordinates & { weatherScore?: number },
+  getId: PointSet['getId'],
+): PointSet {
   const lons = new Float64Array(pointCount);
   const lats = new Float64Array(pointCount);
   const xs = new Float64Array(pointCount);
@@ -29,25 +28,19 @@ export function decodePointSet(records: Buffer): PointSet {
   let [minLon, minLat, maxLon, maxLat] = [Infinity, Infinity, -Infinity, -Infinity];
 
   for (let index = 0; index < pointCount; index++) {
-    const offset = index * RECORD.length;
-    const lon = view.getFloat64(offset + RECORD.lon);
-    const lat = view.getFloat64(offset + RECORD.lat);
+    const { lon, lat, weatherScore = UNKNOWN_WEATHER_SCORE } = getPoint(index);
     const { x, y } = projectCoordinates({ lon, lat });
     lons[index] = lon;
     lats[index] = lat;
     xs[index] = x;
     ys[index] = y;
-    weatherScores[index] = view.getInt16(offset + RECORD.weatherScore);
+    weatherScores[index] = weatherScore;
     minLon = Math.min(minLon, lon);
     minLat = Math.min(minLat, lat);
     maxLon = Math.max(maxLon, lon);
     maxLat = Math.max(maxLat, lat);
   }
 
-  const getId = (index: number): string =>
-    records
-      .toString('hex', index * RECORD.length + RECORD.id, (index + 1) * RECORD.length)
-      .replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
   const extent = pointCount > 0 ? ([minLon, minLat, maxLon, maxLat] as const) : null;
   return { lons, lats, xs, ys, weatherScores, extent, getId };
 }

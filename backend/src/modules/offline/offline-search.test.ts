@@ -1,0 +1,84 @@
+import { createIndexedPlace } from '@vadrouille/domain/offline/archive-format';
+import { searchIndexedPlaces } from '@vadrouille/domain/offline/place-search';
+import { placeQuerySchema } from '@vadrouille/domain/places/place-query';
+import { addDays, getParisDate } from '@vadrouille/domain/weather/paris-days';
+import { expect, it } from 'vitest';
+
+import { startFileBackend } from '../../../../test/backend-fixture';
+import { insertPlace } from '../../../../test/factories/place-factory';
+import { getAllItems } from '../../../../test/list-requests';
+import { readPlaceEntry } from './place-entry';
+import { listRegionPlaces } from './region-places.repository';
+
+const backend = await startFileBackend();
+const today = getParisDate(backend.clock.getNow());
+
+const VANNES = { commune: 'Vannes', departmentCode: '56', lon: -2.76, lat: 47.66 };
+const ANNECY = { commune: 'Annecy', departmentCode: '74', lon: 6.2, lat: 45.85 };
+const PLACES = [
+  ['Château de l’Hermine', 'castle', VANNES],
+  ['Sacré-Cœur', 'monument', VANNES],
+  ['Plage du Château', 'beach', VANNES],
+  ['Chapelle Saint-Michel', 'monument', VANNES],
+  ['Tour de la Reine', 'castle', ANNECY],
+  ['Basilique du Sacré-Cœur', 'monument', ANNECY],
+  ['Saut du Loup', 'waterfall', ANNECY],
+  ['Musée des Cascades', 'museum', ANNECY],
+  ['Lac d’Annecy', 'lake', ANNECY],
+];
+for (const [index, [name, category, town]] of PLACES.entries()) {
+  const lat = town.lat + index / 100;
+  await insertPlace(backend.database, { ...town, name, category, lat, notability: index * 17 });
+}
+const indexedPlaces = await Promise.all(
+  (await listRegionPlaces(backend.database, [-5, 42, 8, 50])).map(async (row) => {
+    const { entry } = await readPlaceEntry(backend, row, new Set());
+    const { departmentCode, suitsChildren } = row;
+    return createIndexedPlace(entry, { departmentCode, suitsChildren });
+  }),
+);
+
+const TEXTS = [
+  'chateau',
+  'CHÂTEAUX',
+  'castles in vann',
+  'sacre coeur',
+  'st michel',
+  'waterfall',
+  'cascade',
+  'tower',
+  'annecy',
+  'la',
+  'château bretagne',
+  'haute-savoie',
+];
+
+function selectComparedFields({ name, distanceKm, weatherScore }) {
+  return { name, distanceKm, weatherScore };
+}
+
+it.each([
+  ...TEXTS.map((q) => ({ q })),
+  { category: 'castle,lake', sort: 'distance', near: '6.2,45.8' },
+  { near: '-2.76,47.66', radiusKm: '2' },
+  { region: 'alps', sort: 'weather' },
+  { region: 'brittany', withChildren: 'true' },
+  { bbox: '6,45,7,46', bestMonth: String(indexedPlaces[0].bestMonths[0]) },
+])('lists the same places offline as the server, in the same order, for %j', async (query) => {
+  const expected = await getAllItems(backend.server, query);
+
+  const actual = searchIndexedPlaces(indexedPlaces, placeQuerySchema.parse(query), today);
+
+  expect(expected).not.toHaveLength(0);
+  expect(actual.map(selectComparedFields)).toEqual(expected.map(selectComparedFields));
+});
+
+it('drops the weather score, then the weather of the day, as the saved days run out', () => {
+  const getFirstPlace = (dayCount) =>
+    searchIndexedPlaces(indexedPlaces, {}, addDays(today, dayCount))[0];
+
+  expect(getFirstPlace(4).weatherScore).toBeDefined();
+  expect(getFirstPlace(5).weatherScore).toBeUndefined();
+  expect(getFirstPlace(6).weatherToday).toBeDefined();
+  expect(getFirstPlace(7).weatherToday).toBeUndefined();
+});

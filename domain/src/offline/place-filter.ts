@@ -1,0 +1,65 @@
+import { computeDistanceM, isInBoundingBox } from '../geo/coordinates';
+import { isInPolygon } from '../geo/polygon';
+import type { PlaceFilter } from '../places/place-query';
+import { TRAVEL_REGION_EXTENTS, type TravelRegionId } from '../places/travel-regions';
+import { computeWeatherScore, SCORED_DAY_COUNT } from '../weather/favorable-weather';
+import type { WeatherSummary } from '../weather/weather';
+import type { IndexedPlace } from './archive-format';
+
+/** A field is undefined once the saved days no longer cover it. */
+export function summarizeWeather(place: IndexedPlace, today: string): Partial<WeatherSummary> {
+  const days = place.weatherDays.filter(({ date }) => date >= today);
+  if (days[0]?.date !== today) return {};
+  return {
+    weatherToday: days[0],
+    weatherScore: days.length >= SCORED_DAY_COUNT ? computeWeatherScore(days) : undefined,
+  };
+}
+
+function isInTravelRegion(place: IndexedPlace, regionId: TravelRegionId): boolean {
+  const extent = TRAVEL_REGION_EXTENTS[regionId];
+  return 'polygon' in extent
+    ? isInPolygon(place, extent.polygon)
+    : extent.departmentCodes.some((code) => code === place.departmentCode);
+}
+
+function matchesArea(place: IndexedPlace, { bbox, near, radiusKm, region }: PlaceFilter): boolean {
+  return (
+    (!bbox || isInBoundingBox(place, bbox)) &&
+    (!near || !radiusKm || computeDistanceM(near, place) <= radiusKm * 1000) &&
+    (!region || isInTravelRegion(place, region))
+  );
+}
+
+function matchesHike({ trail }: IndexedPlace, filter: PlaceFilter): boolean {
+  const { difficulty, minDurationMin, maxDurationMin, loop } = filter;
+  // NaN fails both comparisons.
+  const durationMin = trail?.durationMin ?? NaN;
+  return (
+    (!difficulty?.length || difficulty.some((grade) => grade === trail?.difficulty)) &&
+    (minDurationMin === undefined || durationMin >= minDurationMin) &&
+    (maxDurationMin === undefined || durationMin <= maxDurationMin) &&
+    (!loop || trail?.isLoop === true)
+  );
+}
+
+function matchesWeather(place: IndexedPlace, filter: PlaceFilter, today: string): boolean {
+  const { favorableWeather, favorableDate, bestMonth } = filter;
+  return (
+    (!favorableWeather || summarizeWeather(place, today).weatherScore === SCORED_DAY_COUNT) &&
+    (!favorableDate ||
+      place.weatherDays.some(({ date, isFavorable }) => date === favorableDate && isFavorable)) &&
+    (!bestMonth || place.bestMonths.includes(bestMonth))
+  );
+}
+
+/** Tests every field of `filter` but `q`. */
+export function matchesFilter(place: IndexedPlace, filter: PlaceFilter, today: string): boolean {
+  return (
+    (!filter.category?.length || filter.category.includes(place.category)) &&
+    (!filter.withChildren || place.suitsChildren) &&
+    matchesArea(place, filter) &&
+    matchesHike(place, filter) &&
+    matchesWeather(place, filter, today)
+  );
+}

@@ -1,0 +1,73 @@
+import { computeDistanceM, type Coordinates } from '../geo/coordinates';
+import { clusterPoints } from '../map/cluster-points';
+import type { ClusterList, ClusterQuery } from '../map/clusters';
+import { createPointSet } from '../map/point-set';
+import type { PlaceSummary } from '../places/place';
+import type { PlaceFilter, PlaceSort } from '../places/place-query';
+import { NEARBY_DISTANCE_PENALTY, NEARBY_RADIUS_KM } from '../places/ranking';
+import type { IndexedPlace } from './archive-format';
+import { matchesFilter, summarizeWeather } from './place-filter';
+import { createTextMatcher } from './place-text-match';
+
+/** The highest key comes first. Popularity breaks ties. */
+const SORT_KEYS: Record<PlaceSort, (place: PlaceSummary, relevanceBonus: number) => number> = {
+  relevance: ({ popularity }, relevanceBonus) => popularity + relevanceBonus,
+  popularity: ({ popularity }) => popularity,
+  distance: ({ distanceKm = 0 }) => -distanceKm,
+  weather: ({ weatherScore = -1 }) => weatherScore,
+};
+
+/** Returns what all the pages of `GET /places` would, without typo correction. */
+export function searchIndexedPlaces(
+  places: readonly IndexedPlace[],
+  { sort = 'relevance', ...filter }: PlaceFilter & { sort?: PlaceSort },
+  today: string,
+): PlaceSummary[] {
+  const matchText = filter.q?.trim() ? createTextMatcher(filter.q) : undefined;
+  return places
+    .filter((place) => matchesFilter(place, filter, today))
+    .flatMap((place) => {
+      const relevanceBonus = matchText ? matchText(place) : 0;
+      if (relevanceBonus === null) return [];
+      const distanceKm = filter.near && Math.round(computeDistanceM(filter.near, place)) / 1000;
+      const summary = { ...place, ...summarizeWeather(place, today), distanceKm };
+      return { summary, sortKey: SORT_KEYS[sort](summary, relevanceBonus) };
+    })
+    .sort(
+      (left, right) =>
+        right.sortKey - left.sortKey || right.summary.popularity - left.summary.popularity,
+    )
+    .map(({ summary }) => summary);
+}
+
+export function listNearbyIndexedPlaces(
+  places: readonly IndexedPlace[],
+  origin: Coordinates & { id: string },
+  today: string,
+): PlaceSummary[] {
+  const computeScore = ({ popularity, distanceKm = 0 }: PlaceSummary): number =>
+    popularity - NEARBY_DISTANCE_PENALTY * Math.log2(1 + distanceKm);
+  return searchIndexedPlaces(places, { near: origin, radiusKm: NEARBY_RADIUS_KM }, today)
+    .filter(({ id }) => id !== origin.id)
+    .sort((left, right) => computeScore(right) - computeScore(left));
+}
+
+export function clusterIndexedPlaces(
+  places: readonly IndexedPlace[],
+  { bbox, zoom, includeWeather, ...filter }: ClusterQuery,
+  today: string,
+): ClusterList {
+  const matches = searchIndexedPlaces(places, filter, today);
+  const points = createPointSet(
+    matches.length,
+    (index) => matches[index]!,
+    (index) => matches[index]!.id,
+  );
+  const placeById = new Map(matches.map((place) => [place.id, place]));
+  const items = clusterPoints(points, bbox, zoom).map((cluster) => ({
+    ...cluster,
+    weatherScore: includeWeather ? cluster.weatherScore : undefined,
+    place: cluster.placeCount === 1 ? placeById.get(cluster.id) : undefined,
+  }));
+  return { items, extent: points.extent };
+}
