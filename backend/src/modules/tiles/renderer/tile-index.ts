@@ -1,6 +1,6 @@
 import type { Tile } from '@vadrouille/domain/tiles/tile';
 import { pairs, sum } from 'd3-array';
-import type { Feature, Position } from 'geojson';
+import type { Feature, MultiLineString, MultiPolygon, Position } from 'geojson';
 import indexGeoJson from 'geojson-vt';
 
 /** The margin kept around a tile, as a fraction of its side. */
@@ -37,17 +37,18 @@ export function createTileIndex(
     { extent, tolerance, buffer: extent * BUFFER_RATIO, maxZoom: 20, indexMaxZoom: 0 },
   );
   return (tile, convertPoint) =>
-    (index.getTile(tile.z, tile.x, tile.y)?.features ?? []).map(({ type, geometry }) => {
-      const lines = (geometry as unknown as Position[][]).map((line) =>
-        line.map(([x = 0, y = 0]) => convertPoint(x / extent, y / extent)),
-      );
-      return {
-        type: 'Feature',
-        properties: {},
-        geometry:
+    (index.getTile(tile.z, tile.x, tile.y)?.features ?? []).flatMap(
+      ({ type, geometry }): Feature[] => {
+        const lines = (geometry as unknown as Position[][]).map((line) =>
+          line.map(([x = 0, y = 0]) => convertPoint(x / extent, y / extent)),
+        );
+        const clipped: MultiPolygon | MultiLineString =
           type === POLYGON_TYPE
             ? { type: 'MultiPolygon', coordinates: groupRings(lines) }
-            : { type: 'MultiLineString', coordinates: lines },
-      };
-    });
+            : { type: 'MultiLineString', coordinates: lines };
+        // Clipping can leave a polygon with no area, and Mapnik refuses empty coordinates.
+        if (clipped.coordinates.length === 0) return [];
+        return [{ type: 'Feature', properties: {}, geometry: clipped }];
+      },
+    );
 }
