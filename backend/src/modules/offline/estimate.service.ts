@@ -16,6 +16,11 @@ import { listRegionPlaces, type RegionPlaceRow } from './region-places.repositor
 export type EstimateArchive = (request: ArchiveRequest) => Promise<ArchiveEstimate>;
 
 const SAMPLE_TILE_COUNT = 32;
+
+/** An overloaded server stops sampling after this long, once it has the minimum. */
+const SAMPLING_TIMEOUT_MS = 8000;
+const MIN_SAMPLE_TILE_COUNT = 8;
+
 const CACHED_SAMPLE_COUNT = 20_000;
 const MAX_PENDING_ESTIMATE_COUNT = 8;
 
@@ -66,13 +71,14 @@ export function createArchiveEstimator(
 
   async function measureMeanTileBytes({ bbox, scale }: ArchiveRequest): Promise<number> {
     const version = await tileSource.getVersion();
-    const tiles = selectSampleTiles(bbox);
-    let totalBytes = 0;
-    for (const tile of tiles) {
+    const deadlineMs = performance.now() + SAMPLING_TIMEOUT_MS;
+    const sizes: number[] = [];
+    for (const tile of selectSampleTiles(bbox)) {
+      if (sizes.length >= MIN_SAMPLE_TILE_COUNT && performance.now() > deadlineMs) break;
       const key = [version, scale, tile.z, tile.x, tile.y].join();
-      totalBytes += await sampleSizes.forceFetch(key, { context: { tile, scale } });
+      sizes.push(await sampleSizes.forceFetch(key, { context: { tile, scale } }));
     }
-    return totalBytes / tiles.length;
+    return sum(sizes) / sizes.length;
   }
 
   return async (request) => {

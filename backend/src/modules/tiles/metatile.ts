@@ -13,18 +13,19 @@ export interface RenderRequest {
 export type RenderTiles = (request: RenderRequest) => Promise<Buffer[]>;
 
 /** Splits `range` into parts that each lie within one metatile. */
-export function splitByMetatile({ z, minX, minY, maxX, maxY }: TileRange): TileRange[] {
-  const parts: TileRange[] = [];
+export function splitByMetatile({
+  z,
+  minX,
+  minY,
+  maxX,
+  maxY,
+}: TileRange): { part: TileRange; metatileRange: TileRange }[] {
+  const parts = [];
   for (let y = minY; y <= maxY; y += METATILE_SIZE - (y % METATILE_SIZE)) {
     for (let x = minX; x <= maxX; x += METATILE_SIZE - (x % METATILE_SIZE)) {
       const { range } = findMetatile({ z, x, y });
-      parts.push({
-        z,
-        minX: x,
-        minY: y,
-        maxX: Math.min(range.maxX, maxX),
-        maxY: Math.min(range.maxY, maxY),
-      });
+      const end = { maxX: Math.min(range.maxX, maxX), maxY: Math.min(range.maxY, maxY) };
+      parts.push({ part: { z, minX: x, minY: y, ...end }, metatileRange: range });
     }
   }
   return parts;

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { MAP_BBOX, type TileScale } from '@vadrouille/domain/tiles/limits';
 import { findTileRange, listTiles, type Tile, type TileRange } from '@vadrouille/domain/tiles/tile';
 import { LRUCache } from 'lru-cache';
+import { pMapIterable } from 'p-map';
 
 import { getConnectionString } from '../../infrastructure/database/database';
 import type { ServerDependencies } from '../../server-dependencies';
@@ -14,6 +15,9 @@ import { RenderProcess } from './render-process';
 
 const MEMORY_CACHE_BYTES = 64 * 2 ** 20;
 const DISK_CACHE_BYTES = 2 * 2 ** 30;
+
+/** Metatiles that `readTiles` reads from the disk cache ahead of its consumer. */
+const READ_AHEAD_COUNT = 8;
 
 /** The tiles of the opening view on a phone, a desktop and a small phone, in that order. */
 const OPENING_TILES = [5, 6, 4].flatMap((zoom) => listTiles(findTileRange(MAP_BBOX, zoom)));
@@ -33,7 +37,7 @@ export interface TileSource {
   getVersion(): Promise<string>;
   /** Resolves to a PNG file. Rejects with a 503 `HttpError` when it cannot be rendered now. */
   getTile(tile: Tile, scale: TileScale): Promise<Buffer>;
-  /** Reads a range one metatile at a time, without filling the memory cache. */
+  /** Reads a range with one render at a time, and without filling the memory cache. */
   readTiles(range: TileRange, scale: TileScale): AsyncIterable<TileFile>;
   /** Resolves to a size in bytes. An uncached tile is rendered without its metatile, and not kept. */
   measureTile(tile: Tile, scale: TileScale): Promise<number>;
@@ -69,9 +73,7 @@ export function createTileSource(dependencies: TileSourceDependencies): TileSour
   );
   const diskCache = new MetatileDiskCache(directory, DISK_CACHE_BYTES, logger);
 
-  async function loadMetatile(key: string, request: RenderRequest): Promise<Buffer[]> {
-    const cachedTiles = await diskCache.read(key);
-    if (cachedTiles) return cachedTiles;
+  async function renderMetatile(key: string, request: RenderRequest): Promise<Buffer[]> {
     const tiles = await pool.render(request);
     diskCache.enqueueWrite(key, tiles);
     return tiles;
@@ -82,7 +84,8 @@ export function createTileSource(dependencies: TileSourceDependencies): TileSour
     maxSize: MEMORY_CACHE_BYTES,
     sizeCalculation: (tiles) => tiles.reduce((byteCount, tile) => byteCount + tile.length, 0),
     ignoreFetchAbort: true,
-    fetchMethod: (key, _staleTiles, { context: request }) => loadMetatile(key, request),
+    fetchMethod: async (key, _staleTiles, { context: request }) =>
+      (await diskCache.read(key)) ?? renderMetatile(key, request),
   });
 
   let isClosed = false;
@@ -94,12 +97,18 @@ export function createTileSource(dependencies: TileSourceDependencies): TileSour
   }
 
   async function* readTiles(range: TileRange, scale: TileScale): AsyncGenerator<TileFile> {
-    for (const part of splitByMetatile(range)) {
-      const request = {
-        range: findMetatile({ z: part.z, x: part.minX, y: part.minY }).range,
-        scale,
-      };
-      const metatile = await loadMetatile(getMetatileKey(await getVersion(), request), request);
+    const version = await getVersion();
+    const cacheReads = pMapIterable(
+      splitByMetatile(range),
+      async ({ metatileRange, part }) => {
+        const request = { range: metatileRange, scale };
+        const key = getMetatileKey(version, request);
+        return { part, request, key, cachedTiles: await diskCache.read(key) };
+      },
+      { concurrency: READ_AHEAD_COUNT },
+    );
+    for await (const { part, request, key, cachedTiles } of cacheReads) {
+      const metatile = cachedTiles ?? (await renderMetatile(key, request));
       for (const tile of listTiles(part)) yield { tile, content: extractTile(metatile, tile) };
     }
   }
