@@ -16,7 +16,10 @@ export function computeSlopePct(from: ElevationSample, to: ElevationSample): num
   return lengthM > 0 ? ((to.elevationM - from.elevationM) / lengthM) * 100 : 0;
 }
 
-export function computeGainAndLoss(profile: ElevationProfile): { gainM: number; lossM: number } {
+export function computeGainAndLoss(profile: Pick<ProfilePoint, 'elevationM'>[][]): {
+  gainM: number;
+  lossM: number;
+} {
   let [gainM, lossM] = [0, 0];
   for (const points of profile) {
     const elevationsM = points.map(({ elevationM }) => elevationM);

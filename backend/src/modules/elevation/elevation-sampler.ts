@@ -4,7 +4,7 @@ import { LRUCache } from 'lru-cache';
 
 import type { Database } from '../../infrastructure/database/database';
 import { decodeBlock, type ElevationBlock } from './elevation-block';
-import { listElevationModels, readBlockData } from './elevation.repository';
+import { type ElevationModel, listElevationModels, readBlockData } from './elevation.repository';
 import { type BlockReader, fillGrid, fillPoints, selectLevel } from './sample-model';
 
 /** The coarsest resolution at which a model describes a place or a trail. */
@@ -20,12 +20,17 @@ export interface SamplingOptions {
   maxResolutionM?: number;
 }
 
+interface PointSamplingOptions extends SamplingOptions {
+  /** The result of `listElevationModels`, which saves its query. */
+  models?: readonly ElevationModel[];
+}
+
 /** Elevations in metres, interpolated bilinearly in the finest model that has no void there. */
 export interface ElevationSampler {
   /** Returns one elevation per point, or null where none is held. */
   samplePoints(
     points: readonly Coordinates[],
-    options?: SamplingOptions,
+    options?: PointSamplingOptions,
   ): Promise<(number | null)[]>;
   /**
    * Returns one row per latitude and one column per longitude, with NaN where none is held. Both
@@ -59,7 +64,7 @@ function getRange(sortedValues: readonly number[]): [min: number, max: number] {
 export function createElevationSampler(database: Database): ElevationSampler {
   const readBlock = createBlockReader(database);
   return {
-    async samplePoints(points, { maxResolutionM } = {}): Promise<(number | null)[]> {
+    async samplePoints(points, { maxResolutionM, models } = {}): Promise<(number | null)[]> {
       if (points.length === 0) return [];
       const tree = new Flatbush(points.length);
       for (const { lon, lat } of points) tree.add(lon, lat);
@@ -67,7 +72,7 @@ export function createElevationSampler(database: Database): ElevationSampler {
 
       const bbox = [tree.minX, tree.minY, tree.maxX, tree.maxY] as const;
       const output = points.map((): number | null => null);
-      for (const model of await listElevationModels(database, bbox, maxResolutionM)) {
+      for (const model of models ?? (await listElevationModels(database, bbox, maxResolutionM))) {
         const indexes = tree.search(...model.bbox, (index) => output[index] === null);
         await fillPoints({ model, level: 0, readBlock }, points, indexes, output);
       }

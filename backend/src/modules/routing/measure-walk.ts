@@ -5,7 +5,7 @@ import {
 } from '@vadrouille/domain/trails/elevation-profile';
 import { computeGainAndLoss } from '@vadrouille/domain/trails/profile-figures';
 import { interpolateSeries, type Series } from '@vadrouille/domain/trails/series';
-import { type MeasuredSegment, measureTrack } from '@vadrouille/domain/trails/track';
+import { type MeasuredSegment, measureTrack, type Track } from '@vadrouille/domain/trails/track';
 import { levelTunnelsAndBridges } from '@vadrouille/domain/trails/track-elevation';
 
 import type { ElevationFiller } from '../trails/fill-elevation';
@@ -79,6 +79,16 @@ function listDurations(
   });
 }
 
+/** Returns the climb before smoothing, which costs much less than a profile. */
+function computeRawGainM(track: Track): number {
+  const samples = track.map((points) =>
+    points
+      .filter((point) => point[2] !== undefined)
+      .map((point) => ({ elevationM: point[2] ?? 0 })),
+  );
+  return computeGainAndLoss(samples).gainM;
+}
+
 /** Times a walk by the trail formula where fine elevation is held, and finds its T3 paths. */
 export async function measureWalk(
   callValhalla: CallValhalla,
@@ -86,18 +96,14 @@ export async function measureWalk(
   leg: ValhallaLeg,
   line: MeasuredSegment,
 ): Promise<WalkFigures> {
-  const { track, hasModelElevation } = await filler.fillElevation({ track: [line.points] });
-  let profile = hasModelElevation ? computeElevationProfile(measureTrack(track)) : [];
+  const track = (await filler.sampleTrack([line.points])) ?? [];
 
   // The importer tags T3 paths as toll ways, so a walk without a toll has none.
   const mayBeDemanding = leg.summary.has_toll;
-  const isHilly = computeGainAndLoss(profile).gainM >= MIN_LEVELED_GAIN_M;
+  const isHilly = computeRawGainM(track) >= MIN_LEVELED_GAIN_M;
   const edges = mayBeDemanding || isHilly ? await listEdges(callValhalla, leg) : undefined;
   const hasDemandingPath =
     edges?.some((edge) => edge.sac_scale === MAX_SAC_SCALE) ?? mayBeDemanding;
-  if (profile.length === 0) {
-    return { durationsS: leg.maneuvers.map(({ time }) => time), gainM: null, hasDemandingPath };
-  }
 
   const structures = (edges ?? [])
     .filter(({ tunnel, bridge }) => tunnel || bridge)
@@ -106,8 +112,9 @@ export async function measureWalk(
       endM: line.distancesM[edge.end_shape_index] ?? 0,
       isTunnelOrBridge: true,
     }));
-  if (structures.length > 0) {
-    profile = computeElevationProfile(measureTrack(levelTunnelsAndBridges(track, structures)));
+  const profile = computeElevationProfile(measureTrack(levelTunnelsAndBridges(track, structures)));
+  if (profile.length === 0) {
+    return { durationsS: leg.maneuvers.map(({ time }) => time), gainM: null, hasDemandingPath };
   }
   return {
     durationsS: listDurations(leg, line, profile),

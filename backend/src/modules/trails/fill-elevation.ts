@@ -1,5 +1,10 @@
 import { isInBoundingBox } from '@vadrouille/domain/geo/coordinates';
-import { getCoordinates, measureTrack, type TrackPoint } from '@vadrouille/domain/trails/track';
+import {
+  getCoordinates,
+  measureTrack,
+  type Track,
+  type TrackPoint,
+} from '@vadrouille/domain/trails/track';
 import {
   densifyTrack,
   hasUsableElevation,
@@ -21,6 +26,8 @@ const SAMPLE_SPACING_M = 25;
 export interface ElevationFiller {
   /** The id of the newest fine model, or 0 without one. */
   latestModelId: number;
+  /** Returns `track` densified, with the terrain's raw elevations. Undefined outside the models. */
+  sampleTrack(track: Track): Promise<Track | undefined>;
   /** Takes every elevation from the fine models. Returns `source` when they do not cover it. */
   fillElevation(source: AttributedTrack): Promise<AttributedTrack>;
 }
@@ -37,21 +44,32 @@ export async function createElevationFiller(
   const isCovered = (point: TrackPoint): boolean =>
     models.some(({ bbox }) => isInBoundingBox(getCoordinates(point), bbox));
 
+  async function sampleTrack(track: Track): Promise<Track | undefined> {
+    // Sampling is skipped for a long trail that only crosses the corner of a model.
+    const sourcePoints = track.flat();
+    if (sourcePoints.filter(isCovered).length < sourcePoints.length / 2) return undefined;
+    const denseTrack = densifyTrack(track, SAMPLE_SPACING_M);
+    const positions = denseTrack.flat().map(getCoordinates);
+    const elevationsM = await sampler
+      .samplePoints(positions, { models })
+      // An import may have replaced a model since `models` was listed.
+      .catch(() => sampler.samplePoints(positions, { maxResolutionM: FINE_RESOLUTION_M }));
+    let pointIndex = 0;
+    return denseTrack.map((points) =>
+      points.map((point): TrackPoint => [
+        point[0],
+        point[1],
+        elevationsM[pointIndex++] ?? undefined,
+      ]),
+    );
+  }
+
   return {
     latestModelId: models.reduce((latestId, { id }) => Math.max(latestId, id), 0),
+    sampleTrack,
     async fillElevation(source): Promise<AttributedTrack> {
-      // Sampling is skipped for a long trail that only crosses the corner of a model.
-      const sourcePoints = source.track.flat();
-      if (sourcePoints.filter(isCovered).length < sourcePoints.length / 2) return source;
-      const denseTrack = densifyTrack(source.track, SAMPLE_SPACING_M);
-      const elevationsM = await sampler.samplePoints(denseTrack.flat().map(getCoordinates), {
-        maxResolutionM: FINE_RESOLUTION_M,
-      });
-      let pointIndex = 0;
-      const sampledTrack = denseTrack.map((points) =>
-        points.map(([lon, lat]): TrackPoint => [lon, lat, elevationsM[pointIndex++] ?? undefined]),
-      );
-      if (!hasUsableElevation(sampledTrack)) return source;
+      const sampledTrack = await sampleTrack(source.track);
+      if (!sampledTrack || !hasUsableElevation(sampledTrack)) return source;
       return {
         ...source,
         track: levelTunnelsAndBridges(sampledTrack, source.stretches ?? []),
