@@ -14,10 +14,9 @@ export const routeQuerySchema = z.object({
   mode: travelModeSchema,
   locale: localeSchema.default('fr'),
   units: z.enum(UNIT_SYSTEMS).default('metric').describe('For the distances in spoken texts.'),
-  heading: z.coerce
-    .number()
-    .min(0)
-    .max(360)
+  heading: z
+    // Coercion would read an empty value as north.
+    .preprocess((value) => (value === '' ? NaN : value), z.coerce.number().min(0).max(360))
     .optional()
     .describe('The course of a moving car, in degrees clockwise from north.'),
 });

@@ -127,6 +127,10 @@ describe('GET /route on foot', () => {
     expect(await getWalk('200,0', '300,700')).toMatchObject({ distanceM: 800, gainM: 0 });
   });
 
+  it('does not start in the tunnel below the origin', async () => {
+    expect((await getWalk('300,200', '1000,0')).originGapM).toBe(200);
+  });
+
   it.each(['walk', 'car'])('gives a valid line from a point to itself: %s', async (mode) => {
     const route = await getRoute('150,0', '150,0', { mode });
     expect(route).toMatchObject({ distanceM: 0, durationS: 0 });
@@ -143,6 +147,7 @@ describe('GET /route errors', () => {
     ['0,0', '101000,0', { mode: 'walk' }, 'route_too_long', undefined],
     ['0,0', '0,0', { from: '180,90', to: '-180,90' }, 'no_route', expect.anything()],
     ['0,0', '0,0', { mode: 'bike' }, 'invalid_input', { mode: 'invalid_value' }],
+    ['0,0', '0,0', { heading: '' }, 'invalid_input', { heading: 'invalid_type' }],
   ])('from %s to %s with %o gives %s', async (from, to, query, code, fields) => {
     const response = await requestRoute(backend.server, from, to, query);
     expect(response.json().error).toEqual({ code, fields, message: expect.any(String) });

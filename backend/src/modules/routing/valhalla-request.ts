@@ -21,10 +21,13 @@ export const COSTINGS: Record<TravelMode, object> = {
   },
 };
 
+/** A position above a tunnel is not in it. */
+const SURFACE_FILTER = { exclude_ferry: true, exclude_tunnel: true };
+
 /** The ways on which a journey cannot end. In France, a trunk road is an expressway. */
 const STOP_FILTERS: Record<TravelMode, object> = {
-  car: { exclude_ferry: true, exclude_tunnel: true, exclude_ramp: true, max_road_class: 'primary' },
-  walk: { exclude_ferry: true, exclude_tunnel: true },
+  car: { ...SURFACE_FILTER, exclude_ramp: true, max_road_class: 'primary' },
+  walk: SURFACE_FILTER,
 };
 
 function createStopLocation(position: Coordinates, mode: TravelMode): object {
@@ -39,7 +42,7 @@ export function createRouteRequest({ from, to, mode, locale, units, heading }: R
   const origin = {
     ...from,
     search_cutoff: MAX_ORIGIN_GAP_M,
-    search_filter: { exclude_ferry: true },
+    search_filter: SURFACE_FILTER,
     heading: mode === 'car' && heading !== undefined ? Math.round(heading) : undefined,
   };
   return {
