@@ -139,6 +139,12 @@ describe('progress on a trail', () => {
     });
   });
 
+  it('reports the wrong way, and no arrival, on a linear trail started at its end', () => {
+    const trip = startTrip(createTrailPlan(createTrack('0,0 4000,0')));
+    trip.followPath('4000,0 3600,0');
+    expect(trip.listAnnouncementTypes()).toEqual(['on_route', 'wrong_way']);
+  });
+
   it('points across the gap between two segments, which counts for no distance', () => {
     const trip = startTrip(createTrailPlan(createTrack('0,0 1000,0', '1600,0 2600,0')));
     expect(trip.followPath('0,-300 0,-200').offRoute?.reason).toBe('not_joined');

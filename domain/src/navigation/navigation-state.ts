@@ -16,6 +16,7 @@ import {
   OFF_ROUTE_FIX_COUNT,
   OFF_ROUTE_THRESHOLD_M,
   REJOIN_THRESHOLD_M,
+  TRAIL_END_MARGIN_M,
   WRONG_WAY_RECOVERY_M,
   WRONG_WAY_THRESHOLD_M,
 } from './thresholds';
@@ -63,12 +64,17 @@ export function isOffRoute({ offRouteFixCount }: NavigationState): boolean {
   return offRouteFixCount >= OFF_ROUTE_FIX_COUNT;
 }
 
-/** Excludes the end of a loop until departure, so that walking to its start is not an arrival. */
-function getMaxMatchDistanceM({ isLoop, line }: Course, state: NavigationState): number {
+/** Excludes the end of a trail until departure, so that starting near it is not an arrival. */
+function getMaxMatchDistanceM({ isLoop, line, maneuvers }: Course, state: NavigationState): number {
+  if (!isLoop) {
+    const isUnjoinedTrail = maneuvers.length === 0 && state.joinedAtM === null;
+    const marginM = Math.min(TRAIL_END_MARGIN_M, line.lengthM / 4);
+    return isUnjoinedTrail ? line.lengthM - marginM : Infinity;
+  }
   const approachM = Math.min(LOOP_APPROACH_M, line.lengthM / 4);
   const advanceM = state.progressM - (state.joinedAtM ?? state.progressM);
   const hasDeparted = advanceM >= Math.min(LOOP_DEPARTURE_M, approachM);
-  return isLoop && !hasDeparted ? line.lengthM - approachM : Infinity;
+  return hasDeparted ? Infinity : line.lengthM - approachM;
 }
 
 /** Ignores backward noise, and spreads a small correction of the match over several fixes. */

@@ -51,6 +51,9 @@ export const LOOP_APPROACH_M = 500;
 /** Progress (m) since joining a loop after which the user has departed. */
 export const LOOP_DEPARTURE_M = 100;
 
+/** Length (m) of the end of a linear trail on which it cannot be joined. */
+export const TRAIL_END_MARGIN_M = 100;
+
 /** A maneuver stays the next one until it is this far (m) behind. */
 export const MANEUVER_PASSED_M = 10;
 
