@@ -26,6 +26,7 @@ export const GENERATED_ITEMS = Object.entries(NAMES_BY_CATEGORY).map(([category,
   return {
     wikidata: `Q${index + 1}`,
     name,
+    labelLanguage: category === 'village' ? 'mul' : 'fr',
     category,
     lon: 2.5,
     lat: 44.5 + index / 5,

@@ -20,12 +20,12 @@ function formatSparqlResults(rows) {
   return { results: { bindings } };
 }
 
-function listDetailRows(item) {
+function listDetailRows(item, labelLanguages) {
   const labels = mapLabels(item.labels ?? []);
   const labelIds = Object.keys(LABELS_BY_ID).filter((id) => labels.includes(LABELS_BY_ID[id]));
   return (labelIds.length > 0 ? labelIds : [undefined]).map((labelId) => ({
     item: ENTITY_PREFIX + item.wikidata,
-    itemLabel: item.name ?? item.wikidata,
+    itemLabel: (labelLanguages.includes(item.labelLanguage ?? 'fr') && item.name) || item.wikidata,
     point: `Point(${item.lon} ${item.lat})`,
     sitelinks: item.sitelinkCount,
     image: item.commonsFile && FILE_PREFIX + encodeURIComponent(item.commonsFile),
@@ -44,7 +44,10 @@ export function createSparqlApi(items) {
   return (parameters) => {
     const query = parameters.get('query');
     const ids = /VALUES \?item {(.*)}/.exec(query)?.[1].match(/Q\d+/g);
-    if (ids) return formatSparqlResults(ids.flatMap((id) => listDetailRows(itemsById.get(id))));
+    if (ids) {
+      const languages = /wikibase:language "(.*)"/.exec(query)[1].split(',');
+      return formatSparqlResults(ids.flatMap((id) => listDetailRows(itemsById.get(id), languages)));
+    }
 
     const classId = /P279\* wd:(Q\d+)/.exec(query)?.[1];
     const category = WIKIDATA_CLASSES.find(([id]) => id === classId)?.[1] ?? 'village';
@@ -97,6 +100,7 @@ export function createCommonsApi(photos, origin) {
           extmetadata: {
             Artist: { value: `<a href="/wiki/User:A">${photos[index].author}</a>` },
             LicenseShortName: { value: photos[index].license },
+            ...photos[index].extmetadata,
           },
         };
         return { title, imageinfo: [imageInfo] };

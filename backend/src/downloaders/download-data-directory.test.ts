@@ -3,9 +3,11 @@ import { readdir, readFile } from 'node:fs/promises';
 import { expect, it } from 'vitest';
 
 import { writeFiles } from '../../../test/factories/data-directory-factory';
+import { startFileServer } from '../../../test/file-server';
 import { createPhotoFiles, GAZETTEER, startImportFixture } from '../../../test/import-fixture';
 import { createPublisherData } from '../../../test/publishers/generated-data';
 import { formatMerimeeCsv, startPublisherServer } from '../../../test/publishers/publisher-server';
+import { createCommonsApi } from '../../../test/publishers/wikimedia-api';
 
 const HTML_PAGE = '<!DOCTYPE html><html><body>Maintenance en cours</body></html>';
 const EXTRACT_PATH = '/europe/france/bretagne-latest.osm.pbf';
@@ -119,6 +121,47 @@ it('resumes a file and a series of queries in the next run', async () => {
     await readFile(`${dataDirectory}/places/wikidata.geojson`, 'utf8'),
   );
   expect(features.filter(({ properties }) => properties.monthlyPageviews)).toHaveLength(12);
+});
+
+it('credits the required attribution, without hidden text', async () => {
+  const metadata = [
+    { Attribution: { value: '© A. Martin / <a href="/">Wikimedia Commons</a>' } },
+    { Artist: { value: 'Unknown author<span style="display: none;">Unknown author</span>' } },
+  ];
+  const photos = metadata.map((extmetadata, index) => ({
+    ...data.photos[index],
+    license: 'CC0',
+    extmetadata,
+  }));
+  const { dataDirectory, downloadSources } = await startPublisherServer({ ...data, photos });
+  expect(await downloadSources(/Wiki/)).toEqual([]);
+  expect(JSON.parse(await readFile(`${dataDirectory}/photos/credits.json`, 'utf8'))).toMatchObject([
+    { author: '© A. Martin / Wikimedia Commons' },
+    { author: 'Unknown author' },
+  ]);
+});
+
+it.each([
+  ['skips a thumbnail', 500, [], 2],
+  ['stops requesting thumbnails', 429, [expect.stringContaining('status 429')], 1],
+])('%s after status %i', async (_title, statusCode, expectedFailures, expectedRequestCount) => {
+  const { downloadSources, files } = await startPublisherServer(data);
+  const imageServer = await startFileServer(files);
+  files['/commons/api.php'] = createCommonsApi(data.photos, imageServer.origin);
+  imageServer.faults.push((_, response) => response.writeHead(statusCode).end());
+  expect(await downloadSources(/Wiki/, { photoCount: 1 })).toEqual(expectedFailures);
+  expect(imageServer.requests).toHaveLength(expectedRequestCount);
+});
+
+it('keeps the held photos after a partial response', async () => {
+  const { dataDirectory, downloadSources, files, origin } = await startPublisherServer(data);
+  expect(await downloadSources(/Wiki/)).toEqual([]);
+  const heldFiles = await readDataFiles(dataDirectory);
+
+  files['/commons/api.php'] = createCommonsApi(data.photos.slice(0, 1), origin);
+  const failures = await downloadSources(/Wiki/, { clock: nextWeekClock });
+  expect(failures).toEqual([expect.stringContaining('1 usable photos, expected 3')]);
+  expect(await readDataFiles(dataDirectory)).toEqual(heldFiles);
 });
 
 it.each([

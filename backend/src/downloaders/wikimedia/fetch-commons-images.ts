@@ -25,10 +25,15 @@ const convertHtmlToText = compile({
   selectors: [
     { selector: 'a', options: { ignoreHref: true } },
     { selector: 'img', format: 'skip' },
+    { selector: '[style*="display: none"]', format: 'skip' },
   ],
 });
 
 const pageSchema = z.object({ title: z.string(), imageinfo: z.array(z.unknown()).optional() });
+
+const authorSchema = z.object({
+  value: z.string().overwrite((html) => convertHtmlToText(html).replace(/\s+/g, ' ').trim()),
+});
 
 const usableImageSchema = z.object({
   mime: z.literal('image/jpeg'),
@@ -36,13 +41,9 @@ const usableImageSchema = z.object({
   descriptionurl: webUrl,
   extmetadata: z.object({
     LicenseShortName: z.object({ value: z.string().regex(ACCEPTED_LICENSE) }),
-    Artist: z.object({
-      value: z
-        .string()
-        .overwrite((html) => convertHtmlToText(html).replace(/\s+/g, ' ').trim())
-        .min(1)
-        .max(AUTHOR_MAX_LENGTH),
-    }),
+    Artist: authorSchema.optional(),
+    // The credit line that the author requires, in place of `Artist`.
+    Attribution: authorSchema.optional(),
   }),
 });
 
@@ -59,7 +60,7 @@ export async function fetchCommonsImages(
       prop: 'imageinfo',
       iiprop: 'url|mime|extmetadata',
       iiurlwidth: String(IMAGE_WIDTH_PX),
-      iiextmetadatafilter: 'Artist|LicenseShortName',
+      iiextmetadatafilter: 'Artist|Attribution|LicenseShortName',
     },
     pageSchema,
     cacheDirectory,
@@ -69,10 +70,16 @@ export async function fetchCommonsImages(
     const imageInfo = pagesByTitle.get(`File:${fileName}`)?.imageinfo?.[0];
     const { data: image } = usableImageSchema.safeParse(imageInfo);
     if (!image) continue;
-    const { Artist: author, LicenseShortName: license } = image.extmetadata;
+    const {
+      Artist: artist,
+      Attribution: attribution,
+      LicenseShortName: license,
+    } = image.extmetadata;
+    const author = attribution?.value || artist?.value;
+    if (!author || author.length > AUTHOR_MAX_LENGTH) continue;
     imagesByFileName.set(fileName, {
       url: image.thumburl,
-      credit: { author: author.value, license: license.value, sourceUrl: image.descriptionurl },
+      credit: { author, license: license.value, sourceUrl: image.descriptionurl },
     });
   }
   return imagesByFileName;

@@ -8,6 +8,7 @@ import { z } from 'zod';
 import { getLocalId } from '../../importers/catalogue/sources';
 import { parseOrThrow } from '../../importers/files/field-schemas';
 import { readText } from '../../importers/files/read-text';
+import { isMassRemoval } from '../../importers/sources/is-mass-removal';
 import { type DownloadClient, DownloadError } from '../../infrastructure/download/download-client';
 import type { DownloadContext, DownloadSource, Staging } from '../pipeline/download-source';
 import { fetchCommonsImages } from './fetch-commons-images';
@@ -17,6 +18,8 @@ import { splitBatches } from './split-batches';
 
 const CREDITS_PATH = 'photos/credits.json';
 const ESTIMATED_PHOTO_BYTE_COUNT = 350_000;
+const THROTTLING_STATUS_CODES = [429, 503];
+const MAX_CONSECUTIVE_FAILURE_COUNT = 5;
 /** Other entries of credits.json are the operator's own, and are kept. */
 const DOWNLOADED_FILE_NAME = /^commons-Q\d+\.jpg$/;
 
@@ -45,22 +48,21 @@ async function* listUsableImages(
   }
 }
 
-/** Returns false when the image is deleted or cannot be decoded. */
-async function stageImage(client: DownloadClient, url: string, path: string): Promise<boolean> {
-  if (existsSync(path)) return true;
+async function stageImage(client: DownloadClient, url: string, path: string): Promise<void> {
+  if (existsSync(path)) return;
   const { default: sharp } = await import('sharp');
   const partialPath = `${path}.part`;
-  try {
-    await client.downloadFile(url, partialPath);
-    await sharp(await readFile(partialPath))
-      .raw()
-      .toBuffer();
-  } catch (error) {
-    if (error instanceof DownloadError && !error.isNotFound) throw error;
-    return false;
-  }
+  await client.downloadFile(url, partialPath);
+  await sharp(await readFile(partialPath))
+    .raw()
+    .toBuffer();
   await rename(partialPath, path);
-  return true;
+}
+
+/** Tests for a failed transfer or a rate limit, as opposed to a missing or corrupt image. */
+function isHostFailure(error: unknown): boolean {
+  if (!(error instanceof DownloadError)) return false;
+  return error.statusCode === undefined || THROTTLING_STATUS_CODES.includes(error.statusCode);
 }
 
 async function downloadPhotos(
@@ -73,11 +75,20 @@ async function downloadPhotos(
   const heldUrlsByFile = new Map(heldEntries.map(({ file, sourceUrl }) => [file, sourceUrl]));
   const entriesByFile = new Map<string, CreditEntry>();
   const stagedFiles: string[] = [];
+  let consecutiveFailureCount = 0;
   for await (const { url, entry } of listUsableImages(context, staging)) {
     const { file, sourceUrl } = entry;
     if (heldUrlsByFile.get(file) !== sourceUrl || !existsSync(join(photoDirectory, file))) {
-      if (!(await stageImage(context.wikimediaClient, url, join(staging.directory, file))))
+      try {
+        await stageImage(context.wikimediaClient, url, join(staging.directory, file));
+      } catch (error) {
+        consecutiveFailureCount++;
+        if (isHostFailure(error) || consecutiveFailureCount > MAX_CONSECUTIVE_FAILURE_COUNT) {
+          throw error;
+        }
         continue;
+      }
+      consecutiveFailureCount = 0;
       stagedFiles.push(file);
     }
     entriesByFile.set(file, entry);
@@ -87,6 +98,13 @@ async function downloadPhotos(
   if (entriesByFile.size === 0) throw new Error('Wikimedia Commons returned no usable photo');
 
   const ownEntries = heldEntries.filter(({ file }) => !DOWNLOADED_FILE_NAME.test(file));
+  const expectedCount = Math.min(photoCount, heldEntries.length - ownEntries.length);
+  if (isMassRemoval(expectedCount - entriesByFile.size, expectedCount)) {
+    throw new Error(
+      `Wikimedia Commons returned ${entriesByFile.size} usable photos, expected ${expectedCount}; ` +
+        'lower --photos to accept them',
+    );
+  }
   const entries = [...ownEntries, ...entriesByFile.values()];
   await writeFile(staging.outputPath, JSON.stringify(entries, null, 2));
   // Images move last, so that a failed run leaves none without its credit.

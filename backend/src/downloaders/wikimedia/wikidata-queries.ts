@@ -6,8 +6,8 @@ import { LABELS_BY_ID, VILLAGE_LABELS_BY_ID, WIKIDATA_CLASSES } from './wikidata
 
 /** Member of, heritage designation, award received, instance of. */
 const DESIGNATION_PATH = 'wdt:P463|wdt:P1435|wdt:P166|wdt:P31';
-/** The country is France, and the item has coordinates. */
-const LOCATED_IN_FRANCE = '?item wdt:P17 wd:Q142; wdt:P625 ?point.';
+/** `mul` is the default label, which stands for every language that has none of its own. */
+const LABEL_LANGUAGES = 'fr,mul,en';
 
 function formatEntities(ids: readonly string[], separator = ' '): string {
   return ids.map((id) => `wd:${id}`).join(separator);
@@ -15,16 +15,17 @@ function formatEntities(ids: readonly string[], separator = ' '): string {
 
 /** Lists the queries that select item ids, by decreasing priority of their category. */
 export function listIdQueries(): { category: PlaceCategory; query: string }[] {
+  // The associations are French. A country pattern could make the join start from all of France.
   const villageQuery = `SELECT DISTINCT ?item WHERE {
 VALUES ?designation { ${formatEntities(Object.keys(VILLAGE_LABELS_BY_ID))} }
 ?item ${DESIGNATION_PATH} ?designation.
-${LOCATED_IN_FRANCE}
 }`;
+  // Instances of a class or its subclasses, whose country is France, with coordinates.
   const classQueries = WIKIDATA_CLASSES.map(([id, category, minSitelinkCount]) => ({
     category,
     query: `SELECT DISTINCT ?item WHERE {
 ?item wdt:P31/wdt:P279* wd:${id} .
-${LOCATED_IN_FRANCE}
+?item wdt:P17 wd:Q142; wdt:P625 ?point.
 ?item wikibase:sitelinks ?sitelinks. FILTER(?sitelinks >= ${minSitelinkCount})
 }`,
   }));
@@ -46,6 +47,6 @@ OPTIONAL { ?item schema:description ?descriptionFr. FILTER(LANG(?descriptionFr) 
 OPTIONAL { ?item schema:description ?descriptionEn. FILTER(LANG(?descriptionEn) = "en") }
 OPTIONAL { ?articleFr schema:about ?item; schema:isPartOf <https://fr.wikipedia.org/> }
 OPTIONAL { ?articleEn schema:about ?item; schema:isPartOf <https://en.wikipedia.org/> }
-SERVICE wikibase:label { bd:serviceParam wikibase:language "fr,en". }
+SERVICE wikibase:label { bd:serviceParam wikibase:language "${LABEL_LANGUAGES}". }
 }`;
 }

@@ -50,6 +50,8 @@ export interface DownloadClient {
 export class DownloadError extends OperatorError {
   override readonly name = 'DownloadError';
   readonly isNotFound: boolean;
+  /** Set when the server answered with an error status. */
+  readonly statusCode?: number;
 
   constructor(url: string, cause: unknown) {
     // A URL may hold credentials, and so may the message of an HTTPError.
@@ -58,6 +60,7 @@ export class DownloadError extends OperatorError {
     const reason = status ? `HTTP status ${status}` : (cause as Error).message;
     super(`${origin}${pathname}: ${reason}`, { cause });
     this.isNotFound = status === 404;
+    this.statusCode = status;
   }
 }
 
