@@ -18,7 +18,7 @@ test('a polygon with no area in tile units is dropped', () => {
     tolerance: 0,
   });
 
-  const features = clipToTile({ z: 0, x: 0, y: 0 }, (x, y) => [x, y]);
+  const features = clipToTile({ z: 0, x: 0, y: 0 }, (x, y) => [x, -y]);
 
   expect(features.map(({ geometry }) => geometry.coordinates.length)).toEqual([1]);
 });
