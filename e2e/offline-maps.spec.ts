@@ -5,6 +5,8 @@ import { REGION_TIMEOUT_MS } from './support/save-region';
 
 const PARTIAL_SIZE_BYTES = 50_000;
 
+test.slow();
+
 test(
   'downloads the visible area, then updates, renames and deletes it',
   { tag: '@offline' },

@@ -13,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
 import { computeTrackBounds } from '@/features/trails/trackBounds';
 import { saveRegion } from '@/services/regions/regionActions';
 import { useRegionDownloads, useRegions } from '@/services/regions/regionsStore';
@@ -63,6 +64,7 @@ export function SaveHikeButton({ place, trail }: SaveHikeButtonProps): ReactElem
   if (download) {
     return (
       <Card>
+        <Text variant="bodyStrong">{t('hike.title')}</Text>
         <DownloadStatus download={download} />
       </Card>
     );

@@ -55,7 +55,7 @@ it('shows the estimate, reports a damaged download, and saves the region on retr
 });
 
 it.each([
-  [{ sizeBytes: 620_000_000, isTooLarge: true }, /too large.*500 MB/],
+  [{ sizeBytes: 620_000_000, isTooLarge: true }, /^Zoom in.*500 MB/],
   [{ sizeBytes: 300_000_000 }, /needs 620 MB of storage, and only 500 MB is free/],
 ])('refuses the estimate %j', async (estimate, message) => {
   await openNewRegion(estimate);

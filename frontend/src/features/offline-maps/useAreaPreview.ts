@@ -1,6 +1,7 @@
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import type { BoundingBox } from '@vadrouille/domain/geo/coordinates';
 import type { ArchiveEstimate } from '@vadrouille/domain/offline/archive';
+import { MAX_REGION_BYTES } from '@vadrouille/domain/offline/limits';
 import type { PlaceSummary } from '@vadrouille/domain/places/place';
 import { placePageSchema } from '@vadrouille/domain/places/place-query';
 import { useTranslation } from 'react-i18next';
@@ -70,6 +71,9 @@ export function useAreaPreview(bbox: BoundingBox | undefined): AreaPreview {
 
   function findProblem(): AreaPreview['problem'] {
     const manageAction = { label: t('manage'), onPress: showRegionList };
+    if (refusal === 'region_too_large' || (!refusal && estimate?.isTooLarge)) {
+      return { message: t('new.tooLarge', { maxSize: formatSize(MAX_REGION_BYTES) }) };
+    }
     if (refusal) {
       const action = refusal === 'limit_reached' ? manageAction : undefined;
       return { message: describeRegionError(refusal), action };
@@ -79,7 +83,6 @@ export function useAreaPreview(bbox: BoundingBox | undefined): AreaPreview {
       const action = { label: t('common:actions.retry'), onPress: (): void => void refetch() };
       return { message: describeError(error), action };
     }
-    if (estimate.isTooLarge) return { message: describeRegionError('region_too_large') };
     const requiredBytes = computeRequiredBytes(estimate.sizeBytes);
     if (requiredBytes <= freeBytes) return undefined;
     const sizes = { required: formatSize(requiredBytes), free: formatSize(freeBytes) };

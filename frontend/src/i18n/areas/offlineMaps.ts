@@ -36,6 +36,7 @@ export const offlineMaps = defineMessages({
       defaultName: 'My area',
       estimating: 'Estimating the size…',
       noEstimate: 'Size not available',
+      tooLarge: 'Zoom in to choose a smaller area, of {{maxSize}} at most.',
       approximateSize: 'About {{size}}',
       insufficientSpace:
         'Downloading this area needs {{required}} of storage, and only {{free}} is free. Zoom in or free up some space.',
@@ -53,6 +54,7 @@ export const offlineMaps = defineMessages({
       paused: 'Paused. It resumes once Vadrouille can be reached.',
     },
     hike: {
+      title: 'Offline map',
       save: 'Save for offline',
       saved: 'This hike is available offline.',
       tooLong: 'This hike is too long for one area. Download it in several parts.',
@@ -110,6 +112,7 @@ export const offlineMaps = defineMessages({
       defaultName: 'Ma zone',
       estimating: 'Estimation de la taille…',
       noEstimate: 'Taille indisponible',
+      tooLarge: 'Zoomez pour choisir une zone plus petite, de {{maxSize}} au plus.',
       approximateSize: 'Environ {{size}}',
       insufficientSpace:
         'Il faut {{required}} pour télécharger cette zone, et il ne reste que {{free}}. Zoomez ou libérez de l’espace.',
@@ -127,6 +130,7 @@ export const offlineMaps = defineMessages({
       paused: 'En pause. Reprendra dès que Vadrouille sera joignable.',
     },
     hike: {
+      title: 'Carte hors ligne',
       save: 'Enregistrer hors ligne',
       saved: 'Cette randonnée est disponible hors ligne.',
       tooLong:
