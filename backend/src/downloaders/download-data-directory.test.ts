@@ -123,6 +123,13 @@ it('resumes a file and a series of queries in the next run', async () => {
   expect(features.filter(({ properties }) => properties.monthlyPageviews)).toHaveLength(12);
 });
 
+it('decodes the characters that Windows-1252 adds to Latin-1', async () => {
+  const bathingCsv = data.bathingCsv.replace('des Pêcheurs', 'de l\x92\x8cuf');
+  const { dataDirectory, downloadSources } = await startPublisherServer({ ...data, bathingCsv });
+  expect(await downloadSources(/Bathing/)).toEqual([]);
+  expect(await readFile(`${dataDirectory}/places/bathing-sites.csv`, 'utf8')).toContain('de l’Œuf');
+});
+
 it('credits the required attribution, without hidden text', async () => {
   const metadata = [
     { Attribution: { value: '© A. Martin / <a href="/">Wikimedia Commons</a>' } },

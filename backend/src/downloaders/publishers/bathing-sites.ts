@@ -2,6 +2,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 
 import { normalizeSearchText } from '@vadrouille/domain/search/normalize-search-text';
 import { greatest } from 'd3-array';
+import iconv from 'iconv-lite';
 import { z } from 'zod';
 
 import type { DownloadContext, DownloadSource } from '../pipeline/download-source';
@@ -33,7 +34,8 @@ async function findNewestListUrl({ client, config }: DownloadContext): Promise<s
 }
 
 async function convertToUtf8(inputPath: string, outputPath: string): Promise<void> {
-  const text = new TextDecoder(ENCODING).decode(await readFile(inputPath));
+  // The TextDecoder of Node 20 reads this encoding as Latin-1, which lacks "œ" and "’".
+  const text = iconv.decode(await readFile(inputPath), ENCODING);
   if (!text.includes('Saison balnéaire')) {
     throw new Error(`expected ${ENCODING} text with the column "Saison balnéaire"`);
   }
