@@ -96,7 +96,7 @@ test.describe('with location', () => {
     await expect(page.getByRole('button', { name: /^Resume navigation/ })).toBeHidden();
   });
 
-  test('a trail is followed in reverse without a network, and resumes after a restart', async ({
+  test('a trail is followed in reverse without a network, and resumes in one tab at a time', async ({
     page,
     context,
   }) => {
@@ -129,6 +129,17 @@ test.describe('with location', () => {
     await page.goto('/');
     await pressButton(page, `Resume navigation: ${place.name}`);
     await expect(page.getByTestId('trip-summary')).toContainText(/3\skm · arrive/);
+
+    const secondPage = await context.newPage();
+    await secondPage.goto('/');
+    const resumeButton = secondPage.getByRole('button', { name: /^Resume navigation/ });
+    await expect(resumeButton).toBeVisible();
+    await expect(instruction).toBeHidden();
+    // Headless Chromium keeps every tab visible, and so never fires this event.
+    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+    await expect(page.getByTestId('trip-summary')).toContainText(/3\skm · arrive/);
+    await expect(resumeButton).toBeHidden();
+    await secondPage.close();
 
     await pressButton(page, 'Emergency');
     const { lat } = getPoseAtDistance(line, 1000).point;

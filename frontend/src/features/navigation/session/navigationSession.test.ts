@@ -277,6 +277,17 @@ test.each([
   expect(session.getSnapshot()).toBeNull();
 });
 
+test('keeps navigating when the route is replaced while location is off', async () => {
+  const session = await launchSession();
+  await session.startNavigation(routePlan);
+  mockDevice.isLocationOn = false;
+
+  expect(await session.startNavigation({ ...routePlan, route: detour })).toBe('started');
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(session.getSnapshot()).toMatchObject({ isGpsLost: true, plan: { route: detour } });
+});
+
 test('stops a task that is still starting', async () => {
   const session = await launchSession();
   Location.startLocationUpdatesAsync.mockImplementationOnce(async (_name, options) => {

@@ -20,6 +20,7 @@ import {
   saveIsMuted,
   savePlan,
 } from './navigationStorage';
+import { acquireTabLock } from './tabLock';
 
 /** Delay (ms) before another attempt to start the position watch of a running navigation. */
 const WATCH_RETRY_DELAY_MS = 5000;
@@ -48,6 +49,8 @@ function createNavigationSession(services: AppServices): NavigationSession {
   const store = createStore<SessionState>(() => ({ isRestored: false, snapshot: null }));
   let controller: NavigationController | null = null;
   let watchRetryTimer: ReturnType<typeof setTimeout> | undefined;
+  /** True while the saved navigation is left to another browser tab. */
+  let isSuspended = false;
 
   function reportError(error: Error): void {
     crashReporter.reportError(error);
@@ -58,11 +61,24 @@ function createNavigationSession(services: AppServices): NavigationSession {
     controller = null;
     clearTimeout(watchRetryTimer);
     locationProvider.stopPositionWatch().catch(reportError);
-    deleteSavedNavigation().catch(reportError);
+  }
+
+  function stopGuidance(): void {
+    releaseResources();
+    stopSpeech().catch(reportError);
+    store.setState({ snapshot: null });
+  }
+
+  function suspendNavigation(): void {
+    isSuspended = true;
+    stopGuidance();
   }
 
   function handleSnapshot(snapshot: NavigationSnapshot): void {
-    if (snapshot.hasArrived) releaseResources();
+    if (snapshot.hasArrived) {
+      releaseResources();
+      deleteSavedNavigation().catch(reportError);
+    }
     store.setState({ snapshot });
   }
 
@@ -106,6 +122,8 @@ function createNavigationSession(services: AppServices): NavigationSession {
     await hydratePersistedStores();
     const saved = await loadSavedNavigation();
     if (!saved) return locationProvider.stopPositionWatch();
+    isSuspended = !acquireTabLock(suspendNavigation);
+    if (isSuspended) return;
     prepareSpeech().catch(reportError);
     startController(saved.record, saved.checkpoint);
     resumeWatch();
@@ -113,19 +131,24 @@ function createNavigationSession(services: AppServices): NavigationSession {
     if ((await locationProvider.getPermission()) !== 'granted') void requestPermission();
   }
 
-  const restoration = restoreNavigation()
-    .catch(reportError)
-    .then(() => store.setState({ isRestored: true }));
+  async function runRestoration(): Promise<void> {
+    isSuspended = false;
+    await restoreNavigation().catch(reportError);
+    store.setState({ isRestored: true });
+  }
 
-  // Android restarts its foreground service only from the foreground.
+  let restoration = runRestoration();
+
   AppState.addEventListener('change', (status) => {
-    if (status === 'active') resumeWatch();
+    if (status !== 'active') return;
+    if (isSuspended) restoration = runRestoration();
+    // Android restarts its foreground service only from the foreground.
+    resumeWatch();
   });
 
   function stopNavigation(): void {
-    releaseResources();
-    stopSpeech().catch(reportError);
-    store.setState({ snapshot: null });
+    stopGuidance();
+    deleteSavedNavigation().catch(reportError);
   }
 
   async function startNavigation(plan: NavigationPlan): Promise<StartResult> {
@@ -133,10 +156,15 @@ function createNavigationSession(services: AppServices): NavigationSession {
     await restoration;
     if (!(await requestPermission())) return 'denied';
     const record = { id: createUuid(), plan, maneuverLocale: getLocale() };
+    const isReplacement = controller !== null;
+    isSuspended = false;
+    acquireTabLock(suspendNavigation);
     startController(record);
     savePlan(record);
     try {
-      await startWatch(plan);
+      // A change of mode with location turned off must not end the navigation.
+      if (isReplacement) resumeWatch();
+      else await startWatch(plan);
       return 'started';
     } catch {
       stopNavigation();
