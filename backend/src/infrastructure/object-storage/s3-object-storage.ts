@@ -1,4 +1,4 @@
-import { Readable } from 'node:stream';
+import type { Readable } from 'node:stream';
 
 import {
   DeleteObjectCommand,
@@ -54,8 +54,7 @@ export class S3ObjectStorage implements ObjectStorage {
   }
 
   async putObjectStream(key: string, body: Readable): Promise<void> {
-    // The SDK accepts only instances of Node's own class, which a `readable-stream` is not.
-    const params = { Bucket: this.bucket, Key: key, Body: Readable.from(body) };
+    const params = { Bucket: this.bucket, Key: key, Body: body };
     await new Upload({ client: this.client, params }).done();
   }
 

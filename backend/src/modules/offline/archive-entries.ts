@@ -33,7 +33,7 @@ export function countArchiveEntries({ bbox, places }: ArchiveContent): number {
   return countRegionTiles(bbox) + places.length + thumbnailCount + rootEntryCount;
 }
 
-/** Holds one metatile or one place at a time, besides the index. */
+/** Holds a few metatiles or one place at a time, besides the index. */
 export async function* generateArchiveEntries(
   dependencies: ServerDependencies,
   tileSource: TileSource,

@@ -1,56 +1,93 @@
-import { once } from 'node:events';
-import { promisify } from 'node:util';
+// Writes the records of PKWARE's APPNOTE, section 4.3, for uncompressed entries. yazl keeps every
+// added buffer in memory until the end, and computes checksums in JavaScript.
+import { Readable } from 'node:stream';
+import { crc32 } from 'node:zlib';
 
 import type { ObjectStorage } from '../../infrastructure/object-storage/object-storage';
 
 export interface ZipEntry {
+  /** An ASCII path. */
   name: string;
   content: Buffer;
 }
 
 export class ZipSizeError extends Error {}
 
-/** The writer waits for the storage once it holds this much. */
-const BUFFER_BYTES = 2 ** 20;
+const LOCAL_HEADER_SIGNATURE = 0x04034b50;
+const CENTRAL_HEADER_SIGNATURE = 0x02014b50;
+const END_RECORD_SIGNATURE = 0x06054b50;
+const END_RECORD_BYTES = 22;
+const ZIP_VERSION = 10;
 
-/** Streams `entries` to an uncompressed ZIP file at `key`, and returns its size in bytes. */
+/** 1980-01-01, the earliest MS-DOS date. */
+const ENTRY_DATE = 0x21;
+
+/** More entries would need ZIP64. */
+const MAX_ENTRY_COUNT = 0xfffe;
+
+function createHeaders(
+  { name, content }: ZipEntry,
+  offset: number,
+): { local: Buffer; central: Buffer } {
+  const local = Buffer.allocUnsafe(30 + name.length).fill(0);
+  local.writeUInt32LE(LOCAL_HEADER_SIGNATURE, 0);
+  local.writeUInt16LE(ZIP_VERSION, 4);
+  local.writeUInt16LE(ENTRY_DATE, 12);
+  local.writeUInt32LE(crc32(content), 14);
+  local.writeUInt32LE(content.length, 18);
+  local.writeUInt32LE(content.length, 22);
+  local.writeUInt16LE(name.length, 26);
+  local.write(name, 30, 'ascii');
+
+  const central = Buffer.allocUnsafe(46 + name.length).fill(0);
+  central.writeUInt32LE(CENTRAL_HEADER_SIGNATURE, 0);
+  central.writeUInt16LE(ZIP_VERSION, 4);
+  // Both headers have the same fields, from the required version to the extra field's length.
+  local.copy(central, 6, 4, 30);
+  central.writeUInt32LE(offset, 42);
+  central.write(name, 46, 'ascii');
+  return { local, central };
+}
+
+function createEndRecord(entryCount: number, directoryBytes: number, offset: number): Buffer {
+  const record = Buffer.alloc(END_RECORD_BYTES);
+  record.writeUInt32LE(END_RECORD_SIGNATURE, 0);
+  record.writeUInt16LE(entryCount, 8);
+  record.writeUInt16LE(entryCount, 10);
+  record.writeUInt32LE(directoryBytes, 12);
+  record.writeUInt32LE(offset, 16);
+  return record;
+}
+
+/** Streams `entries` to a ZIP file at `key`, and returns its size in bytes. */
 export async function storeZip(
   objectStorage: ObjectStorage,
   entries: AsyncIterable<ZipEntry>,
   { key, maxBytes }: { key: string; maxBytes: number },
 ): Promise<number> {
-  const { default: ZipStream } = await import('zip-stream');
-  const zip = new ZipStream();
-  const addEntry = promisify(zip.entry.bind(zip));
+  let sizeBytes = END_RECORD_BYTES;
 
-  function assertSize(): void {
-    if (zip.getBytesWritten() > maxBytes) {
-      throw new ZipSizeError(`The ZIP file (${key}) exceeds maxBytes (${maxBytes})`);
+  async function* generateChunks(): AsyncGenerator<Buffer> {
+    const centralHeaders: Buffer[] = [];
+    let offset = 0;
+    for await (const entry of entries) {
+      const { local, central } = createHeaders(entry, offset);
+      centralHeaders.push(central);
+      offset += local.length + entry.content.length;
+      sizeBytes += local.length + entry.content.length + central.length;
+      if (sizeBytes > maxBytes || centralHeaders.length > MAX_ENTRY_COUNT) {
+        throw new ZipSizeError(
+          `The ZIP file (${key}) exceeds maxBytes (${maxBytes}) or ${MAX_ENTRY_COUNT} entries`,
+        );
+      }
+      yield local;
+      yield entry.content;
     }
+    const directory = Buffer.concat(centralHeaders);
+    yield directory;
+    yield createEndRecord(centralHeaders.length, directory.length, offset);
   }
 
-  async function writeEntries(): Promise<void> {
-    for await (const { name, content } of entries) {
-      if (zip.destroyed) return;
-      await addEntry(content, { name, store: true });
-      assertSize();
-      if (zip.writableLength > BUFFER_BYTES) await once(zip, 'drain');
-    }
-    zip.finalize();
-    assertSize();
-  }
-
-  // A failure of either side destroys the stream, which ends the other side.
-  const errors: Error[] = [];
-  const destroyZip = (error: Error): void => {
-    errors.push(error);
-    zip.destroy(error);
-  };
-  zip.on('error', destroyZip);
-  await Promise.all([
-    writeEntries().catch(destroyZip),
-    objectStorage.putObjectStream(key, zip).catch(destroyZip),
-  ]);
-  if (errors[0]) throw errors[0];
-  return zip.getBytesWritten();
+  await objectStorage.putObjectStream(key, Readable.from(generateChunks()));
+  return sizeBytes;
 }

@@ -17,7 +17,7 @@ const MEMORY_CACHE_BYTES = 64 * 2 ** 20;
 const DISK_CACHE_BYTES = 2 * 2 ** 30;
 
 /** Metatiles that `readTiles` reads from the disk cache ahead of its consumer. */
-const READ_AHEAD_COUNT = 8;
+const READ_AHEAD_COUNT = 4;
 
 /** The tiles of the opening view on a phone, a desktop and a small phone, in that order. */
 const OPENING_TILES = [5, 6, 4].flatMap((zoom) => listTiles(findTileRange(MAP_BBOX, zoom)));
