@@ -5,6 +5,7 @@ import path from 'node:path';
 
 import { createLogger } from '@vadrouille/backend/infrastructure/logger';
 import { DiskObjectStorage } from '@vadrouille/backend/infrastructure/object-storage/disk-object-storage';
+import { InboxPushGateway } from '@vadrouille/backend/modules/notifications/inbox-push-gateway';
 import { createServer } from '@vadrouille/backend/server';
 import type { ServerDependencies } from '@vadrouille/backend/server-dependencies';
 
@@ -33,13 +34,15 @@ export async function createTestDependencies(template?: BackendTemplate) {
     await cp(template.storageDirectory, storageDirectory, { recursive: true });
   }
   const logLines: string[] = [];
+  const clock = new FakeClock();
   const dependencies = {
     database,
     storageDirectory,
     objectStorage: new DiskObjectStorage(storageDirectory),
-    clock: new FakeClock(),
+    clock,
     logger: createLogger('info', { write: (line) => logLines.push(line) }),
     mailer: new FakeMailer(),
+    pushGateway: new InboxPushGateway(database, clock),
     submissionChecker: new FakeSubmissionChecker(),
     authSecret: randomUUID(),
     operator: FAKE_OPERATOR,

@@ -8,6 +8,7 @@ import { openProductionDatabase } from './infrastructure/database/open-productio
 import { createLogger } from './infrastructure/logger';
 import { SmtpMailer } from './infrastructure/mail/smtp-mailer';
 import { createObjectStorage } from './infrastructure/object-storage/create-object-storage';
+import { InboxPushGateway } from './modules/notifications/inbox-push-gateway';
 import { automaticChecker } from './modules/submissions/check/automatic-checker';
 import type { ServerDependencies } from './server-dependencies';
 
@@ -27,6 +28,7 @@ export async function createProductionDependencies(
     clock: systemClock,
     logger,
     mailer: new SmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    pushGateway: new InboxPushGateway(database, systemClock),
     submissionChecker: automaticChecker,
     authSecret: config.AUTH_SECRET,
     operator: {

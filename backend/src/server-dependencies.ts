@@ -6,6 +6,7 @@ import type { Clock } from './infrastructure/clock';
 import type { Database } from './infrastructure/database/database';
 import type { Mailer } from './infrastructure/mail/mailer';
 import type { ObjectStorage } from './infrastructure/object-storage/object-storage';
+import type { PushGateway } from './modules/notifications/push-gateway';
 import type { SubmissionChecker } from './modules/submissions/check/submission-checker';
 
 /** Everything that differs between production, development and tests. */
@@ -19,6 +20,7 @@ export interface ServerDependencies {
   clock: Clock;
   logger: Logger;
   mailer: Mailer;
+  pushGateway: PushGateway;
   submissionChecker: SubmissionChecker;
   /** The HMAC key of sign-in codes, rate limit keys and photo URLs. */
   authSecret: string;

@@ -12,6 +12,7 @@ import { createLogger } from '@vadrouille/backend/infrastructure/logger';
 import { DiskObjectStorage } from '@vadrouille/backend/infrastructure/object-storage/disk-object-storage';
 import { runEntryPoint } from '@vadrouille/backend/infrastructure/operator-error';
 import { JOBS } from '@vadrouille/backend/modules/job-list';
+import { InboxPushGateway } from '@vadrouille/backend/modules/notifications/inbox-push-gateway';
 import { automaticChecker } from '@vadrouille/backend/modules/submissions/check/automatic-checker';
 import { createServer, startListening } from '@vadrouille/backend/server';
 import type { ServerDependencies } from '@vadrouille/backend/server-dependencies';
@@ -29,6 +30,7 @@ import { markDevelopmentDatabase } from './development-database';
 import { startExpo } from './expo-process';
 import { FakeMailer } from './fakes/fake-mailer';
 import { FAKE_OPERATOR } from './fakes/fake-operator';
+import { LoggingPushGateway } from './fakes/logging-push-gateway';
 import { seedDatabase } from './seed';
 import { formatTestLogins } from './test-logins';
 
@@ -60,6 +62,7 @@ async function createDependencies(config: DevConfig): Promise<ServerDependencies
     clock: systemClock,
     logger,
     mailer: new FakeMailer(console.log),
+    pushGateway: new LoggingPushGateway(new InboxPushGateway(database, systemClock), console.log),
     submissionChecker: automaticChecker,
     authSecret: randomBytes(32).toString('hex'),
     operator: FAKE_OPERATOR,

@@ -4,6 +4,7 @@ import type { CatalogueTables } from '../../modules/catalogue/catalogue.tables';
 import type { ElevationTables } from '../../modules/elevation/elevation.tables';
 import type { ForecastTables } from '../../modules/forecast/forecast.tables';
 import type { ModerationTables } from '../../modules/moderation/moderation.tables';
+import type { NotificationTables } from '../../modules/notifications/notifications.tables';
 import type { OfflineTables } from '../../modules/offline/offline.tables';
 import type { PhotoTables } from '../../modules/photos/photos.tables';
 import type { PlaceTables } from '../../modules/places/places.tables';
@@ -23,6 +24,7 @@ export type Tables = AuthTables &
   ElevationTables &
   ForecastTables &
   ModerationTables &
+  NotificationTables &
   OfflineTables &
   OsmTables &
   PhotoTables &

@@ -1,0 +1,35 @@
+import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
+
+import type { Database } from '../../infrastructure/database/database';
+import type { ServerDependencies } from '../../server-dependencies';
+import { publishToAll } from '../live/live-events.repository';
+import { listNearbyUserIds } from './alert-positions.repository';
+
+interface CreatedDanger extends Coordinates {
+  id: string;
+  type: string;
+  placeId: string;
+  placeName: string;
+  authorId: string;
+}
+
+/** Makes every open app refetch its dangers when `transaction` commits. */
+export function publishDangerChange(transaction: Database): Promise<void> {
+  return publishToAll(transaction, { type: 'dangers_changed' });
+}
+
+/** Publishes the change, and alerts the nearby users other than the author. It is idempotent. */
+export async function publishNewDanger(
+  { pushGateway, clock }: Pick<ServerDependencies, 'pushGateway' | 'clock'>,
+  transaction: Database,
+  danger: CreatedDanger,
+): Promise<void> {
+  const { id, type, placeId, placeName, authorId } = danger;
+  const nearbyUserIds = await listNearbyUserIds(transaction, danger, clock.getNow());
+  await pushGateway.send(
+    nearbyUserIds.filter((userId) => userId !== authorId),
+    { kind: 'danger', subjectId: id, dangerType: type, placeId, placeName },
+    transaction,
+  );
+  await publishDangerChange(transaction);
+}

@@ -1,0 +1,21 @@
+import { z } from 'zod';
+
+import type { Coordinates } from '../geo/coordinates';
+
+export const ALERT_RADIUS_M = 10_000;
+export const ALERT_POSITION_MAX_AGE_MS = 24 * 3_600_000;
+
+/** A step is 1.1 km of latitude, and about 0.8 km of longitude in France. */
+const GRID_STEPS_PER_DEGREE = 100;
+
+export const alertPositionSchema = z.object({
+  lon: z.number().min(-180).max(180),
+  lat: z.number().min(-90).max(90),
+});
+
+export function roundAlertPosition({ lon, lat }: Coordinates): Coordinates {
+  return {
+    lon: Math.round(lon * GRID_STEPS_PER_DEGREE) / GRID_STEPS_PER_DEGREE,
+    lat: Math.round(lat * GRID_STEPS_PER_DEGREE) / GRID_STEPS_PER_DEGREE,
+  };
+}

@@ -1,0 +1,63 @@
+import { z } from 'zod';
+
+import { moderationActionSchema } from '../moderation/decision';
+
+const placeFields = { placeId: z.uuid(), placeName: z.string() };
+
+/**
+ * `subjectId` is the id of the danger, submitted place, decision, reply or challenge. A payload
+ * holds no other user's name or text, so deleting an account leaves nothing in other inboxes.
+ */
+export const notificationPayloadSchema = z.discriminatedUnion('kind', [
+  z.object({
+    kind: z.literal('danger'),
+    subjectId: z.uuid(),
+    dangerType: z.string(),
+    ...placeFields,
+  }),
+  z.object({
+    kind: z.literal('submission'),
+    subjectId: z.uuid(),
+    placeName: z.string(),
+    verdict: z.enum(['approve', 'reject', 'review']),
+  }),
+  z.object({
+    kind: z.literal('moderation'),
+    subjectId: z.uuid(),
+    placeName: z.string().nullable(),
+    action: moderationActionSchema,
+  }),
+  z.object({ kind: z.literal('reply'), subjectId: z.uuid(), ...placeFields }),
+  z.object({
+    kind: z.literal('challenge'),
+    subjectId: z.uuid(),
+    theme: z.object({ fr: z.string(), en: z.string() }),
+    isWinner: z.boolean(),
+  }),
+]);
+export type NotificationPayload = z.infer<typeof notificationPayloadSchema>;
+export type NotificationKind = NotificationPayload['kind'];
+
+export const notificationSchema = z.object({
+  id: z.uuid(),
+  payload: notificationPayloadSchema,
+  isRead: z.boolean(),
+  createdAt: z.iso.datetime(),
+});
+export type InboxNotification = z.infer<typeof notificationSchema>;
+
+export const UNREAD_SUMMARY_MAX_COUNT = 20;
+
+export const unreadSummarySchema = z.object({
+  unreadCount: z.int(),
+  items: z.array(notificationSchema).describe('The newest unread notifications, newest first.'),
+});
+export type UnreadSummary = z.infer<typeof unreadSummarySchema>;
+
+export const readInputSchema = z.union([
+  z.strictObject({ id: z.uuid() }),
+  z.strictObject({
+    createdUntil: z.iso.datetime().startsWith('2').describe('`createdAt` of the newest one.'),
+  }),
+]);
+export type ReadInput = z.infer<typeof readInputSchema>;
