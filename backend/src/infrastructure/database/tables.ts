@@ -1,6 +1,7 @@
 import type { OsmTables } from '../../importers/osm/osm.tables';
 import type { AuthTables } from '../../modules/auth/auth.tables';
 import type { CatalogueTables } from '../../modules/catalogue/catalogue.tables';
+import type { DangerTables } from '../../modules/dangers/dangers.tables';
 import type { ElevationTables } from '../../modules/elevation/elevation.tables';
 import type { ForecastTables } from '../../modules/forecast/forecast.tables';
 import type { ModerationTables } from '../../modules/moderation/moderation.tables';
@@ -21,6 +22,7 @@ import type { UserTables } from '../../modules/users/users.tables';
 export type Tables = AuthTables &
   UserTables &
   CatalogueTables &
+  DangerTables &
   ElevationTables &
   ForecastTables &
   ModerationTables &

@@ -14,6 +14,7 @@ import * as moderation from './0011-moderation';
 import * as trails from './0012-trails';
 import * as routing from './0013-routing';
 import * as offline from './0014-offline';
+import * as dangers from './0015-dangers';
 import * as notifications from './0016-notifications';
 
 /** Migrations run in key order. A released migration is never edited: add a new one. */
@@ -32,5 +33,6 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0012-trails': trails,
   '0013-routing': routing,
   '0014-offline': offline,
+  '0015-dangers': dangers,
   '0016-notifications': notifications,
 };

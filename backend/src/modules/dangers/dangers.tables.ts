@@ -1,0 +1,27 @@
+import type { CheckReason } from '@vadrouille/domain/contributions/check-reason';
+import type { Danger, DangerType } from '@vadrouille/domain/dangers/danger';
+import type { Generated } from 'kysely';
+
+export interface DangersTable {
+  id: string;
+  placeId: string;
+  /** Null once the author's account is deleted. */
+  userId: string | null;
+  type: DangerType;
+  note: string;
+  /** While it is not empty, only the author and moderators read `note`. */
+  noteCheckReasons: Generated<CheckReason[]>;
+  photoId: string | null;
+  lat: number;
+  lon: number;
+  /** `expired` is never stored: each read derives it from `expiresAt`. */
+  status: Generated<Exclude<Danger['status'], 'expired'>>;
+  observedAt: Date;
+  /** Null once a moderator has confirmed the report. */
+  expiresAt: Date | null;
+  createdAt: Generated<Date>;
+}
+
+export interface DangerTables {
+  dangers: DangersTable;
+}
