@@ -41,13 +41,24 @@ export const photoSchema = contributionSchema.extend({
 });
 export type Photo = z.infer<typeof photoSchema>;
 
+/** A use that keeps and publishes a photo even though it has no place. */
+export const photoPurposeSchema = z.enum(['challenge', 'danger']);
+export type PhotoPurpose = z.infer<typeof photoPurposeSchema>;
+
 export const uploadedPhotoSchema = photoSchema.extend({
-  placeId: z.uuid().nullable().describe('Null while the photo waits for a submission.'),
+  placeId: z.uuid().nullable().describe("Null for a photo that is in no place's gallery."),
+  challengeId: z.uuid().nullish(),
 });
 export type UploadedPhoto = z.infer<typeof uploadedPhotoSchema>;
 
 export const photoWithPlaceSchema = photoSchema.extend({ place: placeReferenceSchema });
 export type PhotoWithPlace = z.infer<typeof photoWithPlaceSchema>;
+
+export const queuedPhotoSchema = uploadedPhotoSchema.extend({
+  place: placeReferenceSchema.nullable(),
+  purpose: photoPurposeSchema.nullable(),
+});
+export type QueuedPhoto = z.infer<typeof queuedPhotoSchema>;
 
 /** The text fields of `POST /photos`. */
 export const photoFieldsSchema = z.object({ id: clientIdSchema, placeId: idSchema.optional() });

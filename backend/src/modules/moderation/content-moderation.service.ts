@@ -4,6 +4,7 @@ import type { VoteTarget } from '@vadrouille/domain/votes/vote';
 import { ConflictError, InvalidInputError, NotFoundError } from '../../http/http-error';
 import type { Database } from '../../infrastructure/database/database';
 import { findPublishedPlace } from '../places/places.repository';
+import { findReply, updateReplyText } from '../replies/replies.repository';
 import { refreshPlaceStatistics } from '../reviews/place-statistics.service';
 import { findReview, updateReview } from '../reviews/reviews.repository';
 import { hideContent, restoreContent } from '../votes/visibility.service';
@@ -11,17 +12,16 @@ import { lockVoteTarget, type VoteTargetRow } from '../votes/votes.repository';
 import { movePhoto } from './content-moderation.repository';
 import { type DecisionOutcome, StaleDecisionError } from './decision-outcome';
 
-async function lockContent(
-  transaction: Database,
-  target: VoteTarget,
-): Promise<VoteTargetRow & { placeId: string }> {
+async function lockContent(transaction: Database, target: VoteTarget): Promise<VoteTargetRow> {
   const content = await lockVoteTarget(transaction, target);
-  // An upload without a place is still private to its author.
-  if (!content?.placeId) throw new NotFoundError(target.targetType, target.targetId);
-  return { ...content, placeId: content.placeId };
+  // An unattached upload is still private to its author.
+  if (!content || (content.placeId === null && !content.isStandalone)) {
+    throw new NotFoundError(target.targetType, target.targetId);
+  }
+  return content;
 }
 
-/** Decides on a photo or a review. */
+/** Decides on a photo, a review or a reply. */
 export async function decideContent(
   transaction: Database,
   input: DecisionInput & VoteTarget,
@@ -49,12 +49,24 @@ export async function applyReviewEdit(
   return { authorId: userId, placeId, previousValues: { text: original?.text ?? null } };
 }
 
+export async function applyReplyEdit(
+  transaction: Database,
+  targetId: string,
+  { text }: { text: string },
+): Promise<DecisionOutcome> {
+  const { userId, placeId } = await lockContent(transaction, { targetType: 'reply', targetId });
+  const original = await findReply(transaction, targetId);
+  await updateReplyText(transaction, targetId, text);
+  return { authorId: userId, placeId, previousValues: { text: original?.text ?? null } };
+}
+
 export async function applyPhotoEdit(
   transaction: Database,
   targetId: string,
   { placeId }: { placeId: string },
 ): Promise<DecisionOutcome> {
   const photo = await lockContent(transaction, { targetType: 'photo', targetId });
+  if (photo.placeId === null) throw new NotFoundError('place of photo', targetId);
   if (photo.userId === null) {
     throw new ConflictError('imported_photo', `Imports set the place of photo (${targetId})`);
   }

@@ -4,21 +4,32 @@ import { type NotNull, sql } from 'kysely';
 import type { CreationRange } from '../../http/pagination';
 import { applyCreationRange } from '../../infrastructure/database/creation-order';
 import type { Database } from '../../infrastructure/database/database';
-import { PHOTO_ORDER_COLUMNS, type PhotoRow, selectPhotos } from '../photos/photos.repository';
+import {
+  IS_PHOTO_PUBLISHED,
+  PHOTO_ORDER_COLUMNS,
+  selectUploads,
+  type UploadRow,
+} from '../photos/photos.repository';
+import { REPLY_ORDER_COLUMNS, type ReplyRow, selectReplies } from '../replies/replies.repository';
 import { REVIEW_ORDER_COLUMNS, type ReviewRow, selectReviews } from '../reviews/reviews.repository';
 
-/** For photos or reviews joined with their place. */
+/** For photos, reviews or replies joined with their place. */
 const AWAITS_DECISION = sql<boolean>`
   hidden_reason IN ('flags', 'check') AND places.status = 'published'`;
 
-export function listHiddenPhotos(database: Database, range: CreationRange): Promise<PhotoRow[]> {
-  const selection = selectPhotos(database).where(AWAITS_DECISION);
+export function listHiddenPhotos(database: Database, range: CreationRange): Promise<UploadRow[]> {
+  const selection = selectUploads(database).where(PHOTO_AWAITS_DECISION);
   return applyCreationRange(selection, PHOTO_ORDER_COLUMNS, range, 'asc').execute();
 }
 
 export function listHiddenReviews(database: Database, range: CreationRange): Promise<ReviewRow[]> {
   const selection = selectReviews(database).where(AWAITS_DECISION);
   return applyCreationRange(selection, REVIEW_ORDER_COLUMNS, range, 'asc').execute();
+}
+
+export function listHiddenReplies(database: Database, range: CreationRange): Promise<ReplyRow[]> {
+  const selection = selectReplies(database).where(AWAITS_DECISION);
+  return applyCreationRange(selection, REPLY_ORDER_COLUMNS, range, 'asc').execute();
 }
 
 export function countQueuedItems(database: Database): Promise<QueueCounts> {
@@ -29,11 +40,15 @@ export function countQueuedItems(database: Database): Promise<QueueCounts> {
         SELECT count(*) FROM submissions ${joinPlace} WHERE status = 'pending' AND verdict = 'review'
       )`.as('submissionCount'),
       sql<number>`(
-        SELECT count(*) FROM photos ${joinPlace} WHERE ${AWAITS_DECISION}
+        SELECT count(*) FROM photos LEFT ${joinPlace} WHERE ${PHOTO_AWAITS_DECISION}
       )`.as('photoCount'),
       sql<number>`(
         SELECT count(*) FROM reviews ${joinPlace} WHERE ${AWAITS_DECISION}
       )`.as('reviewCount'),
+      sql<number>`(
+        SELECT count(*) FROM replies ${joinPlace} WHERE ${AWAITS_DECISION}
+      )`.as('replyCount'),
+      sql<number>`(SELECT count(*) FROM user_reports WHERE status = 'open')`.as('userReportCount'),
       sql<number>`(SELECT count(*) FROM listing_reports WHERE status = 'open')`.as('reportCount'),
     ])
     .executeTakeFirstOrThrow();

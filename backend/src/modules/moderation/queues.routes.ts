@@ -6,7 +6,9 @@ import {
 } from '@vadrouille/domain/http/pagination';
 import { listingReportSchema } from '@vadrouille/domain/moderation/listing-report';
 import { queueCountsSchema, suspendedUserSchema } from '@vadrouille/domain/moderation/queue';
-import { photoWithPlaceSchema } from '@vadrouille/domain/photos/photo';
+import { userReportSchema } from '@vadrouille/domain/moderation/user-report';
+import { queuedPhotoSchema } from '@vadrouille/domain/photos/photo';
+import { replySchema } from '@vadrouille/domain/replies/reply';
 import { reviewWithPlaceSchema } from '@vadrouille/domain/reviews/review';
 import { submissionSchema } from '@vadrouille/domain/submissions/submission';
 import type { z } from 'zod';
@@ -16,10 +18,12 @@ import { listSubmissions } from '../submissions/submissions.service';
 import {
   getQueueCounts,
   listQueuedPhotos,
+  listQueuedReplies,
   listQueuedReports,
   listQueuedReviews,
   listSuspendedUsers,
 } from './queues.service';
+import { listQueuedUserReports } from './user-reports.service';
 
 const tags = ['moderation'];
 
@@ -44,8 +48,10 @@ export const registerQueueRoutes: RoutePlugin = async (server, dependencies) => 
   registerList('submissions', 'List flagged submissions', submissionSchema, (_, query) =>
     listSubmissions(dependencies, { isFlagged: true }, query),
   );
-  registerList('photos', 'List hidden photos', photoWithPlaceSchema, listQueuedPhotos);
+  registerList('photos', 'List hidden photos', queuedPhotoSchema, listQueuedPhotos);
   registerList('reviews', 'List hidden reviews', reviewWithPlaceSchema, listQueuedReviews);
+  registerList('replies', 'List hidden replies', replySchema, listQueuedReplies);
+  registerList('user-reports', 'List open user reports', userReportSchema, listQueuedUserReports);
   registerList('reports', 'List open listing reports', listingReportSchema, listQueuedReports);
   registerList('suspended-users', 'List suspended users', suspendedUserSchema, listSuspendedUsers);
 

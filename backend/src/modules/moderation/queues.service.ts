@@ -1,18 +1,21 @@
 import type { Page, PageQuery } from '@vadrouille/domain/http/pagination';
 import type { ListingReport } from '@vadrouille/domain/moderation/listing-report';
 import type { QueueCounts, SuspendedUser } from '@vadrouille/domain/moderation/queue';
-import type { PhotoWithPlace } from '@vadrouille/domain/photos/photo';
+import type { QueuedPhoto } from '@vadrouille/domain/photos/photo';
+import type { Reply } from '@vadrouille/domain/replies/reply';
 import type { ReviewWithPlace } from '@vadrouille/domain/reviews/review';
 
 import { createPage, getCreationKey as getKey, getCreationRange } from '../../http/pagination';
 import type { ServerDependencies } from '../../server-dependencies';
-import { convertPhotoRow } from '../photos/photos.service';
+import { convertUploadRow } from '../photos/photos.service';
+import { createReplyPage } from '../replies/replies.service';
 import { convertReviewRow } from '../reviews/reviews.service';
 import { listOpenReports } from './listing-reports.repository';
 import { convertReportRow } from './listing-reports.service';
 import {
   countQueuedItems,
   listHiddenPhotos,
+  listHiddenReplies,
   listHiddenReviews,
   listSuspendedUserRows,
 } from './queues.repository';
@@ -24,12 +27,12 @@ export function getQueueCounts({ database }: ServerDependencies): Promise<QueueC
 export async function listQueuedPhotos(
   dependencies: ServerDependencies,
   query: PageQuery,
-): Promise<Page<PhotoWithPlace>> {
+): Promise<Page<QueuedPhoto>> {
   const rows = await listHiddenPhotos(dependencies.database, getCreationRange(query));
   return createPage(rows, {
     ...query,
     getKey,
-    convertRow: (row) => convertPhotoRow(dependencies, row),
+    convertRow: (row) => convertUploadRow(dependencies, row),
   });
 }
 
@@ -39,6 +42,13 @@ export async function listQueuedReviews(
 ): Promise<Page<ReviewWithPlace>> {
   const rows = await listHiddenReviews(database, getCreationRange(query));
   return createPage(rows, { ...query, getKey, convertRow: convertReviewRow });
+}
+
+export async function listQueuedReplies(
+  { database }: ServerDependencies,
+  query: PageQuery,
+): Promise<Page<Reply>> {
+  return createReplyPage(await listHiddenReplies(database, getCreationRange(query)), query);
 }
 
 export async function listQueuedReports(

@@ -1,15 +1,24 @@
-import { type Insertable, type Selectable, type SelectQueryBuilder, sql } from 'kysely';
+import {
+  type Insertable,
+  type RawBuilder,
+  type Selectable,
+  type SelectQueryBuilder,
+  sql,
+  type Updateable,
+} from 'kysely';
 
 import type { CreationRange } from '../../http/pagination';
 import { applyCreationRange } from '../../infrastructure/database/creation-order';
 import type { Database } from '../../infrastructure/database/database';
 import type { Tables } from '../../infrastructure/database/tables';
 import { SAME_PICTURE_MAX_BIT_DISTANCE } from '../../infrastructure/images/image-analysis';
+import { buildUnblockedCondition } from '../blocks/blocks.repository';
 import { buildContributionColumns, type ContributionColumns } from '../votes/votes.repository';
 import type { PhotosTable } from './photos.tables';
 
 export type PhotoRow = Selectable<PhotosTable> & ContributionColumns;
-export type UploadRow = Omit<PhotoRow, 'place' | 'placeStatus'>;
+/** `place` and `placeStatus` are meaningless when `placeId` is null. */
+export type UploadRow = PhotoRow;
 type PhotoSelection = SelectQueryBuilder<Tables, 'photos' | 'places', PhotoRow>;
 
 export const PHOTO_ORDER_COLUMNS = ['photos.createdAt', 'photos.id'] as const;
@@ -26,6 +35,7 @@ export function selectPhotos(database: Database, viewerId?: string): PhotoSelect
 export function selectPublicPhotos(database: Database, viewerId?: string): PhotoSelection {
   return selectPhotos(database, viewerId)
     .where('photos.status', '=', 'visible')
+    .where(buildUnblockedCondition('photos.userId', viewerId))
     .where('places.status', '=', 'published');
 }
 
@@ -33,20 +43,31 @@ export function findPublicPhoto(database: Database, id: string): Promise<PhotoRo
   return selectPublicPhotos(database).where('photos.id', '=', id).executeTakeFirst();
 }
 
+/** Selects photos with or without a place. */
+export function selectUploads(database: Database, viewerId?: string): PhotoSelection {
+  return database
+    .selectFrom('photos')
+    .leftJoin('places', 'places.id', 'photos.placeId')
+    .selectAll('photos')
+    .select(buildContributionColumns('photo', viewerId)) as unknown as PhotoSelection;
+}
+
+/** For `selectUploads`. Such a photo is public unless it is hidden. */
+export const IS_PHOTO_PUBLISHED = sql<boolean>`
+  (places.status = 'published' OR photos.purpose IS NOT NULL)`;
+
 export async function isPhotoPublic(database: Database, id: string): Promise<boolean> {
-  const selection = selectPublicPhotos(database).clearSelect().select('photos.id');
+  const selection = selectUploads(database)
+    .clearSelect()
+    .select('photos.id')
+    .where('photos.status', '=', 'visible')
+    .where(IS_PHOTO_PUBLISHED);
   return (await selection.where('photos.id', '=', id).executeTakeFirst()) !== undefined;
 }
 
 /** Finds a photo with or without a place. */
 export function findUpload(database: Database, id: string): Promise<UploadRow | undefined> {
-  return database
-    .selectFrom('photos')
-    .leftJoin('places', 'places.id', 'photos.placeId')
-    .selectAll('photos')
-    .select(buildContributionColumns('photo'))
-    .where('photos.id', '=', id)
-    .executeTakeFirst();
+  return selectUploads(database).where('photos.id', '=', id).executeTakeFirst();
 }
 
 /** Lists the public photos of `placeId`, oldest first. */
@@ -85,23 +106,60 @@ export async function insertPhoto(
   return result.numInsertedOrUpdatedRows === 1n;
 }
 
+function buildSamePictureCondition(perceptualHash: string | null): RawBuilder<boolean> {
+  return sql`
+    bit_count(perceptual_hash # ${perceptualHash}::bit(256)) <= ${SAME_PICTURE_MAX_BIT_DISTANCE}`;
+}
+
+/** Tells whether a user other than `userId` has published this picture. */
+export async function isPictureOfOtherUser(
+  database: Database,
+  perceptualHash: string | null,
+  userId: string,
+): Promise<boolean> {
+  const row = await selectUploads(database)
+    .clearSelect()
+    .select('photos.id')
+    .where(buildSamePictureCondition(perceptualHash))
+    .where(IS_PHOTO_PUBLISHED)
+    .where('photos.userId', '<>', userId)
+    .limit(1)
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
 /** Tells whether a published or pending place, other than `ignoredPlaceId`, has this picture. */
 export async function isPictureInUse(
   database: Database,
   perceptualHash: string | null,
   ignoredPlaceId: string | null = null,
 ): Promise<boolean> {
-  const bitDistance = sql<number>`bit_count(perceptual_hash # ${perceptualHash}::bit(256))`;
   const row = await database
     .selectFrom('photos')
     .innerJoin('places', 'places.id', 'photos.placeId')
     .select('photos.id')
-    .where(bitDistance, '<=', SAME_PICTURE_MAX_BIT_DISTANCE)
+    .where(buildSamePictureCondition(perceptualHash))
     .where('places.status', '<>', 'rejected')
     .where('places.id', 'is distinct from', ignoredPlaceId)
     .limit(1)
     .executeTakeFirst();
   return row !== undefined;
+}
+
+/** Returns false unless `id` is an unattached photo of `userId`. */
+export async function updateUnattachedPhoto(
+  database: Database,
+  { id, userId, ...changes }: Updateable<PhotosTable> & { id: string; userId: string },
+): Promise<boolean> {
+  const { numUpdatedRows } = await database
+    .updateTable('photos')
+    .set(changes)
+    .where('id', '=', id)
+    .where('userId', '=', userId)
+    .where('placeId', 'is', null)
+    .where('purpose', 'is', null)
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows === 1n;
 }
 
 /** Locks the uploads made before `time` that are still attached to nothing. */
@@ -110,6 +168,7 @@ export function lockUnattachedPhotos(transaction: Database, time: Date): Promise
     .selectFrom('photos')
     .select('id')
     .where('placeId', 'is', null)
+    .where('purpose', 'is', null)
     .where('createdAt', '<', time)
     .forUpdate()
     .skipLocked()

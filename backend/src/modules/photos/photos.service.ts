@@ -1,5 +1,5 @@
 import type { Page, PageQuery } from '@vadrouille/domain/http/pagination';
-import type { Photo, PhotoWithPlace } from '@vadrouille/domain/photos/photo';
+import type { Photo, PhotoWithPlace, QueuedPhoto } from '@vadrouille/domain/photos/photo';
 
 import { NotFoundError } from '../../http/http-error';
 import { createPage, getCreationKey, getCreationRange } from '../../http/pagination';
@@ -17,27 +17,33 @@ import {
   listPhotosOfPlace,
   listPhotosOfUser,
   type PhotoRow,
+  type UploadRow,
 } from './photos.repository';
 
 type Dependencies = SigningDependencies & Pick<ServerDependencies, 'database' | 'objectStorage'>;
 
 /** Signs the URLs of a photo that is not public: give one only to its author or a moderator. */
-export function convertPhotoRow(
+export function convertUploadRow(
   dependencies: SigningDependencies,
-  { perceptualHash, placeStatus, ...row }: PhotoRow,
-): PhotoWithPlace {
-  const isPublic = row.status === 'visible' && placeStatus === 'published';
+  { perceptualHash, placeStatus, ...row }: UploadRow,
+): QueuedPhoto {
+  const isPublic =
+    row.status === 'visible' && (placeStatus === 'published' || row.purpose !== null);
   const query = isPublic ? '' : `?signature=${createPhotoSignature(dependencies, row.id)}`;
   return {
     ...row,
-    placeId: row.place.id,
+    place: row.placeId === null ? null : row.place,
     url: getPhotoUrl(row.id, 'full') + query,
     thumbnailUrl: getPhotoUrl(row.id, 'thumbnail') + query,
     createdAt: row.createdAt.toISOString(),
   };
 }
 
-function createPhotoPage(
+export function convertPhotoRow(dependencies: SigningDependencies, row: PhotoRow): PhotoWithPlace {
+  return { ...convertUploadRow(dependencies, row), place: row.place, placeId: row.place.id };
+}
+
+export function createPhotoPage(
   dependencies: SigningDependencies,
   rows: PhotoRow[],
   { limit }: PageQuery,

@@ -1,11 +1,13 @@
-import type { PhotoCredit } from '@vadrouille/domain/photos/photo';
+import type { PhotoCredit, PhotoPurpose } from '@vadrouille/domain/photos/photo';
 import type { JSONColumnType } from 'kysely';
 
 import type { VoteTargetColumns } from '../votes/votes.tables';
 
 export interface PhotosTable extends VoteTargetColumns {
-  /** Null for an upload that waits for a submission. */
+  /** An upload with neither a place nor a `purpose` is unattached: private, then deleted. */
   placeId: string | null;
+  purpose: PhotoPurpose | null;
+  challengeId: string | null;
   /** Null for an imported photo. */
   userId: string | null;
   width: number;

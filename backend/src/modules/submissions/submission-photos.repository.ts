@@ -30,7 +30,7 @@ export async function attachPhotos(
     UPDATE photos SET place_id = ${placeId},
       created_at = (SELECT created_at FROM places WHERE id = ${placeId})
         + array_position(${photoIds}::uuid[], id) * interval '1 millisecond'
-    WHERE id = ANY(${photoIds}) AND user_id = ${userId} AND status = 'visible'
+    WHERE id = ANY(${photoIds}) AND user_id = ${userId} AND status = 'visible' AND purpose IS NULL
       AND (place_id IS NULL OR place_id IN (
         SELECT id FROM submissions JOIN places ON id = submissions.place_id
         WHERE submissions.user_id = ${userId} AND places.status = 'rejected' AND published_at IS NULL

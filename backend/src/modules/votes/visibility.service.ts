@@ -23,9 +23,8 @@ export function getVisibilityAfterCheck({ verdict, reasons }: CheckResult): Visi
 }
 
 export async function isContentPublic(database: Database, row?: VoteTargetRow): Promise<boolean> {
-  return (
-    row?.status === 'visible' && row.placeId !== null && isPlacePublished(database, row.placeId)
-  );
+  if (row?.status !== 'visible') return false;
+  return row.isStandalone || (row.placeId !== null && isPlacePublished(database, row.placeId));
 }
 
 /** Answers 403 for another user's content, or 404 when that content is not public. */

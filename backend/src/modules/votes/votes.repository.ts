@@ -20,7 +20,7 @@ import {
 import type { Database } from '../../infrastructure/database/database';
 import type { VotesTable, VoteTargetColumns } from './votes.tables';
 
-const TARGET_TABLES = { photo: 'photos', review: 'reviews' } as const;
+const TARGET_TABLES = { photo: 'photos', review: 'reviews', reply: 'replies' } as const;
 
 type Columns<Row> = {
   [Name in keyof Row & string]: AliasedRawBuilder<Row[Name], Name>;
@@ -35,6 +35,8 @@ export interface ContributionColumns extends VoteSummary {
 export type VoteTargetRow = Pick<Selectable<VoteTargetColumns>, 'status' | 'hiddenReason'> & {
   userId: string | null;
   placeId: string | null;
+  /** True for a photo that is published without a place. */
+  isStandalone: boolean;
 };
 
 function buildTargetCondition({
@@ -104,6 +106,9 @@ export function lockVoteTarget(
   return transaction
     .selectFrom(TARGET_TABLES[targetType])
     .select(['userId', 'placeId', 'status', 'hiddenReason'])
+    .select(
+      sql.raw<boolean>(targetType === 'photo' ? 'purpose IS NOT NULL' : 'false').as('isStandalone'),
+    )
     .where('id', '=', targetId)
     .forNoKeyUpdate()
     .executeTakeFirst();

@@ -1,6 +1,6 @@
 import { listingReportSchema } from '@vadrouille/domain/moderation/listing-report';
 import { suspendedUserSchema } from '@vadrouille/domain/moderation/queue';
-import { photoWithPlaceSchema } from '@vadrouille/domain/photos/photo';
+import { queuedPhotoSchema } from '@vadrouille/domain/photos/photo';
 import { reviewWithPlaceSchema } from '@vadrouille/domain/reviews/review';
 import { submissionSchema } from '@vadrouille/domain/submissions/submission';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -50,7 +50,7 @@ const SECTIONS = [
   {
     name: 'photos',
     countName: 'photoCount',
-    List: createQueueList('photos', photoWithPlaceSchema, PhotoCard),
+    List: createQueueList('photos', queuedPhotoSchema, PhotoCard),
   },
   {
     name: 'reviews',

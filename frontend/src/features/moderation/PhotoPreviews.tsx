@@ -1,4 +1,4 @@
-import type { Photo } from '@vadrouille/domain/photos/photo';
+import type { UploadedPhoto } from '@vadrouille/domain/photos/photo';
 import { Image } from 'expo-image';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,13 @@ import { createThemedStyles } from '@/theme/createThemedStyles';
 import { radii, spacing } from '@/theme/metrics';
 
 /** Thumbnails that open the uncropped photos. They are not public, so they skip the disk cache. */
-export function PhotoPreviews({ title, photos }: { title: string; photos: Photo[] }): ReactElement {
+export function PhotoPreviews({
+  title,
+  photos,
+}: {
+  title: string;
+  photos: UploadedPhoto[];
+}): ReactElement {
   const { t } = useTranslation(['moderation', 'photos']);
   const { resolveApiUrl } = useApi();
   const styles = useStyles();

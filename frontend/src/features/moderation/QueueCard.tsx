@@ -21,7 +21,9 @@ import { DecisionButton } from './DecisionButton';
 interface QueueCardProps {
   targetType: ModerationTargetType;
   item: { id: string; author: Author | null; createdAt: string };
-  place: PlaceReference;
+  place: PlaceReference | null;
+  /** Defaults to the name of `place`. */
+  title?: string;
   isPlacePublished?: boolean;
   /** Why the item is queued. */
   reasons: string[];
@@ -35,6 +37,7 @@ export function QueueCard({
   targetType,
   item: { id: targetId, author, createdAt },
   place,
+  title = place?.name,
   isPlacePublished = true,
   reasons,
   renderEditSheet,
@@ -45,19 +48,19 @@ export function QueueCard({
   const { formatDate } = useFormatters();
   const [isEditing, setIsEditing] = useState(false);
   return (
-    <Card role="article" aria-label={place.name} style={styles.card}>
+    <Card role="article" aria-label={title} style={styles.card}>
       <View style={styles.header}>
         <View style={styles.texts}>
           <Heading level={2} variant="subtitle">
-            {place.name}
+            {title}
           </Heading>
           <Text variant="caption" color="textSecondary">
-            {[place.commune, author?.displayName, formatDate(createdAt)]
+            {[place?.commune, author?.displayName, formatDate(createdAt)]
               .filter(Boolean)
               .join(' · ')}
           </Text>
         </View>
-        {isPlacePublished && (
+        {place && isPlacePublished && (
           <IconButton
             icon="chevron-right"
             label={t('openPlace')}
@@ -66,7 +69,7 @@ export function QueueCard({
         )}
       </View>
       <View style={styles.row}>
-        <CategoryBadge category={place.category} />
+        {place && <CategoryBadge category={place.category} />}
         {reasons.map((reason) => (
           <Badge key={reason} tone="warning" icon="flag" label={reason} />
         ))}

@@ -1,6 +1,6 @@
 import type { Contribution } from '@vadrouille/domain/contributions/contribution';
 import type { ListingReport } from '@vadrouille/domain/moderation/listing-report';
-import type { PhotoWithPlace } from '@vadrouille/domain/photos/photo';
+import type { QueuedPhoto } from '@vadrouille/domain/photos/photo';
 import type { ReviewWithPlace } from '@vadrouille/domain/reviews/review';
 import type { Submission } from '@vadrouille/domain/submissions/submission';
 import type { ReactElement } from 'react';
@@ -42,21 +42,27 @@ export function SubmissionCard({ item }: { item: Submission }): ReactElement {
   );
 }
 
-export function PhotoCard({ item }: { item: PhotoWithPlace }): ReactElement {
+export function PhotoCard({ item }: { item: QueuedPhoto }): ReactElement {
+  const { t } = useTranslation('moderation');
+  const { place, purpose } = item;
+  const title = place?.name ?? t(purpose ? `photoPurposes.${purpose}` : 'targets.photo');
   const reasons = useHidingReasons(item);
   return (
     <QueueCard
       targetType="photo"
       item={item}
-      place={item.place}
+      place={place}
+      title={title}
       reasons={reasons}
       renderEditSheet={
-        item.author
-          ? (closeSheet) => <PhotoEditSheet photo={item} onClose={closeSheet} />
+        item.author && place
+          ? (closeSheet) => (
+              <PhotoEditSheet photo={{ ...item, place, placeId: place.id }} onClose={closeSheet} />
+            )
           : undefined
       }
     >
-      <PhotoPreviews title={item.place.name} photos={[item]} />
+      <PhotoPreviews title={title} photos={[item]} />
     </QueueCard>
   );
 }

@@ -12,6 +12,7 @@ export const moderation = defineMessages({
       suspended: 'Suspended',
       log: 'Log',
     },
+    photoPurposes: { challenge: 'Challenge entry', danger: 'Photo of a danger' },
     emptyTitle: 'All clear',
     empty: {
       submissions: 'Places flagged by the automatic check will appear here.',
@@ -101,6 +102,7 @@ export const moderation = defineMessages({
       suspended: 'Suspendus',
       log: 'Journal',
     },
+    photoPurposes: { challenge: 'Participation au défi', danger: 'Photo d’un danger' },
     emptyTitle: 'Rien à traiter',
     empty: {
       submissions: 'Les lieux retenus par la vérification automatique apparaîtront ici.',

@@ -16,6 +16,8 @@ import * as routing from './0013-routing';
 import * as offline from './0014-offline';
 import * as dangers from './0015-dangers';
 import * as notifications from './0016-notifications';
+import * as challenges from './0017-challenges';
+import * as social from './0018-social';
 
 /** Migrations run in key order. A released migration is never edited: add a new one. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -35,4 +37,6 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0014-offline': offline,
   '0015-dangers': dangers,
   '0016-notifications': notifications,
+  '0017-challenges': challenges,
+  '0018-social': social,
 };

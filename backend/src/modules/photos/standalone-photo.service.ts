@@ -1,0 +1,45 @@
+import type { PhotoPurpose } from '@vadrouille/domain/photos/photo';
+
+import { InvalidInputError } from '../../http/http-error';
+import type { Database } from '../../infrastructure/database/database';
+import type { ServerDependencies } from '../../server-dependencies';
+import { type CheckDependencies, checkContent } from '../submissions/check/check-content';
+import { getVisibilityAfterCheck, type Visibility } from '../votes/visibility.service';
+import { getPhotoKey } from './photo-files';
+import { findUpload, isPictureOfOtherUser, updateUnattachedPhoto } from './photos.repository';
+
+type Dependencies = CheckDependencies & Pick<ServerDependencies, 'database' | 'objectStorage'>;
+
+export type CheckedPhoto = Visibility & { id: string; userId: string };
+
+function createUnavailableError(id: string): InvalidInputError {
+  return new InvalidInputError(`photoId (${id}) must be an unattached photo of the user`, {
+    photoId: 'photo_unavailable',
+  });
+}
+
+/** Runs the automatic check on an upload of `userId`. It is slow: call it outside a transaction. */
+export async function checkUnattachedPhoto(
+  dependencies: Dependencies,
+  userId: string,
+  id: string,
+): Promise<CheckedPhoto> {
+  const { database, objectStorage } = dependencies;
+  const row = await findUpload(database, id);
+  if (row?.userId !== userId) throw createUnavailableError(id);
+  const content = await objectStorage.getObject(getPhotoKey(id, 'thumbnail'));
+  if (!content) throw createUnavailableError(id);
+  const isReused = await isPictureOfOtherUser(database, row.perceptualHash, userId);
+  const checkResult = await checkContent(dependencies, { photos: [{ content, isReused }] });
+  return { id, userId, ...getVisibilityAfterCheck(checkResult) };
+}
+
+/** Keeps `photo` without a place. It is then public if visible, and awaits a moderator if hidden. */
+export async function attachStandalonePhoto(
+  transaction: Database,
+  photo: CheckedPhoto,
+  purpose: Exclude<PhotoPurpose, 'challenge'>,
+): Promise<void> {
+  const isAttached = await updateUnattachedPhoto(transaction, { ...photo, purpose });
+  if (!isAttached) throw createUnavailableError(photo.id);
+}
