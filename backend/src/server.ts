@@ -11,6 +11,7 @@ import { setSecurityHeaders } from './http/security-headers';
 import { compileSerializer, compileValidator } from './http/validation';
 import { registerWebApp } from './http/web-app';
 import { OperatorError } from './infrastructure/operator-error';
+import { registerLiveRoute } from './modules/live/live.routes';
 import { ROUTE_PLUGINS } from './modules/route-list';
 import { registerTileSource } from './modules/tiles/tiles.routes';
 import type { ServerDependencies } from './server-dependencies';
@@ -45,6 +46,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
   registerTileSource(server, dependencies);
   await registerOpenApi(server);
 
+  await registerLiveRoute(server, dependencies);
   for (const routePlugin of ROUTE_PLUGINS) await server.register(routePlugin, dependencies);
   await registerWebApp(server, dependencies.webDirectory);
   return server;

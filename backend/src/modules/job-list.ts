@@ -1,6 +1,7 @@
 import type { Job } from '../infrastructure/jobs/job';
 import { unlockOrphanedJobsJob } from '../infrastructure/jobs/recovery.jobs';
 import { deleteExpiredCredentialsJob } from './auth/auth.jobs';
+import { deleteExpiredNotificationDataJob } from './notifications/notifications.jobs';
 import { buildArchiveJob, evictArchivesJob } from './offline/offline.jobs';
 import { deletePhotoFilesJob, expireUnattachedPhotosJob } from './photos/photo-deletion.service';
 import { checkSubmissionJob } from './submissions/submission-check.jobs';
@@ -13,6 +14,7 @@ export const JOBS: Job[] = [
   deletePhotoFilesJob,
   expireUnattachedPhotosJob,
   deleteExpiredCredentialsJob,
+  deleteExpiredNotificationDataJob,
   refreshStaleWeatherJob,
   unlockOrphanedJobsJob,
 ];

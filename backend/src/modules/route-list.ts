@@ -1,17 +1,22 @@
 import type { RoutePlugin } from '../server-dependencies';
 import { registerAuthRoutes } from './auth/auth.routes';
+import { registerBlockRoutes } from './blocks/blocks.routes';
 import { registerCatalogueRoutes } from './catalogue/catalogue.routes';
 import { registerClimateRoutes } from './climate/climate.routes';
 import { registerClusterRoutes } from './clusters/clusters.routes';
 import { registerCommunityRoutes } from './community/community.routes';
+import { registerExplorerRoutes } from './explorers/explorers.routes';
 import { registerHealthRoutes } from './health/health.routes';
 import { registerDecisionRoutes } from './moderation/decisions.routes';
 import { registerListingReportRoutes } from './moderation/listing-reports.routes';
 import { registerQueueRoutes } from './moderation/queues.routes';
+import { registerUserReportRoutes } from './moderation/user-reports.routes';
+import { registerNotificationRoutes } from './notifications/notifications.routes';
 import { registerOfflineRoutes } from './offline/offline.routes';
 import { registerOperatorRoutes } from './operator/operator.routes';
 import { registerPhotoRoutes } from './photos/photos.routes';
 import { registerPlaceRoutes } from './places/places.routes';
+import { registerReplyRoutes } from './replies/replies.routes';
 import { registerReviewRoutes } from './reviews/reviews.routes';
 import { registerRoutingRoutes } from './routing/routing.routes';
 import { registerSubmissionRoutes } from './submissions/submissions.routes';
@@ -24,24 +29,29 @@ import { registerWeatherRoutes } from './weather/weather.routes';
 
 export const ROUTE_PLUGINS: RoutePlugin[] = [
   registerAuthRoutes,
+  registerBlockRoutes,
   registerCatalogueRoutes,
   registerClimateRoutes,
   registerClusterRoutes,
   registerCommunityRoutes,
   registerDecisionRoutes,
+  registerExplorerRoutes,
   registerHealthRoutes,
   registerListingReportRoutes,
+  registerNotificationRoutes,
   registerOfflineRoutes,
   registerOperatorRoutes,
   registerPhotoRoutes,
   registerPlaceRoutes,
   registerQueueRoutes,
+  registerReplyRoutes,
   registerReviewRoutes,
   registerRoutingRoutes,
   registerSubmissionRoutes,
   registerTileRoutes,
   registerTownRoutes,
   registerTrailRoutes,
+  registerUserReportRoutes,
   registerUserRoutes,
   registerVoteRoutes,
   registerWeatherRoutes,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { checkVerdictSchema } from '../contributions/check-reason';
 import { moderationActionSchema } from '../moderation/decision';
 
 const placeFields = { placeId: z.uuid(), placeName: z.string() };
@@ -19,7 +20,7 @@ export const notificationPayloadSchema = z.discriminatedUnion('kind', [
     kind: z.literal('submission'),
     subjectId: z.uuid(),
     placeName: z.string(),
-    verdict: z.enum(['approve', 'reject', 'review']),
+    verdict: checkVerdictSchema,
   }),
   z.object({
     kind: z.literal('moderation'),
@@ -46,6 +47,7 @@ export const notificationSchema = z.object({
 });
 export type InboxNotification = z.infer<typeof notificationSchema>;
 
+export const NOTIFICATION_RETENTION_DAYS = 90;
 export const UNREAD_SUMMARY_MAX_COUNT = 20;
 
 export const unreadSummarySchema = z.object({

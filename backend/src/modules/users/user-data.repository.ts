@@ -34,6 +34,22 @@ export const USER_DATA_SECTIONS: Record<string, UserDataSection> = {
         hidden_reason, reviews.created_at, edited_at
       FROM reviews JOIN places ON places.id = place_id`,
   },
+  replies: {
+    userColumn: 'replies.user_id',
+    selection: sql`
+      SELECT id, review_id, place_id, text, status, hidden_reason, created_at FROM replies`,
+  },
+  blocks: {
+    userColumn: 'blocks.blocker_id',
+    selection: sql`
+      SELECT display_name, blocks.created_at FROM blocks JOIN users ON users.id = blocked_id`,
+  },
+  userReports: {
+    userColumn: 'user_reports.user_id',
+    selection: sql`
+      SELECT user_reports.id, display_name, problem, note, user_reports.created_at
+      FROM user_reports JOIN users ON users.id = reported_user_id`,
+  },
   votes: {
     userColumn: 'votes.user_id',
     selection: sql`SELECT target_type, target_id, kind, created_at FROM votes`,
@@ -41,6 +57,18 @@ export const USER_DATA_SECTIONS: Record<string, UserDataSection> = {
   listingReports: {
     userColumn: 'listing_reports.user_id',
     selection: sql`SELECT id, place_id, problem, note, status, created_at FROM listing_reports`,
+  },
+  notifications: {
+    userColumn: 'notifications.user_id',
+    selection: sql`SELECT payload, is_read, created_at FROM notifications`,
+  },
+  notificationSettings: {
+    userColumn: 'notification_settings.user_id',
+    selection: sql`SELECT kind, is_enabled FROM notification_settings`,
+  },
+  alertPositions: {
+    userColumn: 'alert_positions.user_id',
+    selection: sql`SELECT lat, lon, updated_at FROM alert_positions`,
   },
   decisionsReceived: {
     userColumn: 'moderation_decisions.author_id',
@@ -53,6 +81,9 @@ export const USER_DATA_SECTIONS: Record<string, UserDataSection> = {
     selection: sql`SELECT target_type, action, reason, created_at FROM moderation_decisions`,
   },
 };
+
+/** Foreign keys to `users` that are not exported: the rows would expose a blocker or a reporter. */
+export const WITHHELD_USER_COLUMNS = ['blocks.blocked_id', 'user_reports.reported_user_id'];
 
 export async function readUserData(
   database: Database,

@@ -10,7 +10,7 @@ import { createSignedInUser } from '../../../../test/factories/user-factory';
 import { readZipEntries } from '../../../../test/read-zip-entries';
 import { moderatorCommand } from '../../cli/moderator-command';
 import { getPhotoKey } from '../photos/photo-files';
-import { USER_DATA_SECTIONS } from './user-data.repository';
+import { USER_DATA_SECTIONS, WITHHELD_USER_COLUMNS } from './user-data.repository';
 
 const backend = await startFileBackend();
 const { server, database, objectStorage } = backend;
@@ -27,16 +27,23 @@ async function createActiveUser() {
   const published = await insertActivity(backend, user.id);
   const pending = await insertActivity(backend, user.id, { place: { status: 'pending' } });
   const visited = await insertActivity(backend, otherUser.id);
+  await sendRequest(user, 'PATCH', '/me/notification-settings', { danger: true });
   const reportId = randomUUID();
   for (const [url, payload] of Object.entries({
     [`/places/${visited.place.id}/reviews`]: { rating: 1, text: 'Too crowded.' },
     [`/places/${visited.place.id}/reports`]: { id: reportId, problem: 'closed' },
     '/votes': { targetType: 'review', targetId: visited.review.id, kind: 'helpful' },
     '/moderation/decisions': { targetType: 'report', targetId: reportId, action: 'approve' },
+    [`/reviews/${visited.review.id}/replies`]: { text: 'Thank you.' },
+    [`/explorers/${otherUser.id}/reports`]: { problem: 'spam' },
+    '/me/blocks': { userId: otherUser.id },
+    '/me/alert-position': { lon: 6.15, lat: 45.9 },
     '/auth/request': { email: user.email },
   })) {
     expect((await sendRequest(user, 'POST', url, payload)).statusCode, url).toBeLessThan(300);
   }
+  await sendRequest(otherUser, 'POST', `/explorers/${user.id}/reports`, { problem: 'spam' });
+  await sendRequest(otherUser, 'POST', '/me/blocks', { userId: user.id });
   return { user, otherUser, published, pending, visited };
 }
 
@@ -92,7 +99,9 @@ describe('GET /me/export', () => {
     `.execute(database);
 
     const coveredColumns = Object.values(USER_DATA_SECTIONS).map(({ userColumn }) => userColumn);
-    expect(coveredColumns.sort()).toEqual(rows.map(({ name }) => name).sort());
+    expect([...coveredColumns, ...WITHHELD_USER_COLUMNS].sort()).toEqual(
+      rows.map(({ name }) => name).sort(),
+    );
   });
 
   it("holds the user's rows and photos, and nothing of other users", async () => {
