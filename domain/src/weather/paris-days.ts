@@ -41,6 +41,11 @@ export function getMonth(date: string): number {
   return Number(date.slice(5, 7));
 }
 
+/** Returns 1 for Monday and 7 for Sunday. */
+export function getIsoWeekday(date: string): number {
+  return new Date(date).getUTCDay() || 7;
+}
+
 export function addDays(date: string, dayCount: number): string {
   return formatUtcDate(Date.parse(date) + dayCount * DAY_MS);
 }

@@ -48,6 +48,12 @@ export const weather = defineMessages({
       forecastLabel: '{{high}} today, {{condition}}',
       climatologyLabel: 'Usually {{high}} at this time of year, {{condition}}',
     },
+    outlook: {
+      forecast: '{{precipitation}}, {{high}}, {{wind}}',
+      climatology: 'Usually {{high}} this season',
+      dry: 'Dry',
+      wind: { light: 'light wind', moderate: 'breezy', strong: 'strong wind' },
+    },
     toggle: {
       forecast: 'Good weather next 3 days',
       climatology: 'Usually good this season',
@@ -102,6 +108,12 @@ export const weather = defineMessages({
       climatology: 'En général {{high}}',
       forecastLabel: '{{high}} aujourd’hui, {{condition}}',
       climatologyLabel: 'En général {{high}} en cette saison, {{condition}}',
+    },
+    outlook: {
+      forecast: '{{precipitation}}, {{high}}, {{wind}}',
+      climatology: 'En général {{high}} en cette saison',
+      dry: 'Sec',
+      wind: { light: 'vent faible', moderate: 'vent modéré', strong: 'vent fort' },
     },
     toggle: {
       forecast: 'Beau temps sur 3 jours',
