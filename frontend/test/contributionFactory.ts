@@ -25,6 +25,7 @@ export function createReview(index, overrides = {}) {
     text: `Text ${index}`,
     visitMonth: null,
     editedAt: null,
+    replyCount: 0,
     ...overrides,
   };
 }

@@ -13,7 +13,7 @@ import { insertPlace } from './place-factory';
 interface ActivityOptions {
   place?: Partial<Insertable<PlacesTable>>;
   review?: Partial<Insertable<ReviewsTable>>;
-  /** Hides the photo and the review. */
+  /** Hides the photo, the review and its reply. */
   hiddenReason?: HiddenReason;
 }
 
@@ -42,6 +42,11 @@ export async function insertActivity(
     .values({ id: randomUUID(), rating: 4, text: 'A quiet spot.', ...content, ...overrides.review })
     .returningAll()
     .executeTakeFirstOrThrow();
+  const reply = await database
+    .insertInto('replies')
+    .values({ id: randomUUID(), reviewId: review.id, text: review.text || 'Thanks.', ...content })
+    .returningAll()
+    .executeTakeFirstOrThrow();
   await refreshPlaceStatistics(database, [place.id]);
-  return { place, photo, review };
+  return { place, photo, review, reply };
 }

@@ -29,8 +29,13 @@ const QUERY_VALUES = {
 const ACCESS_ERROR_CODES = ['unauthorized', 'forbidden', 'account_suspended', 'profile_incomplete'];
 
 /** Calls `route` on the content of `activity`, with an empty body. */
-function sendRequest({ method, path, parameters }, { place, photo, review }, caller) {
-  const idsByCollection = { photos: photo.id, reviews: review.id };
+function sendRequest({ method, path, parameters }, { place, photo, review, reply }, caller) {
+  const idsByCollection = {
+    photos: photo.id,
+    reviews: review.id,
+    replies: reply.id,
+    explorers: review.userId,
+  };
   const url = path
     .replace(/(\w+)\/\{id\}/, (_match, name) => `${name}/${idsByCollection[name] ?? place.id}`)
     .replace(/\{(\w+)\}/g, (_match, name) => {

@@ -7,7 +7,15 @@ import { pageQuerySchema } from '../http/pagination';
 
 export const DECISION_REASON_MAX_LENGTH = 500;
 
-export const moderationTargetTypeSchema = z.enum(['place', 'photo', 'review', 'report', 'user']);
+export const moderationTargetTypeSchema = z.enum([
+  'place',
+  'photo',
+  'review',
+  'reply',
+  'user_report',
+  'report',
+  'user',
+]);
 export type ModerationTargetType = z.infer<typeof moderationTargetTypeSchema>;
 
 export const moderationActionSchema = z.enum(['approve', 'reject', 'restore', 'suspend', 'edit']);
@@ -18,7 +26,9 @@ export const STATUS_ACTIONS: Record<ModerationTargetType, readonly ModerationAct
   place: ['approve', 'reject', 'restore'],
   photo: ['approve', 'reject', 'restore'],
   review: ['approve', 'reject', 'restore'],
+  reply: ['approve', 'reject', 'restore'],
   report: ['approve', 'reject'],
+  user_report: ['approve', 'reject'],
   user: ['suspend', 'restore'],
 };
 

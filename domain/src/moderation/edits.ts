@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
 import { idSchema } from '../contributions/contribution';
+import { replyInputSchema } from '../replies/reply';
 import { reviewChangesSchema } from '../reviews/review';
 import { placeFieldsSchema } from '../submissions/submission';
-import { decisionReasonSchema } from './decision';
+import { decisionReasonSchema, type ModerationTargetType } from './decision';
 
 export const placeEditSchema = placeFieldsSchema.partial().extend({
   descriptionEn: placeFieldsSchema.shape.description.describe(
@@ -19,6 +20,15 @@ export const reviewEditSchema = reviewChangesSchema
   .required()
   .extend({ reason: decisionReasonSchema });
 export type ReviewEdit = z.infer<typeof reviewEditSchema>;
+
+export const replyEditSchema = replyInputSchema
+  .pick({ text: true })
+  .extend({ reason: decisionReasonSchema });
+
+/** Returns the segment that follows `/moderation/` in the path of an edit. */
+export function getCollectionName(targetType: ModerationTargetType): string {
+  return targetType === 'reply' ? 'replies' : `${targetType}s`;
+}
 
 export const photoEditSchema = z.object({
   placeId: idSchema.describe('The published place to which the photo moves.'),

@@ -19,17 +19,30 @@ export const listingProblemSchema = z.enum([
 ]);
 export type ListingProblem = z.infer<typeof listingProblemSchema>;
 
-export const listingReportInputSchema = z
-  .object({
-    id: clientIdSchema,
-    problem: listingProblemSchema,
-    note: multilineTextSchema.max(REPORT_NOTE_MAX_LENGTH).default(''),
-  })
-  .refine(({ problem, note }) => problem !== 'other' || note !== '', {
-    path: ['note'],
-    error: 'is required when problem is "other"',
-    params: { code: 'required' },
-  });
+export interface ReportInput<Problem> {
+  id?: string;
+  problem: Problem;
+  note: string;
+}
+
+export function createReportInputSchema<Problem extends string>(
+  problems: readonly Problem[],
+): z.ZodType<ReportInput<Problem>> {
+  const problemSchema: z.ZodType<Problem> = z.literal(problems);
+  return z
+    .object({
+      id: clientIdSchema,
+      problem: problemSchema,
+      note: multilineTextSchema.max(REPORT_NOTE_MAX_LENGTH).default(''),
+    })
+    .refine(({ problem, note }) => problem !== 'other' || note !== '', {
+      path: ['note'],
+      error: 'is required when problem is "other"',
+      params: { code: 'required' },
+    });
+}
+
+export const listingReportInputSchema = createReportInputSchema(listingProblemSchema.options);
 export type ListingReportInput = z.infer<typeof listingReportInputSchema>;
 
 export const listingReportSchema = z.object({

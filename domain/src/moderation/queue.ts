@@ -7,7 +7,9 @@ export const queueCountsSchema = z.object({
   submissionCount: z.int(),
   photoCount: z.int(),
   reviewCount: z.int(),
+  replyCount: z.int(),
   reportCount: z.int(),
+  userReportCount: z.int(),
 });
 export type QueueCounts = z.infer<typeof queueCountsSchema>;
 

@@ -40,6 +40,7 @@ export const reviewSchema = contributionSchema.extend({
   text: z.string(),
   visitMonth: z.string().nullable(),
   editedAt: z.iso.datetime().nullable(),
+  replyCount: z.int().describe('The replies that the requesting user can read.'),
 });
 export type Review = z.infer<typeof reviewSchema>;
 

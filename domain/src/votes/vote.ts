@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
-/** Flags from this many users hide a photo or a review until a moderator decides. */
+/** Flags from this many users hide a photo, review or reply until a moderator decides. */
 export const HIDING_FLAG_COUNT = 3;
 
 export const voteKindSchema = z.enum(['helpful', 'flag']);
 export type VoteKind = z.infer<typeof voteKindSchema>;
 
 export const voteTargetSchema = z.object({
-  targetType: z.enum(['photo', 'review']),
+  targetType: z.enum(['photo', 'review', 'reply']),
   targetId: z.guid().toLowerCase(),
 });
 export type VoteTarget = z.infer<typeof voteTargetSchema>;

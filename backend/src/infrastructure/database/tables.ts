@@ -1,5 +1,6 @@
 import type { OsmTables } from '../../importers/osm/osm.tables';
 import type { AuthTables } from '../../modules/auth/auth.tables';
+import type { BlockTables } from '../../modules/blocks/blocks.tables';
 import type { CatalogueTables } from '../../modules/catalogue/catalogue.tables';
 import type { DangerTables } from '../../modules/dangers/dangers.tables';
 import type { ElevationTables } from '../../modules/elevation/elevation.tables';
@@ -9,6 +10,7 @@ import type { NotificationTables } from '../../modules/notifications/notificatio
 import type { OfflineTables } from '../../modules/offline/offline.tables';
 import type { PhotoTables } from '../../modules/photos/photos.tables';
 import type { PlaceTables } from '../../modules/places/places.tables';
+import type { ReplyTables } from '../../modules/replies/replies.tables';
 import type { ReviewTables } from '../../modules/reviews/reviews.tables';
 import type { RoutingTables } from '../../modules/routing/routing.tables';
 import type { SubmissionTables } from '../../modules/submissions/submissions.tables';
@@ -21,6 +23,7 @@ import type { UserTables } from '../../modules/users/users.tables';
 /** Every table, by name. Queries use camelCase, which Kysely maps to the snake_case of the SQL. */
 export type Tables = AuthTables &
   UserTables &
+  BlockTables &
   CatalogueTables &
   DangerTables &
   ElevationTables &
@@ -31,6 +34,7 @@ export type Tables = AuthTables &
   OsmTables &
   PhotoTables &
   PlaceTables &
+  ReplyTables &
   ReviewTables &
   RoutingTables &
   SubmissionTables &

@@ -1,8 +1,11 @@
 import type { Author } from '@vadrouille/domain/contributions/author';
+import type { SelectQueryBuilder } from 'kysely';
 
 import type { CreationRange } from '../../http/pagination';
 import { applyCreationRange } from '../../infrastructure/database/creation-order';
 import type { Database } from '../../infrastructure/database/database';
+import type { Tables } from '../../infrastructure/database/tables';
+import { buildUnblockedCondition } from '../blocks/blocks.repository';
 import {
   PHOTO_ORDER_COLUMNS,
   type PhotoRow,
@@ -17,6 +20,11 @@ import {
 import { buildAuthorColumn } from '../votes/votes.repository';
 
 export type NewPlaceRow = PlaceSummaryRow & { author: Author | null; publishedAt: Date };
+
+export interface SubmissionFilter {
+  authorId?: string;
+  viewerId?: string;
+}
 
 /** Lists the public photos by explorers other than `viewerId`, newest first. */
 export function listRecentPhotos(
@@ -42,17 +50,27 @@ export function listRecentReviews(
   return applyCreationRange(selection, REVIEW_ORDER_COLUMNS, range).execute();
 }
 
-export function listPublishedSubmissions(
+export function selectPublishedSubmissions(
   database: Database,
-  range: CreationRange,
-): Promise<NewPlaceRow[]> {
-  const selection = database
+  viewerId?: string,
+): SelectQueryBuilder<Tables, 'submissions' | 'places', NewPlaceRow> {
+  return database
     .selectFrom('submissions')
     .innerJoin('places', 'places.id', 'submissions.placeId')
     .selectAll('places')
     .select(['publishedAt', buildAuthorColumn('submissions.userId')])
     .where('status', '=', 'published')
     .where('publishedAt', 'is not', null)
+    .where(buildUnblockedCondition('submissions.userId', viewerId))
     .$narrowType<{ publishedAt: Date }>();
+}
+
+export function listPublishedSubmissions(
+  database: Database,
+  range: CreationRange,
+  { authorId, viewerId }: SubmissionFilter,
+): Promise<NewPlaceRow[]> {
+  let selection = selectPublishedSubmissions(database, viewerId);
+  if (authorId) selection = selection.where('submissions.userId', '=', authorId);
   return applyCreationRange(selection, ['publishedAt', 'placeId'], range).execute();
 }

@@ -30,6 +30,6 @@ export const registerCommunityRoutes: RoutePlugin = async (server, dependencies)
         response: { 200: createPageSchema(newPlaceSchema) },
       },
     },
-    (request) => listNewPlaces(dependencies, request.query),
+    (request) => listNewPlaces(dependencies, request.query, { viewerId: request.user?.id }),
   );
 };

@@ -11,6 +11,7 @@ import {
   listPublishedSubmissions,
   listRecentPhotos,
   listRecentReviews,
+  type SubmissionFilter,
 } from './community.repository';
 
 type Dependencies = SigningDependencies & Pick<ServerDependencies, 'database'>;
@@ -41,8 +42,9 @@ export async function listReviewQueue(
 export async function listNewPlaces(
   { database }: Dependencies,
   query: PageQuery,
+  filter: SubmissionFilter,
 ): Promise<Page<NewPlace>> {
-  return createPage(await listPublishedSubmissions(database, getCreationRange(query)), {
+  return createPage(await listPublishedSubmissions(database, getCreationRange(query), filter), {
     limit: query.limit,
     getKey: ({ id, publishedAt }) => getCreationKey({ id, createdAt: publishedAt }),
     convertRow: (row) => ({

@@ -6,8 +6,10 @@ import {
   loggedDecisionSchema,
 } from '@vadrouille/domain/moderation/decision';
 import {
+  getCollectionName,
   photoEditSchema,
   placeEditSchema,
+  replyEditSchema,
   reviewEditSchema,
 } from '@vadrouille/domain/moderation/edits';
 
@@ -22,6 +24,7 @@ const EDIT_ROUTES = [
   { targetType: 'place', body: placeEditSchema, summary: 'Edit a place' },
   { targetType: 'photo', body: photoEditSchema, summary: 'Move a photo to another place' },
   { targetType: 'review', body: reviewEditSchema, summary: 'Edit the text of a review' },
+  { targetType: 'reply', body: replyEditSchema, summary: 'Edit the text of a reply' },
 ] as const;
 
 export const registerDecisionRoutes: RoutePlugin = async (server, dependencies) => {
@@ -44,7 +47,7 @@ export const registerDecisionRoutes: RoutePlugin = async (server, dependencies) 
 
   for (const { targetType, body, summary } of EDIT_ROUTES) {
     server.patch(
-      `/moderation/${targetType}s/:id`,
+      `/moderation/${getCollectionName(targetType)}/:id`,
       {
         config: { access: 'moderator' },
         schema: {

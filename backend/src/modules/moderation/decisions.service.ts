@@ -11,15 +11,21 @@ import type { PhotoEdit, PlaceEdit, ReviewEdit } from '@vadrouille/domain/modera
 import { createPage, getCreationKey, getCreationRange } from '../../http/pagination';
 import type { Database } from '../../infrastructure/database/database';
 import type { ServerDependencies } from '../../server-dependencies';
-import { applyPhotoEdit, applyReviewEdit, decideContent } from './content-moderation.service';
+import {
+  applyPhotoEdit,
+  applyReplyEdit,
+  applyReviewEdit,
+  decideContent,
+} from './content-moderation.service';
 import type { DecisionOutcome } from './decision-outcome';
 import { type DecisionRow, insertDecision, listDecisionRows } from './decisions.repository';
 import { decideReport } from './listing-reports.service';
 import { applyPlaceEdit, decidePlace } from './place-moderation.service';
 import { decideSuspension } from './suspension.service';
+import { decideUserReport } from './user-reports.service';
 
 type Dependencies = Pick<ServerDependencies, 'database' | 'clock'>;
-type Edits = { place: PlaceEdit; photo: PhotoEdit; review: ReviewEdit };
+type Edits = { place: PlaceEdit; photo: PhotoEdit; review: ReviewEdit; reply: ReviewEdit };
 
 const DECISION_HANDLERS: Record<
   ModerationTargetType,
@@ -28,7 +34,9 @@ const DECISION_HANDLERS: Record<
   place: decidePlace,
   photo: (transaction, input) => decideContent(transaction, { ...input, targetType: 'photo' }),
   review: (transaction, input) => decideContent(transaction, { ...input, targetType: 'review' }),
+  reply: (transaction, input) => decideContent(transaction, { ...input, targetType: 'reply' }),
   report: decideReport,
+  user_report: decideUserReport,
   user: decideSuspension,
 };
 
@@ -38,7 +46,12 @@ const EDIT_HANDLERS: {
     targetId: string,
     fields: Omit<Edits[Type], 'reason'>,
   ) => Promise<DecisionOutcome>;
-} = { place: applyPlaceEdit, photo: applyPhotoEdit, review: applyReviewEdit };
+} = {
+  place: applyPlaceEdit,
+  photo: applyPhotoEdit,
+  review: applyReviewEdit,
+  reply: applyReplyEdit,
+};
 
 function convertDecisionRow(row: DecisionRow): LoggedDecision {
   return { ...row, createdAt: row.createdAt.toISOString() };

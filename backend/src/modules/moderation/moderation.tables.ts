@@ -4,6 +4,7 @@ import type {
   ModerationTargetType,
 } from '@vadrouille/domain/moderation/decision';
 import type { ListingProblem, ListingReport } from '@vadrouille/domain/moderation/listing-report';
+import type { UserProblem } from '@vadrouille/domain/moderation/user-report';
 import type { Generated, JSONColumnType } from 'kysely';
 
 export interface ListingReportsTable {
@@ -14,6 +15,11 @@ export interface ListingReportsTable {
   note: string;
   status: Generated<ListingReport['status']>;
   createdAt: Generated<Date>;
+}
+
+export interface UserReportsTable extends Omit<ListingReportsTable, 'placeId' | 'problem'> {
+  reportedUserId: string;
+  problem: UserProblem;
 }
 
 export interface ModerationDecisionsTable {
@@ -34,4 +40,5 @@ export interface ModerationDecisionsTable {
 export interface ModerationTables {
   listingReports: ListingReportsTable;
   moderationDecisions: ModerationDecisionsTable;
+  userReports: UserReportsTable;
 }

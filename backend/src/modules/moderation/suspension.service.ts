@@ -4,6 +4,7 @@ import { ForbiddenError, NotFoundError } from '../../http/http-error';
 import type { Database } from '../../infrastructure/database/database';
 import { lockUser, updateUser } from '../users/users.repository';
 import { type DecisionOutcome, StaleDecisionError } from './decision-outcome';
+import { closeUserReports } from './user-reports.repository';
 
 export async function decideSuspension(
   transaction: Database,
@@ -17,5 +18,6 @@ export async function decideSuspension(
   }
   if (shouldSuspend === (user.suspensionReason !== null)) throw new StaleDecisionError(input);
   await updateUser(transaction, user.id, { suspensionReason: shouldSuspend ? input.reason : null });
+  if (shouldSuspend) await closeUserReports(transaction, { reportedUserId: user.id }, 'approved');
   return { authorId: user.id, placeId: null };
 }

@@ -4,10 +4,12 @@ import type { CreationRange } from '../../http/pagination';
 import { applyCreationRange } from '../../infrastructure/database/creation-order';
 import type { Database } from '../../infrastructure/database/database';
 import type { Tables } from '../../infrastructure/database/tables';
+import { buildUnblockedCondition } from '../blocks/blocks.repository';
+import { buildReplyCountColumn } from '../replies/replies.repository';
 import { buildContributionColumns, type ContributionColumns } from '../votes/votes.repository';
 import type { ReviewsTable } from './reviews.tables';
 
-export type ReviewRow = Selectable<ReviewsTable> & ContributionColumns;
+export type ReviewRow = Selectable<ReviewsTable> & ContributionColumns & { replyCount: number };
 type ReviewSelection = SelectQueryBuilder<Tables, 'reviews' | 'places', ReviewRow>;
 
 export const REVIEW_ORDER_COLUMNS = ['reviews.createdAt', 'reviews.id'] as const;
@@ -18,17 +20,27 @@ export function selectReviews(database: Database, viewerId?: string): ReviewSele
     .selectFrom('reviews')
     .innerJoin('places', 'places.id', 'reviews.placeId')
     .selectAll('reviews')
-    .select(buildContributionColumns('review', viewerId));
+    .select(buildContributionColumns('review', viewerId))
+    .select(buildReplyCountColumn(viewerId));
 }
 
 export function selectPublicReviews(database: Database, viewerId?: string): ReviewSelection {
   return selectReviews(database, viewerId)
     .where('reviews.status', '=', 'visible')
+    .where(buildUnblockedCondition('reviews.userId', viewerId))
     .where('places.status', '=', 'published');
 }
 
 export function findReview(database: Database, id: string): Promise<ReviewRow | undefined> {
   return selectReviews(database).where('reviews.id', '=', id).executeTakeFirst();
+}
+
+export function findPublicReview(
+  database: Database,
+  id: string,
+  viewerId?: string,
+): Promise<ReviewRow | undefined> {
+  return selectPublicReviews(database, viewerId).where('reviews.id', '=', id).executeTakeFirst();
 }
 
 /** Lists the public reviews of `placeId`, newest first. */

@@ -14,6 +14,7 @@ import {
   createReview,
   deleteOwnReview,
   editOwnReview,
+  getPublicReview,
   listOwnReviews,
   listPlaceReviews,
 } from './reviews.service';
@@ -54,6 +55,20 @@ export const registerReviewRoutes: RoutePlugin = async (server, dependencies) =>
       const userId = getSignedInUser(request).id;
       return createReview(dependencies, userId, request.params.id, request.body);
     },
+  );
+
+  server.get(
+    '/reviews/:id',
+    {
+      config: { access: 'visitor' },
+      schema: {
+        summary: 'Get a public review',
+        tags: ['reviews'],
+        params: idParamsSchema,
+        response: { 200: reviewWithPlaceSchema },
+      },
+    },
+    (request) => getPublicReview(dependencies.database, request.params.id, request.user?.id),
   );
 
   server.patch(

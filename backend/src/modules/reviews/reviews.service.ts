@@ -26,6 +26,7 @@ import { deleteDismissedFlags } from '../votes/votes.repository';
 import { refreshPlaceStatistics } from './place-statistics.service';
 import {
   deleteReviews,
+  findPublicReview,
   findReview,
   insertReview,
   listReviewsOfPlace,
@@ -47,7 +48,7 @@ export function convertReviewRow({ placeStatus, ...row }: ReviewRow): ReviewWith
   };
 }
 
-function createReviewPage(rows: ReviewRow[], { limit }: PageQuery): Page<ReviewWithPlace> {
+export function createReviewPage(rows: ReviewRow[], { limit }: PageQuery): Page<ReviewWithPlace> {
   return createPage(rows, { limit, getKey: getCreationKey, convertRow: convertReviewRow });
 }
 
@@ -66,7 +67,10 @@ function assertVisitMonth({ clock }: Dependencies, visitMonth?: string | null): 
 }
 
 /** A rejected text is a 422, so that its author keeps the draft and can correct it. */
-async function checkReviewText(dependencies: Dependencies, text: string): Promise<Visibility> {
+export async function checkReviewText(
+  dependencies: Dependencies,
+  text: string,
+): Promise<Visibility> {
   const result = await checkContent(dependencies, { text });
   if (result.verdict !== 'reject') return getVisibilityAfterCheck(result);
   const [reason = 'check_failed'] = result.reasons;
@@ -139,6 +143,16 @@ export function deleteOwnReview(
     await lockOwnContent(transaction, { targetType: 'review', targetId: id }, userId);
     await refreshPlaceStatistics(transaction, await deleteReviews(transaction, { id }));
   });
+}
+
+export async function getPublicReview(
+  database: Database,
+  id: string,
+  viewerId?: string,
+): Promise<ReviewWithPlace & { userId: string }> {
+  const row = await findPublicReview(database, id, viewerId);
+  if (!row) throw new NotFoundError('review', id);
+  return { ...convertReviewRow(row), userId: row.userId };
 }
 
 export async function listPlaceReviews(

@@ -11,7 +11,7 @@ export const registerVoteRoutes: RoutePlugin = async (server, dependencies) => {
     {
       config: { access: 'explorer', rateLimit: { maxCount: 300, windowS: 3600 } },
       schema: {
-        summary: 'Cast or change a vote on a photo or a review',
+        summary: 'Cast or change a vote on a photo, a review or a reply',
         tags: ['votes'],
         body: voteInputSchema,
         response: { 200: voteResultSchema },

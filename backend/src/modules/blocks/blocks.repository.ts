@@ -1,0 +1,61 @@
+import type { Author } from '@vadrouille/domain/contributions/author';
+import { type RawBuilder, sql } from 'kysely';
+
+import type { CreationRange } from '../../http/pagination';
+import { applyCreationRange } from '../../infrastructure/database/creation-order';
+import type { Database } from '../../infrastructure/database/database';
+import type { Block } from './blocks.tables';
+
+/** True unless `viewerId` has blocked the user in `userIdColumn`, a table-qualified column. */
+export function buildUnblockedCondition(
+  userIdColumn: string,
+  viewerId?: string,
+): RawBuilder<boolean> {
+  if (!viewerId) return sql`true`;
+  return sql`NOT EXISTS (
+    SELECT FROM blocks WHERE blocker_id = ${viewerId} AND blocked_id = ${sql.ref(userIdColumn)}
+  )`;
+}
+
+export async function isBlocked(database: Database, block: Block): Promise<boolean> {
+  const row = await database
+    .selectFrom('blocks')
+    .select('blockedId')
+    .where((builder) => builder.and(block))
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
+/** Does nothing when the block exists. */
+export async function insertBlock(
+  database: Database,
+  block: Block,
+  createdAt: Date,
+): Promise<void> {
+  await database
+    .insertInto('blocks')
+    .values({ ...block, createdAt })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+export async function deleteBlock(database: Database, block: Block): Promise<void> {
+  await database
+    .deleteFrom('blocks')
+    .where((builder) => builder.and(block))
+    .execute();
+}
+
+/** Lists the users that `blockerId` has blocked, latest block first. */
+export function listBlockedUserRows(
+  database: Database,
+  blockerId: string,
+  range: CreationRange,
+): Promise<(Author & { createdAt: Date })[]> {
+  const selection = database
+    .selectFrom('blocks')
+    .innerJoin('users', 'users.id', 'blocks.blockedId')
+    .select(['users.id', 'users.displayName', 'blocks.createdAt'])
+    .where('blockerId', '=', blockerId);
+  return applyCreationRange(selection, ['blocks.createdAt', 'users.id'], range).execute();
+}

@@ -1,0 +1,29 @@
+import type { Author } from '@vadrouille/domain/contributions/author';
+import type { Page, PageQuery } from '@vadrouille/domain/http/pagination';
+
+import { createPage, getCreationKey, getCreationRange } from '../../http/pagination';
+import type { ServerDependencies } from '../../server-dependencies';
+import { assertOtherExplorer } from '../explorers/explorers.service';
+import { deleteBlock, insertBlock, listBlockedUserRows } from './blocks.repository';
+import type { Block } from './blocks.tables';
+
+type Dependencies = Pick<ServerDependencies, 'database' | 'clock'>;
+
+export async function blockUser({ database, clock }: Dependencies, block: Block): Promise<void> {
+  await assertOtherExplorer(database, block.blockedId, block.blockerId);
+  await insertBlock(database, block, clock.getNow());
+}
+
+/** Succeeds when there is no such block. */
+export function unblockUser({ database }: Dependencies, block: Block): Promise<void> {
+  return deleteBlock(database, block);
+}
+
+export async function listBlockedUsers(
+  { database }: Dependencies,
+  blockerId: string,
+  query: PageQuery,
+): Promise<Page<Author>> {
+  const rows = await listBlockedUserRows(database, blockerId, getCreationRange(query));
+  return createPage(rows, { ...query, getKey: getCreationKey, convertRow: (row) => row });
+}

@@ -1,0 +1,99 @@
+import {
+  type AliasedRawBuilder,
+  type Insertable,
+  type RawBuilder,
+  type Selectable,
+  type SelectQueryBuilder,
+  sql,
+} from 'kysely';
+
+import type { CreationRange } from '../../http/pagination';
+import { applyCreationRange } from '../../infrastructure/database/creation-order';
+import type { Database } from '../../infrastructure/database/database';
+import type { Tables } from '../../infrastructure/database/tables';
+import { buildUnblockedCondition } from '../blocks/blocks.repository';
+import { buildContributionColumns, type ContributionColumns } from '../votes/votes.repository';
+import type { RepliesTable } from './replies.tables';
+
+export type ReplyRow = Selectable<RepliesTable> & ContributionColumns;
+
+export const REPLY_ORDER_COLUMNS = ['replies.createdAt', 'replies.id'] as const;
+
+/** An author also reads their own hidden replies. */
+function buildReadableCondition(viewerId?: string): RawBuilder<boolean> {
+  return sql`(replies.status = 'visible' OR replies.user_id = ${viewerId ?? null})
+    AND ${buildUnblockedCondition('replies.userId', viewerId)}`;
+}
+
+/** For a query on `reviews`. */
+export function buildReplyCountColumn(viewerId?: string): AliasedRawBuilder<number, 'replyCount'> {
+  return sql<number>`(
+    SELECT count(*) FROM replies
+    WHERE replies.review_id = reviews.id AND ${buildReadableCondition(viewerId)}
+  )`.as('replyCount');
+}
+
+/** Selects replies, whatever their status and that of their review and place. */
+export function selectReplies(
+  database: Database,
+  viewerId?: string,
+): SelectQueryBuilder<Tables, 'replies' | 'places', ReplyRow> {
+  return database
+    .selectFrom('replies')
+    .innerJoin('places', 'places.id', 'replies.placeId')
+    .selectAll('replies')
+    .select(buildContributionColumns('reply', viewerId));
+}
+
+export function findReply(database: Database, id: string): Promise<ReplyRow | undefined> {
+  return selectReplies(database).where('replies.id', '=', id).executeTakeFirst();
+}
+
+/** Lists the replies to `reviewId` that `viewerId` may read, oldest first. */
+export function listRepliesOfReview(
+  database: Database,
+  reviewId: string,
+  range: CreationRange,
+  viewerId?: string,
+): Promise<ReplyRow[]> {
+  const selection = selectReplies(database, viewerId)
+    .where('replies.reviewId', '=', reviewId)
+    .where(buildReadableCondition(viewerId));
+  return applyCreationRange(selection, REPLY_ORDER_COLUMNS, range, 'asc').execute();
+}
+
+/** Does nothing when `values.id` exists. */
+export async function insertReply(
+  database: Database,
+  values: Insertable<RepliesTable>,
+): Promise<void> {
+  await database
+    .insertInto('replies')
+    .values(values)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+export async function updateReplyText(database: Database, id: string, text: string): Promise<void> {
+  await database.updateTable('replies').set({ text }).where('id', '=', id).execute();
+}
+
+/** Returns true once per reply: at the first call made while it is visible. */
+export async function markReplyPublished(
+  database: Database,
+  id: string,
+  publishedAt: Date,
+): Promise<boolean> {
+  const { numUpdatedRows } = await database
+    .updateTable('replies')
+    .set({ publishedAt })
+    .where('id', '=', id)
+    .where('status', '=', 'visible')
+    .where('publishedAt', 'is', null)
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0;
+}
+
+export async function deleteReply(database: Database, id: string): Promise<void> {
+  await database.deleteFrom('replies').where('id', '=', id).execute();
+}

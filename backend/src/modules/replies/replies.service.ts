@@ -1,0 +1,74 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Page, PageQuery } from '@vadrouille/domain/http/pagination';
+import type { Reply, ReplyInput } from '@vadrouille/domain/replies/reply';
+
+import { assertOwnClientId } from '../../http/client-id';
+import { ForbiddenError } from '../../http/http-error';
+import { createPage, getCreationKey, getCreationRange } from '../../http/pagination';
+import type { ServerDependencies } from '../../server-dependencies';
+import { isBlocked } from '../blocks/blocks.repository';
+import { checkReviewText, getPublicReview } from '../reviews/reviews.service';
+import { lockOwnContent } from '../votes/visibility.service';
+import {
+  deleteReply,
+  findReply,
+  insertReply,
+  listRepliesOfReview,
+  type ReplyRow,
+} from './replies.repository';
+
+function convertReplyRow(row: ReplyRow): Reply {
+  return { ...row, createdAt: row.createdAt.toISOString() };
+}
+
+export function createReplyPage(rows: ReplyRow[], { limit }: PageQuery): Page<Reply> {
+  return createPage(rows, { limit, getKey: getCreationKey, convertRow: convertReplyRow });
+}
+
+export async function createReply(
+  dependencies: ServerDependencies,
+  userId: string,
+  reviewId: string,
+  { id = randomUUID(), text }: ReplyInput,
+): Promise<Reply> {
+  const { database, clock } = dependencies;
+  let row = await findReply(database, id);
+  if (!row) {
+    const { placeId, userId: reviewerId } = await getPublicReview(database, reviewId, userId);
+    if (await isBlocked(database, { blockerId: reviewerId, blockedId: userId })) {
+      throw new ForbiddenError(
+        'reply_not_allowed',
+        `The user cannot reply to review (${reviewId})`,
+      );
+    }
+    const visibility = await checkReviewText(dependencies, text);
+    const createdAt = clock.getNow();
+    await insertReply(database, { id, reviewId, placeId, userId, text, createdAt, ...visibility });
+    row = await findReply(database, id);
+  }
+  assertOwnClientId(row, userId, id);
+  return convertReplyRow(row);
+}
+
+export function deleteOwnReply(
+  { database }: ServerDependencies,
+  userId: string,
+  id: string,
+): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    await lockOwnContent(transaction, { targetType: 'reply', targetId: id }, userId);
+    await deleteReply(transaction, id);
+  });
+}
+
+export async function listReviewReplies(
+  { database }: ServerDependencies,
+  reviewId: string,
+  query: PageQuery,
+  viewerId?: string,
+): Promise<Page<Reply>> {
+  const review = await getPublicReview(database, reviewId, viewerId);
+  const rows = await listRepliesOfReview(database, review.id, getCreationRange(query), viewerId);
+  return createReplyPage(rows, query);
+}

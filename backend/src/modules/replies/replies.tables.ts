@@ -1,0 +1,15 @@
+import type { VoteTargetColumns } from '../votes/votes.tables';
+
+export interface RepliesTable extends VoteTargetColumns {
+  reviewId: string;
+  /** The review's place. A foreign key keeps the two equal. */
+  placeId: string;
+  userId: string;
+  text: string;
+  /** When the reply first became visible. */
+  publishedAt: Date | null;
+}
+
+export interface ReplyTables {
+  replies: RepliesTable;
+}
