@@ -8,6 +8,7 @@ import { openProductionDatabase } from './infrastructure/database/open-productio
 import { createLogger } from './infrastructure/logger';
 import { SmtpMailer } from './infrastructure/mail/smtp-mailer';
 import { createObjectStorage } from './infrastructure/object-storage/create-object-storage';
+import { loadSponsors } from './modules/ads/load-sponsors';
 import { InboxPushGateway } from './modules/notifications/inbox-push-gateway';
 import { automaticChecker } from './modules/submissions/check/automatic-checker';
 import type { ServerDependencies } from './server-dependencies';
@@ -19,6 +20,7 @@ export async function createProductionDependencies(
   config: ServerConfig,
 ): Promise<ServerDependencies> {
   const logger = createLogger(config.LOG_LEVEL);
+  const sponsors = config.SPONSORS_FILE ? await loadSponsors(config.SPONSORS_FILE) : [];
   const objectStorage = await createObjectStorage(config.STORAGE_DIR);
   const database = await openProductionDatabase(config.DATABASE_URL, logger);
   return {
@@ -38,6 +40,7 @@ export async function createProductionDependencies(
         config.OPERATOR_EMAIL ?? parseAddresses(config.MAIL_FROM)[0]?.address ?? config.MAIL_FROM,
       hostingProvider: config.HOSTING_PROVIDER ?? null,
     },
+    sponsors,
     trustedProxies: config.TRUST_PROXY,
     webDirectory: WEB_DIRECTORY,
     isDemoCatalogue: false,

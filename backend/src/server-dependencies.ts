@@ -6,6 +6,7 @@ import type { Clock } from './infrastructure/clock';
 import type { Database } from './infrastructure/database/database';
 import type { Mailer } from './infrastructure/mail/mailer';
 import type { ObjectStorage } from './infrastructure/object-storage/object-storage';
+import type { Sponsor } from './modules/ads/load-sponsors';
 import type { PushGateway } from './modules/notifications/push-gateway';
 import type { SubmissionChecker } from './modules/submissions/check/submission-checker';
 
@@ -25,6 +26,7 @@ export interface ServerDependencies {
   /** The HMAC key of sign-in codes, rate limit keys and photo URLs. */
   authSecret: string;
   operator: Operator;
+  sponsors?: Sponsor[];
   /** Addresses or CIDR ranges whose X-Forwarded-* headers are trusted. */
   trustedProxies: string[];
   /** Directory of the web build. Without it, the server answers API requests only. */

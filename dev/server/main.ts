@@ -20,6 +20,7 @@ import closeWithGrace from 'close-with-grace';
 import createPrettyStream from 'pino-pretty';
 import { z } from 'zod';
 
+import { seedChallenges } from './contributions/seed-challenges';
 import { seedContributions } from './contributions/seed-contributions';
 import {
   createServerDatabaseIfMissing,
@@ -80,6 +81,7 @@ await runEntryPoint(async () => {
     onProgress: console.log,
   });
   await seedContributions(dependencies);
+  await seedChallenges(dependencies);
 
   const server = await createServer({ ...dependencies, shouldWarmTiles: true });
   await startListening(server, config);

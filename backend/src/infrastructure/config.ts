@@ -56,6 +56,7 @@ export const serverConfigSchema = z.object({
   OPERATOR_ADDRESS: z.string().optional(),
   OPERATOR_EMAIL: z.email().optional(),
   HOSTING_PROVIDER: z.string().optional(),
+  SPONSORS_FILE: z.string().optional(),
   RUN_JOBS: z.stringbool().default(true),
 });
 export type ServerConfig = z.infer<typeof serverConfigSchema>;

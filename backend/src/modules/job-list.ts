@@ -2,12 +2,16 @@ import type { Job } from '../infrastructure/jobs/job';
 import { unlockOrphanedJobsJob } from '../infrastructure/jobs/recovery.jobs';
 import { deleteExpiredCredentialsJob } from './auth/auth.jobs';
 import { deleteExpiredNotificationDataJob } from './notifications/notifications.jobs';
+import { announceResultJob } from './challenges/challenge-results.service';
+import { recordResultsJob } from './challenges/challenge-schedule.service';
 import { buildArchiveJob, evictArchivesJob } from './offline/offline.jobs';
 import { deletePhotoFilesJob, expireUnattachedPhotosJob } from './photos/photo-deletion.service';
 import { checkSubmissionJob } from './submissions/submission-check.jobs';
 import { refreshStaleWeatherJob } from './weather/weather.jobs';
 
 export const JOBS: Job[] = [
+  announceResultJob,
+  recordResultsJob,
   buildArchiveJob,
   evictArchivesJob,
   checkSubmissionJob,

@@ -1,7 +1,10 @@
 import type { RoutePlugin } from '../server-dependencies';
+import { registerAdRoutes } from './ads/ads.routes';
 import { registerAuthRoutes } from './auth/auth.routes';
 import { registerBlockRoutes } from './blocks/blocks.routes';
 import { registerCatalogueRoutes } from './catalogue/catalogue.routes';
+import { registerChallengeEditorRoutes } from './challenges/challenge-editor.routes';
+import { registerChallengeRoutes } from './challenges/challenges.routes';
 import { registerClimateRoutes } from './climate/climate.routes';
 import { registerClusterRoutes } from './clusters/clusters.routes';
 import { registerCommunityRoutes } from './community/community.routes';
@@ -28,9 +31,12 @@ import { registerVoteRoutes } from './votes/votes.routes';
 import { registerWeatherRoutes } from './weather/weather.routes';
 
 export const ROUTE_PLUGINS: RoutePlugin[] = [
+  registerAdRoutes,
   registerAuthRoutes,
   registerBlockRoutes,
   registerCatalogueRoutes,
+  registerChallengeEditorRoutes,
+  registerChallengeRoutes,
   registerClimateRoutes,
   registerClusterRoutes,
   registerCommunityRoutes,

@@ -61,7 +61,11 @@ export const queuedPhotoSchema = uploadedPhotoSchema.extend({
 export type QueuedPhoto = z.infer<typeof queuedPhotoSchema>;
 
 /** The text fields of `POST /photos`. */
-export const photoFieldsSchema = z.object({ id: clientIdSchema, placeId: idSchema.optional() });
+export const photoFieldsSchema = z.object({
+  id: clientIdSchema,
+  placeId: idSchema.optional(),
+  challengeId: idSchema.optional(),
+});
 export type PhotoFields = z.infer<typeof photoFieldsSchema>;
 
 /** The codes of `fields.file` in a 422 reply. */

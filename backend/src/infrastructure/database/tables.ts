@@ -3,6 +3,7 @@ import type { AuthTables } from '../../modules/auth/auth.tables';
 import type { BlockTables } from '../../modules/blocks/blocks.tables';
 import type { CatalogueTables } from '../../modules/catalogue/catalogue.tables';
 import type { DangerTables } from '../../modules/dangers/dangers.tables';
+import type { ChallengeTables } from '../../modules/challenges/challenges.tables';
 import type { ElevationTables } from '../../modules/elevation/elevation.tables';
 import type { ForecastTables } from '../../modules/forecast/forecast.tables';
 import type { ModerationTables } from '../../modules/moderation/moderation.tables';
@@ -25,6 +26,7 @@ export type Tables = AuthTables &
   UserTables &
   BlockTables &
   CatalogueTables &
+  ChallengeTables &
   DangerTables &
   ElevationTables &
   ForecastTables &

@@ -13,9 +13,11 @@ import {
 import { REPLY_ORDER_COLUMNS, type ReplyRow, selectReplies } from '../replies/replies.repository';
 import { REVIEW_ORDER_COLUMNS, type ReviewRow, selectReviews } from '../reviews/reviews.repository';
 
-/** For photos, reviews or replies joined with their place. */
-const AWAITS_DECISION = sql<boolean>`
-  hidden_reason IN ('flags', 'check') AND places.status = 'published'`;
+const IS_HELD = sql`hidden_reason IN ('flags', 'check')`;
+
+/** For reviews or replies joined with their place. */
+const AWAITS_DECISION = sql<boolean>`${IS_HELD} AND places.status = 'published'`;
+const PHOTO_AWAITS_DECISION = sql<boolean>`${IS_HELD} AND ${IS_PHOTO_PUBLISHED}`;
 
 export function listHiddenPhotos(database: Database, range: CreationRange): Promise<UploadRow[]> {
   const selection = selectUploads(database).where(PHOTO_AWAITS_DECISION);

@@ -6,6 +6,7 @@ import type { Database } from '../../infrastructure/database/database';
 import { defineJob } from '../../infrastructure/jobs/job';
 import { enqueueJob } from '../../infrastructure/jobs/jobs.repository';
 import type { ServerDependencies } from '../../server-dependencies';
+import { recordChallengeResults } from '../challenges/challenge-results.service';
 import { refreshPlaceStatistics } from '../reviews/place-statistics.service';
 import { isPlacePending } from '../submissions/submissions.repository';
 import { lockOwnContent } from '../votes/visibility.service';
@@ -39,11 +40,12 @@ export async function deletePhotos(
   );
 }
 
-export function deleteOwnPhoto(
-  { database }: Pick<ServerDependencies, 'database'>,
+export async function deleteOwnPhoto(
+  { database, clock }: Pick<ServerDependencies, 'database' | 'clock'>,
   userId: string,
   photoId: string,
 ): Promise<void> {
+  await recordChallengeResults({ database, clock });
   return database.transaction().execute(async (transaction) => {
     const target = { targetType: 'photo', targetId: photoId } as const;
     const { placeId } = await lockOwnContent(transaction, target, userId);

@@ -2,17 +2,18 @@ import { randomUUID } from 'node:crypto';
 
 import type { PhotoFields, UploadedPhoto } from '@vadrouille/domain/photos/photo';
 
-import { NotFoundError } from '../../http/http-error';
+import { ConflictError, NotFoundError } from '../../http/http-error';
 import { assertOwnClientId } from '../../http/client-id';
 import { computePerceptualHash } from '../../infrastructure/images/image-analysis';
 import type { ServerDependencies } from '../../server-dependencies';
+import { lockOpenChallenge } from '../challenges/challenge-schedule.service';
 import { findPublishedPlace } from '../places/places.repository';
 import { type CheckDependencies, checkContent } from '../submissions/check/check-content';
 import { refreshPlaceStatistics } from '../reviews/place-statistics.service';
-import { getVisibilityAfterCheck } from '../votes/visibility.service';
+import { getVisibilityAfterCheck, type Visibility } from '../votes/visibility.service';
 import { encodeUpload } from './encode-upload';
 import { deletePhotoFiles, getPhotoUrl, storePhotoFiles } from './photo-files';
-import { findUpload, insertPhoto, isPictureInUse } from './photos.repository';
+import { findUpload, insertPhoto, isPictureInUse, isPictureOfOtherUser } from './photos.repository';
 
 type Dependencies = CheckDependencies &
   Pick<ServerDependencies, 'database' | 'objectStorage' | 'clock'>;
@@ -22,23 +23,29 @@ type Upload = PhotoFields & { file: Buffer };
 async function saveUpload(
   dependencies: Dependencies,
   userId: string,
-  { id, placeId, file }: Upload & { id: string },
+  { id, placeId, challengeId, file }: Upload & { id: string },
 ): Promise<void> {
   const { database, objectStorage, clock } = dependencies;
+  const createdAt = clock.getNow();
   const place = placeId ? await findPublishedPlace(database, placeId) : undefined;
   if (placeId && !place) throw new NotFoundError('place', placeId);
 
   const photo = await encodeUpload(file);
   const { width, height, thumbnail } = photo;
   const perceptualHash = await computePerceptualHash(thumbnail);
-  // A photo without a place is checked with the submission that it joins.
-  const checkResult =
-    place &&
-    (await checkContent(dependencies, {
-      photos: [{ content: thumbnail, isReused: await isPictureInUse(database, perceptualHash) }],
-    }));
+  // An unattached photo is checked with the submission or the danger report that it joins.
+  let visibility: Visibility | undefined;
+  if (place || challengeId) {
+    // An entry may repeat a picture that its own author has published.
+    const isReused = place
+      ? await isPictureInUse(database, perceptualHash)
+      : await isPictureOfOtherUser(database, perceptualHash, userId);
+    const photos = [{ content: thumbnail, isReused }];
+    visibility = getVisibilityAfterCheck(await checkContent(dependencies, { photos }));
+  }
 
   await database.transaction().execute(async (transaction) => {
+    if (challengeId) await lockOpenChallenge(transaction, challengeId, createdAt);
     // The row comes first, so that a concurrent upload with the same id cannot replace the files.
     const isInserted = await insertPhoto(transaction, {
       id,
@@ -47,8 +54,10 @@ async function saveUpload(
       width,
       height,
       perceptualHash,
-      createdAt: clock.getNow(),
-      ...(checkResult && getVisibilityAfterCheck(checkResult)),
+      challengeId,
+      purpose: challengeId ? 'challenge' : null,
+      createdAt,
+      ...visibility,
     });
     if (!isInserted) return;
     try {
@@ -71,6 +80,12 @@ export async function uploadPhoto(
   if (!row) {
     await saveUpload(dependencies, userId, { id, ...upload });
     row = await findUpload(dependencies.database, id);
+  }
+  if (!row && upload.challengeId) {
+    throw new ConflictError(
+      'already_entered',
+      `challenge (${upload.challengeId}) already has an entry of the user`,
+    );
   }
   assertOwnClientId(row, userId, id);
   return {

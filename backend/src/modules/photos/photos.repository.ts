@@ -93,7 +93,7 @@ export function listPhotosOfUser(
   return applyCreationRange(selection, PHOTO_ORDER_COLUMNS, range).execute();
 }
 
-/** Returns false when a photo already has `values.id`. */
+/** Returns false when a photo already has `values.id`, or its user already has an entry. */
 export async function insertPhoto(
   database: Database,
   values: Insertable<PhotosTable>,
@@ -101,7 +101,7 @@ export async function insertPhoto(
   const result = await database
     .insertInto('photos')
     .values(values)
-    .onConflict((conflict) => conflict.column('id').doNothing())
+    .onConflict((conflict) => conflict.doNothing())
     .executeTakeFirstOrThrow();
   return result.numInsertedOrUpdatedRows === 1n;
 }

@@ -30,7 +30,8 @@ export const registerPhotoRoutes: RoutePlugin = async (server, dependencies) => 
       config: { access: 'explorer', rateLimit: { maxCount: 120, windowS: 3600 } },
       schema: {
         summary: 'Upload a photo',
-        description: 'Without `placeId`, the photo waits for a submission.',
+        description:
+          '`challengeId` enters a challenge. Without it or `placeId`, the photo waits for a submission or a danger report.',
         tags: ['photos'],
         consumes: ['multipart/form-data'],
         body: photoFieldsSchema.extend({ file: fileSchema }),

@@ -1,4 +1,5 @@
 import type { ServerDependencies } from '../../server-dependencies';
+import { recordChallengeResults } from '../challenges/challenge-results.service';
 import { revokeSignInCode } from '../auth/sign-in.service';
 import { deleteUserContributions } from '../community/contribution-deletion.service';
 import { deleteUser, lockUser } from './users.repository';
@@ -8,9 +9,10 @@ import { deleteUser, lockUser } from './users.repository';
  * keys delete or anonymize the rows that no step here handles.
  */
 export async function deleteAccount(
-  { database, authSecret }: Pick<ServerDependencies, 'database' | 'authSecret'>,
+  { database, clock, authSecret }: Pick<ServerDependencies, 'database' | 'clock' | 'authSecret'>,
   userId: string,
 ): Promise<void> {
+  await recordChallengeResults({ database, clock });
   await database.transaction().execute(async (transaction) => {
     const user = await lockUser(transaction, userId);
     if (!user) return;

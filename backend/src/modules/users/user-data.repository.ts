@@ -24,8 +24,10 @@ export const USER_DATA_SECTIONS: Record<string, UserDataSection> = {
   photos: {
     userColumn: 'photos.user_id',
     selection: sql`
-      SELECT photos.id, place_id, name AS place_name, photos.status, hidden_reason, photos.created_at
-      FROM photos LEFT JOIN places ON places.id = place_id`,
+      SELECT photos.id, place_id, name AS place_name, photos.status, hidden_reason, photos.created_at,
+        purpose, challenges.month AS challenge_month, photos.id = winner_photo_id AS is_winner
+      FROM photos LEFT JOIN places ON places.id = place_id
+        LEFT JOIN challenges ON challenges.id = challenge_id`,
   },
   reviews: {
     userColumn: 'reviews.user_id',

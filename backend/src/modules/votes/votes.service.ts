@@ -7,17 +7,19 @@ import {
 
 import { ForbiddenError, NotFoundError } from '../../http/http-error';
 import type { ServerDependencies } from '../../server-dependencies';
+import { recordChallengeResults } from '../challenges/challenge-results.service';
 import { hideContent, isContentPublic } from './visibility.service';
 import { deleteVote, getVoteSummary, lockVoteTarget, saveVote } from './votes.repository';
 
 type Dependencies = Pick<ServerDependencies, 'database' | 'clock'>;
 
-export function castVote(
+export async function castVote(
   { database, clock }: Dependencies,
   userId: string,
   { kind, ...target }: VoteInput,
 ): Promise<VoteResult> {
   const { targetType, targetId } = target;
+  if (targetType === 'photo') await recordChallengeResults({ database, clock });
   return database.transaction().execute(async (transaction) => {
     const row = await lockVoteTarget(transaction, target);
     if (row?.userId === userId) {
@@ -34,11 +36,12 @@ export function castVote(
 }
 
 /** Succeeds when there is no such vote. Hidden content stays hidden until a moderator decides. */
-export function withdrawVote(
-  { database }: Dependencies,
+export async function withdrawVote(
+  { database, clock }: Dependencies,
   userId: string,
   target: VoteTarget,
 ): Promise<void> {
+  if (target.targetType === 'photo') await recordChallengeResults({ database, clock });
   return database.transaction().execute(async (transaction) => {
     await lockVoteTarget(transaction, target);
     await deleteVote(transaction, target, userId);

@@ -1,0 +1,23 @@
+import type { Generated, Selectable } from 'kysely';
+
+export interface ChallengesTable {
+  id: Generated<string>;
+  month: string;
+  themeFr: string;
+  themeEn: string;
+  rulesFr: Generated<string>;
+  rulesEn: Generated<string>;
+  startsAt: Date;
+  endsAt: Date;
+  isResultRecorded: Generated<boolean>;
+  /** Null when no entry won, or once the winning photo is deleted. */
+  winnerPhotoId: string | null;
+  /** Null when no entry won. */
+  winningVoteCount: number | null;
+}
+
+export type ChallengeRow = Selectable<ChallengesTable>;
+
+export interface ChallengeTables {
+  challenges: ChallengesTable;
+}

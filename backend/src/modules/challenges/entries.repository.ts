@@ -1,0 +1,60 @@
+import { sql } from 'kysely';
+
+import type { CreationRange } from '../../http/pagination';
+import { applyCreationRange } from '../../infrastructure/database/creation-order';
+import type { Database } from '../../infrastructure/database/database';
+import { buildUnblockedCondition } from '../blocks/blocks.repository';
+import { PHOTO_ORDER_COLUMNS, selectUploads, type UploadRow } from '../photos/photos.repository';
+import type { ChallengeRow } from './challenges.tables';
+
+/** Lists the visible entries of `challengeId`, newest first. */
+export function listEntryRows(
+  database: Database,
+  challengeId: string,
+  range: CreationRange,
+  viewerId?: string,
+): Promise<UploadRow[]> {
+  const selection = selectUploads(database, viewerId)
+    .where('photos.challengeId', '=', challengeId)
+    .where('photos.status', '=', 'visible')
+    .where(buildUnblockedCondition('photos.userId', viewerId));
+  return applyCreationRange(selection, PHOTO_ORDER_COLUMNS, range).execute();
+}
+
+/** Lists the winners of `challenges` and the entries of `viewerId` in them, hidden ones included. */
+export function listWinnerAndViewerEntries(
+  database: Database,
+  challenges: ChallengeRow[],
+  viewerId?: string,
+): Promise<UploadRow[]> {
+  const winnerIds = challenges.flatMap(({ winnerPhotoId }) => winnerPhotoId ?? []);
+  return selectUploads(database, viewerId)
+    .where('photos.challengeId', '=', sql<string>`ANY(${challenges.map(({ id }) => id)})`)
+    .where(sql<boolean>`(photos.id = ANY(${winnerIds}) OR photos.user_id = ${viewerId ?? null})`)
+    .where(buildUnblockedCondition('photos.userId', viewerId))
+    .execute();
+}
+
+interface RankedEntry {
+  id: string;
+  userId: string;
+  isVisible: boolean;
+  voteCount: number;
+}
+
+/** Ranks entries by their Helpful votes before `endsAt`, then by age. Blocks their deletion. */
+export async function lockRankedEntries(
+  transaction: Database,
+  { id, endsAt }: ChallengeRow,
+): Promise<RankedEntry[]> {
+  const { rows } = await sql<RankedEntry>`
+    SELECT id, user_id, status = 'visible' AS is_visible, (
+      SELECT count(*) FROM votes
+      WHERE photo_id = photos.id AND kind = 'helpful' AND votes.created_at < ${endsAt}
+    ) AS vote_count
+    FROM photos WHERE challenge_id = ${id}
+    ORDER BY vote_count DESC, created_at, id
+    FOR KEY SHARE
+  `.execute(transaction);
+  return rows;
+}
