@@ -8,6 +8,16 @@ export const publicProfileSchema = z.object({
   placeCount: z.int(),
   photoCount: z.int(),
   reviewCount: z.int(),
+  winCount: z.int(),
   isBlocked: z.boolean().describe('The signed-in user has blocked this explorer.'),
 });
 export type PublicProfile = z.infer<typeof publicProfileSchema>;
+
+export const winSchema = z.object({
+  id: z.uuid().describe('The challenge.'),
+  month: z.string(),
+  theme: z.object({ fr: z.string(), en: z.string() }),
+  photoId: z.uuid(),
+  thumbnailUrl: z.string(),
+});
+export type Win = z.infer<typeof winSchema>;

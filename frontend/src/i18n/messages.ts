@@ -5,6 +5,7 @@ import { emergency } from './areas/emergency';
 import { navigation } from './areas/navigation';
 import { errors } from './areas/errors';
 import { explore } from './areas/explore';
+import { explorers } from './areas/explorers';
 import { filters } from './areas/filters';
 import { guidance } from './areas/guidance';
 import { legal } from './areas/legal';
@@ -22,6 +23,7 @@ import { offlineMaps } from './areas/offlineMaps';
 import { photos } from './areas/photos';
 import { placeDetail } from './areas/placeDetail';
 import { community } from './areas/community';
+import { replies } from './areas/replies';
 import { reports } from './areas/reports';
 import { reviews } from './areas/reviews';
 import { votes } from './areas/votes';
@@ -40,6 +42,7 @@ export const messages = {
   emergency,
   errors,
   explore,
+  explorers,
   filters,
   guidance,
   legal,
@@ -58,6 +61,7 @@ export const messages = {
   plan,
   practicalInfo,
   profile,
+  replies,
   reports,
   reviews,
   submissions,

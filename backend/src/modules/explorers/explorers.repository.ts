@@ -15,6 +15,7 @@ import {
   type ReviewRow,
   selectPublicReviews,
 } from '../reviews/reviews.repository';
+import { selectPublicWins } from './wins.repository';
 
 /** The content of `authorId`, as `viewerId` may see it. */
 export interface AuthorFilter {
@@ -43,7 +44,7 @@ function buildRowCount(selection: Expression<unknown>): RawBuilder<number> {
 export function countPublicContent(
   database: Database,
   authorId: string,
-): Promise<Pick<PublicProfile, 'placeCount' | 'photoCount' | 'reviewCount'>> {
+): Promise<Pick<PublicProfile, 'placeCount' | 'photoCount' | 'reviewCount' | 'winCount'>> {
   const places = selectPublishedSubmissions(database).where('submissions.userId', '=', authorId);
   const photos = selectPublicPhotos(database).where('photos.userId', '=', authorId);
   const reviews = selectPublicReviews(database).where('reviews.userId', '=', authorId);
@@ -52,6 +53,7 @@ export function countPublicContent(
       buildRowCount(places).as('placeCount'),
       buildRowCount(photos).as('photoCount'),
       buildRowCount(reviews).as('reviewCount'),
+      buildRowCount(selectPublicWins(database, authorId)).as('winCount'),
     ])
     .executeTakeFirstOrThrow();
 }

@@ -1,5 +1,5 @@
 import { newPlaceSchema } from '@vadrouille/domain/community/community';
-import { publicProfileSchema } from '@vadrouille/domain/explorers/public-profile';
+import { publicProfileSchema, winSchema } from '@vadrouille/domain/explorers/public-profile';
 import { createPageSchema, pageQuerySchema } from '@vadrouille/domain/http/pagination';
 import { photoWithPlaceSchema } from '@vadrouille/domain/photos/photo';
 import { reviewWithPlaceSchema } from '@vadrouille/domain/reviews/review';
@@ -7,7 +7,12 @@ import { reviewWithPlaceSchema } from '@vadrouille/domain/reviews/review';
 import { idParamsSchema } from '../../http/route-schemas';
 import type { RoutePlugin } from '../../server-dependencies';
 import { listNewPlaces } from '../community/community.service';
-import { getPublicProfile, listExplorerPhotos, listExplorerReviews } from './explorers.service';
+import {
+  getPublicProfile,
+  listExplorerPhotos,
+  listExplorerReviews,
+  listExplorerWins,
+} from './explorers.service';
 
 const tags = ['explorers'];
 
@@ -15,6 +20,7 @@ const LIST_ROUTES = [
   { name: 'places', itemSchema: newPlaceSchema, listItems: listNewPlaces },
   { name: 'photos', itemSchema: photoWithPlaceSchema, listItems: listExplorerPhotos },
   { name: 'reviews', itemSchema: reviewWithPlaceSchema, listItems: listExplorerReviews },
+  { name: 'wins', itemSchema: winSchema, listItems: listExplorerWins },
 ];
 
 export const registerExplorerRoutes: RoutePlugin = async (server, dependencies) => {

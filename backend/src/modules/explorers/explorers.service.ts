@@ -1,13 +1,14 @@
-import type { PublicProfile } from '@vadrouille/domain/explorers/public-profile';
+import type { PublicProfile, Win } from '@vadrouille/domain/explorers/public-profile';
 import type { Page, PageQuery } from '@vadrouille/domain/http/pagination';
 import type { PhotoWithPlace } from '@vadrouille/domain/photos/photo';
 import type { ReviewWithPlace } from '@vadrouille/domain/reviews/review';
 
 import { ForbiddenError, NotFoundError } from '../../http/http-error';
-import { getCreationRange } from '../../http/pagination';
+import { createPage, getCreationKey, getCreationRange } from '../../http/pagination';
 import type { Database } from '../../infrastructure/database/database';
 import type { ServerDependencies } from '../../server-dependencies';
 import { isBlocked } from '../blocks/blocks.repository';
+import { getPhotoUrl } from '../photos/photo-files';
 import type { SigningDependencies } from '../photos/photo-signature';
 import { createPhotoPage } from '../photos/photos.service';
 import { createReviewPage } from '../reviews/reviews.service';
@@ -18,6 +19,7 @@ import {
   listPublicPhotosOfAuthor,
   listPublicReviewsOfAuthor,
 } from './explorers.repository';
+import { listPublicWins } from './wins.repository';
 
 type Dependencies = SigningDependencies & Pick<ServerDependencies, 'database'>;
 
@@ -67,4 +69,20 @@ export async function listExplorerReviews(
 ): Promise<Page<ReviewWithPlace>> {
   const rows = await listPublicReviewsOfAuthor(database, filter, getCreationRange(query));
   return createReviewPage(rows, query);
+}
+
+export async function listExplorerWins(
+  { database }: Dependencies,
+  query: PageQuery,
+  { authorId, viewerId }: AuthorFilter,
+): Promise<Page<Win>> {
+  return createPage(await listPublicWins(database, authorId, getCreationRange(query), viewerId), {
+    limit: query.limit,
+    getKey: ({ id, endsAt }) => getCreationKey({ id, createdAt: endsAt }),
+    convertRow: (row) => ({
+      ...row,
+      theme: { fr: row.themeFr, en: row.themeEn },
+      thumbnailUrl: getPhotoUrl(row.photoId, 'thumbnail'),
+    }),
+  });
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Text } from '@/components/ui/Text';
+import { AuthorLink } from '@/features/explorers/AuthorLink';
 import { spacing } from '@/theme/metrics';
 
 interface AuthorHeaderProps {
@@ -17,7 +18,7 @@ export function AuthorHeader({ author, caption, trailing }: AuthorHeaderProps): 
   const { t } = useTranslation('community');
   const name = author?.displayName ?? null;
   return (
-    <View style={styles.header}>
+    <AuthorLink author={author} style={styles.header}>
       <Avatar name={name} size={40} />
       <View style={styles.texts}>
         <View style={styles.nameRow}>
@@ -30,7 +31,7 @@ export function AuthorHeader({ author, caption, trailing }: AuthorHeaderProps): 
           {caption}
         </Text>
       </View>
-    </View>
+    </AuthorLink>
   );
 }
 

@@ -7,6 +7,7 @@ import type { Action } from '@/components/ui/action';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Text } from '@/components/ui/Text';
+import { AuthorLink } from '@/features/explorers/AuthorLink';
 import { PlaceCard } from '@/features/places/PlaceCard';
 import { useFormatters } from '@/i18n/useFormatters';
 import { usePagedQuery } from '@/services/api/usePagedQuery';
@@ -25,9 +26,11 @@ export function NewPlacesSegment({ submitAction }: { submitAction: Action }): Re
     const date = formatDate(place.publishedAt);
     return (
       <View style={styles.item}>
-        <Text variant="caption" color="textSecondary">
-          {name ? t('places.sharedBy', { name, date }) : t('places.sharedOn', { date })}
-        </Text>
+        <AuthorLink author={place.author}>
+          <Text variant="caption" color={name ? 'accentText' : 'textSecondary'}>
+            {name ? t('places.sharedBy', { name, date }) : t('places.sharedOn', { date })}
+          </Text>
+        </AuthorLink>
         <PlaceCard place={place} />
       </View>
     );

@@ -10,12 +10,15 @@ import { usePagedQuery } from '@/services/api/usePagedQuery';
 import { DecisionButton } from './DecisionButton';
 import { DecisionCard } from './DecisionCard';
 
-/** Only the latest status change of a place, photo or review. `decisions` is newest first. */
+/** Only the latest status change of a place, photo, review or reply. `decisions` is newest first. */
 function isReversible(decision: LoggedDecision, decisions: LoggedDecision[]): boolean {
   const latestDecision = decisions.find(
     ({ targetId, action }) => targetId === decision.targetId && action !== 'edit',
   );
-  return decision === latestDecision && ['place', 'photo', 'review'].includes(decision.targetType);
+  return (
+    decision === latestDecision &&
+    ['place', 'photo', 'review', 'reply'].includes(decision.targetType)
+  );
 }
 
 export function DecisionLog(): ReactElement {

@@ -1,6 +1,8 @@
 import { listingReportSchema } from '@vadrouille/domain/moderation/listing-report';
 import { suspendedUserSchema } from '@vadrouille/domain/moderation/queue';
 import { queuedPhotoSchema } from '@vadrouille/domain/photos/photo';
+import { userReportSchema } from '@vadrouille/domain/moderation/user-report';
+import { replySchema } from '@vadrouille/domain/replies/reply';
 import { reviewWithPlaceSchema } from '@vadrouille/domain/reviews/review';
 import { submissionSchema } from '@vadrouille/domain/submissions/submission';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -20,6 +22,7 @@ import { DecisionLog } from './DecisionLog';
 import { useQueueCounts } from './useQueueCounts';
 import { PhotoCard, ReportCard, ReviewCard, SubmissionCard } from './queueCards';
 import { SuspendedUserCard } from './SuspendedUserCard';
+import { UserReportCard } from './UserReportCard';
 
 function createQueueList<Item extends { id: string }>(
   name: keyof typeof moderation.en.empty,
@@ -58,9 +61,19 @@ const SECTIONS = [
     List: createQueueList('reviews', reviewWithPlaceSchema, ReviewCard),
   },
   {
+    name: 'replies',
+    countName: 'replyCount',
+    List: createQueueList('replies', replySchema, ReviewCard),
+  },
+  {
     name: 'reports',
     countName: 'reportCount',
     List: createQueueList('reports', listingReportSchema, ReportCard),
+  },
+  {
+    name: 'users',
+    countName: 'userReportCount',
+    List: createQueueList('user-reports', userReportSchema, UserReportCard),
   },
   {
     name: 'suspended',

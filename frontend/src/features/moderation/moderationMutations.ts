@@ -6,8 +6,10 @@ import {
   loggedDecisionSchema,
 } from '@vadrouille/domain/moderation/decision';
 import {
+  getCollectionName,
   photoEditSchema,
   placeEditSchema,
+  replyEditSchema,
   reviewEditSchema,
 } from '@vadrouille/domain/moderation/edits';
 
@@ -15,7 +17,12 @@ import { ApiError } from '@/services/api/ApiError';
 import { useApi } from '@/services/api/useApi';
 import { showToast } from '@/services/toasts';
 
-const EDIT_SCHEMAS = { place: placeEditSchema, photo: photoEditSchema, review: reviewEditSchema };
+const EDIT_SCHEMAS = {
+  place: placeEditSchema,
+  photo: photoEditSchema,
+  review: reviewEditSchema,
+  reply: replyEditSchema,
+};
 
 function useModerationMutation<Input>(
   sendInput: (input: Input) => Promise<LoggedDecision>,
@@ -54,6 +61,10 @@ export function useEditMutation(
   const api = useApi();
   return useModerationMutation(async (values) => {
     const edit = EDIT_SCHEMAS[targetType].parse(values);
-    return api.patch(`/moderation/${targetType}s/${targetId}`, loggedDecisionSchema, edit);
+    return api.patch(
+      `/moderation/${getCollectionName(targetType)}/${targetId}`,
+      loggedDecisionSchema,
+      edit,
+    );
   });
 }

@@ -1,6 +1,7 @@
 import type { Contribution } from '@vadrouille/domain/contributions/contribution';
 import type { ListingReport } from '@vadrouille/domain/moderation/listing-report';
 import type { QueuedPhoto } from '@vadrouille/domain/photos/photo';
+import type { Reply } from '@vadrouille/domain/replies/reply';
 import type { ReviewWithPlace } from '@vadrouille/domain/reviews/review';
 import type { Submission } from '@vadrouille/domain/submissions/submission';
 import type { ReactElement } from 'react';
@@ -67,17 +68,21 @@ export function PhotoCard({ item }: { item: QueuedPhoto }): ReactElement {
   );
 }
 
-export function ReviewCard({ item }: { item: ReviewWithPlace }): ReactElement {
+/** A review or a reply. */
+export function ReviewCard({ item }: { item: ReviewWithPlace | Reply }): ReactElement {
   const reasons = useHidingReasons(item);
+  const targetType = 'rating' in item ? 'review' : 'reply';
   return (
     <QueueCard
-      targetType="review"
+      targetType={targetType}
       item={item}
       place={item.place}
       reasons={reasons}
-      renderEditSheet={(closeSheet) => <ReviewEditSheet review={item} onClose={closeSheet} />}
+      renderEditSheet={(closeSheet) => (
+        <ReviewEditSheet targetType={targetType} content={item} onClose={closeSheet} />
+      )}
     >
-      <RatingStars rating={item.rating} />
+      {'rating' in item && <RatingStars rating={item.rating} />}
       {item.text !== '' && <Text>{item.text}</Text>}
     </QueueCard>
   );

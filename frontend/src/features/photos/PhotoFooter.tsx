@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ExternalLink } from '@/components/ui/ExternalLink';
 import { Text } from '@/components/ui/Text';
+import { AuthorLink } from '@/features/explorers/AuthorLink';
 import { VoteButtons } from '@/features/votes/VoteButtons';
 import { useFormatters } from '@/i18n/useFormatters';
 
@@ -20,9 +21,11 @@ export function PhotoFooter({ photo }: { photo: Photo }): ReactElement {
       {credit ? (
         <ExternalLink url={credit.sourceUrl} label={formatPhotoCredit(credit)} color="onScrim" />
       ) : (
-        <Text variant="label" color="onScrim">
-          {`${t('byline.photo', { name })} · ${formatDate(createdAt)}`}
-        </Text>
+        <AuthorLink author={author}>
+          <Text variant="label" color="onScrim">
+            {`${t('byline.photo', { name })} · ${formatDate(createdAt)}`}
+          </Text>
+        </AuthorLink>
       )}
       <VoteButtons isOnImage targetType="photo" content={photo} />
     </>

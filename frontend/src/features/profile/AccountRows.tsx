@@ -11,7 +11,7 @@ import { useUploads } from '@/features/uploads/uploadsStore';
 import { useDataExport } from './useDataExport';
 
 export function AccountRows({ email }: { email: string }): ReactElement {
-  const { t } = useTranslation(['profile', 'auth']);
+  const { t } = useTranslation(['profile', 'auth', 'explorers']);
   const { isExporting, exportData } = useDataExport();
   const signOut = useSignOut();
   const unsentCount = useUploads().length;
@@ -20,6 +20,11 @@ export function AccountRows({ email }: { email: string }): ReactElement {
     <>
       <ListGroup title={t('account.title')}>
         <ListRow icon="alternate-email" label={t('auth:email.label')} description={email} />
+        <ListRow
+          icon="block"
+          label={t('explorers:block.listTitle')}
+          onPress={() => router.push('/blocked-explorers')}
+        />
         <ListRow
           icon="file-download"
           label={t('export.title')}

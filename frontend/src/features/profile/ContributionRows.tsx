@@ -4,20 +4,30 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
+import { openPublicProfile } from '@/features/explorers/AuthorLink';
 import { MySubmissionsRow } from '@/features/submissions/MySubmissionsRow';
 import { useOpenSubmitPlace } from '@/features/submissions/useOpenSubmitPlace';
 import { UploadsRow } from '@/features/uploads/UploadsRow';
 import { useUploads } from '@/features/uploads/uploadsStore';
+import { useSessionUser } from '@/services/session/session';
 
 /** The lists of a signed-in user. */
 export function ContributionRows(): ReactElement {
-  const { t } = useTranslation(['moderation', 'photos', 'reviews', 'submissions']);
+  const { t } = useTranslation(['moderation', 'explorers', 'photos', 'reviews', 'submissions']);
   const openSubmitPlace = useOpenSubmitPlace();
   const uploads = useUploads();
+  const user = useSessionUser();
   return (
     <ListGroup>
       {uploads.length > 0 && <UploadsRow uploads={uploads} />}
       <ListRow icon="add-location-alt" label={t('submissions:title')} onPress={openSubmitPlace} />
+      {user && (
+        <ListRow
+          icon="badge"
+          label={t('explorers:ownProfile')}
+          onPress={() => openPublicProfile(user.id)}
+        />
+      )}
       <MySubmissionsRow />
       <ListRow
         icon="rate-review"

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { PlaceLink } from '@/features/places/PlaceLink';
+import { RepliesButton } from '@/features/replies/RepliesButton';
 import { retryUpload } from '@/features/uploads/attemptsStore';
 import { RefusalBanner, UploadBadge } from '@/features/uploads/UploadStatus';
 import { HiddenNotice } from '@/features/votes/HiddenNotice';
@@ -47,6 +48,9 @@ export function OwnReviewCard({
       {review && <HiddenNotice content={review} />}
       {review && <VoteButtons targetType="review" content={review} />}
       <View style={styles.actions}>
+        {review?.status === 'visible' && review.replyCount > 0 && (
+          <RepliesButton review={{ ...review, place }} />
+        )}
         <Button variant="text" icon="edit" label={t('edit')} onPress={onEdit} />
         {upload && (
           <Button

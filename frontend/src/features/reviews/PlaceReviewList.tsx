@@ -1,3 +1,4 @@
+import type { PlaceReference } from '@vadrouille/domain/contributions/contribution';
 import { reviewSchema } from '@vadrouille/domain/reviews/review';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,12 +16,12 @@ const INITIAL_REVIEW_COUNT = 3;
 const REVIEW_COUNT_STEP = 10;
 
 interface PlaceReviewListProps {
-  placeId: string;
+  place: PlaceReference;
   /** The author whose review is already shown above the list. */
   excludedUserId?: string | null;
 }
 
-export function PlaceReviewList({ placeId, excludedUserId }: PlaceReviewListProps): ReactElement {
+export function PlaceReviewList({ place, excludedUserId }: PlaceReviewListProps): ReactElement {
   const { t } = useTranslation('reviews');
   const [visibleCount, setVisibleCount] = useState(INITIAL_REVIEW_COUNT);
   const {
@@ -31,7 +32,7 @@ export function PlaceReviewList({ placeId, excludedUserId }: PlaceReviewListProp
     isFetchNextPageError,
     fetchNextPage,
     refetch,
-  } = usePagedQuery(['reviews', placeId], `/places/${placeId}/reviews`, reviewSchema);
+  } = usePagedQuery(['reviews', place.id], `/places/${place.id}/reviews`, reviewSchema);
   const reviews = data?.filter(({ userId }) => userId !== excludedUserId) ?? [];
 
   function showMoreReviews(): void {
@@ -45,7 +46,7 @@ export function PlaceReviewList({ placeId, excludedUserId }: PlaceReviewListProp
     <>
       {data?.length === 0 && !excludedUserId && <Text color="textSecondary">{t('empty')}</Text>}
       {reviews.slice(0, visibleCount).map((review) => (
-        <ReviewCard key={review.id} review={review} />
+        <ReviewCard key={review.id} review={review} place={place} hasPlaceLink={false} />
       ))}
       {(reviews.length > visibleCount || (hasNextPage && !error)) && (
         <Button

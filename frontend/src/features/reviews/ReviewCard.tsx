@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { PlaceLink } from '@/features/places/PlaceLink';
+import { RepliesButton } from '@/features/replies/RepliesButton';
 import { VoteButtons } from '@/features/votes/VoteButtons';
 import { spacing } from '@/theme/metrics';
 
@@ -12,18 +13,28 @@ import { ReviewBody } from './ReviewBody';
 
 interface ReviewCardProps {
   review: Review;
-  /** For a card shown away from Place detail. */
-  place?: PlaceReference;
+  place: PlaceReference;
+  hasPlaceLink?: boolean;
+  hasRepliesButton?: boolean;
 }
 
-export function ReviewCard({ review, place }: ReviewCardProps): ReactElement {
+export function ReviewCard({
+  review,
+  place,
+  hasPlaceLink = true,
+  hasRepliesButton = true,
+}: ReviewCardProps): ReactElement {
   return (
     <Card testID="review" style={styles.card}>
-      {place && <PlaceLink place={place} />}
+      {hasPlaceLink && <PlaceLink place={place} />}
       <ReviewBody review={review} />
       <VoteButtons targetType="review" content={review} />
+      {hasRepliesButton && <RepliesButton review={{ ...review, place }} style={styles.replies} />}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: spacing.sm } });
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  replies: { alignSelf: 'flex-start', margin: -spacing.sm, marginTop: 0 },
+});

@@ -28,7 +28,7 @@ export function ReviewsSection({
   return (
     <Section title={t('title')} action={authorId ? undefined : writeAction}>
       <OwnReviewCard place={place} review={review} upload={upload} onEdit={openReviewSheet} />
-      {!isOwnReviewOnly && <PlaceReviewList placeId={place.id} excludedUserId={authorId} />}
+      {!isOwnReviewOnly && <PlaceReviewList place={place} excludedUserId={authorId} />}
     </Section>
   );
 }

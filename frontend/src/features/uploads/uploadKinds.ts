@@ -1,6 +1,7 @@
 import { photoUpload } from '@/features/photos/photoUpload';
 import { submissionUpload } from '@/features/submissions/submissionUpload';
 import { listingReportUpload } from '@/features/reports/listingReportUpload';
+import { replyUpload } from '@/features/replies/replyUpload';
 import { reviewUpload } from '@/features/reviews/reviewUpload';
 import { voteUpload } from '@/features/votes/voteUpload';
 
@@ -11,6 +12,7 @@ export const UPLOAD_KINDS = {
   listingReport: listingReportUpload,
   photo: photoUpload,
   submission: submissionUpload,
+  reply: replyUpload,
   review: reviewUpload,
   vote: voteUpload,
 };

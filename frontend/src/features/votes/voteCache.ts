@@ -4,7 +4,13 @@ import type { Page } from '@vadrouille/domain/http/pagination';
 import type { VoteKind } from '@vadrouille/domain/votes/vote';
 
 /** The key prefixes of the paged lists whose items show `VoteButtons`. */
-const VOTABLE_QUERY_KEYS = [['reviews'], ['reviewQueue'], ['places', 'photos']];
+const VOTABLE_QUERY_KEYS = [
+  ['reviews'],
+  ['reviewQueue'],
+  ['replies'],
+  ['explorerContent'],
+  ['places', 'photos'],
+];
 
 /** Returns `content` with the user's vote replaced by `kind`. Idempotent. */
 export function applyVote(content: Contribution, kind: VoteKind | null): Contribution {
@@ -24,6 +30,13 @@ export function updateCachedContent(
     );
     return { ...page, items };
   }
+
+  const reviewKey = ['review', contentId];
+  queryClient.setQueryData<Contribution>(
+    reviewKey,
+    (review) => review && (updateContent(review) ?? review),
+  );
+  void queryClient.invalidateQueries({ queryKey: reviewKey });
 
   for (const queryKey of VOTABLE_QUERY_KEYS) {
     queryClient.setQueriesData<InfiniteData<Page<Contribution>>>(

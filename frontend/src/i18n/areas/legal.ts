@@ -44,7 +44,7 @@ export const legal = defineMessages({
         },
         moderation: {
           title: 'Moderation',
-          text: 'An automatic check examines each place, photo and review, and may refuse it or pass it to a moderator. A photo or review flagged by {{flagCount}} explorers is hidden until a moderator decides. Moderators may edit or remove content, and suspend an account that breaks these terms. You are told why content was removed, and can appeal by email.',
+          text: 'An automatic check examines each place, photo, review and reply, and may refuse it or pass it to a moderator. A photo, review or reply flagged by {{flagCount}} explorers is hidden until a moderator decides. Moderators may edit or remove content, and suspend an account that breaks these terms. You are told why content was removed, and can appeal by email.',
         },
         law: {
           title: 'Applicable law',
@@ -65,7 +65,7 @@ export const legal = defineMessages({
         },
         account: {
           title: 'With an account',
-          text: 'To provide the service set out in the terms, we store your email address, display name, language and the dates on which you joined and accepted the terms, with your places, photos, reviews, votes and reports and the moderation decisions about them. Your display name and published contributions are public. Other users, moderators included, never see your email address.',
+          text: 'To provide the service set out in the terms, we store your email address, display name, language and the dates on which you joined and accepted the terms, with your places, photos, reviews, replies, blocks, votes and reports and the moderation decisions about them. Your display name, month of joining and published contributions are public. Other users, moderators included, never see your email address.',
         },
         security: {
           title: 'Security and crash reports',
@@ -129,7 +129,7 @@ export const legal = defineMessages({
         },
         moderation: {
           title: 'Modération',
-          text: 'Une vérification automatique examine chaque lieu, photo et avis, et peut le refuser ou le transmettre à la modération. Une photo ou un avis signalé par {{flagCount}} explorateurs est masqué jusqu’à une décision. La modération peut modifier ou retirer un contenu, et suspendre un compte qui enfreint ces conditions. Le motif d’un retrait vous est indiqué, et vous pouvez le contester par e-mail.',
+          text: 'Une vérification automatique examine chaque lieu, photo, avis et réponse, et peut le refuser ou le transmettre à la modération. Une photo, une réponse ou un avis signalé par {{flagCount}} explorateurs est masqué jusqu’à une décision. La modération peut modifier ou retirer un contenu, et suspendre un compte qui enfreint ces conditions. Le motif d’un retrait vous est indiqué, et vous pouvez le contester par e-mail.',
         },
         law: {
           title: 'Droit applicable',
@@ -150,7 +150,7 @@ export const legal = defineMessages({
         },
         account: {
           title: 'Avec un compte',
-          text: 'Pour fournir le service décrit dans les conditions, nous conservons votre adresse e-mail, votre nom public, votre langue et vos dates d’inscription et d’acceptation des conditions, ainsi que vos lieux, photos, avis, votes et signalements et les décisions de modération qui les concernent. Votre nom public et vos contributions publiées sont visibles par tous. Les autres utilisateurs, modération comprise, ne voient jamais votre adresse e-mail.',
+          text: 'Pour fournir le service décrit dans les conditions, nous conservons votre adresse e-mail, votre nom public, votre langue et vos dates d’inscription et d’acceptation des conditions, ainsi que vos lieux, photos, avis, réponses, blocages, votes et signalements et les décisions de modération qui les concernent. Votre nom public, votre mois d’inscription et vos contributions publiées sont visibles par tous. Les autres utilisateurs, modération comprise, ne voient jamais votre adresse e-mail.',
         },
         security: {
           title: 'Sécurité et rapports d’erreur',

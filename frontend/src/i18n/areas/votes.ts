@@ -13,7 +13,11 @@ export const votes = defineMessages({
       flag: 'Flag',
       withdrawal: 'Withdrawn vote',
     },
-    byline: { photo: 'Photo by {{name}}', review: 'Review by {{name}}' },
+    byline: {
+      photo: 'Photo by {{name}}',
+      review: 'Review by {{name}}',
+      reply: 'Reply by {{name}}',
+    },
     hidden: {
       title: 'Hidden from other explorers',
       flags: 'This was flagged as not appropriate',
@@ -34,7 +38,11 @@ export const votes = defineMessages({
       flag: 'Signalement',
       withdrawal: 'Retrait d’un vote',
     },
-    byline: { photo: 'Photo publiée par {{name}}', review: 'Avis publié par {{name}}' },
+    byline: {
+      photo: 'Photo publiée par {{name}}',
+      review: 'Avis publié par {{name}}',
+      reply: 'Réponse publiée par {{name}}',
+    },
     hidden: {
       title: 'Contenu masqué aux autres membres',
       flags: 'Il a été signalé comme inapproprié',

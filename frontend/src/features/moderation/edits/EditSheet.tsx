@@ -14,7 +14,7 @@ interface EditFields<Values> {
 }
 
 interface EditSheetProps<Values> {
-  targetType: 'place' | 'photo' | 'review';
+  targetType: 'place' | 'photo' | 'review' | 'reply';
   targetId: string;
   initialValues: Values;
   renderFields: (fields: EditFields<Values>) => ReactNode;

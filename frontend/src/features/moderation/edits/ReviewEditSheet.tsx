@@ -7,17 +7,22 @@ import { TextField } from '@/components/ui/TextField';
 import { EditSheet } from './EditSheet';
 
 interface ReviewEditSheetProps {
-  review: Review;
+  targetType: 'review' | 'reply';
+  content: Pick<Review, 'id' | 'text'>;
   onClose: () => void;
 }
 
-export function ReviewEditSheet({ review, onClose }: ReviewEditSheetProps): ReactElement {
+export function ReviewEditSheet({
+  targetType,
+  content,
+  onClose,
+}: ReviewEditSheetProps): ReactElement {
   const { t } = useTranslation('moderation');
   return (
     <EditSheet
-      targetType="review"
-      targetId={review.id}
-      initialValues={{ text: review.text }}
+      targetType={targetType}
+      targetId={content.id}
+      initialValues={{ text: content.text }}
       onClose={onClose}
       renderFields={({ values, errors, changeValues }) => (
         <TextField

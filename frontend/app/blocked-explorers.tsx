@@ -1,0 +1,6 @@
+import { createLazyScreen } from '@/shell/createLazyScreen';
+
+export default createLazyScreen(
+  'BlockedExplorersScreen',
+  () => import('@/features/explorers/BlockedExplorersScreen'),
+);

@@ -1,0 +1,113 @@
+import { useQuery } from '@tanstack/react-query';
+import { replySchema } from '@vadrouille/domain/replies/reply';
+import { type ReviewWithPlace, reviewWithPlaceSchema } from '@vadrouille/domain/reviews/review';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { DetailFallback, isMissingError } from '@/components/ui/DetailFallback';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { PagedList } from '@/components/ui/PagedList';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ReviewCard } from '@/features/reviews/ReviewCard';
+import type { UploadPayload } from '@/features/uploads/uploadKinds';
+import { useUploads } from '@/features/uploads/uploadsStore';
+import { useApi } from '@/services/api/useApi';
+import { usePagedQuery } from '@/services/api/usePagedQuery';
+import { createUuid } from '@/services/createUuid';
+import { spacing } from '@/theme/metrics';
+
+import { QueuedReplyCard, ReplyCard } from './replyCards';
+import { ReplySheet } from './ReplySheet';
+
+interface ReplyListProps {
+  review: ReviewWithPlace;
+  onEdit: (draft: UploadPayload<'reply'>) => void;
+}
+
+function ReplyList({ review, onEdit }: ReplyListProps): ReactElement {
+  const { t } = useTranslation('replies');
+  const query = usePagedQuery(['replies', review.id], `/reviews/${review.id}/replies`, replySchema);
+  const uploads = useUploads('reply').filter(
+    ({ payload }) =>
+      payload.reviewId === review.id && !query.data?.some(({ id }) => id === payload.id),
+  );
+  const emptyState = (
+    <EmptyState icon="forum" title={t('emptyTitle')} message={t('emptyMessage')} />
+  );
+  return (
+    <PagedList
+      query={query}
+      header={
+        <View style={styles.header}>
+          <ReviewCard review={review} place={review.place} hasRepliesButton={false} />
+          {uploads.map((upload) => (
+            <QueuedReplyCard
+              key={upload.id}
+              upload={upload}
+              onEdit={() => onEdit(upload.payload)}
+            />
+          ))}
+        </View>
+      }
+      renderItem={(reply) => <ReplyCard reply={reply} />}
+      emptyState={uploads.length > 0 ? null : emptyState}
+    />
+  );
+}
+
+export function RepliesScreen(): ReactElement {
+  const { t } = useTranslation('replies');
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const api = useApi();
+  const [draft, setDraft] = useState<UploadPayload<'reply'>>();
+  const query = useQuery({
+    queryKey: ['review', id],
+    queryFn: ({ signal }) =>
+      api.get(`/reviews/${encodeURIComponent(id)}`, reviewWithPlaceSchema, { signal }),
+    staleTime: 0,
+  });
+  const review = isMissingError(query.error) ? undefined : query.data;
+
+  return (
+    <Screen
+      title={t('title')}
+      header={<ScreenHeader hasBackButton parentHref="/community" title={t('title')} />}
+      footer={
+        review && (
+          <Button
+            icon="reply"
+            label={t('write')}
+            onPress={() =>
+              setDraft({
+                id: createUuid(),
+                reviewId: review.id,
+                placeName: review.place.name,
+                text: '',
+              })
+            }
+          />
+        )
+      }
+    >
+      {review ? (
+        <ReplyList review={review} onEdit={setDraft} />
+      ) : (
+        <DetailFallback
+          query={query}
+          missingState={{
+            icon: 'speaker-notes-off',
+            title: t('missingTitle'),
+            message: t('missingMessage'),
+          }}
+        />
+      )}
+      {draft && <ReplySheet draft={draft} onClose={() => setDraft(undefined)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: spacing.md } });
