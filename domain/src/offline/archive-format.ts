@@ -41,16 +41,18 @@ export type Manifest = z.infer<typeof manifestSchema>;
 
 /** What a card, the text search and the filters need of a place. */
 export const indexedPlaceSchema = placeSummarySchema
-  .omit({ distanceKm: true, weatherScore: true, weatherToday: true })
+  .omit({ distanceKm: true, weatherScore: true, weatherToday: true, favorableDays: true })
   .extend({
     departmentCode: z.string().nullable(),
     suitsChildren: z.boolean(),
+    isLesserKnown: z.boolean().optional(),
     bestMonths: placeClimateSchema.shape.bestMonths,
     weatherDays: z.array(
       weatherDaySchema.pick({
         date: true,
         condition: true,
         maxTemperatureC: true,
+        windKmh: true,
         source: true,
         isFavorable: true,
       }),
@@ -79,7 +81,7 @@ export type PlaceEntry = z.infer<typeof placeEntrySchema>;
 
 export function createIndexedPlace(
   { place, climate, weather }: PlaceEntry,
-  filterFields: Pick<IndexedPlace, 'departmentCode' | 'suitsChildren'>,
+  filterFields: Pick<IndexedPlace, 'departmentCode' | 'suitsChildren' | 'isLesserKnown'>,
 ): IndexedPlace {
   return indexedPlaceSchema.parse({
     ...place,

@@ -1,7 +1,9 @@
 import { computeDistanceM, isInBoundingBox } from '../geo/coordinates';
 import { isInPolygon } from '../geo/polygon';
+import { isAvailableOnDate } from '../places/market-days';
 import type { PlaceFilter } from '../places/place-query';
 import { TRAVEL_REGION_EXTENTS, type TravelRegionId } from '../places/travel-regions';
+import { createDayOutlook, type DayOutlook } from '../weather/day-outlook';
 import { computeWeatherScore, SCORED_DAY_COUNT } from '../weather/favorable-weather';
 import type { WeatherSummary } from '../weather/weather';
 import type { IndexedPlace } from './archive-format';
@@ -14,6 +16,16 @@ export function summarizeWeather(place: IndexedPlace, today: string): Partial<We
     weatherToday: days[0],
     weatherScore: days.length >= SCORED_DAY_COUNT ? computeWeatherScore(days) : undefined,
   };
+}
+
+/** A date that the saved days do not cover is never favourable. */
+export function listFavorableDays(place: IndexedPlace, dates: readonly string[]): DayOutlook[] {
+  return place.weatherDays
+    .filter(
+      ({ date, isFavorable }) =>
+        isFavorable && dates.includes(date) && isAvailableOnDate(place, date),
+    )
+    .map(createDayOutlook);
 }
 
 function isInTravelRegion(place: IndexedPlace, regionId: TravelRegionId): boolean {
@@ -47,8 +59,7 @@ function matchesWeather(place: IndexedPlace, filter: PlaceFilter, today: string)
   const { favorableWeather, favorableDate, bestMonth } = filter;
   return (
     (!favorableWeather || summarizeWeather(place, today).weatherScore === SCORED_DAY_COUNT) &&
-    (!favorableDate ||
-      place.weatherDays.some(({ date, isFavorable }) => date === favorableDate && isFavorable)) &&
+    (!favorableDate || listFavorableDays(place, favorableDate).length > 0) &&
     (!bestMonth || place.bestMonths.includes(bestMonth))
   );
 }
@@ -58,6 +69,7 @@ export function matchesFilter(place: IndexedPlace, filter: PlaceFilter, today: s
   return (
     (!filter.category?.length || filter.category.includes(place.category)) &&
     (!filter.withChildren || place.suitsChildren) &&
+    (!filter.lesserKnown || place.isLesserKnown === true) &&
     matchesArea(place, filter) &&
     matchesHike(place, filter) &&
     matchesWeather(place, filter, today)

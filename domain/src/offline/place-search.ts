@@ -6,7 +6,7 @@ import type { PlaceSummary } from '../places/place';
 import type { PlaceFilter, PlaceSort } from '../places/place-query';
 import { NEARBY_DISTANCE_PENALTY, NEARBY_RADIUS_KM } from '../places/ranking';
 import type { IndexedPlace } from './archive-format';
-import { matchesFilter, summarizeWeather } from './place-filter';
+import { listFavorableDays, matchesFilter, summarizeWeather } from './place-filter';
 import { createTextMatcher } from './place-text-match';
 
 /** The highest key comes first. Popularity breaks ties. */
@@ -30,7 +30,8 @@ export function searchIndexedPlaces(
       const relevanceBonus = matchText ? matchText(place) : 0;
       if (relevanceBonus === null) return [];
       const distanceKm = filter.near && Math.round(computeDistanceM(filter.near, place)) / 1000;
-      const summary = { ...place, ...summarizeWeather(place, today), distanceKm };
+      const favorableDays = filter.favorableDate && listFavorableDays(place, filter.favorableDate);
+      const summary = { ...place, ...summarizeWeather(place, today), distanceKm, favorableDays };
       return { summary, sortKey: SORT_KEYS[sort](summary, relevanceBonus) };
     })
     .sort(

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { boundingBoxQuerySchema, pointQuerySchema } from '../geo/geo-query';
 import { pageQuerySchema } from '../http/pagination';
 import { trailDifficultySchema } from '../trails/trail-summary';
+import { WEATHER_DAY_COUNT } from '../weather/weather';
 import { placeCategorySchema } from './category';
 import { SEARCH_RADIUS_MAX_KM, SEARCH_TEXT_MAX_LENGTH } from './limits';
 import { placeSummarySchema } from './place';
@@ -39,10 +40,12 @@ export const placeFilterSchema = z
       .stringbool()
       .optional()
       .describe('`true` keeps the places whose `weatherScore` is 3.'),
-    favorableDate: z.iso
-      .date()
+    favorableDate: commaListSchema
+      .pipe(z.array(z.iso.date()).min(1).max(WEATHER_DAY_COUNT))
       .optional()
-      .describe('Keeps the places where that day is favourable.'),
+      .describe(
+        'Keeps the places where one of these comma-separated dates is favourable. A market must be held on it.',
+      ),
     bestMonth: z.coerce
       .number()
       .int()
@@ -50,6 +53,10 @@ export const placeFilterSchema = z
       .max(12)
       .optional()
       .describe('Keeps the places whose `bestMonths` include it.'),
+    lesserKnown: z
+      .stringbool()
+      .optional()
+      .describe('`true` keeps the places that have merit and little fame.'),
     difficulty: commaListSchema
       .pipe(z.array(trailDifficultySchema))
       .optional()

@@ -2,12 +2,15 @@ import { z } from 'zod';
 
 import { authorSchema } from '../contributions/author';
 import { trailSummarySchema } from '../trails/trail-summary';
+import { dayOutlookSchema } from '../weather/day-outlook';
 import { weatherSummarySchema } from '../weather/weather';
 import { placeCategorySchema } from './category';
 import { practicalInfoSchema } from './practical-info';
 
 export const placeStatusSchema = z.enum(['pending', 'published', 'rejected']);
 export type PlaceStatus = z.infer<typeof placeStatusSchema>;
+
+const marketWeekdaysSchema = z.array(z.int()).describe('ISO weekdays of a market: 1 is Monday.');
 
 /** The fields of a place that a list card shows. */
 export const placeSummarySchema = z.object({
@@ -24,6 +27,11 @@ export const placeSummarySchema = z.object({
   distanceKm: z.number().optional().describe('Present when the request has `near`.'),
   thumbnailUrl: z.string().nullable().describe('Relative to the API origin.'),
   trail: trailSummarySchema.optional().describe('Present for a hike that has a track.'),
+  marketWeekdays: marketWeekdaysSchema.optional(),
+  favorableDays: z
+    .array(dayOutlookSchema)
+    .optional()
+    .describe('The dates of `favorableDate` that the place matches.'),
   // Present in search results and nearby lists.
   ...weatherSummarySchema.partial().shape,
 });
@@ -37,7 +45,7 @@ export const placeCreditSchema = z.object({
 export type PlaceCredit = z.infer<typeof placeCreditSchema>;
 
 export const placeSchema = placeSummarySchema
-  .omit({ distanceKm: true, weatherScore: true, weatherToday: true })
+  .omit({ distanceKm: true, weatherScore: true, weatherToday: true, favorableDays: true })
   .extend({
     region: z.string().nullable(),
     description: z.string().nullable().describe('`descriptionFr`, or else `descriptionEn`.'),
@@ -46,7 +54,7 @@ export const placeSchema = placeSummarySchema
     elevationM: z.int().nullable(),
     isElevationEstimated: z.boolean(),
     labels: z.array(z.string()).describe('Codes of official distinctions.'),
-    marketWeekdays: z.array(z.int()).describe('ISO weekdays of a market: 1 is Monday.'),
+    marketWeekdays: marketWeekdaysSchema,
     practicalInfo: practicalInfoSchema,
     wikipediaUrl: z.string().nullable(),
     status: placeStatusSchema,

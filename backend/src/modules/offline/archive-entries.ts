@@ -48,9 +48,9 @@ export async function* generateArchiveEntries(
   const placeIds = new Set(places.map(({ id }) => id));
   const index: PlaceIndex = { places: [] };
   for (const row of places) {
-    const { id, departmentCode, suitsChildren } = row;
+    const { id, departmentCode, suitsChildren, isLesserKnown } = row;
     const { entry, thumbnail } = await readPlaceEntry(dependencies, row, placeIds);
-    index.places.push(createIndexedPlace(entry, { departmentCode, suitsChildren }));
+    index.places.push(createIndexedPlace(entry, { departmentCode, suitsChildren, isLesserKnown }));
     yield createJsonEntry(getPlaceEntryPath(id), entry);
     if (thumbnail) yield { name: getThumbnailEntryPath(id), content: thumbnail };
   }

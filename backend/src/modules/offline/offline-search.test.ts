@@ -11,6 +11,7 @@ import { readPlaceEntry } from './place-entry';
 import { listRegionPlaces } from './region-places.repository';
 
 const backend = await startFileBackend();
+backend.clock.setNow('2027-07-14T10:00Z');
 const today = getParisDate(backend.clock.getNow());
 
 const VANNES = { commune: 'Vannes', departmentCode: '56', lon: -2.76, lat: 47.66 };
@@ -24,7 +25,8 @@ const PLACES = [
   ['Basilique du Sacré-Cœur', 'monument', ANNECY],
   ['Saut du Loup', 'waterfall', ANNECY],
   ['Musée des Cascades', 'museum', ANNECY],
-  ['Lac d’Annecy', 'lake', ANNECY],
+  ['Marché des Lices', 'market', { ...VANNES, marketWeekdays: [3, 6] }],
+  ['Lac d’Annecy', 'lake', { ...ANNECY, labels: ['registered_site'] }],
 ];
 for (const [index, [name, category, town]] of PLACES.entries()) {
   const lat = town.lat + index / 100;
@@ -33,8 +35,8 @@ for (const [index, [name, category, town]] of PLACES.entries()) {
 const indexedPlaces = await Promise.all(
   (await listRegionPlaces(backend.database, [-5, 42, 8, 50])).map(async (row) => {
     const { entry } = await readPlaceEntry(backend, row, new Set());
-    const { departmentCode, suitsChildren } = row;
-    return createIndexedPlace(entry, { departmentCode, suitsChildren });
+    const { departmentCode, suitsChildren, isLesserKnown } = row;
+    return createIndexedPlace(entry, { departmentCode, suitsChildren, isLesserKnown });
   }),
 );
 
@@ -53,14 +55,17 @@ const TEXTS = [
   'haute-savoie',
 ];
 
-function selectComparedFields({ name, distanceKm, weatherScore }) {
-  return { name, distanceKm, weatherScore };
+function selectComparedFields({ name, distanceKm, weatherScore, favorableDays }) {
+  return { name, distanceKm, weatherScore, favorableDays };
 }
 
 it.each([
   ...TEXTS.map((q) => ({ q })),
   { category: 'castle,lake', sort: 'distance', near: '6.2,45.8' },
   { near: '-2.76,47.66', radiusKm: '2' },
+  { favorableDate: '2027-07-15' },
+  { favorableDate: '2027-07-17,2027-07-18' },
+  { lesserKnown: 'true' },
   { region: 'alps', sort: 'weather' },
   { region: 'brittany', withChildren: 'true' },
   { bbox: '6,45,7,46', bestMonth: String(indexedPlaces[0].bestMonths[0]) },

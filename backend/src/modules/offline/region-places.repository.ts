@@ -4,6 +4,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import { buildPlaceCondition } from '../places/place-conditions.repository';
 import type { PlaceRow } from '../places/places.repository';
+import { IS_LESSER_KNOWN } from '../places/planning-conditions.repository';
 import { SUITS_CHILDREN } from '../trails/trail-conditions.repository';
 
 export interface RegionPlaceRow extends Pick<
@@ -12,6 +13,7 @@ export interface RegionPlaceRow extends Pick<
 > {
   departmentCode: string | null;
   suitsChildren: boolean;
+  isLesserKnown: boolean;
   /** Covers everything that a moderator or an author can edit, hide or delete. */
   contentHash: string;
 }
@@ -23,6 +25,7 @@ async function listPublishedPlaces(
   const { rows } = await sql<RegionPlaceRow>`
     SELECT places.id, photos.id AS cover_photo_id, trail, rating_avg, rating_count, department_code,
       (${SUITS_CHILDREN}) IS TRUE AS suits_children,
+      (${IS_LESSER_KNOWN}) IS TRUE AS is_lesser_known,
       md5(ROW(
         places.id, name, category, lat, lon, description_fr, description_en, practical_info, labels,
         submitters.display_name, photos.id, photographers.display_name

@@ -23,6 +23,7 @@ import {
   buildWeatherSemiJoin,
 } from '../weather/weather-search.repository';
 import { buildAreaQuery } from './area-query';
+import { buildMarketDayCondition, IS_LESSER_KNOWN } from './planning-conditions.repository';
 
 /** Places within this distance (km) are around a town. */
 const TOWN_RADIUS_KM = 25;
@@ -99,7 +100,7 @@ function buildRegionCondition(regionId: TravelRegionId): Condition {
 }
 
 /** Lists the conditions on `place_weather`. */
-function listWeatherConditions(criteria: PlaceCriteria): Condition[] {
+export function listWeatherConditions(criteria: PlaceCriteria): Condition[] {
   const { topScoreDate, favorableDate, bestMonth } = criteria;
   const conditions: Condition[] = [];
   if (topScoreDate) conditions.push(buildScoreCondition(topScoreDate, SCORED_DAY_COUNT));
@@ -110,13 +111,15 @@ function listWeatherConditions(criteria: PlaceCriteria): Condition[] {
 
 /** Lists one condition for each criterion other than the text. */
 function listFilterConditions(criteria: PlaceCriteria): Condition[] {
-  const { category, bbox, near, radiusKm, region, town } = criteria;
+  const { category, bbox, near, radiusKm, region, town, favorableDate, lesserKnown } = criteria;
   const conditions: Condition[] = [];
   if (category?.length) conditions.push(buildCategoryCondition(category));
   if (bbox) conditions.push(buildBoundingBoxCondition(bbox));
   if (near && radiusKm) conditions.push(buildRadiusCondition(near, radiusKm));
   if (region) conditions.push(buildRegionCondition(region));
   if (town) conditions.push(buildRadiusCondition(town, TOWN_RADIUS_KM));
+  if (favorableDate) conditions.push(buildMarketDayCondition(favorableDate));
+  if (lesserKnown) conditions.push(IS_LESSER_KNOWN);
   conditions.push(...listTrailConditions(criteria));
   return [...conditions, ...listWeatherConditions(criteria).map(buildWeatherSemiJoin)];
 }

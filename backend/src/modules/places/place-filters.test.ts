@@ -73,6 +73,31 @@ describe('filters and paging', () => {
     expect(items[0].distanceKm).toBeCloseTo(computeDistanceM(ORIGIN, items[0]) / 1000, 2);
   });
 
+  it('keeps as lesser-known the places that have a merit and little fame', async () => {
+    const backend = await startTestBackend();
+    const labels = ['registered_monument'];
+    const expectedPlaces = [
+      { name: 'Labelled', labels, notability: 449 },
+      { name: 'Described', descriptionEn: 'é'.repeat(200), notability: 3 },
+      { name: 'Well rated', ratingAvg: 4, ratingCount: 1, notability: 2 },
+      { name: 'Submitted', source: 'community', notability: 1 },
+    ];
+    const excludedPlaces = [
+      { name: 'No merit', descriptionFr: 'é'.repeat(199), ratingAvg: 3.9, ratingCount: 10 },
+      { name: 'Popular', labels, notability: 400, communityScore: 50 },
+      { name: 'Famous label', labels: [...labels, 'unesco'] },
+      { name: 'Private', labels: [...labels, 'private_property'] },
+      { name: 'Poorly rated', labels, ratingAvg: 2.5, ratingCount: 2 },
+    ];
+    for (const values of [...expectedPlaces, ...excludedPlaces]) {
+      await insertPlace(backend.database, values);
+    }
+
+    const items = await getAllItems(backend.server, { lesserKnown: 'true', limit: '3' });
+
+    expect(items).toMatchObject(expectedPlaces.map(({ name }) => ({ name })));
+  });
+
   it('assigns places to travel regions, and lowland towns to no mountain range', async () => {
     const backend = await startTestBackend();
     const towns = [

@@ -3,12 +3,13 @@ import { createHash } from 'node:crypto';
 import { computeDistanceM, type Coordinates } from '@vadrouille/domain/geo/coordinates';
 import type { Page } from '@vadrouille/domain/http/pagination';
 import { SEARCH_TEXT_MAX_LENGTH } from '@vadrouille/domain/places/limits';
+import { isAvailableOnDate } from '@vadrouille/domain/places/market-days';
 import type { PlaceSummary } from '@vadrouille/domain/places/place';
 import { z } from 'zod';
 
 import { createPage, decodeCursor } from '../../http/pagination';
 import { getPhotoUrl } from '../photos/photo-files';
-import { decodeWeatherSummary } from '../weather/day-code';
+import { decodeFavorableDays, decodeWeatherSummary } from '../weather/day-code';
 import type { PlaceSummaryRow, SortedPlaceRow } from './places.repository';
 
 /** Above any score or distance in metres, and within PostgreSQL's `integer`. */
@@ -73,6 +74,7 @@ export function convertSummaryRow(row: PlaceSummaryRow, origin?: Coordinates): P
     thumbnailUrl: row.coverPhotoId && getPhotoUrl(row.coverPhotoId, 'thumbnail'),
     // A moderator may have changed the category of a place that has a track.
     trail: (row.category === 'trail' && row.trail) || undefined,
+    marketWeekdays: row.category === 'market' ? row.marketWeekdays : undefined,
     ...decodeWeatherSummary(row.weatherCodes ?? []),
   };
 }
@@ -83,11 +85,13 @@ interface PlacePageOptions {
   origin?: Coordinates;
   rewrite?: QueryRewrite;
   weatherDate?: string;
+  /** As in the `PlaceRange` of the rows. */
+  outlookDates?: readonly string[];
 }
 
 export function createPlacePage(
   rows: SortedPlaceRow[],
-  { limit, listIdentity, origin, rewrite, weatherDate }: PlacePageOptions,
+  { limit, listIdentity, origin, rewrite, weatherDate, outlookDates }: PlacePageOptions,
 ): Page<PlaceSummary> {
   return createPage(rows, {
     limit,
@@ -95,6 +99,13 @@ export function createPlacePage(
       const position: ListPosition = { after: [sortKey, id], rewrite, weatherDate };
       return [position, computeChecksum(listIdentity, position)];
     },
-    convertRow: (row) => convertSummaryRow(row, origin),
+    convertRow: (row) => ({
+      ...convertSummaryRow(row, origin),
+      favorableDays:
+        outlookDates &&
+        decodeFavorableDays(row.weatherCodes ?? [], outlookDates).filter(({ date }) =>
+          isAvailableOnDate(row, date),
+        ),
+    }),
   });
 }

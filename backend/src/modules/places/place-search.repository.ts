@@ -34,15 +34,15 @@ type GetRelevanceOperand = <Name extends keyof RelevanceQueries>(
 export async function executeSelection<Row extends SortedPlaceRow>(
   database: Database,
   selection: RawBuilder<Row>,
-  { isPrepared, today }: { isPrepared: boolean; today?: string },
+  { isPrepared, today, outlookDates }: PlaceRange & { isPrepared: boolean },
 ): Promise<Row[]> {
-  const query = today ? selectWithWeather(selection, today) : selection;
+  const query = today ? selectWithWeather(selection, today, outlookDates) : selection;
   return (await (isPrepared ? prepareStatement(query) : query).execute(database)).rows;
 }
 
-/** Any criterion but the category may select ten places or all, so its value decides the plan. */
+/** A criterion other than `category` and `lesserKnown` may select ten places or all, by its value. */
 export function hasStablePlan(criteria: PlaceCriteria): boolean {
-  return !criteria.words && !hasNonTextCriterion({ ...criteria, category: [] });
+  return !criteria.words && !hasNonTextCriterion({ ...criteria, category: [], lesserKnown: false });
 }
 
 /** With a visible parameter as its limit, a prepared statement would be planned at each run. */
@@ -91,30 +91,32 @@ export function listPlacesByRelevance(
   const queries = buildRelevanceQueries(words);
   const selection = selectByRelevance(criteria, (name) => sql.val(queries[name]), range);
   return executeSelection(database, selection, {
+    ...range,
     isPrepared: !hasNonTextCriterion(criteria),
-    today: range.today,
   });
 }
 
 export function listPlacesByPopularity(
   database: Database,
   criteria: PlaceCriteria,
-  { after, rowCount, today }: PlaceRange,
+  range: PlaceRange,
 ): Promise<SortedPlaceRow[]> {
+  const { after, rowCount } = range;
   const sortKey = hasCorrelatedCriteria(criteria) ? sql`popularity + 0` : sql`popularity`;
   const selection: PlaceSelection = sql`
     SELECT ${SUMMARY_COLUMNS}, ${sortKey} AS sort_key FROM places
     WHERE ${buildPlaceCondition(criteria)}
       AND ${after ? sql`(popularity, id) < (${after[0]}::float8::integer, ${after[1]})` : sql`TRUE`}
     ORDER BY sort_key DESC, id DESC LIMIT ${buildRowLimit(criteria, rowCount)}`;
-  return executeSelection(database, selection, { isPrepared: hasStablePlan(criteria), today });
+  return executeSelection(database, selection, { ...range, isPrepared: hasStablePlan(criteria) });
 }
 
 export function listPlacesByDistance(
   database: Database,
   criteria: PlaceCriteria & { near: Coordinates },
-  { after, rowCount, today }: PlaceRange,
+  range: PlaceRange,
 ): Promise<SortedPlaceRow[]> {
+  const { after, rowCount } = range;
   const { near, bbox, region } = criteria;
   // To reach a remote area, a nearest-neighbour scan would read every place that is nearer.
   const mayBeRemote = region !== undefined || (bbox !== undefined && !isInBoundingBox(near, bbox));
@@ -131,7 +133,7 @@ export function listPlacesByDistance(
       ORDER BY sort_key FETCH FIRST ${buildRowLimit(criteria, rowCount)} ROWS WITH TIES
     ) AS nearest
     ORDER BY sort_key, id LIMIT ${rowCount}`;
-  return executeSelection(database, selection, { isPrepared: hasStablePlan(criteria), today });
+  return executeSelection(database, selection, { ...range, isPrepared: hasStablePlan(criteria) });
 }
 
 export interface Correction {
@@ -144,12 +146,12 @@ export interface Correction {
 export async function findBestCorrection(
   database: Database,
   criteria: PlaceCriteria,
-  { candidates, rowCount, today }: PlaceRange & { candidates: readonly string[][] },
+  { candidates, ...range }: PlaceRange & { candidates: readonly string[][] },
 ): Promise<Correction | undefined> {
   if (candidates.length === 0) return undefined;
   const records = candidates.map((words, index) => ({ index, ...buildRelevanceQueries(words) }));
   const matches = selectByRelevance(criteria, (name) => sql.raw(`candidate."${name}"`), {
-    rowCount,
+    rowCount: range.rowCount,
   });
   const selection = sql<SortedPlaceRow & { index: number }>`
     SELECT * FROM (
@@ -162,8 +164,8 @@ export async function findBestCorrection(
     ) AS best_matches
     ORDER BY sort_key DESC, id DESC`;
   const rows = await executeSelection(database, selection, {
+    ...range,
     isPrepared: !hasNonTextCriterion(criteria),
-    today,
   });
   const words = rows[0] && candidates[rows[0].index];
   return words && { words, rows };

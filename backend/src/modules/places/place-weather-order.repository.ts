@@ -1,5 +1,6 @@
 import { PAGE_LIMIT_DEFAULT } from '@vadrouille/domain/http/pagination';
 import { SCORED_DAY_COUNT } from '@vadrouille/domain/weather/favorable-weather';
+import { listDayOptions, resolveDayOption } from '@vadrouille/domain/weather/day-options';
 import { type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/database';
@@ -12,10 +13,12 @@ import {
 import {
   buildPlaceCondition,
   hasNonTextCriterion,
+  listWeatherConditions,
   type PlaceCriteria,
 } from './place-conditions.repository';
 import { executeSelection, hasCorrelatedCriteria, hasStablePlan } from './place-search.repository';
 import { type PlaceRange, type SortedPlaceRow, SUMMARY_COLUMNS } from './places.repository';
+import { buildMarketDayCondition } from './planning-conditions.repository';
 
 /** A row's sort key is `score * SCORE_WEIGHT + popularity`. */
 const SCORE_WEIGHT = 1_000_000;
@@ -38,37 +41,62 @@ function selectInSinglePass(
     ORDER BY sort_key DESC, id DESC LIMIT ${rowCount}`;
 }
 
+/** A range by popularity, whose sort keys are offset by `baseKey`. */
+type PopularityRange = PlaceRange & { baseKey: number };
+
+function buildColumns({ baseKey }: PopularityRange): RawBuilder<unknown> {
+  return sql`${SUMMARY_COLUMNS}, popularity + ${sql.lit(baseKey)} AS sort_key`;
+}
+
+function buildRangeClauses(
+  { after, rowCount, baseKey }: PopularityRange,
+  popularity: string,
+  id: string,
+): RawBuilder<unknown> {
+  const order = sql.raw(`ORDER BY ${popularity} DESC, ${id} DESC LIMIT ${rowCount}`);
+  if (!after || after[0] > baseKey + SCORE_WEIGHT / 2) return order;
+  const rowKey = sql.raw(`(${popularity}, ${id})`);
+  // The subquery hides the value from the planner, so that every page has the same plan.
+  return sql`AND ${rowKey} < ((SELECT ${after[0] - baseKey}::float8::integer), ${after[1]}) ${order}`;
+}
+
+function selectFromWeatherTable(
+  weatherCondition: RawBuilder<unknown>,
+  range: PopularityRange,
+  placeCondition: RawBuilder<unknown> = sql`TRUE`,
+): RawBuilder<SortedPlaceRow> {
+  // OFFSET 0 makes the narrow table filter and sort, so `places` is read only for the page's rows.
+  return sql`(
+    SELECT ${buildColumns(range)} FROM place_weather, LATERAL (
+      SELECT ${SUMMARY_COLUMNS} FROM places
+      WHERE id = place_id AND status = 'published' AND ${placeCondition} OFFSET 0
+    ) AS place
+    WHERE ${weatherCondition} ${buildRangeClauses(range, 'place_popularity', 'place_id')}
+  )`;
+}
+
 /** Selects, by popularity, the places that have one weather score. */
 function selectScoreGroup(
   criteria: PlaceCriteria,
   score: number,
-  { after, rowCount, today }: PlaceRange & { today: string },
+  range: PlaceRange & { today: string },
 ): RawBuilder<SortedPlaceRow> {
-  const hasScore = buildScoreCondition(today, score);
-  const baseKey = score * SCORE_WEIGHT;
-  const columns = sql`${SUMMARY_COLUMNS}, popularity + ${sql.lit(baseKey)} AS sort_key`;
-  const buildRangeClauses = (popularity: string, id: string): RawBuilder<unknown> => {
-    const order = sql.raw(`ORDER BY ${popularity} DESC, ${id} DESC LIMIT ${rowCount}`);
-    if (!after || after[0] > baseKey + SCORE_WEIGHT / 2) return order;
-    const rowKey = sql.raw(`(${popularity}, ${id})`);
-    // The subquery hides the value from the planner, so that every page has the same plan.
-    return sql`AND ${rowKey} < ((SELECT ${after[0] - baseKey}::float8::integer), ${after[1]}) ${order}`;
-  };
-
-  if (criteria.words || hasNonTextCriterion(criteria)) {
-    return sql`(
-      SELECT ${columns} FROM places
-      WHERE ${buildPlaceCondition(criteria)} AND ${buildWeatherSemiJoin(hasScore)}
-      ${buildRangeClauses(hasCorrelatedCriteria(criteria) ? 'popularity + 0' : 'popularity', 'id')}
-    )`;
+  const hasScore = buildScoreCondition(range.today, score);
+  const groupRange = { ...range, baseKey: score * SCORE_WEIGHT };
+  if (!criteria.words && !hasNonTextCriterion(criteria)) {
+    return selectFromWeatherTable(hasScore, groupRange);
   }
-  // OFFSET 0 makes the narrow table filter and sort, so `places` is read only for the page's rows.
+  const popularity = hasCorrelatedCriteria(criteria) ? 'popularity + 0' : 'popularity';
   return sql`(
-    SELECT ${columns} FROM place_weather, LATERAL (
-      SELECT ${SUMMARY_COLUMNS} FROM places WHERE id = place_id AND status = 'published' OFFSET 0
-    ) AS place
-    WHERE ${hasScore} ${buildRangeClauses('place_popularity', 'place_id')}
+    SELECT ${buildColumns(groupRange)} FROM places
+    WHERE ${buildPlaceCondition(criteria)} AND ${buildWeatherSemiJoin(hasScore)}
+    ${buildRangeClauses(groupRange, popularity, 'id')}
   )`;
+}
+
+/** The limit is a literal, so preparing one page size only bounds the number of statements. */
+function hasDefaultPageSize({ rowCount }: PlaceRange): boolean {
+  return rowCount === PAGE_LIMIT_DEFAULT + 1;
 }
 
 /** Lists by weather score, then popularity. A lower score is read only if the page is not full. */
@@ -77,11 +105,11 @@ export async function listPlacesByWeather(
   { topScoreDate, ...criteria }: PlaceCriteria,
   range: PlaceRange & { today: string },
 ): Promise<SortedPlaceRow[]> {
-  const { after, rowCount, today } = range;
+  const { after, rowCount } = range;
   if (!topScoreDate && criteria.radiusKm && criteria.radiusKm <= SINGLE_PASS_MAX_RADIUS_KM) {
     return executeSelection(database, selectInSinglePass(criteria, range), {
+      ...range,
       isPrepared: false,
-      today,
     });
   }
   const groups = (topScoreDate ? [SCORED_DAY_COUNT] : WEATHER_SCORES)
@@ -89,11 +117,47 @@ export async function listPlacesByWeather(
     .map((score) => selectScoreGroup(criteria, score, range));
   if (groups.length === 0) return [];
   const selection = sql<SortedPlaceRow>`${sql.join(groups, sql` UNION ALL `)}`;
-  // The limit is a literal, so preparing one page size only bounds the number of statements.
-  const isPrepared = hasStablePlan(criteria) && rowCount === PAGE_LIMIT_DEFAULT + 1;
+  const isPrepared = hasStablePlan(criteria) && hasDefaultPageSize(range);
   return executeSelection(
     database,
     sql<SortedPlaceRow>`SELECT * FROM (${selection}) AS score_groups LIMIT ${sql.lit(rowCount)}`,
-    { isPrepared, today },
+    { ...range, isPrepared },
   );
+}
+
+/** True when the only criterion is either `favorableDate` or `bestMonth`. */
+export function hasOnlyDayOrMonth({
+  favorableDate,
+  bestMonth,
+  ...criteria
+}: PlaceCriteria): boolean {
+  return (
+    Boolean(favorableDate) !== Boolean(bestMonth) &&
+    !criteria.words &&
+    !hasNonTextCriterion(criteria)
+  );
+}
+
+/** Lists by popularity. `criteria` must satisfy `hasOnlyDayOrMonth`. */
+export function listPlacesByDayOrMonth(
+  database: Database,
+  criteria: PlaceCriteria,
+  range: PlaceRange & { today: string },
+): Promise<SortedPlaceRow[]> {
+  const { favorableDate } = criteria;
+  const selection = selectFromWeatherTable(
+    sql.join(listWeatherConditions(criteria), sql` AND `),
+    { ...range, baseKey: 0 },
+    favorableDate && buildMarketDayCondition(favorableDate),
+  );
+  // Dates are literals too, so only those that the app offers are prepared.
+  const hasBoundedText =
+    !favorableDate ||
+    listDayOptions(range.today).some(
+      (option) => resolveDayOption(option, range.today).join() === favorableDate.join(),
+    );
+  return executeSelection(database, selection, {
+    ...range,
+    isPrepared: hasBoundedText && hasDefaultPageSize(range),
+  });
 }

@@ -31,6 +31,7 @@ export type PlaceSummaryRow = Pick<
   | 'popularity'
   | 'coverPhotoId'
   | 'trail'
+  | 'marketWeekdays'
 > &
   WeatherCodesColumn;
 
@@ -43,12 +44,14 @@ export interface PlaceRange {
   rowCount: number;
   /** The date of the rows' weather. Without it, the rows have none. */
   today?: string;
+  /** Further dates whose weather the rows include. */
+  outlookDates?: readonly string[];
 }
 
 /** The columns of `PlaceSummaryRow`. */
 export const SUMMARY_COLUMNS = sql`
   id, name, category, lat, lon, commune, department, rating_avg, rating_count, popularity,
-  cover_photo_id, trail`;
+  cover_photo_id, trail, market_weekdays`;
 
 /** The bound is a literal, since a partial index cannot match a parameter. */
 export const IS_POPULAR = sql<SqlBool>`popularity >= ${sql.lit(POPULAR_PLACE_MIN_POPULARITY)}`;
@@ -60,8 +63,7 @@ export async function findPublishedPlace(
 ): Promise<PlaceRow | undefined> {
   const selection = sql<PlaceRow>`
     SELECT ${SUMMARY_COLUMNS}, region, description_fr, description_en, elevation_m, labels,
-      is_elevation_estimated, market_weekdays, practical_info, wikipedia_url, status, source,
-      credits, created_at
+      is_elevation_estimated, practical_info, wikipedia_url, status, source, credits, created_at
     FROM places
     WHERE status = 'published'
       AND id = coalesce((SELECT place_id FROM place_redirects WHERE old_place_id = ${id}), ${id})`;

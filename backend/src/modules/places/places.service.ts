@@ -21,7 +21,11 @@ import {
   listPlacesByPopularity,
   listPlacesByRelevance,
 } from './place-search.repository';
-import { listPlacesByWeather } from './place-weather-order.repository';
+import {
+  hasOnlyDayOrMonth,
+  listPlacesByDayOrMonth,
+  listPlacesByWeather,
+} from './place-weather-order.repository';
 import {
   findPublishedPlace,
   listPlacesAround,
@@ -53,6 +57,7 @@ function listSortedPlaces(
   // Places with the same score are in order of popularity.
   if (sort === 'weather' || criteria.topScoreDate)
     return listPlacesByWeather(database, criteria, range);
+  if (hasOnlyDayOrMonth(criteria)) return listPlacesByDayOrMonth(database, criteria, range);
   return listPlacesByPopularity(database, criteria, range);
 }
 
@@ -71,13 +76,14 @@ export async function searchPlaces(
   const today = selectListDate(getParisDate(clock.getNow()), position?.weatherDate);
   const weatherDate = sort === 'weather' || filter.favorableWeather ? today : undefined;
   const criteria = createPlaceCriteria(filter, today);
-  const range = { after: position?.after, rowCount: limit + 1, today };
+  const { favorableDate: outlookDates, near: origin } = criteria;
+  const range = { after: position?.after, rowCount: limit + 1, today, outlookDates };
 
   const listRows = (rewrite?: QueryRewrite): Promise<SortedPlaceRow[]> =>
     listSortedPlaces(database, { words, ...criteria, ...rewrite }, sort, range);
   const createSearchPage = (rows: SortedPlaceRow[], rewrite?: QueryRewrite): PlacePage => ({
     correctedQuery: rewrite?.town ? undefined : rewrite?.words.join(' '),
-    ...createPlacePage(rows, { limit, listIdentity, origin: criteria.near, rewrite, weatherDate }),
+    ...createPlacePage(rows, { limit, listIdentity, origin, rewrite, weatherDate, outlookDates }),
   });
 
   const page = createSearchPage(await listRows(position?.rewrite), position?.rewrite);
@@ -116,6 +122,7 @@ export async function getPlace(
     ...row,
     ...summary,
     trail: summary.trail,
+    marketWeekdays: row.marketWeekdays,
     description: row.descriptionFr ?? row.descriptionEn,
     submittedBy: submission?.userId,
     author: submission?.author,

@@ -13,7 +13,7 @@ import {
 type Condition = RawBuilder<SqlBool>;
 
 export interface WeatherCodesColumn {
-  /** The input of `decodeWeatherSummary`. */
+  /** The codes of the scored days, then of the requested dates: see day-code.ts. */
   weatherCodes?: number[] | null;
 }
 
@@ -41,12 +41,14 @@ export function buildScoreCondition(date: string, score: number): Condition {
     : sql`${buildKeyCondition(date, overflowCount, WEATHER_SCORES.slice(0, -1))} IS FALSE`;
 }
 
-export function buildFavorableDayCondition(date: string): Condition {
-  return buildKeyCondition(date, 0, [FAVORABLE_DAY_TAG]);
+/** The condition on `place_weather` that at least one of `dates` is favourable. */
+export function buildFavorableDayCondition(dates: readonly string[]): Condition {
+  const alternatives = dates.map((date) => buildKeyCondition(date, 0, [FAVORABLE_DAY_TAG]));
+  return sql`(${sql.join(alternatives, sql` OR `)})`;
 }
 
 export function buildBestMonthCondition(month: number): Condition {
-  return sql`best_months && ${[month]}`;
+  return sql`best_months && ${sql.lit(`{${month}}`)}`;
 }
 
 /** Converts a condition on `place_weather` to a condition on `places`. */
@@ -54,9 +56,9 @@ export function buildWeatherSemiJoin(condition: Condition): Condition {
   return sql`places.id IN (SELECT place_id FROM place_weather WHERE ${condition})`;
 }
 
-function listScoredDayCodes(today: string): RawBuilder<unknown>[] {
+function listDayCodes(dates: readonly string[]): RawBuilder<unknown>[] {
   // Subscripts start at 1, and one that is out of range gives NULL.
-  return listDates(today, SCORED_DAY_COUNT).map(
+  return dates.map(
     (date) =>
       sql`coalesce(dated_codes[${getEpochDay(date) + 1} - first_day], typical_codes[${getMonth(date)}])`,
   );
@@ -64,16 +66,19 @@ function listScoredDayCodes(today: string): RawBuilder<unknown>[] {
 
 /** The weather score of a row of `places`. */
 export function buildWeatherScore(today: string): RawBuilder<number | null> {
-  const terms = listScoredDayCodes(today).map((code) => sql`(${code} & ${sql.lit(FAVORABLE_BIT)})`);
+  const terms = listDayCodes(listDates(today, SCORED_DAY_COUNT)).map(
+    (code) => sql`(${code} & ${sql.lit(FAVORABLE_BIT)})`,
+  );
   return sql`(SELECT ${sql.join(terms, sql` + `)} FROM place_weather WHERE place_id = places.id)`;
 }
 
-/** Adds the scored days from `today` to each row of `selection`, keeping the order of its rows. */
+/** Adds the scored days from `today`, then `dates`, to each row of `selection`, keeping its order. */
 export function selectWithWeather<Row extends { id: string }>(
   selection: RawBuilder<Row>,
   today: string,
+  dates: readonly string[] = [],
 ): RawBuilder<Row & WeatherCodesColumn> {
-  const codes = listScoredDayCodes(today);
+  const codes = listDayCodes([...listDates(today, SCORED_DAY_COUNT), ...dates]);
   return sql`
     SELECT selection.*, (
       SELECT json_build_array(${sql.join(codes)}) FROM place_weather WHERE place_id = selection.id

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { createDayOutlook } from '@vadrouille/domain/weather/day-outlook';
 import { computeWeatherScore } from '@vadrouille/domain/weather/favorable-weather';
 import { getEpochDay, listDates } from '@vadrouille/domain/weather/paris-days';
 import { beforeEach, describe, expect, it } from 'vitest';
@@ -38,7 +39,7 @@ await importGeneratedRun(backend, {
   getDay: ({ lat }, date) => ({
     minTemperatureC: 15,
     maxTemperatureC: 25,
-    windKmh: 12,
+    windKmh: date === '2027-07-17' ? 24 : 12,
     // The bits of the latitude select the wet days, which gives every score.
     precipitationMm: ((lat * 2) >> (getEpochDay(date) % 3)) & 1 ? 6 : 0,
     cloudCover: 0.1,
@@ -133,6 +134,13 @@ describe('search by weather', () => {
     const sortedItems = items.toSorted((left, right) => right.weatherScore - left.weatherScore);
     const topItems = items.filter(({ weatherScore }) => weatherScore === 3);
     const isLake = ({ category }) => category === 'lake';
+    const dates = reports[0].days.map(({ date }) => date);
+    const listFavorableItems = (dayIndexes) =>
+      items.flatMap((item, index) => {
+        const days = dayIndexes.map((dayIndex) => reports[index].days[dayIndex]);
+        const favorableDays = days.filter((day) => day.isFavorable).map(createDayOutlook);
+        return favorableDays.length > 0 ? { ...item, favorableDays } : [];
+      });
     expect(sortedItems).not.toEqual(items);
     for (const [query, expectedItems] of [
       [{ sort: 'weather' }, sortedItems],
@@ -140,9 +148,11 @@ describe('search by weather', () => {
       [{ favorableWeather: 'true' }, topItems],
       [{ favorableWeather: 'true', q: 'vert', category: 'lake' }, topItems.filter(isLake)],
       [{ favorableWeather: 'false' }, items],
+      [{ favorableDate: dates[3] }, listFavorableItems([3])],
+      [{ favorableDate: `${dates[4]},${dates[5]}` }, listFavorableItems([4, 5])],
       [
-        { favorableDate: reports[0].days[3].date },
-        items.filter((_, index) => reports[index].days[3].isFavorable),
+        { favorableDate: dates[3], q: 'vert', category: 'lake' },
+        listFavorableItems([3]).filter(isLake),
       ],
     ]) {
       expect(await getAllItems(server, { ...query, limit: '5' })).toEqual(expectedItems);
@@ -168,6 +178,48 @@ describe('search by weather', () => {
 
     expect([...items, ...(await getAllItems(server, { ...query, cursor }))]).toEqual(expectedItems);
   });
+
+  it('matches a market only on a favourable date on which it is held', async () => {
+    const other = await startTestBackend();
+    const [saturday, sunday] = listDates('2027-07-17', 2);
+    other.clock.setNow(`${saturday}T06:00Z`);
+    await importGeneratedRun(other, {
+      firstDate: saturday,
+      dayCount: 2,
+      getDay: (_, date) => ({
+        minTemperatureC: 15,
+        maxTemperatureC: 25,
+        windKmh: 12,
+        precipitationMm: date === sunday ? 6 : 0,
+        cloudCover: 0.1,
+      }),
+    });
+    for (const marketWeekdays of [[3, 6], [7], []]) {
+      await insertPlace(other.database, { category: 'market', marketWeekdays });
+    }
+
+    for (const query of [
+      { favorableDate: saturday },
+      { favorableDate: `${saturday},${sunday}` },
+      { favorableDate: `${saturday},${sunday}`, sort: 'weather' },
+      { favorableDate: saturday, sort: 'distance', near: '6,46' },
+    ]) {
+      expect((await getPage(other.server, query)).items).toMatchObject([
+        { marketWeekdays: [3, 6], favorableDays: [{ date: saturday }] },
+      ]);
+    }
+    const viewport = { bbox: '6,45.8,6.3,46', zoom: '10', favorableDate: `${saturday},${sunday}` };
+    expect((await getPage(other.server, viewport, '/clusters')).items).toMatchObject([
+      { placeCount: 1 },
+    ]);
+  });
+
+  it.each([',', '2027-02-30', listDates('2027-07-14', 8).join()])(
+    'rejects favorableDate=%s',
+    async (dates) => {
+      expect((await server.inject(`/places?favorableDate=${dates}`)).statusCode).toBe(422);
+    },
+  );
 
   it('filters by best month', async () => {
     const items = await getAllItems(server, {});

@@ -1,0 +1,41 @@
+import {
+  LESSER_KNOWN_EXCLUDED_LABELS,
+  LESSER_KNOWN_LIMITS,
+} from '@vadrouille/domain/places/lesser-known';
+import { getIsoWeekday } from '@vadrouille/domain/weather/paris-days';
+import { type RawBuilder, sql, type SqlBool } from 'kysely';
+
+import { buildFavorableDayCondition } from '../weather/weather-search.repository';
+
+type Condition = RawBuilder<SqlBool>;
+
+/** Values are literals, so that a prepared statement keeps one plan. */
+export const IS_LESSER_KNOWN: Condition = sql`
+  places.popularity < ${sql.lit(LESSER_KNOWN_LIMITS.maxPopularity)}
+  AND NOT places.labels && ${sql.lit(`{${LESSER_KNOWN_EXCLUDED_LABELS.join()}}`)}
+  AND (places.rating_avg IS NULL OR places.rating_avg >= ${sql.lit(LESSER_KNOWN_LIMITS.minRating)})
+  AND (
+    places.labels <> '{}'
+    OR places.rating_avg >= ${sql.lit(LESSER_KNOWN_LIMITS.goodRating)}
+    OR places.cover_photo_id IS NOT NULL
+    OR places.source = 'community'
+    OR greatest(length(places.description_fr), length(places.description_en))
+      >= ${sql.lit(LESSER_KNOWN_LIMITS.minDescriptionLength)}
+  )`;
+
+function buildWeekdayCondition(date: string): Condition {
+  return sql`${sql.lit(getIsoWeekday(date))} = ANY(places.market_weekdays)`;
+}
+
+/** Among the places where one of `dates` is favourable, drops the markets not held on such a date. */
+export function buildMarketDayCondition(dates: readonly string[]): Condition {
+  if (dates.length === 1) {
+    return sql`(places.category <> 'market' OR ${buildWeekdayCondition(dates[0]!)})`;
+  }
+  const alternatives = dates.map(
+    (date) => sql`${buildWeekdayCondition(date)} AND ${buildFavorableDayCondition([date])}`,
+  );
+  return sql`(places.category <> 'market' OR (
+    SELECT ${sql.join(alternatives, sql` OR `)} FROM place_weather WHERE place_id = places.id
+  ))`;
+}
