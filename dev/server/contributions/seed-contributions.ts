@@ -1,4 +1,5 @@
 import { uploadPhoto } from '@vadrouille/backend/modules/photos/photo-upload.service';
+import { createReply } from '@vadrouille/backend/modules/replies/replies.service';
 import { createReview } from '@vadrouille/backend/modules/reviews/reviews.service';
 import { checkSubmission } from '@vadrouille/backend/modules/submissions/submission-check.jobs';
 import { submitPlace } from '@vadrouille/backend/modules/submissions/submission-creation.service';
@@ -26,6 +27,11 @@ const REVIEW_TEXTS = [
     en: 'Even better than the pictures. Parking is tricky, so come early.',
   },
 ];
+
+const REPLY_TEXTS = {
+  fr: 'Merci pour le conseil. Est-ce faisable avec une poussette\u00A0?',
+  en: 'Thanks for the tip. Was it easy to park nearby?',
+};
 
 const PUBLISHED_PLACE: PlaceFields = {
   name: 'Pointe de Moréac',
@@ -76,6 +82,7 @@ async function seedReviewsAndPhotos(
     });
     if (index > 0) continue;
     await castVote(dependencies, voter.id, { targetType: 'review', targetId, kind: 'helpful' });
+    await createReply(dependencies, voter.id, targetId, { text: REPLY_TEXTS[voter.locale] });
   }
 }
 

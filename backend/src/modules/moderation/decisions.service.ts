@@ -1,3 +1,4 @@
+import type { DangerEdit } from '@vadrouille/domain/dangers/moderated-danger';
 import type { Page } from '@vadrouille/domain/http/pagination';
 import type {
   Decision,
@@ -11,6 +12,8 @@ import type { PhotoEdit, PlaceEdit, ReviewEdit } from '@vadrouille/domain/modera
 import { createPage, getCreationKey, getCreationRange } from '../../http/pagination';
 import type { Database } from '../../infrastructure/database/database';
 import type { ServerDependencies } from '../../server-dependencies';
+import { applyDangerEdit, decideDanger } from '../dangers/danger-moderation.service';
+import { notifyReviewAuthor } from '../replies/reply-notification.service';
 import {
   applyPhotoEdit,
   applyReplyEdit,
@@ -25,13 +28,20 @@ import { decideSuspension } from './suspension.service';
 import { decideUserReport } from './user-reports.service';
 
 type Dependencies = Pick<ServerDependencies, 'database' | 'clock'>;
-type Edits = { place: PlaceEdit; photo: PhotoEdit; review: ReviewEdit; reply: ReviewEdit };
+type Edits = {
+  place: PlaceEdit;
+  danger: DangerEdit;
+  photo: PhotoEdit;
+  review: ReviewEdit;
+  reply: ReviewEdit;
+};
 
 const DECISION_HANDLERS: Record<
   ModerationTargetType,
   (transaction: Database, input: DecisionInput, now: Date) => Promise<DecisionOutcome>
 > = {
   place: decidePlace,
+  danger: decideDanger,
   photo: (transaction, input) => decideContent(transaction, { ...input, targetType: 'photo' }),
   review: (transaction, input) => decideContent(transaction, { ...input, targetType: 'review' }),
   reply: (transaction, input) => decideContent(transaction, { ...input, targetType: 'reply' }),
@@ -48,6 +58,7 @@ const EDIT_HANDLERS: {
   ) => Promise<DecisionOutcome>;
 } = {
   place: applyPlaceEdit,
+  danger: applyDangerEdit,
   photo: applyPhotoEdit,
   review: applyReviewEdit,
   reply: applyReplyEdit,
@@ -78,9 +89,13 @@ export function decideTarget(
   moderatorId: string,
   input: DecisionInput,
 ): Promise<LoggedDecision> {
-  return commitDecision(dependencies, moderatorId, input, (transaction, now) =>
-    DECISION_HANDLERS[input.targetType](transaction, input, now),
-  );
+  return commitDecision(dependencies, moderatorId, input, async (transaction, now) => {
+    const outcome = await DECISION_HANDLERS[input.targetType](transaction, input, now);
+    if (input.targetType === 'reply') {
+      await notifyReviewAuthor(dependencies.pushGateway, transaction, input.targetId);
+    }
+    return outcome;
+  });
 }
 
 /** Edits a target without changing its status. */

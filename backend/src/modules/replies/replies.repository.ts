@@ -78,22 +78,6 @@ export async function updateReplyText(database: Database, id: string, text: stri
   await database.updateTable('replies').set({ text }).where('id', '=', id).execute();
 }
 
-/** Returns true once per reply: at the first call made while it is visible. */
-export async function markReplyPublished(
-  database: Database,
-  id: string,
-  publishedAt: Date,
-): Promise<boolean> {
-  const { numUpdatedRows } = await database
-    .updateTable('replies')
-    .set({ publishedAt })
-    .where('id', '=', id)
-    .where('status', '=', 'visible')
-    .where('publishedAt', 'is', null)
-    .executeTakeFirstOrThrow();
-  return numUpdatedRows > 0;
-}
-
 export async function deleteReply(database: Database, id: string): Promise<void> {
   await database.deleteFrom('replies').where('id', '=', id).execute();
 }

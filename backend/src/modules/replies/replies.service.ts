@@ -17,6 +17,7 @@ import {
   listRepliesOfReview,
   type ReplyRow,
 } from './replies.repository';
+import { notifyReviewAuthor } from './reply-notification.service';
 
 function convertReplyRow(row: ReplyRow): Reply {
   return { ...row, createdAt: row.createdAt.toISOString() };
@@ -32,7 +33,7 @@ export async function createReply(
   reviewId: string,
   { id = randomUUID(), text }: ReplyInput,
 ): Promise<Reply> {
-  const { database, clock } = dependencies;
+  const { database, clock, pushGateway } = dependencies;
   let row = await findReply(database, id);
   if (!row) {
     const { placeId, userId: reviewerId } = await getPublicReview(database, reviewId, userId);
@@ -43,9 +44,12 @@ export async function createReply(
       );
     }
     const visibility = await checkReviewText(dependencies, text);
-    const createdAt = clock.getNow();
-    await insertReply(database, { id, reviewId, placeId, userId, text, createdAt, ...visibility });
-    row = await findReply(database, id);
+    const values = { id, reviewId, placeId, userId, text, createdAt: clock.getNow() };
+    row = await database.transaction().execute(async (transaction) => {
+      await insertReply(transaction, { ...values, ...visibility });
+      await notifyReviewAuthor(pushGateway, transaction, id);
+      return findReply(transaction, id);
+    });
   }
   assertOwnClientId(row, userId, id);
   return convertReplyRow(row);

@@ -6,8 +6,6 @@ export interface RepliesTable extends VoteTargetColumns {
   placeId: string;
   userId: string;
   text: string;
-  /** When the reply first became visible. */
-  publishedAt: Date | null;
 }
 
 export interface ReplyTables {

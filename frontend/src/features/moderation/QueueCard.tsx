@@ -12,6 +12,7 @@ import { Card } from '@/components/ui/Card';
 import { Heading } from '@/components/ui/Heading';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { AuthorLink } from '@/features/explorers/AuthorLink';
 import { CategoryBadge } from '@/features/places/CategoryBadge';
 import { useFormatters } from '@/i18n/useFormatters';
 import { spacing } from '@/theme/metrics';
@@ -27,6 +28,8 @@ interface QueueCardProps {
   isPlacePublished?: boolean;
   /** Why the item is queued. */
   reasons: string[];
+  /** Replaces "Approve". Null removes the button. */
+  approveLabel?: string | null;
   /** Omit it for an item that cannot be edited. */
   renderEditSheet?: (closeSheet: () => void) => ReactElement;
   extraAction?: ReactNode;
@@ -40,6 +43,7 @@ export function QueueCard({
   title = place?.name,
   isPlacePublished = true,
   reasons,
+  approveLabel,
   renderEditSheet,
   extraAction,
   children,
@@ -54,11 +58,13 @@ export function QueueCard({
           <Heading level={2} variant="subtitle">
             {title}
           </Heading>
-          <Text variant="caption" color="textSecondary">
-            {[place?.commune, author?.displayName, formatDate(createdAt)]
-              .filter(Boolean)
-              .join(' · ')}
-          </Text>
+          <AuthorLink author={author}>
+            <Text variant="caption" color="textSecondary">
+              {[place?.commune, author?.displayName, formatDate(createdAt)]
+                .filter(Boolean)
+                .join(' · ')}
+            </Text>
+          </AuthorLink>
         </View>
         {place && isPlacePublished && (
           <IconButton
@@ -76,11 +82,13 @@ export function QueueCard({
       </View>
       {children}
       <View style={styles.row}>
-        <DecisionButton
-          label={t('actions.approve')}
-          decision={{ targetType, targetId, action: 'approve' }}
-          style={styles.mainAction}
-        />
+        {approveLabel !== null && (
+          <DecisionButton
+            label={approveLabel ?? t('actions.approve')}
+            decision={{ targetType, targetId, action: 'approve' }}
+            style={styles.mainAction}
+          />
+        )}
         <DecisionButton
           variant="secondary"
           label={t('actions.reject')}

@@ -15,7 +15,6 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       hidden_reason text CHECK (hidden_reason IN ('flags', 'check', 'moderator')),
       check_reasons text[] NOT NULL DEFAULT '{}',
       created_at timestamptz(3) NOT NULL DEFAULT now(),
-      published_at timestamptz(3),
       FOREIGN KEY (review_id, place_id) REFERENCES reviews (id, place_id)
         ON UPDATE CASCADE ON DELETE CASCADE
     );
