@@ -35,3 +35,8 @@ export function requestRoute(server: FastifyInstance, from: string, to: string, 
   const ends = { from: formatPointQuery(createNode(from)), to: formatPointQuery(createNode(to)) };
   return server.inject({ url: '/route', query: { mode: 'car', ...ends, ...query } });
 }
+
+export function requestStopOrder(server: FastifyInstance, points: string[]) {
+  const stops = points.map(createNode).map(({ lon, lat }) => ({ lon, lat }));
+  return server.inject({ method: 'POST', url: '/route/stop-order', payload: { stops } });
+}

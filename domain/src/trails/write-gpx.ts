@@ -1,3 +1,4 @@
+import type { Coordinates } from '../geo/coordinates';
 import type { Track, TrackPoint } from './track';
 
 export const GPX_MEDIA_TYPE = 'application/gpx+xml';
@@ -8,12 +9,17 @@ export const GPX_DEMO_KEYWORD = 'generated-demo';
 /** Control characters and lone surrogates, which XML 1.0 cannot hold even when escaped. */
 const NON_XML_CHARACTERS = /[^\t\n\r\u0020-\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu;
 
+interface GpxWaypoint extends Coordinates {
+  name: string;
+}
+
 export interface GpxExport {
   name: string;
   description?: string | null;
   /** Publisher and licence, written as the copyright holder. */
   attribution?: string | null;
   track: Track;
+  waypoints?: GpxWaypoint[];
   isDemo?: boolean;
 }
 
@@ -36,8 +42,19 @@ function writePoint([lon, lat, elevationM]: TrackPoint): string {
   return `<trkpt lat="${formatDecimal(lat, 7)}" lon="${formatDecimal(lon, 7)}">${elevation}</trkpt>`;
 }
 
-/** Returns a GPX 1.1 document of one track. */
-export function writeGpx({ name, description, attribution, track, isDemo }: GpxExport): string {
+function writeWaypoint({ lon, lat, name }: GpxWaypoint): string {
+  return `<wpt lat="${formatDecimal(lat, 7)}" lon="${formatDecimal(lon, 7)}"><name>${escapeXml(name)}</name></wpt>`;
+}
+
+/** Returns a GPX 1.1 document of one track and its waypoints. */
+export function writeGpx({
+  name,
+  description,
+  attribution,
+  track,
+  waypoints = [],
+  isDemo,
+}: GpxExport): string {
   const nameElement = `<name>${escapeXml(name)}</name>`;
   const copyright = attribution ? `<copyright author="${escapeXml(attribution)}"/>` : '';
   const keywords = isDemo ? `<keywords>${GPX_DEMO_KEYWORD}</keywords>` : '';
@@ -45,6 +62,7 @@ export function writeGpx({ name, description, attribution, track, isDemo }: GpxE
     '<?xml version="1.0" encoding="UTF-8"?>',
     '<gpx version="1.1" creator="Vadrouille" xmlns="http://www.topografix.com/GPX/1/1">',
     `<metadata>${nameElement}${copyright}${keywords}</metadata>`,
+    ...waypoints.map(writeWaypoint),
     `<trk>${nameElement}${description ? `<desc>${escapeXml(description)}</desc>` : ''}`,
     ...track.map((points) => `<trkseg>\n${points.map(writePoint).join('\n')}\n</trkseg>`),
     '</trk>',

@@ -1,7 +1,10 @@
 import { routeQuerySchema, routeSchema } from '@vadrouille/domain/routing/route';
+import { stopOrderRequestSchema, stopOrderSchema } from '@vadrouille/domain/trips/stop-order';
 
 import type { RoutePlugin } from '../../server-dependencies';
 import { createRoutingService } from './routing.service';
+
+const STOP_ORDER_RATE_LIMIT = { maxCount: 60, windowS: 3600 };
 
 export const registerRoutingRoutes: RoutePlugin = async (server, dependencies) => {
   const routingService = createRoutingService(dependencies);
@@ -19,5 +22,19 @@ export const registerRoutingRoutes: RoutePlugin = async (server, dependencies) =
       },
     },
     (request) => routingService.findRoute(request.query),
+  );
+
+  server.post(
+    '/route/stop-order',
+    {
+      config: { access: 'visitor', rateLimit: STOP_ORDER_RATE_LIMIT },
+      schema: {
+        summary: 'Find the quickest driving order of stops, keeping the first',
+        tags: ['routing'],
+        body: stopOrderRequestSchema,
+        response: { 200: stopOrderSchema },
+      },
+    },
+    (request) => routingService.orderStops(request.body.stops),
   );
 };

@@ -11,11 +11,14 @@ import {
   type MeasuredSegment,
   measureTrack,
 } from '@vadrouille/domain/trails/track';
+import { optimizeOrder } from '@vadrouille/domain/trips/optimize-order';
+import type { StopOrder } from '@vadrouille/domain/trips/stop-order';
 
 import { createCachedReader } from '../../infrastructure/cached-reader';
 import type { ServerDependencies } from '../../server-dependencies';
 import { createElevationSampler } from '../elevation/elevation-sampler';
 import { createElevationFiller } from '../trails/fill-elevation';
+import { computeDurationMatrix } from './compute-duration-matrix';
 import { convertManeuver } from './convert-maneuver';
 import { createRoutingEngine } from './engine/routing-engine';
 import type { CallValhalla } from './engine/valhalla-api';
@@ -26,6 +29,7 @@ const SHAPE_DECIMAL_COUNT = 6;
 
 export interface RoutingService {
   findRoute(query: RouteQuery): Promise<Route>;
+  orderStops(stops: Coordinates[]): Promise<StopOrder>;
   close(): Promise<void>;
 }
 
@@ -73,6 +77,10 @@ export function createRoutingService(dependencies: ServerDependencies): RoutingS
 
   return {
     findRoute: (query) => engine.runTask((callValhalla) => computeRoute(callValhalla, query)),
+    orderStops: async (stops) =>
+      optimizeOrder(
+        await engine.runTask((callValhalla) => computeDurationMatrix(callValhalla, stops)),
+      ),
     close: () => engine.close(),
   };
 }

@@ -6,7 +6,12 @@ import { describe, expect, it } from 'vitest';
 import { startFileBackend } from '../../../../test/backend-fixture';
 import { writeFiles } from '../../../../test/factories/data-directory-factory';
 import { createGeoTiff } from '../../../../test/factories/elevation-factory';
-import { encodeRoads, requestRoute, ROAD_ORIGIN } from '../../../../test/factories/road-factory';
+import {
+  encodeRoads,
+  requestRoute,
+  requestStopOrder,
+  ROAD_ORIGIN,
+} from '../../../../test/factories/road-factory';
 import { GAZETTEER } from '../../../../test/import-fixture';
 import { importDataDirectory } from '../../importers/import-data-directory';
 import { MAX_QUEUED_TASK_COUNT, MAX_RUNNING_TASK_COUNT } from './engine/routing-engine';
@@ -52,6 +57,40 @@ async function getRoute(from, to, query = {}) {
 function getWalk(from, to) {
   return getRoute(from, to, { mode: 'walk' });
 }
+
+describe('POST /route/stop-order', () => {
+  async function getOrder(points) {
+    return (await requestStopOrder(backend.server, points.split(' '))).json();
+  }
+
+  it('orders stops by the driving times of their routes', async () => {
+    const { order, legDurationsS } = await getOrder('100,0 3500,10 1500,0 2500,0');
+    expect(order).toEqual([0, 2, 3, 1]);
+    expect(legDurationsS[0]).toBeCloseTo((await getRoute('100,0', '1500,0')).durationS, -1);
+  });
+
+  it('orders the other stops when some are out of coverage or on another network', async () => {
+    const { order, legDurationsS } = await getOrder(
+      '100,0 50000,0 101100,0 2500,0 101400,0 1500,0',
+    );
+    expect(order.slice(0, 3)).toEqual([0, 5, 3]);
+    expect(Math.abs(order.indexOf(2) - order.indexOf(4))).toBe(1);
+    expect(legDurationsS.filter((durationS) => durationS === null)).toHaveLength(2);
+  });
+
+  it('keeps the order when no stop is covered', async () => {
+    expect(await getOrder('50000,0 60000,0 5000000,0')).toEqual({
+      order: [0, 1, 2],
+      legDurationsS: [null, null],
+    });
+  });
+
+  it('accepts 25 stops at one position, and refuses 26', async () => {
+    expect((await requestStopOrder(backend.server, Array(25).fill('100,0'))).statusCode).toBe(200);
+    const response = await requestStopOrder(backend.server, Array(26).fill('100,0'));
+    expect(response.json().error.fields).toHaveProperty('stops');
+  });
+});
 
 describe('GET /route by car', () => {
   it('gives the line and its maneuvers in French', async () => {

@@ -30,7 +30,7 @@ const STOP_FILTERS: Record<TravelMode, object> = {
   walk: SURFACE_FILTER,
 };
 
-function createStopLocation(position: Coordinates, mode: TravelMode): object {
+export function createStopLocation(position: Coordinates, mode: TravelMode): object {
   return {
     ...position,
     search_cutoff: MAX_DESTINATION_GAP_M[mode],

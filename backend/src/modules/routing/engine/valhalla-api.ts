@@ -32,6 +32,8 @@ export interface ValhallaEdge {
 export interface ValhallaReplies {
   route: { trip: { legs: [ValhallaLeg] } };
   locate: { edges: { correlated_lon: number; correlated_lat: number }[] | null }[];
+  /** `time` is in seconds, and null for a pair with no path. */
+  matrix: { sources_to_targets: { time: number | null }[][] };
   traceAttributes: { edges: ValhallaEdge[] };
 }
 export type ValhallaAction = keyof ValhallaReplies;

@@ -1,0 +1,54 @@
+import type { SavedPlace } from '../checklists/saved-place';
+import { type BoundingBox, type Coordinates, offsetCoordinates } from '../geo/coordinates';
+import { countRegionTiles } from '../offline/region-tiles';
+
+/** Saved around the stops and legs, for a car park or a detour. */
+export const TRIP_AREA_MARGIN_M = 1000;
+
+/** About 50 km square. It is well under a region's tile limit, so as to stay under its size limit. */
+const WHOLE_TRIP_MAX_TILE_COUNT = 20_000;
+
+/** About 25 km square. */
+const STOP_GROUP_MAX_TILE_COUNT = 5000;
+
+export interface TripArea {
+  name: string;
+  bbox: BoundingBox;
+}
+
+/** `points` must not be empty. */
+export function computeBounds(points: readonly Coordinates[], marginM: number): BoundingBox {
+  const findCorner = (select: (left: number, right: number) => number): Coordinates =>
+    points.reduce((corner, { lon, lat }) => ({
+      lon: select(corner.lon, lon),
+      lat: select(corner.lat, lat),
+    }));
+  const min = offsetCoordinates(findCorner(Math.min), -marginM, -marginM);
+  const max = offsetCoordinates(findCorner(Math.max), marginM, marginM);
+  return [min.lon, min.lat, max.lon, max.lat];
+}
+
+/** Returns one area for a compact trip, or else one per group of nearby stops, in travel order. */
+export function listTripAreas(
+  tripName: string,
+  places: SavedPlace[],
+  roadPoints: Coordinates[],
+): TripArea[] {
+  const bbox = computeBounds([...places, ...roadPoints], TRIP_AREA_MARGIN_M);
+  if (countRegionTiles(bbox) <= WHOLE_TRIP_MAX_TILE_COUNT) return [{ name: tripName, bbox }];
+
+  const groups: [SavedPlace, ...SavedPlace[]][] = [];
+  for (const place of places) {
+    const group = groups.find(
+      (members) =>
+        countRegionTiles(computeBounds([...members, place], TRIP_AREA_MARGIN_M)) <=
+        STOP_GROUP_MAX_TILE_COUNT,
+    );
+    if (group) group.push(place);
+    else groups.push([place]);
+  }
+  return groups.map((group) => ({
+    name: group[0].commune ?? group[0].name,
+    bbox: computeBounds(group, TRIP_AREA_MARGIN_M),
+  }));
+}
