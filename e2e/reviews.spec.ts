@@ -70,7 +70,7 @@ test('acceptance check 9: a third flag hides a photo from other users', async ({
   for (const voter of earlierVoters) await voter.castVote('photo', photo.id, 'flag');
 
   await storeSession(page, thirdVoter);
-  await page.goto('/community');
+  await page.goto('/community?segment=queue');
   const photoCard = page.getByTestId('queue-photo');
   await expect(photoCard).toContainText(PLACE.name);
   await expectNoAccessibilityViolations(page);
@@ -78,7 +78,7 @@ test('acceptance check 9: a third flag hides a photo from other users', async ({
   await expect(photoCard).toHaveCount(0);
 
   await storeSession(page, viewer);
-  await page.goto('/community');
+  await page.goto('/community?segment=queue');
   await expect(page.getByText('Nothing to check')).toBeVisible();
   await page.goto(`/place/${place.id}/photos`);
   await expect(page.getByRole('heading', { name: /No photos/ })).toBeVisible();
@@ -123,11 +123,12 @@ test('an explorer opens a new place and reports its listing to the moderators', 
   await expect.poll(() => author.listItems('/places/new')).toHaveLength(1);
 
   await storeSession(page, reporter);
-  await page.goto('/community');
+  await page.goto('/community?segment=queue');
   await page.getByRole('tab', { name: 'New places' }).click();
   await expect(page.getByText(`Shared by ${author.displayName}`)).toBeVisible();
   await page.getByTestId('place-card').getByText(PLACE.name).click();
   await page.getByRole('button', { name: 'Report' }).click();
+  await page.getByRole('button', { name: 'Report a problem with this listing' }).click();
   await page.getByRole('radio', { name: 'Private or protected site' }).click();
   await page.getByRole('button', { name: 'Send report' }).click();
 

@@ -1,6 +1,6 @@
 import '@expo/metro-runtime';
 
-import { HouseAdSlot } from '@/features/ads/HouseAdSlot';
+import { SponsorAdSlot } from '@/features/ads/SponsorAdSlot';
 import { getApiUrl } from '@/services/api/getApiUrl';
 import { createCrashReporter } from '@/services/crashReporting/createCrashReporter';
 import { expoLocationProvider } from '@/services/location/expoLocationProvider';
@@ -11,6 +11,6 @@ registerServiceWorker();
 startApp({
   apiUrl: getApiUrl(process.env.EXPO_PUBLIC_API_URL),
   locationProvider: expoLocationProvider,
-  AdSlot: HouseAdSlot,
+  AdSlot: SponsorAdSlot,
   crashReporter: createCrashReporter(process.env.EXPO_PUBLIC_BUGSNAG_API_KEY),
 });

@@ -1,1 +1,6 @@
-export { CommunityScreen as default } from '@/features/community/CommunityScreen';
+import { createLazyScreen } from '@/shell/createLazyScreen';
+
+export default createLazyScreen(
+  'CommunityScreen',
+  () => import('@/features/community/communityScreens'),
+);

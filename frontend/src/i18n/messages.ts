@@ -1,5 +1,6 @@
 import { common } from './areas/common';
 import { ads } from './areas/ads';
+import { dangers } from './areas/dangers';
 import { directions } from './areas/directions';
 import { emergency } from './areas/emergency';
 import { navigation } from './areas/navigation';
@@ -15,6 +16,7 @@ import { places } from './areas/places';
 import { practicalInfo } from './areas/practicalInfo';
 import { profile } from './areas/profile';
 import { auth } from './areas/auth';
+import { challenges } from './areas/challenges';
 import { checklists } from './areas/checklists';
 import { climate } from './areas/climate';
 import { favorites } from './areas/favorites';
@@ -29,6 +31,7 @@ import { reviews } from './areas/reviews';
 import { votes } from './areas/votes';
 import { submissions } from './areas/submissions';
 import { trails } from './areas/trails';
+import { trips } from './areas/trips';
 import { uploads } from './areas/uploads';
 import { weather } from './areas/weather';
 import { plan } from './areas/plan';
@@ -38,6 +41,7 @@ export const messages = {
   common,
   ads,
   auth,
+  dangers,
   directions,
   emergency,
   errors,
@@ -52,6 +56,7 @@ export const messages = {
   navigation,
   offlineMaps,
   places,
+  challenges,
   checklists,
   climate,
   community,
@@ -66,6 +71,7 @@ export const messages = {
   reviews,
   submissions,
   trails,
+  trips,
   uploads,
   votes,
   weather,

@@ -13,6 +13,8 @@ interface PagedListProps<Item> {
   renderItem: (item: Item) => ReactElement;
   emptyState: ReactElement | null;
   header?: ReactElement;
+  /** Lays items out in two columns. It must not change while the list is mounted. */
+  isGrid?: boolean;
 }
 
 /** Lists the result of `usePagedQuery`, with its loading, empty and error states. */
@@ -21,6 +23,7 @@ export function PagedList<Item extends { id: string }>({
   renderItem,
   emptyState,
   header,
+  isGrid = false,
 }: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation();
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -50,7 +53,11 @@ export function PagedList<Item extends { id: string }>({
     <FlatList
       data={data}
       keyExtractor={(item) => item.id}
-      renderItem={({ item }) => renderItem(item)}
+      renderItem={({ item }) =>
+        isGrid ? <View style={styles.gridCell}>{renderItem(item)}</View> : renderItem(item)
+      }
+      numColumns={isGrid ? 2 : 1}
+      columnWrapperStyle={isGrid ? styles.gridRow : undefined}
       ListHeaderComponent={header}
       ListFooterComponent={renderFooter()}
       refreshing={isRefreshing}
@@ -64,5 +71,7 @@ export function PagedList<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
+  gridRow: { marginHorizontal: -spacing.md / 2 },
+  gridCell: { width: '50%', paddingHorizontal: spacing.md / 2 },
   skeletons: { gap: spacing.md },
 });

@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,20 +12,26 @@ import { radii, spacing } from '@/theme/metrics';
 
 interface AdBannerProps {
   icon: IconName;
+  /** Replaces `icon`. */
+  imageUrl?: string | null;
   title: string;
   message: string;
   onPress?: () => void;
 }
 
 /** The layout of an ad. It is labelled as one, and does not resemble a place card. */
-export function AdBanner({ icon, title, message, onPress }: AdBannerProps): ReactElement {
+export function AdBanner({ icon, imageUrl, title, message, onPress }: AdBannerProps): ReactElement {
   const { t } = useTranslation('ads');
   const styles = useStyles();
   const content = (
     <View testID="ad-banner" style={styles.banner}>
-      <View style={styles.icon}>
-        <Icon name={icon} color="onAccent" />
-      </View>
+      {imageUrl ? (
+        <Image source={imageUrl} contentFit="contain" accessibilityLabel="" style={styles.image} />
+      ) : (
+        <View style={styles.icon}>
+          <Icon name={icon} color="onAccent" />
+        </View>
+      )}
       <View style={styles.body}>
         <Text variant="micro" color="accentText">
           {t('label')}
@@ -55,5 +62,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surfaceMuted,
   },
   icon: { padding: spacing.md, borderRadius: radii.md, backgroundColor: colors.accent },
+  image: { width: 56, height: 56, borderRadius: radii.md },
   body: { flex: 1 },
 }));

@@ -11,7 +11,7 @@ const HOUSE_ADS = [
   { id: 'preferences', icon: 'dark-mode', href: '/profile' },
 ] as const;
 
-/** The production `AdSlot`: banners for the app's own features, in rotation. */
+/** Banners for the app's own features, in rotation. */
 export function HouseAdSlot({ slotIndex }: AdSlotProps): ReactElement {
   const { t } = useTranslation('ads');
   const { id, icon, href } = HOUSE_ADS[slotIndex % HOUSE_ADS.length] ?? HOUSE_ADS[0];

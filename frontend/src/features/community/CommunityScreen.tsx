@@ -8,13 +8,14 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { ChallengeView } from '@/features/challenges/ChallengeView';
 import { useOpenSubmitPlace } from '@/features/submissions/useOpenSubmitPlace';
 import { spacing } from '@/theme/metrics';
 
 import { NewPlacesSegment } from './NewPlacesSegment';
 import { ReviewQueueSegment } from './ReviewQueueSegment';
 
-const SEGMENTS = ['queue', 'places'] as const;
+const SEGMENTS = ['challenge', 'queue', 'places'] as const;
 const segmentParamSchema = z.enum(SEGMENTS).catch(SEGMENTS[0]);
 
 export function CommunityScreen(): ReactElement {
@@ -42,6 +43,7 @@ export function CommunityScreen(): ReactElement {
           onChange={(value) => router.setParams({ segment: value })}
         />
       </View>
+      {segment === 'challenge' && <ChallengeView challengeId="current" />}
       {segment === 'queue' && <ReviewQueueSegment />}
       {segment === 'places' && <NewPlacesSegment submitAction={submitAction} />}
     </Screen>

@@ -1,4 +1,4 @@
-import type { Photo } from '@vadrouille/domain/photos/photo';
+import type { UploadedPhoto } from '@vadrouille/domain/photos/photo';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 
@@ -6,7 +6,7 @@ import { useGestureViews } from '@/components/gestures/useGestureViews';
 import { useApi } from '@/services/api/useApi';
 
 interface GalleryPhotoProps {
-  photo: Photo;
+  photo: UploadedPhoto;
   label: string;
   width: number;
   height: number;

@@ -1,4 +1,4 @@
-import type { Photo } from '@vadrouille/domain/photos/photo';
+import type { UploadedPhoto } from '@vadrouille/domain/photos/photo';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,7 +11,7 @@ import { useFormatters } from '@/i18n/useFormatters';
 import { formatPhotoCredit } from './formatPhotoCredit';
 
 /** The author and the votes of the gallery's photo in view. */
-export function PhotoFooter({ photo }: { photo: Photo }): ReactElement {
+export function PhotoFooter({ photo }: { photo: UploadedPhoto }): ReactElement {
   const { t } = useTranslation(['votes', 'community']);
   const { formatDate } = useFormatters();
   const { credit, author, createdAt } = photo;

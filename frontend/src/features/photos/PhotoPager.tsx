@@ -1,4 +1,4 @@
-import type { Photo } from '@vadrouille/domain/photos/photo';
+import type { UploadedPhoto } from '@vadrouille/domain/photos/photo';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -19,7 +19,7 @@ import { PhotoFooter } from './PhotoFooter';
 import { GalleryPhoto } from './GalleryPhoto';
 
 interface PhotoPagerProps {
-  photos: Photo[];
+  photos: UploadedPhoto[];
   index: number;
   /** Size of one page in points. Remount the pager when `width` or the photos' ids change. */
   width: number;
@@ -39,7 +39,7 @@ export function PhotoPager({
   onClose,
 }: PhotoPagerProps): ReactElement {
   const { t } = useTranslation(['photos', 'common']);
-  const listRef = useRef<FlatList<Photo>>(null);
+  const listRef = useRef<FlatList<UploadedPhoto>>(null);
   const [initialIndex] = useState(index);
   const [isZoomed, setIsZoomed] = useState(false);
   const currentPhoto = photos[index];

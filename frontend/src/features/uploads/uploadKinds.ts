@@ -1,3 +1,5 @@
+import { dangerUpload } from '@/features/dangers/dangerUpload';
+import { entryUpload } from '@/features/challenges/entryUpload';
 import { photoUpload } from '@/features/photos/photoUpload';
 import { submissionUpload } from '@/features/submissions/submissionUpload';
 import { listingReportUpload } from '@/features/reports/listingReportUpload';
@@ -9,6 +11,8 @@ import type { UploadKind } from './uploadKind';
 
 /** The keys are stored on devices. A kind's module must not import the queue, which imports it. */
 export const UPLOAD_KINDS = {
+  challengeEntry: entryUpload,
+  danger: dangerUpload,
   listingReport: listingReportUpload,
   photo: photoUpload,
   submission: submissionUpload,

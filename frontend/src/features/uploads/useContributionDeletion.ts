@@ -11,6 +11,7 @@ export function useContributionDeletion(path: string): UseMutationResult<unknown
     mutationFn: () => api.delete(path, ignoredBodySchema),
     onSettled: async () => {
       void queryClient.invalidateQueries({ queryKey: ['places'] });
+      void queryClient.invalidateQueries({ queryKey: ['challenges'] });
       await queryClient.invalidateQueries({ queryKey: ['me'] });
     },
   });

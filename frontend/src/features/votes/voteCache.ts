@@ -7,6 +7,7 @@ import type { VoteKind } from '@vadrouille/domain/votes/vote';
 const VOTABLE_QUERY_KEYS = [
   ['reviews'],
   ['reviewQueue'],
+  ['challenges', 'entries'],
   ['replies'],
   ['explorerContent'],
   ['places', 'photos'],

@@ -5,7 +5,7 @@ export const community = defineMessages({
     subtitle: 'Share the places you love',
     submitPlace: 'Share a place',
     segmentsLabel: 'Community sections',
-    segments: { queue: 'Review queue', places: 'New places' },
+    segments: { challenge: 'Challenge', queue: 'Review queue', places: 'New places' },
     unnamedAuthor: 'An explorer',
     queue: {
       introduction: 'Recent photos and reviews by other explorers. Your votes keep them reliable.',
@@ -25,7 +25,7 @@ export const community = defineMessages({
     subtitle: 'Partagez les lieux que vous aimez',
     submitPlace: 'Partager un lieu',
     segmentsLabel: 'Rubriques de la communauté',
-    segments: { queue: 'À vérifier', places: 'Nouveaux lieux' },
+    segments: { challenge: 'Défi', queue: 'À vérifier', places: 'Nouveautés' },
     unnamedAuthor: 'Un membre',
     queue: {
       introduction: 'Les photos et avis récents des autres membres. Vos votes les rendent fiables.',

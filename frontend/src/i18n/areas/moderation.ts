@@ -5,18 +5,21 @@ export const moderation = defineMessages({
     title: 'Moderation',
     waitingCount: '{{count, number}} waiting',
     sections: {
+      dangers: 'Dangers',
       submissions: 'Places',
       photos: 'Photos',
       reviews: 'Reviews',
       replies: 'Replies',
       reports: 'Reports',
       users: 'Accounts',
+      challenges: 'Challenges',
       suspended: 'Suspended',
       log: 'Log',
     },
     photoPurposes: { challenge: 'Challenge entry', danger: 'Photo of a danger' },
     emptyTitle: 'All clear',
     empty: {
+      dangers: 'Active danger reports will appear here.',
       submissions: 'Places flagged by the automatic check will appear here.',
       photos: 'Photos hidden by flags or by the automatic check will appear here.',
       reviews: 'Reviews hidden by flags or by the automatic check will appear here.',
@@ -34,6 +37,7 @@ export const moderation = defineMessages({
     reportHint: 'Approving only closes the report. Edit or remove the place first.',
     placeRemoved: 'This place has been removed. Approve the report to close it.',
     actions: {
+      confirm: 'Confirm',
       approve: 'Approve',
       reject: 'Reject',
       edit: 'Edit',
@@ -44,6 +48,7 @@ export const moderation = defineMessages({
     },
     reason: 'Reason, shown to the author',
     effects: {
+      danger: 'The warning will be removed and its photo deleted. You can restore it from the log.',
       place: 'The place won’t appear in the app. You can restore it from the log.',
       photo: 'The photo will be hidden from other explorers. You can restore it from the log.',
       review:
@@ -54,7 +59,9 @@ export const moderation = defineMessages({
       user: 'This explorer will no longer be able to contribute. Their published content stays.',
     },
     edit: {
+      removePhoto: 'Delete the photo',
       titles: {
+        danger: 'Edit the danger report',
         place: 'Edit the place',
         photo: 'Move the photo',
         review: 'Edit the review',
@@ -66,6 +73,7 @@ export const moderation = defineMessages({
       noPlace: 'No place matches. Try another name.',
     },
     fields: {
+      dangerType: 'Type of danger',
       name: 'Name',
       category: 'Category',
       position: 'Position',
@@ -83,6 +91,7 @@ export const moderation = defineMessages({
       edit: 'Edited',
     },
     targets: {
+      danger: 'Danger',
       place: 'Place',
       photo: 'Photo',
       review: 'Review',
@@ -108,18 +117,21 @@ export const moderation = defineMessages({
     title: 'Modération',
     waitingCount: '{{count, number}} en attente',
     sections: {
+      dangers: 'Dangers',
       submissions: 'Lieux',
       photos: 'Photos',
       reviews: 'Avis',
       replies: 'Réponses',
       reports: 'Signalements',
       users: 'Comptes',
+      challenges: 'Défis',
       suspended: 'Suspendus',
       log: 'Journal',
     },
     photoPurposes: { challenge: 'Participation au défi', danger: 'Photo d’un danger' },
     emptyTitle: 'Rien à traiter',
     empty: {
+      dangers: 'Les dangers en cours apparaîtront ici.',
       submissions: 'Les lieux retenus par la vérification automatique apparaîtront ici.',
       photos: 'Les photos masquées après signalement ou vérification apparaîtront ici.',
       reviews: 'Les avis masqués après signalement ou vérification apparaîtront ici.',
@@ -137,6 +149,7 @@ export const moderation = defineMessages({
     reportHint: 'Approuver ne fait que clore le signalement. Modifiez ou retirez d’abord le lieu.',
     placeRemoved: 'Ce lieu a été retiré. Approuvez le signalement pour le clore.',
     actions: {
+      confirm: 'Confirmer',
       approve: 'Approuver',
       reject: 'Refuser',
       edit: 'Modifier',
@@ -147,6 +160,8 @@ export const moderation = defineMessages({
     },
     reason: 'Motif, communiqué à l’auteur',
     effects: {
+      danger:
+        'L’avertissement sera retiré et sa photo supprimée. Vous pourrez le rétablir depuis le journal.',
       place: 'Le lieu n’apparaîtra pas dans l’application. Le journal permet de le rétablir.',
       photo: 'La photo sera masquée aux autres explorateurs. Le journal permet de la rétablir.',
       review: 'L’avis sera masqué et exclu de la note. Le journal permet de le rétablir.',
@@ -156,7 +171,9 @@ export const moderation = defineMessages({
       user: 'Cette personne ne pourra plus contribuer. Ses contributions publiées restent en ligne.',
     },
     edit: {
+      removePhoto: 'Supprimer la photo',
       titles: {
+        danger: 'Modifier le danger signalé',
         place: 'Modifier le lieu',
         photo: 'Déplacer la photo',
         review: 'Modifier l’avis',
@@ -168,6 +185,7 @@ export const moderation = defineMessages({
       noPlace: 'Aucun lieu ne correspond. Essayez un autre nom.',
     },
     fields: {
+      dangerType: 'Type de danger',
       name: 'Nom',
       category: 'Catégorie',
       position: 'Position',
@@ -185,6 +203,7 @@ export const moderation = defineMessages({
       edit: 'Modifié',
     },
     targets: {
+      danger: 'Danger',
       place: 'Lieu',
       photo: 'Photo',
       review: 'Avis',

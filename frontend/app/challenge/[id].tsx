@@ -1,0 +1,6 @@
+import { createLazyScreen } from '@/shell/createLazyScreen';
+
+export default createLazyScreen(
+  'ChallengeScreen',
+  () => import('@/features/community/communityScreens'),
+);

@@ -1,0 +1,46 @@
+import { useQuery } from '@tanstack/react-query';
+import { sponsorListSchema } from '@vadrouille/domain/ads/sponsor-banner';
+import type { ReactElement } from 'react';
+import { Linking } from 'react-native';
+
+import { useLocale } from '@/i18n/useLocale';
+import { useApi } from '@/services/api/useApi';
+import { useErrorText } from '@/services/api/useErrorText';
+import { showToast } from '@/services/toasts';
+
+import { AdBanner } from './AdBanner';
+import type { AdSlotProps } from './adSlot';
+import { HouseAdSlot } from './HouseAdSlot';
+
+const SPONSORS_STALE_TIME_MS = 3_600_000;
+
+/** The production `AdSlot`: the server's sponsor banners in rotation, or else the house banners. */
+export function SponsorAdSlot({ slotIndex }: AdSlotProps): ReactElement {
+  const api = useApi();
+  const locale = useLocale();
+  const { describeError } = useErrorText();
+  const { data } = useQuery({
+    queryKey: ['sponsors'],
+    // An empty token keeps the session out of the request.
+    queryFn: ({ signal }) => api.get('/sponsors', sponsorListSchema, { token: '', signal }),
+    staleTime: SPONSORS_STALE_TIME_MS,
+    retryOnMount: false,
+  });
+  const banner = data?.items[slotIndex % data.items.length];
+  if (!banner) return <HouseAdSlot slotIndex={slotIndex} />;
+
+  function openLink(url: string): void {
+    Linking.openURL(url).catch((error: unknown) =>
+      showToast({ tone: 'error', message: describeError(error) }),
+    );
+  }
+
+  return (
+    <AdBanner
+      {...banner[locale]}
+      icon="campaign"
+      imageUrl={banner.imageUrl && api.resolveApiUrl(banner.imageUrl)}
+      onPress={() => openLink(banner.url)}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import type { Challenge } from '@vadrouille/domain/challenges/challenge';
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '@/components/ui/Badge';
+import { Banner } from '@/components/ui/Banner';
+import { Card } from '@/components/ui/Card';
+import { PressableScale } from '@/components/ui/PressableScale';
+import { AuthorHeader } from '@/features/community/AuthorHeader';
+import { useLocale } from '@/i18n/useLocale';
+import { useApi } from '@/services/api/useApi';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { radii, spacing } from '@/theme/metrics';
+
+import { openChallenge } from './openChallenge';
+
+/** Renders nothing for a challenge that no entry has won. */
+export function WinnerCard({ challenge }: { challenge: Challenge }): ReactElement | null {
+  const { t } = useTranslation('challenges');
+  const { resolveApiUrl } = useApi();
+  const locale = useLocale();
+  const styles = useStyles();
+  const { id, theme, winner, winningVoteCount } = challenge;
+  if (winningVoteCount === null) return null;
+  if (!winner) return <Banner icon="emoji-events" message={t('winners.removed')} />;
+  return (
+    <Card testID="winner" style={styles.card}>
+      <AuthorHeader
+        author={winner.author}
+        caption={t('winners.votes', { count: winningVoteCount })}
+        trailing={<Badge tone="warning" icon="emoji-events" label={t('winners.label')} />}
+      />
+      <PressableScale
+        aria-label={t('winners.openPhoto', { theme: theme[locale] })}
+        onPress={() => openChallenge(id, winner.id)}
+      >
+        <Image source={resolveApiUrl(winner.url)} accessibilityLabel="" style={styles.image} />
+      </PressableScale>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: { gap: spacing.md },
+  image: { aspectRatio: 3 / 2, borderRadius: radii.md, backgroundColor: colors.skeleton },
+}));

@@ -1,0 +1,97 @@
+import { type Challenge, challengeSchema } from '@vadrouille/domain/challenges/challenge';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { FormError } from '@/components/ui/FormError';
+import { Heading } from '@/components/ui/Heading';
+import { Text } from '@/components/ui/Text';
+import { useFormatters } from '@/i18n/useFormatters';
+import { spacing } from '@/theme/metrics';
+
+import { useChallengeText } from '../useChallengeText';
+import { ChallengeSheet } from './ChallengeSheet';
+import { EDITOR_PATH, useChallengeMutation } from './useChallengeMutation';
+
+const STATUS_ICONS = {
+  upcoming: 'schedule',
+  open: 'photo-camera',
+  closed: 'lock-outline',
+} as const;
+
+export function ChallengeEditorCard({ challenge }: { challenge: Challenge }): ReactElement {
+  const { t } = useTranslation(['challenges', 'moderation']);
+  const { formatMonth } = useFormatters();
+  const { theme, schedule } = useChallengeText(challenge);
+  const [overlay, setOverlay] = useState<'form' | 'confirmation' | null>(null);
+  const { id, month, status, winner } = challenge;
+  const action = status === 'upcoming' ? 'open' : 'close';
+  const actionText = t(`editor.${action}`, { returnObjects: true });
+  const mutation = useChallengeMutation((api) =>
+    api.post(`${EDITOR_PATH}/${id}/${action}`, challengeSchema, {}),
+  );
+
+  function applyAction(): void {
+    setOverlay(null);
+    mutation.mutate();
+  }
+
+  return (
+    <Card role="article" aria-label={theme} style={styles.card}>
+      <View>
+        <Heading level={2} variant="subtitle">
+          {theme}
+        </Heading>
+        <Text variant="caption" color="textSecondary">
+          {`${formatMonth(month)} · ${schedule}`}
+        </Text>
+      </View>
+      <View style={styles.row}>
+        <Badge icon={STATUS_ICONS[status]} label={t(`editor.statuses.${status}`)} />
+        {winner?.author?.displayName && (
+          <Badge tone="warning" icon="emoji-events" label={winner.author.displayName} />
+        )}
+      </View>
+      <FormError error={mutation.error} />
+      <View style={styles.row}>
+        <Button
+          variant="secondary"
+          label={t('moderation:actions.edit')}
+          style={styles.button}
+          onPress={() => setOverlay('form')}
+        />
+        {status !== 'closed' && (
+          <Button
+            variant="secondary"
+            label={actionText.confirmLabel}
+            loading={mutation.isPending}
+            style={styles.button}
+            onPress={() => setOverlay('confirmation')}
+          />
+        )}
+      </View>
+      {overlay === 'form' && (
+        <ChallengeSheet challenge={challenge} onClose={() => setOverlay(null)} />
+      )}
+      {overlay === 'confirmation' && (
+        <ConfirmDialog
+          {...actionText}
+          visible
+          destructive={action === 'close'}
+          onConfirm={applyAction}
+          onCancel={() => setOverlay(null)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,131 @@
+import {
+  type Challenge,
+  challengeChangesSchema,
+  challengeInputSchema,
+  challengeSchema,
+} from '@vadrouille/domain/challenges/challenge';
+import { getDateEnd } from '@vadrouille/domain/challenges/schedule';
+import { getSeasonalTheme } from '@vadrouille/domain/challenges/seasonal-themes';
+import { getParisDate } from '@vadrouille/domain/weather/paris-days';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { DateField } from '@/components/ui/DateField';
+import { Field } from '@/components/ui/Field';
+import { FormSheet } from '@/components/ui/FormSheet';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { HorizontalRow } from '@/features/filters/HorizontalRow';
+import { useFormatters } from '@/i18n/useFormatters';
+import { useErrorText } from '@/services/api/useErrorText';
+import { showToast } from '@/services/toasts';
+import { spacing } from '@/theme/metrics';
+
+import {
+  convertToDraft,
+  createEmptyDraft,
+  getMonthFields,
+  TEXT_FIELD_NAMES,
+} from './challengeDraft';
+import { EDITOR_PATH, useChallengeMutation } from './useChallengeMutation';
+
+interface ChallengeSheetProps {
+  /** Omit it to plan a challenge in one of `freeMonths`. */
+  challenge?: Challenge;
+  freeMonths?: string[];
+  onClose: () => void;
+}
+
+export function ChallengeSheet({
+  challenge,
+  freeMonths = [],
+  onClose,
+}: ChallengeSheetProps): ReactElement {
+  const { t } = useTranslation('challenges');
+  const { formatMonth } = useFormatters();
+  const { describeFields } = useErrorText();
+  const [initialDraft] = useState(() =>
+    challenge ? convertToDraft(challenge) : createEmptyDraft(freeMonths[0]),
+  );
+  const [draft, setDraft] = useState(initialDraft);
+  const { id, month, lastDate } = draft;
+
+  const mutation = useChallengeMutation((api) => {
+    const endsAt =
+      lastDate === initialDraft.lastDate && challenge
+        ? undefined
+        : getDateEnd(lastDate).toISOString();
+    const values = { ...draft, endsAt };
+    return challenge
+      ? api.patch(`${EDITOR_PATH}/${id}`, challengeSchema, challengeChangesSchema.parse(values))
+      : api.post(EDITOR_PATH, challengeSchema, challengeInputSchema.parse(values));
+  });
+  const errors = describeFields(mutation.error);
+  const seasonalTheme = getSeasonalTheme(month);
+  const placeholders = {
+    themeFr: seasonalTheme.fr,
+    themeEn: seasonalTheme.en,
+    rulesFr: '',
+    rulesEn: '',
+  };
+
+  function finishEditing(): void {
+    showToast({ message: t('editor.saved') });
+    onClose();
+  }
+
+  return (
+    <FormSheet
+      title={t(challenge ? 'editor.edit' : 'editor.plan')}
+      mutation={mutation}
+      isDirty={draft !== initialDraft}
+      onSubmit={() => mutation.mutate(undefined, { onSuccess: finishEditing })}
+      onClose={onClose}
+    >
+      {!challenge && (
+        <Field label={t('editor.month')}>
+          <View style={styles.months}>
+            <HorizontalRow label={t('editor.month')}>
+              {freeMonths.map((freeMonth) => (
+                <Chip
+                  key={freeMonth}
+                  label={formatMonth(freeMonth)}
+                  selected={freeMonth === month}
+                  onPress={() => setDraft({ ...draft, ...getMonthFields(freeMonth) })}
+                />
+              ))}
+            </HorizontalRow>
+          </View>
+        </Field>
+      )}
+      {challenge?.status !== 'closed' && (
+        <DateField
+          label={t('editor.lastDate')}
+          value={lastDate}
+          minDate={getParisDate(new Date())}
+          onChange={(date) => setDraft({ ...draft, lastDate: date ?? lastDate })}
+        />
+      )}
+      {errors.endsAt !== undefined && (
+        <Text role="alert" variant="caption" color="danger">
+          {errors.endsAt}
+        </Text>
+      )}
+      {TEXT_FIELD_NAMES.map((name) => (
+        <TextField
+          key={name}
+          label={t(`editor.${name}`)}
+          multiline={name.startsWith('rules')}
+          placeholder={placeholders[name]}
+          value={draft[name]}
+          error={errors[name]}
+          onChangeText={(text) => setDraft({ ...draft, [name]: text })}
+        />
+      ))}
+    </FormSheet>
+  );
+}
+
+const styles = StyleSheet.create({ months: { marginHorizontal: -spacing.lg } });

@@ -1,0 +1,22 @@
+import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+
+import type { ApiClient } from '@/services/api/apiClient';
+import { useApi } from '@/services/api/useApi';
+
+export const EDITOR_PATH = '/moderation/challenges';
+export const EDITOR_QUERY_KEY = ['moderation', 'challenges'];
+
+/** Runs `sendRequest`, then refreshes the editor and the public views. */
+export function useChallengeMutation(
+  sendRequest: (api: ApiClient) => Promise<unknown>,
+): UseMutationResult<unknown, Error, void> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: async () => sendRequest(api),
+    onSettled: async () => {
+      void queryClient.invalidateQueries({ queryKey: ['challenges'] });
+      await queryClient.invalidateQueries({ queryKey: EDITOR_QUERY_KEY });
+    },
+  });
+}
