@@ -22,6 +22,7 @@ import { z } from 'zod';
 
 import { seedChallenges } from './contributions/seed-challenges';
 import { seedContributions } from './contributions/seed-contributions';
+import { seedDanger } from './contributions/seed-danger';
 import {
   createServerDatabaseIfMissing,
   getConfiguredDatabaseName,
@@ -81,6 +82,7 @@ await runEntryPoint(async () => {
     onProgress: console.log,
   });
   await seedContributions(dependencies);
+  await seedDanger(dependencies);
   await seedChallenges(dependencies);
 
   const server = await createServer({ ...dependencies, shouldWarmTiles: true });

@@ -37,6 +37,7 @@ export function createPlaceRoutes({ place = TEST_PLACE, photos = [], nearbyPlace
     [`/places/${place.id}`]: place,
     [`/places/${place.id}/photos`]: { items: photos, nextCursor: null },
     [`/places/${place.id}/reviews`]: { items: [], nextCursor: null },
+    [`/places/${place.id}/dangers`]: { items: [], nextCursor: null },
     [`/places/${place.id}/weather`]: weatherReport,
     [`/places/${place.id}/climate`]: climate,
     [`/places/${place.id}/nearby`]: { items: nearbyPlaces, nextCursor: null },

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { checkReasonSchema } from '../contributions/check-reason';
 import { clientIdSchema, idSchema } from '../contributions/contribution';
 import { multilineTextSchema } from '../contributions/user-text';
 import { boundingBoxQuerySchema, latSchema, lonSchema } from '../geo/geo-query';
@@ -29,6 +30,7 @@ export const dangerInputSchema = dangerFieldsSchema.extend({
   photoId: idSchema.optional().describe('An upload without a place.'),
   observedAt: z.iso
     .datetime({ offset: true })
+    .regex(/^2/, 'must have a year from 2000 to 2999')
     .optional()
     .describe('Defaults to now, as does a time in the future.'),
 });
@@ -52,8 +54,14 @@ export const dangerSchema = z.object({
 });
 export type Danger = z.infer<typeof dangerSchema>;
 
+/** The reply to the author, whose `note` is present even while it is held. */
+export const createdDangerSchema = dangerSchema.extend({
+  userId: z.uuid(),
+  checkReasons: z.array(checkReasonSchema).describe('Why the note or the photo is held.'),
+});
+export type CreatedDanger = z.infer<typeof createdDangerSchema>;
+
 export const dangerAreaQuerySchema = pageQuerySchema.extend({ bbox: boundingBoxQuerySchema });
-export type DangerAreaQuery = z.infer<typeof dangerAreaQuerySchema>;
 
 export function isDangerActive(
   { status, expiresAt }: Pick<Danger, 'status' | 'expiresAt'>,

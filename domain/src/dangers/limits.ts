@@ -7,8 +7,14 @@ export const DANGER_LIFETIME_MS = 72 * 3_600_000;
 /** The greatest distance from a report to its place, or to that place's track. */
 export const DANGER_MAX_PLACE_DISTANCE_M = 2000;
 
-/** A report concerns every trail and route that passes within this distance. */
+/** A report concerns every trail that passes within this distance. */
 export const DANGER_TRAIL_RADIUS_M = 100;
 
-/** Navigation warns when a danger is at most this far ahead. */
-export const DANGER_WARNING_DISTANCES_M = { walk: 300, car: 1000 };
+/** Navigation warns `leadM` before a danger that lies within `radiusM` of the course. */
+export const DANGER_WARNING_THRESHOLDS = {
+  walk: { radiusM: DANGER_TRAIL_RADIUS_M, leadM: 300 },
+  car: { radiusM: 30, leadM: 1000 },
+};
+
+/** Within this distance, before or after it, the user is at the danger. */
+export const DANGER_REACHED_M = 30;

@@ -13,6 +13,7 @@ export const moderationTargetTypeSchema = z.enum([
   'review',
   'reply',
   'user_report',
+  'danger',
   'report',
   'user',
 ]);
@@ -27,6 +28,7 @@ export const STATUS_ACTIONS: Record<ModerationTargetType, readonly ModerationAct
   photo: ['approve', 'reject', 'restore'],
   review: ['approve', 'reject', 'restore'],
   reply: ['approve', 'reject', 'restore'],
+  danger: ['approve', 'reject', 'restore'],
   report: ['approve', 'reject'],
   user_report: ['approve', 'reject'],
   user: ['suspend', 'restore'],

@@ -5,6 +5,7 @@ import { authorSchema } from '../contributions/author';
 /** The number of items that await a decision in each queue. */
 export const queueCountsSchema = z.object({
   submissionCount: z.int(),
+  dangerCount: z.int(),
   photoCount: z.int(),
   reviewCount: z.int(),
   replyCount: z.int(),

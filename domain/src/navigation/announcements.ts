@@ -1,3 +1,4 @@
+import type { DangerType } from '../dangers/danger';
 import type { Maneuver } from '../routing/route';
 import type { Course } from './course';
 import type { NavigationProgress, NextManeuver, OffRoute } from './navigation-progress';
@@ -6,6 +7,7 @@ import { CUE_THRESHOLDS } from './thresholds';
 export type Announcement =
   | { type: 'maneuver_alert'; maneuver: Maneuver; distanceM: number }
   | { type: 'maneuver_instruction'; maneuver: Maneuver }
+  | { type: 'danger'; dangerType: DangerType; distanceM: number }
   | { type: 'off_route'; offRoute: OffRoute }
   | { type: 'on_route'; remainingDistanceM: number }
   | { type: 'wrong_way' | 'after_sunset' | 'gps_lost' | 'arrival' };

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { placeClimateSchema } from '../climate/climate';
+import { dangerSchema } from '../dangers/danger';
 import { photoSchema } from '../photos/photo';
 import { placeSchema, placeSummarySchema } from '../places/place';
 import type { Tile } from '../tiles/tile';
@@ -13,6 +14,7 @@ export const ARCHIVE_FORMAT_VERSION = 1;
 
 export const MANIFEST_PATH = 'manifest.json';
 export const PLACE_INDEX_PATH = 'index.json';
+export const DANGER_INDEX_PATH = 'dangers.json';
 export const TILE_DIRECTORY = 'tiles';
 
 /** A PNG file. react-native-maps reads this name, without an extension, in place. */
@@ -63,6 +65,13 @@ export type IndexedPlace = z.infer<typeof indexedPlaceSchema>;
 /** The content of `PLACE_INDEX_PATH`, most popular place first. */
 export const placeIndexSchema = z.object({ places: z.array(indexedPlaceSchema) });
 export type PlaceIndex = z.infer<typeof placeIndexSchema>;
+
+/** The content of `DANGER_INDEX_PATH`: the active dangers of the archive's `placeIds`. */
+export const dangerIndexSchema = z.object({
+  placeIds: z.array(z.string()),
+  dangers: z.array(dangerSchema.extend({ placeIds: z.array(z.string()) })),
+});
+export type DangerIndex = z.infer<typeof dangerIndexSchema>;
 
 /** The API's replies about one place. */
 export const placeEntrySchema = z.object({

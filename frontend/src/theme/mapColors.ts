@@ -14,6 +14,7 @@ export const MAP_COLORS = {
   userPositionHalo: 'rgba(29, 92, 140, 0.22)',
   route: COLORS.light.info,
   track: '#B5482A',
+  danger: COLORS.light.danger,
   trackStart: COLORS.light.primary,
   trackCursor: COLORS.light.text,
   highlight: COLORS.dark.focusRing,

@@ -12,6 +12,13 @@ async function movePhotos(database: Database): Promise<void> {
   `.execute(database);
 }
 
+async function moveDangers(database: Database): Promise<void> {
+  await sql`
+    UPDATE dangers SET place_id = place_redirects.place_id
+    FROM place_redirects WHERE dangers.place_id = place_redirects.old_place_id
+  `.execute(database);
+}
+
 async function moveListingReports(database: Database): Promise<void> {
   await sql`
     UPDATE listing_reports SET place_id = place_redirects.place_id
@@ -40,6 +47,7 @@ async function moveReviews(database: Database): Promise<void> {
  * merge, or null when they stay. A test fails when a table is missing here.
  */
 export const MERGE_HANDLERS: Record<string, ((database: Database) => Promise<void>) | null> = {
+  dangers: moveDangers,
   imported_places: null,
   listing_reports: moveListingReports,
   photos: movePhotos,

@@ -1,3 +1,4 @@
+import { dangerEditSchema } from '@vadrouille/domain/dangers/moderated-danger';
 import { createPageSchema } from '@vadrouille/domain/http/pagination';
 import {
   decisionInputSchema,
@@ -25,6 +26,7 @@ const EDIT_ROUTES = [
   { targetType: 'photo', body: photoEditSchema, summary: 'Move a photo to another place' },
   { targetType: 'review', body: reviewEditSchema, summary: 'Edit the text of a review' },
   { targetType: 'reply', body: replyEditSchema, summary: 'Edit the text of a reply' },
+  { targetType: 'danger', body: dangerEditSchema, summary: 'Edit a danger report' },
 ] as const;
 
 export const registerDecisionRoutes: RoutePlugin = async (server, dependencies) => {

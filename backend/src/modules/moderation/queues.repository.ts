@@ -4,6 +4,7 @@ import { type NotNull, sql } from 'kysely';
 import type { CreationRange } from '../../http/pagination';
 import { applyCreationRange } from '../../infrastructure/database/creation-order';
 import type { Database } from '../../infrastructure/database/database';
+import { buildActiveDangerCondition } from '../dangers/danger-conditions.repository';
 import {
   IS_PHOTO_PUBLISHED,
   PHOTO_ORDER_COLUMNS,
@@ -34,13 +35,18 @@ export function listHiddenReplies(database: Database, range: CreationRange): Pro
   return applyCreationRange(selection, REPLY_ORDER_COLUMNS, range, 'asc').execute();
 }
 
-export function countQueuedItems(database: Database): Promise<QueueCounts> {
+export function countQueuedItems(database: Database, now: Date): Promise<QueueCounts> {
   const joinPlace = sql`JOIN places ON places.id = place_id`;
   return database
     .selectNoFrom([
       sql<number>`(
         SELECT count(*) FROM submissions ${joinPlace} WHERE status = 'pending' AND verdict = 'review'
       )`.as('submissionCount'),
+      sql<number>`(
+        SELECT count(*) FROM dangers ${joinPlace}
+        WHERE ${buildActiveDangerCondition(now)} AND expires_at IS NOT NULL
+          AND places.status = 'published'
+      )`.as('dangerCount'),
       sql<number>`(
         SELECT count(*) FROM photos LEFT ${joinPlace} WHERE ${PHOTO_AWAITS_DECISION}
       )`.as('photoCount'),

@@ -1,3 +1,4 @@
+import { moderatedDangerSchema } from '@vadrouille/domain/dangers/moderated-danger';
 import {
   createPageSchema,
   type Page,
@@ -14,6 +15,7 @@ import { submissionSchema } from '@vadrouille/domain/submissions/submission';
 import type { z } from 'zod';
 
 import type { RoutePlugin, ServerDependencies } from '../../server-dependencies';
+import { listModeratedDangers } from '../dangers/dangers.service';
 import { listSubmissions } from '../submissions/submissions.service';
 import {
   getQueueCounts,
@@ -48,6 +50,7 @@ export const registerQueueRoutes: RoutePlugin = async (server, dependencies) => 
   registerList('submissions', 'List flagged submissions', submissionSchema, (_, query) =>
     listSubmissions(dependencies, { isFlagged: true }, query),
   );
+  registerList('dangers', 'List active dangers', moderatedDangerSchema, listModeratedDangers);
   registerList('photos', 'List hidden photos', queuedPhotoSchema, listQueuedPhotos);
   registerList('reviews', 'List hidden reviews', reviewWithPlaceSchema, listQueuedReviews);
   registerList('replies', 'List hidden replies', replySchema, listQueuedReplies);

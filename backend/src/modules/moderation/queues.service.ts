@@ -20,8 +20,8 @@ import {
   listSuspendedUserRows,
 } from './queues.repository';
 
-export function getQueueCounts({ database }: ServerDependencies): Promise<QueueCounts> {
-  return countQueuedItems(database);
+export function getQueueCounts({ database, clock }: ServerDependencies): Promise<QueueCounts> {
+  return countQueuedItems(database, clock.getNow());
 }
 
 export async function listQueuedPhotos(

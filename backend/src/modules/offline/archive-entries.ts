@@ -2,6 +2,7 @@ import type { ArchiveRequest } from '@vadrouille/domain/offline/archive';
 import {
   ARCHIVE_FORMAT_VERSION,
   createIndexedPlace,
+  DANGER_INDEX_PATH,
   getPlaceEntryPath,
   getThumbnailEntryPath,
   getTileEntryPath,
@@ -14,6 +15,7 @@ import { countRegionTiles, listRegionTileRanges } from '@vadrouille/domain/offli
 import { MAX_TILE_ZOOM, MIN_TILE_ZOOM } from '@vadrouille/domain/tiles/limits';
 
 import type { ServerDependencies } from '../../server-dependencies';
+import { readDangerIndex } from '../dangers/dangers.service';
 import type { TileSource } from '../tiles/tile-source';
 import { readPlaceEntry } from './place-entry';
 import type { RegionPlaceRow } from './region-places.repository';
@@ -29,7 +31,7 @@ function createJsonEntry(name: string, value: unknown): ZipEntry {
 
 export function countArchiveEntries({ bbox, places }: ArchiveContent): number {
   const thumbnailCount = places.filter(({ coverPhotoId }) => coverPhotoId).length;
-  const rootEntryCount = [PLACE_INDEX_PATH, MANIFEST_PATH].length;
+  const rootEntryCount = [PLACE_INDEX_PATH, DANGER_INDEX_PATH, MANIFEST_PATH].length;
   return countRegionTiles(bbox) + places.length + thumbnailCount + rootEntryCount;
 }
 
@@ -55,6 +57,7 @@ export async function* generateArchiveEntries(
     if (thumbnail) yield { name: getThumbnailEntryPath(id), content: thumbnail };
   }
   yield createJsonEntry(PLACE_INDEX_PATH, index);
+  yield createJsonEntry(DANGER_INDEX_PATH, await readDangerIndex(dependencies, [...placeIds]));
 
   yield createJsonEntry(MANIFEST_PATH, {
     formatVersion: ARCHIVE_FORMAT_VERSION,

@@ -94,6 +94,7 @@ describe('content', () => {
       `places/${place.id}.json`,
       `thumbnails/${place.id}.jpg`,
       'index.json',
+      'dangers.json',
       'manifest.json',
     ]);
     expect(manifestSchema.parse(JSON.parse(entries['manifest.json']))).toMatchObject({

@@ -2,6 +2,7 @@ import type { BoundingBox } from '@vadrouille/domain/geo/coordinates';
 import { type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/database';
+import { selectDangerContents } from '../dangers/danger-conditions.repository';
 import { buildPlaceCondition } from '../places/place-conditions.repository';
 import type { PlaceRow } from '../places/places.repository';
 import { IS_LESSER_KNOWN } from '../places/planning-conditions.repository';
@@ -28,13 +29,14 @@ async function listPublishedPlaces(
       (${IS_LESSER_KNOWN}) IS TRUE AS is_lesser_known,
       md5(ROW(
         places.id, name, category, lat, lon, description_fr, description_en, practical_info, labels,
-        submitters.display_name, photos.id, photographers.display_name
+        submitters.display_name, photos.id, photographers.display_name, danger_contents.content
       )::text) AS content_hash
     FROM places
     LEFT JOIN submissions ON submissions.place_id = places.id
     LEFT JOIN users AS submitters ON submitters.id = submissions.user_id
     LEFT JOIN photos ON photos.id = places.cover_photo_id AND photos.status = 'visible'
     LEFT JOIN users AS photographers ON photographers.id = photos.user_id
+    LEFT JOIN (${selectDangerContents()}) AS danger_contents ON danger_contents.place_id = places.id
     WHERE places.id IN (${idSelection}) AND ${buildPlaceCondition({})}
     ORDER BY popularity DESC, places.id DESC
   `.execute(database);

@@ -20,7 +20,7 @@ import { findTrackData, listPlacesNearTrack } from './trails.repository';
 type Dependencies = Pick<ServerDependencies, 'database' | 'clock'>;
 
 async function loadPublishedTrail(
-  { database }: Dependencies,
+  { database }: Pick<Dependencies, 'database'>,
   placeId: string,
 ): Promise<{ place: PlaceRow; source: AttributedTrack }> {
   const place = await findPublishedPlace(database, placeId);
@@ -29,7 +29,10 @@ async function loadPublishedTrail(
   return { place, source: decodeTrack(trackData) };
 }
 
-export async function getTrail(dependencies: Dependencies, placeId: string): Promise<Trail> {
+export async function getTrail(
+  dependencies: Pick<Dependencies, 'database'>,
+  placeId: string,
+): Promise<Trail> {
   const { place, source } = await loadPublishedTrail(dependencies, placeId);
   return createTrailReply(place.id, source);
 }

@@ -2,6 +2,7 @@ import type { ServerDependencies } from '../../server-dependencies';
 import { recordChallengeResults } from '../challenges/challenge-results.service';
 import { revokeSignInCode } from '../auth/sign-in.service';
 import { deleteUserContributions } from '../community/contribution-deletion.service';
+import { deleteUserDangers } from '../dangers/dangers.service';
 import { deleteUser, lockUser } from './users.repository';
 
 /**
@@ -16,6 +17,7 @@ export async function deleteAccount(
   await database.transaction().execute(async (transaction) => {
     const user = await lockUser(transaction, userId);
     if (!user) return;
+    await deleteUserDangers(transaction, userId, clock.getNow());
     await deleteUserContributions(transaction, userId);
     await revokeSignInCode({ database: transaction, authSecret }, user.email);
     await deleteUser(transaction, userId);

@@ -56,6 +56,12 @@ export const USER_DATA_SECTIONS: Record<string, UserDataSection> = {
     userColumn: 'votes.user_id',
     selection: sql`SELECT target_type, target_id, kind, created_at FROM votes`,
   },
+  dangers: {
+    userColumn: 'dangers.user_id',
+    selection: sql`
+      SELECT id, place_id, type, note, photo_id, lat, lon, status, observed_at, expires_at, created_at
+      FROM dangers`,
+  },
   listingReports: {
     userColumn: 'listing_reports.user_id',
     selection: sql`SELECT id, place_id, problem, note, status, created_at FROM listing_reports`,

@@ -32,6 +32,7 @@ async function createActiveUser() {
   for (const [url, payload] of Object.entries({
     [`/places/${visited.place.id}/reviews`]: { rating: 1, text: 'Too crowded.' },
     [`/places/${visited.place.id}/reports`]: { id: reportId, problem: 'closed' },
+    '/dangers': { ...visited.place, id: undefined, placeId: visited.place.id, type: 'rockfall' },
     '/votes': { targetType: 'review', targetId: visited.review.id, kind: 'helpful' },
     '/moderation/decisions': { targetType: 'report', targetId: reportId, action: 'approve' },
     [`/reviews/${visited.review.id}/replies`]: { text: 'Thank you.' },

@@ -16,7 +16,7 @@ export interface EmergencyFix {
 }
 
 /** Returns the position of the active navigation, or else reads one at intervals while mounted. */
-export function useEmergencyFix(): EmergencyFix {
+export function useEmergencyFix({ isEnabled = true } = {}): EmergencyFix {
   const { locationProvider } = useServices();
   const guidance = useGuidance();
   // The position watch stops at arrival, after which the user may have moved far.
@@ -36,7 +36,7 @@ export function useEmergencyFix(): EmergencyFix {
         .catch(() => previous?.fix ?? null);
       return { fix, status: 'unavailable' };
     },
-    enabled: !liveFix,
+    enabled: isEnabled && !liveFix,
     staleTime: 0,
     gcTime: 0,
     refetchInterval: REFRESH_INTERVAL_MS,

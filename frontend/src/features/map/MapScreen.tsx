@@ -13,6 +13,8 @@ import { MapView } from '@/components/map/MapView';
 import { FRANCE_TARGET } from '@/components/map/useMapCamera';
 import { UserPositionMarker } from '@/components/map/UserPositionMarker';
 import { Screen } from '@/components/ui/Screen';
+import { useViewportDangers } from '@/features/dangers/dangerQueries';
+import { useDangerLayer } from '@/features/dangers/useDangerLayer';
 import { useFilterRouteParams } from '@/features/filters/useFilterRouteParams';
 import { useResolvedSearch } from '@/features/filters/useResolvedSearch';
 import { useUserLocation } from '@/features/location/useUserLocation';
@@ -47,6 +49,8 @@ export function MapScreen(): ReactElement {
   useFilterRouteParams();
   const route = useMapRouteParams(mapRef);
   const search = useResolvedSearch();
+  const dangers = useViewportDangers(viewport, { isEnabled: isFocused });
+  const dangerLayer = useDangerLayer(dangers, { hasPlaceLink: true });
   const userPosition = useUserLocation().coordinates;
   const isEnabled = isFocused && !search.isAwaitingPosition;
   const includeWeather = route.hasWeatherLayer;
@@ -128,8 +132,10 @@ export function MapScreen(): ReactElement {
             onPress={openCluster}
           />
         ))}
+        {dangerLayer.markers}
         {userPosition && <UserPositionMarker coordinates={userPosition} />}
       </MapView>
+      {dangerLayer.sheet}
       {listedCluster && (
         <ClusterSheet
           cluster={listedCluster}

@@ -6,6 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { usePlaceDangers } from '@/features/dangers/dangerQueries';
+import { useDangerLayer } from '@/features/dangers/useDangerLayer';
 import { PlaceErrorState } from '@/features/place-detail/PlaceErrorState';
 import { RetryBanner } from '@/features/place-detail/RetryBanner';
 import { usePlaceDetail } from '@/features/place-detail/usePlaceDetail';
@@ -21,6 +23,7 @@ export function PlaceMapScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { summary, error, retryRequests } = usePlaceDetail(id);
   const trailQuery = useTrailQuery(summary?.id ?? id, { isEnabled: summary?.trail !== undefined });
+  const dangerLayer = useDangerLayer(usePlaceDangers(id).dangers, { trail: trailQuery.data });
   const title = summary?.name ?? t('tabs.map');
   const parentHref = { pathname: '/place/[id]', params: { id } };
 
@@ -34,8 +37,11 @@ export function PlaceMapScreen(): ReactElement {
         <RetryBanner message={t('trails:loadFailed')} onRetry={() => void trailQuery.refetch()} />
       )}
       {summary && (
-        <PlaceMap place={summary} trail={trailQuery.data} isInteractive bottomInset={bottom} />
+        <PlaceMap place={summary} trail={trailQuery.data} isInteractive bottomInset={bottom}>
+          {dangerLayer.markers}
+        </PlaceMap>
       )}
+      {dangerLayer.sheet}
       {!summary && error && <PlaceErrorState error={error} onRetry={retryRequests} />}
       {!summary && !error && (
         <ActivityIndicator

@@ -1,3 +1,4 @@
+import { dangerTypeSchema } from '@vadrouille/domain/dangers/danger';
 import type { Decision } from '@vadrouille/domain/moderation/decision';
 import { placeCategorySchema } from '@vadrouille/domain/places/category';
 import type { ReactElement, ReactNode } from 'react';
@@ -22,6 +23,7 @@ const ACTION_BADGES = {
 const LOGGED_FIELDS = [
   'name',
   'category',
+  'dangerType',
   'position',
   'descriptionFr',
   'descriptionEn',
@@ -29,10 +31,12 @@ const LOGGED_FIELDS = [
 ] as const;
 
 function PreviousValues({ values }: { values: Decision['previousValues'] }): ReactElement[] {
-  const { t } = useTranslation(['moderation', 'common']);
+  const { t } = useTranslation(['moderation', 'common', 'dangers']);
   const texts = { ...values };
   const category = placeCategorySchema.safeParse(values.category).data;
   if (category) texts.category = t(`common:category.${category}`);
+  const dangerType = dangerTypeSchema.safeParse(values.dangerType).data;
+  if (dangerType) texts.dangerType = t(`dangers:types.${dangerType}`);
   if (typeof values.lat === 'number' && typeof values.lon === 'number') {
     texts.position = `${values.lat.toFixed(5)}, ${values.lon.toFixed(5)}`;
   }

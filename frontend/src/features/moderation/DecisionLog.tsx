@@ -17,7 +17,7 @@ function isReversible(decision: LoggedDecision, decisions: LoggedDecision[]): bo
   );
   return (
     decision === latestDecision &&
-    ['place', 'photo', 'review', 'reply'].includes(decision.targetType)
+    ['place', 'danger', 'photo', 'review', 'reply'].includes(decision.targetType)
   );
 }
 

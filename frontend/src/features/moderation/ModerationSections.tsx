@@ -1,3 +1,4 @@
+import { moderatedDangerSchema } from '@vadrouille/domain/dangers/moderated-danger';
 import { listingReportSchema } from '@vadrouille/domain/moderation/listing-report';
 import { suspendedUserSchema } from '@vadrouille/domain/moderation/queue';
 import { queuedPhotoSchema } from '@vadrouille/domain/photos/photo';
@@ -14,6 +15,7 @@ import type { z } from 'zod';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
+import { DangerQueueCard } from '@/features/dangers/DangerQueueCard';
 import type { moderation } from '@/i18n/areas/moderation';
 import { usePagedQuery } from '@/services/api/usePagedQuery';
 import { spacing } from '@/theme/metrics';
@@ -49,6 +51,11 @@ const SECTIONS = [
     name: 'submissions',
     countName: 'submissionCount',
     List: createQueueList('submissions', submissionSchema, SubmissionCard),
+  },
+  {
+    name: 'dangers',
+    countName: 'dangerCount',
+    List: createQueueList('dangers', moderatedDangerSchema, DangerQueueCard),
   },
   {
     name: 'photos',

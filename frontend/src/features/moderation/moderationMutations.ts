@@ -1,4 +1,5 @@
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+import { dangerEditSchema } from '@vadrouille/domain/dangers/moderated-danger';
 import {
   type DecisionInput,
   decisionInputSchema,
@@ -19,6 +20,7 @@ import { showToast } from '@/services/toasts';
 
 const EDIT_SCHEMAS = {
   place: placeEditSchema,
+  danger: dangerEditSchema,
   photo: photoEditSchema,
   review: reviewEditSchema,
   reply: replyEditSchema,

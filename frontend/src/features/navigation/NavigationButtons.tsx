@@ -1,20 +1,24 @@
+import type { NavigationPlan } from '@vadrouille/domain/navigation/navigation-plan';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
+import { ReportDangerButton } from '@/features/dangers/ReportDangerButton';
 import { EmergencySheet } from '@/features/emergency/EmergencySheet';
 import { spacing } from '@/theme/metrics';
 
 import { useNavigationSession } from './session/useNavigationSession';
 
 interface NavigationButtonsProps {
+  plan: NavigationPlan;
   isMuted: boolean;
   isFollowing: boolean;
   onRecenter: () => void;
 }
 
 export function NavigationButtons({
+  plan,
   isMuted,
   isFollowing,
   onRecenter,
@@ -43,6 +47,7 @@ export function NavigationButtons({
         label={t('emergency:title')}
         onPress={() => setIsEmergencyOpen(true)}
       />
+      <ReportDangerButton plan={plan} />
       {isEmergencyOpen && <EmergencySheet onClose={() => setIsEmergencyOpen(false)} />}
     </View>
   );

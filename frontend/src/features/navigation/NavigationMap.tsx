@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { MapHandle } from '@/components/map/mapTypes';
 import { MapView } from '@/components/map/MapView';
 import { UserPositionMarker } from '@/components/map/UserPositionMarker';
+import { DangerMarkers } from '@/features/dangers/DangerMarkers';
 import { RouteLayer } from '@/features/directions/RouteLayer';
 import { computeTrackBounds } from '@/features/trails/trackBounds';
 import { TrackLayer } from '@/features/trails/TrackLayer';
@@ -64,6 +65,7 @@ export function NavigationMap({
       ) : (
         <TrackLayer trail={plan.trail} />
       )}
+      <DangerMarkers dangers={guidance.dangers} />
       {position && (
         <UserPositionMarker
           coordinates={position}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { DangerNotice } from '@/features/dangers/DangerNotice';
 import { useFormatters } from '@/i18n/useFormatters';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import type { IconName } from '@/theme/icons';
@@ -19,6 +20,7 @@ export function NavigationNotices({ guidance }: { guidance: Guidance }): ReactEl
   const { isDemo } = plan.kind === 'route' ? plan.route : plan.trail;
   // A recalculation can add a T3 path that the preview did not have.
   const isDemanding = plan.kind === 'route' && plan.route.warnings.includes('demanding_path');
+  const [nearestWarning] = guidance.dangerWarnings;
   const hasRerouteFailed = rerouteErrorCode !== null && !isOffline && !isRerouting;
 
   function renderNotice(icon: IconName, text: string, isWarning: boolean = false): ReactElement {
@@ -34,6 +36,7 @@ export function NavigationNotices({ guidance }: { guidance: Guidance }): ReactEl
 
   return (
     <View aria-live="polite" style={styles.notices}>
+      {nearestWarning && <DangerNotice {...nearestWarning} />}
       {isOffline && renderNotice('cloud-off', t('notices.offline'))}
       {isRerouting && renderNotice('alt-route', t('notices.rerouting'))}
       {hasRerouteFailed && renderNotice('alt-route', t('notices.rerouteFailed'), true)}

@@ -73,6 +73,7 @@ export function NavigationScreen(): ReactElement {
         <View style={styles.controls}>
           <NavigationNotices guidance={guidance} />
           <NavigationButtons
+            plan={guidance.plan}
             isMuted={guidance.isMuted}
             isFollowing={isFollowing}
             onRecenter={() => setIsFollowing(true)}

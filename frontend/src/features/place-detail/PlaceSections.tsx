@@ -2,11 +2,13 @@ import type { Place, PlaceSummary } from '@vadrouille/domain/places/place';
 import type { ReactElement } from 'react';
 
 import { ClimatePanel } from '@/features/climate/ClimatePanel';
+import { DangersSection } from '@/features/dangers/DangersSection';
 import { EmergencyRow } from '@/features/emergency/EmergencyRow';
 import { ReviewsSection } from '@/features/reviews/ReviewsSection';
 import { HighestPointWeather } from '@/features/trails/HighestPointWeather';
 import { TrailPlacesSection } from '@/features/trails/TrailPlacesSection';
 import { TrailSection } from '@/features/trails/TrailSection';
+import { AddToTripRow } from '@/features/trips/AddToTripRow';
 import { WeatherPanel } from '@/features/weather/WeatherPanel';
 
 import { DescriptionSection } from './sections/DescriptionSection';
@@ -22,6 +24,7 @@ import { SourcesSection } from './sections/SourcesSection';
 export function PlaceSections({ place }: { place: Place }): ReactElement {
   return (
     <>
+      <DangersSection place={place} />
       {place.trail && <TrailSection place={place} />}
       {place.category === 'trail' && <EmergencyRow />}
       <DescriptionSection place={place} />
@@ -29,6 +32,7 @@ export function PlaceSections({ place }: { place: Place }): ReactElement {
       <MarketDaysSection place={place} />
       <PracticalInfoSection place={place} />
       {place.trail && <TrailPlacesSection placeId={place.id} />}
+      <AddToTripRow place={place} />
       <WeatherPanel place={place} />
       {place.trail && <HighestPointWeather place={place} />}
       <ClimatePanel placeId={place.id} />
@@ -45,8 +49,10 @@ export function PlaceSections({ place }: { place: Place }): ReactElement {
 export function SummarySections({ place }: { place: PlaceSummary }): ReactElement {
   return (
     <>
+      <DangersSection place={place} />
       {place.trail && <TrailSection place={place} />}
       {place.category === 'trail' && <EmergencyRow />}
+      <AddToTripRow place={place} />
       <WeatherPanel place={place} />
       <ReviewsSection isOwnReviewOnly place={place} />
       <LocationSection place={place} />

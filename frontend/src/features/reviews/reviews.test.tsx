@@ -119,6 +119,7 @@ it('requires a note to report an unlisted problem', async () => {
     [`/places/${TEST_PLACE.id}/reports`]: failWithNetworkError,
   });
   await pressButton('Report');
+  await pressButton('Report a problem with this listing');
   await pressControl('radio', 'Something else');
   await pressButton('Send report');
   expect(screen.getByText('This field is required.')).toBeOnTheScreen();

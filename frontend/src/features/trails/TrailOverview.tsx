@@ -9,6 +9,8 @@ import { MovingMarker, type MovingMarkerHandle } from '@/components/map/MovingMa
 import { Pin } from '@/components/map/Pin';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { DangerChartMarker, DangerMarkers } from '@/features/dangers/DangerMarkers';
+import { usePlaceDangers } from '@/features/dangers/dangerQueries';
 import { PlaceMapPreview } from '@/features/map/PlaceMapPreview';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { MAP_COLORS } from '@/theme/mapColors';
@@ -30,6 +32,7 @@ interface TrailOverviewProps {
 export function TrailOverview({ place, trail }: TrailOverviewProps): ReactElement {
   const { t } = useTranslation('trails');
   const styles = useStyles();
+  const { dangers } = usePlaceDangers(place.id);
   const markerRef = useRef<MovingMarkerHandle>(null);
   const coordinatesRef = useRef<Coordinates>(null);
 
@@ -54,6 +57,9 @@ export function TrailOverview({ place, trail }: TrailOverviewProps): ReactElemen
             </View>
           </ChartMarker>
         )}
+        {dangers.map((danger) => (
+          <DangerChartMarker key={danger.id} danger={danger} trail={trail} plot={plot} />
+        ))}
         <ChartCursor plot={plot} onMove={moveMarker} />
       </>
     );
@@ -62,6 +68,7 @@ export function TrailOverview({ place, trail }: TrailOverviewProps): ReactElemen
   return (
     <Card padded={false} style={styles.card}>
       <PlaceMapPreview place={place} trail={trail} style={styles.map}>
+        <DangerMarkers dangers={dangers} />
         <MovingMarker ref={attachMarker} label={t('map.cursor')} zIndex={5}>
           <Pin color={MAP_COLORS.trackCursor} diameter={18} />
         </MovingMarker>

@@ -11,6 +11,8 @@ export const guidance = defineMessages({
     wrongWay: 'You are going the wrong way.',
     afterSunset: 'Take care: you are due to finish after sunset.',
     gpsLost: 'GPS signal lost.',
+    dangerAhead: 'Caution. {{type}} in {{distance}}.',
+    dangerHere: 'Caution. {{type}} close by.',
     trackGap: 'The track has a gap here. It resumes {{distance}} away.',
     destinationGap: 'The route ends here. Your destination is {{distance}} away.',
     route: {
@@ -45,6 +47,8 @@ export const guidance = defineMessages({
     wrongWay: 'Vous allez dans le mauvais sens.',
     afterSunset: 'Attention, l’arrivée est prévue après le coucher du soleil.',
     gpsLost: 'Signal GPS perdu.',
+    dangerAhead: 'Attention. {{type}} dans {{distance}}.',
+    dangerHere: 'Attention. {{type}} à proximité.',
     trackGap: 'Le tracé s’interrompt ici. Il reprend à {{distance}}.',
     destinationGap: 'L’itinéraire s’arrête ici. Votre destination est à {{distance}}.',
     route: {

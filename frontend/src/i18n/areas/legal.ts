@@ -57,7 +57,7 @@ export const legal = defineMessages({
       sections: {
         visitor: {
           title: 'Without an account',
-          text: 'Your checklists, favourites and settings stay on your device. When you download an offline map, our server keeps its area for a day after its last use. The area is linked to a coded form of your account or IP address only while the map is prepared. We keep no history of your searches, and use no advertising or analytics trackers. Ads receive neither your position nor any identifier.',
+          text: 'Your checklists, favourites, road trips and settings stay on your device. When you download an offline map, our server keeps its area for a day after its last use. The area is linked to a coded form of your account or IP address only while the map is prepared. We keep no history of your searches, and use no advertising or analytics trackers. Ads receive neither your position nor any identifier.',
         },
         position: {
           title: 'Your position',
@@ -65,7 +65,7 @@ export const legal = defineMessages({
         },
         account: {
           title: 'With an account',
-          text: 'To provide the service set out in the terms, we store your email address, display name, language and the dates on which you joined and accepted the terms, with your places, photos, reviews, replies, blocks, votes and reports and the moderation decisions about them. Your display name, month of joining and published contributions are public. Other users, moderators included, never see your email address.',
+          text: 'To provide the service set out in the terms, we store your email address, display name, language and the dates on which you joined and accepted the terms, with your places, photos, reviews, replies, blocks, votes and reports and the moderation decisions about them. Your display name, month of joining and published contributions are public. A danger report is published with its position and without your name; if you delete your account, an active one stays without its note or photo. Other users, moderators included, never see your email address.',
         },
         security: {
           title: 'Security and crash reports',
@@ -142,7 +142,7 @@ export const legal = defineMessages({
       sections: {
         visitor: {
           title: 'Sans compte',
-          text: 'Vos listes, favoris et réglages restent sur votre appareil. Quand vous téléchargez une carte hors ligne, notre serveur garde sa zone un jour après sa dernière utilisation. Elle n’est liée à une forme codée de votre compte ou de votre adresse IP que pendant la préparation de la carte. Nous ne gardons aucun historique de vos recherches et n’utilisons aucun traceur publicitaire ou de mesure d’audience. Les publicités ne reçoivent ni votre position ni aucun identifiant.',
+          text: 'Vos listes, favoris, road trips et réglages restent sur votre appareil. Quand vous téléchargez une carte hors ligne, notre serveur garde sa zone un jour après sa dernière utilisation. Elle n’est liée à une forme codée de votre compte ou de votre adresse IP que pendant la préparation de la carte. Nous ne gardons aucun historique de vos recherches et n’utilisons aucun traceur publicitaire ou de mesure d’audience. Les publicités ne reçoivent ni votre position ni aucun identifiant.',
         },
         position: {
           title: 'Votre position',
@@ -150,7 +150,7 @@ export const legal = defineMessages({
         },
         account: {
           title: 'Avec un compte',
-          text: 'Pour fournir le service décrit dans les conditions, nous conservons votre adresse e-mail, votre nom public, votre langue et vos dates d’inscription et d’acceptation des conditions, ainsi que vos lieux, photos, avis, réponses, blocages, votes et signalements et les décisions de modération qui les concernent. Votre nom public, votre mois d’inscription et vos contributions publiées sont visibles par tous. Les autres utilisateurs, modération comprise, ne voient jamais votre adresse e-mail.',
+          text: 'Pour fournir le service décrit dans les conditions, nous conservons votre adresse e-mail, votre nom public, votre langue et vos dates d’inscription et d’acceptation des conditions, ainsi que vos lieux, photos, avis, réponses, blocages, votes et signalements et les décisions de modération qui les concernent. Votre nom public, votre mois d’inscription et vos contributions publiées sont visibles par tous. Un signalement de danger est publié avec sa position et sans votre nom. Si vous supprimez votre compte, un signalement en cours reste visible, sans son texte ni sa photo. Les autres utilisateurs, modération comprise, ne voient jamais votre adresse e-mail.',
         },
         security: {
           title: 'Sécurité et rapports d’erreur',

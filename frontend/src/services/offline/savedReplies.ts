@@ -1,3 +1,4 @@
+import { dangerAreaQuerySchema } from '@vadrouille/domain/dangers/danger';
 import { pageQuerySchema } from '@vadrouille/domain/http/pagination';
 import { clusterQuerySchema } from '@vadrouille/domain/map/clusters';
 import type { PlaceEntry } from '@vadrouille/domain/offline/archive-format';
@@ -13,6 +14,7 @@ import { addDays, getParisDate } from '@vadrouille/domain/weather/paris-days';
 import { type WeatherCoverage, weatherReportSchema } from '@vadrouille/domain/weather/weather';
 import { z } from 'zod';
 
+import { readSavedAreaDangers, readSavedPlaceDangers } from './savedDangers';
 import { registerSavedImage } from './savedImages';
 import { listSavedPlaces, readPlaceEntry } from './savedPlaces';
 
@@ -74,12 +76,14 @@ const CATALOGUE_READERS: Record<string, (query: Query) => Promise<Reply>> = {
   },
   '/clusters': async (query) =>
     clusterIndexedPlaces(await listSavedPlaces(), clusterQuerySchema.parse(query), getToday()),
+  '/dangers': (query) => readSavedAreaDangers(dangerAreaQuerySchema.parse(query).bbox),
   '/weather/coverage': readWeatherCoverage,
 };
 
 /** Keyed by the path after `/places/:id`. */
 const PLACE_READERS: Record<string, (entry: PlaceEntry, query: Query) => Reply | Promise<Reply>> = {
   '': ({ place }) => place,
+  '/dangers': ({ place }) => readSavedPlaceDangers(place.id),
   '/climate': ({ climate }) => climate,
   '/weather': ({ weather, weatherFetchedAt }) => ({ ...weather, savedAt: weatherFetchedAt }),
   '/trail': ({ trail }) => trail,

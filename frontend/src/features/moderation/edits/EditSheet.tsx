@@ -14,7 +14,7 @@ interface EditFields<Values> {
 }
 
 interface EditSheetProps<Values> {
-  targetType: 'place' | 'photo' | 'review' | 'reply';
+  targetType: 'place' | 'danger' | 'photo' | 'review' | 'reply';
   targetId: string;
   initialValues: Values;
   renderFields: (fields: EditFields<Values>) => ReactNode;
@@ -22,7 +22,7 @@ interface EditSheetProps<Values> {
 }
 
 /** Sends only the changed fields, so that a concurrent edit of the others survives. */
-export function EditSheet<Values extends Record<string, string | number>>({
+export function EditSheet<Values extends Record<string, string | number | boolean>>({
   targetType,
   targetId,
   initialValues,

@@ -1,3 +1,4 @@
+import { DANGER_REACHED_M } from '@vadrouille/domain/dangers/limits';
 import type { Locale } from '@vadrouille/domain/i18n/locale';
 import type { Announcement } from '@vadrouille/domain/navigation/announcements';
 import type { NavigationPlan } from '@vadrouille/domain/navigation/navigation-plan';
@@ -50,6 +51,12 @@ export function formatAnnouncement(
       const { reason, distanceM } = announcement.offRoute;
       const distance = formatDistance(distanceM);
       return t(reason === 'track_gap' ? 'trackGap' : `${plan.kind}.${reason}`, { distance });
+    }
+    case 'danger': {
+      const { dangerType, distanceM } = announcement;
+      const type = i18n.getFixedT(locale, 'dangers')(`types.${dangerType}`);
+      const distance = formatDistance(distanceM);
+      return t(distanceM <= DANGER_REACHED_M ? 'dangerHere' : 'dangerAhead', { type, distance });
     }
     case 'wrong_way':
       return t('wrongWay');

@@ -2,8 +2,10 @@ import type { NavigationPlan } from '@vadrouille/domain/navigation/navigation-pl
 import type { NavigationProgress } from '@vadrouille/domain/navigation/navigation-progress';
 import type { PositionFix } from '@vadrouille/domain/navigation/position-fix';
 
+import type { NavigationDangers } from '@/features/dangers/watchDangers';
+
 /** What the session publishes after each fix. `nextManeuver` is also null while `isGpsLost`. */
-export interface NavigationSnapshot extends NavigationProgress {
+export interface NavigationSnapshot extends NavigationProgress, NavigationDangers {
   /** A reroute replaces it. */
   plan: NavigationPlan;
   /** The last fix, whatever its accuracy. */

@@ -16,6 +16,7 @@ import {
   GPS_TIMEOUT_MS,
 } from '@vadrouille/domain/navigation/thresholds';
 
+import { watchDangers } from '@/features/dangers/watchDangers';
 import type { ApiClient } from '@/services/api/apiClient';
 import { createUuid } from '@/services/createUuid';
 
@@ -75,6 +76,13 @@ export function createNavigationController(options: ControllerOptions): Navigati
     },
   });
 
+  const dangerWatch = watchDangers({
+    api,
+    onListChange: publishSnapshot,
+    onWarning: ({ danger, distanceM }) =>
+      queueAnnouncement({ type: 'danger', dangerType: danger.type, distanceM }),
+  });
+
   function queueAnnouncement(announcement: Announcement): void {
     playAnnouncement(announcement, record).catch(onError);
   }
@@ -98,7 +106,9 @@ export function createNavigationController(options: ControllerOptions): Navigati
     saveCheckpointIfDue(nowMs);
     if (plan.kind === 'route' && !isGpsLost) rerouter.handleState(plan, state);
     const nextManeuver = isGpsLost ? null : progress.nextManeuver;
-    onSnapshot({ ...progress, ...rerouter.getStatus(), nextManeuver, plan, position, isGpsLost });
+    const dangers = dangerWatch.handleUpdate({ plan, course, progress, position: state.fix });
+    const status = { ...progress, ...dangers, ...rerouter.getStatus() };
+    onSnapshot({ ...status, nextManeuver, plan, position, isGpsLost });
   }
 
   function handleGpsLoss(): void {
@@ -125,6 +135,7 @@ export function createNavigationController(options: ControllerOptions): Navigati
   function dispose(): void {
     clearInterval(gpsTimer);
     rerouter.cancelRequest();
+    dangerWatch.dispose();
   }
 
   return { publishSnapshot, handleFix, handleGpsLoss, dispose };

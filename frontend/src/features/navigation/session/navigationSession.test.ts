@@ -74,7 +74,13 @@ async function launchSession(routes = {}, locationProvider = expoLocationProvide
     crashReporter: { reportError },
   });
   await jest.advanceTimersByTimeAsync(0);
-  return { ...session, requests, getSnapshot: () => session.store.getState().snapshot };
+  return {
+    ...session,
+    get requests() {
+      return requests.filter(({ path }) => path === '/route');
+    },
+    getSnapshot: () => session.store.getState().snapshot,
+  };
 }
 
 /** Delivers each offset through the background task, 500 ms apart. */

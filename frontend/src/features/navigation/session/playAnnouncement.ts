@@ -17,7 +17,7 @@ const ALERT_VIBRATION_PATTERN = Platform.select({
 
 function isAlert(announcement: Announcement): boolean {
   if (announcement.type === 'off_route') return announcement.offRoute.reason === 'strayed';
-  return announcement.type === 'wrong_way';
+  return announcement.type === 'wrong_way' || announcement.type === 'danger';
 }
 
 /** Muting silences the voice only. Unlike haptics, `Vibration` works with the screen locked. */

@@ -1,0 +1,145 @@
+import type { Contribution } from '@vadrouille/domain/contributions/contribution';
+import type { ModeratedDanger } from '@vadrouille/domain/dangers/moderated-danger';
+import type { BoundingBox } from '@vadrouille/domain/geo/coordinates';
+import {
+  type Insertable,
+  type Selectable,
+  type SelectQueryBuilder,
+  sql,
+  type Updateable,
+} from 'kysely';
+
+import type { CreationRange } from '../../http/pagination';
+import { applyCreationRange } from '../../infrastructure/database/creation-order';
+import type { Database } from '../../infrastructure/database/database';
+import type { Tables } from '../../infrastructure/database/tables';
+import { buildAuthorColumn } from '../votes/votes.repository';
+import { buildActiveDangerCondition, selectDangerPlaces } from './danger-conditions.repository';
+import type { DangersTable } from './dangers.tables';
+
+export interface DangerRow
+  extends Selectable<DangersTable>, Pick<ModeratedDanger, 'place' | 'author'> {
+  photo: Pick<Contribution, 'id' | 'status' | 'hiddenReason' | 'checkReasons'> | null;
+}
+
+export interface DangerFilter {
+  /** Keeps the dangers reported on this place or close to its track. */
+  placeId?: string;
+  bbox?: BoundingBox;
+}
+
+type DangerSelection = SelectQueryBuilder<Tables, 'dangers' | 'places', DangerRow>;
+
+const PLACE_COLUMN = sql<DangerRow['place']>`
+  json_build_object('id', places.id, 'name', name, 'category', category, 'commune', commune)`;
+
+const PHOTO_COLUMN = sql<DangerRow['photo']>`(
+  SELECT json_build_object(
+    'id', id, 'status', status, 'hiddenReason', hidden_reason, 'checkReasons', check_reasons
+  ) FROM photos WHERE id = dangers.photo_id
+)`;
+
+function selectDangers(database: Database): DangerSelection {
+  return database
+    .selectFrom('dangers')
+    .innerJoin('places', 'places.id', 'dangers.placeId')
+    .selectAll('dangers')
+    .select([
+      PLACE_COLUMN.as('place'),
+      PHOTO_COLUMN.as('photo'),
+      buildAuthorColumn('dangers.userId'),
+    ]);
+}
+
+function selectActiveDangers(database: Database, now: Date): DangerSelection {
+  return selectDangers(database)
+    .where(buildActiveDangerCondition(now))
+    .where('places.status', '=', 'published');
+}
+
+export function findDanger(database: Database, id: string): Promise<DangerRow | undefined> {
+  return selectDangers(database).where('dangers.id', '=', id).executeTakeFirst();
+}
+
+export function lockDanger(transaction: Database, id: string): Promise<DangerRow | undefined> {
+  return selectDangers(transaction)
+    .where('dangers.id', '=', id)
+    .forUpdate('dangers')
+    .executeTakeFirst();
+}
+
+/** Lists newest first. */
+export function listActiveDangers(
+  database: Database,
+  { placeId, bbox }: DangerFilter,
+  range: CreationRange,
+  now: Date,
+): Promise<DangerRow[]> {
+  let selection = selectActiveDangers(database, now);
+  if (placeId) {
+    selection = selection.where(sql<boolean>`dangers.id IN (
+      SELECT danger_id FROM (${selectDangerPlaces(now)}) AS links WHERE place_id = ${placeId}
+    )`);
+  }
+  if (bbox) {
+    const [minLon, minLat, maxLon, maxLat] = bbox;
+    selection = selection
+      .where((builder) => builder.between('dangers.lon', minLon, maxLon))
+      .where((builder) => builder.between('dangers.lat', minLat, maxLat));
+  }
+  return applyCreationRange(selection, ['dangers.createdAt', 'dangers.id'], range).execute();
+}
+
+/** Lists the active dangers that `placeIds` show, newest first, each with those that show it. */
+export function listDangersOfPlaces(
+  database: Database,
+  placeIds: readonly string[],
+  now: Date,
+): Promise<(DangerRow & { placeIds: string[] })[]> {
+  const links = sql<{ dangerId: string; placeIds: string[] }>`(
+    SELECT danger_id, array_agg(place_id) AS place_ids FROM (${selectDangerPlaces(now)}) AS links
+    WHERE place_id = ANY(${placeIds}) GROUP BY danger_id
+  )`;
+  return selectActiveDangers(database, now)
+    .innerJoin(links.as('links'), 'links.dangerId', 'dangers.id')
+    .select('links.placeIds')
+    .orderBy('dangers.createdAt', 'desc')
+    .execute();
+}
+
+/** Returns false when a danger already has `values.id`. */
+export async function insertDanger(
+  database: Database,
+  values: Insertable<DangersTable>,
+): Promise<boolean> {
+  const result = await database
+    .insertInto('dangers')
+    .values(values)
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .executeTakeFirstOrThrow();
+  return result.numInsertedOrUpdatedRows === 1n;
+}
+
+export async function updateDanger(
+  database: Database,
+  id: string,
+  values: Updateable<DangersTable>,
+): Promise<void> {
+  await database.updateTable('dangers').set(values).where('id', '=', id).execute();
+}
+
+/** Anonymizes the active dangers of `userId`, deletes the others, and counts the former. */
+export async function anonymizeDangers(
+  transaction: Database,
+  userId: string,
+  now: Date,
+): Promise<number> {
+  const { numUpdatedRows } = await transaction
+    .updateTable('dangers')
+    .set({ userId: null, note: '', noteCheckReasons: [], photoId: null })
+    .where('userId', '=', userId)
+    .where(buildActiveDangerCondition(now))
+    .executeTakeFirstOrThrow();
+  await transaction.deleteFrom('dangers').where('userId', '=', userId).execute();
+  return Number(numUpdatedRows);
+}

@@ -1,0 +1,99 @@
+import type { Danger } from '@vadrouille/domain/dangers/danger';
+import type { ModeratedDanger } from '@vadrouille/domain/dangers/moderated-danger';
+import type { Page, PageQuery } from '@vadrouille/domain/http/pagination';
+import type { DangerIndex } from '@vadrouille/domain/offline/archive-format';
+
+import { ForbiddenError, NotFoundError } from '../../http/http-error';
+import { createPage, getCreationKey, getCreationRange } from '../../http/pagination';
+import type { Database } from '../../infrastructure/database/database';
+import type { ServerDependencies } from '../../server-dependencies';
+import { publishDangerChange } from '../notifications/danger-alerts.service';
+import type { SigningDependencies } from '../photos/photo-signature';
+import { findPublishedPlace } from '../places/places.repository';
+import type { UserRow } from '../users/users.tables';
+import { convertDangerRow, convertModeratedDangerRow, getDangerStatus } from './danger-reply';
+import {
+  anonymizeDangers,
+  type DangerFilter,
+  type DangerRow,
+  listActiveDangers,
+  listDangersOfPlaces,
+  lockDanger,
+  updateDanger,
+} from './dangers.repository';
+
+type Dependencies = Pick<ServerDependencies, 'database' | 'clock'>;
+
+export async function listDangers(
+  { database, clock }: Dependencies,
+  query: PageQuery & DangerFilter,
+  viewerId?: string,
+): Promise<Page<Danger>> {
+  const now = clock.getNow();
+  const rows = await listActiveDangers(database, query, getCreationRange(query), now);
+  const convertRow = (row: DangerRow): Danger => convertDangerRow(row, now, viewerId);
+  return createPage(rows, { limit: query.limit, getKey: getCreationKey, convertRow });
+}
+
+export async function listPlaceDangers(
+  dependencies: Dependencies,
+  placeId: string,
+  query: PageQuery,
+  viewerId?: string,
+): Promise<Page<Danger>> {
+  const place = await findPublishedPlace(dependencies.database, placeId);
+  if (!place) throw new NotFoundError('place', placeId);
+  return listDangers(dependencies, { ...query, placeId: place.id }, viewerId);
+}
+
+/** Includes confirmed dangers, which stay until someone resolves them. */
+export async function listModeratedDangers(
+  dependencies: Dependencies & SigningDependencies,
+  query: PageQuery,
+): Promise<Page<ModeratedDanger>> {
+  const { database, clock } = dependencies;
+  const rows = await listActiveDangers(database, {}, getCreationRange(query), clock.getNow());
+  const convertRow = (row: DangerRow): ModeratedDanger =>
+    convertModeratedDangerRow(dependencies, row);
+  return createPage(rows, { limit: query.limit, getKey: getCreationKey, convertRow });
+}
+
+export async function readDangerIndex(
+  { database, clock }: Dependencies,
+  placeIds: string[],
+): Promise<DangerIndex> {
+  const now = clock.getNow();
+  const rows = await listDangersOfPlaces(database, placeIds, now);
+  const dangers = rows.map((row) => ({ ...convertDangerRow(row, now), placeIds: row.placeIds }));
+  return { placeIds, dangers };
+}
+
+/** It is idempotent, and leaves an expired or rejected danger as it is. */
+export function resolveDanger(
+  { database, clock }: Dependencies,
+  user: Pick<UserRow, 'id' | 'role'>,
+  id: string,
+): Promise<Danger> {
+  return database.transaction().execute(async (transaction) => {
+    const row = await lockDanger(transaction, id);
+    if (!row) throw new NotFoundError('danger', id);
+    if (row.userId !== user.id && user.role !== 'moderator') {
+      throw new ForbiddenError('not_author', `danger (${id}) belongs to another user`);
+    }
+    const now = clock.getNow();
+    if (getDangerStatus(row, now) !== 'active') return convertDangerRow(row, now, user.id);
+    await updateDanger(transaction, id, { status: 'resolved' });
+    await publishDangerChange(transaction);
+    return convertDangerRow({ ...row, status: 'resolved' }, now, user.id);
+  });
+}
+
+/** An active danger stays, without its author, note or photo. */
+export async function deleteUserDangers(
+  transaction: Database,
+  userId: string,
+  now: Date,
+): Promise<void> {
+  const activeCount = await anonymizeDangers(transaction, userId, now);
+  if (activeCount > 0) await publishDangerChange(transaction);
+}

@@ -1,0 +1,139 @@
+import { useMutation } from '@tanstack/react-query';
+import {
+  type DangerInput,
+  dangerInputSchema,
+  type DangerType,
+} from '@vadrouille/domain/dangers/danger';
+import { DANGER_MAX_PLACE_DISTANCE_M } from '@vadrouille/domain/dangers/limits';
+import type { PlaceSummary } from '@vadrouille/domain/places/place';
+import type { Trail } from '@vadrouille/domain/trails/trail';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { FormSheet } from '@/components/ui/FormSheet';
+import { OptionList } from '@/components/ui/OptionList';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { useExplorerGate } from '@/features/auth/useExplorerGate';
+import { PhotoField } from '@/features/photos/PhotoField';
+import { usePhotoPicker } from '@/features/photos/usePhotoPicker';
+import { enqueueUpload } from '@/features/uploads/enqueueUpload';
+import { releasePhotos } from '@/features/uploads/uploadsStore';
+import { useFormatters } from '@/i18n/useFormatters';
+import { useErrorText } from '@/services/api/useErrorText';
+import { createUuid } from '@/services/createUuid';
+import { showToast } from '@/services/toasts';
+
+import { DangerPicker } from './DangerPicker';
+import { useDangerTypeOptions } from './dangerText';
+import { useDangerPosition } from './useDangerPosition';
+
+interface DangerReportSheetProps {
+  place: Pick<PlaceSummary, 'id' | 'name' | 'lat' | 'lon'>;
+  trail?: Trail;
+  /** Offers to report a problem with the listing instead. */
+  onListingProblem?: () => void;
+  onClose: () => void;
+}
+
+export function DangerReportSheet({
+  place,
+  trail,
+  onListingProblem,
+  onClose,
+}: DangerReportSheetProps): ReactElement {
+  const { t } = useTranslation(['dangers', 'uploads']);
+  const { describeFields } = useErrorText();
+  const maxDistance = useFormatters().formatDistance(DANGER_MAX_PLACE_DISTANCE_M / 1000);
+  const runAsExplorer = useExplorerGate();
+  const [openedAtMs] = useState(Date.now);
+  const [type, setType] = useState<DangerType | null>(null);
+  const [note, setNote] = useState('');
+  const [photoIds, setPhotoIds] = useState<string[]>([]);
+  const hasDraft = note.trim() !== '' || photoIds.length > 0;
+  const picker = usePhotoPicker(photoIds, 1, setPhotoIds);
+  // A user who only reports a problem with the listing is not asked for their location.
+  const position = useDangerPosition(place, trail, { isEnabled: type !== null, openedAtMs });
+  const typeOptions = useDangerTypeOptions().filter(({ value }) => !type || value === type);
+  const mutation = useMutation({
+    mutationFn: (report: DangerInput) => enqueueUpload('danger', { placeName: place.name, report }),
+    onSuccess: (outcome, { photoId }) => {
+      if (outcome.status === 'queued') return showToast({ message: t('uploads:queuedNotice') });
+      const { checkReasons, photo } = outcome.result;
+      if (checkReasons.length > 0) return showToast({ message: t('form.held') });
+      return showToast({ message: t(photoId && !photo ? 'form.sentWithoutPhoto' : 'form.sent') });
+    },
+  });
+  const validation = dangerInputSchema.safeParse({
+    ...position.pin,
+    placeId: place.id,
+    type,
+    note,
+    photoId: photoIds[0],
+    observedAt: new Date(openedAtMs).toISOString(),
+  });
+
+  function submitReport(): void {
+    if (!validation.success) return;
+    const report = { ...validation.data, id: createUuid() };
+    runAsExplorer(() => mutation.mutate(report, { onSuccess: onClose }));
+  }
+
+  function discardReport(): void {
+    releasePhotos(photoIds);
+    onClose();
+  }
+
+  return (
+    <FormSheet
+      title={t('form.title')}
+      submitLabel={t('form.send')}
+      mutation={{ error: mutation.error, isPending: mutation.isPending || picker.isPicking }}
+      isDirty={hasDraft && !mutation.isPending}
+      isSubmitDisabled={!validation.success || position.status !== 'ready'}
+      onSubmit={submitReport}
+      onClose={discardReport}
+    >
+      <OptionList
+        title={t('form.question')}
+        options={typeOptions}
+        value={type}
+        onSelect={setType}
+      />
+      {type && (
+        <>
+          <Text
+            aria-live="polite"
+            variant="caption"
+            color={['far', 'unknown'].includes(position.status) ? 'danger' : 'textSecondary'}
+          >
+            {t(`form.position.${position.status}`, { name: place.name, distance: maxDistance })}
+          </Text>
+          <DangerPicker
+            place={place}
+            trail={trail}
+            value={position.pin}
+            onChange={position.pickPosition}
+          />
+          <TextField
+            multiline
+            label={t('form.note')}
+            placeholder={t('form.notePlaceholder')}
+            value={note}
+            error={describeFields(validation.error).note}
+            onChangeText={setNote}
+          />
+          <PhotoField picker={picker} />
+          <Button variant="text" label={t('form.changeType')} onPress={() => setType(null)} />
+        </>
+      )}
+      {!type && !hasDraft && onListingProblem && (
+        <Button variant="secondary" label={t('form.listingProblem')} onPress={onListingProblem} />
+      )}
+      <Text variant="caption" color="textSecondary">
+        {t('form.emergency')}
+      </Text>
+    </FormSheet>
+  );
+}

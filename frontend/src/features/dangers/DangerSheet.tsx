@@ -1,0 +1,47 @@
+import type { Danger } from '@vadrouille/domain/dangers/danger';
+import type { Trail } from '@vadrouille/domain/trails/trail';
+import { router, useIsFocused } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { useSessionUser } from '@/services/session/session';
+
+import { DangerDetails } from './DangerDetails';
+import { useDangerTitle } from './dangerText';
+import { ResolveButton } from './ResolveButton';
+
+interface DangerSheetProps {
+  danger: Danger;
+  trail?: Trail;
+  hasPlaceLink?: boolean;
+  onClose: () => void;
+}
+
+export function DangerSheet({
+  danger,
+  trail,
+  hasPlaceLink = false,
+  onClose,
+}: DangerSheetProps): ReactElement {
+  const { t } = useTranslation('dangers');
+  const isFocused = useIsFocused();
+  const title = useDangerTitle(danger, trail);
+  const isModerator = useSessionUser()?.role === 'moderator';
+
+  function openPlace(): void {
+    onClose();
+    router.push({ pathname: '/place/[id]', params: { id: danger.placeId } });
+  }
+
+  return (
+    <Sheet visible={isFocused} title={title} onClose={onClose}>
+      <DangerDetails danger={danger} />
+      {hasPlaceLink && (
+        <Button label={t('openPlace', { name: danger.placeName })} onPress={openPlace} />
+      )}
+      {(danger.isOwn || isModerator) && <ResolveButton dangerId={danger.id} />}
+    </Sheet>
+  );
+}

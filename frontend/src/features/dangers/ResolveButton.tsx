@@ -1,0 +1,48 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { dangerSchema } from '@vadrouille/domain/dangers/danger';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { FormError } from '@/components/ui/FormError';
+import { Text } from '@/components/ui/Text';
+import { useApi } from '@/services/api/useApi';
+import { showToast } from '@/services/toasts';
+
+/** Asks for a confirmation in place, since it can be inside a sheet. */
+export function ResolveButton({ dangerId }: { dangerId: string }): ReactElement {
+  const { t } = useTranslation(['dangers', 'common']);
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const mutation = useMutation({
+    mutationFn: () => api.post(`/dangers/${dangerId}/resolve`, dangerSchema, {}),
+    onSuccess: () => {
+      showToast({ message: t('resolved') });
+      void queryClient.invalidateQueries({ queryKey: ['moderation'] });
+      return queryClient.invalidateQueries({ queryKey: ['dangers'] });
+    },
+  });
+
+  if (!isConfirming) {
+    return (
+      <Button variant="secondary" label={t('resolve')} onPress={() => setIsConfirming(true)} />
+    );
+  }
+  return (
+    <>
+      <Text role="alert">{t('resolveQuestion')}</Text>
+      <FormError error={mutation.error} />
+      <Button
+        label={t('resolveConfirmation')}
+        loading={mutation.isPending}
+        onPress={() => mutation.mutate()}
+      />
+      <Button
+        variant="text"
+        label={t('common:actions.cancel')}
+        onPress={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

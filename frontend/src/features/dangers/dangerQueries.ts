@@ -1,0 +1,48 @@
+import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+import { type Danger, isDangerActive } from '@vadrouille/domain/dangers/danger';
+import { findTileRange, getTileRangeBoundingBox } from '@vadrouille/domain/tiles/tile';
+
+import type { MapViewport } from '@/components/map/mapTypes';
+import { useApi } from '@/services/api/useApi';
+
+import { type DangerList, fetchAreaDangers, fetchPlaceDangers } from './fetchDangers';
+import { useNowMs } from './useNowMs';
+
+/** The live connection invalidates the queries sooner. */
+const STALE_TIME_MS = 30_000;
+
+/** Applies expiry on the device, since a list can come from a cache or stay on screen. */
+function useActiveDangers(list: DangerList | undefined, loadedAtMs: number): Danger[] {
+  const dangers = list?.dangers ?? [];
+  const nowMs = Math.max(useNowMs({ isEnabled: dangers.length > 0 }), loadedAtMs);
+  return dangers.filter((danger) => isDangerActive(danger, nowMs));
+}
+
+export function usePlaceDangers(placeId: string): DangerList & { isError: boolean } {
+  const api = useApi();
+  const { data, dataUpdatedAt, isError } = useQuery({
+    queryKey: ['dangers', 'place', placeId],
+    queryFn: ({ signal }) => fetchPlaceDangers(api, placeId, signal),
+    staleTime: STALE_TIME_MS,
+  });
+  return { dangers: useActiveDangers(data, dataUpdatedAt), savedAt: data?.savedAt, isError };
+}
+
+/** Snaps `viewport` to whole tiles, so that a small move sends no request. */
+export function useViewportDangers(
+  viewport: MapViewport | undefined,
+  { isEnabled }: { isEnabled: boolean },
+): Danger[] {
+  const api = useApi();
+  const bbox =
+    viewport &&
+    getTileRangeBoundingBox(findTileRange(viewport.bbox, Math.floor(viewport.camera.zoom)));
+  const { data, dataUpdatedAt } = useQuery({
+    queryKey: ['dangers', 'area', bbox],
+    queryFn: bbox ? ({ signal }) => fetchAreaDangers(api, bbox, signal) : skipToken,
+    enabled: isEnabled,
+    placeholderData: keepPreviousData,
+    staleTime: STALE_TIME_MS,
+  });
+  return useActiveDangers(data, dataUpdatedAt);
+}

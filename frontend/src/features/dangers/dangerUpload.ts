@@ -1,0 +1,27 @@
+import { createdDangerSchema, dangerInputSchema } from '@vadrouille/domain/dangers/danger';
+import { z } from 'zod';
+
+import { isRefusal } from '@/features/uploads/refusal';
+import { defineUploadKind } from '@/features/uploads/uploadKind';
+
+/** A refused photo must not keep a warning from being published. */
+function ignoreRefusal(error: unknown): null {
+  if (!isRefusal(error)) throw error;
+  return null;
+}
+
+export const dangerUpload = defineUploadKind({
+  payloadSchema: z.object({ placeName: z.string(), report: dangerInputSchema }),
+  icon: 'warning',
+  describePayload: ({ placeName }, t) => ({
+    label: t('uploadLabel', { ns: 'dangers' }),
+    subject: placeName,
+  }),
+  sendPayload: async ({ report }, { api, uploadPhoto }) => {
+    const photo = report.photoId ? await uploadPhoto(report.photoId).catch(ignoreRefusal) : null;
+    return api.post('/dangers', createdDangerSchema, { ...report, photoId: photo?.id });
+  },
+  handleSent: (_danger, _payload, queryClient) =>
+    void queryClient.invalidateQueries({ queryKey: ['dangers'] }),
+  getPhotoIds: ({ report }) => (report.photoId ? [report.photoId] : []),
+});

@@ -1,0 +1,167 @@
+import { onlineManager } from '@tanstack/react-query';
+import { DANGER_INDEX_PATH } from '@vadrouille/domain/offline/archive-format';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import * as Speech from 'expo-speech';
+import { Vibration } from 'react-native';
+
+import { createArchiveFiles, createPlaceEntry } from '../../../../test/factories/archive-factory';
+import { createFix, createTrailPlan } from '../../../../test/factories/navigation-factory';
+import { createLine } from '../../../../test/factories/trail-factory';
+import { createFakeLocationProvider } from '../../../test/createFakeLocationProvider';
+import { createPlaceRoutes, TEST_PLACE } from '../../../test/createPlaceRoutes';
+import { pressButton } from '../../../test/pressButton';
+import { renderApp } from '../../../test/renderApp';
+import { storeRegion } from '../../../test/storeRegion';
+import { createProfile } from '../../../test/storeSession';
+import { failWithNetworkError, stubHttp } from '../../../test/stubHttp';
+import { createApiClient } from '../../services/api/apiClient';
+import { emitLiveMessage } from '../../services/live/liveMessages';
+import { addOfflineFallback } from '../../services/offline/addOfflineFallback';
+import { hydratePersistedStores } from '../../services/storage/createPersistedStore';
+import { getNavigationSession } from '../navigation/session/navigationSession';
+import { DangerPicker } from './DangerPicker';
+import { fetchPlaceDangers } from './fetchDangers';
+
+const API_URL = 'https://api.test';
+const DANGERS_PATH = `/places/${TEST_PLACE.id}/dangers`;
+
+const getTime = (offsetMs) => new Date(Date.now() + offsetMs).toISOString();
+const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+
+function createDanger(overrides = {}) {
+  return {
+    id: '00000000-0000-4000-8000-0000000000d1',
+    placeId: TEST_PLACE.id,
+    placeName: TEST_PLACE.name,
+    type: 'rockfall',
+    note: '',
+    lat: TEST_PLACE.lat,
+    lon: TEST_PLACE.lon,
+    photo: null,
+    status: 'active',
+    isOwn: false,
+    observedAt: getTime(0),
+    createdAt: getTime(0),
+    expiresAt: null,
+    ...overrides,
+  };
+}
+
+function storeRegionWithDangers(dangers) {
+  const placeIds = [TEST_PLACE.id];
+  const files = createArchiveFiles({ entries: [createPlaceEntry(TEST_PLACE)] });
+  const index = { placeIds, dangers: dangers.map((danger) => ({ ...danger, placeIds })) };
+  files.set(DANGER_INDEX_PATH, Buffer.from(JSON.stringify(index)));
+  return storeRegion({ files });
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  await hydratePersistedStores();
+});
+
+test('a saved danger shows offline, and expires on the device', async () => {
+  await storeRegionWithDangers([createDanger({ expiresAt: getTime(50_000) })]);
+  onlineManager.setOnline(false);
+  const routes = { ...createPlaceRoutes(), [DANGERS_PATH]: failWithNetworkError };
+  await renderApp(`/place/${TEST_PLACE.id}`, { routes });
+  await screen.findByText('Rockfall');
+  expect(screen.getByText(/^Dangers last checked/)).toBeOnTheScreen();
+
+  await advanceTime(65_000);
+  expect(screen.queryByText('Rockfall')).toBeNull();
+});
+
+test('a danger seen since the download of a region is kept offline', async () => {
+  await storeRegionWithDangers([]);
+  jest.setSystemTime(new Date('2100-01-01'));
+  stubHttp({ [DANGERS_PATH]: { items: [createDanger()], nextCursor: null } });
+  const api = addOfflineFallback(createApiClient(API_URL));
+  await fetchPlaceDangers(api, TEST_PLACE.id);
+
+  onlineManager.setOnline(false);
+  stubHttp({ [DANGERS_PATH]: failWithNetworkError });
+  expect(await fetchPlaceDangers(api, TEST_PLACE.id)).toMatchObject({
+    dangers: [{ type: 'rockfall' }],
+    savedAt: getTime(0),
+  });
+});
+
+test('far from the place, the user picks the spot, and a retry keeps the time of observation', async () => {
+  const { requests } = await renderApp(`/place/${TEST_PLACE.id}`, {
+    routes: { ...createPlaceRoutes(), 'POST /dangers': failWithNetworkError },
+    user: createProfile(),
+    services: {
+      locationProvider: createFakeLocationProvider({ coordinates: { lon: 2, lat: 48 } }),
+    },
+  });
+  await screen.findByText('Reviews');
+  await pressButton('Report');
+  fireEvent.press(await screen.findByRole('radio', { name: 'Flooding' }));
+  await screen.findByText(/^Tap the spot on the map, within 2/);
+  expect(screen.getByRole('button', { name: 'Warn others' })).toBeDisabled();
+
+  const position = { lon: TEST_PLACE.lon, lat: TEST_PLACE.lat + 0.01 };
+  fireEvent(screen.UNSAFE_getByType(DangerPicker), 'change', position);
+  await pressButton('Warn others');
+  await screen.findByText(/as soon as the connection allows/);
+  await advanceTime(3000);
+  const [first, second] = requests.filter(
+    ({ method, path }) => method === 'POST' && path === '/dangers',
+  );
+  expect(first.body).toMatchObject({
+    ...position,
+    type: 'flooding',
+    observedAt: expect.any(String),
+  });
+  expect(second.body).toEqual(first.body);
+});
+
+test('navigation warns once on the way out and once on the way back, without a screen', async () => {
+  const vibrate = jest.spyOn(Vibration, 'vibrate').mockImplementation(() => undefined);
+  const plan = createTrailPlan([
+    createLine([
+      [0, 0],
+      [0, 1500],
+      [0, 0],
+    ]),
+  ]);
+  const page = { items: [], nextCursor: null };
+  stubHttp({ [`/places/${plan.destination.placeId}/dangers`]: page });
+  const locationProvider = createFakeLocationProvider();
+  const reportError = jest.fn();
+  const session = getNavigationSession({
+    apiUrl: API_URL,
+    locationProvider,
+    crashReporter: { reportError },
+  });
+  const getWarnings = () => session.store.getState().snapshot.dangerWarnings;
+  async function walkBetween(startM, endM) {
+    const stepM = 20 * Math.sign(endM - startM);
+    for (let northM = startM; northM !== endM + stepM; northM += stepM) {
+      await jest.advanceTimersByTimeAsync(3000);
+      locationProvider.emitFix(createFix([0, northM], { timestampMs: Date.now() }));
+    }
+  }
+  await session.startNavigation(plan);
+  await walkBetween(0, 400);
+  const { lon, lat } = createFix([60, 810]);
+  page.items.push(createDanger({ lon, lat }));
+  emitLiveMessage({ type: 'dangers_changed' });
+
+  await walkBetween(400, 500);
+  expect(getWarnings()).toEqual([]);
+  await walkBetween(500, 600);
+  expect(getWarnings()).toMatchObject([{ distanceM: expect.closeTo(210, -1) }]);
+  await walkBetween(600, 1500);
+  expect(getWarnings()).toEqual([]);
+  await walkBetween(1500, 1000);
+
+  const spokenWarnings = Speech.speak.mock.calls
+    .map(([text]) => text)
+    .filter((text) => text.startsWith('Caution'));
+  expect(spokenWarnings).toEqual(Array(2).fill('Caution. Rockfall in 300 metres.'));
+  expect(vibrate).toHaveBeenCalledTimes(2);
+  session.stopNavigation();
+  expect(reportError).not.toHaveBeenCalled();
+});

@@ -1,0 +1,44 @@
+import type { Danger } from '@vadrouille/domain/dangers/danger';
+import { type BoundingBox, isInBoundingBox } from '@vadrouille/domain/geo/coordinates';
+import type { Page } from '@vadrouille/domain/http/pagination';
+import {
+  DANGER_INDEX_PATH,
+  type DangerIndex,
+  dangerIndexSchema,
+} from '@vadrouille/domain/offline/archive-format';
+
+import { readRegionJson } from '../regions/regionFiles';
+import { getRegions, type OfflineRegion } from '../regions/regionsStore';
+
+function readDangerIndex(region: OfflineRegion): Promise<DangerIndex | null> {
+  return readRegionJson(region, DANGER_INDEX_PATH, dangerIndexSchema).catch(() => null);
+}
+
+/** Reads the newest region that holds `placeId`. */
+export async function readSavedPlaceDangers(
+  placeId: string,
+): Promise<(Page<Danger> & { savedAt: string }) | null> {
+  for (const region of getRegions()) {
+    const index = await readDangerIndex(region);
+    if (!index?.placeIds.includes(placeId)) continue;
+    const items = index.dangers.filter(({ placeIds }) => placeIds.includes(placeId));
+    return { items, nextCursor: null, savedAt: region.manifest.createdAt };
+  }
+  return null;
+}
+
+/** A newer region that holds a danger's place, and not the danger, shows that it has ended. */
+export async function readSavedAreaDangers(bbox: BoundingBox): Promise<Page<Danger>> {
+  const dangerById = new Map<string, Danger>();
+  const coveredPlaceIds = new Set<string>();
+  for (const region of getRegions()) {
+    const index = await readDangerIndex(region);
+    for (const danger of index?.dangers ?? []) {
+      const isSuperseded =
+        dangerById.has(danger.id) || danger.placeIds.some((id) => coveredPlaceIds.has(id));
+      if (!isSuperseded && isInBoundingBox(danger, bbox)) dangerById.set(danger.id, danger);
+    }
+    index?.placeIds.forEach((id) => coveredPlaceIds.add(id));
+  }
+  return { items: [...dangerById.values()], nextCursor: null };
+}
