@@ -3,7 +3,7 @@ import { type BoundingBox, type Coordinates, offsetCoordinates } from '../geo/co
 import { countRegionTiles } from '../offline/region-tiles';
 
 /** Saved around the stops and legs, for a car park or a detour. */
-export const TRIP_AREA_MARGIN_M = 1000;
+const TRIP_AREA_MARGIN_M = 1000;
 
 /** About 50 km square. It is well under a region's tile limit, so as to stay under its size limit. */
 const WHOLE_TRIP_MAX_TILE_COUNT = 20_000;
@@ -17,7 +17,7 @@ export interface TripArea {
 }
 
 /** `points` must not be empty. */
-export function computeBounds(points: readonly Coordinates[], marginM: number): BoundingBox {
+function computeBounds(points: readonly Coordinates[], marginM: number): BoundingBox {
   const findCorner = (select: (left: number, right: number) => number): Coordinates =>
     points.reduce((corner, { lon, lat }) => ({
       lon: select(corner.lon, lon),

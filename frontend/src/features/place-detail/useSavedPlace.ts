@@ -8,6 +8,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { refreshChecklistPlace, usePlaceChecklist } from '@/features/checklists/checklistsStore';
 import { refreshFavorite, useFavorite } from '@/features/favorites/favoritesStore';
+import { refreshTripPlace, useTripPlace } from '@/features/trips/tripsStore';
 
 /** Returns the device's copy of `placeId`, and updates it when `fetchedPlace` differs. */
 export function useSavedPlace(
@@ -16,6 +17,8 @@ export function useSavedPlace(
 ): SavedPlace | undefined {
   const favorite = useFavorite(placeId);
   const checklistPlace = usePlaceChecklist(placeId)?.place ?? undefined;
+  const tripPlace = useTripPlace(placeId);
+  const isTripStop = tripPlace !== undefined;
   const isFavorite = favorite !== undefined;
   const hasChecklist = checklistPlace !== undefined;
 
@@ -23,13 +26,14 @@ export function useSavedPlace(
   // other's in a loop.
   const refreshCopies = useEffectEvent((place: SavedPlace): void => {
     if (favorite && !isSameSavedPlace(favorite, place)) refreshFavorite(placeId, place);
+    if (tripPlace && !isSameSavedPlace(tripPlace, place)) refreshTripPlace(placeId, place);
     if (checklistPlace && !isSameSavedPlace(checklistPlace, place)) {
       refreshChecklistPlace(placeId, place);
     }
   });
   useEffect(() => {
     if (fetchedPlace) refreshCopies(toSavedPlace(fetchedPlace));
-  }, [fetchedPlace, isFavorite, hasChecklist]);
+  }, [fetchedPlace, isFavorite, hasChecklist, isTripStop]);
 
-  return favorite ?? checklistPlace;
+  return favorite ?? checklistPlace ?? tripPlace;
 }

@@ -8,12 +8,14 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { NewChecklistButton } from '@/features/checklists/NewChecklistButton';
+import { NewTripButton } from '@/features/trips/NewTripButton';
 import { contentColumn, spacing } from '@/theme/metrics';
 
 import { ChecklistsSegment } from './ChecklistsSegment';
 import { FavoritesSegment } from './FavoritesSegment';
+import { TripsSegment } from './TripsSegment';
 
-const SEGMENTS = ['checklists', 'favorites'] as const;
+const SEGMENTS = ['checklists', 'favorites', 'trips'] as const;
 const segmentParamSchema = z.enum(SEGMENTS).catch('checklists');
 
 function showChecklist(checklistId: string): void {
@@ -33,7 +35,13 @@ export function PlanScreen(): ReactElement {
         <ScreenHeader
           title={title}
           subtitle={t('subtitle')}
-          trailing={<NewChecklistButton onCreated={showChecklist} />}
+          trailing={
+            segment === 'trips' ? (
+              <NewTripButton />
+            ) : (
+              <NewChecklistButton onCreated={showChecklist} />
+            )
+          }
         />
       }
     >
@@ -47,6 +55,7 @@ export function PlanScreen(): ReactElement {
       </View>
       {segment === 'checklists' && <ChecklistsSegment />}
       {segment === 'favorites' && <FavoritesSegment />}
+      {segment === 'trips' && <TripsSegment />}
     </Screen>
   );
 }

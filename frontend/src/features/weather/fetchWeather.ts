@@ -14,7 +14,7 @@ export interface DatedWeather {
 export async function fetchWeather(
   api: ApiClient,
   path: string,
-  signal: AbortSignal,
+  signal?: AbortSignal,
 ): Promise<DatedWeather> {
   const { savedAt, ...report } = await api.get(path, savableWeatherSchema, { signal });
   return { fetchedAt: savedAt ? Date.parse(savedAt) : Date.now(), report };

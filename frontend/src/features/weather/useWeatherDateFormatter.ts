@@ -8,7 +8,10 @@ const CLOCK_OPTIONS = { hour: '2-digit', minute: '2-digit' } as const;
 const FORMAT_OPTIONS = {
   // A YYYY-MM-DD date is parsed as UTC midnight.
   shortDay: { weekday: 'short', day: 'numeric', timeZone: 'UTC' },
+  dayAndMonth: { weekday: 'short', day: 'numeric', month: 'short', timeZone: 'UTC' },
   longDay: { weekday: 'long', day: 'numeric', month: 'long', timeZone: 'UTC' },
+  shortWeekday: { weekday: 'short', timeZone: 'UTC' },
+  monthName: { month: 'long', timeZone: 'UTC' },
   parisTime: { ...CLOCK_OPTIONS, timeZone: WEATHER_TIME_ZONE },
   deviceDateTime: { day: 'numeric', month: 'short', ...CLOCK_OPTIONS },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;

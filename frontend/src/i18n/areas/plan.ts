@@ -4,13 +4,13 @@ export const plan = defineMessages({
   en: {
     subtitle: 'Saved on this device',
     segmentsLabel: 'What to show',
-    segments: { checklists: 'Checklists', favorites: 'Favourites' },
+    segments: { checklists: 'Checklists', favorites: 'Favourites', trips: 'Road trips' },
     explore: 'Explore places',
   },
   fr: {
     subtitle: 'Enregistré sur cet appareil',
     segmentsLabel: 'Contenu à afficher',
-    segments: { checklists: 'Listes', favorites: 'Favoris' },
+    segments: { checklists: 'Listes', favorites: 'Favoris', trips: 'Road trips' },
     explore: 'Explorer les lieux',
   },
 });

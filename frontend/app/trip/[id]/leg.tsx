@@ -1,0 +1,1 @@
+export { LegScreen as default } from '@/features/trips/LegScreen';

@@ -1,0 +1,39 @@
+import { toPlaceSummary } from '@vadrouille/domain/checklists/saved-place';
+import { findStop } from '@vadrouille/domain/trips/trip';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { createDestination } from '@/features/directions/createDestination';
+import { RoutePreview } from '@/features/directions/RoutePreview';
+
+import { MissingTripScreen } from './MissingTripScreen';
+import { getTripHref } from './tripNavigation';
+import { useTrip } from './tripsStore';
+
+/** Directions to the stop whose place id is the route parameter `stop`. */
+export function LegScreen(): ReactElement {
+  const { t } = useTranslation('trips');
+  const params = useLocalSearchParams<{ id: string; stop: string }>();
+  const trip = useTrip(params.id);
+  const stop = trip && findStop(trip, params.stop);
+  if (!trip || !stop) return <MissingTripScreen />;
+
+  const number = trip.stops.indexOf(stop);
+  const subtitle =
+    number === 0 ? t('stop.directions') : t('leg.title', { number, total: trip.stops.length - 1 });
+  return (
+    <RoutePreview
+      destination={createDestination(toPlaceSummary(stop.place))}
+      header={
+        <ScreenHeader
+          title={stop.place.name}
+          subtitle={subtitle}
+          hasBackButton
+          parentHref={getTripHref(trip.id)}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import { TRIP_MAX_COUNT, TRIP_NAME_MAX_LENGTH } from '@vadrouille/domain/trips/limits';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/Banner';
+import { Sheet } from '@/components/ui/Sheet';
+import { TextEntrySheet } from '@/features/checklists/TextEntrySheet';
+
+import { createTrip, useTrips } from './tripsStore';
+
+interface NewTripSheetProps {
+  onCreated: (trip: { id: string; name: string }) => void;
+  /** Also called before `onCreated`. */
+  onClose: () => void;
+}
+
+export function NewTripSheet({ onCreated, onClose }: NewTripSheetProps): ReactElement {
+  const { t } = useTranslation('trips');
+  const trips = useTrips();
+
+  function submitName(name: string): void {
+    onClose();
+    onCreated({ id: createTrip(name), name });
+  }
+
+  if (trips.length >= TRIP_MAX_COUNT) {
+    return (
+      <Sheet visible title={t('create.title')} onClose={onClose}>
+        <Banner tone="warning" message={t('limitReached', { limit: TRIP_MAX_COUNT })} />
+      </Sheet>
+    );
+  }
+  return (
+    <TextEntrySheet
+      title={t('create.title')}
+      fieldLabel={t('create.field')}
+      submitLabel={t('create.submit')}
+      maxLength={TRIP_NAME_MAX_LENGTH}
+      onSubmit={submitName}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,94 @@
+import type { SavedPlace } from '@vadrouille/domain/checklists/saved-place';
+import { isDateOutOfOrder } from '@vadrouille/domain/trips/trip';
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { PressableScale } from '@/components/ui/PressableScale';
+import { Text } from '@/components/ui/Text';
+import { PlaceImage } from '@/features/places/PlaceImage';
+import { formatPlaceLocality } from '@/features/places/placeLocality';
+import { WeatherIcon } from '@/features/weather/WeatherIcon';
+import { radii, spacing } from '@/theme/metrics';
+
+import { StopControls, type StopProps } from './StopControls';
+import { useStopWeather } from './useStopWeather';
+
+/** Points. */
+const THUMBNAIL_SIZE = 52;
+
+function StopWeatherRow({
+  tripId,
+  place,
+  date,
+}: {
+  tripId: string;
+  place: SavedPlace;
+  date: string;
+}): ReactElement {
+  const { text, note, condition } = useStopWeather(tripId, place, date);
+  return (
+    <View accessible style={styles.row}>
+      <View style={styles.weatherIcon}>
+        {condition ? (
+          <WeatherIcon condition={condition} size={26} />
+        ) : (
+          <Icon name="thermostat" color="textSecondary" />
+        )}
+      </View>
+      <View style={styles.texts}>
+        <Text variant="label">{text}</Text>
+        {note !== undefined && (
+          <Text variant="caption" color="textSecondary">
+            {note}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+export const StopCard = memo(function StopCard({ trip, stop, index }: StopProps): ReactElement {
+  const { t } = useTranslation('trips');
+  const { place, date } = stop;
+  return (
+    <Card
+      role="group"
+      aria-label={t('map.stop', { number: index + 1, name: place.name })}
+      padded={false}
+      style={styles.card}
+    >
+      <PressableScale
+        role="link"
+        style={styles.row}
+        onPress={() => router.push({ pathname: '/place/[id]', params: { id: place.id } })}
+      >
+        <PlaceImage place={place} style={styles.thumbnail} />
+        <View style={styles.texts}>
+          <Text variant="subtitle">{`${index + 1}. ${place.name}`}</Text>
+          <Text variant="caption" color="textSecondary">
+            {formatPlaceLocality(place)}
+          </Text>
+        </View>
+      </PressableScale>
+      {date !== null && <StopWeatherRow tripId={trip.id} place={place} date={date} />}
+      {isDateOutOfOrder(trip, index) && (
+        <Text variant="caption" color="danger">
+          {t('date.outOfOrder')}
+        </Text>
+      )}
+      <StopControls trip={trip} stop={stop} index={index} />
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, padding: spacing.md, paddingBottom: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1, gap: spacing.xxs },
+  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radii.md },
+  weatherIcon: { width: THUMBNAIL_SIZE, alignItems: 'center' },
+});

@@ -1,0 +1,104 @@
+import {
+  deleteStop,
+  insertStop,
+  moveStop,
+  type Trip,
+  type TripStop,
+  updateStop,
+} from '@vadrouille/domain/trips/trip';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { IconButton } from '@/components/ui/IconButton';
+import { useWeatherDateFormatter } from '@/features/weather/useWeatherDateFormatter';
+import { showToast } from '@/services/toasts';
+
+import { StopDateSheet } from './StopDateSheet';
+import { updateTrip } from './tripsStore';
+
+export interface StopProps {
+  trip: Trip;
+  stop: TripStop;
+  /** The index of `stop` in `trip.stops`. */
+  index: number;
+}
+
+export function StopControls({ trip, stop, index }: StopProps): ReactElement {
+  const { t } = useTranslation(['trips', 'common']);
+  const formatDate = useWeatherDateFormatter();
+  const [isDateSheetOpen, setIsDateSheetOpen] = useState(false);
+  const { id: placeId, name } = stop.place;
+  const dateText = stop.date ? formatDate(stop.date, 'dayAndMonth') : t('date.add');
+
+  function moveToIndex(newIndex: number): void {
+    updateTrip(trip.id, (current) => moveStop(current, placeId, newIndex));
+    showToast({ message: t('stop.moved', { name, number: newIndex + 1 }) });
+  }
+
+  function restoreStop(): void {
+    updateTrip(trip.id, (current) => insertStop(current, stop, index));
+  }
+
+  function deleteStopWithUndo(): void {
+    updateTrip(trip.id, (current) => deleteStop(current, placeId));
+    showToast({
+      message: t('stop.removed', { name }),
+      action: { label: t('common:actions.undo'), onPress: restoreStop },
+    });
+  }
+
+  return (
+    <View style={styles.controls}>
+      <Chip
+        icon="event"
+        label={dateText}
+        aria-label={t('date.open', { date: dateText, name })}
+        onPress={() => setIsDateSheetOpen(true)}
+      />
+      <View style={styles.buttons}>
+        <IconButton
+          icon="arrow-upward"
+          color="textSecondary"
+          label={t('stop.moveUp', { name })}
+          disabled={index === 0}
+          onPress={() => moveToIndex(index - 1)}
+        />
+        <IconButton
+          icon="arrow-downward"
+          color="textSecondary"
+          label={t('stop.moveDown', { name })}
+          disabled={index === trip.stops.length - 1}
+          onPress={() => moveToIndex(index + 1)}
+        />
+        <IconButton
+          icon="delete-outline"
+          color="textSecondary"
+          label={t('stop.remove', { name })}
+          onPress={deleteStopWithUndo}
+        />
+      </View>
+      {isDateSheetOpen && (
+        <StopDateSheet
+          stop={stop}
+          previousDate={
+            trip.stops
+              .slice(0, index)
+              .flatMap(({ date }) => date ?? [])
+              .at(-1) ?? null
+          }
+          onChange={(date) =>
+            updateTrip(trip.id, (current) => updateStop(current, placeId, { date }))
+          }
+          onClose={() => setIsDateSheetOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  buttons: { flexDirection: 'row', marginLeft: 'auto' },
+});

@@ -1,0 +1,151 @@
+import { TRIP_NAME_MAX_LENGTH } from '@vadrouille/domain/trips/limits';
+import type { Trip } from '@vadrouille/domain/trips/trip';
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { TextEntrySheet } from '@/features/checklists/TextEntrySheet';
+import { useServices } from '@/services/ServicesContext';
+import { contentColumn, spacing } from '@/theme/metrics';
+
+import { AddStopsSheet } from './AddStopsSheet';
+import { GpxCard } from './GpxCard';
+import { MissingTripScreen } from './MissingTripScreen';
+import { OfflineCard } from './OfflineCard';
+import { StopList } from './StopList';
+import { TripChecklist } from './TripChecklist';
+import { TripMap } from './TripMap';
+import { TRIPS_HREF } from './tripNavigation';
+import { deleteSnapshot } from './tripSnapshot';
+import { deleteTrip, updateTrip, useTrip } from './tripsStore';
+import { useTripLegs } from './useTripLegs';
+import { useTripSubtitle } from './useTripSubtitle';
+
+const VIEWS = ['stops', 'checklist', 'offline'] as const;
+
+function EditTripSheet({ trip, onClose }: { trip: Trip; onClose: () => void }): ReactElement {
+  const { t } = useTranslation(['trips', 'common']);
+  const { crashReporter } = useServices();
+
+  function saveName(name: string): void {
+    updateTrip(trip.id, (current) => ({ ...current, name }));
+    onClose();
+  }
+
+  function deleteTripAndSnapshot(): void {
+    router.dismissTo(TRIPS_HREF);
+    deleteTrip(trip.id);
+    deleteSnapshot(trip.id).catch((error: Error) => crashReporter.reportError(error));
+  }
+
+  return (
+    <TextEntrySheet
+      title={t('edit.title')}
+      fieldLabel={t('create.field')}
+      submitLabel={t('common:actions.save')}
+      maxLength={TRIP_NAME_MAX_LENGTH}
+      initialText={trip.name}
+      onSubmit={saveName}
+      onClose={onClose}
+      deleteAction={{
+        label: t('edit.delete'),
+        question: { title: t('edit.question'), message: t('edit.message', { name: trip.name }) },
+        onDelete: deleteTripAndSnapshot,
+      }}
+    />
+  );
+}
+
+function TripContent({ trip }: { trip: Trip }): ReactElement {
+  const { t } = useTranslation('trips');
+  const legs = useTripLegs(trip);
+  const [view, setView] = useState<(typeof VIEWS)[number]>('stops');
+  return (
+    <>
+      <TripMap trip={trip} legs={legs} />
+      <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+        <SegmentedControl
+          label={t('views.label')}
+          options={VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
+          value={view}
+          onChange={setView}
+        />
+        {view === 'stops' && <StopList trip={trip} legs={legs} />}
+        {view === 'checklist' && <TripChecklist trip={trip} />}
+        {view === 'offline' && <OfflineCard trip={trip} legs={legs} />}
+        {view === 'offline' && <GpxCard trip={trip} legs={legs} />}
+      </ScrollView>
+    </>
+  );
+}
+
+export function TripScreen(): ReactElement {
+  const { t } = useTranslation('trips');
+  const formatSubtitle = useTripSubtitle();
+  const trip = useTrip(useLocalSearchParams<{ id: string }>().id);
+  const [sheet, setSheet] = useState<'edit' | 'add' | null>(null);
+  if (!trip) return <MissingTripScreen />;
+
+  const buttons = (
+    <View style={styles.buttons}>
+      <IconButton
+        icon="edit"
+        color="textSecondary"
+        label={t('edit.title')}
+        onPress={() => setSheet('edit')}
+      />
+      {trip.stops.length > 0 && (
+        <IconButton
+          icon="add"
+          variant="primary"
+          label={t('add.title')}
+          onPress={() => setSheet('add')}
+        />
+      )}
+    </View>
+  );
+  return (
+    <Screen
+      title={trip.name}
+      fullWidth={trip.stops.length > 0}
+      scrollable={trip.stops.length === 0}
+      edges={['top', 'bottom']}
+      header={
+        // The sheets are outside the content, which remounts when the first stop is added.
+        <>
+          <ScreenHeader
+            title={trip.name}
+            subtitle={formatSubtitle(trip)}
+            hasBackButton
+            parentHref={TRIPS_HREF}
+            trailing={buttons}
+          />
+          {sheet === 'edit' && <EditTripSheet trip={trip} onClose={() => setSheet(null)} />}
+          {sheet === 'add' && <AddStopsSheet trip={trip} onClose={() => setSheet(null)} />}
+        </>
+      }
+    >
+      {trip.stops.length > 0 ? (
+        <TripContent trip={trip} />
+      ) : (
+        <EmptyState
+          icon="add-location-alt"
+          title={t('noStops.title')}
+          message={t('noStops.message')}
+          action={{ label: t('add.title'), onPress: () => setSheet('add') }}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { ...contentColumn, gap: spacing.md, padding: spacing.lg, paddingTop: spacing.md },
+  buttons: { flexDirection: 'row', gap: spacing.xs },
+});

@@ -1,0 +1,88 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { placeClimateSchema } from '@vadrouille/domain/climate/climate';
+import type { Trip } from '@vadrouille/domain/trips/trip';
+import { weatherReportSchema } from '@vadrouille/domain/weather/weather';
+import { z } from 'zod';
+
+import { isPlaceNotFound } from '@/features/place-detail/placeQueries';
+import { fetchWeather } from '@/features/weather/fetchWeather';
+import type { ApiClient } from '@/services/api/apiClient';
+import { deleteTextFile, readTextFile, writeTextFile } from '@/services/files/textFiles';
+
+import { fetchLeg, legResultSchema, listLegEnds } from './fetchLeg';
+
+const savedWeatherSchema = z.object({
+  fetchedAt: z.number(),
+  report: weatherReportSchema,
+  climate: placeClimateSchema,
+});
+export type SavedWeather = z.infer<typeof savedWeatherSchema>;
+
+/** What a trip needs offline. It is a file, since its routes exceed an AsyncStorage entry. */
+const tripSnapshotSchema = z.object({
+  version: z.literal(1),
+  savedAt: z.number(),
+  /** By `LegEnds.key`. */
+  legs: z.record(z.string(), legResultSchema),
+  /** By place id. Null for a place that is no longer published. */
+  weather: z.record(z.string(), savedWeatherSchema.nullable()),
+});
+export type TripSnapshot = z.infer<typeof tripSnapshotSchema>;
+
+function getSnapshotPath(tripId: string): string {
+  return `trips/${tripId}.json`;
+}
+
+export function getSnapshotQueryKey(tripId: string): string[] {
+  return ['tripSnapshot', tripId];
+}
+
+/** The data is null for a trip that has never been saved. */
+export function useSnapshotQuery(tripId: string): UseQueryResult<TripSnapshot | null> {
+  return useQuery({
+    queryKey: getSnapshotQueryKey(tripId),
+    queryFn: async () => {
+      const text = await readTextFile(getSnapshotPath(tripId));
+      return text === null ? null : tripSnapshotSchema.parse(JSON.parse(text));
+    },
+  });
+}
+
+async function fetchSavedWeather(api: ApiClient, placeId: string): Promise<SavedWeather | null> {
+  try {
+    const [weather, climate] = await Promise.all([
+      fetchWeather(api, `/places/${placeId}/weather`),
+      api.get(`/places/${placeId}/climate`, placeClimateSchema),
+    ]);
+    return { ...weather, climate };
+  } catch (error) {
+    if (error instanceof Error && isPlaceNotFound(error)) return null;
+    throw error;
+  }
+}
+
+/** Any failure leaves the previous snapshot in place. */
+export async function saveSnapshot(api: ApiClient, trip: Trip): Promise<TripSnapshot> {
+  const snapshot: TripSnapshot = { version: 1, savedAt: Date.now(), legs: {}, weather: {} };
+  await Promise.all([
+    ...listLegEnds(trip).map(async (ends) => {
+      snapshot.legs[ends.key] = await fetchLeg(api, ends);
+    }),
+    ...trip.stops.map(async ({ place }) => {
+      snapshot.weather[place.id] = await fetchSavedWeather(api, place.id);
+    }),
+  ]);
+  await writeTextFile(getSnapshotPath(trip.id), JSON.stringify(snapshot));
+  return snapshot;
+}
+
+export function deleteSnapshot(tripId: string): Promise<void> {
+  return deleteTextFile(getSnapshotPath(tripId));
+}
+
+export function isSnapshotComplete({ legs, weather }: TripSnapshot, trip: Trip): boolean {
+  return (
+    listLegEnds(trip).every(({ key }) => key in legs) &&
+    trip.stops.every(({ place }) => place.id in weather)
+  );
+}
