@@ -17,7 +17,7 @@ export async function createContributor(
   async function uploadPhoto({
     file,
     ...fields
-  }: { file?: Buffer; id?: string; placeId?: string } = {}) {
+  }: { file?: Buffer; id?: string; placeId?: string; challengeId?: string } = {}) {
     const form = new FormData();
     for (const [name, value] of Object.entries(fields)) form.append(name, value);
     form.append('file', new Blob([file ?? (await drawLandscape(randomUUID()))]), 'image.jpg');

@@ -15,6 +15,7 @@ import type { z } from 'zod';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
+import { ChallengeEditor } from '@/features/challenges/editor/ChallengeEditor';
 import { DangerQueueCard } from '@/features/dangers/DangerQueueCard';
 import type { moderation } from '@/i18n/areas/moderation';
 import { usePagedQuery } from '@/services/api/usePagedQuery';
@@ -82,6 +83,7 @@ const SECTIONS = [
     countName: 'userReportCount',
     List: createQueueList('user-reports', userReportSchema, UserReportCard),
   },
+  { name: 'challenges', countName: null, List: ChallengeEditor },
   {
     name: 'suspended',
     countName: null,

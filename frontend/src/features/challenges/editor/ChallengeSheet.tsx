@@ -15,7 +15,6 @@ import { Chip } from '@/components/ui/Chip';
 import { DateField } from '@/components/ui/DateField';
 import { Field } from '@/components/ui/Field';
 import { FormSheet } from '@/components/ui/FormSheet';
-import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { HorizontalRow } from '@/features/filters/HorizontalRow';
 import { useFormatters } from '@/i18n/useFormatters';
@@ -53,11 +52,9 @@ export function ChallengeSheet({
   const { id, month, lastDate } = draft;
 
   const mutation = useChallengeMutation((api) => {
-    const endsAt =
-      lastDate === initialDraft.lastDate && challenge
-        ? undefined
-        : getDateEnd(lastDate).toISOString();
-    const values = { ...draft, endsAt };
+    const endsAt = lastDate && getDateEnd(lastDate).toISOString();
+    const isEndUnchanged = challenge && lastDate === initialDraft.lastDate;
+    const values = isEndUnchanged ? draft : { ...draft, endsAt };
     return challenge
       ? api.patch(`${EDITOR_PATH}/${id}`, challengeSchema, challengeChangesSchema.parse(values))
       : api.post(EDITOR_PATH, challengeSchema, challengeInputSchema.parse(values));
@@ -104,14 +101,10 @@ export function ChallengeSheet({
         <DateField
           label={t('editor.lastDate')}
           value={lastDate}
+          error={errors.endsAt}
           minDate={getParisDate(new Date())}
-          onChange={(date) => setDraft({ ...draft, lastDate: date ?? lastDate })}
+          onChange={(date) => setDraft({ ...draft, lastDate: date })}
         />
-      )}
-      {errors.endsAt !== undefined && (
-        <Text role="alert" variant="caption" color="danger">
-          {errors.endsAt}
-        </Text>
       )}
       {TEXT_FIELD_NAMES.map((name) => (
         <TextField

@@ -12,10 +12,11 @@ const PLANNABLE_MONTH_COUNT = 12;
 
 export const TEXT_FIELD_NAMES = ['themeFr', 'themeEn', 'rulesFr', 'rulesEn'] as const;
 
-export type ChallengeDraft = Record<
-  'id' | 'month' | 'lastDate' | (typeof TEXT_FIELD_NAMES)[number],
-  string
->;
+export interface ChallengeDraft extends Record<(typeof TEXT_FIELD_NAMES)[number], string> {
+  id: string;
+  month: string;
+  lastDate: string | null;
+}
 
 /** Lists the next months that none of `challenges` has. */
 export function listFreeMonths(challenges: Challenge[]): string[] {

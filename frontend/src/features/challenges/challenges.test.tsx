@@ -1,0 +1,125 @@
+import { act, screen } from 'expo-router/testing-library';
+import { Linking } from 'react-native';
+
+import { SponsorAdSlot } from '@/features/ads/SponsorAdSlot';
+
+import { createPhoto } from '../../../test/contributionFactory';
+import { TEST_PLACE } from '../../../test/createPlaceRoutes';
+import { pressButton } from '../../../test/pressButton';
+import { renderApp } from '../../../test/renderApp';
+import { createProfile } from '../../../test/storeSession';
+import { failWithNetworkError, replyWithError } from '../../../test/stubHttp';
+
+jest.mock('expo-image-manipulator', () => require('../../../test/imageManipulatorMock'));
+jest.mock('expo-image-picker', () => ({
+  launchImageLibraryAsync: async () => ({ assets: [{ uri: 'file:///a/image.jpg' }] }),
+}));
+
+const user = createProfile();
+const CHALLENGE = {
+  id: '00000000-0000-4000-8000-0000000000c1',
+  month: '2027-06',
+  theme: { fr: 'Villages perchés', en: 'Hilltop villages' },
+  rules: { fr: '', en: 'No drones.' },
+  startsAt: '2027-05-31T22:00:00.000Z',
+  endsAt: '2027-06-30T22:00:00.000Z',
+  status: 'open',
+  winner: null,
+  winningVoteCount: null,
+  viewerEntry: null,
+};
+
+const createRoutes = (overrides = {}) => ({
+  '/challenges/current': CHALLENGE,
+  [`/challenges/${CHALLENGE.id}/entries`]: {
+    items: [createPhoto(1, { helpful: 2 })],
+    nextCursor: null,
+  },
+  ...overrides,
+});
+const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+
+async function sendEntry() {
+  await screen.findByText('Hilltop villages');
+  await pressButton('Enter');
+  await pressButton('Library');
+  await pressButton('Send my entry');
+  await advanceTime(1000);
+}
+
+it('counts a queued entry as entered, and sends it after a restart', async () => {
+  const offlineApp = await renderApp('/community', {
+    user,
+    routes: createRoutes({ 'POST /photos': failWithNetworkError }),
+  });
+  await sendEntry();
+  await pressButton('Enter');
+  expect(await screen.findByText('You have already entered this challenge')).toBeOnTheScreen();
+  offlineApp.unmount();
+
+  const postPhoto = jest.fn(() => createPhoto(2, { userId: user.id, placeId: null }));
+  await renderApp('/community', { user, routes: createRoutes({ 'POST /photos': postPhoto }) });
+  await advanceTime(1000);
+
+  expect(postPhoto).toHaveBeenCalledTimes(1);
+  expect(screen.getByText('Ends 30 Jun 2027')).toBeOnTheScreen();
+  expect(screen.getByText(/No drones/)).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Entry by Explorer 1, 2 Helpful votes' }),
+  ).toBeOnTheScreen();
+});
+
+it('keeps the form open when the challenge has closed meanwhile', async () => {
+  const routes = createRoutes({ 'POST /photos': replyWithError(409, 'challenge_not_open') });
+  await renderApp('/community', { user, routes });
+
+  await sendEntry();
+
+  expect(screen.getByText('This challenge isn’t taking entries.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Send my entry' })).toBeEnabled();
+});
+
+it('offers no entry in a closed challenge, and says that its winning photo is deleted', async () => {
+  const challenge = { ...CHALLENGE, status: 'closed', winningVoteCount: 3 };
+  await renderApp('/community', { routes: createRoutes({ '/challenges/current': challenge }) });
+
+  expect(await screen.findByText('The winning photo is no longer available.')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Enter' })).toBeNull();
+});
+
+describe('SponsorAdSlot', () => {
+  const places = Array.from({ length: 11 }, (_, index) => ({
+    ...TEST_PLACE,
+    id: createPhoto(index).id,
+  }));
+  const renderExplore = (sponsorRoute) =>
+    renderApp('/', {
+      user,
+      services: { AdSlot: SponsorAdSlot },
+      routes: { '/places': { items: places, nextCursor: null }, '/sponsors': sponsorRoute },
+    });
+
+  it('shows a labelled sponsor banner, requested without any identifier', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    const banner = {
+      url: 'https://example.org/',
+      imageUrl: null,
+      fr: { title: 'Refuge', message: 'Une nuit' },
+      en: { title: 'Hut', message: 'One night' },
+    };
+    const { requests } = await renderExplore({ items: [banner] });
+
+    await screen.findByText('Hut');
+    await pressButton('Ad. Hut. One night');
+
+    expect(openUrl).toHaveBeenCalledWith(banner.url);
+    const { headers, params } = requests.find(({ path }) => path === '/sponsors');
+    expect([headers.Authorization, params]).toEqual([undefined, {}]);
+  });
+
+  it('shows the house banner without a sponsor', async () => {
+    await renderExplore({ items: [] });
+
+    expect(await screen.findByText('Leave nothing behind')).toBeOnTheScreen();
+  });
+});
