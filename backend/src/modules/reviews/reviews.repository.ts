@@ -60,7 +60,7 @@ export function listReviewsOfUser(
   { userId, placeId }: { userId: string; placeId?: string },
   range: CreationRange,
 ): Promise<ReviewRow[]> {
-  let selection = selectReviews(database).where('reviews.userId', '=', userId);
+  let selection = selectReviews(database, userId).where('reviews.userId', '=', userId);
   if (placeId) selection = selection.where('reviews.placeId', '=', placeId);
   return applyCreationRange(selection, REVIEW_ORDER_COLUMNS, range).execute();
 }
