@@ -1,4 +1,5 @@
 import { expectNoAccessibilityViolations } from './support/accessibility';
+import { disconnectAndReload } from './support/disconnect';
 import { expect, test } from './support/fixtures';
 import { openPlace } from './support/open-place';
 import { expectColorShare } from './support/pixels';
@@ -23,14 +24,6 @@ function pressButton(page, name) {
 
 function getMap(page) {
   return page.getByTestId('map-view').filter({ visible: true });
-}
-
-/** Also clears the HTTP cache, so that only the service worker and the regions hold files. */
-async function disconnectAndReload(page) {
-  await page.context().setOffline(true);
-  const session = await page.context().newCDPSession(page);
-  await session.send('Network.clearBrowserCache');
-  await page.reload();
 }
 
 function listCachedPaths(page) {
