@@ -20,6 +20,7 @@ import { registerOfflineRoutes } from './offline/offline.routes';
 import { registerOperatorRoutes } from './operator/operator.routes';
 import { registerPhotoRoutes } from './photos/photos.routes';
 import { registerPlaceRoutes } from './places/places.routes';
+import { registerPlanBRoutes } from './plan-b/plan-b.routes';
 import { registerReplyRoutes } from './replies/replies.routes';
 import { registerReviewRoutes } from './reviews/reviews.routes';
 import { registerRoutingRoutes } from './routing/routing.routes';
@@ -52,6 +53,7 @@ export const ROUTE_PLUGINS: RoutePlugin[] = [
   registerPhotoRoutes,
   registerPlaceRoutes,
   registerQueueRoutes,
+  registerPlanBRoutes,
   registerReplyRoutes,
   registerReviewRoutes,
   registerRoutingRoutes,

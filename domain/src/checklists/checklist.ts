@@ -18,6 +18,8 @@ export const checklistSchema = z.object({
   id: z.string(),
   title: z.string(),
   place: savedPlaceSchema.nullable(),
+  /** A calendar day in Europe/Paris. */
+  date: z.iso.date().nullable().default(null),
   items: z.array(checklistItemSchema),
 });
 export type Checklist = z.infer<typeof checklistSchema>;
@@ -27,6 +29,7 @@ export function createPlaceChecklist(place: SavedPlace, createId: () => string):
     id: createId(),
     title: place.name,
     place: toSavedPlace(place),
+    date: null,
     items: getChecklistTemplate(place.category).map((templateKey) => ({
       id: createId(),
       templateKey,
@@ -36,7 +39,7 @@ export function createPlaceChecklist(place: SavedPlace, createId: () => string):
 }
 
 export function createBlankChecklist(id: string, title: string): Checklist {
-  return { id, title, place: null, items: [] };
+  return { id, title, place: null, date: null, items: [] };
 }
 
 export function renameChecklist(checklist: Checklist, title: string): Checklist {

@@ -16,6 +16,12 @@ export const templateItemKeySchema = z.enum([
   'audio_guide',
   'identity_document',
   'phone_charger',
+  // Only `suggestItems` returns the keys below.
+  'rain_jacket',
+  'windbreaker',
+  'gloves',
+  'extra_water',
+  'headlamp',
 ]);
 export type TemplateItemKey = z.infer<typeof templateItemKeySchema>;
 

@@ -7,8 +7,10 @@ import { createPersistedStore } from '@/services/storage/createPersistedStore';
 /** `checklists` is ordered from the most recently created or opened. */
 export const checklistsStore = createPersistedStore({
   name: 'checklists',
-  version: 1,
+  version: 2,
   schema: z.object({ checklists: z.array(checklistSchema) }),
+  // Version 2 adds item keys, and `date`, which the schema defaults to null.
+  migrations: { 1: (state) => state },
   initialState: { checklists: [] },
 });
 
@@ -37,6 +39,10 @@ export function updateChecklist(
   updateChecklists((checklists) =>
     checklists.map((checklist) => (checklist.id === checklistId ? update(checklist) : checklist)),
   );
+}
+
+export function setChecklistDate(checklistId: string, date: string | null): void {
+  updateChecklist(checklistId, (checklist) => ({ ...checklist, date }));
 }
 
 export function deleteChecklist(checklistId: string): void {

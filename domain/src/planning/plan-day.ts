@@ -1,0 +1,99 @@
+import { FAVORABLE_LIMITS } from '../weather/favorable-weather';
+import type { WeatherDay } from '../weather/weather';
+
+/** A summit is often below the favourable range, so only a high below this is a problem there. */
+const FREEZING_HIGH_C = 0;
+const IDEAL_HIGH_C = 22;
+
+/** Penalty points per unit. They rank the days whose problems are equally severe. */
+const PENALTY_WEIGHTS = { precipitationMm: 10, windKmh: 0.3, temperatureC: 1 } as const;
+
+/** The weather of a place on one date. `highestPoint` is that of a hike's highest point. */
+export interface PlanDay extends WeatherDay {
+  highestPoint?: WeatherDay;
+}
+
+export interface WeatherProblem {
+  kind: 'rain' | 'snow' | 'wind' | 'heat' | 'cold';
+  /** In mm, km/h or °C, according to `kind`. */
+  value: number;
+  isAtHighestPoint: boolean;
+}
+
+/** Pairs only days of the same `source`, so that climatology never enters a forecast. */
+export function createPlanDays(
+  days: readonly WeatherDay[],
+  highestPointDays: readonly WeatherDay[] = [],
+): PlanDay[] {
+  return days.map((day) => ({
+    ...day,
+    highestPoint: highestPointDays.find(
+      ({ date, source }) => date === day.date && source === day.source,
+    ),
+  }));
+}
+
+export function listDayPoints(day: PlanDay): WeatherDay[] {
+  return day.highestPoint ? [day, day.highestPoint] : [day];
+}
+
+function findPointProblem(day: WeatherDay, isAtHighestPoint: boolean): WeatherProblem | undefined {
+  const { precipitationMm, windKmh, maxTemperatureC: highC } = day;
+  const minHighC = isAtHighestPoint ? FREEZING_HIGH_C : FAVORABLE_LIMITS.minHighC;
+  if (precipitationMm >= FAVORABLE_LIMITS.precipitationMm) {
+    const kind = day.condition === 'snow' ? 'snow' : 'rain';
+    return { kind, value: precipitationMm, isAtHighestPoint };
+  }
+  if (windKmh >= FAVORABLE_LIMITS.windKmh) {
+    return { kind: 'wind', value: windKmh, isAtHighestPoint };
+  }
+  if (highC > FAVORABLE_LIMITS.maxHighC) return { kind: 'heat', value: highC, isAtHighestPoint };
+  return highC < minHighC ? { kind: 'cold', value: highC, isAtHighestPoint } : undefined;
+}
+
+/** Returns 0 without a problem, 1 for a dry, calm day that is cold but not freezing, else 2. */
+function getSeverity(problem: WeatherProblem | undefined): number {
+  if (!problem) return 0;
+  return problem.kind === 'cold' && problem.value >= FREEZING_HIGH_C ? 1 : 2;
+}
+
+/** Returns the most severe problem of a forecast day. Climatology has none. */
+export function findWeatherProblem(day: PlanDay): WeatherProblem | undefined {
+  if (day.source !== 'forecast') return undefined;
+  const placeProblem = findPointProblem(day, false);
+  const summitProblem = day.highestPoint && findPointProblem(day.highestPoint, true);
+  return getSeverity(summitProblem) > getSeverity(placeProblem) ? summitProblem : placeProblem;
+}
+
+function getDaySeverity(day: PlanDay): number {
+  return getSeverity(findWeatherProblem(day));
+}
+
+function computePenalty(day: PlanDay): number {
+  const points = listDayPoints(day);
+  return (
+    PENALTY_WEIGHTS.precipitationMm * Math.max(...points.map((point) => point.precipitationMm)) +
+    PENALTY_WEIGHTS.windKmh * Math.max(...points.map((point) => point.windKmh)) +
+    PENALTY_WEIGHTS.temperatureC * Math.abs(day.maxTemperatureC - IDEAL_HIGH_C)
+  );
+}
+
+/** Ranks the forecast days with no severe problem. A tie goes to `plannedDate`, then the earliest. */
+export function findBestDay(
+  days: readonly PlanDay[],
+  plannedDate: string | null,
+): PlanDay | undefined {
+  return days
+    .filter((day) => day.source === 'forecast' && getDaySeverity(day) < 2)
+    .sort(
+      (left, right) =>
+        getDaySeverity(left) - getDaySeverity(right) ||
+        computePenalty(left) - computePenalty(right) ||
+        Number(right.date === plannedDate) - Number(left.date === plannedDate),
+    )[0];
+}
+
+/** True when `candidate` removes the problem of `plannedDay`, or has a less severe one. */
+export function isBetterDay(candidate: PlanDay, plannedDay: PlanDay): boolean {
+  return getDaySeverity(candidate) < getDaySeverity(plannedDay);
+}
