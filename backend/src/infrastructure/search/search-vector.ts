@@ -1,11 +1,6 @@
 import { splitSearchWords } from '@vadrouille/domain/search/normalize-search-text';
 import { buildNameKey } from '@vadrouille/domain/search/query-operands';
-import {
-  isPluralWord,
-  stemWord,
-  stemWords,
-  STOP_WORDS,
-} from '@vadrouille/domain/search/search-terms';
+import { isPluralWord, stemWord, stemWords } from '@vadrouille/domain/search/search-terms';
 
 /** The `tsvector` weight that marks the lexemes of each field. */
 export const FIELD_WEIGHTS = { name: 'A', commune: 'B', category: 'C' } as const;
