@@ -4,6 +4,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { useIsServerDown } from '@/services/offline/offlineMode';
 import { dismissAllToasts } from '@/services/toasts';
 
+import { FakeWebSocket } from './FakeWebSocket';
 import { secureItems } from './secureStoreMock';
 import { setDeviceLanguage } from './setDeviceLanguage';
 
@@ -30,6 +31,13 @@ jest.mock('@react-native-community/netinfo', () =>
 );
 jest.mock('react-native-maps', () => require('./nativeMapsMock'));
 jest.mock('expo-secure-store', () => require('./secureStoreMock'));
+jest.mock('expo-notifications', () => require('./notificationsMock'));
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: jest.fn(async () => undefined),
+  unregisterTaskAsync: jest.fn(async () => undefined),
+}));
 jest.mock('expo-localization', () => ({ useLocales: jest.fn(), getLocales: jest.fn() }));
 jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn(async () => undefined) }));
 jest.mock('expo-audio', () => ({
@@ -46,6 +54,8 @@ jest.mock('expo-haptics', () => ({
 
 beforeEach(async () => {
   await AsyncStorage.clear();
+  globalThis.WebSocket = FakeWebSocket;
+  FakeWebSocket.instances = [];
   secureItems.clear();
   dismissAllToasts();
   onlineManager.setOnline(true);

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { Coordinates } from '../geo/coordinates';
+import { latSchema, lonSchema } from '../geo/geo-query';
 
 export const ALERT_RADIUS_M = 10_000;
 export const ALERT_POSITION_MAX_AGE_MS = 24 * 3_600_000;
@@ -8,10 +9,7 @@ export const ALERT_POSITION_MAX_AGE_MS = 24 * 3_600_000;
 /** A step is 1.1 km of latitude, and about 0.8 km of longitude in France. */
 const GRID_STEPS_PER_DEGREE = 100;
 
-export const alertPositionSchema = z.object({
-  lon: z.number().min(-180).max(180),
-  lat: z.number().min(-90).max(90),
-});
+export const alertPositionSchema = z.object({ lon: lonSchema, lat: latSchema });
 
 export function roundAlertPosition({ lon, lat }: Coordinates): Coordinates {
   return {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { checkVerdictSchema } from '../contributions/check-reason';
+import { dangerTypeSchema } from '../dangers/danger';
 import { moderationActionSchema } from '../moderation/decision';
 
 const placeFields = { placeId: z.uuid(), placeName: z.string() };
@@ -13,7 +14,7 @@ export const notificationPayloadSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('danger'),
     subjectId: z.uuid(),
-    dangerType: z.string(),
+    dangerType: dangerTypeSchema,
     ...placeFields,
   }),
   z.object({
@@ -28,7 +29,7 @@ export const notificationPayloadSchema = z.discriminatedUnion('kind', [
     placeName: z.string().nullable(),
     action: moderationActionSchema,
   }),
-  z.object({ kind: z.literal('reply'), subjectId: z.uuid(), ...placeFields }),
+  z.object({ kind: z.literal('reply'), subjectId: z.uuid(), reviewId: z.uuid(), ...placeFields }),
   z.object({
     kind: z.literal('challenge'),
     subjectId: z.uuid(),

@@ -21,6 +21,7 @@ import { checklists } from './areas/checklists';
 import { climate } from './areas/climate';
 import { favorites } from './areas/favorites';
 import { moderation } from './areas/moderation';
+import { notifications } from './areas/notifications';
 import { offlineMaps } from './areas/offlineMaps';
 import { photos } from './areas/photos';
 import { placeDetail } from './areas/placeDetail';
@@ -54,6 +55,7 @@ export const messages = {
   map,
   moderation,
   navigation,
+  notifications,
   offlineMaps,
   places,
   challenges,

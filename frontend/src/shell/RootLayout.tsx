@@ -11,8 +11,11 @@ import { type ReactElement, useEffect, useMemo } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ActiveNavigationBar } from '@/features/navigation/ActiveNavigationBar';
+import { DangerAlertBanner } from '@/features/notifications/DangerAlertBanner';
+import { NotificationSync } from '@/features/notifications/NotificationSync';
 import { RegionDownloadScheduler } from '@/features/offline-maps/RegionDownloadScheduler';
 import { UploadScheduler } from '@/features/uploads/UploadScheduler';
+import { LiveSync } from '@/services/live/LiveSync';
 import { ReconnectionSync } from '@/services/offline/ReconnectionSync';
 import { SessionSync } from '@/services/session/SessionSync';
 import type { Theme } from '@/theme/themes';
@@ -55,11 +58,14 @@ export function RootLayout(): ReactElement | null {
       {/* Insets are relative to the provider: under the banner, screens get no top inset. */}
       <SafeAreaProvider>
         <Stack screenOptions={{ headerShown: false }} />
+        <DangerAlertBanner />
         <ToastHost />
       </SafeAreaProvider>
       <SiteSettingsDialog />
       <ReconnectionSync />
       <SessionSync />
+      <LiveSync />
+      <NotificationSync />
       <UploadScheduler />
       <RegionDownloadScheduler />
     </ThemeProvider>

@@ -5,8 +5,10 @@ import { useWindowDimensions } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useUnreadSummary } from '@/features/notifications/notificationQueries';
 import type { ColorToken } from '@/theme/colors';
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_TARGET, spacing } from '@/theme/metrics';
+import { useTheme } from '@/theme/useTheme';
 
 import { MAX_TAB_LABEL_SCALE, useTabBarHeight } from './useTabBarHeight';
 
@@ -18,12 +20,21 @@ const TABS = [
   { routeName: 'profile', labelKey: 'tabs.profile', icon: 'person' },
 ] as const;
 
+const BADGE_MAX_COUNT = 99;
+
 function getTabColor(isFocused: boolean): ColorToken {
   return isFocused ? 'accentText' : 'textSecondary';
 }
 
 export function TabsLayout(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'notifications']);
+  const { colors } = useTheme();
+  const count = useUnreadSummary()?.unreadCount ?? 0;
+  const unreadOptions = count > 0 && {
+    tabBarBadge: count > BADGE_MAX_COUNT ? `${BADGE_MAX_COUNT}+` : count,
+    tabBarBadgeStyle: { backgroundColor: colors.danger, color: colors.onDanger },
+    tabBarAccessibilityLabel: `${t('tabs.profile')}, ${t('notifications:unreadCount', { count })}`,
+  };
   const height = useTabBarHeight();
   const paddingHorizontal = Math.max(0, (useWindowDimensions().width - MAX_CONTENT_WIDTH) / 2);
   return (
@@ -50,6 +61,7 @@ export function TabsLayout(): ReactElement {
           options={{
             title: t(labelKey),
             tabBarAccessibilityLabel: t(labelKey),
+            ...(routeName === 'profile' && unreadOptions),
             tabBarIcon: ({ focused }) => (
               <Icon name={icon} size={24} color={getTabColor(focused)} />
             ),

@@ -36,7 +36,11 @@ export function createLiveService(dependencies: ServerDependencies): LiveService
     for (const socket of sockets) socket.close(LIVE_CLOSE_CODES.tryAgainLater);
   }
 
-  async function completeHandshake(socket: WebSocket, text: string, network: string): Promise<void> {
+  async function completeHandshake(
+    socket: WebSocket,
+    text: string,
+    network: string,
+  ): Promise<void> {
     const handshake = parseMessage(text, handshakeSchema);
     if (!handshake) return socket.close(LIVE_CLOSE_CODES.policyViolation, 'Expected { token }');
     subscription ??= subscribeToEvents(

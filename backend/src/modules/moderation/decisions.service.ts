@@ -27,7 +27,7 @@ import { applyPlaceEdit, decidePlace } from './place-moderation.service';
 import { decideSuspension } from './suspension.service';
 import { decideUserReport } from './user-reports.service';
 
-type Dependencies = Pick<ServerDependencies, 'database' | 'clock'>;
+type Dependencies = Pick<ServerDependencies, 'database' | 'clock' | 'pushGateway'>;
 type Edits = {
   place: PlaceEdit;
   danger: DangerEdit;
@@ -68,9 +68,9 @@ function convertDecisionRow(row: DecisionRow): LoggedDecision {
   return { ...row, createdAt: row.createdAt.toISOString() };
 }
 
-/** Applies a decision and logs it in one transaction. */
+/** Applies a decision, logs it and notifies the target's author in one transaction. */
 function commitDecision(
-  { database, clock }: Dependencies,
+  { database, clock, pushGateway }: Dependencies,
   moderatorId: string,
   decision: Pick<Decision, 'targetType' | 'targetId' | 'action' | 'reason'>,
   applyDecision: (transaction: Database, now: Date) => Promise<DecisionOutcome>,
@@ -80,7 +80,13 @@ function commitDecision(
     const outcome = await applyDecision(transaction, createdAt);
     const previousValues = JSON.stringify(outcome.previousValues ?? {});
     const values = { ...decision, ...outcome, moderatorId, previousValues, createdAt };
-    return convertDecisionRow(await insertDecision(transaction, values));
+    const row = await insertDecision(transaction, values);
+    const { id: subjectId, authorId, placeName, action } = row;
+    if (authorId) {
+      const payload = { kind: 'moderation', subjectId, placeName, action } as const;
+      await pushGateway.send([authorId], payload, transaction);
+    }
+    return convertDecisionRow(row);
   });
 }
 

@@ -1,3 +1,4 @@
+import type { DangerType } from '@vadrouille/domain/dangers/danger';
 import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
 
 import type { Database } from '../../infrastructure/database/database';
@@ -7,7 +8,7 @@ import { listNearbyUserIds } from './alert-positions.repository';
 
 interface CreatedDanger extends Coordinates {
   id: string;
-  type: string;
+  type: DangerType;
   placeId: string;
   placeName: string;
   authorId: string;

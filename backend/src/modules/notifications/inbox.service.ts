@@ -34,7 +34,8 @@ export async function listNotifications(
 export async function getUnreadSummary(database: Database, userId: string): Promise<UnreadSummary> {
   const rowCount = UNREAD_SUMMARY_MAX_COUNT;
   const rows = await listNotificationRows(database, { userId, isRead: false }, { rowCount });
-  const unreadCount = rows.length < rowCount ? rows.length : await countUnreadRows(database, userId);
+  const unreadCount =
+    rows.length < rowCount ? rows.length : await countUnreadRows(database, userId);
   return { unreadCount, items: rows.map(convertRow) };
 }
 

@@ -15,7 +15,10 @@ import { getSettings, updateSettings } from './settings.service';
 const tags = ['notifications'];
 const config = { access: 'account' } as const;
 
-export const registerNotificationRoutes: RoutePlugin = async (server, { database, pushGateway }) => {
+export const registerNotificationRoutes: RoutePlugin = async (
+  server,
+  { database, pushGateway },
+) => {
   server.get(
     '/me/notifications',
     {
@@ -47,7 +50,11 @@ export const registerNotificationRoutes: RoutePlugin = async (server, { database
     '/me/notifications/read',
     {
       config,
-      schema: { summary: 'Mark one notification as read, or all up to a time', tags, body: readInputSchema },
+      schema: {
+        summary: 'Mark one notification as read, or all up to a time',
+        tags,
+        body: readInputSchema,
+      },
     },
     async (request, reply) => {
       await markNotificationsRead(database, getSignedInUser(request).id, request.body);

@@ -7,7 +7,10 @@ import type { Database } from '../../infrastructure/database/database';
 import { deleteUserPositions } from './alert-positions.repository';
 import { findStoredSettings, saveSettings } from './settings.repository';
 
-export async function getSettings(database: Database, userId: string): Promise<NotificationSettings> {
+export async function getSettings(
+  database: Database,
+  userId: string,
+): Promise<NotificationSettings> {
   return { ...DEFAULT_NOTIFICATION_SETTINGS, ...(await findStoredSettings(database, userId)) };
 }
 

@@ -1,6 +1,7 @@
-import { createCheckResult } from '@vadrouille/domain/contributions/check-reason';
+import { type CheckResult, createCheckResult } from '@vadrouille/domain/contributions/check-reason';
 import { z } from 'zod';
 
+import type { Database } from '../../infrastructure/database/database';
 import { defineJob } from '../../infrastructure/jobs/job';
 import type { ServerDependencies } from '../../server-dependencies';
 import { getPhotoKey } from '../photos/photo-files';
@@ -34,11 +35,34 @@ async function loadPhotos(
   return photos;
 }
 
+/** Has no effect on a submission that already has a verdict. */
+async function applyCheckResult(
+  { clock, pushGateway }: ServerDependencies,
+  transaction: Database,
+  placeId: string,
+  result: CheckResult,
+): Promise<void> {
+  const checkedAt = clock.getNow();
+  await lockPlace(transaction, placeId);
+  if (!(await saveCheckResult(transaction, placeId, { ...result, checkedAt }))) return;
+  const { verdict } = result;
+  if (verdict === 'approve') await publishSubmission(transaction, placeId, checkedAt);
+  if (verdict === 'reject') await rejectSubmission(transaction, placeId);
+
+  const submission = await findSubmissionRow(transaction, { id: placeId });
+  if (!submission?.userId) return;
+  await pushGateway.send(
+    [submission.userId],
+    { kind: 'submission', subjectId: placeId, placeName: submission.name, verdict },
+    transaction,
+  );
+}
+
 export async function checkSubmission(
   dependencies: ServerDependencies,
   placeId: string,
 ): Promise<void> {
-  const { database, clock } = dependencies;
+  const { database } = dependencies;
   const submission = await findSubmissionRow(database, { id: placeId });
   if (submission?.status !== 'pending' || submission.verdict) return;
 
@@ -57,12 +81,7 @@ export async function checkSubmission(
     const currentNeighbors = await listPossibleDuplicates(transaction, submission);
     if (currentNeighbors.length > neighbors.length) return true;
 
-    const checkedAt = clock.getNow();
-    await lockPlace(transaction, placeId);
-    if (await saveCheckResult(transaction, placeId, { ...result, checkedAt })) {
-      if (result.verdict === 'approve') await publishSubmission(transaction, placeId, checkedAt);
-      if (result.verdict === 'reject') await rejectSubmission(transaction, placeId);
-    }
+    await applyCheckResult(dependencies, transaction, placeId, result);
     return false;
   });
   if (hasNewNeighbor) await checkSubmission(dependencies, placeId);
@@ -73,9 +92,9 @@ export const checkSubmissionJob = defineJob({
   payloadSchema: z.object({ placeId: z.guid() }),
   async run(dependencies, { placeId }, attemptCount) {
     if (attemptCount <= CHECK_MAX_ATTEMPT_COUNT) return checkSubmission(dependencies, placeId);
-    await saveCheckResult(dependencies.database, placeId, {
-      ...createCheckResult(['check_failed']),
-      checkedAt: dependencies.clock.getNow(),
-    });
+    const result = createCheckResult(['check_failed']);
+    await dependencies.database
+      .transaction()
+      .execute((transaction) => applyCheckResult(dependencies, transaction, placeId, result));
   },
 });

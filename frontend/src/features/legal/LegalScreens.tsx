@@ -2,6 +2,7 @@ import {
   SESSION_IDLE_TIMEOUT_DAYS,
   SIGN_IN_CODE_LIFETIME_MIN,
 } from '@vadrouille/domain/accounts/limits';
+import { NOTIFICATION_RETENTION_DAYS } from '@vadrouille/domain/notifications/notification';
 import { HIDING_FLAG_COUNT } from '@vadrouille/domain/votes/vote';
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +19,7 @@ import { OperatorDetails } from './OperatorDetails';
 const LIMITS = {
   codeLifetimeMin: SIGN_IN_CODE_LIFETIME_MIN,
   sessionTimeoutDays: SESSION_IDLE_TIMEOUT_DAYS,
+  notificationRetentionDays: NOTIFICATION_RETENTION_DAYS,
   flagCount: HIDING_FLAG_COUNT,
 };
 

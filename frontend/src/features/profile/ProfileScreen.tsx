@@ -9,6 +9,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ModerationRow } from '@/features/moderation/ModerationRow';
+import { NotificationRows } from '@/features/notifications/NotificationRows';
 import { OfflineMapsRow } from '@/features/offline-maps/OfflineMapsRow';
 import { useLocale } from '@/i18n/useLocale';
 import { useProfileQuery } from '@/services/session/profileQueries';
@@ -45,6 +46,7 @@ export function ProfileScreen(): ReactElement {
         />
       )}
       {user?.role === 'moderator' && user.isProfileComplete && <ModerationRow />}
+      {user && <NotificationRows />}
       {user && <ContributionRows />}
       <OfflineMapsRow />
       <ListGroup title={t('preferences')}>

@@ -61,7 +61,7 @@ export const legal = defineMessages({
         },
         position: {
           title: 'Your position',
-          text: 'If you allow it, your position is sent to our server to answer a request, such as finding places near you. That position is neither stored nor logged. During navigation only, the app also reads your position with the screen locked, and keeps your route and progress on your device. The last 20 routes you viewed also stay on your device, for offline use. We remove the location and other metadata from the photos you upload. The pin of a place you share is public.',
+          text: 'If you allow it, your position is sent to our server to answer a request, such as finding places near you. That position is neither stored nor logged. Only if you turn on danger alerts, the open app also sends a position rounded to about 1 km. We keep the latest one of each device, use it for 24 hours and then delete it. Turning alerts off or signing out deletes it at once. During navigation only, the app also reads your position with the screen locked, and keeps your route and progress on your device. The last 20 routes you viewed also stay on your device, for offline use. We remove the location and other metadata from the photos you upload. The pin of a place you share is public.',
         },
         account: {
           title: 'With an account',
@@ -77,7 +77,7 @@ export const legal = defineMessages({
         },
         retention: {
           title: 'How long we keep it',
-          text: 'A sign-in code expires after {{codeLifetimeMin}} minutes, and a session after {{sessionTimeoutDays}} days without use. The rest is kept until you delete it or your account. Published places then stay, without your name.',
+          text: 'A sign-in code expires after {{codeLifetimeMin}} minutes, and a session after {{sessionTimeoutDays}} days without use. Notifications are kept for {{notificationRetentionDays}} days, and pass through no third-party notification service. The rest is kept until you delete it or your account. Published places then stay, without your name.',
         },
         rights: {
           title: 'Your rights',
@@ -146,7 +146,7 @@ export const legal = defineMessages({
         },
         position: {
           title: 'Votre position',
-          text: 'Si vous l’autorisez, votre position est envoyée à notre serveur pour répondre à une demande, par exemple trouver les lieux autour de vous. Cette position n’est ni conservée ni journalisée. Pendant un guidage uniquement, l’application lit aussi votre position écran verrouillé, et garde l’itinéraire et votre progression sur votre appareil. Les 20 derniers itinéraires consultés y restent aussi, pour servir hors ligne. Nous retirons la localisation et les autres métadonnées des photos que vous envoyez. Le repère d’un lieu que vous partagez est public.',
+          text: 'Si vous l’autorisez, votre position est envoyée à notre serveur pour répondre à une demande, par exemple trouver les lieux autour de vous. Cette position n’est ni conservée ni journalisée. Si vous activez les alertes de danger, et seulement dans ce cas, l’application ouverte envoie aussi une position arrondie à 1\u00A0km environ. Nous gardons la dernière de chaque appareil, l’utilisons pendant 24\u00A0heures, puis la supprimons. Désactiver les alertes ou vous déconnecter la supprime aussitôt. Pendant un guidage uniquement, l’application lit aussi votre position écran verrouillé, et garde l’itinéraire et votre progression sur votre appareil. Les 20 derniers itinéraires consultés y restent aussi, pour servir hors ligne. Nous retirons la localisation et les autres métadonnées des photos que vous envoyez. Le repère d’un lieu que vous partagez est public.',
         },
         account: {
           title: 'Avec un compte',
@@ -162,7 +162,7 @@ export const legal = defineMessages({
         },
         retention: {
           title: 'Durée de conservation',
-          text: 'Un code de connexion expire après {{codeLifetimeMin}} minutes, et une session après {{sessionTimeoutDays}} jours d’inactivité. Le reste est conservé jusqu’à ce que vous le supprimiez, ou que vous supprimiez votre compte. Les lieux publiés restent alors en ligne, sans votre nom.',
+          text: 'Un code de connexion expire après {{codeLifetimeMin}} minutes, et une session après {{sessionTimeoutDays}} jours d’inactivité. Les notifications sont conservées {{notificationRetentionDays}} jours et ne transitent par aucun service de notification tiers. Le reste est conservé jusqu’à ce que vous le supprimiez, ou que vous supprimiez votre compte. Les lieux publiés restent alors en ligne, sans votre nom.',
         },
         rights: {
           title: 'Vos droits',

@@ -1,0 +1,6 @@
+import { createLazyScreen } from '@/shell/createLazyScreen';
+
+export default createLazyScreen(
+  'NotificationSettingsScreen',
+  () => import('@/features/notifications/NotificationScreens'),
+);

@@ -1,0 +1,6 @@
+import { createLazyScreen } from '@/shell/createLazyScreen';
+
+export default createLazyScreen(
+  'InboxScreen',
+  () => import('@/features/notifications/NotificationScreens'),
+);

@@ -1,0 +1,75 @@
+import { useQueryClient } from '@tanstack/react-query';
+import type {
+  InboxNotification,
+  UnreadSummary,
+} from '@vadrouille/domain/notifications/notification';
+import { type ReactElement, useEffect } from 'react';
+
+import { subscribeToLiveMessages } from '@/services/live/liveMessages';
+import { refreshQueries } from '@/services/live/refreshQueries';
+import { setBackgroundTaskEnabled } from '@/services/notifications/backgroundTask';
+import {
+  dismissSystemNotifications,
+  subscribeToNotificationPresses,
+} from '@/services/notifications/systemNotifications';
+import { useServices } from '@/services/ServicesContext';
+import { useSessionUser } from '@/services/session/session';
+
+import { AlertPositionSync } from './AlertPositionSync';
+import {
+  getUnreadQueryKey,
+  INBOX_QUERY_KEY,
+  useSettingsQuery,
+  useUnreadSummary,
+} from './notificationQueries';
+import { presentNotifications } from './presentNotifications';
+import { useOpenNotification } from './useOpenNotification';
+
+function addNotification(
+  summary: UnreadSummary | undefined,
+  notification: InboxNotification,
+): UnreadSummary {
+  const { unreadCount = 0, items = [] } = summary ?? {};
+  if (items.some(({ id }) => id === notification.id)) return { unreadCount, items };
+  return { unreadCount: unreadCount + 1, items: [notification, ...items] };
+}
+
+/** Connects the inbox to the live connection, the background task and system notifications. */
+export function NotificationSync(): ReactElement | null {
+  const { crashReporter } = useServices();
+  const queryClient = useQueryClient();
+  const userId = useSessionUser()?.id;
+  const unreadItems = useUnreadSummary()?.items;
+  const settings = useSettingsQuery().data;
+  const openNotification = useOpenNotification();
+
+  useEffect(() => {
+    const reportError = (error: Error): void => crashReporter.reportError(error);
+    setBackgroundTaskEnabled(userId !== undefined).catch(reportError);
+    if (userId === undefined) dismissSystemNotifications().catch(reportError);
+  }, [crashReporter, userId]);
+
+  useEffect(() => {
+    if (userId === undefined) return;
+    return subscribeToLiveMessages((message) => {
+      if (message.type === 'heartbeat' || message.type === 'dangers_changed') return;
+      if (message.type === 'notification') {
+        queryClient.setQueryData<UnreadSummary>(getUnreadQueryKey(userId), (summary) =>
+          addNotification(summary, message.notification),
+        );
+      }
+      void refreshQueries(queryClient, INBOX_QUERY_KEY);
+    });
+  }, [queryClient, userId]);
+
+  useEffect(() => {
+    if (userId === undefined || !unreadItems) return;
+    presentNotifications(userId, unreadItems).catch((error: Error) =>
+      crashReporter.reportError(error),
+    );
+  }, [crashReporter, unreadItems, userId]);
+
+  useEffect(() => subscribeToNotificationPresses(openNotification), [openNotification]);
+
+  return settings?.danger ? <AlertPositionSync /> : null;
+}

@@ -1,0 +1,52 @@
+import type { Locale } from '@vadrouille/domain/i18n/locale';
+import type {
+  NotificationKind,
+  NotificationPayload,
+} from '@vadrouille/domain/notifications/notification';
+
+import { i18n } from '@/i18n/i18n';
+import type { SystemNotification } from '@/services/notifications/systemNotificationTypes';
+
+type Description = Pick<SystemNotification, 'title' | 'body' | 'href'>;
+
+export function describeNotification(payload: NotificationPayload, locale: Locale): Description {
+  const t = i18n.getFixedT(locale, 'notifications');
+  switch (payload.kind) {
+    case 'danger': {
+      const typeLabel = i18n.getFixedT(locale, 'dangers')(`types.${payload.dangerType}`);
+      return {
+        title: t('danger'),
+        body: `${typeLabel} · ${payload.placeName}`,
+        href: `/place/${payload.placeId}`,
+      };
+    }
+    case 'submission':
+      return {
+        title: t(`submission.${payload.verdict}`),
+        body: payload.placeName,
+        href: payload.verdict === 'approve' ? `/place/${payload.subjectId}` : '/my-submissions',
+      };
+    case 'moderation':
+      return {
+        title: t(`moderation.${payload.action}`),
+        body: payload.placeName ?? t('moderation.details'),
+        href: '/my-decisions',
+      };
+    case 'reply':
+      return { title: t('reply'), body: payload.placeName, href: `/review/${payload.reviewId}` };
+    case 'challenge':
+      return {
+        title: t(payload.isWinner ? 'challenge.won' : 'challenge.closed'),
+        body: payload.theme[locale],
+        href: `/challenge/${payload.subjectId}`,
+      };
+  }
+}
+
+export function describeChannel(
+  kind: NotificationKind,
+  locale: Locale,
+): SystemNotification['channel'] {
+  const name = i18n.getFixedT(locale, 'notifications')(`kinds.${kind}.label`);
+  return { id: kind, name, isUrgent: kind === 'danger' };
+}

@@ -1,0 +1,10 @@
+export const AndroidImportance = { DEFAULT: 5, HIGH: 6 };
+
+export const getPermissionsAsync = jest.fn(async () => ({ granted: true, canAskAgain: true }));
+export const requestPermissionsAsync = jest.fn(async () => ({ granted: true, canAskAgain: true }));
+export const setNotificationChannelAsync = jest.fn(async () => null);
+export const scheduleNotificationAsync = jest.fn(async ({ identifier }) => identifier);
+export const dismissAllNotificationsAsync = jest.fn(async () => undefined);
+export const getLastNotificationResponse = jest.fn(() => null);
+export const clearLastNotificationResponse = jest.fn();
+export const addNotificationResponseReceivedListener = () => ({ remove: () => undefined });

@@ -1,0 +1,16 @@
+import { once } from 'node:events';
+
+import { LIVE_PATH, type LiveMessage } from '@vadrouille/domain/notifications/live-protocol';
+import { WebSocket } from 'ws';
+
+/** Sends a handshake, and resolves once the server has accepted it or closed the connection. */
+export async function connectLiveClient(origin: string, token: unknown = null) {
+  const socket = new WebSocket(origin.replace(/^http/, 'ws') + LIVE_PATH);
+  const messages: LiveMessage[] = [];
+  socket.on('message', (data: Buffer) => messages.push(JSON.parse(data.toString()) as LiveMessage));
+  const closeCode = new Promise<number>((resolve) => socket.once('close', resolve));
+  await once(socket, 'open');
+  socket.send(JSON.stringify({ token }));
+  await Promise.race([once(socket, 'message'), closeCode]);
+  return { socket, messages, closeCode };
+}
