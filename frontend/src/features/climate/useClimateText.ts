@@ -3,6 +3,7 @@ import { groupConsecutiveMonths } from '@vadrouille/domain/climate/month-ranges'
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { capitalizeText } from '@/i18n/capitalizeText';
 import { LANGUAGE_TAGS } from '@/i18n/formatters';
 import { useFormatters } from '@/i18n/useFormatters';
 import { useLocale } from '@/i18n/useLocale';
@@ -41,7 +42,7 @@ export function useClimateText(climate: ClimateSummary): ClimateText {
   const getMonthName = (month: number): string => monthNames[month - 1] ?? '';
 
   function formatMonthTitle(month: number): string {
-    return getMonthName(month).replace(/^./, (initial) => initial.toUpperCase());
+    return capitalizeText(getMonthName(month));
   }
 
   function formatSentence(rating: MonthRating, months: readonly number[]): string {

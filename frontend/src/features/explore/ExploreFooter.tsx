@@ -30,7 +30,7 @@ function SkeletonList({ cardCount }: { cardCount: number }): ReactElement {
 
 /** What follows the rows, or replaces them: the loading, empty and error states. */
 export function ExploreFooter({ results }: { results: PlaceSearch }): ReactElement | null {
-  const { t } = useTranslation(['explore', 'common']);
+  const { t } = useTranslation(['explore', 'common', 'filters']);
   const search = useResolvedSearch();
   const coverage = useWeatherCoverage();
   const retryLabel = t('common:actions.retry');
@@ -48,6 +48,17 @@ export function ExploreFooter({ results }: { results: PlaceSearch }): ReactEleme
   if (results.rows.length > 0) return results.hasNextPage ? <SkeletonList cardCount={1} /> : null;
   if (results.isSearching) return <SkeletonList cardCount={FIRST_PAGE_SKELETON_COUNT} />;
   if (results.error) return <ErrorState error={results.error} onRetry={retrySearch} />;
+  // With a text, a misspelling is as likely a cause as the weather.
+  if (search.day !== null && (results.isSaved || search.text === '')) {
+    return (
+      <EmptyState
+        icon="cloud"
+        title={t('noMatch.title')}
+        message={t(results.isSaved ? 'filters:day.noSavedMatch' : 'filters:day.noMatch')}
+        action={{ label: t('filters:day.clear'), onPress: () => updateFilters({ day: null }) }}
+      />
+    );
+  }
   if (results.isSaved) {
     const action = hasActiveFilters(search)
       ? { label: t('noMatch.action'), onPress: clearFilters }
@@ -69,6 +80,19 @@ export function ExploreFooter({ results }: { results: PlaceSearch }): ReactEleme
         title={t('noMatch.title')}
         message={t(`noGoodWeather.${coverage.source}`)}
         action={{ label: t('noGoodWeather.action'), onPress: sortByWeather }}
+      />
+    );
+  }
+  if (search.bestMonth !== null && search.text === '') {
+    return (
+      <EmptyState
+        icon="date-range"
+        title={t('noMatch.title')}
+        message={t('filters:month.noMatch')}
+        action={{
+          label: t('filters:month.clear'),
+          onPress: () => updateFilters({ bestMonth: null }),
+        }}
       />
     );
   }

@@ -185,3 +185,48 @@ test('formats the card and the demo notice in French', async () => {
   expect(screen.getByRole('button', { name })).toBeOnTheScreen();
   expect(screen.getByText(/Données de démo.*1 200 lieux/)).toBeOnTheScreen();
 });
+
+test('describes the favourable days and market days of a card, and labels climatology', async () => {
+  const saturday = {
+    date: '2027-07-17',
+    source: 'forecast',
+    condition: 'clear',
+    maxTemperatureC: 24.2,
+    windLevel: 'light',
+  };
+  const sunday = {
+    ...saturday,
+    date: '2027-07-18',
+    condition: 'light_rain',
+    windLevel: 'moderate',
+  };
+  const typicalDays = [saturday, sunday].map((day) => ({ ...day, source: 'climatology' }));
+  const items = [
+    createPlace(1, {
+      category: 'market',
+      marketWeekdays: [6, 7],
+      favorableDays: [saturday, sunday],
+    }),
+    createPlace(2, { favorableDays: typicalDays, weatherToday: saturday }),
+  ];
+
+  await renderExplore({ url: '/?day=weekend', places: { items, nextCursor: null } });
+
+  expect(screen.getByText('Sat, Sun')).toBeOnTheScreen();
+  expect(screen.getByText('Sat · Dry, 24°, light wind')).toBeOnTheScreen();
+  expect(screen.getByText('Sun · Light rain, 24°, breezy')).toBeOnTheScreen();
+  expect(screen.getByText('Usually 24° this season')).toBeOnTheScreen();
+  expect(screen.queryByText('24°')).toBeNull();
+});
+
+test('filters by month and lesser-known places, and keeps the region when a day is selected', async () => {
+  const { listSearchParams } = await renderExplore({ url: '/?region=alps&lesserKnown=true' });
+  const commonParams = { region: 'alps', lesserKnown: 'true', sort: 'popularity' };
+  await pressControl('button', 'Filters, 2 active');
+
+  await pressControl('checkbox', 'May');
+  expect(listSearchParams().at(-1)).toEqual({ ...commonParams, bestMonth: 5 });
+
+  await pressControl('checkbox', 'Today');
+  expect(listSearchParams().at(-1)).toEqual({ ...commonParams, favorableDate: expect.any(String) });
+});

@@ -1,3 +1,4 @@
+import { CHILD_HIKE_MAX_DISTANCE_KM } from '@vadrouille/domain/places/child-suitability';
 import type { Town } from '@vadrouille/domain/towns/town';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,20 +6,24 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
+import { useFormatters } from '@/i18n/useFormatters';
 import { usePreferences } from '@/services/preferences';
 import { spacing } from '@/theme/metrics';
 
 import { AreaFilters } from './AreaFilters';
-import { ChildrenFilter } from './ChildrenFilter';
+import { DayFilter } from './DayFilter';
 import { clearSheetFilters, selectTown } from './filtersStore';
 import { HikeFilters } from './HikeFilters';
+import { MonthFilter } from './MonthFilter';
 import { RADIUS_OPTIONS } from './radiusOptions';
+import { SwitchFilter } from './SwitchFilter';
 import { TownSearch } from './TownSearch';
 import type { FilterSheetState } from './useFilterSheet';
 
 /** Each choice applies at once, so closing the sheet never discards one. */
 export function FilterSheet({ state }: { state: FilterSheetState }): ReactElement {
   const { t } = useTranslation(['filters', 'location']);
+  const { formatDistance } = useFormatters();
   const { townRadiusKm } = RADIUS_OPTIONS[usePreferences().units];
 
   function handleTownSelect(town: Town): void {
@@ -50,9 +55,20 @@ export function FilterSheet({ state }: { state: FilterSheetState }): ReactElemen
         </View>
       }
     >
-      <ChildrenFilter />
+      <DayFilter />
+      <SwitchFilter
+        filterName="withChildren"
+        label={t('children.label')}
+        hint={t('children.hint', { distance: formatDistance(CHILD_HIKE_MAX_DISTANCE_KM) })}
+      />
+      <SwitchFilter
+        filterName="lesserKnown"
+        label={t('lesserKnown.label')}
+        hint={t('lesserKnown.hint')}
+      />
       <AreaFilters onChooseTown={state.openTownSearch} />
       <HikeFilters />
+      <MonthFilter />
     </Sheet>
   );
 }

@@ -6,6 +6,7 @@ import { useFormatters } from '@/i18n/useFormatters';
 import type { IconName } from '@/theme/icons';
 
 import { clearTown, toggleDifficulty, updateFilters } from './filtersStore';
+import { usePeriodLabels } from './usePeriodLabels';
 import { useResolvedSearch } from './useResolvedSearch';
 
 interface RemovableChipProps {
@@ -31,11 +32,26 @@ function RemovableChip({ icon, label, onRemove }: RemovableChipProps): ReactElem
 export function SheetFilterChips(): ReactElement {
   const { t } = useTranslation(['filters', 'trails']);
   const { formatDistance } = useFormatters();
-  const { regionId, town, radiusKm, withChildren, difficulties, durationId, isLoop } =
-    useResolvedSearch();
+  const { formatDayOption, formatMonthName } = usePeriodLabels();
+  const search = useResolvedSearch();
+  const { regionId, town, radiusKm, withChildren, difficulties, durationId, isLoop } = search;
   const distance = radiusKm === null ? null : formatDistance(radiusKm);
   return (
     <>
+      {search.day !== null && (
+        <RemovableChip
+          icon="event"
+          label={formatDayOption(search.day)}
+          onRemove={() => updateFilters({ day: null })}
+        />
+      )}
+      {search.bestMonth !== null && (
+        <RemovableChip
+          icon="date-range"
+          label={t('month.chip', { month: formatMonthName(search.bestMonth) })}
+          onRemove={() => updateFilters({ bestMonth: null })}
+        />
+      )}
       {regionId !== null && (
         <RemovableChip
           icon="terrain"
@@ -62,6 +78,13 @@ export function SheetFilterChips(): ReactElement {
           icon="family-restroom"
           label={t('children.label')}
           onRemove={() => updateFilters({ withChildren: false })}
+        />
+      )}
+      {search.lesserKnown && (
+        <RemovableChip
+          icon="diamond"
+          label={t('lesserKnown.label')}
+          onRemove={() => updateFilters({ lesserKnown: false })}
         />
       )}
       {difficulties.map((difficulty) => (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Switch } from '@/components/ui/Switch';
 import { useWeatherCoverage } from '@/features/weather/useWeatherCoverage';
 
-import { updateFilters, useFiltersStore } from './filtersStore';
+import { selectPeriod, useFiltersStore } from './filtersStore';
 
 export function WeatherToggle(): ReactElement {
   const { t } = useTranslation('weather');
@@ -15,7 +15,7 @@ export function WeatherToggle(): ReactElement {
       label={t(`toggle.${source}`)}
       labelVariant="caption"
       value={favorableWeather}
-      onValueChange={(value) => updateFilters({ favorableWeather: value })}
+      onValueChange={(value) => selectPeriod({ favorableWeather: value })}
     />
   );
 }

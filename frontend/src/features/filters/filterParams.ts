@@ -4,6 +4,7 @@ import { SEARCH_RADIUS_MAX_KM, SEARCH_TEXT_MAX_LENGTH } from '@vadrouille/domain
 import { placeSortSchema } from '@vadrouille/domain/places/place-query';
 import { travelRegionIdSchema } from '@vadrouille/domain/places/travel-regions';
 import { TRAIL_DIFFICULTIES } from '@vadrouille/domain/trails/trail-attributes';
+import { WEEKEND_OPTION } from '@vadrouille/domain/weather/day-options';
 import { z } from 'zod';
 
 import { durationIdSchema } from './durationOptions';
@@ -20,6 +21,9 @@ const filterParamsSchema = z.object({
   near: pointQuerySchema.nullable().catch(null),
   radiusKm: z.coerce.number().positive().max(SEARCH_RADIUS_MAX_KM).nullable().catch(null),
   favorableWeather: z.stringbool().catch(false),
+  day: z.iso.date().or(z.literal(WEEKEND_OPTION)).nullable().catch(null),
+  bestMonth: z.coerce.number().int().min(1).max(12).nullable().catch(null),
+  lesserKnown: z.stringbool().catch(false),
   withChildren: z.stringbool().catch(false),
   difficulty: z.string().catch(''),
   duration: durationIdSchema.nullable().catch(null),
@@ -58,6 +62,9 @@ export function formatFilterParams(filters: PlaceFilters): FilterParams {
     near: town ? formatPointQuery(town) : undefined,
     radiusKm: radiusKm?.toString(),
     favorableWeather: filters.favorableWeather ? 'true' : undefined,
+    day: filters.day ?? undefined,
+    bestMonth: filters.bestMonth?.toString(),
+    lesserKnown: filters.lesserKnown ? 'true' : undefined,
     withChildren: filters.withChildren ? 'true' : undefined,
     difficulty: filters.difficulties.join(',') || undefined,
     duration: filters.durationId ?? undefined,

@@ -2,6 +2,7 @@ import { formatFilterParams, parseFilterParams } from './filterParams';
 import {
   clearFilters,
   clearTown,
+  selectPeriod,
   selectRadius,
   selectRegion,
   selectTown,
@@ -17,8 +18,8 @@ const ANNECY = { name: 'Annecy', lon: 6.13, lat: 45.9 };
 const LOCATED = { status: 'located', coordinates: { lon: 2.35, lat: 48.85 } };
 const DENIED = { status: 'denied', coordinates: null };
 
-function resolveFilters(filters, location) {
-  return resolveSearch({ ...DEFAULT_FILTERS, ...filters }, location);
+function resolveFilters(filters, location, today = '2027-07-14') {
+  return resolveSearch({ ...DEFAULT_FILTERS, ...filters }, location, today);
 }
 
 describe('request parameters', () => {
@@ -60,6 +61,20 @@ describe('request parameters', () => {
     expect(buildPlaceQueryParams(resolveFilters(filters, location))).toEqual(expectedParams);
   });
 
+  test.each([
+    ['weekend', '2027-07-12', '2027-07-17,2027-07-18'],
+    ['weekend', '2027-07-17', '2027-07-17,2027-07-18'],
+    ['weekend', '2027-07-18', '2027-07-18'],
+    ['2027-07-20', '2027-07-14', '2027-07-20'],
+    ['2027-07-21', '2027-07-14', undefined],
+    ['2027-07-13', '2027-07-14', undefined],
+  ])('resolve day=%s on %s to favorableDate=%s', (day, today, expectedDates) => {
+    const search = resolveFilters({ day }, DENIED, today);
+
+    expect(buildPlaceQueryParams(search).favorableDate).toBe(expectedDates);
+    expect(search.day).toBe(expectedDates ? day : null);
+  });
+
   test('wait for a pending position only when a filter uses it', () => {
     const locating = { status: 'locating', coordinates: null };
     const isAwaitingPosition = (filters) => resolveFilters(filters, locating).isAwaitingPosition;
@@ -79,6 +94,9 @@ describe('route parameters', () => {
       town: ANNECY,
       radiusKm: 24.1,
       favorableWeather: true,
+      day: 'weekend',
+      bestMonth: 5,
+      lesserKnown: true,
       withChildren: true,
       difficulties: ['easy', 'hard'],
       durationId: 'half_day',
@@ -100,6 +118,8 @@ describe('route parameters', () => {
       sort: 'price',
       difficulty: 'extreme',
       duration: 'week',
+      day: '2027-02-30',
+      bestMonth: '13',
     });
     expect(filters).toEqual({ ...DEFAULT_FILTERS, categories: ['lake'] });
   });
@@ -119,6 +139,13 @@ describe('filters store', () => {
     expect(useFiltersStore.getState()).toEqual({ ...DEFAULT_FILTERS, difficulties: ['easy'] });
     toggleCategory('beach');
     expect(useFiltersStore.getState()).toEqual({ ...DEFAULT_FILTERS, categories: ['beach'] });
+  });
+
+  test('holds one period at a time', () => {
+    for (const period of [{ favorableWeather: true }, { day: 'weekend' }, { bestMonth: 5 }]) {
+      selectPeriod(period);
+      expect(useFiltersStore.getState()).toEqual({ ...DEFAULT_FILTERS, ...period });
+    }
   });
 
   test('holds either a region or a town', () => {

@@ -85,9 +85,19 @@ export function selectRadius(radiusKm: number): void {
   updateFilters({ radiusKm, regionId: null });
 }
 
+type PeriodFilters = Pick<PlaceFilters, 'day' | 'bestMonth' | 'favorableWeather'>;
+
+/** A day, a month and the next three days replace one another. */
+export function selectPeriod(period: Partial<PeriodFilters>): void {
+  updateFilters({ day: null, bestMonth: null, favorableWeather: false, ...period });
+}
+
 export function clearSheetFilters(): void {
   updateFilters({
     ...DEFAULT_HIKE_FILTERS,
+    day: null,
+    bestMonth: null,
+    lesserKnown: false,
     withChildren: false,
     regionId: null,
     town: null,

@@ -25,6 +25,11 @@ export interface PlaceFilters extends HikeFilterValues {
   town: SearchTown | null;
   radiusKm: number | null;
   favorableWeather: boolean;
+  /** A value of `listDayOptions`. */
+  day: string | null;
+  /** 1 is January. */
+  bestMonth: number | null;
+  lesserKnown: boolean;
   withChildren: boolean;
   /** Null until the user chooses an order. */
   sort: PlaceSort | null;
@@ -44,6 +49,9 @@ export const DEFAULT_FILTERS: PlaceFilters = {
   town: null,
   radiusKm: null,
   favorableWeather: false,
+  day: null,
+  bestMonth: null,
+  lesserKnown: false,
   withChildren: false,
   sort: null,
 };

@@ -5,6 +5,8 @@ interface RadiusOptions {
   radiiKm: readonly number[];
   /** Applied when a town is chosen without a radius: about half an hour's drive. */
   townRadiusKm: number;
+  /** Applied when a day is chosen without an area: about an hour's drive. */
+  dayRadiusKm: number;
 }
 
 /** Rounds to 100 m, which keeps the URL short. */
@@ -14,9 +16,10 @@ function convertRadiusToKm(radiusMiles: number): number {
 
 /** The radii of the filter sheet. Each is a round number in its own unit system. */
 export const RADIUS_OPTIONS: Record<UnitSystem, RadiusOptions> = {
-  metric: { radiiKm: [5, 10, 25, 50, 100, 200], townRadiusKm: 25 },
+  metric: { radiiKm: [5, 10, 25, 50, 100, 200], townRadiusKm: 25, dayRadiusKm: 50 },
   imperial: {
     radiiKm: [3, 5, 15, 30, 60, 120].map(convertRadiusToKm),
     townRadiusKm: convertRadiusToKm(15),
+    dayRadiusKm: convertRadiusToKm(30),
   },
 };

@@ -1,5 +1,6 @@
 import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
 import type { PlaceSort } from '@vadrouille/domain/places/place-query';
+import { resolveDayOption } from '@vadrouille/domain/weather/day-options';
 
 import type { UserLocation } from '@/features/location/useUserLocation';
 
@@ -8,6 +9,8 @@ import type { PlaceFilters } from './placeFilters';
 /** The filters as they apply: without an origin, there is no radius and no order by distance. */
 export interface ResolvedSearch extends PlaceFilters {
   sort: PlaceSort;
+  /** The dates of `day`. A `day` outside the next seven days is dropped. */
+  dates: string[];
   /** The chosen town, or else the user's position. */
   origin: Coordinates | null;
   /** True while the filters need the user's position and it is still being read. */
@@ -19,9 +22,11 @@ export interface ResolvedSearch extends PlaceFilters {
 export function resolveSearch(
   filters: PlaceFilters,
   { status, coordinates }: Pick<UserLocation, 'status' | 'coordinates'>,
+  today: string,
 ): ResolvedSearch {
   const text = filters.text.trim();
   const origin = filters.town ?? coordinates;
+  const dates = filters.day === null ? [] : resolveDayOption(filters.day, today);
   const needsOrigin = filters.sort === 'distance' || filters.radiusKm !== null;
 
   let sort: PlaceSort = text ? 'relevance' : 'popularity';
@@ -33,6 +38,8 @@ export function resolveSearch(
     text,
     sort,
     origin,
+    dates,
+    day: dates.length > 0 ? filters.day : null,
     radiusKm: origin ? filters.radiusKm : null,
     isAwaitingPosition: needsOrigin && !origin && (status === 'checking' || status === 'locating'),
     canUseDistance: origin !== null || (status !== 'denied' && status !== 'unavailable'),
@@ -43,7 +50,7 @@ export function resolveSearch(
 export function countSheetFilters(search: ResolvedSearch): number {
   const { regionId, town, radiusKm, withChildren, difficulties, durationId, isLoop } = search;
   const values = [regionId, town, radiusKm, withChildren, ...difficulties, durationId, isLoop];
-  return values.filter(Boolean).length;
+  return [...values, search.day, search.bestMonth, search.lesserKnown].filter(Boolean).length;
 }
 
 export function hasActiveFilters(search: ResolvedSearch): boolean {

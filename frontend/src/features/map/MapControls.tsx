@@ -12,7 +12,7 @@ import { SheetFilterChips } from '@/features/filters/SheetFilterChips';
 import { CategoryChips } from '@/features/filters/CategoryChips';
 import { FilterButton } from '@/features/filters/FilterButton';
 import { FilterSheet } from '@/features/filters/FilterSheet';
-import { updateFilters } from '@/features/filters/filtersStore';
+import { selectPeriod, updateFilters } from '@/features/filters/filtersStore';
 import { useFilterSheet } from '@/features/filters/useFilterSheet';
 import { useResolvedSearch } from '@/features/filters/useResolvedSearch';
 import { openNewRegion } from '@/features/offline-maps/regionNavigation';
@@ -71,7 +71,7 @@ export function MapControls({
                 icon="filter-alt"
                 label={t(`weather:toggle.${weatherSource}`)}
                 selected={favorableWeather}
-                onPress={() => updateFilters({ favorableWeather: !favorableWeather })}
+                onPress={() => selectPeriod({ favorableWeather: !favorableWeather })}
               />
             )}
           </ScrollView>

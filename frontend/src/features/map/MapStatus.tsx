@@ -21,10 +21,10 @@ interface MapStatusProps {
 
 /** Says why the map has no places, and what to do next. */
 export function MapStatus({ clusters, onShowExtent }: MapStatusProps): ReactElement {
-  const { t } = useTranslation(['map', 'common']);
+  const { t } = useTranslation(['map', 'common', 'filters']);
   const styles = useStyles();
   const isOnline = useIsOnline();
-  const isFiltered = hasActiveFilters(useResolvedSearch());
+  const search = useResolvedSearch();
   const extent = clusters.data?.extent;
 
   function getBannerProps(): ComponentProps<typeof Banner> {
@@ -42,9 +42,9 @@ export function MapStatus({ clusters, onShowExtent }: MapStatusProps): ReactElem
         action: { label: t('status.showAll'), onPress: () => onShowExtent(extent) },
       };
     }
-    if (!isFiltered) return { message: t('status.noneInView') };
+    if (!hasActiveFilters(search)) return { message: t('status.noneInView') };
     return {
-      message: t('status.noMatch'),
+      message: t(search.day !== null && !isOnline ? 'filters:day.noSavedMatch' : 'status.noMatch'),
       action: { label: t('status.clearFilters'), onPress: clearFilters },
     };
   }

@@ -12,10 +12,13 @@ import { DifficultyBadge } from '@/features/trails/DifficultyBadge';
 import { useTrailSummaryText } from '@/features/trails/trailText';
 import { TodayWeather } from '@/features/weather/TodayWeather';
 import { useTodayWeatherText } from '@/features/weather/useTodayWeatherText';
+import { WeatherIcon } from '@/features/weather/WeatherIcon';
 
 import { CategoryBadge } from './CategoryBadge';
 import { PlaceImage } from './PlaceImage';
 import { formatPlaceLocality } from './placeLocality';
+import { useFavorableDayLines } from './useFavorableDayLines';
+import { useMarketDaysText } from './useMarketDaysText';
 import { usePlaceCardStyles } from './usePlaceCardStyles';
 import { type PlaceFact, usePlaceFacts } from './usePlaceFacts';
 
@@ -29,7 +32,10 @@ export function PlaceCard({ place, isCompact = false }: PlaceCardProps): ReactEl
   const { t } = useTranslation(['common', 'trails']);
   const styles = usePlaceCardStyles();
   const facts = usePlaceFacts(place);
-  const weatherText = useTodayWeatherText(place.weatherToday);
+  const dayLines = useFavorableDayLines(place);
+  const weatherToday = dayLines.length === 0 ? place.weatherToday : undefined;
+  const weatherText = useTodayWeatherText(weatherToday);
+  const marketDaysText = useMarketDaysText(place);
   const locality = formatPlaceLocality(place);
   const trailText = useTrailSummaryText(place.trail);
   const difficulty = place.trail?.difficulty;
@@ -39,8 +45,10 @@ export function PlaceCard({ place, isCompact = false }: PlaceCardProps): ReactEl
     difficulty && t(`trails:difficulty.${difficulty}`),
     locality,
     trailText,
+    marketDaysText,
     ...facts.map((fact) => fact.accessibilityLabel),
     weatherText?.accessibilityLabel,
+    ...dayLines.map(({ text }) => text),
   ];
 
   const renderFacts = (row: PlaceFact['row']): ReactElement[] =>
@@ -85,6 +93,14 @@ export function PlaceCard({ place, isCompact = false }: PlaceCardProps): ReactEl
               {renderFacts('figures')}
             </View>
           )}
+          {marketDaysText !== '' && (
+            <View style={styles.fact}>
+              <Icon name="event" color="textSecondary" size={15} />
+              <Text variant="caption" color="textSecondary" style={styles.figures}>
+                {marketDaysText}
+              </Text>
+            </View>
+          )}
           <View style={styles.facts}>
             {/* A hike's figures take the locality's line, so it shows here if no distance does. */}
             {place.trail && place.distanceKm === undefined && (
@@ -98,8 +114,16 @@ export function PlaceCard({ place, isCompact = false }: PlaceCardProps): ReactEl
               </Text>
             )}
             {renderFacts('footer')}
-            {place.weatherToday && <TodayWeather weather={place.weatherToday} />}
+            {weatherToday && <TodayWeather weather={weatherToday} />}
           </View>
+          {dayLines.map(({ text, condition }) => (
+            <View key={text} style={styles.fact}>
+              <WeatherIcon condition={condition} size={18} />
+              <Text variant="caption" style={styles.figures}>
+                {text}
+              </Text>
+            </View>
+          ))}
         </View>
       </PressableScale>
       {/* A sibling of the card, since screen readers cannot reach a button inside a button. */}

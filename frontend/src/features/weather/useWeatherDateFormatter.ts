@@ -11,6 +11,8 @@ const FORMAT_OPTIONS = {
   dayAndMonth: { weekday: 'short', day: 'numeric', month: 'short', timeZone: 'UTC' },
   longDay: { weekday: 'long', day: 'numeric', month: 'long', timeZone: 'UTC' },
   shortWeekday: { weekday: 'short', timeZone: 'UTC' },
+  longWeekday: { weekday: 'long', timeZone: 'UTC' },
+  fullDate: { day: 'numeric', month: 'long', year: 'numeric', timeZone: 'UTC' },
   monthName: { month: 'long', timeZone: 'UTC' },
   parisTime: { ...CLOCK_OPTIONS, timeZone: WEATHER_TIME_ZONE },
   deviceDateTime: { day: 'numeric', month: 'short', ...CLOCK_OPTIONS },

@@ -33,6 +33,27 @@ export const filters = defineMessages({
       },
       distanceFromTown: 'Nearest to {{town}} first',
     },
+    day: {
+      title: 'Pick a day',
+      hint: 'Places with good weather that day. Seasonal averages fill in where there’s no forecast.',
+      weekend: 'This weekend',
+      noMatch:
+        'The weather doesn’t look good then for any place in this search. Try another day or a wider area.',
+      noSavedMatch:
+        'No saved place matches. Offline maps only hold the weather for 7 days from their download.',
+      clear: 'Show any day',
+    },
+    month: {
+      title: 'Pick a month',
+      hint: 'Places where the climate is at its best that month.',
+      chip: 'Best in {{month}}',
+      noMatch: 'No place in this search is at its best that month. Try one closer to summer.',
+      clear: 'Show any month',
+    },
+    lesserKnown: {
+      label: 'Lesser-known places',
+      hint: 'Off the beaten track, yet listed, well rated, well documented or shared by the community.',
+    },
     children: {
       label: 'With children',
       hint: 'Easy hikes up to {{distance}}, beaches, museums, villages, markets, and lowland lakes and castles.',
@@ -90,6 +111,28 @@ export const filters = defineMessages({
         description: 'Les lieux agréables en cette saison d’abord',
       },
       distanceFromTown: 'Les plus proches d’abord, depuis {{town}}',
+    },
+    day: {
+      title: 'Choisir un jour',
+      hint: 'Les lieux où il fait beau ce jour-là. Faute de prévision, les moyennes de saison s’appliquent.',
+      weekend: 'Ce week-end',
+      noMatch:
+        'Le temps ne semble favorable dans aucun lieu de cette recherche. Essayez un autre jour ou une zone plus large.',
+      noSavedMatch:
+        'Aucun lieu enregistré ne correspond. Une carte hors ligne ne contient que 7 jours de météo à compter de son téléchargement.',
+      clear: 'Peu importe le jour',
+    },
+    month: {
+      title: 'Choisir un mois',
+      hint: 'Les lieux dont c’est l’un des meilleurs mois, d’après leur climat.',
+      chip: 'Idéal en {{month}}',
+      noMatch:
+        'Ce mois n’est idéal pour aucun lieu de cette recherche. Essayez-en un plus proche de l’été.',
+      clear: 'Peu importe le mois',
+    },
+    lesserKnown: {
+      label: 'Lieux méconnus',
+      hint: 'Hors des sentiers battus, mais classés, bien notés, bien documentés ou proposés par la communauté.',
     },
     children: {
       label: 'Avec des enfants',

@@ -1,0 +1,28 @@
+import { MONTHS } from '@vadrouille/domain/climate/climate';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '@/components/ui/Chip';
+import { capitalizeText } from '@/i18n/capitalizeText';
+
+import { FilterSection } from './FilterSection';
+import { selectPeriod, useFiltersStore } from './filtersStore';
+import { usePeriodLabels } from './usePeriodLabels';
+
+export function MonthFilter(): ReactElement {
+  const { t } = useTranslation('filters');
+  const { formatMonthName } = usePeriodLabels();
+  const bestMonth = useFiltersStore((filters) => filters.bestMonth);
+  return (
+    <FilterSection title={t('month.title')} hint={t('month.hint')}>
+      {MONTHS.map((month) => (
+        <Chip
+          key={month}
+          label={capitalizeText(formatMonthName(month))}
+          selected={month === bestMonth}
+          onPress={() => selectPeriod({ bestMonth: month === bestMonth ? null : month })}
+        />
+      ))}
+    </FilterSection>
+  );
+}

@@ -1,0 +1,24 @@
+import type { PlaceSummary } from '@vadrouille/domain/places/place';
+import type { SkyCondition } from '@vadrouille/domain/weather/weather';
+
+import { useDayOutlookFormatter } from '@/features/weather/useDayOutlookFormatter';
+import { useWeatherDateFormatter } from '@/features/weather/useWeatherDateFormatter';
+import { capitalizeText } from '@/i18n/capitalizeText';
+
+interface FavorableDayLine {
+  text: string;
+  condition: SkyCondition;
+}
+
+/** Climatology describes a month, so its line has no weekday and is not repeated. */
+export function useFavorableDayLines({ favorableDays = [] }: PlaceSummary): FavorableDayLine[] {
+  const formatOutlook = useDayOutlookFormatter();
+  const formatDate = useWeatherDateFormatter();
+  const conditionByText = new Map(
+    favorableDays.map((day) => {
+      const prefix = day.source === 'forecast' ? `${formatDate(day.date, 'shortWeekday')} · ` : '';
+      return [capitalizeText(prefix + formatOutlook(day)), day.condition];
+    }),
+  );
+  return Array.from(conditionByText, ([text, condition]) => ({ text, condition }));
+}

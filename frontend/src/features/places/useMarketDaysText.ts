@@ -1,0 +1,22 @@
+import type { PlaceSummary } from '@vadrouille/domain/places/place';
+import { addDays } from '@vadrouille/domain/weather/paris-days';
+import { useTranslation } from 'react-i18next';
+
+import { useWeatherDateFormatter } from '@/features/weather/useWeatherDateFormatter';
+import { capitalizeText } from '@/i18n/capitalizeText';
+
+const WEEKDAY_COUNT = 7;
+/** Adding an ISO weekday to this date gives a date on that weekday. */
+const REFERENCE_SUNDAY = '2000-01-02';
+
+/** Returns "Wed, Sat", or an empty string unless `place` is a market with known days. */
+export function useMarketDaysText({ category, marketWeekdays = [] }: PlaceSummary): string {
+  const { t } = useTranslation('places');
+  const formatDate = useWeatherDateFormatter();
+  if (category !== 'market') return '';
+  if (marketWeekdays.length === WEEKDAY_COUNT) return t('everyDay');
+  const names = marketWeekdays.map((weekday) =>
+    formatDate(addDays(REFERENCE_SUNDAY, weekday), 'shortWeekday'),
+  );
+  return capitalizeText(names.join(', '));
+}
