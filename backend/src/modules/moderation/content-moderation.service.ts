@@ -4,12 +4,10 @@ import type { VoteTarget } from '@vadrouille/domain/votes/vote';
 import { ConflictError, InvalidInputError, NotFoundError } from '../../http/http-error';
 import type { Database } from '../../infrastructure/database/database';
 import { findPublishedPlace } from '../places/places.repository';
-import { findReply, updateReplyText } from '../replies/replies.repository';
 import { refreshPlaceStatistics } from '../reviews/place-statistics.service';
-import { findReview, updateReview } from '../reviews/reviews.repository';
 import { hideContent, restoreContent } from '../votes/visibility.service';
 import { lockVoteTarget, type VoteTargetRow } from '../votes/votes.repository';
-import { movePhoto } from './content-moderation.repository';
+import { movePhoto, replaceText, type TextTarget } from './content-moderation.repository';
 import { type DecisionOutcome, StaleDecisionError } from './decision-outcome';
 
 async function lockContent(transaction: Database, target: VoteTarget): Promise<VoteTargetRow> {
@@ -38,26 +36,14 @@ export async function decideContent(
   return { authorId: userId, placeId };
 }
 
-export async function applyReviewEdit(
+export async function applyTextEdit(
   transaction: Database,
-  targetId: string,
-  { text }: { text: string },
+  target: TextTarget,
+  text: string,
 ): Promise<DecisionOutcome> {
-  const { userId, placeId } = await lockContent(transaction, { targetType: 'review', targetId });
-  const original = await findReview(transaction, targetId);
-  await updateReview(transaction, targetId, { text });
-  return { authorId: userId, placeId, previousValues: { text: original?.text ?? null } };
-}
-
-export async function applyReplyEdit(
-  transaction: Database,
-  targetId: string,
-  { text }: { text: string },
-): Promise<DecisionOutcome> {
-  const { userId, placeId } = await lockContent(transaction, { targetType: 'reply', targetId });
-  const original = await findReply(transaction, targetId);
-  await updateReplyText(transaction, targetId, text);
-  return { authorId: userId, placeId, previousValues: { text: original?.text ?? null } };
+  const { userId, placeId } = await lockContent(transaction, target);
+  const previousValues = { text: await replaceText(transaction, target, text) };
+  return { authorId: userId, placeId, previousValues };
 }
 
 export async function applyPhotoEdit(

@@ -14,12 +14,7 @@ import type { Database } from '../../infrastructure/database/database';
 import type { ServerDependencies } from '../../server-dependencies';
 import { applyDangerEdit, decideDanger } from '../dangers/danger-moderation.service';
 import { notifyReviewAuthor } from '../replies/reply-notification.service';
-import {
-  applyPhotoEdit,
-  applyReplyEdit,
-  applyReviewEdit,
-  decideContent,
-} from './content-moderation.service';
+import { applyPhotoEdit, applyTextEdit, decideContent } from './content-moderation.service';
 import type { DecisionOutcome } from './decision-outcome';
 import { type DecisionRow, insertDecision, listDecisionRows } from './decisions.repository';
 import { decideReport } from './listing-reports.service';
@@ -60,8 +55,10 @@ const EDIT_HANDLERS: {
   place: applyPlaceEdit,
   danger: applyDangerEdit,
   photo: applyPhotoEdit,
-  review: applyReviewEdit,
-  reply: applyReplyEdit,
+  review: (transaction, targetId, { text }) =>
+    applyTextEdit(transaction, { targetType: 'review', targetId }, text),
+  reply: (transaction, targetId, { text }) =>
+    applyTextEdit(transaction, { targetType: 'reply', targetId }, text),
 };
 
 function convertDecisionRow(row: DecisionRow): LoggedDecision {

@@ -74,10 +74,6 @@ export async function insertReply(
     .execute();
 }
 
-export async function updateReplyText(database: Database, id: string, text: string): Promise<void> {
-  await database.updateTable('replies').set({ text }).where('id', '=', id).execute();
-}
-
 export async function deleteReply(database: Database, id: string): Promise<void> {
   await database.deleteFrom('replies').where('id', '=', id).execute();
 }

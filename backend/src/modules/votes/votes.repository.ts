@@ -20,7 +20,7 @@ import {
 import type { Database } from '../../infrastructure/database/database';
 import type { VotesTable, VoteTargetColumns } from './votes.tables';
 
-const TARGET_TABLES = { photo: 'photos', review: 'reviews', reply: 'replies' } as const;
+export const TARGET_TABLES = { photo: 'photos', review: 'reviews', reply: 'replies' } as const;
 
 type Columns<Row> = {
   [Name in keyof Row & string]: AliasedRawBuilder<Row[Name], Name>;
