@@ -6,6 +6,7 @@ import { defineJob } from '../../infrastructure/jobs/job';
 import type { ServerDependencies } from '../../server-dependencies';
 import { getPhotoKey } from '../photos/photo-files';
 import { isPictureInUse } from '../photos/photos.repository';
+import { lockUserKey } from '../users/users.repository';
 import { checkContent } from './check/check-content';
 import type { CheckedPhoto } from './check/submission-checker';
 import { lockPlace } from './place-editing.repository';
@@ -43,13 +44,15 @@ async function applyCheckResult(
   result: CheckResult,
 ): Promise<void> {
   const checkedAt = clock.getNow();
+  const submission = await findSubmissionRow(transaction, { id: placeId });
+  // Creation and account deletion lock the user before the place. The reverse order can deadlock.
+  if (submission?.userId) await lockUserKey(transaction, submission.userId);
   await lockPlace(transaction, placeId);
   if (!(await saveCheckResult(transaction, placeId, { ...result, checkedAt }))) return;
   const { verdict } = result;
   if (verdict === 'approve') await publishSubmission(transaction, placeId, checkedAt);
   if (verdict === 'reject') await rejectSubmission(transaction, placeId);
 
-  const submission = await findSubmissionRow(transaction, { id: placeId });
   if (!submission?.userId) return;
   await pushGateway.send(
     [submission.userId],

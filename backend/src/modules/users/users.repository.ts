@@ -67,3 +67,8 @@ export function countContributions(
     ])
     .executeTakeFirstOrThrow();
 }
+
+/** Takes the shared lock that inserting a row which references the user would take. */
+export async function lockUserKey(transaction: Database, id: string): Promise<void> {
+  await transaction.selectFrom('users').select('id').where('id', '=', id).forKeyShare().execute();
+}

@@ -28,7 +28,7 @@ export const notifications = defineMessages({
       suspend: 'Your account is suspended',
       details: 'See the decision',
     },
-    reply: 'New reply to a review',
+    reply: 'New reply to your review',
     challenge: { won: 'You won the photo challenge!', closed: 'The challenge results are in' },
     kinds: {
       danger: {
@@ -44,7 +44,7 @@ export const notifications = defineMessages({
         label: 'Moderation decisions',
         description: 'About your contributions or your account.',
       },
-      reply: { label: 'Replies', description: 'When an explorer replies to you.' },
+      reply: { label: 'Replies', description: 'When an explorer replies to your review.' },
       challenge: {
         label: 'Challenge results',
         description: 'When a photo challenge you entered ends.',
@@ -93,7 +93,7 @@ export const notifications = defineMessages({
       suspend: 'Votre compte est suspendu',
       details: 'Voir la décision',
     },
-    reply: 'Nouvelle réponse à un avis',
+    reply: 'Nouvelle réponse à votre avis',
     challenge: {
       won: 'Vous avez gagné le défi photo\u00A0!',
       closed: 'Les résultats du défi sont là',
@@ -112,7 +112,7 @@ export const notifications = defineMessages({
         label: 'Décisions de modération',
         description: 'Au sujet de vos contributions ou de votre compte.',
       },
-      reply: { label: 'Réponses', description: 'Quand un membre vous répond.' },
+      reply: { label: 'Réponses', description: 'Quand un membre répond à votre avis.' },
       challenge: {
         label: 'Résultats des défis',
         description: 'À la fin d’un défi photo auquel vous participez.',
