@@ -26,3 +26,17 @@ for (const { fileName, size, markRatio, cornerRatio, isOpaque } of ICONS) {
   if (isOpaque) icon.removeAlpha();
   await icon.png({ compressionLevel: 9 }).toFile(path.join(import.meta.dirname, fileName));
 }
+
+// Android draws only the alpha channel of a notification icon, which must be white and 96 px.
+const notificationSize = { width: 96, height: 96 };
+const alphaChannel = await sharp(path.join(import.meta.dirname, 'mark.svg'))
+  .resize(notificationSize)
+  .flatten()
+  .threshold()
+  .extractChannel(0)
+  .raw()
+  .toBuffer();
+await sharp({ create: { ...notificationSize, channels: 3, background: 'white' } })
+  .joinChannel(alphaChannel, { raw: { ...notificationSize, channels: 1 } })
+  .png({ compressionLevel: 9 })
+  .toFile(path.join(import.meta.dirname, 'notification-icon.png'));
