@@ -1,10 +1,10 @@
-import { act, screen } from 'expo-router/testing-library';
+import { act, render, screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 
 import { SponsorAdSlot } from '@/features/ads/SponsorAdSlot';
+import { AppProviders } from '@/shell/AppProviders';
 
 import { createPhoto } from '../../../test/contributionFactory';
-import { TEST_PLACE } from '../../../test/createPlaceRoutes';
 import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 import { createProfile } from '../../../test/storeSession';
@@ -88,16 +88,17 @@ it('offers no entry in a closed challenge, and says that its winning photo is de
 });
 
 describe('SponsorAdSlot', () => {
-  const places = Array.from({ length: 11 }, (_, index) => ({
-    ...TEST_PLACE,
-    id: createPhoto(index).id,
-  }));
-  const renderExplore = (sponsorRoute) =>
-    renderApp('/', {
-      user,
-      services: { AdSlot: SponsorAdSlot },
-      routes: { '/places': { items: places, nextCursor: null }, '/sponsors': sponsorRoute },
-    });
+  async function renderSlot(sponsorRoute) {
+    const app = await renderApp('/contact', { user, routes: { '/sponsors': sponsorRoute } });
+    app.unmount();
+    render(
+      <AppProviders services={app.services}>
+        <SponsorAdSlot slotIndex={3} />
+      </AppProviders>,
+    );
+    await advanceTime(100);
+    return app;
+  }
 
   it('shows a labelled sponsor banner, requested without any identifier', async () => {
     const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
@@ -107,7 +108,7 @@ describe('SponsorAdSlot', () => {
       fr: { title: 'Refuge', message: 'Une nuit' },
       en: { title: 'Hut', message: 'One night' },
     };
-    const { requests } = await renderExplore({ items: [banner] });
+    const { requests } = await renderSlot({ items: [banner] });
 
     await screen.findByText('Hut');
     await pressButton('Ad. Hut. One night');
@@ -118,7 +119,7 @@ describe('SponsorAdSlot', () => {
   });
 
   it('shows the house banner without a sponsor', async () => {
-    await renderExplore({ items: [] });
+    await renderSlot({ items: [] });
 
     expect(await screen.findByText('Leave nothing behind')).toBeOnTheScreen();
   });
