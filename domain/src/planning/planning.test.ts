@@ -10,7 +10,14 @@ function createDay(dayOfMonth, values = {}) {
   return createWeatherDay(
     place,
     { date: `2027-10-${dayOfMonth}`, source: 'forecast' },
-    { minTemperatureC: 4, maxTemperatureC: 20, windKmh: 10, precipitationMm: 0, cloudCover: 0.2, ...values },
+    {
+      minTemperatureC: 4,
+      maxTemperatureC: 20,
+      windKmh: 10,
+      precipitationMm: 0,
+      cloudCover: 0.2,
+      ...values,
+    },
   );
 }
 
@@ -58,17 +65,22 @@ describe('suggestItems', () => {
     [{ precipitationMm: 1 }, {}, ['rain_jacket']],
     [{}, { maxTemperatureC: 6, windKmh: 40 }, ['windbreaker', 'gloves']],
     [{ maxTemperatureC: 29 }, {}, ['extra_water']],
-  ])('reads %o and %o at the highest point from a forecast only', (values, summitValues, expectedKeys) => {
-    const day = { ...createDay(11, values), highestPoint: createDay(11, summitValues) };
-    expect(suggestItems({ place, date, day }, 0)).toEqual(expectedKeys);
-    expect(suggestItems({ place, date, day: { ...day, source: 'climatology' } }, 0)).toEqual([]);
-  });
+  ])(
+    'reads %o and %o at the highest point from a forecast only',
+    (values, summitValues, expectedKeys) => {
+      const day = { ...createDay(11, values), highestPoint: createDay(11, summitValues) };
+      expect(suggestItems({ place, date, day }, 0)).toEqual(expectedKeys);
+      expect(suggestItems({ place, date, day: { ...day, source: 'climatology' } }, 0)).toEqual([]);
+    },
+  );
 
   it.each([
     ['2027-07-14', 330, '2027-07-01T08:00Z', ['extra_water']],
     ['2027-12-14', 330, '2027-07-01T08:00Z', ['extra_water', 'headlamp']],
     ['2027-07-14', 120, '2027-07-14T16:30Z', ['headlamp']],
   ])('handles a hike on %s of %i min, at %s', (hikeDate, durationMin, now, expectedKeys) => {
-    expect(suggestItems({ place, date: hikeDate, durationMin }, Date.parse(now))).toEqual(expectedKeys);
+    expect(suggestItems({ place, date: hikeDate, durationMin }, Date.parse(now))).toEqual(
+      expectedKeys,
+    );
   });
 });

@@ -36,6 +36,7 @@ import { trips } from './areas/trips';
 import { uploads } from './areas/uploads';
 import { weather } from './areas/weather';
 import { plan } from './areas/plan';
+import { planning } from './areas/planning';
 
 /** Every area of the app. Each key is an i18next namespace. */
 export const messages = {
@@ -66,6 +67,7 @@ export const messages = {
   photos,
   placeDetail,
   plan,
+  planning,
   practicalInfo,
   profile,
   replies,

@@ -6,6 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { useUpcomingPlan } from '@/features/planning/datedPlan';
+import { PlanDateButton } from '@/features/planning/PlanDateButton';
+import { PlanWeather } from '@/features/planning/PlanWeather';
+import { SuggestedItems } from '@/features/planning/SuggestedItems';
 import { spacing } from '@/theme/metrics';
 
 import { AddItemButton } from './AddItemButton';
@@ -26,6 +30,7 @@ export const ChecklistCard = memo(function ChecklistCard({
 }): ReactElement {
   const { t } = useTranslation('checklists');
   const [isEditing, setIsEditing] = useState(false);
+  const plan = useUpcomingPlan(checklist);
   const doneCount = countDoneItems(checklist);
   const itemCount = checklist.items.length;
   const progressText = t(`progress.${getProgressKey(doneCount, itemCount)}`, {
@@ -34,35 +39,41 @@ export const ChecklistCard = memo(function ChecklistCard({
   });
 
   return (
-    <Card role="group" aria-label={checklist.title} style={styles.card}>
-      <View style={styles.header}>
-        <View style={styles.row}>
-          <ChecklistHeading checklist={checklist} subtitle={progressText} />
-          <IconButton
-            icon="edit"
-            label={t('edit.open', { title: checklist.title })}
-            color="textSecondary"
-            onPress={() => setIsEditing(true)}
-          />
+    <View role="group" aria-label={checklist.title} style={styles.group}>
+      <Card style={styles.card}>
+        <View style={styles.header}>
+          <View style={styles.row}>
+            <ChecklistHeading checklist={checklist} subtitle={progressText} />
+            <IconButton
+              icon="edit"
+              label={t('edit.open', { title: checklist.title })}
+              color="textSecondary"
+              onPress={() => setIsEditing(true)}
+            />
+          </View>
+          <PlanDateButton checklist={checklist} />
+          {itemCount > 0 && <ProgressBar label={progressText} value={doneCount} max={itemCount} />}
         </View>
-        {itemCount > 0 && <ProgressBar label={progressText} value={doneCount} max={itemCount} />}
-      </View>
-      {checklist.items.map((item, index) => (
-        <ChecklistItemRow key={item.id} checklistId={checklist.id} item={item} index={index} />
-      ))}
-      <View style={styles.row}>
-        <AddItemButton checklist={checklist} />
-        <ResetChecklistButton checklist={checklist} />
-      </View>
-      {isEditing && (
-        <EditChecklistSheet checklist={checklist} onClose={() => setIsEditing(false)} />
-      )}
-    </Card>
+        {checklist.items.map((item, index) => (
+          <ChecklistItemRow key={item.id} checklistId={checklist.id} item={item} index={index} />
+        ))}
+        <View style={styles.row}>
+          <AddItemButton checklist={checklist} />
+          <ResetChecklistButton checklist={checklist} />
+        </View>
+        {plan && <SuggestedItems plan={plan} />}
+        {isEditing && (
+          <EditChecklistSheet checklist={checklist} onClose={() => setIsEditing(false)} />
+        )}
+      </Card>
+      {plan && <PlanWeather plan={plan} />}
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
+  group: { gap: spacing.sm },
   card: { paddingBottom: spacing.xs },
-  header: { gap: spacing.md, marginBottom: spacing.xs },
+  header: { gap: spacing.sm, marginBottom: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center' },
 });

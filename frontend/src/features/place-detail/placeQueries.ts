@@ -15,12 +15,13 @@ export function isPlaceNotFound(error: Error): boolean {
   return error instanceof ApiError && (error.status === 404 || error.status === 422);
 }
 
-export function usePlaceQuery(placeId: string): UseQueryResult<Place> {
+export function usePlaceQuery(placeId: string, { isEnabled = true } = {}): UseQueryResult<Place> {
   const api = useApi();
   return useQuery({
     queryKey: ['places', 'detail', placeId],
     queryFn: ({ signal }) =>
       api.get(`/places/${encodeURIComponent(placeId)}`, placeSchema, { signal }),
+    enabled: isEnabled,
   });
 }
 

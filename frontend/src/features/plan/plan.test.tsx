@@ -1,5 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import weatherReport from '../../../../test/fixtures/weather-report.json';
 import { createPlaceRoutes, TEST_PLACE } from '../../../test/createPlaceRoutes';
 import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
@@ -113,4 +114,85 @@ it('lists stored favorites, and undoes a removal', async () => {
   expect(screen.getByText('No favourites yet')).toBeOnTheScreen();
   await pressButton('Undo');
   expect(screen.getByText('Boucle des crêtes')).toBeOnTheScreen();
+});
+
+describe('a dated plan', () => {
+  const placePath = `/places/${STORED_PLACE_V1.id}`;
+  const createReport = (overridesByIndex) => ({
+    ...weatherReport,
+    days: weatherReport.days.map(({ date, source }, index) => ({
+      ...weatherReport.days[0],
+      date,
+      source,
+      ...overridesByIndex[index],
+    })),
+  });
+  const trail = {
+    distanceKm: 8,
+    gainM: 600,
+    durationMin: 190,
+    difficulty: 'moderate',
+    figureSource: 'track',
+    isLoop: true,
+    isApproximate: false,
+    isDemo: false,
+  };
+  const routes = {
+    [placePath]: { ...TEST_PLACE, ...STORED_PLACE_V1, trail },
+    [`${placePath}/weather`]: createReport({ 0: { condition: 'rain', precipitationMm: 11 } }),
+    [`${placePath}/trail/weather`]: createReport({ 0: { maxTemperatureC: 5 }, 1: { windKmh: 70 } }),
+    [`${placePath}/plan-b`]: {
+      similar: [],
+      indoor: [{ ...TEST_PLACE, name: 'Musée alpin', category: 'museum' }],
+    },
+  };
+
+  /** Version 2 of the storage entry: do not edit. */
+  function openPlan(date) {
+    const entry = { version: 2, state: { checklists: [{ ...STORED_CHECKLIST_V1, date }] } };
+    return renderApp('/plan', {
+      routes,
+      storage: { 'vadrouille.checklists': JSON.stringify(entry) },
+    });
+  }
+
+  beforeEach(() => jest.useFakeTimers({ now: new Date('2027-07-14T06:00Z') }));
+
+  it('dates a version 1 checklist, suggests items, and skips a day with summit wind', async () => {
+    const app = await renderApp('/plan', { routes, storage });
+    expectItems(['Poles', 'Water', 'Carte IGN']);
+    await pressButton('Pick a day');
+    fireEvent.press(await screen.findByRole('radio', { name: /^Today, Rain/ }));
+    expect(await screen.findByText('11 mm of rain due today')).toBeOnTheScreen();
+    await pressButton('Add: Gloves');
+    expect(screen.queryByRole('button', { name: 'Add: Gloves' })).toBeNull();
+    await pressButton('Move to Friday');
+    app.unmount();
+
+    await renderApp('/plan', { routes });
+    expect(await screen.findByText('This is the best day of the week.')).toBeOnTheScreen();
+    expectItems(['Poles', 'Water', 'Carte IGN', 'Gloves']);
+    expect(screen.getByRole('checkbox', { checked: true })).toHaveAccessibleName('Poles');
+  });
+
+  it('applies and undoes a Plan B', async () => {
+    await openPlan('2027-07-14');
+    fireEvent.press(await screen.findByText('See Plan B'));
+    fireEvent.press(await screen.findByText('Musée alpin'));
+    expect(await screen.findByText('Booked ticket')).toBeOnTheScreen();
+    expect(screen.getByText('Pick a day')).toBeOnTheScreen();
+    await pressButton('Undo');
+    expectItems(['Poles', 'Water', 'Carte IGN']);
+    expect(await screen.findByText('See Plan B')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['2027-07-13', 'This day has passed.'],
+    ['2027-07-20', 'Usually 25° this season'],
+    ['2027-07-21', 'No forecast for this day yet'],
+  ])('suggests nothing on %s, which has no forecast', async (date, expectedText) => {
+    await openPlan(date);
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    expect(screen.queryByText(/Suggested|Plan B|best day/i)).toBeNull();
+  });
 });

@@ -25,12 +25,16 @@ export function useTrailQuery(placeId: string, { isEnabled = true } = {}): UseQu
   });
 }
 
-export function useHighestPointWeatherQuery(placeId: string): UseQueryResult<DatedWeather> {
+export function useHighestPointWeatherQuery(
+  placeId: string,
+  { isEnabled = true } = {},
+): UseQueryResult<DatedWeather> {
   const api = useApi();
   return useQuery({
     queryKey: ['weather', 'highestPoint', placeId],
     queryFn: ({ signal }) => fetchWeather(api, `/places/${placeId}/trail/weather`, signal),
     staleTime: computeStaleTimeMs,
+    enabled: isEnabled,
   });
 }
 

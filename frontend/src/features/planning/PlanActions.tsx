@@ -1,0 +1,61 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { setChecklistDate } from '@/features/checklists/checklistsStore';
+import { showToast } from '@/services/toasts';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { spacing } from '@/theme/metrics';
+
+import type { DatedPlan } from './datedPlan';
+import { PlanBSheet } from './PlanBSheet';
+import { usePlanText } from './usePlanText';
+
+interface PlanActionsProps {
+  plan: DatedPlan;
+  betterDate: string | undefined;
+}
+
+export function PlanActions({ plan, betterDate }: PlanActionsProps): ReactElement {
+  const { t } = useTranslation(['planning', 'common']);
+  const styles = useStyles();
+  const { formatWeekday } = usePlanText();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function movePlan(date: string): void {
+    setChecklistDate(plan.id, date);
+    showToast({
+      message: t('bestDay.moved', { weekday: formatWeekday(date) }),
+      action: {
+        label: t('common:actions.undo'),
+        onPress: () => setChecklistDate(plan.id, plan.date),
+      },
+    });
+  }
+
+  return (
+    <View style={styles.row}>
+      {betterDate !== undefined && (
+        <Button
+          label={t('bestDay.move', { weekday: formatWeekday(betterDate) })}
+          style={styles.button}
+          onPress={() => movePlan(betterDate)}
+        />
+      )}
+      <Button
+        variant="secondary"
+        label={t('planB.open')}
+        style={[styles.button, styles.planBButton]}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && <PlanBSheet plan={plan} onClose={() => setIsSheetOpen(false)} />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginVertical: spacing.sm },
+  button: { flexGrow: 1, maxWidth: '100%' },
+  planBButton: { backgroundColor: colors.surface },
+}));

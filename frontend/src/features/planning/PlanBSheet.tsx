@@ -1,0 +1,92 @@
+import { useQuery } from '@tanstack/react-query';
+import type { PlaceSummary } from '@vadrouille/domain/places/place';
+import { planBSchema } from '@vadrouille/domain/planning/plan-b';
+import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { Heading } from '@/components/ui/Heading';
+import { Sheet } from '@/components/ui/Sheet';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { useApi } from '@/services/api/useApi';
+
+import type { DatedPlan } from './datedPlan';
+import { PlanBRow } from './PlanBRow';
+import { useApplyPlanB } from './useApplyPlanB';
+import { usePlanText } from './usePlanText';
+
+const SECTIONS = ['similar', 'indoor'] as const;
+
+interface PlanBSheetProps {
+  plan: DatedPlan;
+  onClose: () => void;
+}
+
+function PlanBOptions({ plan, onClose }: PlanBSheetProps): ReactElement {
+  const { t } = useTranslation('planning');
+  const api = useApi();
+  const applyPlanB = useApplyPlanB(plan);
+  const { data, error, refetch } = useQuery({
+    queryKey: ['weather', 'planB', plan.place.id, plan.date],
+    queryFn: ({ signal }) =>
+      api.get(`/places/${plan.place.id}/plan-b`, planBSchema, {
+        params: { date: plan.date },
+        signal,
+      }),
+  });
+
+  function selectPlace(place: PlaceSummary): void {
+    onClose();
+    applyPlanB(place);
+  }
+
+  if (!data) {
+    return error ? (
+      <ErrorState error={error} onRetry={() => void refetch()} />
+    ) : (
+      <Skeleton height={240} />
+    );
+  }
+  const sections = SECTIONS.filter((section) => data[section].length > 0);
+  if (sections.length === 0) {
+    return (
+      <EmptyState icon="umbrella" title={t('planB.empty')} message={t('planB.emptyMessage')} />
+    );
+  }
+  return (
+    <>
+      <Text variant="caption" color="textSecondary">
+        {t('planB.hint', { title: plan.title })}
+      </Text>
+      {sections.map((section) => (
+        <Fragment key={section}>
+          <Heading level={3}>{t(`planB.${section}`)}</Heading>
+          {data[section].map((place) => (
+            <PlanBRow key={place.id} place={place} onPress={() => selectPlace(place)} />
+          ))}
+        </Fragment>
+      ))}
+      {data.indoor.length > 0 && (
+        <Text variant="caption" color="textSecondary">
+          {t('planB.indoorNote')}
+        </Text>
+      )}
+    </>
+  );
+}
+
+export function PlanBSheet({ plan, onClose }: PlanBSheetProps): ReactElement {
+  const { t } = useTranslation('planning');
+  const { formatWeekday } = usePlanText();
+  return (
+    <Sheet
+      visible
+      title={t('planB.title', { weekday: formatWeekday(plan.date) })}
+      onClose={onClose}
+    >
+      <PlanBOptions plan={plan} onClose={onClose} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,55 @@
+import type { SavedPlace } from '@vadrouille/domain/checklists/saved-place';
+import { isAvailableOnDate } from '@vadrouille/domain/places/market-days';
+import { createPlanDays, findBestDay, type PlanDay } from '@vadrouille/domain/planning/plan-day';
+import type { TrailSummary } from '@vadrouille/domain/trails/trail-summary';
+
+import { usePlaceQuery } from '@/features/place-detail/placeQueries';
+import { useHighestPointWeatherQuery } from '@/features/trails/trailQueries';
+import { useParisDate } from '@/features/weather/useParisDate';
+import { usePlaceWeather } from '@/features/weather/usePlaceWeather';
+
+export interface PlanDays {
+  weatherQuery: ReturnType<typeof usePlaceWeather>;
+  /** From today on. */
+  days: PlanDay[];
+  plannedDay: PlanDay | undefined;
+  bestDay: PlanDay | undefined;
+  trail: TrailSummary | undefined;
+  isIndoor: boolean;
+  isLoading: boolean;
+  isHighestPointMissing: boolean;
+  /** True for a market whose known days exclude `date`. */
+  isClosedOn: (date: string) => boolean;
+}
+
+/** `weatherCache` must be hydrated. */
+export function usePlanDays(place: SavedPlace, plannedDate: string | null): PlanDays {
+  const today = useParisDate();
+  const weatherQuery = usePlaceWeather(place);
+  const isHike = place.category === 'trail';
+  const isIndoor = place.category === 'museum';
+  const placeQuery = usePlaceQuery(place.id, { isEnabled: isHike || place.category === 'market' });
+  const details = placeQuery.data;
+  const highestPointQuery = useHighestPointWeatherQuery(place.id, {
+    isEnabled: details?.trail?.figureSource === 'track',
+  });
+  const days = createPlanDays(
+    weatherQuery.data?.report.days.filter(({ date }) => date >= today) ?? [],
+    highestPointQuery.data?.report.days,
+  );
+  const availableDays = days.filter(({ date }) => isAvailableOnDate(details ?? place, date));
+  return {
+    weatherQuery,
+    days,
+    plannedDay: days.find(({ date }) => date === plannedDate),
+    bestDay: isIndoor ? undefined : findBestDay(availableDays, plannedDate),
+    trail: details?.trail,
+    isIndoor,
+    isLoading: weatherQuery.isLoading || placeQuery.isLoading || highestPointQuery.isLoading,
+    isHighestPointMissing: isHike && !highestPointQuery.data,
+    isClosedOn: (date) =>
+      details !== undefined &&
+      details.marketWeekdays.length > 0 &&
+      !isAvailableOnDate(details, date),
+  };
+}
