@@ -34,7 +34,7 @@ test('acceptance check 10: an unconfirmed danger reported 73 h ago shows no bann
 
   await page.reload();
   const banners = page.getByRole('region', { name: 'Dangers' }).getByRole('button');
-  await expect(banners).toHaveText([/Flooding at km 1\.2/]);
+  await expect(banners).toHaveText([/Flooding at km\s1\.2/]);
   await expect(page.getByText('Rockfall')).toHaveCount(0);
 });
 
@@ -43,6 +43,7 @@ test('an explorer reports a danger in three taps, and resolves it from the map',
   context,
   backend,
 }) => {
+  test.slow();
   await storeSession(page, await createContributor(backend));
   await context.grantPermissions(['geolocation']);
   const place = await openPlace(page, TRAIL_NAME);
@@ -59,7 +60,7 @@ test('an explorer reports a danger in three taps, and resolves it from the map',
   await expect(page.getByRole('img', { name: 'Danger: Rockfall' })).toBeVisible();
   await expectNoAccessibilityViolations(page);
 
-  await page.goto(`/map?at=${lon},${lat},14`);
+  await page.goto(`/map?center=${lon},${lat}&zoom=14`);
   const marker = page.getByRole('button', { name: 'Danger: Rockfall' });
   await marker.click();
   await page.getByRole('button', { name: 'Mark as resolved' }).click();

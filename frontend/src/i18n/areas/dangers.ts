@@ -12,7 +12,10 @@ export const dangers = defineMessages({
       other: 'Other danger',
     },
     marker: 'Danger: {{type}}',
-    atDistance: { metric: '{{type}} at km {{value}}', imperial: '{{type}} at mile {{value}}' },
+    atDistance: {
+      metric: '{{type}} at km\u00A0{{value}}',
+      imperial: '{{type}} at mile\u00A0{{value}}',
+    },
     offTrail: '{{type}}, {{distance}} from the trail',
     ahead: '{{type}} in {{distance}}',
     here: '{{type}} close by',
@@ -64,7 +67,10 @@ export const dangers = defineMessages({
       other: 'Autre danger',
     },
     marker: 'Danger\u00A0: {{type}}',
-    atDistance: { metric: '{{type}} au km {{value}}', imperial: '{{type}} au mile {{value}}' },
+    atDistance: {
+      metric: '{{type}} au km\u00A0{{value}}',
+      imperial: '{{type}} au mile\u00A0{{value}}',
+    },
     offTrail: '{{type}}, à {{distance}} du sentier',
     ahead: '{{type}} dans {{distance}}',
     here: '{{type}} à proximité',

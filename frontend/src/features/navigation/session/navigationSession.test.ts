@@ -76,9 +76,7 @@ async function launchSession(routes = {}, locationProvider = expoLocationProvide
   await jest.advanceTimersByTimeAsync(0);
   return {
     ...session,
-    get requests() {
-      return requests.filter(({ path }) => path === '/route');
-    },
+    listRouteRequests: () => requests.filter(({ path }) => path === '/route'),
     getSnapshot: () => session.store.getState().snapshot,
   };
 }
@@ -138,7 +136,7 @@ test('sends one request for ten fixes 60 m off the route, and resumes on the new
   await sendFixes([300, 0], ...Array(10).fill([300, 60]));
 
   const from = formatPointQuery(createFix([300, 60]));
-  expect(session.requests).toMatchObject([
+  expect(session.listRouteRequests()).toMatchObject([
     { params: { from, mode: 'car', locale: 'en', heading: 10 } },
   ]);
   expect(session.getSnapshot()).toMatchObject({ offRoute: null, isRerouting: false });
@@ -151,7 +149,7 @@ test('keeps the route while offline, and backs off after a refusal', async () =>
 
   onlineManager.setOnline(false);
   await sendFixes([300, 0], ...Array(5).fill([300, 200]));
-  expect(session.requests).toHaveLength(0);
+  expect(session.listRouteRequests()).toHaveLength(0);
   expect(session.getSnapshot()).toMatchObject({
     offRoute: { reason: 'strayed' },
     nextManeuver: null,
@@ -159,7 +157,7 @@ test('keeps the route while offline, and backs off after a refusal', async () =>
 
   onlineManager.setOnline(true);
   await sendFixes(...Array(40).fill([300, 200]));
-  expect(session.requests).toHaveLength(2);
+  expect(session.listRouteRequests()).toHaveLength(2);
   expect(session.getSnapshot()).toMatchObject({ plan: routePlan, rerouteErrorCode: 'no_route' });
 });
 
@@ -173,7 +171,7 @@ test('discards a new route that arrives after the user has rejoined', async () =
 
   await sendFixes(...Array(10).fill([350, 0]));
 
-  expect(session.requests).toHaveLength(1);
+  expect(session.listRouteRequests()).toHaveLength(1);
   expect(session.getSnapshot()).toMatchObject({ plan: routePlan, isRerouting: false });
 });
 
@@ -215,7 +213,7 @@ test('alerts off the track in the chosen language and units, and only vibrates w
   expect(Speech.speak.mock.lastCall[1].language).toBe(isIos ? 'fr-FR' : 'fr');
   expect(Speech.stop).toHaveBeenCalled();
   expect(Vibration.vibrate).toHaveBeenCalledTimes(2);
-  expect(session.requests).toHaveLength(0);
+  expect(session.listRouteRequests()).toHaveLength(0);
 });
 
 describe('after a restart', () => {
