@@ -48,18 +48,21 @@ interface DangerChartMarkerProps {
   danger: Danger;
   trail: Trail;
   plot: Plot;
+  /** True when `plot` starts at the end of `trail`. */
+  isReversed?: boolean;
 }
 
 export function DangerChartMarker({
   danger,
   trail,
   plot,
+  isReversed = false,
 }: DangerChartMarkerProps): ReactElement | null {
   const title = useDangerTitle(danger, trail);
   const { distanceM, offsetM } = locateOnTrail(trail, danger);
   if (offsetM > DANGER_TRAIL_RADIUS_M) return null;
   return (
-    <ChartMarker plot={plot} distanceM={distanceM}>
+    <ChartMarker plot={plot} distanceM={isReversed ? plot.lengthM - distanceM : distanceM}>
       <View accessible role="img" aria-label={title}>
         <DangerPin diameter={24} />
       </View>

@@ -73,6 +73,7 @@ export function ProgressPanel({
             plan={plan}
             profileDistanceM={guidance.profileDistanceM}
             remainingGainM={remainingGainM}
+            dangers={guidance.dangers}
           />
         )}
       <ConfirmDialog

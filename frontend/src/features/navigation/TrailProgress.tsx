@@ -1,3 +1,4 @@
+import type { Danger } from '@vadrouille/domain/dangers/danger';
 import type { TrailPlan } from '@vadrouille/domain/navigation/navigation-plan';
 import type { ElevationProfile } from '@vadrouille/domain/trails/elevation-profile';
 import { type ReactElement, useMemo, useState } from 'react';
@@ -8,6 +9,7 @@ import { Pin } from '@/components/map/Pin';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
+import { DangerChartMarker } from '@/features/dangers/DangerMarkers';
 import { ChartMarker } from '@/features/trails/chart/ChartMarker';
 import { ElevationChart } from '@/features/trails/chart/ElevationChart';
 import type { Plot } from '@/features/trails/chart/plotGeometry';
@@ -24,6 +26,7 @@ interface TrailProgressProps {
   /** The position on `plan.trail.profile`, or null when unknown. */
   profileDistanceM: number | null;
   remainingGainM: number;
+  dangers: readonly Danger[];
 }
 
 function reverseProfile(profile: ElevationProfile): ElevationProfile {
@@ -40,6 +43,7 @@ export function TrailProgress({
   plan: { trail, isReversed },
   profileDistanceM,
   remainingGainM,
+  dangers,
 }: TrailProgressProps): ReactElement {
   const { t } = useTranslation('navigation');
   const { formatElevation } = useFormatters();
@@ -64,6 +68,23 @@ export function TrailProgress({
     );
   }
 
+  function renderOverlay(plot: Plot): ReactElement {
+    return (
+      <>
+        {dangers.map((danger) => (
+          <DangerChartMarker
+            key={danger.id}
+            danger={danger}
+            trail={trail}
+            plot={plot}
+            isReversed={isReversed}
+          />
+        ))}
+        {renderPosition(plot)}
+      </>
+    );
+  }
+
   return (
     <View style={styles.container}>
       <PressableScale
@@ -78,7 +99,7 @@ export function TrailProgress({
         </Text>
         <Icon name={isExpanded ? 'expand-more' : 'expand-less'} color="textSecondary" />
       </PressableScale>
-      {isExpanded && <ElevationChart profile={profile} renderOverlay={renderPosition} />}
+      {isExpanded && <ElevationChart profile={profile} renderOverlay={renderOverlay} />}
     </View>
   );
 }
