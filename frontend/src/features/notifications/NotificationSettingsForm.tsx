@@ -38,7 +38,7 @@ export function NotificationSettingsForm(): ReactElement {
   }
 
   async function requestMissingPermissions(): Promise<void> {
-    if (locationStatus === 'undetermined') await requestLocation();
+    if (locationStatus === 'undetermined' || locationStatus === 'checking') await requestLocation();
     if (permissionQuery.data === 'undetermined') await requestNotifications();
   }
 

@@ -91,6 +91,7 @@ it('opens the subject of an inbox item and marks only that item as read', async 
   ];
   await renderApp('/notifications', { user: createProfile(), routes: createRoutes(items) });
 
+  await screen.findByText('Your place was not accepted');
   await pressButton(/^Unread, A moderator edited/);
 
   expect(screen).toHavePathname('/my-decisions');
