@@ -14,6 +14,10 @@ export const routeQuerySchema = z.object({
   mode: travelModeSchema,
   locale: localeSchema.default('fr'),
   units: z.enum(UNIT_SYSTEMS).default('metric').describe('For the distances in spoken texts.'),
+  fromStop: z
+    .stringbool()
+    .optional()
+    .describe('Starts where a route to `from` would end, as a leg of a road trip does.'),
   heading: z
     // Coercion would read an empty value as north.
     .preprocess((value) => (value === '' ? NaN : value), z.coerce.number().min(0).max(360))

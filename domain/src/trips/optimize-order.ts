@@ -10,48 +10,61 @@ const NO_ROUTE_PENALTY_S = 100_000_000;
 const PERTURBATION_COUNT = 200;
 const SWAPS_PER_PERTURBATION = 3;
 
-/** `to` is undefined past the last stop, which costs nothing: a trip does not return. */
-function getCost(matrix: DurationMatrix, from: number, to: number | undefined): number {
-  return to === undefined ? 0 : Math.round(matrix[from]![to] ?? NO_ROUTE_PENALTY_S);
+/** Integer costs, with one more column of zeros: a virtual last stop, since a trip does not return. */
+type CostMatrix = Int32Array[];
+
+function createCostMatrix(matrix: DurationMatrix): CostMatrix {
+  return matrix.map((row) =>
+    Int32Array.from([...row, 0], (durationS) => Math.round(durationS ?? NO_ROUTE_PENALTY_S)),
+  );
 }
 
-function computeTotalCost(matrix: DurationMatrix, order: number[]): number {
-  return order.reduce((sum, stop, index) => sum + getCost(matrix, stop, order[index + 1]), 0);
+function computeTotalCost(costs: CostMatrix, order: number[]): number {
+  return order.reduce((sum, stop, index) => sum + costs[stop]![order[index + 1] ?? order.length]!, 0);
 }
 
-/** Returns a cheaper order that reverses one segment (2-opt) or swaps two adjacent ones (3-opt). */
-function findImprovement(matrix: DurationMatrix, order: number[]): number[] | undefined {
-  const getEdgeCost = (from: number, to: number): number =>
-    getCost(matrix, order[from]!, order[to]);
-  for (let start = 1; start < order.length - 1; start++) {
-    // The matrix is asymmetric, so a reversal also changes the cost of the segment's own edges.
-    let reversalDelta = 0;
-    for (let end = start + 1; end < order.length; end++) {
-      const replaceSegment = (segment: number[]): number[] =>
-        order.slice(0, start).concat(segment, order.slice(end + 1));
-      const boundaryCost = getEdgeCost(start - 1, start) + getEdgeCost(end, end + 1);
-      reversalDelta += getEdgeCost(end, end - 1) - getEdgeCost(end - 1, end);
-      if (
-        getEdgeCost(start - 1, end) + reversalDelta + getEdgeCost(start, end + 1) <
-        boundaryCost
-      ) {
-        return replaceSegment(order.slice(start, end + 1).reverse());
-      }
-      for (let split = start + 1; split <= end; split++) {
-        const swappedCost =
-          getEdgeCost(start - 1, split) + getEdgeCost(end, start) + getEdgeCost(split - 1, end + 1);
-        if (swappedCost < boundaryCost + getEdgeCost(split - 1, split)) {
-          return replaceSegment([...order.slice(split, end + 1), ...order.slice(start, split)]);
-        }
+/**
+ * Makes `order` cheaper in place, by reversing a segment that begins at `start` (2-opt) or swapping
+ * its two parts (3-opt). Returns false when neither helps.
+ */
+function improveSegment(costs: CostMatrix, order: number[], start: number): boolean {
+  const first = order[start]!;
+  const entryCosts = costs[order[start - 1]!]!;
+  // The matrix is asymmetric, so a reversal also changes the cost of the segment's own edges.
+  let reversalDelta = 0;
+  for (let end = start + 1; end < order.length; end++) {
+    const last = order[end]!;
+    const next = order[end + 1] ?? order.length;
+    const exitCosts = costs[last]!;
+    const boundaryCost = entryCosts[first]! + exitCosts[next]!;
+    reversalDelta += exitCosts[order[end - 1]!]! - costs[order[end - 1]!]![last]!;
+    if (entryCosts[last]! + reversalDelta + costs[first]![next]! < boundaryCost) {
+      order.splice(start, 0, ...order.splice(start, end + 1 - start).reverse());
+      return true;
+    }
+    for (let split = start + 1; split <= end; split++) {
+      const middle = order[split]!;
+      const splitCosts = costs[order[split - 1]!]!;
+      const swappedCost = entryCosts[middle]! + exitCosts[first]! + splitCosts[next]!;
+      if (swappedCost < boundaryCost + splitCosts[middle]!) {
+        order.splice(start, 0, ...order.splice(split, end + 1 - split));
+        return true;
       }
     }
   }
-  return undefined;
+  return false;
 }
 
-function findLocalOptimum(matrix: DurationMatrix, order: number[]): number[] {
-  const improvedOrder = findImprovement(matrix, order);
-  return improvedOrder ? findLocalOptimum(matrix, improvedOrder) : order;
+function findLocalOptimum(costs: CostMatrix, initialOrder: number[]): number[] {
+  const order = [...initialOrder];
+  let hasImproved = true;
+  while (hasImproved) {
+    hasImproved = false;
+    for (let start = 1; start < order.length - 1; start++) {
+      if (improveSegment(costs, order, start)) hasImproved = true;
+    }
+  }
+  return order;
 }
 
 function perturbOrder(order: number[], generateRandom: () => number): number[] {
@@ -70,10 +83,11 @@ function perturbOrder(order: number[], generateRandom: () => number): number[] {
  */
 export function optimizeOrder(matrix: DurationMatrix): StopOrder {
   const generateRandom = createSeededRandom('stop-order');
-  let order = findLocalOptimum(matrix, [...matrix.keys()]);
+  const costs = createCostMatrix(matrix);
+  let order = findLocalOptimum(costs, [...matrix.keys()]);
   for (let count = 0; count < PERTURBATION_COUNT; count++) {
-    const candidate = findLocalOptimum(matrix, perturbOrder(order, generateRandom));
-    if (computeTotalCost(matrix, candidate) < computeTotalCost(matrix, order)) order = candidate;
+    const candidate = findLocalOptimum(costs, perturbOrder(order, generateRandom));
+    if (computeTotalCost(costs, candidate) < computeTotalCost(costs, order)) order = candidate;
   }
   const legDurationsS = order.slice(1).map((to, index) => matrix[order[index]!]![to] ?? null);
   return { order, legDurationsS };

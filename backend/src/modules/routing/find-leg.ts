@@ -56,7 +56,8 @@ export async function findLeg(callValhalla: CallValhalla, query: RouteQuery): Pr
   }
 
   const locations = await callValhalla('locate', request);
-  const maxGapsM = { from: MAX_ORIGIN_GAP_M, to: MAX_DESTINATION_GAP_M[mode] };
+  const maxStopGapM = MAX_DESTINATION_GAP_M[mode];
+  const maxGapsM = { from: query.fromStop ? maxStopGapM : MAX_ORIGIN_GAP_M, to: maxStopGapM };
   assertCoverage((end, index) => hasEdgeWithin(locations[index], query[end], maxGapsM[end]));
   if (isTooLong) {
     const maxSpanKm = MAX_ROUTE_SPAN_M[mode] / 1000;

@@ -38,7 +38,8 @@ export function createStopLocation(position: Coordinates, mode: TravelMode): obj
   };
 }
 
-export function createRouteRequest({ from, to, mode, locale, units, heading }: RouteQuery): object {
+export function createRouteRequest(query: RouteQuery): object {
+  const { from, to, mode, locale, units, fromStop, heading } = query;
   const origin = {
     ...from,
     search_cutoff: MAX_ORIGIN_GAP_M,
@@ -47,7 +48,7 @@ export function createRouteRequest({ from, to, mode, locale, units, heading }: R
   };
   return {
     ...COSTINGS[mode],
-    locations: [origin, createStopLocation(to, mode)],
+    locations: [fromStop ? createStopLocation(from, mode) : origin, createStopLocation(to, mode)],
     language: LANGUAGES[locale],
     units: units === 'imperial' ? 'miles' : 'kilometers',
   };

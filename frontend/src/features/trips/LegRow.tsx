@@ -1,4 +1,5 @@
 import { formatPointQuery } from '@vadrouille/domain/geo/geo-query';
+import { getCoordinates } from '@vadrouille/domain/trails/track';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +19,11 @@ import { spacing } from '@/theme/metrics';
 import type { TripLeg } from './useTripLegs';
 
 /** The route becomes a recent one, which is where directions look when the server does not answer. */
-async function openLeg(tripId: string, { from, to, route }: TripLeg): Promise<void> {
+async function openLeg(tripId: string, leg: TripLeg): Promise<void> {
+  const { to, route } = leg;
+  // The car is at the start of the route, which may be far from the stop.
+  const start = route?.geometry.coordinates[0];
+  const from = start ? getCoordinates(start) : leg.from;
   if (route) {
     await saveRecentRoute({ from, to }, route).catch(() =>
       showToast({ tone: 'error', message: (t) => t('storage.routeNotSaved') }),

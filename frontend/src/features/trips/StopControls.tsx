@@ -14,6 +14,7 @@ import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { useWeatherDateFormatter } from '@/features/weather/useWeatherDateFormatter';
 import { showToast } from '@/services/toasts';
+import { spacing } from '@/theme/metrics';
 
 import { StopDateSheet } from './StopDateSheet';
 import { updateTrip } from './tripsStore';
@@ -100,5 +101,5 @@ export function StopControls({ trip, stop, index }: StopProps): ReactElement {
 
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  buttons: { flexDirection: 'row', marginLeft: 'auto' },
+  buttons: { flexDirection: 'row', marginLeft: 'auto', marginRight: -spacing.sm },
 });

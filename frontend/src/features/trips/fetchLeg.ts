@@ -38,7 +38,7 @@ export async function fetchLeg(
   signal?: AbortSignal,
 ): Promise<LegResult> {
   try {
-    return { route: await fetchRoute(api, { from, to, mode: 'car' }, signal) };
+    return { route: await fetchRoute(api, { from, to, mode: 'car', fromStop: true }, signal) };
   } catch (error) {
     const noRouteCode = error instanceof ApiError && noRouteCodeSchema.safeParse(error.code).data;
     if (noRouteCode) return { noRouteCode };

@@ -10,7 +10,7 @@ export function useTripSubtitle(): (trip: Trip) => string {
   return function formatSubtitle({ stops }): string {
     const dates = stops.flatMap(({ date }) => date ?? []).sort();
     const rangeEnds = [...new Set([...dates.slice(0, 1), ...dates.slice(-1)])];
-    const range = rangeEnds.map((date) => formatDate(date, 'dayAndMonth')).join(' – ');
+    const range = rangeEnds.map((date) => formatDate(date, 'compactDate')).join(' – ');
     return [t('stopCount', { count: stops.length }), range].filter(Boolean).join(' · ');
   };
 }

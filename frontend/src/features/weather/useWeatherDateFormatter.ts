@@ -9,6 +9,7 @@ const FORMAT_OPTIONS = {
   // A YYYY-MM-DD date is parsed as UTC midnight.
   shortDay: { weekday: 'short', day: 'numeric', timeZone: 'UTC' },
   dayAndMonth: { weekday: 'short', day: 'numeric', month: 'short', timeZone: 'UTC' },
+  compactDate: { day: 'numeric', month: 'short', timeZone: 'UTC' },
   longDay: { weekday: 'long', day: 'numeric', month: 'long', timeZone: 'UTC' },
   shortWeekday: { weekday: 'short', timeZone: 'UTC' },
   longWeekday: { weekday: 'long', timeZone: 'UTC' },

@@ -191,8 +191,8 @@ export const trips = defineMessages({
       directions: 'Rejoindre la première étape',
     },
     date: {
-      add: 'Choisir un jour',
-      open: '{{date}}\u00A0: {{name}}',
+      add: 'Quel jour\u00A0?',
+      open: '{{date}} ({{name}})',
       field: 'Un autre jour',
       clear: 'Retirer la date',
       invalid: 'Choisissez aujourd’hui ou un jour à venir.',

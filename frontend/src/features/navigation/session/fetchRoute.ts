@@ -10,6 +10,7 @@ interface RouteRequest {
   from: Coordinates;
   to: Coordinates;
   mode: TravelMode;
+  fromStop?: boolean;
   heading?: number | null;
 }
 
