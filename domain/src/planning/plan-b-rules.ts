@@ -1,5 +1,5 @@
 import type { PlaceCategory } from '../places/category';
-import type { PlaceSummary } from '../places/place';
+import type { Place, PlaceSummary } from '../places/place';
 import type { PlaceFilter } from '../places/place-query';
 import { TRAIL_DIFFICULTIES } from '../trails/trail-attributes';
 
@@ -23,6 +23,14 @@ export const OUTDOOR_NAME_WORDS = ['jardin', 'parc', 'site archéologique', 'sit
 /** No source states that a castle is roofed and open, so one of these must imply it. */
 export const INDOOR_CASTLE_LABELS = ['museum_of_france', 'illustrious_house'];
 export const INDOOR_CASTLE_WORDS = ['abrite un musée', 'abrite le musée', 'château-musée'];
+
+export function hasIndoorVisit({ name, description, labels }: Place): boolean {
+  const text = [name, description].join(' ').toLowerCase();
+  return (
+    INDOOR_CASTLE_LABELS.some((label) => labels.includes(label)) ||
+    INDOOR_CASTLE_WORDS.some((word) => text.includes(word))
+  );
+}
 
 const SIMILAR_CATEGORIES: Partial<Record<PlaceCategory, PlaceCategory[]>> = {
   beach: ['beach', 'lake'],

@@ -137,13 +137,23 @@ describe('a dated plan', () => {
     isApproximate: false,
     isDemo: false,
   };
+  const castle = {
+    ...TEST_PLACE,
+    name: 'Annecy',
+    category: 'castle',
+    labels: ['museum_of_france'],
+  };
   const routes = {
+    [`/places/${castle.id}`]: castle,
+    [`/places/${castle.id}/weather`]: createReport({
+      0: { condition: 'rain', precipitationMm: 9 },
+    }),
     [placePath]: { ...TEST_PLACE, ...STORED_PLACE_V1, trail },
     [`${placePath}/weather`]: createReport({ 0: { condition: 'rain', precipitationMm: 11 } }),
     [`${placePath}/trail/weather`]: createReport({ 0: { maxTemperatureC: 5 }, 1: { windKmh: 70 } }),
     [`${placePath}/plan-b`]: {
       similar: [],
-      indoor: [{ ...TEST_PLACE, name: 'Musée alpin', category: 'museum' }],
+      indoor: [castle],
     },
   };
 
@@ -178,8 +188,10 @@ describe('a dated plan', () => {
   it('applies and undoes a Plan B', async () => {
     await openPlan('2027-07-14');
     fireEvent.press(await screen.findByText('See Plan B'));
-    fireEvent.press(await screen.findByText('Musée alpin'));
+    fireEvent.press(await screen.findByText(castle.name));
     expect(await screen.findByText('Booked ticket')).toBeOnTheScreen();
+    expect(await screen.findByText('Rain, 25°, light wind')).toBeOnTheScreen();
+    expect(screen.queryByText('See Plan B')).toBeNull();
     expect(screen.getByText('Pick a day')).toBeOnTheScreen();
     await pressButton('Undo');
     expectItems(['Poles', 'Water', 'Carte IGN']);

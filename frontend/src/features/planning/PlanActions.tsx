@@ -57,5 +57,5 @@ export function PlanActions({ plan, betterDate }: PlanActionsProps): ReactElemen
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginVertical: spacing.sm },
   button: { flexGrow: 1, maxWidth: '100%' },
-  planBButton: { backgroundColor: colors.surface },
+  planBButton: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
 }));

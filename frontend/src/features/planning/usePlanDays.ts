@@ -1,5 +1,6 @@
 import type { SavedPlace } from '@vadrouille/domain/checklists/saved-place';
 import { isAvailableOnDate } from '@vadrouille/domain/places/market-days';
+import { hasIndoorVisit } from '@vadrouille/domain/planning/plan-b-rules';
 import { createPlanDays, findBestDay, type PlanDay } from '@vadrouille/domain/planning/plan-day';
 import type { TrailSummary } from '@vadrouille/domain/trails/trail-summary';
 
@@ -27,9 +28,13 @@ export function usePlanDays(place: SavedPlace, plannedDate: string | null): Plan
   const today = useParisDate();
   const weatherQuery = usePlaceWeather(place);
   const isHike = place.category === 'trail';
-  const isIndoor = place.category === 'museum';
-  const placeQuery = usePlaceQuery(place.id, { isEnabled: isHike || place.category === 'market' });
+  const isCastle = place.category === 'castle';
+  const placeQuery = usePlaceQuery(place.id, {
+    isEnabled: isHike || isCastle || place.category === 'market',
+  });
   const details = placeQuery.data;
+  const isIndoor =
+    place.category === 'museum' || (isCastle && details !== undefined && hasIndoorVisit(details));
   const highestPointQuery = useHighestPointWeatherQuery(place.id, {
     isEnabled: details?.trail?.figureSource === 'track',
   });
