@@ -29,6 +29,11 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: jest.fn(() => null),
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('react-native-maps', () => require('./nativeMapsMock'));
 jest.mock('expo-secure-store', () => require('./secureStoreMock'));
 jest.mock('expo-notifications', () => require('./notificationsMock'));
