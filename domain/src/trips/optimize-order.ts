@@ -20,7 +20,10 @@ function createCostMatrix(matrix: DurationMatrix): CostMatrix {
 }
 
 function computeTotalCost(costs: CostMatrix, order: number[]): number {
-  return order.reduce((sum, stop, index) => sum + costs[stop]![order[index + 1] ?? order.length]!, 0);
+  return order.reduce(
+    (sum, stop, index) => sum + costs[stop]![order[index + 1] ?? order.length]!,
+    0,
+  );
 }
 
 /**

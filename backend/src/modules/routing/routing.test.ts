@@ -93,11 +93,14 @@ describe('POST /route/stop-order', () => {
 });
 
 describe('GET /route by car', () => {
-  it.each(['500,4000', '3500,1950'])('leaves the stop %s from where a drive to it ends', async (stop) => {
-    const arrival = await getRoute('1500,0', stop);
-    const departure = await getRoute(stop, '1500,0', { fromStop: 'true' });
-    expect(departure.geometry.coordinates[0]).toEqual(arrival.geometry.coordinates.at(-1));
-  });
+  it.each(['500,4000', '3500,1950'])(
+    'leaves the stop %s from where a drive to it ends',
+    async (stop) => {
+      const arrival = await getRoute('1500,0', stop);
+      const departure = await getRoute(stop, '1500,0', { fromStop: 'true' });
+      expect(departure.geometry.coordinates[0]).toEqual(arrival.geometry.coordinates.at(-1));
+    },
+  );
 
   it('gives the line and its maneuvers in French', async () => {
     const route = await getRoute('1500,30', '3500,10');

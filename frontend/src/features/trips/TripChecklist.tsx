@@ -58,5 +58,9 @@ export function TripChecklist({ trip }: { trip: Trip }): ReactElement {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { gap: spacing.md },
-  item: { borderRadius: 0, borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.border },
+  item: {
+    borderRadius: 0,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.border,
+  },
 }));

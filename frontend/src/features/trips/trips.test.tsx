@@ -135,6 +135,10 @@ it('reopens a saved trip with no server, and deletes its file with it', async ()
   await renderApp('/trip/coast', { routes: new Proxy({}, { get: () => failWithNetworkError }) });
   expect(await screen.findByText(/^Usually .* to /)).toBeVisible();
   expect(screen.getByText('No route for this leg')).toBeVisible();
+  await pressButton(/^Drive to/);
+  expect(await screen.findByText('Saved route')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Start' })).toBeEnabled();
+  await pressButton('Back');
   await pressButton('Move Island earlier');
   selectView('Offline');
   expect(screen.getByText(/has changed since it was saved/)).toBeVisible();
