@@ -12,8 +12,6 @@ export async function saveRegion(
   page: Page,
   { name, bbox }: { name: string; bbox: BoundingBox },
 ): Promise<Locator> {
-  // On a busy machine, rendering the first tiles outlasts the app's timeout for the estimate.
-  await page.request.get(`/offline/estimate?bbox=${bbox.join()}&scale=1`, { timeout: 0 });
   await page.goto(`/offline-maps/new?bbox=${bbox.join()}`);
   await page.getByRole('textbox', { name: 'Name' }).fill(name);
   await page.getByRole('button', { name: 'Download', exact: true }).click();

@@ -17,14 +17,17 @@ export type EstimateArchive = (request: ArchiveRequest) => Promise<ArchiveEstima
 
 const SAMPLE_TILE_COUNT = 32;
 
-/** An overloaded server stops sampling after this long, once it has the minimum. */
-const SAMPLING_TIMEOUT_MS = 8000;
+/** An overloaded server stops sampling after this long, even during a render. */
+export const SAMPLING_TIMEOUT_MS = 5000;
 const MIN_SAMPLE_TILE_COUNT = 8;
+
+/** This many tiles stay under `MAX_REGION_BYTES` even at three times the typical size. */
+const MAX_UNSAMPLED_TILE_COUNT = 5000;
 
 const CACHED_SAMPLE_COUNT = 20_000;
 const MAX_PENDING_ESTIMATE_COUNT = 8;
 
-/** Means on real data. The size of a tile applies only to a box that is too large to sample. */
+/** Means on real data. The size of a tile applies only where samples are missing. */
 const TYPICAL_TILE_BYTES: Record<TileScale, number> = { 1: 13_000, 2: 32_000 };
 const PLACE_BYTES = 6000;
 const THUMBNAIL_BYTES = 35_000;
@@ -69,15 +72,28 @@ export function createArchiveEstimator(
     },
   });
 
-  async function measureMeanTileBytes({ bbox, scale }: ArchiveRequest): Promise<number> {
+  async function measureSampleSizes({ bbox, scale }: ArchiveRequest): Promise<number[]> {
     const version = await tileSource.getVersion();
-    const deadlineMs = performance.now() + SAMPLING_TIMEOUT_MS;
+    const timeout = new Promise<null>((resolve) => {
+      setTimeout(resolve, SAMPLING_TIMEOUT_MS, null).unref();
+    });
     const sizes: number[] = [];
     for (const tile of selectSampleTiles(bbox)) {
-      if (sizes.length >= MIN_SAMPLE_TILE_COUNT && performance.now() > deadlineMs) break;
       const key = [version, scale, tile.z, tile.x, tile.y].join();
-      sizes.push(await sampleSizes.forceFetch(key, { context: { tile, scale } }));
+      const sample = sampleSizes.forceFetch(key, { context: { tile, scale } });
+      const size = await Promise.race([timeout, sample]);
+      if (size === null) break;
+      sizes.push(size);
     }
+    return sizes;
+  }
+
+  async function measureMeanTileBytes(request: ArchiveRequest, tileCount: number): Promise<number> {
+    const sizes = await measureSampleSizes(request);
+    if (sizes.length < MIN_SAMPLE_TILE_COUNT && tileCount > MAX_UNSAMPLED_TILE_COUNT) {
+      throw createBusyError(`${sizes.length} samples are too few for tileCount (${tileCount})`);
+    }
+    while (sizes.length < MIN_SAMPLE_TILE_COUNT) sizes.push(TYPICAL_TILE_BYTES[request.scale]);
     return sum(sizes) / sizes.length;
   }
 
@@ -88,7 +104,7 @@ export function createArchiveEstimator(
       return { sizeBytes, tileCount, placeCount: null, isTooLarge: true };
     }
     const [meanTileBytes, places] = await Promise.all([
-      measureMeanTileBytes(request),
+      measureMeanTileBytes(request, tileCount),
       listRegionPlaces(database, request.bbox),
     ]);
     const sizeBytes = Math.round(

@@ -9,7 +9,7 @@ import {
 import { BUILD_IDLE_TIMEOUT_MS } from '@vadrouille/domain/offline/limits';
 import { listRegionTileRanges } from '@vadrouille/domain/offline/region-tiles';
 import { listTiles } from '@vadrouille/domain/tiles/tile';
-import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { startFileBackend } from '../../../../test/backend-fixture';
 import { insertActivity } from '../../../../test/factories/activity-factory';
@@ -19,6 +19,7 @@ import { createSignedInUser } from '../../../../test/factories/user-factory';
 import { readZipEntries } from '../../../../test/read-zip-entries';
 import { encodeTrack } from '../trails/track-codec';
 import { saveTrail } from '../trails/trail-storage.service';
+import { createArchiveEstimator, SAMPLING_TIMEOUT_MS } from './estimate.service';
 import { storeZip, ZipSizeError } from './store-zip';
 
 const render = vi.hoisted(() => vi.fn());
@@ -154,6 +155,24 @@ describe('limits', () => {
     const { sizeBytes } = await getEstimate(bbox);
 
     expect(Math.abs(sizeBytes / (await buildArchive(bbox)).sizeBytes - 1)).toBeLessThan(0.25);
+  });
+
+  it('estimates a small box, and refuses a large one, when no render ends in time', async () => {
+    const estimateArchive = createArchiveEstimator(database, {
+      getVersion: async () => '1',
+      measureTile: () => new Promise(() => undefined),
+    });
+    vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'], shouldClearNativeTimers: true });
+    onTestFinished(() => void vi.useRealTimers());
+
+    const results = Promise.allSettled(
+      [BBOX, [2, 48, 2.5, 48.4]].map((bbox) => estimateArchive({ bbox, scale: 2 })),
+    );
+    await vi.advanceTimersByTimeAsync(SAMPLING_TIMEOUT_MS);
+
+    const [{ value: estimate }, { reason: error }] = await results;
+    expect(estimate.sizeBytes / estimate.tileCount).toBeCloseTo(32_000, -3);
+    expect(error.code).toBe('offline_busy');
   });
 
   it.each([
