@@ -6,7 +6,10 @@ import { expect, it } from 'vitest';
 
 import { startFileBackend } from '../../../../test/backend-fixture';
 import { insertPlace } from '../../../../test/factories/place-factory';
+import { createLine, TRAILHEAD } from '../../../../test/factories/trail-factory';
 import { getAllItems } from '../../../../test/list-requests';
+import { encodeTrack } from '../trails/track-codec';
+import { saveTrail } from '../trails/trail-storage.service';
 import { readPlaceEntry } from './place-entry';
 import { listRegionPlaces } from './region-places.repository';
 
@@ -31,6 +34,15 @@ const PLACES = [
 for (const [index, [name, category, town]] of PLACES.entries()) {
   const lat = town.lat + index / 100;
   await insertPlace(backend.database, { ...town, name, category, lat, notability: index * 17 });
+}
+const START = [0, 0, 1000];
+const HIKES = {
+  'Boucle du Pré': [START, [500, 0, 1000], [500, 500, 1000], START],
+  'Montée du Pic': [START, [0, 9000, 2500]],
+};
+for (const [name, vertices] of Object.entries(HIKES)) {
+  const { id } = await insertPlace(backend.database, { ...TRAILHEAD, name, category: 'trail' });
+  await saveTrail(backend.database, id, encodeTrack({ track: [createLine(vertices)] }));
 }
 const indexedPlaces = await Promise.all(
   (await listRegionPlaces(backend.database, [-5, 42, 8, 50])).map(async (row) => {
@@ -65,6 +77,12 @@ it.each([
   { near: '-2.76,47.66', radiusKm: '2' },
   { favorableDate: '2027-07-15' },
   { favorableDate: '2027-07-17,2027-07-18' },
+  { favorableWeather: 'true' },
+  { difficulty: 'easy' },
+  { minDurationMin: '120' },
+  { maxDurationMin: '120' },
+  { loop: 'true' },
+  { category: 'trail', withChildren: 'true' },
   { lesserKnown: 'true' },
   { region: 'alps', sort: 'weather' },
   { region: 'brittany', withChildren: 'true' },
