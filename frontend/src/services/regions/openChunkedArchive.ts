@@ -1,9 +1,15 @@
-import { Reader, ZipReader } from '@zip.js/zip.js/index-native.cjs';
+import { type Entry, Reader, ZipReader } from '@zip.js/zip.js/index-native.cjs';
+import { buf as computeCrc32 } from 'crc-32';
 
 import type { ExtractOptions, StoredArchive } from './storageContract';
 
 /** Bytes of extracted files that are written in one transaction. */
 const BATCH_SIZE_BYTES = 2_000_000;
+
+/** The local file header of PKWARE's APPNOTE, section 4.3.7. */
+const LOCAL_HEADER_BYTES = 30;
+const NAME_LENGTH_OFFSET = 26;
+const EXTRA_FIELD_LENGTH_OFFSET = 28;
 
 interface ExtractedFile {
   path: string;
@@ -48,12 +54,22 @@ class ChunkReader extends Reader<ChunkStore> {
   }
 }
 
+/** Copies an uncompressed entry. zip.js would create a pipeline of streams for each one. */
+async function readStoredEntry(reader: ChunkReader, entry: Entry): Promise<Uint8Array> {
+  const { buffer } = await reader.readUint8Array(entry.offset, LOCAL_HEADER_BYTES);
+  const header = new DataView(buffer);
+  const headerLength =
+    LOCAL_HEADER_BYTES +
+    header.getUint16(NAME_LENGTH_OFFSET, true) +
+    header.getUint16(EXTRA_FIELD_LENGTH_OFFSET, true);
+  const bytes = await reader.readUint8Array(entry.offset + headerLength, entry.uncompressedSize);
+  if (computeCrc32(bytes) >>> 0 === entry.crc32) return bytes;
+  throw new Error(`The content of entry "${entry.filename}" does not match its CRC-32`);
+}
+
 export async function openChunkedArchive(chunkStore: ChunkStore): Promise<StoredArchive> {
-  const zipReader = new ZipReader(new ChunkReader(chunkStore), {
-    checkCrc32: true,
-    useWebWorkers: false,
-  });
-  const entries = await zipReader.getEntries();
+  const reader = new ChunkReader(chunkStore);
+  const entries = await new ZipReader(reader).getEntries();
 
   async function extractEntries({ signal, onProgress }: ExtractOptions): Promise<void> {
     let batch: ExtractedFile[] = [];
@@ -61,7 +77,7 @@ export async function openChunkedArchive(chunkStore: ChunkStore): Promise<Stored
     for (const [index, entry] of entries.entries()) {
       if (entry.directory) continue;
       if (signal.aborted) throw new Error(`Extraction was aborted at entry ${index}`);
-      const bytes = new Uint8Array(await entry.arrayBuffer());
+      const bytes = await readStoredEntry(reader, entry);
       batch.push({ path: entry.filename, bytes });
       batchSizeBytes += bytes.length;
       if (batchSizeBytes < BATCH_SIZE_BYTES) continue;
