@@ -2,7 +2,7 @@ import type { z } from 'zod';
 
 import type { ApiClient, RequestOptions } from '../api/apiClient';
 import { getRegions } from '../regions/regionsStore';
-import { isOfflineMode } from './offlineMode';
+import { HEALTH_CHECK_TIMEOUT_MS, isOfflineMode } from './offlineMode';
 import { requestWithFallback } from './requestWithFallback';
 import { findSavedImageUri } from './savedImages';
 import { hasSavedCursor, readSavedReply, serializeParams } from './savedReplies';
@@ -18,8 +18,9 @@ export function addOfflineFallback(api: ApiClient): ApiClient {
     const query = serializeParams(options?.params);
     if (hasSavedCursor(query)) return schema.parse(await readSavedReply(path, query));
     if (getRegions().length === 0) return api[method](path, schema, options);
+    const timeoutMs = options?.timeoutMs ?? (isOfflineMode() ? HEALTH_CHECK_TIMEOUT_MS : undefined);
     return requestWithFallback<Result>(api, {
-      sendRequest: (signal) => api[method](path, schema, { ...options, signal }),
+      sendRequest: (signal) => api[method](path, schema, { ...options, signal, timeoutMs }),
       readFallback: async () => {
         const reply = await readSavedReply(path, query);
         return reply && schema.parse(reply);

@@ -12,11 +12,11 @@ import { layOutMap } from '../../../test/layOutMap';
 import { renderApp, TEST_API_URL } from '../../../test/renderApp';
 import { storeRegion } from '../../../test/storeRegion';
 import { failWithNetworkError, replyWithError, stubHttp } from '../../../test/stubHttp';
-import { createApiClient } from '../api/apiClient';
+import { createApiClient, ignoredBodySchema } from '../api/apiClient';
 import { getRegionTileDirectory } from '../regions/regionTileDirectory';
 import { hydratePersistedStores } from '../storage/createPersistedStore';
 import { addOfflineFallback } from './addOfflineFallback';
-import { MODE_DEBOUNCE_MS } from './offlineMode';
+import { HEALTH_CHECK_TIMEOUT_MS, MODE_DEBOUNCE_MS, useIsServerDown } from './offlineMode';
 import { findRecentRoute, saveRecentRoute } from './recentRoutes';
 import { HEALTH_CHECK_INTERVAL_MS } from './ReconnectionSync';
 import { savablePlacePageSchema } from './savedReplies';
@@ -80,6 +80,19 @@ test('overlapping regions give each place once, with paging, thumbnails and tile
     expect(Buffer.from(await readSavedTile({ z, x, y })).toString()).toBe(`tiles/${z}/${x}/${y}`);
   }
   expect(await readSavedTile(findTile({ lon: 6, lat: 45 }, 16))).toBeNull();
+});
+
+test('a read of unsaved data has a short timeout only while the server is down', async () => {
+  await storePlaces([TEST_PLACE]);
+  const api = addOfflineFallback({ get: async (_path, _schema, { timeoutMs }) => timeoutMs });
+  const getTimeout = (options) =>
+    api.get(`/places/${TEST_PLACE.id}/reviews`, ignoredBodySchema, options);
+
+  useIsServerDown.setState(true);
+  expect(await getTimeout()).toBe(HEALTH_CHECK_TIMEOUT_MS);
+  expect(await getTimeout({ timeoutMs: 30_000 })).toBe(30_000);
+  useIsServerDown.setState(false);
+  expect(await getTimeout()).toBeUndefined();
 });
 
 test('Explore searches saved places behind a failing proxy, and refreshes on recovery', async () => {
