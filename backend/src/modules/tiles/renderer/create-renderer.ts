@@ -9,7 +9,7 @@ import type { Database } from '../../../infrastructure/database/database';
 import { createElevationSampler } from '../../elevation/elevation-sampler';
 import type { RenderTiles } from '../metatile';
 import { listFontDirectories } from '../style/assets';
-import { createGroundLayers } from '../style/ground-layers';
+import { BUNDLED_RIVER_MAX_ZOOM, createGroundLayers } from '../style/ground-layers';
 import { createOverlayLayers } from '../style/overlay-layers';
 import type { BaseMap } from './base-map';
 import { clipGeography } from './clip-geography';
@@ -66,7 +66,7 @@ export function createRenderer(database: Database, baseMap: BaseMap): RenderTile
       land: clipGeography(baseMap, 'land', viewport),
       countries: clipGeography(baseMap, 'countries', viewport),
       lakes: clipGeography(baseMap, 'lakes', viewport),
-      rivers: clipGeography(baseMap, 'rivers', viewport),
+      rivers: range.z <= BUNDLED_RIVER_MAX_ZOOM ? clipGeography(baseMap, 'rivers', viewport) : [],
       contours: [],
       points,
     };

@@ -18,7 +18,7 @@ export const OVERVIEW_RELIEF_MAX_ZOOM = 9;
 export const OSM_WATER_MIN_ZOOM = 9;
 
 /** The bundled rivers are up to 3 km off, which would mislead at a higher zoom. */
-const BUNDLED_RIVER_MAX_ZOOM = 9;
+export const BUNDLED_RIVER_MAX_ZOOM = 9;
 
 export const ON_LAND: Attributes = { 'comp-op': 'src-atop' };
 const ERASING: Attributes = { 'comp-op': 'dst-out' };
