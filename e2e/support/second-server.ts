@@ -14,7 +14,7 @@ export async function startSecondServer(backend: TestBackend) {
       AUTH_SECRET: backend.authSecret,
       SMTP_URL: 'smtp://mail.invalid',
       MAIL_FROM: 'test@example.org',
-      LOG_LEVEL: 'error',
+      LOG_LEVEL: 'silent',
     },
   });
   const exit = once(child, 'exit');
