@@ -6,6 +6,7 @@ import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 
 import { migrateDatabase } from '@vadrouille/backend/infrastructure/database/migrate';
+import { loadBaseMap } from '@vadrouille/backend/modules/tiles/renderer/base-map';
 import { getTileCacheDirectory } from '@vadrouille/backend/modules/tiles/tile-source';
 
 import { seedDatabase } from '../../dev/server/seed';
@@ -46,6 +47,8 @@ export default async function setUpBrowserTests() {
   const temporaryWebDirectory = process.env.E2E_WEB_DIR ? undefined : await exportWebBuild();
   process.env.E2E_WEB_DIR ||= temporaryWebDirectory;
   const tileCacheDirectory = await mkdtemp(path.join(tmpdir(), 'vadrouille-tiles-'));
+  // Otherwise each of the first render processes would extract it.
+  await loadBaseMap(tileCacheDirectory);
   const deleteTemplate = await createTemplate(tileCacheDirectory);
   return async () => {
     await deleteTemplate();
