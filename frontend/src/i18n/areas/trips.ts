@@ -71,9 +71,6 @@ export const trips = defineMessages({
     date: {
       add: 'Add a date',
       open: '{{date}}: {{name}}',
-      field: 'Another day',
-      clear: 'Remove the date',
-      invalid: 'Choose today or a later day.',
       outOfOrder: 'This date is before that of an earlier stop.',
     },
     weather: {
@@ -193,9 +190,6 @@ export const trips = defineMessages({
     date: {
       add: 'Quel jour\u00A0?',
       open: '{{date}} ({{name}})',
-      field: 'Un autre jour',
-      clear: 'Retirer la date',
-      invalid: 'Choisissez aujourd’hui ou un jour à venir.',
       outOfOrder: 'Cette date est antérieure à celle d’une étape précédente.',
     },
     weather: {
