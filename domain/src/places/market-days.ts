@@ -8,3 +8,11 @@ export function isAvailableOnDate(
 ): boolean {
   return category !== 'market' || marketWeekdays.includes(getIsoWeekday(date));
 }
+
+/** True only for a market whose known days exclude `date`. */
+export function isClosedOnDate(
+  place: Pick<PlaceSummary, 'category' | 'marketWeekdays'>,
+  date: string,
+): boolean {
+  return Boolean(place.marketWeekdays?.length) && !isAvailableOnDate(place, date);
+}

@@ -1,5 +1,5 @@
 import type { PlaceCategory } from '../places/category';
-import type { Place, PlaceSummary } from '../places/place';
+import type { PlaceSummary } from '../places/place';
 import type { PlaceFilter } from '../places/place-query';
 import { TRAIL_DIFFICULTIES } from '../trails/trail-attributes';
 
@@ -9,28 +9,6 @@ export const PLAN_B_LIMITS = {
   similarRadiusKm: 60,
   indoorRadiusKm: 40,
 } as const;
-
-/** Whole words, also matched with a final "s". Caves and gorges flood when it rains upstream. */
-// prettier-ignore
-export const FLOOD_PRONE_WORDS = [
-  'gorge', 'canyon', 'clue', 'défilé', 'ravin', 'grotte', 'gouffre', 'aven', 'caverne', 'cave',
-  'souterrain', 'souterraine',
-];
-export const RUIN_WORDS = ['ruine', 'ruiné', 'ruinée', 'vestige', 'restes', 'ruin', 'ruined'];
-export const OPEN_AIR_WORDS = ['plein air', 'plein-air', 'ciel ouvert', 'open-air'];
-export const OUTDOOR_NAME_WORDS = ['jardin', 'parc', 'site archéologique', 'site gallo-romain'];
-
-/** No source states that a castle is roofed and open, so one of these must imply it. */
-export const INDOOR_CASTLE_LABELS = ['museum_of_france', 'illustrious_house'];
-export const INDOOR_CASTLE_WORDS = ['abrite un musée', 'abrite le musée', 'château-musée'];
-
-export function hasIndoorVisit({ name, description, labels }: Place): boolean {
-  const text = [name, description].join(' ').toLowerCase();
-  return (
-    INDOOR_CASTLE_LABELS.some((label) => labels.includes(label)) ||
-    INDOOR_CASTLE_WORDS.some((word) => text.includes(word))
-  );
-}
 
 const SIMILAR_CATEGORIES: Partial<Record<PlaceCategory, PlaceCategory[]>> = {
   beach: ['beach', 'lake'],

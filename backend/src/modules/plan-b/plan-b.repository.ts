@@ -1,15 +1,15 @@
 import type { PlaceSummary } from '@vadrouille/domain/places/place';
 import { NEARBY_DISTANCE_PENALTY } from '@vadrouille/domain/places/ranking';
 import {
-  createSimilarityFilter,
+  createWordPattern,
   FLOOD_PRONE_WORDS,
   INDOOR_CASTLE_LABELS,
   INDOOR_CASTLE_WORDS,
   OPEN_AIR_WORDS,
   OUTDOOR_NAME_WORDS,
-  PLAN_B_LIMITS,
   RUIN_WORDS,
-} from '@vadrouille/domain/planning/plan-b-rules';
+} from '@vadrouille/domain/planning/indoor-place';
+import { createSimilarityFilter, PLAN_B_LIMITS } from '@vadrouille/domain/planning/plan-b-rules';
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/database';
@@ -33,9 +33,7 @@ interface CandidateQuery {
 }
 
 function buildWordCondition(text: RawBuilder<unknown>, words: string[]): RawBuilder<SqlBool> {
-  // The lookbehind skips the end of a compound name such as Pont-Aven.
-  const pattern = `(?<!-)\\m(${words.join('|')})s?(?![[:alpha:]])`;
-  return sql`(${text} ~* ${pattern})`;
+  return sql`(${text} ~* ${createWordPattern(words)})`;
 }
 
 /** Lists by popularity less a distance penalty. */
@@ -74,11 +72,11 @@ export function listSimilarCandidates(
   });
 }
 
+/** Applies the rule of `isIndoorPlace`. */
 export function listIndoorPlaces(
   database: Database,
   origin: PlaceSummary,
 ): Promise<PlaceSummaryRow[]> {
-  const excludedNameWords = [...FLOOD_PRONE_WORDS, ...RUIN_WORDS, ...OUTDOOR_NAME_WORDS];
   return listCandidates(database, origin, {
     criteria: { category: ['museum', 'castle'], radiusKm: PLAN_B_LIMITS.indoorRadiusKm },
     textCondition: sql`
@@ -86,7 +84,7 @@ export function listIndoorPlaces(
         (labels && ${INDOOR_CASTLE_LABELS} OR ${buildWordCondition(FULL_TEXT, INDOOR_CASTLE_WORDS)})
         AND NOT ${buildWordCondition(FULL_TEXT, RUIN_WORDS)}
       ))
-      AND NOT ${buildWordCondition(NAME, excludedNameWords)}
+      AND NOT ${buildWordCondition(NAME, OUTDOOR_NAME_WORDS)}
       AND NOT ${buildWordCondition(FULL_TEXT, OPEN_AIR_WORDS)}`,
     rowCount: PLAN_B_LIMITS.placeCount,
   });

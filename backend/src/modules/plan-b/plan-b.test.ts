@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { isIndoorPlace } from '@vadrouille/domain/planning/indoor-place';
 import { describe, expect, it } from 'vitest';
 
 import { importGeneratedRun } from '../../../../dev/server/forecast/generated-run';
@@ -59,27 +60,35 @@ describe('GET /places/:id/plan-b', () => {
     }
   });
 
-  it('lists no cave, ruin, open-air museum, private or unverified castle as shelter', async () => {
+  it('lists no cave, ruin, zoo, open-air site, private or unverified castle as shelter', async () => {
     const castle = { category: 'castle', labels: ['museum_of_france'] };
     const expectedPlaces = [
       { category: 'museum', name: 'Musée de Pont-Aven', lat: 45.05 },
       { ...castle, name: 'Château d’Annecy', lat: 45.1 },
     ];
-    const excludedPlaces = [
+    const outdoorPlaces = [
       { category: 'cave', name: 'La Balme' },
       { category: 'museum', name: 'Grotte-musée de Foissac' },
       { category: 'museum', name: 'Musée de Plein Air' },
+      { category: 'museum', name: 'Zoo de La Palmyre' },
+      { category: 'museum', name: 'Chemin de fer de la Rhune' },
+      { category: 'museum', name: 'La montagne des singes', descriptionFr: 'Un parc animalier.' },
+      { category: 'castle', name: 'Unlabelled' },
+      { ...castle, name: 'Château fort', descriptionFr: 'Un château ruiné, sur un éperon.' },
+    ];
+    const excludedPlaces = [
+      ...outdoorPlaces,
       { category: 'museum', name: 'Pending', status: 'pending' },
       { category: 'museum', name: 'Beyond the radius', lat: 46 },
-      { category: 'castle', name: 'Unlabelled' },
       { ...castle, name: 'Private', labels: ['museum_of_france', 'private_property'] },
-      { ...castle, name: 'Château fort', descriptionFr: 'Un château ruiné, sur un éperon.' },
     ];
     for (const place of [...expectedPlaces, ...excludedPlaces]) {
       await insertPlace(database, { lon: 6, lat: 45, ...(place as object) });
     }
 
     expect(getNames((await requestPlanB(TODAY)).json().indoor)).toEqual(getNames(expectedPlaces));
+    const places = [...expectedPlaces, ...outdoorPlaces] as Parameters<typeof isIndoorPlace>[0][];
+    expect(places.filter(isIndoorPlace)).toEqual(expectedPlaces);
   });
 
   it('rejects an invalid date and an unknown place', async () => {

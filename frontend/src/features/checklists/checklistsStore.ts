@@ -18,10 +18,15 @@ function updateChecklists(update: (checklists: Checklist[]) => Checklist[]): voi
   checklistsStore.update(({ checklists }) => ({ checklists: update(checklists) }));
 }
 
+export function findPlaceChecklist(
+  placeId: string,
+  checklists: Checklist[] = checklistsStore.getState().checklists,
+): Checklist | undefined {
+  return checklists.find(({ place }) => place?.id === placeId);
+}
+
 export function usePlaceChecklist(placeId: string): Checklist | undefined {
-  return checklistsStore.useStore(({ checklists }) =>
-    checklists.find(({ place }) => place?.id === placeId),
-  );
+  return checklistsStore.useStore(({ checklists }) => findPlaceChecklist(placeId, checklists));
 }
 
 /** Changes nothing when `checklist.place` already has a checklist. */

@@ -143,11 +143,25 @@ describe('a dated plan', () => {
     category: 'castle',
     labels: ['museum_of_france'],
   };
+  const zoo = {
+    ...TEST_PLACE,
+    id: '00000000-0000-4000-8000-000000000002',
+    name: 'Zoo de La Palmyre',
+    category: 'museum',
+  };
+  const market = {
+    ...TEST_PLACE,
+    id: '00000000-0000-4000-8000-000000000003',
+    category: 'market',
+    marketWeekdays: [6],
+  };
+  const wetReport = createReport({ 0: { condition: 'rain', precipitationMm: 9 } });
   const routes = {
+    [`/places/${market.id}`]: market,
+    [`/places/${zoo.id}`]: zoo,
+    [`/places/${zoo.id}/weather`]: wetReport,
     [`/places/${castle.id}`]: castle,
-    [`/places/${castle.id}/weather`]: createReport({
-      0: { condition: 'rain', precipitationMm: 9 },
-    }),
+    [`/places/${castle.id}/weather`]: wetReport,
     [placePath]: { ...TEST_PLACE, ...STORED_PLACE_V1, trail },
     [`${placePath}/weather`]: createReport({ 0: { condition: 'rain', precipitationMm: 11 } }),
     [`${placePath}/trail/weather`]: createReport({ 0: { maxTemperatureC: 5 }, 1: { windKmh: 70 } }),
@@ -158,8 +172,12 @@ describe('a dated plan', () => {
   };
 
   /** Version 2 of the storage entry: do not edit. */
-  function openPlan(date) {
-    const entry = { version: 2, state: { checklists: [{ ...STORED_CHECKLIST_V1, date }] } };
+  function openPlan(date, otherPlans = []) {
+    const checklists = [{ date }, ...otherPlans].map((plan) => ({
+      ...STORED_CHECKLIST_V1,
+      ...plan,
+    }));
+    const entry = { version: 2, state: { checklists } };
     return renderApp('/plan', {
       routes,
       storage: { 'vadrouille.checklists': JSON.stringify(entry) },
@@ -196,6 +214,29 @@ describe('a dated plan', () => {
     await pressButton('Undo');
     expectItems(['Poles', 'Water', 'Carte IGN']);
     expect(await screen.findByText('See Plan B')).toBeOnTheScreen();
+  });
+
+  it('asks before a Plan B replaces the date of another checklist', async () => {
+    await openPlan('2027-07-14', [{ id: 'c2', title: 'Visit', place: castle, date: '2027-07-24' }]);
+    fireEvent.press(await screen.findByText('See Plan B'));
+    await screen.findByText('Under cover');
+    await pressButton(/^Annecy/);
+    expect(screen.getByText(/already planned for Saturday,? 24 July/)).toBeOnTheScreen();
+    await pressButton('Cancel');
+    await pressButton(/^Annecy/);
+    await pressButton('Move to today');
+    expect(screen.queryByText(/24 July/)).toBeNull();
+    await pressButton('Undo');
+    expect(screen.getByText(/24 July/)).toBeOnTheScreen();
+  });
+
+  it('warns of rain at a zoo, and of a closed market beyond the forecast', async () => {
+    await openPlan(null, [
+      { id: 'c2', place: zoo, date: '2027-07-14' },
+      { id: 'c3', place: market, date: '2027-07-26' },
+    ]);
+    expect(await screen.findByText('9 mm of rain due today')).toBeOnTheScreen();
+    expect(await screen.findByText('No market that day')).toBeOnTheScreen();
   });
 
   it.each([

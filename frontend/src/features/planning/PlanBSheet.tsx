@@ -1,15 +1,19 @@
 import { useQuery } from '@tanstack/react-query';
 import type { PlaceSummary } from '@vadrouille/domain/places/place';
 import { planBSchema } from '@vadrouille/domain/planning/plan-b';
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Heading } from '@/components/ui/Heading';
 import { Sheet } from '@/components/ui/Sheet';
+import { type Confirmation, SheetConfirmation } from '@/components/ui/SheetConfirmation';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import { findPlaceChecklist } from '@/features/checklists/checklistsStore';
+import { useParisDate } from '@/features/weather/useParisDate';
+import { useWeatherDateFormatter } from '@/features/weather/useWeatherDateFormatter';
 import { useApi } from '@/services/api/useApi';
 
 import type { DatedPlan } from './datedPlan';
@@ -24,10 +28,14 @@ interface PlanBSheetProps {
   onClose: () => void;
 }
 
-function PlanBOptions({ plan, onClose }: PlanBSheetProps): ReactElement {
+interface PlanBOptionsProps {
+  plan: DatedPlan;
+  onSelect: (place: PlaceSummary) => void;
+}
+
+function PlanBOptions({ plan, onSelect }: PlanBOptionsProps): ReactElement {
   const { t } = useTranslation('planning');
   const api = useApi();
-  const applyPlanB = useApplyPlanB(plan);
   const { data, error, refetch } = useQuery({
     queryKey: ['weather', 'planB', plan.place.id, plan.date],
     queryFn: ({ signal }) =>
@@ -36,11 +44,6 @@ function PlanBOptions({ plan, onClose }: PlanBSheetProps): ReactElement {
         signal,
       }),
   });
-
-  function selectPlace(place: PlaceSummary): void {
-    onClose();
-    applyPlanB(place);
-  }
 
   if (!data) {
     return error ? (
@@ -64,7 +67,7 @@ function PlanBOptions({ plan, onClose }: PlanBSheetProps): ReactElement {
         <Fragment key={section}>
           <Heading level={3}>{t(`planB.${section}`)}</Heading>
           {data[section].map((place) => (
-            <PlanBRow key={place.id} place={place} onPress={() => selectPlace(place)} />
+            <PlanBRow key={place.id} place={place} onPress={() => onSelect(place)} />
           ))}
         </Fragment>
       ))}
@@ -80,13 +83,39 @@ function PlanBOptions({ plan, onClose }: PlanBSheetProps): ReactElement {
 export function PlanBSheet({ plan, onClose }: PlanBSheetProps): ReactElement {
   const { t } = useTranslation('planning');
   const { formatWeekday } = usePlanText();
+  const formatDate = useWeatherDateFormatter();
+  const today = useParisDate();
+  const applyPlanB = useApplyPlanB(plan);
+  const [confirmation, setConfirmation] = useState<Confirmation>();
+  const weekday = formatWeekday(plan.date);
+
+  function applyPlace(place: PlaceSummary): void {
+    onClose();
+    applyPlanB(place);
+  }
+
+  /** Asks before replacing another upcoming date of `place`. */
+  function selectPlace(place: PlaceSummary): void {
+    const date = findPlaceChecklist(place.id)?.date;
+    if (!date || date < today || date === plan.date) return applyPlace(place);
+    setConfirmation({
+      title: t('planB.conflictTitle'),
+      message: t('planB.conflictMessage', { name: place.name, day: formatDate(date, 'longDay') }),
+      confirmLabel: t('bestDay.move', { weekday }),
+      onConfirm: () => applyPlace(place),
+    });
+  }
+
   return (
-    <Sheet
-      visible
-      title={t('planB.title', { weekday: formatWeekday(plan.date) })}
-      onClose={onClose}
-    >
-      <PlanBOptions plan={plan} onClose={onClose} />
+    <Sheet visible title={confirmation?.title ?? t('planB.title', { weekday })} onClose={onClose}>
+      {confirmation ? (
+        <SheetConfirmation
+          confirmation={confirmation}
+          onCancel={() => setConfirmation(undefined)}
+        />
+      ) : (
+        <PlanBOptions plan={plan} onSelect={selectPlace} />
+      )}
     </Sheet>
   );
 }

@@ -20,6 +20,7 @@ import { radii, spacing } from '@/theme/metrics';
 
 import type { DatedPlan } from './datedPlan';
 import { PlanActions } from './PlanActions';
+import { useIsMarketClosed } from './useIsMarketClosed';
 import { usePlanDays } from './usePlanDays';
 import { usePlanText } from './usePlanText';
 
@@ -57,7 +58,7 @@ function WeekWeather({ plan }: { plan: DatedPlan }): ReactElement {
   const weatherTitle = problem ? describeProblem(problem, day.date) : describeDay(day);
 
   function describeBestDay(): string | undefined {
-    if (!bestDay) return problem && t('bestDay.none');
+    if (!bestDay) return problem && status.hasAvailableDay ? t('bestDay.none') : undefined;
     if (bestDay.date === plan.date) return t('bestDay.planned');
     return t('bestDay.other', {
       weekday: formatWeekday(bestDay.date),
@@ -99,10 +100,11 @@ function WeekWeather({ plan }: { plan: DatedPlan }): ReactElement {
 export function PlanWeather({ plan }: { plan: DatedPlan }): ReactElement {
   const { t } = useTranslation('planning');
   const isWithinWeek = plan.date < addDays(useParisDate(), WEATHER_DAY_COUNT);
+  const isClosed = useIsMarketClosed(plan.place, plan.date);
   return isWithinWeek ? (
     <WeekWeather plan={plan} />
   ) : (
-    <Banner icon="schedule" message={t('noForecast')} />
+    <Banner icon="schedule" message={t(isClosed ? 'date.noMarket' : 'noForecast')} />
   );
 }
 

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { checkChecklistLimit } from '@/features/checklists/checkChecklistLimit';
 import {
   addChecklist,
-  checklistsStore,
   deleteChecklist,
+  findPlaceChecklist,
   setChecklistDate,
 } from '@/features/checklists/checklistsStore';
 import { createUuid } from '@/services/createUuid';
@@ -22,8 +22,7 @@ export function useApplyPlanB(plan: DatedPlan): (place: SavedPlace) => void {
   const { formatWeekday } = usePlanText();
 
   return (place) => {
-    const { checklists } = checklistsStore.getState();
-    const existingChecklist = checklists.find((checklist) => checklist.place?.id === place.id);
+    const existingChecklist = findPlaceChecklist(place.id);
     if (!existingChecklist && !checkChecklistLimit()) return;
     const target = existingChecklist ?? createPlaceChecklist(place, createUuid);
 

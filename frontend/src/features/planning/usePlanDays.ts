@@ -1,6 +1,6 @@
 import type { SavedPlace } from '@vadrouille/domain/checklists/saved-place';
-import { isAvailableOnDate } from '@vadrouille/domain/places/market-days';
-import { hasIndoorVisit } from '@vadrouille/domain/planning/plan-b-rules';
+import { isAvailableOnDate, isClosedOnDate } from '@vadrouille/domain/places/market-days';
+import { isIndoorPlace } from '@vadrouille/domain/planning/indoor-place';
 import { createPlanDays, findBestDay, type PlanDay } from '@vadrouille/domain/planning/plan-day';
 import type { TrailSummary } from '@vadrouille/domain/trails/trail-summary';
 
@@ -19,6 +19,8 @@ export interface PlanDays {
   isIndoor: boolean;
   isLoading: boolean;
   isHighestPointMissing: boolean;
+  /** False for a market whose days are unknown. */
+  hasAvailableDay: boolean;
   /** True for a market whose known days exclude `date`. */
   isClosedOn: (date: string) => boolean;
 }
@@ -28,13 +30,11 @@ export function usePlanDays(place: SavedPlace, plannedDate: string | null): Plan
   const today = useParisDate();
   const weatherQuery = usePlaceWeather(place);
   const isHike = place.category === 'trail';
-  const isCastle = place.category === 'castle';
   const placeQuery = usePlaceQuery(place.id, {
-    isEnabled: isHike || isCastle || place.category === 'market',
+    isEnabled: ['trail', 'castle', 'museum', 'market'].includes(place.category),
   });
   const details = placeQuery.data;
-  const isIndoor =
-    place.category === 'museum' || (isCastle && details !== undefined && hasIndoorVisit(details));
+  const isIndoor = isIndoorPlace(details ?? place);
   const highestPointQuery = useHighestPointWeatherQuery(place.id, {
     isEnabled: details?.trail?.figureSource === 'track',
   });
@@ -52,9 +52,7 @@ export function usePlanDays(place: SavedPlace, plannedDate: string | null): Plan
     isIndoor,
     isLoading: weatherQuery.isLoading || placeQuery.isLoading || highestPointQuery.isLoading,
     isHighestPointMissing: isHike && !highestPointQuery.data,
-    isClosedOn: (date) =>
-      details !== undefined &&
-      details.marketWeekdays.length > 0 &&
-      !isAvailableOnDate(details, date),
+    hasAvailableDay: availableDays.length > 0,
+    isClosedOn: (date) => isClosedOnDate(details ?? place, date),
   };
 }

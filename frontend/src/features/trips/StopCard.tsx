@@ -11,6 +11,7 @@ import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import { PlaceImage } from '@/features/places/PlaceImage';
 import { formatPlaceLocality } from '@/features/places/placeLocality';
+import { useIsMarketClosed } from '@/features/planning/useIsMarketClosed';
 import { WeatherIcon } from '@/features/weather/WeatherIcon';
 import { radii, spacing } from '@/theme/metrics';
 
@@ -52,8 +53,9 @@ function StopWeatherRow({
 }
 
 export const StopCard = memo(function StopCard({ trip, stop, index }: StopProps): ReactElement {
-  const { t } = useTranslation('trips');
+  const { t } = useTranslation(['trips', 'planning']);
   const { place, date } = stop;
+  const isMarketClosed = useIsMarketClosed(place, date);
   return (
     <Card
       role="group"
@@ -75,6 +77,11 @@ export const StopCard = memo(function StopCard({ trip, stop, index }: StopProps)
         </View>
       </PressableScale>
       {date !== null && <StopWeatherRow tripId={trip.id} place={place} date={date} />}
+      {isMarketClosed && (
+        <Text variant="caption" color="danger">
+          {t('planning:date.noMarket')}
+        </Text>
+      )}
       {isDateOutOfOrder(trip, index) && (
         <Text variant="caption" color="danger">
           {t('date.outOfOrder')}

@@ -15,17 +15,13 @@ import { failWithNetworkError, replyWithError } from '../../../test/stubHttp';
 
 jest.mock('@/services/files/saveFile');
 jest.mock('@/features/weather/useParisDate', () => ({ useParisDate: () => '2027-07-14' }));
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: jest.fn(() => null),
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
 
 const PLACES = ['Beach', 'Fort & <moat>', 'Island'].map((name, index) => ({
   ...TEST_PLACE,
   id: `00000000-0000-4000-8000-00000000000${index + 1}`,
   name,
   lon: -2 - index,
+  ...(name === 'Island' && { category: 'market' as const, marketWeekdays: [6] }),
 }));
 const DRIVE = createRoute(
   [
@@ -123,6 +119,14 @@ it('words a date beyond the forecast as seasonal', async () => {
   expect(await screen.findByText('Typical for the season, not a forecast')).toBeVisible();
   expect(screen.getByRole('button', { name: /2 Oct: Beach/ })).toBeVisible();
   expect(screen.queryByText(/Sunny|Forecast/)).toBeNull();
+});
+
+it('flags a market dated on a day when it is not held', async () => {
+  await openTrip({ dates: [null, null, '2027-07-15'] });
+  expect(await screen.findByText('No market that day')).toBeVisible();
+  await pressButton(/15 Jul: Island/);
+  await pressButton(/17 Jul/);
+  expect(screen.queryByText('No market that day')).toBeNull();
 });
 
 it('reopens a saved trip with no server, and deletes its file with it', async () => {

@@ -45,6 +45,8 @@ export const planning = defineMessages({
       indoorNote: 'Check the opening hours before you go.',
       hint: 'Tap a place to plan it instead. “{{title}}” is kept for another day.',
       applied: '{{name}} is planned for {{weekday}}',
+      conflictTitle: 'Move this visit?',
+      conflictMessage: '{{name}} is already planned for {{day}}.',
       empty: 'No Plan B nearby',
       emptyMessage: 'Nothing close by has better weather or a roof. Try another day.',
     },
@@ -93,6 +95,8 @@ export const planning = defineMessages({
       indoorNote: 'Vérifiez les horaires avant de partir.',
       hint: 'Touchez un lieu pour y aller à la place. La liste «\u00A0{{title}}\u00A0» est gardée pour un autre jour.',
       applied: 'Au programme {{weekday}}\u00A0: {{name}}',
+      conflictTitle: 'Décaler cette visite\u00A0?',
+      conflictMessage: '«\u00A0{{name}}\u00A0» est déjà au programme le {{day}}.',
       empty: 'Pas de plan B à proximité',
       emptyMessage:
         'Aucun lieu proche n’offre un abri ou un meilleur temps. Essayez un autre jour.',
