@@ -155,6 +155,18 @@ describe('the winner', () => {
     expect(await readChallenge()).toMatchObject({ winner: { id: runnerUp.id } });
   });
 
+  it('is not a leader that a moderator approves from endsAt', async () => {
+    const [leader, runnerUp] = await enterTwoUsers();
+    await castVotes(users.slice(1), leader, 'flag');
+
+    clock.setNow(challenge.endsAt);
+    const decision = { targetType: 'photo', targetId: leader.id, action: 'approve' };
+    await moderator.sendRequest('POST', '/moderation/decisions', decision);
+
+    expect((await server.inject(leader.url)).statusCode).toBe(200);
+    expect(await readChallenge()).toMatchObject({ winner: { id: runnerUp.id } });
+  });
+
   it.each([true, false])(
     'is not replaced after deleting their account (result read: %s)',
     async (isRead) => {

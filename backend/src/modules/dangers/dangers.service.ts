@@ -8,6 +8,7 @@ import { createPage, getCreationKey, getCreationRange } from '../../http/paginat
 import type { Database } from '../../infrastructure/database/database';
 import type { ServerDependencies } from '../../server-dependencies';
 import { publishDangerChange } from '../notifications/danger-alerts.service';
+import { withdrawNotifications } from '../notifications/inbox.service';
 import type { SigningDependencies } from '../photos/photo-signature';
 import { findPublishedPlace } from '../places/places.repository';
 import type { UserRow } from '../users/users.tables';
@@ -83,6 +84,7 @@ export function resolveDanger(
     const now = clock.getNow();
     if (getDangerStatus(row, now) !== 'active') return convertDangerRow(row, now, user.id);
     await updateDanger(transaction, id, { status: 'resolved' });
+    await withdrawNotifications(transaction, 'danger', id);
     await publishDangerChange(transaction);
     return convertDangerRow({ ...row, status: 'resolved' }, now, user.id);
   });

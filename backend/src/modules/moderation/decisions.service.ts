@@ -12,8 +12,9 @@ import type { PhotoEdit, PlaceEdit, ReviewEdit } from '@vadrouille/domain/modera
 import { createPage, getCreationKey, getCreationRange } from '../../http/pagination';
 import type { Database } from '../../infrastructure/database/database';
 import type { ServerDependencies } from '../../server-dependencies';
+import { recordChallengeResults } from '../challenges/challenge-results.service';
 import { applyDangerEdit, decideDanger } from '../dangers/danger-moderation.service';
-import { notifyReviewAuthor } from '../replies/reply-notification.service';
+import { syncReplyNotification } from '../replies/reply-notification.service';
 import { applyPhotoEdit, applyTextEdit, decideContent } from './content-moderation.service';
 import type { DecisionOutcome } from './decision-outcome';
 import { type DecisionRow, insertDecision, listDecisionRows } from './decisions.repository';
@@ -66,12 +67,13 @@ function convertDecisionRow(row: DecisionRow): LoggedDecision {
 }
 
 /** Applies a decision, logs it and notifies the target's author in one transaction. */
-function commitDecision(
+async function commitDecision(
   { database, clock, pushGateway }: Dependencies,
   moderatorId: string,
   decision: Pick<Decision, 'targetType' | 'targetId' | 'action' | 'reason'>,
   applyDecision: (transaction: Database, now: Date) => Promise<DecisionOutcome>,
 ): Promise<LoggedDecision> {
+  if (decision.targetType === 'photo') await recordChallengeResults({ database, clock });
   return database.transaction().execute(async (transaction) => {
     const createdAt = clock.getNow();
     const outcome = await applyDecision(transaction, createdAt);
@@ -95,7 +97,7 @@ export function decideTarget(
   return commitDecision(dependencies, moderatorId, input, async (transaction, now) => {
     const outcome = await DECISION_HANDLERS[input.targetType](transaction, input, now);
     if (input.targetType === 'reply') {
-      await notifyReviewAuthor(dependencies.pushGateway, transaction, input.targetId);
+      await syncReplyNotification(dependencies.pushGateway, transaction, input.targetId);
     }
     return outcome;
   });

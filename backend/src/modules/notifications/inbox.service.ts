@@ -49,7 +49,7 @@ export async function markNotificationsRead(
   }
 }
 
-/** Removes the notifications of a rejected or deleted subject from every inbox. */
+/** Removes the notifications of a resolved, rejected or deleted subject from every inbox. */
 export async function withdrawNotifications(
   transaction: Database,
   kind: NotificationKind,

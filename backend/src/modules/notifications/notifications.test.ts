@@ -69,6 +69,16 @@ describe('danger alerts', () => {
     expect(await listPayloads(author)).toEqual([]);
   });
 
+  it('withdraws the alert of a resolved danger', async () => {
+    const [author, user] = [await createContributor(backend), await createSubscriber()];
+    const resolvedReport = await reportDanger(author, 1000);
+    const activeReport = await reportDanger(author, 2000);
+
+    await author.sendRequest('POST', `/dangers/${resolvedReport.id}/resolve`);
+
+    expect(await listPayloads(user)).toMatchObject([{ subjectId: activeReport.id }]);
+  });
+
   it('keeps no position and sends no alert by default, after an opt-out or after a sign-out', async () => {
     const defaultUser = await createContributor(backend);
     const [optedOutUser, signedOutUser] = [await createSubscriber(), await createSubscriber()];

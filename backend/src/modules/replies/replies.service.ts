@@ -8,6 +8,7 @@ import { ForbiddenError } from '../../http/http-error';
 import { createPage, getCreationKey, getCreationRange } from '../../http/pagination';
 import type { ServerDependencies } from '../../server-dependencies';
 import { isBlocked } from '../blocks/blocks.repository';
+import { withdrawNotifications } from '../notifications/inbox.service';
 import { checkReviewText, getPublicReview } from '../reviews/reviews.service';
 import { lockOwnContent } from '../votes/visibility.service';
 import {
@@ -17,7 +18,7 @@ import {
   listRepliesOfReview,
   type ReplyRow,
 } from './replies.repository';
-import { notifyReviewAuthor } from './reply-notification.service';
+import { syncReplyNotification } from './reply-notification.service';
 
 function convertReplyRow(row: ReplyRow): Reply {
   return { ...row, createdAt: row.createdAt.toISOString() };
@@ -47,7 +48,7 @@ export async function createReply(
     const values = { id, reviewId, placeId, userId, text, createdAt: clock.getNow() };
     row = await database.transaction().execute(async (transaction) => {
       await insertReply(transaction, { ...values, ...visibility });
-      await notifyReviewAuthor(pushGateway, transaction, id);
+      await syncReplyNotification(pushGateway, transaction, id);
       return findReply(transaction, id);
     });
   }
@@ -62,6 +63,8 @@ export function deleteOwnReply(
 ): Promise<void> {
   return database.transaction().execute(async (transaction) => {
     await lockOwnContent(transaction, { targetType: 'reply', targetId: id }, userId);
+    // The foreign key would delete the notification without publishing `inbox_changed`.
+    await withdrawNotifications(transaction, 'reply', id);
     await deleteReply(transaction, id);
   });
 }

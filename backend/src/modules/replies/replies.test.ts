@@ -85,10 +85,12 @@ it('hides a reply at the third flag, and tells its author the decision', async (
   expect(await replier.listItems('/me/moderation-decisions')).toMatchObject([
     { targetType: 'reply', reason: 'Off topic' },
   ]);
+  expect(await listReplyNotifications(reviewer)).toEqual([]);
   await sendDecision('restore', 'reply', reply);
   expect(await listReplyNotifications(reviewer)).toHaveLength(1);
   await replier.sendRequest('DELETE', `/replies/${reply.id}`);
   expect(await replier.listItems(url)).toEqual([]);
+  expect(await listReplyNotifications(reviewer)).toEqual([]);
 });
 
 it("hides a blocked user's replies from the blocker, and refuses new ones", async () => {
@@ -105,6 +107,16 @@ it("hides a blocked user's replies from the blocker, and refuses new ones", asyn
   expect(await reviewer.listItems(url)).toEqual([]);
   expect(await reviewer.listItems('/me/reviews')).toMatchObject([{ replyCount: 0 }]);
   expect(await moderator.listItems(url)).toHaveLength(1);
+});
+
+it("deletes a reply's notification with the account of its author", async () => {
+  const { reviewer, replier, sendReply } = await createThread();
+  await sendReply();
+  expect(await listReplyNotifications(reviewer)).toHaveLength(1);
+
+  await replier.sendRequest('DELETE', '/me');
+
+  expect(await listReplyNotifications(reviewer)).toEqual([]);
 });
 
 it('moves replies with their review, and deletes them with it', async () => {

@@ -30,6 +30,11 @@ export async function up(database: Kysely<unknown>): Promise<void> {
         GENERATED ALWAYS AS (CASE WHEN target_type = 'reply' THEN target_id END) STORED;
     CREATE INDEX votes_reply_id_index ON votes (reply_id) WHERE reply_id IS NOT NULL;
 
+    ALTER TABLE notifications
+      ADD COLUMN reply_id uuid REFERENCES replies ON DELETE CASCADE
+        GENERATED ALWAYS AS (CASE WHEN kind = 'reply' THEN subject_id END) STORED;
+    CREATE INDEX notifications_reply_id_index ON notifications (reply_id) WHERE reply_id IS NOT NULL;
+
     CREATE TABLE blocks (
       blocker_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
       blocked_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
