@@ -15,8 +15,13 @@ const routes = Object.entries(paths).flatMap(([path, operations]) =>
   })),
 );
 
-/** The only routes that change anything for a visitor. */
-const VISITOR_WRITE_PATHS = ['/auth/request', '/auth/verify', '/offline/archives'];
+/** The only routes other than GET that a visitor may call. */
+const VISITOR_WRITE_PATHS = [
+  '/auth/request',
+  '/auth/verify',
+  '/offline/archives',
+  '/route/stop-order',
+];
 
 /** Values of required query parameters that select the places of `insertActivity`. */
 const QUERY_VALUES = {
