@@ -12,7 +12,9 @@ import { travelRegionIdSchema } from './travel-regions';
 export const placeSortSchema = z.enum(['relevance', 'popularity', 'distance', 'weather']);
 export type PlaceSort = z.infer<typeof placeSortSchema>;
 
-const commaListSchema = z.string().transform((text) => text.split(',').filter(Boolean));
+const commaListSchema = z
+  .string()
+  .transform((text) => [...new Set(text.split(','))].filter(Boolean));
 const durationQuerySchema = z.coerce.number().pipe(z.int32().nonnegative()).optional();
 
 /** The query parameters that select places, whatever their order and presentation. */
