@@ -36,9 +36,15 @@ export function PlaceCard({ place, isCompact = false }: PlaceCardProps): ReactEl
   const weatherToday = dayLines.length === 0 ? place.weatherToday : undefined;
   const weatherText = useTodayWeatherText(weatherToday);
   const marketDaysText = useMarketDaysText(place);
-  const locality = formatPlaceLocality(place);
+  const locality = place.trail ? '' : formatPlaceLocality(place);
+  // A hike's figures take the locality's line, so its footer has the locality if it has no distance.
+  const footerLocality =
+    place.trail && place.distanceKm === undefined ? (place.commune ?? place.department) : null;
   const trailText = useTrailSummaryText(place.trail);
   const difficulty = place.trail?.difficulty;
+  const listFactLabels = (row: PlaceFact['row']): string[] =>
+    facts.filter((fact) => fact.row === row).map((fact) => fact.accessibilityLabel);
+  // Voice control matches the visible texts in their order, so the icon-only facts come last.
   const labelParts = [
     place.name,
     t(`category.${place.category}`),
@@ -46,9 +52,11 @@ export function PlaceCard({ place, isCompact = false }: PlaceCardProps): ReactEl
     locality,
     trailText,
     marketDaysText,
-    ...facts.map((fact) => fact.accessibilityLabel),
+    ...listFactLabels('footer'),
     weatherText?.accessibilityLabel,
     ...dayLines.map(({ text }) => text),
+    ...listFactLabels('figures'),
+    ...listFactLabels('badges'),
   ];
 
   const renderFacts = (row: PlaceFact['row']): ReactElement[] =>
@@ -80,7 +88,7 @@ export function PlaceCard({ place, isCompact = false }: PlaceCardProps): ReactEl
               {renderFacts('badges')}
             </View>
           </View>
-          {!place.trail && locality !== '' && (
+          {locality !== '' && (
             <Text variant="caption" color="textSecondary" numberOfLines={isCompact ? 1 : 2}>
               {locality}
             </Text>
@@ -102,15 +110,14 @@ export function PlaceCard({ place, isCompact = false }: PlaceCardProps): ReactEl
             </View>
           )}
           <View style={styles.facts}>
-            {/* A hike's figures take the locality's line, so it shows here if no distance does. */}
-            {place.trail && place.distanceKm === undefined && (
+            {footerLocality !== null && (
               <Text
                 variant="caption"
                 color="textSecondary"
                 numberOfLines={1}
                 style={styles.footerLocality}
               >
-                {place.commune ?? place.department}
+                {footerLocality}
               </Text>
             )}
             {renderFacts('footer')}
