@@ -1,4 +1,5 @@
-import { getParisDate, HOUR_MS } from '@vadrouille/domain/weather/paris-days';
+import { HOUR_MS } from '@vadrouille/domain/units/durations';
+import { getParisDate } from '@vadrouille/domain/weather/paris-days';
 
 import weatherReport from '../test/fixtures/weather-report.json' with { type: 'json' };
 import { expectNoAccessibilityViolations } from './support/accessibility';

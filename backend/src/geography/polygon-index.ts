@@ -1,5 +1,6 @@
 import {
   type BoundingBox,
+  computeBoundingBox,
   type Coordinates,
   isInBoundingBox,
 } from '@vadrouille/domain/geo/coordinates';
@@ -35,18 +36,6 @@ function listEdges<T extends Area>(area: T): Edge<T>[] {
   );
 }
 
-function computeExtent(area: Area): BoundingBox {
-  return (listRings(area).flat() as Vertex[]).reduce<BoundingBox>(
-    ([west, south, east, north], [lon, lat]) => [
-      Math.min(west, lon),
-      Math.min(south, lat),
-      Math.max(east, lon),
-      Math.max(north, lat),
-    ],
-    [Infinity, Infinity, -Infinity, -Infinity],
-  );
-}
-
 function isCrossedByEastwardRay({ start, end }: Edge<unknown>, origin: Coordinates): boolean {
   if (start[1] > origin.lat === end[1] > origin.lat) return false;
   const fraction = (origin.lat - start[1]) / (end[1] - start[1]);
@@ -68,7 +57,10 @@ export function createPolygonIndex<T extends Area>(areas: readonly T[]): Polygon
     );
   }
   tree.finish();
-  const extents = areas.map((area) => ({ area, bbox: computeExtent(area) }));
+  const extents = areas.map((area) => ({
+    area,
+    bbox: computeBoundingBox(listRings(area).flat() as Vertex[]),
+  }));
 
   return {
     findContaining(coordinates: Coordinates): T | undefined {

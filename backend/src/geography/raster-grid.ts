@@ -1,3 +1,5 @@
+import { clampValue } from '@vadrouille/domain/math/clamp-value';
+
 /** Evenly spaced longitudes or latitudes, in degrees. */
 export interface GridAxis {
   /** Coordinate of the first sample. */
@@ -23,7 +25,7 @@ export interface AxisPosition {
 
 /** A `coordinate` beyond either end of `axis` is clamped to that end. */
 export function locateOnAxis({ start, step, count }: GridAxis, coordinate: number): AxisPosition {
-  const position = Math.min(Math.max((coordinate - start) / step, 0), count - 1);
+  const position = clampValue((coordinate - start) / step, 0, count - 1);
   const index = Math.min(Math.floor(position), count - 2);
   return { index, fraction: position - index };
 }

@@ -4,10 +4,11 @@ import { getTrail } from '@vadrouille/backend/modules/trails/trails.service';
 import type { ServerDependencies } from '@vadrouille/backend/server-dependencies';
 import { getCoordinates } from '@vadrouille/domain/trails/track';
 import { getTrackSegments } from '@vadrouille/domain/trails/trail';
+import { HOUR_MS } from '@vadrouille/domain/units/durations';
 
 import { TEST_LOGINS } from '../test-logins';
 
-const SAMPLE_AGE_MS = 2 * 3_600_000;
+const SAMPLE_AGE_MS = 2 * HOUR_MS;
 
 /** Reports a rockfall on the most popular hike, unless that hike has an active danger. */
 export async function seedDanger(dependencies: ServerDependencies): Promise<void> {

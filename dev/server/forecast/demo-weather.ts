@@ -1,4 +1,5 @@
 import { type Coordinates, computeDistanceM } from '@vadrouille/domain/geo/coordinates';
+import { clampValue } from '@vadrouille/domain/math/clamp-value';
 import { getEpochDay } from '@vadrouille/domain/weather/paris-days';
 import type { DailyValues } from '@vadrouille/domain/weather/weather';
 
@@ -14,7 +15,7 @@ const WARMEST_DAY_OF_YEAR = 205;
 /** Returns 1 within the radius of `system`, and 0 far from it. */
 function computeInfluence(point: Coordinates, system: typeof ANTICYCLONE): number {
   const excessKm = computeDistanceM(point, system) / 1000 - system.radiusKm;
-  return Math.min(1, Math.max(0, 1 - excessKm / FADE_DISTANCE_KM));
+  return clampValue(1 - excessKm / FADE_DISTANCE_KM, 0, 1);
 }
 
 /** A wave from 0 to 1 that crosses France from the north-west. */

@@ -1,6 +1,6 @@
 import type { GribGrid } from '@vadrouille/backend/importers/forecast/grib/parse-grid';
 import type { GribProduct } from '@vadrouille/backend/importers/forecast/grib/parse-product';
-import { HOUR_MS } from '@vadrouille/domain/weather/paris-days';
+import { HOUR_MS } from '@vadrouille/domain/units/durations';
 
 const BIT_WIDTH = 16;
 const MISSING = 0xff;

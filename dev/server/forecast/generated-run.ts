@@ -11,12 +11,8 @@ import { importForecastFiles } from '@vadrouille/backend/importers/forecast/impo
 import { KMH_PER_MPS } from '@vadrouille/backend/importers/forecast/read-periods';
 import type { ServerDependencies } from '@vadrouille/backend/server-dependencies';
 import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
-import {
-  addDays,
-  getParisDayStart,
-  HOUR_MS,
-  listDates,
-} from '@vadrouille/domain/weather/paris-days';
+import { HOUR_MS } from '@vadrouille/domain/units/durations';
+import { addDays, getParisDayStart, listDates } from '@vadrouille/domain/weather/paris-days';
 import type { DailyValues } from '@vadrouille/domain/weather/weather';
 
 import { createFieldEncoder, listGridPoints } from './field-encoder';

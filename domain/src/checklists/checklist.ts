@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { CHECKLIST_ITEM_MAX_COUNT } from './limits';
-import { savedPlaceSchema, toSavedPlace, type SavedPlace } from './saved-place';
+import { savedPlaceSchema, createSavedPlace, type SavedPlace } from './saved-place';
 import { getChecklistTemplate, templateItemKeySchema } from './templates';
 
 const itemStateSchema = z.object({ id: z.string(), done: z.boolean() });
@@ -28,7 +28,7 @@ export function createPlaceChecklist(place: SavedPlace, createId: () => string):
   return {
     id: createId(),
     title: place.name,
-    place: toSavedPlace(place),
+    place: createSavedPlace(place),
     date: null,
     items: getChecklistTemplate(place.category).map((templateKey) => ({
       id: createId(),

@@ -20,7 +20,7 @@ export const savedPlaceSchema = z.object({
 export type SavedPlace = z.infer<typeof savedPlaceSchema>;
 
 /** Copies the stored fields of `place` and drops all others. */
-export function toSavedPlace(place: SavedPlace): SavedPlace {
+export function createSavedPlace(place: SavedPlace): SavedPlace {
   return savedPlaceSchema.parse(place);
 }
 

@@ -1,7 +1,7 @@
 import { getTimes } from 'suncalc';
 
 import type { Coordinates } from '../geo/coordinates';
-import { HOUR_MS } from '../weather/paris-days';
+import { HOUR_MS } from '../units/durations';
 import { getMonthDayCount } from './climate';
 
 /** Any year gives the same day lengths within a few minutes. */

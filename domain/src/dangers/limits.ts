@@ -1,8 +1,10 @@
+import { HOUR_MS } from '../units/durations';
+
 export const DANGER_NOTE_MAX_LENGTH = 300;
 export const DANGER_REPORTS_PER_HOUR = 20;
 
 /** An unconfirmed report expires this long after it was observed. */
-export const DANGER_LIFETIME_MS = 72 * 3_600_000;
+export const DANGER_LIFETIME_MS = 72 * HOUR_MS;
 
 /** The greatest distance from a report to its place, or to that place's track. */
 export const DANGER_MAX_PLACE_DISTANCE_M = 2000;

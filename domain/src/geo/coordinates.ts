@@ -24,6 +24,20 @@ export function computeDistanceM(from: Coordinates, to: Coordinates): number {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
+/** `positions` must not be empty. */
+export function computeBoundingBox(
+  positions: readonly (readonly [lon: number, lat: number, ...rest: unknown[]])[],
+): BoundingBox {
+  let [minLon, minLat, maxLon, maxLat] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const [lon, lat] of positions) {
+    minLon = Math.min(minLon, lon);
+    minLat = Math.min(minLat, lat);
+    maxLon = Math.max(maxLon, lon);
+    maxLat = Math.max(maxLat, lat);
+  }
+  return [minLon, minLat, maxLon, maxLat];
+}
+
 export function isInBoundingBox({ lon, lat }: Coordinates, bbox: BoundingBox): boolean {
   // Destructuring `bbox` would allocate an iterator in each of the import's millions of calls.
   return lon >= bbox[0] && lon <= bbox[2] && lat >= bbox[1] && lat <= bbox[3];

@@ -1,4 +1,5 @@
 import { type BoundingBox, type Coordinates, RADIANS_PER_DEGREE } from '../geo/coordinates';
+import { clampValue } from '../math/clamp-value';
 import { MAP_BBOX, MAX_TILE_ZOOM, MIN_TILE_ZOOM } from '../tiles/limits';
 import { computeWorldSize, projectCoordinates, unprojectPoint } from './mercator';
 
@@ -27,10 +28,6 @@ export interface FitOptions {
   insets?: EdgeInsets;
   minZoom?: number;
   maxZoom?: number;
-}
-
-function clampValue(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
 }
 
 /** Returns the nearest camera inside `MAP_BBOX` and the zoom limits. */

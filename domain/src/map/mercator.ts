@@ -1,4 +1,5 @@
 import { type Coordinates, RADIANS_PER_DEGREE } from '../geo/coordinates';
+import { clampValue } from '../math/clamp-value';
 import { TILE_SIZE_PX } from '../tiles/limits';
 
 /** A Web Mercator position from 0 to 1: `x` grows eastwards and `y` southwards. */
@@ -11,7 +12,7 @@ export interface MercatorPoint {
 const MAX_LATITUDE = 85.051_128;
 
 export function projectCoordinates({ lon, lat }: Coordinates): MercatorPoint {
-  const latRadians = Math.max(-MAX_LATITUDE, Math.min(MAX_LATITUDE, lat)) * RADIANS_PER_DEGREE;
+  const latRadians = clampValue(lat, -MAX_LATITUDE, MAX_LATITUDE) * RADIANS_PER_DEGREE;
   return { x: (lon + 180) / 360, y: (1 - Math.asinh(Math.tan(latRadians)) / Math.PI) / 2 };
 }
 

@@ -2,6 +2,7 @@ import Flatbush from 'flatbush';
 
 import { computeBearingDeg } from '../geo/bearing';
 import { type Coordinates, METERS_PER_DEGREE, RADIANS_PER_DEGREE } from '../geo/coordinates';
+import { clampValue } from '../math/clamp-value';
 import { findIndexAtDistance } from '../trails/series';
 import { getCoordinates, getLengthM, measureTrack, type Track } from '../trails/track';
 
@@ -92,12 +93,8 @@ function interpolateEdge({ start, end }: Edge, ratio: number): Coordinates {
   };
 }
 
-function clampRatio(ratio: number): number {
-  return Math.min(1, Math.max(0, ratio));
-}
-
 function projectOnEdge(edge: Edge, position: Coordinates, lonScale: number): Projection {
-  const ratio = clampRatio(computeRatio(edge, position, lonScale));
+  const ratio = clampValue(computeRatio(edge, position, lonScale), 0, 1);
   const { lon, lat } = interpolateEdge(edge, ratio);
   const offsetDeg = Math.sqrt(((position.lon - lon) * lonScale) ** 2 + (position.lat - lat) ** 2);
   const distanceM = edge.startM + ratio * edge.lengthM;
@@ -144,7 +141,7 @@ export function getPoseAtDistance(
   distanceM: number,
 ): { point: Coordinates; bearingDeg: number } {
   const edge = edges[findIndexAtDistance(edgeStartsM, distanceM)] as Edge;
-  const ratio = clampRatio((distanceM - edge.startM) / (edge.lengthM || 1));
+  const ratio = clampValue((distanceM - edge.startM) / (edge.lengthM || 1), 0, 1);
   return {
     point: interpolateEdge(edge, ratio),
     bearingDeg: computeBearingDeg(edge.start, edge.end),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { computeDistanceM, type Coordinates } from '../geo/coordinates';
+import { clampValue } from '../math/clamp-value';
 import type { Course } from './course';
 import { getPoseAtDistance, listProjections } from './indexed-line';
 import { type MatchCandidate, rankCandidates } from './map-matching';
@@ -80,11 +81,11 @@ function getMaxMatchDistanceM({ isLoop, line, maneuvers }: Course, state: Naviga
 /** Ignores backward noise, and spreads a small correction of the match over several fixes. */
 function smoothProgressM(state: NavigationState, matchM: number, movedM: number): number {
   const { progressM } = state;
-  const targetM = Math.min(Math.max(progressM, matchM), matchM + BACKWARD_TOLERANCE_M);
+  const targetM = clampValue(progressM, matchM, matchM + BACKWARD_TOLERANCE_M);
   const isJoining = state.joinedAtM === null || state.offRouteFixCount > 0 || movedM > FIX_GAP_M;
   if (isJoining || Math.abs(targetM - progressM) > MAX_SMOOTHED_CORRECTION_M) return matchM;
   const maxStepM = movedM + CORRECTION_STEP_M;
-  return Math.min(Math.max(targetM, progressM - maxStepM), progressM + maxStepM);
+  return clampValue(targetM, progressM - maxStepM, progressM + maxStepM);
 }
 
 function updateWrongWay(
@@ -94,7 +95,7 @@ function updateWrongWay(
 ): Pick<NavigationState, 'backtrackM' | 'isWrongWay'> {
   if (isOffRoute(state)) return { backtrackM: 0, isWrongWay: false };
   const lostM = Math.min(state.progressM - progressM, movedM);
-  const backtrackM = Math.min(WRONG_WAY_THRESHOLD_M, Math.max(0, state.backtrackM + lostM));
+  const backtrackM = clampValue(state.backtrackM + lostM, 0, WRONG_WAY_THRESHOLD_M);
   const thresholdM = WRONG_WAY_THRESHOLD_M - (state.isWrongWay ? WRONG_WAY_RECOVERY_M : 0);
   return { backtrackM, isWrongWay: backtrackM >= thresholdM };
 }

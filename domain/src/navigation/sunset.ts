@@ -1,7 +1,7 @@
 import { getTimes } from 'suncalc';
 
 import type { Coordinates } from '../geo/coordinates';
-import { DAY_MS } from '../weather/paris-days';
+import { DAY_MS } from '../units/durations';
 
 /**
  * Returns today's sunset for a flat horizon, or yesterday's when `etaMs` is before today's sunrise.

@@ -1,8 +1,9 @@
 import type { TemplateItemKey } from '../checklists/templates';
 import type { Coordinates } from '../geo/coordinates';
 import { findSunsetMs } from '../navigation/sunset';
+import { HOUR_MS } from '../units/durations';
 import { FAVORABLE_LIMITS } from '../weather/favorable-weather';
-import { addDays, getParisDayStart, HOUR_MS } from '../weather/paris-days';
+import { addDays, getParisDayStart } from '../weather/paris-days';
 import type { SkyCondition, WeatherDay } from '../weather/weather';
 import { listDayPoints, type PlanDay } from './plan-day';
 

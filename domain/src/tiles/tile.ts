@@ -1,5 +1,6 @@
 import type { BoundingBox, Coordinates } from '../geo/coordinates';
 import { projectCoordinates, unprojectPoint } from '../map/mercator';
+import { clampValue } from '../math/clamp-value';
 import type { TileScale } from './limits';
 
 /** A tile of the XYZ scheme: `x` grows eastwards and `y` southwards. */
@@ -22,7 +23,7 @@ export interface TileRange {
 export function findTile(position: Coordinates, z: number): Tile {
   const { x, y } = projectCoordinates(position);
   const computeIndex = (fraction: number): number =>
-    Math.max(0, Math.min(2 ** z - 1, Math.floor(fraction * 2 ** z)));
+    clampValue(Math.floor(fraction * 2 ** z), 0, 2 ** z - 1);
   return { z, x: computeIndex(x), y: computeIndex(y) };
 }
 

@@ -1,4 +1,5 @@
 import { type Coordinates, METERS_PER_DEGREE, RADIANS_PER_DEGREE } from '../geo/coordinates';
+import { clampValue } from '../math/clamp-value';
 import type { MeasuredSegment } from './track';
 
 /** A later pass replaces an earlier one only when it is closer by this distance. */
@@ -28,7 +29,7 @@ export function locateOnTrack(
       const stepX = (next[0] - point[0]) * metersPerLon;
       const stepY = (next[1] - point[1]) * METERS_PER_DEGREE;
       const projection = (x * stepX + y * stepY) / (stepX ** 2 + stepY ** 2 || 1);
-      const ratio = Math.min(1, Math.max(0, projection));
+      const ratio = clampValue(projection, 0, 1);
       const offsetM = Math.sqrt((x - ratio * stepX) ** 2 + (y - ratio * stepY) ** 2);
       if (offsetM < nearest.offsetM - (isSamePass ? 0 : PASS_TOLERANCE_M)) {
         const [startM = 0, endM = 0] = [distancesM[index], distancesM[index + 1]];

@@ -1,4 +1,5 @@
 import { METERS_PER_DEGREE, RADIANS_PER_DEGREE } from '../geo/coordinates';
+import { clampValue } from '../math/clamp-value';
 import type { Track, TrackPoint, TrackSegment } from './track';
 
 /** Less than the width of a path, and well within the accuracy of a phone's position. */
@@ -33,8 +34,7 @@ function findFarthestIndex(
     const x = (point[0] - first[0]) * lonScale;
     const y = point[1] - first[1];
     // Clamping to the chord keeps the turning point of an out-and-back line.
-    const ratio =
-      squaredChord && Math.min(1, Math.max(0, (x * chordX + y * chordY) / squaredChord));
+    const ratio = squaredChord && clampValue((x * chordX + y * chordY) / squaredChord, 0, 1);
     const squaredOffset = (x - ratio * chordX) ** 2 + (y - ratio * chordY) ** 2;
     if (squaredOffset > maxSquaredOffset) {
       maxSquaredOffset = squaredOffset;

@@ -1,5 +1,10 @@
 import type { SavedPlace } from '../checklists/saved-place';
-import { type BoundingBox, type Coordinates, offsetCoordinates } from '../geo/coordinates';
+import {
+  type BoundingBox,
+  computeBoundingBox,
+  type Coordinates,
+  offsetCoordinates,
+} from '../geo/coordinates';
 import { countRegionTiles } from '../offline/region-tiles';
 
 /** Saved around the stops and legs, for a car park or a detour. */
@@ -18,13 +23,11 @@ export interface TripArea {
 
 /** `points` must not be empty. */
 function computeBounds(points: readonly Coordinates[], marginM: number): BoundingBox {
-  const findCorner = (select: (left: number, right: number) => number): Coordinates =>
-    points.reduce((corner, { lon, lat }) => ({
-      lon: select(corner.lon, lon),
-      lat: select(corner.lat, lat),
-    }));
-  const min = offsetCoordinates(findCorner(Math.min), -marginM, -marginM);
-  const max = offsetCoordinates(findCorner(Math.max), marginM, marginM);
+  const [minLon, minLat, maxLon, maxLat] = computeBoundingBox(
+    points.map(({ lon, lat }) => [lon, lat]),
+  );
+  const min = offsetCoordinates({ lon: minLon, lat: minLat }, -marginM, -marginM);
+  const max = offsetCoordinates({ lon: maxLon, lat: maxLat }, marginM, marginM);
   return [min.lon, min.lat, max.lon, max.lat];
 }
 

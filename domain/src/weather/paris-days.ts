@@ -1,8 +1,7 @@
+import { DAY_MS, HOUR_MS } from '../units/durations';
+
 /** Weather dates are calendar days in this time zone, written YYYY-MM-DD. */
 export const WEATHER_TIME_ZONE = 'Europe/Paris';
-
-export const HOUR_MS = 3_600_000;
-export const DAY_MS = 24 * HOUR_MS;
 
 // Only the hour is read from Intl, since date patterns differ between Hermes and V8.
 const hourFormat = new Intl.DateTimeFormat('en-GB', {

@@ -1,8 +1,9 @@
 import { describe, expect, it } from 'vitest';
 
+import { HOUR_MS } from '../units/durations';
 import { assessDay } from './assess-day';
 import { computeWeatherScore } from './favorable-weather';
-import { addDays, getParisDate, getParisDayStart, HOUR_MS, listDates } from './paris-days';
+import { addDays, getParisDate, getParisDayStart, listDates } from './paris-days';
 import { createWeatherDay } from './weather-day';
 
 const MILD_DAY = {

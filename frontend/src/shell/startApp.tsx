@@ -5,7 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { AppState } from 'react-native';
 
 import { getNavigationSession } from '@/features/navigation/session/navigationSession';
-import { catchUpNotifications } from '@/features/notifications/presentNotifications';
+import { presentMissedNotifications } from '@/features/notifications/presentNotifications';
 import { startConnectivityMonitor } from '@/services/connectivity';
 import { defineBackgroundTask } from '@/services/notifications/backgroundTask';
 import type { AppServices } from '@/services/ServicesContext';
@@ -21,7 +21,7 @@ export function startApp(services: AppServices, children?: ReactNode): void {
   AppState.addEventListener('change', (status) => focusManager.setFocused(status === 'active'));
   // The system can relaunch the app for a position update, without mounting any component.
   getNavigationSession(services);
-  defineBackgroundTask(() => catchUpNotifications(services.apiUrl));
+  defineBackgroundTask(() => presentMissedNotifications(services.apiUrl));
 
   registerRootComponent(function Root(): ReactElement {
     return <App services={services}>{children}</App>;

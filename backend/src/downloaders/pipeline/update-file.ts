@@ -1,7 +1,7 @@
 import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 
-import { HOUR_MS } from '@vadrouille/domain/weather/paris-days';
+import { HOUR_MS } from '@vadrouille/domain/units/durations';
 import { z } from 'zod';
 
 import { isMassRemoval } from '../../importers/sources/is-mass-removal';

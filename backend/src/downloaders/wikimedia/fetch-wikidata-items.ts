@@ -1,8 +1,8 @@
+import { groupBy } from '@vadrouille/domain/collections/group-by';
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
 import { z } from 'zod';
 
 import { isInFrance } from '../../geography/is-in-france';
-import { groupBy } from '../../importers/catalogue/group-by';
 import type { ParsedRecord } from '../../importers/sources/source-row';
 import type { DownloadContext, Staging } from '../pipeline/download-source';
 import { fetchResponse } from '../pipeline/fetch-response';

@@ -5,7 +5,7 @@ import { isInFrance } from '../../geography/is-in-france';
 import { findRecordSkipReason, isNamedByRouteCode } from './filter/filter-record';
 import { mapLabels } from './labels';
 import type { CleanRecord, SkipReason, SourceRecord } from './source-record';
-import { getLocalId, getSource, keepHttpUrl, type Source } from './sources';
+import { getLocalId, getSource, filterHttpUrl, type Source } from './sources';
 import { applyArticleCase, cleanDescription, cleanName } from './text/clean-text';
 import { type ParsedName, parseName } from './text/parse-name';
 import type { FeatureKind } from './text/vocabulary';
@@ -69,7 +69,7 @@ export function cleanSourceRecord(record: SourceRecord): CleanRecord | SkipReaso
   const cleanRecord: CleanRecord = {
     id: record.id,
     attribution: record.attribution,
-    url: keepHttpUrl(record.url),
+    url: filterHttpUrl(record.url),
     name: applyArticleCase(name, record.wikipedia),
     category: correctCategory(record, parsedName),
     lat: record.lat,
@@ -82,7 +82,7 @@ export function cleanSourceRecord(record: SourceRecord): CleanRecord | SkipReaso
     elevationM: record.elevationM,
     wikidata: readIdentifier(record, 'wikidata', /^Q\d+$/),
     osm: readIdentifier(record, 'osm', /^(?:node|way|relation)\/\d+$/),
-    wikipedia: keepHttpUrl(record.wikipedia),
+    wikipedia: filterHttpUrl(record.wikipedia),
     sitelinkCount: record.sitelinkCount,
     monthlyPageviews: record.monthlyPageviews,
     labels: record.labels && mapLabels(record.labels),

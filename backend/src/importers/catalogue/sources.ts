@@ -40,7 +40,7 @@ export function hasEarlyWikidataId({ wikidata }: SourceRecord): boolean {
   return wikidata !== undefined && Number(wikidata.slice(1)) <= EARLY_WIKIDATA_MAX_ID;
 }
 
-export function keepHttpUrl(url: string | undefined): string | undefined {
+export function filterHttpUrl(url: string | undefined): string | undefined {
   return url && /^https?:\/\//i.test(url) && URL.canParse(url) ? url : undefined;
 }
 

@@ -2,9 +2,9 @@ import { stat } from 'node:fs/promises';
 import { isDeepStrictEqual } from 'node:util';
 
 import { MONTHS } from '@vadrouille/domain/climate/climate';
+import { groupBy } from '@vadrouille/domain/collections/group-by';
 import { isInBoundingBox } from '@vadrouille/domain/geo/coordinates';
 
-import { groupBy } from '../catalogue/group-by';
 import { assertAxisOrder } from '../files/assert-axis-order';
 import { type DataFile, listDataFiles } from '../pipeline/data-directory';
 import { ImportError, nameFileInErrors } from '../pipeline/import-error';

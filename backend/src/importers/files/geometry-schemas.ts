@@ -5,7 +5,6 @@ const positionSchema = z.tuple(
   [z.number().min(-180).max(180), z.number().min(-90).max(90)],
   z.number().nullable(),
 );
-export type GeoJsonPosition = z.infer<typeof positionSchema>;
 
 const lineSchema = z.array(positionSchema).min(2);
 const ringsSchema = z

@@ -1,4 +1,5 @@
-import { addDays, getParisDate, HOUR_MS } from '@vadrouille/domain/weather/paris-days';
+import { HOUR_MS } from '@vadrouille/domain/units/durations';
+import { addDays, getParisDate } from '@vadrouille/domain/weather/paris-days';
 
 import { FORECAST_MODELS } from '../../modules/forecast/forecast-models';
 import type { DayAggregate } from '../../modules/forecast/forecast-run';

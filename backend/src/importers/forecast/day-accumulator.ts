@@ -1,4 +1,6 @@
-import { addDays, getParisDayStart, HOUR_MS } from '@vadrouille/domain/weather/paris-days';
+import { clampValue } from '@vadrouille/domain/math/clamp-value';
+import { HOUR_MS } from '@vadrouille/domain/units/durations';
+import { addDays, getParisDayStart } from '@vadrouille/domain/weather/paris-days';
 
 import {
   dequantizeValue,
@@ -19,7 +21,7 @@ type Overlap = [from: number, to: number];
 
 function computeOverlap(period: Period, startMs: number, endMs: number): Overlap {
   const computeFraction = (timeMs: number): number =>
-    Math.min(1, Math.max(0, (timeMs - period.startMs) / (period.endMs - period.startMs)));
+    clampValue((timeMs - period.startMs) / (period.endMs - period.startMs), 0, 1);
   return [computeFraction(startMs), computeFraction(endMs)];
 }
 

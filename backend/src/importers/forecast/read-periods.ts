@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@vadrouille/domain/weather/paris-days';
+import { HOUR_MS } from '@vadrouille/domain/units/durations';
 
 import type { GridCrop } from './crop-grid';
 import type { SourceRun } from './group-runs';

@@ -1,10 +1,10 @@
 import { createHash } from 'node:crypto';
 import { basename } from 'node:path';
 
+import { groupBy } from '@vadrouille/domain/collections/group-by';
 import { computeDistanceM } from '@vadrouille/domain/geo/coordinates';
 
 import type { Database } from '../../infrastructure/database/database';
-import { groupBy } from '../catalogue/group-by';
 import type { CleanRecord } from '../catalogue/source-record';
 import type { DataFile } from '../pipeline/data-directory';
 import { listRecordsByIdPrefix, type StoredRecord } from './source-records.repository';

@@ -1,6 +1,6 @@
+import { groupBy } from '@vadrouille/domain/collections/group-by';
 import { getLengthM, measureTrack } from '@vadrouille/domain/trails/track';
 
-import { groupBy } from '../catalogue/group-by';
 import { TRACK_FRAGMENT_MAX_LENGTH_M } from '../catalogue/merge/match-tracks';
 import { mergeUnorderedLines } from './merge-lines';
 import type { GpxTrack } from './read-gpx';

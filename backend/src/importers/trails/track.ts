@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 
-import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
+import { computeBoundingBox, type Coordinates } from '@vadrouille/domain/geo/coordinates';
 import {
   getCoordinates,
   getLengthM,
@@ -23,13 +23,7 @@ export function convertLineGeometry(geometry: LineGeometry): Track {
 }
 
 export function computeBoundingBoxCenter(points: readonly TrackPoint[]): Coordinates {
-  let [minLon, minLat, maxLon, maxLat] = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const [lon, lat] of points) {
-    minLon = Math.min(minLon, lon);
-    minLat = Math.min(minLat, lat);
-    maxLon = Math.max(maxLon, lon);
-    maxLat = Math.max(maxLat, lat);
-  }
+  const [minLon, minLat, maxLon, maxLat] = computeBoundingBox(points);
   return { lon: (minLon + maxLon) / 2, lat: (minLat + maxLat) / 2 };
 }
 

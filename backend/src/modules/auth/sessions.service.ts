@@ -1,6 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
 
 import { SESSION_IDLE_TIMEOUT_DAYS } from '@vadrouille/domain/accounts/limits';
+import { DAY_MS } from '@vadrouille/domain/units/durations';
 
 import type { ServerDependencies } from '../../server-dependencies';
 import type { SessionUser } from './session-user';
@@ -9,7 +10,7 @@ import { deleteSession, findSessionUser, insertSession, touchSession } from './s
 type Dependencies = Pick<ServerDependencies, 'database' | 'clock'>;
 
 const TOKEN_BYTE_COUNT = 32;
-const IDLE_TIMEOUT_MS = SESSION_IDLE_TIMEOUT_DAYS * 86_400_000;
+const IDLE_TIMEOUT_MS = SESSION_IDLE_TIMEOUT_DAYS * DAY_MS;
 /** `lastUsedAt` is written at most this often, so that most requests only read. */
 const TOUCH_INTERVAL_MS = 600_000;
 

@@ -1,4 +1,5 @@
 import type { MonthlyNormals } from '@vadrouille/domain/climate/climate';
+import { clampValue } from '@vadrouille/domain/math/clamp-value';
 
 export type ClimateVariable = Exclude<keyof MonthlyNormals, 'month'>;
 
@@ -20,7 +21,7 @@ const AMOUNT: Transform = {
 /** Five-hundredths. */
 const SHARE: Transform = {
   apply: (value) => value * 500,
-  invert: (units) => Math.min(1, Math.max(0, units / 500)),
+  invert: (units) => clampValue(units / 500, 0, 1),
 };
 
 /** Part of the model's file format, in this order. */

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { getCoordinates } from '@vadrouille/domain/trails/track';
+import { HOUR_MS } from '@vadrouille/domain/units/durations';
 import { beforeEach, expect, it } from 'vitest';
 
 import { seedDanger } from '../../../../dev/server/contributions/seed-danger';
@@ -14,8 +15,6 @@ import { listArchivedPlaces } from '../offline/region-places.repository';
 import { encodeTrack } from '../trails/track-codec';
 import { saveTrail } from '../trails/trail-storage.service';
 import { readDangerIndex } from './dangers.service';
-
-const HOUR_MS = 3_600_000;
 
 let checkResult;
 const backend = await startFileBackend({

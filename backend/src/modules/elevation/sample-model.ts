@@ -1,7 +1,7 @@
+import { groupBy } from '@vadrouille/domain/collections/group-by';
 import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
 
 import type { GridAxis, RasterGrid } from '../../geography/raster-grid';
-import { groupBy } from '../../importers/catalogue/group-by';
 import {
   type BlockPosition,
   countBlocks,

@@ -1,11 +1,12 @@
 import { NOTIFICATION_RETENTION_DAYS } from '@vadrouille/domain/notifications/notification';
+import { DAY_MS } from '@vadrouille/domain/units/durations';
 import { z } from 'zod';
 
 import { defineJob } from '../../infrastructure/jobs/job';
 import { deleteExpiredPositions } from './alert-positions.repository';
 import { deleteOldNotifications } from './notifications.repository';
 
-const RETENTION_MS = NOTIFICATION_RETENTION_DAYS * 86_400_000;
+const RETENTION_MS = NOTIFICATION_RETENTION_DAYS * DAY_MS;
 
 /** Alerts ignore an expired position whether or not this job has run. */
 export const deleteExpiredNotificationDataJob = defineJob({

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { offsetCoordinates } from '@vadrouille/domain/geo/coordinates';
+import { DAY_MS } from '@vadrouille/domain/units/durations';
 import { afterEach, describe, expect, it } from 'vitest';
 
 import { startFileBackend } from '../../../../test/backend-fixture';
@@ -11,7 +12,6 @@ import { deleteExpiredNotificationDataJob } from './notifications.jobs';
 const backend = await startFileBackend();
 const { database, clock, pushGateway } = backend;
 const POSITION = { lon: 6.15, lat: 45.9 };
-const DAY_MS = 86_400_000;
 
 afterEach(() => clock.setNow(null));
 

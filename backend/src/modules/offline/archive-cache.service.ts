@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 
 import { ARCHIVE_FORMAT_VERSION } from '@vadrouille/domain/offline/archive-format';
 import { BUILD_IDLE_TIMEOUT_MS } from '@vadrouille/domain/offline/limits';
+import { HOUR_MS } from '@vadrouille/domain/units/durations';
 import { getParisDate } from '@vadrouille/domain/weather/paris-days';
 
 import type { Clock } from '../../infrastructure/clock';
@@ -14,7 +15,7 @@ import type { RegionPlaceRow } from './region-places.repository';
 type Dependencies = Pick<ServerDependencies, 'database' | 'objectStorage' | 'clock'>;
 
 const CACHE_MAX_BYTES = 10_000_000_000;
-const CACHE_IDLE_TIMEOUT_MS = 24 * 3_600_000;
+const CACHE_IDLE_TIMEOUT_MS = 24 * HOUR_MS;
 
 export function getArchiveKey(fileId: string): string {
   return `offline-archives/${fileId}.zip`;

@@ -1,4 +1,5 @@
 import { UNATTACHED_PHOTO_LIFETIME_DAYS } from '@vadrouille/domain/photos/photo';
+import { DAY_MS } from '@vadrouille/domain/units/durations';
 import { z } from 'zod';
 
 import { ConflictError } from '../../http/http-error';
@@ -12,8 +13,6 @@ import { isPlacePending } from '../submissions/submissions.repository';
 import { lockOwnContent } from '../votes/visibility.service';
 import { deletePhotoFiles } from './photo-files';
 import { deletePhotoRows, findUpload, lockUnattachedPhotos } from './photos.repository';
-
-const DAY_MS = 86_400_000;
 
 export const deletePhotoFilesJob = defineJob({
   name: 'delete_photo_files',

@@ -8,6 +8,7 @@ import type {
   ReviewInput,
   ReviewWithPlace,
 } from '@vadrouille/domain/reviews/review';
+import { HOUR_MS } from '@vadrouille/domain/units/durations';
 
 import { assertOwnClientId } from '../../http/client-id';
 import { ConflictError, InvalidInputError, NotFoundError } from '../../http/http-error';
@@ -38,7 +39,7 @@ import {
 type Dependencies = CheckDependencies & Pick<ServerDependencies, 'database' | 'clock'>;
 
 /** The author's calendar may be this far ahead of UTC. */
-const MAX_UTC_OFFSET_MS = 14 * 3_600_000;
+const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;
 
 export function convertReviewRow({ placeStatus, ...row }: ReviewRow): ReviewWithPlace {
   return {

@@ -19,7 +19,7 @@ function roundProfilePoint({ lon, lat, distanceM, elevationM }: ProfilePoint): P
 }
 
 /** Keeps every `stride`-th point, and the last. */
-function thinProfile(points: readonly ProfilePoint[], stride: number): ProfilePoint[] {
+function downsampleProfile(points: readonly ProfilePoint[], stride: number): ProfilePoint[] {
   return points.filter((_, index) => index % stride === 0 || index === points.length - 1);
 }
 
@@ -36,8 +36,8 @@ function createGeometry(track: Track): TrackGeometry {
 export function createTrailReply(placeId: string, source: AttributedTrack): Trail {
   const statistics = computeTrailStatistics(source.track, source);
   const { distanceKm, profile, highestPoint, lowestPoint } = statistics;
-  const coarseness = Math.ceil(distanceKm / FULL_DETAIL_MAX_DISTANCE_KM);
-  const track = simplifyTrack(source.track, coarseness);
+  const simplificationFactor = Math.ceil(distanceKm / FULL_DETAIL_MAX_DISTANCE_KM);
+  const track = simplifyTrack(source.track, simplificationFactor);
   const hasProfile = profile.length > 0;
   const elevationSource = source.hasModelElevation ? 'model' : 'file';
   const [publishedMinM = null, publishedMaxM = null] = source.publishedElevationRangeM ?? [];
@@ -51,6 +51,8 @@ export function createTrailReply(placeId: string, source: AttributedTrack): Trai
     minElevationM: lowestPoint?.elevationM ?? publishedMinM,
     highestPoint: highestPoint && roundProfilePoint(highestPoint),
     lowestPoint: lowestPoint && roundProfilePoint(lowestPoint),
-    profile: profile.map((points) => thinProfile(points, coarseness).map(roundProfilePoint)),
+    profile: profile.map((points) =>
+      downsampleProfile(points, simplificationFactor).map(roundProfilePoint),
+    ),
   };
 }

@@ -3,17 +3,12 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ApiError } from '@/services/api/ApiError';
+import { isNotFoundError } from '@/services/api/ApiError';
 import { radii, spacing } from '@/theme/metrics';
 
 import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';
 import { Skeleton } from './Skeleton';
-
-/** A malformed id in the URL gives 422. */
-export function isMissingError(error: unknown): boolean {
-  return error instanceof ApiError && (error.status === 404 || error.status === 422);
-}
 
 interface DetailFallbackProps {
   query: UseQueryResult;
@@ -24,7 +19,7 @@ interface DetailFallbackProps {
 export function DetailFallback({ query, missingState }: DetailFallbackProps): ReactElement {
   const { t } = useTranslation();
   const { error, refetch } = query;
-  if (isMissingError(error)) return <EmptyState {...missingState} />;
+  if (isNotFoundError(error)) return <EmptyState {...missingState} />;
   if (error) return <ErrorState error={error} onRetry={() => void refetch()} />;
   return (
     <View accessible role="progressbar" aria-label={t('loading')} style={styles.skeletons}>

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { sponsorListSchema } from '@vadrouille/domain/ads/sponsor-banner';
+import { HOUR_MS } from '@vadrouille/domain/units/durations';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 
@@ -12,7 +13,7 @@ import { AdBanner } from './AdBanner';
 import type { AdSlotProps } from './adSlot';
 import { HouseAdSlot } from './HouseAdSlot';
 
-const SPONSORS_STALE_TIME_MS = 3_600_000;
+const SPONSORS_STALE_TIME_MS = HOUR_MS;
 
 /** The production `AdSlot`: the server's sponsor banners in rotation, or else the house banners. */
 export function SponsorAdSlot({ slotIndex }: AdSlotProps): ReactElement {

@@ -1,18 +1,20 @@
 import { type UseInfiniteQueryResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { type Challenge, challengeSchema } from '@vadrouille/domain/challenges/challenge';
+import { clampValue } from '@vadrouille/domain/math/clamp-value';
 import { type UploadedPhoto, uploadedPhotoSchema } from '@vadrouille/domain/photos/photo';
+import { HOUR_MS } from '@vadrouille/domain/units/durations';
 
 import { useApi } from '@/services/api/useApi';
 import { usePagedQuery } from '@/services/api/usePagedQuery';
 
 const REFETCH_MIN_DELAY_MS = 30_000;
-const REFETCH_MAX_DELAY_MS = 3_600_000;
+const REFETCH_MAX_DELAY_MS = HOUR_MS;
 
 /** Aims at `endsAt`, so that a challenge closes on screen. */
 function getRefetchDelayMs(challenge?: Challenge): number | false {
   if (challenge?.status !== 'open') return false;
   const remainingMs = Date.parse(challenge.endsAt) - Date.now();
-  return Math.min(Math.max(remainingMs, REFETCH_MIN_DELAY_MS), REFETCH_MAX_DELAY_MS);
+  return clampValue(remainingMs, REFETCH_MIN_DELAY_MS, REFETCH_MAX_DELAY_MS);
 }
 
 /** `challengeId` may be `current`. */

@@ -4,7 +4,7 @@ import {
   type PlaceClimate,
   placeClimateSchema,
 } from '@vadrouille/domain/climate/climate';
-import { getMonth, getParisDate } from '@vadrouille/domain/weather/paris-days';
+import { getMonth } from '@vadrouille/domain/weather/paris-days';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -17,6 +17,7 @@ import { RetryBanner } from '@/features/place-detail/RetryBanner';
 import { useFormatters } from '@/i18n/useFormatters';
 import { useApi } from '@/services/api/useApi';
 import { useIsOnline } from '@/services/connectivity';
+import { getParisToday } from '@/services/getParisToday';
 import { spacing } from '@/theme/metrics';
 
 import { ClimateChart } from './ClimateChart';
@@ -30,7 +31,7 @@ function ClimateContent({ climate }: { climate: PlaceClimate }): ReactElement {
   const { t } = useTranslation('climate');
   const { summary } = useClimateText(climate);
   const elevation = useFormatters().formatElevation(climate.elevationM);
-  const [selectedMonth, onSelectMonth] = useState(() => getMonth(getParisDate(new Date())));
+  const [selectedMonth, onSelectMonth] = useState(() => getMonth(getParisToday()));
   const selectionProps = { climate, selectedMonth, onSelectMonth };
   return (
     <>

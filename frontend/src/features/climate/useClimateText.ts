@@ -1,9 +1,9 @@
 import { type ClimateMonth, type ClimateSummary, MONTHS } from '@vadrouille/domain/climate/climate';
 import { groupConsecutiveMonths } from '@vadrouille/domain/climate/month-ranges';
+import { capitalizeText } from '@vadrouille/domain/i18n/capitalize-text';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { capitalizeText } from '@/i18n/capitalizeText';
 import { LANGUAGE_TAGS } from '@/i18n/formatters';
 import { useFormatters } from '@/i18n/useFormatters';
 import { useLocale } from '@/i18n/useLocale';

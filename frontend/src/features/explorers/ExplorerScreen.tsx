@@ -8,12 +8,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DetailFallback, isMissingError } from '@/components/ui/DetailFallback';
+import { DetailFallback } from '@/components/ui/DetailFallback';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { isNotFoundError } from '@/services/api/ApiError';
 import { useApi } from '@/services/api/useApi';
 import { usePagedQuery } from '@/services/api/usePagedQuery';
 import { spacing } from '@/theme/metrics';
@@ -66,7 +67,7 @@ export function ExplorerScreen(): ReactElement {
       api.get(`/explorers/${encodeURIComponent(id)}`, publicProfileSchema, { signal }),
     staleTime: 0,
   });
-  const profile = isMissingError(query.error) ? undefined : query.data;
+  const profile = isNotFoundError(query.error) ? undefined : query.data;
   return (
     <Screen
       title={profile?.displayName ?? t('title')}

@@ -1,6 +1,6 @@
 import {
   savedPlaceSchema,
-  toSavedPlace,
+  createSavedPlace,
   type SavedPlace,
 } from '@vadrouille/domain/checklists/saved-place';
 import { z } from 'zod';
@@ -27,7 +27,7 @@ export function canAddFavorite(): boolean {
 }
 
 export function addFavorite(place: SavedPlace, index: number = 0): void {
-  const savedPlace = toSavedPlace(place);
+  const savedPlace = createSavedPlace(place);
   favoritesStore.update(({ places }) => {
     const others = places.filter(({ id }) => id !== place.id);
     return { places: [...others.slice(0, index), savedPlace, ...others.slice(index)] };

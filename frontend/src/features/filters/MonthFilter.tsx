@@ -1,9 +1,9 @@
 import { MONTHS } from '@vadrouille/domain/climate/climate';
+import { capitalizeText } from '@vadrouille/domain/i18n/capitalize-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/ui/Chip';
-import { capitalizeText } from '@/i18n/capitalizeText';
 
 import { FilterSection } from './FilterSection';
 import { selectPeriod, useFiltersStore } from './filtersStore';

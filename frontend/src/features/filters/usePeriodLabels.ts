@@ -1,9 +1,9 @@
+import { capitalizeText } from '@vadrouille/domain/i18n/capitalize-text';
 import { WEEKEND_OPTION } from '@vadrouille/domain/weather/day-options';
 import { useTranslation } from 'react-i18next';
 
 import { useParisDate } from '@/features/weather/useParisDate';
 import { useWeatherDateFormatter } from '@/features/weather/useWeatherDateFormatter';
-import { capitalizeText } from '@/i18n/capitalizeText';
 
 interface PeriodLabels {
   formatDayOption: (option: string) => string;

@@ -14,7 +14,7 @@ import { pressButton } from '../../../test/pressButton';
 import { renderApp, TEST_API_URL } from '../../../test/renderApp';
 import { createProfile, storeSession, TEST_TOKEN } from '../../../test/storeSession';
 import { failWithNetworkError, stubHttp } from '../../../test/stubHttp';
-import { catchUpNotifications } from './presentNotifications';
+import { presentMissedNotifications } from './presentNotifications';
 
 const DANGER = { kind: 'danger', dangerType: 'rockfall', placeId: createUuid() };
 
@@ -131,12 +131,12 @@ it('sends a rounded position only while opted in, and reverts a change that was 
 it('shows each missed notification once from the background task, with no component mounted', async () => {
   AppState.currentState = 'background';
   await setSession(null);
-  await catchUpNotifications(TEST_API_URL);
+  await presentMissedNotifications(TEST_API_URL);
   await storeSession(createProfile());
   const notification = createNotification(DANGER);
   const routes = createRoutes([notification]);
   stubHttp(routes);
-  defineBackgroundTask(() => catchUpNotifications(TEST_API_URL));
+  defineBackgroundTask(() => presentMissedNotifications(TEST_API_URL));
   const runTask = defineTask.mock.lastCall[1];
 
   expect([await runTask(), await runTask()]).toEqual([1, 1]);

@@ -1,4 +1,5 @@
 import type { InboxNotification } from '@vadrouille/domain/notifications/notification';
+import { HOUR_MS } from '@vadrouille/domain/units/durations';
 import { AppState } from 'react-native';
 import { z } from 'zod';
 
@@ -19,7 +20,7 @@ import { describeChannel, describeNotification } from './describeNotification';
 import { fetchUnreadSummary } from './notificationQueries';
 
 /** An older notification stays in the inbox, but no longer interrupts the user. */
-const PRESENTATION_MAX_AGE_MS = 24 * 3_600_000;
+const PRESENTATION_MAX_AGE_MS = 24 * HOUR_MS;
 const PRESENTED_MAX_COUNT = 200;
 
 const presentedIdsStore = createPersistedStore({
@@ -53,7 +54,7 @@ export function presentNotifications(userId: string, items: InboxNotification[])
 }
 
 /** The background task. It also runs when no component is mounted. */
-export async function catchUpNotifications(apiUrl: string): Promise<void> {
+export async function presentMissedNotifications(apiUrl: string): Promise<void> {
   if (!getSession()) await Promise.all([hydratePersistedStores(), restoreSession()]);
   const userId = getSession()?.user.id;
   if (userId === undefined || (await getNotificationPermission()) !== 'granted') return;

@@ -1,8 +1,9 @@
-import { useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
-import { createPageSchema, PAGE_LIMIT_MAX, type Page } from '@vadrouille/domain/http/pagination';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { createPageSchema, PAGE_LIMIT_MAX } from '@vadrouille/domain/http/pagination';
 import { photoSchema, type Photo } from '@vadrouille/domain/photos/photo';
 
 import { useApi } from '@/services/api/useApi';
+import { flattenPages } from '@/services/api/usePagedQuery';
 
 const photoPageSchema = createPageSchema(photoSchema);
 
@@ -12,10 +13,6 @@ export interface PlacePhotos {
   error: Error | null;
   loadNextPage: () => void;
   retryRequest: () => void;
-}
-
-function flattenPages({ pages }: InfiniteData<Page<Photo>>): Photo[] {
-  return pages.flatMap((page) => page.items);
 }
 
 export function usePlacePhotos(placeId: string): PlacePhotos {
@@ -29,7 +26,7 @@ export function usePlacePhotos(placeId: string): PlacePhotos {
       }),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
-    select: flattenPages,
+    select: flattenPages<Photo>,
   });
 
   function loadNextPage(): void {

@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { isNotFoundError } from '@/services/api/ApiError';
 import { useIsOnline } from '@/services/connectivity';
 
 import { HERO_HEIGHT } from './layout';
 import { PlaceErrorState } from './PlaceErrorState';
 import { PlaceHero } from './PlaceHero';
 import { PlaceLayout } from './PlaceLayout';
-import { isPlaceNotFound } from './placeQueries';
 import { PlaceSections, SummarySections } from './PlaceSections';
 import { RetryBanner } from './RetryBanner';
 import { SectionsSkeleton } from './SectionsSkeleton';
@@ -23,7 +23,7 @@ export function PlaceDetailScreen(): ReactElement {
   const { place, summary, error, retryRequests } = usePlaceDetail(placeId);
   const isOnline = useIsOnline();
 
-  if (error && (isPlaceNotFound(error) || !summary)) {
+  if (error && (isNotFoundError(error) || !summary)) {
     return (
       <Screen
         scrollable

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
-
-import { isPlaceNotFound } from './placeQueries';
+import { isNotFoundError } from '@/services/api/ApiError';
 
 interface PlaceErrorStateProps {
   /** The error of a request under `/places/:id`. */
@@ -15,7 +14,7 @@ interface PlaceErrorStateProps {
 
 export function PlaceErrorState({ error, onRetry }: PlaceErrorStateProps): ReactElement {
   const { t } = useTranslation(['placeDetail', 'common']);
-  if (!isPlaceNotFound(error)) return <ErrorState error={error} onRetry={onRetry} />;
+  if (!isNotFoundError(error)) return <ErrorState error={error} onRetry={onRetry} />;
   return (
     <EmptyState
       icon="wrong-location"

@@ -2,18 +2,12 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { placeSchema, type Place } from '@vadrouille/domain/places/place';
 import { placePageSchema, type PlacePage } from '@vadrouille/domain/places/place-query';
 
-import { ApiError } from '@/services/api/ApiError';
 import { useApi } from '@/services/api/useApi';
 
 /** Places listed in the Nearby section. */
 const NEARBY_PLACE_COUNT = 5;
 
 export const NEARBY_QUERY_KEY = ['places', 'nearby'];
-
-/** Status 422 is the response to an id that is not a UUID, as in a truncated link. */
-export function isPlaceNotFound(error: Error): boolean {
-  return error instanceof ApiError && (error.status === 404 || error.status === 422);
-}
 
 export function usePlaceQuery(placeId: string, { isEnabled = true } = {}): UseQueryResult<Place> {
   const api = useApi();

@@ -1,6 +1,6 @@
 import {
   isSameSavedPlace,
-  toSavedPlace,
+  createSavedPlace,
   type SavedPlace,
 } from '@vadrouille/domain/checklists/saved-place';
 import type { Place } from '@vadrouille/domain/places/place';
@@ -32,7 +32,7 @@ export function useSavedPlace(
     }
   });
   useEffect(() => {
-    if (fetchedPlace) refreshCopies(toSavedPlace(fetchedPlace));
+    if (fetchedPlace) refreshCopies(createSavedPlace(fetchedPlace));
   }, [fetchedPlace, isFavorite, hasChecklist, isTripStop]);
 
   return favorite ?? checklistPlace ?? tripPlace;

@@ -1,9 +1,9 @@
+import { capitalizeText } from '@vadrouille/domain/i18n/capitalize-text';
 import type { PlaceSummary } from '@vadrouille/domain/places/place';
 import type { SkyCondition } from '@vadrouille/domain/weather/weather';
 
 import { useDayOutlookFormatter } from '@/features/weather/useDayOutlookFormatter';
 import { useWeatherDateFormatter } from '@/features/weather/useWeatherDateFormatter';
-import { capitalizeText } from '@/i18n/capitalizeText';
 
 interface FavorableDayLine {
   text: string;

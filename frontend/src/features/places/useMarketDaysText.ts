@@ -1,9 +1,9 @@
+import { capitalizeText } from '@vadrouille/domain/i18n/capitalize-text';
 import type { PlaceSummary } from '@vadrouille/domain/places/place';
 import { addDays } from '@vadrouille/domain/weather/paris-days';
 import { useTranslation } from 'react-i18next';
 
 import { useWeatherDateFormatter } from '@/features/weather/useWeatherDateFormatter';
-import { capitalizeText } from '@/i18n/capitalizeText';
 
 const WEEKDAY_COUNT = 7;
 /** Adding an ISO weekday to this date gives a date on that weekday. */

@@ -1,3 +1,4 @@
+import { capitalizeText } from '@vadrouille/domain/i18n/capitalize-text';
 import type { WeatherProblem } from '@vadrouille/domain/planning/plan-day';
 import { createDayOutlook } from '@vadrouille/domain/weather/day-outlook';
 import type { WeatherDay } from '@vadrouille/domain/weather/weather';
@@ -6,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { useDayOutlookFormatter } from '@/features/weather/useDayOutlookFormatter';
 import { useParisDate } from '@/features/weather/useParisDate';
 import { useWeatherDateFormatter } from '@/features/weather/useWeatherDateFormatter';
-import { capitalizeText } from '@/i18n/capitalizeText';
 import { useFormatters } from '@/i18n/useFormatters';
 
 interface PlanText {

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { DetailFallback, isMissingError } from '@/components/ui/DetailFallback';
+import { DetailFallback } from '@/components/ui/DetailFallback';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
@@ -15,6 +15,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ReviewCard } from '@/features/reviews/ReviewCard';
 import type { UploadPayload } from '@/features/uploads/uploadKinds';
 import { useUploads } from '@/features/uploads/uploadsStore';
+import { isNotFoundError } from '@/services/api/ApiError';
 import { useApi } from '@/services/api/useApi';
 import { usePagedQuery } from '@/services/api/usePagedQuery';
 import { createUuid } from '@/services/createUuid';
@@ -70,7 +71,7 @@ export function RepliesScreen(): ReactElement {
       api.get(`/reviews/${encodeURIComponent(id)}`, reviewWithPlaceSchema, { signal }),
     staleTime: 0,
   });
-  const review = isMissingError(query.error) ? undefined : query.data;
+  const review = isNotFoundError(query.error) ? undefined : query.data;
 
   return (
     <Screen

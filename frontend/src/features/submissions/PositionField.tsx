@@ -68,7 +68,7 @@ export function PositionField({
   }
 
   /** The reset keeps a late fix from moving the pin that the user placed. */
-  function placePin({ lon, lat }: Coordinates): void {
+  function setPinPosition({ lon, lat }: Coordinates): void {
     positionRequest.reset();
     setIsSearchingTown(false);
     onChange({ lon, lat });
@@ -84,7 +84,7 @@ export function PositionField({
       <PointPicker
         label={t('position.map')}
         value={value}
-        onChange={placePin}
+        onChange={setPinPosition}
         pinIcon={category ? CATEGORY_ICONS[category] : undefined}
         pinColor={category ? CATEGORY_COLORS.light[category].foreground : undefined}
         style={styles.map}
@@ -122,7 +122,7 @@ export function PositionField({
         title={t('location:chooseTown')}
         onClose={() => setIsSearchingTown(false)}
       >
-        <TownSearch onSelect={placePin} />
+        <TownSearch onSelect={setPinPosition} />
       </Sheet>
     </Field>
   );

@@ -4,9 +4,9 @@ import type { Trip } from '@vadrouille/domain/trips/trip';
 import { weatherReportSchema } from '@vadrouille/domain/weather/weather';
 import { z } from 'zod';
 
-import { isPlaceNotFound } from '@/features/place-detail/placeQueries';
 import { fetchWeather } from '@/features/weather/fetchWeather';
 import type { ApiClient } from '@/services/api/apiClient';
+import { isNotFoundError } from '@/services/api/ApiError';
 import { deleteTextFile, readTextFile, writeTextFile } from '@/services/files/textFiles';
 
 import { fetchLeg, legResultSchema, listLegEnds } from './fetchLeg';
@@ -56,7 +56,7 @@ async function fetchSavedWeather(api: ApiClient, placeId: string): Promise<Saved
     ]);
     return { ...weather, climate };
   } catch (error) {
-    if (error instanceof Error && isPlaceNotFound(error)) return null;
+    if (isNotFoundError(error)) return null;
     throw error;
   }
 }

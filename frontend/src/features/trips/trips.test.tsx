@@ -1,5 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { toSavedPlace } from '@vadrouille/domain/checklists/saved-place';
+import { createSavedPlace } from '@vadrouille/domain/checklists/saved-place';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
@@ -43,7 +43,7 @@ function createRoutes() {
 
 async function openTrip({ dates = [], routes = {} } = {}) {
   const stops = PLACES.map((place, index) => ({
-    place: toSavedPlace(place),
+    place: createSavedPlace(place),
     date: dates[index] ?? null,
   }));
   const trips = [{ id: 'coast', name: 'Coast', stops, doneItemKeys: [] }];

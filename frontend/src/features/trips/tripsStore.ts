@@ -1,4 +1,4 @@
-import { type SavedPlace, toSavedPlace } from '@vadrouille/domain/checklists/saved-place';
+import { type SavedPlace, createSavedPlace } from '@vadrouille/domain/checklists/saved-place';
 import {
   findStop,
   insertStop,
@@ -53,7 +53,7 @@ export function deleteTrip(tripId: string): void {
 }
 
 export function addTripStop(tripId: string, place: SavedPlace): void {
-  const stop = { place: toSavedPlace(place), date: null };
+  const stop = { place: createSavedPlace(place), date: null };
   updateTrip(tripId, (trip) => insertStop(trip, stop));
 }
 

@@ -1,16 +1,17 @@
-import { addDays, getParisDate, getParisDayStart } from '@vadrouille/domain/weather/paris-days';
+import { addDays, getParisDayStart } from '@vadrouille/domain/weather/paris-days';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-function getToday(): string {
-  return getParisDate(new Date());
-}
+import { getParisToday } from '@/services/getParisToday';
 
 function subscribeToDate(onChange: () => void): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   function checkDate(): void {
     clearTimeout(timer);
-    timer = setTimeout(checkDate, getParisDayStart(addDays(getToday(), 1)).getTime() - Date.now());
+    timer = setTimeout(
+      checkDate,
+      getParisDayStart(addDays(getParisToday(), 1)).getTime() - Date.now(),
+    );
     onChange();
   }
   checkDate();
@@ -22,7 +23,7 @@ function subscribeToDate(onChange: () => void): () => void {
   };
 }
 
-/** Returns today's date in France, whatever the device's time zone. */
+/** Returns today's date in France, and renders again at Paris midnight. */
 export function useParisDate(): string {
-  return useSyncExternalStore(subscribeToDate, getToday);
+  return useSyncExternalStore(subscribeToDate, getParisToday);
 }

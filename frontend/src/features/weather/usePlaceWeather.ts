@@ -1,5 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { type SavedPlace, toSavedPlace } from '@vadrouille/domain/checklists/saved-place';
+import { type SavedPlace, createSavedPlace } from '@vadrouille/domain/checklists/saved-place';
 
 import { useApi } from '@/services/api/useApi';
 
@@ -19,7 +19,7 @@ export function usePlaceWeather(place: SavedPlace): UseQueryResult<WeatherEntry>
       // The report of an offline region may be older than the cached one.
       const cachedAt = cachedEntry?.fetchedAt ?? 0;
       if (cachedEntry && cachedAt > weather.fetchedAt && cachedAt <= Date.now()) return cachedEntry;
-      const entry = { place: toSavedPlace(place), ...weather };
+      const entry = { place: createSavedPlace(place), ...weather };
       saveWeatherEntry(entry);
       return entry;
     },

@@ -1,5 +1,5 @@
 import { savedPlaceSchema } from '@vadrouille/domain/checklists/saved-place';
-import { HOUR_MS } from '@vadrouille/domain/weather/paris-days';
+import { HOUR_MS } from '@vadrouille/domain/units/durations';
 import { weatherReportSchema } from '@vadrouille/domain/weather/weather';
 import { z } from 'zod';
 

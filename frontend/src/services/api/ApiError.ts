@@ -29,3 +29,8 @@ export class ApiError extends Error {
 export function isConnectionError(error: unknown): boolean {
   return error instanceof ApiError && error.status === null;
 }
+
+/** Status 422 is the response to an id that is not a UUID, as in a truncated link. */
+export function isNotFoundError(error: unknown): boolean {
+  return error instanceof ApiError && (error.status === 404 || error.status === 422);
+}

@@ -9,7 +9,7 @@ import type { z } from 'zod';
 
 import { useApi } from './useApi';
 
-function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
+export function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
   return pages.flatMap((page) => page.items);
 }
 

@@ -10,9 +10,11 @@ import {
 import type { PlaceSummary } from '@vadrouille/domain/places/place';
 import { placePageSchema, placeQuerySchema } from '@vadrouille/domain/places/place-query';
 import { SCORED_DAY_COUNT } from '@vadrouille/domain/weather/favorable-weather';
-import { addDays, getParisDate } from '@vadrouille/domain/weather/paris-days';
+import { addDays } from '@vadrouille/domain/weather/paris-days';
 import { type WeatherCoverage, weatherReportSchema } from '@vadrouille/domain/weather/weather';
 import { z } from 'zod';
+
+import { getParisToday } from '@/services/getParisToday';
 
 import { readSavedAreaDangers, readSavedPlaceDangers } from './savedDangers';
 import { registerSavedImage } from './savedImages';
@@ -31,10 +33,6 @@ const PLACE_PATH_PATTERN = /^\/places\/([0-9a-f-]{36})(\/.*)?$/;
 
 type Query = Partial<Record<string, string>>;
 type Reply = object | null;
-
-function getToday(): string {
-  return getParisDate(new Date());
-}
 
 /** Returns `params` as the server receives them. */
 export function serializeParams(params: object = {}): Query {
@@ -64,7 +62,7 @@ async function selectPage(places: PlaceSummary[], query: Query): Promise<Reply> 
 async function readWeatherCoverage(): Promise<WeatherCoverage | null> {
   const [place] = await listSavedPlaces();
   const weather = place && (await readPlaceEntry(place.id))?.weather;
-  const lastScoredDate = addDays(getToday(), SCORED_DAY_COUNT - 1);
+  const lastScoredDate = addDays(getParisToday(), SCORED_DAY_COUNT - 1);
   const day = weather?.days.find(({ date }) => date === lastScoredDate);
   return day ? { source: day.source, isDemo: weather?.forecast?.isDemo ?? false } : null;
 }
@@ -72,10 +70,10 @@ async function readWeatherCoverage(): Promise<WeatherCoverage | null> {
 const CATALOGUE_READERS: Record<string, (query: Query) => Promise<Reply>> = {
   '/places': async (query) => {
     const filter = placeQuerySchema.parse(query);
-    return selectPage(searchIndexedPlaces(await listSavedPlaces(), filter, getToday()), query);
+    return selectPage(searchIndexedPlaces(await listSavedPlaces(), filter, getParisToday()), query);
   },
   '/clusters': async (query) =>
-    clusterIndexedPlaces(await listSavedPlaces(), clusterQuerySchema.parse(query), getToday()),
+    clusterIndexedPlaces(await listSavedPlaces(), clusterQuerySchema.parse(query), getParisToday()),
   '/dangers': (query) => readSavedAreaDangers(dangerAreaQuerySchema.parse(query).bbox),
   '/weather/coverage': readWeatherCoverage,
 };
@@ -91,7 +89,7 @@ const PLACE_READERS: Record<string, (entry: PlaceEntry, query: Query) => Reply |
     highestPointWeather && { ...highestPointWeather, savedAt: weatherFetchedAt },
   '/trail/places': ({ trailPlaces }) => createPage(trailPlaces, null),
   '/nearby': async ({ place }, query) =>
-    selectPage(listNearbyIndexedPlaces(await listSavedPlaces(), place, getToday()), query),
+    selectPage(listNearbyIndexedPlaces(await listSavedPlaces(), place, getParisToday()), query),
   '/photos': async ({ place, coverPhoto }, { cursor }) => {
     if (cursor) return null;
     if (coverPhoto) await registerSavedImage(place.id, coverPhoto.url);

@@ -3,7 +3,7 @@ import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
 import type { Geography } from '../../../geography/create-geography';
 import type { CleanRecord } from '../source-record';
 import { getSource, getSourceRank, type Source } from '../sources';
-import { nameBathingSite } from '../text/complete-name';
+import { formatBathingSiteName } from '../text/complete-name';
 import { type ParsedName, parseName } from '../text/parse-name';
 import {
   convertLongCapitalWords,
@@ -63,7 +63,7 @@ function restoreCase(
   if ((isInCapitals(name) && !isAcronym) || (isBathingSite && /\p{Lu}{4}/u.test(name))) {
     name = convertToTitleCase(name, [createSpellingDictionary([commune ?? '']), dictionary]);
   }
-  name = isBathingSite ? nameBathingSite(name, commune) : convertLongCapitalWords(name);
+  name = isBathingSite ? formatBathingSiteName(name, commune) : convertLongCapitalWords(name);
   return name === record.name && commune === record.commune ? record : { ...record, name, commune };
 }
 

@@ -1,3 +1,4 @@
+import { groupBy } from '@vadrouille/domain/collections/group-by';
 import { computeDistanceM } from '@vadrouille/domain/geo/coordinates';
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
 import type { PlaceCredit } from '@vadrouille/domain/places/place';
@@ -6,7 +7,6 @@ import type { PracticalInfo } from '@vadrouille/domain/places/practical-info';
 
 import type { Geography } from '../../../geography/create-geography';
 import type { CataloguePlace } from '../catalogue-place';
-import { groupBy } from '../group-by';
 import type { CleanRecord } from '../source-record';
 import { buildSourceUrl } from '../sources';
 import { isProse, shortenName } from '../text/clean-text';

@@ -1,6 +1,6 @@
+import { groupBy } from '@vadrouille/domain/collections/group-by';
 import { computeDistanceM } from '@vadrouille/domain/geo/coordinates';
 
-import { groupBy } from '../group-by';
 import type { Candidate, Cluster } from './candidate';
 import { listSharedWords } from './compare-names';
 import { areCategoriesCompatible, getMergeRadiusM } from './match-candidates';

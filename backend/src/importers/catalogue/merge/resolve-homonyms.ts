@@ -1,8 +1,8 @@
+import { groupBy } from '@vadrouille/domain/collections/group-by';
 import { computeDistanceM } from '@vadrouille/domain/geo/coordinates';
 
 import type { Geography } from '../../../geography/create-geography';
 import type { CatalogueEntry } from '../catalogue-place';
-import { groupBy } from '../group-by';
 import { shortenName } from '../text/clean-text';
 import { type Cluster, compareCandidates } from './candidate';
 import { combineCluster } from './combine-cluster';

@@ -1,10 +1,10 @@
+import { groupBy } from '@vadrouille/domain/collections/group-by';
 import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
 
 import type { Geography } from '../../../geography/create-geography';
 import { createPointIndex, type PointIndex } from '../../../geography/point-index';
 import type { CatalogueEntry, CataloguePlace } from '../catalogue-place';
-import { groupBy } from '../group-by';
 import { compareText } from '../merge/candidate';
 import { listSharedWords } from '../merge/compare-names';
 import type { ParsedName } from '../text/parse-name';

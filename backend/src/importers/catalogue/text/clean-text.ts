@@ -1,13 +1,12 @@
 import { unescape } from 'node:querystring';
 import { stripVTControlCharacters } from 'node:util';
 
+import { capitalizeText } from '@vadrouille/domain/i18n/capitalize-text';
 import {
   PLACE_DESCRIPTION_MAX_LENGTH,
   PLACE_NAME_MAX_LENGTH,
 } from '@vadrouille/domain/places/limits';
 import { compile } from 'html-to-text';
-
-import { capitalizeText } from './french-grammar';
 
 const HTML_MARKUP =
   /<\/?(?:p|br|div|span|em|strong|b|i|u|a|ul|li|sup|font|img|script|h\d)\b[^<>]*>|&(?:[a-z]+|#\d+);/i;

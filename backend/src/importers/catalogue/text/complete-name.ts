@@ -1,7 +1,8 @@
+import { capitalizeText } from '@vadrouille/domain/i18n/capitalize-text';
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
 import { normalizeSearchText } from '@vadrouille/domain/search/normalize-search-text';
 
-import { appendComplement, capitalizeText } from './french-grammar';
+import { appendComplement } from './french-grammar';
 import type { ParsedName } from './parse-name';
 
 const BATHING_NOUN =
@@ -22,7 +23,7 @@ const BEACH_PREFIXES: [start: RegExp, replacement: string][] = [
 const PROPER_NAME_CATEGORIES: ReadonlySet<PlaceCategory> = new Set(['village', 'natural_site']);
 
 /** Turns the label of a water sampling point ("Nice - Opéra") into a name ("Plage Opéra"). */
-export function nameBathingSite(label: string, commune = ''): string {
+export function formatBathingSiteName(label: string, commune = ''): string {
   const [prefix = '', ...clauses] = label.split(' - ');
   const isCommunePrefix = normalizeSearchText(commune).includes(normalizeSearchText(prefix));
   const name = isCommunePrefix && clauses.length > 0 ? capitalizeText(clauses.join(' - ')) : label;

@@ -1,7 +1,3 @@
-export function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
 const CONTRACTIONS: [pattern: RegExp, replacement: string][] = [
   [/^(?:Le|Du) /, 'du '],
   [/^(?:Les|Des) /, 'des '],

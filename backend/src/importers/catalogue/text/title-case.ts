@@ -1,7 +1,7 @@
+import { groupBy } from '@vadrouille/domain/collections/group-by';
+import { capitalizeText } from '@vadrouille/domain/i18n/capitalize-text';
 import { splitSearchWords } from '@vadrouille/domain/search/normalize-search-text';
 
-import { groupBy } from '../group-by';
-import { capitalizeText } from './french-grammar';
 import { FUNCTION_WORDS } from './vocabulary';
 
 /** Maps a lower-case word without accents to its usual spelling. */

@@ -2,7 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { HOUR_MS } from '@vadrouille/domain/weather/paris-days';
+import { HOUR_MS } from '@vadrouille/domain/units/durations';
 
 import type { DownloadClient } from '../../../infrastructure/download/download-client';
 import { OperatorError } from '../../../infrastructure/operator-error';

@@ -1,5 +1,6 @@
+import { groupBy } from '@vadrouille/domain/collections/group-by';
+
 import { createPolygonIndex } from '../../../geography/polygon-index';
-import { groupBy } from '../../catalogue/group-by';
 import type { ElementLookup, LonLat, OsmMember, OsmRelation } from '../pbf/osm-elements';
 import { buildRing, isRing } from './build-way-shape';
 import { computeRingAreaM2, type Polygon, type Shape } from './shape';

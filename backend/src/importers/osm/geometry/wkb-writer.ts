@@ -1,4 +1,5 @@
 import { RADIANS_PER_DEGREE } from '@vadrouille/domain/geo/coordinates';
+import { clampValue } from '@vadrouille/domain/math/clamp-value';
 
 import type { LonLat } from '../pbf/osm-elements';
 import type { Shape } from './shape';
@@ -74,7 +75,7 @@ export class WkbWriter {
   }
 
   private writePosition(position: LonLat): void {
-    const lat = Math.max(-MERCATOR_MAX_LAT, Math.min(MERCATOR_MAX_LAT, position[1]));
+    const lat = clampValue(position[1], -MERCATOR_MAX_LAT, MERCATOR_MAX_LAT);
     const offset = this.allocateBytes(16);
     this.view.setFloat64(offset, MERCATOR_RADIUS_M * position[0] * RADIANS_PER_DEGREE, true);
     this.view.setFloat64(

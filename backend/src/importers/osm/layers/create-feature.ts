@@ -1,3 +1,5 @@
+import { clampValue } from '@vadrouille/domain/math/clamp-value';
+
 import { computeAreaM2, type Shape } from '../geometry/shape';
 import type { Tags } from '../pbf/osm-elements';
 import { hasTag, isPrivate, parseElevationM, parsePopulation, parseSacScale } from '../tag-values';
@@ -50,7 +52,7 @@ function readLabel(tags: Tags, key: string): string | undefined {
 
 function computeZOrder(roadClass: string, isLink: boolean, tags: Tags): number {
   const level = Math.trunc(Number(tags.get('layer'))) || 0;
-  const clampedLevel = Math.max(-MAX_VERTICAL_LAYER, Math.min(MAX_VERTICAL_LAYER, level));
+  const clampedLevel = clampValue(level, -MAX_VERTICAL_LAYER, MAX_VERTICAL_LAYER);
   return clampedLevel * 100 + (isLink ? 0 : 10) + ROAD_CLASSES.indexOf(roadClass);
 }
 

@@ -1,10 +1,9 @@
 import type { BoundingBox } from '@vadrouille/domain/geo/coordinates';
 import Pbf from 'pbf';
 
-import type { OsmHeader } from './osm-elements';
+import { NANODEGREES_PER_DEGREE, type OsmHeader } from './osm-elements';
 
 const SUPPORTED_FEATURES = new Set(['OsmSchema-V0.6', 'DenseNodes']);
-const NANODEGREES_PER_DEGREE = 1e9;
 
 function readBoundingBox(pbf: Pbf): BoundingBox | undefined {
   const sides = [NaN, NaN, NaN, NaN];

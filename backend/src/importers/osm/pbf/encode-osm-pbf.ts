@@ -3,12 +3,17 @@ import { deflateSync } from 'node:zlib';
 import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
 import Pbf from 'pbf';
 
-import { ELEMENT_TYPES, type OsmHeader, type OsmMember, UNITS_PER_DEGREE } from './osm-elements';
+import {
+  ELEMENT_TYPES,
+  NANODEGREES_PER_DEGREE,
+  type OsmHeader,
+  type OsmMember,
+  UNITS_PER_DEGREE,
+} from './osm-elements';
 
 // Field numbers: https://wiki.openstreetmap.org/wiki/PBF_Format
 
 export const BLOCK_ELEMENT_COUNT = 8000;
-const NANODEGREES_PER_DEGREE = 1e9;
 
 interface ElementInput {
   id: number;

@@ -7,6 +7,9 @@ export type ElementType = (typeof ELEMENT_TYPES)[number];
 /** OSM coordinates are integers in this unit. */
 export const UNITS_PER_DEGREE = 1e7;
 
+/** The unit of the bounding box in a file's header. */
+export const NANODEGREES_PER_DEGREE = 1e9;
+
 export type Tags = ReadonlyMap<string, string>;
 export type LonLat = [lon: number, lat: number];
 

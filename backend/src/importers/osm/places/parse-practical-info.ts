@@ -1,6 +1,6 @@
 import type { PracticalInfo } from '@vadrouille/domain/places/practical-info';
 
-import { keepHttpUrl } from '../../catalogue/sources';
+import { filterHttpUrl } from '../../catalogue/sources';
 import type { Tags } from '../pbf/osm-elements';
 import { createTagMatcher } from '../tag-values';
 
@@ -28,7 +28,7 @@ const BARE_HOST = /^[\p{L}\d-]+(?:\.[\p{L}\d-]+)*\.\p{L}{2,}(?:\/|$)/u;
 /** Takes the first of a list, and completes "www.example.org". Drops any other scheme than HTTP(S). */
 function parseWebsiteUrl(value = ''): string | undefined {
   const [address = ''] = value.trim().split(/\s|;(?=\s|https?:|www\.|$)/);
-  const text = keepHttpUrl(BARE_HOST.test(address) ? `http://${address}` : address);
+  const text = filterHttpUrl(BARE_HOST.test(address) ? `http://${address}` : address);
   if (!text) return undefined;
   const { href, hostname, username, password } = new URL(text);
   return username || password || hostname.endsWith('.wikipedia.org') ? undefined : href;

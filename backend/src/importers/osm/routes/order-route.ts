@@ -67,7 +67,7 @@ function doubleDeadEnds(graph: RouteGraph): Set<number> {
 }
 
 /** Consumes every edge in one closed walk (Hierholzer's algorithm). Each degree must be even. */
-function takeEulerCircuit(graph: RouteGraph, startId: number): number[] {
+function extractEulerCircuit(graph: RouteGraph, startId: number): number[] {
   const nodeIds: number[] = [];
   const stack = [startId];
   for (let nodeId = stack.pop(); nodeId !== undefined; nodeId = stack.pop()) {
@@ -106,7 +106,7 @@ function orderByTopology(lines: readonly number[][], measureStep: MeasureStep): 
   }
   const startsOnDeadEnd = lines[0]?.some((nodeId) => deadEndIds.has(nodeId));
   const accessPath = startsOnDeadEnd ? least(listLeafPaths(pathsFromFirst), getLengthM) : undefined;
-  return { nodeIds: takeEulerCircuit(graph, accessPath?.nodeId ?? firstId) };
+  return { nodeIds: extractEulerCircuit(graph, accessPath?.nodeId ?? firstId) };
 }
 
 /** Orders and orients `lines`, the node ids of a relation's main ways, into one continuous walk. */

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import type { Camera } from '@vadrouille/domain/map/camera';
+import { clampValue } from '@vadrouille/domain/math/clamp-value';
 import { MAX_TILE_ZOOM, MIN_TILE_ZOOM } from '@vadrouille/domain/tiles/limits';
 import { findTile, type Tile } from '@vadrouille/domain/tiles/tile';
 import { useRef } from 'react';
@@ -21,7 +22,7 @@ export function useTileProbe(
 ): boolean {
   const api = useApi();
   const hasRetriedRef = useRef(false);
-  const zoom = Math.max(MIN_TILE_ZOOM, Math.min(MAX_TILE_ZOOM, Math.round(camera.zoom)));
+  const zoom = clampValue(Math.round(camera.zoom), MIN_TILE_ZOOM, MAX_TILE_ZOOM);
   const tile = findTile(camera.center, zoom);
   const path = pathTemplate.replace(/\{([xyz])\}/g, (_match, key: keyof Tile) => String(tile[key]));
 

@@ -6,7 +6,6 @@ import {
 } from '@vadrouille/domain/challenges/challenge';
 import { getDateEnd } from '@vadrouille/domain/challenges/schedule';
 import { getSeasonalTheme } from '@vadrouille/domain/challenges/seasonal-themes';
-import { getParisDate } from '@vadrouille/domain/weather/paris-days';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -19,6 +18,7 @@ import { TextField } from '@/components/ui/TextField';
 import { HorizontalRow } from '@/features/filters/HorizontalRow';
 import { useFormatters } from '@/i18n/useFormatters';
 import { useErrorText } from '@/services/api/useErrorText';
+import { getParisToday } from '@/services/getParisToday';
 import { showToast } from '@/services/toasts';
 import { spacing } from '@/theme/metrics';
 
@@ -102,7 +102,7 @@ export function ChallengeSheet({
           label={t('editor.lastDate')}
           value={lastDate}
           error={errors.endsAt}
-          minDate={getParisDate(new Date())}
+          minDate={getParisToday()}
           onChange={(date) => setDraft({ ...draft, lastDate: date })}
         />
       )}

@@ -1,6 +1,7 @@
 import { localeSchema } from '@vadrouille/domain/i18n/locale';
 import { navigationPlanSchema } from '@vadrouille/domain/navigation/navigation-plan';
 import { type Checkpoint, checkpointSchema } from '@vadrouille/domain/navigation/navigation-state';
+import { HOUR_MS } from '@vadrouille/domain/units/durations';
 import { z } from 'zod';
 
 import { createSerialQueue } from '@/services/createSerialQueue';
@@ -10,7 +11,7 @@ import { decodeStoredState, encodeStoredState } from '@/services/storage/storedS
 import { showToast } from '@/services/toasts';
 
 /** A navigation interrupted for longer (ms) is discarded, so that it does not restart days later. */
-const RESUME_TIMEOUT_MS = 12 * 3_600_000;
+const RESUME_TIMEOUT_MS = 12 * HOUR_MS;
 
 /** A track can exceed the size of an AsyncStorage entry, so the plan is a file. */
 const PLAN_PATH = 'navigation/active-plan.json';

@@ -1,4 +1,5 @@
 import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
+import { clampValue } from '@vadrouille/domain/math/clamp-value';
 import {
   type KeyboardEvent,
   type ReactElement,
@@ -59,7 +60,7 @@ export function ChartCursor({ plot, onMove }: ChartCursorProps): ReactElement {
   );
 
   function stepCursor(step: number): void {
-    const x = Math.min(Math.max((ratio ?? 0) + step, 0), 1) * plot.width;
+    const x = clampValue((ratio ?? 0) + step, 0, 1) * plot.width;
     scrubViewRef.current?.moveCursor(x);
     handleScrub(x);
   }

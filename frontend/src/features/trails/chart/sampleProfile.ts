@@ -1,3 +1,4 @@
+import { clampValue } from '@vadrouille/domain/math/clamp-value';
 import type { ElevationProfile, ProfilePoint } from '@vadrouille/domain/trails/elevation-profile';
 import { computeSlopePct } from '@vadrouille/domain/trails/profile-figures';
 
@@ -18,7 +19,7 @@ export function sampleProfile(profile: ElevationProfile, distanceM: number): Pro
 
   const ratio = (distanceM - from.distanceM) / (to.distanceM - from.distanceM || 1);
   const interpolateField = (field: keyof ProfilePoint): number =>
-    from[field] + Math.min(Math.max(ratio, 0), 1) * (to[field] - from[field]);
+    from[field] + clampValue(ratio, 0, 1) * (to[field] - from[field]);
   return {
     lon: interpolateField('lon'),
     lat: interpolateField('lat'),
