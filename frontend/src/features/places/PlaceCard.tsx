@@ -43,8 +43,9 @@ export function PlaceCard({ place, isCompact = false }: PlaceCardProps): ReactEl
   const trailText = useTrailSummaryText(place.trail);
   const difficulty = place.trail?.difficulty;
   const listFactLabels = (row: PlaceFact['row']): string[] =>
-    facts.filter((fact) => fact.row === row).map((fact) => fact.accessibilityLabel);
+    facts.filter((fact) => fact.row === row).map((fact) => fact.text);
   // Voice control matches the visible texts in their order, so the icon-only facts come last.
+  // Voice control matches the visible texts as one sequence, so the descriptions come last.
   const labelParts = [
     place.name,
     t(`category.${place.category}`),
@@ -52,9 +53,11 @@ export function PlaceCard({ place, isCompact = false }: PlaceCardProps): ReactEl
     locality,
     trailText,
     marketDaysText,
+    footerLocality,
     ...listFactLabels('footer'),
     weatherText?.accessibilityLabel,
     ...dayLines.map(({ text }) => text),
+    ...facts.map((fact) => fact.description),
     ...listFactLabels('figures'),
     ...listFactLabels('badges'),
   ];
