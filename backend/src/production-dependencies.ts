@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 
 import parseAddresses from 'nodemailer/lib/addressparser';
+import type { Logger } from 'pino';
 
 import { systemClock } from './infrastructure/clock';
 import type { ServerConfig } from './infrastructure/config';
@@ -18,8 +19,8 @@ const WEB_DIRECTORY = fileURLToPath(new URL('../../frontend/dist', import.meta.u
 /** Builds the real adapters for the server and the job worker, and migrates the database. */
 export async function createProductionDependencies(
   config: ServerConfig,
+  logger: Logger = createLogger(config.LOG_LEVEL),
 ): Promise<ServerDependencies> {
-  const logger = createLogger(config.LOG_LEVEL);
   const sponsors = config.SPONSORS_FILE ? await loadSponsors(config.SPONSORS_FILE) : [];
   const objectStorage = await createObjectStorage(config.STORAGE_DIR);
   const database = await openProductionDatabase(config.DATABASE_URL, logger);
@@ -42,6 +43,7 @@ export async function createProductionDependencies(
     },
     sponsors,
     trustedProxies: config.TRUST_PROXY,
+    publicUrl: config.PUBLIC_URL,
     webDirectory: WEB_DIRECTORY,
     isDemoCatalogue: false,
   };

@@ -29,6 +29,8 @@ export interface ServerDependencies {
   sponsors?: Sponsor[];
   /** Addresses or CIDR ranges whose X-Forwarded-* headers are trusted. */
   trustedProxies: string[];
+  /** The public origin, for the absolute URLs of link previews. */
+  publicUrl?: string;
   /** Directory of the web build. Without it, the server answers API requests only. */
   webDirectory?: string;
   /** Reported to the app, which then labels the catalogue as demo data. */

@@ -48,7 +48,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
 
   await registerLiveRoute(server, dependencies);
   for (const routePlugin of ROUTE_PLUGINS) await server.register(routePlugin, dependencies);
-  await registerWebApp(server, dependencies.webDirectory);
+  await registerWebApp(server, dependencies);
   return server;
 }
 

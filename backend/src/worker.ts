@@ -1,17 +1,23 @@
 import { parseConfig, serverConfigSchema } from './infrastructure/config';
+import { createCrashReporter } from './infrastructure/crash-reporter';
 import { startJobWorker } from './infrastructure/jobs/job-worker';
 import { runEntryPoint } from './infrastructure/operator-error';
 import { closeOnShutdown } from './infrastructure/shutdown';
+import { startMetricsServer } from './modules/health/metrics';
 import { JOBS } from './modules/job-list';
 import { createProductionDependencies } from './production-dependencies';
 
 await runEntryPoint(async () => {
-  const dependencies = await createProductionDependencies(parseConfig(serverConfigSchema));
+  const config = parseConfig(serverConfigSchema);
+  const { logger, flushReports } = await createCrashReporter(config);
+  const dependencies = await createProductionDependencies(config, logger);
+  const metricsServer = await startMetricsServer(dependencies, config);
   const jobWorker = startJobWorker(dependencies, JOBS);
-  dependencies.logger.info('Job worker started');
+  logger.info('Job worker started');
 
-  await closeOnShutdown(dependencies.logger, async () => {
-    await jobWorker.stop();
+  await closeOnShutdown(logger, async () => {
+    await Promise.all([jobWorker.stop(), metricsServer?.close()]);
     await dependencies.database.destroy();
+    await flushReports();
   });
 });

@@ -15,6 +15,7 @@ const ICONS = [
   { fileName: 'adaptive-icon.png', size: 1024, markRatio: 0.54, cornerRatio: 0 },
   { fileName: 'splash-icon.png', size: 1024, markRatio: 0.72, cornerRatio: 0.5 },
   { fileName: 'favicon.png', size: 96, markRatio: 0.875, cornerRatio: 0.22 },
+  { fileName: '../public/link-preview.png', size: 512, markRatio: 0.76, cornerRatio: 0 },
 ];
 
 for (const { fileName, size, markRatio, cornerRatio, isOpaque } of ICONS) {

@@ -12,6 +12,11 @@ const helmetMiddleware = helmet({
       // MapLibre starts its worker, and in some browsers decodes tiles, from object URLs.
       workerSrc: ["'self'", 'blob:'],
       imgSrc: ["'self'", 'data:', 'blob:'],
+      // Helmet's defaults allow any HTTPS host. React Native Web and expo-font insert inline styles.
+      styleSrc: ["'self'", "'unsafe-inline'"],
+      fontSrc: ["'self'", 'data:'],
+      // The web build's crash reports. Bugsnag selects one of these hosts from the API key.
+      connectSrc: ["'self'", 'https://notify.bugsnag.com', 'https://notify.bugsnag.smartbear.com'],
     },
   },
 });

@@ -1,6 +1,8 @@
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
+import { registerLinkPreviewRoute } from '../modules/link-previews/link-preview.routes';
+import type { ServerDependencies } from '../server-dependencies';
 import { sendCompressedBundle } from './compressed-bundles';
 import { HttpError } from './http-error';
 
@@ -17,8 +19,9 @@ function isPageRequest({ method, headers }: FastifyRequest): boolean {
  */
 export async function registerWebApp(
   server: FastifyInstance,
-  webDirectory?: string,
+  dependencies: ServerDependencies,
 ): Promise<void> {
+  const { webDirectory } = dependencies;
   if (webDirectory) {
     server.addHook('onRoute', (route) => {
       route.onSend = [sendCompressedBundle, route.onSend ?? []].flat();
@@ -34,6 +37,7 @@ export async function registerWebApp(
         );
       },
     });
+    registerLinkPreviewRoute(server, dependencies, webDirectory);
   }
   server.setNotFoundHandler((request, reply) => {
     if (webDirectory && isPageRequest(request)) return reply.sendFile('index.html');

@@ -58,6 +58,10 @@ export const serverConfigSchema = z.object({
   HOSTING_PROVIDER: z.string().optional(),
   SPONSORS_FILE: z.string().optional(),
   RUN_JOBS: z.stringbool().default(true),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: z.coerce.number().int().min(1).max(65_535).optional(),
+  BUGSNAG_API_KEY: z.hex().length(32).optional(),
+  BUGSNAG_NOTIFY_URL: baseUrlSchema.optional(),
 });
 export type ServerConfig = z.infer<typeof serverConfigSchema>;
 
