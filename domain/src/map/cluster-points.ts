@@ -3,6 +3,7 @@ import { type Cluster, CLUSTER_MAX_COUNT } from './clusters';
 import { computeWorldSize, projectCoordinates } from './mercator';
 import { PointGroup } from './point-group';
 import type { PointSet } from './point-set';
+import type { PointNode } from './point-tree';
 
 const CELL_SIZE_PX = 32;
 /** Smallest distances between markers. A cluster's marker is wider than a pin. */
@@ -14,7 +15,7 @@ const MAX_VIEW_SIZE_PX = 4096;
 const RETRY_SCALE = 0.75;
 
 function groupByCell(points: PointSet, bbox: BoundingBox, worldSize: number): PointGroup[] {
-  const { lons, lats, xs, ys } = points;
+  const { lons, lats, xs, ys, tree } = points;
   const [minLon, minLat, maxLon, maxLat] = bbox;
   const scale = worldSize / CELL_SIZE_PX;
   const min = projectCoordinates({ lon: minLon, lat: maxLat });
@@ -25,14 +26,35 @@ function groupByCell(points: PointSet, bbox: BoundingBox, worldSize: number): Po
   const rowCount = Math.floor(max.y * scale) - firstRow + 1;
 
   const cells = new Array<PointGroup | undefined>(columnCount * rowCount);
-  for (let index = 0; index < lons.length; index++) {
-    const lon = lons[index]!;
-    const lat = lats[index]!;
-    if (lon < minLon || lon > maxLon || lat < minLat || lat > maxLat) continue;
-    const column = Math.floor(xs[index]! * scale) - firstColumn;
-    const row = Math.floor(ys[index]! * scale) - firstRow;
-    (cells[row * columnCount + column] ??= new PointGroup(index)).addPoint(points, index);
+  const getCellIndex = (x: number, y: number): number =>
+    (Math.floor(y * scale) - firstRow) * columnCount + Math.floor(x * scale) - firstColumn;
+  const isInView = (lon: number, lat: number): boolean =>
+    lon >= minLon && lon <= maxLon && lat >= minLat && lat <= maxLat;
+  const isInOneCell = (position: number, size: number): boolean =>
+    (position + size) * scale <= Math.floor(position * scale) + 1;
+
+  function addNode({ totals, x, y, size, start, end, children }: PointNode): void {
+    if (totals.maxLon < minLon || totals.minLon > maxLon) return;
+    if (totals.maxLat < minLat || totals.minLat > maxLat) return;
+    if (
+      isInOneCell(x, size) &&
+      isInOneCell(y, size) &&
+      isInView(totals.minLon, totals.minLat) &&
+      isInView(totals.maxLon, totals.maxLat)
+    ) {
+      (cells[getCellIndex(x, y)] ??= new PointGroup()).addGroup(totals);
+    } else if (children) {
+      for (const child of children) addNode(child);
+    } else {
+      for (let offset = start; offset < end; offset++) {
+        const index = tree.pointIndexes[offset]!;
+        if (!isInView(lons[index]!, lats[index]!)) continue;
+        (cells[getCellIndex(xs[index]!, ys[index]!)] ??= new PointGroup()).addPoint(points, index);
+      }
+    }
   }
+
+  addNode(tree.root);
   return cells.filter((cell) => cell !== undefined);
 }
 

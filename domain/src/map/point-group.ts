@@ -1,24 +1,22 @@
 import type { Cluster } from './clusters';
 import { unprojectPoint } from './mercator';
-import { type PointSet, UNKNOWN_WEATHER_SCORE } from './point-set';
+import type { PointArrays, PointSet } from './point-set';
 
-/** The totals of the points in one grid cell, and of the groups merged into it. */
+export const UNKNOWN_WEATHER_SCORE = -1;
+
+/** The totals of the points in one grid cell or tree node, and of the groups merged into it. */
 export class PointGroup {
   pointCount = 0;
+  minLon = Infinity;
+  minLat = Infinity;
+  maxLon = -Infinity;
+  maxLat = -Infinity;
   private cellPointCount = 0;
   private xSum = 0;
   private ySum = 0;
   private scoreSum = 0;
   private scoreCount = 0;
-  private minLon = Infinity;
-  private minLat = Infinity;
-  private maxLon = -Infinity;
-  private maxLat = -Infinity;
-  private readonly firstPointIndex: number;
-
-  constructor(firstPointIndex: number) {
-    this.firstPointIndex = firstPointIndex;
-  }
+  private firstPointIndex = Infinity;
 
   /** With `y`, the centroid of the cell's own points. A merge keeps it, so groups stay apart. */
   get x(): number {
@@ -29,18 +27,28 @@ export class PointGroup {
     return this.ySum / this.cellPointCount;
   }
 
-  addPoint(points: PointSet, index: number): void {
+  addPoint(points: PointArrays, index: number): void {
     const lon = points.lons[index]!;
     const lat = points.lats[index]!;
     const score = points.weatherScores[index]!;
     this.pointCount++;
     this.cellPointCount++;
+    this.firstPointIndex = Math.min(this.firstPointIndex, index);
     this.xSum += points.xs[index]!;
     this.ySum += points.ys[index]!;
     this.extendBounds(lon, lat);
     if (score === UNKNOWN_WEATHER_SCORE) return;
     this.scoreSum += score;
     this.scoreCount++;
+  }
+
+  /** Equivalent to `addPoint` for each point of `other`. */
+  addGroup(other: PointGroup): void {
+    this.mergeGroup(other);
+    this.cellPointCount += other.cellPointCount;
+    this.firstPointIndex = Math.min(this.firstPointIndex, other.firstPointIndex);
+    this.xSum += other.xSum;
+    this.ySum += other.ySum;
   }
 
   mergeGroup(other: PointGroup): void {

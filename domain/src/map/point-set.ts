@@ -1,16 +1,21 @@
 import type { BoundingBox, Coordinates } from '../geo/coordinates';
 import { projectCoordinates } from './mercator';
+import { UNKNOWN_WEATHER_SCORE } from './point-group';
+import { buildPointTree, type PointTree } from './point-tree';
 
-export const UNKNOWN_WEATHER_SCORE = -1;
-
-/** The places that match one filter, with one array per field so that a scan allocates nothing. */
-export interface PointSet {
+/** One array per field, so that a scan allocates nothing. */
+export interface PointArrays {
   lons: Float64Array;
   lats: Float64Array;
   /** Web Mercator positions. */
   xs: Float64Array;
   ys: Float64Array;
   weatherScores: Int8Array;
+}
+
+/** The places that match one filter. */
+export interface PointSet extends PointArrays {
+  tree: PointTree;
   extent: BoundingBox | null;
   getId: (index: number) => string;
 }
@@ -25,7 +30,6 @@ export function createPointSet(
   const xs = new Float64Array(pointCount);
   const ys = new Float64Array(pointCount);
   const weatherScores = new Int8Array(pointCount);
-  let [minLon, minLat, maxLon, maxLat] = [Infinity, Infinity, -Infinity, -Infinity];
 
   for (let index = 0; index < pointCount; index++) {
     const { lon, lat, weatherScore = UNKNOWN_WEATHER_SCORE } = getPoint(index);
@@ -35,12 +39,10 @@ export function createPointSet(
     xs[index] = x;
     ys[index] = y;
     weatherScores[index] = weatherScore;
-    minLon = Math.min(minLon, lon);
-    minLat = Math.min(minLat, lat);
-    maxLon = Math.max(maxLon, lon);
-    maxLat = Math.max(maxLat, lat);
   }
 
+  const tree = buildPointTree({ lons, lats, xs, ys, weatherScores });
+  const { minLon, minLat, maxLon, maxLat } = tree.root.totals;
   const extent = pointCount > 0 ? ([minLon, minLat, maxLon, maxLat] as const) : null;
-  return { lons, lats, xs, ys, weatherScores, extent, getId };
+  return { lons, lats, xs, ys, weatherScores, tree, extent, getId };
 }

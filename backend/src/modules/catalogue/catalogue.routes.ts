@@ -1,9 +1,10 @@
 import { catalogueInfoSchema } from '@vadrouille/domain/catalogue/catalogue-info';
 
 import type { RoutePlugin } from '../../server-dependencies';
-import { getCatalogueInfo } from './catalogue.service';
+import { createPlaceCountReader, getCatalogueInfo } from './catalogue.service';
 
 export const registerCatalogueRoutes: RoutePlugin = async (server, dependencies) => {
+  const readPlaceCount = createPlaceCountReader(dependencies.database);
   server.get(
     '/catalogue',
     {
@@ -14,6 +15,6 @@ export const registerCatalogueRoutes: RoutePlugin = async (server, dependencies)
         response: { 200: catalogueInfoSchema },
       },
     },
-    () => getCatalogueInfo(dependencies),
+    () => getCatalogueInfo(dependencies, readPlaceCount),
   );
 };

@@ -1,4 +1,4 @@
-import { UNKNOWN_WEATHER_SCORE } from '@vadrouille/domain/map/point-set';
+import { UNKNOWN_WEATHER_SCORE } from '@vadrouille/domain/map/point-group';
 import type { PlaceSummary } from '@vadrouille/domain/places/place';
 import { sql } from 'kysely';
 
@@ -8,14 +8,6 @@ import { buildPlaceCondition, type PlaceCriteria } from '../places/place-conditi
 import { buildWeatherScore } from '../weather/weather-search.repository';
 
 type PinRow = Pick<PlaceSummary, 'id' | 'name' | 'category'>;
-
-/** Returns a value that changes with each committed write to the places or their weather. */
-export async function readPlaceRevision(database: Database): Promise<string> {
-  const selection = sql<{ revision: string | null }>`
-    SELECT string_agg(transaction_id::text, ',' ORDER BY transaction_id) AS revision
-    FROM place_revisions`;
-  return (await prepareStatement(selection).execute(database)).rows[0]?.revision ?? '';
-}
 
 /** Reads the input of `decodePointSet`. One binary value avoids creating an object for each row. */
 export async function readPointRecords(

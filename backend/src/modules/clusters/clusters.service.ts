@@ -6,11 +6,12 @@ import { getParisDate } from '@vadrouille/domain/weather/paris-days';
 
 import type { Database } from '../../infrastructure/database/database';
 import type { ServerDependencies } from '../../server-dependencies';
+import { readPlaceRevision, type RevisionScope } from '../catalogue/place-revisions.repository';
 import { createPlaceCriteria } from '../places/place-conditions.repository';
 import type { QueryRewrite } from '../places/place-page';
 import { searchPlaces } from '../places/places.service';
 import { findTownQuery } from '../places/query-correction.service';
-import { listPins, readPlaceRevision, readPointRecords } from './clusters.repository';
+import { listPins, readPointRecords } from './clusters.repository';
 import { decodePointSet } from './decode-point-set';
 import type { PointSetCache } from './point-set-cache';
 
@@ -26,6 +27,11 @@ async function findQueryRewrite(
   const { correctedQuery, aroundTown } = await searchPlaces(dependencies, { ...filter, limit: 1 });
   if (aroundTown) return (await findTownQuery(dependencies.database, words))?.rewrite;
   return correctedQuery ? { words: correctedQuery.split(' ') } : undefined;
+}
+
+/** A text's correction depends on popularity, and `lesserKnown` on ratings too. */
+function getRevisionScope({ q, lesserKnown }: PointQuery): RevisionScope {
+  return q || lesserKnown ? 'all' : 'attributes';
 }
 
 async function loadPointSet(
@@ -66,7 +72,7 @@ export async function listClusters(
   const today = getParisDate(clock.getNow());
   const points = await cache.getPointSet(
     JSON.stringify(query),
-    `${today} ${await readPlaceRevision(database)}`,
+    `${today} ${await readPlaceRevision(database, getRevisionScope(query))}`,
     () => loadPointSet(dependencies, query, today),
   );
   const items = await addPinPlaces(database, clusterPoints(points, bbox, zoom));

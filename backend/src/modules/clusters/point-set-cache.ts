@@ -1,8 +1,8 @@
 import type { PointSet } from '@vadrouille/domain/map/point-set';
 import { LRUCache } from 'lru-cache';
 
-/** About 70 MB, at 67 bytes per point. */
-const MAX_POINT_COUNT = 1_000_000;
+/** About 400 MB, at 100 bytes per point. */
+const MAX_POINT_COUNT = 4_000_000;
 const MAX_ENTRY_COUNT = 1000;
 
 interface CacheEntry {
@@ -32,7 +32,9 @@ export class PointSetCache {
       const points = await entry.points;
       // LRUCache updates a size only for a new value.
       if (this.entries.peek(key) === entry) {
-        this.entries.set(key, { ...entry }, { size: points.lons.length + 1 });
+        // It also drops an entry above `maxSize`, which every request would then reload.
+        const size = Math.min(points.lons.length + 1, MAX_POINT_COUNT);
+        this.entries.set(key, { ...entry }, { size });
       }
       return points;
     } catch (error) {

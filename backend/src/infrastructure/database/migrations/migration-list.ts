@@ -18,6 +18,7 @@ import * as dangers from './0015-dangers';
 import * as notifications from './0016-notifications';
 import * as challenges from './0017-challenges';
 import * as social from './0018-social';
+import * as scale from './0019-scale';
 
 /** Migrations run in key order. A released migration is never edited: add a new one. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -39,4 +40,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0016-notifications': notifications,
   '0017-challenges': challenges,
   '0018-social': social,
+  '0019-scale': scale,
 };
