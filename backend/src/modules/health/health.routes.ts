@@ -32,6 +32,6 @@ export const registerHealthRoutes: RoutePlugin = async (server, { database }) =>
         response: statusResponse,
       },
     },
-    (_request, reply) => reply.header('Cache-Control', 'no-store').send({ status: 'ok' }),
+    async (_request, reply) => reply.header('Cache-Control', 'no-store').send({ status: 'ok' }),
   );
 };
