@@ -19,11 +19,11 @@ test('the quadtree gives the same clusters as a scan of every point', () => {
     }),
     String,
   );
-  const singleLeafTree = { ...points.tree, root: { ...points.tree.root, children: null } };
+  const singleLeaf = { ...points.rootNode, children: null };
 
   for (let zoom = 0; zoom <= 20; zoom += 1.25) {
     const bbox = computeVisibleBoundingBox({ center, zoom }, { width: 390, height: 780 });
-    const expectedClusters = clusterPoints({ ...points, tree: singleLeafTree }, bbox, zoom);
+    const expectedClusters = clusterPoints({ ...points, rootNode: singleLeaf }, bbox, zoom);
     expect(expectedClusters).not.toEqual([]);
     expect(clusterPoints(points, bbox, zoom)).toEqual(
       expectedClusters.map((cluster) => ({

@@ -15,7 +15,7 @@ const MAX_VIEW_SIZE_PX = 4096;
 const RETRY_SCALE = 0.75;
 
 function groupByCell(points: PointSet, bbox: BoundingBox, worldSize: number): PointGroup[] {
-  const { lons, lats, xs, ys, tree } = points;
+  const { lons, lats, xs, ys } = points;
   const [minLon, minLat, maxLon, maxLat] = bbox;
   const scale = worldSize / CELL_SIZE_PX;
   const min = projectCoordinates({ lon: minLon, lat: maxLat });
@@ -46,15 +46,14 @@ function groupByCell(points: PointSet, bbox: BoundingBox, worldSize: number): Po
     } else if (children) {
       for (const child of children) addNode(child);
     } else {
-      for (let offset = start; offset < end; offset++) {
-        const index = tree.pointIndexes[offset]!;
+      for (let index = start; index < end; index++) {
         if (!isInView(lons[index]!, lats[index]!)) continue;
         (cells[getCellIndex(xs[index]!, ys[index]!)] ??= new PointGroup()).addPoint(points, index);
       }
     }
   }
 
-  addNode(tree.root);
+  addNode(points.rootNode);
   return cells.filter((cell) => cell !== undefined);
 }
 

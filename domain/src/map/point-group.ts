@@ -33,7 +33,7 @@ export class PointGroup {
     const score = points.weatherScores[index]!;
     this.pointCount++;
     this.cellPointCount++;
-    this.firstPointIndex = Math.min(this.firstPointIndex, index);
+    this.firstPointIndex = Math.min(this.firstPointIndex, points.sourceIndexes[index]!);
     this.xSum += points.xs[index]!;
     this.ySum += points.ys[index]!;
     this.extendBounds(lon, lat);

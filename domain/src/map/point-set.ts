@@ -1,7 +1,7 @@
 import type { BoundingBox, Coordinates } from '../geo/coordinates';
 import { projectCoordinates } from './mercator';
 import { UNKNOWN_WEATHER_SCORE } from './point-group';
-import { buildPointTree, type PointTree } from './point-tree';
+import { buildPointTree, type PointNode } from './point-tree';
 
 /** One array per field, so that a scan allocates nothing. */
 export interface PointArrays {
@@ -11,11 +11,13 @@ export interface PointArrays {
   xs: Float64Array;
   ys: Float64Array;
   weatherScores: Int8Array;
+  /** The index of each point in the input, which `getId` takes. */
+  sourceIndexes: Uint32Array;
 }
 
 /** The places that match one filter. */
 export interface PointSet extends PointArrays {
-  tree: PointTree;
+  rootNode: PointNode;
   extent: BoundingBox | null;
   getId: (index: number) => string;
 }
@@ -30,6 +32,7 @@ export function createPointSet(
   const xs = new Float64Array(pointCount);
   const ys = new Float64Array(pointCount);
   const weatherScores = new Int8Array(pointCount);
+  const sourceIndexes = new Uint32Array(pointCount);
 
   for (let index = 0; index < pointCount; index++) {
     const { lon, lat, weatherScore = UNKNOWN_WEATHER_SCORE } = getPoint(index);
@@ -39,10 +42,12 @@ export function createPointSet(
     xs[index] = x;
     ys[index] = y;
     weatherScores[index] = weatherScore;
+    sourceIndexes[index] = index;
   }
 
-  const tree = buildPointTree({ lons, lats, xs, ys, weatherScores });
-  const { minLon, minLat, maxLon, maxLat } = tree.root.totals;
+  const arrays = { lons, lats, xs, ys, weatherScores, sourceIndexes };
+  const rootNode = buildPointTree(arrays);
+  const { minLon, minLat, maxLon, maxLat } = rootNode.totals;
   const extent = pointCount > 0 ? ([minLon, minLat, maxLon, maxLat] as const) : null;
-  return { lons, lats, xs, ys, weatherScores, tree, extent, getId };
+  return { ...arrays, rootNode, extent, getId };
 }

@@ -5,45 +5,46 @@ const MAX_LEAF_POINT_COUNT = 32;
 /** About 60 cm. Ends the subdivision of points that share a position. */
 const MIN_NODE_SIZE = 2 ** -26;
 
+/** A node of a quadtree over the Web Mercator square. */
 export interface PointNode {
   totals: PointGroup;
   /** With `y` and `size`, the square that contains the node's points. */
   x: number;
   y: number;
   size: number;
-  /** The node's range in `PointTree.pointIndexes`. `end` is exclusive. */
+  /** The node's range in the point arrays. `end` is exclusive. */
   start: number;
   end: number;
   /** The quadrants that have points. Null in a leaf. */
   children: PointNode[] | null;
 }
 
-/** A quadtree over the Web Mercator square, in which each node has the totals of its points. */
-export interface PointTree {
-  pointIndexes: Uint32Array;
-  root: PointNode;
+function swapValues(values: Record<number, number>, left: number, right: number): void {
+  const value = values[left]!;
+  values[left] = values[right]!;
+  values[right] = value;
 }
 
-export function buildPointTree(points: PointArrays): PointTree {
-  const pointIndexes = new Uint32Array(points.xs.length).map((_, index) => index);
+/** Reorders `points`, so that those of each node are contiguous, and returns the root. */
+export function buildPointTree(points: PointArrays): PointNode {
+  const arrays: PointArrays[keyof PointArrays][] = Object.values(points);
 
-  /** Moves the points whose value is below `pivot` first, and returns the offset of the others. */
+  /** Moves the points whose value is below `pivot` first, and returns the index of the others. */
   function partitionRange(start: number, end: number, values: Float64Array, pivot: number): number {
-    let boundary = start;
-    for (let offset = start; offset < end; offset++) {
-      const index = pointIndexes[offset]!;
-      if (values[index]! >= pivot) continue;
-      pointIndexes[offset] = pointIndexes[boundary]!;
-      pointIndexes[boundary++] = index;
+    let left = start;
+    let right = end - 1;
+    while (left <= right) {
+      if (values[left]! < pivot) left++;
+      else if (values[right]! < pivot) for (const array of arrays) swapValues(array, left, right);
+      else right--;
     }
-    return boundary;
+    return left;
   }
 
   function buildNode(start: number, end: number, x: number, y: number, size: number): PointNode {
     const totals = new PointGroup();
     if (end - start <= MAX_LEAF_POINT_COUNT || size <= MIN_NODE_SIZE) {
-      for (let offset = start; offset < end; offset++)
-        totals.addPoint(points, pointIndexes[offset]!);
+      for (let index = start; index < end; index++) totals.addPoint(points, index);
       return { totals, x, y, size, start, end, children: null };
     }
     const halfSize = size / 2;
@@ -67,5 +68,5 @@ export function buildPointTree(points: PointArrays): PointTree {
     return { totals, x, y, size, start, end, children };
   }
 
-  return { pointIndexes, root: buildNode(0, pointIndexes.length, 0, 0, 1) };
+  return buildNode(0, points.xs.length, 0, 0, 1);
 }

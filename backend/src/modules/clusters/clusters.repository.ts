@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import { prepareStatement } from '../../infrastructure/database/prepared-statements';
 import { buildPlaceCondition, type PlaceCriteria } from '../places/place-conditions.repository';
-import { buildWeatherScore } from '../weather/weather-search.repository';
+import { buildStoredScore } from '../weather/weather-search.repository';
 
 type PinRow = Pick<PlaceSummary, 'id' | 'name' | 'category'>;
 
@@ -15,7 +15,8 @@ export async function readPointRecords(
   criteria: PlaceCriteria,
   weatherDate?: string,
 ): Promise<Buffer> {
-  const weatherScore = weatherDate ? buildWeatherScore(weatherDate) : sql`NULL`;
+  const weatherScore = weatherDate ? buildStoredScore(weatherDate) : sql`NULL`;
+  // A subquery would look up each place's weather. The planner removes the join when it is unused.
   const { rows } = await sql<{ records: Buffer | null }>`
     SELECT string_agg(
       float8send(lon) || float8send(lat)
@@ -23,7 +24,8 @@ export async function readPointRecords(
         || uuid_send(id),
       ''
     ) AS records
-    FROM places WHERE ${buildPlaceCondition(criteria)}`.execute(database);
+    FROM places LEFT JOIN place_weather ON place_id = id
+    WHERE ${buildPlaceCondition(criteria)}`.execute(database);
   return rows[0]?.records ?? Buffer.alloc(0);
 }
 

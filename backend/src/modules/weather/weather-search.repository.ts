@@ -64,12 +64,17 @@ function listDayCodes(dates: readonly string[]): RawBuilder<unknown>[] {
   );
 }
 
-/** The weather score of a row of `places`. */
-export function buildWeatherScore(today: string): RawBuilder<number | null> {
+/** The weather score of a row of `place_weather`. */
+export function buildStoredScore(today: string): RawBuilder<number | null> {
   const terms = listDayCodes(listDates(today, SCORED_DAY_COUNT)).map(
     (code) => sql`(${code} & ${sql.lit(FAVORABLE_BIT)})`,
   );
-  return sql`(SELECT ${sql.join(terms, sql` + `)} FROM place_weather WHERE place_id = places.id)`;
+  return sql`${sql.join(terms, sql` + `)}`;
+}
+
+/** The weather score of a row of `places`. */
+export function buildWeatherScore(today: string): RawBuilder<number | null> {
+  return sql`(SELECT ${buildStoredScore(today)} FROM place_weather WHERE place_id = places.id)`;
 }
 
 /** Adds the scored days from `today`, then `dates`, to each row of `selection`, keeping its order. */

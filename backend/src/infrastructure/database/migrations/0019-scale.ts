@@ -1,5 +1,8 @@
 import { type Kysely, sql } from 'kysely';
 
+/** Few places have one of these as a best month, so a scan by popularity is slow to fill a page. */
+const OFF_SEASON_MONTHS = [1, 2, 3, 4, 10, 11, 12];
+
 export async function up(database: Kysely<unknown>): Promise<void> {
   // The scope `attributes` leaves out the columns that a review or a photo updates.
   await sql`
@@ -32,4 +35,20 @@ export async function up(database: Kysely<unknown>): Promise<void> {
         first_day, last_day, dated_keys, typical_keys, best_months, dated_codes, typical_codes
       ON place_weather EXECUTE FUNCTION record_place_revision('attributes');
   `.execute(database);
+
+  // With `lat` and `lon`, a scan by popularity skips the places outside a box without reading them.
+  await sql`
+    DROP INDEX places_popularity_index, places_category_index;
+    CREATE INDEX places_popularity_index ON places (popularity, id, lat, lon)
+      WHERE status = 'published';
+    CREATE INDEX places_category_index ON places (category, popularity, id, lat, lon)
+      WHERE status = 'published';
+  `.execute(database);
+
+  for (const month of OFF_SEASON_MONTHS) {
+    await sql`
+      CREATE INDEX ${sql.id(`place_weather_month_${month}_index`)}
+        ON place_weather (place_popularity, place_id) WHERE best_months && ${sql.lit(`{${month}}`)}
+    `.execute(database);
+  }
 }
