@@ -13,12 +13,14 @@ export function createJpeg(width = 800, height = 600) {
     .toBuffer();
 }
 
+let encodedPhoto: ReturnType<typeof encodePhoto> | undefined;
+
 export async function insertPhoto(
   { database, objectStorage }: Pick<ServerDependencies, 'database' | 'objectStorage'>,
   values: Partial<Insertable<PhotosTable>> & { placeId: string },
 ) {
   const id = values.id ?? randomUUID();
-  const photo = await encodePhoto(await createJpeg());
+  const photo = await (encodedPhoto ??= createJpeg().then((jpeg) => encodePhoto(jpeg)));
   await storePhotoFiles(objectStorage, id, photo);
   return database
     .insertInto('photos')

@@ -13,15 +13,7 @@ export const fileSchema = z
   .custom<Buffer>(Buffer.isBuffer, { error: 'must be a file', params: { code: 'required' } })
   .meta({ type: 'string', format: 'binary' });
 
-/** A `preValidation` hook that sets `request.body` to the text fields and the one file of a form. */
-export async function readMultipartBody(
-  request: FastifyRequest,
-  maxFileBytes: number,
-): Promise<void> {
-  const contentLength = Number(request.headers['content-length']);
-  if (contentLength > maxFileBytes + ENVELOPE_MAX_BYTES) {
-    throw new HttpError(413, 'too_large', `file must have at most ${maxFileBytes} bytes`);
-  }
+async function readParts(request: FastifyRequest, maxFileBytes: number): Promise<object> {
   const limits = { ...TEXT_FIELD_LIMITS, files: 1, fileSize: maxFileBytes };
   const body: Record<string, unknown> = {};
   try {
@@ -33,5 +25,24 @@ export async function readMultipartBody(
     // The parser's syntax errors have no status code.
     throw statusCode ? error : new InvalidInputError(`Malformed multipart body: ${message}`);
   }
-  request.body = body;
+  return body;
+}
+
+/** A `preValidation` hook that sets `request.body` to the text fields and the one file of a form. */
+export async function readMultipartBody(
+  request: FastifyRequest,
+  maxFileBytes: number,
+): Promise<void> {
+  const maxBodyBytes = maxFileBytes + ENVELOPE_MAX_BYTES;
+  const sizeError = new HttpError(413, 'too_large', `file must have at most ${maxFileBytes} bytes`);
+  if (Number(request.headers['content-length']) > maxBodyBytes) throw sizeError;
+  request.body = await new Promise((resolve, reject) => {
+    readParts(request, maxFileBytes).then(resolve, reject);
+    // A chunked body has no Content-Length, and the parser reports an oversized part only at its end.
+    let byteCount = 0;
+    request.raw.on('data', (chunk: Buffer) => {
+      byteCount += chunk.length;
+      if (byteCount > maxBodyBytes) reject(sizeError);
+    });
+  });
 }
