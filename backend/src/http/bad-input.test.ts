@@ -16,6 +16,11 @@ const INPUT_COUNT_PER_ROUTE = Number(process.env.BAD_INPUT_COUNT ?? 20);
 
 const backend = await startFileBackend();
 const image = await createJpeg(64, 64);
+// Rendering would take half of this file's time. The tile tests cover it.
+Object.assign(backend.server.tileSource, {
+  getTile: async () => image,
+  measureTile: async () => image.length,
+});
 const { paths } = (await backend.server.inject('/openapi.json')).json();
 const routes = Object.entries(paths).flatMap(([path, operations]) =>
   Object.entries(operations).map(([method, operation]) => ({

@@ -7,6 +7,7 @@ import {
   isConnectionError,
   SQL_STATE,
 } from '../infrastructure/database/database-errors';
+import { StorageUnavailableError } from '../infrastructure/object-storage/object-storage';
 import { ConflictError, HttpError, InvalidInputError } from './http-error';
 
 function convertValidationError({ issues }: ZodError): InvalidInputError {
@@ -40,7 +41,7 @@ function convertToHttpError(error: FastifyError): HttpError {
   }
   if (statusCode === 413) return new HttpError(413, 'too_large', error.message);
   if (statusCode < 500) return new InvalidInputError(error.message);
-  if (isConnectionError(error)) {
+  if (error instanceof StorageUnavailableError || isConnectionError(error)) {
     return new HttpError(503, 'service_unavailable', 'A dependency of the server is unreachable');
   }
   return new HttpError(500, 'internal_error', 'Internal server error');

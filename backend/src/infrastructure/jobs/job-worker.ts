@@ -4,12 +4,16 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Task, TaskList, WorkerEvents } from 'graphile-worker';
 
 import type { ServerDependencies } from '../../server-dependencies';
+import { StorageUnavailableError } from '../object-storage/object-storage';
 import type { Job } from './job';
 import { withJobQueue } from './job-queue';
-import { acquireWorkerLock } from './jobs.repository';
+import { acquireWorkerLock, isDatabaseUnreachable, unlockOrphanedJobs } from './jobs.repository';
 
 /** A runner exits during a long database outage, and a new one starts after this delay. */
 const RESTART_DELAY_MS = 5000;
+
+const STORAGE_RETRY_DELAY_MS = 10_000;
+const DATABASE_POLL_INTERVAL_MS = 1000;
 
 export interface JobWorker {
   /** Resolves once the running jobs have finished. */
@@ -17,12 +21,24 @@ export interface JobWorker {
 }
 
 function createTask(dependencies: ServerDependencies, job: Job): Task {
-  return async (payload, { job: { attempts, max_attempts: maxAttempts } }) => {
+  return async (payload, helpers) => {
+    const { attempts, max_attempts: maxAttempts } = helpers.job;
     try {
       await job.run(dependencies, job.payloadSchema.parse(payload), attempts);
     } catch (error) {
       dependencies.logger.error({ err: error, job: job.name, attempts, maxAttempts }, 'Job failed');
-      throw error;
+      if (!(error instanceof StorageUnavailableError) || job.cron) throw error;
+      // A new job replaces this one, so that an outage uses none of its attempts.
+      await helpers.addJob(job.name, payload, {
+        maxAttempts,
+        queueName: (await helpers.getQueueName()) ?? undefined,
+        runAt: new Date(Date.now() + STORAGE_RETRY_DELAY_MS),
+      });
+    } finally {
+      // graphile-worker records the result next, and a failure to do so would end the process.
+      while (await isDatabaseUnreachable(dependencies.database)) {
+        await sleep(DATABASE_POLL_INTERVAL_MS);
+      }
     }
   };
 }
@@ -52,6 +68,7 @@ export function startJobWorker(dependencies: ServerDependencies, jobs: Job[]): J
   async function runUntilStopped(): Promise<void> {
     while (!abortController.signal.aborted) {
       await withJobQueue(dependencies, async ({ run, parseCronItems }, options) => {
+        await unlockOrphanedJobs(dependencies.database);
         const runner = await run({
           ...options,
           events,

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { ClientBase } from 'pg';
 
 import type { Database } from '../database/database';
+import { isConnectionError } from '../database/database-errors';
 import type { Job } from './job';
 
 /**
@@ -20,6 +21,10 @@ export async function enqueueJob<Payload>(
       queue_name => ${queueName ?? null}
     )
   `.execute(database);
+}
+
+export function isDatabaseUnreachable(database: Database): Promise<boolean> {
+  return sql`SELECT`.execute(database).then(() => false, isConnectionError);
 }
 
 /** Marks `workerId` as alive until the connection of `client` closes. */

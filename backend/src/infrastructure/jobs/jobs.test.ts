@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { startFileBackend } from '../../../../test/backend-fixture';
 import { runPendingJobs } from '../../../../test/run-pending-jobs';
 import { JOBS } from '../../modules/job-list';
+import { StorageUnavailableError } from '../object-storage/object-storage';
 import { defineJob } from './job';
 import { startJobWorker } from './job-worker';
 import { enqueueJob, unlockOrphanedJobs } from './jobs.repository';
@@ -65,4 +66,18 @@ it('retries a failing job up to maxAttempts and counts the attempts', async () =
 
   expect(run.mock.calls.map(([, , attemptCount]) => attemptCount)).toEqual([1, 2]);
   expect(logLines.map((line) => JSON.parse(line).msg)).toEqual(['Job failed', 'Job failed']);
+});
+
+it('uses no attempt of a job while the object store is unavailable', async () => {
+  const run = vi.fn().mockRejectedValue(new StorageUnavailableError('Connection refused'));
+  const job = defineJob({ name: 'read_storage', payloadSchema, maxAttempts: 1, run });
+  await enqueueJob(database, job, { value: 1 }, { queueName: 'serial' });
+
+  await runPendingJobs(backend, [job]);
+
+  const { rows } = await sql`
+    SELECT attempts, max_attempts, queue_name FROM graphile_worker.jobs
+    WHERE task_identifier = ${job.name}
+  `.execute(database);
+  expect(rows).toEqual([{ attempts: 0, maxAttempts: 1, queueName: 'serial' }]);
 });

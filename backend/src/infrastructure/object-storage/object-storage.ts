@@ -6,6 +6,11 @@ export interface ByteRange {
   end: number;
 }
 
+/** The store is unreachable or reports a fault of its own, so a later retry may succeed. */
+export class StorageUnavailableError extends Error {
+  override readonly name: string = 'StorageUnavailableError';
+}
+
 /** Stores immutable blobs by key. A key is a relative path with forward slashes. */
 export interface ObjectStorage {
   putObject(key: string, body: Buffer): Promise<void>;

@@ -6,10 +6,12 @@ import {
   NoSuchKey,
   PutObjectCommand,
   S3Client,
+  type S3ServiceException,
 } from '@aws-sdk/client-s3';
 import { Upload } from '@aws-sdk/lib-storage';
 
-import type { ByteRange, ObjectStorage } from './object-storage';
+import { isConnectionError } from '../database/database-errors';
+import { type ByteRange, type ObjectStorage, StorageUnavailableError } from './object-storage';
 
 const CONNECTION_TIMEOUT_MS = 5000;
 const SOCKET_TIMEOUT_MS = 30_000;
@@ -21,6 +23,12 @@ export interface S3Options {
   endpoint?: string;
   accessKeyId: string;
   secretAccessKey: string;
+}
+
+function convertRequestError(error: Error & Partial<S3ServiceException>): Error {
+  const statusCode = error.$metadata?.httpStatusCode ?? 0;
+  if (statusCode < 500 && error.name !== 'TimeoutError' && !isConnectionError(error)) return error;
+  return new StorageUnavailableError(`The object store is unavailable: ${error.message}`);
 }
 
 export class S3ObjectStorage implements ObjectStorage {
@@ -42,6 +50,12 @@ export class S3ObjectStorage implements ObjectStorage {
         socketTimeout: SOCKET_TIMEOUT_MS,
       },
     });
+    // The `initialize` step encloses the SDK's own retries.
+    this.client.middlewareStack.add(
+      (next) => (request) =>
+        next(request).catch((error: Error) => Promise.reject(convertRequestError(error))),
+      { step: 'initialize' },
+    );
   }
 
   async putObject(key: string, body: Buffer): Promise<void> {

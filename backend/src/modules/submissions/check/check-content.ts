@@ -1,11 +1,15 @@
 import { type CheckResult, createCheckResult } from '@vadrouille/domain/contributions/check-reason';
 
+import { StorageUnavailableError } from '../../../infrastructure/object-storage/object-storage';
 import type { ServerDependencies } from '../../../server-dependencies';
 import type { CheckedContent } from './submission-checker';
 
 export type CheckDependencies = Pick<ServerDependencies, 'submissionChecker' | 'logger'>;
 
-/** Never fails open: when `content` or the checker rejects, the verdict is `review`. */
+/**
+ * Never fails open: when `content` or the checker rejects, the verdict is `review`.
+ * A `StorageUnavailableError` propagates instead, so that the caller retries.
+ */
 export async function checkContent(
   { submissionChecker, logger }: CheckDependencies,
   content: CheckedContent | Promise<CheckedContent>,
@@ -13,6 +17,7 @@ export async function checkContent(
   try {
     return await submissionChecker.checkContent(await content);
   } catch (error) {
+    if (error instanceof StorageUnavailableError) throw error;
     logger.error({ err: error }, 'Content check failed');
     return createCheckResult(['check_failed']);
   }
