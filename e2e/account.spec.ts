@@ -2,10 +2,9 @@ import { readFile } from 'node:fs/promises';
 
 import { createContributor } from '../test/contribution-client';
 import { expectNoAccessibilityViolations } from './support/accessibility';
+import { getButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
 import { storeSession, submitSignIn } from './support/sign-in';
-
-const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
 
 test('a new user signs in, names their account and signs out of every tab', async ({
   page,

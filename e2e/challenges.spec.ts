@@ -1,10 +1,9 @@
 import { drawLandscape } from '../dev/server/contributions/draw-landscape';
 import { createContributor } from '../test/contribution-client';
 import { expectNoAccessibilityViolations } from './support/accessibility';
+import { getButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
 import { storeSession } from './support/sign-in';
-
-const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
 
 test('acceptance check 11: Enter tells a user who has already entered', async ({
   page,

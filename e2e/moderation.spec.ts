@@ -1,9 +1,8 @@
 import { createContributor, createContributors } from '../test/contribution-client';
 import { expectNoAccessibilityViolations } from './support/accessibility';
+import { getButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
 import { storeSession } from './support/sign-in';
-
-const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
 
 async function searchPlaces(page, q) {
   return (await (await page.request.get('/places', { params: { q } })).json()).items;

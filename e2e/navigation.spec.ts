@@ -3,16 +3,13 @@ import { createCourse } from '@vadrouille/domain/navigation/course';
 import { findNearestPoint, getPoseAtDistance } from '@vadrouille/domain/navigation/indexed-line';
 
 import { expectNoAccessibilityViolations } from './support/accessibility';
+import { pressButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
 import { openPlace } from './support/open-place';
 import { expectColorShare } from './support/pixels';
 
 const ROUTE_COLOR = '#1D5C8C';
 const ANNECY = { longitude: 6.124, latitude: 45.8985, accuracy: 5 };
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 function isRouteUrl(url) {
   return new URL(url).pathname === '/route';
@@ -37,7 +34,7 @@ async function moveAlong(page, line, fromM, toM) {
 }
 
 /** Sends five fixes about 60 m to the side of the point at `fromM` on `line`. */
-async function strayFrom(page, line, fromM) {
+async function moveOffRoute(page, line, fromM) {
   const { point } = getPoseAtDistance(line, fromM);
   const lonScale = Math.cos((point.lat * Math.PI) / 180);
   const offsetPoint = (angle, distanceM) => ({
@@ -77,7 +74,7 @@ test.describe('with location', () => {
     expect(routeRequestCount).toBe(1);
     await expectNoAccessibilityViolations(page);
 
-    const [newLine] = await Promise.all([waitForRouteLine(page), strayFrom(page, line, 400)]);
+    const [newLine] = await Promise.all([waitForRouteLine(page), moveOffRoute(page, line, 400)]);
     await expect(page.getByText('Recalculating…')).toBeHidden();
     await moveAlong(page, newLine, 0, 200);
     await expect(instruction).toHaveText(/^[\d.]+\sk?m$/);
@@ -121,7 +118,7 @@ test.describe('with location', () => {
     expect(box.x).toBeGreaterThan(startBox.x + 50);
     expect(box.y).toBeLessThan(startBox.y);
 
-    await strayFrom(page, line, 1000);
+    await moveOffRoute(page, line, 1000);
     await expect(instruction).toContainText(/Off the trailThe trail is 60\sm/);
     await moveAlong(page, line, 1000, 1000);
 

@@ -1,4 +1,5 @@
 import { expectNoAccessibilityViolations } from './support/accessibility';
+import { pressButton } from './support/buttons';
 import { disconnectAndReload } from './support/disconnect';
 import { expect, test } from './support/fixtures';
 import { openPlace } from './support/open-place';
@@ -17,10 +18,6 @@ test.use({
 });
 
 test.slow(true, 'Each test renders the tiles of a region');
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 function getMap(page) {
   return page.getByTestId('map-view').filter({ visible: true });

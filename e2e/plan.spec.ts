@@ -1,4 +1,5 @@
 import { expectNoAccessibilityViolations } from './support/accessibility';
+import { pressButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
 import { openPlace } from './support/open-place';
 
@@ -25,27 +26,26 @@ test('acceptance check 8: Add to plan on a beach creates its checklist', async (
 
 test('checklist edits survive a reload', async ({ page }) => {
   const checklist = await addBeachToPlan(page);
-  const clickButton = (name) => page.getByRole('button', { name, exact: true }).click();
   const itemField = page.getByRole('dialog').getByRole('textbox', { name: 'Item name' });
 
   await checklist.getByRole('checkbox', { name: 'Towel' }).click();
-  await clickButton('Add an item');
+  await pressButton(page, 'Add an item');
   await expect(itemField).toBeFocused();
   await page.keyboard.type('Snorkel\n<b>Kite</b>\n');
   await page.keyboard.press('Escape');
-  await clickButton('Edit item: Hat');
+  await pressButton(page, 'Edit item: Hat');
   await itemField.fill('Cap');
-  await clickButton('Save');
-  await clickButton('Edit item: Water');
-  await clickButton('Delete item');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Edit item: Water');
+  await pressButton(page, 'Delete item');
   await expect(checklist.getByText('1 of 5 packed')).toBeVisible();
 
   await page.reload();
   await expectItems(checklist, ['Sunscreen', 'Towel', 'Cap', 'Snorkel', '<b>Kite</b>']);
   await expect(checklist.getByRole('checkbox', { checked: true })).toHaveAccessibleName('Towel');
 
-  await clickButton('Reset checklist: Plage de Conleau');
-  await clickButton('Reset');
+  await pressButton(page, 'Reset checklist: Plage de Conleau');
+  await pressButton(page, 'Reset');
   await expect(checklist.getByText('0 of 5 packed')).toBeVisible();
 });
 

@@ -7,6 +7,7 @@ import { drawLandscape } from '../dev/server/contributions/draw-landscape';
 import { createContributor, listPhotoFiles } from '../test/contribution-client';
 import { formatUnnamedGpx } from '../test/factories/trail-factory';
 import { expectNoAccessibilityViolations } from './support/accessibility';
+import { getButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
 import { openPlace } from './support/open-place';
 import { storeSession } from './support/sign-in';
@@ -21,8 +22,6 @@ test.beforeEach(async ({ page, backend }) => {
   author = await createContributor(backend, { locale: 'en' });
   await storeSession(page, author);
 });
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 async function choosePhotos(page, buffers) {
   const fileChooser = page.waitForEvent('filechooser');

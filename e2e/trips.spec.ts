@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import { expectNoAccessibilityViolations } from './support/accessibility';
+import { pressButton } from './support/buttons';
 import { disconnectAndReload } from './support/disconnect';
 import { expect, test } from './support/fixtures';
 import { openPlace } from './support/open-place';
@@ -16,10 +17,6 @@ test.use({
   geolocation: { longitude: 6.1313, latitude: 45.9001, accuracy: 5 },
   contextOptions: { reducedMotion: 'reduce' },
 });
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 test(
   'a 5-stop trip is ordered, saved offline and reopened with no network',

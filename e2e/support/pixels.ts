@@ -7,7 +7,7 @@ const CHANNEL_TOLERANCE = 6;
 const DRAW_TIMEOUT_MS = 60_000;
 
 /** Returns the share, from 0 to 1, of the element's pixels on screen that have a `#RRGGBB` color. */
-export async function measureColorShare(locator: Locator, color: string): Promise<number> {
+async function measureColorShare(locator: Locator, color: string): Promise<number> {
   const pixels = await sharp(await locator.screenshot())
     .removeAlpha()
     .raw()

@@ -1,11 +1,12 @@
 import path from 'node:path';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, renderRouter } from 'expo-router/testing-library';
+import { renderRouter } from 'expo-router/testing-library';
 
 import { HouseAdSlot } from '@/features/ads/HouseAdSlot';
 import { AppProviders } from '@/shell/AppProviders';
 
+import { advanceTime } from './advanceTime';
 import { createFakeLocationProvider } from './createFakeLocationProvider';
 import { storeSession } from './storeSession';
 import { stubHttp } from './stubHttp';
@@ -40,6 +41,6 @@ export async function renderApp(
     initialUrl: url,
     wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
   });
-  await act(() => jest.advanceTimersByTimeAsync(0));
+  await advanceTime(0);
   return Object.assign(view, { requests, services });
 }

@@ -1,3 +1,4 @@
+import { groupBy } from '@vadrouille/domain/collections/group-by';
 import { computeDistanceM, type Coordinates } from '@vadrouille/domain/geo/coordinates';
 import { normalizeSearchText } from '@vadrouille/domain/search/normalize-search-text';
 
@@ -38,14 +39,9 @@ function compareAuthority(left: GazetteerEntry, right: GazetteerEntry): number {
 }
 
 export function createCommuneIndex(gazetteer: readonly GazetteerEntry[]): CommuneIndex {
-  const entriesByNameKey = new Map<string, GazetteerEntry[]>();
+  const entriesByNameKey = groupBy(gazetteer, ({ name }) => computeNameKey(name));
   const communesByCode = new Map<string | null, GazetteerEntry>();
   for (const entry of gazetteer) {
-    const nameKey = computeNameKey(entry.name);
-    const namesakes = entriesByNameKey.get(nameKey);
-    if (namesakes) namesakes.push(entry);
-    else entriesByNameKey.set(nameKey, [entry]);
-
     const commune = communesByCode.get(entry.communeCode);
     if (entry.communeCode && (!commune || compareAuthority(entry, commune) < 0)) {
       communesByCode.set(entry.communeCode, entry);

@@ -1,5 +1,4 @@
 import {
-  type BoundingBox,
   computeBoundingBox,
   type Coordinates,
   isInBoundingBox,

@@ -7,10 +7,11 @@ import type { GpxTrack } from './read-gpx';
 
 /** Returns one track per trail. Short tracks of one name, or of none, are parts of one trail. */
 export function groupGpxTracks(tracks: readonly GpxTrack[]): GpxTrack[] {
-  return [...groupBy(tracks, ({ name }) => name).values()].flatMap((namesakes) => {
-    const parts = namesakes.flatMap(({ segments }) => segments);
-    const meanLengthM = getLengthM(measureTrack(parts)) / namesakes.length;
-    if (namesakes.length === 1 || meanLengthM >= TRACK_FRAGMENT_MAX_LENGTH_M) return namesakes;
-    return { ...namesakes[0], segments: mergeUnorderedLines(parts) };
+  return [...groupBy(tracks, ({ name }) => name).values()].flatMap((sameNameTracks) => {
+    const parts = sameNameTracks.flatMap(({ segments }) => segments);
+    const meanLengthM = getLengthM(measureTrack(parts)) / sameNameTracks.length;
+    if (sameNameTracks.length === 1 || meanLengthM >= TRACK_FRAGMENT_MAX_LENGTH_M)
+      return sameNameTracks;
+    return { ...sameNameTracks[0], segments: mergeUnorderedLines(parts) };
   });
 }

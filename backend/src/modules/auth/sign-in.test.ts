@@ -22,9 +22,9 @@ beforeEach(() => {
 });
 
 const advanceMinutes = (count) => clock.setNow(new Date(clock.getNow().getTime() + count * 60_000));
-const post = (url, payload, options = {}) =>
+const sendPostRequest = (url, payload, options = {}) =>
   server.inject({ method: 'POST', url, payload, ...options });
-const verifyCode = (code) => post('/auth/verify', { email, code });
+const verifyCode = (code) => sendPostRequest('/auth/verify', { email, code });
 const createWrongCode = (code) => (code === '000000' ? '000001' : '000000');
 const getRefusal = (response) => response.json().error.fields?.code ?? response.statusCode;
 const createHeaders = ({ token }) => ({ authorization: `Bearer ${token}` });
@@ -32,7 +32,7 @@ const getSessionStatus = async (session) =>
   (await server.inject({ url: '/me', headers: createHeaders(session) })).statusCode;
 
 async function requestCode() {
-  expect((await post('/auth/request', { email })).statusCode).toBe(204);
+  expect((await sendPostRequest('/auth/request', { email })).statusCode).toBe(204);
   return mailer.findSignInCode(email);
 }
 
@@ -58,7 +58,7 @@ describe('over SMTP', () => {
   ])('creates an account from a code mailed in %s', async (locale, subjectPattern) => {
     const { messages } = await connectSmtpServer();
 
-    await post('/auth/request', { email, locale });
+    await sendPostRequest('/auth/request', { email, locale });
     const session = (await verifyCode(subjectPattern.exec(messages[0])[1])).json();
 
     expect(messages[0]).toContain(`To: ${email}`);
@@ -71,7 +71,7 @@ describe('over SMTP', () => {
     await (await connectSmtpServer()).close();
 
     for (let requestIndex = 0; requestIndex < 6; requestIndex++) {
-      expect((await post('/auth/request', { email })).statusCode).toBe(503);
+      expect((await sendPostRequest('/auth/request', { email })).statusCode).toBe(503);
     }
     expect((await verifyCode(code)).statusCode).toBe(200);
   });
@@ -83,7 +83,7 @@ describe('over SMTP', () => {
     const refusal = Object.assign(new Error(`${enhancedCode} <${email}>`), { responseCode: 550 });
     await connectSmtpServer({ onRcptTo: (_address, _session, done) => done(refusal) });
 
-    expect((await post('/auth/request', { email })).statusCode).toBe(expectedStatus);
+    expect((await sendPostRequest('/auth/request', { email })).statusCode).toBe(expectedStatus);
     expect(logLines.join()).not.toContain(email);
   });
 });
@@ -93,7 +93,7 @@ describe('a code request', () => {
     const user = await insertUser(database, { locale: 'en' });
 
     for (const address of [email, user.email]) {
-      const response = await post('/auth/request', { email: address });
+      const response = await sendPostRequest('/auth/request', { email: address });
       expect(response).toMatchObject({ statusCode: 204, body: '' });
     }
     expect(mailer.sentMails.at(-1).subject).toContain('is your');
@@ -102,31 +102,32 @@ describe('a code request', () => {
   it.each(['', 'a@b', 'a@b.fr, c@d.fr', 'a@b.fr\r\nBcc: c@d.fr', `${'a'.repeat(255)}@b.fr`, 7])(
     'refuses the address %#',
     async (address) => {
-      expect((await post('/auth/request', { email: address })).statusCode).toBe(422);
+      expect((await sendPostRequest('/auth/request', { email: address })).statusCode).toBe(422);
     },
   );
 
   it('shares one account and one limit of 5 an hour between letter cases', async () => {
     const user = await insertUser(database, { email });
     for (let requestIndex = 0; requestIndex < 5; requestIndex++) {
-      await post('/auth/request', { email: ` ${email.toUpperCase()}` });
+      await sendPostRequest('/auth/request', { email: ` ${email.toUpperCase()}` });
       advanceMinutes(1);
     }
 
     expect((await verifyCode(mailer.findSignInCode(email))).json().user.id).toBe(user.id);
-    expect(await post('/auth/request', { email })).toMatchObject({
+    expect(await sendPostRequest('/auth/request', { email })).toMatchObject({
       statusCode: 429,
       headers: { 'retry-after': String(55 * 60) },
     });
     advanceMinutes(55);
     await requestCode();
-    expect((await post('/auth/request', { email })).statusCode).toBe(429);
+    expect((await sendPostRequest('/auth/request', { email })).statusCode).toBe(429);
   });
 
   it('is limited per IPv6 network, whatever an untrusted X-Forwarded-For says', async () => {
     const requestFrom = async (remoteAddress) => {
       const options = { remoteAddress, headers: { 'x-forwarded-for': randomUUID() } };
-      return (await post('/auth/request', { email: randomUUID() + email }, options)).statusCode;
+      return (await sendPostRequest('/auth/request', { email: randomUUID() + email }, options))
+        .statusCode;
     };
     await Promise.all(
       Array.from({ length: CODE_REQUESTS_PER_IP }, (_, index) => requestFrom(`2001:db8::${index}`)),
@@ -187,7 +188,7 @@ describe('a session', () => {
     const phoneSession = (await verifyCode(await requestCode())).json();
     const laptopSession = (await verifyCode(await requestCode())).json();
 
-    await post('/auth/sign-out', undefined, { headers: createHeaders(phoneSession) });
+    await sendPostRequest('/auth/sign-out', undefined, { headers: createHeaders(phoneSession) });
 
     expect(await getSessionStatus(phoneSession)).toBe(401);
     expect(await getSessionStatus(laptopSession)).toBe(200);

@@ -42,7 +42,7 @@ const sendEdit = (method, path, payload?) =>
 const castVotes = (voters, { id }, kind = 'helpful') =>
   Promise.all(voters.map((voter) => voter.castVote('photo', id, kind)));
 
-async function enterTwoUsers() {
+async function createTwoEntries() {
   const earlierEntry = (await sendEntry(users[0])).json();
   clock.setNow(`${year}-06-11T10:00:00Z`);
   return [earlierEntry, (await sendEntry(users[1])).json()];
@@ -112,7 +112,7 @@ describe('entries', () => {
 
 describe('the winner', () => {
   it('has the most Helpful votes, and each entrant is notified once', async () => {
-    const [, laterEntry] = await enterTwoUsers();
+    const [, laterEntry] = await createTwoEntries();
     await castVotes([users[2]], laterEntry);
 
     clock.setNow(challenge.endsAt);
@@ -131,7 +131,7 @@ describe('the winner', () => {
   });
 
   it('is the earlier entry of a tie, whatever is voted or withdrawn from endsAt', async () => {
-    const [earlierEntry, laterEntry] = await enterTwoUsers();
+    const [earlierEntry, laterEntry] = await createTwoEntries();
     await castVotes([users[2]], laterEntry);
     await castVotes([users[2]], earlierEntry);
 
@@ -146,7 +146,7 @@ describe('the winner', () => {
   });
 
   it('is never a hidden leader', async () => {
-    const [leader, runnerUp] = await enterTwoUsers();
+    const [leader, runnerUp] = await createTwoEntries();
     await castVotes([moderator], leader);
     await castVotes(users.slice(1), leader, 'flag');
 
@@ -156,7 +156,7 @@ describe('the winner', () => {
   });
 
   it('is not a leader that a moderator approves from endsAt', async () => {
-    const [leader, runnerUp] = await enterTwoUsers();
+    const [leader, runnerUp] = await createTwoEntries();
     await castVotes(users.slice(1), leader, 'flag');
 
     clock.setNow(challenge.endsAt);
@@ -170,7 +170,7 @@ describe('the winner', () => {
   it.each([true, false])(
     'is not replaced after deleting their account (result read: %s)',
     async (isRead) => {
-      const [winner] = await enterTwoUsers();
+      const [winner] = await createTwoEntries();
       clock.setNow(challenge.endsAt);
       if (isRead) await readChallenge();
 

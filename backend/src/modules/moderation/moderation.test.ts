@@ -26,16 +26,21 @@ beforeEach(async () => {
   author = await createSignedInUser(backend);
 });
 
-const send = ({ headers }, method, url, payload?) =>
+const sendRequest = ({ headers }, method, url, payload?) =>
   server.inject({ method, url, payload, headers });
-const getJson = async (user, url) => (await send(user, 'GET', url)).json();
+const getJson = async (user, url) => (await sendRequest(user, 'GET', url)).json();
 const listItems = async (user, url) => (await getJson(user, url)).items;
-const decide = (action, targetType, { id }, fields = { reason }) =>
-  send(moderator, 'POST', '/moderation/decisions', { action, targetType, targetId: id, ...fields });
+const sendDecision = (action, targetType, { id }, fields = { reason }) =>
+  sendRequest(moderator, 'POST', '/moderation/decisions', {
+    action,
+    targetType,
+    targetId: id,
+    ...fields,
+  });
 const editItem = (collection, { id }, fields) =>
-  send(moderator, 'PATCH', `/moderation/${collection}/${id}`, fields);
+  sendRequest(moderator, 'PATCH', `/moderation/${collection}/${id}`, fields);
 const resubmitPhoto = ({ name, category, lat, lon }, { id }) =>
-  send(author, 'POST', '/places', { name, category, lat, lon, photoIds: [id] });
+  sendRequest(author, 'POST', '/places', { name, category, lat, lon, photoIds: [id] });
 
 describe('a flagged submission', () => {
   const insertFlaggedPlace = async () =>
@@ -51,7 +56,7 @@ describe('a flagged submission', () => {
     const edit = (await editItem('places', place, { name: 'Lac Turquoise' })).json();
     expect(edit.previousValues).toEqual({ name: place.name });
     expect(await listItems(visitor, '/places?q=turquoise')).toEqual([]);
-    await decide('approve', 'place', place, {});
+    await sendDecision('approve', 'place', place, {});
 
     expect(await listItems(visitor, '/places?q=turquoise')).toMatchObject([{ id: place.id }]);
     expect(await listItems(moderator, '/moderation/submissions')).toEqual([]);
@@ -59,10 +64,10 @@ describe('a flagged submission', () => {
 
   it('is rejected with a reason that only its author and moderators read', async () => {
     const place = await insertFlaggedPlace();
-    const refusal = await decide('reject', 'place', place, { reason: ' ' });
+    const refusal = await sendDecision('reject', 'place', place, { reason: ' ' });
     expect(refusal.json().error.fields).toEqual({ reason: 'required' });
 
-    await decide('reject', 'place', place);
+    await sendDecision('reject', 'place', place);
 
     const decisions = await listItems(author, '/me/moderation-decisions');
     expect(decisions).toMatchObject([{ action: 'reject', reason, placeName: place.name }]);
@@ -79,11 +84,13 @@ describe('a flagged submission', () => {
   it('takes one of two parallel decisions, and only restore reverts a rejection', async () => {
     const place = await insertFlaggedPlace();
 
-    const responses = await Promise.all([1, 2].map(() => decide('reject', 'place', place)));
+    const responses = await Promise.all([1, 2].map(() => sendDecision('reject', 'place', place)));
 
     expect(responses.map(({ statusCode }) => statusCode).sort()).toEqual([201, 409]);
-    expect((await decide('approve', 'place', place)).json().error.code).toBe('already_decided');
-    await decide('restore', 'place', place);
+    expect((await sendDecision('approve', 'place', place)).json().error.code).toBe(
+      'already_decided',
+    );
+    await sendDecision('restore', 'place', place);
     expect(await getJson(visitor, `/places/${place.id}`)).toMatchObject({ status: 'published' });
   });
 
@@ -93,20 +100,20 @@ describe('a flagged submission', () => {
     });
     expect((await resubmitPhoto(place, photo)).statusCode).toBe(201);
 
-    const response = await decide('restore', 'place', place);
+    const response = await sendDecision('restore', 'place', place);
 
     expect(response.json().error.code).toBe('submission_without_photos');
-    expect((await send(visitor, 'GET', `/places/${place.id}`)).statusCode).toBe(404);
+    expect((await sendRequest(visitor, 'GET', `/places/${place.id}`)).statusCode).toBe(404);
   });
 });
 
 describe('a place removed after its publication', () => {
   it('keeps its photos for a restoration', async () => {
     const { place, photo } = await insertActivity(backend, author.id);
-    await decide('reject', 'place', place);
+    await sendDecision('reject', 'place', place);
 
     expect((await resubmitPhoto(place, photo)).statusCode).toBe(422);
-    await decide('restore', 'place', place);
+    await sendDecision('restore', 'place', place);
 
     expect(await listItems(visitor, `/places/${place.id}/photos`)).toHaveLength(1);
   });
@@ -117,15 +124,19 @@ describe('a place removed after its publication', () => {
       const { place } = await insertActivity(backend, author.id);
       const explorer = await createSignedInUser(backend);
       const photo = await insertPhoto(backend, { placeId: place.id, userId: explorer.id });
-      await send(explorer, 'POST', `/places/${place.id}/reviews`, { rating: 5 });
-      await decide('reject', 'place', place);
+      await sendRequest(explorer, 'POST', `/places/${place.id}/reviews`, { rating: 5 });
+      await sendDecision('reject', 'place', place);
 
-      await send(author, 'DELETE', target === 'place' ? `/me/submissions/${place.id}` : '/me');
+      await sendRequest(
+        author,
+        'DELETE',
+        target === 'place' ? `/me/submissions/${place.id}` : '/me',
+      );
 
       expect(await database.selectFrom('submissions').select('userId').execute()).toEqual([
         { userId: null },
       ]);
-      await decide('restore', 'place', place);
+      await sendDecision('restore', 'place', place);
       expect(await listItems(visitor, `/places/${place.id}/photos`)).toMatchObject([
         { id: photo.id },
       ]);
@@ -146,13 +157,13 @@ describe.each(['photo', 'review'])('a hidden %s', (targetType) => {
     expect(await listItems(moderator, queueUrl)).toMatchObject([{ id: target.id }]);
     expect((await getJson(moderator, '/moderation/counts'))[`${targetType}Count`]).toBe(1);
 
-    await decide(action, targetType, target);
+    await sendDecision(action, targetType, target);
 
     expect(await listItems(moderator, queueUrl)).toEqual([]);
     const publicItems = await listItems(visitor, `/places/${place.id}/${targetType}s`);
     expect(publicItems).toHaveLength(expectedPublicCount);
     expect(await listItems(author, '/me/moderation-decisions')).toMatchObject([{ action, reason }]);
-    expect((await decide('approve', targetType, target)).statusCode).toBe(409);
+    expect((await sendDecision('approve', targetType, target)).statusCode).toBe(409);
   });
 });
 
@@ -173,37 +184,37 @@ it("edits a review's text but not its rating, and moves a photo with its cover",
 it('files a repeated listing report once, pages the queue and answers the reporter', async () => {
   const url = `/places/${(await insertPlace(database)).id}/reports`;
   const report = { id: randomUUID(), problem: 'closed' };
-  await Promise.all([1, 2].map(() => send(author, 'POST', url, report)));
-  await send(author, 'POST', url, { problem: 'other', note: 'Dry in summer.' });
+  await Promise.all([1, 2].map(() => sendRequest(author, 'POST', url, report)));
+  await sendRequest(author, 'POST', url, { problem: 'other', note: 'Dry in summer.' });
 
-  expect((await send(moderator, 'POST', url, report)).statusCode).toBe(409);
-  expect((await send(author, 'POST', url, { problem: 'other' })).statusCode).toBe(422);
+  expect((await sendRequest(moderator, 'POST', url, report)).statusCode).toBe(409);
+  expect((await sendRequest(author, 'POST', url, { problem: 'other' })).statusCode).toBe(422);
   const { items, nextCursor } = await getJson(moderator, '/moderation/reports?limit=1');
   expect(items).toMatchObject([report]);
   expect(await listItems(moderator, `/moderation/reports?cursor=${nextCursor}`)).toMatchObject([
     { note: 'Dry in summer.' },
   ]);
 
-  await decide('reject', 'report', report);
+  await sendDecision('reject', 'report', report);
   expect(await getJson(moderator, '/moderation/counts')).toMatchObject({ reportCount: 1 });
   expect(await listItems(author, '/me/moderation-decisions')).toMatchObject([{ reason }]);
 });
 
 it('suspends and restores an explorer, and never suspends a moderator', async () => {
   const url = `/places/${(await insertPlace(database)).id}/reports`;
-  const sendReport = () => send(author, 'POST', url, { problem: 'closed' });
+  const sendReport = () => sendRequest(author, 'POST', url, { problem: 'closed' });
 
-  await decide('suspend', 'user', author);
+  await sendDecision('suspend', 'user', author);
   expect((await sendReport()).json().error.code).toBe('account_suspended');
   expect(await getJson(author, '/me')).toMatchObject({ suspensionReason: reason });
   expect(await listItems(moderator, '/moderation/suspended-users')).toEqual([
     { id: author.id, displayName: author.displayName, suspensionReason: reason },
   ]);
 
-  await decide('restore', 'user', author);
+  await sendDecision('restore', 'user', author);
   expect((await sendReport()).statusCode).toBe(201);
-  expect((await decide('suspend', 'user', moderator)).statusCode).toBe(403);
-  expect((await decide('approve', 'user', author)).statusCode).toBe(422);
+  expect((await sendDecision('suspend', 'user', moderator)).statusCode).toBe(403);
+  expect((await sendDecision('approve', 'user', author)).statusCode).toBe(422);
 });
 
 describe('a catalogue place', () => {
@@ -232,7 +243,7 @@ describe('a catalogue place', () => {
 
   it('stays rejected in later imports, without hiding the place that it duplicates', async () => {
     const [duplicate] = await importPlaces(NAMESAKE);
-    await decide('reject', 'place', duplicate);
+    await sendDecision('reject', 'place', duplicate);
 
     const places = await importPlaces(CASTLE, { ...NAMESAKE, elevationM: 60 });
     expect(places).toMatchObject([{ lat: CASTLE.lat }]);

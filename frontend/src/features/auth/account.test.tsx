@@ -7,6 +7,7 @@ import { shareAsync } from 'expo-sharing';
 import { createApiClient, ignoredBodySchema } from '@/services/api/apiClient';
 import { getSession, setSession } from '@/services/session/session';
 
+import { advanceTime } from '../../../test/advanceTime';
 import { pressButton } from '../../../test/pressButton';
 import { renderApp, TEST_API_URL } from '../../../test/renderApp';
 import { getItemAsync, secureItems } from '../../../test/secureStoreMock';
@@ -64,7 +65,7 @@ test('replaces an expired code after the delay, and keeps the token in the secur
 
   // The clock advances while the app is in the background, and timers do not.
   jest.setSystemTime(Date.now() + 30_000);
-  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await advanceTime(1000);
   await pressButton('Send a new code');
   expect(await screen.findByText(/^Send a new code in 30/)).toBeVisible();
   await typeText('6-digit code', ' 654 321\n');
@@ -107,7 +108,7 @@ test('ends the server session of an offline sign-out after a restart, and no oth
   routes['/auth/sign-out'] = replyWithError(401, 'unauthorized');
   await act(async () => onlineManager.setOnline(false));
   await act(async () => onlineManager.setOnline(true));
-  await act(() => jest.advanceTimersByTimeAsync(0));
+  await advanceTime(0);
 
   const { headers } = requests.findLast(({ path }) => path === '/auth/sign-out');
   expect(headers.Authorization).toBe(`Bearer ${TEST_TOKEN}`);
@@ -132,7 +133,7 @@ test('never shows a user the cached lists of the previous one', async () => {
 
   routes['/me/moderation-decisions'] = failWithNetworkError;
   await act(() => setSession({ token: 'other-token', user: otherUser }));
-  await act(() => jest.advanceTimersByTimeAsync(5000));
+  await advanceTime(5000);
 
   expect(screen.getByText('No connection')).toBeVisible();
   expect(screen.queryByText('Repeated insults')).toBeNull();
@@ -174,7 +175,7 @@ test('streams the data export to a file and shares it, or says why not', async (
   expect(await screen.findByText(/Try again in 1 minute\./)).toBeVisible();
   await screen.findByRole('button', { name: 'Export my data' });
   await pressButton('Export my data');
-  await act(() => jest.advanceTimersByTimeAsync(0));
+  await advanceTime(0);
 
   expect(fetch.mock.lastCall[1].headers).toEqual({ Authorization: `Bearer ${TEST_TOKEN}` });
   const [uri, options] = shareAsync.mock.lastCall;

@@ -1,9 +1,10 @@
-import { act, render, screen } from 'expo-router/testing-library';
+import { render, screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 
 import { SponsorAdSlot } from '@/features/ads/SponsorAdSlot';
 import { AppProviders } from '@/shell/AppProviders';
 
+import { advanceTime } from '../../../test/advanceTime';
 import { createPhoto } from '../../../test/contributionFactory';
 import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
@@ -37,7 +38,6 @@ const createRoutes = (overrides = {}) => ({
   },
   ...overrides,
 });
-const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 async function sendEntry() {
   await screen.findByText('Hilltop villages');

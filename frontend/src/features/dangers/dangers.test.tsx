@@ -1,12 +1,13 @@
 import { onlineManager } from '@tanstack/react-query';
 import { DANGER_INDEX_PATH } from '@vadrouille/domain/offline/archive-format';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import * as Speech from 'expo-speech';
 import { Vibration } from 'react-native';
 
 import { createArchiveFiles, createPlaceEntry } from '../../../../test/factories/archive-factory';
 import { createFix, createTrailPlan } from '../../../../test/factories/navigation-factory';
 import { createLine } from '../../../../test/factories/trail-factory';
+import { advanceTime } from '../../../test/advanceTime';
 import { createFakeLocationProvider } from '../../../test/createFakeLocationProvider';
 import { createPlaceRoutes, TEST_PLACE } from '../../../test/createPlaceRoutes';
 import { pressButton } from '../../../test/pressButton';
@@ -26,7 +27,6 @@ const API_URL = 'https://api.test';
 const DANGERS_PATH = `/places/${TEST_PLACE.id}/dangers`;
 
 const getTime = (offsetMs) => new Date(Date.now() + offsetMs).toISOString();
-const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 function createDanger(overrides = {}) {
   return {
@@ -136,7 +136,7 @@ test('navigation warns once on the way out and once on the way back, without a s
     crashReporter: { reportError },
   });
   const getWarnings = () => session.store.getState().snapshot.dangerWarnings;
-  async function walkBetween(startM, endM) {
+  async function emitWalkFixes(startM, endM) {
     const stepM = 20 * Math.sign(endM - startM);
     for (let northM = startM; northM !== endM + stepM; northM += stepM) {
       await jest.advanceTimersByTimeAsync(3000);
@@ -144,18 +144,18 @@ test('navigation warns once on the way out and once on the way back, without a s
     }
   }
   await session.startNavigation(plan);
-  await walkBetween(0, 400);
+  await emitWalkFixes(0, 400);
   const { lon, lat } = createFix([60, 810]);
   page.items.push(createDanger({ lon, lat }));
   emitLiveMessage({ type: 'dangers_changed' });
 
-  await walkBetween(400, 500);
+  await emitWalkFixes(400, 500);
   expect(getWarnings()).toEqual([]);
-  await walkBetween(500, 600);
+  await emitWalkFixes(500, 600);
   expect(getWarnings()).toMatchObject([{ distanceM: expect.closeTo(210, -1) }]);
-  await walkBetween(600, 1500);
+  await emitWalkFixes(600, 1500);
   expect(getWarnings()).toEqual([]);
-  await walkBetween(1500, 1000);
+  await emitWalkFixes(1500, 1000);
 
   const spokenWarnings = Speech.speak.mock.calls
     .map(([text]) => text)

@@ -14,6 +14,7 @@ import { UserPositionMarker } from '@/components/map/UserPositionMarker';
 import { clearFilters } from '@/features/filters/filtersStore';
 import { AppProviders } from '@/shell/AppProviders';
 
+import { advanceTime } from '../../../test/advanceTime';
 import { createFakeLocationProvider } from '../../../test/createFakeLocationProvider';
 import { createPlaceRoutes, TEST_PLACE } from '../../../test/createPlaceRoutes';
 import { layOutMap, TEST_MAP_SIZE } from '../../../test/layOutMap';
@@ -71,9 +72,9 @@ describe('MapView', () => {
     });
     const failedLayer = screen.getByTestId('native-url-tile');
 
-    await act(() => jest.advanceTimersByTimeAsync(600));
+    await advanceTime(600);
     expect(screen.getByLabelText('Loading the map')).toBeOnTheScreen();
-    await act(() => jest.advanceTimersByTimeAsync(600));
+    await advanceTime(600);
     expect(screen.queryByLabelText('Loading the map')).toBeNull();
     expect(screen.getByTestId('native-url-tile') === failedLayer).toBe(false);
   });
@@ -138,7 +139,7 @@ describe('MapView', () => {
     const marker = screen.getByTestId('native-marker');
     expect(marker.props).toMatchObject({ coordinate: latLng, tracksViewChanges: true });
     expect(TrailScreen).not.toHaveBeenCalled();
-    await act(() => jest.advanceTimersByTimeAsync(500));
+    await advanceTime(500);
     expect(marker.props.tracksViewChanges).toBe(false);
   });
 

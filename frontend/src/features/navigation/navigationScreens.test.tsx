@@ -9,6 +9,7 @@ import {
   createTrailPlan,
 } from '../../../../test/factories/navigation-factory';
 import { createTrackPoint, TRAILHEAD } from '../../../../test/factories/trail-factory';
+import { advanceTime } from '../../../test/advanceTime';
 import { createFakeLocationProvider } from '../../../test/createFakeLocationProvider';
 import { createPlaceRoutes, TEST_PLACE } from '../../../test/createPlaceRoutes';
 import { pressButton } from '../../../test/pressButton';
@@ -36,10 +37,6 @@ const DRIVE = {
   ),
   destinationGapM: 400,
 };
-
-function advanceTime(durationMs = 10) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
 
 async function openScreen(path, routes, place = TEST_PLACE) {
   const coordinates = createFix([0, 0], { altitudeM: 1204 });

@@ -8,6 +8,7 @@ import { createUuid } from '@/services/createUuid';
 import { defineBackgroundTask } from '@/services/notifications/backgroundTask';
 import { getSession, setSession } from '@/services/session/session';
 
+import { advanceTime } from '../../../test/advanceTime';
 import { createFakeLocationProvider } from '../../../test/createFakeLocationProvider';
 import { FakeWebSocket } from '../../../test/FakeWebSocket';
 import { pressButton } from '../../../test/pressButton';
@@ -48,7 +49,6 @@ function createRoutes(items) {
   };
 }
 
-const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 const getSocket = () => FakeWebSocket.instances.at(-1);
 const receiveMessage = (message) =>
   act(async () => getSocket().onmessage({ data: JSON.stringify(message) }));

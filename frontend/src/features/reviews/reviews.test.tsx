@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { advanceTime } from '../../../test/advanceTime';
 import { createReview } from '../../../test/contributionFactory';
 import { createPlaceRoutes, TEST_PLACE } from '../../../test/createPlaceRoutes';
 import { pressButton } from '../../../test/pressButton';
@@ -71,7 +72,7 @@ it('keeps a refused draft, and sends the last edit of a review whose response wa
   routes[`POST ${REVIEWS_PATH}`] = { ...review, text: 'First' };
   routes[`PATCH /reviews/${id}`] = review;
   routes['/me/reviews'] = createPage([review]);
-  await act(() => jest.advanceTimersByTimeAsync(3000));
+  await advanceTime(3000);
 
   expect(listWrites().at(-1)).toMatchObject({ path: `/reviews/${id}`, body: { text: 'Second' } });
   expect(await screen.findByTestId('own-review')).toHaveTextContent(/Second/);

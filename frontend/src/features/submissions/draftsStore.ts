@@ -37,7 +37,7 @@ const draftsStore = createPersistedStore({
 });
 
 /** The pin does not count, since the form places it by itself. */
-export function hasContent({ photoIds, name, category, description }: Draft): boolean {
+function hasContent({ photoIds, name, category, description }: Draft): boolean {
   return photoIds.length > 0 || category !== null || (name + description).trim() !== '';
 }
 

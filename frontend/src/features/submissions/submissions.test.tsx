@@ -9,6 +9,7 @@ import { clampZoom, IDENTITY_ZOOM, scaleAroundPoint } from '@/components/gesture
 import { discardUnsentContributions } from '@/features/uploads/discardUnsentContributions';
 import { setSession } from '@/services/session/session';
 
+import { advanceTime } from '../../../test/advanceTime';
 import { createPhoto } from '../../../test/contributionFactory';
 import { createFakeLocationProvider } from '../../../test/createFakeLocationProvider';
 import { TEST_PLACE } from '../../../test/createPlaceRoutes';
@@ -67,7 +68,6 @@ const PENDING_SUBMISSION = {
 };
 
 const getPhotoDirectory = () => new Directory(Paths.document, 'unsent-photos');
-const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 const listPosts = ({ requests }, path) =>
   requests.filter((request) => request.method === 'POST' && request.path === path);
 

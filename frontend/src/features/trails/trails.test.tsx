@@ -8,6 +8,7 @@ import { createFormatters } from '@/i18n/formatters';
 import { saveFile } from '@/services/files/saveFile';
 
 import weatherReport from '../../../../test/fixtures/weather-report.json';
+import { advanceTime } from '../../../test/advanceTime';
 import { createPlaceRoutes, TEST_PLACE } from '../../../test/createPlaceRoutes';
 import { layOutMap } from '../../../test/layOutMap';
 import { pressButton } from '../../../test/pressButton';
@@ -123,7 +124,7 @@ describe('Trail section', () => {
     await screen.findByText('Beach · after 1.2 km');
     await screen.findByTestId('trail-statistics');
     await pressButton('Export GPX');
-    await act(() => jest.advanceTimersByTimeAsync(0));
+    await advanceTime(0);
 
     expect(saveFile).toHaveBeenCalledWith({
       name: 'cret-de-l-oeillon-nord.gpx',

@@ -6,6 +6,7 @@ import { clearFilters } from '@/features/filters/filtersStore';
 
 import { createArchiveFiles, createPlaceEntry } from '../../../../test/factories/archive-factory';
 import { createFix, createRoute } from '../../../../test/factories/navigation-factory';
+import { advanceTime } from '../../../test/advanceTime';
 import { createFakeLocationProvider } from '../../../test/createFakeLocationProvider';
 import { TEST_PLACE } from '../../../test/createPlaceRoutes';
 import { layOutMap } from '../../../test/layOutMap';
@@ -42,10 +43,6 @@ function storePlaces(places, bbox = WEST_BBOX) {
 /** Returns `routes` that give `reply` for every path that has not been assigned. */
 function createFailingRoutes(reply = failWithNetworkError) {
   return new Proxy({}, { get: (routes, key) => routes[key.replace(/^\w+ /, '')] ?? reply });
-}
-
-function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 function listTileProps() {

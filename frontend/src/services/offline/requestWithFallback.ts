@@ -7,7 +7,7 @@ import {
 } from './offlineMode';
 
 /** A request that is pending for this long starts a health check. */
-export const SLOW_REQUEST_MS = 1500;
+const SLOW_REQUEST_MS = 1500;
 
 interface FallbackRequest<Result> {
   sendRequest: (signal?: AbortSignal) => Promise<Result>;

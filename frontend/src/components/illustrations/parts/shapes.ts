@@ -2,7 +2,7 @@
 
 export type Point = readonly [x: number, y: number];
 
-export function roundCoordinate(value: number): number {
+function roundCoordinate(value: number): number {
   return Math.round(value * 10) / 10;
 }
 

@@ -1,0 +1,5 @@
+import { act } from '@testing-library/react-native';
+
+export function advanceTime(durationMs) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
