@@ -67,6 +67,7 @@ test('a danger reported through one server process shows and alerts on another, 
 
   await page.goto('/profile');
   await expect(page.getByLabel('Profile, 1 unread')).toBeVisible();
+  await expectNoAccessibilityViolations(page);
   await page.getByRole('button', { name: 'Notifications, 1 unread' }).click();
   await expect(page.getByRole('button', { name: /^Unread, Danger reported/ })).toBeVisible();
   await expectNoAccessibilityViolations(page);

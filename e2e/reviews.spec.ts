@@ -53,6 +53,7 @@ test('a visitor signs in with a draft review, edits it, votes and deletes it', a
 
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByTestId('place-card')).toContainText('3.5 (2)');
+  await expectNoAccessibilityViolations(page);
   await page.getByRole('tab', { name: 'Profile' }).click();
   await page.getByRole('button', { name: 'My reviews' }).click();
   await ownReview.getByRole('button', { name: 'Delete' }).click();

@@ -20,7 +20,7 @@ const TABS = [
   { routeName: 'profile', labelKey: 'tabs.profile', icon: 'person' },
 ] as const;
 
-const BADGE_MAX_COUNT = 99;
+const UNREAD_DOT_STYLE = { top: 0, end: 0, height: 10, minWidth: 10 };
 
 function getTabColor(isFocused: boolean): ColorToken {
   return isFocused ? 'accentText' : 'textSecondary';
@@ -31,8 +31,9 @@ export function TabsLayout(): ReactElement {
   const { colors } = useTheme();
   const count = useUnreadSummary()?.unreadCount ?? 0;
   const unreadOptions = count > 0 && {
-    tabBarBadge: count > BADGE_MAX_COUNT ? `${BADGE_MAX_COUNT}+` : count,
-    tabBarBadgeStyle: { backgroundColor: colors.danger, color: colors.onDanger },
+    // A dot: a number would precede the label in the visible text that voice control matches.
+    tabBarBadge: '',
+    tabBarBadgeStyle: { ...UNREAD_DOT_STYLE, backgroundColor: colors.danger },
     tabBarAccessibilityLabel: `${t('tabs.profile')}, ${t('notifications:unreadCount', { count })}`,
   };
   const height = useTabBarHeight();

@@ -181,7 +181,7 @@ test('formats the card and the demo notice in French', async () => {
     isDemo: true,
   });
 
-  const name = 'Lac 1, Lac, Cruseilles · Haute-Savoie, 11 km, 4,5 sur 5 pour 2 avis';
+  const name = 'Lac 1, Lac, Cruseilles · Haute-Savoie, 11 km, 4,5 (2), 4,5 sur 5 pour 2 avis';
   expect(screen.getByRole('button', { name })).toBeOnTheScreen();
   expect(screen.getByText(/Données de démo.*1 200 lieux/)).toBeOnTheScreen();
 });

@@ -13,19 +13,12 @@ export interface PlaceFact {
   text: string;
   /** The same fact for a line of text that has no icons. */
   inlineText: string;
-  /** For screen readers. Starts with the visible text, which voice control matches. */
-  accessibilityLabel: string;
+  /** Explains `text` to screen readers, when it is unclear without the icon. */
+  description?: string;
 }
 
 function createTextFact(row: PlaceFact['row'], icon: IconName, text: string): PlaceFact {
-  return {
-    row,
-    icon,
-    iconColor: 'textSecondary',
-    text,
-    inlineText: text,
-    accessibilityLabel: text,
-  };
+  return { row, icon, iconColor: 'textSecondary', text, inlineText: text };
 }
 
 /** Returns the facts of a card, leaving out those that the place does not have. */
@@ -52,19 +45,18 @@ export function usePlaceFacts({
       iconColor: 'textSecondary',
       text: distance,
       inlineText: t('distance', { distance }),
-      accessibilityLabel: distance,
     });
   }
   if (ratingAvg !== null && ratingCount > 0) {
     const rating = formatNumber(ratingAvg, 1);
-    const text = `${rating} (${formatNumber(ratingCount)})`;
+    const text = `${rating}\u00A0(${formatNumber(ratingCount)})`;
     facts.push({
       row: 'footer',
       icon: 'star',
       iconColor: 'rating',
       text,
       inlineText: `★\u00A0${text}`,
-      accessibilityLabel: t('rating', { rating, count: ratingCount }),
+      description: t('rating', { rating, count: ratingCount }),
     });
   }
   return facts;
