@@ -6,6 +6,8 @@ import { createThemedStyles } from '@/theme/createThemedStyles';
 import { radii, spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 
+import { CREDIT_AREA } from './MapCredit';
+
 /** Tiles that load within this time show no indicator, which would flicker at each pan. */
 const DISPLAY_DELAY_MS = 500;
 
@@ -29,7 +31,7 @@ export function TileLoadingIndicator({
     <ActivityIndicator
       aria-label={t('loadingTiles')}
       color={colors.primary}
-      style={[styles.indicator, { bottom: bottomInset + spacing.sm }]}
+      style={[styles.indicator, { bottom: bottomInset + CREDIT_AREA.height + spacing.sm }]}
     />
   );
 }
@@ -37,7 +39,7 @@ export function TileLoadingIndicator({
 const useStyles = createThemedStyles(({ colors }) => ({
   indicator: {
     position: 'absolute',
-    left: spacing.md,
+    right: spacing.sm,
     padding: spacing.xs,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,

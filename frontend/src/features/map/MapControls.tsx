@@ -15,7 +15,6 @@ import { FilterSheet } from '@/features/filters/FilterSheet';
 import { selectPeriod, updateFilters } from '@/features/filters/filtersStore';
 import { useFilterSheet } from '@/features/filters/useFilterSheet';
 import { useResolvedSearch } from '@/features/filters/useResolvedSearch';
-import { openNewRegion } from '@/features/offline-maps/regionNavigation';
 import { useWeatherCoverage } from '@/features/weather/useWeatherCoverage';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { MAX_CONTENT_WIDTH, radii, spacing } from '@/theme/metrics';
@@ -37,7 +36,7 @@ export function MapControls({
   onToggleWeatherLayer,
   onLocate,
 }: MapControlsProps): ReactElement {
-  const { t } = useTranslation(['map', 'filters', 'weather', 'offlineMaps']);
+  const { t } = useTranslation(['map', 'filters', 'weather']);
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const isWideWindow = useWindowDimensions().width > MAX_CONTENT_WIDTH;
@@ -89,12 +88,6 @@ export function MapControls({
             icon="wb-sunny"
             label={t('weather.layer')}
             onPress={onToggleWeatherLayer}
-          />
-          <IconButton
-            variant="surface"
-            icon="download"
-            label={t('offlineMaps:downloadArea')}
-            onPress={openNewRegion}
           />
           {isWideWindow && <ZoomButtons mapRef={mapRef} />}
         </View>

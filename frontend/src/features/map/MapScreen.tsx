@@ -23,6 +23,7 @@ import { setVisibleArea } from '@/features/offline-maps/regionNavigation';
 import { canSeparateCluster, findEnclosingCluster } from './clusterGeometry';
 import { ClusterMarker } from './ClusterMarker';
 import { ClusterSheet } from './ClusterSheet';
+import { DownloadAreaButton } from './DownloadAreaButton';
 import { FRAME_INSETS, OVERVIEW_INSETS } from './layout';
 import { MapControls } from './MapControls';
 import { useBestPlaces, useClusters } from './mapQueries';
@@ -100,6 +101,7 @@ export function MapScreen(): ReactElement {
           mapRef.current?.moveCamera({ center, zoom: Math.max(zoom, NEIGHBORHOOD_ZOOM) })
         }
       />
+      <DownloadAreaButton bottomInset={footerHeight} />
       <View
         style={styles.footer}
         onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
