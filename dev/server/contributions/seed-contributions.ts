@@ -12,6 +12,9 @@ import { FakeSubmissionChecker } from '../fakes/fake-submission-checker';
 import { TEST_LOGINS } from '../test-logins';
 import { drawLandscape } from './draw-landscape';
 
+/** `drawLandscape` draws mountains, so its pictures go to places at or above this elevation. */
+const MOUNTAIN_MIN_ELEVATION_M = 1000;
+
 /** One entry for each of the most popular places. Each explorer writes in their own language. */
 const REVIEW_TEXTS = [
   {
@@ -64,17 +67,22 @@ async function seedReviewsAndPhotos(
   author: UserRow,
   voter: UserRow,
 ): Promise<void> {
-  const places = await dependencies.database
+  const placesQuery = dependencies.database
     .selectFrom('places')
     .select('id')
     .where('status', '=', 'published')
     .orderBy('notability', 'desc')
     .orderBy('id')
-    .limit(REVIEW_TEXTS.length)
+    .limit(REVIEW_TEXTS.length);
+  const mountainPlaces = await placesQuery
+    .where('elevationM', '>=', MOUNTAIN_MIN_ELEVATION_M)
     .execute();
-  for (const [index, { id: placeId }] of places.entries()) {
+  for (const [index, { id: placeId }] of mountainPlaces.entries()) {
     const file = await drawLandscape(`${author.email} ${index}`);
     await uploadPhoto(dependencies, author.id, { placeId, file });
+  }
+  const popularPlaces = await placesQuery.execute();
+  for (const [index, { id: placeId }] of popularPlaces.entries()) {
     const { id: targetId } = await createReview(dependencies, author.id, placeId, {
       rating: author.locale === 'en' && index !== 1 ? 4 : 5,
       text: REVIEW_TEXTS[index]?.[author.locale] ?? '',
