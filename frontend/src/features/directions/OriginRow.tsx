@@ -9,16 +9,18 @@ import { spacing } from '@/theme/metrics';
 
 interface OriginRowProps {
   isPicked: boolean;
+  /** Set when the origin is a known place. */
+  name?: string;
   onChange: () => void;
 }
 
-export function OriginRow({ isPicked, onChange }: OriginRowProps): ReactElement {
+export function OriginRow({ isPicked, name, onChange }: OriginRowProps): ReactElement {
   const { t } = useTranslation('directions');
   return (
     <View style={styles.row}>
       <Icon name={isPicked ? 'trip-origin' : 'my-location'} size={18} color="info" />
       <Text variant="label" style={styles.label}>
-        {t(isPicked ? 'origin.picked' : 'origin.position')}
+        {name ? t('origin.named', { name }) : t(isPicked ? 'origin.picked' : 'origin.position')}
       </Text>
       <Button
         variant="text"

@@ -1,3 +1,5 @@
+import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
+import { formatPointQuery } from '@vadrouille/domain/geo/geo-query';
 import type { Destination } from '@vadrouille/domain/navigation/navigation-plan';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
@@ -31,9 +33,15 @@ import { useRouteRequest } from './useRouteRequest';
 interface RoutePreviewProps {
   destination: Destination;
   header: ReactElement;
+  /** Names the origin while it is at this place. */
+  originPlace?: Coordinates & { name: string };
 }
 
-export function RoutePreview({ destination, header }: RoutePreviewProps): ReactElement {
+export function RoutePreview({
+  destination,
+  header,
+  originPlace,
+}: RoutePreviewProps): ReactElement {
   const { t } = useTranslation(['directions', 'common']);
   const describeRouteError = useRouteErrorText();
   const { origin, isOriginPicked, isOriginRequired, mode, setMode, setOrigin } =
@@ -97,6 +105,8 @@ export function RoutePreview({ destination, header }: RoutePreviewProps): ReactE
     );
   }
 
+  const isAtOriginPlace =
+    origin && originPlace && formatPointQuery(origin) === formatPointQuery(originPlace);
   const footer = (
     <>
       {route && <StartNotice failure={failure} />}
@@ -123,7 +133,11 @@ export function RoutePreview({ destination, header }: RoutePreviewProps): ReactE
     <Screen title={t('title')} fullWidth header={header} footer={footer}>
       <RouteMap origin={origin} destination={destination} route={route} />
       <ScrollView contentContainerStyle={styles.content}>
-        <OriginRow isPicked={isOriginPicked} onChange={() => setOverlay('origin')} />
+        <OriginRow
+          isPicked={isOriginPicked}
+          name={isAtOriginPlace ? originPlace.name : undefined}
+          onChange={() => setOverlay('origin')}
+        />
         <TravelModeControl value={mode} onChange={setMode} />
         {junction && <ReusedRouteNotice {...junction} />}
         {renderResult()}

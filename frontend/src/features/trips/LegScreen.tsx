@@ -26,6 +26,7 @@ export function LegScreen(): ReactElement {
   return (
     <RoutePreview
       destination={createDestination(toPlaceSummary(stop.place))}
+      originPlace={trip.stops[number - 1]?.place}
       header={
         <ScreenHeader
           title={stop.place.name}
