@@ -60,6 +60,7 @@ export function PagedList<Item extends { id: string }>({
       columnWrapperStyle={isGrid ? styles.gridRow : undefined}
       ListHeaderComponent={header}
       ListFooterComponent={renderFooter()}
+      ListFooterComponentStyle={styles.footer}
       refreshing={isRefreshing}
       onRefresh={refreshItems}
       onEndReached={hasNextPage && !isFetching && !error ? () => void fetchNextPage() : undefined}
@@ -70,7 +71,8 @@ export function PagedList<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
+  footer: { flexGrow: 1 },
   gridRow: { marginHorizontal: -spacing.md / 2 },
   gridCell: { width: '50%', paddingHorizontal: spacing.md / 2 },
   skeletons: { gap: spacing.md },

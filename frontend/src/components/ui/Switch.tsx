@@ -54,10 +54,11 @@ export function Switch({
 const styles = StyleSheet.create({
   row: {
     minHeight: MIN_TOUCH_TARGET,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.md,
+    gap: spacing.sm,
     borderRadius: radii.sm,
   },
   label: { flexShrink: 1 },

@@ -1,4 +1,5 @@
 import { type Challenge, challengeSchema } from '@vadrouille/domain/challenges/challenge';
+import { capitalizeText } from '@vadrouille/domain/i18n/capitalize-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -27,7 +28,7 @@ export function PastWinnersScreen(): ReactElement {
     return (
       <View>
         <Text variant="caption" color="textSecondary">
-          {formatMonth(challenge.month)}
+          {capitalizeText(formatMonth(challenge.month))}
         </Text>
         <SectionHeader
           title={challenge.theme[locale]}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Switch } from '@/components/ui/Switch';
 import { useWeatherCoverage } from '@/features/weather/useWeatherCoverage';
@@ -11,11 +12,18 @@ export function WeatherToggle(): ReactElement {
   const source = useWeatherCoverage()?.source ?? 'unknown';
   const favorableWeather = useFiltersStore((filters) => filters.favorableWeather);
   return (
-    <Switch
-      label={t(`toggle.${source}`)}
-      labelVariant="caption"
-      value={favorableWeather}
-      onValueChange={(value) => selectPeriod({ favorableWeather: value })}
-    />
+    <View style={styles.container}>
+      <Switch
+        label={t(`toggle.${source}`)}
+        labelVariant="caption"
+        value={favorableWeather}
+        onValueChange={(value) => selectPeriod({ favorableWeather: value })}
+      />
+    </View>
   );
 }
+
+// On a narrow window the label wraps, and the row wraps only below `flexBasis`.
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, flexBasis: 140, alignItems: 'flex-end' },
+});

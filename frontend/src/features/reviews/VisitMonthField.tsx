@@ -1,3 +1,4 @@
+import { capitalizeText } from '@vadrouille/domain/i18n/capitalize-text';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -36,7 +37,7 @@ export function VisitMonthField({ value, error, onChange }: VisitMonthFieldProps
           {months.map((month) => (
             <Chip
               key={month}
-              label={formatMonth(month)}
+              label={capitalizeText(formatMonth(month))}
               selected={month === value}
               onPress={() => onChange(month === value ? null : month)}
             />

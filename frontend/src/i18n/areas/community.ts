@@ -23,7 +23,7 @@ export const community = defineMessages({
   },
   fr: {
     subtitle: 'Partagez les lieux que vous aimez',
-    submitPlace: 'Partager un lieu',
+    submitPlace: 'Proposer un lieu',
     segmentsLabel: 'Rubriques de la communauté',
     segments: { challenge: 'Défi', queue: 'À vérifier', places: 'Nouveaux lieux' },
     unnamedAuthor: 'Un membre',

@@ -8,7 +8,7 @@ export const places = defineMessages({
     rating_other: '{{rating}} out of 5 in {{count, number}} reviews',
   },
   fr: {
-    distance: 'à {{distance}}',
+    distance: 'à\u00A0{{distance}}',
     everyDay: 'Tous les jours',
     rating_one: '{{rating}} sur 5 pour {{count, number}} avis',
     rating_other: '{{rating}} sur 5 pour {{count, number}} avis',

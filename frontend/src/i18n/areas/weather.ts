@@ -116,7 +116,7 @@ export const weather = defineMessages({
       wind: { light: 'vent faible', moderate: 'vent modéré', strong: 'vent fort' },
     },
     toggle: {
-      forecast: 'Beau temps sur 3 jours',
+      forecast: 'Beau temps sur\u00A03\u00A0jours',
       climatology: 'Souvent beau en cette saison',
       unknown: 'Beau temps',
     },
