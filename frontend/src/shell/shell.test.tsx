@@ -1,23 +1,23 @@
 import NetInfo from '@react-native-community/netinfo';
 import { act, screen } from 'expo-router/testing-library';
 
-import { VisitorCard } from '@/features/profile/VisitorCard';
+import { ProfileCard } from '@/features/profile/ProfileCard';
 import { startConnectivityMonitor } from '@/services/connectivity';
 
 import { pressButton } from '../../test/pressButton';
 import { renderApp, TEST_API_URL } from '../../test/renderApp';
 
-jest.mock('@/features/profile/VisitorCard', () => ({ VisitorCard: jest.fn(() => null) }));
+jest.mock('@/features/profile/ProfileCard', () => ({ ProfileCard: jest.fn(() => null) }));
 
 test('the error boundary reports a render error and recovers on retry', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
   const error = new Error('Render failed');
-  VisitorCard.mockImplementation(() => {
+  ProfileCard.mockImplementation(() => {
     throw error;
   });
   const { services } = await renderApp('/profile');
   consoleError.mockRestore();
-  VisitorCard.mockImplementation(() => null);
+  ProfileCard.mockImplementation(() => null);
   expect(screen.getByRole('heading', { name: 'Something went wrong' })).toBeVisible();
   expect(services.crashReporter.reportError.mock.calls).toEqual([[error]]);
 
