@@ -25,7 +25,7 @@ export const community = defineMessages({
     subtitle: 'Partagez les lieux que vous aimez',
     submitPlace: 'Proposer un lieu',
     segmentsLabel: 'Rubriques de la communauté',
-    segments: { challenge: 'Défi', queue: 'À vérifier', places: 'Nouveaux lieux' },
+    segments: { challenge: 'Défi', queue: 'À vérifier', places: 'Nouveautés' },
     unnamedAuthor: 'Un membre',
     queue: {
       introduction: 'Les photos et avis récents des autres membres. Vos votes les rendent fiables.',
