@@ -1,16 +1,18 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
+import { Icon } from '@/components/ui/Icon';
+import { PressableScale } from '@/components/ui/PressableScale';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TownSearch } from '@/features/filters/TownSearch';
 import { useLocale } from '@/i18n/useLocale';
+import { createThemedStyles } from '@/theme/createThemedStyles';
 import { spacing } from '@/theme/metrics';
 
 import { MOVEMENTS, simulationStore, SPEED_FACTORS, updateSimulation } from './simulationStore';
@@ -40,9 +42,10 @@ const MESSAGES = {
   },
 };
 
-/** A button above every screen, which opens the settings of the simulated location. */
+/** A tab in the left margin of every screen, which opens the settings of the simulated location. */
 export function SimulatedLocationControl(): ReactElement {
   const messages = MESSAGES[useLocale()];
+  const styles = useStyles();
   const queryClient = useQueryClient();
   const [view, setView] = useState<'settings' | 'town' | null>(null);
   const { position, movement, speedFactor } = simulationStore.useStore((simulation) => simulation);
@@ -55,11 +58,9 @@ export function SimulatedLocationControl(): ReactElement {
 
   return (
     <SafeAreaProvider style={styles.overlay}>
-      <Chip
-        label="GPS"
-        icon={position ? 'edit-location-alt' : 'gps-fixed'}
-        onPress={() => setView('settings')}
-      />
+      <PressableScale aria-label="GPS" style={styles.tab} onPress={() => setView('settings')}>
+        <Icon name={position ? 'edit-location-alt' : 'gps-fixed'} color="onPrimary" size={16} />
+      </PressableScale>
       <Sheet visible={view !== null} title={messages.title} onClose={() => setView(null)}>
         <View style={styles.content}>
           {position && view === 'settings' ? (
@@ -100,14 +101,22 @@ export function SimulatedLocationControl(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   overlay: {
     position: 'absolute',
     inset: 0,
     alignItems: 'flex-start',
     justifyContent: 'center',
-    padding: spacing.xs,
     pointerEvents: 'box-none',
   },
+  tab: {
+    width: 24,
+    height: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderTopRightRadius: spacing.md,
+    borderBottomRightRadius: spacing.md,
+    backgroundColor: colors.primary,
+  },
   content: { gap: spacing.md },
-});
+}));
