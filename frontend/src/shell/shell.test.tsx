@@ -33,16 +33,16 @@ test('the offline banner follows the reachability of the backend', async () => {
   );
   const [emitNetworkState] = NetInfo.addEventListener.mock.lastCall;
   await renderApp('/profile');
-  expect(screen.queryByText(/^Offline/)).toBeNull();
+  expect(screen.queryByText(/^Offline\./)).toBeNull();
 
   act(() => emitNetworkState({ isConnected: false, isInternetReachable: null }));
-  expect(screen.getByText(/^Offline/)).toBeVisible();
+  expect(screen.getByText(/^Offline\./)).toBeVisible();
 
   act(() => emitNetworkState({ isConnected: true, isInternetReachable: null }));
-  expect(screen.getByText(/^Offline/)).toBeVisible();
+  expect(screen.getByText(/^Offline\./)).toBeVisible();
 
   act(() => emitNetworkState({ isConnected: true, isInternetReachable: true }));
-  expect(screen.queryByText(/^Offline/)).toBeNull();
+  expect(screen.queryByText(/^Offline\./)).toBeNull();
 });
 
 test('an unknown URL links to Explore', async () => {
