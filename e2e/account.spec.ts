@@ -36,11 +36,27 @@ test('a new user signs in, names their account and signs out of every tab', asyn
   await expect(page).toHaveURL('/profile');
 
   const secondTab = await context.newPage();
+  // The second tab receives its profile only after the first tab has changed it.
+  let isProfileRead = false;
+  await secondTab.route(
+    '/me',
+    async (route) => {
+      const response = await route.fetch();
+      isProfileRead = true;
+      await secondTab.getByText('Léa des Cimes').waitFor();
+      await route.fulfill({ response });
+    },
+    { times: 1 },
+  );
+  const staleResponse = secondTab.waitForResponse('/me');
   await secondTab.goto('/profile');
+  await expect.poll(() => isProfileRead).toBe(true);
   await getButton(page, 'Change my display name').click();
   await expect(page.getByRole('textbox', { name: 'Display name' })).toHaveValue('Léa');
   await page.getByRole('textbox', { name: 'Display name' }).fill('Léa des Cimes');
   await getButton(page, 'Save').click();
+  await (await staleResponse).finished();
+  await expectNoAccessibilityViolations(secondTab);
   await expect(secondTab.getByText('Léa des Cimes')).toBeVisible();
 
   await getButton(page, 'Sign out').click();

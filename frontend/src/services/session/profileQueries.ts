@@ -13,7 +13,7 @@ import {
 } from '@vadrouille/domain/accounts/user';
 
 import { useApi } from '../api/useApi';
-import { updateSessionUser, useSessionUser } from './session';
+import { getSession, refreshSessionUser, updateSessionUser, useSessionUser } from './session';
 
 const PROFILE_QUERY_KEY = ['me', 'profile'];
 
@@ -27,8 +27,9 @@ export function useProfileQuery(): UseQueryResult<Profile> {
     queryKey: [...PROFILE_QUERY_KEY, userId],
     enabled: userId !== undefined,
     queryFn: async ({ signal }) => {
+      const userAtRequest = getSession()?.user;
       const profile = await api.get('/me', profileSchema, { signal });
-      updateSessionUser(profile);
+      refreshSessionUser(profile, userAtRequest);
       return profile;
     },
   });

@@ -57,6 +57,15 @@ export function updateSessionUser(profile: Profile): void {
   accountStore.update((state) => (state.user?.id === profile.id ? { user: profile } : state));
 }
 
+/** Ignores `profile` when the stored one is no longer `userAtRequest`, as after another tab's edit. */
+export function refreshSessionUser(profile: Profile, userAtRequest: Profile | undefined): void {
+  accountStore.update((state) =>
+    state.user?.id === profile.id && JSON.stringify(state.user) === JSON.stringify(userAtRequest)
+      ? { user: profile }
+      : state,
+  );
+}
+
 /** Handles a 401. A late response to an earlier session's `token` changes nothing. */
 export function expireSession(token: string): void {
   if (getSession()?.token !== token) return;
