@@ -1,7 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ComponentProps, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { isNotFoundError } from '@/services/api/ApiError';
 import { radii, spacing } from '@/theme/metrics';
@@ -9,6 +8,7 @@ import { radii, spacing } from '@/theme/metrics';
 import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';
 import { Skeleton } from './Skeleton';
+import { SkeletonGroup } from './SkeletonGroup';
 
 interface DetailFallbackProps {
   query: UseQueryResult;
@@ -17,18 +17,17 @@ interface DetailFallbackProps {
 
 /** The loading, missing and error states of a screen that shows one record. */
 export function DetailFallback({ query, missingState }: DetailFallbackProps): ReactElement {
-  const { t } = useTranslation();
   const { error, refetch } = query;
   if (isNotFoundError(error)) return <EmptyState {...missingState} />;
   if (error) return <ErrorState error={error} onRetry={() => void refetch()} />;
   return (
-    <View accessible role="progressbar" aria-label={t('loading')} style={styles.skeletons}>
+    <SkeletonGroup style={styles.skeletons}>
       <Skeleton height={220} radius={radii.lg} />
       <Skeleton height={120} radius={radii.lg} />
-    </View>
+    </SkeletonGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  skeletons: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
+  skeletons: { padding: spacing.lg, paddingTop: spacing.xs },
 });

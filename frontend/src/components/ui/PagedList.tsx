@@ -1,12 +1,12 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '@/theme/metrics';
 
 import { ErrorState } from './ErrorState';
 import { Skeleton } from './Skeleton';
+import { SkeletonGroup } from './SkeletonGroup';
 
 interface PagedListProps<Item> {
   query: UseInfiniteQueryResult<Item[]>;
@@ -25,7 +25,6 @@ export function PagedList<Item extends { id: string }>({
   header,
   isGrid = false,
 }: PagedListProps<Item>): ReactElement {
-  const { t } = useTranslation();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const { data, error, hasNextPage, isFetching, isFetchNextPageError, fetchNextPage, refetch } =
     query;
@@ -42,10 +41,10 @@ export function PagedList<Item extends { id: string }>({
     }
     if (data && !hasNextPage) return data.length === 0 ? emptyState : null;
     return (
-      <View accessible role="progressbar" aria-label={t('loading')} style={styles.skeletons}>
+      <SkeletonGroup>
         <Skeleton height={120} radius={radii.lg} />
         <Skeleton height={120} radius={radii.lg} />
-      </View>
+      </SkeletonGroup>
     );
   }
 
@@ -75,5 +74,4 @@ const styles = StyleSheet.create({
   footer: { flexGrow: 1 },
   gridRow: { marginHorizontal: -spacing.md / 2 },
   gridCell: { width: '50%', paddingHorizontal: spacing.md / 2 },
-  skeletons: { gap: spacing.md },
 });

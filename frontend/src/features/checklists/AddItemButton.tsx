@@ -14,11 +14,11 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
+import { TextEntrySheet } from '@/components/ui/TextEntrySheet';
 import { createUuid } from '@/services/createUuid';
 import { MIN_TOUCH_TARGET, spacing } from '@/theme/metrics';
 
 import { updateChecklist } from './checklistsStore';
-import { TextEntrySheet } from './TextEntrySheet';
 
 /** Its sheet stays open after each item, so that several can be typed in a row. */
 export function AddItemButton({ checklist }: { checklist: Checklist }): ReactElement {

@@ -1,5 +1,4 @@
 import type { Checklist } from '@vadrouille/domain/checklists/checklist';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import { PlaceImage } from '@/features/places/PlaceImage';
+import { openPlace } from '@/features/places/placeNavigation';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { radii, spacing } from '@/theme/metrics';
 
@@ -50,7 +50,7 @@ export function ChecklistHeading({ checklist, subtitle }: ChecklistHeadingProps)
       role="link"
       accessibilityHint={t('openPlace', { name: place.name })}
       style={styles.row}
-      onPress={() => router.push({ pathname: '/place/[id]', params: { id: place.id } })}
+      onPress={() => openPlace(place.id)}
     >
       <PlaceImage place={place} style={styles.thumbnail} />
       {titles}

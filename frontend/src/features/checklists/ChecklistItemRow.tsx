@@ -12,11 +12,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Checkbox } from '@/components/ui/Checkbox';
 import { IconButton } from '@/components/ui/IconButton';
+import { TextEntrySheet } from '@/components/ui/TextEntrySheet';
 import { showToast } from '@/services/toasts';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { updateChecklist } from './checklistsStore';
-import { TextEntrySheet } from './TextEntrySheet';
 
 interface ChecklistItemRowProps {
   checklistId: string;

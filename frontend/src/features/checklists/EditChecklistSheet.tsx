@@ -3,8 +3,9 @@ import { CHECKLIST_TITLE_MAX_LENGTH } from '@vadrouille/domain/checklists/limits
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TextEntrySheet } from '@/components/ui/TextEntrySheet';
+
 import { deleteChecklist, updateChecklist } from './checklistsStore';
-import { TextEntrySheet } from './TextEntrySheet';
 
 interface EditChecklistSheetProps {
   checklist: Checklist;

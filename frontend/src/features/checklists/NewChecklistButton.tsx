@@ -4,11 +4,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/IconButton';
+import { TextEntrySheet } from '@/components/ui/TextEntrySheet';
 import { createUuid } from '@/services/createUuid';
 
 import { checkChecklistLimit } from './checkChecklistLimit';
 import { addChecklist } from './checklistsStore';
-import { TextEntrySheet } from './TextEntrySheet';
 
 interface NewChecklistButtonProps {
   onCreated: (checklistId: string) => void;

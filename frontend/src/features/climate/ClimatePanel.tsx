@@ -7,13 +7,14 @@ import {
 import { getMonth } from '@vadrouille/domain/weather/paris-days';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Heading } from '@/components/ui/Heading';
+import { RetryBanner } from '@/components/ui/RetryBanner';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
 import { Text } from '@/components/ui/Text';
-import { RetryBanner } from '@/features/place-detail/RetryBanner';
 import { useFormatters } from '@/i18n/useFormatters';
 import { useApi } from '@/services/api/useApi';
 import { useIsOnline } from '@/services/connectivity';
@@ -70,9 +71,9 @@ export function ClimatePanel({ placeId }: { placeId: string }): ReactElement {
       return <RetryBanner message={message} onRetry={() => void query.refetch()} />;
     }
     return (
-      <View accessible role="progressbar" aria-label={t('loading')}>
+      <SkeletonGroup aria-label={t('loading')}>
         <Skeleton height={SKELETON_HEIGHT} />
-      </View>
+      </SkeletonGroup>
     );
   }
 

@@ -1,17 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
+import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
 import { clearFilters, updateFilters } from '@/features/filters/filtersStore';
 import { hasActiveFilters } from '@/features/filters/resolveSearch';
 import { useResolvedSearch } from '@/features/filters/useResolvedSearch';
 import { PlaceCardSkeleton } from '@/features/places/PlaceCardSkeleton';
 import { SubmitPlacePrompt } from '@/features/submissions/SubmitPlacePrompt';
 import { useWeatherCoverage } from '@/features/weather/useWeatherCoverage';
-import { spacing } from '@/theme/metrics';
 
 import type { PlaceSearch } from './usePlaceSearch';
 
@@ -20,11 +19,11 @@ const FIRST_PAGE_SKELETON_COUNT = 4;
 function SkeletonList({ cardCount }: { cardCount: number }): ReactElement {
   const { t } = useTranslation('explore');
   return (
-    <View accessible role="progressbar" aria-label={t('loading')} style={styles.skeletonList}>
+    <SkeletonGroup aria-label={t('loading')}>
       {Array.from({ length: cardCount }, (_, index) => (
         <PlaceCardSkeleton key={index} />
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 
@@ -118,5 +117,3 @@ export function ExploreFooter({ results }: { results: PlaceSearch }): ReactEleme
     />
   );
 }
-
-const styles = StyleSheet.create({ skeletonList: { gap: spacing.md } });

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
-import { SheetFilterChips } from '@/features/filters/SheetFilterChips';
+import { SearchField } from '@/components/ui/SearchField';
 import { CategoryChips } from '@/features/filters/CategoryChips';
 import { FilterButton } from '@/features/filters/FilterButton';
 import { FilterSheet } from '@/features/filters/FilterSheet';
 import { updateFilters, useFiltersStore } from '@/features/filters/filtersStore';
 import { NearMeChip } from '@/features/filters/NearMeChip';
 import { countSheetFilters } from '@/features/filters/resolveSearch';
-import { SearchField } from '@/features/filters/SearchField';
+import { SheetFilterChips } from '@/features/filters/SheetFilterChips';
 import { SortButton } from '@/features/filters/SortButton';
 import { useFilterSheet } from '@/features/filters/useFilterSheet';
 import { useResolvedSearch } from '@/features/filters/useResolvedSearch';

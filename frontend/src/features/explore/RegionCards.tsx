@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { RegionIllustration } from '@/components/illustrations/RegionIllustration';
+import { HorizontalRow } from '@/components/ui/HorizontalRow';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import { selectRegion } from '@/features/filters/filtersStore';
-import { HorizontalRow } from '@/features/filters/HorizontalRow';
 import { photoScrim } from '@/theme/gradients';
 import { radii, spacing } from '@/theme/metrics';
 

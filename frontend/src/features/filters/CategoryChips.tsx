@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import type { LayoutChangeEvent, ScrollView } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
+import { HorizontalRow } from '@/components/ui/HorizontalRow';
 import { CATEGORY_ICONS } from '@/theme/categories';
 import { useTheme } from '@/theme/useTheme';
 
 import { toggleCategory, updateFilters, useFiltersStore } from './filtersStore';
-import { HorizontalRow } from './HorizontalRow';
 
 /** Distance in points from the row's left edge to a selected chip that is scrolled into view. */
 const SELECTED_CHIP_INSET = 96;

@@ -6,10 +6,10 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
+import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/theme/metrics';
 
-import { SearchField } from './SearchField';
 import { useTownSearch } from './useTownSearch';
 
 export function TownSearch({ onSelect }: { onSelect: (town: Town) => void }): ReactElement {

@@ -3,7 +3,7 @@ import { WEEKEND_OPTION } from '@vadrouille/domain/weather/day-options';
 import { useTranslation } from 'react-i18next';
 
 import { useParisDate } from '@/features/weather/useParisDate';
-import { useWeatherDateFormatter } from '@/features/weather/useWeatherDateFormatter';
+import { useDateFormatter } from '@/i18n/useDateFormatter';
 
 interface PeriodLabels {
   formatDayOption: (option: string) => string;
@@ -13,7 +13,7 @@ interface PeriodLabels {
 
 export function usePeriodLabels(): PeriodLabels {
   const { t } = useTranslation(['filters', 'weather']);
-  const formatDate = useWeatherDateFormatter();
+  const formatDate = useDateFormatter();
   const today = useParisDate();
 
   function formatDayOption(option: string): string {

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { RetryBanner } from '@/components/ui/RetryBanner';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { usePlaceDangers } from '@/features/dangers/dangerQueries';
 import { useDangerLayer } from '@/features/dangers/useDangerLayer';
 import { PlaceErrorState } from '@/features/place-detail/PlaceErrorState';
-import { RetryBanner } from '@/features/place-detail/RetryBanner';
 import { usePlaceDetail } from '@/features/place-detail/usePlaceDetail';
 import { useTrailQuery } from '@/features/trails/trailQueries';
 import { useTheme } from '@/theme/useTheme';

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { RetryBanner } from '@/components/ui/RetryBanner';
 import { Sheet } from '@/components/ui/Sheet';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { createDestination } from '@/features/directions/createDestination';
-import { RetryBanner } from '@/features/place-detail/RetryBanner';
 import { useTrailQuery } from '@/features/trails/trailQueries';
 import { useIsOnline } from '@/services/connectivity';
 

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { IconButton } from '@/components/ui/IconButton';
-import { TextEntrySheet } from '@/features/checklists/TextEntrySheet';
+import { TextEntrySheet } from '@/components/ui/TextEntrySheet';
 import { deleteRegion, queueDownload, renameRegion } from '@/services/regions/regionActions';
 import type { OfflineRegion } from '@/services/regions/regionsStore';
 

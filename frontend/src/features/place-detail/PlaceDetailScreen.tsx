@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RetryBanner } from '@/components/ui/RetryBanner';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -13,7 +14,6 @@ import { PlaceErrorState } from './PlaceErrorState';
 import { PlaceHero } from './PlaceHero';
 import { PlaceLayout } from './PlaceLayout';
 import { PlaceSections, SummarySections } from './PlaceSections';
-import { RetryBanner } from './RetryBanner';
 import { SectionsSkeleton } from './SectionsSkeleton';
 import { usePlaceDetail } from './usePlaceDetail';
 

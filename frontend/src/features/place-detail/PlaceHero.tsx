@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Heading } from '@/components/ui/Heading';
 import { Text } from '@/components/ui/Text';
+import { useDistanceKm } from '@/features/location/useDistanceKm';
 import { openGallery } from '@/features/photos/openGallery';
 import { usePlacePhotos } from '@/features/photos/usePlacePhotos';
 import { CategoryBadge } from '@/features/places/CategoryBadge';
@@ -17,7 +18,6 @@ import { photoScrim } from '@/theme/gradients';
 import { spacing } from '@/theme/metrics';
 
 import { HERO_HEIGHT, TOP_BAR_HEIGHT } from './layout';
-import { useDistanceKm } from './useDistanceKm';
 
 /** Characters above which the name is set in a smaller size. */
 const LONG_NAME_LENGTH = 36;

@@ -2,7 +2,7 @@ import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import type { Page } from '@vadrouille/domain/http/pagination';
 import type { PlaceSummary } from '@vadrouille/domain/places/place';
 
-import { NEARBY_QUERY_KEY } from './placeQueries';
+import { NEARBY_QUERY_KEY } from '@/features/places/placeQueries';
 
 /** Looks for `placeId` in the search results and nearby lists already fetched. */
 export function findCachedSummary(

@@ -3,10 +3,10 @@ import { toPlaceSummary } from '@vadrouille/domain/checklists/saved-place';
 import type { Place, PlaceSummary } from '@vadrouille/domain/places/place';
 import { useMemo } from 'react';
 
+import { usePlaceQuery } from '@/features/places/placeQueries';
 import { useWeatherEntry } from '@/features/weather/weatherCache';
 
 import { findCachedSummary } from './findCachedSummary';
-import { usePlaceQuery } from './placeQueries';
 import { useSavedPlace } from './useSavedPlace';
 
 export interface PlaceDetail {

@@ -1,5 +1,4 @@
 import type { PlaceSummary } from '@vadrouille/domain/places/place';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,6 +16,7 @@ import { WeatherIcon } from '@/features/weather/WeatherIcon';
 import { CategoryBadge } from './CategoryBadge';
 import { PlaceImage } from './PlaceImage';
 import { formatPlaceLocality } from './placeLocality';
+import { openPlace } from './placeNavigation';
 import { useFavorableDayLines } from './useFavorableDayLines';
 import { useMarketDaysText } from './useMarketDaysText';
 import { usePlaceCardStyles } from './usePlaceCardStyles';
@@ -76,7 +76,7 @@ export function PlaceCard({ place, isCompact = false }: PlaceCardProps): ReactEl
     <View testID="place-card" style={isCompact && styles.fullHeight}>
       <PressableScale
         aria-label={labelParts.filter(Boolean).join(', ')}
-        onPress={() => router.push({ pathname: '/place/[id]', params: { id: place.id } })}
+        onPress={() => openPlace(place.id)}
         style={[styles.card, isCompact && styles.fullHeight]}
       >
         <PlaceImage place={place} style={styles.image} />

@@ -1,5 +1,4 @@
 import type { PlaceReference } from '@vadrouille/domain/contributions/contribution';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,15 +9,14 @@ import { Text } from '@/components/ui/Text';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { MIN_TOUCH_TARGET, spacing } from '@/theme/metrics';
 
+import { openPlace } from './placeNavigation';
+
 /** Heads the card of a contribution that is listed away from its place. */
 export function PlaceLink({ place }: { place: PlaceReference }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <PressableScale
-      style={styles.link}
-      onPress={() => router.push({ pathname: '/place/[id]', params: { id: place.id } })}
-    >
+    <PressableScale style={styles.link} onPress={() => openPlace(place.id)}>
       <View style={styles.texts}>
         <Text variant="heading" numberOfLines={2}>
           {place.name}

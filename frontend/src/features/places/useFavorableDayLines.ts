@@ -3,7 +3,7 @@ import type { PlaceSummary } from '@vadrouille/domain/places/place';
 import type { SkyCondition } from '@vadrouille/domain/weather/weather';
 
 import { useDayOutlookFormatter } from '@/features/weather/useDayOutlookFormatter';
-import { useWeatherDateFormatter } from '@/features/weather/useWeatherDateFormatter';
+import { useDateFormatter } from '@/i18n/useDateFormatter';
 
 interface FavorableDayLine {
   text: string;
@@ -13,7 +13,7 @@ interface FavorableDayLine {
 /** Climatology describes a month, so its line has no weekday and is not repeated. */
 export function useFavorableDayLines({ favorableDays = [] }: PlaceSummary): FavorableDayLine[] {
   const formatOutlook = useDayOutlookFormatter();
-  const formatDate = useWeatherDateFormatter();
+  const formatDate = useDateFormatter();
   const conditionByText = new Map(
     favorableDays.map((day) => {
       const prefix = day.source === 'forecast' ? `${formatDate(day.date, 'shortWeekday')} · ` : '';

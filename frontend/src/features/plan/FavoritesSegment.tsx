@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { favoritesStore } from '@/features/favorites/favoritesStore';
-import { useDistanceKm } from '@/features/place-detail/useDistanceKm';
+import { useDistanceKm } from '@/features/location/useDistanceKm';
 import { PlaceCard } from '@/features/places/PlaceCard';
 import { useParisDate } from '@/features/weather/useParisDate';
 import { usePlaceWeather } from '@/features/weather/usePlaceWeather';

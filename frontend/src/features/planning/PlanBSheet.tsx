@@ -13,7 +13,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { findPlaceChecklist } from '@/features/checklists/checklistsStore';
 import { useParisDate } from '@/features/weather/useParisDate';
-import { useWeatherDateFormatter } from '@/features/weather/useWeatherDateFormatter';
+import { useDateFormatter } from '@/i18n/useDateFormatter';
 import { useApi } from '@/services/api/useApi';
 
 import type { DatedPlan } from './datedPlan';
@@ -83,7 +83,7 @@ function PlanBOptions({ plan, onSelect }: PlanBOptionsProps): ReactElement {
 export function PlanBSheet({ plan, onClose }: PlanBSheetProps): ReactElement {
   const { t } = useTranslation('planning');
   const { formatWeekday } = usePlanText();
-  const formatDate = useWeatherDateFormatter();
+  const formatDate = useDateFormatter();
   const today = useParisDate();
   const applyPlanB = useApplyPlanB(plan);
   const [confirmation, setConfirmation] = useState<Confirmation>();

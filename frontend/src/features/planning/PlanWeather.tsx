@@ -7,13 +7,13 @@ import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Icon } from '@/components/ui/Icon';
+import { RetryBanner } from '@/components/ui/RetryBanner';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import { RetryBanner } from '@/features/place-detail/RetryBanner';
 import { useParisDate } from '@/features/weather/useParisDate';
-import { useWeatherDateFormatter } from '@/features/weather/useWeatherDateFormatter';
 import { WeatherIcon } from '@/features/weather/WeatherIcon';
 import { SourceNotes } from '@/features/weather/WeatherNotes';
+import { useDateFormatter } from '@/i18n/useDateFormatter';
 import { useIsOfflineMode } from '@/services/offline/offlineMode';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { radii, spacing } from '@/theme/metrics';
@@ -36,7 +36,7 @@ function WeekWeather({ plan }: { plan: DatedPlan }): ReactElement {
   const { t } = useTranslation(['planning', 'weather']);
   const styles = useStyles();
   const { describeDay, describeProblem, formatWeekday } = usePlanText();
-  const formatDate = useWeatherDateFormatter();
+  const formatDate = useDateFormatter();
   const isOffline = useIsOfflineMode();
   const { weatherQuery, plannedDay: day, bestDay, ...status } = usePlanDays(plan.place, plan.date);
   const { data: entry, isFetching, isStale, refetch } = weatherQuery;

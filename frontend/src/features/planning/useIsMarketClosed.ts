@@ -1,7 +1,7 @@
 import type { SavedPlace } from '@vadrouille/domain/checklists/saved-place';
 import { isClosedOnDate } from '@vadrouille/domain/places/market-days';
 
-import { usePlaceQuery } from '@/features/place-detail/placeQueries';
+import { usePlaceQuery } from '@/features/places/placeQueries';
 
 export function useIsMarketClosed(place: SavedPlace, date: string | null): boolean {
   const { data: details } = usePlaceQuery(place.id, {

@@ -4,7 +4,7 @@ import { isIndoorPlace } from '@vadrouille/domain/planning/indoor-place';
 import { createPlanDays, findBestDay, type PlanDay } from '@vadrouille/domain/planning/plan-day';
 import type { TrailSummary } from '@vadrouille/domain/trails/trail-summary';
 
-import { usePlaceQuery } from '@/features/place-detail/placeQueries';
+import { usePlaceQuery } from '@/features/places/placeQueries';
 import { useHighestPointWeatherQuery } from '@/features/trails/trailQueries';
 import { useParisDate } from '@/features/weather/useParisDate';
 import { usePlaceWeather } from '@/features/weather/usePlaceWeather';

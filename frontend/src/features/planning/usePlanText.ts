@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDayOutlookFormatter } from '@/features/weather/useDayOutlookFormatter';
 import { useParisDate } from '@/features/weather/useParisDate';
-import { useWeatherDateFormatter } from '@/features/weather/useWeatherDateFormatter';
+import { useDateFormatter } from '@/i18n/useDateFormatter';
 import { useFormatters } from '@/i18n/useFormatters';
 
 interface PlanText {
@@ -20,7 +20,7 @@ interface PlanText {
 export function usePlanText(): PlanText {
   const { t } = useTranslation(['planning', 'weather']);
   const { formatPrecipitation, formatSpeed, formatTemperature } = useFormatters();
-  const formatDate = useWeatherDateFormatter();
+  const formatDate = useDateFormatter();
   const formatOutlook = useDayOutlookFormatter();
   const today = useParisDate();
   const valueFormatters = {

@@ -4,9 +4,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
+import { RetryBanner } from '@/components/ui/RetryBanner';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import { RetryBanner } from '@/features/place-detail/RetryBanner';
 import { usePagedQuery } from '@/services/api/usePagedQuery';
 import { radii } from '@/theme/metrics';
 

@@ -2,7 +2,7 @@ import type { PlaceReference } from '@vadrouille/domain/contributions/contributi
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Section } from '@/features/place-detail/sections/Section';
+import { Section } from '@/components/ui/Section';
 
 import { OwnReviewCard } from './OwnReviewCard';
 import { PlaceReviewList } from './PlaceReviewList';

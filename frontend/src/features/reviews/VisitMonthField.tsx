@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
-import { HorizontalRow } from '@/features/filters/HorizontalRow';
+import { HorizontalRow } from '@/components/ui/HorizontalRow';
 import { useFormatters } from '@/i18n/useFormatters';
 import { spacing } from '@/theme/metrics';
 

@@ -5,7 +5,7 @@ import { type LayoutChangeEvent, type ScrollView, StyleSheet, View } from 'react
 
 import { Chip } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
-import { HorizontalRow } from '@/features/filters/HorizontalRow';
+import { HorizontalRow } from '@/components/ui/HorizontalRow';
 import { CATEGORY_ICONS } from '@/theme/categories';
 import { spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';

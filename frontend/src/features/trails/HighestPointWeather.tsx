@@ -7,12 +7,12 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Heading } from '@/components/ui/Heading';
+import { RetryBanner } from '@/components/ui/RetryBanner';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { RetryBanner } from '@/features/place-detail/RetryBanner';
 import { useParisDate } from '@/features/weather/useParisDate';
-import { useWeatherDateFormatter } from '@/features/weather/useWeatherDateFormatter';
 import { useWeatherEntry } from '@/features/weather/weatherCache';
 import { SourceNotes } from '@/features/weather/WeatherNotes';
+import { useDateFormatter } from '@/i18n/useDateFormatter';
 import { useIsOfflineMode } from '@/services/offline/offlineMode';
 import { spacing } from '@/theme/metrics';
 
@@ -23,7 +23,7 @@ const COLLAPSED_DAY_COUNT = 3;
 
 function ComparisonContent({ placeId }: { placeId: string }): ReactElement {
   const { t } = useTranslation(['trails', 'weather']);
-  const formatDate = useWeatherDateFormatter();
+  const formatDate = useDateFormatter();
   const isOnline = !useIsOfflineMode();
   const today = useParisDate();
   // `WeatherPanel` fetches and caches the trailhead's report.

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
+import { RetryBanner } from '@/components/ui/RetryBanner';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { SaveHikeButton } from '@/features/offline-maps/SaveHikeButton';
-import { RetryBanner } from '@/features/place-detail/RetryBanner';
 import { useIsOnline } from '@/services/connectivity';
 import { radii, spacing } from '@/theme/metrics';
 

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { useWeatherDateFormatter } from '@/features/weather/useWeatherDateFormatter';
 import { useWeatherDayLabel } from '@/features/weather/useWeatherDayLabel';
 import { SourceCaption } from '@/features/weather/WeatherDays';
 import { WeatherIcon } from '@/features/weather/WeatherIcon';
+import { useDateFormatter } from '@/i18n/useDateFormatter';
 import { useFormatters } from '@/i18n/useFormatters';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { spacing } from '@/theme/metrics';
@@ -53,7 +53,7 @@ export function WeatherComparison({ columns, days, today }: WeatherComparisonPro
   const { t } = useTranslation('weather');
   const styles = useStyles();
   const { formatElevation } = useFormatters();
-  const formatDate = useWeatherDateFormatter();
+  const formatDate = useDateFormatter();
   return (
     <View>
       <View style={styles.row}>

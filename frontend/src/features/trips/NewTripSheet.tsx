@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Sheet } from '@/components/ui/Sheet';
-import { TextEntrySheet } from '@/features/checklists/TextEntrySheet';
+import { TextEntrySheet } from '@/components/ui/TextEntrySheet';
 
 import { createTrip, useTrips } from './tripsStore';
 

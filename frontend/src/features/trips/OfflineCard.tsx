@@ -14,7 +14,7 @@ import { Text } from '@/components/ui/Text';
 import { useRouteErrorText } from '@/features/directions/useRouteErrorText';
 import { DownloadStatus } from '@/features/offline-maps/DownloadStatus';
 import { useRegionText } from '@/features/offline-maps/useRegionText';
-import { useWeatherDateFormatter } from '@/features/weather/useWeatherDateFormatter';
+import { useDateFormatter } from '@/i18n/useDateFormatter';
 import { ApiError } from '@/services/api/ApiError';
 import { useApi } from '@/services/api/useApi';
 import { useRegionDownloads, useRegions } from '@/services/regions/regionsStore';
@@ -87,7 +87,7 @@ export function OfflineCard({ trip, legs }: OfflineCardProps): ReactElement {
   const { t } = useTranslation('trips');
   const api = useApi();
   const queryClient = useQueryClient();
-  const formatDate = useWeatherDateFormatter();
+  const formatDate = useDateFormatter();
   const describeRouteError = useRouteErrorText();
   const { describeRegionError } = useRegionText();
   const { data: snapshot, isError: isUnreadable } = useSnapshotQuery(trip.id);

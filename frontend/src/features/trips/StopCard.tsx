@@ -1,6 +1,5 @@
 import type { SavedPlace } from '@vadrouille/domain/checklists/saved-place';
 import { isDateOutOfOrder } from '@vadrouille/domain/trips/trip';
-import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +10,7 @@ import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import { PlaceImage } from '@/features/places/PlaceImage';
 import { formatPlaceLocality } from '@/features/places/placeLocality';
+import { openPlace } from '@/features/places/placeNavigation';
 import { useIsMarketClosed } from '@/features/planning/useIsMarketClosed';
 import { WeatherIcon } from '@/features/weather/WeatherIcon';
 import { radii, spacing } from '@/theme/metrics';
@@ -63,11 +63,7 @@ export const StopCard = memo(function StopCard({ trip, stop, index }: StopProps)
       padded={false}
       style={styles.card}
     >
-      <PressableScale
-        role="link"
-        style={styles.row}
-        onPress={() => router.push({ pathname: '/place/[id]', params: { id: place.id } })}
-      >
+      <PressableScale role="link" style={styles.row} onPress={() => openPlace(place.id)}>
         <PlaceImage place={place} style={styles.thumbnail} />
         <View style={styles.texts}>
           <Text variant="subtitle">{`${index + 1}. ${place.name}`}</Text>

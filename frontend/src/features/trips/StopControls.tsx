@@ -12,7 +12,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
-import { useWeatherDateFormatter } from '@/features/weather/useWeatherDateFormatter';
+import { useDateFormatter } from '@/i18n/useDateFormatter';
 import { showToast } from '@/services/toasts';
 import { spacing } from '@/theme/metrics';
 
@@ -28,7 +28,7 @@ export interface StopProps {
 
 export function StopControls({ trip, stop, index }: StopProps): ReactElement {
   const { t } = useTranslation(['trips', 'common']);
-  const formatDate = useWeatherDateFormatter();
+  const formatDate = useDateFormatter();
   const [isDateSheetOpen, setIsDateSheetOpen] = useState(false);
   const { id: placeId, name } = stop.place;
   const dateText = stop.date ? formatDate(stop.date, 'dayAndMonth') : t('date.add');

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { DateSheet } from '@/features/planning/DateSheet';
 import { useParisDate } from '@/features/weather/useParisDate';
-import { useWeatherDateFormatter } from '@/features/weather/useWeatherDateFormatter';
+import { useDateFormatter } from '@/i18n/useDateFormatter';
 import { spacing } from '@/theme/metrics';
 
 const SHORTCUT_COUNT = 6;
@@ -25,7 +25,7 @@ export function StopDateSheet({
   onChange,
   onClose,
 }: StopDateSheetProps): ReactElement {
-  const formatDate = useWeatherDateFormatter();
+  const formatDate = useDateFormatter();
   const today = useParisDate();
   const firstDate = previousDate && previousDate > today ? previousDate : today;
 

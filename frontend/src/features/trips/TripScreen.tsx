@@ -10,7 +10,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { TextEntrySheet } from '@/features/checklists/TextEntrySheet';
+import { TextEntrySheet } from '@/components/ui/TextEntrySheet';
 import { useServices } from '@/services/ServicesContext';
 import { contentColumn, spacing } from '@/theme/metrics';
 

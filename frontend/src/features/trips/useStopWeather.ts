@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useParisDate } from '@/features/weather/useParisDate';
 import { usePlaceWeather } from '@/features/weather/usePlaceWeather';
-import { useWeatherDateFormatter } from '@/features/weather/useWeatherDateFormatter';
+import { useDateFormatter } from '@/i18n/useDateFormatter';
 import { useFormatters } from '@/i18n/useFormatters';
 import { useApi } from '@/services/api/useApi';
 import { useIsOfflineMode } from '@/services/offline/offlineMode';
@@ -28,7 +28,7 @@ interface StopWeather {
 export function useStopWeather(tripId: string, place: SavedPlace, date: string): StopWeather {
   const { t } = useTranslation(['trips', 'weather']);
   const { formatDegrees, formatSpeed } = useFormatters();
-  const formatDate = useWeatherDateFormatter();
+  const formatDate = useDateFormatter();
   const api = useApi();
   const today = useParisDate();
   const isOffline = useIsOfflineMode();

@@ -1,12 +1,12 @@
 import type { Trip } from '@vadrouille/domain/trips/trip';
 import { useTranslation } from 'react-i18next';
 
-import { useWeatherDateFormatter } from '@/features/weather/useWeatherDateFormatter';
+import { useDateFormatter } from '@/i18n/useDateFormatter';
 
 /** Returns a function that formats a trip's stop count and date range. */
 export function useTripSubtitle(): (trip: Trip) => string {
   const { t } = useTranslation('trips');
-  const formatDate = useWeatherDateFormatter();
+  const formatDate = useDateFormatter();
   return function formatSubtitle({ stops }): string {
     const dates = stops.flatMap(({ date }) => date ?? []).sort();
     const rangeEnds = [...new Set([...dates.slice(0, 1), ...dates.slice(-1)])];

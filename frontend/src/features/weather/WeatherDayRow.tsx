@@ -6,12 +6,12 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text, type TextProps } from '@/components/ui/Text';
+import { useDateFormatter } from '@/i18n/useDateFormatter';
 import { useFormatters } from '@/i18n/useFormatters';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { radii, spacing } from '@/theme/metrics';
 
 import { TemperatureBar, type TemperatureRange } from './TemperatureBar';
-import { useWeatherDateFormatter } from './useWeatherDateFormatter';
 import { useWeatherDayLabel } from './useWeatherDayLabel';
 import { WeatherIcon } from './WeatherIcon';
 
@@ -52,7 +52,7 @@ export function WeatherDayRow({ day, week, isToday }: WeatherDayRowProps): React
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const { formatDegrees, formatSpeed, formatPrecipitation } = useFormatters();
-  const formatDate = useWeatherDateFormatter();
+  const formatDate = useDateFormatter();
   const label = useWeatherDayLabel(day, isToday);
 
   return (

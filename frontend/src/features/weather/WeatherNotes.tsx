@@ -7,10 +7,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useDateFormatter } from '@/i18n/useDateFormatter';
 import { useFormatters } from '@/i18n/useFormatters';
 import { spacing } from '@/theme/metrics';
-
-import { useWeatherDateFormatter } from './useWeatherDateFormatter';
 
 interface WeatherNotesProps {
   report: WeatherReport;
@@ -42,7 +41,7 @@ interface SourceNotesProps {
 export function SourceNotes({ report, suffix }: SourceNotesProps): ReactElement {
   const { t } = useTranslation('weather');
   const { formatElevation } = useFormatters();
-  const formatDate = useWeatherDateFormatter();
+  const formatDate = useDateFormatter();
 
   function describeSource({ forecast, elevationM, isElevationEstimated }: WeatherReport): string {
     const figure = formatElevation(elevationM);
@@ -73,7 +72,7 @@ export function SourceNotes({ report, suffix }: SourceNotesProps): ReactElement 
 export function WeatherNotes({ report, day }: WeatherNotesProps): ReactElement {
   const { t } = useTranslation('weather');
   const { formatDegrees, formatPrecipitation, formatSpeed } = useFormatters();
-  const formatDate = useWeatherDateFormatter();
+  const formatDate = useDateFormatter();
   return (
     <>
       {day.sunrise !== null && day.sunset !== null && (

@@ -8,12 +8,13 @@ import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Heading } from '@/components/ui/Heading';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
+import { useDateFormatter } from '@/i18n/useDateFormatter';
 import { useIsOfflineMode } from '@/services/offline/offlineMode';
 import { spacing } from '@/theme/metrics';
 
 import { useParisDate } from './useParisDate';
 import { usePlaceWeather } from './usePlaceWeather';
-import { useWeatherDateFormatter } from './useWeatherDateFormatter';
 import { weatherCache } from './weatherCache';
 import { WeatherDays } from './WeatherDays';
 import { WeatherNotes } from './WeatherNotes';
@@ -42,18 +43,18 @@ function LoadingPanel(): ReactElement {
   const { t } = useTranslation('weather');
   return (
     <PanelCard>
-      <View accessible role="progressbar" aria-label={t('loading')} style={styles.stack}>
+      <SkeletonGroup aria-label={t('loading')} style={styles.stack}>
         {Array.from({ length: WEATHER_DAY_COUNT }, (_, index) => (
           <Skeleton key={index} height={40} />
         ))}
-      </View>
+      </SkeletonGroup>
     </PanelCard>
   );
 }
 
 function HydratedPanel({ place }: { place: SavedPlace }): ReactElement {
   const { t } = useTranslation(['weather', 'common']);
-  const formatDate = useWeatherDateFormatter();
+  const formatDate = useDateFormatter();
   const isOnline = !useIsOfflineMode();
   const { data: entry, isFetching, isError, isStale, refetch } = usePlaceWeather(place);
   const today = useParisDate();

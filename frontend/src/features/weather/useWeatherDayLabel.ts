@@ -1,15 +1,14 @@
 import type { WeatherDay } from '@vadrouille/domain/weather/weather';
 import { useTranslation } from 'react-i18next';
 
+import { useDateFormatter } from '@/i18n/useDateFormatter';
 import { useFormatters } from '@/i18n/useFormatters';
-
-import { useWeatherDateFormatter } from './useWeatherDateFormatter';
 
 /** Returns the text that screen readers announce for `day`. */
 export function useWeatherDayLabel(day: WeatherDay, isToday: boolean): string {
   const { t } = useTranslation('weather');
   const { formatTemperature, formatSpeed, formatPrecipitation } = useFormatters();
-  const formatDate = useWeatherDateFormatter();
+  const formatDate = useDateFormatter();
   const labelParts = [
     t('dayLabel', {
       day: isToday ? t('today') : formatDate(day.date, 'longDay'),

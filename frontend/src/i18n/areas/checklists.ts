@@ -60,10 +60,6 @@ export const checklists = defineMessages({
       deleted: '“{{text}}” deleted',
       limitReached: 'A checklist holds up to {{limit}} items.',
     },
-    entry: {
-      required: 'Enter a name.',
-      tooLong: 'Use {{limit}} characters or fewer.',
-    },
   },
   fr: {
     templateItems: {
@@ -127,10 +123,6 @@ export const checklists = defineMessages({
       delete: 'Supprimer l’élément',
       deleted: 'Supprimé : {{text}}',
       limitReached: 'Une liste contient {{limit}} éléments au plus.',
-    },
-    entry: {
-      required: 'Saisissez un nom.',
-      tooLong: 'Utilisez {{limit}} caractères au plus.',
     },
   },
 });

@@ -6,6 +6,7 @@ export const common = defineMessages({
     actions: {
       back: 'Back',
       cancel: 'Cancel',
+      clearSearch: 'Clear search',
       close: 'Close',
       collapse: 'Show less',
       delete: 'Delete',
@@ -57,6 +58,10 @@ export const common = defineMessages({
       message: 'What you typed has not been saved.',
       confirmLabel: 'Discard',
     },
+    entry: {
+      required: 'Enter a name.',
+      tooLong: 'Use {{limit}} characters or fewer.',
+    },
     loading: 'Loading',
     offlineBanner: 'Offline. Your plans are still available.',
     errors: {
@@ -98,6 +103,7 @@ export const common = defineMessages({
     actions: {
       back: 'Retour',
       cancel: 'Annuler',
+      clearSearch: 'Effacer la recherche',
       close: 'Fermer',
       collapse: 'Réduire',
       delete: 'Supprimer',
@@ -148,6 +154,10 @@ export const common = defineMessages({
       title: 'Abandonner la saisie ?',
       message: 'Votre texte n’a pas été enregistré.',
       confirmLabel: 'Abandonner',
+    },
+    entry: {
+      required: 'Saisissez un nom.',
+      tooLong: 'Utilisez {{limit}} caractères au plus.',
     },
     loading: 'Chargement',
     offlineBanner: 'Hors ligne. Vos listes restent disponibles.',

@@ -9,7 +9,7 @@ import { Banner } from '@/components/ui/Banner';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { TextField } from '@/components/ui/TextField';
-import { useDebouncedInput } from '@/features/filters/useDebouncedInput';
+import { useDebouncedInput } from '@/components/ui/useDebouncedInput';
 import { formatPlaceLocality } from '@/features/places/placeLocality';
 import { useApi } from '@/services/api/useApi';
 import { useErrorText } from '@/services/api/useErrorText';

@@ -5,13 +5,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { ListGroup } from '@/components/ui/ListGroup';
+import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { PlaceMapPreview } from '@/features/map/PlaceMapPreview';
 import { copyText } from '@/services/share/copyText';
 import { showToast } from '@/services/toasts';
 import { MIN_TOUCH_TARGET, spacing } from '@/theme/metrics';
-
-import { Section } from './Section';
 
 /** Decimals of a degree: 5 is about 1 m. */
 const COORDINATE_DECIMAL_COUNT = 5;

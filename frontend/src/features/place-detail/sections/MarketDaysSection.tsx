@@ -2,8 +2,9 @@ import type { Place } from '@vadrouille/domain/places/place';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Section } from '@/components/ui/Section';
+
 import { BadgeRow } from './BadgeRow';
-import { Section } from './Section';
 
 /** In ISO order: index 0 is weekday 1. */
 const WEEKDAYS = [

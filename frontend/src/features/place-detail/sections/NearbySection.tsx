@@ -2,13 +2,12 @@ import type { Place } from '@vadrouille/domain/places/place';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RetryBanner } from '@/components/ui/RetryBanner';
+import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { PlaceCard } from '@/features/places/PlaceCard';
 import { PlaceCardSkeleton } from '@/features/places/PlaceCardSkeleton';
-
-import { useNearbyQuery } from '../placeQueries';
-import { RetryBanner } from '../RetryBanner';
-import { Section } from './Section';
+import { useNearbyQuery } from '@/features/places/placeQueries';
 
 export function NearbySection({ place }: { place: Place }): ReactElement | null {
   const { t } = useTranslation('placeDetail');

@@ -2,15 +2,14 @@ import type { Place } from '@vadrouille/domain/places/place';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RetryBanner } from '@/components/ui/RetryBanner';
+import { Section } from '@/components/ui/Section';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { openGallery } from '@/features/photos/openGallery';
 import { PhotoRow } from '@/features/photos/PhotoRow';
 import { PHOTO_TILE_SIZE, PhotoStrip } from '@/features/photos/PhotoStrip';
 import { usePlacePhotos } from '@/features/photos/usePlacePhotos';
 import { radii } from '@/theme/metrics';
-
-import { RetryBanner } from '../RetryBanner';
-import { Section } from './Section';
 
 export function PhotosSection({ place }: { place: Place }): ReactElement | null {
   const { t } = useTranslation(['photos', 'placeDetail']);

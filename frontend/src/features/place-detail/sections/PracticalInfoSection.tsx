@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { ExternalLink } from '@/components/ui/ExternalLink';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/i18n/useLocale';
 
 import { formatOpeningHours } from './formatOpeningHours';
-import { Section } from './Section';
 
 export function PracticalInfoSection({ place }: { place: Place }): ReactElement | null {
   const { t } = useTranslation('practicalInfo');

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ExternalLink } from '@/components/ui/ExternalLink';
 import { ListGroup } from '@/components/ui/ListGroup';
-
-import { Section } from './Section';
+import { Section } from '@/components/ui/Section';
 
 export function SourcesSection({ place }: { place: Place }): ReactElement | null {
   const { t } = useTranslation('placeDetail');

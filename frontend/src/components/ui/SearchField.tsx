@@ -3,13 +3,13 @@ import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, type StyleProp, TextInput, View, type ViewStyle } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { radii, spacing } from '@/theme/metrics';
 import { typography } from '@/theme/typography';
 import { useTheme } from '@/theme/useTheme';
 
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 import { useDebouncedInput } from './useDebouncedInput';
 
 interface SearchFieldProps {
@@ -34,7 +34,7 @@ export function SearchField({
   trailing,
   style,
 }: SearchFieldProps): ReactElement {
-  const { t } = useTranslation(['filters', 'common']);
+  const { t } = useTranslation();
   const { colors, scheme } = useTheme();
   const styles = useStyles();
   const inputRef = useRef<TextInput>(null);
@@ -50,7 +50,7 @@ export function SearchField({
     <View style={[styles.field, style, isFocused && styles.focusedField]}>
       <View style={styles.leadingIcon}>
         {isLoading ? (
-          <ActivityIndicator aria-label={t('common:loading')} color={colors.primary} />
+          <ActivityIndicator aria-label={t('loading')} color={colors.primary} />
         ) : (
           <Icon name="search" color="textSecondary" />
         )}
@@ -79,7 +79,7 @@ export function SearchField({
         <IconButton
           icon="close"
           color="textSecondary"
-          label={t('clearSearch')}
+          label={t('actions.clearSearch')}
           onPress={clearText}
         />
       )}

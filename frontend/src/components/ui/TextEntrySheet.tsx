@@ -3,13 +3,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { Sheet } from '@/components/ui/Sheet';
-import { type Confirmation, SheetConfirmation } from '@/components/ui/SheetConfirmation';
-import { Text } from '@/components/ui/Text';
-import { TextField } from '@/components/ui/TextField';
-import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { spacing } from '@/theme/metrics';
+
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+import { type Confirmation, SheetConfirmation } from './SheetConfirmation';
+import { Text } from './Text';
+import { TextField } from './TextField';
+import { useAnnouncement } from './useAnnouncement';
 
 interface DeleteAction {
   label: string;
@@ -43,7 +44,7 @@ export function TextEntrySheet({
   onSubmit,
   onClose,
 }: TextEntrySheetProps): ReactElement {
-  const { t } = useTranslation(['checklists', 'common']);
+  const { t } = useTranslation();
   const [draft, setDraft] = useState(initialText);
   const [isSubmitRefused, setIsSubmitRefused] = useState(false);
   const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
@@ -62,12 +63,12 @@ export function TextEntrySheet({
   function requestClose(): void {
     if (confirmation) return setConfirmation(null);
     if (text === '' || text === normalizeEntryText(initialText)) return onClose();
-    setConfirmation({ ...t('common:discard', { returnObjects: true }), onConfirm: onClose });
+    setConfirmation({ ...t('discard', { returnObjects: true }), onConfirm: onClose });
   }
 
   function requestDelete({ question, onDelete }: DeleteAction): void {
     if (!question) return onDelete();
-    setConfirmation({ ...question, confirmLabel: t('common:actions.delete'), onConfirm: onDelete });
+    setConfirmation({ ...question, confirmLabel: t('actions.delete'), onConfirm: onDelete });
   }
 
   return (

@@ -1,8 +1,9 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SectionHeader } from '@/components/ui/SectionHeader';
 import { spacing } from '@/theme/metrics';
+
+import { SectionHeader } from './SectionHeader';
 
 interface SectionProps extends ComponentProps<typeof SectionHeader> {
   children: ReactNode;

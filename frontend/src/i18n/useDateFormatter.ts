@@ -1,7 +1,7 @@
 import { WEATHER_TIME_ZONE } from '@vadrouille/domain/weather/paris-days';
 
-import { LANGUAGE_TAGS } from '@/i18n/formatters';
-import { useLocale } from '@/i18n/useLocale';
+import { LANGUAGE_TAGS } from './formatters';
+import { useLocale } from './useLocale';
 
 const CLOCK_OPTIONS = { hour: '2-digit', minute: '2-digit' } as const;
 
@@ -24,7 +24,7 @@ type FormatDate = (value: string | number, formatName: keyof typeof FORMAT_OPTIO
 // Constructing an Intl formatter is slow on Hermes.
 const formatCache: Record<string, Intl.DateTimeFormat> = {};
 
-export function useWeatherDateFormatter(): FormatDate {
+export function useDateFormatter(): FormatDate {
   const languageTag = LANGUAGE_TAGS[useLocale()];
   return (value, formatName) => {
     const key = `${languageTag} ${formatName}`;
