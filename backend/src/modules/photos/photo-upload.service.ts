@@ -13,7 +13,8 @@ import { refreshPlaceStatistics } from '../reviews/place-statistics.service';
 import { getVisibilityAfterCheck, type Visibility } from '../votes/visibility.service';
 import { encodeUpload } from './encode-upload';
 import { deletePhotoFiles, getPhotoUrl, storePhotoFiles } from './photo-files';
-import { findUpload, insertPhoto, isPictureInUse, isPictureOfOtherUser } from './photos.repository';
+import { findUpload, insertPhoto } from './photos.repository';
+import { isPictureInUse, isPictureOfOtherUser } from './picture-search.repository';
 
 type Dependencies = CheckDependencies &
   Pick<ServerDependencies, 'database' | 'objectStorage' | 'clock'>;

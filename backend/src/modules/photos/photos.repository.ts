@@ -1,6 +1,5 @@
 import {
   type Insertable,
-  type RawBuilder,
   type Selectable,
   type SelectQueryBuilder,
   sql,
@@ -11,8 +10,8 @@ import type { CreationRange } from '../../http/pagination';
 import { applyCreationRange } from '../../infrastructure/database/creation-order';
 import type { Database } from '../../infrastructure/database/database';
 import type { Tables } from '../../infrastructure/database/tables';
-import { SAME_PICTURE_MAX_BIT_DISTANCE } from '../../infrastructure/images/image-analysis';
 import { buildUnblockedCondition } from '../blocks/blocks.repository';
+import { buildActiveDangerCondition } from '../dangers/danger-conditions.repository';
 import { buildContributionColumns, type ContributionColumns } from '../votes/votes.repository';
 import type { PhotosTable } from './photos.tables';
 
@@ -52,16 +51,20 @@ export function selectUploads(database: Database, viewerId?: string): PhotoSelec
     .select(buildContributionColumns('photo', viewerId)) as unknown as PhotoSelection;
 }
 
-/** For `selectUploads`. Such a photo is public unless it is hidden. */
+/** For `selectUploads`. False for an unattached photo and for that of an unpublished place. */
 export const IS_PHOTO_PUBLISHED = sql<boolean>`
   (places.status = 'published' OR photos.purpose IS NOT NULL)`;
 
-export async function isPhotoPublic(database: Database, id: string): Promise<boolean> {
+/** The photo of a danger is public only while that danger is active at `now`. */
+export async function isPhotoPublic(database: Database, id: string, now: Date): Promise<boolean> {
   const selection = selectUploads(database)
     .clearSelect()
     .select('photos.id')
     .where('photos.status', '=', 'visible')
-    .where(IS_PHOTO_PUBLISHED);
+    .where(IS_PHOTO_PUBLISHED)
+    .where(sql<boolean>`(photos.purpose IS DISTINCT FROM 'danger' OR EXISTS (
+      SELECT FROM dangers WHERE photo_id = photos.id AND ${buildActiveDangerCondition(now)}
+    ))`);
   return (await selection.where('photos.id', '=', id).executeTakeFirst()) !== undefined;
 }
 
@@ -104,46 +107,6 @@ export async function insertPhoto(
     .onConflict((conflict) => conflict.doNothing())
     .executeTakeFirstOrThrow();
   return result.numInsertedOrUpdatedRows === 1n;
-}
-
-function buildSamePictureCondition(perceptualHash: string | null): RawBuilder<boolean> {
-  return sql`
-    bit_count(perceptual_hash # ${perceptualHash}::bit(256)) <= ${SAME_PICTURE_MAX_BIT_DISTANCE}`;
-}
-
-/** Tells whether a user other than `userId` has published this picture. */
-export async function isPictureOfOtherUser(
-  database: Database,
-  perceptualHash: string | null,
-  userId: string,
-): Promise<boolean> {
-  const row = await selectUploads(database)
-    .clearSelect()
-    .select('photos.id')
-    .where(buildSamePictureCondition(perceptualHash))
-    .where(IS_PHOTO_PUBLISHED)
-    .where('photos.userId', '<>', userId)
-    .limit(1)
-    .executeTakeFirst();
-  return row !== undefined;
-}
-
-/** Tells whether a published or pending place, other than `ignoredPlaceId`, has this picture. */
-export async function isPictureInUse(
-  database: Database,
-  perceptualHash: string | null,
-  ignoredPlaceId: string | null = null,
-): Promise<boolean> {
-  const row = await database
-    .selectFrom('photos')
-    .innerJoin('places', 'places.id', 'photos.placeId')
-    .select('photos.id')
-    .where(buildSamePictureCondition(perceptualHash))
-    .where('places.status', '<>', 'rejected')
-    .where('places.id', 'is distinct from', ignoredPlaceId)
-    .limit(1)
-    .executeTakeFirst();
-  return row !== undefined;
 }
 
 /** Returns false unless `id` is an unattached photo of `userId`. */

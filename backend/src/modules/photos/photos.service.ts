@@ -83,8 +83,9 @@ async function isPhotoReadable(
   id: string,
   { signature, viewerId }: PhotoCredentials,
 ): Promise<boolean> {
-  if (await isPhotoPublic(dependencies.database, id)) return true;
-  const row = await findUpload(dependencies.database, id);
+  const { database, clock } = dependencies;
+  if (await isPhotoPublic(database, id, clock.getNow())) return true;
+  const row = await findUpload(database, id);
   if (!row) return false;
   return row.userId === viewerId || isPhotoSignatureValid(dependencies, id, signature ?? '');
 }

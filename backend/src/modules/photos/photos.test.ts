@@ -4,6 +4,7 @@ import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 
 import { startFileBackend } from '../../../../test/backend-fixture';
+import { createContributor } from '../../../../test/contribution-client';
 import { insertPhoto } from '../../../../test/factories/photo-factory';
 import { insertPlace } from '../../../../test/factories/place-factory';
 
@@ -60,5 +61,23 @@ describe('GET /photos/:id/:variant.jpg', () => {
 
     expect((await server.inject(`/photos/${photo.id}/full.jpg`)).statusCode).toBe(404);
     expect((await server.inject(`/photos/${photo.id}/thumbnail.jpg`)).statusCode).toBe(404);
+  });
+
+  it.each([
+    ['is resolved', (author, { id }) => author.sendRequest('POST', `/dangers/${id}/resolve`)],
+    ['has expired', (_author, { expiresAt }) => backend.clock.setNow(new Date(expiresAt))],
+  ])('serves the photo of a danger that %s to its author only', async (_title, endDanger) => {
+    const { id: placeId, lat, lon } = await insertPlace(database);
+    const author = await createContributor(backend);
+    const { id: photoId, url, thumbnailUrl } = (await author.uploadPhoto()).json();
+    const report = { placeId, lat, lon, photoId, type: 'rockfall', note: '' };
+    const danger = (await author.sendRequest('POST', '/dangers', report)).json();
+    expect((await server.inject(url)).statusCode).toBe(200);
+
+    await endDanger(author, danger);
+
+    expect((await server.inject(url)).statusCode).toBe(404);
+    expect((await server.inject(thumbnailUrl)).statusCode).toBe(404);
+    expect((await author.sendRequest('GET', url)).statusCode).toBe(200);
   });
 });

@@ -6,11 +6,12 @@ import type { ServerDependencies } from '../../server-dependencies';
 import { type CheckDependencies, checkContent } from '../submissions/check/check-content';
 import { getVisibilityAfterCheck, type Visibility } from '../votes/visibility.service';
 import { getPhotoKey } from './photo-files';
-import { findUpload, isPictureOfOtherUser, updateUnattachedPhoto } from './photos.repository';
+import { findUpload, updateUnattachedPhoto } from './photos.repository';
+import { isPictureOfOtherUser } from './picture-search.repository';
 
 type Dependencies = CheckDependencies & Pick<ServerDependencies, 'database' | 'objectStorage'>;
 
-export type CheckedPhoto = Visibility & { id: string; userId: string };
+type CheckedUpload = Visibility & { id: string; userId: string };
 
 function createUnavailableError(id: string): InvalidInputError {
   return new InvalidInputError(`photoId (${id}) must be an unattached photo of the user`, {
@@ -23,7 +24,7 @@ export async function checkUnattachedPhoto(
   dependencies: Dependencies,
   userId: string,
   id: string,
-): Promise<CheckedPhoto> {
+): Promise<CheckedUpload> {
   const { database, objectStorage } = dependencies;
   const row = await findUpload(database, id);
   if (row?.userId !== userId) throw createUnavailableError(id);
@@ -37,7 +38,7 @@ export async function checkUnattachedPhoto(
 /** Keeps `photo` without a place. It is then public if visible, and awaits a moderator if hidden. */
 export async function attachStandalonePhoto(
   transaction: Database,
-  photo: CheckedPhoto,
+  photo: CheckedUpload,
   purpose: Exclude<PhotoPurpose, 'challenge'>,
 ): Promise<void> {
   const isAttached = await updateUnattachedPhoto(transaction, { ...photo, purpose });

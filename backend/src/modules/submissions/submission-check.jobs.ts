@@ -5,7 +5,7 @@ import type { Database } from '../../infrastructure/database/database';
 import { defineJob } from '../../infrastructure/jobs/job';
 import type { ServerDependencies } from '../../server-dependencies';
 import { getPhotoKey } from '../photos/photo-files';
-import { isPictureInUse } from '../photos/photos.repository';
+import { isPictureInUse } from '../photos/picture-search.repository';
 import { lockUserKey } from '../users/users.repository';
 import { checkContent } from './check/check-content';
 import type { CheckedPhoto } from './check/submission-checker';

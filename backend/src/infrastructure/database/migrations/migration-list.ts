@@ -19,6 +19,8 @@ import * as notifications from './0016-notifications';
 import * as challenges from './0017-challenges';
 import * as social from './0018-social';
 import * as scale from './0019-scale';
+import * as placeChanges from './0020-place-changes';
+import * as photoHashes from './0021-photo-hashes';
 
 /** Migrations run in key order. A released migration is never edited: add a new one. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -41,4 +43,6 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0017-challenges': challenges,
   '0018-social': social,
   '0019-scale': scale,
+  '0020-place-changes': placeChanges,
+  '0021-photo-hashes': photoHashes,
 };
