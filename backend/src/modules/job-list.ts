@@ -4,6 +4,7 @@ import { deleteExpiredCredentialsJob } from './auth/auth.jobs';
 import { deleteExpiredNotificationDataJob } from './notifications/notifications.jobs';
 import { announceResultJob } from './challenges/challenge-results.service';
 import { recordResultsJob } from './challenges/challenge-schedule.service';
+import { deleteEndedDangerPhotosJob } from './dangers/dangers.jobs';
 import { buildArchiveJob, evictArchivesJob } from './offline/offline.jobs';
 import { deletePhotoFilesJob, expireUnattachedPhotosJob } from './photos/photo-deletion.service';
 import { checkSubmissionJob } from './submissions/submission-check.jobs';
@@ -15,6 +16,7 @@ export const JOBS: Job[] = [
   buildArchiveJob,
   evictArchivesJob,
   checkSubmissionJob,
+  deleteEndedDangerPhotosJob,
   deletePhotoFilesJob,
   expireUnattachedPhotosJob,
   deleteExpiredCredentialsJob,

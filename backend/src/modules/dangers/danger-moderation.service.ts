@@ -4,7 +4,7 @@ import type { DecisionInput } from '@vadrouille/domain/moderation/decision';
 import { NotFoundError } from '../../http/http-error';
 import type { Database } from '../../infrastructure/database/database';
 import { type DecisionOutcome, StaleDecisionError } from '../moderation/decision-outcome';
-import { publishDangerChange } from '../notifications/danger-alerts.service';
+import { publishDangerChange, updateDangerAlerts } from '../notifications/danger-alerts.service';
 import { withdrawNotifications } from '../notifications/inbox.service';
 import { deletePhotos } from '../photos/photo-deletion.service';
 import { restoreContent } from '../votes/visibility.service';
@@ -58,6 +58,7 @@ export async function applyDangerEdit(
   const noteCheckReasons = note === row.note ? row.noteCheckReasons : [];
   await updateDanger(transaction, id, { type, note, noteCheckReasons, lat, lon });
   if (removedPhotoId) await deletePhotos(transaction, [removedPhotoId]);
+  if (type !== row.type) await updateDangerAlerts(transaction, id, type);
   await publishDangerChange(transaction);
   const previousValues = {
     ...(type !== row.type && { dangerType: row.type }),

@@ -3,6 +3,7 @@ import type { ModeratedDanger } from '@vadrouille/domain/dangers/moderated-dange
 import type { BoundingBox } from '@vadrouille/domain/geo/coordinates';
 import {
   type Insertable,
+  type NotNull,
   type Selectable,
   type SelectQueryBuilder,
   sql,
@@ -105,6 +106,18 @@ export function listDangersOfPlaces(
     .select('links.placeIds')
     .orderBy('dangers.createdAt', 'desc')
     .execute();
+}
+
+/** Lists the photos of the dangers that are resolved or expired at `now`. */
+export async function listEndedDangerPhotoIds(database: Database, now: Date): Promise<string[]> {
+  const rows = await database
+    .selectFrom('dangers')
+    .select('photoId')
+    .where('photoId', 'is not', null)
+    .where((builder) => builder.not(buildActiveDangerCondition(now)))
+    .$narrowType<{ photoId: NotNull }>()
+    .execute();
+  return rows.map(({ photoId }) => photoId);
 }
 
 /** Returns false when a danger already has `values.id`. */

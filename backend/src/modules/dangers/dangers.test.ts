@@ -14,6 +14,7 @@ import { applyRedirects } from '../../importers/publishing/place-redirects.repos
 import { listArchivedPlaces } from '../offline/region-places.repository';
 import { encodeTrack } from '../trails/track-codec';
 import { saveTrail } from '../trails/trail-storage.service';
+import { deleteEndedDangerPhotosJob } from './dangers.jobs';
 import { readDangerIndex } from './dangers.service';
 
 let checkResult;
@@ -128,6 +129,20 @@ it('lets only the author or a moderator resolve a report', async () => {
   expect((await resolveReport(author, first)).json().status).toBe('resolved');
   await resolveReport(moderator, second);
   expect(await listDangers()).toEqual([]);
+});
+
+it('deletes the photos of resolved and expired reports, and of no other', async () => {
+  const resolvedReport = await createReport({ photoId: await uploadPhoto() });
+  await createReport({ photoId: await uploadPhoto(), observedAt: getTime(-71 * HOUR_MS) });
+  const activePhotoId = await uploadPhoto();
+  await createReport({ photoId: activePhotoId });
+  await author.sendRequest('POST', `/dangers/${resolvedReport.id}/resolve`);
+  clock.setNow(getTime(HOUR_MS));
+
+  await deleteEndedDangerPhotosJob.run(backend, {}, 1);
+
+  const photos = database.selectFrom('photos').select('id').where('userId', '=', author.id);
+  expect(await photos.execute()).toEqual([{ id: activePhotoId }]);
 });
 
 it('publishes a flagged report without its note and photo until it is confirmed', async () => {

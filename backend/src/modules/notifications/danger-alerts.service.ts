@@ -3,8 +3,9 @@ import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
 
 import type { Database } from '../../infrastructure/database/database';
 import type { ServerDependencies } from '../../server-dependencies';
-import { publishToAll } from '../live/live-events.repository';
+import { publishToAll, publishToUsers } from '../live/live-events.repository';
 import { listNearbyUserIds } from './alert-positions.repository';
+import { updateSubjectRows } from './notifications.repository';
 
 interface CreatedDanger extends Coordinates {
   id: string;
@@ -33,4 +34,15 @@ export async function publishNewDanger(
     transaction,
   );
   await publishDangerChange(transaction);
+}
+
+/** Corrects the alerts already sent for `dangerId`, without notifying their users again. */
+export async function updateDangerAlerts(
+  transaction: Database,
+  dangerId: string,
+  dangerType: DangerType,
+): Promise<void> {
+  const subject = { kind: 'danger', subjectId: dangerId } as const;
+  const userIds = await updateSubjectRows(transaction, subject, { dangerType });
+  await publishToUsers(transaction, userIds, { type: 'inbox_changed' });
 }

@@ -1,4 +1,8 @@
-import type { NotificationKind, ReadInput } from '@vadrouille/domain/notifications/notification';
+import type {
+  NotificationKind,
+  NotificationPayload,
+  ReadInput,
+} from '@vadrouille/domain/notifications/notification';
 import { DEFAULT_NOTIFICATION_SETTINGS } from '@vadrouille/domain/notifications/settings';
 import { type Selectable, sql } from 'kysely';
 
@@ -8,6 +12,11 @@ import type { Database } from '../../infrastructure/database/database';
 import type { NotificationsTable } from './notifications.tables';
 
 export type NotificationRow = Selectable<NotificationsTable>;
+
+interface Subject {
+  kind: NotificationKind;
+  subjectId: string;
+}
 
 /** Returns the users who got a row: those who exist, allow the kind and had none for the subject. */
 export async function insertNotifications(
@@ -72,11 +81,23 @@ export async function markRowsRead(
   return numUpdatedRows > 0;
 }
 
-/** Returns the users whose row was deleted. */
-export async function deleteSubjectRows(
+/** Merges `changes` into the payloads of `subject`, and returns the users who have one. */
+export async function updateSubjectRows(
   database: Database,
-  subject: { kind: NotificationKind; subjectId: string },
+  subject: Subject,
+  changes: Partial<NotificationPayload>,
 ): Promise<string[]> {
+  const rows = await database
+    .updateTable('notifications')
+    .set({ payload: sql`payload || ${JSON.stringify(changes)}::jsonb` })
+    .where((builder) => builder.and(subject))
+    .returning('userId')
+    .execute();
+  return rows.map(({ userId }) => userId);
+}
+
+/** Returns the users whose row was deleted. */
+export async function deleteSubjectRows(database: Database, subject: Subject): Promise<string[]> {
   const rows = await database
     .deleteFrom('notifications')
     .where((builder) => builder.and(subject))

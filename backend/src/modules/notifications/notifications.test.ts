@@ -79,6 +79,22 @@ describe('danger alerts', () => {
     expect(await listPayloads(user)).toMatchObject([{ subjectId: activeReport.id }]);
   });
 
+  it('corrects the type of a sent alert, which stays read', async () => {
+    const [author, user] = [await createContributor(backend), await createSubscriber()];
+    const moderator = await createContributor(backend, { role: 'moderator' });
+    const { id, placeId } = await reportDanger(author, 1000);
+    const [alert] = await user.listItems('/me/notifications');
+    await user.sendRequest('POST', '/me/notifications/read', { id: alert.id });
+    await reportDanger(author, 2000);
+
+    await moderator.sendRequest('PATCH', `/moderation/dangers/${id}`, { type: 'flooding' });
+
+    expect(await user.listItems('/me/notifications')).toMatchObject([
+      { isRead: false, payload: { dangerType: 'rockfall' } },
+      { isRead: true, payload: { subjectId: id, placeId, dangerType: 'flooding' } },
+    ]);
+  });
+
   it('keeps no position and sends no alert by default, after an opt-out or after a sign-out', async () => {
     const defaultUser = await createContributor(backend);
     const [optedOutUser, signedOutUser] = [await createSubscriber(), await createSubscriber()];

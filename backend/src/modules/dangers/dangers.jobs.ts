@@ -1,0 +1,16 @@
+import { z } from 'zod';
+
+import { defineJob } from '../../infrastructure/jobs/job';
+import { deletePhotos } from '../photos/photo-deletion.service';
+import { listEndedDangerPhotoIds } from './dangers.repository';
+
+/** No screen lists these photos, so their authors could not delete them. */
+export const deleteEndedDangerPhotosJob = defineJob({
+  name: 'delete_ended_danger_photos',
+  payloadSchema: z.object({}),
+  cron: '47 * * * *',
+  async run({ database, clock }) {
+    const photoIds = await listEndedDangerPhotoIds(database, clock.getNow());
+    await database.transaction().execute((transaction) => deletePhotos(transaction, photoIds));
+  },
+});
