@@ -9,7 +9,7 @@ import type { Job } from './job';
 import { withJobQueue } from './job-queue';
 import { acquireWorkerLock, isDatabaseUnreachable, unlockOrphanedJobs } from './jobs.repository';
 
-/** A runner exits during a long database outage, and a new one starts after this delay. */
+/** A runner can exit during a database outage, and a new one starts after this delay. */
 const RESTART_DELAY_MS = 5000;
 
 const STORAGE_RETRY_DELAY_MS = 10_000;
@@ -35,7 +35,7 @@ function createTask(dependencies: ServerDependencies, job: Job): Task {
         runAt: new Date(Date.now() + STORAGE_RETRY_DELAY_MS),
       });
     } finally {
-      // graphile-worker records the result next, and a failure to do so would end the process.
+      // graphile-worker records the result next, and the job would run again if that failed.
       while (await isDatabaseUnreachable(dependencies.database)) {
         await sleep(DATABASE_POLL_INTERVAL_MS);
       }
@@ -74,6 +74,9 @@ export function startJobWorker(dependencies: ServerDependencies, jobs: Job[]): J
           events,
           taskList,
           parsedCronItems: parseCronItems(cronItems),
+          // With batching, a result that cannot be recorded stops the runner. Without it, that is an
+          // unhandled rejection, which ends the process.
+          preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
         });
         await Promise.race([runner.promise, stopRequest]);
         if (abortController.signal.aborted) await runner.stop();

@@ -81,3 +81,33 @@ it('uses no attempt of a job while the object store is unavailable', async () =>
   `.execute(database);
   expect(rows).toEqual([{ attempts: 0, maxAttempts: 1, queueName: 'serial' }]);
 });
+
+it('runs a job again when the connection is lost while recording its completion', async () => {
+  const run = vi.fn();
+  const job = defineJob({ name: 'lose_connection', payloadSchema, run });
+  // A sequence counts the deletions, since the terminated transaction does not roll it back.
+  await sql`
+    DELETE FROM graphile_worker._private_jobs;
+    CREATE SEQUENCE deletion_count;
+    CREATE FUNCTION terminate_first_deletion() RETURNS trigger LANGUAGE plpgsql AS $$ BEGIN
+      IF nextval('deletion_count') = 1 THEN
+        PERFORM pg_terminate_backend(pg_backend_pid()), pg_sleep(1);
+      END IF;
+      RETURN OLD;
+    END $$;
+    CREATE TRIGGER terminate_first_deletion BEFORE DELETE ON graphile_worker._private_jobs
+    FOR EACH ROW EXECUTE FUNCTION terminate_first_deletion();
+  `.execute(database);
+  run.mockImplementationOnce(() =>
+    sql`UPDATE graphile_worker._private_jobs SET locked_at = now() - interval '1 hour'`.execute(
+      database,
+    ),
+  );
+  await enqueueJob(database, job, { value: 1 });
+
+  const worker = startJobWorker(backend, [job]);
+  await vi.waitUntil(() => run.mock.calls.length === 2, 30_000);
+  await worker.stop();
+
+  expect((await sql`SELECT FROM graphile_worker.jobs`.execute(database)).rows).toEqual([]);
+});
