@@ -52,6 +52,10 @@ it.each(['/health', '/unknown'])('sets the security headers on %s', async (url) 
   });
 });
 
+it('bounds the time to receive a request, so that a stalled upload is released', () => {
+  expect(server.server.requestTimeout).toBeGreaterThan(0);
+});
+
 it('logs the route of a request and never its query string', async () => {
   await server.inject('/catalogue?near=6.12345,45.54321');
   await server.inject('/unknown?near=6.12345,45.54321');

@@ -18,6 +18,9 @@ import type { ServerDependencies } from './server-dependencies';
 
 const PREFLIGHT_MAX_AGE_S = 86_400;
 
+/** The time to receive a request. Fastify's default is none, which keeps a stalled upload in memory. */
+const REQUEST_TIMEOUT_MS = 300_000;
+
 /** Builds the HTTP server. The caller listens, and closes the dependencies after the server. */
 export async function createServer(dependencies: ServerDependencies): Promise<FastifyInstance> {
   const loggerInstance: FastifyBaseLogger = dependencies.logger;
@@ -26,6 +29,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
     // Fastify's own request lines hold the whole URL, so `logRequest` replaces them.
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: dependencies.trustedProxies.length > 0 && dependencies.trustedProxies,
+    requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: handleError,
   });
   registerJsonParser(server);

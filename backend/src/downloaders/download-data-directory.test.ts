@@ -182,6 +182,13 @@ it.each([
     'held one 2',
   ],
   ['another encoding', /Bathing/, '/sites.csv', data.bathingCsv, 'expected windows-1252'],
+  [
+    'a list of only closed sites',
+    /Bathing/,
+    '/sites.csv',
+    Buffer.from(`Evolution;${data.bathingCsv.replace('\n', '\nSite supprimé;')}`, 'latin1'),
+    'has 0 rows',
+  ],
   ['a query timeout', /Wikidata/, '/sparql', '{"results": {TimeoutException', 'not complete JSON'],
   ['an empty result', /Wikidata/, '/sparql', '{"results": {"bindings": []}}', '1 or more items'],
   ['an API error', /Wiki/, '/commons/api.php', '{"error": {}}', 'query is missing'],

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import {
   createDataDirectory,
+  createDataFile,
   formatFeatures,
   formatGeoNamesLine,
   formatPlaceGeoJson,
@@ -16,6 +17,7 @@ import {
   NAMESAKE,
   startImportFixture,
 } from '../../../test/import-fixture';
+import { DiskObjectStorage } from '../infrastructure/object-storage/disk-object-storage';
 
 const { database, server, importDirectory, importFiles, listPlaces, getJson, listStoredPhotos } =
   await startImportFixture();
@@ -168,6 +170,16 @@ describe('photos', () => {
     expect((await getJson(`/places/${id}/photos`)).items).toMatchObject([
       { width: 30, credit: { author: 'Test', license: 'CC0', sourceUrl: null } },
     ]);
+  });
+
+  it('names the image that cannot be stored, and changes nothing', async () => {
+    const objectStorage = new DiskObjectStorage(await createDataFile('not-a-directory', ''));
+    const files = { ...createPlaceFiles(LAKE), ...(await createPhotoFiles(LAKE.id)) };
+
+    await expect(importFiles(files, { objectStorage })).rejects.toThrow(
+      /^photos\/a.jpg cannot be stored: ENOTDIR/,
+    );
+    expect(await listPlaces()).toEqual([]);
   });
 
   it('replaces an edited image', async () => {

@@ -15,7 +15,10 @@ export type PlaceSort = z.infer<typeof placeSortSchema>;
 const commaListSchema = z
   .string()
   .transform((text) => [...new Set(text.split(','))].filter(Boolean));
-const durationQuerySchema = z.coerce.number().pipe(z.int32().nonnegative()).optional();
+/** Coercion alone would read a blank parameter as 0. */
+const durationQuerySchema = z
+  .preprocess((value) => Number(String(value).trim() || NaN), z.int32().nonnegative())
+  .optional();
 
 /** The query parameters that select places, whatever their order and presentation. */
 export const placeFilterSchema = z

@@ -78,7 +78,11 @@ export async function updateFile(
     const rowCount =
       (await file.createFile({ directory, outputPath, reportProgress })) ?? undefined;
     const heldRowCount = (await readFileSize(path)) > 0 ? held?.rowCount : undefined;
-    if (rowCount && heldRowCount && isMassRemoval(heldRowCount - rowCount, heldRowCount)) {
+    if (
+      rowCount !== undefined &&
+      heldRowCount &&
+      isMassRemoval(heldRowCount - rowCount, heldRowCount)
+    ) {
       throw new Error(
         `the new version has ${rowCount} rows and the held one ${heldRowCount}; ` +
           'delete the held file to accept it',

@@ -33,7 +33,9 @@ async function storeImage(
 ): Promise<{ width: number; height: number }> {
   const photo = await nameFileInErrors(relativePath, async () => encodePhoto(await readFile(path)));
   beforeRollback.push(() => deletePhotoFiles(objectStorage, photoId));
-  await storePhotoFiles(objectStorage, photoId, photo);
+  await nameFileInErrors(`${relativePath} cannot be stored`, () =>
+    storePhotoFiles(objectStorage, photoId, photo),
+  );
   summary.addedPhotoCount++;
   return photo;
 }
