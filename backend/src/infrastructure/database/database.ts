@@ -2,13 +2,12 @@ import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
+import { createPool } from './pool';
 import { PreparingClient } from './prepared-statements';
 import type { Tables } from './tables';
 
 /** A connection pool or a transaction. Repositories accept either. */
 export type Database = Kysely<Tables>;
-
-const CONNECTION_TIMEOUT_MS = 5000;
 
 const typeParsers = new pg.TypeOverrides();
 // Counts are the only bigint values, and they stay far below Number.MAX_SAFE_INTEGER.
@@ -26,24 +25,16 @@ export function getConnectionString(database: Database): string {
 }
 
 export function createDatabase(databaseUrl: string, logger?: Logger): Database {
-  const pool = new pg.Pool({
+  const poolConfig: pg.PoolConfig = {
     Client: PreparingClient,
     connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     types: typeParsers,
     // PostGIS functions have high cost estimates, which trigger JIT compilation of short queries.
     // The default random_page_cost models a spinning disk, and steers plans away from indexes.
     options: '-c jit=off -c random_page_cost=1.1',
-  });
-  // An `error` event with no listener ends the process. The pool replaces the connection.
-  const logConnectionError = (error: Error): void =>
-    logger?.warn({ err: error }, 'Database connection lost');
-  pool.on('error', logConnectionError);
-  pool.on('acquire', (client) => client.on('error', logConnectionError));
-  pool.on('release', (_error, client) => client.off('error', logConnectionError));
-
+  };
   const database = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: createPool(poolConfig, logger) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
   connectionStrings.set(database, databaseUrl);

@@ -1,8 +1,8 @@
 import type { RunnerOptions } from 'graphile-worker';
-import pg from 'pg';
 import type { Logger } from 'pino';
 
 import { type Database, getConnectionString } from '../database/database';
+import { createPool } from '../database/pool';
 
 type JobQueueCallback = (
   library: typeof import('graphile-worker'),
@@ -21,12 +21,8 @@ export async function withJobQueue(
   callback: JobQueueCallback,
 ): Promise<void> {
   const library = await import('graphile-worker');
-  const pgPool = new pg.Pool({ connectionString: getConnectionString(database), max: POOL_SIZE });
-  const logConnectionError = (error: Error): void =>
-    logger?.warn({ err: error }, 'Job queue connection lost');
-  pgPool.on('error', logConnectionError);
-  pgPool.on('connect', (client) => client.on('error', logConnectionError));
-
+  const connectionString = getConnectionString(database);
+  const pgPool = createPool({ connectionString, max: POOL_SIZE }, logger);
   const libraryLogger = new library.Logger(() => (level, message, metadata) => {
     // The task logs its own failure, since this message holds the unredacted error.
     if (['error', 'warning'].includes(level) && !metadata?.failure) logger?.warn(message);
