@@ -3,29 +3,42 @@ import { expect, test } from 'vitest';
 import { createSeededRandom } from '../random/seeded-random';
 import { computeVisibleBoundingBox } from './camera';
 import { clusterPoints } from './cluster-points';
-import { createPointSet } from './point-set';
+import { createPointSet, replacePoints } from './point-set';
 
-test('the quadtree gives the same clusters as a scan of every point', () => {
-  const getFraction = createSeededRandom(1);
-  const center = { lon: 2.8, lat: 46.5 };
-  // The first 100 points share a position.
-  const computeOffset = (index) => (index < 100 ? 0 : 4 * (2 * getFraction() - 1) ** 5);
-  const points = createPointSet(
-    5000,
-    (index) => ({
-      lon: center.lon + computeOffset(index),
-      lat: center.lat + computeOffset(index),
-      weatherScore: (index % 5) - 1,
-    }),
-    String,
-  );
-  const singleLeaf = { ...points.rootNode, children: null };
+const CENTER = { lon: 2.8, lat: 46.5 };
 
+/** The first 100 points share a position and an id. */
+function generatePoints(seed, pointCount) {
+  const getFraction = createSeededRandom(seed);
+  const computeOffset = (index) => (index < 100 ? 0 : 4 * (2 * getFraction() - 1) ** 3);
+  return Array.from({ length: pointCount }, (_, index) => ({
+    id: index < 100 ? 'center' : `${seed}-${index}`,
+    lon: CENTER.lon + computeOffset(index),
+    lat: CENTER.lat + computeOffset(index),
+    weatherScore: (index % 5) - 1,
+  }));
+}
+
+function createSource(points) {
+  return {
+    pointCount: points.length,
+    getPoint: (index) => points[index],
+    getId: (index) => points[index].id,
+  };
+}
+
+function buildPointSet(points) {
+  const { pointCount, getPoint, getId } = createSource(points);
+  return createPointSet(pointCount, getPoint, getId);
+}
+
+function expectSameClusters(pointSet, expectedSet) {
+  expect(pointSet.extent).toEqual(expectedSet.extent);
   for (let zoom = 0; zoom <= 20; zoom += 1.25) {
-    const bbox = computeVisibleBoundingBox({ center, zoom }, { width: 390, height: 780 });
-    const expectedClusters = clusterPoints({ ...points, rootNode: singleLeaf }, bbox, zoom);
+    const bbox = computeVisibleBoundingBox({ center: CENTER, zoom }, { width: 390, height: 780 });
+    const expectedClusters = clusterPoints(expectedSet, bbox, zoom);
     expect(expectedClusters).not.toEqual([]);
-    expect(clusterPoints(points, bbox, zoom)).toEqual(
+    expect(clusterPoints(pointSet, bbox, zoom)).toEqual(
       expectedClusters.map((cluster) => ({
         ...cluster,
         lon: expect.closeTo(cluster.lon, 9),
@@ -33,4 +46,37 @@ test('the quadtree gives the same clusters as a scan of every point', () => {
       })),
     );
   }
+}
+
+test('the quadtree gives the same clusters as a scan of every point', () => {
+  const pointSet = buildPointSet(generatePoints(1, 5000));
+  let leaf = pointSet.rootNode;
+  while (leaf.children) leaf = leaf.children[0];
+  const rootNode = { ...pointSet.rootNode, children: null, points: leaf.points, end: 5000 };
+
+  expectSameClusters(pointSet, { ...pointSet, rootNode });
+});
+
+test.each([0, 5000])('replacing points in a set of %i equals building it again', (pointCount) => {
+  const initialPoints = generatePoints(1, pointCount);
+  const initialSet = buildPointSet(initialPoints);
+  let [points, pointSet] = [initialPoints, initialSet];
+
+  for (const seed of [2, 3, 4]) {
+    const removedPoints = points.filter(
+      ({ id, lon }, index) => id === 'center' || lon > 5 || index % 7 === 0,
+    );
+    const rescoredPoints = removedPoints.slice(-20).map((point) => ({ ...point, weatherScore: 3 }));
+    const addedPoints = [...generatePoints(seed, 400), ...rescoredPoints];
+    const positions = [...removedPoints, ...addedPoints];
+    pointSet = replacePoints(pointSet, positions, createSource(addedPoints));
+    points = [...points.filter((point) => !removedPoints.includes(point)), ...addedPoints];
+
+    expectSameClusters(pointSet, buildPointSet(points));
+  }
+  expect(initialSet.rootNode.totals.pointCount).toBe(pointCount);
+  expect(replacePoints(pointSet, points, createSource([]))).toMatchObject({
+    pointCount: 0,
+    extent: null,
+  });
 });

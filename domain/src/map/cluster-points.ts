@@ -6,6 +6,11 @@ import type { PointSet } from './point-set';
 import type { PointNode } from './point-tree';
 
 const CELL_SIZE_PX = 32;
+/**
+ * Cell borders move by up to this distance, onto borders of the quadtree. The number of nodes that a
+ * view reads then depends on its size, and not on the number of points.
+ */
+const MAX_BORDER_SHIFT_PX = 8;
 /** Smallest distances between markers. A cluster's marker is wider than a pin. */
 const PIN_SPACING_PX = 48;
 const CLUSTER_SPACING_PX = 64;
@@ -14,26 +19,28 @@ const MAX_VIEW_SIZE_PX = 4096;
 /** Scale applied to the world while a view has more than `CLUSTER_MAX_COUNT` clusters. */
 const RETRY_SCALE = 0.75;
 
-function groupByCell(points: PointSet, bbox: BoundingBox, worldSize: number): PointGroup[] {
-  const { lons, lats, xs, ys } = points;
+function groupByCell(pointSet: PointSet, bbox: BoundingBox, worldSize: number): PointGroup[] {
   const [minLon, minLat, maxLon, maxLat] = bbox;
   const scale = worldSize / CELL_SIZE_PX;
   const min = projectCoordinates({ lon: minLon, lat: maxLat });
   const max = projectCoordinates({ lon: maxLon, lat: minLat });
-  const firstColumn = Math.floor(min.x * scale);
-  const firstRow = Math.floor(min.y * scale);
-  const columnCount = Math.floor(max.x * scale) - firstColumn + 1;
-  const rowCount = Math.floor(max.y * scale) - firstRow + 1;
+  const snapSize = 2 ** Math.floor(Math.log2(MAX_BORDER_SHIFT_PX / worldSize));
+  const getAxisIndex = (position: number): number =>
+    Math.floor(Math.floor(position / snapSize) * snapSize * scale);
+  const firstColumn = getAxisIndex(min.x);
+  const firstRow = getAxisIndex(min.y);
+  const columnCount = getAxisIndex(max.x) - firstColumn + 1;
+  const rowCount = getAxisIndex(max.y) - firstRow + 1;
 
   const cells = new Array<PointGroup | undefined>(columnCount * rowCount);
   const getCellIndex = (x: number, y: number): number =>
-    (Math.floor(y * scale) - firstRow) * columnCount + Math.floor(x * scale) - firstColumn;
+    (getAxisIndex(y) - firstRow) * columnCount + getAxisIndex(x) - firstColumn;
   const isInView = (lon: number, lat: number): boolean =>
     lon >= minLon && lon <= maxLon && lat >= minLat && lat <= maxLat;
   const isInOneCell = (position: number, size: number): boolean =>
-    (position + size) * scale <= Math.floor(position * scale) + 1;
+    size <= snapSize || getAxisIndex(position) === getAxisIndex(position + size - snapSize);
 
-  function addNode({ totals, x, y, size, start, end, children }: PointNode): void {
+  function addNode({ totals, x, y, size, children, points, start, end }: PointNode): void {
     if (totals.maxLon < minLon || totals.minLon > maxLon) return;
     if (totals.maxLat < minLat || totals.minLat > maxLat) return;
     if (
@@ -45,7 +52,8 @@ function groupByCell(points: PointSet, bbox: BoundingBox, worldSize: number): Po
       (cells[getCellIndex(x, y)] ??= new PointGroup()).addGroup(totals);
     } else if (children) {
       for (const child of children) addNode(child);
-    } else {
+    } else if (points) {
+      const { lons, lats, xs, ys } = points;
       for (let index = start; index < end; index++) {
         if (!isInView(lons[index]!, lats[index]!)) continue;
         (cells[getCellIndex(xs[index]!, ys[index]!)] ??= new PointGroup()).addPoint(points, index);
@@ -53,7 +61,7 @@ function groupByCell(points: PointSet, bbox: BoundingBox, worldSize: number): Po
     }
   }
 
-  addNode(points.rootNode);
+  addNode(pointSet.rootNode);
   return cells.filter((cell) => cell !== undefined);
 }
 
@@ -85,6 +93,6 @@ export function clusterPoints(points: PointSet, bbox: BoundingBox, zoom: number)
   const maxWorldSize = MAX_VIEW_SIZE_PX / Math.max(max.x - min.x, max.y - min.y);
   for (let worldSize = Math.min(computeWorldSize(zoom), maxWorldSize); ; worldSize *= RETRY_SCALE) {
     const groups = mergeCells(groupByCell(points, bbox, worldSize), worldSize);
-    if (groups) return groups.map((group) => group.createCluster(points));
+    if (groups) return groups.map((group) => group.createCluster());
   }
 }

@@ -1,8 +1,20 @@
 import type { Cluster } from './clusters';
 import { unprojectPoint } from './mercator';
-import type { PointArrays, PointSet } from './point-set';
 
 export const UNKNOWN_WEATHER_SCORE = -1;
+
+/** One array per field, so that a scan allocates nothing. */
+export interface PointArrays {
+  lons: Float64Array;
+  lats: Float64Array;
+  /** Web Mercator positions. */
+  xs: Float64Array;
+  ys: Float64Array;
+  weatherScores: Int8Array;
+  /** The index of each point in the input, which `getId` takes. */
+  sourceIndexes: Uint32Array;
+  getId: (sourceIndex: number) => string;
+}
 
 /** The totals of the points in one grid cell or tree node, and of the groups merged into it. */
 export class PointGroup {
@@ -16,7 +28,9 @@ export class PointGroup {
   private ySum = 0;
   private scoreSum = 0;
   private scoreCount = 0;
-  private firstPointIndex = Infinity;
+  /** With `idIndex`, the westernmost of the cell's own points, which gives the cluster its id. */
+  private idPoints: PointArrays | null = null;
+  private idIndex = 0;
 
   /** With `y`, the centroid of the cell's own points. A merge keeps it, so groups stay apart. */
   get x(): number {
@@ -33,7 +47,10 @@ export class PointGroup {
     const score = points.weatherScores[index]!;
     this.pointCount++;
     this.cellPointCount++;
-    this.firstPointIndex = Math.min(this.firstPointIndex, points.sourceIndexes[index]!);
+    if (lon < this.minLon) {
+      this.idPoints = points;
+      this.idIndex = points.sourceIndexes[index]!;
+    }
     this.xSum += points.xs[index]!;
     this.ySum += points.ys[index]!;
     this.extendBounds(lon, lat);
@@ -44,9 +61,12 @@ export class PointGroup {
 
   /** Equivalent to `addPoint` for each point of `other`. */
   addGroup(other: PointGroup): void {
+    if (other.minLon < this.minLon) {
+      this.idPoints = other.idPoints;
+      this.idIndex = other.idIndex;
+    }
     this.mergeGroup(other);
     this.cellPointCount += other.cellPointCount;
-    this.firstPointIndex = Math.min(this.firstPointIndex, other.firstPointIndex);
     this.xSum += other.xSum;
     this.ySum += other.ySum;
   }
@@ -59,11 +79,11 @@ export class PointGroup {
     this.extendBounds(other.maxLon, other.maxLat);
   }
 
-  createCluster(points: PointSet): Cluster {
+  createCluster(): Cluster {
     const { lon, lat } =
       this.pointCount === 1 ? { lon: this.minLon, lat: this.minLat } : unprojectPoint(this);
     return {
-      id: points.getId(this.firstPointIndex),
+      id: this.idPoints!.getId(this.idIndex),
       lon,
       lat,
       placeCount: this.pointCount,

@@ -1,53 +1,129 @@
 import type { BoundingBox, Coordinates } from '../geo/coordinates';
-import { projectCoordinates } from './mercator';
+import { type MercatorPoint, projectCoordinates } from './mercator';
 import { UNKNOWN_WEATHER_SCORE } from './point-group';
-import { buildPointTree, type PointNode } from './point-tree';
+import {
+  buildPointTree,
+  createParentNode,
+  listQuadrants,
+  type MapPoint,
+  type PointNode,
+  type PointSource,
+  type Square,
+} from './point-tree';
 
-/** One array per field, so that a scan allocates nothing. */
-export interface PointArrays {
-  lons: Float64Array;
-  lats: Float64Array;
-  /** Web Mercator positions. */
-  xs: Float64Array;
-  ys: Float64Array;
-  weatherScores: Int8Array;
-  /** The index of each point in the input, which `getId` takes. */
-  sourceIndexes: Uint32Array;
+const WORLD_SQUARE: Square = { x: 0, y: 0, size: 1 };
+
+/** The places that match one filter. Immutable. */
+export interface PointSet {
+  rootNode: PointNode;
+  pointCount: number;
+  extent: BoundingBox | null;
 }
 
-/** The places that match one filter. */
-export interface PointSet extends PointArrays {
-  rootNode: PointNode;
-  extent: BoundingBox | null;
-  getId: (index: number) => string;
+type IdentifiedPoint = MapPoint & { id: string };
+
+/** Every point that is now at one position. */
+interface PositionUpdate extends MercatorPoint {
+  key: string;
+  points: IdentifiedPoint[];
+}
+
+function wrapRootNode(rootNode: PointNode): PointSet {
+  const { pointCount, minLon, minLat, maxLon, maxLat } = rootNode.totals;
+  return { rootNode, pointCount, extent: pointCount > 0 ? [minLon, minLat, maxLon, maxLat] : null };
+}
+
+function drainGenerator<Result>(generator: Generator<void, Result>): Result {
+  let step = generator.next();
+  while (!step.done) step = generator.next();
+  return step.value;
+}
+
+/** Yields between short steps, so that a server can answer requests during a large build. */
+export function* createPointSetInSteps(source: PointSource): Generator<void, PointSet> {
+  return wrapRootNode(yield* buildPointTree(source, WORLD_SQUARE));
 }
 
 export function createPointSet(
   pointCount: number,
-  getPoint: (index: number) => Coordinates & { weatherScore?: number },
-  getId: PointSet['getId'],
+  getPoint: PointSource['getPoint'],
+  getId: PointSource['getId'],
 ): PointSet {
-  const lons = new Float64Array(pointCount);
-  const lats = new Float64Array(pointCount);
-  const xs = new Float64Array(pointCount);
-  const ys = new Float64Array(pointCount);
-  const weatherScores = new Int8Array(pointCount);
-  const sourceIndexes = new Uint32Array(pointCount);
+  return drainGenerator(createPointSetInSteps({ pointCount, getPoint, getId }));
+}
 
-  for (let index = 0; index < pointCount; index++) {
-    const { lon, lat, weatherScore = UNKNOWN_WEATHER_SCORE } = getPoint(index);
-    const { x, y } = projectCoordinates({ lon, lat });
-    lons[index] = lon;
-    lats[index] = lat;
-    xs[index] = x;
-    ys[index] = y;
-    weatherScores[index] = weatherScore;
-    sourceIndexes[index] = index;
+function formatPositionKey({ lon, lat }: Coordinates): string {
+  return `${lon},${lat}`;
+}
+
+function formatPoints(points: IdentifiedPoint[]): string {
+  return points
+    .map(({ id, lon, lat, weatherScore = UNKNOWN_WEATHER_SCORE }) => [id, lon, lat, weatherScore])
+    .sort()
+    .join();
+}
+
+function listLeafPoints({ points, start, end }: PointNode): IdentifiedPoint[] {
+  if (!points) return [];
+  return Array.from({ length: end - start }, (_, offset) => ({
+    id: points.getId(points.sourceIndexes[start + offset]!),
+    lon: points.lons[start + offset]!,
+    lat: points.lats[start + offset]!,
+    weatherScore: points.weatherScores[start + offset]!,
+  }));
+}
+
+function buildSubtree(points: IdentifiedPoint[], square: Square): PointNode {
+  const source: PointSource = {
+    pointCount: points.length,
+    getPoint: (index) => points[index]!,
+    getId: (index) => points[index]!.id,
+  };
+  return drainGenerator(buildPointTree(source, square));
+}
+
+function updateLeaf(leaf: PointNode, updates: PositionUpdate[]): PointNode {
+  const keys = new Set(updates.map(({ key }) => key));
+  const oldPoints = listLeafPoints(leaf);
+  const newPoints = oldPoints
+    .filter((point) => !keys.has(formatPositionKey(point)))
+    .concat(updates.flatMap(({ points }) => points));
+  // A rebuilt leaf has arrays of its own, which take more memory than a range of shared ones.
+  return formatPoints(newPoints) === formatPoints(oldPoints) ? leaf : buildSubtree(newPoints, leaf);
+}
+
+function updateNode(node: PointNode, updates: PositionUpdate[]): PointNode {
+  const { children } = node;
+  if (updates.length === 0) return node;
+  if (!children) return updateLeaf(node, updates);
+  const getQuadrantIndex = ({ x, y }: MercatorPoint): number =>
+    (x < node.x + node.size / 2 ? 0 : 1) + (y < node.y + node.size / 2 ? 0 : 2);
+  const newChildren = listQuadrants(node).map((quadrant, index) =>
+    updateNode(
+      children.find((child) => getQuadrantIndex(child) === index) ?? buildSubtree([], quadrant),
+      updates.filter((update) => getQuadrantIndex(update) === index),
+    ),
+  );
+  return createParentNode(node, newChildren);
+}
+
+/**
+ * Returns a set whose points at `positions` are those of `source`, each of which must be at one of
+ * `positions`. It shares every unchanged node with `pointSet`.
+ */
+export function replacePoints(
+  pointSet: PointSet,
+  positions: readonly Coordinates[],
+  source: PointSource,
+): PointSet {
+  const updateByKey = new Map<string, PositionUpdate>();
+  for (const position of positions) {
+    const key = formatPositionKey(position);
+    updateByKey.set(key, { ...projectCoordinates(position), key, points: [] });
   }
-
-  const arrays = { lons, lats, xs, ys, weatherScores, sourceIndexes };
-  const rootNode = buildPointTree(arrays);
-  const { minLon, minLat, maxLon, maxLat } = rootNode.totals;
-  const extent = pointCount > 0 ? ([minLon, minLat, maxLon, maxLat] as const) : null;
-  return { ...arrays, rootNode, extent, getId };
+  for (let index = 0; index < source.pointCount; index++) {
+    const point = { ...source.getPoint(index), id: source.getId(index) };
+    updateByKey.get(formatPositionKey(point))!.points.push(point);
+  }
+  return wrapRootNode(updateNode(pointSet.rootNode, [...updateByKey.values()]));
 }

@@ -12,11 +12,9 @@ export async function listAttributions(database: Database): Promise<string[]> {
   return rows.map((row) => row.line);
 }
 
+/** Triggers on `places` maintain `published_place_counts`. */
 export async function countPublishedPlaces(database: Database): Promise<number> {
-  const { placeCount } = await database
-    .selectFrom('places')
-    .select(database.fn.countAll<number>().as('placeCount'))
-    .where('status', '=', 'published')
-    .executeTakeFirstOrThrow();
-  return placeCount;
+  const { rows } = await sql<{ placeCount: number | null }>`
+    SELECT sum(place_count) AS place_count FROM published_place_counts`.execute(database);
+  return rows[0]?.placeCount ?? 0;
 }

@@ -1,10 +1,9 @@
 import { catalogueInfoSchema } from '@vadrouille/domain/catalogue/catalogue-info';
 
 import type { RoutePlugin } from '../../server-dependencies';
-import { createPlaceCountReader, getCatalogueInfo } from './catalogue.service';
+import { getCatalogueInfo } from './catalogue.service';
 
 export const registerCatalogueRoutes: RoutePlugin = async (server, dependencies) => {
-  const readPlaceCount = createPlaceCountReader(dependencies.database);
   server.get(
     '/catalogue',
     {
@@ -15,6 +14,6 @@ export const registerCatalogueRoutes: RoutePlugin = async (server, dependencies)
         response: { 200: catalogueInfoSchema },
       },
     },
-    () => getCatalogueInfo(dependencies, readPlaceCount),
+    () => getCatalogueInfo(dependencies),
   );
 };

@@ -6,7 +6,7 @@ import type { Boundary, GazetteerEntry } from '../../geography/geography-input';
 import type { CleanRecord } from '../../importers/catalogue/source-record';
 import type { PlacesTable } from '../places/places.tables';
 
-export interface ImportedFilesTable {
+interface ImportedFilesTable {
   /** Absolute, so that files of one name in two directories are distinct. */
   path: string;
   sha256: string;
@@ -25,7 +25,7 @@ export interface SourceRecordsTable {
   trackData: Buffer | null;
 }
 
-export interface GazetteerEntriesTable extends GazetteerEntry {
+interface GazetteerEntriesTable extends GazetteerEntry {
   /** The GeoNames id. */
   id: number;
   /** True for the default entries, which the first imported gazetteer replaces. */
@@ -68,7 +68,7 @@ export type PlaceOverrides = Partial<
   Pick<Selectable<PlacesTable>, (typeof OVERRIDE_COLUMN_GROUPS)[number][number]>
 >;
 
-export interface ImportedPlacesTable {
+interface ImportedPlacesTable {
   placeId: string;
   /** Best source first. */
   sourceIds: string[];
@@ -83,7 +83,7 @@ export interface ImportedPlacesTable {
 }
 
 /** Maps the id of a merged place to the place that absorbed it. Redirects never chain. */
-export interface PlaceRedirectsTable {
+interface PlaceRedirectsTable {
   oldPlaceId: string;
   placeId: string;
 }

@@ -9,7 +9,18 @@ import { listClusters } from './clusters.service';
 import { PointSetCache } from './point-set-cache';
 
 export const registerClusterRoutes: RoutePlugin = async (server, dependencies) => {
-  const cache = new PointSetCache();
+  const cache = new PointSetCache(dependencies);
+  const abortController = new AbortController();
+  let refreshLoop: Promise<void> | undefined;
+  server.addHook('onListen', async () => {
+    refreshLoop ??= cache.refreshPeriodically(abortController.signal);
+  });
+  server.addHook('onClose', async () => {
+    abortController.abort();
+    await refreshLoop;
+    await cache.waitForLoads();
+  });
+
   server.get(
     '/clusters',
     {
@@ -22,6 +33,6 @@ export const registerClusterRoutes: RoutePlugin = async (server, dependencies) =
         response: { 200: clusterListSchema },
       },
     },
-    (request) => listClusters(dependencies, cache, request.query),
+    (request) => listClusters(dependencies.database, cache, request.query),
   );
 };

@@ -1,0 +1,110 @@
+import { setImmediate } from 'node:timers/promises';
+import { isDeepStrictEqual } from 'node:util';
+
+import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
+import type { ClusterQuery } from '@vadrouille/domain/map/clusters';
+import {
+  createPointSetInSteps,
+  type PointSet,
+  replacePoints,
+} from '@vadrouille/domain/map/point-set';
+import type { PointSource } from '@vadrouille/domain/map/point-tree';
+import { splitSearchWords } from '@vadrouille/domain/search/normalize-search-text';
+import { getParisDate } from '@vadrouille/domain/weather/paris-days';
+
+import type { ServerDependencies } from '../../server-dependencies';
+import { createPlaceCriteria, listWeatherConditions } from '../places/place-conditions.repository';
+import type { QueryRewrite } from '../places/place-page';
+import { searchPlaces } from '../places/places.service';
+import { findTownQuery } from '../places/query-correction.service';
+import { readPoints } from './clusters.repository';
+import { type ChangeCursor, readChangeCursor, readPlaceChanges } from './place-changes.repository';
+
+type Dependencies = Pick<ServerDependencies, 'database' | 'clock'>;
+
+export type PointQuery = Omit<ClusterQuery, 'bbox' | 'zoom'>;
+
+interface PointSelection {
+  query: PointQuery;
+  today: string;
+  rewrite?: QueryRewrite;
+}
+
+/** The places that match `query`, with every write up to `cursor` unless `isStale`. */
+export interface PointState extends PointSelection {
+  pointSet: PointSet;
+  cursor: ChangeCursor;
+  /** True after a change that only a new load applies: a bulk write, or a new date of the scores. */
+  isStale: boolean;
+}
+
+/** Returns how a search reads a text that matches nothing as typed. */
+async function findQueryRewrite(
+  dependencies: Dependencies,
+  query: PointQuery,
+): Promise<QueryRewrite | undefined> {
+  if (!query.q?.trim()) return undefined;
+  const { correctedQuery, aroundTown } = await searchPlaces(dependencies, { ...query, limit: 1 });
+  if (aroundTown) {
+    return (await findTownQuery(dependencies.database, splitSearchWords(query.q)))?.rewrite;
+  }
+  return correctedQuery ? { words: correctedQuery.split(' ') } : undefined;
+}
+
+function readSelectedPoints(
+  { database }: Dependencies,
+  { query: { q, includeWeather, ...filter }, today, rewrite }: PointSelection,
+  positions?: Coordinates[],
+): Promise<PointSource> {
+  const words = q?.trim() ? splitSearchWords(q) : undefined;
+  return readPoints(
+    database,
+    { words, ...createPlaceCriteria(filter, today), ...rewrite },
+    { weatherDate: includeWeather ? today : undefined, positions },
+  );
+}
+
+async function buildPointSet(source: PointSource): Promise<PointSet> {
+  const steps = createPointSetInSteps(source);
+  let step = steps.next();
+  while (!step.done) {
+    await setImmediate();
+    step = steps.next();
+  }
+  return step.value;
+}
+
+export async function loadPointState(
+  dependencies: Dependencies,
+  query: PointQuery,
+): Promise<PointState> {
+  // Read first: a write during the load is then applied again, which is harmless.
+  const cursor = await readChangeCursor(dependencies.database);
+  const today = getParisDate(dependencies.clock.getNow());
+  const selection = { query, today, rewrite: await findQueryRewrite(dependencies, query) };
+  const pointSet = await buildPointSet(await readSelectedPoints(dependencies, selection));
+  return { ...selection, pointSet, cursor, isStale: false };
+}
+
+/** Applies the writes since `state`. Returns undefined if they change how its text is read. */
+export async function updatePointState(
+  dependencies: Dependencies,
+  state: PointState,
+): Promise<PointState | undefined> {
+  const { query, rewrite, pointSet } = state;
+  const today = getParisDate(dependencies.clock.getNow());
+  const usesScores = Boolean(query.includeWeather || query.favorableWeather);
+  const includesWeather =
+    usesScores || listWeatherConditions(createPlaceCriteria(query, today)).length > 0;
+  const { positions, isComplete, cursor } = await readPlaceChanges(
+    dependencies.database,
+    state.cursor,
+    { includesWeather },
+  );
+  const isStale = state.isStale || !isComplete || (usesScores && today !== state.today);
+  const nextState = { ...state, today, cursor, isStale };
+  if (positions.length === 0) return nextState;
+  if (!isDeepStrictEqual(await findQueryRewrite(dependencies, query), rewrite)) return undefined;
+  const source = await readSelectedPoints(dependencies, nextState, positions);
+  return { ...nextState, pointSet: replacePoints(pointSet, positions, source) };
+}
