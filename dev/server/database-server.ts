@@ -10,6 +10,7 @@ import {
 import { assertDatabaseReachable } from '@vadrouille/backend/infrastructure/database/migrate';
 import { OperatorError } from '@vadrouille/backend/infrastructure/operator-error';
 import { type RawBuilder, sql } from 'kysely';
+import { z } from 'zod';
 
 /** Where Debian's and upstream's builds of libpq look for the server's Unix socket. */
 const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
@@ -17,11 +18,17 @@ const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
 /** Splits a connection URL around its database name. `URL` rejects `postgres://user@/name`. */
 const DATABASE_URL_PATTERN = /^(?<server>\w+:\/\/[^/?]*)\/?(?<name>[^?]*)(?<query>.*)$/;
 
+const connectionConfigSchema = z.object({
+  DATABASE_URL: storageConfigSchema.shape.DATABASE_URL.optional(),
+  PGHOST: z.string().optional(),
+  PGPORT: z.string().default('5432'),
+  PGUSER: z.string().default(() => userInfo().username),
+});
+
 /** Returns DATABASE_URL, or else the URL of the local server as `psql` would reach it. */
 function getServerUrl(): string {
-  const { DATABASE_URL } = parseConfig(storageConfigSchema.partial());
+  const { DATABASE_URL, PGHOST, PGPORT, PGUSER } = parseConfig(connectionConfigSchema);
   if (DATABASE_URL) return DATABASE_URL;
-  const { PGHOST, PGPORT = '5432', PGUSER = userInfo().username } = process.env;
   const socketDirectory = SOCKET_DIRECTORIES.find((directory) =>
     existsSync(`${directory}/.s.PGSQL.${PGPORT}`),
   );

@@ -20,7 +20,7 @@ export function findChromium(): string {
     directories.map((directory) => path.join(directory, name)),
   );
   const executablePath =
-    process.env.CHROMIUM_PATH ?? [...candidatePaths, ...MACOS_PATHS].find(existsSync);
+    process.env.CHROMIUM_PATH || [...candidatePaths, ...MACOS_PATHS].find(existsSync);
   if (!executablePath) throw new Error('Chromium is not on PATH. Install it or set CHROMIUM_PATH.');
   return executablePath;
 }

@@ -1,5 +1,5 @@
 import { encodeOsmPbf } from '@vadrouille/backend/importers/osm/pbf/encode-osm-pbf';
-import { METERS_PER_DEGREE, RADIANS_PER_DEGREE } from '@vadrouille/domain/geo/coordinates';
+import { offsetCoordinates } from '@vadrouille/domain/geo/coordinates';
 import { formatPointQuery } from '@vadrouille/domain/geo/geo-query';
 import type { FastifyInstance } from 'fastify';
 
@@ -8,11 +8,7 @@ export const ROAD_ORIGIN = { lon: 3.1, lat: 45.1 };
 /** A point is "x,y", in metres east and north of `ROAD_ORIGIN`. Every file agrees on its id. */
 function createNode(point: string) {
   const [x = 0, y = 0] = point.split(',').map(Number);
-  return {
-    id: 1 + x * 100_000 + y,
-    lon: ROAD_ORIGIN.lon + x / METERS_PER_DEGREE / Math.cos(ROAD_ORIGIN.lat * RADIANS_PER_DEGREE),
-    lat: ROAD_ORIGIN.lat + y / METERS_PER_DEGREE,
-  };
+  return { id: 1 + x * 100_000 + y, ...offsetCoordinates(ROAD_ORIGIN, x, y) };
 }
 
 type Road = [points: string, highway: string, tags?: Record<string, string>];

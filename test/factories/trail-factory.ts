@@ -1,4 +1,4 @@
-import { METERS_PER_DEGREE, RADIANS_PER_DEGREE } from '@vadrouille/domain/geo/coordinates';
+import { offsetCoordinates } from '@vadrouille/domain/geo/coordinates';
 import type { TrackPoint, TrackSegment } from '@vadrouille/domain/trails/track';
 
 export const TRAILHEAD = { lon: 6, lat: 45 };
@@ -6,12 +6,8 @@ export const TRAILHEAD = { lon: 6, lat: 45 };
 type Vertex = [eastM: number, northM: number, elevationM?: number];
 
 export function createTrackPoint([eastM, northM, ...elevation]: Vertex): TrackPoint {
-  const metersPerLon = METERS_PER_DEGREE * Math.cos(TRAILHEAD.lat * RADIANS_PER_DEGREE);
-  return [
-    TRAILHEAD.lon + eastM / metersPerLon,
-    TRAILHEAD.lat + northM / METERS_PER_DEGREE,
-    ...elevation,
-  ];
+  const { lon, lat } = offsetCoordinates(TRAILHEAD, eastM, northM);
+  return [lon, lat, ...elevation];
 }
 
 /** Returns a line through `vertices`, which are offsets from `TRAILHEAD`. */

@@ -1,7 +1,7 @@
 import { Command } from 'commander';
 
 import { writeClimateModel } from '../importers/climate/write-climate-model';
-import { resolveArgumentPath } from './import-command';
+import { resolveArgumentPath } from './resolve-argument-path';
 
 async function runClimateFit(input: string, { output }: { output?: string }): Promise<void> {
   const { path, stationCount, byteCount } = await writeClimateModel(

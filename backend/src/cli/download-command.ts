@@ -8,7 +8,7 @@ import { WIKIMEDIA_CLIENT_OPTIONS } from '../downloaders/wikimedia/client-option
 import { parseConfig } from '../infrastructure/config';
 import { createDownloadClient } from '../infrastructure/download/download-client';
 import { OperatorError } from '../infrastructure/operator-error';
-import { resolveArgumentPath } from './import-command';
+import { resolveArgumentPath } from './resolve-argument-path';
 
 const DEFAULT_PHOTO_COUNT = 500;
 const DEFAULT_ARTICLE_COUNT = 2000;

@@ -1,5 +1,4 @@
 import { closeSync, openSync, writeSync } from 'node:fs';
-import { resolve } from 'node:path';
 
 import { Command } from 'commander';
 
@@ -15,16 +14,12 @@ import {
   formatRowProblem,
   formatSummary,
 } from './import-report';
+import { resolveArgumentPath } from './resolve-argument-path';
 
 interface ImportFlags {
   force?: boolean;
   allowRemovals?: boolean;
   report?: string;
-}
-
-/** npm runs scripts from the repository root, and keeps the caller's directory in INIT_CWD. */
-export function resolveArgumentPath(path: string): string {
-  return resolve(process.env.INIT_CWD ?? '', path);
 }
 
 async function runImport(

@@ -1,3 +1,5 @@
+import { sort, sum } from 'd3-array';
+
 import type { ImportSummary, RowProblem } from '../importers/pipeline/import-context';
 import { isRowFault } from '../importers/sources/source-row';
 
@@ -38,10 +40,8 @@ function formatUnrecognizedFiles(files: readonly string[]): string[] {
 }
 
 export function formatSummary(summary: ImportSummary): string {
-  const skipped = Object.entries(summary.skippedRowCounts).sort(
-    ([, left], [, right]) => right - left,
-  );
-  const skippedCount = skipped.reduce((sum, [, count]) => sum + count, 0);
+  const skipped = sort(Object.entries(summary.skippedRowCounts), ([, count]) => -count);
+  const skippedCount = sum(skipped, ([, count]) => count);
   return [
     '',
     ...formatUnrecognizedFiles(summary.unrecognizedFiles),

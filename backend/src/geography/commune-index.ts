@@ -1,6 +1,7 @@
 import { groupBy } from '@vadrouille/domain/collections/group-by';
 import { computeDistanceM, type Coordinates } from '@vadrouille/domain/geo/coordinates';
 import { normalizeSearchText } from '@vadrouille/domain/search/normalize-search-text';
+import { greatest } from 'd3-array';
 
 import type { GazetteerEntry } from './geography-input';
 import { createPointIndex, type Neighbor } from './point-index';
@@ -71,7 +72,7 @@ export function createCommuneIndex(gazetteer: readonly GazetteerEntry[]): Commun
       if (departmentCode !== undefined && commune.departmentCode !== departmentCode) continue;
       votes.set(commune, (votes.get(commune) ?? 0) + 1 / (1 + distanceM) ** 2);
     }
-    return [...votes].sort((left, right) => right[1] - left[1])[0]?.[0];
+    return greatest(votes, ([, weight]) => weight)?.[0];
   }
 
   return {

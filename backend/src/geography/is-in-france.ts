@@ -10,6 +10,10 @@ import { type Country, readCountries } from './read-countries';
 /** Contains metropolitan France and its territorial sea, and no overseas territory. */
 export const METROPOLITAN_BBOX: BoundingBox = [-6, 41, 10.5, 51.5];
 
+/** The lowest and highest ground. */
+export const FRANCE_MIN_ELEVATION_M = -10;
+export const FRANCE_MAX_ELEVATION_M = 4811;
+
 let franceIndex: PolygonIndex<Country> | undefined;
 
 /**

@@ -4,7 +4,9 @@ import {
   isInBoundingBox,
 } from '@vadrouille/domain/geo/coordinates';
 import Flatbush from 'flatbush';
-import type { MultiPolygon, Polygon, Position } from 'geojson';
+import type { MultiPolygon, Polygon } from 'geojson';
+
+import { listRings } from './list-rings';
 
 interface Area {
   geometry: Polygon | MultiPolygon;
@@ -25,12 +27,8 @@ interface Edge<T> {
   area: T;
 }
 
-function listRings({ geometry }: Area): Position[][] {
-  return geometry.type === 'Polygon' ? geometry.coordinates : geometry.coordinates.flat();
-}
-
 function listEdges<T extends Area>(area: T): Edge<T>[] {
-  return listRings(area).flatMap((ring) =>
+  return listRings(area.geometry).flatMap((ring) =>
     ring.slice(1).map((end, index) => ({ start: ring[index] as Vertex, end: end as Vertex, area })),
   );
 }
@@ -58,7 +56,7 @@ export function createPolygonIndex<T extends Area>(areas: readonly T[]): Polygon
   tree.finish();
   const extents = areas.map((area) => ({
     area,
-    bbox: computeBoundingBox(listRings(area).flat() as Vertex[]),
+    bbox: computeBoundingBox(listRings(area.geometry).flat() as Vertex[]),
   }));
 
   return {

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { promisify } from 'node:util';
@@ -29,8 +29,7 @@ export async function sendCompressedBundle(
   if (!acceptsBrotli || !isWholeScript || !(payload instanceof Readable)) return payload;
 
   const content = await buffer(payload);
-  const hash = createHash('sha256').update(content).digest('hex');
-  const bundle = await compressedBundles.forceFetch(hash, { context: content });
+  const bundle = await compressedBundles.forceFetch(hash('sha256', content), { context: content });
   reply.headers({
     'Content-Encoding': 'br',
     'Content-Length': bundle.length,

@@ -4,10 +4,7 @@ import { z } from 'zod';
 import { InvalidInputError } from './http-error';
 
 /** The sort key of a list in order of creation. Its column must have millisecond precision. */
-export const creationKeySchema = z.tuple([
-  z.iso.datetime({ precision: 3 }).startsWith('2'),
-  z.guid(),
-]);
+const creationKeySchema = z.tuple([z.iso.datetime({ precision: 3 }).startsWith('2'), z.guid()]);
 export type CreationKey = z.infer<typeof creationKeySchema>;
 
 /** A slice of a list in order of creation. */

@@ -1,3 +1,4 @@
+import { roundToTenth } from '@vadrouille/domain/math/round-to-tenth';
 import type { FastifyReply, FastifyRequest, HookHandlerDoneFunction } from 'fastify';
 
 /** Logs the route pattern and never the URL: query strings and tile paths reveal positions. */
@@ -11,7 +12,7 @@ export function logRequest(
       method: request.method,
       route: request.routeOptions.url,
       statusCode: reply.statusCode,
-      durationMs: Math.round(reply.elapsedTime * 10) / 10,
+      durationMs: roundToTenth(reply.elapsedTime),
     },
     'Request completed',
   );

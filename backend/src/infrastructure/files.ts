@@ -1,5 +1,6 @@
-import { randomUUID } from 'node:crypto';
-import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { createHash, randomUUID } from 'node:crypto';
+import { createReadStream } from 'node:fs';
+import { mkdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 /** A rejection handler that rethrows any error but ENOENT. */
@@ -11,6 +12,18 @@ export function ignoreMissingFile(error: NodeJS.ErrnoException): null {
 /** Resolves to null when `filePath` does not exist. */
 export function readOptionalFile(filePath: string): Promise<Buffer | null> {
   return readFile(filePath).catch(ignoreMissingFile);
+}
+
+/** Resolves to 0 when `filePath` does not exist. */
+export async function readFileSize(filePath: string): Promise<number> {
+  return (await stat(filePath).catch(ignoreMissingFile))?.size ?? 0;
+}
+
+/** Streams `filePath`, and returns its digest in hexadecimal. */
+export async function hashFile(algorithm: string, filePath: string): Promise<string> {
+  const hash = createHash(algorithm);
+  for await (const chunk of createReadStream(filePath)) hash.update(chunk as Buffer);
+  return hash.digest('hex');
 }
 
 /**

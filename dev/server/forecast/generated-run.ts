@@ -2,15 +2,12 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import {
-  DAYTIME_UTC_HOURS,
-  ZERO_CELSIUS_K,
-} from '@vadrouille/backend/importers/forecast/day-accumulator';
+import { DAYTIME_UTC_HOURS } from '@vadrouille/backend/importers/forecast/day-accumulator';
 import type { GribGrid } from '@vadrouille/backend/importers/forecast/grib/parse-grid';
 import { importForecastFiles } from '@vadrouille/backend/importers/forecast/import-forecast';
-import { KMH_PER_MPS } from '@vadrouille/backend/importers/forecast/read-periods';
 import type { ServerDependencies } from '@vadrouille/backend/server-dependencies';
 import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
+import { KMH_PER_MPS, ZERO_CELSIUS_K } from '@vadrouille/domain/units/conversions';
 import { HOUR_MS } from '@vadrouille/domain/units/durations';
 import { addDays, getParisDayStart, listDates } from '@vadrouille/domain/weather/paris-days';
 import type { DailyValues } from '@vadrouille/domain/weather/weather';
@@ -26,12 +23,12 @@ const FRANCE_GRID: GribGrid = {
   rowCount: 22,
 };
 
-/** The steps between two midnights. `warmth` is 0 at the low and 1 at the high. */
+/** The steps between two midnights. `rangeFraction` is 0 at the low and 1 at the high. */
 const DAY_STEPS = [
-  { utcHour: 3, warmth: 0 },
-  { utcHour: DAYTIME_UTC_HOURS.start, warmth: 0.4 },
-  { utcHour: 13, warmth: 1 },
-  { utcHour: 18, warmth: 0.6 },
+  { utcHour: 3, rangeFraction: 0 },
+  { utcHour: DAYTIME_UTC_HOURS.start, rangeFraction: 0.4 },
+  { utcHour: 13, rangeFraction: 1 },
+  { utcHour: 18, rangeFraction: 0.6 },
 ];
 
 export interface GeneratedRun {
@@ -50,9 +47,9 @@ interface StepValues extends Omit<DailyValues, 'minTemperatureC' | 'maxTemperatu
   temperatureC: number;
 }
 
-function computeDaytimeValues(day: DailyValues, warmth: number): StepValues {
+function computeDaytimeValues(day: DailyValues, rangeFraction: number): StepValues {
   return {
-    temperatureC: day.minTemperatureC + (day.maxTemperatureC - day.minTemperatureC) * warmth,
+    temperatureC: day.minTemperatureC + (day.maxTemperatureC - day.minTemperatureC) * rangeFraction,
     windKmh: day.windKmh,
     precipitationMm: day.precipitationMm / DAY_STEPS.length,
     cloudCover: day.cloudCover,
@@ -77,8 +74,8 @@ function listSteps(run: GeneratedRun, points: Coordinates[]): [timeMs: number, S
   );
   const steps: [number, StepValues[]][] = [];
   for (const [date, days] of daysByDate) {
-    for (const { utcHour, warmth } of DAY_STEPS) {
-      const values = days.map((day) => computeDaytimeValues(day, warmth));
+    for (const { utcHour, rangeFraction } of DAY_STEPS) {
+      const values = days.map((day) => computeDaytimeValues(day, rangeFraction));
       steps.push([Date.parse(date) + utcHour * HOUR_MS, values]);
     }
     const nextDate = addDays(date, 1);

@@ -1,4 +1,4 @@
-import { roundToTenth } from '../weather/assess-day';
+import { roundToTenth } from '../math/round-to-tenth';
 import {
   type ClimateMonth,
   type ClimateSummary,

@@ -2,6 +2,9 @@ const KM_PER_MILE = 1.609344;
 const METERS_PER_FOOT = 0.3048;
 const MM_PER_INCH = 25.4;
 
+export const KMH_PER_MPS = 3.6;
+export const ZERO_CELSIUS_K = 273.15;
+
 export function convertKmToMiles(distanceKm: number): number {
   return distanceKm / KM_PER_MILE;
 }

@@ -1,3 +1,4 @@
+import { roundToTenth } from '../math/round-to-tenth';
 import { FAVORABLE_LIMITS, isFavorableDay } from './favorable-weather';
 import type { DailyValues, SkyCondition, WeatherDay } from './weather';
 
@@ -9,11 +10,6 @@ const CLEAR_MAX_CLOUD_COVER = 0.35;
 const PARTLY_CLOUDY_MAX_CLOUD_COVER = 0.7;
 
 export type AssessedDay = Omit<WeatherDay, 'date' | 'source' | 'uvIndex' | 'sunrise' | 'sunset'>;
-
-export function roundToTenth(value: number): number {
-  // Adding 0 converts -0 to 0.
-  return Math.round(value * 10) / 10 + 0;
-}
 
 function classifySky(day: DailyValues): SkyCondition {
   const precipitationMm = roundToTenth(day.precipitationMm);

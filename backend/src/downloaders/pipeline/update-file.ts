@@ -1,17 +1,17 @@
 import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 
-import { HOUR_MS } from '@vadrouille/domain/units/durations';
+import { DAY_MS } from '@vadrouille/domain/units/durations';
 import { z } from 'zod';
 
 import { isMassRemoval } from '../../importers/sources/is-mass-removal';
 import { DownloadError } from '../../infrastructure/download/download-client';
-import { readFileSize } from '../../infrastructure/download/stream-to-file';
+import { readFileSize } from '../../infrastructure/files';
 import type { PlannedFile } from './download-source';
 
 /** Hidden, so that the import ignores it. */
 const STATE_DIRECTORY = '.download';
-const UNVERSIONED_MAX_AGE_MS = 24 * HOUR_MS;
+const UNVERSIONED_MAX_AGE_MS = DAY_MS;
 
 const versionSchema = z.object({
   requestKey: z.string(),

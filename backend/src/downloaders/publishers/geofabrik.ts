@@ -1,10 +1,8 @@
-import { createHash } from 'node:crypto';
-import { createReadStream } from 'node:fs';
-
 import { z } from 'zod';
 
 import { parseOrThrow } from '../../importers/files/field-schemas';
 import { type AreaGeometry, areaGeometrySchema } from '../../importers/files/geometry-schemas';
+import { hashFile } from '../../infrastructure/files';
 import type { DownloadContext, DownloadSource } from '../pipeline/download-source';
 import { fetchResponse } from '../pipeline/fetch-response';
 import { planRemoteFile } from '../pipeline/plan-remote-file';
@@ -59,9 +57,7 @@ export async function fetchRegionOutline(
 }
 
 async function verifyChecksum(path: string, expectedMd5: string): Promise<void> {
-  const hash = createHash('md5');
-  for await (const chunk of createReadStream(path)) hash.update(chunk as Buffer);
-  const md5 = hash.digest('hex');
+  const md5 = await hashFile('md5', path);
   if (md5 !== expectedMd5) throw new Error(`the MD5 is ${md5}, expected ${expectedMd5}`);
 }
 

@@ -11,9 +11,10 @@ import pMap from 'p-map';
 import { ZipFile } from 'yazl';
 
 import { METROPOLITAN_BBOX } from '../../geography/is-in-france';
+import { listRings } from '../../geography/list-rings';
 import { createPolygonIndex } from '../../geography/polygon-index';
 import { openZippedHgt } from '../../importers/elevation/open-hgt';
-import { type AreaGeometry, listRings } from '../../importers/files/geometry-schemas';
+import { type AreaGeometry } from '../../importers/files/geometry-schemas';
 import type { DownloadSource, PlannedFile } from '../pipeline/download-source';
 import { planRemoteFile } from '../pipeline/plan-remote-file';
 import { fetchRegionOutline, type Region } from './geofabrik';

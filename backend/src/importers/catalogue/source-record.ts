@@ -61,14 +61,11 @@ export interface CleanRecord extends SourceRecord {
   labels?: PlaceLabel[];
 }
 
-export const SKIP_REASONS = [
-  'outside_france',
-  'unnamed',
-  'war_memorial',
-  'large_area',
-  'not_a_destination',
-  'private_house',
-  'undocumented',
-] as const;
-
-export type SkipReason = (typeof SKIP_REASONS)[number];
+export type SkipReason =
+  | 'outside_france'
+  | 'unnamed'
+  | 'war_memorial'
+  | 'large_area'
+  | 'not_a_destination'
+  | 'private_house'
+  | 'undocumented';

@@ -1,7 +1,9 @@
 import { getMonthDayCount, MONTHS } from '@vadrouille/domain/climate/climate';
 import { computeMonthDaylightHours } from '@vadrouille/domain/climate/daylight';
+import { KMH_PER_MPS } from '@vadrouille/domain/units/conversions';
 import { z } from 'zod';
 
+import { FRANCE_MAX_ELEVATION_M, FRANCE_MIN_ELEVATION_M } from '../../geography/is-in-france';
 import type { ClimateVariable } from '../../modules/climate/climate-variables';
 import type { ClimateSite } from '../../modules/climate/evaluate-model';
 import {
@@ -12,7 +14,6 @@ import {
   requiredText,
 } from '../files/field-schemas';
 
-const KMH_PER_METER_PER_SECOND = 3.6;
 const STATION_ID_LENGTH = 8;
 
 function createNumberSchema(min: number, max: number): z.ZodType<number> {
@@ -26,7 +27,7 @@ export const normalsRowSchema = z.object({
   lat: latitude,
   lon: longitude,
   // An integer, so that "1,155" is refused instead of being read as 1.155 m.
-  alt_m: allowNumericText(z.int().min(-10).max(4811)),
+  alt_m: allowNumericText(z.int().min(FRANCE_MIN_ELEVATION_M).max(FRANCE_MAX_ELEVATION_M)),
   month: allowNumericText(z.int().min(1).max(12)),
   tmax_c: allowBlank(createNumberSchema(-50, 50)),
   tmin_c: allowBlank(createNumberSchema(-50, 50)),
@@ -65,7 +66,7 @@ export function createStation(rows: readonly [NormalsRow, ...NormalsRow[]]): Sta
       'sunshine_h',
       (hours, month) => hours / computeMonthDaylightHours({ lat, lon }, month),
     ),
-    meanWindKmh: listValues('wind_ms', (speed) => speed * KMH_PER_METER_PER_SECOND),
+    meanWindKmh: listValues('wind_ms', (speed) => speed * KMH_PER_MPS),
   };
   return { id, lat, lon, elevationM, normals };
 }

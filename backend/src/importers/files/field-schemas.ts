@@ -1,3 +1,4 @@
+import { latSchema, lonSchema } from '@vadrouille/domain/geo/geo-query';
 import { z } from 'zod';
 
 import { ImportError } from '../pipeline/import-error';
@@ -42,8 +43,8 @@ export function allowNumericText(schema: z.ZodType<number>): z.ZodType<number> {
   }, schema);
 }
 
-export const latitude = allowNumericText(z.number().min(-90).max(90));
-export const longitude = allowNumericText(z.number().min(-180).max(180));
+export const latitude = allowNumericText(latSchema);
+export const longitude = allowNumericText(lonSchema);
 export const webUrl = requiredText.pipe(z.url({ protocol: /^https?$/ }));
 
 /** Names each invalid field, with its value when the schema ran with `reportInput`. */

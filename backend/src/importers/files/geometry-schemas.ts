@@ -1,10 +1,8 @@
+import { latSchema, lonSchema } from '@vadrouille/domain/geo/geo-query';
 import { z } from 'zod';
 
 /** Longitude, latitude, then an optional elevation in metres. */
-const positionSchema = z.tuple(
-  [z.number().min(-180).max(180), z.number().min(-90).max(90)],
-  z.number().nullable(),
-);
+const positionSchema = z.tuple([lonSchema, latSchema], z.number().nullable());
 
 const lineSchema = z.array(positionSchema).min(2);
 const ringsSchema = z
@@ -28,7 +26,3 @@ export const geometrySchema = z.discriminatedUnion('type', [
   ...lineGeometrySchema.options,
   ...areaGeometrySchema.options,
 ]);
-
-export function listRings(geometry: AreaGeometry): [lon: number, lat: number][][] {
-  return geometry.type === 'Polygon' ? geometry.coordinates : geometry.coordinates.flat();
-}

@@ -1,4 +1,5 @@
 import { clampValue } from '@vadrouille/domain/math/clamp-value';
+import { ZERO_CELSIUS_K } from '@vadrouille/domain/units/conversions';
 import { HOUR_MS } from '@vadrouille/domain/units/durations';
 import { addDays, getParisDayStart } from '@vadrouille/domain/weather/paris-days';
 
@@ -10,8 +11,6 @@ import {
 } from '../../modules/forecast/forecast-grid';
 import type { DayAggregate } from '../../modules/forecast/forecast-run';
 import type { Period } from './read-periods';
-
-export const ZERO_CELSIUS_K = 273.15;
 
 /** Cloud cover is averaged over these UTC hours, which surround solar noon in France. */
 export const DAYTIME_UTC_HOURS = { start: 8, end: 16 };

@@ -1,11 +1,10 @@
+import { KMH_PER_MPS } from '@vadrouille/domain/units/conversions';
 import { HOUR_MS } from '@vadrouille/domain/units/durations';
 
 import type { GridCrop } from './crop-grid';
 import type { SourceRun } from './group-runs';
 import { hasInstantFields, type InstantFields, listSteps } from './list-steps';
 import { type Field, readFieldValues } from './read-fields';
-
-export const KMH_PER_MPS = 3.6;
 
 /** Each array has one value per cell. */
 interface InstantValues {

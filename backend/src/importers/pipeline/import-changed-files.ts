@@ -1,6 +1,4 @@
-import { createHash } from 'node:crypto';
-import { createReadStream } from 'node:fs';
-
+import { hashFile } from '../../infrastructure/files';
 import type { DataFile } from './data-directory';
 import type { ImportContext } from './import-context';
 import { nameFileInErrors } from './import-error';
@@ -13,11 +11,7 @@ export interface FileResult {
 }
 
 export function computeFileHash({ path, relativePath }: DataFile): Promise<string> {
-  return nameFileInErrors(relativePath, async () => {
-    const hash = createHash('sha256');
-    for await (const chunk of createReadStream(path)) hash.update(chunk as Buffer);
-    return hash.digest('hex');
-  });
+  return nameFileInErrors(relativePath, () => hashFile('sha256', path));
 }
 
 /** Calls `importFile` for each file whose content differs from that of its last import. */

@@ -1,7 +1,8 @@
 import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
 import { z } from 'zod';
 
-import { type AreaGeometry, geometrySchema, listRings } from '../files/geometry-schemas';
+import { listRings } from '../../geography/list-rings';
+import { type AreaGeometry, geometrySchema } from '../files/geometry-schemas';
 import { readGeoJson } from '../files/read-geojson';
 import {
   identifyRejection,

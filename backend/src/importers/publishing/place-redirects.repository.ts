@@ -5,24 +5,11 @@ import type { Database } from '../../infrastructure/database/database';
 import { refreshPlaceStatistics } from '../../modules/reviews/place-statistics.service';
 import type { PlaceChanges } from './plan-place-changes';
 
-async function movePhotos(database: Database): Promise<void> {
+async function moveAllRows(database: Database, table: string): Promise<void> {
   await sql`
-    UPDATE photos SET place_id = place_redirects.place_id
-    FROM place_redirects WHERE photos.place_id = place_redirects.old_place_id
-  `.execute(database);
-}
-
-async function moveDangers(database: Database): Promise<void> {
-  await sql`
-    UPDATE dangers SET place_id = place_redirects.place_id
-    FROM place_redirects WHERE dangers.place_id = place_redirects.old_place_id
-  `.execute(database);
-}
-
-async function moveListingReports(database: Database): Promise<void> {
-  await sql`
-    UPDATE listing_reports SET place_id = place_redirects.place_id
-    FROM place_redirects WHERE listing_reports.place_id = place_redirects.old_place_id
+    UPDATE ${sql.table(table)} AS moved SET place_id = place_redirects.place_id
+    FROM place_redirects
+    WHERE moved.place_id = place_redirects.old_place_id
   `.execute(database);
 }
 
@@ -46,11 +33,11 @@ async function moveReviews(database: Database): Promise<void> {
  * For each table with a foreign key to `places`: how its rows follow `place_redirects` after a
  * merge, or null when they stay. A test fails when a table is missing here.
  */
-export const MERGE_HANDLERS: Record<string, ((database: Database) => Promise<void>) | null> = {
-  dangers: moveDangers,
+export const MERGE_HANDLERS: Record<string, typeof moveAllRows | null> = {
+  dangers: moveAllRows,
   imported_places: null,
-  listing_reports: moveListingReports,
-  photos: movePhotos,
+  listing_reports: moveAllRows,
+  photos: moveAllRows,
   place_redirects: null,
   place_weather: null,
   reviews: moveReviews,
@@ -68,7 +55,7 @@ export async function applyRedirects(
     .where('oldPlaceId', '<>', sql<string>`ALL(${redirects.map(({ oldPlaceId }) => oldPlaceId)})`)
     .execute();
   if ((await upsertRows(database, 'placeRedirects', ['oldPlaceId'], redirects)) === 0) return;
-  for (const moveRows of Object.values(MERGE_HANDLERS)) await moveRows?.(database);
+  for (const [table, moveRows] of Object.entries(MERGE_HANDLERS)) await moveRows?.(database, table);
   const placeIds = redirects.flatMap(({ oldPlaceId, placeId }) => [oldPlaceId, placeId]);
   await refreshPlaceStatistics(database, placeIds);
 }

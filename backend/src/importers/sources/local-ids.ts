@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { basename } from 'node:path';
 
 import { groupBy } from '@vadrouille/domain/collections/group-by';
@@ -76,7 +76,7 @@ export async function qualifyLocalIds(
   const formerPaths = listMatchingPaths(localRecords, getHeldRecords).filter(
     (heldPath) => basename(heldPath) === basename(path),
   );
-  const pathHash = createHash('sha256').update(relativePath).digest('hex').slice(0, 12);
+  const pathHash = hash('sha256', relativePath).slice(0, 12);
   for (const record of localRecords) {
     const candidates = getHeldRecords(record.id);
     const held =

@@ -29,6 +29,21 @@ it('fetches a length, a text and a range, with a User-Agent', async () => {
   expect(requests[0].headers['user-agent']).toMatch(/^Vadrouille\/\d/);
 });
 
+it('delays the second of two concurrent requests by minIntervalMs', async () => {
+  const { origin, requests } = await startFileServer(FILES);
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout', 'Date'] });
+  onTestFinished(() => vi.useRealTimers());
+  const throttledClient = createDownloadClient({ minIntervalMs: 350 });
+
+  const responses = [1, 2].map(() => throttledClient.fetchText(`${origin}/digits`));
+  await responses[0];
+  await vi.advanceTimersByTimeAsync(349);
+  expect(requests).toHaveLength(1);
+
+  await vi.advanceTimersByTimeAsync(1);
+  expect(await responses[1]).toBe('0123456789');
+});
+
 it.each([
   ['status 503', createStatusFault(503)],
   ['a reset connection', (request) => request.destroy()],

@@ -1,6 +1,5 @@
-import { setTimeout } from 'node:timers/promises';
-
 import got, { HTTPError, type OptionsOfTextResponseBody } from 'got';
+import pThrottle from 'p-throttle';
 
 import packageManifest from '../../../package.json' with { type: 'json' };
 import { OperatorError } from '../operator-error';
@@ -77,16 +76,6 @@ async function wrapErrors<Result>(
   }
 }
 
-function createThrottle(minIntervalMs: number): () => Promise<void> {
-  let nextStartMs = 0;
-  return async () => {
-    const nowMs = performance.now();
-    const delayMs = Math.max(0, nextStartMs - nowMs);
-    nextStartMs = nowMs + delayMs + minIntervalMs;
-    if (delayMs > 0) await setTimeout(delayMs);
-  };
-}
-
 export function createDownloadClient({
   contact,
   minIntervalMs = 0,
@@ -95,9 +84,10 @@ export function createDownloadClient({
   maxBackoffMs = 30_000,
 }: DownloadOptions = {}): DownloadClient {
   const comment = ['open data import', contact].filter(Boolean).join('; ');
+  const throttle = pThrottle({ limit: 1, interval: minIntervalMs, strict: true });
   const http = got.extend({
     headers: { 'user-agent': `Vadrouille/${packageManifest.version} (${comment})` },
-    hooks: { beforeRequest: [createThrottle(minIntervalMs)] },
+    hooks: { beforeRequest: [throttle(() => undefined)] },
     // Ranges and lengths must refer to the bytes of the file itself.
     decompress: false,
     timeout: { connect: idleTimeoutMs, socket: idleTimeoutMs, request: REQUEST_TIMEOUT_MS },

@@ -1,6 +1,8 @@
-import { type FileHandle, open, rm, stat } from 'node:fs/promises';
+import { type FileHandle, open, rm } from 'node:fs/promises';
 
 import type { Got, PlainResponse, Request } from 'got';
+
+import { readFileSize } from '../files';
 
 export interface TransferOptions {
   /** The file's length, which applies when the response states none. */
@@ -8,11 +10,6 @@ export interface TransferOptions {
   /** Identifies the version whose first bytes the local file holds. */
   validator?: string;
   onProgress?: (writtenByteCount: number) => void;
-}
-
-/** Returns 0 for a missing file. */
-export async function readFileSize(path: string): Promise<number> {
-  return (await stat(path).catch(() => undefined))?.size ?? 0;
 }
 
 /** Returns the offset of the body within the file, and the file's length if it is stated. */

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -33,8 +33,7 @@ async function loadImage(imagePath: string): Promise<Pick<Sponsor, 'image' | 'im
     .catch((error: Error) => {
       throw new Error(`image (${imagePath}) cannot be decoded: ${error.message}`);
     });
-  const hash = createHash('sha256').update(image).digest('hex');
-  return { image, imageUrl: getSponsorImageUrl(hash) };
+  return { image, imageUrl: getSponsorImageUrl(hash('sha256', image)) };
 }
 
 export function getSponsorImageUrl(hash: string): string {

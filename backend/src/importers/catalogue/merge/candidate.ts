@@ -1,4 +1,5 @@
 import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
+import { ascending } from 'd3-array';
 
 import type { Geography } from '../../../geography/create-geography';
 import type { CleanRecord } from '../source-record';
@@ -23,10 +24,6 @@ export interface Candidate extends Coordinates {
 /** The records of one feature, most trusted first. */
 export type Cluster = [Candidate, ...Candidate[]];
 
-export function compareText(left: string, right: string): number {
-  return left < right ? -1 : Number(left > right);
-}
-
 /** A file of places is curated, so it precedes the OSM extracts, of which the newest comes first. */
 function getRecency({ extractTimestampMs }: CleanRecord): number {
   return extractTimestampMs ?? Number.MAX_SAFE_INTEGER;
@@ -41,8 +38,8 @@ export function compareCandidates(left: Candidate, right: Candidate): number {
       Number(right.record.track?.isApproximate ?? 0) ||
     (right.record.track?.lengthM ?? 0) - (left.record.track?.lengthM ?? 0) ||
     getRecency(right.record) - getRecency(left.record) ||
-    compareText(left.record.id, right.record.id) ||
-    compareText(JSON.stringify(left.record), JSON.stringify(right.record))
+    ascending(left.record.id, right.record.id) ||
+    ascending(JSON.stringify(left.record), JSON.stringify(right.record))
   );
 }
 

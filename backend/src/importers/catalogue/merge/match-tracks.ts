@@ -1,4 +1,5 @@
 import { computeDistanceM } from '@vadrouille/domain/geo/coordinates';
+import { max } from 'd3-array';
 
 import type { Candidate, Cluster } from './candidate';
 
@@ -37,10 +38,7 @@ export function haveDistinctTracks(left: Candidate, right: Candidate): boolean {
 
 /** Returns the record whose track the place gets: a whole one, and precise if possible. */
 export function selectTrackCandidate(cluster: Cluster): Candidate | undefined {
-  const maxLengthM = cluster.reduce(
-    (maximum, { record }) => Math.max(maximum, record.track?.lengthM ?? 0),
-    0,
-  );
+  const maxLengthM = max(cluster, ({ record }) => record.track?.lengthM) ?? 0;
   const wholeCandidates = cluster.filter(
     ({ record: { track } }) => track && track.lengthM >= maxLengthM * WHOLE_TRACK_MIN_LENGTH_RATIO,
   );

@@ -2,11 +2,8 @@ import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
 
 import type { Geography } from '../../../geography/create-geography';
+import { FRANCE_MAX_ELEVATION_M, FRANCE_MIN_ELEVATION_M } from '../../../geography/is-in-france';
 import type { Cluster } from './candidate';
-
-/** Metres: the lowest and highest ground in France. */
-const ELEVATION_MIN_M = -10;
-const ELEVATION_MAX_M = 4811;
 
 /** Metres by which a figure may differ from a locality's at the same position. */
 const ELEVATION_TOLERANCE_M = 250;
@@ -29,7 +26,9 @@ export function selectElevationM(
     ...cluster.filter(({ source }) => source === 'wikidata' && place.category !== 'village'),
   ]
     .flatMap(({ record }) => record.elevationM ?? [])
-    .filter((elevationM) => elevationM >= ELEVATION_MIN_M && elevationM <= ELEVATION_MAX_M);
+    .filter(
+      (elevationM) => elevationM >= FRANCE_MIN_ELEVATION_M && elevationM <= FRANCE_MAX_ELEVATION_M,
+    );
 
   const maxSlope = place.category === 'lake' ? LAKE_MAX_SLOPE : MAX_SLOPE;
   const localities = geography.communes.findLocalities(place);

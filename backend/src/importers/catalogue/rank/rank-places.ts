@@ -1,11 +1,11 @@
 import { groupBy } from '@vadrouille/domain/collections/group-by';
 import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
+import { ascending, greatest } from 'd3-array';
 
 import type { Geography } from '../../../geography/create-geography';
 import { createPointIndex, type PointIndex } from '../../../geography/point-index';
 import type { CatalogueEntry, CataloguePlace } from '../catalogue-place';
-import { compareText } from '../merge/candidate';
 import { listSharedWords } from '../merge/compare-names';
 import type { ParsedName } from '../text/parse-name';
 import { VIEW_WORD } from '../text/vocabulary';
@@ -87,7 +87,7 @@ function findLandmarkBonus(
   { place, cluster: [{ record, name }] }: RankingEntry,
   landmarks: PointIndex<Landmark>,
 ): LandmarkBonus | undefined {
-  return landmarks
+  const bonuses = landmarks
     .findWithin(record.track?.center ?? place, LANDMARK_RADIUS_M)
     .filter(({ point }) => point.place !== place)
     .map(({ point: { place: landmark, name: landmarkName }, distanceM }) => {
@@ -96,8 +96,8 @@ function findLandmarkBonus(
       const proximity = 1 - distanceM / LANDMARK_RADIUS_M / 2;
       const points = (landmark.notability - LANDMARK_MIN_NOTABILITY) * share * proximity;
       return { place, landmark, points };
-    })
-    .sort((left, right) => right.points - left.points)[0];
+    });
+  return greatest(bonuses, ({ points }) => points);
 }
 
 /** The n-th place of one category beside a landmark gets 1 / n of its bonus. */
@@ -141,7 +141,5 @@ export function rankPlaces(
   for (const { place } of entries) place.notability = Math.round(place.notability);
   return entries
     .map(({ place }) => place)
-    .sort(
-      (left, right) => right.notability - left.notability || compareText(left.name, right.name),
-    );
+    .sort((left, right) => right.notability - left.notability || ascending(left.name, right.name));
 }

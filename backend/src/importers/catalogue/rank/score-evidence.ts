@@ -1,5 +1,6 @@
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
 import type { PlaceLabel } from '@vadrouille/domain/places/place-label';
+import { max, sum } from 'd3-array';
 
 import type { CataloguePlace } from '../catalogue-place';
 import type { Cluster } from '../merge/candidate';
@@ -77,7 +78,7 @@ export function scorePageviews(monthlyPageviews: number): number {
 }
 
 function findMaximum(cluster: Cluster, field: 'monthlyPageviews' | 'sitelinkCount'): number {
-  return cluster.reduce((maximum, { record }) => Math.max(maximum, record[field] ?? 0), 0);
+  return max(cluster, ({ record }) => record[field]) ?? 0;
 }
 
 /** Returns the measured monthly page views, or an estimate for a famous place that lacks them. */
@@ -123,7 +124,7 @@ export function scoreEvidence(
     [place.category === 'market' && /\b(?:halles?|couvert)\b/i.test(place.name), POINTS.marketHall],
   ];
   return (
-    conditionalPoints.reduce((sum, [condition, points]) => sum + (condition ? points : 0), 0) +
+    sum(conditionalPoints, ([condition, points]) => (condition ? points : 0)) +
     POINTS.sitelinkDecade * Math.log10(1 + sitelinkCount) +
     Math.max(0, ...place.labels.map((label) => LABEL_POINTS[label])) +
     POINTS.extraSource * Math.max(0, place.credits.length - 1) +

@@ -1,6 +1,7 @@
 import { groupBy } from '@vadrouille/domain/collections/group-by';
 import { capitalizeText } from '@vadrouille/domain/i18n/capitalize-text';
 import { splitSearchWords } from '@vadrouille/domain/search/normalize-search-text';
+import { sum } from 'd3-array';
 
 import { FUNCTION_WORDS } from './vocabulary';
 
@@ -38,7 +39,7 @@ export function createSpellingDictionary(texts: readonly string[]): SpellingDict
   }
   const dictionary = new Map<string, string>();
   for (const [key, spellings] of groupBy(counts, ([word]) => splitSearchWords(word).join(''))) {
-    const totalCount = spellings.reduce((sum, [, count]) => sum + count, 0);
+    const totalCount = sum(spellings, ([, count]) => count);
     const usual = spellings.find(([, count]) => count >= totalCount * USUAL_SPELLING_MIN_SHARE);
     if (usual) dictionary.set(key, usual[0]);
   }

@@ -1,3 +1,4 @@
+import { range } from 'd3-array';
 import { z } from 'zod';
 
 import type { ByteRange } from '../../../infrastructure/download/download-client';
@@ -5,9 +6,7 @@ import { MAX_MESSAGE_LENGTH } from '../grib/sections';
 import type { RunSource } from './run-source';
 
 /** Every 3 h to 144 h, then every 6 h. 192 h covers seven days until the next run is out. */
-export const IFS_STEP_HOURS = Array.from({ length: 65 }, (_, index) => index * 3).filter(
-  (hour) => hour <= 144 || hour % 6 === 0,
-);
+export const IFS_STEP_HOURS = [...range(0, 144, 3), ...range(144, 193, 6)];
 
 const STEP_PARAMETERS = ['2t', 'mx2t3', 'mn2t3', 'mx2t6', 'mn2t6', '10u', '10v', 'tp', 'tcc'];
 /** These give the land mask and the terrain, so one step is enough. */

@@ -1,7 +1,7 @@
 import { assertSectionLength, findSection, readSignedInteger } from './sections';
 
 /** Bounds the memory that one message can request. The global IFS grid has 1,038,240 points. */
-export const MAX_POINT_COUNT = 2_000_000;
+const MAX_POINT_COUNT = 2_000_000;
 
 const MICRODEGREES_PER_DEGREE = 1e6;
 const FULL_CIRCLE_MICRODEGREES = 360 * MICRODEGREES_PER_DEGREE;
