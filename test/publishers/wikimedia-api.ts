@@ -38,7 +38,7 @@ function listDetailRows(item, labelLanguages) {
   }));
 }
 
-/** Tells the two kinds of query apart and reads their ids. It does not evaluate SPARQL. */
+/** Distinguishes the two kinds of query and reads their ids. It does not evaluate SPARQL. */
 export function createSparqlApi(items) {
   const itemsById = new Map(items.map((item) => [item.wikidata, item]));
   return (parameters) => {

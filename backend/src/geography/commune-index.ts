@@ -32,7 +32,7 @@ function computeNameKey(name: string): string {
 }
 
 /** Orders a commune's own row before its localities, and those by population. */
-function compareAuthority(left: GazetteerEntry, right: GazetteerEntry): number {
+function comparePriority(left: GazetteerEntry, right: GazetteerEntry): number {
   return (
     Number(right.featureCode === COMMUNE_FEATURE_CODE) -
       Number(left.featureCode === COMMUNE_FEATURE_CODE) || right.population - left.population
@@ -44,7 +44,7 @@ export function createCommuneIndex(gazetteer: readonly GazetteerEntry[]): Commun
   const communesByCode = new Map<string | null, GazetteerEntry>();
   for (const entry of gazetteer) {
     const commune = communesByCode.get(entry.communeCode);
-    if (entry.communeCode && (!commune || compareAuthority(entry, commune) < 0)) {
+    if (entry.communeCode && (!commune || comparePriority(entry, commune) < 0)) {
       communesByCode.set(entry.communeCode, entry);
     }
   }
@@ -84,7 +84,7 @@ export function createCommuneIndex(gazetteer: readonly GazetteerEntry[]): Commun
         .sort((left, right) => left.distanceM - right.distanceM)
         .map(({ entry }) => entry)
         .filter((entry, _index, [nearest]) => entry.communeCode === nearest?.communeCode)
-        .sort(compareAuthority)[0];
+        .sort(comparePriority)[0];
     },
     findByPosition(coordinates: Coordinates, departmentCode?: string): GazetteerEntry | undefined {
       return (

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { createGazetteerEntry } from '../../../test/factories/source-record';
+import { createGazetteerEntry } from '../../../test/factories/source-record-factory';
 import { createGeography } from './create-geography';
 import type { Boundary } from './geography-input';
 

@@ -14,7 +14,7 @@ import { ForbiddenError, UnauthorizedError } from './http-error';
  * - `explorer`: a user with a complete profile who is not suspended.
  * - `moderator`: an explorer with the moderator role.
  */
-export type AccessRule = 'visitor' | 'account' | 'explorer' | 'moderator';
+type AccessRule = 'visitor' | 'account' | 'explorer' | 'moderator';
 
 declare module 'fastify' {
   interface FastifyContextConfig {

@@ -45,7 +45,7 @@ describe('a first import', () => {
     expect((await getJson('/places?q=pavin')).items).toMatchObject([{ name: 'Lac Pavin' }]);
   });
 
-  it('keeps namesakes 250 km apart, told apart by commune', async () => {
+  it('keeps namesakes 250 km apart, distinguished by commune', async () => {
     const town = { id: 2, name: 'Courcelles', lat: 47.48, lon: 0.31, communeCode: '37086' };
     await importFiles({
       ...createPlaceFiles(CASTLE, NAMESAKE),

@@ -64,7 +64,7 @@ describe('a later import', () => {
     ]);
   });
 
-  it('tells an unrelated row from an edit when ids have no prefix', async () => {
+  it('distinguishes an unrelated row from an edit when ids have no prefix', async () => {
     await importFiles(createPlaceFiles({ ...CASTLE, id: 1 }));
     await importFiles({ ...createPlaceFiles({ ...LAKE, id: 1 }), ...(await createPhotoFiles(1)) });
     await importFiles(createPlaceFiles({ ...LAKE, id: 1, name: 'Lac Chauvet' }));
@@ -123,7 +123,7 @@ describe('a later import', () => {
   });
 });
 
-describe('a row that vanishes from its file', () => {
+describe('a row that is removed from its file', () => {
   const LAKES = Array.from({ length: 10 }, (_, index) => ({
     ...LAKE,
     id: index % 2 ? `test:${index}` : index,
@@ -176,7 +176,7 @@ describe('a row that vanishes from its file', () => {
     });
   });
 
-  it('is told from a faulty row, a moved row and a missing file', async () => {
+  it('is distinguished from a faulty row, a moved row and a missing file', async () => {
     const { directory, places } = await importLakes();
     const faultyRows = [
       { ...LAKES[0], lat: 'north' },

@@ -7,7 +7,7 @@ import { computeDemoDay } from './demo-weather';
 import { importGeneratedRun } from './generated-run';
 
 /** Days beyond the week, for a server that keeps running. */
-const SPARE_DAY_COUNT = 3;
+const EXTRA_DAY_COUNT = 3;
 const REAL_RUN_MAX_AGE_DAYS = 2;
 
 /** Imports a demo run that starts today, unless it or a recent real IFS run is already held. */
@@ -23,7 +23,7 @@ export async function seedForecast(
   }
   await importGeneratedRun(dependencies, {
     firstDate: today,
-    dayCount: WEATHER_DAY_COUNT + SPARE_DAY_COUNT,
+    dayCount: WEATHER_DAY_COUNT + EXTRA_DAY_COUNT,
     getDay: computeDemoDay,
   });
 }

@@ -14,7 +14,7 @@ export const emailSchema = z
   .regex(/@.+\./, 'must have a top-level domain');
 
 /** A pasted code may hold spaces. */
-export const signInCodeSchema = z
+const signInCodeSchema = z
   .string()
   .overwrite((code) => code.replace(/\s/g, ''))
   .regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`), `must be ${SIGN_IN_CODE_LENGTH} digits`);

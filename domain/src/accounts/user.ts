@@ -4,10 +4,10 @@ import { singleLineTextSchema } from '../contributions/user-text';
 import { localeSchema } from '../i18n/locale';
 import { DISPLAY_NAME_MAX_LENGTH, DISPLAY_NAME_MIN_LENGTH } from './limits';
 
-export const userRoleSchema = z.enum(['explorer', 'moderator']);
+const userRoleSchema = z.enum(['explorer', 'moderator']);
 export type UserRole = z.infer<typeof userRoleSchema>;
 
-export const displayNameSchema = singleLineTextSchema
+const displayNameSchema = singleLineTextSchema
   .min(DISPLAY_NAME_MIN_LENGTH)
   .max(DISPLAY_NAME_MAX_LENGTH, { abort: true })
   .regex(/[\p{L}\p{N}]/u, 'must contain a letter or a digit')

@@ -2,11 +2,11 @@ import { z } from 'zod';
 
 import { clientIdSchema } from '../contributions/contribution';
 import { multilineTextSchema, singleLineTextSchema } from '../contributions/user-text';
+import { translationsSchema } from '../i18n/locale';
 import { uploadedPhotoSchema } from '../photos/photo';
 
 const themeSchema = singleLineTextSchema.min(3).max(60);
 const rulesSchema = multilineTextSchema.max(500).describe('Shown before the standard rules.');
-const translationsSchema = z.object({ fr: z.string(), en: z.string() });
 
 export const challengeChangesSchema = z
   .object({

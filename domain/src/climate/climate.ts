@@ -30,7 +30,7 @@ export function getMonthDayCount(month: number): number {
 
 const monthSchema = z.int().min(1).max(12);
 
-export const climateMonthSchema = z.object({
+const climateMonthSchema = z.object({
   month: monthSchema,
   avgHighC: z.number(),
   avgLowC: z.number(),
@@ -41,7 +41,7 @@ export const climateMonthSchema = z.object({
 });
 export type ClimateMonth = z.infer<typeof climateMonthSchema>;
 
-export const climateSummarySchema = z.object({
+const climateSummarySchema = z.object({
   months: z.array(climateMonthSchema).length(MONTHS.length),
   bestMonths: z.array(monthSchema).describe('Up to three, in calendar order.'),
   avoidMonths: z.array(monthSchema),

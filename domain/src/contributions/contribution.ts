@@ -23,11 +23,11 @@ export const placeReferenceSchema = placeSummarySchema.pick({
 });
 export type PlaceReference = z.infer<typeof placeReferenceSchema>;
 
-export const contentStatusSchema = z.enum(['visible', 'hidden']);
+const contentStatusSchema = z.enum(['visible', 'hidden']);
 export type ContentStatus = z.infer<typeof contentStatusSchema>;
 
 /** Content hidden by `flags` or by the automatic `check` awaits a moderator's decision. */
-export const hiddenReasonSchema = z.enum(['flags', 'check', 'moderator']);
+const hiddenReasonSchema = z.enum(['flags', 'check', 'moderator']);
 export type HiddenReason = z.infer<typeof hiddenReasonSchema>;
 
 /** The fields that photos and reviews share. */

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { translationsSchema } from '../i18n/locale';
+
 /** A user as anyone sees them. The counts cover public content only. */
 export const publicProfileSchema = z.object({
   id: z.uuid(),
@@ -16,7 +18,7 @@ export type PublicProfile = z.infer<typeof publicProfileSchema>;
 export const winSchema = z.object({
   id: z.uuid().describe('The challenge.'),
   month: z.string(),
-  theme: z.object({ fr: z.string(), en: z.string() }),
+  theme: translationsSchema,
   photoId: z.uuid(),
   thumbnailUrl: z.string(),
 });

@@ -15,7 +15,7 @@ export type ClusterQuery = z.infer<typeof clusterQuerySchema>;
 
 const boundingBoxSchema = z.tuple([z.number(), z.number(), z.number(), z.number()]).readonly();
 
-export const clusterSchema = z.object({
+const clusterSchema = z.object({
   id: z.string().describe('The id of one of its places.'),
   lon: z.number(),
   lat: z.number(),

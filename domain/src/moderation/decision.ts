@@ -5,9 +5,9 @@ import { idSchema } from '../contributions/contribution';
 import { multilineTextSchema } from '../contributions/user-text';
 import { pageQuerySchema } from '../http/pagination';
 
-export const DECISION_REASON_MAX_LENGTH = 500;
+const DECISION_REASON_MAX_LENGTH = 500;
 
-export const moderationTargetTypeSchema = z.enum([
+const moderationTargetTypeSchema = z.enum([
   'place',
   'photo',
   'review',
@@ -23,7 +23,7 @@ export const moderationActionSchema = z.enum(['approve', 'reject', 'restore', 's
 export type ModerationAction = z.infer<typeof moderationActionSchema>;
 
 /** The actions that change a target's status. `restore` reverts `reject` or `suspend`. */
-export const STATUS_ACTIONS: Record<ModerationTargetType, readonly ModerationAction[]> = {
+const STATUS_ACTIONS: Record<ModerationTargetType, readonly ModerationAction[]> = {
   place: ['approve', 'reject', 'restore'],
   photo: ['approve', 'reject', 'restore'],
   review: ['approve', 'reject', 'restore'],

@@ -5,7 +5,7 @@ import { clientIdSchema, placeReferenceSchema } from '../contributions/contribut
 import { multilineTextSchema } from '../contributions/user-text';
 import { placeStatusSchema } from '../places/place';
 
-export const REPORT_NOTE_MAX_LENGTH = 500;
+const REPORT_NOTE_MAX_LENGTH = 500;
 export const REPORTS_PER_HOUR = 20;
 
 export const listingProblemSchema = z.enum([

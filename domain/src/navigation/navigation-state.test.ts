@@ -95,7 +95,7 @@ describe('progress on a trail', () => {
     );
   });
 
-  it('tells both passes of a figure of eight apart', () => {
+  it('distinguishes both passes of a figure of eight', () => {
     const track = createTrack('-1000,0 1000,0 1000,1000 0,1000 0,-1000 -1000,-1000 -1000,0');
     const trip = startTrip(createTrailPlan(track));
     trip.followPath('-1000,0 -10,0');

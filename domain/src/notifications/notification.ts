@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { checkVerdictSchema } from '../contributions/check-reason';
 import { dangerTypeSchema } from '../dangers/danger';
+import { translationsSchema } from '../i18n/locale';
 import { moderationActionSchema } from '../moderation/decision';
 
 const placeFields = { placeId: z.uuid(), placeName: z.string() };
@@ -33,7 +34,7 @@ export const notificationPayloadSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('challenge'),
     subjectId: z.uuid(),
-    theme: z.object({ fr: z.string(), en: z.string() }),
+    theme: translationsSchema,
     isWinner: z.boolean(),
   }),
 ]);

@@ -42,7 +42,7 @@ export const manifestSchema = archiveRequestSchema.extend({
 export type Manifest = z.infer<typeof manifestSchema>;
 
 /** What a card, the text search and the filters need of a place. */
-export const indexedPlaceSchema = placeSummarySchema
+const indexedPlaceSchema = placeSummarySchema
   .omit({ distanceKm: true, weatherScore: true, weatherToday: true, favorableDays: true })
   .extend({
     departmentCode: z.string().nullable(),

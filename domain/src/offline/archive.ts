@@ -33,7 +33,7 @@ export const archiveEstimateSchema = z.object({
 });
 export type ArchiveEstimate = z.infer<typeof archiveEstimateSchema>;
 
-export const archiveErrorCodeSchema = z.enum(['region_too_large', 'build_failed']);
+const archiveErrorCodeSchema = z.enum(['region_too_large', 'build_failed']);
 export type ArchiveErrorCode = z.infer<typeof archiveErrorCodeSchema>;
 
 export const archiveSchema = z.discriminatedUnion('status', [

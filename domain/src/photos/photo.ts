@@ -20,7 +20,7 @@ export const UPLOAD_MAX_PIXEL_COUNT = 60_000_000;
 /** An upload that is attached to nothing is deleted after this many days. */
 export const UNATTACHED_PHOTO_LIFETIME_DAYS = 7;
 
-export const photoCreditSchema = z.object({
+const photoCreditSchema = z.object({
   author: z.string(),
   license: z.string(),
   sourceUrl: z.string().nullable(),
@@ -42,7 +42,7 @@ export const photoSchema = contributionSchema.extend({
 export type Photo = z.infer<typeof photoSchema>;
 
 /** A use that keeps and publishes a photo even though it has no place. */
-export const photoPurposeSchema = z.enum(['challenge', 'danger']);
+const photoPurposeSchema = z.enum(['challenge', 'danger']);
 export type PhotoPurpose = z.infer<typeof photoPurposeSchema>;
 
 export const uploadedPhotoSchema = photoSchema.extend({

@@ -19,5 +19,5 @@ export const PLACE_LABELS = [
   'private_property',
 ] as const;
 
-export const placeLabelSchema = z.enum(PLACE_LABELS);
+const placeLabelSchema = z.enum(PLACE_LABELS);
 export type PlaceLabel = z.infer<typeof placeLabelSchema>;

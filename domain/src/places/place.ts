@@ -38,7 +38,7 @@ export const placeSummarySchema = z.object({
 export type PlaceSummary = z.infer<typeof placeSummarySchema>;
 
 /** One data set that contributed to a place. */
-export const placeCreditSchema = z.object({
+const placeCreditSchema = z.object({
   attribution: z.string().describe('Publisher and licence.'),
   url: z.string().nullable().describe("The publisher's page for this place."),
 });

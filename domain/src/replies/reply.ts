@@ -7,7 +7,7 @@ import {
 } from '../contributions/contribution';
 import { multilineTextSchema } from '../contributions/user-text';
 
-export const REPLY_TEXT_MAX_LENGTH = 500;
+const REPLY_TEXT_MAX_LENGTH = 500;
 export const REPLIES_PER_HOUR = 60;
 
 export const replyInputSchema = z.object({

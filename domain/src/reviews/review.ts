@@ -9,7 +9,7 @@ import {
 import { multilineTextSchema } from '../contributions/user-text';
 import { pageQuerySchema } from '../http/pagination';
 
-export const RATING_MIN = 1;
+const RATING_MIN = 1;
 export const RATING_MAX = 5;
 export const REVIEW_TEXT_MAX_LENGTH = 1000;
 

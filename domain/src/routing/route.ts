@@ -50,7 +50,7 @@ export const MANEUVER_TYPES = [
 ] as const;
 export type ManeuverType = (typeof MANEUVER_TYPES)[number];
 
-export const maneuverSchema = z.object({
+const maneuverSchema = z.object({
   type: z.enum(MANEUVER_TYPES),
   instruction: z.string(),
   geometryIndex: z.int().describe('The index in `geometry` of the point where it takes place.'),

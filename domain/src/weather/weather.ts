@@ -3,7 +3,7 @@ import { z } from 'zod';
 /** Days in a weather report, starting today. */
 export const WEATHER_DAY_COUNT = 7;
 
-export const weatherSourceSchema = z
+const weatherSourceSchema = z
   .enum(['forecast', 'climatology'])
   .describe('`climatology` is a typical day of the month, for a date that no forecast covers.');
 export type WeatherSource = z.infer<typeof weatherSourceSchema>;

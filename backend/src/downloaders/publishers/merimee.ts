@@ -61,7 +61,7 @@ function convertRow(cells: CsvCells): Partial<SourceRecord> | undefined {
 }
 
 /** Converts the register's CSV to Place GeoJSON. */
-export async function convertMerimeeFile(inputPath: string, outputPath: string): Promise<void> {
+async function convertMerimeeFile(inputPath: string, outputPath: string): Promise<void> {
   const places: Partial<SourceRecord>[] = [];
   await readCsvRows(inputPath, await findCsvHeader(inputPath, [CSV_LAYOUT]), ({ cells, error }) => {
     const place = error ? undefined : convertRow(cells);

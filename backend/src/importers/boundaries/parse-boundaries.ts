@@ -18,7 +18,7 @@ const divisionSchema = z.compile(
   }),
 );
 
-/** Regions and departments have the same properties and share codes: only the name tells. */
+/** Regions and departments share properties and codes, so the file name determines the kind. */
 function getBoundaryKind(path: string): BoundariesTable['kind'] {
   const fileName = basename(path).toLowerCase();
   if (fileName.startsWith('regions')) return 'region';

@@ -1,6 +1,9 @@
 import { describe, expect, it } from 'vitest';
 
-import { createGazetteerEntry, createSourceRecord } from '../../../../test/factories/source-record';
+import {
+  createGazetteerEntry,
+  createSourceRecord,
+} from '../../../../test/factories/source-record-factory';
 import { createGeography } from '../../geography/create-geography';
 import { buildCatalogue } from './build-catalogue';
 import { cleanSourceRecord } from './clean-source-record';

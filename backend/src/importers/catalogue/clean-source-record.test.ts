@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { createSourceRecord } from '../../../../test/factories/source-record';
+import { createSourceRecord } from '../../../../test/factories/source-record-factory';
 import { cleanSourceRecord } from './clean-source-record';
 import type { SourceRecord } from './source-record';
 

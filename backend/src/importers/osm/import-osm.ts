@@ -6,7 +6,7 @@ import { type FileResult, importChangedFiles } from '../pipeline/import-changed-
 import type { ImportContext } from '../pipeline/import-context';
 import { nameFileInErrors } from '../pipeline/import-error';
 import { cleanSourceRows } from '../sources/clean-source-rows';
-import { removeVanishedRecords } from '../sources/remove-vanished-records';
+import { removeAbsentRecords } from '../sources/remove-absent-records';
 import {
   deleteFileRecords,
   insertSourceRecords,
@@ -107,7 +107,7 @@ async function savePlaceRows(
   const readIds = new Set(cleanRows.map(({ record }) => record.id));
   for (const id of readIds) readSourceIds.add(id);
   const absentIds = heldIds.filter((id) => !readIds.has(id));
-  await removeVanishedRecords(context, { file, heldRowCount: heldIds.length, absentIds });
+  await removeAbsentRecords(context, { file, heldRowCount: heldIds.length, absentIds });
   if (heldIds.length > 0) await deleteFileRecords(transaction, path, [...readIds]);
   await insertSourceRecords(
     transaction,

@@ -6,7 +6,7 @@ import { findFileHash } from '../pipeline/import.repository';
 import { cleanSourceRows } from './clean-source-rows';
 import { getUnqualifiedId, qualifyLocalIds } from './local-ids';
 import { parseSourceFile } from './parse-source-file';
-import { type FileRevision, removeVanishedRecords } from './remove-vanished-records';
+import { type FileRevision, removeAbsentRecords } from './remove-absent-records';
 import {
   deleteSourceRecords,
   insertSourceRecords,
@@ -71,5 +71,5 @@ export async function importSourceFiles(
     return result;
   });
   // Removals come last, since a row may have moved to a file that is read later.
-  for (const revision of revisions) await removeVanishedRecords(context, revision);
+  for (const revision of revisions) await removeAbsentRecords(context, revision);
 }

@@ -101,7 +101,7 @@ it.each([
 });
 
 describe('downloadFile', () => {
-  it.each(['a timeout', 'a cut connection'])('resumes after %s', async (fault) => {
+  it.each(['a timeout', 'a dropped connection'])('resumes after %s', async (fault) => {
     const { origin, faults, requests } = await startFileServer(FILES);
     const metadata = await client.fetchMetadata(`${origin}/digits`);
     let socket;
@@ -109,7 +109,7 @@ describe('downloadFile', () => {
       socket = request.socket;
       response.writeHead(200, { 'content-length': 10 }).write('0123');
     });
-    const onProgress = () => fault === 'a cut connection' && socket.destroy();
+    const onProgress = () => fault === 'a dropped connection' && socket.destroy();
 
     expect(await downloadText(metadata.url, { ...metadata, onProgress })).toBe('0123456789');
     expect(requests.at(-1).headers.range).toBe('bytes=4-');

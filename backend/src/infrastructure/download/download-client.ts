@@ -15,7 +15,7 @@ export interface ByteRange {
   length: number;
 }
 
-export interface RemoteFile {
+interface RemoteFile {
   /** The URL after redirects. */
   url: string;
   byteCount?: number;

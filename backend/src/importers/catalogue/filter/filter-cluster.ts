@@ -21,7 +21,7 @@ const DWELLING_DESCRIPTION = /^(?:maison (?!forte)|immeuble|villa |hôtel partic
 
 const RUIN = /\b(?:ruines?|vestiges|restes)\b/i;
 
-/** Monuments of these kinds are worth a stop even when only their name is known. */
+/** Monuments of these kinds are kept even when only their name is known. */
 const LANDMARK_KINDS: ReadonlySet<FeatureKind | undefined> = new Set<FeatureKind>([
   'megalith',
   'antiquity',
@@ -44,7 +44,7 @@ function isStreetFeature({ record, name }: Candidate): boolean {
   );
 }
 
-function isUrbanPhotoSpot([candidate]: Cluster, { communes }: Geography): boolean {
+function isMinorUrbanViewpoint([candidate]: Cluster, { communes }: Geography): boolean {
   const { record, name } = candidate;
   if (record.wikidata || name.kind === 'summit' || SCENIC_KINDS.has(name.kind)) return false;
   return (
@@ -53,7 +53,7 @@ function isUrbanPhotoSpot([candidate]: Cluster, { communes }: Geography): boolea
   );
 }
 
-function isSelfEvident({ record, name }: Candidate, category: PlaceCategory): boolean {
+function isDestinationByKind({ record, name }: Candidate, category: PlaceCategory): boolean {
   const isInMountains = (record.elevationM ?? 0) >= MOUNTAIN_MIN_ELEVATION_M;
   switch (category) {
     case 'castle':
@@ -86,7 +86,7 @@ function isMappedCastle({ source, record, name }: Candidate): boolean {
   );
 }
 
-/** Judges a feature that only OSM and Mérimée know. */
+/** Evaluates a `cluster` whose only sources are OSM and Mérimée. */
 function findInventorySkipReason(
   cluster: Cluster,
   category: PlaceCategory,
@@ -106,8 +106,9 @@ function findInventorySkipReason(
     const isRuin = records.some(({ name }) => RUIN.test(name));
     return hasPhoto && (isRuin || !isDwelling) ? undefined : 'private_house';
   }
-  if (category === 'viewpoint' && isUrbanPhotoSpot(cluster, geography)) return 'not_a_destination';
-  if (cluster.some((candidate) => isSelfEvident(candidate, category))) return undefined;
+  if (category === 'viewpoint' && isMinorUrbanViewpoint(cluster, geography))
+    return 'not_a_destination';
+  if (cluster.some((candidate) => isDestinationByKind(candidate, category))) return undefined;
 
   if (category === 'castle') {
     const isMansion =
@@ -123,7 +124,7 @@ function findInventorySkipReason(
   return isListed || hasPhoto || (hasEntry && category !== 'monument') ? undefined : 'undocumented';
 }
 
-/** Returns why the feature is no destination, judging from everything that sources say of it. */
+/** Returns the reason to skip `cluster`, based on all its records. */
 export function findClusterSkipReason(
   cluster: Cluster,
   category: PlaceCategory,

@@ -18,7 +18,7 @@ const LARGE_AREA_NAME = /^(?:massif|chaine|alpes|prealpes|pyrenees|peninsule|mon
 const NON_DESTINATION_PREDICATE =
   /^(?:(?:ancien|ancienne|petite?|grande?) )?(?:petrolier|navire|paquebot|cargo|sous marin|cuirasse|epave|gare|station de metro|stade|bataille|riviere|fleuve|cours d eau|ruisseau|circuit|parcours de montagnes|montagnes russes|attraction|parc (?:d attractions?|de loisirs|a themes?|aquatique)|complexe touristique|magasin|centre commercial|entreprise|societe|autoroute|aeroport|centrale|lycee|universite)\b/;
 
-const VANISHED_BUILDING =
+const DEMOLISHED_BUILDING =
   /\b(?:aujourd hui|desormais|maintenant) (?:entierement |totalement |completement )?(?:detruit|disparu|demoli|rase)e?s?\b|\bil ne (?:reste|subsiste) (?:plus )?(?:rien|aucune)/;
 
 const FORMER_BUILDING = /\betait situee?\b|^(?:la|l) \w+ primitive\b/;
@@ -26,8 +26,8 @@ const COPULA = /\b(?:est|sont|etait|etaient)\b/;
 const REMAINS = /\b(?:ruines?|vestiges?|restes?|subsisten?t?|abrite)\b/;
 
 /** An article in the past tense describes a former building, unless another source lists it. */
-function hasVanished(cluster: Cluster, opening: string): boolean {
-  if (VANISHED_BUILDING.test(opening)) return true;
+function isDemolished(cluster: Cluster, opening: string): boolean {
+  if (DEMOLISHED_BUILDING.test(opening)) return true;
   const isPastTense = COPULA.exec(opening)?.[0].startsWith('etai') ?? false;
   return (
     (isPastTense || FORMER_BUILDING.test(opening)) &&
@@ -36,7 +36,7 @@ function hasVanished(cluster: Cluster, opening: string): boolean {
   );
 }
 
-/** Judges a Wikidata item from the opening definition of its Wikipedia extract. */
+/** Evaluates a Wikidata item from the opening definition of its Wikipedia extract. */
 export function findEncyclopediaSkipReason(cluster: Cluster): SkipReason | undefined {
   const [{ record, name }] = cluster;
   const { category, descriptionFr = '', labels = [] } = record;
@@ -54,7 +54,7 @@ export function findEncyclopediaSkipReason(cluster: Cluster): SkipReason | undef
   if (isBuilding && predicate.startsWith('commune ')) return 'not_a_destination';
   // The article of a spring is often that of its river.
   if (labels.length > 0 || name.normalized.startsWith('source ')) return undefined;
-  if (isBuilding && !VIEW_WORD.test(name.normalized) && hasVanished(cluster, opening))
+  if (isBuilding && !VIEW_WORD.test(name.normalized) && isDemolished(cluster, opening))
     return 'not_a_destination';
   return NON_DESTINATION_PREDICATE.test(predicate) ? 'not_a_destination' : undefined;
 }

@@ -36,7 +36,7 @@ export function isNamedByRouteCode({ name = '', track }: SourceRecord): boolean 
   return Boolean(track?.isApproximate) && ROUTE_CODE.test(name);
 }
 
-/** Returns why a record is no destination, judging from that record alone. */
+/** Returns the reason to skip `record`, based on its own fields only. */
 export function findRecordSkipReason(
   record: CleanRecord,
   { normalized }: ParsedName,

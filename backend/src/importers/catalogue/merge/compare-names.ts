@@ -15,7 +15,7 @@ export function isContrastWord(word: string): boolean {
   return CONTRAST_WORDS.has(word) || /\d/.test(word);
 }
 
-function areSpellingsAlike(left: string, right: string): boolean {
+function areSpellingsSimilar(left: string, right: string): boolean {
   if (left === right || `${left}s` === right || left === `${right}s`) return true;
   return (
     Math.min(left.length, right.length) >= SPELLING_VARIANT_MIN_LENGTH &&
@@ -26,7 +26,7 @@ function areSpellingsAlike(left: string, right: string): boolean {
 }
 
 export function subtractWords(words: readonly string[], otherWords: readonly string[]): string[] {
-  return words.filter((word) => !otherWords.some((other) => areSpellingsAlike(word, other)));
+  return words.filter((word) => !otherWords.some((other) => areSpellingsSimilar(word, other)));
 }
 
 function listCommuneWords(commune: string | undefined): string[] {
@@ -37,7 +37,7 @@ function listCommuneWords(commune: string | undefined): string[] {
 export function listSharedWords(left: ParsedName, right: ParsedName): string[] {
   return left.words.filter(
     (word) =>
-      right.words.some((other) => areSpellingsAlike(word, other)) &&
+      right.words.some((other) => areSpellingsSimilar(word, other)) &&
       !isGenericWord(word) &&
       !DEDICATION_WORDS.has(word),
   );

@@ -84,13 +84,13 @@ function isViewpointOnSight(viewpoint: Candidate, sight: Candidate): boolean {
   );
 }
 
-function areTracksAlike(left: Candidate, right: Candidate, distanceM: number): boolean {
+function areTracksSimilar(left: Candidate, right: Candidate, distanceM: number): boolean {
   if (!left.record.track || !right.record.track) return distanceM <= GENERIC_MATCH_RADIUS_M;
   return !haveDistinctTracks(left, right);
 }
 
 /** One publisher that gives two different names means two features, unless one is a bare noun. */
-function areListedApart(left: Candidate, right: Candidate, match: NameMatch): boolean {
+function areDistinctInSource(left: Candidate, right: Candidate, match: NameMatch): boolean {
   if (left.record.attribution !== right.record.attribution) return false;
   const isBareNoun = left.name.words.length === 0 || right.name.words.length === 0;
   return match === 'partial' && !isBareNoun;
@@ -110,7 +110,7 @@ function isWithinNameRadius(left: Candidate, right: Candidate, distanceM: number
   return distanceM <= (areGeneric ? GENERIC_MATCH_RADIUS_M : ANY_COMMUNE_RADIUS_M);
 }
 
-/** Tells whether two records `distanceM` apart are one place, and on what evidence. */
+/** Returns the kind of match when two records `distanceM` apart are one place. */
 export function matchCandidates(
   left: Candidate,
   right: Candidate,
@@ -122,7 +122,7 @@ export function matchCandidates(
   }
   if (left.record.category === 'trail') {
     const isSameName = left.name.normalized === right.name.normalized;
-    return isSameName && areTracksAlike(left, right, distanceM) ? 'equal' : undefined;
+    return isSameName && areTracksSimilar(left, right, distanceM) ? 'equal' : undefined;
   }
   if (!isWithinNameRadius(left, right, distanceM)) return undefined;
 
@@ -131,7 +131,7 @@ export function matchCandidates(
     const isAlias = distanceM <= MUSEUM_PARTIAL_MATCH_RADIUS_M && isMuseumAlias(left, right);
     return isAlias ? 'partial' : undefined;
   }
-  if (areListedApart(left, right, match)) return undefined;
+  if (areDistinctInSource(left, right, match)) return undefined;
   const partialRadiusM =
     left.record.category === 'museum' ? MUSEUM_PARTIAL_MATCH_RADIUS_M : PARTIAL_MATCH_RADIUS_M;
   return match === 'equal' || distanceM <= partialRadiusM ? match : undefined;

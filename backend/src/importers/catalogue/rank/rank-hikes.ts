@@ -7,7 +7,7 @@ import { estimatePageviews, PRECISE_TRACK_POINTS } from './score-evidence';
 const HIKE_AREA_RADIUS_M = 50_000;
 
 /** The n-th hike of an area keeps 1 / n of its points above those of its track. */
-function decayByArea(hikes: readonly CataloguePlace[]): void {
+function applyAreaDecay(hikes: readonly CataloguePlace[]): void {
   const rankedHikes = hikes
     .toSorted((left, right) => right.notability - left.notability)
     .map((place, rank) => ({ lat: place.lat, lon: place.lon, place, rank }));
@@ -33,5 +33,5 @@ export function rankHikes(entries: readonly CatalogueEntry[]): void {
       preciseHikes.push(place);
     }
   }
-  decayByArea(preciseHikes);
+  applyAreaDecay(preciseHikes);
 }

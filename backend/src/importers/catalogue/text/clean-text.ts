@@ -113,7 +113,7 @@ export function cleanDescription(rawText: string | undefined): string | undefine
   return capitalizeText(truncateText(text, PLACE_DESCRIPTION_MAX_LENGTH, /(?<=[.!?])\s/g));
 }
 
-/** Tells a description in sentences from a database label, such as "Montagne française". */
+/** Distinguishes a description in sentences from a database label, such as "Montagne française". */
 export function isProse(description: string | null | undefined): boolean {
   if (!description) return false;
   return description.length > LABEL_MAX_LENGTH || /\S \S.*[.!?]$/.test(description);

@@ -72,7 +72,7 @@ export const GENERIC_WORDS = createWordSet(`
   nocturne estival forain traditionnel poissons fleurs puces grains matin soir
   lundi mardi mercredi jeudi vendredi samedi dimanche base loisirs nord sud est ouest`);
 
-/** Words that tell apart two neighbouring features of otherwise equal name. */
+/** Words that distinguish two neighbouring features of otherwise equal name. */
 export const CONTRAST_WORDS = createWordSet(`
   nord sud est ouest grand grande petit petite haut haute bas basse superieur superieure inferieur
   inferieure amont aval vieux vieille neuf nouveau milieu oriental orientale occidental occidentale

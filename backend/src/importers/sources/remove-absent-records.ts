@@ -16,7 +16,7 @@ export interface FileRevision {
  * Deletes the records that a file no longer has, which unpublishes the places that have no other
  * source. The records of a place with contributions stay, and so does the place.
  */
-export async function removeVanishedRecords(
+export async function removeAbsentRecords(
   { transaction, readSourceIds, allowRemovals, reportProgress }: ImportContext,
   { file, heldRowCount, absentIds }: FileRevision,
 ): Promise<void> {
