@@ -29,17 +29,22 @@ function allowListText<Item>(item: z.ZodType<Item>): z.ZodType<Item[]> {
 }
 
 /** "1,363" is 1363 in an English spreadsheet and 1.363 in a French one. */
-function refuseDigitGroups(schema: z.ZodType<number>): z.ZodType<number> {
+const AMBIGUOUS_COUNT = /^[1-9]\d{0,2}[.,]\d{3}$/;
+
+/** "447.125" can only be a decimal, since no elevation reaches 10,000 m. */
+const AMBIGUOUS_ELEVATION = /^([1-9]\d{0,2},|[1-9]\.)\d{3}$/;
+
+function refuseDigitGroups(pattern: RegExp, schema: z.ZodType<number>): z.ZodType<number> {
   return z
     .unknown()
     .refine(
-      (value) => typeof value !== 'string' || !/^([1-9]\d{0,2},|[1-9]\.)\d{3}$/.test(value.trim()),
+      (value) => typeof value !== 'string' || !pattern.test(value.trim()),
       'ambiguous separator; write a whole number without separators',
     )
     .pipe(allowNumericText(schema));
 }
 
-const optionalCount = allowBlank(refuseDigitGroups(z.int32().nonnegative()));
+const optionalCount = allowBlank(refuseDigitGroups(AMBIGUOUS_COUNT, z.int32().nonnegative()));
 
 /** A spreadsheet drops the leading zero of "06". */
 const departmentCode = identifier
@@ -57,7 +62,7 @@ const placeFieldsSchema = z.compile(
     departmentCode: allowBlank(departmentCode),
     descriptionFr: optionalText,
     descriptionEn: optionalText,
-    elevationM: allowBlank(refuseDigitGroups(z.number())),
+    elevationM: allowBlank(refuseDigitGroups(AMBIGUOUS_ELEVATION, z.number())),
     wikidata: optionalText,
     osm: optionalText,
     wikipedia: optionalText,

@@ -209,6 +209,11 @@ it.each([
   ['empty.csv', 'the file is empty', ''],
   ['lambert.geojson', 'no valid row', formatPlaceGeoJson([{ ...CASTLE, lat: 6e6, lon: 7e5 }])],
   ['groups.csv', 'ambiguous', 'id,name,category,lat,lon,elevationM\n1,Lac,lake,45,6,"1,363"\n'],
+  [
+    'points.csv',
+    'ambiguous',
+    'id,name,category,lat,lon,monthlyPageviews\n1,Lac,lake,45,6,30.000\n',
+  ],
 ])('refuses %s with "%s"', async (fileName, message, content) => {
   await expect(parseText(fileName, content)).rejects.toThrow(message);
 });
