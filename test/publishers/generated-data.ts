@@ -117,7 +117,6 @@ export async function createPublisherData() {
       '/museofile.csv': 'Identifiant|Nom_officiel|Coordonnees\nM1|musée Fabre|43.612, 3.88\n',
       '/regions.geojson': boundaries,
       '/departements.geojson': boundaries,
-      '/metropole.geojson': boundaries,
       ...createRegionFiles(),
     },
   };

@@ -46,7 +46,6 @@ function readPublisherData(directory) {
       '/FR.zip': readBytes('gazetteer/FR.zip'),
       '/regions.geojson': readBytes('boundaries/regions.geojson'),
       '/departements.geojson': readBytes('boundaries/departements.geojson'),
-      '/metropole.geojson': readBytes('boundaries/metropole.geojson'),
     },
   };
 }

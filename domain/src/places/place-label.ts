@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 /** Codes of a place's official distinctions, most prestigious first, then of its ownership. */
 export const PLACE_LABELS = [
   'unesco',
@@ -19,5 +17,4 @@ export const PLACE_LABELS = [
   'private_property',
 ] as const;
 
-const placeLabelSchema = z.enum(PLACE_LABELS);
-export type PlaceLabel = z.infer<typeof placeLabelSchema>;
+export type PlaceLabel = (typeof PLACE_LABELS)[number];

@@ -10,7 +10,7 @@ export const BOUNDARIES_SOURCE: DownloadSource = {
   name: 'Boundaries',
   planFiles: ({ client, config }) =>
     Promise.all(
-      ['regions', 'departements', 'metropole'].map((name) =>
+      ['regions', 'departements'].map((name) =>
         planRemoteFile(client, {
           url: `${config.BOUNDARIES_BASE_URL}/${name}.geojson`,
           relativePath: `boundaries/${name}.geojson`,
