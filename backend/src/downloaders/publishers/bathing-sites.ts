@@ -8,7 +8,7 @@ import { z } from 'zod';
 import type { DownloadContext, DownloadSource } from '../pipeline/download-source';
 import { fetchResponse } from '../pipeline/fetch-response';
 import { planRemoteFile } from '../pipeline/plan-remote-file';
-import { verifySourceFile } from '../pipeline/source-files';
+import { verifySourceFile } from '../pipeline/verify-source-file';
 
 /** "Données de rapportage de la saison balnéaire", which gains several files each season. */
 const DATASET_ID = '57fce28ac751df0e4079df72';

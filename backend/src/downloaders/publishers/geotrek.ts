@@ -5,7 +5,8 @@ import type { DownloadClient } from '../../infrastructure/download/download-clie
 import type { GeotrekFeed } from '../download-config';
 import type { DownloadSource } from '../pipeline/download-source';
 import { fetchResponse } from '../pipeline/fetch-response';
-import { verifySourceFile, writeFeatureCollection } from '../pipeline/source-files';
+import { verifySourceFile } from '../pipeline/verify-source-file';
+import { writeFeatureCollection } from '../pipeline/write-geojson';
 
 const PAGE_SIZE = 50;
 const ESTIMATED_BYTE_COUNT = 15e6;

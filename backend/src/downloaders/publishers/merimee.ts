@@ -5,11 +5,8 @@ import type { SourceRecord } from '../../importers/catalogue/source-record';
 import { type CsvCells, findCsvHeader, readCsvRows } from '../../importers/files/read-csv';
 import type { DownloadSource } from '../pipeline/download-source';
 import { planRemoteFile } from '../pipeline/plan-remote-file';
-import {
-  createPointFeature,
-  verifySourceFile,
-  writeFeatureCollection,
-} from '../pipeline/source-files';
+import { verifySourceFile } from '../pipeline/verify-source-file';
+import { createPointFeature, writeFeatureCollection } from '../pipeline/write-geojson';
 
 const ATTRIBUTION = 'Ministère de la Culture, base Mérimée, Licence Ouverte 2.0';
 

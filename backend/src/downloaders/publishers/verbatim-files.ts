@@ -2,7 +2,7 @@ import { parseBoundaries } from '../../importers/boundaries/parse-boundaries';
 import { parseGeoNames } from '../../importers/gazetteer/parse-geonames';
 import type { DownloadSource } from '../pipeline/download-source';
 import { planRemoteFile } from '../pipeline/plan-remote-file';
-import { verifySourceFile } from '../pipeline/source-files';
+import { verifySourceFile } from '../pipeline/verify-source-file';
 
 // The import reads these files as they are published, and knows their attribution.
 

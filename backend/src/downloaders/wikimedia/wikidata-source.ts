@@ -2,11 +2,8 @@ import { sort, sum } from 'd3-array';
 import { z } from 'zod';
 
 import type { DownloadContext, DownloadSource, Staging } from '../pipeline/download-source';
-import {
-  createPointFeature,
-  verifySourceFile,
-  writeFeatureCollection,
-} from '../pipeline/source-files';
+import { verifySourceFile } from '../pipeline/verify-source-file';
+import { createPointFeature, writeFeatureCollection } from '../pipeline/write-geojson';
 import { fetchWikidataItems, type WikidataItem } from './fetch-wikidata-items';
 import { queryPages, TITLE_BATCH_SIZE } from './query-pages';
 import { splitBatches } from './split-batches';

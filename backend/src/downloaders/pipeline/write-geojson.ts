@@ -1,7 +1,5 @@
 import { writeFile } from 'node:fs/promises';
 
-import { parseSourceFile } from '../../importers/sources/parse-source-file';
-
 interface Feature {
   geometry: unknown;
   properties: object;
@@ -27,10 +25,4 @@ export async function writeFeatureCollection(
     features: features.map((feature) => ({ type: 'Feature', ...feature })),
   };
   await writeFile(path, JSON.stringify(collection));
-}
-
-/** Reads a file of places or trails as the import does, and returns the count of valid rows. */
-export async function verifySourceFile(path: string): Promise<number> {
-  const { rows } = await parseSourceFile(path);
-  return rows.filter((row) => 'record' in row).length;
 }
