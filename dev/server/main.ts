@@ -1,7 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
-import { parseArgs } from 'node:util';
 
 import { systemClock } from '@vadrouille/backend/infrastructure/clock';
 import { listenerConfigSchema, parseConfig } from '@vadrouille/backend/infrastructure/config';
@@ -17,6 +16,7 @@ import { automaticChecker } from '@vadrouille/backend/modules/submissions/check/
 import { createServer, startListening } from '@vadrouille/backend/server';
 import type { ServerDependencies } from '@vadrouille/backend/server-dependencies';
 import closeWithGrace from 'close-with-grace';
+import { Command } from 'commander';
 import createPrettyStream from 'pino-pretty';
 import { z } from 'zod';
 
@@ -74,7 +74,10 @@ async function createDependencies(config: DevConfig): Promise<ServerDependencies
 }
 
 await runEntryPoint(async () => {
-  const { values: flags } = parseArgs({ options: { 'api-only': { type: 'boolean' } } });
+  const { apiOnly } = new Command('npm run dev --')
+    .option('--api-only', 'start the API without Expo')
+    .parse()
+    .opts<{ apiOnly?: boolean }>();
   const config = parseConfig(devConfigSchema);
   const dependencies = await createDependencies(config);
   await seedDatabase(dependencies, {
@@ -91,9 +94,7 @@ await runEntryPoint(async () => {
   console.log(`\n${formatTestLogins()}`);
   console.log(`\nAPI: http://localhost:${config.PORT}/openapi.json`);
 
-  const expo = flags['api-only']
-    ? undefined
-    : startExpo({ appPort: config.APP_PORT, apiPort: config.PORT });
+  const expo = apiOnly ? undefined : startExpo({ appPort: config.APP_PORT, apiPort: config.PORT });
   const expoExit = expo && once(expo, 'exit');
   if (expo) console.log(`App: http://localhost:${config.APP_PORT}\n`);
 
