@@ -10,12 +10,15 @@ export type DataSetName = 'sample' | 'open_data';
 
 const markerTable = sql.table(DEVELOPMENT_MARKER_TABLE);
 
-/** Returns a table that has rows, ignoring the migration log and the tables of extensions. */
+/** Triggers fill these from other tables, and migrations add rows to them in an empty database. */
+const DERIVED_TABLES = ['place_changes', 'published_place_counts'];
+
+/** Returns a table that has rows, ignoring derived tables, the migration log and extensions. */
 async function findNonEmptyTable(database: Database): Promise<string | undefined> {
   const { rows: tables } = await sql<{ quotedName: string }>`
     SELECT relid::regclass::text AS quoted_name
     FROM pg_stat_user_tables
-    WHERE relname NOT LIKE '%migration%'
+    WHERE relname NOT LIKE '%migration%' AND relname <> ALL(${DERIVED_TABLES})
       AND NOT EXISTS (SELECT FROM pg_depend WHERE objid = relid AND deptype = 'e')
   `.execute(database);
   for (const { quotedName } of tables) {
