@@ -110,11 +110,12 @@ export function findTrailheadElevationM(track: Track): number | undefined {
 
 /** Inserts points without elevation, at most `maxSpacingM` apart, to sample an elevation model. */
 export function densifyTrack(track: Track, maxSpacingM: number): Track {
-  return track.map((points) =>
-    points.flatMap((point, index) => {
+  return track.map((points) => {
+    const densePoints: TrackPoint[] = [];
+    points.forEach((point, index) => {
       const next = points[index + 1] ?? point;
       const stepCount = Math.ceil(computePointDistanceM(point, next) / maxSpacingM);
-      const densePoints = [point];
+      densePoints.push(point);
       for (let step = 1; step < stepCount; step++) {
         const ratio = step / stepCount;
         densePoints.push([
@@ -122,9 +123,9 @@ export function densifyTrack(track: Track, maxSpacingM: number): Track {
           point[1] + ratio * (next[1] - point[1]),
         ]);
       }
-      return densePoints;
-    }),
-  );
+    });
+    return densePoints;
+  });
 }
 
 /** Replaces the terrain's elevation in tunnels and on bridges by a line between their ends. */

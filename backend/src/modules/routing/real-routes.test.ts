@@ -12,7 +12,9 @@ import { describeWithRealFiles } from '../../../../test/real-files';
 import { createPointIndex } from '../../geography/point-index';
 import { importDataDirectory } from '../../importers/import-data-directory';
 import { readOsmFile } from '../../importers/osm/pbf/read-osm-file';
-import { createRoutingEngine } from './engine/routing-engine';
+import { createValhallaConfig } from './engine/valhalla-config';
+import { getGraphsDirectory } from './routing-directories';
+import { findRoutingGraph } from './routing.repository';
 
 const AREAS = [
   { name: 'vannes', lon: -2.76, lat: 47.657, modes: ['car', 'walk'] },
@@ -94,16 +96,15 @@ describeWithRealFiles('OPEN_DATA_DIR', 'routes on real extracts', (openDataDirec
       }
     }
 
-    const engine = createRoutingEngine(backend);
+    const { Actor } = await import('@valhallajs/valhallajs');
+    const graph = await findRoutingGraph(backend.database);
+    const graphDirectory = path.join(getGraphsDirectory(backend.storageDirectory), graph.id);
+    const actor = new Actor(createValhallaConfig(graphDirectory));
     const locations = [
       { lon: -2.78, lat: 47.65 },
       { lon: -2.74, lat: 47.665 },
     ];
-    const { routes } = await engine
-      .runTask((callValhalla) =>
-        callValhalla('route', { locations, costing: 'auto', format: 'osrm' }),
-      )
-      .finally(engine.close);
+    const { routes } = await actor.route({ locations, costing: 'auto', format: 'osrm' });
     const drivingSides = routes[0].legs[0].steps.map((step) => step.driving_side);
     expect(new Set(drivingSides)).toEqual(new Set(['right']));
   }, 120_000);

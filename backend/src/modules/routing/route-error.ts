@@ -14,6 +14,8 @@ const STATUS_CODES: Record<RouteErrorCode, number> = {
 };
 
 export class RouteError extends HttpError {
+  declare readonly code: RouteErrorCode;
+
   constructor(code: RouteErrorCode, message: string, fields?: Record<string, string>) {
     super(STATUS_CODES[code], code, message, fields);
     if (code === 'routing_busy') this.headers['Retry-After'] = '1';

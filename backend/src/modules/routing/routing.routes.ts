@@ -1,5 +1,6 @@
 import { routeQuerySchema, routeSchema } from '@vadrouille/domain/routing/route';
 import { stopOrderRequestSchema, stopOrderSchema } from '@vadrouille/domain/trips/stop-order';
+import type { FastifyReply } from 'fastify';
 
 import type { RoutePlugin } from '../../server-dependencies';
 import { createRoutingService } from './routing.service';
@@ -21,7 +22,8 @@ export const registerRoutingRoutes: RoutePlugin = async (server, dependencies) =
         response: { 200: routeSchema },
       },
     },
-    (request) => routingService.findRoute(request.query),
+    async ({ query }, reply: FastifyReply) =>
+      reply.type('application/json; charset=utf-8').send(await routingService.findRoute(query)),
   );
 
   server.post(

@@ -1,86 +1,23 @@
-import polyline from '@googlemaps/polyline-codec';
-import { computeDistanceM, type Coordinates } from '@vadrouille/domain/geo/coordinates';
-import {
-  type Route,
-  ROUTE_WARNINGS,
-  type RouteQuery,
-  type RouteWarning,
-} from '@vadrouille/domain/routing/route';
-import {
-  getCoordinates,
-  type MeasuredSegment,
-  measureTrack,
-} from '@vadrouille/domain/trails/track';
-import { optimizeOrder } from '@vadrouille/domain/trips/optimize-order';
+import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
+import type { RouteQuery } from '@vadrouille/domain/routing/route';
 import type { StopOrder } from '@vadrouille/domain/trips/stop-order';
 
-import { createCachedReader } from '../../infrastructure/cached-reader';
 import type { ServerDependencies } from '../../server-dependencies';
-import { createElevationSampler } from '../elevation/elevation-sampler';
-import { createElevationFiller } from '../trails/fill-elevation';
-import { computeDurationMatrix } from './compute-duration-matrix';
-import { convertManeuver } from './convert-maneuver';
 import { createRoutingEngine } from './engine/routing-engine';
-import type { CallValhalla } from './engine/valhalla-api';
-import { findLeg } from './find-leg';
-import { measureWalk } from './measure-walk';
-
-const SHAPE_DECIMAL_COUNT = 6;
 
 export interface RoutingService {
-  findRoute(query: RouteQuery): Promise<Route>;
+  /** Resolves to a `Route` as JSON. */
+  findRoute(query: RouteQuery): Promise<Buffer>;
   orderStops(stops: Coordinates[]): Promise<StopOrder>;
   close(): Promise<void>;
 }
 
 export function createRoutingService(dependencies: ServerDependencies): RoutingService {
-  const { database, clock } = dependencies;
   const engine = createRoutingEngine(dependencies);
-  const sampler = createElevationSampler(database);
-  const readFiller = createCachedReader(clock, () => createElevationFiller(database, sampler));
-
-  async function computeRoute(callValhalla: CallValhalla, query: RouteQuery): Promise<Route> {
-    const { from, to, mode } = query;
-    const leg = await findLeg(callValhalla, query);
-    const coordinates = polyline
-      .decode(leg.shape, SHAPE_DECIMAL_COUNT)
-      .map(([lat, lon]): [number, number] => [lon, lat]);
-    const [line] = measureTrack([coordinates]) as [MeasuredSegment];
-    const walk =
-      mode === 'walk' ? await measureWalk(callValhalla, await readFiller(), leg, line) : undefined;
-
-    const maneuvers = leg.maneuvers.map((maneuver, index) => {
-      const startM = line.distancesM[maneuver.begin_shape_index] ?? 0;
-      const endM = line.distancesM[maneuver.end_shape_index] ?? 0;
-      return convertManeuver(maneuver, endM - startM, walk?.durationsS[index] ?? maneuver.time);
-    });
-    const hasWarning: Record<RouteWarning, boolean> = {
-      demanding_path: walk?.hasDemandingPath ?? false,
-      ferry: leg.summary.has_ferry,
-      toll: mode === 'car' && leg.summary.has_toll,
-    };
-    const measureGapM = (position: Coordinates, pointIndex: number): number =>
-      Math.round(computeDistanceM(position, getCoordinates(coordinates.at(pointIndex) ?? [0, 0])));
-    return {
-      mode,
-      distanceM: maneuvers.reduce((sum, { distanceM }) => sum + distanceM, 0),
-      durationS: maneuvers.reduce((sum, { durationS }) => sum + durationS, 0),
-      geometry: { type: 'LineString', coordinates },
-      maneuvers,
-      originGapM: measureGapM(from, 0),
-      destinationGapM: measureGapM(to, -1),
-      gainM: walk?.gainM ?? null,
-      warnings: ROUTE_WARNINGS.filter((warning) => hasWarning[warning]),
-      isDemo: dependencies.isDemoCatalogue,
-    };
-  }
-
   return {
-    findRoute: (query) => engine.runTask((callValhalla) => computeRoute(callValhalla, query)),
-    orderStops: async (stops) =>
-      optimizeOrder(
-        await engine.runTask((callValhalla) => computeDurationMatrix(callValhalla, stops)),
-      ),
+    findRoute: (query) =>
+      engine.runTask('computeRoute', { ...query, isDemo: dependencies.isDemoCatalogue }),
+    orderStops: (stops) => engine.runTask('orderStops', stops),
     close: () => engine.close(),
   };
 }

@@ -1,6 +1,7 @@
 import path from 'node:path';
 
 import { METERS_PER_DEGREE } from '@vadrouille/domain/geo/coordinates';
+import { routeSchema } from '@vadrouille/domain/routing/route';
 import { describe, expect, it } from 'vitest';
 
 import { startFileBackend } from '../../../../test/backend-fixture';
@@ -177,6 +178,12 @@ describe('GET /route on foot', () => {
 
   it('does not start in the tunnel below the origin', async () => {
     expect((await getWalk('300,200', '1000,0')).originGapM).toBe(200);
+  });
+
+  it('sends JSON that has exactly the fields of the schema', async () => {
+    const response = await requestRoute(backend.server, '0,300', '3500,10', { mode: 'walk' });
+    expect(response.headers['content-type']).toBe('application/json; charset=utf-8');
+    expect(routeSchema.parse(response.json())).toEqual(response.json());
   });
 
   it.each(['walk', 'car'])('gives a valid line from a point to itself: %s', async (mode) => {

@@ -36,6 +36,11 @@ export function needsElevationModel({ track, hasModelElevation }: AttributedTrac
   return hasModelElevation === true || !hasUsableElevation(track);
 }
 
+/** A route has one segment, which `flat` would take as long to copy as a model takes to sample. */
+function listPoints(track: Track): TrackPoint[] {
+  return track.length === 1 ? (track[0] ?? []) : track.flat();
+}
+
 export async function createElevationFiller(
   database: Database,
   sampler = createElevationSampler(database),
@@ -46,10 +51,10 @@ export async function createElevationFiller(
 
   async function sampleTrack(track: Track): Promise<Track | undefined> {
     // Sampling is skipped for a long trail that only crosses the corner of a model.
-    const sourcePoints = track.flat();
+    const sourcePoints = listPoints(track);
     if (sourcePoints.filter(isCovered).length < sourcePoints.length / 2) return undefined;
     const denseTrack = densifyTrack(track, SAMPLE_SPACING_M);
-    const positions = denseTrack.flat().map(getCoordinates);
+    const positions = listPoints(denseTrack).map(getCoordinates);
     const elevationsM = await sampler
       .samplePoints(positions, { models })
       // An import may have replaced a model since `models` was listed.

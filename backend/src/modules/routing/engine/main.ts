@@ -1,22 +1,81 @@
+import { optimizeOrder } from '@vadrouille/domain/trips/optimize-order';
 import { Actor } from '@valhallajs/valhallajs';
 
-import type { EngineCall, EngineReply } from './engine-process';
+import { createCachedReader } from '../../../infrastructure/cached-reader';
+import { systemClock } from '../../../infrastructure/clock';
+import { createDatabase } from '../../../infrastructure/database/database';
+import { isConnectionError } from '../../../infrastructure/database/database-errors';
+import { createElevationSampler } from '../../elevation/elevation-sampler';
+import { createElevationFiller } from '../../trails/fill-elevation';
+import { computeDurationMatrix } from '../compute-duration-matrix';
+import { computeRoute } from '../compute-route';
+import { RouteError } from '../route-error';
+import type {
+  EngineEnvironment,
+  TaskInput,
+  TaskName,
+  TaskReply,
+  TaskRequest,
+  TaskResult,
+} from './engine-messages';
+import { type CallValhalla, ValhallaError } from './valhalla-api';
 import { createValhallaConfig } from './valhalla-config';
 
-const actor = new Actor(createValhallaConfig(process.env.GRAPH_DIR as string));
+const CALL_TIMEOUT_MS = 30_000;
 
-async function answerCall({ id, action, request }: EngineCall): Promise<EngineReply> {
+const { DATABASE_URL, GRAPH_DIR } = process.env as EngineEnvironment;
+const actor = new Actor(createValhallaConfig(GRAPH_DIR));
+const database = createDatabase(DATABASE_URL);
+const sampler = createElevationSampler(database);
+const readFiller = createCachedReader(systemClock, () => createElevationFiller(database, sampler));
+
+/** A native call cannot be cancelled, and `process.exit` would wait for it. */
+function killProcess(): void {
+  process.kill(process.pid, 'SIGKILL');
+}
+
+const callValhalla: CallValhalla = async (action, request) => {
+  const timeout = setTimeout(killProcess, CALL_TIMEOUT_MS);
   try {
-    return { id, result: await actor[action](request) };
+    return await actor[action](request);
   } catch (error) {
     const { message, code } = error as Error & { code?: number };
-    return { id, error: { message, code } };
+    throw new ValhallaError(message, code);
+  } finally {
+    clearTimeout(timeout);
+  }
+};
+
+const TASKS: { [Name in TaskName]: (input: TaskInput<Name>) => Promise<TaskResult<Name>> } = {
+  computeRoute: async (query) =>
+    Buffer.from(JSON.stringify(await computeRoute(callValhalla, readFiller, query))),
+  orderStops: async (stops) => optimizeOrder(await computeDurationMatrix(callValhalla, stops)),
+};
+
+function serializeFailure(error: Error): Omit<TaskReply, 'id'> {
+  if (error instanceof RouteError) {
+    return { routeError: { code: error.code, message: error.message, fields: error.fields } };
+  }
+  return isConnectionError(error)
+    ? { routeError: { code: 'routing_unavailable', message: 'The database is unreachable' } }
+    : { errorStack: error.stack ?? String(error) };
+}
+
+async function handleRequest<Name extends TaskName>({
+  id,
+  name,
+  input,
+}: TaskRequest<Name>): Promise<TaskReply> {
+  try {
+    return { id, result: await TASKS[name](input) };
+  } catch (error) {
+    return { id, ...serializeFailure(error as Error) };
   }
 }
 
-process.on('message', (call: EngineCall) => {
-  void answerCall(call).then((reply) => process.send?.(reply));
+process.on('message', (request: TaskRequest) => {
+  void handleRequest(request).then((reply) => process.send?.(reply));
 });
-// A signal to the process group must not end the calls that the server is still waiting for.
+// A signal to the process group must not end the tasks that the server is still waiting for.
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => undefined);
-process.on('disconnect', () => process.kill(process.pid, 'SIGKILL'));
+process.on('disconnect', killProcess);

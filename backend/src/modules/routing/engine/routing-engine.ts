@@ -4,16 +4,17 @@ import path from 'node:path';
 import pLimit from 'p-limit';
 
 import { createCachedReader } from '../../../infrastructure/cached-reader';
+import { getConnectionString } from '../../../infrastructure/database/database';
 import type { ServerDependencies } from '../../../server-dependencies';
 import { createCoverageError, ROUTE_ENDS, RouteError } from '../route-error';
 import { getGraphsDirectory } from '../routing-directories';
 import { findRoutingGraph } from '../routing.repository';
+import type { RunTask, TaskInput, TaskName, TaskResult } from './engine-messages';
 import { EngineProcess } from './engine-process';
-import type { CallValhalla } from './valhalla-api';
 
 const ENGINE_THREAD_COUNT = 4;
 
-/** Twice the threads, so that no thread idles while a reply and the next call cross the pipe. */
+/** Twice the threads, so that no thread idles while a reply and the next task cross the pipe. */
 export const MAX_RUNNING_TASK_COUNT = 2 * ENGINE_THREAD_COUNT;
 export const MAX_QUEUED_TASK_COUNT = 64;
 
@@ -21,8 +22,7 @@ export const MAX_QUEUED_TASK_COUNT = 64;
 const RESTART_INTERVAL_MS = 5000;
 
 export interface RoutingEngine {
-  /** Queues `task`, whose calls all go to one graph. It must await each call before the next. */
-  runTask<Result>(task: (callValhalla: CallValhalla) => Promise<Result>): Promise<Result>;
+  runTask: RunTask;
   close(): Promise<void>;
 }
 
@@ -57,7 +57,8 @@ export function createRoutingEngine({
     if (!existsSync(graphDirectory)) {
       throw new RouteError('routing_unavailable', `STORAGE_DIR lacks the graph (${graphId})`);
     }
-    const process = new EngineProcess(graphDirectory, ENGINE_THREAD_COUNT);
+    const environment = { DATABASE_URL: getConnectionString(database), GRAPH_DIR: graphDirectory };
+    const process = new EngineProcess(environment, ENGINE_THREAD_COUNT);
     current = { graphId, process, startedAtMs: nowMs, taskCount: 0 };
     sessions.add(current);
     return current;
@@ -72,7 +73,10 @@ export function createRoutingEngine({
   }
 
   return {
-    async runTask<Result>(task: (callValhalla: CallValhalla) => Promise<Result>): Promise<Result> {
+    async runTask<Name extends TaskName>(
+      name: Name,
+      input: TaskInput<Name>,
+    ): Promise<TaskResult<Name>> {
       if (limit.pendingCount >= MAX_QUEUED_TASK_COUNT) {
         throw new RouteError('routing_busy', `${MAX_QUEUED_TASK_COUNT} routes are already queued`);
       }
@@ -82,7 +86,7 @@ export function createRoutingEngine({
         const session = getSession(graph.id);
         session.taskCount++;
         try {
-          return await task(session.process.callValhalla);
+          return await session.process.runTask(name, input);
         } finally {
           session.taskCount--;
           closeReplacedSessions();
