@@ -42,8 +42,8 @@ test(
     await page.getByRole('button', { name: 'Add to plan' }).click();
     await page.getByRole('button', { name: 'View checklist' }).click();
     await hike.getByRole('button', { name: 'Pick a day' }).click();
-    await expect(page.getByRole('radio', { name: /17 July · best day, Dry/ })).toBeVisible();
-    await expect(page.getByRole('radio', { name: /20 July, Usually/ })).toBeVisible();
+    await expect(page.getByRole('radio', { name: /17\sJuly, Best day, Dry/ })).toBeVisible();
+    await expect(page.getByRole('radio', { name: /20\sJuly, Usually/ })).toBeVisible();
     await thursdayOption.click();
 
     await expect(hike).toContainText(/11\smm of rain due on Thursday/);
@@ -51,7 +51,7 @@ test(
     await expectNoAccessibilityViolations(page);
     await hike.getByRole('button', { name: 'Move to Saturday' }).click();
     await expect(hike).toContainText('This is the best day of the week.');
-    await expect(hike).toContainText(/Highest point: Dry, \d\d°, light wind/);
+    await expect(hike).toContainText(/Highest point: dry, \d\d°, light wind/);
 
     await hike.getByRole('button', { name: 'Saturday 17 July' }).click();
     await thursdayOption.click();

@@ -33,6 +33,7 @@ test('checklist edits survive a reload', async ({ page }) => {
   await expect(itemField).toBeFocused();
   await page.keyboard.type('Snorkel\n<b>Kite</b>\n');
   await page.keyboard.press('Escape');
+  await expect(page.getByRole('button', { name: 'Add an item' })).toBeFocused();
   await pressButton(page, 'Edit item: Hat');
   await itemField.fill('Cap');
   await pressButton(page, 'Save');
@@ -47,6 +48,24 @@ test('checklist edits survive a reload', async ({ page }) => {
   await pressButton(page, 'Reset checklist: Plage de Conleau');
   await pressButton(page, 'Reset');
   await expect(checklist.getByText('0 of 5 packed')).toBeVisible();
+});
+
+test('the keyboard opens a link, returns to it, and skips a covered tab', async ({ page }) => {
+  const checklist = await addBeachToPlan(page);
+  const placeLink = checklist.getByRole('link');
+
+  await placeLink.focus();
+  await page.keyboard.press('Tab');
+  await page.keyboard.press('Shift+Tab');
+  await page.keyboard.press('Enter');
+  await page.getByRole('button', { name: 'Back' }).press('Enter');
+  await expect(placeLink).toBeFocused();
+
+  const exploreTab = page.getByRole('tab', { name: 'Explore' });
+  await exploreTab.press('Enter');
+  await expect(page.getByTestId('place-card').first()).toBeVisible();
+  await exploreTab.press('Shift+Tab');
+  await expect(page.getByTestId('explore-list').locator(':focus')).toHaveCount(1);
 });
 
 test('a favourite survives a reload and opens offline', async ({ page, context }) => {

@@ -49,7 +49,7 @@ test(
     await page.getByLabel('Another day').fill('2099-08-15');
     await pressButton(page, 'Save');
     await firstStop.getByRole('button', { name: 'Add a date' }).click();
-    await page.getByRole('dialog').getByRole('button', { name: /\d/ }).nth(1).click();
+    await page.getByRole('dialog').getByRole('radio').nth(1).click();
     await expect(firstStop).toContainText(/° to .*°, wind/);
     await expectNoAccessibilityViolations(page);
 

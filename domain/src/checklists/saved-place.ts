@@ -25,7 +25,7 @@ export function createSavedPlace(place: SavedPlace): SavedPlace {
 }
 
 /** Ratings go stale, so they are not stored and the summary has none. */
-export function toPlaceSummary(place: SavedPlace): PlaceSummary {
+export function createPlaceSummary(place: SavedPlace): PlaceSummary {
   return { ...place, ratingAvg: null, ratingCount: 0, popularity: 0 };
 }
 

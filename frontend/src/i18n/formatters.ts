@@ -1,4 +1,5 @@
 import type { Locale } from '@vadrouille/domain/i18n/locale';
+import { roundToTenth } from '@vadrouille/domain/math/round-to-tenth';
 import { splitDuration } from '@vadrouille/domain/trails/duration';
 import {
   convertCelsiusToFahrenheit,
@@ -45,6 +46,11 @@ function roundToTens(value: number): number {
   return Math.round(value / 10) * 10;
 }
 
+/** French writes the first day of a month as an ordinal, which Intl does not. */
+export function addDayOrdinal(dateText: string, locale: Locale): string {
+  return locale === 'fr' ? dateText.replace(/(^| )1(?= |$)/, '$&er') : dateText;
+}
+
 export function createFormatters(locale: Locale, units: UnitSystem): Formatters {
   const languageTag = LANGUAGE_TAGS[locale];
   const isMetric = units === 'metric';
@@ -69,7 +75,7 @@ export function createFormatters(locale: Locale, units: UnitSystem): Formatters 
   }
 
   function formatLongDistance(distance: number, unit: string): string {
-    const rounded = Math.round(distance * 10) / 10;
+    const rounded = roundToTenth(distance);
     const hasDecimal = rounded < WHOLE_DISTANCE_THRESHOLD && !Number.isInteger(rounded);
     return formatQuantity(distance, unit, hasDecimal ? 1 : 0);
   }
@@ -138,7 +144,7 @@ export function createFormatters(locale: Locale, units: UnitSystem): Formatters 
       month: 'short',
       year: 'numeric',
     });
-    return dateFormat.format(new Date(timestamp));
+    return addDayOrdinal(dateFormat.format(new Date(timestamp)), locale);
   }
 
   function formatMonth(month: string): string {

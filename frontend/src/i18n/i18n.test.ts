@@ -45,6 +45,14 @@ test('resolves the first supported device language, or English', () => {
 });
 
 test.each([
+  ['fr', '2027-03-01', '1er mars 2027'],
+  ['fr', '2027-03-21', '21 mars 2027'],
+  ['en', '2027-03-01', '1 Mar 2027'],
+])('formats a date in %s: %s is %s', (locale, date, expected) => {
+  expect(createFormatters(locale, 'metric').formatDate(`${date}T12:00:00`)).toBe(expected);
+});
+
+test.each([
   ['formatDistance', 0.234, 'en', 'metric', '230 m'],
   ['formatDistance', 0.996, 'en', 'metric', '1 km'],
   ['formatDistance', 2.44, 'fr', 'metric', '2,4 km'],

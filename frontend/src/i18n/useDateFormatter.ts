@@ -1,6 +1,6 @@
 import { WEATHER_TIME_ZONE } from '@vadrouille/domain/weather/paris-days';
 
-import { LANGUAGE_TAGS } from './formatters';
+import { addDayOrdinal, LANGUAGE_TAGS } from './formatters';
 import { useLocale } from './useLocale';
 
 const CLOCK_OPTIONS = { hour: '2-digit', minute: '2-digit' } as const;
@@ -24,11 +24,23 @@ type FormatDate = (value: string | number, formatName: keyof typeof FORMAT_OPTIO
 // Constructing an Intl formatter is slow on Hermes.
 const formatCache: Record<string, Intl.DateTimeFormat> = {};
 
+/** Returns a timestamp whose UTC date is in `month`, which is 1 for January. */
+export function getMonthTimestamp(month: number): number {
+  return Date.UTC(2001, month - 1);
+}
+
+/** Returns a timestamp whose UTC date is on `isoWeekday`, which is 1 for Monday. */
+export function getWeekdayTimestamp(isoWeekday: number): number {
+  return Date.UTC(2001, 0, isoWeekday);
+}
+
 export function useDateFormatter(): FormatDate {
-  const languageTag = LANGUAGE_TAGS[useLocale()];
+  const locale = useLocale();
   return (value, formatName) => {
-    const key = `${languageTag} ${formatName}`;
-    formatCache[key] ??= new Intl.DateTimeFormat(languageTag, FORMAT_OPTIONS[formatName]);
-    return formatCache[key].format(new Date(value));
+    const key = `${locale} ${formatName}`;
+    formatCache[key] ??= new Intl.DateTimeFormat(LANGUAGE_TAGS[locale], FORMAT_OPTIONS[formatName]);
+    const text = addDayOrdinal(formatCache[key].format(new Date(value)), locale);
+    // Keeps a day on the same line as its month.
+    return text.replace(/(\d|1er) /, '$1\u00A0');
   };
 }

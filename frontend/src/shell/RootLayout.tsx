@@ -22,6 +22,7 @@ import type { Theme } from '@/theme/themes';
 import { useTheme } from '@/theme/useTheme';
 
 import { OfflineBanner } from './OfflineBanner';
+import { renderScreenLayout } from './renderScreenLayout';
 import { SiteSettingsDialog } from './SiteSettingsDialog';
 import { ToastHost } from './ToastHost';
 import { useIsAppReady } from './useIsAppReady';
@@ -57,7 +58,7 @@ export function RootLayout(): ReactElement | null {
       <ActiveNavigationBar />
       {/* Insets are relative to the provider: under the banner, screens get no top inset. */}
       <SafeAreaProvider>
-        <Stack screenOptions={{ headerShown: false }} />
+        <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout} />
         <DangerAlertBanner />
         <ToastHost />
       </SafeAreaProvider>

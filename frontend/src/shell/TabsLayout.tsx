@@ -5,12 +5,14 @@ import { useWindowDimensions } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useMaxTabLabelScale } from '@/components/ui/useMaxTabLabelScale';
 import { useUnreadSummary } from '@/features/notifications/notificationQueries';
 import type { ColorToken } from '@/theme/colors';
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_TARGET, spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 
-import { MAX_TAB_LABEL_SCALE, useTabBarHeight } from './useTabBarHeight';
+import { renderScreenLayout } from './renderScreenLayout';
+import { useTabBarHeight } from './useTabBarHeight';
 
 const TABS = [
   { routeName: 'index', labelKey: 'tabs.explore', icon: 'explore' },
@@ -37,9 +39,11 @@ export function TabsLayout(): ReactElement {
     tabBarAccessibilityLabel: `${t('tabs.profile')}, ${t('notifications:unreadCount', { count })}`,
   };
   const height = useTabBarHeight();
+  const maxLabelScale = useMaxTabLabelScale();
   const paddingHorizontal = Math.max(0, (useWindowDimensions().width - MAX_CONTENT_WIDTH) / 2);
   return (
     <Tabs
+      screenLayout={renderScreenLayout}
       screenOptions={{
         headerShown: false,
         tabBarLabelPosition: 'below-icon',
@@ -71,7 +75,7 @@ export function TabsLayout(): ReactElement {
                 variant="micro"
                 color={getTabColor(focused)}
                 numberOfLines={1}
-                maxFontSizeMultiplier={MAX_TAB_LABEL_SCALE}
+                maxFontSizeMultiplier={maxLabelScale}
                 style={{ fontWeight: focused ? '700' : '500' }}
               >
                 {t(labelKey)}

@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { act, screen } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
 
 import { ProfileCard } from '@/features/profile/ProfileCard';
 import { startConnectivityMonitor } from '@/services/connectivity';
@@ -51,4 +52,17 @@ test('an unknown URL links to Explore', async () => {
   await pressButton('Explore places');
 
   expect(screen).toHavePathname('/');
+});
+
+test.each([
+  [320, 1.1],
+  [430, 1.48],
+])('on a window of %i pt, tab labels scale up to %d', async (width, expectedScale) => {
+  const window = Dimensions.get('window');
+  Dimensions.set({ window: { ...window, width, fontScale: 2 } });
+  await renderApp('/profile');
+  const { maxFontSizeMultiplier } = screen.getByText('Community').props;
+  act(() => Dimensions.set({ window }));
+
+  expect(maxFontSizeMultiplier).toBeCloseTo(expectedScale);
 });

@@ -7,7 +7,7 @@ import { drawDayHero, drawNightHero } from './heroScene';
 import { createSampler, type Scene } from './scene';
 import { SceneCanvas } from './SceneCanvas';
 
-export type TimeOfDay = keyof typeof heroPalettes;
+type TimeOfDay = keyof typeof heroPalettes;
 
 const HERO_SCENES: Record<TimeOfDay, Scene> = {
   morning: (context) => drawDayHero(context, 36),

@@ -41,6 +41,8 @@ export function Banner({
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
+      // On Android, the role alone announces nothing.
+      aria-live={tone === 'danger' ? 'assertive' : undefined}
       style={[styles.banner, { backgroundColor: container }, style]}
     >
       <Icon name={icon ?? TONE_ICONS[tone]} color={tone} />

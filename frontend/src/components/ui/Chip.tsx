@@ -57,19 +57,20 @@ export function Chip({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   touchTarget: {
-    minHeight: MIN_TOUCH_TARGET,
     minWidth: MIN_TOUCH_TARGET,
     maxWidth: '100%',
     justifyContent: 'center',
+    paddingVertical: spacing.xs,
     borderRadius: radii.pill,
   },
   chip: {
+    minHeight: MIN_TOUCH_TARGET - 2 * spacing.xs,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.xs,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.border,

@@ -6,6 +6,7 @@ import { createThemedStyles } from '@/theme/createThemedStyles';
 import { radii, spacing } from '@/theme/metrics';
 
 import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
 import { Heading } from './Heading';
 import { ModalLayer } from './ModalLayer';
 import { Text } from './Text';
@@ -42,20 +43,18 @@ export function ConfirmDialog({
           <Heading level={2}>{title}</Heading>
           <Text color="textSecondary">{message}</Text>
         </ScrollView>
-        <View style={styles.actions}>
+        <ButtonRow>
           <Button
             variant="secondary"
             label={cancelLabel ?? t('actions.cancel')}
             onPress={onCancel}
-            style={styles.action}
           />
           <Button
             variant={destructive ? 'danger' : 'primary'}
             label={confirmLabel}
             onPress={onConfirm}
-            style={styles.action}
           />
-        </View>
+        </ButtonRow>
       </View>
     </ModalLayer>
   );
@@ -75,6 +74,4 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     ...shadows.raised,
   },
   content: { gap: spacing.sm },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1, maxWidth: '100%' },
 }));

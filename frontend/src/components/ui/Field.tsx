@@ -20,7 +20,7 @@ export function Field({ label, error, children }: FieldProps): ReactElement {
       <Text variant="label">{label}</Text>
       {children}
       {error !== undefined && (
-        <Text role="alert" variant="caption" color="danger">
+        <Text role="alert" aria-live="polite" variant="caption" color="danger">
           {error}
         </Text>
       )}

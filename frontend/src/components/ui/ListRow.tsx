@@ -18,6 +18,8 @@ interface ListRowProps {
   onPress?: () => void;
   destructive?: boolean;
   hasChevron?: boolean;
+  /** Replaces the chevron of a row that does not navigate. */
+  actionIcon?: IconName;
 }
 
 export function ListRow({
@@ -27,7 +29,8 @@ export function ListRow({
   value,
   onPress,
   destructive = false,
-  hasChevron = true,
+  actionIcon,
+  hasChevron = !actionIcon,
 }: ListRowProps): ReactElement {
   const styles = useStyles();
   const content = (
@@ -70,6 +73,7 @@ export function ListRow({
       style={styles.row}
     >
       {content}
+      {actionIcon && <Icon name={actionIcon} color="primary" />}
       {hasChevron && <Icon name="chevron-right" color="textSecondary" />}
     </PressableScale>
   );

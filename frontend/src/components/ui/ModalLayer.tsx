@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
@@ -16,6 +16,20 @@ interface ModalLayerProps {
   children: ReactNode;
 }
 
+/** react-native-web returns the focus to a modal's opener only if no field has `autoFocus`. */
+function WebFocusRestorer(): null {
+  const [opener] = useState(() => document.activeElement);
+  useEffect(
+    () => (): void => {
+      if (opener instanceof HTMLElement && document.activeElement === document.body) {
+        opener.focus({ preventScroll: true });
+      }
+    },
+    [opener],
+  );
+  return null;
+}
+
 /** The backdrop and keyboard handling that sheets and dialogs share. */
 export function ModalLayer({
   visible,
@@ -25,7 +39,8 @@ export function ModalLayer({
   children,
 }: ModalLayerProps): ReactElement {
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
+  // A modal covers the window, while the inset is relative to the area below the app's top bars.
+  const paddingTop = useSafeAreaFrame().y + useSafeAreaInsets().top + spacing.xl;
   const isMotionReduced = useIsMotionReduced();
   return (
     <Modal
@@ -37,6 +52,7 @@ export function ModalLayer({
       animationType={isMotionReduced ? 'none' : 'fade'}
       onRequestClose={onClose}
     >
+      {Platform.OS === 'web' && <WebFocusRestorer />}
       {/* A responder and not a Pressable, which would take the dialog's initial focus. */}
       <View
         aria-hidden
@@ -52,7 +68,7 @@ export function ModalLayer({
       <KeyboardAvoidingView
         behavior="padding"
         onAccessibilityEscape={onClose}
-        style={[styles.layer, { justifyContent: alignment, paddingTop: insets.top + spacing.xl }]}
+        style={[styles.layer, { justifyContent: alignment, paddingTop }]}
       >
         {children}
       </KeyboardAvoidingView>

@@ -5,6 +5,7 @@ import { createThemedStyles } from '@/theme/createThemedStyles';
 import type { IconName } from '@/theme/icons';
 import { MIN_TOUCH_TARGET, radii, spacing } from '@/theme/metrics';
 
+import { Badge } from './Badge';
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
@@ -13,7 +14,9 @@ export interface ListOption<Value> {
   value: Value;
   label: string;
   description?: string;
-  icon?: IconName;
+  icon?: IconName | ReactElement;
+  /** Marks a recommended option. */
+  badge?: string;
   disabled?: boolean;
 }
 
@@ -38,15 +41,28 @@ export function OptionList<Value>({
       <PressableScale
         key={String(option.value)}
         role="radio"
-        aria-label={[option.label, option.description].filter(Boolean).join(', ')}
+        aria-label={[option.label, option.badge, option.description].filter(Boolean).join(', ')}
         aria-checked={isSelected}
         disabled={option.disabled}
         onPress={() => onSelect(option.value)}
         style={[styles.option, isSelected && styles.selected]}
       >
-        {option.icon && <Icon name={option.icon} color="primary" />}
+        {typeof option.icon === 'string' ? (
+          <Icon name={option.icon} color="primary" />
+        ) : (
+          option.icon
+        )}
         <View style={styles.texts}>
-          <Text variant={isSelected ? 'bodyStrong' : 'body'}>{option.label}</Text>
+          <View style={styles.labelLine}>
+            <Text variant={isSelected ? 'bodyStrong' : 'body'} style={styles.label}>
+              {option.label}
+            </Text>
+            {option.badge !== undefined && (
+              <View>
+                <Badge tone="success" icon="star" label={option.badge} />
+              </View>
+            )}
+          </View>
           {option.description !== undefined && (
             <Text variant="caption" color="textSecondary">
               {option.description}
@@ -81,4 +97,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   selected: { backgroundColor: colors.primaryContainer },
   texts: { flex: 1 },
+  labelLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  label: { maxWidth: '100%' },
 }));

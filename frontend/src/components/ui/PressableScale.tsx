@@ -23,11 +23,14 @@ export interface PressableScaleProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** react-native-web activates only buttons with Space; ARIA expects it of toggles too. */
-function activateOnSpace(event: KeyboardEvent<HTMLElement>): void {
-  if (event.key !== ' ' || event.target !== event.currentTarget) return;
+/** react-native-web ignores Space on a toggle, and Enter on a link that has no `href`. */
+function activateOnKeyDown(event: KeyboardEvent<HTMLElement>): void {
+  const control = event.currentTarget;
+  const activationKey = control.getAttribute('role') === 'link' ? 'Enter' : ' ';
+  if (event.key !== activationKey || event.target !== control || control.hasAttribute('href'))
+    return;
   event.preventDefault();
-  if (!event.repeat) event.currentTarget.click();
+  if (!event.repeat) control.click();
 }
 
 function playPressHaptics(): void {
@@ -48,7 +51,7 @@ export function PressableScale({
   const [isPressed, setIsPressed] = useState(false);
   const [scale] = useState(() => new Animated.Value(1));
   const isMotionReduced = useIsMotionReduced();
-  const needsSpaceHandler = Platform.OS === 'web' && role !== 'button' && role !== 'link';
+  const needsKeyHandler = Platform.OS === 'web' && role !== 'button';
 
   function animateScale(toValue: number): void {
     Animated.timing(scale, {
@@ -78,7 +81,7 @@ export function PressableScale({
   return (
     <AnimatedPressable
       {...pressableProps}
-      {...(needsSpaceHandler && { onKeyDown: activateOnSpace })}
+      {...(needsKeyHandler && { onKeyDown: activateOnKeyDown })}
       role={role}
       disabled={disabled}
       onPress={handlePress}

@@ -67,6 +67,8 @@ export function SearchField({
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         maxLength={SEARCH_TEXT_MAX_LENGTH}
+        // Android otherwise wraps a long placeholder.
+        numberOfLines={1}
         autoFocus={autoFocus}
         autoCapitalize="none"
         autoComplete="off"

@@ -6,6 +6,7 @@ import { MIN_TOUCH_TARGET, radii, spacing } from '@/theme/metrics';
 
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
+import { useMaxTabLabelScale } from './useMaxTabLabelScale';
 
 interface SegmentedControlProps<Value> {
   label: string;
@@ -21,6 +22,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const maxLabelScale = useMaxTabLabelScale();
   return (
     <View role="tablist" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -31,12 +33,13 @@ export function SegmentedControl<Value extends string>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.touchTarget}
+            style={[styles.touchTarget, option.label.includes(' ') && styles.wrappable]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text
                 variant="label"
                 align="center"
+                maxFontSizeMultiplier={maxLabelScale}
                 color={isSelected ? 'onPrimary' : 'textSecondary'}
               >
                 {option.label}
@@ -52,17 +55,21 @@ export function SegmentedControl<Value extends string>({
 const useStyles = createThemedStyles(({ colors }) => ({
   track: {
     flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.lg,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  // Sized by its label: equal widths would break a long word on a narrow window.
   touchTarget: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: MIN_TOUCH_TARGET,
     minHeight: MIN_TOUCH_TARGET,
-    padding: spacing.xs,
+    paddingVertical: spacing.xs,
     borderRadius: radii.lg,
   },
+  wrappable: { flexShrink: 1 },
   segment: { flexGrow: 1, justifyContent: 'center', padding: spacing.xs, borderRadius: radii.md },
   selected: { backgroundColor: colors.primary },
 }));

@@ -14,16 +14,25 @@ import { HAS_NATIVE_DRIVER, useIsMotionReduced } from './motion';
 const SLIDE_DISTANCE = 80;
 const SLIDE_DURATION_MS = 220;
 
-interface SheetProps {
+export interface SheetProps {
   visible: boolean;
   title: string;
   onClose: () => void;
   children: ReactNode;
   /** Stays visible below the scrolling content. */
   footer?: ReactNode;
+  /** For a search, whose field would otherwise move as the number of results changes. */
+  isFullHeight?: boolean;
 }
 
-export function Sheet({ visible, title, onClose, children, footer }: SheetProps): ReactElement {
+export function Sheet({
+  visible,
+  title,
+  onClose,
+  children,
+  footer,
+  isFullHeight,
+}: SheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -44,7 +53,11 @@ export function Sheet({ visible, title, onClose, children, footer }: SheetProps)
   return (
     <ModalLayer visible={visible} label={title} alignment="flex-end" onClose={onClose}>
       <Animated.View
-        style={[styles.sheet, { paddingBottom: insets.bottom, transform: [{ translateY }] }]}
+        style={[
+          styles.sheet,
+          isFullHeight && styles.fullHeight,
+          { paddingBottom: insets.bottom, transform: [{ translateY }] },
+        ]}
       >
         <View style={styles.header}>
           <Heading level={2} numberOfLines={3} style={styles.title}>
@@ -73,6 +86,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopRightRadius: radii.xl,
     backgroundColor: colors.surface,
   },
+  fullHeight: { flexGrow: 1 },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

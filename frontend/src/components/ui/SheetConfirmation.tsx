@@ -9,6 +9,8 @@ export interface Confirmation {
   title: string;
   message: string;
   confirmLabel: string;
+  /** Defaults to `danger`. */
+  confirmVariant?: 'primary' | 'danger';
   onConfirm: () => void;
 }
 
@@ -29,7 +31,11 @@ export function SheetConfirmation({
       <Text role="alert" color="textSecondary">
         {confirmation.message}
       </Text>
-      <Button label={confirmation.confirmLabel} variant="danger" onPress={confirmation.onConfirm} />
+      <Button
+        label={confirmation.confirmLabel}
+        variant={confirmation.confirmVariant ?? 'danger'}
+        onPress={confirmation.onConfirm}
+      />
       <Button label={t('actions.cancel')} variant="secondary" onPress={onCancel} />
     </>
   );

@@ -1,31 +1,31 @@
 import type { ReactElement } from 'react';
-import { Switch as NativeSwitch, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_TARGET, radii, spacing } from '@/theme/metrics';
 import type { TextVariant } from '@/theme/typography';
-import { useTheme } from '@/theme/useTheme';
 
 import { PressableScale } from './PressableScale';
-import { Text } from './Text';
+import { SwitchIndicator } from './SwitchIndicator';
+import { Text, type TextProps } from './Text';
 
 interface SwitchProps {
   label: string;
   labelVariant?: TextVariant;
+  labelAlign?: TextProps['align'];
   value: boolean;
   onValueChange: (value: boolean) => void;
   disabled?: boolean;
 }
 
-/** The whole row is the control; the platform's switch only displays the value. */
+/** The whole row is the control; the indicator only displays the value. */
 export function Switch({
   label,
   labelVariant,
+  labelAlign,
   value,
   onValueChange,
   disabled,
 }: SwitchProps): ReactElement {
-  const { colors } = useTheme();
-  const isWeb = Platform.OS === 'web';
   return (
     <PressableScale
       role="switch"
@@ -35,17 +35,11 @@ export function Switch({
       onPress={() => onValueChange(!value)}
       style={styles.row}
     >
-      <Text variant={labelVariant} style={styles.label}>
+      <Text variant={labelVariant} align={labelAlign} style={styles.label}>
         {label}
       </Text>
-      <View aria-hidden {...(isWeb && { inert: true })} style={styles.indicator}>
-        <NativeSwitch
-          value={value}
-          trackColor={{ false: colors.borderStrong, true: colors.primary }}
-          ios_backgroundColor={colors.borderStrong}
-          thumbColor={colors.onScrim}
-          {...(isWeb && { activeThumbColor: colors.onScrim })}
-        />
+      <View aria-hidden style={styles.indicator}>
+        <SwitchIndicator value={value} />
       </View>
     </PressableScale>
   );
@@ -59,6 +53,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.sm,
+    paddingVertical: spacing.xs,
     borderRadius: radii.sm,
   },
   label: { flexShrink: 1 },

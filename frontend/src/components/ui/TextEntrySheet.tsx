@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/theme/metrics';
 
 import { Button } from './Button';
-import { Sheet } from './Sheet';
+import { Sheet, type SheetProps } from './Sheet';
 import { type Confirmation, SheetConfirmation } from './SheetConfirmation';
 import { Text } from './Text';
 import { TextField } from './TextField';
@@ -19,6 +19,8 @@ interface DeleteAction {
   question?: { title: string; message: string };
 }
 
+export type SheetPage = Pick<SheetProps, 'title' | 'children' | 'footer'>;
+
 interface TextEntrySheetProps {
   title: string;
   fieldLabel: string;
@@ -28,6 +30,8 @@ interface TextEntrySheetProps {
   /** Shown and announced under the field. */
   statusMessage?: string;
   deleteAction?: DeleteAction;
+  /** Shown in place of the form, since iOS cannot reliably replace one sheet with another. */
+  page?: SheetPage;
   /** Receives valid, normalized text. The sheet stays open until the caller unmounts it. */
   onSubmit: (text: string) => void;
   onClose: () => void;
@@ -41,6 +45,7 @@ export function TextEntrySheet({
   initialText = '',
   statusMessage,
   deleteAction,
+  page,
   onSubmit,
   onClose,
 }: TextEntrySheetProps): ReactElement {
@@ -71,6 +76,7 @@ export function TextEntrySheet({
     setConfirmation({ ...question, confirmLabel: t('actions.delete'), onConfirm: onDelete });
   }
 
+  if (page) return <Sheet visible {...page} onClose={onClose} />;
   return (
     <Sheet visible title={confirmation?.title ?? title} onClose={requestClose}>
       {confirmation ? (

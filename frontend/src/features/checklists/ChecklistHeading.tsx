@@ -6,13 +6,10 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
-import { PlaceImage } from '@/features/places/PlaceImage';
 import { openPlace } from '@/features/places/placeNavigation';
+import { PlaceThumbnail, THUMBNAIL_STYLE } from '@/features/places/PlaceThumbnail';
 import { createThemedStyles } from '@/theme/createThemedStyles';
-import { radii, spacing } from '@/theme/metrics';
-
-/** Points. */
-const THUMBNAIL_SIZE = 52;
+import { spacing } from '@/theme/metrics';
 
 interface ChecklistHeadingProps {
   checklist: Checklist;
@@ -38,7 +35,7 @@ export function ChecklistHeading({ checklist, subtitle }: ChecklistHeadingProps)
   if (!place) {
     return (
       <View style={styles.row}>
-        <View style={[styles.thumbnail, styles.iconTile]}>
+        <View style={[THUMBNAIL_STYLE, styles.iconTile]}>
           <Icon name="backpack" size={26} color="primary" />
         </View>
         {titles}
@@ -52,7 +49,7 @@ export function ChecklistHeading({ checklist, subtitle }: ChecklistHeadingProps)
       style={styles.row}
       onPress={() => openPlace(place.id)}
     >
-      <PlaceImage place={place} style={styles.thumbnail} />
+      <PlaceThumbnail place={place} />
       {titles}
     </PressableScale>
   );
@@ -61,7 +58,6 @@ export function ChecklistHeading({ checklist, subtitle }: ChecklistHeadingProps)
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titles: { flex: 1, gap: spacing.xxs },
-  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radii.md },
   iconTile: {
     alignItems: 'center',
     justifyContent: 'center',

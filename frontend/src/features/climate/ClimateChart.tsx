@@ -94,6 +94,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'flex-end',
     gap: spacing.xxs,
     paddingHorizontal: spacing.xxs,
+    borderRadius: radii.sm,
   },
   initial: {
     alignSelf: 'stretch',

@@ -1,9 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
-import {
-  EXTRAPOLATION_ELEVATION_M,
-  type PlaceClimate,
-  placeClimateSchema,
-} from '@vadrouille/domain/climate/climate';
+import { EXTRAPOLATION_ELEVATION_M, type PlaceClimate } from '@vadrouille/domain/climate/climate';
 import { getMonth } from '@vadrouille/domain/weather/paris-days';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,12 +11,12 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
 import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/i18n/useFormatters';
-import { useApi } from '@/services/api/useApi';
-import { useIsOnline } from '@/services/connectivity';
 import { getParisToday } from '@/services/getParisToday';
+import { useIsOfflineMode } from '@/services/offline/offlineMode';
 import { spacing } from '@/theme/metrics';
 
 import { ClimateChart } from './ClimateChart';
+import { useClimateQuery } from './climateQueries';
 import { MonthDetails } from './MonthDetails';
 import { useClimateText } from './useClimateText';
 
@@ -57,17 +52,13 @@ function ClimateContent({ climate }: { climate: PlaceClimate }): ReactElement {
 
 export function ClimatePanel({ placeId }: { placeId: string }): ReactElement {
   const { t } = useTranslation('climate');
-  const api = useApi();
-  const isOnline = useIsOnline();
-  const query = useQuery({
-    queryKey: ['climate', placeId],
-    queryFn: ({ signal }) => api.get(`/places/${placeId}/climate`, placeClimateSchema, { signal }),
-  });
+  const isOffline = useIsOfflineMode();
+  const query = useClimateQuery(placeId);
 
   function renderContent(): ReactElement {
     if (query.data) return <ClimateContent climate={query.data} />;
     if (query.isError) {
-      const message = t(isOnline ? 'loadFailed' : 'unavailableOffline');
+      const message = t(isOffline ? 'unavailableOffline' : 'loadFailed');
       return <RetryBanner message={message} onRetry={() => void query.refetch()} />;
     }
     return (

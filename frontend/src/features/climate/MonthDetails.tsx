@@ -1,5 +1,5 @@
 import type { ClimateMonth } from '@vadrouille/domain/climate/climate';
-import { addMonths } from '@vadrouille/domain/climate/month-ranges';
+import { shiftMonthNumber } from '@vadrouille/domain/climate/month-ranges';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -24,6 +24,7 @@ export function MonthDetails({
   const { formatMonthTitle, listFacts } = useClimateText(climate);
   const styles = useStyles();
   const values = climate.months[selectedMonth - 1] as ClimateMonth;
+  const facts = listFacts(values);
   const rating = findMonthRating(climate, selectedMonth);
   return (
     <View testID="climate-month" aria-live="polite" style={styles.details}>
@@ -31,7 +32,7 @@ export function MonthDetails({
         <IconButton
           icon="chevron-left"
           label={t('previousMonth')}
-          onPress={() => onSelectMonth(addMonths(selectedMonth, -1))}
+          onPress={() => onSelectMonth(shiftMonthNumber(selectedMonth, -1))}
         />
         <View style={styles.heading}>
           <View style={styles.title}>
@@ -47,16 +48,20 @@ export function MonthDetails({
         <IconButton
           icon="chevron-right"
           label={t('nextMonth')}
-          onPress={() => onSelectMonth(addMonths(selectedMonth, 1))}
+          onPress={() => onSelectMonth(shiftMonthNumber(selectedMonth, 1))}
         />
       </View>
       <View style={styles.facts}>
-        {listFacts(values).map(({ label, value }) => (
-          <View key={label} accessible style={styles.fact}>
-            <Text variant="caption" color="textSecondary">
-              {label}
-            </Text>
-            <Text variant="bodyStrong">{value}</Text>
+        {[facts.slice(0, 2), facts.slice(2)].map((pair, index) => (
+          <View key={index} style={styles.factPair}>
+            {pair.map(({ label, value }) => (
+              <View key={label} accessible style={styles.fact}>
+                <Text variant="caption" color="textSecondary">
+                  {label}
+                </Text>
+                <Text variant="bodyStrong">{value}</Text>
+              </View>
+            ))}
           </View>
         ))}
       </View>
@@ -81,5 +86,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     columnGap: spacing.sm,
   },
   facts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingHorizontal: spacing.sm },
+  // The four facts wrap two by two.
+  factPair: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm },
   fact: { flexGrow: 1, alignItems: 'center' },
 }));

@@ -17,7 +17,7 @@ async function openPlace(climateRoute, place = TEST_PLACE) {
 
 it('loads after a retry, marks the months and shows the one that is pressed', async () => {
   const routes = await openPlace(replyWithError(429, 'rate_limited'));
-  await screen.findByText('The climate could not be loaded.');
+  await screen.findByText('The climate couldn’t be loaded.');
   routes[CLIMATE_PATH] = climate;
   await pressButton('Try again');
 

@@ -1,12 +1,10 @@
-import { type ClimateMonth, type ClimateSummary, MONTHS } from '@vadrouille/domain/climate/climate';
+import type { ClimateMonth, ClimateSummary } from '@vadrouille/domain/climate/climate';
 import { groupConsecutiveMonths } from '@vadrouille/domain/climate/month-ranges';
 import { capitalizeText } from '@vadrouille/domain/i18n/capitalize-text';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LANGUAGE_TAGS } from '@/i18n/formatters';
+import { getMonthTimestamp, useDateFormatter } from '@/i18n/useDateFormatter';
 import { useFormatters } from '@/i18n/useFormatters';
-import { useLocale } from '@/i18n/useLocale';
 
 import { findMonthRating, type MonthRating } from './monthRating';
 
@@ -27,19 +25,11 @@ interface ClimateText {
   describeMonth: (values: ClimateMonth) => string;
 }
 
-function useMonthNames(): string[] {
-  const locale = useLocale();
-  return useMemo(() => {
-    const format = new Intl.DateTimeFormat(LANGUAGE_TAGS[locale], { month: 'long' });
-    return MONTHS.map((month) => format.format(new Date(2000, month - 1, 15)));
-  }, [locale]);
-}
-
 export function useClimateText(climate: ClimateSummary): ClimateText {
   const { t } = useTranslation('climate');
   const { formatDegrees, formatPrecipitation } = useFormatters();
-  const monthNames = useMonthNames();
-  const getMonthName = (month: number): string => monthNames[month - 1] ?? '';
+  const formatDate = useDateFormatter();
+  const getMonthName = (month: number): string => formatDate(getMonthTimestamp(month), 'monthName');
 
   function formatMonthTitle(month: number): string {
     return capitalizeText(getMonthName(month));

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
+import { RetryBanner } from '@/components/ui/RetryBanner';
 import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
 import { clearFilters, updateFilters } from '@/features/filters/filtersStore';
 import { hasActiveFilters } from '@/features/filters/resolveSearch';
@@ -36,13 +36,7 @@ export function ExploreFooter({ results }: { results: PlaceSearch }): ReactEleme
   const retrySearch = (): void => void results.refreshResults();
 
   if (results.isNextPageError) {
-    return (
-      <Banner
-        tone="warning"
-        message={t('nextPageFailed')}
-        action={{ label: retryLabel, onPress: results.loadNextPage }}
-      />
-    );
+    return <RetryBanner message={t('nextPageFailed')} onRetry={results.loadNextPage} />;
   }
   if (results.rows.length > 0) return results.hasNextPage ? <SkeletonList cardCount={1} /> : null;
   if (results.isSearching) return <SkeletonList cardCount={FIRST_PAGE_SKELETON_COUNT} />;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
+import { RetryBanner } from '@/components/ui/RetryBanner';
 import { SearchField } from '@/components/ui/SearchField';
 import { CategoryChips } from '@/features/filters/CategoryChips';
 import { FilterButton } from '@/features/filters/FilterButton';
@@ -26,13 +27,14 @@ import { RegionCards } from './RegionCards';
 import type { PlaceSearch } from './usePlaceSearch';
 
 export function ExploreHeader({ results }: { results: PlaceSearch }): ReactElement {
-  const { t } = useTranslation(['explore', 'common']);
+  const { t } = useTranslation('explore');
   const styles = useStyles();
   const text = useFiltersStore((filters) => filters.text);
   const search = useResolvedSearch();
   const filterSheet = useFilterSheet();
-  // Region cards suggest where to start; once there is a filter or a text, results come first.
-  const hasRegionCards = search.text === '' && countSheetFilters(search) === 0;
+  const isErrorShown = results.error !== null && results.rows.length === 0;
+  // Region cards suggest where to start. The results of a search, or its error, take priority.
+  const hasRegionCards = search.text === '' && countSheetFilters(search) === 0 && !isErrorShown;
 
   return (
     <View style={styles.header}>
@@ -69,15 +71,9 @@ export function ExploreHeader({ results }: { results: PlaceSearch }): ReactEleme
       )}
       <QueryNotice interpretation={results.interpretation} style={styles.inset} />
       {results.isRefreshError && results.rows.length > 0 && (
-        <Banner
-          tone="warning"
-          message={t('refreshFailed')}
-          action={{
-            label: t('common:actions.retry'),
-            onPress: () => void results.refreshResults(),
-          }}
-          style={styles.inset}
-        />
+        <View style={styles.inset}>
+          <RetryBanner message={t('refreshFailed')} onRetry={() => void results.refreshResults()} />
+        </View>
       )}
       <FilterSheet state={filterSheet} />
     </View>

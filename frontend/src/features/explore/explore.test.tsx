@@ -138,7 +138,7 @@ test('with location denied, disables the distance sort and offers settings or a 
   await pressControl('button', /^Annecy/);
 
   expect(listSearchParams().at(-1)).toMatchObject({ near: '6.13,45.9', radiusKm: 25 });
-  expect(screen.queryByText('Open settings')).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Open settings' })).toBeNull();
 });
 
 test('lists places without a position fix, and reads the position again on request', async () => {

@@ -26,6 +26,6 @@ export function FilterSection({ title, hint, children }: FilterSectionProps): Re
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.xs },
+  section: { gap: spacing.xs, paddingTop: spacing.xs },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

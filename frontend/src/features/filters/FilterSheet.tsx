@@ -2,13 +2,12 @@ import { CHILD_HIKE_MAX_DISTANCE_KM } from '@vadrouille/domain/places/child-suit
 import type { Town } from '@vadrouille/domain/towns/town';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useFormatters } from '@/i18n/useFormatters';
 import { usePreferences } from '@/services/preferences';
-import { spacing } from '@/theme/metrics';
 
 import { AreaFilters } from './AreaFilters';
 import { DayFilter } from './DayFilter';
@@ -33,7 +32,12 @@ export function FilterSheet({ state }: { state: FilterSheetState }): ReactElemen
 
   if (state.page === 'town') {
     return (
-      <Sheet visible={state.isVisible} title={t('location:chooseTown')} onClose={state.closePage}>
+      <Sheet
+        isFullHeight
+        visible={state.isVisible}
+        title={t('location:chooseTown')}
+        onClose={state.closePage}
+      >
         <TownSearch onSelect={handleTownSelect} />
       </Sheet>
     );
@@ -44,15 +48,10 @@ export function FilterSheet({ state }: { state: FilterSheetState }): ReactElemen
       title={t('title')}
       onClose={state.closePage}
       footer={
-        <View style={styles.footer}>
-          <Button
-            variant="secondary"
-            label={t('reset')}
-            onPress={clearSheetFilters}
-            style={styles.button}
-          />
-          <Button label={t('showPlaces')} onPress={state.closePage} style={styles.button} />
-        </View>
+        <ButtonRow>
+          <Button variant="secondary" label={t('reset')} onPress={clearSheetFilters} />
+          <Button label={t('showPlaces')} onPress={state.closePage} />
+        </ButtonRow>
       }
     >
       <DayFilter />
@@ -72,8 +71,3 @@ export function FilterSheet({ state }: { state: FilterSheetState }): ReactElemen
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1 },
-});

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Switch } from '@/components/ui/Switch';
 import { Text } from '@/components/ui/Text';
+import { spacing } from '@/theme/metrics';
 
 import { updateFilters, useFiltersStore } from './filtersStore';
 
@@ -22,9 +23,12 @@ export function SwitchFilter({ filterName, label, hint }: SwitchFilterProps): Re
         value={isEnabled}
         onValueChange={(value) => updateFilters({ [filterName]: value })}
       />
-      <Text variant="caption" color="textSecondary">
+      <Text variant="caption" color="textSecondary" style={styles.hint}>
         {hint}
       </Text>
     </View>
   );
 }
+
+// The hint overlaps the empty margin of the switch's touch target.
+const styles = StyleSheet.create({ hint: { marginTop: -spacing.xs, marginBottom: spacing.xs } });

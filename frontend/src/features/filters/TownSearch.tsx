@@ -1,14 +1,12 @@
 import type { Town } from '@vadrouille/domain/towns/town';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ErrorState } from '@/components/ui/ErrorState';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
-import { spacing } from '@/theme/metrics';
 
 import { useTownSearch } from './useTownSearch';
 
@@ -39,7 +37,7 @@ export function TownSearch({ onSelect }: { onSelect: (town: Town) => void }): Re
   }
 
   return (
-    <View style={styles.container}>
+    <>
       <SearchField
         autoFocus
         label={t('town.label')}
@@ -48,17 +46,7 @@ export function TownSearch({ onSelect }: { onSelect: (town: Town) => void }): Re
         onSearch={setText}
         isLoading={isFetching}
       />
-      <View style={styles.results}>
-        <ScrollView nestedScrollEnabled keyboardShouldPersistTaps="handled">
-          {renderResults()}
-        </ScrollView>
-      </View>
-    </View>
+      {renderResults()}
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  container: { gap: spacing.md },
-  // A fixed height keeps the bottom sheet and its field still as the result count changes.
-  results: { height: 340 },
-});

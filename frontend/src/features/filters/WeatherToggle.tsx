@@ -16,6 +16,7 @@ export function WeatherToggle(): ReactElement {
       <Switch
         label={t(`toggle.${source}`)}
         labelVariant="caption"
+        labelAlign="right"
         value={favorableWeather}
         onValueChange={(value) => selectPeriod({ favorableWeather: value })}
       />

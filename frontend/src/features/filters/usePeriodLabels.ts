@@ -3,7 +3,7 @@ import { WEEKEND_OPTION } from '@vadrouille/domain/weather/day-options';
 import { useTranslation } from 'react-i18next';
 
 import { useParisDate } from '@/features/weather/useParisDate';
-import { useDateFormatter } from '@/i18n/useDateFormatter';
+import { getMonthTimestamp, useDateFormatter } from '@/i18n/useDateFormatter';
 
 interface PeriodLabels {
   formatDayOption: (option: string) => string;
@@ -23,6 +23,6 @@ export function usePeriodLabels(): PeriodLabels {
 
   return {
     formatDayOption,
-    formatMonthName: (month) => formatDate(Date.UTC(2000, month - 1), 'monthName'),
+    formatMonthName: (month) => formatDate(getMonthTimestamp(month), 'monthName'),
   };
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { type StyleProp, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
@@ -11,6 +11,9 @@ import { radii, spacing } from '@/theme/metrics';
 
 import { useUserLocation } from './useUserLocation';
 
+/** Points at 100% text size. The actions drop under the message when they leave it less. */
+const MESSAGE_MIN_WIDTHS = { denied: 115, unavailable: 360 };
+
 interface LocationBannerProps {
   onChooseTown: () => void;
   style?: StyleProp<ViewStyle>;
@@ -20,28 +23,32 @@ interface LocationBannerProps {
 export function LocationBanner({ onChooseTown, style }: LocationBannerProps): ReactElement | null {
   const { t } = useTranslation(['location', 'common']);
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const { status, requestLocation } = useUserLocation();
   if (status !== 'denied' && status !== 'unavailable') return null;
 
   return (
     <View style={[styles.banner, style]}>
-      <View style={styles.messageRow}>
+      <View style={[styles.messageRow, { flexBasis: MESSAGE_MIN_WIDTHS[status] * fontScale }]}>
         <Icon name="location-off" color="info" size={20} />
         <Text variant="caption" style={styles.message}>
-          {t(status)}
+          {t(status === 'denied' ? 'deniedShort' : status)}
         </Text>
       </View>
       <View style={styles.actions}>
-        <Button variant="text" label={t('chooseTown')} onPress={onChooseTown} />
+        <Button variant="text" color="info" label={t('chooseTown')} onPress={onChooseTown} />
         {status === 'denied' ? (
           <Button
             variant="text"
-            label={t('common:actions.openSettings')}
+            color="info"
+            label={t('settings')}
+            aria-label={t('common:actions.openSettings')}
             onPress={() => void openAppSettings()}
           />
         ) : (
           <Button
             variant="text"
+            color="info"
             label={t('common:actions.retry')}
             onPress={() => void requestLocation()}
           />
@@ -52,13 +59,29 @@ export function LocationBanner({ onChooseTown, style }: LocationBannerProps): Re
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  banner: { borderRadius: radii.lg, backgroundColor: colors.infoContainer },
-  messageRow: { flexDirection: 'row', gap: spacing.md, padding: spacing.md, paddingBottom: 0 },
+  banner: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.lg,
+    backgroundColor: colors.infoContainer,
+  },
+  messageRow: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
   message: { flex: 1 },
   actions: {
+    flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
-    paddingHorizontal: spacing.xs,
+    alignContent: 'center',
+    marginLeft: 'auto',
   },
 }));

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
-import { contentColumn, MIN_TOUCH_TARGET, spacing } from '@/theme/metrics';
+import { contentColumn, MIN_TOUCH_TARGET, radii, spacing } from '@/theme/metrics';
 
 import { usePlaceActions } from './usePlaceActions';
 
@@ -39,7 +39,7 @@ export function PlaceActionBar({ place }: { place: PlaceSummary }): ReactElement
               onPress={() => onPress()}
             >
               <Icon name={icon} size={22} color="primary" />
-              <Text variant="micro" color="primary" align="center">
+              <Text variant="micro" color="primary" align="center" style={styles.secondaryLabel}>
                 {label}
               </Text>
             </PressableScale>
@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   primaryActions: {
-    flexGrow: 3,
+    flexGrow: 1,
     flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -78,5 +78,7 @@ const styles = StyleSheet.create({
     gap: spacing.xxs,
     minWidth: MIN_TOUCH_TARGET,
     minHeight: MIN_TOUCH_TARGET,
+    borderRadius: radii.sm,
   },
+  secondaryLabel: { fontWeight: '500' },
 });

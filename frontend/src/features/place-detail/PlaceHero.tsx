@@ -73,7 +73,7 @@ export function PlaceHero({
         </Heading>
         {facts.length > 0 && (
           <Text variant="label" color="onScrim">
-            {facts.join(' · ')}
+            {facts.join('\u00A0· ')}
           </Text>
         )}
       </View>

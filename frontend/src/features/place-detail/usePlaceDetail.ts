@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { toPlaceSummary } from '@vadrouille/domain/checklists/saved-place';
+import { createPlaceSummary } from '@vadrouille/domain/checklists/saved-place';
 import type { Place, PlaceSummary } from '@vadrouille/domain/places/place';
 import { useMemo } from 'react';
 
@@ -30,7 +30,7 @@ export function usePlaceDetail(placeId: string): PlaceDetail {
 
   return {
     place,
-    summary: place ?? cachedSummary ?? (savedPlace && toPlaceSummary(savedPlace)),
+    summary: place ?? cachedSummary ?? (savedPlace && createPlaceSummary(savedPlace)),
     error,
     retryRequests: () =>
       void queryClient.refetchQueries({

@@ -1,3 +1,4 @@
+import { capitalizeText } from '@vadrouille/domain/i18n/capitalize-text';
 import type { PlaceSummary } from '@vadrouille/domain/places/place';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +19,7 @@ import { PlaceImage } from './PlaceImage';
 import { formatPlaceLocality } from './placeLocality';
 import { openPlace } from './placeNavigation';
 import { useFavorableDayLines } from './useFavorableDayLines';
-import { useMarketDaysText } from './useMarketDaysText';
+import { useMarketDayNames } from './useMarketDayNames';
 import { usePlaceCardStyles } from './usePlaceCardStyles';
 import { type PlaceFact, usePlaceFacts } from './usePlaceFacts';
 
@@ -35,7 +36,9 @@ export function PlaceCard({ place, isCompact = false }: PlaceCardProps): ReactEl
   const dayLines = useFavorableDayLines(place);
   const weatherToday = dayLines.length === 0 ? place.weatherToday : undefined;
   const weatherText = useTodayWeatherText(weatherToday);
-  const marketDaysText = useMarketDaysText(place);
+  const marketDayNames = useMarketDayNames(place, 'shortWeekday');
+  const marketDaysText =
+    place.category === 'market' ? capitalizeText(marketDayNames.join(', ')) : '';
   const locality = place.trail ? '' : formatPlaceLocality(place);
   // A hike's figures take the locality's line, so its footer has the locality if it has no distance.
   const footerLocality =
@@ -44,8 +47,7 @@ export function PlaceCard({ place, isCompact = false }: PlaceCardProps): ReactEl
   const difficulty = place.trail?.difficulty;
   const listFactLabels = (row: PlaceFact['row']): string[] =>
     facts.filter((fact) => fact.row === row).map((fact) => fact.text);
-  // Voice control matches the visible texts in their order, so the icon-only facts come last.
-  // Voice control matches the visible texts as one sequence, so the descriptions come last.
+  // Voice control matches the visible texts as one sequence, so the other texts come last.
   const labelParts = [
     place.name,
     t(`category.${place.category}`),
@@ -82,7 +84,7 @@ export function PlaceCard({ place, isCompact = false }: PlaceCardProps): ReactEl
         <PlaceImage place={place} style={styles.image} />
         <View style={styles.body}>
           <View style={styles.heading}>
-            <Text variant="subtitle" numberOfLines={isCompact ? 2 : 3}>
+            <Text variant="subtitle" numberOfLines={isCompact ? 1 : 3}>
               {place.name}
             </Text>
             <View style={styles.badgeRow}>
@@ -92,7 +94,7 @@ export function PlaceCard({ place, isCompact = false }: PlaceCardProps): ReactEl
             </View>
           </View>
           {locality !== '' && (
-            <Text variant="caption" color="textSecondary" numberOfLines={isCompact ? 1 : 2}>
+            <Text variant="caption" color="textSecondary" numberOfLines={isCompact ? 1 : 3}>
               {locality}
             </Text>
           )}

@@ -5,5 +5,5 @@ export function formatPlaceLocality({
   commune,
   department,
 }: Pick<PlaceSummary, 'commune' | 'department'>): string {
-  return [...new Set([commune, department])].filter(Boolean).join(' · ');
+  return [...new Set([commune, department])].filter(Boolean).join('\u00A0· ');
 }

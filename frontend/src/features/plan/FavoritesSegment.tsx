@@ -1,4 +1,4 @@
-import { toPlaceSummary, type SavedPlace } from '@vadrouille/domain/checklists/saved-place';
+import { createPlaceSummary, type SavedPlace } from '@vadrouille/domain/checklists/saved-place';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,7 +15,7 @@ function FavoriteCard({ place }: { place: SavedPlace }): ReactElement {
   const distanceKm = useDistanceKm(place);
   const today = useParisDate();
   const weatherToday = usePlaceWeather(place).data?.report.days.find((day) => day.date === today);
-  return <PlaceCard place={{ ...toPlaceSummary(place), distanceKm, weatherToday }} />;
+  return <PlaceCard place={{ ...createPlaceSummary(place), distanceKm, weatherToday }} />;
 }
 
 export function FavoritesSegment(): ReactElement {

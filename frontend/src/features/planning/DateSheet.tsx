@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { DateField } from '@/components/ui/DateField';
 import { Sheet } from '@/components/ui/Sheet';
 import { useParisDate } from '@/features/weather/useParisDate';
@@ -33,8 +34,7 @@ export function DateSheet({
   );
   const isValid = draft !== null && draft >= today;
   const footer = (
-    <>
-      <Button label={t('common:actions.save')} disabled={!isValid} onPress={() => onSave(draft)} />
+    <ButtonRow>
       {value !== null && (
         <Button
           variant="text"
@@ -43,7 +43,8 @@ export function DateSheet({
           onPress={() => onSave(null)}
         />
       )}
-    </>
+      <Button label={t('common:actions.save')} disabled={!isValid} onPress={() => onSave(draft)} />
+    </ButtonRow>
   );
   return (
     <Sheet visible title={title} footer={footer} onClose={onClose}>

@@ -5,8 +5,9 @@ import { WEATHER_DAY_COUNT } from '@vadrouille/domain/weather/weather';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OptionList } from '@/components/ui/OptionList';
+import { type ListOption, OptionList } from '@/components/ui/OptionList';
 import { useParisDate } from '@/features/weather/useParisDate';
+import { WeatherIcon } from '@/features/weather/WeatherIcon';
 
 import { usePlanDays } from './usePlanDays';
 import { usePlanText } from './usePlanText';
@@ -16,23 +17,19 @@ interface DayOptionsProps {
   onSelect: (date: string) => void;
 }
 
-interface DayAnnotations {
-  bestDate?: string;
-  describeDate?: (date: string) => string | undefined;
-}
+type DayAnnotation = Pick<ListOption<string>, 'icon' | 'badge' | 'description'>;
 
 export function DayOptions({
-  bestDate,
-  describeDate,
+  annotateDate,
   ...listProps
-}: DayOptionsProps & DayAnnotations): ReactElement {
+}: DayOptionsProps & { annotateDate?: (date: string) => DayAnnotation }): ReactElement {
   const { t } = useTranslation('planning');
   const { formatPlanDate } = usePlanText();
-  const options = listDates(useParisDate(), WEATHER_DAY_COUNT).map((date) => {
-    const day = formatPlanDate(date);
-    const label = date === bestDate ? t('date.best', { day }) : day;
-    return { value: date, label, description: describeDate?.(date) };
-  });
+  const options = listDates(useParisDate(), WEATHER_DAY_COUNT).map((date) => ({
+    value: date,
+    label: formatPlanDate(date),
+    ...annotateDate?.(date),
+  }));
   return <OptionList title={t('date.pick')} options={options} {...listProps} />;
 }
 
@@ -41,18 +38,20 @@ export function PlaceDayOptions({
   ...listProps
 }: DayOptionsProps & { place: SavedPlace }): ReactElement {
   const { t } = useTranslation('planning');
-  const { describeDay } = usePlanText();
+  const { describeDay, describeHighestPoint } = usePlanText();
   const { days, bestDay, isLoading, isClosedOn } = usePlanDays(place, listProps.value);
 
-  function describeDate(date: string): string | undefined {
-    if (isClosedOn(date)) return t('date.noMarket');
+  function annotateDate(date: string): DayAnnotation {
+    if (isClosedOn(date)) return { icon: 'event-busy', description: t('date.noMarket') };
     const day = days.find((candidate) => candidate.date === date);
-    if (day?.highestPoint && findWeatherProblem(day)?.isAtHighestPoint) {
-      return t('highestPoint', { outlook: describeDay(day.highestPoint) });
-    }
-    return day && describeDay(day);
+    if (!day) return {};
+    const highestPoint = findWeatherProblem(day)?.isAtHighestPoint ? day.highestPoint : undefined;
+    return {
+      icon: <WeatherIcon condition={(highestPoint ?? day).condition} size={22} />,
+      badge: !isLoading && date === bestDay?.date ? t('date.best') : undefined,
+      description: highestPoint ? describeHighestPoint(highestPoint) : describeDay(day),
+    };
   }
 
-  const bestDate = isLoading ? undefined : bestDay?.date;
-  return <DayOptions {...listProps} bestDate={bestDate} describeDate={describeDate} />;
+  return <DayOptions {...listProps} annotateDate={annotateDate} />;
 }

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { setChecklistDate } from '@/features/checklists/checklistsStore';
 import { showToast } from '@/services/toasts';
 import { createThemedStyles } from '@/theme/createThemedStyles';
@@ -35,27 +35,27 @@ export function PlanActions({ plan, betterDate }: PlanActionsProps): ReactElemen
   }
 
   return (
-    <View style={styles.row}>
-      {betterDate !== undefined && (
+    <>
+      <ButtonRow style={styles.row}>
+        {betterDate !== undefined && (
+          <Button
+            label={t('bestDay.move', { weekday: formatWeekday(betterDate) })}
+            onPress={() => movePlan(betterDate)}
+          />
+        )}
         <Button
-          label={t('bestDay.move', { weekday: formatWeekday(betterDate) })}
-          style={styles.button}
-          onPress={() => movePlan(betterDate)}
+          variant="secondary"
+          label={t('planB.open')}
+          style={styles.planBButton}
+          onPress={() => setIsSheetOpen(true)}
         />
-      )}
-      <Button
-        variant="secondary"
-        label={t('planB.open')}
-        style={[styles.button, styles.planBButton]}
-        onPress={() => setIsSheetOpen(true)}
-      />
+      </ButtonRow>
       {isSheetOpen && <PlanBSheet plan={plan} onClose={() => setIsSheetOpen(false)} />}
-    </View>
+    </>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginVertical: spacing.sm },
-  button: { flexGrow: 1, maxWidth: '100%' },
+  row: { marginVertical: spacing.sm },
   planBButton: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
 }));

@@ -6,14 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
-import { PlaceImage } from '@/features/places/PlaceImage';
+import { PlaceThumbnail } from '@/features/places/PlaceThumbnail';
 import { usePlaceFacts } from '@/features/places/usePlaceFacts';
 import { useTrailSummaryText } from '@/features/trails/trailText';
 import { useDayOutlookFormatter } from '@/features/weather/useDayOutlookFormatter';
-import { radii, spacing } from '@/theme/metrics';
-
-/** Points. */
-const THUMBNAIL_SIZE = 56;
+import { spacing } from '@/theme/metrics';
 
 interface PlanBRowProps {
   place: PlaceSummary;
@@ -29,7 +26,7 @@ export function PlanBRow({ place, onPress }: PlanBRowProps): ReactElement {
   const outlook = place.favorableDays?.[0];
   return (
     <PressableScale style={styles.row} onPress={onPress}>
-      <PlaceImage place={place} style={styles.thumbnail} />
+      <PlaceThumbnail place={place} />
       <View style={styles.texts}>
         <Text variant="bodyStrong" numberOfLines={2}>
           {place.name}
@@ -50,6 +47,5 @@ export function PlanBRow({ place, onPress }: PlanBRowProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radii.md },
   texts: { flex: 1, gap: spacing.xxs },
 });

@@ -10,11 +10,13 @@ import { Heading } from '@/components/ui/Heading';
 import { Sheet } from '@/components/ui/Sheet';
 import { type Confirmation, SheetConfirmation } from '@/components/ui/SheetConfirmation';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
 import { Text } from '@/components/ui/Text';
 import { findPlaceChecklist } from '@/features/checklists/checklistsStore';
 import { useParisDate } from '@/features/weather/useParisDate';
 import { useDateFormatter } from '@/i18n/useDateFormatter';
 import { useApi } from '@/services/api/useApi';
+import { radii } from '@/theme/metrics';
 
 import type { DatedPlan } from './datedPlan';
 import { PlanBRow } from './PlanBRow';
@@ -49,7 +51,9 @@ function PlanBOptions({ plan, onSelect }: PlanBOptionsProps): ReactElement {
     return error ? (
       <ErrorState error={error} onRetry={() => void refetch()} />
     ) : (
-      <Skeleton height={240} />
+      <SkeletonGroup>
+        <Skeleton height={240} radius={radii.lg} />
+      </SkeletonGroup>
     );
   }
   const sections = SECTIONS.filter((section) => data[section].length > 0);
@@ -65,7 +69,9 @@ function PlanBOptions({ plan, onSelect }: PlanBOptionsProps): ReactElement {
       </Text>
       {sections.map((section) => (
         <Fragment key={section}>
-          <Heading level={3}>{t(`planB.${section}`)}</Heading>
+          <Heading level={3} variant="label" color="accentText">
+            {t(`planB.${section}`)}
+          </Heading>
           {data[section].map((place) => (
             <PlanBRow key={place.id} place={place} onPress={() => onSelect(place)} />
           ))}
@@ -102,6 +108,7 @@ export function PlanBSheet({ plan, onClose }: PlanBSheetProps): ReactElement {
       title: t('planB.conflictTitle'),
       message: t('planB.conflictMessage', { name: place.name, day: formatDate(date, 'longDay') }),
       confirmLabel: t('bestDay.move', { weekday }),
+      confirmVariant: 'primary',
       onConfirm: () => applyPlace(place),
     });
   }

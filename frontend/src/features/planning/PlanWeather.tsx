@@ -35,7 +35,7 @@ const PROBLEM_ICONS = {
 function WeekWeather({ plan }: { plan: DatedPlan }): ReactElement {
   const { t } = useTranslation(['planning', 'weather']);
   const styles = useStyles();
-  const { describeDay, describeProblem, formatWeekday } = usePlanText();
+  const { describeDay, describeHighestPoint, describeProblem, formatWeekday } = usePlanText();
   const formatDate = useDateFormatter();
   const isOffline = useIsOfflineMode();
   const { weatherQuery, plannedDay: day, bestDay, ...status } = usePlanDays(plan.place, plan.date);
@@ -55,6 +55,7 @@ function WeekWeather({ plan }: { plan: DatedPlan }): ReactElement {
 
   const problem = status.isIndoor ? undefined : findWeatherProblem(day);
   const betterDay = bestDay && (isClosed || isBetterDay(bestDay, day)) ? bestDay : undefined;
+  const problemIcon = isClosed ? 'event-busy' : problem && PROBLEM_ICONS[problem.kind];
   const weatherTitle = problem ? describeProblem(problem, day.date) : describeDay(day);
 
   function describeBestDay(): string | undefined {
@@ -67,7 +68,7 @@ function WeekWeather({ plan }: { plan: DatedPlan }): ReactElement {
   }
 
   const lines = [
-    day.highestPoint && t('highestPoint', { outlook: describeDay(day.highestPoint) }),
+    day.highestPoint && describeHighestPoint(day.highestPoint),
     status.isHighestPointMissing && t('highestPointMissing'),
     describeBestDay(),
     (isOffline || isStale) &&
@@ -77,8 +78,8 @@ function WeekWeather({ plan }: { plan: DatedPlan }): ReactElement {
   return (
     <View style={[styles.panel, (problem || isClosed) && styles.problemPanel]}>
       <View style={styles.header}>
-        {problem ? (
-          <Icon name={PROBLEM_ICONS[problem.kind]} color="info" size={22} />
+        {problemIcon ? (
+          <Icon name={problemIcon} color="info" size={22} />
         ) : (
           <WeatherIcon condition={day.condition} size={22} />
         )}
@@ -101,11 +102,9 @@ export function PlanWeather({ plan }: { plan: DatedPlan }): ReactElement {
   const { t } = useTranslation('planning');
   const isWithinWeek = plan.date < addDays(useParisDate(), WEATHER_DAY_COUNT);
   const isClosed = useIsMarketClosed(plan.place, plan.date);
-  return isWithinWeek ? (
-    <WeekWeather plan={plan} />
-  ) : (
-    <Banner icon="schedule" message={t(isClosed ? 'date.noMarket' : 'noForecast')} />
-  );
+  if (isWithinWeek) return <WeekWeather plan={plan} />;
+  if (isClosed) return <Banner tone="warning" icon="event-busy" message={t('date.noMarket')} />;
+  return <Banner icon="schedule" message={t('noForecast')} />;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

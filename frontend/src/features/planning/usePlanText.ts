@@ -14,6 +14,7 @@ interface PlanText {
   /** For use inside a sentence. `date` must be less than a week away. */
   formatWeekday: (date: string) => string;
   describeDay: (day: WeatherDay) => string;
+  describeHighestPoint: (day: WeatherDay) => string;
   describeProblem: (problem: WeatherProblem, date: string) => string;
 }
 
@@ -41,6 +42,10 @@ export function usePlanText(): PlanText {
     return date === today ? t('bestDay.today') : formatDate(date, 'longWeekday');
   }
 
+  function describeDay(day: WeatherDay): string {
+    return formatOutlook(createDayOutlook(day));
+  }
+
   function describeProblem(
     { kind, value, isAtHighestPoint }: WeatherProblem,
     date: string,
@@ -54,7 +59,8 @@ export function usePlanText(): PlanText {
   return {
     formatPlanDate,
     formatWeekday,
-    describeDay: (day) => formatOutlook(createDayOutlook(day)),
+    describeDay,
+    describeHighestPoint: (day) => t('highestPoint', { outlook: describeDay(day).toLowerCase() }),
     describeProblem,
   };
 }

@@ -1,6 +1,5 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { SavedPlace } from '@vadrouille/domain/checklists/saved-place';
-import { SEARCH_TEXT_MAX_LENGTH } from '@vadrouille/domain/places/limits';
 import { placePageSchema } from '@vadrouille/domain/places/place-query';
 import { TRIP_STOP_MAX_COUNT } from '@vadrouille/domain/trips/limits';
 import { findStop, isTripFull, type Trip } from '@vadrouille/domain/trips/trip';
@@ -12,11 +11,10 @@ import { Button } from '@/components/ui/Button';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
+import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import { TextField } from '@/components/ui/TextField';
-import { useDebouncedInput } from '@/components/ui/useDebouncedInput';
 import { favoritesStore } from '@/features/favorites/favoritesStore';
 import { formatPlaceLocality } from '@/features/places/placeLocality';
 import { useApi } from '@/services/api/useApi';
@@ -40,7 +38,6 @@ export function AddStopsSheet({
   const favorites = favoritesStore.useStore(({ places }) => places);
   const [favoriteCount, setFavoriteCount] = useState(PAGE_SIZE);
   const [searchText, setSearchText] = useState('');
-  const { text, changeText } = useDebouncedInput(searchText, setSearchText);
   const params = { q: searchText.trim(), limit: PAGE_SIZE };
   const search = useQuery({
     queryKey: ['tripStopSearch', params],
@@ -56,9 +53,8 @@ export function AddStopsSheet({
         key={place.id}
         icon={isIncluded ? 'check' : CATEGORY_ICONS[place.category]}
         label={place.name}
-        description={formatPlaceLocality(place)}
-        value={isIncluded ? t('add.included') : undefined}
-        hasChevron={false}
+        description={isIncluded ? t('add.included') : formatPlaceLocality(place)}
+        actionIcon="add-circle-outline"
         onPress={isIncluded ? undefined : (): void => addTripStop(trip.id, place)}
       />
     );
@@ -92,6 +88,7 @@ export function AddStopsSheet({
   return (
     <Sheet
       visible
+      isFullHeight={!isTripFull(trip)}
       title={t('add.title')}
       footer={<Button label={t('add.done')} onPress={onClose} />}
       onClose={onClose}
@@ -100,13 +97,12 @@ export function AddStopsSheet({
         <Banner message={t('add.full', { limit: TRIP_STOP_MAX_COUNT })} />
       ) : (
         <>
-          <TextField
+          <SearchField
             label={t('add.search')}
-            value={text}
-            maxLength={SEARCH_TEXT_MAX_LENGTH}
-            autoCorrect={false}
-            enterKeyHint="search"
-            onChangeText={changeText}
+            placeholder={t('add.search')}
+            value={searchText}
+            onSearch={setSearchText}
+            isLoading={search.isFetching}
           />
           {params.q === '' ? renderFavorites() : renderResults()}
         </>

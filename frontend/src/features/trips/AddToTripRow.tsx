@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import { Sheet } from '@/components/ui/Sheet';
 import { showToast } from '@/services/toasts';
 
 import { NewTripSheet } from './NewTripSheet';
@@ -37,21 +36,32 @@ export function AddToTripRow({ place }: { place: SavedPlace }): ReactElement {
 
   function renderTrip(trip: Trip): ReactElement {
     const isIncluded = findStop(trip, place.id) !== undefined;
-    const texts = { label: trip.name, description: formatSubtitle(trip) };
     if (!isIncluded && isTripFull(trip))
-      return <ListRow key={trip.id} {...texts} icon="route" value={t('place.full')} />;
+      return <ListRow key={trip.id} label={trip.name} icon="route" description={t('place.full')} />;
     return (
       <ListRow
         key={trip.id}
-        {...texts}
+        label={trip.name}
         icon={isIncluded ? 'check' : 'route'}
-        value={isIncluded ? t('add.included') : undefined}
-        hasChevron={isIncluded}
+        description={isIncluded ? t('add.included') : formatSubtitle(trip)}
+        actionIcon={isIncluded ? undefined : 'add-circle-outline'}
         onPress={() => selectTrip(trip)}
       />
     );
   }
 
+  const tripsPage = {
+    title: t('place.add'),
+    children: <ListGroup>{trips.map(renderTrip)}</ListGroup>,
+    footer: (
+      <Button
+        variant="secondary"
+        icon="add"
+        label={t('create.title')}
+        onPress={() => setSheet('newTrip')}
+      />
+    ),
+  };
   return (
     <>
       <ListGroup>
@@ -64,24 +74,13 @@ export function AddToTripRow({ place }: { place: SavedPlace }): ReactElement {
           onPress={() => setSheet(trips.length > 0 ? 'trips' : 'newTrip')}
         />
       </ListGroup>
-      {sheet === 'trips' && (
-        <Sheet
-          visible
-          title={t('place.add')}
-          footer={
-            <Button
-              variant="secondary"
-              icon="add"
-              label={t('create.title')}
-              onPress={() => setSheet('newTrip')}
-            />
-          }
+      {sheet !== null && (
+        <NewTripSheet
+          page={sheet === 'trips' ? tripsPage : undefined}
+          onCreated={addToTrip}
           onClose={() => setSheet(null)}
-        >
-          <ListGroup>{trips.map(renderTrip)}</ListGroup>
-        </Sheet>
+        />
       )}
-      {sheet === 'newTrip' && <NewTripSheet onCreated={addToTrip} onClose={() => setSheet(null)} />}
     </>
   );
 }

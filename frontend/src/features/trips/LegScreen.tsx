@@ -1,4 +1,4 @@
-import { toPlaceSummary } from '@vadrouille/domain/checklists/saved-place';
+import { createPlaceSummary } from '@vadrouille/domain/checklists/saved-place';
 import { findStop } from '@vadrouille/domain/trips/trip';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -20,13 +20,15 @@ export function LegScreen(): ReactElement {
   const stop = trip && findStop(trip, params.stop);
   if (!trip || !stop) return <MissingTripScreen />;
 
-  const number = trip.stops.indexOf(stop);
+  const stopIndex = trip.stops.indexOf(stop);
   const subtitle =
-    number === 0 ? t('stop.directions') : t('leg.title', { number, total: trip.stops.length - 1 });
+    stopIndex === 0
+      ? t('stop.directions')
+      : t('leg.title', { number: stopIndex, total: trip.stops.length - 1 });
   return (
     <RoutePreview
-      destination={createDestination(toPlaceSummary(stop.place))}
-      originPlace={trip.stops[number - 1]?.place}
+      destination={createDestination(createPlaceSummary(stop.place))}
+      originPlace={trip.stops[stopIndex - 1]?.place}
       header={
         <ScreenHeader
           title={stop.place.name}

@@ -3,18 +3,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
-import { Sheet } from '@/components/ui/Sheet';
-import { TextEntrySheet } from '@/components/ui/TextEntrySheet';
+import { type SheetPage, TextEntrySheet } from '@/components/ui/TextEntrySheet';
 
 import { createTrip, useTrips } from './tripsStore';
 
 interface NewTripSheetProps {
+  /** Shown in place of the form. */
+  page?: SheetPage;
   onCreated: (trip: { id: string; name: string }) => void;
   /** Also called before `onCreated`. */
   onClose: () => void;
 }
 
-export function NewTripSheet({ onCreated, onClose }: NewTripSheetProps): ReactElement {
+export function NewTripSheet({ page, onCreated, onClose }: NewTripSheetProps): ReactElement {
   const { t } = useTranslation('trips');
   const trips = useTrips();
 
@@ -23,19 +24,17 @@ export function NewTripSheet({ onCreated, onClose }: NewTripSheetProps): ReactEl
     onCreated({ id: createTrip(name), name });
   }
 
-  if (trips.length >= TRIP_MAX_COUNT) {
-    return (
-      <Sheet visible title={t('create.title')} onClose={onClose}>
-        <Banner tone="warning" message={t('limitReached', { limit: TRIP_MAX_COUNT })} />
-      </Sheet>
-    );
-  }
+  const limitPage = {
+    title: t('create.title'),
+    children: <Banner tone="warning" message={t('limitReached', { limit: TRIP_MAX_COUNT })} />,
+  };
   return (
     <TextEntrySheet
       title={t('create.title')}
       fieldLabel={t('create.field')}
       submitLabel={t('create.submit')}
       maxLength={TRIP_NAME_MAX_LENGTH}
+      page={page ?? (trips.length >= TRIP_MAX_COUNT ? limitPage : undefined)}
       onSubmit={submitName}
       onClose={onClose}
     />

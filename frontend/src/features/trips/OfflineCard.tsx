@@ -1,10 +1,8 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { isInBoundingBox } from '@vadrouille/domain/geo/coordinates';
 import type { Trip } from '@vadrouille/domain/trips/trip';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -12,15 +10,14 @@ import { Card } from '@/components/ui/Card';
 import { Heading } from '@/components/ui/Heading';
 import { Text } from '@/components/ui/Text';
 import { useRouteErrorText } from '@/features/directions/useRouteErrorText';
-import { DownloadStatus } from '@/features/offline-maps/DownloadStatus';
 import { useRegionText } from '@/features/offline-maps/useRegionText';
 import { useDateFormatter } from '@/i18n/useDateFormatter';
 import { ApiError } from '@/services/api/ApiError';
 import { useApi } from '@/services/api/useApi';
-import { useRegionDownloads, useRegions } from '@/services/regions/regionsStore';
 import { spacing } from '@/theme/metrics';
 
-import { computeMapCoverage, saveTripRegions } from './tripRegions';
+import { TripMapCoverage } from './TripMapCoverage';
+import { saveTripRegions } from './tripRegions';
 import {
   getSnapshotQueryKey,
   isSnapshotComplete,
@@ -29,61 +26,7 @@ import {
 } from './tripSnapshot';
 import { listRoutes, type TripLeg } from './useTripLegs';
 
-interface OfflineCardProps {
-  trip: Trip;
-  legs: TripLeg[];
-}
-
-/** Reports what the device's regions cover now, so it stays true after one is deleted. */
-function MapStatus({ trip, legs }: OfflineCardProps): ReactElement {
-  const { t } = useTranslation(['trips', 'offlineMaps']);
-  const { uncoveredPlaces, areRoutesCovered } = computeMapCoverage(
-    trip,
-    listRoutes(legs),
-    useRegions(),
-  );
-  const downloads = useRegionDownloads().filter(({ bbox }) =>
-    trip.stops.some(({ place }) => isInBoundingBox(place, bbox)),
-  );
-  const action = {
-    label: t('offlineMaps:manage'),
-    onPress: (): void => router.push('/offline-maps'),
-  };
-
-  if (downloads.length > 0) {
-    return (
-      <>
-        {downloads.map((download) => (
-          <View key={download.id}>
-            <Text variant="bodyStrong">{t('map.label', { name: download.name })}</Text>
-            <DownloadStatus download={download} />
-          </View>
-        ))}
-      </>
-    );
-  }
-  if (uncoveredPlaces.length > 0) {
-    const names = uncoveredPlaces.map(({ name }) => name).join(', ');
-    return (
-      <Banner
-        tone="warning"
-        icon="map"
-        message={t('offline.missingMap', { names })}
-        action={action}
-      />
-    );
-  }
-  return (
-    <Banner
-      tone={areRoutesCovered ? 'success' : 'info'}
-      icon="map"
-      message={t(areRoutesCovered ? 'offline.wholeMap' : 'offline.stopsMap')}
-      action={action}
-    />
-  );
-}
-
-export function OfflineCard({ trip, legs }: OfflineCardProps): ReactElement {
+export function OfflineCard({ trip, legs }: { trip: Trip; legs: TripLeg[] }): ReactElement {
   const { t } = useTranslation('trips');
   const api = useApi();
   const queryClient = useQueryClient();
@@ -120,7 +63,7 @@ export function OfflineCard({ trip, legs }: OfflineCardProps): ReactElement {
         />
       )}
       {snapshot && !isComplete && <Banner tone="warning" message={t('offline.outdated')} />}
-      {snapshot && <MapStatus trip={trip} legs={legs} />}
+      {snapshot && <TripMapCoverage trip={trip} legs={legs} />}
       {refusal && <Banner tone="warning" message={describeRegionError(refusal)} />}
       {error && (
         <Banner

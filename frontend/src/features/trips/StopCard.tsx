@@ -4,22 +4,20 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
-import { PlaceImage } from '@/features/places/PlaceImage';
 import { formatPlaceLocality } from '@/features/places/placeLocality';
 import { openPlace } from '@/features/places/placeNavigation';
+import { PlaceThumbnail, THUMBNAIL_STYLE } from '@/features/places/PlaceThumbnail';
 import { useIsMarketClosed } from '@/features/planning/useIsMarketClosed';
 import { WeatherIcon } from '@/features/weather/WeatherIcon';
-import { radii, spacing } from '@/theme/metrics';
+import { spacing } from '@/theme/metrics';
 
 import { StopControls, type StopProps } from './StopControls';
 import { useStopWeather } from './useStopWeather';
-
-/** Points. */
-const THUMBNAIL_SIZE = 52;
 
 function StopWeatherRow({
   tripId,
@@ -64,7 +62,7 @@ export const StopCard = memo(function StopCard({ trip, stop, index }: StopProps)
       style={styles.card}
     >
       <PressableScale role="link" style={styles.row} onPress={() => openPlace(place.id)}>
-        <PlaceImage place={place} style={styles.thumbnail} />
+        <PlaceThumbnail place={place} />
         <View style={styles.texts}>
           <Text variant="subtitle">{`${index + 1}. ${place.name}`}</Text>
           <Text variant="caption" color="textSecondary">
@@ -74,15 +72,9 @@ export const StopCard = memo(function StopCard({ trip, stop, index }: StopProps)
       </PressableScale>
       {date !== null && <StopWeatherRow tripId={trip.id} place={place} date={date} />}
       {isMarketClosed && (
-        <Text variant="caption" color="danger">
-          {t('planning:date.noMarket')}
-        </Text>
+        <Banner tone="warning" icon="event-busy" message={t('planning:date.noMarket')} />
       )}
-      {isDateOutOfOrder(trip, index) && (
-        <Text variant="caption" color="danger">
-          {t('date.outOfOrder')}
-        </Text>
-      )}
+      {isDateOutOfOrder(trip, index) && <Banner tone="warning" message={t('date.outOfOrder')} />}
       <StopControls trip={trip} stop={stop} index={index} />
     </Card>
   );
@@ -92,6 +84,5 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.md, paddingBottom: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1, gap: spacing.xxs },
-  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radii.md },
-  weatherIcon: { width: THUMBNAIL_SIZE, alignItems: 'center' },
+  weatherIcon: { width: THUMBNAIL_STYLE.width, alignItems: 'center' },
 });

@@ -1,3 +1,4 @@
+import { capitalizeText } from '@vadrouille/domain/i18n/capitalize-text';
 import {
   deleteStop,
   insertStop,
@@ -31,7 +32,7 @@ export function StopControls({ trip, stop, index }: StopProps): ReactElement {
   const formatDate = useDateFormatter();
   const [isDateSheetOpen, setIsDateSheetOpen] = useState(false);
   const { id: placeId, name } = stop.place;
-  const dateText = stop.date ? formatDate(stop.date, 'dayAndMonth') : t('date.add');
+  const dateText = stop.date ? capitalizeText(formatDate(stop.date, 'dayAndMonth')) : t('date.add');
 
   function moveToIndex(newIndex: number): void {
     updateTrip(trip.id, (current) => moveStop(current, placeId, newIndex));

@@ -1,6 +1,8 @@
+import { capitalizeText } from '@vadrouille/domain/i18n/capitalize-text';
 import type { TripStop } from '@vadrouille/domain/trips/trip';
 import { listDates } from '@vadrouille/domain/weather/paris-days';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
@@ -25,6 +27,7 @@ export function StopDateSheet({
   onChange,
   onClose,
 }: StopDateSheetProps): ReactElement {
+  const { t } = useTranslation('planning');
   const formatDate = useDateFormatter();
   const today = useParisDate();
   const firstDate = previousDate && previousDate > today ? previousDate : today;
@@ -42,9 +45,15 @@ export function StopDateSheet({
       onSave={saveDate}
       onClose={onClose}
     >
-      <View style={styles.shortcuts}>
+      <View role="radiogroup" aria-label={t('date.pick')} style={styles.shortcuts}>
         {listDates(firstDate, SHORTCUT_COUNT).map((date) => (
-          <Chip key={date} label={formatDate(date, 'dayAndMonth')} onPress={() => saveDate(date)} />
+          <Chip
+            key={date}
+            role="radio"
+            label={capitalizeText(formatDate(date, 'dayAndMonth'))}
+            selected={date === stop.date}
+            onPress={() => saveDate(date)}
+          />
         ))}
       </View>
     </DateSheet>
@@ -52,5 +61,5 @@ export function StopDateSheet({
 }
 
 const styles = StyleSheet.create({
-  shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  shortcuts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

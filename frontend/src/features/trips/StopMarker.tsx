@@ -31,13 +31,13 @@ export function StopMarker({ place, number, weather }: StopMarkerProps): ReactEl
     <MapMarker coordinates={place} label={label} appearanceKey={`${label} ${condition}`}>
       <Pin color={MAP_COLORS.cluster} diameter={30}>
         <View style={styles.row}>
-          <Text variant="label" style={styles.number}>
+          <Text variant="label" allowFontScaling={false} style={styles.number}>
             {number}
           </Text>
           {markerText !== undefined && (
             <View style={[styles.row, styles.weather]}>
               {condition && <WeatherIcon condition={condition} size={16} />}
-              <Text variant="micro" numberOfLines={1}>
+              <Text variant="micro" allowFontScaling={false} numberOfLines={1}>
                 {markerText}
               </Text>
             </View>

@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import { PlaceImage } from '@/features/places/PlaceImage';
-import { spacing } from '@/theme/metrics';
+import { radii, spacing } from '@/theme/metrics';
 
 import { openTrip } from './tripNavigation';
 import { useTripSubtitle } from './useTripSubtitle';
@@ -16,10 +16,12 @@ const IMAGE_COUNT = 3;
 
 export function TripCard({ trip }: { trip: Trip }): ReactElement {
   const subtitle = useTripSubtitle()(trip);
+  const itinerary = trip.stops.map(({ place }) => place.name).join(' → ');
   return (
     <PressableScale
       role="link"
-      aria-label={`${trip.name}, ${subtitle}`}
+      aria-label={[trip.name, subtitle, itinerary].filter(Boolean).join(', ')}
+      style={styles.link}
       onPress={() => openTrip(trip.id)}
     >
       <Card padded={false} style={styles.card}>
@@ -36,7 +38,7 @@ export function TripCard({ trip }: { trip: Trip }): ReactElement {
             </Text>
             {trip.stops.length > 0 && (
               <Text variant="caption" color="textSecondary" numberOfLines={2}>
-                {trip.stops.map(({ place }) => place.name).join(' → ')}
+                {itinerary}
               </Text>
             )}
           </View>
@@ -48,6 +50,7 @@ export function TripCard({ trip }: { trip: Trip }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  link: { borderRadius: radii.lg },
   card: { overflow: 'hidden' },
   images: { flexDirection: 'row', gap: spacing.xxs },
   image: { flex: 1, height: 96 },

@@ -1,6 +1,5 @@
-import { TRIP_NAME_MAX_LENGTH } from '@vadrouille/domain/trips/limits';
 import type { Trip } from '@vadrouille/domain/trips/trip';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -10,11 +9,10 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { TextEntrySheet } from '@/components/ui/TextEntrySheet';
-import { useServices } from '@/services/ServicesContext';
 import { contentColumn, spacing } from '@/theme/metrics';
 
 import { AddStopsSheet } from './AddStopsSheet';
+import { EditTripSheet } from './EditTripSheet';
 import { GpxCard } from './GpxCard';
 import { MissingTripScreen } from './MissingTripScreen';
 import { OfflineCard } from './OfflineCard';
@@ -22,45 +20,11 @@ import { StopList } from './StopList';
 import { TripChecklist } from './TripChecklist';
 import { TripMap } from './TripMap';
 import { TRIPS_HREF } from './tripNavigation';
-import { deleteSnapshot } from './tripSnapshot';
-import { deleteTrip, updateTrip, useTrip } from './tripsStore';
+import { useTrip } from './tripsStore';
 import { useTripLegs } from './useTripLegs';
 import { useTripSubtitle } from './useTripSubtitle';
 
 const VIEWS = ['stops', 'checklist', 'offline'] as const;
-
-function EditTripSheet({ trip, onClose }: { trip: Trip; onClose: () => void }): ReactElement {
-  const { t } = useTranslation(['trips', 'common']);
-  const { crashReporter } = useServices();
-
-  function saveName(name: string): void {
-    updateTrip(trip.id, (current) => ({ ...current, name }));
-    onClose();
-  }
-
-  function deleteTripAndSnapshot(): void {
-    router.dismissTo(TRIPS_HREF);
-    deleteTrip(trip.id);
-    deleteSnapshot(trip.id).catch((error: Error) => crashReporter.reportError(error));
-  }
-
-  return (
-    <TextEntrySheet
-      title={t('edit.title')}
-      fieldLabel={t('create.field')}
-      submitLabel={t('common:actions.save')}
-      maxLength={TRIP_NAME_MAX_LENGTH}
-      initialText={trip.name}
-      onSubmit={saveName}
-      onClose={onClose}
-      deleteAction={{
-        label: t('edit.delete'),
-        question: { title: t('edit.question'), message: t('edit.message', { name: trip.name }) },
-        onDelete: deleteTripAndSnapshot,
-      }}
-    />
-  );
-}
 
 function TripContent({ trip }: { trip: Trip }): ReactElement {
   const { t } = useTranslation('trips');

@@ -4,6 +4,7 @@ import type { Trip } from '@vadrouille/domain/trips/trip';
 import { weatherReportSchema } from '@vadrouille/domain/weather/weather';
 import { z } from 'zod';
 
+import { fetchClimate } from '@/features/climate/climateQueries';
 import { fetchWeather } from '@/features/weather/fetchWeather';
 import type { ApiClient } from '@/services/api/apiClient';
 import { isNotFoundError } from '@/services/api/ApiError';
@@ -16,7 +17,7 @@ const savedWeatherSchema = z.object({
   report: weatherReportSchema,
   climate: placeClimateSchema,
 });
-export type SavedWeather = z.infer<typeof savedWeatherSchema>;
+type SavedWeather = z.infer<typeof savedWeatherSchema>;
 
 /** What a trip needs offline. It is a file, since its routes exceed an AsyncStorage entry. */
 const tripSnapshotSchema = z.object({
@@ -52,7 +53,7 @@ async function fetchSavedWeather(api: ApiClient, placeId: string): Promise<Saved
   try {
     const [weather, climate] = await Promise.all([
       fetchWeather(api, `/places/${placeId}/weather`),
-      api.get(`/places/${placeId}/climate`, placeClimateSchema),
+      fetchClimate(api, placeId),
     ]);
     return { ...weather, climate };
   } catch (error) {

@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { createSavedPlace } from '@vadrouille/domain/checklists/saved-place';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { Platform } from 'react-native';
+import { Modal, Platform } from 'react-native';
 
 import { saveFile } from '@/services/files/saveFile';
 import { readTextFile } from '@/services/files/textFiles';
@@ -75,9 +75,27 @@ it('creates a trip from a place, and keeps it and its ticks across a restart', a
   view.unmount();
 
   await renderApp('/plan?segment=trips');
-  fireEvent.press(await screen.findByRole('link', { name: 'Coast, 1 stop' }));
+  fireEvent.press(await screen.findByRole('link', { name: 'Coast, 1 stop, Beach' }));
   selectView('Checklist');
   expect(await screen.findByRole('checkbox', { name: 'Towel' })).toBeChecked();
+});
+
+it('opens the form of a second trip in the sheet that lists the trips', async () => {
+  const trips = [{ id: 'coast', name: 'Coast', stops: [], doneItemKeys: [] }];
+  await renderApp(`/place/${TEST_PLACE.id}`, {
+    routes: createRoutes(),
+    storage: { 'vadrouille.trips': JSON.stringify({ version: 1, state: { trips } }) },
+  });
+  await screen.findByText('Add to a road trip');
+  await pressButton(/Add to a road trip/);
+  const findOpenModal = () => screen.UNSAFE_getAllByType(Modal).find(({ props }) => props.visible);
+  const listModal = findOpenModal();
+  expect(screen.getByRole('button', { name: 'Coast, No stops yet' })).toBeVisible();
+
+  await pressButton('New road trip');
+
+  expect(screen.getByLabelText('Name')).toBeVisible();
+  expect(findOpenModal() === listModal).toBe(true);
 });
 
 it('neither draws nor exports a leg with no route, and keeps the other usable', async () => {
@@ -125,7 +143,7 @@ it('flags a market dated on a day when it is not held', async () => {
   await openTrip({ dates: [null, null, '2027-07-15'] });
   expect(await screen.findByText('No market that day')).toBeVisible();
   await pressButton(/15 Jul: Island/);
-  await pressButton(/17 Jul/);
+  await act(async () => fireEvent.press(screen.getByRole('radio', { name: /17 Jul/ })));
   expect(screen.queryByText('No market that day')).toBeNull();
 });
 

@@ -1,15 +1,13 @@
-import { useQuery } from '@tanstack/react-query';
 import type { SavedPlace } from '@vadrouille/domain/checklists/saved-place';
-import { placeClimateSchema } from '@vadrouille/domain/climate/climate';
 import { addDays, getMonth } from '@vadrouille/domain/weather/paris-days';
 import { type SkyCondition, WEATHER_DAY_COUNT } from '@vadrouille/domain/weather/weather';
 import { useTranslation } from 'react-i18next';
 
+import { useClimateQuery } from '@/features/climate/climateQueries';
 import { useParisDate } from '@/features/weather/useParisDate';
 import { usePlaceWeather } from '@/features/weather/usePlaceWeather';
 import { useDateFormatter } from '@/i18n/useDateFormatter';
 import { useFormatters } from '@/i18n/useFormatters';
-import { useApi } from '@/services/api/useApi';
 import { useIsOfflineMode } from '@/services/offline/offlineMode';
 
 import { useSnapshotQuery } from './tripSnapshot';
@@ -29,7 +27,6 @@ export function useStopWeather(tripId: string, place: SavedPlace, date: string):
   const { t } = useTranslation(['trips', 'weather']);
   const { formatDegrees, formatSpeed } = useFormatters();
   const formatDate = useDateFormatter();
-  const api = useApi();
   const today = useParisDate();
   const isOffline = useIsOfflineMode();
   const saved = useSnapshotQuery(tripId).data?.weather[place.id];
@@ -39,10 +36,8 @@ export function useStopWeather(tripId: string, place: SavedPlace, date: string):
     (day) => day.date === date && day.source === 'forecast',
   );
   const isForecastPending = !weather && isFetching && date < addDays(today, WEATHER_DAY_COUNT);
-  const climateQuery = useQuery({
-    queryKey: ['climate', place.id],
-    queryFn: ({ signal }) => api.get(`/places/${place.id}/climate`, placeClimateSchema, { signal }),
-    enabled: !forecast && !isForecastPending && date >= today,
+  const climateQuery = useClimateQuery(place.id, {
+    isEnabled: !forecast && !isForecastPending && date >= today,
   });
 
   if (date < today) return { text: t('weather.past') };

@@ -1,3 +1,4 @@
+import { capitalizeText } from '@vadrouille/domain/i18n/capitalize-text';
 import { isFavorableDay } from '@vadrouille/domain/weather/favorable-weather';
 import type { WeatherDay } from '@vadrouille/domain/weather/weather';
 import type { ReactElement } from 'react';
@@ -59,7 +60,7 @@ export function WeatherDayRow({ day, week, isToday }: WeatherDayRowProps): React
     <View accessible role="img" aria-label={label} testID="weather-day" style={styles.row}>
       <View style={[styles.temperatures, { flexBasis: TEMPERATURES_MIN_WIDTH * fontScale }]}>
         <Cell minWidth={54} variant="label" color="text" align="left">
-          {isToday ? t('todayShort') : formatDate(day.date, 'shortDay')}
+          {isToday ? t('todayShort') : capitalizeText(formatDate(day.date, 'shortDay'))}
         </Cell>
         <View>
           <WeatherIcon condition={day.condition} size={20} />

@@ -5,7 +5,7 @@ export const climate = defineMessages({
   en: {
     title: 'When to go',
     loading: 'Loading the climate',
-    loadFailed: 'The climate could not be loaded.',
+    loadFailed: 'The climate couldn’t be loaded.',
     unavailableOffline: 'Climate unavailable offline',
     pair: '{{first}} and {{last}}',
     best: {
@@ -43,7 +43,7 @@ export const climate = defineMessages({
   fr: {
     title: 'Quand y aller',
     loading: 'Chargement du climat',
-    loadFailed: 'Le climat n’a pas pu être chargé.',
+    loadFailed: 'Impossible de charger le climat.',
     unavailableOffline: 'Climat indisponible hors ligne',
     pair: '{{first}} et {{last}}',
     best: {

@@ -83,7 +83,7 @@ export const filters = defineMessages({
     title: 'Filtres',
     titleWithCount_one: 'Filtres, {{count, number}} actif',
     titleWithCount_other: 'Filtres, {{count, number}} actifs',
-    reset: 'Réinitialiser',
+    reset: 'Effacer',
     showPlaces: 'Voir les lieux',
     remove: 'Retirer le filtre\u00A0: {{label}}',
     nearMe: 'Autour de moi',
@@ -103,7 +103,7 @@ export const filters = defineMessages({
       relevance: { label: 'Pertinence', description: 'Les meilleurs résultats d’abord' },
       popularity: { label: 'Popularité', description: 'Les lieux les plus connus d’abord' },
       distance: { label: 'Distance', description: 'Les plus proches de vous d’abord' },
-      weather: { label: 'Météo', description: 'Le plus beau temps sur 3 jours d’abord' },
+      weather: { label: 'Météo', description: 'Le plus beau temps sur 3\u00A0jours d’abord' },
       seasonalWeather: {
         label: 'Temps de saison',
         description: 'Les lieux agréables en cette saison d’abord',

@@ -3,11 +3,11 @@ import { defineMessages } from '../defineMessages';
 export const placeDetail = defineMessages({
   en: {
     elevation: 'alt. {{elevation}}',
-    estimatedElevation: 'alt. about {{elevation}}',
+    estimatedElevation: 'alt.\u00A0about\u00A0{{elevation}}',
     share: {
       action: 'Share',
       copied: 'Link copied',
-      failed: 'The link could not be shared. Try again.',
+      failed: 'The link couldn’t be shared. Try again.',
     },
     description: {
       onlyIn: { fr: 'Available in French only', en: 'Available in English only' },
@@ -29,19 +29,7 @@ export const placeDetail = defineMessages({
       exceptional_forest: 'Exceptional Forest',
       private_property: 'Private property',
     },
-    market: {
-      title: 'Market days',
-      everyDay: 'Every day',
-      weekdays: {
-        monday: 'Monday',
-        tuesday: 'Tuesday',
-        wednesday: 'Wednesday',
-        thursday: 'Thursday',
-        friday: 'Friday',
-        saturday: 'Saturday',
-        sunday: 'Sunday',
-      },
-    },
+    marketDays: 'Market days',
     location: {
       title: 'Location',
       commune: 'Commune',
@@ -50,7 +38,7 @@ export const placeDetail = defineMessages({
       coordinates: 'Coordinates',
       copy: 'Copy coordinates',
       copied: 'Coordinates copied',
-      copyFailed: 'The coordinates could not be copied. Select them to copy by hand.',
+      copyFailed: 'The coordinates couldn’t be copied. Select them to copy by hand.',
     },
     nearby: { title: 'Nearby', subtitle: 'Distances from this place, as the crow flies' },
     sources: {
@@ -59,10 +47,10 @@ export const placeDetail = defineMessages({
       wikipedia: 'Read on Wikipedia',
     },
     errors: {
-      offline: 'You are offline. The rest of this page will load when you reconnect.',
-      details: 'The rest of this page could not be loaded.',
-      photos: 'Photos could not be loaded.',
-      nearby: 'Nearby places could not be loaded.',
+      offline: 'You’re offline. The rest of this page will load when you reconnect.',
+      details: 'The rest of this page couldn’t be loaded.',
+      photos: 'Photos couldn’t be loaded.',
+      nearby: 'Nearby places couldn’t be loaded.',
     },
     notFound: {
       title: 'Place not found',
@@ -71,7 +59,7 @@ export const placeDetail = defineMessages({
   },
   fr: {
     elevation: 'alt. {{elevation}}',
-    estimatedElevation: 'alt. env. {{elevation}}',
+    estimatedElevation: 'alt.\u00A0env.\u00A0{{elevation}}',
     share: {
       action: 'Partager',
       copied: 'Lien copié',
@@ -97,19 +85,7 @@ export const placeDetail = defineMessages({
       exceptional_forest: 'Forêt d’Exception',
       private_property: 'Propriété privée',
     },
-    market: {
-      title: 'Jours de marché',
-      everyDay: 'Tous les jours',
-      weekdays: {
-        monday: 'Lundi',
-        tuesday: 'Mardi',
-        wednesday: 'Mercredi',
-        thursday: 'Jeudi',
-        friday: 'Vendredi',
-        saturday: 'Samedi',
-        sunday: 'Dimanche',
-      },
-    },
+    marketDays: 'Jours de marché',
     location: {
       title: 'Situation',
       commune: 'Commune',

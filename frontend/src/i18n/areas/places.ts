@@ -2,7 +2,7 @@ import { defineMessages } from '../defineMessages';
 
 export const places = defineMessages({
   en: {
-    distance: '{{distance}} away',
+    distance: '{{distance}}\u00A0away',
     everyDay: 'Every day',
     rating_one: '{{rating}} out of 5 in {{count, number}} review',
     rating_other: '{{rating}} out of 5 in {{count, number}} reviews',

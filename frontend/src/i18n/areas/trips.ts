@@ -22,6 +22,7 @@ export const trips = defineMessages({
         '“{{name}}” and its saved directions will be deleted. Its maps stay in Offline maps.',
     },
     limitReached: 'You can keep up to {{limit}} road trips. Delete one to start another.',
+    stopCount_zero: 'No stops yet',
     stopCount_one: '{{count}} stop',
     stopCount_other: '{{count}} stops',
     views: {
@@ -141,6 +142,7 @@ export const trips = defineMessages({
     },
     limitReached:
       'Vous pouvez garder {{limit}} road trips. Supprimez-en un pour en créer un autre.',
+    stopCount_zero: 'Aucune étape',
     stopCount_one: '{{count}} étape',
     stopCount_other: '{{count}} étapes',
     views: {

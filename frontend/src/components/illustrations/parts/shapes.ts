@@ -1,15 +1,13 @@
+import { roundToTenth } from '@vadrouille/domain/math/round-to-tenth';
+
 // Every closed shape winds clockwise, so that overlapping shapes in one path leave no hole.
 
 export type Point = readonly [x: number, y: number];
 
-function roundCoordinate(value: number): number {
-  return Math.round(value * 10) / 10;
-}
-
 /** Template tag for path data, which rounds each interpolated number. */
 export function formatPath(commands: TemplateStringsArray, ...values: number[]): string {
   return values.reduce<string>(
-    (path, value, index) => `${path}${roundCoordinate(value)}${commands[index + 1]}`,
+    (path, value, index) => `${path}${roundToTenth(value)}${commands[index + 1]}`,
     commands[0] ?? '',
   );
 }

@@ -1,3 +1,4 @@
+import { capitalizeText } from '@vadrouille/domain/i18n/capitalize-text';
 import type { Locale } from '@vadrouille/domain/i18n/locale';
 import { OPENING_HOURS_WEEKDAYS } from '@vadrouille/domain/places/practical-info';
 import type { TFunction } from 'i18next';
@@ -104,7 +105,7 @@ export function formatOpeningHours(value: string, locale: Locale, t: Translate):
       const text = isFreeText
         ? rule
         : rule.replace(TOKEN_PATTERN, (token) => translateToken(token, locale, t));
-      return text.charAt(0).toUpperCase() + text.slice(1);
+      return capitalizeText(text);
     })
     .join('\n');
 }
