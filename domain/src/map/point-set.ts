@@ -23,8 +23,7 @@ export interface PointSet {
 type IdentifiedPoint = MapPoint & { id: string };
 
 /** Every point that is now at one position. */
-interface PositionUpdate extends MercatorPoint {
-  key: string;
+interface PositionUpdate extends Coordinates, MercatorPoint {
   points: IdentifiedPoint[];
 }
 
@@ -58,7 +57,10 @@ function formatPositionKey({ lon, lat }: Coordinates): string {
 
 function formatPoints(points: IdentifiedPoint[]): string {
   return points
-    .map(({ id, lon, lat, weatherScore = UNKNOWN_WEATHER_SCORE }) => [id, lon, lat, weatherScore])
+    .map(
+      ({ id, lon, lat, weatherScore = UNKNOWN_WEATHER_SCORE }) =>
+        `${id} ${lon} ${lat} ${weatherScore}`,
+    )
     .sort()
     .join();
 }
@@ -83,13 +85,13 @@ function buildSubtree(points: IdentifiedPoint[], square: Square): PointNode {
 }
 
 function updateLeaf(leaf: PointNode, updates: PositionUpdate[]): PointNode {
-  const keys = new Set(updates.map(({ key }) => key));
+  const isUpdated = (point: Coordinates): boolean =>
+    updates.some(({ lon, lat }) => lon === point.lon && lat === point.lat);
   const oldPoints = listLeafPoints(leaf);
-  const newPoints = oldPoints
-    .filter((point) => !keys.has(formatPositionKey(point)))
-    .concat(updates.flatMap(({ points }) => points));
+  const newPoints = updates.flatMap(({ points }) => points);
   // A rebuilt leaf has arrays of its own, which take more memory than a range of shared ones.
-  return formatPoints(newPoints) === formatPoints(oldPoints) ? leaf : buildSubtree(newPoints, leaf);
+  if (formatPoints(newPoints) === formatPoints(oldPoints.filter(isUpdated))) return leaf;
+  return buildSubtree([...oldPoints.filter((point) => !isUpdated(point)), ...newPoints], leaf);
 }
 
 function updateNode(node: PointNode, updates: PositionUpdate[]): PointNode {
@@ -118,8 +120,8 @@ export function replacePoints(
 ): PointSet {
   const updateByKey = new Map<string, PositionUpdate>();
   for (const position of positions) {
-    const key = formatPositionKey(position);
-    updateByKey.set(key, { ...projectCoordinates(position), key, points: [] });
+    const update = { ...position, ...projectCoordinates(position), points: [] };
+    updateByKey.set(formatPositionKey(position), update);
   }
   for (let index = 0; index < source.pointCount; index++) {
     const point = { ...source.getPoint(index), id: source.getId(index) };

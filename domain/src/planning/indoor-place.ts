@@ -26,7 +26,8 @@ export const INDOOR_CASTLE_WORDS = ['abrite un musée', 'abrite le musée', 'ch�
 
 /** The pattern is valid in JavaScript and PostgreSQL. It skips the end of a name such as Pont-Aven. */
 export function createWordPattern(words: readonly string[]): string {
-  return `(?<![a-zà-ÿ-])(${words.join('|')})s?(?![a-zà-ÿ])`;
+  // PostgreSQL is several times slower with a lookbehind or a lookahead.
+  return `(?:^|[^a-zà-ÿ-])(?:${words.join('|')})s?(?:$|[^a-zà-ÿ])`;
 }
 
 function hasWord(text: string, words: readonly string[]): boolean {

@@ -21,7 +21,7 @@ export const CATEGORY_WORDS: Record<PlaceCategory, string> = {
   natural_site: 'site naturel natural nature',
 };
 
-const CATEGORY_TERMS = new Set(
+export const CATEGORY_TERMS: ReadonlySet<string> = new Set(
   PLACE_CATEGORIES.flatMap((category) => extractSearchTerms(CATEGORY_WORDS[category])),
 );
 

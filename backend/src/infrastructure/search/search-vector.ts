@@ -2,6 +2,8 @@ import { splitSearchWords } from '@vadrouille/domain/search/normalize-search-tex
 import { buildNameKey } from '@vadrouille/domain/search/query-operands';
 import { isPluralWord, stemWord, stemWords } from '@vadrouille/domain/search/search-terms';
 
+import { listPrefixLexemes } from './prefix-lexemes';
+
 /** The `tsvector` weight that marks the lexemes of each field. */
 export const FIELD_WEIGHTS = { name: 'A', commune: 'B', category: 'C' } as const;
 export type SearchField = keyof typeof FIELD_WEIGHTS;
@@ -31,7 +33,10 @@ export function buildNameLexeme(words: readonly string[]): string {
 }
 
 function formatField(words: readonly string[], position: number, field: SearchField): string[] {
-  return stemWords(words).map((term) => `${term}:${position}${FIELD_WEIGHTS[field]}`);
+  return stemWords(words).flatMap((term) => [
+    `${term}:${position}${FIELD_WEIGHTS[field]}`,
+    ...(field === 'category' ? [] : listPrefixLexemes(term)),
+  ]);
 }
 
 /** Returns a `tsvector` literal. Its lexemes need no escaping, since terms are alphanumeric. */

@@ -1,6 +1,7 @@
 import { listQueryOperands } from '@vadrouille/domain/search/query-operands';
 import { isPluralWord, STOP_WORDS } from '@vadrouille/domain/search/search-terms';
 
+import { listPrefixOperands } from './prefix-lexemes';
 import {
   buildNameLexeme,
   buildPluralLexeme,
@@ -18,7 +19,7 @@ export interface MatchOptions {
   prefixFields?: readonly SearchField[];
 }
 
-function formatWeights(fields: readonly SearchField[] = []): string {
+function formatWeights(fields: readonly SearchField[]): string {
   return fields.map((field) => FIELD_WEIGHTS[field]).join('');
 }
 
@@ -31,10 +32,11 @@ export function buildMatchQuery(
   const operands = new Set<string>();
   for (const { terms, prefix } of listQueryOperands(words)) {
     const alternatives = terms.map((lexeme) => lexeme + weights);
-    if (prefix && prefixFields?.length !== 0) {
+    if (prefix && !prefixFields) alternatives.push(...listPrefixOperands(prefix));
+    if (prefix && prefixFields?.length) {
       alternatives.push(`${prefix}:*${formatWeights(prefixFields)}`);
     }
-    operands.add(`(${alternatives.join(' | ')})`);
+    operands.add(`(${[...new Set(alternatives)].join(' | ')})`);
   }
   return operands.size === 0 ? NO_MATCH_QUERY : [...operands].join(' & ');
 }

@@ -13,7 +13,7 @@ export interface ChangeCursor {
 }
 
 export interface PlaceChanges {
-  /** The old and new positions of the changed places. */
+  /** The old and new positions of the changed places, without those of a bulk write. */
   positions: Coordinates[];
   /** False when places at other positions may have changed too, as in an import. */
   isComplete: boolean;
@@ -38,12 +38,16 @@ export async function readPlaceChanges(
   // The upper bound leaves out the rows that a restore copied from another server.
   const selection = sql<ChangeCursor & { positions: (Coordinates | null)[] | null }>`
     SELECT ${CURSOR_COLUMNS},
-      json_agg(CASE WHEN lon IS NOT NULL THEN json_build_object('lon', lon, 'lat', lat) END) AS positions
-    FROM place_changes
-    WHERE transaction_id >= pg_snapshot_xmin(${snapshot})
-      AND transaction_id < pg_snapshot_xmax(pg_current_snapshot())
-      AND NOT pg_visible_in_snapshot(transaction_id, ${snapshot})
-      AND ${includesWeather ? sql`TRUE` : sql`table_name = 'places'`}`;
+      json_agg(CASE WHEN NOT is_bulk THEN json_build_object('lon', lon, 'lat', lat) END) AS positions
+    FROM (
+      SELECT lon, lat, bool_or(lon IS NULL) OVER (PARTITION BY transaction_id, table_name) AS is_bulk
+      FROM place_changes
+      WHERE transaction_id >= pg_snapshot_xmin(${snapshot})
+        AND transaction_id < pg_snapshot_xmax(pg_current_snapshot())
+        AND NOT pg_visible_in_snapshot(transaction_id, ${snapshot})
+        AND ${includesWeather ? sql`TRUE` : sql`table_name = 'places'`}
+    ) AS changes
+    WHERE lon IS NULL OR NOT is_bulk`;
   const { positions, ...nextCursor } = (await prepareStatement(selection).execute(database))
     .rows[0]!;
   return {

@@ -5,13 +5,14 @@ import {
   EARTH_RADIUS_M,
   RADIANS_PER_DEGREE,
 } from '@vadrouille/domain/geo/coordinates';
-import type { PlaceCategory } from '@vadrouille/domain/places/category';
+import { PLACE_CATEGORIES, type PlaceCategory } from '@vadrouille/domain/places/category';
 import type { PlaceFilter } from '@vadrouille/domain/places/place-query';
 import {
   TRAVEL_REGION_EXTENTS,
   type TravelRegionId,
 } from '@vadrouille/domain/places/travel-regions';
 import { SCORED_DAY_COUNT } from '@vadrouille/domain/weather/favorable-weather';
+import { range } from 'd3-array';
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
 
 import { addAlternative, buildMatchQuery } from '../../infrastructure/search/text-query';
@@ -27,6 +28,9 @@ import { buildMarketDayCondition, IS_LESSER_KNOWN } from './planning-conditions.
 
 /** Places within this distance (km) are around a town. */
 const TOWN_RADIUS_KM = 25;
+
+/** Must equal the factor of the latitude in `place_weather_position_index`. */
+const STRIPS_PER_DEGREE = 4;
 
 type Condition = RawBuilder<SqlBool>;
 
@@ -63,7 +67,7 @@ export function buildUnindexedDistanceM({ lon, lat }: Coordinates): RawBuilder<n
   ) / 2))))`;
 }
 
-function buildCategoryCondition(categories: readonly PlaceCategory[]): Condition {
+export function buildCategoryCondition(categories: readonly PlaceCategory[]): Condition {
   // The indexes of one category need `=` and a literal.
   return categories.length === 1
     ? sql`places.category = ${sql.lit(categories[0])}`
@@ -74,11 +78,29 @@ function buildBoundingBoxCondition([minLon, minLat, maxLon, maxLat]: BoundingBox
   return sql`places.lat BETWEEN ${minLat} AND ${maxLat} AND places.lon BETWEEN ${minLon} AND ${maxLon}`;
 }
 
-function buildRadiusCondition(origin: Coordinates, radiusKm: number): Condition {
+export function buildRadiusCondition(origin: Coordinates, radiusKm: number): Condition {
   const radiusM = radiusKm * 1000;
   // The planner estimates the rows of a box well, but assumes that ST_DWithin selects almost none.
   return sql`${buildBoundingBoxCondition(computeCircleBoundingBox(origin, radiusM))}
     AND ${buildUnindexedDistanceM(origin)} <= ${radiusM}`;
+}
+
+export interface Vicinity {
+  category?: readonly PlaceCategory[];
+  near: Coordinates;
+  radiusKm: number;
+}
+
+/** Names each category and strip of latitude, which lead `place_weather_position_index`. */
+export function buildVicinityCondition({ category, near, radiusKm }: Vicinity): Condition {
+  const [, minLat, , maxLat] = computeCircleBoundingBox(near, radiusKm * 1000);
+  const strips = range(
+    Math.floor(minLat * STRIPS_PER_DEGREE),
+    Math.floor(maxLat * STRIPS_PER_DEGREE) + 1,
+  );
+  return sql`${buildCategoryCondition(category?.length ? category : PLACE_CATEGORIES)}
+    AND floor(places.lat * ${sql.lit(STRIPS_PER_DEGREE)}) = ANY(${strips})
+    AND ${buildRadiusCondition(near, radiusKm)}`;
 }
 
 function buildRegionCondition(regionId: TravelRegionId): Condition {
@@ -126,6 +148,10 @@ function listFilterConditions(criteria: PlaceCriteria): Condition[] {
 
 export function hasNonTextCriterion(criteria: PlaceCriteria): boolean {
   return listFilterConditions(criteria).length > 0;
+}
+
+export function hasOnlyCategories(criteria: PlaceCriteria): boolean {
+  return !criteria.words && !hasNonTextCriterion({ ...criteria, category: [] });
 }
 
 /** The condition on `places` that selects the published places meeting every criterion. */

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 
 import { computeDistanceM, type Coordinates } from '@vadrouille/domain/geo/coordinates';
 import type { Page } from '@vadrouille/domain/http/pagination';
@@ -43,7 +43,7 @@ function computeChecksum(listIdentity: unknown, position: ListPosition): string 
     position.rewrite,
     position.weatherDate,
   ]);
-  return createHash('sha1').update(content).digest('base64url').slice(0, 12);
+  return hash('sha1', content, 'base64url').slice(0, 12);
 }
 
 /** `listIdentity` holds every parameter that determines the list's content and order. */

@@ -12,8 +12,18 @@ import {
 } from '../../infrastructure/search/text-query';
 import { buildAreaQuery } from './area-query';
 
-/** Popularity from which a place is in the small partial indexes. Must equal their predicate. */
+/** Popularity from which a place is in the small location index. Must equal its predicate. */
 export const POPULAR_PLACE_MIN_POPULARITY = 400;
+
+/** Must equal the predicate of `places_prominent_search_index`. */
+export const PROMINENT_PLACE_MIN_POPULARITY = 150;
+
+/** Each band of popularity has a text index. Must equal the lower bounds of their predicates. */
+export const BAND_MIN_POPULARITIES = [800, 700, 600, 450, 250, 150, 75];
+
+/** The most bonus points that a match can have without the exact name. */
+export const MAX_INEXACT_BONUS =
+  RELEVANCE_BONUSES.phrase + RELEVANCE_BONUSES.subject + RELEVANCE_BONUSES.wholeWords;
 
 export function isPopularPlace({ popularity }: { popularity: number }): boolean {
   return popularity >= POPULAR_PLACE_MIN_POPULARITY;
@@ -67,10 +77,22 @@ export function buildRelevanceQueries(words: readonly string[]): RelevanceQuerie
   const bonusQueries = buildBonusQueries(words, areaQuery);
   const prominentScore = (['phrase', 'subject', 'wholeWords'] as const)
     .filter((name) => bonusQueries[name] !== NO_MATCH_QUERY)
-    .reduce((sum, name) => sum + RELEVANCE_BONUSES[name], POPULAR_PLACE_MIN_POPULARITY);
+    .reduce((sum, name) => sum + RELEVANCE_BONUSES[name], PROMINENT_PLACE_MIN_POPULARITY);
   return {
     match: addAlternative(buildMatchQuery(words), areaQuery),
     prominentScore,
     ...bonusQueries,
   };
+}
+
+/** Returns a `tsquery` for matches that include all those with at least `minBonus` bonus points. */
+export function narrowMatchQuery(queries: RelevanceQueries, minBonus: number): string {
+  const { match, exactName, phrase, wholeWords } = queries;
+  if (minBonus > MAX_INEXACT_BONUS) return exactName;
+  if (minBonus <= RELEVANCE_BONUSES.subject) return match;
+  const requiredQueries = (['phrase', 'wholeWords'] as const)
+    .filter((name) => minBonus > MAX_INEXACT_BONUS - RELEVANCE_BONUSES[name])
+    .map((name) => queries[name]);
+  const bonusQuery = requiredQueries.join(') & (') || addAlternative(phrase, wholeWords);
+  return addAlternative(`(${match}) & (${bonusQuery})`, exactName);
 }

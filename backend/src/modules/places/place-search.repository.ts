@@ -1,23 +1,21 @@
 import { type Coordinates, isInBoundingBox } from '@vadrouille/domain/geo/coordinates';
-import { RELEVANCE_BONUSES, type RelevanceBonusName } from '@vadrouille/domain/places/ranking';
-import { type Expression, type RawBuilder, sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/database';
 import { prepareStatement } from '../../infrastructure/database/prepared-statements';
-import { selectRankedMatches } from '../../infrastructure/search/ranked-matches.repository';
 import { selectWithWeather } from '../weather/weather-search.repository';
 import {
   buildDistanceM,
   buildPlaceCondition,
+  buildRadiusCondition,
   buildUnindexedDistanceM,
   hasNonTextCriterion,
+  hasOnlyCategories,
   type PlaceCriteria,
-  type TextCriteria,
 } from './place-conditions.repository';
-import { buildRelevanceQueries, type RelevanceQueries } from './place-relevance';
 import {
-  IS_POPULAR,
   type PlaceRange,
+  selectRankedPlaces,
   type SortedPlaceRow,
   SUMMARY_COLUMNS,
 } from './places.repository';
@@ -26,10 +24,6 @@ import {
 const CORRELATED_TEXT_MIN_LENGTH = 3;
 
 type PlaceSelection = RawBuilder<SortedPlaceRow>;
-
-type GetRelevanceOperand = <Name extends keyof RelevanceQueries>(
-  name: Name,
-) => Expression<RelevanceQueries[Name]>;
 
 export async function executeSelection<Row extends SortedPlaceRow>(
   database: Database,
@@ -59,41 +53,9 @@ export function hasCorrelatedCriteria(criteria: PlaceCriteria): boolean {
   return letterCount >= CORRELATED_TEXT_MIN_LENGTH && hasNonTextCriterion(criteria);
 }
 
-/** The text comes from `getOperand`, so `criteria` must have no `words`. */
-function selectByRelevance(
-  criteria: PlaceCriteria,
-  getOperand: GetRelevanceOperand,
-  range: PlaceRange,
-): PlaceSelection {
-  const bonuses = Object.entries(RELEVANCE_BONUSES).map(
-    ([name, points]) =>
-      sql`(search_vector @@ ${getOperand(name as RelevanceBonusName)}::tsquery)::integer * ${sql.lit(points)}`,
-  );
-  return selectRankedMatches({
-    table: 'places',
-    columns: SUMMARY_COLUMNS,
-    filter: buildPlaceCondition(criteria),
-    hasGenericPlan: !hasNonTextCriterion(criteria),
-    isProminent: IS_POPULAR,
-    matchQuery: getOperand('match'),
-    exactNameQuery: getOperand('exactName'),
-    score: sql`popularity + ${sql.join(bonuses, sql` + `)}`,
-    prominentScore: getOperand('prominentScore'),
-    ...range,
-  });
-}
-
-export function listPlacesByRelevance(
-  database: Database,
-  { words, ...criteria }: TextCriteria,
-  range: PlaceRange,
-): Promise<SortedPlaceRow[]> {
-  const queries = buildRelevanceQueries(words);
-  const selection = selectByRelevance(criteria, (name) => sql.val(queries[name]), range);
-  return executeSelection(database, selection, {
-    ...range,
-    isPrepared: !hasNonTextCriterion(criteria),
-  });
+/** True if `criteria` has an area, and no other criterion than categories. Indexes cover these. */
+function hasOnlyArea({ bbox, radiusKm, region, ...criteria }: PlaceCriteria): boolean {
+  return Boolean(bbox ?? radiusKm ?? region) && hasOnlyCategories(criteria);
 }
 
 export function listPlacesByPopularity(
@@ -103,11 +65,14 @@ export function listPlacesByPopularity(
 ): Promise<SortedPlaceRow[]> {
   const { after, rowCount } = range;
   const sortKey = hasCorrelatedCriteria(criteria) ? sql`popularity + 0` : sql`popularity`;
-  const selection: PlaceSelection = sql`
-    SELECT ${SUMMARY_COLUMNS}, ${sortKey} AS sort_key FROM places
+  const selectColumns = (columns: RawBuilder<unknown>): PlaceSelection => sql`
+    SELECT ${columns}, ${sortKey} AS sort_key FROM places
     WHERE ${buildPlaceCondition(criteria)}
       AND ${after ? sql`(popularity, id) < (${after[0]}::float8::integer, ${after[1]})` : sql`TRUE`}
     ORDER BY sort_key DESC, id DESC LIMIT ${buildRowLimit(criteria, rowCount)}`;
+  const selection = hasOnlyArea(criteria)
+    ? selectRankedPlaces(selectColumns(sql`id`), rowCount)
+    : selectColumns(SUMMARY_COLUMNS);
   return executeSelection(database, selection, { ...range, isPrepared: hasStablePlan(criteria) });
 }
 
@@ -117,7 +82,10 @@ export function listPlacesByDistance(
   range: PlaceRange,
 ): Promise<SortedPlaceRow[]> {
   const { after, rowCount } = range;
-  const { near, bbox, region } = criteria;
+  const { near, radiusKm, bbox, region } = criteria;
+  // A radius only ends the list, so it applies afterwards if that leaves a stable plan.
+  const isPrepared = hasStablePlan({ ...criteria, radiusKm: undefined });
+  const scanCriteria = isPrepared ? { ...criteria, radiusKm: undefined } : criteria;
   // To reach a remote area, a nearest-neighbour scan would read every place that is nearer.
   const mayBeRemote = region !== undefined || (bbox !== undefined && !isInBoundingBox(near, bbox));
   const distanceM =
@@ -128,45 +96,11 @@ export function listPlacesByDistance(
   const selection: PlaceSelection = sql`
     SELECT * FROM (
       SELECT ${SUMMARY_COLUMNS}, ${distanceM} AS sort_key FROM places
-      WHERE ${buildPlaceCondition(criteria)}
+      WHERE ${buildPlaceCondition(scanCriteria)}
         AND ${after ? sql`(${distanceM}, id) > (${after[0]}, ${after[1]})` : sql`TRUE`}
-      ORDER BY sort_key FETCH FIRST ${buildRowLimit(criteria, rowCount)} ROWS WITH TIES
-    ) AS nearest
+      ORDER BY sort_key FETCH FIRST ${buildRowLimit(scanCriteria, rowCount)} ROWS WITH TIES
+    ) AS places
+    WHERE ${isPrepared && radiusKm ? buildRadiusCondition(near, radiusKm) : sql`TRUE`}
     ORDER BY sort_key, id LIMIT ${rowCount}`;
-  return executeSelection(database, selection, { ...range, isPrepared: hasStablePlan(criteria) });
-}
-
-export interface Correction {
-  words: string[];
-  /** The first matches of `words`, by relevance. */
-  rows: SortedPlaceRow[];
-}
-
-/** Finds the candidate whose best match under `criteria` is the most relevant, if any matches. */
-export async function findBestCorrection(
-  database: Database,
-  criteria: PlaceCriteria,
-  { candidates, ...range }: PlaceRange & { candidates: readonly string[][] },
-): Promise<Correction | undefined> {
-  if (candidates.length === 0) return undefined;
-  const records = candidates.map((words, index) => ({ index, ...buildRelevanceQueries(words) }));
-  const matches = selectByRelevance(criteria, (name) => sql.raw(`candidate."${name}"`), {
-    rowCount: range.rowCount,
-  });
-  const selection = sql<SortedPlaceRow & { index: number }>`
-    SELECT * FROM (
-      SELECT candidate.index, matches.*
-      FROM json_to_recordset(${JSON.stringify(records)}) AS candidate (
-        index integer, match tsquery, "exactName" tsquery, phrase tsquery, subject tsquery,
-        "wholeWords" tsquery, "prominentScore" integer
-      ), LATERAL (${matches}) AS matches
-      ORDER BY max(sort_key) OVER (PARTITION BY index) DESC, index FETCH FIRST ROW WITH TIES
-    ) AS best_matches
-    ORDER BY sort_key DESC, id DESC`;
-  const rows = await executeSelection(database, selection, {
-    ...range,
-    isPrepared: !hasNonTextCriterion(criteria),
-  });
-  const words = rows[0] && candidates[rows[0].index];
-  return words && { words, rows };
+  return executeSelection(database, selection, { ...range, isPrepared });
 }

@@ -1,44 +1,84 @@
 import { PAGE_LIMIT_DEFAULT } from '@vadrouille/domain/http/pagination';
+import type { PlaceSort } from '@vadrouille/domain/places/place-query';
 import { SCORED_DAY_COUNT } from '@vadrouille/domain/weather/favorable-weather';
 import { listDayOptions, resolveDayOption } from '@vadrouille/domain/weather/day-options';
 import { type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/database';
 import {
+  buildFavorableCodeCondition,
   buildScoreCondition,
-  buildWeatherScore,
+  buildStoredScore,
   buildWeatherSemiJoin,
+  WEATHER_AS_PLACES,
   WEATHER_SCORES,
 } from '../weather/weather-search.repository';
 import {
+  buildCategoryCondition,
   buildPlaceCondition,
-  hasNonTextCriterion,
+  buildUnindexedDistanceM,
+  buildVicinityCondition,
+  hasOnlyCategories,
   listWeatherConditions,
   type PlaceCriteria,
+  type Vicinity,
 } from './place-conditions.repository';
 import { executeSelection, hasCorrelatedCriteria, hasStablePlan } from './place-search.repository';
-import { type PlaceRange, type SortedPlaceRow, SUMMARY_COLUMNS } from './places.repository';
+import {
+  type PlaceRange,
+  selectRankedPlaces,
+  type SortedPlaceRow,
+  SUMMARY_COLUMNS,
+} from './places.repository';
 import { buildMarketDayCondition } from './planning-conditions.repository';
 
 /** A row's sort key is `score * SCORE_WEIGHT + popularity`. */
 const SCORE_WEIGHT = 1_000_000;
 
-/** Up to this radius, scoring every match is faster than planning one query per score. */
-const SINGLE_PASS_MAX_RADIUS_KM = 50;
+/** Up to this radius, ranking every place from an index is faster than a join or a query per score. */
+const VICINITY_MAX_RADIUS_KM = 50;
 
-function selectInSinglePass(
+/** True for a list without a text that is filtered or sorted by weather within a small radius. */
+export function isVicinityWeatherQuery(
   criteria: PlaceCriteria,
-  { after, rowCount, today }: PlaceRange & { today: string },
-): RawBuilder<SortedPlaceRow> {
-  return sql`
-    SELECT * FROM (
-      SELECT ${SUMMARY_COLUMNS},
-        popularity + ${sql.lit(SCORE_WEIGHT)} * coalesce(${buildWeatherScore(today)}, 0) AS sort_key
-      FROM places WHERE ${buildPlaceCondition(criteria)}
-      OFFSET 0 -- Prevents inlining, which would compute the score at each use.
-    ) AS scored
-    WHERE ${after ? sql`(sort_key, id) < (${after[0]}::float8, ${after[1]})` : sql`TRUE`}
-    ORDER BY sort_key DESC, id DESC LIMIT ${rowCount}`;
+  sort: PlaceSort,
+): criteria is PlaceCriteria & Vicinity {
+  const { words, radiusKm = Infinity, topScoreDate, favorableDate } = criteria;
+  const usesWeather = sort === 'weather' || Boolean(topScoreDate ?? favorableDate);
+  return usesWeather && !words && radiusKm <= VICINITY_MAX_RADIUS_KM;
+}
+
+export function listVicinityByWeather(
+  database: Database,
+  criteria: PlaceCriteria & Vicinity,
+  sort: PlaceSort,
+  range: PlaceRange & { today: string },
+): Promise<SortedPlaceRow[]> {
+  const { category, near, radiusKm, topScoreDate, favorableDate, ...otherCriteria } = criteria;
+  const { after, rowCount, today } = range;
+  const conditions = [buildVicinityCondition({ category, near, radiusKm })];
+  const placeConditions = [buildPlaceCondition(otherCriteria)];
+  if (topScoreDate) conditions.push(sql`${buildStoredScore(topScoreDate)} = ${SCORED_DAY_COUNT}`);
+  if (favorableDate) {
+    conditions.push(buildFavorableCodeCondition(favorableDate));
+    placeConditions.push(buildMarketDayCondition(favorableDate));
+  }
+
+  const score = sort === 'weather' ? buildStoredScore(today) : sql`0`;
+  const [sortKey, operator, direction] =
+    sort === 'distance'
+      ? [buildUnindexedDistanceM(near), sql`>`, sql`ASC`]
+      : [sql`popularity + ${sql.lit(SCORE_WEIGHT)} * (${score})`, sql`<`, sql`DESC`];
+  if (after) conditions.push(sql`(${sortKey}, id) ${operator} (${after[0]}::float8, ${after[1]})`);
+  const ranking = sql`
+    SELECT id, ${sortKey} AS sort_key FROM ${WEATHER_AS_PLACES}
+    WHERE ${sql.join(conditions, sql` AND `)} ORDER BY sort_key ${direction}, id ${direction}`;
+  const selection = selectRankedPlaces(
+    ranking,
+    rowCount,
+    sql`${sql.join(placeConditions, sql` AND `)}`,
+  );
+  return executeSelection(database, selection, { ...range, isPrepared: false });
 }
 
 /** A range by popularity, whose sort keys are offset by `baseKey`. */
@@ -50,28 +90,30 @@ function buildColumns({ baseKey }: PopularityRange): RawBuilder<unknown> {
 
 function buildRangeClauses(
   { after, rowCount, baseKey }: PopularityRange,
-  popularity: string,
-  id: string,
+  popularity = 'places.popularity',
 ): RawBuilder<unknown> {
-  const order = sql.raw(`ORDER BY ${popularity} DESC, ${id} DESC LIMIT ${rowCount}`);
+  const order = sql.raw(`ORDER BY ${popularity} DESC, places.id DESC LIMIT ${rowCount}`);
   if (!after || after[0] > baseKey + SCORE_WEIGHT / 2) return order;
-  const rowKey = sql.raw(`(${popularity}, ${id})`);
+  const rowKey = sql.raw(`(${popularity}, places.id)`);
   // The subquery hides the value from the planner, so that every page has the same plan.
   return sql`AND ${rowKey} < ((SELECT ${after[0] - baseKey}::float8::integer), ${after[1]}) ${order}`;
 }
 
 function selectFromWeatherTable(
+  { category, favorableDate }: PlaceCriteria,
   weatherCondition: RawBuilder<unknown>,
   range: PopularityRange,
-  placeCondition: RawBuilder<unknown> = sql`TRUE`,
 ): RawBuilder<SortedPlaceRow> {
   // OFFSET 0 makes the narrow table filter and sort, so `places` is read only for the page's rows.
   return sql`(
-    SELECT ${buildColumns(range)} FROM place_weather, LATERAL (
-      SELECT ${SUMMARY_COLUMNS} FROM places
-      WHERE id = place_id AND status = 'published' AND ${placeCondition} OFFSET 0
+    SELECT place.* FROM ${WEATHER_AS_PLACES}, LATERAL (
+      SELECT ${buildColumns(range)} FROM places
+      WHERE id = place_id AND status = 'published'
+        AND ${favorableDate ? buildMarketDayCondition(favorableDate) : sql`TRUE`}
+      OFFSET 0
     ) AS place
-    WHERE ${weatherCondition} ${buildRangeClauses(range, 'place_popularity', 'place_id')}
+    WHERE ${weatherCondition} AND ${category?.length ? buildCategoryCondition(category) : sql`TRUE`}
+    ${buildRangeClauses(range)}
   )`;
 }
 
@@ -83,14 +125,12 @@ function selectScoreGroup(
 ): RawBuilder<SortedPlaceRow> {
   const hasScore = buildScoreCondition(range.today, score);
   const groupRange = { ...range, baseKey: score * SCORE_WEIGHT };
-  if (!criteria.words && !hasNonTextCriterion(criteria)) {
-    return selectFromWeatherTable(hasScore, groupRange);
-  }
+  if (hasOnlyCategories(criteria)) return selectFromWeatherTable(criteria, hasScore, groupRange);
   const popularity = hasCorrelatedCriteria(criteria) ? 'popularity + 0' : 'popularity';
   return sql`(
     SELECT ${buildColumns(groupRange)} FROM places
     WHERE ${buildPlaceCondition(criteria)} AND ${buildWeatherSemiJoin(hasScore)}
-    ${buildRangeClauses(groupRange, popularity, 'id')}
+    ${buildRangeClauses(groupRange, popularity)}
   )`;
 }
 
@@ -106,12 +146,6 @@ export async function listPlacesByWeather(
   range: PlaceRange & { today: string },
 ): Promise<SortedPlaceRow[]> {
   const { after, rowCount } = range;
-  if (!topScoreDate && criteria.radiusKm && criteria.radiusKm <= SINGLE_PASS_MAX_RADIUS_KM) {
-    return executeSelection(database, selectInSinglePass(criteria, range), {
-      ...range,
-      isPrepared: false,
-    });
-  }
   const groups = (topScoreDate ? [SCORED_DAY_COUNT] : WEATHER_SCORES)
     .filter((score) => !after || score <= Math.round(after[0] / SCORE_WEIGHT))
     .map((score) => selectScoreGroup(criteria, score, range));
@@ -125,17 +159,13 @@ export async function listPlacesByWeather(
   );
 }
 
-/** True when the only criterion is either `favorableDate` or `bestMonth`. */
+/** True when the only criterion besides categories is either `favorableDate` or `bestMonth`. */
 export function hasOnlyDayOrMonth({
   favorableDate,
   bestMonth,
   ...criteria
 }: PlaceCriteria): boolean {
-  return (
-    Boolean(favorableDate) !== Boolean(bestMonth) &&
-    !criteria.words &&
-    !hasNonTextCriterion(criteria)
-  );
+  return Boolean(favorableDate) !== Boolean(bestMonth) && hasOnlyCategories(criteria);
 }
 
 /** Lists by popularity. `criteria` must satisfy `hasOnlyDayOrMonth`. */
@@ -146,9 +176,9 @@ export function listPlacesByDayOrMonth(
 ): Promise<SortedPlaceRow[]> {
   const { favorableDate } = criteria;
   const selection = selectFromWeatherTable(
+    criteria,
     sql.join(listWeatherConditions(criteria), sql` AND `),
     { ...range, baseKey: 0 },
-    favorableDate && buildMarketDayCondition(favorableDate),
   );
   // Dates are literals too, so only those that the app offers are prepared.
   const hasBoundedText =
@@ -158,6 +188,6 @@ export function listPlacesByDayOrMonth(
     );
   return executeSelection(database, selection, {
     ...range,
-    isPrepared: hasBoundedText && hasDefaultPageSize(range),
+    isPrepared: hasBoundedText && !criteria.category?.length && hasDefaultPageSize(range),
   });
 }

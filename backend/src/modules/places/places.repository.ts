@@ -56,6 +56,23 @@ export const SUMMARY_COLUMNS = sql`
 /** The bound is a literal, since a partial index cannot match a parameter. */
 export const IS_POPULAR = sql<SqlBool>`popularity >= ${sql.lit(POPULAR_PLACE_MIN_POPULARITY)}`;
 
+/**
+ * Selects the first places of `ranking`, a sorted selection of `id` and `sort_key`, that meet
+ * `condition`. A row of `places` is read only while fewer than `rowCount` are found.
+ */
+export function selectRankedPlaces(
+  ranking: Expression<unknown>,
+  rowCount: number,
+  condition: Expression<SqlBool> = sql`TRUE`,
+): RawBuilder<SortedPlaceRow> {
+  // OFFSET 0 forces a nested loop, which keeps the order.
+  return sql`
+    SELECT place.*, sort_key FROM (${ranking}) AS ranking, LATERAL (
+      SELECT ${SUMMARY_COLUMNS} FROM places WHERE id = ranking.id AND ${condition} OFFSET 0
+    ) AS place
+    LIMIT ${rowCount}`;
+}
+
 /** Finds the published place with `id`, or the one that an import merged it into. */
 export async function findPublishedPlace(
   database: Database,
@@ -68,6 +85,10 @@ export async function findPublishedPlace(
     WHERE status = 'published'
       AND id = coalesce((SELECT place_id FROM place_redirects WHERE old_place_id = ${id}), ${id})`;
   return (await prepareStatement(selection).execute(database)).rows[0];
+}
+
+export function buildNearbyScore(distanceM: Expression<number>): RawBuilder<number> {
+  return sql`popularity - ${NEARBY_DISTANCE_PENALTY} * ln(1 + ${distanceM} / 1000) / ln(2)`;
 }
 
 /** Lists the places around `origin` by popularity less a distance penalty. */
@@ -83,8 +104,7 @@ export async function listPlacesAround(
   )`;
   const selection = sql<SortedPlaceRow>`
     SELECT * FROM (
-      SELECT ${SUMMARY_COLUMNS},
-        popularity - ${NEARBY_DISTANCE_PENALTY} * ln(1 + distance_m / 1000) / ln(2) AS sort_key
+      SELECT ${SUMMARY_COLUMNS}, ${buildNearbyScore(sql`distance_m`)} AS sort_key
       FROM (${selectNearest(sql`TRUE`)} UNION ${selectNearest(IS_POPULAR)}) AS candidates
       WHERE distance_m <= ${sql.lit(NEARBY_RADIUS_KM * 1000)}
     ) AS scored

@@ -16,15 +16,14 @@ import {
   type QueryRewrite,
 } from './place-page';
 import { isPopularPlace } from './place-relevance';
-import {
-  listPlacesByDistance,
-  listPlacesByPopularity,
-  listPlacesByRelevance,
-} from './place-search.repository';
+import { listPlacesByRelevance } from './place-relevance.repository';
+import { listPlacesByDistance, listPlacesByPopularity } from './place-search.repository';
 import {
   hasOnlyDayOrMonth,
+  isVicinityWeatherQuery,
   listPlacesByDayOrMonth,
   listPlacesByWeather,
+  listVicinityByWeather,
 } from './place-weather-order.repository';
 import {
   findPublishedPlace,
@@ -47,6 +46,9 @@ function listSortedPlaces(
   sort: PlaceSort,
   range: PlaceRange & { today: string },
 ): Promise<SortedPlaceRow[]> {
+  if (isVicinityWeatherQuery(criteria, sort)) {
+    return listVicinityByWeather(database, criteria, sort, range);
+  }
   const { words, near } = criteria;
   if (sort === 'distance' && near) {
     return listPlacesByDistance(database, { ...criteria, near }, range);

@@ -18,12 +18,9 @@ import {
 } from './place-conditions.repository';
 import type { QueryRewrite } from './place-page';
 import { isPopularPlace } from './place-relevance';
-import {
-  type Correction,
-  findBestCorrection,
-  listPlacesByRelevance,
-} from './place-search.repository';
+import { listPlacesByRelevance } from './place-relevance.repository';
 import type { PlaceRange, SortedPlaceRow } from './places.repository';
+import { type Correction, findBestCorrection, hasPopularName } from './query-correction.repository';
 import { filterIndexedPrefixes, listSimilarWords } from './search-index.repository';
 
 /** A shorter unfinished word is within one edit of the start of too many words to guess from. */
@@ -80,6 +77,7 @@ export async function findSuggestedName(
 ): Promise<string | undefined> {
   if (!isCorrectableQuery(words)) return undefined;
   const candidates = listCorrectionGroups(words, await listSimilarWords(database, words)).flat();
+  if (candidates.length === 0 || !(await hasPopularName(database, candidates))) return undefined;
   const correction = await findBestCorrection(database, criteria, { candidates, rowCount: 1 });
   const place = correction && findNamedPlace(correction);
   return place && isPopularPlace(place) ? place.name : undefined;

@@ -9,6 +9,7 @@ import type { Database } from '../../infrastructure/database/database';
 import { prepareStatement } from '../../infrastructure/database/prepared-statements';
 import { buildSearchVector, type SearchDocument } from '../../infrastructure/search/search-vector';
 import { flushPendingList } from '../../infrastructure/search/search-vectors.repository';
+import { BAND_MIN_POPULARITIES } from './place-relevance';
 import type { PlacesTable } from './places.tables';
 
 type SearchablePlace = Pick<PlacesTable, 'name' | 'commune' | 'category' | 'departmentCode'>;
@@ -49,6 +50,10 @@ export async function indexPlaceWords(
   `.execute(database);
   await flushPendingList(database, 'search_words_deletion_keys_index');
   await flushPendingList(database, 'places_search_index');
+  await flushPendingList(database, 'places_prominent_search_index');
+  for (const minPopularity of BAND_MIN_POPULARITIES) {
+    await flushPendingList(database, `places_band_${minPopularity}_search_index`);
+  }
 }
 
 /**

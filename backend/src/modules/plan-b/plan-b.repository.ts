@@ -16,19 +16,34 @@ import type { Database } from '../../infrastructure/database/database';
 import {
   buildPlaceCondition,
   buildUnindexedDistanceM,
-  type PlaceCriteria,
+  buildVicinityCondition,
+  type Vicinity,
 } from '../places/place-conditions.repository';
-import { type PlaceSummaryRow, SUMMARY_COLUMNS } from '../places/places.repository';
+import {
+  buildNearbyScore,
+  type PlaceSummaryRow,
+  selectRankedPlaces,
+  type SortedPlaceRow,
+} from '../places/places.repository';
+import { buildMarketDayCondition } from '../places/planning-conditions.repository';
+import {
+  buildFavorableCodeCondition,
+  WEATHER_AS_PLACES,
+} from '../weather/weather-search.repository';
 
 /** Exceeds `PLAN_B_LIMITS.placeCount`, since the weather at a highest point can reject a hike. */
 const SIMILAR_CANDIDATE_COUNT = 10;
 
+/** The radii at which the search pauses. They are below those of `PLAN_B_LIMITS`. */
+const RING_RADII_KM = [5, 18];
+
 const NAME = sql`name`;
 const FULL_TEXT = sql`concat_ws(' ', name, description_fr, description_en)`;
 
-interface CandidateQuery {
-  criteria: PlaceCriteria;
-  textCondition: RawBuilder<SqlBool>;
+interface CandidateQuery extends Omit<Vicinity, 'near'> {
+  favorableDate?: string;
+  /** Runs on rows of `places`, in order of score, only until `rowCount` meet it. */
+  condition: RawBuilder<SqlBool>;
   rowCount: number;
 }
 
@@ -36,24 +51,41 @@ function buildWordCondition(text: RawBuilder<unknown>, words: string[]): RawBuil
   return sql`(${text} ~* ${createWordPattern(words)})`;
 }
 
-/** Lists by popularity less a distance penalty. */
+/**
+ * Lists by popularity less a distance penalty, one ring at a time from the origin. Once the list is
+ * full, a farther place needs a minimum popularity to enter it, so few of them are read.
+ */
 async function listCandidates(
   database: Database,
   origin: PlaceSummary,
-  { criteria, textCondition, rowCount }: CandidateQuery,
+  { favorableDate, condition, category, radiusKm, rowCount }: CandidateQuery,
 ): Promise<PlaceSummaryRow[]> {
-  // OFFSET 0 sorts first, so that `textCondition` runs only until `rowCount` rows are found.
-  const selection = sql<PlaceSummaryRow>`
-    SELECT ${SUMMARY_COLUMNS} FROM (
-      SELECT ${SUMMARY_COLUMNS}, labels, description_fr, description_en, popularity
-        - ${NEARBY_DISTANCE_PENALTY} * ln(1 + ${buildUnindexedDistanceM(origin)} / 1000) / ln(2) AS score
-      FROM places
-      WHERE ${buildPlaceCondition({ ...criteria, near: origin })}
-        AND id <> ${origin.id} AND 'private_property' <> ALL(labels)
-      ORDER BY score DESC, id OFFSET 0
-    ) AS ranked
-    WHERE ${textCondition} ORDER BY score DESC, id LIMIT ${rowCount}`;
-  return (await selection.execute(database)).rows;
+  const distanceM = buildUnindexedDistanceM(origin);
+  const score = buildNearbyScore(distanceM);
+  let rows: SortedPlaceRow[] = [];
+  let innerRadiusKm = 0;
+  for (const outerRadiusKm of [...RING_RADII_KM, radiusKm]) {
+    const bounds = [buildVicinityCondition({ category, near: origin, radiusKm: outerRadiusKm })];
+    if (favorableDate) bounds.push(buildFavorableCodeCondition([favorableDate]));
+    if (innerRadiusKm > 0) bounds.push(sql`${distanceM} > ${innerRadiusKm * 1000}`);
+    const minScore = rows[rowCount - 1]?.sortKey;
+    if (minScore !== undefined) {
+      const minPopularity = minScore + NEARBY_DISTANCE_PENALTY * Math.log2(1 + innerRadiusKm);
+      bounds.push(sql`popularity >= ${Math.floor(minPopularity)} AND ${score} >= ${minScore}`);
+    }
+    const selection = selectRankedPlaces(
+      sql`
+        SELECT id, ${score} AS sort_key FROM ${WEATHER_AS_PLACES}
+        WHERE ${sql.join(bounds, sql` AND `)} ORDER BY sort_key DESC, id`,
+      rowCount,
+      sql`id <> ${origin.id} AND 'private_property' <> ALL(labels) AND ${condition}`,
+    );
+    rows = [...rows, ...(await selection.execute(database)).rows]
+      .sort((left, right) => right.sortKey - left.sortKey || (left.id < right.id ? -1 : 1))
+      .slice(0, rowCount);
+    innerRadiusKm = outerRadiusKm;
+  }
+  return rows;
 }
 
 export function listSimilarCandidates(
@@ -61,13 +93,13 @@ export function listSimilarCandidates(
   origin: PlaceSummary,
   date: string,
 ): Promise<PlaceSummaryRow[]> {
+  const { category, ...hikeFilter } = createSimilarityFilter(origin);
   return listCandidates(database, origin, {
-    criteria: {
-      ...createSimilarityFilter(origin),
-      radiusKm: PLAN_B_LIMITS.similarRadiusKm,
-      favorableDate: [date],
-    },
-    textCondition: sql`NOT ${buildWordCondition(FULL_TEXT, FLOOD_PRONE_WORDS)}`,
+    favorableDate: date,
+    category: category ?? [origin.category],
+    radiusKm: PLAN_B_LIMITS.similarRadiusKm,
+    condition: sql`${buildPlaceCondition(hikeFilter)} AND ${buildMarketDayCondition([date])}
+      AND NOT ${buildWordCondition(FULL_TEXT, FLOOD_PRONE_WORDS)}`,
     rowCount: SIMILAR_CANDIDATE_COUNT,
   });
 }
@@ -78,9 +110,10 @@ export function listIndoorPlaces(
   origin: PlaceSummary,
 ): Promise<PlaceSummaryRow[]> {
   return listCandidates(database, origin, {
-    criteria: { category: ['museum', 'castle'], radiusKm: PLAN_B_LIMITS.indoorRadiusKm },
-    textCondition: sql`
-      (category = 'museum' OR (
+    category: ['museum', 'castle'],
+    radiusKm: PLAN_B_LIMITS.indoorRadiusKm,
+    condition: sql`
+      ${buildPlaceCondition({})} AND (category = 'museum' OR (
         (labels && ${INDOOR_CASTLE_LABELS} OR ${buildWordCondition(FULL_TEXT, INDOOR_CASTLE_WORDS)})
         AND NOT ${buildWordCondition(FULL_TEXT, RUIN_WORDS)}
       ))

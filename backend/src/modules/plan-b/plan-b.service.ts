@@ -11,6 +11,7 @@ import { getParisDate, listDates } from '@vadrouille/domain/weather/paris-days';
 import { WEATHER_DAY_COUNT } from '@vadrouille/domain/weather/weather';
 
 import type { ServerDependencies } from '../../server-dependencies';
+import { loadHeldForecast } from '../forecast/forecast.service';
 import { convertSummaryRow } from '../places/place-page';
 import { getPlace } from '../places/places.service';
 import { getHighestPointWeather } from '../trails/trails.service';
@@ -40,6 +41,7 @@ async function listSimilarPlaces(
 ): Promise<PlaceSummary[]> {
   const today = getParisDate(dependencies.clock.getNow());
   if (!listDates(today, WEATHER_DAY_COUNT).includes(date)) return [];
+  if (!(await loadHeldForecast(dependencies.database)).dates.includes(date)) return [];
   const places: PlaceSummary[] = [];
   for (const row of await listSimilarCandidates(dependencies.database, origin, date)) {
     const place = convertSummaryRow(row, origin);

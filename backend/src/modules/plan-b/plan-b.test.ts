@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import { computeDistanceM } from '@vadrouille/domain/geo/coordinates';
+import { NEARBY_DISTANCE_PENALTY } from '@vadrouille/domain/places/ranking';
 import { isIndoorPlace } from '@vadrouille/domain/planning/indoor-place';
+import { createSeededRandom } from '@vadrouille/domain/random/seeded-random';
 import { describe, expect, it } from 'vitest';
 
 import { importGeneratedRun } from '../../../../dev/server/forecast/generated-run';
@@ -89,6 +92,37 @@ describe('GET /places/:id/plan-b', () => {
     expect(getNames((await requestPlanB(TODAY)).json().indoor)).toEqual(getNames(expectedPlaces));
     const places = [...expectedPlaces, ...outdoorPlaces] as Parameters<typeof isIndoorPlace>[0][];
     expect(places.filter(isIndoorPlace)).toEqual(expectedPlaces);
+  });
+
+  it('ranks as a scan of every place in the radius does', async () => {
+    const getFraction = createSeededRandom(1);
+    const museums = await Promise.all(
+      Array.from({ length: 50 }, (_, index) =>
+        insertPlace(database, {
+          name: `Musée ${index}`,
+          category: 'museum',
+          lon: 2 + (2 * getFraction() - 1) ** 3 / 2,
+          lat: 48 + (2 * getFraction() - 1) ** 3 / 2,
+          elevationM: 0,
+          notability: Math.round(getFraction() ** 2 * 400),
+        }),
+      ),
+    );
+    for (const museum of museums) {
+      const rankMuseums = (radiusKm) =>
+        museums
+          .map((other) => ({ ...other, distanceKm: computeDistanceM(museum, other) / 1000 }))
+          .filter(({ id, distanceKm }) => id !== museum.id && distanceKm <= radiusKm)
+          .map(({ name, popularity, distanceKm }) => ({
+            name,
+            score: popularity - NEARBY_DISTANCE_PENALTY * Math.log2(1 + distanceKm),
+          }))
+          .sort((left, right) => right.score - left.score)
+          .slice(0, 3);
+      const { similar, indoor } = (await requestPlanB(TODAY, museum.id)).json();
+      expect(getNames(indoor)).toEqual(getNames(rankMuseums(40)));
+      expect(getNames(similar)).toEqual(getNames(rankMuseums(60)));
+    }
   });
 
   it('rejects an invalid date and an unknown place', async () => {

@@ -9,7 +9,10 @@ import type { PlaceWeatherTable } from './weather.tables';
 
 const BATCH_ROW_COUNT = 400;
 
-export type PlacePosition = Pick<PlaceRow, 'id' | 'lat' | 'lon' | 'elevationM' | 'popularity'>;
+export type PlacePosition = Pick<
+  PlaceRow,
+  'id' | 'category' | 'lat' | 'lon' | 'elevationM' | 'popularity'
+>;
 
 /** Without it, a place inserted during a forecast import would keep the data of the previous run. */
 export async function acquireRefreshLock(
@@ -28,7 +31,7 @@ export function listPlacePositions(
 ): Promise<PlacePosition[]> {
   const query = database
     .selectFrom('places')
-    .select(['id', 'lat', 'lon', 'elevationM', 'popularity'])
+    .select(['id', 'category', 'lat', 'lon', 'elevationM', 'popularity'])
     .orderBy('popularity')
     .orderBy('id');
   return (
@@ -59,13 +62,14 @@ export async function savePlaceWeather(
     JSON.stringify(places.slice(start, start + BATCH_ROW_COUNT).map(buildRow));
   let json = serializeBatch(0);
   for (let start = 0; start < places.length; start += BATCH_ROW_COUNT) {
-    // An existing row keeps its place_popularity, which the trigger may have changed meanwhile.
+    // An existing row keeps its copied columns, which the trigger may have changed meanwhile.
     const statement = sql`
       INSERT INTO place_weather
       SELECT * FROM json_to_recordset(${json}) AS batch (
         "placeId" uuid, "placePopularity" integer, "firstDay" integer, "lastDay" integer,
         "datedKeys" integer[], "typicalKeys" smallint[], "bestMonths" smallint[],
-        "datedCodes" smallint[], "typicalCodes" smallint[]
+        "datedCodes" smallint[], "typicalCodes" smallint[],
+        "placeCategory" text, "placeLat" float8, "placeLon" float8
       )
       ON CONFLICT (place_id) DO UPDATE SET
         first_day = excluded.first_day, last_day = excluded.last_day,

@@ -52,6 +52,9 @@ function buildWeatherRow(
   return {
     placeId: place.id,
     placePopularity: place.popularity,
+    placeCategory: place.category,
+    placeLat: place.lat,
+    placeLon: place.lon,
     firstDay,
     lastDay,
     datedKeys: listDatedKeys(firstDay, days),

@@ -17,6 +17,13 @@ export interface WeatherCodesColumn {
   weatherCodes?: number[] | null;
 }
 
+/** Stands for `places` in a query that needs only the weather and the copied columns. */
+export const WEATHER_AS_PLACES = sql`(
+  SELECT *, place_id AS id, place_popularity AS popularity, place_category AS category,
+    place_lat AS lat, place_lon AS lon
+  FROM place_weather
+) AS places`;
+
 /** Every weather score, highest first. */
 export const WEATHER_SCORES = Array.from(
   { length: SCORED_DAY_COUNT + 1 },
@@ -72,9 +79,9 @@ export function buildStoredScore(today: string): RawBuilder<number | null> {
   return sql`${sql.join(terms, sql` + `)}`;
 }
 
-/** The weather score of a row of `places`. */
-export function buildWeatherScore(today: string): RawBuilder<number | null> {
-  return sql`(SELECT ${buildStoredScore(today)} FROM place_weather WHERE place_id = places.id)`;
+/** Equivalent to `buildFavorableDayCondition`, on the columns of `place_weather_position_index`. */
+export function buildFavorableCodeCondition(dates: readonly string[]): Condition {
+  return sql`(${sql.join(listDayCodes(dates), sql` | `)}) & ${sql.lit(FAVORABLE_BIT)} <> 0`;
 }
 
 /** Adds the scored days from `today`, then `dates`, to each row of `selection`, keeping its order. */

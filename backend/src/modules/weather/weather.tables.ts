@@ -1,8 +1,13 @@
+import type { PlaceCategory } from '@vadrouille/domain/places/category';
+
 /** What a search needs of a place's weather. Derived data, which `refreshPlaceWeather` writes. */
 export interface PlaceWeatherTable {
   placeId: string;
-  /** A copy of `places.popularity`, maintained by a trigger. */
+  /** Copies of columns of `places`, maintained by a trigger. */
   placePopularity: number;
+  placeCategory: PlaceCategory;
+  placeLat: number;
+  placeLon: number;
   /** The epoch days of the first and last of `datedCodes`. Other dates use the typical columns. */
   firstDay: number;
   lastDay: number;

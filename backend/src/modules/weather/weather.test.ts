@@ -148,7 +148,9 @@ describe('search by weather', () => {
       [{ favorableWeather: 'true' }, topItems],
       [{ favorableWeather: 'true', q: 'vert', category: 'lake' }, topItems.filter(isLake)],
       [{ favorableWeather: 'false' }, items],
+      [{ favorableWeather: 'true', category: 'lake,beach' }, topItems.filter(isLake)],
       [{ favorableDate: dates[3] }, listFavorableItems([3])],
+      [{ favorableDate: dates[3], category: 'lake' }, listFavorableItems([3]).filter(isLake)],
       [{ favorableDate: `${dates[4]},${dates[5]}` }, listFavorableItems([4, 5])],
       [
         { favorableDate: dates[3], q: 'vert', category: 'lake' },
@@ -167,6 +169,35 @@ describe('search by weather', () => {
 
     expect(expectedItems.map(({ weatherScore }) => weatherScore)).toEqual([3, 2]);
     expect(await getAllItems(server, { ...query, radiusKm: '50' })).toEqual(expectedItems);
+  });
+
+  it.each(['popularity', 'distance', 'weather'])(
+    'filters a small radius as it does all places, by %s',
+    async (sort) => {
+      for (const filter of [
+        { favorableWeather: 'true' },
+        { favorableDate: '2027-07-15', category: 'castle' },
+        { favorableDate: '2027-07-16,2027-07-20' },
+      ]) {
+        let itemCount = 0;
+        for (const near of ['3,44.2', '4.5,45.8', '6.4,44']) {
+          const query = { ...filter, sort, near };
+          const items = await getAllItems(server, { ...query, radiusKm: '50', limit: '1' });
+          const allItems = await getAllItems(server, query);
+          expect(items).toEqual(allItems.filter((item) => item.distanceKm <= 50));
+          itemCount += items.length;
+        }
+        expect(itemCount).toBeGreaterThan(0);
+      }
+    },
+  );
+
+  it('follows a change of category and position', async () => {
+    const { database, server } = await startTestBackend();
+    const { id } = await insertPlace(database, { category: 'lake', lon: 3, lat: 44 });
+    await database.updateTable('places').set({ category: 'cave', lon: 5, lat: 46 }).execute();
+    const query = { sort: 'weather', category: 'cave', near: '5,46', radiusKm: '1' };
+    expect(getIds(await getAllItems(server, query))).toEqual([id]);
   });
 
   it('keeps the order of a list that is paged across midnight', async () => {

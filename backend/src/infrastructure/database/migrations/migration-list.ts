@@ -21,6 +21,8 @@ import * as social from './0018-social';
 import * as scale from './0019-scale';
 import * as placeChanges from './0020-place-changes';
 import * as photoHashes from './0021-photo-hashes';
+import * as searchBands from './0022-search-bands';
+import * as coveringIndexes from './0023-covering-indexes';
 
 /** Migrations run in key order. A released migration is never edited: add a new one. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -45,4 +47,6 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0019-scale': scale,
   '0020-place-changes': placeChanges,
   '0021-photo-hashes': photoHashes,
+  '0022-search-bands': searchBands,
+  '0023-covering-indexes': coveringIndexes,
 };
