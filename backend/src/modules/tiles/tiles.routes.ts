@@ -1,3 +1,4 @@
+import { convertToDarkTile } from '@vadrouille/domain/map/dark-tile';
 import { MAX_TILE_ZOOM, MIN_TILE_ZOOM, TILE_SIZE_PX } from '@vadrouille/domain/tiles/limits';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
@@ -27,6 +28,7 @@ const tileParamsSchema = z
   })
   .refine((tile) => tile.x < 2 ** tile.z, { path: ['x'], error: 'must be less than 2^z' })
   .refine((tile) => tile.y < 2 ** tile.z, { path: ['y'], error: 'must be less than 2^z' });
+const tileQuerySchema = z.object({ scheme: z.enum(['light', 'dark']).default('light') });
 
 /** Gives every route plugin the same cache and render processes, as `server.tileSource`. */
 export function registerTileSource(
@@ -52,6 +54,7 @@ export const registerTileRoutes: RoutePlugin = async (server) => {
           summary: `Get a map tile as a PNG file of ${TILE_SIZE_PX * scale} pixels`,
           tags: ['tiles'],
           params: tileParamsSchema,
+          querystring: tileQuerySchema,
         },
       },
       async (request, reply) => {
@@ -60,7 +63,8 @@ export const registerTileRoutes: RoutePlugin = async (server) => {
         if (request.headers['if-none-match']?.includes(etag)) {
           return reply.status(304).headers(headers).send();
         }
-        const content = await tileSource.getTile(request.params, scale);
+        const tile = await tileSource.getTile(request.params, scale);
+        const content = request.query.scheme === 'dark' ? convertToDarkTile(tile) : tile;
         return reply.type('image/png').headers(headers).send(content);
       },
     );

@@ -1,4 +1,5 @@
 import { findTile, getTileOrigin } from '@vadrouille/domain/tiles/tile';
+import { DARK_LAND_RGB } from '@vadrouille/domain/map/dark-tile';
 import { projectCoordinates } from '@vadrouille/domain/map/mercator';
 import { sql } from 'kysely';
 import sharp from 'sharp';
@@ -51,6 +52,14 @@ test('an empty database gives land, sea, lakes, neighbours and town names', asyn
   expect(await readColor(6.55, 46.45, 12)).toBe(COLORS.water);
   const bourgesColors = await readTileColors(2.4, 47.08, 12);
   expect(bourgesColors.filter((color) => getRed(color) < 80).length).toBeGreaterThan(50);
+});
+
+test('the dark scheme gives the same tile with dark land', async () => {
+  const url = getTileUrl(2.4, 47.08, 12);
+  const landIndex = (await readTileColors(2.4, 47.08, 12)).indexOf(COLORS.land);
+  const { rawPayload } = await server.inject(`${url}?scheme=dark`);
+  const pixels = await sharp(rawPayload).removeAlpha().raw().toBuffer();
+  expect([...pixels.subarray(3 * landIndex, 3 * landIndex + 3)]).toEqual(DARK_LAND_RGB);
 });
 
 test('the high-density variant has 512 pixels, and a matching ETag gives 304', async () => {
