@@ -4,7 +4,7 @@ import { expect, test } from './support/fixtures';
 import { expectColorShare } from './support/pixels';
 
 const SEA_COLOR = '#B4D6E6';
-const DARK_SEA_COLOR = '#5F777E';
+const DARK_SEA_COLOR = '#2E4C57';
 const CLUSTER_COLOR = '#27594A';
 const BEST_WEATHER_COLOR = '#B4530A';
 const BEACH_COLOR = '#85590F';

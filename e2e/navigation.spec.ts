@@ -90,7 +90,7 @@ test.describe('with location', () => {
 
     await pressButton(page, 'Done');
     await expect(page.getByRole('button', { name: 'Directions' })).toBeVisible();
-    await expect(page.getByRole('button', { name: /^Resume navigation/ })).toBeHidden();
+    await expect(page.getByRole('button', { name: /resume navigation$/ })).toBeHidden();
   });
 
   test('a trail is followed in reverse without a network, and resumes in one tab at a time', async ({
@@ -124,17 +124,20 @@ test.describe('with location', () => {
 
     await context.setOffline(false);
     await page.goto('/');
-    await pressButton(page, `Resume navigation: ${place.name}`);
+    await pressButton(page, `${place.name}, resume navigation`);
     await expect(page.getByTestId('trip-summary')).toContainText(/3\skm · arrive/);
 
     const secondPage = await context.newPage();
     await secondPage.goto('/');
-    const resumeButton = secondPage.getByRole('button', { name: /^Resume navigation/ });
+    const resumeButton = secondPage.getByRole('button', { name: /resume navigation$/ });
     await expect(resumeButton).toBeVisible();
-    await expect(instruction).toBeHidden();
+    await expect(page.getByText('Navigation moved to another tab')).toBeVisible();
     // Headless Chromium keeps every tab visible, and so never fires this event.
     await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
     await expect(page.getByTestId('trip-summary')).toContainText(/3\skm · arrive/);
+    await expect(resumeButton).toBeHidden();
+    await secondPage.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+    await pressButton(page, 'Continue here');
     await expect(resumeButton).toBeHidden();
     await secondPage.close();
 
@@ -145,7 +148,7 @@ test.describe('with location', () => {
     await pressButton(page, 'End');
     await pressButton(page, 'End navigation');
     await expect(page.getByRole('tab', { name: 'Explore' })).toBeVisible();
-    await expect(page.getByRole('button', { name: /^Resume navigation/ })).toBeHidden();
+    await expect(page.getByRole('button', { name: /resume navigation$/ })).toBeHidden();
   });
 });
 

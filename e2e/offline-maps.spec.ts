@@ -46,9 +46,9 @@ test.describe(() => {
   test.use({ serviceWorkers: 'block' });
 
   test(
-    'saves a hike in one tap, and resumes with a range after a reload',
+    'saves a hike in one tap, and a second tab follows the download, then resumes it with a range',
     { tag: '@offline' },
-    async ({ page }) => {
+    async ({ page, context }) => {
       await page.route('**/offline/archives/**', async (route) => {
         const { range } = route.request().headers();
         if (range === undefined) return route.continue();
@@ -57,17 +57,21 @@ test.describe(() => {
         return route.fulfill({ status: 206, body: body.subarray(0, PARTIAL_SIZE_BYTES) });
       });
       await openPlace(page, 'Sentier des Ocres');
+      const secondPage = await context.newPage();
+      await secondPage.goto('/offline-maps');
+      await expect(secondPage.getByText('Take the map with you')).toBeVisible();
       await page.getByRole('button', { name: 'Save for offline' }).click();
       await expect(page.getByText(/^Paused/)).toBeVisible({ timeout: REGION_TIMEOUT_MS });
+      await expect(secondPage.getByText(/^Paused/)).toBeVisible();
 
       const hikeUrl = page.url();
+      const resumedResponse = secondPage.waitForResponse((response) => response.status() === 206);
       await page.goto('about:blank');
-      await page.unrouteAll();
-      const resumedResponse = page.waitForResponse((response) => response.status() === 206);
-      await page.goto(hikeUrl);
       expect((await resumedResponse).request().headers().range).toBe(
         `bytes=${PARTIAL_SIZE_BYTES}-`,
       );
+      await expect(secondPage.getByText(/^Saved on/)).toBeVisible();
+      await page.goto(hikeUrl);
       await expect(page.getByText('This hike is available offline.')).toBeVisible();
     },
   );

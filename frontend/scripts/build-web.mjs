@@ -10,7 +10,7 @@ import { generateSW } from 'workbox-build';
 const APP_DIRECTORY = path.join(import.meta.dirname, '../app');
 const MAX_PRECACHED_FILE_BYTES = 10_000_000;
 
-/** Matches the path and query of each screen, and of no API route. */
+/** Matches the URLs that start with a screen's first segment. A photo or a GPX link does not. */
 function buildScreenPattern() {
   const segments = [APP_DIRECTORY, path.join(APP_DIRECTORY, '(tabs)')]
     .flatMap((directory) => readdirSync(directory))

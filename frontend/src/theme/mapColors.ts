@@ -1,11 +1,11 @@
 import { CATEGORY_COLORS } from './categories';
 import { COLORS } from './colors';
 
-/** Tiles are only dimmed in the dark scheme, so what is drawn on them has one color for both. */
+/** What is drawn on the map has a white outline, and so one color for both schemes. */
 export const MAP_COLORS = {
   /** Shown until the tiles load. */
   land: '#F4F0E4',
-  /** Covers the tiles in the dark scheme. */
+  /** Covers a phone's saved tiles in the dark scheme. */
   darkOverlay: 'rgba(10, 24, 22, 0.5)',
   /** Outline, icon and text of a marker, and casing of a line. */
   outline: '#FFFFFF',

@@ -8,6 +8,7 @@ import {
 import { notificationSettingsSchema } from '@vadrouille/domain/notifications/settings';
 
 import { getSignedInUser } from '../../http/access';
+import { noContentResponse } from '../../http/route-schemas';
 import type { RoutePlugin } from '../../server-dependencies';
 import { getUnreadSummary, listNotifications, markNotificationsRead } from './inbox.service';
 import { getSettings, updateSettings } from './settings.service';
@@ -54,6 +55,7 @@ export const registerNotificationRoutes: RoutePlugin = async (
         summary: 'Mark one notification as read, or all up to a time',
         tags,
         body: readInputSchema,
+        response: noContentResponse,
       },
     },
     async (request, reply) => {
@@ -97,6 +99,7 @@ export const registerNotificationRoutes: RoutePlugin = async (
         summary: "Register this device's position for danger alerts. Ignored unless opted in",
         tags,
         body: alertPositionSchema,
+        response: noContentResponse,
       },
     },
     async (request, reply) => {

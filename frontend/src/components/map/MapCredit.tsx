@@ -10,8 +10,8 @@ import { MIN_TOUCH_TARGET, radii, spacing } from '@/theme/metrics';
 
 const COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
 
-/** Points that the longest credit covers from the bottom right corner, at a font scale of 1. */
-export const CREDIT_AREA = { width: 198, height: 30 };
+/** Points that the credit covers from the bottom of the map, at a font scale of 1. */
+export const CREDIT_HEIGHT = 30;
 
 interface MapCreditProps {
   bottomInset: number;

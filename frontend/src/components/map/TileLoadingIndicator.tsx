@@ -6,7 +6,7 @@ import { createThemedStyles } from '@/theme/createThemedStyles';
 import { radii, spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 
-import { CREDIT_AREA } from './MapCredit';
+import { CREDIT_HEIGHT } from './MapCredit';
 
 /** Tiles that load within this time show no indicator, which would flicker at each pan. */
 const DISPLAY_DELAY_MS = 500;
@@ -31,7 +31,7 @@ export function TileLoadingIndicator({
     <ActivityIndicator
       aria-label={t('loadingTiles')}
       color={colors.primary}
-      style={[styles.indicator, { bottom: bottomInset + CREDIT_AREA.height + spacing.sm }]}
+      style={[styles.indicator, { bottom: bottomInset + CREDIT_HEIGHT + spacing.sm }]}
     />
   );
 }

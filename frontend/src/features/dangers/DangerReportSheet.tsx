@@ -12,7 +12,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { FormSheet } from '@/components/ui/FormSheet';
-import { OptionList } from '@/components/ui/OptionList';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useExplorerGate } from '@/features/auth/useExplorerGate';
@@ -26,7 +25,7 @@ import { createUuid } from '@/services/createUuid';
 import { showToast } from '@/services/toasts';
 
 import { DangerPicker } from './DangerPicker';
-import { useDangerTypeOptions } from './dangerText';
+import { DangerTypeField } from './DangerTypeField';
 import { useDangerPosition } from './useDangerPosition';
 
 interface DangerReportSheetProps {
@@ -55,7 +54,6 @@ export function DangerReportSheet({
   const picker = usePhotoPicker(photoIds, 1, setPhotoIds);
   // A user who only reports a problem with the listing is not asked for their location.
   const position = useDangerPosition(place, trail, { isEnabled: type !== null, openedAtMs });
-  const typeOptions = useDangerTypeOptions().filter(({ value }) => !type || value === type);
   const mutation = useMutation({
     mutationFn: (report: DangerInput) => enqueueUpload('danger', { placeName: place.name, report }),
     onSuccess: (outcome, { photoId }) => {
@@ -95,12 +93,7 @@ export function DangerReportSheet({
       onSubmit={submitReport}
       onClose={discardReport}
     >
-      <OptionList
-        title={t('form.question')}
-        options={typeOptions}
-        value={type}
-        onSelect={setType}
-      />
+      <DangerTypeField value={type} onChange={setType} />
       {type && (
         <>
           <Text
@@ -125,7 +118,6 @@ export function DangerReportSheet({
             onChangeText={setNote}
           />
           <PhotoField picker={picker} />
-          <Button variant="text" label={t('form.changeType')} onPress={() => setType(null)} />
         </>
       )}
       {!type && !hasDraft && onListingProblem && (

@@ -1,11 +1,12 @@
 import type { Danger } from '@vadrouille/domain/dangers/danger';
 import type { Trail } from '@vadrouille/domain/trails/trail';
-import { router, useIsFocused } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
+import { openPlace } from '@/features/places/placeNavigation';
 import { useSessionUser } from '@/services/session/session';
 
 import { DangerDetails } from './DangerDetails';
@@ -30,16 +31,16 @@ export function DangerSheet({
   const title = useDangerTitle(danger, trail);
   const isModerator = useSessionUser()?.role === 'moderator';
 
-  function openPlace(): void {
+  function showPlace(): void {
     onClose();
-    router.push({ pathname: '/place/[id]', params: { id: danger.placeId } });
+    openPlace(danger.placeId);
   }
 
   return (
     <Sheet visible={isFocused} title={title} onClose={onClose}>
       <DangerDetails danger={danger} />
       {hasPlaceLink && (
-        <Button label={t('openPlace', { name: danger.placeName })} onPress={openPlace} />
+        <Button label={t('openPlace', { name: danger.placeName })} onPress={showPlace} />
       )}
       {(danger.isOwn || isModerator) && <ResolveButton dangerId={danger.id} />}
     </Sheet>

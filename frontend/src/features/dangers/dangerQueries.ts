@@ -4,9 +4,9 @@ import { findTileRange, getTileRangeBoundingBox } from '@vadrouille/domain/tiles
 
 import type { MapViewport } from '@/components/map/mapTypes';
 import { useApi } from '@/services/api/useApi';
+import { useNowMs } from '@/services/useNowMs';
 
 import { type DangerList, fetchAreaDangers, fetchPlaceDangers } from './fetchDangers';
-import { useNowMs } from './useNowMs';
 
 /** The live connection invalidates the queries sooner. */
 const STALE_TIME_MS = 30_000;

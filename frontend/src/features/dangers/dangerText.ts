@@ -8,9 +8,8 @@ import { useTranslation } from 'react-i18next';
 import type { ListOption } from '@/components/ui/OptionList';
 import { useFormatters } from '@/i18n/useFormatters';
 import { usePreferences } from '@/services/preferences';
+import { useNowMs } from '@/services/useNowMs';
 import type { IconName } from '@/theme/icons';
-
-import { useNowMs } from './useNowMs';
 
 /** An older report shows its date. */
 const MAX_RELATIVE_AGE_H = 48;

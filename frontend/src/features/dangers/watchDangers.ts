@@ -5,11 +5,8 @@ import {
   DANGER_TRAIL_RADIUS_M,
   DANGER_WARNING_THRESHOLDS,
 } from '@vadrouille/domain/dangers/limits';
-import {
-  computeDistanceM,
-  type Coordinates,
-  offsetCoordinates,
-} from '@vadrouille/domain/geo/coordinates';
+import { computeDistanceM, type Coordinates } from '@vadrouille/domain/geo/coordinates';
+import { expandBoundingBox } from '@vadrouille/domain/geo/expand-bounding-box';
 import type { Course } from '@vadrouille/domain/navigation/course';
 import type { NavigationPlan } from '@vadrouille/domain/navigation/navigation-plan';
 import type { NavigationProgress } from '@vadrouille/domain/navigation/navigation-progress';
@@ -57,15 +54,8 @@ function fetchPlanDangers(
   signal: AbortSignal,
 ): Promise<DangerList> {
   if (plan.kind === 'trail') return fetchPlaceDangers(api, plan.destination.placeId, signal);
-  const [minLon, minLat, maxLon, maxLat] = computeTrackBounds(plan.route.geometry);
-  const marginM = DANGER_TRAIL_RADIUS_M;
-  const southWest = offsetCoordinates({ lon: minLon, lat: minLat }, -marginM, -marginM);
-  const northEast = offsetCoordinates({ lon: maxLon, lat: maxLat }, marginM, marginM);
-  return fetchAreaDangers(
-    api,
-    [southWest.lon, southWest.lat, northEast.lon, northEast.lat],
-    signal,
-  );
+  const bbox = expandBoundingBox(computeTrackBounds(plan.route.geometry), DANGER_TRAIL_RADIUS_M);
+  return fetchAreaDangers(api, bbox, signal);
 }
 
 /** Keeps the dangers of a navigation up to date, independently of any screen. */

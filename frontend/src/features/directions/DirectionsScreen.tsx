@@ -1,13 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
 import { PlaceErrorState } from '@/features/place-detail/PlaceErrorState';
 import { usePlaceDetail } from '@/features/place-detail/usePlaceDetail';
+import { getPlaceHref } from '@/features/places/placeNavigation';
 import { useTrailQuery } from '@/features/trails/trailQueries';
 import { radii } from '@/theme/metrics';
 
@@ -15,7 +16,7 @@ import { createDestination } from './createDestination';
 import { RoutePreview } from './RoutePreview';
 
 export function DirectionsScreen(): ReactElement {
-  const { t } = useTranslation(['directions', 'common']);
+  const { t } = useTranslation('directions');
   const { id } = useLocalSearchParams<{ id: string }>();
   const { summary: place, error, retryRequests } = usePlaceDetail(id);
   const hasTrack = place?.trail !== undefined;
@@ -25,7 +26,7 @@ export function DirectionsScreen(): ReactElement {
       title={place?.name ?? t('title')}
       subtitle={place && t(place.category === 'trail' ? 'toTrailhead' : 'title')}
       hasBackButton
-      parentHref={{ pathname: '/place/[id]', params: { id } }}
+      parentHref={getPlaceHref(id)}
     />
   );
 
@@ -37,9 +38,9 @@ export function DirectionsScreen(): ReactElement {
       {error && !place ? (
         <PlaceErrorState error={error} onRetry={retryRequests} />
       ) : (
-        <View accessible role="progressbar" aria-label={t('common:loading')}>
+        <SkeletonGroup>
           <Skeleton height={280} radius={radii.lg} />
-        </View>
+        </SkeletonGroup>
       )}
     </Screen>
   );

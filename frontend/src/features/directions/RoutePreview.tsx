@@ -10,9 +10,11 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
 import { Text } from '@/components/ui/Text';
 import { StartNotice } from '@/features/navigation/StartNotice';
 import { useNavigationStart } from '@/features/navigation/useNavigationStart';
+import { getPlaceHref } from '@/features/places/placeNavigation';
 import { ApiError } from '@/services/api/ApiError';
 import { goBackOrReplace } from '@/services/navigation';
 import { useIsOfflineMode } from '@/services/offline/offlineMode';
@@ -64,7 +66,7 @@ export function RoutePreview({
           setOverlay(null);
         }}
         onClose={() =>
-          isOriginRequired ? goBackOrReplace(`/place/${destination.placeId}`) : setOverlay(null)
+          isOriginRequired ? goBackOrReplace(getPlaceHref(destination.placeId)) : setOverlay(null)
         }
       />
     );
@@ -98,10 +100,10 @@ export function RoutePreview({
     }
     const label = t(origin ? 'calculating' : 'locating');
     return (
-      <View accessible role="progressbar" aria-label={label} style={styles.loading}>
+      <SkeletonGroup aria-label={label}>
         <Text color="textSecondary">{label}</Text>
         <Skeleton height={160} radius={radii.lg} />
-      </View>
+      </SkeletonGroup>
     );
   }
 
@@ -151,7 +153,6 @@ export function RoutePreview({
 
 const styles = StyleSheet.create({
   content: { ...contentColumn, gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
-  loading: { gap: spacing.md },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

@@ -2,7 +2,7 @@ import type { BoundingBox } from '@vadrouille/domain/geo/coordinates';
 import { MAX_CAMERA_ZOOM } from '@vadrouille/domain/map/camera';
 import type { Cluster } from '@vadrouille/domain/map/clusters';
 import type { PlaceSummary } from '@vadrouille/domain/places/place';
-import { router, useIsFocused } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import { type ReactElement, useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -19,6 +19,7 @@ import { useFilterRouteParams } from '@/features/filters/useFilterRouteParams';
 import { useResolvedSearch } from '@/features/filters/useResolvedSearch';
 import { useUserLocation } from '@/features/location/useUserLocation';
 import { setVisibleArea } from '@/features/offline-maps/regionNavigation';
+import { openPlace } from '@/features/places/placeNavigation';
 
 import { canSeparateCluster, findEnclosingCluster } from './clusterGeometry';
 import { ClusterMarker } from './ClusterMarker';
@@ -73,7 +74,7 @@ export function MapScreen(): ReactElement {
   const openCluster = useCallback(
     (cluster: Cluster): void => {
       if (cluster.place) {
-        router.push({ pathname: '/place/[id]', params: { id: cluster.id } });
+        openPlace(cluster.id);
       } else if (canSeparateCluster(cluster) && Math.round(zoom) < MAX_CAMERA_ZOOM) {
         const zoomRange = { minZoom: zoom + 1, maxZoom: MAX_CAMERA_ZOOM };
         mapRef.current?.moveCamera({ bbox: cluster.bbox, insets, ...zoomRange });

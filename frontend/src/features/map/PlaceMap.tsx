@@ -1,20 +1,26 @@
 import type { PlaceSummary } from '@vadrouille/domain/places/place';
 import type { Trail } from '@vadrouille/domain/trails/trail';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MapMarker } from '@/components/map/MapMarker';
+import type { MapHandle } from '@/components/map/mapTypes';
 import { MapView } from '@/components/map/MapView';
 import { CategoryPin } from '@/components/map/Pin';
 import { UserPositionMarker } from '@/components/map/UserPositionMarker';
+import { ZoomButtons } from '@/components/map/ZoomButtons';
+import { IconButton } from '@/components/ui/IconButton';
 import { useUserLocation } from '@/features/location/useUserLocation';
 import { computeTrackBounds } from '@/features/trails/trackBounds';
 import { TrackLayer } from '@/features/trails/TrackLayer';
+import { spacing } from '@/theme/metrics';
+
+import { LocateButton } from './LocateButton';
 
 const PLACE_ZOOM = 12;
-/** Keeps the pins of a track inside the map, and clear of its button and credit. */
-const TRACK_FIT = { insets: { top: 24, right: 56, bottom: 44, left: 40 }, maxZoom: 16 };
+/** Keeps the pins of a track inside the map, and clear of its buttons and credit. */
+const TRACK_FIT = { insets: { top: 24, right: 72, bottom: 44, left: 40 }, maxZoom: 16 };
 
 interface PlaceMapProps {
   place: Pick<PlaceSummary, 'name' | 'category' | 'lat' | 'lon'>;
@@ -30,23 +36,45 @@ export function PlaceMap({ place, trail, children, ...mapProps }: PlaceMapProps)
   const { t } = useTranslation(['map', 'common']);
   const userPosition = useUserLocation().coordinates;
   const bbox = useMemo(() => trail && computeTrackBounds(trail.track), [trail]);
+  const mapRef = useRef<MapHandle>(null);
+  const target = bbox ? { bbox, ...TRACK_FIT } : { center: place, zoom: PLACE_ZOOM };
   return (
-    <MapView
-      {...mapProps}
-      key={(bbox ?? [place.lon, place.lat]).join()}
-      label={t('place.label', { name: place.name })}
-      initialTarget={bbox ? { bbox, ...TRACK_FIT } : { center: place, zoom: PLACE_ZOOM }}
-      style={StyleSheet.absoluteFill}
-    >
-      {trail ? (
-        <TrackLayer trail={trail} />
-      ) : (
-        <MapMarker coordinates={place} label={t(`common:category.${place.category}`)}>
-          <CategoryPin category={place.category} />
-        </MapMarker>
+    <View style={styles.container}>
+      {mapProps.isInteractive && (
+        <View style={styles.buttons}>
+          <IconButton
+            variant="surface"
+            icon={trail ? 'route' : 'place'}
+            label={t(trail ? 'place.showTrail' : 'place.showPlace')}
+            onPress={() => mapRef.current?.moveCamera(target)}
+          />
+          <LocateButton onLocate={(center) => mapRef.current?.moveCamera({ center })} />
+          <ZoomButtons mapRef={mapRef} />
+        </View>
       )}
-      {children}
-      {userPosition && <UserPositionMarker coordinates={userPosition} />}
-    </MapView>
+      <MapView
+        {...mapProps}
+        ref={mapRef}
+        key={(bbox ?? [place.lon, place.lat]).join()}
+        label={t('place.label', { name: place.name })}
+        initialTarget={target}
+        style={StyleSheet.absoluteFill}
+      >
+        {trail ? (
+          <TrackLayer trail={trail} />
+        ) : (
+          <MapMarker coordinates={place} label={t(`common:category.${place.category}`)}>
+            <CategoryPin category={place.category} />
+          </MapMarker>
+        )}
+        {children}
+        {userPosition && <UserPositionMarker coordinates={userPosition} />}
+      </MapView>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  buttons: { position: 'absolute', top: spacing.sm, right: spacing.sm, zIndex: 1, gap: spacing.sm },
+});

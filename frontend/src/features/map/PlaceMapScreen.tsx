@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RetryBanner } from '@/components/ui/RetryBanner';
@@ -11,7 +11,10 @@ import { usePlaceDangers } from '@/features/dangers/dangerQueries';
 import { useDangerLayer } from '@/features/dangers/useDangerLayer';
 import { PlaceErrorState } from '@/features/place-detail/PlaceErrorState';
 import { usePlaceDetail } from '@/features/place-detail/usePlaceDetail';
+import { getPlaceHref } from '@/features/places/placeNavigation';
 import { useTrailQuery } from '@/features/trails/trailQueries';
+import { useTrailSummaryText } from '@/features/trails/trailText';
+import { spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 
 import { PlaceMap } from './PlaceMap';
@@ -24,17 +27,26 @@ export function PlaceMapScreen(): ReactElement {
   const { summary, error, retryRequests } = usePlaceDetail(id);
   const trailQuery = useTrailQuery(summary?.id ?? id, { isEnabled: summary?.trail !== undefined });
   const dangerLayer = useDangerLayer(usePlaceDangers(id).dangers, { trail: trailQuery.data });
+  const trailSummaryText = useTrailSummaryText(summary?.trail);
   const title = summary?.name ?? t('tabs.map');
-  const parentHref = { pathname: '/place/[id]', params: { id } };
 
   return (
     <Screen
       title={title}
       fullWidth
-      header={<ScreenHeader title={title} hasBackButton parentHref={parentHref} />}
+      header={
+        <ScreenHeader
+          title={title}
+          subtitle={trailSummaryText}
+          hasBackButton
+          parentHref={getPlaceHref(id)}
+        />
+      }
     >
       {trailQuery.isLoadingError && (
-        <RetryBanner message={t('trails:loadFailed')} onRetry={() => void trailQuery.refetch()} />
+        <View style={styles.banner}>
+          <RetryBanner message={t('trails:loadFailed')} onRetry={() => void trailQuery.refetch()} />
+        </View>
       )}
       {summary && (
         <PlaceMap place={summary} trail={trailQuery.data} isInteractive bottomInset={bottom}>
@@ -53,3 +65,7 @@ export function PlaceMapScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+});

@@ -34,8 +34,8 @@ const getMapProps = () => screen.getByTestId('native-map').props;
 async function renderMap(Component, routes = {}) {
   stubHttp(routes);
   const services = { apiUrl: TEST_API_URL, crashReporter: { startReporting: jest.fn() } };
-  const wrapper = ({ children }) => <AppProviders services={services}>{children}</AppProviders>;
-  renderRouter({ index: Component }, { wrapper });
+  const Providers = ({ children }) => <AppProviders services={services}>{children}</AppProviders>;
+  renderRouter({ index: Component }, { wrapper: Providers });
   await layOutMap();
 }
 
@@ -95,7 +95,7 @@ describe('MapView', () => {
       shouldReplaceMapContent: true,
     });
     expect(tileProps.tileCachePath).toBeUndefined();
-    expect(screen.getByText('© OpenStreetMap contributors')).toBeVisible();
+    expect(screen.getByText('© OpenStreetMap')).toBeVisible();
   });
 
   test('limits the zoom by level on Android, and by altitude on iOS', async () => {
@@ -178,6 +178,17 @@ describe('MapView', () => {
     act(() => getMapProps().onPress({ nativeEvent: { coordinate: latLng } }));
     expect(screen.getByTestId('native-marker').props.coordinate).toEqual(latLng);
   });
+});
+
+test("a place's full map moves to the user, and back to the place", async () => {
+  const locationProvider = createFakeLocationProvider({ coordinates: { lon: 2, lat: 47 } });
+  await renderMapTab(`/place/${id}/map`, { services: { locationProvider } });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Show my position' }));
+  await screen.findByRole('image', { name: 'Your position' });
+  expect(getLastCamera().center.longitude).toBeCloseTo(2);
+  fireEvent.press(screen.getByRole('button', { name: 'Centre on the place' }));
+  expect(getLastCamera().center.longitude).toBeCloseTo(lon);
 });
 
 describe('Map tab', () => {

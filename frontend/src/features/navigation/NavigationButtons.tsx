@@ -13,16 +13,9 @@ import { useNavigationSession } from './session/useNavigationSession';
 interface NavigationButtonsProps {
   plan: NavigationPlan;
   isMuted: boolean;
-  isFollowing: boolean;
-  onRecenter: () => void;
 }
 
-export function NavigationButtons({
-  plan,
-  isMuted,
-  isFollowing,
-  onRecenter,
-}: NavigationButtonsProps): ReactElement {
+export function NavigationButtons({ plan, isMuted }: NavigationButtonsProps): ReactElement {
   const { t } = useTranslation(['navigation', 'emergency']);
   const session = useNavigationSession();
   const [isEmergencyOpen, setIsEmergencyOpen] = useState(false);
@@ -33,12 +26,6 @@ export function NavigationButtons({
         icon={isMuted ? 'volume-off' : 'volume-up'}
         label={t(isMuted ? 'unmute' : 'mute')}
         onPress={() => session.setMuted(!isMuted)}
-      />
-      <IconButton
-        variant={isFollowing ? 'surface' : 'primary'}
-        icon={isFollowing ? 'my-location' : 'location-searching'}
-        label={t('recenter')}
-        onPress={onRecenter}
       />
       <IconButton
         variant="surface"

@@ -1,3 +1,4 @@
+import { clampValue } from '@vadrouille/domain/math/clamp-value';
 import { type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
@@ -15,13 +16,16 @@ import type { Guidance } from './session/guidance';
 const FOLLOW_ZOOMS = { car: 16, walk: 17, trail: 16 };
 /** The usual interval between two fixes. */
 const FOLLOW_DURATION_MS = 1000;
-/** Top inset as a share of the map's height. A larger one draws the position lower. */
-const TOP_INSET_RATIOS = { route: 0.55, trail: 0.35 };
+/** Bounds of the top inset, as shares of the map's height. A larger one draws the position lower. */
+const MIN_TOP_INSET_RATIOS = { route: 0.55, trail: 0.35 };
+const MAX_TOP_INSET_RATIO = 0.85;
 const OVERVIEW_MARGIN = 64;
 
 interface NavigationMapProps {
   guidance: Guidance;
   isFollowing: boolean;
+  /** Points that the instruction and the notices cover. */
+  topInset: number;
   bottomInset: number;
   onUserGesture: () => void;
 }
@@ -30,6 +34,7 @@ interface NavigationMapProps {
 export function NavigationMap({
   guidance,
   isFollowing,
+  topInset,
   bottomInset,
   onUserGesture,
 }: NavigationMapProps): ReactElement {
@@ -42,7 +47,12 @@ export function NavigationMap({
   const zoom = FOLLOW_ZOOMS[plan.kind === 'route' ? plan.route.mode : 'trail'];
   // Off the route, the instruction gives a compass direction, which needs north up.
   const bearing = plan.kind === 'trail' || guidance.offRoute ? 0 : (headingDeg ?? undefined);
-  const top = (useWindowDimensions().height - bottomInset) * TOP_INSET_RATIOS[plan.kind];
+  const height = useWindowDimensions().height - bottomInset;
+  const top = clampValue(
+    topInset,
+    height * MIN_TOP_INSET_RATIOS[plan.kind],
+    height * MAX_TOP_INSET_RATIO,
+  );
 
   useEffect(() => {
     if (!isFollowing) return;

@@ -1,62 +1,42 @@
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { EmptyState } from '@/components/ui/EmptyState';
+import { Chip } from '@/components/ui/Chip';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { getPlaceHref } from '@/features/places/placeNavigation';
+import { KeepAwake } from '@/services/KeepAwake';
 import { goBackOrReplace } from '@/services/navigation';
 import { contentColumn, spacing } from '@/theme/metrics';
 
+import { IdleNavigationScreen } from './IdleNavigationScreen';
 import { InstructionCard } from './InstructionCard';
-import { KeepAwake } from './KeepAwake';
 import { NavigationButtons } from './NavigationButtons';
 import { NavigationMap } from './NavigationMap';
 import { NavigationNotices } from './NavigationNotices';
 import { ProgressPanel } from './ProgressPanel';
 import type { Guidance } from './session/guidance';
-import {
-  useGuidance,
-  useIsNavigationRestored,
-  useNavigationSession,
-} from './session/useNavigationSession';
+import { useGuidance, useNavigationSession } from './session/useNavigationSession';
 
 export function NavigationScreen(): ReactElement {
-  const { t } = useTranslation(['navigation', 'common']);
+  const { t } = useTranslation('navigation');
   const insets = useSafeAreaInsets();
   const session = useNavigationSession();
-  const isRestored = useIsNavigationRestored();
   // Keeps the ended navigation on screen during the closing transition.
   const [finalGuidance, setFinalGuidance] = useState<Guidance | null>(null);
   const guidance = useGuidance() ?? finalGuidance;
   const [isFollowing, setIsFollowing] = useState(true);
+  const [noticesTop, setNoticesTop] = useState(0);
+  const [noticesHeight, setNoticesHeight] = useState(0);
   const [panelHeight, setPanelHeight] = useState(0);
 
-  if (!guidance) {
-    return (
-      <Screen
-        title={t('title')}
-        scrollable
-        header={<ScreenHeader title={t('title')} hasBackButton />}
-      >
-        {isRestored && (
-          <EmptyState
-            icon="directions"
-            title={t('idle.title')}
-            message={t('idle.message')}
-            action={{ label: t('common:notFound.action'), onPress: () => router.dismissTo('/') }}
-          />
-        )}
-      </Screen>
-    );
-  }
+  if (!guidance) return <IdleNavigationScreen />;
 
   const { placeId } = guidance.plan.destination;
 
   function closeScreen(): void {
-    goBackOrReplace({ pathname: '/place/[id]', params: { id: placeId } });
+    goBackOrReplace(getPlaceHref(placeId));
   }
 
   function endNavigation(): void {
@@ -70,19 +50,28 @@ export function NavigationScreen(): ReactElement {
       {!guidance.hasArrived && <KeepAwake />}
       <View style={[styles.overlay, { paddingTop: insets.top + spacing.md }]}>
         <InstructionCard guidance={guidance} />
-        <View style={styles.controls}>
-          <NavigationNotices guidance={guidance} />
-          <NavigationButtons
-            plan={guidance.plan}
-            isMuted={guidance.isMuted}
-            isFollowing={isFollowing}
-            onRecenter={() => setIsFollowing(true)}
-          />
+        <View
+          style={styles.controls}
+          onLayout={({ nativeEvent }) => setNoticesTop(nativeEvent.layout.y)}
+        >
+          <NavigationNotices guidance={guidance} onHeightChange={setNoticesHeight} />
+          <NavigationButtons plan={guidance.plan} isMuted={guidance.isMuted} />
         </View>
+        {!isFollowing && (
+          <Chip
+            selected
+            role="button"
+            icon="navigation"
+            label={t('recenter')}
+            onPress={() => setIsFollowing(true)}
+            style={styles.recenterButton}
+          />
+        )}
       </View>
       <NavigationMap
         guidance={guidance}
         isFollowing={isFollowing}
+        topInset={noticesTop + noticesHeight}
         bottomInset={panelHeight}
         onUserGesture={() => setIsFollowing(false)}
       />
@@ -106,5 +95,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     pointerEvents: 'box-none',
   },
-  controls: { flexDirection: 'row', gap: spacing.sm, pointerEvents: 'box-none' },
+  controls: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  recenterButton: { position: 'absolute', bottom: spacing.xs, left: spacing.md },
 });

@@ -12,6 +12,7 @@ import { createTrackPoint, TRAILHEAD } from '../../../../test/factories/trail-fa
 import { advanceTime } from '../../../test/advanceTime';
 import { createFakeLocationProvider } from '../../../test/createFakeLocationProvider';
 import { createPlaceRoutes, TEST_PLACE } from '../../../test/createPlaceRoutes';
+import { layOutMap } from '../../../test/layOutMap';
 import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 import { replyWithError } from '../../../test/stubHttp';
@@ -91,6 +92,35 @@ test('a drive keeps the screen awake through GPS and network losses, then contin
   expect(await screen.findByText('Demanding path (T3)')).toBeVisible();
   expect(getRouteParams().mode).toBe('walk');
 });
+
+test.each([
+  ['2027-01-08T16:00:00Z', /^Arriving after sunset \(\d/],
+  ['2027-01-08T03:00:00Z', /^Arriving in the dark/],
+])(
+  'a walk at %s has a notice that can be dismissed, and a map that can be recentered',
+  async (time, expectedNotice) => {
+    const walk = createRoute([
+      [0, 0],
+      [0, 3000],
+    ]);
+    const { moveThrough } = await openScreen(`${PLACE_PATH}/directions?mode=walk`, {
+      '/route': walk,
+    });
+    jest.setSystemTime(new Date(time));
+    await screen.findByText('Instruction 1.');
+    await pressButton('Start');
+    await moveThrough([0, 0]);
+
+    await pressButton(expectedNotice);
+    await moveThrough([0, 5]);
+    expect(screen.queryByText(expectedNotice)).toBeNull();
+
+    await layOutMap();
+    act(() => screen.getByTestId('native-map').props.onRegionChangeStart({}, { isGesture: true }));
+    await pressButton('Recentre');
+    expect(screen.queryByText('Recentre')).toBeNull();
+  },
+);
 
 test.each([
   ['no_route', { from: 'out_of_coverage' }, /doesn’t cover your starting point/],

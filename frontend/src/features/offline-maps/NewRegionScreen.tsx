@@ -1,13 +1,14 @@
 import { findEntryError, normalizeEntryText } from '@vadrouille/domain/checklists/entry-text';
 import type { BoundingBox } from '@vadrouille/domain/geo/coordinates';
 import { boundingBoxQuerySchema } from '@vadrouille/domain/geo/geo-query';
+import { computeVisibleBoundingBox } from '@vadrouille/domain/map/camera';
 import { REGION_NAME_MAX_LENGTH } from '@vadrouille/domain/offline/limits';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { MapHandle } from '@/components/map/mapTypes';
+import type { MapHandle, MapViewport } from '@/components/map/mapTypes';
 import { MapView } from '@/components/map/MapView';
 import { ZoomButtons } from '@/components/map/ZoomButtons';
 import { Banner } from '@/components/ui/Banner';
@@ -35,12 +36,21 @@ export function NewRegionScreen(): ReactElement {
   const { formatSize } = useRegionText();
   const initialBbox = boundingBoxQuerySchema.safeParse(useLocalSearchParams().bbox).data;
   const mapRef = useRef<MapHandle>(null);
+  const isTypingRef = useRef(false);
+  const framedHeightRef = useRef(0);
   const [bbox, setBbox] = useState<BoundingBox>();
   const [typedName, setTypedName] = useState<string>();
   const [isSubmitted, setIsSubmitted] = useState(false);
   const { estimate, suggestedName, problem } = useAreaPreview(bbox);
   const name = normalizeEntryText(typedName ?? '') || suggestedName;
   const nameError = findEntryError(name, REGION_NAME_MAX_LENGTH);
+
+  /** A mobile browser's keyboard shrinks the map, which must not shrink the framed area. */
+  function frameArea({ camera, size: { width, height } }: MapViewport): void {
+    if (!isTypingRef.current || height > framedHeightRef.current) framedHeightRef.current = height;
+    const framedSize = { width, height: framedHeightRef.current };
+    setBbox(roundBoundingBox(computeVisibleBoundingBox(camera, framedSize)));
+  }
 
   function startDownload(): void {
     if (!bbox) return;
@@ -92,6 +102,8 @@ export function NewRegionScreen(): ReactElement {
           enterKeyHint="done"
           selectTextOnFocus
           onChangeText={setTypedName}
+          onFocus={() => (isTypingRef.current = true)}
+          onBlur={() => (isTypingRef.current = false)}
         />
         <View style={styles.frame}>
           <View style={styles.overlay}>
@@ -109,7 +121,7 @@ export function NewRegionScreen(): ReactElement {
             ref={mapRef}
             label={t('new.mapLabel')}
             initialTarget={initialBbox && { bbox: initialBbox }}
-            onViewportChange={(viewport) => setBbox(roundBoundingBox(viewport.bbox))}
+            onViewportChange={frameArea}
             style={StyleSheet.absoluteFill}
           >
             <SavedRegionsLayer />

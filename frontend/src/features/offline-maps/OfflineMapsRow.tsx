@@ -4,17 +4,20 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import { useRegions } from '@/services/regions/regionsStore';
+import { useTotalRegionBytes } from '@/services/regions/regionsStore';
+
+import { useRegionText } from './useRegionText';
 
 export function OfflineMapsRow(): ReactElement {
   const { t } = useTranslation('offlineMaps');
-  const regionCount = useRegions().length;
+  const { formatSize } = useRegionText();
+  const usedBytes = useTotalRegionBytes();
   return (
     <ListGroup>
       <ListRow
         icon="download-for-offline"
         label={t('title')}
-        value={regionCount > 0 ? String(regionCount) : undefined}
+        value={usedBytes > 0 ? formatSize(usedBytes) : undefined}
         onPress={() => router.push('/offline-maps')}
       />
     </ListGroup>

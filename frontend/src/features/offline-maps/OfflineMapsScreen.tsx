@@ -10,7 +10,11 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
-import { useRegionDownloads, useRegions } from '@/services/regions/regionsStore';
+import {
+  useRegionDownloads,
+  useRegions,
+  useTotalRegionBytes,
+} from '@/services/regions/regionsStore';
 
 import { PendingRegionCard, RegionCard } from './RegionCard';
 import { useFreeBytes } from './useFreeBytes';
@@ -26,7 +30,7 @@ export function OfflineMapsScreen(): ReactElement {
   const newDownloads = downloads.filter(({ id }) => !regions.some((region) => region.id === id));
   const slotCount = regions.length + newDownloads.length;
   const isLimitReached = slotCount >= MAX_REGION_COUNT;
-  const usedBytes = regions.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
+  const usedBytes = useTotalRegionBytes();
 
   return (
     <Screen

@@ -1,11 +1,14 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
 import {
   type BoundingBox,
+  computeBoundingBox,
   isInBoundingBox,
-  offsetCoordinates,
 } from '@vadrouille/domain/geo/coordinates';
+import { expandBoundingBox } from '@vadrouille/domain/geo/expand-bounding-box';
+import { getPlaceEntryPath } from '@vadrouille/domain/offline/archive-format';
 import { REGION_NAME_MAX_LENGTH } from '@vadrouille/domain/offline/limits';
 import type { PlaceSummary } from '@vadrouille/domain/places/place';
-import type { Trail } from '@vadrouille/domain/trails/trail';
+import { getTrackSegments, type Trail } from '@vadrouille/domain/trails/trail';
 import { router } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,8 +17,8 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { computeTrackBounds } from '@/features/trails/trackBounds';
-import { saveRegion } from '@/services/regions/regionActions';
+import { queueDownload, saveRegion } from '@/services/regions/regionActions';
+import { hasRegionFile } from '@/services/regions/regionFiles';
 import { useRegionDownloads, useRegions } from '@/services/regions/regionsStore';
 import { showToast } from '@/services/toasts';
 
@@ -34,22 +37,28 @@ interface SaveHikeButtonProps {
 export function SaveHikeButton({ place, trail }: SaveHikeButtonProps): ReactElement {
   const { t } = useTranslation('offlineMaps');
   const { describeRegionError } = useRegionText();
-  const [minLon, minLat, maxLon, maxLat] = useMemo(() => computeTrackBounds(trail.track), [trail]);
-  // An archive holds a hike only if it contains the place's own position.
-  const southWest = { lon: Math.min(minLon, place.lon), lat: Math.min(minLat, place.lat) };
-  const northEast = { lon: Math.max(maxLon, place.lon), lat: Math.max(maxLat, place.lat) };
+  const hikeBbox = useMemo(
+    () => computeBoundingBox([...getTrackSegments(trail.track).flat(), [place.lon, place.lat]]),
+    [trail, place.lon, place.lat],
+  );
+  const [minLon, minLat, maxLon, maxLat] = hikeBbox;
   const containsHike = ({ bbox }: { bbox: BoundingBox }): boolean =>
-    isInBoundingBox(southWest, bbox) && isInBoundingBox(northEast, bbox);
-  const isSaved = useRegions().some(containsHike);
+    isInBoundingBox({ lon: minLon, lat: minLat }, bbox) &&
+    isInBoundingBox({ lon: maxLon, lat: maxLat }, bbox);
+  const region = useRegions().find(containsHike);
+  // A region that was saved before the hike was published holds only its map.
+  const { data: isSaved, isLoading } = useQuery({
+    queryKey: ['regionHasPlace', region?.directory, place.id],
+    queryFn: region ? () => hasRegionFile(region, getPlaceEntryPath(place.id)) : skipToken,
+  });
   const download = useRegionDownloads().find(containsHike);
   const manageAction = { label: t('manage'), onPress: (): void => router.push('/offline-maps') };
 
   function saveHike(): void {
-    const min = offsetCoordinates(southWest, -TRACK_MARGIN_M, -TRACK_MARGIN_M);
-    const max = offsetCoordinates(northEast, TRACK_MARGIN_M, TRACK_MARGIN_M);
+    if (region) return queueDownload(region);
     const result = saveRegion({
       name: place.name.slice(0, REGION_NAME_MAX_LENGTH),
-      bbox: roundBoundingBox([min.lon, min.lat, max.lon, max.lat]),
+      bbox: roundBoundingBox(expandBoundingBox(hikeBbox, TRACK_MARGIN_M)),
     });
     if (result === 'queued') return;
     const message = result === 'region_too_large' ? t('hike.tooLong') : describeRegionError(result);
@@ -74,6 +83,7 @@ export function SaveHikeButton({ place, trail }: SaveHikeButtonProps): ReactElem
       variant="secondary"
       icon="download-for-offline"
       label={t('hike.save')}
+      loading={isLoading}
       onPress={saveHike}
     />
   );

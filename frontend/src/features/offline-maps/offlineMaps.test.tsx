@@ -1,8 +1,17 @@
-import { act, screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { createArchiveFiles, zipArchiveFiles } from '../../../../test/factories/archive-factory';
+import { getRegions } from '@/services/regions/regionsStore';
+
+import {
+  createArchiveFiles,
+  createPlaceEntry,
+  zipArchiveFiles,
+} from '../../../../test/factories/archive-factory';
+import { createTrailPlan } from '../../../../test/factories/navigation-factory';
+import { createTrackPoint, TRAILHEAD } from '../../../../test/factories/trail-factory';
+import { advanceTime } from '../../../test/advanceTime';
 import { createArchiveServer } from '../../../test/createArchiveServer';
-import { TEST_PLACE } from '../../../test/createPlaceRoutes';
+import { createPlaceRoutes, TEST_PLACE } from '../../../test/createPlaceRoutes';
 import { layOutMap } from '../../../test/layOutMap';
 import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
@@ -15,12 +24,10 @@ const NEW_REGION_URL = '/offline-maps/new?bbox=-2.8,47.6,-2.75,47.65';
 let archiveBytes;
 
 beforeAll(async () => {
-  archiveBytes = await zipArchiveFiles(createArchiveFiles());
+  archiveBytes = await zipArchiveFiles(
+    createArchiveFiles({ entries: [createPlaceEntry(TEST_PLACE)] }),
+  );
 });
-
-function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
 
 async function openNewRegion(estimate, routes = {}) {
   const view = await renderApp(NEW_REGION_URL, {
@@ -70,4 +77,44 @@ it('refuses an eleventh region', async () => {
 
   expect(screen.getByText('You can keep 10 areas. Delete one to add another.')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Download' })).toBeDisabled();
+});
+
+it('keeps the framed area while the keyboard shrinks the map', async () => {
+  const { requests } = await openNewRegion(
+    { sizeBytes: 1_000_000 },
+    createArchiveServer(archiveBytes).routes,
+  );
+  const framedBbox = requests.findLast(({ path }) => path === '/offline/estimate').params.bbox;
+
+  fireEvent(screen.getByLabelText('Name'), 'focus');
+  const nativeEvent = { layout: { width: 390, height: 200 } };
+  fireEvent(screen.getByTestId('map-view'), 'layout', { nativeEvent });
+  await advanceTime(500);
+  await pressButton('Download');
+  await advanceTime(1000);
+
+  expect(await screen.findByText(/^Saved on/)).toBeVisible();
+  expect(getRegions()[0].bbox.join()).toBe(framedBbox);
+});
+
+it('updates a region that covers a hike but was saved before its publication', async () => {
+  const { trail } = createTrailPlan([[createTrackPoint([0, 0]), createTrackPoint([0, 200])]]);
+  const hike = { ...TEST_PLACE, ...TRAILHEAD, category: 'trail', trail };
+  const bbox = [hike.lon - 0.002, hike.lat - 0.002, hike.lon + 0.002, hike.lat + 0.004];
+  const { id } = await storeRegion({ bbox });
+  const server = createArchiveServer(archiveBytes);
+  await renderApp(`/place/${hike.id}`, {
+    routes: {
+      ...createPlaceRoutes({ place: hike }),
+      ...server.routes,
+      [`/places/${hike.id}/trail`]: trail,
+    },
+  });
+  await screen.findByRole('button', { name: 'Save for offline', busy: false });
+
+  await pressButton('Save for offline');
+  await advanceTime(1000);
+
+  expect(await screen.findByText('This hike is available offline.')).toBeVisible();
+  expect(getRegions()).toMatchObject([{ id }]);
 });

@@ -12,7 +12,7 @@ import { useErrorText } from '@/services/api/useErrorText';
 import { fetchArchiveEstimate } from '@/services/regions/archiveRequests';
 import { computeRequiredBytes } from '@/services/regions/freeSpace';
 import { findRegionRefusal } from '@/services/regions/regionActions';
-import { waitForDelay } from '@/services/regions/waitForDelay';
+import { waitForDelay } from '@/services/waitForDelay';
 
 import { useFreeBytes } from './useFreeBytes';
 import { useRegionText } from './useRegionText';

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +7,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RetryBanner } from '@/components/ui/RetryBanner';
 import { Section } from '@/components/ui/Section';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { openPlace } from '@/features/places/placeNavigation';
 import { useFormatters } from '@/i18n/useFormatters';
 import { CATEGORY_ICONS } from '@/theme/categories';
 import { radii } from '@/theme/metrics';
@@ -52,7 +52,7 @@ export function TrailPlacesSection({ placeId }: { placeId: string }): ReactEleme
                 distance: formatTrackDistance(trackDistanceKm),
               },
             )}
-            onPress={() => router.push({ pathname: '/place/[id]', params: { id } })}
+            onPress={() => openPlace(id)}
           />
         ))}
         {places.length < page.items.length && (

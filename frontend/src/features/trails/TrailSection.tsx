@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { RetryBanner } from '@/components/ui/RetryBanner';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
 import { Text } from '@/components/ui/Text';
 import { SaveHikeButton } from '@/features/offline-maps/SaveHikeButton';
 import { useIsOnline } from '@/services/connectivity';
@@ -47,10 +48,10 @@ export function TrailSection({ place }: { place: PlaceSummary }): ReactElement {
     );
   }
   return (
-    <View accessible role="progressbar" aria-label={t('loading')} style={styles.section}>
+    <SkeletonGroup aria-label={t('loading')}>
       <Skeleton height={450} radius={radii.lg} />
       <Skeleton height={220} radius={radii.lg} />
-    </View>
+    </SkeletonGroup>
   );
 }
 

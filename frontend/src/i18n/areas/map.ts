@@ -2,7 +2,7 @@ import { defineMessages } from '../defineMessages';
 
 export const map = defineMessages({
   en: {
-    credit: '© OpenStreetMap contributors',
+    credit: '© OpenStreetMap',
     loadingTiles: 'Loading the map',
     userPosition: 'Your position',
     zoomIn: 'Zoom in',
@@ -40,10 +40,15 @@ export const map = defineMessages({
       noMatch: 'No places match your filters.',
       clearFilters: 'Clear filters',
     },
-    place: { label: 'Map around {{name}}', open: 'Open the map' },
+    place: {
+      label: 'Map around {{name}}',
+      open: 'Open the map',
+      showPlace: 'Centre on the place',
+      showTrail: 'Show the whole trail',
+    },
   },
   fr: {
-    credit: '© Contributeurs OpenStreetMap',
+    credit: '© OpenStreetMap',
     loadingTiles: 'Chargement de la carte',
     userPosition: 'Votre position',
     zoomIn: 'Zoomer',
@@ -83,6 +88,11 @@ export const map = defineMessages({
       noMatch: 'Aucun lieu ne correspond à vos filtres.',
       clearFilters: 'Effacer les filtres',
     },
-    place: { label: 'Carte des environs\u00A0: {{name}}', open: 'Ouvrir la carte' },
+    place: {
+      label: 'Carte des environs\u00A0: {{name}}',
+      open: 'Ouvrir la carte',
+      showPlace: 'Centrer sur le lieu',
+      showTrail: 'Afficher tout le parcours',
+    },
   },
 });

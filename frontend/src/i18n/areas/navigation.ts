@@ -14,10 +14,15 @@ export const navigation = defineMessages({
       unavailable: 'We can’t follow your position. Turn on location, then start again.',
       replaces: 'This replaces your current navigation: {{name}}.',
     },
-    resume: { action: 'Resume', label: 'Resume navigation: {{name}}' },
+    resume: { action: 'Resume', label: '{{name}}, resume navigation' },
     idle: {
       title: 'No navigation under way',
       message: 'Open a place and tap “Directions” to be guided there.',
+    },
+    suspended: {
+      title: 'Navigation moved to another tab',
+      message: 'Only one tab guides you at a time.',
+      action: 'Continue here',
     },
     end: {
       action: 'End',
@@ -36,7 +41,9 @@ export const navigation = defineMessages({
       offline: 'Offline · guidance continues',
       rerouting: 'Recalculating…',
       rerouteFailed: 'No new route. Head back to the line.',
-      afterSunset: 'You will arrive after sunset ({{time}})',
+      afterSunset: 'Arriving after sunset ({{time}})',
+      atNight: 'Arriving in the dark',
+      dismiss: '{{text}}, dismiss',
       demandingPath: 'Demanding path (T3)',
     },
     route: {
@@ -91,10 +98,15 @@ export const navigation = defineMessages({
       unavailable: 'Impossible de suivre votre position. Activez la localisation, puis réessayez.',
       replaces: 'Remplace votre guidage en cours\u00A0: {{name}}.',
     },
-    resume: { action: 'Reprendre', label: 'Reprendre le guidage\u00A0: {{name}}' },
+    resume: { action: 'Reprendre', label: '{{name}}, reprendre le guidage' },
     idle: {
       title: 'Aucun guidage en cours',
       message: 'Ouvrez un lieu et touchez «\u00A0Itinéraire\u00A0» pour vous y rendre.',
+    },
+    suspended: {
+      title: 'Guidage repris dans un autre onglet',
+      message: 'Un seul onglet vous guide à la fois.',
+      action: 'Continuer ici',
     },
     end: {
       action: 'Arrêter',
@@ -114,6 +126,8 @@ export const navigation = defineMessages({
       rerouting: 'Nouveau calcul…',
       rerouteFailed: 'Pas de nouvel itinéraire. Rejoignez le tracé.',
       afterSunset: 'Arrivée après le coucher du soleil ({{time}})',
+      atNight: 'Arrivée de nuit',
+      dismiss: '{{text}}, masquer',
       demandingPath: 'Sentier exigeant (T3)',
     },
     route: {
@@ -140,7 +154,7 @@ export const navigation = defineMessages({
       gap: 'Trace interrompue',
       offset: 'La trace est à {{distance}} {{direction}}, à vol d’oiseau.',
       arrived: 'Randonnée terminée',
-      remainingGain: 'Encore {{elevation}} de montée',
+      remainingGain: 'Reste {{elevation}} de D+',
       profile: 'profil altimétrique',
       demo: 'Trace fictive',
     },

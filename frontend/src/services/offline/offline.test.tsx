@@ -14,6 +14,7 @@ import { renderApp, TEST_API_URL } from '../../../test/renderApp';
 import { storeRegion } from '../../../test/storeRegion';
 import { failWithNetworkError, replyWithError, stubHttp } from '../../../test/stubHttp';
 import { createApiClient, ignoredBodySchema } from '../api/apiClient';
+import { updatePreferences } from '../preferences';
 import { getRegionTileDirectory } from '../regions/regionTileDirectory';
 import { hydratePersistedStores } from '../storage/createPersistedStore';
 import { addOfflineFallback } from './addOfflineFallback';
@@ -150,6 +151,21 @@ test('the network toggles 10 times, then the map switches once to two adjacent r
   act(() => onlineManager.setOnline(true));
   await advanceTime(MODE_DEBOUNCE_MS);
   expect(listTileProps()).toEqual([expect.not.objectContaining({ offlineMode: true })]);
+});
+
+test('the dark map has dark tiles online, and dims the saved ones offline', async () => {
+  await storePlaces([TEST_PLACE]);
+  updatePreferences({ appearance: 'dark' });
+  const routes = createFailingRoutes();
+  routes['/health'] = {};
+  await renderApp('/map', { routes });
+  await layOutMap();
+  expect(listTileProps()[0].urlTemplate).toMatch(/\.png\?scheme=dark$/);
+  expect(screen.queryByTestId('native-polygon')).toBeNull();
+
+  act(() => onlineManager.setOnline(false));
+  await advanceTime(MODE_DEBOUNCE_MS);
+  expect(screen.getByTestId('native-polygon')).toBeOnTheScreen();
 });
 
 test('Directions gives a straight line without a route, and offers one saved in the other mode', async () => {

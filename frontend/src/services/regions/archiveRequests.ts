@@ -9,10 +9,10 @@ import type { TileScale } from '@vadrouille/domain/tiles/limits';
 import { PixelRatio, Platform } from 'react-native';
 
 import type { ApiClient } from '../api/apiClient';
+import { waitForDelay } from '../waitForDelay';
 import { setDownloadProgress } from './downloadProgress';
 import { RegionError } from './RegionError';
 import type { RegionDownload, RemoteArchive } from './regionsStore';
-import { waitForDelay } from './waitForDelay';
 
 /** The server renders sample tiles before it answers. */
 const ESTIMATE_TIMEOUT_MS = 30_000;

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { create } from 'zustand';
 
 export interface DownloadProgress {
@@ -6,10 +7,18 @@ export interface DownloadProgress {
   percentage: number;
 }
 
+type ProgressByDirectory = Partial<Record<string, DownloadProgress>>;
+
 const INITIAL_PROGRESS: DownloadProgress = { phase: 'queued', percentage: 0 };
 
-/** Keyed by directory. Kept in memory, since it changes many times a second. */
-const useProgressStore = create<Partial<Record<string, DownloadProgress>>>(() => ({}));
+/** Kept in memory, since it changes many times a second. */
+const useProgressStore = create<ProgressByDirectory>(() => ({}));
+
+/** One browser tab runs a download, and the others show its progress. */
+const tabChannel = Platform.OS === 'web' ? new BroadcastChannel('vadrouille.downloads') : undefined;
+tabChannel?.addEventListener('message', ({ data }: MessageEvent<ProgressByDirectory>) =>
+  useProgressStore.setState(data),
+);
 
 export function useDownloadProgress(directory: string): DownloadProgress {
   return useProgressStore((state) => state[directory] ?? INITIAL_PROGRESS);
@@ -24,5 +33,7 @@ export function setDownloadProgress(
   const current = useProgressStore.getState()[directory] ?? INITIAL_PROGRESS;
   const percentage = fraction === undefined ? current.percentage : Math.floor(100 * fraction);
   if (phase === current.phase && percentage === current.percentage) return;
-  useProgressStore.setState({ [directory]: { phase, percentage } });
+  const change = { [directory]: { phase, percentage } };
+  useProgressStore.setState(change);
+  tabChannel?.postMessage(change);
 }

@@ -17,6 +17,10 @@ export async function readRegionJson<Result>(
   return text === null ? null : schema.parse(JSON.parse(text));
 }
 
+export async function hasRegionFile({ directory }: RegionLocation, path: string): Promise<boolean> {
+  return (await regionStorage.readFile(directory, path)) !== null;
+}
+
 /** Returns the bytes of a PNG file, or null when the region does not hold `tile`. */
 export function readRegionTile(
   { directory }: RegionLocation,

@@ -34,6 +34,7 @@ const TILE = findTile({ lon: -2.777, lat: 47.628 }, 16);
 /** Spans several of the chunks in which an archive is stored. */
 const LARGE_FILE = Buffer.alloc(2_300_000, 'abcdefg');
 
+const onSettled = jest.fn();
 let server;
 
 function createArchive(edition, overrides = {}) {
@@ -64,7 +65,7 @@ async function runQueuedDownload({ signal } = new AbortController()) {
   const context = { api: createApiClient('https://api.test'), signal };
   const reportError = jest.fn();
   let isFinished = false;
-  void runDownload(getDownload().directory, { ...context, reportError, onSettled: jest.fn() }).then(
+  void runDownload(getDownload().directory, { ...context, reportError, onSettled }).then(
     () => (isFinished = true),
   );
   while (!isFinished) {
@@ -141,6 +142,32 @@ describe.each([
     expect(await readEdition()).toBe(1);
   });
 
+  it('does not back off while each connection adds bytes', async () => {
+    const requestTimesMs = [];
+    for (let offset = 0; offset < 700; offset += 100) {
+      fetch.mockImplementationOnce(async () => {
+        requestTimesMs.push(Date.now());
+        return createStreamResponse(server.bytes.subarray(offset, offset + 100));
+      });
+    }
+    await runQueuedDownload();
+
+    const [firstGapMs, lastGapMs] = [1, 6].map(
+      (index) => requestTimesMs[index] - requestTimesMs[index - 1],
+    );
+    expect(lastGapMs).toBeLessThan(2 * firstGapMs);
+    expect(await readEdition()).toBe(1);
+  });
+
+  it('does not repeat a failed download in a second tab that waits for the lock', async () => {
+    server.bytes = server.bytes.subarray(0, 1500);
+    await Promise.all([runQueuedDownload(), runQueuedDownload()]);
+
+    expect(getDownload().errorCode).toBe('damaged_archive');
+    expect(onSettled).toHaveBeenCalledTimes(1);
+    expect(fetch).toHaveBeenCalledTimes(1);
+  });
+
   it.each([
     ['ignores the range', () => createStreamResponse(server.bytes, { status: 200 }), []],
     [
@@ -183,8 +210,11 @@ describe.each([
     const controller = new AbortController();
     regionStorage.openArchive = async (directory) => {
       const { entries, extractEntries } = await storage.openArchive(directory);
-      const onProgress = () => controller.abort();
-      return { entries, extractEntries: ({ signal }) => extractEntries({ signal, onProgress }) };
+      return {
+        entries,
+        extractEntries: ({ signal }) =>
+          extractEntries({ signal, onProgress: () => controller.abort() }),
+      };
     };
     await runQueuedDownload(controller);
     await expectRegionIntact(region);
@@ -197,9 +227,9 @@ describe.each([
 
   it('leaves no file and no slot after a cancellation', async () => {
     const controller = new AbortController();
-    const onDrained = () => cancelDownload(getDownload()).then(() => controller.abort());
+    const cancelAndAbort = () => cancelDownload(getDownload()).then(() => controller.abort());
     fetch.mockResolvedValueOnce(
-      createStreamResponse(server.bytes.subarray(0, 1500), { onDrained }),
+      createStreamResponse(server.bytes.subarray(0, 1500), { onDrained: cancelAndAbort }),
     );
     await runQueuedDownload(controller);
 

@@ -43,6 +43,10 @@ export function useRegions(): OfflineRegion[] {
   return regionsStore.useStore(({ regions }) => regions);
 }
 
+export function useTotalRegionBytes(): number {
+  return useRegions().reduce((total, { sizeBytes }) => total + sizeBytes, 0);
+}
+
 export function getRegions(): OfflineRegion[] {
   return regionsStore.getState().regions;
 }

@@ -1,4 +1,5 @@
 import { ApiError } from '../api/ApiError';
+import { waitForDelay } from '../waitForDelay';
 import { requestArchive, type TransferContext } from './archiveRequests';
 import { setDownloadProgress } from './downloadProgress';
 import { isStorageFullError } from './freeSpace';
@@ -14,7 +15,6 @@ import {
 import { regionStorage } from './regionStorage';
 import { transferArchive } from './transferArchive';
 import { unpackArchive } from './unpackArchive';
-import { waitForDelay } from './waitForDelay';
 
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
@@ -53,6 +53,7 @@ async function installWithRetries(directory: string, context: DownloadContext): 
     await regionsStore.hydrate();
     const download = findDownload(directory);
     if (context.signal.aborted || download?.errorCode !== null) return;
+    const storedBytes = await regionStorage.getArchiveSize(directory);
     try {
       await installRegion(download, context);
       return context.onSettled(download);
@@ -61,6 +62,8 @@ async function installWithRetries(directory: string, context: DownloadContext): 
       // The server has evicted the archive, so the next attempt requests a new one.
       if (error.status === 404) await discardArchive(directory);
       else if (error.status !== null && error.status <= 500) throw error;
+      const hasAdvanced = (await regionStorage.getArchiveSize(directory)) > storedBytes;
+      if (hasAdvanced) delayMs = FIRST_RETRY_DELAY_MS;
       setDownloadProgress(directory, 'paused');
       await waitForDelay(delayMs, context.signal);
     }
@@ -86,14 +89,19 @@ async function recordFailure(
 
 /** Runs the download of `directory` until it settles or `context.signal` aborts. Never rejects. */
 export async function runDownload(directory: string, context: DownloadContext): Promise<void> {
-  try {
-    await regionStorage.runWithWriteLock(() => {
-      setDownloadProgress(directory, 'preparing', 0);
-      return installWithRetries(directory, context);
-    });
-  } catch (error) {
+  async function handleFailure(error: unknown): Promise<void> {
     if (!context.signal.aborted) await recordFailure(directory, error, context);
   }
-  setDownloadProgress(directory, 'queued', 0);
+
+  /** Stores the result before the lock passes to another browser tab, which would start over. */
+  async function settleDownload(): Promise<void> {
+    if (context.signal.aborted) return;
+    setDownloadProgress(directory, 'preparing', 0);
+    await installWithRetries(directory, context).catch(handleFailure);
+    await regionsStore.hydrate();
+    setDownloadProgress(directory, 'queued', 0);
+  }
+
+  await regionStorage.runWithWriteLock(settleDownload).catch(handleFailure);
   await deleteOrphanedFiles().catch(context.reportError);
 }

@@ -46,13 +46,13 @@ async function readManifest(directory: string): Promise<Manifest> {
 
 /** Extracts and validates the complete archive of `directory`. It can be repeated after an abort. */
 export async function unpackArchive(directory: string, signal: AbortSignal): Promise<Manifest> {
-  const onProgress = (fraction: number): void =>
+  const reportProgress = (fraction: number): void =>
     setDownloadProgress(directory, 'unpacking', fraction);
-  onProgress(0);
+  reportProgress(0);
   try {
     const archive = await regionStorage.openArchive(directory);
     assertSafeEntries(archive.entries);
-    await archive.extractEntries({ signal, onProgress });
+    await archive.extractEntries({ signal, onProgress: reportProgress });
     const manifest = await readManifest(directory);
     const placeIndex = await readRegionJson({ directory }, PLACE_INDEX_PATH, placeIndexSchema);
     if (!placeIndex) throw new Error(`Entry ${PLACE_INDEX_PATH} is missing`);

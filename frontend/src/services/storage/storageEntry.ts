@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { decodeStoredState, encodeStoredState, type StoredFormat } from './storedState';
 
-export type ReadResult<State> =
+type ReadResult<State> =
   | { status: 'valid'; state: State }
   | { status: 'missing' | 'invalidData' | 'newerVersion' | 'readFailed' };
 

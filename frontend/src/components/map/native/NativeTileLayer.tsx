@@ -79,7 +79,7 @@ export function NativeTileLayer({
         ) : (
           // No `tileCachePath`: iOS would store the body of an error response as a tile.
           <UrlTile
-            urlTemplate={resolveApiUrl(PATH_TEMPLATE)}
+            urlTemplate={resolveApiUrl(PATH_TEMPLATE) + (scheme === 'dark' ? '?scheme=dark' : '')}
             tileSize={TILE_SIZE_PX * TILE_SCALE}
             minimumZ={MIN_TILE_ZOOM}
             maximumNativeZ={MAX_TILE_ZOOM}
@@ -87,7 +87,8 @@ export function NativeTileLayer({
             zIndex={-2}
           />
         )}
-        {scheme === 'dark' && (
+        {/* The map library reads saved tiles itself, so their palette cannot be converted. */}
+        {scheme === 'dark' && usesSavedTiles && (
           <Polygon
             coordinates={DARK_OVERLAY_CORNERS}
             fillColor={MAP_COLORS.darkOverlay}

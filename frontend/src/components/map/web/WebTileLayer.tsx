@@ -1,3 +1,4 @@
+import { DARK_LAND_RGB } from '@vadrouille/domain/map/dark-tile';
 import { MAX_TILE_ZOOM, MIN_TILE_ZOOM, TILE_SIZE_PX } from '@vadrouille/domain/tiles/limits';
 import { getTilePathTemplate } from '@vadrouille/domain/tiles/tile';
 import { addProtocol } from 'maplibre-gl';
@@ -10,11 +11,11 @@ import { useTheme } from '@/theme/useTheme';
 
 import type { MapSurfaceProps } from '../mapTypes';
 import { useMapLibre } from './MapLibreContext';
-import { createTileLoader, TILE_PROTOCOL } from './tileProtocol';
+import { createTileLoader, TILE_PROTOCOLS } from './tileProtocol';
 
 const LAND_ID = 'land';
 const TILES_ID = 'tiles';
-const DARK_OVERLAY_ID = 'dark-overlay';
+const LAND_COLORS = { light: MAP_COLORS.land, dark: `rgb(${DARK_LAND_RGB.join()})` };
 const LOADING_EVENTS = [
   'sourcedataloading',
   'sourcedata',
@@ -32,26 +33,24 @@ export function WebTileLayer({
   const api = useApi();
   const urlTemplate = api.resolveApiUrl(getTilePathTemplate(scale));
 
-  useLayoutEffect(() => addProtocol(TILE_PROTOCOL, createTileLoader(api)), [api]);
+  useLayoutEffect(
+    () => addProtocol(TILE_PROTOCOLS[scheme], createTileLoader(api, scheme)),
+    [api, scheme],
+  );
 
   useLayoutEffect(() => {
     const [lowestLineId] = map.getLayersOrder();
-    const addBackground = (id: string, color: string): unknown =>
-      map.addLayer({ id, type: 'background', paint: { 'background-color': color } }, lowestLineId);
     map.addSource(TILES_ID, {
       type: 'raster',
-      tiles: [`${TILE_PROTOCOL}://${urlTemplate}`],
+      tiles: [`${TILE_PROTOCOLS[scheme]}://${urlTemplate}`],
       tileSize: TILE_SIZE_PX,
       minzoom: MIN_TILE_ZOOM,
       maxzoom: MAX_TILE_ZOOM,
     });
-    addBackground(LAND_ID, MAP_COLORS.land);
+    const paint = { 'background-color': LAND_COLORS[scheme] };
+    map.addLayer({ id: LAND_ID, type: 'background', paint }, lowestLineId);
     map.addLayer({ id: TILES_ID, type: 'raster', source: TILES_ID }, lowestLineId);
-    addBackground(DARK_OVERLAY_ID, scheme === 'dark' ? MAP_COLORS.darkOverlay : 'transparent');
-    return () => {
-      for (const layerId of [LAND_ID, TILES_ID, DARK_OVERLAY_ID]) map.removeLayer(layerId);
-      map.removeSource(TILES_ID);
-    };
+    return () => void map.removeLayer(LAND_ID).removeLayer(TILES_ID).removeSource(TILES_ID);
   }, [map, urlTemplate, scheme]);
 
   useLayoutEffect(() => {

@@ -1,3 +1,4 @@
+import { convertToDarkTile } from '@vadrouille/domain/map/dark-tile';
 import type { Tile } from '@vadrouille/domain/tiles/tile';
 import type { AddProtocolAction } from 'maplibre-gl';
 
@@ -6,11 +7,16 @@ import { ApiError } from '@/services/api/ApiError';
 import { requestWithFallback } from '@/services/offline/requestWithFallback';
 import { readSavedTile } from '@/services/offline/savedTiles';
 import { getRegions } from '@/services/regions/regionsStore';
+import { waitForDelay } from '@/services/waitForDelay';
+import type { ColorScheme } from '@/theme/colors';
 
 import { computeRetryDelayMs, shouldRetryTile } from '../tileRetry';
 
-/** MapLibre loads `tile://<url>` through `createTileLoader`, which retries and reads saved tiles. */
-export const TILE_PROTOCOL = 'tile';
+/** MapLibre loads `<protocol>://<url>` through `createTileLoader`. */
+export const TILE_PROTOCOLS: Record<ColorScheme, string> = {
+  light: 'light-tile',
+  dark: 'dark-tile',
+};
 
 function createTileError(url: string, status: number | null): ApiError {
   const message = `The tile at url (${url}) gave ${status ? `status ${status}` : 'no response'}`;
@@ -22,32 +28,34 @@ function parseTileUrl(url: string): Tile {
   return { z: Number(z), x: Number(x), y: Number(y) };
 }
 
-async function fetchTile(url: string, signal?: AbortSignal): Promise<{ data: ArrayBuffer }> {
+async function fetchTile(url: string, signal?: AbortSignal): Promise<ArrayBuffer> {
   for (let retryCount = 0; ; retryCount++) {
     const response = await fetch(url, { signal }).catch((error: unknown) => {
       throw signal?.aborted ? error : createTileError(url, null);
     });
-    if (response.ok) return { data: await response.arrayBuffer() };
+    if (response.ok) return response.arrayBuffer();
     if (!shouldRetryTile(response.status, retryCount)) throw createTileError(url, response.status);
-    await new Promise((resolve) => {
-      setTimeout(resolve, computeRetryDelayMs(retryCount));
-      signal?.addEventListener('abort', resolve);
-    });
+    await waitForDelay(computeRetryDelayMs(retryCount), signal);
   }
 }
 
-export function createTileLoader(api: ApiClient): AddProtocolAction {
-  return async (request, { signal }) => {
-    const url = request.url.replace(`${TILE_PROTOCOL}://`, '');
-    if (getRegions().length === 0) return fetchTile(url, signal);
-    const { data } = await requestWithFallback<{ data: ArrayBuffer | null }>(api, {
-      sendRequest: (requestSignal) => fetchTile(url, requestSignal),
-      // Never null: a tile that waits for a silent server would block the saved ones in the queue.
-      readFallback: async () => ({ data: await readSavedTile(parseTileUrl(url)) }),
-      signal,
-    });
-    // On status 404, MapLibre enlarges a tile of a lower zoom.
-    if (!data) throw createTileError(url, 404);
-    return { data };
+async function loadTile(api: ApiClient, url: string, signal: AbortSignal): Promise<ArrayBuffer> {
+  if (getRegions().length === 0) return fetchTile(url, signal);
+  const { data } = await requestWithFallback<{ data: ArrayBuffer | null }>(api, {
+    sendRequest: async (requestSignal) => ({ data: await fetchTile(url, requestSignal) }),
+    // Never null: a tile that waits for a silent server would block the saved ones in the queue.
+    readFallback: async () => ({ data: await readSavedTile(parseTileUrl(url)) }),
+    signal,
+  });
+  // On status 404, MapLibre enlarges a tile of a lower zoom.
+  if (!data) throw createTileError(url, 404);
+  return data;
+}
+
+/** Converts dark tiles in the browser, so that saved tiles are converted too. */
+export function createTileLoader(api: ApiClient, scheme: ColorScheme): AddProtocolAction {
+  return async ({ url }, { signal }) => {
+    const data = await loadTile(api, url.replace(`${TILE_PROTOCOLS[scheme]}://`, ''), signal);
+    return { data: scheme === 'dark' ? convertToDarkTile(new Uint8Array(data)).buffer : data };
   };
 }

@@ -251,7 +251,11 @@ describe('after a restart', () => {
     await walkToReturnLeg();
     await alterState();
 
-    expect((await launchSession()).store.getState()).toEqual({ isRestored: true, snapshot: null });
+    expect((await launchSession()).store.getState()).toEqual({
+      isRestored: true,
+      isSuspended: false,
+      snapshot: null,
+    });
     expect(mockDevice.taskOptions).toBeNull();
     expect(showToast).toHaveBeenCalledTimes(expectedToastCount);
   });

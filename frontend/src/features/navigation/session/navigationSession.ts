@@ -26,11 +26,13 @@ import { acquireTabLock } from './tabLock';
 const WATCH_RETRY_DELAY_MS = 5000;
 
 /** `unavailable` means that the position watch did not start, usually because location is off. */
-export type StartResult = 'started' | 'denied' | 'unavailable';
+type StartResult = 'started' | 'denied' | 'unavailable';
 
-export interface SessionState {
+interface SessionState {
   /** False until the navigation of the previous run, if any, has been resumed. */
   isRestored: boolean;
+  /** True while the saved navigation is left to another browser tab. */
+  isSuspended: boolean;
   /** Null when idle. It stays after arrival, until `stopNavigation`. */
   snapshot: NavigationSnapshot | null;
 }
@@ -41,16 +43,20 @@ export interface NavigationSession {
   /** Asks for the location permission if needed, and replaces any running navigation. */
   startNavigation: (plan: NavigationPlan) => Promise<StartResult>;
   stopNavigation: () => void;
+  /** Takes a suspended navigation back from the other browser tab. */
+  reclaimNavigation: () => void;
   setMuted: (isMuted: boolean) => void;
 }
 
 function createNavigationSession(services: AppServices): NavigationSession {
   const { locationProvider, crashReporter } = services;
-  const store = createStore<SessionState>(() => ({ isRestored: false, snapshot: null }));
+  const store = createStore<SessionState>(() => ({
+    isRestored: false,
+    isSuspended: false,
+    snapshot: null,
+  }));
   let controller: NavigationController | null = null;
   let watchRetryTimer: ReturnType<typeof setTimeout> | undefined;
-  /** True while the saved navigation is left to another browser tab. */
-  let isSuspended = false;
 
   function reportError(error: Error): void {
     crashReporter.reportError(error);
@@ -70,7 +76,7 @@ function createNavigationSession(services: AppServices): NavigationSession {
   }
 
   function suspendNavigation(): void {
-    isSuspended = true;
+    store.setState({ isSuspended: true });
     stopGuidance();
   }
 
@@ -122,8 +128,7 @@ function createNavigationSession(services: AppServices): NavigationSession {
     await hydratePersistedStores();
     const saved = await loadSavedNavigation();
     if (!saved) return locationProvider.stopPositionWatch();
-    isSuspended = !acquireTabLock(suspendNavigation);
-    if (isSuspended) return;
+    if (!acquireTabLock(suspendNavigation)) return store.setState({ isSuspended: true });
     prepareSpeech().catch(reportError);
     startController(saved.record, saved.checkpoint);
     resumeWatch();
@@ -132,16 +137,20 @@ function createNavigationSession(services: AppServices): NavigationSession {
   }
 
   async function runRestoration(): Promise<void> {
-    isSuspended = false;
+    store.setState({ isRestored: false, isSuspended: false });
     await restoreNavigation().catch(reportError);
     store.setState({ isRestored: true });
   }
 
   let restoration = runRestoration();
 
+  function reclaimNavigation(): void {
+    if (store.getState().isSuspended) restoration = runRestoration();
+  }
+
   AppState.addEventListener('change', (status) => {
     if (status !== 'active') return;
-    if (isSuspended) restoration = runRestoration();
+    reclaimNavigation();
     // Android restarts its foreground service only from the foreground.
     resumeWatch();
   });
@@ -157,7 +166,7 @@ function createNavigationSession(services: AppServices): NavigationSession {
     if (!(await requestPermission())) return 'denied';
     const record = { id: createUuid(), plan, maneuverLocale: getLocale() };
     const isReplacement = controller !== null;
-    isSuspended = false;
+    store.setState({ isSuspended: false });
     acquireTabLock(suspendNavigation);
     startController(record);
     savePlan(record);
@@ -177,7 +186,7 @@ function createNavigationSession(services: AppServices): NavigationSession {
     if (isMuted) stopSpeech().catch(reportError);
   }
 
-  return { store, startNavigation, stopNavigation, setMuted };
+  return { store, startNavigation, stopNavigation, reclaimNavigation, setMuted };
 }
 
 const sessionsByServices = new WeakMap<AppServices, NavigationSession>();

@@ -28,7 +28,3 @@ export function useGuidance(): Guidance | null {
 export function useActivePlan(): NavigationPlan | null {
   return useStore(useNavigationSession().store, ({ snapshot }) => snapshot?.plan ?? null);
 }
-
-export function useIsNavigationRestored(): boolean {
-  return useStore(useNavigationSession().store, ({ isRestored }) => isRestored);
-}
