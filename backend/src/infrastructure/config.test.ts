@@ -24,3 +24,16 @@ it('names every invalid variable without echoing its value', () => {
   expect(parseInvalidConfig).toThrow(/DATABASE_URL.*PORT.*AUTH_SECRET.*SMTP_URL.*MAIL_FROM/s);
   expect(parseInvalidConfig).not.toThrow('short-secret');
 });
+
+it.each([
+  ['SMTP_URL', '', 'is required'],
+  ['SMTP_URL', 'mail.example.org', 'must be an smtp:// or smtps:// URL'],
+  ['PUBLIC_URL', 'example.org', 'must be a URL that starts with http:// or https://'],
+  ['PORT', 'http', 'must be an integer from 0 to 65535'],
+  ['METRICS_PORT', '0', 'must be an integer from 1 to 65535'],
+  ['RUN_JOBS', 'sometimes', 'must be true or false'],
+])('states the expected format when %s is "%s"', (name, value, expectedMessage) => {
+  expect(() => parseConfig(serverConfigSchema, { [name]: value })).toThrow(
+    `${name}: ${expectedMessage}`,
+  );
+});

@@ -5,6 +5,22 @@ import { z } from 'zod';
 import { OperatorError } from './operator-error';
 
 const AUTH_SECRET_MIN_LENGTH = 32;
+const MAX_PORT = 65_535;
+
+/** Replaces zod's message for a value that is set. `parseConfig` words a missing one. */
+function describeFormat(message: string): { error: z.core.$ZodErrorMap } {
+  return { error: ({ input }) => (input === undefined ? undefined : message) };
+}
+
+function createPortSchema(minPort: number): z.ZodCoercedNumber {
+  const format = describeFormat(`must be an integer from ${minPort} to ${MAX_PORT}`);
+  return z.coerce.number(format).int().min(minPort).max(MAX_PORT);
+}
+
+export const httpUrlSchema = z.url({
+  protocol: /^https?$/,
+  ...describeFormat('must be a URL that starts with http:// or https://'),
+});
 
 /** Variables that every command needs. */
 export const storageConfigSchema = z.object({
@@ -17,9 +33,7 @@ export const storageConfigSchema = z.object({
     .transform((directory) => path.resolve(directory)),
 });
 
-export const baseUrlSchema = z
-  .url({ protocol: /^https?$/ })
-  .transform((url) => url.replace(/\/+$/, ''));
+export const baseUrlSchema = httpUrlSchema.transform((url) => url.replace(/\/+$/, ''));
 
 /** Variables of the forecast download. */
 export const forecastConfigSchema = storageConfigSchema.extend({
@@ -30,8 +44,8 @@ export const forecastConfigSchema = storageConfigSchema.extend({
 /** Variables of the HTTP listener. */
 export const listenerConfigSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-  PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
+  PORT: createPortSchema(0).default(3000),
+  PUBLIC_URL: httpUrlSchema.optional(),
   TRUST_PROXY: z
     .string()
     .transform((list) => list.split(',').map((address) => address.trim()))
@@ -49,18 +63,26 @@ export const listenerConfigSchema = z.object({
 export const serverConfigSchema = z.object({
   ...storageConfigSchema.shape,
   ...listenerConfigSchema.shape,
-  AUTH_SECRET: z.string().min(AUTH_SECRET_MIN_LENGTH),
-  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
-  MAIL_FROM: z.string().includes('@'),
+  AUTH_SECRET: z
+    .string()
+    .min(AUTH_SECRET_MIN_LENGTH, `must have at least ${AUTH_SECRET_MIN_LENGTH} characters`),
+  SMTP_URL: z.url({
+    protocol: /^smtps?$/,
+    ...describeFormat('must be an smtp:// or smtps:// URL, with its password percent-encoded'),
+  }),
+  MAIL_FROM: z.string().includes('@', 'must contain an email address'),
   OPERATOR_NAME: z.string().optional(),
   OPERATOR_ADDRESS: z.string().optional(),
   OPERATOR_EMAIL: z.email().optional(),
   HOSTING_PROVIDER: z.string().optional(),
   SPONSORS_FILE: z.string().optional(),
-  RUN_JOBS: z.stringbool().default(true),
+  RUN_JOBS: z.stringbool(describeFormat('must be true or false')).default(true),
   METRICS_HOST: z.string().default('127.0.0.1'),
-  METRICS_PORT: z.coerce.number().int().min(1).max(65_535).optional(),
-  BUGSNAG_API_KEY: z.hex().length(32).optional(),
+  METRICS_PORT: createPortSchema(1).optional(),
+  BUGSNAG_API_KEY: z
+    .string()
+    .regex(/^[0-9a-f]{32}$/i, 'must be 32 hexadecimal digits')
+    .optional(),
   BUGSNAG_NOTIFY_URL: baseUrlSchema.optional(),
 });
 export type ServerConfig = z.infer<typeof serverConfigSchema>;

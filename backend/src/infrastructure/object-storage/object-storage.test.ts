@@ -68,3 +68,11 @@ it('refuses a partial S3 configuration', async () => {
     /S3_ACCESS_KEY_ID: is required/,
   );
 });
+
+it('refuses a storage directory that cannot be created', async () => {
+  const pathBelowFile = path.join(import.meta.filename, 'storage');
+
+  await expect(createObjectStorage(pathBelowFile, {})).rejects.toThrow(
+    /STORAGE_DIR \(.+\) must be a writable directory/,
+  );
+});
