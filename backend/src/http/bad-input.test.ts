@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { PassThrough } from 'node:stream';
 
 import { UPLOAD_MAX_BYTES } from '@vadrouille/domain/photos/photo';
+import sharp from 'sharp';
 import { expect, it } from 'vitest';
 
 import { startFileBackend } from '../../../test/backend-fixture';
@@ -16,10 +17,11 @@ const INPUT_COUNT_PER_ROUTE = Number(process.env.BAD_INPUT_COUNT ?? 20);
 
 const backend = await startFileBackend();
 const image = await createJpeg(64, 64);
+const tile = await sharp(image).png({ palette: true }).toBuffer();
 // Rendering would take half of this file's time. The tile tests cover it.
 Object.assign(backend.server.tileSource, {
-  getTile: async () => image,
-  measureTile: async () => image.length,
+  getTile: async () => tile,
+  measureTile: async () => tile.length,
 });
 const { paths } = (await backend.server.inject('/openapi.json')).json();
 const routes = Object.entries(paths).flatMap(([path, operations]) =>
@@ -96,7 +98,7 @@ it.each(routes)('$method $path gives no 500 for bad input', async (route) => {
       if (statusCode === 500) {
         const logLine = backend.logLines.findLast((line) => line.includes('Request failed'));
         failures.push(
-          `${role} ${JSON.stringify(input).slice(0, 400)}: ${JSON.parse(logLine).err.message}`,
+          `${role} ${JSON.stringify(input).slice(0, 400)}: ${JSON.parse(logLine).err.stack}`,
         );
       }
       // A write can delete its target, or make the next one a conflict.
