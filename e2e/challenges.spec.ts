@@ -42,7 +42,9 @@ test('a moderator closes a challenge, whose winner is shown, and opens a planned
   const voteResponse = page.waitForResponse('**/votes');
   await page.getByRole('checkbox', { name: 'Helpful' }).click();
   await voteResponse;
-  await getButton(page, 'Close').click();
+  await page.keyboard.press('ArrowRight');
+  await expect(page.getByText('Photo by Inès')).toBeVisible();
+  await page.keyboard.press('Escape');
   await expect(getButton(page, 'Entry by Malo, 1 Helpful vote')).toBeVisible();
 
   await page.goto('/moderation?section=challenges');

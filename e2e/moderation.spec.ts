@@ -33,6 +33,11 @@ test('a moderator edits and approves a flagged submission', async ({ page, backe
   await expect(card).toContainText('May contain offensive language');
   await expect(card.locator('img')).not.toHaveJSProperty('naturalWidth', 0);
   await expectNoAccessibilityViolations(page);
+  await getButton(card, 'Enlarge the photo').click();
+  await expect(getButton(page, 'Close')).toBeFocused();
+  await page.keyboard.press('Tab');
+  await expect(page.getByRole('group', { name: 'Crique des Pins' })).toBeFocused();
+  await page.keyboard.press('Escape');
 
   await getButton(card, 'Edit').click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Anse des Pins');

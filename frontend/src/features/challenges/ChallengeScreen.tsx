@@ -1,12 +1,10 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { PhotoPager } from '@/features/photos/PhotoPager';
+import { PhotoViewer } from '@/features/photos/PhotoViewer';
 import { goBackOrReplace } from '@/services/navigation';
 import { useDocumentTitle } from '@/services/useDocumentTitle';
 
@@ -18,7 +16,6 @@ export function ChallengeScreen(): ReactElement {
   const { t } = useTranslation('challenges');
   const { id, photo: photoId } = useLocalSearchParams<{ id: string; photo?: string }>();
   const { data: entries = [], error, hasNextPage, isFetching, fetchNextPage } = useEntries(id);
-  const { width, height } = useWindowDimensions();
   const index = entries.findIndex((entry) => entry.id === photoId);
   const canLoadNextPage = hasNextPage && !isFetching && !error;
   useDocumentTitle(t('title'));
@@ -39,18 +36,11 @@ export function ChallengeScreen(): ReactElement {
     );
   }
   return (
-    <>
-      <StatusBar style="light" />
-      <PhotoPager
-        key={[width, ...entries.map((entry) => entry.id)].join()}
-        photos={entries}
-        index={index}
-        width={width}
-        height={height}
-        onIndexChange={(nextIndex) => router.setParams({ photo: entries[nextIndex]?.id })}
-        onEndReached={() => canLoadNextPage && void fetchNextPage()}
-        onClose={() => goBackOrReplace({ pathname: '/challenge/[id]', params: { id } })}
-      />
-    </>
+    <PhotoViewer
+      photos={entries}
+      index={index}
+      onEndReached={() => canLoadNextPage && void fetchNextPage()}
+      onClose={() => goBackOrReplace({ pathname: '/challenge/[id]', params: { id } })}
+    />
   );
 }

@@ -1,12 +1,13 @@
 import type { Challenge } from '@vadrouille/domain/challenges/challenge';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
 import { useRefetchOnFocus } from '@/features/community/useRefetchOnFocus';
 import { radii, spacing } from '@/theme/metrics';
 
@@ -47,20 +48,19 @@ function EntryGrid({ challenge }: { challenge: Challenge }): ReactElement {
 
 /** A challenge with its entries. `challengeId` may be `current`. */
 export function ChallengeView({ challengeId }: { challengeId: string }): ReactElement {
-  const { t } = useTranslation();
   const { data: challenge, error, refetch } = useChallenge(challengeId);
   useRefetchOnFocus(refetch);
   if (challenge) return <EntryGrid key={challenge.id} challenge={challenge} />;
   if (error) return <ErrorState error={error} onRetry={() => void refetch()} />;
   return (
-    <View accessible role="progressbar" aria-label={t('loading')} style={styles.skeletons}>
+    <SkeletonGroup style={styles.skeletons}>
       <Skeleton height={206} radius={radii.xl} />
       <Skeleton height={36} />
       <Skeleton height={170} radius={radii.lg} />
-    </View>
+    </SkeletonGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  skeletons: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  skeletons: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
 });

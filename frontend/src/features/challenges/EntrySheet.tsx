@@ -53,7 +53,7 @@ export function EntrySheet({ challenge, onClose }: EntrySheetProps): ReactElemen
       fieldNames={['file']}
       isDirty={pickedId !== undefined && !mutation.isPending}
       isSubmitDisabled={pickedId === undefined}
-      discardText={t('photos:add.discard', { returnObjects: true })}
+      discardText={t('entry.discard', { returnObjects: true })}
       onSubmit={() => pickedId && runAsExplorer(() => mutation.mutate(pickedId))}
       onClose={discardEntry}
     >

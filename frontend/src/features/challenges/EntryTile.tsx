@@ -1,5 +1,4 @@
 import type { UploadedPhoto } from '@vadrouille/domain/photos/photo';
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
+import { RemotePhoto } from '@/features/photos/RemotePhoto';
 import { useVote } from '@/features/votes/useVote';
-import { useApi } from '@/services/api/useApi';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { radii, spacing } from '@/theme/metrics';
 
@@ -19,7 +18,6 @@ interface EntryTileProps {
 
 export function EntryTile({ entry, onPress }: EntryTileProps): ReactElement {
   const { t } = useTranslation(['challenges', 'community']);
-  const { resolveApiUrl } = useApi();
   const styles = useStyles();
   const { helpfulCount, viewerVote } = useVote('photo', entry);
   const name = entry.author?.displayName ?? t('community:unnamedAuthor');
@@ -29,11 +27,7 @@ export function EntryTile({ entry, onPress }: EntryTileProps): ReactElement {
       style={styles.tile}
       onPress={onPress}
     >
-      <Image
-        source={resolveApiUrl(entry.thumbnailUrl)}
-        accessibilityLabel=""
-        style={StyleSheet.absoluteFill}
-      />
+      <RemotePhoto url={entry.thumbnailUrl} style={StyleSheet.absoluteFill} />
       <View style={styles.votes}>
         <Icon name={viewerVote === 'helpful' ? 'thumb-up-alt' : 'thumb-up-off-alt'} size={16} />
         <Text variant="label">{helpfulCount}</Text>
@@ -50,7 +44,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     padding: spacing.sm,
     borderRadius: radii.lg,
     overflow: 'hidden',
-    backgroundColor: colors.skeleton,
   },
   votes: {
     flexDirection: 'row',

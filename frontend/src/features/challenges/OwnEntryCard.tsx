@@ -1,31 +1,23 @@
 import type { UploadedPhoto } from '@vadrouille/domain/photos/photo';
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { FormError } from '@/components/ui/FormError';
 import { Text } from '@/components/ui/Text';
+import { RemotePhoto } from '@/features/photos/RemotePhoto';
 import { DeleteButton } from '@/features/uploads/DeleteButton';
 import { useContributionDeletion } from '@/features/uploads/useContributionDeletion';
 import { HiddenNotice } from '@/features/votes/HiddenNotice';
-import { useApi } from '@/services/api/useApi';
 import { radii, spacing } from '@/theme/metrics';
 
 export function OwnEntryCard({ entry }: { entry: UploadedPhoto }): ReactElement {
   const { t } = useTranslation('challenges');
-  const { resolveApiUrl } = useApi();
   const deletion = useContributionDeletion(`/photos/${entry.id}`);
   return (
     <Card padded={false} style={styles.card}>
       <View style={styles.row}>
-        <Image
-          source={resolveApiUrl(entry.thumbnailUrl)}
-          accessibilityLabel=""
-          cachePolicy="memory"
-          style={styles.thumbnail}
-        />
+        <RemotePhoto url={entry.thumbnailUrl} cachePolicy="memory" style={styles.thumbnail} />
         <Text variant="bodyStrong" style={styles.title}>
           {t('entry.own')}
         </Text>
@@ -38,7 +30,6 @@ export function OwnEntryCard({ entry }: { entry: UploadedPhoto }): ReactElement 
         />
       </View>
       <HiddenNotice content={entry} />
-      <FormError error={deletion.error} />
     </Card>
   );
 }

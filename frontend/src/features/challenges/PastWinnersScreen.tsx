@@ -2,7 +2,7 @@ import { type Challenge, challengeSchema } from '@vadrouille/domain/challenges/c
 import { capitalizeText } from '@vadrouille/domain/i18n/capitalize-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
@@ -13,6 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/i18n/useFormatters';
 import { useLocale } from '@/i18n/useLocale';
 import { usePagedQuery } from '@/services/api/usePagedQuery';
+import { spacing } from '@/theme/metrics';
 
 import { openChallenge } from './openChallenge';
 import { WinnerCard } from './WinnerCard';
@@ -33,6 +34,7 @@ export function PastWinnersScreen(): ReactElement {
         <SectionHeader
           title={challenge.theme[locale]}
           action={{ label: t('entries'), onPress: () => openChallenge(challenge.id) }}
+          style={styles.heading}
         />
         <WinnerCard challenge={challenge} />
       </View>
@@ -59,3 +61,5 @@ export function PastWinnersScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ heading: { marginBottom: spacing.xs } });

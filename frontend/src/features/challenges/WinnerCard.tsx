@@ -1,26 +1,23 @@
 import type { Challenge } from '@vadrouille/domain/challenges/challenge';
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { AuthorHeader } from '@/features/community/AuthorHeader';
+import { RemotePhoto } from '@/features/photos/RemotePhoto';
 import { useLocale } from '@/i18n/useLocale';
-import { useApi } from '@/services/api/useApi';
-import { createThemedStyles } from '@/theme/createThemedStyles';
-import { radii, spacing } from '@/theme/metrics';
+import { spacing } from '@/theme/metrics';
 
 import { openChallenge } from './openChallenge';
 
 /** Renders nothing for a challenge that no entry has won. */
 export function WinnerCard({ challenge }: { challenge: Challenge }): ReactElement | null {
   const { t } = useTranslation('challenges');
-  const { resolveApiUrl } = useApi();
   const locale = useLocale();
-  const styles = useStyles();
   const { id, theme, winner, winningVoteCount } = challenge;
   if (winningVoteCount === null) return null;
   if (!winner) return <Banner icon="emoji-events" message={t('winners.removed')} />;
@@ -35,13 +32,13 @@ export function WinnerCard({ challenge }: { challenge: Challenge }): ReactElemen
         aria-label={t('winners.openPhoto', { theme: theme[locale] })}
         onPress={() => openChallenge(id, winner.id)}
       >
-        <Image source={resolveApiUrl(winner.url)} accessibilityLabel="" style={styles.image} />
+        <RemotePhoto url={winner.url} placeholderUrl={winner.thumbnailUrl} style={styles.image} />
       </PressableScale>
     </Card>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  image: { aspectRatio: 3 / 2, borderRadius: radii.md, backgroundColor: colors.skeleton },
-}));
+  image: { aspectRatio: 3 / 2 },
+});

@@ -22,7 +22,7 @@ export function AuthorHeader({ author, caption, trailing }: AuthorHeaderProps): 
       <Avatar name={name} size={40} />
       <View style={styles.texts}>
         <View style={styles.nameRow}>
-          <Text variant="bodyStrong" numberOfLines={2} style={styles.texts}>
+          <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
             {name ?? t('unnamedAuthor')}
           </Text>
           {trailing}
@@ -37,6 +37,8 @@ export function AuthorHeader({ author, caption, trailing }: AuthorHeaderProps): 
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  // `trailing` drops under a long name.
+  nameRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  name: { flexGrow: 1, maxWidth: '100%' },
   texts: { flex: 1 },
 });

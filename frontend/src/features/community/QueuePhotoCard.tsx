@@ -1,27 +1,24 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { PhotoWithPlace } from '@vadrouille/domain/photos/photo';
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { openGallery } from '@/features/photos/openGallery';
+import { RemotePhoto } from '@/features/photos/RemotePhoto';
 import { PlaceLink } from '@/features/places/PlaceLink';
 import { VoteButtons } from '@/features/votes/VoteButtons';
 import { useFormatters } from '@/i18n/useFormatters';
-import { useApi } from '@/services/api/useApi';
-import { createThemedStyles } from '@/theme/createThemedStyles';
-import { radii, spacing } from '@/theme/metrics';
+import { spacing } from '@/theme/metrics';
 
 import { AuthorHeader } from './AuthorHeader';
 
 export function QueuePhotoCard({ photo }: { photo: PhotoWithPlace }): ReactElement {
   const { t } = useTranslation('community');
   const { formatDate } = useFormatters();
-  const { resolveApiUrl } = useApi();
   const queryClient = useQueryClient();
-  const styles = useStyles();
 
   function openPhoto(): void {
     // The cached gallery may predate `photo`.
@@ -37,25 +34,14 @@ export function QueuePhotoCard({ photo }: { photo: PhotoWithPlace }): ReactEleme
         aria-label={t('queue.openPhoto', { placeName: photo.place.name })}
         onPress={openPhoto}
       >
-        <Image
-          source={resolveApiUrl(photo.url)}
-          placeholder={{ uri: resolveApiUrl(photo.thumbnailUrl) }}
-          placeholderContentFit="cover"
-          accessibilityLabel=""
-          style={styles.image}
-        />
+        <RemotePhoto url={photo.url} placeholderUrl={photo.thumbnailUrl} style={styles.image} />
       </PressableScale>
       <VoteButtons targetType="photo" content={photo} />
     </Card>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  image: {
-    aspectRatio: 3 / 2,
-    marginTop: spacing.xs,
-    borderRadius: radii.md,
-    backgroundColor: colors.skeleton,
-  },
-}));
+  image: { aspectRatio: 3 / 2, marginTop: spacing.xs },
+});

@@ -5,6 +5,7 @@ import {
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
@@ -15,15 +16,21 @@ import { usePagedQuery } from '@/services/api/usePagedQuery';
 import { QueuePhotoCard } from './QueuePhotoCard';
 import { useRefetchOnFocus } from './useRefetchOnFocus';
 
-function renderItem(item: ReviewQueueItem): ReactElement {
-  if (item.targetType === 'photo') return <QueuePhotoCard photo={item} />;
-  return <ReviewCard review={item} place={item.place} />;
-}
+/** The window width in points, at 100% text size, from which a review fits both vote labels. */
+const FLAG_LABEL_MIN_WIDTH = 375;
 
 export function ReviewQueueSegment(): ReactElement {
   const { t } = useTranslation(['community', 'common']);
   const query = usePagedQuery(['reviewQueue'], '/review-queue', reviewQueueItemSchema);
+  const { width, fontScale } = useWindowDimensions();
+  const hasFlagLabel = width >= FLAG_LABEL_MIN_WIDTH * fontScale;
   useRefetchOnFocus(query.refetch);
+
+  function renderItem(item: ReviewQueueItem): ReactElement {
+    if (item.targetType === 'photo') return <QueuePhotoCard photo={item} />;
+    return <ReviewCard review={item} place={item.place} hasFlagLabel={hasFlagLabel} />;
+  }
+
   return (
     <PagedList
       query={query}

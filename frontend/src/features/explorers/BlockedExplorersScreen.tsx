@@ -23,7 +23,7 @@ function BlockedExplorerCard({ explorer }: { explorer: Author }): ReactElement {
     <Card style={styles.row}>
       <AuthorLink author={explorer} style={[styles.row, styles.fill]}>
         <Avatar name={explorer.displayName} size={40} />
-        <Text variant="bodyStrong" numberOfLines={2} style={styles.fill}>
+        <Text variant="bodyStrong" style={styles.fill}>
           {explorer.displayName}
         </Text>
       </AuthorLink>

@@ -8,6 +8,7 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
 import { useApi } from '@/services/api/useApi';
 import { showToast } from '@/services/toasts';
 import { radii } from '@/theme/metrics';
@@ -24,7 +25,9 @@ export function OperatorDetails(): ReactElement {
     return error ? (
       <ErrorState error={error} onRetry={() => void refetch()} />
     ) : (
-      <Skeleton height={200} radius={radii.lg} />
+      <SkeletonGroup>
+        <Skeleton height={200} radius={radii.lg} />
+      </SkeletonGroup>
     );
   }
   const { name, email, postalAddress, hostingProvider } = data;

@@ -12,10 +12,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { z } from 'zod';
 
-import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { ChallengeEditor } from '@/features/challenges/editor/ChallengeEditor';
+import { ChipPicker } from '@/features/community/ChipPicker';
 import { DangerQueueCard } from '@/features/dangers/DangerQueueCard';
 import type { moderation } from '@/i18n/areas/moderation';
 import { usePagedQuery } from '@/services/api/usePagedQuery';
@@ -23,7 +23,12 @@ import { spacing } from '@/theme/metrics';
 
 import { DecisionLog } from './DecisionLog';
 import { useQueueCounts } from './useQueueCounts';
-import { PhotoCard, ReportCard, ReviewCard, SubmissionCard } from './queueCards';
+import {
+  PhotoQueueCard,
+  ReportQueueCard,
+  ReviewQueueCard,
+  SubmissionQueueCard,
+} from './queueCards';
 import { SuspendedUserCard } from './SuspendedUserCard';
 import { UserReportCard } from './UserReportCard';
 
@@ -51,7 +56,7 @@ const SECTIONS = [
   {
     name: 'submissions',
     countName: 'submissionCount',
-    List: createQueueList('submissions', submissionSchema, SubmissionCard),
+    List: createQueueList('submissions', submissionSchema, SubmissionQueueCard),
   },
   {
     name: 'dangers',
@@ -61,22 +66,22 @@ const SECTIONS = [
   {
     name: 'photos',
     countName: 'photoCount',
-    List: createQueueList('photos', queuedPhotoSchema, PhotoCard),
+    List: createQueueList('photos', queuedPhotoSchema, PhotoQueueCard),
   },
   {
     name: 'reviews',
     countName: 'reviewCount',
-    List: createQueueList('reviews', reviewWithPlaceSchema, ReviewCard),
+    List: createQueueList('reviews', reviewWithPlaceSchema, ReviewQueueCard),
   },
   {
     name: 'replies',
     countName: 'replyCount',
-    List: createQueueList('replies', replySchema, ReviewCard),
+    List: createQueueList('replies', replySchema, ReviewQueueCard),
   },
   {
     name: 'reports',
     countName: 'reportCount',
-    List: createQueueList('reports', listingReportSchema, ReportCard),
+    List: createQueueList('reports', listingReportSchema, ReportQueueCard),
   },
   {
     name: 'users',
@@ -97,20 +102,21 @@ export function ModerationSections(): ReactElement {
   const counts = useQueueCounts();
   const params = useLocalSearchParams();
   const section = SECTIONS.find(({ name }) => name === params.section) ?? SECTIONS[0];
+  const options = SECTIONS.map(({ name, countName }) => ({
+    value: name,
+    label: [t(`sections.${name}`), countName && counts?.[countName]].filter(Boolean).join(' · '),
+  }));
   return (
     <>
-      <View role="radiogroup" aria-label={t('title')} style={styles.chips}>
-        {SECTIONS.map(({ name, countName }) => (
-          <Chip
-            key={name}
-            role="radio"
-            label={[t(`sections.${name}`), countName && counts?.[countName]]
-              .filter(Boolean)
-              .join(' · ')}
-            selected={name === section.name}
-            onPress={() => router.setParams({ section: name })}
-          />
-        ))}
+      <View style={styles.chips}>
+        {/* The counts widen the chips, so the picker must scroll to the selection again. */}
+        <ChipPicker
+          key={String(counts === undefined)}
+          label={t('title')}
+          options={options}
+          value={section.name}
+          onSelect={(name) => router.setParams({ section: name })}
+        />
       </View>
       <section.List />
     </>
@@ -118,11 +124,5 @@ export function ModerationSections(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  chips: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.sm,
-  },
+  chips: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });

@@ -1,12 +1,11 @@
 import type { UploadedPhoto } from '@vadrouille/domain/photos/photo';
-import { Image } from 'expo-image';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Sheet } from '@/components/ui/Sheet';
-import { useApi } from '@/services/api/useApi';
-import { createThemedStyles } from '@/theme/createThemedStyles';
+import { RemotePhoto } from '@/features/photos/RemotePhoto';
 import { radii, spacing } from '@/theme/metrics';
 
 /** Thumbnails that open the uncropped photos. They are not public, so they skip the disk cache. */
@@ -18,8 +17,6 @@ export function PhotoPreviews({
   photos: UploadedPhoto[];
 }): ReactElement {
   const { t } = useTranslation(['moderation', 'photos']);
-  const { resolveApiUrl } = useApi();
-  const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -29,39 +26,29 @@ export function PhotoPreviews({
         style={styles.thumbnails}
       >
         {photos.map(({ id, thumbnailUrl }) => (
-          <Image
-            key={id}
-            source={resolveApiUrl(thumbnailUrl)}
-            accessibilityLabel=""
-            cachePolicy="memory"
-            style={styles.thumbnail}
-          />
+          <RemotePhoto key={id} url={thumbnailUrl} cachePolicy="memory" style={styles.thumbnail} />
         ))}
       </PressableScale>
       <Sheet visible={isOpen} title={title} onClose={() => setIsOpen(false)}>
-        {photos.map(({ id, url, width, height }, index) => (
-          <Image
-            key={id}
-            accessible
-            source={resolveApiUrl(url)}
-            accessibilityLabel={t('photos:position', { position: index + 1, total: photos.length })}
-            cachePolicy="memory"
-            style={[styles.photo, { aspectRatio: width / height }]}
-          />
-        ))}
+        {/* A keyboard can scroll the sheet only if it holds something focusable. */}
+        <View role="group" aria-label={title} tabIndex={0} style={styles.photos}>
+          {photos.map(({ id, url, width, height }, index) => (
+            <RemotePhoto
+              key={id}
+              url={url}
+              label={t('photos:position', { position: index + 1, total: photos.length })}
+              cachePolicy="memory"
+              style={{ aspectRatio: width / height }}
+            />
+          ))}
+        </View>
       </Sheet>
     </>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   thumbnails: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, borderRadius: radii.md },
-  thumbnail: {
-    flexGrow: 1,
-    flexBasis: '30%',
-    height: 140,
-    borderRadius: radii.md,
-    backgroundColor: colors.skeleton,
-  },
-  photo: { width: '100%', borderRadius: radii.md, backgroundColor: colors.skeleton },
-}));
+  thumbnail: { flexGrow: 1, flexBasis: '40%', height: 140 },
+  photos: { gap: spacing.md },
+});

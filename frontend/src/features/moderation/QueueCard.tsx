@@ -1,7 +1,6 @@
 import type { Author } from '@vadrouille/domain/contributions/author';
 import type { PlaceReference } from '@vadrouille/domain/contributions/contribution';
 import type { ModerationTargetType } from '@vadrouille/domain/moderation/decision';
-import { router } from 'expo-router';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,6 +13,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { AuthorLink } from '@/features/explorers/AuthorLink';
 import { CategoryBadge } from '@/features/places/CategoryBadge';
+import { openPlace } from '@/features/places/placeNavigation';
 import { useFormatters } from '@/i18n/useFormatters';
 import { spacing } from '@/theme/metrics';
 
@@ -58,7 +58,7 @@ export function QueueCard({
           <Heading level={2} variant="subtitle">
             {title}
           </Heading>
-          <AuthorLink author={author}>
+          <AuthorLink author={author} style={author && styles.byline}>
             <Text variant="caption" color="textSecondary">
               {[place?.commune, author?.displayName, formatDate(createdAt)]
                 .filter(Boolean)
@@ -70,7 +70,7 @@ export function QueueCard({
           <IconButton
             icon="chevron-right"
             label={t('openPlace')}
-            onPress={() => router.push({ pathname: '/place/[id]', params: { id: place.id } })}
+            onPress={() => openPlace(place.id)}
           />
         )}
       </View>
@@ -124,6 +124,8 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center' },
   texts: { flex: 1 },
+  // Offsets the link's minimum height.
+  byline: { marginVertical: -spacing.sm, paddingVertical: spacing.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   mainAction: { flexGrow: 1, paddingHorizontal: spacing.sm },
   secondaryActions: {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { AuthorHeader } from '@/features/community/AuthorHeader';
@@ -36,21 +37,19 @@ export function UserReportCard({ item }: { item: UserReport }): ReactElement {
       {isReportedUserSuspended ? (
         <DecisionButton label={t('report.close')} decision={{ ...target, action: 'approve' }} />
       ) : (
-        <View style={styles.row}>
+        <ButtonRow>
           <DecisionButton
             variant="secondary"
             label={t('moderation:actions.suspend', { name: reportedUser.displayName })}
             decision={{ targetType: 'user', targetId: reportedUser.id, action: 'suspend' }}
-            style={styles.action}
           />
           <DecisionButton
             variant="secondary"
             color="primary"
             label={t('report.dismiss')}
             decision={{ ...target, action: 'reject' }}
-            style={styles.action}
           />
-        </View>
+        </ButtonRow>
       )}
     </Card>
   );
@@ -59,5 +58,4 @@ export function UserReportCard({ item }: { item: UserReport }): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1, flexShrink: 1 },
 });

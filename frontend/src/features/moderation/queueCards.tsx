@@ -25,7 +25,7 @@ function useHidingReasons({ flags, checkReasons }: Contribution): string[] {
   return flags > 0 ? [t('flagCount', { count: flags }), ...reasons] : reasons;
 }
 
-export function SubmissionCard({ item }: { item: Submission }): ReactElement {
+export function SubmissionQueueCard({ item }: { item: Submission }): ReactElement {
   const { t } = useTranslation('errors');
   return (
     <QueueCard
@@ -43,7 +43,7 @@ export function SubmissionCard({ item }: { item: Submission }): ReactElement {
   );
 }
 
-export function PhotoCard({ item }: { item: QueuedPhoto }): ReactElement {
+export function PhotoQueueCard({ item }: { item: QueuedPhoto }): ReactElement {
   const { t } = useTranslation('moderation');
   const { place, purpose } = item;
   const title = place?.name ?? t(purpose ? `photoPurposes.${purpose}` : 'targets.photo');
@@ -69,7 +69,7 @@ export function PhotoCard({ item }: { item: QueuedPhoto }): ReactElement {
 }
 
 /** A review or a reply. */
-export function ReviewCard({ item }: { item: ReviewWithPlace | Reply }): ReactElement {
+export function ReviewQueueCard({ item }: { item: ReviewWithPlace | Reply }): ReactElement {
   const reasons = useHidingReasons(item);
   const targetType = 'rating' in item ? 'review' : 'reply';
   return (
@@ -88,7 +88,7 @@ export function ReviewCard({ item }: { item: ReviewWithPlace | Reply }): ReactEl
   );
 }
 
-export function ReportCard({ item }: { item: ListingReport }): ReactElement {
+export function ReportQueueCard({ item }: { item: ListingReport }): ReactElement {
   const { t } = useTranslation(['moderation', 'reports']);
   const { id: placeId, status } = item.place;
   const isPublished = status === 'published';

@@ -22,7 +22,7 @@ export function InboxList(): ReactElement {
   const unreadCount = useUnreadSummary()?.unreadCount ?? 0;
   const { mutate: markRead, isPending } = useReadMutation();
   const createdUntil = query.data?.[0]?.createdAt;
-  const onError = (): void => showToast({ tone: 'error', message: t('saveFailed') });
+  const showFailure = (): void => showToast({ tone: 'error', message: t('saveFailed') });
 
   return (
     <PagedList
@@ -35,7 +35,7 @@ export function InboxList(): ReactElement {
             icon="done-all"
             label={t('markAllRead')}
             loading={isPending}
-            onPress={() => markRead({ createdUntil }, { onError })}
+            onPress={() => markRead({ createdUntil }, { onError: showFailure })}
           />
         ) : undefined
       }

@@ -40,11 +40,14 @@ export function KindSwitch({ kind, savedValue, onEnable }: KindSwitchProps): Rea
         value={isPending ? variables[kind] === true : savedValue}
         onValueChange={saveValue}
       />
-      <Text variant="caption" color="textSecondary">
+      <Text variant="caption" color="textSecondary" style={styles.description}>
         {t(`kinds.${kind}.description`, { radius: formatDistance(ALERT_RADIUS_M / 1000) })}
       </Text>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingTop: spacing.xs, paddingBottom: spacing.md } });
+const styles = StyleSheet.create({
+  row: { paddingTop: spacing.xs, paddingBottom: spacing.md },
+  description: { marginTop: -spacing.xs, pointerEvents: 'none' },
+});

@@ -7,12 +7,14 @@ import { Banner } from '@/components/ui/Banner';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
 import { useUserLocation } from '@/features/location/useUserLocation';
 import { useLocale } from '@/i18n/useLocale';
 import {
   getNotificationPermission,
   requestNotificationPermission,
 } from '@/services/notifications/systemNotifications';
+import { radii } from '@/theme/metrics';
 
 import { describeChannel } from './describeNotification';
 import { KindSwitch } from './KindSwitch';
@@ -46,7 +48,10 @@ export function NotificationSettingsForm(): ReactElement {
     return error ? (
       <ErrorState error={error} onRetry={() => void refetch()} />
     ) : (
-      <Skeleton height={320} />
+      <SkeletonGroup>
+        <Skeleton height={120} radius={radii.lg} />
+        <Skeleton height={320} radius={radii.lg} />
+      </SkeletonGroup>
     );
   }
   return (

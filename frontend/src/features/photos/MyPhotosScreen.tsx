@@ -30,7 +30,7 @@ function OwnPhotoList(): ReactElement {
     <PagedList
       query={query}
       header={uploads.length > 0 ? <UploadList uploads={uploads} /> : undefined}
-      emptyState={uploads.length > 0 ? <></> : emptyState}
+      emptyState={uploads.length > 0 ? null : emptyState}
       renderItem={(photo) => <OwnPhotoCard photo={photo} />}
     />
   );

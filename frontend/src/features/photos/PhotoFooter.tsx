@@ -23,7 +23,10 @@ export function PhotoFooter({ photo }: { photo: UploadedPhoto }): ReactElement {
       ) : (
         <AuthorLink author={author}>
           <Text variant="label" color="onScrim">
-            {`${t('byline.photo', { name })} · ${formatDate(createdAt)}`}
+            {t('byline.photo', { name })}
+          </Text>
+          <Text variant="caption" color="onScrim">
+            {formatDate(createdAt)}
           </Text>
         </AuthorLink>
       )}

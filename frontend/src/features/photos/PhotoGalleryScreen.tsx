@@ -1,5 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
@@ -9,10 +8,11 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { PlaceErrorState } from '@/features/place-detail/PlaceErrorState';
+import { getPlaceHref } from '@/features/places/placeNavigation';
 import { goBackOrReplace } from '@/services/navigation';
 import { useDocumentTitle } from '@/services/useDocumentTitle';
 
-import { PhotoPager } from './PhotoPager';
+import { PhotoViewer } from './PhotoViewer';
 import { usePlacePhotos } from './usePlacePhotos';
 
 /** The route parameter `photo` holds the id of the photo in view. */
@@ -20,8 +20,8 @@ export function PhotoGalleryScreen(): ReactElement {
   const { t } = useTranslation('photos');
   const { id: placeId, photo: photoId } = useLocalSearchParams<{ id: string; photo?: string }>();
   const { photos, error, loadNextPage, retryRequest } = usePlacePhotos(placeId);
-  const { width, height } = useWindowDimensions();
-  const placeHref = { pathname: '/place/[id]', params: { id: placeId } };
+  const { height } = useWindowDimensions();
+  const placeHref = getPlaceHref(placeId);
   useDocumentTitle(t('title'));
 
   function closeGallery(): void {
@@ -56,18 +56,11 @@ export function PhotoGalleryScreen(): ReactElement {
 
   const requestedIndex = photos.findIndex(({ id }) => id === photoId);
   return (
-    <>
-      <StatusBar style="light" />
-      <PhotoPager
-        key={[width, ...photos.map(({ id }) => id)].join()}
-        photos={photos}
-        index={Math.max(0, requestedIndex)}
-        width={width}
-        height={height}
-        onIndexChange={(index) => router.setParams({ photo: photos[index]?.id })}
-        onEndReached={loadNextPage}
-        onClose={closeGallery}
-      />
-    </>
+    <PhotoViewer
+      photos={photos}
+      index={Math.max(0, requestedIndex)}
+      onEndReached={loadNextPage}
+      onClose={closeGallery}
+    />
   );
 }

@@ -1,34 +1,25 @@
 import type { Photo } from '@vadrouille/domain/photos/photo';
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
-import { useApi } from '@/services/api/useApi';
-import { createThemedStyles } from '@/theme/createThemedStyles';
 import { radii, spacing } from '@/theme/metrics';
 
 import { formatPhotoCredit } from './formatPhotoCredit';
 import { openGallery } from './openGallery';
+import { RemotePhoto } from './RemotePhoto';
 
 /** Replaces the strip for a single photo, which the top of the screen already shows. */
 export function PhotoRow({ photo }: { photo: Photo }): ReactElement {
   const { t } = useTranslation('photos');
-  const { resolveApiUrl } = useApi();
-  const styles = useStyles();
   return (
     <PressableScale onPress={() => openGallery(photo)}>
       <Card padded={false} style={styles.row}>
-        <Image
-          source={resolveApiUrl(photo.thumbnailUrl)}
-          accessibilityLabel=""
-          contentFit="cover"
-          style={styles.image}
-        />
+        <RemotePhoto url={photo.thumbnailUrl} style={styles.image} />
         <View style={styles.texts}>
           <Text variant="label">{t('open')}</Text>
           {photo.credit && (
@@ -43,8 +34,8 @@ export function PhotoRow({ photo }: { photo: Photo }): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
-  image: { width: 80, height: 60, borderRadius: radii.sm, backgroundColor: colors.skeleton },
+  image: { width: 80, height: 60, borderRadius: radii.sm },
   texts: { flex: 1, gap: spacing.xxs },
-}));
+});

@@ -1,16 +1,14 @@
 import type { Photo } from '@vadrouille/domain/photos/photo';
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
-import { useApi } from '@/services/api/useApi';
-import { createThemedStyles } from '@/theme/createThemedStyles';
-import { radii, spacing } from '@/theme/metrics';
+import { spacing } from '@/theme/metrics';
 
 import { formatPhotoCredit } from './formatPhotoCredit';
+import { RemotePhoto } from './RemotePhoto';
 
 /** Points. At this width the third photo shows at the edge of a phone, which invites a swipe. */
 export const PHOTO_TILE_SIZE = { width: 156, height: 116 };
@@ -23,8 +21,6 @@ interface PhotoStripProps {
 
 export function PhotoStrip({ photos, onPhotoPress, onEndReached }: PhotoStripProps): ReactElement {
   const { t } = useTranslation('photos');
-  const { resolveApiUrl } = useApi();
-  const styles = useStyles();
 
   function formatTileLabel({ credit }: Photo, index: number): string {
     const position = t('position', { position: index + 1, total: photos.length });
@@ -45,12 +41,7 @@ export function PhotoStrip({ photos, onPhotoPress, onEndReached }: PhotoStripPro
           style={styles.tile}
           onPress={() => onPhotoPress(photo)}
         >
-          <Image
-            source={resolveApiUrl(photo.thumbnailUrl)}
-            accessibilityLabel=""
-            contentFit="cover"
-            style={styles.image}
-          />
+          <RemotePhoto url={photo.thumbnailUrl} style={PHOTO_TILE_SIZE} />
           {photo.credit && (
             <View>
               <Text variant="caption" numberOfLines={1}>
@@ -67,9 +58,8 @@ export function PhotoStrip({ photos, onPhotoPress, onEndReached }: PhotoStripPro
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   strip: { marginHorizontal: -spacing.lg },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   tile: { width: PHOTO_TILE_SIZE.width, gap: spacing.xs },
-  image: { ...PHOTO_TILE_SIZE, borderRadius: radii.md, backgroundColor: colors.skeleton },
-}));
+});

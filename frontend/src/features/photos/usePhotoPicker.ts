@@ -1,7 +1,14 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { releasePhotos } from '@/features/uploads/uploadsStore';
-import { type PhotoSource, type PickFailure, pickPhotos } from '@/services/photos/pickPhotos';
+import {
+  type PhotoSource,
+  type PickFailure,
+  pickPhotos,
+  type PickResult,
+  storeAssets,
+  takePendingAssets,
+} from '@/services/photos/pickPhotos';
 
 export interface PhotoPicker {
   photoIds: string[];
@@ -22,6 +29,7 @@ export function usePhotoPicker(
   const [isPicking, setIsPicking] = useState(false);
   const [failure, setFailure] = useState<PickFailure | null>(null);
   const isMountedRef = useRef(false);
+  const freeCount = maxCount - photoIds.length;
 
   useEffect(() => {
     isMountedRef.current = true;
@@ -30,14 +38,24 @@ export function usePhotoPicker(
     };
   }, []);
 
-  async function addPhotos(source: PhotoSource): Promise<void> {
+  async function receivePhotos(pendingResult: Promise<PickResult>): Promise<void> {
     setIsPicking(true);
     setFailure(null);
-    const result = await pickPhotos(source, maxCount - photoIds.length);
+    const result = await pendingResult;
     if (!isMountedRef.current) return releasePhotos(result.photoIds);
     setIsPicking(false);
     setFailure(result.failure);
     if (result.photoIds.length > 0) onChange([...photoIds, ...result.photoIds]);
+  }
+
+  const recoverPhotos = useEffectEvent(async () => {
+    const assets = await takePendingAssets();
+    if (assets.length > 0) await receivePhotos(storeAssets(assets, freeCount));
+  });
+  useEffect(() => void recoverPhotos(), []);
+
+  function addPhotos(source: PhotoSource): Promise<void> {
+    return receivePhotos(pickPhotos(source, freeCount));
   }
 
   function removePhoto(removedId: string): void {

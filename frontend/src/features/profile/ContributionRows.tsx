@@ -1,3 +1,4 @@
+import type { Profile } from '@vadrouille/domain/accounts/user';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,19 +10,17 @@ import { MySubmissionsRow } from '@/features/submissions/MySubmissionsRow';
 import { useOpenSubmitPlace } from '@/features/submissions/useOpenSubmitPlace';
 import { UploadsRow } from '@/features/uploads/UploadsRow';
 import { useUploads } from '@/features/uploads/uploadsStore';
-import { useSessionUser } from '@/services/session/session';
 
 /** The lists of a signed-in user. */
-export function ContributionRows(): ReactElement {
+export function ContributionRows({ user }: { user: Profile }): ReactElement {
   const { t } = useTranslation(['moderation', 'explorers', 'photos', 'reviews', 'submissions']);
   const openSubmitPlace = useOpenSubmitPlace();
   const uploads = useUploads();
-  const user = useSessionUser();
   return (
     <ListGroup>
       {uploads.length > 0 && <UploadsRow uploads={uploads} />}
       <ListRow icon="add-location-alt" label={t('submissions:title')} onPress={openSubmitPlace} />
-      {user && (
+      {user.isProfileComplete && (
         <ListRow
           icon="badge"
           label={t('explorers:ownProfile')}

@@ -9,7 +9,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ModerationRow } from '@/features/moderation/ModerationRow';
-import { NotificationRows } from '@/features/notifications/NotificationRows';
+import { InboxButton } from '@/features/notifications/InboxButton';
+import { NotificationSettingsRow } from '@/features/notifications/NotificationSettingsRow';
 import { OfflineMapsRow } from '@/features/offline-maps/OfflineMapsRow';
 import { useLocale } from '@/i18n/useLocale';
 import { useProfileQuery } from '@/services/session/profileQueries';
@@ -35,7 +36,11 @@ export function ProfileScreen(): ReactElement {
   );
 
   return (
-    <Screen scrollable title={t('title')} header={<ScreenHeader title={t('title')} />}>
+    <Screen
+      scrollable
+      title={t('title')}
+      header={<ScreenHeader title={t('title')} trailing={user && <InboxButton />} />}
+    >
       <ProfileCard />
       {user && user.suspensionReason !== null && (
         <Banner
@@ -46,8 +51,7 @@ export function ProfileScreen(): ReactElement {
         />
       )}
       {user?.role === 'moderator' && user.isProfileComplete && <ModerationRow />}
-      {user && <NotificationRows />}
-      {user && <ContributionRows />}
+      {user && <ContributionRows user={user} />}
       <OfflineMapsRow />
       <ListGroup title={t('preferences')}>
         <PreferenceRow
@@ -69,6 +73,7 @@ export function ProfileScreen(): ReactElement {
           label={t('appearance.title')}
           options={options.appearance}
         />
+        {user && <NotificationSettingsRow />}
       </ListGroup>
       {user && <AccountRows email={user.email} />}
       <ListGroup title={t('about')}>

@@ -3,16 +3,16 @@ import type { ReviewWithPlace } from '@vadrouille/domain/reviews/review';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
+import { ReactionButton } from '@/features/votes/ReactionButton';
 
 interface RepliesButtonProps {
   review: ReviewWithPlace;
-  style?: StyleProp<ViewStyle>;
+  /** Shows only the icon and the number of replies. */
+  isCompact?: boolean;
 }
 
-export function RepliesButton({ review, style }: RepliesButtonProps): ReactElement {
+export function RepliesButton({ review, isCompact = false }: RepliesButtonProps): ReactElement {
   const { t } = useTranslation('replies');
   const queryClient = useQueryClient();
   const { id, replyCount } = review;
@@ -24,11 +24,10 @@ export function RepliesButton({ review, style }: RepliesButtonProps): ReactEleme
   }
 
   return (
-    <Button
-      variant="text"
-      icon="reply"
+    <ReactionButton
+      icon="chat-bubble-outline"
       label={replyCount > 0 ? t('count', { count: replyCount }) : t('action')}
-      style={style}
+      text={isCompact ? String(replyCount || '') : undefined}
       onPress={openReplies}
     />
   );

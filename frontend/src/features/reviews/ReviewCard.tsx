@@ -16,6 +16,8 @@ interface ReviewCardProps {
   place: PlaceReference;
   hasPlaceLink?: boolean;
   hasRepliesButton?: boolean;
+  /** The row of buttons fits two labels: this gives that of Reply to Not appropriate. */
+  hasFlagLabel?: boolean;
 }
 
 export function ReviewCard({
@@ -23,18 +25,19 @@ export function ReviewCard({
   place,
   hasPlaceLink = true,
   hasRepliesButton = true,
+  hasFlagLabel = !hasRepliesButton,
 }: ReviewCardProps): ReactElement {
   return (
     <Card testID="review" style={styles.card}>
       {hasPlaceLink && <PlaceLink place={place} />}
       <ReviewBody review={review} />
-      <VoteButtons targetType="review" content={review} />
-      {hasRepliesButton && <RepliesButton review={{ ...review, place }} style={styles.replies} />}
+      <VoteButtons targetType="review" content={review} hasFlagLabel={hasFlagLabel}>
+        {hasRepliesButton && (
+          <RepliesButton review={{ ...review, place }} isCompact={hasFlagLabel} />
+        )}
+      </VoteButtons>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: spacing.sm },
-  replies: { alignSelf: 'flex-start', margin: -spacing.sm, marginTop: 0 },
-});
+const styles = StyleSheet.create({ card: { gap: spacing.sm } });

@@ -7,7 +7,7 @@ import {
 } from '@vadrouille/domain/reviews/review';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { FormSheet } from '@/components/ui/FormSheet';
@@ -106,6 +106,7 @@ export function ReviewSheet({ place, listedReview, onClose }: ReviewSheetProps):
           placeholder={t('form.placeholder')}
           value={values.text}
           error={fieldErrors.text}
+          style={styles.text}
           onChangeText={(text) => setDraft({ ...values, text })}
         />
         <Text
@@ -116,7 +117,9 @@ export function ReviewSheet({ place, listedReview, onClose }: ReviewSheetProps):
           {t('form.length', { length: values.text.length, limit: REVIEW_TEXT_MAX_LENGTH })}
         </Text>
       </View>
+      {/* The key shows the month of a review that loads after the sheet has opened. */}
       <VisitMonthField
+        key={savedVersion?.id}
         value={values.visitMonth}
         error={fieldErrors.visitMonth}
         onChange={(visitMonth) => setDraft({ ...values, visitMonth })}
@@ -124,3 +127,5 @@ export function ReviewSheet({ place, listedReview, onClose }: ReviewSheetProps):
     </FormSheet>
   );
 }
+
+const styles = StyleSheet.create({ text: { minHeight: 128 } });

@@ -154,3 +154,40 @@ it('gives the reason of each hidden review in My reviews', async () => {
   }
   expect(screen.queryByRole('checkbox')).toBeNull();
 });
+
+it('selects the month of an old review that loads after the form has opened', async () => {
+  const review = createReview(0, { userId: user.id, visitMonth: '2019-05' });
+  const routes = {
+    ...createPlaceRoutes(),
+    '/me/reviews': () => new Promise((resolve) => setTimeout(resolve, 500, createPage([review]))),
+  };
+  await renderApp(`/place/${TEST_PLACE.id}?sheet=review`, { routes, user });
+  await screen.findByText('Your rating');
+  await advanceTime(500);
+
+  expect(await screen.findByRole('checkbox', { name: 'May 2019' })).toBeChecked();
+});
+
+it('shows a failed deletion, and no error for a review that is already deleted', async () => {
+  const review = createReview(0, { userId: user.id });
+  const routes = {
+    '/me/reviews': createPage([review]),
+    [`DELETE /reviews/${review.id}`]: failWithNetworkError,
+  };
+  await renderApp('/my-reviews', { routes, user });
+  async function deleteReview() {
+    await pressControl('button', 'Delete');
+    fireEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1));
+    await advanceTime(10);
+  }
+
+  await deleteReview();
+  expect(screen.getByTestId('own-review')).toBeOnTheScreen();
+  await pressButton('Close');
+
+  routes[`DELETE /reviews/${review.id}`] = replyWithError(404, 'not_found');
+  routes['/me/reviews'] = createPage([]);
+  await deleteReview();
+  await screen.findByText('No reviews yet');
+  expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
+});

@@ -1,10 +1,10 @@
 import type { DuplicatePlace } from '@vadrouille/domain/submissions/submission';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { openPlace } from '@/features/places/placeNavigation';
 import { useFormatters } from '@/i18n/useFormatters';
 
 export function DuplicateWarning({ place }: { place: DuplicatePlace }): ReactElement {
@@ -14,13 +14,12 @@ export function DuplicateWarning({ place }: { place: DuplicatePlace }): ReactEle
     name: place.name,
     distance: formatDistance(place.distanceM / 1000),
   });
-  const openPlace = (): void => router.push({ pathname: '/place/[id]', params: { id: place.id } });
   useAnnouncement(message);
   return (
     <Banner
       tone="warning"
       message={message}
-      action={{ label: t('uploads:view'), onPress: openPlace }}
+      action={{ label: t('uploads:view'), onPress: () => openPlace(place.id) }}
     />
   );
 }

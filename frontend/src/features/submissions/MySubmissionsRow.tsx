@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
 
-import { useOwnSubmissions, useSubmissionPolling } from './submissionQueries';
+import { useOwnSubmissions } from './submissionQueries';
 
 export function MySubmissionsRow(): ReactElement {
   const { t } = useTranslation('submissions');
-  const { query, pendingCount } = useOwnSubmissions();
-  useSubmissionPolling(query);
+  const { pendingCount } = useOwnSubmissions();
   return (
     <ListRow
       icon="where-to-vote"

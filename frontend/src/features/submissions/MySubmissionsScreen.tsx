@@ -10,14 +10,13 @@ import { UploadList } from '@/features/uploads/UploadList';
 import { spacing } from '@/theme/metrics';
 
 import { SubmissionCard } from './SubmissionCard';
-import { useOwnSubmissions, useSubmissionPolling } from './submissionQueries';
+import { useOwnSubmissions } from './submissionQueries';
 import { useOpenSubmitPlace } from './useOpenSubmitPlace';
 
 function SubmissionList(): ReactElement {
   const { t } = useTranslation('submissions');
   const openSubmitPlace = useOpenSubmitPlace();
   const { query, uploads } = useOwnSubmissions();
-  useSubmissionPolling(query);
 
   const header = (
     <View style={styles.header}>
@@ -41,7 +40,7 @@ function SubmissionList(): ReactElement {
     <PagedList
       query={query}
       header={header}
-      emptyState={uploads.length > 0 ? <></> : emptyState}
+      emptyState={uploads.length > 0 ? null : emptyState}
       renderItem={(submission) => <SubmissionCard submission={submission} />}
     />
   );

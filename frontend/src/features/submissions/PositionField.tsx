@@ -67,17 +67,17 @@ export function PositionField({
     });
   }
 
-  /** The reset keeps a late fix from moving the pin that the user placed. */
+  /** The reset keeps a late fix from moving the pin that the user set. */
   function setPinPosition({ lon, lat }: Coordinates): void {
     positionRequest.reset();
     setIsSearchingTown(false);
     onChange({ lon, lat });
   }
 
-  const placeInitialPin = useEffectEvent(() => {
+  const setInitialPin = useEffectEvent(() => {
     if (!value) requestPosition();
   });
-  useEffect(() => placeInitialPin(), []);
+  useEffect(() => setInitialPin(), []);
 
   return (
     <Field label={t('fields.position')}>
@@ -118,6 +118,7 @@ export function PositionField({
         />
       )}
       <Sheet
+        isFullHeight
         visible={isSearchingTown}
         title={t('location:chooseTown')}
         onClose={() => setIsSearchingTown(false)}

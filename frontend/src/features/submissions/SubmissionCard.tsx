@@ -1,15 +1,13 @@
 import type { Submission } from '@vadrouille/domain/submissions/submission';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/Badge';
-import { FormError } from '@/components/ui/FormError';
 import { PlaceImage } from '@/features/places/PlaceImage';
+import { openPlace } from '@/features/places/placeNavigation';
 import { ContributionCard, thumbnailStyle } from '@/features/uploads/ContributionCard';
 import { DeleteButton } from '@/features/uploads/DeleteButton';
 import { useContributionDeletion } from '@/features/uploads/useContributionDeletion';
-import { useFormatters } from '@/i18n/useFormatters';
 
 import { ResubmitButton } from './ResubmitButton';
 import { SubmissionNotice } from './SubmissionNotice';
@@ -22,34 +20,34 @@ const STATUS_BADGES = {
 
 export function SubmissionCard({ submission }: { submission: Submission }): ReactElement {
   const { t } = useTranslation(['submissions', 'common']);
-  const { formatDate } = useFormatters();
   const { id, name, category, commune, status, photos, createdAt, submittedBy } = submission;
   const deletion = useContributionDeletion(`/me/submissions/${id}`);
   const thumbnailUrl = photos[0]?.thumbnailUrl ?? null;
-  const facts = [t(`common:category.${category}`), commune, formatDate(createdAt)];
-  const openPlace = (): void => router.push({ pathname: '/place/[id]', params: { id } });
+  const isPublished = status === 'published';
+
   return (
     <ContributionCard
       thumbnail={<PlaceImage place={{ id, name, category, thumbnailUrl }} style={thumbnailStyle} />}
       title={name}
-      caption={facts.filter(Boolean).join(' · ')}
+      caption={[t(`common:category.${category}`), commune].filter(Boolean).join(' · ')}
+      createdAt={createdAt}
       badge={<Badge {...STATUS_BADGES[status]} label={t(`mine.status.${status}`)} />}
-      onPress={status === 'published' ? openPlace : undefined}
-    >
-      {status !== 'published' && (
-        <>
-          <SubmissionNotice submission={submission} />
-          {status === 'rejected' && submittedBy !== null && (
-            <ResubmitButton submission={submission} userId={submittedBy} />
-          )}
-          <FormError error={deletion.error} />
+      onPress={isPublished ? () => openPlace(id) : undefined}
+      trailing={
+        !isPublished && (
           <DeleteButton
+            isIconOnly
             title={t('mine.deleteTitle')}
             message={t('mine.deleteMessage', { name })}
             loading={deletion.isPending}
             onConfirm={deletion.mutate}
           />
-        </>
+        )
+      }
+    >
+      {!isPublished && <SubmissionNotice submission={submission} />}
+      {status === 'rejected' && submittedBy !== null && (
+        <ResubmitButton submission={submission} userId={submittedBy} />
       )}
     </ContributionCard>
   );

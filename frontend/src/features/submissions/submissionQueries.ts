@@ -11,8 +11,8 @@ import {
   type Submission,
   submissionSchema,
 } from '@vadrouille/domain/submissions/submission';
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useRef } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useRef } from 'react';
 
 import { type Upload, useUploads } from '@/features/uploads/uploadsStore';
 import { useApi } from '@/services/api/useApi';
@@ -32,40 +32,34 @@ interface OwnSubmissions {
   pendingCount: number;
 }
 
+function getPollIntervalMs(submissions: Submission[]): number | false {
+  const pendingSubmissions = submissions.filter(({ status }) => status === 'pending');
+  if (pendingSubmissions.length === 0) return false;
+  const isCheckRunning = pendingSubmissions.some(({ verdict }) => verdict === null);
+  return isCheckRunning ? CHECK_POLL_INTERVAL_MS : MODERATION_POLL_INTERVAL_MS;
+}
+
+/** Polls while the screen has focus and a submission is pending. */
 export function useOwnSubmissions(): OwnSubmissions {
-  const query = usePagedQuery(['me', 'submissions'], '/me/submissions', submissionSchema);
+  const queryClient = useQueryClient();
+  const isFocused = useIsFocused();
+  const query = usePagedQuery(['me', 'submissions'], '/me/submissions', submissionSchema, {
+    getPollIntervalMs: isFocused ? getPollIntervalMs : undefined,
+  });
   const submissions = query.data ?? [];
   const uploads = useUploads('submission').filter(
     ({ payload }) => !submissions.some(({ id }) => id === payload.id),
   );
-  const pendingCount =
-    submissions.filter(({ status }) => status === 'pending').length +
-    uploads.filter(({ refusal }) => refusal === null).length;
-  return { query, uploads, pendingCount };
-}
-
-/** Refetches `query` while the screen has focus and a submission is pending. */
-export function useSubmissionPolling({ data = [], refetch }: OwnSubmissions['query']): void {
-  const queryClient = useQueryClient();
-  const pendingSubmissions = data.filter(({ status }) => status === 'pending');
-  const pendingCount = pendingSubmissions.length;
-  const previousCountRef = useRef(pendingCount);
-  const isCheckRunning = pendingSubmissions.some(({ verdict }) => verdict === null);
-
-  useFocusEffect(
-    useCallback(() => {
-      if (pendingCount === 0) return;
-      const intervalMs = isCheckRunning ? CHECK_POLL_INTERVAL_MS : MODERATION_POLL_INTERVAL_MS;
-      const timer = setInterval(() => void refetch({ cancelRefetch: false }), intervalMs);
-      return (): void => clearInterval(timer);
-    }, [pendingCount, isCheckRunning, refetch]),
-  );
+  const undecidedCount = submissions.filter(({ status }) => status === 'pending').length;
+  const previousCountRef = useRef(undecidedCount);
 
   useEffect(() => {
-    const isDecided = pendingCount < previousCountRef.current;
-    previousCountRef.current = pendingCount;
-    if (isDecided) invalidatePlaceLists(queryClient);
-  }, [pendingCount, queryClient]);
+    if (undecidedCount < previousCountRef.current) invalidatePlaceLists(queryClient);
+    previousCountRef.current = undecidedCount;
+  }, [undecidedCount, queryClient]);
+
+  const unsentCount = uploads.filter(({ refusal }) => refusal === null).length;
+  return { query, uploads, pendingCount: undecidedCount + unsentCount };
 }
 
 /** Fails with the field code `outside_france` for such a pin, even before a category is chosen. */

@@ -22,6 +22,7 @@ import { failWithNetworkError, replyWithError } from '../../../test/stubHttp';
 jest.mock('expo-image-manipulator', () => require('../../../test/imageManipulatorMock'));
 jest.mock('expo-image-picker', () => ({
   CameraType: { back: 'back' },
+  getPendingResultAsync: jest.fn(async () => null),
   requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
   launchCameraAsync: jest.fn(async () => ({ assets: [{ uri: 'file:///camera/image.jpg' }] })),
   launchImageLibraryAsync: jest.fn(async () => ({
@@ -163,6 +164,15 @@ describe('the form', () => {
 
     await pressButton('Camera');
     expect(screen.getByText('Photos · 1 of 6')).toBeVisible();
+  });
+
+  it('recovers the photo taken while Android destroyed the app', async () => {
+    const assets = [{ uri: 'file:///camera/image.jpg' }];
+    ImagePicker.getPendingResultAsync.mockResolvedValueOnce({ assets });
+    await renderForm();
+
+    expect(screen.getByText('Photos · 1 of 6')).toBeVisible();
+    expect(getPhotoDirectory().list()).toHaveLength(1);
   });
 
   it('keeps a refused draft across a restart, and discards it only after a question', async () => {

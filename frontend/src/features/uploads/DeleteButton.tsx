@@ -1,12 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { IconButton } from '@/components/ui/IconButton';
 
 interface DeleteButtonProps {
   label?: string;
+  isIconOnly?: boolean;
   /** The confirmation's title and message. */
   title: string;
   message: string;
@@ -17,6 +18,7 @@ interface DeleteButtonProps {
 
 export function DeleteButton({
   label,
+  isIconOnly = false,
   loading,
   disabled,
   onConfirm,
@@ -27,16 +29,26 @@ export function DeleteButton({
   const actionLabel = label ?? t('actions.delete');
   return (
     <>
-      <Button
-        variant="text"
-        color="danger"
-        icon="delete-outline"
-        label={actionLabel}
-        loading={loading}
-        disabled={disabled}
-        style={styles.button}
-        onPress={() => setIsConfirming(true)}
-      />
+      {isIconOnly ? (
+        <IconButton
+          icon="delete-outline"
+          color="textSecondary"
+          label={actionLabel}
+          aria-busy={loading}
+          disabled={disabled || loading}
+          onPress={() => setIsConfirming(true)}
+        />
+      ) : (
+        <Button
+          variant="text"
+          color="danger"
+          icon="delete-outline"
+          label={actionLabel}
+          loading={loading}
+          disabled={disabled}
+          onPress={() => setIsConfirming(true)}
+        />
+      )}
       {isConfirming && (
         <ConfirmDialog
           {...dialogProps}
@@ -53,5 +65,3 @@ export function DeleteButton({
     </>
   );
 }
-
-const styles = StyleSheet.create({ button: { alignSelf: 'flex-end' } });

@@ -6,7 +6,6 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { StoredPhoto } from '@/features/photos/StoredPhoto';
-import { useFormatters } from '@/i18n/useFormatters';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { spacing } from '@/theme/metrics';
 
@@ -20,7 +19,6 @@ import { RefusalBanner, UploadBadge } from './UploadStatus';
 export function UploadCard({ upload }: { upload: Upload }): ReactElement {
   const { t } = useTranslation('uploads');
   const { t: translateCommon } = useTranslation();
-  const { formatDate } = useFormatters();
   const styles = useStyles();
   const status = useUploadStatus(upload);
   const kind = getUploadKind(upload.kind);
@@ -39,7 +37,8 @@ export function UploadCard({ upload }: { upload: Upload }): ReactElement {
     <ContributionCard
       thumbnail={thumbnail}
       title={subject}
-      caption={`${label} · ${formatDate(upload.createdAt)}`}
+      caption={label}
+      createdAt={upload.createdAt}
       badge={<UploadBadge upload={upload} />}
     >
       {upload.refusal && <RefusalBanner refusal={upload.refusal} />}
@@ -82,6 +81,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
-    columnGap: spacing.sm,
+    marginVertical: -spacing.xs,
   },
 }));

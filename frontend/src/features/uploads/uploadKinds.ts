@@ -1,10 +1,10 @@
-import { dangerUpload } from '@/features/dangers/dangerUpload';
 import { entryUpload } from '@/features/challenges/entryUpload';
+import { dangerUpload } from '@/features/dangers/dangerUpload';
 import { photoUpload } from '@/features/photos/photoUpload';
-import { submissionUpload } from '@/features/submissions/submissionUpload';
 import { listingReportUpload } from '@/features/reports/listingReportUpload';
 import { replyUpload } from '@/features/replies/replyUpload';
 import { reviewUpload } from '@/features/reviews/reviewUpload';
+import { submissionUpload } from '@/features/submissions/submissionUpload';
 import { voteUpload } from '@/features/votes/voteUpload';
 
 import type { UploadKind } from './uploadKind';

@@ -1,38 +1,24 @@
 import type { Contribution } from '@vadrouille/domain/contributions/contribution';
-import { decisionSchema } from '@vadrouille/domain/moderation/decision';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
-import { usePagedQuery } from '@/services/api/usePagedQuery';
-
-function RejectionNotice({ contentId }: { contentId: string }): ReactElement {
-  const { t } = useTranslation(['votes', 'common']);
-  const { data, error, refetch } = usePagedQuery(
-    ['me', 'decisions', contentId],
-    '/me/moderation-decisions',
-    decisionSchema,
-    { targetId: contentId },
-  );
-  const reason = data?.find(({ action }) => action === 'reject')?.reason;
-  const retryAction = { label: t('common:actions.retry'), onPress: (): void => void refetch() };
-  return (
-    <Banner
-      tone="warning"
-      icon="gavel"
-      title={t('hidden.moderator')}
-      message={reason ?? t(error ? 'hidden.reasonFailed' : 'hidden.title')}
-      action={error && !reason ? retryAction : undefined}
-    />
-  );
-}
+import { RejectionNotice } from '@/features/moderation/RejectionNotice';
 
 /** Tells the author why `content` is hidden. Renders nothing for visible content. */
 export function HiddenNotice({ content }: { content: Contribution }): ReactElement | null {
   const { t } = useTranslation(['votes', 'errors']);
   const { id, hiddenReason, checkReasons } = content;
   if (hiddenReason === null) return null;
-  if (hiddenReason === 'moderator') return <RejectionNotice contentId={id} />;
+  if (hiddenReason === 'moderator') {
+    return (
+      <RejectionNotice
+        targetId={id}
+        title={t('hidden.moderator')}
+        defaultMessage={t('hidden.title')}
+      />
+    );
+  }
 
   const causes =
     hiddenReason === 'flags'

@@ -1,14 +1,13 @@
 import type { VoteKind, VoteTargetType } from '@vadrouille/domain/votes/vote';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
-import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import { useSessionUser } from '@/services/session/session';
-import { MIN_TOUCH_TARGET, spacing } from '@/theme/metrics';
+import { spacing } from '@/theme/metrics';
 
+import { ReactionButton } from './ReactionButton';
 import { useVote, type VotableContent } from './useVote';
 
 const APPEARANCES = {
@@ -21,44 +20,52 @@ interface VoteButtonsProps {
   /** An item of a list in `VOTABLE_QUERY_KEYS`. */
   content: VotableContent;
   isOnImage?: boolean;
+  /** False leaves only the icon of Not appropriate. */
+  hasFlagLabel?: boolean;
+  /** Other buttons of the row, after Helpful. */
+  children?: ReactNode;
 }
 
-/** The author of `content` sees its Helpful count and no buttons. */
+/** The author of `content` sees its Helpful count and no vote buttons. */
 export function VoteButtons({
   targetType,
   content,
   isOnImage = false,
-}: VoteButtonsProps): ReactElement | null {
+  hasFlagLabel = true,
+  children,
+}: VoteButtonsProps): ReactElement {
   const { t } = useTranslation('votes');
   const isAuthor = useSessionUser()?.id === content.userId;
   const { helpfulCount, viewerVote, toggleVote } = useVote(targetType, content);
   const defaultColor = isOnImage ? 'onScrim' : 'textSecondary';
 
-  function renderButton(kind: VoteKind, label: string): ReactElement {
+  function renderButton(kind: VoteKind, label: string, text?: string): ReactElement {
     const { icon, selectedIcon, selectedColor } = APPEARANCES[kind];
     const isSelected = kind === viewerVote;
-    const color = isSelected && !isOnImage ? selectedColor : defaultColor;
     return (
-      <PressableScale
+      <ReactionButton
         role="checkbox"
-        aria-label={label}
         aria-checked={isSelected}
-        style={styles.button}
+        icon={isSelected ? selectedIcon : icon}
+        label={label}
+        text={text}
+        color={isSelected && !isOnImage ? selectedColor : defaultColor}
+        style={kind === 'flag' && styles.flag}
         onPress={() => toggleVote(kind)}
-      >
-        <Icon name={isSelected ? selectedIcon : icon} size={20} color={color} />
-        <Text variant="label" color={color}>
-          {label}
-        </Text>
-      </PressableScale>
+      />
     );
   }
 
   if (isAuthor) {
-    return helpfulCount === 0 ? null : (
-      <Text variant="caption" color={defaultColor}>
-        {t('helpfulReceived', { count: helpfulCount })}
-      </Text>
+    return (
+      <>
+        {helpfulCount > 0 && (
+          <Text variant="caption" color={defaultColor}>
+            {t('helpfulReceived', { count: helpfulCount })}
+          </Text>
+        )}
+        {Boolean(children) && <View style={styles.row}>{children}</View>}
+      </>
     );
   }
   return (
@@ -67,23 +74,13 @@ export function VoteButtons({
         'helpful',
         helpfulCount > 0 ? t('helpfulTotal', { total: helpfulCount }) : t('helpful'),
       )}
-      {renderButton('flag', t('flag'))}
+      {children}
+      {renderButton('flag', t('flag'), hasFlagLabel ? undefined : '')}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.lg,
-    marginBottom: -spacing.sm,
-  },
-  button: {
-    minHeight: MIN_TOUCH_TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
+  row: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.sm, marginTop: -spacing.xs },
+  flag: { marginStart: 'auto' },
 });

@@ -52,13 +52,13 @@ export const auth = defineMessages({
       message: 'Votre compte n’a pas accès à cette page. Revenez en arrière pour continuer.',
     },
     email: {
-      title: 'Rejoignez les explorateurs',
+      title: 'Rejoignez la communauté',
       message:
         'Partagez lieux, photos et avis. Pas de mot de passe\u00A0: vous recevez un code par e-mail, et votre compte est créé si besoin.',
       label: 'Adresse e-mail',
       invalid: 'Saisissez une adresse comme nom@example.org.',
       submit: 'Recevoir un code',
-      note: 'Les autres explorateurs ne voient jamais votre adresse.',
+      note: 'Les autres membres ne voient jamais votre adresse.',
     },
     code: {
       title: 'Consultez vos e-mails',

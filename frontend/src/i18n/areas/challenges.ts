@@ -7,7 +7,7 @@ export const challenges = defineMessages({
     enter: 'Enter',
     alreadyEntered: 'You have already entered this challenge',
     rules:
-      'One photo each, taken by you in France. The most Helpful votes wins; a tie goes to the earlier entry.',
+      'One photo each, taken by you in France. The one with the most Helpful votes wins; a tie goes to the earlier entry.',
     entries: 'Entries',
     openEntry_one: 'Entry by {{name}}, {{count}} Helpful vote',
     openEntry_other: 'Entry by {{name}}, {{count}} Helpful votes',
@@ -24,6 +24,7 @@ export const challenges = defineMessages({
       submit: 'Send my entry',
       sent: 'Your photo is in. Good luck!',
       held: 'A moderator will check your photo before it appears.',
+      discard: { title: 'Discard this photo?', message: 'It hasn’t been entered yet.' },
       own: 'Your entry',
       withdraw: 'Withdraw',
       withdrawTitle: 'Withdraw your entry?',
@@ -93,6 +94,10 @@ export const challenges = defineMessages({
       submit: 'Envoyer ma photo',
       sent: 'Votre photo est en lice. Bonne chance\u00A0!',
       held: 'Un modérateur vérifiera votre photo avant sa publication.',
+      discard: {
+        title: 'Abandonner cette photo\u00A0?',
+        message: 'Elle n’a pas encore été envoyée.',
+      },
       own: 'Votre photo',
       withdraw: 'Retirer',
       withdrawTitle: 'Retirer votre participation\u00A0?',
@@ -117,8 +122,8 @@ export const challenges = defineMessages({
       month: 'Mois',
       themeFr: 'Thème en français',
       themeEn: 'Thème en anglais',
-      rulesFr: 'Règles en plus, en français (facultatif)',
-      rulesEn: 'Règles en plus, en anglais (facultatif)',
+      rulesFr: 'Autres règles en français (facultatif)',
+      rulesEn: 'Autres règles en anglais (facultatif)',
       lastDate: 'Dernier jour, jusqu’à minuit à Paris',
       saved: 'Défi enregistré',
       open: {

@@ -109,7 +109,7 @@ export const legal = defineMessages({
       sections: {
         service: {
           title: 'Le service',
-          text: 'Vadrouille est un guide gratuit de lieux en France, construit à partir de données ouvertes et des contributions de ses explorateurs. Il est fourni par l’éditeur indiqué ci-dessous et affiche de la publicité. Il peut évoluer ou être interrompu.',
+          text: 'Vadrouille est un guide gratuit de lieux en France, construit à partir de données ouvertes et des contributions de ses membres. Il est fourni par l’éditeur indiqué ci-dessous et affiche de la publicité. Il peut évoluer ou être interrompu.',
         },
         safety: {
           title: 'Votre sécurité',
@@ -129,7 +129,7 @@ export const legal = defineMessages({
         },
         moderation: {
           title: 'Modération',
-          text: 'Une vérification automatique examine chaque lieu, photo, avis et réponse, et peut le refuser ou le transmettre à la modération. Une photo, une réponse ou un avis signalé par {{flagCount}} explorateurs est masqué jusqu’à une décision. La modération peut modifier ou retirer un contenu, et suspendre un compte qui enfreint ces conditions. Le motif d’un retrait vous est indiqué, et vous pouvez le contester par e-mail.',
+          text: 'Une vérification automatique examine chaque lieu, photo, avis et réponse, et peut le refuser ou le transmettre à la modération. Une photo, une réponse ou un avis signalé par {{flagCount}} membres est masqué jusqu’à une décision. La modération peut modifier ou retirer un contenu, et suspendre un compte qui enfreint ces conditions. Le motif d’un retrait vous est indiqué, et vous pouvez le contester par e-mail.',
         },
         law: {
           title: 'Droit applicable',

@@ -13,12 +13,18 @@ export function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] 
   return pages.flatMap((page) => page.items);
 }
 
+interface PagedQueryOptions<Item> {
+  params?: Record<string, string>;
+  /** Returns false to stop polling. */
+  getPollIntervalMs?: (items: Item[]) => number | false;
+}
+
 /** Reads a cursor-paginated list. `data` holds the items of every loaded page. */
 export function usePagedQuery<Item>(
   queryKey: QueryKey,
   path: string,
   itemSchema: z.ZodType<Item>,
-  params?: Record<string, string>,
+  { params, getPollIntervalMs }: PagedQueryOptions<Item> = {},
 ): UseInfiniteQueryResult<Item[]> {
   const api = useApi();
   return useInfiniteQuery({
@@ -33,5 +39,6 @@ export function usePagedQuery<Item>(
     select: flattenPages<Item>,
     // Other users change these lists, so each visit refetches them.
     staleTime: 0,
+    refetchInterval: ({ state }) => state.data && getPollIntervalMs?.(flattenPages(state.data)),
   });
 }

@@ -43,8 +43,26 @@ async function launchPicker(
 /** Stores compressed copies of at most `maxCount` photos that the user picks. Never rejects. */
 export async function pickPhotos(source: PhotoSource, maxCount: number): Promise<PickResult> {
   const assets = await launchPicker(source, maxCount);
-  if (typeof assets === 'string') return { photoIds: [], failure: assets };
+  return typeof assets === 'string'
+    ? { photoIds: [], failure: assets }
+    : storeAssets(assets, maxCount);
+}
 
+/** Returns, once, the result of a picker behind which Android destroyed the app. Never rejects. */
+export async function takePendingAssets(): Promise<ImagePicker.ImagePickerAsset[]> {
+  try {
+    const result = await ImagePicker.getPendingResultAsync();
+    return result && 'assets' in result ? (result.assets ?? []) : [];
+  } catch {
+    return [];
+  }
+}
+
+/** Stores compressed copies of the first `maxCount` of `assets`. Never rejects. */
+export async function storeAssets(
+  assets: ImagePicker.ImagePickerAsset[],
+  maxCount: number,
+): Promise<PickResult> {
   const result: PickResult = { photoIds: [], failure: assets.length > maxCount ? 'tooMany' : null };
   // One at a time, because a decoded 48-megapixel photo takes about 200 MB.
   for (const asset of assets.slice(0, maxCount)) {

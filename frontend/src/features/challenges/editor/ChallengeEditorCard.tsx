@@ -1,10 +1,12 @@
 import { type Challenge, challengeSchema } from '@vadrouille/domain/challenges/challenge';
+import { capitalizeText } from '@vadrouille/domain/i18n/capitalize-text';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { FormError } from '@/components/ui/FormError';
@@ -47,7 +49,7 @@ export function ChallengeEditorCard({ challenge }: { challenge: Challenge }): Re
           {theme}
         </Heading>
         <Text variant="caption" color="textSecondary">
-          {`${formatMonth(month)} · ${schedule}`}
+          {`${capitalizeText(formatMonth(month))} · ${schedule}`}
         </Text>
       </View>
       <View style={styles.row}>
@@ -57,11 +59,10 @@ export function ChallengeEditorCard({ challenge }: { challenge: Challenge }): Re
         )}
       </View>
       <FormError error={mutation.error} />
-      <View style={styles.row}>
+      <ButtonRow>
         <Button
           variant="secondary"
           label={t('moderation:actions.edit')}
-          style={styles.button}
           onPress={() => setOverlay('form')}
         />
         {status !== 'closed' && (
@@ -69,11 +70,10 @@ export function ChallengeEditorCard({ challenge }: { challenge: Challenge }): Re
             variant="secondary"
             label={actionText.confirmLabel}
             loading={mutation.isPending}
-            style={styles.button}
             onPress={() => setOverlay('confirmation')}
           />
         )}
-      </View>
+      </ButtonRow>
       {overlay === 'form' && (
         <ChallengeSheet challenge={challenge} onClose={() => setOverlay(null)} />
       )}
@@ -93,5 +93,4 @@ export function ChallengeEditorCard({ challenge }: { challenge: Challenge }): Re
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1 },
 });

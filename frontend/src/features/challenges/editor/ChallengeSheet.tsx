@@ -6,21 +6,19 @@ import {
 } from '@vadrouille/domain/challenges/challenge';
 import { getDateEnd } from '@vadrouille/domain/challenges/schedule';
 import { getSeasonalTheme } from '@vadrouille/domain/challenges/seasonal-themes';
+import { capitalizeText } from '@vadrouille/domain/i18n/capitalize-text';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Chip } from '@/components/ui/Chip';
 import { DateField } from '@/components/ui/DateField';
 import { Field } from '@/components/ui/Field';
 import { FormSheet } from '@/components/ui/FormSheet';
-import { HorizontalRow } from '@/components/ui/HorizontalRow';
 import { TextField } from '@/components/ui/TextField';
+import { ChipPicker } from '@/features/community/ChipPicker';
 import { useFormatters } from '@/i18n/useFormatters';
 import { useErrorText } from '@/services/api/useErrorText';
 import { getParisToday } from '@/services/getParisToday';
 import { showToast } from '@/services/toasts';
-import { spacing } from '@/theme/metrics';
 
 import {
   convertToDraft,
@@ -83,18 +81,15 @@ export function ChallengeSheet({
     >
       {!challenge && (
         <Field label={t('editor.month')}>
-          <View style={styles.months}>
-            <HorizontalRow label={t('editor.month')}>
-              {freeMonths.map((freeMonth) => (
-                <Chip
-                  key={freeMonth}
-                  label={formatMonth(freeMonth)}
-                  selected={freeMonth === month}
-                  onPress={() => setDraft({ ...draft, ...getMonthFields(freeMonth) })}
-                />
-              ))}
-            </HorizontalRow>
-          </View>
+          <ChipPicker
+            label={t('editor.month')}
+            options={freeMonths.map((value) => ({
+              value,
+              label: capitalizeText(formatMonth(value)),
+            }))}
+            value={month}
+            onSelect={(value) => setDraft({ ...draft, ...getMonthFields(value) })}
+          />
         </Field>
       )}
       {challenge?.status !== 'closed' && (
@@ -120,5 +115,3 @@ export function ChallengeSheet({
     </FormSheet>
   );
 }
-
-const styles = StyleSheet.create({ months: { marginHorizontal: -spacing.lg } });

@@ -8,7 +8,7 @@ import { PointPicker } from '@/components/map/PointPicker';
 import { Field } from '@/components/ui/Field';
 import { TextField } from '@/components/ui/TextField';
 import { CategoryField } from '@/features/submissions/CategoryField';
-import { CATEGORY_ICONS } from '@/theme/categories';
+import { CATEGORY_COLORS, CATEGORY_ICONS } from '@/theme/categories';
 import { radii } from '@/theme/metrics';
 
 import { EditSheet } from './EditSheet';
@@ -53,6 +53,7 @@ export function PlaceEditSheet({ place, onClose }: PlaceEditSheetProps): ReactEl
               label={t('fields.position')}
               value={{ lat: values.lat, lon: values.lon }}
               pinIcon={CATEGORY_ICONS[values.category]}
+              pinColor={CATEGORY_COLORS.light[values.category].foreground}
               onChange={changeValues}
               style={styles.map}
             />

@@ -1,44 +1,37 @@
 import type { UploadedPhoto } from '@vadrouille/domain/photos/photo';
+import { router } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   FlatList,
-  StyleSheet,
-  View,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
+  StyleSheet,
+  useWindowDimensions,
+  View,
 } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { COLORS } from '@/theme/colors';
-import { spacing } from '@/theme/metrics';
+import { contentColumn, spacing } from '@/theme/metrics';
 
-import { PhotoFooter } from './PhotoFooter';
 import { GalleryPhoto } from './GalleryPhoto';
+import { PhotoFooter } from './PhotoFooter';
+import { useKeyHandlers } from './useKeyHandlers';
 
-interface PhotoPagerProps {
+interface PhotoViewerProps {
   photos: UploadedPhoto[];
   index: number;
-  /** Size of one page in points. Remount the pager when `width` or the photos' ids change. */
-  width: number;
-  height: number;
-  onIndexChange: (index: number) => void;
   onEndReached: () => void;
   onClose: () => void;
 }
 
-export function PhotoPager({
-  photos,
-  index,
-  width,
-  height,
-  onIndexChange,
-  onEndReached,
-  onClose,
-}: PhotoPagerProps): ReactElement {
+function PhotoPager({ photos, index, onEndReached, onClose }: PhotoViewerProps): ReactElement {
   const { t } = useTranslation(['photos', 'common']);
+  const { width, height } = useWindowDimensions();
   const listRef = useRef<FlatList<UploadedPhoto>>(null);
   const [initialIndex] = useState(index);
   const [isZoomed, setIsZoomed] = useState(false);
@@ -49,17 +42,25 @@ export function PhotoPager({
   }
 
   function trackIndex({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    const visibleIndex = Math.round(nativeEvent.contentOffset.x / width);
-    if (visibleIndex !== index && photos[visibleIndex]) onIndexChange(visibleIndex);
+    const photo = photos[Math.round(nativeEvent.contentOffset.x / width)];
+    if (photo && photo !== currentPhoto) router.setParams({ photo: photo.id });
   }
 
   function scrollToPhoto(photoIndex: number): void {
+    if (!photos[photoIndex]) return;
     setIsZoomed(false);
     listRef.current?.scrollToIndex({ index: photoIndex, animated: false });
   }
 
+  useKeyHandlers({
+    Escape: onClose,
+    ArrowLeft: () => scrollToPhoto(index - 1),
+    ArrowRight: () => scrollToPhoto(index + 1),
+  });
+
   return (
-    <View style={styles.pager}>
+    <View role="main" style={styles.pager} onAccessibilityEscape={onClose}>
+      <StatusBar style="light" />
       <FlatList
         ref={listRef}
         horizontal
@@ -121,11 +122,20 @@ export function PhotoPager({
       </SafeAreaView>
       {currentPhoto && (
         <SafeAreaView edges={['bottom', 'left', 'right']} style={[styles.bar, styles.creditBar]}>
-          <PhotoFooter photo={currentPhoto} />
+          <View style={contentColumn}>
+            <PhotoFooter photo={currentPhoto} />
+          </View>
         </SafeAreaView>
       )}
     </View>
   );
+}
+
+/** Shows `photos` full screen, and keeps the id of the one in view in the route parameter `photo`. */
+export function PhotoViewer(props: PhotoViewerProps): ReactElement {
+  const { width } = useWindowDimensions();
+  // The scroll offset is valid for one page width and one order of photos.
+  return <PhotoPager key={[width, ...props.photos.map(({ id }) => id)].join()} {...props} />;
 }
 
 // Photos are shown on the dark palette in both appearances.
@@ -140,5 +150,5 @@ const styles = StyleSheet.create({
   },
   topBar: { top: 0, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   position: { flex: 1 },
-  creditBar: { bottom: 0, paddingHorizontal: spacing.lg },
+  creditBar: { bottom: 0, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });
