@@ -22,7 +22,10 @@ export function lockSignInCode(
     .executeTakeFirst();
 }
 
-export async function countFailedAttempt(database: Database, emailHash: Buffer): Promise<void> {
+export async function incrementFailedAttemptCount(
+  database: Database,
+  emailHash: Buffer,
+): Promise<void> {
   await database
     .updateTable('signInCodes')
     .set((builder) => ({ failedAttemptCount: builder('failedAttemptCount', '+', 1) }))

@@ -28,8 +28,8 @@ import { findOrInsertUser, findUserByEmail } from '../users/users.repository';
 import { getProfile } from '../users/users.service';
 import { createSession } from './sessions.service';
 import {
-  countFailedAttempt,
   deleteSignInCode,
+  incrementFailedAttemptCount,
   lockSignInCode,
   upsertSignInCode,
 } from './sign-in-codes.repository';
@@ -109,7 +109,7 @@ async function redeemCode(
 
   const isCorrect = timingSafeEqual(storedCode.codeHash, hashCode(authSecret, email, code));
   if (!isCorrect && storedCode.failedAttemptCount + 1 < SIGN_IN_CODE_MAX_ATTEMPTS) {
-    await countFailedAttempt(database, emailHash);
+    await incrementFailedAttemptCount(database, emailHash);
     return 'wrong_code';
   }
   await deleteSignInCode(database, emailHash);

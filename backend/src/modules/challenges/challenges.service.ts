@@ -7,7 +7,7 @@ import { NotFoundError } from '../../http/http-error';
 import { createPage, getCreationKey, getCreationRange } from '../../http/pagination';
 import type { ServerDependencies } from '../../server-dependencies';
 import type { UploadRow } from '../photos/photos.repository';
-import { convertUploadRow } from '../photos/photos.service';
+import { convertUploadRow, createUploadPage } from '../photos/photos.service';
 import { advanceSchedule, getChallengeRow } from './challenge-schedule.service';
 import {
   type ChallengeFilter,
@@ -83,9 +83,5 @@ export async function listEntries(
 ): Promise<Page<UploadedPhoto>> {
   const { id } = await getChallengeRow(dependencies.database, challengeId);
   const rows = await listEntryRows(dependencies.database, id, getCreationRange(query), viewerId);
-  return createPage(rows, {
-    ...query,
-    getKey: getCreationKey,
-    convertRow: (row) => convertUploadRow(dependencies, row),
-  });
+  return createUploadPage(dependencies, rows, query);
 }

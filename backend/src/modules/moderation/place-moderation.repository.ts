@@ -12,7 +12,10 @@ export interface ModeratedPlace extends Selectable<PlacesTable> {
   isWithdrawn: boolean;
 }
 
-export function lockPlace(transaction: Database, id: string): Promise<ModeratedPlace | undefined> {
+export function lockModeratedPlace(
+  transaction: Database,
+  id: string,
+): Promise<ModeratedPlace | undefined> {
   return transaction
     .selectFrom('places')
     .leftJoin('submissions', 'submissions.placeId', 'places.id')

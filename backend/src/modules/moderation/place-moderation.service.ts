@@ -10,10 +10,14 @@ import { editPlace } from '../submissions/place-editing.service';
 import { listSubmissionPhotos } from '../submissions/submission-photos.repository';
 import { publishSubmission } from '../submissions/submissions.repository';
 import { type DecisionOutcome, StaleDecisionError } from './decision-outcome';
-import { addPlaceOverrides, lockPlace, type ModeratedPlace } from './place-moderation.repository';
+import {
+  addPlaceOverrides,
+  lockModeratedPlace,
+  type ModeratedPlace,
+} from './place-moderation.repository';
 
 async function lockExistingPlace(transaction: Database, id: string): Promise<ModeratedPlace> {
-  const place = await lockPlace(transaction, id);
+  const place = await lockModeratedPlace(transaction, id);
   if (!place || place.isWithdrawn) throw new NotFoundError('place', id);
   return place;
 }

@@ -7,9 +7,9 @@ import type { ReviewWithPlace } from '@vadrouille/domain/reviews/review';
 
 import { createPage, getCreationKey as getKey, getCreationRange } from '../../http/pagination';
 import type { ServerDependencies } from '../../server-dependencies';
-import { convertUploadRow } from '../photos/photos.service';
+import { createUploadPage } from '../photos/photos.service';
 import { createReplyPage } from '../replies/replies.service';
-import { convertReviewRow } from '../reviews/reviews.service';
+import { createReviewPage } from '../reviews/reviews.service';
 import { listOpenReports } from './listing-reports.repository';
 import { convertReportRow } from './listing-reports.service';
 import {
@@ -29,19 +29,14 @@ export async function listQueuedPhotos(
   query: PageQuery,
 ): Promise<Page<QueuedPhoto>> {
   const rows = await listHiddenPhotos(dependencies.database, getCreationRange(query));
-  return createPage(rows, {
-    ...query,
-    getKey,
-    convertRow: (row) => convertUploadRow(dependencies, row),
-  });
+  return createUploadPage(dependencies, rows, query);
 }
 
 export async function listQueuedReviews(
   { database }: ServerDependencies,
   query: PageQuery,
 ): Promise<Page<ReviewWithPlace>> {
-  const rows = await listHiddenReviews(database, getCreationRange(query));
-  return createPage(rows, { ...query, getKey, convertRow: convertReviewRow });
+  return createReviewPage(await listHiddenReviews(database, getCreationRange(query)), query);
 }
 
 export async function listQueuedReplies(

@@ -43,6 +43,15 @@ export function convertPhotoRow(dependencies: SigningDependencies, row: PhotoRow
   return { ...convertUploadRow(dependencies, row), place: row.place, placeId: row.place.id };
 }
 
+export function createUploadPage(
+  dependencies: SigningDependencies,
+  rows: UploadRow[],
+  { limit }: PageQuery,
+): Page<QueuedPhoto> {
+  const convertRow = (row: UploadRow): QueuedPhoto => convertUploadRow(dependencies, row);
+  return createPage(rows, { limit, getKey: getCreationKey, convertRow });
+}
+
 export function createPhotoPage(
   dependencies: SigningDependencies,
   rows: PhotoRow[],

@@ -9,7 +9,8 @@ import { createPage, getCreationKey, getCreationRange } from '../../http/paginat
 import type { ServerDependencies } from '../../server-dependencies';
 import { isBlocked } from '../blocks/blocks.repository';
 import { withdrawNotifications } from '../notifications/inbox.service';
-import { checkReviewText, getPublicReview } from '../reviews/reviews.service';
+import { getPublicReview } from '../reviews/reviews.service';
+import { checkText } from '../submissions/check/check-text';
 import { lockOwnContent } from '../votes/visibility.service';
 import {
   deleteReply,
@@ -44,7 +45,7 @@ export async function createReply(
         `The user cannot reply to review (${reviewId})`,
       );
     }
-    const visibility = await checkReviewText(dependencies, text);
+    const visibility = await checkText(dependencies, text);
     const values = { id, reviewId, placeId, userId, text, createdAt: clock.getNow() };
     row = await database.transaction().execute(async (transaction) => {
       await insertReply(transaction, { ...values, ...visibility });

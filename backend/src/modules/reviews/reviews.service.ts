@@ -17,12 +17,9 @@ import type { Database } from '../../infrastructure/database/database';
 import type { ServerDependencies } from '../../server-dependencies';
 import { isPlacePublished } from '../places/place-visibility.repository';
 import { findPublishedPlace } from '../places/places.repository';
-import { type CheckDependencies, checkContent } from '../submissions/check/check-content';
-import {
-  getVisibilityAfterCheck,
-  lockOwnContent,
-  type Visibility,
-} from '../votes/visibility.service';
+import type { CheckDependencies } from '../submissions/check/check-content';
+import { checkText } from '../submissions/check/check-text';
+import { lockOwnContent, type Visibility } from '../votes/visibility.service';
 import { deleteDismissedFlags } from '../votes/votes.repository';
 import { refreshPlaceStatistics } from './place-statistics.service';
 import {
@@ -67,17 +64,6 @@ function assertVisitMonth({ clock }: Dependencies, visitMonth?: string | null): 
   }
 }
 
-/** A rejected text is a 422, so that its author keeps the draft and can correct it. */
-export async function checkReviewText(
-  dependencies: Dependencies,
-  text: string,
-): Promise<Visibility> {
-  const result = await checkContent(dependencies, { text });
-  if (result.verdict !== 'reject') return getVisibilityAfterCheck(result);
-  const [reason = 'check_failed'] = result.reasons;
-  throw new InvalidInputError(`text was rejected (${reason})`, { text: reason });
-}
-
 /** A new text lifts only the automatic check's own hold. Other hidden reviews need a moderator. */
 function getVisibilityAfterEdit({ hiddenReason }: Visibility, checked: Visibility): Visibility {
   return hiddenReason === 'flags' || hiddenReason === 'moderator'
@@ -97,7 +83,7 @@ export async function createReview(
     const place = await findPublishedPlace(database, placeId);
     if (!place) throw new NotFoundError('place', placeId);
     assertVisitMonth(dependencies, input.visitMonth);
-    const visibility = await checkReviewText(dependencies, input.text);
+    const visibility = await checkText(dependencies, input.text);
     const values = { id, userId, placeId: place.id, createdAt: clock.getNow() };
     row = await database.transaction().execute(async (transaction) => {
       await insertReview(transaction, { ...values, ...input, ...visibility });
@@ -121,7 +107,7 @@ export async function editOwnReview(
   const { database, clock } = dependencies;
   const { text, visitMonth } = changes;
   assertVisitMonth(dependencies, visitMonth);
-  const checked = text === undefined ? undefined : await checkReviewText(dependencies, text);
+  const checked = text === undefined ? undefined : await checkText(dependencies, text);
 
   return database.transaction().execute(async (transaction) => {
     const target = { targetType: 'review', targetId: id } as const;
