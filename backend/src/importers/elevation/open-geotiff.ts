@@ -99,13 +99,16 @@ export async function openGeoTiff(path: string): Promise<ElevationRaster> {
   const file = await fromFile(path).catch((cause: unknown) => {
     throw new ImportError(`not a TIFF file: ${getErrorMessage(cause)}`, { cause });
   });
-  async function close(): Promise<void> {
+  async function closeFile(): Promise<void> {
     await file.close();
   }
   try {
-    return { ...(await createRaster(await file.getImage(), (await stat(path)).size)), close };
+    return {
+      ...(await createRaster(await file.getImage(), (await stat(path)).size)),
+      close: closeFile,
+    };
   } catch (cause) {
-    await close();
+    await closeFile();
     if (cause instanceof ImportError) throw cause;
     throw new ImportError(`truncated or invalid GeoTIFF: ${getErrorMessage(cause)}`, { cause });
   }

@@ -188,8 +188,11 @@ describe('a new version of an extract', () => {
       // This lock pauses the import after its OSM step.
       await sql`LOCK imported_places`.execute(transaction);
       await new Promise((resolve) => {
-        const onProgress = (message) => message.startsWith('Merging') && resolve(message);
-        runningImport = importExtracts({ vannes: { bbox, ways: [FOREST] } }, { onProgress });
+        const handleProgress = (message) => message.startsWith('Merging') && resolve(message);
+        runningImport = importExtracts(
+          { vannes: { bbox, ways: [FOREST] } },
+          { onProgress: handleProgress },
+        );
       });
       expect(await listFeatures('osm_roads')).toHaveLength(1);
     });

@@ -34,7 +34,7 @@ export function locateInBlock(axis: GridAxis, coordinate: number): BlockPosition
 }
 
 /** False for NaN and for the no-data values that files use undeclared, such as -9999. */
-export function isValidElevation(elevationM: number): boolean {
+function isValidElevation(elevationM: number): boolean {
   const value = (elevationM - BASE_ELEVATION_M) * UNITS_PER_METER;
   return value >= 1 && value <= MAX_STORED_VALUE;
 }

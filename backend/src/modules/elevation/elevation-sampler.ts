@@ -15,7 +15,7 @@ const CACHED_BLOCK_COUNT = 256;
 
 export const WORLD_BBOX: BoundingBox = [-180, -90, 180, 90];
 
-export interface SamplingOptions {
+interface SamplingOptions {
   /** Coarser models are ignored. By default, every model is used. */
   maxResolutionM?: number;
 }

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 
 import { ARCHIVE_FORMAT_VERSION } from '@vadrouille/domain/offline/archive-format';
 import { BUILD_IDLE_TIMEOUT_MS } from '@vadrouille/domain/offline/limits';
@@ -27,7 +27,7 @@ export function getBuildIdleCutoff(clock: Clock): Date {
 }
 
 function computeHash(value: unknown): string {
-  return createHash('sha256').update(JSON.stringify(value)).digest('base64url');
+  return hash('sha256', JSON.stringify(value), 'base64url');
 }
 
 export function computeContentHash(places: readonly RegionPlaceRow[]): string {

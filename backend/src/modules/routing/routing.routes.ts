@@ -22,8 +22,11 @@ export const registerRoutingRoutes: RoutePlugin = async (server, dependencies) =
         response: { 200: routeSchema },
       },
     },
-    async ({ query }, reply: FastifyReply) =>
-      reply.type('application/json; charset=utf-8').send(await routingService.findRoute(query)),
+    // The cast allows a body that is already serialized.
+    async ({ query }, reply) =>
+      (reply as FastifyReply)
+        .type('application/json; charset=utf-8')
+        .send(await routingService.findRoute(query)),
   );
 
   server.post(

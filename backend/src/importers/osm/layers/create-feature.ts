@@ -6,7 +6,7 @@ import { hasTag, isPrivate, parseElevationM, parsePopulation, parseSacScale } fr
 import type { LayerRule } from './layer-rules';
 
 /** The optional columns of `osm_features`. */
-export interface FeatureAttributes {
+interface FeatureAttributes {
   name?: string;
   ref?: string;
   isLink?: boolean;

@@ -18,7 +18,7 @@ import type {
   TaskRequest,
   TaskResult,
 } from './engine-messages';
-import { type CallValhalla, ValhallaError } from './valhalla-api';
+import { type ValhallaAction, ValhallaError, type ValhallaReplies } from './valhalla-api';
 import { createValhallaConfig } from './valhalla-config';
 
 const CALL_TIMEOUT_MS = 30_000;
@@ -34,17 +34,21 @@ function killProcess(): void {
   process.kill(process.pid, 'SIGKILL');
 }
 
-const callValhalla: CallValhalla = async (action, request) => {
+async function callValhalla<Action extends ValhallaAction>(
+  action: Action,
+  request: object,
+): Promise<ValhallaReplies[Action]> {
   const timeout = setTimeout(killProcess, CALL_TIMEOUT_MS);
   try {
-    return await actor[action](request);
+    const reply: unknown = await actor[action](request);
+    return reply as ValhallaReplies[Action];
   } catch (error) {
     const { message, code } = error as Error & { code?: number };
     throw new ValhallaError(message, code);
   } finally {
     clearTimeout(timeout);
   }
-};
+}
 
 const TASKS: { [Name in TaskName]: (input: TaskInput<Name>) => Promise<TaskResult<Name>> } = {
   computeRoute: async (query) =>
