@@ -60,6 +60,15 @@ export class RenderPool {
     });
   }
 
+  /** Starts the missing workers, so that no request waits for one to load. */
+  startWorkers(): void {
+    while (!this.isClosed && this.workers.size < this.limits.workerCount) {
+      const worker = this.createWorker();
+      this.workers.add(worker);
+      this.idleWorkers.unshift(worker);
+    }
+  }
+
   hasWorkers(): boolean {
     return this.workers.size > 0;
   }

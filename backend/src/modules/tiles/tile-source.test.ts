@@ -113,3 +113,13 @@ test('the disk cache evicts the least recently used files', async () => {
   const keys = (await readdir(directory)).map(Number).sort((left, right) => left - right);
   expect(keys).toEqual([0, 6, 7, 8, 9, 10, 11, 12, 13, 14]);
 });
+
+test('simultaneous renders use the workers that the pool has started in advance', async () => {
+  const createWorker = vi.fn(() => ({ render, terminate: vi.fn() }));
+  const pool = new RenderPool(createWorker, logger, { workerCount: 3, queueLength: 9 });
+  pool.startWorkers();
+  expect(createWorker).toHaveBeenCalledTimes(3);
+  const request = { range: findMetatile(TILE).range, scale: 1 };
+  await Promise.all(Array.from({ length: 5 }, () => pool.render(request)));
+  expect(createWorker).toHaveBeenCalledTimes(3);
+});

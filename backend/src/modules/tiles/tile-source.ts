@@ -41,7 +41,7 @@ export interface TileSource {
   readTiles(range: TileRange, scale: TileScale): AsyncIterable<TileFile>;
   /** Resolves to a size in bytes. An uncached tile is rendered without its metatile, and not kept. */
   measureTile(tile: Tile, scale: TileScale): Promise<number>;
-  /** Caches the opening view and starts a render process. Logs a failure, and never rejects. */
+  /** Caches the opening view and starts the render processes. Logs a failure, and never rejects. */
   warmCache(): Promise<void>;
   /** Ends the render processes, and waits for pending cache writes. */
   close(): Promise<void>;
@@ -132,6 +132,7 @@ export function createTileSource(dependencies: TileSourceDependencies): TileSour
         if (!pool.hasWorkers()) await pool.render({ range: findMetatile(tile).range, scale });
       }
     }
+    pool.startWorkers();
   }
 
   return {

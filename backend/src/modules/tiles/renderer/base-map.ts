@@ -1,23 +1,22 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { findTileRange, getTileOrigin, listTiles, type Tile } from '@vadrouille/domain/tiles/tile';
+import { findTileRange, listTiles, type Tile } from '@vadrouille/domain/tiles/tile';
 import type { Feature } from 'geojson';
 
 import { writeFileAtomically } from '../../../infrastructure/files';
 import { STYLE_VERSION } from '../map-version';
 import { REGIONAL_READERS } from './bundled-geography';
 import { type BundledTown, readBundledTowns } from './bundled-labels';
-import { createTileIndex } from './tile-index';
+import { clipInDegrees, createTileIndex } from './tile-index';
 
 export const REGION_ZOOM = 5;
 
 /** The tiles that have the detailed layers of `REGIONAL_READERS`. */
 const REGIONS = listTiles(findTileRange([-6, 41, 10, 52], REGION_ZOOM));
 
-/** Both keep positions within a decimetre. */
+/** Keeps positions within a decimetre. */
 const REGION_INDEX_OPTIONS = { extent: 2 ** 26, tolerance: 0 };
-const COORDINATE_DECIMAL_COUNT = 6;
 
 /** The part of the world-wide packages that the map draws. */
 export interface BaseMap {
@@ -35,10 +34,7 @@ function extractBaseMap(): BaseMap {
   for (const [layer, readLayer] of Object.entries(REGIONAL_READERS)) {
     const clipToTile = createTileIndex(readLayer(), REGION_INDEX_OPTIONS);
     for (const region of REGIONS) {
-      regionalLayers[getRegionalLayerKey(layer, region)] = clipToTile(region, (x, y) => {
-        const { lon, lat } = getTileOrigin({ z: region.z, x: region.x + x, y: region.y + y });
-        return [lon, lat].map((degrees) => Number(degrees.toFixed(COORDINATE_DECIMAL_COUNT)));
-      });
+      regionalLayers[getRegionalLayerKey(layer, region)] = clipInDegrees(clipToTile, region);
     }
   }
   return { regionalLayers, towns: readBundledTowns() };

@@ -1,4 +1,4 @@
-import type { Tile } from '@vadrouille/domain/tiles/tile';
+import { getTileOrigin, type Tile } from '@vadrouille/domain/tiles/tile';
 import { pairs, sum } from 'd3-array';
 import type { Feature, MultiLineString, MultiPolygon, Position } from 'geojson';
 import indexGeoJson from 'geojson-vt';
@@ -6,6 +6,9 @@ import indexGeoJson from 'geojson-vt';
 /** The margin kept around a tile, as a fraction of its side. */
 const BUFFER_RATIO = 1 / 32;
 const POLYGON_TYPE = 3;
+
+/** Keeps a position within a decimetre. */
+const COORDINATE_DECIMAL_COUNT = 6;
 
 /** `convertPoint` receives fractions of the side of `tile`, from its north-west corner. */
 export type ClipToTile = (
@@ -51,4 +54,12 @@ export function createTileIndex(
         return [{ type: 'Feature', properties: {}, geometry: clipped }];
       },
     );
+}
+
+/** Returns the features of `tile` in longitude and latitude. */
+export function clipInDegrees(clipToTile: ClipToTile, tile: Tile): Feature[] {
+  return clipToTile(tile, (x, y) => {
+    const { lon, lat } = getTileOrigin({ z: tile.z, x: tile.x + x, y: tile.y + y });
+    return [lon, lat].map((degrees) => Number(degrees.toFixed(COORDINATE_DECIMAL_COUNT)));
+  });
 }
