@@ -1,9 +1,10 @@
 import type { Coordinates } from '../geo/coordinates';
 import type { Track, TrackPoint } from './track';
+import type { TrailSurface } from './trail-attributes';
 
 export const GPX_MEDIA_TYPE = 'application/gpx+xml';
 
-/** The `<keywords>` of a file whose track is generated. */
+/** One of the `<keywords>` of a file whose track is generated. */
 export const GPX_DEMO_KEYWORD = 'generated-demo';
 
 /** Control characters and lone surrogates, which XML 1.0 cannot hold even when escaped. */
@@ -21,6 +22,12 @@ export interface GpxExport {
   track: Track;
   waypoints?: GpxWaypoint[];
   isDemo?: boolean;
+  surface?: TrailSurface;
+}
+
+/** GPX has no element for a surface, so a keyword states it. */
+export function formatSurfaceKeyword(surface: TrailSurface): string {
+  return `surface=${surface}`;
 }
 
 function escapeXml(text: string): string {
@@ -54,10 +61,14 @@ export function writeGpx({
   track,
   waypoints = [],
   isDemo,
+  surface,
 }: GpxExport): string {
   const nameElement = `<name>${escapeXml(name)}</name>`;
   const copyright = attribution ? `<copyright author="${escapeXml(attribution)}"/>` : '';
-  const keywords = isDemo ? `<keywords>${GPX_DEMO_KEYWORD}</keywords>` : '';
+  const keywordList = [isDemo && GPX_DEMO_KEYWORD, surface && formatSurfaceKeyword(surface)]
+    .filter(Boolean)
+    .join(', ');
+  const keywords = keywordList && `<keywords>${keywordList}</keywords>`;
   return [
     '<?xml version="1.0" encoding="UTF-8"?>',
     '<gpx version="1.1" creator="Vadrouille" xmlns="http://www.topografix.com/GPX/1/1">',

@@ -28,7 +28,8 @@ export async function insertBlocks(
 export function listCommunitySites(database: Database): Promise<(PlaceSite & { id: string })[]> {
   return database
     .selectFrom('places')
-    .select(['id', 'lat', 'lon', 'category'])
+    .leftJoin('trails', 'placeId', 'id')
+    .select(['id', 'lat', 'lon', 'category', 'trackData'])
     .where('source', '=', 'community')
     .execute();
 }

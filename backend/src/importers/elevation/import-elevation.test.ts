@@ -16,6 +16,8 @@ import { GAZETTEER, startImportFixture } from '../../../../test/import-fixture';
 import { describeWithRealFiles } from '../../../../test/real-files';
 import { createElevationSampler } from '../../modules/elevation/elevation-sampler';
 import { findPlaceElevation } from '../../modules/elevation/elevation.service';
+import { encodeTrack } from '../../modules/trails/track-codec';
+import { saveTrail } from '../../modules/trails/trail-storage.service';
 
 const { database, importFiles, importDirectory, listPlaces, getJson } = await startImportFixture();
 const sampler = createElevationSampler(database);
@@ -193,6 +195,22 @@ describe('place altitudes', () => {
       { name: 'Lac Lérié', elevationM: 1500, isElevationEstimated: true },
       { name: 'Pic Gaspard', elevationM: 1500, isElevationEstimated: true },
     ]);
+  });
+
+  it('estimates a submitted hike from the start of its track, also after an import', async () => {
+    const site = { category: 'trail', lat: 45.06, lon: 6.306 };
+    const line = [
+      [6.306, 45.06, 1580],
+      [6.306, 45.07, 1800],
+    ];
+    const trackData = encodeTrack({ track: [line] });
+    const { id } = await insertPlace(database, { ...site, source: 'community' });
+    await saveTrail(database, id, trackData);
+    const files = { 'elevation/coarse.tif': createGeoTiff(COARSE_AREA, () => 1700) };
+    expect(await importElevations([village], files)).toContainEqual([1580, true]);
+    const findElevationM = async (lat) =>
+      (await findPlaceElevation(database, { ...site, lat, trackData })).elevationM;
+    expect([await findElevationM(45.06), await findElevationM(45.07)]).toEqual([1580, 1700]);
   });
 
   it('estimates a submission from a town, flat ground, the sea or the coarse model', async () => {

@@ -53,7 +53,10 @@ function convertFeature(feature: z.infer<typeof featureSchema>): RowResult {
     }
     case 'LineString':
     case 'MultiLineString': {
-      const { lon, lat, track } = createTrackFields({ track: convertLineGeometry(geometry) });
+      const { lon, lat, elevationM, track } = createTrackFields({
+        track: convertLineGeometry(geometry),
+      });
+      if (elevationM !== undefined) properties.elevationM ??= elevationM;
       return parsePlaceFields(Object.assign(properties, { lon, lat }), track);
     }
     case 'Polygon':

@@ -41,7 +41,34 @@ async function importTrails(files, options?) {
   );
 }
 
+describe('the elevation of a trailhead', () => {
+  it('is that of the start of a GeoJSON line', async () => {
+    const [{ place }] = await importTrails(createLineFile([CLIMB], HIKE));
+    expect(await getJson(`/places/${place.id}`)).toMatchObject({
+      elevationM: 1000,
+      isElevationEstimated: false,
+    });
+  });
+
+  it('is not that of a merged record further along the trail', async () => {
+    const wikidata = 'Q1';
+    const trails = await importTrails({
+      ...createLineFile([NORTH_LINE], { ...HIKE, wikidata }),
+      ...createPlaceFiles({ ...HIKE, id: 'guide:hike', lat: 45.006, elevationM: 1234, wikidata }),
+    });
+    expect(trails).toHaveLength(1);
+    expect((await getJson(`/places/${trails[0].place.id}`)).elevationM).not.toBe(1234);
+  });
+});
+
 describe('GPX', () => {
+  it('reads the surface from a keyword', async () => {
+    const gpx = writeGpx({ name: HIKE.name, track: [CLIMB], surface: 'rock' });
+    expect(await importTrails({ 'trails/climb.gpx': gpx })).toMatchObject([
+      { surface: 'rock', isDemo: false },
+    ]);
+  });
+
   it("gives the place the elevation of the track's start", async () => {
     const gpx = writeGpx({ name: HIKE.name, track: [CLIMB] });
     const [{ place }] = await importTrails({ 'trails/climb.gpx': gpx });

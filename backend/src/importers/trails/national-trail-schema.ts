@@ -1,5 +1,4 @@
 import { getLengthM, measureTrack } from '@vadrouille/domain/trails/track';
-import { findTrailheadElevationM } from '@vadrouille/domain/trails/track-elevation';
 import { z } from 'zod';
 
 import { allowBlank, identifier, optionalText, requiredText, webUrl } from '../files/field-schemas';
@@ -72,7 +71,6 @@ export function convertNationalTrail(feature: unknown): RowResult {
         category: 'trail',
         descriptionFr: properties.presentation ?? properties.presentation_courte,
         osm: osmId && `relation/${osmId}`,
-        elevationM: findTrailheadElevationM(track),
         ...createTrackFields({ track, ...attributes }),
       },
     };

@@ -1,7 +1,8 @@
 import { basename } from 'node:path';
 
-import { findTrailheadElevationM } from '@vadrouille/domain/trails/track-elevation';
-import { GPX_DEMO_KEYWORD } from '@vadrouille/domain/trails/write-gpx';
+import { getLengthM, measureTrack } from '@vadrouille/domain/trails/track';
+import { TRAIL_SURFACES } from '@vadrouille/domain/trails/trail-attributes';
+import { formatSurfaceKeyword, GPX_DEMO_KEYWORD } from '@vadrouille/domain/trails/write-gpx';
 
 import { readText } from '../files/read-text';
 import type { ParsedSourceFile, SourceRow } from '../sources/source-row';
@@ -32,9 +33,14 @@ export async function parseTrailGpx(path: string): Promise<ParsedSourceFile> {
   const fileName = basename(path).normalize();
   const documentName =
     cleanGpxName(name) ?? fileName.replace(/\.gpx(\.gz)?$/i, '').replace(/[-_]+/g, ' ');
-  const isDemo = keywords === GPX_DEMO_KEYWORD;
+  const keywordSet = new Set(keywords?.split(',').map((keyword) => keyword.trim()));
+  const isDemo = keywordSet.has(GPX_DEMO_KEYWORD);
+  const surface = TRAIL_SURFACES.find((value) => keywordSet.has(formatSurfaceKeyword(value)));
   const rows = groupGpxTracks(tracks).map((track, index, { length: trailCount }): SourceRow => {
     const fallbackName = trailCount > 1 ? `${documentName} ${index + 1}` : documentName;
+    const stretches = surface && [
+      { startM: 0, endM: getLengthM(measureTrack(track.segments)), surface },
+    ];
     return {
       position: `track ${index + 1}`,
       record: {
@@ -45,8 +51,7 @@ export async function parseTrailGpx(path: string): Promise<ParsedSourceFile> {
         descriptionFr: EXPORTER_DESCRIPTION.test(track.description ?? '')
           ? undefined
           : track.description,
-        elevationM: findTrailheadElevationM(track.segments),
-        ...createTrackFields({ track: track.segments, isDemo }),
+        ...createTrackFields({ track: track.segments, isDemo, stretches }),
       },
     };
   });

@@ -8,6 +8,7 @@ import {
   type Track,
   type TrackPoint,
 } from '@vadrouille/domain/trails/track';
+import { findTrailheadElevationM } from '@vadrouille/domain/trails/track-elevation';
 import { isLoopTrack, isSparseTrack } from '@vadrouille/domain/trails/track-shape';
 
 import { type AttributedTrack, decodeTrack, encodeTrack } from '../../modules/trails/track-codec';
@@ -33,7 +34,9 @@ function encodeWithHash(source: AttributedTrack): Pick<TrackSummary, 'data' | 'h
 }
 
 /** Returns the fields that a track gives to its record. Storing the record stores the track. */
-export function createTrackFields(source: AttributedTrack): Coordinates & { track: TrackSummary } {
+export function createTrackFields(
+  source: AttributedTrack,
+): Coordinates & { elevationM?: number; track: TrackSummary } {
   const track = joinAdjacentSegments(source.track);
   const start = track[0]?.[0];
   if (!start) throw new RangeError('source.track must hold at least one point');
@@ -41,6 +44,7 @@ export function createTrackFields(source: AttributedTrack): Coordinates & { trac
   const segments = measureTrack(track);
   return {
     ...getCoordinates(start),
+    elevationM: findTrailheadElevationM(track),
     track: {
       lengthM: Math.round(getLengthM(segments)),
       center: computeBoundingBoxCenter(track.flat()),

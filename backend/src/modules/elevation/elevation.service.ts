@@ -1,17 +1,24 @@
 import { computeDistanceM, type Coordinates } from '@vadrouille/domain/geo/coordinates';
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
+import { getCoordinates } from '@vadrouille/domain/trails/track';
+import { findTrailheadElevationM } from '@vadrouille/domain/trails/track-elevation';
 
 import { LOCALITY_COUNT } from '../../geography/commune-index';
 import type { GazetteerEntry } from '../../geography/geography-input';
 import type { Neighbor } from '../../geography/point-index';
 import type { Database } from '../../infrastructure/database/database';
+import { decodeTrack } from '../trails/track-codec';
 import {
   createElevationSampler,
   type ElevationSampler,
   FINE_RESOLUTION_M,
 } from './elevation-sampler';
 import { listNearestLocalities } from './elevation.repository';
-import { type PlaceElevation, selectPlaceElevation } from './select-place-elevation';
+import {
+  type PlaceElevation,
+  selectPlaceElevation,
+  TRAILHEAD_RADIUS_M,
+} from './select-place-elevation';
 
 /** A beach is on the sea when a model is at most `SEA_LEVEL_M` at one of these offsets (degrees). */
 const SEA_PROBE_OFFSETS = [-0.04, 0, 0.04];
@@ -19,6 +26,8 @@ const SEA_LEVEL_M = 2;
 
 export interface PlaceSite extends Coordinates {
   category: PlaceCategory;
+  /** The encoded track of a submitted hike. */
+  trackData?: Buffer | null;
 }
 
 type LocalityFinder = (site: Coordinates) => Neighbor<GazetteerEntry>[];
@@ -36,6 +45,14 @@ async function findSeaBeaches(
   return new Set(seaProbes.map((probe) => probe.site));
 }
 
+function findRecordedElevationM(site: PlaceSite): number | undefined {
+  if (!site.trackData) return undefined;
+  const { track } = decodeTrack(site.trackData);
+  const start = track[0]?.[0];
+  const startsAtSite = start && computeDistanceM(site, getCoordinates(start)) <= TRAILHEAD_RADIUS_M;
+  return startsAtSite ? findTrailheadElevationM(track) : undefined;
+}
+
 /** Returns one elevation per site. A site's `elevationM` is the plausible figure of its sources. */
 export async function resolvePlaceElevations(
   database: Database,
@@ -51,6 +68,7 @@ export async function resolvePlaceElevations(
       category: site.category,
       fineModelM: fineElevationsM[index] ?? null,
       sourceM: site.elevationM,
+      recordedM: findRecordedElevationM(site),
       coarseModelM: coarseElevationsM[index] ?? null,
       listLocalities() {
         return findLocalities(site).flatMap(({ point: { elevationM }, distanceM }) =>
@@ -65,9 +83,9 @@ export async function resolvePlaceElevations(
 /** Returns the elevation columns of a place that has no source, such as a submission. */
 export async function findPlaceElevation(
   database: Database,
-  { lat, lon, category }: PlaceSite,
+  { lat, lon, category, trackData }: PlaceSite,
 ): Promise<PlaceElevation> {
-  const site = { lat, lon, category, elevationM: null };
+  const site = { lat, lon, category, trackData, elevationM: null };
   const localities = await listNearestLocalities(database, site, LOCALITY_COUNT);
   const [elevation] = await resolvePlaceElevations(database, [site], () =>
     localities.map((point) => ({ point, distanceM: computeDistanceM(site, point) })),

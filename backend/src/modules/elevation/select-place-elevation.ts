@@ -14,13 +14,16 @@ const VILLAGE_RADIUS_M = 3000;
 /** Ground is flat when the localities around and the coarse model span at most this height. */
 const FLAT_RELIEF_M = 60;
 
+/** Distance within which an elevation stands for the start of a trail. */
+export const TRAILHEAD_RADIUS_M = 200;
+
 export interface PlaceElevation {
   /** Null only when neither an elevation model nor a town is held around the place. */
   elevationM: number | null;
   isElevationEstimated: boolean;
 }
 
-export interface LocalityElevation {
+interface LocalityElevation {
   elevationM: number;
   distanceM: number;
 }
@@ -30,6 +33,8 @@ export interface ElevationEvidence {
   fineModelM: number | null;
   /** The figure of the place's sources, if plausible. */
   sourceM: number | null;
+  /** The start of a user's track, whose receiver may be tens of metres off. */
+  recordedM?: number;
   coarseModelM: number | null;
   /** Nearest first. Called only for an estimate, since it searches a spatial index. */
   listLocalities(): readonly LocalityElevation[];
@@ -77,7 +82,7 @@ export function selectPlaceElevation(evidence: ElevationEvidence): PlaceElevatio
     return { elevationM, isElevationEstimated: differenceM > FINE_MODEL_TOLERANCE_M };
   }
   if (sourceM !== null) return { elevationM: sourceM, isElevationEstimated: false };
-  const estimateM = estimateElevationM(evidence);
+  const estimateM = evidence.recordedM ?? estimateElevationM(evidence);
   return {
     elevationM: estimateM === null ? null : Math.max(0, Math.round(estimateM)),
     isElevationEstimated: estimateM !== null,

@@ -1,8 +1,9 @@
-import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
+import { computeDistanceM, type Coordinates } from '@vadrouille/domain/geo/coordinates';
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
 
 import type { Geography } from '../../../geography/create-geography';
 import { FRANCE_MAX_ELEVATION_M, FRANCE_MIN_ELEVATION_M } from '../../../geography/is-in-france';
+import { TRAILHEAD_RADIUS_M } from '../../../modules/elevation/select-place-elevation';
 import type { Cluster } from './candidate';
 
 /** Metres by which a figure may differ from a locality's at the same position. */
@@ -25,6 +26,11 @@ export function selectElevationM(
     ...cluster.filter(({ source }) => source !== 'wikidata'),
     ...cluster.filter(({ source }) => source === 'wikidata' && place.category !== 'village'),
   ]
+    // Another record of a trail can describe its summit, or its other end.
+    .filter(
+      (candidate) =>
+        place.category !== 'trail' || computeDistanceM(candidate, place) <= TRAILHEAD_RADIUS_M,
+    )
     .flatMap(({ record }) => record.elevationM ?? [])
     .filter(
       (elevationM) => elevationM >= FRANCE_MIN_ELEVATION_M && elevationM <= FRANCE_MAX_ELEVATION_M,
