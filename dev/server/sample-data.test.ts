@@ -1,10 +1,13 @@
 import { importDataDirectory } from '@vadrouille/backend/importers/import-data-directory';
+import { isInBoundingBox } from '@vadrouille/domain/geo/coordinates';
 import { PLACE_CATEGORIES } from '@vadrouille/domain/places/category';
 import { TRAVEL_REGION_IDS } from '@vadrouille/domain/places/travel-regions';
 import { describe, expect, it } from 'vitest';
 
 import { startFileBackend } from '../../test/backend-fixture';
+import { DEMO_LAKE_BBOX } from './roads/demo-lake';
 import { MIN_TOWN_POPULATION } from './roads/junctions';
+import { createLakePredicate } from './roads/lake-crossing';
 import { writeSampleDirectory } from './sample-directory';
 import { DEMO_HIKES } from './trails/demo-hikes';
 
@@ -32,6 +35,13 @@ describe('sample data', () => {
     for (const { name, distanceKm } of DEMO_HIKES) {
       const { trail } = places.find((place) => place.name === name);
       expect(trail, name).toMatchObject({ distanceKm, isDemo: true, isApproximate: false });
+    }
+  });
+
+  it('gives each demo hike its surface', async () => {
+    for (const { name, surface } of DEMO_HIKES) {
+      const { id } = places.find((place) => place.name === name);
+      expect((await server.inject(`/places/${id}/trail`)).json().surface, name).toBe(surface);
     }
   });
 
@@ -95,6 +105,20 @@ describe('demo roads', () => {
     for (const town of towns) {
       expect((await getRoute(town, PARIS, 'car')).originGapM, town.name).toBeLessThan(1500);
     }
+  });
+
+  it.each(['car', 'walk'])("go around Lac d'Annecy: %s", async (mode) => {
+    const touchesLake = createLakePredicate();
+    const stops = places.filter((place) => isInBoundingBox(place, DEMO_LAKE_BBOX));
+    expect(stops.length).toBeGreaterThan(10);
+    for (const from of stops) {
+      for (const to of stops) {
+        const { coordinates } = (await getRoute(from, to, mode)).geometry;
+        const line = coordinates.map(([lon, lat]) => ({ lon, lat }));
+        expect(touchesLake(line), `${from.name} to ${to.name}`).toBe(false);
+      }
+    }
+    expect(touchesLake(stops)).toBe(true);
   });
 
   it('end a drive before a summit, and a walk at it', async () => {

@@ -6,6 +6,7 @@ import type { ParsedRecord } from '@vadrouille/backend/importers/sources/source-
 import { normalizeSearchText } from '@vadrouille/domain/search/normalize-search-text';
 import { writeGpx } from '@vadrouille/domain/trails/write-gpx';
 
+import { encodeDemoLake } from './roads/demo-lake';
 import { encodeDemoRoads } from './roads/encode-demo-roads';
 import { DEMO_HIKES } from './trails/demo-hikes';
 import { generateTrack } from './trails/generate-track';
@@ -23,14 +24,21 @@ export async function writeSampleDirectory(parentDirectory: string): Promise<str
   await cp(new URL('../sample-data', import.meta.url), directory, { recursive: true });
   await mkdir(join(directory, 'trails'));
   for (const hike of DEMO_HIKES) {
-    const { name } = hike;
+    const { name, surface } = hike;
     await writeFile(
       join(directory, 'trails', `${normalizeSearchText(name).replaceAll(' ', '-')}.gpx`),
-      writeGpx({ name, attribution: 'Vadrouille', track: [generateTrack(hike)], isDemo: true }),
+      writeGpx({
+        name,
+        surface,
+        attribution: 'Vadrouille',
+        track: [generateTrack(hike)],
+        isDemo: true,
+      }),
     );
   }
   const places = await readPlaces(join(directory, 'places'));
   await mkdir(join(directory, 'osm'));
   await writeFile(join(directory, 'osm', 'demo-roads.osm.pbf'), encodeDemoRoads(places));
+  await writeFile(join(directory, 'osm', 'demo-lake.osm.pbf'), encodeDemoLake());
   return directory;
 }

@@ -8,12 +8,15 @@ import { computeDistanceM, type Coordinates } from '@vadrouille/domain/geo/coord
 import { createSeededRandom } from '@vadrouille/domain/random/seeded-random';
 
 import { interpolatePosition, listJunctions } from './junctions';
+import { createLakePredicate } from './lake-crossing';
 import { type Link, listLinks } from './links';
 
 const MAX_STREET_LENGTH_M = 2000;
 const QUAY_LENGTH_M = 80;
 const POINT_SPACING_M = 60;
 const MAX_SEGMENT_COUNT = 24;
+const MAX_CURVE_ATTEMPT_COUNT = 30;
+const BEND_GROWTH_PER_ATTEMPT = 0.15;
 
 /** The largest sideways offset of each harmonic of a curve, as a share of the way's length. */
 const BEND_AMPLITUDES = [0.05, 0.04, 0.02, 0.015, 0.01];
@@ -28,7 +31,9 @@ const STREET_NAMES = [
   'Rue du Lavoir',
 ];
 
-function createRoadTags({ to, lengthM }: Link, linkIndex: number): Record<string, string> {
+function createRoadTags({ from, to, lengthM }: Link, linkIndex: number): Record<string, string> {
+  if (from.isOnShore && to.isOnShore)
+    return { highway: 'secondary', maxspeed: '50', name: 'Route du Lac' };
   if (lengthM <= MAX_STREET_LENGTH_M) {
     const name = STREET_NAMES[linkIndex % STREET_NAMES.length] as string;
     return { highway: 'tertiary', maxspeed: '30', name };
@@ -45,6 +50,7 @@ export function encodeDemoRoads(places: readonly ParsedRecord[]): Buffer {
   const getRandom = createSeededRandom('demo roads');
   const nodes = new Map<Coordinates, NodeInput>();
   const ways: WayInput[] = [];
+  const touchesLake = createLakePredicate();
 
   function getNodeId(position: Coordinates): number {
     const node = nodes.get(position) ?? {
@@ -56,8 +62,10 @@ export function encodeDemoRoads(places: readonly ParsedRecord[]): Buffer {
     return node.id;
   }
 
-  function addWay(from: Coordinates, to: Coordinates, tags: Record<string, string>): void {
-    const amplitudes = BEND_AMPLITUDES.map((amplitude) => amplitude * (2 * getRandom() - 1));
+  function generateCurve(from: Coordinates, to: Coordinates, bendScale: number): Coordinates[] {
+    const amplitudes = BEND_AMPLITUDES.map(
+      (amplitude) => bendScale * amplitude * (2 * getRandom() - 1),
+    );
     const segmentCount = Math.min(
       Math.ceil(computeDistanceM(from, to) / POINT_SPACING_M),
       MAX_SEGMENT_COUNT,
@@ -72,10 +80,21 @@ export function encodeDemoRoads(places: readonly ParsedRecord[]): Buffer {
       );
       return { lon: lon - offset * (to.lat - from.lat), lat: lat + offset * (to.lon - from.lon) };
     });
-    ways.push({ id: ways.length + 1, tags, nodeIds: [from, ...bends, to].map(getNodeId) });
+    return [from, ...bends, to];
   }
 
-  const junctions = listJunctions(places);
+  /** Omits a way that cannot avoid a lake, unless it serves a place that the map puts in one. */
+  function addWay(from: Coordinates, to: Coordinates, tags: Record<string, string>): void {
+    const endsInLake = touchesLake([from]) || touchesLake([to]);
+    for (let attempt = 0; attempt < MAX_CURVE_ATTEMPT_COUNT; attempt++) {
+      const curve = generateCurve(from, to, 1 + attempt * BEND_GROWTH_PER_ATTEMPT);
+      if (!endsInLake && touchesLake(curve)) continue;
+      ways.push({ id: ways.length + 1, tags, nodeIds: curve.map(getNodeId) });
+      return;
+    }
+  }
+
+  const junctions = listJunctions(places, touchesLake);
   listLinks(junctions).forEach((link, linkIndex) => {
     const { from, to, lengthM } = link;
     if (!link.isFerry) return addWay(from, to, createRoadTags(link, linkIndex));

@@ -12,10 +12,8 @@ export interface Link {
 
 const NEIGHBOR_COUNT = 12;
 
-/** Points of bays, estuaries and lakes. Like a third junction, each rules out the roads across it. */
+/** Points of bays and straits. Like a third junction, each rules out the roads across it. */
 const WATERS = [
-  { name: "Lac d'Annecy, north", lon: 6.15, lat: 45.885 },
-  { name: "Lac d'Annecy, centre", lon: 6.185, lat: 45.852 },
   { name: 'Baie de Douarnenez', lon: -4.55, lat: 48.13 },
   { name: 'Baie de Saint-Brieuc', lon: -2.62, lat: 48.72 },
   { name: 'Baie du Mont-Saint-Michel', lon: -1.72, lat: 48.74 },
