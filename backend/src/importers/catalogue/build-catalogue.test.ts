@@ -166,6 +166,8 @@ describe('filtering', () => {
     ['large_area', { ...item, name: 'Massif des Bauges', category: 'natural_site' }],
     ['not_a_destination', { ...item, descriptionFr: 'Ce château était une résidence royale.' }],
     ['not_a_destination', { ...feature, name: 'Avenue Jean Médecin', category: 'viewpoint' }],
+    ['not_a_destination', { ...item, descriptionFr: 'Ce fort, détruit en 1944, est un ouvrage.' }],
+    ['not_a_destination', { ...item, descriptionFr: 'Cette île sert de base sous-marine.' }],
     ['not_a_destination', square],
     ['private_house', feature],
     ['private_house', { id: 'merimee:PA1', descriptionFr: 'Un logis.', privatelyOwned: true }],
@@ -180,6 +182,8 @@ describe('filtering', () => {
   it.each<Row>([
     { ...feature, commonsFile: 'a.jpg' },
     { ...square, wikidata: 'Q189503' },
+    { ...item, descriptionFr: 'Ce château est un fort, détruit en 1195 et reconstruit en 1433.' },
+    { ...item, descriptionFr: 'Ce château est un palais. Son donjon fut détruit en 1793.' },
     { ...item, descriptionFr: 'Ce château était une forteresse, dont il reste des ruines.' },
     { ...feature, name: 'Mont Rond', category: 'natural_site', elevationM: 1600 },
   ])('keeps %j', (row) => {

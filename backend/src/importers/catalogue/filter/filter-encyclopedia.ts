@@ -22,6 +22,15 @@ const DEMOLISHED_BUILDING =
   /\b(?:aujourd hui|desormais|maintenant) (?:entierement |totalement |completement )?(?:detruit|disparu|demoli|rase)e?s?\b|\bil ne (?:reste|subsiste) (?:plus )?(?:rien|aucune)/;
 
 const FORMER_BUILDING = /\betait situee?\b|^(?:la|l) \w+ primitive\b/;
+
+/** A dated destruction: "détruit en 1944". A "village détruit" is a memorial site. */
+const DATED_DESTRUCTION =
+  /\b(?:detruit|demoli|disparu|rase)e?s? (?:en \d{4}|au \w+ siecle|a la revolution)/;
+const SURVIVAL = /\b(?:reconstr|rebati|restaur|remplac|parti|village)/;
+const SENTENCE_END = /\.\s+(?=\p{Lu})/u;
+
+const RESTRICTED_SITE = /\bsert de base (?:sous marine|militaire|navale)\b/;
+
 const COPULA = /\b(?:est|sont|etait|etaient)\b/;
 const REMAINS = /\b(?:ruines?|vestiges?|restes?|subsisten?t?|abrite)\b/;
 
@@ -29,8 +38,11 @@ const REMAINS = /\b(?:ruines?|vestiges?|restes?|subsisten?t?|abrite)\b/;
 function isDemolished(cluster: Cluster, opening: string): boolean {
   if (DEMOLISHED_BUILDING.test(opening)) return true;
   const isPastTense = COPULA.exec(opening)?.[0].startsWith('etai') ?? false;
+  const [firstSentence = ''] = cluster[0].record.descriptionFr?.split(SENTENCE_END) ?? [];
+  const isDestroyed =
+    DATED_DESTRUCTION.test(normalizeSearchText(firstSentence)) && !SURVIVAL.test(opening);
   return (
-    (isPastTense || FORMER_BUILDING.test(opening)) &&
+    (isPastTense || isDestroyed || FORMER_BUILDING.test(opening)) &&
     !REMAINS.test(opening) &&
     cluster.every(({ source }) => source === 'wikidata')
   );
@@ -56,5 +68,6 @@ export function findEncyclopediaSkipReason(cluster: Cluster): SkipReason | undef
   if (labels.length > 0 || name.normalized.startsWith('source ')) return undefined;
   if (isBuilding && !VIEW_WORD.test(name.normalized) && isDemolished(cluster, opening))
     return 'not_a_destination';
+  if (RESTRICTED_SITE.test(opening)) return 'not_a_destination';
   return NON_DESTINATION_PREDICATE.test(predicate) ? 'not_a_destination' : undefined;
 }

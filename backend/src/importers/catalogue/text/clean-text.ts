@@ -62,9 +62,16 @@ function truncateText(text: string, maxLength: number, boundary: RegExp): string
   return `${text.slice(0, maxLength - 1).replace(/ \S{0,30}$|\p{Cs}$/u, '')}…`;
 }
 
+/** Registers export some names with their CSV quoting, even twice. `"A" et "B"` is not quoted. */
+function removeCsvQuoting(name: string): string {
+  const content = /^"(.+)"$/s.exec(name)?.[1];
+  if (!content || /^[^"]*[^"\s']"/.test(content)) return name;
+  return removeCsvQuoting(content.replaceAll('""', '"'));
+}
+
 /** Also restores the article that registers move to the end: "Mans (Le)" gives "Le Mans". */
 export function cleanName(rawName: string): string {
-  const name = convertToPlainText(rawName)
+  const name = removeCsvQuoting(convertToPlainText(rawName).trim())
     .replace(/[\n_ ]{2,}|[\n_]/g, ' ')
     .trim()
     .replace(NAME_NOTE, '')
@@ -72,8 +79,7 @@ export function cleanName(rawName: string): string {
     .replace(/ (?:De|Du|Des)(?= )/g, (preposition) => preposition.toLowerCase())
     .replace(/^(.+) \((les?|la|l')\)$/i, '$2 $1')
     .replace(/\b([dl]') /gi, '$1')
-    .replace(/^"([^"]*)"$/, '$1')
-    .replace(/" ([^"]+) "/g, '"$1"')
+    .replace(/"([^"]*)"/g, (_quotation, content: string) => `"${content.trim()}"`)
     .replace(/^[ ,;:-]+|[ ,;:-]{1,5}$/g, '');
   return NOUN_CORRECTIONS.reduce(
     (text, correction) => text.replace(...correction),
