@@ -5,6 +5,7 @@ import { createPointSet } from '../map/point-set';
 import type { PlaceSummary } from '../places/place';
 import type { PlaceFilter, PlaceSort } from '../places/place-query';
 import { NEARBY_DISTANCE_PENALTY, NEARBY_RADIUS_KM } from '../places/ranking';
+import { interpretQueryText } from '../search/interpret-query-text';
 import type { IndexedPlace } from './archive-format';
 import { listFavorableDays, matchesFilter, summarizeWeather } from './place-filter';
 import { createTextMatcher } from './place-text-match';
@@ -20,9 +21,10 @@ const SORT_KEYS: Record<PlaceSort, (place: PlaceSummary, relevanceBonus: number)
 /** Returns what all the pages of `GET /places` would, without typo correction. */
 export function searchIndexedPlaces(
   places: readonly IndexedPlace[],
-  { sort = 'relevance', ...filter }: PlaceFilter & { sort?: PlaceSort },
+  query: PlaceFilter & { sort?: PlaceSort },
   today: string,
 ): PlaceSummary[] {
+  const { sort = 'relevance', ...filter } = interpretQueryText(query);
   const matchText = filter.q?.trim() ? createTextMatcher(filter.q) : undefined;
   return places
     .filter((place) => matchesFilter(place, filter, today))
