@@ -11,6 +11,7 @@ import {
 import {
   buildPlaceCondition,
   hasNonTextCriterion,
+  type PlaceCriteria,
   type TextCriteria,
 } from './place-conditions.repository';
 import {
@@ -31,9 +32,13 @@ export const IS_SAMPLED = sql<SqlBool>`uuid_hash(id) & 63 = 0`;
 /** A text with more matches in the sample is broad: it has too many matches to score them all. */
 const MAX_SAMPLED_MATCH_COUNT = 4;
 
-export function buildRelevanceScore(
-  getQuery: (name: RelevanceBonusName) => Expression<string>,
-): RawBuilder<number> {
+/** Returns a parameter or a column that holds one of the `RelevanceQueries`. */
+type GetQuery = (name: 'match' | RelevanceBonusName) => Expression<string>;
+
+/** With no match, or for a broad text, the only row has a null `id`. */
+export type MatchRow = SortedPlaceRow & { isBroad: boolean };
+
+export function buildRelevanceScore(getQuery: GetQuery): RawBuilder<number> {
   const bonuses = Object.entries(RELEVANCE_BONUSES).map(
     ([name, points]) =>
       sql`(search_vector @@ ${getQuery(name as RelevanceBonusName)}::tsquery)::integer * ${sql.lit(points)}`,
@@ -42,33 +47,41 @@ export function buildRelevanceScore(
 }
 
 export function buildMatchCondition(
-  query: string,
-  condition: Expression<SqlBool> = sql`TRUE`,
+  query: Expression<string>,
+  condition: Expression<SqlBool>,
+  criteria: PlaceCriteria = {},
 ): RawBuilder<SqlBool> {
-  return sql`${buildPlaceCondition({})} AND ${buildGenericTextCondition(sql.val(query))} AND ${condition}`;
+  return sql`${buildPlaceCondition(criteria)} AND ${buildGenericTextCondition(query)} AND ${condition}`;
 }
 
-function createRankingOptions(queries: RelevanceQueries, range: PlaceRange): TopRowOptions {
-  const score = buildRelevanceScore((name) => sql.val(queries[name]));
-  return { table: 'places', columns: SUMMARY_COLUMNS, score, ...range };
+function createRankingOptions(getQuery: GetQuery, range: PlaceRange): TopRowOptions {
+  return {
+    table: 'places',
+    columns: SUMMARY_COLUMNS,
+    score: buildRelevanceScore(getQuery),
+    ...range,
+  };
 }
 
-/** Scores every match. Returns undefined for a broad text, without reading its matches. */
-async function listMatchesUnlessBroad(
-  database: Database,
-  queries: RelevanceQueries,
+/** Scores every match of a text, unless it is broad. `criteria` must have no `words`. */
+export function selectUnlessBroad(
+  criteria: PlaceCriteria,
+  getQuery: GetQuery,
   range: PlaceRange,
-): Promise<SortedPlaceRow[] | undefined> {
-  const condition = buildMatchCondition(queries.match, sql`NOT is_broad`);
-  const selection = sql<SortedPlaceRow & { isBroad: boolean }>`
+): RawBuilder<MatchRow> {
+  const condition = buildMatchCondition(getQuery('match'), sql`NOT is_broad`, criteria);
+  return sql`
     SELECT * FROM (
       SELECT count(*) > 0 AS is_broad FROM (
-        SELECT FROM places WHERE ${buildMatchCondition(queries.match, IS_SAMPLED)}
+        SELECT FROM places WHERE ${buildMatchCondition(getQuery('match'), IS_SAMPLED)}
         OFFSET ${sql.lit(MAX_SAMPLED_MATCH_COUNT)} LIMIT 1
       ) AS excess_matches
     ) AS sample
-    LEFT JOIN LATERAL ${selectTopRows(createRankingOptions(queries, range), condition)} AS matches ON TRUE`;
-  const rows = await executeSelection(database, selection, { ...range, isPrepared: true });
+    LEFT JOIN LATERAL ${selectTopRows(createRankingOptions(getQuery, range), condition)} AS matches ON TRUE`;
+}
+
+/** Returns undefined for a broad text. */
+export function extractMatches(rows: MatchRow[]): SortedPlaceRow[] | undefined {
   return rows[0]?.isBroad ? undefined : rows.filter(({ id }) => id !== null);
 }
 
@@ -92,8 +105,8 @@ async function listMatchesByBand(
       ${minPopularity ? sql`popularity >= ${sql.lit(minPopularity)}` : sql`TRUE`}
       AND ${endPopularity ? sql`popularity < ${sql.lit(endPopularity)}` : sql`TRUE`}`;
     const selection = selectTopRows<SortedPlaceRow>(
-      createRankingOptions(queries, range),
-      buildMatchCondition(query, isInBand),
+      createRankingOptions((name) => sql.val(queries[name]), range),
+      buildMatchCondition(sql.val(query), isInBand),
       sql`sort_key >= ${minScore}::float8`,
     );
     const bandRows = await executeSelection(database, selection, { ...range, isPrepared: true });
@@ -110,20 +123,22 @@ export async function listPlacesByRelevance(
   range: PlaceRange,
 ): Promise<SortedPlaceRow[]> {
   const queries = buildRelevanceQueries(words);
+  const getQuery: GetQuery = (name) => sql.val(queries[name]);
   if (hasNonTextCriterion(criteria)) {
     const selection = selectRankedMatches<SortedPlaceRow>({
-      ...createRankingOptions(queries, range),
+      ...createRankingOptions(getQuery, range),
       filter: buildPlaceCondition(criteria),
       hasGenericPlan: false,
       isProminent: IS_PROMINENT,
-      matchQuery: sql.val(queries.match),
-      exactNameQuery: sql.val(queries.exactName),
+      matchQuery: getQuery('match'),
+      exactNameQuery: getQuery('exactName'),
       prominentScore: sql.val(queries.prominentScore),
     });
     return executeSelection(database, selection, { ...range, isPrepared: false });
   }
+  const selection = selectUnlessBroad({}, getQuery, range);
   return (
-    (await listMatchesUnlessBroad(database, queries, range)) ??
+    extractMatches(await executeSelection(database, selection, { ...range, isPrepared: true })) ??
     // In one snapshot, a place whose popularity changes is in exactly one band.
     database
       .transaction()

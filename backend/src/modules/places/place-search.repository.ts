@@ -101,6 +101,6 @@ export function listPlacesByDistance(
       ORDER BY sort_key FETCH FIRST ${buildRowLimit(scanCriteria, rowCount)} ROWS WITH TIES
     ) AS places
     WHERE ${isPrepared && radiusKm ? buildRadiusCondition(near, radiusKm) : sql`TRUE`}
-    ORDER BY sort_key, id LIMIT ${rowCount}`;
+    ORDER BY sort_key, id LIMIT ${buildRowLimit(scanCriteria, rowCount)}`;
   return executeSelection(database, selection, { ...range, isPrepared });
 }

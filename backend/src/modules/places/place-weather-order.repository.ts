@@ -5,6 +5,7 @@ import { listDayOptions, resolveDayOption } from '@vadrouille/domain/weather/day
 import { type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/database';
+import { selectTopRows } from '../../infrastructure/search/ranked-matches.repository';
 import {
   buildFavorableCodeCondition,
   buildScoreCondition,
@@ -81,6 +82,16 @@ export function listVicinityByWeather(
   return executeSelection(database, selection, { ...range, isPrepared: false });
 }
 
+function selectInSinglePass(
+  criteria: PlaceCriteria,
+  range: PlaceRange & { today: string },
+): RawBuilder<SortedPlaceRow> {
+  const weatherScore = sql`SELECT ${buildStoredScore(range.today)} FROM place_weather WHERE place_id = id`;
+  const score = sql<number>`popularity + ${sql.lit(SCORE_WEIGHT)} * coalesce((${weatherScore}), 0)`;
+  const options = { table: 'places', columns: SUMMARY_COLUMNS, score, ...range };
+  return selectTopRows(options, buildPlaceCondition(criteria));
+}
+
 /** A range by popularity, whose sort keys are offset by `baseKey`. */
 type PopularityRange = PlaceRange & { baseKey: number };
 
@@ -146,6 +157,11 @@ export async function listPlacesByWeather(
   range: PlaceRange & { today: string },
 ): Promise<SortedPlaceRow[]> {
   const { after, rowCount } = range;
+  // Each score group would read every match again.
+  if (!topScoreDate && hasCorrelatedCriteria(criteria)) {
+    const selection = selectInSinglePass(criteria, range);
+    return executeSelection(database, selection, { ...range, isPrepared: false });
+  }
   const groups = (topScoreDate ? [SCORED_DAY_COUNT] : WEATHER_SCORES)
     .filter((score) => !after || score <= Math.round(after[0] / SCORE_WEIGHT))
     .map((score) => selectScoreGroup(criteria, score, range));

@@ -16,9 +16,13 @@ import {
 import {
   buildMatchCondition,
   buildRelevanceScore,
+  extractMatches,
   IS_PROMINENT,
   listPlacesByRelevance,
+  type MatchRow,
+  selectUnlessBroad,
 } from './place-relevance.repository';
+import { executeSelection } from './place-search.repository';
 import { IS_POPULAR, type PlaceRange, type SortedPlaceRow } from './places.repository';
 
 /** True if one of `names`, which must not be empty, is the whole name of a popular place. */
@@ -26,7 +30,8 @@ export async function hasPopularName(
   database: Database,
   names: readonly string[][],
 ): Promise<boolean> {
-  const condition = buildMatchCondition(names.map(buildExactNameQuery).join(' | '), IS_POPULAR);
+  const query = names.map(buildExactNameQuery).join(' | ');
+  const condition = buildMatchCondition(sql.val(query), IS_POPULAR);
   const selection = sql<{ count: number }>`SELECT count(*) FROM places WHERE ${condition}`;
   return (await prepareStatement(selection).execute(database)).rows[0]!.count > 0;
 }
@@ -37,39 +42,29 @@ export interface Correction {
   rows: SortedPlaceRow[];
 }
 
-async function findBestCandidate(
-  database: Database,
-  criteria: PlaceCriteria,
-  candidates: readonly string[][],
-): Promise<string[] | undefined> {
-  if (candidates.length <= 1) return candidates[0];
-  const records = candidates.map((words, index) => ({ index, ...buildRelevanceQueries(words) }));
-  const score = buildRelevanceScore((name) => sql.raw(`candidate."${name}"`));
-  const selectBest = (
+function getCandidateQuery(name: string): RawBuilder<string> {
+  return sql.raw(`candidate."${name}"`);
+}
+
+/** Selects the `index` of the row of `candidate` that has the most relevant match. */
+function selectBestIndex(criteria: PlaceCriteria): RawBuilder<unknown> {
+  const selectBranch = (
     condition: Expression<SqlBool>,
     minScore: number,
   ): RawBuilder<unknown> => sql`(
     SELECT index FROM candidate, LATERAL (
-      SELECT max(${score}) AS score FROM places
+      SELECT max(${buildRelevanceScore(getCandidateQuery)}) AS score FROM places
       WHERE ${buildPlaceCondition(criteria)} AND (${condition})
     ) AS best_match
     WHERE score >= ${minScore}::float8 ORDER BY score DESC, index LIMIT 1
   )`;
   const isMatch = sql<SqlBool>`search_vector @@ candidate.match`;
-  const isProminentOrExact = sql<SqlBool>`${IS_PROMINENT} AND ${isMatch} OR search_vector @@ candidate."exactName"`;
   // No other match can reach the first branch's score, so the second runs only if it is empty.
-  const selection = sql<{ index: number }>`
-    WITH candidate AS (
-      SELECT * FROM json_to_recordset(${JSON.stringify(records)}) AS candidate (
-        index integer, match tsquery, "exactName" tsquery, phrase tsquery, subject tsquery,
-        "wholeWords" tsquery
-      )
-    )
-    ${selectBest(isProminentOrExact, PROMINENT_PLACE_MIN_POPULARITY + MAX_INEXACT_BONUS)}
-    UNION ALL ${selectBest(isMatch, -Infinity)} LIMIT 1`;
-  const statement = hasNonTextCriterion(criteria) ? selection : prepareStatement(selection);
-  const [row] = (await statement.execute(database)).rows;
-  return row && candidates[row.index];
+  const prominentBranch = selectBranch(
+    sql`${IS_PROMINENT} AND ${isMatch} OR search_vector @@ candidate."exactName"`,
+    PROMINENT_PLACE_MIN_POPULARITY + MAX_INEXACT_BONUS,
+  );
+  return sql`${prominentBranch} UNION ALL ${selectBranch(isMatch, -Infinity)} LIMIT 1`;
 }
 
 /** Finds the candidate whose best match under `criteria` is the most relevant, if any matches. */
@@ -78,8 +73,24 @@ export async function findBestCorrection(
   criteria: PlaceCriteria,
   { candidates, ...range }: PlaceRange & { candidates: readonly string[][] },
 ): Promise<Correction | undefined> {
-  const words = await findBestCandidate(database, criteria, candidates);
+  if (candidates.length === 0) return undefined;
+  const records = candidates.map((words, index) => ({ index, ...buildRelevanceQueries(words) }));
+  const selection = sql<MatchRow & { index: number }>`
+    WITH candidate AS (
+      SELECT * FROM json_to_recordset(${JSON.stringify(records)}) AS candidate (
+        index integer, match tsquery, "exactName" tsquery, phrase tsquery, subject tsquery,
+        "wholeWords" tsquery
+      )
+    )
+    SELECT index, best_matches.*
+    FROM candidate, LATERAL (${selectUnlessBroad(criteria, getCandidateQuery, range)}) AS best_matches
+    WHERE index = (${selectBestIndex(criteria)})`;
+  const isPrepared = !hasNonTextCriterion(criteria);
+  const matchRows = await executeSelection(database, selection, { ...range, isPrepared });
+  const words = matchRows[0] && candidates[matchRows[0].index];
   if (!words) return undefined;
-  const rows = await listPlacesByRelevance(database, { ...criteria, words }, range);
-  return rows.length > 0 ? { words, rows } : undefined;
+  const rows =
+    extractMatches(matchRows) ??
+    (await listPlacesByRelevance(database, { ...criteria, words }, range));
+  return { words, rows };
 }

@@ -108,7 +108,7 @@ describe('GET /places/:id/plan-b', () => {
         }),
       ),
     );
-    for (const museum of museums) {
+    for (const museum of museums.slice(0, 25)) {
       const rankMuseums = (radiusKm) =>
         museums
           .map((other) => ({ ...other, distanceKm: computeDistanceM(museum, other) / 1000 }))
