@@ -46,7 +46,7 @@ export function Chip({
         {icon && (
           <Icon name={icon} size={17} color={color} tint={selected ? undefined : iconTint} />
         )}
-        <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
+        <Text variant="label" color={color} numberOfLines={2} style={styles.label}>
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={17} color={color} />}

@@ -10,6 +10,9 @@ import { Heading } from './Heading';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
+/** Above this text scale, a large title of one word breaks across lines on a narrow phone. */
+const LARGE_TITLE_MAX_SCALE = 1.25;
+
 interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
@@ -42,7 +45,12 @@ export function ScreenHeader({
         />
       )}
       <View style={styles.texts}>
-        <Heading level={1} variant={isCompact ? 'heading' : 'display'} numberOfLines={2}>
+        <Heading
+          level={1}
+          variant={isCompact ? 'heading' : 'display'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={isCompact ? undefined : LARGE_TITLE_MAX_SCALE}
+        >
           {title}
         </Heading>
         {subtitle !== undefined && (

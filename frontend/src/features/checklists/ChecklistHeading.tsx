@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { openPlace } from '@/features/places/placeNavigation';
 import { PlaceThumbnail, THUMBNAIL_STYLE } from '@/features/places/PlaceThumbnail';
 import { createThemedStyles } from '@/theme/createThemedStyles';
-import { spacing } from '@/theme/metrics';
+import { radii, spacing } from '@/theme/metrics';
 
 interface ChecklistHeadingProps {
   checklist: Checklist;
@@ -56,7 +56,13 @@ export function ChecklistHeading({ checklist, subtitle }: ChecklistHeadingProps)
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    borderRadius: radii.md,
+  },
   titles: { flex: 1, gap: spacing.xxs },
   iconTile: {
     alignItems: 'center',

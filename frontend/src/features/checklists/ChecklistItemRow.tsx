@@ -17,6 +17,7 @@ import { showToast } from '@/services/toasts';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { updateChecklist } from './checklistsStore';
+import { useItemText } from './useItemText';
 
 interface ChecklistItemRowProps {
   checklistId: string;
@@ -32,7 +33,7 @@ export const ChecklistItemRow = memo(function ChecklistItemRow({
   const { t } = useTranslation(['checklists', 'common']);
   const styles = useStyles();
   const [isEditing, setIsEditing] = useState(false);
-  const text = 'text' in item ? item.text : t(`templateItems.${item.templateKey}`);
+  const text = useItemText()(item);
 
   function saveText(newText: string): void {
     // An unchanged template item keeps its key, and so still follows the language.

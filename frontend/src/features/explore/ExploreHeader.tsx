@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { RetryBanner } from '@/components/ui/RetryBanner';
@@ -26,9 +26,13 @@ import { QueryNotice } from './QueryNotice';
 import { RegionCards } from './RegionCards';
 import type { PlaceSearch } from './usePlaceSearch';
 
+/** Window width in points, at 100% text size, that the search field needs to list examples. */
+const EXAMPLES_MIN_WIDTH = 290;
+
 export function ExploreHeader({ results }: { results: PlaceSearch }): ReactElement {
   const { t } = useTranslation('explore');
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
   const text = useFiltersStore((filters) => filters.text);
   const search = useResolvedSearch();
   const filterSheet = useFilterSheet();
@@ -42,7 +46,9 @@ export function ExploreHeader({ results }: { results: PlaceSearch }): ReactEleme
         <ExploreHero />
         <SearchField
           label={t('search.label')}
-          placeholder={t('search.placeholder')}
+          placeholder={t(
+            width / fontScale < EXAMPLES_MIN_WIDTH ? 'search.label' : 'search.placeholder',
+          )}
           value={text}
           onSearch={(searchText) => updateFilters({ text: searchText })}
           isLoading={results.isSearching && results.rows.length > 0}

@@ -12,7 +12,7 @@ import {
 } from './filtersStore';
 import { DEFAULT_FILTERS } from './placeFilters';
 import { buildPlaceQueryParams } from './placeQueryParams';
-import { resolveSearch } from './resolveSearch';
+import { countSheetFilters, resolveSearch } from './resolveSearch';
 
 const ANNECY = { name: 'Annecy', lon: 6.13, lat: 45.9 };
 const LOCATED = { status: 'located', coordinates: { lon: 2.35, lat: 48.85 } };
@@ -21,6 +21,12 @@ const DENIED = { status: 'denied', coordinates: null };
 function resolveFilters(filters, location, today = '2027-07-14') {
   return resolveSearch({ ...DEFAULT_FILTERS, ...filters }, location, today);
 }
+
+test('counts a town and its radius as one filter, like their chip', () => {
+  const search = resolveFilters({ town: ANNECY, radiusKm: 25, withChildren: true }, DENIED);
+
+  expect(countSheetFilters(search)).toBe(2);
+});
 
 describe('request parameters', () => {
   test.each([

@@ -46,10 +46,10 @@ export function resolveSearch(
   };
 }
 
-/** Counts the filters that are chosen in the filter sheet. */
+/** Counts the filters that are chosen in the filter sheet. A town and its radius are one. */
 export function countSheetFilters(search: ResolvedSearch): number {
   const { regionId, town, radiusKm, withChildren, difficulties, durationId, isLoop } = search;
-  const values = [regionId, town, radiusKm, withChildren, ...difficulties, durationId, isLoop];
+  const values = [regionId, town ?? radiusKm, withChildren, ...difficulties, durationId, isLoop];
   return [...values, search.day, search.bestMonth, search.lesserKnown].filter(Boolean).length;
 }
 

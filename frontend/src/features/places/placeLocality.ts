@@ -1,9 +1,10 @@
 import type { PlaceSummary } from '@vadrouille/domain/places/place';
 
-/** Returns "Commune · Department". Paris is both, and is named once. */
+/** Returns "Commune · Department", without a commune that repeats `name` or `department`. */
 export function formatPlaceLocality({
+  name,
   commune,
   department,
-}: Pick<PlaceSummary, 'commune' | 'department'>): string {
-  return [...new Set([commune, department])].filter(Boolean).join('\u00A0· ');
+}: Pick<PlaceSummary, 'name' | 'commune' | 'department'>): string {
+  return [...new Set([commune !== name && commune, department])].filter(Boolean).join('\u00A0· ');
 }

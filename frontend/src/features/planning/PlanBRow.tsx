@@ -10,7 +10,7 @@ import { PlaceThumbnail } from '@/features/places/PlaceThumbnail';
 import { usePlaceFacts } from '@/features/places/usePlaceFacts';
 import { useTrailSummaryText } from '@/features/trails/trailText';
 import { useDayOutlookFormatter } from '@/features/weather/useDayOutlookFormatter';
-import { spacing } from '@/theme/metrics';
+import { radii, spacing } from '@/theme/metrics';
 
 interface PlanBRowProps {
   place: PlaceSummary;
@@ -46,6 +46,6 @@ export function PlanBRow({ place, onPress }: PlanBRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, borderRadius: radii.md },
   texts: { flex: 1, gap: spacing.xxs },
 });

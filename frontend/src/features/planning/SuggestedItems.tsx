@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
 import { updateChecklist } from '@/features/checklists/checklistsStore';
+import { useItemText } from '@/features/checklists/useItemText';
 import { createUuid } from '@/services/createUuid';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { spacing } from '@/theme/metrics';
@@ -17,20 +18,17 @@ import type { DatedPlan } from './datedPlan';
 import { usePlanDays } from './usePlanDays';
 
 export function SuggestedItems({ plan }: { plan: DatedPlan }): ReactElement | null {
-  const { t } = useTranslation(['planning', 'checklists']);
+  const { t } = useTranslation('planning');
   const styles = useStyles();
+  const getItemText = useItemText();
   const { place, date } = plan;
   const { plannedDay: day, trail, isIndoor } = usePlanDays(place, date);
   const [nowMs, setNowMs] = useState(Date.now);
   useFocusEffect(useCallback(() => setNowMs(Date.now()), []));
 
-  const getItemText = (key: TemplateItemKey): string => t(`checklists:templateItems.${key}`);
-
-  function isListed(key: TemplateItemKey): boolean {
-    const text = getItemText(key).toLowerCase();
-    return plan.items.some((item) =>
-      'text' in item ? item.text.toLowerCase() === text : item.templateKey === key,
-    );
+  function isListed(templateKey: TemplateItemKey): boolean {
+    const text = getItemText({ templateKey }).toLowerCase();
+    return plan.items.some((item) => getItemText(item).toLowerCase() === text);
   }
 
   function addItem(templateKey: TemplateItemKey): void {
@@ -47,13 +45,13 @@ export function SuggestedItems({ plan }: { plan: DatedPlan }): ReactElement | nu
         {t(day?.source === 'forecast' ? 'suggestions.forecast' : 'suggestions.trail')}
       </Text>
       <View style={styles.chips}>
-        {keys.map((key) => (
+        {keys.map((templateKey) => (
           <Chip
-            key={key}
+            key={templateKey}
             icon="add"
-            label={getItemText(key)}
-            aria-label={t('suggestions.add', { text: getItemText(key) })}
-            onPress={() => addItem(key)}
+            label={getItemText({ templateKey })}
+            aria-label={t('suggestions.add', { text: getItemText({ templateKey }) })}
+            onPress={() => addItem(templateKey)}
           />
         ))}
       </View>

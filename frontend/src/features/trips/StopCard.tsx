@@ -14,7 +14,7 @@ import { openPlace } from '@/features/places/placeNavigation';
 import { PlaceThumbnail, THUMBNAIL_STYLE } from '@/features/places/PlaceThumbnail';
 import { useIsMarketClosed } from '@/features/planning/useIsMarketClosed';
 import { WeatherIcon } from '@/features/weather/WeatherIcon';
-import { spacing } from '@/theme/metrics';
+import { radii, spacing } from '@/theme/metrics';
 
 import { StopControls, type StopProps } from './StopControls';
 import { useStopWeather } from './useStopWeather';
@@ -82,7 +82,7 @@ export const StopCard = memo(function StopCard({ trip, stop, index }: StopProps)
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.md, paddingBottom: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, borderRadius: radii.md },
   texts: { flex: 1, gap: spacing.xxs },
   weatherIcon: { width: THUMBNAIL_STYLE.width, alignItems: 'center' },
 });

@@ -9,6 +9,7 @@ import { Checkbox } from '@/components/ui/Checkbox';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { checklistsStore } from '@/features/checklists/checklistsStore';
+import { useItemText } from '@/features/checklists/useItemText';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { spacing } from '@/theme/metrics';
 
@@ -17,6 +18,7 @@ import { updateTrip } from './tripsStore';
 export function TripChecklist({ trip }: { trip: Trip }): ReactElement {
   const { t } = useTranslation(['checklists', 'trips']);
   const styles = useStyles();
+  const getItemText = useItemText();
   const checklists = checklistsStore.useStore((state) => state.checklists);
   const items = mergeChecklists(
     trip.stops.map(({ place }) => place),
@@ -34,7 +36,7 @@ export function TripChecklist({ trip }: { trip: Trip }): ReactElement {
       )}
       <View>
         {items.map(({ key, content, placeName }) => {
-          const text = 'text' in content ? content.text : t(`templateItems.${content.templateKey}`);
+          const text = getItemText(content);
           return (
             <Checkbox
               key={key}

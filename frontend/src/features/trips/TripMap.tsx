@@ -1,3 +1,5 @@
+import type { SavedPlace } from '@vadrouille/domain/checklists/saved-place';
+import { computeWorldSize, projectCoordinates } from '@vadrouille/domain/map/mercator';
 import type { Route } from '@vadrouille/domain/routing/route';
 import { simplifyTrack } from '@vadrouille/domain/trails/simplify-track';
 import { getCoordinates, type TrackPoint } from '@vadrouille/domain/trails/track';
@@ -17,6 +19,9 @@ import { listRoutes, type TripLeg } from './useTripLegs';
 
 const TRIP_FIT = { insets: { top: 28, right: 64, bottom: 44, left: 64 }, maxZoom: 15 };
 
+/** Distances in points between two markers' centers, below which one's weather covers the other. */
+const WEATHER_CLEARANCE = { x: 100, y: 28 };
+
 interface TripMapProps {
   /** Must have a stop. */
   trip: Trip;
@@ -29,6 +34,19 @@ function computeTarget({ trip, legs }: TripMapProps): CameraTarget {
     ...listRoutes(legs).map(({ geometry }) => geometry.coordinates),
   ];
   return { bbox: computeTrackBounds({ type: 'MultiLineString', coordinates }), ...TRIP_FIT };
+}
+
+function hasRoomForWeather({ stops }: Trip, place: SavedPlace, zoom: number): boolean {
+  const worldSize = computeWorldSize(zoom);
+  const center = projectCoordinates(place);
+  return stops
+    .filter((stop) => stop.place !== place)
+    .map((stop) => projectCoordinates(stop.place))
+    .every(
+      ({ x, y }) =>
+        Math.abs(x - center.x) * worldSize >= WEATHER_CLEARANCE.x ||
+        Math.abs(y - center.y) * worldSize >= WEATHER_CLEARANCE.y,
+    );
 }
 
 function LegLine({ route }: { route: Route }): ReactElement {
@@ -44,6 +62,7 @@ export function TripMap(props: TripMapProps): ReactElement {
   const { t } = useTranslation('trips');
   const mapRef = useRef<MapHandle>(null);
   const [initialTarget] = useState(() => computeTarget(props));
+  const [zoom, setZoom] = useState(0);
 
   const isLoading = legs.some(({ status }) => status === 'loading');
   const stopsKey = trip.stops.map(({ place }) => place.id).join();
@@ -56,10 +75,11 @@ export function TripMap(props: TripMapProps): ReactElement {
       label={t('map.label', { name: trip.name })}
       initialTarget={initialTarget}
       style={styles.map}
+      onViewportChange={({ camera }) => setZoom(camera.zoom)}
     >
       {legs.map(({ to, route }) => route && <LegLine key={to.id} route={route} />)}
       {trip.stops.map(({ place, date }, index) =>
-        date ? (
+        date && hasRoomForWeather(trip, place, zoom) ? (
           <DatedStopMarker
             key={place.id}
             tripId={trip.id}

@@ -41,8 +41,8 @@ function createRoutes() {
   );
 }
 
-async function openTrip({ dates = [], routes = {} } = {}) {
-  const stops = PLACES.map((place, index) => ({
+async function openTrip({ places = PLACES, dates = [], routes = {} } = {}) {
+  const stops = places.map((place, index) => ({
     place: createSavedPlace(place),
     date: dates[index] ?? null,
   }));
@@ -137,6 +137,15 @@ it('words a date beyond the forecast as seasonal', async () => {
   expect(await screen.findByText('Typical for the season, not a forecast')).toBeVisible();
   expect(screen.getByRole('button', { name: /2 Oct: Beach/ })).toBeVisible();
   expect(screen.queryByText(/Sunny|Forecast/)).toBeNull();
+});
+
+it('omits the weather from markers that would cover each other', async () => {
+  const places = [PLACES[0], { ...PLACES[1], lon: -2.01 }, { ...PLACES[2], lat: 43 }];
+  await openTrip({ places, dates: Array(3).fill('2027-07-14') });
+  await layOutMap();
+
+  expect((await screen.findAllByLabelText('Stop 3: Island, 25°'))[0]).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/^Stop [12]: .*°$/)).toBeNull();
 });
 
 it('flags a market dated on a day when it is not held', async () => {
