@@ -145,7 +145,7 @@ describe('search by weather', () => {
     for (const [query, expectedItems] of [
       [{ sort: 'weather' }, sortedItems],
       [{ sort: 'weather', category: 'lake' }, sortedItems.filter(isLake)],
-      [{ sort: 'weather', q: 'vert', category: 'lake' }, sortedItems.filter(isLake)],
+      [{ sort: 'weather', q: 'lac', category: 'lake' }, sortedItems.filter(isLake)],
       [{ favorableWeather: 'true' }, topItems],
       [{ favorableWeather: 'true', q: 'vert', category: 'lake' }, topItems.filter(isLake)],
       [{ favorableWeather: 'false' }, items],
