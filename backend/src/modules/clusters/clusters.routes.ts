@@ -3,6 +3,7 @@ import {
   clusterListSchema,
   clusterQuerySchema,
 } from '@vadrouille/domain/map/clusters';
+import { interpretQueryText } from '@vadrouille/domain/search/interpret-query-text';
 
 import type { RoutePlugin } from '../../server-dependencies';
 import { listClusters } from './clusters.service';
@@ -33,6 +34,6 @@ export const registerClusterRoutes: RoutePlugin = async (server, dependencies) =
         response: { 200: clusterListSchema },
       },
     },
-    (request) => listClusters(dependencies.database, cache, request.query),
+    (request) => listClusters(dependencies.database, cache, interpretQueryText(request.query)),
   );
 };

@@ -196,6 +196,15 @@ it('searches a category around a town that has no such place', async () => {
   expect(await searchNames('grotte greno')).toEqual([]);
 });
 
+it('reads the name of a travel region as its filter, in the list and on the map', async () => {
+  const { id } = await insertPlace(database, { name: 'Lac de Gaube', lon: -0.14, lat: 42.83 });
+  const q = 'lac Pyrénées';
+
+  expect(await searchNames(q)).toEqual(['Lac de Gaube']);
+  const { items } = await getPage(server, { q, bbox: '-5,41,10,51', zoom: '5' }, '/clusters');
+  expect(items).toMatchObject([{ id, placeCount: 1 }]);
+});
+
 describe('indexing', () => {
   it('finds a place only while it is published, also through a correction', async () => {
     const { id } = await insertPlace(database, { name: 'Gouffre de Padirac', status: 'pending' });
