@@ -40,7 +40,7 @@ test(
 
     await page.goto(`/place/${id}`);
     await page.getByRole('button', { name: 'Add to plan' }).click();
-    await page.getByRole('button', { name: 'View checklist' }).click();
+    await page.getByRole('button', { name: 'My checklist' }).click();
     await hike.getByRole('button', { name: 'Pick a day' }).click();
     await expect(page.getByRole('radio', { name: /17\sJuly, Best day, Dry/ })).toBeVisible();
     await expect(page.getByRole('radio', { name: /20\sJuly, Usually/ })).toBeVisible();

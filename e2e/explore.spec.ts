@@ -109,6 +109,12 @@ test('going back keeps the filters and scroll offset, and a reload keeps the fil
   await expectCardsToMatch(page, categoryPattern);
 });
 
+test('a link to a category scrolls its chip into view', async ({ page }) => {
+  await page.goto('/?region=brittany&category=village');
+
+  await expect(page.getByRole('checkbox', { name: 'Villages', checked: true })).toBeInViewport();
+});
+
 test('with location denied, a town enables the distance sort', async ({ page }) => {
   await denyGeolocation(page);
   await page.goto('/');

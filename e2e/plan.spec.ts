@@ -6,7 +6,7 @@ import { openPlace } from './support/open-place';
 async function addBeachToPlan(page) {
   await openPlace(page, 'Plage de Conleau');
   await page.getByRole('button', { name: 'Add to plan' }).click();
-  await page.getByRole('button', { name: 'View checklist' }).click();
+  await page.getByRole('button', { name: 'My checklist' }).click();
   return page.getByRole('group', { name: 'Plage de Conleau' });
 }
 

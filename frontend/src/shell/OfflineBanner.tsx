@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +16,9 @@ export function OfflineBanner(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const message = useIsOnline() ? null : t('offlineBanner');
+  // The navigation screen has its own offline notice.
+  const isNavigating = usePathname() === '/navigation';
+  const message = useIsOnline() || isNavigating ? null : t('offlineBanner');
   useAnnouncement(message);
 
   if (message === null) return null;

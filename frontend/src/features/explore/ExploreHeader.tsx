@@ -26,13 +26,14 @@ import { QueryNotice } from './QueryNotice';
 import { RegionCards } from './RegionCards';
 import type { PlaceSearch } from './usePlaceSearch';
 
-/** Window width in points, at 100% text size, that the search field needs to list examples. */
-const EXAMPLES_MIN_WIDTH = 290;
+/** Points at 100% text size. A narrower window has no search examples, and stacks its toolbar. */
+const NARROW_WIDTH = 290;
 
 export function ExploreHeader({ results }: { results: PlaceSearch }): ReactElement {
   const { t } = useTranslation('explore');
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < NARROW_WIDTH;
   const text = useFiltersStore((filters) => filters.text);
   const search = useResolvedSearch();
   const filterSheet = useFilterSheet();
@@ -46,9 +47,7 @@ export function ExploreHeader({ results }: { results: PlaceSearch }): ReactEleme
         <ExploreHero />
         <SearchField
           label={t('search.label')}
-          placeholder={t(
-            width / fontScale < EXAMPLES_MIN_WIDTH ? 'search.label' : 'search.placeholder',
-          )}
+          placeholder={t(isNarrow ? 'search.label' : 'search.placeholder')}
           value={text}
           onSearch={(searchText) => updateFilters({ text: searchText })}
           isLoading={results.isSearching && results.rows.length > 0}
@@ -60,7 +59,9 @@ export function ExploreHeader({ results }: { results: PlaceSearch }): ReactEleme
         <CategoryChips />
         <View style={[styles.controlRow, styles.toolbar]}>
           <SortButton />
-          <WeatherToggle />
+          <View style={isNarrow ? styles.stackedToggle : styles.inlineToggle}>
+            <WeatherToggle />
+          </View>
         </View>
         <View style={styles.controlRow}>
           <NearMeChip />
@@ -95,6 +96,8 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     borderColor: colors.border,
   },
   toolbar: { justifyContent: 'space-between' },
+  inlineToggle: { flexGrow: 1, flexBasis: 140, alignItems: 'flex-end' },
+  stackedToggle: { width: '100%' },
   controlRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

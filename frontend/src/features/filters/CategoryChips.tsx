@@ -1,5 +1,5 @@
 import { PLACE_CATEGORIES, type PlaceCategory } from '@vadrouille/domain/places/category';
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LayoutChangeEvent, ScrollView } from 'react-native';
 
@@ -18,12 +18,30 @@ export function CategoryChips(): ReactElement {
   const { categoryColors } = useTheme();
   const selectedCategories = useFiltersStore((filters) => filters.categories);
   const rowRef = useRef<ScrollView>(null);
+  const chipOffsets = useRef<Partial<Record<PlaceCategory, number>>>({});
+  const hasPressedChip = useRef(false);
 
-  /** A category selected by the URL can be outside the row's initial viewport. */
-  function scrollToSelection(category: PlaceCategory, { nativeEvent }: LayoutChangeEvent): void {
-    if (category !== selectedCategories[0]) return;
-    const x = Math.max(0, nativeEvent.layout.x - SELECTED_CHIP_INSET);
-    rowRef.current?.scrollTo({ x, animated: false });
+  // A link can select a chip that is out of view, before or after the row's layout.
+  const scrollToSelection = useCallback(() => {
+    const [category] = useFiltersStore.getState().categories;
+    const offset = category && chipOffsets.current[category];
+    if (offset === undefined) return;
+    rowRef.current?.scrollTo({ x: Math.max(0, offset - SELECTED_CHIP_INSET), animated: false });
+  }, []);
+
+  useEffect(() => {
+    if (!hasPressedChip.current) scrollToSelection();
+    hasPressedChip.current = false;
+  }, [selectedCategories, scrollToSelection]);
+
+  function handleChipLayout(category: PlaceCategory, { nativeEvent }: LayoutChangeEvent): void {
+    chipOffsets.current[category] = nativeEvent.layout.x;
+    scrollToSelection();
+  }
+
+  function handleChipPress(category: PlaceCategory): void {
+    hasPressedChip.current = true;
+    toggleCategory(category);
   }
 
   return (
@@ -40,8 +58,8 @@ export function CategoryChips(): ReactElement {
           icon={CATEGORY_ICONS[category]}
           iconTint={categoryColors[category].foreground}
           selected={selectedCategories.includes(category)}
-          onPress={() => toggleCategory(category)}
-          onLayout={(event) => scrollToSelection(category, event)}
+          onPress={() => handleChipPress(category)}
+          onLayout={(event) => handleChipLayout(category, event)}
         />
       ))}
     </HorizontalRow>

@@ -43,6 +43,7 @@ export function PlaceHero({
     // A village has the name of its commune.
     [place.commune, place.department].find((areaName) => areaName && areaName !== place.name),
     elevationM !== null &&
+      Math.round(elevationM) !== 0 &&
       t(isElevationEstimated ? 'estimatedElevation' : 'elevation', {
         elevation: formatElevation(elevationM),
       }),

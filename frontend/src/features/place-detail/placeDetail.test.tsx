@@ -155,3 +155,11 @@ it('shows a favorite offline after a restart, and loads the rest on reconnection
   act(() => onlineManager.setOnline(true));
   expect(await screen.findByText(TEST_PLACE.descriptionEn)).toBeOnTheScreen();
 });
+
+test('omits the altitude of a place at sea level', async () => {
+  const place = { ...TEST_PLACE, elevationM: 0, isElevationEstimated: true };
+  await renderApp(`/place/${place.id}`, { routes: createPlaceRoutes({ place }) });
+  await screen.findByText('Add to a road trip');
+
+  expect(screen.queryByText(/alt\./)).toBeNull();
+});

@@ -22,7 +22,7 @@ export const checklists = defineMessages({
       headlamp: 'Headlamp',
     },
     addToPlan: 'Add to plan',
-    view: 'View checklist',
+    view: 'My checklist',
     created_one: 'Checklist created with {{count}} item',
     created_other: 'Checklist created with {{count}} items',
     limitReached: 'You can keep up to {{limit}} checklists. Delete one to add another.',
