@@ -2,15 +2,22 @@ import type { Geography } from '../../geography/create-geography';
 import { updateRows } from '../../infrastructure/database/bulk-write';
 import type { Database } from '../../infrastructure/database/database';
 import { type PlaceSite, resolvePlaceElevations } from '../../modules/elevation/elevation.service';
-import { listCommunitySites } from './elevation-import.repository';
+import { listCommunitySites, readTracksWithRange } from './elevation-import.repository';
 
 /** Replaces the sources' figure in each of `places` by the best elevation held. */
 export async function assignElevations(
   database: Database,
-  places: readonly (PlaceSite & { elevationM: number | null })[],
+  places: readonly (PlaceSite & { elevationM: number | null; trackHash?: string })[],
   { communes }: Geography,
 ): Promise<void> {
-  const elevations = await resolvePlaceElevations(database, places, communes.findLocalities);
+  const trackHashes = places.flatMap((place) =>
+    place.elevationM === null ? (place.trackHash ?? []) : [],
+  );
+  const tracks = await readTracksWithRange(database, trackHashes);
+  const sites = places.map((place) =>
+    place.trackHash ? { ...place, trackData: tracks.get(place.trackHash) } : place,
+  );
+  const elevations = await resolvePlaceElevations(database, sites, communes.findLocalities);
   places.forEach((place, index) => Object.assign(place, elevations[index]));
 }
 

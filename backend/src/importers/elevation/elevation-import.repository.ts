@@ -1,7 +1,10 @@
+import { sql } from 'kysely';
+
 import type { Database } from '../../infrastructure/database/database';
 import type { ElevationModel } from '../../modules/elevation/elevation.repository';
 import type { PlaceSite } from '../../modules/elevation/elevation.service';
 import type { ElevationBlocksTable } from '../../modules/elevation/elevation.tables';
+import type { AttributedTrack } from '../../modules/trails/track-codec';
 
 /** Replaces the model of `filePath`, if any, by one that has no blocks yet. */
 export async function replaceElevationModel(
@@ -23,6 +26,19 @@ export async function insertBlocks(
   blocks: readonly ElevationBlocksTable[],
 ): Promise<void> {
   await database.insertInto('elevationBlocks').values(blocks).execute();
+}
+
+/** Returns, by hash, the encoded tracks of `trackHashes` that have a published elevation range. */
+export async function readTracksWithRange(
+  database: Database,
+  trackHashes: readonly string[],
+): Promise<Map<string, Buffer>> {
+  const attributeName: keyof AttributedTrack = 'publishedElevationRangeM';
+  const { rows } = await sql<{ trackHash: string; trackData: Buffer }>`
+    SELECT track_hash, track_data FROM source_records
+    WHERE track_hash = ANY(${trackHashes}) AND position(${attributeName}::bytea IN track_data) > 0
+  `.execute(database);
+  return new Map(rows.map(({ trackHash, trackData }) => [trackHash, trackData]));
 }
 
 export function listCommunitySites(database: Database): Promise<(PlaceSite & { id: string })[]> {

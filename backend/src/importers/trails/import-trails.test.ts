@@ -50,6 +50,18 @@ describe('the elevation of a trailhead', () => {
     });
   });
 
+  it('is estimated within the range that the publisher states', async () => {
+    const properties = { id_local: 1, nom_itineraire: HIKE.name, pratique: 'pédestre' };
+    const [{ place }] = await importTrails({
+      ...createLineFile([NORTH_LINE], { ...properties, altitude_min: 1400, altitude_max: 1600 }),
+      ...createModelFile(0.03),
+    });
+    expect(await getJson(`/places/${place.id}`)).toMatchObject({
+      elevationM: 1400,
+      isElevationEstimated: true,
+    });
+  });
+
   it('is not that of a merged record further along the trail', async () => {
     const wikidata = 'Q1';
     const trails = await importTrails({

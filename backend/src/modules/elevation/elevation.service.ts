@@ -15,6 +15,7 @@ import {
 } from './elevation-sampler';
 import { listNearestLocalities } from './elevation.repository';
 import {
+  type ElevationEvidence,
   type PlaceElevation,
   selectPlaceElevation,
   TRAILHEAD_RADIUS_M,
@@ -26,7 +27,7 @@ const SEA_LEVEL_M = 2;
 
 export interface PlaceSite extends Coordinates {
   category: PlaceCategory;
-  /** The encoded track of a submitted hike. */
+  /** The encoded track of a hike, which improves an estimate. */
   trackData?: Buffer | null;
 }
 
@@ -45,12 +46,17 @@ async function findSeaBeaches(
   return new Set(seaProbes.map((probe) => probe.site));
 }
 
-function findRecordedElevationM(site: PlaceSite): number | undefined {
-  if (!site.trackData) return undefined;
-  const { track } = decodeTrack(site.trackData);
+function readTrackEvidence(
+  site: PlaceSite,
+): Pick<ElevationEvidence, 'recordedM' | 'publishedRangeM'> {
+  if (!site.trackData) return {};
+  const { track, publishedElevationRangeM } = decodeTrack(site.trackData);
   const start = track[0]?.[0];
   const startsAtSite = start && computeDistanceM(site, getCoordinates(start)) <= TRAILHEAD_RADIUS_M;
-  return startsAtSite ? findTrailheadElevationM(track) : undefined;
+  return {
+    recordedM: startsAtSite ? findTrailheadElevationM(track) : undefined,
+    publishedRangeM: publishedElevationRangeM,
+  };
 }
 
 /** Returns one elevation per site. A site's `elevationM` is the plausible figure of its sources. */
@@ -68,7 +74,7 @@ export async function resolvePlaceElevations(
       category: site.category,
       fineModelM: fineElevationsM[index] ?? null,
       sourceM: site.elevationM,
-      recordedM: findRecordedElevationM(site),
+      ...readTrackEvidence(site),
       coarseModelM: coarseElevationsM[index] ?? null,
       listLocalities() {
         return findLocalities(site).flatMap(({ point: { elevationM }, distanceM }) =>

@@ -35,6 +35,8 @@ export interface ElevationEvidence {
   sourceM: number | null;
   /** The start of a user's track, whose receiver may be tens of metres off. */
   recordedM?: number;
+  /** The lowest and highest points that a trail's publisher states. */
+  publishedRangeM?: [min: number, max: number];
   coarseModelM: number | null;
   /** Nearest first. Called only for an estimate, since it searches a spatial index. */
   listLocalities(): readonly LocalityElevation[];
@@ -83,8 +85,10 @@ export function selectPlaceElevation(evidence: ElevationEvidence): PlaceElevatio
   }
   if (sourceM !== null) return { elevationM: sourceM, isElevationEstimated: false };
   const estimateM = evidence.recordedM ?? estimateElevationM(evidence);
+  const [minM, maxM] = evidence.publishedRangeM ?? [0, Infinity];
   return {
-    elevationM: estimateM === null ? null : Math.max(0, Math.round(estimateM)),
+    elevationM:
+      estimateM === null ? null : Math.max(0, minM, Math.min(maxM, Math.round(estimateM))),
     isElevationEstimated: estimateM !== null,
   };
 }
