@@ -58,8 +58,13 @@ export function SimulatedLocationControl(): ReactElement {
 
   return (
     <SafeAreaProvider style={styles.overlay}>
-      <PressableScale aria-label="GPS" style={styles.tab} onPress={() => setView('settings')}>
-        <Icon name={position ? 'edit-location-alt' : 'gps-fixed'} color="onPrimary" size={16} />
+      <PressableScale
+        aria-label="GPS"
+        hitSlop={spacing.md}
+        style={styles.tab}
+        onPress={() => setView('settings')}
+      >
+        <Icon name={position ? 'edit-location-alt' : 'gps-fixed'} color="onPrimary" size={14} />
       </PressableScale>
       <Sheet visible={view !== null} title={messages.title} onClose={() => setView(null)}>
         <View style={styles.content}>
@@ -72,6 +77,7 @@ export function SimulatedLocationControl(): ReactElement {
                 value={movement}
                 onChange={(value) => updateSimulation({ movement: value })}
               />
+              <Text>{messages.speed}</Text>
               <SegmentedControl
                 label={messages.speed}
                 options={SPEED_FACTORS.map((value) => ({ value, label: `×${value}` }))}
@@ -110,7 +116,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     pointerEvents: 'box-none',
   },
   tab: {
-    width: 24,
+    width: spacing.lg,
     height: 56,
     alignItems: 'center',
     justifyContent: 'center',

@@ -14,6 +14,8 @@ export const MAP_COLORS = {
   userPositionHalo: 'rgba(29, 92, 140, 0.22)',
   route: COLORS.light.info,
   track: '#B5482A',
+  /** A dotted line has no outline. */
+  dottedTrackOnDark: '#F2A083',
   danger: COLORS.light.danger,
   trackStart: COLORS.light.primary,
   trackCursor: COLORS.light.text,

@@ -99,5 +99,5 @@ export function PointPicker({
 
 const styles = StyleSheet.create({
   container: { minHeight: 220, overflow: 'hidden' },
-  buttons: { position: 'absolute', top: spacing.sm, right: spacing.sm, gap: spacing.sm },
+  buttons: { position: 'absolute', top: spacing.sm, right: spacing.sm, gap: spacing.xs },
 });

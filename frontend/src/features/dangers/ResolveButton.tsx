@@ -24,24 +24,24 @@ export function ResolveButton({ dangerId }: { dangerId: string }): ReactElement 
     },
   });
 
-  if (!isConfirming) {
-    return (
-      <Button variant="secondary" label={t('resolve')} onPress={() => setIsConfirming(true)} />
-    );
-  }
   return (
     <>
-      <Text role="alert">{t('resolveQuestion')}</Text>
-      <FormError error={mutation.error} />
+      {isConfirming && (
+        <>
+          <Text role="alert">{t('resolveQuestion')}</Text>
+          <FormError error={mutation.error} />
+          <Button
+            label={t('resolveConfirmation')}
+            loading={mutation.isPending}
+            onPress={() => mutation.mutate()}
+          />
+        </>
+      )}
+      {/* One button for both states, so that it keeps the keyboard focus. */}
       <Button
-        label={t('resolveConfirmation')}
-        loading={mutation.isPending}
-        onPress={() => mutation.mutate()}
-      />
-      <Button
-        variant="text"
-        label={t('common:actions.cancel')}
-        onPress={() => setIsConfirming(false)}
+        variant={isConfirming ? 'text' : 'secondary'}
+        label={t(isConfirming ? 'common:actions.cancel' : 'resolve')}
+        onPress={() => setIsConfirming(!isConfirming)}
       />
     </>
   );

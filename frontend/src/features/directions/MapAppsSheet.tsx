@@ -41,6 +41,7 @@ export function MapAppsSheet({ destination, mode, onClose }: MapAppsSheetProps):
             key={app}
             icon={APP_ICONS[app]}
             label={t(`mapApps.${app}`)}
+            actionIcon="open-in-new"
             onPress={() => openUrl(url)}
           />
         ))}

@@ -34,5 +34,5 @@ export function OriginRow({ isPicked, name, onChange }: OriginRowProps): ReactEl
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginBottom: -spacing.sm },
-  label: { flex: 1 },
+  label: { flex: 1, paddingVertical: spacing.xs },
 });

@@ -4,10 +4,11 @@ import type { Destination } from '@vadrouille/domain/navigation/navigation-plan'
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
@@ -112,10 +113,9 @@ export function RoutePreview({
   const footer = (
     <>
       {route && <StartNotice failure={failure} />}
-      <View style={styles.actions}>
+      <ButtonRow>
         <Button
           variant="secondary"
-          icon="open-in-new"
           label={t('mapApps.action')}
           onPress={() => setOverlay('mapApps')}
           style={styles.action}
@@ -128,7 +128,7 @@ export function RoutePreview({
           onPress={() => route && startNavigation({ kind: 'route', destination, route })}
           style={styles.action}
         />
-      </View>
+      </ButtonRow>
     </>
   );
   return (
@@ -153,6 +153,5 @@ export function RoutePreview({
 
 const styles = StyleSheet.create({
   content: { ...contentColumn, gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  action: { paddingHorizontal: spacing.sm },
 });

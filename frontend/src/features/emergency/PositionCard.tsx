@@ -34,8 +34,8 @@ export function PositionCard({ fix }: { fix: PositionFix }): ReactElement {
   const rows = [
     [t('latitude'), formatAngle(fix.lat, fix.lat < 0 ? 'south' : 'north')],
     [t('longitude'), formatAngle(fix.lon, fix.lon < 0 ? 'west' : 'east')],
-    [t('altitude'), fix.altitudeM === null ? t('unknown') : formatElevation(fix.altitudeM)],
   ];
+  if (fix.altitudeM !== null) rows.push([t('altitude'), formatElevation(fix.altitudeM)]);
   const fixDetails = [
     t('measuredAt', { time: formatTime(fix.timestampMs) }),
     fix.accuracyM !== null && t('accuracy', { distance: formatElevation(fix.accuracyM) }),

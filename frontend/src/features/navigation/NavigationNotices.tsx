@@ -22,6 +22,7 @@ interface NavigationNoticesProps {
   onHeightChange: (height: number) => void;
 }
 
+/** A danger warning shows alone, so that the map around the danger stays visible. */
 export function NavigationNotices({
   guidance,
   onHeightChange,
@@ -41,22 +42,27 @@ export function NavigationNotices({
       onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
     >
       {nearestWarning && <DangerNotice {...nearestWarning} />}
-      {isOffline && <NoticePill icon="cloud-off" text={t('notices.offline')} />}
-      {isRerouting && <NoticePill icon="alt-route" text={t('notices.rerouting')} />}
-      {hasRerouteFailed && (
-        <NoticePill icon="alt-route" text={t('notices.rerouteFailed')} isWarning />
-      )}
-      {isAfterSunset && sunsetMs !== null && !guidance.hasArrived && (
-        <SunsetNotice sunsetMs={sunsetMs} />
-      )}
-      {isDemanding && (
-        <NoticePill icon="terrain" text={t('notices.demandingPath')} isWarning isDismissible />
-      )}
-      {isDemo && <NoticePill icon="science" text={t(`${plan.kind}.demo`)} isWarning />}
+      {/* Hidden without unmounting, which would restore a dismissed notice. */}
+      <View style={[styles.pills, nearestWarning && styles.hidden]}>
+        {isOffline && <NoticePill icon="cloud-off" text={t('notices.offline')} />}
+        {isRerouting && <NoticePill icon="alt-route" text={t('notices.rerouting')} />}
+        {hasRerouteFailed && (
+          <NoticePill icon="alt-route" text={t('notices.rerouteFailed')} isWarning />
+        )}
+        {isAfterSunset && sunsetMs !== null && !guidance.hasArrived && (
+          <SunsetNotice sunsetMs={sunsetMs} />
+        )}
+        {isDemanding && (
+          <NoticePill icon="terrain" text={t('notices.demandingPath')} isWarning isDismissible />
+        )}
+        {isDemo && <NoticePill icon="science" text={t(`${plan.kind}.demo`)} isWarning />}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  notices: { flex: 1, alignItems: 'flex-start', gap: spacing.sm, pointerEvents: 'box-none' },
+  notices: { flex: 1, pointerEvents: 'box-none' },
+  pills: { alignItems: 'flex-start', gap: spacing.sm, pointerEvents: 'box-none' },
+  hidden: { display: 'none' },
 });

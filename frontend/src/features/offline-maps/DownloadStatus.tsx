@@ -64,5 +64,5 @@ export function DownloadStatus({ download }: { download: RegionDownload }): Reac
 const styles = StyleSheet.create({
   failure: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: spacing.md },
-  progress: { flex: 1, gap: spacing.xs },
+  progress: { flex: 1, gap: spacing.xs, paddingVertical: spacing.xs },
 });

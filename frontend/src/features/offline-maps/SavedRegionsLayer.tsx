@@ -2,10 +2,11 @@ import { type ReactElement, useMemo } from 'react';
 
 import { MapLine } from '@/components/map/MapLine';
 import { useRegions } from '@/services/regions/regionsStore';
-import { MAP_COLORS } from '@/theme/mapColors';
+import { useTheme } from '@/theme/useTheme';
 
 /** Outlines what is already saved, so that a new region can adjoin it. */
 export function SavedRegionsLayer(): ReactElement {
+  const { colors } = useTheme();
   const regions = useRegions();
   const outlines = useMemo(
     () =>
@@ -18,5 +19,5 @@ export function SavedRegionsLayer(): ReactElement {
       ]),
     [regions],
   );
-  return <MapLine segments={outlines} color={MAP_COLORS.cluster} width={2} isDashed />;
+  return <MapLine segments={outlines} color={colors.primary} width={3} isDashed />;
 }

@@ -27,7 +27,8 @@ export function useRegionText(): RegionText {
   function formatSize(sizeBytes: number): string {
     const sizeMb = sizeBytes / BYTES_PER_MEGABYTE;
     if (sizeMb >= 1000) return t('gigabytes', { size: formatNumber(sizeMb / 1000, 1) });
-    return t('megabytes', { size: formatNumber(sizeMb, sizeMb < WHOLE_SIZE_THRESHOLD_MB ? 1 : 0) });
+    const hasDecimal = sizeMb > 0 && sizeMb < WHOLE_SIZE_THRESHOLD_MB;
+    return t('megabytes', { size: formatNumber(sizeMb, hasDecimal ? 1 : 0) });
   }
 
   function describeRegionError(code: string): string {

@@ -8,6 +8,7 @@ import { MapMarker } from '@/components/map/MapMarker';
 import { Pin } from '@/components/map/Pin';
 import { Icon } from '@/components/ui/Icon';
 import { MAP_COLORS } from '@/theme/mapColors';
+import { useTheme } from '@/theme/useTheme';
 
 const PIN_DIAMETER = 26;
 
@@ -19,6 +20,8 @@ interface TrackLayerProps {
 export function TrackLayer({ trail }: TrackLayerProps): ReactElement {
   const { t } = useTranslation('trails');
   const { track, isLoop, isApproximate } = trail;
+  const isDark = useTheme().scheme === 'dark';
+  const color = isApproximate && isDark ? MAP_COLORS.dottedTrackOnDark : MAP_COLORS.track;
   const segments = useMemo(
     () => getTrackSegments(track).map((points) => points.map(getCoordinates)),
     [track],
@@ -27,7 +30,7 @@ export function TrackLayer({ trail }: TrackLayerProps): ReactElement {
   const end = segments.at(-1)?.at(-1);
   return (
     <>
-      <MapLine segments={segments} color={MAP_COLORS.track} isDashed={isApproximate} />
+      <MapLine segments={segments} color={color} isDashed={isApproximate} />
       {end && !isLoop && (
         <MapMarker coordinates={end} label={t('map.end')}>
           <Pin color={MAP_COLORS.track} diameter={PIN_DIAMETER}>

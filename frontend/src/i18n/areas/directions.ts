@@ -93,7 +93,7 @@ export const directions = defineMessages({
     gain: 'D+\u00A0{{elevation}}',
     mode: { label: 'Mode de déplacement', walk: 'À pied', car: 'En voiture' },
     origin: {
-      title: 'Choisir un point de départ',
+      title: 'Choisir le départ',
       hint: 'Touchez la carte pour le placer.',
       mapLabel: 'Carte pour choisir un point de départ',
       marker: 'Point de départ',

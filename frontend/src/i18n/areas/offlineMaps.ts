@@ -31,7 +31,7 @@ export const offlineMaps = defineMessages({
     },
     new: {
       title: 'New area',
-      hint: 'Move and zoom the map to frame the area.',
+      hint: 'Frame the area on the map.',
       mapLabel: 'Map of the area to download',
       defaultName: 'My area',
       estimating: 'Estimating the size…',
@@ -51,7 +51,7 @@ export const offlineMaps = defineMessages({
       preparing: 'Preparing the map… {{percentage}}',
       downloading: 'Downloading… {{percentage}}',
       unpacking: 'Finishing… {{percentage}}',
-      paused: 'Paused. It resumes once Vadrouille can be reached.',
+      paused: 'Paused until the connection returns',
     },
     hike: {
       title: 'Offline map',
@@ -107,7 +107,7 @@ export const offlineMaps = defineMessages({
     },
     new: {
       title: 'Nouvelle zone',
-      hint: 'Déplacez la carte pour cadrer la zone.',
+      hint: 'Cadrez la zone sur la carte.',
       mapLabel: 'Carte de la zone à télécharger',
       defaultName: 'Ma zone',
       estimating: 'Estimation de la taille…',
@@ -127,7 +127,7 @@ export const offlineMaps = defineMessages({
       preparing: 'Préparation de la carte… {{percentage}}',
       downloading: 'Téléchargement… {{percentage}}',
       unpacking: 'Finalisation… {{percentage}}',
-      paused: 'En pause. Reprendra dès que Vadrouille sera joignable.',
+      paused: 'En pause, en attente de connexion',
     },
     hike: {
       title: 'Carte hors ligne',

@@ -14,7 +14,7 @@ export function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] 
 }
 
 interface PagedQueryOptions<Item> {
-  params?: Record<string, string>;
+  params?: object;
   /** Returns false to stop polling. */
   getPollIntervalMs?: (items: Item[]) => number | false;
 }
