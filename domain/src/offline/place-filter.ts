@@ -1,8 +1,7 @@
 import { computeDistanceM, isInBoundingBox } from '../geo/coordinates';
-import { isInPolygon } from '../geo/polygon';
 import { isAvailableOnDate } from '../places/market-days';
 import type { PlaceFilter } from '../places/place-query';
-import { TRAVEL_REGION_EXTENTS, type TravelRegionId } from '../places/travel-regions';
+import { isInTravelRegion } from '../places/travel-regions';
 import { createDayOutlook, type DayOutlook } from '../weather/day-outlook';
 import { computeWeatherScore, SCORED_DAY_COUNT } from '../weather/favorable-weather';
 import type { WeatherSummary } from '../weather/weather';
@@ -26,13 +25,6 @@ export function listFavorableDays(place: IndexedPlace, dates: readonly string[])
         isFavorable && dates.includes(date) && isAvailableOnDate(place, date),
     )
     .map(createDayOutlook);
-}
-
-function isInTravelRegion(place: IndexedPlace, regionId: TravelRegionId): boolean {
-  const extent = TRAVEL_REGION_EXTENTS[regionId];
-  return 'polygon' in extent
-    ? isInPolygon(place, extent.polygon)
-    : extent.departmentCodes.some((code) => code === place.departmentCode);
 }
 
 function matchesArea(place: IndexedPlace, { bbox, near, radiusKm, region }: PlaceFilter): boolean {

@@ -1,5 +1,5 @@
 import { RELEVANCE_BONUSES } from '../places/ranking';
-import { parseAreaQuery } from '../search/area-names';
+import { listAreaCodes, parseAreaQuery } from '../search/area-names';
 import { CATEGORY_WORDS, separateCategoryWords } from '../search/category-words';
 import { splitSearchWords } from '../search/normalize-search-text';
 import { buildNameKey, listQueryOperands, type QueryOperand } from '../search/query-operands';
@@ -57,7 +57,7 @@ export function createTextMatcher(text: string): TextMatcher {
     const { nameKey, nameTerms, categoryTerms, allTerms } = getSearchDocument(place);
     const isInArea =
       area !== undefined &&
-      area.departmentCodes.some((code) => code === place.departmentCode) &&
+      listAreaCodes(place).some((code) => area.areaCodes.includes(code)) &&
       stemWords(area.categoryWords).every((term) => categoryTerms.includes(term));
     if (!isInArea && !matchesOperands(operands, allTerms, allTerms)) return null;
 

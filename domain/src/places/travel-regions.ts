@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+import type { Coordinates } from '../geo/coordinates';
+import { isInPolygon } from '../geo/polygon';
+
 export const TRAVEL_REGION_IDS = [
   'pyrenees',
   'alps',
@@ -26,10 +29,11 @@ export type TravelRegionExtent = { departmentCodes: readonly string[] } | { poly
 
 /**
  * Historical regions follow their departments. Mountains, valleys and coasts are outlined to about
- * 10 km, and loosely across a border or the sea, where the catalogue has no place.
+ * 10 km, and loosely across a border or the sea, where the catalogue has no place. A change of
+ * outline needs a migration of the stored search vectors.
  */
 // prettier-ignore
-export const TRAVEL_REGION_EXTENTS: Record<TravelRegionId, TravelRegionExtent> = {
+export const TRAVEL_REGION_EXTENTS = {
   pyrenees: {
     polygon: [
       [-1.7, 43.34], [-1.25, 43.34], [-0.6, 43.17], [-0.05, 43.14], [0.6, 43.07], [1.35, 43.1],
@@ -70,4 +74,13 @@ export const TRAVEL_REGION_EXTENTS: Record<TravelRegionId, TravelRegionExtent> =
       [7.6, 43.85], [7.6, 43.6], [6.6, 42.9],
     ],
   },
-};
+} satisfies Record<TravelRegionId, TravelRegionExtent>;
+
+export type RegionSite = Coordinates & { departmentCode: string | null };
+
+export function isInTravelRegion(site: RegionSite, regionId: TravelRegionId): boolean {
+  const extent = TRAVEL_REGION_EXTENTS[regionId];
+  return 'polygon' in extent
+    ? isInPolygon(site, extent.polygon)
+    : extent.departmentCodes.some((code) => code === site.departmentCode);
+}

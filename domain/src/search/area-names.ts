@@ -1,7 +1,12 @@
 import { listDepartments } from '../places/departments';
-import { TRAVEL_REGION_EXTENTS } from '../places/travel-regions';
+import {
+  isInTravelRegion,
+  type RegionSite,
+  TRAVEL_REGION_EXTENTS,
+  type TravelRegionId,
+} from '../places/travel-regions';
 import { separateCategoryWords } from './category-words';
-import { extractSearchTerms, stemWords } from './search-terms';
+import { extractSearchTerms, stemWords, STOP_WORDS } from './search-terms';
 
 function indexDepartmentCodes(): Map<string, Set<string>> {
   const codesByAreaName = new Map<string, Set<string>>();
@@ -24,13 +29,40 @@ function indexDepartmentCodes(): Map<string, Set<string>> {
 const DEPARTMENT_CODES_BY_AREA_NAME = indexDepartmentCodes();
 
 /**
+ * The regions that follow no department. The keys have no stop words, and are not stemmed, since
+ * "Lac de l'Alpe" is a name.
+ */
+const REGION_IDS_BY_NAME = new Map<string, TravelRegionId>([
+  ['pyrenees', 'pyrenees'],
+  ['alpes', 'alps'],
+  ['alps', 'alps'],
+  ['french alps', 'alps'],
+  ['cote azur', 'riviera'],
+  ['riviera', 'riviera'],
+  ['french riviera', 'riviera'],
+  ['val loire', 'loire_valley'],
+  ['vallee loire', 'loire_valley'],
+  ['loire valley', 'loire_valley'],
+]);
+const OUTLINED_REGION_IDS = [...new Set(REGION_IDS_BY_NAME.values())];
+
+/** Lists the department code and the outlined regions of `site`. Search vectors store the result. */
+export function listAreaCodes(site: RegionSite): string[] {
+  const regionIds = OUTLINED_REGION_IDS.filter((regionId) => isInTravelRegion(site, regionId));
+  return site.departmentCode ? [site.departmentCode, ...regionIds] : regionIds;
+}
+
+/**
  * Reads `words` that are the whole name of a department or region, with optional
  * category words: "cascade jura". As ordinary words, "saint" would match all of Seine-Saint-Denis.
  */
 export function parseAreaQuery(
   words: readonly string[],
-): { departmentCodes: string[]; categoryWords: string[] } | undefined {
+): { areaCodes: string[]; categoryWords: string[] } | undefined {
   const { categoryWords, otherWords } = separateCategoryWords(words);
+  const regionName = otherWords.filter((word) => !STOP_WORDS.has(word)).join(' ');
+  const regionId = REGION_IDS_BY_NAME.get(regionName);
+  if (regionId) return { areaCodes: [regionId], categoryWords };
   const codes = DEPARTMENT_CODES_BY_AREA_NAME.get(stemWords(otherWords).join(' '));
-  return codes && { departmentCodes: [...codes], categoryWords };
+  return codes && { areaCodes: [...codes], categoryWords };
 }

@@ -12,11 +12,11 @@ export interface SearchDocument {
   name: string;
   commune?: string;
   category?: string;
-  departmentCode?: string | null;
+  areaCodes?: readonly string[];
 }
 
-export function buildDepartmentLexeme(departmentCode: string): string {
-  return `@${departmentCode}`;
+export function buildAreaLexeme(areaCode: string): string {
+  return `@${areaCode}`;
 }
 
 /** Marks a word that is written as a plural, which tells "Lyons" from "Lyon". */
@@ -41,7 +41,7 @@ function formatField(words: readonly string[], position: number, field: SearchFi
 
 /** Returns a `tsvector` literal. Its lexemes need no escaping, since terms are alphanumeric. */
 export function buildSearchVector(document: SearchDocument): string {
-  const { name, commune = '', category = '', departmentCode } = document;
+  const { name, commune = '', category = '', areaCodes = [] } = document;
   const nameWords = splitSearchWords(name);
   const communeWords = splitSearchWords(commune);
   return [
@@ -50,6 +50,6 @@ export function buildSearchVector(document: SearchDocument): string {
     ...formatField(communeWords, 2, 'commune'),
     ...formatField(splitSearchWords(category), 3, 'category'),
     ...[...nameWords, ...communeWords].filter(isPluralWord).map(buildPluralLexeme),
-    ...(departmentCode ? [buildDepartmentLexeme(departmentCode)] : []),
+    ...areaCodes.map(buildAreaLexeme),
   ].join(' ');
 }

@@ -1,3 +1,4 @@
+import { listAreaCodes } from '@vadrouille/domain/search/area-names';
 import { CATEGORY_WORDS } from '@vadrouille/domain/search/category-words';
 import { normalizeSearchText } from '@vadrouille/domain/search/normalize-search-text';
 import { STOP_WORDS } from '@vadrouille/domain/search/search-terms';
@@ -12,11 +13,19 @@ import { flushPendingList } from '../../infrastructure/search/search-vectors.rep
 import { BAND_MIN_POPULARITIES } from './place-relevance';
 import type { PlacesTable } from './places.tables';
 
-type SearchablePlace = Pick<PlacesTable, 'name' | 'commune' | 'category' | 'departmentCode'>;
+type SearchablePlace = Pick<
+  PlacesTable,
+  'name' | 'commune' | 'category' | 'departmentCode' | 'lon' | 'lat'
+>;
 
 function createSearchDocument(place: SearchablePlace): Required<SearchDocument> {
-  const { name, commune, category, departmentCode } = place;
-  return { name, commune: commune ?? '', category: CATEGORY_WORDS[category], departmentCode };
+  const { name, commune, category } = place;
+  return {
+    name,
+    commune: commune ?? '',
+    category: CATEGORY_WORDS[category],
+    areaCodes: listAreaCodes(place),
+  };
 }
 
 /** For a bulk writer, which stores the vector with its row and then calls `indexPlaceWords`. */
@@ -57,13 +66,13 @@ export async function indexPlaceWords(
 }
 
 /**
- * Makes places searchable by their current name, commune, category and department. Call it in the
- * transaction that inserts a place or changes one of those. A change of status needs no call.
+ * Makes places searchable by their current name, commune, category, department and position. Call it
+ * in the transaction that inserts a place or changes one of those. A change of status needs no call.
  */
 export async function indexPlaces(database: Database, placeIds: readonly string[]): Promise<void> {
   const rows = await database
     .selectFrom('places')
-    .select(['id', 'name', 'commune', 'category', 'departmentCode'])
+    .select(['id', 'name', 'commune', 'category', 'departmentCode', 'lon', 'lat'])
     .where('id', '=', sql<string>`ANY(${placeIds}::uuid[])`)
     .execute();
   const vectorRows = rows.map((row) => ({ id: row.id, searchVector: buildPlaceSearchVector(row) }));

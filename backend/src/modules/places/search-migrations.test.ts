@@ -9,7 +9,7 @@ import { MIGRATIONS } from '../../infrastructure/database/migrations/migration-l
 import { countPublishedPlaces } from '../catalogue/catalogue.repository';
 import { buildPlaceSearchVector } from './search-index.repository';
 
-test('migrating from 0019 derives the prefixes, the count and the copied columns', async () => {
+test('migrating from 0019 derives the lexemes, the count and the copied columns', async () => {
   const { database, dropDatabase } = await createTemporaryDatabase();
   onTestFinished(dropDatabase);
   await sql`CREATE EXTENSION IF NOT EXISTS postgis`.execute(database);
@@ -18,8 +18,8 @@ test('migrating from 0019 derives the prefixes, the count and the copied columns
 
   const position = { lon: 6.5, lat: 45.25 };
   const place = { name: 'Châteauneuf des 3 Monts', commune: 'St-Malo', category: 'trail' };
-  const expectedVector = buildPlaceSearchVector(place);
-  const searchVector = expectedVector.replaceAll(/ \^\w+/g, '');
+  const expectedVector = buildPlaceSearchVector({ ...place, ...position });
+  const searchVector = expectedVector.replaceAll(/ [@^]\w+/g, '');
   const id = randomUUID();
   const values = { ...place, ...position, searchVector, source: 'catalogue' };
   await database
@@ -40,9 +40,9 @@ test('migrating from 0019 derives the prefixes, the count and the copied columns
   await migrateDatabase(database);
 
   const { rows: vectors } = await sql`
-    SELECT search_vector FROM places UNION SELECT search_vector FROM towns
+    SELECT search_vector FROM places UNION SELECT search_vector || '@alps' FROM towns
     UNION SELECT ${expectedVector}::tsvector`.execute(database);
-  expect(searchVector).not.toBe(expectedVector);
+  expect(expectedVector).toMatch(/ \^cha .* @alps$/);
   expect(vectors).toHaveLength(1);
   expect(await countPublishedPlaces(database)).toBe(1);
   expect(await database.selectFrom('placeWeather').selectAll().execute()).toEqual([

@@ -65,6 +65,19 @@ describe('matching', () => {
     for (const list of otherLists) expect(list).toEqual(firstList);
   });
 
+  it('finds the places of an outlined region, and those named after it elsewhere', async () => {
+    for (const [name, lon, lat] of [
+      ['Halle de Luchon', 0.59, 42.79],
+      ['Marché Pyrénées', 2.39, 48.87],
+      ['Halles de Tours', 0.68, 47.39],
+    ]) {
+      await insertPlace(database, { name, category: 'market', lon, lat });
+    }
+
+    expect(await searchNames('Marché Pyrénées')).toEqual(['Marché Pyrénées', 'Halle de Luchon']);
+    expect(await searchNames('markets in the Loire Valley')).toEqual(['Halles de Tours']);
+  });
+
   it('treats only the last word as a prefix', async () => {
     expect(await searchNames('chambord cha')).toEqual(['Château de Chambord']);
     expect(await searchNames('cha chambord')).toEqual([]);

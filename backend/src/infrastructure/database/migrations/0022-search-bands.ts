@@ -1,3 +1,4 @@
+import { TRAVEL_REGION_EXTENTS } from '@vadrouille/domain/places/travel-regions';
 import { type Kysely, sql } from 'kysely';
 
 const FREQUENT_TERMS = `abbaye baignade balade beach belvedere cascade castle chapelle chateau
@@ -6,7 +7,14 @@ const FREQUENT_TERMS = `abbaye baignade balade beach belvedere cascade castle ch
 
 const BAND_MIN_POPULARITIES = [800, 700, 600, 450, 250, 150, 75];
 
+const OUTLINED_REGION_IDS = ['pyrenees', 'alps', 'riviera', 'loire_valley'] as const;
+
 export async function up(database: Kysely<unknown>): Promise<void> {
+  const regionLexemes = OUTLINED_REGION_IDS.map(
+    (regionId) => sql`CASE
+      WHEN point(lon, lat) <@ ${sql.lit(TRAVEL_REGION_EXTENTS[regionId].polygon.join(','))}::polygon
+      THEN ${sql.lit(`@${regionId}`)} END`,
+  );
   // A change of type rewrites the table and builds its indexes once, unlike an UPDATE of each row.
   await sql`
     CREATE FUNCTION add_prefix_lexemes(vector tsvector) RETURNS tsvector LANGUAGE sql
@@ -19,7 +27,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
         )
       ));
     DROP INDEX places_popular_search_index;
-    ALTER TABLE places ALTER search_vector TYPE tsvector USING add_prefix_lexemes(search_vector);
+    ALTER TABLE places ALTER search_vector TYPE tsvector USING add_prefix_lexemes(search_vector)
+      || array_to_tsvector(array_remove(ARRAY[${sql.join(regionLexemes)}], NULL));
     ALTER TABLE towns ALTER search_vector TYPE tsvector USING add_prefix_lexemes(search_vector);
     DROP FUNCTION add_prefix_lexemes;
 
