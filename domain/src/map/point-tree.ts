@@ -5,7 +5,7 @@ import { type PointArrays, PointGroup, UNKNOWN_WEATHER_SCORE } from './point-gro
 const MAX_LEAF_POINT_COUNT = 32;
 /** About 60 cm. Ends the subdivision of points that share a position. */
 const MIN_NODE_SIZE = 2 ** -26;
-/** A build yields after each pass over at least this many points. */
+/** A build yields after reading about this many points. */
 const STEP_POINT_COUNT = 4096;
 
 export type MapPoint = Coordinates & { weatherScore?: number };
@@ -57,17 +57,18 @@ function swapValues(values: Record<number, number>, left: number, right: number)
 }
 
 /** Moves the points whose value is below `pivot` first, and returns the index of the others. */
-function partitionRange(
+function* partitionRange(
   points: PointArrays,
   [start, end]: [number, number],
   values: Float64Array,
   pivot: number,
-): number {
+): Generator<void, number> {
   const { lons, lats, xs, ys, weatherScores, sourceIndexes } = points;
   const arrays = [lons, lats, xs, ys, weatherScores, sourceIndexes];
   let left = start;
   let right = end - 1;
-  while (left <= right) {
+  for (let stepCount = 1; left <= right; stepCount++) {
+    if (stepCount % STEP_POINT_COUNT === 0) yield;
     if (values[left]! < pivot) left++;
     else if (values[right]! < pivot) for (const array of arrays) swapValues(array, left, right);
     else right--;
@@ -87,12 +88,12 @@ function* buildNode(
     for (let index = start; index < end; index++) totals.addPoint(points, index);
     return { x, y, size, totals, children: null, points, start, end };
   }
-  const middle = partitionRange(points, [start, end], points.ys, y + size / 2);
+  const middle = yield* partitionRange(points, [start, end], points.ys, y + size / 2);
   const offsets = [
     start,
-    partitionRange(points, [start, middle], points.xs, x + size / 2),
+    yield* partitionRange(points, [start, middle], points.xs, x + size / 2),
     middle,
-    partitionRange(points, [middle, end], points.xs, x + size / 2),
+    yield* partitionRange(points, [middle, end], points.xs, x + size / 2),
     end,
   ];
   if (end - start >= STEP_POINT_COUNT) yield;

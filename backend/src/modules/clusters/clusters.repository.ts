@@ -10,6 +10,9 @@ import { buildPlaceCondition, type PlaceCriteria } from '../places/place-conditi
 import { buildStoredScore } from '../weather/weather-search.repository';
 import { decodePoints } from './decode-points';
 
+/** The driver decodes a row without yielding, so a large value is split into rows of this size. */
+const CHUNK_BYTES = sql.lit(65_536);
+
 type PinRow = Pick<PlaceSummary, 'id' | 'name' | 'category'>;
 
 function buildPositionCondition(positions: Coordinates[]): RawBuilder<SqlBool> {
@@ -25,7 +28,7 @@ export async function readPoints(
 ): Promise<PointSource> {
   const weatherScore = weatherDate ? buildStoredScore(weatherDate) : sql`NULL`;
   // A subquery would look up each place's weather. The planner removes the join when it is unused.
-  const { rows } = await sql<{ records: Buffer | null }>`
+  const aggregation = sql`
     SELECT string_agg(
       float8send(lon) || float8send(lat)
         || int2send(coalesce(${weatherScore}, ${sql.lit(UNKNOWN_WEATHER_SCORE)})::smallint)
@@ -34,8 +37,11 @@ export async function readPoints(
     ) AS records
     FROM places LEFT JOIN place_weather ON place_id = id
     WHERE ${buildPlaceCondition(criteria)}
-      AND ${positions ? buildPositionCondition(positions) : sql`TRUE`}`.execute(database);
-  return decodePoints(rows[0]?.records ?? Buffer.alloc(0));
+      AND ${positions ? buildPositionCondition(positions) : sql`TRUE`}`;
+  const { rows } = await sql<{ chunk: Buffer }>`
+    SELECT substr(records, generate_series(1, length(records), ${CHUNK_BYTES}), ${CHUNK_BYTES}) AS chunk
+    FROM (${aggregation}) AS aggregation`.execute(database);
+  return decodePoints(Buffer.concat(rows.map(({ chunk }) => chunk)));
 }
 
 export async function listPins(database: Database, placeIds: string[]): Promise<PinRow[]> {

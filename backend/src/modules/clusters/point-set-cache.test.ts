@@ -14,7 +14,8 @@ import { PointSetCache } from './point-set-cache';
 const dependencies = await startFileBackend();
 const { clock, database } = dependencies;
 
-const BULK_ROW_COUNT = 1200;
+/** Also exceeds one chunk of `readPoints`. */
+const BULK_ROW_COUNT = 2001;
 
 beforeEach(async () => {
   clock.setNow('2027-06-10T10:00:00Z');
@@ -87,7 +88,10 @@ test('a small set includes a bulk write at once', async () => {
   const cache = new PointSetCache(dependencies);
   await cache.getPointSet({});
   await insertBulkPlaces();
-  expect((await cache.getPointSet({})).pointCount).toBe(BULK_ROW_COUNT);
+  expect(await cache.getPointSet({})).toMatchObject({
+    pointCount: BULK_ROW_COUNT,
+    extent: [2, 46, 4, 46],
+  });
   expect(await countPublishedPlaces(database)).toBe(BULK_ROW_COUNT);
 });
 
