@@ -1,5 +1,4 @@
-// Hermes has no Intl.PluralRules.
-import 'intl-pluralrules';
+import './polyfills';
 
 import { type Locale, LOCALES } from '@vadrouille/domain/i18n/locale';
 import { createInstance, type ResourceLanguage } from 'i18next';
