@@ -1,1 +1,6 @@
-export { NewRegionScreen as default } from '@/features/offline-maps/NewRegionScreen';
+import { createLazyScreen } from '@/shell/createLazyScreen';
+
+export default createLazyScreen(
+  'NewRegionScreen',
+  () => import('@/features/offline-maps/NewRegionScreen'),
+);

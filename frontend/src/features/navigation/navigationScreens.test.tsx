@@ -82,6 +82,7 @@ test('a drive keeps the screen awake through GPS and network losses, then contin
   act(() => onlineManager.setOnline(false));
   await moveThrough([200, 100], [200, 101], [200, 102]);
   expect(screen.getByTestId('instruction')).toHaveTextContent(/Off routeThe route is 200\sm west/);
+  expect(screen.getByText(/^Offline/)).toHaveTextContent('Offline · guidance continues');
 
   await moveThrough([0, 150], [0, 300], [-100, 300], [-200, 300]);
   expect(screen.getByText('End of the route')).toBeVisible();
