@@ -9,6 +9,7 @@ import { listNearestLocalities } from '../elevation/elevation.repository';
 import { findPlaceElevation, type PlaceSite } from '../elevation/elevation.service';
 import type { PlaceElevation } from '../elevation/select-place-elevation';
 import { indexPlaces } from '../places/search-index.repository';
+import { findTrackData } from '../trails/trails.repository';
 import { refreshPlaceWeather } from '../weather/place-weather.service';
 import { lockPlace, updatePlace } from './place-editing.repository';
 
@@ -59,12 +60,13 @@ export async function editPlace(
   } = changes;
   const site = { category, lat, lon };
   const hasMoved = lat !== place.lat || lon !== place.lon;
+  const trackData = hasMoved ? await findTrackData(transaction, placeId) : undefined;
   const descriptionColumn =
     place.descriptionEn && !place.descriptionFr ? 'descriptionEn' : 'descriptionFr';
   await updatePlace(transaction, placeId, {
     name,
     ...site,
-    ...(hasMoved && (await locatePlace(transaction, site))),
+    ...(hasMoved && (await locatePlace(transaction, { ...site, trackData }))),
     ...(description !== undefined && { [descriptionColumn]: description || null }),
   });
   await refreshSearchData(transaction, placeId);

@@ -43,14 +43,14 @@ export async function submitPlace(
   { id = randomUUID(), photoIds, description, gpx, ...fields }: SubmissionInput,
 ): Promise<Submission> {
   const { database, clock } = dependencies;
+  const trackData = gpx === undefined ? undefined : await encodeSubmittedTrack(gpx, fields);
   const place = {
     id,
     ...fields,
-    ...(await locatePlace(database, fields)),
+    ...(await locatePlace(database, { ...fields, trackData })),
     [locale === 'fr' ? 'descriptionFr' : 'descriptionEn']: description || null,
     createdAt: clock.getNow(),
   };
-  const trackData = gpx === undefined ? undefined : await encodeSubmittedTrack(gpx, fields);
 
   await database.transaction().execute(async (transaction) => {
     // The lock serializes one user's submissions, so concurrent ones cannot exceed the limit.

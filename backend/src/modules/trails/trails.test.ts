@@ -196,6 +196,14 @@ describe('a submitted track', () => {
     },
   );
 
+  it('gives the place the altitude of its first point', async () => {
+    const { id } = (await submitHike()).json();
+    await backend.runPendingJobs();
+
+    const { track } = await getJson(`/places/${id}/trail`);
+    expect((await getJson(`/places/${id}`)).elevationM).toBe(track.coordinates[0][2]);
+  });
+
   it('is served to a moderator while pending, and to no other user', async () => {
     const url = `/moderation/places/${(await submitHike()).json().id}/trail`;
     const requestTrail = async (role) =>
