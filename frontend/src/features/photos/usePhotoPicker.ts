@@ -1,3 +1,4 @@
+import type { ImagePickerAsset } from 'expo-image-picker';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { releasePhotos } from '@/features/uploads/uploadsStore';
@@ -48,11 +49,10 @@ export function usePhotoPicker(
     if (result.photoIds.length > 0) onChange([...photoIds, ...result.photoIds]);
   }
 
-  const recoverPhotos = useEffectEvent(async () => {
-    const assets = await takePendingAssets();
-    if (assets.length > 0) await receivePhotos(storeAssets(assets, freeCount));
+  const recoverPhotos = useEffectEvent((assets: ImagePickerAsset[]) => {
+    if (assets.length > 0) void receivePhotos(storeAssets(assets, freeCount));
   });
-  useEffect(() => void recoverPhotos(), []);
+  useEffect(() => void takePendingAssets().then((assets) => recoverPhotos(assets)), []);
 
   function addPhotos(source: PhotoSource): Promise<void> {
     return receivePhotos(pickPhotos(source, freeCount));
