@@ -3,13 +3,16 @@ import { randomUUID } from 'node:crypto';
 import { createDayOutlook } from '@vadrouille/domain/weather/day-outlook';
 import { computeWeatherScore } from '@vadrouille/domain/weather/favorable-weather';
 import { getEpochDay, listDates } from '@vadrouille/domain/weather/paris-days';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { sql } from 'kysely';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { importGeneratedRun } from '../../../../dev/server/forecast/generated-run';
 import { startFileBackend, startTestBackend } from '../../../../test/backend-fixture';
 import { insertPlace } from '../../../../test/factories/place-factory';
 import { getAllItems, getPage } from '../../../../test/list-requests';
-import { isPlaceWeatherStale } from './place-weather.service';
+import { editPlace } from '../submissions/place-editing.service';
+import { acquireRefreshLock } from './place-weather.repository';
+import { isPlaceWeatherStale, refreshPlaceWeather } from './place-weather.service';
 import { refreshStaleWeatherJob } from './weather.jobs';
 
 const RUN_TIME = '2027-07-14T10:00Z';
@@ -304,4 +307,19 @@ it('detects and refreshes search data that an earlier release computed', async (
   await refreshStaleWeatherJob.run(backend, {}, 1);
 
   expect(await getAllItems(server, { bestMonth: '7' })).toEqual(expected);
+});
+
+it('edits a place during a refresh of every place, without a deadlock', async () => {
+  const { id } = await insertPlace(database, { status: 'pending', category: 'lake' });
+  const blockedSessions = sql`
+    SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'advisory'`;
+  let edit;
+  await database.transaction().execute(async (transaction) => {
+    await acquireRefreshLock(transaction, 'exclusive');
+    edit = database.transaction().execute((other) => editPlace(other, id, { category: 'beach' }));
+    await vi.waitUntil(async () => (await blockedSessions.execute(database)).rows.length, 10_000);
+    await refreshPlaceWeather(transaction);
+  });
+  await edit;
+  expect(await isPlaceWeatherStale(database)).toBe(false);
 });

@@ -12,7 +12,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       INCLUDE (department_code) WHERE status = 'published';
   `.execute(database);
 
-  // With these copies, weather combines with a category or an area without a join.
+  // With these copies, weather combines with a category or an area without a join. The trigger is
+  // deferred: locking a weather row before `acquireRefreshLock` would deadlock with an import.
   await sql`
     CREATE UNLOGGED TABLE located_weather AS
       SELECT place_weather.*, category, lat, lon FROM place_weather JOIN places ON id = place_id;
@@ -41,7 +42,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
         RETURN NULL;
       END
     $$;
-    CREATE TRIGGER places_copy_trigger AFTER UPDATE ON places FOR EACH ROW
+    CREATE CONSTRAINT TRIGGER places_copy_trigger AFTER UPDATE ON places
+      INITIALLY DEFERRED FOR EACH ROW
       WHEN ((OLD.popularity, OLD.category, OLD.lat, OLD.lon)
         <> (NEW.popularity, NEW.category, NEW.lat, NEW.lon))
       EXECUTE FUNCTION copy_place_columns();
