@@ -35,7 +35,7 @@ export async function readPlaceChanges(
   { includesWeather }: { includesWeather: boolean },
 ): Promise<PlaceChanges> {
   const snapshot = sql`(SELECT ${cursor.snapshot}::pg_snapshot)`;
-  // The upper bound leaves out the rows that a restore copied from another server.
+  // A row restored from another server can have the id of a future or running transaction.
   const selection = sql<ChangeCursor & { positions: (Coordinates | null)[] | null }>`
     SELECT ${CURSOR_COLUMNS},
       json_agg(CASE WHEN NOT is_bulk THEN json_build_object('lon', lon, 'lat', lat) END) AS positions
@@ -44,6 +44,7 @@ export async function readPlaceChanges(
       FROM place_changes
       WHERE transaction_id >= pg_snapshot_xmin(${snapshot})
         AND transaction_id < pg_snapshot_xmax(pg_current_snapshot())
+        AND pg_visible_in_snapshot(transaction_id, pg_current_snapshot())
         AND NOT pg_visible_in_snapshot(transaction_id, ${snapshot})
         AND ${includesWeather ? sql`TRUE` : sql`table_name = 'places'`}
     ) AS changes

@@ -2,13 +2,15 @@ import { randomUUID } from 'node:crypto';
 
 import { clusterPoints } from '@vadrouille/domain/map/cluster-points';
 import { createSeededRandom } from '@vadrouille/domain/random/seeded-random';
+import { HOUR_MS } from '@vadrouille/domain/units/durations';
 import { sql } from 'kysely';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 
 import { startFileBackend } from '../../../../test/backend-fixture';
 import { insertPlace } from '../../../../test/factories/place-factory';
 import { countPublishedPlaces } from '../catalogue/catalogue.repository';
 import { refreshPlaceWeather } from '../weather/place-weather.service';
+import { readChangeCursor, readPlaceChanges } from './place-changes.repository';
 import { PointSetCache } from './point-set-cache';
 
 const dependencies = await startFileBackend();
@@ -116,6 +118,52 @@ test('a refresh gives a large set the scores of a new date before any request', 
   await cache.refreshSets();
 
   expect((await cache.getPointSet(query)).pointCount).toBe(0);
+});
+
+test('an unused large set expires, even though refreshes load it again', async () => {
+  const cache = new PointSetCache(dependencies, 0);
+  const query = { category: ['castle'] };
+  await cache.getPointSet(query);
+  const getUptimeMs = vi.spyOn(performance, 'now').mockReturnValue(4 * HOUR_MS);
+  onTestFinished(() => getUptimeMs.mockRestore());
+  await insertBulkPlaces();
+  await cache.refreshSets();
+
+  getUptimeMs.mockReturnValue(8 * HOUR_MS);
+  await insertBulkPlaces();
+
+  // A cached set would not include the second bulk write yet.
+  expect((await cache.getPointSet(query)).pointCount).toBe(2 * BULK_ROW_COUNT);
+});
+
+test('a restored change that has the id of a running transaction is not reported', async () => {
+  await database.transaction().execute(async (transaction) => {
+    const { rows } = await sql`SELECT pg_current_xact_id() AS id`.execute(transaction);
+    await sql`
+      INSERT INTO place_changes (table_name, transaction_id) VALUES ('places', ${rows[0].id})
+    `.execute(database);
+
+    const cursor = await readChangeCursor(database);
+    const changes = await readPlaceChanges(database, cursor, { includesWeather: false });
+    expect(changes).toMatchObject({ positions: [], isComplete: true });
+  });
+});
+
+test('a set includes writes that commit out of order, and none that rolls back', async () => {
+  const cache = new PointSetCache(dependencies);
+  await insertPlace(database, { lon: 3, lat: 46 });
+  const committed = await database.startTransaction().execute();
+  const rolledBack = await database.startTransaction().execute();
+  await insertPlace(committed, { lon: 2, lat: 45 });
+  await insertPlace(rolledBack, { lon: 9, lat: 42 });
+  await insertPlace(database, { lon: 3, lat: 46 });
+  expect((await cache.getPointSet({})).extent).toEqual([3, 46, 3, 46]);
+
+  await committed.commit().execute();
+  await rolledBack.rollback().execute();
+
+  expect((await cache.getPointSet({})).extent).toEqual([2, 45, 3, 46]);
+  expect(await countPublishedPlaces(database)).toBe(3);
 });
 
 test('a write removes the changes that are older than seven days', async () => {

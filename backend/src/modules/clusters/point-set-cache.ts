@@ -34,6 +34,8 @@ export class PointSetCache {
     sizeCalculation: ({ current }) => Math.min(current.pointSet.pointCount + 1, MAX_POINT_COUNT),
     ttl: MAX_IDLE_MS,
     updateAgeOnGet: true,
+    // A background load must not keep an unused set from expiring.
+    noUpdateTTL: true,
   });
   private readonly loads = new Map<string, Promise<PointState>>();
 
@@ -67,6 +69,7 @@ export class PointSetCache {
   }
 
   async refreshSets(signal?: AbortSignal): Promise<void> {
+    this.states.purgeStale();
     for (const query of DEFAULT_QUERIES) {
       if (!signal?.aborted) await this.getPointSet(query);
     }
