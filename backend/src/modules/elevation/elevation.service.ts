@@ -14,6 +14,7 @@ import {
   FINE_RESOLUTION_M,
 } from './elevation-sampler';
 import { listNearestLocalities } from './elevation.repository';
+import { listLocalityElevations } from './plausible-elevation';
 import {
   type ElevationEvidence,
   type PlaceElevation,
@@ -76,11 +77,7 @@ export async function resolvePlaceElevations(
       sourceM: site.elevationM,
       ...readTrackEvidence(site),
       coarseModelM: coarseElevationsM[index] ?? null,
-      listLocalities() {
-        return findLocalities(site).flatMap(({ point: { elevationM }, distanceM }) =>
-          elevationM === null ? [] : { elevationM, distanceM },
-        );
-      },
+      listLocalities: () => listLocalityElevations(findLocalities(site)),
       isSeaBeach: seaBeaches.has(site),
     }),
   );

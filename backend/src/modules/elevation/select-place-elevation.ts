@@ -1,5 +1,7 @@
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
 
+import { isPlausibleElevation, type LocalityElevation } from './plausible-elevation';
+
 /** A fine model's elevation is an estimate when it differs more from the source's figure. */
 const FINE_MODEL_TOLERANCE_M = 10;
 
@@ -21,11 +23,6 @@ export interface PlaceElevation {
   /** Null only when neither an elevation model nor a town is held around the place. */
   elevationM: number | null;
   isElevationEstimated: boolean;
-}
-
-interface LocalityElevation {
-  elevationM: number;
-  distanceM: number;
 }
 
 export interface ElevationEvidence {
@@ -54,9 +51,12 @@ function averageByInverseSquareDistance(localities: readonly LocalityElevation[]
 }
 
 function estimateElevationM(evidence: ElevationEvidence): number | null {
-  const { category, coarseModelM, isSeaBeach } = evidence;
+  const { category, recordedM, coarseModelM, isSeaBeach } = evidence;
   const localities = evidence.listLocalities();
   const [nearest] = localities;
+  if (recordedM !== undefined && isPlausibleElevation(recordedM, category, localities)) {
+    return recordedM;
+  }
   if (isSeaBeach) return 0;
   if (!nearest) return coarseModelM;
   if (nearest.distanceM <= (category === 'village' ? VILLAGE_RADIUS_M : LOCALITY_RADIUS_M)) {
@@ -84,7 +84,7 @@ export function selectPlaceElevation(evidence: ElevationEvidence): PlaceElevatio
     return { elevationM, isElevationEstimated: differenceM > FINE_MODEL_TOLERANCE_M };
   }
   if (sourceM !== null) return { elevationM: sourceM, isElevationEstimated: false };
-  const estimateM = evidence.recordedM ?? estimateElevationM(evidence);
+  const estimateM = estimateElevationM(evidence);
   const [minM, maxM] = evidence.publishedRangeM ?? [0, Infinity];
   return {
     elevationM:

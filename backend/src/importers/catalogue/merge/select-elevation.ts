@@ -2,16 +2,12 @@ import { computeDistanceM, type Coordinates } from '@vadrouille/domain/geo/coord
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
 
 import type { Geography } from '../../../geography/create-geography';
-import { FRANCE_MAX_ELEVATION_M, FRANCE_MIN_ELEVATION_M } from '../../../geography/is-in-france';
+import {
+  isPlausibleElevation,
+  listLocalityElevations,
+} from '../../../modules/elevation/plausible-elevation';
 import { TRAILHEAD_RADIUS_M } from '../../../modules/elevation/select-place-elevation';
 import type { Cluster } from './candidate';
-
-/** Metres by which a figure may differ from a locality's at the same position. */
-const ELEVATION_TOLERANCE_M = 250;
-
-/** Steepest plausible average slope from a locality: to any feature, and to a lake. */
-const MAX_SLOPE = 0.9;
-const LAKE_MAX_SLOPE = 0.6;
 
 /** Returns the best elevation that a source gives, if plausible for the surrounding terrain. */
 export function selectElevationM(
@@ -31,19 +27,11 @@ export function selectElevationM(
       (candidate) =>
         place.category !== 'trail' || computeDistanceM(candidate, place) <= TRAILHEAD_RADIUS_M,
     )
-    .flatMap(({ record }) => record.elevationM ?? [])
-    .filter(
-      (elevationM) => elevationM >= FRANCE_MIN_ELEVATION_M && elevationM <= FRANCE_MAX_ELEVATION_M,
-    );
+    .flatMap(({ record }) => record.elevationM ?? []);
 
-  const maxSlope = place.category === 'lake' ? LAKE_MAX_SLOPE : MAX_SLOPE;
-  const localities = geography.communes.findLocalities(place);
+  const localities = listLocalityElevations(geography.communes.findLocalities(place));
   const plausibleM = elevationsM.find((elevationM) =>
-    localities.every(
-      ({ point, distanceM }) =>
-        point.elevationM === null ||
-        Math.abs(elevationM - point.elevationM) <= ELEVATION_TOLERANCE_M + maxSlope * distanceM,
-    ),
+    isPlausibleElevation(elevationM, place.category, localities),
   );
   return plausibleM === undefined ? null : Math.round(plausibleM);
 }

@@ -1,0 +1,20 @@
+import { expect, it } from 'vitest';
+
+import { selectPlaceElevation } from './select-place-elevation';
+
+it.each([
+  ['a plausible one', 1100, 1000, 1100],
+  ['one in feet', 3609, 1000, 1000],
+  ['one above every summit', 6000, 20_000, 1000],
+])('checks the recorded altitude of a trailhead: %s', (_title, recordedM, distanceM, expectedM) => {
+  const elevation = selectPlaceElevation({
+    category: 'trail',
+    fineModelM: null,
+    sourceM: null,
+    recordedM,
+    coarseModelM: null,
+    listLocalities: () => [{ elevationM: 1000, distanceM }],
+    isSeaBeach: false,
+  });
+  expect(elevation).toEqual({ elevationM: expectedM, isElevationEstimated: true });
+});
