@@ -64,6 +64,8 @@ test('a danger reported through one server process shows and alerts on another, 
   await expect(alert).toContainText(`Rockfall · ${place.name}`);
   await expect(page.getByRole('region', { name: 'Dangers' })).toContainText('Rockfall');
   await expect(reporterPage.getByText('Danger reported near you')).toHaveCount(0);
+  // A trial click fails if the alert covers the button.
+  await page.getByRole('button', { name: 'Back', exact: true }).click({ trial: true });
 
   await page.goto('/profile');
   await expect(page.getByLabel('Profile, 1 unread')).toBeVisible();

@@ -56,11 +56,13 @@ export function RootLayout(): ReactElement | null {
       <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
       <OfflineBanner />
       <ActiveNavigationBar />
-      {/* Insets are relative to the provider: under the banner, screens get no top inset. */}
+      {/* Insets are relative to the provider: its children get no top inset under a banner. */}
       <SafeAreaProvider>
-        <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout} />
         <DangerAlertBanner />
-        <ToastHost />
+        <SafeAreaProvider>
+          <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout} />
+          <ToastHost />
+        </SafeAreaProvider>
       </SafeAreaProvider>
       <SiteSettingsDialog />
       <ReconnectionSync />

@@ -42,6 +42,8 @@ const lightColors = {
   offlineSurface: '#3A403B',
   /** Behind navigation instructions. Dark in both schemes, for `onScrim` text. */
   guidanceSurface: '#1C4236',
+  /** Behind a danger alert. Dark in both schemes, for `onScrim` text. */
+  alertSurface: '#B3342B',
 };
 
 export type ColorToken = keyof typeof lightColors;
@@ -84,6 +86,7 @@ const darkColors: Colors = {
   inverseAccent: '#7A4E1A',
   offlineSurface: '#3A403B',
   guidanceSurface: '#1C4236',
+  alertSurface: '#8F2A22',
 };
 
 export const COLORS: Record<ColorScheme, Colors> = { light: lightColors, dark: darkColors };

@@ -23,7 +23,7 @@ const TEXT_PAIRS = [
   ['onPrimary', 'primary'],
   ['onAccent', 'accent'],
   ['onDanger', 'danger'],
-  ['onScrim', 'offlineSurface'],
+  ...createPairs(['onScrim'], ['offlineSurface', 'alertSurface']),
   ...createPairs(['onScrim', 'accent'], ['guidanceSurface']),
 ];
 const GRAPHIC_PAIRS = createPairs(

@@ -1,4 +1,5 @@
 import { usePathname } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,17 +12,17 @@ import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useLocale } from '@/i18n/useLocale';
 import { createThemedStyles } from '@/theme/createThemedStyles';
-import { contentColumn, radii, spacing } from '@/theme/metrics';
+import { contentColumn, spacing } from '@/theme/metrics';
 
 import { describeNotification } from './describeNotification';
 import { useReadMutation, useUnreadSummary } from './notificationQueries';
 import { isRecentNotification } from './presentNotifications';
 import { useOpenNotification } from './useOpenNotification';
 
-/** During navigation the banner covers the next instruction, so it must hide without a press. */
+/** During navigation the banner shrinks the map, so it must hide without a press. */
 const NAVIGATION_TIMEOUT_MS = 6000;
 
-/** Floats over every screen while a recent danger alert is unread. */
+/** Shows above every screen while a recent danger alert is unread. */
 export function DangerAlertBanner(): ReactElement | null {
   const { t } = useTranslation('notifications');
   const styles = useStyles();
@@ -48,8 +49,9 @@ export function DangerAlertBanner(): ReactElement | null {
 
   if (!id || !description) return null;
   return (
-    <View style={[styles.host, { top: top + spacing.sm }]}>
-      <View key={id} role="alert" aria-live="assertive" style={styles.banner}>
+    <View key={id} role="alert" aria-live="assertive" style={[styles.banner, { paddingTop: top }]}>
+      <StatusBar style="light" />
+      <View style={styles.row}>
         <PressableScale
           aria-label={label}
           onPress={() => {
@@ -58,21 +60,19 @@ export function DangerAlertBanner(): ReactElement | null {
           }}
           style={styles.content}
         >
-          <View style={styles.iconCircle}>
-            <Icon name="warning" size={22} color="danger" />
-          </View>
+          <Icon name="warning" size={24} color="onScrim" />
           <View style={styles.texts}>
-            <Text variant="bodyStrong" color="onDanger">
+            <Text variant="label" color="onScrim">
               {description.title}
             </Text>
-            <Text variant="caption" color="onDanger" numberOfLines={2}>
+            <Text variant="caption" color="onScrim" numberOfLines={2}>
               {description.body}
             </Text>
           </View>
         </PressableScale>
         <IconButton
           icon="close"
-          color="onDanger"
+          color="onScrim"
           label={t('dismissAlert')}
           onPress={() => {
             setHiddenIds([...hiddenIds, id]);
@@ -84,29 +84,16 @@ export function DangerAlertBanner(): ReactElement | null {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  host: {
-    ...contentColumn,
-    position: 'absolute',
-    paddingHorizontal: spacing.sm,
-    pointerEvents: 'box-none',
-  },
-  banner: {
-    ...shadows.raised,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingRight: spacing.xs,
-    borderRadius: radii.lg,
-    backgroundColor: colors.danger,
-  },
+const useStyles = createThemedStyles(({ colors }) => ({
+  banner: { backgroundColor: colors.alertSurface },
+  row: { ...contentColumn, flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
   content: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    padding: spacing.md,
-    borderRadius: radii.lg,
+    paddingLeft: spacing.lg,
+    paddingVertical: spacing.sm,
   },
-  iconCircle: { padding: spacing.sm, borderRadius: radii.pill, backgroundColor: colors.onDanger },
   texts: { flex: 1 },
 }));
