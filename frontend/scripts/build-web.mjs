@@ -38,6 +38,7 @@ const { count, warnings } = await generateSW({
   dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
   navigateFallback: 'index.html',
   navigateFallbackAllowlist: [buildScreenPattern()],
+  importScripts: ['notification-click.js'],
   clientsClaim: true,
   // An open tab needs the chunks of its own release, which activating a new worker deletes.
   skipWaiting: false,

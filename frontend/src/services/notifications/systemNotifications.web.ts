@@ -23,7 +23,7 @@ export async function showSystemNotification({
   body,
 }: SystemNotification): Promise<void> {
   // The tag merges the notifications of several tabs.
-  const options = { body, tag: id };
+  const options = { body, tag: id, data: { id, href } };
   try {
     const notification = new Notification(title, options);
     shownNotifications.add(notification);
@@ -50,6 +50,17 @@ export async function dismissSystemNotifications(): Promise<void> {
 export function subscribeToNotificationPresses(
   listener: (target: NotificationTarget) => void,
 ): () => void {
+  /** The message comes from `public/notification-click.js`. */
+  function handleMessage({
+    data,
+  }: MessageEvent<{ notificationTarget?: NotificationTarget }>): void {
+    if (data.notificationTarget) listener(data.notificationTarget);
+  }
   pressListeners.add(listener);
-  return () => void pressListeners.delete(listener);
+  // Undefined on an insecure origin.
+  navigator.serviceWorker?.addEventListener('message', handleMessage);
+  return () => {
+    pressListeners.delete(listener);
+    navigator.serviceWorker?.removeEventListener('message', handleMessage);
+  };
 }
