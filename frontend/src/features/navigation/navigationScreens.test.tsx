@@ -1,5 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { GPS_TIMEOUT_MS } from '@vadrouille/domain/navigation/thresholds';
+import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Linking, Platform, Share } from 'react-native';
 
@@ -26,6 +27,11 @@ jest.mock('expo-keep-awake', () => ({
     }, []),
 }));
 
+const OFFLINE_BANNER_TEXT = 'Offline. Your plans are still available.';
+const LONG_WALK = createRoute([
+  [0, 0],
+  [0, 3000],
+]);
 const PLACE_PATH = `/place/${TEST_PLACE.id}`;
 const DRIVE = {
   ...createRoute(
@@ -94,18 +100,30 @@ test('a drive keeps the screen awake through GPS and network losses, then contin
   expect(getRouteParams().mode).toBe('walk');
 });
 
+test('hides the offline banner on the navigation screen only', async () => {
+  const { moveThrough } = await openScreen(`${PLACE_PATH}/directions?mode=walk`, {
+    '/route': LONG_WALK,
+  });
+  await screen.findByText('Instruction 1.');
+  await pressButton('Start');
+  await moveThrough([0, 0]);
+
+  act(() => onlineManager.setOnline(false));
+  expect(screen.getByText('Offline · guidance continues')).toBeVisible();
+  expect(screen.queryByText(OFFLINE_BANNER_TEXT)).toBeNull();
+
+  act(() => router.push('/plan'));
+  expect(await screen.findByText(OFFLINE_BANNER_TEXT)).toBeVisible();
+});
+
 test.each([
   ['2027-01-08T16:00:00Z', /^Arriving after sunset \(\d/],
   ['2027-01-08T03:00:00Z', /^Arriving in the dark/],
 ])(
   'a walk at %s has a notice that can be dismissed, and a map that can be recentered',
   async (time, expectedNotice) => {
-    const walk = createRoute([
-      [0, 0],
-      [0, 3000],
-    ]);
     const { moveThrough } = await openScreen(`${PLACE_PATH}/directions?mode=walk`, {
-      '/route': walk,
+      '/route': LONG_WALK,
     });
     jest.setSystemTime(new Date(time));
     await screen.findByText('Instruction 1.');

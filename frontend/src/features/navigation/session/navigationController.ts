@@ -14,6 +14,7 @@ import { isAccurateFix, type PositionFix } from '@vadrouille/domain/navigation/p
 import {
   GPS_ANNOUNCEMENT_INTERVAL_MS,
   GPS_TIMEOUT_MS,
+  OFF_ROUTE_FIX_COUNT,
 } from '@vadrouille/domain/navigation/thresholds';
 
 import { watchDangers } from '@/features/dangers/watchDangers';
@@ -52,6 +53,8 @@ export function createNavigationController(options: ControllerOptions): Navigati
   let { record } = options;
   let course = createCourse(record.plan);
   let state = createNavigationState(course, options.checkpoint);
+  // A checkpoint does not prove that the user is still on the line, so the first fix decides.
+  if (options.checkpoint) state = { ...state, offRouteFixCount: OFF_ROUTE_FIX_COUNT - 1 };
   let announcementState = INITIAL_ANNOUNCEMENT_STATE;
   let position: PositionFix | null = null;
   let lastCheckpoint = { savedAtMs: -Infinity, progressM: 0 };

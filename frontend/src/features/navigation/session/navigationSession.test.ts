@@ -233,6 +233,22 @@ describe('after a restart', () => {
     expect(Location.startLocationUpdatesAsync).toHaveBeenCalledTimes(1);
   });
 
+  test('shows no turn countdown when its first fix is off the route', async () => {
+    await (await launchSession()).startNavigation(routePlan);
+    onlineManager.setOnline(false);
+    await sendFixes([300, 0], ...Array(3).fill([300, 200]));
+
+    const session = await launchSession();
+    await sendFixes([300, 200]);
+    expect(session.getSnapshot()).toMatchObject({
+      offRoute: { reason: 'strayed' },
+      nextManeuver: null,
+    });
+
+    await sendFixes([400, 0], [400, 60]);
+    expect(session.getSnapshot().offRoute).toBeNull();
+  });
+
   test('starts watching once location is turned on', async () => {
     await walkToReturnLeg();
     Object.assign(mockDevice, { isLocationOn: false, taskOptions: null });
