@@ -136,6 +136,12 @@ test('with location denied, a town enables the distance sort', async ({ page }) 
   await page.reload();
   await expect(page.getByRole('button', { name: /^Remove filter.*Annecy/ })).toBeVisible();
   await expectAscendingDistances(page, 25);
+
+  await page.getByRole('button', { name: /^Filters/ }).click();
+  const sheet = page.getByRole('dialog', { name: 'Filters' });
+  await sheet.getByRole('button', { name: 'Annecy' }).click();
+  await page.getByRole('searchbox', { name: 'Town or village' }).press('Escape');
+  await expect(sheet.getByRole('button', { name: 'Close' })).toBeFocused();
 });
 
 test('with location granted, filters by distance and keeps the position out of the URL', async ({

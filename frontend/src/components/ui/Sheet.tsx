@@ -1,6 +1,13 @@
-import { type ReactElement, type ReactNode, useLayoutEffect, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Easing, ScrollView, View } from 'react-native';
+import { Animated, Easing, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '@/theme/createThemedStyles';
@@ -38,6 +45,14 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const isMotionReduced = useIsMotionReduced();
   const [translateY] = useState(() => new Animated.Value(0));
+  const closeButtonRef = useRef<View>(null);
+
+  // A new page unmounts the focused control, and a browser then moves the focus out of the sheet.
+  useEffect(() => {
+    if (Platform.OS === 'web' && document.activeElement === document.body) {
+      closeButtonRef.current?.focus();
+    }
+  }, [title]);
 
   useLayoutEffect(() => {
     if (!visible || isMotionReduced) return;
@@ -63,7 +78,12 @@ export function Sheet({
           <Heading level={2} numberOfLines={3} style={styles.title}>
             {title}
           </Heading>
-          <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
+          <IconButton
+            ref={closeButtonRef}
+            icon="close"
+            label={t('actions.close')}
+            onPress={onClose}
+          />
         </View>
         <ScrollView
           keyboardShouldPersistTaps="handled"
