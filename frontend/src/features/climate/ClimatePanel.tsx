@@ -10,7 +10,7 @@ import { RetryBanner } from '@/components/ui/RetryBanner';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
 import { Text } from '@/components/ui/Text';
-import { useFormatters } from '@/i18n/useFormatters';
+import { useElevationPhrase } from '@/features/weather/useElevationPhrase';
 import { getParisToday } from '@/services/getParisToday';
 import { useIsOfflineMode } from '@/services/offline/offlineMode';
 import { spacing } from '@/theme/metrics';
@@ -26,7 +26,7 @@ const SKELETON_HEIGHT = 320;
 function ClimateContent({ climate }: { climate: PlaceClimate }): ReactElement {
   const { t } = useTranslation('climate');
   const { summary } = useClimateText(climate);
-  const elevation = useFormatters().formatElevation(climate.elevationM);
+  const elevation = useElevationPhrase(climate);
   const [selectedMonth, onSelectMonth] = useState(() => getMonth(getParisToday()));
   const selectionProps = { climate, selectedMonth, onSelectMonth };
   return (
@@ -40,11 +40,7 @@ function ClimateContent({ climate }: { climate: PlaceClimate }): ReactElement {
         </Text>
       )}
       <Text variant="caption" color="textSecondary">
-        {t('source', {
-          elevation: climate.isElevationEstimated
-            ? t('estimatedElevation', { elevation })
-            : elevation,
-        })}
+        {t('source', { elevation })}
       </Text>
     </>
   );

@@ -49,3 +49,13 @@ it('elides French ranges, and flags an estimated altitude in high mountains', as
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
 });
+
+it.each([
+  ['en', /^Averages for sea level/],
+  ['fr', /^Moyennes au niveau de la mer/],
+])('names sea level in %s', async (language, expectedText) => {
+  setDeviceLanguage(language);
+  await openPlace({ ...climate, elevationM: 0, isElevationEstimated: true });
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});

@@ -11,6 +11,8 @@ import { useDateFormatter } from '@/i18n/useDateFormatter';
 import { useFormatters } from '@/i18n/useFormatters';
 import { spacing } from '@/theme/metrics';
 
+import { useElevationPhrase } from './useElevationPhrase';
+
 interface WeatherNotesProps {
   report: WeatherReport;
   /** The day whose sunrise and sunset are shown. */
@@ -40,14 +42,10 @@ interface SourceNotesProps {
 /** The origin of a report, after a warning in high mountains. */
 export function SourceNotes({ report, suffix }: SourceNotesProps): ReactElement {
   const { t } = useTranslation('weather');
-  const { formatElevation } = useFormatters();
+  const elevation = useElevationPhrase(report);
   const formatDate = useDateFormatter();
 
-  function describeSource({ forecast, elevationM, isElevationEstimated }: WeatherReport): string {
-    const figure = formatElevation(elevationM);
-    const elevation = isElevationEstimated
-      ? t('estimatedElevation', { elevation: figure })
-      : figure;
+  function describeSource({ forecast }: WeatherReport): string {
     if (!forecast) return t('source.climatology', { elevation });
     if (forecast.isDemo) return t('source.demo', { elevation });
     return t('source.forecast', {

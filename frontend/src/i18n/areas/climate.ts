@@ -35,8 +35,7 @@ export const climate = defineMessages({
     },
     previousMonth: 'Previous month',
     nextMonth: 'Next month',
-    estimatedElevation: 'about {{elevation}}',
-    source: 'Averages for {{elevation}} · from Météo-France, 1991–2020',
+    source: 'Averages {{elevation}} · from Météo-France, 1991–2020',
     extrapolated:
       'High mountain: these are rough estimates, and say nothing about snow, ice or access.',
   },
@@ -73,8 +72,7 @@ export const climate = defineMessages({
     },
     previousMonth: 'Mois précédent',
     nextMonth: 'Mois suivant',
-    estimatedElevation: 'environ {{elevation}}',
-    source: 'Moyennes à {{elevation}} · d’après Météo-France, 1991–2020',
+    source: 'Moyennes {{elevation}} · d’après Météo-France, 1991–2020',
     extrapolated:
       'Haute montagne\u00A0: ces valeurs sont approximatives et ne disent rien de la neige, de la glace ni des accès.',
   },

@@ -35,11 +35,15 @@ export const weather = defineMessages({
     typical: 'Typical for the season, not a forecast',
     sunrise: 'Sunrise {{time}}',
     sunset: 'Sunset {{time}}',
-    estimatedElevation: 'about {{elevation}}',
+    elevation: {
+      exact: 'for {{elevation}}',
+      estimated: 'for about {{elevation}}',
+      seaLevel: 'for sea level',
+    },
     source: {
-      forecast: 'Forecast for {{elevation}} · {{publishers}} · updated {{time}}',
-      demo: 'Demo weather for {{elevation}}: generated, not a real forecast',
-      climatology: 'Monthly averages for {{elevation}}, from Météo-France normals',
+      forecast: 'Forecast {{elevation}} · {{publishers}} · updated {{time}}',
+      demo: 'Demo weather {{elevation}}: generated, not a real forecast',
+      climatology: 'Monthly averages {{elevation}}, from Météo-France normals',
       uv: 'UV is an estimate',
     },
     card: {
@@ -95,12 +99,15 @@ export const weather = defineMessages({
     typical: 'Valeurs de saison, pas une prévision',
     sunrise: 'Lever {{time}}',
     sunset: 'Coucher {{time}}',
-    estimatedElevation: 'environ {{elevation}}',
+    elevation: {
+      exact: 'à {{elevation}} d’altitude',
+      estimated: 'à environ {{elevation}} d’altitude',
+      seaLevel: 'au niveau de la mer',
+    },
     source: {
-      forecast: 'Prévision à {{elevation}} d’altitude · {{publishers}} · mise à jour le {{time}}',
-      demo: 'Météo de démo à {{elevation}} d’altitude\u00A0: données fictives',
-      climatology:
-        'Moyennes mensuelles à {{elevation}} d’altitude, d’après les normales de Météo-France',
+      forecast: 'Prévision {{elevation}} · {{publishers}} · mise à jour le {{time}}',
+      demo: 'Météo de démo {{elevation}}\u00A0: données fictives',
+      climatology: 'Moyennes mensuelles {{elevation}}, d’après les normales de Météo-France',
       uv: 'L’indice UV est estimé',
     },
     card: {
