@@ -15,7 +15,7 @@ import { radii } from '@/theme/metrics';
 import { WeatherScoreDots } from './WeatherScoreDots';
 
 /** Diameters in points for counts of one to five digits. */
-const CLUSTER_DIAMETERS = [32, 36, 40, 42, 48];
+const CLUSTER_DIAMETERS = [32, 36, 40, 46, 52];
 
 interface ClusterMarkerProps {
   cluster: Cluster;
@@ -38,9 +38,10 @@ export const ClusterMarker = memo(function ClusterMarker({
   const { t } = useTranslation(['map', 'common']);
   const { formatNumber } = useFormatters();
   const { place, placeCount, weatherScore } = cluster;
+  const countText = formatNumber(placeCount);
   const labelParts = place
     ? [place.name, t(`common:category.${place.category}`)]
-    : [t('placeCount', { count: placeCount, number: formatNumber(placeCount) })];
+    : [t('placeCount', { count: placeCount, number: countText })];
   if (weatherScore !== undefined) labelParts.push(t('weather.score', { count: weatherScore }));
   const diameter = CLUSTER_DIAMETERS[String(placeCount).length - 1] ?? CLUSTER_DIAMETERS.at(-1);
 
@@ -57,7 +58,7 @@ export const ClusterMarker = memo(function ClusterMarker({
             <Icon name={CATEGORY_ICONS[place.category]} size={18} tint={MAP_COLORS.outline} />
           ) : (
             <Text variant="micro" allowFontScaling={false} style={styles.count}>
-              {placeCount}
+              {countText}
             </Text>
           )}
         </Pin>

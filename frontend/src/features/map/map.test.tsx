@@ -194,7 +194,9 @@ test("a place's full map moves to the user, and back to the place", async () => 
 describe('Map tab', () => {
   test('zooms into a cluster, opens a pin, and keeps the camera in the URL', async () => {
     const app = await renderMapTab('/map?category=beach');
-    fireEvent.press(await screen.findByRole('button', { name: '1,200 places' }));
+    const cluster = await screen.findByRole('button', { name: '1,200 places' });
+    expect(cluster).toHaveTextContent('1,200');
+    fireEvent.press(cluster);
     expect(getLastCamera()).toMatchObject({
       center: { longitude: expect.closeTo(6, 1) },
       zoom: expect.closeTo(10.9, 1),
