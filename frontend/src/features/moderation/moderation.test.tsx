@@ -7,7 +7,7 @@ import { renderApp } from '../../../test/renderApp';
 import { createProfile } from '../../../test/storeSession';
 import { failWithNetworkError, replyWithError } from '../../../test/stubHttp';
 
-const TRACK_ERROR = 'The track could not be loaded.';
+const TRACK_ERROR = 'The track couldn’t be loaded.';
 
 it('tells a failed track request from a hike without a track', async () => {
   const submission = {

@@ -32,7 +32,7 @@ export const moderation = defineMessages({
     flagCount_other: 'Flagged by {{count}} explorers',
     openPlace: 'View place',
     showPin: 'Show on the map',
-    trackFailed: 'The track could not be loaded.',
+    trackFailed: 'The track couldn’t be loaded.',
     enlargePhotos_one: 'Enlarge the photo',
     enlargePhotos_other: 'Enlarge the photos',
     reportHint: 'Approving only closes the report. Edit or remove the place first.',

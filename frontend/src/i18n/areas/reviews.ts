@@ -7,7 +7,7 @@ export const reviews = defineMessages({
     write: 'Write a review',
     edit: 'Edit',
     empty: 'No reviews yet. Been here? Tell other explorers what to expect.',
-    loadFailed: 'The reviews could not be loaded.',
+    loadFailed: 'The reviews couldn’t be loaded.',
     showMore: 'Show more reviews',
     stars_one: '{{count}} star out of 5',
     stars_other: '{{count}} stars out of 5',

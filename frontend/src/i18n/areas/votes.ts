@@ -23,7 +23,7 @@ export const votes = defineMessages({
       flags: 'This was flagged as not appropriate',
       awaitingDecision: 'A moderator will decide.',
       moderator: 'Removed by a moderator',
-      reasonFailed: 'The reason could not be loaded.',
+      reasonFailed: 'The reason couldn’t be loaded.',
     },
   },
   fr: {
