@@ -17,7 +17,9 @@ import {
   NAMESAKE,
   startImportFixture,
 } from '../../../test/import-fixture';
+import { computePerceptualHash } from '../infrastructure/images/image-analysis';
 import { DiskObjectStorage } from '../infrastructure/object-storage/disk-object-storage';
+import { isPictureInUse, isPictureOfOtherUser } from '../modules/photos/picture-search.repository';
 
 const { database, server, importDirectory, importFiles, listPlaces, getJson, listStoredPhotos } =
   await startImportFixture();
@@ -170,6 +172,22 @@ describe('photos', () => {
     expect((await getJson(`/places/${id}/photos`)).items).toMatchObject([
       { width: 30, credit: { author: 'Test', license: 'CC0', sourceUrl: null } },
     ]);
+  });
+
+  it('makes a picture known to the reuse check, also one that was stored without a hash', async () => {
+    const files = { ...createPlaceFiles(LAKE), ...(await createPhotoFiles(LAKE.id)) };
+    const directory = await createDataDirectory(files);
+    const perceptualHash = await computePerceptualHash(files['photos/a.jpg']);
+
+    await importDirectory(directory);
+    expect(await isPictureOfOtherUser(database, perceptualHash, crypto.randomUUID())).toBe(true);
+
+    for (const table of ['photos', 'importedPhotos']) {
+      await database.updateTable(table).set({ perceptualHash: null }).execute();
+    }
+    expect(await isPictureInUse(database, perceptualHash)).toBe(false);
+    await importDirectory(directory, { force: true });
+    expect(await isPictureInUse(database, perceptualHash)).toBe(true);
   });
 
   it('names the image that cannot be stored, and changes nothing', async () => {

@@ -26,15 +26,18 @@ export async function deleteImportedPhoto(database: Database, photoId: string): 
 export async function attachImportedPhotos(database: Database): Promise<void> {
   // Galleries sort by creation time, so the offset keeps the order of credits.json.
   await sql`
-    INSERT INTO photos (id, place_id, width, height, credit, created_at)
-    SELECT id, place_id, width, height, credit, now() + sort_index * interval '1 millisecond'
+    INSERT INTO photos (id, place_id, width, height, credit, perceptual_hash, created_at)
+    SELECT id, place_id, width, height, credit, perceptual_hash,
+      now() + sort_index * interval '1 millisecond'
     FROM imported_photos
     JOIN (
       SELECT place_id, unnest(source_ids) AS source_id
       FROM imported_places WHERE status_before_withdrawal IS NULL
     ) AS sources USING (source_id)
-    ON CONFLICT (id) DO UPDATE SET place_id = excluded.place_id, credit = excluded.credit
-    WHERE (photos.place_id, photos.credit) IS DISTINCT FROM (excluded.place_id, excluded.credit)
+    ON CONFLICT (id) DO UPDATE SET place_id = excluded.place_id, credit = excluded.credit,
+      perceptual_hash = excluded.perceptual_hash
+    WHERE (photos.place_id, photos.credit, photos.perceptual_hash)
+      IS DISTINCT FROM (excluded.place_id, excluded.credit, excluded.perceptual_hash)
   `.execute(database);
 }
 

@@ -5,6 +5,7 @@ import pMap from 'p-map';
 import { v5 as createNameUuid } from 'uuid';
 
 import { encodePhoto } from '../../infrastructure/images/encode-photo';
+import { computePerceptualHash } from '../../infrastructure/images/image-analysis';
 import { deletePhotoFiles, storePhotoFiles } from '../../modules/photos/photo-files';
 import type { DataFile } from '../pipeline/data-directory';
 import { computeFileHash } from '../pipeline/import-changed-files';
@@ -30,14 +31,15 @@ async function storeImage(
   { objectStorage, beforeRollback, summary }: ImportContext,
   photoId: string,
   { path, relativePath }: DataFile,
-): Promise<{ width: number; height: number }> {
+): Promise<Pick<ImportedPhoto, 'width' | 'height' | 'perceptualHash'>> {
   const photo = await nameFileInErrors(relativePath, async () => encodePhoto(await readFile(path)));
   beforeRollback.push(() => deletePhotoFiles(objectStorage, photoId));
   await nameFileInErrors(`${relativePath} cannot be stored`, () =>
     storePhotoFiles(objectStorage, photoId, photo),
   );
   summary.addedPhotoCount++;
-  return photo;
+  const { width, height, thumbnail } = photo;
+  return { width, height, perceptualHash: await computePerceptualHash(thumbnail) };
 }
 
 /** Identifies a photo across its edits, wherever the data directory is. */
@@ -63,8 +65,9 @@ export async function storeCreditedPhotos(
   const photos = await pMap(
     inputsById,
     async ([id, { image, sourceId, credit }], sortIndex): Promise<ImportedPhoto> => {
-      const { width, height } = heldPhotosById.get(id) ?? (await storeImage(context, id, image));
-      return { id, sourceId, filePath: image.path, sortIndex, width, height, credit };
+      const photo = heldPhotosById.get(id) ?? (await storeImage(context, id, image));
+      photo.perceptualHash ??= await computePerceptualHash(await readFile(image.path));
+      return { ...photo, id, sourceId, filePath: image.path, sortIndex, credit };
     },
     // Every write must have ended before a rollback deletes the stored files.
     { concurrency: ENCODING_CONCURRENCY, stopOnError: false },

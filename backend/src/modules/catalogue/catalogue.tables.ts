@@ -44,6 +44,7 @@ export interface ImportedPhotosTable {
   sortIndex: number;
   width: number;
   height: number;
+  perceptualHash: string | null;
   credit: PhotoCredit;
 }
 

@@ -52,13 +52,13 @@ async function hasSamePicture(
   return rows.length > 0;
 }
 
-/** Tells whether a user other than `userId` has published this picture. */
+/** Tells whether the catalogue or a user other than `userId` has published this picture. */
 export function isPictureOfOtherUser(
   database: Database,
   perceptualHash: string | null,
   userId: string,
 ): Promise<boolean> {
-  const condition = sql<boolean>`${IS_PHOTO_PUBLISHED} AND photos.user_id <> ${userId}`;
+  const condition = sql<boolean>`${IS_PHOTO_PUBLISHED} AND photos.user_id IS DISTINCT FROM ${userId}`;
   return hasSamePicture(database, perceptualHash, condition);
 }
 

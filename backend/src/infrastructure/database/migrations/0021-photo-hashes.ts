@@ -4,6 +4,8 @@ const SEGMENT_COUNT = 11;
 const SEGMENT_BIT_COUNT = 23;
 
 export async function up(database: Kysely<unknown>): Promise<void> {
+  await sql`ALTER TABLE imported_photos ADD COLUMN perceptual_hash bit(256)`.execute(database);
+
   // A segment takes every 11th bit, since adjacent bits are correlated, as in a clear sky.
   const bitTerms = Array.from(
     { length: SEGMENT_BIT_COUNT },
