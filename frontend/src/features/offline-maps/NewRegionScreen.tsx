@@ -40,9 +40,12 @@ export function NewRegionScreen(): ReactElement {
   const framedHeightRef = useRef(0);
   const [bbox, setBbox] = useState<BoundingBox>();
   const [typedName, setTypedName] = useState<string>();
+  // A late suggestion must not change the text under the cursor.
+  const [nameAtFocus, setNameAtFocus] = useState<string>();
   const [isSubmitted, setIsSubmitted] = useState(false);
   const { estimate, suggestedName, problem } = useAreaPreview(bbox);
-  const name = normalizeEntryText(typedName ?? '') || suggestedName;
+  const nameText = typedName ?? nameAtFocus ?? suggestedName;
+  const name = normalizeEntryText(nameText) || suggestedName;
   const nameError = findEntryError(name, REGION_NAME_MAX_LENGTH);
 
   /** A mobile browser's keyboard shrinks the map, which must not shrink the framed area. */
@@ -50,6 +53,11 @@ export function NewRegionScreen(): ReactElement {
     if (!isTypingRef.current || height > framedHeightRef.current) framedHeightRef.current = height;
     const framedSize = { width, height: framedHeightRef.current };
     setBbox(roundBoundingBox(computeVisibleBoundingBox(camera, framedSize)));
+  }
+
+  function setNameFocus(isFocused: boolean): void {
+    isTypingRef.current = isFocused;
+    setNameAtFocus(isFocused ? suggestedName : undefined);
   }
 
   function startDownload(): void {
@@ -96,14 +104,14 @@ export function NewRegionScreen(): ReactElement {
       <View style={styles.content}>
         <TextField
           label={t('name')}
-          value={typedName ?? suggestedName}
+          value={nameText}
           placeholder={suggestedName}
           error={nameError && t('errors:maxLength', { limit: REGION_NAME_MAX_LENGTH })}
           enterKeyHint="done"
           selectTextOnFocus
+          onFocus={() => setNameFocus(true)}
+          onBlur={() => setNameFocus(false)}
           onChangeText={setTypedName}
-          onFocus={() => (isTypingRef.current = true)}
-          onBlur={() => (isTypingRef.current = false)}
         />
         <View style={styles.frame}>
           <View style={styles.overlay}>

@@ -29,13 +29,16 @@ beforeAll(async () => {
   );
 });
 
+function createPreviewRoutes(estimate) {
+  return {
+    '/offline/estimate': { tileCount: 300, placeCount: 12, isTooLarge: false, ...estimate },
+    '/places': { items: [{ ...TEST_PLACE, commune: 'Vannes' }], nextCursor: null, total: 1 },
+  };
+}
+
 async function openNewRegion(estimate, routes = {}) {
   const view = await renderApp(NEW_REGION_URL, {
-    routes: {
-      ...routes,
-      '/offline/estimate': { tileCount: 300, placeCount: 12, isTooLarge: false, ...estimate },
-      '/places': { items: [{ ...TEST_PLACE, commune: 'Vannes' }], nextCursor: null, total: 1 },
-    },
+    routes: { ...routes, ...createPreviewRoutes(estimate) },
   });
   await layOutMap();
   await advanceTime(500);
@@ -59,6 +62,20 @@ it('shows the estimate, reports a damaged download, and saves the region on retr
   await advanceTime(1000);
   expect(await screen.findByText(/^Saved on/)).toBeVisible();
   expect(screen.getByText('1 of 10')).toBeVisible();
+});
+
+it('shows a late name suggestion only once the field has lost the focus', async () => {
+  await renderApp(NEW_REGION_URL, { routes: createPreviewRoutes({ sizeBytes: 24_000_000 }) });
+  const field = await screen.findByLabelText('Name');
+  const initialName = field.props.value;
+
+  await fireEvent(field, 'focus');
+  await layOutMap();
+  await advanceTime(500);
+  expect(field).toHaveDisplayValue(initialName);
+
+  await fireEvent(field, 'blur');
+  expect(field).toHaveDisplayValue('Vannes');
 });
 
 it.each([
