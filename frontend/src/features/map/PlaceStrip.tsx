@@ -8,8 +8,9 @@ import { PlaceCard } from '@/features/places/PlaceCard';
 import { PlaceCardSkeleton } from '@/features/places/PlaceCardSkeleton';
 import { MAX_CONTENT_WIDTH, spacing } from '@/theme/metrics';
 
-const MAX_ITEM_WIDTH = 380;
-/** Points of the window beside the first card, where the next one shows. */
+/** A wide window shows as many whole cards of at least this width as fit. */
+const MIN_ITEM_WIDTH = 300;
+/** Points of the window beside the whole cards, where the next one shows. */
 const NEXT_ITEM_PEEK = 36;
 
 interface PlaceStripProps {
@@ -27,10 +28,9 @@ export const PlaceStrip = memo(function PlaceStrip({
 }: PlaceStripProps): ReactElement {
   const { t } = useTranslation('map');
   const windowWidth = useWindowDimensions().width;
-  const itemStyle = {
-    ...styles.item,
-    width: Math.min(windowWidth - NEXT_ITEM_PEEK, MAX_ITEM_WIDTH),
-  };
+  const availableWidth = windowWidth - NEXT_ITEM_PEEK;
+  const wholeItemCount = Math.max(1, Math.floor(availableWidth / MIN_ITEM_WIDTH));
+  const itemStyle = { ...styles.item, width: availableWidth / wholeItemCount };
   const scrollRef = useRef<ScrollView>(null);
 
   useEffect(() => {
