@@ -11,6 +11,9 @@ interface PendingTask {
 
 const ENGINE_NICE_VALUE = 5;
 
+/** A native call cannot be cancelled, so a task that takes longer ends the process. */
+const TASK_TIMEOUT_MS = 30_000;
+
 /**
  * A child process that serves one graph. Its tasks use neither the event loop nor the thread pool
  * of the API, and only an exit frees the tile caches of Valhalla's threads.
@@ -52,12 +55,14 @@ export class EngineProcess {
   readonly runTask: RunTask = async (name, input) => {
     if (this.exitError) throw this.exitError;
     const id = this.nextTaskId++;
+    const timeout = setTimeout(() => void this.terminate(), TASK_TIMEOUT_MS);
     try {
       return await new Promise((resolve, reject) => {
         this.pendingTasks.set(id, { resolve, reject });
         this.child.send({ id, name, input } satisfies TaskRequest);
       });
     } finally {
+      clearTimeout(timeout);
       this.pendingTasks.delete(id);
     }
   };

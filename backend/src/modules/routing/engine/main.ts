@@ -21,8 +21,6 @@ import type {
 import { type ValhallaAction, ValhallaError, type ValhallaReplies } from './valhalla-api';
 import { createValhallaConfig } from './valhalla-config';
 
-const CALL_TIMEOUT_MS = 30_000;
-
 const { DATABASE_URL, GRAPH_DIR } = process.env as EngineEnvironment;
 const actor = new Actor(createValhallaConfig(GRAPH_DIR));
 const database = createDatabase(DATABASE_URL);
@@ -38,15 +36,12 @@ async function callValhalla<Action extends ValhallaAction>(
   action: Action,
   request: object,
 ): Promise<ValhallaReplies[Action]> {
-  const timeout = setTimeout(killProcess, CALL_TIMEOUT_MS);
   try {
     const reply: unknown = await actor[action](request);
     return reply as ValhallaReplies[Action];
   } catch (error) {
     const { message, code } = error as Error & { code?: number };
     throw new ValhallaError(message, code);
-  } finally {
-    clearTimeout(timeout);
   }
 }
 
