@@ -15,7 +15,7 @@ const BLANK_MAX_DEVIATION = 4;
 export async function computePerceptualHash(content: Buffer): Promise<string> {
   const rowLength = HASH_SIDE_PX + 1;
   const pixels = await (
-    await openImage(content)
+    await openImage(content, { autoOrient: true })
   )
     .greyscale()
     .resize(rowLength, HASH_SIDE_PX, { fit: 'fill', fastShrinkOnLoad: false })
