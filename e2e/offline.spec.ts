@@ -48,7 +48,8 @@ test.describe('with the service worker', { tag: '@offline' }, () => {
     const { coordinates } = (await (await routeResponse).json()).geometry;
     await page.waitForFunction(() => localStorage.getItem('vadrouille.recentRoutes'));
 
-    const [longitude, latitude] = coordinates[Math.floor(coordinates.length * 0.7)];
+    // The last street faces the lake, whose colour only a tile can draw.
+    const [longitude, latitude] = coordinates.at(-2);
     await context.setGeolocation({ longitude, latitude, accuracy: 5 });
     await disconnectAndReload(page);
     await expect(page.getByText(/one you viewed earlier. You’re on it/)).toBeVisible();

@@ -32,7 +32,7 @@ const { count, warnings } = await generateSW({
   swDest: path.join(outputDirectory, 'service-worker.js'),
   globDirectory: outputDirectory,
   globPatterns: ['**/*'],
-  globIgnores: ['metadata.json', 'link-preview.png', '**/*.map'],
+  globIgnores: ['metadata.json', 'link-preview.png', 'notification-click.js', '**/*.map'],
   maximumFileSizeToCacheInBytes: MAX_PRECACHED_FILE_BYTES,
   // Files with a content hash in their name can come from the HTTP cache.
   dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
