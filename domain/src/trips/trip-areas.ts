@@ -1,10 +1,6 @@
 import type { SavedPlace } from '../checklists/saved-place';
-import {
-  type BoundingBox,
-  computeBoundingBox,
-  type Coordinates,
-  offsetCoordinates,
-} from '../geo/coordinates';
+import { type BoundingBox, computeBoundingBox, type Coordinates } from '../geo/coordinates';
+import { expandBoundingBox } from '../geo/expand-bounding-box';
 import { countRegionTiles } from '../offline/region-tiles';
 
 /** Saved around the stops and legs, for a car park or a detour. */
@@ -23,12 +19,7 @@ export interface TripArea {
 
 /** `points` must not be empty. */
 function computeBounds(points: readonly Coordinates[], marginM: number): BoundingBox {
-  const [minLon, minLat, maxLon, maxLat] = computeBoundingBox(
-    points.map(({ lon, lat }) => [lon, lat]),
-  );
-  const min = offsetCoordinates({ lon: minLon, lat: minLat }, -marginM, -marginM);
-  const max = offsetCoordinates({ lon: maxLon, lat: maxLat }, marginM, marginM);
-  return [min.lon, min.lat, max.lon, max.lat];
+  return expandBoundingBox(computeBoundingBox(points.map(({ lon, lat }) => [lon, lat])), marginM);
 }
 
 /** Returns one area for a compact trip, or else one per group of nearby stops, in travel order. */
