@@ -5,7 +5,7 @@ import { createPointSet } from '../map/point-set';
 import type { PlaceSummary } from '../places/place';
 import type { PlaceFilter, PlaceSort } from '../places/place-query';
 import { NEARBY_DISTANCE_PENALTY, NEARBY_RADIUS_KM } from '../places/ranking';
-import { interpretQueryText } from '../search/interpret-query-text';
+import { removeVillageAdjective } from '../search/remove-village-adjective';
 import type { IndexedPlace } from './archive-format';
 import { listFavorableDays, matchesFilter, summarizeWeather } from './place-filter';
 import { createTextMatcher } from './place-text-match';
@@ -24,7 +24,7 @@ export function searchIndexedPlaces(
   query: PlaceFilter & { sort?: PlaceSort },
   today: string,
 ): PlaceSummary[] {
-  const { sort = 'relevance', ...filter } = interpretQueryText(query);
+  const { sort = 'relevance', ...filter } = removeVillageAdjective(query);
   const matchText = filter.q?.trim() ? createTextMatcher(filter.q) : undefined;
   return places
     .filter((place) => matchesFilter(place, filter, today))

@@ -3,7 +3,7 @@ import {
   clusterListSchema,
   clusterQuerySchema,
 } from '@vadrouille/domain/map/clusters';
-import { interpretQueryText } from '@vadrouille/domain/search/interpret-query-text';
+import { removeVillageAdjective } from '@vadrouille/domain/search/remove-village-adjective';
 
 import type { RoutePlugin } from '../../server-dependencies';
 import { listClusters } from './clusters.service';
@@ -34,6 +34,6 @@ export const registerClusterRoutes: RoutePlugin = async (server, dependencies) =
         response: { 200: clusterListSchema },
       },
     },
-    (request) => listClusters(dependencies.database, cache, interpretQueryText(request.query)),
+    (request) => listClusters(dependencies.database, cache, removeVillageAdjective(request.query)),
   );
 };

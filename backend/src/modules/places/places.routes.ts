@@ -1,7 +1,7 @@
 import { createPageSchema, pageQuerySchema } from '@vadrouille/domain/http/pagination';
 import { placeSchema, placeSummarySchema } from '@vadrouille/domain/places/place';
 import { placePageSchema, placeQuerySchema } from '@vadrouille/domain/places/place-query';
-import { interpretQueryText } from '@vadrouille/domain/search/interpret-query-text';
+import { removeVillageAdjective } from '@vadrouille/domain/search/remove-village-adjective';
 
 import { idParamsSchema } from '../../http/route-schemas';
 import type { RoutePlugin } from '../../server-dependencies';
@@ -19,7 +19,7 @@ export const registerPlaceRoutes: RoutePlugin = async (server, dependencies) => 
         response: { 200: placePageSchema },
       },
     },
-    (request) => searchPlaces(dependencies, interpretQueryText(request.query)),
+    (request) => searchPlaces(dependencies, removeVillageAdjective(request.query)),
   );
 
   server.get(

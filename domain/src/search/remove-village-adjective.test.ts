@@ -1,17 +1,17 @@
 import { expect, it } from 'vitest';
 
-import { interpretQueryText } from './interpret-query-text';
+import { removeVillageAdjective } from './remove-village-adjective';
 
 it.each([
   ['villages médiévaux', 'villages'],
   ['medieval village dordogne', 'village dordogne'],
 ])('reads "%s" as "%s"', (q, expectedText) => {
-  expect(interpretQueryText({ q })).toEqual({ q: expectedText });
+  expect(removeVillageAdjective({ q })).toEqual({ q: expectedText });
 });
 
 it.each([{}, { q: 'Louvre médiéval' }, { q: 'Village des Bories' }])(
   'leaves %j unchanged',
   (query) => {
-    expect(interpretQueryText(query)).toBe(query);
+    expect(removeVillageAdjective(query)).toBe(query);
   },
 );
