@@ -16,6 +16,7 @@ import type {
 } from '@vadrouille/domain/accounts/sign-in';
 
 import { HttpError, InvalidInputError } from '../../http/http-error';
+import { runTransaction } from '../../infrastructure/database/transaction';
 import { computeHmac } from '../../infrastructure/hmac';
 import { MailDeliveryError } from '../../infrastructure/mail/mailer';
 import {
@@ -132,9 +133,9 @@ export async function verifySignInCode(
   dependencies: Dependencies,
   verification: CodeVerification,
 ): Promise<Session> {
-  const result = await dependencies.database
-    .transaction()
-    .execute((database) => redeemCode({ ...dependencies, database }, verification));
+  const result = await runTransaction(dependencies.database, (database) =>
+    redeemCode({ ...dependencies, database }, verification),
+  );
   if (typeof result === 'string') throw createRefusalError(result);
   return result;
 }

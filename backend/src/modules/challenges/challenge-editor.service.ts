@@ -13,6 +13,7 @@ import {
 
 import { ConflictError, InvalidInputError } from '../../http/http-error';
 import type { Database } from '../../infrastructure/database/database';
+import { runTransaction } from '../../infrastructure/database/transaction';
 import { getChallengeRow } from './challenge-schedule.service';
 import {
   findChallenge,
@@ -49,7 +50,7 @@ export async function createChallenge(
   input: ChallengeInput,
 ): Promise<Challenge> {
   const { month } = input;
-  const { id } = await dependencies.database.transaction().execute(async (transaction) => {
+  const { id } = await runTransaction(dependencies.database, async (transaction) => {
     await lockSchedule(transaction);
     const existingRow = await findChallenge(transaction, { month });
     if (existingRow && existingRow.id === input.id) return existingRow;
@@ -76,7 +77,7 @@ async function changeChallenge(
   allowedStatuses: ChallengeStatus[],
   getChanges: (now: Date) => Partial<ChallengeRow>,
 ): Promise<Challenge> {
-  await dependencies.database.transaction().execute(async (transaction) => {
+  await runTransaction(dependencies.database, async (transaction) => {
     await lockSchedule(transaction);
     const now = dependencies.clock.getNow();
     const row = await getChallengeRow(transaction, id);

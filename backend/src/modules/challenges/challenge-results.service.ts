@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { Database } from '../../infrastructure/database/database';
+import { runTransaction } from '../../infrastructure/database/transaction';
 import { defineJob } from '../../infrastructure/jobs/job';
 import { enqueueJob } from '../../infrastructure/jobs/jobs.repository';
 import type { ServerDependencies } from '../../server-dependencies';
@@ -17,7 +18,7 @@ export const announceResultJob = defineJob({
   name: 'announce_challenge_result',
   payloadSchema: z.object({ id: z.guid() }),
   run: ({ database, pushGateway }, { id }) =>
-    database.transaction().execute(async (transaction) => {
+    runTransaction(database, async (transaction) => {
       const challenge = await findChallenge(transaction, { id });
       if (!challenge) return;
       const entries = await lockRankedEntries(transaction, challenge);
@@ -53,7 +54,7 @@ export async function recordChallengeResults({
 }: Pick<ServerDependencies, 'database' | 'clock'>): Promise<void> {
   const now = clock.getNow();
   if ((await listUnrecordedChallenges(database, now)).length === 0) return;
-  await database.transaction().execute(async (transaction) => {
+  await runTransaction(database, async (transaction) => {
     await lockSchedule(transaction);
     for (const challenge of await listUnrecordedChallenges(transaction, now)) {
       await recordResult(transaction, challenge);

@@ -8,6 +8,7 @@ import { z } from 'zod';
 
 import { ConflictError, NotFoundError } from '../../http/http-error';
 import type { Database } from '../../infrastructure/database/database';
+import { runTransaction } from '../../infrastructure/database/transaction';
 import { defineJob } from '../../infrastructure/jobs/job';
 import type { ServerDependencies } from '../../server-dependencies';
 import { recordChallengeResults } from './challenge-results.service';
@@ -40,9 +41,7 @@ export async function advanceSchedule(dependencies: Dependencies): Promise<void>
   await recordChallengeResults(dependencies);
   const month = getParisMonth(clock.getNow());
   if (await findChallenge(database, { month })) return;
-  await database
-    .transaction()
-    .execute((transaction) => insertSeasonalChallenge(transaction, month));
+  await runTransaction(database, (transaction) => insertSeasonalChallenge(transaction, month));
 }
 
 /** Notifies entrants of a result even when nobody opens the app. */

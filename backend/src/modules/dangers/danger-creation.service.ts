@@ -7,6 +7,7 @@ import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
 
 import { assertOwnClientId } from '../../http/client-id';
 import { InvalidInputError, NotFoundError } from '../../http/http-error';
+import { runTransaction } from '../../infrastructure/database/transaction';
 import type { ServerDependencies } from '../../server-dependencies';
 import { publishNewDanger } from '../notifications/danger-alerts.service';
 import { attachStandalonePhoto, checkUnattachedPhoto } from '../photos/standalone-photo.service';
@@ -55,7 +56,7 @@ async function saveDanger(
   const expiresAt = new Date(observedAt.getTime() + DANGER_LIFETIME_MS);
   const danger = { id, type, lat, lon, placeId: place.id };
 
-  await database.transaction().execute(async (transaction) => {
+  await runTransaction(database, async (transaction) => {
     const isInserted = await insertDanger(transaction, {
       ...danger,
       userId,

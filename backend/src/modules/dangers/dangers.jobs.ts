@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { runTransaction } from '../../infrastructure/database/transaction';
 import { defineJob } from '../../infrastructure/jobs/job';
 import { deletePhotos } from '../photos/photo-deletion.service';
 import { listEndedDangerPhotoIds } from './dangers.repository';
@@ -11,6 +12,6 @@ export const deleteEndedDangerPhotosJob = defineJob({
   cron: '47 * * * *',
   async run({ database, clock }) {
     const photoIds = await listEndedDangerPhotoIds(database, clock.getNow());
-    await database.transaction().execute((transaction) => deletePhotos(transaction, photoIds));
+    await runTransaction(database, (transaction) => deletePhotos(transaction, photoIds));
   },
 });

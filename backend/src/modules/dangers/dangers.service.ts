@@ -6,6 +6,7 @@ import type { DangerIndex } from '@vadrouille/domain/offline/archive-format';
 import { ForbiddenError, NotFoundError } from '../../http/http-error';
 import { createPage, getCreationKey, getCreationRange } from '../../http/pagination';
 import type { Database } from '../../infrastructure/database/database';
+import { runTransaction } from '../../infrastructure/database/transaction';
 import type { ServerDependencies } from '../../server-dependencies';
 import { publishDangerChange } from '../notifications/danger-alerts.service';
 import { withdrawNotifications } from '../notifications/inbox.service';
@@ -75,7 +76,7 @@ export function resolveDanger(
   user: Pick<UserRow, 'id' | 'role'>,
   id: string,
 ): Promise<Danger> {
-  return database.transaction().execute(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const row = await lockDanger(transaction, id);
     if (!row) throw new NotFoundError('danger', id);
     if (row.userId !== user.id && user.role !== 'moderator') {

@@ -11,6 +11,7 @@ import type { PhotoEdit, PlaceEdit, ReviewEdit } from '@vadrouille/domain/modera
 
 import { createPage, getCreationKey, getCreationRange } from '../../http/pagination';
 import type { Database } from '../../infrastructure/database/database';
+import { runTransaction } from '../../infrastructure/database/transaction';
 import type { ServerDependencies } from '../../server-dependencies';
 import { recordChallengeResults } from '../challenges/challenge-results.service';
 import { applyDangerEdit, decideDanger } from '../dangers/danger-moderation.service';
@@ -74,7 +75,7 @@ async function commitDecision(
   applyDecision: (transaction: Database, now: Date) => Promise<DecisionOutcome>,
 ): Promise<LoggedDecision> {
   if (decision.targetType === 'photo') await recordChallengeResults({ database, clock });
-  return database.transaction().execute(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const createdAt = clock.getNow();
     const outcome = await applyDecision(transaction, createdAt);
     const previousValues = JSON.stringify(outcome.previousValues ?? {});

@@ -4,6 +4,7 @@ import {
 } from '@vadrouille/domain/notifications/settings';
 
 import type { Database } from '../../infrastructure/database/database';
+import { runTransaction } from '../../infrastructure/database/transaction';
 import { deleteUserPositions } from './alert-positions.repository';
 import { findStoredSettings, saveSettings } from './settings.repository';
 
@@ -20,7 +21,7 @@ export function updateSettings(
   userId: string,
   changes: Partial<NotificationSettings>,
 ): Promise<NotificationSettings> {
-  return database.transaction().execute(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     await saveSettings(transaction, userId, changes);
     if (changes.danger === false) await deleteUserPositions(transaction, userId);
     return getSettings(transaction, userId);

@@ -3,6 +3,7 @@ import { MAX_REGION_BYTES } from '@vadrouille/domain/offline/limits';
 
 import { HttpError, NotFoundError, RateLimitError } from '../../http/http-error';
 import type { RangedFile } from '../../http/ranged-file';
+import { runTransaction } from '../../infrastructure/database/transaction';
 import { computeHmac } from '../../infrastructure/hmac';
 import type { ServerDependencies } from '../../server-dependencies';
 import type { TileSource } from '../tiles/tile-source';
@@ -71,7 +72,7 @@ export async function requestArchive(
   const clientHash = computeHmac(authSecret, 'offline archive', clientKey);
   const usedAt = clock.getNow();
 
-  return database.transaction().execute(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     await lockArchiveCreation(transaction);
     const match = await findReusableArchive(transaction, request, dataVersion);
     const reusedRow = match && (await updateArchive(transaction, match, { usedAt }));

@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { ConflictError } from '../../http/http-error';
 import type { Database } from '../../infrastructure/database/database';
+import { runTransaction } from '../../infrastructure/database/transaction';
 import { defineJob } from '../../infrastructure/jobs/job';
 import { enqueueJob } from '../../infrastructure/jobs/jobs.repository';
 import type { ServerDependencies } from '../../server-dependencies';
@@ -45,7 +46,7 @@ export async function deleteOwnPhoto(
   photoId: string,
 ): Promise<void> {
   await recordChallengeResults({ database, clock });
-  return database.transaction().execute(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const target = { targetType: 'photo', targetId: photoId } as const;
     const { placeId } = await lockOwnContent(transaction, target, userId);
     if (placeId && (await isPlacePending(transaction, placeId))) {
@@ -64,7 +65,7 @@ export const expireUnattachedPhotosJob = defineJob({
   cron: '43 * * * *',
   async run({ database, clock }) {
     const time = new Date(clock.getNow().getTime() - UNATTACHED_PHOTO_LIFETIME_DAYS * DAY_MS);
-    await database.transaction().execute(async (transaction) => {
+    await runTransaction(database, async (transaction) => {
       const photos = await lockUnattachedPhotos(transaction, time);
       await deletePhotos(
         transaction,

@@ -4,6 +4,7 @@ import type { PhotoFields, UploadedPhoto } from '@vadrouille/domain/photos/photo
 
 import { ConflictError, NotFoundError } from '../../http/http-error';
 import { assertOwnClientId } from '../../http/client-id';
+import { runTransaction } from '../../infrastructure/database/transaction';
 import { computePerceptualHash } from '../../infrastructure/images/image-analysis';
 import type { ServerDependencies } from '../../server-dependencies';
 import { lockOpenChallenge } from '../challenges/challenge-schedule.service';
@@ -45,7 +46,7 @@ async function saveUpload(
     visibility = getVisibilityAfterCheck(await checkContent(dependencies, { photos }));
   }
 
-  await database.transaction().execute(async (transaction) => {
+  await runTransaction(database, async (transaction) => {
     if (challengeId) await lockOpenChallenge(transaction, challengeId, createdAt);
     // The row comes first, so that a concurrent upload with the same id cannot replace the files.
     const isInserted = await insertPhoto(transaction, {

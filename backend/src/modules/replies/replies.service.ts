@@ -6,6 +6,7 @@ import type { Reply, ReplyInput } from '@vadrouille/domain/replies/reply';
 import { assertOwnClientId } from '../../http/client-id';
 import { ForbiddenError } from '../../http/http-error';
 import { createPage, getCreationKey, getCreationRange } from '../../http/pagination';
+import { runTransaction } from '../../infrastructure/database/transaction';
 import type { ServerDependencies } from '../../server-dependencies';
 import { isBlocked } from '../blocks/blocks.repository';
 import { withdrawNotifications } from '../notifications/inbox.service';
@@ -47,7 +48,7 @@ export async function createReply(
     }
     const visibility = await checkText(dependencies, text);
     const values = { id, reviewId, placeId, userId, text, createdAt: clock.getNow() };
-    row = await database.transaction().execute(async (transaction) => {
+    row = await runTransaction(database, async (transaction) => {
       await insertReply(transaction, { ...values, ...visibility });
       await syncReplyNotification(pushGateway, transaction, id);
       return findReply(transaction, id);
@@ -62,7 +63,7 @@ export function deleteOwnReply(
   userId: string,
   id: string,
 ): Promise<void> {
-  return database.transaction().execute(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     await lockOwnContent(transaction, { targetType: 'reply', targetId: id }, userId);
     // The foreign key would delete the notification without publishing `inbox_changed`.
     await withdrawNotifications(transaction, 'reply', id);

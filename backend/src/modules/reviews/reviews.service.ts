@@ -14,6 +14,7 @@ import { assertOwnClientId } from '../../http/client-id';
 import { ConflictError, InvalidInputError, NotFoundError } from '../../http/http-error';
 import { createPage, getCreationKey, getCreationRange } from '../../http/pagination';
 import type { Database } from '../../infrastructure/database/database';
+import { runTransaction } from '../../infrastructure/database/transaction';
 import type { ServerDependencies } from '../../server-dependencies';
 import { isPlacePublished } from '../places/place-visibility.repository';
 import { findPublishedPlace } from '../places/places.repository';
@@ -85,7 +86,7 @@ export async function createReview(
     assertVisitMonth(dependencies, input.visitMonth);
     const visibility = await checkText(dependencies, input.text);
     const values = { id, userId, placeId: place.id, createdAt: clock.getNow() };
-    row = await database.transaction().execute(async (transaction) => {
+    row = await runTransaction(database, async (transaction) => {
       await insertReview(transaction, { ...values, ...input, ...visibility });
       await refreshPlaceStatistics(transaction, [place.id]);
       return findReview(transaction, id);
@@ -109,7 +110,7 @@ export async function editOwnReview(
   assertVisitMonth(dependencies, visitMonth);
   const checked = text === undefined ? undefined : await checkText(dependencies, text);
 
-  return database.transaction().execute(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const target = { targetType: 'review', targetId: id } as const;
     await lockOwnContent(transaction, target, userId);
     const review = await getReview(transaction, id);
@@ -126,7 +127,7 @@ export function deleteOwnReview(
   userId: string,
   id: string,
 ): Promise<void> {
-  return database.transaction().execute(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     await lockOwnContent(transaction, { targetType: 'review', targetId: id }, userId);
     await refreshPlaceStatistics(transaction, await deleteReviews(transaction, { id }));
   });

@@ -2,6 +2,7 @@ import { type CheckResult, createCheckResult } from '@vadrouille/domain/contribu
 import { z } from 'zod';
 
 import type { Database } from '../../infrastructure/database/database';
+import { runTransaction } from '../../infrastructure/database/transaction';
 import { defineJob } from '../../infrastructure/jobs/job';
 import type { ServerDependencies } from '../../server-dependencies';
 import { getPhotoKey } from '../photos/photo-files';
@@ -78,7 +79,7 @@ export async function checkSubmission(
   }));
   const result = await checkContent(dependencies, content);
 
-  const hasNewNeighbor = await database.transaction().execute(async (transaction) => {
+  const hasNewNeighbor = await runTransaction(database, async (transaction) => {
     // Of two concurrent submissions of one place, the second must be checked against the first.
     await lockVerdicts(transaction);
     const currentNeighbors = await listPossibleDuplicates(transaction, submission);
@@ -96,8 +97,8 @@ export const checkSubmissionJob = defineJob({
   async run(dependencies, { placeId }, attemptCount) {
     if (attemptCount <= CHECK_MAX_ATTEMPT_COUNT) return checkSubmission(dependencies, placeId);
     const result = createCheckResult(['check_failed']);
-    await dependencies.database
-      .transaction()
-      .execute((transaction) => applyCheckResult(dependencies, transaction, placeId, result));
+    await runTransaction(dependencies.database, (transaction) =>
+      applyCheckResult(dependencies, transaction, placeId, result),
+    );
   },
 });

@@ -6,6 +6,7 @@ import type { Submission, SubmissionInput } from '@vadrouille/domain/submissions
 import { assertOwnClientId } from '../../http/client-id';
 import { ConflictError, InvalidInputError, UnauthorizedError } from '../../http/http-error';
 import type { Database } from '../../infrastructure/database/database';
+import { runTransaction } from '../../infrastructure/database/transaction';
 import { enqueueJob } from '../../infrastructure/jobs/jobs.repository';
 import type { ServerDependencies } from '../../server-dependencies';
 import { refreshPlaceStatistics } from '../reviews/place-statistics.service';
@@ -52,7 +53,7 @@ export async function submitPlace(
     createdAt: clock.getNow(),
   };
 
-  await database.transaction().execute(async (transaction) => {
+  await runTransaction(database, async (transaction) => {
     // The lock serializes one user's submissions, so concurrent ones cannot exceed the limit.
     if (!(await lockUser(transaction, userId))) throw new UnauthorizedError();
     if (!(await insertSubmission(transaction, userId, place))) {

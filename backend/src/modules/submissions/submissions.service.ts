@@ -9,6 +9,7 @@ import { isInFrance } from '../../geography/is-in-france';
 import { ConflictError, InvalidInputError, NotFoundError } from '../../http/http-error';
 import { createPage, getCreationKey, getCreationRange } from '../../http/pagination';
 import type { Database } from '../../infrastructure/database/database';
+import { runTransaction } from '../../infrastructure/database/transaction';
 import type { ServerDependencies } from '../../server-dependencies';
 import { deletePhotos } from '../photos/photo-deletion.service';
 import type { SigningDependencies } from '../photos/photo-signature';
@@ -96,7 +97,7 @@ export function withdrawSubmission(
   userId: string,
   id: string,
 ): Promise<void> {
-  return database.transaction().execute(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     await lockUnpublishedSubmissions(transaction, userId);
     const submission = await findSubmissionRow(transaction, { id, userId });
     if (!submission) throw new NotFoundError('submission', id);

@@ -1,3 +1,4 @@
+import { runTransaction } from '../../infrastructure/database/transaction';
 import type { ServerDependencies } from '../../server-dependencies';
 import { recordChallengeResults } from '../challenges/challenge-results.service';
 import { revokeSignInCode } from '../auth/sign-in.service';
@@ -14,7 +15,7 @@ export async function deleteAccount(
   userId: string,
 ): Promise<void> {
   await recordChallengeResults({ database, clock });
-  await database.transaction().execute(async (transaction) => {
+  await runTransaction(database, async (transaction) => {
     const user = await lockUser(transaction, userId);
     if (!user) return;
     await deleteUserDangers(transaction, userId, clock.getNow());

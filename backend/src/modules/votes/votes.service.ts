@@ -6,6 +6,7 @@ import {
 } from '@vadrouille/domain/votes/vote';
 
 import { ForbiddenError, NotFoundError } from '../../http/http-error';
+import { runTransaction } from '../../infrastructure/database/transaction';
 import type { ServerDependencies } from '../../server-dependencies';
 import { recordChallengeResults } from '../challenges/challenge-results.service';
 import { hideContent, isContentPublic } from './visibility.service';
@@ -20,7 +21,7 @@ export async function castVote(
 ): Promise<VoteResult> {
   const { targetType, targetId } = target;
   if (targetType === 'photo') await recordChallengeResults({ database, clock });
-  return database.transaction().execute(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const row = await lockVoteTarget(transaction, target);
     if (row?.userId === userId) {
       throw new ForbiddenError('own_content', `${targetType} (${targetId}) belongs to the voter`);
@@ -42,7 +43,7 @@ export async function withdrawVote(
   target: VoteTarget,
 ): Promise<void> {
   if (target.targetType === 'photo') await recordChallengeResults({ database, clock });
-  return database.transaction().execute(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     await lockVoteTarget(transaction, target);
     await deleteVote(transaction, target, userId);
   });

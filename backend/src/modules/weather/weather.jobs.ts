@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { runTransaction } from '../../infrastructure/database/transaction';
 import { defineJob } from '../../infrastructure/jobs/job';
 import { isPlaceWeatherStale, refreshPlaceWeather } from './place-weather.service';
 
@@ -11,7 +12,7 @@ export const refreshStaleWeatherJob = defineJob({
   maxAttempts: 1,
   async run({ database }): Promise<void> {
     if (await isPlaceWeatherStale(database)) {
-      await database.transaction().execute((transaction) => refreshPlaceWeather(transaction));
+      await runTransaction(database, (transaction) => refreshPlaceWeather(transaction));
     }
   },
 });

@@ -1,0 +1,28 @@
+import type { Database } from './database';
+import { hasSqlState, SQL_STATE } from './database-errors';
+
+const MAX_ATTEMPT_COUNT = 4;
+
+/**
+ * Runs `operation` in a transaction, and runs it again when a deadlock rolls it back. Its effects
+ * outside the database must therefore be idempotent.
+ *
+ * A transaction takes its locks in this order, and the rows of one table by ascending id:
+ * 1. the acting user's row;
+ * 2. existing content: submissions, dangers, reviews, replies, photos;
+ * 3. the users whom its new rows reference;
+ * 4. published places, then their `place_weather` rows.
+ */
+export async function runTransaction<Result>(
+  database: Database,
+  operation: (transaction: Database) => Promise<Result>,
+): Promise<Result> {
+  for (let attemptCount = 1; ; attemptCount++) {
+    try {
+      return await database.transaction().execute(operation);
+    } catch (error) {
+      const isDeadlock = hasSqlState(error, SQL_STATE.deadlockDetected);
+      if (!isDeadlock || attemptCount === MAX_ATTEMPT_COUNT) throw error;
+    }
+  }
+}
