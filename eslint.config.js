@@ -6,6 +6,7 @@ import typescript from 'typescript-eslint';
 
 const APP_FILES = ['frontend/**/*.{js,ts,tsx}', 'dev/*.{js,ts,tsx}', 'dev/fakes/**/*.{ts,tsx}'];
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'e2e/**', 'test/**', 'frontend/test/**'];
+const HERMES_MESSAGE = 'Node and browsers have it, but it is undefined on iOS or Android.';
 
 /** Forbids the source files of `workspace` from importing `forbiddenWorkspaces`. */
 function restrictImports(workspace, forbiddenWorkspaces, extraPatterns = []) {
@@ -64,6 +65,32 @@ export default defineConfig(
           selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
           message: 'Take colours from the theme.',
         },
+      ],
+    },
+  },
+  // TypeScript's `lib` cannot omit these: they share a library file with what Hermes has.
+  {
+    files: ['frontend/{app,src}/**/*.{ts,tsx}', 'dev/fakes/**/*.{ts,tsx}', 'domain/src/**/*.ts'],
+    ignores: ['**/*.web.{ts,tsx}', ...TEST_FILES],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...['Atomics', 'crypto', 'FinalizationRegistry', 'SharedArrayBuffer', 'WebAssembly'].map(
+          (name) => ({ name, message: HERMES_MESSAGE }),
+        ),
+      ],
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'Intl',
+          // i18n/polyfills.ts installs PluralRules.
+          allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat', 'PluralRules'],
+          message: HERMES_MESSAGE,
+        },
+        ...['formatRange', 'formatRangeToParts', 'throwIfAborted'].map((property) => ({
+          property,
+          message: HERMES_MESSAGE,
+        })),
       ],
     },
   },
