@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
+import { Directory, Paths } from 'expo-file-system';
 
 import { useIsServerDown } from '@/services/offline/offlineMode';
 import { dismissAllToasts } from '@/services/toasts';
@@ -59,6 +60,8 @@ jest.mock('expo-haptics', () => ({
 
 beforeEach(async () => {
   await AsyncStorage.clear();
+  const storeDirectory = new Directory(Paths.document, 'no-backup/stores');
+  if (storeDirectory.exists) storeDirectory.delete();
   globalThis.WebSocket = FakeWebSocket;
   FakeWebSocket.instances = [];
   secureItems.clear();

@@ -25,6 +25,7 @@ const dangerPageSchema = z.object({
 /** The last replies about places, newest first. They can be newer than an offline region. */
 const placeDangersStore = createPersistedStore({
   name: 'placeDangers',
+  isBackupExcluded: true,
   version: 1,
   schema: z.array(
     z.object({ placeId: z.string(), dangers: z.array(dangerSchema), savedAt: z.iso.datetime() }),

@@ -21,6 +21,7 @@ export type WeatherEntry = z.infer<typeof weatherEntrySchema>;
 
 export const weatherCache = createPersistedStore({
   name: 'weather',
+  isBackupExcluded: true,
   version: 1,
   schema: z.object({ entries: z.array(weatherEntrySchema) }),
   initialState: { entries: [] },

@@ -87,7 +87,7 @@ export const common = defineMessages({
       routeNotSaved: 'This route couldn’t be saved for offline use.',
       saveFailed: 'Your changes couldn’t be saved on this device. Check that it has free space.',
       readFailed: 'Your saved data couldn’t be opened. Changes won’t be saved until it is.',
-      invalidData: 'Some saved data was damaged and couldn’t be opened. A copy has been kept.',
+      invalidData: 'Some saved data was damaged and couldn’t be opened. The rest has been kept.',
       newerVersion:
         'Your saved data comes from a newer Vadrouille. Update the app to open it and save changes.',
     },
@@ -186,7 +186,7 @@ export const common = defineMessages({
         'Vos modifications n’ont pas pu être enregistrées. Vérifiez l’espace libre de cet appareil.',
       readFailed:
         'Impossible d’ouvrir vos données. En attendant, vos modifications ne sont pas enregistrées.',
-      invalidData: 'Des données abîmées n’ont pas pu être ouvertes. Une copie a été conservée.',
+      invalidData: 'Des données abîmées n’ont pas pu être ouvertes. Le reste a été conservé.',
       newerVersion:
         'Vos données viennent d’une version plus récente. Mettez Vadrouille à jour pour les ouvrir et les modifier.',
     },

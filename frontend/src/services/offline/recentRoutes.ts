@@ -40,6 +40,7 @@ const routeFileSchema = z.object({ version: z.literal(1), route: routeSchema });
 /** Newest first. Each route is in a file, since a long one exceeds an AsyncStorage entry. */
 const recentRoutesStore = createPersistedStore({
   name: 'recentRoutes',
+  isBackupExcluded: true,
   version: 1,
   schema: z.object({ entries: z.array(entrySchema) }),
   initialState: { entries: [] },

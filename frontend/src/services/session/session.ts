@@ -89,7 +89,8 @@ async function loadCredential(): Promise<boolean> {
 export async function restoreSession(): Promise<void> {
   const [isCredentialLoaded] = await Promise.all([loadCredential(), accountStore.hydrate()]);
   const storedPart = useCredentialStore.getState().credential ?? accountStore.getState().user;
-  if (isCredentialLoaded && storedPart && !getSession()) await setSession(null);
+  const isStorageReadable = isCredentialLoaded && accountStore.isSynced();
+  if (isStorageReadable && storedPart && !getSession()) await setSession(null);
 }
 
 if (Platform.OS === 'web') {

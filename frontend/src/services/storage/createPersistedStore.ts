@@ -2,18 +2,16 @@ import { Platform } from 'react-native';
 import { create } from 'zustand';
 
 import { showToast } from '../toasts';
-import { createStorageEntry } from './storageEntry';
-import type { StoredFormat } from './storedState';
+import { createStorageEntry, type StorageEntryOptions } from './storageEntry';
 
 const STORAGE_KEY_PREFIX = 'vadrouille.';
 
 type Updater<State> = (state: State) => State;
 type StorageFailure = 'saveFailed' | 'readFailed' | 'invalidData' | 'newerVersion';
 
-export interface PersistedStoreOptions<State> extends StoredFormat<State> {
-  /** The AsyncStorage key is `vadrouille.<name>`. */
+export interface PersistedStoreOptions<State> extends StorageEntryOptions<State> {
+  /** The storage key is `vadrouille.<name>`. */
   name: string;
-  initialState: NoInfer<State>;
 }
 
 export interface PersistedStore<State> {
@@ -22,6 +20,8 @@ export interface PersistedStore<State> {
   getState: () => State;
   /** Applies `updater` now, and again to the stored state when saving, so it must be pure. */
   update: (updater: Updater<State>) => void;
+  /** Like `update`. Resolves with false when the change is not stored yet, as on a full disk. */
+  commit: (updater: Updater<State>) => Promise<boolean>;
   /** Resolves when the stored state has been read and pending updates have been processed. */
   hydrate: () => Promise<void>;
   /** False while the state may differ from the stored one, as after a failed read or write. */
@@ -46,22 +46,23 @@ function applyUpdaters<State>(state: State, updaters: Updater<State>[]): State {
 }
 
 /**
- * Creates a zustand store kept in AsyncStorage. Every save is a read-modify-write of the unsaved
+ * Creates a zustand store kept on the device. Every save is a read-modify-write of the unsaved
  * updates. zustand's `persist` writes the whole in-memory state instead, which overwrites data
  * that is not hydrated yet, is unreadable, or was saved by another browser tab.
  */
 export function createPersistedStore<State>({
   name,
-  initialState,
-  ...format
+  ...options
 }: PersistedStoreOptions<State>): PersistedStore<State> {
   const key = STORAGE_KEY_PREFIX + name;
-  const entry = createStorageEntry(key, format);
+  const { initialState, schema } = options;
+  const entry = createStorageEntry(key, options);
   const useSnapshot = create<Snapshot<State>>(() => ({
     state: initialState,
     isHydrated: false,
     unsavedUpdaters: [],
   }));
+  const savedUpdaters = new WeakSet<Updater<State>>();
   let lastSync = Promise.resolve();
   let isSyncQueued = false;
   let isReadable = false;
@@ -75,37 +76,48 @@ export function createPersistedStore<State>({
     });
   }
 
+  /** An update whose result violates `schema` would otherwise fail every later save. */
+  function discardInvalidUpdaters(storedState: State): void {
+    const { unsavedUpdaters } = useSnapshot.getState();
+    let state = storedState;
+    const validUpdaters = unsavedUpdaters.filter((updater) => {
+      const result = schema.safeParse(updater(state));
+      if (result.success) state = result.data;
+      return result.success;
+    });
+    if (validUpdaters.length === unsavedUpdaters.length) return;
+    useSnapshot.setState({ state, unsavedUpdaters: validUpdaters });
+    void scheduleSync();
+  }
+
   async function syncWithStorage(): Promise<void> {
     isSyncQueued = false;
     const result = await entry.readState();
-    if (result.status !== 'valid' && result.status !== 'missing') reportFailure(result.status);
-    isReadable = result.status !== 'readFailed' && result.status !== 'newerVersion';
-    if (!isReadable) {
+    if (result.status !== 'valid') reportFailure(result.status);
+    isReadable = 'state' in result;
+    if (!('state' in result)) {
       useSnapshot.setState({ isHydrated: true });
       return;
     }
 
     const updaters = useSnapshot.getState().unsavedUpdaters;
-    try {
-      const state = applyUpdaters(
-        result.status === 'valid' ? result.state : initialState,
-        updaters,
-      );
-      useSnapshot.setState({ state, isHydrated: true });
-      if (updaters.length === 0) return;
-      await entry.writeState(state);
-      useSnapshot.setState(({ unsavedUpdaters }) => ({
-        unsavedUpdaters: unsavedUpdaters.slice(updaters.length),
-      }));
-    } catch {
-      reportFailure('saveFailed');
-    }
+    const state = applyUpdaters(result.state, updaters);
+    useSnapshot.setState({ state, isHydrated: true });
+    if (updaters.length === 0) return;
+    await entry.writeState(state).catch((error: unknown) => {
+      discardInvalidUpdaters(result.state);
+      throw error;
+    });
+    for (const updater of updaters) savedUpdaters.add(updater);
+    useSnapshot.setState(({ unsavedUpdaters }) => ({
+      unsavedUpdaters: unsavedUpdaters.slice(updaters.length),
+    }));
   }
 
   function scheduleSync(): Promise<void> {
     if (!isSyncQueued) {
       isSyncQueued = true;
-      lastSync = lastSync.then(syncWithStorage);
+      lastSync = lastSync.then(syncWithStorage).catch(() => reportFailure('saveFailed'));
     }
     return lastSync;
   }
@@ -116,6 +128,13 @@ export function createPersistedStore<State>({
       unsavedUpdaters: [...unsavedUpdaters, updater],
     }));
     void scheduleSync();
+  }
+
+  async function commit(updater: Updater<State>): Promise<boolean> {
+    savedUpdaters.delete(updater);
+    update(updater);
+    await lastSync;
+    return savedUpdaters.has(updater);
   }
 
   function useStore<Selection>(selector: (state: State) => Selection): Selection {
@@ -144,5 +163,5 @@ export function createPersistedStore<State>({
   hydratorsByKey.set(key, scheduleSync);
   void scheduleSync();
 
-  return { useStore, useIsHydrated, getState, update, hydrate: scheduleSync, isSynced };
+  return { useStore, useIsHydrated, getState, update, commit, hydrate: scheduleSync, isSynced };
 }

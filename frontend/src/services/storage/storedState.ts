@@ -18,9 +18,11 @@ export function encodeStoredState<State>(state: State, format: StoredFormat<Stat
   return JSON.stringify({ version: format.version, state: format.schema.parse(state) });
 }
 
+/** `parseState` receives the migrated state, and throws when it is invalid. */
 export function decodeStoredState<State>(
   storedText: string,
   format: StoredFormat<State>,
+  parseState: (state: unknown) => State = (state) => format.schema.parse(state),
 ): DecodeResult<State> {
   try {
     const envelope = envelopeSchema.parse(JSON.parse(storedText));
@@ -31,7 +33,7 @@ export function decodeStoredState<State>(
       if (!migrateState) return { status: 'invalid' };
       state = migrateState(state);
     }
-    return { status: 'valid', state: format.schema.parse(state) };
+    return { status: 'valid', state: parseState(state) };
   } catch {
     return { status: 'invalid' };
   }

@@ -28,6 +28,7 @@ const PLAN_FORMAT = { version: 1, schema: planRecordSchema };
 
 const navigationStore = createPersistedStore({
   name: 'navigation',
+  isBackupExcluded: true,
   version: 1,
   schema: z.object({
     isMuted: z.boolean(),

@@ -1,0 +1,15 @@
+// Creates every store at start-up, so that all are hydrated before the first screen renders. A
+// store that only a route imports would be created, and read while empty, when that route opens.
+import '@/features/checklists/checklistsStore';
+import '@/features/dangers/fetchDangers';
+import '@/features/favorites/favoritesStore';
+import '@/features/navigation/session/navigationStorage';
+import '@/features/notifications/presentNotifications';
+import '@/features/submissions/draftsStore';
+import '@/features/trips/tripsStore';
+import '@/features/uploads/uploadsStore';
+import '@/features/weather/weatherCache';
+import '@/services/offline/recentRoutes';
+import '@/services/preferences';
+import '@/services/regions/regionsStore';
+import '@/services/session/session';
