@@ -145,6 +145,13 @@ describe('elevation', () => {
     });
   });
 
+  it.each([
+    [{ gainM: 150, lossM: 110 }, 13],
+    [{ gainM: 150 }, null],
+  ])("derives the average slope of 2 km from the publisher's %j", (published, expected) => {
+    expect(computeForSegment(2000, () => undefined, { published }).avgSlopePct).toBe(expected);
+  });
+
   it('is level in a tunnel of two stretches under a ridge', () => {
     const stretches = [
       { startM: 500, endM: 1500, isTunnelOrBridge: true },

@@ -53,6 +53,10 @@ function roundToStep(value: number, step: number): number {
   return Number((Math.round(value / step) * step).toFixed(2));
 }
 
+function computeAvgSlopePct(gainM: number, lossM: number, lengthM: number, step: number): number {
+  return roundToStep(((gainM + lossM) / lengthM) * 100, step);
+}
+
 function computeTrackFigures(
   profile: ElevationProfile,
   lengthM: number,
@@ -73,14 +77,19 @@ function computeTrackFigures(
     gainM: roundToStep(gainM, steps.elevationM),
     lossM: roundToStep(lossM, steps.elevationM),
     maxSlopePct: maxSlopePct > PATH_MAX_SLOPE_PCT ? null : maxSlopePct,
-    avgSlopePct: roundToStep(((gainM + lossM) / lengthM) * 100, steps.slopePct),
+    avgSlopePct: computeAvgSlopePct(gainM, lossM, lengthM, steps.slopePct),
     durationMin: Math.max(steps.durationMin, roundToStep(durationMin, steps.durationMin)),
     highestPoint: findExtremum(1),
     lowestPoint: findExtremum(-1),
   };
 }
 
-function convertPublishedFigures(published: PublishedFigures): ElevationFigures {
+function convertPublishedFigures(
+  published: PublishedFigures,
+  lengthM: number,
+  steps: RoundingSteps,
+): ElevationFigures {
+  const { gainM, lossM } = published;
   const roundFigure = (value?: number): number | null =>
     value === undefined ? null : Math.round(value);
   return {
@@ -90,7 +99,10 @@ function convertPublishedFigures(published: PublishedFigures): ElevationFigures 
     gainM: roundFigure(published.gainM),
     lossM: roundFigure(published.lossM),
     maxSlopePct: null,
-    avgSlopePct: null,
+    avgSlopePct:
+      gainM === undefined || lossM === undefined
+        ? null
+        : computeAvgSlopePct(gainM, lossM, lengthM, steps.slopePct),
     durationMin: roundFigure(published.durationMin),
     highestPoint: null,
     lowestPoint: null,
@@ -111,7 +123,7 @@ export function computeTrailStatistics(
   const hasProfile = profile.length > 0;
   const figures = hasProfile
     ? computeTrackFigures(profile, lengthM, steps)
-    : convertPublishedFigures(published);
+    : convertPublishedFigures(published, distanceKm * 1000, steps);
   return {
     distanceKm,
     ...figures,

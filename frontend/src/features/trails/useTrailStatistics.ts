@@ -52,7 +52,8 @@ export function useTrailStatistics(trail: Trail): TrailStatistic[] {
       icon: 'show-chart',
       label: t('statistics.avgSlope'),
       accessibilityLabel: t('statisticNames.avgSlope'),
-      value: formatFigure(trail, trail.avgSlopePct, formatPercent),
+      // It depends on the track's length, even when the gain and the loss are the publisher's.
+      value: formatFigure({ ...trail, figureSource: 'track' }, trail.avgSlopePct, formatPercent),
     },
     {
       icon: 'texture',
