@@ -4,6 +4,7 @@ import { deleteExpiredCredentialsJob } from './auth/auth.jobs';
 import { deleteExpiredNotificationDataJob } from './notifications/notifications.jobs';
 import { announceResultJob } from './challenges/challenge-results.service';
 import { recordResultsJob } from './challenges/challenge-schedule.service';
+import { withdrawEndedAlertsJob } from './dangers/danger-alerts.jobs';
 import { deleteEndedDangerPhotosJob } from './dangers/dangers.jobs';
 import { buildArchiveJob, evictArchivesJob } from './offline/offline.jobs';
 import { deletePhotoFilesJob, expireUnattachedPhotosJob } from './photos/photo-deletion.service';
@@ -17,6 +18,7 @@ export const JOBS: Job[] = [
   evictArchivesJob,
   checkSubmissionJob,
   deleteEndedDangerPhotosJob,
+  withdrawEndedAlertsJob,
   deletePhotoFilesJob,
   expireUnattachedPhotosJob,
   deleteExpiredCredentialsJob,

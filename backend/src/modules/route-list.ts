@@ -8,6 +8,7 @@ import { registerChallengeRoutes } from './challenges/challenges.routes';
 import { registerClimateRoutes } from './climate/climate.routes';
 import { registerClusterRoutes } from './clusters/clusters.routes';
 import { registerCommunityRoutes } from './community/community.routes';
+import { registerDangerAlertRoutes } from './dangers/danger-alerts.routes';
 import { registerDangerRoutes } from './dangers/dangers.routes';
 import { registerExplorerRoutes } from './explorers/explorers.routes';
 import { registerHealthRoutes } from './health/health.routes';
@@ -42,6 +43,7 @@ export const ROUTE_PLUGINS: RoutePlugin[] = [
   registerClimateRoutes,
   registerClusterRoutes,
   registerCommunityRoutes,
+  registerDangerAlertRoutes,
   registerDangerRoutes,
   registerDecisionRoutes,
   registerExplorerRoutes,

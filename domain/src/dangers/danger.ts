@@ -27,6 +27,10 @@ export const dangerInputSchema = dangerFieldsSchema.extend({
   id: clientIdSchema,
   placeId: idSchema,
   note: dangerFieldsSchema.shape.note.default(''),
+  isOnRoute: z
+    .boolean()
+    .optional()
+    .describe('Set it on the way to the place: the position may then be anywhere in France.'),
   photoId: idSchema.optional().describe('An upload without a place.'),
   observedAt: z.iso
     .datetime({ offset: true })
@@ -41,6 +45,10 @@ export const dangerSchema = z.object({
   id: z.uuid(),
   placeId: z.uuid(),
   placeName: z.string(),
+  isOnRoute: z
+    .boolean()
+    .default(false)
+    .describe('True for a danger on the way to its place, and too far from it to show on it.'),
   type: dangerTypeSchema,
   note: z.string().describe('Empty while the automatic check holds it.'),
   lat: z.number(),

@@ -17,6 +17,11 @@ export const notificationPayloadSchema = z.discriminatedUnion('kind', [
     subjectId: z.uuid(),
     dangerType: dangerTypeSchema,
     ...placeFields,
+    routePosition: z
+      .object({ lon: z.number(), lat: z.number() })
+      .nullish()
+      .describe('Set for a danger on a route, where `placeName` is the commune, or empty.'),
+    expiresAt: z.iso.datetime().nullish(),
   }),
   z.object({
     kind: z.literal('submission'),

@@ -11,7 +11,7 @@ export function buildActiveDangerCondition(now?: Date): RawBuilder<boolean> {
 export function selectDangerPlaces(now?: Date): RawBuilder<unknown> {
   const isActive = buildActiveDangerCondition(now);
   return sql`
-    SELECT id AS danger_id, place_id FROM dangers WHERE ${isActive}
+    SELECT id AS danger_id, place_id FROM dangers WHERE ${isActive} AND NOT is_on_route
     UNION SELECT id, trails.place_id FROM dangers
     JOIN trails ON ST_DWithin(location, line, ${sql.lit(DANGER_TRAIL_RADIUS_M)}, false)
     WHERE ${isActive}`;

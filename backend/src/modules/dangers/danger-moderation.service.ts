@@ -4,12 +4,13 @@ import type { DecisionInput } from '@vadrouille/domain/moderation/decision';
 import { NotFoundError } from '../../http/http-error';
 import type { Database } from '../../infrastructure/database/database';
 import { type DecisionOutcome, StaleDecisionError } from '../moderation/decision-outcome';
-import { publishDangerChange, updateDangerAlerts } from '../notifications/danger-alerts.service';
+import { publishDangerChange } from '../notifications/danger-alerts.service';
 import { withdrawNotifications } from '../notifications/inbox.service';
 import { deletePhotos } from '../photos/photo-deletion.service';
 import { restoreContent } from '../votes/visibility.service';
-import { loadReportablePlace } from './danger-creation.service';
+import { refreshAlerts } from './danger-alerting.service';
 import { getDangerStatus } from './danger-reply';
+import { locateDanger } from './danger-site.service';
 import { type DangerRow, lockDanger, updateDanger } from './dangers.repository';
 
 async function lockExistingDanger(transaction: Database, id: string): Promise<DangerRow> {
@@ -29,6 +30,7 @@ export async function decideDanger(
   const status = getDangerStatus(row, now);
   if (input.action === 'approve' && status === 'active' && row.expiresAt !== null) {
     await updateDanger(transaction, id, { expiresAt: null, noteCheckReasons: [] });
+    await refreshAlerts(transaction, id);
     if (photo?.hiddenReason === 'check') {
       await restoreContent(transaction, { targetType: 'photo', targetId: photo.id });
     }
@@ -54,11 +56,11 @@ export async function applyDangerEdit(
   const { type = row.type, note = row.note, lat = row.lat, lon = row.lon } = edit;
   const isMoved = lat !== row.lat || lon !== row.lon;
   const removedPhotoId = edit.removesPhoto ? row.photoId : null;
-  if (isMoved) await loadReportablePlace({ database: transaction }, row.placeId, { lat, lon });
+  const site = isMoved && (await locateDanger(transaction, { ...row, lat, lon }));
   const noteCheckReasons = note === row.note ? row.noteCheckReasons : [];
-  await updateDanger(transaction, id, { type, note, noteCheckReasons, lat, lon });
+  await updateDanger(transaction, id, { type, note, noteCheckReasons, lat, lon, ...site });
   if (removedPhotoId) await deletePhotos(transaction, [removedPhotoId]);
-  if (type !== row.type) await updateDangerAlerts(transaction, id, type);
+  if (type !== row.type || isMoved) await refreshAlerts(transaction, id);
   await publishDangerChange(transaction);
   const previousValues = {
     ...(type !== row.type && { dangerType: row.type }),

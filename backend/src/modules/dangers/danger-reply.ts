@@ -24,6 +24,7 @@ export function convertDangerRow(row: DangerRow, now: Date, viewerId?: string): 
     id,
     placeId,
     placeName: row.place.name,
+    isOnRoute: row.isOnRoute,
     type,
     note: row.noteCheckReasons.length === 0 ? row.note : '',
     lat,

@@ -1,6 +1,7 @@
 import type { Contribution } from '@vadrouille/domain/contributions/contribution';
 import type { ModeratedDanger } from '@vadrouille/domain/dangers/moderated-danger';
-import type { BoundingBox } from '@vadrouille/domain/geo/coordinates';
+import type { BoundingBox, Coordinates } from '@vadrouille/domain/geo/coordinates';
+import { ALERT_RADIUS_M } from '@vadrouille/domain/notifications/alert-position';
 import {
   type Insertable,
   type NotNull,
@@ -55,7 +56,7 @@ function selectDangers(database: Database): DangerSelection {
 function selectActiveDangers(database: Database, now: Date): DangerSelection {
   return selectDangers(database)
     .where(buildActiveDangerCondition(now))
-    .where('places.status', '=', 'published');
+    .where((builder) => builder.or({ 'places.status': 'published', 'dangers.isOnRoute': true }));
 }
 
 export function findDanger(database: Database, id: string): Promise<DangerRow | undefined> {
@@ -89,6 +90,32 @@ export function listActiveDangers(
       .where((builder) => builder.between('dangers.lat', minLat, maxLat));
   }
   return applyCreationRange(selection, ['dangers.createdAt', 'dangers.id'], range).execute();
+}
+
+/** Lists the active dangers within `ALERT_RADIUS_M`, farthest first. */
+export function listNearbyDangers(
+  database: Database,
+  { lon, lat }: Coordinates,
+  now: Date,
+): Promise<DangerRow[]> {
+  const point = sql`ST_Point(${lon}, ${lat})::geography`;
+  return selectActiveDangers(database, now)
+    .where(sql<boolean>`ST_DWithin(dangers.location, ${point}, ${ALERT_RADIUS_M}, false)`)
+    .orderBy(sql`dangers.location <-> ${point}`, 'desc')
+    .execute();
+}
+
+export async function listActiveDangerIds(
+  database: Database,
+  ids: readonly string[],
+  now: Date,
+): Promise<string[]> {
+  const rows = await selectActiveDangers(database, now)
+    .clearSelect()
+    .select('dangers.id')
+    .where(sql<boolean>`dangers.id = ANY(${ids})`)
+    .execute();
+  return rows.map(({ id }) => id);
 }
 
 /** Lists the active dangers that `placeIds` show, newest first, each with those that show it. */

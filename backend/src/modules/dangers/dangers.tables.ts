@@ -14,6 +14,10 @@ export interface DangersTable {
   photoId: string | null;
   lat: number;
   lon: number;
+  /** True for a danger on the way to its place, and too far from that place to show on it. */
+  isOnRoute: Generated<boolean>;
+  /** The commune of the position. Null unless `isOnRoute`. */
+  routeCommune: string | null;
   /** `expired` is never stored: each read derives it from `expiresAt`. */
   status: Generated<Exclude<Danger['status'], 'expired'>>;
   observedAt: Date;

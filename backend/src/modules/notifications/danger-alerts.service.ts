@@ -1,48 +1,39 @@
-import type { DangerType } from '@vadrouille/domain/dangers/danger';
 import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
+import type { NotificationPayload } from '@vadrouille/domain/notifications/notification';
 
 import type { Database } from '../../infrastructure/database/database';
 import type { ServerDependencies } from '../../server-dependencies';
 import { publishToAll, publishToUsers } from '../live/live-events.repository';
 import { listNearbyUserIds } from './alert-positions.repository';
-import { updateSubjectRows } from './notifications.repository';
+import { listSubjectIds, updateSubjectRows } from './notifications.repository';
 
-interface CreatedDanger extends Coordinates {
-  id: string;
-  type: DangerType;
-  placeId: string;
-  placeName: string;
-  authorId: string;
-}
+export type DangerAlert = Extract<NotificationPayload, { kind: 'danger' }>;
 
 /** Makes every open app refetch its dangers when `transaction` commits. */
 export function publishDangerChange(transaction: Database): Promise<void> {
   return publishToAll(transaction, { type: 'dangers_changed' });
 }
 
-/** Publishes the change, and alerts the nearby users other than the author. It is idempotent. */
-export async function publishNewDanger(
+/** Sends `alert` to the users near `danger`, other than its author, `danger.userId`. */
+export async function sendNearbyAlerts(
   { pushGateway, clock }: Pick<ServerDependencies, 'pushGateway' | 'clock'>,
   transaction: Database,
-  danger: CreatedDanger,
+  danger: Coordinates & { userId: string | null },
+  alert: DangerAlert,
 ): Promise<void> {
-  const { id, type, placeId, placeName, authorId } = danger;
   const nearbyUserIds = await listNearbyUserIds(transaction, danger, clock.getNow());
-  await pushGateway.send(
-    nearbyUserIds.filter((userId) => userId !== authorId),
-    { kind: 'danger', subjectId: id, dangerType: type, placeId, placeName },
-    transaction,
-  );
-  await publishDangerChange(transaction);
+  const recipientIds = nearbyUserIds.filter((userId) => userId !== danger.userId);
+  await pushGateway.send(recipientIds, alert, transaction);
 }
 
-/** Corrects the alerts already sent for `dangerId`, without notifying their users again. */
-export async function updateDangerAlerts(
-  transaction: Database,
-  dangerId: string,
-  dangerType: DangerType,
-): Promise<void> {
-  const subject = { kind: 'danger', subjectId: dangerId } as const;
-  const userIds = await updateSubjectRows(transaction, subject, { dangerType });
+/** Corrects the alerts already sent for `alert.subjectId`, without notifying their users again. */
+export async function updateDangerAlerts(transaction: Database, alert: DangerAlert): Promise<void> {
+  const { kind, subjectId } = alert;
+  const userIds = await updateSubjectRows(transaction, { kind, subjectId }, alert);
   await publishToUsers(transaction, userIds, { type: 'inbox_changed' });
+}
+
+/** Lists the dangers that have an alert in the inbox of `userId`, or else in any inbox. */
+export function listAlertedDangerIds(database: Database, userId?: string): Promise<string[]> {
+  return listSubjectIds(database, { kind: 'danger', userId });
 }

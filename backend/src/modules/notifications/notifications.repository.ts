@@ -106,6 +106,24 @@ export async function deleteSubjectRows(database: Database, subject: Subject): P
   return rows.map(({ userId }) => userId);
 }
 
+export async function listSubjectIds(
+  database: Database,
+  filter: { kind: NotificationKind; userId?: string },
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom('notifications')
+    .select('subjectId')
+    .distinct()
+    .where((builder) => builder.and(filter))
+    .execute();
+  return rows.map(({ subjectId }) => subjectId);
+}
+
+/** A danger alert stays for as long as its danger, since its row prevents a second alert. */
 export async function deleteOldNotifications(database: Database, cutoff: Date): Promise<void> {
-  await database.deleteFrom('notifications').where('createdAt', '<=', cutoff).execute();
+  await database
+    .deleteFrom('notifications')
+    .where('createdAt', '<=', cutoff)
+    .where('kind', '!=', 'danger')
+    .execute();
 }

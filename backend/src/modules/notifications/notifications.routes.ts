@@ -1,5 +1,4 @@
 import { createPageSchema, pageQuerySchema } from '@vadrouille/domain/http/pagination';
-import { alertPositionSchema } from '@vadrouille/domain/notifications/alert-position';
 import {
   notificationSchema,
   readInputSchema,
@@ -16,10 +15,7 @@ import { getSettings, updateSettings } from './settings.service';
 const tags = ['notifications'];
 const config = { access: 'account' } as const;
 
-export const registerNotificationRoutes: RoutePlugin = async (
-  server,
-  { database, pushGateway },
-) => {
+export const registerNotificationRoutes: RoutePlugin = async (server, { database }) => {
   server.get(
     '/me/notifications',
     {
@@ -89,23 +85,5 @@ export const registerNotificationRoutes: RoutePlugin = async (
       },
     },
     (request) => updateSettings(database, getSignedInUser(request).id, request.body),
-  );
-
-  server.post(
-    '/me/alert-position',
-    {
-      config: { ...config, rateLimit: { maxCount: 120, windowS: 3600 } },
-      schema: {
-        summary: "Register this device's position for danger alerts. Ignored unless opted in",
-        tags,
-        body: alertPositionSchema,
-        response: noContentResponse,
-      },
-    },
-    async (request, reply) => {
-      const { sessionId } = getSignedInUser(request);
-      await pushGateway.register({ sessionId, position: request.body });
-      return reply.status(204).send();
-    },
   );
 };

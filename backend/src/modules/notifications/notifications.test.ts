@@ -13,7 +13,10 @@ const backend = await startFileBackend();
 const { database, clock, pushGateway } = backend;
 const POSITION = { lon: 6.15, lat: 45.9 };
 
-afterEach(() => clock.setNow(null));
+afterEach(async () => {
+  clock.setNow(null);
+  await database.deleteFrom('dangers').execute();
+});
 
 const listPayloads = async (user) =>
   (await user.listItems('/me/notifications')).map(({ payload }) => payload);

@@ -11,18 +11,19 @@ import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useLocale } from '@/i18n/useLocale';
+import { useNowMs } from '@/services/useNowMs';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { contentColumn, spacing } from '@/theme/metrics';
 
 import { describeNotification } from './describeNotification';
 import { useReadMutation, useUnreadSummary } from './notificationQueries';
-import { isRecentNotification } from './presentNotifications';
+import { isPresentable } from './presentNotifications';
 import { useOpenNotification } from './useOpenNotification';
 
 /** During navigation the banner shrinks the map, so it must hide without a press. */
 const NAVIGATION_TIMEOUT_MS = 6000;
 
-/** Shows above every screen while a recent danger alert is unread. */
+/** Shows above every screen while the recent alert of an active danger is unread. */
 export function DangerAlertBanner(): ReactElement | null {
   const { t } = useTranslation('notifications');
   const styles = useStyles();
@@ -32,10 +33,9 @@ export function DangerAlertBanner(): ReactElement | null {
   const openNotification = useOpenNotification();
   const { mutate: markRead } = useReadMutation();
   const [hiddenIds, setHiddenIds] = useState<string[]>([]);
-  const alert = useUnreadSummary()?.items.find(
-    (item) =>
-      item.payload.kind === 'danger' && isRecentNotification(item) && !hiddenIds.includes(item.id),
-  );
+  const alerts = useUnreadSummary()?.items.filter(({ payload }) => payload.kind === 'danger') ?? [];
+  const nowMs = useNowMs({ isEnabled: alerts.length > 0 });
+  const alert = alerts.find((item) => isPresentable(item, nowMs) && !hiddenIds.includes(item.id));
   const id = alert?.id;
   const description = alert && describeNotification(alert.payload, locale);
   const label = description && `${description.title}, ${description.body}`;

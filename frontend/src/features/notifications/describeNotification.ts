@@ -1,3 +1,4 @@
+import { formatPointQuery } from '@vadrouille/domain/geo/geo-query';
 import type { Locale } from '@vadrouille/domain/i18n/locale';
 import type {
   NotificationKind,
@@ -6,6 +7,8 @@ import type {
 
 import { i18n } from '@/i18n/i18n';
 import type { SystemNotification } from '@/services/notifications/systemNotificationTypes';
+
+const DANGER_MAP_ZOOM = 15;
 
 type Description = Pick<SystemNotification, 'title' | 'body' | 'href'>;
 
@@ -16,8 +19,10 @@ export function describeNotification(payload: NotificationPayload, locale: Local
       const typeLabel = i18n.getFixedT(locale, 'dangers')(`types.${payload.dangerType}`);
       return {
         title: t('danger'),
-        body: `${typeLabel} · ${payload.placeName}`,
-        href: `/place/${payload.placeId}`,
+        body: [typeLabel, payload.placeName].filter(Boolean).join(' · '),
+        href: payload.routePosition
+          ? `/map?center=${formatPointQuery(payload.routePosition)}&zoom=${DANGER_MAP_ZOOM}`
+          : `/place/${payload.placeId}`,
       };
     }
     case 'submission':

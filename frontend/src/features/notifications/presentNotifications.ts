@@ -32,15 +32,19 @@ const presentedIdsStore = createPersistedStore({
 
 const enqueueOperation = createSerialQueue();
 
-export function isRecentNotification({ createdAt }: InboxNotification): boolean {
-  return Date.now() - Date.parse(createdAt) < PRESENTATION_MAX_AGE_MS;
+/** Returns false for an old notification, and for the alert of a danger that has expired. */
+export function isPresentable({ createdAt, payload }: InboxNotification, nowMs: number): boolean {
+  const expiresAt = payload.kind === 'danger' && payload.expiresAt;
+  if (expiresAt && Date.parse(expiresAt) <= nowMs) return false;
+  return nowMs - Date.parse(createdAt) < PRESENTATION_MAX_AGE_MS;
 }
 
 /** Shows each item once as a system notification, unless the open app is already showing it. */
 export function presentNotifications(userId: string, items: InboxNotification[]): Promise<void> {
   return enqueueOperation(async () => {
     const locale = getLocale();
-    for (const { id, payload } of items.filter(isRecentNotification).reverse()) {
+    const presentableItems = items.filter((item) => isPresentable(item, Date.now()));
+    for (const { id, payload } of presentableItems.reverse()) {
       if (presentedIdsStore.getState().includes(id)) continue;
       if (AppState.currentState !== 'active') {
         const permission = await getNotificationPermission();

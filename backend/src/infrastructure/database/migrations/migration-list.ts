@@ -23,6 +23,7 @@ import * as placeChanges from './0020-place-changes';
 import * as photoHashes from './0021-photo-hashes';
 import * as searchBands from './0022-search-bands';
 import * as coveringIndexes from './0023-covering-indexes';
+import * as routeDangers from './0026-route-dangers';
 
 /** Migrations run in key order. A released migration is never edited: add a new one. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -49,4 +50,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0021-photo-hashes': photoHashes,
   '0022-search-bands': searchBands,
   '0023-covering-indexes': coveringIndexes,
+  '0026-route-dangers': routeDangers,
 };
