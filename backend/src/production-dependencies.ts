@@ -12,11 +12,12 @@ import { createObjectStorage } from './infrastructure/object-storage/create-obje
 import { loadSponsors } from './modules/ads/load-sponsors';
 import { InboxPushGateway } from './modules/notifications/inbox-push-gateway';
 import { automaticChecker } from './modules/submissions/check/automatic-checker';
+import { replayAccountDeletions } from './modules/users/account-deletion.service';
 import type { ServerDependencies } from './server-dependencies';
 
 const WEB_DIRECTORY = fileURLToPath(new URL('../../frontend/dist', import.meta.url));
 
-/** Builds the real adapters for the server and the job worker, and migrates the database. */
+/** Builds the real adapters for the server and the job worker, and brings the database up to date. */
 export async function createProductionDependencies(
   config: ServerConfig,
   logger: Logger = createLogger(config.LOG_LEVEL),
@@ -24,7 +25,7 @@ export async function createProductionDependencies(
   const sponsors = config.SPONSORS_FILE ? await loadSponsors(config.SPONSORS_FILE) : [];
   const objectStorage = await createObjectStorage(config.STORAGE_DIR);
   const database = await openProductionDatabase(config.DATABASE_URL, logger);
-  return {
+  const dependencies: ServerDependencies = {
     database,
     storageDirectory: config.STORAGE_DIR,
     objectStorage,
@@ -47,4 +48,8 @@ export async function createProductionDependencies(
     webDirectory: WEB_DIRECTORY,
     isDemoCatalogue: false,
   };
+  const accountCount = await replayAccountDeletions(dependencies);
+  if (accountCount > 0)
+    logger.warn({ accountCount }, 'Deleted the accounts that a backup restored');
+  return dependencies;
 }

@@ -8,10 +8,13 @@ import {
   createEmptySummary,
   type ImportContext,
   type ImportSummary,
+  type PublicationContext,
   type RowProblem,
 } from './pipeline/import-context';
 import { ImportError } from './pipeline/import-error';
-import { acquireImportLock, vacuumSearchedTables } from './pipeline/import.repository';
+import { hasUnpublishedFiles, runWithImportLock } from './pipeline/import.repository';
+import { publishImport } from './publish-import';
+import { mergeCatalogue, type MergedCatalogue } from './publishing/merge-catalogue';
 
 export interface ImportOptions {
   /** A migrated database, not a transaction. */
@@ -29,25 +32,41 @@ export interface ImportOptions {
   onRowProblem?: (problem: RowProblem) => void;
 }
 
-async function runSteps(context: ImportContext, files: readonly DataFile[]): Promise<void> {
-  await acquireImportLock(context.transaction, () =>
-    context.reportProgress('Waiting for another import to finish'),
-  );
+/** Returns undefined when every imported file is already published. */
+async function readFiles(
+  context: ImportContext,
+  files: readonly DataFile[],
+): Promise<MergedCatalogue | undefined> {
   try {
     for (const { filePattern, run } of IMPORT_STEPS) {
       const stepFiles = files.filter((file) => filePattern?.test(file.relativePath));
       await run(context, stepFiles);
     }
-    for (const action of context.beforeCommit) await action();
+    if (await hasUnpublishedFiles(context.transaction)) return await mergeCatalogue(context);
   } catch (error) {
-    // The lock is still held, so this cannot delete what the next import writes.
     await Promise.allSettled(context.beforeRollback.map((action) => action()));
     throw error;
   }
 }
 
+async function runImport(context: PublicationContext, files: readonly DataFile[]): Promise<void> {
+  const { database, afterPublication, backgroundTasks } = context;
+  try {
+    // Not `runTransaction`: the steps accumulate their results in `context`, so they cannot repeat.
+    const catalogue = await database
+      .transaction()
+      .execute((transaction) => readFiles({ ...context, transaction }, files));
+    if (catalogue) await publishImport(context, catalogue);
+    for (const action of afterPublication) await action();
+  } catch (error) {
+    await Promise.allSettled(backgroundTasks.map((task) => task.cancel()));
+    throw error;
+  }
+  for (const task of backgroundTasks) await task.finish(database);
+}
+
 /**
- * Adds the files of `directory` to the catalogue, in one transaction.
+ * Reads the files of `directory` in one transaction, then publishes their places.
  * Throws an `ImportError`, and changes nothing, when a file cannot be read.
  */
 export async function importDataDirectory(options: ImportOptions): Promise<ImportSummary> {
@@ -64,7 +83,8 @@ export async function importDataDirectory(options: ImportOptions): Promise<Impor
     );
   }
 
-  const context: Omit<ImportContext, 'transaction'> = {
+  const context: PublicationContext = {
+    database,
     objectStorage,
     storageDirectory: options.storageDirectory,
     clock: options.clock ?? systemClock,
@@ -80,16 +100,14 @@ export async function importDataDirectory(options: ImportOptions): Promise<Impor
       onRowProblem?.(problem);
     },
     duringMerge: [],
-    beforeCommit: [],
-    afterCommit: [],
+    afterPublication: [],
+    backgroundTasks: [],
     beforeRollback: [],
   };
-  await database
-    .transaction()
-    .execute((transaction) => runSteps({ ...context, transaction }, files));
-
-  for (const action of context.afterCommit) await action();
-  if (summary.readFileCount > 0) await vacuumSearchedTables(database);
+  await runWithImportLock(database, {
+    onWait: () => context.reportProgress('Waiting for another import to finish'),
+    operation: () => runImport(context, files),
+  });
   summary.placeCount = await countPublishedPlaces(database);
   return summary;
 }

@@ -9,6 +9,7 @@ import { deleteEndedDangerPhotosJob } from './dangers/dangers.jobs';
 import { buildArchiveJob, evictArchivesJob } from './offline/offline.jobs';
 import { deletePhotoFilesJob, expireUnattachedPhotosJob } from './photos/photo-deletion.service';
 import { checkSubmissionJob } from './submissions/submission-check.jobs';
+import { recordDeletionJob } from './users/deletion-journal';
 import { refreshStaleWeatherJob } from './weather/weather.jobs';
 
 export const JOBS: Job[] = [
@@ -23,6 +24,7 @@ export const JOBS: Job[] = [
   expireUnattachedPhotosJob,
   deleteExpiredCredentialsJob,
   deleteExpiredNotificationDataJob,
+  recordDeletionJob,
   refreshStaleWeatherJob,
   unlockOrphanedJobsJob,
 ];

@@ -4,9 +4,9 @@ import { z } from 'zod';
 
 import { isInFrance } from '../../geography/is-in-france';
 import type { ParsedRecord } from '../../importers/sources/source-row';
+import { splitBatches } from '../../infrastructure/split-batches';
 import type { DownloadContext, Staging } from '../pipeline/download-source';
 import { fetchResponse } from '../pipeline/fetch-response';
-import { splitBatches } from './split-batches';
 import { LABELS_BY_ID } from './wikidata-classes';
 import { buildDetailQuery, listIdQueries } from './wikidata-queries';
 

@@ -10,11 +10,11 @@ import { parseOrThrow } from '../../importers/files/field-schemas';
 import { readText } from '../../importers/files/read-text';
 import { isMassRemoval } from '../../importers/sources/is-mass-removal';
 import { type DownloadClient, DownloadError } from '../../infrastructure/download/download-client';
+import { splitBatches } from '../../infrastructure/split-batches';
 import type { DownloadContext, DownloadSource, Staging } from '../pipeline/download-source';
 import { fetchCommonsImages } from './fetch-commons-images';
 import { listPhotoCandidates } from './list-photo-candidates';
 import { TITLE_BATCH_SIZE } from './query-pages';
-import { splitBatches } from './split-batches';
 
 const CREDITS_PATH = 'photos/credits.json';
 const ESTIMATED_PHOTO_BYTE_COUNT = 350_000;

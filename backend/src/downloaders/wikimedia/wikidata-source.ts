@@ -1,12 +1,12 @@
 import { sort, sum } from 'd3-array';
 import { z } from 'zod';
 
+import { splitBatches } from '../../infrastructure/split-batches';
 import type { DownloadContext, DownloadSource, Staging } from '../pipeline/download-source';
 import { verifySourceFile } from '../pipeline/verify-source-file';
 import { createPointFeature, writeFeatureCollection } from '../pipeline/write-geojson';
 import { fetchWikidataItems, type WikidataItem } from './fetch-wikidata-items';
 import { queryPages, TITLE_BATCH_SIZE } from './query-pages';
-import { splitBatches } from './split-batches';
 
 export const WIKIDATA_PATH = 'places/wikidata.geojson';
 

@@ -41,11 +41,22 @@ export async function readTracksWithRange(
   return new Map(rows.map(({ trackHash, trackData }) => [trackHash, trackData]));
 }
 
-export function listCommunitySites(database: Database): Promise<(PlaceSite & { id: string })[]> {
+/** Neighbouring places are consecutive, so that a batch reads few elevation blocks. */
+export async function listCommunityPlaceIds(database: Database): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    SELECT id FROM places WHERE source = 'community' ORDER BY ST_GeoHash(location)
+  `.execute(database);
+  return rows.map(({ id }) => id);
+}
+
+export function listPlaceSites(
+  database: Database,
+  placeIds: readonly string[],
+): Promise<(PlaceSite & { id: string })[]> {
   return database
     .selectFrom('places')
     .leftJoin('trails', 'placeId', 'id')
     .select(['id', 'lat', 'lon', 'category', 'trackData'])
-    .where('source', '=', 'community')
+    .where('id', 'in', placeIds)
     .execute();
 }

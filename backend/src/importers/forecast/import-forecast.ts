@@ -1,9 +1,9 @@
-import { refreshPlaceWeather } from '../../modules/weather/place-weather.service';
+import { runTransaction } from '../../infrastructure/database/transaction';
+import { refreshAllPlaceWeather } from '../../modules/weather/place-weather.service';
 import type { ServerDependencies } from '../../server-dependencies';
 import type { DataFile } from '../pipeline/data-directory';
 import { importChangedFiles } from '../pipeline/import-changed-files';
 import type { ImportContext } from '../pipeline/import-context';
-import { acquireImportLock } from '../pipeline/import.repository';
 import { importRuns } from './import-runs';
 import { type Field, listFields } from './read-fields';
 
@@ -26,18 +26,15 @@ export async function importForecast(
   }
 }
 
-/** Imports GRIB2 files and updates the weather of every place, in one transaction. */
+/** Imports GRIB2 files in one transaction, then updates the weather of every place. */
 export async function importForecastFiles(
   { database, clock }: Pick<ServerDependencies, 'database' | 'clock'>,
   files: readonly DataFile[],
   reportProgress: (message: string) => void = () => {},
 ): Promise<void> {
   const fields = await listAllFields(files);
-  await database.transaction().execute(async (transaction) => {
-    await acquireImportLock(transaction, () =>
-      reportProgress('Waiting for another import to finish'),
-    );
-    await importRuns({ transaction, clock, reportProgress }, fields);
-    await refreshPlaceWeather(transaction);
-  });
+  await runTransaction(database, (transaction) =>
+    importRuns({ transaction, clock, reportProgress }, fields),
+  );
+  await refreshAllPlaceWeather(database);
 }

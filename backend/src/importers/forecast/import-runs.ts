@@ -11,6 +11,7 @@ import {
 } from '../../modules/forecast/forecast.repository';
 import type { ImportContext } from '../pipeline/import-context';
 import { ImportError, nameFileInErrors } from '../pipeline/import-error';
+import { acquireForecastLock } from '../pipeline/import.repository';
 import { aggregateDays } from './aggregate-days';
 import { cropGridToFrance } from './crop-grid';
 import { formatRunName, groupRuns, type SourceRun } from './group-runs';
@@ -76,6 +77,7 @@ export async function importRuns(context: Context, fields: readonly Field[]): Pr
   if (runs.length === 0) {
     throw new ImportError('the GRIB2 files hold no temperature, wind or precipitation field');
   }
+  await acquireForecastLock(context.transaction);
   for (const run of runs) {
     context.reportProgress(`${formatRunName(run.identity)}: ${await importRun(context, run)}`);
   }

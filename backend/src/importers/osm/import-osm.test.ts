@@ -10,7 +10,7 @@ import {
 import { createGridWay, encodeGridExtract } from '../../../../test/factories/osm-factory';
 import { GAZETTEER, startImportFixture } from '../../../../test/import-fixture';
 import { deleteExtract, listOsmExtracts } from './extracts.repository';
-import { dropPartition } from './layers/features.repository';
+import { dropReplacedPartitions } from './layers/features.repository';
 
 const { database, importDirectory, importFiles, listPlaces, getJson } = await startImportFixture();
 
@@ -21,8 +21,8 @@ const MUSEUM = { id: 1, lon: -2.758, lat: 47.662, tags: { tourism: 'museum', nam
 beforeEach(async () => {
   for (const extract of await listOsmExtracts(database)) {
     await deleteExtract(database, extract);
-    await dropPartition(database, extract.id);
   }
+  await dropReplacedPartitions(database);
 });
 
 function createExtractFiles(extracts) {

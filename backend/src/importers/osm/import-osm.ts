@@ -26,7 +26,6 @@ import { FeatureBatch } from './layers/feature-batch';
 import {
   createPartition,
   createStagingTable,
-  dropPartition,
   markDuplicates,
   stageFeatures,
 } from './layers/features.repository';
@@ -125,7 +124,7 @@ async function importExtract(
   file: DataFile,
   files: readonly DataFile[],
 ): Promise<FileResult> {
-  const { transaction, beforeCommit, reportProgress } = context;
+  const { transaction, reportProgress } = context;
   const staged = await nameFileInErrors(file.relativePath, () =>
     stageExtract(transaction, file.path, (featureCount) =>
       reportProgress(`Reading ${file.relativePath}: ${featureCount} map features`),
@@ -138,7 +137,6 @@ async function importExtract(
     await deleteExtract(transaction, held);
     await moveFileRecords(transaction, held.path, file.path);
     heldIds = await listFileSourceIds(transaction, file.path);
-    beforeCommit.push(() => dropPartition(transaction, held.id));
   }
   await createPartition(transaction, await insertExtract(transaction, staged.extract));
   await savePlaceRows(context, file, staged, heldIds);

@@ -1,19 +1,24 @@
 import { createHash } from 'node:crypto';
 import { basename, dirname, join, sep } from 'node:path';
 
+import { runTransaction } from '../../infrastructure/database/transaction';
+import { deletePhotos } from '../../modules/photos/photo-deletion.service';
+import { writePlaceBatches } from '../../modules/places/place-batches.service';
+import { refreshPlaceStatistics } from '../../modules/reviews/place-statistics.service';
 import type { DataFile } from '../pipeline/data-directory';
 import {
   computeFileHash,
   type FileResult,
   importChangedFiles,
 } from '../pipeline/import-changed-files';
-import type { ImportContext } from '../pipeline/import-context';
+import type { ImportContext, PublicationContext } from '../pipeline/import-context';
 import { ImportError, nameFileInErrors } from '../pipeline/import-error';
 import { isLocalId, loadLocalRecords } from '../sources/local-ids';
 import {
   attachImportedPhotos,
+  listOutdatedCoverPlaceIds,
+  listReplacedPhotoIds,
   listUnattachedPhotos,
-  updateCoverPhotos,
 } from './imported-photos.repository';
 import { parsePhotoCredits } from './parse-photo-credits';
 import { type PhotoInput, storeCreditedPhotos } from './store-credited-photos';
@@ -82,15 +87,14 @@ export async function importPhotos(
 }
 
 /** Links the stored photos to the published places. A photo with no place waits for one. */
-export async function attachPhotos({
-  transaction,
-  readPaths,
-  skipRow,
-}: ImportContext): Promise<void> {
-  if (readPaths.size === 0) return;
-  await attachImportedPhotos(transaction);
-  await updateCoverPhotos(transaction);
-  for (const { filePath, sourceId } of await listUnattachedPhotos(transaction)) {
+export async function attachPhotos({ database, skipRow }: PublicationContext): Promise<void> {
+  await attachImportedPhotos(database);
+  for (const photoId of await listReplacedPhotoIds(database)) {
+    await runTransaction(database, (transaction) => deletePhotos(transaction, [photoId]));
+  }
+  const placeIds = await listOutdatedCoverPlaceIds(database);
+  await writePlaceBatches(database, placeIds, refreshPlaceStatistics);
+  for (const { filePath, sourceId } of await listUnattachedPhotos(database)) {
     skipRow({
       file: CREDITS_PATH,
       position: basename(filePath),

@@ -52,7 +52,7 @@ export async function storeCreditedPhotos(
   context: ImportContext,
   inputs: readonly PhotoInput[],
 ): Promise<void> {
-  const { transaction, objectStorage, afterCommit } = context;
+  const { transaction, objectStorage, afterPublication } = context;
   const heldPhotos = await listImportedPhotos(transaction);
   const heldPhotosById = new Map(heldPhotos.map((photo) => [photo.id, photo]));
   const inputsById = new Map<string, PhotoInput>();
@@ -82,6 +82,6 @@ export async function storeCreditedPhotos(
     const hasNewVersion = imagePaths.has(photo.filePath) || versionKeys.has(getVersionKey(photo));
     if (!hasNewVersion || inputsById.has(photo.id)) continue;
     await deleteImportedPhoto(transaction, photo.id);
-    afterCommit.push(() => deletePhotoFiles(objectStorage, photo.id));
+    afterPublication.push(() => deletePhotoFiles(objectStorage, photo.id));
   }
 }

@@ -28,6 +28,12 @@ export interface ImportSummary {
   placeCount: number;
 }
 
+/** Work in another process. The import waits for it last, outside any transaction. */
+interface BackgroundTask {
+  finish: (database: Database) => Promise<void>;
+  cancel: () => Promise<void>;
+}
+
 export interface ImportContext {
   transaction: Database;
   objectStorage: ObjectStorage;
@@ -47,12 +53,16 @@ export interface ImportContext {
   skipRow: (problem: RowProblem) => void;
   /** Long statements that the catalogue does not depend on. PostgreSQL runs them during the merge. */
   duringMerge: (() => Promise<void>)[];
-  /** Statements that block readers, which run after the last step so that their locks are brief. */
-  beforeCommit: (() => Promise<void>)[];
-  /** Deletions outside the database, which wait for the commit. */
-  afterCommit: (() => Promise<void>)[];
+  /** Deletions outside the database, which wait until no published row needs the files. */
+  afterPublication: (() => Promise<void>)[];
+  backgroundTasks: BackgroundTask[];
   /** Actions that undo writes outside the database when a step fails. */
   beforeRollback: (() => Promise<void>)[];
+}
+
+export interface PublicationContext extends Omit<ImportContext, 'transaction'> {
+  /** Not a transaction. */
+  database: Database;
 }
 
 export interface ImportStep {

@@ -5,20 +5,28 @@ import type { Database } from '../../infrastructure/database/database';
 const LOCK_KEY = sql`hashtext('data import')`;
 const SEARCHED_TABLES = ['places', 'placeWeather', 'trails', 'towns', 'searchWords'];
 
-/** Takes the import lock until the transaction ends, calling `onWait` if another import has it. */
-export async function acquireImportLock(transaction: Database, onWait: () => void): Promise<void> {
-  const { rows } = await sql`SELECT 1 WHERE pg_try_advisory_xact_lock(${LOCK_KEY})`.execute(
-    transaction,
-  );
-  if (rows.length > 0) return;
-  onWait();
-  await sql`SELECT pg_advisory_xact_lock(${LOCK_KEY})`.execute(transaction);
+/** Runs `operation` under a session-level lock, calling `onWait` if another import has it. */
+export function runWithImportLock(
+  database: Database,
+  { onWait, operation }: { onWait: () => void; operation: () => Promise<void> },
+): Promise<void> {
+  return database.connection().execute(async (connection) => {
+    const { rows } = await sql`SELECT WHERE pg_try_advisory_lock(${LOCK_KEY})`.execute(connection);
+    if (rows.length === 0) {
+      onWait();
+      await sql`SELECT pg_advisory_lock(${LOCK_KEY})`.execute(connection);
+    }
+    try {
+      await operation();
+    } finally {
+      await sql`SELECT pg_advisory_unlock(${LOCK_KEY})`.execute(connection);
+    }
+  });
 }
 
-/** Delays new imports until the transaction ends. Returns false when one is already running. */
-export async function tryShareImportLock(transaction: Database): Promise<boolean> {
-  const query = sql`SELECT 1 WHERE pg_try_advisory_xact_lock_shared(${LOCK_KEY})`;
-  return (await query.execute(transaction)).rows.length > 0;
+/** Serializes the transactions that replace forecast runs. */
+export async function acquireForecastLock(transaction: Database): Promise<void> {
+  await sql`SELECT pg_advisory_xact_lock(hashtext('forecast import'))`.execute(transaction);
 }
 
 export async function findFileHash(database: Database, path: string): Promise<string | undefined> {
@@ -36,10 +44,24 @@ export async function saveImportedFile(
 ): Promise<void> {
   await database
     .insertInto('importedFiles')
-    .values(file)
+    .values({ ...file, isPublished: false })
     .onConflict((conflict) =>
-      conflict.column('path').doUpdateSet({ ...file, importedAt: sql`now()` }),
+      conflict.column('path').doUpdateSet({ ...file, isPublished: false, importedAt: sql`now()` }),
     )
+    .execute();
+}
+
+export async function hasUnpublishedFiles(database: Database): Promise<boolean> {
+  const query = database.selectFrom('importedFiles').where('isPublished', '=', false);
+  return (await query.select('path').limit(1).execute()).length > 0;
+}
+
+/** The new `importedAt` invalidates the tiles and archives that were cached during the publication. */
+export async function markFilesPublished(database: Database): Promise<void> {
+  await database
+    .updateTable('importedFiles')
+    .set({ isPublished: true, importedAt: sql`now()` })
+    .where('isPublished', '=', false)
     .execute();
 }
 

@@ -1,20 +1,10 @@
 import { sql } from 'kysely';
 
-import {
-  insertRows,
-  mapLazily,
-  updateRows,
-  upsertRows,
-} from '../../infrastructure/database/bulk-write';
+import { insertRows, updateRows, upsertRows } from '../../infrastructure/database/bulk-write';
 import type { Database } from '../../infrastructure/database/database';
 import { buildPlaceSearchVector } from '../../modules/places/search-index.repository';
 import type { CataloguePlace } from '../catalogue/catalogue-place';
-import {
-  computeContentHash,
-  type HeldPlace,
-  type PlaceChanges,
-  type PlaceWrite,
-} from './plan-place-changes';
+import { computeContentHash, type HeldPlace, type PlaceWrite } from './plan-place-changes';
 
 /**
  * Lists held places by their priority in a merge: current ones first, then those that a moderator
@@ -73,7 +63,10 @@ async function restoreStatuses(database: Database, placeIds: readonly string[]):
 }
 
 /** Unpublishes places. They are never deleted, so nothing that refers to them is lost. */
-async function withdrawPlaces(database: Database, placeIds: readonly string[]): Promise<void> {
+export async function withdrawPlaces(
+  database: Database,
+  placeIds: readonly string[],
+): Promise<void> {
   await sql`
     WITH withdrawn AS (
       UPDATE imported_places SET status_before_withdrawal = status FROM places
@@ -84,26 +77,44 @@ async function withdrawPlaces(database: Database, placeIds: readonly string[]): 
   `.execute(database);
 }
 
-export async function applyPlaceChanges(
-  database: Database,
-  { added, updated, withdrawnIds }: PlaceChanges,
-): Promise<void> {
-  const defaults = { status: 'published', source: 'catalogue' } as const;
-  const addedRows = mapLazily(added, (write) => Object.assign(createPlaceRow(write), defaults));
-  await insertRows(database, 'places', addedRows);
-  await updateRows(database, 'places', 'id', mapLazily(updated, createPlaceRow));
-  await restoreStatuses(
-    database,
-    updated.map((write) => write.placeId),
-  );
-  await withdrawPlaces(database, withdrawnIds);
-
-  const importedRows = mapLazily([...added, ...updated], ({ placeId, place }) => ({
+async function saveImportStates(database: Database, writes: readonly PlaceWrite[]): Promise<void> {
+  const rows = writes.map(({ placeId, place }) => ({
     placeId,
     contentHash: computeContentHash(place),
     sourceIds: place.sourceIds,
     trackHash: place.trackHash ?? null,
     statusBeforeWithdrawal: null,
   }));
-  await upsertRows(database, 'importedPlaces', ['placeId'], importedRows);
+  await upsertRows(database, 'importedPlaces', ['placeId'], rows);
+}
+
+export async function insertImportedPlaces(
+  transaction: Database,
+  writes: readonly PlaceWrite[],
+): Promise<void> {
+  const defaults = { status: 'published', source: 'catalogue' } as const;
+  const rows = writes.map((write) => Object.assign(createPlaceRow(write), defaults));
+  await insertRows(transaction, 'places', rows);
+  await saveImportStates(transaction, writes);
+}
+
+/** The places must be locked. Overrides are read again, since a moderator can edit during an import. */
+export async function updateImportedPlaces(
+  transaction: Database,
+  plannedWrites: readonly PlaceWrite[],
+): Promise<void> {
+  const placeIds = plannedWrites.map(({ placeId }) => placeId);
+  const storedRows = await transaction
+    .selectFrom('importedPlaces')
+    .select(['placeId', 'overrides'])
+    .where('placeId', 'in', placeIds)
+    .execute();
+  const overridesById = new Map(storedRows.map((row) => [row.placeId, row.overrides]));
+  const writes = plannedWrites.map(({ placeId, place }) => ({
+    placeId,
+    place: { ...place, ...overridesById.get(placeId) },
+  }));
+  await updateRows(transaction, 'places', 'id', writes.map(createPlaceRow));
+  await restoreStatuses(transaction, placeIds);
+  await saveImportStates(transaction, writes);
 }

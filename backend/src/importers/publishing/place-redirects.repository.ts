@@ -2,7 +2,6 @@ import { sql } from 'kysely';
 
 import { upsertRows } from '../../infrastructure/database/bulk-write';
 import type { Database } from '../../infrastructure/database/database';
-import { refreshPlaceStatistics } from '../../modules/reviews/place-statistics.service';
 import type { PlaceChanges } from './plan-place-changes';
 
 async function moveAllRows(database: Database, table: string): Promise<void> {
@@ -45,8 +44,7 @@ export const MERGE_HANDLERS: Record<string, typeof moveAllRows | null> = {
   trails: null,
 };
 
-/** Replaces the held redirects, and moves the content of merged places to their successors. */
-export async function applyRedirects(
+export async function deleteOtherRedirects(
   database: Database,
   redirects: PlaceChanges['redirects'],
 ): Promise<void> {
@@ -54,8 +52,14 @@ export async function applyRedirects(
     .deleteFrom('placeRedirects')
     .where('oldPlaceId', '<>', sql<string>`ALL(${redirects.map(({ oldPlaceId }) => oldPlaceId)})`)
     .execute();
-  if ((await upsertRows(database, 'placeRedirects', ['oldPlaceId'], redirects)) === 0) return;
+}
+
+/** Moves the content of merged places to their successors. Returns false when no redirect is new. */
+export async function saveRedirects(
+  database: Database,
+  redirects: PlaceChanges['redirects'],
+): Promise<boolean> {
+  if ((await upsertRows(database, 'placeRedirects', ['oldPlaceId'], redirects)) === 0) return false;
   for (const [table, moveRows] of Object.entries(MERGE_HANDLERS)) await moveRows?.(database, table);
-  const placeIds = redirects.flatMap(({ oldPlaceId, placeId }) => [oldPlaceId, placeId]);
-  await refreshPlaceStatistics(database, placeIds);
+  return true;
 }

@@ -1,56 +1,72 @@
-import { setImmediate } from 'node:timers/promises';
-
-import { createGeography } from '../../geography/create-geography';
-import { indexPlaceWords } from '../../modules/places/search-index.repository';
-import { listBoundaries } from '../boundaries/boundaries.repository';
-import { buildCatalogue } from '../catalogue/build-catalogue';
+import type { Database } from '../../infrastructure/database/database';
+import { runTransaction } from '../../infrastructure/database/transaction';
+import { splitBatches } from '../../infrastructure/split-batches';
+import { BATCH_PLACE_COUNT, writePlaceBatches } from '../../modules/places/place-batches.service';
+import { flushSearchIndexes, indexPlaceWords } from '../../modules/places/search-index.repository';
+import { refreshPlaceStatistics } from '../../modules/reviews/place-statistics.service';
+import { refreshPlaceWeather } from '../../modules/weather/place-weather.service';
 import type { CataloguePlace } from '../catalogue/catalogue-place';
-import { assignElevations, updateCommunityElevations } from '../elevation/assign-elevations';
-import { listGazetteerEntries } from '../gazetteer/gazetteer.repository';
-import { listImportedPhotos } from '../photos/imported-photos.repository';
-import type { ImportContext } from '../pipeline/import-context';
-import { listSourceRecords } from '../sources/source-records.repository';
-import { countReadRows } from './count-read-rows';
-import { applyPlaceChanges, listHeldPlaces } from './imported-places.repository';
-import { applyRedirects } from './place-redirects.repository';
-import { planPlaceChanges } from './plan-place-changes';
+import type { PublicationContext } from '../pipeline/import-context';
+import {
+  insertImportedPlaces,
+  listHeldPlaces,
+  updateImportedPlaces,
+  withdrawPlaces,
+} from './imported-places.repository';
+import { deleteOtherRedirects, saveRedirects } from './place-redirects.repository';
+import { type PlaceChanges, type PlaceWrite, planPlaceChanges } from './plan-place-changes';
 
-async function mergeHeldRecords(context: ImportContext): Promise<CataloguePlace[]> {
-  const { transaction, reportProgress, duringMerge } = context;
-  const geography = createGeography({
-    gazetteer: await listGazetteerEntries(transaction),
-    departments: await listBoundaries(transaction, 'department'),
-    regions: await listBoundaries(transaction, 'region'),
+/** A place and its weather commit together, since a list reads both. */
+function writePlaces(
+  database: Database,
+  writes: readonly PlaceWrite[],
+  saveWrites: (transaction: Database, batchWrites: PlaceWrite[]) => Promise<void>,
+): Promise<void> {
+  const writesById = new Map(writes.map((write) => [write.placeId, write]));
+  return writePlaceBatches(database, [...writesById.keys()], async (transaction, batchIds) => {
+    const batchWrites = batchIds.map((placeId) => writesById.get(placeId)!);
+    await saveWrites(transaction, batchWrites);
+    await refreshPlaceWeather(transaction, batchIds);
   });
-  const photos = await listImportedPhotos(transaction);
-  const storedRecords = await listSourceRecords(transaction);
-  reportProgress(`Merging ${storedRecords.length} source records`);
-  const records = storedRecords.map(({ record }) => record);
-  const photographedSourceIds = new Set(photos.map((photo) => photo.sourceId));
-  const [catalogue] = await Promise.all([
-    // The merge blocks the event loop, so it starts once the first statement is sent.
-    setImmediate().then(() => buildCatalogue(records, geography, photographedSourceIds)),
-    ...duringMerge.map((runStatement) => runStatement()),
-  ]);
-  countReadRows(context, storedRecords, catalogue);
-  await assignElevations(transaction, catalogue.places, geography);
-  await updateCommunityElevations(transaction, geography);
-  return catalogue.places;
 }
 
-/** Rebuilds the catalogue from every held source record, and writes the places that differ. */
-export async function publishCatalogue(context: ImportContext): Promise<void> {
-  const { transaction, readPaths, summary, reportProgress } = context;
-  if (readPaths.size === 0) return;
+/** A merged place is unpublished in the transaction that redirects its link and moves its content. */
+async function withdrawAndRedirect(
+  database: Database,
+  { withdrawnIds, redirects }: PlaceChanges,
+): Promise<void> {
+  await deleteOtherRedirects(database, redirects);
+  const withdrawnIdSet = new Set(withdrawnIds);
+  const redirectsByOldId = new Map(redirects.map((redirect) => [redirect.oldPlaceId, redirect]));
+  const placeIds = [...new Set([...withdrawnIds, ...redirectsByOldId.keys()])];
+  for (const batchIds of splitBatches(placeIds, BATCH_PLACE_COUNT)) {
+    const batchRedirects = batchIds.flatMap((placeId) => redirectsByOldId.get(placeId) ?? []);
+    const batchWithdrawnIds = batchIds.filter((placeId) => withdrawnIdSet.has(placeId));
+    const successorIds = batchRedirects.map(({ placeId }) => placeId);
+    await runTransaction(database, async (transaction) => {
+      const hasNewRedirect = await saveRedirects(transaction, batchRedirects);
+      if (!hasNewRedirect && batchWithdrawnIds.length === 0) return;
+      await refreshPlaceStatistics(transaction, [...batchIds, ...successorIds]);
+      await withdrawPlaces(transaction, batchWithdrawnIds);
+    });
+  }
+}
 
-  const places = await mergeHeldRecords(context);
-  const changes = planPlaceChanges(places, await listHeldPlaces(transaction));
+/** Writes the `places` that differ from the stored ones, and unpublishes the others. */
+export async function publishCatalogue(
+  { database, summary, reportProgress }: PublicationContext,
+  places: readonly CataloguePlace[],
+): Promise<void> {
+  const changes = planPlaceChanges(places, await listHeldPlaces(database));
   const writtenPlaces = [...changes.added, ...changes.updated].map((write) => write.place);
-  reportProgress(`Writing ${writtenPlaces.length} places`);
-  await applyPlaceChanges(transaction, changes);
-  await applyRedirects(transaction, changes.redirects);
+  // First, because an import that resumes after a crash does not write the same places again.
   reportProgress('Updating the search index');
-  await indexPlaceWords(transaction, writtenPlaces);
+  await indexPlaceWords(database, writtenPlaces);
+  reportProgress(`Writing ${writtenPlaces.length} places`);
+  await writePlaces(database, changes.added, insertImportedPlaces);
+  await writePlaces(database, changes.updated, updateImportedPlaces);
+  await withdrawAndRedirect(database, changes);
+  await flushSearchIndexes(database);
 
   summary.addedPlaceCount = changes.added.length;
   summary.updatedPlaceCount = changes.updated.length;

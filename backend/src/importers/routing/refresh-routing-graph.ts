@@ -3,6 +3,8 @@ import { existsSync } from 'node:fs';
 import { mkdir, readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 
+import { runTransaction } from '../../infrastructure/database/transaction';
+import { OperatorError } from '../../infrastructure/operator-error';
 import {
   getGraphsDirectory,
   getNetworksDirectory,
@@ -13,7 +15,7 @@ import { buildGraph, canRunValhalla } from './build-graph';
 import { listNetworkSources } from './list-network-sources';
 
 /** Increment it with Valhalla's version or the builder's settings: the next import then rebuilds. */
-const GRAPH_VERSION = 1;
+const GRAPH_VERSION = 2;
 
 async function deleteOtherEntries(
   directory: string,
@@ -26,8 +28,8 @@ async function deleteOtherEntries(
 }
 
 /**
- * Starts to build the graph of all imported extracts, which goes on during the later steps. The
- * commit swaps it in. Servers may still be reading the previous graph, so the next import deletes it.
+ * Starts to build the graph of all imported extracts, which goes on during the later steps. It is
+ * swapped in last. Servers may still be reading the previous graph, so the next import deletes it.
  */
 export async function refreshRoutingGraph(context: ImportContext): Promise<void> {
   const { transaction, storageDirectory, force, reportProgress } = context;
@@ -56,19 +58,30 @@ export async function refreshRoutingGraph(context: ImportContext): Promise<void>
   const abortController = new AbortController();
   await mkdir(networksDirectory, { recursive: true });
   const build = buildGraph(sources, graphDirectory, abortController.signal);
-  // `beforeCommit` rethrows a failure. Until then it must not count as an unhandled rejection.
+  // `finish` rethrows a failure. Until then it must not count as an unhandled rejection.
   const buildEnd = build.catch(() => undefined);
   reportProgress('Building the routing graph');
 
-  // First, so that no lock of the other actions is held while the build finishes.
-  context.beforeCommit.unshift(async () => {
-    const hasWays = await build;
-    await replaceRoutingGraph(transaction, hasWays ? graph : undefined);
-    reportProgress(hasWays ? 'Built the routing graph' : 'No routing graph: no extract has a road');
-  });
-  context.beforeRollback.push(async () => {
-    abortController.abort();
-    await buildEnd;
-    await rm(graphDirectory, { recursive: true, force: true });
+  context.backgroundTasks.push({
+    async finish(database) {
+      const hasWays = await build.catch((cause: Error) => {
+        throw new OperatorError(
+          `The files are imported, but the routing graph was not built: ${cause.message}\n` +
+            'Directions use the previous graph until an import builds it.',
+          { cause },
+        );
+      });
+      await runTransaction(database, (swap) =>
+        replaceRoutingGraph(swap, hasWays ? graph : undefined),
+      );
+      reportProgress(
+        hasWays ? 'Built the routing graph' : 'No routing graph: no extract has a road',
+      );
+    },
+    async cancel() {
+      abortController.abort();
+      await buildEnd;
+      await rm(graphDirectory, { recursive: true, force: true });
+    },
   });
 }

@@ -4,14 +4,18 @@ import type { Database } from '../../infrastructure/database/database';
 import { FINE_RESOLUTION_M } from '../../modules/elevation/elevation-sampler';
 import type { TrailInput } from '../../modules/trails/trails.repository';
 
-/** Deletes the trails of imported places whose sources no longer have a track. */
-export async function deleteOrphanedTrails(database: Database): Promise<void> {
+/** Lists the trails of imported places whose sources no longer have a track. */
+export async function listOrphanedTrailIds(database: Database): Promise<string[]> {
+  const { rows } = await sql<{ placeId: string }>`
+    SELECT place_id FROM trails JOIN imported_places USING (place_id)
+    WHERE imported_places.track_hash IS NULL
+  `.execute(database);
+  return rows.map(({ placeId }) => placeId);
+}
+
+export async function deleteTrails(database: Database, placeIds: readonly string[]): Promise<void> {
   await sql`
-    WITH deleted AS (
-      DELETE FROM trails USING imported_places
-      WHERE trails.place_id = imported_places.place_id AND imported_places.track_hash IS NULL
-      RETURNING trails.place_id
-    )
+    WITH deleted AS (DELETE FROM trails WHERE place_id = ANY(${placeIds}) RETURNING place_id)
     UPDATE places SET trail = NULL FROM deleted WHERE id = place_id
   `.execute(database);
 }

@@ -1,5 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 
+import type { Database } from '../../infrastructure/database/database';
+import { writePlaceBatch, writePlaceBatches } from '../../modules/places/place-batches.service';
 import { createElevationFiller, type ElevationFiller } from '../../modules/trails/fill-elevation';
 import { prepareTrail } from '../../modules/trails/trail-storage.service';
 import {
@@ -7,9 +9,10 @@ import {
   type TrailWrite,
   upsertTrails,
 } from '../../modules/trails/trails.repository';
-import type { ImportContext } from '../pipeline/import-context';
+import type { PublicationContext } from '../pipeline/import-context';
 import {
-  deleteOrphanedTrails,
+  deleteTrails,
+  listOrphanedTrailIds,
   listOutdatedTrailIds,
   listTrailInputs,
 } from './imported-trails.repository';
@@ -28,24 +31,24 @@ async function prepareBatch(
   return writes;
 }
 
-/** Computes the trails whose track has changed, or that a new elevation model may cover. */
-export async function refreshTrails(context: ImportContext): Promise<void> {
-  const { transaction, force, readPaths, reportProgress } = context;
-  if (readPaths.size === 0) return;
+function writeTrails(database: Database, writes: readonly TrailWrite[]): Promise<void> {
+  const placeIds = writes.map(({ placeId }) => placeId);
+  return writePlaceBatch(database, placeIds, (transaction) => upsertTrails(transaction, writes));
+}
 
-  await deleteOrphanedTrails(transaction);
-  const placeIds = await listOutdatedTrailIds(transaction, { includeUnchanged: force });
+/** Computes the trails whose track has changed, or that a new elevation model may cover. */
+export async function refreshTrails(context: PublicationContext): Promise<void> {
+  const { database, force, reportProgress } = context;
+  await writePlaceBatches(database, await listOrphanedTrailIds(database), deleteTrails);
+  const placeIds = await listOutdatedTrailIds(database, { includeUnchanged: force });
   if (placeIds.length === 0) return;
   reportProgress(`Computing ${placeIds.length} ${placeIds.length === 1 ? 'trail' : 'trails'}`);
-  const filler = await createElevationFiller(transaction);
+  const filler = await createElevationFiller(database);
   let writes: TrailWrite[] = [];
   for (let start = 0; start < placeIds.length; start += BATCH_TRAIL_COUNT) {
     const batchIds = placeIds.slice(start, start + BATCH_TRAIL_COUNT);
-    const inputs = await listTrailInputs(transaction, batchIds);
-    [, writes] = await Promise.all([
-      upsertTrails(transaction, writes),
-      prepareBatch(inputs, filler),
-    ]);
+    const inputs = await listTrailInputs(database, batchIds);
+    [, writes] = await Promise.all([writeTrails(database, writes), prepareBatch(inputs, filler)]);
   }
-  await upsertTrails(transaction, writes);
+  await writeTrails(database, writes);
 }

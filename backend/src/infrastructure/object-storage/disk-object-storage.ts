@@ -1,4 +1,4 @@
-import { mkdir, open, rm } from 'node:fs/promises';
+import { mkdir, open, readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
@@ -36,6 +36,10 @@ export class DiskObjectStorage implements ObjectStorage {
   async getObjectStream(key: string, range?: ByteRange): Promise<Readable | null> {
     const file = await open(this.resolveKey(key)).catch(ignoreMissingFile);
     return file && file.createReadStream(range);
+  }
+
+  async listObjectNames(directory: string): Promise<string[]> {
+    return (await readdir(this.resolveKey(directory)).catch(ignoreMissingFile)) ?? [];
   }
 
   async deleteObject(key: string): Promise<void> {

@@ -41,6 +41,14 @@ function describeContract(title, startStore) {
       expect(await storage.getObjectStream('archives/missing.zip')).toBeNull();
     });
 
+    it('lists the names in a directory, empty objects included', async () => {
+      expect(await storage.listObjectNames('journal')).toEqual([]);
+      await storage.putObject('journal/one', Buffer.alloc(0));
+      await storage.putObject('journal-old/two', Buffer.alloc(0));
+
+      expect(await storage.listObjectNames('journal')).toEqual(['one']);
+    });
+
     it('deletes one key, repeatably, and then returns null for it', async () => {
       await storage.putObject('photos/cd/deleted.jpg', Buffer.from('deleted'));
       await storage.putObject('photos/cd/kept.jpg', Buffer.from('kept'));

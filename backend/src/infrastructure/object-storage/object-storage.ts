@@ -20,6 +20,8 @@ export interface ObjectStorage {
   putObjectStream(key: string, body: Readable): Promise<void>;
   /** Resolves to null when `key` does not exist. */
   getObjectStream(key: string, range?: ByteRange): Promise<Readable | null>;
+  /** Lists the last segment of each key directly under `directory`, which may not exist. */
+  listObjectNames(directory: string): Promise<string[]>;
   /** Succeeds when `key` does not exist, so a deletion can be retried. */
   deleteObject(key: string): Promise<void>;
 }

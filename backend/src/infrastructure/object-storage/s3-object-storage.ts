@@ -4,6 +4,7 @@ import {
   DeleteObjectCommand,
   GetObjectCommand,
   NoSuchKey,
+  paginateListObjectsV2,
   PutObjectCommand,
   S3Client,
   type S3ServiceException,
@@ -83,6 +84,15 @@ export class S3ObjectStorage implements ObjectStorage {
       if (error instanceof NoSuchKey) return null;
       throw error;
     }
+  }
+
+  async listObjectNames(directory: string): Promise<string[]> {
+    const input = { Bucket: this.bucket, Prefix: `${directory}/`, Delimiter: '/' };
+    const names: string[] = [];
+    for await (const { Contents = [] } of paginateListObjectsV2({ client: this.client }, input)) {
+      names.push(...Contents.map(({ Key = '' }) => Key.slice(input.Prefix.length)));
+    }
+    return names;
   }
 
   async deleteObject(key: string): Promise<void> {

@@ -10,6 +10,8 @@ interface ImportedFilesTable {
   /** Absolute, so that files of one name in two directories are distinct. */
   path: string;
   sha256: string;
+  /** False from the commit of the file's rows until its places are written. */
+  isPublished: Generated<boolean>;
   /** One line per publisher. */
   attribution: string | null;
   importedAt: Generated<Date>;

@@ -16,6 +16,9 @@ const REFRESH_INTERVAL_MS = 10_000;
 /** A set of this size is too slow to load again during a request, so it loads in the background. */
 const LARGE_SET_MIN_POINT_COUNT = 20_000;
 
+/** An import commits a bulk write every 0.1 s, so a request could otherwise load until it ends. */
+const MAX_RELOAD_COUNT = 2;
+
 /** The queries of a map without filters. */
 const DEFAULT_QUERIES: PointQuery[] = [{}, { includeWeather: true }];
 
@@ -44,15 +47,15 @@ export class PointSetCache {
     private readonly largeSetMinPointCount = LARGE_SET_MIN_POINT_COUNT,
   ) {}
 
-  /** Includes every committed write, except a bulk one while a large set is loading again. */
-  async getPointSet(query: PointQuery): Promise<PointSet> {
+  /** Includes every committed write, except a bulk one while its set is loading again. */
+  async getPointSet(query: PointQuery, reloadCount = 0): Promise<PointSet> {
     const entry = this.states.get(formatCacheKey(query));
     // A shared load may have started before a write that this request must see.
     const previousState = entry?.current ?? (await this.loadState(query));
     const state = await updatePointState(this.dependencies, previousState);
-    if (!state || (state.isStale && !this.isLarge(state))) {
+    if (!state || (state.isStale && !this.isLarge(state) && reloadCount < MAX_RELOAD_COUNT)) {
       await this.loadState(query);
-      return this.getPointSet(query);
+      return this.getPointSet(query, reloadCount + 1);
     }
     if (entry) entry.current = state;
     const isReplaced = entry && this.states.peek(formatCacheKey(query)) !== entry;

@@ -2,7 +2,6 @@ import type { Decision, DecisionInput } from '@vadrouille/domain/moderation/deci
 import type { PlaceEdit } from '@vadrouille/domain/moderation/edits';
 
 import { ConflictError, NotFoundError } from '../../http/http-error';
-import { tryShareImportLock } from '../../importers/pipeline/import.repository';
 import type { Database } from '../../infrastructure/database/database';
 import { OVERRIDE_COLUMN_GROUPS } from '../catalogue/catalogue.tables';
 import { updatePlace } from '../submissions/place-editing.repository';
@@ -61,10 +60,6 @@ export async function applyPlaceEdit(
   { descriptionEn, ...fields }: Omit<PlaceEdit, 'reason'>,
 ): Promise<DecisionOutcome> {
   const original = await lockExistingPlace(transaction, placeId);
-  // A running import has read the overrides already, so it could overwrite this edit.
-  if (original.source === 'catalogue' && !(await tryShareImportLock(transaction))) {
-    throw new ConflictError('import_running', 'A catalogue place cannot change during an import');
-  }
   await editPlace(transaction, placeId, fields);
   if (descriptionEn !== undefined) {
     await updatePlace(transaction, placeId, { descriptionEn: descriptionEn || null });

@@ -10,8 +10,12 @@ import type { Database } from '../../infrastructure/database/database';
 import { prepareStatement } from '../../infrastructure/database/prepared-statements';
 import { buildSearchVector, type SearchDocument } from '../../infrastructure/search/search-vector';
 import { flushPendingList } from '../../infrastructure/search/search-vectors.repository';
+import { splitBatches } from '../../infrastructure/split-batches';
 import { BAND_MIN_POPULARITIES } from './place-relevance';
 import type { PlacesTable } from './places.tables';
+
+/** A submission waits for an uncommitted insertion of one of its words, so each is kept short. */
+const BATCH_WORD_COUNT = 2000;
 
 type SearchablePlace = Pick<
   PlacesTable,
@@ -28,7 +32,7 @@ function createSearchDocument(place: SearchablePlace): Required<SearchDocument> 
   };
 }
 
-/** For a bulk writer, which stores the vector with its row and then calls `indexPlaceWords`. */
+/** For a bulk writer, which stores the vector with its row and calls `indexPlaceWords`. */
 export function buildPlaceSearchVector(place: SearchablePlace): string {
   return buildSearchVector(createSearchDocument(place));
 }
@@ -50,13 +54,19 @@ export async function indexPlaceWords(
     .filter((word) => isCorrectableWord(word) && !STOP_WORDS.has(word))
     // Concurrent writers that insert in the same order cannot deadlock.
     .sort();
-  const keyLists = words.map((word) => listDeletionKeys(word).join(' '));
-  await sql`
-    INSERT INTO search_words (word, deletion_keys)
-    SELECT word, string_to_array(key_list, ' ')
-    FROM unnest(${words}::text[], ${keyLists}::text[]) AS input (word, key_list)
-    ON CONFLICT DO NOTHING
-  `.execute(database);
+  for (const batchWords of splitBatches(words, BATCH_WORD_COUNT)) {
+    const keyLists = batchWords.map((word) => listDeletionKeys(word).join(' '));
+    await sql`
+      INSERT INTO search_words (word, deletion_keys)
+      SELECT word, string_to_array(key_list, ' ')
+      FROM unnest(${batchWords}::text[], ${keyLists}::text[]) AS input (word, key_list)
+      ON CONFLICT DO NOTHING
+    `.execute(database);
+  }
+}
+
+/** Call it after writing places or their words. */
+export async function flushSearchIndexes(database: Database): Promise<void> {
   await flushPendingList(database, 'search_words_deletion_keys_index');
   await flushPendingList(database, 'places_search_index');
   await flushPendingList(database, 'places_prominent_search_index');
@@ -78,6 +88,7 @@ export async function indexPlaces(database: Database, placeIds: readonly string[
   const vectorRows = rows.map((row) => ({ id: row.id, searchVector: buildPlaceSearchVector(row) }));
   await updateRows(database, 'places', 'id', vectorRows);
   await indexPlaceWords(database, rows);
+  await flushSearchIndexes(database);
 }
 
 /** Lists, in alphabetical order, a superset of the indexed words within one edit of `words`. */

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 
 import { updateRows } from '../../infrastructure/database/bulk-write';
 import type { Database } from '../../infrastructure/database/database';
+import { lockPlaces } from '../places/place-locks.repository';
 
 export interface PlaceActivity extends CommunityActivity {
   id: string;
@@ -24,9 +25,7 @@ export async function lockPlaceActivities(
   placeIds: readonly string[],
 ): Promise<PlaceActivity[]> {
   // The totals need a snapshot taken after the lock, so they are a statement of their own.
-  await sql`
-    SELECT FROM places WHERE id = ANY(${placeIds}) ORDER BY id FOR NO KEY UPDATE
-  `.execute(transaction);
+  await lockPlaces(transaction, placeIds);
   // SKIP LOCKED passes over a photo whose deletion waits for this place, which would deadlock.
   const { rows } = await sql<PlaceActivity>`
     SELECT id, notability, ratings.*,

@@ -47,7 +47,7 @@ export async function stageCoast(
   await sql`
     CREATE TEMPORARY TABLE held_coastlines ON COMMIT DROP AS
     SELECT geometry AS line FROM osm_coastlines
-    -- The lines of a replaced extract stay in the view until the import commits.
+    -- The lines of a replaced extract stay in the view until the import is published.
     WHERE extract_id IN (SELECT id FROM osm_extracts);
     CREATE INDEX ON held_coastlines USING gist (line);
     CREATE TEMPORARY TABLE unmatched_points (point geometry) ON COMMIT DROP;

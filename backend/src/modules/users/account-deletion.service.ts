@@ -1,26 +1,43 @@
 import { runTransaction } from '../../infrastructure/database/transaction';
+import { enqueueJob } from '../../infrastructure/jobs/jobs.repository';
 import type { ServerDependencies } from '../../server-dependencies';
 import { recordChallengeResults } from '../challenges/challenge-results.service';
 import { revokeSignInCode } from '../auth/sign-in.service';
 import { deleteUserContributions } from '../community/contribution-deletion.service';
 import { deleteUserDangers } from '../dangers/dangers.service';
-import { deleteUser, lockUser } from './users.repository';
+import { listDeletedUserIds, recordDeletion, recordDeletionJob } from './deletion-journal';
+import { lockUserContent } from './deletion-locks.repository';
+import { deleteUser, filterExistingUserIds, lockUser } from './users.repository';
+
+type Dependencies = Pick<ServerDependencies, 'database' | 'objectStorage' | 'clock' | 'authSecret'>;
 
 /**
  * Deletes an account in one transaction, which also queues the job that deletes its files. Foreign
  * keys delete or anonymize the rows that no step here handles.
  */
 export async function deleteAccount(
-  { database, clock, authSecret }: Pick<ServerDependencies, 'database' | 'clock' | 'authSecret'>,
+  { database, objectStorage, clock, authSecret }: Dependencies,
   userId: string,
 ): Promise<void> {
   await recordChallengeResults({ database, clock });
   await runTransaction(database, async (transaction) => {
+    await lockUserContent(transaction, userId);
     const user = await lockUser(transaction, userId);
     if (!user) return;
     await deleteUserDangers(transaction, userId, clock.getNow());
     await deleteUserContributions(transaction, userId);
     await revokeSignInCode({ database: transaction, authSecret }, user.email);
     await deleteUser(transaction, userId);
+    await enqueueJob(transaction, recordDeletionJob, { userId });
   });
+  // The job repeats this write until it succeeds.
+  await recordDeletion(objectStorage, userId).catch(() => undefined);
+}
+
+/** Deletes again the accounts that a restored backup contains. Returns their number. */
+export async function replayAccountDeletions(dependencies: Dependencies): Promise<number> {
+  const deletedUserIds = await listDeletedUserIds(dependencies.objectStorage);
+  const userIds = await filterExistingUserIds(dependencies.database, deletedUserIds);
+  for (const userId of userIds) await deleteAccount(dependencies, userId);
+  return userIds.length;
 }

@@ -8,6 +8,14 @@ export function findUserByEmail(database: Database, email: string): Promise<User
   return database.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
 }
 
+export async function filterExistingUserIds(
+  database: Database,
+  userIds: readonly string[],
+): Promise<string[]> {
+  const query = database.selectFrom('users').where('id', '=', sql<string>`ANY(${userIds})`);
+  return (await query.select('id').execute()).map(({ id }) => id);
+}
+
 /** Returns the account of `user.email`, which is inserted when it does not exist. */
 export function findOrInsertUser(
   database: Database,

@@ -1,5 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
-
 import { sql } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/database';
@@ -7,36 +5,37 @@ import { flushPendingList } from '../../infrastructure/search/search-vectors.rep
 import type { PlaceRow } from '../places/places.repository';
 import type { PlaceWeatherTable } from './weather.tables';
 
-const BATCH_ROW_COUNT = 400;
+const LOCK_KEY = sql`hashtext('place weather')`;
 
 export type PlacePosition = Pick<
   PlaceRow,
   'id' | 'category' | 'lat' | 'lon' | 'elevationM' | 'popularity'
 >;
 
+export async function acquireRefreshLock(transaction: Database): Promise<void> {
+  await sql`SELECT pg_advisory_xact_lock_shared(${LOCK_KEY})`.execute(transaction);
+}
+
 /** Without it, a place inserted during a forecast import would keep the data of the previous run. */
-export async function acquireRefreshLock(
-  transaction: Database,
-  mode: 'shared' | 'exclusive',
-): Promise<void> {
-  const lockFunction =
-    mode === 'shared' ? sql`pg_advisory_xact_lock_shared` : sql`pg_advisory_xact_lock`;
-  await sql`SELECT ${lockFunction}(hashtext('place weather'))`.execute(transaction);
+export async function waitForRunningRefreshes(database: Database): Promise<void> {
+  await sql`SELECT pg_advisory_xact_lock(${LOCK_KEY})`.execute(database);
 }
 
 /** Sorted by popularity, so that rows are stored in the order in which lists read them. */
+export async function listPlaceIds(database: Database): Promise<string[]> {
+  const query = database.selectFrom('places').select('id').orderBy('popularity').orderBy('id');
+  return (await query.execute()).map(({ id }) => id);
+}
+
 export function listPlacePositions(
   database: Database,
-  placeIds?: readonly string[],
+  placeIds: readonly string[],
 ): Promise<PlacePosition[]> {
-  const query = database
+  return database
     .selectFrom('places')
     .select(['id', 'category', 'lat', 'lon', 'elevationM', 'popularity'])
-    .orderBy('popularity')
-    .orderBy('id');
-  return (
-    placeIds ? query.where('id', '=', sql<string>`ANY(${placeIds}::uuid[])`) : query
-  ).execute();
+    .where('id', '=', sql<string>`ANY(${placeIds}::uuid[])`)
+    .execute();
 }
 
 /** Returns `rowCount` rows. Ids are unrelated to position, so the rows are spread over France. */
@@ -52,36 +51,26 @@ export function samplePlaceWeather(
     .execute();
 }
 
-/** Builds each batch of rows while the server writes the previous one. */
 export async function savePlaceWeather(
   database: Database,
-  places: readonly PlacePosition[],
-  buildRow: (place: PlacePosition) => PlaceWeatherTable,
+  rows: readonly PlaceWeatherTable[],
 ): Promise<void> {
-  const serializeBatch = (start: number): string =>
-    JSON.stringify(places.slice(start, start + BATCH_ROW_COUNT).map(buildRow));
-  let json = serializeBatch(0);
-  for (let start = 0; start < places.length; start += BATCH_ROW_COUNT) {
-    // An existing row keeps its copied columns, which the trigger may have changed meanwhile.
-    const statement = sql`
-      INSERT INTO place_weather
-      SELECT * FROM json_to_recordset(${json}) AS batch (
-        "placeId" uuid, "placePopularity" integer, "firstDay" integer, "lastDay" integer,
-        "datedKeys" integer[], "typicalKeys" smallint[], "bestMonths" smallint[],
-        "datedCodes" smallint[], "typicalCodes" smallint[],
-        "placeCategory" text, "placeLat" float8, "placeLon" float8
-      )
-      ON CONFLICT (place_id) DO UPDATE SET
-        first_day = excluded.first_day, last_day = excluded.last_day,
-        dated_keys = excluded.dated_keys, typical_keys = excluded.typical_keys,
-        dated_codes = excluded.dated_codes, typical_codes = excluded.typical_codes,
-        best_months = excluded.best_months
-      WHERE place_weather IS DISTINCT FROM excluded`;
-    [, json] = await Promise.all([
-      statement.execute(database),
-      setImmediate(start + BATCH_ROW_COUNT).then(serializeBatch),
-    ]);
-  }
+  // An existing row gets its copied columns from the trigger on `places`.
+  await sql`
+    INSERT INTO place_weather
+    SELECT * FROM json_to_recordset(${JSON.stringify(rows)}) AS batch (
+      "placeId" uuid, "placePopularity" integer, "firstDay" integer, "lastDay" integer,
+      "datedKeys" integer[], "typicalKeys" smallint[], "bestMonths" smallint[],
+      "datedCodes" smallint[], "typicalCodes" smallint[],
+      "placeCategory" text, "placeLat" float8, "placeLon" float8
+    )
+    ON CONFLICT (place_id) DO UPDATE SET
+      first_day = excluded.first_day, last_day = excluded.last_day,
+      dated_keys = excluded.dated_keys, typical_keys = excluded.typical_keys,
+      dated_codes = excluded.dated_codes, typical_codes = excluded.typical_codes,
+      best_months = excluded.best_months
+    WHERE place_weather IS DISTINCT FROM excluded
+  `.execute(database);
   await flushPendingList(database, 'place_weather_keys_index');
 }
 

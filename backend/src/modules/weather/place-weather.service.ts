@@ -8,14 +8,17 @@ import { addDays, getEpochDay, listDates } from '@vadrouille/domain/weather/pari
 import type { Database } from '../../infrastructure/database/database';
 import { loadHeldForecast } from '../forecast/forecast.service';
 import type { HeldForecast } from '../forecast/sample-forecast';
+import { writePlaceBatches } from '../places/place-batches.service';
 import { encodeDay } from './day-code';
 import {
   acquireRefreshLock,
   analyzePlaceWeather,
+  listPlaceIds,
   listPlacePositions,
   type PlacePosition,
   samplePlaceWeather,
   savePlaceWeather,
+  waitForRunningRefreshes,
 } from './place-weather.repository';
 import { createWeatherPoint, resolvePointWeather } from './point-weather';
 import { listDatedKeys, listTypicalKeys } from './search-keys';
@@ -68,19 +71,26 @@ function buildWeatherRow(
 }
 
 /**
- * Recomputes the search data of `placeIds`, or of every place. Call it last in the transaction that
- * stores a forecast run, inserts a place, or changes a place's position or altitude.
+ * Recomputes the search data of `placeIds`. Call it last in the transaction that inserts a place, or
+ * changes its position or altitude.
  */
 export async function refreshPlaceWeather(
-  database: Database,
-  placeIds?: readonly string[],
+  transaction: Database,
+  placeIds: readonly string[],
 ): Promise<void> {
-  await acquireRefreshLock(database, placeIds ? 'shared' : 'exclusive');
-  const forecast = await loadHeldForecast(database);
+  await acquireRefreshLock(transaction);
+  const forecast = await loadHeldForecast(transaction);
   const range = computeDatedRange(forecast);
-  const places = await listPlacePositions(database, placeIds);
-  await savePlaceWeather(database, places, (place) => buildWeatherRow(place, forecast, range));
-  if (!placeIds) await analyzePlaceWeather(database);
+  const places = await listPlacePositions(transaction, placeIds);
+  const rows = places.map((place) => buildWeatherRow(place, forecast, range));
+  await savePlaceWeather(transaction, rows);
+}
+
+/** Call it once a forecast run is committed. `database` must not be a transaction. */
+export async function refreshAllPlaceWeather(database: Database): Promise<void> {
+  await waitForRunningRefreshes(database);
+  await writePlaceBatches(database, await listPlaceIds(database), refreshPlaceWeather);
+  await analyzePlaceWeather(database);
 }
 
 /** Recomputes a sample of the stored rows, and returns true if any differs. */

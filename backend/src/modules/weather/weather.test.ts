@@ -8,11 +8,11 @@ import { beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { importGeneratedRun } from '../../../../dev/server/forecast/generated-run';
 import { startFileBackend, startTestBackend } from '../../../../test/backend-fixture';
+import { waitForBlockedSessions } from '../../../../test/blocked-sessions';
 import { insertPlace } from '../../../../test/factories/place-factory';
 import { getAllItems, getPage } from '../../../../test/list-requests';
 import { editPlace } from '../submissions/place-editing.service';
-import { acquireRefreshLock } from './place-weather.repository';
-import { isPlaceWeatherStale, refreshPlaceWeather } from './place-weather.service';
+import { isPlaceWeatherStale, refreshAllPlaceWeather } from './place-weather.service';
 import { refreshStaleWeatherJob } from './weather.jobs';
 
 const RUN_TIME = '2027-07-14T10:00Z';
@@ -309,17 +309,14 @@ it('detects and refreshes search data that an earlier release computed', async (
   expect(await getAllItems(server, { bestMonth: '7' })).toEqual(expected);
 });
 
-it('edits a place during a refresh of every place, without a deadlock', async () => {
+it('keeps the weather of a place that is edited during a refresh of every place', async () => {
   const { id } = await insertPlace(database, { status: 'pending', category: 'lake' });
-  const blockedSessions = sql`
-    SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'advisory'`;
-  let edit;
+  let refresh;
   await database.transaction().execute(async (transaction) => {
-    await acquireRefreshLock(transaction, 'exclusive');
-    edit = database.transaction().execute((other) => editPlace(other, id, { category: 'beach' }));
-    await vi.waitUntil(async () => (await blockedSessions.execute(database)).rows.length, 10_000);
-    await refreshPlaceWeather(transaction);
+    await editPlace(transaction, id, { category: 'beach', lat: 43.2, lon: 5.5 });
+    refresh = refreshAllPlaceWeather(database);
+    await waitForBlockedSessions(database);
   });
-  await edit;
+  await refresh;
   expect(await isPlaceWeatherStale(database)).toBe(false);
 });

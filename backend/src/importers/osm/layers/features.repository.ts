@@ -77,9 +77,24 @@ export async function createPartition(transaction: Database, extractId: number):
   `.execute(transaction);
 }
 
-/** Blocks every reader of the map until the transaction ends. */
-export async function dropPartition(transaction: Database, extractId: number): Promise<void> {
-  await sql`DROP TABLE ${getPartition(extractId)}`.execute(transaction);
+/** Drops the partitions of deleted extracts. It blocks no reader, and cannot run in a transaction. */
+export async function dropReplacedPartitions(database: Database): Promise<void> {
+  // After an interruption, `inhdetachpending` is true, or null for a table that is already detached.
+  const { rows } = await sql<{ tableName: string; isDetachPending: boolean | null }>`
+    SELECT relname AS table_name, inhdetachpending AS is_detach_pending
+    FROM pg_class LEFT JOIN pg_inherits ON inhrelid = oid
+    WHERE relname ~ '^osm_features_[0-9]+$' AND pg_table_is_visible(oid)
+      AND relname NOT IN (SELECT 'osm_features_' || id FROM osm_extracts)
+    ORDER BY inhdetachpending DESC
+  `.execute(database);
+  for (const { tableName, isDetachPending } of rows) {
+    const partition = sql.raw(tableName);
+    if (isDetachPending !== null) {
+      const mode = isDetachPending ? sql`FINALIZE` : sql`CONCURRENTLY`;
+      await sql`ALTER TABLE osm_features DETACH PARTITION ${partition} ${mode}`.execute(database);
+    }
+    await sql`DROP TABLE ${partition}`.execute(database);
+  }
 }
 
 /**

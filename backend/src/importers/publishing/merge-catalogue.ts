@@ -1,0 +1,40 @@
+import { setImmediate } from 'node:timers/promises';
+
+import { createGeography, type Geography } from '../../geography/create-geography';
+import { listBoundaries } from '../boundaries/boundaries.repository';
+import { buildCatalogue } from '../catalogue/build-catalogue';
+import type { CataloguePlace } from '../catalogue/catalogue-place';
+import { assignElevations } from '../elevation/assign-elevations';
+import { listGazetteerEntries } from '../gazetteer/gazetteer.repository';
+import { listImportedPhotos } from '../photos/imported-photos.repository';
+import type { ImportContext } from '../pipeline/import-context';
+import { listSourceRecords } from '../sources/source-records.repository';
+import { countReadRows } from './count-read-rows';
+
+export interface MergedCatalogue {
+  places: CataloguePlace[];
+  geography: Geography;
+}
+
+/** Rebuilds the catalogue in memory from every stored source record. It writes no place. */
+export async function mergeCatalogue(context: ImportContext): Promise<MergedCatalogue> {
+  const { transaction, reportProgress, duringMerge } = context;
+  const geography = createGeography({
+    gazetteer: await listGazetteerEntries(transaction),
+    departments: await listBoundaries(transaction, 'department'),
+    regions: await listBoundaries(transaction, 'region'),
+  });
+  const photos = await listImportedPhotos(transaction);
+  const storedRecords = await listSourceRecords(transaction);
+  reportProgress(`Merging ${storedRecords.length} source records`);
+  const records = storedRecords.map(({ record }) => record);
+  const photographedSourceIds = new Set(photos.map((photo) => photo.sourceId));
+  const [catalogue] = await Promise.all([
+    // The merge blocks the event loop, so it starts once the first statement is sent.
+    setImmediate().then(() => buildCatalogue(records, geography, photographedSourceIds)),
+    ...duringMerge.map((runStatement) => runStatement()),
+  ]);
+  countReadRows(context, storedRecords, catalogue);
+  await assignElevations(transaction, catalogue.places, geography);
+  return { places: catalogue.places, geography };
+}
