@@ -35,6 +35,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: jest.fn(() => null),
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./modalMock'));
 jest.mock('react-native-maps', () => require('./nativeMapsMock'));
 jest.mock('expo-secure-store', () => require('./secureStoreMock'));
 jest.mock('expo-notifications', () => require('./notificationsMock'));

@@ -9,6 +9,8 @@ export interface ToastContent {
   /** An error stays until it is dismissed; a neutral toast expires. */
   tone?: 'neutral' | 'error';
   action?: { label: ToastText; onPress: () => void };
+  /** Set by `showRemovalToast`: what its action calls, from the latest removal to the earliest. */
+  restorers?: (() => void)[];
 }
 
 /** One slot per tone, so that a confirmation never replaces an unread error. */
@@ -18,9 +20,29 @@ const useToastStore = create<{ toasts: ToastContent[] }>(() => ({ toasts: [] }))
 export const useActionBarStore = create<{ height: number }>(() => ({ height: 0 }));
 
 export function showToast({ tone = 'neutral', ...content }: ToastContent): void {
+  // A message without an action leaves a removal undoable.
+  const isKept = (toast: ToastContent): boolean =>
+    toast.tone !== tone || (toast.restorers !== undefined && !content.action);
   useToastStore.setState(({ toasts }) => ({
-    toasts: [...toasts.filter((toast) => toast.tone !== tone), { ...content, tone }],
+    toasts: [...toasts.filter(isKept), { ...content, tone }],
   }));
+}
+
+/** Offers to undo a removal. One made while the offer stands joins it, and Undo restores them all. */
+export function showRemovalToast(message: string, restoreItem: () => void): void {
+  const earlierRestorers = useToastStore
+    .getState()
+    .toasts.flatMap((toast) => toast.restorers ?? []);
+  const restorers = [restoreItem, ...earlierRestorers];
+  const count = restorers.length;
+  showToast({
+    message: count === 1 ? message : (t): string => t('removedItems', { ns: 'plan', count }),
+    restorers,
+    action: {
+      label: (t) => t('actions.undo'),
+      onPress: () => restorers.forEach((restore) => restore()),
+    },
+  });
 }
 
 export function dismissToast(dismissedToast: ToastContent): void {

@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useState } from 'react';
 
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { createApiClient } from '@/services/api/apiClient';
 import { createQueryClient } from '@/services/api/queryClient';
 import { ApiContext } from '@/services/api/useApi';
@@ -22,7 +23,9 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactEl
     <ServicesContext value={services}>
       <ApiContext value={apiClient}>
         <QueryClientProvider client={queryClient}>
-          <PreferencesProvider>{children}</PreferencesProvider>
+          <PreferencesProvider>
+            <DoubleTapGuard>{children}</DoubleTapGuard>
+          </PreferencesProvider>
         </QueryClientProvider>
       </ApiContext>
     </ServicesContext>

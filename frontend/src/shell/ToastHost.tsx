@@ -15,7 +15,7 @@ export function ToastHost(): ReactElement {
   return (
     <View aria-live="polite" style={[styles.host, { bottom }]}>
       {toasts.map((toast) => (
-        <Toast key={toast.tone} toast={toast} />
+        <Toast key={toast.restorers ? 'removal' : toast.tone} toast={toast} />
       ))}
     </View>
   );

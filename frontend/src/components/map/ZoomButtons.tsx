@@ -11,12 +11,14 @@ export function ZoomButtons({ mapRef }: { mapRef: RefObject<MapHandle | null> })
     <>
       <IconButton
         variant="surface"
+        isRepeatable
         icon="add"
         label={t('zoomIn')}
         onPress={() => mapRef.current?.changeZoom(1)}
       />
       <IconButton
         variant="surface"
+        isRepeatable
         icon="remove"
         label={t('zoomOut')}
         onPress={() => mapRef.current?.changeZoom(-1)}

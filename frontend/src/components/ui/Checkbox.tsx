@@ -26,6 +26,7 @@ export function Checkbox({
   return (
     <PressableScale
       role="checkbox"
+      isRepeatable
       aria-label={label}
       aria-checked={checked}
       onPress={() => onChange(!checked)}

@@ -1,7 +1,8 @@
 import { render, screen } from '@testing-library/react-native';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, Text, View } from 'react-native';
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
+import { advanceTime } from '../../../test/advanceTime';
 import { ModalLayer } from './ModalLayer';
 
 const STATUS_BAR_HEIGHT = 59;
@@ -20,4 +21,23 @@ test.each([
 
   const { style } = screen.UNSAFE_getByType(KeyboardAvoidingView).props;
   expect(StyleSheet.flatten(style).paddingTop).toBeGreaterThan(STATUS_BAR_HEIGHT);
+});
+
+test('a modal that replaces another appears, and is not mounted again once shown', async () => {
+  jest.useFakeTimers();
+  const createModal = (label) => (
+    <SafeAreaFrameContext value={{ x: 0, y: 0, width: 390, height: 844 }}>
+      <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
+        <ModalLayer key={label} visible label={label} alignment="center" onClose={jest.fn()}>
+          <Text>{label}</Text>
+        </ModalLayer>
+      </SafeAreaInsetsContext>
+    </SafeAreaFrameContext>
+  );
+  render(createModal('Report a danger'), { wrapper: View });
+  screen.rerender(createModal('Report a problem'));
+
+  const content = await screen.findByText('Report a problem');
+  await advanceTime(10_000);
+  expect(content).toBeOnTheScreen();
 });

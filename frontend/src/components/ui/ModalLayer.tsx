@@ -1,11 +1,15 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, Modal, Platform, StyleSheet } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 
-import { useIsMotionReduced } from './motion';
+import { blockSecondTap } from './DoubleTapGuard';
+import { IosModal } from './IosModal';
+import { HAS_NATIVE_DRIVER, useIsMotionReduced } from './motion';
+
+const FADE_DURATION_MS = 200;
 
 interface ModalLayerProps {
   visible: boolean;
@@ -30,6 +34,34 @@ function WebFocusRestorer(): null {
   return null;
 }
 
+/** A responder and not a Pressable, which would take the dialog's initial focus. */
+function Backdrop({ fadesIn, onPress }: { fadesIn: boolean; onPress: () => void }): ReactElement {
+  const { colors } = useTheme();
+  const [opacity] = useState(() => new Animated.Value(fadesIn ? 0 : 1));
+  useEffect(() => {
+    if (!fadesIn) return;
+    Animated.timing(opacity, {
+      toValue: 1,
+      duration: FADE_DURATION_MS,
+      useNativeDriver: HAS_NATIVE_DRIVER,
+    }).start();
+  }, [fadesIn, opacity]);
+
+  return (
+    <Animated.View
+      aria-hidden
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={(event) => {
+        // Stops a touch browser from sending a click to the screen underneath.
+        event.preventDefault();
+        blockSecondTap(event);
+        onPress();
+      }}
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop, opacity }]}
+    />
+  );
+}
+
 /** The backdrop and keyboard handling that sheets and dialogs share. */
 export function ModalLayer({
   visible,
@@ -37,42 +69,35 @@ export function ModalLayer({
   alignment,
   onClose,
   children,
-}: ModalLayerProps): ReactElement {
-  const { colors } = useTheme();
+}: ModalLayerProps): ReactElement | null {
   // A modal covers the window, while the inset is relative to the area below the app's top bars.
   const paddingTop = useSafeAreaFrame().y + useSafeAreaInsets().top + spacing.xl;
   const isMotionReduced = useIsMotionReduced();
+  const isIos = Platform.OS === 'ios';
+  const modalProps = {
+    'aria-label': label,
+    transparent: true,
+    statusBarTranslucent: true,
+    navigationBarTranslucent: true,
+    onRequestClose: onClose,
+    children: (
+      <>
+        {Platform.OS === 'web' && <WebFocusRestorer />}
+        <Backdrop fadesIn={isIos && !isMotionReduced} onPress={onClose} />
+        {/* An edge-to-edge Android window is not resized for the keyboard, so it needs padding too. */}
+        <KeyboardAvoidingView
+          behavior="padding"
+          onAccessibilityEscape={onClose}
+          style={[styles.layer, { justifyContent: alignment, paddingTop }]}
+        >
+          {children}
+        </KeyboardAvoidingView>
+      </>
+    ),
+  };
+  if (isIos) return visible ? <IosModal {...modalProps} /> : null;
   return (
-    <Modal
-      aria-label={label}
-      visible={visible}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={isMotionReduced ? 'none' : 'fade'}
-      onRequestClose={onClose}
-    >
-      {Platform.OS === 'web' && <WebFocusRestorer />}
-      {/* A responder and not a Pressable, which would take the dialog's initial focus. */}
-      <View
-        aria-hidden
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={(event) => {
-          // Stops a touch browser from sending a click to the screen underneath.
-          event.preventDefault();
-          onClose();
-        }}
-        style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
-      />
-      {/* An edge-to-edge Android window is not resized for the keyboard, so it needs padding too. */}
-      <KeyboardAvoidingView
-        behavior="padding"
-        onAccessibilityEscape={onClose}
-        style={[styles.layer, { justifyContent: alignment, paddingTop }]}
-      >
-        {children}
-      </KeyboardAvoidingView>
-    </Modal>
+    <Modal {...modalProps} visible={visible} animationType={isMotionReduced ? 'none' : 'fade'} />
   );
 }
 

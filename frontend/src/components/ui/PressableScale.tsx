@@ -11,6 +11,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { blockSecondTap } from './DoubleTapGuard';
 import { HAS_NATIVE_DRIVER, useIsMotionReduced } from './motion';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
@@ -23,6 +24,8 @@ const SCALE_DURATION_MS = 100;
 export interface PressableScaleProps extends Omit<PressableProps, 'style'> {
   ref?: Ref<View>;
   style?: StyleProp<ViewStyle>;
+  /** Accepts taps in quick succession, as a stepper must. Otherwise a double tap is one press. */
+  isRepeatable?: boolean;
 }
 
 /** react-native-web ignores Space on a toggle, and Enter on a link that has no `href`. */
@@ -43,6 +46,7 @@ function playPressHaptics(): void {
 /** The base of every control. The web's focus ring is in `shell/useSystemAppearance.web.ts`. */
 export function PressableScale({
   role = 'button',
+  isRepeatable = false,
   style,
   disabled,
   onPress,
@@ -64,6 +68,7 @@ export function PressableScale({
   }
 
   function handlePress(event: GestureResponderEvent): void {
+    if (!isRepeatable) blockSecondTap(event);
     playPressHaptics();
     onPress?.(event);
   }

@@ -30,7 +30,7 @@ interface TextEntrySheetProps {
   /** Shown and announced under the field. */
   statusMessage?: string;
   deleteAction?: DeleteAction;
-  /** Shown in place of the form, since iOS cannot reliably replace one sheet with another. */
+  /** Replaces the form without closing the sheet. */
   page?: SheetPage;
   /** Receives valid, normalized text. The sheet stays open until the caller unmounts it. */
   onSubmit: (text: string) => void;

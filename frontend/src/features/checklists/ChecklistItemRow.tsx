@@ -13,7 +13,7 @@ import { StyleSheet, View } from 'react-native';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { IconButton } from '@/components/ui/IconButton';
 import { TextEntrySheet } from '@/components/ui/TextEntrySheet';
-import { showToast } from '@/services/toasts';
+import { showRemovalToast } from '@/services/toasts';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { updateChecklist } from './checklistsStore';
@@ -49,10 +49,7 @@ export const ChecklistItemRow = memo(function ChecklistItemRow({
 
   function deleteItemWithUndo(): void {
     updateChecklist(checklistId, (checklist) => deleteItem(checklist, item.id));
-    showToast({
-      message: t('item.deleted', { text }),
-      action: { label: t('common:actions.undo'), onPress: restoreItem },
-    });
+    showRemovalToast(t('item.deleted', { text }), restoreItem);
   }
 
   return (

@@ -4,8 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TextEntrySheet } from '@/components/ui/TextEntrySheet';
+import { showRemovalToast } from '@/services/toasts';
 
-import { deleteChecklist, updateChecklist } from './checklistsStore';
+import { deleteChecklistReversibly, updateChecklist } from './checklistsStore';
 
 interface EditChecklistSheetProps {
   checklist: Checklist;
@@ -31,11 +32,11 @@ export function EditChecklistSheet({ checklist, onClose }: EditChecklistSheetPro
       onClose={onClose}
       deleteAction={{
         label: t('delete.open'),
-        question: {
-          title: t('delete.title'),
-          message: t('delete.message', { title: checklist.title }),
-        },
-        onDelete: () => deleteChecklist(checklist.id),
+        onDelete: () =>
+          showRemovalToast(
+            t('delete.done', { title: checklist.title }),
+            deleteChecklistReversibly(checklist),
+          ),
       }}
     />
   );

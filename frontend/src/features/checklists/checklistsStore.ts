@@ -54,6 +54,20 @@ export function deleteChecklist(checklistId: string): void {
   updateChecklists((checklists) => checklists.filter(({ id }) => id !== checklistId));
 }
 
+/** Returns a function that restores `checklist` at its index, over a newer one of its place. */
+export function deleteChecklistReversibly(checklist: Checklist): () => void {
+  const index = checklistsStore.getState().checklists.findIndex(({ id }) => id === checklist.id);
+  deleteChecklist(checklist.id);
+  const remainingIds = new Set(checklistsStore.getState().checklists.map(({ id }) => id));
+  return () =>
+    updateChecklists((checklists) => {
+      const others = checklists.filter(
+        ({ id, place }) => remainingIds.has(id) || !place || place.id !== checklist.place?.id,
+      );
+      return [...others.slice(0, index), checklist, ...others.slice(index)];
+    });
+}
+
 export function moveChecklistToFront(checklistId: string): void {
   updateChecklists((checklists) => [
     ...checklists.filter(({ id }) => id === checklistId),

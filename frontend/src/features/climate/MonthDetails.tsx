@@ -30,6 +30,7 @@ export function MonthDetails({
     <View testID="climate-month" aria-live="polite" style={styles.details}>
       <View style={styles.header}>
         <IconButton
+          isRepeatable
           icon="chevron-left"
           label={t('previousMonth')}
           onPress={() => onSelectMonth(shiftMonthNumber(selectedMonth, -1))}
@@ -46,6 +47,7 @@ export function MonthDetails({
           </Text>
         </View>
         <IconButton
+          isRepeatable
           icon="chevron-right"
           label={t('nextMonth')}
           onPress={() => onSelectMonth(shiftMonthNumber(selectedMonth, 1))}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { showToast } from '@/services/toasts';
+import { showRemovalToast, showToast } from '@/services/toasts';
 
 import {
   addFavorite,
@@ -19,16 +19,12 @@ interface FavoriteButtonProps {
 }
 
 export function FavoriteButton({ place, variant = 'plain' }: FavoriteButtonProps): ReactElement {
-  const { t } = useTranslation(['favorites', 'common']);
+  const { t } = useTranslation('favorites');
   const isFavorite = useFavorite(place.id) !== undefined;
 
   function toggleFavorite(): void {
     if (isFavorite) {
-      const restoreFavorite = removeFavorite(place);
-      showToast({
-        message: t('removed'),
-        action: { label: t('common:actions.undo'), onPress: restoreFavorite },
-      });
+      showRemovalToast(t('removed'), removeFavorite(place));
     } else if (canAddFavorite()) {
       addFavorite(place);
     } else {

@@ -5,6 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { blockSecondTap } from '@/components/ui/DoubleTapGuard';
 import { IconButton } from '@/components/ui/IconButton';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { radii, spacing } from '@/theme/metrics';
@@ -32,7 +33,15 @@ export function PlaceMapPreview({ place, style, ...mapProps }: PlaceMapPreviewPr
 
   return (
     <View style={[styles.frame, style]}>
-      <Pressable accessible={false} tabIndex={-1} onPress={openMap} style={StyleSheet.absoluteFill}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={(event) => {
+          blockSecondTap(event);
+          openMap();
+        }}
+        style={StyleSheet.absoluteFill}
+      >
         {isFocused && <PlaceMap {...mapProps} place={place} isInteractive={false} />}
       </Pressable>
       <IconButton

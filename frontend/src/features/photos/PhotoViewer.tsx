@@ -104,6 +104,7 @@ function PhotoPager({ photos, index, onEndReached, onClose }: PhotoViewerProps):
         {photos.length > 1 && (
           <>
             <IconButton
+              isRepeatable
               icon="chevron-left"
               label={t('previous')}
               color="onScrim"
@@ -111,6 +112,7 @@ function PhotoPager({ photos, index, onEndReached, onClose }: PhotoViewerProps):
               onPress={() => scrollToPhoto(index - 1)}
             />
             <IconButton
+              isRepeatable
               icon="chevron-right"
               label={t('next')}
               color="onScrim"

@@ -1,10 +1,12 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import weatherReport from '../../../../test/fixtures/weather-report.json';
+import { advanceTime } from '../../../test/advanceTime';
 import { createPlaceRoutes, TEST_PLACE } from '../../../test/createPlaceRoutes';
 import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 import { setDeviceLanguage } from '../../../test/setDeviceLanguage';
+import { tapElement } from '../../../test/tapElement';
 
 /** Version 1 of both storage entries. Every later release must open them: do not edit. */
 const STORED_PLACE_V1 = {
@@ -68,7 +70,7 @@ it('creates the checklist of a place, whose unedited items follow the language',
   expect(screen.getByRole('checkbox', { checked: true })).toHaveAccessibleName('Water');
 });
 
-it('undoes an item deletion, and confirms a reset and a checklist deletion', async () => {
+it('undoes the deletion of items and of their checklist, and confirms a reset', async () => {
   await renderApp('/plan', { storage });
   await pressButton('Edit item: Water');
   await pressButton('Delete item');
@@ -81,10 +83,13 @@ it('undoes an item deletion, and confirms a reset and a checklist deletion', asy
   await pressButton('Reset');
   expect(screen.getByText('0 of 3 packed')).toBeOnTheScreen();
 
+  await pressButton('Edit item: Poles');
+  await pressButton('Delete item');
   await pressButton('Edit checklist: Boucle des crêtes');
   await pressButton('Delete checklist');
-  await pressButton('Delete');
   expect(screen.getByText('No checklists yet')).toBeOnTheScreen();
+  await pressButton('Undo');
+  expectItems(['Poles', 'Water', 'Carte IGN']);
 });
 
 it('validates typed text, and asks before discarding it', async () => {
@@ -114,6 +119,37 @@ it('lists stored favorites, and undoes a removal', async () => {
   expect(screen.getByText('No favourites yet')).toBeOnTheScreen();
   await pressButton('Undo');
   expect(screen.getByText('Boucle des crêtes')).toBeOnTheScreen();
+});
+
+it('removes one favorite on a double tap, and restores several removals in order', async () => {
+  const places = ['Arcs', 'Bauges', 'Chablais'].map((name, index) => ({
+    ...STORED_PLACE_V1,
+    id: STORED_PLACE_V1.id.replace(/9$/, String(index)),
+    name,
+  }));
+  const entry = JSON.stringify({ version: 1, state: { places } });
+  await renderApp('/plan?segment=favorites', { storage: { 'vadrouille.favorites': entry } });
+  const listHearts = () => screen.getAllByRole('button', { name: /^Remove from favourites/ });
+  const listNames = () => listHearts().map(({ props }) => props.accessibilityLabel.split(': ')[1]);
+
+  await tapElement(listHearts()[0]);
+  await advanceTime(150);
+  await tapElement(listHearts()[0], { pageX: 108, pageY: 94 });
+  expect(listNames()).toEqual(['Bauges', 'Chablais']);
+
+  await advanceTime(400);
+  await tapElement(listHearts()[0]);
+  expect(screen.getByText('2 items removed')).toBeOnTheScreen();
+  await tapElement(screen.getByRole('button', { name: 'Undo' }), { pageY: 700 });
+  expect(listNames()).toEqual(['Arcs', 'Bauges', 'Chablais']);
+});
+
+it('accepts quick taps on check boxes', async () => {
+  await renderApp('/plan', { storage });
+  for (const name of ['Water', 'Carte IGN', 'Poles', 'Poles']) {
+    await tapElement(screen.getByRole('checkbox', { name }));
+  }
+  expect(screen.getByText('All packed')).toBeOnTheScreen();
 });
 
 describe('a dated plan', () => {

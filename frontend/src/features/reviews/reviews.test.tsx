@@ -121,6 +121,7 @@ it('requires a note to report an unlisted problem', async () => {
   });
   await pressButton('Report');
   await pressButton('Report a problem with this listing');
+  await screen.findByText('Something else');
   await pressControl('radio', 'Something else');
   await pressButton('Send report');
   expect(screen.getByText('This field is required.')).toBeOnTheScreen();

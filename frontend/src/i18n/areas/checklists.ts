@@ -46,8 +46,7 @@ export const checklists = defineMessages({
     },
     delete: {
       open: 'Delete checklist',
-      title: 'Delete this checklist?',
-      message: '“{{title}}” and its items will be deleted from this device.',
+      done: '“{{title}}” deleted',
     },
     item: {
       add: 'Add an item',
@@ -110,8 +109,7 @@ export const checklists = defineMessages({
     },
     delete: {
       open: 'Supprimer la liste',
-      title: 'Supprimer cette liste ?',
-      message: 'La liste « {{title}} » et ses éléments seront supprimés de cet appareil.',
+      done: 'Liste supprimée\u00A0: {{title}}',
     },
     item: {
       add: 'Ajouter un élément',
