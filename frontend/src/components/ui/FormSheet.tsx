@@ -14,7 +14,10 @@ interface FormSheetProps {
   mutation: { error: unknown; isPending: boolean };
   /** The fields whose own error is always in view. Any other error is noted above the button. */
   fieldNames?: readonly string[];
-  /** Closing asks first. The caller holds the values, since `children` unmount meanwhile. */
+  /**
+   * Closing asks first, and is ignored while `mutation` is pending, since a failure needs the form.
+   * The caller holds the values, since `children` unmount during the question.
+   */
   isDirty: boolean;
   /** Replaces the question's default wording, which is about typed text. */
   discardText?: { title: string; message: string };
@@ -42,6 +45,11 @@ export function FormSheet({
   const isFocused = useIsFocused();
   const [isDiscarding, setIsDiscarding] = useState(false);
 
+  function requestClose(): void {
+    if (!isDirty) onClose();
+    else if (!mutation.isPending) setIsDiscarding(true);
+  }
+
   if (isDiscarding) {
     const confirmation = {
       ...t('discard', { returnObjects: true }),
@@ -58,7 +66,7 @@ export function FormSheet({
     <Sheet
       visible={isFocused}
       title={title}
-      onClose={isDirty ? () => setIsDiscarding(true) : onClose}
+      onClose={requestClose}
       footer={
         <>
           <FormError error={mutation.error} fieldNames={fieldNames} />

@@ -1,5 +1,5 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '@/theme/metrics';
@@ -8,6 +8,9 @@ import { ErrorState } from './ErrorState';
 import { Skeleton } from './Skeleton';
 import { SkeletonGroup } from './SkeletonGroup';
 
+/** A virtualized list renders its last rows in batches, each of which moves its end. */
+const END_SCROLL_DURATION_MS = 2000;
+
 interface PagedListProps<Item> {
   query: UseInfiniteQueryResult<Item[]>;
   renderItem: (item: Item) => ReactElement;
@@ -15,6 +18,8 @@ interface PagedListProps<Item> {
   header?: ReactElement;
   /** Lays items out in two columns. It must not change while the list is mounted. */
   isGrid?: boolean;
+  /** Set it to the current epoch milliseconds to scroll to the last item. */
+  endScrollStartMs?: number;
 }
 
 /** Lists the result of `usePagedQuery`, with its loading, empty and error states. */
@@ -24,10 +29,19 @@ export function PagedList<Item extends { id: string }>({
   emptyState,
   header,
   isGrid = false,
+  endScrollStartMs = 0,
 }: PagedListProps<Item>): ReactElement {
   const [isRefreshing, setIsRefreshing] = useState(false);
   const { data, error, hasNextPage, isFetching, isFetchNextPageError, fetchNextPage, refetch } =
     query;
+
+  const listRef = useRef<FlatList<Item>>(null);
+  const contentHeightRef = useRef(0);
+  const continueEndScroll = useCallback(() => {
+    if (Date.now() - endScrollStartMs > END_SCROLL_DURATION_MS) return;
+    listRef.current?.scrollToOffset({ offset: contentHeightRef.current, animated: false });
+  }, [endScrollStartMs]);
+  useEffect(continueEndScroll, [continueEndScroll]);
 
   function refreshItems(): void {
     setIsRefreshing(true);
@@ -50,6 +64,7 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <FlatList
+      ref={listRef}
       data={data}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) =>
@@ -63,6 +78,10 @@ export function PagedList<Item extends { id: string }>({
       refreshing={isRefreshing}
       onRefresh={refreshItems}
       onEndReached={hasNextPage && !isFetching && !error ? () => void fetchNextPage() : undefined}
+      onContentSizeChange={(_width, height) => {
+        contentHeightRef.current = height;
+        continueEndScroll();
+      }}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />

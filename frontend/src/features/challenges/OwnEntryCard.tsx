@@ -13,7 +13,7 @@ import { radii, spacing } from '@/theme/metrics';
 
 export function OwnEntryCard({ entry }: { entry: UploadedPhoto }): ReactElement {
   const { t } = useTranslation('challenges');
-  const deletion = useContributionDeletion(`/photos/${entry.id}`);
+  const deletion = useContributionDeletion('photo', `/photos/${entry.id}`);
   return (
     <Card padded={false} style={styles.card}>
       <View style={styles.row}>

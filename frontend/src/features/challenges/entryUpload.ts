@@ -4,14 +4,13 @@ import { defineUploadKind } from '@/features/uploads/uploadKind';
 
 export const entryUpload = defineUploadKind({
   payloadSchema: z.object({ photoId: z.string(), challengeId: z.string(), theme: z.string() }),
+  writeKind: 'photo',
   icon: 'emoji-events',
   describePayload: ({ theme }, t) => ({
     label: t('entry.label', { ns: 'challenges' }),
     subject: theme,
   }),
   sendPayload: ({ photoId, challengeId }, { uploadPhoto }) => uploadPhoto(photoId, { challengeId }),
-  handleSent: (_photo, _payload, queryClient) =>
-    queryClient.invalidateQueries({ queryKey: ['challenges'] }),
   getReplacementKey: ({ challengeId }) => challengeId,
   getPhotoIds: ({ photoId }) => [photoId],
 });

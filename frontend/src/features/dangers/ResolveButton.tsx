@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { dangerSchema } from '@vadrouille/domain/dangers/danger';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,15 +13,11 @@ import { showToast } from '@/services/toasts';
 export function ResolveButton({ dangerId }: { dangerId: string }): ReactElement {
   const { t } = useTranslation(['dangers', 'common']);
   const api = useApi();
-  const queryClient = useQueryClient();
   const [isConfirming, setIsConfirming] = useState(false);
   const mutation = useMutation({
+    meta: { writeKind: 'danger' },
     mutationFn: () => api.post(`/dangers/${dangerId}/resolve`, dangerSchema, {}),
-    onSuccess: () => {
-      showToast({ message: t('resolved') });
-      void queryClient.invalidateQueries({ queryKey: ['moderation'] });
-      return queryClient.invalidateQueries({ queryKey: ['dangers'] });
-    },
+    onSuccess: () => showToast({ message: t('resolved') }),
   });
 
   return (

@@ -12,6 +12,7 @@ function ignoreRefusal(error: unknown): null {
 
 export const dangerUpload = defineUploadKind({
   payloadSchema: z.object({ placeName: z.string(), report: dangerInputSchema }),
+  writeKind: 'danger',
   icon: 'warning',
   describePayload: ({ placeName }, t) => ({
     label: t('uploadLabel', { ns: 'dangers' }),
@@ -21,7 +22,5 @@ export const dangerUpload = defineUploadKind({
     const photo = report.photoId ? await uploadPhoto(report.photoId).catch(ignoreRefusal) : null;
     return api.post('/dangers', createdDangerSchema, { ...report, photoId: photo?.id });
   },
-  handleSent: (_danger, _payload, queryClient) =>
-    void queryClient.invalidateQueries({ queryKey: ['dangers'] }),
   getPhotoIds: ({ report }) => (report.photoId ? [report.photoId] : []),
 });

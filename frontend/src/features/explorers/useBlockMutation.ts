@@ -1,4 +1,4 @@
-import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { ignoredBodySchema } from '@/services/api/apiClient';
 import { useApi } from '@/services/api/useApi';
@@ -9,15 +9,13 @@ export function useBlockMutation(
   userId: string,
 ): UseMutationResult<unknown, Error, 'block' | 'unblock'> {
   const api = useApi();
-  const queryClient = useQueryClient();
   const { describeError } = useErrorText();
   return useMutation({
+    meta: { writeKind: 'block' },
     mutationFn: (action) =>
       action === 'block'
         ? api.post('/me/blocks', ignoredBodySchema, { userId })
         : api.delete(`/me/blocks/${userId}`, ignoredBodySchema),
-    // Any cached list may hold content by `userId`.
-    onSuccess: () => queryClient.invalidateQueries(),
     onError: (error) => showToast({ tone: 'error', message: describeError(error) }),
   });
 }

@@ -1,4 +1,4 @@
-import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { dangerEditSchema } from '@vadrouille/domain/dangers/moderated-danger';
 import {
   type DecisionInput,
@@ -29,13 +29,11 @@ const EDIT_SCHEMAS = {
 function useModerationMutation<Input>(
   sendInput: (input: Input) => Promise<LoggedDecision>,
 ): UseMutationResult<LoggedDecision, Error, Input> {
-  const queryClient = useQueryClient();
   return useMutation({
+    meta: { writeKind: 'decision' },
     mutationFn: sendInput,
     onSuccess: ({ action }) => {
       showToast({ message: (t) => t(`outcomes.${action}`, { ns: 'moderation' }) });
-      // A decision also changes searches, ratings and the map.
-      void queryClient.invalidateQueries();
     },
     onError: (error) => {
       if (!(error instanceof ApiError)) return;
@@ -43,7 +41,6 @@ function useModerationMutation<Input>(
       if (code !== 'already_decided' && code !== 'not_found') return;
       // The refetch removes the item, and with it the sheet that would show this error.
       showToast({ tone: 'error', message: (t) => t(`codes.${code}`, { ns: 'errors' }) });
-      void queryClient.invalidateQueries({ queryKey: ['moderation'] });
     },
   });
 }

@@ -6,7 +6,6 @@ import type {
 import { type ReactElement, useEffect } from 'react';
 
 import { subscribeToLiveMessages } from '@/services/live/liveMessages';
-import { refreshQueries } from '@/services/live/refreshQueries';
 import { setBackgroundTaskEnabled } from '@/services/notifications/backgroundTask';
 import {
   dismissSystemNotifications,
@@ -16,12 +15,7 @@ import { useServices } from '@/services/ServicesContext';
 import { useSessionUser } from '@/services/session/session';
 
 import { AlertPositionSync } from './AlertPositionSync';
-import {
-  getUnreadQueryKey,
-  INBOX_QUERY_KEY,
-  useSettingsQuery,
-  useUnreadSummary,
-} from './notificationQueries';
+import { getUnreadQueryKey, useSettingsQuery, useUnreadSummary } from './notificationQueries';
 import { presentNotifications } from './presentNotifications';
 import { useOpenNotification } from './useOpenNotification';
 
@@ -52,13 +46,11 @@ export function NotificationSync(): ReactElement | null {
   useEffect(() => {
     if (userId === undefined) return;
     return subscribeToLiveMessages((message) => {
-      if (message.type === 'heartbeat' || message.type === 'dangers_changed') return;
       if (message.type === 'notification') {
         queryClient.setQueryData<UnreadSummary>(getUnreadQueryKey(userId), (summary) =>
           addNotification(summary, message.notification),
         );
       }
-      void refreshQueries(queryClient, INBOX_QUERY_KEY);
     });
   }, [queryClient, userId]);
 

@@ -49,10 +49,9 @@ export function useUnreadSummary(): UnreadSummary | undefined {
 
 export function useReadMutation(): UseMutationResult<unknown, Error, ReadInput> {
   const api = useApi();
-  const queryClient = useQueryClient();
   return useMutation({
+    meta: { writeKind: 'inbox' },
     mutationFn: (input: ReadInput) => api.post('/me/notifications/read', ignoredBodySchema, input),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: INBOX_QUERY_KEY }),
   });
 }
 

@@ -18,7 +18,7 @@ const STATUS_BADGES = {
 
 export function OwnPhotoCard({ photo }: { photo: PhotoWithPlace }): ReactElement {
   const { t } = useTranslation('photos');
-  const deletion = useContributionDeletion(`/photos/${photo.id}`);
+  const deletion = useContributionDeletion('photo', `/photos/${photo.id}`);
   const { place, status, helpful, thumbnailUrl } = photo;
   return (
     <ContributionCard

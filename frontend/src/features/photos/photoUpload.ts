@@ -5,14 +5,13 @@ import { defineUploadKind } from '@/features/uploads/uploadKind';
 /** A photo added to a published place. */
 export const photoUpload = defineUploadKind({
   payloadSchema: z.object({ photoId: z.string(), placeId: z.string(), placeName: z.string() }),
+  writeKind: 'photo',
   icon: 'photo-camera',
   describePayload: ({ placeName }, t) => ({
     label: t('add.action', { ns: 'photos' }),
     subject: placeName,
   }),
   sendPayload: ({ photoId, placeId }, { uploadPhoto }) => uploadPhoto(photoId, { placeId }),
-  handleSent: (_photo, _payload, queryClient) =>
-    void queryClient.invalidateQueries({ queryKey: ['places'] }),
   getReplacementKey: ({ photoId }) => photoId,
   getPhotoIds: ({ photoId }) => [photoId],
 });

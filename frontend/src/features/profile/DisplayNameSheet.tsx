@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,18 +14,11 @@ interface DisplayNameSheetProps {
 export function DisplayNameSheet({ initialName, onClose }: DisplayNameSheetProps): ReactElement {
   const { t } = useTranslation('profile');
   const { describeFields } = useErrorText();
-  const queryClient = useQueryClient();
   const [displayName, setDisplayName] = useState(initialName);
-  const mutation = useProfileMutation();
-
-  function handleSuccess(): void {
-    // Cached places, reviews and photos hold the previous name.
-    void queryClient.invalidateQueries();
-    onClose();
-  }
+  const mutation = useProfileMutation('displayName');
 
   function saveName(): void {
-    mutation.mutate({ displayName }, { onSuccess: handleSuccess });
+    mutation.mutate({ displayName }, { onSuccess: onClose });
   }
 
   return (

@@ -1,8 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
+import { PAGE_LIMIT_MAX } from '@vadrouille/domain/http/pagination';
 import { replySchema } from '@vadrouille/domain/replies/reply';
 import { type ReviewWithPlace, reviewWithPlaceSchema } from '@vadrouille/domain/reviews/review';
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -26,12 +27,25 @@ import { ReplySheet } from './ReplySheet';
 
 interface ReplyListProps {
   review: ReviewWithPlace;
+  /** When the user last sent a reply, in epoch milliseconds. */
+  sentAtMs?: number;
   onEdit: (draft: UploadPayload<'reply'>) => void;
 }
 
-function ReplyList({ review, onEdit }: ReplyListProps): ReactElement {
+function ReplyList({ review, sentAtMs, onEdit }: ReplyListProps): ReactElement {
   const { t } = useTranslation('replies');
-  const query = usePagedQuery(['replies', review.id], `/reviews/${review.id}/replies`, replySchema);
+  const query = usePagedQuery(
+    ['replies', review.id],
+    `/reviews/${review.id}/replies`,
+    replySchema,
+    { params: { limit: PAGE_LIMIT_MAX } },
+  );
+  const { data, fetchNextPage } = query;
+  const shouldFetchNextPage = query.hasNextPage && !query.isFetching && !query.error;
+  // The newest reply is on the last page, so the whole thread loads.
+  useEffect(() => {
+    if (shouldFetchNextPage) void fetchNextPage();
+  }, [shouldFetchNextPage, data, fetchNextPage]);
   const uploads = useUploads('reply').filter(
     ({ payload }) =>
       payload.reviewId === review.id && !query.data?.some(({ id }) => id === payload.id),
@@ -42,6 +56,7 @@ function ReplyList({ review, onEdit }: ReplyListProps): ReactElement {
   return (
     <PagedList
       query={query}
+      endScrollStartMs={sentAtMs}
       header={
         <View style={styles.header}>
           <ReviewCard review={review} place={review.place} hasRepliesButton={false} />
@@ -65,6 +80,7 @@ export function RepliesScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const api = useApi();
   const [draft, setDraft] = useState<UploadPayload<'reply'>>();
+  const [sentAtMs, setSentAtMs] = useState<number>();
   const query = useQuery({
     queryKey: ['review', id],
     queryFn: ({ signal }) =>
@@ -95,7 +111,7 @@ export function RepliesScreen(): ReactElement {
       }
     >
       {review ? (
-        <ReplyList review={review} onEdit={setDraft} />
+        <ReplyList review={review} sentAtMs={sentAtMs} onEdit={setDraft} />
       ) : (
         <DetailFallback
           query={query}
@@ -106,7 +122,13 @@ export function RepliesScreen(): ReactElement {
           }}
         />
       )}
-      {draft && <ReplySheet draft={draft} onClose={() => setDraft(undefined)} />}
+      {draft && (
+        <ReplySheet
+          draft={draft}
+          onSent={() => setSentAtMs(Date.now())}
+          onClose={() => setDraft(undefined)}
+        />
+      )}
     </Screen>
   );
 }

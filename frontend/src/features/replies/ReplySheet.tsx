@@ -12,11 +12,12 @@ import { showToast } from '@/services/toasts';
 
 interface ReplySheetProps {
   draft: UploadPayload<'reply'>;
+  onSent: () => void;
   onClose: () => void;
 }
 
 /** Writes a reply, or corrects a refused one. A visitor signs in when they submit it. */
-export function ReplySheet({ draft, onClose }: ReplySheetProps): ReactElement {
+export function ReplySheet({ draft, onSent, onClose }: ReplySheetProps): ReactElement {
   const { t } = useTranslation(['replies', 'reviews', 'uploads']);
   const { describeFields } = useErrorText();
   const runAsExplorer = useExplorerGate();
@@ -25,6 +26,7 @@ export function ReplySheet({ draft, onClose }: ReplySheetProps): ReactElement {
     mutationFn: (payload: UploadPayload<'reply'>) => enqueueUpload('reply', payload),
     onSuccess: (outcome) => {
       const isQueued = outcome.status === 'queued';
+      if (!isQueued) onSent();
       showToast({
         message: t(isQueued ? 'uploads:queuedNotice' : `saved.${outcome.result.status}`),
       });

@@ -18,8 +18,6 @@ import { useFormatters } from '@/i18n/useFormatters';
 import { useSessionUser } from '@/services/session/session';
 import { spacing } from '@/theme/metrics';
 
-import { invalidateReplies } from './replyUpload';
-
 interface ReplyLayoutProps extends Pick<Reply, 'author' | 'text' | 'createdAt'> {
   /** Omit it unless the user wrote the reply. */
   onDelete?: () => void;
@@ -61,9 +59,7 @@ function ReplyLayout({
 
 export function ReplyCard({ reply }: { reply: Reply }): ReactElement {
   const isAuthor = useSessionUser()?.id === reply.userId;
-  const deletion = useContributionDeletion(`/replies/${reply.id}`, (queryClient) =>
-    invalidateReplies(queryClient, reply.reviewId),
-  );
+  const deletion = useContributionDeletion('reply', `/replies/${reply.id}`);
   return (
     <ReplyLayout
       {...reply}

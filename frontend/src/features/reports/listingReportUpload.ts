@@ -12,6 +12,7 @@ export const listingReportUpload = defineUploadKind({
     placeName: z.string(),
     report: listingReportInputSchema,
   }),
+  writeKind: 'report',
   icon: 'flag',
   describePayload: ({ placeName }, t) => ({
     label: t('uploadLabel', { ns: 'reports' }),

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import type { PlaceReference } from '@vadrouille/domain/contributions/contribution';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,6 @@ import { discardUpload } from '@/features/uploads/uploadsStore';
 import { useContributionDeletion } from '@/features/uploads/useContributionDeletion';
 import { updateCachedContent } from '@/features/votes/voteCache';
 
-import { invalidateRating } from './reviewUpload';
 import type { OwnReview } from './useOwnReview';
 
 /** Discards `upload` when there is one, and otherwise deletes `review` from the server. */
@@ -18,12 +18,12 @@ export function DeleteReviewButton({
   upload,
 }: OwnReview & { place: PlaceReference }): ReactElement {
   const { t } = useTranslation('reviews');
+  const queryClient = useQueryClient();
   const isSending = useAttemptsStore(({ activeUploadId }) => activeUploadId === upload?.id);
   const textKey = review && upload ? 'editDeletion' : 'deletion';
 
-  const deletion = useContributionDeletion(`/reviews/${review?.id}`, (queryClient) => {
+  const deletion = useContributionDeletion('review', `/reviews/${review?.id}`, () => {
     if (review) updateCachedContent(queryClient, review.id, () => null);
-    invalidateRating(queryClient, place.id);
   });
 
   function deleteReview(): void {

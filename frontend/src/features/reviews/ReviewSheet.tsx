@@ -17,13 +17,14 @@ import { useExplorerGate } from '@/features/auth/useExplorerGate';
 import { enqueueUpload } from '@/features/uploads/enqueueUpload';
 import type { UploadPayload } from '@/features/uploads/uploadKinds';
 import { ApiError } from '@/services/api/ApiError';
+import { invalidateAfterWrite } from '@/services/api/invalidation';
 import { useErrorText } from '@/services/api/useErrorText';
 import { createUuid } from '@/services/createUuid';
 import { showToast } from '@/services/toasts';
 
 import { RatingField } from './RatingField';
 import { hasSameValues, type ReviewValues } from './reviewUpload';
-import { OWN_REVIEWS_QUERY_KEY, useOwnReview } from './useOwnReview';
+import { useOwnReview } from './useOwnReview';
 import { VisitMonthField } from './VisitMonthField';
 
 const EMPTY_VALUES: ReviewValues = { rating: 0, text: '', visitMonth: null };
@@ -61,8 +62,7 @@ export function ReviewSheet({ place, listedReview, onClose }: ReviewSheetProps):
       });
     },
     onError: (error) => {
-      if (isAlreadyReviewed(error))
-        void queryClient.invalidateQueries({ queryKey: OWN_REVIEWS_QUERY_KEY });
+      if (isAlreadyReviewed(error)) void invalidateAfterWrite(queryClient, 'review');
     },
   });
   const validation = reviewInputSchema.safeParse(values);

@@ -1,4 +1,3 @@
-import type { QueryClient } from '@tanstack/react-query';
 import { placeReferenceSchema } from '@vadrouille/domain/contributions/contribution';
 import { type Review, reviewInputSchema, reviewSchema } from '@vadrouille/domain/reviews/review';
 import { z } from 'zod';
@@ -17,12 +16,6 @@ export function hasSameValues(first: ReviewValues, second: ReviewValues): boolea
   );
 }
 
-/** Refetches the reviews of `placeId`, and every page and card that may show its rating. */
-export function invalidateRating(queryClient: QueryClient, placeId: string): void {
-  void queryClient.invalidateQueries({ queryKey: ['reviews', placeId] });
-  void queryClient.invalidateQueries({ queryKey: ['places'] });
-}
-
 /**
  * POST returns the stored review when `id` exists. That covers an edit, and a queued review that was
  * changed after an attempt whose response was lost.
@@ -38,13 +31,13 @@ async function upsertReview(
 /** A new or edited review. */
 export const reviewUpload = defineUploadKind({
   payloadSchema,
+  writeKind: 'review',
   icon: 'rate-review',
   describePayload: ({ place }, t) => ({
     label: t('action', { ns: 'reviews' }),
     subject: place.name,
   }),
   sendPayload: upsertReview,
-  handleSent: (_review, { place }, queryClient) => invalidateRating(queryClient, place.id),
   getReplacementKey: ({ place }) => place.id,
   getEditHref: ({ place }) => ({
     pathname: '/place/[id]',

@@ -21,7 +21,7 @@ const STATUS_BADGES = {
 export function SubmissionCard({ submission }: { submission: Submission }): ReactElement {
   const { t } = useTranslation(['submissions', 'common']);
   const { id, name, category, commune, status, photos, createdAt, submittedBy } = submission;
-  const deletion = useContributionDeletion(`/me/submissions/${id}`);
+  const deletion = useContributionDeletion('submission', `/me/submissions/${id}`);
   const thumbnailUrl = photos[0]?.thumbnailUrl ?? null;
   const isPublished = status === 'published';
 

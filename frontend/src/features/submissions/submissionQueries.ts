@@ -15,11 +15,11 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useRef } from 'react';
 
 import { type Upload, useUploads } from '@/features/uploads/uploadsStore';
+import { invalidateAfterWrite } from '@/services/api/invalidation';
 import { useApi } from '@/services/api/useApi';
 import { usePagedQuery } from '@/services/api/usePagedQuery';
 
 import type { Draft } from './draftsStore';
-import { invalidatePlaceLists } from './submissionUpload';
 
 const CHECK_POLL_INTERVAL_MS = 1500;
 const MODERATION_POLL_INTERVAL_MS = 30_000;
@@ -54,7 +54,9 @@ export function useOwnSubmissions(): OwnSubmissions {
   const previousCountRef = useRef(undecidedCount);
 
   useEffect(() => {
-    if (undecidedCount < previousCountRef.current) invalidatePlaceLists(queryClient);
+    if (undecidedCount < previousCountRef.current) {
+      void invalidateAfterWrite(queryClient, 'submission');
+    }
     previousCountRef.current = undecidedCount;
   }, [undecidedCount, queryClient]);
 

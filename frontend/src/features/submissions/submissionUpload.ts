@@ -1,17 +1,11 @@
-import type { QueryClient } from '@tanstack/react-query';
 import { submissionInputSchema, submissionSchema } from '@vadrouille/domain/submissions/submission';
 
 import { defineUploadKind } from '@/features/uploads/uploadKind';
 import { ApiError } from '@/services/api/ApiError';
+import { invalidateAfterWrite } from '@/services/api/invalidation';
 import { readGpxFile } from '@/services/gpx/gpxFiles';
 import { releaseGpxFile } from '@/services/gpx/releaseGpxFile';
 import { type StoredGpx, storedGpxSchema } from '@/services/gpx/storedGpx';
-
-/** Makes a newly published place appear in searches and on the map. */
-export function invalidatePlaceLists(queryClient: QueryClient): void {
-  void queryClient.invalidateQueries({ queryKey: ['places'] });
-  void queryClient.invalidateQueries({ queryKey: ['clusters'] });
-}
 
 async function readAttachedGpx({ id }: StoredGpx): Promise<string> {
   const gpx = await readGpxFile(id);
@@ -28,6 +22,7 @@ export const submissionUpload = defineUploadKind({
     .required({ id: true })
     .omit({ gpx: true })
     .extend({ gpxFile: storedGpxSchema.optional() }),
+  writeKind: 'submission',
   icon: 'add-location-alt',
   describePayload: ({ name }, t) => ({
     label: t('uploadLabel', { ns: 'submissions' }),
@@ -45,11 +40,10 @@ export const submissionUpload = defineUploadKind({
       { isUpload: gpx !== undefined },
     );
   },
-  // The check can end before the app has seen the submission as pending.
-  handleSent: async (_submission, _payload, queryClient) => {
-    await queryClient.invalidateQueries({ queryKey: ['me', 'submissions'] });
-    invalidatePlaceLists(queryClient);
-  },
+  // The check can end during this invalidation, before the app sees the submission as pending. The
+  // queue's own invalidation follows it, and then lists the published place.
+  handleSent: (_submission, _payload, queryClient) =>
+    invalidateAfterWrite(queryClient, 'submission'),
   getPhotoIds: ({ photoIds }) => photoIds,
   releaseFiles: ({ gpxFile }) => releaseGpxFile(gpxFile),
   getEditHref: (_submission, uploadId) => ({

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 
 import type { ApiClient } from '@/services/api/apiClient';
 import { ApiError } from '@/services/api/ApiError';
+import { invalidateAfterWrite } from '@/services/api/invalidation';
 import type { CrashReporter } from '@/services/crashReporting/crashReporter';
 import { showToast } from '@/services/toasts';
 
@@ -59,10 +60,8 @@ export async function sendUpload(
   try {
     const context = createSendContext(api, upload.userId, uploadedPhotos);
     const result = await kind.sendPayload(upload.payload, context);
-    await Promise.all([
-      kind.handleSent?.(result, upload.payload, queryClient),
-      queryClient.invalidateQueries({ queryKey: ['me'] }),
-    ]);
+    await kind.handleSent?.(result, upload.payload, queryClient);
+    await invalidateAfterWrite(queryClient, kind.writeKind);
     evictUploadedPhotos(upload);
     discardUpload(upload);
     reportOutcome(upload.id, { status: 'sent', result });

@@ -5,6 +5,7 @@ import type { TFunction } from 'i18next';
 import type { z } from 'zod';
 
 import type { ApiClient } from '@/services/api/apiClient';
+import type { WriteKind } from '@/services/api/invalidation';
 import type { IconName } from '@/theme/icons';
 
 export interface SendContext {
@@ -18,12 +19,13 @@ export interface SendContext {
 export interface UploadKind<Payload, Result> {
   /** Part of the stored format: a breaking change needs a migration in `uploadsStore.ts`. */
   payloadSchema: z.ZodType<Payload>;
+  writeKind: WriteKind;
   icon: IconName;
   /** For example, `{ label: 'Review', subject: 'Pont du Gard' }`. */
   describePayload(payload: Payload, t: TFunction): { label: string; subject: string };
   /** Must be idempotent, since a lost response makes it run again. */
   sendPayload(payload: Payload, context: SendContext): Promise<Result>;
-  /** Awaited before the upload leaves the queue. Queries under `me` are always invalidated. */
+  /** Updates the query cache, before `writeKind` invalidates it. */
   handleSent?(result: Result, payload: Payload, queryClient: QueryClient): Promise<unknown> | void;
   /** An upload replaces its author's queued one of the same kind and key. */
   getReplacementKey?(payload: Payload): string;

@@ -32,12 +32,10 @@ export function updateCachedContent(
     return { ...page, items };
   }
 
-  const reviewKey = ['review', contentId];
   queryClient.setQueryData<Contribution>(
-    reviewKey,
+    ['review', contentId],
     (review) => review && (updateContent(review) ?? review),
   );
-  void queryClient.invalidateQueries({ queryKey: reviewKey });
 
   for (const queryKey of VOTABLE_QUERY_KEYS) {
     queryClient.setQueriesData<InfiniteData<Page<Contribution>>>(

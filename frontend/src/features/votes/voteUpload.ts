@@ -9,6 +9,7 @@ import { z } from 'zod';
 import { defineUploadKind, type SendContext } from '@/features/uploads/uploadKind';
 import { ignoredBodySchema } from '@/services/api/apiClient';
 import { ApiError } from '@/services/api/ApiError';
+import { invalidateAfterWrite } from '@/services/api/invalidation';
 
 import { applyVote, updateCachedContent } from './voteCache';
 
@@ -40,6 +41,7 @@ async function sendVote(
 
 export const voteUpload = defineUploadKind({
   payloadSchema,
+  writeKind: 'vote',
   icon: 'thumb-up',
   describePayload: ({ targetType, kind, authorName }, t) => ({
     label: t(`upload.${kind ?? 'withdrawal'}`, { ns: 'votes' }),
@@ -49,9 +51,11 @@ export const voteUpload = defineUploadKind({
     }),
   }),
   sendPayload: sendVote,
-  handleSent: ({ isHidden, ...summary }, { targetId, kind }, queryClient) =>
+  handleSent: ({ isHidden, ...summary }, { targetId, kind }, queryClient) => {
     updateCachedContent(queryClient, targetId, (content) =>
       isHidden ? null : { ...applyVote(content, kind), ...summary },
-    ),
+    );
+    if (isHidden) void invalidateAfterWrite(queryClient, 'hiding');
+  },
   getReplacementKey: ({ targetType, targetId }) => `${targetType}/${targetId}`,
 });

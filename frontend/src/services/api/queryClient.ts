@@ -1,7 +1,8 @@
-import { onlineManager, QueryCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, onlineManager, QueryCache, QueryClient } from '@tanstack/react-query';
 
 import type { CrashReporter } from '../crashReporting/crashReporter';
 import { ApiError } from './ApiError';
+import { invalidateAfterWrite } from './invalidation';
 
 /** Milliseconds during which a cached response is shown without being fetched again. */
 const STALE_TIME_MS = 5 * 60_000;
@@ -22,6 +23,15 @@ function isDefect(error: Error): boolean {
 
 export function createQueryClient(crashReporter: CrashReporter): QueryClient {
   return new QueryClient({
+    mutationCache: new MutationCache({
+      onSettled: async (_data, error, _variables, _result, _mutation, context): Promise<void> => {
+        const writeKind = context.meta?.writeKind;
+        if (!writeKind) return;
+        if (!error) await invalidateAfterWrite(context.client, writeKind);
+        // The write may have been applied despite the error, or refused because the data is stale.
+        else if (error instanceof ApiError) void invalidateAfterWrite(context.client, writeKind);
+      },
+    }),
     queryCache: new QueryCache({
       onError: (error: Error): void => {
         if (isDefect(error)) crashReporter.reportError(error);

@@ -12,10 +12,11 @@ import {
   userUpdateSchema,
 } from '@vadrouille/domain/accounts/user';
 
+import type { WriteKind } from '../api/invalidation';
 import { useApi } from '../api/useApi';
 import { getSession, refreshSessionUser, updateSessionUser, useSessionUser } from './session';
 
-const PROFILE_QUERY_KEY = ['me', 'profile'];
+export const PROFILE_QUERY_KEY = ['me', 'profile'];
 
 type ProfileFormValues = Partial<Record<keyof UserUpdate, unknown>>;
 
@@ -36,10 +37,13 @@ export function useProfileQuery(): UseQueryResult<Profile> {
 }
 
 /** Validates form values, then saves them. */
-export function useProfileMutation(): UseMutationResult<Profile, Error, ProfileFormValues> {
+export function useProfileMutation(
+  writeKind?: WriteKind,
+): UseMutationResult<Profile, Error, ProfileFormValues> {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
+    meta: { writeKind },
     // Mutations of one scope run in sequence, so that responses apply in order.
     scope: { id: 'profile' },
     mutationFn: async (changes) => api.patch('/me', profileSchema, userUpdateSchema.parse(changes)),

@@ -1,4 +1,4 @@
-import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import type { ApiClient } from '@/services/api/apiClient';
 import { useApi } from '@/services/api/useApi';
@@ -11,12 +11,8 @@ export function useChallengeMutation(
   sendRequest: (api: ApiClient) => Promise<unknown>,
 ): UseMutationResult<unknown, Error, void> {
   const api = useApi();
-  const queryClient = useQueryClient();
   return useMutation({
+    meta: { writeKind: 'challenge' },
     mutationFn: async () => sendRequest(api),
-    onSettled: async () => {
-      void queryClient.invalidateQueries({ queryKey: ['challenges'] });
-      await queryClient.invalidateQueries({ queryKey: EDITOR_QUERY_KEY });
-    },
   });
 }
