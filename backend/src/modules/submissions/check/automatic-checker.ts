@@ -8,7 +8,7 @@ import { isBlankImage } from '../../../infrastructure/images/image-analysis';
 import { computeUnsafeProbability } from '../../../infrastructure/images/image-classifier';
 import { areNamesSimilar } from './name-similarity';
 import type { CheckedContent, CheckedPhoto, SubmissionChecker } from './submission-checker';
-import { listTextReasons, removeLaughter } from './text-rules';
+import { listTextReasons, removeInterjections } from './text-rules';
 
 const UNSAFE_MIN_PROBABILITY = 0.5;
 
@@ -35,7 +35,7 @@ export const automaticChecker: SubmissionChecker = {
     const photoReasons = await Promise.all(photos.map(listPhotoReasons));
     return createCheckResult([
       ...listNameReasons(content),
-      ...listTextReasons(removeLaughter(text)),
+      ...listTextReasons(removeInterjections(text)),
       ...photoReasons.flat(),
     ]);
   },
