@@ -11,6 +11,7 @@ import { setSecurityHeaders } from './http/security-headers';
 import { compileSerializer, compileValidator } from './http/validation';
 import { registerWebApp } from './http/web-app';
 import { OperatorError } from './infrastructure/operator-error';
+import { registerCoverReplacement } from './modules/blocks/cover-replacement';
 import { registerLiveRoute } from './modules/live/live.routes';
 import { ROUTE_PLUGINS } from './modules/route-list';
 import { registerTileSource } from './modules/tiles/tiles.routes';
@@ -47,6 +48,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
   });
   await server.register(compress, { globalDecompression: false });
   registerAccessControl(server, dependencies);
+  registerCoverReplacement(server, dependencies);
   registerTileSource(server, dependencies);
   await registerOpenApi(server);
 

@@ -15,6 +15,7 @@ import { DangerAlertBanner } from '@/features/notifications/DangerAlertBanner';
 import { NotificationSync } from '@/features/notifications/NotificationSync';
 import { RegionDownloadScheduler } from '@/features/offline-maps/RegionDownloadScheduler';
 import { UploadScheduler } from '@/features/uploads/UploadScheduler';
+import { CoverReplacementSync } from '@/services/coverReplacements';
 import { LiveSync } from '@/services/live/LiveSync';
 import { ReconnectionSync } from '@/services/offline/ReconnectionSync';
 import { SessionSync } from '@/services/session/SessionSync';
@@ -67,6 +68,7 @@ export function RootLayout(): ReactElement | null {
       <SiteSettingsDialog />
       <ReconnectionSync />
       <SessionSync />
+      <CoverReplacementSync />
       <LiveSync />
       <NotificationSync />
       <UploadScheduler />

@@ -9,6 +9,7 @@ import '@/features/submissions/draftsStore';
 import '@/features/trips/tripsStore';
 import '@/features/uploads/uploadsStore';
 import '@/features/weather/weatherCache';
+import '@/services/coverReplacements';
 import '@/services/offline/recentRoutes';
 import '@/services/preferences';
 import '@/services/regions/regionsStore';

@@ -59,3 +59,27 @@ export function listBlockedUserRows(
     .where('blockerId', '=', blockerId);
   return applyCreationRange(selection, ['blocks.createdAt', 'users.id'], range).execute();
 }
+
+export interface BlockedCoverRow {
+  photoId: string;
+  /** The place's first photo by a user who is not blocked. */
+  replacementId: string | null;
+}
+
+/** Lists the cover photos that are by users whom `blockerId` has blocked. */
+export async function listBlockedCoverRows(
+  database: Database,
+  blockerId: string,
+): Promise<BlockedCoverRow[]> {
+  const { rows } = await sql<BlockedCoverRow>`
+    SELECT covers.id AS photo_id, (
+      SELECT id FROM photos WHERE place_id = covers.place_id AND status = 'visible'
+        AND ${buildUnblockedCondition('photos.userId', blockerId)}
+      ORDER BY credit IS NULL, created_at, id LIMIT 1
+    ) AS replacement_id
+    FROM blocks JOIN photos AS covers ON covers.user_id = blocked_id
+      JOIN places ON places.id = covers.place_id AND cover_photo_id = covers.id
+    WHERE blocker_id = ${blockerId} AND places.status = 'published'
+  `.execute(database);
+  return rows;
+}

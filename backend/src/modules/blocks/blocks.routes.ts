@@ -1,11 +1,15 @@
 import { authorSchema } from '@vadrouille/domain/contributions/author';
-import { BLOCKS_PER_HOUR, blockTargetSchema } from '@vadrouille/domain/explorers/block';
+import {
+  BLOCKS_PER_HOUR,
+  blockTargetSchema,
+  coverReplacementsSchema,
+} from '@vadrouille/domain/explorers/block';
 import { createPageSchema, pageQuerySchema } from '@vadrouille/domain/http/pagination';
 
 import { getSignedInUser } from '../../http/access';
 import { noContentResponse } from '../../http/route-schemas';
 import type { RoutePlugin } from '../../server-dependencies';
-import { blockUser, listBlockedUsers, unblockUser } from './blocks.service';
+import { blockUser, getCoverReplacements, listBlockedUsers, unblockUser } from './blocks.service';
 
 const tags = ['explorers'];
 
@@ -22,6 +26,19 @@ export const registerBlockRoutes: RoutePlugin = async (server, dependencies) => 
       },
     },
     (request) => listBlockedUsers(dependencies, getSignedInUser(request).id, request.query),
+  );
+
+  server.get(
+    '/me/cover-replacements',
+    {
+      config: { access: 'account' },
+      schema: {
+        summary: 'Get the covers that my blocks replace, for places stored on the device',
+        tags,
+        response: { 200: coverReplacementsSchema },
+      },
+    },
+    (request) => getCoverReplacements(dependencies, getSignedInUser(request).id),
   );
 
   server.post(

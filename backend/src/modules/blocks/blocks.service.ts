@@ -1,10 +1,17 @@
 import type { Author } from '@vadrouille/domain/contributions/author';
+import type { CoverReplacements } from '@vadrouille/domain/explorers/block';
 import type { Page, PageQuery } from '@vadrouille/domain/http/pagination';
 
 import { createPage, getCreationKey, getCreationRange } from '../../http/pagination';
 import type { ServerDependencies } from '../../server-dependencies';
 import { assertOtherExplorer } from '../explorers/explorers.service';
-import { deleteBlock, insertBlock, listBlockedUserRows } from './blocks.repository';
+import { getPhotoUrl } from '../photos/photo-files';
+import {
+  deleteBlock,
+  insertBlock,
+  listBlockedCoverRows,
+  listBlockedUserRows,
+} from './blocks.repository';
 import type { Block } from './blocks.tables';
 
 type Dependencies = Pick<ServerDependencies, 'database' | 'clock'>;
@@ -26,4 +33,17 @@ export async function listBlockedUsers(
 ): Promise<Page<Author>> {
   const rows = await listBlockedUserRows(database, blockerId, getCreationRange(query));
   return createPage(rows, { ...query, getKey: getCreationKey, convertRow: (row) => row });
+}
+
+export async function getCoverReplacements(
+  { database }: Dependencies,
+  blockerId: string,
+): Promise<CoverReplacements> {
+  const rows = await listBlockedCoverRows(database, blockerId);
+  return Object.fromEntries(
+    rows.map(({ photoId, replacementId }) => [
+      getPhotoUrl(photoId, 'thumbnail'),
+      replacementId && getPhotoUrl(replacementId, 'thumbnail'),
+    ]),
+  );
 }

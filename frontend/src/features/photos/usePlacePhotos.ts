@@ -4,6 +4,7 @@ import { photoSchema, type Photo } from '@vadrouille/domain/photos/photo';
 
 import { useApi } from '@/services/api/useApi';
 import { flattenPages } from '@/services/api/usePagedQuery';
+import { useCoverReplacements } from '@/services/coverReplacements';
 
 const photoPageSchema = createPageSchema(photoSchema);
 
@@ -28,10 +29,13 @@ export function usePlacePhotos(placeId: string): PlacePhotos {
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages<Photo>,
   });
+  const replacements = useCoverReplacements();
+  // An offline region holds the cover that a visitor gets.
+  const photos = data?.filter(({ thumbnailUrl }) => !(thumbnailUrl in replacements));
 
   function loadNextPage(): void {
     if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
   }
 
-  return { photos: data, error, loadNextPage, retryRequest: () => void refetch() };
+  return { photos, error, loadNextPage, retryRequest: () => void refetch() };
 }

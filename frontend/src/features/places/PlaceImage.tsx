@@ -1,3 +1,4 @@
+import { replaceCoverUrl } from '@vadrouille/domain/explorers/block';
 import type { PlaceSummary } from '@vadrouille/domain/places/place';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
@@ -5,6 +6,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { CategoryIllustration } from '@/components/illustrations/CategoryIllustration';
 import { useApi } from '@/services/api/useApi';
+import { useCoverReplacements } from '@/services/coverReplacements';
 
 const FADE_DURATION_MS = 150;
 
@@ -18,10 +20,12 @@ interface PlaceImageProps {
 /** The photo covers the illustration, which therefore shows while it loads or if it fails. */
 export function PlaceImage({
   place,
-  url = place.thumbnailUrl,
+  url: requestedUrl = place.thumbnailUrl,
   style,
 }: PlaceImageProps): ReactElement {
   const { resolveApiUrl } = useApi();
+  const replacements = useCoverReplacements();
+  const url = requestedUrl && replaceCoverUrl(replacements, requestedUrl);
   return (
     <View aria-hidden style={[styles.container, style]}>
       <CategoryIllustration category={place.category} placeName={place.name} seed={place.id} />
