@@ -32,6 +32,7 @@ export const errors = defineMessages({
       rate_limited: 'Too many attempts. Try again later.',
       reply_not_allowed: 'You can’t reply to this review.',
       service_unavailable: 'Vadrouille is unavailable for the moment. Please try again shortly.',
+      storage_full: 'Vadrouille can’t save anything for the moment. Please try again later.',
       submission_pending: 'This photo belongs to a place that is still being checked.',
       submission_without_photos:
         'This place can’t be restored: its author has withdrawn its photos.',
@@ -110,6 +111,7 @@ export const errors = defineMessages({
       rate_limited: 'Trop de tentatives. Réessayez plus tard.',
       reply_not_allowed: 'Vous ne pouvez pas répondre à cet avis.',
       service_unavailable: 'Vadrouille est momentanément indisponible. Réessayez dans un instant.',
+      storage_full: 'Vadrouille ne peut rien enregistrer pour le moment. Réessayez plus tard.',
       submission_pending: 'Cette photo appartient à un lieu en cours de vérification.',
       submission_without_photos:
         'Ce lieu ne peut pas être rétabli, car son auteur en a retiré les photos.',

@@ -14,7 +14,7 @@ export class ApiError extends Error {
   readonly code: string;
   /** Maps each invalid field to an error code. */
   readonly fields: Record<string, string>;
-  /** The Retry-After header of a 429 response. */
+  /** The Retry-After header of a 429 or 503 response. */
   readonly retryAfterS?: number;
 
   constructor(message: string, { status, code, fields = {}, retryAfterS }: ApiErrorDetails) {

@@ -35,7 +35,9 @@ export function useErrorText(): ErrorText {
     if (error instanceof z.ZodError) return t('codes.invalid_input');
     if (isConnectionError(error)) return t('common:errors.connection.message');
     if (!(error instanceof ApiError)) return t('unexpected');
-    if (error.retryAfterS) return t('retryAfter', { count: Math.ceil(error.retryAfterS / 60) });
+    if (error.status === 429 && error.retryAfterS) {
+      return t('retryAfter', { count: Math.ceil(error.retryAfterS / 60) });
+    }
     return describeErrorCode(error.code);
   }
 
