@@ -12,7 +12,11 @@ export async function runPendingJobs(dependencies: ServerDependencies, jobs = JO
     )
   `.execute(dependencies.database);
   const taskList = createTaskList(dependencies, jobs);
-  await withJobQueue(dependencies, ({ runOnce }, options) =>
-    runOnce({ ...options, taskList, concurrency: 1 }),
-  );
+  const unattemptedJobs = sql`
+    SELECT FROM graphile_worker.jobs
+    WHERE attempts = 0 AND run_at <= now() AND task_identifier = ANY(${Object.keys(taskList)})`;
+  // A run can end before the previous job of a named queue has released that queue.
+  do {
+    await withJobQueue(dependencies, ({ runOnce }, options) => runOnce({ ...options, taskList }));
+  } while ((await unattemptedJobs.execute(dependencies.database)).rows.length > 0);
 }

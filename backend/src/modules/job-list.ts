@@ -6,7 +6,7 @@ import { announceResultJob } from './challenges/challenge-results.service';
 import { recordResultsJob } from './challenges/challenge-schedule.service';
 import { withdrawEndedAlertsJob } from './dangers/danger-alerts.jobs';
 import { deleteEndedDangerPhotosJob } from './dangers/dangers.jobs';
-import { buildArchiveJob, evictArchivesJob } from './offline/offline.jobs';
+import { buildArchiveJob, purgeArchivesJob } from './offline/offline.jobs';
 import { deletePhotoFilesJob, expireUnattachedPhotosJob } from './photos/photo-deletion.service';
 import { checkSubmissionJob } from './submissions/submission-check.jobs';
 import { recordDeletionJob } from './users/deletion-journal';
@@ -16,7 +16,7 @@ export const JOBS: Job[] = [
   announceResultJob,
   recordResultsJob,
   buildArchiveJob,
-  evictArchivesJob,
+  purgeArchivesJob,
   checkSubmissionJob,
   deleteEndedDangerPhotosJob,
   withdrawEndedAlertsJob,

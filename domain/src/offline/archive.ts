@@ -36,6 +36,10 @@ export type ArchiveEstimate = z.infer<typeof archiveEstimateSchema>;
 const archiveErrorCodeSchema = z.enum(['region_too_large', 'build_failed']);
 export type ArchiveErrorCode = z.infer<typeof archiveErrorCodeSchema>;
 
+export const archiveTilesSchema = z
+  .object({ sizeBytes: z.int(), hash: z.string() })
+  .describe('Files with the same `hash` start with the same `sizeBytes` bytes: their tiles.');
+
 export const archiveSchema = z.discriminatedUnion('status', [
   z.object({
     id: z.uuid(),
@@ -48,6 +52,7 @@ export const archiveSchema = z.discriminatedUnion('status', [
     url: z.string().describe('Relative to the API origin. Its bytes never change.'),
     sizeBytes: z.int(),
     etag: z.string().describe('The value for `If-Range`.'),
+    tiles: archiveTilesSchema.optional(),
   }),
   z.object({ id: z.uuid(), status: z.literal('failed'), errorCode: archiveErrorCodeSchema }),
 ]);

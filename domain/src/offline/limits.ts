@@ -5,5 +5,5 @@ export const REGION_NAME_MAX_LENGTH = 80;
 /** About 80 km square. A larger box is refused whatever the size of its tiles. */
 export const MAX_REGION_TILE_COUNT = 50_000;
 
-/** The server cancels a build whose status no client has requested for this long. */
+/** The server pauses a build whose status no client has requested for this long. */
 export const BUILD_IDLE_TIMEOUT_MS = 5 * 60_000;

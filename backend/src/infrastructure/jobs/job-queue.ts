@@ -9,20 +9,16 @@ type JobQueueCallback = (
   options: RunnerOptions,
 ) => Promise<void>;
 
-/** Builds of offline archives take at most two of these. */
-const CONCURRENT_JOB_COUNT = 4;
-
-/** One connection listens for new jobs. Each of the others fetches and completes them. */
-const POOL_SIZE = CONCURRENT_JOB_COUNT + 1;
-
 /** Calls `callback` with graphile-worker and its options, on a connection pool of its own. */
 export async function withJobQueue(
   { database, logger }: { database: Database; logger?: Logger },
   callback: JobQueueCallback,
+  concurrency = 1,
 ): Promise<void> {
   const library = await import('graphile-worker');
   const connectionString = getConnectionString(database);
-  const pgPool = createPool({ connectionString, max: POOL_SIZE }, logger);
+  // One connection listens for new jobs. Each of the others fetches and completes them.
+  const pgPool = createPool({ connectionString, max: concurrency + 1 }, logger);
   const libraryLogger = new library.Logger(() => (level, message, metadata) => {
     // The task logs its own failure, since this message holds the unredacted error.
     if (['error', 'warning'].includes(level) && !metadata?.failure) logger?.warn(message);
@@ -31,7 +27,7 @@ export async function withJobQueue(
     await callback(library, {
       pgPool,
       logger: libraryLogger,
-      concurrency: CONCURRENT_JOB_COUNT,
+      concurrency,
       noHandleSignals: true,
     });
   } finally {

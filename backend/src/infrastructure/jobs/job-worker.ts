@@ -1,6 +1,8 @@
 import { EventEmitter, once } from 'node:events';
+import { availableParallelism } from 'node:os';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { groupBy } from '@vadrouille/domain/collections/group-by';
 import type { Task, TaskList, WorkerEvents } from 'graphile-worker';
 
 import type { ServerDependencies } from '../../server-dependencies';
@@ -14,6 +16,19 @@ const RESTART_DELAY_MS = 5000;
 
 const STORAGE_RETRY_DELAY_MS = 10_000;
 const DATABASE_POLL_INTERVAL_MS = 1000;
+
+interface RunnerLimits {
+  concurrency: number;
+  pollIntervalMs: number;
+}
+
+const DEFAULT_LIMITS: RunnerLimits = { concurrency: 4, pollIntervalMs: 2000 };
+
+const CPU_BOUND_LIMITS: RunnerLimits = {
+  concurrency: Math.min(4, Math.max(2, availableParallelism() - 1)),
+  // The release of a named queue sends no notification, so its next job waits for a poll.
+  pollIntervalMs: 500,
+};
 
 export interface JobWorker {
   /** Resolves once the running jobs have finished. */
@@ -47,8 +62,11 @@ export function createTaskList(dependencies: ServerDependencies, jobs: Job[]): T
   return Object.fromEntries(jobs.map((job) => [job.name, createTask(dependencies, job)]));
 }
 
-/** Runs queued and scheduled `jobs` until stopped. Any number of processes may do so at once. */
-export function startJobWorker(dependencies: ServerDependencies, jobs: Job[]): JobWorker {
+function startRunner(
+  dependencies: ServerDependencies,
+  jobs: Job[],
+  { concurrency, pollIntervalMs }: RunnerLimits,
+): JobWorker {
   const taskList = createTaskList(dependencies, jobs);
   const cronItems = jobs.flatMap(({ name, cron, maxAttempts }) =>
     cron ? [{ task: name, match: cron, options: { backfillPeriod: 0, maxAttempts } }] : [],
@@ -67,20 +85,25 @@ export function startJobWorker(dependencies: ServerDependencies, jobs: Job[]): J
 
   async function runUntilStopped(): Promise<void> {
     while (!abortController.signal.aborted) {
-      await withJobQueue(dependencies, async ({ run, parseCronItems }, options) => {
-        await unlockOrphanedJobs(dependencies.database);
-        const runner = await run({
-          ...options,
-          events,
-          taskList,
-          parsedCronItems: parseCronItems(cronItems),
-          // With batching, a result that cannot be recorded stops the runner. Without it, that is an
-          // unhandled rejection, which ends the process.
-          preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
-        });
-        await Promise.race([runner.promise, stopRequest]);
-        if (abortController.signal.aborted) await runner.stop();
-      }).catch((error: unknown) => dependencies.logger.error({ err: error }, 'Job worker failed'));
+      await withJobQueue(
+        dependencies,
+        async ({ run, parseCronItems }, options) => {
+          await unlockOrphanedJobs(dependencies.database);
+          const runner = await run({
+            ...options,
+            events,
+            taskList,
+            pollInterval: pollIntervalMs,
+            parsedCronItems: parseCronItems(cronItems),
+            // With batching, a result that cannot be recorded stops the runner. Without it, that is an
+            // unhandled rejection, which ends the process.
+            preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+          });
+          await Promise.race([runner.promise, stopRequest]);
+          if (abortController.signal.aborted) await runner.stop();
+        },
+        concurrency,
+      ).catch((error: unknown) => dependencies.logger.error({ err: error }, 'Job worker failed'));
       await Promise.allSettled([sleep(RESTART_DELAY_MS, null, { signal: abortController.signal })]);
     }
   }
@@ -90,6 +113,19 @@ export function startJobWorker(dependencies: ServerDependencies, jobs: Job[]): J
     stop: () => {
       abortController.abort();
       return completion;
+    },
+  };
+}
+
+/** Runs queued and scheduled `jobs` until stopped. Any number of processes may do so at once. */
+export function startJobWorker(dependencies: ServerDependencies, jobs: Job[]): JobWorker {
+  const jobsByLimits = groupBy(jobs, (job) => (job.isCpuBound ? CPU_BOUND_LIMITS : DEFAULT_LIMITS));
+  const runners = [...jobsByLimits].map(([limits, group]) =>
+    startRunner(dependencies, group, limits),
+  );
+  return {
+    stop: async () => {
+      await Promise.all(runners.map((runner) => runner.stop()));
     },
   };
 }

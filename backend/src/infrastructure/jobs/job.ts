@@ -11,6 +11,8 @@ export interface Job<Payload = unknown> {
   maxAttempts?: number;
   /** A crontab pattern in UTC, on which the job also runs with an empty payload. */
   cron?: string;
+  /** Such jobs have worker slots of their own, so no other job waits for them. */
+  isCpuBound?: boolean;
   /** `attemptCount` includes this attempt, and those whose process was killed. */
   run(dependencies: ServerDependencies, payload: Payload, attemptCount: number): Promise<void>;
 }

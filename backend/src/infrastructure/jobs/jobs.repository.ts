@@ -8,17 +8,18 @@ import type { Job } from './job';
 /**
  * Queues `job`. In a transaction, the job exists only if that transaction commits.
  * Jobs that share a `queueName` run one at a time, across all processes.
+ * Jobs start in order of arrival, and this one counts as having waited for `initialAgeS` seconds.
  */
 export async function enqueueJob<Payload>(
   database: Database,
   { name, maxAttempts }: Job<Payload>,
   payload: NoInfer<Payload>,
-  { queueName }: { queueName?: string } = {},
+  { queueName, initialAgeS = 0 }: { queueName?: string; initialAgeS?: number } = {},
 ): Promise<void> {
   await sql`
     SELECT FROM graphile_worker.add_job(
       ${name}, ${JSON.stringify(payload)}::json, max_attempts => ${maxAttempts ?? null},
-      queue_name => ${queueName ?? null}
+      queue_name => ${queueName ?? null}, run_at => now() - make_interval(secs => ${initialAgeS})
     )
   `.execute(database);
 }

@@ -11,7 +11,7 @@ import { createContributor } from '../../../../test/contribution-client';
 import { insertPlace } from '../../../../test/factories/place-factory';
 import { createLine, createTrackPoint } from '../../../../test/factories/trail-factory';
 import { applyRedirects } from '../../importers/publishing/place-redirects.repository';
-import { listArchivedPlaces } from '../offline/region-places.repository';
+import { readContentHash } from '../offline/region-places.repository';
 import { encodeTrack } from '../trails/track-codec';
 import { saveTrail } from '../trails/trail-storage.service';
 import { deleteEndedDangerPhotosJob } from './dangers.jobs';
@@ -167,7 +167,8 @@ it('logs an edit, which outdates the offline archives that hold the report', asy
   const report = await createReport();
   const editReport = (fields) =>
     moderator.sendRequest('PATCH', `/moderation/dangers/${report.id}`, fields);
-  const readHash = async () => (await listArchivedPlaces(database, [hike.id]))[0].contentHash;
+  const readHash = () =>
+    readContentHash(database, { placeIds: [], photoIds: [], dangerIds: [report.id] });
   const previousHash = await readHash();
 
   expect((await editReport(getPosition(3000, 0))).statusCode).toBe(422);

@@ -6,32 +6,28 @@ import { HOUR_MS } from '@vadrouille/domain/units/durations';
 import { getParisDate } from '@vadrouille/domain/weather/paris-days';
 
 import type { Clock } from '../../infrastructure/clock';
+import { runTransaction } from '../../infrastructure/database/transaction';
 import type { ServerDependencies } from '../../server-dependencies';
 import { listHeldRuns } from '../forecast/forecast.repository';
-import { deleteArchiveRow, listEvictableArchives } from './archives.repository';
+import { deleteDiscardedParts } from './archive-files.service';
+import { updateParts } from './archive-parts.repository';
+import {
+  deleteArchiveRow,
+  deleteEvictableArchiveRows,
+  listReadyArchives,
+  updateArchive,
+} from './archives.repository';
 import type { ArchiveRow } from './offline.tables';
-import type { RegionPlaceRow } from './region-places.repository';
+import { readContentHash, type RegionPlaceRow } from './region-places.repository';
 
 type Dependencies = Pick<ServerDependencies, 'database' | 'objectStorage' | 'clock'>;
 
 const CACHE_MAX_BYTES = 10_000_000_000;
 const CACHE_IDLE_TIMEOUT_MS = 24 * HOUR_MS;
 
-export function getArchiveKey(fileId: string): string {
-  return `offline-archives/${fileId}.zip`;
-}
-
 /** A build whose `usedAt` is before the returned time has no client left. */
 export function getBuildIdleCutoff(clock: Clock): Date {
   return new Date(clock.getNow().getTime() - BUILD_IDLE_TIMEOUT_MS);
-}
-
-function computeHash(value: unknown): string {
-  return hash('sha256', JSON.stringify(value), 'base64url');
-}
-
-export function computeContentHash(places: readonly RegionPlaceRow[]): string {
-  return computeHash(places.map(({ contentHash }) => contentHash).sort());
 }
 
 /** Returns a hash of the inputs of a build: the map, the places and the weather. */
@@ -41,21 +37,46 @@ export async function readDataVersion(
   places: readonly RegionPlaceRow[],
 ): Promise<string> {
   const weatherVersion = [getParisDate(clock.getNow()), await listHeldRuns(database)];
-  return computeHash([ARCHIVE_FORMAT_VERSION, mapVersion, places, weatherVersion]);
+  const inputs = [ARCHIVE_FORMAT_VERSION, mapVersion, places, weatherVersion];
+  return hash('sha256', JSON.stringify(inputs), 'base64url');
 }
 
-/** Deletes the row last, so that a later eviction retries after a failure of the storage. */
-export async function deleteArchive(
-  { database, objectStorage }: Dependencies,
-  { id, fileId }: Pick<ArchiveRow, 'id' | 'fileId'>,
-): Promise<void> {
-  if (fileId) await objectStorage.deleteObject(getArchiveKey(fileId));
-  await deleteArchiveRow(database, id);
+export async function deleteArchive(dependencies: Dependencies, id: string): Promise<void> {
+  await deleteArchiveRow(dependencies.database, id);
+  await deleteDiscardedParts(dependencies);
 }
 
 export async function evictArchives(dependencies: Dependencies): Promise<void> {
   const { database, clock } = dependencies;
   const minUsedAt = new Date(clock.getNow().getTime() - CACHE_IDLE_TIMEOUT_MS);
-  const rows = await listEvictableArchives(database, { minUsedAt, maxBytes: CACHE_MAX_BYTES });
-  for (const row of rows) await deleteArchive(dependencies, row);
+  await deleteEvictableArchiveRows(database, { minUsedAt, maxBytes: CACHE_MAX_BYTES });
+  await deleteDiscardedParts(dependencies);
+}
+
+/** Reduces a ready archive to its tiles if it holds content that is not public, and returns true. */
+export async function purgeWithdrawnContent(
+  dependencies: Dependencies,
+  row: ArchiveRow,
+): Promise<boolean> {
+  const { database } = dependencies;
+  const { id, status, fileId, tileBytes, contentHash } = row;
+  if (status !== 'ready' || !fileId) return false;
+  if ((await readContentHash(database, row)) === contentHash) return false;
+  await runTransaction(database, async (transaction) => {
+    await updateArchive(
+      transaction,
+      { id },
+      { status: 'paused', fileId: null, dataVersion: null, sizeBytes: tileBytes },
+    );
+    await updateParts(transaction, { fileId }, { archiveId: null });
+  });
+  await deleteDiscardedParts(dependencies);
+  return true;
+}
+
+export async function purgeArchives(dependencies: Dependencies): Promise<void> {
+  for (const row of await listReadyArchives(dependencies.database)) {
+    await purgeWithdrawnContent(dependencies, row);
+  }
+  await evictArchives(dependencies);
 }

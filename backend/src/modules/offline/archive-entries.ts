@@ -13,40 +13,66 @@ import {
 } from '@vadrouille/domain/offline/archive-format';
 import { countRegionTiles, listRegionTileRanges } from '@vadrouille/domain/offline/region-tiles';
 import { MAX_TILE_ZOOM, MIN_TILE_ZOOM } from '@vadrouille/domain/tiles/limits';
+import { listTiles, type TileRange } from '@vadrouille/domain/tiles/tile';
 
 import type { ServerDependencies } from '../../server-dependencies';
 import { readDangerIndex } from '../dangers/dangers.service';
+import { splitByMetatile } from '../tiles/metatile';
 import type { TileSource } from '../tiles/tile-source';
 import { readPlaceEntry } from './place-entry';
 import type { RegionPlaceRow } from './region-places.repository';
 import type { ZipEntry } from './store-zip';
 
+/** What an archive holds besides its tiles. */
 export interface ArchiveContent extends ArchiveRequest {
   places: RegionPlaceRow[];
+  dangerIds: string[];
+  createdAt: Date;
 }
 
 function createJsonEntry(name: string, value: unknown): ZipEntry {
   return { name, content: Buffer.from(JSON.stringify(value)) };
 }
 
-export function countArchiveEntries({ bbox, places }: ArchiveContent): number {
-  const thumbnailCount = places.filter(({ coverPhotoId }) => coverPhotoId).length;
-  const rootEntryCount = [PLACE_INDEX_PATH, DANGER_INDEX_PATH, MANIFEST_PATH].length;
-  return countRegionTiles(bbox) + places.length + thumbnailCount + rootEntryCount;
-}
-
-/** Holds a few metatiles or one place at a time, besides the index. */
-export async function* generateArchiveEntries(
-  dependencies: ServerDependencies,
+/** Yields the tiles from `startIndex` on, and asks `shouldStop` after each metatile. */
+export async function* generateTileEntries(
   tileSource: TileSource,
-  { bbox, scale, places }: ArchiveContent,
+  { bbox, scale }: ArchiveRequest,
+  { startIndex, shouldStop }: { startIndex: number; shouldStop: () => boolean },
 ): AsyncGenerator<ZipEntry> {
-  for (const range of listRegionTileRanges(bbox)) {
-    for await (const { tile, content } of tileSource.readTiles(range, scale)) {
-      yield { name: getTileEntryPath(tile), content };
-    }
+  // A row of metatiles is read as one range, so that `readTiles` reads ahead.
+  const rows: TileRange[] = [];
+  const metatileEndIndexes = new Set<number>();
+  let endIndex = 0;
+  for (const { part } of listRegionTileRanges(bbox).flatMap(splitByMetatile)) {
+    endIndex += listTiles(part).length;
+    if (endIndex <= startIndex) continue;
+    metatileEndIndexes.add(endIndex);
+    const row = rows.at(-1);
+    if (row?.z === part.z && row.minY === part.minY) row.maxX = part.maxX;
+    else rows.push({ ...part });
   }
 
+  let index = startIndex;
+  for (const row of rows) {
+    for await (const { tile, content } of tileSource.readTiles(row, scale)) {
+      yield { name: getTileEntryPath(tile), content };
+      if (metatileEndIndexes.has(++index) && shouldStop()) return;
+    }
+  }
+}
+
+export function countContentEntries({ places }: ArchiveContent): number {
+  const thumbnailCount = places.filter(({ coverPhotoId }) => coverPhotoId).length;
+  const rootEntryCount = [PLACE_INDEX_PATH, DANGER_INDEX_PATH, MANIFEST_PATH].length;
+  return places.length + thumbnailCount + rootEntryCount;
+}
+
+/** Holds one place at a time, besides the index. */
+export async function* generateContentEntries(
+  dependencies: ServerDependencies,
+  { bbox, scale, places, dangerIds, createdAt }: ArchiveContent,
+): AsyncGenerator<ZipEntry> {
   const placeIds = new Set(places.map(({ id }) => id));
   const index: PlaceIndex = { places: [] };
   for (const row of places) {
@@ -57,7 +83,11 @@ export async function* generateArchiveEntries(
     if (thumbnail) yield { name: getThumbnailEntryPath(id), content: thumbnail };
   }
   yield createJsonEntry(PLACE_INDEX_PATH, index);
-  yield createJsonEntry(DANGER_INDEX_PATH, await readDangerIndex(dependencies, [...placeIds]));
+
+  // The content hash does not cover a danger that has appeared since `createdAt`.
+  const dangerIndex = await readDangerIndex(dependencies, [...placeIds]);
+  const dangers = dangerIndex.dangers.filter(({ id }) => dangerIds.includes(id));
+  yield createJsonEntry(DANGER_INDEX_PATH, { ...dangerIndex, dangers });
 
   yield createJsonEntry(MANIFEST_PATH, {
     formatVersion: ARCHIVE_FORMAT_VERSION,
@@ -67,6 +97,6 @@ export async function* generateArchiveEntries(
     maxZoom: MAX_TILE_ZOOM,
     tileCount: countRegionTiles(bbox),
     placeCount: places.length,
-    createdAt: dependencies.clock.getNow().toISOString(),
+    createdAt: createdAt.toISOString(),
   } satisfies Manifest);
 }

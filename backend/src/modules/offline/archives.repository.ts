@@ -1,5 +1,5 @@
 import type { ArchiveRequest } from '@vadrouille/domain/offline/archive';
-import { type Insertable, sql, type Updateable } from 'kysely';
+import { type Insertable, type RawBuilder, sql, type Updateable } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/database';
 import type { ArchiveRow, OfflineArchivesTable } from './offline.tables';
@@ -39,29 +39,52 @@ export async function deleteArchiveRow(database: Database, id: string): Promise<
   await database.deleteFrom('offlineArchives').where('id', '=', id).execute();
 }
 
-export function findPendingArchive(
-  database: Database,
+export function lockPendingArchive(
+  transaction: Database,
   id: string,
 ): Promise<ArchiveRow | undefined> {
-  return database
+  return transaction
     .selectFrom('offlineArchives')
     .selectAll()
     .where('id', '=', id)
     .where('status', 'in', PENDING_STATUSES)
+    .forUpdate()
+    .executeTakeFirst();
+}
+
+export function listReadyArchives(database: Database): Promise<ArchiveRow[]> {
+  return database.selectFrom('offlineArchives').selectAll().where('status', '=', 'ready').execute();
+}
+
+function buildRequestCondition({ bbox, scale }: ArchiveRequest): RawBuilder<boolean> {
+  return sql`bbox = ${bbox}::float8[] AND scale = ${scale}`;
+}
+
+export function lockPausedArchive(
+  transaction: Database,
+  request: ArchiveRequest,
+): Promise<ArchiveRow | undefined> {
+  return transaction
+    .selectFrom('offlineArchives')
+    .selectAll()
+    .where(buildRequestCondition(request))
+    .where('status', '=', 'paused')
+    .orderBy('progress', 'desc')
+    .limit(1)
+    .forUpdate()
     .executeTakeFirst();
 }
 
 /** Finds an archive of the same request that is pending, or ready at `dataVersion`. */
 export function findReusableArchive(
   database: Database,
-  { bbox, scale }: ArchiveRequest,
+  request: ArchiveRequest,
   dataVersion: string,
 ): Promise<{ id: string } | undefined> {
   return database
     .selectFrom('offlineArchives')
     .select('id')
-    .where(sql<boolean>`bbox = ${bbox}::float8[]`)
-    .where('scale', '=', scale)
+    .where(buildRequestCondition(request))
     .where((builder) =>
       builder('status', 'in', PENDING_STATUSES).or('dataVersion', '=', dataVersion),
     )
@@ -80,18 +103,19 @@ export function listPendingArchives(
     .execute();
 }
 
-/** Lists the archives unused since `minUsedAt`, and the least recently used beyond `maxBytes`. */
-export async function listEvictableArchives(
+/** Deletes the archives unused since `minUsedAt`, and the least recently used beyond `maxBytes`. */
+export async function deleteEvictableArchiveRows(
   database: Database,
   { minUsedAt, maxBytes }: { minUsedAt: Date; maxBytes: number },
-): Promise<Pick<ArchiveRow, 'id' | 'fileId'>[]> {
-  const { rows } = await sql<Pick<ArchiveRow, 'id' | 'fileId'>>`
-    SELECT id, file_id FROM (
-      SELECT id, file_id, status, used_at,
-        sum(size_bytes) OVER (ORDER BY used_at DESC, id) AS cumulative_bytes
-      FROM offline_archives
-    ) AS archives
-    WHERE used_at < ${minUsedAt} OR status = 'ready' AND cumulative_bytes > ${maxBytes}
+): Promise<void> {
+  await sql`
+    DELETE FROM offline_archives
+    WHERE used_at < ${minUsedAt} OR status IN ('ready', 'paused') AND id IN (
+      SELECT id FROM (
+        SELECT id, sum(size_bytes) OVER (ORDER BY used_at DESC, id) AS cumulative_bytes
+        FROM offline_archives
+      ) AS archives
+      WHERE cumulative_bytes > ${maxBytes}
+    )
   `.execute(database);
-  return rows;
 }

@@ -8,23 +8,26 @@ import { computeHmac } from '../../infrastructure/hmac';
 import type { ServerDependencies } from '../../server-dependencies';
 import type { TileSource } from '../tiles/tile-source';
 import {
-  computeContentHash,
   deleteArchive,
-  getArchiveKey,
   getBuildIdleCutoff,
+  purgeWithdrawnContent,
   readDataVersion,
 } from './archive-cache.service';
+import { openArchiveStream } from './archive-files.service';
+import { updateParts } from './archive-parts.repository';
 import {
+  deleteArchiveRow,
   findReusableArchive,
   insertArchive,
   listPendingArchives,
   lockArchiveCreation,
+  lockPausedArchive,
   updateArchive,
 } from './archives.repository';
 import { createBusyError, type EstimateArchive } from './estimate.service';
-import { enqueueBuild } from './offline.jobs';
+import { enqueueBuildStep } from './offline.jobs';
 import type { ArchiveRow } from './offline.tables';
-import { listArchivedPlaces, listRegionPlaces } from './region-places.repository';
+import { listRegionPlaces } from './region-places.repository';
 
 const MAX_PENDING_BUILD_COUNT = 50;
 const MAX_PENDING_BUILD_COUNT_PER_CLIENT = 3;
@@ -37,8 +40,11 @@ function getArchiveEtag({ fileId }: ArchiveRow): string {
 function convertArchiveRow(row: ArchiveRow): Archive {
   const { id, status, progress, sizeBytes, errorCode } = row;
   if (status === 'failed') return { id, status, errorCode: errorCode ?? 'build_failed' };
+  if (status === 'paused') throw new NotFoundError('archive', id);
   if (status !== 'ready') return { id, status, progress };
-  return { id, status, sizeBytes, url: `/offline/archives/${id}/file`, etag: getArchiveEtag(row) };
+  const url = `/offline/archives/${id}/file`;
+  const tiles = { sizeBytes: row.tileBytes, hash: row.tileHash };
+  return { id, status, sizeBytes, url, etag: getArchiveEtag(row), tiles };
 }
 
 async function assertBuildCapacity(
@@ -62,7 +68,7 @@ export async function requestArchive(
   clientKey: string,
 ): Promise<Archive> {
   const { database, clock, authSecret, tileSource, estimateArchive } = dependencies;
-  const { sizeBytes, tileCount, isTooLarge } = await estimateArchive(request);
+  const { sizeBytes, isTooLarge } = await estimateArchive(request);
   if (isTooLarge) {
     const message = `The estimated size of bbox (${sizeBytes} bytes) exceeds ${MAX_REGION_BYTES} bytes`;
     throw new HttpError(422, 'region_too_large', message);
@@ -79,21 +85,29 @@ export async function requestArchive(
     if (reusedRow) return convertArchiveRow(reusedRow);
 
     await assertBuildCapacity({ database: transaction, clock }, clientHash);
-    const row = await insertArchive(transaction, { ...request, clientHash, usedAt });
-    await enqueueBuild(transaction, row.id, tileCount);
+    const pausedRow = await lockPausedArchive(transaction, request);
+    const row = await insertArchive(transaction, {
+      ...request,
+      clientHash,
+      usedAt,
+      progress: pausedRow?.progress,
+      sizeBytes: pausedRow?.sizeBytes,
+      mapVersion: pausedRow?.mapVersion,
+    });
+    if (pausedRow) {
+      await updateParts(transaction, { archiveId: pausedRow.id }, { archiveId: row.id });
+      await deleteArchiveRow(transaction, pausedRow.id);
+    }
+    await enqueueBuildStep(transaction, row);
     return convertArchiveRow(row);
   });
 }
 
-/** Records a use of the archive, or deletes it when it holds content that is no longer public. */
+/** Records a use of the archive. One that holds content that is not public is not found. */
 async function loadArchive(dependencies: ServerDependencies, id: string): Promise<ArchiveRow> {
   const { database, clock } = dependencies;
   const row = await updateArchive(database, { id }, { usedAt: clock.getNow() });
-  if (!row) throw new NotFoundError('archive', id);
-  if (row.status !== 'ready') return row;
-  const places = await listArchivedPlaces(database, row.placeIds);
-  if (computeContentHash(places) === row.contentHash) return row;
-  await deleteArchive(dependencies, row);
+  if (row && !(await purgeWithdrawnContent(dependencies, row))) return row;
   throw new NotFoundError('archive', id);
 }
 
@@ -106,18 +120,16 @@ export async function getArchiveFile(
   id: string,
 ): Promise<RangedFile> {
   const row = await loadArchive(dependencies, id);
-  if (row.status !== 'ready' || !row.fileId) throw new NotFoundError('file of archive', id);
-  const key = getArchiveKey(row.fileId);
+  if (row.status !== 'ready') throw new NotFoundError('file of archive', id);
   return {
     contentType: 'application/zip',
     sizeBytes: row.sizeBytes,
     etag: getArchiveEtag(row),
-    openStream: async (range) => {
-      const stream = await dependencies.objectStorage.getObjectStream(key, range);
-      if (stream) return stream;
-      // Without its row, the next request builds the archive again.
-      await deleteArchive(dependencies, row);
-      throw new NotFoundError('file of archive', id);
-    },
+    openStream: (range = { start: 0, end: row.sizeBytes - 1 }) =>
+      openArchiveStream(dependencies, id, range, async () => {
+        // Without its row, the next request builds the archive again.
+        await deleteArchive(dependencies, id);
+        throw new NotFoundError('file of archive', id);
+      }),
   };
 }

@@ -1,116 +1,117 @@
 import { randomUUID } from 'node:crypto';
 
 import type { ArchiveErrorCode } from '@vadrouille/domain/offline/archive';
-import { MAX_REGION_BYTES } from '@vadrouille/domain/offline/limits';
 
+import type { Database } from '../../infrastructure/database/database';
+import { isConnectionError } from '../../infrastructure/database/database-errors';
+import { runTransaction } from '../../infrastructure/database/transaction';
+import { StorageUnavailableError } from '../../infrastructure/object-storage/object-storage';
 import type { ServerDependencies } from '../../server-dependencies';
-import { createTileSource, type TileSource } from '../tiles/tile-source';
-import {
-  computeContentHash,
-  deleteArchive,
-  getArchiveKey,
-  getBuildIdleCutoff,
-  readDataVersion,
-} from './archive-cache.service';
-import { countArchiveEntries, generateArchiveEntries } from './archive-entries';
-import { findPendingArchive, updateArchive } from './archives.repository';
+import { evictArchives, getBuildIdleCutoff, purgeWithdrawnContent } from './archive-cache.service';
+import { deleteDiscardedParts, getPartKey } from './archive-files.service';
+import { insertPart, updateParts } from './archive-parts.repository';
+import { lockPendingArchive, updateArchive } from './archives.repository';
 import type { ArchiveRow } from './offline.tables';
-import { listRegionPlaces } from './region-places.repository';
-import { storeZip, type ZipEntry, ZipSizeError } from './store-zip';
+import { ZipSizeError } from './store-zip';
+import { type BuildAttempt, writeNextPart, type WrittenPart } from './write-part';
 
-const MAX_ATTEMPT_COUNT = 2;
-const PROGRESS_INTERVAL_MS = 500;
+const MAX_ERROR_COUNT = 3;
 
-/** Selects the archive's row only while no later attempt has replaced this one. */
-interface BuildAttempt {
-  id: string;
-  fileId: string;
+/** Limits the attempts at one step, in case that step itself crashes the process. */
+const MAX_ATTEMPT_COUNT = 20;
+
+async function failBuild(
+  transaction: Database,
+  filter: { id: string; fileId?: string },
+  errorCode: ArchiveErrorCode,
+): Promise<void> {
+  const values = { errorCode, clientHash: null, fileId: null, sizeBytes: 0 };
+  const row = await updateArchive(transaction, filter, { ...values, status: 'failed' });
+  if (row) await updateParts(transaction, { archiveId: row.id }, { archiveId: null });
 }
 
-class BuildCanceledError extends Error {}
-
-async function saveProgress(
+/** Supersedes any earlier attempt. Returns nothing when the build has ended or has no client. */
+function startAttempt(
   { database, clock }: ServerDependencies,
-  attempt: BuildAttempt,
-  progress: number,
-): Promise<void> {
-  const row = await updateArchive(database, attempt, { progress });
-  if (!row || row.usedAt < getBuildIdleCutoff(clock)) throw new BuildCanceledError();
-}
-
-async function* trackProgress(
-  entries: AsyncIterable<ZipEntry>,
-  reportProgress: (writtenCount: number) => Promise<void>,
-): AsyncGenerator<ZipEntry> {
-  let writtenCount = 0;
-  let reportedAtMs = -Infinity;
-  for await (const entry of entries) {
-    yield entry;
-    writtenCount++;
-    if (performance.now() - reportedAtMs < PROGRESS_INTERVAL_MS) continue;
-    await reportProgress(writtenCount);
-    reportedAtMs = performance.now();
-  }
-}
-
-async function writeArchive(
-  dependencies: ServerDependencies,
-  tileSource: TileSource,
-  { bbox, scale }: ArchiveRow,
-  attempt: BuildAttempt,
-): Promise<void> {
-  const { database, objectStorage } = dependencies;
-  // Both hashes precede the content, so a change during the build invalidates the archive.
-  const places = await listRegionPlaces(database, bbox);
-  const dataVersion = await readDataVersion(dependencies, await tileSource.getVersion(), places);
-  const content = { bbox, scale, places };
-  const entryCount = countArchiveEntries(content);
-  const entries = trackProgress(
-    generateArchiveEntries(dependencies, tileSource, content),
-    (writtenCount) => saveProgress(dependencies, attempt, writtenCount / entryCount),
-  );
-  const key = getArchiveKey(attempt.fileId);
-  const sizeBytes = await storeZip(objectStorage, entries, { key, maxBytes: MAX_REGION_BYTES });
-  const row = await updateArchive(database, attempt, {
-    status: 'ready',
-    clientHash: null,
-    sizeBytes,
-    placeIds: places.map(({ id }) => id),
-    contentHash: computeContentHash(places),
-    dataVersion,
-  });
-  if (!row) throw new BuildCanceledError();
-}
-
-export async function buildArchive(
-  dependencies: ServerDependencies,
   id: string,
   attemptCount: number,
-): Promise<void> {
-  const { database, objectStorage, clock } = dependencies;
-  const failBuild = async (errorCode: ArchiveErrorCode): Promise<void> => {
-    await updateArchive(database, { id }, { status: 'failed', errorCode, clientHash: null });
-  };
+): Promise<BuildAttempt | undefined> {
+  return runTransaction(database, async (transaction) => {
+    const row = await lockPendingArchive(transaction, id);
+    if (!row) return undefined;
+    if (attemptCount > MAX_ATTEMPT_COUNT) {
+      await failBuild(transaction, { id }, 'build_failed');
+      return undefined;
+    }
+    if (row.usedAt < getBuildIdleCutoff(clock)) {
+      await updateArchive(
+        transaction,
+        { id },
+        { status: 'paused', clientHash: null, fileId: null },
+      );
+      return undefined;
+    }
+    const fileId = randomUUID();
+    await updateArchive(transaction, { id }, { status: 'building', fileId });
+    await insertPart(transaction, { fileId, archiveId: id });
+    return { ...row, fileId };
+  });
+}
 
-  const row = await findPendingArchive(database, id);
-  if (!row) return;
-  if (row.usedAt < getBuildIdleCutoff(clock)) return deleteArchive(dependencies, row);
-  // An attempt whose process was killed leaves a partial file.
-  if (row.fileId) await objectStorage.deleteObject(getArchiveKey(row.fileId));
-  if (attemptCount > MAX_ATTEMPT_COUNT) return failBuild('build_failed');
+/** Returns nothing when the attempt has been superseded. */
+function commitPart(
+  database: Database,
+  { id, fileId }: BuildAttempt,
+  { part, archive }: WrittenPart,
+): Promise<ArchiveRow | undefined> {
+  return runTransaction(database, async (transaction) => {
+    const row = await updateArchive(transaction, { id, fileId }, { ...archive, errorCount: 0 });
+    if (row) await updateParts(transaction, { fileId }, part);
+    return row;
+  });
+}
 
-  const attempt = { id, fileId: randomUUID() };
-  await updateArchive(database, { id }, { status: 'building', fileId: attempt.fileId });
-  // The build has a render process of its own, so live tiles never queue behind it.
-  const tileSource = createTileSource(dependencies);
-  try {
-    await writeArchive(dependencies, tileSource, row, attempt);
-  } catch (error) {
-    if (error instanceof BuildCanceledError) return await deleteArchive(dependencies, attempt);
-    await objectStorage.deleteObject(getArchiveKey(attempt.fileId));
-    if (!(error instanceof ZipSizeError)) throw error;
-    await failBuild('region_too_large');
-  } finally {
-    await tileSource.close();
+/** Fails the build, or throws `error` again so that the job is retried. */
+async function handleWriteError(
+  database: Database,
+  { id, fileId, errorCount }: BuildAttempt,
+  error: Error,
+): Promise<undefined> {
+  if (error instanceof StorageUnavailableError || isConnectionError(error)) throw error;
+  const isTooLarge = error instanceof ZipSizeError;
+  if (isTooLarge || errorCount + 1 >= MAX_ERROR_COUNT) {
+    const errorCode = isTooLarge ? 'region_too_large' : 'build_failed';
+    await runTransaction(database, (transaction) =>
+      failBuild(transaction, { id, fileId }, errorCode),
+    );
+  } else {
+    await updateArchive(database, { id, fileId }, { errorCount: errorCount + 1 });
   }
+  if (!isTooLarge) throw error;
+}
+
+/** Adds one part to a pending archive, and returns its row if it needs another step. */
+export async function runBuildStep(
+  dependencies: ServerDependencies,
+  id: string,
+  attemptCount = 1,
+): Promise<ArchiveRow | undefined> {
+  const { database, objectStorage } = dependencies;
+  const attempt = await startAttempt(dependencies, id, attemptCount);
+  await deleteDiscardedParts(dependencies);
+  if (!attempt) return undefined;
+
+  // The part's row may be deleted before its object is complete, so the writer deletes it too.
+  const deletePartObject = (): Promise<void> =>
+    objectStorage.deleteObject(getPartKey(attempt.fileId));
+  const writtenPart = await writeNextPart(dependencies, attempt).catch(async (error: Error) => {
+    await deletePartObject();
+    return handleWriteError(database, attempt, error);
+  });
+  const row = writtenPart && (await commitPart(database, attempt, writtenPart));
+  if (row?.status === 'building') return row;
+  if (row) await purgeWithdrawnContent(dependencies, row);
+  else await deletePartObject();
+  await evictArchives(dependencies);
+  return undefined;
 }

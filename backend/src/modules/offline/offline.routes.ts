@@ -74,7 +74,7 @@ export const registerOfflineRoutes: RoutePlugin = async (server, dependencies) =
       config: { access: 'visitor' },
       schema: {
         summary: 'Get the status of an offline archive',
-        description: 'A build continues only while it is polled. After a 404, request it again.',
+        description: 'A build pauses unless it is polled. After a 404, request it again.',
         tags: ['offline'],
         params: idParamsSchema,
         response: { 200: archiveSchema },

@@ -7,16 +7,25 @@ export interface OfflineArchivesTable {
   id: Generated<string>;
   bbox: BoundingBox;
   scale: TileScale;
-  status: Generated<Archive['status']>;
+  /** A paused archive holds only tiles and has no job. An identical request takes them over. */
+  status: Generated<Archive['status'] | 'paused'>;
   progress: Generated<number>;
   errorCode: ArchiveErrorCode | null;
+  /** Consecutive attempts that threw. An outage or a killed process is not counted. */
+  errorCount: Generated<number>;
   /** An HMAC of the user or network that requested the build. Null once the build has ended. */
   clientHash: Buffer | null;
-  /** Names the stored object. Each build attempt has its own. */
+  /** The part of the latest attempt, which is the only one that may still be committed. */
   fileId: string | null;
   sizeBytes: Generated<number>;
+  /** The version of the map when the first tiles were written. */
+  mapVersion: string | null;
+  tileBytes: Generated<number>;
+  tileHash: Generated<string>;
   placeIds: Generated<string[]>;
-  /** From `computeContentHash`. The archive is served only while it is unchanged. */
+  photoIds: Generated<string[]>;
+  dangerIds: Generated<string[]>;
+  /** From `readContentHash`. The archive is kept only while it is unchanged. */
   contentHash: string | null;
   /** From `readDataVersion`. A new request reuses the archive only while it is unchanged. */
   dataVersion: string | null;
@@ -26,6 +35,24 @@ export interface OfflineArchivesTable {
 
 export type ArchiveRow = Selectable<OfflineArchivesTable>;
 
+/** The rows whose content an archive holds. */
+export type ArchivedIds = Pick<ArchiveRow, 'placeIds' | 'photoIds' | 'dangerIds'>;
+
+/** The ZIP file is the concatenation of its parts: those with tiles, then one with the rest. */
+export interface OfflineArchivePartsTable {
+  /** Names the stored object. */
+  fileId: string;
+  /** Null once the part is discarded. The row stays until the object is deleted. */
+  archiveId: string | null;
+  /** Null until the object is complete. */
+  startOffset: number | null;
+  sizeBytes: Generated<number>;
+  tileCount: Generated<number>;
+  /** The records of its tiles in the ZIP file's central directory. */
+  centralHeaders: Generated<Buffer>;
+}
+
 export interface OfflineTables {
   offlineArchives: OfflineArchivesTable;
+  offlineArchiveParts: OfflineArchivePartsTable;
 }

@@ -7,6 +7,7 @@ import { buildPlaceCondition } from '../places/place-conditions.repository';
 import type { PlaceRow } from '../places/places.repository';
 import { IS_LESSER_KNOWN } from '../places/planning-conditions.repository';
 import { SUITS_CHILDREN } from '../trails/trail-conditions.repository';
+import type { ArchivedIds } from './offline.tables';
 
 export interface RegionPlaceRow extends Pick<
   PlaceRow,
@@ -15,48 +16,57 @@ export interface RegionPlaceRow extends Pick<
   departmentCode: string | null;
   suitsChildren: boolean;
   isLesserKnown: boolean;
-  /** Covers everything that a moderator or an author can edit, hide or delete. */
+  /** Changes with the place's texts, authors and active dangers. */
   contentHash: string;
 }
 
-async function listPublishedPlaces(
+/** What a moderator, an author or an import can edit in a place. */
+const PLACE_CONTENT = sql`
+  places.id, name, category, lat, lon, description_fr, description_en, practical_info, labels,
+  (SELECT display_name FROM submissions JOIN users ON users.id = user_id WHERE place_id = places.id)`;
+
+const PHOTO_CONTENT = sql`photos.id, (SELECT display_name FROM users WHERE id = photos.user_id)`;
+
+/** Lists the published places in `bbox`, and the hikes whose track enters it, by popularity. */
+export async function listRegionPlaces(
   database: Database,
-  idSelection: RawBuilder<unknown>,
+  bbox: BoundingBox,
 ): Promise<RegionPlaceRow[]> {
   const { rows } = await sql<RegionPlaceRow>`
     SELECT places.id, photos.id AS cover_photo_id, trail, rating_avg, rating_count, department_code,
       (${SUITS_CHILDREN}) IS TRUE AS suits_children,
       (${IS_LESSER_KNOWN}) IS TRUE AS is_lesser_known,
-      md5(ROW(
-        places.id, name, category, lat, lon, description_fr, description_en, practical_info, labels,
-        submitters.display_name, photos.id, photographers.display_name, danger_contents.content
-      )::text) AS content_hash
+      md5(ROW(${PLACE_CONTENT}, ${PHOTO_CONTENT}, danger_contents.content)::text) AS content_hash
     FROM places
-    LEFT JOIN submissions ON submissions.place_id = places.id
-    LEFT JOIN users AS submitters ON submitters.id = submissions.user_id
     LEFT JOIN photos ON photos.id = places.cover_photo_id AND photos.status = 'visible'
-    LEFT JOIN users AS photographers ON photographers.id = photos.user_id
     LEFT JOIN (${selectDangerContents()}) AS danger_contents ON danger_contents.place_id = places.id
-    WHERE places.id IN (${idSelection}) AND ${buildPlaceCondition({})}
+    WHERE ${buildPlaceCondition({})} AND places.id IN (
+      SELECT id FROM places WHERE ${buildPlaceCondition({ bbox })}
+      UNION SELECT place_id FROM trails
+      WHERE ST_Intersects(line, ST_MakeEnvelope(${sql.join(bbox)}, 4326)::geography)
+    )
     ORDER BY popularity DESC, places.id DESC
   `.execute(database);
   return rows;
 }
 
-/** Lists the published places in `bbox`, and the hikes whose track enters it, by popularity. */
-export function listRegionPlaces(database: Database, bbox: BoundingBox): Promise<RegionPlaceRow[]> {
-  return listPublishedPlaces(
-    database,
-    sql`SELECT id FROM places WHERE ${buildPlaceCondition({ bbox })}
-      UNION SELECT place_id FROM trails
-      WHERE ST_Intersects(line, ST_MakeEnvelope(${sql.join(bbox)}, 4326)::geography)`,
-  );
-}
-
-/** Lists those of `placeIds` that are still published, by popularity. */
-export function listArchivedPlaces(
+/**
+ * Returns a hash that changes when archived content is edited, hidden or deleted. It ignores what
+ * only makes an archive older: new content, another cover, and a danger that ends or is confirmed.
+ */
+export async function readContentHash(
   database: Database,
-  placeIds: readonly string[],
-): Promise<RegionPlaceRow[]> {
-  return listPublishedPlaces(database, sql`SELECT unnest(${placeIds}::uuid[])`);
+  { placeIds, photoIds, dangerIds }: ArchivedIds,
+): Promise<string> {
+  const { rows } = await sql<{ hash: string | null }>`
+    SELECT md5(string_agg(hash, '' ORDER BY hash)) AS hash FROM (
+      SELECT md5(ROW(${PLACE_CONTENT})::text) AS hash FROM places
+      WHERE id = ANY(${placeIds}::uuid[]) AND ${buildPlaceCondition({})}
+      UNION ALL SELECT md5(ROW(${PHOTO_CONTENT})::text) FROM photos
+      WHERE id = ANY(${photoIds}::uuid[]) AND status = 'visible'
+      UNION ALL SELECT md5(ROW(id, type, note, note_check_reasons, lat, lon)::text) FROM dangers
+      WHERE id = ANY(${dangerIds}::uuid[]) AND status <> 'rejected'
+    ) AS contents
+  `.execute(database);
+  return rows[0]?.hash ?? '';
 }

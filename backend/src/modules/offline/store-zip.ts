@@ -11,6 +11,21 @@ export interface ZipEntry {
   content: Buffer;
 }
 
+export interface ZipPart {
+  sizeBytes: number;
+  entryCount: number;
+  centralHeaders: Buffer;
+}
+
+export interface ZipPartOptions {
+  key: string;
+  startOffset: number;
+  /** Limits the whole file. */
+  maxBytes: number;
+  /** Given for the last part, which ends with the central directory of every entry. */
+  precedingEntries?: Omit<ZipPart, 'sizeBytes'>;
+}
+
 export class ZipSizeError extends Error {}
 
 const LOCAL_HEADER_SIGNATURE = 0x04034b50;
@@ -50,6 +65,9 @@ function createHeaders(
 }
 
 function createEndRecord(entryCount: number, directoryBytes: number, offset: number): Buffer {
+  if (entryCount > MAX_ENTRY_COUNT) {
+    throw new ZipSizeError(`entryCount (${entryCount}) exceeds ${MAX_ENTRY_COUNT}`);
+  }
   const record = Buffer.alloc(END_RECORD_BYTES);
   record.writeUInt32LE(END_RECORD_SIGNATURE, 0);
   record.writeUInt16LE(entryCount, 8);
@@ -59,35 +77,40 @@ function createEndRecord(entryCount: number, directoryBytes: number, offset: num
   return record;
 }
 
-/** Streams `entries` to a ZIP file at `key`, and returns its size in bytes. */
-export async function storeZip(
+/** Streams `entries` to an object at `key`, as the bytes of a ZIP file from `startOffset` on. */
+export async function storeZipPart(
   objectStorage: ObjectStorage,
   entries: AsyncIterable<ZipEntry>,
-  { key, maxBytes }: { key: string; maxBytes: number },
-): Promise<number> {
-  let sizeBytes = END_RECORD_BYTES;
+  { key, startOffset, maxBytes, precedingEntries }: ZipPartOptions,
+): Promise<ZipPart> {
+  const centralHeaders: Buffer[] = [];
+  let offset = startOffset;
+
+  function countChunk(chunk: Buffer): Buffer {
+    offset += chunk.length;
+    if (offset <= maxBytes) return chunk;
+    throw new ZipSizeError(`The ZIP file of part (${key}) exceeds maxBytes (${maxBytes})`);
+  }
 
   async function* generateChunks(): AsyncGenerator<Buffer> {
-    const centralHeaders: Buffer[] = [];
-    let offset = 0;
     for await (const entry of entries) {
       const { local, central } = createHeaders(entry, offset);
       centralHeaders.push(central);
-      offset += local.length + entry.content.length;
-      sizeBytes += local.length + entry.content.length + central.length;
-      if (sizeBytes > maxBytes || centralHeaders.length > MAX_ENTRY_COUNT) {
-        throw new ZipSizeError(
-          `The ZIP file (${key}) exceeds maxBytes (${maxBytes}) or ${MAX_ENTRY_COUNT} entries`,
-        );
-      }
-      yield local;
-      yield entry.content;
+      yield countChunk(local);
+      yield countChunk(entry.content);
     }
-    const directory = Buffer.concat(centralHeaders);
-    yield directory;
-    yield createEndRecord(centralHeaders.length, directory.length, offset);
+    if (!precedingEntries) return;
+    const directory = Buffer.concat([precedingEntries.centralHeaders, ...centralHeaders]);
+    const entryCount = precedingEntries.entryCount + centralHeaders.length;
+    const endRecord = createEndRecord(entryCount, directory.length, offset);
+    yield countChunk(directory);
+    yield countChunk(endRecord);
   }
 
   await objectStorage.putObjectStream(key, Readable.from(generateChunks()));
-  return sizeBytes;
+  return {
+    sizeBytes: offset - startOffset,
+    entryCount: centralHeaders.length,
+    centralHeaders: Buffer.concat(centralHeaders),
+  };
 }

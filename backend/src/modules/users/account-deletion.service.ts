@@ -5,6 +5,7 @@ import { recordChallengeResults } from '../challenges/challenge-results.service'
 import { revokeSignInCode } from '../auth/sign-in.service';
 import { deleteUserContributions } from '../community/contribution-deletion.service';
 import { deleteUserDangers } from '../dangers/dangers.service';
+import { enqueueArchivePurge } from '../offline/offline.jobs';
 import { listDeletedUserIds, recordDeletion, recordDeletionJob } from './deletion-journal';
 import { lockUserContent } from './deletion-locks.repository';
 import { deleteUser, filterExistingUserIds, lockUser } from './users.repository';
@@ -28,6 +29,7 @@ export async function deleteAccount(
     await deleteUserContributions(transaction, userId);
     await revokeSignInCode({ database: transaction, authSecret }, user.email);
     await deleteUser(transaction, userId);
+    await enqueueArchivePurge(transaction);
     await enqueueJob(transaction, recordDeletionJob, { userId });
   });
   // The job repeats this write until it succeeds.

@@ -24,6 +24,7 @@ import * as photoHashes from './0021-photo-hashes';
 import * as searchBands from './0022-search-bands';
 import * as coveringIndexes from './0023-covering-indexes';
 import * as routeDangers from './0026-route-dangers';
+import * as archiveParts from './0028-archive-parts';
 import * as publishedFiles from './0031-published-files';
 
 /** Migrations run in key order. A released migration is never edited: add a new one. */
@@ -52,5 +53,6 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0022-search-bands': searchBands,
   '0023-covering-indexes': coveringIndexes,
   '0026-route-dangers': routeDangers,
+  '0028-archive-parts': archiveParts,
   '0031-published-files': publishedFiles,
 };
