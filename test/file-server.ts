@@ -1,11 +1,12 @@
 import { hash } from 'node:crypto';
 import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
+import { createServer, type RequestListener, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 import { onTestFinished } from 'vitest';
 
-type Resource = Buffer | string | ((parameters: URLSearchParams) => unknown);
+type Resource =
+  Buffer | string | ((parameters: URLSearchParams, response: ServerResponse) => unknown);
 
 /**
  * Serves `files` by URL path, with byte ranges, on a loopback port until the current test ends.
@@ -22,7 +23,8 @@ export async function startFileServer(files: Record<string, Resource> = {}) {
     const { pathname, searchParams } = new URL(request.url, origin);
     const resource = files[pathname];
     if (resource === undefined) return response.writeHead(404).end();
-    if (typeof resource === 'function') return response.end(JSON.stringify(resource(searchParams)));
+    if (typeof resource === 'function')
+      return response.end(JSON.stringify(resource(searchParams, response)));
 
     const content = Buffer.from(resource);
     const getEtag = () => `"${hash('md5', content)}"`;

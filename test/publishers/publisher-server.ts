@@ -5,7 +5,8 @@ import { createDownloadClient } from '@vadrouille/backend/infrastructure/downloa
 
 import { createDataDirectory } from '../factories/data-directory-factory';
 import { startFileServer } from '../file-server';
-import { createCommonsApi, createSparqlApi, createWikipediaApi } from './wikimedia-api';
+import { createSparqlApi } from './sparql-api';
+import { createCommonsApi, createWikipediaApi } from './wikimedia-api';
 
 const MERIMEE_HEADER =
   'Reference|Titre_editorial_de_la_notice|Denomination_de_l_edifice|Commune_forme_editoriale|' +
@@ -29,14 +30,17 @@ export function formatMerimeeCsv(monuments) {
   return [MERIMEE_HEADER, ...lines, ''].join('\n');
 }
 
+/** As with two equal names, a later page starts with the previous one's last row, and omits a row. */
 function createPagedApi(listResults) {
   return (parameters) => {
-    const results = listResults(parameters);
+    const rows = listResults(parameters);
+    if (parameters.has('no_page')) return rows.map(({ id }) => ({ id }));
     const [page, pageSize] = ['page', 'page_size'].map((name) => Number(parameters.get(name)));
+    const startIndex = (page - 1) * pageSize;
     return {
-      count: results.length,
-      next: page * pageSize < results.length ? `?page=${page + 1}` : null,
-      results: results.slice((page - 1) * pageSize, page * pageSize),
+      count: rows.length,
+      next: page * pageSize < rows.length ? `?page=${page + 1}` : null,
+      results: rows.slice(startIndex, page * pageSize).with(0, rows[Math.max(0, startIndex - 1)]),
     };
   };
 }
@@ -57,6 +61,7 @@ function createGeotrekApi(trails) {
     geometry,
   }));
   return {
+    ...Object.fromEntries(treks.map((trek) => [`/trek/${trek.id}/`, () => trek])),
     '/trek_practice/': createPagedApi(() => practices.map((name, id) => ({ id, name }))),
     '/trek_difficulty/': createPagedApi(() => difficulties.map((label, id) => ({ id, label }))),
     '/trek/': createPagedApi((parameters) => {
@@ -117,12 +122,16 @@ export async function startPublisherServer({
     }),
   });
   const environment = createEnvironment(origin);
-  const config = downloadConfigSchema.parse(environment);
   const dataDirectory = await createDataDirectory({});
-  const client = createDownloadClient({ retryCount: 0 });
+  const messages = [];
 
   /** Downloads the sources whose name matches `sourcePattern`. */
-  function downloadSources(sourcePattern = /./, { clock, ...selection } = {}) {
+  function downloadSources(
+    sourcePattern = /./,
+    { clock, retryCount = 0, variables, ...selection } = {},
+  ) {
+    const config = downloadConfigSchema.parse({ ...environment, ...variables });
+    const client = createDownloadClient({ retryCount, maxBackoffMs: 1 });
     const sources = listSources(config, {
       articleCount: 100,
       photoCount: photos.length,
@@ -135,9 +144,9 @@ export async function startPublisherServer({
       dataDirectory,
       clock,
       sources: sources.filter(({ name }) => sourcePattern.test(name)),
-      onProgress: () => undefined,
+      onProgress: (message) => messages.push(message),
     });
   }
 
-  return { ...server, environment, dataDirectory, downloadSources };
+  return { ...server, environment, dataDirectory, messages, downloadSources };
 }

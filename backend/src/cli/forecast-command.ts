@@ -7,13 +7,17 @@ import { systemClock } from '../infrastructure/clock';
 import { forecastConfigSchema, parseConfig } from '../infrastructure/config';
 import { openProductionDatabase } from '../infrastructure/database/open-production-database';
 import { createDownloadClient } from '../infrastructure/download/download-client';
+import { tryMirrors } from '../infrastructure/download/try-mirrors';
 import { OperatorError } from '../infrastructure/operator-error';
 import { FORECAST_MODELS, type ForecastModel } from '../modules/forecast/forecast-models';
 import { formatResourceUsage } from './import-report';
 
 async function runForecastUpdate({ model }: { model?: ForecastModel }): Promise<void> {
   const config = parseConfig(forecastConfigSchema);
-  const sources = [createIfsSource(config.IFS_BASE_URL), createAromeSource(config.AROME_BASE_URL)];
+  const sources = [
+    { model: 'ifs', baseUrls: config.IFS_BASE_URL, createSource: createIfsSource },
+    { model: 'arome', baseUrls: [config.AROME_BASE_URL], createSource: createAromeSource },
+  ] as const;
   const dependencies = {
     database: await openProductionDatabase(config.DATABASE_URL),
     clock: systemClock,
@@ -24,7 +28,9 @@ async function runForecastUpdate({ model }: { model?: ForecastModel }): Promise<
   try {
     for (const source of sources.filter((source) => !model || source.model === model)) {
       // An outage at one publisher does not hold back the other.
-      await updateForecast(dependencies, source).catch((error: unknown) => {
+      await tryMirrors(source.baseUrls, (baseUrl) =>
+        updateForecast(dependencies, source.createSource(baseUrl)),
+      ).catch((error: unknown) => {
         if (!(error instanceof OperatorError)) throw error;
         const { name } = FORECAST_MODELS[source.model];
         failures.push(`${name} update failed: ${error.message}\nIts held run is unchanged.`);

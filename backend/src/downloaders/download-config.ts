@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { baseUrlSchema } from '../infrastructure/config';
+import { baseUrlSchema, mirrorUrlsSchema } from '../infrastructure/config';
 
 const geotrekFeedSchema = z.object({
   id: z.string().regex(/^[a-z0-9-]+$/, 'id must have only lowercase letters, digits and hyphens'),
@@ -54,7 +54,10 @@ export const downloadConfigSchema = z.object({
   DOWNLOAD_CONTACT: z
     .string(CONTACT_MESSAGE)
     .regex(/^(?:https?:\/\/|[!-~]+@)[!-~]+$/, CONTACT_MESSAGE),
-  WIKIDATA_SPARQL_URL: baseUrlSchema.default('https://query.wikidata.org/sparql'),
+  WIKIDATA_SPARQL_URL: mirrorUrlsSchema.default([
+    'https://query-next.wikidata.org/sparql',
+    'https://query.wikidata.org/sparql',
+  ]),
   WIKIPEDIA_FR_API_URL: baseUrlSchema.default('https://fr.wikipedia.org/w/api.php'),
   WIKIPEDIA_EN_API_URL: baseUrlSchema.default('https://en.wikipedia.org/w/api.php'),
   COMMONS_API_URL: baseUrlSchema.default('https://commons.wikimedia.org/w/api.php'),

@@ -45,10 +45,13 @@ export async function downloadDataDirectory(options: DataDownloadOptions): Promi
     onProgress(`[${index + 1}/${files.length}] ${file.relativePath}`);
     let reportTimeMs = performance.now();
     await nameFileInErrors(file.relativePath, () =>
-      updateFile(dataDirectory, file, clock.getNow(), (message) => {
-        if (performance.now() - reportTimeMs < PROGRESS_INTERVAL_MS) return;
-        reportTimeMs = performance.now();
-        onProgress(`  ${message}`);
+      updateFile(dataDirectory, file, clock.getNow(), {
+        reportProgress(message) {
+          if (performance.now() - reportTimeMs < PROGRESS_INTERVAL_MS) return;
+          reportTimeMs = performance.now();
+          onProgress(`  ${message}`);
+        },
+        reportWarning: (message) => onProgress(`  ${message}`),
       }),
     ).catch(recordFailure);
   }

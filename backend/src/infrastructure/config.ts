@@ -35,9 +35,18 @@ export const storageConfigSchema = z.object({
 
 export const baseUrlSchema = httpUrlSchema.transform((url) => url.replace(/\/+$/, ''));
 
+/** Comma-separated URLs that serve the same data, in order of preference. */
+export const mirrorUrlsSchema = z
+  .string()
+  .transform((list) => list.split(/, *(?=https?:)/))
+  .pipe(z.array(baseUrlSchema));
+
 /** Variables of the forecast download. */
 export const forecastConfigSchema = storageConfigSchema.extend({
-  IFS_BASE_URL: baseUrlSchema.default('https://data.ecmwf.int/forecasts'),
+  IFS_BASE_URL: mirrorUrlsSchema.default([
+    'https://data.ecmwf.int/forecasts',
+    'https://storage.googleapis.com/ecmwf-open-data',
+  ]),
   AROME_BASE_URL: baseUrlSchema.default('https://meteofrance-pnt.s3.rbx.io.cloud.ovh.net/pnt'),
 });
 

@@ -46,6 +46,9 @@ export function listGridPoints(grid: GribGrid): Coordinates[] {
 /** Returns a function that encodes one field of a run as a GRIB2 message. */
 export function createFieldEncoder(run: RunIdentity, grid: GribGrid): FieldEncoder {
   return (name, hour, values, overrides) => {
+    const isExtreme = name === 'mx2t3' || name === 'mn2t3';
+    // As ECMWF does, step 0 gives its extremes the interval of step 3.
+    const endHour = isExtreme ? Math.max(3, hour) : hour;
     const product = {
       ...ORIGIN_BY_MODEL[run.model],
       productionStatus: run.isDemo ? PRODUCTION_STATUS.test : PRODUCTION_STATUS.operational,
@@ -53,8 +56,8 @@ export function createFieldEncoder(run: RunIdentity, grid: GribGrid): FieldEncod
       surfaceType: 1,
       level: 0,
       statistic: null,
-      startHour: name === 'mx2t3' || name === 'mn2t3' ? Math.max(0, hour - 3) : hour,
-      endHour: hour,
+      startHour: isExtreme ? endHour - 3 : hour,
+      endHour,
       ...PRODUCT_BY_NAME[name],
       ...overrides,
     };

@@ -4,7 +4,7 @@ import type { DownloadConfig } from '../download-config';
 export interface DownloadContext {
   config: DownloadConfig;
   client: DownloadClient;
-  /** Shared by Wikidata, Wikipedia and Commons, which have one rate limit. */
+  /** Applies the rate limits of Wikidata, Wikipedia and Commons. */
   wikimediaClient: DownloadClient;
   dataDirectory: string;
 }
@@ -12,9 +12,13 @@ export interface DownloadContext {
 export interface Staging {
   /** Outlives an interrupted run, so that the next one resumes from its files. */
   directory: string;
+  /** For files that never expire. It is deleted only once the new file is in place. */
+  durableDirectory: string;
   /** Where the new file is written, before it replaces the held one. */
   outputPath: string;
+  /** Prints at most one message every few seconds. */
   reportProgress: (message: string) => void;
+  reportWarning: (message: string) => void;
 }
 
 export interface PlannedFile {

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import type { z } from 'zod';
 
 import { describeIssues } from '../../importers/files/field-schemas';
-import { type DownloadClient, DownloadError } from '../../infrastructure/download/download-client';
+import type { DownloadClient } from '../../infrastructure/download/download-client';
 
 interface ApiRequest<Response> {
   url: string;
@@ -24,15 +24,16 @@ export async function fetchResponse<Response>(
   const requestUrl = parameters ? `${url}?${new URLSearchParams(parameters)}` : url;
   const cachePath = cacheDirectory && join(cacheDirectory, hash('sha256', requestUrl));
 
-  async function sendRequest(): Promise<Response> {
-    const body = await client.fetchJson(requestUrl, mediaType);
+  function parseBody(body: unknown): { body: unknown; data: Response } {
     const result = schema.safeParse(body, { reportInput: true });
-    if (!result.success) {
-      const message = `unexpected response: ${describeIssues(result.error)}`;
-      throw new DownloadError(url, new Error(message));
-    }
+    if (!result.success) throw new Error(`unexpected response: ${describeIssues(result.error)}`);
+    return { body, data: result.data };
+  }
+
+  async function sendRequest(): Promise<Response> {
+    const { body, data } = await client.fetchJson(requestUrl, parseBody, mediaType);
     if (cachePath) await writeFile(cachePath, JSON.stringify(body));
-    return result.data;
+    return data;
   }
 
   if (!cachePath) return sendRequest();

@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { isMassRemoval } from '../../importers/sources/is-mass-removal';
 import { DownloadError } from '../../infrastructure/download/download-client';
 import { readFileSize } from '../../infrastructure/files';
-import type { PlannedFile } from './download-source';
+import type { PlannedFile, Staging } from './download-source';
 
 /** Hidden, so that the import ignores it. */
 const STATE_DIRECTORY = '.download';
@@ -56,11 +56,12 @@ export async function updateFile(
   dataDirectory: string,
   file: PlannedFile,
   now: Date,
-  reportProgress: (message: string) => void,
+  reporters: Pick<Staging, 'reportProgress' | 'reportWarning'>,
 ): Promise<void> {
   const { relativePath, requestKey, validator } = file;
   const path = join(dataDirectory, relativePath);
   const directory = join(dataDirectory, STATE_DIRECTORY, relativePath);
+  const durableDirectory = `${directory}.durable`;
   const outputPath = join(directory, basename(path));
   const statePath = getStatePath(dataDirectory, file);
   const writeState = (state: FileState): Promise<void> =>
@@ -76,7 +77,8 @@ export async function updateFile(
 
   try {
     const rowCount =
-      (await file.createFile({ directory, outputPath, reportProgress })) ?? undefined;
+      (await file.createFile({ directory, durableDirectory, outputPath, ...reporters })) ??
+      undefined;
     const heldRowCount = (await readFileSize(path)) > 0 ? held?.rowCount : undefined;
     if (
       rowCount !== undefined &&
@@ -97,4 +99,5 @@ export async function updateFile(
     throw error;
   }
   await clearStaging();
+  await rm(durableDirectory, { recursive: true, force: true });
 }

@@ -27,36 +27,40 @@ const FIELDS_BY_PROPERTY = {
   altitude_max: 'max_elevation',
 };
 
-const pageSchema = z.object({
-  count: z.int(),
-  next: z.string().nullable(),
-  // The import validates the other fields, and skips an invalid trail.
-  results: z.array(z.looseObject({ id: z.int() })),
-});
-type ApiObject = z.infer<typeof pageSchema>['results'][number];
+// The import validates the other fields, and skips an invalid trail.
+const objectSchema = z.looseObject({ id: z.int() });
+const pageSchema = z.object({ results: z.array(objectSchema).min(1) });
+type ApiObject = z.infer<typeof objectSchema>;
 
+/**
+ * Pages are ordered by a name that is not unique, so they can repeat one row and omit another. The
+ * unpaged list of ids reveals the omitted rows, which are fetched one by one.
+ */
 async function fetchAllPages(
   client: DownloadClient,
   url: string,
   filters: Record<string, string> = {},
 ): Promise<Map<unknown, ApiObject>> {
+  const parameters = { format: 'json', language: 'fr', ...filters };
+  const listedObjects = await fetchResponse(client, {
+    url,
+    parameters: { ...parameters, fields: 'id', no_page: 'true' },
+    schema: z.array(objectSchema),
+  });
   const objectsById = new Map<unknown, ApiObject>();
-  for (let pageNumber = 1; ; pageNumber++) {
-    const paging = { page: String(pageNumber), page_size: String(PAGE_SIZE) };
-    const { count, next, results } = await fetchResponse(client, {
+  for (let pageIndex = 0; pageIndex * PAGE_SIZE < listedObjects.length; pageIndex++) {
+    const { results } = await fetchResponse(client, {
       url,
-      parameters: { format: 'json', language: 'fr', ...filters, ...paging },
+      parameters: { ...parameters, page: String(pageIndex + 1), page_size: String(PAGE_SIZE) },
       schema: pageSchema,
     });
-    const previousCount = objectsById.size;
     for (const object of results) objectsById.set(object.id, object);
-    if (objectsById.size >= count) return objectsById;
-    if (!next || objectsById.size === previousCount) {
-      throw new Error(
-        `the list ends at page ${pageNumber}, after ${objectsById.size} of ${count} rows`,
-      );
-    }
   }
+  for (const { id } of listedObjects.filter(({ id }) => !objectsById.has(id))) {
+    const request = { url: `${url}${id}/`, parameters, schema: objectSchema };
+    objectsById.set(id, await fetchResponse(client, request));
+  }
+  return objectsById;
 }
 
 /** Writes the walks of a feed in the national trail schema. */
@@ -73,6 +77,7 @@ async function writeTrails(client: DownloadClient, feed: GeotrekFeed, path: stri
     fields: [...Object.values(FIELDS_BY_PROPERTY), 'difficulty', 'geometry', 'published'].join(),
   });
   const features = [...treks.values()]
+    .sort((left, right) => left.id - right.id)
     .filter((trek) => trek.published !== false)
     .map((trek) => ({
       geometry: trek.geometry,

@@ -4,8 +4,9 @@ import { z } from 'zod';
 
 import { isInFrance } from '../../geography/is-in-france';
 import type { ParsedRecord } from '../../importers/sources/source-row';
+import type { DownloadClient } from '../../infrastructure/download/download-client';
 import { splitBatches } from '../../infrastructure/split-batches';
-import type { DownloadContext, Staging } from '../pipeline/download-source';
+import type { Staging } from '../pipeline/download-source';
 import { fetchResponse } from '../pipeline/fetch-response';
 import { LABELS_BY_ID } from './wikidata-classes';
 import { buildDetailQuery, listIdQueries } from './wikidata-queries';
@@ -16,6 +17,12 @@ const ITEM_BATCH_SIZE = 300;
 export interface WikidataItem {
   record: ParsedRecord;
   articleUrls: { fr?: string; en?: string };
+}
+
+interface QueryService {
+  client: DownloadClient;
+  url: string;
+  staging: Staging;
 }
 
 const rowSchema = z.record(z.string(), z.object({ value: z.string() }));
@@ -30,8 +37,7 @@ function getItemId(row: Row): string {
 }
 
 async function runQuery(
-  { wikimediaClient, config }: DownloadContext,
-  staging: Staging,
+  { client, url, staging }: QueryService,
   query: string,
   minItemCount: number,
 ): Promise<Row[]> {
@@ -41,8 +47,8 @@ async function runQuery(
       (rows) => new Set(rows.map(getItemId)).size >= minItemCount,
       `expected ${minItemCount} or more items`,
     );
-  const { results } = await fetchResponse(wikimediaClient, {
-    url: config.WIKIDATA_SPARQL_URL,
+  const { results } = await fetchResponse(client, {
+    url,
     parameters: { query },
     mediaType: 'application/sparql-results+json',
     schema: z.object({ results: z.object({ bindings }) }),
@@ -61,9 +67,9 @@ function convertRows(id: string, category: PlaceCategory, rows: Row[]): Wikidata
     .map((text) => /^Point\((\S+) (\S+)\)$/i.exec(text))
     .flatMap((match) => (match ? { lon: Number(match[1]), lat: Number(match[2]) } : []))
     .find(isInFrance);
-  const name = findValue('itemLabel');
-  // The label service returns the id of an item that has no label.
-  if (!position || name === id) return undefined;
+  // `mul` is the default label, which stands for every language that has none of its own.
+  const name = findValue('labelFr') ?? findValue('labelMul') ?? findValue('labelEn');
+  if (!position || !name) return undefined;
 
   const articleUrls = { fr: findValue('articleFr'), en: findValue('articleEn') };
   const record = {
@@ -83,15 +89,13 @@ function convertRows(id: string, category: PlaceCategory, rows: Row[]): Wikidata
 }
 
 /** Fetches the items of every class that lie in metropolitan France, sorted by id. */
-export async function fetchWikidataItems(
-  context: DownloadContext,
-  staging: Staging,
-): Promise<WikidataItem[]> {
+export async function fetchWikidataItems(service: QueryService): Promise<WikidataItem[]> {
+  const { staging } = service;
   const categoriesById = new Map<string, PlaceCategory>();
   const idQueries = listIdQueries();
   for (const [index, { category, query }] of idQueries.entries()) {
     staging.reportProgress(`${index} of ${idQueries.length} classes`);
-    for (const id of (await runQuery(context, staging, query, 1)).map(getItemId)) {
+    for (const id of (await runQuery(service, query, 1)).map(getItemId)) {
       if (!categoriesById.has(id)) categoriesById.set(id, category);
     }
   }
@@ -100,7 +104,7 @@ export async function fetchWikidataItems(
   const batches = splitBatches([...categoriesById.keys()].sort(), ITEM_BATCH_SIZE);
   for (const [index, ids] of batches.entries()) {
     staging.reportProgress(`${index * ITEM_BATCH_SIZE} of ${categoriesById.size} items`);
-    const rows = await runQuery(context, staging, buildDetailQuery(ids), ids.length);
+    const rows = await runQuery(service, buildDetailQuery(ids), ids.length);
     const rowsById = groupBy(rows, getItemId);
     for (const id of ids) {
       const item = convertRows(id, categoriesById.get(id) as PlaceCategory, rowsById.get(id) ?? []);

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
@@ -74,13 +75,15 @@ async function downloadPhotos(
   const heldEntries = await readCreditEntries(join(context.dataDirectory, CREDITS_PATH));
   const heldUrlsByFile = new Map(heldEntries.map(({ file, sourceUrl }) => [file, sourceUrl]));
   const entriesByFile = new Map<string, CreditEntry>();
-  const stagedFiles: string[] = [];
+  const stagedPathsByFile = new Map<string, string>();
+  await mkdir(staging.durableDirectory, { recursive: true });
   let consecutiveFailureCount = 0;
   for await (const { url, entry } of listUsableImages(context, staging)) {
     const { file, sourceUrl } = entry;
     if (heldUrlsByFile.get(file) !== sourceUrl || !existsSync(join(photoDirectory, file))) {
+      const stagedPath = join(staging.durableDirectory, hash('sha256', `${file} ${sourceUrl}`));
       try {
-        await stageImage(context.wikimediaClient, url, join(staging.directory, file));
+        await stageImage(context.wikimediaClient, url, stagedPath);
       } catch (error) {
         consecutiveFailureCount++;
         if (isHostFailure(error) || consecutiveFailureCount > MAX_CONSECUTIVE_FAILURE_COUNT) {
@@ -89,7 +92,7 @@ async function downloadPhotos(
         continue;
       }
       consecutiveFailureCount = 0;
-      stagedFiles.push(file);
+      stagedPathsByFile.set(file, stagedPath);
     }
     entriesByFile.set(file, entry);
     staging.reportProgress(`${entriesByFile.size} of ${photoCount} photos`);
@@ -109,8 +112,8 @@ async function downloadPhotos(
   await writeFile(staging.outputPath, JSON.stringify(entries, null, 2));
   // Images move last, so that a failed run leaves none without its credit.
   await mkdir(photoDirectory, { recursive: true });
-  for (const file of stagedFiles) {
-    await rename(join(staging.directory, file), join(photoDirectory, file));
+  for (const [file, stagedPath] of stagedPathsByFile) {
+    await rename(stagedPath, join(photoDirectory, file));
   }
   for (const { file } of heldEntries) {
     const isObsolete = DOWNLOADED_FILE_NAME.test(file) && !entriesByFile.has(file);

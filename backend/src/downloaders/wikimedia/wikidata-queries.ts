@@ -3,11 +3,16 @@ import type { PlaceCategory } from '@vadrouille/domain/places/category';
 import { LABELS_BY_ID, VILLAGE_LABELS_BY_ID, WIKIDATA_CLASSES } from './wikidata-classes';
 
 // A query has 60 s. So one query per class selects only ids, and details are fetched by id.
+// Queries are standard SPARQL, which both engines of the query service, QLever and Blazegraph, run.
 
 /** Member of, heritage designation, award received, instance of. */
 const DESIGNATION_PATH = 'wdt:P463|wdt:P1435|wdt:P166|wdt:P31';
-/** `mul` is the default label, which stands for every language that has none of its own. */
-const LABEL_LANGUAGES = 'fr,mul,en';
+
+const PREFIXES = `PREFIX wd: <http://www.wikidata.org/entity/>
+PREFIX wdt: <http://www.wikidata.org/prop/direct/>
+PREFIX wikibase: <http://wikiba.se/ontology#>
+PREFIX schema: <http://schema.org/>
+PREFIX rdfs: <http://www.w3.org/2000/01/rdf-schema#>`;
 
 function formatEntities(ids: readonly string[], separator = ' '): string {
   return ids.map((id) => `wd:${id}`).join(separator);
@@ -16,14 +21,16 @@ function formatEntities(ids: readonly string[], separator = ' '): string {
 /** Lists the queries that select item ids, by decreasing priority of their category. */
 export function listIdQueries(): { category: PlaceCategory; query: string }[] {
   // The associations are French. A country pattern could make the join start from all of France.
-  const villageQuery = `SELECT DISTINCT ?item WHERE {
+  const villageQuery = `${PREFIXES}
+SELECT DISTINCT ?item WHERE {
 VALUES ?designation { ${formatEntities(Object.keys(VILLAGE_LABELS_BY_ID))} }
 ?item ${DESIGNATION_PATH} ?designation.
 }`;
   // Instances of a class or its subclasses, whose country is France, with coordinates.
   const classQueries = WIKIDATA_CLASSES.map(([id, category, minSitelinkCount]) => ({
     category,
-    query: `SELECT DISTINCT ?item WHERE {
+    query: `${PREFIXES}
+SELECT DISTINCT ?item WHERE {
 ?item wdt:P31/wdt:P279* wd:${id} .
 ?item wdt:P17 wd:Q142; wdt:P625 ?point.
 ?item wikibase:sitelinks ?sitelinks. FILTER(?sitelinks >= ${minSitelinkCount})
@@ -34,7 +41,8 @@ VALUES ?designation { ${formatEntities(Object.keys(VILLAGE_LABELS_BY_ID))} }
 
 /** Every pattern is optional, so a complete response has at least one row for each id. */
 export function buildDetailQuery(itemIds: readonly string[]): string {
-  return `SELECT ?item ?itemLabel ?point ?sitelinks ?image ?elevation ?designation
+  return `${PREFIXES}
+SELECT ?item ?labelFr ?labelMul ?labelEn ?point ?sitelinks ?image ?elevation ?designation
 ?descriptionFr ?descriptionEn ?articleFr ?articleEn WHERE {
 VALUES ?item { ${formatEntities(itemIds)} }
 OPTIONAL { ?item wdt:P625 ?point }
@@ -47,6 +55,8 @@ OPTIONAL { ?item schema:description ?descriptionFr. FILTER(LANG(?descriptionFr) 
 OPTIONAL { ?item schema:description ?descriptionEn. FILTER(LANG(?descriptionEn) = "en") }
 OPTIONAL { ?articleFr schema:about ?item; schema:isPartOf <https://fr.wikipedia.org/> }
 OPTIONAL { ?articleEn schema:about ?item; schema:isPartOf <https://en.wikipedia.org/> }
-SERVICE wikibase:label { bd:serviceParam wikibase:language "${LABEL_LANGUAGES}". }
+OPTIONAL { ?item rdfs:label ?labelFr. FILTER(LANG(?labelFr) = "fr") }
+OPTIONAL { ?item rdfs:label ?labelMul. FILTER(LANG(?labelMul) = "mul") }
+OPTIONAL { ?item rdfs:label ?labelEn. FILTER(LANG(?labelEn) = "en") }
 }`;
 }

@@ -5,7 +5,7 @@ import type { DataFile } from '../pipeline/data-directory';
 import { nameFileInErrors } from '../pipeline/import-error';
 import type { GridCrop } from './crop-grid';
 import { type FieldIdentity, identifyField, VARIABLE_RANGES } from './forecast-variables';
-import { decodeValues } from './grib/decode-values';
+import { decodeValues, hasZeroMinimum } from './grib/decode-values';
 import { type GribGrid, parseGrid } from './grib/parse-grid';
 import { createMessageError, scanMessages } from './grib/scan-messages';
 
@@ -26,6 +26,12 @@ async function readFileRange(path: string, { offset, length }: ByteRange): Promi
   }
 }
 
+/** Step 0 of an IFS run has temperature extremes of 0 K, labelled with the interval of step 3. */
+function isPlaceholder({ variable, product }: FieldIdentity, header: Buffer): boolean {
+  const isExtreme = variable === 'minTemperatureK' || variable === 'maxTemperatureK';
+  return isExtreme && product.startHour === 0 && hasZeroMinimum(header);
+}
+
 export function listFields(file: DataFile): Promise<Field[]> {
   return nameFileInErrors(file.relativePath, async () => {
     const { size } = await stat(file.path);
@@ -33,7 +39,8 @@ export function listFields(file: DataFile): Promise<Field[]> {
       { byteCount: size, readRange: (range) => readFileRange(file.path, range) },
       (header, range) => {
         const identity = identifyField(header);
-        return identity && { ...identity, grid: parseGrid(header), file, range };
+        if (!identity || isPlaceholder(identity, header)) return undefined;
+        return { ...identity, grid: parseGrid(header), file, range };
       },
     );
   });

@@ -33,7 +33,9 @@ it('delays the second of two concurrent requests by minIntervalMs', async () => 
   const { origin, requests } = await startFileServer(FILES);
   vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout', 'Date'] });
   onTestFinished(() => vi.useRealTimers());
-  const throttledClient = createDownloadClient({ minIntervalMs: 350 });
+  const throttledClient = createDownloadClient({
+    paces: [{ hostnamePattern: /./, minIntervalMs: 350 }],
+  });
 
   const responses = [1, 2].map(() => throttledClient.fetchText(`${origin}/digits`));
   await responses[0];

@@ -1,13 +1,17 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import got, { HTTPError, type OptionsOfTextResponseBody } from 'got';
-import pThrottle from 'p-throttle';
 
 import packageManifest from '../../../package.json' with { type: 'json' };
 import { OperatorError } from '../operator-error';
+import { createRequestPacer, type HostPace } from './request-pacer';
 import { streamToFile, type TransferOptions } from './stream-to-file';
 
 const MAX_RETRY_AFTER_MS = 120_000;
 /** Bounds a transfer that is too slow to finish, but never idle. */
 const REQUEST_TIMEOUT_MS = 300_000;
+/** The first delay after an invalid body. Wikimedia asks for at least 5 s after an error. */
+const INVALID_BODY_BACKOFF_MS = 5000;
 const MAX_TEXT_BYTE_COUNT = 16 * 1024 * 1024;
 
 export interface ByteRange {
@@ -26,8 +30,7 @@ interface RemoteFile {
 export interface DownloadOptions {
   /** The operator's email address or website, sent in the User-Agent. */
   contact?: string;
-  /** The shortest delay between the starts of two requests. */
-  minIntervalMs?: number;
+  paces?: readonly HostPace[];
   /** The longest wait for a connection, or for the next byte of a response. */
   idleTimeoutMs?: number;
   retryCount?: number;
@@ -40,7 +43,12 @@ export interface DownloadClient {
   fetchByteCount(url: string): Promise<number>;
   fetchMetadata(url: string): Promise<RemoteFile>;
   fetchText(url: string): Promise<string>;
-  fetchJson(url: string, mediaType?: string): Promise<unknown>;
+  /** Also retries cut JSON, and a body for which `parseBody` throws: APIs send errors with status 200. */
+  fetchJson<Result>(
+    url: string,
+    parseBody: (body: unknown) => Result,
+    mediaType?: string,
+  ): Promise<Result>;
   fetchRange(url: string, range: ByteRange): Promise<Buffer>;
   /** Streams to `path`. With a `validator`, it resumes after the bytes that `path` holds. */
   downloadFile(url: string, path: string, options?: TransferOptions): Promise<void>;
@@ -76,18 +84,34 @@ async function wrapErrors<Result>(
   }
 }
 
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch (cause) {
+    throw new Error('the response is not complete JSON', { cause });
+  }
+}
+
 export function createDownloadClient({
   contact,
-  minIntervalMs = 0,
+  paces = [],
   idleTimeoutMs = 30_000,
   retryCount = 4,
   maxBackoffMs = 30_000,
 }: DownloadOptions = {}): DownloadClient {
   const comment = ['open data import', contact].filter(Boolean).join('; ');
-  const throttle = pThrottle({ limit: 1, interval: minIntervalMs, strict: true });
+  const pacer = createRequestPacer(paces);
   const http = got.extend({
     headers: { 'user-agent': `Vadrouille/${packageManifest.version} (${comment})` },
-    hooks: { beforeRequest: [throttle(() => undefined)] },
+    hooks: {
+      beforeRequest: [({ url }) => pacer.waitBeforeRequest(new URL(url!).hostname)],
+      afterResponse: [
+        (response) => {
+          pacer.recordResponse(response.requestUrl.hostname, Date.now() - response.timings.start);
+          return response;
+        },
+      ],
+    },
     // Ranges and lengths must refer to the bytes of the file itself.
     decompress: false,
     timeout: { connect: idleTimeoutMs, socket: idleTimeoutMs, request: REQUEST_TIMEOUT_MS },
@@ -127,12 +151,15 @@ export function createDownloadClient({
       throw new DownloadError(url, new Error('the response has no Content-Length'));
     },
 
-    async fetchJson(url, mediaType = 'application/json') {
-      const text = await fetchText(url, { headers: { accept: mediaType }, decompress: true });
-      try {
-        return JSON.parse(text) as unknown;
-      } catch (cause) {
-        throw new DownloadError(url, new Error('the response is not complete JSON', { cause }));
+    async fetchJson(url, parseBody, mediaType = 'application/json') {
+      for (let attemptIndex = 0; ; attemptIndex++) {
+        const text = await fetchText(url, { headers: { accept: mediaType }, decompress: true });
+        try {
+          return parseBody(parseJson(text));
+        } catch (error) {
+          if (attemptIndex >= retryCount) throw new DownloadError(url, error);
+        }
+        await sleep(Math.min(maxBackoffMs, INVALID_BODY_BACKOFF_MS * 2 ** attemptIndex));
       }
     },
 

@@ -8,6 +8,8 @@ import {
 } from '@vadrouille/domain/places/limits';
 import { compile } from 'html-to-text';
 
+import { removeUnfinishedSentence, SENTENCE_BOUNDARY } from './sentences';
+
 const HTML_MARKUP =
   /<\/?(?:p|br|div|span|em|strong|b|i|u|a|ul|li|sup|font|img|script|h\d)\b[^<>]*>|&(?:[a-z]+|#\d+);/i;
 
@@ -110,13 +112,14 @@ export function shortenName(name: string): string {
 /** Returns plain text within the length limit, cut after a sentence, or undefined for no text. */
 export function cleanDescription(rawText: string | undefined): string | undefined {
   if (!rawText) return undefined;
-  const text = convertToPlainText(rawText)
+  const plainText = convertToPlainText(rawText)
     .replace(DESCRIPTION_NOTE, '')
     .replace(/ (?=[,)]|\.(?:\s|$))/g, '')
     .replace(/ ?\n\s*/g, '\n\n')
     .trim();
+  const text = removeUnfinishedSentence(plainText);
   if (!/\p{L}{2}/u.test(text)) return undefined;
-  return capitalizeText(truncateText(text, PLACE_DESCRIPTION_MAX_LENGTH, /(?<=[.!?])\s/g));
+  return capitalizeText(truncateText(text, PLACE_DESCRIPTION_MAX_LENGTH, SENTENCE_BOUNDARY));
 }
 
 /** Distinguishes a description in sentences from a database label, such as "Montagne française". */

@@ -1,6 +1,7 @@
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, expect, it, vi } from 'vitest';
 
 import { startFileBackend } from '../../../../../test/backend-fixture';
+import { createDataFile } from '../../../../../test/factories/data-directory-factory';
 import {
   concatenateMessages,
   createRunMessages,
@@ -8,13 +9,16 @@ import {
 } from '../../../../../test/factories/forecast-run-factory';
 import { insertPlace } from '../../../../../test/factories/place-factory';
 import { startFileServer } from '../../../../../test/file-server';
+import { forecastCommand } from '../../../cli/forecast-command';
+import { systemClock } from '../../../infrastructure/clock';
 import { createDownloadClient } from '../../../infrastructure/download/download-client';
 import { listHeldRuns } from '../../../modules/forecast/forecast.repository';
+import { importForecastFiles } from '../import-forecast';
 import { createAromeSource } from './arome-source';
 import { createIfsSource, IFS_STEP_HOURS } from './ifs-source';
 import { updateForecast } from './update-forecast';
 
-const { database, clock, server } = await startFileBackend();
+const { database, databaseUrl, clock, server } = await startFileBackend();
 const client = createDownloadClient({ retryCount: 0 });
 const dependencies = { database, clock, client, reportProgress: () => {} };
 clock.setNow('2027-07-14T15:30Z');
@@ -24,17 +28,21 @@ beforeEach(() => database.deleteFrom('forecastRuns').execute());
 const getIfsPath = (runHour, hour) =>
   `/20270714/${runHour}z/ifs/0p25/oper/20270714${runHour}0000-${hour}h-oper-fc`;
 
+const UNUSED_BYTES = Buffer.from('unused');
+
 /** Each file starts with a parameter that is not GRIB, and fails the import if it is downloaded. */
 function createIfsFiles(runHour) {
   const files = {};
   for (const hour of IFS_STEP_HOURS) {
+    // The extremes of step 0 are filled with zeros.
+    const extremeK = hour === 0 ? 0 : 293.15;
     const messages = createRunMessages({
       runTime: `2027-07-14T${runHour}:00Z`,
       hours: [hour],
       constants: { h: undefined },
-      fields: { sp: 101_000, msl: 101_000 },
+      fields: { sp: 101_000, msl: 101_000, mx2t3: extremeK, mn2t3: extremeK },
     });
-    messages.unshift({ name: 'skt', bytes: Buffer.from('unused') });
+    messages.unshift({ name: 'skt', bytes: UNUSED_BYTES });
     const entries = messages.map(({ name, bytes }, index) => {
       const offset = concatenateMessages(messages.slice(0, index)).length;
       return `${JSON.stringify({ param: name, _offset: offset, _length: bytes.length })}\n`;
@@ -80,6 +88,31 @@ it('imports the newest complete IFS run, updates places, and does not download i
   requests.length = 0;
   await updateForecast(dependencies, createIfsSource(origin));
   expect(requests.filter(({ url }) => !url.includes('/12z/'))).toEqual([]);
+});
+
+it("ignores step 0's extremes when its file is read after that of step 3", async () => {
+  const messages = IFS_STEP_HOURS.map((hour) =>
+    IFS_FILES[`${getIfsPath('00', hour)}.grib2`].subarray(UNUSED_BYTES.length),
+  );
+  const path = await createDataFile('run.grib2', Buffer.concat(messages.reverse()));
+  await importForecastFiles(dependencies, [{ path, relativePath: 'run.grib2' }]);
+
+  expect(await getWeatherToday()).toMatchObject({ maxTemperatureC: 13.5, source: 'forecast' });
+});
+
+it('downloads from the mirror when the portal refuses', async () => {
+  const [portal, mirror] = [await startFileServer(), await startFileServer(IFS_FILES)];
+  portal.faults.push((_, response) => response.writeHead(403).end());
+  vi.stubEnv('DATABASE_URL', databaseUrl);
+  vi.stubEnv('IFS_BASE_URL', `${portal.origin},${mirror.origin}`);
+  vi.stubEnv('AROME_BASE_URL', portal.origin);
+  vi.spyOn(systemClock, 'getNow').mockReturnValue(clock.getNow());
+  vi.spyOn(console, 'log').mockImplementation(() => undefined);
+
+  await forecastCommand.parseAsync(['--model=ifs'], { from: 'user' });
+
+  expect(portal.requests).toHaveLength(1);
+  expect(await listHeldRuns(database)).toMatchObject([{ runTime: new Date('2027-07-14T12:00Z') }]);
 });
 
 it('imports an AROME run with the terrain of its second package, and keeps it after a failure', async () => {

@@ -150,3 +150,8 @@ export function decodeValues(message: Buffer, maxPointCount = Infinity): Float32
   const values = scaleIntegers(integers, packing);
   return bitmap ? applyBitmap(values, bitmap, pointCount) : values;
 }
+
+/** Tells from the first sections of a message whether its reference value, the minimum, is 0. */
+export function hasZeroMinimum(header: Buffer): boolean {
+  return parsePacking(header).offset === 0;
+}

@@ -1,0 +1,74 @@
+import { readdir, readFile } from 'node:fs/promises';
+
+import { expect, it } from 'vitest';
+
+import { createPublisherData } from '../../../test/publishers/generated-data';
+import { startPublisherServer } from '../../../test/publishers/publisher-server';
+
+const data = await createPublisherData();
+
+async function readWikidataPlaces(dataDirectory) {
+  const text = await readFile(`${dataDirectory}/places/wikidata.geojson`, 'utf8');
+  return JSON.parse(text).features.map(({ properties }) => properties);
+}
+
+it('retries cut JSON and an API error that come with status 200', async () => {
+  const { downloadSources, faults } = await startPublisherServer(data);
+  faults.push(
+    (_, response) => response.end('{"results": {"bindings": [{"item"'),
+    (_, response) => response.end('{"error": {"code": "maxlag"}}'),
+  );
+  expect(await downloadSources(/Wikidata/, { retryCount: 2 })).toEqual([]);
+});
+
+it('uses the second query service when the first refuses', async () => {
+  const { downloadSources, faults, dataDirectory, origin } = await startPublisherServer(data);
+  faults.push((_, response) => response.writeHead(403).end('Unauthorized User-Agent'));
+  const variables = { WIKIDATA_SPARQL_URL: `${origin}/next,${origin}/sparql` };
+
+  expect(await downloadSources(/Wikidata/, { variables })).toEqual([]);
+  expect(await readWikidataPlaces(dataDirectory)).toHaveLength(data.items.length);
+});
+
+it('keeps the extracts, with a warning, when page views are unavailable', async () => {
+  const { downloadSources, files, dataDirectory, messages } = await startPublisherServer(data);
+  const frenchApi = files['/fr/api.php'];
+  files['/fr/api.php'] = (parameters) =>
+    parameters.get('prop').includes('pageviews')
+      ? { error: { code: 'pvi-cached-error' } }
+      : frenchApi(parameters);
+
+  expect(await downloadSources(/Wikidata/)).toEqual([]);
+  expect((await readWikidataPlaces(dataDirectory))[0].descriptionFr).toContain('se visite');
+  expect(messages).toContainEqual(expect.stringContaining('Page views are incomplete'));
+});
+
+it('keeps three whole sentences of an article with abbreviations', async () => {
+  const opening = 'Val est un oppidum. Il domine le lac. Il tombe en 51 av. J.-C. après un siège.';
+  const [item, ...otherItems] = data.items;
+  const items = [
+    { ...item, fr: { ...item.fr, extract: `${opening} Il se visite.` } },
+    ...otherItems,
+  ];
+  const { downloadSources, dataDirectory } = await startPublisherServer({ ...data, items });
+
+  await downloadSources(/Wikidata/);
+  expect((await readWikidataPlaces(dataDirectory))[0].descriptionFr).toBe(opening);
+});
+
+it('does not download a photo again after a failed run, even a week later', async () => {
+  const { downloadSources, files, requests, dataDirectory } = await startPublisherServer(data);
+  const lastPath = `/thumb/${data.photos.length - 1}.jpg`;
+  const content = files[lastPath];
+  files[lastPath] = (_, response) => void response.writeHead(429);
+  expect(await downloadSources(/Wiki/)).toEqual([expect.stringContaining('status 429')]);
+
+  files[lastPath] = content;
+  requests.length = 0;
+  const clock = { getNow: () => new Date(Date.now() + 7 * 86_400_000) };
+  expect(await downloadSources(/Wiki/, { clock, photoCount: 50 })).toEqual([]);
+  expect(requests.filter(({ url }) => url.startsWith('/thumb/'))).toMatchObject([
+    { url: lastPath },
+  ]);
+  expect(await readdir(`${dataDirectory}/photos`)).toHaveLength(4);
+});
