@@ -80,3 +80,28 @@ test.each([0, 5000])('replacing points in a set of %i equals building it again',
     extent: null,
   });
 });
+
+test('a dense box at any zoom reads no more nodes than on a screen of 1,024 px', () => {
+  const pointSet = buildPointSet(generatePoints(1, 50_000));
+  let readCount = 0;
+  const instrumentNode = (node) => ({
+    ...node,
+    children: node.children?.map(instrumentNode),
+    get totals() {
+      readCount++;
+      return node.totals;
+    },
+  });
+  const instrumentedSet = { ...pointSet, rootNode: instrumentNode(pointSet.rootNode) };
+  const bbox = computeVisibleBoundingBox(
+    { center: CENTER, zoom: 7.5 },
+    { width: 1023, height: 1023 },
+  );
+  const countNodeReads = (zoom) => {
+    readCount = 0;
+    expect(clusterPoints(instrumentedSet, bbox, zoom).length).toBeGreaterThan(50);
+    return readCount;
+  };
+
+  expect(countNodeReads(16)).toBeLessThanOrEqual(countNodeReads(7.5));
+});

@@ -16,6 +16,8 @@ const PIN_SPACING_PX = 48;
 const CLUSTER_SPACING_PX = 64;
 /** A larger box is clustered at the zoom where its longer side has this length. */
 const MAX_VIEW_SIZE_PX = 4096;
+/** The size at which clustering starts. The work of one pass grows with the square of the size. */
+const INITIAL_VIEW_SIZE_PX = 1024;
 /** Scale applied to the world while a view has more than `CLUSTER_MAX_COUNT` clusters. */
 const RETRY_SCALE = 0.75;
 
@@ -90,9 +92,22 @@ function mergeCells(cells: PointGroup[], worldSize: number): PointGroup[] | null
 export function clusterPoints(points: PointSet, bbox: BoundingBox, zoom: number): Cluster[] {
   const min = projectCoordinates({ lon: bbox[0], lat: bbox[3] });
   const max = projectCoordinates({ lon: bbox[2], lat: bbox[1] });
-  const maxWorldSize = MAX_VIEW_SIZE_PX / Math.max(max.x - min.x, max.y - min.y);
-  for (let worldSize = Math.min(computeWorldSize(zoom), maxWorldSize); ; worldSize *= RETRY_SCALE) {
-    const groups = mergeCells(groupByCell(points, bbox, worldSize), worldSize);
-    if (groups) return groups.map((group) => group.createCluster());
+  const viewSize = Math.max(max.x - min.x, max.y - min.y);
+  const groupPoints = (size: number): PointGroup[] | null =>
+    mergeCells(groupByCell(points, bbox, size), size);
+
+  const largerWorldSizes: number[] = [];
+  let worldSize = Math.min(computeWorldSize(zoom), MAX_VIEW_SIZE_PX / viewSize);
+  for (; worldSize * viewSize > INITIAL_VIEW_SIZE_PX; worldSize *= RETRY_SCALE) {
+    largerWorldSizes.push(worldSize);
   }
+  // A larger size is tried only while the clusters fit, so every pass has few occupied cells.
+  let groups: PointGroup[] | null = null;
+  for (const size of [worldSize, ...largerWorldSizes.reverse()]) {
+    const finerGroups = groupPoints(size);
+    if (!finerGroups) break;
+    groups = finerGroups;
+  }
+  while (!groups) groups = groupPoints((worldSize *= RETRY_SCALE));
+  return groups.map((group) => group.createCluster());
 }

@@ -1,10 +1,11 @@
+import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
 import type { Page } from '@vadrouille/domain/http/pagination';
 import { locateOnTrack } from '@vadrouille/domain/trails/locate-on-track';
 import { measureTrack } from '@vadrouille/domain/trails/track';
 import { hasUsableElevation } from '@vadrouille/domain/trails/track-elevation';
 import type { Trail, TrailPlace } from '@vadrouille/domain/trails/trail';
 import { computeTrailStatistics } from '@vadrouille/domain/trails/trail-statistics';
-import { writeGpx } from '@vadrouille/domain/trails/write-gpx';
+import { type GpxExport, writeGpx } from '@vadrouille/domain/trails/write-gpx';
 import { getParisDate } from '@vadrouille/domain/weather/paris-days';
 import type { WeatherReport } from '@vadrouille/domain/weather/weather';
 
@@ -13,28 +14,49 @@ import type { ServerDependencies } from '../../server-dependencies';
 import { convertSummaryRow } from '../places/place-page';
 import { findPublishedPlace, type PlaceRow } from '../places/places.repository';
 import { getPointWeather } from '../weather/weather.service';
-import { type AttributedTrack, decodeTrack } from './track-codec';
+import { memoizeByTrack } from './track-cache';
 import { createTrailReply, removeElevations } from './trail-reply';
 import { findTrackData, listPlacesNearTrack } from './trails.repository';
 
 type Dependencies = Pick<ServerDependencies, 'database' | 'clock'>;
 
+const computeTrailReply = memoizeByTrack((source, placeId: string) =>
+  createTrailReply(placeId, source),
+);
+
+const findHighestPoint = memoizeByTrack((source, _input: void) => {
+  const { highestPoint, isApproximate } = computeTrailStatistics(source.track, source);
+  return { highestPoint, isApproximate };
+});
+
+const computeTrackDistancesKm = memoizeByTrack(({ track }, positions: Coordinates[]) => {
+  const segments = measureTrack(track);
+  return positions.map(
+    (position) => Math.round(locateOnTrack(segments, position).distanceM / 10) / 100,
+  );
+});
+
+const createGpxFile = memoizeByTrack(({ track, isDemo }, metadata: Omit<GpxExport, 'track'>) => {
+  const exportedTrack = hasUsableElevation(track) ? track : removeElevations(track);
+  return Buffer.from(writeGpx({ ...metadata, track: exportedTrack, isDemo }));
+});
+
 async function loadPublishedTrail(
   { database }: Pick<Dependencies, 'database'>,
   placeId: string,
-): Promise<{ place: PlaceRow; source: AttributedTrack }> {
+): Promise<{ place: PlaceRow; trackData: Buffer }> {
   const place = await findPublishedPlace(database, placeId);
   const trackData = place?.category === 'trail' && (await findTrackData(database, place.id));
   if (!trackData) throw new NotFoundError('trail', placeId);
-  return { place, source: decodeTrack(trackData) };
+  return { place, trackData };
 }
 
 export async function getTrail(
   dependencies: Pick<Dependencies, 'database'>,
   placeId: string,
 ): Promise<Trail> {
-  const { place, source } = await loadPublishedTrail(dependencies, placeId);
-  return createTrailReply(place.id, source);
+  const { place, trackData } = await loadPublishedTrail(dependencies, placeId);
+  return computeTrailReply(trackData, place.id);
 }
 
 /** Ignores the status of the place: give the result only to a moderator. */
@@ -44,15 +66,15 @@ export async function getTrailForModeration(
 ): Promise<Trail> {
   const trackData = await findTrackData(database, placeId);
   if (!trackData) throw new NotFoundError('trail', placeId);
-  return createTrailReply(placeId, decodeTrack(trackData));
+  return computeTrailReply(trackData, placeId);
 }
 
 export async function getHighestPointWeather(
   dependencies: Dependencies,
   placeId: string,
 ): Promise<WeatherReport> {
-  const { source } = await loadPublishedTrail(dependencies, placeId);
-  const { highestPoint, isApproximate } = computeTrailStatistics(source.track, source);
+  const { trackData } = await loadPublishedTrail(dependencies, placeId);
+  const { highestPoint, isApproximate } = findHighestPoint(trackData);
   if (!highestPoint) throw new NotFoundError('highestPoint of trail', placeId);
   const report = await getPointWeather(dependencies, highestPoint);
   return { ...report, isElevationEstimated: isApproximate };
@@ -63,24 +85,25 @@ export async function listTrailPlaces(
   placeId: string,
 ): Promise<Page<TrailPlace>> {
   const { database, clock } = dependencies;
-  const { place, source } = await loadPublishedTrail(dependencies, placeId);
-  const segments = measureTrack(source.track);
+  const { place, trackData } = await loadPublishedTrail(dependencies, placeId);
   const rows = await listPlacesNearTrack(database, place.id, getParisDate(clock.getNow()));
-  const items = rows.map((row) => ({
+  const distancesKm = computeTrackDistancesKm(
+    trackData,
+    rows.map(({ lon, lat }) => ({ lon, lat })),
+  );
+  const items = rows.map((row, index) => ({
     ...convertSummaryRow(row),
-    trackDistanceKm: Math.round(locateOnTrack(segments, row).distanceM / 10) / 100,
+    trackDistanceKm: distancesKm[index]!,
   }));
   items.sort((left, right) => left.trackDistanceKm - right.trackDistanceKm);
   return { items, nextCursor: null };
 }
 
-export async function exportTrailGpx(dependencies: Dependencies, placeId: string): Promise<string> {
-  const { place, source } = await loadPublishedTrail(dependencies, placeId);
-  return writeGpx({
+export async function exportTrailGpx(dependencies: Dependencies, placeId: string): Promise<Buffer> {
+  const { place, trackData } = await loadPublishedTrail(dependencies, placeId);
+  return createGpxFile(trackData, {
     name: place.name,
     description: place.descriptionFr ?? place.descriptionEn,
     attribution: place.credits.map(({ attribution }) => attribution).join('; '),
-    track: hasUsableElevation(source.track) ? source.track : removeElevations(source.track),
-    isDemo: source.isDemo,
   });
 }
