@@ -1,6 +1,6 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { brotliDecompressSync } from 'node:zlib';
+import { brotliDecompressSync, gunzipSync } from 'node:zlib';
 
 import { describe, expect, it } from 'vitest';
 
@@ -56,6 +56,14 @@ it('bounds the time to receive a request, so that a stalled upload is released',
   expect(server.server.requestTimeout).toBeGreaterThan(0);
 });
 
+it('refuses a JSON body over 100 kB, whose parsing would block other requests', async () => {
+  const payload = { email: 'a'.repeat(100_000) };
+
+  expect((await server.inject({ method: 'POST', url: '/auth/request', payload })).statusCode).toBe(
+    413,
+  );
+});
+
 it('logs the route of a request and never its query string', async () => {
   await server.inject('/catalogue?near=6.12345,45.54321');
   await server.inject('/unknown?near=6.12345,45.54321');
@@ -88,13 +96,18 @@ it('serves the web build beside the API', async () => {
   expect(screenResponse.body).toBe('<title>App</title>');
   expect(screenResponse.headers['cache-control']).toBe('no-cache');
   expect((await openPage(`/${bundleName}`)).headers['cache-control']).toContain('immutable');
-  const { headers, rawPayload } = await backend.server.inject({
-    url: `/${bundleName}`,
-    headers: { 'accept-encoding': 'gzip, br' },
-  });
-  expect(headers).toMatchObject({ 'content-encoding': 'br', vary: 'accept-encoding' });
-  expect(Number(headers['content-length'])).toBe(rawPayload.length);
-  expect(brotliDecompressSync(rawPayload).toString()).toBe('run()');
+  for (const [acceptedEncodings, encoding, decompress] of [
+    ['gzip, br', 'br', brotliDecompressSync],
+    ['gzip', 'gzip', gunzipSync],
+    ['br', 'br', brotliDecompressSync],
+  ]) {
+    const options = { url: `/${bundleName}`, headers: { 'accept-encoding': acceptedEncodings } };
+    await backend.server.inject({ ...options, method: 'HEAD' });
+    const { headers, rawPayload } = await backend.server.inject(options);
+    expect(headers).toMatchObject({ 'content-encoding': encoding, vary: 'accept-encoding' });
+    expect(Number(headers['content-length'])).toBe(rawPayload.length);
+    expect(decompress(rawPayload).toString()).toBe('run()');
+  }
   expect((await openPage('/health')).json()).toEqual({ status: 'ok' });
   expect((await backend.server.inject('/missing.js')).statusCode).toBe(404);
 });

@@ -2,7 +2,10 @@ import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import { fastify, type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
 
-import { registerAccessControl } from './http/access';
+import { registerAccessControl, registerAuthentication } from './http/access';
+import { registerAdmissionControl } from './http/admission/admission-control';
+import { registerUploadQuota } from './http/admission/upload-quota';
+import { getProxyTrust, registerProxyWarnings } from './http/client-network';
 import { handleError } from './http/error-handler';
 import { registerJsonParser } from './http/json-body';
 import { registerOpenApi } from './http/openapi';
@@ -12,6 +15,7 @@ import { compileSerializer, compileValidator } from './http/validation';
 import { registerWebApp } from './http/web-app';
 import { OperatorError } from './infrastructure/operator-error';
 import { registerCoverReplacement } from './modules/blocks/cover-replacement';
+import { registerStorageMonitor } from './modules/health/storage-monitor';
 import { registerLiveRoute } from './modules/live/live.routes';
 import { ROUTE_PLUGINS } from './modules/route-list';
 import { registerTileSource } from './modules/tiles/tiles.routes';
@@ -22,6 +26,9 @@ const PREFLIGHT_MAX_AGE_S = 86_400;
 /** The time to receive a request. Fastify's default is none, which keeps a stalled upload in memory. */
 const REQUEST_TIMEOUT_MS = 300_000;
 
+/** Parsing JSON blocks the event loop. A route that takes a file sets its own limit. */
+const BODY_LIMIT_BYTES = 100_000;
+
 /** Builds the HTTP server. The caller listens, and closes the dependencies after the server. */
 export async function createServer(dependencies: ServerDependencies): Promise<FastifyInstance> {
   const loggerInstance: FastifyBaseLogger = dependencies.logger;
@@ -29,8 +36,9 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
     loggerInstance,
     // Fastify's own request lines hold the whole URL, so `logRequest` replaces them.
     logController: new LogController({ disableRequestLogging: true }),
-    trustProxy: dependencies.trustedProxies.length > 0 && dependencies.trustedProxies,
+    trustProxy: getProxyTrust(dependencies),
     requestTimeout: REQUEST_TIMEOUT_MS,
+    bodyLimit: BODY_LIMIT_BYTES,
     frameworkErrors: handleError,
   });
   registerJsonParser(server);
@@ -47,8 +55,14 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
     maxAge: PREFLIGHT_MAX_AGE_S,
   });
   await server.register(compress, { globalDecompression: false });
+  registerProxyWarnings(server, dependencies);
+  // Admission needs the user, and precedes access control so that it also throttles refused requests.
+  registerAuthentication(server, dependencies);
+  registerAdmissionControl(server);
   registerAccessControl(server, dependencies);
   registerCoverReplacement(server, dependencies);
+  registerUploadQuota(server);
+  registerStorageMonitor(server, dependencies);
   registerTileSource(server, dependencies);
   await registerOpenApi(server);
 

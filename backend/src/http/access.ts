@@ -1,10 +1,11 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
+import { consumeNetworkLimit } from '../infrastructure/rate-limits/network-limit';
 import { consumeRateLimit, type RateLimit } from '../infrastructure/rate-limits/rate-limit';
 import { isProfileComplete, type SessionUser } from '../modules/auth/session-user';
 import { authenticateToken } from '../modules/auth/sessions.service';
 import type { ServerDependencies } from '../server-dependencies';
-import { getClientNetwork } from './client-network';
+import { getClientNetwork, getRequestOrigin } from './client-network';
 import { ForbiddenError, UnauthorizedError } from './http-error';
 
 /**
@@ -58,21 +59,36 @@ function assertAccess(request: FastifyRequest, access: AccessRule): void {
   }
 }
 
+/** Sets `request.user` on each route that declares `config.access`. */
+export function registerAuthentication(
+  server: FastifyInstance,
+  dependencies: ServerDependencies,
+): void {
+  server.decorateRequest('user', null);
+  server.addHook('onRequest', async (request) => {
+    if (!request.routeOptions.config.access) return;
+    const token = BEARER_PATTERN.exec(request.headers.authorization ?? '')?.[1];
+    if (token) request.user = await authenticateToken(dependencies, token);
+  });
+}
+
 /** Enforces each route's `config.access` and `config.rateLimit` before its body is read. */
 export function registerAccessControl(
   server: FastifyInstance,
   dependencies: ServerDependencies,
 ): void {
-  server.decorateRequest('user', null);
   server.addHook('onRequest', async (request, reply) => {
     const { access, rateLimit, method, url } = request.routeOptions.config;
     if (!access) return;
-    const token = BEARER_PATTERN.exec(request.headers.authorization ?? '')?.[1];
-    if (token) request.user = await authenticateToken(dependencies, token);
     if (access !== 'visitor') reply.header('Cache-Control', 'no-store');
     assertAccess(request, access);
     if (!rateLimit) return;
-    const key = `${method} ${url} ${getClientKey(request)}`;
-    await consumeRateLimit(dependencies, { ...rateLimit, key });
+    const key = `${method} ${url}`;
+    if (request.user) {
+      await consumeRateLimit(dependencies, { ...rateLimit, key: `${key} ${request.user.id}` });
+    } else {
+      const origin = getRequestOrigin(dependencies, request);
+      await consumeNetworkLimit(dependencies, origin, { ...rateLimit, key });
+    }
   });
 }

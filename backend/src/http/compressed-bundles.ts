@@ -1,39 +1,56 @@
-import { hash } from 'node:crypto';
+import path from 'node:path';
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { promisify } from 'node:util';
-import { brotliCompress, constants } from 'node:zlib';
+import { brotliCompress, constants, gzip } from 'node:zlib';
 
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { LRUCache } from 'lru-cache';
 
-const MAX_BUNDLE_COUNT = 200;
+const MAX_BUNDLE_COUNT = 400;
+const BUNDLE_TYPE_PATTERN = /javascript|css|font\/(ttf|otf)/;
 const BROTLI_OPTIONS = { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } };
 
-/** Keyed by content hash, so it is valid across servers and web builds. */
-const compressedBundles = new LRUCache<string, Buffer, Buffer>({
-  max: MAX_BUNDLE_COUNT,
-  fetchMethod: (_hash, _staleBundle, { context: content }) =>
-    promisify(brotliCompress)(content, BROTLI_OPTIONS),
+/** In order of preference. */
+const ENCODERS = Object.entries<(content: Buffer) => Promise<Buffer>>({
+  br: (content) => promisify(brotliCompress)(content, BROTLI_OPTIONS),
+  gzip: promisify(gzip),
 });
 
-/** An `onSend` hook for static files, which compresses each script once per process. */
-export async function sendCompressedBundle(
+type SendHook = (
   request: FastifyRequest,
   reply: FastifyReply,
   payload: unknown,
-): Promise<unknown> {
-  const acceptsBrotli = String(request.headers['accept-encoding']).split(/,\s*/).includes('br');
-  const isWholeScript =
-    reply.statusCode === 200 && String(reply.getHeader('content-type')).includes('javascript');
-  if (!acceptsBrotli || !isWholeScript || !(payload instanceof Readable)) return payload;
+) => Promise<unknown>;
 
-  const content = await buffer(payload);
-  const bundle = await compressedBundles.forceFetch(hash('sha256', content), { context: content });
-  reply.headers({
-    'Content-Encoding': 'br',
-    'Content-Length': bundle.length,
-    Vary: 'accept-encoding',
+/** Returns an `onSend` hook for static files, which compresses each script, style and font once. */
+export function createBundleCompressor(): SendHook {
+  const bundles = new LRUCache<string, Buffer, () => Promise<Buffer>>({
+    max: MAX_BUNDLE_COUNT,
+    fetchMethod: (_key, _staleBundle, { context: compressFile }) => compressFile(),
   });
-  return bundle;
+
+  return async ({ method, headers, params }, reply, payload) => {
+    const acceptedEncodings = String(headers['accept-encoding']).split(/,\s*/);
+    const encoder = ENCODERS.find(([name]) => acceptedEncodings.includes(name));
+    const isWholeBundle =
+      method === 'GET' &&
+      reply.statusCode === 200 &&
+      BUNDLE_TYPE_PATTERN.test(String(reply.getHeader('content-type')));
+    if (!encoder || !isWholeBundle || !(payload instanceof Readable)) return payload;
+
+    const [encoding, encodeContent] = encoder;
+    // The base name is the same in every spelling of a path. The ETag holds the size and the mtime.
+    const fileName = path.basename((params as { '*': string })['*']);
+    const bundle = await bundles.forceFetch([encoding, fileName, reply.getHeader('etag')].join(), {
+      context: async () => encodeContent(await buffer(payload)),
+    });
+    payload.destroy();
+    reply.headers({
+      'Content-Encoding': encoding,
+      'Content-Length': bundle.length,
+      Vary: 'accept-encoding',
+    });
+    return bundle;
+  };
 }

@@ -8,7 +8,14 @@ import {
   SQL_STATE,
 } from '../infrastructure/database/database-errors';
 import { StorageUnavailableError } from '../infrastructure/object-storage/object-storage';
-import { ConflictError, HttpError, InvalidInputError } from './http-error';
+import { isStorageFullError } from '../infrastructure/object-storage/storage-full';
+import {
+  ConflictError,
+  HttpError,
+  InvalidInputError,
+  OverloadError,
+  StorageFullError,
+} from './http-error';
 
 function convertValidationError({ issues }: ZodError): InvalidInputError {
   const fields = new Map<string, string>();
@@ -39,6 +46,7 @@ function convertToHttpError(error: FastifyError): HttpError {
       'A deadlock rolled the request back: retry it',
     );
   }
+  if (isStorageFullError(error)) return new StorageFullError();
   if (statusCode === 413) return new HttpError(413, 'too_large', error.message);
   if (statusCode < 500) return new InvalidInputError(error.message);
   if (error instanceof StorageUnavailableError || isConnectionError(error)) {
@@ -53,7 +61,9 @@ export function handleError(
   reply: FastifyReply,
 ): void {
   const { statusCode, code, message, fields, headers } = convertToHttpError(error);
-  if (statusCode >= 500) request.log.error({ err: error }, 'Request failed');
+  if (statusCode >= 500 && !(error instanceof OverloadError)) {
+    request.log.error({ err: error }, 'Request failed');
+  }
   const body: ErrorResponse = { error: { code, message, fields } };
   void reply.status(statusCode).headers(headers).type('application/json').send(body);
 }

@@ -54,3 +54,20 @@ export class RateLimitError extends HttpError {
     this.headers = { 'Retry-After': String(retryAfterS) };
   }
 }
+
+/** The request was shed before it had any effect. */
+export class OverloadError extends HttpError {
+  override readonly headers = { 'Retry-After': '1' };
+
+  constructor(message: string) {
+    super(503, 'service_unavailable', message);
+  }
+}
+
+export class StorageFullError extends HttpError {
+  override readonly headers = { 'Retry-After': '300' };
+
+  constructor() {
+    super(503, 'storage_full', 'The server has no free storage space');
+  }
+}

@@ -24,5 +24,9 @@ export async function registerOpenApi(server: FastifyInstance): Promise<void> {
       return jsonSchemaTransform({ ...route, schema });
     },
   });
-  server.get('/openapi.json', { schema: { hide: true } }, () => server.swagger());
+  let document: Buffer | undefined;
+  server.get('/openapi.json', { schema: { hide: true } }, (_request, reply) => {
+    document ??= Buffer.from(JSON.stringify(server.swagger()));
+    return reply.type('application/json; charset=utf-8').send(document);
+  });
 }

@@ -3,8 +3,11 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import { registerLinkPreviewRoute } from '../modules/link-previews/link-preview.routes';
 import type { ServerDependencies } from '../server-dependencies';
-import { sendCompressedBundle } from './compressed-bundles';
+import { createBundleCompressor } from './compressed-bundles';
 import { HttpError } from './http-error';
+
+/** The route that @fastify/static registers. */
+const STATIC_ROUTE_URL = '/*';
 
 /** Expo puts a content hash in the name of every bundle and asset. */
 const HASHED_FILE_PATTERN = /[.-][0-9a-f]{32}[.@]/;
@@ -23,8 +26,11 @@ export async function registerWebApp(
 ): Promise<void> {
   const { webDirectory } = dependencies;
   if (webDirectory) {
+    const compressBundle = createBundleCompressor();
     server.addHook('onRoute', (route) => {
-      route.onSend = [sendCompressedBundle, route.onSend ?? []].flat();
+      if (route.url !== STATIC_ROUTE_URL) return;
+      route.config = { ...route.config, isIoBound: true };
+      route.onSend = [compressBundle, route.onSend ?? []].flat();
     });
     await server.register(fastifyStatic, {
       root: webDirectory,

@@ -13,7 +13,9 @@ import { Upload } from '@aws-sdk/lib-storage';
 
 import { isConnectionError } from '../database/database-errors';
 import { type ByteRange, type ObjectStorage, StorageUnavailableError } from './object-storage';
+import { BucketFullError } from './storage-full';
 
+const INSUFFICIENT_STORAGE_STATUS = 507;
 const CONNECTION_TIMEOUT_MS = 5000;
 const SOCKET_TIMEOUT_MS = 30_000;
 
@@ -28,6 +30,9 @@ export interface S3Options {
 
 function convertRequestError(error: Error & Partial<S3ServiceException>): Error {
   const statusCode = error.$metadata?.httpStatusCode ?? 0;
+  if (statusCode === INSUFFICIENT_STORAGE_STATUS || error.name.endsWith('QuotaExceeded')) {
+    return new BucketFullError(`The object store is full: ${error.message}`);
+  }
   if (statusCode < 500 && error.name !== 'TimeoutError' && !isConnectionError(error)) return error;
   return new StorageUnavailableError(`The object store is unavailable: ${error.message}`);
 }

@@ -1,17 +1,14 @@
 import {
-  CODE_REQUESTS_PER_IP,
-  SIGN_IN_LIMIT_WINDOW_S,
-  VERIFICATIONS_PER_IP,
-} from '@vadrouille/domain/accounts/limits';
-import {
   codeRequestSchema,
   codeVerificationSchema,
   sessionSchema,
 } from '@vadrouille/domain/accounts/sign-in';
 
 import { getSignedInUser } from '../../http/access';
+import { getRequestOrigin } from '../../http/client-network';
 import { noContentResponse } from '../../http/route-schemas';
 import type { RoutePlugin } from '../../server-dependencies';
+import { limitCodeRequest, limitVerification } from './network-limits.service';
 import { endSession } from './sessions.service';
 import { requestSignInCode, verifySignInCode } from './sign-in.service';
 
@@ -19,10 +16,7 @@ export const registerAuthRoutes: RoutePlugin = async (server, dependencies) => {
   server.post(
     '/auth/request',
     {
-      config: {
-        access: 'visitor',
-        rateLimit: { maxCount: CODE_REQUESTS_PER_IP, windowS: SIGN_IN_LIMIT_WINDOW_S },
-      },
+      config: { access: 'visitor', isIoBound: true },
       schema: {
         summary: 'Mail a sign-in code',
         description: 'The reply is the same whether or not the address has an account.',
@@ -32,7 +26,9 @@ export const registerAuthRoutes: RoutePlugin = async (server, dependencies) => {
       },
     },
     async (request, reply) => {
-      await requestSignInCode(dependencies, request.body);
+      await limitCodeRequest(dependencies, getRequestOrigin(dependencies, request), () =>
+        requestSignInCode(dependencies, request.body),
+      );
       return reply.status(204).send();
     },
   );
@@ -40,10 +36,7 @@ export const registerAuthRoutes: RoutePlugin = async (server, dependencies) => {
   server.post(
     '/auth/verify',
     {
-      config: {
-        access: 'visitor',
-        rateLimit: { maxCount: VERIFICATIONS_PER_IP, windowS: SIGN_IN_LIMIT_WINDOW_S },
-      },
+      config: { access: 'visitor' },
       schema: {
         summary: 'Exchange a sign-in code for a session',
         description: 'A refusal is a 422 whose `fields.code` is `wrong_code` or `expired_code`.',
@@ -52,7 +45,10 @@ export const registerAuthRoutes: RoutePlugin = async (server, dependencies) => {
         response: { 200: sessionSchema },
       },
     },
-    (request) => verifySignInCode(dependencies, request.body),
+    (request) =>
+      limitVerification(dependencies, getRequestOrigin(dependencies, request), () =>
+        verifySignInCode(dependencies, request.body),
+      ),
   );
 
   server.post(

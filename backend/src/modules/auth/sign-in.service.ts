@@ -6,7 +6,6 @@ import {
   SIGN_IN_CODE_LENGTH,
   SIGN_IN_CODE_LIFETIME_MIN,
   SIGN_IN_CODE_MAX_ATTEMPTS,
-  SIGN_IN_LIMIT_WINDOW_S,
 } from '@vadrouille/domain/accounts/limits';
 import type {
   CodeRefusal,
@@ -19,14 +18,11 @@ import { HttpError, InvalidInputError } from '../../http/http-error';
 import { runTransaction } from '../../infrastructure/database/transaction';
 import { computeHmac } from '../../infrastructure/hmac';
 import { MailDeliveryError } from '../../infrastructure/mail/mailer';
-import {
-  consumeRateLimit,
-  type RateLimitCounter,
-  refundRateLimit,
-} from '../../infrastructure/rate-limits/rate-limit';
+import { consumeRateLimit, refundRateLimit } from '../../infrastructure/rate-limits/rate-limit';
 import type { ServerDependencies } from '../../server-dependencies';
 import { findOrInsertUser, findUserByEmail } from '../users/users.repository';
 import { getProfile } from '../users/users.service';
+import { createCounter } from './network-limits.service';
 import { createSession } from './sessions.service';
 import {
   deleteSignInCode,
@@ -47,10 +43,6 @@ function hashEmail(authSecret: string, email: string): Buffer {
 
 function hashCode(authSecret: string, email: string, code: string): Buffer {
   return computeHmac(authSecret, 'code', email, code);
-}
-
-function createCounter(key: string, maxCount: number): RateLimitCounter {
-  return { key, maxCount, windowS: SIGN_IN_LIMIT_WINDOW_S };
 }
 
 function createRefusalError(refusal: CodeRefusal): InvalidInputError {

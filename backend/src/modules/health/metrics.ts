@@ -7,8 +7,9 @@ import type { ServerDependencies } from '../../server-dependencies';
 import { FORECAST_MODELS } from '../forecast/forecast-models';
 import { listHeldRuns } from '../forecast/forecast.repository';
 import { countJobs } from './health.repository';
+import { createStorageMonitor, type StorageMonitor } from './storage-monitor';
 
-type Dependencies = Pick<ServerDependencies, 'database' | 'clock' | 'logger'>;
+type Dependencies = Pick<ServerDependencies, 'database' | 'clock' | 'logger' | 'storageDirectory'>;
 
 const DURATION_BUCKETS_S = [0.005, 0.025, 0.1, 0.25, 1, 2.5, 10];
 
@@ -24,6 +25,25 @@ function registerRequestMetrics(registry: Registry, apiServer: FastifyInstance):
     const route = routeOptions.url ?? 'unmatched';
     histogram.observe({ method, route, status_code: reply.statusCode }, reply.elapsedTime / 1000);
     done();
+  });
+}
+
+function registerStorageMetrics(registry: Registry, storageMonitor: StorageMonitor): void {
+  new Gauge({
+    name: 'vadrouille_storage_free_bytes',
+    help: 'Free space on the disk of STORAGE_DIR.',
+    registers: [registry],
+    async collect(): Promise<void> {
+      this.set((await storageMonitor.getStatus()).freeBytes ?? NaN);
+    },
+  });
+  new Gauge({
+    name: 'vadrouille_storage_full',
+    help: 'Whether STORAGE_DIR, the object store or the database lacks space.',
+    registers: [registry],
+    async collect(): Promise<void> {
+      this.set(Number((await storageMonitor.getStatus()).isFull));
+    },
   });
 }
 
@@ -72,6 +92,7 @@ export async function startMetricsServer(
   const registry = new Registry();
   collectDefaultMetrics({ register: registry });
   if (apiServer) registerRequestMetrics(registry, apiServer);
+  registerStorageMetrics(registry, apiServer?.storageMonitor ?? createStorageMonitor(dependencies));
 
   const server = fastify();
   server.get('/metrics', async (_request, reply) => {

@@ -2,6 +2,7 @@ import { type PhotoFileError, UPLOAD_MAX_PIXEL_COUNT } from '@vadrouille/domain/
 
 import { InvalidInputError } from '../../http/http-error';
 import { type EncodedPhoto, encodePhoto } from '../../infrastructure/images/encode-photo';
+import { enqueueEncode } from '../../infrastructure/images/encode-queue';
 import { openImage } from '../../infrastructure/images/open-image';
 
 const UPLOAD_FORMATS = ['jpeg', 'png', 'webp'];
@@ -28,7 +29,9 @@ export async function encodeUpload(file: Buffer): Promise<EncodedPhoto> {
       `file (${width} × ${height}) must have at most ${UPLOAD_MAX_PIXEL_COUNT} pixels`,
     );
   }
-  return encodePhoto(file).catch((error: Error) => {
-    throw createFileError('corrupt_image', `file cannot be decoded: ${error.message}`);
-  });
+  return enqueueEncode(width * height, () =>
+    encodePhoto(file).catch((error: Error) => {
+      throw createFileError('corrupt_image', `file cannot be decoded: ${error.message}`);
+    }),
+  );
 }

@@ -28,6 +28,7 @@ export const registerPhotoRoutes: RoutePlugin = async (server, dependencies) => 
     '/photos',
     {
       config: { access: 'explorer', rateLimit: { maxCount: 120, windowS: 3600 } },
+      bodyLimit: UPLOAD_MAX_BYTES,
       schema: {
         summary: 'Upload a photo',
         description:
@@ -94,7 +95,7 @@ export const registerPhotoRoutes: RoutePlugin = async (server, dependencies) => 
   server.get(
     '/photos/:id/:variant.jpg',
     {
-      config: { access: 'visitor' },
+      config: { access: 'visitor', isIoBound: true },
       schema: {
         summary: 'Get a photo as a JPEG file',
         description: "A photo that is not public needs a valid `signature` or its author's token.",

@@ -211,8 +211,13 @@ describe('GET /route errors', () => {
 
   it('refuses requests beyond the queue, and recovers', async () => {
     const capacity = MAX_RUNNING_TASK_COUNT + MAX_QUEUED_TASK_COUNT;
+    const createVisitor = (index) => ({
+      inject: (options) => backend.server.inject({ ...options, remoteAddress: `192.0.2.${index}` }),
+    });
     const responses = await Promise.all(
-      Array.from({ length: 3 * capacity }, () => requestRoute(backend.server, '0,0', '3500,10')),
+      Array.from({ length: 3 * capacity }, (_, index) =>
+        requestRoute(createVisitor(index), '0,0', '3500,10'),
+      ),
     );
     const refusal = responses.find(({ statusCode }) => statusCode === 503);
     expect(refusal.json().error.code).toBe('routing_busy');

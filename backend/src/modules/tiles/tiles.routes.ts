@@ -49,7 +49,7 @@ export const registerTileRoutes: RoutePlugin = async (server) => {
     server.get(
       url,
       {
-        config: { access: 'visitor' },
+        config: { access: 'visitor', isIoBound: true },
         schema: {
           summary: `Get a map tile as a PNG file of ${TILE_SIZE_PX * scale} pixels`,
           tags: ['tiles'],

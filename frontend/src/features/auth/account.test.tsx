@@ -39,6 +39,8 @@ test('explains each failure of a code request, and stays a visitor', async () =>
     [failWithNetworkError, /^We can’t reach Vadrouille/],
     [replyWithError(422, 'invalid_input', { email: 'undeliverable' }), /can’t be delivered/],
     [replyWithError(429, 'rate_limited', {}, { 'retry-after': '601' }), /in 11 minutes/],
+    [replyWithError(503, 'service_unavailable', {}, { 'retry-after': '1' }), /is unavailable/],
+    [replyWithError(503, 'storage_full', {}, { 'retry-after': '300' }), /can’t save anything/],
   ]) {
     routes['/auth/request'] = reply;
     await requestCode();

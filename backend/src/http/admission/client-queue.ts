@@ -1,0 +1,109 @@
+import { clampValue } from '@vadrouille/domain/math/clamp-value';
+
+import type { EventLoopMeter } from './event-loop-meter';
+
+/** Running requests of one client on one route. */
+export const MAX_CONCURRENCY = 2;
+export const IO_BOUND_MAX_CONCURRENCY = 32;
+
+/** A client's event loop time is a token bucket of this size, which refills at `CPU_SHARE`. */
+export const CPU_BURST_MS = 250;
+export const CPU_SHARE = 0.2;
+
+/** Parsing a request and logging its reply are outside the measurement. */
+const BASE_COST_MS = 0.2;
+/** A measurement can include unrelated work, such as a job or the loading of a module. */
+const MAX_COST_MS = 100;
+
+/** A request that has waited this long ignores the CPU budget, so a shared address is not starved. */
+export const MAX_THROTTLE_DELAY_MS = 1000;
+
+/** The only request of a route ignores the CPU budget while its client uses this few routes. */
+const UNTHROTTLED_ROUTE_COUNT = 4;
+
+export interface ScheduledRequest {
+  routeKey: string;
+  /** See `FastifyContextConfig.isIoBound`. */
+  isIoBound: boolean;
+  start(): void;
+}
+
+interface RouteCounts {
+  requestCount: number;
+  runningCount: number;
+}
+
+/** The waiting and running requests of one client. Those of one route start in order of arrival. */
+export class ClientQueue {
+  private readonly arrivalTimesMs = new Map<ScheduledRequest, number>();
+  private readonly measurements = new Map<ScheduledRequest, () => number>();
+  private readonly countsByRoute = new Map<string, RouteCounts>();
+  private budgetMs = CPU_BURST_MS;
+  private budgetTimeMs = performance.now();
+  private throttleTimer: NodeJS.Timeout | undefined;
+
+  constructor(
+    private readonly meter: EventLoopMeter,
+    private readonly isServerShared: () => boolean,
+  ) {}
+
+  isEmpty(): boolean {
+    return this.countsByRoute.size === 0;
+  }
+
+  addRequest(request: ScheduledRequest): void {
+    const counts = this.countsByRoute.get(request.routeKey) ?? { requestCount: 0, runningCount: 0 };
+    counts.requestCount++;
+    this.countsByRoute.set(request.routeKey, counts);
+    this.arrivalTimesMs.set(request, performance.now());
+    this.startRequests();
+  }
+
+  /** Cancels a waiting request, or ends a running one. */
+  removeRequest(request: ScheduledRequest): void {
+    const counts = this.countsByRoute.get(request.routeKey)!;
+    if (--counts.requestCount === 0) this.countsByRoute.delete(request.routeKey);
+    if (!this.arrivalTimesMs.delete(request)) counts.runningCount--;
+    this.updateBudget(Math.min(this.measurements.get(request)?.() ?? 0, MAX_COST_MS));
+    this.measurements.delete(request);
+    this.startRequests();
+  }
+
+  private updateBudget(costMs: number): void {
+    const nowMs = performance.now();
+    const refillMs = (nowMs - this.budgetTimeMs) * CPU_SHARE;
+    this.budgetMs = clampValue(this.budgetMs + refillMs - costMs, -MAX_COST_MS, CPU_BURST_MS);
+    this.budgetTimeMs = nowMs;
+  }
+
+  private isThrottled({ requestCount }: RouteCounts, arrivalTimeMs: number): boolean {
+    return (
+      this.budgetMs <= 0 &&
+      (requestCount > 1 || this.countsByRoute.size > UNTHROTTLED_ROUTE_COUNT) &&
+      this.budgetTimeMs - arrivalTimeMs < MAX_THROTTLE_DELAY_MS &&
+      this.isServerShared()
+    );
+  }
+
+  private startRequests(): void {
+    clearTimeout(this.throttleTimer);
+    this.throttleTimer = undefined;
+    this.updateBudget(0);
+    for (const [request, arrivalTimeMs] of this.arrivalTimesMs) {
+      const counts = this.countsByRoute.get(request.routeKey)!;
+      const maxConcurrency = request.isIoBound ? IO_BOUND_MAX_CONCURRENCY : MAX_CONCURRENCY;
+      if (counts.runningCount >= maxConcurrency) continue;
+      if (this.isThrottled(counts, arrivalTimeMs)) {
+        const delayMs = Math.floor(-this.budgetMs / CPU_SHARE) + 1;
+        this.throttleTimer ??= setTimeout(() => this.startRequests(), delayMs);
+        continue;
+      }
+      this.arrivalTimesMs.delete(request);
+      counts.runningCount++;
+      this.updateBudget(BASE_COST_MS);
+      // A request that mostly waits would be charged for the work of those that overlap it.
+      if (!request.isIoBound) this.measurements.set(request, this.meter.startMeasurement());
+      request.start();
+    }
+  }
+}

@@ -1,0 +1,24 @@
+import type { FastifyInstance } from 'fastify';
+
+import { getClientKey } from '../access';
+import { OverloadError } from '../http-error';
+import { SharedQuota } from './shared-quota';
+
+/** The declared size of all the uploads that a process receives or holds in memory. */
+export const MAX_UPLOAD_BUFFER_BYTES = 300_000_000;
+
+/** Sheds an upload before its body is read. It applies to each route that raises `bodyLimit`. */
+export function registerUploadQuota(server: FastifyInstance): void {
+  const quota = new SharedQuota(MAX_UPLOAD_BUFFER_BYTES);
+  server.addHook('onRequest', (request, reply, done) => {
+    const { bodyLimit } = request.routeOptions;
+    if (bodyLimit <= server.initialConfig.bodyLimit! || reply.raw.destroyed) return done();
+    const clientKey = getClientKey(request);
+    const byteCount = Math.min(Number(request.headers['content-length']) || Infinity, bodyLimit);
+    if (!quota.tryReserve(clientKey, byteCount)) {
+      return done(new OverloadError('Too many uploads are in flight'));
+    }
+    reply.raw.once('close', () => quota.release(clientKey, byteCount));
+    done();
+  });
+}
