@@ -26,16 +26,22 @@ x-application: &application
 
 services:
   database:
-    image: postgis/postgis:15-3.5
+    image: postgis/postgis:17-3.5
     restart: unless-stopped
+    entrypoint: [bash, /start-database.sh]
     command: [postgres, -c, shared_buffers=1GB, -c, max_wal_size=4GB]
     shm_size: 1gb
     logging: *logging
     environment:
       POSTGRES_PASSWORD: ${POSTGRES_PASSWORD:?}
       DATABASE_PASSWORD: ${DATABASE_PASSWORD:?}
+      # A subdirectory of the volume, which an upgrade creates with one atomic rename.
+      PGDATA: /var/lib/postgresql/data/cluster
+      PREVIOUS_PGDATA: /previous-data
     volumes:
-      - database:/var/lib/postgresql/data
+      - database-17:/var/lib/postgresql/data
+      - database:/previous-data:ro
+      - ./start-database.sh:/start-database.sh:ro
       - ./create-database.sql:/docker-entrypoint-initdb.d/20-create-database.sql:ro
     healthcheck:
       # Over TCP, since the temporary server of the first start listens on the Unix socket.
@@ -54,9 +60,26 @@ services:
       <<: *environment
       PUBLIC_URL: ${PUBLIC_URL:?}
       RUN_JOBS: 'false'
-      # A proxy on the host connects from the network's gateway.
-      TRUST_PROXY: ${TRUST_PROXY:-172.29.0.1}
+      # The `proxy` service, or a proxy on the host, which connects from the network's gateway.
+      TRUST_PROXY: 172.29.0.0/24${TRUST_PROXY:+,$TRUST_PROXY}
     ports: ['127.0.0.1:3000:3000']
+
+  # Opt-in. Obtains and renews the certificate of PUBLIC_URL.
+  proxy:
+    image: caddy:2.11
+    profiles: [https]
+    # Caddy would read a trailing slash as the only path to serve.
+    command: [sh, -c, 'PUBLIC_URL=$${PUBLIC_URL%/} exec caddy run --config /etc/caddy/Caddyfile']
+    restart: unless-stopped
+    cap_drop: [ALL]
+    cap_add: [NET_BIND_SERVICE]
+    security_opt: ['no-new-privileges:true']
+    logging: *logging
+    environment:
+      PUBLIC_URL: ${PUBLIC_URL:?}
+    # IPv4 only: Docker would relay every IPv6 client from one address, the network's gateway.
+    ports: ['0.0.0.0:80:80', '0.0.0.0:443:443', '0.0.0.0:443:443/udp']
+    volumes: ['./Caddyfile:/etc/caddy/Caddyfile:ro', 'certificates:/data']
 
   worker:
     <<: *application
@@ -85,6 +108,9 @@ networks:
       config: [{ subnet: 172.29.0.0/24, gateway: 172.29.0.1 }]
 
 volumes:
+  database-17:
+  # The data of PostgreSQL 15, which compose.upgrade.yaml copies. Empty on a new installation.
   database:
+  certificates:
   storage:
   data:
