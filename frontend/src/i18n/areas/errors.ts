@@ -9,6 +9,7 @@ export const errors = defineMessages({
     maxLength: 'Use at most {{limit, number}} characters.',
     codes: {
       account_suspended: 'Your account is suspended. Your profile gives the reason.',
+      already_deleted: 'You deleted this in the meantime, so it hasn’t been published again.',
       already_decided: 'A moderator has already decided on this.',
       already_published: 'This place is already published.',
       already_reported: 'You have already reported this explorer. A moderator will look into it.',
@@ -23,6 +24,8 @@ export const errors = defineMessages({
         'Another challenge runs on these dates. Close or shorten one of them first.',
       month_taken: 'This month already has a challenge. Edit that one instead.',
       conflict: 'This changed in the meantime. Please try again.',
+      deletion_unconfirmed:
+        'The connection dropped, so we don’t know yet whether your account is deleted. Try again once you’re connected.',
       forbidden: 'Only moderators can do this.',
       imported_photo: 'A catalogue photo can’t be moved.',
       invalid_input: 'Some details need correcting.',
@@ -30,6 +33,8 @@ export const errors = defineMessages({
       not_found: 'This is no longer available.',
       own_account: 'This is your own account.',
       self_approval: 'Only another moderator can approve your own contribution.',
+      not_saved: 'This couldn’t be sent or saved. Free up space on this device, then try again.',
+      place_removed: 'This place has been removed from Vadrouille.',
       own_content: 'You can’t vote on your own content.',
       profile_incomplete: 'Choose a display name and accept the terms first.',
       rate_limited: 'Too many attempts. Try again later.',
@@ -92,6 +97,8 @@ export const errors = defineMessages({
     maxLength: 'Ne dépassez pas {{limit, number}} caractères.',
     codes: {
       account_suspended: 'Votre compte est suspendu. Le motif figure dans votre profil.',
+      already_deleted:
+        'Vous avez supprimé cette contribution entre-temps\u00A0: elle n’a pas été republiée.',
       already_decided: 'La modération a déjà pris une décision.',
       already_published: 'Ce lieu est déjà publié.',
       already_reported: 'Vous avez déjà signalé ce membre. La modération va s’en occuper.',
@@ -106,6 +113,8 @@ export const errors = defineMessages({
         'Un autre défi a lieu à ces dates. Clôturez ou raccourcissez l’un des deux.',
       month_taken: 'Ce mois a déjà son défi. Modifiez-le plutôt.',
       conflict: 'Cet élément a changé entre-temps. Réessayez.',
+      deletion_unconfirmed:
+        'La connexion a été coupée\u00A0: nous ignorons encore si votre compte est supprimé. Réessayez au retour du réseau.',
       forbidden: 'Cette action est réservée à la modération.',
       imported_photo: 'Une photo du catalogue ne peut pas être déplacée.',
       invalid_input: 'Certaines informations sont à corriger.',
@@ -113,6 +122,9 @@ export const errors = defineMessages({
       not_found: 'Cet élément n’est plus disponible.',
       own_account: 'Il s’agit de votre propre compte.',
       self_approval: 'Seule une autre personne de la modération peut approuver votre contribution.',
+      not_saved:
+        'Envoi et enregistrement impossibles. Libérez de l’espace sur cet appareil, puis réessayez.',
+      place_removed: 'Ce lieu a été retiré de Vadrouille.',
       own_content: 'Vous ne pouvez pas voter pour vos propres contributions.',
       profile_incomplete: 'Choisissez d’abord un nom public et acceptez les conditions.',
       rate_limited: 'Trop de tentatives. Réessayez plus tard.',
