@@ -1,7 +1,9 @@
 export const AndroidImportance = { DEFAULT: 5, HIGH: 6 };
 
-export const getPermissionsAsync = jest.fn(async () => ({ granted: true, canAskAgain: true }));
-export const requestPermissionsAsync = jest.fn(async () => ({ granted: true, canAskAgain: true }));
+const GRANTED = { status: 'granted', granted: true, canAskAgain: true };
+
+export const getPermissionsAsync = jest.fn(async () => GRANTED);
+export const requestPermissionsAsync = jest.fn(async () => GRANTED);
 export const setNotificationChannelAsync = jest.fn(async () => null);
 export const scheduleNotificationAsync = jest.fn(async ({ identifier }) => identifier);
 export const dismissAllNotificationsAsync = jest.fn(async () => undefined);

@@ -37,6 +37,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 jest.mock('react-native/Libraries/Modal/Modal', () => require('./modalMock'));
 jest.mock('react-native-maps', () => require('./nativeMapsMock'));
+jest.mock('expo-file-system/legacy', () => require('./legacyFileSystemMock'));
 jest.mock('expo-secure-store', () => require('./secureStoreMock'));
 jest.mock('expo-notifications', () => require('./notificationsMock'));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
