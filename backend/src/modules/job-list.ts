@@ -8,6 +8,7 @@ import { withdrawEndedAlertsJob } from './dangers/danger-alerts.jobs';
 import { deleteEndedDangerPhotosJob } from './dangers/dangers.jobs';
 import { buildArchiveJob, purgeArchivesJob } from './offline/offline.jobs';
 import { deletePhotoFilesJob, expireUnattachedPhotosJob } from './photos/photo-deletion.service';
+import { refreshDerivedColumnsJob } from './places/places.jobs';
 import { checkSubmissionJob } from './submissions/submission-check.jobs';
 import { recordDeletionJob } from './users/deletion-journal';
 import { refreshStaleWeatherJob } from './weather/weather.jobs';
@@ -25,6 +26,7 @@ export const JOBS: Job[] = [
   deleteExpiredCredentialsJob,
   deleteExpiredNotificationDataJob,
   recordDeletionJob,
+  refreshDerivedColumnsJob,
   refreshStaleWeatherJob,
   unlockOrphanedJobsJob,
 ];

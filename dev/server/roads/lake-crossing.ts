@@ -1,4 +1,4 @@
-import { readRegionalLakes } from '@vadrouille/backend/modules/tiles/renderer/bundled-geography';
+import { readRegionalLakes } from '@vadrouille/backend/geography/bundled-geography';
 import {
   computeBoundingBox,
   computeDistanceM,

@@ -32,6 +32,19 @@ it('avoids a month below 35 even when it is among the top three', () => {
   });
 });
 
+it('raises the highs of a place whose warmest month is under 14 °C', () => {
+  const { months } = summarizeHighs([-4, -1, 2]);
+  expect(months.map(({ score }) => score)).toEqual([0, 10, 20]);
+  expect(months.map(({ avgHighC }) => avgHighC)).toEqual([-4, -1, 2]);
+});
+
+it('lowers comfort to -0.5 at -6 °C, and no score below 0', () => {
+  const listScores = (shares) =>
+    summarizeHighs([0, -3, -6, -12, 14], shares).months.map(({ score }) => score);
+  expect(listScores({ rainShare: 0, sunshineShare: 0 })).toEqual([35, 25, 15, 15, 55]);
+  expect(listScores()).toEqual([0, 0, 0, 0, 20]);
+});
+
 it('groups consecutive months across the new year', () => {
   expect(groupConsecutiveMonths([1, 2, 7, 11, 12])).toEqual([[7], [11, 12, 1, 2]]);
 });

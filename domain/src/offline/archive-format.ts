@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
 import { placeClimateSchema } from '../climate/climate';
+import { listSuitableMonths } from '../climate/month-filter';
 import { dangerSchema } from '../dangers/danger';
 import { photoSchema } from '../photos/photo';
-import { placeSchema, placeSummarySchema } from '../places/place';
+import { placeSchema, storedSummarySchema } from '../places/place';
 import type { Tile } from '../tiles/tile';
 import { trailPlaceSchema, trailSchema } from '../trails/trail';
 import { weatherDaySchema, weatherReportSchema } from '../weather/weather';
@@ -42,24 +43,25 @@ export const manifestSchema = archiveRequestSchema.extend({
 export type Manifest = z.infer<typeof manifestSchema>;
 
 /** What a card, the text search and the filters need of a place. */
-const indexedPlaceSchema = placeSummarySchema
-  .omit({ distanceKm: true, weatherScore: true, weatherToday: true, favorableDays: true })
-  .extend({
-    departmentCode: z.string().nullable(),
-    suitsChildren: z.boolean(),
-    isLesserKnown: z.boolean().optional(),
-    bestMonths: placeClimateSchema.shape.bestMonths,
-    weatherDays: z.array(
-      weatherDaySchema.pick({
-        date: true,
-        condition: true,
-        maxTemperatureC: true,
-        windKmh: true,
-        source: true,
-        isFavorable: true,
-      }),
-    ),
-  });
+const indexedPlaceSchema = storedSummarySchema.extend({
+  departmentCode: z.string().nullable(),
+  suitsChildren: z.boolean(),
+  isLesserKnown: z.boolean().optional(),
+  bestMonths: placeClimateSchema.shape.bestMonths,
+  /** An archive may lack these two, which `createMonthFields` then derives from its entries. */
+  suitableMonths: z.array(z.int()).optional(),
+  monthlyHighsC: z.array(z.number()).optional(),
+  weatherDays: z.array(
+    weatherDaySchema.pick({
+      date: true,
+      condition: true,
+      maxTemperatureC: true,
+      windKmh: true,
+      source: true,
+      isFavorable: true,
+    }),
+  ),
+});
 export type IndexedPlace = z.infer<typeof indexedPlaceSchema>;
 
 /** The content of `PLACE_INDEX_PATH`, most popular place first. */
@@ -88,14 +90,25 @@ export const placeEntrySchema = z.object({
 });
 export type PlaceEntry = z.infer<typeof placeEntrySchema>;
 
+export function createMonthFields({
+  place,
+  climate,
+}: PlaceEntry): Pick<IndexedPlace, 'bestMonths' | 'suitableMonths' | 'monthlyHighsC'> {
+  return {
+    bestMonths: climate.bestMonths,
+    suitableMonths: listSuitableMonths(place.category, climate),
+    monthlyHighsC: climate.months.map(({ avgHighC }) => avgHighC),
+  };
+}
+
 export function createIndexedPlace(
-  { place, climate, weather }: PlaceEntry,
+  entry: PlaceEntry,
   filterFields: Pick<IndexedPlace, 'departmentCode' | 'suitsChildren' | 'isLesserKnown'>,
 ): IndexedPlace {
   return indexedPlaceSchema.parse({
-    ...place,
+    ...entry.place,
     ...filterFields,
-    bestMonths: climate.bestMonths,
-    weatherDays: weather.days,
+    ...createMonthFields(entry),
+    weatherDays: entry.weather.days,
   });
 }

@@ -52,7 +52,7 @@ function matchesWeather(place: IndexedPlace, filter: PlaceFilter, today: string)
   return (
     (!favorableWeather || summarizeWeather(place, today).weatherScore === SCORED_DAY_COUNT) &&
     (!favorableDate || listFavorableDays(place, favorableDate).length > 0) &&
-    (!bestMonth || place.bestMonths.includes(bestMonth))
+    (!bestMonth || place.suitableMonths?.includes(bestMonth) === true)
   );
 }
 

@@ -1,9 +1,10 @@
+import { computeComfortGapC } from '../climate/month-filter';
 import { computeDistanceM, type Coordinates } from '../geo/coordinates';
 import { clusterPoints } from '../map/cluster-points';
 import type { ClusterList, ClusterQuery } from '../map/clusters';
 import { createPointSet } from '../map/point-set';
 import type { PlaceSummary } from '../places/place';
-import type { PlaceFilter, PlaceSort } from '../places/place-query';
+import type { PlaceFilter, PlaceQuery, PlaceSort } from '../places/place-query';
 import { NEARBY_DISTANCE_PENALTY, NEARBY_RADIUS_KM } from '../places/ranking';
 import { removeVillageAdjective } from '../search/remove-village-adjective';
 import type { IndexedPlace } from './archive-format';
@@ -11,20 +12,30 @@ import { listFavorableDays, matchesFilter, summarizeWeather } from './place-filt
 import { createTextMatcher } from './place-text-match';
 
 /** The highest key comes first. Popularity breaks ties. */
-const SORT_KEYS: Record<PlaceSort, (place: PlaceSummary, relevanceBonus: number) => number> = {
+const SORT_KEYS: Record<
+  PlaceSort | 'mildness',
+  (place: PlaceSummary, relevanceBonus: number) => number
+> = {
   relevance: ({ popularity }, relevanceBonus) => popularity + relevanceBonus,
   popularity: ({ popularity }) => popularity,
   distance: ({ distanceKm = 0 }) => -distanceKm,
   weather: ({ weatherScore = -1 }) => weatherScore,
+  mildness: ({ typicalMonth }) => -computeComfortGapC(typicalMonth?.avgHighC ?? 0),
 };
+
+function findTypicalMonth(place: IndexedPlace, month = 0): PlaceSummary['typicalMonth'] {
+  const avgHighC = place.monthlyHighsC?.[month - 1];
+  return avgHighC === undefined ? undefined : { month, avgHighC };
+}
 
 /** Returns what all the pages of `GET /places` would, without typo correction. */
 export function searchIndexedPlaces(
   places: readonly IndexedPlace[],
-  query: PlaceFilter & { sort?: PlaceSort },
+  query: PlaceFilter & Pick<PlaceQuery, 'sort' | 'mildestMonth'>,
   today: string,
 ): PlaceSummary[] {
-  const { sort = 'relevance', ...filter } = removeVillageAdjective(query);
+  const { sort = 'relevance', mildestMonth, ...filter } = removeVillageAdjective(query);
+  const getSortKey = SORT_KEYS[mildestMonth ? 'mildness' : sort];
   const matchText = filter.q?.trim() ? createTextMatcher(filter.q) : undefined;
   return places
     .filter((place) => matchesFilter(place, filter, today))
@@ -33,8 +44,10 @@ export function searchIndexedPlaces(
       if (relevanceBonus === null) return [];
       const distanceKm = filter.near && Math.round(computeDistanceM(filter.near, place)) / 1000;
       const favorableDays = filter.favorableDate && listFavorableDays(place, filter.favorableDate);
-      const summary = { ...place, ...summarizeWeather(place, today), distanceKm, favorableDays };
-      return { summary, sortKey: SORT_KEYS[sort](summary, relevanceBonus) };
+      const typicalMonth = findTypicalMonth(place, mildestMonth ?? filter.bestMonth);
+      const weather = { ...summarizeWeather(place, today), favorableDays, typicalMonth };
+      const summary = { ...place, ...weather, distanceKm };
+      return { summary, sortKey: getSortKey(summary, relevanceBonus) };
     })
     .sort(
       (left, right) =>

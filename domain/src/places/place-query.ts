@@ -20,6 +20,8 @@ const durationQuerySchema = z
   .preprocess((value) => Number(String(value).trim() || NaN), z.int32().nonnegative())
   .optional();
 
+const monthQuerySchema = z.coerce.number().int().min(1).max(12).optional();
+
 /** The query parameters that select places, whatever their order and presentation. */
 export const placeFilterSchema = z
   .object({
@@ -51,13 +53,9 @@ export const placeFilterSchema = z
       .describe(
         'Keeps the places where one of these comma-separated dates is favourable. A market must be held on it.',
       ),
-    bestMonth: z.coerce
-      .number()
-      .int()
-      .min(1)
-      .max(12)
-      .optional()
-      .describe('Keeps the places whose `bestMonths` include it.'),
+    bestMonth: monthQuerySchema.describe(
+      'Keeps the places where this month is one of `bestMonths` or scores 60 or more. A beach also needs an average high of 20 °C.',
+    ),
     lesserKnown: z
       .stringbool()
       .optional()
@@ -85,6 +83,9 @@ export const placeQuerySchema = placeFilterSchema
     sort: placeSortSchema
       .optional()
       .describe('Defaults to `relevance`, which is `popularity` without `q`.'),
+    mildestMonth: monthQuerySchema.describe(
+      'Replaces `sort`: the places whose average high in this month is nearest 20–26 °C come first.',
+    ),
     ...pageQuerySchema.shape,
   })
   .refine(({ sort, near }) => sort !== 'distance' || near !== undefined, {

@@ -5,6 +5,7 @@ import { trailSummarySchema } from '../trails/trail-summary';
 import { dayOutlookSchema } from '../weather/day-outlook';
 import { weatherSummarySchema } from '../weather/weather';
 import { placeCategorySchema } from './category';
+import { marketScheduleSchema } from './market-schedule';
 import { practicalInfoSchema } from './practical-info';
 
 export const placeStatusSchema = z.enum(['pending', 'published', 'rejected']);
@@ -28,6 +29,13 @@ export const placeSummarySchema = z.object({
   thumbnailUrl: z.string().nullable().describe('Relative to the API origin.'),
   trail: trailSummarySchema.optional().describe('Present for a hike that has a track.'),
   marketWeekdays: marketWeekdaysSchema.optional(),
+  marketSchedule: marketScheduleSchema
+    .optional()
+    .describe('Present for a market that is not held every week of the year.'),
+  typicalMonth: z
+    .object({ month: z.int(), avgHighC: z.number() })
+    .optional()
+    .describe('Present when the request has `bestMonth` or `mildestMonth`.'),
   favorableDays: z
     .array(dayOutlookSchema)
     .optional()
@@ -44,26 +52,33 @@ const placeCreditSchema = z.object({
 });
 export type PlaceCredit = z.infer<typeof placeCreditSchema>;
 
-export const placeSchema = placeSummarySchema
-  .omit({ distanceKm: true, weatherScore: true, weatherToday: true, favorableDays: true })
-  .extend({
-    region: z.string().nullable(),
-    description: z.string().nullable().describe('`descriptionFr`, or else `descriptionEn`.'),
-    descriptionFr: z.string().nullable(),
-    descriptionEn: z.string().nullable(),
-    elevationM: z.int().nullable(),
-    isElevationEstimated: z.boolean(),
-    labels: z.array(z.string()).describe('Codes of official distinctions.'),
-    marketWeekdays: marketWeekdaysSchema,
-    practicalInfo: practicalInfoSchema,
-    wikipediaUrl: z.string().nullable(),
-    status: placeStatusSchema,
-    source: z.enum(['catalogue', 'community']),
-    submittedBy: z.uuid().nullish(),
-    author: authorSchema
-      .nullish()
-      .describe('Who submitted a community place, while their account exists.'),
-    credits: z.array(placeCreditSchema),
-    createdAt: z.iso.datetime(),
-  });
+/** A summary without the fields that depend on a request. */
+export const storedSummarySchema = placeSummarySchema.omit({
+  distanceKm: true,
+  weatherScore: true,
+  weatherToday: true,
+  favorableDays: true,
+  typicalMonth: true,
+});
+
+export const placeSchema = storedSummarySchema.extend({
+  region: z.string().nullable(),
+  description: z.string().nullable().describe('`descriptionFr`, or else `descriptionEn`.'),
+  descriptionFr: z.string().nullable(),
+  descriptionEn: z.string().nullable(),
+  elevationM: z.int().nullable(),
+  isElevationEstimated: z.boolean(),
+  labels: z.array(z.string()).describe('Codes of official distinctions.'),
+  marketWeekdays: marketWeekdaysSchema,
+  practicalInfo: practicalInfoSchema,
+  wikipediaUrl: z.string().nullable(),
+  status: placeStatusSchema,
+  source: z.enum(['catalogue', 'community']),
+  submittedBy: z.uuid().nullish(),
+  author: authorSchema
+    .nullish()
+    .describe('Who submitted a community place, while their account exists.'),
+  credits: z.array(placeCreditSchema),
+  createdAt: z.iso.datetime(),
+});
 export type Place = z.infer<typeof placeSchema>;

@@ -2,6 +2,7 @@ import type { PlaceCategory } from '@vadrouille/domain/places/category';
 import { PLACE_NAME_MIN_LENGTH } from '@vadrouille/domain/places/limits';
 
 import { isInFrance } from '../../geography/is-in-france';
+import { listMarketWeekdays } from '../../modules/places/market-schedule';
 import { findRecordSkipReason, isNamedByRouteCode } from './filter/filter-record';
 import { mapLabels } from './labels';
 import type { CleanRecord, SkipReason, SourceRecord } from './source-record';
@@ -86,7 +87,10 @@ export function cleanSourceRecord(record: SourceRecord): CleanRecord | SkipReaso
     sitelinkCount: record.sitelinkCount,
     monthlyPageviews: record.monthlyPageviews,
     labels: record.labels && mapLabels(record.labels),
-    marketWeekdays: record.marketWeekdays,
+    marketWeekdays:
+      record.category === 'market' && record.practicalInfo
+        ? listMarketWeekdays(record)
+        : record.marketWeekdays,
     commonsFile: record.commonsFile,
     privatelyOwned: record.privatelyOwned,
     practicalInfo: record.practicalInfo,

@@ -70,6 +70,7 @@ const placeFieldsSchema = z.compile(
     monthlyPageviews: optionalCount,
     labels: allowBlank(allowListText(requiredText)),
     marketWeekdays: allowBlank(allowListText(allowNumericText(z.int().min(1).max(7)))),
+    openingHours: optionalText,
     commonsFile: optionalText,
     privatelyOwned: allowBlank(
       z.union([
@@ -93,8 +94,12 @@ export const PLACE_FIELD_NAMES = Object.keys(placeFieldsSchema.shape);
 /** Validates the fields that Place GeoJSON and every CSV layout share. */
 export function parsePlaceFields(fields: PlaceFields, track?: TrackSummary): RowResult {
   if (!fields.lat && !fields.lon) return identifyRejection(MISSING_POSITION, fields.id);
-  const result = validateRow(placeFieldsSchema, fields, (record) => ({
-    record: track ? { ...record, track } : record,
+  const result = validateRow(placeFieldsSchema, fields, ({ openingHours, ...record }) => ({
+    record: {
+      ...record,
+      ...(openingHours && { practicalInfo: { openingHours } }),
+      ...(track && { track }),
+    },
   }));
   return identifyRejection(result, fields.id);
 }

@@ -1,7 +1,9 @@
+import type { MarketSchedule } from '@vadrouille/domain/places/market-schedule';
 import { sql } from 'kysely';
 
 import { insertRows, updateRows, upsertRows } from '../../infrastructure/database/bulk-write';
 import type { Database } from '../../infrastructure/database/database';
+import { deriveMarketSchedule } from '../../modules/places/market-schedule';
 import { buildPlaceSearchVector } from '../../modules/places/search-index.repository';
 import type { CataloguePlace } from '../catalogue/catalogue-place';
 import { computeContentHash, type HeldPlace, type PlaceWrite } from './plan-place-changes';
@@ -27,6 +29,7 @@ export function listHeldPlaces(database: Database): Promise<HeldPlace[]> {
 
 type PlaceRow = Omit<CataloguePlace, 'sourceIds' | 'trackHash'> & {
   id: string;
+  marketSchedule: MarketSchedule | null;
   searchVector: string;
 };
 
@@ -47,6 +50,7 @@ function createPlaceRow({ placeId, place }: PlaceWrite): PlaceRow {
     isElevationEstimated: place.isElevationEstimated,
     labels: place.labels,
     marketWeekdays: place.marketWeekdays,
+    marketSchedule: deriveMarketSchedule(place),
     practicalInfo: place.practicalInfo,
     wikipediaUrl: place.wikipediaUrl,
     credits: place.credits,

@@ -8,23 +8,17 @@ import type { GazetteerEntry } from '../../geography/geography-input';
 import type { Neighbor } from '../../geography/point-index';
 import type { Database } from '../../infrastructure/database/database';
 import { decodeTrack } from '../trails/track-codec';
-import {
-  createElevationSampler,
-  type ElevationSampler,
-  FINE_RESOLUTION_M,
-} from './elevation-sampler';
+import { computeMaxEstimateM, isSeaBeach } from './coastal-elevation';
+import { createElevationSampler, FINE_RESOLUTION_M } from './elevation-sampler';
 import { listNearestLocalities } from './elevation.repository';
 import { listLocalityElevations } from './plausible-elevation';
 import {
   type ElevationEvidence,
   type PlaceElevation,
+  SEA_LEVEL,
   selectPlaceElevation,
   TRAILHEAD_RADIUS_M,
 } from './select-place-elevation';
-
-/** A beach is on the sea when a model is at most `SEA_LEVEL_M` at one of these offsets (degrees). */
-const SEA_PROBE_OFFSETS = [-0.04, 0, 0.04];
-const SEA_LEVEL_M = 2;
 
 export interface PlaceSite extends Coordinates {
   category: PlaceCategory;
@@ -33,19 +27,6 @@ export interface PlaceSite extends Coordinates {
 }
 
 type LocalityFinder = (site: Coordinates) => Neighbor<GazetteerEntry>[];
-
-async function findSeaBeaches(
-  sampler: ElevationSampler,
-  sites: readonly PlaceSite[],
-): Promise<Set<PlaceSite>> {
-  const probes = sites
-    .filter((site) => site.category === 'beach')
-    .flatMap((site) => SEA_PROBE_OFFSETS.map((offset) => ({ site, lat: site.lat + offset })))
-    .flatMap((row) => SEA_PROBE_OFFSETS.map((offset) => ({ ...row, lon: row.site.lon + offset })));
-  const elevationsM = await sampler.samplePoints(probes);
-  const seaProbes = probes.filter((_probe, index) => (elevationsM[index] ?? NaN) <= SEA_LEVEL_M);
-  return new Set(seaProbes.map((probe) => probe.site));
-}
 
 function readTrackEvidence(
   site: PlaceSite,
@@ -69,7 +50,6 @@ export async function resolvePlaceElevations(
   const sampler = createElevationSampler(database);
   const fineElevationsM = await sampler.samplePoints(sites, { maxResolutionM: FINE_RESOLUTION_M });
   const coarseElevationsM = await sampler.samplePoints(sites);
-  const seaBeaches = await findSeaBeaches(sampler, sites);
   return sites.map((site, index) =>
     selectPlaceElevation({
       category: site.category,
@@ -78,7 +58,8 @@ export async function resolvePlaceElevations(
       ...readTrackEvidence(site),
       coarseModelM: coarseElevationsM[index] ?? null,
       listLocalities: () => listLocalityElevations(findLocalities(site)),
-      isSeaBeach: seaBeaches.has(site),
+      isSeaBeach: isSeaBeach(site),
+      computeMaxEstimateM: () => computeMaxEstimateM(site),
     }),
   );
 }
@@ -94,4 +75,18 @@ export async function findPlaceElevation(
     localities.map((point) => ({ point, distanceM: computeDistanceM(site, point) })),
   );
   return elevation as PlaceElevation;
+}
+
+/** Returns the elevation of a stored place near the sea, if it must differ from that of `site`. */
+export async function findCoastalCorrection(
+  database: Database,
+  site: PlaceSite & PlaceElevation,
+): Promise<PlaceElevation | undefined> {
+  const { category, elevationM, isElevationEstimated } = site;
+  if (isSeaBeach(site)) return elevationM === 0 && !isElevationEstimated ? undefined : SEA_LEVEL;
+  if (!isElevationEstimated || elevationM === null) return undefined;
+  const isInlandBeachAtSeaLevel = category === 'beach' && elevationM === 0;
+  if (!isInlandBeachAtSeaLevel && elevationM <= computeMaxEstimateM(site)) return undefined;
+  const elevation = await findPlaceElevation(database, site);
+  return elevation.elevationM === elevationM ? undefined : elevation;
 }

@@ -15,6 +15,7 @@ it.each([
     coarseModelM: null,
     listLocalities: () => [{ elevationM: 1000, distanceM }],
     isSeaBeach: false,
+    computeMaxEstimateM: () => Infinity,
   });
   expect(elevation).toEqual({ elevationM: expectedM, isElevationEstimated: true });
 });

@@ -25,6 +25,8 @@ export interface PlaceElevation {
   isElevationEstimated: boolean;
 }
 
+export const SEA_LEVEL: PlaceElevation = { elevationM: 0, isElevationEstimated: false };
+
 export interface ElevationEvidence {
   category: PlaceCategory;
   fineModelM: number | null;
@@ -38,6 +40,8 @@ export interface ElevationEvidence {
   /** Nearest first. Called only for an estimate, since it searches a spatial index. */
   listLocalities(): readonly LocalityElevation[];
   isSeaBeach: boolean;
+  /** The limit that the nearness of the sea sets. Also called only for an estimate. */
+  computeMaxEstimateM(): number;
 }
 
 function averageByInverseSquareDistance(localities: readonly LocalityElevation[]): number {
@@ -50,18 +54,11 @@ function averageByInverseSquareDistance(localities: readonly LocalityElevation[]
   return sum / weightSum;
 }
 
-function estimateElevationM(evidence: ElevationEvidence): number | null {
-  const { category, recordedM, coarseModelM, isSeaBeach } = evidence;
-  const localities = evidence.listLocalities();
-  const [nearest] = localities;
-  if (recordedM !== undefined && isPlausibleElevation(recordedM, category, localities)) {
-    return recordedM;
-  }
-  if (isSeaBeach) return 0;
-  if (!nearest) return coarseModelM;
-  if (nearest.distanceM <= (category === 'village' ? VILLAGE_RADIUS_M : LOCALITY_RADIUS_M)) {
-    return nearest.elevationM;
-  }
+function estimateTerrainM(
+  coarseModelM: number | null,
+  localities: readonly LocalityElevation[],
+): number | null {
+  if (localities.length === 0) return coarseModelM;
   if (coarseModelM !== null) {
     const elevationsM = [coarseModelM, ...localities.map((locality) => locality.elevationM)];
     if (Math.max(...elevationsM) - Math.min(...elevationsM) > FLAT_RELIEF_M) return coarseModelM;
@@ -69,14 +66,33 @@ function estimateElevationM(evidence: ElevationEvidence): number | null {
   return averageByInverseSquareDistance(localities);
 }
 
+function estimateElevationM(evidence: ElevationEvidence): number | null {
+  const { category, recordedM, coarseModelM } = evidence;
+  const localities = evidence.listLocalities();
+  const [nearest] = localities;
+  if (recordedM !== undefined && isPlausibleElevation(recordedM, category, localities)) {
+    return recordedM;
+  }
+  const localityRadiusM = category === 'village' ? VILLAGE_RADIUS_M : LOCALITY_RADIUS_M;
+  const isInLocality = nearest && nearest.distanceM <= localityRadiusM;
+  // A town can stand on a cliff, but its beach cannot.
+  if (isInLocality && category !== 'beach') return nearest.elevationM;
+  const estimateM = isInLocality ? nearest.elevationM : estimateTerrainM(coarseModelM, localities);
+  return estimateM === null ? null : Math.min(estimateM, evidence.computeMaxEstimateM());
+}
+
 function isUnderestimatedSummit({ category, fineModelM, sourceM }: ElevationEvidence): boolean {
   if (fineModelM === null || sourceM === null || !SUMMIT_CATEGORIES.has(category)) return false;
   return sourceM > fineModelM && sourceM - fineModelM <= SUMMIT_MAX_UNDERESTIMATE_M;
 }
 
-/** Prefers a fine model, except below a surveyed summit, then `sourceM`, then an estimate. */
+/**
+ * A sea beach is at 0 m, whatever the cliff above it. Any other place prefers a fine model, except
+ * below a surveyed summit, then `sourceM`, then an estimate.
+ */
 export function selectPlaceElevation(evidence: ElevationEvidence): PlaceElevation {
-  const { fineModelM, sourceM } = evidence;
+  const { fineModelM, sourceM, isSeaBeach } = evidence;
+  if (isSeaBeach) return SEA_LEVEL;
   if (fineModelM !== null && !isUnderestimatedSummit(evidence)) {
     // Along the shore, a model holds radar noise or the depth of the sea.
     const elevationM = Math.max(0, Math.round(fineModelM));

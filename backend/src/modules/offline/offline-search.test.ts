@@ -67,8 +67,8 @@ const TEXTS = [
   'haute-savoie',
 ];
 
-function selectComparedFields({ name, distanceKm, weatherScore, favorableDays }) {
-  return { name, distanceKm, weatherScore, favorableDays };
+function selectComparedFields({ name, distanceKm, weatherScore, favorableDays, typicalMonth }) {
+  return { name, distanceKm, weatherScore, favorableDays, typicalMonth };
 }
 
 it.each([
@@ -87,6 +87,9 @@ it.each([
   { region: 'alps', sort: 'weather' },
   { region: 'brittany', withChildren: 'true' },
   { bbox: '6,45,7,46', bestMonth: String(indexedPlaces[0].bestMonths[0]) },
+  { bestMonth: '5' },
+  { bestMonth: '7', category: 'beach' },
+  { mildestMonth: '1', category: 'castle,monument,lake' },
 ])('lists the same places offline as the server, in the same order, for %j', async (query) => {
   const expected = await getAllItems(backend.server, query);
 

@@ -9,8 +9,8 @@ import { z } from 'zod';
 
 import { createPage, decodeCursor } from '../../http/pagination';
 import { getPhotoUrl } from '../photos/photo-files';
-import { decodeFavorableDays, decodeWeatherSummary } from '../weather/day-code';
-import type { PlaceSummaryRow, SortedPlaceRow } from './places.repository';
+import { decodeDay, decodeFavorableDays, decodeWeatherSummary } from '../weather/day-code';
+import type { PlaceRange, PlaceSummaryRow, SortedPlaceRow } from './places.repository';
 
 /** Above any score or distance in metres, and within PostgreSQL's `integer`. */
 const SORT_KEY_MAX = 1e9;
@@ -75,23 +75,30 @@ export function convertSummaryRow(row: PlaceSummaryRow, origin?: Coordinates): P
     // A moderator may have changed the category of a place that has a track.
     trail: (row.category === 'trail' && row.trail) || undefined,
     marketWeekdays: row.category === 'market' ? row.marketWeekdays : undefined,
+    marketSchedule: row.marketSchedule ?? undefined,
     ...decodeWeatherSummary(row.weatherCodes ?? []),
   };
 }
 
-interface PlacePageOptions {
+interface PlacePageOptions extends Pick<PlaceRange, 'outlookDates' | 'typicalMonth'> {
   limit: number;
   listIdentity: unknown;
   origin?: Coordinates;
   rewrite?: QueryRewrite;
   weatherDate?: string;
-  /** As in the `PlaceRange` of the rows. */
-  outlookDates?: readonly string[];
 }
 
 export function createPlacePage(
   rows: SortedPlaceRow[],
-  { limit, listIdentity, origin, rewrite, weatherDate, outlookDates }: PlacePageOptions,
+  {
+    limit,
+    listIdentity,
+    origin,
+    rewrite,
+    weatherDate,
+    outlookDates,
+    typicalMonth,
+  }: PlacePageOptions,
 ): Page<PlaceSummary> {
   return createPage(rows, {
     limit,
@@ -99,13 +106,20 @@ export function createPlacePage(
       const position: ListPosition = { after: [sortKey, id], rewrite, weatherDate };
       return [position, computeChecksum(listIdentity, position)];
     },
-    convertRow: (row) => ({
-      ...convertSummaryRow(row, origin),
-      favorableDays:
+    convertRow: (row) => {
+      const summary = convertSummaryRow(row, origin);
+      const codes = row.weatherCodes ?? [];
+      const monthCode = codes.at(-1);
+      if (typicalMonth && monthCode !== undefined) {
+        const avgHighC = decodeDay(monthCode).maxTemperatureC;
+        summary.typicalMonth = { month: typicalMonth, avgHighC };
+      }
+      summary.favorableDays =
         outlookDates &&
-        decodeFavorableDays(row.weatherCodes ?? [], outlookDates).filter(({ date }) =>
-          isAvailableOnDate(row, date),
-        ),
-    }),
+        decodeFavorableDays(codes, outlookDates).filter(({ date }) =>
+          isAvailableOnDate(summary, date),
+        );
+      return summary;
+    },
   });
 }

@@ -28,9 +28,9 @@ type PlaceSelection = RawBuilder<SortedPlaceRow>;
 export async function executeSelection<Row extends SortedPlaceRow>(
   database: Database,
   selection: RawBuilder<Row>,
-  { isPrepared, today, outlookDates }: PlaceRange & { isPrepared: boolean },
+  { isPrepared, today, outlookDates, typicalMonth }: PlaceRange & { isPrepared: boolean },
 ): Promise<Row[]> {
-  const query = today ? selectWithWeather(selection, today, outlookDates) : selection;
+  const query = today ? selectWithWeather(selection, today, outlookDates, typicalMonth) : selection;
   return (await (isPrepared ? prepareStatement(query) : query).execute(database)).rows;
 }
 

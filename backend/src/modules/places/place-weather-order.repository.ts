@@ -7,6 +7,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import { selectTopRows } from '../../infrastructure/search/ranked-matches.repository';
 import {
+  buildComfortGapC,
   buildFavorableCodeCondition,
   buildScoreCondition,
   buildStoredScore,
@@ -84,9 +85,10 @@ export function listVicinityByWeather(
 
 function selectInSinglePass(
   criteria: PlaceCriteria,
-  range: PlaceRange & { today: string },
+  storedScore: RawBuilder<number | null>,
+  range: PlaceRange,
 ): RawBuilder<SortedPlaceRow> {
-  const weatherScore = sql`SELECT ${buildStoredScore(range.today)} FROM place_weather WHERE place_id = id`;
+  const weatherScore = sql`SELECT ${storedScore} FROM place_weather WHERE place_id = id`;
   const score = sql<number>`popularity + ${sql.lit(SCORE_WEIGHT)} * coalesce((${weatherScore}), 0)`;
   const options = { table: 'places', columns: SUMMARY_COLUMNS, score, ...range };
   return selectTopRows(options, buildPlaceCondition(criteria));
@@ -159,7 +161,7 @@ export async function listPlacesByWeather(
   const { after, rowCount } = range;
   // Each score group would read every match again.
   if (!topScoreDate && hasCorrelatedCriteria(criteria)) {
-    const selection = selectInSinglePass(criteria, range);
+    const selection = selectInSinglePass(criteria, buildStoredScore(range.today), range);
     return executeSelection(database, selection, { ...range, isPrepared: false });
   }
   const groups = (topScoreDate ? [SCORED_DAY_COUNT] : WEATHER_SCORES)
@@ -173,6 +175,17 @@ export async function listPlacesByWeather(
     sql<SortedPlaceRow>`SELECT * FROM (${selection}) AS score_groups LIMIT ${sql.lit(rowCount)}`,
     { ...range, isPrepared },
   );
+}
+
+/** Lists the places whose high in `month` is nearest the ideal range first, then by popularity. */
+export function listPlacesByMildness(
+  database: Database,
+  criteria: PlaceCriteria,
+  month: number,
+  range: PlaceRange,
+): Promise<SortedPlaceRow[]> {
+  const selection = selectInSinglePass(criteria, sql`-${buildComfortGapC(month)}`, range);
+  return executeSelection(database, selection, { ...range, isPrepared: false });
 }
 
 /** True when the only criterion besides categories is either `favorableDate` or `bestMonth`. */

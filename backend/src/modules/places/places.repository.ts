@@ -32,6 +32,7 @@ export type PlaceSummaryRow = Pick<
   | 'coverPhotoId'
   | 'trail'
   | 'marketWeekdays'
+  | 'marketSchedule'
 > &
   WeatherCodesColumn;
 
@@ -46,12 +47,14 @@ export interface PlaceRange {
   today?: string;
   /** Further dates whose weather the rows include. */
   outlookDates?: readonly string[];
+  /** A month whose typical day the rows include. */
+  typicalMonth?: number;
 }
 
 /** The columns of `PlaceSummaryRow`. */
 export const SUMMARY_COLUMNS = sql`
   id, name, category, lat, lon, commune, department, rating_avg, rating_count, popularity,
-  cover_photo_id, trail, market_weekdays`;
+  cover_photo_id, trail, market_weekdays, market_schedule`;
 
 /** The bound is a literal, since a partial index cannot match a parameter. */
 export const IS_POPULAR = sql<SqlBool>`popularity >= ${sql.lit(POPULAR_PLACE_MIN_POPULARITY)}`;

@@ -22,6 +22,7 @@ import {
   hasOnlyDayOrMonth,
   isVicinityWeatherQuery,
   listPlacesByDayOrMonth,
+  listPlacesByMildness,
   listPlacesByWeather,
   listVicinityByWeather,
 } from './place-weather-order.repository';
@@ -70,22 +71,27 @@ function selectListDate(currentDate: string, cursorDate: string | undefined): st
 
 export async function searchPlaces(
   { database, clock }: Dependencies,
-  { q, sort = 'relevance', limit, cursor, ...filter }: PlaceQuery,
+  { q, sort = 'relevance', mildestMonth, limit, cursor, ...filter }: PlaceQuery,
 ): Promise<PlacePage> {
   const words = q?.trim() ? splitSearchWords(q) : undefined;
-  const listIdentity = [words, sort, filter];
+  const listIdentity = [words, mildestMonth ?? sort, filter];
   const position = decodePlaceCursor(cursor, listIdentity);
   const today = selectListDate(getParisDate(clock.getNow()), position?.weatherDate);
   const weatherDate = sort === 'weather' || filter.favorableWeather ? today : undefined;
   const criteria = createPlaceCriteria(filter, today);
   const { favorableDate: outlookDates, near: origin } = criteria;
-  const range = { after: position?.after, rowCount: limit + 1, today, outlookDates };
+  const outlook = { outlookDates, typicalMonth: mildestMonth ?? filter.bestMonth };
+  const range = { after: position?.after, rowCount: limit + 1, today, ...outlook };
 
-  const listRows = (rewrite?: QueryRewrite): Promise<SortedPlaceRow[]> =>
-    listSortedPlaces(database, { words, ...criteria, ...rewrite }, sort, range);
+  const listRows = (rewrite?: QueryRewrite): Promise<SortedPlaceRow[]> => {
+    const rowCriteria = { words, ...criteria, ...rewrite };
+    return mildestMonth
+      ? listPlacesByMildness(database, rowCriteria, mildestMonth, range)
+      : listSortedPlaces(database, rowCriteria, sort, range);
+  };
   const createSearchPage = (rows: SortedPlaceRow[], rewrite?: QueryRewrite): PlacePage => ({
     correctedQuery: rewrite?.town ? undefined : rewrite?.words.join(' '),
-    ...createPlacePage(rows, { limit, listIdentity, origin, rewrite, weatherDate, outlookDates }),
+    ...createPlacePage(rows, { limit, listIdentity, origin, rewrite, weatherDate, ...outlook }),
   });
 
   const page = createSearchPage(await listRows(position?.rewrite), position?.rewrite);
@@ -125,6 +131,7 @@ export async function getPlace(
     ...summary,
     trail: summary.trail,
     marketWeekdays: row.marketWeekdays,
+    marketSchedule: summary.marketSchedule,
     description: row.descriptionFr ?? row.descriptionEn,
     submittedBy: submission?.userId,
     author: submission?.author,

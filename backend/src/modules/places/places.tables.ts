@@ -1,4 +1,5 @@
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
+import type { MarketSchedule } from '@vadrouille/domain/places/market-schedule';
 import type { Place, PlaceCredit, PlaceStatus } from '@vadrouille/domain/places/place';
 import type { PracticalInfo } from '@vadrouille/domain/places/practical-info';
 import type { TrailSummary } from '@vadrouille/domain/trails/trail-summary';
@@ -20,6 +21,8 @@ export interface PlacesTable {
   isElevationEstimated: Generated<boolean>;
   labels: Generated<string[]>;
   marketWeekdays: Generated<number[]>;
+  /** The result of `deriveMarketSchedule`. */
+  marketSchedule: MarketSchedule | null;
   practicalInfo: JSONColumnType<PracticalInfo, string | undefined>;
   wikipediaUrl: string | null;
   credits: JSONColumnType<PlaceCredit[], string | undefined>;

@@ -2,6 +2,7 @@ import {
   LESSER_KNOWN_EXCLUDED_LABELS,
   LESSER_KNOWN_LIMITS,
 } from '@vadrouille/domain/places/lesser-known';
+import { getAnnualDay } from '@vadrouille/domain/places/market-schedule';
 import { getIsoWeekday } from '@vadrouille/domain/weather/paris-days';
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
 
@@ -23,17 +24,25 @@ export const IS_LESSER_KNOWN: Condition = sql`
       >= ${sql.lit(LESSER_KNOWN_LIMITS.minDescriptionLength)}
   )`;
 
-function buildWeekdayCondition(date: string): Condition {
-  return sql`${sql.lit(getIsoWeekday(date))} = ANY(places.market_weekdays)`;
+/** The equivalent of `isAvailableOnDate` for a market. */
+function buildHeldCondition(date: string): Condition {
+  const weekday = getIsoWeekday(date);
+  const day = JSON.stringify(getAnnualDay(date));
+  const currentPeriodPath = `$.periods[*] ? (
+    @.weekdays[*] == ${weekday} && !(@.closedDays[*] == ${day}) && (
+      @.start <= ${day} && @.end >= ${day}
+      || @.start > @.end && (@.start <= ${day} || @.end >= ${day})))`;
+  return sql`(${sql.lit(weekday)} = ANY(places.market_weekdays)
+    AND (places.market_schedule @? ${sql.lit(currentPeriodPath)}) IS NOT FALSE)`;
 }
 
 /** Among the places where one of `dates` is favourable, drops the markets not held on such a date. */
 export function buildMarketDayCondition(dates: readonly string[]): Condition {
   if (dates.length === 1) {
-    return sql`(places.category <> 'market' OR ${buildWeekdayCondition(dates[0]!)})`;
+    return sql`(places.category <> 'market' OR ${buildHeldCondition(dates[0]!)})`;
   }
   const alternatives = dates.map(
-    (date) => sql`${buildWeekdayCondition(date)} AND ${buildFavorableDayCondition([date])}`,
+    (date) => sql`${buildHeldCondition(date)} AND ${buildFavorableDayCondition([date])}`,
   );
   return sql`(places.category <> 'market' OR (
     SELECT ${sql.join(alternatives, sql` OR `)} FROM place_weather WHERE place_id = places.id

@@ -8,6 +8,7 @@ import type { Database } from '../../infrastructure/database/database';
 import { listNearestLocalities } from '../elevation/elevation.repository';
 import { findPlaceElevation, type PlaceSite } from '../elevation/elevation.service';
 import type { PlaceElevation } from '../elevation/select-place-elevation';
+import { refreshMarketSchedules } from '../places/derived-columns.service';
 import { indexPlaces } from '../places/search-index.repository';
 import { findTrackData } from '../trails/trails.repository';
 import { refreshPlaceWeather } from '../weather/place-weather.service';
@@ -40,6 +41,7 @@ export async function locatePlace(
 /** Rebuilds what searches need of a place. Call it after inserting or editing one. */
 export async function refreshSearchData(transaction: Database, placeId: string): Promise<void> {
   await indexPlaces(transaction, [placeId]);
+  await refreshMarketSchedules(transaction, [placeId]);
   await refreshPlaceWeather(transaction, [placeId]);
 }
 

@@ -1,6 +1,7 @@
 import { type Coordinates, isInBoundingBox } from '@vadrouille/domain/geo/coordinates';
 import type { Position } from 'geojson';
 
+import { readRegionalLand } from '../../geography/bundled-geography';
 import { METROPOLITAN_BBOX } from '../../geography/is-in-france';
 import type { ImportContext } from '../../importers/pipeline/import-context';
 import {
@@ -37,7 +38,6 @@ export async function refreshCoast({
   if (!(await hasCoastlines(transaction))) return;
 
   reportProgress('Building the coast');
-  const { readRegionalLand } = await import('./renderer/bundled-geography');
   const bundledCoast = readRegionalLand().flatMap(({ geometry }) =>
     geometry.coordinates.flatMap(densifyRing),
   );

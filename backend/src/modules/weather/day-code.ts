@@ -16,7 +16,7 @@ const CONDITION_SHIFT = 2;
 const CONDITION_MASK = 0b111;
 const LIGHT_WIND_BIT = 0b10_0000;
 /** The 10 remaining bits hold the high in tenths of °C, with its sign. */
-const HIGH_SHIFT = 6;
+export const HIGH_SHIFT = 6;
 const HIGH_MAX_MAGNITUDE_C = 51.1;
 
 export type DaySummary = Pick<WeatherDay, 'isFavorable' | 'condition' | 'maxTemperatureC'>;
@@ -39,7 +39,7 @@ export function encodeDay(
   );
 }
 
-function decodeDay(code: number): DaySummary & { source: WeatherSource } {
+export function decodeDay(code: number): DaySummary & { source: WeatherSource } {
   return {
     isFavorable: (code & FAVORABLE_BIT) !== 0,
     source: code & FORECAST_BIT ? 'forecast' : 'climatology',

@@ -60,7 +60,7 @@ export async function savePlaceWeather(
     INSERT INTO place_weather
     SELECT * FROM json_to_recordset(${JSON.stringify(rows)}) AS batch (
       "placeId" uuid, "placePopularity" integer, "firstDay" integer, "lastDay" integer,
-      "datedKeys" integer[], "typicalKeys" smallint[], "bestMonths" smallint[],
+      "datedKeys" integer[], "typicalKeys" smallint[], "suitableMonths" smallint[],
       "datedCodes" smallint[], "typicalCodes" smallint[],
       "placeCategory" text, "placeLat" float8, "placeLon" float8
     )
@@ -68,7 +68,7 @@ export async function savePlaceWeather(
       first_day = excluded.first_day, last_day = excluded.last_day,
       dated_keys = excluded.dated_keys, typical_keys = excluded.typical_keys,
       dated_codes = excluded.dated_codes, typical_codes = excluded.typical_codes,
-      best_months = excluded.best_months
+      suitable_months = excluded.suitable_months
     WHERE place_weather IS DISTINCT FROM excluded
   `.execute(database);
   await flushPendingList(database, 'place_weather_keys_index');

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { summarizeClimate } from '@vadrouille/domain/climate/climate-score';
+import { listSuitableMonths } from '@vadrouille/domain/climate/month-filter';
 import { assessDay } from '@vadrouille/domain/weather/assess-day';
 import { SCORED_DAY_COUNT } from '@vadrouille/domain/weather/favorable-weather';
 import { addDays, getEpochDay, listDates } from '@vadrouille/domain/weather/paris-days';
@@ -62,7 +63,7 @@ function buildWeatherRow(
     lastDay,
     datedKeys: listDatedKeys(firstDay, days),
     typicalKeys: listTypicalKeys(typicalDays),
-    bestMonths: summarizeClimate(weather.normals).bestMonths,
+    suitableMonths: listSuitableMonths(place.category, summarizeClimate(weather.normals)),
     datedCodes: weather.days
       .slice(0, -LOOKAHEAD_DAY_COUNT)
       .map(({ source }, index) => encodeDay(days[index]!, source)),

@@ -1,8 +1,9 @@
+import { COMFORT_C } from '@vadrouille/domain/climate/climate-score';
 import { SCORED_DAY_COUNT } from '@vadrouille/domain/weather/favorable-weather';
 import { getEpochDay, getMonth, listDates } from '@vadrouille/domain/weather/paris-days';
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
 
-import { FAVORABLE_BIT } from './day-code';
+import { FAVORABLE_BIT, HIGH_SHIFT } from './day-code';
 import {
   buildSearchKey,
   countOverflowDays,
@@ -13,7 +14,7 @@ import {
 type Condition = RawBuilder<SqlBool>;
 
 export interface WeatherCodesColumn {
-  /** The codes of the scored days, then of the requested dates: see day-code.ts. */
+  /** The codes of the scored days, then of the requested dates and month: see day-code.ts. */
   weatherCodes?: number[] | null;
 }
 
@@ -55,7 +56,14 @@ export function buildFavorableDayCondition(dates: readonly string[]): Condition 
 }
 
 export function buildBestMonthCondition(month: number): Condition {
-  return sql`best_months && ${sql.lit(`{${month}}`)}`;
+  return sql`suitable_months && ${sql.lit(`{${month}}`)}`;
+}
+
+/** The equivalent of `computeComfortGapC` for a row of `place_weather`. */
+export function buildComfortGapC(month: number): RawBuilder<number> {
+  const highC = sql`floor((typical_codes[${month}] >> ${sql.lit(HIGH_SHIFT)}) / 10::float8 + 0.5)`;
+  const { idealMin, idealMax } = COMFORT_C;
+  return sql`greatest(0, ${sql.lit(idealMin)} - ${highC}, ${highC} - ${sql.lit(idealMax)})`;
 }
 
 /** Converts a condition on `place_weather` to a condition on `places`. */
@@ -84,13 +92,15 @@ export function buildFavorableCodeCondition(dates: readonly string[]): Condition
   return sql`(${sql.join(listDayCodes(dates), sql` | `)}) & ${sql.lit(FAVORABLE_BIT)} <> 0`;
 }
 
-/** Adds the scored days from `today`, then `dates`, to each row of `selection`, keeping its order. */
+/** Adds the scored days from `today`, `dates` and `month` to each row of `selection`, in its order. */
 export function selectWithWeather<Row extends { id: string }>(
   selection: RawBuilder<Row>,
   today: string,
   dates: readonly string[] = [],
+  month?: number,
 ): RawBuilder<Row & WeatherCodesColumn> {
   const codes = listDayCodes([...listDates(today, SCORED_DAY_COUNT), ...dates]);
+  if (month) codes.push(sql`typical_codes[${month}]`);
   return sql`
     SELECT selection.*, (
       SELECT json_build_array(${sql.join(codes)}) FROM place_weather WHERE place_id = selection.id

@@ -14,7 +14,7 @@ export interface PlaceWeatherTable {
   /** Index keys: see search-keys.ts. */
   datedKeys: number[];
   typicalKeys: number[];
-  bestMonths: number[];
+  suitableMonths: number[];
   /** One day code per date, and one per month: see day-code.ts. */
   datedCodes: number[];
   typicalCodes: number[];

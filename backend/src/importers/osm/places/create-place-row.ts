@@ -4,7 +4,6 @@ import type { ParsedRecord } from '../../sources/source-row';
 import { type ElementType, type LonLat, type Tags, UNITS_PER_DEGREE } from '../pbf/osm-elements';
 import { isPrivate, parseElevationM } from '../tag-values';
 import { listHeritageLabels, listVillageLabels } from './list-labels';
-import { parseOpenWeekdays } from './parse-open-weekdays';
 import { parsePracticalInfo } from './parse-practical-info';
 
 /** Converts "fr:Lac Pavin". A link to a section or a list is not an article about the place. */
@@ -26,7 +25,6 @@ export function createPlaceRow(
   category: PlaceCategory,
   [lon, lat]: LonLat,
 ): { position: string; record: ParsedRecord } {
-  const practicalInfo = parsePracticalInfo(tags);
   return {
     position: `${type} ${id}`,
     record: {
@@ -42,11 +40,9 @@ export function createPlaceRow(
       wikidata: tags.get('wikidata'),
       wikipedia: parseWikipediaUrl(tags.get('wikipedia')),
       labels: category === 'village' ? listVillageLabels(tags) : listHeritageLabels(tags),
-      marketWeekdays:
-        category === 'market' ? parseOpenWeekdays(practicalInfo.openingHours ?? '') : undefined,
       commonsFile: /^File:(.+)/.exec(tags.get('wikimedia_commons') ?? '')?.[1],
       privatelyOwned: isPrivate(tags) || undefined,
-      practicalInfo,
+      practicalInfo: parsePracticalInfo(tags),
     },
   };
 }

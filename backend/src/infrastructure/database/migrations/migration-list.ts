@@ -23,6 +23,7 @@ import * as placeChanges from './0020-place-changes';
 import * as photoHashes from './0021-photo-hashes';
 import * as searchBands from './0022-search-bands';
 import * as coveringIndexes from './0023-covering-indexes';
+import * as seasons from './0024-seasons';
 import * as routeDangers from './0026-route-dangers';
 import * as archiveParts from './0028-archive-parts';
 import * as publishedFiles from './0031-published-files';
@@ -52,6 +53,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0021-photo-hashes': photoHashes,
   '0022-search-bands': searchBands,
   '0023-covering-indexes': coveringIndexes,
+  '0024-seasons': seasons,
   '0026-route-dangers': routeDangers,
   '0028-archive-parts': archiveParts,
   '0031-published-files': publishedFiles,

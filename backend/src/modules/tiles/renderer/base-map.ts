@@ -6,7 +6,7 @@ import type { Feature } from 'geojson';
 
 import { writeFileAtomically } from '../../../infrastructure/files';
 import { STYLE_VERSION } from '../map-version';
-import { REGIONAL_READERS } from './bundled-geography';
+import { REGIONAL_READERS } from '../../../geography/bundled-geography';
 import { type BundledTown, readBundledTowns } from './bundled-labels';
 import { clipInDegrees, createTileIndex } from './tile-index';
 

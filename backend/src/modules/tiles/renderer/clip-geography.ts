@@ -4,7 +4,7 @@ import { LRUCache } from 'lru-cache';
 
 import { roundCorners } from '../../../geography/round-corners';
 import { type BaseMap, getRegionalLayerKey, REGION_ZOOM } from './base-map';
-import { type GeographyLayer, readWorldLayer } from './bundled-geography';
+import { type GeographyLayer, readWorldLayer } from '../../../geography/bundled-geography';
 import { clipInDegrees, type ClipToTile, createTileIndex } from './tile-index';
 import type { Viewport } from './viewport';
 

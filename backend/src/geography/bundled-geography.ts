@@ -8,7 +8,7 @@ import type { Feature, Geometry, Polygon, Position } from 'geojson';
 import { feature as convertTopology } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
 
-import { readCountries } from '../../../geography/read-countries';
+import { readCountries } from './read-countries';
 
 export type GeographyLayer = 'land' | 'countries' | 'lakes' | 'rivers';
 
