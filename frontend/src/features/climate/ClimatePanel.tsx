@@ -23,11 +23,19 @@ import { useClimateText } from './useClimateText';
 /** About the height of the loaded content, in points. */
 const SKELETON_HEIGHT = 320;
 
-function ClimateContent({ climate }: { climate: PlaceClimate }): ReactElement {
+interface ClimatePanelProps {
+  placeId: string;
+  /** The month that is selected at first. Null selects the current one. */
+  initialMonth: number | null;
+}
+
+type ClimateContentProps = Pick<ClimatePanelProps, 'initialMonth'> & { climate: PlaceClimate };
+
+function ClimateContent({ climate, initialMonth }: ClimateContentProps): ReactElement {
   const { t } = useTranslation('climate');
   const { summary } = useClimateText(climate);
   const elevation = useElevationPhrase(climate);
-  const [selectedMonth, onSelectMonth] = useState(() => getMonth(getParisToday()));
+  const [selectedMonth, onSelectMonth] = useState(() => initialMonth ?? getMonth(getParisToday()));
   const selectionProps = { climate, selectedMonth, onSelectMonth };
   return (
     <>
@@ -46,13 +54,13 @@ function ClimateContent({ climate }: { climate: PlaceClimate }): ReactElement {
   );
 }
 
-export function ClimatePanel({ placeId }: { placeId: string }): ReactElement {
+export function ClimatePanel({ placeId, initialMonth }: ClimatePanelProps): ReactElement {
   const { t } = useTranslation('climate');
   const isOffline = useIsOfflineMode();
   const query = useClimateQuery(placeId);
 
   function renderContent(): ReactElement {
-    if (query.data) return <ClimateContent climate={query.data} />;
+    if (query.data) return <ClimateContent climate={query.data} initialMonth={initialMonth} />;
     if (query.isError) {
       const message = t(isOffline ? 'unavailableOffline' : 'loadFailed');
       return <RetryBanner message={message} onRetry={() => void query.refetch()} />;

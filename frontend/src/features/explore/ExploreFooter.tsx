@@ -11,6 +11,7 @@ import { useResolvedSearch } from '@/features/filters/useResolvedSearch';
 import { PlaceCardSkeleton } from '@/features/places/PlaceCardSkeleton';
 import { SubmitPlacePrompt } from '@/features/submissions/SubmitPlacePrompt';
 import { useWeatherCoverage } from '@/features/weather/useWeatherCoverage';
+import { isInSavedRegion } from '@/services/offline/savedPlaces';
 
 import type { PlaceSearch } from './usePlaceSearch';
 
@@ -41,13 +42,13 @@ export function ExploreFooter({ results }: { results: PlaceSearch }): ReactEleme
   if (results.rows.length > 0) return results.hasNextPage ? <SkeletonList cardCount={1} /> : null;
   if (results.isSearching) return <SkeletonList cardCount={FIRST_PAGE_SKELETON_COUNT} />;
   if (results.error) return <ErrorState error={results.error} onRetry={retrySearch} />;
-  // With a text, a misspelling is as likely a cause as the weather.
-  if (search.day !== null && (results.isSaved || search.text === '')) {
+  if (search.day !== null && results.emptyCause) {
+    const messageKey = results.emptyCause === 'marketDay' ? 'noMarket' : 'noMatch';
     return (
       <EmptyState
         icon="cloud"
         title={t('noMatch.title')}
-        message={t(results.isSaved ? 'filters:day.noSavedMatch' : 'filters:day.noMatch')}
+        message={t(`filters:day.${results.isSaved ? 'noSavedMatch' : messageKey}`)}
         action={{ label: t('filters:day.clear'), onPress: () => updateFilters({ day: null }) }}
       />
     );
@@ -56,16 +57,26 @@ export function ExploreFooter({ results }: { results: PlaceSearch }): ReactEleme
     const action = hasActiveFilters(search)
       ? { label: t('noMatch.action'), onPress: clearFilters }
       : { label: retryLabel, onPress: retrySearch };
+    if (search.origin && search.radiusKm !== null && !isInSavedRegion(search.origin)) {
+      return (
+        <EmptyState
+          icon="cloud-off"
+          title={t('saved.outsideTitle')}
+          message={t('saved.outsideMessage')}
+          action={action}
+        />
+      );
+    }
     return (
       <EmptyState
         icon="search-off"
         title={t('saved.emptyTitle')}
-        message={t('saved.emptyMessage')}
+        message={t(results.emptyCause ? 'filters:day.noSavedMatch' : 'saved.emptyMessage')}
         action={action}
       />
     );
   }
-  if (search.favorableWeather && coverage) {
+  if (search.favorableWeather && results.emptyCause && coverage) {
     const sortByWeather = (): void => updateFilters({ favorableWeather: false, sort: 'weather' });
     return (
       <EmptyState
@@ -73,19 +84,6 @@ export function ExploreFooter({ results }: { results: PlaceSearch }): ReactEleme
         title={t('noMatch.title')}
         message={t(`noGoodWeather.${coverage.source}`)}
         action={{ label: t('noGoodWeather.action'), onPress: sortByWeather }}
-      />
-    );
-  }
-  if (search.bestMonth !== null && search.text === '') {
-    return (
-      <EmptyState
-        icon="date-range"
-        title={t('noMatch.title')}
-        message={t('filters:month.noMatch')}
-        action={{
-          label: t('filters:month.clear'),
-          onPress: () => updateFilters({ bestMonth: null }),
-        }}
       />
     );
   }

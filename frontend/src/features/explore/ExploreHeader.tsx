@@ -17,12 +17,14 @@ import { useFilterSheet } from '@/features/filters/useFilterSheet';
 import { useResolvedSearch } from '@/features/filters/useResolvedSearch';
 import { WeatherToggle } from '@/features/filters/WeatherToggle';
 import { LocationBanner } from '@/features/location/LocationBanner';
+import { useIsOfflineMode } from '@/services/offline/offlineMode';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { spacing } from '@/theme/metrics';
 
 import { DemoNotice } from './DemoNotice';
 import { ExploreHero, HERO_OVERLAP } from './ExploreHero';
 import { QueryNotice } from './QueryNotice';
+import { RecentPlaces } from './RecentPlaces';
 import { RegionCards } from './RegionCards';
 import type { PlaceSearch } from './usePlaceSearch';
 
@@ -37,9 +39,13 @@ export function ExploreHeader({ results }: { results: PlaceSearch }): ReactEleme
   const text = useFiltersStore((filters) => filters.text);
   const search = useResolvedSearch();
   const filterSheet = useFilterSheet();
+  const isOffline = useIsOfflineMode();
   const isErrorShown = results.error !== null && results.rows.length === 0;
   // Region cards suggest where to start. The results of a search, or its error, take priority.
-  const hasRegionCards = search.text === '' && countSheetFilters(search) === 0 && !isErrorShown;
+  const isBrowsing = search.text === '' && countSheetFilters(search) === 0;
+  const hasRegionCards = isBrowsing && !isErrorShown && !isOffline;
+  const hasNoResult = results.rows.length === 0 && !results.isSearching;
+  const hasRecentPlaces = isErrorShown || (isOffline && (isBrowsing || hasNoResult));
 
   return (
     <View style={styles.header}>
@@ -72,8 +78,9 @@ export function ExploreHeader({ results }: { results: PlaceSearch }): ReactEleme
         <LocationBanner onChooseTown={filterSheet.openTownSearch} style={styles.inset} />
       )}
       {hasRegionCards && <RegionCards />}
+      {hasRecentPlaces && <RecentPlaces />}
       <DemoNotice />
-      {results.isSaved && (
+      {results.isSaved && results.rows.length > 0 && (
         <Banner icon="offline-pin" message={t('saved.notice')} style={styles.inset} />
       )}
       <QueryNotice interpretation={results.interpretation} style={styles.inset} />

@@ -5,6 +5,7 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Text } from '@/components/ui/Text';
 import { updateFilters } from '@/features/filters/filtersStore';
+import { usePeriodLabels } from '@/features/filters/usePeriodLabels';
 
 import type { PlaceSearch } from './usePlaceSearch';
 
@@ -15,7 +16,21 @@ interface QueryNoticeProps {
 
 export function QueryNotice({ interpretation, style }: QueryNoticeProps): ReactElement | null {
   const { t } = useTranslation('explore');
-  const { correctedQuery, aroundTown, suggestedQuery } = interpretation;
+  const { formatMonthName } = usePeriodLabels();
+  const { correctedQuery, aroundTown, suggestedQuery, mildestMonth } = interpretation;
+  const message = aroundTown
+    ? t('search.aroundTown', { town: aroundTown })
+    : correctedQuery && t('search.corrected', { query: correctedQuery });
+  if (mildestMonth) {
+    const notice = t('mildest', { month: formatMonthName(mildestMonth) });
+    return (
+      <Banner
+        icon="thermostat"
+        message={message ? `${message}. ${notice}` : notice}
+        style={style}
+      />
+    );
+  }
   if (suggestedQuery) {
     return (
       <Banner
@@ -29,9 +44,6 @@ export function QueryNotice({ interpretation, style }: QueryNoticeProps): ReactE
       />
     );
   }
-  const message = aroundTown
-    ? t('search.aroundTown', { town: aroundTown })
-    : correctedQuery && t('search.corrected', { query: correctedQuery });
   if (!message) return null;
   return (
     <View style={style}>

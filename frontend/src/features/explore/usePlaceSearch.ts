@@ -4,7 +4,6 @@ import {
   useInfiniteQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import type { PlacePage } from '@vadrouille/domain/places/place-query';
 import { useMemo, useState } from 'react';
 
 import { buildPlaceQueryParams } from '@/features/filters/placeQueryParams';
@@ -12,15 +11,19 @@ import { useResolvedSearch } from '@/features/filters/useResolvedSearch';
 import { useUserLocation } from '@/features/location/useUserLocation';
 import { useMidnightInvalidation } from '@/features/weather/useMidnightInvalidation';
 import { useApi } from '@/services/api/useApi';
-import { savablePlacePageSchema } from '@/services/offline/savedReplies';
 
 import { buildExploreRows, type ExploreRow } from './exploreRows';
+import { fetchSearchPage, type SearchPage } from './fetchSearchPage';
 
 export interface PlaceSearch {
   /** The previous search's rows stay until the current one answers. */
   rows: ExploreRow[];
-  /** How the server read the text, when not as typed. */
-  interpretation: Pick<PlacePage, 'correctedQuery' | 'aroundTown' | 'suggestedQuery'>;
+  /** How the search was read, when not as it was asked. */
+  interpretation: Pick<
+    SearchPage,
+    'correctedQuery' | 'aroundTown' | 'suggestedQuery' | 'mildestMonth'
+  >;
+  emptyCause: SearchPage['emptyCause'];
   /** True when the rows come from the offline regions. */
   isSaved: boolean;
   /** True until the first page of the current filters has loaded or failed. */
@@ -47,10 +50,7 @@ export function usePlaceSearch(): PlaceSearch {
   const options = infiniteQueryOptions({
     queryKey: ['places', 'list', params],
     queryFn: ({ pageParam, signal }) =>
-      api.get('/places', savablePlacePageSchema, {
-        params: { ...params, cursor: pageParam },
-        signal,
-      }),
+      fetchSearchPage(api, { ...params, cursor: pageParam }, signal),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor ?? undefined,
   });
@@ -84,6 +84,7 @@ export function usePlaceSearch(): PlaceSearch {
   return {
     rows,
     interpretation: pages?.[0] ?? {},
+    emptyCause: pages?.[0]?.emptyCause,
     isSaved: pages?.[0]?.isSaved ?? false,
     isSearching,
     isRefreshing,

@@ -9,16 +9,16 @@ import { usePreferences } from '@/services/preferences';
 
 import { FilterSection } from './FilterSection';
 import { selectRadius, selectRegion, updateFilters } from './filtersStore';
-import { RADIUS_OPTIONS } from './radiusOptions';
+import { listRadiusOptions } from './radiusOptions';
 import { useResolvedSearch } from './useResolvedSearch';
 
 /** The filter sheet's sections for origin, radius and region. */
 export function AreaFilters({ onChooseTown }: { onChooseTown: () => void }): ReactElement {
   const { t } = useTranslation(['filters', 'location']);
   const { formatDistance } = useFormatters();
-  const { radiiKm } = RADIUS_OPTIONS[usePreferences().units];
   const { status, requestLocation } = useUserLocation();
   const search = useResolvedSearch();
+  const radiiKm = listRadiusOptions(usePreferences().units, search.radiusKm);
   const hasLocationHint = status === 'denied' || status === 'unavailable' || status === 'locating';
 
   function handleAroundMePress(): void {

@@ -23,3 +23,16 @@ export const RADIUS_OPTIONS: Record<UnitSystem, RadiusOptions> = {
     dayRadiusKm: convertRadiusToKm(30),
   },
 };
+
+/** Replaces an option of the other unit system by its counterpart in `units`: 25 km by 15 mi. */
+export function convertRadiusOption(radiusKm: number, units: UnitSystem): number {
+  const { radiiKm: otherRadiiKm } = RADIUS_OPTIONS[units === 'metric' ? 'imperial' : 'metric'];
+  return RADIUS_OPTIONS[units].radiiKm[otherRadiiKm.indexOf(radiusKm)] ?? radiusKm;
+}
+
+/** Lists the options of `units`, with `selectedRadiusKm` when a link sets another radius. */
+export function listRadiusOptions(units: UnitSystem, selectedRadiusKm: number | null): number[] {
+  const radiiKm = new Set(RADIUS_OPTIONS[units].radiiKm);
+  if (selectedRadiusKm !== null) radiiKm.add(selectedRadiusKm);
+  return [...radiiKm].sort((left, right) => left - right);
+}

@@ -1,6 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { BoundingBox } from '@vadrouille/domain/geo/coordinates';
-import type { ClusterList } from '@vadrouille/domain/map/clusters';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,12 +9,13 @@ import { clearFilters } from '@/features/filters/filtersStore';
 import { hasActiveFilters } from '@/features/filters/resolveSearch';
 import { useResolvedSearch } from '@/features/filters/useResolvedSearch';
 import { useIsOnline } from '@/services/connectivity';
+import type { SavableClusterList } from '@/services/offline/savedReplies';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { contentColumn, spacing } from '@/theme/metrics';
 
 interface MapStatusProps {
   /** Has failed, or has no item. */
-  clusters: UseQueryResult<ClusterList>;
+  clusters: UseQueryResult<SavableClusterList>;
   onShowExtent: (extent: BoundingBox) => void;
 }
 
@@ -25,7 +25,7 @@ export function MapStatus({ clusters, onShowExtent }: MapStatusProps): ReactElem
   const styles = useStyles();
   const isOnline = useIsOnline();
   const search = useResolvedSearch();
-  const extent = clusters.data?.extent;
+  const { extent, isSaved } = clusters.data ?? {};
 
   function getBannerProps(): ComponentProps<typeof Banner> {
     if (clusters.isError && !isOnline) return { icon: 'cloud-off', message: t('status.offline') };
@@ -36,15 +36,17 @@ export function MapStatus({ clusters, onShowExtent }: MapStatusProps): ReactElem
         action: { label: t('common:actions.retry'), onPress: () => void clusters.refetch() },
       };
     }
+    const areaMessage = t(isSaved ? 'status.noneSavedInView' : 'status.noneInView');
     if (extent) {
       return {
-        message: t('status.noneInView'),
+        message: areaMessage,
         action: { label: t('status.showAll'), onPress: () => onShowExtent(extent) },
       };
     }
-    if (!hasActiveFilters(search)) return { message: t('status.noneInView') };
+    if (!hasActiveFilters(search)) return { message: areaMessage };
+    const savedMessage = search.day === null ? areaMessage : t('filters:day.noSavedMatch');
     return {
-      message: t(search.day !== null && !isOnline ? 'filters:day.noSavedMatch' : 'status.noMatch'),
+      message: isSaved ? savedMessage : t('status.noMatch'),
       action: { label: t('status.clearFilters'), onPress: clearFilters },
     };
   }

@@ -1,6 +1,5 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { computeVisibleBoundingBox, offsetCamera } from '@vadrouille/domain/map/camera';
-import { type ClusterList, clusterListSchema } from '@vadrouille/domain/map/clusters';
 import type { PlaceSummary } from '@vadrouille/domain/places/place';
 import { placePageSchema } from '@vadrouille/domain/places/place-query';
 import { findTileRange, getTileRangeBoundingBox } from '@vadrouille/domain/tiles/tile';
@@ -9,6 +8,7 @@ import type { MapViewport } from '@/components/map/mapTypes';
 import { buildPlaceQueryParams } from '@/features/filters/placeQueryParams';
 import type { ResolvedSearch } from '@/features/filters/resolveSearch';
 import { useApi } from '@/services/api/useApi';
+import { type SavableClusterList, savableClusterListSchema } from '@/services/offline/savedReplies';
 
 import { COVERED_INSETS } from './layout';
 
@@ -40,7 +40,7 @@ export function useClusters(
   search: ResolvedSearch,
   viewport: MapViewport | undefined,
   { includeWeather, isEnabled }: { includeWeather: boolean; isEnabled: boolean },
-): UseQueryResult<ClusterList> {
+): UseQueryResult<SavableClusterList> {
   const api = useApi();
   const { sort, ...filterParams } = buildPlaceQueryParams(search);
   const params = {
@@ -50,7 +50,7 @@ export function useClusters(
   };
   return useQuery({
     queryKey: ['clusters', params],
-    queryFn: ({ signal }) => api.get('/clusters', clusterListSchema, { params, signal }),
+    queryFn: ({ signal }) => api.get('/clusters', savableClusterListSchema, { params, signal }),
     enabled: isEnabled && viewport !== undefined,
     placeholderData: keepPreviousData,
     // A place may have been published since this view was last shown.

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { ClimatePanel } from '@/features/climate/ClimatePanel';
 import { DangersSection } from '@/features/dangers/DangersSection';
 import { EmergencyRow } from '@/features/emergency/EmergencyRow';
+import { useFiltersStore } from '@/features/filters/filtersStore';
 import { ReviewsSection } from '@/features/reviews/ReviewsSection';
 import { HighestPointWeather } from '@/features/trails/HighestPointWeather';
 import { TrailPlacesSection } from '@/features/trails/TrailPlacesSection';
@@ -22,6 +23,7 @@ import { SourcesSection } from './sections/SourcesSection';
 
 /** Each section fetches its own data, and renders nothing when it has nothing to show. */
 export function PlaceSections({ place }: { place: Place }): ReactElement {
+  const filteredMonth = useFiltersStore(({ bestMonth }) => bestMonth);
   return (
     <>
       <DangersSection place={place} />
@@ -35,7 +37,7 @@ export function PlaceSections({ place }: { place: Place }): ReactElement {
       <AddToTripRow place={place} />
       <WeatherPanel place={place} />
       {place.trail && <HighestPointWeather place={place} />}
-      <ClimatePanel placeId={place.id} />
+      <ClimatePanel placeId={place.id} initialMonth={filteredMonth} />
       <PhotosSection place={place} />
       <ReviewsSection place={place} />
       <LocationSection place={place} />

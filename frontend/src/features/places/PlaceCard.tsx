@@ -19,9 +19,10 @@ import { PlaceImage } from './PlaceImage';
 import { formatPlaceLocality } from './placeLocality';
 import { openPlace } from './placeNavigation';
 import { useFavorableDayLines } from './useFavorableDayLines';
-import { useMarketDayNames } from './useMarketDayNames';
+import { useMarketDayGroups } from './useMarketDayGroups';
 import { usePlaceCardStyles } from './usePlaceCardStyles';
 import { type PlaceFact, usePlaceFacts } from './usePlaceFacts';
+import { useTypicalHighText } from './useTypicalHighText';
 
 interface PlaceCardProps {
   place: PlaceSummary;
@@ -30,15 +31,18 @@ interface PlaceCardProps {
 }
 
 export function PlaceCard({ place, isCompact = false }: PlaceCardProps): ReactElement {
-  const { t } = useTranslation(['common', 'trails']);
+  const { t } = useTranslation(['common', 'places', 'trails']);
   const styles = usePlaceCardStyles();
   const facts = usePlaceFacts(place);
   const dayLines = useFavorableDayLines(place);
-  const weatherToday = dayLines.length === 0 ? place.weatherToday : undefined;
+  const typicalHighText = useTypicalHighText(place);
+  const weatherToday = dayLines.length === 0 && !typicalHighText ? place.weatherToday : undefined;
   const weatherText = useTodayWeatherText(weatherToday);
-  const marketDayNames = useMarketDayNames(place, 'shortWeekday');
-  const marketDaysText =
-    place.category === 'market' ? capitalizeText(marketDayNames.join(', ')) : '';
+  const marketDaysText = capitalizeText(
+    useMarketDayGroups(place, 'shortWeekday')
+      .map(({ dayNames, season }) => `${dayNames.join(', ')} ${season}`.trim())
+      .join(' · '),
+  );
   const locality = place.trail ? '' : formatPlaceLocality(place);
   // A hike's figures take the locality's line, so its footer has the locality if it has no distance.
   const footerLocality =
@@ -57,6 +61,7 @@ export function PlaceCard({ place, isCompact = false }: PlaceCardProps): ReactEl
     marketDaysText,
     footerLocality,
     ...listFactLabels('footer'),
+    typicalHighText && `${typicalHighText}, ${t('places:typicalHighDescription')}`,
     weatherText?.accessibilityLabel,
     ...dayLines.map(({ text }) => text),
     ...facts.map((fact) => fact.description),
@@ -127,6 +132,12 @@ export function PlaceCard({ place, isCompact = false }: PlaceCardProps): ReactEl
             )}
             {renderFacts('footer')}
             {weatherToday && <TodayWeather weather={weatherToday} />}
+            {typicalHighText !== undefined && (
+              <View style={[styles.fact, styles.trailingFact]}>
+                <Icon name="thermostat" color="textSecondary" size={15} />
+                <Text variant="label">{typicalHighText}</Text>
+              </View>
+            )}
           </View>
           {dayLines.map(({ text, condition }) => (
             <View key={text} style={styles.fact}>

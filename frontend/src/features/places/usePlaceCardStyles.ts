@@ -20,6 +20,7 @@ export const usePlaceCardStyles = createThemedStyles(({ colors, shadows }) => ({
   heading: { flexDirection: 'column-reverse', gap: spacing.xs },
   badgeRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, paddingRight: spacing.xxl },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  trailingFact: { marginLeft: 'auto' },
   figures: { flexShrink: 1 },
   footerLocality: { flex: 1, minWidth: 48 },
   fact: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

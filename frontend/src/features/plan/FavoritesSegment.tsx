@@ -14,7 +14,8 @@ import { SavedList } from './SavedList';
 function FavoriteCard({ place }: { place: SavedPlace }): ReactElement {
   const distanceKm = useDistanceKm(place);
   const today = useParisDate();
-  const weatherToday = usePlaceWeather(place).data?.report.days.find((day) => day.date === today);
+  const { data: weather } = usePlaceWeather(place, 'list');
+  const weatherToday = weather?.report.days.find((day) => day.date === today);
   return <PlaceCard place={{ ...createPlaceSummary(place), distanceKm, weatherToday }} />;
 }
 

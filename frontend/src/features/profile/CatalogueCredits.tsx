@@ -9,18 +9,17 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import { useSourceCredits } from '@/i18n/useSourceCredits';
 import { useCatalogueInfo } from '@/services/api/useCatalogueInfo';
 import { spacing } from '@/theme/metrics';
 import { typography } from '@/theme/typography';
 
-function AttributionRow({ attribution }: { attribution: string }): ReactElement {
-  const [publisher = attribution, ...details] = attribution.split(', ');
-  return <ListRow label={publisher} description={details.join(', ') || undefined} />;
-}
-
 export function CatalogueCredits(): ReactElement {
   const { t } = useTranslation(['profile', 'common']);
   const { data: catalogue, error, refetch } = useCatalogueInfo();
+  const credits = useSourceCredits(
+    catalogue?.attributions.map((attribution) => ({ attribution })) ?? [],
+  );
 
   if (!catalogue && error) return <ErrorState error={error} onRetry={() => void refetch()} />;
   if (!catalogue) {
@@ -39,10 +38,14 @@ export function CatalogueCredits(): ReactElement {
         <Text color="textSecondary">{t('credits.introduction')}</Text>
       </Card>
       {catalogue.isDemo && <Banner tone="warning" message={t('credits.demo')} />}
-      {catalogue.attributions.length > 0 && (
+      {credits.length > 0 && (
         <ListGroup title={t('credits.sources')}>
-          {catalogue.attributions.map((attribution) => (
-            <AttributionRow key={attribution} attribution={attribution} />
+          {credits.map(({ publisher, details }) => (
+            <ListRow
+              key={publisher}
+              label={publisher}
+              description={details.join(', ') || undefined}
+            />
           ))}
         </ListGroup>
       )}

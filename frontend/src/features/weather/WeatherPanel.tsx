@@ -1,6 +1,6 @@
 import type { SavedPlace } from '@vadrouille/domain/checklists/saved-place';
 import { WEATHER_DAY_COUNT, type WeatherDay } from '@vadrouille/domain/weather/weather';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,7 +15,7 @@ import { spacing } from '@/theme/metrics';
 
 import { useParisDate } from './useParisDate';
 import { usePlaceWeather } from './usePlaceWeather';
-import { weatherCache } from './weatherCache';
+import { recordPlaceView, weatherCache } from './weatherCache';
 import { WeatherDays } from './WeatherDays';
 import { WeatherNotes } from './WeatherNotes';
 import { WeatherScoreBadge } from './WeatherScoreBadge';
@@ -56,7 +56,10 @@ function HydratedPanel({ place }: { place: SavedPlace }): ReactElement {
   const { t } = useTranslation(['weather', 'common']);
   const formatDate = useDateFormatter();
   const isOnline = !useIsOfflineMode();
-  const { data: entry, isFetching, isError, isStale, refetch } = usePlaceWeather(place);
+  const { data: entry, isFetching, isError, isStale, refetch } = usePlaceWeather(place, 'page');
+  useEffect(() => {
+    if (entry) recordPlaceView(entry);
+  }, [entry]);
   const today = useParisDate();
   const days = entry?.report.days.filter((day) => day.date >= today) ?? [];
   const retryAction =

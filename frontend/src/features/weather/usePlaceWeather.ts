@@ -5,10 +5,18 @@ import { useApi } from '@/services/api/useApi';
 
 import { computeStaleTimeMs, fetchWeather } from './fetchWeather';
 import { useMidnightInvalidation } from './useMidnightInvalidation';
-import { saveWeatherEntry, useWeatherEntry, type WeatherEntry } from './weatherCache';
+import {
+  saveWeatherEntry,
+  useWeatherEntry,
+  type WeatherEntry,
+  type WeatherUsage,
+} from './weatherCache';
 
 /** The cached entry is the query's initial data, so `weatherCache` must be hydrated. */
-export function usePlaceWeather(place: SavedPlace): UseQueryResult<WeatherEntry> {
+export function usePlaceWeather(
+  place: SavedPlace,
+  usage: WeatherUsage = 'plan',
+): UseQueryResult<WeatherEntry> {
   const api = useApi();
   const cachedEntry = useWeatherEntry(place.id);
   useMidnightInvalidation();
@@ -20,7 +28,7 @@ export function usePlaceWeather(place: SavedPlace): UseQueryResult<WeatherEntry>
       const cachedAt = cachedEntry?.fetchedAt ?? 0;
       if (cachedEntry && cachedAt > weather.fetchedAt && cachedAt <= Date.now()) return cachedEntry;
       const entry = { place: createSavedPlace(place), ...weather };
-      saveWeatherEntry(entry);
+      saveWeatherEntry(entry, usage);
       return entry;
     },
     staleTime: computeStaleTimeMs,

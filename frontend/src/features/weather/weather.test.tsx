@@ -125,3 +125,18 @@ it('evicts the oldest entry from a full cache', async () => {
   expect(entries).toHaveLength(WEATHER_CACHE_MAX_ENTRY_COUNT);
   expect(entries.at(-1).place.id).toBe('1');
 });
+
+it('keeps the weather of an opened place and of a plan after 60 favorites', async () => {
+  await openPlaceAt('2027-07-15T10:00Z');
+  const saveEntry = (id, usage) =>
+    saveWeatherEntry({ place: { ...TEST_PLACE, id }, fetchedAt: Date.now(), report }, usage);
+  await act(async () => {
+    saveEntry('planned', 'plan');
+    saveEntry(TEST_PLACE.id, 'list');
+    for (let index = 0; index < 60; index += 1) saveEntry(String(index), 'list');
+  });
+
+  const ids = weatherCache.getState().entries.map(({ place }) => place.id);
+  expect(ids).toEqual(expect.arrayContaining([TEST_PLACE.id, 'planned', '59']));
+  expect(ids).toHaveLength(WEATHER_CACHE_MAX_ENTRY_COUNT + 2);
+});

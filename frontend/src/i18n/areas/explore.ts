@@ -18,6 +18,8 @@ export const explore = defineMessages({
       corrected: 'Showing results for “{{query}}”',
     },
     loading: 'Loading places',
+    mildest: '{{month}} is out of season for this search. Here are its mildest places.',
+    recentPlaces: 'Recently viewed',
     demoNotice_one: 'Demo data: a sample of {{count, number}} place',
     demoNotice_other: 'Demo data: a sample of {{count, number}} places',
     demoWeather: 'generated weather',
@@ -29,7 +31,10 @@ export const explore = defineMessages({
     saved: {
       notice: 'Showing places from your offline maps only.',
       emptyTitle: 'No saved place found',
-      emptyMessage: 'Check the spelling, or search all of France once you’re back online.',
+      emptyMessage:
+        'Only your offline maps were searched. The rest of France will be available once you’re back online.',
+      outsideTitle: 'This area isn’t in your offline maps',
+      outsideMessage: 'Its places will load when you’re back online.',
     },
     noMatch: {
       title: 'No places found',
@@ -55,6 +60,9 @@ export const explore = defineMessages({
       corrected: 'Résultats pour «\u00A0{{query}}\u00A0»',
     },
     loading: 'Chargement des lieux',
+    mildest:
+      'En {{month}}, ce n’est pas la belle saison pour cette recherche. Voici les lieux où il fait le plus doux.',
+    recentPlaces: 'Consultés récemment',
     demoNotice_one: 'Données de démo\u00A0: {{count, number}} lieu',
     demoNotice_other: 'Données de démo\u00A0: {{count, number}} lieux',
     demoWeather: 'météo fictive',
@@ -66,7 +74,10 @@ export const explore = defineMessages({
     saved: {
       notice: 'Seuls les lieux de vos cartes hors ligne sont affichés.',
       emptyTitle: 'Aucun lieu enregistré trouvé',
-      emptyMessage: 'Vérifiez l’orthographe, ou cherchez dans toute la France au retour du réseau.',
+      emptyMessage:
+        'La recherche se limite à vos cartes hors ligne. Le reste de la France sera disponible au retour du réseau.',
+      outsideTitle: 'Cette zone n’est pas dans vos cartes hors ligne',
+      outsideMessage: 'Ses lieux s’afficheront au retour du réseau.',
     },
     noMatch: {
       title: 'Aucun lieu trouvé',

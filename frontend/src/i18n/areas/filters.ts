@@ -38,16 +38,16 @@ export const filters = defineMessages({
       weekend: 'This weekend',
       noMatch:
         'The weather doesn’t look good then for any place in this search. Try another day or a wider area.',
+      noMarket:
+        'No market in this search is known to be held then, or the weather doesn’t look good. Try another day.',
       noSavedMatch:
         'No saved place matches. Offline maps only hold the weather for 7 days from their download.',
       clear: 'Show any day',
     },
     month: {
       title: 'Pick a month',
-      hint: 'Places where the climate is at its best that month.',
-      chip: 'Best in {{month}}',
-      noMatch: 'No place in this search is at its best that month. Try one closer to summer.',
-      clear: 'Show any month',
+      hint: 'Places where that month is usually pleasant, or one of the best.',
+      chip: 'Good in {{month}}',
     },
     lesserKnown: {
       label: 'Lesser-known places',
@@ -116,17 +116,16 @@ export const filters = defineMessages({
       weekend: 'Ce week-end',
       noMatch:
         'Le temps ne semble favorable dans aucun lieu de cette recherche. Essayez un autre jour ou une zone plus large.',
+      noMarket:
+        'Aucun marché de cette recherche n’est annoncé à cette date, ou le temps ne s’y prête pas. Essayez un autre jour.',
       noSavedMatch:
         'Aucun lieu enregistré ne correspond. Une carte hors ligne ne contient que 7 jours de météo à compter de son téléchargement.',
       clear: 'Peu importe le jour',
     },
     month: {
       title: 'Choisir un mois',
-      hint: 'Les lieux dont c’est l’un des meilleurs mois, d’après leur climat.',
-      chip: 'Idéal en {{month}}',
-      noMatch:
-        'Ce mois n’est idéal pour aucun lieu de cette recherche. Essayez-en un plus proche de l’été.',
-      clear: 'Peu importe le mois',
+      hint: 'Les lieux où ce mois est en général agréable, ou parmi les meilleurs.',
+      chip: 'À voir en {{month}}',
     },
     lesserKnown: {
       label: 'Lieux méconnus',

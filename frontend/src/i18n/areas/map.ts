@@ -36,6 +36,8 @@ export const map = defineMessages({
       offline: 'Places will load when you’re back online.',
       failed: 'Places couldn’t be loaded.',
       noneInView: 'No places in this area.',
+      noneSavedInView:
+        'Nothing to show here from your offline maps. Other places will load when you’re back online.',
       showAll: 'Show all',
       noMatch: 'No places match your filters.',
       clearFilters: 'Clear filters',
@@ -84,6 +86,8 @@ export const map = defineMessages({
       offline: 'Les lieux s’afficheront au retour de la connexion.',
       failed: 'Impossible de charger les lieux.',
       noneInView: 'Aucun lieu dans cette zone.',
+      noneSavedInView:
+        'Vos cartes hors ligne n’ont rien à afficher ici. Les autres lieux reviendront avec le réseau.',
       showAll: 'Tout afficher',
       noMatch: 'Aucun lieu ne correspond à vos filtres.',
       clearFilters: 'Effacer les filtres',

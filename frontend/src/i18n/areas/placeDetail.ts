@@ -30,6 +30,7 @@ export const placeDetail = defineMessages({
       private_property: 'Private property',
     },
     marketDays: 'Market days',
+    marketDatesUnknown: 'We don’t have its exact dates. Check them before you go.',
     location: {
       title: 'Location',
       commune: 'Commune',
@@ -86,6 +87,7 @@ export const placeDetail = defineMessages({
       private_property: 'Propriété privée',
     },
     marketDays: 'Jours de marché',
+    marketDatesUnknown: 'Nous n’avons pas ses dates exactes. Vérifiez-les avant de vous déplacer.',
     location: {
       title: 'Situation',
       commune: 'Commune',

@@ -1,7 +1,7 @@
 import { dangerAreaQuerySchema } from '@vadrouille/domain/dangers/danger';
 import { pageQuerySchema } from '@vadrouille/domain/http/pagination';
-import { clusterQuerySchema } from '@vadrouille/domain/map/clusters';
-import type { PlaceEntry } from '@vadrouille/domain/offline/archive-format';
+import { clusterListSchema, clusterQuerySchema } from '@vadrouille/domain/map/clusters';
+import type { IndexedPlace, PlaceEntry } from '@vadrouille/domain/offline/archive-format';
 import {
   clusterIndexedPlaces,
   listNearbyIndexedPlaces,
@@ -18,10 +18,20 @@ import { getParisToday } from '@/services/getParisToday';
 
 import { readSavedAreaDangers, readSavedPlaceDangers } from './savedDangers';
 import { registerSavedImage } from './savedImages';
-import { listSavedPlaces, readPlaceEntry } from './savedPlaces';
+import {
+  listSavedPlaces,
+  listSavedPlacesWithMonths,
+  readPlaceEntry,
+  readSavedClimate,
+} from './savedPlaces';
 
 /** `isSaved` is true for a page that comes from the offline regions. */
 export const savablePlacePageSchema = placePageSchema.extend({ isSaved: z.boolean().optional() });
+
+export const savableClusterListSchema = clusterListSchema.extend({
+  isSaved: z.boolean().optional(),
+});
+export type SavableClusterList = z.infer<typeof savableClusterListSchema>;
 
 /** `savedAt` dates a report that comes from an offline region. */
 export const savableWeatherSchema = weatherReportSchema.extend({
@@ -67,13 +77,21 @@ async function readWeatherCoverage(): Promise<WeatherCoverage | null> {
   return day ? { source: day.source, isDemo: weather?.forecast?.isDemo ?? false } : null;
 }
 
+function listSearchedPlaces({ bestMonth, mildestMonth }: Query): Promise<IndexedPlace[]> {
+  return bestMonth || mildestMonth ? listSavedPlacesWithMonths() : listSavedPlaces();
+}
+
 const CATALOGUE_READERS: Record<string, (query: Query) => Promise<Reply>> = {
   '/places': async (query) => {
     const filter = placeQuerySchema.parse(query);
-    return selectPage(searchIndexedPlaces(await listSavedPlaces(), filter, getParisToday()), query);
+    const places = await listSearchedPlaces(query);
+    return selectPage(searchIndexedPlaces(places, filter, getParisToday()), query);
   },
-  '/clusters': async (query) =>
-    clusterIndexedPlaces(await listSavedPlaces(), clusterQuerySchema.parse(query), getParisToday()),
+  '/clusters': async (query) => {
+    const filter = clusterQuerySchema.parse(query);
+    const places = await listSearchedPlaces(query);
+    return { ...clusterIndexedPlaces(places, filter, getParisToday()), isSaved: true };
+  },
   '/dangers': (query) => readSavedAreaDangers(dangerAreaQuerySchema.parse(query).bbox),
   '/weather/coverage': readWeatherCoverage,
 };
@@ -82,7 +100,7 @@ const CATALOGUE_READERS: Record<string, (query: Query) => Promise<Reply>> = {
 const PLACE_READERS: Record<string, (entry: PlaceEntry, query: Query) => Reply | Promise<Reply>> = {
   '': ({ place }) => place,
   '/dangers': ({ place }) => readSavedPlaceDangers(place.id),
-  '/climate': ({ climate }) => climate,
+  '/climate': readSavedClimate,
   '/weather': ({ weather, weatherFetchedAt }) => ({ ...weather, savedAt: weatherFetchedAt }),
   '/trail': ({ trail }) => trail,
   '/trail/weather': ({ highestPointWeather, weatherFetchedAt }) =>
