@@ -4,6 +4,7 @@ import type { PositionFix } from '@vadrouille/domain/navigation/position-fix';
 import type {
   LocationPermission,
   LocationProvider,
+  PositionListener,
   WatchOptions,
 } from '@/services/location/locationProvider';
 
@@ -16,11 +17,14 @@ interface FakeLocationState {
   promptCount: number;
   /** The running position watch. */
   watch: WatchOptions | null;
+  /** The running foreground subscription. */
+  listener: PositionListener | null;
+  isApproximate: boolean;
 }
 
 interface FakeLocationProvider extends LocationProvider {
   state: FakeLocationState;
-  /** Delivers a fix, accurate by default, to the running watch. */
+  /** Delivers a fix, accurate by default, to the running watch and subscription. */
   emitFix(fix: Coordinates & Partial<PositionFix>): void;
 }
 
@@ -39,12 +43,22 @@ export function createFakeLocationProvider(
     coordinates: null,
     promptCount: 0,
     watch: null,
+    listener: null,
+    isApproximate: false,
     ...initialState,
   };
   return {
     state,
     async getPermission(): Promise<LocationPermission> {
       return state.permission;
+    },
+    async getAccess() {
+      const { permission, isApproximate } = state;
+      return { permission, isApproximate, canAskAgain: permission !== 'denied' };
+    },
+    subscribeToPosition(listener) {
+      state.listener = listener;
+      return () => (state.listener = null);
     },
     async requestPermission(): Promise<LocationPermission> {
       state.promptCount += 1;
@@ -64,6 +78,7 @@ export function createFakeLocationProvider(
     },
     emitFix(fix) {
       state.watch?.onFix(completeFix(fix));
+      state.listener?.onFix(completeFix(fix));
     },
   };
 }

@@ -55,12 +55,35 @@ export function createSimulatedLocationProvider(
   return {
     getPermission: async () =>
       getSimulatedPosition() ? 'granted' : deviceProvider.getPermission(),
+    getAccess: async () =>
+      getSimulatedPosition()
+        ? { permission: 'granted', canAskAgain: true, isApproximate: false }
+        : deviceProvider.getAccess(),
     requestPermission: async () =>
       getSimulatedPosition() ? 'granted' : deviceProvider.requestPermission(),
 
     async getCurrentPosition(options): Promise<PositionFix> {
       const position = getSimulatedPosition();
       return position ? createStationaryFix(position) : deviceProvider.getCurrentPosition(options);
+    },
+
+    subscribeToPosition(listener): () => void {
+      const timer = setInterval(() => {
+        const position = getSimulatedPosition();
+        // A simulated navigation delivers its own fixes.
+        if (position && !trip) listener.onFix(createStationaryFix(position));
+      }, FIX_INTERVAL_MS);
+      // A browser would prompt for the permission that the simulation stands in for.
+      const unsubscribe = getSimulatedPosition()
+        ? undefined
+        : deviceProvider.subscribeToPosition({
+            ...listener,
+            onFix: (fix) => !getSimulatedPosition() && listener.onFix(fix),
+          });
+      return () => {
+        clearInterval(timer);
+        unsubscribe?.();
+      };
     },
 
     async startPositionWatch({ onFix, ...options }): Promise<void> {

@@ -1,10 +1,7 @@
-import { focusManager } from '@tanstack/react-query';
 import { useKeepAwake } from 'expo-keep-awake';
-import { type ReactElement, useSyncExternalStore } from 'react';
+import type { ReactElement } from 'react';
 
-function subscribeToForeground(listener: () => void): () => void {
-  return focusManager.subscribe(listener);
-}
+import { useIsForeground } from './useIsForeground';
 
 function WakeLock(): null {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -13,6 +10,5 @@ function WakeLock(): null {
 
 /** A browser releases the wake lock of a hidden page, so each return to the foreground takes one. */
 export function KeepAwake(): ReactElement | null {
-  const isForeground = useSyncExternalStore(subscribeToForeground, () => focusManager.isFocused());
-  return isForeground ? <WakeLock /> : null;
+  return useIsForeground() ? <WakeLock /> : null;
 }

@@ -11,7 +11,9 @@ export const MAP_COLORS = {
   outline: '#FFFFFF',
   cluster: COLORS.light.primary,
   userPosition: COLORS.light.info,
-  userPositionHalo: 'rgba(29, 92, 140, 0.22)',
+  userPositionHalo: 'rgba(52, 136, 200, 0.26)',
+  stalePosition: '#767C7A',
+  stalePositionHalo: 'rgba(128, 134, 132, 0.26)',
   route: COLORS.light.info,
   track: '#B5482A',
   /** A dotted line has no outline. */

@@ -5,6 +5,7 @@ import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } f
 
 import { useTheme } from '@/theme/useTheme';
 
+import { LivePositionLayer } from './LivePositionLayer';
 import { MapCredit } from './MapCredit';
 import { MapFailure } from './MapFailure';
 import { MapRendererContext } from './MapRendererContext';
@@ -21,6 +22,8 @@ interface MapViewProps {
   initialTarget?: CameraTarget;
   /** False leaves every gesture to the parent, as a map inside a scrolling page must. */
   isInteractive?: boolean;
+  /** False for a map that draws the position itself. The map never prompts for the permission. */
+  showsUserPosition?: boolean;
   /** Height in points that other views cover at the bottom. The credit is drawn above it. */
   bottomInset?: number;
   /** Called after each layout, and whenever the camera comes to rest. */
@@ -40,9 +43,11 @@ export function MapView({
   ref,
   initialTarget = FRANCE_TARGET,
   isInteractive = true,
+  showsUserPosition = true,
   bottomInset = 0,
   onViewportChange,
   style,
+  children,
   ...otherProps
 }: MapViewProps): ReactElement {
   const { t } = useTranslation();
@@ -69,7 +74,10 @@ export function MapView({
               {...surfaceProps}
               isInteractive={isInteractive}
               onTileLoadingChange={setIsLoadingTiles}
-            />
+            >
+              {children}
+              {showsUserPosition && <LivePositionLayer />}
+            </renderer.Surface>
           </View>
           {isLoadingTiles && <TileLoadingIndicator bottomInset={bottomInset} />}
           <MapCredit bottomInset={bottomInset} isLink={isInteractive} />

@@ -24,8 +24,8 @@ export interface MapHandle {
 export interface MapMarkerProps {
   /** The position of the center of `children`. */
   coordinates: Coordinates;
-  /** Read by screen readers. */
-  label: string;
+  /** Read by screen readers. A marker without one is decorative, and hidden from them. */
+  label?: string;
   /** Must change when `children` look different, since Android draws a snapshot of them. */
   appearanceKey?: string;
   /** Degrees clockwise from north that the top of `children` points to. Upright if omitted. */
@@ -42,6 +42,12 @@ export interface MapLineProps {
   /** In points, without the casing. */
   width?: number;
   isDashed?: boolean;
+}
+
+export interface MapCircleProps {
+  center: Coordinates;
+  radiusM: number;
+  color: string;
 }
 
 export interface MapSurfaceHandle {
@@ -70,6 +76,7 @@ export interface MapRenderer {
   Marker: ComponentType<MapMarkerProps>;
   /** Later lines are drawn over earlier ones. */
   Line: ComponentType<Required<MapLineProps>>;
+  Circle: ComponentType<MapCircleProps>;
 }
 
 export interface MapRendererState {

@@ -9,8 +9,8 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { usePermissionAction } from '@/features/location/usePermissionAction';
 import { useUserLocation } from '@/features/location/useUserLocation';
-import { openAppSettings } from '@/services/openAppSettings';
 import { MAP_COLORS } from '@/theme/mapColors';
 
 import { RouteLayer } from './RouteLayer';
@@ -41,7 +41,7 @@ export function OriginPicker({
   }
 
   const recoveryActions = {
-    denied: { label: t('common:actions.openSettings'), onPress: () => void openAppSettings() },
+    denied: usePermissionAction(selectUserPosition),
     unavailable: { label: t('common:actions.retry'), onPress: selectUserPosition },
   };
   const footer = (

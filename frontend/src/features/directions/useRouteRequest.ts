@@ -24,10 +24,10 @@ interface RouteRequest {
 /** Keeps the mode and the picked origin in the URL. Without one, requests the user's position. */
 export function useRouteRequest(destination: Coordinates): RouteRequest {
   const params = useLocalSearchParams();
-  const { status, coordinates, requestLocation } = useUserLocation();
+  const { status, latestCoordinates, requestLocation } = useUserLocation();
   const [hasPrompted, setHasPrompted] = useState(false);
   const pickedOrigin = pointQuerySchema.safeParse(params.from).data;
-  const origin = pickedOrigin ?? coordinates;
+  const origin = pickedOrigin ?? latestCoordinates;
   const needsPosition = !pickedOrigin && status !== 'checking';
 
   const requestPosition = useEffectEvent(requestLocation);

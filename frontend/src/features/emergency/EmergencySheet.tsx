@@ -7,7 +7,9 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { openAppSettings } from '@/services/openAppSettings';
+import { PreciseLocationBanner } from '@/features/location/PreciseLocationBanner';
+import { usePermissionAction } from '@/features/location/usePermissionAction';
+import { useLocationAccess } from '@/services/location/useLocationAccess';
 
 import { PositionCard } from './PositionCard';
 import { useEmergencyFix } from './useEmergencyFix';
@@ -15,15 +17,13 @@ import { useEmergencyFix } from './useEmergencyFix';
 const EMERGENCY_CALL_URL = 'tel:112';
 
 export function EmergencySheet({ onClose }: { onClose: () => void }): ReactElement {
-  const { t } = useTranslation(['emergency', 'common']);
-  const { fix, status } = useEmergencyFix();
+  const { t } = useTranslation('emergency');
+  const { fix, status, requestFix } = useEmergencyFix();
+  const { isApproximate } = useLocationAccess();
+  const permissionAction = usePermissionAction(requestFix);
   const { mutate: openDialer, isError } = useMutation({
     mutationFn: () => Linking.openURL(EMERGENCY_CALL_URL),
   });
-  const settingsAction = {
-    label: t('common:actions.openSettings'),
-    onPress: () => void openAppSettings(),
-  };
 
   const footer = (
     <>
@@ -33,6 +33,7 @@ export function EmergencySheet({ onClose }: { onClose: () => void }): ReactEleme
   );
   return (
     <Sheet visible title={t('title')} onClose={onClose} footer={footer}>
+      {isApproximate && <PreciseLocationBanner purpose="emergency" />}
       {fix ? (
         <PositionCard fix={fix} />
       ) : (
@@ -40,7 +41,7 @@ export function EmergencySheet({ onClose }: { onClose: () => void }): ReactEleme
           tone={status === 'locating' ? 'info' : 'warning'}
           icon={status === 'denied' ? 'location-off' : 'gps-not-fixed'}
           message={t(status)}
-          action={status === 'denied' ? settingsAction : undefined}
+          action={status === 'denied' ? permissionAction : undefined}
         />
       )}
       <Text variant="caption" color="textSecondary">

@@ -5,6 +5,7 @@ import { type StyleProp, useWindowDimensions, View, type ViewStyle } from 'react
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useLocationAccess } from '@/services/location/useLocationAccess';
 import { openAppSettings } from '@/services/openAppSettings';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { radii, spacing } from '@/theme/metrics';
@@ -25,6 +26,7 @@ export function LocationBanner({ onChooseTown, style }: LocationBannerProps): Re
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const { status, requestLocation } = useUserLocation();
+  const { canAskAgain } = useLocationAccess();
   if (status !== 'denied' && status !== 'unavailable') return null;
 
   return (
@@ -37,7 +39,7 @@ export function LocationBanner({ onChooseTown, style }: LocationBannerProps): Re
       </View>
       <View style={styles.actions}>
         <Button variant="text" color="info" label={t('chooseTown')} onPress={onChooseTown} />
-        {status === 'denied' ? (
+        {status === 'denied' && !canAskAgain ? (
           <Button
             variant="text"
             color="info"
@@ -49,7 +51,7 @@ export function LocationBanner({ onChooseTown, style }: LocationBannerProps): Re
           <Button
             variant="text"
             color="info"
-            label={t('common:actions.retry')}
+            label={t(status === 'denied' ? 'allow' : 'common:actions.retry')}
             onPress={() => void requestLocation()}
           />
         )}

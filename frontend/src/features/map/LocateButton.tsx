@@ -4,8 +4,10 @@ import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from '
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/IconButton';
+import { usePreciseLocationAction } from '@/features/location/PreciseLocationBanner';
+import { usePermissionAction } from '@/features/location/usePermissionAction';
 import { useUserLocation } from '@/features/location/useUserLocation';
-import { openAppSettings } from '@/services/openAppSettings';
+import { useLocationAccess } from '@/services/location/useLocationAccess';
 import { showToast } from '@/services/toasts';
 
 interface LocateButtonProps {
@@ -14,20 +16,25 @@ interface LocateButtonProps {
 
 /** Asks for the permission if needed, then reports a fresh position or explains its absence. */
 export function LocateButton({ onLocate }: LocateButtonProps): ReactElement {
-  const { t } = useTranslation(['map', 'common']);
-  const { status, coordinates, requestLocation } = useUserLocation();
+  const { t } = useTranslation(['map', 'location']);
+  const { status, latestCoordinates: coordinates, requestLocation } = useUserLocation();
+  const { isApproximate } = useLocationAccess();
+  const permissionAction = usePermissionAction(locateUser);
+  const preciseLocationAction = usePreciseLocationAction();
   const [isRequesting, setIsRequesting] = useState(false);
   const isResultExpectedRef = useRef(false);
   const isBusy = isRequesting || status === 'locating';
 
   const reportResult = useEffectEvent(() => {
+    if (isApproximate)
+      showToast({ message: t('location:approximate.title'), action: preciseLocationAction });
     if (coordinates && isInBoundingBox(coordinates, MAP_BBOX)) onLocate(coordinates);
     else if (coordinates) showToast({ message: t('locate.outside') });
     else if (status === 'unavailable') showToast({ message: t('locate.unavailable') });
     else if (status === 'denied') {
       showToast({
         message: t('locate.denied'),
-        action: { label: t('common:actions.openSettings'), onPress: () => void openAppSettings() },
+        action: permissionAction,
       });
     }
   });
@@ -39,6 +46,7 @@ export function LocateButton({ onLocate }: LocateButtonProps): ReactElement {
   });
 
   async function locateUser(): Promise<void> {
+    if (isRequesting) return;
     setIsRequesting(true);
     await requestLocation();
     isResultExpectedRef.current = true;

@@ -11,13 +11,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { MapHandle, MapViewport } from '@/components/map/mapTypes';
 import { MapView } from '@/components/map/MapView';
 import { FRANCE_TARGET } from '@/components/map/useMapCamera';
-import { UserPositionMarker } from '@/components/map/UserPositionMarker';
 import { Screen } from '@/components/ui/Screen';
 import { useViewportDangers } from '@/features/dangers/dangerQueries';
 import { useDangerLayer } from '@/features/dangers/useDangerLayer';
 import { useFilterRouteParams } from '@/features/filters/useFilterRouteParams';
 import { useResolvedSearch } from '@/features/filters/useResolvedSearch';
-import { useUserLocation } from '@/features/location/useUserLocation';
 import { setVisibleArea } from '@/features/offline-maps/regionNavigation';
 import { openPlace } from '@/features/places/placeNavigation';
 
@@ -53,7 +51,6 @@ export function MapScreen(): ReactElement {
   const search = useResolvedSearch();
   const dangers = useViewportDangers(viewport, { isEnabled: isFocused });
   const dangerLayer = useDangerLayer(dangers, { hasPlaceLink: true });
-  const userPosition = useUserLocation().coordinates;
   const isEnabled = isFocused && !search.isAwaitingPosition;
   const includeWeather = route.hasWeatherLayer;
   const clusters = useClusters(search, viewport, { isEnabled, includeWeather });
@@ -136,7 +133,6 @@ export function MapScreen(): ReactElement {
           />
         ))}
         {dangerLayer.markers}
-        {userPosition && <UserPositionMarker coordinates={userPosition} />}
       </MapView>
       {dangerLayer.sheet}
       {listedCluster && (

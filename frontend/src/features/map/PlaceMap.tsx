@@ -8,10 +8,8 @@ import { MapMarker } from '@/components/map/MapMarker';
 import type { MapHandle } from '@/components/map/mapTypes';
 import { MapView } from '@/components/map/MapView';
 import { CategoryPin } from '@/components/map/Pin';
-import { UserPositionMarker } from '@/components/map/UserPositionMarker';
 import { ZoomButtons } from '@/components/map/ZoomButtons';
 import { IconButton } from '@/components/ui/IconButton';
-import { useUserLocation } from '@/features/location/useUserLocation';
 import { computeTrackBounds } from '@/features/trails/trackBounds';
 import { TrackLayer } from '@/features/trails/TrackLayer';
 import { spacing } from '@/theme/metrics';
@@ -34,7 +32,6 @@ interface PlaceMapProps {
 /** Fills its parent with a map centered on `place`, or fitted to its `trail`. */
 export function PlaceMap({ place, trail, children, ...mapProps }: PlaceMapProps): ReactElement {
   const { t } = useTranslation(['map', 'common']);
-  const userPosition = useUserLocation().coordinates;
   const bbox = useMemo(() => trail && computeTrackBounds(trail.track), [trail]);
   const mapRef = useRef<MapHandle>(null);
   const target = bbox ? { bbox, ...TRACK_FIT } : { center: place, zoom: PLACE_ZOOM };
@@ -68,7 +65,6 @@ export function PlaceMap({ place, trail, children, ...mapProps }: PlaceMapProps)
           </MapMarker>
         )}
         {children}
-        {userPosition && <UserPositionMarker coordinates={userPosition} />}
       </MapView>
     </View>
   );

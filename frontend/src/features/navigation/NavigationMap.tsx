@@ -66,6 +66,7 @@ export function NavigationMap({
       ref={mapRef}
       label={t('mapLabel', { name: plan.destination.name })}
       initialTarget={{ bbox }}
+      showsUserPosition={guidance.hasArrived}
       bottomInset={bottomInset}
       onUserGesture={onUserGesture}
       style={StyleSheet.absoluteFill}
@@ -76,7 +77,7 @@ export function NavigationMap({
         <TrackLayer trail={plan.trail} />
       )}
       <DangerMarkers dangers={guidance.dangers} />
-      {position && (
+      {position && !guidance.hasArrived && (
         <UserPositionMarker
           coordinates={position}
           heading={guidance.isGpsLost ? undefined : (headingDeg ?? undefined)}

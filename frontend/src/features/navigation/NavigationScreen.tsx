@@ -5,8 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Chip } from '@/components/ui/Chip';
 import { Screen } from '@/components/ui/Screen';
+import { PreciseLocationBanner } from '@/features/location/PreciseLocationBanner';
 import { getPlaceHref } from '@/features/places/placeNavigation';
 import { KeepAwake } from '@/services/KeepAwake';
+import { useLocationAccess } from '@/services/location/useLocationAccess';
 import { goBackOrReplace } from '@/services/navigation';
 import { contentColumn, spacing } from '@/theme/metrics';
 
@@ -23,6 +25,8 @@ export function NavigationScreen(): ReactElement {
   const { t } = useTranslation('navigation');
   const insets = useSafeAreaInsets();
   const session = useNavigationSession();
+  // The session prompts for the permission by itself.
+  const { isApproximate } = useLocationAccess({ refetchOnMount: true });
   // Keeps the ended navigation on screen during the closing transition.
   const [finalGuidance, setFinalGuidance] = useState<Guidance | null>(null);
   const guidance = useGuidance() ?? finalGuidance;
@@ -49,7 +53,11 @@ export function NavigationScreen(): ReactElement {
     <Screen title={t('title')} edges={[]} fullWidth>
       {!guidance.hasArrived && <KeepAwake />}
       <View style={[styles.overlay, { paddingTop: insets.top + spacing.md }]}>
-        <InstructionCard guidance={guidance} />
+        {isApproximate ? (
+          <PreciseLocationBanner purpose="guidance" />
+        ) : (
+          <InstructionCard guidance={guidance} />
+        )}
         <View
           style={styles.controls}
           onLayout={({ nativeEvent }) => setNoticesTop(nativeEvent.layout.y)}

@@ -9,6 +9,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
 import { useUserLocation } from '@/features/location/useUserLocation';
+import { useLocationAccess } from '@/services/location/useLocationAccess';
 import { useLocale } from '@/i18n/useLocale';
 import {
   getNotificationPermission,
@@ -27,7 +28,9 @@ export function NotificationSettingsForm(): ReactElement {
   const { t } = useTranslation('notifications');
   const locale = useLocale();
   const { data: settings, error, refetch } = useSettingsQuery();
-  const { status: locationStatus, requestLocation } = useUserLocation();
+  const { status, requestLocation } = useUserLocation();
+  const { canAskAgain } = useLocationAccess();
+  const locationStatus = status === 'denied' && canAskAgain ? 'undetermined' : status;
   const permissionQuery = useQuery({
     queryKey: ['notificationPermission'],
     queryFn: getNotificationPermission,

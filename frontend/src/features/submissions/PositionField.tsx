@@ -13,7 +13,10 @@ import { Field } from '@/components/ui/Field';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TownSearch } from '@/features/filters/TownSearch';
-import { openAppSettings } from '@/services/openAppSettings';
+import { PreciseLocationBanner } from '@/features/location/PreciseLocationBanner';
+import { usePermissionAction } from '@/features/location/usePermissionAction';
+import { usePositionSource } from '@/services/location/positionSource';
+import { useLocationAccess } from '@/services/location/useLocationAccess';
 import { useServices } from '@/services/ServicesContext';
 import { CATEGORY_COLORS, CATEGORY_ICONS } from '@/theme/categories';
 import { radii, spacing } from '@/theme/metrics';
@@ -21,7 +24,7 @@ import { radii, spacing } from '@/theme/metrics';
 /** Without a network, a first satellite fix is slow. */
 const POSITION_TIMEOUT_MS = 45_000;
 
-type PositionFailure = 'denied' | 'unavailable' | 'abroad';
+type PositionFailure = 'denied' | 'approximate' | 'unavailable' | 'abroad';
 
 interface PositionFieldProps {
   value: Coordinates | null;
@@ -37,18 +40,18 @@ export function PositionField({
   error,
   onChange,
 }: PositionFieldProps): ReactElement {
-  const { t } = useTranslation(['submissions', 'location', 'common']);
+  const { t } = useTranslation(['submissions', 'location']);
   const { locationProvider } = useServices();
+  const { readFix } = usePositionSource();
+  const { isApproximate, requestPermission } = useLocationAccess();
   const [isSearchingTown, setIsSearchingTown] = useState(false);
 
   const positionRequest = useMutation({
     mutationFn: async (): Promise<Coordinates | PositionFailure> => {
       try {
-        if ((await locationProvider.requestPermission()) !== 'granted') return 'denied';
-        const { lon, lat } = await locationProvider.getCurrentPosition({
-          timeoutMs: POSITION_TIMEOUT_MS,
-          isPrecise: true,
-        });
+        if ((await requestPermission()) !== 'granted') return 'denied';
+        if ((await locationProvider.getAccess()).isApproximate) return 'approximate';
+        const { lon, lat } = await readFix({ timeoutMs: POSITION_TIMEOUT_MS, isPrecise: true });
         return isInBoundingBox({ lon, lat }, MAP_BBOX) ? { lon, lat } : 'abroad';
       } catch {
         return 'unavailable';
@@ -56,10 +59,7 @@ export function PositionField({
     },
   });
   const failure = typeof positionRequest.data === 'string' ? positionRequest.data : null;
-  const settingsAction = {
-    label: t('common:actions.openSettings'),
-    onPress: (): void => void openAppSettings(),
-  };
+  const permissionAction = usePermissionAction(requestPosition);
 
   function requestPosition(): void {
     positionRequest.mutate(undefined, {
@@ -110,11 +110,12 @@ export function PositionField({
         </View>
       </View>
       {error !== undefined && <Banner tone="danger" message={error} />}
-      {failure && (
+      {failure === 'approximate' && isApproximate && <PreciseLocationBanner purpose="pin" />}
+      {failure && failure !== 'approximate' && (
         <Banner
           icon="location-off"
           message={t(`position.${failure}`)}
-          action={failure === 'denied' ? settingsAction : undefined}
+          action={failure === 'denied' ? permissionAction : undefined}
         />
       )}
       <Sheet

@@ -8,6 +8,16 @@ export const location = defineMessages({
     unavailable: 'We can’t find your position. Check that location is turned on, or choose a town.',
     locating: 'Finding your position…',
     chooseTown: 'Choose a town',
+    allow: 'Allow',
+    lastKnownPosition: 'Your last known position',
+    approximate: {
+      title: 'Precise location is off',
+      guidance:
+        'Your phone only shares a rough area. Turn on precise location so we can guide you.',
+      emergency:
+        'This position may be far from where you are. Turn on precise location so rescuers can find you.',
+      pin: 'Your phone only shares a rough area. Turn on precise location, or pick the spot on the map.',
+    },
   },
   fr: {
     denied: 'Pour chercher par distance, autorisez la localisation ou choisissez une ville.',
@@ -17,5 +27,15 @@ export const location = defineMessages({
       'Position introuvable. Vérifiez que la localisation est activée, ou choisissez une ville.',
     locating: 'Recherche de votre position…',
     chooseTown: 'Choisir une ville',
+    allow: 'Autoriser',
+    lastKnownPosition: 'Votre dernière position connue',
+    approximate: {
+      title: 'Position exacte désactivée',
+      guidance:
+        'Votre téléphone ne donne qu’une zone approximative. Activez la position exacte pour suivre le guidage.',
+      emergency:
+        'Cette position peut être loin de vous. Activez la position exacte pour que les secours vous trouvent.',
+      pin: 'Votre téléphone ne donne qu’une zone approximative. Activez la position exacte, ou placez le point sur la carte.',
+    },
   },
 });

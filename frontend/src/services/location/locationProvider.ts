@@ -3,6 +3,20 @@ import type { TravelMode } from '@vadrouille/domain/routing/route';
 
 export type LocationPermission = 'undetermined' | 'granted' | 'denied';
 
+export interface LocationAccess {
+  permission: LocationPermission;
+  /** Whether a request would show the system prompt. Android shows it again after one refusal. */
+  canAskAgain: boolean;
+  /** The user allows only a position that is a few kilometers off. */
+  isApproximate: boolean;
+}
+
+export interface PositionListener {
+  onFix: (fix: PositionFix) => void;
+  /** Receives degrees clockwise from north, or null while the compass is not calibrated. */
+  onCompassHeading: (headingDeg: number | null) => void;
+}
+
 export interface PositionOptions {
   timeoutMs: number;
   /** Waits for a new satellite fix. The default may be a minute old and 100 m off. */
@@ -20,10 +34,14 @@ export interface WatchOptions {
 export interface LocationProvider {
   /** Never shows a system prompt. */
   getPermission(): Promise<LocationPermission>;
+  /** The permission with its details. Never shows a system prompt. */
+  getAccess(): Promise<LocationAccess>;
   /** Shows the system prompt, if the system still allows one. */
   requestPermission(): Promise<LocationPermission>;
   /** Rejects when there is no fix within `timeoutMs`. Requires a granted permission. */
   getCurrentPosition(options: PositionOptions): Promise<PositionFix>;
+  /** Delivers fixes in the foreground until the returned function is called. */
+  subscribeToPosition(listener: PositionListener): () => void;
   /**
    * Delivers about one fix a second, on phones also with the screen locked. There is one watch at
    * a time, which a second call replaces. Rejects without the permission or with location off.

@@ -1,13 +1,13 @@
-import { type ReactElement, useContext, useEffect, useState } from 'react';
+import { type ReactElement, useContext, useEffect, useRef } from 'react';
 import { Platform, View } from 'react-native';
-import { Marker } from 'react-native-maps';
+import { type MapMarker, Marker } from 'react-native-maps';
 
 import type { MapMarkerProps } from '../mapTypes';
 import { BearingContext, convertToLatLng } from './nativeCamera';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
-/** Time (ms) that a view is given to draw before Android stops taking a snapshot at every frame. */
-const VIEW_TRACKING_DURATION_MS = 500;
+/** Delays (ms) of Android's snapshots of a changed view. The second allows for a late icon font. */
+const REDRAW_DELAYS_MS = [0, 500];
 
 export function NativeMarker({
   coordinates,
@@ -19,28 +19,34 @@ export function NativeMarker({
   children,
 }: MapMarkerProps): ReactElement {
   const bearing = useContext(BearingContext);
-  const [drawnAppearanceKey, setDrawnAppearanceKey] = useState<string>();
+  const markerRef = useRef<MapMarker>(null);
+  // `tracksViewChanges` takes a snapshot only after a change of size or of a prop of the marker.
   useEffect(() => {
-    const timer = setTimeout(() => setDrawnAppearanceKey(appearanceKey), VIEW_TRACKING_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [appearanceKey]);
+    if (Platform.OS !== 'android') return undefined;
+    const timers = REDRAW_DELAYS_MS.map((delayMs) =>
+      setTimeout(() => markerRef.current?.redraw(), delayMs),
+    );
+    return (): void => timers.forEach(clearTimeout);
+  }, [appearanceKey, label]);
 
   // MapKit ignores `flat` and `rotation`, but draws the view live, so the view itself is rotated.
   const viewRotation = Platform.OS === 'ios' && heading !== undefined ? heading - bearing : 0;
   return (
     <Marker
+      ref={markerRef}
       coordinate={convertToLatLng(coordinates)}
       anchor={CENTER_ANCHOR}
       flat={heading !== undefined}
       rotation={heading ?? 0}
       zIndex={zIndex}
-      tracksViewChanges={drawnAppearanceKey !== appearanceKey}
+      tracksViewChanges={false}
       accessibilityLabel={label}
       stopPropagation={onPress !== undefined}
       onPress={onPress && (() => onPress())}
     >
       <View
-        accessible
+        accessible={label !== undefined}
+        aria-hidden={label === undefined}
         accessibilityRole={onPress ? 'button' : 'image'}
         accessibilityLabel={label}
         onAccessibilityTap={onPress}

@@ -50,7 +50,7 @@ export function WebMarker({
         {children}
       </PressableScale>
     ) : (
-      <View role="img" aria-label={label}>
+      <View role="img" aria-label={label} aria-hidden={label === undefined}>
         {children}
       </View>
     ),

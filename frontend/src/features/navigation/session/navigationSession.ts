@@ -7,6 +7,7 @@ import { getLocale } from '@/i18n/getLocale';
 import { i18n } from '@/i18n/i18n';
 import { createApiClient } from '@/services/api/apiClient';
 import { createUuid } from '@/services/createUuid';
+import { getPositionSource } from '@/services/location/positionSource';
 import type { AppServices } from '@/services/ServicesContext';
 import { prepareSpeech, stopSpeech } from '@/services/speech/speech';
 import { hydratePersistedStores } from '@/services/storage/createPersistedStore';
@@ -105,7 +106,10 @@ function createNavigationSession(services: AppServices): NavigationSession {
     return locationProvider.startPositionWatch({
       mode: plan.kind === 'route' ? plan.route.mode : 'walk',
       notification: { title: plan.destination.name, body: t('notification') },
-      onFix: (fix) => controller?.handleFix(fix),
+      onFix: (fix) => {
+        getPositionSource(services).recordFix(fix);
+        controller?.handleFix(fix);
+      },
     });
   }
 
