@@ -45,6 +45,11 @@ export async function createProductionDependencies(
     sponsors,
     trustedProxies: config.TRUST_PROXY,
     publicUrl: config.PUBLIC_URL,
+    phoneApps: {
+      iosAppId: config.IOS_APP_ID,
+      androidPackage: config.ANDROID_PACKAGE,
+      androidFingerprints: config.ANDROID_CERT_FINGERPRINTS,
+    },
     webDirectory: WEB_DIRECTORY,
     isDemoCatalogue: false,
   };

@@ -7,6 +7,7 @@ import type { Database } from './infrastructure/database/database';
 import type { Mailer } from './infrastructure/mail/mailer';
 import type { ObjectStorage } from './infrastructure/object-storage/object-storage';
 import type { Sponsor } from './modules/ads/load-sponsors';
+import type { PhoneApps } from './modules/link-previews/app-links.routes';
 import type { PushGateway } from './modules/notifications/push-gateway';
 import type { SubmissionChecker } from './modules/submissions/check/submission-checker';
 
@@ -31,6 +32,7 @@ export interface ServerDependencies {
   trustedProxies: string[];
   /** The public origin, for the absolute URLs of link previews. */
   publicUrl?: string;
+  phoneApps?: PhoneApps;
   /** Directory of the web build. Without it, the server answers API requests only. */
   webDirectory?: string;
   /** Reported to the app, which then labels the catalogue as demo data. */

@@ -1,6 +1,7 @@
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
+import { registerAppLinkRoutes } from '../modules/link-previews/app-links.routes';
 import { registerLinkPreviewRoute } from '../modules/link-previews/link-preview.routes';
 import type { ServerDependencies } from '../server-dependencies';
 import { createBundleCompressor } from './compressed-bundles';
@@ -24,7 +25,8 @@ export async function registerWebApp(
   server: FastifyInstance,
   dependencies: ServerDependencies,
 ): Promise<void> {
-  const { webDirectory } = dependencies;
+  const { webDirectory, phoneApps } = dependencies;
+  if (phoneApps) registerAppLinkRoutes(server, phoneApps);
   if (webDirectory) {
     const compressBundle = createBundleCompressor();
     server.addHook('onRoute', (route) => {

@@ -85,6 +85,26 @@ export const serverConfigSchema = z.object({
   OPERATOR_EMAIL: z.email().optional(),
   HOSTING_PROVIDER: z.string().optional(),
   SPONSORS_FILE: z.string().optional(),
+  IOS_APP_ID: z
+    .string()
+    .regex(/^[0-9A-Z]{10}\.[\w.-]+$/, 'must be <team id>.<bundle identifier>')
+    .optional(),
+  ANDROID_PACKAGE: z.string().default('app.vadrouille'),
+  ANDROID_CERT_FINGERPRINTS: z
+    .string()
+    .transform((list) => list.toUpperCase().split(','))
+    .pipe(
+      z.array(
+        z
+          .string()
+          .trim()
+          .regex(
+            /^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/,
+            'must be comma-separated SHA-256 fingerprints, such as AB:CD:…',
+          ),
+      ),
+    )
+    .optional(),
   RUN_JOBS: z.stringbool(describeFormat('must be true or false')).default(true),
   METRICS_HOST: z.string().default('127.0.0.1'),
   METRICS_PORT: createPortSchema(1).optional(),
