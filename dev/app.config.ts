@@ -10,6 +10,8 @@ const productionConfig = JSON.parse(
 const config: ExpoConfig = {
   ...productionConfig,
   name: `${appJson.expo.name} Dev`,
+  // The QR code of `npm run dev` opens the scheme `exp+<slug>`.
+  slug: `${appJson.expo.slug}-dev`,
   scheme: `${appJson.expo.scheme}-dev`,
   ios: { ...productionConfig.ios, bundleIdentifier: `${appJson.expo.ios.bundleIdentifier}.dev` },
   android: { ...productionConfig.android, package: `${appJson.expo.android.package}.dev` },

@@ -1,5 +1,5 @@
 import type { ConfigContext, ExpoConfig } from 'expo/config';
-import { withAndroidManifest, withInfoPlist } from 'expo/config-plugins';
+import { withAndroidManifest, withInfoPlist, withPlugins } from 'expo/config-plugins';
 
 function assertApiUrl<ModConfig>(modConfig: ModConfig): ModConfig {
   if (!process.env.EXPO_PUBLIC_API_URL?.startsWith('https://')) {
@@ -19,9 +19,30 @@ function assertAndroidMapKey<ModConfig>(modConfig: ModConfig): ModConfig {
   return modConfig;
 }
 
+/** Opens the server's links to places in the app. The server confirms it under `/.well-known`. */
+function withAppLinks(config: ExpoConfig): ExpoConfig {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  if (!apiUrl?.startsWith('https://')) return config;
+  const host = new URL(apiUrl).hostname;
+  const intentFilter = {
+    action: 'VIEW',
+    autoVerify: true,
+    category: ['BROWSABLE', 'DEFAULT'],
+    data: [{ scheme: 'https', host, pathPrefix: '/place/' }],
+  };
+  return {
+    ...config,
+    ios: { ...config.ios, associatedDomains: [`applinks:${host}`] },
+    android: { ...config.android, intentFilters: [intentFilter] },
+  };
+}
+
 /** Extends app.json. Mods run when a native project is generated, not for `expo export`. */
 export default function createConfig({ config }: ConfigContext): ExpoConfig {
-  const androidConfig = withAndroidManifest(config as ExpoConfig, (modConfig) =>
+  const releaseConfig = withPlugins(withAppLinks(config as ExpoConfig), [
+    ['./plugins/withNativeCrashReports', { apiKey: process.env.EXPO_PUBLIC_BUGSNAG_API_KEY }],
+  ]);
+  const androidConfig = withAndroidManifest(releaseConfig, (modConfig) =>
     assertAndroidMapKey(assertApiUrl(modConfig)),
   );
   return withInfoPlist(androidConfig, assertApiUrl);
