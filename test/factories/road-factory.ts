@@ -13,15 +13,23 @@ function createNode(point: string) {
 
 type Road = [points: string, highway: string, tags?: Record<string, string>];
 
-/** Encodes ways numbered from `firstWayId`, with their nodes except `missingPoint`. */
-export function encodeRoads(roads: Road[], { firstWayId = 1, missingPoint = '' } = {}) {
+/**
+ * Encodes ways numbered from `firstWayId`, with their nodes except `missingPoint`. An empty `highway`
+ * gives no such tag. `nodeTags` is keyed by point.
+ */
+export function encodeRoads(
+  roads: Road[],
+  { firstWayId = 1, missingPoint = '', nodeTags = {} as Record<string, Road[2]> } = {},
+) {
   const points = new Set(roads.flatMap(([wayPoints]) => wayPoints.split(' ')));
   points.delete(missingPoint);
   return encodeOsmPbf({
-    nodes: [...points].map(createNode).sort((left, right) => left.id - right.id),
+    nodes: [...points]
+      .map((point) => ({ ...createNode(point), tags: nodeTags[point] }))
+      .sort((left, right) => left.id - right.id),
     ways: roads.map(([wayPoints, highway, tags], index) => ({
       id: firstWayId + index,
-      tags: { highway, ...tags },
+      tags: { ...(highway && { highway }), ...tags },
       nodeIds: wayPoints.split(' ').map((point) => createNode(point).id),
     })),
   });
@@ -32,7 +40,11 @@ export function requestRoute(server: FastifyInstance, from: string, to: string, 
   return server.inject({ url: '/route', query: { mode: 'car', ...ends, ...query } });
 }
 
-export function requestStopOrder(server: FastifyInstance, points: string[]) {
+export function requestStopOrder(server: FastifyInstance, points: string[], options = {}) {
   const stops = points.map(createNode).map(({ lon, lat }) => ({ lon, lat }));
-  return server.inject({ method: 'POST', url: '/route/stop-order', payload: { stops } });
+  return server.inject({
+    method: 'POST',
+    url: '/route/stop-order',
+    payload: { stops, ...options },
+  });
 }

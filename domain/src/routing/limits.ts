@@ -12,3 +12,6 @@ export const MAX_ORIGIN_GAP_M = 2000;
 
 /** A destination farther than this from a usable way is out of coverage. */
 export const MAX_DESTINATION_GAP_M: Record<TravelMode, number> = { walk: 2000, car: 5000 };
+
+/** A shorter distance between a route and its requested start or end is not mentioned. */
+export const MIN_REPORTED_GAP_M = 50;

@@ -8,6 +8,15 @@ export const TRAVEL_MODES = ['walk', 'car'] as const;
 export const travelModeSchema = z.enum(TRAVEL_MODES);
 export type TravelMode = z.infer<typeof travelModeSchema>;
 
+export const ROUTE_AVOIDANCES = ['toll', 'ferry', 'motorway'] as const;
+export const routeAvoidanceSchema = z.enum(ROUTE_AVOIDANCES);
+export type RouteAvoidance = z.infer<typeof routeAvoidanceSchema>;
+
+export const travelDateSchema = z.iso
+  .date()
+  .optional()
+  .describe('The day of travel, whose closures apply. Defaults to today in Europe/Paris.');
+
 export const routeQuerySchema = z.object({
   from: pointQuerySchema.describe('lon,lat'),
   to: pointQuerySchema.describe('lon,lat'),
@@ -23,6 +32,13 @@ export const routeQuerySchema = z.object({
     .preprocess((value) => (value === '' ? NaN : value), z.coerce.number().min(0).max(360))
     .optional()
     .describe('The course of a moving car, in degrees clockwise from north.'),
+  date: travelDateSchema,
+  avoid: z
+    .string()
+    .transform((text) => text.split(',').filter(Boolean))
+    .pipe(z.array(routeAvoidanceSchema))
+    .optional()
+    .describe('Any of `toll,ferry,motorway`. `warnings` names those that cannot be avoided.'),
 });
 export type RouteQuery = z.infer<typeof routeQuerySchema>;
 
@@ -62,8 +78,21 @@ const maneuverSchema = z.object({
 });
 export type Maneuver = z.infer<typeof maneuverSchema>;
 
-/** `demanding_path` is a mountain path of grade T3. */
-export const ROUTE_WARNINGS = ['demanding_path', 'ferry', 'toll'] as const;
+/** From the most serious. */
+export const ROUTE_WARNINGS = [
+  // The sea covers a part of the route at high tide.
+  'tidal',
+  // The origin is on a way that is closed on the day of travel.
+  'closed_origin',
+  // A mountain path of grade T3.
+  'demanding_path',
+  // A part is closed for some hours of the day, or in conditions such as snow.
+  'restricted',
+  'ferry',
+  'toll',
+  // Reported only when `avoid` names it.
+  'motorway',
+] as const;
 export type RouteWarning = (typeof ROUTE_WARNINGS)[number];
 
 export const routeSchema = z.object({
@@ -77,6 +106,12 @@ export const routeSchema = z.object({
   maneuvers: z.array(maneuverSchema).describe('From `depart` to `arrive`.'),
   originGapM: z.number().describe('The straight distance from `from` to the start of the line.'),
   destinationGapM: z.number().describe('The straight distance from the end of the line to `to`.'),
+  destinationObstacle: z
+    .enum(['water', 'closure'])
+    .optional()
+    .describe('What lies between the end of the line and `to`, when the rest is not a plain walk.'),
+  avoidsClosure: z.boolean().optional().describe('A quicker way is closed on `date`.'),
+  date: z.iso.date().optional().describe('The day of travel.'),
   gainM: z.number().nullable().describe('The climb of a walk, where fine elevation is held.'),
   warnings: z.array(z.enum(ROUTE_WARNINGS)),
   isDemo: z.boolean().describe('The road network is generated, and its roads do not exist.'),
@@ -84,13 +119,14 @@ export const routeSchema = z.object({
 export type Route = z.infer<typeof routeSchema>;
 
 /**
- * The `error.code` values of `GET /route`. The first three have status 422 and the others 503.
+ * The `error.code` values of `GET /route`. The first four have status 422 and the others 503.
  * With `no_route`, `error.fields` maps `from`, `to` or both to `out_of_coverage`.
  */
 export const ROUTE_ERROR_CODES = [
   'no_route',
   'route_too_long',
   'route_unconnected',
+  'route_closed',
   'routing_busy',
   'routing_unavailable',
 ] as const;

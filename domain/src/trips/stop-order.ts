@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { latSchema, lonSchema } from '../geo/geo-query';
+import { ROUTE_AVOIDANCES, routeAvoidanceSchema, travelDateSchema } from '../routing/route';
 import { ORDERED_STOP_MIN_COUNT, TRIP_STOP_MAX_COUNT } from './limits';
 
 export const stopOrderRequestSchema = z.object({
@@ -8,7 +9,10 @@ export const stopOrderRequestSchema = z.object({
     .array(z.object({ lon: lonSchema, lat: latSchema }))
     .min(ORDERED_STOP_MIN_COUNT)
     .max(TRIP_STOP_MAX_COUNT),
+  date: travelDateSchema,
+  avoid: z.array(routeAvoidanceSchema).max(ROUTE_AVOIDANCES.length).optional(),
 });
+export type StopOrderRequest = z.infer<typeof stopOrderRequestSchema>;
 
 export const stopOrderSchema = z.object({
   order: z.array(z.int()).describe('Each index of `stops` once, starting with 0.'),

@@ -9,6 +9,7 @@ import { ROUTING_BBOX } from '@vadrouille/domain/routing/limits';
 
 import { forkEntryPoint } from '../../infrastructure/child-processes';
 import { createValhallaConfig } from '../../modules/routing/engine/valhalla-config';
+import { getRestrictedWaysPath } from '../../modules/routing/routing-directories';
 import { encodeOsmPbf } from '../osm/pbf/encode-osm-pbf';
 import { ImportError } from '../pipeline/import-error';
 import type { NetworkJob, NetworkSource } from './prepare-network.main';
@@ -107,8 +108,9 @@ export async function buildGraph(
   await writeFile(configPath, JSON.stringify({ ...config, logging: { type: 'std_err' } }));
   await writeFile(countryPath, encodeCountry());
 
+  const restrictedWaysPath = getRestrictedWaysPath(graphDirectory);
   const results = await Promise.allSettled([
-    prepareNetwork({ sources, outputPath: networkPath }, signal),
+    prepareNetwork({ sources, outputPath: networkPath, restrictedWaysPath }, signal),
     runProgram('valhalla_build_admins', ['--config', configPath, countryPath], signal),
   ]);
   for (const result of results) if (result.status === 'rejected') throw result.reason;

@@ -1,89 +1,100 @@
 import { createReadStream } from 'node:fs';
-import { appendFile, rename, rm, writeFile } from 'node:fs/promises';
+import { type FileHandle, open, rename, rm, writeFile } from 'node:fs/promises';
 
+import { decodeBlock, type OsmBlock } from '../osm/pbf/decode-block';
 import {
   BLOCK_ELEMENT_COUNT,
   encodeOsmElements,
   encodeOsmPbf,
   type NodeInput,
-  type RelationInput,
   type WayInput,
 } from '../osm/pbf/encode-osm-pbf';
-import type { ElementLookup } from '../osm/pbf/osm-elements';
-import { readOsmFile } from '../osm/pbf/read-osm-file';
+import { IdSet } from '../osm/pbf/id-set';
+import { UNITS_PER_DEGREE } from '../osm/pbf/osm-elements';
+import { type BlobLocation, listBlobs, readBlob } from '../osm/pbf/read-blobs';
+import { decodeBlobs } from '../osm/pbf/read-osm-file';
 import { convertWayTags, isRoutingNode, isRoutingWay } from './routing-tags';
 
-function sortIds(idLists: readonly Float64Array[]): Float64Array {
-  const ids = new Float64Array(idLists.reduce((count, { length }) => count + length, 0));
-  let offset = 0;
-  for (const list of idLists) {
-    ids.set(list, offset);
-    offset += list.length;
+/** Counts the leading blobs that hold nodes, by bisection. The last may also hold ways. */
+async function countNodeBlobs(file: FileHandle, blobs: readonly BlobLocation[]): Promise<number> {
+  let [low, high] = [0, blobs.length];
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    const { nodeGroups } = decodeBlock(await readBlob(file, blobs[middle] as BlobLocation));
+    if (nodeGroups.length > 0) low = middle + 1;
+    else high = middle;
   }
-  return ids.sort();
+  return low;
 }
 
-function* encodeNodeBlocks(
-  sortedIds: Float64Array,
-  findNode: (id: number) => NodeInput | undefined,
-): Generator<Buffer> {
+/** Adds the nodes of each encoded way to `nodeIds`. */
+async function* encodeWaysAndRelations(
+  blocks: AsyncIterable<OsmBlock>,
+  nodeIds: IdSet,
+): AsyncGenerator<Buffer> {
+  const ways: WayInput[] = [];
+  for await (const block of blocks) {
+    for (const decodeWay of block.wayDecoders) {
+      const way = decodeWay();
+      if (!isRoutingWay(way.tags)) continue;
+      ways.push({ ...way, tags: convertWayTags(way.tags) });
+      for (const id of way.nodeIds) nodeIds.add(id);
+    }
+    const relations = block.relations
+      .filter(({ tags }) => tags.get('type')?.startsWith('restriction'))
+      .map((relation) => ({ ...relation, tags: Object.fromEntries(relation.tags) }));
+    if (ways.length >= BLOCK_ELEMENT_COUNT / 2 || relations.length > 0) {
+      yield encodeOsmElements({ ways: ways.splice(0), relations });
+    }
+  }
+  yield encodeOsmElements({ ways });
+}
+
+async function* encodeNodes(
+  blocks: AsyncIterable<OsmBlock>,
+  nodeIds: IdSet,
+): AsyncGenerator<Buffer> {
   const nodes: NodeInput[] = [];
-  let previousId: number | undefined;
-  for (const id of sortedIds) {
-    const node = id === previousId ? undefined : findNode(id);
-    previousId = id;
-    if (node) nodes.push(node);
-    if (nodes.length === BLOCK_ELEMENT_COUNT) yield encodeOsmElements({ nodes: nodes.splice(0) });
+  for await (const { nodeGroups, taggedNodes } of blocks) {
+    const routingNodes = taggedNodes.filter(({ tags }) => isRoutingNode(tags));
+    const nodeTags = new Map(routingNodes.map(({ id, tags }) => [id, Object.fromEntries(tags)]));
+    for (const { ids, lons, lats } of nodeGroups) {
+      ids.forEach((id, index) => {
+        if (!nodeIds.has(id)) return;
+        const lon = (lons[index] as number) / UNITS_PER_DEGREE;
+        const lat = (lats[index] as number) / UNITS_PER_DEGREE;
+        nodes.push({ id, lon, lat, tags: nodeTags.get(id) });
+      });
+    }
+    if (nodes.length >= BLOCK_ELEMENT_COUNT / 2)
+      yield encodeOsmElements({ nodes: nodes.splice(0) });
   }
   yield encodeOsmElements({ nodes });
 }
 
-/** Writes the roads, paths, ferries and turn restrictions of an extract to `networkPath`. */
+/**
+ * Writes the roads, paths, ferries and turn restrictions of a sorted extract to `networkPath`. The
+ * ways are read before the nodes, so that memory holds no position, and only the ids that they use.
+ */
 export async function extractNetwork(extractPath: string, networkPath: string): Promise<void> {
-  // Nodes come first in a file, but only the ways tell which ones are needed.
   const [temporaryPath, waysPath] = [`${networkPath}.tmp`, `${networkPath}.ways.tmp`];
-  const nodeTags = new Map<number, Record<string, string>>();
-  const nodeIdLists: Float64Array[] = [];
-  const ways: WayInput[] = [];
-  const relations: RelationInput[] = [];
-  let elements: ElementLookup | undefined;
+  const file = await open(extractPath);
+  try {
+    const blobs = (await listBlobs(file)).slice(1);
+    const nodeBlobCount = await countNodeBlobs(file, blobs);
+    const nodeIds = new IdSet();
+    const wayBlocks = decodeBlobs(file, blobs.slice(Math.max(nodeBlobCount - 1, 0)), decodeBlock);
+    await writeFile(waysPath, encodeWaysAndRelations(wayBlocks, nodeIds));
 
-  async function flushWays(): Promise<void> {
-    nodeIdLists.push(Float64Array.from(ways.flatMap(({ nodeIds }) => nodeIds)));
-    await appendFile(waysPath, encodeOsmElements({ ways: ways.splice(0) }));
+    async function* encodeNetwork(): AsyncGenerator<Buffer> {
+      yield encodeOsmPbf({});
+      yield* encodeNodes(decodeBlobs(file, blobs.slice(0, nodeBlobCount), decodeBlock), nodeIds);
+      yield* createReadStream(waysPath);
+    }
+    await writeFile(temporaryPath, encodeNetwork(), { flush: true });
+  } finally {
+    await file.close();
   }
-
-  function findNode(id: number): NodeInput | undefined {
-    const position = elements?.findPosition(id);
-    return position && { id, lon: position[0], lat: position[1], tags: nodeTags.get(id) };
-  }
-
-  async function* encodeNetwork(): AsyncGenerator<Buffer> {
-    yield encodeOsmPbf({});
-    yield* encodeNodeBlocks(sortIds(nodeIdLists.splice(0)), findNode);
-    yield* createReadStream(waysPath);
-    yield encodeOsmElements({ relations });
-  }
-
-  await writeFile(waysPath, '');
-  await readOsmFile(extractPath, {
-    selectRelation: ({ tags }) => tags.get('type')?.startsWith('restriction') ?? false,
-    onNode({ id, tags }) {
-      if (isRoutingNode(tags)) nodeTags.set(id, Object.fromEntries(tags));
-    },
-    onWay(way, lookup) {
-      elements = lookup;
-      if (isRoutingWay(way.tags)) ways.push({ ...way, tags: convertWayTags(way.tags) });
-    },
-    onRelation(relation) {
-      relations.push({ ...relation, tags: Object.fromEntries(relation.tags) });
-    },
-    async flushOutput() {
-      if (ways.length >= BLOCK_ELEMENT_COUNT / 2) await flushWays();
-    },
-  });
-  await flushWays();
-  await writeFile(temporaryPath, encodeNetwork(), { flush: true });
   await rename(temporaryPath, networkPath);
   await rm(waysPath);
 }

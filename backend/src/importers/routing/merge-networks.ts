@@ -1,5 +1,6 @@
 import { appendFile, open, writeFile } from 'node:fs/promises';
 
+import type { RestrictedWay } from '../../modules/routing/closures/access-rules';
 import { decodeBlock } from '../osm/pbf/decode-block';
 import {
   encodeOsmElements,
@@ -13,11 +14,17 @@ import { UNITS_PER_DEGREE } from '../osm/pbf/osm-elements';
 import { listBlobs } from '../osm/pbf/read-blobs';
 import { decodeBlobs } from '../osm/pbf/read-osm-file';
 import { ImportError } from '../pipeline/import-error';
+import { parseRestrictions } from './parse-restrictions';
 
 export interface NetworkFile {
   networkPath: string;
   /** Added to every id. Only files of equal offset share elements. */
   idOffset: number;
+}
+
+export interface MergedNetwork {
+  wayCount: number;
+  restrictedWays: RestrictedWay[];
 }
 
 interface Elements {
@@ -120,19 +127,29 @@ function selectWay(copies: readonly WayInput[], nodeIndex: NodeIndex): WayInput 
 }
 
 /**
- * Writes each element of `files` once, from the first file that holds it, and returns the number
- * of ways. Given overlapping files, Valhalla would double their roads and distort travel times.
+ * Writes each element of `files` once, from the first file that holds it. Given overlapping files,
+ * Valhalla would double their roads and distort travel times.
  */
 export async function mergeNetworks(
   files: readonly NetworkFile[],
   outputPath: string,
-): Promise<number> {
+): Promise<MergedNetwork> {
   const cursors = files.map((file): Cursor => ({
     blocks: readBlocks(file),
     elements: { nodes: [], ways: [], relations: [] },
   }));
   const nodeIndex = new NodeIndex();
+  const restrictedWays: RestrictedWay[] = [];
   let wayCount = 0;
+
+  function collectRestrictions(element: NodeInput | WayInput): void {
+    const restrictions = element.tags && parseRestrictions(element.tags);
+    if (!restrictions) return;
+    const { graphTags, ...way } = restrictions;
+    const nodeIds = 'nodeIds' in element ? element.nodeIds : [element.id];
+    restrictedWays.push({ ...way, positions: nodeIds.map((id) => nodeIndex.findPosition(id)!) });
+    element.tags = graphTags;
+  }
 
   await writeFile(outputPath, encodeOsmPbf({}));
   for await (const batch of mergeElements(cursors, ({ nodes }) => nodes)) {
@@ -142,16 +159,18 @@ export async function mergeNetworks(
       lons: new Float64Array(nodes.map(({ lon }) => Math.round(lon * UNITS_PER_DEGREE))),
       lats: new Float64Array(nodes.map(({ lat }) => Math.round(lat * UNITS_PER_DEGREE))),
     });
+    nodes.forEach(collectRestrictions);
     await appendFile(outputPath, encodeOsmElements({ nodes }));
   }
   for await (const batch of mergeElements(cursors, ({ ways }) => ways)) {
     const ways = batch.flatMap((copies) => selectWay(copies, nodeIndex) ?? []);
     wayCount += ways.length;
+    ways.forEach(collectRestrictions);
     await appendFile(outputPath, encodeOsmElements({ ways }));
   }
   for await (const batch of mergeElements(cursors, ({ relations }) => relations)) {
     const relations = batch.map(([relation]) => relation);
     await appendFile(outputPath, encodeOsmElements({ relations }));
   }
-  return wayCount;
+  return { wayCount, restrictedWays };
 }

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
-import { rm } from 'node:fs/promises';
+import { rm, writeFile } from 'node:fs/promises';
 
 import { runEntryPoint } from '../../infrastructure/operator-error';
 import { extractNetwork } from './extract-network';
@@ -15,12 +15,16 @@ export interface NetworkSource extends NetworkFile {
 export interface NetworkJob {
   sources: readonly NetworkSource[];
   outputPath: string;
+  restrictedWaysPath: string;
 }
 
 await runEntryPoint(async () => {
-  const [{ sources, outputPath }] = (await once(process, 'message')) as [NetworkJob];
+  const [job] = (await once(process, 'message')) as [NetworkJob];
+  const { sources, outputPath } = job;
   for (const { extractPath, networkPath } of sources) {
     if (!existsSync(networkPath)) await extractNetwork(extractPath, networkPath);
   }
-  if ((await mergeNetworks(sources, outputPath)) === 0) await rm(outputPath);
+  const { wayCount, restrictedWays } = await mergeNetworks(sources, outputPath);
+  await writeFile(job.restrictedWaysPath, JSON.stringify(restrictedWays));
+  if (wayCount === 0) await rm(outputPath);
 });

@@ -1,35 +1,26 @@
-import polyline from '@googlemaps/polyline-codec';
-import { computeDistanceM, type Coordinates } from '@vadrouille/domain/geo/coordinates';
-import {
-  type Route,
-  ROUTE_WARNINGS,
-  type RouteQuery,
-  type RouteWarning,
-} from '@vadrouille/domain/routing/route';
+import { computeDistanceM } from '@vadrouille/domain/geo/coordinates';
+import { type Route, ROUTE_WARNINGS, type RouteWarning } from '@vadrouille/domain/routing/route';
 import {
   getCoordinates,
   type MeasuredSegment,
   measureTrack,
 } from '@vadrouille/domain/trails/track';
 
-import type { ElevationFiller } from '../trails/fill-elevation';
+import { findOpenLeg } from './closures/find-open-leg';
 import { convertManeuver } from './convert-maneuver';
-import type { CallValhalla } from './engine/valhalla-api';
-import { findLeg } from './find-leg';
+import { measureGap } from './measure-gap';
 import { measureWalk } from './measure-walk';
-
-const SHAPE_DECIMAL_COUNT = 6;
+import type { RoutingContext } from './routing-context';
+import type { DatedRouteQuery } from './valhalla-request';
 
 export async function computeRoute(
-  callValhalla: CallValhalla,
-  readFiller: () => Promise<ElevationFiller>,
-  query: RouteQuery & Pick<Route, 'isDemo'>,
+  context: RoutingContext,
+  query: DatedRouteQuery & Pick<Route, 'isDemo'>,
 ): Promise<Route> {
-  const { from, to, mode } = query;
-  const leg = await findLeg(callValhalla, query);
-  const coordinates = polyline
-    .decode(leg.shape, SHAPE_DECIMAL_COUNT)
-    .map(([lat, lon]): [number, number] => [lon, lat]);
+  const { callValhalla, readFiller } = context;
+  const { from, mode, date, avoid = [] } = query;
+  const { leg, line: coordinates, segments, ...closure } = await findOpenLeg(context, query);
+  const gap = await measureGap(context, { ...query, from: getCoordinates(coordinates.at(-1)!) });
   const [line] = measureTrack([coordinates]) as [MeasuredSegment];
   const walk =
     mode === 'walk' ? await measureWalk(callValhalla, await readFiller(), leg, line) : undefined;
@@ -40,20 +31,26 @@ export async function computeRoute(
     return convertManeuver(maneuver, endM - startM, walk?.durationsS[index] ?? maneuver.time);
   });
   const hasWarning: Record<RouteWarning, boolean> = {
+    tidal: gap.isTidal || segments.some(({ way }) => way.isTidal),
+    closed_origin: closure.closedSegments.length > 0,
     demanding_path: walk?.hasDemandingPath ?? false,
+    restricted: segments.some(({ access }) => access === 'restricted'),
     ferry: leg.summary.has_ferry,
     toll: mode === 'car' && leg.summary.has_toll,
+    motorway: mode === 'car' && leg.summary.has_highway && avoid.includes('motorway'),
   };
-  const measureGapM = (position: Coordinates, pointIndex: number): number =>
-    Math.round(computeDistanceM(position, getCoordinates(coordinates.at(pointIndex) ?? [0, 0])));
+  const waterObstacle = gap.isAcrossWater ? 'water' : undefined;
   return {
     mode,
     distanceM: maneuvers.reduce((sum, { distanceM }) => sum + distanceM, 0),
     durationS: maneuvers.reduce((sum, { durationS }) => sum + durationS, 0),
     geometry: { type: 'LineString', coordinates },
     maneuvers,
-    originGapM: measureGapM(from, 0),
-    destinationGapM: measureGapM(to, -1),
+    originGapM: Math.round(computeDistanceM(from, getCoordinates(coordinates[0]!))),
+    destinationGapM: Math.round(gap.lengthM),
+    destinationObstacle: closure.endsAtClosure ? 'closure' : waterObstacle,
+    avoidsClosure: closure.avoidsClosure,
+    date,
     gainM: walk?.gainM ?? null,
     warnings: ROUTE_WARNINGS.filter((warning) => hasWarning[warning]),
     isDemo: query.isDemo,

@@ -18,24 +18,25 @@ import {
   type ValhallaReplies,
 } from './engine/valhalla-api';
 import { createCoverageError, ROUTE_ENDS, type RouteEnd, RouteError } from './route-error';
-import { createRouteRequest } from './valhalla-request';
+import { createExcludedLocations, createRouteRequest, listCostings } from './valhalla-request';
 
 /** Valhalla's codes for unconnected regions, no edge near a location, and no path. */
 const NO_PATH_ERROR_CODES = [170, 171, 442];
 
-export function isNoPathError(error: unknown): boolean {
-  return error instanceof ValhallaError && NO_PATH_ERROR_CODES.includes(error.code ?? 0);
+/** Rethrows any other error. */
+export function ignoreNoPath(error: unknown): undefined {
+  if (error instanceof ValhallaError && NO_PATH_ERROR_CODES.includes(error.code ?? 0)) return;
+  throw error;
 }
 
-export function hasEdgeWithin(
+export function findEdgeWithin(
   location: ValhallaReplies['locate'][number] | undefined,
   position: Coordinates,
   maxGapM: number,
-): boolean {
-  return (location?.edges ?? []).some(
-    ({ correlated_lon: lon, correlated_lat: lat }) =>
-      computeDistanceM(position, { lon, lat }) <= maxGapM,
-  );
+): Coordinates | undefined {
+  return (location?.edges ?? [])
+    .map(({ correlated_lon: lon, correlated_lat: lat }) => ({ lon, lat }))
+    .find((point) => computeDistanceM(position, point) <= maxGapM);
 }
 
 function assertCoverage(isCovered: (end: RouteEnd, index: number) => boolean): void {
@@ -43,23 +44,40 @@ function assertCoverage(isCovered: (end: RouteEnd, index: number) => boolean): v
   if (uncoveredEnds.length > 0) throw createCoverageError(uncoveredEnds);
 }
 
-/** Throws a `RouteError` for the first that applies: out of coverage, too long, unconnected. */
-export async function findLeg(callValhalla: CallValhalla, query: RouteQuery): Promise<ValhallaLeg> {
-  const { from, to, mode } = query;
-  assertCoverage((end) => isInBoundingBox(query[end], ROUTING_BBOX));
-  const request = createRouteRequest(query);
-  const isTooLong = computeDistanceM(from, to) > MAX_ROUTE_SPAN_M[mode];
-  try {
-    if (!isTooLong) return (await callValhalla('route', request)).trip.legs[0];
-  } catch (error) {
-    if (!isNoPathError(error)) throw error;
-  }
+function isTooLong({ from, to, mode }: RouteQuery): boolean {
+  return computeDistanceM(from, to) > MAX_ROUTE_SPAN_M[mode];
+}
 
-  const locations = await callValhalla('locate', request);
+/** Finds a leg that passes none of `exclusions`. */
+export async function findLeg(
+  callValhalla: CallValhalla,
+  query: RouteQuery,
+  exclusions: readonly Coordinates[] = [],
+): Promise<ValhallaLeg | undefined> {
+  assertCoverage((end) => isInBoundingBox(query[end], ROUTING_BBOX));
+  if (isTooLong(query)) return undefined;
+  for (const costing of listCostings(query.mode, query.avoid)) {
+    const reply = await callValhalla('route', {
+      ...createRouteRequest(query),
+      ...costing,
+      exclude_locations: createExcludedLocations(exclusions),
+    }).catch(ignoreNoPath);
+    if (reply) return reply.trip.legs[0];
+  }
+  return undefined;
+}
+
+/** Throws a `RouteError` for the first that applies: out of coverage, too long, unconnected. */
+export async function throwNoPathError(
+  callValhalla: CallValhalla,
+  query: RouteQuery,
+): Promise<never> {
+  const { mode } = query;
+  const locations = await callValhalla('locate', createRouteRequest(query));
   const maxStopGapM = MAX_DESTINATION_GAP_M[mode];
   const maxGapsM = { from: query.fromStop ? maxStopGapM : MAX_ORIGIN_GAP_M, to: maxStopGapM };
-  assertCoverage((end, index) => hasEdgeWithin(locations[index], query[end], maxGapsM[end]));
-  if (isTooLong) {
+  assertCoverage((end, index) => !!findEdgeWithin(locations[index], query[end], maxGapsM[end]));
+  if (isTooLong(query)) {
     const maxSpanKm = MAX_ROUTE_SPAN_M[mode] / 1000;
     const message = `With mode (${mode}), "from" and "to" must be at most ${maxSpanKm} km apart`;
     throw new RouteError('route_too_long', message);

@@ -15,7 +15,7 @@ import {
   ValhallaError,
   type ValhallaLeg,
 } from './engine/valhalla-api';
-import { COSTINGS, MAX_SAC_SCALE } from './valhalla-request';
+import { createCosting, MAX_SAC_SCALE } from './valhalla-request';
 
 /** Under this climb, the terrain over a tunnel or below a bridge cannot add more than 5 minutes. */
 const MIN_LEVELED_GAIN_M = 30;
@@ -36,7 +36,7 @@ async function listEdges(
 ): Promise<ValhallaEdge[] | undefined> {
   try {
     const { edges } = await callValhalla('traceAttributes', {
-      ...COSTINGS.walk,
+      ...createCosting('walk'),
       encoded_polyline: shape,
       shape_match: 'walk_or_snap',
       filters: { action: 'include', attributes: EDGE_ATTRIBUTES.map((name) => `edge.${name}`) },

@@ -9,6 +9,7 @@ const STATUS_CODES: Record<RouteErrorCode, number> = {
   no_route: 422,
   route_too_long: 422,
   route_unconnected: 422,
+  route_closed: 422,
   routing_busy: 503,
   routing_unavailable: 503,
 };

@@ -9,3 +9,8 @@ export function getGraphsDirectory(storageDirectory: string): string {
 export function getNetworksDirectory(storageDirectory: string): string {
   return path.resolve(storageDirectory, 'routing', 'networks');
 }
+
+/** Holds the `RestrictedWay` list of a graph, as JSON. */
+export function getRestrictedWaysPath(graphDirectory: string): string {
+  return path.join(graphDirectory, 'restricted-ways.json');
+}

@@ -40,6 +40,6 @@ export const registerRoutingRoutes: RoutePlugin = async (server, dependencies) =
         response: { 200: stopOrderSchema },
       },
     },
-    (request) => routingService.orderStops(request.body.stops),
+    (request) => routingService.orderStops(request.body),
   );
 };

@@ -1,16 +1,18 @@
 import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
-import type { RouteQuery } from '@vadrouille/domain/routing/route';
 import type { StopOrder } from '@vadrouille/domain/trips/stop-order';
 
+import type { Drive, DrivesQuery } from '../compute-drives';
 import type { RouteError } from '../route-error';
+import type { DatedRouteQuery, TravelConditions } from '../valhalla-request';
 
 export type EngineEnvironment = Record<'DATABASE_URL' | 'GRAPH_DIR', string>;
 
 /** The tasks that the engine process runs. */
 interface EngineTasks {
   /** The result is a `Route` as JSON, which the API sends without parsing it. */
-  computeRoute: { input: RouteQuery & { isDemo: boolean }; result: Buffer };
-  orderStops: { input: Coordinates[]; result: StopOrder };
+  computeRoute: { input: DatedRouteQuery & { isDemo: boolean }; result: Buffer };
+  orderStops: { input: TravelConditions & { stops: Coordinates[] }; result: StopOrder };
+  computeDrives: { input: DrivesQuery; result: Drive[] };
 }
 export type TaskName = keyof EngineTasks;
 export type TaskInput<Name extends TaskName> = EngineTasks[Name]['input'];

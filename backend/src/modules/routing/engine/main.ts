@@ -7,6 +7,8 @@ import { createDatabase } from '../../../infrastructure/database/database';
 import { isConnectionError } from '../../../infrastructure/database/database-errors';
 import { createElevationSampler } from '../../elevation/elevation-sampler';
 import { createElevationFiller } from '../../trails/fill-elevation';
+import { readRestrictionIndex } from '../closures/restriction-index';
+import { computeDrives } from '../compute-drives';
 import { computeDurationMatrix } from '../compute-duration-matrix';
 import { computeRoute } from '../compute-route';
 import { RouteError } from '../route-error';
@@ -45,10 +47,17 @@ async function callValhalla<Action extends ValhallaAction>(
   }
 }
 
+const context = {
+  callValhalla,
+  restrictions: readRestrictionIndex(GRAPH_DIR),
+  database,
+  readFiller,
+};
+
 const TASKS: { [Name in TaskName]: (input: TaskInput<Name>) => Promise<TaskResult<Name>> } = {
-  computeRoute: async (query) =>
-    Buffer.from(JSON.stringify(await computeRoute(callValhalla, readFiller, query))),
-  orderStops: async (stops) => optimizeOrder(await computeDurationMatrix(callValhalla, stops)),
+  computeRoute: async (query) => Buffer.from(JSON.stringify(await computeRoute(context, query))),
+  orderStops: async (query) => optimizeOrder(await computeDurationMatrix(context, query)),
+  computeDrives: (query) => computeDrives(context, query),
 };
 
 function serializeFailure(error: Error): Omit<TaskReply, 'id'> {

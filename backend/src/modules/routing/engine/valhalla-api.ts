@@ -1,3 +1,5 @@
+import polyline from '@googlemaps/polyline-codec';
+
 // The parts of Valhalla's replies that are read: https://valhalla.github.io/valhalla/api/
 
 export interface ValhallaManeuver {
@@ -17,7 +19,20 @@ export interface ValhallaLeg {
   /** A polyline with 6 decimals. */
   shape: string;
   maneuvers: ValhallaManeuver[];
-  summary: { has_toll: boolean; has_ferry: boolean };
+  /** `length` is in the request's `units`. */
+  summary: { has_toll: boolean; has_ferry: boolean; has_highway: boolean; length: number };
+}
+
+export interface MatrixCell {
+  /** Seconds. Null for a pair with no path. */
+  time: number | null;
+  shape?: string;
+}
+
+const SHAPE_DECIMAL_COUNT = 6;
+
+export function decodeShape(shape: string): [lon: number, lat: number][] {
+  return polyline.decode(shape, SHAPE_DECIMAL_COUNT).map(([lat, lon]) => [lon, lat]);
 }
 
 export interface ValhallaEdge {
@@ -32,8 +47,7 @@ export interface ValhallaEdge {
 export interface ValhallaReplies {
   route: { trip: { legs: [ValhallaLeg] } };
   locate: { edges: { correlated_lon: number; correlated_lat: number }[] | null }[];
-  /** `time` is in seconds, and null for a pair with no path. */
-  matrix: { sources_to_targets: { time: number | null }[][] };
+  matrix: { sources_to_targets: MatrixCell[][] };
   traceAttributes: { edges: ValhallaEdge[] };
 }
 export type ValhallaAction = keyof ValhallaReplies;

@@ -1,0 +1,12 @@
+import type { Database } from '../../infrastructure/database/database';
+import type { ElevationFiller } from '../trails/fill-elevation';
+import type { RestrictionIndex } from './closures/restriction-index';
+import type { CallValhalla } from './engine/valhalla-api';
+
+/** What the tasks of an engine process share. */
+export interface RoutingContext {
+  callValhalla: CallValhalla;
+  restrictions: RestrictionIndex;
+  database: Database;
+  readFiller: () => Promise<ElevationFiller>;
+}
