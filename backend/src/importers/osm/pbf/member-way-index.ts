@@ -1,6 +1,7 @@
 import Pbf from 'pbf';
 
 import { findFloorIndex } from './binary-search';
+import { ByteArena } from './byte-arena';
 import type { OsmWay } from './osm-elements';
 
 const PAGE_WAY_COUNT = 1024;
@@ -11,6 +12,8 @@ export class MemberWayIndex {
   private readonly ids: Float64Array;
   private readonly offsets: Int32Array;
   private readonly pages: Pbf[];
+  private readonly arena = new ByteArena();
+  private openPageIndex = 0;
 
   /** `idLists` hold the ids of the ways to keep, in any order and with any repeats. */
   constructor(idLists: readonly Float64Array[]) {
@@ -25,10 +28,15 @@ export class MemberWayIndex {
     this.pages = Array.from({ length: Math.ceil(start / PAGE_WAY_COUNT) }, () => new Pbf());
   }
 
-  /** Ignores a way that is no member. */
+  /** Ignores a way that is no member. Ids must be ascending. */
   addWay({ id, tags, nodeIds }: OsmWay): void {
     const index = findFloorIndex(this.ids, id);
     if (index < 0 || this.ids[index] !== id) return;
+    // A writer's buffer doubles as it grows, so a finished page is copied at its exact size.
+    for (; this.openPageIndex < Math.floor(index / PAGE_WAY_COUNT); this.openPageIndex++) {
+      const bytes = (this.pages[this.openPageIndex] as Pbf).finish();
+      this.pages[this.openPageIndex] = new Pbf(this.arena.copyBytes(bytes));
+    }
     const page = this.getPage(index);
     this.offsets[index] = page.pos;
     page.writeString(JSON.stringify([...tags]));

@@ -1,4 +1,5 @@
 import { findFloorIndex } from './binary-search';
+import { ByteArena } from './byte-arena';
 import { type LonLat, type NodeColumns, UNITS_PER_DEGREE } from './osm-elements';
 
 /** Nodes per delta-coded run. A longer run takes less memory and more time to search. */
@@ -37,6 +38,7 @@ function writeInt32(bytes: Uint8Array, startOffset: number, value: number): numb
 export class NodeIndex {
   private readonly pages: Page[] = [];
   private readonly pageFirstIds: number[] = [];
+  private readonly arena = new ByteArena();
   private scratchBytes = new Uint8Array();
   private runCount = 0;
 
@@ -75,7 +77,7 @@ export class NodeIndex {
       firstRunNumber: this.runCount,
       runFirstIds: new Float64Array(runFirstIds),
       runOffsets: new Uint32Array(runOffsets),
-      bytes: bytes.slice(0, offset),
+      bytes: this.arena.copyBytes(bytes.subarray(0, offset)),
     });
     this.runCount += runFirstIds.length;
   }
