@@ -57,6 +57,7 @@ test(
     await thursdayOption.click();
     await hike.getByRole('button', { name: 'See Plan B' }).click();
     await page.getByRole('dialog').getByRole('button', { name: MUSEUM_NAME }).click();
+    await page.getByRole('button', { name: 'Go here instead' }).click();
     await expect(museum.getByRole('checkbox', { name: 'Booked ticket' })).toBeInViewport();
 
     await page.reload();

@@ -8,6 +8,7 @@ export const PLAN_B_LIMITS = {
   placeCount: 3,
   similarRadiusKm: 60,
   indoorRadiusKm: 40,
+  maxDriveMin: 100,
 } as const;
 
 const SIMILAR_CATEGORIES: Partial<Record<PlaceCategory, PlaceCategory[]>> = {

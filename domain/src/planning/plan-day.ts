@@ -38,7 +38,9 @@ export function listDayPoints(day: PlanDay): WeatherDay[] {
 }
 
 function findPointProblem(day: WeatherDay, isAtHighestPoint: boolean): WeatherProblem | undefined {
-  const { precipitationMm, windKmh, maxTemperatureC: highC } = day;
+  const { precipitationMm, windKmh } = day;
+  // A high that is displayed as the limit must not be reported as beyond it.
+  const highC = Math.round(day.maxTemperatureC);
   const minHighC = isAtHighestPoint ? FREEZING_HIGH_C : FAVORABLE_LIMITS.minHighC;
   if (precipitationMm >= FAVORABLE_LIMITS.precipitationMm) {
     const kind = day.condition === 'snow' ? 'snow' : 'rain';

@@ -2,9 +2,12 @@ import { planBQuerySchema, planBSchema } from '@vadrouille/domain/planning/plan-
 
 import { idParamsSchema } from '../../http/route-schemas';
 import type { RoutePlugin } from '../../server-dependencies';
+import { getRoutingService } from '../routing/routing.service';
 import { getPlanB } from './plan-b.service';
 
 export const registerPlanBRoutes: RoutePlugin = async (server, dependencies) => {
+  const routing = getRoutingService(server, dependencies);
+
   server.get(
     '/places/:id/plan-b',
     {
@@ -18,6 +21,6 @@ export const registerPlanBRoutes: RoutePlugin = async (server, dependencies) => 
         response: { 200: planBSchema },
       },
     },
-    (request) => getPlanB(dependencies, request.params.id, request.query.date),
+    (request) => getPlanB({ ...dependencies, routing }, request.params.id, request.query.date),
   );
 };

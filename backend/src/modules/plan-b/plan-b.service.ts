@@ -1,5 +1,6 @@
 import type { PlaceSummary } from '@vadrouille/domain/places/place';
-import type { PlanB } from '@vadrouille/domain/planning/plan-b';
+import { isIndoorPlace } from '@vadrouille/domain/planning/indoor-place';
+import type { PlanB, PlanBPlace } from '@vadrouille/domain/planning/plan-b';
 import { PLAN_B_LIMITS } from '@vadrouille/domain/planning/plan-b-rules';
 import {
   createPlanDays,
@@ -14,11 +15,13 @@ import type { ServerDependencies } from '../../server-dependencies';
 import { loadHeldForecast } from '../forecast/forecast.service';
 import { convertSummaryRow } from '../places/place-page';
 import { getPlace } from '../places/places.service';
+import type { RoutingService } from '../routing/routing.service';
 import { getHighestPointWeather } from '../trails/trails.service';
 import { getPlaceWeather } from '../weather/weather.service';
-import { listIndoorPlaces, listSimilarCandidates } from './plan-b.repository';
+import { listIndoorCandidates, listSimilarCandidates } from './plan-b.repository';
+import { rankByTravel } from './rank-by-travel';
 
-type Dependencies = Pick<ServerDependencies, 'database' | 'clock'>;
+type Dependencies = Pick<ServerDependencies, 'database' | 'clock'> & { routing: RoutingService };
 
 async function findForecastDay(
   dependencies: Dependencies,
@@ -38,13 +41,14 @@ async function listSimilarPlaces(
   dependencies: Dependencies,
   origin: PlaceSummary,
   date: string,
-): Promise<PlaceSummary[]> {
+): Promise<PlanBPlace[]> {
   const today = getParisDate(dependencies.clock.getNow());
   if (!listDates(today, WEATHER_DAY_COUNT).includes(date)) return [];
   if (!(await loadHeldForecast(dependencies.database)).dates.includes(date)) return [];
-  const places: PlaceSummary[] = [];
-  for (const row of await listSimilarCandidates(dependencies.database, origin, date)) {
-    const place = convertSummaryRow(row, origin);
+  const rows = await listSimilarCandidates(dependencies.database, origin, date);
+  const candidates = rows.map((row) => convertSummaryRow(row, origin));
+  const places: PlanBPlace[] = [];
+  for (const place of await rankByTravel(dependencies.routing, origin, candidates, date)) {
     const day = await findForecastDay(dependencies, place, date);
     if (!day || findWeatherProblem(day)) continue;
     places.push({ ...place, favorableDays: [createDayOutlook(day)] });
@@ -53,15 +57,26 @@ async function listSimilarPlaces(
   return places;
 }
 
+async function listIndoorPlaces(
+  { database, routing }: Dependencies,
+  origin: PlaceSummary,
+  date: string,
+): Promise<PlanBPlace[]> {
+  const candidates = (await listIndoorCandidates(database, origin))
+    .filter(isIndoorPlace)
+    .map((row) => convertSummaryRow(row, origin));
+  return (await rankByTravel(routing, origin, candidates, date)).slice(0, PLAN_B_LIMITS.placeCount);
+}
+
 export async function getPlanB(
   dependencies: Dependencies,
   placeId: string,
   date: string,
 ): Promise<PlanB> {
   const origin = await getPlace(dependencies, placeId);
-  const [similar, indoorRows] = await Promise.all([
+  const [similar, indoor] = await Promise.all([
     listSimilarPlaces(dependencies, origin, date),
-    listIndoorPlaces(dependencies.database, origin),
+    listIndoorPlaces(dependencies, origin, date),
   ]);
-  return { similar, indoor: indoorRows.map((row) => convertSummaryRow(row, origin)) };
+  return { similar, indoor };
 }

@@ -3,13 +3,12 @@ import { stopOrderRequestSchema, stopOrderSchema } from '@vadrouille/domain/trip
 import type { FastifyReply } from 'fastify';
 
 import type { RoutePlugin } from '../../server-dependencies';
-import { createRoutingService } from './routing.service';
+import { getRoutingService } from './routing.service';
 
 const STOP_ORDER_RATE_LIMIT = { maxCount: 60, windowS: 3600 };
 
 export const registerRoutingRoutes: RoutePlugin = async (server, dependencies) => {
-  const routingService = createRoutingService(dependencies);
-  server.addHook('onClose', () => routingService.close());
+  const routingService = getRoutingService(server, dependencies);
 
   server.get(
     '/route',

@@ -1,6 +1,7 @@
 import type { RouteQuery } from '@vadrouille/domain/routing/route';
 import type { StopOrder, StopOrderRequest } from '@vadrouille/domain/trips/stop-order';
 import { getParisDate } from '@vadrouille/domain/weather/paris-days';
+import type { FastifyInstance } from 'fastify';
 
 import type { ServerDependencies } from '../../server-dependencies';
 import type { Drive, DrivesQuery } from './compute-drives';
@@ -16,7 +17,7 @@ export interface RoutingService {
   close(): Promise<void>;
 }
 
-export function createRoutingService(dependencies: ServerDependencies): RoutingService {
+function createRoutingService(dependencies: ServerDependencies): RoutingService {
   const engine = createRoutingEngine(dependencies);
   const getToday = (): string => getParisDate(dependencies.clock.getNow());
   return {
@@ -31,4 +32,19 @@ export function createRoutingService(dependencies: ServerDependencies): RoutingS
       }),
     close: () => engine.close(),
   };
+}
+
+const servicesByHttpServer = new WeakMap<object, RoutingService>();
+
+/** The plugins of one server share a service, and so one engine process. It closes with them. */
+export function getRoutingService(
+  server: Pick<FastifyInstance, 'server' | 'addHook'>,
+  dependencies: ServerDependencies,
+): RoutingService {
+  const existingService = servicesByHttpServer.get(server.server);
+  if (existingService) return existingService;
+  const service = createRoutingService(dependencies);
+  servicesByHttpServer.set(server.server, service);
+  server.addHook('onClose', () => service.close());
+  return service;
 }

@@ -9,6 +9,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useUpcomingPlan } from '@/features/planning/datedPlan';
 import { PlanDateButton } from '@/features/planning/PlanDateButton';
 import { PlanWeather } from '@/features/planning/PlanWeather';
+import { RemovedPlaceNotice, useIsPlaceRemoved } from '@/features/planning/RemovedPlaceNotice';
 import { SuggestedItems } from '@/features/planning/SuggestedItems';
 import { spacing } from '@/theme/metrics';
 
@@ -31,6 +32,7 @@ export const ChecklistCard = memo(function ChecklistCard({
   const { t } = useTranslation('checklists');
   const [isEditing, setIsEditing] = useState(false);
   const plan = useUpcomingPlan(checklist);
+  const isPlaceRemoved = useIsPlaceRemoved(checklist.place?.id);
   const doneCount = countDoneItems(checklist);
   const itemCount = checklist.items.length;
   const progressText = t(`progress.${getProgressKey(doneCount, itemCount)}`, {
@@ -66,7 +68,7 @@ export const ChecklistCard = memo(function ChecklistCard({
           <EditChecklistSheet checklist={checklist} onClose={() => setIsEditing(false)} />
         )}
       </Card>
-      {plan && <PlanWeather plan={plan} />}
+      {isPlaceRemoved ? <RemovedPlaceNotice /> : plan && <PlanWeather plan={plan} />}
     </View>
   );
 });

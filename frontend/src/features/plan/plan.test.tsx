@@ -208,14 +208,14 @@ describe('a dated plan', () => {
   };
 
   /** Version 2 of the storage entry: do not edit. */
-  function openPlan(date, otherPlans = []) {
+  function openPlan(date, otherPlans = [], otherRoutes = {}) {
     const checklists = [{ date }, ...otherPlans].map((plan) => ({
       ...STORED_CHECKLIST_V1,
       ...plan,
     }));
     const entry = { version: 2, state: { checklists } };
     return renderApp('/plan', {
-      routes,
+      routes: { ...routes, ...otherRoutes },
       storage: { 'vadrouille.checklists': JSON.stringify(entry) },
     });
   }
@@ -242,7 +242,11 @@ describe('a dated plan', () => {
   it('applies and undoes a Plan B', async () => {
     await openPlan('2027-07-14');
     fireEvent.press(await screen.findByText('See Plan B'));
+    expect(await screen.findByText('Castle · Vannes')).toBeOnTheScreen();
     fireEvent.press(await screen.findByText(castle.name));
+    expect(await screen.findByText(castle.descriptionEn)).toBeOnTheScreen();
+    expect(screen.queryByText('Booked ticket', { includeHiddenElements: true })).toBeNull();
+    await pressButton('Go here instead');
     expect(await screen.findByText('Booked ticket')).toBeOnTheScreen();
     expect(await screen.findByText('Rain, 25°, light wind')).toBeOnTheScreen();
     expect(screen.queryByText('See Plan B')).toBeNull();
@@ -258,12 +262,27 @@ describe('a dated plan', () => {
     await screen.findByText('Under cover');
     await pressButton(/^Annecy/);
     expect(screen.getByText(/already planned for Saturday,? 24 July/)).toBeOnTheScreen();
-    await pressButton('Cancel');
+    await pressButton('Other places');
     await pressButton(/^Annecy/);
     await pressButton('Move to today');
     expect(screen.queryByText(/24 July/)).toBeNull();
     await pressButton('Undo');
     expect(screen.getByText(/24 July/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    [11.6, ['This is the best day of the week.']],
+    [9, ['No warmer than 9\u00A0°C today', 'No better day in the forecast.', 'See Plan B']],
+  ])('gives one verdict on the mildest day of a cold week, at %d °C', async (highC, expected) => {
+    const days = Array.from({ length: 7 }, (_, index) => ({ maxTemperatureC: index ? 5 : highC }));
+    await openPlan('2027-07-14', [], { [`${placePath}/weather`]: createReport(days) });
+    const texts = await screen.findAllByText(/No warmer|best day|better day|Plan B/);
+    expect(texts.map(({ props }) => props.children)).toEqual(expected);
+  });
+
+  it('says that its place has been removed', async () => {
+    await openPlan('2027-07-14', [], { [placePath]: undefined });
+    expect(await screen.findByText(/^This place has been removed/)).toBeOnTheScreen();
   });
 
   it('warns of rain at a zoo, and of a closed market beyond the forecast', async () => {

@@ -1,24 +1,28 @@
 import { useQuery } from '@tanstack/react-query';
-import type { PlaceSummary } from '@vadrouille/domain/places/place';
-import { planBSchema } from '@vadrouille/domain/planning/plan-b';
+import { type PlanBPlace, planBSchema } from '@vadrouille/domain/planning/plan-b';
+import { useIsFocused } from 'expo-router';
 import { Fragment, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Heading } from '@/components/ui/Heading';
 import { Sheet } from '@/components/ui/Sheet';
-import { type Confirmation, SheetConfirmation } from '@/components/ui/SheetConfirmation';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
 import { Text } from '@/components/ui/Text';
 import { findPlaceChecklist } from '@/features/checklists/checklistsStore';
+import { openPlace } from '@/features/places/placeNavigation';
 import { useParisDate } from '@/features/weather/useParisDate';
 import { useDateFormatter } from '@/i18n/useDateFormatter';
 import { useApi } from '@/services/api/useApi';
 import { radii } from '@/theme/metrics';
 
 import type { DatedPlan } from './datedPlan';
+import { PlanBPreview } from './PlanBPreview';
 import { PlanBRow } from './PlanBRow';
 import { useApplyPlanB } from './useApplyPlanB';
 import { usePlanText } from './usePlanText';
@@ -32,7 +36,7 @@ interface PlanBSheetProps {
 
 interface PlanBOptionsProps {
   plan: DatedPlan;
-  onSelect: (place: PlaceSummary) => void;
+  onSelect: (place: PlanBPlace) => void;
 }
 
 function PlanBOptions({ plan, onSelect }: PlanBOptionsProps): ReactElement {
@@ -92,37 +96,43 @@ export function PlanBSheet({ plan, onClose }: PlanBSheetProps): ReactElement {
   const formatDate = useDateFormatter();
   const today = useParisDate();
   const applyPlanB = useApplyPlanB(plan);
-  const [confirmation, setConfirmation] = useState<Confirmation>();
+  const isFocused = useIsFocused();
+  const [place, setPlace] = useState<PlanBPlace>();
   const weekday = formatWeekday(plan.date);
 
-  function applyPlace(place: PlaceSummary): void {
-    onClose();
-    applyPlanB(place);
+  if (!place) {
+    return (
+      <Sheet visible title={t('planB.title', { weekday })} onClose={onClose}>
+        <PlanBOptions plan={plan} onSelect={setPlace} />
+      </Sheet>
+    );
   }
 
-  /** Asks before replacing another upcoming date of `place`. */
-  function selectPlace(place: PlaceSummary): void {
-    const date = findPlaceChecklist(place.id)?.date;
-    if (!date || date < today || date === plan.date) return applyPlace(place);
-    setConfirmation({
-      title: t('planB.conflictTitle'),
-      message: t('planB.conflictMessage', { name: place.name, day: formatDate(date, 'longDay') }),
-      confirmLabel: t('bestDay.move', { weekday }),
-      confirmVariant: 'primary',
-      onConfirm: () => applyPlace(place),
-    });
-  }
-
+  const otherDate = findPlaceChecklist(place.id)?.date;
+  const hasConflict = !!otherDate && otherDate >= today && otherDate !== plan.date;
+  const footer = (
+    <ButtonRow>
+      <Button variant="secondary" label={t('planB.back')} onPress={() => setPlace(undefined)} />
+      <Button
+        label={t(hasConflict ? 'bestDay.move' : 'planB.apply', { weekday })}
+        onPress={() => {
+          onClose();
+          applyPlanB(place);
+        }}
+      />
+    </ButtonRow>
+  );
   return (
-    <Sheet visible title={confirmation?.title ?? t('planB.title', { weekday })} onClose={onClose}>
-      {confirmation ? (
-        <SheetConfirmation
-          confirmation={confirmation}
-          onCancel={() => setConfirmation(undefined)}
+    // The sheet would cover the place's page, and comes back after it.
+    <Sheet visible={isFocused} title={place.name} footer={footer} onClose={onClose}>
+      {hasConflict && (
+        <Banner
+          tone="warning"
+          icon="event"
+          message={t('planB.conflict', { name: place.name, day: formatDate(otherDate, 'longDay') })}
         />
-      ) : (
-        <PlanBOptions plan={plan} onSelect={selectPlace} />
       )}
+      <PlanBPreview place={place} onOpenPage={() => openPlace(place.id)} />
     </Sheet>
   );
 }

@@ -60,7 +60,7 @@ function WeekWeather({ plan }: { plan: DatedPlan }): ReactElement {
 
   function describeBestDay(): string | undefined {
     if (!bestDay) return problem && status.hasAvailableDay ? t('bestDay.none') : undefined;
-    if (bestDay.date === plan.date) return t('bestDay.planned');
+    if (bestDay.date === plan.date) return t(problem ? 'bestDay.none' : 'bestDay.planned');
     return t('bestDay.other', {
       weekday: formatWeekday(bestDay.date),
       outlook: describeDay(bestDay),

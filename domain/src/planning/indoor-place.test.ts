@@ -1,0 +1,33 @@
+import { expect, it } from 'vitest';
+
+import { isIndoorPlace } from './indoor-place';
+
+it.each([
+  ['Le Rocher des Aigles', 'Le Rocher des Aigles est une fauconnerie du Lot.', false],
+  ['Musée des fouilles des Fontaines Salées', null, false],
+  ['Ambrussum', 'Ambrussum est un site archéologique, avec son musée.', false],
+  ['Train de Rillé', null, false],
+  ['Village Musée du Der', null, false],
+  ['Le Fâ', null, false],
+  ['Musée du Train', null, true],
+  ['Musée de Préhistoire des gorges du Verdon', null, true],
+  ['Maison du Parc national des Écrins', null, true],
+  ['Aeroscopia', 'Aeroscopia est un musée de l’aviation.', true],
+])('finds a roof at the museum %s (%s): %s', (name, descriptionFr, isIndoor) => {
+  expect(isIndoorPlace({ category: 'museum', name, descriptionFr })).toBe(isIndoor);
+});
+
+it.each([
+  ['Versailles', 961, 'Trois rois en firent leur résidence.', true],
+  ['Écouen', 700, 'Il abrite depuis 1977 un musée national.', true],
+  ['Ussé', 600, 'Cette demeure est ouverte à la visite.', true],
+  ['l’Élysée', 780, 'La résidence du président de la République.', false],
+  ['Coucy', 740, 'Une résidence seigneuriale en ruine.', false],
+  ['Guédelon', 760, 'Un chantier médiéval.', false],
+  ['Courances', 600, 'Une demeure dont le parc est ouvert au public.', false],
+  ['la Motte', 200, 'Une demeure du XVIIe siècle.', false],
+])('finds rooms to visit at the castle of %s (%i, %s): %s', (name, popularity, text, isIndoor) => {
+  expect(isIndoorPlace({ category: 'castle', name, popularity, descriptionFr: text })).toBe(
+    isIndoor,
+  );
+});
