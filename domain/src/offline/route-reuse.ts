@@ -1,8 +1,11 @@
 import { computeDistanceM, type Coordinates } from '../geo/coordinates';
 import { createIndexedLine, listProjections } from '../navigation/indexed-line';
 import type { Route, TravelMode } from '../routing/route';
+import { DAY_MS } from '../units/durations';
 
 export const MAX_RECENT_ROUTE_COUNT = 20;
+/** A route starts where the user was, so it is deleted this long after it was last viewed. */
+export const RECENT_ROUTE_TTL_MS = 7 * DAY_MS;
 
 /** Straight distance from a saved route up to which it is reused. */
 const MAX_OFFSET_M: Record<TravelMode, number> = { walk: 500, car: 1000 };

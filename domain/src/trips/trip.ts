@@ -65,6 +65,12 @@ export function isDateOutOfOrder({ stops }: Trip, index: number): boolean {
   return !!date && stops.slice(0, index).some((stop) => stop.date !== null && stop.date > date);
 }
 
+/** Returns the day of the drive to the stop at `index`: its date, or that of the nearest dated stop. */
+export function getTravelDate({ stops }: Trip, index: number): string | null {
+  const candidates = [...stops.slice(0, index + 1).reverse(), ...stops.slice(index + 1)];
+  return candidates.find(({ date }) => date !== null)?.date ?? null;
+}
+
 export function setItemDone(trip: Trip, itemKey: string, isDone: boolean): Trip {
   const otherKeys = trip.doneItemKeys.filter((key) => key !== itemKey);
   return { ...trip, doneItemKeys: isDone ? [...otherKeys, itemKey] : otherKeys };

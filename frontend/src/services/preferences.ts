@@ -1,4 +1,5 @@
 import { LOCALES } from '@vadrouille/domain/i18n/locale';
+import { routeAvoidanceSchema } from '@vadrouille/domain/routing/route';
 import { unitSystemSchema } from '@vadrouille/domain/units/unit-system';
 import { z } from 'zod';
 
@@ -11,6 +12,7 @@ const preferencesSchema = z.object({
   language: z.enum(LANGUAGE_PREFERENCES),
   units: unitSystemSchema,
   appearance: z.enum(APPEARANCE_PREFERENCES),
+  routeAvoidances: z.array(routeAvoidanceSchema).optional(),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
 

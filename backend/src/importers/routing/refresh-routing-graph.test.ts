@@ -10,6 +10,7 @@ import { GAZETTEER } from '../../../../test/import-fixture';
 import {
   getGraphsDirectory,
   getNetworksDirectory,
+  getRestrictedWaysPath,
 } from '../../modules/routing/routing-directories';
 import { importDataDirectory } from '../import-data-directory';
 import { readOsmFile } from '../osm/pbf/read-osm-file';
@@ -65,6 +66,21 @@ describe('the routing graph', () => {
     };
     await expect(importFiles(north)).rejects.toThrow(networkName);
     expect((await getRoute('0,0', '3000,0')).distanceM).toBe(3000);
+  }, 120_000);
+
+  it('is rebuilt with its closures when version 1 built it, without its extract', async () => {
+    const { importFiles, getRoute, storageDirectory, database } = await startRoutingBackend();
+    await importFiles({ 'osm/west.osm.pbf': encodeRoads([[...WEST_ROAD, { tidal: 'yes' }]]) });
+    const { id } = await database
+      .updateTable('routingGraph')
+      .set({ version: 1 })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    await rm(getRestrictedWaysPath(path.join(getGraphsDirectory(storageDirectory), id)));
+    expect((await getRoute('0,0', '1000,0')).warnings).toEqual([]);
+
+    await importFiles({});
+    expect((await getRoute('0,0', '1000,0')).warnings).toEqual(['tidal']);
   }, 120_000);
 
   it('gives 503 while it is missing or Valhalla cannot load, and then recovers', async () => {

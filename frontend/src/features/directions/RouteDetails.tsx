@@ -1,4 +1,5 @@
-import type { Route, RouteWarning } from '@vadrouille/domain/routing/route';
+import { MIN_REPORTED_GAP_M } from '@vadrouille/domain/routing/limits';
+import type { Route } from '@vadrouille/domain/routing/route';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,22 +7,17 @@ import { Banner } from '@/components/ui/Banner';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { useFormatters } from '@/i18n/useFormatters';
-import type { IconName } from '@/theme/icons';
 
 import { MANEUVER_ICONS } from './maneuverIcons';
-import { MIN_REPORTED_GAP_M } from './routeGaps';
+import { GAP_ICONS, getGapKind } from './routeGaps';
+import { WARNING_STYLES } from './routeWarnings';
 import { TripSummary } from './TripSummary';
-
-const WARNING_ICONS: Record<RouteWarning, IconName> = {
-  demanding_path: 'terrain',
-  ferry: 'directions-boat',
-  toll: 'toll',
-};
 
 export function RouteDetails({ route }: { route: Route }): ReactElement {
   const { t } = useTranslation('directions');
   const { formatDistance, formatElevation } = useFormatters();
-  const { mode, gainM, originGapM, destinationGapM } = route;
+  const { gainM, originGapM, destinationGapM } = route;
+  const gapKind = getGapKind(route);
   return (
     <>
       <TripSummary
@@ -30,13 +26,9 @@ export function RouteDetails({ route }: { route: Route }): ReactElement {
         detail={gainM ? t('gain', { elevation: formatElevation(gainM) }) : undefined}
       />
       {route.warnings.map((warning) => (
-        <Banner
-          key={warning}
-          tone={warning === 'demanding_path' ? 'danger' : 'info'}
-          icon={WARNING_ICONS[warning]}
-          message={t(`warnings.${warning}`)}
-        />
+        <Banner key={warning} {...WARNING_STYLES[warning]} message={t(`warnings.${warning}`)} />
       ))}
+      {route.avoidsClosure && <Banner icon="alt-route" message={t('detour')} />}
       {route.isDemo && <Banner tone="warning" icon="science" message={t('demo')} />}
       {originGapM >= MIN_REPORTED_GAP_M && (
         <Banner
@@ -44,10 +36,11 @@ export function RouteDetails({ route }: { route: Route }): ReactElement {
           message={t('originGap', { distance: formatDistance(originGapM / 1000) })}
         />
       )}
-      {destinationGapM >= MIN_REPORTED_GAP_M && (
+      {gapKind && (
         <Banner
-          icon="directions-walk"
-          message={t(`destinationGap.${mode}`, {
+          tone={route.destinationObstacle ? 'warning' : 'info'}
+          icon={GAP_ICONS[gapKind]}
+          message={t(`destinationGap.${gapKind}`, {
             distance: formatDistance(destinationGapM / 1000),
           })}
         />

@@ -4,7 +4,7 @@ import type { Destination } from '@vadrouille/domain/navigation/navigation-plan'
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -16,6 +16,8 @@ import { Text } from '@/components/ui/Text';
 import { StartNotice } from '@/features/navigation/StartNotice';
 import { useNavigationStart } from '@/features/navigation/useNavigationStart';
 import { getPlaceHref } from '@/features/places/placeNavigation';
+import { useParisDate } from '@/features/weather/useParisDate';
+import { useDateFormatter } from '@/i18n/useDateFormatter';
 import { ApiError } from '@/services/api/ApiError';
 import { goBackOrReplace } from '@/services/navigation';
 import { useIsOfflineMode } from '@/services/offline/offlineMode';
@@ -27,6 +29,7 @@ import { OriginRow } from './OriginRow';
 import { ReusedRouteNotice } from './ReusedRouteNotice';
 import { RouteDetails } from './RouteDetails';
 import { RouteMap } from './RouteMap';
+import { RouteOptionsButton } from './RouteOptionsButton';
 import { useRouteQuery } from './routeQueries';
 import { StraightLineNotice } from './StraightLineNotice';
 import { TravelModeControl } from './TravelModeControl';
@@ -38,18 +41,25 @@ interface RoutePreviewProps {
   header: ReactElement;
   /** Names the origin while it is at this place. */
   originPlace?: Coordinates & { name: string };
+  /** The day of travel, when it is not today. */
+  plannedDate?: string;
 }
 
 export function RoutePreview({
   destination,
   header,
   originPlace,
+  plannedDate,
 }: RoutePreviewProps): ReactElement {
   const { t } = useTranslation(['directions', 'common']);
   const describeRouteError = useRouteErrorText();
   const { origin, isOriginPicked, isOriginRequired, mode, setMode, setOrigin } =
     useRouteRequest(destination);
-  const { data, error, isFetching, refetch } = useRouteQuery(origin, destination, mode);
+  const formatDate = useDateFormatter();
+  const today = useParisDate();
+  const [isLeavingToday, setIsLeavingToday] = useState(false);
+  const date = isLeavingToday ? undefined : plannedDate;
+  const { data, error, isFetching, refetch } = useRouteQuery(origin, destination, mode, date);
   const { route, junction } = data ?? {};
   const isOffline = useIsOfflineMode();
   const { startNavigation, isStarting, failure } = useNavigationStart(() =>
@@ -108,6 +118,7 @@ export function RoutePreview({
     );
   }
 
+  const routeDate = junction ? route?.date : date;
   const isAtOriginPlace =
     origin && originPlace && formatPointQuery(origin) === formatPointQuery(originPlace);
   const footer = (
@@ -120,14 +131,23 @@ export function RoutePreview({
           onPress={() => setOverlay('mapApps')}
           style={styles.action}
         />
-        <Button
-          icon="navigation"
-          label={t('start')}
-          disabled={!route}
-          loading={isStarting}
-          onPress={() => route && startNavigation({ kind: 'route', destination, route })}
-          style={styles.action}
-        />
+        {/* The route of another day may use a road that is closed today. */}
+        {date ? (
+          <Button
+            label={t('leaveToday')}
+            onPress={() => setIsLeavingToday(true)}
+            style={styles.action}
+          />
+        ) : (
+          <Button
+            icon="navigation"
+            label={t('start')}
+            disabled={!route}
+            loading={isStarting}
+            onPress={() => route && startNavigation({ kind: 'route', destination, route })}
+            style={styles.action}
+          />
+        )}
       </ButtonRow>
     </>
   );
@@ -140,8 +160,16 @@ export function RoutePreview({
           name={isAtOriginPlace ? originPlace.name : undefined}
           onChange={() => setOverlay('origin')}
         />
-        <TravelModeControl value={mode} onChange={setMode} />
-        {junction && <ReusedRouteNotice {...junction} />}
+        <View style={styles.modeRow}>
+          <View style={styles.modeControl}>
+            <TravelModeControl value={mode} onChange={setMode} />
+          </View>
+          <RouteOptionsButton />
+        </View>
+        {junction && <ReusedRouteNotice junction={junction} isOriginPicked={isOriginPicked} />}
+        {routeDate && (routeDate !== today || date) && (
+          <Banner icon="event" message={t('otherDay', { day: formatDate(routeDate, 'longDay') })} />
+        )}
         {renderResult()}
       </ScrollView>
       {overlay === 'mapApps' && (
@@ -153,5 +181,7 @@ export function RoutePreview({
 
 const styles = StyleSheet.create({
   content: { ...contentColumn, gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
+  modeRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  modeControl: { flex: 1 },
   action: { paddingHorizontal: spacing.sm },
 });

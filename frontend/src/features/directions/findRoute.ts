@@ -16,13 +16,13 @@ export interface FoundRoute {
 /** Fetches and saves a route, or reuses a recent one when the server does not answer. */
 export function findRoute(
   api: ApiClient,
-  ends: RouteEnds,
+  { date, ...ends }: RouteEnds & { date?: string },
   mode: TravelMode,
   signal?: AbortSignal,
 ): Promise<FoundRoute> {
   return requestWithFallback<FoundRoute>(api, {
     sendRequest: async (requestSignal) => {
-      const route = await fetchRoute(api, { ...ends, mode }, requestSignal);
+      const route = await fetchRoute(api, { ...ends, mode, date }, requestSignal);
       saveRecentRoute(ends, route).catch(() =>
         showToast({ tone: 'error', message: (t) => t('storage.routeNotSaved') }),
       );

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { MIN_REPORTED_GAP_M } from '@/features/directions/routeGaps';
+import { getGapKind } from '@/features/directions/routeGaps';
 import { TravelModeControl } from '@/features/directions/TravelModeControl';
 
 import { useModeChange } from './useModeChange';
@@ -19,10 +19,11 @@ interface ModeSwitchProps {
 export function ModeSwitch({ plan, position, hasArrived }: ModeSwitchProps): ReactElement | null {
   const { t } = useTranslation('navigation');
   const { changeMode, pendingMode } = useModeChange(position, plan.destination);
-  const { mode, destinationGapM } = plan.route;
+  const { mode } = plan.route;
 
   if (!hasArrived) return <TravelModeControl value={pendingMode ?? mode} onChange={changeMode} />;
-  if (mode === 'walk' || destinationGapM < MIN_REPORTED_GAP_M) return null;
+  const gapKind = getGapKind(plan.route);
+  if (mode === 'walk' || !gapKind || gapKind === 'water') return null;
   return (
     <Button
       variant="secondary"

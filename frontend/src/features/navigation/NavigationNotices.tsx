@@ -3,12 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DangerNotice } from '@/features/dangers/DangerNotice';
+import { WARNING_STYLES } from '@/features/directions/routeWarnings';
 import { useFormatters } from '@/i18n/useFormatters';
 import { useNowMs } from '@/services/useNowMs';
 import { spacing } from '@/theme/metrics';
 
 import { NoticePill } from './NoticePill';
 import type { Guidance } from './session/guidance';
+
+const ROAD_WARNINGS = ['tidal', 'closed_origin'] as const;
 
 function SunsetNotice({ sunsetMs }: { sunsetMs: number }): ReactElement {
   const { t } = useTranslation('navigation');
@@ -27,11 +30,11 @@ export function NavigationNotices({
   guidance,
   onHeightChange,
 }: NavigationNoticesProps): ReactElement {
-  const { t } = useTranslation('navigation');
+  const { t } = useTranslation(['navigation', 'directions']);
   const { plan, isOffline, isRerouting, rerouteErrorCode, isAfterSunset, sunsetMs } = guidance;
   const { isDemo } = plan.kind === 'route' ? plan.route : plan.trail;
-  // A recalculation can add a T3 path that the preview did not have.
-  const isDemanding = plan.kind === 'route' && plan.route.warnings.includes('demanding_path');
+  // A recalculation can add a warning that the preview did not have.
+  const warnings = plan.kind === 'route' ? plan.route.warnings : [];
   const [nearestWarning] = guidance.dangerWarnings;
   const hasRerouteFailed = rerouteErrorCode !== null && !isOffline && !isRerouting;
 
@@ -52,7 +55,16 @@ export function NavigationNotices({
         {isAfterSunset && sunsetMs !== null && !guidance.hasArrived && (
           <SunsetNotice sunsetMs={sunsetMs} />
         )}
-        {isDemanding && (
+        {ROAD_WARNINGS.filter((warning) => warnings.includes(warning)).map((warning) => (
+          <NoticePill
+            key={warning}
+            icon={WARNING_STYLES[warning].icon}
+            text={t(`directions:shortWarnings.${warning}`)}
+            isWarning
+            isDismissible
+          />
+        ))}
+        {warnings.includes('demanding_path') && (
           <NoticePill icon="terrain" text={t('notices.demandingPath')} isWarning isDismissible />
         )}
         {isDemo && <NoticePill icon="science" text={t(`${plan.kind}.demo`)} isWarning />}

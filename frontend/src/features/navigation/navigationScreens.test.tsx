@@ -100,6 +100,19 @@ test('a drive keeps the screen awake through GPS and network losses, then contin
   expect(getRouteParams().mode).toBe('walk');
 });
 
+test('a drive warns of the tide, and does not continue on foot across water', async () => {
+  const { moveThrough } = await openScreen(`${PLACE_PATH}/directions?mode=car`, {
+    '/route': { ...DRIVE, warnings: ['tidal'], destinationObstacle: 'water' },
+  });
+  await screen.findByText('Instruction 1.');
+  await pressButton('Start');
+  await moveThrough([0, 0], [0, 150]);
+  expect(screen.getByText('The sea covers this route at high tide')).toBeVisible();
+  await moveThrough([0, 300], [-100, 300], [-200, 300]);
+  expect(screen.getByTestId('instruction')).toHaveTextContent(/with water in between/);
+  expect(screen.queryByText(/on foot/)).toBeNull();
+});
+
 test('hides the offline banner on the navigation screen only', async () => {
   const { moveThrough } = await openScreen(`${PLACE_PATH}/directions?mode=walk`, {
     '/route': LONG_WALK,

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { MANEUVER_ICONS } from '@/features/directions/maneuverIcons';
-import { MIN_REPORTED_GAP_M } from '@/features/directions/routeGaps';
+import { GAP_ICONS, getGapKind } from '@/features/directions/routeGaps';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { IconName } from '@/theme/icons';
 
@@ -23,10 +23,11 @@ export function useInstruction(guidance: Guidance): Instruction {
   const { name } = plan.destination;
 
   if (guidance.hasArrived) {
-    if (plan.kind === 'route' && plan.route.destinationGapM >= MIN_REPORTED_GAP_M) {
+    const gapKind = plan.kind === 'route' && getGapKind(plan.route);
+    if (gapKind) {
       const distance = formatDistance(plan.route.destinationGapM / 1000);
-      const detail = t(`directions:destinationGap.${plan.route.mode}`, { distance });
-      return { kind: 'status', icon: 'directions-walk', title: t('route.ended'), detail };
+      const detail = t(`directions:destinationGap.${gapKind}`, { distance });
+      return { kind: 'status', icon: GAP_ICONS[gapKind], title: t('route.ended'), detail };
     }
     return { kind: 'status', icon: 'sports-score', title: t(`${plan.kind}.arrived`), detail: name };
   }

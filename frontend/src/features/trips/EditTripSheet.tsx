@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { TextEntrySheet } from '@/components/ui/TextEntrySheet';
 import { useServices } from '@/services/ServicesContext';
 
+import { deleteTripWithUndo } from './deleteTripWithUndo';
 import { TRIPS_HREF } from './tripNavigation';
-import { deleteSnapshot } from './tripSnapshot';
-import { deleteTrip, updateTrip } from './tripsStore';
+import { updateTrip } from './tripsStore';
 
 export function EditTripSheet({
   trip,
@@ -28,8 +28,9 @@ export function EditTripSheet({
 
   function deleteTripAndSnapshot(): void {
     router.dismissTo(TRIPS_HREF);
-    deleteTrip(trip.id);
-    deleteSnapshot(trip.id).catch((error: Error) => crashReporter.reportError(error));
+    deleteTripWithUndo(trip, t('edit.deleted', { name: trip.name }), (error) =>
+      crashReporter.reportError(error),
+    );
   }
 
   return (
@@ -43,7 +44,6 @@ export function EditTripSheet({
       onClose={onClose}
       deleteAction={{
         label: t('edit.delete'),
-        question: { title: t('edit.question'), message: t('edit.message', { name: trip.name }) },
         onDelete: deleteTripAndSnapshot,
       }}
     />

@@ -1,5 +1,5 @@
 import { createPlaceSummary } from '@vadrouille/domain/checklists/saved-place';
-import { findStop } from '@vadrouille/domain/trips/trip';
+import { findStop, getTravelDate } from '@vadrouille/domain/trips/trip';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +8,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { createDestination } from '@/features/directions/createDestination';
 import { RoutePreview } from '@/features/directions/RoutePreview';
 
+import { getFutureDate } from './fetchLeg';
 import { MissingTripScreen } from './MissingTripScreen';
 import { getTripHref } from './tripNavigation';
 import { useTrip } from './tripsStore';
@@ -29,6 +30,7 @@ export function LegScreen(): ReactElement {
     <RoutePreview
       destination={createDestination(createPlaceSummary(stop.place))}
       originPlace={trip.stops[stopIndex - 1]?.place}
+      plannedDate={getFutureDate(getTravelDate(trip, stopIndex))}
       header={
         <ScreenHeader
           title={stop.place.name}

@@ -16,21 +16,44 @@ import { ApiError } from '@/services/api/ApiError';
 import { useApi } from '@/services/api/useApi';
 import { spacing } from '@/theme/metrics';
 
+import { listLegEnds } from './fetchLeg';
 import { TripMapCoverage } from './TripMapCoverage';
 import { saveTripRegions } from './tripRegions';
 import {
-  getSnapshotQueryKey,
   isSnapshotComplete,
+  publishSnapshot,
   saveSnapshot,
+  type TripSnapshot,
   useSnapshotQuery,
 } from './tripSnapshot';
 import { listRoutes, type TripLeg } from './useTripLegs';
+
+/** Names only what `snapshot` holds. It must be complete for `trip`. */
+function SavedBanner({ trip, snapshot }: { trip: Trip; snapshot: TripSnapshot }): ReactElement {
+  const { t } = useTranslation('trips');
+  const time = useDateFormatter()(snapshot.savedAt, 'deviceDateTime');
+  const legEnds = listLegEnds(trip);
+  const count = legEnds.filter(({ key }) => !snapshot.legs[key]?.route).length;
+  const hasWeather = trip.stops.some(({ place }) => snapshot.weather[place.id]);
+  const [keyWithWeather, keyWithoutWeather] =
+    count < legEnds.length ? (['all', 'routes'] as const) : (['weather', 'stops'] as const);
+  const sentences = [
+    t(`offline.saved.${hasWeather ? keyWithWeather : keyWithoutWeather}`, { time }),
+    count > 0 && t('offline.missingRoutes', { count }),
+  ];
+  return (
+    <Banner
+      tone={count > 0 ? 'warning' : 'success'}
+      icon="offline-pin"
+      message={sentences.filter(Boolean).join(' ')}
+    />
+  );
+}
 
 export function OfflineCard({ trip, legs }: { trip: Trip; legs: TripLeg[] }): ReactElement {
   const { t } = useTranslation('trips');
   const api = useApi();
   const queryClient = useQueryClient();
-  const formatDate = useDateFormatter();
   const describeRouteError = useRouteErrorText();
   const { describeRegionError } = useRegionText();
   const { data: snapshot, isError: isUnreadable } = useSnapshotQuery(trip.id);
@@ -42,7 +65,7 @@ export function OfflineCard({ trip, legs }: { trip: Trip; legs: TripLeg[] }): Re
   } = useMutation({
     mutationFn: async () => {
       const newSnapshot = await saveSnapshot(api, trip);
-      queryClient.setQueryData(getSnapshotQueryKey(trip.id), newSnapshot);
+      publishSnapshot(queryClient, trip, newSnapshot);
       return saveTripRegions(trip, listRoutes(Object.values(newSnapshot.legs)));
     },
   });
@@ -55,13 +78,7 @@ export function OfflineCard({ trip, legs }: { trip: Trip; legs: TripLeg[] }): Re
       </Heading>
       {!snapshot && <Text color="textSecondary">{t('offline.intro')}</Text>}
       {isUnreadable && <Banner tone="warning" message={t('offline.unreadable')} />}
-      {isComplete && (
-        <Banner
-          tone="success"
-          icon="offline-pin"
-          message={t('offline.saved', { time: formatDate(snapshot.savedAt, 'deviceDateTime') })}
-        />
-      )}
+      {isComplete && <SavedBanner trip={trip} snapshot={snapshot} />}
       {snapshot && !isComplete && <Banner tone="warning" message={t('offline.outdated')} />}
       {snapshot && <TripMapCoverage trip={trip} legs={legs} />}
       {refusal && <Banner tone="warning" message={describeRegionError(refusal)} />}

@@ -1,14 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
 import { type StopOrder, stopOrderSchema } from '@vadrouille/domain/trips/stop-order';
-import { sortStops, type Trip, type TripStop } from '@vadrouille/domain/trips/trip';
+import { getTravelDate, sortStops, type Trip, type TripStop } from '@vadrouille/domain/trips/trip';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { useRouteErrorText } from '@/features/directions/useRouteErrorText';
 import { useApi } from '@/services/api/useApi';
+import { getPreferences } from '@/services/preferences';
 import { showToast } from '@/services/toasts';
 
+import { getFutureDate } from './fetchLeg';
 import { updateTrip } from './tripsStore';
 
 /** Exceeds the routing engine's own timeout. */
@@ -20,7 +22,11 @@ export function OrderButton({ trip }: { trip: Trip }): ReactElement {
   const describeRouteError = useRouteErrorText();
 
   function requestOrder(stops: TripStop[]): Promise<StopOrder> {
-    const body = { stops: stops.map(({ place: { lon, lat } }) => ({ lon, lat })) };
+    const body = {
+      stops: stops.map(({ place: { lon, lat } }) => ({ lon, lat })),
+      date: getFutureDate(getTravelDate(trip, 0)),
+      avoid: getPreferences().routeAvoidances,
+    };
     return api.post('/route/stop-order', stopOrderSchema, body, { timeoutMs: ORDER_TIMEOUT_MS });
   }
 

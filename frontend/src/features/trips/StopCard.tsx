@@ -12,11 +12,13 @@ import { Text } from '@/components/ui/Text';
 import { formatPlaceLocality } from '@/features/places/placeLocality';
 import { openPlace } from '@/features/places/placeNavigation';
 import { PlaceThumbnail, THUMBNAIL_STYLE } from '@/features/places/PlaceThumbnail';
+import { RemovedPlaceNotice, useIsPlaceRemoved } from '@/features/planning/RemovedPlaceNotice';
 import { useIsMarketClosed } from '@/features/planning/useIsMarketClosed';
 import { WeatherIcon } from '@/features/weather/WeatherIcon';
 import { radii, spacing } from '@/theme/metrics';
 
 import { StopControls, type StopProps } from './StopControls';
+import { useSnapshotQuery } from './tripSnapshot';
 import { useStopWeather } from './useStopWeather';
 
 function StopWeatherRow({
@@ -54,6 +56,8 @@ export const StopCard = memo(function StopCard({ trip, stop, index }: StopProps)
   const { t } = useTranslation(['trips', 'planning']);
   const { place, date } = stop;
   const isMarketClosed = useIsMarketClosed(place, date);
+  const wasRemovedAtSave = useSnapshotQuery(trip.id).data?.weather[place.id] === null;
+  const isRemoved = useIsPlaceRemoved(place.id) ?? wasRemovedAtSave;
   return (
     <Card
       role="group"
@@ -70,7 +74,8 @@ export const StopCard = memo(function StopCard({ trip, stop, index }: StopProps)
           </Text>
         </View>
       </PressableScale>
-      {date !== null && <StopWeatherRow tripId={trip.id} place={place} date={date} />}
+      {isRemoved && <RemovedPlaceNotice />}
+      {date !== null && !isRemoved && <StopWeatherRow tripId={trip.id} place={place} date={date} />}
       {isMarketClosed && (
         <Banner tone="warning" icon="event-busy" message={t('planning:date.noMarket')} />
       )}

@@ -1,7 +1,9 @@
 import { capitalizeText } from '@vadrouille/domain/i18n/capitalize-text';
+import { TRIP_STOP_MAX_COUNT } from '@vadrouille/domain/trips/limits';
 import {
   deleteStop,
   insertStop,
+  isTripFull,
   moveStop,
   type Trip,
   type TripStop,
@@ -14,11 +16,11 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { useDateFormatter } from '@/i18n/useDateFormatter';
-import { showToast } from '@/services/toasts';
+import { showRemovalToast, showToast } from '@/services/toasts';
 import { spacing } from '@/theme/metrics';
 
 import { StopDateSheet } from './StopDateSheet';
-import { updateTrip } from './tripsStore';
+import { tripsStore, updateTrip } from './tripsStore';
 
 export interface StopProps {
   trip: Trip;
@@ -28,7 +30,7 @@ export interface StopProps {
 }
 
 export function StopControls({ trip, stop, index }: StopProps): ReactElement {
-  const { t } = useTranslation(['trips', 'common']);
+  const { t } = useTranslation('trips');
   const formatDate = useDateFormatter();
   const [isDateSheetOpen, setIsDateSheetOpen] = useState(false);
   const { id: placeId, name } = stop.place;
@@ -40,15 +42,21 @@ export function StopControls({ trip, stop, index }: StopProps): ReactElement {
   }
 
   function restoreStop(): void {
+    const currentTrip = tripsStore.getState().trips.find(({ id }) => id === trip.id);
+    if (currentTrip && isTripFull(currentTrip)) {
+      showToast({ tone: 'error', message: t('add.full', { limit: TRIP_STOP_MAX_COUNT }) });
+    }
     updateTrip(trip.id, (current) => insertStop(current, stop, index));
   }
 
   function deleteStopWithUndo(): void {
     updateTrip(trip.id, (current) => deleteStop(current, placeId));
-    showToast({
-      message: t('stop.removed', { name }),
-      action: { label: t('common:actions.undo'), onPress: restoreStop },
-    });
+    showRemovalToast(t('stop.removed', { name }), restoreStop);
+  }
+
+  function setDate(date: string | null): void {
+    updateTrip(trip.id, (current) => updateStop(current, placeId, { date }));
+    if (date === null) showRemovalToast(t('date.removed', { name }), () => setDate(stop.date));
   }
 
   return (
@@ -90,9 +98,7 @@ export function StopControls({ trip, stop, index }: StopProps): ReactElement {
               .flatMap(({ date }) => date ?? [])
               .at(-1) ?? null
           }
-          onChange={(date) =>
-            updateTrip(trip.id, (current) => updateStop(current, placeId, { date }))
-          }
+          onChange={setDate}
           onClose={() => setIsDateSheetOpen(false)}
         />
       )}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { RouteOptionsButton } from '@/features/directions/RouteOptionsButton';
 import { useFormatters } from '@/i18n/useFormatters';
 import { spacing } from '@/theme/metrics';
 
@@ -37,6 +38,7 @@ export function TripTotals({ legs }: { legs: TripLeg[] }): ReactElement {
               </Text>
             </View>
           ))}
+          <RouteOptionsButton />
         </View>
         {!isLoading && missingCount > 0 && (
           <Text variant="caption" color="textSecondary" align="center">
@@ -53,6 +55,6 @@ export function TripTotals({ legs }: { legs: TripLeg[] }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingVertical: spacing.md },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   total: { flexGrow: 1, alignItems: 'center' },
 });

@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type QueryClient, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { placeClimateSchema } from '@vadrouille/domain/climate/climate';
 import type { Trip } from '@vadrouille/domain/trips/trip';
 import { weatherReportSchema } from '@vadrouille/domain/weather/weather';
@@ -6,11 +6,18 @@ import { z } from 'zod';
 
 import { fetchClimate } from '@/features/climate/climateQueries';
 import { fetchWeather } from '@/features/weather/fetchWeather';
+import { saveWeatherEntry } from '@/features/weather/weatherCache';
 import type { ApiClient } from '@/services/api/apiClient';
 import { isNotFoundError } from '@/services/api/ApiError';
 import { deleteTextFile, readTextFile, writeTextFile } from '@/services/files/textFiles';
 
-import { fetchLeg, legResultSchema, listLegEnds } from './fetchLeg';
+import {
+  fetchLeg,
+  formatLegConditions,
+  type LegEnds,
+  legResultSchema,
+  listLegEnds,
+} from './fetchLeg';
 
 const savedWeatherSchema = z.object({
   fetchedAt: z.number(),
@@ -77,13 +84,41 @@ export async function saveSnapshot(api: ApiClient, trip: Trip): Promise<TripSnap
   return snapshot;
 }
 
-export function deleteSnapshot(tripId: string): Promise<void> {
-  return deleteTextFile(getSnapshotPath(tripId));
+/** Gives the trip's screen, and the page of each stop, the content of a new `snapshot`. */
+export function publishSnapshot(
+  queryClient: QueryClient,
+  trip: Trip,
+  snapshot: TripSnapshot,
+): void {
+  queryClient.setQueryData(getSnapshotQueryKey(trip.id), snapshot);
+  void queryClient.invalidateQueries({ queryKey: ['weather'], refetchType: 'none' });
+  for (const { place } of trip.stops) {
+    const saved = snapshot.weather[place.id];
+    if (!saved) {
+      void queryClient.invalidateQueries({ queryKey: ['places', 'detail', place.id] });
+      continue;
+    }
+    const entry = { place, fetchedAt: saved.fetchedAt, report: saved.report };
+    saveWeatherEntry(entry);
+    queryClient.setQueryData(['weather', 'place', place.id], entry);
+  }
+}
+
+/** Resolves to a function that restores the snapshot. */
+export async function deleteSnapshot(tripId: string): Promise<() => Promise<void>> {
+  const path = getSnapshotPath(tripId);
+  const text = await readTextFile(path).finally(() => deleteTextFile(path));
+  return async () => {
+    if (text !== null) await writeTextFile(path, text);
+  };
 }
 
 export function isSnapshotComplete({ legs, weather }: TripSnapshot, trip: Trip): boolean {
+  function isLegSaved(ends: LegEnds): boolean {
+    const conditions = formatLegConditions(ends);
+    return ends.key in legs && (legs[ends.key]?.conditions ?? conditions) === conditions;
+  }
   return (
-    listLegEnds(trip).every(({ key }) => key in legs) &&
-    trip.stops.every(({ place }) => place.id in weather)
+    listLegEnds(trip).every(isLegSaved) && trip.stops.every(({ place }) => place.id in weather)
   );
 }

@@ -48,8 +48,17 @@ export function updateTrip(tripId: string, update: (trip: Trip) => Trip): void {
   updateTrips((trips) => trips.map((trip) => (trip.id === tripId ? update(trip) : trip)));
 }
 
-export function deleteTrip(tripId: string): void {
-  updateTrips((trips) => trips.filter(({ id }) => id !== tripId));
+/** Returns a function that puts `trip` back at its index. */
+export function deleteTrip(trip: Trip): () => void {
+  const index = tripsStore.getState().trips.findIndex(({ id }) => id === trip.id);
+  const omitTrip = (trips: Trip[]): Trip[] => trips.filter(({ id }) => id !== trip.id);
+  updateTrips(omitTrip);
+  return () =>
+    updateTrips((trips) => [
+      ...omitTrip(trips).slice(0, index),
+      trip,
+      ...omitTrip(trips).slice(index),
+    ]);
 }
 
 export function addTripStop(tripId: string, place: SavedPlace): void {

@@ -2,6 +2,7 @@ import { useQueries } from '@tanstack/react-query';
 import type { Route } from '@vadrouille/domain/routing/route';
 import type { Trip } from '@vadrouille/domain/trips/trip';
 
+import { useParisDate } from '@/features/weather/useParisDate';
 import { useLocale } from '@/i18n/useLocale';
 import { useApi } from '@/services/api/useApi';
 import { usePreferences } from '@/services/preferences';
@@ -20,12 +21,13 @@ export interface TripLeg extends LegEnds, LegResult {
 export function useTripLegs(trip: Trip): TripLeg[] {
   const api = useApi();
   const locale = useLocale();
-  const { units } = usePreferences();
+  const today = useParisDate();
+  const { units, routeAvoidances = [] } = usePreferences();
   const { data: snapshot, isPending: isSnapshotPending } = useSnapshotQuery(trip.id);
   const legEnds = listLegEnds(trip);
   const queries = useQueries({
     queries: legEnds.map((ends) => ({
-      queryKey: ['tripLeg', ends.to.id, ends.key, locale, units],
+      queryKey: ['tripLeg', ends.to.id, ends.key, ends.date, today, routeAvoidances, locale, units],
       queryFn: ({ signal }: { signal: AbortSignal }): Promise<LegResult> =>
         fetchLeg(api, ends, signal),
     })),

@@ -6,6 +6,16 @@ export const directions = defineMessages({
     toTrailhead: 'Directions to the trailhead',
     mapLabel: 'Route map: {{name}}',
     start: 'Start',
+    leaveToday: 'Leave today',
+    otherDay: 'Route for {{day}}. Road closures may differ on another day.',
+    detour: 'Takes a detour: the direct way is closed on this date.',
+    options: {
+      title: 'Route options',
+      toll: 'Avoid tolls',
+      ferry: 'Avoid ferries',
+      motorway: 'Avoid motorways',
+      hint: 'Applies to all your directions and road trips. If there is no other way, the route says so.',
+    },
     locating: 'Finding your position…',
     calculating: 'Finding the best route…',
     steps: 'Steps',
@@ -29,10 +39,16 @@ export const directions = defineMessages({
     demo: 'Demo route: these roads are made up. Don’t follow them.',
     reused: {
       title: 'Saved route',
-      onRoute:
-        'We can’t get a new route, so here is one you viewed earlier. You’re on it, with {{remaining}} to go.',
-      nearRoute:
-        'We can’t get a new route, so here is one you viewed earlier. It passes {{offset}} away, with {{remaining}} to go from there.',
+      reason: 'We can’t get a new route, so here is one saved earlier.',
+      position: {
+        onRoute: 'You’re on it, with {{remaining}} to go.',
+        nearRoute: 'It passes {{offset}} away, with {{remaining}} to go from there.',
+      },
+      picked: {
+        onRoute: 'It runs {{remaining}} from the starting point.',
+        nearRoute:
+          'It passes {{offset}} from the starting point, with {{remaining}} to go from there.',
+      },
       walk: 'Use the saved walking route',
       car: 'Use the saved driving route',
     },
@@ -46,12 +62,24 @@ export const directions = defineMessages({
     destinationGap: {
       car: 'The road ends short of the place: {{distance}} left on foot, as the crow flies.',
       walk: 'The mapped path ends short of the place: {{distance}} left, as the crow flies.',
+      water:
+        'The route ends {{distance}} from the place, with water in between. You may need a boat.',
+      closure: 'The route ends {{distance}} from the place: the way ahead is closed on this date.',
     },
     warnings: {
       demanding_path:
         'Includes a demanding mountain path (T3). It can be exposed, and needs a sure foot and hiking boots.',
       ferry: 'Includes a ferry. Check its timetable.',
       toll: 'Includes toll roads.',
+      motorway: 'Includes a motorway.',
+      tidal:
+        'The sea covers part of the way at high tide. Check the tide times, and cross only at low tide.',
+      closed_origin: 'Starts on a road or path that is closed on this date.',
+      restricted: 'Part of the way is closed at certain times. Follow the signs.',
+    },
+    shortWarnings: {
+      tidal: 'The sea covers this route at high tide',
+      closed_origin: 'The start of this route is closed today',
     },
     errors: {
       title: 'No route',
@@ -68,6 +96,7 @@ export const directions = defineMessages({
         walk: 'No path we know links your starting point to this place. Try by car, or use another app.',
         car: 'No road we know links your starting point to this place. Try on foot, or use another app.',
       },
+      route_closed: 'Every way we know to this place is closed on this date.',
       routing_busy: 'Lots of people are asking for routes. Try again in a moment.',
       routing_unavailable:
         'Directions are unavailable for now. Try again later, or use another app.',
@@ -87,6 +116,16 @@ export const directions = defineMessages({
     toTrailhead: 'Itinéraire jusqu’au départ',
     mapLabel: 'Carte de l’itinéraire\u00A0: {{name}}',
     start: 'Démarrer',
+    leaveToday: 'Partir aujourd’hui',
+    otherDay: 'Itinéraire du {{day}}. Les routes fermées peuvent changer un autre jour.',
+    detour: 'Fait un détour\u00A0: le passage direct est fermé à cette date.',
+    options: {
+      title: 'Options d’itinéraire',
+      toll: 'Éviter les péages',
+      ferry: 'Éviter les ferries et les bacs',
+      motorway: 'Éviter les autoroutes',
+      hint: 'Vaut pour tous vos itinéraires et road trips. S’il n’y a pas d’autre chemin, l’itinéraire le signale.',
+    },
     locating: 'Recherche de votre position…',
     calculating: 'Calcul de l’itinéraire…',
     steps: 'Étapes',
@@ -110,10 +149,15 @@ export const directions = defineMessages({
     demo: 'Itinéraire de démonstration\u00A0: ces routes sont fictives. Ne les suivez pas.',
     reused: {
       title: 'Itinéraire enregistré',
-      onRoute:
-        'Faute de pouvoir en calculer un nouveau, voici un itinéraire déjà consulté. Vous y êtes, à {{remaining}} de l’arrivée.',
-      nearRoute:
-        'Faute de pouvoir en calculer un nouveau, voici un itinéraire déjà consulté. Il passe à {{offset}}, puis il reste {{remaining}}.',
+      reason: 'Faute de pouvoir en calculer un nouveau, voici un itinéraire déjà enregistré.',
+      position: {
+        onRoute: 'Vous y êtes, à {{remaining}} de l’arrivée.',
+        nearRoute: 'Il passe à {{offset}}, puis il reste {{remaining}}.',
+      },
+      picked: {
+        onRoute: 'Il fait {{remaining}} depuis le point de départ.',
+        nearRoute: 'Il passe à {{offset}} du point de départ, puis il reste {{remaining}}.',
+      },
       walk: 'Reprendre l’itinéraire à pied',
       car: 'Reprendre l’itinéraire en voiture',
     },
@@ -127,12 +171,25 @@ export const directions = defineMessages({
     destinationGap: {
       car: 'La route s’arrête avant le lieu\u00A0: il reste {{distance}} à pied, à vol d’oiseau.',
       walk: 'Le chemin connu s’arrête avant le lieu\u00A0: il reste {{distance}} à vol d’oiseau.',
+      water:
+        'L’itinéraire s’arrête à {{distance}} du lieu, qui est de l’autre côté de l’eau. Il faudra peut-être un bateau.',
+      closure:
+        'L’itinéraire s’arrête à {{distance}} du lieu\u00A0: la suite est fermée à cette date.',
     },
     warnings: {
       demanding_path:
         'Emprunte un sentier de montagne exigeant (T3), parfois exposé. Pied sûr et chaussures de randonnée indispensables.',
       ferry: 'Comprend une traversée en bateau. Vérifiez les horaires.',
       toll: 'Comprend des péages.',
+      motorway: 'Emprunte l’autoroute.',
+      tidal:
+        'La mer recouvre une partie du trajet à marée haute. Consultez les horaires, et ne passez qu’à marée basse.',
+      closed_origin: 'Le départ est sur une voie fermée à cette date.',
+      restricted: 'Une partie du trajet est fermée à certains moments. Suivez la signalisation.',
+    },
+    shortWarnings: {
+      tidal: 'Passage submergé à marée haute',
+      closed_origin: 'Le début du trajet est fermé aujourd’hui',
     },
     errors: {
       title: 'Pas d’itinéraire',
@@ -150,6 +207,7 @@ export const directions = defineMessages({
         walk: 'Aucun chemin connu ne relie votre départ à ce lieu. Essayez en voiture ou avec une autre appli.',
         car: 'Aucune route connue ne relie votre départ à ce lieu. Essayez à pied ou avec une autre appli.',
       },
+      route_closed: 'Tous les accès connus à ce lieu sont fermés à cette date.',
       routing_busy: 'Les demandes d’itinéraire sont nombreuses. Réessayez dans un instant.',
       routing_unavailable:
         'Les itinéraires sont indisponibles pour le moment. Réessayez plus tard ou utilisez une autre appli.',

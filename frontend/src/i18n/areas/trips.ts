@@ -17,9 +17,7 @@ export const trips = defineMessages({
     edit: {
       title: 'Rename or delete the trip',
       delete: 'Delete this trip',
-      question: 'Delete this trip?',
-      message:
-        '“{{name}}” and its saved directions will be deleted. Its maps stay in Offline maps.',
+      deleted: '“{{name}}” deleted',
     },
     limitReached: 'You can keep up to {{limit}} road trips. Delete one to start another.',
     stopCount_zero: 'No stops yet',
@@ -72,6 +70,7 @@ export const trips = defineMessages({
     date: {
       add: 'Add a date',
       open: '{{date}}: {{name}}',
+      removed: 'Date removed: {{name}}',
       outOfOrder: 'This date is before that of an earlier stop.',
     },
     weather: {
@@ -91,6 +90,7 @@ export const trips = defineMessages({
       noRoute: 'No route for this leg',
       no_route: 'Our road map doesn’t reach one of these two stops.',
       route_unconnected: 'No road we know links these two stops.',
+      route_closed: 'The road between these two stops is closed on this date.',
       route_too_long: 'These two stops are too far apart.',
       failed: 'Route not loaded',
       gap: '{{distance}} left on foot, as the crow flies.',
@@ -104,7 +104,14 @@ export const trips = defineMessages({
         'Save the directions, the weather and the map, to use them with no signal. A long trip gets the map around its stops only.',
       save: 'Save for offline',
       update: 'Update the saved trip',
-      saved: 'Directions and weather saved on {{time}}.',
+      saved: {
+        all: 'Directions and weather saved on {{time}}.',
+        routes: 'Directions saved on {{time}}.',
+        weather: 'Weather saved on {{time}}.',
+        stops: 'Stops saved on {{time}}.',
+      },
+      missingRoutes_one: '{{count}} leg has no route, so you won’t be guided on it.',
+      missingRoutes_other: '{{count}} legs have no route, so you won’t be guided on them.',
       outdated: 'The trip has changed since it was saved. Update it before you leave.',
       failed: 'The trip couldn’t be saved on this device. Free some space and try again.',
       unreadable: 'The saved copy can’t be read. Save the trip again.',
@@ -136,9 +143,7 @@ export const trips = defineMessages({
     edit: {
       title: 'Renommer ou supprimer',
       delete: 'Supprimer ce road trip',
-      question: 'Supprimer ce road trip\u00A0?',
-      message:
-        '«\u00A0{{name}}\u00A0» et ses itinéraires enregistrés seront supprimés. Ses cartes restent dans Cartes hors ligne.',
+      deleted: 'Road trip «\u00A0{{name}}\u00A0» supprimé',
     },
     limitReached:
       'Vous pouvez garder {{limit}} road trips. Supprimez-en un pour en créer un autre.',
@@ -192,6 +197,7 @@ export const trips = defineMessages({
     date: {
       add: 'Quel jour\u00A0?',
       open: '{{date}} ({{name}})',
+      removed: 'Date retirée\u00A0: {{name}}',
       outOfOrder: 'Cette date est antérieure à celle d’une étape précédente.',
     },
     weather: {
@@ -211,6 +217,7 @@ export const trips = defineMessages({
       noRoute: 'Aucun itinéraire pour ce trajet',
       no_route: 'Notre carte routière n’atteint pas l’une de ces deux étapes.',
       route_unconnected: 'Aucune route connue ne relie ces deux étapes.',
+      route_closed: 'La route entre ces deux étapes est fermée à cette date.',
       route_too_long: 'Ces deux étapes sont trop éloignées.',
       failed: 'Itinéraire non chargé',
       gap: 'Encore {{distance}} à pied, à vol d’oiseau.',
@@ -224,7 +231,14 @@ export const trips = defineMessages({
         'Enregistrez les itinéraires, la météo et la carte pour vous en servir sans réseau. Pour un long voyage, la carte se limite aux abords des étapes.',
       save: 'Enregistrer hors ligne',
       update: 'Mettre à jour la copie',
-      saved: 'Itinéraires et météo enregistrés le {{time}}.',
+      saved: {
+        all: 'Itinéraires et météo enregistrés le {{time}}.',
+        routes: 'Itinéraires enregistrés le {{time}}.',
+        weather: 'Météo enregistrée le {{time}}.',
+        stops: 'Étapes enregistrées le {{time}}.',
+      },
+      missingRoutes_one: '{{count}} trajet n’a pas d’itinéraire, donc pas de guidage.',
+      missingRoutes_other: '{{count}} trajets n’ont pas d’itinéraire, donc pas de guidage.',
       outdated:
         'Le road trip a changé depuis son enregistrement. Mettez la copie à jour avant de partir.',
       failed:

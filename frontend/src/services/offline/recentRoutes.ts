@@ -3,6 +3,7 @@ import {
   findRouteJunction,
   isSamePoint,
   MAX_RECENT_ROUTE_COUNT,
+  RECENT_ROUTE_TTL_MS,
   type RouteJunction,
 } from '@vadrouille/domain/offline/route-reuse';
 import {
@@ -11,6 +12,7 @@ import {
   type TravelMode,
   travelModeSchema,
 } from '@vadrouille/domain/routing/route';
+import { getCoordinates } from '@vadrouille/domain/trails/track';
 import { z } from 'zod';
 
 import { createSerialQueue } from '../createSerialQueue';
@@ -31,10 +33,12 @@ export interface ReusedRoute {
 const coordinatesSchema = z.object({ lon: z.number(), lat: z.number() });
 const entrySchema = z.object({
   id: z.uuid(),
-  from: coordinatesSchema,
   to: coordinatesSchema,
   mode: travelModeSchema,
+  /** Milliseconds since the epoch. Version 0.2 stored none. */
+  savedAt: z.number().optional(),
 });
+type Entry = z.infer<typeof entrySchema>;
 const routeFileSchema = z.object({ version: z.literal(1), route: routeSchema });
 
 /** Newest first. Each route is in a file, since a long one exceeds an AsyncStorage entry. */
@@ -51,23 +55,55 @@ function getRoutePath(id: string): string {
   return `routes/${id}.json`;
 }
 
-/** Replaces the route with the same ends and mode, or else evicts the oldest beyond the limit. */
-export function saveRecentRoute({ from, to }: RouteEnds, route: Route): Promise<void> {
+function isExpired({ savedAt }: Entry): boolean {
+  return savedAt !== undefined && Math.abs(Date.now() - savedAt) > RECENT_ROUTE_TTL_MS;
+}
+
+/** Deletes the files first, so that an interruption leaves none that no entry names. */
+async function deleteRoutes(shouldDelete: (entry: Entry, index: number) => boolean): Promise<void> {
+  for (const { id } of recentRoutesStore.getState().entries.filter(shouldDelete)) {
+    await deleteTextFile(getRoutePath(id));
+    recentRoutesStore.update(({ entries }) => ({
+      entries: entries.filter((entry) => entry.id !== id),
+    }));
+  }
+}
+
+/** An entry without `savedAt` expires as if it had been saved now. */
+export function deleteExpiredRoutes(): Promise<void> {
   return enqueueWrite(async () => {
-    const { entries } = recentRoutesStore.getState();
-    const replacedEntry = entries.find(
-      (entry) =>
-        entry.mode === route.mode && isSamePoint(entry.from, from) && isSamePoint(entry.to, to),
-    );
-    const id = replacedEntry?.id ?? createUuid();
+    await recentRoutesStore.hydrate();
+    const savedAt = Date.now();
+    if (recentRoutesStore.getState().entries.some((entry) => entry.savedAt === undefined)) {
+      recentRoutesStore.update(({ entries }) => ({
+        entries: entries.map((entry) => ({ savedAt, ...entry })),
+      }));
+    }
+    await deleteRoutes(isExpired);
+  });
+}
+
+export function deleteRecentRoutes(): Promise<void> {
+  return enqueueWrite(() => deleteRoutes(() => true));
+}
+
+function getStart({ geometry }: Route): Coordinates {
+  return getCoordinates(geometry.coordinates[0]!);
+}
+
+/** Replaces the route with the same ends and mode, or else evicts the oldest beyond the limit. */
+export function saveRecentRoute({ to }: Pick<RouteEnds, 'to'>, route: Route): Promise<void> {
+  return enqueueWrite(async () => {
+    const savedRoutes = await listSavedRoutes(to, route.mode);
+    const id =
+      savedRoutes.find((saved) => isSamePoint(getStart(saved.route), getStart(route)))?.id ??
+      createUuid();
     await writeTextFile(getRoutePath(id), JSON.stringify({ version: 1, route }));
-    const nextEntries = [
-      entrySchema.parse({ id, from, to, mode: route.mode }),
-      ...entries.filter((entry) => entry !== replacedEntry),
-    ];
-    const evictedEntries = nextEntries.splice(MAX_RECENT_ROUTE_COUNT);
-    recentRoutesStore.update(() => ({ entries: nextEntries }));
-    for (const entry of evictedEntries) await deleteTextFile(getRoutePath(entry.id));
+    const entry = entrySchema.parse({ id, to, mode: route.mode, savedAt: Date.now() });
+    recentRoutesStore.update(({ entries }) => ({
+      entries: [entry, ...entries.filter((other) => other.id !== id)],
+    }));
+    await deleteRoutes((_entry, index) => index >= MAX_RECENT_ROUTE_COUNT);
   });
 }
 
@@ -80,17 +116,28 @@ async function readRoute(id: string): Promise<Route | null> {
   }
 }
 
+async function listSavedRoutes(
+  to: Coordinates,
+  mode: TravelMode,
+): Promise<{ id: string; route: Route }[]> {
+  const savedRoutes = [];
+  for (const entry of recentRoutesStore.getState().entries) {
+    if (entry.mode !== mode || !isSamePoint(entry.to, to) || isExpired(entry)) continue;
+    const route = await readRoute(entry.id);
+    if (route) savedRoutes.push({ id: entry.id, route });
+  }
+  return savedRoutes;
+}
+
 /** Returns the saved route to `to` that passes nearest to `from`, or null if none is near. */
 export async function findRecentRoute(
   { from, to }: RouteEnds,
   mode: TravelMode,
 ): Promise<ReusedRoute | null> {
   let nearest: ReusedRoute | null = null;
-  for (const entry of recentRoutesStore.getState().entries) {
-    if (entry.mode !== mode || !isSamePoint(entry.to, to)) continue;
-    const route = await readRoute(entry.id);
-    const junction = route && findRouteJunction(route, from);
-    if (route && junction && junction.offsetM < (nearest?.junction.offsetM ?? Infinity)) {
+  for (const { route } of await listSavedRoutes(to, mode)) {
+    const junction = findRouteJunction(route, from);
+    if (junction && junction.offsetM < (nearest?.junction.offsetM ?? Infinity)) {
       // `originGapM` refers to the earlier origin. `junction.offsetM` replaces it.
       nearest = { route: { ...route, originGapM: 0 }, junction };
     }

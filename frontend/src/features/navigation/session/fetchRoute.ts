@@ -12,20 +12,24 @@ interface RouteRequest {
   mode: TravelMode;
   fromStop?: boolean;
   heading?: number | null;
+  /** The server's default is today. */
+  date?: string;
 }
 
-/** Requests a route in the user's language and units. */
+/** Requests a route in the user's language and units, that avoids what they chose to. */
 export function fetchRoute(
   api: ApiClient,
   { from, to, ...options }: RouteRequest,
   signal?: AbortSignal,
 ): Promise<Route> {
+  const { units, routeAvoidances } = getPreferences();
   const params = {
     ...options,
     from: formatPointQuery(from),
     to: formatPointQuery(to),
     locale: getLocale(),
-    units: getPreferences().units,
+    units,
+    avoid: routeAvoidances?.join() || undefined,
   };
   return api.get('/route', routeSchema, { params, signal });
 }
