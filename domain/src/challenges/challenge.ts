@@ -35,6 +35,10 @@ export const challengeSchema = z.object({
   startsAt: z.iso.datetime(),
   endsAt: z.iso.datetime().describe('The first instant at which the challenge is closed.'),
   status: z.enum(['upcoming', 'open', 'closed']),
+  isResultPending: z
+    .boolean()
+    .default(false)
+    .describe('True while a closed challenge awaits a decision on its leading entry.'),
   winner: uploadedPhotoSchema.nullable().describe('Null again if it is later hidden or deleted.'),
   winningVoteCount: z.int().nullable().describe('Helpful votes at `endsAt`, if an entry won.'),
   viewerEntry: uploadedPhotoSchema.nullable().describe("The user's entry, even when hidden."),

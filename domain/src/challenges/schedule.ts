@@ -29,6 +29,11 @@ export function getLatestEnd(month: string): Date {
   return getParisDayStart(`${addMonths(month, 1)}-16`);
 }
 
+/** A challenge may open at most one month before its own. */
+export function canOpenEarly(month: string, now: Date): boolean {
+  return month <= addMonths(getParisMonth(now), 1);
+}
+
 /** Returns the last Paris date, as YYYY-MM-DD, on which a challenge is open. */
 export function getLastDate(endsAt: Date): string {
   return getParisDate(new Date(endsAt.getTime() - 1));

@@ -7,6 +7,7 @@ export const checkReasonSchema = z.enum([
   'duplicate',
   'spam_link',
   'gibberish',
+  'previously_removed',
   'possible_duplicate',
   'profanity',
   'unsafe_photo',

@@ -19,10 +19,17 @@ const moderationTargetTypeSchema = z.enum([
 ]);
 export type ModerationTargetType = z.infer<typeof moderationTargetTypeSchema>;
 
-export const moderationActionSchema = z.enum(['approve', 'reject', 'restore', 'suspend', 'edit']);
+export const moderationActionSchema = z.enum([
+  'approve',
+  'reject',
+  'restore',
+  'suspend',
+  'edit',
+  'resolve',
+]);
 export type ModerationAction = z.infer<typeof moderationActionSchema>;
 
-/** The actions that change a target's status. `restore` reverts `reject` or `suspend`. */
+/** The actions that change a target's status. `restore` reverts `reject`, `resolve` or `suspend`. */
 const STATUS_ACTIONS: Record<ModerationTargetType, readonly ModerationAction[]> = {
   place: ['approve', 'reject', 'restore'],
   photo: ['approve', 'reject', 'restore'],
@@ -47,7 +54,7 @@ export const decisionInputSchema = z
   .object({
     targetType: moderationTargetTypeSchema,
     targetId: idSchema,
-    action: moderationActionSchema.exclude(['edit']),
+    action: moderationActionSchema.exclude(['edit', 'resolve']),
     reason: decisionReasonSchema,
   })
   .refine(({ targetType, action }) => STATUS_ACTIONS[targetType].includes(action), {
@@ -70,6 +77,11 @@ export const decisionSchema = z.object({
   action: moderationActionSchema,
   reason: z.string(),
   placeName: z.string().nullable().describe('At the time of the decision. Null for a user.'),
+  thumbnailUrl: z
+    .string()
+    .nullish()
+    .describe("The target's photo, signed. Null once it is deleted."),
+  text: z.string().nullish().describe("A review's, reply's or danger's current text."),
   previousValues: z
     .record(z.string(), z.union([z.string(), z.number(), z.boolean(), z.null()]))
     .describe('The values that an edit replaced, by field.'),

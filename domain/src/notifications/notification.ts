@@ -4,12 +4,13 @@ import { checkVerdictSchema } from '../contributions/check-reason';
 import { dangerTypeSchema } from '../dangers/danger';
 import { translationsSchema } from '../i18n/locale';
 import { moderationActionSchema } from '../moderation/decision';
+import { voteTargetSchema } from '../votes/vote';
 
 const placeFields = { placeId: z.uuid(), placeName: z.string() };
 
 /**
- * `subjectId` is the id of the danger, submitted place, decision, reply or challenge. A payload
- * holds no other user's name or text, so deleting an account leaves nothing in other inboxes.
+ * `subjectId` is the id of the danger, submitted place, decision, hidden content, reply or challenge.
+ * A payload holds no other user's name or text, so deleting an account leaves nothing in other inboxes.
  */
 export const notificationPayloadSchema = z.discriminatedUnion('kind', [
   z.object({
@@ -33,9 +34,23 @@ export const notificationPayloadSchema = z.discriminatedUnion('kind', [
     kind: z.literal('moderation'),
     subjectId: z.uuid(),
     placeName: z.string().nullable(),
-    action: moderationActionSchema,
+    action: z.enum([...moderationActionSchema.options, 'hide']),
+    content: z
+      .object({
+        targetType: voteTargetSchema.shape.targetType,
+        reviewId: z.uuid().nullable(),
+        challengeId: z.uuid().nullable(),
+      })
+      .optional()
+      .describe('Set with `hide`: the content that flags have hidden.'),
   }),
-  z.object({ kind: z.literal('reply'), subjectId: z.uuid(), reviewId: z.uuid(), ...placeFields }),
+  z.object({
+    kind: z.literal('reply'),
+    subjectId: z.uuid(),
+    reviewId: z.uuid(),
+    ...placeFields,
+    isFollowUp: z.boolean().optional().describe('True for the author of an earlier reply.'),
+  }),
   z.object({
     kind: z.literal('challenge'),
     subjectId: z.uuid(),

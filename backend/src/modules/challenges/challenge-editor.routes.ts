@@ -5,11 +5,12 @@ import {
 } from '@vadrouille/domain/challenges/challenge';
 import { createPageSchema, pageQuerySchema } from '@vadrouille/domain/http/pagination';
 
-import { idParamsSchema } from '../../http/route-schemas';
+import { idParamsSchema, noContentResponse } from '../../http/route-schemas';
 import type { RoutePlugin } from '../../server-dependencies';
 import {
   closeChallenge,
   createChallenge,
+  deletePlannedChallenge,
   editChallenge,
   openChallenge,
 } from './challenge-editor.service';
@@ -62,6 +63,23 @@ export const registerChallengeEditorRoutes: RoutePlugin = async (server, depende
       },
     },
     ({ params, body }) => editChallenge(dependencies, params.id, body),
+  );
+
+  server.delete(
+    '/moderation/challenges/:id',
+    {
+      config: { access: 'moderator' },
+      schema: {
+        summary: 'Delete an upcoming challenge',
+        tags,
+        params: idParamsSchema,
+        response: noContentResponse,
+      },
+    },
+    async ({ params }, reply) => {
+      await deletePlannedChallenge(dependencies, params.id);
+      return reply.status(204).send();
+    },
   );
 
   server.post(

@@ -5,6 +5,7 @@ import type {
   ChallengeStatus,
 } from '@vadrouille/domain/challenges/challenge';
 import {
+  canOpenEarly,
   type ChallengePeriod,
   getChallengeStatus,
   getLatestEnd,
@@ -16,6 +17,7 @@ import type { Database } from '../../infrastructure/database/database';
 import { runTransaction } from '../../infrastructure/database/transaction';
 import { getChallengeRow } from './challenge-schedule.service';
 import {
+  deleteChallenge,
   findChallenge,
   insertChallenge,
   listOverlappingChallenges,
@@ -71,21 +73,26 @@ export async function createChallenge(
   return getChallenge(dependencies, { id });
 }
 
+function assertStatus(row: ChallengeRow, allowedStatuses: ChallengeStatus[], now: Date): void {
+  const status = getChallengeStatus(row, now);
+  if (!allowedStatuses.includes(status)) {
+    throw new ConflictError(`challenge_${status}`, `challenge (${row.id}) is ${status}`);
+  }
+}
+
 async function changeChallenge(
   dependencies: ChallengeDependencies,
   id: string,
   allowedStatuses: ChallengeStatus[],
-  getChanges: (now: Date) => Partial<ChallengeRow>,
+  getChanges: (now: Date, row: ChallengeRow) => Partial<ChallengeRow>,
 ): Promise<Challenge> {
   await runTransaction(dependencies.database, async (transaction) => {
     await lockSchedule(transaction);
     const now = dependencies.clock.getNow();
     const row = await getChallengeRow(transaction, id);
     const status = getChallengeStatus(row, now);
-    if (!allowedStatuses.includes(status)) {
-      throw new ConflictError(`challenge_${status}`, `challenge (${id}) is ${status}`);
-    }
-    const changedRow = { ...row, ...getChanges(now) };
+    assertStatus(row, allowedStatuses, now);
+    const changedRow = { ...row, ...getChanges(now, row) };
     const isClosing = status === 'open' && changedRow.endsAt.getTime() === now.getTime();
     if (status !== 'closed' && !isClosing) await assertValidPeriod(transaction, changedRow, now);
     await updateChallenge(transaction, id, changedRow);
@@ -106,7 +113,10 @@ export function editChallenge(
 }
 
 export function openChallenge(dependencies: ChallengeDependencies, id: string): Promise<Challenge> {
-  return changeChallenge(dependencies, id, ['upcoming'], (now) => ({ startsAt: now }));
+  return changeChallenge(dependencies, id, ['upcoming'], (now, { month }) => {
+    if (canOpenEarly(month, now)) return { startsAt: now };
+    throw new ConflictError('challenge_too_early', `month (${month}) is later than next month`);
+  });
 }
 
 export function closeChallenge(
@@ -114,4 +124,18 @@ export function closeChallenge(
   id: string,
 ): Promise<Challenge> {
   return changeChallenge(dependencies, id, ['open'], (now) => ({ endsAt: now }));
+}
+
+/** Succeeds when there is no such challenge. Its month then gets a seasonal theme. */
+export function deletePlannedChallenge(
+  { database, clock }: ChallengeDependencies,
+  id: string,
+): Promise<void> {
+  return runTransaction(database, async (transaction) => {
+    await lockSchedule(transaction);
+    const row = await findChallenge(transaction, { id });
+    if (!row) return;
+    assertStatus(row, ['upcoming'], clock.getNow());
+    await deleteChallenge(transaction, id);
+  });
 }

@@ -12,7 +12,7 @@ import {
   updateChallenge,
 } from './challenges.repository';
 import type { ChallengeRow } from './challenges.tables';
-import { lockRankedEntries } from './entries.repository';
+import { listRankedEntries, type RankedEntry } from './entries.repository';
 
 export const announceResultJob = defineJob({
   name: 'announce_challenge_result',
@@ -21,7 +21,7 @@ export const announceResultJob = defineJob({
     runTransaction(database, async (transaction) => {
       const challenge = await findChallenge(transaction, { id });
       if (!challenge) return;
-      const entries = await lockRankedEntries(transaction, challenge);
+      const entries = await listRankedEntries(transaction, challenge);
       const theme = { fr: challenge.themeFr, en: challenge.themeEn };
       for (const isWinner of [true, false]) {
         const userIds = entries
@@ -33,31 +33,45 @@ export const announceResultJob = defineJob({
     }),
 });
 
-async function recordResult(transaction: Database, challenge: ChallengeRow): Promise<void> {
-  const entries = await lockRankedEntries(transaction, challenge);
-  const winner = entries.find(({ isVisible }) => isVisible);
-  await updateChallenge(transaction, challenge.id, {
+/** The best entry that has a vote and that no moderator has removed. */
+function findLeader(entries: RankedEntry[]): RankedEntry | undefined {
+  return entries.find(
+    ({ voteCount, hiddenReason }) => voteCount > 0 && hiddenReason !== 'moderator',
+  );
+}
+
+function isDecisionAwaited(entries: RankedEntry[]): boolean {
+  return Boolean(findLeader(entries)?.hiddenReason);
+}
+
+async function recordResult(transaction: Database, id: string, now: Date): Promise<void> {
+  await lockSchedule(transaction);
+  const challenge = (await listUnrecordedChallenges(transaction, now)).find((row) => row.id === id);
+  if (!challenge) return;
+  const entries = await listRankedEntries(transaction, challenge, { shouldLock: true });
+  if (isDecisionAwaited(entries)) return;
+  const winner = findLeader(entries);
+  await updateChallenge(transaction, id, {
     isResultRecorded: true,
     winnerPhotoId: winner?.id,
     winningVoteCount: winner?.voteCount,
   });
-  if (winner) await enqueueJob(transaction, announceResultJob, { id: challenge.id });
+  if (entries.length > 0) await enqueueJob(transaction, announceResultJob, { id });
 }
 
 /**
- * Records the winner of each challenge that has ended, once. Call it before reading a challenge and
- * before changing votes or entries, so that no result depends on when the scheduled job runs.
+ * Records the winner of each challenge that has ended, once, unless its leader awaits a moderator.
+ * Call it before reading a challenge and before changing votes or entries, so that no result depends
+ * on when the scheduled job runs.
  */
 export async function recordChallengeResults({
   database,
   clock,
 }: Pick<ServerDependencies, 'database' | 'clock'>): Promise<void> {
   const now = clock.getNow();
-  if ((await listUnrecordedChallenges(database, now)).length === 0) return;
-  await runTransaction(database, async (transaction) => {
-    await lockSchedule(transaction);
-    for (const challenge of await listUnrecordedChallenges(transaction, now)) {
-      await recordResult(transaction, challenge);
-    }
-  });
+  for (const challenge of await listUnrecordedChallenges(database, now)) {
+    // A result can wait for days, during which no request should take the schedule's lock.
+    if (isDecisionAwaited(await listRankedEntries(database, challenge))) continue;
+    await runTransaction(database, (transaction) => recordResult(transaction, challenge.id, now));
+  }
 }

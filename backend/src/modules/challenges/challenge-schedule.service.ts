@@ -58,15 +58,23 @@ export async function getChallengeRow(database: Database, id: string): Promise<C
   return row;
 }
 
-/** Keeps the challenge's result from being recorded until the transaction ends. */
+/** Tells whether a challenge is open, and keeps its result unrecorded until the transaction ends. */
+export async function tryLockOpenChallenge(
+  transaction: Database,
+  id: string,
+  now: Date,
+): Promise<boolean> {
+  await lockScheduleShared(transaction);
+  const row = await getChallengeRow(transaction, id);
+  return !row.isResultRecorded && getChallengeStatus(row, now) === 'open';
+}
+
 export async function lockOpenChallenge(
   transaction: Database,
   id: string,
   now: Date,
 ): Promise<void> {
-  await lockScheduleShared(transaction);
-  const row = await getChallengeRow(transaction, id);
-  if (row.isResultRecorded || getChallengeStatus(row, now) !== 'open') {
+  if (!(await tryLockOpenChallenge(transaction, id, now))) {
     throw new ConflictError('challenge_not_open', `challenge (${id}) is not open`);
   }
 }

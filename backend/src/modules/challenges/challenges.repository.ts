@@ -100,3 +100,7 @@ export function updateChallenge(
     .returningAll()
     .executeTakeFirstOrThrow();
 }
+
+export async function deleteChallenge(database: Database, id: string): Promise<void> {
+  await database.deleteFrom('challenges').where('id', '=', id).execute();
+}

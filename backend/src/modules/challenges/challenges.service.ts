@@ -29,6 +29,7 @@ function convertChallengeRow(
   const viewerEntry = entries.find(
     ({ challengeId, userId }) => challengeId === row.id && userId === viewerId,
   );
+  const status = getChallengeStatus(row, dependencies.clock.getNow());
   return {
     id: row.id,
     month: row.month,
@@ -36,7 +37,8 @@ function convertChallengeRow(
     rules: { fr: row.rulesFr, en: row.rulesEn },
     startsAt: row.startsAt.toISOString(),
     endsAt: row.endsAt.toISOString(),
-    status: getChallengeStatus(row, dependencies.clock.getNow()),
+    status,
+    isResultPending: status === 'closed' && !row.isResultRecorded,
     winner: winner ? convertUploadRow(dependencies, winner) : null,
     winningVoteCount: row.winningVoteCount,
     viewerEntry: viewerEntry ? convertUploadRow(dependencies, viewerEntry) : null,

@@ -1,3 +1,4 @@
+import type { HiddenReason } from '@vadrouille/domain/contributions/contribution';
 import { sql } from 'kysely';
 
 import type { CreationRange } from '../../http/pagination';
@@ -35,26 +36,27 @@ export function listWinnerAndViewerEntries(
     .execute();
 }
 
-interface RankedEntry {
+export interface RankedEntry {
   id: string;
   userId: string;
-  isVisible: boolean;
+  hiddenReason: HiddenReason | null;
   voteCount: number;
 }
 
-/** Ranks entries by their Helpful votes before `endsAt`, then by age. Blocks their deletion. */
-export async function lockRankedEntries(
-  transaction: Database,
+/** Ranks entries by their Helpful votes before `endsAt`, then by age. A lock blocks their deletion. */
+export async function listRankedEntries(
+  database: Database,
   { id, endsAt }: ChallengeRow,
+  { shouldLock = false }: { shouldLock?: boolean } = {},
 ): Promise<RankedEntry[]> {
   const { rows } = await sql<RankedEntry>`
-    SELECT id, user_id, status = 'visible' AS is_visible, (
+    SELECT id, user_id, hidden_reason, (
       SELECT count(*) FROM votes
       WHERE photo_id = photos.id AND kind = 'helpful' AND votes.created_at < ${endsAt}
     ) AS vote_count
     FROM photos WHERE challenge_id = ${id}
     ORDER BY vote_count DESC, created_at, id
-    FOR KEY SHARE
-  `.execute(transaction);
+    ${sql.raw(shouldLock ? 'FOR KEY SHARE' : '')}
+  `.execute(database);
   return rows;
 }

@@ -8,6 +8,7 @@ import { runTransaction } from '../../infrastructure/database/transaction';
 import type { ServerDependencies } from '../../server-dependencies';
 import { publishDangerChange } from '../notifications/danger-alerts.service';
 import { attachStandalonePhoto, checkUnattachedPhoto } from '../photos/standalone-photo.service';
+import { listRemovalReasons } from '../removals/removals.service';
 import { type CheckDependencies, checkContent } from '../submissions/check/check-content';
 import { alertNearbyUsers } from './danger-alerting.service';
 import { convertDangerRow, listCheckReasons } from './danger-reply';
@@ -45,6 +46,12 @@ async function saveDanger(
       createdAt,
     });
     if (!isInserted) return;
+    const reasons = await listRemovalReasons(transaction, { targetType: 'danger', targetId: id });
+    if (reasons.length > 0) {
+      await updateDanger(transaction, id, {
+        noteCheckReasons: [...reasons, ...(noteCheck?.reasons ?? [])],
+      });
+    }
     if (photo) {
       await attachStandalonePhoto(transaction, photo, 'danger');
       await updateDanger(transaction, id, { photoId });

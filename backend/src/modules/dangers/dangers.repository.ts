@@ -135,13 +135,14 @@ export function listDangersOfPlaces(
     .execute();
 }
 
-/** Lists the photos of the dangers that are resolved or expired at `now`. */
+/** Lists the photos of ended dangers. A resolved one keeps its photo for a day, to be restorable. */
 export async function listEndedDangerPhotoIds(database: Database, now: Date): Promise<string[]> {
   const rows = await database
     .selectFrom('dangers')
     .select('photoId')
     .where('photoId', 'is not', null)
     .where((builder) => builder.not(buildActiveDangerCondition(now)))
+    .where(sql<boolean>`(resolved_at IS NULL OR resolved_at + interval '24 hours' <= ${now})`)
     .$narrowType<{ photoId: NotNull }>()
     .execute();
   return rows.map(({ photoId }) => photoId);

@@ -8,6 +8,7 @@ import { createPage, getCreationKey, getCreationRange } from '../../http/paginat
 import type { Database } from '../../infrastructure/database/database';
 import { runTransaction } from '../../infrastructure/database/transaction';
 import type { ServerDependencies } from '../../server-dependencies';
+import { type DecisionDependencies, logDecision } from '../moderation/decision-log.service';
 import { publishDangerChange } from '../notifications/danger-alerts.service';
 import { withdrawNotifications } from '../notifications/inbox.service';
 import type { SigningDependencies } from '../photos/photo-signature';
@@ -72,10 +73,11 @@ export async function readDangerIndex(
 
 /** It is idempotent, and leaves an expired or rejected danger as it is. */
 export function resolveDanger(
-  { database, clock }: Dependencies,
+  dependencies: DecisionDependencies,
   user: Pick<UserRow, 'id' | 'role'>,
   id: string,
 ): Promise<Danger> {
+  const { database, clock } = dependencies;
   return runTransaction(database, async (transaction) => {
     const row = await lockDanger(transaction, id);
     if (!row) throw new NotFoundError('danger', id);
@@ -84,7 +86,13 @@ export function resolveDanger(
     }
     const now = clock.getNow();
     if (getDangerStatus(row, now) !== 'active') return convertDangerRow(row, now, user.id);
-    await updateDanger(transaction, id, { status: 'resolved' });
+    await updateDanger(transaction, id, { status: 'resolved', resolvedAt: now });
+    await logDecision(
+      dependencies,
+      transaction,
+      { targetType: 'danger', targetId: id, action: 'resolve', reason: '', moderatorId: user.id },
+      { authorId: row.userId, placeId: row.placeId },
+    );
     await withdrawNotifications(transaction, 'danger', id);
     await publishDangerChange(transaction);
     return convertDangerRow({ ...row, status: 'resolved' }, now, user.id);

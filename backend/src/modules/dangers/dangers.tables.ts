@@ -23,6 +23,7 @@ export interface DangersTable {
   observedAt: Date;
   /** Null once a moderator has confirmed the report. */
   expiresAt: Date | null;
+  resolvedAt: Date | null;
   createdAt: Generated<Date>;
 }
 

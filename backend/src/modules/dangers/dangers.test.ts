@@ -10,7 +10,7 @@ import { startFileBackend } from '../../../../test/backend-fixture';
 import { createContributor } from '../../../../test/contribution-client';
 import { insertPlace } from '../../../../test/factories/place-factory';
 import { createLine, createTrackPoint } from '../../../../test/factories/trail-factory';
-import { applyRedirects } from '../../importers/publishing/place-redirects.repository';
+import { saveRedirects } from '../../importers/publishing/place-redirects.repository';
 import { readContentHash } from '../offline/region-places.repository';
 import { encodeTrack } from '../trails/track-codec';
 import { saveTrail } from '../trails/trail-storage.service';
@@ -137,7 +137,7 @@ it('deletes the photos of resolved and expired reports, and of no other', async 
   const activePhotoId = await uploadPhoto();
   await createReport({ photoId: activePhotoId });
   await author.sendRequest('POST', `/dangers/${resolvedReport.id}/resolve`);
-  clock.setNow(getTime(HOUR_MS));
+  clock.setNow(getTime(24 * HOUR_MS));
 
   await deleteEndedDangerPhotosJob.run(backend, {}, 1);
 
@@ -185,7 +185,7 @@ it('keeps an active report through a merge, and anonymizes it on account deletio
   const { id } = await createReport({ photoId: await uploadPhoto() });
   await createReport({ observedAt: getTime(-73 * HOUR_MS) });
   const successor = await insertHike(500);
-  await applyRedirects(database, [{ oldPlaceId: hike.id, placeId: successor.id }]);
+  await saveRedirects(database, [{ oldPlaceId: hike.id, placeId: successor.id }]);
 
   expect((await author.sendRequest('DELETE', '/me')).statusCode).toBeLessThan(300);
   expect(await database.selectFrom('dangers').selectAll().execute()).toMatchObject([

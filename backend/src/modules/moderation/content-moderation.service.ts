@@ -33,7 +33,7 @@ export async function decideContent(
   } else {
     throw new StaleDecisionError(input);
   }
-  return { authorId: userId, placeId };
+  return { authorId: userId, placeId, isApproval: input.action !== 'reject' };
 }
 
 export async function applyTextEdit(

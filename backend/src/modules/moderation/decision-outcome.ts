@@ -7,6 +7,8 @@ export interface DecisionOutcome {
   authorId: string | null;
   placeId: string | null;
   previousValues?: Decision['previousValues'];
+  /** True when the decision publishes or confirms the target, which its own author cannot do. */
+  isApproval?: boolean;
 }
 
 /** The target's status does not allow the action, usually because another moderator has decided. */

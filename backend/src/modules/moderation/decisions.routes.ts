@@ -17,7 +17,8 @@ import {
 import { getSignedInUser } from '../../http/access';
 import { idParamsSchema } from '../../http/route-schemas';
 import type { RoutePlugin } from '../../server-dependencies';
-import { decideTarget, editTarget, listDecisions } from './decisions.service';
+import { listDecisions } from './decision-log.service';
+import { decideTarget, editTarget } from './decisions.service';
 
 const tags = ['moderation'];
 

@@ -1,30 +1,24 @@
 import type { DangerEdit } from '@vadrouille/domain/dangers/moderated-danger';
-import type { Page } from '@vadrouille/domain/http/pagination';
 import type {
-  Decision,
   DecisionInput,
-  DecisionQuery,
   LoggedDecision,
   ModerationTargetType,
 } from '@vadrouille/domain/moderation/decision';
 import type { PhotoEdit, PlaceEdit, ReviewEdit } from '@vadrouille/domain/moderation/edits';
 
-import { createPage, getCreationKey, getCreationRange } from '../../http/pagination';
 import type { Database } from '../../infrastructure/database/database';
 import { runTransaction } from '../../infrastructure/database/transaction';
-import type { ServerDependencies } from '../../server-dependencies';
 import { recordChallengeResults } from '../challenges/challenge-results.service';
 import { applyDangerEdit, decideDanger } from '../dangers/danger-moderation.service';
 import { syncReplyNotification } from '../replies/reply-notification.service';
 import { applyPhotoEdit, applyTextEdit, decideContent } from './content-moderation.service';
+import { type DecisionDependencies, logDecision, type NewDecision } from './decision-log.service';
 import type { DecisionOutcome } from './decision-outcome';
-import { type DecisionRow, insertDecision, listDecisionRows } from './decisions.repository';
 import { decideReport } from './listing-reports.service';
 import { applyPlaceEdit, decidePlace } from './place-moderation.service';
 import { decideSuspension } from './suspension.service';
 import { decideUserReport } from './user-reports.service';
 
-type Dependencies = Pick<ServerDependencies, 'database' | 'clock' | 'pushGateway'>;
 type Edits = {
   place: PlaceEdit;
   danger: DangerEdit;
@@ -35,7 +29,12 @@ type Edits = {
 
 const DECISION_HANDLERS: Record<
   ModerationTargetType,
-  (transaction: Database, input: DecisionInput, now: Date) => Promise<DecisionOutcome>
+  (
+    transaction: Database,
+    input: DecisionInput,
+    now: Date,
+    dependencies: DecisionDependencies,
+  ) => Promise<DecisionOutcome>
 > = {
   place: decidePlace,
   danger: decideDanger,
@@ -63,40 +62,35 @@ const EDIT_HANDLERS: {
     applyTextEdit(transaction, { targetType: 'reply', targetId }, text),
 };
 
-function convertDecisionRow(row: DecisionRow): LoggedDecision {
-  return { ...row, createdAt: row.createdAt.toISOString() };
-}
-
-/** Applies a decision, logs it and notifies the target's author in one transaction. */
+/** Applies and logs a decision in one transaction. */
 async function commitDecision(
-  { database, clock, pushGateway }: Dependencies,
-  moderatorId: string,
-  decision: Pick<Decision, 'targetType' | 'targetId' | 'action' | 'reason'>,
-  applyDecision: (transaction: Database, now: Date) => Promise<DecisionOutcome>,
+  dependencies: DecisionDependencies,
+  decision: NewDecision,
+  applyDecision: (transaction: Database) => Promise<DecisionOutcome>,
 ): Promise<LoggedDecision> {
-  if (decision.targetType === 'photo') await recordChallengeResults({ database, clock });
-  return runTransaction(database, async (transaction) => {
-    const createdAt = clock.getNow();
-    const outcome = await applyDecision(transaction, createdAt);
-    const previousValues = JSON.stringify(outcome.previousValues ?? {});
-    const values = { ...decision, ...outcome, moderatorId, previousValues, createdAt };
-    const row = await insertDecision(transaction, values);
-    const { id: subjectId, authorId, placeName, action } = row;
-    if (authorId) {
-      const payload = { kind: 'moderation', subjectId, placeName, action } as const;
-      await pushGateway.send([authorId], payload, transaction);
-    }
-    return convertDecisionRow(row);
-  });
+  const isPhoto = decision.targetType === 'photo';
+  if (isPhoto) await recordChallengeResults(dependencies);
+  const loggedDecision = await runTransaction(dependencies.database, async (transaction) =>
+    logDecision(dependencies, transaction, decision, await applyDecision(transaction)),
+  );
+  // A challenge's result may have awaited this decision.
+  if (isPhoto) await recordChallengeResults(dependencies);
+  return loggedDecision;
 }
 
 export function decideTarget(
-  dependencies: Dependencies,
+  dependencies: DecisionDependencies,
   moderatorId: string,
   input: DecisionInput,
 ): Promise<LoggedDecision> {
-  return commitDecision(dependencies, moderatorId, input, async (transaction, now) => {
-    const outcome = await DECISION_HANDLERS[input.targetType](transaction, input, now);
+  return commitDecision(dependencies, { ...input, moderatorId }, async (transaction) => {
+    const now = dependencies.clock.getNow();
+    const outcome = await DECISION_HANDLERS[input.targetType](
+      transaction,
+      input,
+      now,
+      dependencies,
+    );
     if (input.targetType === 'reply') {
       await syncReplyNotification(dependencies.pushGateway, transaction, input.targetId);
     }
@@ -106,23 +100,13 @@ export function decideTarget(
 
 /** Edits a target without changing its status. */
 export function editTarget<Type extends keyof Edits>(
-  dependencies: Dependencies,
+  dependencies: DecisionDependencies,
   moderatorId: string,
   target: { targetType: Type; targetId: string },
   { reason, ...fields }: Edits[Type],
 ): Promise<LoggedDecision> {
-  const decision = { ...target, action: 'edit', reason } as const;
-  return commitDecision(dependencies, moderatorId, decision, (transaction) =>
+  const decision = { ...target, action: 'edit', reason, moderatorId } as const;
+  return commitDecision(dependencies, decision, (transaction) =>
     EDIT_HANDLERS[target.targetType](transaction, target.targetId, fields),
   );
-}
-
-/** Lists the whole log, or only the decisions that concern `authorId`. */
-export async function listDecisions(
-  { database }: Dependencies,
-  { targetId, ...query }: DecisionQuery,
-  authorId?: string,
-): Promise<Page<LoggedDecision>> {
-  const rows = await listDecisionRows(database, { authorId, targetId }, getCreationRange(query));
-  return createPage(rows, { ...query, getKey: getCreationKey, convertRow: convertDecisionRow });
 }

@@ -4,6 +4,7 @@ import type { PlaceEdit } from '@vadrouille/domain/moderation/edits';
 import { ConflictError, NotFoundError } from '../../http/http-error';
 import type { Database } from '../../infrastructure/database/database';
 import { OVERRIDE_COLUMN_GROUPS } from '../catalogue/catalogue.tables';
+import { recordApproval, recordRemoval } from '../removals/removals.service';
 import { updatePlace } from '../submissions/place-editing.repository';
 import { editPlace } from '../submissions/place-editing.service';
 import { listSubmissionPhotos } from '../submissions/submission-photos.repository';
@@ -50,7 +51,10 @@ export async function decidePlace(
   } else {
     throw new StaleDecisionError(input);
   }
-  return { authorId, placeId: id };
+  const isApproval = input.action !== 'reject';
+  const recordDecision = isApproval ? recordApproval : recordRemoval;
+  await recordDecision(transaction, { targetType: 'place', targetId: id });
+  return { authorId, placeId: id, isApproval };
 }
 
 /** Edits a place. The changed columns of a catalogue place override those of later imports. */

@@ -35,26 +35,33 @@ export function listHiddenReplies(database: Database, range: CreationRange): Pro
   return applyCreationRange(selection, REPLY_ORDER_COLUMNS, range, 'asc').execute();
 }
 
-export function countQueuedItems(database: Database, now: Date): Promise<QueueCounts> {
+/** Leaves out the content of `moderatorId`, who cannot approve it. */
+export function countQueuedItems(
+  database: Database,
+  now: Date,
+  moderatorId: string,
+): Promise<QueueCounts> {
   const joinPlace = sql`JOIN places ON places.id = place_id`;
+  const isByOther = sql`user_id IS DISTINCT FROM ${moderatorId}`;
   return database
     .selectNoFrom([
       sql<number>`(
-        SELECT count(*) FROM submissions ${joinPlace} WHERE status = 'pending' AND verdict = 'review'
+        SELECT count(*) FROM submissions ${joinPlace}
+        WHERE status = 'pending' AND verdict = 'review' AND ${isByOther}
       )`.as('submissionCount'),
       sql<number>`(
         SELECT count(*) FROM dangers ${joinPlace}
         WHERE ${buildActiveDangerCondition(now)} AND expires_at IS NOT NULL
-          AND places.status = 'published'
+          AND places.status = 'published' AND ${isByOther}
       )`.as('dangerCount'),
       sql<number>`(
-        SELECT count(*) FROM photos LEFT ${joinPlace} WHERE ${PHOTO_AWAITS_DECISION}
+        SELECT count(*) FROM photos LEFT ${joinPlace} WHERE ${PHOTO_AWAITS_DECISION} AND ${isByOther}
       )`.as('photoCount'),
       sql<number>`(
-        SELECT count(*) FROM reviews ${joinPlace} WHERE ${AWAITS_DECISION}
+        SELECT count(*) FROM reviews ${joinPlace} WHERE ${AWAITS_DECISION} AND ${isByOther}
       )`.as('reviewCount'),
       sql<number>`(
-        SELECT count(*) FROM replies ${joinPlace} WHERE ${AWAITS_DECISION}
+        SELECT count(*) FROM replies ${joinPlace} WHERE ${AWAITS_DECISION} AND ${isByOther}
       )`.as('replyCount'),
       sql<number>`(SELECT count(*) FROM user_reports WHERE status = 'open')`.as('userReportCount'),
       sql<number>`(SELECT count(*) FROM listing_reports WHERE status = 'open')`.as('reportCount'),

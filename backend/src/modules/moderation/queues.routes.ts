@@ -14,6 +14,7 @@ import { reviewWithPlaceSchema } from '@vadrouille/domain/reviews/review';
 import { submissionSchema } from '@vadrouille/domain/submissions/submission';
 import type { z } from 'zod';
 
+import { getSignedInUser } from '../../http/access';
 import type { RoutePlugin, ServerDependencies } from '../../server-dependencies';
 import { listModeratedDangers } from '../dangers/dangers.service';
 import { listSubmissions } from '../submissions/submissions.service';
@@ -68,6 +69,6 @@ export const registerQueueRoutes: RoutePlugin = async (server, dependencies) => 
         response: { 200: queueCountsSchema },
       },
     },
-    () => getQueueCounts(dependencies),
+    (request) => getQueueCounts(dependencies, getSignedInUser(request).id),
   );
 };

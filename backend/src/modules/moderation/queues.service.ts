@@ -20,8 +20,11 @@ import {
   listSuspendedUserRows,
 } from './queues.repository';
 
-export function getQueueCounts({ database, clock }: ServerDependencies): Promise<QueueCounts> {
-  return countQueuedItems(database, clock.getNow());
+export function getQueueCounts(
+  { database, clock }: ServerDependencies,
+  moderatorId: string,
+): Promise<QueueCounts> {
+  return countQueuedItems(database, clock.getNow(), moderatorId);
 }
 
 export async function listQueuedPhotos(

@@ -4,6 +4,7 @@ import type { PhotoFields, UploadedPhoto } from '@vadrouille/domain/photos/photo
 
 import { ConflictError, NotFoundError } from '../../http/http-error';
 import { assertOwnClientId } from '../../http/client-id';
+import type { Database } from '../../infrastructure/database/database';
 import { runTransaction } from '../../infrastructure/database/transaction';
 import { computePerceptualHash } from '../../infrastructure/images/image-analysis';
 import type { ServerDependencies } from '../../server-dependencies';
@@ -11,11 +12,20 @@ import { lockOpenChallenge } from '../challenges/challenge-schedule.service';
 import { findPublishedPlace } from '../places/places.repository';
 import { type CheckDependencies, checkContent } from '../submissions/check/check-content';
 import { refreshPlaceStatistics } from '../reviews/place-statistics.service';
-import { getVisibilityAfterCheck, type Visibility } from '../votes/visibility.service';
+import {
+  getVisibilityAfterCheck,
+  holdContent,
+  holdResentContent,
+  type Visibility,
+} from '../votes/visibility.service';
 import { encodeUpload } from './encode-upload';
 import { deletePhotoFiles, getPhotoUrl, storePhotoFiles } from './photo-files';
 import { findUpload, insertPhoto } from './photos.repository';
-import { isPictureInUse, isPictureOfOtherUser } from './picture-search.repository';
+import {
+  isPictureInUse,
+  isPictureOfOtherUser,
+  lockPictureSearch,
+} from './picture-search.repository';
 
 type Dependencies = CheckDependencies &
   Pick<ServerDependencies, 'database' | 'objectStorage' | 'clock'>;
@@ -36,12 +46,15 @@ async function saveUpload(
   const { width, height, thumbnail } = photo;
   const perceptualHash = await computePerceptualHash(thumbnail);
   // An unattached photo is checked with the submission or the danger report that it joins.
+  const isAttached = Boolean(place || challengeId);
+  // An entry may repeat a picture that its own author has published.
+  const detectReuse = (source: Database): Promise<boolean> =>
+    place
+      ? isPictureInUse(source, perceptualHash, { photoId: id })
+      : isPictureOfOtherUser(source, perceptualHash, userId);
+  const isReused = isAttached && (await detectReuse(database));
   let visibility: Visibility | undefined;
-  if (place || challengeId) {
-    // An entry may repeat a picture that its own author has published.
-    const isReused = place
-      ? await isPictureInUse(database, perceptualHash)
-      : await isPictureOfOtherUser(database, perceptualHash, userId);
+  if (isAttached) {
     const photos = [{ content: thumbnail, isReused }];
     visibility = getVisibilityAfterCheck(await checkContent(dependencies, { photos }));
   }
@@ -64,7 +77,14 @@ async function saveUpload(
     if (!isInserted) return;
     try {
       await storePhotoFiles(objectStorage, id, photo);
+      if (!isAttached) return;
+      const target = { targetType: 'photo', targetId: id } as const;
+      await holdResentContent(transaction, target);
       if (place) await refreshPlaceStatistics(transaction, [place.id]);
+      if (isReused) return;
+      // A concurrent upload of this picture may have committed since the first search.
+      await lockPictureSearch(transaction);
+      if (await detectReuse(transaction)) await holdContent(transaction, target, ['reused_photo']);
     } catch (error) {
       await deletePhotoFiles(objectStorage, id);
       throw error;

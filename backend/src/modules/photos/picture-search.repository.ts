@@ -62,13 +62,19 @@ export function isPictureOfOtherUser(
   return hasSamePicture(database, perceptualHash, condition);
 }
 
-/** Tells whether a published or pending place, other than `ignoredPlaceId`, has this picture. */
+/** Tells whether a published or pending place has this picture, apart from what `ignored` names. */
 export function isPictureInUse(
   database: Database,
   perceptualHash: string | null,
-  ignoredPlaceId: string | null = null,
+  ignored: { placeId?: string; photoId?: string } = {},
 ): Promise<boolean> {
-  const condition = sql<boolean>`
-    places.status <> 'rejected' AND places.id IS DISTINCT FROM ${ignoredPlaceId}`;
+  const condition = sql<boolean>`places.status <> 'rejected'
+    AND places.id IS DISTINCT FROM ${ignored.placeId ?? null}
+    AND photos.id IS DISTINCT FROM ${ignored.photoId ?? null}`;
   return hasSamePicture(database, perceptualHash, condition);
+}
+
+/** Serializes the last reuse check of each new photo with its commit. */
+export async function lockPictureSearch(transaction: Database): Promise<void> {
+  await sql`SELECT pg_advisory_xact_lock(hashtext('picture_search'))`.execute(transaction);
 }

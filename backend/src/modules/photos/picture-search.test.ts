@@ -39,6 +39,6 @@ it('matches exactly the hashes within 32 bits', () =>
 
 it('matches nothing for the ignored place or a missing hash', async () => {
   expect(await isPictureInUse(database, storedHash)).toBe(true);
-  expect(await isPictureInUse(database, storedHash, place.id)).toBe(false);
+  expect(await isPictureInUse(database, storedHash, { placeId: place.id })).toBe(false);
   expect(await isPictureInUse(database, null)).toBe(false);
 });

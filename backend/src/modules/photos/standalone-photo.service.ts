@@ -4,7 +4,11 @@ import { InvalidInputError } from '../../http/http-error';
 import type { Database } from '../../infrastructure/database/database';
 import type { ServerDependencies } from '../../server-dependencies';
 import { type CheckDependencies, checkContent } from '../submissions/check/check-content';
-import { getVisibilityAfterCheck, type Visibility } from '../votes/visibility.service';
+import {
+  getVisibilityAfterCheck,
+  holdResentContent,
+  type Visibility,
+} from '../votes/visibility.service';
 import { getPhotoKey } from './photo-files';
 import { findUpload, updateUnattachedPhoto } from './photos.repository';
 import { isPictureOfOtherUser } from './picture-search.repository';
@@ -43,4 +47,5 @@ export async function attachStandalonePhoto(
 ): Promise<void> {
   const isAttached = await updateUnattachedPhoto(transaction, { ...photo, purpose });
   if (!isAttached) throw createUnavailableError(photo.id);
+  await holdResentContent(transaction, { targetType: 'photo', targetId: photo.id });
 }

@@ -62,6 +62,22 @@ export function listRepliesOfReview(
   return applyCreationRange(selection, REPLY_ORDER_COLUMNS, range, 'asc').execute();
 }
 
+/** Lists who else replied visibly before `reply`, unless they block its author or `reviewerId`. */
+export async function listEarlierAuthorIds(
+  database: Database,
+  reply: ReplyRow,
+  reviewerId: string,
+): Promise<string[]> {
+  const excludedIds = [reply.userId, reviewerId];
+  const { rows } = await sql<{ userId: string }>`
+    SELECT user_id FROM replies
+    WHERE review_id = ${reply.reviewId} AND status = 'visible' AND created_at <= ${reply.createdAt}
+      AND user_id <> ALL(${excludedIds})
+    EXCEPT SELECT blocker_id FROM blocks WHERE blocked_id = ANY(${excludedIds})
+  `.execute(database);
+  return rows.map(({ userId }) => userId);
+}
+
 /** Does nothing when `values.id` exists. */
 export async function insertReply(
   database: Database,

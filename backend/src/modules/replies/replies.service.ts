@@ -12,7 +12,7 @@ import { isBlocked } from '../blocks/blocks.repository';
 import { withdrawNotifications } from '../notifications/inbox.service';
 import { getPublicReview } from '../reviews/reviews.service';
 import { checkText } from '../submissions/check/check-text';
-import { lockOwnContent } from '../votes/visibility.service';
+import { holdResentContent, lockOwnContent } from '../votes/visibility.service';
 import {
   deleteReply,
   findReply,
@@ -50,6 +50,7 @@ export async function createReply(
     const values = { id, reviewId, placeId, userId, text, createdAt: clock.getNow() };
     row = await runTransaction(database, async (transaction) => {
       await insertReply(transaction, { ...values, ...visibility });
+      await holdResentContent(transaction, { targetType: 'reply', targetId: id });
       await syncReplyNotification(pushGateway, transaction, id);
       return findReply(transaction, id);
     });

@@ -3,11 +3,11 @@ import { isBlocked } from '../blocks/blocks.repository';
 import { withdrawNotifications } from '../notifications/inbox.service';
 import type { PushGateway } from '../notifications/push-gateway';
 import { findPublicReview } from '../reviews/reviews.repository';
-import { findReply } from './replies.repository';
+import { findReply, listEarlierAuthorIds } from './replies.repository';
 
 /**
- * Notifies the review's author if they can read `replyId`, and withdraws the notification of a
- * hidden reply. It is idempotent.
+ * Notifies the authors of the review and of its earlier replies who can read `replyId`, and withdraws
+ * the notifications of a hidden reply. It is idempotent.
  */
 export async function syncReplyNotification(
   pushGateway: PushGateway,
@@ -18,11 +18,18 @@ export async function syncReplyNotification(
   if (reply?.status !== 'visible') return withdrawNotifications(transaction, 'reply', replyId);
   const { reviewId, placeId, place, userId } = reply;
   const review = await findPublicReview(transaction, reviewId);
-  if (!review || review.userId === userId) return;
-  if (await isBlocked(transaction, { blockerId: review.userId, blockedId: userId })) return;
-  await pushGateway.send(
-    [review.userId],
-    { kind: 'reply', subjectId: replyId, reviewId, placeId, placeName: place.name },
-    transaction,
-  );
+  if (!review) return;
+  const payload = {
+    kind: 'reply',
+    subjectId: replyId,
+    reviewId,
+    placeId,
+    placeName: place.name,
+  } as const;
+  const block = { blockerId: review.userId, blockedId: userId };
+  if (review.userId !== userId && !(await isBlocked(transaction, block))) {
+    await pushGateway.send([review.userId], payload, transaction);
+  }
+  const authorIds = await listEarlierAuthorIds(transaction, reply, review.userId);
+  await pushGateway.send(authorIds, { ...payload, isFollowUp: true }, transaction);
 }

@@ -20,7 +20,7 @@ import { isPlacePublished } from '../places/place-visibility.repository';
 import { findPublishedPlace } from '../places/places.repository';
 import type { CheckDependencies } from '../submissions/check/check-content';
 import { checkText } from '../submissions/check/check-text';
-import { lockOwnContent, type Visibility } from '../votes/visibility.service';
+import { holdResentContent, lockOwnContent, type Visibility } from '../votes/visibility.service';
 import { deleteDismissedFlags } from '../votes/votes.repository';
 import { refreshPlaceStatistics } from './place-statistics.service';
 import {
@@ -88,6 +88,7 @@ export async function createReview(
     const values = { id, userId, placeId: place.id, createdAt: clock.getNow() };
     row = await runTransaction(database, async (transaction) => {
       await insertReview(transaction, { ...values, ...input, ...visibility });
+      await holdResentContent(transaction, { targetType: 'review', targetId: id });
       await refreshPlaceStatistics(transaction, [place.id]);
       return findReview(transaction, id);
     });
@@ -117,6 +118,7 @@ export async function editOwnReview(
     const visibility = checked && text !== review.text && getVisibilityAfterEdit(review, checked);
     if (visibility) await deleteDismissedFlags(transaction, target);
     await updateReview(transaction, id, { ...changes, ...visibility, editedAt: clock.getNow() });
+    if (visibility) await holdResentContent(transaction, target);
     await refreshPlaceStatistics(transaction, [review.placeId]);
     return getReview(transaction, id);
   });

@@ -7,6 +7,7 @@ import { defineJob } from '../../infrastructure/jobs/job';
 import type { ServerDependencies } from '../../server-dependencies';
 import { getPhotoKey } from '../photos/photo-files';
 import { isPictureInUse } from '../photos/picture-search.repository';
+import { listRemovalReasons } from '../removals/removals.service';
 import { lockUserKey } from '../users/users.repository';
 import { checkContent } from './check/check-content';
 import type { CheckedPhoto } from './check/submission-checker';
@@ -32,7 +33,7 @@ async function loadPhotos(
   for (const { id, perceptualHash } of await listSubmissionPhotos(database, [placeId])) {
     const content = await objectStorage.getObject(getPhotoKey(id, 'thumbnail'));
     if (!content) throw new Error(`photo (${id}) has no stored thumbnail`);
-    photos.push({ content, isReused: await isPictureInUse(database, perceptualHash, placeId) });
+    photos.push({ content, isReused: await isPictureInUse(database, perceptualHash, { placeId }) });
   }
   return photos;
 }
@@ -77,7 +78,11 @@ export async function checkSubmission(
     text: submission.description ?? '',
     photos,
   }));
-  const result = await checkContent(dependencies, content);
+  let result = await checkContent(dependencies, content);
+  const reasons = await listRemovalReasons(database, { targetType: 'place', targetId: placeId });
+  if (reasons.length > 0 && result.verdict !== 'reject') {
+    result = { verdict: 'review', reasons: [...reasons, ...result.reasons] };
+  }
 
   const hasNewNeighbor = await runTransaction(database, async (transaction) => {
     // Of two concurrent submissions of one place, the second must be checked against the first.

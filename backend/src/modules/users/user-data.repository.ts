@@ -84,6 +84,12 @@ export const USER_DATA_SECTIONS: Record<string, UserDataSection> = {
       SELECT target_type, target_id, place_name, action, reason, previous_values, created_at
       FROM moderation_decisions`,
   },
+  removalFingerprints: {
+    userColumn: 'removal_fingerprints.user_id',
+    selection: sql`
+      SELECT target_type, target_id, kind, hash, parent_id, ST_AsGeoJSON(location)::json AS location
+      FROM removal_fingerprints`,
+  },
   decisionsMade: {
     userColumn: 'moderation_decisions.moderator_id',
     selection: sql`SELECT target_type, action, reason, created_at FROM moderation_decisions`,

@@ -23,7 +23,7 @@ const readPhoto = ({ id }) => objectStorage.getObject(getPhotoKey(id, 'full'));
 /** Creates a user with a row in every table that references `users`. */
 async function createActiveUser() {
   const user = await createSignedInUser(backend, { role: 'moderator' });
-  const otherUser = await createSignedInUser(backend);
+  const otherUser = await createSignedInUser(backend, { role: 'moderator' });
   const published = await insertActivity(backend, user.id);
   const pending = await insertActivity(backend, user.id, { place: { status: 'pending' } });
   const visited = await insertActivity(backend, otherUser.id);
@@ -45,6 +45,12 @@ async function createActiveUser() {
   }
   await sendRequest(otherUser, 'POST', `/explorers/${user.id}/reports`, { problem: 'spam' });
   await sendRequest(otherUser, 'POST', '/me/blocks', { userId: user.id });
+  await sendRequest(otherUser, 'POST', '/moderation/decisions', {
+    targetType: 'reply',
+    targetId: published.reply.id,
+    action: 'reject',
+    reason: 'Off topic.',
+  });
   return { user, otherUser, published, pending, visited };
 }
 

@@ -1,10 +1,16 @@
-import type { CheckResult } from '@vadrouille/domain/contributions/check-reason';
+import type { CheckReason, CheckResult } from '@vadrouille/domain/contributions/check-reason';
 import type { Contribution, HiddenReason } from '@vadrouille/domain/contributions/contribution';
 import type { VoteTarget } from '@vadrouille/domain/votes/vote';
 
 import { ForbiddenError, NotFoundError } from '../../http/http-error';
 import type { Database } from '../../infrastructure/database/database';
 import { isPlacePublished } from '../places/place-visibility.repository';
+import {
+  listRemovalReasons,
+  recordApproval,
+  recordHidingByFlags,
+  recordRemoval,
+} from '../removals/removals.service';
 import { refreshPlaceStatistics } from '../reviews/place-statistics.service';
 import {
   dismissFlags,
@@ -49,16 +55,40 @@ async function setVisibility(
   if (row?.placeId) await refreshPlaceStatistics(transaction, [row.placeId]);
 }
 
-export function hideContent(
+/** Adds `reasons` to the automatic check's hold. Content hidden in another way stays as it is. */
+export async function holdContent(
   transaction: Database,
   target: VoteTarget,
-  hiddenReason: HiddenReason,
+  reasons: CheckReason[],
 ): Promise<void> {
-  return setVisibility(transaction, target, { status: 'hidden', hiddenReason });
+  const row = reasons.length > 0 && (await lockVoteTarget(transaction, target));
+  if (!row || (row.status === 'hidden' && row.hiddenReason !== 'check')) return;
+  const checkReasons = [...new Set([...reasons, ...row.checkReasons])];
+  await setVisibility(transaction, target, {
+    status: 'hidden',
+    hiddenReason: 'check',
+    checkReasons,
+  });
+}
+
+/** Call it in the transaction that stores or edits `target`, so that no author undoes a removal. */
+export async function holdResentContent(transaction: Database, target: VoteTarget): Promise<void> {
+  await holdContent(transaction, target, await listRemovalReasons(transaction, target));
+}
+
+export async function hideContent(
+  transaction: Database,
+  target: VoteTarget,
+  hiddenReason: Exclude<HiddenReason, 'check'>,
+): Promise<void> {
+  const recordHiding = hiddenReason === 'flags' ? recordHidingByFlags : recordRemoval;
+  await recordHiding(transaction, target);
+  await setVisibility(transaction, target, { status: 'hidden', hiddenReason });
 }
 
 /** Makes `target` visible. Its current flags never count again. */
 export async function restoreContent(transaction: Database, target: VoteTarget): Promise<void> {
+  await recordApproval(transaction, target);
   await setVisibility(transaction, target, VISIBLE);
   await dismissFlags(transaction, target);
 }

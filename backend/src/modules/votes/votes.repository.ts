@@ -32,11 +32,19 @@ export interface ContributionColumns extends VoteSummary {
   placeStatus: PlaceStatus;
 }
 
-export type VoteTargetRow = Pick<Selectable<VoteTargetColumns>, 'status' | 'hiddenReason'> & {
+export type VoteTargetRow = Pick<
+  Selectable<VoteTargetColumns>,
+  'status' | 'hiddenReason' | 'checkReasons'
+> & {
   userId: string | null;
   placeId: string | null;
   /** True for a photo that is published without a place. */
   isStandalone: boolean;
+  /** Set for a challenge entry. */
+  challengeId: string | null;
+  /** Set for a reply. */
+  reviewId: string | null;
+  placeName: string | null;
 };
 
 function buildTargetCondition({
@@ -105,10 +113,13 @@ export function lockVoteTarget(
 ): Promise<VoteTargetRow | undefined> {
   return transaction
     .selectFrom(TARGET_TABLES[targetType])
-    .select(['userId', 'placeId', 'status', 'hiddenReason'])
-    .select(
+    .select(['userId', 'placeId', 'status', 'hiddenReason', 'checkReasons'])
+    .select([
       sql.raw<boolean>(targetType === 'photo' ? 'purpose IS NOT NULL' : 'false').as('isStandalone'),
-    )
+      sql.raw<string | null>(targetType === 'photo' ? 'challenge_id' : 'NULL').as('challengeId'),
+      sql.raw<string | null>(targetType === 'reply' ? 'review_id' : 'NULL').as('reviewId'),
+      sql<string | null>`(SELECT name FROM places WHERE places.id = place_id)`.as('placeName'),
+    ])
     .where('id', '=', targetId)
     .forNoKeyUpdate()
     .executeTakeFirst();

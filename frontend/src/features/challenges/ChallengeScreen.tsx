@@ -8,7 +8,7 @@ import { PhotoViewer } from '@/features/photos/PhotoViewer';
 import { goBackOrReplace } from '@/services/navigation';
 import { useDocumentTitle } from '@/services/useDocumentTitle';
 
-import { useEntries } from './challengeQueries';
+import { useChallenge, useEntries } from './challengeQueries';
 import { ChallengeView } from './ChallengeView';
 
 /** Shows the entry of the route parameter `photo` full screen, or else the whole challenge. */
@@ -16,6 +16,7 @@ export function ChallengeScreen(): ReactElement {
   const { t } = useTranslation('challenges');
   const { id, photo: photoId } = useLocalSearchParams<{ id: string; photo?: string }>();
   const { data: entries = [], error, hasNextPage, isFetching, fetchNextPage } = useEntries(id);
+  const challenge = useChallenge(id).data;
   const index = entries.findIndex((entry) => entry.id === photoId);
   const canLoadNextPage = hasNextPage && !isFetching && !error;
   useDocumentTitle(t('title'));
@@ -39,6 +40,7 @@ export function ChallengeScreen(): ReactElement {
     <PhotoViewer
       photos={entries}
       index={index}
+      isVotingClosed={challenge?.status === 'closed'}
       onEndReached={() => canLoadNextPage && void fetchNextPage()}
       onClose={() => goBackOrReplace({ pathname: '/challenge/[id]', params: { id } })}
     />

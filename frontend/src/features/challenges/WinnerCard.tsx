@@ -14,12 +14,14 @@ import { spacing } from '@/theme/metrics';
 
 import { openChallenge } from './openChallenge';
 
-/** Renders nothing for a challenge that no entry has won. */
+/** Renders nothing until the challenge is closed. */
 export function WinnerCard({ challenge }: { challenge: Challenge }): ReactElement | null {
   const { t } = useTranslation('challenges');
   const locale = useLocale();
   const { id, theme, winner, winningVoteCount } = challenge;
-  if (winningVoteCount === null) return null;
+  if (challenge.status !== 'closed') return null;
+  if (challenge.isResultPending) return <Banner icon="schedule" message={t('winners.pending')} />;
+  if (winningVoteCount === null) return <Banner icon="emoji-events" message={t('winners.none')} />;
   if (!winner) return <Banner icon="emoji-events" message={t('winners.removed')} />;
   return (
     <Card testID="winner" style={styles.card}>

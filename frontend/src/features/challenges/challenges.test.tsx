@@ -87,6 +87,26 @@ it('offers no entry in a closed challenge, and says that its winning photo is de
   expect(screen.queryByRole('button', { name: 'Enter' })).toBeNull();
 });
 
+it.each([
+  [true, /once a moderator has checked an entry/],
+  [false, /There is no winner/],
+])('explains a closed challenge with no winner (pending: %s)', async (isResultPending, text) => {
+  const challenge = { ...CHALLENGE, status: 'closed', isResultPending };
+  await renderApp('/community', { routes: createRoutes({ '/challenges/current': challenge }) });
+
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+});
+
+it('offers no Helpful vote on an entry of a closed challenge', async () => {
+  const routes = createRoutes({
+    [`/challenges/${CHALLENGE.id}`]: { ...CHALLENGE, status: 'closed' },
+  });
+  await renderApp(`/challenge/${CHALLENGE.id}?photo=${createPhoto(1).id}`, { user, routes });
+
+  expect(await screen.findByText('Voting closed · 2 votes')).toBeOnTheScreen();
+  expect(screen.getByRole('checkbox')).toHaveAccessibleName('Not appropriate');
+});
+
 describe('SponsorAdSlot', () => {
   async function renderSlot(sponsorRoute) {
     const app = await renderApp('/contact', { user, routes: { '/sponsors': sponsorRoute } });

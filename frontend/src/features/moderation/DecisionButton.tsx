@@ -3,12 +3,10 @@ import { type ComponentProps, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { FormSheet } from '@/components/ui/FormSheet';
-import { Text } from '@/components/ui/Text';
-import { TextField } from '@/components/ui/TextField';
 import { useErrorText } from '@/services/api/useErrorText';
 import { showToast } from '@/services/toasts';
 
+import { DecisionSheet } from './DecisionSheet';
 import { useDecisionMutation } from './moderationMutations';
 
 interface DecisionButtonProps extends Omit<ComponentProps<typeof Button>, 'onPress'> {
@@ -18,9 +16,9 @@ interface DecisionButtonProps extends Omit<ComponentProps<typeof Button>, 'onPre
 /** Sends `decision`, after asking for a reason if its action needs one. */
 export function DecisionButton({ decision, ...buttonProps }: DecisionButtonProps): ReactElement {
   const { t } = useTranslation('moderation');
-  const { describeError, describeFields } = useErrorText();
+  const { describeError } = useErrorText();
   const mutation = useDecisionMutation();
-  const [reason, setReason] = useState<string | null>(null);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const needsReason = isReasonRequired(decision.action);
 
   function sendWithoutReason(): void {
@@ -30,11 +28,6 @@ export function DecisionButton({ decision, ...buttonProps }: DecisionButtonProps
     );
   }
 
-  function closeSheet(): void {
-    setReason(null);
-    mutation.reset();
-  }
-
   return (
     <>
       <Button
@@ -42,29 +35,15 @@ export function DecisionButton({ decision, ...buttonProps }: DecisionButtonProps
         {...buttonProps}
         disabled={mutation.isSuccess}
         loading={mutation.isPending}
-        onPress={needsReason ? () => setReason('') : sendWithoutReason}
+        onPress={needsReason ? () => setIsSheetOpen(true) : sendWithoutReason}
       />
-      {reason !== null && (
-        <FormSheet
-          destructive
+      {isSheetOpen && (
+        <DecisionSheet
           title={buttonProps.label}
-          submitLabel={buttonProps.label}
+          decision={decision}
           mutation={mutation}
-          fieldNames={['reason']}
-          isDirty={reason !== ''}
-          onSubmit={() => mutation.mutate({ ...decision, reason }, { onSuccess: closeSheet })}
-          onClose={closeSheet}
-        >
-          <Text color="textSecondary">{t(`effects.${decision.targetType}`)}</Text>
-          <TextField
-            autoFocus
-            multiline
-            label={t('reason')}
-            value={reason}
-            error={describeFields(mutation.error).reason}
-            onChangeText={setReason}
-          />
-        </FormSheet>
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </>
   );

@@ -9,6 +9,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Heading } from '@/components/ui/Heading';
 import { Text } from '@/components/ui/Text';
+import { RemotePhoto } from '@/features/photos/RemotePhoto';
 import { useFormatters } from '@/i18n/useFormatters';
 import { spacing } from '@/theme/metrics';
 
@@ -17,6 +18,7 @@ const ACTION_BADGES = {
   reject: { tone: 'danger', icon: 'close' },
   restore: { tone: 'success', icon: 'undo' },
   suspend: { tone: 'danger', icon: 'block' },
+  resolve: { tone: 'info', icon: 'check-circle' },
   edit: { tone: 'info', icon: 'edit' },
 } as const;
 
@@ -55,7 +57,8 @@ interface DecisionCardProps {
 export function DecisionCard({ decision, children }: DecisionCardProps): ReactElement {
   const { t } = useTranslation('moderation');
   const { formatDate } = useFormatters();
-  const { action, targetType, placeName, reason, previousValues, createdAt } = decision;
+  const { action, targetType, placeName, reason, previousValues, thumbnailUrl, text, createdAt } =
+    decision;
   return (
     <Card role="article" style={styles.card}>
       <View style={styles.header}>
@@ -64,9 +67,26 @@ export function DecisionCard({ decision, children }: DecisionCardProps): ReactEl
           {formatDate(createdAt)}
         </Text>
       </View>
-      <Heading level={2} variant="subtitle">
-        {[t(`targets.${targetType}`), placeName].filter(Boolean).join(' · ')}
-      </Heading>
+      <View style={styles.subject}>
+        {thumbnailUrl && (
+          <RemotePhoto
+            url={thumbnailUrl}
+            label={t('targets.photo')}
+            cachePolicy="memory"
+            style={styles.thumbnail}
+          />
+        )}
+        <View style={styles.texts}>
+          <Heading level={2} variant="subtitle">
+            {[t(`targets.${targetType}`), placeName].filter(Boolean).join(' · ')}
+          </Heading>
+          {Boolean(text) && (
+            <Text variant="caption" color="textSecondary" numberOfLines={3}>
+              {t('log.quotation', { text })}
+            </Text>
+          )}
+        </View>
+      </View>
       {reason !== '' && <Text>{reason}</Text>}
       <PreviousValues values={previousValues} />
       {children}
@@ -76,5 +96,8 @@ export function DecisionCard({ decision, children }: DecisionCardProps): ReactEl
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
+  subject: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  thumbnail: { width: 72, height: 72 },
+  texts: { flex: 1, gap: spacing.xxs },
   header: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
 });

@@ -6,11 +6,12 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Text } from '@/components/ui/Text';
 import { usePagedQuery } from '@/services/api/usePagedQuery';
+import { useSessionUser } from '@/services/session/session';
 
 import { DecisionButton } from './DecisionButton';
 import { DecisionCard } from './DecisionCard';
 
-/** Only the latest status change of a place, photo, review or reply. `decisions` is newest first. */
+/** Only the latest status change of published content. `decisions` is newest first. */
 function isReversible(decision: LoggedDecision, decisions: LoggedDecision[]): boolean {
   const latestDecision = decisions.find(
     ({ targetId, action }) => targetId === decision.targetId && action !== 'edit',
@@ -23,6 +24,7 @@ function isReversible(decision: LoggedDecision, decisions: LoggedDecision[]): bo
 
 export function DecisionLog(): ReactElement {
   const { t } = useTranslation('moderation');
+  const userId = useSessionUser()?.id;
   const query = usePagedQuery(
     ['moderation', 'decisions'],
     '/moderation/decisions',
@@ -31,17 +33,22 @@ export function DecisionLog(): ReactElement {
 
   function renderDecision(decision: LoggedDecision): ReactElement {
     const { targetType, targetId, author, moderator } = decision;
-    const action = decision.action === 'reject' ? 'restore' : 'reject';
+    const action = ['reject', 'resolve'].includes(decision.action) ? 'restore' : 'reject';
+    const isOwnRejection = decision.action === 'reject' && author?.id === userId;
+    const isResolvedByAuthor =
+      decision.action === 'resolve' && author && author.id === moderator?.id;
     const names = [
       author && t('log.author', { name: author.displayName }),
-      t('log.moderator', { name: moderator?.displayName ?? t('log.deletedAccount') }),
+      isResolvedByAuthor
+        ? t('log.resolvedByAuthor')
+        : t('log.moderator', { name: moderator?.displayName ?? t('log.deletedAccount') }),
     ];
     return (
       <DecisionCard decision={decision}>
         <Text variant="caption" color="textSecondary">
           {names.filter(Boolean).join(' · ')}
         </Text>
-        {isReversible(decision, query.data ?? []) && (
+        {!isOwnRejection && isReversible(decision, query.data ?? []) && (
           <DecisionButton
             variant="secondary"
             label={t(`actions.${action}`)}

@@ -15,6 +15,7 @@ import { AuthorLink } from '@/features/explorers/AuthorLink';
 import { CategoryBadge } from '@/features/places/CategoryBadge';
 import { openPlace } from '@/features/places/placeNavigation';
 import { useFormatters } from '@/i18n/useFormatters';
+import { useSessionUser } from '@/services/session/session';
 import { spacing } from '@/theme/metrics';
 
 import { DecisionButton } from './DecisionButton';
@@ -48,9 +49,13 @@ export function QueueCard({
   extraAction,
   children,
 }: QueueCardProps): ReactElement {
-  const { t } = useTranslation('moderation');
+  const { t } = useTranslation(['moderation', 'errors']);
   const { formatDate } = useFormatters();
   const [isEditing, setIsEditing] = useState(false);
+  const userId = useSessionUser()?.id;
+  const isOwn = author !== null && author.id === userId;
+  // Approving a report only closes it.
+  const needsOtherModerator = isOwn && targetType !== 'report' && approveLabel !== null;
   return (
     <Card role="article" aria-label={title} style={styles.card}>
       <View style={styles.header}>
@@ -81,8 +86,13 @@ export function QueueCard({
         ))}
       </View>
       {children}
+      {needsOtherModerator && (
+        <Text variant="caption" color="textSecondary">
+          {t('errors:codes.self_approval')}
+        </Text>
+      )}
       <View style={styles.row}>
-        {approveLabel !== null && (
+        {approveLabel !== null && !needsOtherModerator && (
           <DecisionButton
             label={approveLabel ?? t('actions.approve')}
             decision={{ targetType, targetId, action: 'approve' }}
@@ -106,7 +116,7 @@ export function QueueCard({
       </View>
       <View style={styles.secondaryActions}>
         {extraAction}
-        {author && (
+        {author && !isOwn && (
           <DecisionButton
             variant="text"
             label={t('actions.suspend', { name: author.displayName })}

@@ -1,6 +1,7 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { advanceTime } from '../../../test/advanceTime';
+import { createReview } from '../../../test/contributionFactory';
 import { TEST_PLACE } from '../../../test/createPlaceRoutes';
 import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
@@ -56,4 +57,63 @@ it('offers an appeal against a rejection, and not against an approval', async ()
   await pressButton('Appeal');
 
   expect(await screen.findByText('Write to us')).toBeOnTheScreen();
+});
+
+describe('a review', () => {
+  const moderator = createProfile({ role: 'moderator' });
+  const review = { ...createReview(1), place: TEST_PLACE };
+  const createPage = (items) => ({ items, nextCursor: null });
+  const reviewRoutes = {
+    [`/reviews/${review.id}`]: review,
+    [`/reviews/${review.id}/replies`]: createPage([]),
+  };
+
+  it('has no removal button for an explorer', async () => {
+    await renderApp(`/review/${review.id}`, { routes: reviewRoutes, user: createProfile() });
+    await screen.findByText(review.text);
+
+    expect(screen.queryByRole('button', { name: 'Remove the review' })).toBeNull();
+  });
+
+  it('is removed by a moderator from where it shows', async () => {
+    const postDecision = jest.fn(failWithNetworkError);
+    const routes = { ...reviewRoutes, 'POST /moderation/decisions': postDecision };
+    await renderApp(`/review/${review.id}`, { routes, user: moderator });
+    await screen.findByText(review.text);
+
+    await pressButton('Remove the review');
+    fireEvent.changeText(screen.getByLabelText('Reason, shown to the author'), 'Off topic.');
+    await advanceTime(1000);
+    fireEvent.press(screen.getAllByRole('button', { name: 'Remove the review' }).at(-1));
+    await advanceTime(10);
+
+    expect(postDecision.mock.calls).toMatchObject([
+      [
+        {
+          body: {
+            targetType: 'review',
+            targetId: review.id,
+            action: 'reject',
+            reason: 'Off topic.',
+          },
+        },
+      ],
+    ]);
+    expect(screen.getByDisplayValue('Off topic.')).toBeOnTheScreen();
+  });
+
+  it('cannot be approved by the moderator who wrote it', async () => {
+    const ownReview = { ...review, userId: moderator.id, author: moderator };
+    const routes = {
+      '/moderation/submissions': createPage([]),
+      '/moderation/reviews': createPage([ownReview]),
+    };
+    await renderApp('/moderation', { routes, user: moderator });
+
+    fireEvent.press(await screen.findByText('Reviews'));
+
+    expect(await screen.findByText(/Only another moderator/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
+    expect(screen.getByRole('button', { name: 'Reject' })).toBeEnabled();
+  });
 });

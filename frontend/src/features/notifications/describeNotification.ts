@@ -12,6 +12,15 @@ const DANGER_MAP_ZOOM = 15;
 
 type Description = Pick<SystemNotification, 'title' | 'body' | 'href'>;
 
+type HiddenContent = NonNullable<Extract<NotificationPayload, { kind: 'moderation' }>['content']>;
+
+/** The screen on which an author reads why `content` is hidden. */
+function getHiddenContentHref({ targetType, reviewId, challengeId }: HiddenContent): string {
+  if (reviewId) return `/review/${reviewId}`;
+  if (challengeId) return `/challenge/${challengeId}`;
+  return targetType === 'photo' ? '/my-photos' : '/my-reviews';
+}
+
 export function describeNotification(payload: NotificationPayload, locale: Locale): Description {
   const t = i18n.getFixedT(locale, 'notifications');
   switch (payload.kind) {
@@ -32,13 +41,24 @@ export function describeNotification(payload: NotificationPayload, locale: Local
         href: payload.verdict === 'approve' ? `/place/${payload.subjectId}` : '/my-submissions',
       };
     case 'moderation':
+      if (payload.content) {
+        return {
+          title: t(`hidden.${payload.content.targetType}`),
+          body: [payload.placeName, t('moderation.hide')].filter(Boolean).join(' · '),
+          href: getHiddenContentHref(payload.content),
+        };
+      }
       return {
         title: t(`moderation.${payload.action}`),
         body: payload.placeName ?? t('moderation.details'),
         href: '/my-decisions',
       };
     case 'reply':
-      return { title: t('reply'), body: payload.placeName, href: `/review/${payload.reviewId}` };
+      return {
+        title: t(payload.isFollowUp ? 'followUp' : 'reply'),
+        body: payload.placeName,
+        href: `/review/${payload.reviewId}`,
+      };
     case 'challenge':
       return {
         title: t(payload.isWinner ? 'challenge.won' : 'challenge.closed'),

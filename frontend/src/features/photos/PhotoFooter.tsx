@@ -10,8 +10,13 @@ import { useFormatters } from '@/i18n/useFormatters';
 
 import { formatPhotoCredit } from './formatPhotoCredit';
 
+interface PhotoFooterProps {
+  photo: UploadedPhoto;
+  isVotingClosed?: boolean;
+}
+
 /** The author and the votes of the gallery's photo in view. */
-export function PhotoFooter({ photo }: { photo: UploadedPhoto }): ReactElement {
+export function PhotoFooter({ photo, isVotingClosed }: PhotoFooterProps): ReactElement {
   const { t } = useTranslation(['votes', 'community']);
   const { formatDate } = useFormatters();
   const { credit, author, createdAt } = photo;
@@ -30,7 +35,7 @@ export function PhotoFooter({ photo }: { photo: UploadedPhoto }): ReactElement {
           </Text>
         </AuthorLink>
       )}
-      <VoteButtons isOnImage targetType="photo" content={photo} />
+      <VoteButtons isOnImage targetType="photo" content={photo} isVotingClosed={isVotingClosed} />
     </>
   );
 }

@@ -25,11 +25,18 @@ import { useKeyHandlers } from './useKeyHandlers';
 interface PhotoViewerProps {
   photos: UploadedPhoto[];
   index: number;
+  isVotingClosed?: boolean;
   onEndReached: () => void;
   onClose: () => void;
 }
 
-function PhotoPager({ photos, index, onEndReached, onClose }: PhotoViewerProps): ReactElement {
+function PhotoPager({
+  photos,
+  index,
+  isVotingClosed,
+  onEndReached,
+  onClose,
+}: PhotoViewerProps): ReactElement {
   const { t } = useTranslation(['photos', 'common']);
   const { width, height } = useWindowDimensions();
   const listRef = useRef<FlatList<UploadedPhoto>>(null);
@@ -125,7 +132,7 @@ function PhotoPager({ photos, index, onEndReached, onClose }: PhotoViewerProps):
       {currentPhoto && (
         <SafeAreaView edges={['bottom', 'left', 'right']} style={[styles.bar, styles.creditBar]}>
           <View style={contentColumn}>
-            <PhotoFooter photo={currentPhoto} />
+            <PhotoFooter photo={currentPhoto} isVotingClosed={isVotingClosed} />
           </View>
         </SafeAreaView>
       )}

@@ -8,6 +8,7 @@ import { useSessionUser } from '@/services/session/session';
 import { spacing } from '@/theme/metrics';
 
 import { ReactionButton } from './ReactionButton';
+import { RemoveButton } from './RemoveButton';
 import { useVote, type VotableContent } from './useVote';
 
 const APPEARANCES = {
@@ -22,20 +23,25 @@ interface VoteButtonsProps {
   isOnImage?: boolean;
   /** False leaves only the icon of Not appropriate. */
   hasFlagLabel?: boolean;
+  /** True for an entry of a closed challenge, whose Helpful votes are final. */
+  isVotingClosed?: boolean;
   /** Other buttons of the row, after Helpful. */
   children?: ReactNode;
 }
 
-/** The author of `content` sees its Helpful count and no vote buttons. */
+/** The author of `content` sees its Helpful count and no vote buttons. A moderator can remove it. */
 export function VoteButtons({
   targetType,
   content,
   isOnImage = false,
   hasFlagLabel = true,
+  isVotingClosed = false,
   children,
 }: VoteButtonsProps): ReactElement {
-  const { t } = useTranslation('votes');
-  const isAuthor = useSessionUser()?.id === content.userId;
+  const { t } = useTranslation(['votes', 'challenges']);
+  const user = useSessionUser();
+  const isAuthor = user?.id === content.userId;
+  const isModerator = user?.role === 'moderator';
   const { helpfulCount, viewerVote, toggleVote } = useVote(targetType, content);
   const defaultColor = isOnImage ? 'onScrim' : 'textSecondary';
 
@@ -50,7 +56,6 @@ export function VoteButtons({
         label={label}
         text={text}
         color={isSelected && !isOnImage ? selectedColor : defaultColor}
-        style={kind === 'flag' && styles.flag}
         onPress={() => toggleVote(kind)}
       />
     );
@@ -70,17 +75,35 @@ export function VoteButtons({
   }
   return (
     <View style={styles.row}>
-      {renderButton(
-        'helpful',
-        helpfulCount > 0 ? t('helpfulTotal', { total: helpfulCount }) : t('helpful'),
+      {isVotingClosed ? (
+        <Text variant="label" color={defaultColor} style={styles.finalCount}>
+          {t('challenges:finalVotes', { count: helpfulCount })}
+        </Text>
+      ) : (
+        renderButton(
+          'helpful',
+          helpfulCount > 0 ? t('helpfulTotal', { total: helpfulCount }) : t('helpful'),
+        )
       )}
       {children}
-      {renderButton('flag', t('flag'), hasFlagLabel ? undefined : '')}
+      <View style={styles.trailingButtons}>
+        {!(isVotingClosed && viewerVote === 'helpful') &&
+          renderButton('flag', t('flag'), hasFlagLabel && !isModerator ? undefined : '')}
+        {isModerator && (
+          <RemoveButton
+            key={content.id}
+            targetType={targetType}
+            targetId={content.id}
+            color={defaultColor}
+          />
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.sm, marginTop: -spacing.xs },
-  flag: { marginStart: 'auto' },
+  finalCount: { alignSelf: 'center', padding: spacing.sm },
+  trailingButtons: { flexDirection: 'row', marginStart: 'auto' },
 });

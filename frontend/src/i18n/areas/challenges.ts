@@ -9,6 +9,8 @@ export const challenges = defineMessages({
     rules:
       'One photo each, taken by you in France. The one with the most Helpful votes wins; a tie goes to the earlier entry.',
     entries: 'Entries',
+    finalVotes_one: 'Voting closed · {{count}} vote',
+    finalVotes_other: 'Voting closed · {{count}} votes',
     openEntry_one: 'Entry by {{name}}, {{count}} Helpful vote',
     openEntry_other: 'Entry by {{name}}, {{count}} Helpful votes',
     empty: {
@@ -37,6 +39,8 @@ export const challenges = defineMessages({
       votes_other: 'Won with {{count}} Helpful votes',
       openPhoto: 'Open the winning photo: {{theme}}',
       removed: 'The winning photo is no longer available.',
+      pending: 'The result will be announced once a moderator has checked an entry.',
+      none: 'There is no winner: no eligible entry received a vote.',
       emptyTitle: 'No winner yet',
       emptyMessage: 'Winners appear here when a challenge ends. Enter this month’s, or vote.',
     },
@@ -52,6 +56,10 @@ export const challenges = defineMessages({
       rulesEn: 'Extra rules in English (optional)',
       lastDate: 'Last day, until midnight in Paris',
       saved: 'Challenge saved',
+      deletion: {
+        title: 'Delete this challenge?',
+        message: 'Its month will get a seasonal theme, unless you plan another.',
+      },
       open: {
         confirmLabel: 'Open now',
         title: 'Open this challenge now?',
@@ -60,7 +68,8 @@ export const challenges = defineMessages({
       close: {
         confirmLabel: 'Close now',
         title: 'Close this challenge now?',
-        message: 'The leading entry wins. A closed challenge can’t be reopened.',
+        message:
+          'Voting stops, and the entry with the most votes wins. A closed challenge can’t be reopened.',
       },
     },
   },
@@ -76,6 +85,8 @@ export const challenges = defineMessages({
     rules:
       'Une photo par personne, prise par vous en France. Celle qui a le plus de votes «\u00A0Utile\u00A0» gagne\u00A0; à égalité, la première envoyée.',
     entries: 'Participations',
+    finalVotes_one: 'Défi terminé · {{count}} vote',
+    finalVotes_other: 'Défi terminé · {{count}} votes',
     openEntry_one: 'Participation de {{name}}, {{count}} vote Utile',
     openEntry_other: 'Participation de {{name}}, {{count}} votes Utile',
     empty: {
@@ -110,6 +121,8 @@ export const challenges = defineMessages({
       votes_other: 'L’emporte avec {{count}} votes «\u00A0Utile\u00A0»',
       openPhoto: 'Ouvrir la photo gagnante\u00A0: {{theme}}',
       removed: 'La photo gagnante n’est plus disponible.',
+      pending: 'Le résultat sera annoncé dès que la modération aura examiné une participation.',
+      none: 'Pas de photo gagnante\u00A0: aucune participation en lice n’a reçu de vote.',
       emptyTitle: 'Pas encore de palmarès',
       emptyMessage:
         'Les photos gagnantes apparaissent ici à la fin de chaque défi. Participez ou votez.',
@@ -126,6 +139,10 @@ export const challenges = defineMessages({
       rulesEn: 'Autres règles en anglais (facultatif)',
       lastDate: 'Dernier jour, jusqu’à minuit à Paris',
       saved: 'Défi enregistré',
+      deletion: {
+        title: 'Supprimer ce défi\u00A0?',
+        message: 'Son mois recevra un thème de saison, sauf si vous en programmez un autre.',
+      },
       open: {
         confirmLabel: 'Ouvrir',
         title: 'Ouvrir ce défi maintenant\u00A0?',
@@ -134,7 +151,8 @@ export const challenges = defineMessages({
       close: {
         confirmLabel: 'Clôturer',
         title: 'Clôturer ce défi maintenant\u00A0?',
-        message: 'La photo en tête l’emporte. Un défi terminé ne peut pas être rouvert.',
+        message:
+          'Le vote s’arrête et la photo qui a le plus de voix l’emporte. Un défi terminé ne peut pas être rouvert.',
       },
     },
   },

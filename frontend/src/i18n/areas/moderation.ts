@@ -47,6 +47,7 @@ export const moderation = defineMessages({
       liftSuspension: 'Lift the suspension',
       removePlace: 'Remove the place',
     },
+    removal: { photo: 'Remove the photo', review: 'Remove the review', reply: 'Remove the reply' },
     reason: 'Reason, shown to the author',
     effects: {
       danger: 'The warning will be removed and its photo deleted. You can restore it from the log.',
@@ -90,6 +91,7 @@ export const moderation = defineMessages({
       restore: 'Restored',
       suspend: 'Suspended',
       edit: 'Edited',
+      resolve: 'Resolved',
     },
     targets: {
       danger: 'Danger',
@@ -104,6 +106,8 @@ export const moderation = defineMessages({
     log: {
       author: 'Explorer: {{name}}',
       moderator: 'Moderator: {{name}}',
+      resolvedByAuthor: 'Resolved by its author',
+      quotation: '“{{text}}”',
       deletedAccount: 'deleted account',
       emptyTitle: 'No decisions yet',
       empty: 'Every decision and edit by a moderator will be listed here.',
@@ -160,6 +164,7 @@ export const moderation = defineMessages({
       liftSuspension: 'Lever la suspension',
       removePlace: 'Retirer le lieu',
     },
+    removal: { photo: 'Retirer la photo', review: 'Retirer l’avis', reply: 'Retirer la réponse' },
     reason: 'Motif, communiqué à l’auteur',
     effects: {
       danger:
@@ -203,6 +208,7 @@ export const moderation = defineMessages({
       restore: 'Rétabli',
       suspend: 'Suspendu',
       edit: 'Modifié',
+      resolve: 'Résolu',
     },
     targets: {
       danger: 'Danger',
@@ -217,6 +223,8 @@ export const moderation = defineMessages({
     log: {
       author: 'Membre\u00A0: {{name}}',
       moderator: 'Modération\u00A0: {{name}}',
+      resolvedByAuthor: 'Résolu par son auteur',
+      quotation: '«\u00A0{{text}}\u00A0»',
       deletedAccount: 'compte supprimé',
       emptyTitle: 'Aucune décision',
       empty: 'Chaque décision ou modification de la modération figurera ici.',

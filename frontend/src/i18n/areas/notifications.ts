@@ -26,9 +26,17 @@ export const notifications = defineMessages({
       edit: 'A moderator edited your contribution',
       restore: 'A moderation decision was reversed',
       suspend: 'Your account is suspended',
+      resolve: 'A moderator marked your danger report as resolved',
+      hide: 'A moderator will decide',
       details: 'See the decision',
     },
+    hidden: {
+      photo: 'Your photo was hidden after several flags',
+      review: 'Your review was hidden after several flags',
+      reply: 'Your reply was hidden after several flags',
+    },
     reply: 'New reply to your review',
+    followUp: 'New reply in a conversation you joined',
     challenge: { won: 'You won the photo challenge!', closed: 'The challenge results are in' },
     kinds: {
       danger: {
@@ -44,7 +52,10 @@ export const notifications = defineMessages({
         label: 'Moderation decisions',
         description: 'About your contributions or your account.',
       },
-      reply: { label: 'Replies', description: 'When an explorer replies to your review.' },
+      reply: {
+        label: 'Replies',
+        description: 'When an explorer replies to your review, or after your reply.',
+      },
       challenge: {
         label: 'Challenge results',
         description: 'When a photo challenge you entered ends.',
@@ -91,9 +102,17 @@ export const notifications = defineMessages({
       edit: 'La modération a modifié votre contribution',
       restore: 'Une décision de modération a été annulée',
       suspend: 'Votre compte est suspendu',
+      resolve: 'La modération a marqué comme résolu le danger que vous aviez signalé',
+      hide: 'La modération va trancher',
       details: 'Voir la décision',
     },
+    hidden: {
+      photo: 'Votre photo a été masquée après plusieurs signalements',
+      review: 'Votre avis a été masqué après plusieurs signalements',
+      reply: 'Votre réponse a été masquée après plusieurs signalements',
+    },
     reply: 'Nouvelle réponse à votre avis',
+    followUp: 'Nouvelle réponse dans une de vos discussions',
     challenge: {
       won: 'Vous avez gagné le défi photo\u00A0!',
       closed: 'Les résultats du défi sont là',
@@ -112,7 +131,10 @@ export const notifications = defineMessages({
         label: 'Décisions de modération',
         description: 'Au sujet de vos contributions ou de votre compte.',
       },
-      reply: { label: 'Réponses', description: 'Quand un membre répond à votre avis.' },
+      reply: {
+        label: 'Réponses',
+        description: 'Quand un membre répond à votre avis, ou à la suite de votre réponse.',
+      },
       challenge: {
         label: 'Résultats des défis',
         description: 'À la fin d’un défi photo auquel vous participez.',

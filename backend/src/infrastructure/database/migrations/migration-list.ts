@@ -26,6 +26,7 @@ import * as coveringIndexes from './0023-covering-indexes';
 import * as seasons from './0024-seasons';
 import * as routeDangers from './0026-route-dangers';
 import * as archiveParts from './0028-archive-parts';
+import * as removals from './0030-removals';
 import * as publishedFiles from './0031-published-files';
 
 /** Migrations run in key order. A released migration is never edited: add a new one. */
@@ -56,5 +57,6 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0024-seasons': seasons,
   '0026-route-dangers': routeDangers,
   '0028-archive-parts': archiveParts,
+  '0030-removals': removals,
   '0031-published-files': publishedFiles,
 };

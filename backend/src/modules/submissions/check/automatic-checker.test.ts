@@ -123,6 +123,28 @@ it('applies the same checks to added photos and to reviews', async () => {
   expect(response.json()).toMatchObject({ status: 'visible', checkReasons: [] });
 });
 
+it('publishes one of six simultaneous uploads of a picture', async () => {
+  const file = await drawLandscape('simultaneous');
+  const users = await createContributors(backend, 6);
+  const places = await Promise.all(users.map(() => insertPlace(database)));
+  // No upload is stored until all have searched for the picture.
+  let resolveProbability;
+  const promise = new Promise((resolve) => (resolveProbability = resolve));
+  for (const user of users) {
+    computeUnsafeProbability.mockImplementationOnce(() => {
+      if (user === users.at(-1)) resolveProbability(0);
+      return promise;
+    });
+  }
+
+  const responses = await Promise.all(
+    users.map((user, index) => user.uploadPhoto({ placeId: places[index].id, file })),
+  );
+
+  const reasons = responses.map((response) => response.json().checkReasons.join());
+  expect(reasons.sort()).toEqual(['', ...Array(5).fill('reused_photo')]);
+});
+
 describeWithRealFiles('SAMPLE_FILES_DIR', 'real photos', (directory) => {
   it('approves every one', async () => {
     const photoDirectory = path.join(directory, 'photos');

@@ -1,4 +1,5 @@
 import { type Challenge, challengeSchema } from '@vadrouille/domain/challenges/challenge';
+import { canOpenEarly } from '@vadrouille/domain/challenges/schedule';
 import { capitalizeText } from '@vadrouille/domain/i18n/capitalize-text';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +13,9 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { FormError } from '@/components/ui/FormError';
 import { Heading } from '@/components/ui/Heading';
 import { Text } from '@/components/ui/Text';
+import { DeleteButton } from '@/features/uploads/DeleteButton';
 import { useFormatters } from '@/i18n/useFormatters';
+import { ignoredBodySchema } from '@/services/api/apiClient';
 import { spacing } from '@/theme/metrics';
 
 import { useChallengeText } from '../useChallengeText';
@@ -36,6 +39,9 @@ export function ChallengeEditorCard({ challenge }: { challenge: Challenge }): Re
   const mutation = useChallengeMutation((api) =>
     api.post(`${EDITOR_PATH}/${id}/${action}`, challengeSchema, {}),
   );
+  const deletion = useChallengeMutation((api) =>
+    api.delete(`${EDITOR_PATH}/${id}`, ignoredBodySchema),
+  );
 
   function applyAction(): void {
     setOverlay(null);
@@ -44,13 +50,23 @@ export function ChallengeEditorCard({ challenge }: { challenge: Challenge }): Re
 
   return (
     <Card role="article" aria-label={theme} style={styles.card}>
-      <View>
-        <Heading level={2} variant="subtitle">
-          {theme}
-        </Heading>
-        <Text variant="caption" color="textSecondary">
-          {`${capitalizeText(formatMonth(month))} · ${schedule}`}
-        </Text>
+      <View style={styles.header}>
+        <View style={styles.texts}>
+          <Heading level={2} variant="subtitle">
+            {theme}
+          </Heading>
+          <Text variant="caption" color="textSecondary">
+            {`${capitalizeText(formatMonth(month))} · ${schedule}`}
+          </Text>
+        </View>
+        {status === 'upcoming' && (
+          <DeleteButton
+            isIconOnly
+            {...t('editor.deletion', { returnObjects: true })}
+            loading={deletion.isPending}
+            onConfirm={deletion.mutate}
+          />
+        )}
       </View>
       <View style={styles.row}>
         <Badge icon={STATUS_ICONS[status]} label={t(`editor.statuses.${status}`)} />
@@ -58,14 +74,14 @@ export function ChallengeEditorCard({ challenge }: { challenge: Challenge }): Re
           <Badge tone="warning" icon="emoji-events" label={winner.author.displayName} />
         )}
       </View>
-      <FormError error={mutation.error} />
+      <FormError error={mutation.error ?? deletion.error} />
       <ButtonRow>
         <Button
           variant="secondary"
           label={t('moderation:actions.edit')}
           onPress={() => setOverlay('form')}
         />
-        {status !== 'closed' && (
+        {(status === 'open' || (status === 'upcoming' && canOpenEarly(month, new Date()))) && (
           <Button
             variant="secondary"
             label={actionText.confirmLabel}
@@ -92,5 +108,7 @@ export function ChallengeEditorCard({ challenge }: { challenge: Challenge }): Re
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
+  header: { flexDirection: 'row' },
+  texts: { flex: 1 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });
