@@ -40,6 +40,10 @@ export const reviewSchema = contributionSchema.extend({
   text: z.string(),
   visitMonth: z.string().nullable(),
   editedAt: z.iso.datetime().nullable(),
+  isPlaceRemoved: z
+    .boolean()
+    .optional()
+    .describe('Only its author sees the review of such a place.'),
   replyCount: z.int().describe('The replies that the requesting user can read.'),
 });
 export type Review = z.infer<typeof reviewSchema>;

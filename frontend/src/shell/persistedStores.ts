@@ -1,5 +1,6 @@
 // Creates every store at start-up, so that all are hydrated before the first screen renders. A
 // store that only a route imports would be created, and read while empty, when that route opens.
+import '@/features/auth/pendingCodeStore';
 import '@/features/checklists/checklistsStore';
 import '@/features/dangers/fetchDangers';
 import '@/features/favorites/favoritesStore';

@@ -10,6 +10,7 @@ import { useErrorText } from '@/services/api/useErrorText';
 
 import { useCodeRequest } from './authMutations';
 import { LegalLinks } from './LegalLinks';
+import { findPendingCodeEmail } from './pendingCodeStore';
 import { StepHeading } from './StepHeading';
 
 interface EmailStepProps {
@@ -21,6 +22,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
   const { t } = useTranslation('auth');
   const { describeFields } = useErrorText();
   const [email, setEmail] = useState(initialEmail);
+  const [pendingEmail] = useState(findPendingCodeEmail);
   const { mutate: requestCode, reset: resetRequest, error, isPending } = useCodeRequest();
 
   function changeEmail(text: string): void {
@@ -50,6 +52,13 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
       />
       <FormError error={error} fieldNames={['email']} />
       <Button label={t('email.submit')} loading={isPending} onPress={submitEmail} />
+      {pendingEmail !== undefined && (
+        <Button
+          variant="text"
+          label={t('email.enterCode')}
+          onPress={() => onCodeSent(pendingEmail)}
+        />
+      )}
       <Text variant="caption" color="textSecondary" align="center">
         {t('email.note')}
       </Text>

@@ -10,12 +10,16 @@ import { useSessionUser } from '@/services/session/session';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 import { OnboardingStep } from './OnboardingStep';
+import { findPendingCodeEmail } from './pendingCodeStore';
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation('auth');
   const user = useSessionUser();
   const isComplete = user?.isProfileComplete === true;
-  const [{ email, isCodeSent }, setProgress] = useState({ email: '', isCodeSent: false });
+  const [{ email, isCodeSent }, setProgress] = useState(() => {
+    const pendingEmail = findPendingCodeEmail();
+    return { email: pendingEmail ?? '', isCodeSent: pendingEmail !== undefined };
+  });
   // The code is spent: signing out of onboarding starts again from the address.
   if (user && isCodeSent) setProgress({ email, isCodeSent: false });
 

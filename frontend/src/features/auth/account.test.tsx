@@ -8,7 +8,7 @@ import { createApiClient, ignoredBodySchema } from '@/services/api/apiClient';
 import { getSession, setSession } from '@/services/session/session';
 
 import { advanceTime } from '../../../test/advanceTime';
-import { pressButton } from '../../../test/pressButton';
+import { pressButton, pressConfirmedButton } from '../../../test/pressButton';
 import { renderApp, TEST_API_URL } from '../../../test/renderApp';
 import { getItemAsync, secureItems } from '../../../test/secureStoreMock';
 import { createProfile, TEST_TOKEN } from '../../../test/storeSession';
@@ -77,6 +77,70 @@ test('replaces an expired code after the delay, and keeps the token in the secur
   expect(requests.at(-1).headers.Authorization).toBe('Bearer new-token');
   expect(secureItems.get('vadrouille.credential')).toContain('new-token');
   expect(await AsyncStorage.getItem('vadrouille.account')).not.toContain('new-token');
+});
+
+test('returns to the code field after Back, a restart or another address, until the code expires', async () => {
+  const routes = { '/auth/request': {} };
+  const app = await renderApp('/profile', { routes });
+  await pressButton('Sign in');
+  await requestCode();
+  await screen.findByLabelText('6-digit code');
+  await pressButton('Back');
+  await pressButton('Sign in');
+  await screen.findByLabelText('6-digit code');
+  app.unmount();
+
+  const { requests } = await renderApp('/sign-in', { routes });
+  await screen.findByLabelText('6-digit code');
+  await pressButton('Use another address');
+  await pressButton('I already have a code');
+  expect(screen.getByText(/We sent a code to camille@example.org/)).toBeVisible();
+  expect(requests.filter(({ method }) => method === 'POST')).toEqual([]);
+
+  await pressButton('Back');
+  jest.setSystemTime(Date.now() + 600_000);
+  await pressButton('Sign in');
+  expect(await screen.findByLabelText('Email address')).toHaveDisplayValue('');
+});
+
+describe('an account deletion', () => {
+  const unauthorized = replyWithError(401, 'unauthorized');
+
+  test('whose response is lost is reported as done', async () => {
+    const routes = {
+      'DELETE /me': () => {
+        routes['DELETE /me'] = unauthorized;
+        failWithNetworkError();
+      },
+    };
+    await renderApp('/delete-account', { user, routes });
+    await pressConfirmedButton(/^Delete/);
+
+    expect(screen.getByText('Your account has been deleted.')).toBeVisible();
+    expect(getSession()).toBeNull();
+  });
+
+  test('is unconfirmed without a connection, and confirmed at the next start', async () => {
+    const app = await renderApp('/delete-account', {
+      user,
+      routes: { 'DELETE /me': failWithNetworkError },
+    });
+    await pressConfirmedButton(/^Delete/);
+    expect(screen.getByText(/we don’t know yet/)).toBeVisible();
+    app.unmount();
+
+    await renderApp('/profile', { routes: { '/me': unauthorized } });
+    expect(await screen.findByText('Your account has been deleted.')).toBeVisible();
+  });
+
+  test('is not claimed when the session had already ended', async () => {
+    const routes = {};
+    await renderApp('/delete-account', { user, routes });
+    routes['/me'] = unauthorized;
+    await pressConfirmedButton(/^Delete/);
+
+    expect(screen.getByText(/Your session has ended/)).toBeVisible();
+  });
 });
 
 test('starts signed in while offline, survives a keychain error, and not a reinstall', async () => {

@@ -11,6 +11,8 @@ import { useApi } from '@/services/api/useApi';
 import { setSession } from '@/services/session/session';
 import { signOut } from '@/services/session/signOut';
 
+import { clearPendingCode, savePendingCode } from './pendingCodeStore';
+
 /** Mails a code to the typed address, and resolves with that address normalized. */
 export function useCodeRequest(): UseMutationResult<string, Error, string> {
   const api = useApi();
@@ -19,6 +21,7 @@ export function useCodeRequest(): UseMutationResult<string, Error, string> {
     mutationFn: async (email) => {
       const codeRequest = codeRequestSchema.parse({ email, locale });
       await api.post('/auth/request', ignoredBodySchema, codeRequest);
+      savePendingCode(codeRequest.email);
       return codeRequest.email;
     },
   });
@@ -31,6 +34,7 @@ export function useCodeVerification(email: string): UseMutationResult<void, Erro
     mutationFn: async (code) => {
       const verification = codeVerificationSchema.parse({ email, code });
       await setSession(await api.post('/auth/verify', sessionSchema, verification));
+      clearPendingCode();
     },
   });
 }

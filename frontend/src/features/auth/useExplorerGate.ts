@@ -1,15 +1,31 @@
+import { type QueryClient, useQueryClient } from '@tanstack/react-query';
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useRef } from 'react';
 
+import { PROFILE_QUERY_KEY } from '@/services/session/profileQueries';
 import { getSession } from '@/services/session/session';
 import { showToast } from '@/services/toasts';
+import { waitForDelay } from '@/services/waitForDelay';
+
+const PROFILE_REFRESH_TIMEOUT_MS = 2000;
+
+/** Refetches the profile first, since the suspension may have been lifted. */
+async function runUnlessSuspended(action: () => void, queryClient: QueryClient): Promise<void> {
+  await Promise.race([
+    queryClient.refetchQueries({ queryKey: PROFILE_QUERY_KEY }),
+    waitForDelay(PROFILE_REFRESH_TIMEOUT_MS),
+  ]);
+  const user = getSession()?.user;
+  if (user?.suspensionReason === null) action();
+  else if (user) showToast({ message: (t) => t('codes.account_suspended', { ns: 'errors' }) });
+}
 
 /** Returns false when the user must sign in or complete their profile first. */
-function tryExplorerAction(action: () => void): boolean {
+function tryExplorerAction(action: () => void, queryClient: QueryClient): boolean {
   const user = getSession()?.user;
   if (!user?.isProfileComplete) return false;
   if (user.suspensionReason === null) action();
-  else showToast({ message: (t) => t('codes.account_suspended', { ns: 'errors' }) });
+  else void runUnlessSuspended(action, queryClient);
   return true;
 }
 
@@ -19,19 +35,23 @@ function tryExplorerAction(action: () => void): boolean {
  * user from `getSession()`. An open sheet would cover sign-in: hide it while the screen lacks focus.
  */
 export function useExplorerGate(): (action: () => void) => void {
+  const queryClient = useQueryClient();
   const pendingActionRef = useRef<() => void>(null);
 
   useFocusEffect(
     useCallback(() => {
       const action = pendingActionRef.current;
       pendingActionRef.current = null;
-      if (action) tryExplorerAction(action);
-    }, []),
+      if (action) tryExplorerAction(action, queryClient);
+    }, [queryClient]),
   );
 
-  return useCallback((action) => {
-    if (tryExplorerAction(action)) return;
-    pendingActionRef.current = action;
-    router.navigate('/sign-in');
-  }, []);
+  return useCallback(
+    (action) => {
+      if (tryExplorerAction(action, queryClient)) return;
+      pendingActionRef.current = action;
+      router.navigate('/sign-in');
+    },
+    [queryClient],
+  );
 }

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useExplorerGate } from '@/features/auth/useExplorerGate';
 import { PhotoField } from '@/features/photos/PhotoField';
 import { usePhotoPicker } from '@/features/photos/usePhotoPicker';
-import { enqueueUpload } from '@/features/uploads/enqueueUpload';
+import { useEnqueueUpload } from '@/features/uploads/useEnqueueUpload';
 import { releasePhotos } from '@/features/uploads/uploadsStore';
 import { useErrorText } from '@/services/api/useErrorText';
 import { showToast } from '@/services/toasts';
@@ -21,10 +21,11 @@ interface EntrySheetProps {
 }
 
 export function EntrySheet({ challenge, onClose }: EntrySheetProps): ReactElement {
-  const { t } = useTranslation(['challenges', 'photos', 'uploads']);
+  const { t } = useTranslation(['challenges', 'photos']);
   const { theme, rules } = useChallengeText(challenge);
   const { describeFields } = useErrorText();
   const runAsExplorer = useExplorerGate();
+  const enqueueUpload = useEnqueueUpload();
   const [photoIds, setPhotoIds] = useState<string[]>([]);
   const picker = usePhotoPicker(photoIds, 1, setPhotoIds);
   const [pickedId] = photoIds;
@@ -33,10 +34,9 @@ export function EntrySheet({ challenge, onClose }: EntrySheetProps): ReactElemen
     mutationFn: (photoId: string) =>
       enqueueUpload('challengeEntry', { photoId, challengeId: challenge.id, theme }),
     onSuccess: (outcome) => {
-      if (outcome.status === 'queued') showToast({ message: t('uploads:queuedNotice') });
-      else
+      if (outcome.status === 'sent') {
         showToast({ message: t(outcome.result.status === 'hidden' ? 'entry.held' : 'entry.sent') });
-      onClose();
+      }
     },
   });
 
@@ -54,7 +54,9 @@ export function EntrySheet({ challenge, onClose }: EntrySheetProps): ReactElemen
       isDirty={pickedId !== undefined && !mutation.isPending}
       isSubmitDisabled={pickedId === undefined}
       discardText={t('entry.discard', { returnObjects: true })}
-      onSubmit={() => pickedId && runAsExplorer(() => mutation.mutate(pickedId))}
+      onSubmit={() =>
+        pickedId && runAsExplorer(() => mutation.mutate(pickedId, { onSuccess: onClose }))
+      }
       onClose={discardEntry}
     >
       <Text>{rules}</Text>

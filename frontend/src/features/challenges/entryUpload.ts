@@ -11,6 +11,7 @@ export const entryUpload = defineUploadKind({
     subject: theme,
   }),
   sendPayload: ({ photoId, challengeId }, { uploadPhoto }) => uploadPhoto(photoId, { challengeId }),
+  getDeletionPath: ({ photoId }) => `/photos/${photoId}`,
   getReplacementKey: ({ challengeId }) => challengeId,
   getPhotoIds: ({ photoId }) => [photoId],
 });

@@ -17,7 +17,7 @@ import { TextField } from '@/components/ui/TextField';
 import { useExplorerGate } from '@/features/auth/useExplorerGate';
 import { PhotoField } from '@/features/photos/PhotoField';
 import { usePhotoPicker } from '@/features/photos/usePhotoPicker';
-import { enqueueUpload } from '@/features/uploads/enqueueUpload';
+import { useEnqueueUpload } from '@/features/uploads/useEnqueueUpload';
 import { releasePhotos } from '@/features/uploads/uploadsStore';
 import { useFormatters } from '@/i18n/useFormatters';
 import { useErrorText } from '@/services/api/useErrorText';
@@ -42,10 +42,11 @@ export function DangerReportSheet({
   onListingProblem,
   onClose,
 }: DangerReportSheetProps): ReactElement {
-  const { t } = useTranslation(['dangers', 'uploads']);
+  const { t } = useTranslation('dangers');
   const { describeFields } = useErrorText();
   const maxDistance = useFormatters().formatDistance(DANGER_MAX_PLACE_DISTANCE_M / 1000);
   const runAsExplorer = useExplorerGate();
+  const enqueueUpload = useEnqueueUpload();
   const [openedAtMs] = useState(Date.now);
   const [type, setType] = useState<DangerType | null>(null);
   const [note, setNote] = useState('');
@@ -57,7 +58,7 @@ export function DangerReportSheet({
   const mutation = useMutation({
     mutationFn: (report: DangerInput) => enqueueUpload('danger', { placeName: place.name, report }),
     onSuccess: (outcome, { photoId }) => {
-      if (outcome.status === 'queued') return showToast({ message: t('uploads:queuedNotice') });
+      if (outcome.status === 'queued') return undefined;
       const { checkReasons, photo } = outcome.result;
       if (checkReasons.length > 0) return showToast({ message: t('form.held') });
       return showToast({ message: t(photoId && !photo ? 'form.sentWithoutPhoto' : 'form.sent') });

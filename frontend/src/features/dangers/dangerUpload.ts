@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { isRefusal } from '@/features/uploads/refusal';
 import { defineUploadKind } from '@/features/uploads/uploadKind';
+import { ignoredBodySchema } from '@/services/api/apiClient';
 
 /** A refused photo must not keep a warning from being published. */
 function ignoreRefusal(error: unknown): null {
@@ -22,5 +23,7 @@ export const dangerUpload = defineUploadKind({
     const photo = report.photoId ? await uploadPhoto(report.photoId).catch(ignoreRefusal) : null;
     return api.post('/dangers', createdDangerSchema, { ...report, photoId: photo?.id });
   },
+  revertPayload: ({ report }, { api }) =>
+    api.post(`/dangers/${report.id}/resolve`, ignoredBodySchema, {}),
   getPhotoIds: ({ report }) => (report.photoId ? [report.photoId] : []),
 });

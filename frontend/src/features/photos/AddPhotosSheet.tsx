@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { Text } from '@/components/ui/Text';
 import { useExplorerGate } from '@/features/auth/useExplorerGate';
-import { enqueueUpload } from '@/features/uploads/enqueueUpload';
+import { useEnqueueUpload } from '@/features/uploads/useEnqueueUpload';
 import { releasePhotos } from '@/features/uploads/uploadsStore';
 import { useErrorText } from '@/services/api/useErrorText';
 import { showToast } from '@/services/toasts';
@@ -21,9 +21,10 @@ interface AddPhotosSheetProps {
 }
 
 export function AddPhotosSheet({ place, onClose }: AddPhotosSheetProps): ReactElement {
-  const { t } = useTranslation(['photos', 'uploads']);
+  const { t } = useTranslation('photos');
   const { describeFields } = useErrorText();
   const runAsExplorer = useExplorerGate();
+  const enqueueUpload = useEnqueueUpload();
   const [photoIds, setPhotoIds] = useState<string[]>([]);
   const [isPhotoMissing, setIsPhotoMissing] = useState(false);
   const picker = usePhotoPicker(photoIds, SUBMISSION_MAX_PHOTO_COUNT, (pickedIds) => {
@@ -52,14 +53,13 @@ export function AddPhotosSheet({ place, onClose }: AddPhotosSheetProps): ReactEl
       const sentMessage = statuses.includes('hidden')
         ? t('add.held')
         : t('add.sent', { count: statuses.length });
-      showToast({ message: statuses.includes('queued') ? t('uploads:queuedNotice') : sentMessage });
-      onClose();
+      if (!statuses.includes('queued')) showToast({ message: sentMessage });
     },
   });
 
   function submitPhotos(): void {
     if (photoIds.length === 0) setIsPhotoMissing(true);
-    else runAsExplorer(mutation.mutate);
+    else runAsExplorer(() => mutation.mutate(undefined, { onSuccess: onClose }));
   }
 
   function discardPhotos(): void {

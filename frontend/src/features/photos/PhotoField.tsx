@@ -41,6 +41,13 @@ export function PhotoField({
     label: t('common:actions.openSettings'),
     onPress: (): void => void openAppSettings(),
   };
+  const retryAction =
+    failure === 'cameraDeclined'
+      ? {
+          label: t('common:actions.retry'),
+          onPress: (): void => void picker.addPhotos('camera'),
+        }
+      : undefined;
   useAnnouncement(failureMessage);
 
   return (
@@ -86,7 +93,7 @@ export function PhotoField({
         <Banner
           tone="warning"
           message={failureMessage}
-          action={isDenied ? settingsAction : undefined}
+          action={isDenied ? settingsAction : retryAction}
         />
       )}
     </Field>

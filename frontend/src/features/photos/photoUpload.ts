@@ -12,6 +12,7 @@ export const photoUpload = defineUploadKind({
     subject: placeName,
   }),
   sendPayload: ({ photoId, placeId }, { uploadPhoto }) => uploadPhoto(photoId, { placeId }),
+  getDeletionPath: ({ photoId }) => `/photos/${photoId}`,
   getReplacementKey: ({ photoId }) => photoId,
   getPhotoIds: ({ photoId }) => [photoId],
 });

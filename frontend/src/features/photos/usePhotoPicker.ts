@@ -1,5 +1,5 @@
 import type { ImagePickerAsset } from 'expo-image-picker';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { releasePhotos } from '@/features/uploads/uploadsStore';
 import {
@@ -10,6 +10,7 @@ import {
   storeAssets,
   takePendingAssets,
 } from '@/services/photos/pickPhotos';
+import { useIsMounted } from '@/services/useIsMounted';
 
 export interface PhotoPicker {
   photoIds: string[];
@@ -29,21 +30,14 @@ export function usePhotoPicker(
 ): PhotoPicker {
   const [isPicking, setIsPicking] = useState(false);
   const [failure, setFailure] = useState<PickFailure | null>(null);
-  const isMountedRef = useRef(false);
+  const isMounted = useIsMounted();
   const freeCount = maxCount - photoIds.length;
-
-  useEffect(() => {
-    isMountedRef.current = true;
-    return (): void => {
-      isMountedRef.current = false;
-    };
-  }, []);
 
   async function receivePhotos(pendingResult: Promise<PickResult>): Promise<void> {
     setIsPicking(true);
     setFailure(null);
     const result = await pendingResult;
-    if (!isMountedRef.current) return releasePhotos(result.photoIds);
+    if (!isMounted()) return releasePhotos(result.photoIds);
     setIsPicking(false);
     setFailure(result.failure);
     if (result.photoIds.length > 0) onChange([...photoIds, ...result.photoIds]);

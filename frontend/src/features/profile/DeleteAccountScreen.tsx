@@ -9,12 +9,10 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { AccountScreen } from '@/features/auth/AccountScreen';
-import { discardUnsentContributions } from '@/features/uploads/discardUnsentContributions';
-import { ignoredBodySchema } from '@/services/api/apiClient';
 import { useApi } from '@/services/api/useApi';
 import { goBackOrReplace } from '@/services/navigation';
-import { setSession, useSessionUser } from '@/services/session/session';
-import { showToast } from '@/services/toasts';
+import { deleteAccount } from '@/services/session/deleteAccount';
+import { useSessionUser } from '@/services/session/session';
 
 import { useDataExport } from './useDataExport';
 
@@ -24,18 +22,11 @@ export function DeleteAccountScreen(): ReactElement {
   const user = useSessionUser();
   const { isExporting, exportData } = useDataExport();
   const [isConfirming, setIsConfirming] = useState(false);
-  const deletion = useMutation({
-    mutationFn: (userId: string) => api.delete('/me', ignoredBodySchema, { userId }),
-    onSuccess: (_body, userId) => {
-      discardUnsentContributions(userId);
-      void setSession(null);
-      showToast({ message: t('deletion.done') });
-    },
-  });
+  const deletion = useMutation({ mutationFn: () => deleteAccount(api) });
 
-  function deleteAccount(): void {
+  function confirmDeletion(): void {
     setIsConfirming(false);
-    if (user) deletion.mutate(user.id, { onSuccess: () => goBackOrReplace('/profile') });
+    deletion.mutate(undefined, { onSuccess: () => goBackOrReplace('/profile') });
   }
 
   return (
@@ -71,7 +62,7 @@ export function DeleteAccountScreen(): ReactElement {
         title={t('deletion.question')}
         message={t('deletion.warning')}
         confirmLabel={t('deletion.confirm')}
-        onConfirm={deleteAccount}
+        onConfirm={confirmDeletion}
         onCancel={() => setIsConfirming(false)}
       />
     </AccountScreen>

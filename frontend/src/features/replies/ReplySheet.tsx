@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { TextField } from '@/components/ui/TextField';
 import { useExplorerGate } from '@/features/auth/useExplorerGate';
-import { enqueueUpload } from '@/features/uploads/enqueueUpload';
+import { useEnqueueUpload } from '@/features/uploads/useEnqueueUpload';
 import type { UploadPayload } from '@/features/uploads/uploadKinds';
 import { useErrorText } from '@/services/api/useErrorText';
 import { showToast } from '@/services/toasts';
@@ -18,18 +18,17 @@ interface ReplySheetProps {
 
 /** Writes a reply, or corrects a refused one. A visitor signs in when they submit it. */
 export function ReplySheet({ draft, onSent, onClose }: ReplySheetProps): ReactElement {
-  const { t } = useTranslation(['replies', 'reviews', 'uploads']);
+  const { t } = useTranslation(['replies', 'reviews']);
   const { describeFields } = useErrorText();
   const runAsExplorer = useExplorerGate();
+  const enqueueUpload = useEnqueueUpload();
   const [text, setText] = useState(draft.text);
   const mutation = useMutation({
     mutationFn: (payload: UploadPayload<'reply'>) => enqueueUpload('reply', payload),
     onSuccess: (outcome) => {
-      const isQueued = outcome.status === 'queued';
-      if (!isQueued) onSent();
-      showToast({
-        message: t(isQueued ? 'uploads:queuedNotice' : `saved.${outcome.result.status}`),
-      });
+      if (outcome.status === 'queued') return;
+      showToast({ message: t(`saved.${outcome.result.status}`) });
+      onSent();
     },
   });
   return (
@@ -38,7 +37,7 @@ export function ReplySheet({ draft, onSent, onClose }: ReplySheetProps): ReactEl
       submitLabel={t('reviews:form.publish')}
       mutation={mutation}
       fieldNames={['text']}
-      isDirty={text.trim() !== ''}
+      isDirty={text.trim() !== '' && !mutation.isPending}
       onSubmit={() =>
         runAsExplorer(() => mutation.mutate({ ...draft, text }, { onSuccess: onClose }))
       }

@@ -7,9 +7,9 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FoldedText } from '@/components/ui/FoldedText';
 import { AuthorHeader } from '@/features/community/AuthorHeader';
-import { useUploadStatus } from '@/features/uploads/attemptsStore';
+import { discardUpload, useUploadStatus } from '@/features/uploads/attemptsStore';
 import { DeleteButton } from '@/features/uploads/DeleteButton';
-import { discardUpload, type Upload } from '@/features/uploads/uploadsStore';
+import type { Upload } from '@/features/uploads/uploadsStore';
 import { RefusalBanner, UploadBadge } from '@/features/uploads/UploadStatus';
 import { useContributionDeletion } from '@/features/uploads/useContributionDeletion';
 import { HiddenNotice } from '@/features/votes/HiddenNotice';
@@ -21,6 +21,7 @@ import { spacing } from '@/theme/metrics';
 interface ReplyLayoutProps extends Pick<Reply, 'author' | 'text' | 'createdAt'> {
   /** Omit it unless the user wrote the reply. */
   onDelete?: () => void;
+  deletionMessage?: string;
   isBusy: boolean;
   children: ReactNode;
 }
@@ -30,6 +31,7 @@ function ReplyLayout({
   text,
   createdAt,
   onDelete,
+  deletionMessage,
   isBusy,
   children,
 }: ReplyLayoutProps): ReactElement {
@@ -45,7 +47,7 @@ function ReplyLayout({
           <DeleteButton
             isIconOnly
             title={t('deletion.title')}
-            message={t('deletion.message')}
+            message={deletionMessage ?? t('deletion.message')}
             loading={isBusy}
             onConfirm={onDelete}
           />
@@ -78,7 +80,7 @@ interface QueuedReplyCardProps {
 }
 
 export function QueuedReplyCard({ upload, onEdit }: QueuedReplyCardProps): ReactElement {
-  const { t } = useTranslation('reviews');
+  const { t } = useTranslation(['reviews', 'uploads']);
   const author = useSessionUser();
   const isSending = useUploadStatus(upload) === 'sending';
   return (
@@ -87,6 +89,7 @@ export function QueuedReplyCard({ upload, onEdit }: QueuedReplyCardProps): React
       text={upload.payload.text}
       createdAt={upload.createdAt}
       isBusy={isSending}
+      deletionMessage={t('uploads:discard.retractionMessage')}
       onDelete={() => discardUpload(upload)}
     >
       <UploadBadge upload={upload} />

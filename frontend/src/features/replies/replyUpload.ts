@@ -17,6 +17,7 @@ export const replyUpload = defineUploadKind({
   }),
   sendPayload: ({ id, reviewId, text }, { api }) =>
     api.post(`/reviews/${reviewId}/replies`, replySchema, { id, text }),
+  getDeletionPath: ({ id }) => `/replies/${id}`,
   getReplacementKey: ({ id }) => id,
   getEditHref: ({ reviewId }) => ({ pathname: '/review/[id]', params: { id: reviewId } }),
 });

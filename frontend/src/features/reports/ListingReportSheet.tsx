@@ -6,7 +6,7 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { enqueueUpload } from '@/features/uploads/enqueueUpload';
+import { useEnqueueUpload } from '@/features/uploads/useEnqueueUpload';
 
 import { ReportSheet } from './ReportSheet';
 
@@ -17,6 +17,7 @@ interface ListingReportSheetProps {
 
 export function ListingReportSheet({ place, onClose }: ListingReportSheetProps): ReactElement {
   const { t } = useTranslation('reports');
+  const enqueueUpload = useEnqueueUpload();
   return (
     <ReportSheet
       title={t('title')}

@@ -33,16 +33,20 @@ export function ReportSheet<Problem extends string>({
   sendReport,
   onClose,
 }: ReportSheetProps<Problem>): ReactElement {
-  const { t } = useTranslation(['reports', 'uploads']);
+  const { t } = useTranslation('reports');
   const { describeFields } = useErrorText();
   const runAsExplorer = useExplorerGate();
   const [problem, setProblem] = useState<Problem | null>(null);
   const [note, setNote] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
+  // Constant, so that sending again after a lost response is idempotent.
+  const [id] = useState(createUuid);
   const mutation = useMutation({
+    meta: { writeKind: 'report' },
     mutationFn: (report: ReportInput<Problem>) => sendReport(report),
-    onSuccess: ({ status }) =>
-      showToast({ message: t(status === 'sent' ? 'sent' : 'uploads:queuedNotice') }),
+    onSuccess: ({ status }) => {
+      if (status === 'sent') showToast({ message: t('sent') });
+    },
   });
   const validation = inputSchema.safeParse({ problem, note });
   const fieldErrors = describeFields((isSubmitted && validation.error) || mutation.error);
@@ -54,7 +58,7 @@ export function ReportSheet<Problem extends string>({
   function submitReport(): void {
     setIsSubmitted(true);
     if (!validation.success) return;
-    const report = { ...validation.data, id: createUuid() };
+    const report = { ...validation.data, id };
     runAsExplorer(() => mutation.mutate(report, { onSuccess: onClose }));
   }
 

@@ -3,13 +3,19 @@ import type { PlaceReference } from '@vadrouille/domain/contributions/contributi
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAttemptsStore } from '@/features/uploads/attemptsStore';
+import { discardUpload, useAttemptsStore } from '@/features/uploads/attemptsStore';
 import { DeleteButton } from '@/features/uploads/DeleteButton';
-import { discardUpload } from '@/features/uploads/uploadsStore';
 import { useContributionDeletion } from '@/features/uploads/useContributionDeletion';
 import { updateCachedContent } from '@/features/votes/voteCache';
 
 import type { OwnReview } from './useOwnReview';
+
+/** True when discarding `upload` leaves an earlier version on the server. */
+function isQueuedEdit({ review, upload }: OwnReview): boolean {
+  if (!upload) return false;
+  if (review && review.id !== upload.payload.id) return true;
+  return upload.payload.previousValues !== undefined && upload.refusal?.code !== 'already_deleted';
+}
 
 /** Discards `upload` when there is one, and otherwise deletes `review` from the server. */
 export function DeleteReviewButton({
@@ -17,10 +23,11 @@ export function DeleteReviewButton({
   review,
   upload,
 }: OwnReview & { place: PlaceReference }): ReactElement {
-  const { t } = useTranslation('reviews');
+  const { t } = useTranslation(['reviews', 'uploads']);
   const queryClient = useQueryClient();
   const isSending = useAttemptsStore(({ activeUploadId }) => activeUploadId === upload?.id);
-  const textKey = review && upload ? 'editDeletion' : 'deletion';
+  const isEdit = isQueuedEdit({ review, upload });
+  const textKey = isEdit ? 'editDeletion' : 'deletion';
 
   const deletion = useContributionDeletion('review', `/reviews/${review?.id}`, () => {
     if (review) updateCachedContent(queryClient, review.id, () => null);
@@ -35,7 +42,11 @@ export function DeleteReviewButton({
     <DeleteButton
       label={t(`${textKey}.action`)}
       title={t(`${textKey}.title`)}
-      message={t(`${textKey}.message`, { placeName: place.name })}
+      message={
+        upload && !isEdit
+          ? t('uploads:discard.retractionMessage')
+          : t(`${textKey}.message`, { placeName: place.name })
+      }
       loading={deletion.isPending}
       disabled={isSending}
       onConfirm={deleteReview}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { PlaceLink } from '@/features/places/PlaceLink';
@@ -38,20 +39,26 @@ export function OwnReviewCard({
     ? { ...upload.payload, author, createdAt: upload.createdAt, editedAt: null }
     : review;
   if (!latestVersion) return null;
+  const isPlaceRemoved = review?.isPlaceRemoved === true;
 
   return (
     <Card testID="own-review" style={styles.card}>
-      {hasPlaceLink && <PlaceLink place={place} />}
+      {hasPlaceLink && !isPlaceRemoved && <PlaceLink place={place} />}
+      {isPlaceRemoved && (
+        <Banner icon="visibility-off" message={t('placeRemoved', { placeName: place.name })} />
+      )}
       <ReviewBody review={latestVersion} />
       {upload && <UploadBadge upload={upload} />}
       {upload?.refusal && <RefusalBanner refusal={upload.refusal} />}
-      {review && <HiddenNotice content={review} />}
+      {review && !isPlaceRemoved && <HiddenNotice content={review} />}
       {review && <VoteButtons targetType="review" content={review} />}
       <View style={styles.actions}>
-        {review?.status === 'visible' && review.replyCount > 0 && (
+        {review?.status === 'visible' && review.replyCount > 0 && !isPlaceRemoved && (
           <RepliesButton review={{ ...review, place }} />
         )}
-        <Button variant="text" icon="edit" label={t('edit')} onPress={onEdit} />
+        {!isPlaceRemoved && (
+          <Button variant="text" icon="edit" label={t('edit')} onPress={onEdit} />
+        )}
         {upload && (
           <Button
             variant="text"

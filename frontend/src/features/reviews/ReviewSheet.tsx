@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import type { PlaceReference } from '@vadrouille/domain/contributions/contribution';
 import {
   type Review,
@@ -14,10 +14,9 @@ import { FormSheet } from '@/components/ui/FormSheet';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useExplorerGate } from '@/features/auth/useExplorerGate';
-import { enqueueUpload } from '@/features/uploads/enqueueUpload';
+import { useEnqueueUpload } from '@/features/uploads/useEnqueueUpload';
 import type { UploadPayload } from '@/features/uploads/uploadKinds';
 import { ApiError } from '@/services/api/ApiError';
-import { invalidateAfterWrite } from '@/services/api/invalidation';
 import { useErrorText } from '@/services/api/useErrorText';
 import { createUuid } from '@/services/createUuid';
 import { showToast } from '@/services/toasts';
@@ -29,8 +28,8 @@ import { VisitMonthField } from './VisitMonthField';
 
 const EMPTY_VALUES: ReviewValues = { rating: 0, text: '', visitMonth: null };
 
-function isAlreadyReviewed(error: unknown): boolean {
-  return error instanceof ApiError && error.code === 'already_reviewed';
+function hasErrorCode(error: unknown, code: string): boolean {
+  return error instanceof ApiError && error.code === code;
 }
 
 interface ReviewSheetProps {
@@ -42,13 +41,15 @@ interface ReviewSheetProps {
 
 /** Writes or edits the user's review of `place`. A visitor signs in when they submit it. */
 export function ReviewSheet({ place, listedReview, onClose }: ReviewSheetProps): ReactElement {
-  const { t } = useTranslation(['reviews', 'uploads', 'common']);
+  const { t } = useTranslation(['reviews', 'common']);
   const { describeFields } = useErrorText();
-  const queryClient = useQueryClient();
   const runAsExplorer = useExplorerGate();
-  const { review = listedReview, upload } = useOwnReview(place.id);
+  const enqueueUpload = useEnqueueUpload();
+  const { review, upload } = useOwnReview(place.id, listedReview);
   const savedVersion = upload?.payload ?? review;
-  const [draftId] = useState(() => savedVersion?.id ?? createUuid());
+  // A deleted review's id is never accepted again: its text is published as a new review.
+  const queuedVersion = upload?.refusal?.code === 'already_deleted' ? undefined : upload?.payload;
+  const [draftId, setDraftId] = useState(() => (queuedVersion ?? review)?.id ?? createUuid());
   const [draft, setDraft] = useState<ReviewValues>();
   const [isSubmitted, setIsSubmitted] = useState(false);
   const values = draft ?? savedVersion ?? EMPTY_VALUES;
@@ -56,13 +57,10 @@ export function ReviewSheet({ place, listedReview, onClose }: ReviewSheetProps):
   const mutation = useMutation({
     mutationFn: (payload: UploadPayload<'review'>) => enqueueUpload('review', payload),
     onSuccess: (outcome) => {
-      const isQueued = outcome.status === 'queued';
-      showToast({
-        message: t(isQueued ? 'uploads:queuedNotice' : `saved.${outcome.result.status}`),
-      });
+      if (outcome.status === 'sent') showToast({ message: t(`saved.${outcome.result.status}`) });
     },
     onError: (error) => {
-      if (isAlreadyReviewed(error)) void invalidateAfterWrite(queryClient, 'review');
+      if (hasErrorCode(error, 'already_deleted')) setDraftId(createUuid());
     },
   });
   const validation = reviewInputSchema.safeParse(values);
@@ -75,7 +73,9 @@ export function ReviewSheet({ place, listedReview, onClose }: ReviewSheetProps):
     setDraft({ ...values });
     setIsSubmitted(true);
     if (!validation.success) return;
-    const payload = { ...validation.data, id: review?.id ?? draftId, place };
+    const id = review?.id ?? draftId;
+    const previousValues = queuedVersion?.id === id ? queuedVersion.previousValues : review;
+    const payload = { ...validation.data, id, place, previousValues };
     runAsExplorer(() => mutation.mutate(payload, { onSuccess: onClose }));
   }
 
@@ -86,10 +86,12 @@ export function ReviewSheet({ place, listedReview, onClose }: ReviewSheetProps):
         isReplacing ? t('form.replace') : t(review ? 'common:actions.save' : 'form.publish')
       }
       mutation={
-        isReplacing && isAlreadyReviewed(mutation.error) ? { ...mutation, error: null } : mutation
+        isReplacing && hasErrorCode(mutation.error, 'already_reviewed')
+          ? { ...mutation, error: null }
+          : mutation
       }
       fieldNames={['text', 'visitMonth']}
-      isDirty={!hasSameValues(values, savedVersion ?? EMPTY_VALUES)}
+      isDirty={!hasSameValues(values, savedVersion ?? EMPTY_VALUES) && !mutation.isPending}
       onSubmit={submitReview}
       onClose={onClose}
     >

@@ -1,12 +1,21 @@
 import { placeReferenceSchema } from '@vadrouille/domain/contributions/contribution';
+import { createPageSchema } from '@vadrouille/domain/http/pagination';
 import { type Review, reviewInputSchema, reviewSchema } from '@vadrouille/domain/reviews/review';
 import { z } from 'zod';
 
 import { defineUploadKind, type SendContext } from '@/features/uploads/uploadKind';
+import type { ApiClient } from '@/services/api/apiClient';
+import { ApiError } from '@/services/api/ApiError';
 
 export type ReviewValues = Pick<Review, 'rating' | 'text' | 'visitMonth'>;
 
-const payloadSchema = reviewInputSchema.extend({ id: z.uuid(), place: placeReferenceSchema });
+const payloadSchema = reviewInputSchema.extend({
+  id: z.uuid(),
+  place: placeReferenceSchema,
+  /** The server's version from which an edit started. Absent from a new review. */
+  previousValues: reviewSchema.pick({ rating: true, text: true, visitMonth: true }).optional(),
+});
+type Payload = z.infer<typeof payloadSchema>;
 
 export function hasSameValues(first: ReviewValues, second: ReviewValues): boolean {
   return (
@@ -16,16 +25,38 @@ export function hasSameValues(first: ReviewValues, second: ReviewValues): boolea
   );
 }
 
+export async function fetchOwnReview(
+  api: ApiClient,
+  placeId: string,
+  signal?: AbortSignal,
+): Promise<Review | null> {
+  const options = { params: { placeId }, signal };
+  return (await api.get('/me/reviews', createPageSchema(reviewSchema), options)).items[0] ?? null;
+}
+
 /**
- * POST returns the stored review when `id` exists. That covers an edit, and a queued review that was
- * changed after an attempt whose response was lost.
+ * POST returns the stored review when `id` exists, which differs from a new review that was changed
+ * after an attempt whose response was lost. An edit never creates, so it cannot undo a deletion.
  */
-async function upsertReview(
-  { id, place, ...values }: z.infer<typeof payloadSchema>,
+async function sendReview(
+  { id, place, previousValues, ...values }: Payload,
   { api }: SendContext,
 ): Promise<Review> {
-  const review = await api.post(`/places/${place.id}/reviews`, reviewSchema, { id, ...values });
-  return hasSameValues(review, values) ? review : api.patch(`/reviews/${id}`, reviewSchema, values);
+  if (!previousValues) {
+    const review = await api.post(`/places/${place.id}/reviews`, reviewSchema, { id, ...values });
+    if (hasSameValues(review, values)) return review;
+  }
+  return api.patch(`/reviews/${id}`, reviewSchema, values).catch((error: unknown) => {
+    if (!(error instanceof ApiError && error.code === 'not_found')) throw error;
+    throw new ApiError(`review (${id}) was deleted`, { status: 409, code: 'already_deleted' });
+  });
+}
+
+/** Leaves a version that differs from the edit, such as one written on another device. */
+async function revertEdit(edit: Payload, { api }: SendContext): Promise<void> {
+  const review = await fetchOwnReview(api, edit.place.id);
+  if (review?.id !== edit.id || !hasSameValues(review, edit)) return;
+  await api.patch(`/reviews/${edit.id}`, reviewSchema, edit.previousValues);
 }
 
 /** A new or edited review. */
@@ -37,7 +68,9 @@ export const reviewUpload = defineUploadKind({
     label: t('action', { ns: 'reviews' }),
     subject: place.name,
   }),
-  sendPayload: upsertReview,
+  sendPayload: sendReview,
+  getDeletionPath: ({ id, previousValues }) => (previousValues ? undefined : `/reviews/${id}`),
+  revertPayload: revertEdit,
   getReplacementKey: ({ place }) => place.id,
   getEditHref: ({ place }) => ({
     pathname: '/place/[id]',

@@ -1,12 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
-import { createPageSchema } from '@vadrouille/domain/http/pagination';
-import { type Review, reviewSchema } from '@vadrouille/domain/reviews/review';
+import type { Review } from '@vadrouille/domain/reviews/review';
 
 import { type Upload, useUploads } from '@/features/uploads/uploadsStore';
 import { useApi } from '@/services/api/useApi';
 import { useSessionUser } from '@/services/session/session';
 
-const reviewPageSchema = createPageSchema(reviewSchema);
+import { fetchOwnReview } from './reviewUpload';
 
 export const OWN_REVIEWS_QUERY_KEY = ['me', 'reviews'];
 
@@ -17,16 +16,16 @@ export interface OwnReview {
   upload?: Upload<'review'>;
 }
 
-export function useOwnReview(placeId: string): OwnReview {
+/** `listedReview` stands in until the server answers. */
+export function useOwnReview(placeId: string, listedReview?: Review): OwnReview {
   const api = useApi();
   const isSignedIn = useSessionUser() !== null;
-  const { data } = useQuery({
+  const { data = listedReview } = useQuery({
     queryKey: [...OWN_REVIEWS_QUERY_KEY, placeId],
-    queryFn: ({ signal }) =>
-      api.get('/me/reviews', reviewPageSchema, { params: { placeId }, signal }),
+    queryFn: ({ signal }) => fetchOwnReview(api, placeId, signal),
     enabled: isSignedIn,
     staleTime: 0,
   });
   const upload = useUploads('review').find(({ payload }) => payload.place.id === placeId);
-  return { review: data?.items[0], upload };
+  return { review: data ?? undefined, upload };
 }

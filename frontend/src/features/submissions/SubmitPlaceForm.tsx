@@ -40,6 +40,7 @@ export function SubmitPlaceForm({ userId }: { userId: string }): ReactElement {
     updateDraft({ photoIds }),
   );
   const duplicatesQuery = useDuplicatesQuery(draft);
+  const [nearestDuplicate, ...otherDuplicates] = duplicatesQuery.data?.items ?? [];
   const positionError = describeFields(duplicatesQuery.error).near;
   const isLimitReached =
     useOwnSubmissions().pendingCount >= PENDING_SUBMISSION_MAX_COUNT && !isSending;
@@ -63,6 +64,8 @@ export function SubmitPlaceForm({ userId }: { userId: string }): ReactElement {
 
   const footer = (
     <>
+      {/* Beside Submit, so that it is in view at any scroll position. */}
+      {nearestDuplicate && <DuplicateWarning place={nearestDuplicate} />}
       {footerMessage !== null && (
         <Text role="status" variant="caption" color="danger" align="center">
           {footerMessage}
@@ -114,7 +117,7 @@ export function SubmitPlaceForm({ userId }: { userId: string }): ReactElement {
             error={positionError ?? describeRefusedField('coordinates')}
             onChange={(coordinates) => updateDraft({ coordinates })}
           />
-          {duplicatesQuery.data?.items.map((place) => (
+          {otherDuplicates.map((place) => (
             <DuplicateWarning key={place.id} place={place} />
           ))}
         </View>

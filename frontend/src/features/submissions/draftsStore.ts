@@ -47,6 +47,8 @@ export function findDraft(userId: string): Draft | undefined {
 
 /** A `draft` without content removes the stored one, and leaves its photo files. */
 export function saveDraft(userId: string, draft: Draft): void {
+  // Also protects a stored draft that could not be read.
+  if (!hasContent(draft) && !findDraft(userId)) return;
   draftsStore.update(({ [userId]: _previousDraft, ...otherDrafts }) =>
     hasContent(draft) ? { ...otherDrafts, [userId]: draft } : otherDrafts,
   );

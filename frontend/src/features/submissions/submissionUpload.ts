@@ -44,6 +44,7 @@ export const submissionUpload = defineUploadKind({
   // queue's own invalidation follows it, and then lists the published place.
   handleSent: (_submission, _payload, queryClient) =>
     invalidateAfterWrite(queryClient, 'submission'),
+  getDeletionPath: ({ id }) => `/me/submissions/${id}`,
   getPhotoIds: ({ photoIds }) => photoIds,
   releaseFiles: ({ gpxFile }) => releaseGpxFile(gpxFile),
   getEditHref: (_submission, uploadId) => ({

@@ -155,7 +155,10 @@ describe('the form', () => {
   });
 
   it('explains a denied camera and links to the settings', async () => {
-    ImagePicker.requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false });
+    ImagePicker.requestCameraPermissionsAsync.mockResolvedValueOnce({
+      granted: false,
+      canAskAgain: false,
+    });
     await renderForm();
     await pressButton('Camera');
     expect(screen.getByText(/needs the camera/)).toBeVisible();
@@ -164,6 +167,60 @@ describe('the form', () => {
 
     await pressButton('Camera');
     expect(screen.getByText('Photos · 1 of 6')).toBeVisible();
+  });
+
+  it('asks again for a camera permission that the system can still prompt for', async () => {
+    ImagePicker.requestCameraPermissionsAsync.mockResolvedValueOnce({
+      granted: false,
+      canAskAgain: true,
+    });
+    await renderForm();
+    await pressButton('Camera');
+    expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled();
+    expect(screen.queryByText('Open settings')).toBeNull();
+
+    await pressButton('Try again');
+    expect(screen.getByText('Photos · 1 of 6')).toBeVisible();
+  });
+
+  it.each([
+    ['Camera', 'launchCameraAsync', 'ERR_MISSING_CAMERA_PERMISSION', /needs the camera/],
+    ['Camera', 'launchCameraAsync', 'ERR_USER_REJECTED_PERMISSIONS', /needs the camera/],
+    [
+      'Library',
+      'launchImageLibraryAsync',
+      'ERR_USER_REJECTED_PERMISSIONS',
+      /access to your photos/,
+    ],
+  ])(
+    'links to the settings when %s rejects in %s with %s',
+    async (name, method, code, expectedText) => {
+      ImagePicker[method].mockRejectedValueOnce(Object.assign(new Error(code), { code }));
+      await renderForm();
+      await pressButton(name);
+
+      expect(screen.getByText(expectedText)).toBeVisible();
+      expect(screen.getByRole('button', { name: 'Open settings' })).toBeVisible();
+    },
+  );
+
+  it('keeps the draft when the queue can neither store nor send it', async () => {
+    routes['POST /photos'] = failWithNetworkError;
+    await renderForm();
+    await fillForm();
+    const writeItem = AsyncStorage.setItem.getMockImplementation();
+    AsyncStorage.setItem.mockImplementation((key, text) =>
+      key === 'vadrouille.uploads' && text.includes('Moréac')
+        ? Promise.reject(new Error('Storage is full'))
+        : writeItem(key, text),
+    );
+    await pressButton('Submit');
+    await advanceTime(10);
+    AsyncStorage.setItem.mockImplementation(writeItem);
+
+    expect(screen.getByText(/couldn’t be sent or saved/)).toBeVisible();
+    expect(await AsyncStorage.getItem('vadrouille.submissionDrafts')).toContain('Moréac');
+    expect(getPhotoDirectory().list()).toHaveLength(2);
   });
 
   it('recovers the photo taken while Android destroyed the app', async () => {

@@ -20,7 +20,7 @@ interface SubmissionForm {
   submitDraft: () => void;
 }
 
-/** A submission is always stored exactly once: as the user's draft, or in the upload queue. */
+/** A submission stays the user's draft until the upload queue has stored or sent it. */
 export function useSubmissionForm(userId: string): SubmissionForm {
   const { t } = useTranslation('uploads');
   const navigation = useNavigation();
@@ -30,11 +30,17 @@ export function useSubmissionForm(userId: string): SubmissionForm {
   const [isSending, setIsSending] = useState(false);
 
   const { mutate } = useMutation({
-    mutationFn: () => {
+    mutationFn: async () => {
       const input = { ...draft, ...draft.coordinates, id: createUuid() };
-      const outcome = enqueueUpload('submission', submissionUpload.payloadSchema.parse(input));
-      saveDraft(userId, EMPTY_DRAFT);
-      return outcome;
+      let isDraftCleared = false;
+      function clearDraft(): void {
+        if (!isDraftCleared) saveDraft(userId, EMPTY_DRAFT);
+        isDraftCleared = true;
+      }
+      const payload = submissionUpload.payloadSchema.parse(input);
+      await enqueueUpload('submission', payload, { onStored: clearDraft });
+      // On a full disk, the upload was sent without being stored.
+      clearDraft();
     },
     // This also runs when the user has left the screen during the request.
     onError: (error) => {

@@ -9,11 +9,11 @@ import { StoredPhoto } from '@/features/photos/StoredPhoto';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { spacing } from '@/theme/metrics';
 
-import { retryUpload, useUploadStatus } from './attemptsStore';
+import { discardUpload, retryUpload, useUploadStatus } from './attemptsStore';
 import { ContributionCard, thumbnailStyle } from './ContributionCard';
 import { DeleteButton } from './DeleteButton';
-import { getUploadKind } from './uploadKinds';
-import { discardUpload, listPhotoIds, type Upload } from './uploadsStore';
+import { canRetractKind, getUploadKind } from './uploadKinds';
+import { listPhotoIds, type Upload } from './uploadsStore';
 import { RefusalBanner, UploadBadge } from './UploadStatus';
 
 export function UploadCard({ upload }: { upload: Upload }): ReactElement {
@@ -62,7 +62,7 @@ export function UploadCard({ upload }: { upload: Upload }): ReactElement {
           disabled={status === 'sending'}
           label={t('discard.action')}
           title={t('discard.title')}
-          message={t('discard.message')}
+          message={t(canRetractKind(upload.kind) ? 'discard.retractionMessage' : 'discard.message')}
           onConfirm={() => discardUpload(upload)}
         />
       </View>

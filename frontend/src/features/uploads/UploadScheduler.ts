@@ -1,14 +1,39 @@
-import { onlineManager, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { useApi } from '@/services/api/useApi';
+import { useIsOnline } from '@/services/connectivity';
+import { useIsServerDown } from '@/services/offline/offlineMode';
 import { useServices } from '@/services/ServicesContext';
-import { useSessionUser } from '@/services/session/session';
+import { type SessionEnd, subscribeToSessionEnd, useSessionUser } from '@/services/session/session';
+import { showToast } from '@/services/toasts';
 
 import { resetAttempts, useAttemptsStore } from './attemptsStore';
+import { discardUnsentContributions } from './discardUnsentContributions';
 import { sendUpload } from './sendUpload';
-import { type Upload, useUploads } from './uploadsStore';
+import { getQueueKey, type Upload, uploadsStore } from './uploadsStore';
+
+/** Uploads with one queue key, such as a retraction and a new review, are sent in order. */
+function listSendableUploads(uploads: Upload[], userId: string | undefined): Upload[] {
+  const candidates = uploads.filter((upload) => upload.userId === userId && !upload.refusal);
+  const queueKeys = candidates.map(getQueueKey);
+  return candidates.filter((upload, index) => queueKeys.indexOf(getQueueKey(upload)) === index);
+}
+
+function handleSessionEnd({ userId, cause }: SessionEnd): void {
+  if (cause === 'accountDeleted') return discardUnsentContributions(userId);
+  const uploads = listSendableUploads(uploadsStore.getState(), userId);
+  if (uploads.every(({ isRetracted }) => isRetracted)) return;
+  showToast({
+    message: (t) => t('queued.session', { ns: 'uploads' }),
+    action: {
+      label: (t) => t('signIn', { ns: 'auth' }),
+      onPress: () => router.navigate('/sign-in'),
+    },
+  });
+}
 
 /** Sends the signed-in user's uploads one at a time. One that is backing off blocks no other. */
 export function UploadScheduler(): null {
@@ -16,29 +41,30 @@ export function UploadScheduler(): null {
   const queryClient = useQueryClient();
   const { crashReporter } = useServices();
   const userId = useSessionUser()?.id;
-  const uploads = useUploads();
+  const uploads = uploadsStore.useStore((state) => state);
   const attempts = useAttemptsStore();
+  const isOnline = useIsOnline();
+  const isServerDown = useIsServerDown();
+
+  useEffect(() => subscribeToSessionEnd(handleSessionEnd), []);
 
   useEffect(() => {
-    resetAttempts();
-    const unsubscribeFromOnlineState = onlineManager.subscribe((isOnline) => {
-      if (isOnline) resetAttempts();
-    });
-    const appStateSubscription = AppState.addEventListener('change', (status) => {
+    if (isOnline && !isServerDown) resetAttempts();
+  }, [userId, isOnline, isServerDown]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (status) => {
       if (status === 'active') resetAttempts();
     });
-    return (): void => {
-      unsubscribeFromOnlineState();
-      appStateSubscription.remove();
-    };
-  }, [userId]);
+    return (): void => subscription.remove();
+  }, []);
 
   useEffect(() => {
     if (attempts.activeUploadId !== null) return;
     const getAttemptTime = ({ id }: Upload): number => attempts.backoffs[id]?.nextAttemptAt ?? 0;
-    const [nextUpload] = uploads
-      .filter((upload) => upload.refusal === null && getAttemptTime(upload) < Infinity)
-      .sort((first, second) => getAttemptTime(first) - getAttemptTime(second));
+    const [nextUpload] = listSendableUploads(uploads, userId).sort(
+      (first, second) => getAttemptTime(first) - getAttemptTime(second),
+    );
     if (!nextUpload) return;
 
     const startAttempt = (): void =>
@@ -47,7 +73,7 @@ export function UploadScheduler(): null {
     if (delayMs <= 0) return startAttempt();
     const timer = setTimeout(startAttempt, delayMs);
     return (): void => clearTimeout(timer);
-  }, [uploads, attempts, api, queryClient, crashReporter]);
+  }, [uploads, userId, attempts, api, queryClient, crashReporter]);
 
   return null;
 }

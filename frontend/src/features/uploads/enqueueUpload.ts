@@ -8,51 +8,64 @@ import {
   type UploadPayload,
   type UploadResult,
 } from './uploadKinds';
-import { discardUpload, type Upload, uploadsStore } from './uploadsStore';
+import { getQueueKey, releaseUploadFiles, type Upload, uploadsStore } from './uploadsStore';
 
 /** Milliseconds for which a form waits for the first attempt, which then goes on without it. */
 const OUTCOME_TIMEOUT_MS = 5000;
 
-export type UploadOutcome<Result> = { status: 'sent'; result: Result } | { status: 'queued' };
+/** What a queued upload is waiting for. */
+export type QueueCause = 'connection' | 'server' | 'session';
+export type UploadOutcome<Result> =
+  { status: 'sent'; result: Result } | { status: 'queued'; cause: QueueCause };
 
-const outcomeListeners = new Map<string, (outcome: UploadOutcome<unknown> | ApiError) => void>();
+interface EnqueueOptions {
+  /** Returns false once the caller cannot take back a refused payload, which then stays queued. */
+  isFormOpen?: () => boolean;
+  /** Called once the upload is on disk, from which point the caller's own copy is redundant. */
+  onStored?: () => void;
+}
 
-/** Settles the `enqueueUpload` call of `uploadId`. Returns false when it is already settled. */
+type OutcomeListener = (outcome: UploadOutcome<unknown> | ApiError) => boolean;
+
+const outcomeListeners = new Map<string, OutcomeListener>();
+
+/** Settles the `enqueueUpload` call of `uploadId`. Returns false unless an open form receives it. */
 export function reportOutcome(
   uploadId: string,
   outcome: UploadOutcome<unknown> | ApiError,
 ): boolean {
   const listener = outcomeListeners.get(uploadId);
-  listener?.(outcome);
-  return outcomeListeners.delete(uploadId);
+  outcomeListeners.delete(uploadId);
+  return listener?.(outcome) ?? false;
 }
 
-function waitForOutcome(uploadId: string): Promise<UploadOutcome<unknown>> {
-  return new Promise((resolve, reject) => {
+function waitForOutcome(
+  uploadId: string,
+  isFormOpen: () => boolean,
+): Promise<UploadOutcome<unknown> | ApiError> {
+  return new Promise((resolve) => {
     const timer = setTimeout(
-      () => reportOutcome(uploadId, { status: 'queued' }),
+      () => reportOutcome(uploadId, { status: 'queued', cause: 'connection' }),
       OUTCOME_TIMEOUT_MS,
     );
     outcomeListeners.set(uploadId, (outcome) => {
       clearTimeout(timer);
-      if (outcome instanceof ApiError) reject(outcome);
-      else resolve(outcome);
+      resolve(outcome);
+      return isFormOpen();
     });
   });
 }
 
-function getQueueKey({ id, userId, kind, payload }: Upload): string {
-  return [userId, kind, getUploadKind(kind).getReplacementKey?.(payload) ?? id].join('/');
-}
-
 /**
  * Stores a contribution of the signed-in user, and resolves after its first attempt. It rejects,
- * and leaves the draft and its photo files to the caller, with a `ZodError` for an invalid `payload`
- * or with the `ApiError` of a refusal. A refusal after `queued` stays in the queue.
+ * and leaves the draft and its photo files to the caller, with a `ZodError` for an invalid `payload`,
+ * or with an `ApiError` when the upload is refused or can be neither sent nor stored. A refusal
+ * after `queued` stays in the queue.
  */
 export async function enqueueUpload<Name extends UploadKindName>(
   kind: Name,
   payload: UploadPayload<Name>,
+  { isFormOpen = (): boolean => true, onStored }: EnqueueOptions = {},
 ): Promise<UploadOutcome<UploadResult<Name>>> {
   const userId = getSession()?.user.id;
   if (userId === undefined) {
@@ -69,11 +82,27 @@ export async function enqueueUpload<Name extends UploadKindName>(
     createdAt: new Date().toISOString(),
     refusal: null,
   };
-  const replacedUploads = uploadsStore
-    .getState()
-    .filter((queuedUpload) => getQueueKey(queuedUpload) === getQueueKey(upload));
-  const outcome = waitForOutcome(upload.id);
-  uploadsStore.update((uploads) => [...uploads, upload]);
-  replacedUploads.forEach(discardUpload);
-  return outcome as Promise<UploadOutcome<UploadResult<Name>>>;
+  const isReplaced = (queuedUpload: Upload): boolean =>
+    !queuedUpload.isRetracted && getQueueKey(queuedUpload) === getQueueKey(upload);
+  const replacedUploads = uploadsStore.getState().filter(isReplaced);
+  const replaceUploads = (replacements: Upload[]): Promise<boolean> =>
+    uploadsStore.commit((uploads) => [
+      ...uploads.filter((queuedUpload) => !isReplaced(queuedUpload)),
+      ...replacements,
+    ]);
+
+  const pendingOutcome = waitForOutcome(upload.id, isFormOpen);
+  const isStored = await replaceUploads([upload]);
+  if (isStored) onStored?.();
+  const outcome = await pendingOutcome;
+  if (outcome instanceof ApiError) throw outcome;
+  if (outcome.status === 'queued' && !isStored && isFormOpen()) {
+    await replaceUploads(replacedUploads);
+    throw new ApiError(`An upload of kind (${kind}) could be neither sent nor stored`, {
+      status: 507,
+      code: 'not_saved',
+    });
+  }
+  replacedUploads.forEach(releaseUploadFiles);
+  return outcome as UploadOutcome<UploadResult<Name>>;
 }

@@ -2,22 +2,29 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { UploadedPhoto } from '@vadrouille/domain/photos/photo';
 import { router } from 'expo-router';
 
-import type { ApiClient } from '@/services/api/apiClient';
+import { type ApiClient, ignoredBodySchema } from '@/services/api/apiClient';
 import { ApiError } from '@/services/api/ApiError';
 import { invalidateAfterWrite } from '@/services/api/invalidation';
 import type { CrashReporter } from '@/services/crashReporting/crashReporter';
+import { HEALTH_CHECK_TIMEOUT_MS } from '@/services/offline/offlineMode';
 import { showToast } from '@/services/toasts';
 
-import { recordFailure, useAttemptsStore } from './attemptsStore';
+import {
+  areRetriesExhausted,
+  recordFailedHealthCheck,
+  recordFailure,
+  useAttemptsStore,
+} from './attemptsStore';
 import { createSendContext } from './createSendContext';
-import { reportOutcome } from './enqueueUpload';
+import { type QueueCause, reportOutcome } from './enqueueUpload';
 import { isRefusal } from './refusal';
+import { sendRetraction } from './sendRetraction';
 import { getUploadKind } from './uploadKinds';
 import {
+  deleteUpload,
   dequeueUpload,
-  discardUpload,
   listPhotoIds,
-  setRefusal,
+  updateUpload,
   type Upload,
   uploadsStore,
 } from './uploadsStore';
@@ -34,12 +41,32 @@ function evictUploadedPhotos(upload: Upload): void {
   for (const photoId of listPhotoIds(upload)) uploadedPhotos.delete(photoId);
 }
 
+/** False when `upload` was removed, replaced or retracted during its attempt. */
+function isStillQueued(upload: Upload): boolean {
+  return uploadsStore
+    .getState()
+    .some(({ id, isRetracted }) => id === upload.id && isRetracted === upload.isRetracted);
+}
+
+function getQueueCause(error: unknown): QueueCause {
+  if (!(error instanceof ApiError) || error.status === null || error.status < 400)
+    return 'connection';
+  return error.status === 401 ? 'session' : 'server';
+}
+
+function isServerHealthy(api: ApiClient): Promise<boolean> {
+  return api.get('/health', ignoredBodySchema, { timeoutMs: HEALTH_CHECK_TIMEOUT_MS }).then(
+    () => true,
+    () => false,
+  );
+}
+
 function handleRefusal(upload: Upload, error: ApiError): void {
   // The server may have deleted the unattached photos, so the next attempt posts them again.
   evictUploadedPhotos(upload);
   if (reportOutcome(upload.id, error)) dequeueUpload(upload.id);
-  if (!uploadsStore.getState().some(({ id }) => id === upload.id)) return;
-  setRefusal(upload.id, { code: error.code, fields: error.fields });
+  if (!isStillQueued(upload)) return;
+  updateUpload(upload.id, { refusal: { code: error.code, fields: error.fields } });
   showToast({
     message: (t) => t('refusedNotice', { ns: 'uploads' }),
     action: {
@@ -58,19 +85,32 @@ export async function sendUpload(
   useAttemptsStore.setState({ activeUploadId: upload.id });
   const kind = getUploadKind(upload.kind);
   try {
+    if (areRetriesExhausted(upload.id) && !(await isServerHealthy(api))) {
+      return recordFailedHealthCheck(upload.id);
+    }
     const context = createSendContext(api, upload.userId, uploadedPhotos);
-    const result = await kind.sendPayload(upload.payload, context);
-    await kind.handleSent?.(result, upload.payload, queryClient);
+    let result: unknown;
+    if (upload.isRetracted) {
+      await sendRetraction(upload, context);
+    } else {
+      result = await kind.sendPayload(upload.payload, context);
+      await kind.handleSent?.(result, upload.payload, queryClient);
+    }
     await invalidateAfterWrite(queryClient, kind.writeKind);
     evictUploadedPhotos(upload);
-    discardUpload(upload);
+    if (isStillQueued(upload)) deleteUpload(upload);
     reportOutcome(upload.id, { status: 'sent', result });
   } catch (error) {
     if (!(error instanceof ApiError)) crashReporter.reportError(error as Error);
     const retryAfterS = error instanceof ApiError ? error.retryAfterS : undefined;
-    if (isRefusal(error)) handleRefusal(upload, error);
-    else recordFailure(upload.id, retryAfterS);
-    reportOutcome(upload.id, { status: 'queued' });
+    if (isRefusal(error)) {
+      // A conflict or a missing target means that the cached data is stale.
+      void invalidateAfterWrite(queryClient, kind.writeKind);
+      handleRefusal(upload, error);
+    } else {
+      recordFailure(upload.id, retryAfterS);
+      reportOutcome(upload.id, { status: 'queued', cause: getQueueCause(error) });
+    }
   } finally {
     useAttemptsStore.setState({ activeUploadId: null });
   }

@@ -27,6 +27,10 @@ export interface UploadKind<Payload, Result> {
   sendPayload(payload: Payload, context: SendContext): Promise<Result>;
   /** Updates the query cache, before `writeKind` invalidates it. */
   handleSent?(result: Result, payload: Payload, queryClient: QueryClient): Promise<unknown> | void;
+  /** The API path whose DELETE removes what `sendPayload` created. */
+  getDeletionPath?(payload: Payload): string | undefined;
+  /** Undoes a `sendPayload` that has no deletion path, and that may never have reached the server. */
+  revertPayload?(payload: Payload, context: SendContext): Promise<unknown>;
   /** An upload replaces its author's queued one of the same kind and key. */
   getReplacementKey?(payload: Payload): string;
   /** The files to delete from the device once the upload is sent or discarded. */

@@ -30,3 +30,8 @@ export type UploadResult<Name extends UploadKindName> = Awaited<ReturnType<SendF
 export function getUploadKind(name: UploadKindName): UploadKind<unknown, unknown> {
   return UPLOAD_KINDS[name];
 }
+
+/** False for a kind that the server offers no way to undo. */
+export function canRetractKind(name: UploadKindName): boolean {
+  return 'getDeletionPath' in UPLOAD_KINDS[name] || 'revertPayload' in UPLOAD_KINDS[name];
+}

@@ -21,6 +21,8 @@ export interface Upload<Name extends UploadKindName = UploadKindName> {
   createdAt: string;
   /** A refused upload is not sent again until the user retries or edits it. */
   refusal: Refusal | null;
+  /** The user has discarded it. It stays, unlisted, until the server has undone it too. */
+  isRetracted?: boolean;
 }
 
 const uploadSchema = z.union(
@@ -32,6 +34,7 @@ const uploadSchema = z.union(
       payload: payloadSchema,
       createdAt: z.iso.datetime(),
       refusal: refusalSchema.nullable(),
+      isRetracted: z.boolean().optional(),
     }),
   ),
 ) as z.ZodType as z.ZodType<Upload>;
@@ -51,10 +54,16 @@ export function useUploads<Name extends UploadKindName>(kind?: Name): Upload<Nam
   return useMemo(
     () =>
       uploads.filter(
-        (upload) => upload.userId === userId && upload.kind === (kind ?? upload.kind),
+        (upload) =>
+          upload.userId === userId && !upload.isRetracted && upload.kind === (kind ?? upload.kind),
       ) as Upload<Name>[],
     [uploads, userId, kind],
   );
+}
+
+/** Equal for the uploads of one user that concern the same contribution. */
+export function getQueueKey({ id, userId, kind, payload }: Upload): string {
+  return [userId, kind, getUploadKind(kind).getReplacementKey?.(payload) ?? id].join('/');
 }
 
 export function listPhotoIds({ kind, payload }: Upload): string[] {
@@ -63,7 +72,10 @@ export function listPhotoIds({ kind, payload }: Upload): string[] {
 
 /** Deletes the files of `photoIds`, except those that a queued upload needs. */
 export function releasePhotos(photoIds: readonly string[]): void {
-  const queuedPhotoIds = uploadsStore.getState().flatMap(listPhotoIds);
+  const queuedPhotoIds = uploadsStore
+    .getState()
+    .filter(({ isRetracted }) => !isRetracted)
+    .flatMap(listPhotoIds);
   const unusedPhotoIds = photoIds.filter((photoId) => !queuedPhotoIds.includes(photoId));
   void Promise.allSettled(unusedPhotoIds.map(deletePhotoFile));
 }
@@ -73,15 +85,22 @@ export function dequeueUpload(uploadId: string): void {
   uploadsStore.update((uploads) => uploads.filter(({ id }) => id !== uploadId));
 }
 
-/** Removes `upload` and its files. */
-export function discardUpload(upload: Upload): void {
-  dequeueUpload(upload.id);
+export function releaseUploadFiles(upload: Upload): void {
   releasePhotos(listPhotoIds(upload));
   getUploadKind(upload.kind).releaseFiles?.(upload.payload);
 }
 
-export function setRefusal(uploadId: string, refusal: Refusal | null): void {
+/** Removes `upload` and its files from the device only. */
+export function deleteUpload(upload: Upload): void {
+  dequeueUpload(upload.id);
+  releaseUploadFiles(upload);
+}
+
+export function updateUpload(
+  uploadId: string,
+  changes: Pick<Upload, 'refusal' | 'isRetracted'>,
+): void {
   uploadsStore.update((uploads) =>
-    uploads.map((upload) => (upload.id === uploadId ? { ...upload, refusal } : upload)),
+    uploads.map((upload) => (upload.id === uploadId ? { ...upload, ...changes } : upload)),
   );
 }

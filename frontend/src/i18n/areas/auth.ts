@@ -18,6 +18,7 @@ export const auth = defineMessages({
       label: 'Email address',
       invalid: 'Enter an address such as name@example.org.',
       submit: 'Email me a code',
+      enterCode: 'I already have a code',
       note: 'Other explorers never see your address.',
     },
     code: {
@@ -58,6 +59,7 @@ export const auth = defineMessages({
       label: 'Adresse e-mail',
       invalid: 'Saisissez une adresse comme nom@example.org.',
       submit: 'Recevoir un code',
+      enterCode: 'J’ai déjà un code',
       note: 'Les autres membres ne voient jamais votre adresse.',
     },
     code: {

@@ -20,6 +20,7 @@ export const photos = defineMessages({
       required: 'Add at least one photo',
       preparing: 'Preparing your photos',
       failures: {
+        cameraDeclined: 'Allow the camera to take a photo, or choose one from your library.',
         cameraDenied:
           'Vadrouille needs the camera to photograph the place. Allow it in the settings.',
         libraryDenied:
@@ -72,6 +73,7 @@ export const photos = defineMessages({
       required: 'Ajoutez au moins une photo',
       preparing: 'Préparation de vos photos',
       failures: {
+        cameraDeclined: 'Autorisez l’appareil photo, ou choisissez une photo dans votre galerie.',
         cameraDenied:
           'Vadrouille a besoin de l’appareil photo pour photographier le lieu. Autorisez-le dans les réglages.',
         libraryDenied:

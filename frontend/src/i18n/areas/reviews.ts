@@ -13,6 +13,7 @@ export const reviews = defineMessages({
     stars_other: '{{count}} stars out of 5',
     visited: 'Visited in {{month}}',
     edited: 'Edited',
+    placeRemoved: '{{placeName}} has been removed from Vadrouille. Only you can see this review.',
     saved: {
       visible: 'Your review is published.',
       hidden: 'Your review is saved. A moderator will check it first.',
@@ -63,6 +64,8 @@ export const reviews = defineMessages({
     stars_other: '{{count}} étoiles sur 5',
     visited: 'Visité en {{month}}',
     edited: 'Modifié',
+    placeRemoved:
+      'Le lieu «\u00A0{{placeName}}\u00A0» a été retiré de Vadrouille. Personne d’autre ne voit cet avis.',
     saved: {
       visible: 'Votre avis est publié.',
       hidden: 'Votre avis est enregistré. La modération va d’abord le vérifier.',

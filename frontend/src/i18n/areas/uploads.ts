@@ -5,7 +5,11 @@ export const uploads = defineMessages({
     title: 'Waiting to send',
     introduction: 'These are saved on this device and sent when the app is open and connected.',
     status: { sending: 'Sending…', waiting: 'Waiting to send', refused: 'Not accepted' },
-    queuedNotice: 'Saved. We’ll send it as soon as the connection allows.',
+    queued: {
+      connection: 'Saved. We’ll send it as soon as the connection allows.',
+      server: 'Saved. Vadrouille can’t take it right now, so we’ll keep trying.',
+      session: 'Your session has ended. Sign in again to send what’s saved on this device.',
+    },
     refusedNotice: 'One of your contributions wasn’t accepted.',
     refusedCount_one: '{{count}} needs your attention',
     refusedCount_other: '{{count}} need your attention',
@@ -14,7 +18,10 @@ export const uploads = defineMessages({
     discard: {
       action: 'Discard',
       title: 'Discard this contribution?',
-      message: 'It will be deleted from this device and won’t be sent.',
+      message: 'It will be deleted from this device, and we’ll stop trying to send it.',
+      retractionMessage:
+        'It will be deleted from this device. If it has already reached us, we’ll remove it as soon as you’re connected.',
+      failed: '“{{subject}}” was already published and couldn’t be withdrawn.',
     },
     empty: {
       title: 'Everything is sent',
@@ -26,7 +33,11 @@ export const uploads = defineMessages({
     introduction:
       'Ces contributions sont enregistrées sur cet appareil et partent dès que l’application est ouverte et connectée.',
     status: { sending: 'Envoi en cours…', waiting: 'En attente d’envoi', refused: 'Envoi refusé' },
-    queuedNotice: 'Enregistré. L’envoi se fera dès que la connexion le permettra.',
+    queued: {
+      connection: 'Enregistré. L’envoi se fera dès que la connexion le permettra.',
+      server: 'Enregistré. Vadrouille est indisponible\u00A0: l’envoi reprendra tout seul.',
+      session: 'Votre session a expiré. Reconnectez-vous pour envoyer ce qui est en attente.',
+    },
     refusedNotice: 'Une de vos contributions a été refusée.',
     refusedCount_one: '{{count}} envoi à vérifier',
     refusedCount_other: '{{count}} envois à vérifier',
@@ -35,7 +46,11 @@ export const uploads = defineMessages({
     discard: {
       action: 'Abandonner',
       title: 'Abandonner cette contribution\u00A0?',
-      message: 'Elle sera supprimée de cet appareil sans être envoyée.',
+      message: 'Elle sera supprimée de cet appareil, sans nouvelle tentative d’envoi.',
+      retractionMessage:
+        'Cette contribution sera supprimée de l’appareil. Si elle nous est déjà parvenue, nous la retirerons dès que la connexion le permettra.',
+      failed:
+        'Impossible de retirer «\u00A0{{subject}}\u00A0»\u00A0: cette contribution était déjà publiée.',
     },
     empty: {
       title: 'Tout est envoyé',

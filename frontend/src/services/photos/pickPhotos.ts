@@ -6,8 +6,14 @@ import { decodePhoto } from './decodePhoto';
 import { savePhotoFile } from './photoFiles';
 
 export type PhotoSource = 'camera' | 'library';
+/** `cameraDeclined` can be asked for again. A `Denied` permission is changed only in the settings. */
 export type PickFailure =
-  `${PhotoSource}Denied` | 'cameraUnavailable' | 'unreadable' | 'saveFailed' | 'tooMany';
+  | `${PhotoSource}Denied`
+  | 'cameraDeclined'
+  | 'cameraUnavailable'
+  | 'unreadable'
+  | 'saveFailed'
+  | 'tooMany';
 
 export interface PickResult {
   /** The photos that were stored, even when others failed. */
@@ -21,7 +27,8 @@ async function launchPicker(
 ): Promise<ImagePicker.ImagePickerAsset[] | PickFailure> {
   try {
     if (source === 'camera') {
-      if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) return 'cameraDenied';
+      const { granted, canAskAgain } = await ImagePicker.requestCameraPermissionsAsync();
+      if (!granted) return canAskAgain ? 'cameraDeclined' : 'cameraDenied';
       return (
         (await ImagePicker.launchCameraAsync({ cameraType: ImagePicker.CameraType.back })).assets ??
         []

@@ -14,13 +14,28 @@ const credentialSchema = z.object({ userId: z.string(), token: z.string() });
 type Credential = z.infer<typeof credentialSchema>;
 const CREDENTIAL_FORMAT = { version: 1, schema: credentialSchema };
 
+/** A session that is valid this long after `DELETE /me` was sent proves that it had no effect. */
+const DELETION_TIMEOUT_MS = 60_000;
+
+/** A session that the server ended. */
+export interface SessionEnd {
+  userId: string;
+  cause: 'expired' | 'accountDeleted';
+}
+
+const sessionEndListeners = new Set<(event: SessionEnd) => void>();
+
 const useCredentialStore = create<{ credential: Credential | null }>(() => ({ credential: null }));
 
 /** The last known profile, with which the app starts signed in while offline. */
 const accountStore = createPersistedStore({
   name: 'account',
   version: 1,
-  schema: z.object({ user: profileSchema.nullable() }),
+  schema: z.object({
+    user: profileSchema.nullable(),
+    /** When `DELETE /me` was sent, while its result is unknown. Epoch milliseconds. */
+    deletionSentAtMs: z.number().optional(),
+  }),
   initialState: { user: null },
 });
 
@@ -54,23 +69,46 @@ export async function setSession(session: Session | null): Promise<void> {
 
 /** Ignores `profile` when its user is no longer the one signed in. */
 export function updateSessionUser(profile: Profile): void {
-  accountStore.update((state) => (state.user?.id === profile.id ? { user: profile } : state));
+  accountStore.update((state) =>
+    state.user?.id === profile.id ? { ...state, user: profile } : state,
+  );
 }
 
 /** Ignores `profile` when the stored one is no longer `userAtRequest`, as after another tab's edit. */
 export function refreshSessionUser(profile: Profile, userAtRequest: Profile | undefined): void {
-  accountStore.update((state) =>
-    state.user?.id === profile.id && JSON.stringify(state.user) === JSON.stringify(userAtRequest)
-      ? { user: profile }
-      : state,
-  );
+  const minSentAtMs = Date.now() - DELETION_TIMEOUT_MS;
+  accountStore.update((state) => {
+    const { user, deletionSentAtMs = 0 } = state;
+    if (user?.id !== profile.id || JSON.stringify(user) !== JSON.stringify(userAtRequest))
+      return state;
+    return { ...(deletionSentAtMs > minSentAtMs && state), user: profile };
+  });
+}
+
+/** While a deletion is pending, a 401 means that it succeeded and that its response was lost. */
+export async function setDeletionPending(isPending: boolean): Promise<void> {
+  const deletionSentAtMs = isPending ? Date.now() : undefined;
+  await accountStore.commit((state) => ({ ...state, deletionSentAtMs }));
+}
+
+/** Returns the function that unsubscribes. */
+export function subscribeToSessionEnd(listener: (event: SessionEnd) => void): () => void {
+  sessionEndListeners.add(listener);
+  return () => void sessionEndListeners.delete(listener);
 }
 
 /** Handles a 401. A late response to an earlier session's `token` changes nothing. */
 export function expireSession(token: string): void {
-  if (getSession()?.token !== token) return;
+  const session = getSession();
+  if (session?.token !== token) return;
+  const isDeleted = accountStore.getState().deletionSentAtMs !== undefined;
   void setSession(null);
-  showToast({ message: (t) => t('codes.unauthorized', { ns: 'errors' }) });
+  showToast({
+    message: (t) =>
+      isDeleted ? t('deletion.done', { ns: 'profile' }) : t('codes.unauthorized', { ns: 'errors' }),
+  });
+  const cause = isDeleted ? 'accountDeleted' : 'expired';
+  sessionEndListeners.forEach((listener) => listener({ userId: session.user.id, cause }));
 }
 
 /** Returns false when the storage cannot be read. */

@@ -1,0 +1,27 @@
+import { ignoredBodySchema } from '@/services/api/apiClient';
+import { isNotFoundError } from '@/services/api/ApiError';
+import { showToast } from '@/services/toasts';
+
+import { isRefusal } from './refusal';
+import type { SendContext } from './uploadKind';
+import { getUploadKind } from './uploadKinds';
+import type { Upload } from './uploadsStore';
+
+/** Undoes any attempt of `upload` that reached the server. Rejects on a transient failure. */
+export async function sendRetraction(upload: Upload, context: SendContext): Promise<void> {
+  const { payload } = upload;
+  const kind = getUploadKind(upload.kind);
+  const deletionPath = kind.getDeletionPath?.(payload);
+  try {
+    if (deletionPath) await context.api.delete(deletionPath, ignoredBodySchema);
+    else await kind.revertPayload?.(payload, context);
+  } catch (error) {
+    if (!isRefusal(error)) throw error;
+    if (isNotFoundError(error)) return;
+    showToast({
+      tone: 'error',
+      message: (t) =>
+        t('discard.failed', { ns: 'uploads', subject: kind.describePayload(payload, t).subject }),
+    });
+  }
+}
