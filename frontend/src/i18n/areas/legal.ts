@@ -65,7 +65,7 @@ export const legal = defineMessages({
         },
         account: {
           title: 'With an account',
-          text: 'To provide the service set out in the terms, we store your email address, display name, language and the dates on which you joined and accepted the terms, with your places, photos, reviews, replies, blocks, votes and reports and the moderation decisions about them.\n\nYour display name, month of joining and published contributions are public. A danger report is published with its position and without your name; if you delete your account, an active one stays without its note or photo. Other users, moderators included, never see your email address.',
+          text: 'To provide the service set out in the terms, we store your email address, display name, language and the dates on which you joined and accepted the terms, with your places, photos, reviews, replies, blocks, votes and reports and the moderation decisions about them. If content of yours is removed or hidden by flags, we keep a digital fingerprint of it until you delete your account, to recognise it if it is sent again.\n\nYour display name, month of joining and published contributions are public. A danger report is published with its position and without your name; if you delete your account, an active one stays without its note or photo. Other users, moderators included, never see your email address.',
         },
         security: {
           title: 'Security and crash reports',
@@ -150,7 +150,7 @@ export const legal = defineMessages({
         },
         account: {
           title: 'Avec un compte',
-          text: 'Pour fournir le service décrit dans les conditions, nous conservons votre adresse e-mail, votre nom public, votre langue et vos dates d’inscription et d’acceptation des conditions, ainsi que vos lieux, photos, avis, réponses, blocages, votes et signalements et les décisions de modération qui les concernent.\n\nVotre nom public, votre mois d’inscription et vos contributions publiées sont visibles par tous. Un signalement de danger est publié avec sa position et sans votre nom. Si vous supprimez votre compte, un signalement en cours reste visible, sans son texte ni sa photo. Les autres utilisateurs, modération comprise, ne voient jamais votre adresse e-mail.',
+          text: 'Pour fournir le service décrit dans les conditions, nous conservons votre adresse e-mail, votre nom public, votre langue et vos dates d’inscription et d’acceptation des conditions, ainsi que vos lieux, photos, avis, réponses, blocages, votes et signalements et les décisions de modération qui les concernent. Si l’un de vos contenus est retiré ou masqué après signalement, nous en gardons une empreinte numérique jusqu’à la suppression de votre compte, pour le reconnaître s’il est renvoyé.\n\nVotre nom public, votre mois d’inscription et vos contributions publiées sont visibles par tous. Un signalement de danger est publié avec sa position et sans votre nom. Si vous supprimez votre compte, un signalement en cours reste visible, sans son texte ni sa photo. Les autres utilisateurs, modération comprise, ne voient jamais votre adresse e-mail.',
         },
         security: {
           title: 'Sécurité et rapports d’erreur',
