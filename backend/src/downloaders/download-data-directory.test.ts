@@ -40,6 +40,7 @@ it('writes files that import with their credits, although one source fails', asy
     'Château de Val': {
       descriptionFr: "Château de Val se visite toute l'année.",
       descriptionEn: 'It stands by a lake.',
+      wikipediaEnUrl: 'https://en.wikipedia.org/wiki/Ch%C3%A2teau_de_Val',
       credits: [{ attribution: 'Wikidata, CC0; descriptions: Wikipedia, CC BY-SA 4.0' }],
     },
     Salers: {

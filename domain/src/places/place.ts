@@ -72,6 +72,7 @@ export const placeSchema = storedSummarySchema.extend({
   marketWeekdays: marketWeekdaysSchema,
   practicalInfo: practicalInfoSchema,
   wikipediaUrl: z.string().nullable(),
+  wikipediaEnUrl: z.string().nullish().describe('The English article.'),
   status: placeStatusSchema,
   source: z.enum(['catalogue', 'community']),
   submittedBy: z.uuid().nullish(),

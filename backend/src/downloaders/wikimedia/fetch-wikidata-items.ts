@@ -81,6 +81,7 @@ function convertRows(id: string, category: PlaceCategory, rows: Row[]): Wikidata
     descriptionEn: findValue('descriptionEn'),
     elevationM: Number(findValue('elevation')) || undefined,
     wikipedia: articleUrls.fr ?? articleUrls.en,
+    wikipediaEn: articleUrls.en,
     sitelinkCount: Number(findValue('sitelinks') ?? 0),
     labels: listValues('designation').flatMap((uri) => LABELS_BY_ID[getLastSegment(uri)] ?? []),
     commonsFile: decodeURIComponent(getLastSegment(findValue('image'))) || undefined,

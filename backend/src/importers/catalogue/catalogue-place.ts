@@ -28,6 +28,7 @@ export interface CataloguePlace extends Coordinates {
   marketWeekdays: number[];
   practicalInfo: PracticalInfo;
   wikipediaUrl: string | null;
+  wikipediaEnUrl?: string;
   credits: PlaceCredit[];
   notability: number;
 }

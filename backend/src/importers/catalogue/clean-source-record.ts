@@ -84,6 +84,7 @@ export function cleanSourceRecord(record: SourceRecord): CleanRecord | SkipReaso
     wikidata: readIdentifier(record, 'wikidata', /^Q\d+$/),
     osm: readIdentifier(record, 'osm', /^(?:node|way|relation)\/\d+$/),
     wikipedia: filterHttpUrl(record.wikipedia),
+    wikipediaEn: filterHttpUrl(record.wikipediaEn),
     sitelinkCount: record.sitelinkCount,
     monthlyPageviews: record.monthlyPageviews,
     labels: record.labels && mapLabels(record.labels),

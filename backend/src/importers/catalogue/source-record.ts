@@ -40,6 +40,7 @@ export interface SourceRecord extends Coordinates {
   osm?: string;
   /** URL of the article. */
   wikipedia?: string;
+  wikipediaEn?: string;
   sitelinkCount?: number;
   monthlyPageviews?: number;
   /** As the source spells them, or codes of `PLACE_LABELS`. Unknown values are dropped. */

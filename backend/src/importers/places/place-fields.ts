@@ -66,6 +66,7 @@ const placeFieldsSchema = z.compile(
     wikidata: optionalText,
     osm: optionalText,
     wikipedia: optionalText,
+    wikipediaEn: optionalText,
     sitelinkCount: optionalCount,
     monthlyPageviews: optionalCount,
     labels: allowBlank(allowListText(requiredText)),

@@ -27,7 +27,8 @@ export function listHeldPlaces(database: Database): Promise<HeldPlace[]> {
     .execute();
 }
 
-type PlaceRow = Omit<CataloguePlace, 'sourceIds' | 'trackHash'> & {
+type PlaceRow = Omit<CataloguePlace, 'sourceIds' | 'trackHash' | 'wikipediaEnUrl'> & {
+  wikipediaEnUrl: string | null;
   id: string;
   marketSchedule: MarketSchedule | null;
   searchVector: string;
@@ -53,6 +54,7 @@ function createPlaceRow({ placeId, place }: PlaceWrite): PlaceRow {
     marketSchedule: deriveMarketSchedule(place),
     practicalInfo: place.practicalInfo,
     wikipediaUrl: place.wikipediaUrl,
+    wikipediaEnUrl: place.wikipediaEnUrl ?? null,
     credits: place.credits,
     notability: place.notability,
     searchVector: buildPlaceSearchVector(place),

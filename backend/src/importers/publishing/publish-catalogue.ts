@@ -31,9 +31,9 @@ function writePlaces(
 }
 
 /** A merged place is unpublished in the transaction that redirects its link and moves its content. */
-async function withdrawAndRedirect(
+export async function withdrawAndRedirect(
   database: Database,
-  { withdrawnIds, redirects }: PlaceChanges,
+  { withdrawnIds, redirects }: Pick<PlaceChanges, 'withdrawnIds' | 'redirects'>,
 ): Promise<void> {
   await deleteOtherRedirects(database, redirects);
   const withdrawnIdSet = new Set(withdrawnIds);

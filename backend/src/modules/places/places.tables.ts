@@ -25,6 +25,7 @@ export interface PlacesTable {
   marketSchedule: MarketSchedule | null;
   practicalInfo: JSONColumnType<PracticalInfo, string | undefined>;
   wikipediaUrl: string | null;
+  wikipediaEnUrl: string | null;
   credits: JSONColumnType<PlaceCredit[], string | undefined>;
   status: PlaceStatus;
   source: Place['source'];

@@ -6,7 +6,7 @@ import { startFileBackend } from '../../../../test/backend-fixture';
 import { createContributors } from '../../../../test/contribution-client';
 import { insertPlace } from '../../../../test/factories/place-factory';
 import { getAllItems, getNames } from '../../../../test/list-requests';
-import { applyRedirects } from '../../importers/publishing/place-redirects.repository';
+import { withdrawAndRedirect } from '../../importers/publishing/publish-catalogue';
 
 const backend = await startFileBackend();
 const { database, server } = backend;
@@ -107,7 +107,10 @@ it('moves reviews to the place that an import merges theirs into, one per author
   await author.writeReview(merged.id, { rating: 1 });
   await otherUser.writeReview(merged.id, { rating: 3 });
 
-  await applyRedirects(database, [{ oldPlaceId: merged.id, placeId: kept.id }]);
+  await withdrawAndRedirect(database, {
+    withdrawnIds: [merged.id],
+    redirects: [{ oldPlaceId: merged.id, placeId: kept.id }],
+  });
 
   expect(await getRating(kept.id)).toEqual([4, 2]);
 });

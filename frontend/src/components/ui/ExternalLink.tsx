@@ -46,6 +46,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
+    maxWidth: '100%',
     minHeight: MIN_TOUCH_TARGET,
     paddingVertical: spacing.sm,
   },

@@ -1,8 +1,10 @@
+import { findLicenseUrl } from '@vadrouille/domain/catalogue/license-url';
 import type { UploadedPhoto } from '@vadrouille/domain/photos/photo';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ExternalLink } from '@/components/ui/ExternalLink';
+import { LicenseLinks } from '@/components/ui/LicenseLinks';
 import { Text } from '@/components/ui/Text';
 import { AuthorLink } from '@/features/explorers/AuthorLink';
 import { VoteButtons } from '@/features/votes/VoteButtons';
@@ -24,7 +26,13 @@ export function PhotoFooter({ photo, isVotingClosed }: PhotoFooterProps): ReactE
   return (
     <>
       {credit ? (
-        <ExternalLink url={credit.sourceUrl} label={formatPhotoCredit(credit)} color="onScrim" />
+        <LicenseLinks names={[credit.license]} color="onScrim">
+          <ExternalLink
+            url={credit.sourceUrl}
+            label={findLicenseUrl(credit.license) ? credit.author : formatPhotoCredit(credit)}
+            color="onScrim"
+          />
+        </LicenseLinks>
       ) : (
         <AuthorLink author={author}>
           <Text variant="label" color="onScrim">

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { ErrorState } from '@/components/ui/ErrorState';
+import { LicenseLinks } from '@/components/ui/LicenseLinks';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -49,6 +50,7 @@ export function CatalogueCredits(): ReactElement {
           ))}
         </ListGroup>
       )}
+      <LicenseLinks names={credits.flatMap(({ details }) => details)} />
     </>
   );
 }

@@ -168,6 +168,7 @@ export function combineCluster(
     ].sort(),
     practicalInfo: mergePracticalInfo(records, category),
     wikipediaUrl: records.find(({ wikipedia }) => wikipedia)?.wikipedia ?? null,
+    wikipediaEnUrl: records.find(({ wikipediaEn }) => wikipediaEn)?.wikipediaEn,
     credits: listCredits(records),
     notability: 0,
   };

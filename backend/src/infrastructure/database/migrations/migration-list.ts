@@ -28,6 +28,7 @@ import * as routeDangers from './0026-route-dangers';
 import * as archiveParts from './0028-archive-parts';
 import * as removals from './0030-removals';
 import * as publishedFiles from './0031-published-files';
+import * as englishArticles from './0032-english-articles';
 
 /** Migrations run in key order. A released migration is never edited: add a new one. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -59,4 +60,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0028-archive-parts': archiveParts,
   '0030-removals': removals,
   '0031-published-files': publishedFiles,
+  '0032-english-articles': englishArticles,
 };

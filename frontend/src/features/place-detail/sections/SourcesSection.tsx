@@ -3,17 +3,22 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ExternalLink } from '@/components/ui/ExternalLink';
+import { LicenseLinks } from '@/components/ui/LicenseLinks';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Section } from '@/components/ui/Section';
+import { useLocale } from '@/i18n/useLocale';
 import { useSourceCredits } from '@/i18n/useSourceCredits';
+
+import { selectDescription } from './descriptionText';
 
 export function SourcesSection({ place }: { place: Place }): ReactElement | null {
   const { t } = useTranslation('placeDetail');
   const credits = useSourceCredits(place.credits);
+  // An English description is an extract of the English article.
+  const descriptionLocale = selectDescription(place, useLocale())?.locale;
+  const articleUrl = (descriptionLocale === 'en' && place.wikipediaEnUrl) || place.wikipediaUrl;
   const sources = [
-    ...(place.wikipediaUrl
-      ? [{ attribution: t('sources.wikipedia'), url: place.wikipediaUrl }]
-      : []),
+    ...(articleUrl ? [{ attribution: t('sources.wikipedia'), url: articleUrl }] : []),
     ...(place.source === 'community' ? [{ attribution: t('sources.community'), url: null }] : []),
     ...credits.map(({ publisher, details, url }) => ({
       attribution: [publisher, ...details].join(', '),
@@ -29,6 +34,7 @@ export function SourcesSection({ place }: { place: Place }): ReactElement | null
           <ExternalLink key={index} label={attribution} url={url} />
         ))}
       </ListGroup>
+      <LicenseLinks names={credits.flatMap(({ details }) => details)} />
     </Section>
   );
 }
