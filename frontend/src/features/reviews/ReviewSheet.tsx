@@ -49,8 +49,11 @@ export function ReviewSheet({ place, listedReview, onClose }: ReviewSheetProps):
   const savedVersion = upload?.payload ?? review;
   // A deleted review's id is never accepted again: its text is published as a new review.
   const queuedVersion = upload?.refusal?.code === 'already_deleted' ? undefined : upload?.payload;
-  const [draftId, setDraftId] = useState(() => (queuedVersion ?? review)?.id ?? createUuid());
+  const savedId = (queuedVersion ?? review)?.id;
+  const [draftId, setDraftId] = useState(() => savedId ?? createUuid());
   const [draft, setDraft] = useState<ReviewValues>();
+  // A review that loads before the first change is the one being edited.
+  if (!draft && savedId && savedId !== draftId) setDraftId(savedId);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const values = draft ?? savedVersion ?? EMPTY_VALUES;
 

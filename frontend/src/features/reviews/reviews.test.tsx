@@ -111,6 +111,7 @@ it('shows a queued vote at once, reverts a refused one and removes hidden conten
   expect(screen.queryByRole('checkbox', { checked: true })).toBeNull();
 
   routes['POST /votes'] = replyWithError(404, 'not_found');
+  routes[REVIEWS_PATH] = createPage([]);
   await pressControl('checkbox', 'Helpful · 4');
   await screen.findByText(/^No reviews yet/);
 });
