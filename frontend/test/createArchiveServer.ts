@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 /**
  * Stubs the archive endpoints: pass `routes` to `stubHttp` or `renderApp`. A test may replace
- * `bytes`, or script the next file response with `fetch.mockImplementationOnce`.
+ * `bytes` and `tiles`, or script the next file response with `fetch.mockImplementationOnce`.
  */
 export function createArchiveServer(bytes) {
   const id = randomUUID();
@@ -16,6 +16,7 @@ export function createArchiveServer(bytes) {
         url: '/archive.zip',
         sizeBytes: server.bytes.length,
         etag: '"1"',
+        tiles: server.tiles,
       }),
     },
   };

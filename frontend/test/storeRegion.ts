@@ -34,6 +34,7 @@ export async function storeRegion({
     },
     ...fields,
   };
+  getContentDirectory(region.directory).create({ intermediates: true });
   for (const [path, content] of files instanceof Map ? files : Object.entries(files)) {
     const file = new File(getContentDirectory(region.directory), path);
     file.create({ intermediates: true });

@@ -9,7 +9,11 @@ import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/i18n/useFormatters';
 import { KeepAwake } from '@/services/KeepAwake';
 import { useDownloadProgress } from '@/services/regions/downloadProgress';
-import { cancelDownload, retryDownload } from '@/services/regions/regionActions';
+import {
+  cancelDownload,
+  MISSING_FILES_CODE,
+  retryDownload,
+} from '@/services/regions/regionActions';
 import type { RegionDownload } from '@/services/regions/regionsStore';
 import { spacing } from '@/theme/metrics';
 
@@ -21,25 +25,26 @@ export function DownloadStatus({ download }: { download: RegionDownload }): Reac
   const { describeRegionError } = useRegionText();
   const { name, directory, errorCode } = download;
   const { phase, percentage } = useDownloadProgress(directory);
+  const isMissing = errorCode === MISSING_FILES_CODE;
 
   const cancelButton = (
     <Button
       variant="text"
-      label={t('common:actions.cancel')}
-      aria-label={t('download.cancel', { name })}
+      label={t(isMissing ? 'common:actions.delete' : 'common:actions.cancel')}
+      aria-label={t(isMissing ? 'delete.label' : 'download.cancel', { name })}
       onPress={() => void cancelDownload(download)}
     />
   );
   if (errorCode !== null) {
     return (
       <View style={styles.failure}>
-        <Banner tone="danger" message={describeRegionError(errorCode)} />
+        {!isMissing && <Banner tone="danger" message={describeRegionError(errorCode)} />}
         <View style={styles.row}>
           {cancelButton}
           <Button
             variant="text"
-            icon="refresh"
-            label={t('common:actions.retry')}
+            icon={isMissing ? 'cloud-download' : 'refresh'}
+            label={t(isMissing ? 'download.restore' : 'common:actions.retry')}
             onPress={() => retryDownload(download)}
           />
         </View>

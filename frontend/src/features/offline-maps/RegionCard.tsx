@@ -10,6 +10,7 @@ import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/i18n/useFormatters';
+import { MISSING_FILES_CODE } from '@/services/regions/regionActions';
 import type { OfflineRegion, RegionDownload } from '@/services/regions/regionsStore';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { radii, spacing } from '@/theme/metrics';
@@ -67,6 +68,8 @@ export function PendingRegionCard({ download }: { download: RegionDownload }): R
   const { t } = useTranslation('offlineMaps');
   const styles = useStyles();
   const { formatSize } = useRegionText();
+  const stoppedKey =
+    download.errorCode === MISSING_FILES_CODE ? 'download.missing' : 'download.failed';
   return (
     <Card role="group" aria-label={download.name} padded={false} style={styles.card}>
       <View style={styles.row}>
@@ -83,7 +86,7 @@ export function PendingRegionCard({ download }: { download: RegionDownload }): R
             </Text>
           )}
           <Text variant="caption" color="textSecondary">
-            {t(download.errorCode === null ? 'download.keepOpen' : 'download.failed')}
+            {t(download.errorCode === null ? 'download.keepOpen' : stoppedKey)}
           </Text>
         </View>
       </View>

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApi } from '@/services/api/useApi';
-import { deleteOrphanedFiles } from '@/services/regions/regionActions';
+import { deleteOrphanedFiles, markMissingRegions } from '@/services/regions/regionActions';
 import { type RegionDownload, useRegionDownloads } from '@/services/regions/regionsStore';
 import { runDownload } from '@/services/regions/runDownload';
 import { useServices } from '@/services/ServicesContext';
@@ -28,7 +28,7 @@ export function RegionDownloadScheduler(): null {
   });
 
   useEffect(() => {
-    deleteOrphanedFiles().catch(reportError);
+    markMissingRegions().then(deleteOrphanedFiles).catch(reportError);
   }, [reportError]);
 
   useEffect(() => {

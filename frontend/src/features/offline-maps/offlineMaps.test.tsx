@@ -1,5 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import { getRegionsRoot } from '@/services/regions/nativePaths';
 import { getRegions } from '@/services/regions/regionsStore';
 
 import {
@@ -134,4 +135,21 @@ it('updates a region that covers a hike but was saved before its publication', a
 
   expect(await screen.findByText('This hike is available offline.')).toBeVisible();
   expect(getRegions()).toMatchObject([{ id }]);
+});
+
+it('offers to download again the regions that a restored phone lists without their files', async () => {
+  const { id, bbox } = await storeRegion();
+  getRegionsRoot().delete();
+  const { requests } = await renderApp('/offline-maps', {
+    routes: createArchiveServer(archiveBytes).routes,
+  });
+
+  expect(await screen.findByText('This map isn’t on this device.')).toBeVisible();
+  expect(getRegions()).toEqual([]);
+  expect(requests.filter(({ method }) => method === 'POST')).toEqual([]);
+
+  await pressButton('Download');
+  await advanceTime(1000);
+  expect(await screen.findByText(/^Saved on/)).toBeVisible();
+  expect(getRegions()).toMatchObject([{ id, bbox, name: 'Annecy' }]);
 });

@@ -18,8 +18,10 @@ async function createChannel({ id, name, isUrgent }: SystemNotification['channel
 
 /** Never shows a system prompt. */
 export async function getNotificationPermission(): Promise<SystemNotificationPermission> {
-  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-  if (granted) return 'granted';
+  const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  // From Android 13, `granted` covers only the runtime permission, and `status` also the app's
+  // switch in the system settings. That `status` is `denied` even before the first prompt.
+  if (granted) return status === 'granted' ? 'granted' : 'denied';
   return canAskAgain ? 'undetermined' : 'denied';
 }
 

@@ -57,7 +57,7 @@ export async function requestArchive(
     await waitForDelay(POLL_INTERVAL_MS, signal);
     archive = await api.get(`/offline/archives/${archive.id}`, archiveSchema, { signal });
   }
-  const { url, sizeBytes } = archive;
-  if (sizeBytes <= MAX_REGION_BYTES) return { url, sizeBytes };
+  const { url, sizeBytes, tiles } = archive;
+  if (sizeBytes <= MAX_REGION_BYTES) return { url, sizeBytes, tiles };
   throw new RegionError('region_too_large', `sizeBytes (${sizeBytes}) exceeds ${MAX_REGION_BYTES}`);
 }

@@ -7,6 +7,8 @@ import { createUuid } from '../createUuid';
 import { patchDownload, type RegionDownload, regionsStore } from './regionsStore';
 import { regionStorage } from './regionStorage';
 
+export const MISSING_FILES_CODE = 'missing_files';
+
 export type RegionRefusal = 'limit_reached' | 'region_too_large' | 'out_of_coverage';
 
 /** Returns why `bbox` cannot become a new region, as far as the device can tell. */
@@ -92,5 +94,36 @@ export async function deleteOrphanedFiles(): Promise<void> {
     const isOwner = (record: { directory: string }): boolean => record.directory === directory;
     if (regions.some(isOwner)) await regionStorage.deleteArchive(directory);
     else if (!downloads.some(isOwner)) await regionStorage.deleteDirectory(directory);
+  }
+}
+
+/**
+ * Turns each region without files into a download that waits for the user. A phone's backup holds
+ * the list but not the files, and a browser can evict one without the other.
+ */
+export async function markMissingRegions(): Promise<void> {
+  await regionsStore.hydrate();
+  // Read first: a region is listed only after its files have been written.
+  const { regions } = regionsStore.getState();
+  if (regions.length === 0) return;
+  const directories = await regionStorage.listDirectories();
+  for (const { id, name, bbox, directory } of regions) {
+    if (directories.includes(directory)) continue;
+    const download = {
+      id,
+      name,
+      bbox,
+      directory: createUuid(),
+      archive: null,
+      errorCode: MISSING_FILES_CODE,
+    };
+    regionsStore.update((state) => {
+      if (!state.regions.some((region) => region.directory === directory)) return state;
+      const hasUpdate = state.downloads.some((existing) => existing.id === id);
+      return {
+        regions: state.regions.filter((region) => region.directory !== directory),
+        downloads: hasUpdate ? state.downloads : [...state.downloads, download],
+      };
+    });
   }
 }

@@ -50,6 +50,11 @@ export const regionStorage: RegionStorage = {
     await set([directory, 'archive', offset + bytes.length], bytes, store);
   },
 
+  truncateArchive: (directory, maxBytes) =>
+    deleteRange(
+      IDBKeyRange.bound([directory, 'archive', maxBytes], [directory, 'archive', []], true),
+    ),
+
   async openArchive(directory) {
     const { openChunkedArchive } = await import('./openChunkedArchive').catch(() => {
       throw new ApiError('The archive reader failed to load', { status: null, code: 'network' });

@@ -1,4 +1,4 @@
-import { regionBoundingBoxSchema } from '@vadrouille/domain/offline/archive';
+import { archiveTilesSchema, regionBoundingBoxSchema } from '@vadrouille/domain/offline/archive';
 import { manifestSchema } from '@vadrouille/domain/offline/archive-format';
 import { z } from 'zod';
 
@@ -19,7 +19,11 @@ const regionSchema = regionFieldsSchema.extend({
 });
 export type OfflineRegion = z.infer<typeof regionSchema>;
 
-const remoteArchiveSchema = z.object({ url: z.string(), sizeBytes: z.int() });
+const remoteArchiveSchema = z.object({
+  url: z.string(),
+  sizeBytes: z.int(),
+  tiles: archiveTilesSchema.optional(),
+});
 export type RemoteArchive = z.infer<typeof remoteArchiveSchema>;
 
 /** An update has the `id` of the region that it replaces. */

@@ -11,6 +11,7 @@ import {
   patchDownload,
   type RegionDownload,
   regionsStore,
+  type RemoteArchive,
 } from './regionsStore';
 import { regionStorage } from './regionStorage';
 import { transferArchive } from './transferArchive';
@@ -30,16 +31,28 @@ async function discardArchive(directory: string): Promise<void> {
   patchDownload(directory, { archive: null });
 }
 
-async function installRegion(download: RegionDownload, context: TransferContext): Promise<void> {
+/** Requests a current archive, and keeps the stored bytes that it shares with the previous one. */
+async function renewArchive(
+  download: RegionDownload,
+  context: TransferContext,
+): Promise<RemoteArchive> {
   const { directory } = download;
-  let { archive } = download;
-  if (!archive) {
-    archive = await requestArchive(download, context);
-    // Any stored bytes belong to another archive.
+  const archive = await requestArchive(download, context);
+  if (archive.tiles && archive.tiles.hash === download.archive?.tiles?.hash) {
+    await regionStorage.truncateArchive(directory, archive.tiles.sizeBytes);
+  } else {
     await regionStorage.deleteDirectory(directory);
-    patchDownload(directory, { archive });
-    await regionsStore.hydrate();
   }
+  patchDownload(directory, { archive });
+  await regionsStore.hydrate();
+  return archive;
+}
+
+async function installRegion(
+  directory: string,
+  archive: RemoteArchive,
+  context: TransferContext,
+): Promise<void> {
   await transferArchive(directory, archive, context);
   const manifest = await unpackArchive(directory, context.signal);
   const downloadedAt = new Date().toISOString();
@@ -48,6 +61,7 @@ async function installRegion(download: RegionDownload, context: TransferContext)
 
 /** Retries through lost connections and server outages, and rejects on any other failure. */
 async function installWithRetries(directory: string, context: DownloadContext): Promise<void> {
+  let isArchiveGone = false;
   for (let delayMs = FIRST_RETRY_DELAY_MS; ; delayMs = Math.min(2 * delayMs, MAX_RETRY_DELAY_MS)) {
     // Another browser tab may have finished or canceled it.
     await regionsStore.hydrate();
@@ -55,12 +69,15 @@ async function installWithRetries(directory: string, context: DownloadContext): 
     if (context.signal.aborted || download?.errorCode !== null) return;
     const storedBytes = await regionStorage.getArchiveSize(directory);
     try {
-      await installRegion(download, context);
+      let { archive } = download;
+      if (!archive || isArchiveGone) archive = await renewArchive(download, context);
+      isArchiveGone = false;
+      await installRegion(directory, archive, context);
       return context.onSettled(download);
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
-      // The server has evicted the archive, so the next attempt requests a new one.
-      if (error.status === 404) await discardArchive(directory);
+      // The server has evicted or withdrawn the archive, so the next attempt requests a new one.
+      if (error.status === 404) isArchiveGone = true;
       else if (error.status !== null && error.status <= 500) throw error;
       const hasAdvanced = (await regionStorage.getArchiveSize(directory)) > storedBytes;
       if (hasAdvanced) delayMs = FIRST_RETRY_DELAY_MS;

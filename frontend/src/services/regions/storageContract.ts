@@ -16,6 +16,8 @@ export interface RegionStorage {
   /** Returns 0 when `directory` has no archive. */
   getArchiveSize: (directory: string) => Promise<number>;
   appendToArchive: (directory: string, bytes: Uint8Array) => Promise<void>;
+  /** Keeps at most the first `maxBytes` of the archive. */
+  truncateArchive: (directory: string, maxBytes: number) => Promise<void>;
   openArchive: (directory: string) => Promise<StoredArchive>;
   deleteArchive: (directory: string) => Promise<void>;
   /** Returns null when the file is missing. */
