@@ -15,6 +15,7 @@ import type { ReplyTables } from '../../modules/replies/replies.tables';
 import type { ReviewTables } from '../../modules/reviews/reviews.tables';
 import type { RoutingTables } from '../../modules/routing/routing.tables';
 import type { SubmissionTables } from '../../modules/submissions/submissions.tables';
+import type { TombstoneTables } from '../../modules/tombstones/tombstones.tables';
 import type { TownTables } from '../../modules/towns/towns.tables';
 import type { TrailTables } from '../../modules/trails/trails.tables';
 import type { VoteTables } from '../../modules/votes/votes.tables';
@@ -40,6 +41,7 @@ export type Tables = AuthTables &
   ReviewTables &
   RoutingTables &
   SubmissionTables &
+  TombstoneTables &
   TrailTables &
   VoteTables &
   WeatherTables &

@@ -11,6 +11,7 @@ import type { ServerDependencies } from '../../server-dependencies';
 import { recordChallengeResults } from '../challenges/challenge-results.service';
 import { refreshPlaceStatistics } from '../reviews/place-statistics.service';
 import { isPlacePending } from '../submissions/submissions.repository';
+import { recordDeletion } from '../tombstones/tombstones.service';
 import { lockOwnContent } from '../votes/visibility.service';
 import { deletePhotoFiles } from './photo-files';
 import { deletePhotoRows, findUpload, lockUnattachedPhotos } from './photos.repository';
@@ -56,6 +57,7 @@ export async function deleteOwnPhoto(
       );
     }
     await deletePhotos(transaction, [photoId]);
+    await recordDeletion(transaction, photoId);
   });
 }
 

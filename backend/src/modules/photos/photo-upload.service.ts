@@ -12,6 +12,7 @@ import { lockOpenChallenge } from '../challenges/challenge-schedule.service';
 import { findPublishedPlace } from '../places/places.repository';
 import { type CheckDependencies, checkContent } from '../submissions/check/check-content';
 import { refreshPlaceStatistics } from '../reviews/place-statistics.service';
+import { assertNotDeleted } from '../tombstones/tombstones.service';
 import {
   getVisibilityAfterCheck,
   holdContent,
@@ -100,6 +101,7 @@ export async function uploadPhoto(
 ): Promise<UploadedPhoto> {
   let row = await findUpload(dependencies.database, id);
   if (!row) {
+    await assertNotDeleted(dependencies.database, id);
     await saveUpload(dependencies, userId, { id, ...upload });
     row = await findUpload(dependencies.database, id);
   }

@@ -12,6 +12,7 @@ import { isBlocked } from '../blocks/blocks.repository';
 import { withdrawNotifications } from '../notifications/inbox.service';
 import { getPublicReview } from '../reviews/reviews.service';
 import { checkText } from '../submissions/check/check-text';
+import { assertNotDeleted, recordDeletion } from '../tombstones/tombstones.service';
 import { holdResentContent, lockOwnContent } from '../votes/visibility.service';
 import {
   deleteReply,
@@ -39,6 +40,7 @@ export async function createReply(
   const { database, clock, pushGateway } = dependencies;
   let row = await findReply(database, id);
   if (!row) {
+    await assertNotDeleted(database, id);
     const { placeId, userId: reviewerId } = await getPublicReview(database, reviewId, userId);
     if (await isBlocked(database, { blockerId: reviewerId, blockedId: userId })) {
       throw new ForbiddenError(
@@ -69,6 +71,7 @@ export function deleteOwnReply(
     // The foreign key would delete the notification without publishing `inbox_changed`.
     await withdrawNotifications(transaction, 'reply', id);
     await deleteReply(transaction, id);
+    await recordDeletion(transaction, id);
   });
 }
 

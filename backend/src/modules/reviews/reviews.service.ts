@@ -20,6 +20,7 @@ import { isPlacePublished } from '../places/place-visibility.repository';
 import { findPublishedPlace } from '../places/places.repository';
 import type { CheckDependencies } from '../submissions/check/check-content';
 import { checkText } from '../submissions/check/check-text';
+import { assertNotDeleted, recordDeletion } from '../tombstones/tombstones.service';
 import { holdResentContent, lockOwnContent, type Visibility } from '../votes/visibility.service';
 import { deleteDismissedFlags } from '../votes/votes.repository';
 import { refreshPlaceStatistics } from './place-statistics.service';
@@ -42,6 +43,7 @@ const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;
 export function convertReviewRow({ placeStatus, ...row }: ReviewRow): ReviewWithPlace {
   return {
     ...row,
+    isPlaceRemoved: placeStatus !== 'published',
     createdAt: row.createdAt.toISOString(),
     editedAt: row.editedAt?.toISOString() ?? null,
   };
@@ -67,9 +69,10 @@ function assertVisitMonth({ clock }: Dependencies, visitMonth?: string | null): 
 
 /** A new text lifts only the automatic check's own hold. Other hidden reviews need a moderator. */
 function getVisibilityAfterEdit({ hiddenReason }: Visibility, checked: Visibility): Visibility {
-  return hiddenReason === 'flags' || hiddenReason === 'moderator'
-    ? { ...checked, status: 'hidden', hiddenReason: 'flags' }
-    : checked;
+  if (hiddenReason === 'flags') return { ...checked, status: 'hidden', hiddenReason };
+  if (hiddenReason !== 'moderator') return checked;
+  const checkReasons = [...checked.checkReasons, 'previously_removed' as const];
+  return { status: 'hidden', hiddenReason: 'check', checkReasons: [...new Set(checkReasons)] };
 }
 
 export async function createReview(
@@ -81,6 +84,7 @@ export async function createReview(
   const { database, clock } = dependencies;
   let row = await findReview(database, id);
   if (!row) {
+    await assertNotDeleted(database, id);
     const place = await findPublishedPlace(database, placeId);
     if (!place) throw new NotFoundError('place', placeId);
     assertVisitMonth(dependencies, input.visitMonth);
@@ -115,7 +119,15 @@ export async function editOwnReview(
     const target = { targetType: 'review', targetId: id } as const;
     await lockOwnContent(transaction, target, userId);
     const review = await getReview(transaction, id);
-    const visibility = checked && text !== review.text && getVisibilityAfterEdit(review, checked);
+    if (review.isPlaceRemoved) {
+      throw new ConflictError('place_removed', `place (${review.placeId}) is not published`);
+    }
+    const hasNewText = text !== undefined && text !== review.text;
+    const isResubmitted = hasNewText || review.hiddenReason === 'moderator';
+    const { status, hiddenReason, checkReasons } = review;
+    const visibility =
+      isResubmitted &&
+      getVisibilityAfterEdit(review, checked ?? { status, hiddenReason, checkReasons });
     if (visibility) await deleteDismissedFlags(transaction, target);
     await updateReview(transaction, id, { ...changes, ...visibility, editedAt: clock.getNow() });
     if (visibility) await holdResentContent(transaction, target);
@@ -132,6 +144,7 @@ export function deleteOwnReview(
   return runTransaction(database, async (transaction) => {
     await lockOwnContent(transaction, { targetType: 'review', targetId: id }, userId);
     await refreshPlaceStatistics(transaction, await deleteReviews(transaction, { id }));
+    await recordDeletion(transaction, id);
   });
 }
 

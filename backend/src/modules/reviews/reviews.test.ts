@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 
 import { startFileBackend } from '../../../../test/backend-fixture';
-import { createContributors } from '../../../../test/contribution-client';
+import { createContributor, createContributors } from '../../../../test/contribution-client';
 import { insertPlace } from '../../../../test/factories/place-factory';
 import { getAllItems, getNames } from '../../../../test/list-requests';
 import { withdrawAndRedirect } from '../../importers/publishing/publish-catalogue';
@@ -54,6 +54,36 @@ it('lets only the author edit and delete a review, and keeps the rating current'
 
   expect((await author.sendRequest('DELETE', url)).statusCode).toBe(204);
   expect(await getRating(placeId)).toEqual([null, 0]);
+});
+
+it('sends a removed review back to the moderators when only its rating is edited', async () => {
+  const moderator = await createContributor(backend, { role: 'moderator' });
+  const reviewer = await createContributor(backend);
+  const { id } = (await reviewer.writeReview((await insertPlace(database)).id)).json();
+  const decision = { targetType: 'review', targetId: id, action: 'reject', reason: 'Off topic' };
+  await moderator.sendRequest('POST', '/moderation/decisions', decision);
+
+  const response = await reviewer.sendRequest('PATCH', `/reviews/${id}`, { rating: 2 });
+
+  expect(response.json()).toMatchObject({ status: 'hidden', checkReasons: ['previously_removed'] });
+  expect(await moderator.listItems('/moderation/reviews')).toMatchObject([{ id }]);
+});
+
+it('marks the review of a removed place, and refuses to edit it', async () => {
+  const { id: placeId } = await insertPlace(database);
+  const { id } = (await author.writeReview(placeId)).json();
+  await database
+    .updateTable('places')
+    .set({ status: 'rejected' })
+    .where('id', '=', placeId)
+    .execute();
+
+  const response = await author.sendRequest('PATCH', `/reviews/${id}`, { rating: 2 });
+
+  expect(response.json().error.code).toBe('place_removed');
+  expect(await author.listItems(`/me/reviews?placeId=${placeId}`)).toMatchObject([
+    { rating: 5, isPlaceRemoved: true },
+  ]);
 });
 
 it('keeps one review per user and place, and accepts a repeated id', async () => {

@@ -10,10 +10,12 @@ import { runTransaction } from '../../infrastructure/database/transaction';
 import { enqueueJob } from '../../infrastructure/jobs/jobs.repository';
 import type { ServerDependencies } from '../../server-dependencies';
 import { refreshPlaceStatistics } from '../reviews/place-statistics.service';
+import { assertNotDeleted } from '../tombstones/tombstones.service';
 import { encodeSubmittedTrack } from '../trails/submitted-track';
 import { saveTrail } from '../trails/trail-storage.service';
 import { lockUser } from '../users/users.repository';
 import type { UserRow } from '../users/users.tables';
+import { detectLocale } from './detect-locale';
 import { locatePlace, refreshSearchData } from './place-editing.service';
 import { checkSubmissionJob } from './submission-check.jobs';
 import { attachPhotos } from './submission-photos.repository';
@@ -44,12 +46,14 @@ export async function submitPlace(
   { id = randomUUID(), photoIds, description, gpx, ...fields }: SubmissionInput,
 ): Promise<Submission> {
   const { database, clock } = dependencies;
+  await assertNotDeleted(database, id);
+  const descriptionLocale = await detectLocale(description ?? '', locale);
   const trackData = gpx === undefined ? undefined : await encodeSubmittedTrack(gpx, fields);
   const place = {
     id,
     ...fields,
     ...(await locatePlace(database, { ...fields, trackData })),
-    [locale === 'fr' ? 'descriptionFr' : 'descriptionEn']: description || null,
+    [descriptionLocale === 'fr' ? 'descriptionFr' : 'descriptionEn']: description || null,
     createdAt: clock.getNow(),
   };
 

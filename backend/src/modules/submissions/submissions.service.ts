@@ -14,6 +14,7 @@ import type { ServerDependencies } from '../../server-dependencies';
 import { deletePhotos } from '../photos/photo-deletion.service';
 import type { SigningDependencies } from '../photos/photo-signature';
 import { convertPhotoRow } from '../photos/photos.service';
+import { recordDeletion } from '../tombstones/tombstones.service';
 import { listSubmissionPhotos } from './submission-photos.repository';
 import {
   anonymizeSharedSubmissions,
@@ -105,5 +106,6 @@ export function withdrawSubmission(
       throw new ConflictError('already_published', `submission (${id}) is already published`);
     }
     await deleteSubmissions(transaction, [id]);
+    await recordDeletion(transaction, id);
   });
 }

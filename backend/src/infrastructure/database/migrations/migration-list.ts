@@ -25,6 +25,7 @@ import * as searchBands from './0022-search-bands';
 import * as coveringIndexes from './0023-covering-indexes';
 import * as seasons from './0024-seasons';
 import * as routeDangers from './0026-route-dangers';
+import * as tombstones from './0027-tombstones';
 import * as archiveParts from './0028-archive-parts';
 import * as removals from './0030-removals';
 import * as publishedFiles from './0031-published-files';
@@ -57,6 +58,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0023-covering-indexes': coveringIndexes,
   '0024-seasons': seasons,
   '0026-route-dangers': routeDangers,
+  '0027-tombstones': tombstones,
   '0028-archive-parts': archiveParts,
   '0030-removals': removals,
   '0031-published-files': publishedFiles,
