@@ -82,3 +82,43 @@ test.describe('in dark mode', () => {
     expect(getZoom(page)).toBe(12);
   });
 });
+
+test('follows the position, and grays it once the signal is lost', async ({ page, context }) => {
+  await page.clock.install();
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ longitude: 2, latitude: 47, accuracy: 30 });
+  await page.goto('/map?center=2,47&zoom=16');
+  const dot = page.getByRole('img', { name: 'Your position' });
+  const { y } = await dot.boundingBox();
+  await context.setGeolocation({ longitude: 2, latitude: 47.0005, accuracy: 30 });
+  await expect.poll(async () => y - (await dot.boundingBox()).y).toBeCloseTo(34, -1);
+
+  await context.setGeolocation(null);
+  await page.clock.fastForward(61_000);
+  await expect(page.getByRole('img', { name: 'Your last known position' })).toBeVisible();
+});
+
+test('draws the tiles that failed offline after reconnecting', async ({ page, context }) => {
+  let failureCount = 0;
+  await page.route('**/tiles/**', (route) => route.abort().then(() => failureCount++));
+  await page.goto('/map?center=-3,46.5&zoom=12');
+  await expect.poll(() => failureCount).toBeGreaterThan(5);
+  await context.setOffline(true);
+  await expect(page.getByText(/^Offline/)).toBeVisible();
+  await page.unroute('**/tiles/**');
+  await context.setOffline(false);
+  await expectColorShare(getMap(page), SEA_COLOR, 0.5);
+});
+
+test('a banner that covers the notch leaves no gap above a title', async ({ page, context }) => {
+  const session = await context.newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 47 } });
+  await page.goto('/plan');
+  const title = page.getByRole('heading', { level: 1 });
+  await expect.poll(async () => (await title.boundingBox()).y).toBeGreaterThan(47);
+  const margin = (await title.boundingBox()).y - 47;
+
+  await context.setOffline(true);
+  const { height } = await page.getByRole('alert').boundingBox();
+  await expect.poll(async () => (await title.boundingBox()).y - height).toBeCloseTo(margin, 0);
+});

@@ -31,6 +31,30 @@ it('gives a valid PNG file with dark land, blue water, lighter roads and light t
   expect(lightTile).toEqual(lightTileCopy);
 });
 
+it.each([
+  ['bare land', [244, 240, 228]],
+  ['forest', [194, 217, 178]],
+  ['rock', [226, 221, 211]],
+  ['a glacier', [234, 245, 249]],
+])('darkens %s with the hillshade, and keeps a path light', async (_name, groundRgb) => {
+  const shadowRgb = [44, 62, 58];
+  const hexColors = [0, 0.1, 0.2, 0.3, 0.4].map((opacity) =>
+    Buffer.from(
+      groundRgb.map((value, index) => value + opacity * (shadowRgb[index] - value)),
+    ).toString('hex'),
+  );
+  const lightTile = await encodePixels(['B3342B', ...hexColors], { palette: true });
+
+  const [path, ...slopes] = await sharp(convertToDarkTile(lightTile))
+    .removeAlpha()
+    .grayscale()
+    .raw()
+    .toBuffer();
+
+  expect(path).toBeGreaterThan(160);
+  slopes.slice(1).forEach((gray, index) => expect(gray).toBeLessThan(slopes[index]));
+});
+
 it('refuses a PNG file without a palette', async () => {
   const png = await encodePixels(['F4F0E4'], { palette: false });
   expect(() => convertToDarkTile(png)).toThrow('png has no PLTE chunk');

@@ -4,6 +4,9 @@ import { clampValue } from '../math/clamp-value';
 
 type Rgb = readonly [red: number, green: number, blue: number];
 
+/** Increment it with any change to the colors, so that phones replace their cached dark tiles. */
+export const DARK_PALETTE_VERSION = 2;
+
 const LIGHT_LAND_RGB: Rgb = [244, 240, 228];
 /** Lighter than the app's dark surfaces, so that the controls stand out over the map. */
 export const DARK_LAND_RGB: Rgb = [44, 53, 50];
@@ -15,6 +18,8 @@ const LIGHT_TEXT_LUMA = 60;
 const CONTRAST_EXPONENT = 1.4;
 const ROAD_CONTRAST = 0.3;
 const CHROMA_RATIO = 0.55;
+/** Luma that dark ground loses for each unit that light ground loses to the hillshade. */
+const SHADE_RATIO = 0.32;
 
 /** The PNG signature and the IHDR chunk. */
 const PNG_HEADER_BYTES = 33;
@@ -31,7 +36,25 @@ function normalizeValue(value: number, start: number, end: number): number {
   return clampValue((value - start) / (end - start), 0, 1);
 }
 
-/** Inverts lightness and keeps hue. Roads, which are white or yellow, stay lighter than land. */
+/** Returns 1 for land cover under any hillshade, and 0 for text, water and red or brown lines. */
+function computeGroundWeight(color: Rgb): number {
+  const [red, green, blue] = color;
+  const luma = computeLuma(color);
+  // The hillshade is bluish: this is 0 for bare land under any amount of it.
+  const redness = red - green - 0.12 * luma + 25;
+  // It rises in shadow, where the dense contours of a cliff would otherwise look sunlit.
+  const lineRedness = 10 + 26 * normalizeValue(luma, 215, 150);
+  return (
+    normalizeValue(luma, 105, 140) *
+    normalizeValue(redness, lineRedness, 4) *
+    normalizeValue(blue - green, 10, 4)
+  );
+}
+
+/**
+ * Keeps hue. Ground keeps the order of its lightness, since inverted shadows turn ridges into
+ * valleys. Text and lines are inverted, and roads, which are white or yellow, stay light.
+ */
 function convertToDarkColor(color: Rgb): number[] {
   const [red, , blue] = color;
   const [luma, landLuma] = [computeLuma(color), computeLuma(LIGHT_LAND_RGB)];
@@ -41,8 +64,12 @@ function convertToDarkColor(color: Rgb): number[] {
     normalizeValue(luma, landLuma, LIGHT_TEXT_LUMA) ** CONTRAST_EXPONENT,
     ROAD_CONTRAST * Math.max(whiteness, yellowness),
   );
+  const groundWeight = computeGroundWeight(color) * (1 - Math.max(whiteness, yellowness));
   return ([0, 1, 2] as const).map((index) => {
-    const gray = DARK_LAND_RGB[index] + contrast * (DARK_TEXT_RGB[index] - DARK_LAND_RGB[index]);
+    const lineOffset = contrast * (DARK_TEXT_RGB[index] - DARK_LAND_RGB[index]);
+    const groundOffset = SHADE_RATIO * (luma - landLuma);
+    const gray =
+      DARK_LAND_RGB[index] + groundWeight * groundOffset + (1 - groundWeight) * lineOffset;
     const chroma = color[index] - luma - (LIGHT_LAND_RGB[index] - landLuma);
     return Math.round(clampValue(gray + CHROMA_RATIO * chroma, 0, 255));
   });

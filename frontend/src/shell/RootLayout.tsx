@@ -8,7 +8,6 @@ import {
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect, useMemo } from 'react';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ActiveNavigationBar } from '@/features/navigation/ActiveNavigationBar';
 import { DangerAlertBanner } from '@/features/notifications/DangerAlertBanner';
@@ -22,6 +21,7 @@ import { SessionSync } from '@/services/session/SessionSync';
 import type { Theme } from '@/theme/themes';
 import { useTheme } from '@/theme/useTheme';
 
+import { BelowBannerArea } from './BelowBannerArea';
 import { OfflineBanner } from './OfflineBanner';
 import { renderScreenLayout } from './renderScreenLayout';
 import { SiteSettingsDialog } from './SiteSettingsDialog';
@@ -57,14 +57,13 @@ export function RootLayout(): ReactElement | null {
       <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
       <OfflineBanner />
       <ActiveNavigationBar />
-      {/* Insets are relative to the provider: its children get no top inset under a banner. */}
-      <SafeAreaProvider>
+      <BelowBannerArea>
         <DangerAlertBanner />
-        <SafeAreaProvider>
+        <BelowBannerArea>
           <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout} />
           <ToastHost />
-        </SafeAreaProvider>
-      </SafeAreaProvider>
+        </BelowBannerArea>
+      </BelowBannerArea>
       <SiteSettingsDialog />
       <ReconnectionSync />
       <SessionSync />

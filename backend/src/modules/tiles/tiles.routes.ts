@@ -1,4 +1,4 @@
-import { convertToDarkTile } from '@vadrouille/domain/map/dark-tile';
+import { convertToDarkTile, DARK_PALETTE_VERSION } from '@vadrouille/domain/map/dark-tile';
 import { MAX_TILE_ZOOM, MIN_TILE_ZOOM, TILE_SIZE_PX } from '@vadrouille/domain/tiles/limits';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
@@ -58,13 +58,15 @@ export const registerTileRoutes: RoutePlugin = async (server) => {
         },
       },
       async (request, reply) => {
-        const etag = `"${await tileSource.getVersion()}"`;
+        const isDark = request.query.scheme === 'dark';
+        const paletteSuffix = isDark ? `.dark${DARK_PALETTE_VERSION}` : '';
+        const etag = `"${await tileSource.getVersion()}${paletteSuffix}"`;
         const headers = { ETag: etag, 'Cache-Control': TILE_CACHE_CONTROL };
         if (request.headers['if-none-match']?.includes(etag)) {
           return reply.status(304).headers(headers).send();
         }
         const tile = await tileSource.getTile(request.params, scale);
-        const content = request.query.scheme === 'dark' ? convertToDarkTile(tile) : tile;
+        const content = isDark ? convertToDarkTile(tile) : tile;
         return reply.type('image/png').headers(headers).send(content);
       },
     );

@@ -57,7 +57,8 @@ test('an empty database gives land, sea, lakes, neighbours and town names', asyn
 test('the dark scheme gives the same tile with dark land', async () => {
   const url = getTileUrl(2.4, 47.08, 12);
   const landIndex = (await readTileColors(2.4, 47.08, 12)).indexOf(COLORS.land);
-  const { rawPayload } = await server.inject(`${url}?scheme=dark`);
+  const headers = { 'if-none-match': (await server.inject(url)).headers.etag };
+  const { rawPayload } = await server.inject({ url: `${url}?scheme=dark`, headers });
   const pixels = await sharp(rawPayload).removeAlpha().raw().toBuffer();
   expect([...pixels.subarray(3 * landIndex, 3 * landIndex + 3)]).toEqual(DARK_LAND_RGB);
 });

@@ -2,7 +2,7 @@ import { DARK_LAND_RGB } from '@vadrouille/domain/map/dark-tile';
 import { MAX_TILE_ZOOM, MIN_TILE_ZOOM, TILE_SIZE_PX } from '@vadrouille/domain/tiles/limits';
 import { getTilePathTemplate } from '@vadrouille/domain/tiles/tile';
 import { addProtocol } from 'maplibre-gl';
-import { useEffect, useLayoutEffect } from 'react';
+import { useLayoutEffect } from 'react';
 
 import { useApi } from '@/services/api/useApi';
 import { subscribeToSettledMode } from '@/services/offline/offlineMode';
@@ -39,18 +39,46 @@ export function WebTileLayer({
   );
 
   useLayoutEffect(() => {
-    const [lowestLineId] = map.getLayersOrder();
-    map.addSource(TILES_ID, {
-      type: 'raster',
-      tiles: [`${TILE_PROTOCOLS[scheme]}://${urlTemplate}`],
-      tileSize: TILE_SIZE_PX,
-      minzoom: MIN_TILE_ZOOM,
-      maxzoom: MAX_TILE_ZOOM,
-    });
     const paint = { 'background-color': LAND_COLORS[scheme] };
-    map.addLayer({ id: LAND_ID, type: 'background', paint }, lowestLineId);
-    map.addLayer({ id: TILES_ID, type: 'raster', source: TILES_ID }, lowestLineId);
-    return () => void map.removeLayer(LAND_ID).removeLayer(TILES_ID).removeSource(TILES_ID);
+    map.addLayer({ id: LAND_ID, type: 'background', paint }, map.getLayersOrder()[0]);
+    return () => void map.removeLayer(LAND_ID);
+  }, [map, scheme]);
+
+  useLayoutEffect(() => {
+    /** From the lowest to the highest. */
+    const layerIds: string[] = [];
+    let layerCount = 0;
+
+    function addTileLayer(): void {
+      const id = `${TILES_ID}-${layerCount++}`;
+      map.addSource(id, {
+        type: 'raster',
+        tiles: [`${TILE_PROTOCOLS[scheme]}://${urlTemplate}`],
+        tileSize: TILE_SIZE_PX,
+        minzoom: MIN_TILE_ZOOM,
+        maxzoom: MAX_TILE_ZOOM,
+      });
+      const lowestLineId = map.getLayersOrder()[1 + layerIds.length];
+      map.addLayer({ id, type: 'raster', source: id }, lowestLineId);
+      layerIds.push(id);
+    }
+
+    function removeLowestLayers(count: number): void {
+      for (const id of layerIds.splice(0, count)) map.removeLayer(id).removeSource(id);
+    }
+
+    addTileLayer();
+    // A new layer requests the tiles that failed offline, while the previous one stays under it.
+    // `refreshTiles` would make MapLibre draw a failed tile, which has no texture, and throw.
+    const unsubscribe = subscribeToSettledMode((isOffline) => {
+      if (isOffline) return;
+      addTileLayer();
+      void map.once('idle', () => removeLowestLayers(layerIds.length - 1));
+    });
+    return () => {
+      unsubscribe();
+      removeLowestLayers(layerIds.length);
+    };
   }, [map, urlTemplate, scheme]);
 
   useLayoutEffect(() => {
@@ -59,10 +87,5 @@ export function WebTileLayer({
     return () => subscriptions.forEach((subscription) => subscription.unsubscribe());
   }, [map, onTileLoadingChange]);
 
-  // Requests the tiles that failed while offline.
-  useEffect(
-    () => subscribeToSettledMode((isOffline) => !isOffline && map.refreshTiles(TILES_ID)),
-    [map],
-  );
   return null;
 }
