@@ -14,9 +14,8 @@ import { useAnnouncement } from './useAnnouncement';
 
 interface DeleteAction {
   label: string;
+  /** Called without a confirmation, so the deletion must be undoable. */
   onDelete: () => void;
-  /** Asked first. Omit it when the deletion can be undone. */
-  question?: { title: string; message: string };
 }
 
 export type SheetPage = Pick<SheetProps, 'title' | 'children' | 'footer'>;
@@ -71,11 +70,6 @@ export function TextEntrySheet({
     setConfirmation({ ...t('discard', { returnObjects: true }), onConfirm: onClose });
   }
 
-  function requestDelete({ question, onDelete }: DeleteAction): void {
-    if (!question) return onDelete();
-    setConfirmation({ ...question, confirmLabel: t('actions.delete'), onConfirm: onDelete });
-  }
-
   if (page) return <Sheet visible {...page} onClose={onClose} />;
   return (
     <Sheet visible title={confirmation?.title ?? title} onClose={requestClose}>
@@ -117,7 +111,7 @@ export function TextEntrySheet({
               icon="delete-outline"
               variant="text"
               color="danger"
-              onPress={() => requestDelete(deleteAction)}
+              onPress={deleteAction.onDelete}
             />
           )}
         </View>
