@@ -52,7 +52,7 @@ test.describe('with the service worker', { tag: '@offline' }, () => {
     const [longitude, latitude] = coordinates.at(-2);
     await context.setGeolocation({ longitude, latitude, accuracy: 5 });
     await disconnectAndReload(page);
-    await expect(page.getByText(/one you viewed earlier. You’re on it/)).toBeVisible();
+    await expect(page.getByText(/one saved earlier. You’re on it/)).toBeVisible();
     await expectColorShare(getMap(page), WATER_COLOR, 0.05);
 
     await page.getByRole('tab', { name: /Car|Drive/ }).click();

@@ -76,6 +76,7 @@ test(
     await page.getByRole('tab', { name: 'Stops' }).click();
     await pressButton(page, "Drive to Plage d'Albigny");
     await expect(page.getByText('Leg 4 of 4')).toBeVisible();
+    await pressButton(page, 'Leave today');
     await pressButton(page, 'Start');
     await expect(page.getByText('Offline · guidance continues')).toBeVisible();
   },

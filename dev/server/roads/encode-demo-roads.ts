@@ -6,10 +6,12 @@ import {
 import type { ParsedRecord } from '@vadrouille/backend/importers/sources/source-row';
 import { computeDistanceM, type Coordinates } from '@vadrouille/domain/geo/coordinates';
 import { createSeededRandom } from '@vadrouille/domain/random/seeded-random';
+import { least, pairs } from 'd3-array';
 
 import { interpolatePosition, listJunctions } from './junctions';
 import { createLakePredicate } from './lake-crossing';
 import { type Link, listLinks } from './links';
+import { findRestrictionTags, MOTORWAY_TAGS, MOTORWAY_TOWNS } from './special-roads';
 
 const MAX_STREET_LENGTH_M = 2000;
 const QUAY_LENGTH_M = 80;
@@ -89,7 +91,11 @@ export function encodeDemoRoads(places: readonly ParsedRecord[]): Buffer {
     for (let attempt = 0; attempt < MAX_CURVE_ATTEMPT_COUNT; attempt++) {
       const curve = generateCurve(from, to, 1 + attempt * BEND_GROWTH_PER_ATTEMPT);
       if (!endsInLake && touchesLake(curve)) continue;
-      ways.push({ id: ways.length + 1, tags, nodeIds: curve.map(getNodeId) });
+      ways.push({
+        id: ways.length + 1,
+        tags: { ...tags, ...findRestrictionTags([from, to]) },
+        nodeIds: curve.map(getNodeId),
+      });
       return;
     }
   }
@@ -106,5 +112,9 @@ export function encodeDemoRoads(places: readonly ParsedRecord[]): Buffer {
   for (const junction of junctions) {
     if (junction.pathEnd) addWay(junction, junction.pathEnd, { highway: 'path' });
   }
+  const interchanges = MOTORWAY_TOWNS.flatMap(
+    (town) => least(junctions, (junction) => computeDistanceM(junction, town)) ?? [],
+  );
+  for (const [from, to] of pairs(interchanges)) addWay(from, to, MOTORWAY_TAGS);
   return encodeOsmPbf({ nodes: [...nodes.values()], ways });
 }
