@@ -8,7 +8,7 @@ import { getNavigationSession } from '@/features/navigation/session/navigationSe
 import { presentMissedNotifications } from '@/features/notifications/presentNotifications';
 import { startConnectivityMonitor } from '@/services/connectivity';
 import { defineBackgroundTask } from '@/services/notifications/backgroundTask';
-import { deleteExpiredRoutes } from '@/services/offline/recentRoutes';
+import { startRouteCleanup } from '@/services/offline/recentRoutes';
 import type { AppServices } from '@/services/ServicesContext';
 
 import { App } from './App';
@@ -20,10 +20,7 @@ export function startApp(services: AppServices, children?: ReactNode): void {
   startConnectivityMonitor(services.apiUrl);
   services.crashReporter.startReporting();
   AppState.addEventListener('change', (status) => focusManager.setFocused(status === 'active'));
-  const purgeRoutes = (): void =>
-    void deleteExpiredRoutes().catch((error: Error) => services.crashReporter.reportError(error));
-  purgeRoutes();
-  focusManager.subscribe(purgeRoutes);
+  startRouteCleanup((error) => services.crashReporter.reportError(error));
   // The system can relaunch the app for a position update, without mounting any component.
   getNavigationSession(services);
   defineBackgroundTask(() => presentMissedNotifications(services.apiUrl));

@@ -96,6 +96,24 @@ describeWithRealFiles('OPEN_DATA_DIR', 'routes on real extracts', (openDataDirec
       }
     }
 
+    const getVannesRoute = async (to, query) =>
+      (
+        await backend.server.inject({
+          url: '/route',
+          query: { from: '-2.76,47.657', to, ...query },
+        })
+      ).json();
+    const boedicRoute = await getVannesRoute('-2.7799,47.6148', { mode: 'car' });
+    expect(boedicRoute.destinationObstacle).toBe('water');
+    // The ferry from Séné to Saint-Armel runs in summer only.
+    for (const [date, warnings] of [
+      ['2027-07-15', ['ferry']],
+      ['2027-01-15', []],
+    ]) {
+      const walk = await getVannesRoute('-2.7105,47.585', { mode: 'walk', date });
+      expect(walk.warnings).toEqual(warnings);
+    }
+
     const { Actor } = await import('@valhallajs/valhallajs');
     const graph = await findRoutingGraph(backend.database);
     const graphDirectory = path.join(getGraphsDirectory(backend.storageDirectory), graph.id);

@@ -13,7 +13,13 @@ import { GAP_ICONS, getGapKind } from './routeGaps';
 import { WARNING_STYLES } from './routeWarnings';
 import { TripSummary } from './TripSummary';
 
-export function RouteDetails({ route }: { route: Route }): ReactElement {
+interface RouteDetailsProps {
+  route: Route;
+  /** Shown after the route's own warnings, which matter more. */
+  notices: ReactElement;
+}
+
+export function RouteDetails({ route, notices }: RouteDetailsProps): ReactElement {
   const { t } = useTranslation('directions');
   const { formatDistance, formatElevation } = useFormatters();
   const { gainM, originGapM, destinationGapM } = route;
@@ -45,6 +51,7 @@ export function RouteDetails({ route }: { route: Route }): ReactElement {
           })}
         />
       )}
+      {notices}
       <ListGroup title={t('steps')}>
         {route.maneuvers.map(({ type, instruction, distanceM }, index) => (
           <ListRow

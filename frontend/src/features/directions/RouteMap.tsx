@@ -10,6 +10,7 @@ import { MapMarker } from '@/components/map/MapMarker';
 import type { CameraTarget, MapHandle } from '@/components/map/mapTypes';
 import { MapView } from '@/components/map/MapView';
 import { Pin } from '@/components/map/Pin';
+import { Icon } from '@/components/ui/Icon';
 import { computeTrackBounds } from '@/features/trails/trackBounds';
 import { MAP_COLORS } from '@/theme/mapColors';
 
@@ -47,7 +48,10 @@ export function RouteMap(props: RouteMapProps): ReactElement {
       <RouteLayer destination={destination} route={route} />
       {origin && (
         <MapMarker coordinates={origin} label={t('origin.marker')}>
-          <Pin color={MAP_COLORS.route} diameter={20} />
+          {/* A plain dot would read as the user's position. */}
+          <Pin color={MAP_COLORS.route} diameter={24}>
+            <Icon name="flag" size={14} tint={MAP_COLORS.outline} />
+          </Pin>
         </MapMarker>
       )}
     </MapView>

@@ -83,8 +83,18 @@ export function RoutePreview({
     );
   }
 
+  const routeDate = junction ? route?.date : date;
+  const notices = (
+    <>
+      {junction && <ReusedRouteNotice junction={junction} isOriginPicked={isOriginPicked} />}
+      {routeDate && (routeDate !== today || date) && (
+        <Banner icon="event" message={t('otherDay', { day: formatDate(routeDate, 'longDay') })} />
+      )}
+    </>
+  );
+
   function renderResult(): ReactElement {
-    if (route) return <RouteDetails route={route} />;
+    if (route) return <RouteDetails route={route} notices={notices} />;
     if (origin && isOffline) {
       return (
         <StraightLineNotice
@@ -118,7 +128,6 @@ export function RoutePreview({
     );
   }
 
-  const routeDate = junction ? route?.date : date;
   const isAtOriginPlace =
     origin && originPlace && formatPointQuery(origin) === formatPointQuery(originPlace);
   const footer = (
@@ -166,11 +175,8 @@ export function RoutePreview({
           </View>
           <RouteOptionsButton />
         </View>
-        {junction && <ReusedRouteNotice junction={junction} isOriginPicked={isOriginPicked} />}
-        {routeDate && (routeDate !== today || date) && (
-          <Banner icon="event" message={t('otherDay', { day: formatDate(routeDate, 'longDay') })} />
-        )}
         {renderResult()}
+        {!route && notices}
       </ScrollView>
       {overlay === 'mapApps' && (
         <MapAppsSheet destination={destination} mode={mode} onClose={() => setOverlay(null)} />

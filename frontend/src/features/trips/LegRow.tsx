@@ -29,7 +29,7 @@ async function openLeg(tripId: string, leg: TripLeg): Promise<void> {
   const { to, route } = leg;
   // The car is at the start of the route, which may be far from the stop.
   const start = route?.geometry.coordinates[0];
-  const from = start ? getCoordinates(start) : leg.from;
+  const from = formatPointQuery(start ? getCoordinates(start) : leg.from);
   if (route) {
     await saveRecentRoute({ to }, route).catch(() =>
       showToast({ tone: 'error', message: (t) => t('storage.routeNotSaved') }),
@@ -37,7 +37,7 @@ async function openLeg(tripId: string, leg: TripLeg): Promise<void> {
   }
   router.push({
     pathname: '/trip/[id]/leg',
-    params: { id: tripId, stop: to.id, from: formatPointQuery(from), mode: 'car' },
+    params: { id: tripId, stop: to.id, from, start: from, mode: 'car' },
   });
 }
 

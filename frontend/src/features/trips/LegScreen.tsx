@@ -1,4 +1,5 @@
 import { createPlaceSummary } from '@vadrouille/domain/checklists/saved-place';
+import { pointQuerySchema } from '@vadrouille/domain/geo/geo-query';
 import { findStop, getTravelDate } from '@vadrouille/domain/trips/trip';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -13,15 +14,17 @@ import { MissingTripScreen } from './MissingTripScreen';
 import { getTripHref } from './tripNavigation';
 import { useTrip } from './tripsStore';
 
-/** Directions to the stop whose place id is the route parameter `stop`. */
+/** Directions to the stop whose place id is the parameter `stop`. `start` is where the leg begins. */
 export function LegScreen(): ReactElement {
   const { t } = useTranslation('trips');
-  const params = useLocalSearchParams<{ id: string; stop: string }>();
+  const params = useLocalSearchParams<{ id: string; stop: string; start?: string }>();
   const trip = useTrip(params.id);
   const stop = trip && findStop(trip, params.stop);
   if (!trip || !stop) return <MissingTripScreen />;
 
   const stopIndex = trip.stops.indexOf(stop);
+  const previousPlace = trip.stops[stopIndex - 1]?.place;
+  const start = pointQuerySchema.safeParse(params.start).data;
   const subtitle =
     stopIndex === 0
       ? t('stop.directions')
@@ -29,7 +32,7 @@ export function LegScreen(): ReactElement {
   return (
     <RoutePreview
       destination={createDestination(createPlaceSummary(stop.place))}
-      originPlace={trip.stops[stopIndex - 1]?.place}
+      originPlace={previousPlace && { ...previousPlace, ...start }}
       plannedDate={getFutureDate(getTravelDate(trip, stopIndex))}
       header={
         <ScreenHeader

@@ -120,6 +120,7 @@ it('does not place the user on an offline leg', async () => {
   await screen.findByRole('button', { name: 'Drive to Fort' });
   await pressButton('Drive to Fort');
   expect(await screen.findByText(/It runs 3(\.0)?\skm from the starting point/)).toBeVisible();
+  expect(screen.getByText('From Beach')).toBeVisible();
   expect(screen.queryByText(/You’re on it/)).toBeNull();
 });
 

@@ -63,7 +63,7 @@ export const directions = defineMessages({
       car: 'The road ends short of the place: {{distance}} left on foot, as the crow flies.',
       walk: 'The mapped path ends short of the place: {{distance}} left, as the crow flies.',
       water:
-        'The route ends {{distance}} from the place, with water in between. You may need a boat.',
+        'The route ends {{distance}} from the place, with water in between. You may need a boat, or a long way round.',
       closure: 'The route ends {{distance}} from the place: the way ahead is closed on this date.',
     },
     warnings: {
@@ -172,7 +172,7 @@ export const directions = defineMessages({
       car: 'La route s’arrête avant le lieu\u00A0: il reste {{distance}} à pied, à vol d’oiseau.',
       walk: 'Le chemin connu s’arrête avant le lieu\u00A0: il reste {{distance}} à vol d’oiseau.',
       water:
-        'L’itinéraire s’arrête à {{distance}} du lieu, qui est de l’autre côté de l’eau. Il faudra peut-être un bateau.',
+        'L’itinéraire s’arrête à {{distance}} du lieu, qui est de l’autre côté de l’eau. Il faudra peut-être un bateau, ou un long détour.',
       closure:
         'L’itinéraire s’arrête à {{distance}} du lieu\u00A0: la suite est fermée à cette date.',
     },

@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
 import {
   findRouteJunction,
@@ -18,6 +19,7 @@ import { z } from 'zod';
 import { createSerialQueue } from '../createSerialQueue';
 import { createUuid } from '../createUuid';
 import { deleteTextFile, readTextFile, writeTextFile } from '../files/textFiles';
+import { subscribeToSessionEnd } from '../session/session';
 import { createPersistedStore } from '../storage/createPersistedStore';
 
 export interface RouteEnds {
@@ -83,8 +85,13 @@ export function deleteExpiredRoutes(): Promise<void> {
   });
 }
 
-export function deleteRecentRoutes(): Promise<void> {
-  return enqueueWrite(() => deleteRoutes(() => true));
+/** Deletes expired routes now and at each change of focus, and every route with the account. */
+export function startRouteCleanup(onError: (error: Error) => void): void {
+  deleteExpiredRoutes().catch(onError);
+  focusManager.subscribe(() => void deleteExpiredRoutes().catch(onError));
+  subscribeToSessionEnd(({ cause }) => {
+    if (cause === 'accountDeleted') enqueueWrite(() => deleteRoutes(() => true)).catch(onError);
+  });
 }
 
 function getStart({ geometry }: Route): Coordinates {

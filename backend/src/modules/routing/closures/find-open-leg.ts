@@ -15,6 +15,8 @@ import {
 } from './closed-segments';
 import type { Position, RestrictedSegment } from './restriction-index';
 
+const MIN_REPORTED_DETOUR_S = 120;
+
 interface CheckedLeg {
   leg: ValhallaLeg;
   line: Position[];
@@ -76,7 +78,10 @@ export async function findOpenLeg(
   );
   const best = least(usableAttempts, computeClosedLengthM);
   const entry = best && findEnteredClosure(best.line, best.closedSegments);
-  if (best && !entry) return best === attempts[0] ? best : { ...best, avoidsClosure: true };
+  if (best && !entry) {
+    const detourS = best.leg.summary.time - attempts[0]!.leg.summary.time;
+    return detourS >= MIN_REPORTED_DETOUR_S ? { ...best, avoidsClosure: true } : best;
+  }
   if (best && entry) {
     const to = getCoordinates(best.line[entry.index]!);
     const shortLeg = (await listAttempts(context, { ...query, to })).findLast(

@@ -19,8 +19,14 @@ export interface ValhallaLeg {
   /** A polyline with 6 decimals. */
   shape: string;
   maneuvers: ValhallaManeuver[];
-  /** `length` is in the request's `units`. */
-  summary: { has_toll: boolean; has_ferry: boolean; has_highway: boolean; length: number };
+  /** `length` is in the request's `units`, and `time` in seconds. */
+  summary: {
+    has_toll: boolean;
+    has_ferry: boolean;
+    has_highway: boolean;
+    length: number;
+    time: number;
+  };
 }
 
 export interface MatrixCell {
