@@ -89,6 +89,7 @@ it.each([
   { bbox: '6,45,7,46', bestMonth: String(indexedPlaces[0].bestMonths[0]) },
   { bestMonth: '5' },
   { bestMonth: '7', category: 'beach' },
+  { mildestMonth: '1', q: 'vannes', favorableDate: '2027-07-17,2027-07-18' },
   { mildestMonth: '1', category: 'castle,monument,lake' },
 ])('lists the same places offline as the server, in the same order, for %j', async (query) => {
   const expected = await getAllItems(backend.server, query);

@@ -85,10 +85,9 @@ export function listVicinityByWeather(
 
 function selectInSinglePass(
   criteria: PlaceCriteria,
-  storedScore: RawBuilder<number | null>,
-  range: PlaceRange,
+  range: PlaceRange & { today: string },
 ): RawBuilder<SortedPlaceRow> {
-  const weatherScore = sql`SELECT ${storedScore} FROM place_weather WHERE place_id = id`;
+  const weatherScore = sql`SELECT ${buildStoredScore(range.today)} FROM place_weather WHERE place_id = id`;
   const score = sql<number>`popularity + ${sql.lit(SCORE_WEIGHT)} * coalesce((${weatherScore}), 0)`;
   const options = { table: 'places', columns: SUMMARY_COLUMNS, score, ...range };
   return selectTopRows(options, buildPlaceCondition(criteria));
@@ -161,7 +160,7 @@ export async function listPlacesByWeather(
   const { after, rowCount } = range;
   // Each score group would read every match again.
   if (!topScoreDate && hasCorrelatedCriteria(criteria)) {
-    const selection = selectInSinglePass(criteria, buildStoredScore(range.today), range);
+    const selection = selectInSinglePass(criteria, range);
     return executeSelection(database, selection, { ...range, isPrepared: false });
   }
   const groups = (topScoreDate ? [SCORED_DAY_COUNT] : WEATHER_SCORES)
@@ -184,7 +183,14 @@ export function listPlacesByMildness(
   month: number,
   range: PlaceRange,
 ): Promise<SortedPlaceRow[]> {
-  const selection = selectInSinglePass(criteria, sql`-${buildComfortGapC(month)}`, range);
+  const { after, rowCount } = range;
+  const sortKey = sql`popularity - ${sql.lit(SCORE_WEIGHT)} * ${buildComfortGapC(month)}`;
+  const ranking = sql`
+    SELECT id, ${sortKey} AS sort_key FROM places JOIN place_weather ON place_id = id
+    WHERE ${buildPlaceCondition(criteria)}
+      AND ${after ? sql`(${sortKey}, id) < (${after[0]}::float8, ${after[1]})` : sql`TRUE`}
+    ORDER BY sort_key DESC, id DESC LIMIT ${rowCount}`;
+  const selection = selectRankedPlaces(ranking, rowCount);
   return executeSelection(database, selection, { ...range, isPrepared: false });
 }
 

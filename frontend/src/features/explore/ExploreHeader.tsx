@@ -44,8 +44,7 @@ export function ExploreHeader({ results }: { results: PlaceSearch }): ReactEleme
   // Region cards suggest where to start. The results of a search, or its error, take priority.
   const isBrowsing = search.text === '' && countSheetFilters(search) === 0;
   const hasRegionCards = isBrowsing && !isErrorShown && !isOffline;
-  const hasNoResult = results.rows.length === 0 && !results.isSearching;
-  const hasRecentPlaces = isErrorShown || (isOffline && (isBrowsing || hasNoResult));
+  const hasRecentPlaces = isErrorShown || (isOffline && isBrowsing);
 
   return (
     <View style={styles.header}>
