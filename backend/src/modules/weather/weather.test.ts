@@ -4,8 +4,7 @@ import { listSuitableMonths } from '@vadrouille/domain/climate/month-filter';
 import { createDayOutlook } from '@vadrouille/domain/weather/day-outlook';
 import { computeWeatherScore } from '@vadrouille/domain/weather/favorable-weather';
 import { getEpochDay, listDates } from '@vadrouille/domain/weather/paris-days';
-import { sql } from 'kysely';
-import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 
 import { importGeneratedRun } from '../../../../dev/server/forecast/generated-run';
 import { startFileBackend, startTestBackend } from '../../../../test/backend-fixture';
