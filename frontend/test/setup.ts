@@ -6,6 +6,7 @@ import { useIsServerDown } from '@/services/offline/offlineMode';
 import { dismissAllToasts } from '@/services/toasts';
 
 import { FakeWebSocket } from './FakeWebSocket';
+import { resetPhone } from './phoneMock';
 import { secureItems } from './secureStoreMock';
 import { setDeviceLanguage } from './setDeviceLanguage';
 
@@ -47,7 +48,8 @@ jest.mock('expo-background-task', () => ({
   unregisterTaskAsync: jest.fn(async () => undefined),
 }));
 jest.mock('expo-localization', () => ({ useLocales: jest.fn(), getLocales: jest.fn() }));
-jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn(async () => undefined) }));
+jest.mock('expo-speech', () => require('./phoneMock').expoSpeech);
+jest.mock('@/services/guidance/guidanceModule', () => require('./phoneMock'));
 jest.mock('expo-audio', () => ({
   setAudioModeAsync: jest.fn(async () => undefined),
   setIsAudioActiveAsync: jest.fn(async () => undefined),
@@ -66,6 +68,7 @@ beforeEach(async () => {
   if (storeDirectory.exists) storeDirectory.delete();
   globalThis.WebSocket = FakeWebSocket;
   FakeWebSocket.instances = [];
+  resetPhone();
   secureItems.clear();
   dismissAllToasts();
   onlineManager.setOnline(true);

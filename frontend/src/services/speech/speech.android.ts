@@ -1,0 +1,17 @@
+// expo-speech shuts its engine down for good when Android destroys the activity, while the
+// navigation goes on in its foreground service. The app's own module outlives the activity.
+import type { Locale } from '@vadrouille/domain/i18n/locale';
+
+import { LANGUAGE_TAGS } from '@/i18n/formatters';
+
+import { guidanceModule } from '../guidance/guidanceModule';
+
+export async function prepareSpeech(): Promise<void> {}
+
+export function speakText(text: string, locale: Locale): Promise<void> {
+  return guidanceModule.speakText(text, LANGUAGE_TAGS[locale]);
+}
+
+export function stopSpeech(): Promise<void> {
+  return guidanceModule.stopSpeech();
+}
