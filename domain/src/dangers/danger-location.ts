@@ -1,4 +1,5 @@
 import { computeDistanceM, type Coordinates } from '../geo/coordinates';
+import type { Route } from '../routing/route';
 import { locateOnTrack, type TrackLocation } from '../trails/locate-on-track';
 import { getLengthM, measureTrack } from '../trails/track';
 import { getTrackSegments, type Trail } from '../trails/trail';
@@ -20,4 +21,9 @@ export function isReportablePosition(
 ): boolean {
   const trackOffsetM = trail ? locateOnTrail(trail, position).offsetM : Infinity;
   return Math.min(computeDistanceM(position, place), trackOffsetM) <= DANGER_MAX_PLACE_DISTANCE_M;
+}
+
+export function isAlongRoute(position: Coordinates, { geometry }: Route): boolean {
+  const { offsetM } = locateOnTrack(measureTrack([geometry.coordinates]), position);
+  return offsetM <= DANGER_MAX_PLACE_DISTANCE_M;
 }

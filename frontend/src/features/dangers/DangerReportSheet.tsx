@@ -6,6 +6,7 @@ import {
 } from '@vadrouille/domain/dangers/danger';
 import { DANGER_MAX_PLACE_DISTANCE_M } from '@vadrouille/domain/dangers/limits';
 import type { PlaceSummary } from '@vadrouille/domain/places/place';
+import type { Route } from '@vadrouille/domain/routing/route';
 import type { Trail } from '@vadrouille/domain/trails/trail';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,6 +32,8 @@ import { useDangerPosition } from './useDangerPosition';
 interface DangerReportSheetProps {
   place: Pick<PlaceSummary, 'id' | 'name' | 'lat' | 'lon'>;
   trail?: Trail;
+  /** The route being followed to `place`, anywhere along which the danger may be. */
+  route?: Route;
   /** Offers to report a problem with the listing instead. */
   onListingProblem?: () => void;
   onClose: () => void;
@@ -39,6 +42,7 @@ interface DangerReportSheetProps {
 export function DangerReportSheet({
   place,
   trail,
+  route,
   onListingProblem,
   onClose,
 }: DangerReportSheetProps): ReactElement {
@@ -54,7 +58,10 @@ export function DangerReportSheet({
   const hasDraft = note.trim() !== '' || photoIds.length > 0;
   const picker = usePhotoPicker(photoIds, 1, setPhotoIds);
   // A user who only reports a problem with the listing is not asked for their location.
-  const position = useDangerPosition(place, trail, { isEnabled: type !== null, openedAtMs });
+  const position = useDangerPosition(
+    { place, trail, route },
+    { isEnabled: type !== null, openedAtMs },
+  );
   const mutation = useMutation({
     mutationFn: (report: DangerInput) => enqueueUpload('danger', { placeName: place.name, report }),
     onSuccess: (outcome, { photoId }) => {
@@ -67,6 +74,7 @@ export function DangerReportSheet({
   const validation = dangerInputSchema.safeParse({
     ...position.pin,
     placeId: place.id,
+    isOnRoute: route !== undefined,
     type,
     note,
     photoId: photoIds[0],
@@ -102,11 +110,15 @@ export function DangerReportSheet({
             variant="caption"
             color={['far', 'unknown'].includes(position.status) ? 'danger' : 'textSecondary'}
           >
-            {t(`form.position.${position.status}`, { name: place.name, distance: maxDistance })}
+            {t(
+              `form.position.${route && position.status === 'far' ? 'farFromRoute' : position.status}`,
+              { name: place.name, distance: maxDistance },
+            )}
           </Text>
           <DangerPicker
             place={place}
             trail={trail}
+            route={route}
             value={position.pin}
             onChange={position.pickPosition}
           />

@@ -39,7 +39,7 @@ export function DangerSheet({
   return (
     <Sheet visible={isFocused} title={title} onClose={onClose}>
       <DangerDetails danger={danger} />
-      {hasPlaceLink && (
+      {hasPlaceLink && !danger.isOnRoute && (
         <Button label={t('openPlace', { name: danger.placeName })} onPress={showPlace} />
       )}
       {(danger.isOwn || isModerator) && <ResolveButton dangerId={danger.id} />}

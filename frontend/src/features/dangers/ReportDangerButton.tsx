@@ -6,7 +6,7 @@ import { IconButton } from '@/components/ui/IconButton';
 
 import { DangerReportSheet } from './DangerReportSheet';
 
-/** Reports a danger on the destination of a navigation. */
+/** Reports a danger anywhere along a navigation. */
 export function ReportDangerButton({ plan }: { plan: NavigationPlan }): ReactElement {
   const { t } = useTranslation('dangers');
   const [isOpen, setIsOpen] = useState(false);
@@ -23,6 +23,7 @@ export function ReportDangerButton({ plan }: { plan: NavigationPlan }): ReactEle
         <DangerReportSheet
           place={{ ...destination, id: destination.placeId }}
           trail={plan.kind === 'trail' ? plan.trail : undefined}
+          route={plan.kind === 'route' ? plan.route : undefined}
           onClose={() => setIsOpen(false)}
         />
       )}

@@ -1,15 +1,18 @@
 import { onlineManager } from '@tanstack/react-query';
 import { DANGER_INDEX_PATH } from '@vadrouille/domain/offline/archive-format';
 import { fireEvent, screen } from 'expo-router/testing-library';
-import * as Speech from 'expo-speech';
-import { Vibration } from 'react-native';
 
 import { createArchiveFiles, createPlaceEntry } from '../../../../test/factories/archive-factory';
-import { createFix, createTrailPlan } from '../../../../test/factories/navigation-factory';
+import {
+  createFix,
+  createRoutePlan,
+  createTrailPlan,
+} from '../../../../test/factories/navigation-factory';
 import { createLine } from '../../../../test/factories/trail-factory';
 import { advanceTime } from '../../../test/advanceTime';
 import { createFakeLocationProvider } from '../../../test/createFakeLocationProvider';
 import { createPlaceRoutes, TEST_PLACE } from '../../../test/createPlaceRoutes';
+import { phone } from '../../../test/phoneMock';
 import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 import { storeRegion } from '../../../test/storeRegion';
@@ -21,7 +24,7 @@ import { addOfflineFallback } from '../../services/offline/addOfflineFallback';
 import { hydratePersistedStores } from '../../services/storage/createPersistedStore';
 import { getNavigationSession } from '../navigation/session/navigationSession';
 import { DangerPicker } from './DangerPicker';
-import { fetchPlaceDangers } from './fetchDangers';
+import { fetchAreaDangers, fetchPlaceDangers } from './fetchDangers';
 
 const API_URL = 'https://api.test';
 const DANGERS_PATH = `/places/${TEST_PLACE.id}/dangers`;
@@ -118,7 +121,6 @@ test('far from the place, the user picks the spot, and a retry keeps the time of
 });
 
 test('navigation warns once on the way out and once on the way back, without a screen', async () => {
-  const vibrate = jest.spyOn(Vibration, 'vibrate').mockImplementation(() => undefined);
   const plan = createTrailPlan([
     createLine([
       [0, 0],
@@ -157,11 +159,77 @@ test('navigation warns once on the way out and once on the way back, without a s
   expect(getWarnings()).toEqual([]);
   await emitWalkFixes(1500, 1000);
 
-  const spokenWarnings = Speech.speak.mock.calls
-    .map(([text]) => text)
+  const spokenWarnings = phone.utterances
+    .map(({ text }) => text)
     .filter((text) => text.startsWith('Caution'));
   expect(spokenWarnings).toEqual(Array(2).fill('Caution. Rockfall in 300 metres.'));
-  expect(vibrate).toHaveBeenCalledTimes(2);
+  expect(phone.vibrationCount).toBe(2);
   session.stopNavigation();
   expect(reportError).not.toHaveBeenCalled();
+});
+
+describe('offline guidance', () => {
+  // prettier-ignore
+  const vertices = [[0, 0], [0, 1500]];
+  const PLANS = {
+    route: createRoutePlan(vertices),
+    trail: createTrailPlan([createLine(vertices)]),
+  };
+  const SCREENS = {
+    map: (api) => fetchAreaDangers(api, [5, 44, 7, 46]),
+    place: (api) => fetchPlaceDangers(api, TEST_PLACE.id),
+  };
+  const { lon, lat } = createFix([20, 800]);
+
+  async function viewDangers(screenName, items) {
+    const page = { items, nextCursor: null };
+    stubHttp({ '/dangers': page, [DANGERS_PATH]: page });
+    await SCREENS[screenName](createApiClient(API_URL));
+  }
+
+  async function listOfflineWarnings(kind) {
+    const placeId = '00000000-0000-4000-8000-0000000000f1';
+    const plan = { ...PLANS[kind], destination: { ...PLANS[kind].destination, placeId } };
+    onlineManager.setOnline(false);
+    stubHttp({
+      '/dangers': failWithNetworkError,
+      [`/places/${placeId}/dangers`]: failWithNetworkError,
+    });
+    const locationProvider = createFakeLocationProvider();
+    const session = getNavigationSession({ apiUrl: API_URL, locationProvider });
+    await session.startNavigation(plan);
+    await jest.advanceTimersByTimeAsync(1000);
+    locationProvider.emitFix(createFix([0, 600]));
+    const { dangerWarnings } = session.store.getState().snapshot;
+    session.stopNavigation();
+    return dangerWarnings;
+  }
+
+  test.each([
+    ['route', 'map'],
+    ['route', 'place'],
+    ['trail', 'map'],
+    ['trail', 'place'],
+  ])(
+    'on a %s warns of a danger seen on a %s since a region was saved',
+    async (kind, screenName) => {
+      await storeRegionWithDangers([]);
+      await viewDangers(screenName, [createDanger({ lon, lat })]);
+
+      expect(await listOfflineWarnings(kind)).toMatchObject([
+        { distanceM: expect.closeTo(200, -1) },
+      ]);
+    },
+  );
+
+  test("drops a region's danger once it has been seen to end", async () => {
+    const danger = createDanger({ lon, lat });
+    await storeRegionWithDangers([danger]);
+    expect(await listOfflineWarnings('route')).toHaveLength(1);
+
+    await viewDangers('place', [danger]);
+    await viewDangers('map', []);
+
+    expect(await listOfflineWarnings('route')).toEqual([]);
+  });
 });

@@ -1,36 +1,33 @@
 import { type Danger, dangerSchema } from '@vadrouille/domain/dangers/danger';
-import type { BoundingBox } from '@vadrouille/domain/geo/coordinates';
+import { type BoundingBox, isInBoundingBox } from '@vadrouille/domain/geo/coordinates';
 import { PAGE_LIMIT_MAX } from '@vadrouille/domain/http/pagination';
 import { z } from 'zod';
 
 import type { ApiClient } from '@/services/api/apiClient';
 import { isServerFailure } from '@/services/offline/offlineMode';
-import { createPersistedStore } from '@/services/storage/createPersistedStore';
+
+import {
+  addSeenDangers,
+  findPlaceList,
+  isReportedOnPlace,
+  recordDangers,
+  recordPlaceDangers,
+} from './seenDangers';
 
 const MAX_DANGER_COUNT = 500;
-const MAX_STORED_LIST_COUNT = 30;
 
 export interface DangerList {
   dangers: Danger[];
   /** When the server gave this list. Absent from a reply that has just arrived. */
   savedAt?: string;
+  /** True for a list of only the dangers that the device has seen. */
+  isPartial?: boolean;
 }
 
 const dangerPageSchema = z.object({
   items: z.array(dangerSchema),
   nextCursor: z.string().nullable(),
   savedAt: z.iso.datetime().optional(),
-});
-
-/** The last replies about places, newest first. They can be newer than an offline region. */
-const placeDangersStore = createPersistedStore({
-  name: 'placeDangers',
-  isBackupExcluded: true,
-  version: 1,
-  schema: z.array(
-    z.object({ placeId: z.string(), dangers: z.array(dangerSchema), savedAt: z.iso.datetime() }),
-  ),
-  initialState: [],
 });
 
 async function fetchDangerPages(
@@ -52,40 +49,47 @@ async function fetchDangerPages(
   }
 }
 
-export function fetchAreaDangers(
+/** Without the server, returns the dangers of the offline regions and those already seen. */
+export async function fetchAreaDangers(
   api: ApiClient,
   bbox: BoundingBox,
   signal?: AbortSignal,
 ): Promise<DangerList> {
-  return fetchDangerPages(api, '/dangers', { bbox: bbox.join(), signal });
+  const isInArea = (danger: Danger): boolean => isInBoundingBox(danger, bbox);
+  try {
+    const list = await fetchDangerPages(api, '/dangers', { bbox: bbox.join(), signal });
+    if (list.savedAt !== undefined)
+      return { ...list, dangers: addSeenDangers(list.dangers, isInArea) };
+    const isComplete = list.dangers.length < MAX_DANGER_COUNT;
+    recordDangers(list.dangers, (danger) => isComplete && isInArea(danger));
+    return list;
+  } catch (error) {
+    const dangers = addSeenDangers([], isInArea);
+    if (dangers.length > 0 && isServerFailure(error)) return { dangers, isPartial: true };
+    throw error;
+  }
 }
 
-function storePlaceDangers(placeId: string, list: DangerList): void {
-  // The store outlives the session.
-  const dangers = list.dangers.map((danger) => ({ ...danger, isOwn: false }));
-  const entry = { placeId, dangers, savedAt: new Date().toISOString() };
-  placeDangersStore.update((entries) =>
-    [entry, ...entries.filter((other) => other.placeId !== placeId)].slice(
-      0,
-      MAX_STORED_LIST_COUNT,
-    ),
-  );
-}
-
-/** Without the server, returns the newer of its last reply and an offline region's list. */
+/** Without the server, updates the newer of its last reply and a region's list with those seen. */
 export async function fetchPlaceDangers(
   api: ApiClient,
   placeId: string,
   signal?: AbortSignal,
 ): Promise<DangerList> {
-  const storedList = placeDangersStore.getState().find((entry) => entry.placeId === placeId);
-  try {
-    const list = await fetchDangerPages(api, `/places/${placeId}/dangers`, { signal });
-    if (list.savedAt === undefined) storePlaceDangers(placeId, list);
-    else if (storedList && storedList.savedAt > list.savedAt) return storedList;
+  const storedList = findPlaceList(placeId);
+  const list = await fetchDangerPages(api, `/places/${placeId}/dangers`, { signal }).catch(
+    (error: unknown): DangerList => {
+      if (storedList && isServerFailure(error)) return storedList;
+      throw error;
+    },
+  );
+  if (list.savedAt === undefined) {
+    recordPlaceDangers(placeId, list.dangers);
     return list;
-  } catch (error) {
-    if (storedList && isServerFailure(error)) return storedList;
-    throw error;
   }
+  const { dangers, savedAt } = storedList && storedList.savedAt > list.savedAt ? storedList : list;
+  return {
+    dangers: addSeenDangers(dangers, (danger) => isReportedOnPlace(danger, placeId)),
+    savedAt,
+  };
 }

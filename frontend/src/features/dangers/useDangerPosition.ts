@@ -1,6 +1,7 @@
-import { isReportablePosition } from '@vadrouille/domain/dangers/danger-location';
+import { isAlongRoute, isReportablePosition } from '@vadrouille/domain/dangers/danger-location';
 import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
 import { isAccurateFix } from '@vadrouille/domain/navigation/position-fix';
+import type { Route } from '@vadrouille/domain/routing/route';
 import type { Trail } from '@vadrouille/domain/trails/trail';
 import { useMemo, useState } from 'react';
 
@@ -18,8 +19,7 @@ export interface DangerPosition {
 
 /** Keeps the first usable fix, since the user may walk on while they write. */
 export function useDangerPosition(
-  place: Coordinates,
-  trail: Trail | undefined,
+  { place, trail, route }: { place: Coordinates; trail?: Trail; route?: Route },
   { isEnabled, openedAtMs }: { isEnabled: boolean; openedAtMs: number },
 ): DangerPosition {
   const { fix, status } = useEmergencyFix({ isEnabled });
@@ -35,10 +35,13 @@ export function useDangerPosition(
   }
   const position = pickedPosition ?? devicePosition;
   const { lon, lat } = place;
-  const isReportable = useMemo(
-    () => position !== null && isReportablePosition(position, { lon, lat }, trail),
-    [position, lon, lat, trail],
-  );
+  const isReportable = useMemo(() => {
+    if (!position) return false;
+    if (isReportablePosition(position, { lon, lat }, trail)) return true;
+    // A user who has left the route, as a flood may force them to, reports where they are.
+    const isNearUser = devicePosition !== null && isReportablePosition(position, devicePosition);
+    return route !== undefined && (isNearUser || isAlongRoute(position, route));
+  }, [position, devicePosition, lon, lat, trail, route]);
   if (isReportable) return { pin: position, status: 'ready', pickPosition };
   if (position) return { pin: pickedPosition, status: 'far', pickPosition };
   return { pin: null, status: status === 'locating' ? 'locating' : 'unknown', pickPosition };

@@ -5,7 +5,11 @@ import {
   DANGER_TRAIL_RADIUS_M,
   DANGER_WARNING_THRESHOLDS,
 } from '@vadrouille/domain/dangers/limits';
-import { computeDistanceM, type Coordinates } from '@vadrouille/domain/geo/coordinates';
+import {
+  computeDistanceM,
+  type Coordinates,
+  isInBoundingBox,
+} from '@vadrouille/domain/geo/coordinates';
 import { expandBoundingBox } from '@vadrouille/domain/geo/expand-bounding-box';
 import type { Course } from '@vadrouille/domain/navigation/course';
 import type { NavigationPlan } from '@vadrouille/domain/navigation/navigation-plan';
@@ -17,6 +21,7 @@ import { subscribeToDangerChanges } from '@/services/live/liveMessages';
 import { addOfflineFallback } from '@/services/offline/addOfflineFallback';
 
 import { type DangerList, fetchAreaDangers, fetchPlaceDangers } from './fetchDangers';
+import { addSeenDangers } from './seenDangers';
 
 /** The live connection can be closed while the phone is locked, so the list is also polled. */
 const REFRESH_INTERVAL_MS = 120_000;
@@ -48,16 +53,6 @@ export interface DangerWatch {
   dispose(): void;
 }
 
-function fetchPlanDangers(
-  api: ApiClient,
-  plan: NavigationPlan,
-  signal: AbortSignal,
-): Promise<DangerList> {
-  if (plan.kind === 'trail') return fetchPlaceDangers(api, plan.destination.placeId, signal);
-  const bbox = expandBoundingBox(computeTrackBounds(plan.route.geometry), DANGER_TRAIL_RADIUS_M);
-  return fetchAreaDangers(api, bbox, signal);
-}
-
 /** Keeps the dangers of a navigation up to date, independently of any screen. */
 export function watchDangers({ api, onListChange, onWarning }: DangerWatchOptions): DangerWatch {
   const announcedIds = new Set<string>();
@@ -65,19 +60,32 @@ export function watchDangers({ api, onListChange, onWarning }: DangerWatchOption
   let request: { plan: NavigationPlan; sentAtMs: number; controller: AbortController } | undefined;
 
   function refreshDangers(plan: NavigationPlan): void {
+    const isNewPlan = request?.plan !== plan;
     request?.controller.abort();
     request = { plan, sentAtMs: Date.now(), controller: new AbortController() };
     const { signal } = request.controller;
-    // An offline region must not remove the dangers of a newer list.
-    const client = loadedDangers.length > 0 ? api : addOfflineFallback(api);
-    void fetchPlanDangers(client, plan, signal)
-      // After a failure, the last list stays until the next refresh.
-      .catch(() => null)
-      .then((list) => {
-        if (!list || signal.aborted) return;
-        loadedDangers = list.dangers;
-        onListChange();
-      });
+    const geometry = plan.kind === 'trail' ? plan.trail.track : plan.route.geometry;
+    const bbox = expandBoundingBox(computeTrackBounds(geometry), DANGER_TRAIL_RADIUS_M);
+    const isInArea = (danger: Danger): boolean => isInBoundingBox(danger, bbox);
+    // On a weak network, the request can take longer to fail than the user to reach a danger.
+    if (isNewPlan) loadedDangers = addSeenDangers(loadedDangers, isInArea);
+
+    function applyList(list: DangerList | null): void {
+      if (signal.aborted) return;
+      const isCurrent = list !== null && list.savedAt === undefined && !list.isPartial;
+      loadedDangers = isCurrent
+        ? list.dangers
+        : addSeenDangers([...loadedDangers, ...(list?.dangers ?? [])], isInArea);
+      onListChange();
+    }
+
+    // The online state is not refreshed in the background, where only a request can tell.
+    const client = isNewPlan ? addOfflineFallback(api) : api;
+    const pendingList =
+      plan.kind === 'trail'
+        ? fetchPlaceDangers(client, plan.destination.placeId, signal)
+        : fetchAreaDangers(client, bbox, signal);
+    void pendingList.catch(() => null).then(applyList);
   }
 
   const unsubscribe = subscribeToDangerChanges(() => request && refreshDangers(request.plan));

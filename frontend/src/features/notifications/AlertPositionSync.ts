@@ -1,31 +1,64 @@
-import { useQuery } from '@tanstack/react-query';
-import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
-import { roundAlertPosition } from '@vadrouille/domain/notifications/alert-position';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { computeDistanceM, type Coordinates } from '@vadrouille/domain/geo/coordinates';
+import { expandBoundingBox } from '@vadrouille/domain/geo/expand-bounding-box';
+import {
+  ALERT_RADIUS_M,
+  roundAlertPosition,
+} from '@vadrouille/domain/notifications/alert-position';
+import { useEffect } from 'react';
 
+import { fetchAreaDangers } from '@/features/dangers/fetchDangers';
 import { useUserLocation } from '@/features/location/useUserLocation';
 import { ignoredBodySchema } from '@/services/api/apiClient';
 import { useApi } from '@/services/api/useApi';
-import { useServices } from '@/services/ServicesContext';
+import { usePositionSource } from '@/services/location/positionSource';
 import { useSessionUser } from '@/services/session/session';
 
+import { useUnreadSummary } from './notificationQueries';
+
 const UPDATE_INTERVAL_MS = 5 * 60_000;
-/** Minimum age of the last update for a return to the foreground to send another. */
+/** Minimum age of the last update for a move, or a return to the foreground, to send another. */
 const STALE_TIME_MS = 60_000;
+/** Distance from the last position sent that counts as a move. It exceeds the rounding error. */
+const MOVE_DISTANCE_M = 1000;
 const POSITION_TIMEOUT_MS = 20_000;
 
-/** Sends the rounded position while the app is in the foreground. Mount it only after an opt-in. */
+/** Loads the dangers around `position` at each alert, so that offline guidance knows them. */
+function useAlertedDangers(position: Coordinates | null | undefined): void {
+  const api = useApi();
+  const alertId = useUnreadSummary()?.items.find(({ payload }) => payload.kind === 'danger')?.id;
+  const bbox =
+    position &&
+    expandBoundingBox([position.lon, position.lat, position.lon, position.lat], ALERT_RADIUS_M);
+  useQuery({
+    queryKey: ['alertedDangers', alertId, bbox],
+    queryFn: alertId && bbox ? ({ signal }) => fetchAreaDangers(api, bbox, signal) : skipToken,
+    staleTime: Infinity,
+  });
+}
+
+/** Sends the rounded position while the app is open or navigating. Mount it only after an opt-in. */
 export function AlertPositionSync(): null {
   const api = useApi();
-  const { locationProvider } = useServices();
+  const { store, readFix } = usePositionSource();
   const userId = useSessionUser()?.id;
   const { status } = useUserLocation();
 
-  useQuery({
+  async function readPosition(): Promise<Coordinates> {
+    const { fix } = store.getState();
+    const isRecent = fix && Date.now() - fix.timestampMs < STALE_TIME_MS;
+    return isRecent ? fix : readFix({ timeoutMs: POSITION_TIMEOUT_MS });
+  }
+
+  const {
+    data: sentPosition,
+    dataUpdatedAt,
+    errorUpdatedAt,
+    refetch,
+  } = useQuery({
     queryKey: ['alertPosition', userId],
     queryFn: async ({ signal }): Promise<Coordinates | null> => {
-      const position = await locationProvider
-        .getCurrentPosition({ timeoutMs: POSITION_TIMEOUT_MS })
-        .then(roundAlertPosition, () => null);
+      const position = await readPosition().then(roundAlertPosition, () => null);
       if (position) {
         await api.post('/me/alert-position', ignoredBodySchema, position, { userId, signal });
       }
@@ -37,6 +70,18 @@ export function AlertPositionSync(): null {
     // An opt-out deletes the server's position, so the next opt-in must send one at once.
     gcTime: 0,
   });
+  const attemptedAtMs = Math.max(dataUpdatedAt, errorUpdatedAt);
+  useAlertedDangers(sentPosition);
+
+  useEffect(
+    () =>
+      store.subscribe(({ fix }) => {
+        if (!fix || fix.timestampMs - attemptedAtMs < STALE_TIME_MS) return;
+        if (sentPosition && computeDistanceM(sentPosition, fix) < MOVE_DISTANCE_M) return;
+        void refetch({ cancelRefetch: false });
+      }),
+    [store, sentPosition, attemptedAtMs, refetch],
+  );
 
   return null;
 }

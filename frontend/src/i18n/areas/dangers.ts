@@ -45,6 +45,7 @@ export const dangers = defineMessages({
         locating: 'Finding your position… You can also tap the spot on the map.',
         unknown: 'Your precise position isn’t available. Tap the spot on the map.',
         far: 'Tap the spot on the map, within {{distance}} of {{name}}.',
+        farFromRoute: 'Tap the spot on the map, within {{distance}} of your route.',
         ready: 'This pin will be published, without your name. Tap the map to move it.',
       },
       note: 'Note (optional)',
@@ -102,6 +103,8 @@ export const dangers = defineMessages({
         locating: 'Recherche de votre position… Vous pouvez aussi toucher l’endroit sur la carte.',
         unknown: 'Votre position précise est indisponible. Touchez l’endroit sur la carte.',
         far: 'Touchez l’endroit sur la carte, à moins de {{distance}} de «\u00A0{{name}}\u00A0».',
+        farFromRoute:
+          'Touchez l’endroit sur la carte, à moins de {{distance}} de votre itinéraire.',
         ready: 'Ce repère sera publié, sans votre nom. Touchez la carte pour le déplacer.',
       },
       note: 'Précisions (facultatif)',

@@ -27,18 +27,25 @@ export async function readSavedPlaceDangers(
   return null;
 }
 
-/** A newer region that holds a danger's place, and not the danger, shows that it has ended. */
-export async function readSavedAreaDangers(bbox: BoundingBox): Promise<Page<Danger>> {
+/** A newer region that holds a danger's place or position, and not the danger, shows that it has ended. */
+export async function readSavedAreaDangers(
+  bbox: BoundingBox,
+): Promise<Page<Danger> & { savedAt?: string }> {
   const dangerById = new Map<string, Danger>();
   const coveredPlaceIds = new Set<string>();
+  const coveredBoxes: BoundingBox[] = [];
   for (const region of getRegions()) {
     const index = await readDangerIndex(region);
     for (const danger of index?.dangers ?? []) {
       const isSuperseded =
-        dangerById.has(danger.id) || danger.placeIds.some((id) => coveredPlaceIds.has(id));
+        dangerById.has(danger.id) ||
+        danger.placeIds.some((id) => coveredPlaceIds.has(id)) ||
+        coveredBoxes.some((box) => isInBoundingBox(danger, box));
       if (!isSuperseded && isInBoundingBox(danger, bbox)) dangerById.set(danger.id, danger);
     }
     index?.placeIds.forEach((id) => coveredPlaceIds.add(id));
+    if (index) coveredBoxes.push(region.bbox);
   }
-  return { items: [...dangerById.values()], nextCursor: null };
+  const savedAt = getRegions().at(-1)?.manifest.createdAt;
+  return { items: [...dangerById.values()], nextCursor: null, savedAt };
 }
