@@ -7,6 +7,7 @@ import {
 } from '@vadrouille/domain/geo/coordinates';
 import { createCourse } from '@vadrouille/domain/navigation/course';
 import { getPoseAtDistance } from '@vadrouille/domain/navigation/indexed-line';
+import { wrapDistanceM } from '@vadrouille/domain/navigation/line-distances';
 import type { NavigationPlan } from '@vadrouille/domain/navigation/navigation-plan';
 
 import type { Simulation } from './simulationStore';
@@ -35,7 +36,8 @@ function moveToward(position: Coordinates, target: Coordinates): Coordinates {
 }
 
 export function createMovementSimulator(plan: NavigationPlan, startM: number): MovementSimulator {
-  const { line, mode } = createCourse(plan);
+  const course = createCourse(plan);
+  const { line, mode } = course;
   let distanceM = startM;
   return (position, { movement, speedFactor }) => {
     if (movement === 'pause') return position;
@@ -44,7 +46,7 @@ export function createMovementSimulator(plan: NavigationPlan, startM: number): M
       return moveToward(position, moveOnBearing(point, bearingDeg + 90, STRAY_DISTANCE_M));
     }
     if (computeDistanceM(position, point) > 1) return moveToward(position, point);
-    distanceM += SPEEDS_MPS[mode] * Number(speedFactor);
+    distanceM = wrapDistanceM(course, distanceM + SPEEDS_MPS[mode] * Number(speedFactor));
     return getPoseAtDistance(line, distanceM).point;
   };
 }

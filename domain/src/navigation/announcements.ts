@@ -9,12 +9,14 @@ export type Announcement =
   | { type: 'maneuver_instruction'; maneuver: Maneuver }
   | { type: 'danger'; dangerType: DangerType; distanceM: number }
   | { type: 'off_route'; offRoute: OffRoute }
-  | { type: 'on_route'; remainingDistanceM: number }
-  | { type: 'wrong_way' | 'after_sunset' | 'gps_lost' | 'arrival' };
+  | { type: 'on_route' | 'turned_back'; remainingDistanceM: number }
+  | { type: 'trail_end'; end: NonNullable<NavigationProgress['reachedEnd']> }
+  | { type: 'arrival'; isAtDestination: boolean }
+  | { type: 'wrong_way' | 'after_sunset' | 'gps_lost' | 'tidal_way' };
 
 /** What has been announced already. */
 export interface AnnouncementState {
-  status: 'on_route' | 'off_route' | 'wrong_way' | 'arrival' | null;
+  status: 'on_route' | 'off_route' | 'wrong_way' | 'turned_back' | 'trail_end' | 'arrival' | null;
   /** The last cue: twice its maneuver's index for an alert, and one more for an instruction. */
   cueIndex: number;
   isSunsetAnnounced: boolean;
@@ -46,11 +48,13 @@ function findDueCue(
 function describeStatus(
   progress: NavigationProgress,
 ): (Announcement & { type: AnnouncementState['status'] }) | null {
-  const { offRoute, remainingDistanceM } = progress;
-  if (progress.hasArrived) return { type: 'arrival' };
+  const { offRoute, remainingDistanceM, reachedEnd, isAtDestination } = progress;
+  if (progress.hasArrived) return { type: 'arrival', isAtDestination };
   if (offRoute) return { type: 'off_route', offRoute };
   if (progress.isWrongWay) return { type: 'wrong_way' };
-  return progress.snappedPosition ? { type: 'on_route', remainingDistanceM } : null;
+  if (!progress.snappedPosition) return null;
+  if (reachedEnd) return { type: 'trail_end', end: reachedEnd };
+  return { type: progress.hasTurnedBack ? 'turned_back' : 'on_route', remainingDistanceM };
 }
 
 /** Returns what `progress` makes due, in speaking order, and the state that records it. */

@@ -1,3 +1,4 @@
+import type { Coordinates } from '../geo/coordinates';
 import type { Maneuver, TravelMode } from '../routing/route';
 import type { Series } from '../trails/series';
 import { measureTrack } from '../trails/track';
@@ -5,26 +6,34 @@ import { createIndexedLine, type IndexedLine } from './indexed-line';
 import type { NavigationPlan, RoutePlan } from './navigation-plan';
 import { createTrailCourse } from './trail-course';
 
+/** Cumulative from the start of a course's line. Null when unknown. */
+export interface Effort {
+  durationsS: Series | null;
+  gainsM: Series | null;
+}
+
 /** A plan prepared once for updates. Each series is a function of the distance along `line`. */
 export interface Course {
+  kind: NavigationPlan['kind'];
   mode: TravelMode;
-  /** In the direction of travel. */
+  /** In the planned direction. */
   line: IndexedLine;
   /** The length shown to the user. A trail's `line` is simplified, and so a little shorter. */
   totalDistanceM: number;
   isLoop: boolean;
+  /** The place that a route leads to, which can lie beside its line. Null for a trail. */
+  destination: Coordinates | null;
   /** Empty for a trail. */
   maneuvers: Maneuver[];
   maneuverDistancesM: number[];
-  /** Cumulative. Null when unknown. */
-  durationsS: Series | null;
-  /** Cumulative. Null when unknown. */
-  gainsM: Series | null;
+  effort: Effort;
+  /** The effort of walking the same parts against the line. Null for a route. */
+  reverseEffort: Effort | null;
   /** The distance on the trail's unreversed profile. Null for a route. */
   profileDistancesM: Series | null;
 }
 
-function createRouteCourse({ route }: RoutePlan): Course {
+function createRouteCourse({ route, destination }: RoutePlan): Course {
   const { mode, maneuvers, geometry } = route;
   const line = createIndexedLine([geometry.coordinates]);
   const pointDistancesM = measureTrack([geometry.coordinates])[0]?.distancesM ?? [];
@@ -33,17 +42,22 @@ function createRouteCourse({ route }: RoutePlan): Course {
   );
   let elapsedS = 0;
   return {
+    kind: 'route',
     mode,
     line,
     totalDistanceM: route.distanceM,
     isLoop: false,
+    destination,
     maneuvers,
     maneuverDistancesM,
-    durationsS: {
-      distancesM: [...maneuverDistancesM, line.lengthM],
-      values: [0, ...maneuvers.map(({ durationS }) => (elapsedS += durationS))],
+    effort: {
+      durationsS: {
+        distancesM: [...maneuverDistancesM, line.lengthM],
+        values: [0, ...maneuvers.map(({ durationS }) => (elapsedS += durationS))],
+      },
+      gainsM: null,
     },
-    gainsM: null,
+    reverseEffort: null,
     profileDistancesM: null,
   };
 }

@@ -22,8 +22,8 @@ export interface IndexedLine {
   lengthM: number;
   edges: Edge[];
   edgeStartsM: number[];
-  /** The start of each segment but the first. */
-  gaps: { distanceM: number; end: Coordinates }[];
+  /** Each goes from the last point of a segment to the first point of the next. */
+  gaps: { distanceM: number; start: Coordinates; end: Coordinates }[];
   /** The edges' boxes, in degrees of latitude on both axes. */
   index: Flatbush;
   /** Multiplies a longitude into the index's x. */
@@ -53,8 +53,9 @@ export function createIndexedLine(track: Track): IndexedLine {
       const startM = distancesM[pointIndex] ?? 0;
       const lengthM = (distancesM[pointIndex + 1] ?? startM) - startM;
       if (!end || lengthM === 0) return;
-      if (startM > 0 && edges.at(-1)?.segmentIndex !== segmentIndex) {
-        gaps.push({ distanceM: startM, end: start });
+      const lastEdge = edges.at(-1);
+      if (lastEdge && lastEdge.segmentIndex !== segmentIndex) {
+        gaps.push({ distanceM: startM, start: lastEdge.end, end: start });
       }
       edges.push({ start, end, startM, lengthM, segmentIndex });
     });

@@ -45,14 +45,26 @@ export const WRONG_WAY_RECOVERY_M = 20;
 /** Remaining distance (m) at which the user has arrived. */
 export const ARRIVAL_THRESHOLD_M: Record<TravelMode, number> = { walk: 20, car: 30 };
 
-/** Length (m) of the end of a loop that counts as the approach to its start, until departure. */
-export const LOOP_APPROACH_M = 500;
+/** The same for a loop, whose end is known only as precisely as the fix that joined it. */
+export const LOOP_ARRIVAL_THRESHOLD_M = 40;
 
-/** Progress (m) since joining a loop after which the user has departed. */
-export const LOOP_DEPARTURE_M = 100;
+/** Off a route's line, a user within this distance (m) of the place has arrived. */
+export const DESTINATION_RADIUS_M = 40;
 
-/** Length (m) of the end of a linear trail on which it cannot be joined. */
-export const TRAIL_END_MARGIN_M = 100;
+/** A user who moves faster (m/s) is passing the place. */
+export const MAX_ARRIVAL_SPEED_MPS = 5;
+
+/** A walker at the end of a trail has completed it once they have walked this share of it. */
+export const COMPLETION_SHARE = 0.8;
+
+/** Distance (m) from the point of joining a trail, or from an end, that shows the direction. */
+export const DEPARTURE_DISTANCE_M = 60;
+
+/** Until this distance (m) is walked, a walk has not begun, and may begin elsewhere on the trail. */
+export const MIN_WALK_M = 200;
+
+/** Distance (m) walked back along a trail after which guidance follows the new direction. */
+export const TURN_BACK_M = 300;
 
 /** A maneuver stays the next one until it is this far (m) behind. */
 export const MANEUVER_PASSED_M = 10;

@@ -3,7 +3,7 @@ import { interpolateSeries, type Series } from '../trails/series';
 import { simplifyTrack } from '../trails/simplify-track';
 import { getLengthM, measureTrack, type Track, type TrackPoint } from '../trails/track';
 import { getTrackSegments, type Trail } from '../trails/trail';
-import type { Course } from './course';
+import type { Course, Effort } from './course';
 import { createIndexedLine } from './indexed-line';
 import type { TrailPlan } from './navigation-plan';
 
@@ -40,13 +40,14 @@ function accumulateChanges(profile: Trail['profile'], sign: number, totalM: numb
 function createEffortSeries(
   { trail, isReversed }: TrailPlan,
   profileDistancesM: Series,
-): Pick<Course, 'durationsS' | 'gainsM'> {
+): Pick<Course, 'effort' | 'reverseEffort'> {
   const lengthM = profileDistancesM.distancesM.at(-1) ?? 0;
   const { durationMin, gainM, lossM } = trail;
   if (trail.profile.length === 0 || gainM === null || lossM === null) {
     const durationsS =
       durationMin === null ? null : { distancesM: [0, lengthM], values: [0, durationMin * 60] };
-    return { durationsS, gainsM: null };
+    const effort = { durationsS, gainsM: null };
+    return { effort, reverseEffort: effort };
   }
 
   // A series' distances must ascend, so a reversed trail negates those of the profile.
@@ -61,11 +62,18 @@ function createEffortSeries(
     .map(({ distanceM }) => interpolateSeries(lineDistancesM, direction * distanceM));
   const gainsM = accumulateChanges(profile, 1, isReversed ? lossM : gainM);
   const lossesM = accumulateChanges(profile, -1, isReversed ? gainM : lossM);
-  const durationsS = distancesM.map((distanceM, index) => {
-    const distanceKm = (trail.distanceKm * distanceM) / (lengthM || 1);
-    return computeDurationMin(distanceKm, gainsM[index] ?? 0, lossesM[index] ?? 0) * 60;
-  });
-  return { durationsS: { distancesM, values: durationsS }, gainsM: { distancesM, values: gainsM } };
+
+  function createEffort(risesM: number[], fallsM: number[]): Effort {
+    const durationsS = distancesM.map((distanceM, index) => {
+      const distanceKm = (trail.distanceKm * distanceM) / (lengthM || 1);
+      return computeDurationMin(distanceKm, risesM[index] ?? 0, fallsM[index] ?? 0) * 60;
+    });
+    return {
+      durationsS: { distancesM, values: durationsS },
+      gainsM: { distancesM, values: risesM },
+    };
+  }
+  return { effort: createEffort(gainsM, lossesM), reverseEffort: createEffort(lossesM, gainsM) };
 }
 
 export function createTrailCourse(plan: TrailPlan): Course {
@@ -75,10 +83,12 @@ export function createTrailCourse(plan: TrailPlan): Course {
     values: track.flatMap((points) => points.map((point) => point[2] ?? 0)),
   };
   return {
+    kind: 'trail',
     mode: 'walk',
     line: createIndexedLine(track),
     totalDistanceM: plan.trail.distanceKm * 1000,
     isLoop: plan.trail.isLoop,
+    destination: null,
     maneuvers: [],
     maneuverDistancesM: [],
     profileDistancesM,

@@ -9,8 +9,8 @@ import { UserPositionMarker } from '@/components/map/UserPositionMarker';
 import { DangerMarkers } from '@/features/dangers/DangerMarkers';
 import { RouteLayer } from '@/features/directions/RouteLayer';
 import { computeTrackBounds } from '@/features/trails/trackBounds';
-import { TrackLayer } from '@/features/trails/TrackLayer';
 
+import { FollowedTrackLayer } from './FollowedTrackLayer';
 import type { Guidance } from './session/guidance';
 
 const FOLLOW_ZOOMS = { car: 16, walk: 17, trail: 16 };
@@ -74,7 +74,7 @@ export function NavigationMap({
       {plan.kind === 'route' ? (
         <RouteLayer destination={plan.destination} route={plan.route} />
       ) : (
-        <TrackLayer trail={plan.trail} />
+        <FollowedTrackLayer plan={plan} progress={guidance} />
       )}
       <DangerMarkers dangers={guidance.dangers} />
       {position && !guidance.hasArrived && (

@@ -62,7 +62,7 @@ export function ProgressPanel({
           />
         </View>
       )}
-      {plan.kind === 'route' && position && (
+      {plan.kind === 'route' && position && !guidance.isAtDestination && (
         <ModeSwitch plan={plan} position={position} hasArrived={hasArrived} />
       )}
       {plan.kind === 'trail' &&
@@ -70,7 +70,8 @@ export function ProgressPanel({
         plan.trail.profile.length > 0 &&
         remainingGainM !== null && (
           <TrailProgress
-            plan={plan}
+            trail={plan.trail}
+            isReversed={plan.isReversed !== (guidance.direction === -1)}
             profileDistanceM={guidance.profileDistanceM}
             remainingGainM={remainingGainM}
             dangers={guidance.dangers}

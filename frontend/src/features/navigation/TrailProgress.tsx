@@ -1,6 +1,6 @@
 import type { Danger } from '@vadrouille/domain/dangers/danger';
-import type { TrailPlan } from '@vadrouille/domain/navigation/navigation-plan';
 import type { ElevationProfile } from '@vadrouille/domain/trails/elevation-profile';
+import type { Trail } from '@vadrouille/domain/trails/trail';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -21,9 +21,11 @@ import { MIN_TOUCH_TARGET, spacing } from '@/theme/metrics';
 const MIN_EXPANDED_HEIGHT = 700;
 
 interface TrailProgressProps {
-  /** `plan.trail.profile` must not be empty. */
-  plan: TrailPlan;
-  /** The position on `plan.trail.profile`, or null when unknown. */
+  /** Its profile must not be empty. */
+  trail: Trail;
+  /** True when it is walked from the end of its profile. */
+  isReversed: boolean;
+  /** The position on `trail.profile`, or null when unknown. */
   profileDistanceM: number | null;
   remainingGainM: number;
   dangers: readonly Danger[];
@@ -40,7 +42,8 @@ function reverseProfile(profile: ElevationProfile): ElevationProfile {
 
 /** The climb left, over a profile that reads left to right in the direction of travel. */
 export function TrailProgress({
-  plan: { trail, isReversed },
+  trail,
+  isReversed,
   profileDistanceM,
   remainingGainM,
   dangers,

@@ -23,7 +23,7 @@ export function useInstruction(guidance: Guidance): Instruction {
   const { name } = plan.destination;
 
   if (guidance.hasArrived) {
-    const gapKind = plan.kind === 'route' && getGapKind(plan.route);
+    const gapKind = plan.kind === 'route' && !guidance.isAtDestination && getGapKind(plan.route);
     if (gapKind) {
       const distance = formatDistance(plan.route.destinationGapM / 1000);
       const detail = t(`directions:destinationGap.${gapKind}`, { distance });
@@ -56,6 +56,18 @@ export function useInstruction(guidance: Guidance): Instruction {
       title: t('wrongWay.title'),
       detail: t('wrongWay.advice'),
     };
+  }
+  if (guidance.reachedEnd && plan.kind === 'trail') {
+    const walked = formatDistance(guidance.walkedDistanceM / 1000);
+    return {
+      kind: 'status',
+      icon: 'flag',
+      title: t(`trail.reached.${guidance.reachedEnd}`),
+      detail: t('trail.walked', { walked, total: formatDistance(plan.trail.distanceKm) }),
+    };
+  }
+  if (guidance.hasTurnedBack) {
+    return { kind: 'status', icon: 'hiking', title: t('trail.turnedBack'), detail: name };
   }
   if (nextManeuver) {
     return {

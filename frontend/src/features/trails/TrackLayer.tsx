@@ -1,3 +1,8 @@
+import {
+  type DirectionArrow,
+  listDirectionArrows,
+} from '@vadrouille/domain/navigation/direction-arrows';
+import { createIndexedLine } from '@vadrouille/domain/navigation/indexed-line';
 import { getCoordinates } from '@vadrouille/domain/trails/track';
 import { getTrackSegments, type Trail } from '@vadrouille/domain/trails/trail';
 import { type ReactElement, useMemo } from 'react';
@@ -10,14 +15,28 @@ import { Icon } from '@/components/ui/Icon';
 import { MAP_COLORS } from '@/theme/mapColors';
 import { useTheme } from '@/theme/useTheme';
 
+import { DirectionArrows } from './DirectionArrows';
+
 const PIN_DIAMETER = 26;
+const OVERVIEW_ARROW_COUNT = 8;
 
 interface TrackLayerProps {
   trail: Pick<Trail, 'track' | 'isLoop' | 'isApproximate'>;
+  /** By default, a few are spread over the whole track. */
+  arrows?: DirectionArrow[];
 }
 
-/** Draws a track with its start and end in the parent `MapView`. */
-export function TrackLayer({ trail }: TrackLayerProps): ReactElement {
+/** The pieces of an approximate track are in no particular direction. */
+function listOverviewArrows(track: Trail['track'], isApproximate: boolean): DirectionArrow[] {
+  const segments = getTrackSegments(track);
+  if (isApproximate && segments.length > 1) return [];
+  const line = createIndexedLine(segments);
+  const span = { startM: 0, lengthM: line.lengthM, direction: 1 } as const;
+  return listDirectionArrows({ line, isLoop: false }, span, line.lengthM / OVERVIEW_ARROW_COUNT);
+}
+
+/** Draws a track with its start, end and direction in the parent `MapView`. */
+export function TrackLayer({ trail, arrows }: TrackLayerProps): ReactElement {
   const { t } = useTranslation('trails');
   const { track, isLoop, isApproximate } = trail;
   const isDark = useTheme().scheme === 'dark';
@@ -26,11 +45,16 @@ export function TrackLayer({ trail }: TrackLayerProps): ReactElement {
     () => getTrackSegments(track).map((points) => points.map(getCoordinates)),
     [track],
   );
+  const drawnArrows = useMemo(
+    () => arrows ?? listOverviewArrows(track, isApproximate),
+    [arrows, track, isApproximate],
+  );
   const start = segments[0]?.[0];
   const end = segments.at(-1)?.at(-1);
   return (
     <>
       <MapLine segments={segments} color={color} isDashed={isApproximate} />
+      <DirectionArrows arrows={drawnArrows} />
       {end && !isLoop && (
         <MapMarker coordinates={end} label={t('map.end')}>
           <Pin color={MAP_COLORS.track} diameter={PIN_DIAMETER}>

@@ -58,13 +58,20 @@ export function formatAnnouncement(
       const distance = formatDistance(distanceM);
       return t(distanceM <= DANGER_REACHED_M ? 'dangerHere' : 'dangerAhead', { type, distance });
     }
+    case 'turned_back':
+      return t('trail.turnedBack', { distance: formatDistance(announcement.remainingDistanceM) });
+    case 'trail_end':
+      return t(`trail.${announcement.end}`);
     case 'wrong_way':
       return t('wrongWay');
     case 'after_sunset':
       return t('afterSunset');
+    case 'tidal_way':
+      return t('tidalWay');
     case 'gps_lost':
       return t('gpsLost');
     case 'arrival':
+      if (announcement.isAtDestination) return t('route.arrival');
       return plan.kind === 'route' && plan.route.destinationGapM > OFF_ROUTE_THRESHOLD_M
         ? t('destinationGap', { distance: formatDistance(plan.route.destinationGapM) })
         : t(`${plan.kind}.arrival`);

@@ -3,23 +3,24 @@ import {
   INITIAL_ANNOUNCEMENT_STATE,
   selectAnnouncements,
 } from '@vadrouille/domain/navigation/announcements';
+import type { Checkpoint } from '@vadrouille/domain/navigation/checkpoint';
 import { createCourse } from '@vadrouille/domain/navigation/course';
 import { computeProgress } from '@vadrouille/domain/navigation/navigation-progress';
-import {
-  type Checkpoint,
-  createNavigationState,
-  updateNavigationState,
-} from '@vadrouille/domain/navigation/navigation-state';
 import { isAccurateFix, type PositionFix } from '@vadrouille/domain/navigation/position-fix';
 import {
   GPS_ANNOUNCEMENT_INTERVAL_MS,
   GPS_TIMEOUT_MS,
   OFF_ROUTE_FIX_COUNT,
 } from '@vadrouille/domain/navigation/thresholds';
+import {
+  createNavigationState,
+  updateNavigationState,
+} from '@vadrouille/domain/navigation/update-navigation-state';
 
 import { watchDangers } from '@/features/dangers/watchDangers';
 import type { ApiClient } from '@/services/api/apiClient';
 import { createUuid } from '@/services/createUuid';
+import { retainTimers } from '@/services/guidance/retainTimers';
 
 import type { NavigationSnapshot } from './guidance';
 import { type PlanRecord, saveCheckpoint, savePlan } from './navigationStorage';
@@ -58,10 +59,12 @@ export function createNavigationController(options: ControllerOptions): Navigati
   let announcementState = INITIAL_ANNOUNCEMENT_STATE;
   let position: PositionFix | null = null;
   let lastCheckpoint = { savedAtMs: -Infinity, progressM: 0 };
+  let isTideAnnounced = false;
   let isGpsLost = false;
   let gpsLossAnnouncedAtMs = -Infinity;
   // It repeats, so that the ETA keeps moving while there is no fix.
   let gpsTimer = setInterval(handleGpsLoss, GPS_TIMEOUT_MS);
+  const releaseTimers = retainTimers(onError);
 
   const rerouter = createRerouter({
     api,
@@ -106,6 +109,10 @@ export function createNavigationController(options: ControllerOptions): Navigati
     const selection = selectAnnouncements(course, announcementState, progress);
     announcementState = selection.state;
     selection.announcements.forEach(queueAnnouncement);
+    if (!isTideAnnounced && plan.kind === 'route' && plan.route.warnings.includes('tidal')) {
+      isTideAnnounced = true;
+      queueAnnouncement({ type: 'tidal_way' });
+    }
     saveCheckpointIfDue(nowMs);
     if (plan.kind === 'route' && !isGpsLost) rerouter.handleState(plan, state);
     const nextManeuver = isGpsLost ? null : progress.nextManeuver;
@@ -137,6 +144,7 @@ export function createNavigationController(options: ControllerOptions): Navigati
 
   function dispose(): void {
     clearInterval(gpsTimer);
+    releaseTimers();
     rerouter.cancelRequest();
     dangerWatch.dispose();
   }

@@ -1,11 +1,11 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { formatPointQuery } from '@vadrouille/domain/geo/geo-query';
 import * as Audio from 'expo-audio';
 import { File } from 'expo-file-system';
 import * as Location from 'expo-location';
-import * as Speech from 'expo-speech';
 import * as TaskManager from 'expo-task-manager';
-import { AppState, Platform, Vibration } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { readTextFile, writeTextFile } from '@/services/files/textFiles';
 import { expoLocationProvider } from '@/services/location/expoLocationProvider';
@@ -21,6 +21,7 @@ import {
   createTrailPlan,
 } from '../../../../../test/factories/navigation-factory';
 import { createLine } from '../../../../../test/factories/trail-factory';
+import { pauseBackgroundTimers, phone } from '../../../../test/phoneMock';
 import { replyWithError, stubHttp } from '../../../../test/stubHttp';
 import { getNavigationSession } from './navigationSession';
 
@@ -48,15 +49,17 @@ const trailPlan = createTrailPlan([createLine([[0, 0], [2000, 0], [0, 0]])]);
 
 let mockDevice;
 const reportError = jest.fn();
+const sessions = [];
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2027-06-21T07:00Z') });
-  jest.spyOn(Vibration, 'vibrate').mockImplementation(() => undefined);
+  pauseBackgroundTimers();
   mockDevice = { permission: 'granted', isLocationOn: true, taskOptions: null };
   AppState.currentState = 'active';
 });
 
 afterEach(async () => {
+  for (const session of sessions.splice(0)) session.stopNavigation();
   await jest.advanceTimersByTimeAsync(0);
   jest.clearAllTimers();
   expect(reportError).not.toHaveBeenCalled();
@@ -73,6 +76,7 @@ async function launchSession(routes = {}, locationProvider = expoLocationProvide
     locationProvider,
     crashReporter: { reportError },
   });
+  sessions.push(session);
   await jest.advanceTimersByTimeAsync(0);
   return {
     ...session,
@@ -100,7 +104,7 @@ async function sendFixes(...offsets) {
 }
 
 function listSpokenTexts() {
-  return Speech.speak.mock.calls.map(([text]) => text);
+  return phone.utterances.map(({ text }) => text);
 }
 
 test('guides to arrival with the screen locked, then stops the task and deletes the route', async () => {
@@ -141,6 +145,15 @@ test('sends one request for ten fixes 60 m off the route, and resumes on the new
   ]);
   expect(session.getSnapshot()).toMatchObject({ offRoute: null, isRerouting: false });
   expect((await launchSession()).getSnapshot().plan.route).toEqual(detour);
+});
+
+test('warns once when a new route crosses a tidal way', async () => {
+  const session = await launchSession({ '/route': { ...detour, warnings: ['tidal'] } });
+  await session.startNavigation(routePlan);
+
+  await sendFixes([300, 0], ...Array(10).fill([300, 60]));
+
+  expect(listSpokenTexts().filter((text) => text.includes('high tide'))).toHaveLength(1);
 });
 
 test('keeps the route while offline, and backs off after a refusal', async () => {
@@ -199,7 +212,7 @@ test('alerts off the track in the chosen language and units, and only vibrates w
   const strayingOffsets = [[100, 0], ...Array(4).fill([100, 60])];
 
   await sendFixes(...strayingOffsets);
-  Speech.speak.mock.calls.forEach(([, { onDone }]) => onDone());
+  phone.utterances.forEach(({ onDone }) => onDone?.());
   const isIos = Platform.OS === 'ios';
   expect(Audio.setAudioModeAsync).toHaveBeenCalledTimes(isIos ? 1 : 0);
   expect(Audio.setIsAudioActiveAsync.mock.calls.flat()).toEqual(isIos ? [true, true, false] : []);
@@ -210,10 +223,60 @@ test('alerts off the track in the chosen language and units, and only vibrates w
     'Vous êtes sur le sentier. Il reste 2,4 miles.',
     'Vous avez quitté le sentier. Il est à 200 pieds.',
   ]);
-  expect(Speech.speak.mock.lastCall[1].language).toBe(isIos ? 'fr-FR' : 'fr');
-  expect(Speech.stop).toHaveBeenCalled();
-  expect(Vibration.vibrate).toHaveBeenCalledTimes(2);
+  expect(phone.utterances.at(-1).language).toBe('fr-FR');
+  expect(phone.speechStopCount).toBe(1);
+  expect(phone.vibrationCount).toBe(2);
   expect(session.listRouteRequests()).toHaveLength(0);
+});
+
+describe('with the phone locked', () => {
+  async function startLockedWalk() {
+    const session = await launchSession();
+    await session.startNavigation(routePlan);
+    await session.startNavigation(trailPlan);
+    AppState.currentState = 'background';
+    await sendFixes([0, 0]);
+    return session;
+  }
+
+  test('announces a lost signal, and lets the phone sleep once stopped', async () => {
+    const session = await startLockedWalk();
+
+    await jest.advanceTimersByTimeAsync(20_000);
+    expect(listSpokenTexts().at(-1)).toBe('GPS signal lost.');
+
+    session.stopNavigation();
+    await jest.advanceTimersByTimeAsync(0);
+    expect(phone.headlessTaskCount).toBe(0);
+  });
+
+  test.each(['wasActivityDestroyed', 'isBatterySaverOn'])(
+    'speaks and vibrates when %s',
+    async (condition) => {
+      await startLockedWalk();
+      phone[condition] = true;
+
+      await sendFixes(...Array(3).fill([0, 60]));
+
+      expect(listSpokenTexts().at(-1)).toMatch(/^You have left the trail/);
+      expect(phone.vibrationCount).toBe(1);
+    },
+  );
+});
+
+test('goes on guiding after a return to the start from 250 m', async () => {
+  const session = await launchSession();
+  await session.startNavigation(trailPlan);
+
+  const eastOffsetsM = [0, 50, 100, 150, 200, 250, 200, 150, 100, 50, 0, 50, 100];
+  await sendFixes(...eastOffsetsM.map((eastM) => [eastM, 0]));
+
+  expect(listSpokenTexts()).toEqual([
+    'You are on the trail, with 4 kilometres to go.',
+    'You are back at the start.',
+    'You are on the trail, with 3.9 kilometres to go.',
+  ]);
+  expect(mockDevice.taskOptions).not.toBeNull();
 });
 
 describe('after a restart', () => {
@@ -231,6 +294,24 @@ describe('after a restart', () => {
 
     expect(session.getSnapshot().remainingDistanceM).toBeCloseTo(400, 0);
     expect(Location.startLocationUpdatesAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test('resumes and completes a navigation stored in version 1', async () => {
+    const planId = '00000000-0000-4000-8000-0000000000a1';
+    const record = { id: planId, plan: trailPlan, maneuverLocale: 'en' };
+    const checkpoint = { planId, progressM: 3500, joinedAtM: 0, savedAtMs: Date.now() };
+    const storedState = { version: 1, state: { isMuted: true, checkpoint } };
+    await writeTextFile(PLAN_PATH, JSON.stringify({ version: 1, state: record }));
+    await AsyncStorage.setItem('vadrouille.navigation', JSON.stringify(storedState));
+
+    const session = await launchSession();
+    await sendFixes([400, 0]);
+    expect(session.getSnapshot().remainingDistanceM).toBeCloseTo(400, 0);
+
+    await sendFixes([200, 0], [0, 0]);
+    expect(session.getSnapshot().hasArrived).toBe(true);
+    expect(listSpokenTexts()).toEqual([]);
+    expect(showToast).not.toHaveBeenCalled();
   });
 
   test('shows no turn countdown when its first fix is off the route', async () => {

@@ -1,5 +1,5 @@
+import type { Checkpoint } from '@vadrouille/domain/navigation/checkpoint';
 import type { NavigationPlan } from '@vadrouille/domain/navigation/navigation-plan';
-import type { Checkpoint } from '@vadrouille/domain/navigation/navigation-state';
 import { AppState } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
 

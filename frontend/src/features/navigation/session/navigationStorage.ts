@@ -1,6 +1,10 @@
 import { localeSchema } from '@vadrouille/domain/i18n/locale';
+import {
+  type Checkpoint,
+  checkpointSchema,
+  createCheckpoint,
+} from '@vadrouille/domain/navigation/checkpoint';
 import { navigationPlanSchema } from '@vadrouille/domain/navigation/navigation-plan';
-import { type Checkpoint, checkpointSchema } from '@vadrouille/domain/navigation/navigation-state';
 import { HOUR_MS } from '@vadrouille/domain/units/durations';
 import { z } from 'zod';
 
@@ -26,10 +30,20 @@ export type PlanRecord = z.infer<typeof planRecordSchema>;
 
 const PLAN_FORMAT = { version: 1, schema: planRecordSchema };
 
+const version1Schema = z.looseObject({
+  checkpoint: checkpointSchema.pick({ progressM: true, joinedAtM: true }).loose().nullable(),
+});
+
+function migrateVersion1(storedState: unknown): unknown {
+  const { checkpoint, ...state } = version1Schema.parse(storedState);
+  return { ...state, checkpoint: checkpoint && { ...checkpoint, ...createCheckpoint(checkpoint) } };
+}
+
 const navigationStore = createPersistedStore({
   name: 'navigation',
   isBackupExcluded: true,
-  version: 1,
+  version: 2,
+  migrations: { 1: migrateVersion1 },
   schema: z.object({
     isMuted: z.boolean(),
     checkpoint: checkpointSchema.extend({ planId: z.uuid(), savedAtMs: z.number() }).nullable(),
@@ -57,8 +71,9 @@ export function savePlan(record: PlanRecord): void {
   ).catch(() => showToast({ tone: 'error', message: (t) => t('saveFailed', { ns: 'guidance' }) }));
 }
 
-export function saveCheckpoint(planId: string, { progressM, joinedAtM }: Checkpoint): void {
-  const checkpoint = { planId, progressM, joinedAtM, savedAtMs: Date.now() };
+/** Of `navigationState`, only the fields of a checkpoint are kept, and so no position. */
+export function saveCheckpoint(planId: string, navigationState: Checkpoint): void {
+  const checkpoint = { ...checkpointSchema.parse(navigationState), planId, savedAtMs: Date.now() };
   navigationStore.update((state) => ({ ...state, checkpoint }));
 }
 
