@@ -1,4 +1,5 @@
 import { DANGER_TRAIL_RADIUS_M } from '@vadrouille/domain/dangers/limits';
+import type { BoundingBox } from '@vadrouille/domain/geo/coordinates';
 import { type RawBuilder, sql } from 'kysely';
 
 /** Without `now`, it uses the time of the database. */
@@ -17,12 +18,12 @@ export function selectDangerPlaces(now?: Date): RawBuilder<unknown> {
     WHERE ${isActive}`;
 }
 
-/** Selects `(place_id, content)`, a text that changes whenever the dangers of that place do. */
-export function selectDangerContents(): RawBuilder<unknown> {
-  return sql`
-    SELECT links.place_id, string_agg(
-      ROW(id, type, note, note_check_reasons, photo_id, lat, lon, expires_at)::text, '' ORDER BY id
-    ) AS content
-    FROM (${selectDangerPlaces()}) AS links JOIN dangers ON id = danger_id
-    GROUP BY links.place_id`;
+export function buildAreaCondition([
+  minLon,
+  minLat,
+  maxLon,
+  maxLat,
+]: BoundingBox): RawBuilder<boolean> {
+  return sql`(dangers.lon BETWEEN ${minLon} AND ${maxLon}
+    AND dangers.lat BETWEEN ${minLat} AND ${maxLat})`;
 }

@@ -16,7 +16,11 @@ import { applyCreationRange } from '../../infrastructure/database/creation-order
 import type { Database } from '../../infrastructure/database/database';
 import type { Tables } from '../../infrastructure/database/tables';
 import { buildAuthorColumn } from '../votes/votes.repository';
-import { buildActiveDangerCondition, selectDangerPlaces } from './danger-conditions.repository';
+import {
+  buildActiveDangerCondition,
+  buildAreaCondition,
+  selectDangerPlaces,
+} from './danger-conditions.repository';
 import type { DangersTable } from './dangers.tables';
 
 export interface DangerRow
@@ -83,12 +87,7 @@ export function listActiveDangers(
       SELECT danger_id FROM (${selectDangerPlaces(now)}) AS links WHERE place_id = ${placeId}
     )`);
   }
-  if (bbox) {
-    const [minLon, minLat, maxLon, maxLat] = bbox;
-    selection = selection
-      .where((builder) => builder.between('dangers.lon', minLon, maxLon))
-      .where((builder) => builder.between('dangers.lat', minLat, maxLat));
-  }
+  if (bbox) selection = selection.where(buildAreaCondition(bbox));
   return applyCreationRange(selection, ['dangers.createdAt', 'dangers.id'], range).execute();
 }
 
@@ -118,10 +117,10 @@ export async function listActiveDangerIds(
   return rows.map(({ id }) => id);
 }
 
-/** Lists the active dangers that `placeIds` show, newest first, each with those that show it. */
-export function listDangersOfPlaces(
+/** Lists the active dangers that `placeIds` show or `bbox` contains, with those of `placeIds`. */
+export function listRegionDangers(
   database: Database,
-  placeIds: readonly string[],
+  { placeIds, bbox }: { placeIds: readonly string[]; bbox?: BoundingBox },
   now: Date,
 ): Promise<(DangerRow & { placeIds: string[] })[]> {
   const links = sql<{ dangerId: string; placeIds: string[] }>`(
@@ -129,9 +128,13 @@ export function listDangersOfPlaces(
     WHERE place_id = ANY(${placeIds}) GROUP BY danger_id
   )`;
   return selectActiveDangers(database, now)
-    .innerJoin(links.as('links'), 'links.dangerId', 'dangers.id')
-    .select('links.placeIds')
+    .leftJoin(links.as('links'), 'links.dangerId', 'dangers.id')
+    .select(sql<string[]>`coalesce(links.place_ids, '{}')`.as('placeIds'))
+    .where(
+      sql<boolean>`(links.danger_id IS NOT NULL OR ${bbox ? buildAreaCondition(bbox) : false})`,
+    )
     .orderBy('dangers.createdAt', 'desc')
+    .orderBy('dangers.id')
     .execute();
 }
 

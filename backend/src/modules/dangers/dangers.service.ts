@@ -1,5 +1,6 @@
 import type { Danger } from '@vadrouille/domain/dangers/danger';
 import type { ModeratedDanger } from '@vadrouille/domain/dangers/moderated-danger';
+import type { BoundingBox } from '@vadrouille/domain/geo/coordinates';
 import type { Page, PageQuery } from '@vadrouille/domain/http/pagination';
 import type { DangerIndex } from '@vadrouille/domain/offline/archive-format';
 
@@ -20,7 +21,7 @@ import {
   type DangerFilter,
   type DangerRow,
   listActiveDangers,
-  listDangersOfPlaces,
+  listRegionDangers,
   lockDanger,
   updateDanger,
 } from './dangers.repository';
@@ -64,9 +65,10 @@ export async function listModeratedDangers(
 export async function readDangerIndex(
   { database, clock }: Dependencies,
   placeIds: string[],
+  bbox?: BoundingBox,
 ): Promise<DangerIndex> {
   const now = clock.getNow();
-  const rows = await listDangersOfPlaces(database, placeIds, now);
+  const rows = await listRegionDangers(database, { placeIds, bbox }, now);
   const dangers = rows.map((row) => ({ ...convertDangerRow(row, now), placeIds: row.placeIds }));
   return { placeIds, dangers };
 }

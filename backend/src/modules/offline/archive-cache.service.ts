@@ -1,5 +1,7 @@
 import { hash } from 'node:crypto';
 
+import type { Danger } from '@vadrouille/domain/dangers/danger';
+import type { BoundingBox } from '@vadrouille/domain/geo/coordinates';
 import { ARCHIVE_FORMAT_VERSION } from '@vadrouille/domain/offline/archive-format';
 import { BUILD_IDLE_TIMEOUT_MS } from '@vadrouille/domain/offline/limits';
 import { HOUR_MS } from '@vadrouille/domain/units/durations';
@@ -8,6 +10,7 @@ import { getParisDate } from '@vadrouille/domain/weather/paris-days';
 import type { Clock } from '../../infrastructure/clock';
 import { runTransaction } from '../../infrastructure/database/transaction';
 import type { ServerDependencies } from '../../server-dependencies';
+import { readDangerIndex } from '../dangers/dangers.service';
 import { listHeldRuns } from '../forecast/forecast.repository';
 import { deleteDiscardedParts } from './archive-files.service';
 import { updateParts } from './archive-parts.repository';
@@ -18,9 +21,14 @@ import {
   updateArchive,
 } from './archives.repository';
 import type { ArchiveRow } from './offline.tables';
-import { readContentHash, type RegionPlaceRow } from './region-places.repository';
+import { listRegionPlaces, readContentHash, type RegionPlaceRow } from './region-places.repository';
 
 type Dependencies = Pick<ServerDependencies, 'database' | 'objectStorage' | 'clock'>;
+
+interface RegionContent {
+  places: RegionPlaceRow[];
+  dangers: Danger[];
+}
 
 const CACHE_MAX_BYTES = 10_000_000_000;
 const CACHE_IDLE_TIMEOUT_MS = 24 * HOUR_MS;
@@ -30,14 +38,24 @@ export function getBuildIdleCutoff(clock: Clock): Date {
   return new Date(clock.getNow().getTime() - BUILD_IDLE_TIMEOUT_MS);
 }
 
-/** Returns a hash of the inputs of a build: the map, the places and the weather. */
+export async function readRegionContent(
+  dependencies: ServerDependencies,
+  bbox: BoundingBox,
+): Promise<RegionContent> {
+  const places = await listRegionPlaces(dependencies.database, bbox);
+  const placeIds = places.map(({ id }) => id);
+  const { dangers } = await readDangerIndex(dependencies, placeIds, bbox);
+  return { places, dangers };
+}
+
+/** Returns a hash of the inputs of a build: the map, the region's content and the weather. */
 export async function readDataVersion(
   { database, clock }: Dependencies,
   mapVersion: string,
-  places: readonly RegionPlaceRow[],
+  content: RegionContent,
 ): Promise<string> {
   const weatherVersion = [getParisDate(clock.getNow()), await listHeldRuns(database)];
-  const inputs = [ARCHIVE_FORMAT_VERSION, mapVersion, places, weatherVersion];
+  const inputs = [ARCHIVE_FORMAT_VERSION, mapVersion, content, weatherVersion];
   return hash('sha256', JSON.stringify(inputs), 'base64url');
 }
 

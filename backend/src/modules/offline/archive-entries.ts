@@ -85,7 +85,7 @@ export async function* generateContentEntries(
   yield createJsonEntry(PLACE_INDEX_PATH, index);
 
   // The content hash does not cover a danger that has appeared since `createdAt`.
-  const dangerIndex = await readDangerIndex(dependencies, [...placeIds]);
+  const dangerIndex = await readDangerIndex(dependencies, [...placeIds], bbox);
   const dangers = dangerIndex.dangers.filter(({ id }) => dangerIds.includes(id));
   yield createJsonEntry(DANGER_INDEX_PATH, { ...dangerIndex, dangers });
 

@@ -20,6 +20,7 @@ const backend = await startFileBackend();
 const { server, database } = backend;
 const {
   buildArchive,
+  downloadEntries,
   getStatusCode,
   listArchiveFiles,
   readStoredText,
@@ -71,6 +72,14 @@ it.each([
   const headers = { range: 'bytes=100-', 'if-range': etag };
   expect((await server.inject({ url, headers })).statusCode).toBe(206);
   expect((await buildArchive()).id).not.toBe(id);
+});
+
+it("holds a danger of its box that is on no place's page", async () => {
+  await updateRows('dangers', { isOnRoute: true })();
+
+  const entries = await downloadEntries(await buildArchive());
+
+  expect(JSON.parse(entries['dangers.json']).dangers).toMatchObject([{ note: NOTE, placeIds: [] }]);
 });
 
 const WITHDRAWALS = [

@@ -12,6 +12,7 @@ import {
   getBuildIdleCutoff,
   purgeWithdrawnContent,
   readDataVersion,
+  readRegionContent,
 } from './archive-cache.service';
 import { openArchiveStream } from './archive-files.service';
 import { updateParts } from './archive-parts.repository';
@@ -27,7 +28,6 @@ import {
 import { createBusyError, type EstimateArchive } from './estimate.service';
 import { enqueueBuildStep } from './offline.jobs';
 import type { ArchiveRow } from './offline.tables';
-import { listRegionPlaces } from './region-places.repository';
 
 const MAX_PENDING_BUILD_COUNT = 50;
 const MAX_PENDING_BUILD_COUNT_PER_CLIENT = 3;
@@ -73,8 +73,8 @@ export async function requestArchive(
     const message = `The estimated size of bbox (${sizeBytes} bytes) exceeds ${MAX_REGION_BYTES} bytes`;
     throw new HttpError(422, 'region_too_large', message);
   }
-  const places = await listRegionPlaces(database, request.bbox);
-  const dataVersion = await readDataVersion(dependencies, await tileSource.getVersion(), places);
+  const content = await readRegionContent(dependencies, request.bbox);
+  const dataVersion = await readDataVersion(dependencies, await tileSource.getVersion(), content);
   const clientHash = computeHmac(authSecret, 'offline archive', clientKey);
   const usedAt = clock.getNow();
 

@@ -2,7 +2,6 @@ import type { BoundingBox } from '@vadrouille/domain/geo/coordinates';
 import { type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/database';
-import { selectDangerContents } from '../dangers/danger-conditions.repository';
 import { buildPlaceCondition } from '../places/place-conditions.repository';
 import type { PlaceRow } from '../places/places.repository';
 import { IS_LESSER_KNOWN } from '../places/planning-conditions.repository';
@@ -16,7 +15,7 @@ export interface RegionPlaceRow extends Pick<
   departmentCode: string | null;
   suitsChildren: boolean;
   isLesserKnown: boolean;
-  /** Changes with the place's texts, authors and active dangers. */
+  /** Changes with the place's texts, cover photo and authors. */
   contentHash: string;
 }
 
@@ -36,10 +35,9 @@ export async function listRegionPlaces(
     SELECT places.id, photos.id AS cover_photo_id, trail, rating_avg, rating_count, department_code,
       (${SUITS_CHILDREN}) IS TRUE AS suits_children,
       (${IS_LESSER_KNOWN}) IS TRUE AS is_lesser_known,
-      md5(ROW(${PLACE_CONTENT}, ${PHOTO_CONTENT}, danger_contents.content)::text) AS content_hash
+      md5(ROW(${PLACE_CONTENT}, ${PHOTO_CONTENT})::text) AS content_hash
     FROM places
     LEFT JOIN photos ON photos.id = places.cover_photo_id AND photos.status = 'visible'
-    LEFT JOIN (${selectDangerContents()}) AS danger_contents ON danger_contents.place_id = places.id
     WHERE ${buildPlaceCondition({})} AND places.id IN (
       SELECT id FROM places WHERE ${buildPlaceCondition({ bbox })}
       UNION SELECT place_id FROM trails

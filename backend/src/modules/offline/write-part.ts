@@ -6,8 +6,7 @@ import { sum } from 'd3-array';
 import type { Updateable } from 'kysely';
 
 import type { ServerDependencies } from '../../server-dependencies';
-import { readDangerIndex } from '../dangers/dangers.service';
-import { readDataVersion } from './archive-cache.service';
+import { readDataVersion, readRegionContent } from './archive-cache.service';
 import {
   countContentEntries,
   generateContentEntries,
@@ -18,7 +17,7 @@ import { listParts, readCentralHeaders } from './archive-parts.repository';
 import { updateArchive } from './archives.repository';
 import { acquireTileSource, releaseTileSource } from './build-tile-sources';
 import type { ArchiveRow, OfflineArchivePartsTable, OfflineArchivesTable } from './offline.tables';
-import { listRegionPlaces, readContentHash } from './region-places.repository';
+import { readContentHash } from './region-places.repository';
 import { storeZipPart, type ZipEntry, type ZipPartOptions } from './store-zip';
 
 /** A part ends with the first metatile after this time. It is below the shutdown timeout. */
@@ -97,14 +96,13 @@ async function writeContentPart(
   const { id, bbox, scale, mapVersion } = attempt;
   const { startOffset } = options;
   const createdAt = clock.getNow();
-  const places = await listRegionPlaces(database, bbox);
+  const { places, dangers } = await readRegionContent(dependencies, bbox);
   const placeIds = places.map((place) => place.id);
   const photoIds = places.flatMap(({ coverPhotoId }) => coverPhotoId ?? []);
-  const { dangers } = await readDangerIndex(dependencies, placeIds);
   const archivedIds = { placeIds, photoIds, dangerIds: dangers.map((danger) => danger.id) };
   // Both hashes precede the content, so a change during the build invalidates the archive.
   const contentHash = await readContentHash(database, archivedIds);
-  const dataVersion = await readDataVersion(dependencies, mapVersion ?? '', places);
+  const dataVersion = await readDataVersion(dependencies, mapVersion ?? '', { places, dangers });
 
   const content = { bbox, scale, places, dangerIds: archivedIds.dangerIds, createdAt };
   const entryCount = countContentEntries(content);
