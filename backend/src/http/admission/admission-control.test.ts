@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import http from 'node:http';
+import { connect } from 'node:net';
 import { PassThrough } from 'node:stream';
 
 import { UPLOAD_MAX_BYTES } from '@vadrouille/domain/photos/photo';
@@ -119,5 +120,21 @@ it("sheds the uploads beyond a user's share of memory before their bodies are re
   expect((await otherUser.uploadPhoto()).statusCode).toBe(201);
   for (const request of requests) request.destroy();
   await waitUntil(() => backend.responses.every(({ destroyed }) => destroyed));
+  expect((await user.uploadPhoto()).statusCode).toBe(201);
+});
+
+it('releases the memory of pipelined uploads whose connection ends', async () => {
+  const backend = await startBlockingBackend();
+  const [user] = await createContributors(backend, 1);
+  const uploadCount = MAX_UPLOAD_BUFFER_BYTES / 2 / UPLOAD_MAX_BYTES;
+  const headers = `Host: a\r\nAuthorization: Bearer ${user.token}\r\nTransfer-Encoding: chunked`;
+  const socket = connect(Number(new URL(backend.origin).port), '127.0.0.1');
+  socket.write('GET /download HTTP/1.1\r\nHost: a\r\n\r\n');
+  socket.write(`POST /photos HTTP/1.1\r\n${headers}\r\n\r\n0\r\n\r\n`.repeat(uploadCount));
+  await waitUntil(() => backend.responses[uploadCount]?.writableEnded);
+
+  socket.destroy();
+  await once(backend.responses[0], 'close');
+
   expect((await user.uploadPhoto()).statusCode).toBe(201);
 });

@@ -42,8 +42,9 @@ class Admission implements ScheduledRequest {
     if (this.state === 'released') return;
     this.state = 'running';
     this.timer = setInterval(() => {
-      const isReceiving = this.request.raw.complete === false;
-      if (isReceiving || this.isClosed || this.state === 'handled') this.release();
+      const { raw, socket } = this.request;
+      const isReceiving = raw.complete === false;
+      if (isReceiving || socket.destroyed || this.state === 'handled') this.release();
     }, CLIENT_WAIT_TIMEOUT_MS).unref();
     queueMicrotask(this.continueRequest);
   }
@@ -76,7 +77,7 @@ export function registerAdmissionControl(server: FastifyInstance): void {
 
   server.addHook('onRequest', (request, reply, done) => {
     // The client disconnected during authentication, so no `close` event would follow.
-    if (reply.raw.destroyed) return;
+    if (request.socket.destroyed) return;
     const clientKey = getClientKey(request);
     const admission: Admission = new Admission(request, done, () =>
       scheduler.removeRequest(clientKey, admission),

@@ -12,11 +12,20 @@ export const CPU_SHARE = 0.2;
 
 /** Parsing a request and logging its reply are outside the measurement. */
 const BASE_COST_MS = 0.2;
+/** Replaces a measurement, which would charge a waiting request for the work of others. */
+const IO_BOUND_COST_MS = 1;
 /** A measurement can include unrelated work, such as a job or the loading of a module. */
 const MAX_COST_MS = 100;
 
-/** A request that has waited this long ignores the CPU budget, so a shared address is not starved. */
-export const MAX_THROTTLE_DELAY_MS = 1000;
+/**
+ * A request is throttled for at most this multiple of its client's mean cost. That holds 20 connections
+ * to `CPU_SHARE`, and adds little latency for the users of a shared address, whom no delay slows down.
+ */
+export const THROTTLE_DELAY_FACTOR = 100;
+const MAX_THROTTLE_DELAY_MS = 2000;
+
+/** The weight of the latest request in the moving average of a client's costs. */
+const COST_SMOOTHING_FACTOR = 0.1;
 
 /** The only request of a route ignores the CPU budget while its client uses this few routes. */
 const UNTHROTTLED_ROUTE_COUNT = 4;
@@ -33,6 +42,10 @@ interface RouteCounts {
   runningCount: number;
 }
 
+function getFixedCostMs({ isIoBound }: ScheduledRequest): number {
+  return isIoBound ? IO_BOUND_COST_MS : BASE_COST_MS;
+}
+
 /** The waiting and running requests of one client. Those of one route start in order of arrival. */
 export class ClientQueue {
   private readonly arrivalTimesMs = new Map<ScheduledRequest, number>();
@@ -40,6 +53,7 @@ export class ClientQueue {
   private readonly countsByRoute = new Map<string, RouteCounts>();
   private budgetMs = CPU_BURST_MS;
   private budgetTimeMs = performance.now();
+  private meanCostMs = BASE_COST_MS;
   private throttleTimer: NodeJS.Timeout | undefined;
 
   constructor(
@@ -63,9 +77,14 @@ export class ClientQueue {
   removeRequest(request: ScheduledRequest): void {
     const counts = this.countsByRoute.get(request.routeKey)!;
     if (--counts.requestCount === 0) this.countsByRoute.delete(request.routeKey);
-    if (!this.arrivalTimesMs.delete(request)) counts.runningCount--;
-    this.updateBudget(Math.min(this.measurements.get(request)?.() ?? 0, MAX_COST_MS));
-    this.measurements.delete(request);
+    if (!this.arrivalTimesMs.delete(request)) {
+      counts.runningCount--;
+      const measuredMs = Math.min(this.measurements.get(request)?.() ?? 0, MAX_COST_MS);
+      this.measurements.delete(request);
+      this.updateBudget(measuredMs);
+      const costMs = getFixedCostMs(request) + measuredMs;
+      this.meanCostMs += COST_SMOOTHING_FACTOR * (costMs - this.meanCostMs);
+    }
     this.startRequests();
   }
 
@@ -76,13 +95,12 @@ export class ClientQueue {
     this.budgetTimeMs = nowMs;
   }
 
-  private isThrottled({ requestCount }: RouteCounts, arrivalTimeMs: number): boolean {
-    return (
-      this.budgetMs <= 0 &&
-      (requestCount > 1 || this.countsByRoute.size > UNTHROTTLED_ROUTE_COUNT) &&
-      this.budgetTimeMs - arrivalTimeMs < MAX_THROTTLE_DELAY_MS &&
-      this.isServerShared()
-    );
+  /** Returns how much longer a request must wait for the CPU budget. It may start at 0 or less. */
+  private computeThrottleDelayMs({ requestCount }: RouteCounts, arrivalTimeMs: number): number {
+    const isConcurrent = requestCount > 1 || this.countsByRoute.size > UNTHROTTLED_ROUTE_COUNT;
+    if (this.budgetMs >= 0 || !isConcurrent || !this.isServerShared()) return 0;
+    const maxDelayMs = Math.min(THROTTLE_DELAY_FACTOR * this.meanCostMs, MAX_THROTTLE_DELAY_MS);
+    return Math.min(-this.budgetMs / CPU_SHARE, arrivalTimeMs + maxDelayMs - this.budgetTimeMs);
   }
 
   private startRequests(): void {
@@ -93,15 +111,14 @@ export class ClientQueue {
       const counts = this.countsByRoute.get(request.routeKey)!;
       const maxConcurrency = request.isIoBound ? IO_BOUND_MAX_CONCURRENCY : MAX_CONCURRENCY;
       if (counts.runningCount >= maxConcurrency) continue;
-      if (this.isThrottled(counts, arrivalTimeMs)) {
-        const delayMs = Math.floor(-this.budgetMs / CPU_SHARE) + 1;
-        this.throttleTimer ??= setTimeout(() => this.startRequests(), delayMs);
+      const delayMs = this.computeThrottleDelayMs(counts, arrivalTimeMs);
+      if (delayMs > 0) {
+        this.throttleTimer ??= setTimeout(() => this.startRequests(), Math.ceil(delayMs));
         continue;
       }
       this.arrivalTimesMs.delete(request);
       counts.runningCount++;
-      this.updateBudget(BASE_COST_MS);
-      // A request that mostly waits would be charged for the work of those that overlap it.
+      this.updateBudget(getFixedCostMs(request));
       if (!request.isIoBound) this.measurements.set(request, this.meter.startMeasurement());
       request.start();
     }

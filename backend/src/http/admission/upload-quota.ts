@@ -11,14 +11,22 @@ export const MAX_UPLOAD_BUFFER_BYTES = 300_000_000;
 export function registerUploadQuota(server: FastifyInstance): void {
   const quota = new SharedQuota(MAX_UPLOAD_BUFFER_BYTES);
   server.addHook('onRequest', (request, reply, done) => {
-    const { bodyLimit } = request.routeOptions;
-    if (bodyLimit <= server.initialConfig.bodyLimit! || reply.raw.destroyed) return done();
+    const { socket, routeOptions } = request;
+    const { bodyLimit } = routeOptions;
+    if (bodyLimit <= server.initialConfig.bodyLimit! || socket.destroyed) return done();
     const clientKey = getClientKey(request);
     const byteCount = Math.min(Number(request.headers['content-length']) || Infinity, bodyLimit);
     if (!quota.tryReserve(clientKey, byteCount)) {
       return done(new OverloadError('Too many uploads are in flight'));
     }
-    reply.raw.once('close', () => quota.release(clientKey, byteCount));
+    // A pipelined response has no `close` event when its connection ends before its turn.
+    const emitters: NodeJS.EventEmitter[] = [reply.raw, socket];
+    const releaseQuota = (): void => {
+      if (emitters.length === 0) return;
+      for (const emitter of emitters.splice(0)) emitter.off('close', releaseQuota);
+      quota.release(clientKey, byteCount);
+    };
+    for (const emitter of emitters) emitter.on('close', releaseQuota);
     done();
   });
 }
