@@ -19,7 +19,6 @@ import { insertActivity } from '../../../../test/factories/activity-factory';
 import { insertPlace } from '../../../../test/factories/place-factory';
 import { createLine, TRAILHEAD } from '../../../../test/factories/trail-factory';
 import { createSignedInUser } from '../../../../test/factories/user-factory';
-import { readZipEntries } from '../../../../test/read-zip-entries';
 import { encodeTrack } from '../trails/track-codec';
 import { saveTrail } from '../trails/trail-storage.service';
 import { createArchiveEstimator, SAMPLING_TIMEOUT_MS } from './estimate.service';

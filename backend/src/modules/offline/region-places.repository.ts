@@ -1,5 +1,5 @@
 import type { BoundingBox } from '@vadrouille/domain/geo/coordinates';
-import { type RawBuilder, sql } from 'kysely';
+import { sql } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/database';
 import { buildPlaceCondition } from '../places/place-conditions.repository';
