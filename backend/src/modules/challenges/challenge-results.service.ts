@@ -11,7 +11,6 @@ import {
   lockSchedule,
   updateChallenge,
 } from './challenges.repository';
-import type { ChallengeRow } from './challenges.tables';
 import { listRankedEntries, type RankedEntry } from './entries.repository';
 
 export const announceResultJob = defineJob({

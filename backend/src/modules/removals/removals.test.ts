@@ -167,11 +167,17 @@ it("deletes the fingerprints with their author's account", async () => {
   expect((await query.execute(database)).rows).toEqual([]);
 });
 
-it('covers the removals made before the migration', async () => {
+it('covers the removals made before the migration, which also annuls a win with no vote', async () => {
   const [photo, review] = [await addPhoto(), await writeReview(TEXT)];
   await sendDecision('reject', 'photo', photo);
   await sendDecision('reject', 'review', review);
   await sendDecision('reject', 'place', await submitPlace());
+  const readChallenge = async () => (await backend.server.inject('/challenges/current')).json();
+  const entry = (await author.uploadPhoto({ challengeId: (await readChallenge()).id })).json();
+  await database
+    .updateTable('challenges')
+    .set({ winnerPhotoId: entry.id, winningVoteCount: 0 })
+    .execute();
   await sql`
     DROP TABLE removal_fingerprints; DROP FUNCTION compute_text_hash;
     ALTER TABLE dangers DROP COLUMN resolved_at
@@ -179,6 +185,7 @@ it('covers the removals made before the migration', async () => {
 
   await applyMigration(database);
 
+  expect(await readChallenge()).toMatchObject({ winner: null, winningVoteCount: null });
   await author.sendRequest('DELETE', `/photos/${photo.id}`);
   await author.sendRequest('DELETE', `/reviews/${review.id}`);
   expect(await addPhoto()).toMatchObject(HELD);

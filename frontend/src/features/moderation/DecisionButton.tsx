@@ -1,6 +1,5 @@
 import { type DecisionInput, isReasonRequired } from '@vadrouille/domain/moderation/decision';
 import { type ComponentProps, type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { useErrorText } from '@/services/api/useErrorText';
@@ -15,7 +14,6 @@ interface DecisionButtonProps extends Omit<ComponentProps<typeof Button>, 'onPre
 
 /** Sends `decision`, after asking for a reason if its action needs one. */
 export function DecisionButton({ decision, ...buttonProps }: DecisionButtonProps): ReactElement {
-  const { t } = useTranslation('moderation');
   const { describeError } = useErrorText();
   const mutation = useDecisionMutation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);

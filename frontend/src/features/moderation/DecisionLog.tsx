@@ -18,8 +18,14 @@ function isReversible(decision: LoggedDecision, decisions: LoggedDecision[]): bo
   );
   return (
     decision === latestDecision &&
+    !isTargetDeleted(decision) &&
     ['place', 'danger', 'photo', 'review', 'reply'].includes(decision.targetType)
   );
+}
+
+function isTargetDeleted({ targetType, thumbnailUrl, text }: LoggedDecision): boolean {
+  if (targetType === 'photo') return thumbnailUrl === null;
+  return (targetType === 'review' || targetType === 'reply') && text === null;
 }
 
 export function DecisionLog(): ReactElement {
@@ -42,6 +48,7 @@ export function DecisionLog(): ReactElement {
       isResolvedByAuthor
         ? t('log.resolvedByAuthor')
         : t('log.moderator', { name: moderator?.displayName ?? t('log.deletedAccount') }),
+      isTargetDeleted(decision) && t('log.deletedTarget'),
     ];
     return (
       <DecisionCard decision={decision}>

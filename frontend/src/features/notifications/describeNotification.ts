@@ -44,7 +44,7 @@ export function describeNotification(payload: NotificationPayload, locale: Local
       if (payload.content) {
         return {
           title: t(`hidden.${payload.content.targetType}`),
-          body: [payload.placeName, t('moderation.hide')].filter(Boolean).join(' · '),
+          body: payload.placeName ?? t('moderation.hide'),
           href: getHiddenContentHref(payload.content),
         };
       }

@@ -106,6 +106,7 @@ export const moderation = defineMessages({
     log: {
       author: 'Explorer: {{name}}',
       moderator: 'Moderator: {{name}}',
+      deletedTarget: 'Since deleted',
       resolvedByAuthor: 'Resolved by its author',
       quotation: '“{{text}}”',
       deletedAccount: 'deleted account',
@@ -223,6 +224,7 @@ export const moderation = defineMessages({
     log: {
       author: 'Membre\u00A0: {{name}}',
       moderator: 'Modération\u00A0: {{name}}',
+      deletedTarget: 'Contenu supprimé depuis',
       resolvedByAuthor: 'Résolu par son auteur',
       quotation: '«\u00A0{{text}}\u00A0»',
       deletedAccount: 'compte supprimé',

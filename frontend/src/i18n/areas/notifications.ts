@@ -27,7 +27,7 @@ export const notifications = defineMessages({
       restore: 'A moderation decision was reversed',
       suspend: 'Your account is suspended',
       resolve: 'A moderator marked your danger report as resolved',
-      hide: 'A moderator will decide',
+      hide: 'See the details',
       details: 'See the decision',
     },
     hidden: {
@@ -103,7 +103,7 @@ export const notifications = defineMessages({
       restore: 'Une décision de modération a été annulée',
       suspend: 'Votre compte est suspendu',
       resolve: 'La modération a marqué comme résolu le danger que vous aviez signalé',
-      hide: 'La modération va trancher',
+      hide: 'Voir le détail',
       details: 'Voir la décision',
     },
     hidden: {
