@@ -1,6 +1,7 @@
 import { appendFile, open, writeFile } from 'node:fs/promises';
 
 import type { RestrictedWay } from '../../modules/routing/closures/access-rules';
+import { ByteStore } from '../osm/pbf/byte-store';
 import { decodeBlock } from '../osm/pbf/decode-block';
 import {
   encodeOsmElements,
@@ -126,19 +127,15 @@ function selectWay(copies: readonly WayInput[], nodeIndex: NodeIndex): WayInput 
   return longest;
 }
 
-/**
- * Writes each element of `files` once, from the first file that holds it. Given overlapping files,
- * Valhalla would double their roads and distort travel times.
- */
-export async function mergeNetworks(
+async function writeElements(
   files: readonly NetworkFile[],
   outputPath: string,
+  nodeIndex: NodeIndex,
 ): Promise<MergedNetwork> {
   const cursors = files.map((file): Cursor => ({
     blocks: readBlocks(file),
     elements: { nodes: [], ways: [], relations: [] },
   }));
-  const nodeIndex = new NodeIndex();
   const restrictedWays: RestrictedWay[] = [];
   let wayCount = 0;
 
@@ -173,4 +170,16 @@ export async function mergeNetworks(
     await appendFile(outputPath, encodeOsmElements({ relations }));
   }
   return { wayCount, restrictedWays };
+}
+
+/**
+ * Writes each element of `files` once, from the first file that holds it. Given overlapping files,
+ * Valhalla would double their roads and distort travel times.
+ */
+export function mergeNetworks(
+  files: readonly NetworkFile[],
+  outputPath: string,
+): Promise<MergedNetwork> {
+  const store = new ByteStore();
+  return writeElements(files, outputPath, new NodeIndex(store)).finally(() => store.close());
 }

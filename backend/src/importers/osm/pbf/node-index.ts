@@ -1,5 +1,5 @@
 import { findFloorIndex } from './binary-search';
-import { ByteArena } from './byte-arena';
+import type { ByteStore } from './byte-store';
 import { type LonLat, type NodeColumns, UNITS_PER_DEGREE } from './osm-elements';
 
 /** Nodes per delta-coded run. A longer run takes less memory and more time to search. */
@@ -18,7 +18,8 @@ interface Page {
   runFirstIds: Float64Array;
   /** Has one more entry than `runFirstIds`, for the end of the last run. */
   runOffsets: Uint32Array;
-  bytes: Uint8Array;
+  /** Of its varints, in the store. */
+  address: number;
 }
 
 /** Writes `value` modulo 2^32 as a zigzag varint, and returns the next offset. */
@@ -38,7 +39,6 @@ function writeInt32(bytes: Uint8Array, startOffset: number, value: number): numb
 export class NodeIndex {
   private readonly pages: Page[] = [];
   private readonly pageFirstIds: number[] = [];
-  private readonly arena = new ByteArena();
   private scratchBytes = new Uint8Array();
   private runCount = 0;
 
@@ -46,6 +46,8 @@ export class NodeIndex {
   private readonly cachedRunNumbers = new Int32Array(CACHE_SLOT_COUNT).fill(-1);
   private readonly cachedFieldEnds = new Int32Array(CACHE_SLOT_COUNT);
   private readonly cachedFields = new Int32Array(CACHE_SLOT_COUNT * SLOT_FIELD_COUNT);
+
+  constructor(private readonly store: ByteStore) {}
 
   /** `ids` must be ascending, and above those added before. */
   addNodes({ ids, lons, lats }: NodeColumns): void {
@@ -77,7 +79,7 @@ export class NodeIndex {
       firstRunNumber: this.runCount,
       runFirstIds: new Float64Array(runFirstIds),
       runOffsets: new Uint32Array(runOffsets),
-      bytes: this.arena.copyBytes(bytes.subarray(0, offset)),
+      address: this.store.appendBytes(bytes.subarray(0, offset)),
     });
     this.runCount += runFirstIds.length;
   }
@@ -107,13 +109,15 @@ export class NodeIndex {
     return undefined;
   }
 
-  private decodeRun({ runOffsets, bytes }: Page, runIndex: number, slot: number): void {
+  private decodeRun({ runOffsets, address }: Page, runIndex: number, slot: number): void {
     const fields = this.cachedFields;
     const startIndex = slot * SLOT_FIELD_COUNT;
-    const endOffset = runOffsets[runIndex + 1] as number;
-    let offset = runOffsets[runIndex] as number;
+    const runOffset = runOffsets[runIndex] as number;
+    const byteCount = (runOffsets[runIndex + 1] as number) - runOffset;
+    const bytes = this.store.readBytes(address + runOffset, byteCount);
+    let offset = 0;
     let index = startIndex;
-    while (offset < endOffset) {
+    while (offset < byteCount) {
       let byte = bytes[offset++] as number;
       let bits = byte & 0x7f;
       for (let shift = 7; byte > 0x7f; shift += 7) {

@@ -4,6 +4,7 @@ import type { BoundingBox } from '@vadrouille/domain/geo/coordinates';
 import { pMapIterable } from 'p-map';
 
 import { getErrorMessage } from '../../pipeline/import-error';
+import { ByteStore } from './byte-store';
 import { decodeBlock, type OsmBlock } from './decode-block';
 import { decodeHeader } from './decode-header';
 import { MemberWayIndex } from './member-way-index';
@@ -128,14 +129,19 @@ function computeRange(coordinates: Float64Array): [minDegrees: number, maxDegree
   return [min / UNITS_PER_DEGREE, max / UNITS_PER_DEGREE];
 }
 
-async function readElements(file: FileHandle, handler: OsmHandler): Promise<OsmFileSummary> {
+async function readElements(
+  file: FileHandle,
+  store: ByteStore,
+  handler: OsmHandler,
+): Promise<OsmFileSummary> {
   const [headerBlob, ...dataBlobs] = await listBlobs(file);
   const summary: OsmFileSummary = { header: {}, nodeBbox: [180, 90, -180, -90] };
   for await (const header of decodeBlobs(file, [headerBlob], decodeHeader)) summary.header = header;
 
-  const nodes = new NodeIndex();
+  const nodes = new NodeIndex(store);
   const memberWays = new MemberWayIndex(
     await listMemberWayIds(decodeBlobs(file, dataBlobs.toReversed(), decodeBlock), handler),
+    store,
   );
   const lookup: ElementLookup = {
     findPosition: (nodeId) => nodes.findPosition(nodeId),
@@ -176,13 +182,15 @@ async function readElements(file: FileHandle, handler: OsmHandler): Promise<OsmF
 
 /**
  * Streams the nodes, ways and relations of a sorted `.osm.pbf` file to `handler`, in that order.
- * Memory holds only the node positions and the member ways of selected relations, both compressed.
+ * Only the node positions and the member ways of selected relations are kept, in a `ByteStore`.
  */
 export async function readOsmFile(path: string, handler: OsmHandler): Promise<OsmFileSummary> {
   const file = await open(path);
+  const store = new ByteStore();
   try {
-    return await readElements(file, handler);
+    return await readElements(file, store, handler);
   } finally {
+    store.close();
     await file.close();
   }
 }

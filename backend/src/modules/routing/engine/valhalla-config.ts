@@ -66,6 +66,8 @@ export function createValhallaConfig(
       tile_dir: graphDirectory,
       max_cache_size: TILE_CACHE_BYTES,
       use_lru_mem_cache: true,
+      // The admin builder reads four nodes. Its default reserves 450 MB, for those of the planet.
+      id_table_size: 1000,
       include_driveways: true,
       data_processing: { build_bounding_circles: true },
       ...builderOptions,
