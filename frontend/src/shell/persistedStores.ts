@@ -2,7 +2,7 @@
 // store that only a route imports would be created, and read while empty, when that route opens.
 import '@/features/auth/pendingCodeStore';
 import '@/features/checklists/checklistsStore';
-import '@/features/dangers/fetchDangers';
+import '@/features/dangers/seenDangers';
 import '@/features/favorites/favoritesStore';
 import '@/features/navigation/session/navigationStorage';
 import '@/features/notifications/presentNotifications';
