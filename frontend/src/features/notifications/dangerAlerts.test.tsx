@@ -8,6 +8,7 @@ import { AppState } from 'react-native';
 import { createUuid } from '@/services/createUuid';
 import { getPositionSource } from '@/services/location/positionSource';
 import { getSession, setSession } from '@/services/session/session';
+import { hydratePersistedStores } from '@/services/storage/createPersistedStore';
 import { startApp } from '@/shell/startApp';
 
 import { advanceTime } from '../../../test/advanceTime';
@@ -53,6 +54,7 @@ describe('the background task that the entry defines', () => {
   async function launchHeadless(unreadReply) {
     AppState.currentState = 'background';
     await setSession(null);
+    await hydratePersistedStores();
     await storeSession(createProfile());
     const requests = stubHttp({ [UNREAD_PATH]: unreadReply });
     startApp({

@@ -1,111 +1,34 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { formatPointQuery } from '@vadrouille/domain/geo/geo-query';
 import * as Audio from 'expo-audio';
 import { File } from 'expo-file-system';
 import * as Location from 'expo-location';
-import * as TaskManager from 'expo-task-manager';
 import { AppState, Platform } from 'react-native';
 
-import { readTextFile, writeTextFile } from '@/services/files/textFiles';
+import { readTextFile } from '@/services/files/textFiles';
 import { expoLocationProvider } from '@/services/location/expoLocationProvider';
 import { updatePreferences } from '@/services/preferences';
 import { showToast } from '@/services/toasts';
 
 import { createSimulatedLocationProvider } from '../../../../../dev/fakes/location/simulatedLocationProvider';
 import { updateSimulation } from '../../../../../dev/fakes/location/simulationStore';
+import { createFix } from '../../../../../test/factories/navigation-factory';
+import { mockDevice } from '../../../../test/locationTaskMock';
 import {
-  createFix,
-  createRoute,
-  createRoutePlan,
-  createTrailPlan,
-} from '../../../../../test/factories/navigation-factory';
-import { createLine } from '../../../../../test/factories/trail-factory';
-import { pauseBackgroundTimers, phone } from '../../../../test/phoneMock';
-import { replyWithError, stubHttp } from '../../../../test/stubHttp';
-import { getNavigationSession } from './navigationSession';
+  detour,
+  executeTask,
+  launchSession,
+  listSpokenTexts,
+  PLAN_PATH,
+  routePlan,
+  sendFixes,
+  trailPlan,
+} from '../../../../test/navigationHarness';
+import { phone } from '../../../../test/phoneMock';
+import { replyWithError } from '../../../../test/stubHttp';
 
 jest.mock('@/services/toasts');
-jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
-jest.mock('expo-location', () => ({
-  Accuracy: { Highest: 5, BestForNavigation: 6 },
-  ActivityType: { AutomotiveNavigation: 2, Fitness: 3 },
-  getForegroundPermissionsAsync: async () => ({ status: mockDevice.permission }),
-  requestForegroundPermissionsAsync: async () => ({ status: mockDevice.permission }),
-  hasServicesEnabledAsync: async () => mockDevice.isLocationOn,
-  hasStartedLocationUpdatesAsync: async () => mockDevice.taskOptions !== null,
-  startLocationUpdatesAsync: jest.fn(async (_name, options) => (mockDevice.taskOptions = options)),
-  stopLocationUpdatesAsync: async () => (mockDevice.taskOptions = null),
-}));
-
-const PLAN_PATH = 'navigation/active-plan.json';
-const [[, executeTask]] = TaskManager.defineTask.mock.calls;
-// prettier-ignore
-const routePlan = createRoutePlan([[0, 0], [1000, 0], [1000, 1000]], 'car');
-// prettier-ignore
-const detour = createRoute([[300, 60], [300, 1000], [1000, 1000]], 'car');
-// prettier-ignore
-const trailPlan = createTrailPlan([createLine([[0, 0], [2000, 0], [0, 0]])]);
-
-let mockDevice;
-const reportError = jest.fn();
-const sessions = [];
-
-beforeEach(() => {
-  jest.useFakeTimers({ now: new Date('2027-06-21T07:00Z') });
-  pauseBackgroundTimers();
-  mockDevice = { permission: 'granted', isLocationOn: true, taskOptions: null };
-  AppState.currentState = 'active';
-});
-
-afterEach(async () => {
-  for (const session of sessions.splice(0)) session.stopNavigation();
-  await jest.advanceTimersByTimeAsync(0);
-  jest.clearAllTimers();
-  expect(reportError).not.toHaveBeenCalled();
-});
-
-/** Each call is a launch of the app, on the storage that the previous one left. */
-async function launchSession(routes = {}, locationProvider = expoLocationProvider) {
-  const nowMs = Date.now();
-  jest.clearAllTimers();
-  jest.setSystemTime(nowMs);
-  const requests = stubHttp(routes);
-  const session = getNavigationSession({
-    apiUrl: 'https://api.test',
-    locationProvider,
-    crashReporter: { reportError },
-  });
-  sessions.push(session);
-  await jest.advanceTimersByTimeAsync(0);
-  return {
-    ...session,
-    listRouteRequests: () => requests.filter(({ path }) => path === '/route'),
-    getSnapshot: () => session.store.getState().snapshot,
-  };
-}
-
-/** Delivers each offset through the background task, 500 ms apart. */
-async function sendFixes(...offsets) {
-  for (const offset of offsets) {
-    const { lon, lat } = createFix(offset);
-    const coords = {
-      longitude: lon,
-      latitude: lat,
-      accuracy: 5,
-      altitude: 0,
-      altitudeAccuracy: -1,
-      heading: 10,
-      speed: 12,
-    };
-    await executeTask({ data: { locations: [{ coords, timestamp: Date.now() }] }, error: null });
-    await jest.advanceTimersByTimeAsync(500);
-  }
-}
-
-function listSpokenTexts() {
-  return phone.utterances.map(({ text }) => text);
-}
+jest.mock('expo-location', () => require('../../../../test/locationTaskMock').expoLocation);
 
 test('guides to arrival with the screen locked, then stops the task and deletes the route', async () => {
   const session = await launchSession();
@@ -229,41 +152,6 @@ test('alerts off the track in the chosen language and units, and only vibrates w
   expect(session.listRouteRequests()).toHaveLength(0);
 });
 
-describe('with the phone locked', () => {
-  async function startLockedWalk() {
-    const session = await launchSession();
-    await session.startNavigation(routePlan);
-    await session.startNavigation(trailPlan);
-    AppState.currentState = 'background';
-    await sendFixes([0, 0]);
-    return session;
-  }
-
-  test('announces a lost signal, and lets the phone sleep once stopped', async () => {
-    const session = await startLockedWalk();
-
-    await jest.advanceTimersByTimeAsync(20_000);
-    expect(listSpokenTexts().at(-1)).toBe('GPS signal lost.');
-
-    session.stopNavigation();
-    await jest.advanceTimersByTimeAsync(0);
-    expect(phone.headlessTaskCount).toBe(0);
-  });
-
-  test.each(['wasActivityDestroyed', 'isBatterySaverOn'])(
-    'speaks and vibrates when %s',
-    async (condition) => {
-      await startLockedWalk();
-      phone[condition] = true;
-
-      await sendFixes(...Array(3).fill([0, 60]));
-
-      expect(listSpokenTexts().at(-1)).toMatch(/^You have left the trail/);
-      expect(phone.vibrationCount).toBe(1);
-    },
-  );
-});
-
 test('goes on guiding after a return to the start from 250 m', async () => {
   const session = await launchSession();
   await session.startNavigation(trailPlan);
@@ -277,85 +165,6 @@ test('goes on guiding after a return to the start from 250 m', async () => {
     'You are on the trail, with 3.9 kilometres to go.',
   ]);
   expect(mockDevice.taskOptions).not.toBeNull();
-});
-
-describe('after a restart', () => {
-  async function walkToReturnLeg() {
-    await (await launchSession()).startNavigation(trailPlan);
-    await sendFixes([0, 0], [2000, 0], [500, 0]);
-  }
-
-  test('resumes on the return leg, on the task that the system restored', async () => {
-    await walkToReturnLeg();
-    AppState.currentState = 'background';
-
-    const session = await launchSession();
-    await sendFixes([400, 0]);
-
-    expect(session.getSnapshot().remainingDistanceM).toBeCloseTo(400, 0);
-    expect(Location.startLocationUpdatesAsync).toHaveBeenCalledTimes(1);
-  });
-
-  test('resumes and completes a navigation stored in version 1', async () => {
-    const planId = '00000000-0000-4000-8000-0000000000a1';
-    const record = { id: planId, plan: trailPlan, maneuverLocale: 'en' };
-    const checkpoint = { planId, progressM: 3500, joinedAtM: 0, savedAtMs: Date.now() };
-    const storedState = { version: 1, state: { isMuted: true, checkpoint } };
-    await writeTextFile(PLAN_PATH, JSON.stringify({ version: 1, state: record }));
-    await AsyncStorage.setItem('vadrouille.navigation', JSON.stringify(storedState));
-
-    const session = await launchSession();
-    await sendFixes([400, 0]);
-    expect(session.getSnapshot().remainingDistanceM).toBeCloseTo(400, 0);
-
-    await sendFixes([200, 0], [0, 0]);
-    expect(session.getSnapshot().hasArrived).toBe(true);
-    expect(listSpokenTexts()).toEqual([]);
-    expect(showToast).not.toHaveBeenCalled();
-  });
-
-  test('shows no turn countdown when its first fix is off the route', async () => {
-    await (await launchSession()).startNavigation(routePlan);
-    onlineManager.setOnline(false);
-    await sendFixes([300, 0], ...Array(3).fill([300, 200]));
-
-    const session = await launchSession();
-    await sendFixes([300, 200]);
-    expect(session.getSnapshot()).toMatchObject({
-      offRoute: { reason: 'strayed' },
-      nextManeuver: null,
-    });
-
-    await sendFixes([400, 0], [400, 60]);
-    expect(session.getSnapshot().offRoute).toBeNull();
-  });
-
-  test('starts watching once location is turned on', async () => {
-    await walkToReturnLeg();
-    Object.assign(mockDevice, { isLocationOn: false, taskOptions: null });
-    expect((await launchSession()).getSnapshot().isGpsLost).toBe(true);
-
-    mockDevice.isLocationOn = true;
-    await jest.advanceTimersByTimeAsync(5000);
-
-    expect(mockDevice.taskOptions).not.toBeNull();
-  });
-
-  test.each([
-    ['is a day old', () => jest.setSystemTime(Date.now() + 86_400_000), 0],
-    ['has a damaged file', () => writeTextFile(PLAN_PATH, '{"version":1,'), 1],
-  ])('stops the task of a navigation that %s', async (_title, alterState, expectedToastCount) => {
-    await walkToReturnLeg();
-    await alterState();
-
-    expect((await launchSession()).store.getState()).toEqual({
-      isRestored: true,
-      isSuspended: false,
-      snapshot: null,
-    });
-    expect(mockDevice.taskOptions).toBeNull();
-    expect(showToast).toHaveBeenCalledTimes(expectedToastCount);
-  });
 });
 
 test('goes on guiding when the route cannot be saved', async () => {
