@@ -89,6 +89,14 @@ export function PhotoField({
             </PressableScale>
           ))}
       </View>
+      {/* Not a toast, which a sheet would cover. */}
+      {picker.undoRemovals && (
+        <Banner
+          icon="delete-outline"
+          message={t('field.removed')}
+          action={{ label: t('field.restore'), onPress: picker.undoRemovals }}
+        />
+      )}
       {failureMessage !== null && (
         <Banner
           tone="warning"

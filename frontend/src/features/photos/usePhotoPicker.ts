@@ -20,6 +20,8 @@ export interface PhotoPicker {
   failure: PickFailure | null;
   addPhotos: (source: PhotoSource) => Promise<void>;
   removePhoto: (photoId: string) => void;
+  /** Restores the photos removed since the last pick. Undefined if there are none. */
+  undoRemovals?: () => void;
 }
 
 /** The state of a `PhotoField`. The form owns the files: it queues them or calls `releasePhotos`. */
@@ -32,6 +34,15 @@ export function usePhotoPicker(
   const [failure, setFailure] = useState<PickFailure | null>(null);
   const isMounted = useIsMounted();
   const freeCount = maxCount - photoIds.length;
+  /** From the latest. Their files are kept, since a photo from the camera has no other copy. */
+  const [removals, setRemovals] = useState<{ photoId: string; index: number }[]>([]);
+
+  function releaseRemovedPhotos(): void {
+    releasePhotos(removals.map(({ photoId }) => photoId));
+    setRemovals([]);
+  }
+  const handleUnmount = useEffectEvent(releaseRemovedPhotos);
+  useEffect(() => (): void => handleUnmount(), []);
 
   async function receivePhotos(pendingResult: Promise<PickResult>): Promise<void> {
     setIsPicking(true);
@@ -40,7 +51,9 @@ export function usePhotoPicker(
     if (!isMounted()) return releasePhotos(result.photoIds);
     setIsPicking(false);
     setFailure(result.failure);
-    if (result.photoIds.length > 0) onChange([...photoIds, ...result.photoIds]);
+    if (result.photoIds.length === 0) return;
+    releaseRemovedPhotos();
+    onChange([...photoIds, ...result.photoIds]);
   }
 
   const recoverPhotos = useEffectEvent((assets: ImagePickerAsset[]) => {
@@ -55,8 +68,23 @@ export function usePhotoPicker(
   function removePhoto(removedId: string): void {
     setFailure(null);
     onChange(photoIds.filter((photoId) => photoId !== removedId));
-    releasePhotos([removedId]);
+    setRemovals([{ photoId: removedId, index: photoIds.indexOf(removedId) }, ...removals]);
   }
 
-  return { photoIds, maxCount, isPicking, failure, addPhotos, removePhoto };
+  function undoRemovals(): void {
+    const restoredIds = [...photoIds];
+    for (const { photoId, index } of removals) restoredIds.splice(index, 0, photoId);
+    setRemovals([]);
+    onChange(restoredIds);
+  }
+
+  return {
+    photoIds,
+    maxCount,
+    isPicking,
+    failure,
+    addPhotos,
+    removePhoto,
+    undoRemovals: removals.length > 0 && !isPicking ? undoRemovals : undefined,
+  };
 }

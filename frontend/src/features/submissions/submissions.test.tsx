@@ -169,6 +169,19 @@ describe('the form', () => {
     expect(getPhotoDirectory().list()).toHaveLength(1);
   });
 
+  it('undoes the removal of photos, whose files are deleted only with the form', async () => {
+    const app = await renderForm();
+    await fillForm();
+    await pressButton('Remove photo 1');
+    await pressButton('Remove photo 1');
+    await pressButton('Undo');
+    await pressButton('Remove photo 2');
+    expect(getPhotoDirectory().list()).toHaveLength(2);
+    app.unmount();
+    await advanceTime(0);
+    expect(getPhotoDirectory().list()).toHaveLength(1);
+  });
+
   it('keeps a refused draft across a restart, and discards it only after a question', async () => {
     routes['POST /places'] = replyWithError(422, 'invalid_input', { name: 'gibberish' });
     const app = await renderForm();

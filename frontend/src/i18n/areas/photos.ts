@@ -17,6 +17,8 @@ export const photos = defineMessages({
       label: 'Photos · {{photoCount}} of {{maxCount}}',
       sources: { camera: 'Camera', library: 'Library' },
       remove: 'Remove photo {{position}}',
+      removed: 'Photo removed',
+      restore: 'Undo',
       required: 'Add at least one photo',
       preparing: 'Preparing your photos',
       failures: {
@@ -70,6 +72,8 @@ export const photos = defineMessages({
       label: 'Photos · {{photoCount}} sur {{maxCount}}',
       sources: { camera: 'Appareil photo', library: 'Galerie' },
       remove: 'Retirer la photo {{position}}',
+      removed: 'Photo retirée',
+      restore: 'Rétablir',
       required: 'Ajoutez au moins une photo',
       preparing: 'Préparation de vos photos',
       failures: {
