@@ -8,7 +8,7 @@ import { drawLandscape } from '../../../../dev/server/contributions/draw-landsca
 import { startFileBackend } from '../../../../test/backend-fixture';
 import { createContributor, createContributors } from '../../../../test/contribution-client';
 import { insertPlace } from '../../../../test/factories/place-factory';
-import { up as applyMigration } from '../../infrastructure/database/migrations/0030-removals';
+import { up as applyMigration } from '../../infrastructure/database/migrations/0028-removals';
 
 const backend = await startFileBackend();
 const { database } = backend;

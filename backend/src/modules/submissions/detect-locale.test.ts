@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 
 import { startFileBackend } from '../../../../test/backend-fixture';
 import { createContributor } from '../../../../test/contribution-client';
-import { up } from '../../infrastructure/database/migrations/0027-tombstones';
+import { up } from '../../infrastructure/database/migrations/0026-tombstones';
 import { detectLocale } from './detect-locale';
 
 const FRENCH_TEXT = 'Une crique abritée du vent, accessible à marée basse.';

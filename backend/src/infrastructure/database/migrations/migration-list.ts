@@ -24,12 +24,12 @@ import * as photoHashes from './0021-photo-hashes';
 import * as searchBands from './0022-search-bands';
 import * as coveringIndexes from './0023-covering-indexes';
 import * as seasons from './0024-seasons';
-import * as routeDangers from './0026-route-dangers';
-import * as tombstones from './0027-tombstones';
-import * as archiveParts from './0028-archive-parts';
-import * as removals from './0030-removals';
-import * as publishedFiles from './0031-published-files';
-import * as englishArticles from './0032-english-articles';
+import * as routeDangers from './0025-route-dangers';
+import * as tombstones from './0026-tombstones';
+import * as archiveParts from './0027-archive-parts';
+import * as removals from './0028-removals';
+import * as publishedFiles from './0029-published-files';
+import * as englishArticles from './0030-english-articles';
 
 /** Migrations run in key order. A released migration is never edited: add a new one. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -57,10 +57,10 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0022-search-bands': searchBands,
   '0023-covering-indexes': coveringIndexes,
   '0024-seasons': seasons,
-  '0026-route-dangers': routeDangers,
-  '0027-tombstones': tombstones,
-  '0028-archive-parts': archiveParts,
-  '0030-removals': removals,
-  '0031-published-files': publishedFiles,
-  '0032-english-articles': englishArticles,
+  '0025-route-dangers': routeDangers,
+  '0026-tombstones': tombstones,
+  '0027-archive-parts': archiveParts,
+  '0028-removals': removals,
+  '0029-published-files': publishedFiles,
+  '0030-english-articles': englishArticles,
 };
