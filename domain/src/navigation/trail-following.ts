@@ -27,9 +27,6 @@ const RESUME_DISTANCE_M = 130;
 const MAX_SINUOSITY = 3;
 const STEP_MARGIN_M = 50;
 
-/** With sparse fixes, an end still counts when the first fix after it is this far (m) past. */
-const MAX_OVERSHOOT_M = 100;
-
 const DIRECTIONS: Direction[] = [1, -1];
 const ON_COURSE = { backtrackM: 0, isWrongWay: false };
 
