@@ -2,6 +2,7 @@ import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import { fastify, type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
 
+import { loadShorelines } from './geography/shorelines';
 import { registerAccessControl, registerAuthentication } from './http/access';
 import { registerAdmissionControl } from './http/admission/admission-control';
 import { registerUploadQuota } from './http/admission/upload-quota';
@@ -77,6 +78,7 @@ export async function startListening(
   { HOST, PORT }: { HOST: string; PORT: number },
 ): Promise<void> {
   await server.ready();
+  loadShorelines();
   try {
     await server.listen({ host: HOST, port: PORT });
   } catch (error) {

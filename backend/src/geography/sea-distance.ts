@@ -6,15 +6,11 @@ import {
 import {
   createIndexedLine,
   findNearestPoint,
-  type IndexedLine,
 } from '@vadrouille/domain/navigation/indexed-line';
 import type { TrackPoint } from '@vadrouille/domain/trails/track';
-import type { Position } from 'geojson';
+import type { Feature, Polygon, Position } from 'geojson';
 
-import { readRegionalLand } from './bundled-geography';
 import { METROPOLITAN_BBOX } from './is-in-france';
-
-let coastline: IndexedLine | undefined;
 
 /** Splits `ring` into its stretches within the box of France. */
 function clipRing(ring: readonly Position[]): TrackPoint[][] {
@@ -28,10 +24,14 @@ function clipRing(ring: readonly Position[]): TrackPoint[][] {
   return stretches;
 }
 
-/** Returns the distance from a position in France to the coastline, within a few hundred metres. */
-export function computeSeaDistanceM(position: Coordinates): number {
-  coastline ??= createIndexedLine(
-    readRegionalLand().flatMap(({ geometry }) => geometry.coordinates.flatMap(clipRing)),
-  );
-  return computeDistanceM(position, findNearestPoint(coastline, position));
+export type SeaDistanceFunction = (position: Coordinates) => number;
+
+function listCoastStretches(lands: Feature<Polygon>[]): TrackPoint[][] {
+  return lands.flatMap(({ geometry }) => geometry.coordinates.flatMap(clipRing));
+}
+
+/** The function returns the distance (m) from a position in France to the coast of `lands`. */
+export function createSeaDistanceFunction(lands: Feature<Polygon>[]): SeaDistanceFunction {
+  const coastline = createIndexedLine(listCoastStretches(lands));
+  return (position) => computeDistanceM(position, findNearestPoint(coastline, position));
 }

@@ -30,17 +30,21 @@ interface ShoreEdge {
 
 export type WaterCrossingTest = (from: Coordinates, to: Coordinates) => boolean;
 
-/** The test is true for points on separate islands, or with a bay, an estuary or a lake between. */
-export function createWaterCrossingTest(
-  lands: Feature<Polygon>[],
-  lakes: Feature<Polygon>[],
-): WaterCrossingTest {
-  const edges = [...lands, ...lakes].flatMap(({ geometry }, index) =>
+function listShoreEdges(lands: Feature<Polygon>[], lakes: Feature<Polygon>[]): ShoreEdge[] {
+  return [...lands, ...lakes].flatMap(({ geometry }, index) =>
     (geometry.coordinates as Vertex[][])
       .flatMap((ring) => pairs(ring))
       .filter((ends) => ends.some(([lon, lat]) => isInBoundingBox({ lon, lat }, SHORE_BBOX)))
       .map(([start, end]): ShoreEdge => ({ start, end, landIndex: lands[index] && index })),
   );
+}
+
+/** The test is true for points on separate islands, or with a bay, an estuary or a lake between. */
+export function createWaterCrossingTest(
+  lands: Feature<Polygon>[],
+  lakes: Feature<Polygon>[],
+): WaterCrossingTest {
+  const edges = listShoreEdges(lands, lakes);
   const tree = new Flatbush(edges.length);
   for (const { start, end } of edges) tree.add(...computeBoundingBox([start, end]));
   tree.finish();

@@ -1,7 +1,7 @@
 import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
 
-import { computeSeaDistanceM } from '../../geography/sea-distance';
+import { computeSeaDistanceM } from '../../geography/shorelines';
 
 /** A beach this near the coastline is at sea level. It covers the error of both positions. */
 const SEA_BEACH_MAX_DISTANCE_M = 500;

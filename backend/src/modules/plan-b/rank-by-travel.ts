@@ -3,8 +3,7 @@ import type { PlanBPlace } from '@vadrouille/domain/planning/plan-b';
 import { PLAN_B_LIMITS } from '@vadrouille/domain/planning/plan-b-rules';
 import { sort } from 'd3-array';
 
-import { readRegionalLakes, readRegionalLand } from '../../geography/bundled-geography';
-import { createWaterCrossingTest, type WaterCrossingTest } from '../../geography/water-crossing';
+import { crossesWater } from '../../geography/shorelines';
 import type { RoutingService } from '../routing/routing.service';
 
 /** The nearest places on the origin's shore that are timed, and as many across the water. */
@@ -12,8 +11,6 @@ const TIMED_PLACE_COUNT = 8;
 
 /** 36 km/h as the crow flies, which is the pace of country roads. */
 const ESTIMATED_SPEED_M_PER_S = 10;
-
-let bundledCrossingTest: WaterCrossingTest | undefined;
 
 /**
  * Sorts `places`, given from the nearest, by driving time. A place with no imported road is ranked
@@ -26,10 +23,6 @@ export async function rankByTravel(
   date: string,
 ): Promise<PlanBPlace[]> {
   if (places.length === 0) return [];
-  const crossesWater = (bundledCrossingTest ??= createWaterCrossingTest(
-    readRegionalLand(),
-    readRegionalLakes(),
-  ));
   const sameShore: PlaceSummary[] = [];
   const otherShore: PlaceSummary[] = [];
   for (const place of places) {
