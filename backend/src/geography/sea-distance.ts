@@ -3,10 +3,7 @@ import {
   type Coordinates,
   isInBoundingBox,
 } from '@vadrouille/domain/geo/coordinates';
-import {
-  createIndexedLine,
-  findNearestPoint,
-} from '@vadrouille/domain/navigation/indexed-line';
+import { createIndexedLine, findNearestPoint } from '@vadrouille/domain/navigation/indexed-line';
 import type { TrackPoint } from '@vadrouille/domain/trails/track';
 import type { Feature, Polygon, Position } from 'geojson';
 

@@ -13,7 +13,12 @@ const { server, database } = await startFileBackend();
 it('reads no shoreline file once the server listens', async () => {
   const site = { category: 'beach', lon: -4.73, lat: 48.039 };
   const beach = await insertPlace(database, { ...site, elevationM: 0 });
-  await insertPlace(database, { name: 'Musée du Raz', category: 'museum', lon: -4.725, lat: 48.039 });
+  await insertPlace(database, {
+    name: 'Musée du Raz',
+    category: 'museum',
+    lon: -4.725,
+    lat: 48.039,
+  });
   await startListening(server, { HOST: '127.0.0.1', PORT: 0 });
   expect(readRegionalLand).toHaveBeenCalledOnce();
   vi.clearAllMocks();

@@ -31,3 +31,18 @@ it.each([
     isIndoor,
   );
 });
+
+it.each([
+  ['Château de Pierrefonds', 801, 'Un imposant château fort.', true],
+  ['Château du Haut-Koenigsbourg', 795, 'Un château fort alsacien, restauré.', true],
+  ['Château de Vaux-le-Vicomte', 849, 'Un château du XVIIe siècle.', true],
+  ['Château-Gaillard', 784, 'Un château fort, aujourd’hui en ruine.', false],
+  ['Château de Guédelon', 800, 'Un chantier de construction expérimental.', false],
+  ['Château de Fougères', 770, 'Un ensemble médiéval de deux hectares.', false],
+  ['Cité de Carcassonne', 839, 'Un ensemble architectural médiéval.', false],
+  ['Fort Boyard', 824, 'Une fortification sur un haut-fond.', false],
+])('infers rooms from the fame of %s (%i, %s): %s', (name, popularity, text, isIndoor) => {
+  expect(isIndoorPlace({ category: 'castle', name, popularity, descriptionFr: text })).toBe(
+    isIndoor,
+  );
+});

@@ -71,11 +71,14 @@ const NO_PUBLIC_ROOM = compileWords(
   'ruin(?:e|ée?|ed)?', 'vestige', 'restes', 'détruite?', 'démolie?', 'rasée?', 'incendiée?',
   'disparue?', 'ne (?:se visite|subsiste|reste)', '(?:pas|non) ouverte?', 'fermée? au public',
   'président de la République', 'présidence', 'est le siège', 'ministère', 'ambassade', 'hôtel',
-  'viticole', 'seuls? les? (?:parc|jardin|extérieur)', 'journées (?:européennes )?du patrimoine',
+  'viticole', 'chantier de construction', 'seuls? les? (?:parc|jardin|extérieur)', 'journées (?:européennes )?du patrimoine',
   '(?:parc|jardin)s? [^.]{0,40}ouvert',
 );
 /** A residence this famous is open unless its description says otherwise. */
 const FAMOUS_CASTLE_POPULARITY = 730;
+/** So is any standing château this famous. Below it, many are only ramparts or are private. */
+const MAJOR_CASTLE_POPULARITY = 780;
+const CHATEAU_NAME = compileWords('château');
 
 export type DescribedPlace = Pick<Place, 'name' | 'category'> &
   Partial<Pick<Place, 'labels' | 'descriptionFr' | 'descriptionEn' | 'popularity'>>;
@@ -97,6 +100,7 @@ export function isIndoorPlace(place: DescribedPlace): boolean {
   if (OUTDOOR_NAME.test(name) || OPEN_AIR.test(text)) return false;
   if (category === 'museum') return isIndoorMuseum(place, hasLabel);
   if (category !== 'castle' || NO_PUBLIC_ROOM.test(text)) return false;
+  if (popularity >= MAJOR_CASTLE_POPULARITY && CHATEAU_NAME.test(name)) return true;
   const isOpen = popularity >= FAMOUS_CASTLE_POPULARITY || OPEN_TO_VISITORS.test(text);
   return hasLabel || INTERIOR.test(text) || (isOpen && RESIDENCE.test(text));
 }
