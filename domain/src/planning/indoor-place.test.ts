@@ -18,6 +18,20 @@ it.each([
 });
 
 it.each([
+  ['Le musée Hébert était un musée d’art.', false],
+  ['Le musée de la Poupée est un ancien musée privé.', false],
+  ['Il est actuellement fermé depuis juin 2021.', false],
+  ['Il est fermé en 2019 pour travaux.', false],
+  ['En 2007, le musée de Radio France a définitivement fermé.', false],
+  ['Fermé depuis 2020, il a rouvert ses portes en 2023.', true],
+  ['Il occupe une coutellerie fermée définitivement en 1956.', true],
+  ['Il est le plus ancien musée de France.', true],
+  ['Il est fermé le mardi.', true],
+])('excludes a museum described as closed (%s): %s', (descriptionFr, isIndoor) => {
+  expect(isIndoorPlace({ category: 'museum', name: 'Musée', descriptionFr })).toBe(isIndoor);
+});
+
+it.each([
   ['Versailles', 961, 'Trois rois en firent leur résidence.', true],
   ['Écouen', 700, 'Il abrite depuis 1977 un musée national.', true],
   ['Ussé', 600, 'Cette demeure est ouverte à la visite.', true],

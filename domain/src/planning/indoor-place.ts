@@ -54,6 +54,15 @@ const BUILDING = compileWords(
   'abbaye', 'usine', 'forge', 'tapisserie', 'château', 'pressoir', 'distillerie', 'filature',
 );
 
+/** The museum is the subject: one housed in a factory that closed is open. */
+// prettier-ignore
+const CLOSED_MUSEUM = compileWords(
+  'était (?:un|le) (?:des [^ .]+ )?musée', 'est un ancien musée', 'fermée? (?:depuis|au public)',
+  '(?:est|étant|musée a été) (?:actuellement |désormais |définitivement )?fermée? ?(?:en|pour|le [0-9]+|,|[.]|$)',
+  'musée[^.]{0,30} a (?:définitivement )?fermé', 'fermeture du (?:site|musée)',
+);
+const REOPENED = /r[ée]?ouv(?:ert|r)|(?:à|de) nouveau ouvert|est devenu/i;
+
 const INTERIOR_LABELS = ['museum_of_france', 'illustrious_house'];
 // prettier-ignore
 const INTERIOR = compileWords(
@@ -84,6 +93,7 @@ export type DescribedPlace = Pick<Place, 'name' | 'category'> &
   Partial<Pick<Place, 'labels' | 'descriptionFr' | 'descriptionEn' | 'popularity'>>;
 
 function isIndoorMuseum({ name, descriptionFr }: DescribedPlace, hasLabel: boolean): boolean {
+  if (CLOSED_MUSEUM.test(descriptionFr ?? '') && !REOPENED.test(descriptionFr ?? '')) return false;
   // What an encyclopedia's first sentence says that the place is.
   const definition = /^[^.]*? (?:est|sont|était) ([^.]{1,60})/.exec(descriptionFr ?? '')?.[1] ?? '';
   const subjects = [name, definition];
