@@ -1,1 +1,3 @@
-export { MapScreen as default } from '@/features/map/MapScreen';
+import { createLazyScreen } from '@/shell/createLazyScreen';
+
+export default createLazyScreen('MapScreen', () => import('@/features/map/MapScreen'));

@@ -1,1 +1,3 @@
-export { OfflineMapsScreen as default } from '@/features/offline-maps/OfflineMapsScreen';
+import { createLazyScreen } from '@/shell/createLazyScreen';
+
+export default createLazyScreen('OfflineMapsScreen', () => import('@/features/offline-maps/OfflineMapsScreen'));

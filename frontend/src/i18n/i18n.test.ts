@@ -1,3 +1,4 @@
+import { legalSections } from './areas/legalSections';
 import { createFormatters } from './formatters';
 import { i18n } from './i18n';
 import { messages } from './messages';
@@ -18,17 +19,20 @@ function getPlaceholdersByKey(tree) {
   );
 }
 
-describe.each(Object.entries(messages))('%s messages', (_area, { en, fr }) => {
-  test('have the same keys and placeholders in French and English', () => {
-    expect(getPlaceholdersByKey(fr)).toEqual(getPlaceholdersByKey(en));
-  });
+describe.each(Object.entries({ ...messages, legalSections }))(
+  '%s messages',
+  (_area, { en, fr }) => {
+    test('have the same keys and placeholders in French and English', () => {
+      expect(getPlaceholdersByKey(fr)).toEqual(getPlaceholdersByKey(en));
+    });
 
-  test('have no empty text, straight apostrophe or breaking space beside punctuation', () => {
-    const entries = flattenMessages({ en, fr });
+    test('have no empty text, straight apostrophe or breaking space beside punctuation', () => {
+      const entries = flattenMessages({ en, fr });
 
-    expect(entries.filter(([, text]) => /^$|'| [:;?!»]|« /.test(text))).toEqual([]);
-  });
-});
+      expect(entries.filter(([, text]) => /^$|'| [:;?!»]|« /.test(text))).toEqual([]);
+    });
+  },
+);
 
 test.each([
   ['en', 0, '0 places'],

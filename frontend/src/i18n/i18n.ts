@@ -4,13 +4,15 @@ import { type Locale, LOCALES } from '@vadrouille/domain/i18n/locale';
 import { createInstance, type ResourceLanguage } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import { messages } from './messages';
+import { type LazyMessages, messages } from './messages';
 import { FALLBACK_LOCALE } from './resolveLocale';
+
+type Areas = typeof messages & LazyMessages;
 
 declare module 'i18next' {
   interface CustomTypeOptions {
     defaultNS: 'common';
-    resources: { [Area in keyof typeof messages]: (typeof messages)[Area]['en'] };
+    resources: { [Area in keyof Areas]: Areas[Area]['en'] };
   }
 }
 
@@ -31,3 +33,11 @@ void i18n.use(initReactI18next).init({
   // React escapes text when it renders.
   interpolation: { escapeValue: false },
 });
+
+/** Registers an area that is bundled with a lazy screen. Call it when that screen's module loads. */
+export function addLazyMessages<Area extends keyof LazyMessages>(
+  area: Area,
+  translations: LazyMessages[Area],
+): void {
+  for (const locale of LOCALES) i18n.addResourceBundle(locale, area, translations[locale]);
+}

@@ -10,6 +10,7 @@ import { explorers } from './areas/explorers';
 import { filters } from './areas/filters';
 import { guidance } from './areas/guidance';
 import { legal } from './areas/legal';
+import type { legalSections } from './areas/legalSections';
 import { location } from './areas/location';
 import { map } from './areas/map';
 import { places } from './areas/places';
@@ -38,7 +39,12 @@ import { weather } from './areas/weather';
 import { plan } from './areas/plan';
 import { planning } from './areas/planning';
 
-/** Every area of the app. Each key is an i18next namespace. */
+/** The areas that are registered with `addLazyMessages`. */
+export interface LazyMessages {
+  legalSections: typeof legalSections;
+}
+
+/** The areas of the main bundle. Each key is an i18next namespace. */
 export const messages = {
   common,
   ads,

@@ -1,1 +1,3 @@
-export { PhotoGalleryScreen as default } from '@/features/photos/PhotoGalleryScreen';
+import { createLazyScreen } from '@/shell/createLazyScreen';
+
+export default createLazyScreen('PhotoGalleryScreen', () => import('@/features/photos/PhotoGalleryScreen'));

@@ -1,1 +1,3 @@
-export { TripScreen as default } from '@/features/trips/TripScreen';
+import { createLazyScreen } from '@/shell/createLazyScreen';
+
+export default createLazyScreen('TripScreen', () => import('@/features/trips/TripScreen'));

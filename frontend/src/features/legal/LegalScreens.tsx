@@ -12,9 +12,13 @@ import { Heading } from '@/components/ui/Heading';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
+import { legalSections } from '@/i18n/areas/legalSections';
+import { addLazyMessages } from '@/i18n/i18n';
 import { spacing } from '@/theme/metrics';
 
 import { OperatorDetails } from './OperatorDetails';
+
+addLazyMessages('legalSections', legalSections);
 
 const LIMITS = {
   codeLifetimeMin: SIGN_IN_CODE_LIFETIME_MIN,
@@ -25,10 +29,10 @@ const LIMITS = {
 
 function createLegalScreen(documentName: 'terms' | 'privacy' | 'contact'): ComponentType {
   return function LegalScreen(): ReactElement {
-    const { t } = useTranslation('legal');
+    const { t } = useTranslation(['legal', 'legalSections']);
     const title = t(`${documentName}.title`);
     const sections: Record<string, { title: string; text: string }> = t(
-      `${documentName}.sections`,
+      `legalSections:${documentName}`,
       { returnObjects: true, ...LIMITS },
     );
     return (
