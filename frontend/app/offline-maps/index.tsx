@@ -1,3 +1,6 @@
 import { createLazyScreen } from '@/shell/createLazyScreen';
 
-export default createLazyScreen('OfflineMapsScreen', () => import('@/features/offline-maps/OfflineMapsScreen'));
+export default createLazyScreen(
+  'OfflineMapsScreen',
+  () => import('@/features/offline-maps/OfflineMapsScreen'),
+);

@@ -1,3 +1,6 @@
 import { createLazyScreen } from '@/shell/createLazyScreen';
 
-export default createLazyScreen('PhotoGalleryScreen', () => import('@/features/photos/PhotoGalleryScreen'));
+export default createLazyScreen(
+  'PhotoGalleryScreen',
+  () => import('@/features/photos/PhotoGalleryScreen'),
+);
