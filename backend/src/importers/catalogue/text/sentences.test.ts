@@ -10,6 +10,11 @@ it.each([
   'It was built c. 1200 for J. Martin.',
   "L'eau est à 12 °C.",
   'Il culmine à 1 200 m.',
+  'Le torrent y a creusé son lit.',
+  'On y observe les vautours en vol.',
+  'La montée dure deux heures env.',
+  "Le refuge est à 1 200 m d'alt.",
+  'Mont Blanc (lit. "white mountain") is a summit.',
 ])('reads "%s" as one sentence', (sentence) => {
   expect(takeSentences(`${sentence} Le site se visite. Il est classé.`, 1)).toBe(sentence);
   expect(takeSentences(sentence, 3)).toBe(sentence);
@@ -20,6 +25,7 @@ it('drops the sentence that a source cut at an abbreviation', () => {
   expect(cleanDescription('Uxellodunum est un oppidum. Il est assiégé en 51 av.')).toBe(
     'Uxellodunum est un oppidum.',
   );
+  expect(cleanDescription('Le lac est glaciaire. Le pic (alt.')).toBe('Le lac est glaciaire.');
 });
 
 it('does not cut a long description at an abbreviation', () => {
