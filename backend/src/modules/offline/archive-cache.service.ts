@@ -12,7 +12,7 @@ import { runTransaction } from '../../infrastructure/database/transaction';
 import type { ServerDependencies } from '../../server-dependencies';
 import { readDangerIndex } from '../dangers/dangers.service';
 import { listHeldRuns } from '../forecast/forecast.repository';
-import { deleteDiscardedParts } from './archive-files.service';
+import { deleteDiscardedParts, deleteOrphanedParts } from './archive-files.service';
 import { updateParts } from './archive-parts.repository';
 import {
   deleteArchiveRow,
@@ -97,4 +97,5 @@ export async function purgeArchives(dependencies: Dependencies): Promise<void> {
     await purgeWithdrawnContent(dependencies, row);
   }
   await evictArchives(dependencies);
+  await deleteOrphanedParts(dependencies);
 }

@@ -6,13 +6,16 @@ import {
   type ArchivePart,
   deletePartRow,
   listDiscardedParts,
+  listPartFileIds,
   listParts,
 } from './archive-parts.repository';
 
 type Dependencies = Pick<ServerDependencies, 'database' | 'objectStorage'>;
 
+const PART_DIRECTORY = 'offline-archives';
+
 export function getPartKey(fileId: string): string {
-  return `offline-archives/${fileId}.zip`;
+  return `${PART_DIRECTORY}/${fileId}.zip`;
 }
 
 /** Deletes each row last, so that a later call retries after a failure of the storage. */
@@ -23,6 +26,20 @@ export async function deleteDiscardedParts({
   for (const { fileId } of await listDiscardedParts(database)) {
     await objectStorage.deleteObject(getPartKey(fileId));
     await deletePartRow(database, fileId);
+  }
+}
+
+/** Deletes the files that have no row, such as those built after a backup that was then restored. */
+export async function deleteOrphanedParts({
+  database,
+  objectStorage,
+}: Dependencies): Promise<void> {
+  // A part's row commits before its file is created, so the files must be listed first.
+  const names = await objectStorage.listObjectNames(PART_DIRECTORY);
+  const referencedKeys = new Set((await listPartFileIds(database)).map(getPartKey));
+  for (const name of names) {
+    const key = `${PART_DIRECTORY}/${name}`;
+    if (name.endsWith('.zip') && !referencedKeys.has(key)) await objectStorage.deleteObject(key);
   }
 }
 

@@ -33,6 +33,11 @@ export async function deletePartRow(database: Database, fileId: string): Promise
   await database.deleteFrom('offlineArchiveParts').where('fileId', '=', fileId).execute();
 }
 
+export async function listPartFileIds(database: Database): Promise<string[]> {
+  const rows = await database.selectFrom('offlineArchiveParts').select('fileId').execute();
+  return rows.map(({ fileId }) => fileId);
+}
+
 /** Lists the complete parts of an archive, in the order of its file. */
 export function listParts(database: Database, archiveId: string): Promise<ArchivePart[]> {
   return database

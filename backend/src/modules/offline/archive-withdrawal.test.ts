@@ -133,3 +133,14 @@ it("deletes a user's name and notes from the stored archives with their account"
 
   expect(await readStoredText()).not.toMatch(new RegExp(`${AUTHOR_NAME}|${author.id}|${NOTE}`));
 });
+
+it('deletes the files of an archive that a restored database does not list', async () => {
+  await buildArchive();
+  expect(await readStoredText()).toContain(AUTHOR_NAME);
+  await database.deleteFrom('offlineArchiveParts').execute();
+  await database.deleteFrom('offlineArchives').execute();
+
+  await purgeArchivesJob.run(backend);
+
+  expect(await listArchiveFiles()).toEqual([]);
+});
