@@ -10,6 +10,8 @@ export const SUBMITTED_GPX_MAX_BYTES = 10_000_000;
 export const SUBMITTED_TRACK_MIN_LENGTH_M = 100;
 export const SUBMITTED_TRACK_MAX_LENGTH_M = 300_000;
 export const SUBMITTED_TRACK_MAX_SEGMENT_COUNT = 1000;
+/** A track with more points is downsampled to this many at most: one every 10 m for the longest. */
+export const SUBMITTED_TRACK_MAX_POINT_COUNT = 30_000;
 export const SUBMITTED_TRACK_MAX_PIN_DISTANCE_M = 500;
 
 /** No path is steeper over 50 m. Such elevations come from a receiver fault or a nearby cliff. */

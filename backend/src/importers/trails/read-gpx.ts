@@ -1,12 +1,8 @@
-import {
-  getLengthM,
-  measureTrack,
-  type TrackPoint,
-  type TrackSegment,
-} from '@vadrouille/domain/trails/track';
+import type { TrackPoint, TrackSegment } from '@vadrouille/domain/trails/track';
 import { SaxesParser } from 'saxes';
 
 import { GpxError } from './gpx-error';
+import { computeLengthM } from './sample-track';
 
 /** Limits of one file. A whole day recorded every second has under 90,000 points. */
 const MAX_BYTE_COUNT = 50_000_000;
@@ -164,7 +160,7 @@ export async function readGpx(
 
   const usableTracks = [tracks, routes].map(filterUsableTracks).find(({ length }) => length > 0);
   if (!usableTracks) throw new GpxError('no_track', 'no track or route has two distinct points');
-  const lengthM = getLengthM(measureTrack(usableTracks.flatMap(({ segments }) => segments)));
+  const lengthM = await computeLengthM(usableTracks.flatMap(({ segments }) => segments));
   assertWithinLimit(lengthM / 1000, MAX_DISTANCE_KM, 'km of tracks');
   return { ...metadata, tracks: usableTracks };
 }

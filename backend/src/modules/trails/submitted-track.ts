@@ -5,21 +5,24 @@ import type { PlaceCategory } from '@vadrouille/domain/places/category';
 import {
   SUBMITTED_TRACK_MAX_LENGTH_M,
   SUBMITTED_TRACK_MAX_PIN_DISTANCE_M,
+  SUBMITTED_TRACK_MAX_POINT_COUNT,
   SUBMITTED_TRACK_MAX_SEGMENT_COUNT,
   SUBMITTED_TRACK_MIN_LENGTH_M,
 } from '@vadrouille/domain/trails/limits';
 import { locateOnTrack } from '@vadrouille/domain/trails/locate-on-track';
 import { getLengthM, measureTrack, type Track } from '@vadrouille/domain/trails/track';
+import { sum } from 'd3-array';
 
 import { InvalidInputError } from '../../http/http-error';
 import { GpxError } from '../../importers/trails/gpx-error';
 import { groupGpxTracks } from '../../importers/trails/group-gpx-tracks';
 import { joinAdjacentSegments } from '../../importers/trails/merge-lines';
-import { readGpx } from '../../importers/trails/read-gpx';
+import { type GpxTrack, readGpx } from '../../importers/trails/read-gpx';
+import { computeLengthM, downsampleTrack } from '../../importers/trails/sample-track';
 import { encodeTrack } from './track-codec';
 
 /** Characters parsed between two turns of the event loop. */
-const CHUNK_LENGTH = 256 * 1024;
+const CHUNK_LENGTH = 64 * 1024;
 
 const FIELD_CODES: Partial<Record<GpxError['reason'], string>> = {
   no_track: 'no_track',
@@ -36,6 +39,18 @@ async function* splitIntoChunks(text: string): AsyncIterable<string> {
   }
 }
 
+/** Bounds the synchronous work of this request, and of every later read of the trail. */
+async function limitPointCount(tracks: GpxTrack[]): Promise<GpxTrack[]> {
+  const segments = tracks.flatMap((track) => track.segments);
+  if (sum(segments, ({ length }) => length) <= SUBMITTED_TRACK_MAX_POINT_COUNT) return tracks;
+  const spacingM = (await computeLengthM(segments)) / SUBMITTED_TRACK_MAX_POINT_COUNT;
+  const sampledTracks: GpxTrack[] = [];
+  for (const track of tracks) {
+    sampledTracks.push({ ...track, segments: await downsampleTrack(track.segments, spacingM) });
+  }
+  return sampledTracks;
+}
+
 async function readSingleTrack(gpx: string): Promise<Track> {
   const { tracks } = await readGpx(splitIntoChunks(gpx)).catch((error: unknown) => {
     if (!(error instanceof GpxError)) throw error;
@@ -44,7 +59,7 @@ async function readSingleTrack(gpx: string): Promise<Track> {
   if (tracks.flatMap(({ segments }) => segments).length > SUBMITTED_TRACK_MAX_SEGMENT_COUNT) {
     refuseGpx('track_too_long', `must have at most ${SUBMITTED_TRACK_MAX_SEGMENT_COUNT} segments`);
   }
-  const trails = groupGpxTracks(tracks);
+  const trails = groupGpxTracks(await limitPointCount(tracks));
   if (trails.length > 1) refuseGpx('several_tracks', `must hold one trail, not ${trails.length}`);
   return joinAdjacentSegments(trails.flatMap(({ segments }) => segments));
 }

@@ -1,7 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { SUBMITTED_GPX_MAX_BYTES } from '@vadrouille/domain/trails/limits';
+import {
+  SUBMITTED_GPX_MAX_BYTES,
+  SUBMITTED_TRACK_MAX_POINT_COUNT,
+} from '@vadrouille/domain/trails/limits';
 import { writeGpx } from '@vadrouille/domain/trails/write-gpx';
 import { beforeEach, describe, expect, it } from 'vitest';
 
@@ -202,6 +205,18 @@ describe('a submitted track', () => {
 
     const { track } = await getJson(`/places/${id}/trail`);
     expect((await getJson(`/places/${id}`)).elevationM).toBe(track.coordinates[0][2]);
+  });
+
+  it('is downsampled from 40,000 points, and keeps its ends and figures', async () => {
+    const points = createClimb(20_000, 1000, 0.5);
+    const { id } = (await submitHike({ gpx: writeGpx({ name: 'Track', track: [points] }) })).json();
+    await backend.runPendingJobs();
+
+    const { body } = await server.inject(`/places/${id}/trail/gpx`);
+    const [storedPoints] = (await readGpx([body])).tracks[0].segments;
+    expect(storedPoints.length).toBeLessThanOrEqual(SUBMITTED_TRACK_MAX_POINT_COUNT + 2);
+    expect([storedPoints[0][2], storedPoints.at(-1)[2]]).toEqual([1000, 2000]);
+    expect(await getJson(`/places/${id}/trail`)).toMatchObject({ distanceKm: 20, gainM: 1000 });
   });
 
   it('is served to a moderator while pending, and to no other user', async () => {
