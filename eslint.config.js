@@ -68,6 +68,19 @@ export default defineConfig(
       ],
     },
   },
+  {
+    files: ['backend/src/**/*.ts', 'dev/server/**/*.ts'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'CallExpression[callee.property.name=/^(transaction|startTransaction)$/]',
+          message: 'Use runTransaction, which retries after a deadlock, or readSnapshot.',
+        },
+      ],
+    },
+  },
   // TypeScript's `lib` cannot omit these: they share a library file with what Hermes has.
   {
     files: ['frontend/{app,src}/**/*.{ts,tsx}', 'dev/fakes/**/*.{ts,tsx}', 'domain/src/**/*.ts'],

@@ -52,7 +52,7 @@ async function readFiles(
 async function runImport(context: PublicationContext, files: readonly DataFile[]): Promise<void> {
   const { database, afterPublication, backgroundTasks } = context;
   try {
-    // Not `runTransaction`: the steps accumulate their results in `context`, so they cannot repeat.
+    // eslint-disable-next-line no-restricted-syntax -- The steps modify `context`, so cannot repeat.
     const catalogue = await database
       .transaction()
       .execute((transaction) => readFiles({ ...context, transaction }, files));

@@ -5,6 +5,7 @@ import { OperatorError } from '../operator-error';
 import type { Database } from './database';
 import { hasSqlState, SQL_STATE } from './database-errors';
 import { MIGRATIONS } from './migrations/migration-list';
+import { runTransaction } from './transaction';
 
 /** Throws an `OperatorError` that says what to set when `database` accepts no connection. */
 export async function assertDatabaseReachable(database: Database): Promise<void> {
@@ -22,7 +23,7 @@ export async function assertDatabaseReachable(database: Database): Promise<void>
 
 async function createPostgisExtension(database: Database): Promise<void> {
   try {
-    await database.transaction().execute(async (transaction) => {
+    await runTransaction(database, async (transaction) => {
       // Concurrent CREATE EXTENSION statements conflict despite IF NOT EXISTS.
       await sql`SELECT pg_advisory_xact_lock(hashtext('create extension'))`.execute(transaction);
       await sql`CREATE EXTENSION IF NOT EXISTS postgis`.execute(transaction);
@@ -49,7 +50,7 @@ export async function migrateDatabase(database: Database): Promise<void> {
   });
   const { error } = await migrator.migrateToLatest();
   if (error) throw error;
-  await database.transaction().execute(async (transaction) => {
+  await runTransaction(database, async (transaction) => {
     await sql`SELECT pg_advisory_xact_lock(hashtext('migrate job queue'))`.execute(transaction);
     await migrateJobQueue(database);
   });

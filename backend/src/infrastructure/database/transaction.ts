@@ -19,10 +19,20 @@ export async function runTransaction<Result>(
 ): Promise<Result> {
   for (let attemptCount = 1; ; attemptCount++) {
     try {
+      // eslint-disable-next-line no-restricted-syntax
       return await database.transaction().execute(operation);
     } catch (error) {
       const isDeadlock = hasSqlState(error, SQL_STATE.deadlockDetected);
       if (!isDeadlock || attemptCount === MAX_ATTEMPT_COUNT) throw error;
     }
   }
+}
+
+/** Runs the reads of `operation` on one snapshot. They lock no row, so they need no retry. */
+export function readSnapshot<Result>(
+  database: Database,
+  operation: (transaction: Database) => Promise<Result>,
+): Promise<Result> {
+  // eslint-disable-next-line no-restricted-syntax
+  return database.transaction().setIsolationLevel('repeatable read').execute(operation);
 }

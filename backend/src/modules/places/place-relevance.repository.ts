@@ -2,6 +2,7 @@ import { RELEVANCE_BONUSES, type RelevanceBonusName } from '@vadrouille/domain/p
 import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/database';
+import { readSnapshot } from '../../infrastructure/database/transaction';
 import {
   buildGenericTextCondition,
   selectRankedMatches,
@@ -140,9 +141,6 @@ export async function listPlacesByRelevance(
   return (
     extractMatches(await executeSelection(database, selection, { ...range, isPrepared: true })) ??
     // In one snapshot, a place whose popularity changes is in exactly one band.
-    database
-      .transaction()
-      .setIsolationLevel('repeatable read')
-      .execute((transaction) => listMatchesByBand(transaction, queries, range))
+    readSnapshot(database, (transaction) => listMatchesByBand(transaction, queries, range))
   );
 }
