@@ -10,6 +10,8 @@ import { publishDangerChange } from '../notifications/danger-alerts.service';
 import { attachStandalonePhoto, checkUnattachedPhoto } from '../photos/standalone-photo.service';
 import { listRemovalReasons } from '../removals/removals.service';
 import { type CheckDependencies, checkContent } from '../submissions/check/check-content';
+import { listLocalityNames } from '../submissions/check/locality-names.repository';
+import { assertNotDeleted } from '../tombstones/tombstones.service';
 import { alertNearbyUsers } from './danger-alerting.service';
 import { convertDangerRow, listCheckReasons } from './danger-reply';
 import { locateDanger } from './danger-site.service';
@@ -28,7 +30,8 @@ async function saveDanger(
   const { id, type, note, lat, lon, photoId } = input;
   const site = await locateDanger(database, input);
   const photo = photoId && (await checkUnattachedPhoto(dependencies, userId, photoId));
-  const noteCheck = note === '' ? null : await checkContent(dependencies, { text: note });
+  const localityNames = await listLocalityNames(database, input);
+  const noteCheck = note === '' ? null : await checkContent(dependencies, { text: note, localityNames });
   const createdAt = clock.getNow();
   const claimedAt = new Date(input.observedAt ?? createdAt);
   const observedAt = claimedAt < createdAt ? claimedAt : createdAt;
@@ -36,6 +39,7 @@ async function saveDanger(
   const danger = { id, type, lat, lon, ...site };
 
   await runTransaction(database, async (transaction) => {
+    await assertNotDeleted(transaction, { userId, id });
     const isInserted = await insertDanger(transaction, {
       ...danger,
       userId,

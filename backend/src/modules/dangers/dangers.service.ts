@@ -14,6 +14,7 @@ import { publishDangerChange } from '../notifications/danger-alerts.service';
 import { withdrawNotifications } from '../notifications/inbox.service';
 import type { SigningDependencies } from '../photos/photo-signature';
 import { findPublishedPlace } from '../places/places.repository';
+import { recordDeletion } from '../tombstones/tombstones.service';
 import type { UserRow } from '../users/users.tables';
 import { convertDangerRow, convertModeratedDangerRow, getDangerStatus } from './danger-reply';
 import {
@@ -74,12 +75,14 @@ export async function readDangerIndex(
 }
 
 /** It is idempotent, and leaves an expired or rejected danger as it is. */
-export function resolveDanger(
+export async function resolveDanger(
   dependencies: DecisionDependencies,
   user: Pick<UserRow, 'id' | 'role'>,
   id: string,
 ): Promise<Danger> {
   const { database, clock } = dependencies;
+  // An author retracts a queued report this way, possibly before it has arrived.
+  await recordDeletion(database, { userId: user.id, id });
   return runTransaction(database, async (transaction) => {
     const row = await lockDanger(transaction, id);
     if (!row) throw new NotFoundError('danger', id);

@@ -46,6 +46,7 @@ export async function deleteOwnPhoto(
   userId: string,
   photoId: string,
 ): Promise<void> {
+  await recordDeletion(database, { userId, id: photoId });
   await recordChallengeResults({ database, clock });
   return runTransaction(database, async (transaction) => {
     const target = { targetType: 'photo', targetId: photoId } as const;
@@ -57,7 +58,6 @@ export async function deleteOwnPhoto(
       );
     }
     await deletePhotos(transaction, [photoId]);
-    await recordDeletion(transaction, photoId);
   });
 }
 

@@ -61,6 +61,7 @@ async function saveUpload(
   }
 
   await runTransaction(database, async (transaction) => {
+    await assertNotDeleted(transaction, { userId, id });
     if (challengeId) await lockOpenChallenge(transaction, challengeId, createdAt);
     // The row comes first, so that a concurrent upload with the same id cannot replace the files.
     const isInserted = await insertPhoto(transaction, {
@@ -101,7 +102,6 @@ export async function uploadPhoto(
 ): Promise<UploadedPhoto> {
   let row = await findUpload(dependencies.database, id);
   if (!row) {
-    await assertNotDeleted(dependencies.database, id);
     await saveUpload(dependencies, userId, { id, ...upload });
     row = await findUpload(dependencies.database, id);
   }

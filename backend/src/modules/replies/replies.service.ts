@@ -40,7 +40,6 @@ export async function createReply(
   const { database, clock, pushGateway } = dependencies;
   let row = await findReply(database, id);
   if (!row) {
-    await assertNotDeleted(database, id);
     const { placeId, userId: reviewerId } = await getPublicReview(database, reviewId, userId);
     if (await isBlocked(database, { blockerId: reviewerId, blockedId: userId })) {
       throw new ForbiddenError(
@@ -48,9 +47,10 @@ export async function createReply(
         `The user cannot reply to review (${reviewId})`,
       );
     }
-    const visibility = await checkText(dependencies, text);
+    const visibility = await checkText(dependencies, text, placeId);
     const values = { id, reviewId, placeId, userId, text, createdAt: clock.getNow() };
     row = await runTransaction(database, async (transaction) => {
+      await assertNotDeleted(transaction, { userId, id });
       await insertReply(transaction, { ...values, ...visibility });
       await holdResentContent(transaction, { targetType: 'reply', targetId: id });
       await syncReplyNotification(pushGateway, transaction, id);
@@ -61,17 +61,17 @@ export async function createReply(
   return convertReplyRow(row);
 }
 
-export function deleteOwnReply(
+export async function deleteOwnReply(
   { database }: ServerDependencies,
   userId: string,
   id: string,
 ): Promise<void> {
+  await recordDeletion(database, { userId, id });
   return runTransaction(database, async (transaction) => {
     await lockOwnContent(transaction, { targetType: 'reply', targetId: id }, userId);
     // The foreign key would delete the notification without publishing `inbox_changed`.
     await withdrawNotifications(transaction, 'reply', id);
     await deleteReply(transaction, id);
-    await recordDeletion(transaction, id);
   });
 }
 

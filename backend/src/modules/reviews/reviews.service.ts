@@ -84,13 +84,13 @@ export async function createReview(
   const { database, clock } = dependencies;
   let row = await findReview(database, id);
   if (!row) {
-    await assertNotDeleted(database, id);
     const place = await findPublishedPlace(database, placeId);
     if (!place) throw new NotFoundError('place', placeId);
     assertVisitMonth(dependencies, input.visitMonth);
-    const visibility = await checkText(dependencies, input.text);
+    const visibility = await checkText(dependencies, input.text, place.id);
     const values = { id, userId, placeId: place.id, createdAt: clock.getNow() };
     row = await runTransaction(database, async (transaction) => {
+      await assertNotDeleted(transaction, { userId, id });
       await insertReview(transaction, { ...values, ...input, ...visibility });
       await holdResentContent(transaction, { targetType: 'review', targetId: id });
       await refreshPlaceStatistics(transaction, [place.id]);
@@ -113,7 +113,8 @@ export async function editOwnReview(
   const { database, clock } = dependencies;
   const { text, visitMonth } = changes;
   assertVisitMonth(dependencies, visitMonth);
-  const checked = text === undefined ? undefined : await checkText(dependencies, text);
+  const placeId = (await findReview(database, id))?.placeId;
+  const checked = text === undefined ? undefined : await checkText(dependencies, text, placeId);
 
   return runTransaction(database, async (transaction) => {
     const target = { targetType: 'review', targetId: id } as const;
@@ -136,15 +137,15 @@ export async function editOwnReview(
   });
 }
 
-export function deleteOwnReview(
+export async function deleteOwnReview(
   { database }: Dependencies,
   userId: string,
   id: string,
 ): Promise<void> {
+  await recordDeletion(database, { userId, id });
   return runTransaction(database, async (transaction) => {
     await lockOwnContent(transaction, { targetType: 'review', targetId: id }, userId);
     await refreshPlaceStatistics(transaction, await deleteReviews(transaction, { id }));
-    await recordDeletion(transaction, id);
   });
 }
 

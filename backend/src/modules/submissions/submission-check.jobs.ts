@@ -10,6 +10,7 @@ import { isPictureInUse } from '../photos/picture-search.repository';
 import { listRemovalReasons } from '../removals/removals.service';
 import { lockUserKey } from '../users/users.repository';
 import { checkContent } from './check/check-content';
+import { listLocalityNames } from './check/locality-names.repository';
 import type { CheckedPhoto } from './check/submission-checker';
 import { lockPlace } from './place-editing.repository';
 import { listSubmissionPhotos } from './submission-photos.repository';
@@ -72,10 +73,12 @@ export async function checkSubmission(
   if (submission?.status !== 'pending' || submission.verdict) return;
 
   const neighbors = await listPossibleDuplicates(database, submission);
+  const localityNames = await listLocalityNames(database, submission);
   const content = loadPhotos(dependencies, placeId).then((photos) => ({
     name: submission.name,
     nearbyPlaceNames: neighbors.map(({ name }) => name),
     text: submission.description ?? '',
+    localityNames,
     photos,
   }));
   let result = await checkContent(dependencies, content);

@@ -46,7 +46,6 @@ export async function submitPlace(
   { id = randomUUID(), photoIds, description, gpx, ...fields }: SubmissionInput,
 ): Promise<Submission> {
   const { database, clock } = dependencies;
-  await assertNotDeleted(database, id);
   const descriptionLocale = await detectLocale(description ?? '', locale);
   const trackData = gpx === undefined ? undefined : await encodeSubmittedTrack(gpx, fields);
   const place = {
@@ -64,6 +63,7 @@ export async function submitPlace(
       assertOwnClientId(await findSubmissionRow(transaction, { id }), userId, id);
       return;
     }
+    await assertNotDeleted(transaction, { userId, id });
     await assertPendingCount(transaction, userId);
     if ((await attachPhotos(transaction, { placeId: id, userId, photoIds })) < photoIds.length) {
       throw new InvalidInputError("photoIds must be the user's own unattached uploads", {

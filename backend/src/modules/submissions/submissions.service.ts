@@ -93,11 +93,12 @@ export async function deleteSubmissions(
   );
 }
 
-export function withdrawSubmission(
+export async function withdrawSubmission(
   { database }: Dependencies,
   userId: string,
   id: string,
 ): Promise<void> {
+  await recordDeletion(database, { userId, id });
   return runTransaction(database, async (transaction) => {
     await lockUnpublishedSubmissions(transaction, userId);
     const submission = await findSubmissionRow(transaction, { id, userId });
@@ -106,6 +107,5 @@ export function withdrawSubmission(
       throw new ConflictError('already_published', `submission (${id}) is already published`);
     }
     await deleteSubmissions(transaction, [id]);
-    await recordDeletion(transaction, id);
   });
 }

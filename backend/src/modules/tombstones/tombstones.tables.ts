@@ -1,5 +1,6 @@
-/** The client-made id of a contribution that its author deleted. It names no user. */
+/** A contribution that its author deleted. */
 export interface TombstonesTable {
+  /** A hash of the author's id and the contribution's, so that it names no user. */
   id: string;
 }
 

@@ -12,9 +12,9 @@ import { listTextReasons, removeInterjections } from './text-rules';
 
 const UNSAFE_MIN_PROBABILITY = 0.5;
 
-function listNameReasons({ name, nearbyPlaceNames = [] }: CheckedContent): CheckReason[] {
+function listNameReasons({ name, nearbyPlaceNames = [], localityNames }: CheckedContent): CheckReason[] {
   if (name === undefined) return [];
-  const reasons = listTextReasons(name);
+  const reasons = listTextReasons(name, localityNames);
   if (!/\p{L}/u.test(name)) reasons.push('gibberish');
   if (nearbyPlaceNames.some((other) => areNamesSimilar(name, other))) reasons.push('duplicate');
   else if (nearbyPlaceNames.length > 0) reasons.push('possible_duplicate');
@@ -31,11 +31,11 @@ async function listPhotoReasons({ content, isReused }: CheckedPhoto): Promise<Ch
 /** Applies the duplicate and text rules and the bundled image classifier. */
 export const automaticChecker: SubmissionChecker = {
   async checkContent(content: CheckedContent): Promise<CheckResult> {
-    const { text = '', photos = [] } = content;
+    const { text = '', photos = [], localityNames } = content;
     const photoReasons = await Promise.all(photos.map(listPhotoReasons));
     return createCheckResult([
       ...listNameReasons(content),
-      ...listTextReasons(removeInterjections(text)),
+      ...listTextReasons(removeInterjections(text), localityNames),
       ...photoReasons.flat(),
     ]);
   },

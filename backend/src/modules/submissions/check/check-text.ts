@@ -1,13 +1,20 @@
 import { InvalidInputError } from '../../../http/http-error';
+import type { ServerDependencies } from '../../../server-dependencies';
+import { findPublishedPlace } from '../../places/places.repository';
 import { getVisibilityAfterCheck, type Visibility } from '../../votes/visibility.service';
 import { checkContent, type CheckDependencies } from './check-content';
+import { listLocalityNames } from './locality-names.repository';
 
 /** Checks a review or a reply. A rejected `text` is a 422, so that its author can correct it. */
 export async function checkText(
-  dependencies: CheckDependencies,
+  dependencies: CheckDependencies & Pick<ServerDependencies, 'database'>,
   text: string,
+  placeId: string | undefined,
 ): Promise<Visibility> {
-  const result = await checkContent(dependencies, { text });
+  const { database } = dependencies;
+  const place = placeId && (await findPublishedPlace(database, placeId));
+  const localityNames = place ? await listLocalityNames(database, place) : [];
+  const result = await checkContent(dependencies, { text, localityNames });
   if (result.verdict !== 'reject') return getVisibilityAfterCheck(result);
   const [reason = 'check_failed'] = result.reasons;
   throw new InvalidInputError(`text was rejected (${reason})`, { text: reason });

@@ -51,11 +51,21 @@ function isProperName({ 0: word, index, input }: RegExpExecArray): boolean {
   );
 }
 
-export function hasProfanity(text: string): boolean {
+/** True when the match is part of one of `localityNames`, written with the same capitals. */
+function isLocalityName({ 0: word, index, input }: RegExpExecArray, localityNames: readonly string[]): boolean {
+  return localityNames.some((name) => {
+    const nameIndex = index - name.indexOf(word);
+    if (!name.includes(word) || nameIndex < 0 || !input.startsWith(name, nameIndex)) return false;
+    const precedingText = input.slice(0, nameIndex);
+    return !INSULT_PREFIX_PATTERN.test(precedingText) && !DETERMINER_PATTERN.test(precedingText);
+  });
+}
+
+export function hasProfanity(text: string, localityNames: readonly string[]): boolean {
   profanityPattern ??= compilePattern(
     `(?:${ABUSIVE_PHRASES}|${listOffensiveEntries().join('|')})s?${WORD_END}|🖕`,
     'giu',
   );
   const checkedText = text.normalize('NFKC').replace(ORDINARY_PHRASE_PATTERN, '.');
-  return [...checkedText.matchAll(profanityPattern)].some((match) => !isProperName(match));
+  return [...checkedText.matchAll(profanityPattern)].some((match) => !isProperName(match) && !isLocalityName(match, localityNames));
 }

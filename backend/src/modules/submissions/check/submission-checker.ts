@@ -13,6 +13,8 @@ export interface CheckedContent {
   /** The names of the published places of the same category within `DUPLICATE_RADIUS_M`. */
   nearbyPlaceNames?: readonly string[];
   text?: string;
+  /** The names of the towns and hamlets around the place, which are not profanity there. */
+  localityNames?: readonly string[];
   photos?: readonly CheckedPhoto[];
 }
 
