@@ -1,9 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { SUBMITTED_GPX_MAX_BYTES } from '@vadrouille/domain/trails/limits';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
@@ -24,9 +25,20 @@ interface GpxFieldProps {
 export function GpxField({ value, error, onChange }: GpxFieldProps): ReactElement {
   const { t } = useTranslation('submissions');
   const styles = useStyles();
+  /** Its file is kept until another is attached or the field unmounts. */
+  const [removedFile, setRemovedFile] = useState<StoredGpx>();
+  const releaseRemovedFile = useEffectEvent(() => releaseGpxFile(removedFile));
+  useEffect(() => (): void => releaseRemovedFile(), []);
+
+  function attachFile(gpxFile: StoredGpx): void {
+    if (gpxFile !== removedFile) releaseGpxFile(removedFile);
+    setRemovedFile(undefined);
+    onChange(gpxFile);
+  }
+
   const picker = useMutation({
     mutationFn: pickGpxFile,
-    onSuccess: (result) => typeof result === 'object' && onChange(result),
+    onSuccess: (result) => typeof result === 'object' && attachFile(result),
   });
 
   function describeError(): string | undefined {
@@ -38,7 +50,7 @@ export function GpxField({ value, error, onChange }: GpxFieldProps): ReactElemen
 
   function removeFile(): void {
     onChange(undefined);
-    releaseGpxFile(value);
+    setRemovedFile(value);
   }
 
   return (
@@ -58,6 +70,13 @@ export function GpxField({ value, error, onChange }: GpxFieldProps): ReactElemen
           label={t('gpx.attach')}
           loading={picker.isPending}
           onPress={() => picker.mutate()}
+        />
+      )}
+      {removedFile && (
+        <Banner
+          icon="delete-outline"
+          message={t('gpx.removed')}
+          action={{ label: t('gpx.restore'), onPress: () => attachFile(removedFile) }}
         />
       )}
       <Text variant="caption" color="textSecondary">

@@ -199,7 +199,7 @@ describe('the form', () => {
     expect(getPhotoDirectory().list()).toEqual([]);
   });
 
-  it("sends a hike's GPX file, shows its refusal, and deletes its copy once sent", async () => {
+  it("restores a hike's removed GPX file, shows its refusal, and deletes its copy once sent", async () => {
     const pickedFile = new File(Paths.cache, 'ridge.gpx');
     pickedFile.create({ overwrite: true });
     pickedFile.write('<gpx/>');
@@ -211,6 +211,9 @@ describe('the form', () => {
     fireEvent.press(screen.getByRole('radio', { name: 'Hike' }));
     await pressButton('Attach a GPX file');
     expect(await screen.findByText('ridge.gpx')).toBeVisible();
+    await pressButton('Remove the GPX file');
+    expect(screen.queryByText('ridge.gpx')).toBeNull();
+    await pressButton('Undo');
     await pressButton('Submit');
     expect(await screen.findByText(/doesn’t pass near the pin/)).toBeVisible();
 
