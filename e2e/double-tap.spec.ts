@@ -1,4 +1,7 @@
-import { createContributor } from '../test/contribution-client';
+import { createSavedPlace } from '@vadrouille/domain/checklists/saved-place';
+
+import { createContributor, createContributors } from '../test/contribution-client';
+import { insertPlace } from '../test/factories/place-factory';
 import { getButton, pressButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
 import { openPlace } from './support/open-place';
@@ -6,14 +9,19 @@ import { storeSession } from './support/sign-in';
 
 test.use({ hasTouch: true });
 
-/** Taps one point twice. The page's clock is paused meanwhile, so the machine's load has no effect. */
-async function doubleTap(page, locator) {
+/**
+ * Taps one point twice. The page's clock is paused meanwhile, so the machine's load has no effect.
+ * `isSettled` delays the second tap until the first has moved the next row under the finger.
+ */
+async function doubleTap(page, locator, isSettled = async () => true) {
   await locator.tap({ trial: true });
   const { x, y, width, height } = await locator.boundingBox();
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
   for (const offset of [0, 5]) {
     await page.touchscreen.tap(x + width / 2 + offset, y + height / 2);
     await page.clock.runFor(150);
+    // Each step runs the zero-delay timers with which a response is rendered.
+    await expect.poll(() => page.clock.runFor(5).then(isSettled)).toBe(true);
   }
   await page.clock.resume();
 }
@@ -74,4 +82,45 @@ test('quick taps on a zoom button all count', async ({ page }) => {
   await page.getByRole('region', { name: /^Map of/ }).waitFor();
   await doubleTap(page, getButton(page, 'Zoom in'));
   await expect(page).toHaveURL(/zoom=10/);
+});
+
+test('a double tap removes one trip stop', async ({ page }) => {
+  const { items } = await (await page.request.get('/places?category=castle&limit=3')).json();
+  const stops = items.map((place) => ({ place: createSavedPlace(place), date: null }));
+  const trips = [{ id: 'castles', name: 'Castles', stops, doneItemKeys: [] }];
+  await page.goto('/health');
+  await page.evaluate(
+    (state) => localStorage.setItem('vadrouille.trips', JSON.stringify({ version: 1, state })),
+    { trips },
+  );
+  await page.goto('/trip/castles');
+  await expect(page.getByText('Finding the route…')).toHaveCount(0);
+  await doubleTap(page, getButton(page, `Remove ${items[0].name}`));
+  await expect(page.getByRole('group', { name: /^Stop \d/ })).toHaveCount(2);
+});
+
+test('a double tap approves one item of the moderation queue', async ({ page, backend }) => {
+  const place = await insertPlace(backend.database);
+  backend.submissionChecker.setVerdict('review', ['profanity']);
+  for (const author of await createContributors(backend, 3)) await author.writeReview(place.id);
+  const moderator = await createContributor(backend, { role: 'moderator' });
+  await storeSession(page, moderator);
+  await page.goto('/moderation?section=reviews');
+  const cards = page.getByRole('article');
+  await doubleTap(page, getButton(cards.first(), 'Approve'), async () => (await cards.count()) < 3);
+  await page.reload();
+  await expect(cards).toHaveCount(2);
+});
+
+test('a double tap flags one photo', async ({ page, backend }) => {
+  const [author, voter] = await createContributors(backend, 2);
+  const { id: placeId } = await insertPlace(backend.database);
+  for (let index = 0; index < 3; index++) await author.uploadPhoto({ placeId });
+  await storeSession(page, voter);
+  await page.goto('/community?segment=queue');
+  const cards = page.getByTestId('queue-photo');
+  const flag = cards.first().getByRole('checkbox', { name: 'Not appropriate' });
+  await doubleTap(page, flag, async () => (await cards.count()) < 3);
+  await page.reload();
+  await expect(cards).toHaveCount(2);
 });

@@ -31,7 +31,8 @@ async function saveDanger(
   const site = await locateDanger(database, input);
   const photo = photoId && (await checkUnattachedPhoto(dependencies, userId, photoId));
   const localityNames = await listLocalityNames(database, input);
-  const noteCheck = note === '' ? null : await checkContent(dependencies, { text: note, localityNames });
+  const noteCheck =
+    note === '' ? null : await checkContent(dependencies, { text: note, localityNames });
   const createdAt = clock.getNow();
   const claimedAt = new Date(input.observedAt ?? createdAt);
   const observedAt = claimedAt < createdAt ? claimedAt : createdAt;

@@ -12,7 +12,11 @@ import { listTextReasons, removeInterjections } from './text-rules';
 
 const UNSAFE_MIN_PROBABILITY = 0.5;
 
-function listNameReasons({ name, nearbyPlaceNames = [], localityNames }: CheckedContent): CheckReason[] {
+function listNameReasons({
+  name,
+  nearbyPlaceNames = [],
+  localityNames,
+}: CheckedContent): CheckReason[] {
   if (name === undefined) return [];
   const reasons = listTextReasons(name, localityNames);
   if (!/\p{L}/u.test(name)) reasons.push('gibberish');

@@ -7,7 +7,10 @@ const MAX_LAT_OFFSET_DEG = 0.045;
 const MAX_LON_OFFSET_DEG = 0.065;
 
 /** Lists the names of the towns and hamlets around a position. */
-export async function listLocalityNames(database: Database, { lat, lon }: Coordinates): Promise<string[]> {
+export async function listLocalityNames(
+  database: Database,
+  { lat, lon }: Coordinates,
+): Promise<string[]> {
   const rows = await database
     .selectFrom('gazetteerEntries')
     .select('name')

@@ -52,7 +52,10 @@ function isProperName({ 0: word, index, input }: RegExpExecArray): boolean {
 }
 
 /** True when the match is part of one of `localityNames`, written with the same capitals. */
-function isLocalityName({ 0: word, index, input }: RegExpExecArray, localityNames: readonly string[]): boolean {
+function isLocalityName(
+  { 0: word, index, input }: RegExpExecArray,
+  localityNames: readonly string[],
+): boolean {
   return localityNames.some((name) => {
     const nameIndex = index - name.indexOf(word);
     if (!name.includes(word) || nameIndex < 0 || !input.startsWith(name, nameIndex)) return false;
@@ -67,5 +70,7 @@ export function hasProfanity(text: string, localityNames: readonly string[]): bo
     'giu',
   );
   const checkedText = text.normalize('NFKC').replace(ORDINARY_PHRASE_PATTERN, '.');
-  return [...checkedText.matchAll(profanityPattern)].some((match) => !isProperName(match) && !isLocalityName(match, localityNames));
+  return [...checkedText.matchAll(profanityPattern)].some(
+    (match) => !isProperName(match) && !isLocalityName(match, localityNames),
+  );
 }

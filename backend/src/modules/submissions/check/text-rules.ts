@@ -60,7 +60,10 @@ export function removeInterjections(text: string): string {
   return text.replace(INTERJECTION_PATTERN, ' ');
 }
 
-export function listTextReasons(text: string, localityNames: readonly string[] = []): CheckReason[] {
+export function listTextReasons(
+  text: string,
+  localityNames: readonly string[] = [],
+): CheckReason[] {
   const reasons: CheckReason[] = [];
   if (hasLink(text)) reasons.push('spam_link');
   if (isGibberish(text)) reasons.push('gibberish');
