@@ -1,4 +1,5 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { focusManager } from '@tanstack/react-query';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import weatherReport from '../../../../test/fixtures/weather-report.json';
 import { advanceTime } from '../../../test/advanceTime';
@@ -254,6 +255,20 @@ describe('a dated plan', () => {
     await pressButton('Undo');
     expectItems(['Poles', 'Water', 'Carte IGN']);
     expect(await screen.findByText('See Plan B')).toBeOnTheScreen();
+  });
+
+  it('updates the rating of the selected Plan B when its query is refetched', async () => {
+    const planB = { similar: [], indoor: [castle] };
+    await openPlan('2027-07-14', [], { [`${placePath}/plan-b`]: () => planB });
+    fireEvent.press(await screen.findByText('See Plan B'));
+    fireEvent.press(await screen.findByText(castle.name));
+    await screen.findByText('Go here instead');
+
+    planB.indoor = [{ ...castle, ratingAvg: 2, ratingCount: 1 }];
+    act(() => focusManager.setFocused(false));
+    jest.setSystemTime(Date.now() + 600_000);
+    act(() => focusManager.setFocused(true));
+    expect(await screen.findByText(/★\s2\.0\s\(1\)/)).toBeOnTheScreen();
   });
 
   it('asks before a Plan B replaces the date of another checklist', async () => {

@@ -1,5 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
-import { type PlanBPlace, planBSchema } from '@vadrouille/domain/planning/plan-b';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type PlanB, type PlanBPlace, planBSchema } from '@vadrouille/domain/planning/plan-b';
 import { useIsFocused } from 'expo-router';
 import { Fragment, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -39,10 +39,9 @@ interface PlanBOptionsProps {
   onSelect: (place: PlanBPlace) => void;
 }
 
-function PlanBOptions({ plan, onSelect }: PlanBOptionsProps): ReactElement {
-  const { t } = useTranslation('planning');
+function usePlanBQuery(plan: DatedPlan): UseQueryResult<PlanB> {
   const api = useApi();
-  const { data, error, refetch } = useQuery({
+  return useQuery({
     queryKey: ['weather', 'planB', plan.place.id, plan.date],
     queryFn: ({ signal }) =>
       api.get(`/places/${plan.place.id}/plan-b`, planBSchema, {
@@ -50,6 +49,11 @@ function PlanBOptions({ plan, onSelect }: PlanBOptionsProps): ReactElement {
         signal,
       }),
   });
+}
+
+function PlanBOptions({ plan, onSelect }: PlanBOptionsProps): ReactElement {
+  const { t } = useTranslation('planning');
+  const { data, error, refetch } = usePlanBQuery(plan);
 
   if (!data) {
     return error ? (
@@ -97,13 +101,19 @@ export function PlanBSheet({ plan, onClose }: PlanBSheetProps): ReactElement {
   const today = useParisDate();
   const applyPlanB = useApplyPlanB(plan);
   const isFocused = useIsFocused();
-  const [place, setPlace] = useState<PlanBPlace>();
+  const { data } = usePlanBQuery(plan);
+  const [selectedPlace, setSelectedPlace] = useState<PlanBPlace>();
+  // A review written from the place's page changes its rating while it is selected.
+  const place =
+    SECTIONS.flatMap((section) => data?.[section] ?? []).find(
+      ({ id }) => id === selectedPlace?.id,
+    ) ?? selectedPlace;
   const weekday = formatWeekday(plan.date);
 
   if (!place) {
     return (
       <Sheet visible title={t('planB.title', { weekday })} onClose={onClose}>
-        <PlanBOptions plan={plan} onSelect={setPlace} />
+        <PlanBOptions plan={plan} onSelect={setSelectedPlace} />
       </Sheet>
     );
   }
@@ -112,7 +122,11 @@ export function PlanBSheet({ plan, onClose }: PlanBSheetProps): ReactElement {
   const hasConflict = !!otherDate && otherDate >= today && otherDate !== plan.date;
   const footer = (
     <ButtonRow>
-      <Button variant="secondary" label={t('planB.back')} onPress={() => setPlace(undefined)} />
+      <Button
+        variant="secondary"
+        label={t('planB.back')}
+        onPress={() => setSelectedPlace(undefined)}
+      />
       <Button
         label={t(hasConflict ? 'bestDay.move' : 'planB.apply', { weekday })}
         onPress={() => {
