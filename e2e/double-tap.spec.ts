@@ -85,7 +85,7 @@ test('quick taps on a zoom button all count', async ({ page }) => {
 });
 
 test('a double tap removes one trip stop', async ({ page }) => {
-  const { items } = await (await page.request.get('/places?category=castle&limit=3')).json();
+  const { items } = await (await page.request.get('/places?category=castle&limit=4')).json();
   const stops = items.map((place) => ({ place: createSavedPlace(place), date: null }));
   const trips = [{ id: 'castles', name: 'Castles', stops, doneItemKeys: [] }];
   await page.goto('/health');
@@ -94,9 +94,11 @@ test('a double tap removes one trip stop', async ({ page }) => {
     { trips },
   );
   await page.goto('/trip/castles');
+  const stopCards = page.getByRole('group', { name: /^Stop \d/ });
+  await expect(stopCards).toHaveCount(4);
   await expect(page.getByText('Finding the route…')).toHaveCount(0);
   await doubleTap(page, getButton(page, `Remove ${items[0].name}`));
-  await expect(page.getByRole('group', { name: /^Stop \d/ })).toHaveCount(2);
+  await expect(stopCards).toHaveCount(3);
 });
 
 test('a double tap approves one item of the moderation queue', async ({ page, backend }) => {
@@ -113,12 +115,19 @@ test('a double tap approves one item of the moderation queue', async ({ page, ba
 });
 
 test('a double tap flags one photo', async ({ page, backend }) => {
-  const [author, voter] = await createContributors(backend, 2);
-  const { id: placeId } = await insertPlace(backend.database);
-  for (let index = 0; index < 3; index++) await author.uploadPhoto({ placeId });
+  const [author, voter, ...earlierVoters] = await createContributors(backend, 4);
+  const { id: placeId, name } = await insertPlace(backend.database, {
+    name: 'Cascade des Merlettes',
+  });
+  for (let index = 0; index < 3; index++) {
+    const photo = (await author.uploadPhoto({ placeId })).json();
+    // The third flag hides a photo, which moves the next card up.
+    for (const earlierVoter of earlierVoters)
+      await earlierVoter.castVote('photo', photo.id, 'flag');
+  }
   await storeSession(page, voter);
   await page.goto('/community?segment=queue');
-  const cards = page.getByTestId('queue-photo');
+  const cards = page.getByTestId('queue-photo').filter({ hasText: name });
   const flag = cards.first().getByRole('checkbox', { name: 'Not appropriate' });
   await doubleTap(page, flag, async () => (await cards.count()) < 3);
   await page.reload();
