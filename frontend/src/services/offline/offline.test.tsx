@@ -22,7 +22,7 @@ import { HEALTH_CHECK_TIMEOUT_MS, MODE_DEBOUNCE_MS, useIsServerDown } from './of
 import { findRecentRoute, saveRecentRoute } from './recentRoutes';
 import { HEALTH_CHECK_INTERVAL_MS } from './ReconnectionSync';
 import { savablePlacePageSchema } from './savedReplies';
-import { readSavedTile } from './savedTiles';
+import { hasReadableAncestor, readSavedTile } from './savedTiles';
 
 const WEST_BBOX = [-2.78, 47.627, -2.775, 47.63];
 const EAST_BBOX = [-2.775, 47.627, -2.76, 47.63];
@@ -78,6 +78,8 @@ test('overlapping regions give each place once, with paging, thumbnails and tile
     expect(Buffer.from(await readSavedTile({ z, x, y })).toString()).toBe(`tiles/${z}/${x}/${y}`);
   }
   expect(await readSavedTile(findTile({ lon: 6, lat: 45 }, 16))).toBeNull();
+  expect(hasReadableAncestor(findTile({ lon: 6, lat: 45 }, 16))).toBe(false);
+  expect(hasReadableAncestor(findTile({ lon: 6, lat: 45 }, 8))).toBe(true);
 });
 
 test('a read of unsaved data has a short timeout only while the server is down', async () => {

@@ -5,7 +5,7 @@ import type { AddProtocolAction } from 'maplibre-gl';
 import type { ApiClient } from '@/services/api/apiClient';
 import { ApiError } from '@/services/api/ApiError';
 import { requestWithFallback } from '@/services/offline/requestWithFallback';
-import { readSavedTile } from '@/services/offline/savedTiles';
+import { hasReadableAncestor, readSavedTile } from '@/services/offline/savedTiles';
 import { getRegions } from '@/services/regions/regionsStore';
 import { waitForDelay } from '@/services/waitForDelay';
 import type { ColorScheme } from '@/theme/colors';
@@ -41,21 +41,24 @@ async function fetchTile(url: string, signal?: AbortSignal): Promise<ArrayBuffer
 
 async function loadTile(api: ApiClient, url: string, signal: AbortSignal): Promise<ArrayBuffer> {
   if (getRegions().length === 0) return fetchTile(url, signal);
+  const tile = parseTileUrl(url);
   const { data } = await requestWithFallback<{ data: ArrayBuffer | null }>(api, {
     sendRequest: async (requestSignal) => ({ data: await fetchTile(url, requestSignal) }),
     // Never null: a tile that waits for a silent server would block the saved ones in the queue.
-    readFallback: async () => ({ data: await readSavedTile(parseTileUrl(url)) }),
+    readFallback: async () => ({ data: await readSavedTile(tile) }),
     signal,
   });
-  // On status 404, MapLibre enlarges a tile of a lower zoom.
-  if (!data) throw createTileError(url, 404);
-  return data;
+  if (data) return data;
+  // MapLibre enlarges a tile of a lower zoom on status 404, and draws nothing for empty data.
+  if (hasReadableAncestor(tile)) throw createTileError(url, 404);
+  return new ArrayBuffer(0);
 }
 
 /** Converts dark tiles in the browser, so that saved tiles are converted too. */
 export function createTileLoader(api: ApiClient, scheme: ColorScheme): AddProtocolAction {
   return async ({ url }, { signal }) => {
     const data = await loadTile(api, url.replace(`${TILE_PROTOCOLS[scheme]}://`, ''), signal);
-    return { data: scheme === 'dark' ? convertToDarkTile(new Uint8Array(data)).buffer : data };
+    const isConverted = scheme === 'dark' && data.byteLength > 0;
+    return { data: isConverted ? convertToDarkTile(new Uint8Array(data)).buffer : data };
   };
 }
