@@ -18,6 +18,7 @@ test('acceptance check 6: weather fetched 3 h ago shows offline with "last updat
   const cards = page.getByTestId('place-card');
   const panel = page.getByTestId('weather-panel');
   const rows = panel.getByTestId('weather-day');
+  const unopenedCardText = await cards.nth(1).textContent();
   await cards.first().click();
   await expect(rows).toHaveCount(7);
   await expect(panel).toContainText('Demo weather');
@@ -33,7 +34,7 @@ test('acceptance check 6: weather fetched 3 h ago shows offline with "last updat
   await expectNoAccessibilityViolations(page);
 
   await page.getByRole('button', { name: 'Back' }).click();
-  await cards.nth(1).click();
+  await cards.filter({ hasText: unopenedCardText }).click();
   await expect(panel).toContainText('Weather unavailable offline');
 });
 
