@@ -1,3 +1,4 @@
+import type { AccessRule } from '@vadrouille/domain/api/endpoint';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import { consumeNetworkLimit } from '../infrastructure/rate-limits/network-limit';
@@ -7,15 +8,6 @@ import { authenticateToken } from '../modules/auth/sessions.service';
 import type { ServerDependencies } from '../server-dependencies';
 import { getClientNetwork, getRequestOrigin } from './client-network';
 import { ForbiddenError, UnauthorizedError } from './http-error';
-
-/**
- * Who may call a route. Each rule narrows the one before it.
- * - `visitor`: anyone. An invalid token is ignored.
- * - `account`: any valid session.
- * - `explorer`: a user with a complete profile who is not suspended.
- * - `moderator`: an explorer with the moderator role.
- */
-type AccessRule = 'visitor' | 'account' | 'explorer' | 'moderator';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -31,19 +23,14 @@ declare module 'fastify' {
 
 const BEARER_PATTERN = /^Bearer +(\S+)$/i;
 
-export function getSignedInUser({ user }: FastifyRequest): SessionUser {
-  if (!user) throw new UnauthorizedError();
-  return user;
-}
-
 /** Identifies the subject of a limit: the user, or a visitor's network. */
 export function getClientKey(request: FastifyRequest): string {
   return request.user?.id ?? getClientNetwork(request);
 }
 
-function assertAccess(request: FastifyRequest, access: AccessRule): void {
+function assertAccess({ user }: FastifyRequest, access: AccessRule): void {
   if (access === 'visitor') return;
-  const user = getSignedInUser(request);
+  if (!user) throw new UnauthorizedError();
   if (access === 'account') return;
   if (access === 'moderator' && user.role !== 'moderator') {
     throw new ForbiddenError('forbidden', 'This route requires the moderator role');

@@ -7,6 +7,7 @@ import {
   placeReferenceSchema,
 } from '../contributions/contribution';
 
+export const PHOTO_VARIANTS = ['full', 'thumbnail'] as const;
 export const PHOTO_MAX_SIDE_PX = 2048;
 export const THUMBNAIL_MAX_SIDE_PX = 480;
 

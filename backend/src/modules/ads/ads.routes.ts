@@ -1,37 +1,23 @@
-import { sponsorListSchema } from '@vadrouille/domain/ads/sponsor-banner';
-import { z } from 'zod';
+import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
 
 import { NotFoundError } from '../../http/http-error';
+import { registerRoute } from '../../http/register-route';
 import type { RoutePlugin } from '../../server-dependencies';
 import { getSponsorImageUrl } from './load-sponsors';
 
 const tags = ['ads'];
 
 export const registerAdRoutes: RoutePlugin = async (server, { sponsors = [] }) => {
-  server.get(
-    '/sponsors',
-    {
-      config: { access: 'visitor' },
-      schema: {
-        summary: 'List the sponsor banners, which are the same for every user',
-        tags,
-        response: { 200: sponsorListSchema },
-      },
-    },
-    () => ({ items: sponsors }),
-  );
+  registerRoute(server, ENDPOINTS.listSponsors, {
+    summary: 'List the sponsor banners, which are the same for every user',
+    tags,
+    handler: () => ({ items: sponsors }),
+  });
 
-  server.get(
-    '/sponsors/:hash.png',
-    {
-      config: { access: 'visitor' },
-      schema: {
-        summary: 'Get the image of a sponsor banner',
-        tags,
-        params: z.object({ hash: z.string() }),
-      },
-    },
-    ({ params: { hash } }, reply) => {
+  registerRoute(server, ENDPOINTS.getSponsorImage, {
+    summary: 'Get the image of a sponsor banner',
+    tags,
+    handler: ({ params: { hash } }, reply) => {
       const image = sponsors.find(({ imageUrl }) => imageUrl === getSponsorImageUrl(hash))?.image;
       if (!image) throw new NotFoundError('image', hash);
       return reply
@@ -39,5 +25,5 @@ export const registerAdRoutes: RoutePlugin = async (server, { sponsors = [] }) =
         .header('Cache-Control', 'public, max-age=31536000, immutable')
         .send(image);
     },
-  );
+  });
 };

@@ -3,6 +3,8 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { type SponsorBanner, sponsorBannerSchema } from '@vadrouille/domain/ads/sponsor-banner';
+import { buildPath } from '@vadrouille/domain/api/endpoint';
+import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
 import { z } from 'zod';
 
 import { openImage } from '../../infrastructure/images/open-image';
@@ -37,7 +39,7 @@ async function loadImage(imagePath: string): Promise<Pick<Sponsor, 'image' | 'im
 }
 
 export function getSponsorImageUrl(hash: string): string {
-  return `/sponsors/${hash}.png`;
+  return buildPath(ENDPOINTS.getSponsorImage, { hash });
 }
 
 /** Reads and validates the banners of `filePath`, whose images are relative to that file. */

@@ -1,19 +1,13 @@
-import { catalogueInfoSchema } from '@vadrouille/domain/catalogue/catalogue-info';
+import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
 
+import { registerRoute } from '../../http/register-route';
 import type { RoutePlugin } from '../../server-dependencies';
 import { getCatalogueInfo } from './catalogue.service';
 
 export const registerCatalogueRoutes: RoutePlugin = async (server, dependencies) => {
-  server.get(
-    '/catalogue',
-    {
-      config: { access: 'visitor' },
-      schema: {
-        summary: 'Get the size and the data credits of the catalogue',
-        tags: ['places'],
-        response: { 200: catalogueInfoSchema },
-      },
-    },
-    () => getCatalogueInfo(dependencies),
-  );
+  registerRoute(server, ENDPOINTS.getCatalogue, {
+    summary: 'Get the size and the data credits of the catalogue',
+    tags: ['places'],
+    handler: () => getCatalogueInfo(dependencies),
+  });
 };

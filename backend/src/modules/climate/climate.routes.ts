@@ -1,21 +1,13 @@
-import { placeClimateSchema } from '@vadrouille/domain/climate/climate';
+import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
 
-import { idParamsSchema } from '../../http/route-schemas';
+import { registerRoute } from '../../http/register-route';
 import type { RoutePlugin } from '../../server-dependencies';
 import { getPlaceClimate } from './climate.service';
 
 export const registerClimateRoutes: RoutePlugin = async (server, dependencies) => {
-  server.get(
-    '/places/:id/climate',
-    {
-      config: { access: 'visitor' },
-      schema: {
-        summary: 'Get the monthly climate of a place, with its best months and those to avoid',
-        tags: ['climate'],
-        params: idParamsSchema,
-        response: { 200: placeClimateSchema },
-      },
-    },
-    (request) => getPlaceClimate(dependencies, request.params.id),
-  );
+  registerRoute(server, ENDPOINTS.getPlaceClimate, {
+    summary: 'Get the monthly climate of a place, with its best months and those to avoid',
+    tags: ['climate'],
+    handler: ({ params }) => getPlaceClimate(dependencies, params.id),
+  });
 };

@@ -1,10 +1,8 @@
-import {
-  CLUSTER_MAX_COUNT,
-  clusterListSchema,
-  clusterQuerySchema,
-} from '@vadrouille/domain/map/clusters';
+import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
+import { CLUSTER_MAX_COUNT } from '@vadrouille/domain/map/clusters';
 import { removeVillageAdjective } from '@vadrouille/domain/search/remove-village-adjective';
 
+import { registerRoute } from '../../http/register-route';
 import type { RoutePlugin } from '../../server-dependencies';
 import { listClusters } from './clusters.service';
 import { PointSetCache } from './point-set-cache';
@@ -22,18 +20,11 @@ export const registerClusterRoutes: RoutePlugin = async (server, dependencies) =
     await cache.waitForLoads();
   });
 
-  server.get(
-    '/clusters',
-    {
-      config: { access: 'visitor' },
-      schema: {
-        summary: 'Group the published places of a map view',
-        description: `Each place that \`GET /places\` lists for the same filters is in exactly one of at most ${CLUSTER_MAX_COUNT} clusters.`,
-        tags: ['map'],
-        querystring: clusterQuerySchema,
-        response: { 200: clusterListSchema },
-      },
-    },
-    (request) => listClusters(dependencies.database, cache, removeVillageAdjective(request.query)),
-  );
+  registerRoute(server, ENDPOINTS.listClusters, {
+    summary: 'Group the published places of a map view',
+    description: `Each place that \`GET /places\` lists for the same filters is in exactly one of at most ${CLUSTER_MAX_COUNT} clusters.`,
+    tags: ['map'],
+    handler: ({ query }) =>
+      listClusters(dependencies.database, cache, removeVillageAdjective(query)),
+  });
 };

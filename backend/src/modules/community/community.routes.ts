@@ -1,35 +1,19 @@
-import { newPlaceSchema, reviewQueueItemSchema } from '@vadrouille/domain/community/community';
-import { createPageSchema, pageQuerySchema } from '@vadrouille/domain/http/pagination';
+import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
 
+import { registerRoute } from '../../http/register-route';
 import type { RoutePlugin } from '../../server-dependencies';
 import { listNewPlaces, listReviewQueue } from './community.service';
 
 export const registerCommunityRoutes: RoutePlugin = async (server, dependencies) => {
-  server.get(
-    '/review-queue',
-    {
-      config: { access: 'visitor' },
-      schema: {
-        summary: "List other explorers' recent photos and reviews",
-        tags: ['community'],
-        querystring: pageQuerySchema,
-        response: { 200: createPageSchema(reviewQueueItemSchema) },
-      },
-    },
-    (request) => listReviewQueue(dependencies, request.query, request.user?.id),
-  );
+  registerRoute(server, ENDPOINTS.listReviewQueue, {
+    summary: "List other explorers' recent photos and reviews",
+    tags: ['community'],
+    handler: ({ query, user }) => listReviewQueue(dependencies, query, user?.id),
+  });
 
-  server.get(
-    '/places/new',
-    {
-      config: { access: 'visitor' },
-      schema: {
-        summary: 'List the published submissions, newest first',
-        tags: ['community'],
-        querystring: pageQuerySchema,
-        response: { 200: createPageSchema(newPlaceSchema) },
-      },
-    },
-    (request) => listNewPlaces(dependencies, request.query, { viewerId: request.user?.id }),
-  );
+  registerRoute(server, ENDPOINTS.listNewPlaces, {
+    summary: 'List the published submissions, newest first',
+    tags: ['community'],
+    handler: ({ query, user }) => listNewPlaces(dependencies, query, { viewerId: user?.id }),
+  });
 };

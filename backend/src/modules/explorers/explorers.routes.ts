@@ -1,10 +1,6 @@
-import { newPlaceSchema } from '@vadrouille/domain/community/community';
-import { publicProfileSchema, winSchema } from '@vadrouille/domain/explorers/public-profile';
-import { createPageSchema, pageQuerySchema } from '@vadrouille/domain/http/pagination';
-import { photoWithPlaceSchema } from '@vadrouille/domain/photos/photo';
-import { reviewWithPlaceSchema } from '@vadrouille/domain/reviews/review';
+import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
 
-import { idParamsSchema } from '../../http/route-schemas';
+import { registerRoute } from '../../http/register-route';
 import type { RoutePlugin } from '../../server-dependencies';
 import { listNewPlaces } from '../community/community.service';
 import {
@@ -16,44 +12,39 @@ import {
 
 const tags = ['explorers'];
 
-const LIST_ROUTES = [
-  { name: 'places', itemSchema: newPlaceSchema, listItems: listNewPlaces },
-  { name: 'photos', itemSchema: photoWithPlaceSchema, listItems: listExplorerPhotos },
-  { name: 'reviews', itemSchema: reviewWithPlaceSchema, listItems: listExplorerReviews },
-  { name: 'wins', itemSchema: winSchema, listItems: listExplorerWins },
-];
-
 export const registerExplorerRoutes: RoutePlugin = async (server, dependencies) => {
-  server.get(
-    '/explorers/:id',
-    {
-      config: { access: 'visitor' },
-      schema: {
-        summary: "Get an explorer's public profile",
-        tags,
-        params: idParamsSchema,
-        response: { 200: publicProfileSchema },
-      },
-    },
-    ({ params, user }) =>
+  registerRoute(server, ENDPOINTS.getExplorer, {
+    summary: "Get an explorer's public profile",
+    tags,
+    handler: ({ params, user }) =>
       getPublicProfile(dependencies, { authorId: params.id, viewerId: user?.id }),
-  );
+  });
 
-  for (const { name, itemSchema, listItems } of LIST_ROUTES) {
-    server.get(
-      `/explorers/:id/${name}`,
-      {
-        config: { access: 'visitor' },
-        schema: {
-          summary: `List an explorer's public ${name}, newest first`,
-          tags,
-          params: idParamsSchema,
-          querystring: pageQuerySchema,
-          response: { 200: createPageSchema<unknown>(itemSchema) },
-        },
-      },
-      ({ params, query, user }) =>
-        listItems(dependencies, query, { authorId: params.id, viewerId: user?.id }),
-    );
-  }
+  registerRoute(server, ENDPOINTS.listExplorerPlaces, {
+    summary: "List an explorer's public places, newest first",
+    tags,
+    handler: ({ params, query, user }) =>
+      listNewPlaces(dependencies, query, { authorId: params.id, viewerId: user?.id }),
+  });
+
+  registerRoute(server, ENDPOINTS.listExplorerPhotos, {
+    summary: "List an explorer's public photos, newest first",
+    tags,
+    handler: ({ params, query, user }) =>
+      listExplorerPhotos(dependencies, query, { authorId: params.id, viewerId: user?.id }),
+  });
+
+  registerRoute(server, ENDPOINTS.listExplorerReviews, {
+    summary: "List an explorer's public reviews, newest first",
+    tags,
+    handler: ({ params, query, user }) =>
+      listExplorerReviews(dependencies, query, { authorId: params.id, viewerId: user?.id }),
+  });
+
+  registerRoute(server, ENDPOINTS.listExplorerWins, {
+    summary: "List an explorer's public wins, newest first",
+    tags,
+    handler: ({ params, query, user }) =>
+      listExplorerWins(dependencies, query, { authorId: params.id, viewerId: user?.id }),
+  });
 };

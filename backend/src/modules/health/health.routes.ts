@@ -1,56 +1,40 @@
-import { z } from 'zod';
+import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
 
 import { StorageFullError } from '../../http/http-error';
+import { registerRoute } from '../../http/register-route';
 import type { RoutePlugin } from '../../server-dependencies';
 import { pingDatabase } from './health.repository';
 
-const statusResponse = { 200: z.object({ status: z.literal('ok') }) };
-
 export const registerHealthRoutes: RoutePlugin = async (server, { database }) => {
-  server.get(
-    '/health',
-    {
-      config: { access: 'visitor' },
-      schema: {
-        summary: 'Check readiness: the database answers',
-        description: '`status` is `storage_full` while reads work and uploads fail.',
-        tags: ['operations'],
-        response: { 200: z.object({ status: z.enum(['ok', 'storage_full']) }) },
-      },
-    },
-    async (_request, reply) => {
+  registerRoute(server, ENDPOINTS.checkHealth, {
+    summary: 'Check readiness: the database answers',
+    description: '`status` is `storage_full` while reads work and uploads fail.',
+    tags: ['operations'],
+    handler: async (_request, reply) => {
       await pingDatabase(database);
-      const status = (await server.storageMonitor.getStatus()).isFull ? 'storage_full' : 'ok';
-      return reply.header('Cache-Control', 'no-store').send({ status });
+      const { isFull } = await server.storageMonitor.getStatus();
+      reply.header('Cache-Control', 'no-store');
+      return { status: isFull ? 'storage_full' : 'ok' } as const;
     },
-  );
+  });
 
-  server.get(
-    '/health/storage',
-    {
-      config: { access: 'visitor' },
-      schema: {
-        summary: 'Check that storage has free space',
-        tags: ['operations'],
-        response: statusResponse,
-      },
-    },
-    async (_request, reply) => {
+  registerRoute(server, ENDPOINTS.checkStorage, {
+    summary: 'Check that storage has free space',
+    tags: ['operations'],
+    handler: async (_request, reply) => {
       if ((await server.storageMonitor.getStatus()).isFull) throw new StorageFullError();
-      return reply.header('Cache-Control', 'no-store').send({ status: 'ok' });
+      reply.header('Cache-Control', 'no-store');
+      return { status: 'ok' } as const;
     },
-  );
+  });
 
-  server.get(
-    '/health/live',
-    {
-      config: { access: 'visitor', isNeverShed: true },
-      schema: {
-        summary: 'Check liveness: the process answers',
-        tags: ['operations'],
-        response: statusResponse,
-      },
+  registerRoute(server, ENDPOINTS.checkLiveness, {
+    summary: 'Check liveness: the process answers',
+    tags: ['operations'],
+    isNeverShed: true,
+    handler: (_request, reply) => {
+      reply.header('Cache-Control', 'no-store');
+      return { status: 'ok' } as const;
     },
-    async (_request, reply) => reply.header('Cache-Control', 'no-store').send({ status: 'ok' }),
-  );
+  });
 };

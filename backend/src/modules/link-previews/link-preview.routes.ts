@@ -1,9 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { idParamsSchema } from '@vadrouille/domain/api/endpoint';
 import type { FastifyInstance } from 'fastify';
 
-import { idParamsSchema } from '../../http/route-schemas';
 import type { ServerDependencies } from '../../server-dependencies';
 import { findPlacePreview, renderLinkPreview } from './link-preview.service';
 

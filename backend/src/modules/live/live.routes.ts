@@ -1,5 +1,5 @@
 import websocket from '@fastify/websocket';
-import { LIVE_PATH } from '@vadrouille/domain/notifications/live-protocol';
+import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
 import type { FastifyInstance } from 'fastify';
 
 import { getClientNetwork } from '../../http/client-network';
@@ -16,9 +16,10 @@ export async function registerLiveRoute(
   const liveService = createLiveService(dependencies);
   server.addHook('preClose', () => liveService.close());
   await server.register(websocket, { options: { maxPayload: HANDSHAKE_MAX_BYTES } });
+  const { path, access } = ENDPOINTS.connectLive;
   server.get(
-    LIVE_PATH,
-    { websocket: true, config: { access: 'visitor' }, schema: { hide: true } },
+    path,
+    { websocket: true, config: { access }, schema: { hide: true } },
     (socket, request) => liveService.acceptSocket(socket, getClientNetwork(request)),
   );
 }

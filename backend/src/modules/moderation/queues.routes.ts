@@ -1,21 +1,7 @@
-import { moderatedDangerSchema } from '@vadrouille/domain/dangers/moderated-danger';
-import {
-  createPageSchema,
-  type Page,
-  type PageQuery,
-  pageQuerySchema,
-} from '@vadrouille/domain/http/pagination';
-import { listingReportSchema } from '@vadrouille/domain/moderation/listing-report';
-import { queueCountsSchema, suspendedUserSchema } from '@vadrouille/domain/moderation/queue';
-import { userReportSchema } from '@vadrouille/domain/moderation/user-report';
-import { queuedPhotoSchema } from '@vadrouille/domain/photos/photo';
-import { replySchema } from '@vadrouille/domain/replies/reply';
-import { reviewWithPlaceSchema } from '@vadrouille/domain/reviews/review';
-import { submissionSchema } from '@vadrouille/domain/submissions/submission';
-import type { z } from 'zod';
+import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
 
-import { getSignedInUser } from '../../http/access';
-import type { RoutePlugin, ServerDependencies } from '../../server-dependencies';
+import { registerRoute } from '../../http/register-route';
+import type { RoutePlugin } from '../../server-dependencies';
 import { listModeratedDangers } from '../dangers/dangers.service';
 import { listSubmissions } from '../submissions/submissions.service';
 import {
@@ -31,44 +17,57 @@ import { listQueuedUserReports } from './user-reports.service';
 const tags = ['moderation'];
 
 export const registerQueueRoutes: RoutePlugin = async (server, dependencies) => {
-  function registerList<Item>(
-    name: string,
-    summary: string,
-    itemSchema: z.ZodType<Item>,
-    listItems: (dependencies: ServerDependencies, query: PageQuery) => Promise<Page<Item>>,
-  ): void {
-    const response = { 200: createPageSchema<unknown>(itemSchema) };
-    server.get(
-      `/moderation/${name}`,
-      {
-        config: { access: 'moderator' },
-        schema: { summary, tags, querystring: pageQuerySchema, response },
-      },
-      (request) => listItems(dependencies, request.query),
-    );
-  }
+  registerRoute(server, ENDPOINTS.listQueuedSubmissions, {
+    summary: 'List flagged submissions',
+    tags,
+    handler: ({ query }) => listSubmissions(dependencies, { isFlagged: true }, query),
+  });
 
-  registerList('submissions', 'List flagged submissions', submissionSchema, (_, query) =>
-    listSubmissions(dependencies, { isFlagged: true }, query),
-  );
-  registerList('dangers', 'List active dangers', moderatedDangerSchema, listModeratedDangers);
-  registerList('photos', 'List hidden photos', queuedPhotoSchema, listQueuedPhotos);
-  registerList('reviews', 'List hidden reviews', reviewWithPlaceSchema, listQueuedReviews);
-  registerList('replies', 'List hidden replies', replySchema, listQueuedReplies);
-  registerList('user-reports', 'List open user reports', userReportSchema, listQueuedUserReports);
-  registerList('reports', 'List open listing reports', listingReportSchema, listQueuedReports);
-  registerList('suspended-users', 'List suspended users', suspendedUserSchema, listSuspendedUsers);
+  registerRoute(server, ENDPOINTS.listModeratedDangers, {
+    summary: 'List active dangers',
+    tags,
+    handler: ({ query }) => listModeratedDangers(dependencies, query),
+  });
 
-  server.get(
-    '/moderation/counts',
-    {
-      config: { access: 'moderator' },
-      schema: {
-        summary: 'Count the items that await a decision',
-        tags,
-        response: { 200: queueCountsSchema },
-      },
-    },
-    (request) => getQueueCounts(dependencies, getSignedInUser(request).id),
-  );
+  registerRoute(server, ENDPOINTS.listQueuedPhotos, {
+    summary: 'List hidden photos',
+    tags,
+    handler: ({ query }) => listQueuedPhotos(dependencies, query),
+  });
+
+  registerRoute(server, ENDPOINTS.listQueuedReviews, {
+    summary: 'List hidden reviews',
+    tags,
+    handler: ({ query }) => listQueuedReviews(dependencies, query),
+  });
+
+  registerRoute(server, ENDPOINTS.listQueuedReplies, {
+    summary: 'List hidden replies',
+    tags,
+    handler: ({ query }) => listQueuedReplies(dependencies, query),
+  });
+
+  registerRoute(server, ENDPOINTS.listQueuedUserReports, {
+    summary: 'List open user reports',
+    tags,
+    handler: ({ query }) => listQueuedUserReports(dependencies, query),
+  });
+
+  registerRoute(server, ENDPOINTS.listQueuedReports, {
+    summary: 'List open listing reports',
+    tags,
+    handler: ({ query }) => listQueuedReports(dependencies, query),
+  });
+
+  registerRoute(server, ENDPOINTS.listSuspendedUsers, {
+    summary: 'List suspended users',
+    tags,
+    handler: ({ query }) => listSuspendedUsers(dependencies, query),
+  });
+
+  registerRoute(server, ENDPOINTS.getQueueCounts, {
+    summary: 'Count the items that await a decision',
+    tags,
+    handler: ({ user }) => getQueueCounts(dependencies, user.id),
+  });
 };

@@ -1,3 +1,5 @@
+import { buildPath } from '@vadrouille/domain/api/endpoint';
+import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
 import type { Archive, ArchiveRequest } from '@vadrouille/domain/offline/archive';
 import { MAX_REGION_BYTES } from '@vadrouille/domain/offline/limits';
 
@@ -42,7 +44,7 @@ function convertArchiveRow(row: ArchiveRow): Archive {
   if (status === 'failed') return { id, status, errorCode: errorCode ?? 'build_failed' };
   if (status === 'paused') throw new NotFoundError('archive', id);
   if (status !== 'ready') return { id, status, progress };
-  const url = `/offline/archives/${id}/file`;
+  const url = buildPath(ENDPOINTS.getArchiveFile, { id });
   const tiles = { sizeBytes: row.tileBytes, hash: row.tileHash };
   return { id, status, sizeBytes, url, etag: getArchiveEtag(row), tiles };
 }

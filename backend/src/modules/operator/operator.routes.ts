@@ -1,18 +1,12 @@
-import { operatorSchema } from '@vadrouille/domain/accounts/operator';
+import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
 
+import { registerRoute } from '../../http/register-route';
 import type { RoutePlugin } from '../../server-dependencies';
 
 export const registerOperatorRoutes: RoutePlugin = async (server, { operator }) => {
-  server.get(
-    '/operator',
-    {
-      config: { access: 'visitor' },
-      schema: {
-        summary: "Get the operator's details, for the terms, privacy and contact pages",
-        tags: ['accounts'],
-        response: { 200: operatorSchema },
-      },
-    },
-    () => operator,
-  );
+  registerRoute(server, ENDPOINTS.getOperator, {
+    summary: "Get the operator's details, for the terms, privacy and contact pages",
+    tags: ['accounts'],
+    handler: () => operator,
+  });
 };

@@ -1,12 +1,15 @@
+import { buildPath } from '@vadrouille/domain/api/endpoint';
+import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
+import { PHOTO_VARIANTS } from '@vadrouille/domain/photos/photo';
+
 import type { EncodedPhoto } from '../../infrastructure/images/encode-photo';
 import type { ObjectStorage } from '../../infrastructure/object-storage/object-storage';
 
-export const PHOTO_VARIANTS = ['full', 'thumbnail'] as const;
 export type PhotoVariant = (typeof PHOTO_VARIANTS)[number];
 
 /** Returns the URL of a photo file, relative to the API origin. */
 export function getPhotoUrl(photoId: string, variant: PhotoVariant): string {
-  return `/photos/${photoId}/${variant}.jpg`;
+  return buildPath(ENDPOINTS.getPhotoFile, { id: photoId, variant });
 }
 
 /** The two-character prefix bounds the number of files in one directory. */

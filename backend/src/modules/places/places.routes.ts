@@ -1,54 +1,27 @@
-import { createPageSchema, pageQuerySchema } from '@vadrouille/domain/http/pagination';
-import { placeSchema, placeSummarySchema } from '@vadrouille/domain/places/place';
-import { placePageSchema, placeQuerySchema } from '@vadrouille/domain/places/place-query';
+import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
 import { removeVillageAdjective } from '@vadrouille/domain/search/remove-village-adjective';
 
-import { idParamsSchema } from '../../http/route-schemas';
+import { registerRoute } from '../../http/register-route';
 import type { RoutePlugin } from '../../server-dependencies';
 import { getPlace, listNearbyPlaces, searchPlaces } from './places.service';
 
 export const registerPlaceRoutes: RoutePlugin = async (server, dependencies) => {
-  server.get(
-    '/places',
-    {
-      config: { access: 'visitor' },
-      schema: {
-        summary: 'Search the published places',
-        tags: ['places'],
-        querystring: placeQuerySchema,
-        response: { 200: placePageSchema },
-      },
-    },
-    (request) => searchPlaces(dependencies, removeVillageAdjective(request.query)),
-  );
+  registerRoute(server, ENDPOINTS.searchPlaces, {
+    summary: 'Search the published places',
+    tags: ['places'],
+    handler: ({ query }) => searchPlaces(dependencies, removeVillageAdjective(query)),
+  });
 
-  server.get(
-    '/places/:id',
-    {
-      config: { access: 'visitor' },
-      schema: {
-        summary: 'Get a place',
-        description: 'The id of a place that was merged into another returns that other place.',
-        tags: ['places'],
-        params: idParamsSchema,
-        response: { 200: placeSchema },
-      },
-    },
-    (request) => getPlace(dependencies, request.params.id),
-  );
+  registerRoute(server, ENDPOINTS.getPlace, {
+    summary: 'Get a place',
+    description: 'The id of a place that was merged into another returns that other place.',
+    tags: ['places'],
+    handler: ({ params }) => getPlace(dependencies, params.id),
+  });
 
-  server.get(
-    '/places/:id/nearby',
-    {
-      config: { access: 'visitor' },
-      schema: {
-        summary: 'List places worth a visit near a place',
-        tags: ['places'],
-        params: idParamsSchema,
-        querystring: pageQuerySchema,
-        response: { 200: createPageSchema(placeSummarySchema) },
-      },
-    },
-    (request) => listNearbyPlaces(dependencies, request.params.id, request.query),
-  );
+  registerRoute(server, ENDPOINTS.listNearbyPlaces, {
+    summary: 'List places worth a visit near a place',
+    tags: ['places'],
+    handler: ({ params, query }) => listNearbyPlaces(dependencies, params.id, query),
+  });
 };

@@ -1,64 +1,32 @@
-import { createPageSchema, pageQuerySchema } from '@vadrouille/domain/http/pagination';
-import { REPLIES_PER_HOUR, replyInputSchema, replySchema } from '@vadrouille/domain/replies/reply';
+import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
+import { REPLIES_PER_HOUR } from '@vadrouille/domain/replies/reply';
 
-import { getSignedInUser } from '../../http/access';
-import { idParamsSchema, noContentResponse } from '../../http/route-schemas';
+import { registerRoute } from '../../http/register-route';
 import type { RoutePlugin } from '../../server-dependencies';
 import { createReply, deleteOwnReply, listReviewReplies } from './replies.service';
 
 const tags = ['replies'];
 
 export const registerReplyRoutes: RoutePlugin = async (server, dependencies) => {
-  server.get(
-    '/reviews/:id/replies',
-    {
-      config: { access: 'visitor' },
-      schema: {
-        summary: 'List the replies to a review, oldest first',
-        description: "Includes the signed-in user's own hidden replies.",
-        tags,
-        params: idParamsSchema,
-        querystring: pageQuerySchema,
-        response: { 200: createPageSchema(replySchema) },
-      },
-    },
-    ({ params, query, user }) => listReviewReplies(dependencies, params.id, query, user?.id),
-  );
+  registerRoute(server, ENDPOINTS.listReplies, {
+    summary: 'List the replies to a review, oldest first',
+    description: "Includes the signed-in user's own hidden replies.",
+    tags,
+    handler: ({ params, query, user }) =>
+      listReviewReplies(dependencies, params.id, query, user?.id),
+  });
 
-  server.post(
-    '/reviews/:id/replies',
-    {
-      config: { access: 'explorer', rateLimit: { maxCount: REPLIES_PER_HOUR, windowS: 3600 } },
-      schema: {
-        summary: 'Reply to a review',
-        description: "A user blocked by the review's author gets 403 `reply_not_allowed`.",
-        tags,
-        params: idParamsSchema,
-        body: replyInputSchema,
-        response: { 201: replySchema },
-      },
-    },
-    (request, reply) => {
-      reply.status(201);
-      const userId = getSignedInUser(request).id;
-      return createReply(dependencies, userId, request.params.id, request.body);
-    },
-  );
+  registerRoute(server, ENDPOINTS.createReply, {
+    summary: 'Reply to a review',
+    description: "A user blocked by the review's author gets 403 `reply_not_allowed`.",
+    tags,
+    rateLimit: { maxCount: REPLIES_PER_HOUR, windowS: 3600 },
+    handler: ({ params, body, user }) => createReply(dependencies, user.id, params.id, body),
+  });
 
-  server.delete(
-    '/replies/:id',
-    {
-      config: { access: 'account' },
-      schema: {
-        summary: "Delete one of the signed-in user's replies",
-        tags,
-        params: idParamsSchema,
-        response: noContentResponse,
-      },
-    },
-    async (request, reply) => {
-      await deleteOwnReply(dependencies, getSignedInUser(request).id, request.params.id);
-      return reply.status(204).send();
-    },
-  );
+  registerRoute(server, ENDPOINTS.deleteReply, {
+    summary: "Delete one of the signed-in user's replies",
+    tags,
+    handler: ({ params, user }) => deleteOwnReply(dependencies, user.id, params.id),
+  });
 };

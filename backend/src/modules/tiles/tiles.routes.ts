@@ -1,8 +1,9 @@
+import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
 import { convertToDarkTile, DARK_PALETTE_VERSION } from '@vadrouille/domain/map/dark-tile';
-import { MAX_TILE_ZOOM, MIN_TILE_ZOOM, TILE_SIZE_PX } from '@vadrouille/domain/tiles/limits';
+import { TILE_SIZE_PX } from '@vadrouille/domain/tiles/limits';
 import type { FastifyInstance } from 'fastify';
-import { z } from 'zod';
 
+import { registerRoute } from '../../http/register-route';
 import type { RoutePlugin, ServerDependencies } from '../../server-dependencies';
 import { createTileSource, type TileSource } from './tile-source';
 
@@ -15,20 +16,9 @@ declare module 'fastify' {
 const TILE_CACHE_CONTROL = 'public, max-age=3600, stale-while-revalidate=604800';
 
 const TILE_ROUTES = [
-  { url: '/tiles/:z/:x/:y.png', scale: 1 },
-  { url: '/tiles/2x/:z/:x/:y.png', scale: 2 },
+  { endpoint: ENDPOINTS.getTile, scale: 1 },
+  { endpoint: ENDPOINTS.getRetinaTile, scale: 2 },
 ] as const;
-
-const indexSchema = z.string().regex(/^\d+$/).transform(Number);
-const tileParamsSchema = z
-  .object({
-    z: indexSchema.pipe(z.int().min(MIN_TILE_ZOOM).max(MAX_TILE_ZOOM)),
-    x: indexSchema,
-    y: indexSchema,
-  })
-  .refine((tile) => tile.x < 2 ** tile.z, { path: ['x'], error: 'must be less than 2^z' })
-  .refine((tile) => tile.y < 2 ** tile.z, { path: ['y'], error: 'must be less than 2^z' });
-const tileQuerySchema = z.object({ scheme: z.enum(['light', 'dark']).default('light') });
 
 /** Gives every route plugin the same cache and render processes, as `server.tileSource`. */
 export function registerTileSource(
@@ -45,19 +35,12 @@ export function registerTileSource(
 
 export const registerTileRoutes: RoutePlugin = async (server) => {
   const { tileSource } = server;
-  for (const { url, scale } of TILE_ROUTES) {
-    server.get(
-      url,
-      {
-        config: { access: 'visitor', isIoBound: true },
-        schema: {
-          summary: `Get a map tile as a PNG file of ${TILE_SIZE_PX * scale} pixels`,
-          tags: ['tiles'],
-          params: tileParamsSchema,
-          querystring: tileQuerySchema,
-        },
-      },
-      async (request, reply) => {
+  for (const { endpoint, scale } of TILE_ROUTES) {
+    registerRoute(server, endpoint, {
+      summary: `Get a map tile as a PNG file of ${TILE_SIZE_PX * scale} pixels`,
+      tags: ['tiles'],
+      isIoBound: true,
+      handler: async (request, reply) => {
         const isDark = request.query.scheme === 'dark';
         const paletteSuffix = isDark ? `.dark${DARK_PALETTE_VERSION}` : '';
         const etag = `"${await tileSource.getVersion()}${paletteSuffix}"`;
@@ -69,6 +52,6 @@ export const registerTileRoutes: RoutePlugin = async (server) => {
         const content = isDark ? convertToDarkTile(tile) : tile;
         return reply.type('image/png').headers(headers).send(content);
       },
-    );
+    });
   }
 };

@@ -1,9 +1,7 @@
-import { createPageSchema } from '@vadrouille/domain/http/pagination';
-import { trailPlaceSchema, trailSchema } from '@vadrouille/domain/trails/trail';
+import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
 import { GPX_MEDIA_TYPE } from '@vadrouille/domain/trails/write-gpx';
-import { weatherReportSchema } from '@vadrouille/domain/weather/weather';
 
-import { idParamsSchema } from '../../http/route-schemas';
+import { registerRoute } from '../../http/register-route';
 import type { RoutePlugin } from '../../server-dependencies';
 import {
   exportTrailGpx,
@@ -14,80 +12,41 @@ import {
 } from './trails.service';
 
 export const registerTrailRoutes: RoutePlugin = async (server, dependencies) => {
-  server.get(
-    '/places/:id/trail',
-    {
-      config: { access: 'visitor' },
-      schema: {
-        summary: 'Get the track, the statistics and the elevation profile of a hike',
-        description: 'A null figure is unknown. A place without a track gives 404.',
-        tags: ['trails'],
-        params: idParamsSchema,
-        response: { 200: trailSchema },
-      },
-    },
-    (request) => getTrail(dependencies, request.params.id),
-  );
+  registerRoute(server, ENDPOINTS.getTrail, {
+    summary: 'Get the track, the statistics and the elevation profile of a hike',
+    description: 'A null figure is unknown. A place without a track gives 404.',
+    tags: ['trails'],
+    handler: ({ params }) => getTrail(dependencies, params.id),
+  });
 
-  server.get(
-    '/moderation/places/:id/trail',
-    {
-      config: { access: 'moderator' },
-      schema: {
-        summary: 'Get the trail of a hike, whether it is published or not',
-        tags: ['moderation'],
-        params: idParamsSchema,
-        response: { 200: trailSchema },
-      },
-    },
-    (request) => getTrailForModeration(dependencies, request.params.id),
-  );
+  registerRoute(server, ENDPOINTS.getModeratedTrail, {
+    summary: 'Get the trail of a hike, whether it is published or not',
+    tags: ['moderation'],
+    handler: ({ params }) => getTrailForModeration(dependencies, params.id),
+  });
 
-  server.get(
-    '/places/:id/trail/weather',
-    {
-      config: { access: 'visitor' },
-      schema: {
-        summary: 'Get seven days of weather at the highest point of a hike',
-        description: 'A hike without a `highestPoint` gives 404.',
-        tags: ['trails'],
-        params: idParamsSchema,
-        response: { 200: weatherReportSchema },
-      },
-    },
-    (request) => getHighestPointWeather(dependencies, request.params.id),
-  );
+  registerRoute(server, ENDPOINTS.getHighestPointWeather, {
+    summary: 'Get seven days of weather at the highest point of a hike',
+    description: 'A hike without a `highestPoint` gives 404.',
+    tags: ['trails'],
+    handler: ({ params }) => getHighestPointWeather(dependencies, params.id),
+  });
 
-  server.get(
-    '/places/:id/trail/places',
-    {
-      config: { access: 'visitor' },
-      schema: {
-        summary: 'List the places along a hike, in the order of its track',
-        tags: ['trails'],
-        params: idParamsSchema,
-        response: { 200: createPageSchema(trailPlaceSchema) },
-      },
-    },
-    (request) => listTrailPlaces(dependencies, request.params.id),
-  );
+  registerRoute(server, ENDPOINTS.listTrailPlaces, {
+    summary: 'List the places along a hike, in the order of its track',
+    tags: ['trails'],
+    handler: ({ params }) => listTrailPlaces(dependencies, params.id),
+  });
 
-  server.get(
-    '/places/:id/trail/gpx',
-    {
-      config: { access: 'visitor' },
-      schema: {
-        summary: 'Export every point of a hike as GPX 1.1',
-        tags: ['trails'],
-        params: idParamsSchema,
-      },
-    },
-    async (request, reply) => {
-      const gpx = await exportTrailGpx(dependencies, request.params.id);
+  registerRoute(server, ENDPOINTS.exportTrailGpx, {
+    summary: 'Export every point of a hike as GPX 1.1',
+    tags: ['trails'],
+    handler: async ({ params }, reply) => {
+      const gpx = await exportTrailGpx(dependencies, params.id);
       return reply
         .type(`${GPX_MEDIA_TYPE}; charset=utf-8`)
-        .header('Content-Disposition', `attachment; filename="${request.params.id}.gpx"`)
+        .header('Content-Disposition', `attachment; filename="${params.id}.gpx"`)
         .send(gpx);
     },
-  );
+  });
 };

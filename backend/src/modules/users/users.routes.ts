@@ -1,7 +1,7 @@
 import { DATA_EXPORTS_PER_HOUR } from '@vadrouille/domain/accounts/limits';
-import { profileSchema, userUpdateSchema } from '@vadrouille/domain/accounts/user';
+import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
 
-import { getSignedInUser } from '../../http/access';
+import { registerRoute } from '../../http/register-route';
 import type { RoutePlugin } from '../../server-dependencies';
 import { deleteAccount } from './account-deletion.service';
 import { createDataExport } from './data-export.service';
@@ -10,59 +10,39 @@ import { getProfile, updateProfile } from './users.service';
 const tags = ['accounts'];
 
 export const registerUserRoutes: RoutePlugin = async (server, dependencies) => {
-  server.get(
-    '/me',
-    {
-      config: { access: 'account' },
-      schema: { summary: 'Get my profile', tags, response: { 200: profileSchema } },
-    },
-    (request) => getProfile(dependencies, getSignedInUser(request)),
-  );
+  registerRoute(server, ENDPOINTS.getProfile, {
+    summary: 'Get my profile',
+    tags,
+    handler: ({ user }) => getProfile(dependencies, user),
+  });
 
-  server.patch(
-    '/me',
-    {
-      config: { access: 'account' },
-      schema: {
-        summary: 'Change my profile',
-        tags,
-        body: userUpdateSchema,
-        response: { 200: profileSchema },
-      },
-    },
-    (request) => updateProfile(dependencies, getSignedInUser(request), request.body),
-  );
+  registerRoute(server, ENDPOINTS.updateProfile, {
+    summary: 'Change my profile',
+    tags,
+    handler: ({ body, user }) => updateProfile(dependencies, user, body),
+  });
 
-  server.delete(
-    '/me',
-    {
-      config: { access: 'account' },
-      schema: {
-        summary: 'Delete my account',
-        description: 'Returns the profile as it was before the deletion.',
-        tags,
-        response: { 200: profileSchema },
-      },
-    },
-    async (request) => {
-      const profile = await getProfile(dependencies, getSignedInUser(request));
+  registerRoute(server, ENDPOINTS.deleteAccount, {
+    summary: 'Delete my account',
+    description: 'Returns the profile as it was before the deletion.',
+    tags,
+    handler: async ({ user }) => {
+      const profile = await getProfile(dependencies, user);
       await deleteAccount(dependencies, profile.id);
       return profile;
     },
-  );
+  });
 
-  server.get(
-    '/me/export',
-    {
-      config: { access: 'account', rateLimit: { maxCount: DATA_EXPORTS_PER_HOUR, windowS: 3600 } },
-      schema: { summary: 'Download my data and photos as a ZIP archive', tags },
-    },
-    async (request, reply) => {
-      const archive = await createDataExport(dependencies, getSignedInUser(request));
+  registerRoute(server, ENDPOINTS.exportAccountData, {
+    summary: 'Download my data and photos as a ZIP archive',
+    tags,
+    rateLimit: { maxCount: DATA_EXPORTS_PER_HOUR, windowS: 3600 },
+    handler: async ({ user }, reply) => {
+      const archive = await createDataExport(dependencies, user);
       return reply
         .type('application/zip')
         .header('Content-Disposition', 'attachment; filename="vadrouille-export.zip"')
         .send(archive);
     },
-  );
+  });
 };

@@ -1,34 +1,19 @@
-import { weatherCoverageSchema, weatherReportSchema } from '@vadrouille/domain/weather/weather';
+import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
 
-import { idParamsSchema } from '../../http/route-schemas';
+import { registerRoute } from '../../http/register-route';
 import type { RoutePlugin } from '../../server-dependencies';
 import { getPlaceWeather, getWeatherCoverage } from './weather.service';
 
 export const registerWeatherRoutes: RoutePlugin = async (server, dependencies) => {
-  server.get(
-    '/places/:id/weather',
-    {
-      config: { access: 'visitor' },
-      schema: {
-        summary: 'Get seven days of weather at the position and altitude of a place',
-        tags: ['weather'],
-        params: idParamsSchema,
-        response: { 200: weatherReportSchema },
-      },
-    },
-    (request) => getPlaceWeather(dependencies, request.params.id),
-  );
+  registerRoute(server, ENDPOINTS.getPlaceWeather, {
+    summary: 'Get seven days of weather at the position and altitude of a place',
+    tags: ['weather'],
+    handler: ({ params }) => getPlaceWeather(dependencies, params.id),
+  });
 
-  server.get(
-    '/weather/coverage',
-    {
-      config: { access: 'visitor' },
-      schema: {
-        summary: "Get the source of today's weather scores",
-        tags: ['weather'],
-        response: { 200: weatherCoverageSchema },
-      },
-    },
-    () => getWeatherCoverage(dependencies),
-  );
+  registerRoute(server, ENDPOINTS.getWeatherCoverage, {
+    summary: "Get the source of today's weather scores",
+    tags: ['weather'],
+    handler: () => getWeatherCoverage(dependencies),
+  });
 };

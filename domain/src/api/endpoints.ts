@@ -1,0 +1,27 @@
+import { ACCOUNT_ENDPOINTS } from './accounts';
+import { COMMUNITY_ENDPOINTS } from './community';
+import { CONTRIBUTION_ENDPOINTS } from './contributions';
+import { EXPLORER_ENDPOINTS } from './explorers';
+import { MAP_ENDPOINTS } from './maps';
+import { MODERATION_ENDPOINTS } from './moderation';
+import { OPERATOR_ENDPOINTS } from './operator';
+import { PLACE_ENDPOINTS } from './places';
+import { SERVER_ONLY_ENDPOINTS } from './server-only';
+
+/**
+ * Every endpoint of the API. The app imports only this file's types, and each entry from its area's
+ * file: Metro bundles whole modules, so the schemas of lazy screens would load at start-up.
+ */
+export const ENDPOINTS = {
+  ...ACCOUNT_ENDPOINTS,
+  ...COMMUNITY_ENDPOINTS,
+  ...CONTRIBUTION_ENDPOINTS,
+  ...EXPLORER_ENDPOINTS,
+  ...MAP_ENDPOINTS,
+  ...MODERATION_ENDPOINTS,
+  ...OPERATOR_ENDPOINTS,
+  ...PLACE_ENDPOINTS,
+  ...SERVER_ONLY_ENDPOINTS,
+};
+export type Endpoints = typeof ENDPOINTS;
+export type EndpointName = keyof Endpoints;

@@ -1,0 +1,6 @@
+import { operatorSchema } from '../accounts/operator';
+import { defineEndpoints } from './endpoint';
+
+export const OPERATOR_ENDPOINTS = defineEndpoints({
+  getOperator: { method: 'GET', path: '/operator', access: 'visitor', reply: operatorSchema },
+});
