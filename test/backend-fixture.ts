@@ -1,4 +1,4 @@
-import type { ServerDependencies } from '@vadrouille/backend/server-dependencies';
+import type { ServerDependencies } from '@vadrouille/backend/infrastructure/server-dependencies';
 import { afterAll, inject, onTestFinished } from 'vitest';
 
 import { createTestBackend } from './test-backend';

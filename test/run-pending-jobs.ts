@@ -1,7 +1,7 @@
 import { withJobQueue } from '@vadrouille/backend/infrastructure/jobs/job-queue';
 import { createTaskList } from '@vadrouille/backend/infrastructure/jobs/job-worker';
-import { JOBS } from '@vadrouille/backend/modules/job-list';
-import type { ServerDependencies } from '@vadrouille/backend/server-dependencies';
+import type { ServerDependencies } from '@vadrouille/backend/infrastructure/server-dependencies';
+import { JOBS } from '@vadrouille/backend/job-list';
 import { sql } from 'kysely';
 
 /** Makes one attempt at each queued job, in order, without waiting for a failed job's backoff. */

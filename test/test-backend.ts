@@ -5,9 +5,9 @@ import path from 'node:path';
 
 import { createLogger } from '@vadrouille/backend/infrastructure/logger';
 import { DiskObjectStorage } from '@vadrouille/backend/infrastructure/object-storage/disk-object-storage';
+import type { ServerDependencies } from '@vadrouille/backend/infrastructure/server-dependencies';
 import { InboxPushGateway } from '@vadrouille/backend/modules/notifications/inbox-push-gateway';
 import { createServer } from '@vadrouille/backend/server';
-import type { ServerDependencies } from '@vadrouille/backend/server-dependencies';
 
 import { FakeClock } from '../dev/server/fakes/fake-clock';
 import { FakeMailer } from '../dev/server/fakes/fake-mailer';

@@ -3,8 +3,8 @@ import { createCrashReporter } from './infrastructure/crash-reporter';
 import { startJobWorker } from './infrastructure/jobs/job-worker';
 import { runEntryPoint } from './infrastructure/operator-error';
 import { closeOnShutdown } from './infrastructure/shutdown';
+import { JOBS } from './job-list';
 import { startMetricsServer } from './modules/health/metrics';
-import { JOBS } from './modules/job-list';
 import { createProductionDependencies } from './production-dependencies';
 import { createServer, startListening } from './server';
 

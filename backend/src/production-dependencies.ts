@@ -9,11 +9,11 @@ import { openProductionDatabase } from './infrastructure/database/open-productio
 import { createLogger } from './infrastructure/logger';
 import { SmtpMailer } from './infrastructure/mail/smtp-mailer';
 import { createObjectStorage } from './infrastructure/object-storage/create-object-storage';
+import type { ServerDependencies } from './infrastructure/server-dependencies';
 import { loadSponsors } from './modules/ads/load-sponsors';
 import { InboxPushGateway } from './modules/notifications/inbox-push-gateway';
 import { automaticChecker } from './modules/submissions/check/automatic-checker';
 import { replayAccountDeletions } from './modules/users/account-deletion.service';
-import type { ServerDependencies } from './server-dependencies';
 
 const WEB_DIRECTORY = fileURLToPath(new URL('../../frontend/dist', import.meta.url));
 

@@ -15,12 +15,15 @@ import { setSecurityHeaders } from './http/security-headers';
 import { compileSerializer, compileValidator } from './http/validation';
 import { registerWebApp } from './http/web-app';
 import { OperatorError } from './infrastructure/operator-error';
+import type { ServerDependencies } from './infrastructure/server-dependencies';
+import { authenticateToken } from './modules/auth/sessions.service';
 import { registerCoverReplacement } from './modules/blocks/cover-replacement';
 import { registerStorageMonitor } from './modules/health/storage-monitor';
+import { registerAppLinkRoutes } from './modules/link-previews/app-links.routes';
+import { registerLinkPreviewRoute } from './modules/link-previews/link-preview.routes';
 import { registerLiveRoute } from './modules/live/live.routes';
-import { ROUTE_PLUGINS } from './modules/route-list';
 import { registerTileSource } from './modules/tiles/tiles.routes';
-import type { ServerDependencies } from './server-dependencies';
+import { ROUTE_PLUGINS } from './route-list';
 
 const PREFLIGHT_MAX_AGE_S = 86_400;
 
@@ -58,7 +61,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
   await server.register(compress, { globalDecompression: false });
   registerProxyWarnings(server, dependencies);
   // Admission needs the user, and precedes access control so that it also throttles refused requests.
-  registerAuthentication(server, dependencies);
+  registerAuthentication(server, (token) => authenticateToken(dependencies, token));
   registerAdmissionControl(server);
   registerAccessControl(server, dependencies);
   registerCoverReplacement(server, dependencies);
@@ -69,7 +72,10 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
 
   await registerLiveRoute(server, dependencies);
   for (const routePlugin of ROUTE_PLUGINS) await server.register(routePlugin, dependencies);
-  await registerWebApp(server, dependencies);
+  const { phoneApps, webDirectory } = dependencies;
+  await registerWebApp(server, webDirectory);
+  if (phoneApps) registerAppLinkRoutes(server, phoneApps);
+  if (webDirectory) registerLinkPreviewRoute(server, dependencies, webDirectory);
   return server;
 }
 

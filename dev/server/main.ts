@@ -10,11 +10,11 @@ import { startJobWorker } from '@vadrouille/backend/infrastructure/jobs/job-work
 import { createLogger } from '@vadrouille/backend/infrastructure/logger';
 import { DiskObjectStorage } from '@vadrouille/backend/infrastructure/object-storage/disk-object-storage';
 import { runEntryPoint } from '@vadrouille/backend/infrastructure/operator-error';
-import { JOBS } from '@vadrouille/backend/modules/job-list';
+import type { ServerDependencies } from '@vadrouille/backend/infrastructure/server-dependencies';
+import { JOBS } from '@vadrouille/backend/job-list';
 import { InboxPushGateway } from '@vadrouille/backend/modules/notifications/inbox-push-gateway';
 import { automaticChecker } from '@vadrouille/backend/modules/submissions/check/automatic-checker';
 import { createServer, startListening } from '@vadrouille/backend/server';
-import type { ServerDependencies } from '@vadrouille/backend/server-dependencies';
 import closeWithGrace from 'close-with-grace';
 import { Command } from 'commander';
 import createPrettyStream from 'pino-pretty';

@@ -1,5 +1,5 @@
 import { importDataDirectory } from '@vadrouille/backend/importers/import-data-directory';
-import type { ServerDependencies } from '@vadrouille/backend/server-dependencies';
+import type { ServerDependencies } from '@vadrouille/backend/infrastructure/server-dependencies';
 
 import { seedForecast } from './forecast/seed-forecast';
 import { writeSampleDirectory } from './sample-directory';

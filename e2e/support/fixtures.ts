@@ -1,8 +1,8 @@
 import path from 'node:path';
 
-import { test as baseTest, expect } from '@playwright/test';
+import { expect, test as baseTest } from '@playwright/test';
 import { startJobWorker } from '@vadrouille/backend/infrastructure/jobs/job-worker';
-import { JOBS } from '@vadrouille/backend/modules/job-list';
+import { JOBS } from '@vadrouille/backend/job-list';
 
 import { createTestBackend, type TestBackend } from '../../test/test-backend';
 

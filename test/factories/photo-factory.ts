@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { encodePhoto } from '@vadrouille/backend/infrastructure/images/encode-photo';
-import { storePhotoFiles } from '@vadrouille/backend/modules/photos/photo-files';
+import { storePhotoFiles } from '@vadrouille/backend/infrastructure/images/photo-files';
+import type { ServerDependencies } from '@vadrouille/backend/infrastructure/server-dependencies';
 import type { PhotosTable } from '@vadrouille/backend/modules/photos/photos.tables';
-import type { ServerDependencies } from '@vadrouille/backend/server-dependencies';
 import type { Insertable } from 'kysely';
 import sharp from 'sharp';
 

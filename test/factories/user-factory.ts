@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Database } from '@vadrouille/backend/infrastructure/database/database';
+import type { ServerDependencies } from '@vadrouille/backend/infrastructure/server-dependencies';
 import { createSession } from '@vadrouille/backend/modules/auth/sessions.service';
 import type { UsersTable } from '@vadrouille/backend/modules/users/users.tables';
-import type { ServerDependencies } from '@vadrouille/backend/server-dependencies';
 import type { Insertable } from 'kysely';
 
 /** Inserts an explorer with a complete profile. */

@@ -3,9 +3,9 @@ import { closeSync, openSync, writeSync } from 'node:fs';
 import { Command } from 'commander';
 
 import { importDataDirectory } from '../importers/import-data-directory';
-import { ImportError, nameFileInErrors } from '../importers/pipeline/import-error';
 import { parseConfig, storageConfigSchema } from '../infrastructure/config';
 import { openProductionDatabase } from '../infrastructure/database/open-production-database';
+import { ImportError, nameFileInErrors } from '../infrastructure/import-error';
 import { createObjectStorage } from '../infrastructure/object-storage/create-object-storage';
 import { OperatorError } from '../infrastructure/operator-error';
 import {

@@ -1,5 +1,5 @@
-import { getErrorMessage, nameFileInErrors } from '../importers/pipeline/import-error';
 import { type Clock, systemClock } from '../infrastructure/clock';
+import { getErrorMessage, nameFileInErrors } from '../infrastructure/import-error';
 import type { DownloadContext, DownloadSource, PlannedFile } from './pipeline/download-source';
 import { formatTotalSize } from './pipeline/format-size';
 import { isUpToDate, updateFile } from './pipeline/update-file';

@@ -1,13 +1,12 @@
 import type { AccessRule } from '@vadrouille/domain/api/endpoint';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
-import { consumeNetworkLimit } from '../infrastructure/rate-limits/network-limit';
-import { consumeRateLimit, type RateLimit } from '../infrastructure/rate-limits/rate-limit';
-import { isProfileComplete, type SessionUser } from '../modules/auth/session-user';
-import { authenticateToken } from '../modules/auth/sessions.service';
-import type { ServerDependencies } from '../server-dependencies';
+import type { ServerDependencies } from '../infrastructure/server-dependencies';
 import { getClientNetwork, getRequestOrigin } from './client-network';
 import { ForbiddenError, UnauthorizedError } from './http-error';
+import { consumeNetworkLimit } from './rate-limits.ts/network-limit';
+import { consumeRateLimit, type RateLimit } from './rate-limits.ts/rate-limit';
+import { isProfileComplete, type SessionUser } from './session-user';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -49,13 +48,13 @@ function assertAccess({ user }: FastifyRequest, access: AccessRule): void {
 /** Sets `request.user` on each route that declares `config.access`. */
 export function registerAuthentication(
   server: FastifyInstance,
-  dependencies: ServerDependencies,
+  findUser: (token: string) => Promise<SessionUser | null>,
 ): void {
   server.decorateRequest('user', null);
   server.addHook('onRequest', async (request) => {
     if (!request.routeOptions.config.access) return;
     const token = BEARER_PATTERN.exec(request.headers.authorization ?? '')?.[1];
-    if (token) request.user = await authenticateToken(dependencies, token);
+    if (token) request.user = await findUser(token);
   });
 }
 

@@ -1,7 +1,7 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import ipaddr from 'ipaddr.js';
 
-import type { ServerDependencies } from '../server-dependencies';
+import type { ServerDependencies } from '../infrastructure/server-dependencies';
 
 type ProxySettings = Pick<ServerDependencies, 'trustedProxies'>;
 

@@ -1,18 +1,12 @@
 import type { Page, PageQuery } from '@vadrouille/domain/http/pagination';
 import { z } from 'zod';
 
+import type { CreationRange } from '../infrastructure/database/creation-order';
 import { InvalidInputError } from './http-error';
 
 /** The sort key of a list in order of creation. Its column must have millisecond precision. */
 const creationKeySchema = z.tuple([z.iso.datetime({ precision: 3 }).startsWith('2'), z.guid()]);
 export type CreationKey = z.infer<typeof creationKeySchema>;
-
-/** A slice of a list in order of creation. */
-export interface CreationRange {
-  /** The last row of the previous page. */
-  after?: CreationKey;
-  rowCount: number;
-}
 
 export function getCreationKey({ createdAt, id }: { createdAt: Date; id: string }): CreationKey {
   return [createdAt.toISOString(), id];

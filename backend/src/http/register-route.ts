@@ -7,7 +7,10 @@ import type {
   FastifySchema,
   RouteOptions,
 } from 'fastify';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
+
+import type { ServerDependencies } from '../infrastructure/server-dependencies';
 
 const noContentSchema = z.undefined().describe('No content');
 
@@ -59,3 +62,6 @@ export function registerRoute<Entry extends Endpoint>(
     },
   });
 }
+
+/** The routes of one module. */
+export type RoutePlugin = FastifyPluginAsyncZod<ServerDependencies>;

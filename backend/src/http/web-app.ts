@@ -1,9 +1,6 @@
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
-import { registerAppLinkRoutes } from '../modules/link-previews/app-links.routes';
-import { registerLinkPreviewRoute } from '../modules/link-previews/link-preview.routes';
-import type { ServerDependencies } from '../server-dependencies';
 import { createBundleCompressor } from './compressed-bundles';
 import { HttpError } from './http-error';
 
@@ -23,10 +20,8 @@ function isPageRequest({ method, headers }: FastifyRequest): boolean {
  */
 export async function registerWebApp(
   server: FastifyInstance,
-  dependencies: ServerDependencies,
+  webDirectory?: string,
 ): Promise<void> {
-  const { webDirectory, phoneApps } = dependencies;
-  if (phoneApps) registerAppLinkRoutes(server, phoneApps);
   if (webDirectory) {
     const compressBundle = createBundleCompressor();
     server.addHook('onRoute', (route) => {
@@ -45,7 +40,6 @@ export async function registerWebApp(
         );
       },
     });
-    registerLinkPreviewRoute(server, dependencies, webDirectory);
   }
   server.setNotFoundHandler((request, reply) => {
     if (webDirectory && isPageRequest(request)) return reply.sendFile('index.html');

@@ -1,5 +1,6 @@
 import { type Clock, systemClock } from '../infrastructure/clock';
 import type { Database } from '../infrastructure/database/database';
+import { ImportError } from '../infrastructure/import-error';
 import type { ObjectStorage } from '../infrastructure/object-storage/object-storage';
 import { countPublishedPlaces } from '../modules/catalogue/catalogue.repository';
 import { IMPORT_STEPS } from './import-steps';
@@ -11,7 +12,6 @@ import {
   type PublicationContext,
   type RowProblem,
 } from './pipeline/import-context';
-import { ImportError } from './pipeline/import-error';
 import { hasUnpublishedFiles, runWithImportLock } from './pipeline/import.repository';
 import { publishImport } from './publish-import';
 import { mergeCatalogue, type MergedCatalogue } from './publishing/merge-catalogue';

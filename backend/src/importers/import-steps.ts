@@ -1,13 +1,20 @@
-import { refreshCoast } from '../modules/tiles/refresh-coast';
+import { startCoastRefresh } from '../modules/tiles/refresh-coast';
 import { importBoundaries } from './boundaries/import-boundaries';
 import { importElevation } from './elevation/import-elevation';
 import { importForecast } from './forecast/import-forecast';
 import { importGazetteer } from './gazetteer/import-gazetteer';
 import { importOsmExtracts } from './osm/import-osm';
 import { importPhotos } from './photos/import-photos';
-import type { ImportStep } from './pipeline/import-context';
+import type { ImportContext, ImportStep } from './pipeline/import-context';
 import { refreshRoutingGraph } from './routing/refresh-routing-graph';
 import { importSourceFiles } from './sources/import-source-files';
+
+async function refreshCoast(context: ImportContext): Promise<void> {
+  const { transaction, readPaths, reportProgress, duringMerge } = context;
+  if (![...readPaths.values()].some((path) => /^osm\//i.test(path))) return;
+  const finish = await startCoastRefresh(transaction, () => reportProgress('Building the coast'));
+  if (finish) duringMerge.push(finish);
+}
 
 /** The steps that read the files, in order. They share one transaction and lock no row of a user. */
 export const IMPORT_STEPS: readonly ImportStep[] = [

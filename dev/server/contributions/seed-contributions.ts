@@ -1,3 +1,4 @@
+import type { ServerDependencies } from '@vadrouille/backend/infrastructure/server-dependencies';
 import { uploadPhoto } from '@vadrouille/backend/modules/photos/photo-upload.service';
 import { createReply } from '@vadrouille/backend/modules/replies/replies.service';
 import { createReview } from '@vadrouille/backend/modules/reviews/reviews.service';
@@ -5,7 +6,6 @@ import { checkSubmission } from '@vadrouille/backend/modules/submissions/submiss
 import { submitPlace } from '@vadrouille/backend/modules/submissions/submission-creation.service';
 import type { UserRow } from '@vadrouille/backend/modules/users/users.tables';
 import { castVote } from '@vadrouille/backend/modules/votes/votes.service';
-import type { ServerDependencies } from '@vadrouille/backend/server-dependencies';
 import type { PlaceFields } from '@vadrouille/domain/submissions/submission';
 
 import { FakeSubmissionChecker } from '../fakes/fake-submission-checker';

@@ -1,7 +1,7 @@
+import type { ServerDependencies } from '@vadrouille/backend/infrastructure/server-dependencies';
 import { createDanger } from '@vadrouille/backend/modules/dangers/danger-creation.service';
 import { listPlaceDangers } from '@vadrouille/backend/modules/dangers/dangers.service';
 import { getTrail } from '@vadrouille/backend/modules/trails/trails.service';
-import type { ServerDependencies } from '@vadrouille/backend/server-dependencies';
 import { getCoordinates } from '@vadrouille/domain/trails/track';
 import { getTrackSegments } from '@vadrouille/domain/trails/trail';
 import { HOUR_MS } from '@vadrouille/domain/units/durations';

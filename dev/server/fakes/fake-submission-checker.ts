@@ -1,4 +1,4 @@
-import type { SubmissionChecker } from '@vadrouille/backend/modules/submissions/check/submission-checker';
+import type { SubmissionChecker } from '@vadrouille/backend/infrastructure/submission-checker';
 import type {
   CheckReason,
   CheckResult,

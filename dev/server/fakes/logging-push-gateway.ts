@@ -2,7 +2,7 @@ import type { Database } from '@vadrouille/backend/infrastructure/database/datab
 import type {
   DeviceRegistration,
   PushGateway,
-} from '@vadrouille/backend/modules/notifications/push-gateway';
+} from '@vadrouille/backend/infrastructure/push-gateway';
 import type { NotificationPayload } from '@vadrouille/domain/notifications/notification';
 
 /** Passes one line for each send to `print`, then delegates, so that the inbox still works. */

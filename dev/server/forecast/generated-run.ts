@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { DAYTIME_UTC_HOURS } from '@vadrouille/backend/importers/forecast/day-accumulator';
 import type { GribGrid } from '@vadrouille/backend/importers/forecast/grib/parse-grid';
 import { importForecastFiles } from '@vadrouille/backend/importers/forecast/import-forecast';
-import type { ServerDependencies } from '@vadrouille/backend/server-dependencies';
+import type { ServerDependencies } from '@vadrouille/backend/infrastructure/server-dependencies';
 import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
 import { KMH_PER_MPS, ZERO_CELSIUS_K } from '@vadrouille/domain/units/conversions';
 import { HOUR_MS } from '@vadrouille/domain/units/durations';

@@ -1,5 +1,5 @@
+import type { ServerDependencies } from '@vadrouille/backend/infrastructure/server-dependencies';
 import { listHeldRuns } from '@vadrouille/backend/modules/forecast/forecast.repository';
-import type { ServerDependencies } from '@vadrouille/backend/server-dependencies';
 import { addDays, getParisDate } from '@vadrouille/domain/weather/paris-days';
 import { WEATHER_DAY_COUNT } from '@vadrouille/domain/weather/weather';
 

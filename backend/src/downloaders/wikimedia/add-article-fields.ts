@@ -3,8 +3,8 @@ import { sum } from 'd3-array';
 import { z } from 'zod';
 
 import { takeSentences } from '../../importers/catalogue/text/sentences';
-import { getErrorMessage } from '../../importers/pipeline/import-error';
 import type { ParsedRecord } from '../../importers/sources/source-row';
+import { getErrorMessage } from '../../infrastructure/import-error';
 import { splitBatches } from '../../infrastructure/split-batches';
 import type { DownloadContext, Staging } from '../pipeline/download-source';
 import type { WikidataItem } from './fetch-wikidata-items';

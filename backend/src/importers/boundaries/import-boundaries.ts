@@ -1,7 +1,7 @@
+import { nameFileInErrors } from '../../infrastructure/import-error';
 import type { DataFile } from '../pipeline/data-directory';
 import { importChangedFiles } from '../pipeline/import-changed-files';
 import type { ImportContext } from '../pipeline/import-context';
-import { nameFileInErrors } from '../pipeline/import-error';
 import { saveBoundaries } from './boundaries.repository';
 import { parseBoundaries } from './parse-boundaries';
 

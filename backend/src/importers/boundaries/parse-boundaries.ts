@@ -3,12 +3,12 @@ import { basename } from 'node:path';
 import { z } from 'zod';
 
 import { listRings } from '../../geography/list-rings';
+import { ImportError } from '../../infrastructure/import-error';
 import type { BoundariesTable } from '../../modules/catalogue/catalogue.tables';
 import { assertAxisOrder } from '../files/assert-axis-order';
 import { identifier, parseOrThrow, requiredText } from '../files/field-schemas';
 import { type AreaGeometry, areaGeometrySchema } from '../files/geometry-schemas';
 import { readGeoJson } from '../files/read-geojson';
-import { ImportError } from '../pipeline/import-error';
 
 const landSchema = z.compile(z.object({ geometry: areaGeometrySchema }));
 const divisionSchema = z.compile(

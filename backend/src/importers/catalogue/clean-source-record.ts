@@ -2,14 +2,14 @@ import type { PlaceCategory } from '@vadrouille/domain/places/category';
 import { PLACE_NAME_MIN_LENGTH } from '@vadrouille/domain/places/limits';
 
 import { isInFrance } from '../../geography/is-in-france';
+import { type ParsedName, parseName } from '../../geography/names/parse-name';
+import type { FeatureKind } from '../../geography/names/vocabulary';
 import { listMarketWeekdays } from '../../modules/places/market-schedule';
 import { findRecordSkipReason, isNamedByRouteCode } from './filter/filter-record';
 import { mapLabels } from './labels';
 import type { CleanRecord, SkipReason, SourceRecord } from './source-record';
-import { getLocalId, getSource, filterHttpUrl, type Source } from './sources';
+import { filterHttpUrl, getLocalId, getSource, type Source } from './sources';
 import { applyArticleCase, cleanDescription, cleanName } from './text/clean-text';
-import { type ParsedName, parseName } from './text/parse-name';
-import type { FeatureKind } from './text/vocabulary';
 
 /** For a category that sources assign loosely, the category that the name's noun proves. */
 const CATEGORY_CORRECTIONS: Partial<

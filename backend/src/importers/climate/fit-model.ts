@@ -3,6 +3,7 @@ import type { BoundingBox, Coordinates } from '@vadrouille/domain/geo/coordinate
 
 import { createPointIndex } from '../../geography/point-index';
 import { type GridAxis, listAxisCoordinates, type RasterGrid } from '../../geography/raster-grid';
+import { ImportError } from '../../infrastructure/import-error';
 import {
   type ClimateVariable,
   mapVariables,
@@ -15,7 +16,6 @@ import {
   type Layer,
   type VariableModel,
 } from '../../modules/climate/evaluate-model';
-import { ImportError } from '../pipeline/import-error';
 import { fitRidgeRegression, type RegressionSample } from './regression';
 import type { Station } from './station';
 

@@ -1,6 +1,6 @@
+import { ImportError } from '../../infrastructure/import-error';
 import { parseOrThrow } from '../files/field-schemas';
 import { findCsvHeader, normalizeColumnName, readCsvRows } from '../files/read-csv';
-import { ImportError } from '../pipeline/import-error';
 import { type NormalsRow, normalsRowSchema } from './station';
 
 const COLUMNS = Object.keys(normalsRowSchema.shape).map(

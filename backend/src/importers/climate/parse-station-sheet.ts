@@ -2,9 +2,9 @@ import { text } from 'node:stream/consumers';
 
 import { MONTHS } from '@vadrouille/domain/climate/climate';
 
+import { ImportError } from '../../infrastructure/import-error';
 import { parseOrThrow } from '../files/field-schemas';
 import { readText } from '../files/read-text';
-import { ImportError } from '../pipeline/import-error';
 import { type NormalsRow, normalsRowSchema } from './station';
 
 const STATION_LINE = /Indicatif : (\w+), alt : (-?\d+) ?m, lat : (\S+), lon : ([^;\s]+)/;

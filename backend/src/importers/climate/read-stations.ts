@@ -5,9 +5,9 @@ import { MONTHS } from '@vadrouille/domain/climate/climate';
 import { groupBy } from '@vadrouille/domain/collections/group-by';
 import { isInBoundingBox } from '@vadrouille/domain/geo/coordinates';
 
+import { ImportError, nameFileInErrors } from '../../infrastructure/import-error';
 import { assertAxisOrder } from '../files/assert-axis-order';
 import { type DataFile, listDataFiles } from '../pipeline/data-directory';
-import { ImportError, nameFileInErrors } from '../pipeline/import-error';
 import { MODEL_BBOX } from './fit-model';
 import { parseNormalsCsv } from './parse-normals-csv';
 import { parseStationSheet } from './parse-station-sheet';

@@ -1,7 +1,7 @@
 import { writeFileAtomically } from '../../infrastructure/files';
+import { ImportError, nameFileInErrors } from '../../infrastructure/import-error';
 import { BUNDLED_MODEL_PATH } from '../../modules/climate/climate-model';
 import { encodeClimateModel } from '../../modules/climate/model-file';
-import { ImportError, nameFileInErrors } from '../pipeline/import-error';
 import { fitClimateModel } from './fit-model';
 import { readStations } from './read-stations';
 

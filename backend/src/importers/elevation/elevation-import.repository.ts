@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
 
+import type { AttributedTrack } from '../../geography/track-codec';
 import type { Database } from '../../infrastructure/database/database';
 import type { ElevationModel } from '../../modules/elevation/elevation.repository';
 import type { PlaceSite } from '../../modules/elevation/elevation.service';
 import type { ElevationBlocksTable } from '../../modules/elevation/elevation.tables';
-import type { AttributedTrack } from '../../modules/trails/track-codec';
 
 /** Replaces the model of `filePath`, if any, by one that has no blocks yet. */
 export async function replaceElevationModel(

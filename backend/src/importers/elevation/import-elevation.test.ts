@@ -14,9 +14,9 @@ import { createGeoTiff, createHgt } from '../../../../test/factories/elevation-f
 import { insertPlace } from '../../../../test/factories/place-factory';
 import { GAZETTEER, startImportFixture } from '../../../../test/import-fixture';
 import { describeWithRealFiles } from '../../../../test/real-files';
+import { encodeTrack } from '../../geography/track-codec';
 import { createElevationSampler } from '../../modules/elevation/elevation-sampler';
 import { findPlaceElevation } from '../../modules/elevation/elevation.service';
-import { encodeTrack } from '../../modules/trails/track-codec';
 import { saveTrail } from '../../modules/trails/trail-storage.service';
 
 const { database, importFiles, importDirectory, listPlaces, getJson } = await startImportFixture();

@@ -2,11 +2,11 @@ import { hash } from 'node:crypto';
 import { dirname } from 'node:path';
 import { text } from 'node:stream/consumers';
 
+import { nameFileInErrors } from '../../infrastructure/import-error';
 import { readText } from '../files/read-text';
 import type { DataFile } from '../pipeline/data-directory';
 import { computeFileHash, importChangedFiles } from '../pipeline/import-changed-files';
 import type { ImportContext } from '../pipeline/import-context';
-import { nameFileInErrors } from '../pipeline/import-error';
 import type { ElevationRaster } from './elevation-raster';
 import { openGeoTiff } from './open-geotiff';
 import { openHgt, openZippedHgt } from './open-hgt';

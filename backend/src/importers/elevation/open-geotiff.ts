@@ -3,7 +3,7 @@ import { stat } from 'node:fs/promises';
 import type { GeoTIFFImage } from 'geotiff';
 
 import type { GridAxis, RasterGrid } from '../../geography/raster-grid';
-import { getErrorMessage, ImportError } from '../pipeline/import-error';
+import { getErrorMessage, ImportError } from '../../infrastructure/import-error';
 import type { ElevationRaster } from './elevation-raster';
 
 /** EPSG codes of WGS 84, ETRS89 and RGF93 in degrees, which agree within a metre. */

@@ -5,7 +5,7 @@ import { crc32 } from 'node:zlib';
 
 import yauzl from 'yauzl';
 
-import { ImportError } from '../pipeline/import-error';
+import { ImportError } from '../../infrastructure/import-error';
 import type { ElevationRaster } from './elevation-raster';
 
 /** Samples per side of a tile of 3 and of 1 arc seconds. */

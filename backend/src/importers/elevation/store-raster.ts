@@ -2,6 +2,7 @@ import { METERS_PER_DEGREE, RADIANS_PER_DEGREE } from '@vadrouille/domain/geo/co
 
 import type { RasterGrid } from '../../geography/raster-grid';
 import type { Database } from '../../infrastructure/database/database';
+import { ImportError } from '../../infrastructure/import-error';
 import {
   BLOCK_CELL_COUNT,
   BLOCK_SAMPLE_COUNT,
@@ -10,7 +11,6 @@ import {
 } from '../../modules/elevation/elevation-block';
 import { createBlockReader } from '../../modules/elevation/elevation-sampler';
 import type { BlockKey } from '../../modules/elevation/elevation.repository';
-import { ImportError } from '../pipeline/import-error';
 import { insertBlocks, replaceElevationModel } from './elevation-import.repository';
 import type { ElevationRaster, RowReader } from './elevation-raster';
 import { createOverviewReader, planLevels } from './overviews';

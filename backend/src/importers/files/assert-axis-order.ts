@@ -1,7 +1,7 @@
 import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
 
 import { isInFrance } from '../../geography/is-in-france';
-import { ImportError } from '../pipeline/import-error';
+import { ImportError } from '../../infrastructure/import-error';
 
 /** Throws when more of `points` lie in France with their axes swapped than as they are. */
 export function assertAxisOrder(points: readonly Coordinates[]): void {

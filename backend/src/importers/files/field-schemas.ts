@@ -1,7 +1,7 @@
 import { latSchema, lonSchema } from '@vadrouille/domain/geo/geo-query';
 import { z } from 'zod';
 
-import { ImportError } from '../pipeline/import-error';
+import { ImportError } from '../../infrastructure/import-error';
 
 /** Length at which an invalid value is cut in a message, in characters. */
 const QUOTED_VALUE_MAX_LENGTH = 60;

@@ -2,7 +2,7 @@ import { pipeline } from 'node:stream/promises';
 
 import { CsvError, parse } from 'csv-parse';
 
-import { ImportError } from '../pipeline/import-error';
+import { ImportError } from '../../infrastructure/import-error';
 import { readText } from './read-text';
 
 const DELIMITERS = [',', ';', '\t', '|'];

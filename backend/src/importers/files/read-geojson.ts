@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { getErrorMessage, ImportError } from '../pipeline/import-error';
+import { getErrorMessage, ImportError } from '../../infrastructure/import-error';
 import { createFeatureSplitter } from './feature-splitter';
 import { optionalText, parseOrThrow } from './field-schemas';
 import { readText } from './read-text';

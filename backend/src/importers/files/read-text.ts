@@ -2,7 +2,7 @@ import { createReadStream } from 'node:fs';
 import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 
-import { getErrorMessage, ImportError } from '../pipeline/import-error';
+import { getErrorMessage, ImportError } from '../../infrastructure/import-error';
 
 /** Each chunk is a round trip to the thread pool, and the default is 16 kB. */
 const GUNZIP_OPTIONS = { chunkSize: 256 * 1024 };

@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import { ImportError } from '../../infrastructure/import-error';
 import { FORECAST_MODELS, type ForecastModel } from '../../modules/forecast/forecast-models';
 import type { RunIdentity } from '../../modules/forecast/forecast-run';
-import { ImportError } from '../pipeline/import-error';
 import { ECMWF_CENTER, type Variable } from './forecast-variables';
 import type { GribGrid } from './grib/parse-grid';
 import type { Field } from './read-fields';

@@ -1,3 +1,4 @@
+import { ImportError, nameFileInErrors } from '../../infrastructure/import-error';
 import { createElevationSampler } from '../../modules/elevation/elevation-sampler';
 import { CELL_TYPE } from '../../modules/forecast/forecast-grid';
 import { FORECAST_MODELS } from '../../modules/forecast/forecast-models';
@@ -10,7 +11,6 @@ import {
   replaceHeldRun,
 } from '../../modules/forecast/forecast.repository';
 import type { ImportContext } from '../pipeline/import-context';
-import { ImportError, nameFileInErrors } from '../pipeline/import-error';
 import { acquireForecastLock } from '../pipeline/import.repository';
 import { aggregateDays } from './aggregate-days';
 import { cropGridToFrance } from './crop-grid';

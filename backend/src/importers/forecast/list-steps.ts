@@ -1,4 +1,4 @@
-import { ImportError } from '../pipeline/import-error';
+import { ImportError } from '../../infrastructure/import-error';
 import { type FieldSet, formatRunName, type SourceRun } from './group-runs';
 import type { Field } from './read-fields';
 

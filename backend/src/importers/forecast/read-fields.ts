@@ -1,8 +1,8 @@
 import { open, stat } from 'node:fs/promises';
 
 import type { ByteRange } from '../../infrastructure/download/download-client';
+import { nameFileInErrors } from '../../infrastructure/import-error';
 import type { DataFile } from '../pipeline/data-directory';
-import { nameFileInErrors } from '../pipeline/import-error';
 import type { GridCrop } from './crop-grid';
 import { type FieldIdentity, identifyField, VARIABLE_RANGES } from './forecast-variables';
 import { decodeValues, hasZeroMinimum } from './grib/decode-values';

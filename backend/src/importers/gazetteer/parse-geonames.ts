@@ -2,6 +2,7 @@ import yauzl from 'yauzl';
 import { z } from 'zod';
 
 import type { GazetteerEntry } from '../../geography/geography-input';
+import { ImportError } from '../../infrastructure/import-error';
 import { assertAxisOrder } from '../files/assert-axis-order';
 import {
   allowNumericText,
@@ -11,7 +12,6 @@ import {
   requiredText,
 } from '../files/field-schemas';
 import { decodeText, readText, splitLines } from '../files/read-text';
-import { ImportError } from '../pipeline/import-error';
 
 export interface GeoNamesEntry extends GazetteerEntry {
   id: number;

@@ -1,10 +1,10 @@
 import { setImmediate } from 'node:timers/promises';
 
 import type { Database } from '../../infrastructure/database/database';
+import { nameFileInErrors } from '../../infrastructure/import-error';
 import type { DataFile } from '../pipeline/data-directory';
 import { type FileResult, importChangedFiles } from '../pipeline/import-changed-files';
 import type { ImportContext } from '../pipeline/import-context';
-import { nameFileInErrors } from '../pipeline/import-error';
 import { cleanSourceRows } from '../sources/clean-source-rows';
 import { removeAbsentRecords } from '../sources/remove-absent-records';
 import {

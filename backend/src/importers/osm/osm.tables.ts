@@ -15,6 +15,8 @@ export interface OsmExtractsTable {
   importedAt: Generated<Date>;
 }
 
-export interface OsmTables {
-  osmExtracts: OsmExtractsTable;
+declare module '../../infrastructure/database/tables' {
+  interface Tables {
+    osmExtracts: OsmExtractsTable;
+  }
 }

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { basename, dirname, join, sep } from 'node:path';
 
 import { runTransaction } from '../../infrastructure/database/transaction';
+import { ImportError, nameFileInErrors } from '../../infrastructure/import-error';
 import { deletePhotos } from '../../modules/photos/photo-deletion.service';
 import { writePlaceBatches } from '../../modules/places/place-batches.service';
 import { refreshPlaceStatistics } from '../../modules/reviews/place-statistics.service';
@@ -12,7 +13,6 @@ import {
   importChangedFiles,
 } from '../pipeline/import-changed-files';
 import type { ImportContext, PublicationContext } from '../pipeline/import-context';
-import { ImportError, nameFileInErrors } from '../pipeline/import-error';
 import { isLocalId, loadLocalRecords } from '../sources/local-ids';
 import {
   attachImportedPhotos,

@@ -6,11 +6,11 @@ import { v5 as createNameUuid } from 'uuid';
 
 import { encodePhoto } from '../../infrastructure/images/encode-photo';
 import { computePerceptualHash } from '../../infrastructure/images/image-analysis';
-import { deletePhotoFiles, storePhotoFiles } from '../../modules/photos/photo-files';
+import { deletePhotoFiles, storePhotoFiles } from '../../infrastructure/images/photo-files';
+import { nameFileInErrors } from '../../infrastructure/import-error';
 import type { DataFile } from '../pipeline/data-directory';
 import { computeFileHash } from '../pipeline/import-changed-files';
 import type { ImportContext } from '../pipeline/import-context';
-import { nameFileInErrors } from '../pipeline/import-error';
 import {
   deleteImportedPhoto,
   type ImportedPhoto,

@@ -1,7 +1,7 @@
 import { readdir, realpath, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { ImportError, nameFileInErrors } from './import-error';
+import { ImportError, nameFileInErrors } from '../../infrastructure/import-error';
 
 /** Hidden files, documentation, and the files that operating systems and office suites add. */
 const IGNORED_NAME =

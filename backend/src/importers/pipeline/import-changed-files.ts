@@ -1,7 +1,7 @@
 import { hashFile } from '../../infrastructure/files';
+import { nameFileInErrors } from '../../infrastructure/import-error';
 import type { DataFile } from './data-directory';
 import type { ImportContext } from './import-context';
-import { nameFileInErrors } from './import-error';
 import { findFileHash, saveImportedFile } from './import.repository';
 
 export interface FileResult {

@@ -8,10 +8,10 @@ import path from 'node:path';
 import { ROUTING_BBOX } from '@vadrouille/domain/routing/limits';
 
 import { forkEntryPoint } from '../../infrastructure/child-processes';
+import { ImportError } from '../../infrastructure/import-error';
 import { createValhallaConfig } from '../../modules/routing/engine/valhalla-config';
 import { getRestrictedWaysPath } from '../../modules/routing/routing-directories';
 import { encodeOsmPbf } from '../osm/pbf/encode-osm-pbf';
-import { ImportError } from '../pipeline/import-error';
 import type { NetworkJob, NetworkSource } from './prepare-network.main';
 
 /** Each thread adds its own tile cache to the builder's memory. */

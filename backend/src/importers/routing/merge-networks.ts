@@ -1,5 +1,6 @@
 import { appendFile, open, writeFile } from 'node:fs/promises';
 
+import { ImportError } from '../../infrastructure/import-error';
 import type { RestrictedWay } from '../../modules/routing/closures/access-rules';
 import { ByteStore } from '../osm/pbf/byte-store';
 import { decodeBlock } from '../osm/pbf/decode-block';
@@ -14,7 +15,6 @@ import { NodeIndex } from '../osm/pbf/node-index';
 import { UNITS_PER_DEGREE } from '../osm/pbf/osm-elements';
 import { listBlobs } from '../osm/pbf/read-blobs';
 import { decodeBlobs } from '../osm/pbf/read-osm-file';
-import { ImportError } from '../pipeline/import-error';
 import { parseRestrictions } from './parse-restrictions';
 
 export interface NetworkFile {

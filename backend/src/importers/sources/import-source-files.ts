@@ -1,7 +1,7 @@
+import { nameFileInErrors } from '../../infrastructure/import-error';
 import type { DataFile } from '../pipeline/data-directory';
 import { type FileResult, importChangedFiles } from '../pipeline/import-changed-files';
 import type { ImportContext } from '../pipeline/import-context';
-import { nameFileInErrors } from '../pipeline/import-error';
 import { findFileHash } from '../pipeline/import.repository';
 import { cleanSourceRows } from './clean-source-rows';
 import { getUnqualifiedId, qualifyLocalIds } from './local-ids';

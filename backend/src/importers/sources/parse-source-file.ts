@@ -1,5 +1,5 @@
+import { ImportError } from '../../infrastructure/import-error';
 import { assertAxisOrder } from '../files/assert-axis-order';
-import { ImportError } from '../pipeline/import-error';
 import { parsePlaceCsv } from '../places/parse-place-csv';
 import { parsePlaceGeoJson } from '../places/parse-place-geojson';
 import { parseTrailGpx } from '../trails/parse-trail-gpx';

@@ -1,6 +1,6 @@
+import { ImportError } from '../../infrastructure/import-error';
 import type { DataFile } from '../pipeline/data-directory';
 import type { ImportContext } from '../pipeline/import-context';
-import { ImportError } from '../pipeline/import-error';
 import { listContributedSourceIds } from '../publishing/contributed-places.repository';
 import { isMassRemoval } from './is-mass-removal';
 import { deleteFileRecords } from './source-records.repository';

@@ -1,10 +1,10 @@
 import { getLengthM, measureTrack } from '@vadrouille/domain/trails/track';
 import { z } from 'zod';
 
+import { mergeUnorderedLines } from '../../modules/trails/gpx/merge-lines';
 import { allowBlank, identifier, optionalText, requiredText, webUrl } from '../files/field-schemas';
 import { lineGeometrySchema } from '../files/geometry-schemas';
 import { type RowResult, validateRow } from '../sources/source-row';
-import { mergeUnorderedLines } from './merge-lines';
 import { convertPublishedProperties, publishedPropertiesSchema } from './published-attributes';
 import { convertLineGeometry, createTrackFields } from './track';
 

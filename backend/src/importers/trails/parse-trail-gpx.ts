@@ -4,10 +4,10 @@ import { getLengthM, measureTrack } from '@vadrouille/domain/trails/track';
 import { TRAIL_SURFACES } from '@vadrouille/domain/trails/trail-attributes';
 import { formatSurfaceKeyword, GPX_DEMO_KEYWORD } from '@vadrouille/domain/trails/write-gpx';
 
+import { groupGpxTracks } from '../../modules/trails/gpx/group-gpx-tracks';
+import { readGpx } from '../../modules/trails/gpx/read-gpx';
 import { readText } from '../files/read-text';
 import type { ParsedSourceFile, SourceRow } from '../sources/source-row';
-import { groupGpxTracks } from './group-gpx-tracks';
-import { readGpx } from './read-gpx';
 import { createTrackFields } from './track';
 
 /** Openrunner writes "9157996-Name" or "OR-6674535--Commune:Name"; Geotrek "[Itinéraire] Name". */

@@ -2,7 +2,7 @@ import { normalizeSearchText } from '@vadrouille/domain/search/normalize-search-
 import type { TrailDifficulty, TrailSurface } from '@vadrouille/domain/trails/trail-attributes';
 import { z } from 'zod';
 
-import type { AttributedTrack } from '../../modules/trails/track-codec';
+import type { AttributedTrack } from '../../geography/track-codec';
 import { allowBlank, allowNumericText, optionalText } from '../files/field-schemas';
 
 const HOURS_PER_DAY = 24;

@@ -11,10 +11,10 @@ import {
 import { findTrailheadElevationM } from '@vadrouille/domain/trails/track-elevation';
 import { isLoopTrack, isSparseTrack } from '@vadrouille/domain/trails/track-shape';
 
-import { type AttributedTrack, decodeTrack, encodeTrack } from '../../modules/trails/track-codec';
+import { type AttributedTrack, decodeTrack, encodeTrack } from '../../geography/track-codec';
+import { joinAdjacentSegments } from '../../modules/trails/gpx/merge-lines';
 import type { TrackSummary } from '../catalogue/source-record';
 import type { LineGeometry } from '../files/geometry-schemas';
-import { joinAdjacentSegments } from './merge-lines';
 
 export function convertLineGeometry(geometry: LineGeometry): Track {
   const lines = geometry.type === 'LineString' ? [geometry.coordinates] : geometry.coordinates;

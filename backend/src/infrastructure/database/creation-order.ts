@@ -1,6 +1,11 @@
 import { type SelectQueryBuilder, sql } from 'kysely';
 
-import type { CreationRange } from '../../http/pagination';
+/** A slice of a list in order of creation. */
+export interface CreationRange {
+  /** The last row of the previous page. */
+  after?: readonly [createdAt: string, id: string];
+  rowCount: number;
+}
 
 /** Sorts `query` by a timestamp column and an id column, and keeps the rows of `range`. */
 export function applyCreationRange<Tables, Table extends keyof Tables, Row>(

@@ -5,8 +5,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { groupBy } from '@vadrouille/domain/collections/group-by';
 import type { Task, TaskList, WorkerEvents } from 'graphile-worker';
 
-import type { ServerDependencies } from '../../server-dependencies';
 import { StorageUnavailableError } from '../object-storage/object-storage';
+import type { ServerDependencies } from '../server-dependencies';
 import type { Job } from './job';
 import { withJobQueue } from './job-queue';
 import { acquireWorkerLock, isDatabaseUnreachable, unlockOrphanedJobs } from './jobs.repository';

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 
-import type { ServerDependencies } from '../../server-dependencies';
+import type { ServerDependencies } from '../server-dependencies';
 
 /** A background job. It runs at least once, so `run` must be idempotent. */
 export interface Job<Payload = unknown> {
@@ -17,7 +17,7 @@ export interface Job<Payload = unknown> {
   run(dependencies: ServerDependencies, payload: Payload, attemptCount: number): Promise<void>;
 }
 
-/** Infers the payload type of `job`. List the result in `modules/job-list.ts`. */
+/** Infers the payload type of `job`. List the result in `job-list.ts`. */
 export function defineJob<Payload>(job: Job<Payload>): Job<Payload> {
   return job;
 }

@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { startFileBackend } from '../../../../test/backend-fixture';
 import { runPendingJobs } from '../../../../test/run-pending-jobs';
-import { JOBS } from '../../modules/job-list';
+import { JOBS } from '../../job-list';
 import { StorageUnavailableError } from '../object-storage/object-storage';
 import { defineJob } from './job';
 import { startJobWorker } from './job-worker';

@@ -1,8 +1,7 @@
 import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
 
 import { NotFoundError } from '../../http/http-error';
-import { registerRoute } from '../../http/register-route';
-import type { RoutePlugin } from '../../server-dependencies';
+import { registerRoute, type RoutePlugin } from '../../http/register-route';
 import { getSponsorImageUrl } from './load-sponsors';
 
 const tags = ['ads'];

@@ -2,13 +2,14 @@ import { hash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { type SponsorBanner, sponsorBannerSchema } from '@vadrouille/domain/ads/sponsor-banner';
+import { sponsorBannerSchema } from '@vadrouille/domain/ads/sponsor-banner';
 import { buildPath } from '@vadrouille/domain/api/endpoint';
 import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
 import { z } from 'zod';
 
 import { openImage } from '../../infrastructure/images/open-image';
 import { OperatorError } from '../../infrastructure/operator-error';
+import type { Sponsor } from '../../infrastructure/server-dependencies';
 
 /** Three times the size at which the app shows the image. */
 const IMAGE_SIDE_PX = 168;
@@ -19,11 +20,6 @@ const sponsorFileSchema = z.array(
     image: z.string().min(1).optional(),
   }),
 );
-
-export interface Sponsor extends SponsorBanner {
-  /** The PNG file that `imageUrl` serves. */
-  image?: Buffer;
-}
 
 async function loadImage(imagePath: string): Promise<Pick<Sponsor, 'image' | 'imageUrl'>> {
   const source = await openImage(await readFile(imagePath));

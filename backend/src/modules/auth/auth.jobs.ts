@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
+import { deleteExpiredRateLimits } from '../../http/rate-limits.ts/rate-limits.repository';
 import { defineJob } from '../../infrastructure/jobs/job';
-import { deleteExpiredRateLimits } from '../../infrastructure/rate-limits/rate-limits.repository';
 import { deleteIdleSessions } from './sessions.repository';
 import { getIdleCutoff } from './sessions.service';
 import { deleteExpiredSignInCodes } from './sign-in-codes.repository';

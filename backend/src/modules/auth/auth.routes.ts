@@ -1,8 +1,7 @@
 import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
 
 import { getRequestOrigin } from '../../http/client-network';
-import { registerRoute } from '../../http/register-route';
-import type { RoutePlugin } from '../../server-dependencies';
+import { registerRoute, type RoutePlugin } from '../../http/register-route';
 import { limitCodeRequest, limitVerification } from './network-limits.service';
 import { endSession } from './sessions.service';
 import { requestSignInCode, verifySignInCode } from './sign-in.service';

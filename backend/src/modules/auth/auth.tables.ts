@@ -18,7 +18,9 @@ export interface SignInCodesTable {
   expiresAt: Date;
 }
 
-export interface AuthTables {
-  sessions: SessionsTable;
-  signInCodes: SignInCodesTable;
+declare module '../../infrastructure/database/tables' {
+  interface Tables {
+    sessions: SessionsTable;
+    signInCodes: SignInCodesTable;
+  }
 }

@@ -1,9 +1,9 @@
 import { type Insertable, sql } from 'kysely';
 
+import type { SessionUser } from '../../http/session-user';
 import type { Database } from '../../infrastructure/database/database';
 import { prepareStatement } from '../../infrastructure/database/prepared-statements';
 import type { SessionsTable } from './auth.tables';
-import type { SessionUser } from './session-user';
 
 type SessionUserRow = SessionUser & { lastUsedAt: Date };
 

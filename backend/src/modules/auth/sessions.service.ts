@@ -3,8 +3,8 @@ import { hash, randomBytes } from 'node:crypto';
 import { SESSION_IDLE_TIMEOUT_DAYS } from '@vadrouille/domain/accounts/limits';
 import { DAY_MS } from '@vadrouille/domain/units/durations';
 
-import type { ServerDependencies } from '../../server-dependencies';
-import type { SessionUser } from './session-user';
+import type { SessionUser } from '../../http/session-user';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { deleteSession, findSessionUser, insertSession, touchSession } from './sessions.repository';
 
 type Dependencies = Pick<ServerDependencies, 'database' | 'clock'>;

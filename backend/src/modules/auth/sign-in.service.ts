@@ -15,11 +15,11 @@ import type {
 } from '@vadrouille/domain/accounts/sign-in';
 
 import { HttpError, InvalidInputError } from '../../http/http-error';
+import { consumeRateLimit, refundRateLimit } from '../../http/rate-limits.ts/rate-limit';
 import { runTransaction } from '../../infrastructure/database/transaction';
 import { computeHmac } from '../../infrastructure/hmac';
 import { MailDeliveryError } from '../../infrastructure/mail/mailer';
-import { consumeRateLimit, refundRateLimit } from '../../infrastructure/rate-limits/rate-limit';
-import type { ServerDependencies } from '../../server-dependencies';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { findOrInsertUser, findUserByEmail } from '../users/users.repository';
 import { getProfile } from '../users/users.service';
 import { createCounter } from './network-limits.service';

@@ -1,8 +1,10 @@
 import type { Author } from '@vadrouille/domain/contributions/author';
 import { type RawBuilder, sql } from 'kysely';
 
-import type { CreationRange } from '../../http/pagination';
-import { applyCreationRange } from '../../infrastructure/database/creation-order';
+import {
+  applyCreationRange,
+  type CreationRange,
+} from '../../infrastructure/database/creation-order';
 import type { Database } from '../../infrastructure/database/database';
 import type { Block } from './blocks.tables';
 

@@ -1,8 +1,7 @@
 import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
 import { BLOCKS_PER_HOUR } from '@vadrouille/domain/explorers/block';
 
-import { registerRoute } from '../../http/register-route';
-import type { RoutePlugin } from '../../server-dependencies';
+import { registerRoute, type RoutePlugin } from '../../http/register-route';
 import { blockUser, getCoverReplacements, listBlockedUsers, unblockUser } from './blocks.service';
 
 const tags = ['explorers'];

@@ -3,9 +3,9 @@ import type { CoverReplacements } from '@vadrouille/domain/explorers/block';
 import type { Page, PageQuery } from '@vadrouille/domain/http/pagination';
 
 import { createPage, getCreationKey, getCreationRange } from '../../http/pagination';
-import type { ServerDependencies } from '../../server-dependencies';
+import { getPhotoUrl } from '../../infrastructure/images/photo-files';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { assertOtherExplorer } from '../explorers/explorers.service';
-import { getPhotoUrl } from '../photos/photo-files';
 import {
   deleteBlock,
   insertBlock,

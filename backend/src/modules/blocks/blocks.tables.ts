@@ -5,6 +5,8 @@ export interface Block {
   blockedId: string;
 }
 
-export interface BlockTables {
-  blocks: Block & { createdAt: Generated<Date> };
+declare module '../../infrastructure/database/tables' {
+  interface Tables {
+    blocks: Block & { createdAt: Generated<Date> };
+  }
 }

@@ -1,7 +1,7 @@
 import { replaceCoverUrl } from '@vadrouille/domain/explorers/block';
 import type { FastifyInstance } from 'fastify';
 
-import type { ServerDependencies } from '../../server-dependencies';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { getCoverReplacements } from './blocks.service';
 
 const THUMBNAIL_PROPERTY_PATTERN = /(?<="thumbnailUrl":)"([^"]+)"/g;

@@ -1,7 +1,6 @@
 import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
 
-import { registerRoute } from '../../http/register-route';
-import type { RoutePlugin } from '../../server-dependencies';
+import { registerRoute, type RoutePlugin } from '../../http/register-route';
 import { getCatalogueInfo } from './catalogue.service';
 
 export const registerCatalogueRoutes: RoutePlugin = async (server, dependencies) => {

@@ -1,6 +1,6 @@
 import type { CatalogueInfo } from '@vadrouille/domain/catalogue/catalogue-info';
 
-import type { ServerDependencies } from '../../server-dependencies';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { CLIMATE_ATTRIBUTION } from '../climate/climate-model';
 import { listForecastAttributions } from '../forecast/forecast.service';
 import { countPublishedPlaces, listAttributions } from './catalogue.repository';

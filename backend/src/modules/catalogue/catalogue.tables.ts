@@ -91,12 +91,14 @@ interface PlaceRedirectsTable {
   placeId: string;
 }
 
-export interface CatalogueTables {
-  boundaries: BoundariesTable;
-  gazetteerEntries: GazetteerEntriesTable;
-  importedFiles: ImportedFilesTable;
-  importedPhotos: ImportedPhotosTable;
-  importedPlaces: ImportedPlacesTable;
-  placeRedirects: PlaceRedirectsTable;
-  sourceRecords: SourceRecordsTable;
+declare module '../../infrastructure/database/tables' {
+  interface Tables {
+    boundaries: BoundariesTable;
+    gazetteerEntries: GazetteerEntriesTable;
+    importedFiles: ImportedFilesTable;
+    importedPhotos: ImportedPhotosTable;
+    importedPlaces: ImportedPlacesTable;
+    placeRedirects: PlaceRedirectsTable;
+    sourceRecords: SourceRecordsTable;
+  }
 }

@@ -4,7 +4,7 @@ import type { Database } from '../../infrastructure/database/database';
 import { runTransaction } from '../../infrastructure/database/transaction';
 import { defineJob } from '../../infrastructure/jobs/job';
 import { enqueueJob } from '../../infrastructure/jobs/jobs.repository';
-import type { ServerDependencies } from '../../server-dependencies';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import {
   findChallenge,
   listUnrecordedChallenges,

@@ -1,8 +1,10 @@
 import type { ChallengePeriod } from '@vadrouille/domain/challenges/schedule';
 import { type Insertable, sql, type Updateable } from 'kysely';
 
-import type { CreationRange } from '../../http/pagination';
-import { applyCreationRange } from '../../infrastructure/database/creation-order';
+import {
+  applyCreationRange,
+  type CreationRange,
+} from '../../infrastructure/database/creation-order';
 import type { Database } from '../../infrastructure/database/database';
 import type { ChallengeRow, ChallengesTable } from './challenges.tables';
 

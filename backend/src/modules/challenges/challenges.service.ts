@@ -5,7 +5,7 @@ import type { UploadedPhoto } from '@vadrouille/domain/photos/photo';
 
 import { NotFoundError } from '../../http/http-error';
 import { createPage, getCreationKey, getCreationRange } from '../../http/pagination';
-import type { ServerDependencies } from '../../server-dependencies';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import type { UploadRow } from '../photos/photos.repository';
 import { convertUploadRow, createUploadPage } from '../photos/photos.service';
 import { advanceSchedule, getChallengeRow } from './challenge-schedule.service';

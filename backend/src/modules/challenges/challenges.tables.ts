@@ -18,6 +18,8 @@ export interface ChallengesTable {
 
 export type ChallengeRow = Selectable<ChallengesTable>;
 
-export interface ChallengeTables {
-  challenges: ChallengesTable;
+declare module '../../infrastructure/database/tables' {
+  interface Tables {
+    challenges: ChallengesTable;
+  }
 }

@@ -1,8 +1,10 @@
 import type { HiddenReason } from '@vadrouille/domain/contributions/contribution';
 import { sql } from 'kysely';
 
-import type { CreationRange } from '../../http/pagination';
-import { applyCreationRange } from '../../infrastructure/database/creation-order';
+import {
+  applyCreationRange,
+  type CreationRange,
+} from '../../infrastructure/database/creation-order';
 import type { Database } from '../../infrastructure/database/database';
 import { buildUnblockedCondition } from '../blocks/blocks.repository';
 import { PHOTO_ORDER_COLUMNS, selectUploads, type UploadRow } from '../photos/photos.repository';

@@ -2,7 +2,7 @@ import type { PlaceClimate } from '@vadrouille/domain/climate/climate';
 import { summarizeClimate } from '@vadrouille/domain/climate/climate-score';
 
 import { NotFoundError } from '../../http/http-error';
-import type { ServerDependencies } from '../../server-dependencies';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { findPublishedPlace } from '../places/places.repository';
 import { getClimateNormals } from './climate-model';
 

@@ -2,8 +2,7 @@ import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
 import { CLUSTER_MAX_COUNT } from '@vadrouille/domain/map/clusters';
 import { removeVillageAdjective } from '@vadrouille/domain/search/remove-village-adjective';
 
-import { registerRoute } from '../../http/register-route';
-import type { RoutePlugin } from '../../server-dependencies';
+import { registerRoute, type RoutePlugin } from '../../http/register-route';
 import { listClusters } from './clusters.service';
 import { PointSetCache } from './point-set-cache';
 

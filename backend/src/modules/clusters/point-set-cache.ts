@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { PointSet } from '@vadrouille/domain/map/point-set';
 import { LRUCache } from 'lru-cache';
 
-import type { ServerDependencies } from '../../server-dependencies';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { loadPointState, type PointQuery, type PointState, updatePointState } from './point-state';
 
 /** About 400 MB, at 100 bytes per point. */

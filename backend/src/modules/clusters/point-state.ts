@@ -12,7 +12,7 @@ import type { PointSource } from '@vadrouille/domain/map/point-tree';
 import { splitSearchWords } from '@vadrouille/domain/search/normalize-search-text';
 import { getParisDate } from '@vadrouille/domain/weather/paris-days';
 
-import type { ServerDependencies } from '../../server-dependencies';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { createPlaceCriteria, listWeatherConditions } from '../places/place-conditions.repository';
 import type { QueryRewrite } from '../places/place-page';
 import { searchPlaces } from '../places/places.service';

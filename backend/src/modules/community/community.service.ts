@@ -2,8 +2,8 @@ import type { NewPlace, ReviewQueueItem } from '@vadrouille/domain/community/com
 import type { Page, PageQuery } from '@vadrouille/domain/http/pagination';
 
 import { createPage, getCreationKey, getCreationRange } from '../../http/pagination';
-import type { ServerDependencies } from '../../server-dependencies';
-import type { SigningDependencies } from '../photos/photo-signature';
+import type { SigningDependencies } from '../../infrastructure/images/photo-signature';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { convertPhotoRow } from '../photos/photos.service';
 import { convertSummaryRow } from '../places/place-page';
 import { convertReviewRow } from '../reviews/reviews.service';

@@ -2,7 +2,8 @@ import { roundAlertPosition } from '@vadrouille/domain/notifications/alert-posit
 
 import type { Database } from '../../infrastructure/database/database';
 import { runTransaction } from '../../infrastructure/database/transaction';
-import type { ServerDependencies } from '../../server-dependencies';
+import type { DeviceRegistration } from '../../infrastructure/push-gateway';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import {
   type DangerAlert,
   listAlertedDangerIds,
@@ -10,7 +11,6 @@ import {
   updateDangerAlerts,
 } from '../notifications/danger-alerts.service';
 import { withdrawNotifications } from '../notifications/inbox.service';
-import type { DeviceRegistration } from '../notifications/push-gateway';
 import { getSettings } from '../notifications/settings.service';
 import {
   type DangerRow,

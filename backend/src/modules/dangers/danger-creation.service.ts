@@ -5,11 +5,11 @@ import { DANGER_LIFETIME_MS } from '@vadrouille/domain/dangers/limits';
 
 import { assertOwnClientId } from '../../http/client-id';
 import { runTransaction } from '../../infrastructure/database/transaction';
-import type { ServerDependencies } from '../../server-dependencies';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { publishDangerChange } from '../notifications/danger-alerts.service';
 import { attachStandalonePhoto, checkUnattachedPhoto } from '../photos/standalone-photo.service';
 import { listRemovalReasons } from '../removals/removals.service';
-import { type CheckDependencies, checkContent } from '../submissions/check/check-content';
+import { checkContent, type CheckDependencies } from '../submissions/check/check-content';
 import { listLocalityNames } from '../submissions/check/locality-names.repository';
 import { assertNotDeleted } from '../tombstones/tombstones.service';
 import { alertNearbyUsers } from './danger-alerting.service';

@@ -3,7 +3,7 @@ import type { DecisionInput } from '@vadrouille/domain/moderation/decision';
 
 import { ConflictError, NotFoundError } from '../../http/http-error';
 import type { Database } from '../../infrastructure/database/database';
-import type { ServerDependencies } from '../../server-dependencies';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { type DecisionOutcome, StaleDecisionError } from '../moderation/decision-outcome';
 import { publishDangerChange } from '../notifications/danger-alerts.service';
 import { withdrawNotifications } from '../notifications/inbox.service';

@@ -1,8 +1,11 @@
 import type { Danger } from '@vadrouille/domain/dangers/danger';
 import type { ModeratedDanger } from '@vadrouille/domain/dangers/moderated-danger';
 
-import { getPhotoUrl } from '../photos/photo-files';
-import { createPhotoSignature, type SigningDependencies } from '../photos/photo-signature';
+import { getPhotoUrl } from '../../infrastructure/images/photo-files';
+import {
+  createPhotoSignature,
+  type SigningDependencies,
+} from '../../infrastructure/images/photo-signature';
 import type { DangerRow } from './dangers.repository';
 
 export function getDangerStatus({ status, expiresAt }: DangerRow, now: Date): Danger['status'] {

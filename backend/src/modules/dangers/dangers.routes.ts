@@ -1,8 +1,7 @@
 import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
 import { DANGER_REPORTS_PER_HOUR } from '@vadrouille/domain/dangers/limits';
 
-import { registerRoute } from '../../http/register-route';
-import type { RoutePlugin } from '../../server-dependencies';
+import { registerRoute, type RoutePlugin } from '../../http/register-route';
 import { createDanger } from './danger-creation.service';
 import { listDangers, listPlaceDangers, resolveDanger } from './dangers.service';
 

@@ -27,6 +27,8 @@ export interface DangersTable {
   createdAt: Generated<Date>;
 }
 
-export interface DangerTables {
-  dangers: DangersTable;
+declare module '../../infrastructure/database/tables' {
+  interface Tables {
+    dangers: DangersTable;
+  }
 }

@@ -6,8 +6,8 @@ import { findTrailheadElevationM } from '@vadrouille/domain/trails/track-elevati
 import { LOCALITY_COUNT } from '../../geography/commune-index';
 import type { GazetteerEntry } from '../../geography/geography-input';
 import type { Neighbor } from '../../geography/point-index';
+import { decodeTrack } from '../../geography/track-codec';
 import type { Database } from '../../infrastructure/database/database';
-import { decodeTrack } from '../trails/track-codec';
 import { computeMaxEstimateM, isSeaBeach } from './coastal-elevation';
 import { createElevationSampler, FINE_RESOLUTION_M } from './elevation-sampler';
 import { listNearestLocalities } from './elevation.repository';

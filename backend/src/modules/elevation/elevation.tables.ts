@@ -23,7 +23,9 @@ export interface ElevationBlocksTable {
   data: Buffer;
 }
 
-export interface ElevationTables {
-  elevationBlocks: ElevationBlocksTable;
-  elevationModels: ElevationModelsTable;
+declare module '../../infrastructure/database/tables' {
+  interface Tables {
+    elevationBlocks: ElevationBlocksTable;
+    elevationModels: ElevationModelsTable;
+  }
 }

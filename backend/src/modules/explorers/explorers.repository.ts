@@ -1,8 +1,10 @@
 import type { PublicProfile } from '@vadrouille/domain/explorers/public-profile';
 import { type Expression, type NotNull, type RawBuilder, sql } from 'kysely';
 
-import type { CreationRange } from '../../http/pagination';
-import { applyCreationRange } from '../../infrastructure/database/creation-order';
+import {
+  applyCreationRange,
+  type CreationRange,
+} from '../../infrastructure/database/creation-order';
 import type { Database } from '../../infrastructure/database/database';
 import { selectPublishedSubmissions } from '../community/community.repository';
 import {

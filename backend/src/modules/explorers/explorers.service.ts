@@ -6,10 +6,10 @@ import type { ReviewWithPlace } from '@vadrouille/domain/reviews/review';
 import { ForbiddenError, NotFoundError } from '../../http/http-error';
 import { createPage, getCreationKey, getCreationRange } from '../../http/pagination';
 import type { Database } from '../../infrastructure/database/database';
-import type { ServerDependencies } from '../../server-dependencies';
+import { getPhotoUrl } from '../../infrastructure/images/photo-files';
+import type { SigningDependencies } from '../../infrastructure/images/photo-signature';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { isBlocked } from '../blocks/blocks.repository';
-import { getPhotoUrl } from '../photos/photo-files';
-import type { SigningDependencies } from '../photos/photo-signature';
 import { createPhotoPage } from '../photos/photos.service';
 import { createReviewPage } from '../reviews/reviews.service';
 import {

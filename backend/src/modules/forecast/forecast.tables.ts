@@ -17,7 +17,9 @@ interface ForecastAggregatesTable extends Omit<DayAggregate, 'cellValues'> {
   cellValues: Buffer;
 }
 
-export interface ForecastTables {
-  forecastRuns: ForecastRunsTable;
-  forecastAggregates: ForecastAggregatesTable;
+declare module '../../infrastructure/database/tables' {
+  interface Tables {
+    forecastRuns: ForecastRunsTable;
+    forecastAggregates: ForecastAggregatesTable;
+  }
 }

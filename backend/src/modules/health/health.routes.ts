@@ -1,8 +1,7 @@
 import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
 
 import { StorageFullError } from '../../http/http-error';
-import { registerRoute } from '../../http/register-route';
-import type { RoutePlugin } from '../../server-dependencies';
+import { registerRoute, type RoutePlugin } from '../../http/register-route';
 import { pingDatabase } from './health.repository';
 
 export const registerHealthRoutes: RoutePlugin = async (server, { database }) => {

@@ -3,7 +3,7 @@ import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 
 import type { ServerConfig } from '../../infrastructure/config';
 import { OperatorError } from '../../infrastructure/operator-error';
-import type { ServerDependencies } from '../../server-dependencies';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { FORECAST_MODELS } from '../forecast/forecast-models';
 import { listHeldRuns } from '../forecast/forecast.repository';
 import { countJobs } from './health.repository';

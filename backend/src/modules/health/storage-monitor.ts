@@ -4,7 +4,7 @@ import type { FastifyInstance } from 'fastify';
 
 import { createCachedReader } from '../../infrastructure/cached-reader';
 import { isStorageFullError } from '../../infrastructure/object-storage/storage-full';
-import type { ServerDependencies } from '../../server-dependencies';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 
 declare module 'fastify' {
   interface FastifyInstance {

@@ -1,12 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 
-/** The phone apps that may open this server's links. */
-export interface PhoneApps {
-  /** `<team id>.<bundle identifier>`. */
-  iosAppId?: string;
-  androidPackage: string;
-  androidFingerprints?: string[];
-}
+import type { PhoneApps } from '../../infrastructure/server-dependencies';
 
 /** Serves the files through which iOS and Android verify that the apps belong to this server. */
 export function registerAppLinkRoutes(

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { idParamsSchema } from '@vadrouille/domain/api/endpoint';
 import type { FastifyInstance } from 'fastify';
 
-import type { ServerDependencies } from '../../server-dependencies';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { findPlacePreview, renderLinkPreview } from './link-preview.service';
 
 /** Serves a place's screen with the tags that messaging apps read, since they run no script. */

@@ -1,7 +1,7 @@
 import escapeHtml from 'escape-html';
 
-import type { ServerDependencies } from '../../server-dependencies';
-import { getPhotoUrl } from '../photos/photo-files';
+import { getPhotoUrl } from '../../infrastructure/images/photo-files';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { findPublishedPlace } from '../places/places.repository';
 
 /** The keys are Open Graph properties, whose URLs must be absolute. */

@@ -2,7 +2,7 @@ import type { WebSocket } from '@fastify/websocket';
 import { LIVE_CLOSE_CODES, type LiveMessage } from '@vadrouille/domain/notifications/live-protocol';
 import { LRUCache } from 'lru-cache';
 
-import type { SessionUser } from '../auth/session-user';
+import type { SessionUser } from '../../http/session-user';
 import type { LiveEvent } from './live-events.repository';
 
 export const USER_MAX_CONNECTION_COUNT = 20;

@@ -3,7 +3,7 @@ import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
 import type { FastifyInstance } from 'fastify';
 
 import { getClientNetwork } from '../../http/client-network';
-import type { ServerDependencies } from '../../server-dependencies';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { createLiveService } from './live.service';
 
 const HANDSHAKE_MAX_BYTES = 1024;

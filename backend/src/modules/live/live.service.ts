@@ -6,7 +6,7 @@ import {
   parseMessage,
 } from '@vadrouille/domain/notifications/live-protocol';
 
-import type { ServerDependencies } from '../../server-dependencies';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { authenticateToken } from '../auth/sessions.service';
 import { type EventSubscription, subscribeToEvents } from './live-events.repository';
 import { LiveHub } from './live-hub';

@@ -8,9 +8,9 @@ import type {
 import { ForbiddenError } from '../../http/http-error';
 import { createPage, getCreationKey, getCreationRange } from '../../http/pagination';
 import type { Database } from '../../infrastructure/database/database';
-import type { ServerDependencies } from '../../server-dependencies';
-import { getPhotoUrl } from '../photos/photo-files';
-import { createPhotoSignature } from '../photos/photo-signature';
+import { getPhotoUrl } from '../../infrastructure/images/photo-files';
+import { createPhotoSignature } from '../../infrastructure/images/photo-signature';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import type { DecisionOutcome } from './decision-outcome';
 import { type DecisionRow, insertDecision, listDecisionRows } from './decisions.repository';
 

@@ -1,8 +1,10 @@
 import type { LoggedDecision } from '@vadrouille/domain/moderation/decision';
 import { type Insertable, type Selectable, sql } from 'kysely';
 
-import type { CreationRange } from '../../http/pagination';
-import { applyCreationRange } from '../../infrastructure/database/creation-order';
+import {
+  applyCreationRange,
+  type CreationRange,
+} from '../../infrastructure/database/creation-order';
 import type { Database } from '../../infrastructure/database/database';
 import { buildAuthorColumn } from '../votes/votes.repository';
 import type { ModerationDecisionsTable } from './moderation.tables';

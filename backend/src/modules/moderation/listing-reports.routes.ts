@@ -1,8 +1,7 @@
 import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
 import { REPORTS_PER_HOUR } from '@vadrouille/domain/moderation/listing-report';
 
-import { registerRoute } from '../../http/register-route';
-import type { RoutePlugin } from '../../server-dependencies';
+import { registerRoute, type RoutePlugin } from '../../http/register-route';
 import { createListingReport } from './listing-reports.service';
 
 export const registerListingReportRoutes: RoutePlugin = async (server, dependencies) => {

@@ -9,7 +9,7 @@ import type {
 import { assertOwnClientId } from '../../http/client-id';
 import { NotFoundError } from '../../http/http-error';
 import type { Database } from '../../infrastructure/database/database';
-import type { ServerDependencies } from '../../server-dependencies';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { findPublishedPlace } from '../places/places.repository';
 import { type DecisionOutcome, StaleDecisionError } from './decision-outcome';
 import {

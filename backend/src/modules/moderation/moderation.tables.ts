@@ -37,8 +37,10 @@ export interface ModerationDecisionsTable {
   createdAt: Generated<Date>;
 }
 
-export interface ModerationTables {
-  listingReports: ListingReportsTable;
-  moderationDecisions: ModerationDecisionsTable;
-  userReports: UserReportsTable;
+declare module '../../infrastructure/database/tables' {
+  interface Tables {
+    listingReports: ListingReportsTable;
+    moderationDecisions: ModerationDecisionsTable;
+    userReports: UserReportsTable;
+  }
 }

@@ -1,8 +1,10 @@
 import type { QueueCounts, SuspendedUser } from '@vadrouille/domain/moderation/queue';
 import { type NotNull, sql } from 'kysely';
 
-import type { CreationRange } from '../../http/pagination';
-import { applyCreationRange } from '../../infrastructure/database/creation-order';
+import {
+  applyCreationRange,
+  type CreationRange,
+} from '../../infrastructure/database/creation-order';
 import type { Database } from '../../infrastructure/database/database';
 import { buildActiveDangerCondition } from '../dangers/danger-conditions.repository';
 import {

@@ -1,7 +1,6 @@
 import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
 
-import { registerRoute } from '../../http/register-route';
-import type { RoutePlugin } from '../../server-dependencies';
+import { registerRoute, type RoutePlugin } from '../../http/register-route';
 import { listModeratedDangers } from '../dangers/dangers.service';
 import { listSubmissions } from '../submissions/submissions.service';
 import {

@@ -6,7 +6,7 @@ import type { Reply } from '@vadrouille/domain/replies/reply';
 import type { ReviewWithPlace } from '@vadrouille/domain/reviews/review';
 
 import { createPage, getCreationKey as getKey, getCreationRange } from '../../http/pagination';
-import type { ServerDependencies } from '../../server-dependencies';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { createUploadPage } from '../photos/photos.service';
 import { createReplyPage } from '../replies/replies.service';
 import { createReviewPage } from '../reviews/reviews.service';

@@ -1,8 +1,10 @@
 import type { UserReport } from '@vadrouille/domain/moderation/user-report';
 import { type Insertable, type Selectable, type SelectQueryBuilder, sql } from 'kysely';
 
-import type { CreationRange } from '../../http/pagination';
-import { applyCreationRange } from '../../infrastructure/database/creation-order';
+import {
+  applyCreationRange,
+  type CreationRange,
+} from '../../infrastructure/database/creation-order';
 import type { Database } from '../../infrastructure/database/database';
 import type { Tables } from '../../infrastructure/database/tables';
 import { buildAuthorColumn } from '../votes/votes.repository';

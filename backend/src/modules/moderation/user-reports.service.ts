@@ -8,7 +8,7 @@ import { assertOwnClientId } from '../../http/client-id';
 import { ConflictError, NotFoundError } from '../../http/http-error';
 import { createPage, getCreationKey, getCreationRange } from '../../http/pagination';
 import type { Database } from '../../infrastructure/database/database';
-import type { ServerDependencies } from '../../server-dependencies';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { assertOtherExplorer } from '../explorers/explorers.service';
 import { type DecisionOutcome, StaleDecisionError } from './decision-outcome';
 import {

@@ -2,7 +2,7 @@ import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
 import type { NotificationPayload } from '@vadrouille/domain/notifications/notification';
 
 import type { Database } from '../../infrastructure/database/database';
-import type { ServerDependencies } from '../../server-dependencies';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { publishToAll, publishToUsers } from '../live/live-events.repository';
 import { listNearbyUserIds } from './alert-positions.repository';
 import { listSubjectIds, updateSubjectRows } from './notifications.repository';

@@ -6,8 +6,10 @@ import type {
 import { DEFAULT_NOTIFICATION_SETTINGS } from '@vadrouille/domain/notifications/settings';
 import { type Selectable, sql } from 'kysely';
 
-import type { CreationRange } from '../../http/pagination';
-import { applyCreationRange } from '../../infrastructure/database/creation-order';
+import {
+  applyCreationRange,
+  type CreationRange,
+} from '../../infrastructure/database/creation-order';
 import type { Database } from '../../infrastructure/database/database';
 import type { NotificationsTable } from './notifications.tables';
 

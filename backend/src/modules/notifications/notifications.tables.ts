@@ -23,9 +23,11 @@ export interface AlertPositionsTable {
   updatedAt: Date;
 }
 
-export interface NotificationTables {
-  notifications: NotificationsTable;
-  /** A kind without a row has its default setting. */
-  notificationSettings: { userId: string; kind: NotificationKind; isEnabled: boolean };
-  alertPositions: AlertPositionsTable;
+declare module '../../infrastructure/database/tables' {
+  interface Tables {
+    notifications: NotificationsTable;
+    /** A kind without a row has its default setting. */
+    notificationSettings: { userId: string; kind: NotificationKind; isEnabled: boolean };
+    alertPositions: AlertPositionsTable;
+  }
 }

@@ -9,7 +9,7 @@ import { getParisDate } from '@vadrouille/domain/weather/paris-days';
 
 import type { Clock } from '../../infrastructure/clock';
 import { runTransaction } from '../../infrastructure/database/transaction';
-import type { ServerDependencies } from '../../server-dependencies';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { readDangerIndex } from '../dangers/dangers.service';
 import { listHeldRuns } from '../forecast/forecast.repository';
 import { deleteDiscardedParts, deleteOrphanedParts } from './archive-files.service';

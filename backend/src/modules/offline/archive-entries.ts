@@ -15,7 +15,7 @@ import { countRegionTiles, listRegionTileRanges } from '@vadrouille/domain/offli
 import { MAX_TILE_ZOOM, MIN_TILE_ZOOM } from '@vadrouille/domain/tiles/limits';
 import { listTiles, type TileRange } from '@vadrouille/domain/tiles/tile';
 
-import type { ServerDependencies } from '../../server-dependencies';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { readDangerIndex } from '../dangers/dangers.service';
 import { splitByMetatile } from '../tiles/metatile';
 import type { TileSource } from '../tiles/tile-source';

@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
 
 import type { ByteRange } from '../../infrastructure/object-storage/object-storage';
-import type { ServerDependencies } from '../../server-dependencies';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import {
   type ArchivePart,
   deletePartRow,

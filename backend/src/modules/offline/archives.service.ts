@@ -7,7 +7,7 @@ import { HttpError, NotFoundError, RateLimitError } from '../../http/http-error'
 import type { RangedFile } from '../../http/ranged-file';
 import { runTransaction } from '../../infrastructure/database/transaction';
 import { computeHmac } from '../../infrastructure/hmac';
-import type { ServerDependencies } from '../../server-dependencies';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import type { TileSource } from '../tiles/tile-source';
 import {
   deleteArchive,

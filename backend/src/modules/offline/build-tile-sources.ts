@@ -1,4 +1,4 @@
-import type { ServerDependencies } from '../../server-dependencies';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { createTileSource, type TileSource } from '../tiles/tile-source';
 
 const IDLE_TIMEOUT_MS = 10_000;

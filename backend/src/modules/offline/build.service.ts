@@ -6,7 +6,7 @@ import type { Database } from '../../infrastructure/database/database';
 import { isConnectionError } from '../../infrastructure/database/database-errors';
 import { runTransaction } from '../../infrastructure/database/transaction';
 import { StorageUnavailableError } from '../../infrastructure/object-storage/object-storage';
-import type { ServerDependencies } from '../../server-dependencies';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { evictArchives, getBuildIdleCutoff, purgeWithdrawnContent } from './archive-cache.service';
 import { deleteDiscardedParts, getPartKey } from './archive-files.service';
 import { insertPart, updateParts } from './archive-parts.repository';

@@ -8,7 +8,7 @@ import { startFileBackend } from '../../../../test/backend-fixture';
 import { insertPlace } from '../../../../test/factories/place-factory';
 import { createLine, TRAILHEAD } from '../../../../test/factories/trail-factory';
 import { getAllItems } from '../../../../test/list-requests';
-import { encodeTrack } from '../trails/track-codec';
+import { encodeTrack } from '../../geography/track-codec';
 import { saveTrail } from '../trails/trail-storage.service';
 import { readPlaceEntry } from './place-entry';
 import { listRegionPlaces } from './region-places.repository';

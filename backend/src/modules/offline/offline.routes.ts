@@ -2,8 +2,7 @@ import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
 
 import { getClientKey } from '../../http/access';
 import { sendRangedFile } from '../../http/ranged-file';
-import { registerRoute } from '../../http/register-route';
-import type { RoutePlugin } from '../../server-dependencies';
+import { registerRoute, type RoutePlugin } from '../../http/register-route';
 import { getArchive, getArchiveFile, requestArchive } from './archives.service';
 import { createArchiveEstimator } from './estimate.service';
 

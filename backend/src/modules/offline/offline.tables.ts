@@ -52,7 +52,9 @@ export interface OfflineArchivePartsTable {
   centralHeaders: Generated<Buffer>;
 }
 
-export interface OfflineTables {
-  offlineArchives: OfflineArchivesTable;
-  offlineArchiveParts: OfflineArchivePartsTable;
+declare module '../../infrastructure/database/tables' {
+  interface Tables {
+    offlineArchives: OfflineArchivesTable;
+    offlineArchiveParts: OfflineArchivePartsTable;
+  }
 }

@@ -19,7 +19,7 @@ import { insertActivity } from '../../../../test/factories/activity-factory';
 import { insertPlace } from '../../../../test/factories/place-factory';
 import { createLine, TRAILHEAD } from '../../../../test/factories/trail-factory';
 import { createSignedInUser } from '../../../../test/factories/user-factory';
-import { encodeTrack } from '../trails/track-codec';
+import { encodeTrack } from '../../geography/track-codec';
 import { saveTrail } from '../trails/trail-storage.service';
 import { createArchiveEstimator, SAMPLING_TIMEOUT_MS } from './estimate.service';
 import { storeZipPart, ZipSizeError } from './store-zip';

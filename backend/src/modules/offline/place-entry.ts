@@ -1,8 +1,8 @@
 import { type PlaceEntry, placeEntrySchema } from '@vadrouille/domain/offline/archive-format';
 
-import type { ServerDependencies } from '../../server-dependencies';
+import { getPhotoKey } from '../../infrastructure/images/photo-files';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { getPlaceClimate } from '../climate/climate.service';
-import { getPhotoKey } from '../photos/photo-files';
 import { findPublicPhoto } from '../photos/photos.repository';
 import { convertPhotoRow } from '../photos/photos.service';
 import { getPlace } from '../places/places.service';

@@ -5,7 +5,7 @@ import { countRegionTiles } from '@vadrouille/domain/offline/region-tiles';
 import { sum } from 'd3-array';
 import type { Updateable } from 'kysely';
 
-import type { ServerDependencies } from '../../server-dependencies';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { readDataVersion, readRegionContent } from './archive-cache.service';
 import {
   countContentEntries,

@@ -1,7 +1,6 @@
 import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
 
-import { registerRoute } from '../../http/register-route';
-import type { RoutePlugin } from '../../server-dependencies';
+import { registerRoute, type RoutePlugin } from '../../http/register-route';
 
 export const registerOperatorRoutes: RoutePlugin = async (server, { operator }) => {
   registerRoute(server, ENDPOINTS.getOperator, {

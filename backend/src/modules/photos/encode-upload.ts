@@ -2,8 +2,8 @@ import { type PhotoFileError, UPLOAD_MAX_PIXEL_COUNT } from '@vadrouille/domain/
 
 import { InvalidInputError } from '../../http/http-error';
 import { type EncodedPhoto, encodePhoto } from '../../infrastructure/images/encode-photo';
-import { enqueueEncode } from '../../infrastructure/images/encode-queue';
 import { openImage } from '../../infrastructure/images/open-image';
+import { enqueueEncode } from './encode-queue';
 
 const UPLOAD_FORMATS = ['jpeg', 'png', 'webp'];
 

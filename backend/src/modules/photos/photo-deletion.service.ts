@@ -5,15 +5,15 @@ import { z } from 'zod';
 import { ConflictError } from '../../http/http-error';
 import type { Database } from '../../infrastructure/database/database';
 import { runTransaction } from '../../infrastructure/database/transaction';
+import { deletePhotoFiles } from '../../infrastructure/images/photo-files';
 import { defineJob } from '../../infrastructure/jobs/job';
 import { enqueueJob } from '../../infrastructure/jobs/jobs.repository';
-import type { ServerDependencies } from '../../server-dependencies';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { recordChallengeResults } from '../challenges/challenge-results.service';
 import { refreshPlaceStatistics } from '../reviews/place-statistics.service';
 import { isPlacePending } from '../submissions/submissions.repository';
 import { recordDeletion } from '../tombstones/tombstones.service';
 import { lockOwnContent } from '../votes/visibility.service';
-import { deletePhotoFiles } from './photo-files';
 import { deletePhotoRows, findUpload, lockUnattachedPhotos } from './photos.repository';
 
 export const deletePhotoFilesJob = defineJob({

@@ -2,16 +2,21 @@ import { randomUUID } from 'node:crypto';
 
 import type { PhotoFields, UploadedPhoto } from '@vadrouille/domain/photos/photo';
 
-import { ConflictError, NotFoundError } from '../../http/http-error';
 import { assertOwnClientId } from '../../http/client-id';
+import { ConflictError, NotFoundError } from '../../http/http-error';
 import type { Database } from '../../infrastructure/database/database';
 import { runTransaction } from '../../infrastructure/database/transaction';
 import { computePerceptualHash } from '../../infrastructure/images/image-analysis';
-import type { ServerDependencies } from '../../server-dependencies';
+import {
+  deletePhotoFiles,
+  getPhotoUrl,
+  storePhotoFiles,
+} from '../../infrastructure/images/photo-files';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { lockOpenChallenge } from '../challenges/challenge-schedule.service';
 import { findPublishedPlace } from '../places/places.repository';
-import { type CheckDependencies, checkContent } from '../submissions/check/check-content';
 import { refreshPlaceStatistics } from '../reviews/place-statistics.service';
+import { checkContent, type CheckDependencies } from '../submissions/check/check-content';
 import { assertNotDeleted } from '../tombstones/tombstones.service';
 import {
   getVisibilityAfterCheck,
@@ -20,7 +25,6 @@ import {
   type Visibility,
 } from '../votes/visibility.service';
 import { encodeUpload } from './encode-upload';
-import { deletePhotoFiles, getPhotoUrl, storePhotoFiles } from './photo-files';
 import { findUpload, insertPhoto } from './photos.repository';
 import {
   isPictureInUse,

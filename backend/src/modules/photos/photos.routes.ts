@@ -3,8 +3,7 @@ import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
 import { UPLOAD_MAX_BYTES } from '@vadrouille/domain/photos/photo';
 
 import { fileSchema, readMultipartBody } from '../../http/multipart-body';
-import { registerRoute } from '../../http/register-route';
-import type { RoutePlugin } from '../../server-dependencies';
+import { registerRoute, type RoutePlugin } from '../../http/register-route';
 import { deleteOwnPhoto } from './photo-deletion.service';
 import { uploadPhoto } from './photo-upload.service';
 import { listOwnPhotos, listPlacePhotos, readPhotoFile } from './photos.service';

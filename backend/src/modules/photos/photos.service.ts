@@ -3,14 +3,18 @@ import type { Photo, PhotoWithPlace, QueuedPhoto } from '@vadrouille/domain/phot
 
 import { NotFoundError } from '../../http/http-error';
 import { createPage, getCreationKey, getCreationRange } from '../../http/pagination';
-import type { ServerDependencies } from '../../server-dependencies';
-import { isPlacePublished } from '../places/place-visibility.repository';
-import { getPhotoKey, getPhotoUrl, type PhotoVariant } from './photo-files';
+import {
+  getPhotoKey,
+  getPhotoUrl,
+  type PhotoVariant,
+} from '../../infrastructure/images/photo-files';
 import {
   createPhotoSignature,
   isPhotoSignatureValid,
   type SigningDependencies,
-} from './photo-signature';
+} from '../../infrastructure/images/photo-signature';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
+import { isPlacePublished } from '../places/place-visibility.repository';
 import {
   findUpload,
   isPhotoPublic,

@@ -17,6 +17,8 @@ export interface PhotosTable extends VoteTargetColumns {
   perceptualHash: string | null;
 }
 
-export interface PhotoTables {
-  photos: PhotosTable;
+declare module '../../infrastructure/database/tables' {
+  interface Tables {
+    photos: PhotosTable;
+  }
 }

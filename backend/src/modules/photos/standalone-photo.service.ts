@@ -2,14 +2,14 @@ import type { PhotoPurpose } from '@vadrouille/domain/photos/photo';
 
 import { InvalidInputError } from '../../http/http-error';
 import type { Database } from '../../infrastructure/database/database';
-import type { ServerDependencies } from '../../server-dependencies';
-import { type CheckDependencies, checkContent } from '../submissions/check/check-content';
+import { getPhotoKey } from '../../infrastructure/images/photo-files';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
+import { checkContent, type CheckDependencies } from '../submissions/check/check-content';
 import {
   getVisibilityAfterCheck,
   holdResentContent,
   type Visibility,
 } from '../votes/visibility.service';
-import { getPhotoKey } from './photo-files';
 import { findUpload, updateUnattachedPhoto } from './photos.repository';
 import { isPictureOfOtherUser } from './picture-search.repository';
 

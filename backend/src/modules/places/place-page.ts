@@ -8,7 +8,7 @@ import type { PlaceSummary } from '@vadrouille/domain/places/place';
 import { z } from 'zod';
 
 import { createPage, decodeCursor } from '../../http/pagination';
-import { getPhotoUrl } from '../photos/photo-files';
+import { getPhotoUrl } from '../../infrastructure/images/photo-files';
 import { decodeDay, decodeFavorableDays, decodeWeatherSummary } from '../weather/day-code';
 import type { PlaceRange, PlaceSummaryRow, SortedPlaceRow } from './places.repository';
 

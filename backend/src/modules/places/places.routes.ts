@@ -1,8 +1,7 @@
 import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
 import { removeVillageAdjective } from '@vadrouille/domain/search/remove-village-adjective';
 
-import { registerRoute } from '../../http/register-route';
-import type { RoutePlugin } from '../../server-dependencies';
+import { registerRoute, type RoutePlugin } from '../../http/register-route';
 import { getPlace, listNearbyPlaces, searchPlaces } from './places.service';
 
 export const registerPlaceRoutes: RoutePlugin = async (server, dependencies) => {

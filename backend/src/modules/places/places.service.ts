@@ -6,7 +6,7 @@ import { addDays, getParisDate } from '@vadrouille/domain/weather/paris-days';
 
 import { NotFoundError } from '../../http/http-error';
 import type { Database } from '../../infrastructure/database/database';
-import type { ServerDependencies } from '../../server-dependencies';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { findSubmissionRow } from '../submissions/submissions.repository';
 import { createPlaceCriteria, type PlaceCriteria } from './place-conditions.repository';
 import {

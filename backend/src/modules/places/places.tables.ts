@@ -44,6 +44,8 @@ export interface PlacesTable {
   createdAt: Generated<Date>;
 }
 
-export interface PlaceTables {
-  places: PlacesTable;
+declare module '../../infrastructure/database/tables' {
+  interface Tables {
+    places: PlacesTable;
+  }
 }

@@ -7,7 +7,7 @@ import { createTemporaryDatabase } from '../../../../test/temporary-database';
 import { migrateDatabase } from '../../infrastructure/database/migrate';
 import { MIGRATIONS } from '../../infrastructure/database/migrations/migration-list';
 import { migrateJobQueue } from '../../infrastructure/jobs/job-queue';
-import { JOBS } from '../job-list';
+import { JOBS } from '../../job-list';
 import { refreshDerivedColumnsJob } from './places.jobs';
 
 test('migrating from 0023 recomputes months, beach elevations and market seasons', async () => {

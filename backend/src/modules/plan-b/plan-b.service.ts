@@ -11,7 +11,7 @@ import { createDayOutlook } from '@vadrouille/domain/weather/day-outlook';
 import { getParisDate, listDates } from '@vadrouille/domain/weather/paris-days';
 import { WEATHER_DAY_COUNT } from '@vadrouille/domain/weather/weather';
 
-import type { ServerDependencies } from '../../server-dependencies';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { loadHeldForecast } from '../forecast/forecast.service';
 import { convertSummaryRow } from '../places/place-page';
 import { getPlace } from '../places/places.service';

@@ -9,7 +9,7 @@ import { importGeneratedRun } from '../../../../dev/server/forecast/generated-ru
 import { startFileBackend } from '../../../../test/backend-fixture';
 import { insertPlace } from '../../../../test/factories/place-factory';
 import { createLine, createTrackPoint } from '../../../../test/factories/trail-factory';
-import { encodeTrack } from '../trails/track-codec';
+import { encodeTrack } from '../../geography/track-codec';
 import { saveTrail } from '../trails/trail-storage.service';
 
 const TODAY = '2027-07-14';

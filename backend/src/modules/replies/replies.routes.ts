@@ -1,8 +1,7 @@
 import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
 import { REPLIES_PER_HOUR } from '@vadrouille/domain/replies/reply';
 
-import { registerRoute } from '../../http/register-route';
-import type { RoutePlugin } from '../../server-dependencies';
+import { registerRoute, type RoutePlugin } from '../../http/register-route';
 import { createReply, deleteOwnReply, listReviewReplies } from './replies.service';
 
 const tags = ['replies'];

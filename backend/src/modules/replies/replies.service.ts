@@ -7,7 +7,7 @@ import { assertOwnClientId } from '../../http/client-id';
 import { ForbiddenError } from '../../http/http-error';
 import { createPage, getCreationKey, getCreationRange } from '../../http/pagination';
 import { runTransaction } from '../../infrastructure/database/transaction';
-import type { ServerDependencies } from '../../server-dependencies';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { isBlocked } from '../blocks/blocks.repository';
 import { withdrawNotifications } from '../notifications/inbox.service';
 import { getPublicReview } from '../reviews/reviews.service';

@@ -8,6 +8,8 @@ export interface RepliesTable extends VoteTargetColumns {
   text: string;
 }
 
-export interface ReplyTables {
-  replies: RepliesTable;
+declare module '../../infrastructure/database/tables' {
+  interface Tables {
+    replies: RepliesTable;
+  }
 }

@@ -1,7 +1,7 @@
 import type { Database } from '../../infrastructure/database/database';
+import type { PushGateway } from '../../infrastructure/push-gateway';
 import { isBlocked } from '../blocks/blocks.repository';
 import { withdrawNotifications } from '../notifications/inbox.service';
-import type { PushGateway } from '../notifications/push-gateway';
 import { findPublicReview } from '../reviews/reviews.repository';
 import { findReply, listEarlierAuthorIds } from './replies.repository';
 

@@ -1,7 +1,9 @@
 import type { Insertable, Selectable, SelectQueryBuilder, Updateable } from 'kysely';
 
-import type { CreationRange } from '../../http/pagination';
-import { applyCreationRange } from '../../infrastructure/database/creation-order';
+import {
+  applyCreationRange,
+  type CreationRange,
+} from '../../infrastructure/database/creation-order';
 import type { Database } from '../../infrastructure/database/database';
 import type { Tables } from '../../infrastructure/database/tables';
 import { buildUnblockedCondition } from '../blocks/blocks.repository';

@@ -15,7 +15,7 @@ import { ConflictError, InvalidInputError, NotFoundError } from '../../http/http
 import { createPage, getCreationKey, getCreationRange } from '../../http/pagination';
 import type { Database } from '../../infrastructure/database/database';
 import { runTransaction } from '../../infrastructure/database/transaction';
-import type { ServerDependencies } from '../../server-dependencies';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { isPlacePublished } from '../places/place-visibility.repository';
 import { findPublishedPlace } from '../places/places.repository';
 import type { CheckDependencies } from '../submissions/check/check-content';

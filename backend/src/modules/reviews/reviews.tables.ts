@@ -12,6 +12,8 @@ export interface ReviewsTable extends VoteTargetColumns {
   editedAt: Date | null;
 }
 
-export interface ReviewTables {
-  reviews: ReviewsTable;
+declare module '../../infrastructure/database/tables' {
+  interface Tables {
+    reviews: ReviewsTable;
+  }
 }

@@ -1,7 +1,6 @@
 import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
 
-import { registerRoute } from '../../http/register-route';
-import type { RoutePlugin } from '../../server-dependencies';
+import { registerRoute, type RoutePlugin } from '../../http/register-route';
 import { getRoutingService } from './routing.service';
 
 const STOP_ORDER_RATE_LIMIT = { maxCount: 60, windowS: 3600 };

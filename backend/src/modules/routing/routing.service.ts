@@ -3,7 +3,7 @@ import type { StopOrder, StopOrderRequest } from '@vadrouille/domain/trips/stop-
 import { getParisDate } from '@vadrouille/domain/weather/paris-days';
 import type { FastifyInstance } from 'fastify';
 
-import type { ServerDependencies } from '../../server-dependencies';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import type { Drive, DrivesQuery } from './compute-drives';
 import { createRoutingEngine } from './engine/routing-engine';
 import { RouteError } from './route-error';

@@ -8,6 +8,8 @@ export interface RoutingGraphTable {
   networkNames: string[];
 }
 
-export interface RoutingTables {
-  routingGraph: RoutingGraphTable;
+declare module '../../infrastructure/database/tables' {
+  interface Tables {
+    routingGraph: RoutingGraphTable;
+  }
 }

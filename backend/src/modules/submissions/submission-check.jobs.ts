@@ -3,15 +3,15 @@ import { z } from 'zod';
 
 import type { Database } from '../../infrastructure/database/database';
 import { runTransaction } from '../../infrastructure/database/transaction';
+import { getPhotoKey } from '../../infrastructure/images/photo-files';
 import { defineJob } from '../../infrastructure/jobs/job';
-import type { ServerDependencies } from '../../server-dependencies';
-import { getPhotoKey } from '../photos/photo-files';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
+import type { CheckedPhoto } from '../../infrastructure/submission-checker';
 import { isPictureInUse } from '../photos/picture-search.repository';
 import { listRemovalReasons } from '../removals/removals.service';
 import { lockUserKey } from '../users/users.repository';
 import { checkContent } from './check/check-content';
 import { listLocalityNames } from './check/locality-names.repository';
-import type { CheckedPhoto } from './check/submission-checker';
 import { lockPlace } from './place-editing.repository';
 import { listSubmissionPhotos } from './submission-photos.repository';
 import {

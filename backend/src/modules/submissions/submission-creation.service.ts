@@ -8,7 +8,7 @@ import { ConflictError, InvalidInputError, UnauthorizedError } from '../../http/
 import type { Database } from '../../infrastructure/database/database';
 import { runTransaction } from '../../infrastructure/database/transaction';
 import { enqueueJob } from '../../infrastructure/jobs/jobs.repository';
-import type { ServerDependencies } from '../../server-dependencies';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { refreshPlaceStatistics } from '../reviews/place-statistics.service';
 import { assertNotDeleted } from '../tombstones/tombstones.service';
 import { encodeSubmittedTrack } from '../trails/submitted-track';

@@ -5,8 +5,10 @@ import { DUPLICATE_RADIUS_M } from '@vadrouille/domain/submissions/limits';
 import type { DuplicatePlace, Submission } from '@vadrouille/domain/submissions/submission';
 import { type Insertable, sql } from 'kysely';
 
-import type { CreationRange } from '../../http/pagination';
-import { applyCreationRange } from '../../infrastructure/database/creation-order';
+import {
+  applyCreationRange,
+  type CreationRange,
+} from '../../infrastructure/database/creation-order';
 import type { Database } from '../../infrastructure/database/database';
 import {
   buildPlaceCondition,

@@ -1,8 +1,7 @@
 import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
 import { SUBMITTED_GPX_MAX_BYTES } from '@vadrouille/domain/trails/limits';
 
-import { registerRoute } from '../../http/register-route';
-import type { RoutePlugin } from '../../server-dependencies';
+import { registerRoute, type RoutePlugin } from '../../http/register-route';
 import { submitPlace } from './submission-creation.service';
 import { findDuplicates, listSubmissions, withdrawSubmission } from './submissions.service';
 

@@ -10,9 +10,9 @@ import { ConflictError, InvalidInputError, NotFoundError } from '../../http/http
 import { createPage, getCreationKey, getCreationRange } from '../../http/pagination';
 import type { Database } from '../../infrastructure/database/database';
 import { runTransaction } from '../../infrastructure/database/transaction';
-import type { ServerDependencies } from '../../server-dependencies';
+import type { SigningDependencies } from '../../infrastructure/images/photo-signature';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { deletePhotos } from '../photos/photo-deletion.service';
-import type { SigningDependencies } from '../photos/photo-signature';
 import { convertPhotoRow } from '../photos/photos.service';
 import { recordDeletion } from '../tombstones/tombstones.service';
 import { listSubmissionPhotos } from './submission-photos.repository';

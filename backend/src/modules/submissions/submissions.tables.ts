@@ -13,6 +13,8 @@ export interface SubmissionsTable {
   publishedAt: Date | null;
 }
 
-export interface SubmissionTables {
-  submissions: SubmissionsTable;
+declare module '../../infrastructure/database/tables' {
+  interface Tables {
+    submissions: SubmissionsTable;
+  }
 }

@@ -1,5 +1,5 @@
 import { createCachedReader } from '../../infrastructure/cached-reader';
-import type { ServerDependencies } from '../../server-dependencies';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { readMapDataHash } from './tiles.repository';
 
 /** Increment it with any change to what is drawn, so that the cache is replaced. */

@@ -3,7 +3,7 @@ import type { Position } from 'geojson';
 
 import { readRegionalLand } from '../../geography/bundled-geography';
 import { METROPOLITAN_BBOX } from '../../geography/is-in-france';
-import type { ImportContext } from '../../importers/pipeline/import-context';
+import type { Database } from '../../infrastructure/database/database';
 import {
   deleteCoastPolygons,
   hasCoastlines,
@@ -26,21 +26,18 @@ function densifyRing(ring: Position[]): Coordinates[] {
   });
 }
 
-/** The import step that follows the OSM extracts. */
-export async function refreshCoast({
-  transaction,
-  readPaths,
-  reportProgress,
-  duringMerge,
-}: ImportContext): Promise<void> {
-  if (![...readPaths.values()].some((path) => /^osm\//i.test(path))) return;
+/** Deletes the coast and stages its replacement. Returns the long statement that completes it. */
+export async function startCoastRefresh(
+  transaction: Database,
+  onStart: () => void,
+): Promise<(() => Promise<void>) | undefined> {
   await deleteCoastPolygons(transaction);
-  if (!(await hasCoastlines(transaction))) return;
+  if (!(await hasCoastlines(transaction))) return undefined;
 
-  reportProgress('Building the coast');
+  onStart();
   const bundledCoast = readRegionalLand().flatMap(({ geometry }) =>
     geometry.coordinates.flatMap(densifyRing),
   );
   await stageCoast(transaction, bundledCoast);
-  duringMerge.push(() => insertCoastPolygons(transaction));
+  return () => insertCoastPolygons(transaction);
 }

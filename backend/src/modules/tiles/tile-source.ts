@@ -6,7 +6,7 @@ import { LRUCache } from 'lru-cache';
 import { pMapIterable } from 'p-map';
 
 import { getConnectionString } from '../../infrastructure/database/database';
-import type { ServerDependencies } from '../../server-dependencies';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { createVersionReader } from './map-version';
 import { findMetatile, type RenderRequest, splitByMetatile } from './metatile';
 import { MetatileDiskCache } from './metatile-disk-cache';

@@ -3,8 +3,8 @@ import { convertToDarkTile, DARK_PALETTE_VERSION } from '@vadrouille/domain/map/
 import { TILE_SIZE_PX } from '@vadrouille/domain/tiles/limits';
 import type { FastifyInstance } from 'fastify';
 
-import { registerRoute } from '../../http/register-route';
-import type { RoutePlugin, ServerDependencies } from '../../server-dependencies';
+import { registerRoute, type RoutePlugin } from '../../http/register-route';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { createTileSource, type TileSource } from './tile-source';
 
 declare module 'fastify' {

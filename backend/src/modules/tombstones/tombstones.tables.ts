@@ -4,6 +4,8 @@ export interface TombstonesTable {
   id: string;
 }
 
-export interface TombstoneTables {
-  tombstones: TombstonesTable;
+declare module '../../infrastructure/database/tables' {
+  interface Tables {
+    tombstones: TombstonesTable;
+  }
 }

@@ -1,7 +1,6 @@
 import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
 
-import { registerRoute } from '../../http/register-route';
-import type { RoutePlugin } from '../../server-dependencies';
+import { registerRoute, type RoutePlugin } from '../../http/register-route';
 import { searchTowns } from './towns.service';
 
 export const registerTownRoutes: RoutePlugin = async (server, dependencies) => {

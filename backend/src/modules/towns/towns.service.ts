@@ -5,7 +5,7 @@ import type { TownQuery } from '@vadrouille/domain/towns/town-query';
 import { z } from 'zod';
 
 import { createPage, decodeCursor } from '../../http/pagination';
-import type { ServerDependencies } from '../../server-dependencies';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { listMatchingTowns, type TownKey } from './towns.repository';
 
 const townKeySchema = z.tuple([z.number(), z.int32()]);

@@ -9,6 +9,8 @@ export interface TownsTable {
   elevationM: number | null;
 }
 
-export interface TownTables {
-  towns: TownsTable;
+declare module '../../infrastructure/database/tables' {
+  interface Tables {
+    towns: TownsTable;
+  }
 }

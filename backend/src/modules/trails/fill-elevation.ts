@@ -12,6 +12,7 @@ import {
 } from '@vadrouille/domain/trails/track-elevation';
 import { isSparseTrack } from '@vadrouille/domain/trails/track-shape';
 
+import type { AttributedTrack } from '../../geography/track-codec';
 import type { Database } from '../../infrastructure/database/database';
 import {
   createElevationSampler,
@@ -19,7 +20,6 @@ import {
   WORLD_BBOX,
 } from '../elevation/elevation-sampler';
 import { listElevationModels } from '../elevation/elevation.repository';
-import type { AttributedTrack } from './track-codec';
 
 const SAMPLE_SPACING_M = 25;
 

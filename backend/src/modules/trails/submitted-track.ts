@@ -13,13 +13,13 @@ import { locateOnTrack } from '@vadrouille/domain/trails/locate-on-track';
 import { getLengthM, measureTrack, type Track } from '@vadrouille/domain/trails/track';
 import { sum } from 'd3-array';
 
+import { encodeTrack } from '../../geography/track-codec';
 import { InvalidInputError } from '../../http/http-error';
-import { GpxError } from '../../importers/trails/gpx-error';
-import { groupGpxTracks } from '../../importers/trails/group-gpx-tracks';
-import { joinAdjacentSegments } from '../../importers/trails/merge-lines';
-import { type GpxTrack, readGpx } from '../../importers/trails/read-gpx';
-import { computeLengthM, downsampleTrack } from '../../importers/trails/sample-track';
-import { encodeTrack } from './track-codec';
+import { GpxError } from './gpx/gpx-error';
+import { groupGpxTracks } from './gpx/group-gpx-tracks';
+import { joinAdjacentSegments } from './gpx/merge-lines';
+import { type GpxTrack, readGpx } from './gpx/read-gpx';
+import { computeLengthM, downsampleTrack } from './gpx/sample-track';
 
 /** Characters parsed between two turns of the event loop. */
 const CHUNK_LENGTH = 64 * 1024;

@@ -3,10 +3,10 @@ import { expect, it, vi } from 'vitest';
 import { startFileBackend } from '../../../../test/backend-fixture';
 import { insertPlace } from '../../../../test/factories/place-factory';
 import { createLine, TRAILHEAD } from '../../../../test/factories/trail-factory';
-import { decodeTrack, encodeTrack } from './track-codec';
+import { decodeTrack, encodeTrack } from '../../geography/track-codec';
 import { saveTrail } from './trail-storage.service';
 
-vi.mock('./track-codec', { spy: true });
+vi.mock('../../geography/track-codec', { spy: true });
 
 const { database, server } = await startFileBackend();
 

@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 
 import { LRUCache } from 'lru-cache';
 
-import { type AttributedTrack, decodeTrack } from './track-codec';
+import { type AttributedTrack, decodeTrack } from '../../geography/track-codec';
 
 /** A smaller track, of about 350 points, takes under a millisecond to process. */
 const MIN_TRACK_BYTES = 2000;

@@ -4,7 +4,7 @@ import type { Track, TrackPoint } from '@vadrouille/domain/trails/track';
 import type { TrackGeometry, Trail } from '@vadrouille/domain/trails/trail';
 import { computeTrailStatistics } from '@vadrouille/domain/trails/trail-statistics';
 
-import type { AttributedTrack } from './track-codec';
+import type { AttributedTrack } from '../../geography/track-codec';
 
 /** A longer trail gets a proportionally coarser line and profile, which bounds the reply's size. */
 const FULL_DETAIL_MAX_DISTANCE_KM = 200;

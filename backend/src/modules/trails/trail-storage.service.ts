@@ -2,9 +2,9 @@ import { simplifyTrack } from '@vadrouille/domain/trails/simplify-track';
 import { computeTrailStatistics } from '@vadrouille/domain/trails/trail-statistics';
 import { trailSummarySchema } from '@vadrouille/domain/trails/trail-summary';
 
+import { type AttributedTrack, decodeTrack, encodeTrack } from '../../geography/track-codec';
 import type { Database } from '../../infrastructure/database/database';
 import { createElevationFiller, type ElevationFiller, needsElevationModel } from './fill-elevation';
-import { type AttributedTrack, decodeTrack, encodeTrack } from './track-codec';
 import { removeElevations } from './trail-reply';
 import { type TrailInput, type TrailWrite, upsertTrails } from './trails.repository';
 

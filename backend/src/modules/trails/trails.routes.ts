@@ -1,8 +1,7 @@
 import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
 import { GPX_MEDIA_TYPE } from '@vadrouille/domain/trails/write-gpx';
 
-import { registerRoute } from '../../http/register-route';
-import type { RoutePlugin } from '../../server-dependencies';
+import { registerRoute, type RoutePlugin } from '../../http/register-route';
 import {
   exportTrailGpx,
   getHighestPointWeather,

@@ -10,7 +10,7 @@ import { getParisDate } from '@vadrouille/domain/weather/paris-days';
 import type { WeatherReport } from '@vadrouille/domain/weather/weather';
 
 import { NotFoundError } from '../../http/http-error';
-import type { ServerDependencies } from '../../server-dependencies';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { convertSummaryRow } from '../places/place-page';
 import { findPublishedPlace, type PlaceRow } from '../places/places.repository';
 import { getPointWeather } from '../weather/weather.service';

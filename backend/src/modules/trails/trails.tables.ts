@@ -10,6 +10,8 @@ export interface TrailsTable {
   line: string;
 }
 
-export interface TrailTables {
-  trails: TrailsTable;
+declare module '../../infrastructure/database/tables' {
+  interface Tables {
+    trails: TrailsTable;
+  }
 }

@@ -20,8 +20,8 @@ import {
 import { createSignedInUser } from '../../../../test/factories/user-factory';
 import { getAllItems } from '../../../../test/list-requests';
 import { describeWithRealFiles } from '../../../../test/real-files';
-import { readGpx } from '../../importers/trails/read-gpx';
-import { encodeTrack } from './track-codec';
+import { encodeTrack } from '../../geography/track-codec';
+import { readGpx } from './gpx/read-gpx';
 import { saveTrail } from './trail-storage.service';
 
 const backend = await startFileBackend();

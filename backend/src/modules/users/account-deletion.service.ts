@@ -1,8 +1,8 @@
 import { runTransaction } from '../../infrastructure/database/transaction';
 import { enqueueJob } from '../../infrastructure/jobs/jobs.repository';
-import type { ServerDependencies } from '../../server-dependencies';
-import { recordChallengeResults } from '../challenges/challenge-results.service';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { revokeSignInCode } from '../auth/sign-in.service';
+import { recordChallengeResults } from '../challenges/challenge-results.service';
 import { deleteUserContributions } from '../community/contribution-deletion.service';
 import { deleteUserDangers } from '../dangers/dangers.service';
 import { enqueueArchivePurge } from '../offline/offline.jobs';

@@ -2,8 +2,8 @@ import { Readable } from 'node:stream';
 
 import { ZipFile } from 'yazl';
 
-import type { ServerDependencies } from '../../server-dependencies';
-import { getPhotoKey } from '../photos/photo-files';
+import { getPhotoKey } from '../../infrastructure/images/photo-files';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { listPhotoIds } from '../photos/photos.repository';
 import { readUserData } from './user-data.repository';
 import { getProfile } from './users.service';

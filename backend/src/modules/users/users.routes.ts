@@ -1,8 +1,7 @@
 import { DATA_EXPORTS_PER_HOUR } from '@vadrouille/domain/accounts/limits';
 import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
 
-import { registerRoute } from '../../http/register-route';
-import type { RoutePlugin } from '../../server-dependencies';
+import { registerRoute, type RoutePlugin } from '../../http/register-route';
 import { deleteAccount } from './account-deletion.service';
 import { createDataExport } from './data-export.service';
 import { getProfile, updateProfile } from './users.service';

@@ -1,8 +1,8 @@
 import type { Profile, UserRole, UserUpdate } from '@vadrouille/domain/accounts/user';
 
 import { InvalidInputError, UnauthorizedError } from '../../http/http-error';
-import type { ServerDependencies } from '../../server-dependencies';
-import { isProfileComplete } from '../auth/session-user';
+import { isProfileComplete } from '../../http/session-user';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { listTextReasons } from '../submissions/check/text-rules';
 import { countContributions, findUserByEmail, updateUser } from './users.repository';
 import type { UserRow } from './users.tables';

@@ -15,6 +15,8 @@ export interface UsersTable {
 }
 export type UserRow = Selectable<UsersTable>;
 
-export interface UserTables {
-  users: UsersTable;
+declare module '../../infrastructure/database/tables' {
+  interface Tables {
+    users: UsersTable;
+  }
 }

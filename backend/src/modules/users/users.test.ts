@@ -9,7 +9,7 @@ import { insertActivity } from '../../../../test/factories/activity-factory';
 import { createSignedInUser } from '../../../../test/factories/user-factory';
 import { readZipEntries } from '../../../../test/read-zip-entries';
 import { moderatorCommand } from '../../cli/moderator-command';
-import { getPhotoKey } from '../photos/photo-files';
+import { getPhotoKey } from '../../infrastructure/images/photo-files';
 import { USER_DATA_SECTIONS, WITHHELD_USER_COLUMNS } from './user-data.repository';
 
 const backend = await startFileBackend();

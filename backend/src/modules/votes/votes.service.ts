@@ -9,7 +9,7 @@ import {
 import { ConflictError, ForbiddenError, NotFoundError } from '../../http/http-error';
 import type { Database } from '../../infrastructure/database/database';
 import { runTransaction } from '../../infrastructure/database/transaction';
-import type { ServerDependencies } from '../../server-dependencies';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { recordChallengeResults } from '../challenges/challenge-results.service';
 import { tryLockOpenChallenge } from '../challenges/challenge-schedule.service';
 import { withdrawNotifications } from '../notifications/inbox.service';

@@ -24,6 +24,8 @@ export interface VotesTable {
   createdAt: Generated<Date>;
 }
 
-export interface VoteTables {
-  votes: VotesTable;
+declare module '../../infrastructure/database/tables' {
+  interface Tables {
+    votes: VotesTable;
+  }
 }

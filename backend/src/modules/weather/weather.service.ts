@@ -8,7 +8,7 @@ import {
 import { createWeatherDay } from '@vadrouille/domain/weather/weather-day';
 
 import { NotFoundError } from '../../http/http-error';
-import type { ServerDependencies } from '../../server-dependencies';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { FORECAST_MODELS } from '../forecast/forecast-models';
 import type { RunIdentity } from '../forecast/forecast-run';
 import { listHeldRuns } from '../forecast/forecast.repository';

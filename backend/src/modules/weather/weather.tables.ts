@@ -20,6 +20,8 @@ export interface PlaceWeatherTable {
   typicalCodes: number[];
 }
 
-export interface WeatherTables {
-  placeWeather: PlaceWeatherTable;
+declare module '../../infrastructure/database/tables' {
+  interface Tables {
+    placeWeather: PlaceWeatherTable;
+  }
 }

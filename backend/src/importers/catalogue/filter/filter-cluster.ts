@@ -1,10 +1,10 @@
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
 
 import type { Geography } from '../../../geography/create-geography';
+import { type FeatureKind, VIEW_WORD } from '../../../geography/names/vocabulary';
 import type { Candidate, Cluster } from '../merge/candidate';
 import type { SkipReason } from '../source-record';
 import { hasEarlyWikidataId, isInventory } from '../sources';
-import { type FeatureKind, VIEW_WORD } from '../text/vocabulary';
 import { findEncyclopediaSkipReason } from './filter-encyclopedia';
 
 /** Metres. A lower summit, pass or pond of which nothing is known is a hill or a farm pond. */

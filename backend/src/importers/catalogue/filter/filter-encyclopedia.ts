@@ -1,8 +1,8 @@
 import { normalizeSearchText } from '@vadrouille/domain/search/normalize-search-text';
 
+import { VIEW_WORD } from '../../../geography/names/vocabulary';
 import type { Cluster } from '../merge/candidate';
 import type { SkipReason } from '../source-record';
-import { VIEW_WORD } from '../text/vocabulary';
 
 /** Characters of an encyclopedia extract that are searched for its definition. */
 const DEFINITION_MAX_LENGTH = 400;

@@ -1,8 +1,8 @@
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
 
+import type { ParsedName } from '../../../geography/names/parse-name';
 import type { CleanRecord, SkipReason, SourceRecord } from '../source-record';
 import { getSource, isInventory } from '../sources';
-import type { ParsedName } from '../text/parse-name';
 
 // Name patterns are matched against the normalized name.
 

@@ -2,10 +2,10 @@ import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
 import { ascending } from 'd3-array';
 
 import type { Geography } from '../../../geography/create-geography';
+import { type ParsedName, parseName } from '../../../geography/names/parse-name';
 import type { CleanRecord } from '../source-record';
 import { getSource, getSourceRank, type Source } from '../sources';
 import { formatBathingSiteName } from '../text/complete-name';
-import { type ParsedName, parseName } from '../text/parse-name';
 import {
   convertLongCapitalWords,
   convertToTitleCase,

@@ -6,12 +6,12 @@ import { PLACE_LABELS, type PlaceLabel } from '@vadrouille/domain/places/place-l
 import type { PracticalInfo } from '@vadrouille/domain/places/practical-info';
 
 import type { Geography } from '../../../geography/create-geography';
+import type { FeatureKind } from '../../../geography/names/vocabulary';
 import type { CataloguePlace } from '../catalogue-place';
 import type { CleanRecord } from '../source-record';
 import { buildSourceUrl } from '../sources';
 import { isProse, shortenName } from '../text/clean-text';
 import { completeName } from '../text/complete-name';
-import type { FeatureKind } from '../text/vocabulary';
 import type { Candidate, Cluster } from './candidate';
 import { selectTrackCandidate } from './match-tracks';
 import { selectElevationM } from './select-elevation';

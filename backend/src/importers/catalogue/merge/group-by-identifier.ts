@@ -1,8 +1,8 @@
 import { groupBy } from '@vadrouille/domain/collections/group-by';
 import { computeDistanceM } from '@vadrouille/domain/geo/coordinates';
 
+import { listSharedWords } from '../../../geography/names/compare-words';
 import type { Candidate, Cluster } from './candidate';
-import { listSharedWords } from './compare-names';
 import { areCategoriesCompatible, getMergeRadiusM } from './match-candidates';
 import { areDistinctTrails } from './match-tracks';
 

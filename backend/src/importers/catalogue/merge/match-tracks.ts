@@ -1,6 +1,7 @@
 import { computeDistanceM } from '@vadrouille/domain/geo/coordinates';
 import { max } from 'd3-array';
 
+import { TRACK_FRAGMENT_MAX_LENGTH_M } from '../../../modules/trails/gpx/group-gpx-tracks';
 import type { Candidate, Cluster } from './candidate';
 
 /** Metres between the centres of two tracks of one trail. A loop can start anywhere. */
@@ -14,9 +15,6 @@ const TRACK_MIN_LENGTH_RATIO = 0.8;
 
 /** A track that is a smaller share of the longest of its trail is only a part of it. */
 const WHOLE_TRACK_MIN_LENGTH_RATIO = 0.5;
-
-/** Metres. A shorter open track is a fragment of the nearby trail of the same name. */
-export const TRACK_FRAGMENT_MAX_LENGTH_M = 1000;
 
 /** Tests whether both records have a track, and these cannot be of one trail. */
 export function haveDistinctTracks(left: Candidate, right: Candidate): boolean {

@@ -4,11 +4,11 @@ import type { PlaceCategory } from '@vadrouille/domain/places/category';
 import { ascending, greatest } from 'd3-array';
 
 import type { Geography } from '../../../geography/create-geography';
+import { listSharedWords } from '../../../geography/names/compare-words';
+import type { ParsedName } from '../../../geography/names/parse-name';
+import { VIEW_WORD } from '../../../geography/names/vocabulary';
 import { createPointIndex, type PointIndex } from '../../../geography/point-index';
 import type { CatalogueEntry, CataloguePlace } from '../catalogue-place';
-import { listSharedWords } from '../merge/compare-names';
-import type { ParsedName } from '../text/parse-name';
-import { VIEW_WORD } from '../text/vocabulary';
 import { rankHikes } from './rank-hikes';
 import { estimatePageviews, scoreEvidence, scorePageviews } from './score-evidence';
 

@@ -2,8 +2,8 @@ import { capitalizeText } from '@vadrouille/domain/i18n/capitalize-text';
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
 import { normalizeSearchText } from '@vadrouille/domain/search/normalize-search-text';
 
+import type { ParsedName } from '../../../geography/names/parse-name';
 import { appendComplement } from './french-grammar';
-import type { ParsedName } from './parse-name';
 
 const BATHING_NOUN =
   /\b(?:plages?|plagette|baignade|calanque|crique|anse|base|bains?|piscine|baie)\b/;

@@ -3,7 +3,7 @@ import { capitalizeText } from '@vadrouille/domain/i18n/capitalize-text';
 import { splitSearchWords } from '@vadrouille/domain/search/normalize-search-text';
 import { sum } from 'd3-array';
 
-import { FUNCTION_WORDS } from './vocabulary';
+import { FUNCTION_WORDS } from '../../../geography/names/vocabulary';
 
 /** Maps a lower-case word without accents to its usual spelling. */
 export type SpellingDictionary = ReadonlyMap<string, string>;

@@ -7,8 +7,8 @@ import {
   type DownloadClient,
   DownloadError,
 } from '../../../infrastructure/download/download-client';
+import { getErrorMessage, ImportError } from '../../../infrastructure/import-error';
 import type { DataFile } from '../../pipeline/data-directory';
-import { getErrorMessage, ImportError } from '../../pipeline/import-error';
 import type { RunSource } from './run-source';
 
 const CONCURRENT_FILE_COUNT = 4;

@@ -1,5 +1,5 @@
 import type { ByteRange } from '../../../infrastructure/download/download-client';
-import { getErrorMessage } from '../../pipeline/import-error';
+import { getErrorMessage } from '../../../infrastructure/import-error';
 import { readMessageLength } from './sections';
 
 /** Sections 0 to 4 take under 300 bytes in the files of both publishers. */

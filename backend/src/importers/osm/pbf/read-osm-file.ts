@@ -3,7 +3,7 @@ import { type FileHandle, open } from 'node:fs/promises';
 import type { BoundingBox } from '@vadrouille/domain/geo/coordinates';
 import { pMapIterable } from 'p-map';
 
-import { getErrorMessage } from '../../pipeline/import-error';
+import { getErrorMessage } from '../../../infrastructure/import-error';
 import { ByteStore } from './byte-store';
 import { decodeBlock, type OsmBlock } from './decode-block';
 import { decodeHeader } from './decode-header';

@@ -5,7 +5,7 @@ import pLimit from 'p-limit';
 
 import { createCachedReader } from '../../../infrastructure/cached-reader';
 import { getConnectionString } from '../../../infrastructure/database/database';
-import type { ServerDependencies } from '../../../server-dependencies';
+import type { ServerDependencies } from '../../../infrastructure/server-dependencies';
 import { createCoverageError, ROUTE_ENDS, RouteError } from '../route-error';
 import { getGraphsDirectory } from '../routing-directories';
 import { findRoutingGraph } from '../routing.repository';

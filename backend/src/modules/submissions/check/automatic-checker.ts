@@ -6,8 +6,12 @@ import {
 
 import { isBlankImage } from '../../../infrastructure/images/image-analysis';
 import { computeUnsafeProbability } from '../../../infrastructure/images/image-classifier';
+import type {
+  CheckedContent,
+  CheckedPhoto,
+  SubmissionChecker,
+} from '../../../infrastructure/submission-checker';
 import { areNamesSimilar } from './name-similarity';
-import type { CheckedContent, CheckedPhoto, SubmissionChecker } from './submission-checker';
 import { listTextReasons, removeInterjections } from './text-rules';
 
 const UNSAFE_MIN_PROBABILITY = 0.5;

@@ -1,8 +1,8 @@
 import { type CheckResult, createCheckResult } from '@vadrouille/domain/contributions/check-reason';
 
 import { StorageUnavailableError } from '../../../infrastructure/object-storage/object-storage';
-import type { ServerDependencies } from '../../../server-dependencies';
-import type { CheckedContent } from './submission-checker';
+import type { ServerDependencies } from '../../../infrastructure/server-dependencies';
+import type { CheckedContent } from '../../../infrastructure/submission-checker';
 
 export type CheckDependencies = Pick<ServerDependencies, 'submissionChecker' | 'logger'>;
 

@@ -1,5 +1,5 @@
 import { InvalidInputError } from '../../../http/http-error';
-import type { ServerDependencies } from '../../../server-dependencies';
+import type { ServerDependencies } from '../../../infrastructure/server-dependencies';
 import { findPublishedPlace } from '../../places/places.repository';
 import { getVisibilityAfterCheck, type Visibility } from '../../votes/visibility.service';
 import { checkContent, type CheckDependencies } from './check-content';

@@ -2,8 +2,8 @@ import {
   isContrastWord,
   listSharedWords,
   subtractWords,
-} from '../../../importers/catalogue/merge/compare-names';
-import { parseName } from '../../../importers/catalogue/text/parse-name';
+} from '../../../geography/names/compare-words';
+import { parseName } from '../../../geography/names/parse-name';
 
 /**
  * Tells whether one name has every identifying word of the other. "Crique de Conleau" is similar to

@@ -1,4 +1,4 @@
-import { ImportError } from '../pipeline/import-error';
+import { ImportError } from '../../../infrastructure/import-error';
 
 export type GpxErrorReason =
   'invalid_xml' | 'not_gpx' | 'invalid_position' | 'no_track' | 'too_large';

@@ -1,6 +1,6 @@
-import { RateLimitError } from '../../http/http-error';
-import type { ServerDependencies } from '../../server-dependencies';
-import { computeHmac } from '../hmac';
+import { computeHmac } from '../../infrastructure/hmac';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
+import { RateLimitError } from '../http-error';
 import { deleteNewestHit, findOldestHitTime, insertHit } from './rate-limits.repository';
 
 type Dependencies = Pick<ServerDependencies, 'database' | 'clock' | 'authSecret'>;

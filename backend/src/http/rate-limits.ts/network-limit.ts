@@ -1,7 +1,7 @@
-import type { RequestOrigin } from '../../http/client-network';
-import { RateLimitError } from '../../http/http-error';
-import type { ServerDependencies } from '../../server-dependencies';
-import { computeHmac } from '../hmac';
+import { computeHmac } from '../../infrastructure/hmac';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
+import type { RequestOrigin } from '../client-network';
+import { RateLimitError } from '../http-error';
 import type { RateLimitCounter } from './rate-limit';
 import {
   findBucketFullTime,

@@ -2,8 +2,8 @@ import { buildPath } from '@vadrouille/domain/api/endpoint';
 import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
 import { PHOTO_VARIANTS } from '@vadrouille/domain/photos/photo';
 
-import type { EncodedPhoto } from '../../infrastructure/images/encode-photo';
-import type { ObjectStorage } from '../../infrastructure/object-storage/object-storage';
+import type { ObjectStorage } from '../object-storage/object-storage';
+import type { EncodedPhoto } from './encode-photo';
 
 export type PhotoVariant = (typeof PHOTO_VARIANTS)[number];
 

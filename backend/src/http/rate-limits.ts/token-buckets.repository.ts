@@ -1,7 +1,7 @@
 // A bucket is a row of rate_limits with no hit times. Its `expires_at` is when it is full again.
 import { type RawBuilder, sql } from 'kysely';
 
-import type { Database } from '../database/database';
+import type { Database } from '../../infrastructure/database/database';
 
 export interface TokenBucket {
   keyHash: Buffer;

@@ -5,7 +5,7 @@ import {
   type TrackSegment,
 } from '@vadrouille/domain/trails/track';
 
-import { createPointIndex } from '../../geography/point-index';
+import { createPointIndex } from '../../../geography/point-index';
 
 /** Two line ends within this distance are one point. */
 const JOIN_TOLERANCE_M = 3;

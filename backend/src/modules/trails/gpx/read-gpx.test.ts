@@ -6,8 +6,8 @@ import { writeGpx } from '@vadrouille/domain/trails/write-gpx';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { describeWithRealFiles } from '../../../../test/real-files';
-import { readText } from '../files/read-text';
+import { describeWithRealFiles } from '../../../../../test/real-files';
+import { readText } from '../../../importers/files/read-text';
 import { readGpx } from './read-gpx';
 
 const POINTS = '<trkpt lat="45" lon="6"><ele>10.5</ele></trkpt><trkpt lat="45.001" lon="6"/>';

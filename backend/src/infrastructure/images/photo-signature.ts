@@ -1,6 +1,6 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 
-import type { ServerDependencies } from '../../server-dependencies';
+import type { ServerDependencies } from '../server-dependencies';
 
 export type SigningDependencies = Pick<ServerDependencies, 'authSecret' | 'clock'>;
 

@@ -1,15 +1,26 @@
 import type { Operator } from '@vadrouille/domain/accounts/operator';
-import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import type { SponsorBanner } from '@vadrouille/domain/ads/sponsor-banner';
 import type { Logger } from 'pino';
 
-import type { Clock } from './infrastructure/clock';
-import type { Database } from './infrastructure/database/database';
-import type { Mailer } from './infrastructure/mail/mailer';
-import type { ObjectStorage } from './infrastructure/object-storage/object-storage';
-import type { Sponsor } from './modules/ads/load-sponsors';
-import type { PhoneApps } from './modules/link-previews/app-links.routes';
-import type { PushGateway } from './modules/notifications/push-gateway';
-import type { SubmissionChecker } from './modules/submissions/check/submission-checker';
+import type { Clock } from './clock';
+import type { Database } from './database/database';
+import type { Mailer } from './mail/mailer';
+import type { ObjectStorage } from './object-storage/object-storage';
+import type { PushGateway } from './push-gateway';
+import type { SubmissionChecker } from './submission-checker';
+
+export interface Sponsor extends SponsorBanner {
+  /** The PNG file that `imageUrl` serves. */
+  image?: Buffer;
+}
+
+/** The phone apps that may open this server's links. */
+export interface PhoneApps {
+  /** `<team id>.<bundle identifier>`. */
+  iosAppId?: string;
+  androidPackage: string;
+  androidFingerprints?: string[];
+}
 
 /** Everything that differs between production, development and tests. */
 export interface ServerDependencies {
@@ -38,6 +49,3 @@ export interface ServerDependencies {
   /** Reported to the app, which then labels the catalogue as demo data. */
   isDemoCatalogue: boolean;
 }
-
-/** The routes of one module. */
-export type RoutePlugin = FastifyPluginAsyncZod<ServerDependencies>;

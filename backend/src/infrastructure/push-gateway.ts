@@ -1,7 +1,7 @@
 import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
 import type { NotificationPayload } from '@vadrouille/domain/notifications/notification';
 
-import type { Database } from '../../infrastructure/database/database';
+import type { Database } from './database/database';
 
 /** A device is identified by its session, so signing out unregisters it. */
 export interface DeviceRegistration {

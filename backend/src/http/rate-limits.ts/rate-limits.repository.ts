@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import type { Database } from '../database/database';
+import type { Database } from '../../infrastructure/database/database';
 
 interface Hit {
   keyHash: Buffer;

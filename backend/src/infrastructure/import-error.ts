@@ -1,4 +1,4 @@
-import { OperatorError } from '../../infrastructure/operator-error';
+import { OperatorError } from './operator-error';
 
 /** A fault in the data directory, which cancels the whole import. */
 export class ImportError extends OperatorError {

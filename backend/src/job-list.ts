@@ -1,0 +1,35 @@
+import type { Job } from './infrastructure/jobs/job';
+import { unlockOrphanedJobsJob } from './infrastructure/jobs/recovery.jobs';
+import { deleteExpiredCredentialsJob } from './modules/auth/auth.jobs';
+import { announceResultJob } from './modules/challenges/challenge-results.service';
+import { recordResultsJob } from './modules/challenges/challenge-schedule.service';
+import { withdrawEndedAlertsJob } from './modules/dangers/danger-alerts.jobs';
+import { deleteEndedDangerPhotosJob } from './modules/dangers/dangers.jobs';
+import { deleteExpiredNotificationDataJob } from './modules/notifications/notifications.jobs';
+import { buildArchiveJob, purgeArchivesJob } from './modules/offline/offline.jobs';
+import {
+  deletePhotoFilesJob,
+  expireUnattachedPhotosJob,
+} from './modules/photos/photo-deletion.service';
+import { refreshDerivedColumnsJob } from './modules/places/places.jobs';
+import { checkSubmissionJob } from './modules/submissions/submission-check.jobs';
+import { recordDeletionJob } from './modules/users/deletion-journal';
+import { refreshStaleWeatherJob } from './modules/weather/weather.jobs';
+
+export const JOBS: Job[] = [
+  announceResultJob,
+  recordResultsJob,
+  buildArchiveJob,
+  purgeArchivesJob,
+  checkSubmissionJob,
+  deleteEndedDangerPhotosJob,
+  withdrawEndedAlertsJob,
+  deletePhotoFilesJob,
+  expireUnattachedPhotosJob,
+  deleteExpiredCredentialsJob,
+  deleteExpiredNotificationDataJob,
+  recordDeletionJob,
+  refreshDerivedColumnsJob,
+  refreshStaleWeatherJob,
+  unlockOrphanedJobsJob,
+];

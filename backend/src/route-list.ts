@@ -1,0 +1,70 @@
+import type { RoutePlugin } from './http/register-route';
+import { registerAdRoutes } from './modules/ads/ads.routes';
+import { registerAuthRoutes } from './modules/auth/auth.routes';
+import { registerBlockRoutes } from './modules/blocks/blocks.routes';
+import { registerCatalogueRoutes } from './modules/catalogue/catalogue.routes';
+import { registerChallengeEditorRoutes } from './modules/challenges/challenge-editor.routes';
+import { registerChallengeRoutes } from './modules/challenges/challenges.routes';
+import { registerClimateRoutes } from './modules/climate/climate.routes';
+import { registerClusterRoutes } from './modules/clusters/clusters.routes';
+import { registerCommunityRoutes } from './modules/community/community.routes';
+import { registerDangerAlertRoutes } from './modules/dangers/danger-alerts.routes';
+import { registerDangerRoutes } from './modules/dangers/dangers.routes';
+import { registerExplorerRoutes } from './modules/explorers/explorers.routes';
+import { registerHealthRoutes } from './modules/health/health.routes';
+import { registerDecisionRoutes } from './modules/moderation/decisions.routes';
+import { registerListingReportRoutes } from './modules/moderation/listing-reports.routes';
+import { registerQueueRoutes } from './modules/moderation/queues.routes';
+import { registerUserReportRoutes } from './modules/moderation/user-reports.routes';
+import { registerNotificationRoutes } from './modules/notifications/notifications.routes';
+import { registerOfflineRoutes } from './modules/offline/offline.routes';
+import { registerOperatorRoutes } from './modules/operator/operator.routes';
+import { registerPhotoRoutes } from './modules/photos/photos.routes';
+import { registerPlaceRoutes } from './modules/places/places.routes';
+import { registerPlanBRoutes } from './modules/plan-b/plan-b.routes';
+import { registerReplyRoutes } from './modules/replies/replies.routes';
+import { registerReviewRoutes } from './modules/reviews/reviews.routes';
+import { registerRoutingRoutes } from './modules/routing/routing.routes';
+import { registerSubmissionRoutes } from './modules/submissions/submissions.routes';
+import { registerTileRoutes } from './modules/tiles/tiles.routes';
+import { registerTownRoutes } from './modules/towns/towns.routes';
+import { registerTrailRoutes } from './modules/trails/trails.routes';
+import { registerUserRoutes } from './modules/users/users.routes';
+import { registerVoteRoutes } from './modules/votes/votes.routes';
+import { registerWeatherRoutes } from './modules/weather/weather.routes';
+
+export const ROUTE_PLUGINS: RoutePlugin[] = [
+  registerAdRoutes,
+  registerAuthRoutes,
+  registerBlockRoutes,
+  registerCatalogueRoutes,
+  registerChallengeEditorRoutes,
+  registerChallengeRoutes,
+  registerClimateRoutes,
+  registerClusterRoutes,
+  registerCommunityRoutes,
+  registerDangerAlertRoutes,
+  registerDangerRoutes,
+  registerDecisionRoutes,
+  registerExplorerRoutes,
+  registerHealthRoutes,
+  registerListingReportRoutes,
+  registerNotificationRoutes,
+  registerOfflineRoutes,
+  registerOperatorRoutes,
+  registerPhotoRoutes,
+  registerPlaceRoutes,
+  registerQueueRoutes,
+  registerPlanBRoutes,
+  registerReplyRoutes,
+  registerReviewRoutes,
+  registerRoutingRoutes,
+  registerSubmissionRoutes,
+  registerTileRoutes,
+  registerTownRoutes,
+  registerTrailRoutes,
+  registerUserReportRoutes,
+  registerUserRoutes,
+  registerVoteRoutes,
+  registerWeatherRoutes,
+];
