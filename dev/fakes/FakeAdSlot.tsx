@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { AdBanner } from '@/features/ads/AdBanner';
-import type { AdSlotProps } from '@/features/ads/adSlot';
+import type { AdSlotProps } from '@/services/adSlot';
 import { useLocale } from '@/i18n/useLocale';
 
 const MESSAGES = {

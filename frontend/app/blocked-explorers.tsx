@@ -2,5 +2,5 @@ import { createLazyScreen } from '@/shell/createLazyScreen';
 
 export default createLazyScreen(
   'BlockedExplorersScreen',
-  () => import('@/features/explorers/BlockedExplorersScreen'),
+  () => import('@/screens/blocked-explorers/BlockedExplorersScreen'),
 );

@@ -2,5 +2,5 @@ import { createLazyScreen } from '@/shell/createLazyScreen';
 
 export default createLazyScreen(
   'DeleteAccountScreen',
-  () => import('@/features/profile/DeleteAccountScreen'),
+  () => import('@/screens/delete-account/DeleteAccountScreen'),
 );

@@ -2,5 +2,5 @@ import { createLazyScreen } from '@/shell/createLazyScreen';
 
 export default createLazyScreen(
   'ModerationScreen',
-  () => import('@/features/moderation/ModerationScreens'),
+  () => import('@/screens/moderation/ModerationScreens'),
 );

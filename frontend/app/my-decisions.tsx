@@ -2,5 +2,5 @@ import { createLazyScreen } from '@/shell/createLazyScreen';
 
 export default createLazyScreen(
   'OwnDecisionsScreen',
-  () => import('@/features/moderation/ModerationScreens'),
+  () => import('@/screens/moderation/ModerationScreens'),
 );

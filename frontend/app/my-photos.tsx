@@ -1,3 +1,6 @@
 import { createLazyScreen } from '@/shell/createLazyScreen';
 
-export default createLazyScreen('MyPhotosScreen', () => import('@/features/photos/MyPhotosScreen'));
+export default createLazyScreen(
+  'MyPhotosScreen',
+  () => import('@/screens/my-photos/MyPhotosScreen'),
+);

@@ -2,5 +2,5 @@ import { createLazyScreen } from '@/shell/createLazyScreen';
 
 export default createLazyScreen(
   'MyReviewsScreen',
-  () => import('@/features/reviews/MyReviewsScreen'),
+  () => import('@/screens/my-reviews/MyReviewsScreen'),
 );

@@ -1,1 +1,1 @@
-export { MySubmissionsScreen as default } from '@/features/submissions/MySubmissionsScreen';
+export { MySubmissionsScreen as default } from '@/screens/my-submissions/MySubmissionsScreen';

@@ -1,1 +1,1 @@
-export { NavigationScreen as default } from '@/features/navigation/NavigationScreen';
+export { NavigationScreen as default } from '@/screens/navigation/NavigationScreen';

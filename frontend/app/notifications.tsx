@@ -2,5 +2,5 @@ import { createLazyScreen } from '@/shell/createLazyScreen';
 
 export default createLazyScreen(
   'InboxScreen',
-  () => import('@/features/notifications/NotificationScreens'),
+  () => import('@/screens/notifications/NotificationScreens'),
 );

@@ -1,1 +1,1 @@
-export { SubmitPlaceScreen as default } from '@/features/submissions/SubmitPlaceScreen';
+export { SubmitPlaceScreen as default } from '@/screens/submit-place/SubmitPlaceScreen';

@@ -1,1 +1,1 @@
-export { UploadsScreen as default } from '@/features/uploads/UploadsScreen';
+export { UploadsScreen as default } from '@/screens/uploads/UploadsScreen';

@@ -1,1 +1,1 @@
-export { ExploreScreen as default } from '@/features/explore/ExploreScreen';
+export { ExploreScreen as default } from '@/screens/explore/ExploreScreen';

@@ -2,5 +2,5 @@ import { createLazyScreen } from '@/shell/createLazyScreen';
 
 export default createLazyScreen(
   'ChallengeScreen',
-  () => import('@/features/community/communityScreens'),
+  () => import('@/screens/community/communityScreens'),
 );

@@ -2,5 +2,5 @@ import { createLazyScreen } from '@/shell/createLazyScreen';
 
 export default createLazyScreen(
   'ExplorerScreen',
-  () => import('@/features/explorers/ExplorerScreen'),
+  () => import('@/screens/explorer/ExplorerScreen'),
 );

@@ -2,5 +2,5 @@ import { createLazyScreen } from '@/shell/createLazyScreen';
 
 export default createLazyScreen(
   'OfflineMapsScreen',
-  () => import('@/features/offline-maps/OfflineMapsScreen'),
+  () => import('@/screens/offline-maps/OfflineMapsScreen'),
 );

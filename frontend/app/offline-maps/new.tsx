@@ -2,5 +2,5 @@ import { createLazyScreen } from '@/shell/createLazyScreen';
 
 export default createLazyScreen(
   'NewRegionScreen',
-  () => import('@/features/offline-maps/NewRegionScreen'),
+  () => import('@/screens/offline-maps/NewRegionScreen'),
 );

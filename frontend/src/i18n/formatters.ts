@@ -1,4 +1,4 @@
-import type { Locale } from '@vadrouille/domain/i18n/locale';
+import { LANGUAGE_TAGS, type Locale } from '@vadrouille/domain/i18n/locale';
 import { roundToTenth } from '@vadrouille/domain/math/round-to-tenth';
 import { splitDuration } from '@vadrouille/domain/trails/duration';
 import {
@@ -32,7 +32,6 @@ export interface Formatters {
   formatTime: (timestampMs: number) => string;
 }
 
-export const LANGUAGE_TAGS: Record<Locale, string> = { fr: 'fr-FR', en: 'en-GB' };
 const NO_BREAK_SPACE = '\u00A0';
 
 /** Kilometers or miles from which a distance loses its decimal. */

@@ -1,6 +1,7 @@
+import { LANGUAGE_TAGS } from '@vadrouille/domain/i18n/locale';
 import { WEATHER_TIME_ZONE } from '@vadrouille/domain/weather/paris-days';
 
-import { addDayOrdinal, LANGUAGE_TAGS } from './formatters';
+import { addDayOrdinal } from './formatters';
 import { useLocale } from './useLocale';
 
 const CLOCK_OPTIONS = { hour: '2-digit', minute: '2-digit' } as const;

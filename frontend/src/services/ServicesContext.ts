@@ -1,7 +1,6 @@
 import { createContext, useContext } from 'react';
 
-import type { AdSlot } from '@/features/ads/adSlot';
-
+import type { AdSlot } from './adSlot';
 import type { CrashReporter } from './crashReporting/crashReporter';
 import type { LocationProvider } from './location/locationProvider';
 

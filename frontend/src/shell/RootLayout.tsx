@@ -17,13 +17,15 @@ import { UploadScheduler } from '@/features/uploads/UploadScheduler';
 import { CoverReplacementSync } from '@/services/coverReplacements';
 import { LiveSync } from '@/services/live/LiveSync';
 import { ReconnectionSync } from '@/services/offline/ReconnectionSync';
-import { SessionSync } from '@/services/session/SessionSync';
+import { subscribeToSessionEnd } from '@/services/session/session';
 import type { Theme } from '@/theme/themes';
 import { useTheme } from '@/theme/useTheme';
 
 import { BelowBannerArea } from './BelowBannerArea';
+import { discardUnsentContributions } from './discardUnsentContributions';
 import { OfflineBanner } from './OfflineBanner';
 import { renderScreenLayout } from './renderScreenLayout';
+import { SessionSync } from './SessionSync';
 import { SiteSettingsDialog } from './SiteSettingsDialog';
 import { ToastHost } from './ToastHost';
 import { useIsAppReady } from './useIsAppReady';
@@ -50,6 +52,8 @@ export function RootLayout(): ReactElement | null {
   useEffect(() => {
     if (isReady) hideSplashScreen();
   }, [isReady]);
+
+  useEffect(() => subscribeToSessionEnd(discardUnsentContributions), []);
 
   if (!isReady) return null;
   return (

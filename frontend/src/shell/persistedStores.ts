@@ -3,9 +3,9 @@
 import '@/features/auth/pendingCodeStore';
 import '@/features/checklists/checklistsStore';
 import '@/features/dangers/seenDangers';
-import '@/features/favorites/favoritesStore';
 import '@/features/navigation/session/navigationStorage';
 import '@/features/notifications/presentNotifications';
+import '@/features/places/favoritesStore';
 import '@/features/submissions/draftsStore';
 import '@/features/trips/tripsStore';
 import '@/features/uploads/uploadsStore';

@@ -2,13 +2,13 @@ import NetInfo from '@react-native-community/netinfo';
 import { act, screen } from 'expo-router/testing-library';
 import { Dimensions } from 'react-native';
 
-import { ProfileCard } from '@/features/profile/ProfileCard';
+import { ProfileCard } from '@/screens/profile/ProfileCard';
 import { startConnectivityMonitor } from '@/services/connectivity';
 
 import { pressButton } from '../../test/pressButton';
 import { renderApp, TEST_API_URL } from '../../test/renderApp';
 
-jest.mock('@/features/profile/ProfileCard', () => ({ ProfileCard: jest.fn(() => null) }));
+jest.mock('@/screens/profile/ProfileCard', () => ({ ProfileCard: jest.fn(() => null) }));
 
 test('the error boundary reports a render error and recovers on retry', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);

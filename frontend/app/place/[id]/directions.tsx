@@ -1,1 +1,1 @@
-export { DirectionsScreen as default } from '@/features/directions/DirectionsScreen';
+export { DirectionsScreen as default } from '@/screens/directions/DirectionsScreen';

@@ -1,1 +1,1 @@
-export { PlaceDetailScreen as default } from '@/features/place-detail/PlaceDetailScreen';
+export { PlaceDetailScreen as default } from '@/screens/place-detail/PlaceDetailScreen';

@@ -1,1 +1,1 @@
-export { PlaceMapScreen as default } from '@/features/map/PlaceMapScreen';
+export { PlaceMapScreen as default } from '@/screens/place-map/PlaceMapScreen';

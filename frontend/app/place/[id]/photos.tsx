@@ -2,5 +2,5 @@ import { createLazyScreen } from '@/shell/createLazyScreen';
 
 export default createLazyScreen(
   'PhotoGalleryScreen',
-  () => import('@/features/photos/PhotoGalleryScreen'),
+  () => import('@/screens/photo-gallery/PhotoGalleryScreen'),
 );

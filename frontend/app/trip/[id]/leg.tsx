@@ -1,1 +1,1 @@
-export { LegScreen as default } from '@/features/trips/LegScreen';
+export { LegScreen as default } from '@/screens/trip-leg/LegScreen';

@@ -1,8 +1,8 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { LANGUAGE_TAGS } from '@vadrouille/domain/i18n/locale';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
-import { LANGUAGE_TAGS } from '@/i18n/formatters';
 import { useFormatters } from '@/i18n/useFormatters';
 import { useLocale } from '@/i18n/useLocale';
 import { useTheme } from '@/theme/useTheme';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useErrorText } from '@/services/api/useErrorText';
+import { useErrorText } from '@/i18n/useErrorText';
 
 import { Banner } from './Banner';
 import { useAnnouncement } from './useAnnouncement';

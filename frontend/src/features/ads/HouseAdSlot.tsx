@@ -2,8 +2,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { AdSlotProps } from '@/services/adSlot';
+
 import { AdBanner } from './AdBanner';
-import type { AdSlotProps } from './adSlot';
 
 const HOUSE_ADS = [
   { id: 'checklists', icon: 'checklist', href: '/plan?segment=checklists' },

@@ -4,13 +4,13 @@ import { HOUR_MS } from '@vadrouille/domain/units/durations';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 
+import { useErrorText } from '@/i18n/useErrorText';
 import { useLocale } from '@/i18n/useLocale';
+import type { AdSlotProps } from '@/services/adSlot';
 import { useApi } from '@/services/api/useApi';
-import { useErrorText } from '@/services/api/useErrorText';
 import { showToast } from '@/services/toasts';
 
 import { AdBanner } from './AdBanner';
-import type { AdSlotProps } from './adSlot';
 import { HouseAdSlot } from './HouseAdSlot';
 
 const SPONSORS_STALE_TIME_MS = HOUR_MS;

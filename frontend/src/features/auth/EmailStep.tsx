@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { FormError } from '@/components/ui/FormError';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { useErrorText } from '@/services/api/useErrorText';
+import { useErrorText } from '@/i18n/useErrorText';
 
 import { useCodeRequest } from './authMutations';
 import { LegalLinks } from './LegalLinks';

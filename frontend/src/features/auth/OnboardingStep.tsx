@@ -7,7 +7,7 @@ import { Checkbox } from '@/components/ui/Checkbox';
 import { FormError } from '@/components/ui/FormError';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
-import { useErrorText } from '@/services/api/useErrorText';
+import { useErrorText } from '@/i18n/useErrorText';
 import { useProfileMutation } from '@/services/session/profileQueries';
 
 import { useSignOut } from './authMutations';

@@ -8,7 +8,7 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
-import { useRefetchOnFocus } from '@/features/community/useRefetchOnFocus';
+import { useRefetchOnFocus } from '@/services/useRefetchOnFocus';
 import { radii, spacing } from '@/theme/metrics';
 
 import { ChallengeHeader } from './ChallengeHeader';

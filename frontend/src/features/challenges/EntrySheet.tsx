@@ -8,9 +8,9 @@ import { Text } from '@/components/ui/Text';
 import { useExplorerGate } from '@/features/auth/useExplorerGate';
 import { PhotoField } from '@/features/photos/PhotoField';
 import { usePhotoPicker } from '@/features/photos/usePhotoPicker';
-import { useEnqueueUpload } from '@/features/uploads/useEnqueueUpload';
 import { releasePhotos } from '@/features/uploads/uploadsStore';
-import { useErrorText } from '@/services/api/useErrorText';
+import { useEnqueueUpload } from '@/features/uploads/useEnqueueUpload';
+import { useErrorText } from '@/i18n/useErrorText';
 import { showToast } from '@/services/toasts';
 
 import { useChallengeText } from './useChallengeText';

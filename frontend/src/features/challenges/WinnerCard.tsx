@@ -7,7 +7,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { PressableScale } from '@/components/ui/PressableScale';
-import { AuthorHeader } from '@/features/community/AuthorHeader';
+import { AuthorHeader } from '@/features/explorers/AuthorHeader';
 import { RemotePhoto } from '@/features/photos/RemotePhoto';
 import { useLocale } from '@/i18n/useLocale';
 import { spacing } from '@/theme/metrics';

@@ -6,17 +6,17 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { useUpcomingPlan } from '@/features/planning/datedPlan';
-import { PlanDateButton } from '@/features/planning/PlanDateButton';
-import { PlanWeather } from '@/features/planning/PlanWeather';
-import { RemovedPlaceNotice, useIsPlaceRemoved } from '@/features/planning/RemovedPlaceNotice';
-import { SuggestedItems } from '@/features/planning/SuggestedItems';
 import { spacing } from '@/theme/metrics';
 
 import { AddItemButton } from './AddItemButton';
 import { ChecklistHeading } from './ChecklistHeading';
 import { ChecklistItemRow } from './ChecklistItemRow';
 import { EditChecklistSheet } from './EditChecklistSheet';
+import { useUpcomingPlan } from './planning/datedPlan';
+import { PlanDateButton } from './planning/PlanDateButton';
+import { PlanWeather } from './planning/PlanWeather';
+import { RemovedPlaceNotice, useIsPlaceRemoved } from './planning/RemovedPlaceNotice';
+import { SuggestedItems } from './planning/SuggestedItems';
 import { ResetChecklistButton } from './ResetChecklistButton';
 
 function getProgressKey(doneCount: number, itemCount: number): 'empty' | 'partial' | 'complete' {

@@ -1,11 +1,12 @@
 import type { RouteJunction } from '@vadrouille/domain/offline/route-reuse';
 import type { Route, TravelMode } from '@vadrouille/domain/routing/route';
 
-import { fetchRoute } from '@/features/navigation/session/fetchRoute';
 import type { ApiClient } from '@/services/api/apiClient';
 import { findRecentRoute, type RouteEnds, saveRecentRoute } from '@/services/offline/recentRoutes';
 import { requestWithFallback } from '@/services/offline/requestWithFallback';
 import { showToast } from '@/services/toasts';
+
+import { fetchRoute } from './fetchRoute';
 
 export interface FoundRoute {
   route: Route;

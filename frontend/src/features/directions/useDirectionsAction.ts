@@ -2,7 +2,7 @@ import type { PlaceSummary } from '@vadrouille/domain/places/place';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import type { PlaceAction } from '@/features/place-detail/placeAction';
+import type { PlaceAction } from '@/features/places/placeAction';
 
 export function useDirectionsAction({ id }: PlaceSummary): PlaceAction {
   const { t } = useTranslation('directions');

@@ -2,9 +2,9 @@ import { MAX_ROUTE_SPAN_M } from '@vadrouille/domain/routing/limits';
 import { ROUTE_ERROR_CODES, type TravelMode } from '@vadrouille/domain/routing/route';
 import { useTranslation } from 'react-i18next';
 
+import { useErrorText } from '@/i18n/useErrorText';
 import { useFormatters } from '@/i18n/useFormatters';
 import { ApiError, isConnectionError } from '@/services/api/ApiError';
-import { useErrorText } from '@/services/api/useErrorText';
 
 /** Returns a function that describes a failure of `GET /route`. */
 export function useRouteErrorText(): (error: Error, mode: TravelMode) => string {

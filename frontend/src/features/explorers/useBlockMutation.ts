@@ -1,8 +1,8 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
+import { useErrorText } from '@/i18n/useErrorText';
 import { ignoredBodySchema } from '@/services/api/apiClient';
 import { useApi } from '@/services/api/useApi';
-import { useErrorText } from '@/services/api/useErrorText';
 import { showToast } from '@/services/toasts';
 
 export function useBlockMutation(

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { useErrorText } from '@/services/api/useErrorText';
+import { useErrorText } from '@/i18n/useErrorText';
 
 import type { useDecisionMutation } from './moderationMutations';
 

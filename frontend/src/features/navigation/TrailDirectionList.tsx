@@ -6,9 +6,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type ListOption, OptionList } from '@/components/ui/OptionList';
+import { getCompassPoint } from '@/features/location/compassPoint';
 import { useFormatters } from '@/i18n/useFormatters';
-
-import { getCompassPoint } from './compassPoint';
 
 /** Straight distance (m) from the start over which the initial bearing is measured. */
 const BEARING_BASELINE_M = 150;

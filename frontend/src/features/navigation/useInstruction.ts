@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { MANEUVER_ICONS } from '@/features/directions/maneuverIcons';
 import { GAP_ICONS, getGapKind } from '@/features/directions/routeGaps';
+import { getCompassPoint } from '@/features/location/compassPoint';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { IconName } from '@/theme/icons';
 
-import { getCompassPoint } from './compassPoint';
 import type { Guidance } from './session/guidance';
 
 interface Instruction {

@@ -2,8 +2,8 @@ import { MAX_REGION_BYTES, MAX_REGION_COUNT } from '@vadrouille/domain/offline/l
 import { useTranslation } from 'react-i18next';
 
 import { offlineMaps } from '@/i18n/areas/offlineMaps';
+import { useErrorText } from '@/i18n/useErrorText';
 import { useFormatters } from '@/i18n/useFormatters';
-import { useErrorText } from '@/services/api/useErrorText';
 
 const BYTES_PER_MEGABYTE = 1_000_000;
 /** Megabytes from which a size loses its decimal. */

@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { Text } from '@/components/ui/Text';
 import { useExplorerGate } from '@/features/auth/useExplorerGate';
-import { useEnqueueUpload } from '@/features/uploads/useEnqueueUpload';
 import { releasePhotos } from '@/features/uploads/uploadsStore';
-import { useErrorText } from '@/services/api/useErrorText';
+import { useEnqueueUpload } from '@/features/uploads/useEnqueueUpload';
+import { useErrorText } from '@/i18n/useErrorText';
 import { showToast } from '@/services/toasts';
 
 import { PhotoField } from './PhotoField';

@@ -8,12 +8,12 @@ import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { StoredPhoto } from '@/features/uploads/StoredPhoto';
 import { openAppSettings } from '@/services/openAppSettings';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { MIN_TOUCH_TARGET, radii, spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
 
-import { StoredPhoto } from './StoredPhoto';
 import type { PhotoPicker } from './usePhotoPicker';
 
 /** Points. Four tiles fit a 390 pt screen, and three a 320 pt one. */

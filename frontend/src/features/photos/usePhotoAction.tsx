@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useExplorerGate } from '@/features/auth/useExplorerGate';
-import type { PlaceAction } from '@/features/place-detail/placeAction';
+import type { PlaceAction } from '@/features/places/placeAction';
 
 import { AddPhotosSheet } from './AddPhotosSheet';
 

@@ -7,7 +7,6 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
-import { FavoriteButton } from '@/features/favorites/FavoriteButton';
 import { DifficultyBadge } from '@/features/trails/DifficultyBadge';
 import { useTrailSummaryText } from '@/features/trails/trailText';
 import { TodayWeather } from '@/features/weather/TodayWeather';
@@ -15,6 +14,7 @@ import { useTodayWeatherText } from '@/features/weather/useTodayWeatherText';
 import { WeatherIcon } from '@/features/weather/WeatherIcon';
 
 import { CategoryBadge } from './CategoryBadge';
+import { FavoriteButton } from './FavoriteButton';
 import { PlaceImage } from './PlaceImage';
 import { formatPlaceLocality } from './placeLocality';
 import { openPlace } from './placeNavigation';

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useExplorerGate } from '@/features/auth/useExplorerGate';
-import { useErrorText } from '@/services/api/useErrorText';
+import { useErrorText } from '@/i18n/useErrorText';
 import { createUuid } from '@/services/createUuid';
 import { showToast } from '@/services/toasts';
 

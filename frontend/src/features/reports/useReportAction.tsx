@@ -2,10 +2,10 @@ import type { PlaceSummary } from '@vadrouille/domain/places/place';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DangerReportSheet } from '@/features/dangers/DangerReportSheet';
-import type { PlaceAction } from '@/features/place-detail/placeAction';
+import type { PlaceAction } from '@/features/places/placeAction';
 import { useTrailQuery } from '@/features/trails/trailQueries';
 
+import { DangerReportSheet } from './DangerReportSheet';
 import { ListingReportSheet } from './ListingReportSheet';
 
 export function useReportAction(place: PlaceSummary): PlaceAction {

@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { discardUpload, useAttemptsStore } from '@/features/uploads/attemptsStore';
+import { updateCachedContent } from '@/features/uploads/contributionCache';
 import { DeleteButton } from '@/features/uploads/DeleteButton';
 import { useContributionDeletion } from '@/features/uploads/useContributionDeletion';
-import { updateCachedContent } from '@/features/votes/voteCache';
 
 import type { OwnReview } from './useOwnReview';
 

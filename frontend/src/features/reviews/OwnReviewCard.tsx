@@ -7,7 +7,6 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { PlaceLink } from '@/features/places/PlaceLink';
-import { RepliesButton } from '@/features/replies/RepliesButton';
 import { retryUpload } from '@/features/uploads/attemptsStore';
 import { RefusalBanner, UploadBadge } from '@/features/uploads/UploadStatus';
 import { HiddenNotice } from '@/features/votes/HiddenNotice';
@@ -16,6 +15,7 @@ import { useSessionUser } from '@/services/session/session';
 import { spacing } from '@/theme/metrics';
 
 import { DeleteReviewButton } from './DeleteReviewButton';
+import { RepliesButton } from './RepliesButton';
 import { ReviewBody } from './ReviewBody';
 import type { OwnReview } from './useOwnReview';
 

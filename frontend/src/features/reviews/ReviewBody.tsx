@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FoldedText } from '@/components/ui/FoldedText';
-import { AuthorHeader } from '@/features/community/AuthorHeader';
+import { AuthorHeader } from '@/features/explorers/AuthorHeader';
 import { useFormatters } from '@/i18n/useFormatters';
 
 import { RatingStars } from './RatingStars';

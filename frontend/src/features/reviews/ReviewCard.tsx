@@ -5,10 +5,10 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { PlaceLink } from '@/features/places/PlaceLink';
-import { RepliesButton } from '@/features/replies/RepliesButton';
 import { VoteButtons } from '@/features/votes/VoteButtons';
 import { spacing } from '@/theme/metrics';
 
+import { RepliesButton } from './RepliesButton';
 import { ReviewBody } from './ReviewBody';
 
 interface ReviewCardProps {

@@ -14,15 +14,15 @@ import { FormSheet } from '@/components/ui/FormSheet';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useExplorerGate } from '@/features/auth/useExplorerGate';
-import { useEnqueueUpload } from '@/features/uploads/useEnqueueUpload';
+import { hasSameValues, type ReviewValues } from '@/features/uploads/kinds/reviewUpload';
 import type { UploadPayload } from '@/features/uploads/uploadKinds';
+import { useEnqueueUpload } from '@/features/uploads/useEnqueueUpload';
+import { useErrorText } from '@/i18n/useErrorText';
 import { ApiError } from '@/services/api/ApiError';
-import { useErrorText } from '@/services/api/useErrorText';
 import { createUuid } from '@/services/createUuid';
 import { showToast } from '@/services/toasts';
 
 import { RatingField } from './RatingField';
-import { hasSameValues, type ReviewValues } from './reviewUpload';
 import { useOwnReview } from './useOwnReview';
 import { VisitMonthField } from './VisitMonthField';
 

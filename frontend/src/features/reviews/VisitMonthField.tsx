@@ -2,8 +2,8 @@ import { capitalizeText } from '@vadrouille/domain/i18n/capitalize-text';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ChipPicker } from '@/components/ui/ChipPicker';
 import { Field } from '@/components/ui/Field';
-import { ChipPicker } from '@/features/community/ChipPicker';
 import { useFormatters } from '@/i18n/useFormatters';
 
 const RECENT_MONTH_COUNT = 24;

@@ -1,11 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import type { Review } from '@vadrouille/domain/reviews/review';
 
+import { fetchOwnReview } from '@/features/uploads/kinds/reviewUpload';
 import { type Upload, useUploads } from '@/features/uploads/uploadsStore';
 import { useApi } from '@/services/api/useApi';
 import { useSessionUser } from '@/services/session/session';
-
-import { fetchOwnReview } from './reviewUpload';
 
 export const OWN_REVIEWS_QUERY_KEY = ['me', 'reviews'];
 

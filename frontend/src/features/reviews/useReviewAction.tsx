@@ -2,7 +2,7 @@ import type { PlaceSummary } from '@vadrouille/domain/places/place';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import type { PlaceAction } from '@/features/place-detail/placeAction';
+import type { PlaceAction } from '@/features/places/placeAction';
 
 import { ReviewSheet } from './ReviewSheet';
 

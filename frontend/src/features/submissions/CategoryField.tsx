@@ -2,8 +2,8 @@ import { PLACE_CATEGORIES, type PlaceCategory } from '@vadrouille/domain/places/
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ChipPicker } from '@/components/ui/ChipPicker';
 import { Field } from '@/components/ui/Field';
-import { ChipPicker } from '@/features/community/ChipPicker';
 import { CATEGORY_ICONS } from '@/theme/categories';
 import { useTheme } from '@/theme/useTheme';
 

@@ -5,8 +5,8 @@ import * as ImagePicker from 'expo-image-picker';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { clampZoom, IDENTITY_ZOOM, scaleAroundPoint } from '@/components/gestures/zoomTransform';
-import { discardUnsentContributions } from '@/features/uploads/discardUnsentContributions';
 import { setSession } from '@/services/session/session';
+import { discardUnsentContributions } from '@/shell/discardUnsentContributions';
 
 import { advanceTime } from '../../../test/advanceTime';
 import { createPhoto } from '../../../test/contributionFactory';

@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Button } from '@/components/ui/Button';
+import { useErrorText } from '@/i18n/useErrorText';
 import { useApi } from '@/services/api/useApi';
-import { useErrorText } from '@/services/api/useErrorText';
 import { saveFile } from '@/services/files/saveFile';
 import { showToast } from '@/services/toasts';
 

@@ -4,7 +4,7 @@ import { routeSchema } from '@vadrouille/domain/routing/route';
 import { getTravelDate, type Trip } from '@vadrouille/domain/trips/trip';
 import { z } from 'zod';
 
-import { fetchRoute } from '@/features/navigation/session/fetchRoute';
+import { fetchRoute } from '@/features/directions/fetchRoute';
 import type { ApiClient } from '@/services/api/apiClient';
 import { ApiError } from '@/services/api/ApiError';
 import { getParisToday } from '@/services/getParisToday';

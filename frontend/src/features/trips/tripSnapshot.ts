@@ -4,7 +4,7 @@ import type { Trip } from '@vadrouille/domain/trips/trip';
 import { weatherReportSchema } from '@vadrouille/domain/weather/weather';
 import { z } from 'zod';
 
-import { fetchClimate } from '@/features/climate/climateQueries';
+import { fetchClimate } from '@/features/weather/climate/climateQueries';
 import { fetchWeather } from '@/features/weather/fetchWeather';
 import { saveWeatherEntry } from '@/features/weather/weatherCache';
 import type { ApiClient } from '@/services/api/apiClient';

@@ -5,13 +5,13 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
-import { StoredPhoto } from '@/features/photos/StoredPhoto';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { spacing } from '@/theme/metrics';
 
 import { discardUpload, retryUpload, useUploadStatus } from './attemptsStore';
 import { ContributionCard, thumbnailStyle } from './ContributionCard';
 import { DeleteButton } from './DeleteButton';
+import { StoredPhoto } from './StoredPhoto';
 import { canRetractKind, getUploadKind } from './uploadKinds';
 import { listPhotoIds, type Upload } from './uploadsStore';
 import { RefusalBanner, UploadBadge } from './UploadStatus';

@@ -11,7 +11,6 @@ import { type SessionEnd, subscribeToSessionEnd, useSessionUser } from '@/servic
 import { showToast } from '@/services/toasts';
 
 import { resetAttempts, useAttemptsStore } from './attemptsStore';
-import { discardUnsentContributions } from './discardUnsentContributions';
 import { sendUpload } from './sendUpload';
 import { getQueueKey, type Upload, uploadsStore } from './uploadsStore';
 
@@ -23,7 +22,7 @@ function listSendableUploads(uploads: Upload[], userId: string | undefined): Upl
 }
 
 function handleSessionEnd({ userId, cause }: SessionEnd): void {
-  if (cause === 'accountDeleted') return discardUnsentContributions(userId);
+  if (cause === 'accountDeleted') return;
   const uploads = listSendableUploads(uploadsStore.getState(), userId);
   if (uploads.every(({ isRetracted }) => isRetracted)) return;
   showToast({

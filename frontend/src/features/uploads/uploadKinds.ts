@@ -1,12 +1,11 @@
-import { entryUpload } from '@/features/challenges/entryUpload';
-import { dangerUpload } from '@/features/dangers/dangerUpload';
-import { photoUpload } from '@/features/photos/photoUpload';
-import { listingReportUpload } from '@/features/reports/listingReportUpload';
-import { replyUpload } from '@/features/replies/replyUpload';
-import { reviewUpload } from '@/features/reviews/reviewUpload';
-import { submissionUpload } from '@/features/submissions/submissionUpload';
-import { voteUpload } from '@/features/votes/voteUpload';
-
+import { dangerUpload } from './kinds/dangerUpload';
+import { entryUpload } from './kinds/entryUpload';
+import { listingReportUpload } from './kinds/listingReportUpload';
+import { photoUpload } from './kinds/photoUpload';
+import { replyUpload } from './kinds/replyUpload';
+import { reviewUpload } from './kinds/reviewUpload';
+import { submissionUpload } from './kinds/submissionUpload';
+import { voteUpload } from './kinds/voteUpload';
 import type { UploadKind } from './uploadKind';
 
 /** The keys are stored on devices. A kind's module must not import the queue, which imports it. */

@@ -1,10 +1,10 @@
 import { onlineManager, useMutation, type UseMutationResult } from '@tanstack/react-query';
 
+import { useErrorText } from '@/i18n/useErrorText';
 import { ignoredBodySchema } from '@/services/api/apiClient';
 import { isConnectionError, isNotFoundError } from '@/services/api/ApiError';
 import type { WriteKind } from '@/services/api/invalidation';
 import { useApi } from '@/services/api/useApi';
-import { useErrorText } from '@/services/api/useErrorText';
 import { showToast } from '@/services/toasts';
 
 import { getUploadKind } from './uploadKinds';

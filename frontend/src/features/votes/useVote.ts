@@ -4,13 +4,12 @@ import type { VoteKind, VoteTargetType } from '@vadrouille/domain/votes/vote';
 import { useTranslation } from 'react-i18next';
 
 import { useExplorerGate } from '@/features/auth/useExplorerGate';
+import { applyVote } from '@/features/uploads/contributionCache';
 import { enqueueUpload } from '@/features/uploads/enqueueUpload';
 import { useUploads } from '@/features/uploads/uploadsStore';
-import { useErrorText } from '@/services/api/useErrorText';
+import { useErrorText } from '@/i18n/useErrorText';
 import { getSession } from '@/services/session/session';
 import { showToast } from '@/services/toasts';
-
-import { applyVote } from './voteCache';
 
 export type VotableContent = Contribution & Partial<Pick<Photo, 'credit'>>;
 

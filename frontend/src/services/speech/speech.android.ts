@@ -1,8 +1,6 @@
 // expo-speech shuts its engine down for good when Android destroys the activity, while the
 // navigation goes on in its foreground service. The app's own module outlives the activity.
-import type { Locale } from '@vadrouille/domain/i18n/locale';
-
-import { LANGUAGE_TAGS } from '@/i18n/formatters';
+import { LANGUAGE_TAGS, type Locale } from '@vadrouille/domain/i18n/locale';
 
 import { guidanceModule } from '../guidance/guidanceModule';
 

@@ -1,8 +1,6 @@
-import type { Locale } from '@vadrouille/domain/i18n/locale';
+import { LANGUAGE_TAGS, type Locale } from '@vadrouille/domain/i18n/locale';
 import { setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
 import * as Speech from 'expo-speech';
-
-import { LANGUAGE_TAGS } from '@/i18n/formatters';
 
 let lastUtteranceId = 0;
 let lastCanceledUtteranceId = 0;

@@ -1,7 +1,5 @@
-import type { Locale } from '@vadrouille/domain/i18n/locale';
+import { LANGUAGE_TAGS, type Locale } from '@vadrouille/domain/i18n/locale';
 import * as Speech from 'expo-speech';
-
-import { LANGUAGE_TAGS } from '@/i18n/formatters';
 
 /** Android's WebView, which in-app browsers use, has no speech synthesis. */
 const IS_SUPPORTED = 'speechSynthesis' in globalThis;

@@ -1,12 +1,11 @@
 import { DANGER_REACHED_M } from '@vadrouille/domain/dangers/limits';
-import type { Locale } from '@vadrouille/domain/i18n/locale';
+import { LANGUAGE_TAGS, type Locale } from '@vadrouille/domain/i18n/locale';
 import type { Announcement } from '@vadrouille/domain/navigation/announcements';
 import type { NavigationPlan } from '@vadrouille/domain/navigation/navigation-plan';
 import { OFF_ROUTE_THRESHOLD_M } from '@vadrouille/domain/navigation/thresholds';
 import { convertKmToMiles, convertMetersToFeet } from '@vadrouille/domain/units/conversions';
 import type { UnitSystem } from '@vadrouille/domain/units/unit-system';
 
-import { LANGUAGE_TAGS } from '@/i18n/formatters';
 import { i18n } from '@/i18n/i18n';
 
 type SpokenUnit = 'meter' | 'kilometer' | 'foot' | 'mile';

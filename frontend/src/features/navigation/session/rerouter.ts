@@ -10,11 +10,11 @@ import {
 } from '@vadrouille/domain/navigation/reroute';
 import { AppState } from 'react-native';
 
+import { fetchRoute } from '@/features/directions/fetchRoute';
 import { getLocale } from '@/i18n/getLocale';
 import type { ApiClient } from '@/services/api/apiClient';
 import { ApiError } from '@/services/api/ApiError';
 
-import { fetchRoute } from './fetchRoute';
 import type { NavigationSnapshot } from './guidance';
 
 interface RerouterOptions {

@@ -1,0 +1,25 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { useErrorText } from '@/i18n/useErrorText';
+import { fetchStream } from '@/services/api/fetchStream';
+import { useApi } from '@/services/api/useApi';
+import { saveFile } from '@/services/files/saveFile';
+import { showToast } from '@/services/toasts';
+
+export function useDataExport(): { isExporting: boolean; exportData: () => void } {
+  const api = useApi();
+  const { describeError } = useErrorText();
+  const { mutate, isPending } = useMutation({
+    mutationFn: async () => {
+      const content = await fetchStream(api, '/me/export');
+      await saveFile({ name: 'vadrouille-export.zip', mimeType: 'application/zip', content });
+    },
+    onError: (error) => showToast({ tone: 'error', message: describeError(error) }),
+  });
+
+  function exportData(): void {
+    if (!isPending) mutate();
+  }
+
+  return { isExporting: isPending, exportData };
+}

@@ -1,0 +1,70 @@
+import { insertItem, isChecklistFull } from '@vadrouille/domain/checklists/checklist';
+import type { TemplateItemKey } from '@vadrouille/domain/checklists/templates';
+import { suggestItems } from '@vadrouille/domain/planning/suggested-items';
+import { useFocusEffect } from 'expo-router';
+import { type ReactElement, useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { Text } from '@/components/ui/Text';
+import { createUuid } from '@/services/createUuid';
+import { createThemedStyles } from '@/theme/createThemedStyles';
+import { spacing } from '@/theme/metrics';
+
+import { updateChecklist } from '../checklistsStore';
+import { useItemText } from '../useItemText';
+import type { DatedPlan } from './datedPlan';
+import { usePlanDays } from './usePlanDays';
+
+export function SuggestedItems({ plan }: { plan: DatedPlan }): ReactElement | null {
+  const { t } = useTranslation('planning');
+  const styles = useStyles();
+  const getItemText = useItemText();
+  const { place, date } = plan;
+  const { plannedDay: day, trail, isIndoor } = usePlanDays(place, date);
+  const [nowMs, setNowMs] = useState(Date.now);
+  useFocusEffect(useCallback(() => setNowMs(Date.now()), []));
+
+  function isListed(templateKey: TemplateItemKey): boolean {
+    const text = getItemText({ templateKey }).toLowerCase();
+    return plan.items.some((item) => getItemText(item).toLowerCase() === text);
+  }
+
+  function addItem(templateKey: TemplateItemKey): void {
+    const item = { id: createUuid(), templateKey, done: false };
+    updateChecklist(plan.id, (checklist) => insertItem(checklist, item));
+  }
+
+  const outing = { place, date, day, durationMin: trail?.durationMin };
+  const keys = suggestItems(outing, nowMs).filter((key) => !isListed(key));
+  if (keys.length === 0 || isIndoor || isChecklistFull(plan)) return null;
+  return (
+    <View style={styles.section}>
+      <Text variant="caption" color="textSecondary">
+        {t(day?.source === 'forecast' ? 'suggestions.forecast' : 'suggestions.trail')}
+      </Text>
+      <View style={styles.chips}>
+        {keys.map((templateKey) => (
+          <Chip
+            key={templateKey}
+            icon="add"
+            label={getItemText({ templateKey })}
+            aria-label={t('suggestions.add', { text: getItemText({ templateKey }) })}
+            onPress={() => addItem(templateKey)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  section: {
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.border,
+  },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+}));

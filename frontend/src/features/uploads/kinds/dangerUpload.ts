@@ -1,0 +1,30 @@
+import { createdDangerSchema, dangerInputSchema } from '@vadrouille/domain/dangers/danger';
+import { z } from 'zod';
+
+import { ignoredBodySchema } from '@/services/api/apiClient';
+
+import { isRefusal } from '../refusal';
+import { defineUploadKind } from '../uploadKind';
+
+/** A refused photo must not keep a warning from being published. */
+function ignoreRefusal(error: unknown): null {
+  if (!isRefusal(error)) throw error;
+  return null;
+}
+
+export const dangerUpload = defineUploadKind({
+  payloadSchema: z.object({ placeName: z.string(), report: dangerInputSchema }),
+  writeKind: 'danger',
+  icon: 'warning',
+  describePayload: ({ placeName }, t) => ({
+    label: t('uploadLabel', { ns: 'dangers' }),
+    subject: placeName,
+  }),
+  sendPayload: async ({ report }, { api, uploadPhoto }) => {
+    const photo = report.photoId ? await uploadPhoto(report.photoId).catch(ignoreRefusal) : null;
+    return api.post('/dangers', createdDangerSchema, { ...report, photoId: photo?.id });
+  },
+  revertPayload: ({ report }, { api }) =>
+    api.post(`/dangers/${report.id}/resolve`, ignoredBodySchema, {}),
+  getPhotoIds: ({ report }) => (report.photoId ? [report.photoId] : []),
+});

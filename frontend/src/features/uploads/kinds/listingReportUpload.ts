@@ -1,0 +1,23 @@
+import {
+  listingReportInputSchema,
+  listingReportSchema,
+} from '@vadrouille/domain/moderation/listing-report';
+import { z } from 'zod';
+
+import { defineUploadKind } from '../uploadKind';
+
+export const listingReportUpload = defineUploadKind({
+  payloadSchema: z.object({
+    placeId: z.string(),
+    placeName: z.string(),
+    report: listingReportInputSchema,
+  }),
+  writeKind: 'report',
+  icon: 'flag',
+  describePayload: ({ placeName }, t) => ({
+    label: t('uploadLabel', { ns: 'reports' }),
+    subject: placeName,
+  }),
+  sendPayload: ({ placeId, report }, { api }) =>
+    api.post(`/places/${placeId}/reports`, listingReportSchema, report),
+});

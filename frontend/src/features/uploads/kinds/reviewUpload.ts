@@ -1,0 +1,80 @@
+import { placeReferenceSchema } from '@vadrouille/domain/contributions/contribution';
+import { createPageSchema } from '@vadrouille/domain/http/pagination';
+import { type Review, reviewInputSchema, reviewSchema } from '@vadrouille/domain/reviews/review';
+import { z } from 'zod';
+
+import type { ApiClient } from '@/services/api/apiClient';
+import { ApiError } from '@/services/api/ApiError';
+
+import { defineUploadKind, type SendContext } from '../uploadKind';
+
+export type ReviewValues = Pick<Review, 'rating' | 'text' | 'visitMonth'>;
+
+const payloadSchema = reviewInputSchema.extend({
+  id: z.uuid(),
+  place: placeReferenceSchema,
+  /** The server's version from which an edit started. Absent from a new review. */
+  previousValues: reviewSchema.pick({ rating: true, text: true, visitMonth: true }).optional(),
+});
+type Payload = z.infer<typeof payloadSchema>;
+
+export function hasSameValues(first: ReviewValues, second: ReviewValues): boolean {
+  return (
+    first.rating === second.rating &&
+    first.text === second.text &&
+    first.visitMonth === second.visitMonth
+  );
+}
+
+export async function fetchOwnReview(
+  api: ApiClient,
+  placeId: string,
+  signal?: AbortSignal,
+): Promise<Review | null> {
+  const options = { params: { placeId }, signal };
+  return (await api.get('/me/reviews', createPageSchema(reviewSchema), options)).items[0] ?? null;
+}
+
+/**
+ * POST returns the stored review when `id` exists, which differs from a new review that was changed
+ * after an attempt whose response was lost. An edit never creates, so it cannot undo a deletion.
+ */
+async function sendReview(
+  { id, place, previousValues, ...values }: Payload,
+  { api }: SendContext,
+): Promise<Review> {
+  if (!previousValues) {
+    const review = await api.post(`/places/${place.id}/reviews`, reviewSchema, { id, ...values });
+    if (hasSameValues(review, values)) return review;
+  }
+  return api.patch(`/reviews/${id}`, reviewSchema, values).catch((error: unknown) => {
+    if (!(error instanceof ApiError && error.code === 'not_found')) throw error;
+    throw new ApiError(`review (${id}) was deleted`, { status: 409, code: 'already_deleted' });
+  });
+}
+
+/** Leaves a version that differs from the edit, such as one written on another device. */
+async function revertEdit(edit: Payload, { api }: SendContext): Promise<void> {
+  const review = await fetchOwnReview(api, edit.place.id);
+  if (review?.id !== edit.id || !hasSameValues(review, edit)) return;
+  await api.patch(`/reviews/${edit.id}`, reviewSchema, edit.previousValues);
+}
+
+/** A new or edited review. */
+export const reviewUpload = defineUploadKind({
+  payloadSchema,
+  writeKind: 'review',
+  icon: 'rate-review',
+  describePayload: ({ place }, t) => ({
+    label: t('action', { ns: 'reviews' }),
+    subject: place.name,
+  }),
+  sendPayload: sendReview,
+  getDeletionPath: ({ id, previousValues }) => (previousValues ? undefined : `/reviews/${id}`),
+  revertPayload: revertEdit,
+  getReplacementKey: ({ place }) => place.id,
+  getEditHref: ({ place }) => ({
+    pathname: '/place/[id]',
+    params: { id: place.id, sheet: 'review' },
+  }),
+});

@@ -1,0 +1,31 @@
+import { computeDistanceM, type Coordinates } from '@vadrouille/domain/geo/coordinates';
+import type { PlaceSummary } from '@vadrouille/domain/places/place';
+
+/** Number of place cards before each banner. */
+const CARDS_PER_AD_SLOT = 10;
+
+export type ExploreRow =
+  | { type: 'place'; key: string; place: PlaceSummary; distanceKm: number | undefined }
+  | { type: 'ad'; key: string; slotIndex: number };
+
+/**
+ * Inserts an ad row after every `CARDS_PER_AD_SLOT` places. Distances from `origin` are computed
+ * here, so the position stays on the device unless a filter needs it.
+ */
+export function buildExploreRows(
+  places: readonly PlaceSummary[],
+  origin: Coordinates | null,
+): ExploreRow[] {
+  // A place whose rank changed between two requests can be on both pages.
+  const uniquePlaces = [...new Map(places.map((place) => [place.id, place])).values()];
+  return uniquePlaces.flatMap((place, index): ExploreRow[] => {
+    const distanceKm = origin ? computeDistanceM(origin, place) / 1000 : undefined;
+    // The web measures a row only on mount or resize, so a row whose index changes must remount.
+    const key = `${index}-${place.id}`;
+    const placeRow: ExploreRow = { type: 'place', key, place, distanceKm };
+    if ((index + 1) % CARDS_PER_AD_SLOT !== 0) return [placeRow];
+
+    const slotIndex = Math.floor(index / CARDS_PER_AD_SLOT);
+    return [placeRow, { type: 'ad', key: `ad-${slotIndex}`, slotIndex }];
+  });
+}

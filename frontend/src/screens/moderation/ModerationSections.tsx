@@ -1,0 +1,128 @@
+import { moderatedDangerSchema } from '@vadrouille/domain/dangers/moderated-danger';
+import { listingReportSchema } from '@vadrouille/domain/moderation/listing-report';
+import { suspendedUserSchema } from '@vadrouille/domain/moderation/queue';
+import { queuedPhotoSchema } from '@vadrouille/domain/photos/photo';
+import { userReportSchema } from '@vadrouille/domain/moderation/user-report';
+import { replySchema } from '@vadrouille/domain/replies/reply';
+import { reviewWithPlaceSchema } from '@vadrouille/domain/reviews/review';
+import { submissionSchema } from '@vadrouille/domain/submissions/submission';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ComponentType, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { z } from 'zod';
+
+import { ChipPicker } from '@/components/ui/ChipPicker';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { PagedList } from '@/components/ui/PagedList';
+import { useQueueCounts } from '@/features/moderation/useQueueCounts';
+import type { moderation } from '@/i18n/areas/moderation';
+import { usePagedQuery } from '@/services/api/usePagedQuery';
+import { spacing } from '@/theme/metrics';
+
+import { ChallengeEditor } from './challenge-editor/ChallengeEditor';
+import { DangerQueueCard } from './DangerQueueCard';
+import { DecisionLog } from './DecisionLog';
+import {
+  PhotoQueueCard,
+  ReportQueueCard,
+  ReviewQueueCard,
+  SubmissionQueueCard,
+} from './queueCards';
+import { SuspendedUserCard } from './SuspendedUserCard';
+import { UserReportCard } from './UserReportCard';
+
+function createQueueList<Item extends { id: string }>(
+  name: keyof typeof moderation.en.empty,
+  itemSchema: z.ZodType<Item>,
+  ItemCard: ComponentType<{ item: Item }>,
+): ComponentType {
+  return function QueueList(): ReactElement {
+    const { t } = useTranslation('moderation');
+    const query = usePagedQuery(['moderation', name], `/moderation/${name}`, itemSchema);
+    return (
+      <PagedList
+        query={query}
+        renderItem={(item) => <ItemCard item={item} />}
+        emptyState={
+          <EmptyState icon="task-alt" title={t('emptyTitle')} message={t(`empty.${name}`)} />
+        }
+      />
+    );
+  };
+}
+
+const SECTIONS = [
+  {
+    name: 'submissions',
+    countName: 'submissionCount',
+    List: createQueueList('submissions', submissionSchema, SubmissionQueueCard),
+  },
+  {
+    name: 'dangers',
+    countName: 'dangerCount',
+    List: createQueueList('dangers', moderatedDangerSchema, DangerQueueCard),
+  },
+  {
+    name: 'photos',
+    countName: 'photoCount',
+    List: createQueueList('photos', queuedPhotoSchema, PhotoQueueCard),
+  },
+  {
+    name: 'reviews',
+    countName: 'reviewCount',
+    List: createQueueList('reviews', reviewWithPlaceSchema, ReviewQueueCard),
+  },
+  {
+    name: 'replies',
+    countName: 'replyCount',
+    List: createQueueList('replies', replySchema, ReviewQueueCard),
+  },
+  {
+    name: 'reports',
+    countName: 'reportCount',
+    List: createQueueList('reports', listingReportSchema, ReportQueueCard),
+  },
+  {
+    name: 'users',
+    countName: 'userReportCount',
+    List: createQueueList('user-reports', userReportSchema, UserReportCard),
+  },
+  { name: 'challenges', countName: null, List: ChallengeEditor },
+  {
+    name: 'suspended',
+    countName: null,
+    List: createQueueList('suspended-users', suspendedUserSchema, SuspendedUserCard),
+  },
+  { name: 'log', countName: null, List: DecisionLog },
+] as const;
+
+export function ModerationSections(): ReactElement {
+  const { t } = useTranslation('moderation');
+  const counts = useQueueCounts();
+  const params = useLocalSearchParams();
+  const section = SECTIONS.find(({ name }) => name === params.section) ?? SECTIONS[0];
+  const options = SECTIONS.map(({ name, countName }) => ({
+    value: name,
+    label: [t(`sections.${name}`), countName && counts?.[countName]].filter(Boolean).join(' · '),
+  }));
+  return (
+    <>
+      <View style={styles.chips}>
+        {/* The counts widen the chips, so the picker must scroll to the selection again. */}
+        <ChipPicker
+          key={String(counts === undefined)}
+          label={t('title')}
+          options={options}
+          value={section.name}
+          onSelect={(name) => router.setParams({ section: name })}
+        />
+      </View>
+      <section.List />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+});

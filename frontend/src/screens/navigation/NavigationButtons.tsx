@@ -1,0 +1,42 @@
+import type { NavigationPlan } from '@vadrouille/domain/navigation/navigation-plan';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { EmergencySheet } from '@/features/emergency/EmergencySheet';
+import { useNavigationSession } from '@/features/navigation/session/useNavigationSession';
+import { ReportDangerButton } from '@/features/reports/ReportDangerButton';
+import { spacing } from '@/theme/metrics';
+
+interface NavigationButtonsProps {
+  plan: NavigationPlan;
+  isMuted: boolean;
+}
+
+export function NavigationButtons({ plan, isMuted }: NavigationButtonsProps): ReactElement {
+  const { t } = useTranslation(['navigation', 'emergency']);
+  const session = useNavigationSession();
+  const [isEmergencyOpen, setIsEmergencyOpen] = useState(false);
+  return (
+    <View style={styles.buttons}>
+      <IconButton
+        variant="surface"
+        icon={isMuted ? 'volume-off' : 'volume-up'}
+        label={t(isMuted ? 'unmute' : 'mute')}
+        onPress={() => session.setMuted(!isMuted)}
+      />
+      <IconButton
+        variant="surface"
+        icon="sos"
+        color="danger"
+        label={t('emergency:title')}
+        onPress={() => setIsEmergencyOpen(true)}
+      />
+      <ReportDangerButton plan={plan} />
+      {isEmergencyOpen && <EmergencySheet onClose={() => setIsEmergencyOpen(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ buttons: { gap: spacing.sm, pointerEvents: 'box-none' } });

@@ -1,0 +1,97 @@
+import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+import type { BoundingBox } from '@vadrouille/domain/geo/coordinates';
+import type { ArchiveEstimate } from '@vadrouille/domain/offline/archive';
+import { MAX_REGION_BYTES } from '@vadrouille/domain/offline/limits';
+import type { PlaceSummary } from '@vadrouille/domain/places/place';
+import { placePageSchema } from '@vadrouille/domain/places/place-query';
+import { useTranslation } from 'react-i18next';
+
+import type { Action } from '@/components/ui/action';
+import { showRegionList } from '@/features/offline-maps/regionNavigation';
+import { useRegionText } from '@/features/offline-maps/useRegionText';
+import { useErrorText } from '@/i18n/useErrorText';
+import { useApi } from '@/services/api/useApi';
+import { fetchArchiveEstimate } from '@/services/regions/archiveRequests';
+import { computeRequiredBytes } from '@/services/regions/freeSpace';
+import { findRegionRefusal } from '@/services/regions/regionActions';
+import { waitForDelay } from '@/services/waitForDelay';
+
+import { useFreeBytes } from './useFreeBytes';
+
+/** A move of the map within this delay cancels the estimate, which is costly for the server. */
+const DEBOUNCE_DELAY_MS = 400;
+/** The most popular places of an area decide its name. */
+const NAME_SAMPLE_SIZE = 20;
+
+interface AreaPreview {
+  estimate?: ArchiveEstimate;
+  suggestedName: string;
+  /** Why the area cannot be downloaded. */
+  problem?: { message: string; action?: Action };
+}
+
+function findMostFrequentCommune(places: PlaceSummary[]): string | undefined {
+  const counts = new Map<string, number>();
+  for (const { commune } of places) {
+    if (commune) counts.set(commune, (counts.get(commune) ?? 0) + 1);
+  }
+  return [...counts].sort((first, second) => second[1] - first[1])[0]?.[0];
+}
+
+export function useAreaPreview(bbox: BoundingBox | undefined): AreaPreview {
+  const { t } = useTranslation(['offlineMaps', 'common']);
+  const api = useApi();
+  const { describeError } = useErrorText();
+  const { formatSize, describeRegionError } = useRegionText();
+  const freeBytes = useFreeBytes() ?? Infinity;
+  const refusal = bbox && findRegionRefusal(bbox);
+
+  const {
+    data: estimate,
+    error,
+    isFetching,
+    refetch,
+  } = useQuery({
+    queryKey: ['archiveEstimate', bbox],
+    queryFn:
+      bbox && !refusal
+        ? async ({ signal }): Promise<ArchiveEstimate> => {
+            await waitForDelay(DEBOUNCE_DELAY_MS, signal);
+            return fetchArchiveEstimate(bbox, { api, signal });
+          }
+        : skipToken,
+  });
+  const params = { bbox: bbox?.join(), limit: NAME_SAMPLE_SIZE };
+  const { data: placePage } = useQuery({
+    queryKey: ['places', 'inView', params],
+    queryFn: ({ signal }) => api.get('/places', placePageSchema, { params, signal }),
+    enabled: bbox !== undefined && !refusal,
+    placeholderData: keepPreviousData,
+  });
+
+  function findProblem(): AreaPreview['problem'] {
+    const manageAction = { label: t('manage'), onPress: showRegionList };
+    if (refusal === 'region_too_large' || (!refusal && estimate?.isTooLarge)) {
+      return { message: t('new.tooLarge', { maxSize: formatSize(MAX_REGION_BYTES) }) };
+    }
+    if (refusal) {
+      const action = refusal === 'limit_reached' ? manageAction : undefined;
+      return { message: describeRegionError(refusal), action };
+    }
+    if (!estimate) {
+      if (!error || isFetching) return undefined;
+      const action = { label: t('common:actions.retry'), onPress: (): void => void refetch() };
+      return { message: describeError(error), action };
+    }
+    const requiredBytes = computeRequiredBytes(estimate.sizeBytes);
+    if (requiredBytes <= freeBytes) return undefined;
+    const sizes = { required: formatSize(requiredBytes), free: formatSize(freeBytes) };
+    return { message: t('new.insufficientSpace', sizes), action: manageAction };
+  }
+
+  return {
+    estimate,
+    suggestedName: findMostFrequentCommune(placePage?.items ?? []) ?? t('new.defaultName'),
+    problem: findProblem(),
+  };
+}

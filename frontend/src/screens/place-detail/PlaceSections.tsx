@@ -1,0 +1,63 @@
+import type { Place, PlaceSummary } from '@vadrouille/domain/places/place';
+import type { ReactElement } from 'react';
+
+import { DangersSection } from '@/features/dangers/DangersSection';
+import { EmergencyRow } from '@/features/emergency/EmergencyRow';
+import { useFiltersStore } from '@/features/filters/filtersStore';
+import { ReviewsSection } from '@/features/reviews/ReviewsSection';
+import { HighestPointWeather } from '@/features/trails/HighestPointWeather';
+import { AddToTripRow } from '@/features/trips/AddToTripRow';
+import { ClimatePanel } from '@/features/weather/climate/ClimatePanel';
+import { WeatherPanel } from '@/features/weather/WeatherPanel';
+
+import { DescriptionSection } from './sections/DescriptionSection';
+import { LabelsSection } from './sections/LabelsSection';
+import { LocationSection } from './sections/LocationSection';
+import { MarketDaysSection } from './sections/MarketDaysSection';
+import { NearbySection } from './sections/NearbySection';
+import { PhotosSection } from './sections/PhotosSection';
+import { PracticalInfoSection } from './sections/PracticalInfoSection';
+import { SourcesSection } from './sections/SourcesSection';
+import { TrailPlacesSection } from './sections/TrailPlacesSection';
+import { TrailSection } from './sections/TrailSection';
+
+/** Each section fetches its own data, and renders nothing when it has nothing to show. */
+export function PlaceSections({ place }: { place: Place }): ReactElement {
+  const filteredMonth = useFiltersStore(({ bestMonth }) => bestMonth);
+  return (
+    <>
+      <DangersSection place={place} />
+      {place.trail && <TrailSection place={place} />}
+      {place.category === 'trail' && <EmergencyRow />}
+      <DescriptionSection place={place} />
+      <LabelsSection place={place} />
+      <MarketDaysSection place={place} />
+      <PracticalInfoSection place={place} />
+      {place.trail && <TrailPlacesSection placeId={place.id} />}
+      <AddToTripRow place={place} />
+      <WeatherPanel place={place} />
+      {place.trail && <HighestPointWeather place={place} />}
+      <ClimatePanel placeId={place.id} initialMonth={filteredMonth} />
+      <PhotosSection place={place} />
+      <ReviewsSection place={place} />
+      <LocationSection place={place} />
+      <NearbySection place={place} />
+      <SourcesSection place={place} />
+    </>
+  );
+}
+
+/** The sections shown when the request for the place fails and the device holds its summary. */
+export function SummarySections({ place }: { place: PlaceSummary }): ReactElement {
+  return (
+    <>
+      <DangersSection place={place} />
+      {place.trail && <TrailSection place={place} />}
+      {place.category === 'trail' && <EmergencyRow />}
+      <AddToTripRow place={place} />
+      <WeatherPanel place={place} />
+      <ReviewsSection isOwnReviewOnly place={place} />
+      <LocationSection place={place} />
+    </>
+  );
+}
