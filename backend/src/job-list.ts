@@ -11,10 +11,9 @@ import {
   deletePhotoFilesJob,
   expireUnattachedPhotosJob,
 } from './modules/photos/photo-deletion.service';
-import { refreshDerivedColumnsJob } from './modules/places/places.jobs';
+import { refreshDerivedColumnsJob, refreshStaleWeatherJob } from './modules/places/places.jobs';
 import { checkSubmissionJob } from './modules/submissions/submission-check.jobs';
 import { recordDeletionJob } from './modules/users/deletion-journal';
-import { refreshStaleWeatherJob } from './modules/weather/weather.jobs';
 
 export const JOBS: Job[] = [
   announceResultJob,

@@ -2,10 +2,8 @@ import type { RoutePlugin } from './http/register-route';
 import { registerAdRoutes } from './modules/ads/ads.routes';
 import { registerAuthRoutes } from './modules/auth/auth.routes';
 import { registerBlockRoutes } from './modules/blocks/blocks.routes';
-import { registerCatalogueRoutes } from './modules/catalogue/catalogue.routes';
 import { registerChallengeEditorRoutes } from './modules/challenges/challenge-editor.routes';
 import { registerChallengeRoutes } from './modules/challenges/challenges.routes';
-import { registerClimateRoutes } from './modules/climate/climate.routes';
 import { registerClusterRoutes } from './modules/clusters/clusters.routes';
 import { registerCommunityRoutes } from './modules/community/community.routes';
 import { registerDangerAlertRoutes } from './modules/dangers/danger-alerts.routes';
@@ -20,6 +18,7 @@ import { registerNotificationRoutes } from './modules/notifications/notification
 import { registerOfflineRoutes } from './modules/offline/offline.routes';
 import { registerOperatorRoutes } from './modules/operator/operator.routes';
 import { registerPhotoRoutes } from './modules/photos/photos.routes';
+import { registerCatalogueRoutes } from './modules/places/catalogue.routes';
 import { registerPlaceRoutes } from './modules/places/places.routes';
 import { registerPlanBRoutes } from './modules/plan-b/plan-b.routes';
 import { registerReplyRoutes } from './modules/replies/replies.routes';
@@ -31,6 +30,7 @@ import { registerTownRoutes } from './modules/towns/towns.routes';
 import { registerTrailRoutes } from './modules/trails/trails.routes';
 import { registerUserRoutes } from './modules/users/users.routes';
 import { registerVoteRoutes } from './modules/votes/votes.routes';
+import { registerClimateRoutes } from './modules/weather/climate.routes';
 import { registerWeatherRoutes } from './modules/weather/weather.routes';
 
 export const ROUTE_PLUGINS: RoutePlugin[] = [

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import type { ServerDependencies } from '@vadrouille/backend/infrastructure/server-dependencies';
+import { refreshPlaceStatistics } from '@vadrouille/backend/modules/places/place-statistics.service';
 import type { PlacesTable } from '@vadrouille/backend/modules/places/places.tables';
-import { refreshPlaceStatistics } from '@vadrouille/backend/modules/reviews/place-statistics.service';
 import type { ReviewsTable } from '@vadrouille/backend/modules/reviews/reviews.tables';
 import type { HiddenReason } from '@vadrouille/domain/contributions/contribution';
 import type { Insertable } from 'kysely';

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Database } from '@vadrouille/backend/infrastructure/database/database';
+import { refreshPlaceWeather } from '@vadrouille/backend/modules/places/place-weather.service';
 import type { PlacesTable } from '@vadrouille/backend/modules/places/places.tables';
 import { indexPlaces } from '@vadrouille/backend/modules/places/search-index.repository';
-import { refreshPlaceWeather } from '@vadrouille/backend/modules/weather/place-weather.service';
 import type { Insertable } from 'kysely';
 
 export async function insertPlace(

@@ -1,11 +1,12 @@
-import { refreshAllPlaceWeather } from '../modules/weather/place-weather.service';
-import { updateCommunityElevations } from './elevation/assign-elevations';
+import { updateCommunityElevations } from '../modules/places/derived-columns.service';
+import { publishCatalogue } from '../modules/places/imported-places.service';
+import { refreshAllPlaceWeather } from '../modules/places/place-weather.service';
 import { dropReplacedPartitions } from './osm/layers/features.repository';
 import { attachPhotos } from './photos/import-photos';
 import type { PublicationContext } from './pipeline/import-context';
 import { markFilesPublished, vacuumSearchedTables } from './pipeline/import.repository';
 import type { MergedCatalogue } from './publishing/merge-catalogue';
-import { publishCatalogue } from './publishing/publish-catalogue';
+import { moveMergedContent } from './publishing/move-merged-content';
 import { refreshTrails } from './trails/refresh-trails';
 
 /**
@@ -16,12 +17,15 @@ export async function publishImport(
   context: PublicationContext,
   { places, geography }: MergedCatalogue,
 ): Promise<void> {
-  const { database, reportProgress } = context;
+  const { database, summary, reportProgress } = context;
   await dropReplacedPartitions(database);
   await updateCommunityElevations(database, geography);
   reportProgress('Updating the weather of each place');
   await refreshAllPlaceWeather(database);
-  await publishCatalogue(context, places);
+  const changes = await publishCatalogue(database, places, { moveMergedContent, reportProgress });
+  summary.addedPlaceCount = changes.added.length;
+  summary.updatedPlaceCount = changes.updated.length;
+  summary.withdrawnPlaceCount = changes.withdrawnIds.length;
   await refreshTrails(context);
   await attachPhotos(context);
   await markFilesPublished(database);

@@ -17,7 +17,7 @@ import {
   NAMESAKE,
   startImportFixture,
 } from '../../../test/import-fixture';
-import { MERGE_HANDLERS } from './publishing/place-redirects.repository';
+import { MERGE_HANDLERS } from './publishing/move-merged-content';
 
 const { database, importDirectory, importFiles, listPlaces, getJson, deleteImportedData } =
   await startImportFixture();

@@ -1,8 +1,8 @@
 import { nameFileInErrors } from '../../infrastructure/import-error';
+import { saveBoundaries } from '../../modules/towns/gazetteer.service';
 import type { DataFile } from '../pipeline/data-directory';
 import { importChangedFiles } from '../pipeline/import-changed-files';
 import type { ImportContext } from '../pipeline/import-context';
-import { saveBoundaries } from './boundaries.repository';
 import { parseBoundaries } from './parse-boundaries';
 
 const DEFAULT_ATTRIBUTION = 'IGN, Admin Express, Licence Ouverte 2.0';

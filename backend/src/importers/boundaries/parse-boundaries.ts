@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { listRings } from '../../geography/list-rings';
 import { ImportError } from '../../infrastructure/import-error';
-import type { BoundariesTable } from '../../modules/catalogue/catalogue.tables';
+import type { BoundariesTable } from '../../modules/towns/towns.tables';
 import { assertAxisOrder } from '../files/assert-axis-order';
 import { identifier, parseOrThrow, requiredText } from '../files/field-schemas';
 import { type AreaGeometry, areaGeometrySchema } from '../files/geometry-schemas';

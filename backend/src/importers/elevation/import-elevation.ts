@@ -3,14 +3,14 @@ import { dirname } from 'node:path';
 import { text } from 'node:stream/consumers';
 
 import { nameFileInErrors } from '../../infrastructure/import-error';
+import type { ElevationRaster } from '../../modules/elevation/elevation-raster';
+import { storeRaster } from '../../modules/elevation/store-raster.service';
 import { readText } from '../files/read-text';
 import type { DataFile } from '../pipeline/data-directory';
 import { computeFileHash, importChangedFiles } from '../pipeline/import-changed-files';
 import type { ImportContext } from '../pipeline/import-context';
-import type { ElevationRaster } from './elevation-raster';
 import { openGeoTiff } from './open-geotiff';
 import { openHgt, openZippedHgt } from './open-hgt';
-import { storeRaster } from './store-raster';
 
 /** Neither format names its publisher, so the default lists the usual ones. */
 const DEFAULT_ATTRIBUTION =

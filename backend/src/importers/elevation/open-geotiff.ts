@@ -4,7 +4,7 @@ import type { GeoTIFFImage } from 'geotiff';
 
 import type { GridAxis, RasterGrid } from '../../geography/raster-grid';
 import { getErrorMessage, ImportError } from '../../infrastructure/import-error';
-import type { ElevationRaster } from './elevation-raster';
+import type { ElevationRaster } from '../../modules/elevation/elevation-raster';
 
 /** EPSG codes of WGS 84, ETRS89 and RGF93 in degrees, which agree within a metre. */
 const SUPPORTED_CRS_CODES = [4326, 4979, 4258, 4171, 9777, 9782];

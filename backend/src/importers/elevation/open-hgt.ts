@@ -6,7 +6,7 @@ import { crc32 } from 'node:zlib';
 import yauzl from 'yauzl';
 
 import { ImportError } from '../../infrastructure/import-error';
-import type { ElevationRaster } from './elevation-raster';
+import type { ElevationRaster } from '../../modules/elevation/elevation-raster';
 
 /** Samples per side of a tile of 3 and of 1 arc seconds. */
 const SIDE_SAMPLE_COUNTS = [1201, 3601];

@@ -1,6 +1,6 @@
 import { runTransaction } from '../../infrastructure/database/transaction';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
-import { refreshAllPlaceWeather } from '../../modules/weather/place-weather.service';
+import { refreshAllPlaceWeather } from '../../modules/places/place-weather.service';
 import type { DataFile } from '../pipeline/data-directory';
 import { importChangedFiles } from '../pipeline/import-changed-files';
 import type { ImportContext } from '../pipeline/import-context';

@@ -2,14 +2,13 @@ import { ImportError, nameFileInErrors } from '../../infrastructure/import-error
 import { createElevationSampler } from '../../modules/elevation/elevation-sampler';
 import { CELL_TYPE } from '../../modules/forecast/forecast-grid';
 import { FORECAST_MODELS } from '../../modules/forecast/forecast-models';
-import type { RunIdentity } from '../../modules/forecast/forecast-run';
+import type { HeldRun, RunIdentity } from '../../modules/forecast/forecast-run';
 import {
   findCheckpoint,
   findLastDate,
-  type HeldRun,
   listHeldRuns,
   replaceHeldRun,
-} from '../../modules/forecast/forecast.repository';
+} from '../../modules/forecast/forecast.service';
 import type { ImportContext } from '../pipeline/import-context';
 import { acquireForecastLock } from '../pipeline/import.repository';
 import { aggregateDays } from './aggregate-days';

@@ -1,3 +1,4 @@
+import { LAPSE_RATE_C_PER_M } from '../../modules/climate/evaluate-model';
 import type { ElevationSampler } from '../../modules/elevation/elevation-sampler';
 import {
   CELL_TYPE,
@@ -7,7 +8,6 @@ import {
   VALUES_PER_CELL,
 } from '../../modules/forecast/forecast-grid';
 import type { DayAggregate, ForecastRun } from '../../modules/forecast/forecast-run';
-import { LAPSE_RATE_C_PER_M } from '../../modules/forecast/sample-forecast';
 import type { GridCrop } from './crop-grid';
 import type { SourceRun } from './group-runs';
 import { readFieldValues } from './read-fields';

@@ -1,8 +1,8 @@
 import yauzl from 'yauzl';
 import { z } from 'zod';
 
-import type { GazetteerEntry } from '../../geography/geography-input';
 import { ImportError } from '../../infrastructure/import-error';
+import type { GeoNamesEntry } from '../../modules/towns/towns.tables';
 import { assertAxisOrder } from '../files/assert-axis-order';
 import {
   allowNumericText,
@@ -12,10 +12,6 @@ import {
   requiredText,
 } from '../files/field-schemas';
 import { decodeText, readText, splitLines } from '../files/read-text';
-
-export interface GeoNamesEntry extends GazetteerEntry {
-  id: number;
-}
 
 /** Column indexes of the `geoname` table, from the dump's readme.txt. */
 const COLUMN = {

@@ -5,7 +5,7 @@ import { runTransaction } from '../../infrastructure/database/transaction';
 import { ImportError, nameFileInErrors } from '../../infrastructure/import-error';
 import { deletePhotos } from '../../modules/photos/photo-deletion.service';
 import { writePlaceBatches } from '../../modules/places/place-batches.service';
-import { refreshPlaceStatistics } from '../../modules/reviews/place-statistics.service';
+import { refreshPlaceStatistics } from '../../modules/places/place-statistics.service';
 import type { DataFile } from '../pipeline/data-directory';
 import {
   computeFileHash,

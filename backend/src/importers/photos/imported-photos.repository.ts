@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import { upsertRows } from '../../infrastructure/database/bulk-write';
 import type { Database } from '../../infrastructure/database/database';
-import type { ImportedPhotosTable } from '../../modules/catalogue/catalogue.tables';
+import type { ImportedPhotosTable } from '../pipeline/import.tables';
 
 export type ImportedPhoto = ImportedPhotosTable;
 

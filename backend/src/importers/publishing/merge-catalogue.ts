@@ -1,11 +1,10 @@
 import { setImmediate } from 'node:timers/promises';
 
-import { createGeography, type Geography } from '../../geography/create-geography';
-import { listBoundaries } from '../boundaries/boundaries.repository';
+import type { Geography } from '../../geography/create-geography';
+import type { CataloguePlace } from '../../modules/places/plan-place-changes';
+import { loadGeography } from '../../modules/towns/gazetteer.service';
 import { buildCatalogue } from '../catalogue/build-catalogue';
-import type { CataloguePlace } from '../catalogue/catalogue-place';
 import { assignElevations } from '../elevation/assign-elevations';
-import { listGazetteerEntries } from '../gazetteer/gazetteer.repository';
 import { listImportedPhotos } from '../photos/imported-photos.repository';
 import type { ImportContext } from '../pipeline/import-context';
 import { listSourceRecords } from '../sources/source-records.repository';
@@ -19,11 +18,7 @@ export interface MergedCatalogue {
 /** Rebuilds the catalogue in memory from every stored source record. It writes no place. */
 export async function mergeCatalogue(context: ImportContext): Promise<MergedCatalogue> {
   const { transaction, reportProgress, duringMerge } = context;
-  const geography = createGeography({
-    gazetteer: await listGazetteerEntries(transaction),
-    departments: await listBoundaries(transaction, 'department'),
-    regions: await listBoundaries(transaction, 'region'),
-  });
+  const geography = await loadGeography(transaction);
   const photos = await listImportedPhotos(transaction);
   const storedRecords = await listSourceRecords(transaction);
   reportProgress(`Merging ${storedRecords.length} source records`);

@@ -3,13 +3,12 @@ import { existsSync } from 'node:fs';
 import { mkdir, readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 
-import { runTransaction } from '../../infrastructure/database/transaction';
 import { OperatorError } from '../../infrastructure/operator-error';
 import {
   getGraphsDirectory,
   getNetworksDirectory,
 } from '../../modules/routing/routing-directories';
-import { findRoutingGraph, replaceRoutingGraph } from '../../modules/routing/routing.repository';
+import { findRoutingGraph, swapRoutingGraph } from '../../modules/routing/routing-graph.service';
 import type { ImportContext } from '../pipeline/import-context';
 import { buildGraph, canRunValhalla } from './build-graph';
 import { listNetworkSources } from './list-network-sources';
@@ -71,9 +70,7 @@ export async function refreshRoutingGraph(context: ImportContext): Promise<void>
           { cause },
         );
       });
-      await runTransaction(database, (swap) =>
-        replaceRoutingGraph(swap, hasWays ? graph : undefined),
-      );
+      await swapRoutingGraph(database, hasWays ? graph : undefined);
       reportProgress(
         hasWays ? 'Built the routing graph' : 'No routing graph: no extract has a road',
       );

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import { insertRows, mapLazily } from '../../infrastructure/database/bulk-write';
 import type { Database } from '../../infrastructure/database/database';
-import type { SourceRecordsTable } from '../../modules/catalogue/catalogue.tables';
+import type { SourceRecordsTable } from '../pipeline/import.tables';
 
 export type StoredRecord = Omit<SourceRecordsTable, 'trackHash' | 'trackData'>;
 

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/database';
 import { FINE_RESOLUTION_M } from '../../modules/elevation/elevation-sampler';
-import type { TrailInput } from '../../modules/trails/trails.repository';
+import type { TrailInput } from '../../modules/trails/trails.tables';
 
 /** Lists the trails of imported places whose sources no longer have a track. */
 export async function listOrphanedTrailIds(database: Database): Promise<string[]> {
@@ -11,13 +11,6 @@ export async function listOrphanedTrailIds(database: Database): Promise<string[]
     WHERE imported_places.track_hash IS NULL
   `.execute(database);
   return rows.map(({ placeId }) => placeId);
-}
-
-export async function deleteTrails(database: Database, placeIds: readonly string[]): Promise<void> {
-  await sql`
-    WITH deleted AS (DELETE FROM trails WHERE place_id = ANY(${placeIds}) RETURNING place_id)
-    UPDATE places SET trail = NULL FROM deleted WHERE id = place_id
-  `.execute(database);
 }
 
 /** Neighbouring trails are consecutive, so that they share cached elevation blocks. */

@@ -1,17 +1,15 @@
 import { setImmediate } from 'node:timers/promises';
 
 import type { Database } from '../../infrastructure/database/database';
-import { writePlaceBatch, writePlaceBatches } from '../../modules/places/place-batches.service';
-import { createElevationFiller, type ElevationFiller } from '../../modules/trails/fill-elevation';
-import { prepareTrail } from '../../modules/trails/trail-storage.service';
 import {
-  type TrailInput,
-  type TrailWrite,
-  upsertTrails,
-} from '../../modules/trails/trails.repository';
+  createElevationFiller,
+  type ElevationFiller,
+} from '../../modules/elevation/fill-elevation';
+import { writePlaceBatch, writePlaceBatches } from '../../modules/places/place-batches.service';
+import { deleteTrails, prepareTrail, saveTrails } from '../../modules/trails/trail-storage.service';
+import type { TrailInput, TrailWrite } from '../../modules/trails/trails.tables';
 import type { PublicationContext } from '../pipeline/import-context';
 import {
-  deleteTrails,
   listOrphanedTrailIds,
   listOutdatedTrailIds,
   listTrailInputs,
@@ -33,7 +31,7 @@ async function prepareBatch(
 
 function writeTrails(database: Database, writes: readonly TrailWrite[]): Promise<void> {
   const placeIds = writes.map(({ placeId }) => placeId);
-  return writePlaceBatch(database, placeIds, (transaction) => upsertTrails(transaction, writes));
+  return writePlaceBatch(database, placeIds, (transaction) => saveTrails(transaction, writes));
 }
 
 /** Computes the trails whose track has changed, or that a new elevation model may cover. */

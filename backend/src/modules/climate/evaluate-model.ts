@@ -2,8 +2,9 @@ import { type MonthlyNormals, MONTHS } from '@vadrouille/domain/climate/climate'
 import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
 
 import { locateOnAxis, type RasterGrid } from '../../geography/raster-grid';
-import { LAPSE_RATE_C_PER_M } from '../forecast/sample-forecast';
 import { type ClimateVariable, TRANSFORMS } from './climate-variables';
+
+export const LAPSE_RATE_C_PER_M = 0.0065;
 
 /** The high and the low are fitted separately, and converge on summits. */
 const MIN_DAILY_RANGE_C = 3;

@@ -6,8 +6,8 @@ import { type RawBuilder, sql, type SqlBool } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/database';
 import { prepareStatement } from '../../infrastructure/database/prepared-statements';
-import { buildPlaceCondition, type PlaceCriteria } from '../places/place-conditions.repository';
-import { buildStoredScore } from '../weather/weather-search.repository';
+import { buildPlaceCondition, type PlaceCriteria } from '../places/place-conditions.sql';
+import { buildStoredScore } from '../places/place-weather.sql';
 import { decodePoints } from './decode-points';
 
 /** The driver decodes a row without yielding, so a large value is split into rows of this size. */

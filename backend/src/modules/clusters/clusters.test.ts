@@ -7,7 +7,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { startFileBackend } from '../../../../test/backend-fixture';
 import { insertPlace } from '../../../../test/factories/place-factory';
 import { createDatabase } from '../../infrastructure/database/database';
-import { savePlaceStatistics } from '../reviews/place-statistics.repository';
+import { updatePlaces } from '../places/place-editing.repository';
 
 const { clock, database, databaseUrl, server } = await startFileBackend();
 
@@ -126,7 +126,7 @@ test('a rating updates the filters that depend on it', async () => {
   const query = { bbox: CORSICA, zoom: 8, lesserKnown: true };
   expect(await countPlaces(query)).toBe(1);
 
-  await savePlaceStatistics(database, [
+  await updatePlaces(database, [
     { id, ratingAvg: 1, ratingCount: 1, communityScore: 1, coverPhotoId: null },
   ]);
 

@@ -13,7 +13,7 @@ import { splitSearchWords } from '@vadrouille/domain/search/normalize-search-tex
 import { getParisDate } from '@vadrouille/domain/weather/paris-days';
 
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
-import { createPlaceCriteria, listWeatherConditions } from '../places/place-conditions.repository';
+import { createPlaceCriteria, listWeatherConditions } from '../places/place-conditions.sql';
 import type { QueryRewrite } from '../places/place-page';
 import { searchPlaces } from '../places/places.service';
 import { findTownQuery } from '../places/query-correction.service';

@@ -13,13 +13,13 @@ import {
   type PhotoRow,
   selectPublicPhotos,
 } from '../photos/photos.repository';
-import type { PlaceSummaryRow } from '../places/places.repository';
+import type { PlaceSummaryRow } from '../places/places.sql';
 import {
   REVIEW_ORDER_COLUMNS,
   type ReviewRow,
   selectPublicReviews,
 } from '../reviews/reviews.repository';
-import { buildAuthorColumn } from '../votes/votes.repository';
+import { buildAuthorColumn } from '../users/users.sql';
 
 export type NewPlaceRow = PlaceSummaryRow & { author: Author | null; publishedAt: Date };
 

@@ -1,7 +1,7 @@
 import type { Database } from '../../infrastructure/database/database';
 import { deletePhotos } from '../photos/photo-deletion.service';
 import { listPhotoIds } from '../photos/photos.repository';
-import { refreshPlaceStatistics } from '../reviews/place-statistics.service';
+import { refreshPlaceStatistics } from '../places/place-statistics.service';
 import { deleteReviews } from '../reviews/reviews.repository';
 import { lockUnpublishedSubmissions } from '../submissions/submissions.repository';
 import { deleteSubmissions } from '../submissions/submissions.service';

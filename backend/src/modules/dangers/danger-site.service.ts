@@ -2,10 +2,10 @@ import type { DangerInput } from '@vadrouille/domain/dangers/danger';
 import { isReportablePosition } from '@vadrouille/domain/dangers/danger-location';
 import { DANGER_MAX_PLACE_DISTANCE_M } from '@vadrouille/domain/dangers/limits';
 
-import { InvalidInputError, NotFoundError } from '../../http/http-error';
+import { InvalidInputError } from '../../http/http-error';
 import type { Database } from '../../infrastructure/database/database';
-import { findPublishedPlace } from '../places/places.repository';
-import { locatePlace } from '../submissions/place-editing.service';
+import { locatePlace } from '../places/place-editing.service';
+import { getPublishedPlace } from '../places/places.service';
 import { getTrail } from '../trails/trails.service';
 import type { DangerRow } from './dangers.repository';
 
@@ -18,8 +18,7 @@ export async function locateDanger(
   { placeId, lon, lat, isOnRoute }: Pick<DangerInput, 'placeId' | 'lon' | 'lat' | 'isOnRoute'>,
 ): Promise<Pick<DangerRow, 'placeId' | 'isOnRoute' | 'routeCommune'>> {
   const position = { lon, lat };
-  const place = await findPublishedPlace(database, placeId);
-  if (!place) throw new NotFoundError('place', placeId);
+  const place = await getPublishedPlace(database, placeId);
   const hasTrack = place.category === 'trail' && place.trail;
   const isAtPlace =
     isReportablePosition(position, place) ||

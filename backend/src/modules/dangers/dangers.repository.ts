@@ -17,7 +17,8 @@ import {
 } from '../../infrastructure/database/creation-order';
 import type { Database } from '../../infrastructure/database/database';
 import type { Tables } from '../../infrastructure/database/tables';
-import { buildAuthorColumn } from '../votes/votes.repository';
+import { FOLLOW_REDIRECTS } from '../places/places.sql';
+import { buildAuthorColumn } from '../users/users.sql';
 import {
   buildActiveDangerCondition,
   buildAreaCondition,
@@ -188,4 +189,8 @@ export async function anonymizeDangers(
     .executeTakeFirstOrThrow();
   await transaction.deleteFrom('dangers').where('userId', '=', userId).execute();
   return Number(numUpdatedRows);
+}
+
+export async function redirectDangers(database: Database): Promise<void> {
+  await sql`UPDATE dangers ${FOLLOW_REDIRECTS}`.execute(database);
 }

@@ -13,7 +13,7 @@ import type { ServerDependencies } from '../../infrastructure/server-dependencie
 import { type DecisionDependencies, logDecision } from '../moderation/decision-log.service';
 import { publishDangerChange } from '../notifications/danger-alerts.service';
 import { withdrawNotifications } from '../notifications/inbox.service';
-import { findPublishedPlace } from '../places/places.repository';
+import { getPublishedPlace } from '../places/places.service';
 import { recordDeletion } from '../tombstones/tombstones.service';
 import type { UserRow } from '../users/users.tables';
 import { convertDangerRow, convertModeratedDangerRow, getDangerStatus } from './danger-reply';
@@ -26,6 +26,8 @@ import {
   lockDanger,
   updateDanger,
 } from './dangers.repository';
+
+export { redirectDangers } from './dangers.repository';
 
 type Dependencies = Pick<ServerDependencies, 'database' | 'clock'>;
 
@@ -46,8 +48,7 @@ export async function listPlaceDangers(
   query: PageQuery,
   viewerId?: string,
 ): Promise<Page<Danger>> {
-  const place = await findPublishedPlace(dependencies.database, placeId);
-  if (!place) throw new NotFoundError('place', placeId);
+  const place = await getPublishedPlace(dependencies.database, placeId);
   return listDangers(dependencies, { ...query, placeId: place.id }, viewerId);
 }
 

@@ -1,16 +1,8 @@
-import {
-  type BoundingBox,
-  type Coordinates,
-  RADIANS_PER_DEGREE,
-} from '@vadrouille/domain/geo/coordinates';
+import type { BoundingBox } from '@vadrouille/domain/geo/coordinates';
 import { type Selectable, sql, type SqlBool } from 'kysely';
 
-import type { GazetteerEntry } from '../../geography/geography-input';
 import type { Database } from '../../infrastructure/database/database';
 import type { ElevationBlocksTable, ElevationModelsTable } from './elevation.tables';
-
-/** Half the side, in degrees, of the box in which localities are searched. */
-const LOCALITY_SEARCH_DEGREES = 0.4;
 
 export type ElevationModel = Omit<Selectable<ElevationModelsTable>, 'filePath'>;
 export type BlockKey = Omit<ElevationBlocksTable, 'data'>;
@@ -43,18 +35,24 @@ export async function readBlockData(database: Database, key: BlockKey): Promise<
   return data;
 }
 
-export function listNearestLocalities(
+/** Replaces the model of `filePath`, if any, by one that has no blocks yet. */
+export async function replaceElevationModel(
   database: Database,
-  { lat, lon }: Coordinates,
-  rowCount: number,
-): Promise<GazetteerEntry[]> {
-  const lonScale = Math.cos(lat * RADIANS_PER_DEGREE);
-  return database
-    .selectFrom('gazetteerEntries')
-    .selectAll()
-    .where(sql`abs(lat - ${lat})`, '<', LOCALITY_SEARCH_DEGREES)
-    .where(sql`abs(lon - ${lon})`, '<', LOCALITY_SEARCH_DEGREES)
-    .orderBy(sql`(lat - ${lat}) ^ 2 + ((lon - ${lon}) * ${lonScale}) ^ 2`)
-    .limit(rowCount)
-    .execute();
+  filePath: string,
+  model: Omit<ElevationModel, 'id'>,
+): Promise<ElevationModel> {
+  await database.deleteFrom('elevationModels').where('filePath', '=', filePath).execute();
+  const { id } = await database
+    .insertInto('elevationModels')
+    .values({ ...model, filePath, levels: JSON.stringify(model.levels) })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return { ...model, id };
+}
+
+export async function insertBlocks(
+  database: Database,
+  blocks: readonly ElevationBlocksTable[],
+): Promise<void> {
+  await database.insertInto('elevationBlocks').values(blocks).execute();
 }

@@ -8,9 +8,9 @@ import type { GazetteerEntry } from '../../geography/geography-input';
 import type { Neighbor } from '../../geography/point-index';
 import { decodeTrack } from '../../geography/track-codec';
 import type { Database } from '../../infrastructure/database/database';
+import { listNearestLocalities } from '../towns/gazetteer.service';
 import { computeMaxEstimateM, isSeaBeach } from './coastal-elevation';
 import { createElevationSampler, FINE_RESOLUTION_M } from './elevation-sampler';
-import { listNearestLocalities } from './elevation.repository';
 import { listLocalityElevations } from './plausible-elevation';
 import {
   type ElevationEvidence,

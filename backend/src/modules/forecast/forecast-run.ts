@@ -26,3 +26,7 @@ export interface ForecastRun extends RunIdentity {
   cellTypes: Uint8Array;
   aggregates: DayAggregate[];
 }
+
+export interface HeldRun extends RunIdentity {
+  id: string;
+}

@@ -3,11 +3,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import { prepareStatement } from '../../infrastructure/database/prepared-statements';
 import type { ForecastGrid } from './forecast-grid';
-import type { ForecastRun, RunIdentity } from './forecast-run';
-
-export interface HeldRun extends RunIdentity {
-  id: string;
-}
+import type { ForecastRun, HeldRun, RunIdentity } from './forecast-run';
 
 function viewAsBuffer({ buffer, byteOffset, byteLength }: ArrayBufferView): Buffer {
   return Buffer.from(buffer, byteOffset, byteLength);

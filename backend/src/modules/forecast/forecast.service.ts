@@ -1,7 +1,10 @@
 import type { Database } from '../../infrastructure/database/database';
 import { FORECAST_MODELS } from './forecast-models';
-import { type HeldRun, listHeldRuns, readHeldRuns } from './forecast.repository';
+import type { HeldRun } from './forecast-run';
+import { listHeldRuns, readHeldRuns } from './forecast.repository';
 import { createHeldForecast, type HeldForecast } from './sample-forecast';
+
+export { findCheckpoint, findLastDate, listHeldRuns, replaceHeldRun } from './forecast.repository';
 
 interface CacheEntry {
   key: string;

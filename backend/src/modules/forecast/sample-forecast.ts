@@ -1,12 +1,11 @@
 import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
 import type { DailyValues } from '@vadrouille/domain/weather/weather';
 
+import { LAPSE_RATE_C_PER_M } from '../climate/evaluate-model';
 import { dequantizeValue, VALUE_OFFSET, VALUES_PER_CELL } from './forecast-grid';
 import { FORECAST_MODELS } from './forecast-models';
 import type { ForecastRun, RunIdentity } from './forecast-run';
 import { selectCells, type WeightedCell } from './select-cells';
-
-export const LAPSE_RATE_C_PER_M = 0.0065;
 
 /** Above this altitude, a run whose terrain is unknown does not cover a point. */
 const UNKNOWN_TERRAIN_MAX_ELEVATION_M = 500;

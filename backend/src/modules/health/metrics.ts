@@ -5,7 +5,7 @@ import type { ServerConfig } from '../../infrastructure/config';
 import { OperatorError } from '../../infrastructure/operator-error';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { FORECAST_MODELS } from '../forecast/forecast-models';
-import { listHeldRuns } from '../forecast/forecast.repository';
+import { listHeldRuns } from '../forecast/forecast.service';
 import { countJobs } from './health.repository';
 import { createStorageMonitor, type StorageMonitor } from './storage-monitor';
 

@@ -2,7 +2,7 @@ import escapeHtml from 'escape-html';
 
 import { getPhotoUrl } from '../../infrastructure/images/photo-files';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
-import { findPublishedPlace } from '../places/places.repository';
+import { findPublishedPlace } from '../places/places.service';
 
 /** The keys are Open Graph properties, whose URLs must be absolute. */
 type LinkPreview = { title: string; description: string; url?: string; image?: string };

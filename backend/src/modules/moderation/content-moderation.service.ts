@@ -3,8 +3,8 @@ import type { VoteTarget } from '@vadrouille/domain/votes/vote';
 
 import { ConflictError, InvalidInputError, NotFoundError } from '../../http/http-error';
 import type { Database } from '../../infrastructure/database/database';
-import { findPublishedPlace } from '../places/places.repository';
-import { refreshPlaceStatistics } from '../reviews/place-statistics.service';
+import { refreshPlaceStatistics } from '../places/place-statistics.service';
+import { findPublishedPlace } from '../places/places.service';
 import { hideContent, restoreContent } from '../votes/visibility.service';
 import { lockVoteTarget, type VoteTargetRow } from '../votes/votes.repository';
 import { movePhoto, replaceText, type TextTarget } from './content-moderation.repository';

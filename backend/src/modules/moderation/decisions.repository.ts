@@ -6,7 +6,7 @@ import {
   type CreationRange,
 } from '../../infrastructure/database/creation-order';
 import type { Database } from '../../infrastructure/database/database';
-import { buildAuthorColumn } from '../votes/votes.repository';
+import { buildAuthorColumn } from '../users/users.sql';
 import type { ModerationDecisionsTable } from './moderation.tables';
 
 export type DecisionRow = Selectable<ModerationDecisionsTable> &

@@ -7,7 +7,8 @@ import {
 } from '../../infrastructure/database/creation-order';
 import type { Database } from '../../infrastructure/database/database';
 import type { Tables } from '../../infrastructure/database/tables';
-import { buildAuthorColumn } from '../votes/votes.repository';
+import { FOLLOW_REDIRECTS } from '../places/places.sql';
+import { buildAuthorColumn } from '../users/users.sql';
 import type { ListingReportsTable } from './moderation.tables';
 
 export type ListingReportRow = Selectable<ListingReportsTable> &
@@ -63,4 +64,8 @@ export async function closeReport(
     .where('status', '=', 'open')
     .executeTakeFirstOrThrow();
   return numUpdatedRows > 0;
+}
+
+export async function redirectListingReports(database: Database): Promise<void> {
+  await sql`UPDATE listing_reports ${FOLLOW_REDIRECTS}`.execute(database);
 }

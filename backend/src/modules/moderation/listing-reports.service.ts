@@ -10,7 +10,7 @@ import { assertOwnClientId } from '../../http/client-id';
 import { NotFoundError } from '../../http/http-error';
 import type { Database } from '../../infrastructure/database/database';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
-import { findPublishedPlace } from '../places/places.repository';
+import { getPublishedPlace } from '../places/places.service';
 import { type DecisionOutcome, StaleDecisionError } from './decision-outcome';
 import {
   closeReport,
@@ -18,6 +18,8 @@ import {
   insertReport,
   type ListingReportRow,
 } from './listing-reports.repository';
+
+export { redirectListingReports } from './listing-reports.repository';
 
 export function convertReportRow(row: ListingReportRow): ListingReport {
   return { ...row, createdAt: row.createdAt.toISOString() };
@@ -31,8 +33,7 @@ export async function createListingReport(
 ): Promise<ListingReport> {
   let row = await findReport(database, id);
   if (!row) {
-    const place = await findPublishedPlace(database, placeId);
-    if (!place) throw new NotFoundError('place', placeId);
+    const place = await getPublishedPlace(database, placeId);
     const createdAt = clock.getNow();
     await insertReport(database, { ...input, id, userId, placeId: place.id, createdAt });
     row = await findReport(database, id);

@@ -1,7 +1,6 @@
 import { type Selectable, sql } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/database';
-import type { PlaceOverrides } from '../catalogue/catalogue.tables';
 import type { PlacesTable } from '../places/places.tables';
 
 export interface ModeratedPlace extends Selectable<PlacesTable> {
@@ -26,15 +25,4 @@ export function lockModeratedPlace(
     .where('places.id', '=', id)
     .forNoKeyUpdate('places')
     .executeTakeFirst();
-}
-
-export async function addPlaceOverrides(
-  database: Database,
-  placeId: string,
-  overrides: PlaceOverrides,
-): Promise<void> {
-  await sql`
-    UPDATE imported_places SET overrides = coalesce(overrides, '{}') || ${JSON.stringify(overrides)}
-    WHERE place_id = ${placeId}
-  `.execute(database);
 }

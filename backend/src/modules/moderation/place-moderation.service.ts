@@ -1,20 +1,13 @@
-import type { Decision, DecisionInput } from '@vadrouille/domain/moderation/decision';
+import type { DecisionInput } from '@vadrouille/domain/moderation/decision';
 import type { PlaceEdit } from '@vadrouille/domain/moderation/edits';
 
 import { ConflictError, NotFoundError } from '../../http/http-error';
 import type { Database } from '../../infrastructure/database/database';
-import { OVERRIDE_COLUMN_GROUPS } from '../catalogue/catalogue.tables';
+import { editPlace, replacePlaceStatus } from '../places/place-editing.service';
 import { recordApproval, recordRemoval } from '../removals/removals.service';
-import { updatePlace } from '../submissions/place-editing.repository';
-import { editPlace } from '../submissions/place-editing.service';
-import { listSubmissionPhotos } from '../submissions/submission-photos.repository';
-import { publishSubmission } from '../submissions/submissions.repository';
+import { listSubmissionPhotos, publishSubmission } from '../submissions/submissions.service';
 import { type DecisionOutcome, StaleDecisionError } from './decision-outcome';
-import {
-  addPlaceOverrides,
-  lockModeratedPlace,
-  type ModeratedPlace,
-} from './place-moderation.repository';
+import { lockModeratedPlace, type ModeratedPlace } from './place-moderation.repository';
 
 async function lockExistingPlace(transaction: Database, id: string): Promise<ModeratedPlace> {
   const place = await lockModeratedPlace(transaction, id);
@@ -44,10 +37,9 @@ export async function decidePlace(
     await publishSubmission(transaction, id, now);
   } else if (input.action === 'restore' && status === 'rejected') {
     await assertRestorable(transaction, place);
-    await updatePlace(transaction, id, { status: 'pending' });
-    await publishSubmission(transaction, id, now);
+    await publishSubmission(transaction, id, now, status);
   } else if (input.action === 'reject' && status !== 'rejected') {
-    await updatePlace(transaction, id, { status: 'rejected' });
+    await replacePlaceStatus(transaction, id, status, 'rejected');
   } else {
     throw new StaleDecisionError(input);
   }
@@ -57,24 +49,11 @@ export async function decidePlace(
   return { authorId, placeId: id, isApproval };
 }
 
-/** Edits a place. The changed columns of a catalogue place override those of later imports. */
 export async function applyPlaceEdit(
   transaction: Database,
   placeId: string,
-  { descriptionEn, ...fields }: Omit<PlaceEdit, 'reason'>,
+  fields: Omit<PlaceEdit, 'reason'>,
 ): Promise<DecisionOutcome> {
-  const original = await lockExistingPlace(transaction, placeId);
-  await editPlace(transaction, placeId, fields);
-  if (descriptionEn !== undefined) {
-    await updatePlace(transaction, placeId, { descriptionEn: descriptionEn || null });
-  }
-  const edited = await lockExistingPlace(transaction, placeId);
-
-  const changedColumns = OVERRIDE_COLUMN_GROUPS.filter((group) =>
-    group.some((column) => edited[column] !== original[column]),
-  ).flat();
-  const pickChangedColumns = (place: ModeratedPlace): Decision['previousValues'] =>
-    Object.fromEntries(changedColumns.map((column) => [column, place[column]]));
-  await addPlaceOverrides(transaction, placeId, pickChangedColumns(edited));
-  return { authorId: original.authorId, placeId, previousValues: pickChangedColumns(original) };
+  const { authorId } = await lockExistingPlace(transaction, placeId);
+  return { authorId, placeId, previousValues: await editPlace(transaction, placeId, fields) };
 }

@@ -7,7 +7,7 @@ import {
 } from '../../infrastructure/database/creation-order';
 import type { Database } from '../../infrastructure/database/database';
 import type { Tables } from '../../infrastructure/database/tables';
-import { buildAuthorColumn } from '../votes/votes.repository';
+import { buildAuthorColumn } from '../users/users.sql';
 import type { UserReportsTable } from './moderation.tables';
 
 export type UserReportRow = Selectable<UserReportsTable> &

@@ -11,7 +11,7 @@ import type { Clock } from '../../infrastructure/clock';
 import { runTransaction } from '../../infrastructure/database/transaction';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { readDangerIndex } from '../dangers/dangers.service';
-import { listHeldRuns } from '../forecast/forecast.repository';
+import { listHeldRuns } from '../forecast/forecast.service';
 import { deleteDiscardedParts, deleteOrphanedParts } from './archive-files.service';
 import { updateParts } from './archive-parts.repository';
 import {

@@ -2,11 +2,11 @@ import { type PlaceEntry, placeEntrySchema } from '@vadrouille/domain/offline/ar
 
 import { getPhotoKey } from '../../infrastructure/images/photo-files';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
-import { getPlaceClimate } from '../climate/climate.service';
 import { findPublicPhoto } from '../photos/photos.repository';
 import { convertPhotoRow } from '../photos/photos.service';
 import { getPlace } from '../places/places.service';
 import { getHighestPointWeather, getTrail, listTrailPlaces } from '../trails/trails.service';
+import { getPlaceClimate } from '../weather/climate.service';
 import { getPlaceWeather } from '../weather/weather.service';
 import type { RegionPlaceRow } from './region-places.repository';
 

@@ -2,10 +2,10 @@ import type { BoundingBox } from '@vadrouille/domain/geo/coordinates';
 import { sql } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/database';
-import { buildPlaceCondition } from '../places/place-conditions.repository';
-import type { PlaceRow } from '../places/places.repository';
-import { IS_LESSER_KNOWN } from '../places/planning-conditions.repository';
-import { SUITS_CHILDREN } from '../trails/trail-conditions.repository';
+import { buildPlaceCondition } from '../places/place-conditions.sql';
+import type { PlaceRow } from '../places/places.sql';
+import { IS_LESSER_KNOWN } from '../places/planning-conditions.sql';
+import { SUITS_CHILDREN } from '../places/trail-conditions.sql';
 import type { ArchivedIds } from './offline.tables';
 
 export interface RegionPlaceRow extends Pick<

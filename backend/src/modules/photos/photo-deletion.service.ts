@@ -10,8 +10,8 @@ import { defineJob } from '../../infrastructure/jobs/job';
 import { enqueueJob } from '../../infrastructure/jobs/jobs.repository';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { recordChallengeResults } from '../challenges/challenge-results.service';
-import { refreshPlaceStatistics } from '../reviews/place-statistics.service';
-import { isPlacePending } from '../submissions/submissions.repository';
+import { refreshPlaceStatistics } from '../places/place-statistics.service';
+import { findPlaceStatus } from '../places/places.service';
 import { recordDeletion } from '../tombstones/tombstones.service';
 import { lockOwnContent } from '../votes/visibility.service';
 import { deletePhotoRows, findUpload, lockUnattachedPhotos } from './photos.repository';
@@ -51,7 +51,7 @@ export async function deleteOwnPhoto(
   return runTransaction(database, async (transaction) => {
     const target = { targetType: 'photo', targetId: photoId } as const;
     const { placeId } = await lockOwnContent(transaction, target, userId);
-    if (placeId && (await isPlacePending(transaction, placeId))) {
+    if (placeId && (await findPlaceStatus(transaction, placeId)) === 'pending') {
       throw new ConflictError(
         'submission_pending',
         `photo (${photoId}) belongs to a pending submission (${placeId})`,

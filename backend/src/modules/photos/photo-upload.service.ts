@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { PhotoFields, UploadedPhoto } from '@vadrouille/domain/photos/photo';
 
 import { assertOwnClientId } from '../../http/client-id';
-import { ConflictError, NotFoundError } from '../../http/http-error';
+import { ConflictError } from '../../http/http-error';
 import type { Database } from '../../infrastructure/database/database';
 import { runTransaction } from '../../infrastructure/database/transaction';
 import { computePerceptualHash } from '../../infrastructure/images/image-analysis';
@@ -14,8 +14,8 @@ import {
 } from '../../infrastructure/images/photo-files';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { lockOpenChallenge } from '../challenges/challenge-schedule.service';
-import { findPublishedPlace } from '../places/places.repository';
-import { refreshPlaceStatistics } from '../reviews/place-statistics.service';
+import { refreshPlaceStatistics } from '../places/place-statistics.service';
+import { getPublishedPlace } from '../places/places.service';
 import { checkContent, type CheckDependencies } from '../submissions/check/check-content';
 import { assertNotDeleted } from '../tombstones/tombstones.service';
 import {
@@ -44,8 +44,7 @@ async function saveUpload(
 ): Promise<void> {
   const { database, objectStorage, clock } = dependencies;
   const createdAt = clock.getNow();
-  const place = placeId ? await findPublishedPlace(database, placeId) : undefined;
-  if (placeId && !place) throw new NotFoundError('place', placeId);
+  const place = placeId ? await getPublishedPlace(database, placeId) : undefined;
 
   const photo = await encodeUpload(file);
   const { width, height, thumbnail } = photo;

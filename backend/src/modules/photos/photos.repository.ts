@@ -14,6 +14,7 @@ import type { Database } from '../../infrastructure/database/database';
 import type { Tables } from '../../infrastructure/database/tables';
 import { buildUnblockedCondition } from '../blocks/blocks.repository';
 import { buildActiveDangerCondition } from '../dangers/danger-conditions.repository';
+import { FOLLOW_REDIRECTS } from '../places/places.sql';
 import { buildContributionColumns, type ContributionColumns } from '../votes/votes.repository';
 import type { PhotosTable } from './photos.tables';
 
@@ -158,4 +159,8 @@ export async function listPhotoIds(database: Database, userId: string): Promise<
     .where('userId', '=', userId)
     .execute();
   return rows.map(({ id }) => id);
+}
+
+export async function redirectPhotos(database: Database): Promise<void> {
+  await sql`UPDATE photos ${FOLLOW_REDIRECTS}`.execute(database);
 }

@@ -14,7 +14,7 @@ import {
   type SigningDependencies,
 } from '../../infrastructure/images/photo-signature';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
-import { isPlacePublished } from '../places/place-visibility.repository';
+import { assertPlacePublished } from '../places/places.service';
 import {
   findUpload,
   isPhotoPublic,
@@ -23,6 +23,8 @@ import {
   type PhotoRow,
   type UploadRow,
 } from './photos.repository';
+
+export { redirectPhotos } from './photos.repository';
 
 type Dependencies = SigningDependencies & Pick<ServerDependencies, 'database' | 'objectStorage'>;
 
@@ -72,7 +74,7 @@ export async function listPlacePhotos(
   viewerId?: string,
 ): Promise<Page<Photo>> {
   const { database } = dependencies;
-  if (!(await isPlacePublished(database, placeId))) throw new NotFoundError('place', placeId);
+  await assertPlacePublished(database, placeId);
   const rows = await listPhotosOfPlace(database, placeId, getCreationRange(query), viewerId);
   return createPhotoPage(dependencies, rows, query);
 }

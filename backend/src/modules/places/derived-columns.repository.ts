@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import type { PlaceSite } from '../elevation/elevation.service';
 import type { PlaceElevation } from '../elevation/select-place-elevation';
-import type { PlaceRow } from './places.repository';
+import type { PlaceRow } from './places.sql';
 
 type MarketRow = Pick<
   PlaceRow,
@@ -37,10 +37,22 @@ export function listCoastDependentSites(
     .execute();
 }
 
-export async function saveDerivedColumns(
+/** Neighbouring places are consecutive, so that a batch reads few elevation blocks. */
+export async function listCommunityPlaceIds(database: Database): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    SELECT id FROM places WHERE source = 'community' ORDER BY ST_GeoHash(location)
+  `.execute(database);
+  return rows.map(({ id }) => id);
+}
+
+export function listPlaceSites(
   database: Database,
-  placeId: string,
-  columns: PlaceElevation | Pick<PlaceRow, 'marketWeekdays' | 'marketSchedule'>,
-): Promise<void> {
-  await database.updateTable('places').set(columns).where('id', '=', placeId).execute();
+  placeIds: readonly string[],
+): Promise<(PlaceSite & { id: string })[]> {
+  return database
+    .selectFrom('places')
+    .leftJoin('trails', 'placeId', 'id')
+    .select(['id', 'lat', 'lon', 'category', 'trackData'])
+    .where('id', 'in', placeIds)
+    .execute();
 }

@@ -1,13 +1,17 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import type { Geography } from '../../geography/create-geography';
 import type { Database } from '../../infrastructure/database/database';
-import { findCoastalCorrection } from '../elevation/elevation.service';
+import { findCoastalCorrection, resolvePlaceElevations } from '../elevation/elevation.service';
 import {
   listCoastDependentSites,
+  listCommunityPlaceIds,
   listMarketRows,
-  saveDerivedColumns,
+  listPlaceSites,
 } from './derived-columns.repository';
 import { deriveMarketSchedule, listMarketWeekdays } from './market-schedule';
+import { writePlaceBatches } from './place-batches.service';
+import { updatePlace, updatePlaces } from './place-editing.repository';
 
 /** Recomputes the market days of `placeIds`, or of every place. Call it after a change of name. */
 export async function refreshMarketSchedules(
@@ -20,7 +24,7 @@ export async function refreshMarketSchedules(
       marketSchedule: deriveMarketSchedule(row),
     };
     if (isDeepStrictEqual(row, { ...row, ...columns })) continue;
-    await saveDerivedColumns(database, row.id, columns);
+    await updatePlace(database, row.id, columns);
   }
 }
 
@@ -28,6 +32,21 @@ export async function refreshMarketSchedules(
 export async function refreshCoastalElevations(database: Database): Promise<void> {
   for (const site of await listCoastDependentSites(database)) {
     const elevation = await findCoastalCorrection(database, site);
-    if (elevation) await saveDerivedColumns(database, site.id, elevation);
+    if (elevation) await updatePlace(database, site.id, elevation);
   }
+}
+
+/** Applies newly imported models and towns to the places that users submitted. */
+export async function updateCommunityElevations(
+  database: Database,
+  { communes }: Geography,
+): Promise<void> {
+  const placeIds = await listCommunityPlaceIds(database);
+  await writePlaceBatches(database, placeIds, async (transaction, batchIds) => {
+    const storedSites = await listPlaceSites(transaction, batchIds);
+    const sites = storedSites.map((site) => ({ ...site, elevationM: null }));
+    const elevations = await resolvePlaceElevations(transaction, sites, communes.findLocalities);
+    const rows = sites.map(({ id }, index) => ({ id, ...elevations[index] }));
+    await updatePlaces(transaction, rows);
+  });
 }

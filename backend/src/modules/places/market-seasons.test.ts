@@ -3,8 +3,8 @@ import { listDates } from '@vadrouille/domain/weather/paris-days';
 import { beforeEach, expect, it } from 'vitest';
 
 import { createPlaceFiles, startImportFixture } from '../../../../test/import-fixture';
-import { editPlace } from '../submissions/place-editing.service';
-import { buildMarketDayCondition } from './planning-conditions.repository';
+import { editPlace } from './place-editing.service';
+import { buildMarketDayCondition } from './planning-conditions.sql';
 
 const { database, importFiles, getJson } = await startImportFixture();
 

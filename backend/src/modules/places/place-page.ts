@@ -9,8 +9,9 @@ import { z } from 'zod';
 
 import { createPage, decodeCursor } from '../../http/pagination';
 import { getPhotoUrl } from '../../infrastructure/images/photo-files';
-import { decodeDay, decodeFavorableDays, decodeWeatherSummary } from '../weather/day-code';
-import type { PlaceRange, PlaceSummaryRow, SortedPlaceRow } from './places.repository';
+import { decodeDay, decodeFavorableDays, decodeWeatherSummary } from './day-code';
+import type { PlaceRange } from './places.repository';
+import type { PlaceSummaryRow, SortedPlaceRow } from './places.sql';
 
 /** Above any score or distance in metres, and within PostgreSQL's `integer`. */
 const SORT_KEY_MAX = 1e9;

@@ -14,7 +14,7 @@ import {
   hasNonTextCriterion,
   type PlaceCriteria,
   type TextCriteria,
-} from './place-conditions.repository';
+} from './place-conditions.sql';
 import {
   BAND_MIN_POPULARITIES,
   buildRelevanceQueries,
@@ -23,7 +23,8 @@ import {
   type RelevanceQueries,
 } from './place-relevance';
 import { executeSelection } from './place-search.repository';
-import { type PlaceRange, type SortedPlaceRow, SUMMARY_COLUMNS } from './places.repository';
+import type { PlaceRange } from './places.repository';
+import { type SortedPlaceRow, SUMMARY_COLUMNS } from './places.sql';
 
 export const IS_PROMINENT = sql<SqlBool>`popularity >= ${sql.lit(PROMINENT_PLACE_MIN_POPULARITY)}`;
 

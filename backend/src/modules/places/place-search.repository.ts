@@ -3,7 +3,6 @@ import { type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/database';
 import { prepareStatement } from '../../infrastructure/database/prepared-statements';
-import { selectWithWeather } from '../weather/weather-search.repository';
 import {
   buildDistanceM,
   buildPlaceCondition,
@@ -12,13 +11,10 @@ import {
   hasNonTextCriterion,
   hasOnlyCategories,
   type PlaceCriteria,
-} from './place-conditions.repository';
-import {
-  type PlaceRange,
-  selectRankedPlaces,
-  type SortedPlaceRow,
-  SUMMARY_COLUMNS,
-} from './places.repository';
+} from './place-conditions.sql';
+import { selectWithWeather } from './place-weather.sql';
+import type { PlaceRange } from './places.repository';
+import { selectRankedPlaces, type SortedPlaceRow, SUMMARY_COLUMNS } from './places.sql';
 
 /** A shorter prefix matches places of every category and area. */
 const CORRELATED_TEXT_MIN_LENGTH = 3;

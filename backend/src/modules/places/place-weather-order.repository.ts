@@ -1,20 +1,11 @@
 import { PAGE_LIMIT_DEFAULT } from '@vadrouille/domain/http/pagination';
 import type { PlaceSort } from '@vadrouille/domain/places/place-query';
-import { SCORED_DAY_COUNT } from '@vadrouille/domain/weather/favorable-weather';
 import { listDayOptions, resolveDayOption } from '@vadrouille/domain/weather/day-options';
+import { SCORED_DAY_COUNT } from '@vadrouille/domain/weather/favorable-weather';
 import { type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/database';
 import { selectTopRows } from '../../infrastructure/search/ranked-matches.repository';
-import {
-  buildComfortGapC,
-  buildFavorableCodeCondition,
-  buildScoreCondition,
-  buildStoredScore,
-  buildWeatherSemiJoin,
-  WEATHER_AS_PLACES,
-  WEATHER_SCORES,
-} from '../weather/weather-search.repository';
 import {
   buildCategoryCondition,
   buildPlaceCondition,
@@ -24,15 +15,20 @@ import {
   listWeatherConditions,
   type PlaceCriteria,
   type Vicinity,
-} from './place-conditions.repository';
+} from './place-conditions.sql';
 import { executeSelection, hasCorrelatedCriteria, hasStablePlan } from './place-search.repository';
 import {
-  type PlaceRange,
-  selectRankedPlaces,
-  type SortedPlaceRow,
-  SUMMARY_COLUMNS,
-} from './places.repository';
-import { buildMarketDayCondition } from './planning-conditions.repository';
+  buildComfortGapC,
+  buildFavorableCodeCondition,
+  buildScoreCondition,
+  buildStoredScore,
+  buildWeatherSemiJoin,
+  WEATHER_AS_PLACES,
+  WEATHER_SCORES,
+} from './place-weather.sql';
+import type { PlaceRange } from './places.repository';
+import { selectRankedPlaces, type SortedPlaceRow, SUMMARY_COLUMNS } from './places.sql';
+import { buildMarketDayCondition } from './planning-conditions.sql';
 
 /** A row's sort key is `score * SCORE_WEIGHT + popularity`. */
 const SCORE_WEIGHT = 1_000_000;

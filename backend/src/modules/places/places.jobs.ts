@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { defineJob } from '../../infrastructure/jobs/job';
-import { refreshAllPlaceWeather } from '../weather/place-weather.service';
 import { refreshCoastalElevations, refreshMarketSchedules } from './derived-columns.service';
+import { isPlaceWeatherStale, refreshAllPlaceWeather } from './place-weather.service';
 
 /** A migration queues it when a release changes the rules of a stored column. */
 export const refreshDerivedColumnsJob = defineJob({
@@ -12,5 +12,16 @@ export const refreshDerivedColumnsJob = defineJob({
     await refreshMarketSchedules(database);
     await refreshCoastalElevations(database);
     await refreshAllPlaceWeather(database);
+  },
+});
+
+/** Updates the search data after an interrupted import, or a release with other weather rules. */
+export const refreshStaleWeatherJob = defineJob({
+  name: 'refresh_stale_weather',
+  payloadSchema: z.unknown(),
+  cron: '*/10 * * * *',
+  maxAttempts: 1,
+  async run({ database }): Promise<void> {
+    if (await isPlaceWeatherStale(database)) await refreshAllPlaceWeather(database);
   },
 });

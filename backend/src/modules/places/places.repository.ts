@@ -1,42 +1,19 @@
+import type { Author } from '@vadrouille/domain/contributions/author';
 import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
+import type { PlaceStatus } from '@vadrouille/domain/places/place';
 import { NEARBY_DISTANCE_PENALTY, NEARBY_RADIUS_KM } from '@vadrouille/domain/places/ranking';
-import { type Expression, type RawBuilder, type Selectable, sql, type SqlBool } from 'kysely';
+import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/database';
 import { prepareStatement } from '../../infrastructure/database/prepared-statements';
-import { selectWithWeather, type WeatherCodesColumn } from '../weather/weather-search.repository';
-import { buildDistanceM, buildPlaceCondition } from './place-conditions.repository';
+import { buildAuthorColumn } from '../users/users.sql';
+import { buildDistanceM, buildPlaceCondition } from './place-conditions.sql';
 import { POPULAR_PLACE_MIN_POPULARITY } from './place-relevance';
-import type { PlacesTable } from './places.tables';
+import { selectWithWeather } from './place-weather.sql';
+import { type PlaceRow, type SortedPlaceRow, SUMMARY_COLUMNS } from './places.sql';
 
 /** Nearby places are chosen among this many nearest places, and as many nearest popular ones. */
 const NEARBY_CANDIDATE_COUNT = 50;
-
-export type PlaceRow = Omit<
-  Selectable<PlacesTable>,
-  'departmentCode' | 'notability' | 'communityScore' | 'searchVector'
->;
-
-export type PlaceSummaryRow = Pick<
-  PlaceRow,
-  | 'id'
-  | 'name'
-  | 'category'
-  | 'lat'
-  | 'lon'
-  | 'commune'
-  | 'department'
-  | 'ratingAvg'
-  | 'ratingCount'
-  | 'popularity'
-  | 'coverPhotoId'
-  | 'trail'
-  | 'marketWeekdays'
-  | 'marketSchedule'
-> &
-  WeatherCodesColumn;
-
-export type SortedPlaceRow = PlaceSummaryRow & { sortKey: number };
 
 /** A slice of a sorted list of places. */
 export interface PlaceRange {
@@ -51,30 +28,8 @@ export interface PlaceRange {
   typicalMonth?: number;
 }
 
-/** The columns of `PlaceSummaryRow`. */
-export const SUMMARY_COLUMNS = sql`
-  id, name, category, lat, lon, commune, department, rating_avg, rating_count, popularity,
-  cover_photo_id, trail, market_weekdays, market_schedule`;
-
 /** The bound is a literal, since a partial index cannot match a parameter. */
 export const IS_POPULAR = sql<SqlBool>`popularity >= ${sql.lit(POPULAR_PLACE_MIN_POPULARITY)}`;
-
-/**
- * Selects the first places of `ranking`, a sorted selection of `id` and `sort_key`, that meet
- * `condition`. A row of `places` is read only while fewer than `rowCount` are found.
- */
-export function selectRankedPlaces(
-  ranking: Expression<unknown>,
-  rowCount: number,
-  condition: Expression<SqlBool> = sql`TRUE`,
-): RawBuilder<SortedPlaceRow> {
-  // OFFSET 0 forces a nested loop, which keeps the order.
-  return sql`
-    SELECT place.*, sort_key FROM (${ranking}) AS ranking, LATERAL (
-      SELECT ${SUMMARY_COLUMNS} FROM places WHERE id = ranking.id AND ${condition} OFFSET 0
-    ) AS place
-    LIMIT ${rowCount}`;
-}
 
 /** Finds the published place with `id`, or the one that an import merged it into. */
 export async function findPublishedPlace(
@@ -115,4 +70,23 @@ export async function listPlacesAround(
     WHERE ${after ? sql`(sort_key, id) < (${after[0]}, ${after[1]})` : sql`TRUE`}
     ORDER BY sort_key DESC, id DESC LIMIT ${rowCount}`;
   return (await prepareStatement(selectWithWeather(selection, today)).execute(database)).rows;
+}
+
+export async function findPlaceStatus(
+  database: Database,
+  id: string,
+): Promise<PlaceStatus | undefined> {
+  const selection = database.selectFrom('places').select('status').where('id', '=', id);
+  return (await selection.executeTakeFirst())?.status;
+}
+
+export function findSubmitter(
+  database: Database,
+  placeId: string,
+): Promise<{ userId: string | null; author: Author | null } | undefined> {
+  return database
+    .selectFrom('submissions')
+    .select(['userId', buildAuthorColumn('submissions.userId')])
+    .where('placeId', '=', placeId)
+    .executeTakeFirst();
 }

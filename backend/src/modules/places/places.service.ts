@@ -7,8 +7,7 @@ import { addDays, getParisDate } from '@vadrouille/domain/weather/paris-days';
 import { NotFoundError } from '../../http/http-error';
 import type { Database } from '../../infrastructure/database/database';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
-import { findSubmissionRow } from '../submissions/submissions.repository';
-import { createPlaceCriteria, type PlaceCriteria } from './place-conditions.repository';
+import { createPlaceCriteria, type PlaceCriteria } from './place-conditions.sql';
 import {
   convertSummaryRow,
   createPlacePage,
@@ -27,17 +26,21 @@ import {
   listVicinityByWeather,
 } from './place-weather-order.repository';
 import {
+  findPlaceStatus,
   findPublishedPlace,
+  findSubmitter,
   listPlacesAround,
   type PlaceRange,
-  type SortedPlaceRow,
 } from './places.repository';
+import type { PlaceRow, SortedPlaceRow } from './places.sql';
 import {
   findCorrection,
   findNamedPlace,
   findSuggestedName,
   findTownQuery,
 } from './query-correction.service';
+
+export { findPlaceStatus, findPublishedPlace } from './places.repository';
 
 type Dependencies = Pick<ServerDependencies, 'database' | 'clock'>;
 
@@ -117,14 +120,23 @@ export async function searchPlaces(
   );
 }
 
+/** Follows the redirect of a merged place. */
+export async function getPublishedPlace(database: Database, id: string): Promise<PlaceRow> {
+  const row = await findPublishedPlace(database, id);
+  if (!row) throw new NotFoundError('place', id);
+  return row;
+}
+
+export async function assertPlacePublished(database: Database, id: string): Promise<void> {
+  if ((await findPlaceStatus(database, id)) !== 'published') throw new NotFoundError('place', id);
+}
+
 export async function getPlace(
   { database }: Pick<Dependencies, 'database'>,
   placeId: string,
 ): Promise<Place> {
-  const row = await findPublishedPlace(database, placeId);
-  if (!row) throw new NotFoundError('place', placeId);
-  const submission =
-    row.source === 'community' ? await findSubmissionRow(database, { id: row.id }) : undefined;
+  const row = await getPublishedPlace(database, placeId);
+  const submission = row.source === 'community' ? await findSubmitter(database, row.id) : undefined;
   const summary = convertSummaryRow(row);
   return {
     ...row,

@@ -3,7 +3,7 @@ import type { MarketSchedule } from '@vadrouille/domain/places/market-schedule';
 import type { Place, PlaceCredit, PlaceStatus } from '@vadrouille/domain/places/place';
 import type { PracticalInfo } from '@vadrouille/domain/places/practical-info';
 import type { TrailSummary } from '@vadrouille/domain/trails/trail-summary';
-import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
+import type { Generated, GeneratedAlways, JSONColumnType, Selectable } from 'kysely';
 
 export interface PlacesTable {
   id: string;
@@ -44,8 +44,72 @@ export interface PlacesTable {
   createdAt: Generated<Date>;
 }
 
+/** The columns that a moderator's edit can change. Those of one group are overridden together. */
+export const OVERRIDE_COLUMN_GROUPS = [
+  ['name'],
+  ['category'],
+  ['descriptionFr'],
+  ['descriptionEn'],
+  [
+    'lat',
+    'lon',
+    'commune',
+    'departmentCode',
+    'department',
+    'region',
+    'elevationM',
+    'isElevationEstimated',
+  ],
+] as const;
+export type PlaceOverrides = Partial<
+  Pick<Selectable<PlacesTable>, (typeof OVERRIDE_COLUMN_GROUPS)[number][number]>
+>;
+
+interface ImportedPlacesTable {
+  placeId: string;
+  /** Best source first. */
+  sourceIds: string[];
+  /** Hash of the imported columns. The place is rewritten only when it changes. */
+  contentHash: string;
+  /** Identifies the source record whose track the place has. */
+  trackHash: string | null;
+  /** Set while an import keeps the place unpublished, because it was merged or filtered out. */
+  statusBeforeWithdrawal: PlaceStatus | null;
+  /** Values set by moderators, which replace the imported ones. */
+  overrides: PlaceOverrides | null;
+}
+
+/** Maps the id of a merged place to the place that absorbed it. Redirects never chain. */
+interface PlaceRedirectsTable {
+  oldPlaceId: string;
+  placeId: string;
+}
+
+/** What a search needs of a place's weather. Derived data, which `refreshPlaceWeather` writes. */
+export interface PlaceWeatherTable {
+  placeId: string;
+  /** Copies of columns of `places`, maintained by a trigger. */
+  placePopularity: number;
+  placeCategory: PlaceCategory;
+  placeLat: number;
+  placeLon: number;
+  /** The epoch days of the first and last of `datedCodes`. Other dates use the typical columns. */
+  firstDay: number;
+  lastDay: number;
+  /** Index keys: see search-keys.ts. */
+  datedKeys: number[];
+  typicalKeys: number[];
+  suitableMonths: number[];
+  /** One day code per date, and one per month: see day-code.ts. */
+  datedCodes: number[];
+  typicalCodes: number[];
+}
+
 declare module '../../infrastructure/database/tables' {
   interface Tables {
+    importedPlaces: ImportedPlacesTable;
+    placeRedirects: PlaceRedirectsTable;
+    placeWeather: PlaceWeatherTable;
     places: PlacesTable;
   }
 }

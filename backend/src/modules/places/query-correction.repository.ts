@@ -7,7 +7,7 @@ import {
   buildPlaceCondition,
   hasNonTextCriterion,
   type PlaceCriteria,
-} from './place-conditions.repository';
+} from './place-conditions.sql';
 import {
   buildRelevanceQueries,
   MAX_INEXACT_BONUS,
@@ -23,7 +23,8 @@ import {
   selectUnlessBroad,
 } from './place-relevance.repository';
 import { executeSelection } from './place-search.repository';
-import { IS_POPULAR, type PlaceRange, type SortedPlaceRow } from './places.repository';
+import { IS_POPULAR, type PlaceRange } from './places.repository';
+import type { SortedPlaceRow } from './places.sql';
 
 /** True if one of `names`, which must not be empty, is the whole name of a popular place. */
 export async function hasPopularName(

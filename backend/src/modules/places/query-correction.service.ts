@@ -10,16 +10,13 @@ import { isCorrectableWord, listEditVariants } from '@vadrouille/domain/search/t
 
 import type { Database } from '../../infrastructure/database/database';
 import { buildNameLexeme } from '../../infrastructure/search/search-vector';
-import { listMatchingTowns } from '../towns/towns.repository';
-import {
-  hasNonTextCriterion,
-  type PlaceCriteria,
-  type TextCriteria,
-} from './place-conditions.repository';
+import { findBestTown } from '../towns/towns.service';
+import { hasNonTextCriterion, type PlaceCriteria, type TextCriteria } from './place-conditions.sql';
 import type { QueryRewrite } from './place-page';
 import { isPopularPlace } from './place-relevance';
 import { listPlacesByRelevance } from './place-relevance.repository';
-import type { PlaceRange, SortedPlaceRow } from './places.repository';
+import type { PlaceRange } from './places.repository';
+import type { SortedPlaceRow } from './places.sql';
 import { type Correction, findBestCorrection, hasPopularName } from './query-correction.repository';
 import { filterIndexedPrefixes, listSimilarWords } from './search-index.repository';
 
@@ -91,7 +88,7 @@ export async function findTownQuery(
   const { categoryWords, otherWords } = separateCategoryWords(words);
   const terms = stemWords(otherWords);
   if (categoryWords.length === 0 || terms.length === 0) return undefined;
-  const [town] = await listMatchingTowns(database, { words: otherWords, rowCount: 1 });
+  const town = await findBestTown(database, otherWords);
   if (!town) return undefined;
   const { name, lon, lat } = town;
   const townTerms = extractSearchTerms(name);

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { startFileBackend } from '../../../../test/backend-fixture';
 import { insertPlace } from '../../../../test/factories/place-factory';
 import { getAllItems, getNames, getPage } from '../../../../test/list-requests';
-import { replaceTowns } from '../../importers/gazetteer/gazetteer.repository';
+import { replaceTowns } from '../towns/towns.repository';
 import { indexPlaces } from './search-index.repository';
 
 const { database, server } = await startFileBackend();

@@ -9,18 +9,15 @@ import {
   buildUnindexedDistanceM,
   buildVicinityCondition,
   type Vicinity,
-} from '../places/place-conditions.repository';
+} from '../places/place-conditions.sql';
+import { buildFavorableCodeCondition, WEATHER_AS_PLACES } from '../places/place-weather.sql';
 import {
   type PlaceRow,
   type PlaceSummaryRow,
   selectRankedPlaces,
   type SortedPlaceRow,
-} from '../places/places.repository';
-import { buildMarketDayCondition } from '../places/planning-conditions.repository';
-import {
-  buildFavorableCodeCondition,
-  WEATHER_AS_PLACES,
-} from '../weather/weather-search.repository';
+} from '../places/places.sql';
+import { buildMarketDayCondition } from '../places/planning-conditions.sql';
 
 /** Each leaves enough places once those across water, or with no roof, are dropped. */
 const SIMILAR_CANDIDATE_COUNT = 30;

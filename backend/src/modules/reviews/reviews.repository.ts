@@ -1,4 +1,10 @@
-import type { Insertable, Selectable, SelectQueryBuilder, Updateable } from 'kysely';
+import {
+  type Insertable,
+  type Selectable,
+  type SelectQueryBuilder,
+  sql,
+  type Updateable,
+} from 'kysely';
 
 import {
   applyCreationRange,
@@ -98,4 +104,20 @@ export async function deleteReviews(
     .returning('placeId')
     .execute();
   return rows.map(({ placeId }) => placeId);
+}
+
+/** An author has one review per place, so their other reviews stay on the withdrawn places. */
+export async function redirectReviews(database: Database): Promise<void> {
+  await sql`
+    UPDATE reviews SET place_id = moved.place_id
+    FROM (
+      SELECT DISTINCT ON (place_redirects.place_id, user_id) id, place_redirects.place_id
+      FROM reviews AS merged JOIN place_redirects ON merged.place_id = old_place_id
+      WHERE NOT EXISTS (
+        SELECT FROM reviews WHERE place_id = place_redirects.place_id AND user_id = merged.user_id
+      )
+      ORDER BY place_redirects.place_id, user_id, created_at DESC
+    ) AS moved
+    WHERE reviews.id = moved.id
+  `.execute(database);
 }

@@ -16,14 +16,13 @@ import { createPage, getCreationKey, getCreationRange } from '../../http/paginat
 import type { Database } from '../../infrastructure/database/database';
 import { runTransaction } from '../../infrastructure/database/transaction';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
-import { isPlacePublished } from '../places/place-visibility.repository';
-import { findPublishedPlace } from '../places/places.repository';
+import { refreshPlaceStatistics } from '../places/place-statistics.service';
+import { assertPlacePublished, getPublishedPlace } from '../places/places.service';
 import type { CheckDependencies } from '../submissions/check/check-content';
 import { checkText } from '../submissions/check/check-text';
 import { assertNotDeleted, recordDeletion } from '../tombstones/tombstones.service';
 import { holdResentContent, lockOwnContent, type Visibility } from '../votes/visibility.service';
 import { deleteDismissedFlags } from '../votes/votes.repository';
-import { refreshPlaceStatistics } from './place-statistics.service';
 import {
   deleteReviews,
   findPublicReview,
@@ -34,6 +33,8 @@ import {
   type ReviewRow,
   updateReview,
 } from './reviews.repository';
+
+export { redirectReviews } from './reviews.repository';
 
 type Dependencies = CheckDependencies & Pick<ServerDependencies, 'database' | 'clock'>;
 
@@ -84,8 +85,7 @@ export async function createReview(
   const { database, clock } = dependencies;
   let row = await findReview(database, id);
   if (!row) {
-    const place = await findPublishedPlace(database, placeId);
-    if (!place) throw new NotFoundError('place', placeId);
+    const place = await getPublishedPlace(database, placeId);
     assertVisitMonth(dependencies, input.visitMonth);
     const visibility = await checkText(dependencies, input.text, place.id);
     const values = { id, userId, placeId: place.id, createdAt: clock.getNow() };
@@ -165,7 +165,7 @@ export async function listPlaceReviews(
   query: PageQuery,
   viewerId?: string,
 ): Promise<Page<Review>> {
-  if (!(await isPlacePublished(database, placeId))) throw new NotFoundError('place', placeId);
+  await assertPlacePublished(database, placeId);
   const rows = await listReviewsOfPlace(database, placeId, getCreationRange(query), viewerId);
   return createReviewPage(rows, query);
 }

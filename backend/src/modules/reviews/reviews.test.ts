@@ -6,7 +6,8 @@ import { startFileBackend } from '../../../../test/backend-fixture';
 import { createContributor, createContributors } from '../../../../test/contribution-client';
 import { insertPlace } from '../../../../test/factories/place-factory';
 import { getAllItems, getNames } from '../../../../test/list-requests';
-import { withdrawAndRedirect } from '../../importers/publishing/publish-catalogue';
+import { moveMergedContent } from '../../importers/publishing/move-merged-content';
+import { withdrawAndRedirect } from '../places/imported-places.service';
 
 const backend = await startFileBackend();
 const { database, server } = backend;
@@ -137,10 +138,14 @@ it('moves reviews to the place that an import merges theirs into, one per author
   await author.writeReview(merged.id, { rating: 1 });
   await otherUser.writeReview(merged.id, { rating: 3 });
 
-  await withdrawAndRedirect(database, {
-    withdrawnIds: [merged.id],
-    redirects: [{ oldPlaceId: merged.id, placeId: kept.id }],
-  });
+  await withdrawAndRedirect(
+    database,
+    {
+      withdrawnIds: [merged.id],
+      redirects: [{ oldPlaceId: merged.id, placeId: kept.id }],
+    },
+    moveMergedContent,
+  );
 
   expect(await getRating(kept.id)).toEqual([4, 2]);
 });

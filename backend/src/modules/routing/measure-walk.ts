@@ -8,7 +8,7 @@ import { interpolateSeries, type Series } from '@vadrouille/domain/trails/series
 import { type MeasuredSegment, measureTrack, type Track } from '@vadrouille/domain/trails/track';
 import { levelTunnelsAndBridges } from '@vadrouille/domain/trails/track-elevation';
 
-import type { ElevationFiller } from '../trails/fill-elevation';
+import type { ElevationFiller } from '../elevation/fill-elevation';
 import {
   type CallValhalla,
   type ValhallaEdge,

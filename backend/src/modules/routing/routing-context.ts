@@ -1,5 +1,5 @@
 import type { Database } from '../../infrastructure/database/database';
-import type { ElevationFiller } from '../trails/fill-elevation';
+import type { ElevationFiller } from '../elevation/fill-elevation';
 import type { RestrictionIndex } from './closures/restriction-index';
 import type { CallValhalla } from './engine/valhalla-api';
 

@@ -5,7 +5,6 @@ export function findRoutingGraph(database: Database): Promise<RoutingGraphTable 
   return database.selectFrom('routingGraph').selectAll().executeTakeFirst();
 }
 
-/** Without `graph`, no graph is served any more. */
 export async function replaceRoutingGraph(
   transaction: Database,
   graph: RoutingGraphTable | undefined,

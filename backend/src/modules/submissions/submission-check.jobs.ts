@@ -8,20 +8,19 @@ import { defineJob } from '../../infrastructure/jobs/job';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import type { CheckedPhoto } from '../../infrastructure/submission-checker';
 import { isPictureInUse } from '../photos/picture-search.repository';
+import { lockPlace, replacePlaceStatus } from '../places/place-editing.service';
 import { listRemovalReasons } from '../removals/removals.service';
+import { listLocalityNames } from '../towns/gazetteer.service';
 import { lockUserKey } from '../users/users.repository';
 import { checkContent } from './check/check-content';
-import { listLocalityNames } from './check/locality-names.repository';
-import { lockPlace } from './place-editing.repository';
 import { listSubmissionPhotos } from './submission-photos.repository';
 import {
   findSubmissionRow,
   listPossibleDuplicates,
   lockVerdicts,
-  publishSubmission,
-  rejectSubmission,
   saveCheckResult,
 } from './submissions.repository';
+import { publishSubmission } from './submissions.service';
 
 /** A check that keeps killing its process is left to the moderators after this many attempts. */
 const CHECK_MAX_ATTEMPT_COUNT = 3;
@@ -54,7 +53,7 @@ async function applyCheckResult(
   if (!(await saveCheckResult(transaction, placeId, { ...result, checkedAt }))) return;
   const { verdict } = result;
   if (verdict === 'approve') await publishSubmission(transaction, placeId, checkedAt);
-  if (verdict === 'reject') await rejectSubmission(transaction, placeId);
+  if (verdict === 'reject') await replacePlaceStatus(transaction, placeId, 'pending', 'rejected');
 
   if (!submission?.userId) return;
   await pushGateway.send(

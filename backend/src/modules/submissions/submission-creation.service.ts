@@ -9,14 +9,18 @@ import type { Database } from '../../infrastructure/database/database';
 import { runTransaction } from '../../infrastructure/database/transaction';
 import { enqueueJob } from '../../infrastructure/jobs/jobs.repository';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
-import { refreshPlaceStatistics } from '../reviews/place-statistics.service';
+import {
+  insertPendingPlace,
+  locatePlace,
+  refreshSearchData,
+} from '../places/place-editing.service';
+import { refreshPlaceStatistics } from '../places/place-statistics.service';
 import { assertNotDeleted } from '../tombstones/tombstones.service';
 import { encodeSubmittedTrack } from '../trails/submitted-track';
 import { saveTrail } from '../trails/trail-storage.service';
 import { lockUser } from '../users/users.repository';
 import type { UserRow } from '../users/users.tables';
 import { detectLocale } from './detect-locale';
-import { locatePlace, refreshSearchData } from './place-editing.service';
 import { checkSubmissionJob } from './submission-check.jobs';
 import { attachPhotos } from './submission-photos.repository';
 import {
@@ -59,10 +63,11 @@ export async function submitPlace(
   await runTransaction(database, async (transaction) => {
     // The lock serializes one user's submissions, so concurrent ones cannot exceed the limit.
     if (!(await lockUser(transaction, userId))) throw new UnauthorizedError();
-    if (!(await insertSubmission(transaction, userId, place))) {
+    if (!(await insertPendingPlace(transaction, place))) {
       assertOwnClientId(await findSubmissionRow(transaction, { id }), userId, id);
       return;
     }
+    await insertSubmission(transaction, { placeId: id, userId });
     await assertNotDeleted(transaction, { userId, id });
     await assertPendingCount(transaction, userId);
     if ((await attachPhotos(transaction, { placeId: id, userId, photoIds })) < photoIds.length) {

@@ -3,19 +3,15 @@ import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
 import { DUPLICATE_RADIUS_M } from '@vadrouille/domain/submissions/limits';
 import type { DuplicatePlace, Submission } from '@vadrouille/domain/submissions/submission';
-import { type Insertable, sql } from 'kysely';
+import { sql } from 'kysely';
 
 import {
   applyCreationRange,
   type CreationRange,
 } from '../../infrastructure/database/creation-order';
 import type { Database } from '../../infrastructure/database/database';
-import {
-  buildPlaceCondition,
-  buildUnindexedDistanceM,
-} from '../places/place-conditions.repository';
-import type { PlacesTable } from '../places/places.tables';
-import { buildAuthorColumn } from '../votes/votes.repository';
+import { buildPlaceCondition, buildUnindexedDistanceM } from '../places/place-conditions.sql';
+import { buildAuthorColumn } from '../users/users.sql';
 
 export type SubmissionRow = Omit<
   Submission,
@@ -64,10 +60,6 @@ export async function findSubmissionRow(
   return (await listSubmissionRows(database, filter, { rowCount: 1 }))[0];
 }
 
-export async function isPlacePending(database: Database, placeId: string): Promise<boolean> {
-  return (await findSubmissionRow(database, { id: placeId }))?.status === 'pending';
-}
-
 /** Locks and returns the pending and rejected submissions of `userId`. */
 export function lockUnpublishedSubmissions(
   transaction: Database,
@@ -84,21 +76,11 @@ export function lockUnpublishedSubmissions(
     .execute();
 }
 
-/** Returns false when a place already has `place.id`. */
 export async function insertSubmission(
-  transaction: Database,
-  userId: string,
-  place: Omit<Insertable<PlacesTable>, 'status' | 'source'>,
-): Promise<boolean> {
-  const row = await transaction
-    .insertInto('places')
-    .values({ ...place, status: 'pending', source: 'community' })
-    .onConflict((conflict) => conflict.column('id').doNothing())
-    .returning('id')
-    .executeTakeFirst();
-  if (row)
-    await transaction.insertInto('submissions').values({ placeId: row.id, userId }).execute();
-  return row !== undefined;
+  database: Database,
+  submission: { placeId: string; userId: string },
+): Promise<void> {
+  await database.insertInto('submissions').values(submission).execute();
 }
 
 /** Returns false when the submission is gone or already has a verdict. */
@@ -116,38 +98,13 @@ export async function saveCheckResult(
   return numUpdatedRows === 1n;
 }
 
-async function replacePendingStatus(
+export async function savePublicationTime(
   database: Database,
   placeId: string,
-  status: 'published' | 'rejected',
-): Promise<boolean> {
-  const { numUpdatedRows } = await database
-    .updateTable('places')
-    .set({ status })
-    .where('id', '=', placeId)
-    .where('status', '=', 'pending')
-    .executeTakeFirstOrThrow();
-  return numUpdatedRows === 1n;
-}
-
-/** Returns false when the place is not pending. */
-export async function publishSubmission(
-  transaction: Database,
-  placeId: string,
   publishedAt: Date,
-): Promise<boolean> {
-  if (!(await replacePendingStatus(transaction, placeId, 'published'))) return false;
-  await transaction
-    .updateTable('submissions')
-    .set({ publishedAt })
-    .where('placeId', '=', placeId)
-    .execute();
-  return true;
-}
-
-/** Returns false when the place is not pending. */
-export function rejectSubmission(database: Database, placeId: string): Promise<boolean> {
-  return replacePendingStatus(database, placeId, 'rejected');
+): Promise<void> {
+  const update = database.updateTable('submissions').set({ publishedAt });
+  await update.where('placeId', '=', placeId).execute();
 }
 
 /** Serializes automatic verdicts until the transaction ends. */
@@ -171,13 +128,6 @@ export async function anonymizeSharedSubmissions(
     RETURNING place_id
   `.execute(transaction);
   return rows.map(({ placeId }) => placeId);
-}
-
-export async function deletePlaces(database: Database, placeIds: readonly string[]): Promise<void> {
-  await database
-    .deleteFrom('places')
-    .where('id', '=', sql<string>`ANY(${placeIds})`)
-    .execute();
 }
 
 /** Lists the published places of the same category within `DUPLICATE_RADIUS_M`, nearest first. */

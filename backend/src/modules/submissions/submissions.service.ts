@@ -1,4 +1,5 @@
 import type { Page, PageQuery } from '@vadrouille/domain/http/pagination';
+import type { PlaceStatus } from '@vadrouille/domain/places/place';
 import type {
   DuplicatePlace,
   DuplicateQuery,
@@ -14,18 +15,21 @@ import type { SigningDependencies } from '../../infrastructure/images/photo-sign
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { deletePhotos } from '../photos/photo-deletion.service';
 import { convertPhotoRow } from '../photos/photos.service';
+import { deletePlaces, replacePlaceStatus } from '../places/place-editing.service';
 import { recordDeletion } from '../tombstones/tombstones.service';
 import { listSubmissionPhotos } from './submission-photos.repository';
 import {
   anonymizeSharedSubmissions,
-  deletePlaces,
   findSubmissionRow,
   listPossibleDuplicates,
   listSubmissionRows,
   lockUnpublishedSubmissions,
+  savePublicationTime,
   type SubmissionFilter,
   type SubmissionRow,
 } from './submissions.repository';
+
+export { listSubmissionPhotos } from './submission-photos.repository';
 
 type Dependencies = SigningDependencies & Pick<ServerDependencies, 'database'>;
 
@@ -108,4 +112,16 @@ export async function withdrawSubmission(
     }
     await deleteSubmissions(transaction, [id]);
   });
+}
+
+/** Has no effect unless the place has `currentStatus`. */
+export async function publishSubmission(
+  transaction: Database,
+  placeId: string,
+  publishedAt: Date,
+  currentStatus: PlaceStatus = 'pending',
+): Promise<void> {
+  if (await replacePlaceStatus(transaction, placeId, currentStatus, 'published')) {
+    await savePublicationTime(transaction, placeId, publishedAt);
+  }
 }

@@ -1,14 +1,18 @@
 import type { Town } from '@vadrouille/domain/towns/town';
 import { sql } from 'kysely';
 
+import { mapLazily, upsertRows } from '../../infrastructure/database/bulk-write';
 import type { Database } from '../../infrastructure/database/database';
 import { prepareStatement } from '../../infrastructure/database/prepared-statements';
 import { selectRankedMatches } from '../../infrastructure/search/ranked-matches.repository';
+import { buildSearchVector } from '../../infrastructure/search/search-vector';
+import { flushPendingList } from '../../infrastructure/search/search-vectors.repository';
 import {
   buildExactNameQuery,
   buildMatchQuery,
   buildNameStartQuery,
 } from '../../infrastructure/search/text-query';
+import type { TownsTable } from './towns.tables';
 
 /** Population from which a town is in the small partial index. Must equal its predicate. */
 const POPULOUS_TOWN_MIN_POPULATION = 5000;
@@ -42,4 +46,19 @@ export async function listMatchingTowns(
     rowCount,
   });
   return (await prepareStatement(selection).execute(database)).rows;
+}
+
+export async function replaceTowns(
+  database: Database,
+  towns: readonly TownsTable[],
+): Promise<void> {
+  await database
+    .deleteFrom('towns')
+    .where('id', '<>', sql<number>`ALL(${towns.map((town) => town.id)})`)
+    .execute();
+  const rows = mapLazily(towns, (town) =>
+    Object.assign({ searchVector: buildSearchVector(town) }, town),
+  );
+  await upsertRows(database, 'towns', ['id'], rows);
+  await flushPendingList(database, 'towns_search_index');
 }

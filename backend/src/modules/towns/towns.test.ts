@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { startFileBackend } from '../../../../test/backend-fixture';
 import { getAllItems, getNames } from '../../../../test/list-requests';
-import { replaceTowns } from '../../importers/gazetteer/gazetteer.repository';
+import { replaceTowns } from './towns.repository';
 
 const { database, server } = await startFileBackend();
 

@@ -4,9 +4,15 @@ import { trailSummarySchema } from '@vadrouille/domain/trails/trail-summary';
 
 import { type AttributedTrack, decodeTrack, encodeTrack } from '../../geography/track-codec';
 import type { Database } from '../../infrastructure/database/database';
-import { createElevationFiller, type ElevationFiller, needsElevationModel } from './fill-elevation';
+import {
+  createElevationFiller,
+  type ElevationFiller,
+  needsElevationModel,
+} from '../elevation/fill-elevation';
+import { saveTrailSummaries } from '../places/place-editing.service';
 import { removeElevations } from './trail-reply';
-import { type TrailInput, type TrailWrite, upsertTrails } from './trails.repository';
+import { deleteTrailRows, upsertTrails } from './trails.repository';
+import type { TrailInput, TrailWrite } from './trails.tables';
 
 function describeTrack(source: AttributedTrack): Pick<TrailWrite, 'summary' | 'line'> {
   const statistics = computeTrailStatistics(source.track, source);
@@ -31,7 +37,27 @@ export async function prepareTrail(
   return { ...input, ...description, trackData, latestModelId: filler.latestModelId };
 }
 
-/** Stores the track of a place that no import owns, and sets the figures of that place. */
+/** Stores the tracks, and sets the figures of their places. */
+export async function saveTrails(
+  transaction: Database,
+  writes: readonly TrailWrite[],
+): Promise<void> {
+  await upsertTrails(transaction, writes);
+  await saveTrailSummaries(transaction, writes);
+}
+
+export async function deleteTrails(
+  transaction: Database,
+  placeIds: readonly string[],
+): Promise<void> {
+  await deleteTrailRows(transaction, placeIds);
+  await saveTrailSummaries(
+    transaction,
+    placeIds.map((placeId) => ({ placeId, summary: null })),
+  );
+}
+
+/** Stores the track of a place that no import owns. */
 export async function saveTrail(
   transaction: Database,
   placeId: string,
@@ -39,5 +65,5 @@ export async function saveTrail(
 ): Promise<void> {
   const filler = await createElevationFiller(transaction);
   const write = await prepareTrail({ placeId, trackHash: null, trackData }, filler);
-  await upsertTrails(transaction, [write]);
+  await saveTrails(transaction, [write]);
 }

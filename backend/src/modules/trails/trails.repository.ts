@@ -1,21 +1,11 @@
 import { TRAIL_PLACE_MAX_COUNT, TRAIL_PLACE_RADIUS_M } from '@vadrouille/domain/trails/limits';
-import type { Track } from '@vadrouille/domain/trails/track';
-import type { TrailSummary } from '@vadrouille/domain/trails/trail-summary';
 import { sql } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/database';
-import { buildPlaceCondition } from '../places/place-conditions.repository';
-import { type PlaceSummaryRow, SUMMARY_COLUMNS } from '../places/places.repository';
-import { selectWithWeather } from '../weather/weather-search.repository';
-import type { TrailsTable } from './trails.tables';
-
-export type TrailInput = Pick<TrailsTable, 'placeId' | 'trackHash' | 'trackData'>;
-
-export interface TrailWrite extends Omit<TrailsTable, 'line'> {
-  /** Without elevations. */
-  line: Track;
-  summary: TrailSummary;
-}
+import { buildPlaceCondition } from '../places/place-conditions.sql';
+import { selectWithWeather } from '../places/place-weather.sql';
+import { type PlaceSummaryRow, SUMMARY_COLUMNS } from '../places/places.sql';
+import type { TrailWrite } from './trails.tables';
 
 export async function upsertTrails(
   database: Database,
@@ -23,18 +13,14 @@ export async function upsertTrails(
 ): Promise<void> {
   const lines = writes.map(({ line }) => ({ type: 'MultiLineString', coordinates: line }));
   await sql`
-    WITH batch (place_id, track_hash, track_data, latest_model_id, line, summary) AS (
+    WITH batch (place_id, track_hash, track_data, latest_model_id, line) AS (
       SELECT * FROM unnest(
         ${writes.map(({ placeId }) => placeId)}::uuid[],
         ${writes.map(({ trackHash }) => trackHash)}::text[],
         ${writes.map(({ trackData }) => trackData)}::bytea[],
         ${writes.map(({ latestModelId }) => latestModelId)}::integer[],
-        ${lines}::text[],
-        ${writes.map(({ summary }) => summary)}::jsonb[]
+        ${lines}::text[]
       )
-    ), updated_places AS (
-      UPDATE places SET trail = summary FROM batch
-      WHERE id = place_id AND trail IS DISTINCT FROM summary
     )
     INSERT INTO trails (place_id, track_hash, track_data, latest_model_id, line)
     SELECT place_id, track_hash, track_data, latest_model_id, ST_GeomFromGeoJSON(line) FROM batch
@@ -68,4 +54,11 @@ export async function listPlacesNearTrack(
     WHERE place_id = ${placeId} AND ${buildPlaceCondition({})} AND category <> 'trail'
     ORDER BY popularity + 0 DESC, id LIMIT ${sql.lit(TRAIL_PLACE_MAX_COUNT)}`;
   return (await selectWithWeather(selection, today).execute(database)).rows;
+}
+
+export async function deleteTrailRows(
+  database: Database,
+  placeIds: readonly string[],
+): Promise<void> {
+  await sql`DELETE FROM trails WHERE place_id = ANY(${placeIds})`.execute(database);
 }

@@ -1,3 +1,6 @@
+import type { Track } from '@vadrouille/domain/trails/track';
+import type { TrailSummary } from '@vadrouille/domain/trails/trail-summary';
+
 export interface TrailsTable {
   placeId: string;
   /** The hash of the source's track. Null for a submitted track. */
@@ -14,4 +17,12 @@ declare module '../../infrastructure/database/tables' {
   interface Tables {
     trails: TrailsTable;
   }
+}
+
+export type TrailInput = Pick<TrailsTable, 'placeId' | 'trackHash' | 'trackData'>;
+
+export interface TrailWrite extends Omit<TrailsTable, 'line'> {
+  /** Without elevations. */
+  line: Track;
+  summary: TrailSummary;
 }

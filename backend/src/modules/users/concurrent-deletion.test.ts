@@ -5,7 +5,7 @@ import { startFileBackend } from '../../../../test/backend-fixture';
 import { waitForBlockedSessions } from '../../../../test/blocked-sessions';
 import { createContributors } from '../../../../test/contribution-client';
 import { insertActivity } from '../../../../test/factories/activity-factory';
-import { refreshAllPlaceWeather } from '../weather/place-weather.service';
+import { refreshAllPlaceWeather } from '../places/place-weather.service';
 
 const backend = await startFileBackend();
 const { database } = backend;

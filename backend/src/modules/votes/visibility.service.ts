@@ -4,14 +4,14 @@ import type { VoteTarget } from '@vadrouille/domain/votes/vote';
 
 import { ForbiddenError, NotFoundError } from '../../http/http-error';
 import type { Database } from '../../infrastructure/database/database';
-import { isPlacePublished } from '../places/place-visibility.repository';
+import { refreshPlaceStatistics } from '../places/place-statistics.service';
+import { findPlaceStatus } from '../places/places.service';
 import {
   listRemovalReasons,
   recordApproval,
   recordHidingByFlags,
   recordRemoval,
 } from '../removals/removals.service';
-import { refreshPlaceStatistics } from '../reviews/place-statistics.service';
 import {
   dismissFlags,
   lockVoteTarget,
@@ -30,7 +30,8 @@ export function getVisibilityAfterCheck({ verdict, reasons }: CheckResult): Visi
 
 export async function isContentPublic(database: Database, row?: VoteTargetRow): Promise<boolean> {
   if (row?.status !== 'visible') return false;
-  return row.isStandalone || (row.placeId !== null && isPlacePublished(database, row.placeId));
+  if (row.isStandalone) return true;
+  return row.placeId !== null && (await findPlaceStatus(database, row.placeId)) === 'published';
 }
 
 /** Answers 403 for another user's content, or 404 when that content is not public. */

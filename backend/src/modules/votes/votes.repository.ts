@@ -18,6 +18,7 @@ import {
 } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/database';
+import { buildAuthorColumn } from '../users/users.sql';
 import type { VotesTable, VoteTargetColumns } from './votes.tables';
 
 export const TARGET_TABLES = { photo: 'photos', review: 'reviews', reply: 'replies' } as const;
@@ -68,15 +69,6 @@ function buildVoteColumns(isTarget: RawBuilder<SqlBool>, viewerId?: string): Col
       'viewerVote',
     ),
   ];
-}
-
-export function buildAuthorColumn(
-  userIdColumn: string,
-): AliasedRawBuilder<Author | null, 'author'> {
-  return sql<Author | null>`(
-    SELECT json_build_object('id', users.id, 'displayName', users.display_name)
-    FROM users WHERE users.id = ${sql.ref(userIdColumn)}
-  )`.as('author');
 }
 
 /** For a query that joins the table of `targetType` with `places`. */

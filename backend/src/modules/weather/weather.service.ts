@@ -7,14 +7,16 @@ import {
 } from '@vadrouille/domain/weather/weather';
 import { createWeatherDay } from '@vadrouille/domain/weather/weather-day';
 
-import { NotFoundError } from '../../http/http-error';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { FORECAST_MODELS } from '../forecast/forecast-models';
 import type { RunIdentity } from '../forecast/forecast-run';
-import { listHeldRuns } from '../forecast/forecast.repository';
-import { loadHeldForecast } from '../forecast/forecast.service';
-import { findPublishedPlace } from '../places/places.repository';
-import { createWeatherPoint, resolvePointWeather, type WeatherPoint } from './point-weather';
+import { listHeldRuns, loadHeldForecast } from '../forecast/forecast.service';
+import {
+  createWeatherPoint,
+  resolvePointWeather,
+  type WeatherPoint,
+} from '../forecast/point-weather';
+import { getPublishedPlace } from '../places/places.service';
 
 type Dependencies = Pick<ServerDependencies, 'database' | 'clock'>;
 
@@ -45,8 +47,7 @@ export async function getPlaceWeather(
   dependencies: Dependencies,
   placeId: string,
 ): Promise<WeatherReport> {
-  const place = await findPublishedPlace(dependencies.database, placeId);
-  if (!place) throw new NotFoundError('place', placeId);
+  const place = await getPublishedPlace(dependencies.database, placeId);
   return {
     ...(await getPointWeather(dependencies, createWeatherPoint(place))),
     isElevationEstimated: place.isElevationEstimated || place.elevationM === null,

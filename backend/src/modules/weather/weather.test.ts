@@ -11,9 +11,9 @@ import { startFileBackend, startTestBackend } from '../../../../test/backend-fix
 import { waitForBlockedSessions } from '../../../../test/blocked-sessions';
 import { insertPlace } from '../../../../test/factories/place-factory';
 import { getAllItems, getPage } from '../../../../test/list-requests';
-import { editPlace } from '../submissions/place-editing.service';
-import { isPlaceWeatherStale, refreshAllPlaceWeather } from './place-weather.service';
-import { refreshStaleWeatherJob } from './weather.jobs';
+import { editPlace } from '../places/place-editing.service';
+import { isPlaceWeatherStale, refreshAllPlaceWeather } from '../places/place-weather.service';
+import { refreshStaleWeatherJob } from '../places/places.jobs';
 
 const RUN_TIME = '2027-07-14T10:00Z';
 

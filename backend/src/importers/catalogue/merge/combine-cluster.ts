@@ -7,7 +7,7 @@ import type { PracticalInfo } from '@vadrouille/domain/places/practical-info';
 
 import type { Geography } from '../../../geography/create-geography';
 import type { FeatureKind } from '../../../geography/names/vocabulary';
-import type { CataloguePlace } from '../catalogue-place';
+import type { CataloguePlace } from '../../../modules/places/plan-place-changes';
 import type { CleanRecord } from '../source-record';
 import { buildSourceUrl } from '../sources';
 import { isProse, shortenName } from '../text/clean-text';

@@ -1,5 +1,6 @@
 import { createPointIndex } from '../../../geography/point-index';
-import type { CatalogueEntry, CataloguePlace } from '../catalogue-place';
+import type { CataloguePlace } from '../../../modules/places/plan-place-changes';
+import type { CatalogueEntry } from '../catalogue-place';
 import { selectTrackCandidate } from '../merge/match-tracks';
 import { estimatePageviews, PRECISE_TRACK_POINTS } from './score-evidence';
 

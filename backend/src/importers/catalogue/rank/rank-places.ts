@@ -8,7 +8,8 @@ import { listSharedWords } from '../../../geography/names/compare-words';
 import type { ParsedName } from '../../../geography/names/parse-name';
 import { VIEW_WORD } from '../../../geography/names/vocabulary';
 import { createPointIndex, type PointIndex } from '../../../geography/point-index';
-import type { CatalogueEntry, CataloguePlace } from '../catalogue-place';
+import type { CataloguePlace } from '../../../modules/places/plan-place-changes';
+import type { CatalogueEntry } from '../catalogue-place';
 import { rankHikes } from './rank-hikes';
 import { estimatePageviews, scoreEvidence, scorePageviews } from './score-evidence';
 

@@ -2,7 +2,7 @@ import type { PlaceCategory } from '@vadrouille/domain/places/category';
 import type { PlaceLabel } from '@vadrouille/domain/places/place-label';
 import { max, sum } from 'd3-array';
 
-import type { CataloguePlace } from '../catalogue-place';
+import type { CataloguePlace } from '../../../modules/places/plan-place-changes';
 import type { Cluster } from '../merge/candidate';
 import { selectTrackCandidate } from '../merge/match-tracks';
 import type { TrackSummary } from '../source-record';

@@ -7,7 +7,7 @@ import { HOUR_MS } from '@vadrouille/domain/units/durations';
 import type { DownloadClient } from '../../../infrastructure/download/download-client';
 import { OperatorError } from '../../../infrastructure/operator-error';
 import type { ServerDependencies } from '../../../infrastructure/server-dependencies';
-import { listHeldRuns } from '../../../modules/forecast/forecast.repository';
+import { listHeldRuns } from '../../../modules/forecast/forecast.service';
 import { formatRunName } from '../group-runs';
 import { importForecastFiles } from '../import-forecast';
 import { downloadRun } from './download-run';

@@ -6,7 +6,7 @@ import { systemClock } from '../../../infrastructure/clock';
 import { createDatabase } from '../../../infrastructure/database/database';
 import { isConnectionError } from '../../../infrastructure/database/database-errors';
 import { createElevationSampler } from '../../elevation/elevation-sampler';
-import { createElevationFiller } from '../../trails/fill-elevation';
+import { createElevationFiller } from '../../elevation/fill-elevation';
 import { readRestrictionIndex } from '../closures/restriction-index';
 import { computeDrives } from '../compute-drives';
 import { computeDurationMatrix } from '../compute-duration-matrix';

@@ -1,9 +1,9 @@
 import { InvalidInputError } from '../../../http/http-error';
 import type { ServerDependencies } from '../../../infrastructure/server-dependencies';
-import { findPublishedPlace } from '../../places/places.repository';
+import { findPublishedPlace } from '../../places/places.service';
+import { listLocalityNames } from '../../towns/gazetteer.service';
 import { getVisibilityAfterCheck, type Visibility } from '../../votes/visibility.service';
 import { checkContent, type CheckDependencies } from './check-content';
-import { listLocalityNames } from './locality-names.repository';
 
 /** Checks a review or a reply. A rejected `text` is a 422, so that its author can correct it. */
 export async function checkText(

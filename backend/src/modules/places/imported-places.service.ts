@@ -1,20 +1,29 @@
 import type { Database } from '../../infrastructure/database/database';
 import { runTransaction } from '../../infrastructure/database/transaction';
 import { splitBatches } from '../../infrastructure/split-batches';
-import { BATCH_PLACE_COUNT, writePlaceBatches } from '../../modules/places/place-batches.service';
-import { flushSearchIndexes, indexPlaceWords } from '../../modules/places/search-index.repository';
-import { refreshPlaceStatistics } from '../../modules/reviews/place-statistics.service';
-import { refreshPlaceWeather } from '../../modules/weather/place-weather.service';
-import type { CataloguePlace } from '../catalogue/catalogue-place';
-import type { PublicationContext } from '../pipeline/import-context';
 import {
   insertImportedPlaces,
   listHeldPlaces,
   updateImportedPlaces,
   withdrawPlaces,
 } from './imported-places.repository';
+import { BATCH_PLACE_COUNT, writePlaceBatches } from './place-batches.service';
 import { deleteOtherRedirects, saveRedirects } from './place-redirects.repository';
-import { type PlaceChanges, type PlaceWrite, planPlaceChanges } from './plan-place-changes';
+import { refreshPlaceStatistics } from './place-statistics.service';
+import { refreshPlaceWeather } from './place-weather.service';
+import {
+  type CataloguePlace,
+  type PlaceChanges,
+  type PlaceWrite,
+  planPlaceChanges,
+} from './plan-place-changes';
+import { flushSearchIndexes, indexPlaceWords } from './search-index.repository';
+
+interface PublicationOptions {
+  /** Moves the rows of other modules that reference a merged place. */
+  moveMergedContent: (transaction: Database) => Promise<void>;
+  reportProgress: (message: string) => void;
+}
 
 /** A place and its weather commit together, since a list reads both. */
 function writePlaces(
@@ -34,6 +43,7 @@ function writePlaces(
 export async function withdrawAndRedirect(
   database: Database,
   { withdrawnIds, redirects }: Pick<PlaceChanges, 'withdrawnIds' | 'redirects'>,
+  moveContent: PublicationOptions['moveMergedContent'],
 ): Promise<void> {
   await deleteOtherRedirects(database, redirects);
   const withdrawnIdSet = new Set(withdrawnIds);
@@ -45,7 +55,8 @@ export async function withdrawAndRedirect(
     const successorIds = batchRedirects.map(({ placeId }) => placeId);
     await runTransaction(database, async (transaction) => {
       const hasNewRedirect = await saveRedirects(transaction, batchRedirects);
-      if (!hasNewRedirect && batchWithdrawnIds.length === 0) return;
+      if (hasNewRedirect) await moveContent(transaction);
+      else if (batchWithdrawnIds.length === 0) return;
       await refreshPlaceStatistics(transaction, [...batchIds, ...successorIds]);
       await withdrawPlaces(transaction, batchWithdrawnIds);
     });
@@ -54,9 +65,10 @@ export async function withdrawAndRedirect(
 
 /** Writes the `places` that differ from the stored ones, and unpublishes the others. */
 export async function publishCatalogue(
-  { database, summary, reportProgress }: PublicationContext,
+  database: Database,
   places: readonly CataloguePlace[],
-): Promise<void> {
+  { moveMergedContent, reportProgress }: PublicationOptions,
+): Promise<PlaceChanges> {
   const changes = planPlaceChanges(places, await listHeldPlaces(database));
   const writtenPlaces = [...changes.added, ...changes.updated].map((write) => write.place);
   // First, because an import that resumes after a crash does not write the same places again.
@@ -65,10 +77,8 @@ export async function publishCatalogue(
   reportProgress(`Writing ${writtenPlaces.length} places`);
   await writePlaces(database, changes.added, insertImportedPlaces);
   await writePlaces(database, changes.updated, updateImportedPlaces);
-  await withdrawAndRedirect(database, changes);
+  await withdrawAndRedirect(database, changes, moveMergedContent);
   await flushSearchIndexes(database);
 
-  summary.addedPlaceCount = changes.added.length;
-  summary.updatedPlaceCount = changes.updated.length;
-  summary.withdrawnPlaceCount = changes.withdrawnIds.length;
+  return changes;
 }

@@ -5,6 +5,8 @@ import { CLIMATE_ATTRIBUTION } from '../climate/climate-model';
 import { listForecastAttributions } from '../forecast/forecast.service';
 import { countPublishedPlaces, listAttributions } from './catalogue.repository';
 
+export { countPublishedPlaces } from './catalogue.repository';
+
 type Dependencies = Pick<ServerDependencies, 'database' | 'isDemoCatalogue'>;
 
 export async function getCatalogueInfo({

@@ -1,8 +1,7 @@
-import { normalizeSearchText } from '@vadrouille/domain/search/normalize-search-text';
 import { findDepartment } from '@vadrouille/domain/places/departments';
+import { normalizeSearchText } from '@vadrouille/domain/search/normalize-search-text';
 
-import type { TownsTable } from '../../modules/towns/towns.tables';
-import type { GeoNamesEntry } from './parse-geonames';
+import type { GeoNamesEntry, TownsTable } from './towns.tables';
 
 /** Historical, abandoned and destroyed settlements. */
 const FORMER_TOWN_CODES = new Set(['PPLH', 'PPLCH', 'PPLQ', 'PPLW']);

@@ -1,10 +1,40 @@
 import { hash, randomUUID } from 'node:crypto';
 
+import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
+import type { PlaceCategory } from '@vadrouille/domain/places/category';
+import type { PlaceCredit } from '@vadrouille/domain/places/place';
+import type { PlaceLabel } from '@vadrouille/domain/places/place-label';
+import type { PracticalInfo } from '@vadrouille/domain/places/practical-info';
 import { parse as parseUuid, v5 as createNameUuid } from 'uuid';
 
-import type { PlaceOverrides } from '../../modules/catalogue/catalogue.tables';
-import { buildPlaceSearchVector } from '../../modules/places/search-index.repository';
-import type { CataloguePlace } from '../catalogue/catalogue-place';
+import type { PlaceOverrides } from './places.tables';
+import { buildPlaceSearchVector } from './search-index.repository';
+
+/** One distinct place: the imported columns of the `places` table. */
+export interface CataloguePlace extends Coordinates {
+  /** Distinct ids of the merged records, best source first. An id belongs to one place only. */
+  sourceIds: string[];
+  /** The hash of the track selected for a hike. */
+  trackHash: string | undefined;
+  name: string;
+  category: PlaceCategory;
+  commune: string | null;
+  departmentCode: string | null;
+  department: string | null;
+  region: string | null;
+  descriptionFr: string | null;
+  descriptionEn: string | null;
+  /** The plausible figure of the sources, until `assignElevations` replaces it. */
+  elevationM: number | null;
+  isElevationEstimated: boolean;
+  labels: PlaceLabel[];
+  marketWeekdays: number[];
+  practicalInfo: PracticalInfo;
+  wikipediaUrl: string | null;
+  wikipediaEnUrl?: string;
+  credits: PlaceCredit[];
+  notability: number;
+}
 
 const PLACE_ID_NAMESPACE = parseUuid('7b0f3c52-8f4e-4d0a-b6a1-2c9d5e7f1a34');
 

@@ -8,9 +8,10 @@ import { addDays, getEpochDay, listDates } from '@vadrouille/domain/weather/pari
 
 import type { Database } from '../../infrastructure/database/database';
 import { loadHeldForecast } from '../forecast/forecast.service';
+import { createWeatherPoint, resolvePointWeather } from '../forecast/point-weather';
 import type { HeldForecast } from '../forecast/sample-forecast';
-import { writePlaceBatches } from '../places/place-batches.service';
 import { encodeDay } from './day-code';
+import { writePlaceBatches } from './place-batches.service';
 import {
   acquireRefreshLock,
   analyzePlaceWeather,
@@ -21,9 +22,8 @@ import {
   savePlaceWeather,
   waitForRunningRefreshes,
 } from './place-weather.repository';
-import { createWeatherPoint, resolvePointWeather } from './point-weather';
+import type { PlaceWeatherTable } from './places.tables';
 import { listDatedKeys, listTypicalKeys } from './search-keys';
-import type { PlaceWeatherTable } from './weather.tables';
 
 /** The days after a date that count towards its score. */
 const LOOKAHEAD_DAY_COUNT = SCORED_DAY_COUNT - 1;

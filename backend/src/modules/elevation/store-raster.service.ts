@@ -3,16 +3,10 @@ import { METERS_PER_DEGREE, RADIANS_PER_DEGREE } from '@vadrouille/domain/geo/co
 import type { RasterGrid } from '../../geography/raster-grid';
 import type { Database } from '../../infrastructure/database/database';
 import { ImportError } from '../../infrastructure/import-error';
-import {
-  BLOCK_CELL_COUNT,
-  BLOCK_SAMPLE_COUNT,
-  countBlocks,
-  encodeBlock,
-} from '../../modules/elevation/elevation-block';
-import { createBlockReader } from '../../modules/elevation/elevation-sampler';
-import type { BlockKey } from '../../modules/elevation/elevation.repository';
-import { insertBlocks, replaceElevationModel } from './elevation-import.repository';
+import { BLOCK_CELL_COUNT, BLOCK_SAMPLE_COUNT, countBlocks, encodeBlock } from './elevation-block';
 import type { ElevationRaster, RowReader } from './elevation-raster';
+import { createBlockReader } from './elevation-sampler';
+import { type BlockKey, insertBlocks, replaceElevationModel } from './elevation.repository';
 import { createOverviewReader, planLevels } from './overviews';
 
 /** Bounds the memory of one row of blocks. France is 55,000 samples wide at 1 arc second. */

@@ -5,7 +5,7 @@ import { expect, it } from 'vitest';
 import { startFileBackend } from '../../../../test/backend-fixture';
 import { insertPlace } from '../../../../test/factories/place-factory';
 import { isInFrance } from '../../geography/is-in-france';
-import { getClimateNormals } from './climate-model';
+import { getClimateNormals } from '../climate/climate-model';
 
 const { database, server } = await startFileBackend();
 

@@ -2,8 +2,8 @@ import { sql } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/database';
 import { flushPendingList } from '../../infrastructure/search/search-vectors.repository';
-import type { PlaceRow } from '../places/places.repository';
-import type { PlaceWeatherTable } from './weather.tables';
+import type { PlaceRow } from './places.sql';
+import type { PlaceWeatherTable } from './places.tables';
 
 const LOCK_KEY = sql`hashtext('place weather')`;
 

@@ -1,6 +1,6 @@
 import { upsertRows } from '../../infrastructure/database/bulk-write';
 import type { Database } from '../../infrastructure/database/database';
-import type { BoundariesTable } from '../../modules/catalogue/catalogue.tables';
+import type { BoundariesTable } from './towns.tables';
 
 export async function saveBoundaries(
   database: Database,

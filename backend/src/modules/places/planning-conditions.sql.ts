@@ -6,7 +6,7 @@ import { getAnnualDay } from '@vadrouille/domain/places/market-schedule';
 import { getIsoWeekday } from '@vadrouille/domain/weather/paris-days';
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
 
-import { buildFavorableDayCondition } from '../weather/weather-search.repository';
+import { buildFavorableDayCondition } from './place-weather.sql';
 
 type Condition = RawBuilder<SqlBool>;
 

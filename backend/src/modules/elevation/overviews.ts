@@ -1,7 +1,7 @@
 import { type GridAxis, listAxisCoordinates, type RasterGrid } from '../../geography/raster-grid';
-import { BLOCK_SAMPLE_COUNT } from '../../modules/elevation/elevation-block';
-import { fillGrid, type ModelLevel } from '../../modules/elevation/sample-model';
+import { BLOCK_SAMPLE_COUNT } from './elevation-block';
 import type { RowReader } from './elevation-raster';
+import { fillGrid, type ModelLevel } from './sample-model';
 
 /** Ratio of the cell sizes of two successive levels. */
 const REDUCTION_FACTOR = 4;

@@ -1,11 +1,11 @@
 import { computeCommunityScore } from '@vadrouille/domain/reviews/community-score';
 
 import type { Database } from '../../infrastructure/database/database';
+import { updatePlaces } from './place-editing.repository';
 import {
   lockPlaceActivities,
   type PlaceActivity,
   type PlaceStatistics,
-  savePlaceStatistics,
 } from './place-statistics.repository';
 
 function computeStatistics(activity: PlaceActivity): PlaceStatistics {
@@ -29,5 +29,5 @@ export async function refreshPlaceStatistics(
 ): Promise<void> {
   if (placeIds.length === 0) return;
   const activities = await lockPlaceActivities(transaction, placeIds);
-  await savePlaceStatistics(transaction, activities.map(computeStatistics));
+  await updatePlaces(transaction, activities.map(computeStatistics));
 }

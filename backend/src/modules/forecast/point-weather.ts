@@ -5,7 +5,7 @@ import { getMonth } from '@vadrouille/domain/weather/paris-days';
 import type { DailyValues, WeatherSource } from '@vadrouille/domain/weather/weather';
 
 import { getClimateNormals } from '../climate/climate-model';
-import type { ForecastDay, HeldForecast } from '../forecast/sample-forecast';
+import type { ForecastDay, HeldForecast } from './sample-forecast';
 
 export interface WeatherPoint extends Coordinates {
   elevationM: number;

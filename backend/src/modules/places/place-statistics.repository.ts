@@ -1,9 +1,8 @@
 import type { CommunityActivity } from '@vadrouille/domain/reviews/community-score';
 import { sql } from 'kysely';
 
-import { updateRows } from '../../infrastructure/database/bulk-write';
 import type { Database } from '../../infrastructure/database/database';
-import { lockPlaces } from '../places/place-locks.repository';
+import { lockPlaces } from './place-locks.repository';
 
 export interface PlaceActivity extends CommunityActivity {
   id: string;
@@ -40,11 +39,4 @@ export async function lockPlaceActivities(
     WHERE id = ANY(${placeIds})
   `.execute(transaction);
   return rows;
-}
-
-export async function savePlaceStatistics(
-  database: Database,
-  rows: readonly PlaceStatistics[],
-): Promise<void> {
-  await updateRows(database, 'places', 'id', rows);
 }

@@ -16,15 +16,15 @@ import { range } from 'd3-array';
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
 
 import { addAlternative, buildMatchQuery } from '../../infrastructure/search/text-query';
-import { listTrailConditions } from '../trails/trail-conditions.repository';
+import { buildAreaQuery } from './area-query';
 import {
   buildBestMonthCondition,
   buildFavorableDayCondition,
   buildScoreCondition,
   buildWeatherSemiJoin,
-} from '../weather/weather-search.repository';
-import { buildAreaQuery } from './area-query';
-import { buildMarketDayCondition, IS_LESSER_KNOWN } from './planning-conditions.repository';
+} from './place-weather.sql';
+import { buildMarketDayCondition, IS_LESSER_KNOWN } from './planning-conditions.sql';
+import { listTrailConditions } from './trail-conditions.sql';
 
 /** Places within this distance (km) are around a town. */
 const TOWN_RADIUS_KM = 25;

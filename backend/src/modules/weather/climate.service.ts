@@ -1,17 +1,15 @@
 import type { PlaceClimate } from '@vadrouille/domain/climate/climate';
 import { summarizeClimate } from '@vadrouille/domain/climate/climate-score';
 
-import { NotFoundError } from '../../http/http-error';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
-import { findPublishedPlace } from '../places/places.repository';
-import { getClimateNormals } from './climate-model';
+import { getClimateNormals } from '../climate/climate-model';
+import { getPublishedPlace } from '../places/places.service';
 
 export async function getPlaceClimate(
   { database }: Pick<ServerDependencies, 'database'>,
   placeId: string,
 ): Promise<PlaceClimate> {
-  const place = await findPublishedPlace(database, placeId);
-  if (!place) throw new NotFoundError('place', placeId);
+  const place = await getPublishedPlace(database, placeId);
   return {
     ...summarizeClimate(getClimateNormals(place)),
     elevationM: place.elevationM ?? 0,

@@ -1,21 +1,28 @@
-import type { PlaceFields } from '@vadrouille/domain/submissions/submission';
+import type { Decision } from '@vadrouille/domain/moderation/decision';
+import type { PlaceEdit } from '@vadrouille/domain/moderation/edits';
 
-import { type AdministrativeAreas, createGeography } from '../../geography/create-geography';
+import type { AdministrativeAreas } from '../../geography/create-geography';
 import { isInFrance } from '../../geography/is-in-france';
 import { InvalidInputError, NotFoundError } from '../../http/http-error';
-import { listBoundaries } from '../../importers/boundaries/boundaries.repository';
 import type { Database } from '../../infrastructure/database/database';
-import { listNearestLocalities } from '../elevation/elevation.repository';
 import { findPlaceElevation, type PlaceSite } from '../elevation/elevation.service';
 import type { PlaceElevation } from '../elevation/select-place-elevation';
-import { refreshMarketSchedules } from '../places/derived-columns.service';
-import { indexPlaces } from '../places/search-index.repository';
-import { findTrackData } from '../trails/trails.repository';
-import { refreshPlaceWeather } from '../weather/place-weather.service';
+import { findAdministrativeAreas } from '../towns/gazetteer.service';
+import { listPlaceSites } from './derived-columns.repository';
+import { refreshMarketSchedules } from './derived-columns.service';
+import { addPlaceOverrides } from './imported-places.repository';
 import { lockPlace, updatePlace } from './place-editing.repository';
+import { refreshPlaceWeather } from './place-weather.service';
+import { OVERRIDE_COLUMN_GROUPS } from './places.tables';
+import { indexPlaces } from './search-index.repository';
 
-/** Enough gazetteer entries around a position to include the communes of its nearest hamlets. */
-const LOCAL_GAZETTEER_SIZE = 500;
+export {
+  deletePlaces,
+  insertPendingPlace,
+  lockPlace,
+  replacePlaceStatus,
+  saveTrailSummaries,
+} from './place-editing.repository';
 
 /** Returns the columns that follow from the position of a place. Outside France is a 422. */
 export async function locatePlace(
@@ -28,14 +35,8 @@ export async function locatePlace(
       lon: 'outside_france',
     });
   }
-  const gazetteer = await listNearestLocalities(database, site, LOCAL_GAZETTEER_SIZE);
-  const departmentCodes = new Set(gazetteer.flatMap(({ departmentCode }) => departmentCode ?? []));
-  const geography = createGeography({
-    gazetteer,
-    departments: await listBoundaries(database, 'department', [...departmentCodes]),
-    regions: [],
-  });
-  return { ...geography.findAreas(site), ...(await findPlaceElevation(database, site)) };
+  const areas = await findAdministrativeAreas(database, site);
+  return { ...areas, ...(await findPlaceElevation(database, site)) };
 }
 
 /** Rebuilds what searches need of a place. Call it after inserting or editing one. */
@@ -45,24 +46,29 @@ export async function refreshSearchData(transaction: Database, placeId: string):
   await refreshPlaceWeather(transaction, [placeId]);
 }
 
-/** `description` replaces the French text, or the English one when that is the only text. */
+/**
+ * Returns the previous values of the changed columns, whose new values override those of later
+ * imports. `description` replaces the French text, or the English one when that is the only text.
+ */
 export async function editPlace(
   transaction: Database,
   placeId: string,
-  changes: Partial<PlaceFields>,
-): Promise<void> {
+  changes: Omit<PlaceEdit, 'reason'>,
+): Promise<Decision['previousValues']> {
   const place = await lockPlace(transaction, placeId);
   if (!place) throw new NotFoundError('place', placeId);
   const {
     name,
     description,
+    descriptionEn,
     category = place.category,
     lat = place.lat,
     lon = place.lon,
   } = changes;
   const site = { category, lat, lon };
   const hasMoved = lat !== place.lat || lon !== place.lon;
-  const trackData = hasMoved ? await findTrackData(transaction, placeId) : undefined;
+  const [storedSite] = hasMoved ? await listPlaceSites(transaction, [placeId]) : [];
+  const trackData = storedSite?.trackData;
   const descriptionColumn =
     place.descriptionEn && !place.descriptionFr ? 'descriptionEn' : 'descriptionFr';
   await updatePlace(transaction, placeId, {
@@ -70,6 +76,16 @@ export async function editPlace(
     ...site,
     ...(hasMoved && (await locatePlace(transaction, { ...site, trackData }))),
     ...(description !== undefined && { [descriptionColumn]: description || null }),
+    ...(descriptionEn !== undefined && { descriptionEn: descriptionEn || null }),
   });
   await refreshSearchData(transaction, placeId);
+
+  const editedPlace = (await lockPlace(transaction, placeId))!;
+  const changedColumns = OVERRIDE_COLUMN_GROUPS.filter((group) =>
+    group.some((column) => editedPlace[column] !== place[column]),
+  ).flat();
+  const pickChangedColumns = (row: typeof place): Decision['previousValues'] =>
+    Object.fromEntries(changedColumns.map((column) => [column, row[column]]));
+  await addPlaceOverrides(transaction, placeId, pickChangedColumns(editedPlace));
+  return pickChangedColumns(place);
 }

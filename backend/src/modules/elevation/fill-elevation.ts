@@ -14,12 +14,8 @@ import { isSparseTrack } from '@vadrouille/domain/trails/track-shape';
 
 import type { AttributedTrack } from '../../geography/track-codec';
 import type { Database } from '../../infrastructure/database/database';
-import {
-  createElevationSampler,
-  FINE_RESOLUTION_M,
-  WORLD_BBOX,
-} from '../elevation/elevation-sampler';
-import { listElevationModels } from '../elevation/elevation.repository';
+import { createElevationSampler, FINE_RESOLUTION_M, WORLD_BBOX } from './elevation-sampler';
+import { listElevationModels } from './elevation.repository';
 
 const SAMPLE_SPACING_M = 25;
 

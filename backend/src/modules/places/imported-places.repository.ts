@@ -3,10 +3,15 @@ import { sql } from 'kysely';
 
 import { insertRows, updateRows, upsertRows } from '../../infrastructure/database/bulk-write';
 import type { Database } from '../../infrastructure/database/database';
-import { deriveMarketSchedule } from '../../modules/places/market-schedule';
-import { buildPlaceSearchVector } from '../../modules/places/search-index.repository';
-import type { CataloguePlace } from '../catalogue/catalogue-place';
-import { computeContentHash, type HeldPlace, type PlaceWrite } from './plan-place-changes';
+import { deriveMarketSchedule } from './market-schedule';
+import type { PlaceOverrides } from './places.tables';
+import {
+  type CataloguePlace,
+  computeContentHash,
+  type HeldPlace,
+  type PlaceWrite,
+} from './plan-place-changes';
+import { buildPlaceSearchVector } from './search-index.repository';
 
 /**
  * Lists held places by their priority in a merge: current ones first, then those that a moderator
@@ -123,4 +128,15 @@ export async function updateImportedPlaces(
   await updateRows(transaction, 'places', 'id', writes.map(createPlaceRow));
   await restoreStatuses(transaction, placeIds);
   await saveImportStates(transaction, writes);
+}
+
+export async function addPlaceOverrides(
+  database: Database,
+  placeId: string,
+  overrides: PlaceOverrides,
+): Promise<void> {
+  await sql`
+    UPDATE imported_places SET overrides = coalesce(overrides, '{}') || ${JSON.stringify(overrides)}
+    WHERE place_id = ${placeId}
+  `.execute(database);
 }

@@ -1,0 +1,51 @@
+import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
+
+import {
+  type AdministrativeAreas,
+  createGeography,
+  type Geography,
+} from '../../geography/create-geography';
+import type { Database } from '../../infrastructure/database/database';
+import { listBoundaries } from './boundaries.repository';
+import {
+  listGazetteerEntries,
+  listNearestLocalities,
+  listPopulatedEntries,
+} from './gazetteer.repository';
+import { selectTowns } from './select-towns';
+import { replaceTowns } from './towns.repository';
+
+export { saveBoundaries } from './boundaries.repository';
+export {
+  hasGazetteer,
+  listLocalityNames,
+  listNearestLocalities,
+  saveGazetteerEntries,
+} from './gazetteer.repository';
+
+/** Enough gazetteer entries around a position to include the communes of its nearest hamlets. */
+const LOCAL_GAZETTEER_SIZE = 500;
+
+/** Loads every gazetteer entry and boundary. */
+export async function loadGeography(database: Database): Promise<Geography> {
+  return createGeography({
+    gazetteer: await listGazetteerEntries(database),
+    departments: await listBoundaries(database, 'department'),
+    regions: await listBoundaries(database, 'region'),
+  });
+}
+
+export async function findAdministrativeAreas(
+  database: Database,
+  position: Coordinates,
+): Promise<AdministrativeAreas> {
+  const gazetteer = await listNearestLocalities(database, position, LOCAL_GAZETTEER_SIZE);
+  const departmentCodes = new Set(gazetteer.flatMap(({ departmentCode }) => departmentCode ?? []));
+  const departments = await listBoundaries(database, 'department', [...departmentCodes]);
+  return createGeography({ gazetteer, departments, regions: [] }).findAreas(position);
+}
+
+/** Derives the searchable towns from the gazetteer. */
+export async function refreshTowns(database: Database): Promise<void> {
+  await replaceTowns(database, selectTowns(await listPopulatedEntries(database)));
+}
