@@ -6,6 +6,7 @@ import path from 'node:path';
 import { createLogger } from '@vadrouille/backend/infrastructure/logger';
 import { DiskObjectStorage } from '@vadrouille/backend/infrastructure/object-storage/disk-object-storage';
 import type { ServerDependencies } from '@vadrouille/backend/infrastructure/server-dependencies';
+import { challengeSchedule } from '@vadrouille/backend/modules/challenges/challenge-schedule.service';
 import { InboxPushGateway } from '@vadrouille/backend/modules/notifications/inbox-push-gateway';
 import { createServer } from '@vadrouille/backend/server';
 
@@ -44,6 +45,7 @@ export async function createTestDependencies(template?: BackendTemplate) {
     mailer: new FakeMailer(),
     pushGateway: new InboxPushGateway(database, clock),
     submissionChecker: new FakeSubmissionChecker(),
+    challengeSchedule,
     authSecret: randomUUID(),
     operator: FAKE_OPERATOR,
     trustedProxies: [],

@@ -1,5 +1,6 @@
 import type { Job } from './infrastructure/jobs/job';
 import { unlockOrphanedJobsJob } from './infrastructure/jobs/recovery.jobs';
+import { recordDeletionJob } from './modules/accounts/deletion-journal';
 import { deleteExpiredCredentialsJob } from './modules/auth/auth.jobs';
 import { announceResultJob } from './modules/challenges/challenge-results.service';
 import { recordResultsJob } from './modules/challenges/challenge-schedule.service';
@@ -13,7 +14,6 @@ import {
 } from './modules/photos/photo-deletion.service';
 import { refreshDerivedColumnsJob, refreshStaleWeatherJob } from './modules/places/places.jobs';
 import { checkSubmissionJob } from './modules/submissions/submission-check.jobs';
-import { recordDeletionJob } from './modules/users/deletion-journal';
 
 export const JOBS: Job[] = [
   announceResultJob,

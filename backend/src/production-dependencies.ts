@@ -10,10 +10,11 @@ import { createLogger } from './infrastructure/logger';
 import { SmtpMailer } from './infrastructure/mail/smtp-mailer';
 import { createObjectStorage } from './infrastructure/object-storage/create-object-storage';
 import type { ServerDependencies } from './infrastructure/server-dependencies';
+import { replayAccountDeletions } from './modules/accounts/account-deletion.service';
 import { loadSponsors } from './modules/ads/load-sponsors';
+import { challengeSchedule } from './modules/challenges/challenge-schedule.service';
+import { automaticChecker } from './modules/content-check/automatic-checker';
 import { InboxPushGateway } from './modules/notifications/inbox-push-gateway';
-import { automaticChecker } from './modules/submissions/check/automatic-checker';
-import { replayAccountDeletions } from './modules/users/account-deletion.service';
 
 const WEB_DIRECTORY = fileURLToPath(new URL('../../frontend/dist', import.meta.url));
 
@@ -34,6 +35,7 @@ export async function createProductionDependencies(
     mailer: new SmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     pushGateway: new InboxPushGateway(database, systemClock),
     submissionChecker: automaticChecker,
+    challengeSchedule,
     authSecret: config.AUTH_SECRET,
     operator: {
       name: config.OPERATOR_NAME ?? null,

@@ -1,4 +1,6 @@
 import type { RoutePlugin } from './http/register-route';
+import { registerAccountRoutes } from './modules/accounts/accounts.routes';
+import { registerOperatorRoutes } from './modules/accounts/operator.routes';
 import { registerAdRoutes } from './modules/ads/ads.routes';
 import { registerAuthRoutes } from './modules/auth/auth.routes';
 import { registerBlockRoutes } from './modules/blocks/blocks.routes';
@@ -6,9 +8,10 @@ import { registerChallengeEditorRoutes } from './modules/challenges/challenge-ed
 import { registerChallengeRoutes } from './modules/challenges/challenges.routes';
 import { registerClusterRoutes } from './modules/clusters/clusters.routes';
 import { registerCommunityRoutes } from './modules/community/community.routes';
+import { registerExplorerRoutes } from './modules/community/explorers.routes';
+import { registerVoteRoutes } from './modules/contributions/votes.routes';
 import { registerDangerAlertRoutes } from './modules/dangers/danger-alerts.routes';
 import { registerDangerRoutes } from './modules/dangers/dangers.routes';
-import { registerExplorerRoutes } from './modules/explorers/explorers.routes';
 import { registerHealthRoutes } from './modules/health/health.routes';
 import { registerDecisionRoutes } from './modules/moderation/decisions.routes';
 import { registerListingReportRoutes } from './modules/moderation/listing-reports.routes';
@@ -16,20 +19,17 @@ import { registerQueueRoutes } from './modules/moderation/queues.routes';
 import { registerUserReportRoutes } from './modules/moderation/user-reports.routes';
 import { registerNotificationRoutes } from './modules/notifications/notifications.routes';
 import { registerOfflineRoutes } from './modules/offline/offline.routes';
-import { registerOperatorRoutes } from './modules/operator/operator.routes';
 import { registerPhotoRoutes } from './modules/photos/photos.routes';
 import { registerCatalogueRoutes } from './modules/places/catalogue.routes';
 import { registerPlaceRoutes } from './modules/places/places.routes';
 import { registerPlanBRoutes } from './modules/plan-b/plan-b.routes';
-import { registerReplyRoutes } from './modules/replies/replies.routes';
+import { registerReplyRoutes } from './modules/reviews/replies.routes';
 import { registerReviewRoutes } from './modules/reviews/reviews.routes';
 import { registerRoutingRoutes } from './modules/routing/routing.routes';
 import { registerSubmissionRoutes } from './modules/submissions/submissions.routes';
 import { registerTileRoutes } from './modules/tiles/tiles.routes';
 import { registerTownRoutes } from './modules/towns/towns.routes';
 import { registerTrailRoutes } from './modules/trails/trails.routes';
-import { registerUserRoutes } from './modules/users/users.routes';
-import { registerVoteRoutes } from './modules/votes/votes.routes';
 import { registerClimateRoutes } from './modules/weather/climate.routes';
 import { registerWeatherRoutes } from './modules/weather/weather.routes';
 
@@ -64,7 +64,7 @@ export const ROUTE_PLUGINS: RoutePlugin[] = [
   registerTownRoutes,
   registerTrailRoutes,
   registerUserReportRoutes,
-  registerUserRoutes,
+  registerAccountRoutes,
   registerVoteRoutes,
   registerWeatherRoutes,
 ];

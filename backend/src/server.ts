@@ -21,7 +21,7 @@ import { registerCoverReplacement } from './modules/blocks/cover-replacement';
 import { registerStorageMonitor } from './modules/health/storage-monitor';
 import { registerAppLinkRoutes } from './modules/link-previews/app-links.routes';
 import { registerLinkPreviewRoute } from './modules/link-previews/link-preview.routes';
-import { registerLiveRoute } from './modules/live/live.routes';
+import { registerLiveRoute } from './modules/notifications/live.routes';
 import { registerTileSource } from './modules/tiles/tiles.routes';
 import { ROUTE_PLUGINS } from './route-list';
 

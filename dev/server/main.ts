@@ -12,8 +12,9 @@ import { DiskObjectStorage } from '@vadrouille/backend/infrastructure/object-sto
 import { runEntryPoint } from '@vadrouille/backend/infrastructure/operator-error';
 import type { ServerDependencies } from '@vadrouille/backend/infrastructure/server-dependencies';
 import { JOBS } from '@vadrouille/backend/job-list';
+import { challengeSchedule } from '@vadrouille/backend/modules/challenges/challenge-schedule.service';
+import { automaticChecker } from '@vadrouille/backend/modules/content-check/automatic-checker';
 import { InboxPushGateway } from '@vadrouille/backend/modules/notifications/inbox-push-gateway';
-import { automaticChecker } from '@vadrouille/backend/modules/submissions/check/automatic-checker';
 import { createServer, startListening } from '@vadrouille/backend/server';
 import closeWithGrace from 'close-with-grace';
 import { Command } from 'commander';
@@ -66,6 +67,7 @@ async function createDependencies(config: DevConfig): Promise<ServerDependencies
     mailer: new FakeMailer(console.log),
     pushGateway: new LoggingPushGateway(new InboxPushGateway(database, systemClock), console.log),
     submissionChecker: automaticChecker,
+    challengeSchedule,
     authSecret: randomBytes(32).toString('hex'),
     operator: FAKE_OPERATOR,
     trustedProxies: config.TRUST_PROXY,

@@ -22,7 +22,15 @@ export interface PhoneApps {
   androidFingerprints?: string[];
 }
 
-/** Everything that differs between production, development and tests. */
+/** What photos and votes call in the `challenges` module, which imports them. */
+export interface ChallengeSchedule {
+  /** Call it before changing an entry or its votes, outside a transaction. */
+  recordResults(dependencies: Pick<ServerDependencies, 'database' | 'clock'>): Promise<void>;
+  /** Tells whether a challenge is open, and keeps its result unrecorded until `transaction` ends. */
+  tryLockOpen(transaction: Database, challengeId: string, now: Date): Promise<boolean>;
+}
+
+/** What differs between production, development and tests, and what modules call upwards. */
 export interface ServerDependencies {
   /** Whether the server renders the opening view of the map once it listens. */
   shouldWarmTiles?: boolean;
@@ -35,6 +43,7 @@ export interface ServerDependencies {
   mailer: Mailer;
   pushGateway: PushGateway;
   submissionChecker: SubmissionChecker;
+  challengeSchedule: ChallengeSchedule;
   /** The HMAC key of sign-in codes, rate limit keys and photo URLs. */
   authSecret: string;
   operator: Operator;

@@ -1,8 +1,8 @@
 import type { ServerDependencies } from '@vadrouille/backend/infrastructure/server-dependencies';
 import { getChallenge } from '@vadrouille/backend/modules/challenges/challenges.service';
+import { castVote } from '@vadrouille/backend/modules/contributions/votes.service';
 import { uploadPhoto } from '@vadrouille/backend/modules/photos/photo-upload.service';
 import { findOrInsertUser } from '@vadrouille/backend/modules/users/users.repository';
-import { castVote } from '@vadrouille/backend/modules/votes/votes.service';
 import { addMonths, getParisMonth } from '@vadrouille/domain/challenges/schedule';
 
 import { FakeClock } from '../fakes/fake-clock';

@@ -1,11 +1,11 @@
 import type { ServerDependencies } from '@vadrouille/backend/infrastructure/server-dependencies';
+import { castVote } from '@vadrouille/backend/modules/contributions/votes.service';
 import { uploadPhoto } from '@vadrouille/backend/modules/photos/photo-upload.service';
-import { createReply } from '@vadrouille/backend/modules/replies/replies.service';
+import { createReply } from '@vadrouille/backend/modules/reviews/replies.service';
 import { createReview } from '@vadrouille/backend/modules/reviews/reviews.service';
 import { checkSubmission } from '@vadrouille/backend/modules/submissions/submission-check.jobs';
 import { submitPlace } from '@vadrouille/backend/modules/submissions/submission-creation.service';
 import type { UserRow } from '@vadrouille/backend/modules/users/users.tables';
-import { castVote } from '@vadrouille/backend/modules/votes/votes.service';
 import type { PlaceFields } from '@vadrouille/domain/submissions/submission';
 
 import { FakeSubmissionChecker } from '../fakes/fake-submission-checker';

@@ -1,11 +1,8 @@
 import { createHash } from 'node:crypto';
 import { basename, dirname, join, sep } from 'node:path';
 
-import { runTransaction } from '../../infrastructure/database/transaction';
 import { ImportError, nameFileInErrors } from '../../infrastructure/import-error';
-import { deletePhotos } from '../../modules/photos/photo-deletion.service';
-import { writePlaceBatches } from '../../modules/places/place-batches.service';
-import { refreshPlaceStatistics } from '../../modules/places/place-statistics.service';
+import { publishImportedPhotos } from '../../modules/photos/imported-photos.service';
 import type { DataFile } from '../pipeline/data-directory';
 import {
   computeFileHash,
@@ -14,12 +11,7 @@ import {
 } from '../pipeline/import-changed-files';
 import type { ImportContext, PublicationContext } from '../pipeline/import-context';
 import { isLocalId, loadLocalRecords } from '../sources/local-ids';
-import {
-  attachImportedPhotos,
-  listOutdatedCoverPlaceIds,
-  listReplacedPhotoIds,
-  listUnattachedPhotos,
-} from './imported-photos.repository';
+import { listUnattachedPhotos } from './imported-photos.repository';
 import { parsePhotoCredits } from './parse-photo-credits';
 import { type PhotoInput, storeCreditedPhotos } from './store-credited-photos';
 
@@ -88,12 +80,7 @@ export async function importPhotos(
 
 /** Links the stored photos to the published places. A photo with no place waits for one. */
 export async function attachPhotos({ database, skipRow }: PublicationContext): Promise<void> {
-  await attachImportedPhotos(database);
-  for (const photoId of await listReplacedPhotoIds(database)) {
-    await runTransaction(database, (transaction) => deletePhotos(transaction, [photoId]));
-  }
-  const placeIds = await listOutdatedCoverPlaceIds(database);
-  await writePlaceBatches(database, placeIds, refreshPlaceStatistics);
+  await publishImportedPhotos(database);
   for (const { filePath, sourceId } of await listUnattachedPhotos(database)) {
     skipRow({
       file: CREDITS_PATH,

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/database';
-import { buildActiveDangerCondition } from '../../modules/dangers/danger-conditions.repository';
+import { buildActiveDangerCondition } from '../../modules/contributions/contributions.sql';
 
 /** Lists the source ids of the places with a review, a user's photo, an active danger or an edit. */
 export async function listContributedSourceIds(database: Database): Promise<string[]> {

@@ -3,7 +3,7 @@ import { expect, it, vi } from 'vitest';
 
 import { startFileBackend } from '../../../../test/backend-fixture';
 import { waitForBlockedSessions } from '../../../../test/blocked-sessions';
-import { runTransaction } from './transaction';
+import { deferUntilCommit, runTransaction } from './transaction';
 
 const { database } = await startFileBackend();
 const acquireLock = (transaction, key) =>
@@ -34,4 +34,15 @@ it('does not retry after another error', async () => {
   const operation = vi.fn((transaction) => sql`SELECT 1 / 0`.execute(transaction));
   await expect(runTransaction(database, operation)).rejects.toThrow('division by zero');
   expect(operation).toHaveBeenCalledOnce();
+});
+
+it('runs a deferred write once, after the operation and with the ids of every call', async () => {
+  const writeBatch = vi.fn();
+  await runTransaction(database, async (transaction) => {
+    deferUntilCommit(transaction, writeBatch, ['a', 'b']);
+    deferUntilCommit(transaction, writeBatch, ['b', 'c']);
+    expect(writeBatch).not.toHaveBeenCalled();
+  });
+  expect(writeBatch.mock.calls.map(([, ids]) => ids)).toEqual([['a', 'b', 'c']]);
+  expect(() => deferUntilCommit(database, writeBatch, ['a'])).toThrow('runTransaction');
 });

@@ -3,6 +3,36 @@ import { hasSqlState, SQL_STATE } from './database-errors';
 
 const MAX_ATTEMPT_COUNT = 4;
 
+type BatchWriter = (transaction: Database, ids: readonly string[]) => Promise<void>;
+
+const deferredWrites = new WeakMap<Database, Map<BatchWriter, string[]>>();
+
+async function runWithDeferredWrites<Result>(
+  transaction: Database,
+  operation: (transaction: Database) => Promise<Result>,
+): Promise<Result> {
+  const idsByWriter = new Map<BatchWriter, string[]>();
+  deferredWrites.set(transaction, idsByWriter);
+  const result = await operation(transaction);
+  deferredWrites.delete(transaction);
+  for (const [writeBatch, ids] of idsByWriter) await writeBatch(transaction, ids);
+  return result;
+}
+
+/**
+ * Calls `writeBatch` once just before `transaction` commits, with the `ids` of every such call.
+ * `transaction` must come from `runTransaction`.
+ */
+export function deferUntilCommit(
+  transaction: Database,
+  writeBatch: BatchWriter,
+  ids: readonly string[],
+): void {
+  const idsByWriter = deferredWrites.get(transaction);
+  if (!idsByWriter) throw new Error('transaction must be an open transaction of runTransaction');
+  idsByWriter.set(writeBatch, [...new Set([...(idsByWriter.get(writeBatch) ?? []), ...ids])]);
+}
+
 /**
  * Runs `operation` in a transaction, and runs it again when a deadlock rolls it back. Its effects
  * outside the database must therefore be idempotent.
@@ -20,7 +50,9 @@ export async function runTransaction<Result>(
   for (let attemptCount = 1; ; attemptCount++) {
     try {
       // eslint-disable-next-line no-restricted-syntax
-      return await database.transaction().execute(operation);
+      return await database
+        .transaction()
+        .execute((transaction) => runWithDeferredWrites(transaction, operation));
     } catch (error) {
       const isDeadlock = hasSqlState(error, SQL_STATE.deadlockDetected);
       if (!isDeadlock || attemptCount === MAX_ATTEMPT_COUNT) throw error;

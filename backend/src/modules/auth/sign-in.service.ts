@@ -20,8 +20,7 @@ import { runTransaction } from '../../infrastructure/database/transaction';
 import { computeHmac } from '../../infrastructure/hmac';
 import { MailDeliveryError } from '../../infrastructure/mail/mailer';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
-import { findOrInsertUser, findUserByEmail } from '../users/users.repository';
-import { getProfile } from '../users/users.service';
+import { findOrInsertUser, findUserByEmail, getProfile } from '../users/users.service';
 import { createCounter } from './network-limits.service';
 import { createSession } from './sessions.service';
 import {

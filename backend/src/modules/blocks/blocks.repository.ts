@@ -1,23 +1,13 @@
 import type { Author } from '@vadrouille/domain/contributions/author';
-import { type RawBuilder, sql } from 'kysely';
+import { sql } from 'kysely';
 
 import {
   applyCreationRange,
   type CreationRange,
 } from '../../infrastructure/database/creation-order';
 import type { Database } from '../../infrastructure/database/database';
+import { buildUnblockedCondition } from './blocks.sql';
 import type { Block } from './blocks.tables';
-
-/** True unless `viewerId` has blocked the user in `userIdColumn`, a table-qualified column. */
-export function buildUnblockedCondition(
-  userIdColumn: string,
-  viewerId?: string,
-): RawBuilder<boolean> {
-  if (!viewerId) return sql`true`;
-  return sql`NOT EXISTS (
-    SELECT FROM blocks WHERE blocker_id = ${viewerId} AND blocked_id = ${sql.ref(userIdColumn)}
-  )`;
-}
 
 export async function isBlocked(database: Database, block: Block): Promise<boolean> {
   const row = await database

@@ -5,7 +5,7 @@ import type { Page, PageQuery } from '@vadrouille/domain/http/pagination';
 import { createPage, getCreationKey, getCreationRange } from '../../http/pagination';
 import { getPhotoUrl } from '../../infrastructure/images/photo-files';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
-import { assertOtherExplorer } from '../explorers/explorers.service';
+import { assertOtherExplorer } from '../users/users.service';
 import {
   deleteBlock,
   insertBlock,
@@ -13,6 +13,8 @@ import {
   listBlockedUserRows,
 } from './blocks.repository';
 import type { Block } from './blocks.tables';
+
+export { isBlocked } from './blocks.repository';
 
 type Dependencies = Pick<ServerDependencies, 'database' | 'clock'>;
 

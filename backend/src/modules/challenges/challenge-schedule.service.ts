@@ -6,11 +6,14 @@ import {
 import { getSeasonalTheme } from '@vadrouille/domain/challenges/seasonal-themes';
 import { z } from 'zod';
 
-import { ConflictError, NotFoundError } from '../../http/http-error';
+import { NotFoundError } from '../../http/http-error';
 import type { Database } from '../../infrastructure/database/database';
 import { runTransaction } from '../../infrastructure/database/transaction';
 import { defineJob } from '../../infrastructure/jobs/job';
-import type { ServerDependencies } from '../../infrastructure/server-dependencies';
+import type {
+  ChallengeSchedule,
+  ServerDependencies,
+} from '../../infrastructure/server-dependencies';
 import { recordChallengeResults } from './challenge-results.service';
 import {
   findChallenge,
@@ -58,23 +61,11 @@ export async function getChallengeRow(database: Database, id: string): Promise<C
   return row;
 }
 
-/** Tells whether a challenge is open, and keeps its result unrecorded until the transaction ends. */
-export async function tryLockOpenChallenge(
-  transaction: Database,
-  id: string,
-  now: Date,
-): Promise<boolean> {
-  await lockScheduleShared(transaction);
-  const row = await getChallengeRow(transaction, id);
-  return !row.isResultRecorded && getChallengeStatus(row, now) === 'open';
-}
-
-export async function lockOpenChallenge(
-  transaction: Database,
-  id: string,
-  now: Date,
-): Promise<void> {
-  if (!(await tryLockOpenChallenge(transaction, id, now))) {
-    throw new ConflictError('challenge_not_open', `challenge (${id}) is not open`);
-  }
-}
+export const challengeSchedule: ChallengeSchedule = {
+  recordResults: recordChallengeResults,
+  async tryLockOpen(transaction, id, now): Promise<boolean> {
+    await lockScheduleShared(transaction);
+    const row = await getChallengeRow(transaction, id);
+    return !row.isResultRecorded && getChallengeStatus(row, now) === 'open';
+  },
+};

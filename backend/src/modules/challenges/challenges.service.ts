@@ -6,8 +6,8 @@ import type { UploadedPhoto } from '@vadrouille/domain/photos/photo';
 import { NotFoundError } from '../../http/http-error';
 import { createPage, getCreationKey, getCreationRange } from '../../http/pagination';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
-import type { UploadRow } from '../photos/photos.repository';
 import { convertUploadRow, createUploadPage } from '../photos/photos.service';
+import type { UploadRow } from '../photos/photos.sql';
 import { advanceSchedule, getChallengeRow } from './challenge-schedule.service';
 import {
   type ChallengeFilter,

@@ -6,8 +6,8 @@ import {
   type CreationRange,
 } from '../../infrastructure/database/creation-order';
 import type { Database } from '../../infrastructure/database/database';
-import { buildUnblockedCondition } from '../blocks/blocks.repository';
-import { PHOTO_ORDER_COLUMNS, selectUploads, type UploadRow } from '../photos/photos.repository';
+import { buildUnblockedCondition } from '../blocks/blocks.sql';
+import { PHOTO_ORDER_COLUMNS, selectUploads, type UploadRow } from '../photos/photos.sql';
 import type { ChallengeRow } from './challenges.tables';
 
 /** Lists the visible entries of `challengeId`, newest first. */

@@ -7,18 +7,10 @@ import {
 } from '../../infrastructure/database/creation-order';
 import type { Database } from '../../infrastructure/database/database';
 import type { Tables } from '../../infrastructure/database/tables';
-import { buildUnblockedCondition } from '../blocks/blocks.repository';
-import {
-  PHOTO_ORDER_COLUMNS,
-  type PhotoRow,
-  selectPublicPhotos,
-} from '../photos/photos.repository';
+import { buildUnblockedCondition } from '../blocks/blocks.sql';
+import { PHOTO_ORDER_COLUMNS, type PhotoRow, selectPublicPhotos } from '../photos/photos.sql';
 import type { PlaceSummaryRow } from '../places/places.sql';
-import {
-  REVIEW_ORDER_COLUMNS,
-  type ReviewRow,
-  selectPublicReviews,
-} from '../reviews/reviews.repository';
+import { REVIEW_ORDER_COLUMNS, type ReviewRow, selectPublicReviews } from '../reviews/reviews.sql';
 import { buildAuthorColumn } from '../users/users.sql';
 
 export type NewPlaceRow = PlaceSummaryRow & { author: Author | null; publishedAt: Date };

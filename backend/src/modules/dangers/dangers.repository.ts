@@ -1,10 +1,12 @@
 import type { Contribution } from '@vadrouille/domain/contributions/contribution';
+import { DANGER_TRAIL_RADIUS_M } from '@vadrouille/domain/dangers/limits';
 import type { ModeratedDanger } from '@vadrouille/domain/dangers/moderated-danger';
 import type { BoundingBox, Coordinates } from '@vadrouille/domain/geo/coordinates';
 import { ALERT_RADIUS_M } from '@vadrouille/domain/notifications/alert-position';
 import {
   type Insertable,
   type NotNull,
+  type RawBuilder,
   type Selectable,
   type SelectQueryBuilder,
   sql,
@@ -17,13 +19,9 @@ import {
 } from '../../infrastructure/database/creation-order';
 import type { Database } from '../../infrastructure/database/database';
 import type { Tables } from '../../infrastructure/database/tables';
+import { buildActiveDangerCondition } from '../contributions/contributions.sql';
 import { FOLLOW_REDIRECTS } from '../places/places.sql';
 import { buildAuthorColumn } from '../users/users.sql';
-import {
-  buildActiveDangerCondition,
-  buildAreaCondition,
-  selectDangerPlaces,
-} from './danger-conditions.repository';
 import type { DangersTable } from './dangers.tables';
 
 export interface DangerRow
@@ -47,6 +45,21 @@ const PHOTO_COLUMN = sql<DangerRow['photo']>`(
     'id', id, 'status', status, 'hiddenReason', hidden_reason, 'checkReasons', check_reasons
   ) FROM photos WHERE id = dangers.photo_id
 )`;
+
+function buildAreaCondition([minLon, minLat, maxLon, maxLat]: BoundingBox): RawBuilder<boolean> {
+  return sql`(dangers.lon BETWEEN ${minLon} AND ${maxLon}
+    AND dangers.lat BETWEEN ${minLat} AND ${maxLat})`;
+}
+
+/** Selects `(danger_id, place_id)` for each active danger and each place that shows it. */
+function selectDangerPlaces(now?: Date): RawBuilder<unknown> {
+  const isActive = buildActiveDangerCondition(now);
+  return sql`
+    SELECT id AS danger_id, place_id FROM dangers WHERE ${isActive} AND NOT is_on_route
+    UNION SELECT id, trails.place_id FROM dangers
+    JOIN trails ON ST_DWithin(location, line, ${sql.lit(DANGER_TRAIL_RADIUS_M)}, false)
+    WHERE ${isActive}`;
+}
 
 function selectDangers(database: Database): DangerSelection {
   return database

@@ -10,11 +10,11 @@ import type { Database } from '../../infrastructure/database/database';
 import { runTransaction } from '../../infrastructure/database/transaction';
 import type { SigningDependencies } from '../../infrastructure/images/photo-signature';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
-import { type DecisionDependencies, logDecision } from '../moderation/decision-log.service';
+import { recordDeletion } from '../contributions/tombstones.service';
+import { type DecisionDependencies, logDecision } from '../decision-log/decision-log.service';
 import { publishDangerChange } from '../notifications/danger-alerts.service';
 import { withdrawNotifications } from '../notifications/inbox.service';
 import { getPublishedPlace } from '../places/places.service';
-import { recordDeletion } from '../tombstones/tombstones.service';
 import type { UserRow } from '../users/users.tables';
 import { convertDangerRow, convertModeratedDangerRow, getDangerStatus } from './danger-reply';
 import {

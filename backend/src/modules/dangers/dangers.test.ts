@@ -11,8 +11,9 @@ import { createContributor } from '../../../../test/contribution-client';
 import { insertPlace } from '../../../../test/factories/place-factory';
 import { createLine, createTrackPoint } from '../../../../test/factories/trail-factory';
 import { encodeTrack } from '../../geography/track-codec';
+import { moveMergedContent } from '../../importers/publishing/move-merged-content';
 import { readContentHash } from '../offline/region-places.repository';
-import { saveRedirects } from '../places/place-redirects.repository';
+import { withdrawAndRedirect } from '../places/imported-places.service';
 import { saveTrail } from '../trails/trail-storage.service';
 import { deleteEndedDangerPhotosJob } from './dangers.jobs';
 import { readDangerIndex } from './dangers.service';
@@ -185,7 +186,8 @@ it('keeps an active report through a merge, and anonymizes it on account deletio
   const { id } = await createReport({ photoId: await uploadPhoto() });
   await createReport({ observedAt: getTime(-73 * HOUR_MS) });
   const successor = await insertHike(500);
-  await saveRedirects(database, [{ oldPlaceId: hike.id, placeId: successor.id }]);
+  const redirects = [{ oldPlaceId: hike.id, placeId: successor.id }];
+  await withdrawAndRedirect(database, { withdrawnIds: [], redirects }, moveMergedContent);
 
   expect((await author.sendRequest('DELETE', '/me')).statusCode).toBeLessThan(300);
   expect(await database.selectFrom('dangers').selectAll().execute()).toMatchObject([

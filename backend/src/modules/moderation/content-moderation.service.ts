@@ -1,14 +1,17 @@
 import type { DecisionInput } from '@vadrouille/domain/moderation/decision';
 import type { VoteTarget } from '@vadrouille/domain/votes/vote';
 
-import { ConflictError, InvalidInputError, NotFoundError } from '../../http/http-error';
+import { ConflictError, NotFoundError } from '../../http/http-error';
 import type { Database } from '../../infrastructure/database/database';
-import { refreshPlaceStatistics } from '../places/place-statistics.service';
-import { findPublishedPlace } from '../places/places.service';
-import { hideContent, restoreContent } from '../votes/visibility.service';
-import { lockVoteTarget, type VoteTargetRow } from '../votes/votes.repository';
-import { movePhoto, replaceText, type TextTarget } from './content-moderation.repository';
-import { type DecisionOutcome, StaleDecisionError } from './decision-outcome';
+import {
+  hideContent,
+  lockVoteTarget,
+  restoreContent,
+  type VoteTargetRow,
+} from '../contributions/visibility.service';
+import { type DecisionOutcome, StaleDecisionError } from '../decision-log/decision-outcome';
+import { movePhoto } from '../photos/photos.service';
+import { replaceText } from '../reviews/reviews.service';
 
 async function lockContent(transaction: Database, target: VoteTarget): Promise<VoteTargetRow> {
   const content = await lockVoteTarget(transaction, target);
@@ -38,7 +41,7 @@ export async function decideContent(
 
 export async function applyTextEdit(
   transaction: Database,
-  target: TextTarget,
+  target: VoteTarget & { targetType: 'review' | 'reply' },
   text: string,
 ): Promise<DecisionOutcome> {
   const { userId, placeId } = await lockContent(transaction, target);
@@ -56,13 +59,9 @@ export async function applyPhotoEdit(
   if (photo.userId === null) {
     throw new ConflictError('imported_photo', `Imports set the place of photo (${targetId})`);
   }
-  const place = await findPublishedPlace(transaction, placeId);
-  if (!place) {
-    throw new InvalidInputError(`placeId (${placeId}) must be a published place`, {
-      placeId: 'not_found',
-    });
-  }
-  await movePhoto(transaction, targetId, place.id);
-  await refreshPlaceStatistics(transaction, [photo.placeId, place.id]);
-  return { authorId: photo.userId, placeId: place.id, previousValues: { placeId: photo.placeId } };
+  return {
+    authorId: photo.userId,
+    placeId: await movePhoto(transaction, targetId, placeId),
+    previousValues: { placeId: photo.placeId },
+  };
 }

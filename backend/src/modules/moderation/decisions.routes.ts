@@ -1,7 +1,7 @@
 import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
 
 import { registerRoute, type RoutePlugin } from '../../http/register-route';
-import { listDecisions } from './decision-log.service';
+import { listDecisions } from '../decision-log/decision-log.service';
 import { decideTarget, editTarget } from './decisions.service';
 
 const tags = ['moderation'];

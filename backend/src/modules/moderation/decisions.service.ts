@@ -10,10 +10,14 @@ import type { Database } from '../../infrastructure/database/database';
 import { runTransaction } from '../../infrastructure/database/transaction';
 import { recordChallengeResults } from '../challenges/challenge-results.service';
 import { applyDangerEdit, decideDanger } from '../dangers/danger-moderation.service';
-import { syncReplyNotification } from '../replies/reply-notification.service';
+import {
+  type DecisionDependencies,
+  logDecision,
+  type NewDecision,
+} from '../decision-log/decision-log.service';
+import type { DecisionOutcome } from '../decision-log/decision-outcome';
+import { syncReplyNotification } from '../reviews/reply-notification.service';
 import { applyPhotoEdit, applyTextEdit, decideContent } from './content-moderation.service';
-import { type DecisionDependencies, logDecision, type NewDecision } from './decision-log.service';
-import type { DecisionOutcome } from './decision-outcome';
 import { decideReport } from './listing-reports.service';
 import { applyPlaceEdit, decidePlace } from './place-moderation.service';
 import { decideSuspension } from './suspension.service';

@@ -10,8 +10,8 @@ import { assertOwnClientId } from '../../http/client-id';
 import { NotFoundError } from '../../http/http-error';
 import type { Database } from '../../infrastructure/database/database';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
+import { type DecisionOutcome, StaleDecisionError } from '../decision-log/decision-outcome';
 import { getPublishedPlace } from '../places/places.service';
-import { type DecisionOutcome, StaleDecisionError } from './decision-outcome';
 import {
   closeReport,
   findReport,

@@ -1,11 +1,6 @@
-import type {
-  Decision,
-  ModerationAction,
-  ModerationTargetType,
-} from '@vadrouille/domain/moderation/decision';
 import type { ListingProblem, ListingReport } from '@vadrouille/domain/moderation/listing-report';
 import type { UserProblem } from '@vadrouille/domain/moderation/user-report';
-import type { Generated, JSONColumnType } from 'kysely';
+import type { Generated } from 'kysely';
 
 export interface ListingReportsTable {
   id: string;
@@ -22,25 +17,9 @@ export interface UserReportsTable extends Omit<ListingReportsTable, 'placeId' | 
   problem: UserProblem;
 }
 
-export interface ModerationDecisionsTable {
-  id: Generated<string>;
-  moderatorId: string | null;
-  /** The user whose content or account the decision concerns, and who may read it. */
-  authorId: string | null;
-  targetType: ModerationTargetType;
-  /** Not a foreign key, since the log outlives deleted content. */
-  targetId: string;
-  action: ModerationAction;
-  reason: string;
-  placeName: string | null;
-  previousValues: JSONColumnType<Decision['previousValues'], string | undefined>;
-  createdAt: Generated<Date>;
-}
-
 declare module '../../infrastructure/database/tables' {
   interface Tables {
     listingReports: ListingReportsTable;
-    moderationDecisions: ModerationDecisionsTable;
     userReports: UserReportsTable;
   }
 }

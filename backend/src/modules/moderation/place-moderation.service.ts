@@ -3,10 +3,11 @@ import type { PlaceEdit } from '@vadrouille/domain/moderation/edits';
 
 import { ConflictError, NotFoundError } from '../../http/http-error';
 import type { Database } from '../../infrastructure/database/database';
+import { recordApproval, recordRemoval } from '../contributions/removals.service';
+import { type DecisionOutcome, StaleDecisionError } from '../decision-log/decision-outcome';
+import { listSubmissionPhotos } from '../photos/photos.service';
 import { editPlace, replacePlaceStatus } from '../places/place-editing.service';
-import { recordApproval, recordRemoval } from '../removals/removals.service';
-import { listSubmissionPhotos, publishSubmission } from '../submissions/submissions.service';
-import { type DecisionOutcome, StaleDecisionError } from './decision-outcome';
+import { publishSubmission } from '../submissions/submissions.service';
 import { lockModeratedPlace, type ModeratedPlace } from './place-moderation.repository';
 
 async function lockExistingPlace(transaction: Database, id: string): Promise<ModeratedPlace> {

@@ -6,15 +6,15 @@ import {
   type CreationRange,
 } from '../../infrastructure/database/creation-order';
 import type { Database } from '../../infrastructure/database/database';
-import { buildActiveDangerCondition } from '../dangers/danger-conditions.repository';
+import { buildActiveDangerCondition } from '../contributions/contributions.sql';
 import {
   IS_PHOTO_PUBLISHED,
   PHOTO_ORDER_COLUMNS,
   selectUploads,
   type UploadRow,
-} from '../photos/photos.repository';
-import { REPLY_ORDER_COLUMNS, type ReplyRow, selectReplies } from '../replies/replies.repository';
-import { REVIEW_ORDER_COLUMNS, type ReviewRow, selectReviews } from '../reviews/reviews.repository';
+} from '../photos/photos.sql';
+import { REPLY_ORDER_COLUMNS, type ReplyRow, selectReplies } from '../reviews/replies.sql';
+import { REVIEW_ORDER_COLUMNS, type ReviewRow, selectReviews } from '../reviews/reviews.sql';
 
 const IS_HELD = sql`hidden_reason IN ('flags', 'check')`;
 

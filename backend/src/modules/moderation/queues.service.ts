@@ -8,7 +8,7 @@ import type { ReviewWithPlace } from '@vadrouille/domain/reviews/review';
 import { createPage, getCreationKey as getKey, getCreationRange } from '../../http/pagination';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { createUploadPage } from '../photos/photos.service';
-import { createReplyPage } from '../replies/replies.service';
+import { createReplyPage } from '../reviews/replies.service';
 import { createReviewPage } from '../reviews/reviews.service';
 import { listOpenReports } from './listing-reports.repository';
 import { convertReportRow } from './listing-reports.service';

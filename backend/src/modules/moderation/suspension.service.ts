@@ -2,8 +2,8 @@ import type { DecisionInput } from '@vadrouille/domain/moderation/decision';
 
 import { ForbiddenError, NotFoundError } from '../../http/http-error';
 import type { Database } from '../../infrastructure/database/database';
-import { lockUser, updateUser } from '../users/users.repository';
-import { type DecisionOutcome, StaleDecisionError } from './decision-outcome';
+import { type DecisionOutcome, StaleDecisionError } from '../decision-log/decision-outcome';
+import { lockUser, saveSuspension } from '../users/users.service';
 import { closeUserReports } from './user-reports.repository';
 
 export async function decideSuspension(
@@ -17,7 +17,7 @@ export async function decideSuspension(
     throw new ForbiddenError('target_is_moderator', 'A moderator cannot be suspended');
   }
   if (shouldSuspend === (user.suspensionReason !== null)) throw new StaleDecisionError(input);
-  await updateUser(transaction, user.id, { suspensionReason: shouldSuspend ? input.reason : null });
+  await saveSuspension(transaction, user.id, shouldSuspend ? input.reason : null);
   if (shouldSuspend) await closeUserReports(transaction, { reportedUserId: user.id }, 'approved');
   return { authorId: user.id, placeId: null };
 }

@@ -9,8 +9,8 @@ import { ConflictError, NotFoundError } from '../../http/http-error';
 import { createPage, getCreationKey, getCreationRange } from '../../http/pagination';
 import type { Database } from '../../infrastructure/database/database';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
-import { assertOtherExplorer } from '../explorers/explorers.service';
-import { type DecisionOutcome, StaleDecisionError } from './decision-outcome';
+import { type DecisionOutcome, StaleDecisionError } from '../decision-log/decision-outcome';
+import { assertOtherExplorer } from '../users/users.service';
 import {
   closeUserReports,
   findUserReport,

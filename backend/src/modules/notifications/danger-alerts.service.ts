@@ -3,8 +3,8 @@ import type { NotificationPayload } from '@vadrouille/domain/notifications/notif
 
 import type { Database } from '../../infrastructure/database/database';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
-import { publishToAll, publishToUsers } from '../live/live-events.repository';
 import { listNearbyUserIds } from './alert-positions.repository';
+import { publishToAll, publishToUsers } from './live-events.repository';
 import { listSubjectIds, updateSubjectRows } from './notifications.repository';
 
 export type DangerAlert = Extract<NotificationPayload, { kind: 'danger' }>;

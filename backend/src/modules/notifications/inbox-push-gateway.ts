@@ -8,8 +8,8 @@ import { v7 as createOrderedUuid } from 'uuid';
 import type { Clock } from '../../infrastructure/clock';
 import type { Database } from '../../infrastructure/database/database';
 import type { DeviceRegistration, PushGateway } from '../../infrastructure/push-gateway';
-import { publishToUsers } from '../live/live-events.repository';
 import { saveAlertPosition } from './alert-positions.repository';
+import { publishToUsers } from './live-events.repository';
 import { insertNotifications } from './notifications.repository';
 
 /** Delivers without a push vendor: it writes inbox rows and feeds the live connections. */

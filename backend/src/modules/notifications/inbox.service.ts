@@ -9,7 +9,7 @@ import {
 
 import { createPage, getCreationKey, getCreationRange } from '../../http/pagination';
 import type { Database } from '../../infrastructure/database/database';
-import { publishToUsers } from '../live/live-events.repository';
+import { publishToUsers } from './live-events.repository';
 import {
   countUnreadRows,
   deleteSubjectRows,

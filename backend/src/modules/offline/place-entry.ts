@@ -2,8 +2,7 @@ import { type PlaceEntry, placeEntrySchema } from '@vadrouille/domain/offline/ar
 
 import { getPhotoKey } from '../../infrastructure/images/photo-files';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
-import { findPublicPhoto } from '../photos/photos.repository';
-import { convertPhotoRow } from '../photos/photos.service';
+import { convertPhotoRow, findPublicPhoto } from '../photos/photos.service';
 import { getPlace } from '../places/places.service';
 import { getHighestPointWeather, getTrail, listTrailPlaces } from '../trails/trails.service';
 import { getPlaceClimate } from '../weather/climate.service';

@@ -9,11 +9,9 @@ import { deletePhotoFiles } from '../../infrastructure/images/photo-files';
 import { defineJob } from '../../infrastructure/jobs/job';
 import { enqueueJob } from '../../infrastructure/jobs/jobs.repository';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
-import { recordChallengeResults } from '../challenges/challenge-results.service';
-import { refreshPlaceStatistics } from '../places/place-statistics.service';
+import { recordDeletion } from '../contributions/tombstones.service';
+import { lockOwnContent } from '../contributions/visibility.service';
 import { findPlaceStatus } from '../places/places.service';
-import { recordDeletion } from '../tombstones/tombstones.service';
-import { lockOwnContent } from '../votes/visibility.service';
 import { deletePhotoRows, findUpload, lockUnattachedPhotos } from './photos.repository';
 
 export const deletePhotoFilesJob = defineJob({
@@ -35,19 +33,15 @@ export async function deletePhotos(
   const rows = await deletePhotoRows(transaction, photoIds);
   if (rows.length === 0) return;
   await enqueueJob(transaction, deletePhotoFilesJob, { photoIds: rows.map(({ id }) => id) });
-  await refreshPlaceStatistics(
-    transaction,
-    rows.flatMap(({ placeId }) => placeId ?? []),
-  );
 }
 
 export async function deleteOwnPhoto(
-  { database, clock }: Pick<ServerDependencies, 'database' | 'clock'>,
+  { database, clock, challengeSchedule }: ServerDependencies,
   userId: string,
   photoId: string,
 ): Promise<void> {
   await recordDeletion(database, { userId, id: photoId });
-  await recordChallengeResults({ database, clock });
+  await challengeSchedule.recordResults({ database, clock });
   return runTransaction(database, async (transaction) => {
     const target = { targetType: 'photo', targetId: photoId } as const;
     const { placeId } = await lockOwnContent(transaction, target, userId);

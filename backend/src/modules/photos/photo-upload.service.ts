@@ -13,17 +13,16 @@ import {
   storePhotoFiles,
 } from '../../infrastructure/images/photo-files';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
-import { lockOpenChallenge } from '../challenges/challenge-schedule.service';
-import { refreshPlaceStatistics } from '../places/place-statistics.service';
-import { getPublishedPlace } from '../places/places.service';
-import { checkContent, type CheckDependencies } from '../submissions/check/check-content';
-import { assertNotDeleted } from '../tombstones/tombstones.service';
+import { checkContent, type CheckDependencies } from '../content-check/check-content';
+import { assertNotDeleted } from '../contributions/tombstones.service';
 import {
   getVisibilityAfterCheck,
   holdContent,
   holdResentContent,
   type Visibility,
-} from '../votes/visibility.service';
+} from '../contributions/visibility.service';
+import { lockPlace } from '../places/place-editing.service';
+import { getPublishedPlace } from '../places/places.service';
 import { encodeUpload } from './encode-upload';
 import { findUpload, insertPhoto } from './photos.repository';
 import {
@@ -33,7 +32,7 @@ import {
 } from './picture-search.repository';
 
 type Dependencies = CheckDependencies &
-  Pick<ServerDependencies, 'database' | 'objectStorage' | 'clock'>;
+  Pick<ServerDependencies, 'database' | 'objectStorage' | 'clock' | 'challengeSchedule'>;
 
 type Upload = PhotoFields & { file: Buffer };
 
@@ -42,7 +41,7 @@ async function saveUpload(
   userId: string,
   { id, placeId, challengeId, file }: Upload & { id: string },
 ): Promise<void> {
-  const { database, objectStorage, clock } = dependencies;
+  const { database, objectStorage, clock, challengeSchedule } = dependencies;
   const createdAt = clock.getNow();
   const place = placeId ? await getPublishedPlace(database, placeId) : undefined;
 
@@ -65,7 +64,12 @@ async function saveUpload(
 
   await runTransaction(database, async (transaction) => {
     await assertNotDeleted(transaction, { userId, id });
-    if (challengeId) await lockOpenChallenge(transaction, challengeId, createdAt);
+    if (
+      challengeId &&
+      !(await challengeSchedule.tryLockOpen(transaction, challengeId, createdAt))
+    ) {
+      throw new ConflictError('challenge_not_open', `challenge (${challengeId}) is not open`);
+    }
     // The row comes first, so that a concurrent upload with the same id cannot replace the files.
     const isInserted = await insertPhoto(transaction, {
       id,
@@ -85,8 +89,9 @@ async function saveUpload(
       if (!isAttached) return;
       const target = { targetType: 'photo', targetId: id } as const;
       await holdResentContent(transaction, target);
-      if (place) await refreshPlaceStatistics(transaction, [place.id]);
       if (isReused) return;
+      // First, so that no upload waits for a place while it blocks every other upload.
+      if (place) await lockPlace(transaction, place.id);
       // A concurrent upload of this picture may have committed since the first search.
       await lockPictureSearch(transaction);
       if (await detectReuse(transaction)) await holdContent(transaction, target, ['reused_photo']);

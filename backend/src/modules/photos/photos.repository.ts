@@ -1,62 +1,27 @@
-import {
-  type Insertable,
-  type Selectable,
-  type SelectQueryBuilder,
-  sql,
-  type Updateable,
-} from 'kysely';
+import { type Insertable, sql, type Updateable } from 'kysely';
 
 import {
   applyCreationRange,
   type CreationRange,
 } from '../../infrastructure/database/creation-order';
 import type { Database } from '../../infrastructure/database/database';
-import type { Tables } from '../../infrastructure/database/tables';
-import { buildUnblockedCondition } from '../blocks/blocks.repository';
-import { buildActiveDangerCondition } from '../dangers/danger-conditions.repository';
+import { buildActiveDangerCondition } from '../contributions/contributions.sql';
+import { executeContentWrite } from '../places/place-statistics.service';
 import { FOLLOW_REDIRECTS } from '../places/places.sql';
-import { buildContributionColumns, type ContributionColumns } from '../votes/votes.repository';
+import {
+  IS_PHOTO_PUBLISHED,
+  PHOTO_ORDER_COLUMNS,
+  type PhotoRow,
+  selectPhotos,
+  selectPublicPhotos,
+  selectUploads,
+  type UploadRow,
+} from './photos.sql';
 import type { PhotosTable } from './photos.tables';
-
-export type PhotoRow = Selectable<PhotosTable> & ContributionColumns;
-/** `place` and `placeStatus` are meaningless when `placeId` is null. */
-export type UploadRow = PhotoRow;
-type PhotoSelection = SelectQueryBuilder<Tables, 'photos' | 'places', PhotoRow>;
-
-export const PHOTO_ORDER_COLUMNS = ['photos.createdAt', 'photos.id'] as const;
-
-/** Selects the photos that have a place, whatever the status of either. */
-export function selectPhotos(database: Database, viewerId?: string): PhotoSelection {
-  return database
-    .selectFrom('photos')
-    .innerJoin('places', 'places.id', 'photos.placeId')
-    .selectAll('photos')
-    .select(buildContributionColumns('photo', viewerId));
-}
-
-export function selectPublicPhotos(database: Database, viewerId?: string): PhotoSelection {
-  return selectPhotos(database, viewerId)
-    .where('photos.status', '=', 'visible')
-    .where(buildUnblockedCondition('photos.userId', viewerId))
-    .where('places.status', '=', 'published');
-}
 
 export function findPublicPhoto(database: Database, id: string): Promise<PhotoRow | undefined> {
   return selectPublicPhotos(database).where('photos.id', '=', id).executeTakeFirst();
 }
-
-/** Selects photos with or without a place. */
-export function selectUploads(database: Database, viewerId?: string): PhotoSelection {
-  return database
-    .selectFrom('photos')
-    .leftJoin('places', 'places.id', 'photos.placeId')
-    .selectAll('photos')
-    .select(buildContributionColumns('photo', viewerId)) as unknown as PhotoSelection;
-}
-
-/** For `selectUploads`. False for an unattached photo and for that of an unpublished place. */
-export const IS_PHOTO_PUBLISHED = sql<boolean>`
-  (places.status = 'published' OR photos.purpose IS NOT NULL)`;
 
 /** The photo of a danger is public only while that danger is active at `now`. */
 export async function isPhotoPublic(database: Database, id: string, now: Date): Promise<boolean> {
@@ -101,21 +66,38 @@ export function listPhotosOfUser(
 
 /** Returns false when a photo already has `values.id`, or its user already has an entry. */
 export async function insertPhoto(
-  database: Database,
+  transaction: Database,
   values: Insertable<PhotosTable>,
 ): Promise<boolean> {
-  const result = await database
+  const insertion = transaction
     .insertInto('photos')
     .values(values)
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirstOrThrow();
-  return result.numInsertedOrUpdatedRows === 1n;
+    .onConflict((conflict) => conflict.doNothing());
+  return (await executeContentWrite(transaction, insertion.returning('placeId'))).length > 0;
+}
+
+export async function updatePhotoPlace(
+  transaction: Database,
+  id: string,
+  placeId: string,
+): Promise<void> {
+  // A subquery of RETURNING reads the row as it was before the statement.
+  const previousPlaceId = transaction.selectFrom('photos').select('placeId').where('id', '=', id);
+  const update = transaction.updateTable('photos').set({ placeId }).where('id', '=', id);
+  await executeContentWrite(
+    transaction,
+    update.returning(['placeId', previousPlaceId.as('previousPlaceId')]),
+  );
 }
 
 /** Returns false unless `id` is an unattached photo of `userId`. */
 export async function updateUnattachedPhoto(
   database: Database,
-  { id, userId, ...changes }: Updateable<PhotosTable> & { id: string; userId: string },
+  {
+    id,
+    userId,
+    ...changes
+  }: Omit<Updateable<PhotosTable>, 'placeId'> & { id: string; userId: string },
 ): Promise<boolean> {
   const { numUpdatedRows } = await database
     .updateTable('photos')
@@ -142,14 +124,11 @@ export function lockUnattachedPhotos(transaction: Database, time: Date): Promise
 }
 
 export function deletePhotoRows(
-  database: Database,
+  transaction: Database,
   photoIds: readonly string[],
-): Promise<{ id: string; placeId: string | null }[]> {
-  return database
-    .deleteFrom('photos')
-    .where('id', '=', sql<string>`ANY(${photoIds})`)
-    .returning(['id', 'placeId'])
-    .execute();
+): Promise<{ id: string }[]> {
+  const deletion = transaction.deleteFrom('photos').where('id', '=', sql<string>`ANY(${photoIds})`);
+  return executeContentWrite(transaction, deletion.returning(['id', 'placeId']));
 }
 
 export async function listPhotoIds(database: Database, userId: string): Promise<string[]> {

@@ -1,8 +1,9 @@
 import type { Page, PageQuery } from '@vadrouille/domain/http/pagination';
 import type { Photo, PhotoWithPlace, QueuedPhoto } from '@vadrouille/domain/photos/photo';
 
-import { NotFoundError } from '../../http/http-error';
+import { InvalidInputError, NotFoundError } from '../../http/http-error';
 import { createPage, getCreationKey, getCreationRange } from '../../http/pagination';
+import type { Database } from '../../infrastructure/database/database';
 import {
   getPhotoKey,
   getPhotoUrl,
@@ -14,17 +15,19 @@ import {
   type SigningDependencies,
 } from '../../infrastructure/images/photo-signature';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
-import { assertPlacePublished } from '../places/places.service';
+import { assertPlacePublished, findPublishedPlace } from '../places/places.service';
 import {
   findUpload,
   isPhotoPublic,
   listPhotosOfPlace,
   listPhotosOfUser,
-  type PhotoRow,
-  type UploadRow,
+  updatePhotoPlace,
 } from './photos.repository';
+import type { PhotoRow, UploadRow } from './photos.sql';
 
-export { redirectPhotos } from './photos.repository';
+export { findPublicPhoto, listPhotoIds, redirectPhotos } from './photos.repository';
+export { isPictureInUse } from './picture-search.repository';
+export { attachPhotos, listSubmissionPhotos } from './submission-photos.repository';
 
 type Dependencies = SigningDependencies & Pick<ServerDependencies, 'database' | 'objectStorage'>;
 
@@ -115,4 +118,20 @@ export async function readPhotoFile(
     (await dependencies.objectStorage.getObject(getPhotoKey(id, variant)));
   if (!content) throw new NotFoundError('photo', id);
   return content;
+}
+
+/** Returns the id of the photo's new place, which differs from `placeId` after a merge. */
+export async function movePhoto(
+  transaction: Database,
+  id: string,
+  placeId: string,
+): Promise<string> {
+  const place = await findPublishedPlace(transaction, placeId);
+  if (!place) {
+    throw new InvalidInputError(`placeId (${placeId}) must be a published place`, {
+      placeId: 'not_found',
+    });
+  }
+  await updatePhotoPlace(transaction, id, place.id);
+  return place.id;
 }

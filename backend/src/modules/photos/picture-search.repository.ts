@@ -2,7 +2,7 @@ import { type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/database';
 import { SAME_PICTURE_MAX_BIT_DISTANCE } from '../../infrastructure/images/image-analysis';
-import { IS_PHOTO_PUBLISHED } from './photos.repository';
+import { IS_PHOTO_PUBLISHED } from './photos.sql';
 
 /** The layout of the SQL function `get_hash_segment`. Each segment has an index on `photos`. */
 const SEGMENT_COUNT = 11;

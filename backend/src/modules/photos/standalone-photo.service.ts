@@ -4,12 +4,12 @@ import { InvalidInputError } from '../../http/http-error';
 import type { Database } from '../../infrastructure/database/database';
 import { getPhotoKey } from '../../infrastructure/images/photo-files';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
-import { checkContent, type CheckDependencies } from '../submissions/check/check-content';
+import { checkContent, type CheckDependencies } from '../content-check/check-content';
 import {
   getVisibilityAfterCheck,
   holdResentContent,
   type Visibility,
-} from '../votes/visibility.service';
+} from '../contributions/visibility.service';
 import { findUpload, updateUnattachedPhoto } from './photos.repository';
 import { isPictureOfOtherUser } from './picture-search.repository';
 

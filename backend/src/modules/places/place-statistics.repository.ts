@@ -40,3 +40,15 @@ export async function lockPlaceActivities(
   `.execute(transaction);
   return rows;
 }
+
+/** Lists the places whose cover has moved to another place, or that have a photo and no cover. */
+export async function listOutdatedCoverPlaceIds(database: Database): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    SELECT places.id FROM places JOIN photos ON photos.id = cover_photo_id
+    WHERE photos.place_id <> places.id
+    UNION
+    SELECT places.id FROM places JOIN photos ON photos.place_id = places.id
+    WHERE cover_photo_id IS NULL AND source = 'catalogue' AND photos.status = 'visible'
+  `.execute(database);
+  return rows.map(({ id }) => id);
+}

@@ -1,43 +1,20 @@
-import {
-  type Insertable,
-  type Selectable,
-  type SelectQueryBuilder,
-  sql,
-  type Updateable,
-} from 'kysely';
+import type { VoteTarget } from '@vadrouille/domain/votes/vote';
+import { type Insertable, sql, type Updateable } from 'kysely';
 
 import {
   applyCreationRange,
   type CreationRange,
 } from '../../infrastructure/database/creation-order';
 import type { Database } from '../../infrastructure/database/database';
-import type { Tables } from '../../infrastructure/database/tables';
-import { buildUnblockedCondition } from '../blocks/blocks.repository';
-import { buildReplyCountColumn } from '../replies/replies.repository';
-import { buildContributionColumns, type ContributionColumns } from '../votes/votes.repository';
+import { TARGET_TABLES } from '../contributions/contributions.sql';
+import { executeContentWrite } from '../places/place-statistics.service';
+import {
+  REVIEW_ORDER_COLUMNS,
+  type ReviewRow,
+  selectPublicReviews,
+  selectReviews,
+} from './reviews.sql';
 import type { ReviewsTable } from './reviews.tables';
-
-export type ReviewRow = Selectable<ReviewsTable> & ContributionColumns & { replyCount: number };
-type ReviewSelection = SelectQueryBuilder<Tables, 'reviews' | 'places', ReviewRow>;
-
-export const REVIEW_ORDER_COLUMNS = ['reviews.createdAt', 'reviews.id'] as const;
-
-/** Selects reviews, whatever their status and that of their place. */
-export function selectReviews(database: Database, viewerId?: string): ReviewSelection {
-  return database
-    .selectFrom('reviews')
-    .innerJoin('places', 'places.id', 'reviews.placeId')
-    .selectAll('reviews')
-    .select(buildContributionColumns('review', viewerId))
-    .select(buildReplyCountColumn(viewerId));
-}
-
-export function selectPublicReviews(database: Database, viewerId?: string): ReviewSelection {
-  return selectReviews(database, viewerId)
-    .where('reviews.status', '=', 'visible')
-    .where(buildUnblockedCondition('reviews.userId', viewerId))
-    .where('places.status', '=', 'published');
-}
 
 export function findReview(database: Database, id: string): Promise<ReviewRow | undefined> {
   return selectReviews(database).where('reviews.id', '=', id).executeTakeFirst();
@@ -75,35 +52,31 @@ export function listReviewsOfUser(
 
 /** Does nothing when `values.id` exists, or when the user has already reviewed the place. */
 export async function insertReview(
-  database: Database,
+  transaction: Database,
   values: Insertable<ReviewsTable>,
 ): Promise<void> {
-  await database
+  const insertion = transaction
     .insertInto('reviews')
     .values(values)
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+    .onConflict((conflict) => conflict.doNothing());
+  await executeContentWrite(transaction, insertion.returning('placeId'));
 }
 
 export async function updateReview(
-  database: Database,
+  transaction: Database,
   id: string,
   changes: Updateable<ReviewsTable>,
 ): Promise<void> {
-  await database.updateTable('reviews').set(changes).where('id', '=', id).execute();
+  const update = transaction.updateTable('reviews').set(changes).where('id', '=', id);
+  await executeContentWrite(transaction, update.returning('placeId'));
 }
 
-/** Deletes the reviews that match `filter`, and returns the ids of their places. */
 export async function deleteReviews(
-  database: Database,
+  transaction: Database,
   filter: { id: string } | { userId: string },
-): Promise<string[]> {
-  const rows = await database
-    .deleteFrom('reviews')
-    .where((builder) => builder.and(filter))
-    .returning('placeId')
-    .execute();
-  return rows.map(({ placeId }) => placeId);
+): Promise<void> {
+  const deletion = transaction.deleteFrom('reviews').where((builder) => builder.and(filter));
+  await executeContentWrite(transaction, deletion.returning('placeId'));
 }
 
 /** An author has one review per place, so their other reviews stay on the withdrawn places. */
@@ -120,4 +93,20 @@ export async function redirectReviews(database: Database): Promise<void> {
     ) AS moved
     WHERE reviews.id = moved.id
   `.execute(database);
+}
+
+/** Returns the previous text. The caller holds the target's lock. */
+export async function replaceText(
+  transaction: Database,
+  { targetType, targetId }: VoteTarget & { targetType: 'review' | 'reply' },
+  text: string,
+): Promise<string> {
+  const table = TARGET_TABLES[targetType];
+  const original = await transaction
+    .selectFrom(table)
+    .select('text')
+    .where('id', '=', targetId)
+    .executeTakeFirstOrThrow();
+  await transaction.updateTable(table).set({ text }).where('id', '=', targetId).execute();
+  return original.text;
 }

@@ -16,13 +16,16 @@ import { createPage, getCreationKey, getCreationRange } from '../../http/paginat
 import type { Database } from '../../infrastructure/database/database';
 import { runTransaction } from '../../infrastructure/database/transaction';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
-import { refreshPlaceStatistics } from '../places/place-statistics.service';
+import type { CheckDependencies } from '../content-check/check-content';
+import { checkText } from '../contributions/check-text';
+import { assertNotDeleted, recordDeletion } from '../contributions/tombstones.service';
+import {
+  deleteDismissedFlags,
+  holdResentContent,
+  lockOwnContent,
+  type Visibility,
+} from '../contributions/visibility.service';
 import { assertPlacePublished, getPublishedPlace } from '../places/places.service';
-import type { CheckDependencies } from '../submissions/check/check-content';
-import { checkText } from '../submissions/check/check-text';
-import { assertNotDeleted, recordDeletion } from '../tombstones/tombstones.service';
-import { holdResentContent, lockOwnContent, type Visibility } from '../votes/visibility.service';
-import { deleteDismissedFlags } from '../votes/votes.repository';
 import {
   deleteReviews,
   findPublicReview,
@@ -30,11 +33,11 @@ import {
   insertReview,
   listReviewsOfPlace,
   listReviewsOfUser,
-  type ReviewRow,
   updateReview,
 } from './reviews.repository';
+import type { ReviewRow } from './reviews.sql';
 
-export { redirectReviews } from './reviews.repository';
+export { deleteReviews, redirectReviews, replaceText } from './reviews.repository';
 
 type Dependencies = CheckDependencies & Pick<ServerDependencies, 'database' | 'clock'>;
 
@@ -93,7 +96,6 @@ export async function createReview(
       await assertNotDeleted(transaction, { userId, id });
       await insertReview(transaction, { ...values, ...input, ...visibility });
       await holdResentContent(transaction, { targetType: 'review', targetId: id });
-      await refreshPlaceStatistics(transaction, [place.id]);
       return findReview(transaction, id);
     });
   }
@@ -132,7 +134,6 @@ export async function editOwnReview(
     if (visibility) await deleteDismissedFlags(transaction, target);
     await updateReview(transaction, id, { ...changes, ...visibility, editedAt: clock.getNow() });
     if (visibility) await holdResentContent(transaction, target);
-    await refreshPlaceStatistics(transaction, [review.placeId]);
     return getReview(transaction, id);
   });
 }
@@ -145,7 +146,7 @@ export async function deleteOwnReview(
   await recordDeletion(database, { userId, id });
   return runTransaction(database, async (transaction) => {
     await lockOwnContent(transaction, { targetType: 'review', targetId: id }, userId);
-    await refreshPlaceStatistics(transaction, await deleteReviews(transaction, { id }));
+    await deleteReviews(transaction, { id });
   });
 }
 

@@ -1,6 +1,6 @@
 import type { Generated } from 'kysely';
 
-import type { VoteTargetColumns } from '../votes/votes.tables';
+import type { VoteTargetColumns } from '../contributions/votes.tables';
 
 export interface ReviewsTable extends VoteTargetColumns {
   placeId: string;

@@ -7,13 +7,12 @@ import { getPhotoKey } from '../../infrastructure/images/photo-files';
 import { defineJob } from '../../infrastructure/jobs/job';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import type { CheckedPhoto } from '../../infrastructure/submission-checker';
-import { isPictureInUse } from '../photos/picture-search.repository';
+import { checkContent } from '../content-check/check-content';
+import { listRemovalReasons } from '../contributions/removals.service';
+import { isPictureInUse, listSubmissionPhotos } from '../photos/photos.service';
 import { lockPlace, replacePlaceStatus } from '../places/place-editing.service';
-import { listRemovalReasons } from '../removals/removals.service';
 import { listLocalityNames } from '../towns/gazetteer.service';
-import { lockUserKey } from '../users/users.repository';
-import { checkContent } from './check/check-content';
-import { listSubmissionPhotos } from './submission-photos.repository';
+import { lockUserKey } from '../users/users.service';
 import {
   findSubmissionRow,
   listPossibleDuplicates,

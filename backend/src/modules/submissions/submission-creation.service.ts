@@ -9,20 +9,19 @@ import type { Database } from '../../infrastructure/database/database';
 import { runTransaction } from '../../infrastructure/database/transaction';
 import { enqueueJob } from '../../infrastructure/jobs/jobs.repository';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
+import { assertNotDeleted } from '../contributions/tombstones.service';
+import { attachPhotos } from '../photos/photos.service';
 import {
   insertPendingPlace,
   locatePlace,
   refreshSearchData,
 } from '../places/place-editing.service';
-import { refreshPlaceStatistics } from '../places/place-statistics.service';
-import { assertNotDeleted } from '../tombstones/tombstones.service';
 import { encodeSubmittedTrack } from '../trails/submitted-track';
 import { saveTrail } from '../trails/trail-storage.service';
-import { lockUser } from '../users/users.repository';
+import { lockUser } from '../users/users.service';
 import type { UserRow } from '../users/users.tables';
 import { detectLocale } from './detect-locale';
 import { checkSubmissionJob } from './submission-check.jobs';
-import { attachPhotos } from './submission-photos.repository';
 import {
   findSubmissionRow,
   insertSubmission,
@@ -76,7 +75,6 @@ export async function submitPlace(
       });
     }
     if (trackData) await saveTrail(transaction, id, trackData);
-    await refreshPlaceStatistics(transaction, [id]);
     await enqueueJob(transaction, checkSubmissionJob, { placeId: id });
     await refreshSearchData(transaction, id);
   });

@@ -13,11 +13,10 @@ import type { Database } from '../../infrastructure/database/database';
 import { runTransaction } from '../../infrastructure/database/transaction';
 import type { SigningDependencies } from '../../infrastructure/images/photo-signature';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
+import { recordDeletion } from '../contributions/tombstones.service';
 import { deletePhotos } from '../photos/photo-deletion.service';
-import { convertPhotoRow } from '../photos/photos.service';
+import { convertPhotoRow, listSubmissionPhotos } from '../photos/photos.service';
 import { deletePlaces, replacePlaceStatus } from '../places/place-editing.service';
-import { recordDeletion } from '../tombstones/tombstones.service';
-import { listSubmissionPhotos } from './submission-photos.repository';
 import {
   anonymizeSharedSubmissions,
   findSubmissionRow,
@@ -28,8 +27,6 @@ import {
   type SubmissionFilter,
   type SubmissionRow,
 } from './submissions.repository';
-
-export { listSubmissionPhotos } from './submission-photos.repository';
 
 type Dependencies = SigningDependencies & Pick<ServerDependencies, 'database'>;
 
@@ -81,7 +78,7 @@ export async function findDuplicates(
  * Deletes unpublished places with their author's photos. A place that holds other users' reviews or
  * photos stays, unpublished and without an author.
  */
-export async function deleteSubmissions(
+async function deleteSubmissions(
   transaction: Database,
   placeIds: readonly string[],
 ): Promise<void> {
@@ -124,4 +121,13 @@ export async function publishSubmission(
   if (await replacePlaceStatus(transaction, placeId, currentStatus, 'published')) {
     await savePublicationTime(transaction, placeId, publishedAt);
   }
+}
+
+/** Deleting the user then leaves their published places without an author. */
+export async function deleteUnpublishedSubmissions(
+  transaction: Database,
+  userId: string,
+): Promise<void> {
+  const placeIds = (await lockUnpublishedSubmissions(transaction, userId)).map(({ id }) => id);
+  await deleteSubmissions(transaction, placeIds);
 }

@@ -1,5 +1,6 @@
 import type { ContributionCounts } from '@vadrouille/domain/accounts/user';
-import { type Insertable, sql, type Updateable } from 'kysely';
+import type { PublicProfile } from '@vadrouille/domain/explorers/public-profile';
+import { type Insertable, type NotNull, sql, type Updateable } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/database';
 import type { UserRow, UsersTable } from './users.tables';
@@ -79,4 +80,18 @@ export function countContributions(
 /** Takes the shared lock that inserting a row which references the user would take. */
 export async function lockUserKey(transaction: Database, id: string): Promise<void> {
   await transaction.selectFrom('users').select('id').where('id', '=', id).forKeyShare().execute();
+}
+
+export type ExplorerRow = Pick<PublicProfile, 'id' | 'displayName'> & { createdAt: Date };
+
+/** An account is private until its profile is complete. */
+export function findExplorer(database: Database, id: string): Promise<ExplorerRow | undefined> {
+  return database
+    .selectFrom('users')
+    .select(['id', 'displayName', 'createdAt'])
+    .where('id', '=', id)
+    .where('displayName', 'is not', null)
+    .where('termsAcceptedAt', 'is not', null)
+    .$narrowType<{ displayName: NotNull }>()
+    .executeTakeFirst();
 }

@@ -1,11 +1,32 @@
 import type { Profile, UserRole, UserUpdate } from '@vadrouille/domain/accounts/user';
 
-import { InvalidInputError, UnauthorizedError } from '../../http/http-error';
+import {
+  ForbiddenError,
+  InvalidInputError,
+  NotFoundError,
+  UnauthorizedError,
+} from '../../http/http-error';
 import { isProfileComplete } from '../../http/session-user';
+import type { Database } from '../../infrastructure/database/database';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
-import { listTextReasons } from '../submissions/check/text-rules';
-import { countContributions, findUserByEmail, updateUser } from './users.repository';
+import { listTextReasons } from '../content-check/text-rules';
+import {
+  countContributions,
+  type ExplorerRow,
+  findExplorer,
+  findUserByEmail,
+  updateUser,
+} from './users.repository';
 import type { UserRow } from './users.tables';
+
+export {
+  deleteUser,
+  filterExistingUserIds,
+  findOrInsertUser,
+  findUserByEmail,
+  lockUser,
+  lockUserKey,
+} from './users.repository';
 
 type Dependencies = Pick<ServerDependencies, 'database'>;
 
@@ -52,4 +73,31 @@ export async function assignRole(
 ): Promise<boolean> {
   const user = await findUserByEmail(database, email);
   return Boolean(user && (await updateUser(database, user.id, { role })));
+}
+
+export async function getExplorer(database: Database, id: string): Promise<ExplorerRow> {
+  const explorer = await findExplorer(database, id);
+  if (!explorer) throw new NotFoundError('explorer', id);
+  return explorer;
+}
+
+/** Checks that `targetId` has a public profile, and is not `userId`. */
+export async function assertOtherExplorer(
+  database: Database,
+  targetId: string,
+  userId: string,
+): Promise<void> {
+  if (targetId === userId) {
+    throw new ForbiddenError('own_account', `user (${targetId}) is the signed-in user`);
+  }
+  await getExplorer(database, targetId);
+}
+
+/** A null `suspensionReason` ends the suspension. */
+export async function saveSuspension(
+  database: Database,
+  id: string,
+  suspensionReason: string | null,
+): Promise<void> {
+  await updateUser(database, id, { suspensionReason });
 }

@@ -1,0 +1,87 @@
+import type { CheckReason, CheckResult } from '@vadrouille/domain/contributions/check-reason';
+import type { Contribution, HiddenReason } from '@vadrouille/domain/contributions/contribution';
+import type { VoteTarget } from '@vadrouille/domain/votes/vote';
+
+import { ForbiddenError, NotFoundError } from '../../http/http-error';
+import type { Database } from '../../infrastructure/database/database';
+import { findPlaceStatus } from '../places/places.service';
+import {
+  listRemovalReasons,
+  recordApproval,
+  recordHidingByFlags,
+  recordRemoval,
+} from './removals.service';
+import {
+  dismissFlags,
+  lockVoteTarget,
+  setVisibility,
+  type VoteTargetRow,
+} from './votes.repository';
+
+export { deleteDismissedFlags, lockVoteTarget, type VoteTargetRow } from './votes.repository';
+
+export type Visibility = Pick<Contribution, 'status' | 'hiddenReason' | 'checkReasons'>;
+
+const VISIBLE: Visibility = { status: 'visible', hiddenReason: null, checkReasons: [] };
+
+export function getVisibilityAfterCheck({ verdict, reasons }: CheckResult): Visibility {
+  if (verdict === 'approve') return VISIBLE;
+  return { status: 'hidden', hiddenReason: 'check', checkReasons: reasons };
+}
+
+export async function isContentPublic(database: Database, row?: VoteTargetRow): Promise<boolean> {
+  if (row?.status !== 'visible') return false;
+  if (row.isStandalone) return true;
+  return row.placeId !== null && (await findPlaceStatus(database, row.placeId)) === 'published';
+}
+
+/** Answers 403 for another user's content, or 404 when that content is not public. */
+export async function lockOwnContent(
+  transaction: Database,
+  target: VoteTarget,
+  userId: string,
+): Promise<VoteTargetRow> {
+  const { targetType, targetId } = target;
+  const row = await lockVoteTarget(transaction, target);
+  if (row?.userId === userId) return row;
+  if (!(await isContentPublic(transaction, row))) throw new NotFoundError(targetType, targetId);
+  throw new ForbiddenError('not_author', `${targetType} (${targetId}) belongs to another user`);
+}
+
+/** Adds `reasons` to the automatic check's hold. Content hidden in another way stays as it is. */
+export async function holdContent(
+  transaction: Database,
+  target: VoteTarget,
+  reasons: CheckReason[],
+): Promise<void> {
+  const row = reasons.length > 0 && (await lockVoteTarget(transaction, target));
+  if (!row || (row.status === 'hidden' && row.hiddenReason !== 'check')) return;
+  const checkReasons = [...new Set([...reasons, ...row.checkReasons])];
+  await setVisibility(transaction, target, {
+    status: 'hidden',
+    hiddenReason: 'check',
+    checkReasons,
+  });
+}
+
+/** Call it in the transaction that stores or edits `target`, so that no author undoes a removal. */
+export async function holdResentContent(transaction: Database, target: VoteTarget): Promise<void> {
+  await holdContent(transaction, target, await listRemovalReasons(transaction, target));
+}
+
+export async function hideContent(
+  transaction: Database,
+  target: VoteTarget,
+  hiddenReason: Exclude<HiddenReason, 'check'>,
+): Promise<void> {
+  const recordHiding = hiddenReason === 'flags' ? recordHidingByFlags : recordRemoval;
+  await recordHiding(transaction, target);
+  await setVisibility(transaction, target, { status: 'hidden', hiddenReason });
+}
+
+/** Makes `target` visible. Its current flags never count again. */
+export async function restoreContent(transaction: Database, target: VoteTarget): Promise<void> {
+  await recordApproval(transaction, target);
+  await setVisibility(transaction, target, VISIBLE);
+  await dismissFlags(transaction, target);
+}
