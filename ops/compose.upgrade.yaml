@@ -1,4 +1,4 @@
-# Copies the database from PostgreSQL 15 to 17. See docs/deployment.md.
+# Copies the database from PostgreSQL 15 to 17. See docs/operator/deployment.md.
 name: vadrouille
 
 services:

@@ -1,4 +1,4 @@
-# See docs/deployment.md. The variables come from ops/.env.
+# See docs/operator/deployment.md. The variables come from ops/.env.
 name: vadrouille
 
 x-logging: &logging

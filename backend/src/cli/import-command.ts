@@ -60,7 +60,7 @@ async function runImport(
 
 export const importCommand = new Command('import')
   .description('migrate the database, then add the files of a data directory to the catalogue')
-  .argument('<directory>', 'data directory, laid out as in docs/data.md')
+  .argument('<directory>', 'data directory, laid out as in docs/operator/data-formats.md')
   .option('--force', 'read unchanged files too')
   .option('--allow-removals', 'accept a file that has lost over a tenth of its rows')
   .option('--report <file>', 'write every skipped row to this file')

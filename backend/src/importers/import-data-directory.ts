@@ -79,7 +79,7 @@ export async function importDataDirectory(options: ImportOptions): Promise<Impor
   if (summary.unrecognizedFiles.length === files.length) {
     throw new ImportError(
       `${directory}: no file to import. Put the files in subdirectories such as places/ and ` +
-        'trails/, as docs/data.md describes.',
+        'trails/, as docs/operator/data-formats.md describes.',
     );
   }
 

@@ -1,6 +1,6 @@
 import type { PlaceCategory } from './category';
 
-/** The values of the "With children" rule, which docs/trails.md states in full. */
+/** The values of the "With children" rule, which docs/user/exploring.md describes. */
 export const CHILD_HIKE_MAX_DISTANCE_KM = 6;
 export const CHILD_HIKE_MAX_GAIN_M = 250;
 

@@ -1,6 +1,6 @@
 import type { PlaceLabel } from './place-label';
 
-/** The values of the "Lesser-known places" rule, which docs/planning.md states in full. */
+/** The values of the "Lesser-known places" rule, which docs/user/exploring.md describes. */
 export const LESSER_KNOWN_LIMITS = {
   /** Exclusive. */
   maxPopularity: 450,

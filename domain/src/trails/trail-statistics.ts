@@ -109,7 +109,7 @@ function convertPublishedFigures(
   };
 }
 
-/** Computes every figure of a trail, rounded as it is shown. docs/trails.md has the method. */
+/** Computes every figure of a trail, rounded as it is shown. See docs/developer/design.md. */
 export function computeTrailStatistics(
   track: Track,
   { isSimplified = false, stretches = [], published = {} }: TrailAttributes = {},

@@ -19,7 +19,10 @@ import { createProductionDependencies } from '../../production-dependencies';
 import { parseConfig, serverConfigSchema } from '../config';
 import { enqueueJob } from '../jobs/jobs.repository';
 
-const manual = await readFile(new URL('../../../../docs/backup.md', import.meta.url), 'utf8');
+const manual = await readFile(
+  new URL('../../../../docs/operator/backup.md', import.meta.url),
+  'utf8',
+);
 const [backupScript, restoreScript] = [...manual.matchAll(/```sh\n(.*?)```/gs)].map(
   (match) => match[1],
 );
