@@ -3,9 +3,10 @@ import {
   type Coordinates,
   isInBoundingBox,
 } from '@vadrouille/domain/geo/coordinates';
+import type { Feature, MultiPolygon } from 'geojson';
 
+import { readFranceOutline } from './bundled-geography';
 import { createPolygonIndex, type PolygonIndex } from './polygon-index';
-import { type Country, readCountries } from './read-countries';
 
 /** Contains metropolitan France and its territorial sea, and no overseas territory. */
 export const METROPOLITAN_BBOX: BoundingBox = [-6, 41, 10.5, 51.5];
@@ -14,7 +15,7 @@ export const METROPOLITAN_BBOX: BoundingBox = [-6, 41, 10.5, 51.5];
 export const FRANCE_MIN_ELEVATION_M = -10;
 export const FRANCE_MAX_ELEVATION_M = 4811;
 
-let franceIndex: PolygonIndex<Country> | undefined;
+let franceIndex: PolygonIndex<Feature<MultiPolygon>> | undefined;
 
 /**
  * Tests for metropolitan France with Corsica, its islands and its territorial sea.
@@ -24,6 +25,6 @@ let franceIndex: PolygonIndex<Country> | undefined;
  */
 export function isInFrance(coordinates: Coordinates): boolean {
   if (!isInBoundingBox(coordinates, METROPOLITAN_BBOX)) return false;
-  franceIndex ??= createPolygonIndex(readCountries(['FRA']));
+  franceIndex ??= createPolygonIndex(readFranceOutline());
   return franceIndex.findContaining(coordinates) !== undefined;
 }

@@ -1,8 +1,7 @@
-type PolygonGeometry<Position> =
-  | { type: 'Polygon'; coordinates: Position[][] }
-  | { type: 'MultiPolygon'; coordinates: Position[][][] };
+import type { MultiPolygon, Polygon } from 'geojson';
 
 /** Lists the outer and inner rings of every polygon of `geometry`. */
-export function listRings<Position>(geometry: PolygonGeometry<Position>): Position[][] {
-  return geometry.type === 'Polygon' ? geometry.coordinates : geometry.coordinates.flat();
+export function listRings(geometry: Polygon | MultiPolygon): [lon: number, lat: number][][] {
+  const rings = geometry.type === 'Polygon' ? geometry.coordinates : geometry.coordinates.flat();
+  return rings as [number, number][][];
 }

@@ -29,7 +29,7 @@ interface Edge<T> {
 
 function listEdges<T extends Area>(area: T): Edge<T>[] {
   return listRings(area.geometry).flatMap((ring) =>
-    ring.slice(1).map((end, index) => ({ start: ring[index] as Vertex, end: end as Vertex, area })),
+    ring.slice(1).map((end, index) => ({ start: ring[index] as Vertex, end, area })),
   );
 }
 
@@ -56,7 +56,7 @@ export function createPolygonIndex<T extends Area>(areas: readonly T[]): Polygon
   tree.finish();
   const extents = areas.map((area) => ({
     area,
-    bbox: computeBoundingBox(listRings(area.geometry).flat() as Vertex[]),
+    bbox: computeBoundingBox(listRings(area.geometry).flat()),
   }));
 
   return {

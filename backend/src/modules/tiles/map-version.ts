@@ -3,7 +3,7 @@ import type { ServerDependencies } from '../../infrastructure/server-dependencie
 import { readMapDataHash } from './tiles.repository';
 
 /** Increment it with any change to what is drawn, so that the cache is replaced. */
-export const STYLE_VERSION = 2;
+export const STYLE_VERSION = 3;
 
 /** While the database is unreachable, the reader keeps its last version, so the cache still serves. */
 export function createVersionReader({

@@ -18,7 +18,7 @@ const REGIONS = listTiles(findTileRange([-6, 41, 10, 52], REGION_ZOOM));
 /** Keeps positions within a decimetre. */
 const REGION_INDEX_OPTIONS = { extent: 2 ** 26, tolerance: 0 };
 
-/** The part of the world-wide packages that the map draws. */
+/** The bundled geography, clipped to `REGIONS`. */
 export interface BaseMap {
   /** Keyed by `getRegionalLayerKey`. */
   regionalLayers: Record<string, Feature[]>;
