@@ -21,15 +21,18 @@ type RouteRequest<Entry extends Endpoint> = FastifyRequest<{
 }> &
   (Entry['access'] extends 'visitor' ? unknown : { user: NonNullable<FastifyRequest['user']> });
 
-/** Without a `reply` schema, the handler sends a file itself, or its result is discarded (204). */
+/**
+ * A `Buffer` is a reply that is already serialized. Without a `reply` schema, the handler sends a
+ * file itself, or its result is discarded (204).
+ */
 type RouteResult<Entry> = Entry extends { reply: unknown }
-  ? Parsed<Entry, 'reply'> | Promise<Parsed<Entry, 'reply'>>
+  ? Parsed<Entry, 'reply'> | Promise<Parsed<Entry, 'reply'> | Buffer>
   : unknown;
 
 /** The options that the app has no use for, and that the endpoint table therefore omits. */
 interface ServerOptions<Entry extends Endpoint>
   extends
-    Pick<FastifySchema, 'description' | 'consumes'>,
+    Pick<FastifySchema, 'description'>,
     Pick<FastifyContextConfig, 'rateLimit' | 'isIoBound' | 'isNeverShed'>,
     Pick<RouteOptions, 'bodyLimit' | 'compress' | 'preValidation'> {
   summary: string;
@@ -44,10 +47,10 @@ export function registerRoute<Entry extends Endpoint>(
   { handler, ...options }: ServerOptions<NoInfer<Entry>>,
 ): void {
   const { method, path, access, params, query: querystring, body, status = 200 } = endpoint;
-  const { summary, description, tags, consumes, rateLimit, isIoBound, isNeverShed, ...rest } =
-    options;
+  const { summary, description, tags, rateLimit, isIoBound, isNeverShed, ...rest } = options;
+  const consumes = endpoint.isMultipart && ['multipart/form-data'];
   const replySchema = status === 204 ? noContentSchema : endpoint.reply;
-  const response = replySchema && { [status]: replySchema };
+  const response = replySchema && !endpoint.isText && { [status]: replySchema };
   const schema = { summary, description, tags, consumes, params, querystring, body, response };
   server.route({
     ...rest,

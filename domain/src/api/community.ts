@@ -2,48 +2,36 @@ import { challengeSchema } from '../challenges/challenge';
 import { newPlaceSchema, reviewQueueItemSchema } from '../community/community';
 import { createPageSchema, pageQuerySchema } from '../http/pagination';
 import { uploadedPhotoSchema } from '../photos/photo';
-import { defineEndpoints, idParamsSchema } from './endpoint';
+import { defineEndpoints } from './endpoint';
 
 export const COMMUNITY_ENDPOINTS = defineEndpoints({
   listReviewQueue: {
-    method: 'GET',
-    path: '/review-queue',
+    route: 'GET /review-queue',
     access: 'visitor',
     query: pageQuerySchema,
     reply: createPageSchema(reviewQueueItemSchema),
   },
   listNewPlaces: {
-    method: 'GET',
-    path: '/places/new',
+    route: 'GET /places/new',
     access: 'visitor',
     query: pageQuerySchema,
     reply: createPageSchema(newPlaceSchema),
   },
   getCurrentChallenge: {
-    method: 'GET',
-    path: '/challenges/current',
+    route: 'GET /challenges/current',
     access: 'visitor',
     reply: challengeSchema,
   },
   listPastChallenges: {
-    method: 'GET',
-    path: '/challenges/past',
+    route: 'GET /challenges/past',
     access: 'visitor',
     query: pageQuerySchema,
     reply: createPageSchema(challengeSchema),
   },
-  getChallenge: {
-    method: 'GET',
-    path: '/challenges/:id',
-    access: 'visitor',
-    params: idParamsSchema,
-    reply: challengeSchema,
-  },
+  getChallenge: { route: 'GET /challenges/:id', access: 'visitor', reply: challengeSchema },
   listChallengeEntries: {
-    method: 'GET',
-    path: '/challenges/:id/entries',
+    route: 'GET /challenges/:id/entries',
     access: 'visitor',
-    params: idParamsSchema,
     query: pageQuerySchema,
     reply: createPageSchema(uploadedPhotoSchema),
   },

@@ -9,23 +9,31 @@ import { z } from 'zod';
  */
 export type AccessRule = 'visitor' | 'account' | 'explorer' | 'moderator';
 
+type Method = 'GET' | 'HEAD' | 'POST' | 'PATCH' | 'DELETE';
+
 interface EndpointDefinition {
-  method: 'GET' | 'POST' | 'PATCH' | 'DELETE';
-  /** Each `:name` is a property of `params`. */
-  path: string;
+  /** The method and the path, in which each `:name` is a property of `params`. */
+  route: `${Method} /${string}`;
   access: AccessRule;
+  /** Defaults to `idParamsSchema` for a path with `:id`. */
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
   /** The status of a success. Defaults to 200. */
   status?: 201 | 204;
-  /** Omitted for status 204, and for a reply that is not JSON. */
+  /** Omitted for status 204, and for a binary file. */
   reply?: z.ZodType;
+  /** `body` describes the text fields of a form, which also has a `file`. */
+  isMultipart?: true;
+  /** `reply` describes a text that is not JSON. */
+  isText?: true;
 }
 
 export interface Endpoint extends EndpointDefinition {
   /** The entry's key, which is unique in the whole table. */
   name: string;
+  method: Method;
+  path: string;
 }
 
 /** The value that the schema `Part` of `Entry` outputs, or undefined without that schema. */
@@ -34,11 +42,26 @@ export type Parsed<Entry, Part extends 'params' | 'query' | 'body' | 'reply'> =
 
 export const idParamsSchema = z.object({ id: z.guid().toLowerCase() });
 
+type DefaultParams<Definition> = Definition extends {
+  route: `${string}/:id${string}`;
+  params?: undefined;
+}
+  ? { params: typeof idParamsSchema }
+  : unknown;
+
 export function defineEndpoints<const Table extends Record<string, EndpointDefinition>>(
   table: Table,
-): { [Name in keyof Table]: Table[Name] & { name: Name } } {
-  const entries = Object.entries(table).map(([name, entry]) => [name, { ...entry, name }]);
-  return Object.fromEntries(entries) as ReturnType<typeof defineEndpoints<Table>>;
+): {
+  [Name in keyof Table]: Table[Name] &
+    DefaultParams<Table[Name]> &
+    Pick<Endpoint, 'name' | 'method' | 'path'>;
+} {
+  const entries = Object.entries(table).map(([name, definition]) => {
+    const [method, path] = definition.route.split(' ');
+    const params = definition.route.includes('/:id') ? idParamsSchema : undefined;
+    return [name, { name, method, path, params, ...definition }];
+  });
+  return Object.fromEntries(entries);
 }
 
 /** Replaces each `:name` of the path with its URL-encoded value in `params`. */

@@ -4,9 +4,11 @@ import { CONTRIBUTION_ENDPOINTS } from './contributions';
 import { EXPLORER_ENDPOINTS } from './explorers';
 import { MAP_ENDPOINTS } from './maps';
 import { MODERATION_ENDPOINTS } from './moderation';
+import { MODERATION_SCREEN_ENDPOINTS } from './moderation-screen';
 import { OPERATOR_ENDPOINTS } from './operator';
 import { PLACE_ENDPOINTS } from './places';
 import { SERVER_ONLY_ENDPOINTS } from './server-only';
+import { TILE_ENDPOINTS } from './tiles';
 
 /**
  * Every endpoint of the API. The app imports only this file's types, and each entry from its area's
@@ -19,9 +21,11 @@ export const ENDPOINTS = {
   ...EXPLORER_ENDPOINTS,
   ...MAP_ENDPOINTS,
   ...MODERATION_ENDPOINTS,
+  ...MODERATION_SCREEN_ENDPOINTS,
   ...OPERATOR_ENDPOINTS,
   ...PLACE_ENDPOINTS,
   ...SERVER_ONLY_ENDPOINTS,
+  ...TILE_ENDPOINTS,
 };
 export type Endpoints = typeof ENDPOINTS;
 export type EndpointName = keyof Endpoints;

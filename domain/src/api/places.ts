@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { sponsorListSchema } from '../ads/sponsor-banner';
 import { catalogueInfoSchema } from '../catalogue/catalogue-info';
 import { placeClimateSchema } from '../climate/climate';
@@ -10,105 +12,73 @@ import { townSchema } from '../towns/town';
 import { townQuerySchema } from '../towns/town-query';
 import { trailPlaceSchema, trailSchema } from '../trails/trail';
 import { weatherCoverageSchema, weatherReportSchema } from '../weather/weather';
-import { defineEndpoints, idParamsSchema } from './endpoint';
+import { defineEndpoints } from './endpoint';
 
 export const PLACE_ENDPOINTS = defineEndpoints({
-  getCatalogue: {
-    method: 'GET',
-    path: '/catalogue',
-    access: 'visitor',
-    reply: catalogueInfoSchema,
-  },
+  getCatalogue: { route: 'GET /catalogue', access: 'visitor', reply: catalogueInfoSchema },
   searchPlaces: {
-    method: 'GET',
-    path: '/places',
+    route: 'GET /places',
     access: 'visitor',
     query: placeQuerySchema,
     reply: placePageSchema,
   },
-  getPlace: {
-    method: 'GET',
-    path: '/places/:id',
-    access: 'visitor',
-    params: idParamsSchema,
-    reply: placeSchema,
-  },
+  getPlace: { route: 'GET /places/:id', access: 'visitor', reply: placeSchema },
   listNearbyPlaces: {
-    method: 'GET',
-    path: '/places/:id/nearby',
+    route: 'GET /places/:id/nearby',
     access: 'visitor',
-    params: idParamsSchema,
     query: pageQuerySchema,
     reply: createPageSchema(placeSummarySchema),
   },
   listClusters: {
-    method: 'GET',
-    path: '/clusters',
+    route: 'GET /clusters',
     access: 'visitor',
     query: clusterQuerySchema,
     reply: clusterListSchema,
   },
   searchTowns: {
-    method: 'GET',
-    path: '/towns',
+    route: 'GET /towns',
     access: 'visitor',
     query: townQuerySchema,
     reply: createPageSchema(townSchema),
   },
   getPlaceWeather: {
-    method: 'GET',
-    path: '/places/:id/weather',
+    route: 'GET /places/:id/weather',
     access: 'visitor',
-    params: idParamsSchema,
     reply: weatherReportSchema,
   },
   getWeatherCoverage: {
-    method: 'GET',
-    path: '/weather/coverage',
+    route: 'GET /weather/coverage',
     access: 'visitor',
     reply: weatherCoverageSchema,
   },
   getPlaceClimate: {
-    method: 'GET',
-    path: '/places/:id/climate',
+    route: 'GET /places/:id/climate',
     access: 'visitor',
-    params: idParamsSchema,
     reply: placeClimateSchema,
   },
   getPlanB: {
-    method: 'GET',
-    path: '/places/:id/plan-b',
+    route: 'GET /places/:id/plan-b',
     access: 'visitor',
-    params: idParamsSchema,
     query: planBQuerySchema,
     reply: planBSchema,
   },
-  getTrail: {
-    method: 'GET',
-    path: '/places/:id/trail',
-    access: 'visitor',
-    params: idParamsSchema,
-    reply: trailSchema,
-  },
+  getTrail: { route: 'GET /places/:id/trail', access: 'visitor', reply: trailSchema },
   getHighestPointWeather: {
-    method: 'GET',
-    path: '/places/:id/trail/weather',
+    route: 'GET /places/:id/trail/weather',
     access: 'visitor',
-    params: idParamsSchema,
     reply: weatherReportSchema,
   },
   listTrailPlaces: {
-    method: 'GET',
-    path: '/places/:id/trail/places',
+    route: 'GET /places/:id/trail/places',
     access: 'visitor',
-    params: idParamsSchema,
     reply: createPageSchema(trailPlaceSchema),
   },
   exportTrailGpx: {
-    method: 'GET',
-    path: '/places/:id/trail/gpx',
+    route: 'GET /places/:id/trail/gpx',
     access: 'visitor',
-    params: idParamsSchema,
+    // Rejects other text, such as the page of a captive portal.
+    reply: z.string().includes('<gpx'),
+    isText: true,
   },
-  listSponsors: { method: 'GET', path: '/sponsors', access: 'visitor', reply: sponsorListSchema },
+  listSponsors: { route: 'GET /sponsors', access: 'visitor', reply: sponsorListSchema },
 });

@@ -4,7 +4,7 @@ import { idSchema } from '../contributions/contribution';
 import { replyInputSchema } from '../replies/reply';
 import { reviewChangesSchema } from '../reviews/review';
 import { placeFieldsSchema } from '../submissions/submission';
-import { decisionReasonSchema, type ModerationTargetType } from './decision';
+import { decisionReasonSchema } from './decision';
 
 export const placeEditSchema = placeFieldsSchema.partial().extend({
   descriptionEn: placeFieldsSchema.shape.description.describe(
@@ -24,11 +24,6 @@ export type ReviewEdit = z.infer<typeof reviewEditSchema>;
 export const replyEditSchema = replyInputSchema
   .pick({ text: true })
   .extend({ reason: decisionReasonSchema });
-
-/** Returns the segment that follows `/moderation/` in the path of an edit. */
-export function getCollectionName(targetType: ModerationTargetType): string {
-  return targetType === 'reply' ? 'replies' : `${targetType}s`;
-}
 
 export const photoEditSchema = z.object({
   placeId: idSchema.describe('The published place to which the photo moves.'),

@@ -2,8 +2,6 @@ import { z } from 'zod';
 
 import { notificationSchema } from './notification';
 
-export const LIVE_PATH = '/live';
-
 /** Below the 30 to 60 s idle timeout of common proxies. */
 export const HEARTBEAT_INTERVAL_MS = 25_000;
 

@@ -1,7 +1,6 @@
 import type { BoundingBox, Coordinates } from '../geo/coordinates';
 import { projectCoordinates, unprojectPoint } from '../map/mercator';
 import { clampValue } from '../math/clamp-value';
-import type { TileScale } from './limits';
 
 /** A tile of the XYZ scheme: `x` grows eastwards and `y` southwards. */
 export interface Tile {
@@ -52,9 +51,4 @@ export function listTiles({ z, minX, minY, maxX, maxY }: TileRange): Tile[] {
     for (let x = minX; x <= maxX; x++) tiles.push({ z, x, y });
   }
   return tiles;
-}
-
-/** Returns the API path of tiles, with the placeholders that map libraries fill. */
-export function getTilePathTemplate(scale: TileScale): string {
-  return `/tiles${scale === 1 ? '' : `/${scale}x`}/{z}/{x}/{y}.png`;
 }

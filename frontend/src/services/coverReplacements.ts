@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { ACCOUNT_ENDPOINTS } from '@vadrouille/domain/api/accounts';
 import {
   coverReplacementsSchema,
   type CoverReplacements,
@@ -6,7 +6,8 @@ import {
 import { useEffect } from 'react';
 import { z } from 'zod';
 
-import { useApi } from './api/useApi';
+import { getQueryKey } from './api/queryKeys';
+import { useApiQuery } from './api/useApiQuery';
 import { useSessionUser } from './session/session';
 import { createPersistedStore } from './storage/createPersistedStore';
 
@@ -27,11 +28,9 @@ export function useCoverReplacements(): CoverReplacements {
 }
 
 export function CoverReplacementSync(): null {
-  const api = useApi();
   const userId = useSessionUser()?.id ?? null;
-  const { data } = useQuery({
-    queryKey: ['me', 'coverReplacements', userId],
-    queryFn: ({ signal }) => api.get('/me/cover-replacements', coverReplacementsSchema, { signal }),
+  const { data } = useApiQuery(ACCOUNT_ENDPOINTS.getCoverReplacements, {
+    queryKey: getQueryKey(ACCOUNT_ENDPOINTS.getCoverReplacements, { userId }),
     enabled: userId !== null,
   });
 

@@ -1,6 +1,6 @@
 import Bugsnag from '@bugsnag/expo';
+import { PLACE_ENDPOINTS } from '@vadrouille/domain/api/places';
 import { AxiosError } from 'axios';
-import { z } from 'zod';
 
 import { failWithNetworkError, replyWithError, stubHttp } from '../../test/stubHttp';
 import { createApiClient } from './api/apiClient';
@@ -34,7 +34,7 @@ describe('API client', () => {
         .fetchQuery({
           queryKey: ['places'],
           queryFn: () =>
-            api.get('/places', z.object({ total: z.int() }), { params: { lat: 45.899 } }),
+            api.sendRequest(PLACE_ENDPOINTS.searchPlaces, { query: { near: '6.1,45.899' } }),
           retryDelay: 0,
           gcTime: Infinity,
         })

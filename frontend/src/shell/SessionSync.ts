@@ -2,20 +2,18 @@ import { type QueryClient, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
 import { useLocale } from '@/i18n/useLocale';
+import { ACCOUNT_KEY, matchesAnyKey, MODERATION_KEY } from '@/services/api/queryKeys';
 import { useApi } from '@/services/api/useApi';
 import { useIsOnline } from '@/services/connectivity';
 import { useProfileMutation, useProfileQuery } from '@/services/session/profileQueries';
 import { useSessionUser } from '@/services/session/session';
 import { revokePendingTokens } from '@/services/session/signOut';
 
-/** The first key element of every query that needs an account. */
-const PRIVATE_QUERY_ROOTS: unknown[] = ['me', 'moderation'];
-
 /** Public responses also vary by user. Those on screen stay until refetched, which keeps drafts. */
 function discardUserQueries(queryClient: QueryClient): void {
   queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
   void queryClient.resetQueries({
-    predicate: ({ queryKey }) => PRIVATE_QUERY_ROOTS.includes(queryKey[0]),
+    predicate: (query) => matchesAnyKey(query, [ACCOUNT_KEY, MODERATION_KEY]),
   });
   void queryClient.invalidateQueries();
 }

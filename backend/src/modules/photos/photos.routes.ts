@@ -21,7 +21,6 @@ export const registerPhotoRoutes: RoutePlugin = async (server, dependencies) => 
     description:
       '`challengeId` enters a challenge. Without it or `placeId`, the photo waits for a submission or a danger report.',
     tags: ['photos'],
-    consumes: ['multipart/form-data'],
     rateLimit: { maxCount: 120, windowS: 3600 },
     bodyLimit: UPLOAD_MAX_BYTES,
     preValidation: (request) => readMultipartBody(request, UPLOAD_MAX_BYTES),

@@ -11,10 +11,9 @@ export const registerRoutingRoutes: RoutePlugin = async (server, dependencies) =
   registerRoute(server, ENDPOINTS.getRoute, {
     summary: 'Get directions between two points, on foot or by car',
     tags: ['routing'],
-    // The cast allows a body that is already serialized.
     handler: ({ query }, reply) => {
       reply.type('application/json; charset=utf-8');
-      return routingService.findRoute(query) as Promise<never>;
+      return routingService.findRoute(query);
     },
   });
 

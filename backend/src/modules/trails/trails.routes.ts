@@ -42,10 +42,10 @@ export const registerTrailRoutes: RoutePlugin = async (server, dependencies) => 
     tags: ['trails'],
     handler: async ({ params }, reply) => {
       const gpx = await exportTrailGpx(dependencies, params.id);
-      return reply
+      reply
         .type(`${GPX_MEDIA_TYPE}; charset=utf-8`)
-        .header('Content-Disposition', `attachment; filename="${params.id}.gpx"`)
-        .send(gpx);
+        .header('Content-Disposition', `attachment; filename="${params.id}.gpx"`);
+      return gpx;
     },
   });
 };

@@ -1,5 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
-import { sponsorListSchema } from '@vadrouille/domain/ads/sponsor-banner';
+import { PLACE_ENDPOINTS } from '@vadrouille/domain/api/places';
 import { HOUR_MS } from '@vadrouille/domain/units/durations';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
@@ -8,6 +7,7 @@ import { useErrorText } from '@/i18n/useErrorText';
 import { useLocale } from '@/i18n/useLocale';
 import type { AdSlotProps } from '@/services/adSlot';
 import { useApi } from '@/services/api/useApi';
+import { useApiQuery } from '@/services/api/useApiQuery';
 import { showToast } from '@/services/toasts';
 
 import { AdBanner } from './AdBanner';
@@ -20,10 +20,9 @@ export function SponsorAdSlot({ slotIndex }: AdSlotProps): ReactElement {
   const api = useApi();
   const locale = useLocale();
   const { describeError } = useErrorText();
-  const { data } = useQuery({
-    queryKey: ['sponsors'],
+  const { data } = useApiQuery(PLACE_ENDPOINTS.listSponsors, {
     // An empty token keeps the session out of the request.
-    queryFn: ({ signal }) => api.get('/sponsors', sponsorListSchema, { token: '', signal }),
+    token: '',
     staleTime: SPONSORS_STALE_TIME_MS,
     retryOnMount: false,
   });

@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
+import { CONTRIBUTION_ENDPOINTS } from '@vadrouille/domain/api/contributions';
 import { File } from 'expo-file-system';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
 
-import { createApiClient, ignoredBodySchema } from '@/services/api/apiClient';
+import { createApiClient } from '@/services/api/apiClient';
 import { getSession, setSession } from '@/services/session/session';
 
 import { advanceTime } from '../../../test/advanceTime';
@@ -209,7 +210,9 @@ test('binds each request to the session in which it was made', async () => {
   const requests = stubHttp({ '/photos': replyWithError(401, 'unauthorized') });
   const api = createApiClient(TEST_API_URL);
   const uploadAs = ({ id }) =>
-    api.post('/photos', ignoredBodySchema, new FormData(), { userId: id }).catch((error) => error);
+    api
+      .sendRequest(CONTRIBUTION_ENDPOINTS.uploadPhoto, { body: new FormData(), userId: id })
+      .catch((error) => error);
   await setSession({ token: TEST_TOKEN, user });
 
   await Promise.all([uploadAs(user), setSession({ token: 'other-token', user: otherUser })]);

@@ -1,12 +1,8 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import {
-  codeRequestSchema,
-  codeVerificationSchema,
-  sessionSchema,
-} from '@vadrouille/domain/accounts/sign-in';
+import { codeRequestSchema, codeVerificationSchema } from '@vadrouille/domain/accounts/sign-in';
+import { ACCOUNT_ENDPOINTS } from '@vadrouille/domain/api/accounts';
 
 import { useLocale } from '@/i18n/useLocale';
-import { ignoredBodySchema } from '@/services/api/apiClient';
 import { useApi } from '@/services/api/useApi';
 import { setSession } from '@/services/session/session';
 import { signOut } from '@/services/session/signOut';
@@ -20,7 +16,7 @@ export function useCodeRequest(): UseMutationResult<string, Error, string> {
   return useMutation({
     mutationFn: async (email) => {
       const codeRequest = codeRequestSchema.parse({ email, locale });
-      await api.post('/auth/request', ignoredBodySchema, codeRequest);
+      await api.sendRequest(ACCOUNT_ENDPOINTS.requestSignInCode, { body: codeRequest });
       savePendingCode(codeRequest.email);
       return codeRequest.email;
     },
@@ -32,8 +28,8 @@ export function useCodeVerification(email: string): UseMutationResult<void, Erro
   const api = useApi();
   return useMutation({
     mutationFn: async (code) => {
-      const verification = codeVerificationSchema.parse({ email, code });
-      await setSession(await api.post('/auth/verify', sessionSchema, verification));
+      const body = codeVerificationSchema.parse({ email, code });
+      await setSession(await api.sendRequest(ACCOUNT_ENDPOINTS.verifySignInCode, { body }));
       clearPendingCode();
     },
   });

@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
+import { ACCOUNT_ENDPOINTS } from '@vadrouille/domain/api/accounts';
 
 import { useErrorText } from '@/i18n/useErrorText';
-import { fetchStream } from '@/services/api/fetchStream';
+import { fetchResponse } from '@/services/api/fetchStream';
 import { useApi } from '@/services/api/useApi';
 import { saveFile } from '@/services/files/saveFile';
 import { showToast } from '@/services/toasts';
@@ -11,7 +12,7 @@ export function useDataExport(): { isExporting: boolean; exportData: () => void 
   const { describeError } = useErrorText();
   const { mutate, isPending } = useMutation({
     mutationFn: async () => {
-      const content = await fetchStream(api, '/me/export');
+      const { body: content } = await fetchResponse(api, ACCOUNT_ENDPOINTS.exportAccountData.path);
       await saveFile({ name: 'vadrouille-export.zip', mimeType: 'application/zip', content });
     },
     onError: (error) => showToast({ tone: 'error', message: describeError(error) }),

@@ -1,8 +1,9 @@
 import { type QueryClient, useQueryClient } from '@tanstack/react-query';
+import { ACCOUNT_ENDPOINTS } from '@vadrouille/domain/api/accounts';
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useRef } from 'react';
 
-import { PROFILE_QUERY_KEY } from '@/services/session/profileQueries';
+import { getQueryKey } from '@/services/api/queryKeys';
 import { getSession } from '@/services/session/session';
 import { showToast } from '@/services/toasts';
 import { waitForDelay } from '@/services/waitForDelay';
@@ -12,7 +13,7 @@ const PROFILE_REFRESH_TIMEOUT_MS = 2000;
 /** Refetches the profile first, since the suspension may have been lifted. */
 async function runUnlessSuspended(action: () => void, queryClient: QueryClient): Promise<void> {
   await Promise.race([
-    queryClient.refetchQueries({ queryKey: PROFILE_QUERY_KEY }),
+    queryClient.refetchQueries({ queryKey: getQueryKey(ACCOUNT_ENDPOINTS.getProfile) }),
     waitForDelay(PROFILE_REFRESH_TIMEOUT_MS),
   ]);
   const user = getSession()?.user;

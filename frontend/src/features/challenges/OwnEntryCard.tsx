@@ -1,3 +1,4 @@
+import { CONTRIBUTION_ENDPOINTS } from '@vadrouille/domain/api/contributions';
 import type { UploadedPhoto } from '@vadrouille/domain/photos/photo';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +14,10 @@ import { radii, spacing } from '@/theme/metrics';
 
 export function OwnEntryCard({ entry }: { entry: UploadedPhoto }): ReactElement {
   const { t } = useTranslation('challenges');
-  const deletion = useContributionDeletion('photo', `/photos/${entry.id}`);
+  const deletion = useContributionDeletion('photo', {
+    endpoint: CONTRIBUTION_ENDPOINTS.deletePhoto,
+    id: entry.id,
+  });
   return (
     <Card padded={false} style={styles.card}>
       <View style={styles.row}>

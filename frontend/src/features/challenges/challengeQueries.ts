@@ -1,10 +1,11 @@
-import { type UseInfiniteQueryResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { type Challenge, challengeSchema } from '@vadrouille/domain/challenges/challenge';
+import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
+import { COMMUNITY_ENDPOINTS } from '@vadrouille/domain/api/community';
+import type { Challenge } from '@vadrouille/domain/challenges/challenge';
 import { clampValue } from '@vadrouille/domain/math/clamp-value';
-import { type UploadedPhoto, uploadedPhotoSchema } from '@vadrouille/domain/photos/photo';
+import type { UploadedPhoto } from '@vadrouille/domain/photos/photo';
 import { HOUR_MS } from '@vadrouille/domain/units/durations';
 
-import { useApi } from '@/services/api/useApi';
+import { useApiQuery } from '@/services/api/useApiQuery';
 import { usePagedQuery } from '@/services/api/usePagedQuery';
 
 const REFETCH_MIN_DELAY_MS = 30_000;
@@ -19,17 +20,14 @@ function getRefetchDelayMs(challenge?: Challenge): number | false {
 
 /** `challengeId` may be `current`. */
 export function useChallenge(challengeId: string): UseQueryResult<Challenge> {
-  const api = useApi();
-  return useQuery({
-    queryKey: ['challenges', 'detail', challengeId],
-    queryFn: ({ signal }) =>
-      api.get(`/challenges/${encodeURIComponent(challengeId)}`, challengeSchema, { signal }),
+  const { getChallenge, getCurrentChallenge } = COMMUNITY_ENDPOINTS;
+  return useApiQuery(challengeId === 'current' ? getCurrentChallenge : getChallenge, {
+    params: { id: challengeId },
     staleTime: 0,
     refetchInterval: ({ state }) => getRefetchDelayMs(state.data),
   });
 }
 
 export function useEntries(challengeId: string): UseInfiniteQueryResult<UploadedPhoto[]> {
-  const path = `/challenges/${encodeURIComponent(challengeId)}/entries`;
-  return usePagedQuery(['challenges', 'entries', challengeId], path, uploadedPhotoSchema);
+  return usePagedQuery(COMMUNITY_ENDPOINTS.listChallengeEntries, { params: { id: challengeId } });
 }

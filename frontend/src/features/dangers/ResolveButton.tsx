@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { dangerSchema } from '@vadrouille/domain/dangers/danger';
+import { CONTRIBUTION_ENDPOINTS } from '@vadrouille/domain/api/contributions';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,7 +16,8 @@ export function ResolveButton({ dangerId }: { dangerId: string }): ReactElement 
   const [isConfirming, setIsConfirming] = useState(false);
   const mutation = useMutation({
     meta: { writeKind: 'danger' },
-    mutationFn: () => api.post(`/dangers/${dangerId}/resolve`, dangerSchema, {}),
+    mutationFn: () =>
+      api.sendRequest(CONTRIBUTION_ENDPOINTS.resolveDanger, { params: { id: dangerId } }),
     onSuccess: () => showToast({ message: t('resolved') }),
   });
 

@@ -1,8 +1,10 @@
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+import { CONTRIBUTION_ENDPOINTS } from '@vadrouille/domain/api/contributions';
 import { type Danger, isDangerActive } from '@vadrouille/domain/dangers/danger';
 import { findTileRange, getTileRangeBoundingBox } from '@vadrouille/domain/tiles/tile';
 
 import type { MapViewport } from '@/components/map/mapTypes';
+import { getQueryKey } from '@/services/api/queryKeys';
 import { useApi } from '@/services/api/useApi';
 import { useNowMs } from '@/services/useNowMs';
 
@@ -21,7 +23,7 @@ function useActiveDangers(list: DangerList | undefined, loadedAtMs: number): Dan
 export function usePlaceDangers(placeId: string): DangerList & { isError: boolean } {
   const api = useApi();
   const { data, dataUpdatedAt, isError } = useQuery({
-    queryKey: ['dangers', 'place', placeId],
+    queryKey: getQueryKey(CONTRIBUTION_ENDPOINTS.listPlaceDangers, { params: { id: placeId } }),
     queryFn: ({ signal }) => fetchPlaceDangers(api, placeId, signal),
     staleTime: STALE_TIME_MS,
   });
@@ -38,7 +40,9 @@ export function useViewportDangers(
     viewport &&
     getTileRangeBoundingBox(findTileRange(viewport.bbox, Math.floor(viewport.camera.zoom)));
   const { data, dataUpdatedAt } = useQuery({
-    queryKey: ['dangers', 'area', bbox],
+    queryKey: getQueryKey(CONTRIBUTION_ENDPOINTS.listDangers, {
+      query: bbox && { bbox: bbox.join() },
+    }),
     queryFn: bbox ? ({ signal }) => fetchAreaDangers(api, bbox, signal) : skipToken,
     enabled: isEnabled,
     placeholderData: keepPreviousData,

@@ -1,10 +1,11 @@
-import { type Danger, dangerSchema } from '@vadrouille/domain/dangers/danger';
+import { CONTRIBUTION_ENDPOINTS } from '@vadrouille/domain/api/contributions';
+import type { Danger } from '@vadrouille/domain/dangers/danger';
 import { type BoundingBox, isInBoundingBox } from '@vadrouille/domain/geo/coordinates';
-import { PAGE_LIMIT_MAX } from '@vadrouille/domain/http/pagination';
-import { z } from 'zod';
+import { type Page, PAGE_LIMIT_MAX, type PageQuery } from '@vadrouille/domain/http/pagination';
 
 import type { ApiClient } from '@/services/api/apiClient';
 import { isServerFailure } from '@/services/offline/offlineMode';
+import type { Savable } from '@/services/offline/savedReplies';
 
 import {
   addSeenDangers,
@@ -24,25 +25,13 @@ export interface DangerList {
   isPartial?: boolean;
 }
 
-const dangerPageSchema = z.object({
-  items: z.array(dangerSchema),
-  nextCursor: z.string().nullable(),
-  savedAt: z.iso.datetime().optional(),
-});
-
 async function fetchDangerPages(
-  api: ApiClient,
-  path: string,
-  { bbox, signal }: { bbox?: string; signal?: AbortSignal },
+  fetchPage: (query: PageQuery) => Promise<Savable<Page<Danger>>>,
 ): Promise<DangerList> {
   const dangers: Danger[] = [];
   let cursor: string | undefined;
   for (;;) {
-    const params = { bbox, cursor, limit: PAGE_LIMIT_MAX };
-    const { items, nextCursor, savedAt } = await api.get(path, dangerPageSchema, {
-      params,
-      signal,
-    });
+    const { items, nextCursor, savedAt } = await fetchPage({ cursor, limit: PAGE_LIMIT_MAX });
     dangers.push(...items);
     if (nextCursor === null || dangers.length >= MAX_DANGER_COUNT) return { dangers, savedAt };
     cursor = nextCursor;
@@ -57,7 +46,12 @@ export async function fetchAreaDangers(
 ): Promise<DangerList> {
   const isInArea = (danger: Danger): boolean => isInBoundingBox(danger, bbox);
   try {
-    const list = await fetchDangerPages(api, '/dangers', { bbox: bbox.join(), signal });
+    const list = await fetchDangerPages((pageQuery) =>
+      api.sendRequest(CONTRIBUTION_ENDPOINTS.listDangers, {
+        query: { bbox: bbox.join(), ...pageQuery },
+        signal,
+      }),
+    );
     if (list.savedAt !== undefined)
       return { ...list, dangers: addSeenDangers(list.dangers, isInArea) };
     const isComplete = list.dangers.length < MAX_DANGER_COUNT;
@@ -77,12 +71,16 @@ export async function fetchPlaceDangers(
   signal?: AbortSignal,
 ): Promise<DangerList> {
   const storedList = findPlaceList(placeId);
-  const list = await fetchDangerPages(api, `/places/${placeId}/dangers`, { signal }).catch(
-    (error: unknown): DangerList => {
-      if (storedList && isServerFailure(error)) return storedList;
-      throw error;
-    },
-  );
+  const list = await fetchDangerPages((query) =>
+    api.sendRequest(CONTRIBUTION_ENDPOINTS.listPlaceDangers, {
+      params: { id: placeId },
+      query,
+      signal,
+    }),
+  ).catch((error: unknown): DangerList => {
+    if (storedList && isServerFailure(error)) return storedList;
+    throw error;
+  });
   if (list.savedAt === undefined) {
     recordPlaceDangers(placeId, list.dangers);
     return list;

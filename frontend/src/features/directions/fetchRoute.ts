@@ -1,6 +1,7 @@
+import { MAP_ENDPOINTS } from '@vadrouille/domain/api/maps';
 import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
 import { formatPointQuery } from '@vadrouille/domain/geo/geo-query';
-import { type Route, routeSchema, type TravelMode } from '@vadrouille/domain/routing/route';
+import type { Route, TravelMode } from '@vadrouille/domain/routing/route';
 
 import { getLocale } from '@/i18n/getLocale';
 import type { ApiClient } from '@/services/api/apiClient';
@@ -23,7 +24,7 @@ export function fetchRoute(
   signal?: AbortSignal,
 ): Promise<Route> {
   const { units, routeAvoidances } = getPreferences();
-  const params = {
+  const query = {
     ...options,
     from: formatPointQuery(from),
     to: formatPointQuery(to),
@@ -31,5 +32,5 @@ export function fetchRoute(
     units,
     avoid: routeAvoidances?.join() || undefined,
   };
-  return api.get('/route', routeSchema, { params, signal });
+  return api.sendRequest(MAP_ENDPOINTS.getRoute, { query, signal });
 }

@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { ACCOUNT_ENDPOINTS } from '@vadrouille/domain/api/accounts';
 
 import { useErrorText } from '@/i18n/useErrorText';
-import { ignoredBodySchema } from '@/services/api/apiClient';
 import { useApi } from '@/services/api/useApi';
 import { showToast } from '@/services/toasts';
 
@@ -14,8 +14,8 @@ export function useBlockMutation(
     meta: { writeKind: 'block' },
     mutationFn: (action) =>
       action === 'block'
-        ? api.post('/me/blocks', ignoredBodySchema, { userId })
-        : api.delete(`/me/blocks/${userId}`, ignoredBodySchema),
+        ? api.sendRequest(ACCOUNT_ENDPOINTS.blockUser, { body: { userId } })
+        : api.sendRequest(ACCOUNT_ENDPOINTS.unblockUser, { params: { userId } }),
     onError: (error) => showToast({ tone: 'error', message: describeError(error) }),
   });
 }

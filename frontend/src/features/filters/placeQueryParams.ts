@@ -1,11 +1,12 @@
+import type { Endpoints } from '@vadrouille/domain/api/endpoints';
 import { formatPointQuery } from '@vadrouille/domain/geo/geo-query';
-import type { placeQuerySchema } from '@vadrouille/domain/places/place-query';
-import type { z } from 'zod';
+
+import type { RequestQuery } from '@/services/api/apiClient';
 
 import { DURATION_PARAMS } from './durationOptions';
 import type { ResolvedSearch } from './resolveSearch';
 
-export type PlaceQueryParams = z.input<typeof placeQuerySchema>;
+export type PlaceQueryParams = RequestQuery<Endpoints['searchPlaces']>;
 
 /** Builds the parameters of `GET /places`. The origin is sent only when it changes the result. */
 export function buildPlaceQueryParams(search: ResolvedSearch): PlaceQueryParams {

@@ -1,16 +1,13 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { createPageSchema, type Page } from '@vadrouille/domain/http/pagination';
-import { type Town, townSchema } from '@vadrouille/domain/towns/town';
+import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
+import { PLACE_ENDPOINTS } from '@vadrouille/domain/api/places';
+import type { Page } from '@vadrouille/domain/http/pagination';
+import type { Town } from '@vadrouille/domain/towns/town';
 
-import { useApi } from '@/services/api/useApi';
-
-const townPageSchema = createPageSchema(townSchema);
+import { useApiQuery } from '@/services/api/useApiQuery';
 
 export function useTownSearch(text: string): UseQueryResult<Page<Town>> {
-  const api = useApi();
-  return useQuery({
-    queryKey: ['towns', text],
-    queryFn: ({ signal }) => api.get('/towns', townPageSchema, { params: { q: text }, signal }),
+  return useApiQuery(PLACE_ENDPOINTS.searchTowns, {
+    query: { q: text },
     enabled: text !== '',
     placeholderData: keepPreviousData,
   });

@@ -1,5 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
-import { operatorSchema } from '@vadrouille/domain/accounts/operator';
+import { OPERATOR_ENDPOINTS } from '@vadrouille/domain/api/operator';
 import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,17 +8,13 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
-import { useApi } from '@/services/api/useApi';
+import { useApiQuery } from '@/services/api/useApiQuery';
 import { showToast } from '@/services/toasts';
 import { radii } from '@/theme/metrics';
 
 export function OperatorDetails(): ReactElement {
   const { t } = useTranslation('legal');
-  const api = useApi();
-  const { data, error, refetch } = useQuery({
-    queryKey: ['operator'],
-    queryFn: ({ signal }) => api.get('/operator', operatorSchema, { signal }),
-  });
+  const { data, error, refetch } = useApiQuery(OPERATOR_ENDPOINTS.getOperator);
 
   if (!data) {
     return error ? (

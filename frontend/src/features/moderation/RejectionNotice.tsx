@@ -1,4 +1,4 @@
-import { decisionSchema } from '@vadrouille/domain/moderation/decision';
+import { ACCOUNT_ENDPOINTS } from '@vadrouille/domain/api/accounts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,12 +19,9 @@ export function RejectionNotice({
   defaultMessage,
 }: RejectionNoticeProps): ReactElement {
   const { t } = useTranslation(['votes', 'common']);
-  const { data, error, refetch } = usePagedQuery(
-    ['me', 'decisions', targetId],
-    '/me/moderation-decisions',
-    decisionSchema,
-    { params: { targetId } },
-  );
+  const { data, error, refetch } = usePagedQuery(ACCOUNT_ENDPOINTS.listOwnDecisions, {
+    query: { targetId },
+  });
   const reason = data?.find(({ action }) => action === 'reject')?.reason;
   const retryAction = { label: t('common:actions.retry'), onPress: (): void => void refetch() };
   return (

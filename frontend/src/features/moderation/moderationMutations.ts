@@ -1,29 +1,21 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { dangerEditSchema } from '@vadrouille/domain/dangers/moderated-danger';
+import { MODERATION_ENDPOINTS } from '@vadrouille/domain/api/moderation';
 import {
   type DecisionInput,
   decisionInputSchema,
   type LoggedDecision,
-  loggedDecisionSchema,
 } from '@vadrouille/domain/moderation/decision';
-import {
-  getCollectionName,
-  photoEditSchema,
-  placeEditSchema,
-  replyEditSchema,
-  reviewEditSchema,
-} from '@vadrouille/domain/moderation/edits';
 
 import { ApiError } from '@/services/api/ApiError';
 import { useApi } from '@/services/api/useApi';
 import { showToast } from '@/services/toasts';
 
-const EDIT_SCHEMAS = {
-  place: placeEditSchema,
-  danger: dangerEditSchema,
-  photo: photoEditSchema,
-  review: reviewEditSchema,
-  reply: replyEditSchema,
+const EDIT_ENDPOINTS = {
+  place: MODERATION_ENDPOINTS.moderatePlace,
+  danger: MODERATION_ENDPOINTS.moderateDanger,
+  photo: MODERATION_ENDPOINTS.moderatePhoto,
+  review: MODERATION_ENDPOINTS.moderateReview,
+  reply: MODERATION_ENDPOINTS.moderateReply,
 };
 
 function useModerationMutation<Input>(
@@ -48,22 +40,23 @@ function useModerationMutation<Input>(
 export function useDecisionMutation(): UseMutationResult<LoggedDecision, Error, DecisionInput> {
   const api = useApi();
   return useModerationMutation(async (input) =>
-    api.post('/moderation/decisions', loggedDecisionSchema, decisionInputSchema.parse(input)),
+    api.sendRequest(MODERATION_ENDPOINTS.createDecision, {
+      body: decisionInputSchema.parse(input),
+    }),
   );
 }
 
 /** Validates form values, then saves them. */
 export function useEditMutation(
-  targetType: keyof typeof EDIT_SCHEMAS,
+  targetType: keyof typeof EDIT_ENDPOINTS,
   targetId: string,
 ): UseMutationResult<LoggedDecision, Error, object> {
   const api = useApi();
   return useModerationMutation(async (values) => {
-    const edit = EDIT_SCHEMAS[targetType].parse(values);
-    return api.patch(
-      `/moderation/${getCollectionName(targetType)}/${targetId}`,
-      loggedDecisionSchema,
-      edit,
-    );
+    const endpoint = EDIT_ENDPOINTS[targetType];
+    return api.sendRequest(endpoint, {
+      params: { id: targetId },
+      body: endpoint.body.parse(values),
+    });
   });
 }

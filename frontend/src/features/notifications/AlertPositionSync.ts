@@ -1,4 +1,5 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
+import { ACCOUNT_ENDPOINTS } from '@vadrouille/domain/api/accounts';
 import { computeDistanceM, type Coordinates } from '@vadrouille/domain/geo/coordinates';
 import { expandBoundingBox } from '@vadrouille/domain/geo/expand-bounding-box';
 import {
@@ -9,7 +10,6 @@ import { useEffect } from 'react';
 
 import { fetchAreaDangers } from '@/features/dangers/fetchDangers';
 import { useUserLocation } from '@/features/location/useUserLocation';
-import { ignoredBodySchema } from '@/services/api/apiClient';
 import { useApi } from '@/services/api/useApi';
 import { usePositionSource } from '@/services/location/positionSource';
 import { useSessionUser } from '@/services/session/session';
@@ -60,7 +60,11 @@ export function AlertPositionSync(): null {
     queryFn: async ({ signal }): Promise<Coordinates | null> => {
       const position = await readPosition().then(roundAlertPosition, () => null);
       if (position) {
-        await api.post('/me/alert-position', ignoredBodySchema, position, { userId, signal });
+        await api.sendRequest(ACCOUNT_ENDPOINTS.updateAlertPosition, {
+          body: position,
+          userId,
+          signal,
+        });
       }
       return position;
     },

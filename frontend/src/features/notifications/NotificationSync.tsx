@@ -1,10 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { ACCOUNT_ENDPOINTS } from '@vadrouille/domain/api/accounts';
 import type {
   InboxNotification,
   UnreadSummary,
 } from '@vadrouille/domain/notifications/notification';
 import { type ReactElement, useEffect } from 'react';
 
+import { getQueryKey } from '@/services/api/queryKeys';
 import { subscribeToLiveMessages } from '@/services/live/liveMessages';
 import { setBackgroundTaskEnabled } from '@/services/notifications/backgroundTask';
 import {
@@ -15,7 +17,7 @@ import { useServices } from '@/services/ServicesContext';
 import { useSessionUser } from '@/services/session/session';
 
 import { AlertPositionSync } from './AlertPositionSync';
-import { getUnreadQueryKey, useSettingsQuery, useUnreadSummary } from './notificationQueries';
+import { useSettingsQuery, useUnreadSummary } from './notificationQueries';
 import { presentNotifications } from './presentNotifications';
 import { useOpenNotification } from './useOpenNotification';
 
@@ -47,8 +49,9 @@ export function NotificationSync(): ReactElement | null {
     if (userId === undefined) return;
     return subscribeToLiveMessages((message) => {
       if (message.type === 'notification') {
-        queryClient.setQueryData<UnreadSummary>(getUnreadQueryKey(userId), (summary) =>
-          addNotification(summary, message.notification),
+        queryClient.setQueryData<UnreadSummary>(
+          getQueryKey(ACCOUNT_ENDPOINTS.getUnreadSummary, { userId }),
+          (summary) => addNotification(summary, message.notification),
         );
       }
     });

@@ -1,3 +1,4 @@
+import { ACCOUNT_ENDPOINTS } from '@vadrouille/domain/api/accounts';
 import type { InboxNotification } from '@vadrouille/domain/notifications/notification';
 import { HOUR_MS } from '@vadrouille/domain/units/durations';
 import { AppState } from 'react-native';
@@ -17,7 +18,6 @@ import {
 } from '@/services/storage/createPersistedStore';
 
 import { describeChannel, describeNotification } from './describeNotification';
-import { fetchUnreadSummary } from './notificationQueries';
 
 /** An older notification stays in the inbox, but no longer interrupts the user. */
 const PRESENTATION_MAX_AGE_MS = 24 * HOUR_MS;
@@ -62,7 +62,9 @@ export async function presentMissedNotifications(apiUrl: string): Promise<void> 
   if (!getSession()) await Promise.all([hydratePersistedStores(), restoreSession()]);
   const userId = getSession()?.user.id;
   if (userId === undefined || (await getNotificationPermission()) !== 'granted') return;
-  const { items } = await fetchUnreadSummary(createApiClient(apiUrl), userId);
+  const { items } = await createApiClient(apiUrl).sendRequest(ACCOUNT_ENDPOINTS.getUnreadSummary, {
+    userId,
+  });
   await presentNotifications(userId, items);
   // Waits for the save, since the system may suspend the app as soon as the task resolves.
   await presentedIdsStore.hydrate();

@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { CONTRIBUTION_ENDPOINTS } from '@vadrouille/domain/api/contributions';
 import type { PhotoWithPlace } from '@vadrouille/domain/photos/photo';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +11,7 @@ import { AuthorHeader } from '@/features/explorers/AuthorHeader';
 import { PlaceLink } from '@/features/places/PlaceLink';
 import { VoteButtons } from '@/features/votes/VoteButtons';
 import { useFormatters } from '@/i18n/useFormatters';
+import { getQueryKey } from '@/services/api/queryKeys';
 import { spacing } from '@/theme/metrics';
 
 import { openGallery } from './openGallery';
@@ -22,7 +24,11 @@ export function QueuePhotoCard({ photo }: { photo: PhotoWithPlace }): ReactEleme
 
   function openPhoto(): void {
     // The cached gallery may predate `photo`.
-    void queryClient.invalidateQueries({ queryKey: ['places', 'photos', photo.placeId] });
+    void queryClient.invalidateQueries({
+      queryKey: getQueryKey(CONTRIBUTION_ENDPOINTS.listPlacePhotos, {
+        params: { id: photo.placeId },
+      }),
+    });
     openGallery(photo);
   }
 

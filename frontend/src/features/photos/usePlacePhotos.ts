@@ -1,12 +1,10 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
-import { createPageSchema, PAGE_LIMIT_MAX } from '@vadrouille/domain/http/pagination';
-import { photoSchema, type Photo } from '@vadrouille/domain/photos/photo';
+import { CONTRIBUTION_ENDPOINTS } from '@vadrouille/domain/api/contributions';
+import { PAGE_LIMIT_MAX } from '@vadrouille/domain/http/pagination';
+import type { Photo } from '@vadrouille/domain/photos/photo';
 
-import { useApi } from '@/services/api/useApi';
-import { flattenPages } from '@/services/api/usePagedQuery';
+import { STALE_TIME_MS } from '@/services/api/queryClient';
+import { usePagedQuery } from '@/services/api/usePagedQuery';
 import { useCoverReplacements } from '@/services/coverReplacements';
-
-const photoPageSchema = createPageSchema(photoSchema);
 
 export interface PlacePhotos {
   /** Undefined until the first page has loaded. */
@@ -17,18 +15,10 @@ export interface PlacePhotos {
 }
 
 export function usePlacePhotos(placeId: string): PlacePhotos {
-  const api = useApi();
-  const { data, error, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
-    queryKey: ['places', 'photos', placeId],
-    queryFn: ({ pageParam, signal }) =>
-      api.get(`/places/${encodeURIComponent(placeId)}/photos`, photoPageSchema, {
-        params: { limit: PAGE_LIMIT_MAX, cursor: pageParam },
-        signal,
-      }),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: flattenPages<Photo>,
-  });
+  const { data, error, hasNextPage, fetchNextPage, refetch } = usePagedQuery(
+    CONTRIBUTION_ENDPOINTS.listPlacePhotos,
+    { params: { id: placeId }, query: { limit: PAGE_LIMIT_MAX }, staleTime: STALE_TIME_MS },
+  );
   const replacements = useCoverReplacements();
   // An offline region holds the cover that a visitor gets.
   const photos = data?.filter(({ thumbnailUrl }) => !(thumbnailUrl in replacements));

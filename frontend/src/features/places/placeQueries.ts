@@ -1,32 +1,20 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { placeSchema, type Place } from '@vadrouille/domain/places/place';
-import { placePageSchema, type PlacePage } from '@vadrouille/domain/places/place-query';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { PLACE_ENDPOINTS } from '@vadrouille/domain/api/places';
+import type { Place } from '@vadrouille/domain/places/place';
+import type { PlacePage } from '@vadrouille/domain/places/place-query';
 
-import { useApi } from '@/services/api/useApi';
+import { useApiQuery } from '@/services/api/useApiQuery';
 
 /** Places listed in the Nearby section. */
 const NEARBY_PLACE_COUNT = 5;
 
-export const NEARBY_QUERY_KEY = ['places', 'nearby'];
-
 export function usePlaceQuery(placeId: string, { isEnabled = true } = {}): UseQueryResult<Place> {
-  const api = useApi();
-  return useQuery({
-    queryKey: ['places', 'detail', placeId],
-    queryFn: ({ signal }) =>
-      api.get(`/places/${encodeURIComponent(placeId)}`, placeSchema, { signal }),
-    enabled: isEnabled,
-  });
+  return useApiQuery(PLACE_ENDPOINTS.getPlace, { params: { id: placeId }, enabled: isEnabled });
 }
 
 export function useNearbyQuery(placeId: string): UseQueryResult<PlacePage> {
-  const api = useApi();
-  return useQuery({
-    queryKey: [...NEARBY_QUERY_KEY, placeId],
-    queryFn: ({ signal }) =>
-      api.get(`/places/${encodeURIComponent(placeId)}/nearby`, placePageSchema, {
-        params: { limit: NEARBY_PLACE_COUNT },
-        signal,
-      }),
+  return useApiQuery(PLACE_ENDPOINTS.listNearbyPlaces, {
+    params: { id: placeId },
+    query: { limit: NEARBY_PLACE_COUNT },
   });
 }

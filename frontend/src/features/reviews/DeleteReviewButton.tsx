@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { CONTRIBUTION_ENDPOINTS } from '@vadrouille/domain/api/contributions';
 import type { PlaceReference } from '@vadrouille/domain/contributions/contribution';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,7 +30,8 @@ export function DeleteReviewButton({
   const isEdit = isQueuedEdit({ review, upload });
   const textKey = isEdit ? 'editDeletion' : 'deletion';
 
-  const deletion = useContributionDeletion('review', `/reviews/${review?.id}`, () => {
+  const target = { endpoint: CONTRIBUTION_ENDPOINTS.deleteReview, id: review?.id ?? '' };
+  const deletion = useContributionDeletion('review', target, () => {
     if (review) updateCachedContent(queryClient, review.id, () => null);
   });
 

@@ -1,5 +1,5 @@
+import { CONTRIBUTION_ENDPOINTS } from '@vadrouille/domain/api/contributions';
 import type { PlaceReference } from '@vadrouille/domain/contributions/contribution';
-import { reviewSchema } from '@vadrouille/domain/reviews/review';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -32,7 +32,7 @@ export function PlaceReviewList({ place, excludedUserId }: PlaceReviewListProps)
     isFetchNextPageError,
     fetchNextPage,
     refetch,
-  } = usePagedQuery(['reviews', place.id], `/places/${place.id}/reviews`, reviewSchema);
+  } = usePagedQuery(CONTRIBUTION_ENDPOINTS.listPlaceReviews, { params: { id: place.id } });
   const reviews = data?.filter(({ userId }) => userId !== excludedUserId) ?? [];
 
   function showMoreReviews(): void {

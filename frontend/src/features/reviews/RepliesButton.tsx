@@ -1,10 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { CONTRIBUTION_ENDPOINTS } from '@vadrouille/domain/api/contributions';
 import type { ReviewWithPlace } from '@vadrouille/domain/reviews/review';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ReactionButton } from '@/features/votes/ReactionButton';
+import { getQueryKey } from '@/services/api/queryKeys';
 
 interface RepliesButtonProps {
   review: ReviewWithPlace;
@@ -19,7 +21,10 @@ export function RepliesButton({ review, isCompact = false }: RepliesButtonProps)
 
   function openReplies(): void {
     // The listed copy shows at once, and lets the user reply without a connection.
-    queryClient.setQueryData(['review', id], review);
+    queryClient.setQueryData(
+      getQueryKey(CONTRIBUTION_ENDPOINTS.getReview, { params: { id } }),
+      review,
+    );
     router.push({ pathname: '/review/[id]', params: { id } });
   }
 

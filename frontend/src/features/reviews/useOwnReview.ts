@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
+import { CONTRIBUTION_ENDPOINTS } from '@vadrouille/domain/api/contributions';
 import type { Review } from '@vadrouille/domain/reviews/review';
 
 import { fetchOwnReview } from '@/features/uploads/kinds/reviewUpload';
 import { type Upload, useUploads } from '@/features/uploads/uploadsStore';
+import { getQueryKey } from '@/services/api/queryKeys';
 import { useApi } from '@/services/api/useApi';
 import { useSessionUser } from '@/services/session/session';
-
-export const OWN_REVIEWS_QUERY_KEY = ['me', 'reviews'];
 
 export interface OwnReview {
   /** The version that the server holds, even when it is hidden. */
@@ -20,7 +20,7 @@ export function useOwnReview(placeId: string, listedReview?: Review): OwnReview 
   const api = useApi();
   const isSignedIn = useSessionUser() !== null;
   const { data = listedReview } = useQuery({
-    queryKey: [...OWN_REVIEWS_QUERY_KEY, placeId],
+    queryKey: [...getQueryKey(CONTRIBUTION_ENDPOINTS.listOwnReviews), placeId],
     queryFn: ({ signal }) => fetchOwnReview(api, placeId, signal),
     enabled: isSignedIn,
     staleTime: 0,

@@ -1,22 +1,18 @@
 import {
+  skipToken,
   type UseInfiniteQueryResult,
-  useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { createPageSchema, type Page } from '@vadrouille/domain/http/pagination';
-import {
-  type DuplicatePlace,
-  duplicatePlaceSchema,
-  type Submission,
-  submissionSchema,
-} from '@vadrouille/domain/submissions/submission';
+import { CONTRIBUTION_ENDPOINTS } from '@vadrouille/domain/api/contributions';
+import type { Page } from '@vadrouille/domain/http/pagination';
+import type { DuplicatePlace, Submission } from '@vadrouille/domain/submissions/submission';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef } from 'react';
 
 import { type Upload, useUploads } from '@/features/uploads/uploadsStore';
 import { invalidateAfterWrite } from '@/services/api/invalidation';
-import { useApi } from '@/services/api/useApi';
+import { useApiQuery } from '@/services/api/useApiQuery';
 import { usePagedQuery } from '@/services/api/usePagedQuery';
 
 import type { Draft } from './draftsStore';
@@ -43,7 +39,7 @@ function getPollIntervalMs(submissions: Submission[]): number | false {
 export function useOwnSubmissions(): OwnSubmissions {
   const queryClient = useQueryClient();
   const isFocused = useIsFocused();
-  const query = usePagedQuery(['me', 'submissions'], '/me/submissions', submissionSchema, {
+  const query = usePagedQuery(CONTRIBUTION_ENDPOINTS.listOwnSubmissions, {
     getPollIntervalMs: isFocused ? getPollIntervalMs : undefined,
   });
   const submissions = query.data ?? [];
@@ -69,15 +65,8 @@ export function useDuplicatesQuery({
   coordinates,
   category,
 }: Pick<Draft, 'coordinates' | 'category'>): UseQueryResult<Page<DuplicatePlace>> {
-  const api = useApi();
-  const params = {
-    near: coordinates && `${coordinates.lon.toFixed(6)},${coordinates.lat.toFixed(6)}`,
-    category,
-  };
-  return useQuery({
-    queryKey: ['places', 'duplicates', params],
-    queryFn: ({ signal }) =>
-      api.get('/places/duplicates', createPageSchema(duplicatePlaceSchema), { params, signal }),
-    enabled: coordinates !== null,
+  const near = coordinates && `${coordinates.lon.toFixed(6)},${coordinates.lat.toFixed(6)}`;
+  return useApiQuery(CONTRIBUTION_ENDPOINTS.listDuplicatePlaces, {
+    query: near ? { near, category } : skipToken,
   });
 }

@@ -1,28 +1,19 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { createPageSchema, type Page } from '@vadrouille/domain/http/pagination';
-import {
-  type Trail,
-  type TrailPlace,
-  trailPlaceSchema,
-  trailSchema,
-} from '@vadrouille/domain/trails/trail';
+import { PLACE_ENDPOINTS } from '@vadrouille/domain/api/places';
+import type { Page } from '@vadrouille/domain/http/pagination';
+import type { Trail, TrailPlace } from '@vadrouille/domain/trails/trail';
 
 import {
   computeStaleTimeMs,
   type DatedWeather,
   fetchWeather,
 } from '@/features/weather/fetchWeather';
+import { getQueryKey } from '@/services/api/queryKeys';
 import { useApi } from '@/services/api/useApi';
-
-const trailPlacePageSchema = createPageSchema(trailPlaceSchema);
+import { useApiQuery } from '@/services/api/useApiQuery';
 
 export function useTrailQuery(placeId: string, { isEnabled = true } = {}): UseQueryResult<Trail> {
-  const api = useApi();
-  return useQuery({
-    queryKey: ['trail', placeId],
-    queryFn: ({ signal }) => api.get(`/places/${placeId}/trail`, trailSchema, { signal }),
-    enabled: isEnabled,
-  });
+  return useApiQuery(PLACE_ENDPOINTS.getTrail, { params: { id: placeId }, enabled: isEnabled });
 }
 
 export function useHighestPointWeatherQuery(
@@ -31,18 +22,14 @@ export function useHighestPointWeatherQuery(
 ): UseQueryResult<DatedWeather> {
   const api = useApi();
   return useQuery({
-    queryKey: ['weather', 'highestPoint', placeId],
-    queryFn: ({ signal }) => fetchWeather(api, `/places/${placeId}/trail/weather`, signal),
+    queryKey: getQueryKey(PLACE_ENDPOINTS.getHighestPointWeather, { params: { id: placeId } }),
+    queryFn: ({ signal }) =>
+      fetchWeather(api, PLACE_ENDPOINTS.getHighestPointWeather, placeId, signal),
     staleTime: computeStaleTimeMs,
     enabled: isEnabled,
   });
 }
 
 export function useTrailPlacesQuery(placeId: string): UseQueryResult<Page<TrailPlace>> {
-  const api = useApi();
-  return useQuery({
-    queryKey: ['places', 'alongTrail', placeId],
-    queryFn: ({ signal }) =>
-      api.get(`/places/${placeId}/trail/places`, trailPlacePageSchema, { signal }),
-  });
+  return useApiQuery(PLACE_ENDPOINTS.listTrailPlaces, { params: { id: placeId } });
 }

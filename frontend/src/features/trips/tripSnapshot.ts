@@ -1,14 +1,15 @@
 import { type QueryClient, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { PLACE_ENDPOINTS } from '@vadrouille/domain/api/places';
 import { placeClimateSchema } from '@vadrouille/domain/climate/climate';
 import type { Trip } from '@vadrouille/domain/trips/trip';
 import { weatherReportSchema } from '@vadrouille/domain/weather/weather';
 import { z } from 'zod';
 
-import { fetchClimate } from '@/features/weather/climate/climateQueries';
 import { fetchWeather } from '@/features/weather/fetchWeather';
 import { saveWeatherEntry } from '@/features/weather/weatherCache';
 import type { ApiClient } from '@/services/api/apiClient';
 import { isNotFoundError } from '@/services/api/ApiError';
+import { getQueryKey, matchesAnyKey, WEATHER_KEYS } from '@/services/api/queryKeys';
 import { deleteTextFile, readTextFile, writeTextFile } from '@/services/files/textFiles';
 
 import {
@@ -59,8 +60,8 @@ export function useSnapshotQuery(tripId: string): UseQueryResult<TripSnapshot | 
 async function fetchSavedWeather(api: ApiClient, placeId: string): Promise<SavedWeather | null> {
   try {
     const [weather, climate] = await Promise.all([
-      fetchWeather(api, `/places/${placeId}/weather`),
-      fetchClimate(api, placeId),
+      fetchWeather(api, PLACE_ENDPOINTS.getPlaceWeather, placeId),
+      api.sendRequest(PLACE_ENDPOINTS.getPlaceClimate, { params: { id: placeId } }),
     ]);
     return { ...weather, climate };
   } catch (error) {
@@ -91,16 +92,22 @@ export function publishSnapshot(
   snapshot: TripSnapshot,
 ): void {
   queryClient.setQueryData(getSnapshotQueryKey(trip.id), snapshot);
-  void queryClient.invalidateQueries({ queryKey: ['weather'], refetchType: 'none' });
+  void queryClient.invalidateQueries({
+    predicate: (query) => matchesAnyKey(query, WEATHER_KEYS),
+    refetchType: 'none',
+  });
   for (const { place } of trip.stops) {
     const saved = snapshot.weather[place.id];
+    const params = { id: place.id };
     if (!saved) {
-      void queryClient.invalidateQueries({ queryKey: ['places', 'detail', place.id] });
+      void queryClient.invalidateQueries({
+        queryKey: getQueryKey(PLACE_ENDPOINTS.getPlace, { params }),
+      });
       continue;
     }
     const entry = { place, fetchedAt: saved.fetchedAt, report: saved.report };
     saveWeatherEntry(entry);
-    queryClient.setQueryData(['weather', 'place', place.id], entry);
+    queryClient.setQueryData(getQueryKey(PLACE_ENDPOINTS.getPlaceWeather, { params }), entry);
   }
 }
 

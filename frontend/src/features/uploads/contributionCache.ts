@@ -1,16 +1,21 @@
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import { CONTRIBUTION_ENDPOINTS } from '@vadrouille/domain/api/contributions';
 import type { Contribution } from '@vadrouille/domain/contributions/contribution';
 import type { Page } from '@vadrouille/domain/http/pagination';
 import type { VoteKind } from '@vadrouille/domain/votes/vote';
 
-/** The key prefixes of the paged lists whose items show `VoteButtons`. */
+import { EXPLORER_CONTENT_KEYS, getQueryKey, listEndpointKeys } from '@/services/api/queryKeys';
+
+/** The paged lists whose items show `VoteButtons`. */
 const VOTABLE_QUERY_KEYS = [
-  ['reviews'],
-  ['reviewQueue'],
-  ['challenges', 'entries'],
-  ['replies'],
-  ['explorerContent'],
-  ['places', 'photos'],
+  ...listEndpointKeys(
+    'listPlaceReviews',
+    'listReviewQueue',
+    'listChallengeEntries',
+    'listReplies',
+    'listPlacePhotos',
+  ),
+  ...EXPLORER_CONTENT_KEYS,
 ];
 
 /** Returns `content` with the user's vote replaced by `kind`. Idempotent. */
@@ -33,7 +38,7 @@ export function updateCachedContent(
   }
 
   queryClient.setQueryData<Contribution>(
-    ['review', contentId],
+    getQueryKey(CONTRIBUTION_ENDPOINTS.getReview, { params: { id: contentId } }),
     (review) => review && (updateContent(review) ?? review),
   );
 

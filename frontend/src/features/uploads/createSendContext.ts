@@ -1,19 +1,16 @@
-import { type UploadedPhoto, uploadedPhotoSchema } from '@vadrouille/domain/photos/photo';
+import { CONTRIBUTION_ENDPOINTS } from '@vadrouille/domain/api/contributions';
+import type { PhotoFields, UploadedPhoto } from '@vadrouille/domain/photos/photo';
 
-import type { ApiClient } from '@/services/api/apiClient';
+import type { ApiClient, UntypedSender } from '@/services/api/apiClient';
 import { ApiError } from '@/services/api/ApiError';
 import { appendPhotoFile } from '@/services/photos/photoFiles';
 
 import type { SendContext } from './uploadKind';
 
 function bindToUser(api: ApiClient, userId: string): ApiClient {
-  return {
-    ...api,
-    get: (path, schema, options) => api.get(path, schema, { ...options, userId }),
-    post: (path, schema, body, options) => api.post(path, schema, body, { ...options, userId }),
-    patch: (path, schema, body, options) => api.patch(path, schema, body, { ...options, userId }),
-    delete: (path, schema, options) => api.delete(path, schema, { ...options, userId }),
-  };
+  const sendRequest: UntypedSender = (endpoint, request) =>
+    (api.sendRequest as UntypedSender)(endpoint, { ...request, userId });
+  return { ...api, sendRequest: sendRequest as ApiClient['sendRequest'] };
 }
 
 /** `uploadedPhotos` caches responses by photo id, so that a retry skips the photos already sent. */
@@ -26,7 +23,7 @@ export function createSendContext(
 
   async function uploadPhoto(
     photoId: string,
-    fields: Record<string, string> = {},
+    fields: Omit<PhotoFields, 'id'> = {},
   ): Promise<UploadedPhoto> {
     const cachedPhoto = uploadedPhotos.get(photoId);
     if (cachedPhoto) return cachedPhoto;
@@ -41,7 +38,7 @@ export function createSendContext(
         fields: { file: 'photo_unavailable' },
       });
     }
-    const photo = await api.post('/photos', uploadedPhotoSchema, form);
+    const photo = await api.sendRequest(CONTRIBUTION_ENDPOINTS.uploadPhoto, { body: form });
     uploadedPhotos.set(photoId, photo);
     return photo;
   }

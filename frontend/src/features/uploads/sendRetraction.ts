@@ -1,4 +1,3 @@
-import { ignoredBodySchema } from '@/services/api/apiClient';
 import { isNotFoundError } from '@/services/api/ApiError';
 import { showToast } from '@/services/toasts';
 
@@ -11,9 +10,9 @@ import type { Upload } from './uploadsStore';
 export async function sendRetraction(upload: Upload, context: SendContext): Promise<void> {
   const { payload } = upload;
   const kind = getUploadKind(upload.kind);
-  const deletionPath = kind.getDeletionPath?.(payload);
+  const deletion = kind.getDeletion?.(payload);
   try {
-    if (deletionPath) await context.api.delete(deletionPath, ignoredBodySchema);
+    if (deletion) await context.api.sendRequest(deletion.endpoint, { params: { id: deletion.id } });
     else await kind.revertPayload?.(payload, context);
   } catch (error) {
     if (!isRefusal(error)) throw error;

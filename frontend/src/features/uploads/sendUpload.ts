@@ -1,8 +1,9 @@
 import type { QueryClient } from '@tanstack/react-query';
+import { MAP_ENDPOINTS } from '@vadrouille/domain/api/maps';
 import type { UploadedPhoto } from '@vadrouille/domain/photos/photo';
 import { router } from 'expo-router';
 
-import { type ApiClient, ignoredBodySchema } from '@/services/api/apiClient';
+import { type ApiClient, omitReply } from '@/services/api/apiClient';
 import { ApiError } from '@/services/api/ApiError';
 import { invalidateAfterWrite } from '@/services/api/invalidation';
 import type { CrashReporter } from '@/services/crashReporting/crashReporter';
@@ -55,10 +56,12 @@ function getQueueCause(error: unknown): QueueCause {
 }
 
 function isServerHealthy(api: ApiClient): Promise<boolean> {
-  return api.get('/health', ignoredBodySchema, { timeoutMs: HEALTH_CHECK_TIMEOUT_MS }).then(
-    () => true,
-    () => false,
-  );
+  return api
+    .sendRequest(omitReply(MAP_ENDPOINTS.checkHealth), { timeoutMs: HEALTH_CHECK_TIMEOUT_MS })
+    .then(
+      () => true,
+      () => false,
+    );
 }
 
 function handleRefusal(upload: Upload, error: ApiError): void {

@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
-import type { UploadedPhoto } from '@vadrouille/domain/photos/photo';
+import type { Endpoints } from '@vadrouille/domain/api/endpoints';
+import type { PhotoFields, UploadedPhoto } from '@vadrouille/domain/photos/photo';
 import type { Href } from 'expo-router';
 import type { TFunction } from 'i18next';
 import type { z } from 'zod';
@@ -12,7 +13,12 @@ export interface SendContext {
   /** Sends nothing unless the upload's author is the user signed in. */
   api: ApiClient;
   /** Posts a photo stored on the device, with the other text fields of `POST /photos`. */
-  uploadPhoto: (photoId: string, fields?: Record<string, string>) => Promise<UploadedPhoto>;
+  uploadPhoto: (photoId: string, fields?: Omit<PhotoFields, 'id'>) => Promise<UploadedPhoto>;
+}
+
+export interface Deletion {
+  endpoint: Endpoints['deletePhoto' | 'deleteReply' | 'deleteReview' | 'withdrawSubmission'];
+  id: string;
 }
 
 /** One kind of contribution that the queue can store, show and send. */
@@ -27,9 +33,9 @@ export interface UploadKind<Payload, Result> {
   sendPayload(payload: Payload, context: SendContext): Promise<Result>;
   /** Updates the query cache, before `writeKind` invalidates it. */
   handleSent?(result: Result, payload: Payload, queryClient: QueryClient): Promise<unknown> | void;
-  /** The API path whose DELETE removes what `sendPayload` created. */
-  getDeletionPath?(payload: Payload): string | undefined;
-  /** Undoes a `sendPayload` that has no deletion path, and that may never have reached the server. */
+  /** The request that removes what `sendPayload` created. */
+  getDeletion?(payload: Payload): Deletion | undefined;
+  /** Undoes a `sendPayload` that has no deletion, and that may never have reached the server. */
   revertPayload?(payload: Payload, context: SendContext): Promise<unknown>;
   /** An upload replaces its author's queued one of the same kind and key. */
   getReplacementKey?(payload: Payload): string;

@@ -32,5 +32,5 @@ export function getUploadKind(name: UploadKindName): UploadKind<unknown, unknown
 
 /** False for a kind that the server offers no way to undo. */
 export function canRetractKind(name: UploadKindName): boolean {
-  return 'getDeletionPath' in UPLOAD_KINDS[name] || 'revertPayload' in UPLOAD_KINDS[name];
+  return 'getDeletion' in UPLOAD_KINDS[name] || 'revertPayload' in UPLOAD_KINDS[name];
 }

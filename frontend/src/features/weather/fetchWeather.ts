@@ -1,7 +1,8 @@
+import type { Endpoints } from '@vadrouille/domain/api/endpoints';
 import type { WeatherReport } from '@vadrouille/domain/weather/weather';
 
 import type { ApiClient } from '@/services/api/apiClient';
-import { savableWeatherSchema } from '@/services/offline/savedReplies';
+import type { Savable } from '@/services/offline/savedReplies';
 
 import { WEATHER_CACHE_TTL_MS } from './weatherCache';
 
@@ -13,10 +14,14 @@ export interface DatedWeather {
 
 export async function fetchWeather(
   api: ApiClient,
-  path: string,
+  endpoint: Endpoints['getPlaceWeather' | 'getHighestPointWeather'],
+  placeId: string,
   signal?: AbortSignal,
 ): Promise<DatedWeather> {
-  const { savedAt, ...report } = await api.get(path, savableWeatherSchema, { signal });
+  const { savedAt, ...report }: Savable<WeatherReport> = await api.sendRequest(endpoint, {
+    params: { id: placeId },
+    signal,
+  });
   return { fetchedAt: savedAt ? Date.parse(savedAt) : Date.now(), report };
 }
 

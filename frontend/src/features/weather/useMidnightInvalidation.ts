@@ -2,10 +2,12 @@ import { useQueryClient } from '@tanstack/react-query';
 import { getParisDayStart } from '@vadrouille/domain/weather/paris-days';
 import { useEffect } from 'react';
 
+import { matchesAnyKey, PLACE_KEYS, WEATHER_KEYS } from '@/services/api/queryKeys';
+
 import { useParisDate } from './useParisDate';
 
-/** The first key element of the queries whose responses depend on the date. */
-const DATED_QUERY_ROOTS: unknown[] = ['places', 'weather'];
+/** The queries whose responses depend on the date. */
+const DATED_KEYS = [...PLACE_KEYS, ...WEATHER_KEYS];
 
 /** Invalidates the weather fetched before the last Paris midnight. */
 export function useMidnightInvalidation(): void {
@@ -15,10 +17,10 @@ export function useMidnightInvalidation(): void {
     const dayStartMs = getParisDayStart(today).getTime();
     void queryClient.invalidateQueries(
       {
-        predicate: ({ queryKey, state }) =>
-          DATED_QUERY_ROOTS.includes(queryKey[0]) &&
-          state.data !== undefined &&
-          state.dataUpdatedAt < dayStartMs,
+        predicate: (query) =>
+          matchesAnyKey(query, DATED_KEYS) &&
+          query.state.data !== undefined &&
+          query.state.dataUpdatedAt < dayStartMs,
       },
       { cancelRefetch: false },
     );

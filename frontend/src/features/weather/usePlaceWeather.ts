@@ -1,6 +1,8 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { PLACE_ENDPOINTS } from '@vadrouille/domain/api/places';
 import { type SavedPlace, createSavedPlace } from '@vadrouille/domain/checklists/saved-place';
 
+import { getQueryKey } from '@/services/api/queryKeys';
 import { useApi } from '@/services/api/useApi';
 
 import { computeStaleTimeMs, fetchWeather } from './fetchWeather';
@@ -21,9 +23,9 @@ export function usePlaceWeather(
   const cachedEntry = useWeatherEntry(place.id);
   useMidnightInvalidation();
   return useQuery({
-    queryKey: ['weather', 'place', place.id],
+    queryKey: getQueryKey(PLACE_ENDPOINTS.getPlaceWeather, { params: { id: place.id } }),
     queryFn: async ({ signal }): Promise<WeatherEntry> => {
-      const weather = await fetchWeather(api, `/places/${place.id}/weather`, signal);
+      const weather = await fetchWeather(api, PLACE_ENDPOINTS.getPlaceWeather, place.id, signal);
       // The report of an offline region may be older than the cached one.
       const cachedAt = cachedEntry?.fetchedAt ?? 0;
       if (cachedEntry && cachedAt > weather.fetchedAt && cachedAt <= Date.now()) return cachedEntry;

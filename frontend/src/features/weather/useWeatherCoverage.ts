@@ -1,13 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
-import { type WeatherCoverage, weatherCoverageSchema } from '@vadrouille/domain/weather/weather';
+import { PLACE_ENDPOINTS } from '@vadrouille/domain/api/places';
+import type { WeatherCoverage } from '@vadrouille/domain/weather/weather';
 
-import { useApi } from '@/services/api/useApi';
+import { useApiQuery } from '@/services/api/useApiQuery';
 
 /** Returns the kind of data behind today's weather scores, once the server has answered. */
 export function useWeatherCoverage(): WeatherCoverage | undefined {
-  const api = useApi();
-  return useQuery({
-    queryKey: ['weather', 'coverage'],
-    queryFn: ({ signal }) => api.get('/weather/coverage', weatherCoverageSchema, { signal }),
-  }).data;
+  return useApiQuery(PLACE_ENDPOINTS.getWeatherCoverage).data;
 }

@@ -1,4 +1,5 @@
-import { type Author, authorSchema } from '@vadrouille/domain/contributions/author';
+import { ACCOUNT_ENDPOINTS } from '@vadrouille/domain/api/accounts';
+import type { Author } from '@vadrouille/domain/contributions/author';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -39,7 +40,7 @@ function BlockedExplorerCard({ explorer }: { explorer: Author }): ReactElement {
 
 function BlockedExplorerList(): ReactElement {
   const { t } = useTranslation('explorers');
-  const query = usePagedQuery(['me', 'blocks'], '/me/blocks', authorSchema);
+  const query = usePagedQuery(ACCOUNT_ENDPOINTS.listBlockedUsers);
   return (
     <PagedList
       query={query}

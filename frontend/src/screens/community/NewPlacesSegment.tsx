@@ -1,4 +1,5 @@
-import { type NewPlace, newPlaceSchema } from '@vadrouille/domain/community/community';
+import { COMMUNITY_ENDPOINTS } from '@vadrouille/domain/api/community';
+import type { NewPlace } from '@vadrouille/domain/community/community';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -17,7 +18,7 @@ import { spacing } from '@/theme/metrics';
 export function NewPlacesSegment({ submitAction }: { submitAction: Action }): ReactElement {
   const { t } = useTranslation('community');
   const { formatDate } = useFormatters();
-  const query = usePagedQuery(['places', 'new'], '/places/new', newPlaceSchema);
+  const query = usePagedQuery(COMMUNITY_ENDPOINTS.listNewPlaces);
   useRefetchOnFocus(query.refetch);
 
   function renderPlace(place: NewPlace): ReactElement {

@@ -1,4 +1,5 @@
-import { type Challenge, challengeSchema } from '@vadrouille/domain/challenges/challenge';
+import { COMMUNITY_ENDPOINTS } from '@vadrouille/domain/api/community';
+import type { Challenge } from '@vadrouille/domain/challenges/challenge';
 import { capitalizeText } from '@vadrouille/domain/i18n/capitalize-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +22,7 @@ export function PastWinnersScreen(): ReactElement {
   const { t } = useTranslation('challenges');
   const { formatMonth } = useFormatters();
   const locale = useLocale();
-  const query = usePagedQuery(['challenges', 'past'], '/challenges/past', challengeSchema);
+  const query = usePagedQuery(COMMUNITY_ENDPOINTS.listPastChallenges);
   const title = t('winners.title');
 
   function renderChallenge(challenge: Challenge): ReactElement {

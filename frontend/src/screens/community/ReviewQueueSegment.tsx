@@ -1,7 +1,5 @@
-import {
-  type ReviewQueueItem,
-  reviewQueueItemSchema,
-} from '@vadrouille/domain/community/community';
+import { COMMUNITY_ENDPOINTS } from '@vadrouille/domain/api/community';
+import type { ReviewQueueItem } from '@vadrouille/domain/community/community';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,7 +18,7 @@ const FLAG_LABEL_MIN_WIDTH = 375;
 
 export function ReviewQueueSegment(): ReactElement {
   const { t } = useTranslation(['community', 'common']);
-  const query = usePagedQuery(['reviewQueue'], '/review-queue', reviewQueueItemSchema);
+  const query = usePagedQuery(COMMUNITY_ENDPOINTS.listReviewQueue);
   const { width, fontScale } = useWindowDimensions();
   const hasFlagLabel = width >= FLAG_LABEL_MIN_WIDTH * fontScale;
   useRefetchOnFocus(query.refetch);

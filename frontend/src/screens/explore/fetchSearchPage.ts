@@ -1,8 +1,8 @@
+import { PLACE_ENDPOINTS } from '@vadrouille/domain/api/places';
 import type { PlacePage } from '@vadrouille/domain/places/place-query';
 
 import type { PlaceQueryParams } from '@/features/filters/placeQueryParams';
 import type { ApiClient } from '@/services/api/apiClient';
-import { savablePlacePageSchema } from '@/services/offline/savedReplies';
 
 const MILDEST_PLACE_COUNT = 30;
 
@@ -21,8 +21,8 @@ export async function fetchSearchPage(
   params: PlaceQueryParams,
   signal: AbortSignal,
 ): Promise<SearchPage> {
-  const fetchPage = (pageParams: PlaceQueryParams): Promise<SearchPage> =>
-    api.get('/places', savablePlacePageSchema, { params: pageParams, signal });
+  const fetchPage = (query: PlaceQueryParams): Promise<SearchPage> =>
+    api.sendRequest(PLACE_ENDPOINTS.searchPlaces, { query, signal });
   const page = await fetchPage(params);
   if (page.items.length > 0 || params.cursor) return page;
 

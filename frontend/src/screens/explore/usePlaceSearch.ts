@@ -4,12 +4,14 @@ import {
   useInfiniteQuery,
   useQueryClient,
 } from '@tanstack/react-query';
+import { PLACE_ENDPOINTS } from '@vadrouille/domain/api/places';
 import { useMemo, useState } from 'react';
 
 import { buildPlaceQueryParams } from '@/features/filters/placeQueryParams';
 import { useResolvedSearch } from '@/features/filters/useResolvedSearch';
 import { useUserLocation } from '@/features/location/useUserLocation';
 import { useMidnightInvalidation } from '@/features/weather/useMidnightInvalidation';
+import { getQueryKey } from '@/services/api/queryKeys';
 import { useApi } from '@/services/api/useApi';
 
 import { buildExploreRows, type ExploreRow } from './exploreRows';
@@ -48,7 +50,7 @@ export function usePlaceSearch(): PlaceSearch {
   useMidnightInvalidation();
 
   const options = infiniteQueryOptions({
-    queryKey: ['places', 'list', params],
+    queryKey: getQueryKey(PLACE_ENDPOINTS.searchPlaces, { query: params, isPaged: true }),
     queryFn: ({ pageParam, signal }) =>
       fetchSearchPage(api, { ...params, cursor: pageParam }, signal),
     initialPageParam: undefined as string | undefined,

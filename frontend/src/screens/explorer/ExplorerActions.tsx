@@ -1,9 +1,9 @@
+import { EXPLORER_ENDPOINTS } from '@vadrouille/domain/api/explorers';
 import type { PublicProfile } from '@vadrouille/domain/explorers/public-profile';
 import {
   userProblemSchema,
   type UserReportInput,
   userReportInputSchema,
-  userReportReceiptSchema,
 } from '@vadrouille/domain/moderation/user-report';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -37,7 +37,7 @@ export function ExplorerActions({ profile }: { profile: PublicProfile }): ReactE
   }
 
   async function sendReport(report: UserReportInput): Promise<{ status: 'sent' }> {
-    await api.post(`/explorers/${id}/reports`, userReportReceiptSchema, report);
+    await api.sendRequest(EXPLORER_ENDPOINTS.reportExplorer, { params: { id }, body: report });
     return { status: 'sent' };
   }
 

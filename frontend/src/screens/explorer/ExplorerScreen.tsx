@@ -1,8 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
-import {
-  type PublicProfile,
-  publicProfileSchema,
-} from '@vadrouille/domain/explorers/public-profile';
+import { EXPLORER_ENDPOINTS } from '@vadrouille/domain/api/explorers';
+import type { PublicProfile } from '@vadrouille/domain/explorers/public-profile';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { isNotFoundError } from '@/services/api/ApiError';
-import { useApi } from '@/services/api/useApi';
+import { useApiQuery } from '@/services/api/useApiQuery';
 import { usePagedQuery } from '@/services/api/usePagedQuery';
 import { spacing } from '@/theme/metrics';
 
@@ -26,11 +23,7 @@ function ContributionList({ profile }: { profile: PublicProfile }): ReactElement
   const { t } = useTranslation('explorers');
   const params = useLocalSearchParams();
   const segment = SEGMENTS.find(({ name }) => name === params.segment) ?? SEGMENTS[0];
-  const query = usePagedQuery(
-    ['explorerContent', profile.id, segment.name],
-    `/explorers/${profile.id}/${segment.name}`,
-    segment.itemSchema,
-  );
+  const query = usePagedQuery(segment.endpoint, { params: { id: profile.id } });
   return (
     <PagedList
       query={query}
@@ -60,13 +53,7 @@ function ContributionList({ profile }: { profile: PublicProfile }): ReactElement
 export function ExplorerScreen(): ReactElement {
   const { t } = useTranslation('explorers');
   const { id } = useLocalSearchParams<{ id: string }>();
-  const api = useApi();
-  const query = useQuery({
-    queryKey: ['explorer', id],
-    queryFn: ({ signal }) =>
-      api.get(`/explorers/${encodeURIComponent(id)}`, publicProfileSchema, { signal }),
-    staleTime: 0,
-  });
+  const query = useApiQuery(EXPLORER_ENDPOINTS.getExplorer, { params: { id }, staleTime: 0 });
   const profile = isNotFoundError(query.error) ? undefined : query.data;
   return (
     <Screen

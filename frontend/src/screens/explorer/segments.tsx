@@ -1,23 +1,21 @@
-import { newPlaceSchema } from '@vadrouille/domain/community/community';
-import { type PublicProfile, winSchema } from '@vadrouille/domain/explorers/public-profile';
-import { photoWithPlaceSchema } from '@vadrouille/domain/photos/photo';
-import { reviewWithPlaceSchema } from '@vadrouille/domain/reviews/review';
+import type { idParamsSchema } from '@vadrouille/domain/api/endpoint';
+import { EXPLORER_ENDPOINTS } from '@vadrouille/domain/api/explorers';
+import type { PublicProfile } from '@vadrouille/domain/explorers/public-profile';
 import type { ReactElement } from 'react';
-import type { z } from 'zod';
 
 import { QueuePhotoCard } from '@/features/photos/QueuePhotoCard';
 import { PlaceCard } from '@/features/places/PlaceCard';
 import { ReviewCard } from '@/features/reviews/ReviewCard';
+import type { PagedEndpoint } from '@/services/api/usePagedQuery';
 import type { IconName } from '@/theme/icons';
 
 import { WinCard } from './WinCard';
 
 interface Segment<Item> {
-  /** The last segment of the list's API path. */
   name: 'reviews' | 'photos' | 'places' | 'wins';
   countName: keyof PublicProfile & `${string}Count`;
   icon: IconName;
-  itemSchema: z.ZodType<Item>;
+  endpoint: PagedEndpoint<Item> & { params: typeof idParamsSchema };
   renderItem(item: Item): ReactElement;
 }
 
@@ -32,28 +30,28 @@ export const SEGMENTS = [
     name: 'reviews',
     countName: 'reviewCount',
     icon: 'rate-review',
-    itemSchema: reviewWithPlaceSchema,
+    endpoint: EXPLORER_ENDPOINTS.listExplorerReviews,
     renderItem: (review) => <ReviewCard review={review} place={review.place} />,
   }),
   defineSegment({
     name: 'photos',
     countName: 'photoCount',
     icon: 'photo-library',
-    itemSchema: photoWithPlaceSchema,
+    endpoint: EXPLORER_ENDPOINTS.listExplorerPhotos,
     renderItem: (photo) => <QueuePhotoCard photo={photo} />,
   }),
   defineSegment({
     name: 'places',
     countName: 'placeCount',
     icon: 'add-location-alt',
-    itemSchema: newPlaceSchema,
+    endpoint: EXPLORER_ENDPOINTS.listExplorerPlaces,
     renderItem: (place) => <PlaceCard place={place} />,
   }),
   defineSegment({
     name: 'wins',
     countName: 'winCount',
     icon: 'emoji-events',
-    itemSchema: winSchema,
+    endpoint: EXPLORER_ENDPOINTS.listExplorerWins,
     renderItem: (win) => <WinCard win={win} />,
   }),
 ] as const;

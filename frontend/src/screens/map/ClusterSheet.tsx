@@ -1,5 +1,5 @@
+import { PLACE_ENDPOINTS } from '@vadrouille/domain/api/places';
 import type { Cluster } from '@vadrouille/domain/map/clusters';
-import { placeSummarySchema } from '@vadrouille/domain/places/place';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -30,9 +30,7 @@ export function ClusterSheet({ cluster, visible, onClose }: ClusterSheetProps): 
       .map((degrees, index) => degrees + (index < 2 ? -BBOX_MARGIN_DEGREES : BBOX_MARGIN_DEGREES))
       .join(),
   };
-  const query = usePagedQuery(['places', 'list', params], '/places', placeSummarySchema, {
-    params,
-  });
+  const query = usePagedQuery(PLACE_ENDPOINTS.searchPlaces, { query: params });
 
   return (
     <Sheet visible={visible} title={t('samePosition.title')} onClose={onClose}>

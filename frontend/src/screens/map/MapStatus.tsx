@@ -1,5 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { BoundingBox } from '@vadrouille/domain/geo/coordinates';
+import type { ClusterList } from '@vadrouille/domain/map/clusters';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,13 +10,13 @@ import { clearFilters } from '@/features/filters/filtersStore';
 import { hasActiveFilters } from '@/features/filters/resolveSearch';
 import { useResolvedSearch } from '@/features/filters/useResolvedSearch';
 import { useIsOnline } from '@/services/connectivity';
-import type { SavableClusterList } from '@/services/offline/savedReplies';
+import type { Savable } from '@/services/offline/savedReplies';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { contentColumn, spacing } from '@/theme/metrics';
 
 interface MapStatusProps {
   /** Has failed, or has no item. */
-  clusters: UseQueryResult<SavableClusterList>;
+  clusters: UseQueryResult<Savable<ClusterList>>;
   onShowExtent: (extent: BoundingBox) => void;
 }
 

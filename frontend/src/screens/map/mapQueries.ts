@@ -1,14 +1,15 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, skipToken, type UseQueryResult } from '@tanstack/react-query';
+import { PLACE_ENDPOINTS } from '@vadrouille/domain/api/places';
 import { computeVisibleBoundingBox, offsetCamera } from '@vadrouille/domain/map/camera';
+import type { ClusterList } from '@vadrouille/domain/map/clusters';
 import type { PlaceSummary } from '@vadrouille/domain/places/place';
-import { placePageSchema } from '@vadrouille/domain/places/place-query';
 import { findTileRange, getTileRangeBoundingBox } from '@vadrouille/domain/tiles/tile';
 
 import type { MapViewport } from '@/components/map/mapTypes';
 import { buildPlaceQueryParams } from '@/features/filters/placeQueryParams';
 import type { ResolvedSearch } from '@/features/filters/resolveSearch';
-import { useApi } from '@/services/api/useApi';
-import { type SavableClusterList, savableClusterListSchema } from '@/services/offline/savedReplies';
+import { useApiQuery } from '@/services/api/useApiQuery';
+import type { Savable } from '@/services/offline/savedReplies';
 
 import { COVERED_INSETS } from './layout';
 
@@ -40,18 +41,17 @@ export function useClusters(
   search: ResolvedSearch,
   viewport: MapViewport | undefined,
   { includeWeather, isEnabled }: { includeWeather: boolean; isEnabled: boolean },
-): UseQueryResult<SavableClusterList> {
-  const api = useApi();
+): UseQueryResult<Savable<ClusterList>> {
   const { sort, ...filterParams } = buildPlaceQueryParams(search);
-  const params = {
-    ...filterParams,
-    ...(viewport && buildViewportParams(viewport)),
-    includeWeather: includeWeather || undefined,
-  };
-  return useQuery({
-    queryKey: ['clusters', params],
-    queryFn: ({ signal }) => api.get('/clusters', savableClusterListSchema, { params, signal }),
-    enabled: isEnabled && viewport !== undefined,
+  return useApiQuery(PLACE_ENDPOINTS.listClusters, {
+    query: viewport
+      ? {
+          ...filterParams,
+          ...buildViewportParams(viewport),
+          includeWeather: includeWeather || undefined,
+        }
+      : skipToken,
+    enabled: isEnabled,
     placeholderData: keepPreviousData,
     // A place may have been published since this view was last shown.
     staleTime: 0,
@@ -64,15 +64,13 @@ export function useBestPlaces(
   viewport: MapViewport | undefined,
   { isEnabled }: { isEnabled: boolean },
 ): UseQueryResult<PlaceSummary[]> {
-  const api = useApi();
-  const params = {
+  const query = {
     ...buildPlaceQueryParams(search),
     bbox: viewport && formatUncoveredBoundingBox(viewport),
     limit: BEST_PLACE_COUNT,
   };
-  return useQuery({
-    queryKey: ['places', 'inView', params],
-    queryFn: ({ signal }) => api.get('/places', placePageSchema, { params, signal }),
+  return useApiQuery(PLACE_ENDPOINTS.searchPlaces, {
+    query,
     select: (page) => page.items,
     enabled: isEnabled && viewport !== undefined,
     placeholderData: keepPreviousData,

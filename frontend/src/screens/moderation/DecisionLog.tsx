@@ -1,4 +1,5 @@
-import { type LoggedDecision, loggedDecisionSchema } from '@vadrouille/domain/moderation/decision';
+import { MODERATION_SCREEN_ENDPOINTS } from '@vadrouille/domain/api/moderation-screen';
+import type { LoggedDecision } from '@vadrouille/domain/moderation/decision';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -31,11 +32,7 @@ function isTargetDeleted({ targetType, thumbnailUrl, text }: LoggedDecision): bo
 export function DecisionLog(): ReactElement {
   const { t } = useTranslation('moderation');
   const userId = useSessionUser()?.id;
-  const query = usePagedQuery(
-    ['moderation', 'decisions'],
-    '/moderation/decisions',
-    loggedDecisionSchema,
-  );
+  const query = usePagedQuery(MODERATION_SCREEN_ENDPOINTS.listDecisions);
 
   function renderDecision(decision: LoggedDecision): ReactElement {
     const { targetType, targetId, author, moderator } = decision;

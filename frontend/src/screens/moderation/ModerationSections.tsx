@@ -1,23 +1,15 @@
-import { moderatedDangerSchema } from '@vadrouille/domain/dangers/moderated-danger';
-import { listingReportSchema } from '@vadrouille/domain/moderation/listing-report';
-import { suspendedUserSchema } from '@vadrouille/domain/moderation/queue';
-import { queuedPhotoSchema } from '@vadrouille/domain/photos/photo';
-import { userReportSchema } from '@vadrouille/domain/moderation/user-report';
-import { replySchema } from '@vadrouille/domain/replies/reply';
-import { reviewWithPlaceSchema } from '@vadrouille/domain/reviews/review';
-import { submissionSchema } from '@vadrouille/domain/submissions/submission';
+import { MODERATION_SCREEN_ENDPOINTS } from '@vadrouille/domain/api/moderation-screen';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { z } from 'zod';
 
 import { ChipPicker } from '@/components/ui/ChipPicker';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { useQueueCounts } from '@/features/moderation/useQueueCounts';
 import type { moderation } from '@/i18n/areas/moderation';
-import { usePagedQuery } from '@/services/api/usePagedQuery';
+import { type PagedEndpoint, usePagedQuery } from '@/services/api/usePagedQuery';
 import { spacing } from '@/theme/metrics';
 
 import { ChallengeEditor } from './challenge-editor/ChallengeEditor';
@@ -34,12 +26,12 @@ import { UserReportCard } from './UserReportCard';
 
 function createQueueList<Item extends { id: string }>(
   name: keyof typeof moderation.en.empty,
-  itemSchema: z.ZodType<Item>,
+  endpoint: PagedEndpoint<Item>,
   ItemCard: ComponentType<{ item: Item }>,
 ): ComponentType {
   return function QueueList(): ReactElement {
     const { t } = useTranslation('moderation');
-    const query = usePagedQuery(['moderation', name], `/moderation/${name}`, itemSchema);
+    const query = usePagedQuery(endpoint);
     return (
       <PagedList
         query={query}
@@ -56,43 +48,71 @@ const SECTIONS = [
   {
     name: 'submissions',
     countName: 'submissionCount',
-    List: createQueueList('submissions', submissionSchema, SubmissionQueueCard),
+    List: createQueueList(
+      'submissions',
+      MODERATION_SCREEN_ENDPOINTS.listQueuedSubmissions,
+      SubmissionQueueCard,
+    ),
   },
   {
     name: 'dangers',
     countName: 'dangerCount',
-    List: createQueueList('dangers', moderatedDangerSchema, DangerQueueCard),
+    List: createQueueList(
+      'dangers',
+      MODERATION_SCREEN_ENDPOINTS.listModeratedDangers,
+      DangerQueueCard,
+    ),
   },
   {
     name: 'photos',
     countName: 'photoCount',
-    List: createQueueList('photos', queuedPhotoSchema, PhotoQueueCard),
+    List: createQueueList('photos', MODERATION_SCREEN_ENDPOINTS.listQueuedPhotos, PhotoQueueCard),
   },
   {
     name: 'reviews',
     countName: 'reviewCount',
-    List: createQueueList('reviews', reviewWithPlaceSchema, ReviewQueueCard),
+    List: createQueueList(
+      'reviews',
+      MODERATION_SCREEN_ENDPOINTS.listQueuedReviews,
+      ReviewQueueCard,
+    ),
   },
   {
     name: 'replies',
     countName: 'replyCount',
-    List: createQueueList('replies', replySchema, ReviewQueueCard),
+    List: createQueueList(
+      'replies',
+      MODERATION_SCREEN_ENDPOINTS.listQueuedReplies,
+      ReviewQueueCard,
+    ),
   },
   {
     name: 'reports',
     countName: 'reportCount',
-    List: createQueueList('reports', listingReportSchema, ReportQueueCard),
+    List: createQueueList(
+      'reports',
+      MODERATION_SCREEN_ENDPOINTS.listQueuedReports,
+      ReportQueueCard,
+    ),
   },
   {
     name: 'users',
     countName: 'userReportCount',
-    List: createQueueList('user-reports', userReportSchema, UserReportCard),
+    List: createQueueList(
+      'user-reports',
+      MODERATION_SCREEN_ENDPOINTS.listQueuedUserReports,
+      UserReportCard,
+    ),
   },
   { name: 'challenges', countName: null, List: ChallengeEditor },
   {
     name: 'suspended',
     countName: null,
-    List: createQueueList('suspended-users', suspendedUserSchema, SuspendedUserCard),
+    List: createQueueList(
+      'suspended-users',
+      MODERATION_SCREEN_ENDPOINTS.listSuspendedUsers,
+      SuspendedUserCard,
+    ),
   },
   { name: 'log', countName: null, List: DecisionLog },
 ] as const;

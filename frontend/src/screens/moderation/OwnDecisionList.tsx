@@ -1,4 +1,5 @@
-import { decisionSchema, isReasonRequired } from '@vadrouille/domain/moderation/decision';
+import { ACCOUNT_ENDPOINTS } from '@vadrouille/domain/api/accounts';
+import { isReasonRequired } from '@vadrouille/domain/moderation/decision';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +13,7 @@ import { DecisionCard } from './DecisionCard';
 
 export function OwnDecisionList(): ReactElement {
   const { t } = useTranslation(['moderation', 'profile']);
-  const query = usePagedQuery(['me', 'decisionList'], '/me/moderation-decisions', decisionSchema);
+  const query = usePagedQuery(ACCOUNT_ENDPOINTS.listOwnDecisions);
   return (
     <PagedList
       query={query}

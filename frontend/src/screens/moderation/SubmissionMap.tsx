@@ -1,6 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
+import { MODERATION_SCREEN_ENDPOINTS } from '@vadrouille/domain/api/moderation-screen';
 import type { Submission } from '@vadrouille/domain/submissions/submission';
-import { trailSchema } from '@vadrouille/domain/trails/trail';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,21 +8,18 @@ import { RetryBanner } from '@/components/ui/RetryBanner';
 import { PlaceMap } from '@/features/places/PlaceMap';
 import { TrailStatisticsCard } from '@/features/trails/TrailStatisticsCard';
 import { isNotFoundError } from '@/services/api/ApiError';
-import { useApi } from '@/services/api/useApi';
+import { useApiQuery } from '@/services/api/useApiQuery';
 import { radii } from '@/theme/metrics';
 
 /** Shows the pin of a submission, or the track and statistics of a hike that has a track. */
 export function SubmissionMap({ submission }: { submission: Submission }): ReactElement {
   const { t } = useTranslation('moderation');
-  const api = useApi();
   const {
     data: trail,
     error,
     refetch,
-  } = useQuery({
-    queryKey: ['moderation', 'trail', submission.id],
-    queryFn: ({ signal }) =>
-      api.get(`/moderation/places/${submission.id}/trail`, trailSchema, { signal }),
+  } = useApiQuery(MODERATION_SCREEN_ENDPOINTS.getModeratedTrail, {
+    params: { id: submission.id },
     enabled: submission.category === 'trail',
   });
   return (

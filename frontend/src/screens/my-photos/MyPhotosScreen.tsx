@@ -1,4 +1,4 @@
-import { photoWithPlaceSchema } from '@vadrouille/domain/photos/photo';
+import { CONTRIBUTION_ENDPOINTS } from '@vadrouille/domain/api/contributions';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +14,7 @@ import { OwnPhotoCard } from './OwnPhotoCard';
 
 function OwnPhotoList(): ReactElement {
   const { t } = useTranslation('photos');
-  const query = usePagedQuery(['me', 'photos'], '/me/photos', photoWithPlaceSchema);
+  const query = usePagedQuery(CONTRIBUTION_ENDPOINTS.listOwnPhotos);
   const uploads = useUploads('photo').filter(
     ({ payload }) => !query.data?.some(({ id }) => id === payload.photoId),
   );

@@ -1,3 +1,4 @@
+import { CONTRIBUTION_ENDPOINTS } from '@vadrouille/domain/api/contributions';
 import type { PhotoWithPlace } from '@vadrouille/domain/photos/photo';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +18,10 @@ const STATUS_BADGES = {
 
 export function OwnPhotoCard({ photo }: { photo: PhotoWithPlace }): ReactElement {
   const { t } = useTranslation('photos');
-  const deletion = useContributionDeletion('photo', `/photos/${photo.id}`);
+  const deletion = useContributionDeletion('photo', {
+    endpoint: CONTRIBUTION_ENDPOINTS.deletePhoto,
+    id: photo.id,
+  });
   const { place, status, helpful, thumbnailUrl } = photo;
   return (
     <ContributionCard

@@ -1,5 +1,6 @@
+import { CONTRIBUTION_ENDPOINTS } from '@vadrouille/domain/api/contributions';
 import type { PlaceReference } from '@vadrouille/domain/contributions/contribution';
-import { type Review, reviewWithPlaceSchema } from '@vadrouille/domain/reviews/review';
+import type { Review } from '@vadrouille/domain/reviews/review';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,14 +11,13 @@ import { PagedList } from '@/components/ui/PagedList';
 import { AccountScreen } from '@/features/auth/AccountScreen';
 import { OwnReviewCard } from '@/features/reviews/OwnReviewCard';
 import { ReviewSheet } from '@/features/reviews/ReviewSheet';
-import { OWN_REVIEWS_QUERY_KEY } from '@/features/reviews/useOwnReview';
 import { useUploads } from '@/features/uploads/uploadsStore';
 import { usePagedQuery } from '@/services/api/usePagedQuery';
 import { spacing } from '@/theme/metrics';
 
 function OwnReviewList(): ReactElement {
   const { t } = useTranslation(['reviews', 'common']);
-  const query = usePagedQuery(OWN_REVIEWS_QUERY_KEY, '/me/reviews', reviewWithPlaceSchema);
+  const query = usePagedQuery(CONTRIBUTION_ENDPOINTS.listOwnReviews);
   const uploads = useUploads('review');
   const [editedItem, setEditedItem] = useState<{ place: PlaceReference; review?: Review }>();
   const unlistedPlaces = uploads

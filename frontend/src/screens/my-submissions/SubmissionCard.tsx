@@ -1,3 +1,4 @@
+import { CONTRIBUTION_ENDPOINTS } from '@vadrouille/domain/api/contributions';
 import type { Submission } from '@vadrouille/domain/submissions/submission';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +22,10 @@ const STATUS_BADGES = {
 export function SubmissionCard({ submission }: { submission: Submission }): ReactElement {
   const { t } = useTranslation(['submissions', 'common']);
   const { id, name, category, commune, status, photos, createdAt, submittedBy } = submission;
-  const deletion = useContributionDeletion('submission', `/me/submissions/${id}`);
+  const deletion = useContributionDeletion('submission', {
+    endpoint: CONTRIBUTION_ENDPOINTS.withdrawSubmission,
+    id,
+  });
   const thumbnailUrl = photos[0]?.thumbnailUrl ?? null;
   const isPublished = status === 'published';
 

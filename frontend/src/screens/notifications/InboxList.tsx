@@ -1,4 +1,4 @@
-import { notificationSchema } from '@vadrouille/domain/notifications/notification';
+import { ACCOUNT_ENDPOINTS } from '@vadrouille/domain/api/accounts';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,11 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
-import {
-  INBOX_QUERY_KEY,
-  useReadMutation,
-  useUnreadSummary,
-} from '@/features/notifications/notificationQueries';
+import { useReadMutation, useUnreadSummary } from '@/features/notifications/notificationQueries';
 import { usePagedQuery } from '@/services/api/usePagedQuery';
 import { showToast } from '@/services/toasts';
 
@@ -18,11 +14,7 @@ import { NotificationCard } from './NotificationCard';
 
 export function InboxList(): ReactElement {
   const { t } = useTranslation('notifications');
-  const query = usePagedQuery(
-    [...INBOX_QUERY_KEY, 'list'],
-    '/me/notifications',
-    notificationSchema,
-  );
+  const query = usePagedQuery(ACCOUNT_ENDPOINTS.listNotifications);
   const unreadCount = useUnreadSummary()?.unreadCount ?? 0;
   const { mutate: markRead, isPending } = useReadMutation();
   const createdUntil = query.data?.[0]?.createdAt;

@@ -1,16 +1,19 @@
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+import { MAP_ENDPOINTS } from '@vadrouille/domain/api/maps';
+import { PLACE_ENDPOINTS } from '@vadrouille/domain/api/places';
 import type { BoundingBox } from '@vadrouille/domain/geo/coordinates';
 import type { ArchiveEstimate } from '@vadrouille/domain/offline/archive';
 import { MAX_REGION_BYTES } from '@vadrouille/domain/offline/limits';
 import type { PlaceSummary } from '@vadrouille/domain/places/place';
-import { placePageSchema } from '@vadrouille/domain/places/place-query';
 import { useTranslation } from 'react-i18next';
 
 import type { Action } from '@/components/ui/action';
 import { showRegionList } from '@/features/offline-maps/regionNavigation';
 import { useRegionText } from '@/features/offline-maps/useRegionText';
 import { useErrorText } from '@/i18n/useErrorText';
+import { getQueryKey } from '@/services/api/queryKeys';
 import { useApi } from '@/services/api/useApi';
+import { useApiQuery } from '@/services/api/useApiQuery';
 import { fetchArchiveEstimate } from '@/services/regions/archiveRequests';
 import { computeRequiredBytes } from '@/services/regions/freeSpace';
 import { findRegionRefusal } from '@/services/regions/regionActions';
@@ -52,7 +55,7 @@ export function useAreaPreview(bbox: BoundingBox | undefined): AreaPreview {
     isFetching,
     refetch,
   } = useQuery({
-    queryKey: ['archiveEstimate', bbox],
+    queryKey: [...getQueryKey(MAP_ENDPOINTS.estimateArchive), bbox],
     queryFn:
       bbox && !refusal
         ? async ({ signal }): Promise<ArchiveEstimate> => {
@@ -61,10 +64,9 @@ export function useAreaPreview(bbox: BoundingBox | undefined): AreaPreview {
           }
         : skipToken,
   });
-  const params = { bbox: bbox?.join(), limit: NAME_SAMPLE_SIZE };
-  const { data: placePage } = useQuery({
-    queryKey: ['places', 'inView', params],
-    queryFn: ({ signal }) => api.get('/places', placePageSchema, { params, signal }),
+
+  const { data: placePage } = useApiQuery(PLACE_ENDPOINTS.searchPlaces, {
+    query: { bbox: bbox?.join(), limit: NAME_SAMPLE_SIZE },
     enabled: bbox !== undefined && !refusal,
     placeholderData: keepPreviousData,
   });

@@ -5,6 +5,7 @@ import { useMemo } from 'react';
 
 import { usePlaceQuery } from '@/features/places/placeQueries';
 import { useWeatherEntry } from '@/features/weather/weatherCache';
+import { matchesAnyKey } from '@/services/api/queryKeys';
 
 import { findCachedSummary } from './findCachedSummary';
 import { useSavedPlace } from './useSavedPlace';
@@ -35,7 +36,8 @@ export function usePlaceDetail(placeId: string): PlaceDetail {
     retryRequests: () =>
       void queryClient.refetchQueries({
         type: 'active',
-        predicate: ({ queryKey }) => queryKey.includes(placeId),
+        predicate: (query) =>
+          query.queryKey.includes(placeId) || matchesAnyKey(query, [[{ params: { id: placeId } }]]),
       }),
   };
 }

@@ -1,7 +1,6 @@
-import { useQuery } from '@tanstack/react-query';
+import { CONTRIBUTION_ENDPOINTS } from '@vadrouille/domain/api/contributions';
 import { PAGE_LIMIT_MAX } from '@vadrouille/domain/http/pagination';
-import { replySchema } from '@vadrouille/domain/replies/reply';
-import { type ReviewWithPlace, reviewWithPlaceSchema } from '@vadrouille/domain/reviews/review';
+import type { ReviewWithPlace } from '@vadrouille/domain/reviews/review';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +16,7 @@ import { ReviewCard } from '@/features/reviews/ReviewCard';
 import type { UploadPayload } from '@/features/uploads/uploadKinds';
 import { useUploads } from '@/features/uploads/uploadsStore';
 import { isNotFoundError } from '@/services/api/ApiError';
-import { useApi } from '@/services/api/useApi';
+import { useApiQuery } from '@/services/api/useApiQuery';
 import { usePagedQuery } from '@/services/api/usePagedQuery';
 import { createUuid } from '@/services/createUuid';
 import { spacing } from '@/theme/metrics';
@@ -34,12 +33,10 @@ interface ReplyListProps {
 
 function ReplyList({ review, sentAtMs, onEdit }: ReplyListProps): ReactElement {
   const { t } = useTranslation('replies');
-  const query = usePagedQuery(
-    ['replies', review.id],
-    `/reviews/${review.id}/replies`,
-    replySchema,
-    { params: { limit: PAGE_LIMIT_MAX } },
-  );
+  const query = usePagedQuery(CONTRIBUTION_ENDPOINTS.listReplies, {
+    params: { id: review.id },
+    query: { limit: PAGE_LIMIT_MAX },
+  });
   const { data, fetchNextPage } = query;
   const shouldFetchNextPage = query.hasNextPage && !query.isFetching && !query.error;
   // The newest reply is on the last page, so the whole thread loads.
@@ -78,15 +75,9 @@ function ReplyList({ review, sentAtMs, onEdit }: ReplyListProps): ReactElement {
 export function RepliesScreen(): ReactElement {
   const { t } = useTranslation('replies');
   const { id } = useLocalSearchParams<{ id: string }>();
-  const api = useApi();
   const [draft, setDraft] = useState<UploadPayload<'reply'>>();
   const [sentAtMs, setSentAtMs] = useState<number>();
-  const query = useQuery({
-    queryKey: ['review', id],
-    queryFn: ({ signal }) =>
-      api.get(`/reviews/${encodeURIComponent(id)}`, reviewWithPlaceSchema, { signal }),
-    staleTime: 0,
-  });
+  const query = useApiQuery(CONTRIBUTION_ENDPOINTS.getReview, { params: { id }, staleTime: 0 });
   const review = isNotFoundError(query.error) ? undefined : query.data;
 
   return (

@@ -1,3 +1,4 @@
+import { CONTRIBUTION_ENDPOINTS } from '@vadrouille/domain/api/contributions';
 import type { Reply } from '@vadrouille/domain/replies/reply';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -61,7 +62,10 @@ function ReplyLayout({
 
 export function ReplyCard({ reply }: { reply: Reply }): ReactElement {
   const isAuthor = useSessionUser()?.id === reply.userId;
-  const deletion = useContributionDeletion('reply', `/replies/${reply.id}`);
+  const deletion = useContributionDeletion('reply', {
+    endpoint: CONTRIBUTION_ENDPOINTS.deleteReply,
+    id: reply.id,
+  });
   return (
     <ReplyLayout
       {...reply}

@@ -1,6 +1,6 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
+import { PLACE_ENDPOINTS } from '@vadrouille/domain/api/places';
 import type { SavedPlace } from '@vadrouille/domain/checklists/saved-place';
-import { placePageSchema } from '@vadrouille/domain/places/place-query';
 import { TRIP_STOP_MAX_COUNT } from '@vadrouille/domain/trips/limits';
 import { findStop, isTripFull, type Trip } from '@vadrouille/domain/trips/trip';
 import { type ReactElement, useState } from 'react';
@@ -18,7 +18,8 @@ import { Text } from '@/components/ui/Text';
 import { favoritesStore } from '@/features/places/favoritesStore';
 import { formatPlaceLocality } from '@/features/places/placeLocality';
 import { addTripStop } from '@/features/trips/tripsStore';
-import { useApi } from '@/services/api/useApi';
+import { TRIP_STOP_SEARCH_KEY } from '@/services/api/queryKeys';
+import { useApiQuery } from '@/services/api/useApiQuery';
 import { CATEGORY_ICONS } from '@/theme/categories';
 import { radii } from '@/theme/metrics';
 
@@ -33,14 +34,13 @@ export function AddStopsSheet({
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation('trips');
-  const api = useApi();
   const favorites = favoritesStore.useStore(({ places }) => places);
   const [favoriteCount, setFavoriteCount] = useState(PAGE_SIZE);
   const [searchText, setSearchText] = useState('');
   const params = { q: searchText.trim(), limit: PAGE_SIZE };
-  const search = useQuery({
-    queryKey: ['tripStopSearch', params],
-    queryFn: ({ signal }) => api.get('/places', placePageSchema, { params, signal }),
+  const search = useApiQuery(PLACE_ENDPOINTS.searchPlaces, {
+    query: params,
+    queryKey: [...TRIP_STOP_SEARCH_KEY, params],
     enabled: params.q !== '',
     placeholderData: keepPreviousData,
   });

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import { type StopOrder, stopOrderSchema } from '@vadrouille/domain/trips/stop-order';
+import { MAP_ENDPOINTS } from '@vadrouille/domain/api/maps';
+import type { StopOrder } from '@vadrouille/domain/trips/stop-order';
 import { getTravelDate, sortStops, type Trip, type TripStop } from '@vadrouille/domain/trips/trip';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,7 +27,7 @@ export function OrderButton({ trip }: { trip: Trip }): ReactElement {
       date: getFutureDate(getTravelDate(trip, 0)),
       avoid: getPreferences().routeAvoidances,
     };
-    return api.post('/route/stop-order', stopOrderSchema, body, { timeoutMs: ORDER_TIMEOUT_MS });
+    return api.sendRequest(MAP_ENDPOINTS.orderStops, { body, timeoutMs: ORDER_TIMEOUT_MS });
   }
 
   function applyOrder({ order, legDurationsS }: StopOrder, stops: TripStop[]): void {

@@ -25,10 +25,3 @@ export async function fetchResponse(
   const errorBody: unknown = await response.json().catch(() => null);
   throw handleRefusal(response.status, errorBody, response.headers.get('Retry-After'));
 }
-
-export async function fetchStream(
-  api: ApiClient,
-  path: string,
-): Promise<ReadableStream<Uint8Array>> {
-  return (await fetchResponse(api, path)).body;
-}

@@ -1,3 +1,4 @@
+import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 
@@ -10,34 +11,20 @@ import { createProfile } from '../../../test/storeSession';
 import { getSession } from '../session/session';
 import { invalidateAfterWrite } from './invalidation';
 import { createQueryClient } from './queryClient';
+import { getQueryKey } from './queryKeys';
 
 const createPage = (items, nextCursor = null) => ({ items, nextCursor });
 
 it.each([
-  [
-    'review',
-    [
-      ['weather', 'planB', 'id'],
-      ['explorer', 'id'],
-      ['explorerContent', 'id'],
-      ['review', 'id'],
-    ],
-  ],
-  [
-    'reply',
-    [
-      ['replies', 'id'],
-      ['review', 'id'],
-      ['reviews', 'id'],
-    ],
-  ],
-  ['photo', [['me', 'photos'], ['me', 'submissions'], ['places', 'list'], ['reviewQueue']]],
-  ['vote', [['moderation', 'counts']]],
-  ['hiding', [['places', 'detail', 'id']]],
-])('a write of kind %s invalidates the queries that show it', async (writeKind, expectedKeys) => {
+  ['review', ['getPlanB', 'getExplorer', 'listExplorerReviews', 'getReview']],
+  ['reply', ['listReplies', 'getReview', 'listPlaceReviews']],
+  ['photo', ['listOwnPhotos', 'listOwnSubmissions', 'searchPlaces', 'listReviewQueue']],
+  ['vote', ['getQueueCounts']],
+  ['hiding', ['getPlace']],
+])('a write of kind %s invalidates the queries that show it', async (writeKind, expectedNames) => {
   const queryClient = createQueryClient({ reportError: jest.fn() });
-  for (const key of [...expectedKeys, ['weather', 'place', 'id'], ['route']])
-    queryClient.setQueryData(key, {});
+  for (const name of [...expectedNames, 'getPlaceWeather', 'getRoute'])
+    queryClient.setQueryData(getQueryKey(ENDPOINTS[name], { params: { id: 'id' } }), {});
 
   await invalidateAfterWrite(queryClient, writeKind);
 
@@ -45,7 +32,7 @@ it.each([
     .getQueryCache()
     .findAll({ predicate: ({ state }) => state.isInvalidated });
   queryClient.clear();
-  expect(queries.map(({ queryKey }) => queryKey)).toEqual(expectedKeys);
+  expect(queries.map(({ queryKey }) => queryKey[0].name)).toEqual(expectedNames);
 });
 
 it("a moderator's decision updates the open list and the profile", async () => {

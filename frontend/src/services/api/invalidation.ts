@@ -1,21 +1,42 @@
-import {
-  partialMatchKey,
-  type Query,
-  type QueryClient,
-  type QueryKey,
-} from '@tanstack/react-query';
+import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
 
-const ACCOUNT_KEY = ['me'];
-const MODERATION_KEY = ['moderation'];
-const CHALLENGES_KEY = ['challenges'];
-const DANGERS_KEY = ['dangers'];
-const EXPLORER_KEYS = [['explorer'], ['explorerContent']];
+import {
+  ACCOUNT_KEY,
+  EXPLORER_CONTENT_KEYS,
+  listEndpointKeys,
+  matchesAnyKey,
+  MODERATION_KEY,
+  PLACE_KEYS,
+  TRIP_STOP_SEARCH_KEY,
+} from './queryKeys';
+
+const CHALLENGE_KEYS = listEndpointKeys(
+  'getChallenge',
+  'getCurrentChallenge',
+  'listPastChallenges',
+  'listChallengeEntries',
+);
+const DANGER_KEYS = listEndpointKeys('listDangers', 'listPlaceDangers');
+const REPLY_KEYS = listEndpointKeys('listReplies');
+const EXPLORER_KEYS = [...listEndpointKeys('getExplorer'), ...EXPLORER_CONTENT_KEYS];
+/** The queries that show contributions of every kind. */
+const FEED_KEYS = [...listEndpointKeys('listReviewQueue'), ...EXPLORER_KEYS];
 /** The queries that show a place's name, rating or cover photo. */
-const PLACE_KEYS = [['places'], ['clusters'], ['weather', 'planB'], ['tripStopSearch']];
+const SUMMARY_KEYS = [
+  ...PLACE_KEYS,
+  ...listEndpointKeys('listClusters', 'getPlanB'),
+  TRIP_STOP_SEARCH_KEY,
+];
 /** The queries that show a review or its reply count. */
-const REVIEW_KEYS = [['reviews'], ['review'], ['reviewQueue'], ...EXPLORER_KEYS];
+const REVIEW_KEYS = [...listEndpointKeys('listPlaceReviews', 'getReview'), ...FEED_KEYS];
 /** The queries that show anything that a user wrote. */
-const CONTENT_KEYS = [...PLACE_KEYS, ...REVIEW_KEYS, ['replies'], CHALLENGES_KEY, DANGERS_KEY];
+const CONTENT_KEYS = [
+  ...SUMMARY_KEYS,
+  ...REVIEW_KEYS,
+  ...REPLY_KEYS,
+  ...CHALLENGE_KEYS,
+  ...DANGER_KEYS,
+];
 
 interface Invalidation {
   /** The lists from which the write is made. It stays pending until they are refetched. */
@@ -23,43 +44,52 @@ interface Invalidation {
   backgroundKeys: QueryKey[];
 }
 
-/** The query key prefixes that each kind of write outdates, whichever user or device makes it. */
+/** The queries that each kind of write outdates, whichever user or device makes it. */
 const INVALIDATIONS = {
   review: {
     awaitedKeys: [ACCOUNT_KEY],
-    backgroundKeys: [...PLACE_KEYS, ...REVIEW_KEYS, MODERATION_KEY],
+    backgroundKeys: [...SUMMARY_KEYS, ...REVIEW_KEYS, MODERATION_KEY],
   },
   reply: {
-    awaitedKeys: [['replies']],
+    awaitedKeys: REPLY_KEYS,
     backgroundKeys: [...REVIEW_KEYS, ACCOUNT_KEY, MODERATION_KEY],
   },
   photo: {
-    awaitedKeys: [ACCOUNT_KEY, CHALLENGES_KEY],
-    backgroundKeys: [...PLACE_KEYS, ...EXPLORER_KEYS, ['reviewQueue'], MODERATION_KEY],
+    awaitedKeys: [ACCOUNT_KEY, ...CHALLENGE_KEYS],
+    backgroundKeys: [...SUMMARY_KEYS, ...FEED_KEYS, MODERATION_KEY],
   },
   submission: {
     awaitedKeys: [ACCOUNT_KEY],
-    backgroundKeys: [...PLACE_KEYS, ...EXPLORER_KEYS, ['reviewQueue'], MODERATION_KEY],
+    backgroundKeys: [...SUMMARY_KEYS, ...FEED_KEYS, MODERATION_KEY],
   },
   // `updateCachedContent` patches the lists in place, since a refetch would reorder them.
-  vote: { awaitedKeys: [], backgroundKeys: [['explorer'], ['review'], MODERATION_KEY] },
+  vote: {
+    awaitedKeys: [],
+    backgroundKeys: [...listEndpointKeys('getExplorer', 'getReview'), MODERATION_KEY],
+  },
   // A vote whose flag hides its target.
   hiding: { awaitedKeys: [], backgroundKeys: [...CONTENT_KEYS, MODERATION_KEY] },
-  danger: { awaitedKeys: [DANGERS_KEY], backgroundKeys: [MODERATION_KEY] },
+  danger: { awaitedKeys: DANGER_KEYS, backgroundKeys: [MODERATION_KEY] },
   report: { awaitedKeys: [], backgroundKeys: [MODERATION_KEY] },
-  challenge: { awaitedKeys: [MODERATION_KEY], backgroundKeys: [CHALLENGES_KEY, ...EXPLORER_KEYS] },
+  challenge: {
+    awaitedKeys: [MODERATION_KEY],
+    backgroundKeys: [...CHALLENGE_KEYS, ...EXPLORER_KEYS],
+  },
   decision: {
     awaitedKeys: [],
-    backgroundKeys: [...CONTENT_KEYS, ['trail'], ACCOUNT_KEY, MODERATION_KEY],
+    backgroundKeys: [...CONTENT_KEYS, ...listEndpointKeys('getTrail'), ACCOUNT_KEY, MODERATION_KEY],
   },
   block: { awaitedKeys: [ACCOUNT_KEY, ...EXPLORER_KEYS], backgroundKeys: CONTENT_KEYS },
   displayName: {
     awaitedKeys: [],
     backgroundKeys: [...CONTENT_KEYS, ACCOUNT_KEY, MODERATION_KEY],
   },
-  inbox: { awaitedKeys: [['me', 'notifications']], backgroundKeys: [] },
+  inbox: {
+    awaitedKeys: listEndpointKeys('listNotifications', 'getUnreadSummary'),
+    backgroundKeys: [],
+  },
   // Any write whose live event was missed while the connection was down.
-  missedEvents: { awaitedKeys: [], backgroundKeys: [DANGERS_KEY, ACCOUNT_KEY, MODERATION_KEY] },
+  missedEvents: { awaitedKeys: [], backgroundKeys: [...DANGER_KEYS, ACCOUNT_KEY, MODERATION_KEY] },
 } satisfies Record<string, Invalidation>;
 
 export type WriteKind = keyof typeof INVALIDATIONS;
@@ -69,10 +99,6 @@ declare module '@tanstack/react-query' {
     /** A mutation that writes to the server declares `meta: { writeKind }`. */
     mutationMeta: { writeKind?: WriteKind };
   }
-}
-
-function matchesAnyKey({ queryKey }: Query, prefixes: QueryKey[]): boolean {
-  return prefixes.some((prefix) => partialMatchKey(queryKey, prefix));
 }
 
 /** Invalidation alone reuses a query's first request, whose response may predate the write. */

@@ -5,7 +5,7 @@ import { ApiError } from './ApiError';
 import { invalidateAfterWrite } from './invalidation';
 
 /** Milliseconds during which a cached response is shown without being fetched again. */
-const STALE_TIME_MS = 5 * 60_000;
+export const STALE_TIME_MS = 5 * 60_000;
 /** Automatic retries of a transient failure before the screen shows its error state. */
 const MAX_RETRY_COUNT = 1;
 

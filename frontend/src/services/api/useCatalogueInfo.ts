@@ -1,15 +1,9 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import {
-  type CatalogueInfo,
-  catalogueInfoSchema,
-} from '@vadrouille/domain/catalogue/catalogue-info';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { PLACE_ENDPOINTS } from '@vadrouille/domain/api/places';
+import type { CatalogueInfo } from '@vadrouille/domain/catalogue/catalogue-info';
 
-import { useApi } from './useApi';
+import { useApiQuery } from './useApiQuery';
 
 export function useCatalogueInfo(): UseQueryResult<CatalogueInfo> {
-  const api = useApi();
-  return useQuery({
-    queryKey: ['catalogue'],
-    queryFn: ({ signal }) => api.get('/catalogue', catalogueInfoSchema, { signal }),
-  });
+  return useApiQuery(PLACE_ENDPOINTS.getCatalogue);
 }

@@ -1,7 +1,7 @@
+import { ACCOUNT_ENDPOINTS } from '@vadrouille/domain/api/accounts';
 import {
   HEARTBEAT_INTERVAL_MS,
   LIVE_CLOSE_CODES,
-  LIVE_PATH,
   liveMessageSchema,
   parseMessage,
 } from '@vadrouille/domain/notifications/live-protocol';
@@ -49,7 +49,7 @@ export function startLiveConnection(apiUrl: string): () => void {
     const token = getSession()?.token ?? null;
     let isReady = false;
     resetIdleTimeout();
-    socket = new WebSocket(apiUrl.replace(/^http/, 'ws') + LIVE_PATH);
+    socket = new WebSocket(apiUrl.replace(/^http/, 'ws') + ACCOUNT_ENDPOINTS.connectLive.path);
     socket.onopen = (): void => socket?.send(JSON.stringify({ token }));
     socket.onmessage = ({ data }): void => {
       resetIdleTimeout();

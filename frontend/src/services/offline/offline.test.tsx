@@ -1,4 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
+import { CONTRIBUTION_ENDPOINTS } from '@vadrouille/domain/api/contributions';
+import { PLACE_ENDPOINTS } from '@vadrouille/domain/api/places';
 import { findTile } from '@vadrouille/domain/tiles/tile';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
@@ -13,7 +15,7 @@ import { layOutMap } from '../../../test/layOutMap';
 import { renderApp, TEST_API_URL } from '../../../test/renderApp';
 import { storeRegion } from '../../../test/storeRegion';
 import { failWithNetworkError, replyWithError, stubHttp } from '../../../test/stubHttp';
-import { createApiClient, ignoredBodySchema } from '../api/apiClient';
+import { createApiClient } from '../api/apiClient';
 import { updatePreferences } from '../preferences';
 import { getRegionTileDirectory } from '../regions/regionTileDirectory';
 import { hydratePersistedStores } from '../storage/createPersistedStore';
@@ -21,7 +23,6 @@ import { addOfflineFallback } from './addOfflineFallback';
 import { HEALTH_CHECK_TIMEOUT_MS, MODE_DEBOUNCE_MS, useIsServerDown } from './offlineMode';
 import { findRecentRoute, saveRecentRoute } from './recentRoutes';
 import { HEALTH_CHECK_INTERVAL_MS } from './ReconnectionSync';
-import { savablePlacePageSchema } from './savedReplies';
 import { hasReadableAncestor, readSavedTile } from './savedTiles';
 
 const WEST_BBOX = [-2.78, 47.627, -2.775, 47.63];
@@ -61,7 +62,7 @@ test('overlapping regions give each place once, with paging, thumbnails and tile
   const requests = stubHttp({});
   const api = addOfflineFallback(createApiClient(TEST_API_URL));
   const getPage = (cursor) =>
-    api.get('/places', savablePlacePageSchema, { params: { limit: 1, cursor } });
+    api.sendRequest(PLACE_ENDPOINTS.searchPlaces, { query: { limit: 1, cursor } });
 
   onlineManager.setOnline(false);
   const firstPage = await getPage();
@@ -84,9 +85,12 @@ test('overlapping regions give each place once, with paging, thumbnails and tile
 
 test('a read of unsaved data has a short timeout only while the server is down', async () => {
   await storePlaces([TEST_PLACE]);
-  const api = addOfflineFallback({ get: async (_path, _schema, { timeoutMs }) => timeoutMs });
+  const api = addOfflineFallback({ sendRequest: async (_endpoint, { timeoutMs }) => timeoutMs });
   const getTimeout = (options) =>
-    api.get(`/places/${TEST_PLACE.id}/reviews`, ignoredBodySchema, options);
+    api.sendRequest(CONTRIBUTION_ENDPOINTS.listPlaceReviews, {
+      params: { id: TEST_PLACE.id },
+      ...options,
+    });
 
   useIsServerDown.setState(true);
   expect(await getTimeout()).toBe(HEALTH_CHECK_TIMEOUT_MS);

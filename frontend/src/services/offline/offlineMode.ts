@@ -1,9 +1,9 @@
 import { onlineManager } from '@tanstack/react-query';
+import { MAP_ENDPOINTS } from '@vadrouille/domain/api/maps';
 import { useSyncExternalStore } from 'react';
-import { z } from 'zod';
 import { create } from 'zustand';
 
-import type { ApiClient } from '../api/apiClient';
+import { type ApiClient, omitReply } from '../api/apiClient';
 import { ApiError } from '../api/ApiError';
 
 export const HEALTH_CHECK_TIMEOUT_MS = 3000;
@@ -20,10 +20,12 @@ export function isServerFailure(error: unknown): boolean {
 async function sendHealthCheck(api: ApiClient): Promise<void> {
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), HEALTH_CHECK_TIMEOUT_MS);
-  const isDown = await api.get('/health', z.unknown(), { signal: controller.signal }).then(
-    () => false,
-    (error: unknown) => controller.signal.aborted || isServerFailure(error),
-  );
+  const isDown = await api
+    .sendRequest(omitReply(MAP_ENDPOINTS.checkHealth), { signal: controller.signal })
+    .then(
+      () => false,
+      (error: unknown) => controller.signal.aborted || isServerFailure(error),
+    );
   clearTimeout(timer);
   pendingHealthCheck = undefined;
   useIsServerDown.setState(isDown);

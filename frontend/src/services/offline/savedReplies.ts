@@ -1,6 +1,6 @@
-import { dangerAreaQuerySchema } from '@vadrouille/domain/dangers/danger';
-import { pageQuerySchema } from '@vadrouille/domain/http/pagination';
-import { clusterListSchema, clusterQuerySchema } from '@vadrouille/domain/map/clusters';
+import type { Endpoint, Parsed } from '@vadrouille/domain/api/endpoint';
+import type { EndpointName, Endpoints } from '@vadrouille/domain/api/endpoints';
+import type { Page, PageQuery } from '@vadrouille/domain/http/pagination';
 import type { IndexedPlace, PlaceEntry } from '@vadrouille/domain/offline/archive-format';
 import {
   clusterIndexedPlaces,
@@ -8,14 +8,14 @@ import {
   searchIndexedPlaces,
 } from '@vadrouille/domain/offline/place-search';
 import type { PlaceSummary } from '@vadrouille/domain/places/place';
-import { placePageSchema, placeQuerySchema } from '@vadrouille/domain/places/place-query';
+import type { PlaceQuery } from '@vadrouille/domain/places/place-query';
 import { SCORED_DAY_COUNT } from '@vadrouille/domain/weather/favorable-weather';
 import { addDays } from '@vadrouille/domain/weather/paris-days';
-import { type WeatherCoverage, weatherReportSchema } from '@vadrouille/domain/weather/weather';
-import { z } from 'zod';
+import type { WeatherCoverage } from '@vadrouille/domain/weather/weather';
 
 import { getParisToday } from '@/services/getParisToday';
 
+import type { Reply, UntypedRequest } from '../api/apiClient';
 import { readSavedAreaDangers, readSavedPlaceDangers } from './savedDangers';
 import { registerSavedImage } from './savedImages';
 import {
@@ -25,44 +25,42 @@ import {
   readSavedClimate,
 } from './savedPlaces';
 
-/** `isSaved` is true for a page that comes from the offline regions. */
-export const savablePlacePageSchema = placePageSchema.extend({ isSaved: z.boolean().optional() });
+/** A reply that may come from the offline regions. */
+export type Savable<Body> = Body & {
+  /** True for saved places and clusters. */
+  isSaved?: boolean;
+  /** Dates saved weather and dangers. */
+  savedAt?: string;
+};
 
-export const savableClusterListSchema = clusterListSchema.extend({
-  isSaved: z.boolean().optional(),
-});
-export type SavableClusterList = z.infer<typeof savableClusterListSchema>;
+type MaybePromise<Value> = Value | Promise<Value>;
 
-/** `savedAt` dates a report that comes from an offline region. */
-export const savableWeatherSchema = weatherReportSchema.extend({
-  savedAt: z.iso.datetime().optional(),
-});
+/** Receives the arguments as the server's handler does. Returns null when it cannot answer. */
+type SavedReader<Entry> = (request: {
+  params: Parsed<Entry, 'params'>;
+  query: Parsed<Entry, 'query'>;
+}) => MaybePromise<Savable<Reply<Entry>> | null>;
 
 const CURSOR_PREFIX = 'saved:';
-const PLACE_PATH_PATTERN = /^\/places\/([0-9a-f-]{36})(\/.*)?$/;
 
-type Query = Partial<Record<string, string>>;
-type Reply = object | null;
-
-/** Returns `params` as the server receives them. */
-export function serializeParams(params: object = {}): Query {
-  const entries = Object.entries(params).filter(([, value]) => value != null);
-  return Object.fromEntries(entries.map(([name, value]) => [name, String(value)]));
-}
-
-export function hasSavedCursor({ cursor }: Query): boolean {
+export function hasSavedCursor({ cursor }: { cursor?: string | null } = {}): boolean {
   return cursor?.startsWith(CURSOR_PREFIX) ?? false;
 }
 
-async function createPage(items: PlaceSummary[], nextCursor: string | null): Promise<Reply> {
+async function createPage<Item extends PlaceSummary>(
+  items: Item[],
+  nextCursor: string | null,
+): Promise<Savable<Page<Item>>> {
   await Promise.all(items.map(({ id, thumbnailUrl }) => registerSavedImage(id, thumbnailUrl)));
   return { items, nextCursor, isSaved: true };
 }
 
-async function selectPage(places: PlaceSummary[], query: Query): Promise<Reply> {
-  const { limit, cursor } = pageQuerySchema.parse(query);
+async function selectPage(
+  places: PlaceSummary[],
+  { limit, cursor }: PageQuery,
+): Promise<Savable<Page<PlaceSummary>> | null> {
   // A list that the server began cannot continue with saved places.
-  if (cursor && !hasSavedCursor(query)) return null;
+  if (cursor && !hasSavedCursor({ cursor })) return null;
   const offset = Number(cursor?.slice(CURSOR_PREFIX.length) ?? 0);
   const endOffset = offset + limit;
   const nextCursor = endOffset < places.length ? CURSOR_PREFIX + endOffset : null;
@@ -77,51 +75,86 @@ async function readWeatherCoverage(): Promise<WeatherCoverage | null> {
   return day ? { source: day.source, isDemo: weather?.forecast?.isDemo ?? false } : null;
 }
 
-function listSearchedPlaces({ bestMonth, mildestMonth }: Query): Promise<IndexedPlace[]> {
+function listSearchedPlaces({
+  bestMonth,
+  mildestMonth,
+}: Partial<PlaceQuery>): Promise<IndexedPlace[]> {
   return bestMonth || mildestMonth ? listSavedPlacesWithMonths() : listSavedPlaces();
 }
 
-const CATALOGUE_READERS: Record<string, (query: Query) => Promise<Reply>> = {
-  '/places': async (query) => {
-    const filter = placeQuerySchema.parse(query);
-    const places = await listSearchedPlaces(query);
-    return selectPage(searchIndexedPlaces(places, filter, getParisToday()), query);
-  },
-  '/clusters': async (query) => {
-    const filter = clusterQuerySchema.parse(query);
-    const places = await listSearchedPlaces(query);
-    return { ...clusterIndexedPlaces(places, filter, getParisToday()), isSaved: true };
-  },
-  '/dangers': (query) => readSavedAreaDangers(dangerAreaQuerySchema.parse(query).bbox),
-  '/weather/coverage': readWeatherCoverage,
-};
+/** Creates the reader of an endpoint whose `params.id` is a place. */
+function createPlaceReader<Query, Body>(
+  readReply: (entry: PlaceEntry, query: Query) => MaybePromise<Body>,
+): (request: { params: { id: string }; query: Query }) => Promise<Body | null> {
+  return async ({ params: { id }, query }) => {
+    const entry = await readPlaceEntry(id);
+    if (!entry) return null;
+    await registerSavedImage(id, entry.place.thumbnailUrl);
+    return readReply(entry, query);
+  };
+}
 
-/** Keyed by the path after `/places/:id`. */
-const PLACE_READERS: Record<string, (entry: PlaceEntry, query: Query) => Reply | Promise<Reply>> = {
-  '': ({ place }) => place,
-  '/dangers': ({ place }) => readSavedPlaceDangers(place.id),
-  '/climate': readSavedClimate,
-  '/weather': ({ weather, weatherFetchedAt }) => ({ ...weather, savedAt: weatherFetchedAt }),
-  '/trail': ({ trail }) => trail,
-  '/trail/weather': ({ highestPointWeather, weatherFetchedAt }) =>
-    highestPointWeather && { ...highestPointWeather, savedAt: weatherFetchedAt },
-  '/trail/places': ({ trailPlaces }) => createPage(trailPlaces, null),
-  '/nearby': async ({ place }, query) =>
+const SAVED_READERS: { [Name in EndpointName]?: SavedReader<Endpoints[Name]> } = {
+  searchPlaces: async ({ query }) => {
+    const places = await listSearchedPlaces(query);
+    return selectPage(searchIndexedPlaces(places, query, getParisToday()), query);
+  },
+  listClusters: async ({ query }) => {
+    const places = await listSearchedPlaces(query);
+    return { ...clusterIndexedPlaces(places, query, getParisToday()), isSaved: true };
+  },
+  listDangers: ({ query }) => readSavedAreaDangers(query.bbox),
+  getWeatherCoverage: readWeatherCoverage,
+  getPlace: createPlaceReader(({ place }) => place),
+  listPlaceDangers: createPlaceReader(({ place }) => readSavedPlaceDangers(place.id)),
+  getPlaceClimate: createPlaceReader(readSavedClimate),
+  getPlaceWeather: createPlaceReader(({ weather, weatherFetchedAt }) => ({
+    ...weather,
+    savedAt: weatherFetchedAt,
+  })),
+  getTrail: createPlaceReader(({ trail }) => trail),
+  getHighestPointWeather: createPlaceReader(
+    ({ highestPointWeather, weatherFetchedAt }) =>
+      highestPointWeather && { ...highestPointWeather, savedAt: weatherFetchedAt },
+  ),
+  listTrailPlaces: createPlaceReader(({ trailPlaces }) => createPage(trailPlaces, null)),
+  listNearbyPlaces: createPlaceReader(async ({ place }, query) =>
     selectPage(listNearbyIndexedPlaces(await listSavedPlaces(), place, getParisToday()), query),
-  '/photos': async ({ place, coverPhoto }, { cursor }) => {
+  ),
+  listPlacePhotos: createPlaceReader(async ({ place, coverPhoto }, { cursor }) => {
     if (cursor) return null;
     if (coverPhoto) await registerSavedImage(place.id, coverPhoto.url);
     return { items: coverPhoto ? [coverPhoto] : [], nextCursor: null };
-  },
+  }),
 };
 
-/** Answers `GET path` from the offline regions. Returns null when they cannot. */
-export async function readSavedReply(path: string, query: Query): Promise<Reply> {
-  const [, placeId, subpath = ''] = PLACE_PATH_PATTERN.exec(path) ?? [];
-  if (!placeId) return CATALOGUE_READERS[path]?.(query) ?? null;
-  const readReply = PLACE_READERS[subpath];
-  const entry = readReply && (await readPlaceEntry(placeId));
-  if (!readReply || !entry) return null;
-  await registerSavedImage(placeId, entry.place.thumbnailUrl);
-  return readReply(entry, query);
+/** Returns `query` as the server receives it. */
+function serializeQuery(query: object = {}): object {
+  const entries = Object.entries(query).filter(([, value]) => value != null);
+  return Object.fromEntries(entries.map(([name, value]) => [name, String(value)]));
+}
+
+/** Answers a request from the offline regions. Returns null when they cannot. */
+export async function readSavedReply(
+  endpoint: Endpoint,
+  request: UntypedRequest,
+): Promise<object | null> {
+  const readReply = SAVED_READERS[endpoint.name as EndpointName];
+  if (!readReply) return null;
+  // An id can come from a link, and is part of a file path.
+  const params = endpoint.params?.safeParse(request.params);
+  if (params?.error) return null;
+  const query = endpoint.query?.parse(serializeQuery(request.query));
+  const reply = (await readReply({
+    params: params?.data,
+    query,
+  } as never)) as Savable<object> | null;
+  if (!reply) return null;
+  const { isSaved, savedAt } = reply;
+  // Parsing drops the properties that only an archive has.
+  return {
+    ...(endpoint.reply?.parse(reply) as object),
+    ...(isSaved && { isSaved }),
+    ...(savedAt && { savedAt }),
+  };
 }

@@ -1,9 +1,6 @@
+import { MAP_ENDPOINTS } from '@vadrouille/domain/api/maps';
 import type { BoundingBox } from '@vadrouille/domain/geo/coordinates';
-import {
-  type ArchiveEstimate,
-  archiveEstimateSchema,
-  archiveSchema,
-} from '@vadrouille/domain/offline/archive';
+import type { ArchiveEstimate } from '@vadrouille/domain/offline/archive';
 import { MAX_REGION_BYTES } from '@vadrouille/domain/offline/limits';
 import type { TileScale } from '@vadrouille/domain/tiles/limits';
 import { PixelRatio, Platform } from 'react-native';
@@ -31,8 +28,8 @@ export function fetchArchiveEstimate(
   bbox: BoundingBox,
   { api, signal }: TransferContext,
 ): Promise<ArchiveEstimate> {
-  return api.get('/offline/estimate', archiveEstimateSchema, {
-    params: { bbox: bbox.join(), scale: getTileScale() },
+  return api.sendRequest(MAP_ENDPOINTS.estimateArchive, {
+    query: { bbox: bbox.join(), scale: getTileScale() },
     signal,
     timeoutMs: ESTIMATE_TIMEOUT_MS,
   });
@@ -43,19 +40,21 @@ export async function requestArchive(
   { bbox, directory }: RegionDownload,
   { api, signal }: TransferContext,
 ): Promise<RemoteArchive> {
-  let archive = await api.post(
-    '/offline/archives',
-    archiveSchema,
-    { bbox, scale: getTileScale() },
-    { signal, timeoutMs: ESTIMATE_TIMEOUT_MS },
-  );
+  let archive = await api.sendRequest(MAP_ENDPOINTS.requestArchive, {
+    body: { bbox, scale: getTileScale() },
+    signal,
+    timeoutMs: ESTIMATE_TIMEOUT_MS,
+  });
   while (archive.status !== 'ready') {
     if (archive.status === 'failed') {
       throw new RegionError(archive.errorCode, `The build of archive ${archive.id} failed`);
     }
     setDownloadProgress(directory, 'preparing', archive.progress);
     await waitForDelay(POLL_INTERVAL_MS, signal);
-    archive = await api.get(`/offline/archives/${archive.id}`, archiveSchema, { signal });
+    archive = await api.sendRequest(MAP_ENDPOINTS.getArchive, {
+      params: { id: archive.id },
+      signal,
+    });
   }
   const { url, sizeBytes, tiles } = archive;
   if (sizeBytes <= MAX_REGION_BYTES) return { url, sizeBytes, tiles };

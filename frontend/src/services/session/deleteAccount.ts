@@ -1,4 +1,6 @@
-import { type ApiClient, ignoredBodySchema } from '../api/apiClient';
+import { ACCOUNT_ENDPOINTS } from '@vadrouille/domain/api/accounts';
+
+import { type ApiClient, omitReply } from '../api/apiClient';
 import { ApiError, isConnectionError } from '../api/ApiError';
 import { expireSession, getSession, setDeletionPending } from './session';
 
@@ -10,9 +12,11 @@ function isResultUnknown(error: unknown): boolean {
 }
 
 async function sendDeletion(api: ApiClient, token: string): Promise<void> {
-  await api.delete('/me', ignoredBodySchema, { token }).catch((error: unknown) => {
-    if (!(error instanceof ApiError && error.status === 401)) throw error;
-  });
+  await api
+    .sendRequest(omitReply(ACCOUNT_ENDPOINTS.deleteAccount), { token })
+    .catch((error: unknown) => {
+      if (!(error instanceof ApiError && error.status === 401)) throw error;
+    });
 }
 
 /** Deletes the signed-in user's account, and ends the session. */
@@ -20,7 +24,7 @@ export async function deleteAccount(api: ApiClient): Promise<void> {
   const token = getSession()?.token;
   if (token === undefined) return;
   // Proves that the session is valid, so that a later 401 can only result from the deletion.
-  await api.get('/me', ignoredBodySchema, { token });
+  await api.sendRequest(omitReply(ACCOUNT_ENDPOINTS.getProfile), { token });
   await setDeletionPending(true);
   try {
     await sendDeletion(api, token);

@@ -5,18 +5,13 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import {
-  type Profile,
-  profileSchema,
-  type UserUpdate,
-  userUpdateSchema,
-} from '@vadrouille/domain/accounts/user';
+import { type Profile, type UserUpdate, userUpdateSchema } from '@vadrouille/domain/accounts/user';
+import { ACCOUNT_ENDPOINTS } from '@vadrouille/domain/api/accounts';
 
 import type { WriteKind } from '../api/invalidation';
+import { getQueryKey } from '../api/queryKeys';
 import { useApi } from '../api/useApi';
 import { getSession, refreshSessionUser, updateSessionUser, useSessionUser } from './session';
-
-export const PROFILE_QUERY_KEY = ['me', 'profile'];
 
 type ProfileFormValues = Partial<Record<keyof UserUpdate, unknown>>;
 
@@ -25,11 +20,11 @@ export function useProfileQuery(): UseQueryResult<Profile> {
   const api = useApi();
   const userId = useSessionUser()?.id;
   return useQuery({
-    queryKey: [...PROFILE_QUERY_KEY, userId],
+    queryKey: getQueryKey(ACCOUNT_ENDPOINTS.getProfile, { userId }),
     enabled: userId !== undefined,
     queryFn: async ({ signal }) => {
       const userAtRequest = getSession()?.user;
-      const profile = await api.get('/me', profileSchema, { signal });
+      const profile = await api.sendRequest(ACCOUNT_ENDPOINTS.getProfile, { signal });
       refreshSessionUser(profile, userAtRequest);
       return profile;
     },
@@ -46,9 +41,10 @@ export function useProfileMutation(
     meta: { writeKind },
     // Mutations of one scope run in sequence, so that responses apply in order.
     scope: { id: 'profile' },
-    mutationFn: async (changes) => api.patch('/me', profileSchema, userUpdateSchema.parse(changes)),
+    mutationFn: async (changes) =>
+      api.sendRequest(ACCOUNT_ENDPOINTS.updateProfile, { body: userUpdateSchema.parse(changes) }),
     onSuccess: async (profile) => {
-      await queryClient.cancelQueries({ queryKey: PROFILE_QUERY_KEY });
+      await queryClient.cancelQueries({ queryKey: getQueryKey(ACCOUNT_ENDPOINTS.getProfile) });
       updateSessionUser(profile);
     },
   });

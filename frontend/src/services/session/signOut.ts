@@ -1,6 +1,7 @@
+import { ACCOUNT_ENDPOINTS } from '@vadrouille/domain/api/accounts';
 import { z } from 'zod';
 
-import { type ApiClient, ignoredBodySchema } from '../api/apiClient';
+import type { ApiClient } from '../api/apiClient';
 import { ApiError } from '../api/ApiError';
 import { decodeStoredState, encodeStoredState } from '../storage/storedState';
 import { readCredential, writeCredential } from './credentialStorage';
@@ -23,7 +24,7 @@ async function updatePendingTokens(transform: (tokens: string[]) => string[]): P
 
 async function revokeToken(api: ApiClient, token: string): Promise<void> {
   try {
-    await api.post('/auth/sign-out', ignoredBodySchema, undefined, { token });
+    await api.sendRequest(ACCOUNT_ENDPOINTS.signOut, { token });
   } catch (error) {
     if (!(error instanceof ApiError && error.code === 'unauthorized')) throw error;
   }

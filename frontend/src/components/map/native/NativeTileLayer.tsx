@@ -1,6 +1,6 @@
+import { getTilePathTemplate } from '@vadrouille/domain/api/tiles';
 import type { Camera } from '@vadrouille/domain/map/camera';
 import { MAX_TILE_ZOOM, MIN_TILE_ZOOM, TILE_SIZE_PX } from '@vadrouille/domain/tiles/limits';
-import { getTilePathTemplate } from '@vadrouille/domain/tiles/tile';
 import {
   createContext,
   Fragment,
@@ -63,7 +63,7 @@ export function NativeTileLayer({
       }),
     [],
   );
-  const isProbing = useTileProbe(PATH_TEMPLATE, camera, () => setReloadCount((count) => count + 1));
+  const isProbing = useTileProbe(camera, () => setReloadCount((count) => count + 1));
   const usesSavedTiles = isOffline && regions.length > 0;
   const isLoading = isProbing && !usesSavedTiles;
   useEffect(() => onTileLoadingChange(isLoading), [isLoading, onTileLoadingChange]);

@@ -1,6 +1,6 @@
+import { getTilePathTemplate } from '@vadrouille/domain/api/tiles';
 import { DARK_LAND_RGB } from '@vadrouille/domain/map/dark-tile';
 import { MAX_TILE_ZOOM, MIN_TILE_ZOOM, TILE_SIZE_PX } from '@vadrouille/domain/tiles/limits';
-import { getTilePathTemplate } from '@vadrouille/domain/tiles/tile';
 import { addProtocol } from 'maplibre-gl';
 import { useLayoutEffect } from 'react';
 

@@ -1,5 +1,6 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { type PlanB, type PlanBPlace, planBSchema } from '@vadrouille/domain/planning/plan-b';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { PLACE_ENDPOINTS } from '@vadrouille/domain/api/places';
+import type { PlanB, PlanBPlace } from '@vadrouille/domain/planning/plan-b';
 import { useIsFocused } from 'expo-router';
 import { Fragment, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +18,7 @@ import { Text } from '@/components/ui/Text';
 import { openPlace } from '@/features/places/placeNavigation';
 import { useParisDate } from '@/features/weather/useParisDate';
 import { useDateFormatter } from '@/i18n/useDateFormatter';
-import { useApi } from '@/services/api/useApi';
+import { useApiQuery } from '@/services/api/useApiQuery';
 import { radii } from '@/theme/metrics';
 
 import { findPlaceChecklist } from '../checklistsStore';
@@ -40,14 +41,9 @@ interface PlanBOptionsProps {
 }
 
 function usePlanBQuery(plan: DatedPlan): UseQueryResult<PlanB> {
-  const api = useApi();
-  return useQuery({
-    queryKey: ['weather', 'planB', plan.place.id, plan.date],
-    queryFn: ({ signal }) =>
-      api.get(`/places/${plan.place.id}/plan-b`, planBSchema, {
-        params: { date: plan.date },
-        signal,
-      }),
+  return useApiQuery(PLACE_ENDPOINTS.getPlanB, {
+    params: { id: plan.place.id },
+    query: { date: plan.date },
   });
 }
 

@@ -1,7 +1,8 @@
-import { createdDangerSchema, dangerInputSchema } from '@vadrouille/domain/dangers/danger';
+import { CONTRIBUTION_ENDPOINTS } from '@vadrouille/domain/api/contributions';
+import { dangerInputSchema } from '@vadrouille/domain/dangers/danger';
 import { z } from 'zod';
 
-import { ignoredBodySchema } from '@/services/api/apiClient';
+import { omitReply } from '@/services/api/apiClient';
 
 import { isRefusal } from '../refusal';
 import { defineUploadKind } from '../uploadKind';
@@ -22,9 +23,11 @@ export const dangerUpload = defineUploadKind({
   }),
   sendPayload: async ({ report }, { api, uploadPhoto }) => {
     const photo = report.photoId ? await uploadPhoto(report.photoId).catch(ignoreRefusal) : null;
-    return api.post('/dangers', createdDangerSchema, { ...report, photoId: photo?.id });
+    return api.sendRequest(CONTRIBUTION_ENDPOINTS.createDanger, {
+      body: { ...report, photoId: photo?.id },
+    });
   },
-  revertPayload: ({ report }, { api }) =>
-    api.post(`/dangers/${report.id}/resolve`, ignoredBodySchema, {}),
+  revertPayload: async ({ report: { id } }, { api }) =>
+    id && api.sendRequest(omitReply(CONTRIBUTION_ENDPOINTS.resolveDanger), { params: { id } }),
   getPhotoIds: ({ report }) => (report.photoId ? [report.photoId] : []),
 });

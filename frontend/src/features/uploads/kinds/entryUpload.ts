@@ -1,3 +1,4 @@
+import { CONTRIBUTION_ENDPOINTS } from '@vadrouille/domain/api/contributions';
 import { z } from 'zod';
 
 import { defineUploadKind } from '../uploadKind';
@@ -11,7 +12,7 @@ export const entryUpload = defineUploadKind({
     subject: theme,
   }),
   sendPayload: ({ photoId, challengeId }, { uploadPhoto }) => uploadPhoto(photoId, { challengeId }),
-  getDeletionPath: ({ photoId }) => `/photos/${photoId}`,
+  getDeletion: ({ photoId }) => ({ endpoint: CONTRIBUTION_ENDPOINTS.deletePhoto, id: photoId }),
   getReplacementKey: ({ challengeId }) => challengeId,
   getPhotoIds: ({ photoId }) => [photoId],
 });

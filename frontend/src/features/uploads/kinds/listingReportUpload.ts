@@ -1,7 +1,5 @@
-import {
-  listingReportInputSchema,
-  listingReportSchema,
-} from '@vadrouille/domain/moderation/listing-report';
+import { CONTRIBUTION_ENDPOINTS } from '@vadrouille/domain/api/contributions';
+import { listingReportInputSchema } from '@vadrouille/domain/moderation/listing-report';
 import { z } from 'zod';
 
 import { defineUploadKind } from '../uploadKind';
@@ -19,5 +17,8 @@ export const listingReportUpload = defineUploadKind({
     subject: placeName,
   }),
   sendPayload: ({ placeId, report }, { api }) =>
-    api.post(`/places/${placeId}/reports`, listingReportSchema, report),
+    api.sendRequest(CONTRIBUTION_ENDPOINTS.reportListing, {
+      params: { id: placeId },
+      body: report,
+    }),
 });

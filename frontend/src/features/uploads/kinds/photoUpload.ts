@@ -1,3 +1,4 @@
+import { CONTRIBUTION_ENDPOINTS } from '@vadrouille/domain/api/contributions';
 import { z } from 'zod';
 
 import { defineUploadKind } from '../uploadKind';
@@ -12,7 +13,7 @@ export const photoUpload = defineUploadKind({
     subject: placeName,
   }),
   sendPayload: ({ photoId, placeId }, { uploadPhoto }) => uploadPhoto(photoId, { placeId }),
-  getDeletionPath: ({ photoId }) => `/photos/${photoId}`,
+  getDeletion: ({ photoId }) => ({ endpoint: CONTRIBUTION_ENDPOINTS.deletePhoto, id: photoId }),
   getReplacementKey: ({ photoId }) => photoId,
   getPhotoIds: ({ photoId }) => [photoId],
 });

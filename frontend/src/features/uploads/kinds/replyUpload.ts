@@ -1,4 +1,5 @@
-import { replyInputSchema, replySchema } from '@vadrouille/domain/replies/reply';
+import { CONTRIBUTION_ENDPOINTS } from '@vadrouille/domain/api/contributions';
+import { replyInputSchema } from '@vadrouille/domain/replies/reply';
 import { z } from 'zod';
 
 import { defineUploadKind } from '../uploadKind';
@@ -16,8 +17,11 @@ export const replyUpload = defineUploadKind({
     subject: text,
   }),
   sendPayload: ({ id, reviewId, text }, { api }) =>
-    api.post(`/reviews/${reviewId}/replies`, replySchema, { id, text }),
-  getDeletionPath: ({ id }) => `/replies/${id}`,
+    api.sendRequest(CONTRIBUTION_ENDPOINTS.createReply, {
+      params: { id: reviewId },
+      body: { id, text },
+    }),
+  getDeletion: ({ id }) => ({ endpoint: CONTRIBUTION_ENDPOINTS.deleteReply, id }),
   getReplacementKey: ({ id }) => id,
   getEditHref: ({ reviewId }) => ({ pathname: '/review/[id]', params: { id: reviewId } }),
 });

@@ -1,5 +1,5 @@
+import { CONTRIBUTION_ENDPOINTS } from '@vadrouille/domain/api/contributions';
 import { placeReferenceSchema } from '@vadrouille/domain/contributions/contribution';
-import { createPageSchema } from '@vadrouille/domain/http/pagination';
 import { type Review, reviewInputSchema, reviewSchema } from '@vadrouille/domain/reviews/review';
 import { z } from 'zod';
 
@@ -31,8 +31,11 @@ export async function fetchOwnReview(
   placeId: string,
   signal?: AbortSignal,
 ): Promise<Review | null> {
-  const options = { params: { placeId }, signal };
-  return (await api.get('/me/reviews', createPageSchema(reviewSchema), options)).items[0] ?? null;
+  const page = await api.sendRequest(CONTRIBUTION_ENDPOINTS.listOwnReviews, {
+    query: { placeId },
+    signal,
+  });
+  return page.items[0] ?? null;
 }
 
 /**
@@ -44,20 +47,28 @@ async function sendReview(
   { api }: SendContext,
 ): Promise<Review> {
   if (!previousValues) {
-    const review = await api.post(`/places/${place.id}/reviews`, reviewSchema, { id, ...values });
+    const review = await api.sendRequest(CONTRIBUTION_ENDPOINTS.createReview, {
+      params: { id: place.id },
+      body: { id, ...values },
+    });
     if (hasSameValues(review, values)) return review;
   }
-  return api.patch(`/reviews/${id}`, reviewSchema, values).catch((error: unknown) => {
-    if (!(error instanceof ApiError && error.code === 'not_found')) throw error;
-    throw new ApiError(`review (${id}) was deleted`, { status: 409, code: 'already_deleted' });
-  });
+  return api
+    .sendRequest(CONTRIBUTION_ENDPOINTS.editReview, { params: { id }, body: values })
+    .catch((error: unknown) => {
+      if (!(error instanceof ApiError && error.code === 'not_found')) throw error;
+      throw new ApiError(`review (${id}) was deleted`, { status: 409, code: 'already_deleted' });
+    });
 }
 
 /** Leaves a version that differs from the edit, such as one written on another device. */
 async function revertEdit(edit: Payload, { api }: SendContext): Promise<void> {
   const review = await fetchOwnReview(api, edit.place.id);
   if (review?.id !== edit.id || !hasSameValues(review, edit)) return;
-  await api.patch(`/reviews/${edit.id}`, reviewSchema, edit.previousValues);
+  await api.sendRequest(CONTRIBUTION_ENDPOINTS.editReview, {
+    params: { id: edit.id },
+    body: { ...edit.previousValues },
+  });
 }
 
 /** A new or edited review. */
@@ -70,7 +81,8 @@ export const reviewUpload = defineUploadKind({
     subject: place.name,
   }),
   sendPayload: sendReview,
-  getDeletionPath: ({ id, previousValues }) => (previousValues ? undefined : `/reviews/${id}`),
+  getDeletion: ({ id, previousValues }) =>
+    previousValues ? undefined : { endpoint: CONTRIBUTION_ENDPOINTS.deleteReview, id },
   revertPayload: revertEdit,
   getReplacementKey: ({ place }) => place.id,
   getEditHref: ({ place }) => ({

@@ -1,4 +1,5 @@
-import { submissionInputSchema, submissionSchema } from '@vadrouille/domain/submissions/submission';
+import { CONTRIBUTION_ENDPOINTS } from '@vadrouille/domain/api/contributions';
+import { submissionInputSchema } from '@vadrouille/domain/submissions/submission';
 
 import { ApiError } from '@/services/api/ApiError';
 import { invalidateAfterWrite } from '@/services/api/invalidation';
@@ -34,18 +35,16 @@ export const submissionUpload = defineUploadKind({
     const gpx =
       gpxFile && submission.category === 'trail' ? await readAttachedGpx(gpxFile) : undefined;
     for (const photoId of submission.photoIds) await uploadPhoto(photoId);
-    return api.post(
-      '/places',
-      submissionSchema,
-      { ...submission, gpx },
-      { isUpload: gpx !== undefined },
-    );
+    return api.sendRequest(CONTRIBUTION_ENDPOINTS.submitPlace, {
+      body: { ...submission, gpx },
+      isUpload: gpx !== undefined,
+    });
   },
   // The check can end during this invalidation, before the app sees the submission as pending. The
   // queue's own invalidation follows it, and then lists the published place.
   handleSent: (_submission, _payload, queryClient) =>
     invalidateAfterWrite(queryClient, 'submission'),
-  getDeletionPath: ({ id }) => `/me/submissions/${id}`,
+  getDeletion: ({ id }) => ({ endpoint: CONTRIBUTION_ENDPOINTS.withdrawSubmission, id }),
   getPhotoIds: ({ photoIds }) => photoIds,
   releaseFiles: ({ gpxFile }) => releaseGpxFile(gpxFile),
   getEditHref: (_submission, uploadId) => ({

@@ -1,12 +1,7 @@
-import {
-  type VoteResult,
-  voteKindSchema,
-  voteResultSchema,
-  voteTargetSchema,
-} from '@vadrouille/domain/votes/vote';
+import { CONTRIBUTION_ENDPOINTS } from '@vadrouille/domain/api/contributions';
+import { type VoteResult, voteKindSchema, voteTargetSchema } from '@vadrouille/domain/votes/vote';
 import { z } from 'zod';
 
-import { ignoredBodySchema } from '@/services/api/apiClient';
 import { ApiError } from '@/services/api/ApiError';
 import { invalidateAfterWrite } from '@/services/api/invalidation';
 
@@ -27,11 +22,15 @@ async function sendVote(
   { api }: SendContext,
 ): Promise<TargetState> {
   if (kind === null) {
-    await api.delete(`/votes/${targetType}/${targetId}`, ignoredBodySchema);
+    await api.sendRequest(CONTRIBUTION_ENDPOINTS.withdrawVote, {
+      params: { targetType, targetId },
+    });
     return {};
   }
   try {
-    return await api.post('/votes', voteResultSchema, { targetType, targetId, kind });
+    return await api.sendRequest(CONTRIBUTION_ENDPOINTS.castVote, {
+      body: { targetType, targetId, kind },
+    });
   } catch (error) {
     // The target was hidden or deleted, which leaves the user nothing to correct.
     if (error instanceof ApiError && error.code === 'not_found') return { isHidden: true };

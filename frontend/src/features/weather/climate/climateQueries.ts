@@ -1,25 +1,15 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { type PlaceClimate, placeClimateSchema } from '@vadrouille/domain/climate/climate';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { PLACE_ENDPOINTS } from '@vadrouille/domain/api/places';
+import type { PlaceClimate } from '@vadrouille/domain/climate/climate';
 
-import type { ApiClient } from '@/services/api/apiClient';
-import { useApi } from '@/services/api/useApi';
-
-export function fetchClimate(
-  api: ApiClient,
-  placeId: string,
-  signal?: AbortSignal,
-): Promise<PlaceClimate> {
-  return api.get(`/places/${placeId}/climate`, placeClimateSchema, { signal });
-}
+import { useApiQuery } from '@/services/api/useApiQuery';
 
 export function useClimateQuery(
   placeId: string,
   { isEnabled = true } = {},
 ): UseQueryResult<PlaceClimate> {
-  const api = useApi();
-  return useQuery({
-    queryKey: ['climate', placeId],
-    queryFn: ({ signal }) => fetchClimate(api, placeId, signal),
+  return useApiQuery(PLACE_ENDPOINTS.getPlaceClimate, {
+    params: { id: placeId },
     enabled: isEnabled,
   });
 }

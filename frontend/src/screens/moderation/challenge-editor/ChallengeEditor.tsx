@@ -1,4 +1,4 @@
-import { challengeSchema } from '@vadrouille/domain/challenges/challenge';
+import { MODERATION_SCREEN_ENDPOINTS } from '@vadrouille/domain/api/moderation-screen';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,11 +12,10 @@ import { spacing } from '@/theme/metrics';
 import { listFreeMonths } from './challengeDraft';
 import { ChallengeEditorCard } from './ChallengeEditorCard';
 import { ChallengeSheet } from './ChallengeSheet';
-import { EDITOR_PATH, EDITOR_QUERY_KEY } from './useChallengeMutation';
 
 export function ChallengeEditor(): ReactElement {
   const { t } = useTranslation('challenges');
-  const query = usePagedQuery(EDITOR_QUERY_KEY, EDITOR_PATH, challengeSchema);
+  const query = usePagedQuery(MODERATION_SCREEN_ENDPOINTS.listChallenges);
   const [isPlanning, setIsPlanning] = useState(false);
   return (
     <>

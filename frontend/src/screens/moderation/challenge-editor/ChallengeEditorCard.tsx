@@ -1,4 +1,5 @@
-import { type Challenge, challengeSchema } from '@vadrouille/domain/challenges/challenge';
+import { MODERATION_SCREEN_ENDPOINTS } from '@vadrouille/domain/api/moderation-screen';
+import type { Challenge } from '@vadrouille/domain/challenges/challenge';
 import { canOpenEarly } from '@vadrouille/domain/challenges/schedule';
 import { capitalizeText } from '@vadrouille/domain/i18n/capitalize-text';
 import { type ReactElement, useState } from 'react';
@@ -16,11 +17,10 @@ import { Text } from '@/components/ui/Text';
 import { useChallengeText } from '@/features/challenges/useChallengeText';
 import { DeleteButton } from '@/features/uploads/DeleteButton';
 import { useFormatters } from '@/i18n/useFormatters';
-import { ignoredBodySchema } from '@/services/api/apiClient';
 import { spacing } from '@/theme/metrics';
 
 import { ChallengeSheet } from './ChallengeSheet';
-import { EDITOR_PATH, useChallengeMutation } from './useChallengeMutation';
+import { useChallengeMutation } from './useChallengeMutation';
 
 const STATUS_ICONS = {
   upcoming: 'schedule',
@@ -37,10 +37,10 @@ export function ChallengeEditorCard({ challenge }: { challenge: Challenge }): Re
   const action = status === 'upcoming' ? 'open' : 'close';
   const actionText = t(`editor.${action}`, { returnObjects: true });
   const mutation = useChallengeMutation((api) =>
-    api.post(`${EDITOR_PATH}/${id}/${action}`, challengeSchema, {}),
+    api.sendRequest(MODERATION_SCREEN_ENDPOINTS[`${action}Challenge`], { params: { id } }),
   );
   const deletion = useChallengeMutation((api) =>
-    api.delete(`${EDITOR_PATH}/${id}`, ignoredBodySchema),
+    api.sendRequest(MODERATION_SCREEN_ENDPOINTS.deleteChallenge, { params: { id } }),
   );
 
   function applyAction(): void {

@@ -1,8 +1,8 @@
+import { MODERATION_SCREEN_ENDPOINTS } from '@vadrouille/domain/api/moderation-screen';
 import {
   type Challenge,
   challengeChangesSchema,
   challengeInputSchema,
-  challengeSchema,
 } from '@vadrouille/domain/challenges/challenge';
 import { getDateEnd } from '@vadrouille/domain/challenges/schedule';
 import { getSeasonalTheme } from '@vadrouille/domain/challenges/seasonal-themes';
@@ -26,7 +26,7 @@ import {
   getMonthFields,
   TEXT_FIELD_NAMES,
 } from './challengeDraft';
-import { EDITOR_PATH, useChallengeMutation } from './useChallengeMutation';
+import { useChallengeMutation } from './useChallengeMutation';
 
 interface ChallengeSheetProps {
   /** Omit it to plan a challenge in one of `freeMonths`. */
@@ -54,8 +54,13 @@ export function ChallengeSheet({
     const isEndUnchanged = challenge && lastDate === initialDraft.lastDate;
     const values = isEndUnchanged ? draft : { ...draft, endsAt };
     return challenge
-      ? api.patch(`${EDITOR_PATH}/${id}`, challengeSchema, challengeChangesSchema.parse(values))
-      : api.post(EDITOR_PATH, challengeSchema, challengeInputSchema.parse(values));
+      ? api.sendRequest(MODERATION_SCREEN_ENDPOINTS.editChallenge, {
+          params: { id },
+          body: challengeChangesSchema.parse(values),
+        })
+      : api.sendRequest(MODERATION_SCREEN_ENDPOINTS.createChallenge, {
+          body: challengeInputSchema.parse(values),
+        });
   });
   const errors = describeFields(mutation.error);
   const seasonalTheme = getSeasonalTheme(month);

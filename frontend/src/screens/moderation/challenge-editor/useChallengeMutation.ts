@@ -3,9 +3,6 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { ApiClient } from '@/services/api/apiClient';
 import { useApi } from '@/services/api/useApi';
 
-export const EDITOR_PATH = '/moderation/challenges';
-export const EDITOR_QUERY_KEY = ['moderation', 'challenges'];
-
 /** Runs `sendRequest`, then refreshes the editor and the public views. */
 export function useChallengeMutation(
   sendRequest: (api: ApiClient) => Promise<unknown>,

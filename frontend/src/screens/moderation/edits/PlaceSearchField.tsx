@@ -1,7 +1,6 @@
-import { useQuery } from '@tanstack/react-query';
+import { PLACE_ENDPOINTS } from '@vadrouille/domain/api/places';
 import type { PlaceReference } from '@vadrouille/domain/contributions/contribution';
 import { SEARCH_TEXT_MAX_LENGTH } from '@vadrouille/domain/places/limits';
-import { placePageSchema } from '@vadrouille/domain/places/place-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,7 +11,8 @@ import { TextField } from '@/components/ui/TextField';
 import { useDebouncedInput } from '@/components/ui/useDebouncedInput';
 import { formatPlaceLocality } from '@/features/places/placeLocality';
 import { useErrorText } from '@/i18n/useErrorText';
-import { useApi } from '@/services/api/useApi';
+import { MODERATION_KEY } from '@/services/api/queryKeys';
+import { useApiQuery } from '@/services/api/useApiQuery';
 import { CATEGORY_ICONS } from '@/theme/categories';
 
 const RESULT_COUNT = 5;
@@ -26,13 +26,12 @@ interface PlaceSearchFieldProps {
 export function PlaceSearchField({ value, error, onChange }: PlaceSearchFieldProps): ReactElement {
   const { t } = useTranslation('moderation');
   const { describeError } = useErrorText();
-  const api = useApi();
   const [searchText, setSearchText] = useState('');
   const { text, changeText, commitText } = useDebouncedInput(searchText, setSearchText);
   const params = { q: searchText.trim(), limit: RESULT_COUNT };
-  const search = useQuery({
-    queryKey: ['moderation', 'placeSearch', params],
-    queryFn: ({ signal }) => api.get('/places', placePageSchema, { params, signal }),
+  const search = useApiQuery(PLACE_ENDPOINTS.searchPlaces, {
+    query: params,
+    queryKey: [...MODERATION_KEY, 'placeSearch', params],
     enabled: params.q !== '',
   });
   const places = search.data?.items ?? [];

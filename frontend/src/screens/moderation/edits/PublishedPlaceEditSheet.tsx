@@ -1,12 +1,12 @@
-import { useQuery } from '@tanstack/react-query';
-import { placeSchema } from '@vadrouille/domain/places/place';
+import { PLACE_ENDPOINTS } from '@vadrouille/domain/api/places';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { useErrorText } from '@/i18n/useErrorText';
-import { useApi } from '@/services/api/useApi';
+import { MODERATION_KEY } from '@/services/api/queryKeys';
+import { useApiQuery } from '@/services/api/useApiQuery';
 import { useTheme } from '@/theme/useTheme';
 
 import { PlaceEditSheet } from './PlaceEditSheet';
@@ -24,10 +24,9 @@ export function PublishedPlaceEditSheet({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { describeError } = useErrorText();
-  const api = useApi();
-  const { data, error, refetch } = useQuery({
-    queryKey: ['moderation', 'place', placeId],
-    queryFn: ({ signal }) => api.get(`/places/${placeId}`, placeSchema, { signal }),
+  const { data, error, refetch } = useApiQuery(PLACE_ENDPOINTS.getPlace, {
+    params: { id: placeId },
+    queryKey: [...MODERATION_KEY, 'place', placeId],
     gcTime: 0,
   });
 
