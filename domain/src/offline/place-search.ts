@@ -11,16 +11,16 @@ import type { IndexedPlace } from './archive-format';
 import { listFavorableDays, matchesFilter, summarizeWeather } from './place-filter';
 import { createTextMatcher } from './place-text-match';
 
-/** The highest key comes first. Popularity breaks ties. */
+/** The highest keys come first. */
 const SORT_KEYS: Record<
   PlaceSort | 'mildness',
-  (place: PlaceSummary, relevanceBonus: number) => number
+  (place: PlaceSummary, relevanceBonus: number) => [primary: number, secondary?: number]
 > = {
-  relevance: ({ popularity }, relevanceBonus) => popularity + relevanceBonus,
-  popularity: ({ popularity }) => popularity,
-  distance: ({ distanceKm = 0 }) => -distanceKm,
-  weather: ({ weatherScore = -1 }) => weatherScore,
-  mildness: ({ typicalMonth }) => -computeComfortGapC(typicalMonth?.avgHighC ?? 0),
+  relevance: ({ popularity }, relevanceBonus) => [popularity + relevanceBonus],
+  popularity: ({ popularity }) => [popularity],
+  distance: ({ distanceKm = 0 }) => [-distanceKm],
+  weather: ({ weatherScore = -1, popularity }) => [weatherScore, popularity],
+  mildness: ({ typicalMonth, popularity }) => [-computeComfortGapC(typicalMonth?.avgHighC ?? 0), popularity],
 };
 
 function findTypicalMonth(place: IndexedPlace, month = 0): PlaceSummary['typicalMonth'] {
@@ -35,7 +35,10 @@ export function searchIndexedPlaces(
   today: string,
 ): PlaceSummary[] {
   const { sort = 'relevance', mildestMonth, ...filter } = removeVillageAdjective(query);
-  const getSortKey = SORT_KEYS[mildestMonth ? 'mildness' : sort];
+  const order = mildestMonth ? 'mildness' : sort;
+  const getSortKeys = SORT_KEYS[order];
+  // The server lists equal distances in ascending order of id, and other ties in descending order.
+  const idDirection = order === 'distance' ? -1 : 1;
   const matchText = filter.q?.trim() ? createTextMatcher(filter.q) : undefined;
   return places
     .filter((place) => matchesFilter(place, filter, today))
@@ -47,11 +50,12 @@ export function searchIndexedPlaces(
       const typicalMonth = findTypicalMonth(place, mildestMonth ?? filter.bestMonth);
       const weather = { ...summarizeWeather(place, today), favorableDays, typicalMonth };
       const summary = { ...place, ...weather, distanceKm };
-      return { summary, sortKey: getSortKey(summary, relevanceBonus) };
+      const [primaryKey, secondaryKey = 0] = getSortKeys(summary, relevanceBonus);
+      return { summary, primaryKey, secondaryKey };
     })
     .sort(
       (left, right) =>
-        right.sortKey - left.sortKey || right.summary.popularity - left.summary.popularity,
+        right.primaryKey - left.primaryKey || right.secondaryKey - left.secondaryKey || (left.summary.id < right.summary.id ? idDirection : -idDirection),
     )
     .map(({ summary }) => summary);
 }

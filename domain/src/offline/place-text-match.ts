@@ -1,20 +1,28 @@
-import { RELEVANCE_BONUSES } from '../places/ranking';
-import { listAreaCodes, parseAreaQuery } from '../search/area-names';
-import { CATEGORY_WORDS, separateCategoryWords } from '../search/category-words';
+import { RELEVANCE_BONUSES, type RelevanceBonusName } from '../places/ranking';
+import { listAreaCodes } from '../search/area-names';
+import { CATEGORY_WORDS } from '../search/category-words';
 import { splitSearchWords } from '../search/normalize-search-text';
-import { buildNameKey, listQueryOperands, type QueryOperand } from '../search/query-operands';
-import { extractSearchTerms, stemWords } from '../search/search-terms';
+import { buildNameKey, listQueryOperands } from '../search/query-operands';
+import {
+  buildBonusConditions,
+  buildTextCondition,
+  type ConditionBuilder,
+  type SearchField,
+} from '../search/relevance-conditions';
+import { extractSearchTerms, isPluralWord, stemWord, stemWords } from '../search/search-terms';
 import type { IndexedPlace } from './archive-format';
 
-interface SearchDocument {
+/** The content of a place's search vector on the server. */
+interface SearchDocument extends Record<SearchField, string[]> {
   nameKey: string;
-  nameTerms: string[];
-  categoryTerms: string[];
-  allTerms: string[];
+  pluralTerms: string[];
+  areaCodes: string[];
 }
 
 /** Returns a place's relevance bonus, or null when the text does not match it. */
 type TextMatcher = (place: IndexedPlace) => number | null;
+
+const ALL_FIELDS = ['name', 'commune', 'category'] as const;
 
 const documentCache = new WeakMap<IndexedPlace, SearchDocument>();
 
@@ -22,57 +30,63 @@ function getSearchDocument(place: IndexedPlace): SearchDocument {
   let document = documentCache.get(place);
   if (!document) {
     const nameWords = splitSearchWords(place.name);
-    const nameTerms = stemWords(nameWords);
-    const categoryTerms = extractSearchTerms(CATEGORY_WORDS[place.category]);
-    const allTerms = [...nameTerms, ...categoryTerms, ...extractSearchTerms(place.commune ?? '')];
-    document = { nameKey: buildNameKey(nameWords), nameTerms, categoryTerms, allTerms };
+    const communeWords = splitSearchWords(place.commune ?? '');
+    document = {
+      name: stemWords(nameWords),
+      commune: stemWords(communeWords),
+      category: extractSearchTerms(CATEGORY_WORDS[place.category]),
+      nameKey: buildNameKey(nameWords),
+      pluralTerms: [...nameWords, ...communeWords].filter(isPluralWord).map(stemWord),
+      areaCodes: listAreaCodes(place),
+    };
     documentCache.set(place, document);
   }
   return document;
 }
 
-/** A whole word matches in `wordTerms`, and a prefix in `prefixTerms`. */
-function matchesOperands(
-  operands: QueryOperand[],
-  wordTerms: string[],
-  prefixTerms: string[] = [],
-): boolean {
-  return operands.every(
-    ({ terms, prefix }) =>
-      terms.some((term) => wordTerms.includes(term)) ||
-      (prefix !== undefined && prefixTerms.some((term) => term.startsWith(prefix))),
-  );
-}
+const PREDICATE_BUILDER: ConditionBuilder<(document: SearchDocument) => boolean> = {
+  matchWords(words, { fields = ALL_FIELDS, prefixFields = ALL_FIELDS } = {}) {
+    const operands = listQueryOperands(words);
+    return (document) =>
+      operands.length > 0 &&
+      operands.every(
+        ({ terms, prefix }) =>
+          fields.some((field) => document[field].some((term) => terms.includes(term))) ||
+          (prefix !== undefined &&
+            prefixFields.some((field) => document[field].some((term) => term.startsWith(prefix)))),
+      );
+  },
+  matchExactName(words) {
+    const queryKey = buildNameKey(words);
+    return ({ nameKey }) => nameKey === queryKey;
+  },
+  matchNameStart(words) {
+    const queryKey = buildNameKey(words);
+    return ({ nameKey }) => nameKey.startsWith(queryKey);
+  },
+  matchGrammaticalNumber: (word) => (document) =>
+    document.pluralTerms.includes(stemWord(word)) === isPluralWord(word),
+  matchAreaCodes: (codes) => (document) => document.areaCodes.some((code) => codes.includes(code)),
+  matchAll:
+    (...predicates) =>
+    (document) =>
+      predicates.every((isMatch) => isMatch(document)),
+  matchAny:
+    (...predicates) =>
+    (document) =>
+      predicates.some((isMatch) => isMatch(document)),
+};
 
-/** Evaluates in memory the operands that the server turns into a `tsquery`. */
+/** Evaluates in memory the conditions that the server evaluates as `tsquery` values. */
 export function createTextMatcher(text: string): TextMatcher {
   const words = splitSearchWords(text);
-  const operands = listQueryOperands(words);
-  if (operands.length === 0) return () => null;
-  const queryKey = buildNameKey(words);
-  const area = parseAreaQuery(words);
-  const isCategoryQuery = separateCategoryWords(words).otherWords.length === 0;
-
+  const isMatch = buildTextCondition(words, PREDICATE_BUILDER);
+  const bonusConditions = Object.entries(buildBonusConditions(words, PREDICATE_BUILDER));
   return (place) => {
-    const { nameKey, nameTerms, categoryTerms, allTerms } = getSearchDocument(place);
-    const isInArea =
-      area !== undefined &&
-      listAreaCodes(place).some((code) => area.areaCodes.includes(code)) &&
-      stemWords(area.categoryWords).every((term) => categoryTerms.includes(term));
-    if (!isInArea && !matchesOperands(operands, allTerms, allTerms)) return null;
-
-    const hasNameWords = matchesOperands(operands, nameTerms);
-    const isPhrase = isCategoryQuery
-      ? hasNameWords
-      : nameKey.startsWith(queryKey) || (words.length === 1 && (hasNameWords || isInArea));
-    const isSubject = isCategoryQuery
-      ? matchesOperands(operands, categoryTerms)
-      : isInArea || matchesOperands(operands, [...nameTerms, ...categoryTerms], nameTerms);
-    return (
-      Number(!isCategoryQuery && nameKey === queryKey) * RELEVANCE_BONUSES.exactName +
-      Number(isPhrase) * RELEVANCE_BONUSES.phrase +
-      Number(isSubject) * RELEVANCE_BONUSES.subject +
-      Number(isInArea || matchesOperands(operands, allTerms)) * RELEVANCE_BONUSES.wholeWords
-    );
+    const document = getSearchDocument(place);
+    if (!isMatch(document)) return null;
+    return bonusConditions
+      .filter(([, hasBonus]) => hasBonus(document))
+      .reduce((sum, [name]) => sum + RELEVANCE_BONUSES[name as RelevanceBonusName], 0);
   };
 }

@@ -1,12 +1,12 @@
 import { splitSearchWords } from '@vadrouille/domain/search/normalize-search-text';
 import { buildNameKey } from '@vadrouille/domain/search/query-operands';
+import type { SearchField } from '@vadrouille/domain/search/relevance-conditions';
 import { isPluralWord, stemWord, stemWords } from '@vadrouille/domain/search/search-terms';
 
 import { listPrefixLexemes } from './prefix-lexemes';
 
 /** The `tsvector` weight that marks the lexemes of each field. */
 export const FIELD_WEIGHTS = { name: 'A', commune: 'B', category: 'C' } as const;
-export type SearchField = keyof typeof FIELD_WEIGHTS;
 
 export interface SearchDocument {
   name: string;

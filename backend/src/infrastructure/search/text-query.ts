@@ -1,23 +1,12 @@
 import { listQueryOperands } from '@vadrouille/domain/search/query-operands';
+import type { ConditionBuilder, MatchOptions, SearchField } from '@vadrouille/domain/search/relevance-conditions';
 import { isPluralWord, STOP_WORDS } from '@vadrouille/domain/search/search-terms';
 
 import { listPrefixOperands } from './prefix-lexemes';
-import {
-  buildNameLexeme,
-  buildPluralLexeme,
-  FIELD_WEIGHTS,
-  type SearchField,
-} from './search-vector';
+import { buildAreaLexeme, buildNameLexeme, buildPluralLexeme, FIELD_WEIGHTS } from './search-vector';
 
 /** A `tsquery` that matches no search vector. */
 export const NO_MATCH_QUERY = '_';
-
-export interface MatchOptions {
-  /** The fields in which a whole word matches. Defaults to all. */
-  fields?: readonly SearchField[];
-  /** The fields in which the last word also matches as a prefix. Defaults to all. */
-  prefixFields?: readonly SearchField[];
-}
 
 function formatWeights(fields: readonly SearchField[]): string {
   return fields.map((field) => FIELD_WEIGHTS[field]).join('');
@@ -41,16 +30,6 @@ export function buildMatchQuery(
   return operands.size === 0 ? NO_MATCH_QUERY : [...operands].join(' & ');
 }
 
-/** Returns a `tsquery` literal for the matches of `query` and those of `alternative`, if any. */
-export function addAlternative(query: string, alternative: string | undefined): string {
-  return alternative === undefined ? query : `${query} | ${alternative}`;
-}
-
-/** Returns a `tsquery` literal for the rows that write `word` in the same grammatical number. */
-export function buildSameNumberQuery(word: string): string {
-  return (isPluralWord(word) ? '' : '!') + buildPluralLexeme(word);
-}
-
 /** Returns a `tsquery` literal for the names that equal `words`. It implies `buildMatchQuery`. */
 export function buildExactNameQuery(words: readonly string[]): string {
   return words.every((word) => STOP_WORDS.has(word)) ? NO_MATCH_QUERY : buildNameLexeme(words);
@@ -60,3 +39,13 @@ export function buildExactNameQuery(words: readonly string[]): string {
 export function buildNameStartQuery(words: readonly string[]): string {
   return `${buildNameLexeme(words)}:*`;
 }
+
+export const TSQUERY_BUILDER: ConditionBuilder<string> = {
+  matchWords: buildMatchQuery,
+  matchExactName: buildExactNameQuery,
+  matchNameStart: buildNameStartQuery,
+  matchGrammaticalNumber: (word) => (isPluralWord(word) ? '' : '!') + buildPluralLexeme(word),
+  matchAreaCodes: (areaCodes) => areaCodes.map(buildAreaLexeme).join(' | '),
+  matchAll: (...queries) => queries.map((query) => `(${query})`).join(' & '),
+  matchAny: (...queries) => queries.join(' | ') || NO_MATCH_QUERY,
+};

@@ -1,13 +1,18 @@
+import { mkdir, symlink } from 'node:fs/promises';
+import path from 'node:path';
+
 import { createIndexedPlace } from '@vadrouille/domain/offline/archive-format';
 import { searchIndexedPlaces } from '@vadrouille/domain/offline/place-search';
 import { placeQuerySchema } from '@vadrouille/domain/places/place-query';
 import { addDays, getParisDate } from '@vadrouille/domain/weather/paris-days';
 import { expect, it } from 'vitest';
 
-import { startFileBackend } from '../../../../test/backend-fixture';
+import { startFileBackend, startTestBackend } from '../../../../test/backend-fixture';
 import { insertPlace } from '../../../../test/factories/place-factory';
 import { createLine, TRAILHEAD } from '../../../../test/factories/trail-factory';
-import { getAllItems } from '../../../../test/list-requests';
+import { getAllItems, getPage } from '../../../../test/list-requests';
+import { describeWithRealFiles } from '../../../../test/real-files';
+import { importDataDirectory } from '../../importers/import-data-directory';
 import { encodeTrack } from '../../geography/track-codec';
 import { saveTrail } from '../trails/trail-storage.service';
 import { readPlaceEntry } from './place-entry';
@@ -19,6 +24,9 @@ const today = getParisDate(backend.clock.getNow());
 
 const VANNES = { commune: 'Vannes', departmentCode: '56', lon: -2.76, lat: 47.66 };
 const ANNECY = { commune: 'Annecy', departmentCode: '74', lon: 6.2, lat: 45.85 };
+const LYON = { commune: 'Lyon', departmentCode: '69', lon: 4.83, lat: 45.76 };
+const FRANCE_BBOX = [-6, 41, 10, 52];
+// In ascending order of popularity.
 const PLACES = [
   ['Château de l’Hermine', 'castle', VANNES],
   ['Sacré-Cœur', 'monument', VANNES],
@@ -30,6 +38,11 @@ const PLACES = [
   ['Musée des Cascades', 'museum', ANNECY],
   ['Marché des Lices', 'market', { ...VANNES, marketWeekdays: [3, 6] }],
   ['Lac d’Annecy', 'lake', { ...ANNECY, labels: ['registered_site'] }],
+  ['Musée de Lyon', 'museum', LYON],
+  ['Halle de Lyons', 'monument', ANNECY],
+  ['Abbaye Saint-Vanne', 'monument', LYON],
+  ['Cathédrale de Laon', 'monument', LYON],
+  ['Cathédrale Saint-Jean', 'monument', LYON],
 ];
 for (const [index, [name, category, town]] of PLACES.entries()) {
   const lat = town.lat + index / 100;
@@ -45,7 +58,7 @@ for (const [name, vertices] of Object.entries(HIKES)) {
   await saveTrail(backend.database, id, encodeTrack({ track: [createLine(vertices)] }));
 }
 const indexedPlaces = await Promise.all(
-  (await listRegionPlaces(backend.database, [-5, 42, 8, 50])).map(async (row) => {
+  (await listRegionPlaces(backend.database, FRANCE_BBOX)).map(async (row) => {
     const { entry } = await readPlaceEntry(backend, row, new Set());
     const { departmentCode, suitsChildren, isLesserKnown } = row;
     return createIndexedPlace(entry, { departmentCode, suitsChildren, isLesserKnown });
@@ -65,6 +78,12 @@ const TEXTS = [
   'la',
   'château bretagne',
   'haute-savoie',
+  'lyon',
+  'lyons',
+  'vanne',
+  'vannes',
+  'cathédrale de la',
+  'la cascade',
 ];
 
 function selectComparedFields({ name, distanceKm, weatherScore, favorableDays, typicalMonth }) {
@@ -108,4 +127,46 @@ it('drops the weather score, then the weather of the day, as the saved days run 
   expect(getFirstPlace(5).weatherScore).toBeUndefined();
   expect(getFirstPlace(6).weatherToday).toBeDefined();
   expect(getFirstPlace(7).weatherToday).toBeUndefined();
+});
+
+/** Lists whole and partial names, communes in both grammatical numbers, and category phrases. */
+function listSampleTexts(places) {
+  return places
+    .filter((_, index) => index % 1500 === 0)
+    .flatMap(({ name, commune, department, category }) => [
+      name.slice(0, 80),
+      name.split(' ').slice(0, 3).join(' '),
+      ...(commune ? [commune, commune.slice(0, 4), `${commune}s`.replace(/ss$/, '')] : []),
+      `${category} ${department}`,
+    ]);
+}
+
+describeWithRealFiles('OPEN_DATA_DIR', 'the real catalogue', (openDataDirectory) => {
+  it('has the same first page offline as on the server', { timeout: 300_000 }, async () => {
+    const { database, objectStorage, server, storageDirectory } = await startTestBackend();
+    const directory = path.join(storageDirectory, 'data');
+    await mkdir(directory);
+    await symlink(path.join(openDataDirectory, 'places'), path.join(directory, 'places'));
+    await importDataDirectory({ database, objectStorage, directory });
+    const rows = await listRegionPlaces(database, FRANCE_BBOX);
+    const departmentCodes = new Map(rows.map((row) => [row.id, row.departmentCode]));
+    const places = (await getAllItems(server, { limit: '100' })).map((place) => ({
+      ...place,
+      departmentCode: departmentCodes.get(place.id),
+      weatherDays: [],
+    }));
+    const queries = [...new Set([...TEXTS, ...listSampleTexts(places)])].map((q) => ({ q }));
+    const formatPlace = ({ name, commune, id }) => `${name}, ${commune} (${id})`;
+
+    let comparedQueryCount = 0;
+    for (const query of queries) {
+      const { items, correctedQuery, aroundTown } = await getPage(server, { ...query, limit: '50' });
+      // The server rewrites a query that has no match. The offline search does not.
+      const expected = (correctedQuery ?? aroundTown) ? [] : items;
+      const actual = searchIndexedPlaces(places, placeQuerySchema.parse(query), today).slice(0, 50);
+      expect.soft(actual.map(formatPlace), query.q).toEqual(expected.map(formatPlace));
+      if (expected.length > 1) comparedQueryCount += 1;
+    }
+    expect(comparedQueryCount).toBeGreaterThan(50);
+  });
 });

@@ -11,12 +11,12 @@ import {
   TRAVEL_REGION_EXTENTS,
   type TravelRegionId,
 } from '@vadrouille/domain/places/travel-regions';
+import { buildTextCondition } from '@vadrouille/domain/search/relevance-conditions';
 import { SCORED_DAY_COUNT } from '@vadrouille/domain/weather/favorable-weather';
 import { range } from 'd3-array';
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
 
-import { addAlternative, buildMatchQuery } from '../../infrastructure/search/text-query';
-import { buildAreaQuery } from './area-query';
+import { TSQUERY_BUILDER } from '../../infrastructure/search/text-query';
 import {
   buildBestMonthCondition,
   buildFavorableDayCondition,
@@ -158,7 +158,7 @@ export function hasOnlyCategories(criteria: PlaceCriteria): boolean {
 export function buildPlaceCondition(criteria: PlaceCriteria): Condition {
   const conditions = [sql`places.status = 'published'`, ...listFilterConditions(criteria)];
   if (criteria.words) {
-    const query = addAlternative(buildMatchQuery(criteria.words), buildAreaQuery(criteria.words));
+    const query = buildTextCondition(criteria.words, TSQUERY_BUILDER);
     conditions.push(sql`places.search_vector @@ ${query}::tsquery`);
   }
   return sql`${sql.join(conditions, sql` AND `)}`;

@@ -1,16 +1,7 @@
 import { RELEVANCE_BONUSES, type RelevanceBonusName } from '@vadrouille/domain/places/ranking';
-import { isCategoryTerm } from '@vadrouille/domain/search/category-words';
-import { stemWords, STOP_WORDS } from '@vadrouille/domain/search/search-terms';
+import { buildBonusConditions, buildTextCondition } from '@vadrouille/domain/search/relevance-conditions';
 
-import {
-  addAlternative,
-  buildExactNameQuery,
-  buildMatchQuery,
-  buildNameStartQuery,
-  buildSameNumberQuery,
-  NO_MATCH_QUERY,
-} from '../../infrastructure/search/text-query';
-import { buildAreaQuery } from './area-query';
+import { NO_MATCH_QUERY, TSQUERY_BUILDER } from '../../infrastructure/search/text-query';
 
 /** Popularity from which a place is in the small location index. Must equal its predicate. */
 export const POPULAR_PLACE_MIN_POPULARITY = 400;
@@ -34,55 +25,12 @@ export type RelevanceQueries = Record<'match' | RelevanceBonusName, string> & {
   prominentScore: number;
 };
 
-function buildNameWordsQuery(words: readonly string[]): string {
-  return buildMatchQuery(words, { fields: ['name'], prefixFields: [] });
-}
-
-function buildBonusQueries(
-  words: readonly string[],
-  areaQuery?: string,
-): Record<RelevanceBonusName, string> {
-  const terms = stemWords(words);
-  const wholeWords = buildMatchQuery(words, { prefixFields: [] });
-  // "cascade" asks for the best waterfalls, not for a place that is named "La Cascade".
-  if (words.length === terms.length && terms.every(isCategoryTerm)) {
-    return {
-      exactName: NO_MATCH_QUERY,
-      phrase: buildNameWordsQuery(words),
-      subject: buildMatchQuery(words, { fields: ['category'], prefixFields: [] }),
-      wholeWords,
-    };
-  }
-  const nameStart = buildNameStartQuery(words);
-  const subject = buildMatchQuery(words, { fields: ['name', 'category'], prefixFields: ['name'] });
-  const lastWord = words.at(-1) ?? '';
-  // A single word is usually a proper noun, in which a final "s" matters: Vannes is not Saint-Vanne.
-  const sameNumber = words.length === 1 ? ` & ${buildSameNumberQuery(lastWord)}` : '';
-  return {
-    exactName: terms.every(isCategoryTerm) ? NO_MATCH_QUERY : buildExactNameQuery(words),
-    phrase:
-      words.length > 1
-        ? nameStart
-        : addAlternative(`${nameStart} | ${buildNameWordsQuery(words)}${sameNumber}`, areaQuery),
-    // A match ignores a final stop word, but it may be a prefix: "cathédrale de la" starts "Laon".
-    subject: STOP_WORDS.has(lastWord)
-      ? `${subject} & (${nameStart} | ${buildMatchQuery([lastWord], { prefixFields: ['name'] })})`
-      : addAlternative(subject, areaQuery),
-    wholeWords: addAlternative(wholeWords + sameNumber, areaQuery),
-  };
-}
-
 export function buildRelevanceQueries(words: readonly string[]): RelevanceQueries {
-  const areaQuery = buildAreaQuery(words);
-  const bonusQueries = buildBonusQueries(words, areaQuery);
+  const bonusQueries = buildBonusConditions(words, TSQUERY_BUILDER);
   const prominentScore = (['phrase', 'subject', 'wholeWords'] as const)
     .filter((name) => bonusQueries[name] !== NO_MATCH_QUERY)
     .reduce((sum, name) => sum + RELEVANCE_BONUSES[name], PROMINENT_PLACE_MIN_POPULARITY);
-  return {
-    match: addAlternative(buildMatchQuery(words), areaQuery),
-    prominentScore,
-    ...bonusQueries,
-  };
+  return { match: buildTextCondition(words, TSQUERY_BUILDER), prominentScore, ...bonusQueries };
 }
 
 /** Returns a `tsquery` for matches that include all those with at least `minBonus` bonus points. */
@@ -93,6 +41,7 @@ export function narrowMatchQuery(queries: RelevanceQueries, minBonus: number): s
   const requiredQueries = (['phrase', 'wholeWords'] as const)
     .filter((name) => minBonus > MAX_INEXACT_BONUS - RELEVANCE_BONUSES[name])
     .map((name) => queries[name]);
-  const bonusQuery = requiredQueries.join(') & (') || addAlternative(phrase, wholeWords);
-  return addAlternative(`(${match}) & (${bonusQuery})`, exactName);
+  const { matchAll, matchAny } = TSQUERY_BUILDER;
+  const bonusQueries = requiredQueries.length > 0 ? requiredQueries : [matchAny(phrase, wholeWords)];
+  return matchAny(matchAll(match, ...bonusQueries), exactName);
 }

@@ -1,0 +1,95 @@
+import type { RelevanceBonusName } from '../places/ranking';
+import { parseAreaQuery } from './area-names';
+import { isCategoryTerm } from './category-words';
+import { stemWords, STOP_WORDS } from './search-terms';
+
+export type SearchField = 'name' | 'commune' | 'category';
+
+export interface MatchOptions {
+  /** The fields in which a whole word matches. Defaults to all. */
+  fields?: readonly SearchField[];
+  /** The fields in which the last word also matches as a prefix. Defaults to all. */
+  prefixFields?: readonly SearchField[];
+}
+
+/**
+ * The primitives of a search engine. `Condition` is a `tsquery` literal on the server and a
+ * predicate offline. Every `words` comes from `splitSearchWords`.
+ */
+export interface ConditionBuilder<Condition> {
+  /** Requires each operand of `listQueryOperands(words)`. False when there is none. */
+  matchWords(words: readonly string[], options?: MatchOptions): Condition;
+  matchExactName(words: readonly string[]): Condition;
+  matchNameStart(words: readonly string[]): Condition;
+  /** True when the name or commune has the plural of `word` if and only if `word` is a plural. */
+  matchGrammaticalNumber(word: string): Condition;
+  matchAreaCodes(areaCodes: readonly string[]): Condition;
+  matchAll(...conditions: Condition[]): Condition;
+  /** False for no `conditions`. */
+  matchAny(...conditions: Condition[]): Condition;
+}
+
+const NAME_WORDS: MatchOptions = { fields: ['name'], prefixFields: [] };
+const CATEGORY_WORDS: MatchOptions = { fields: ['category'], prefixFields: [] };
+
+/** Returns one condition if `words` name a department or region, and otherwise none. */
+function listAreaConditions<Condition>(
+  words: readonly string[],
+  { matchAll, matchAreaCodes, matchWords }: ConditionBuilder<Condition>,
+): Condition[] {
+  const area = parseAreaQuery(words);
+  if (!area) return [];
+  const isInArea = matchAreaCodes(area.areaCodes);
+  if (area.categoryWords.length === 0) return [isInArea];
+  return [matchAll(isInArea, matchWords(area.categoryWords, CATEGORY_WORDS))];
+}
+
+/** Returns the condition that selects the places found by `words`. */
+export function buildTextCondition<Condition>(
+  words: readonly string[],
+  builder: ConditionBuilder<Condition>,
+): Condition {
+  return builder.matchAny(builder.matchWords(words), ...listAreaConditions(words, builder));
+}
+
+/** Returns the condition under which a match of `words` earns each of `RELEVANCE_BONUSES`. */
+export function buildBonusConditions<Condition>(
+  words: readonly string[],
+  builder: ConditionBuilder<Condition>,
+): Record<RelevanceBonusName, Condition> {
+  const { matchAll, matchAny, matchWords } = builder;
+  const terms = stemWords(words);
+  const hasOnlyCategoryTerms = terms.every(isCategoryTerm);
+  const wholeWords = matchWords(words, { prefixFields: [] });
+  // "cascade" asks for the best waterfalls, not for a place that is named "La Cascade".
+  if (hasOnlyCategoryTerms && words.length === terms.length) {
+    return {
+      exactName: matchAny(),
+      phrase: matchWords(words, NAME_WORDS),
+      subject: matchWords(words, CATEGORY_WORDS),
+      wholeWords,
+    };
+  }
+  const areaConditions = listAreaConditions(words, builder);
+  const nameStart = builder.matchNameStart(words);
+  const subject = matchWords(words, { fields: ['name', 'category'], prefixFields: ['name'] });
+  const lastWord = words.at(-1) ?? '';
+  // A single word is usually a proper noun, in which a final "s" matters: Vannes is not Saint-Vanne.
+  const sameNumber = words.length === 1 ? [builder.matchGrammaticalNumber(lastWord)] : [];
+  return {
+    exactName: hasOnlyCategoryTerms ? matchAny() : builder.matchExactName(words),
+    phrase:
+      words.length > 1
+        ? nameStart
+        : matchAny(
+            nameStart,
+            matchAll(matchWords(words, NAME_WORDS), ...sameNumber),
+            ...areaConditions,
+          ),
+    // A match ignores a final stop word, but it may be a prefix: "cathédrale de la" starts "Laon".
+    subject: STOP_WORDS.has(lastWord)
+      ? matchAll(subject, matchAny(nameStart, matchWords([lastWord], { prefixFields: ['name'] })))
+      : matchAny(subject, ...areaConditions),
+    wholeWords: matchAny(matchAll(wholeWords, ...sameNumber), ...areaConditions),
+  };
+}
