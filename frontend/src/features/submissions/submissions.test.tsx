@@ -5,8 +5,8 @@ import * as ImagePicker from 'expo-image-picker';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { clampZoom, IDENTITY_ZOOM, scaleAroundPoint } from '@/components/gestures/zoomTransform';
-import { setSession } from '@/services/session/session';
-import { discardUnsentContributions } from '@/shell/discardUnsentContributions';
+import { uploadsStore } from '@/features/uploads/uploadsStore';
+import { expireSession, getSession, setDeletionPending, setSession } from '@/services/session/session';
 
 import { advanceTime } from '../../../test/advanceTime';
 import { createPhoto } from '../../../test/contributionFactory';
@@ -309,8 +309,11 @@ describe('the queue', () => {
   it('removes the uploads and files of a deleted account', async () => {
     routes['POST /photos'] = failWithNetworkError;
     await renderQueue();
-    await act(async () => discardUnsentContributions(user.id));
-    expect(screen.getByText('Everything is sent')).toBeVisible();
+    await act(async () => {
+      await setDeletionPending(true);
+      expireSession(getSession().token);
+    });
+    expect(uploadsStore.getState()).toEqual([]);
     expect(getPhotoDirectory().list()).toEqual([]);
   });
 });
