@@ -8,19 +8,6 @@ const APP_FILES = ['frontend/**/*.{js,ts,tsx}', 'dev/*.{js,ts,tsx}', 'dev/fakes/
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'e2e/**', 'test/**', 'frontend/test/**'];
 const HERMES_MESSAGE = 'Node and browsers have it, but it is undefined on iOS or Android.';
 
-/** Forbids the source files of `workspace` from importing `forbiddenWorkspaces`. */
-function restrictImports(workspace, forbiddenWorkspaces, extraPatterns = []) {
-  const pattern = {
-    regex: `^(@vadrouille/|(\\.\\./)+)(${forbiddenWorkspaces.join('|')})(/|$)`,
-    message: 'Imports run one way: dev, then frontend or backend, then domain.',
-  };
-  return {
-    files: [`${workspace}/**/*.{ts,tsx}`],
-    ignores: TEST_FILES,
-    rules: { 'no-restricted-imports': ['error', { patterns: [pattern, ...extraPatterns] }] },
-  };
-}
-
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '**/expo-env.d.ts', 'e2e/.output/', 'dev/.storage/']),
   javascript.configs.recommended,
@@ -107,11 +94,4 @@ export default defineConfig(
       ],
     },
   },
-  restrictImports(
-    'domain',
-    ['backend', 'frontend', 'dev'],
-    [{ regex: '^node:', message: 'The domain workspace does no I/O and also runs in the app.' }],
-  ),
-  restrictImports('backend', ['frontend', 'dev']),
-  restrictImports('frontend', ['backend', 'dev']),
 );

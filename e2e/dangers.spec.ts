@@ -1,4 +1,4 @@
-import { createCourse } from '@vadrouille/domain/navigation/course';
+import { createCourse } from '@vadrouille/domain/navigation/create-course';
 import { getPoseAtDistance } from '@vadrouille/domain/navigation/indexed-line';
 
 import { createContributor } from '../test/contribution-client';

@@ -1,5 +1,5 @@
 import { computeDistanceM, METERS_PER_DEGREE } from '@vadrouille/domain/geo/coordinates';
-import { createCourse } from '@vadrouille/domain/navigation/course';
+import { createCourse } from '@vadrouille/domain/navigation/create-course';
 import { findNearestPoint, getPoseAtDistance } from '@vadrouille/domain/navigation/indexed-line';
 
 import { expectNoAccessibilityViolations } from './support/accessibility';

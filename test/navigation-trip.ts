@@ -5,7 +5,7 @@ import {
   selectAnnouncements,
 } from '@vadrouille/domain/navigation/announcements';
 import { type Checkpoint, checkpointSchema } from '@vadrouille/domain/navigation/checkpoint';
-import { createCourse } from '@vadrouille/domain/navigation/course';
+import { createCourse } from '@vadrouille/domain/navigation/create-course';
 import { getPoseAtDistance, type IndexedLine } from '@vadrouille/domain/navigation/indexed-line';
 import { wrapDistanceM } from '@vadrouille/domain/navigation/line-distances';
 import type { NavigationPlan } from '@vadrouille/domain/navigation/navigation-plan';

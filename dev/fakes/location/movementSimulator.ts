@@ -5,7 +5,7 @@ import {
   offsetCoordinates,
   RADIANS_PER_DEGREE,
 } from '@vadrouille/domain/geo/coordinates';
-import { createCourse } from '@vadrouille/domain/navigation/course';
+import { createCourse } from '@vadrouille/domain/navigation/create-course';
 import { getPoseAtDistance } from '@vadrouille/domain/navigation/indexed-line';
 import { wrapDistanceM } from '@vadrouille/domain/navigation/line-distances';
 import type { NavigationPlan } from '@vadrouille/domain/navigation/navigation-plan';

@@ -10,7 +10,9 @@ import type { PlaceCategory } from '@vadrouille/domain/places/category';
 import { least } from 'd3-array';
 
 import { SHORE_POSITIONS } from './demo-lake';
-import type { LakePredicate } from './lake-crossing';
+
+/** Tests whether a line, or a single point, touches a lake of the map. */
+export type LakePredicate = (line: readonly Coordinates[]) => boolean;
 
 export interface Junction extends Coordinates {
   /** The town or commune that names the roads leading here. */

@@ -8,12 +8,9 @@ import {
 import { isInPolygon } from '@vadrouille/domain/geo/polygon';
 
 import { DEMO_LAKE_BBOX, DEMO_LAKE_RING } from './demo-lake';
-import { interpolatePosition } from './junctions';
+import { interpolatePosition, type LakePredicate } from './junctions';
 
 const SAMPLE_SPACING_M = 25;
-
-/** Tests whether a line, or a single point, touches a lake of the map. */
-export type LakePredicate = (line: readonly Coordinates[]) => boolean;
 
 function sampleLine(line: readonly Coordinates[]): Coordinates[] {
   return line.flatMap((from, index) => {

@@ -1,5 +1,7 @@
-import type { Polygon } from '../places/travel-regions';
 import type { Coordinates } from './coordinates';
+
+/** A ring of `[lon, lat]` vertices. The last one joins the first. */
+export type Polygon = readonly (readonly [lon: number, lat: number])[];
 
 /** Applies the even-odd rule on the plane of longitudes and latitudes. */
 export function isInPolygon({ lon, lat }: Coordinates, polygon: Polygon): boolean {

@@ -1,10 +1,8 @@
 import type { Coordinates } from '../geo/coordinates';
 import type { Maneuver, TravelMode } from '../routing/route';
 import type { Series } from '../trails/series';
-import { measureTrack } from '../trails/track';
-import { createIndexedLine, type IndexedLine } from './indexed-line';
-import type { NavigationPlan, RoutePlan } from './navigation-plan';
-import { createTrailCourse } from './trail-course';
+import type { IndexedLine } from './indexed-line';
+import type { NavigationPlan } from './navigation-plan';
 
 /** Cumulative from the start of a course's line. Null when unknown. */
 export interface Effort {
@@ -31,37 +29,4 @@ export interface Course {
   reverseEffort: Effort | null;
   /** The distance on the trail's unreversed profile. Null for a route. */
   profileDistancesM: Series | null;
-}
-
-function createRouteCourse({ route, destination }: RoutePlan): Course {
-  const { mode, maneuvers, geometry } = route;
-  const line = createIndexedLine([geometry.coordinates]);
-  const pointDistancesM = measureTrack([geometry.coordinates])[0]?.distancesM ?? [];
-  const maneuverDistancesM = maneuvers.map(
-    ({ geometryIndex }) => pointDistancesM[geometryIndex] ?? line.lengthM,
-  );
-  let elapsedS = 0;
-  return {
-    kind: 'route',
-    mode,
-    line,
-    totalDistanceM: route.distanceM,
-    isLoop: false,
-    destination,
-    maneuvers,
-    maneuverDistancesM,
-    effort: {
-      durationsS: {
-        distancesM: [...maneuverDistancesM, line.lengthM],
-        values: [0, ...maneuvers.map(({ durationS }) => (elapsedS += durationS))],
-      },
-      gainsM: null,
-    },
-    reverseEffort: null,
-    profileDistancesM: null,
-  };
-}
-
-export function createCourse(plan: NavigationPlan): Course {
-  return plan.kind === 'route' ? createRouteCourse(plan) : createTrailCourse(plan);
 }

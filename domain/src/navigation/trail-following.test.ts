@@ -5,7 +5,7 @@ import { createFix, createTrailPlan } from '../../../test/factories/navigation-f
 import { createTrack, simulateWalk, startTrip } from '../../../test/navigation-trip';
 import { listDangerWarnings } from '../dangers/danger-warnings';
 import { createCheckpoint } from './checkpoint';
-import { createCourse } from './course';
+import { createCourse } from './create-course';
 import { listDirectionArrows } from './direction-arrows';
 
 const createPlan = (...segments) => createTrailPlan(createTrack(...segments));

@@ -20,7 +20,10 @@ const SORT_KEYS: Record<
   popularity: ({ popularity }) => [popularity],
   distance: ({ distanceKm = 0 }) => [-distanceKm],
   weather: ({ weatherScore = -1, popularity }) => [weatherScore, popularity],
-  mildness: ({ typicalMonth, popularity }) => [-computeComfortGapC(typicalMonth?.avgHighC ?? 0), popularity],
+  mildness: ({ typicalMonth, popularity }) => [
+    -computeComfortGapC(typicalMonth?.avgHighC ?? 0),
+    popularity,
+  ],
 };
 
 function findTypicalMonth(place: IndexedPlace, month = 0): PlaceSummary['typicalMonth'] {
@@ -55,7 +58,9 @@ export function searchIndexedPlaces(
     })
     .sort(
       (left, right) =>
-        right.primaryKey - left.primaryKey || right.secondaryKey - left.secondaryKey || (left.summary.id < right.summary.id ? idDirection : -idDirection),
+        right.primaryKey - left.primaryKey ||
+        right.secondaryKey - left.secondaryKey ||
+        (left.summary.id < right.summary.id ? idDirection : -idDirection),
     )
     .map(({ summary }) => summary);
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Coordinates } from '../geo/coordinates';
-import { isInPolygon } from '../geo/polygon';
+import { isInPolygon, type Polygon } from '../geo/polygon';
 
 export const TRAVEL_REGION_IDS = [
   'pyrenees',
@@ -21,9 +21,6 @@ export const TRAVEL_REGION_IDS = [
 /** A region as travellers name it, which need not be an administrative region. */
 export const travelRegionIdSchema = z.enum(TRAVEL_REGION_IDS);
 export type TravelRegionId = z.infer<typeof travelRegionIdSchema>;
-
-/** A ring of `[lon, lat]` vertices. The last one joins the first. */
-export type Polygon = readonly (readonly [lon: number, lat: number])[];
 
 export type TravelRegionExtent = { departmentCodes: readonly string[] } | { polygon: Polygon };
 

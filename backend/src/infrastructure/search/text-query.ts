@@ -1,9 +1,18 @@
 import { listQueryOperands } from '@vadrouille/domain/search/query-operands';
-import type { ConditionBuilder, MatchOptions, SearchField } from '@vadrouille/domain/search/relevance-conditions';
+import type {
+  ConditionBuilder,
+  MatchOptions,
+  SearchField,
+} from '@vadrouille/domain/search/relevance-conditions';
 import { isPluralWord, STOP_WORDS } from '@vadrouille/domain/search/search-terms';
 
 import { listPrefixOperands } from './prefix-lexemes';
-import { buildAreaLexeme, buildNameLexeme, buildPluralLexeme, FIELD_WEIGHTS } from './search-vector';
+import {
+  buildAreaLexeme,
+  buildNameLexeme,
+  buildPluralLexeme,
+  FIELD_WEIGHTS,
+} from './search-vector';
 
 /** A `tsquery` that matches no search vector. */
 export const NO_MATCH_QUERY = '_';

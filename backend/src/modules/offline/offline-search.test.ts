@@ -160,7 +160,10 @@ describeWithRealFiles('OPEN_DATA_DIR', 'the real catalogue', (openDataDirectory)
 
     let comparedQueryCount = 0;
     for (const query of queries) {
-      const { items, correctedQuery, aroundTown } = await getPage(server, { ...query, limit: '50' });
+      const { items, correctedQuery, aroundTown } = await getPage(server, {
+        ...query,
+        limit: '50',
+      });
       // The server rewrites a query that has no match. The offline search does not.
       const expected = (correctedQuery ?? aroundTown) ? [] : items;
       const actual = searchIndexedPlaces(places, placeQuerySchema.parse(query), today).slice(0, 50);

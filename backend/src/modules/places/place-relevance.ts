@@ -1,5 +1,8 @@
 import { RELEVANCE_BONUSES, type RelevanceBonusName } from '@vadrouille/domain/places/ranking';
-import { buildBonusConditions, buildTextCondition } from '@vadrouille/domain/search/relevance-conditions';
+import {
+  buildBonusConditions,
+  buildTextCondition,
+} from '@vadrouille/domain/search/relevance-conditions';
 
 import { NO_MATCH_QUERY, TSQUERY_BUILDER } from '../../infrastructure/search/text-query';
 
@@ -42,6 +45,7 @@ export function narrowMatchQuery(queries: RelevanceQueries, minBonus: number): s
     .filter((name) => minBonus > MAX_INEXACT_BONUS - RELEVANCE_BONUSES[name])
     .map((name) => queries[name]);
   const { matchAll, matchAny } = TSQUERY_BUILDER;
-  const bonusQueries = requiredQueries.length > 0 ? requiredQueries : [matchAny(phrase, wholeWords)];
+  const bonusQueries =
+    requiredQueries.length > 0 ? requiredQueries : [matchAny(phrase, wholeWords)];
   return matchAny(matchAll(match, ...bonusQueries), exactName);
 }

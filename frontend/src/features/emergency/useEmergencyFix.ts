@@ -10,7 +10,7 @@ import { useServices } from '@/services/ServicesContext';
 const FIX_TIMEOUT_MS = 60_000;
 const REFRESH_INTERVAL_MS = 10_000;
 
-export interface EmergencyFix {
+interface EmergencyFix {
   /** The latest fix, which may be old. */
   fix: PositionFix | null;
   /** Why `fix` is null. */

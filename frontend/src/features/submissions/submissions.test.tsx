@@ -6,7 +6,12 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { clampZoom, IDENTITY_ZOOM, scaleAroundPoint } from '@/components/gestures/zoomTransform';
 import { uploadsStore } from '@/features/uploads/uploadsStore';
-import { expireSession, getSession, setDeletionPending, setSession } from '@/services/session/session';
+import {
+  expireSession,
+  getSession,
+  setDeletionPending,
+  setSession,
+} from '@/services/session/session';
 
 import { advanceTime } from '../../../test/advanceTime';
 import { createPhoto } from '../../../test/contributionFactory';

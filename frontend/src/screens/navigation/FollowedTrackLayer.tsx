@@ -1,4 +1,4 @@
-import { createCourse } from '@vadrouille/domain/navigation/course';
+import { createCourse } from '@vadrouille/domain/navigation/create-course';
 import { listDirectionArrows } from '@vadrouille/domain/navigation/direction-arrows';
 import type { TrailPlan } from '@vadrouille/domain/navigation/navigation-plan';
 import type { NavigationProgress } from '@vadrouille/domain/navigation/navigation-progress';

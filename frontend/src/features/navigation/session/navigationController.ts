@@ -4,7 +4,7 @@ import {
   selectAnnouncements,
 } from '@vadrouille/domain/navigation/announcements';
 import type { Checkpoint } from '@vadrouille/domain/navigation/checkpoint';
-import { createCourse } from '@vadrouille/domain/navigation/course';
+import { createCourse } from '@vadrouille/domain/navigation/create-course';
 import { computeProgress } from '@vadrouille/domain/navigation/navigation-progress';
 import { isAccurateFix, type PositionFix } from '@vadrouille/domain/navigation/position-fix';
 import {
