@@ -4,8 +4,8 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { ServerDependencies } from '../infrastructure/server-dependencies';
 import { getClientNetwork, getRequestOrigin } from './client-network';
 import { ForbiddenError, UnauthorizedError } from './http-error';
-import { consumeNetworkLimit } from './rate-limits.ts/network-limit';
-import { consumeRateLimit, type RateLimit } from './rate-limits.ts/rate-limit';
+import { consumeNetworkLimit } from './rate-limits/network-limit';
+import { consumeRateLimit, type RateLimit } from './rate-limits/rate-limit';
 import { isProfileComplete, type SessionUser } from './session-user';
 
 declare module 'fastify' {

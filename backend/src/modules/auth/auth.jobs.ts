@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { deleteExpiredRateLimits } from '../../http/rate-limits.ts/rate-limits.repository';
+import { deleteExpiredRateLimits } from '../../http/rate-limits/rate-limits.repository';
 import { defineJob } from '../../infrastructure/jobs/job';
 import { deleteIdleSessions } from './sessions.repository';
 import { getIdleCutoff } from './sessions.service';

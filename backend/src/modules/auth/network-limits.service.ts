@@ -8,8 +8,8 @@ import type { Session } from '@vadrouille/domain/accounts/sign-in';
 
 import type { RequestOrigin } from '../../http/client-network';
 import { InvalidInputError } from '../../http/http-error';
-import { consumeNetworkLimit, refundNetworkLimit } from '../../http/rate-limits.ts/network-limit';
-import type { RateLimitCounter } from '../../http/rate-limits.ts/rate-limit';
+import { consumeNetworkLimit, refundNetworkLimit } from '../../http/rate-limits/network-limit';
+import type { RateLimitCounter } from '../../http/rate-limits/rate-limit';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 
 type Dependencies = Pick<ServerDependencies, 'database' | 'clock' | 'authSecret'>;

@@ -4,7 +4,7 @@ import { FAILED_ATTEMPTS_PER_IP, UNUSED_CODES_PER_IP } from '@vadrouille/domain/
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { startFileBackend, startTestBackend } from '../../../../test/backend-fixture';
-import { INFERRED_PROXY_LIMIT_FACTOR } from '../../http/rate-limits.ts/network-limit';
+import { INFERRED_PROXY_LIMIT_FACTOR } from '../../http/rate-limits/network-limit';
 
 const { server, database, clock, mailer } = await startFileBackend();
 const CARRIER = { remoteAddress: '198.51.100.7' };

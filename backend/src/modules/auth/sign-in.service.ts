@@ -15,7 +15,7 @@ import type {
 } from '@vadrouille/domain/accounts/sign-in';
 
 import { HttpError, InvalidInputError } from '../../http/http-error';
-import { consumeRateLimit, refundRateLimit } from '../../http/rate-limits.ts/rate-limit';
+import { consumeRateLimit, refundRateLimit } from '../../http/rate-limits/rate-limit';
 import { runTransaction } from '../../infrastructure/database/transaction';
 import { computeHmac } from '../../infrastructure/hmac';
 import { MailDeliveryError } from '../../infrastructure/mail/mailer';
