@@ -4,8 +4,7 @@ import { recordDeletionJob } from './modules/accounts/deletion-journal';
 import { deleteExpiredCredentialsJob } from './modules/auth/auth.jobs';
 import { announceResultJob } from './modules/challenges/challenge-results.service';
 import { recordResultsJob } from './modules/challenges/challenge-schedule.service';
-import { withdrawEndedAlertsJob } from './modules/dangers/danger-alerts.jobs';
-import { deleteEndedDangerPhotosJob } from './modules/dangers/dangers.jobs';
+import { deleteEndedDangerPhotosJob, withdrawEndedAlertsJob } from './modules/dangers/dangers.jobs';
 import { deleteExpiredNotificationDataJob } from './modules/notifications/notifications.jobs';
 import { buildArchiveJob, purgeArchivesJob } from './modules/offline/offline.jobs';
 import {

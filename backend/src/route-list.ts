@@ -10,7 +10,6 @@ import { registerClusterRoutes } from './modules/clusters/clusters.routes';
 import { registerCommunityRoutes } from './modules/community/community.routes';
 import { registerExplorerRoutes } from './modules/community/explorers.routes';
 import { registerVoteRoutes } from './modules/contributions/votes.routes';
-import { registerDangerAlertRoutes } from './modules/dangers/danger-alerts.routes';
 import { registerDangerRoutes } from './modules/dangers/dangers.routes';
 import { registerHealthRoutes } from './modules/health/health.routes';
 import { registerDecisionRoutes } from './modules/moderation/decisions.routes';
@@ -43,7 +42,6 @@ export const ROUTE_PLUGINS: RoutePlugin[] = [
   registerClimateRoutes,
   registerClusterRoutes,
   registerCommunityRoutes,
-  registerDangerAlertRoutes,
   registerDangerRoutes,
   registerDecisionRoutes,
   registerExplorerRoutes,

@@ -6,7 +6,7 @@ import { InvalidInputError } from './http-error';
 
 /** The sort key of a list in order of creation. Its column must have millisecond precision. */
 const creationKeySchema = z.tuple([z.iso.datetime({ precision: 3 }).startsWith('2'), z.guid()]);
-export type CreationKey = z.infer<typeof creationKeySchema>;
+type CreationKey = z.infer<typeof creationKeySchema>;
 
 export function getCreationKey({ createdAt, id }: { createdAt: Date; id: string }): CreationKey {
   return [createdAt.toISOString(), id];

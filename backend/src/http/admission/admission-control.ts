@@ -18,7 +18,7 @@ declare module 'fastify' {
 }
 
 /** A running request that only waits for its client, such as a download, stops counting after this. */
-export const CLIENT_WAIT_TIMEOUT_MS = 1000;
+const CLIENT_WAIT_TIMEOUT_MS = 1000;
 
 /** Keeps one request in the scheduler until both its handler and its response have ended. */
 class Admission implements ScheduledRequest {

@@ -1,7 +1,7 @@
 import type { Geography } from '../../geography/create-geography';
 import type { Database } from '../../infrastructure/database/database';
 import { type PlaceSite, resolvePlaceElevations } from '../../modules/elevation/elevation.service';
-import { readTracksWithRange } from './elevation-import.repository';
+import { readTracksWithRange } from '../sources/source-records.repository';
 
 /** Replaces the sources' figure in each of `places` by the best elevation held. */
 export async function assignElevations(

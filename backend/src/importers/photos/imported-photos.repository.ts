@@ -2,15 +2,13 @@ import { upsertRows } from '../../infrastructure/database/bulk-write';
 import type { Database } from '../../infrastructure/database/database';
 import type { ImportedPhotosTable } from '../pipeline/import.tables';
 
-export type ImportedPhoto = ImportedPhotosTable;
-
-export function listImportedPhotos(database: Database): Promise<ImportedPhoto[]> {
+export function listImportedPhotos(database: Database): Promise<ImportedPhotosTable[]> {
   return database.selectFrom('importedPhotos').selectAll().execute();
 }
 
 export async function saveImportedPhotos(
   database: Database,
-  photos: readonly ImportedPhoto[],
+  photos: readonly ImportedPhotosTable[],
 ): Promise<void> {
   await upsertRows(database, 'importedPhotos', ['id'], photos);
 }
@@ -19,7 +17,7 @@ export async function deleteImportedPhoto(database: Database, photoId: string): 
   await database.deleteFrom('importedPhotos').where('id', '=', photoId).execute();
 }
 
-export function listUnattachedPhotos(database: Database): Promise<ImportedPhoto[]> {
+export function listUnattachedPhotos(database: Database): Promise<ImportedPhotosTable[]> {
   return database
     .selectFrom('importedPhotos')
     .leftJoin('photos', 'photos.id', 'importedPhotos.id')

@@ -11,9 +11,9 @@ import { nameFileInErrors } from '../../infrastructure/import-error';
 import type { DataFile } from '../pipeline/data-directory';
 import { computeFileHash } from '../pipeline/import-changed-files';
 import type { ImportContext } from '../pipeline/import-context';
+import type { ImportedPhotosTable } from '../pipeline/import.tables';
 import {
   deleteImportedPhoto,
-  type ImportedPhoto,
   listImportedPhotos,
   saveImportedPhotos,
 } from './imported-photos.repository';
@@ -23,7 +23,7 @@ const PHOTO_ID_NAMESPACE = '0c1d5f0e-6c0b-4b53-9a43-5f3f4c8f6e21';
 /** The size of libuv's thread pool, on which sharp runs. */
 const ENCODING_CONCURRENCY = 4;
 
-export interface PhotoInput extends Pick<ImportedPhoto, 'sourceId' | 'credit'> {
+export interface PhotoInput extends Pick<ImportedPhotosTable, 'sourceId' | 'credit'> {
   image: DataFile;
 }
 
@@ -31,7 +31,7 @@ async function storeImage(
   { objectStorage, beforeRollback, summary }: ImportContext,
   photoId: string,
   { path, relativePath }: DataFile,
-): Promise<Pick<ImportedPhoto, 'width' | 'height' | 'perceptualHash'>> {
+): Promise<Pick<ImportedPhotosTable, 'width' | 'height' | 'perceptualHash'>> {
   const photo = await nameFileInErrors(relativePath, async () => encodePhoto(await readFile(path)));
   beforeRollback.push(() => deletePhotoFiles(objectStorage, photoId));
   await nameFileInErrors(`${relativePath} cannot be stored`, () =>
@@ -43,7 +43,7 @@ async function storeImage(
 }
 
 /** Identifies a photo across its edits, wherever the data directory is. */
-function getVersionKey({ sourceId, filePath }: ImportedPhoto): string {
+function getVersionKey({ sourceId, filePath }: ImportedPhotosTable): string {
   return `${sourceId} ${basename(filePath)}`;
 }
 
@@ -64,7 +64,7 @@ export async function storeCreditedPhotos(
 
   const photos = await pMap(
     inputsById,
-    async ([id, { image, sourceId, credit }], sortIndex): Promise<ImportedPhoto> => {
+    async ([id, { image, sourceId, credit }], sortIndex): Promise<ImportedPhotosTable> => {
       const photo = heldPhotosById.get(id) ?? (await storeImage(context, id, image));
       photo.perceptualHash ??= await computePerceptualHash(await readFile(image.path));
       return { ...photo, id, sourceId, filePath: image.path, sortIndex, credit };

@@ -1,6 +1,6 @@
 import type { Database } from '../../infrastructure/database/database';
 import { redirectDangers } from '../../modules/dangers/dangers.service';
-import { redirectListingReports } from '../../modules/moderation/listing-reports.service';
+import { redirectListingReports } from '../../modules/moderation/reports.service';
 import { redirectPhotos } from '../../modules/photos/photos.service';
 import { redirectReviews } from '../../modules/reviews/reviews.service';
 

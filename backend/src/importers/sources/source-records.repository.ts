@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 
+import type { AttributedTrack } from '../../geography/track-codec';
 import { insertRows, mapLazily } from '../../infrastructure/database/bulk-write';
 import type { Database } from '../../infrastructure/database/database';
 import type { SourceRecordsTable } from '../pipeline/import.tables';
@@ -99,4 +100,17 @@ export async function listRecordsByIdPrefix(
     ) AS matches
   `.execute(database);
   return rows;
+}
+
+/** Returns, by hash, the encoded tracks of `trackHashes` that have a published elevation range. */
+export async function readTracksWithRange(
+  database: Database,
+  trackHashes: readonly string[],
+): Promise<Map<string, Buffer>> {
+  const attributeName: keyof AttributedTrack = 'publishedElevationRangeM';
+  const { rows } = await sql<{ trackHash: string; trackData: Buffer }>`
+    SELECT track_hash, track_data FROM source_records
+    WHERE track_hash = ANY(${trackHashes}) AND position(${attributeName}::bytea IN track_data) > 0
+  `.execute(database);
+  return new Map(rows.map(({ trackHash, trackData }) => [trackHash, trackData]));
 }

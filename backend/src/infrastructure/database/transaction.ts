@@ -3,21 +3,9 @@ import { hasSqlState, SQL_STATE } from './database-errors';
 
 const MAX_ATTEMPT_COUNT = 4;
 
-type BatchWriter = (transaction: Database, ids: readonly string[]) => Promise<void>;
+export type BatchWriter = (transaction: Database, ids: readonly string[]) => Promise<void>;
 
 const deferredWrites = new WeakMap<Database, Map<BatchWriter, string[]>>();
-
-async function runWithDeferredWrites<Result>(
-  transaction: Database,
-  operation: (transaction: Database) => Promise<Result>,
-): Promise<Result> {
-  const idsByWriter = new Map<BatchWriter, string[]>();
-  deferredWrites.set(transaction, idsByWriter);
-  const result = await operation(transaction);
-  deferredWrites.delete(transaction);
-  for (const [writeBatch, ids] of idsByWriter) await writeBatch(transaction, ids);
-  return result;
-}
 
 /**
  * Calls `writeBatch` once just before `transaction` commits, with the `ids` of every such call.
@@ -50,9 +38,14 @@ export async function runTransaction<Result>(
   for (let attemptCount = 1; ; attemptCount++) {
     try {
       // eslint-disable-next-line no-restricted-syntax
-      return await database
-        .transaction()
-        .execute((transaction) => runWithDeferredWrites(transaction, operation));
+      return await database.transaction().execute(async (transaction) => {
+        const idsByWriter = new Map<BatchWriter, string[]>();
+        deferredWrites.set(transaction, idsByWriter);
+        const result = await operation(transaction);
+        deferredWrites.delete(transaction);
+        for (const [writeBatch, ids] of idsByWriter) await writeBatch(transaction, ids);
+        return result;
+      });
     } catch (error) {
       const isDeadlock = hasSqlState(error, SQL_STATE.deadlockDetected);
       if (!isDeadlock || attemptCount === MAX_ATTEMPT_COUNT) throw error;

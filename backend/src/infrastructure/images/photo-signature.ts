@@ -16,9 +16,9 @@ function signPeriod(
   return createHmac('sha256', authSecret).update(`photo:${photoId}:${period}`).digest('base64url');
 }
 
-/** Returns a token that gives access to both files of `photoId` for 15 to 30 minutes. */
-export function createPhotoSignature(dependencies: SigningDependencies, photoId: string): string {
-  return signPeriod(dependencies, photoId, 0);
+/** Returns a query string that gives access to both files of `photoId` for 15 to 30 minutes. */
+export function createSignedQuery(dependencies: SigningDependencies, photoId: string): string {
+  return `?signature=${signPeriod(dependencies, photoId, 0)}`;
 }
 
 export function isPhotoSignatureValid(

@@ -11,7 +11,7 @@ import { deleteReviews } from '../reviews/reviews.service';
 import { deleteUnpublishedSubmissions } from '../submissions/submissions.service';
 import { deleteUser, filterExistingUserIds, lockUser } from '../users/users.service';
 import { listDeletedUserIds, recordDeletion, recordDeletionJob } from './deletion-journal';
-import { lockUserContent } from './deletion-locks.repository';
+import { lockUserContent } from './user-data.repository';
 
 type Dependencies = Pick<ServerDependencies, 'database' | 'objectStorage' | 'clock' | 'authSecret'>;
 

@@ -31,6 +31,7 @@ export async function insertBlock(
     .execute();
 }
 
+/** Succeeds when there is no such block. */
 export async function deleteBlock(database: Database, block: Block): Promise<void> {
   await database
     .deleteFrom('blocks')
@@ -52,7 +53,7 @@ export function listBlockedUserRows(
   return applyCreationRange(selection, ['blocks.createdAt', 'users.id'], range).execute();
 }
 
-export interface BlockedCoverRow {
+interface BlockedCoverRow {
   photoId: string;
   /** The place's first photo by a user who is not blocked. */
   replacementId: string | null;

@@ -2,7 +2,8 @@ import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
 import { BLOCKS_PER_HOUR } from '@vadrouille/domain/explorers/block';
 
 import { registerRoute, type RoutePlugin } from '../../http/register-route';
-import { blockUser, getCoverReplacements, listBlockedUsers, unblockUser } from './blocks.service';
+import { deleteBlock } from './blocks.repository';
+import { blockUser, getCoverReplacements, listBlockedUsers } from './blocks.service';
 
 const tags = ['explorers'];
 
@@ -31,6 +32,6 @@ export const registerBlockRoutes: RoutePlugin = async (server, dependencies) => 
     summary: 'Unblock a user',
     tags,
     handler: ({ params, user }) =>
-      unblockUser(dependencies, { blockerId: user.id, blockedId: params.userId }),
+      deleteBlock(dependencies.database, { blockerId: user.id, blockedId: params.userId }),
   });
 };

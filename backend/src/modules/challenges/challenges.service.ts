@@ -7,7 +7,7 @@ import { NotFoundError } from '../../http/http-error';
 import { createPage, getCreationKey, getCreationRange } from '../../http/pagination';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { convertUploadRow, createUploadPage } from '../photos/photos.service';
-import type { UploadRow } from '../photos/photos.sql';
+import type { PhotoRow } from '../photos/photos.sql';
 import { advanceSchedule, getChallengeRow } from './challenge-schedule.service';
 import {
   type ChallengeFilter,
@@ -22,7 +22,7 @@ export type ChallengeDependencies = Pick<ServerDependencies, 'database' | 'clock
 function convertChallengeRow(
   dependencies: ChallengeDependencies,
   row: ChallengeRow,
-  entries: UploadRow[],
+  entries: PhotoRow[],
   viewerId?: string,
 ): Challenge {
   const winner = entries.find(({ id, status }) => id === row.winnerPhotoId && status === 'visible');

@@ -7,7 +7,7 @@ import {
 } from '../../infrastructure/database/creation-order';
 import type { Database } from '../../infrastructure/database/database';
 import { buildUnblockedCondition } from '../blocks/blocks.sql';
-import { PHOTO_ORDER_COLUMNS, selectUploads, type UploadRow } from '../photos/photos.sql';
+import { PHOTO_ORDER_COLUMNS, type PhotoRow, selectUploads } from '../photos/photos.sql';
 import type { ChallengeRow } from './challenges.tables';
 
 /** Lists the visible entries of `challengeId`, newest first. */
@@ -16,7 +16,7 @@ export function listEntryRows(
   challengeId: string,
   range: CreationRange,
   viewerId?: string,
-): Promise<UploadRow[]> {
+): Promise<PhotoRow[]> {
   const selection = selectUploads(database, viewerId)
     .where('photos.challengeId', '=', challengeId)
     .where('photos.status', '=', 'visible')
@@ -29,7 +29,7 @@ export function listWinnerAndViewerEntries(
   database: Database,
   challenges: ChallengeRow[],
   viewerId?: string,
-): Promise<UploadRow[]> {
+): Promise<PhotoRow[]> {
   const winnerIds = challenges.flatMap(({ winnerPhotoId }) => winnerPhotoId ?? []);
   return selectUploads(database, viewerId)
     .where('photos.challengeId', '=', sql<string>`ANY(${challenges.map(({ id }) => id)})`)

@@ -13,7 +13,7 @@ import type { PlaceSummaryRow } from '../places/places.sql';
 import { REVIEW_ORDER_COLUMNS, type ReviewRow, selectPublicReviews } from '../reviews/reviews.sql';
 import { buildAuthorColumn } from '../users/users.sql';
 
-export type NewPlaceRow = PlaceSummaryRow & { author: Author | null; publishedAt: Date };
+type NewPlaceRow = PlaceSummaryRow & { author: Author | null; publishedAt: Date };
 
 export interface SubmissionFilter {
   authorId?: string;

@@ -1,15 +1,16 @@
 import type { PublicProfile } from '@vadrouille/domain/explorers/public-profile';
-import { type Expression, type RawBuilder, sql } from 'kysely';
+import { type Expression, type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 
 import {
   applyCreationRange,
   type CreationRange,
 } from '../../infrastructure/database/creation-order';
 import type { Database } from '../../infrastructure/database/database';
+import type { Tables } from '../../infrastructure/database/tables';
+import { buildUnblockedCondition } from '../blocks/blocks.sql';
 import { PHOTO_ORDER_COLUMNS, type PhotoRow, selectPublicPhotos } from '../photos/photos.sql';
 import { REVIEW_ORDER_COLUMNS, type ReviewRow, selectPublicReviews } from '../reviews/reviews.sql';
 import { selectPublishedSubmissions } from './community.repository';
-import { selectPublicWins } from './wins.repository';
 
 /** The content of `authorId`, as `viewerId` may see it. */
 export interface AuthorFilter {
@@ -54,4 +55,37 @@ export function listPublicReviewsOfAuthor(
 ): Promise<ReviewRow[]> {
   const selection = selectPublicReviews(database, viewerId).where('reviews.userId', '=', authorId);
   return applyCreationRange(selection, REVIEW_ORDER_COLUMNS, range).execute();
+}
+
+interface WinRow {
+  id: string;
+  month: string;
+  themeFr: string;
+  themeEn: string;
+  endsAt: Date;
+  photoId: string;
+}
+
+export function selectPublicWins(
+  database: Database,
+  authorId: string,
+  viewerId?: string,
+): SelectQueryBuilder<Tables, 'challenges' | 'photos', WinRow> {
+  return database
+    .selectFrom('challenges')
+    .innerJoin('photos', 'photos.id', 'challenges.winnerPhotoId')
+    .select(['challenges.id', 'month', 'themeFr', 'themeEn', 'endsAt', 'photos.id as photoId'])
+    .where('photos.userId', '=', authorId)
+    .where('photos.status', '=', 'visible')
+    .where(buildUnblockedCondition('photos.userId', viewerId));
+}
+
+export function listPublicWins(
+  database: Database,
+  authorId: string,
+  range: CreationRange,
+  viewerId?: string,
+): Promise<WinRow[]> {
+  const selection = selectPublicWins(database, authorId, viewerId);
+  return applyCreationRange(selection, ['endsAt', 'challenges.id'], range).execute();
 }

@@ -16,8 +16,8 @@ import {
   countPublicContent,
   listPublicPhotosOfAuthor,
   listPublicReviewsOfAuthor,
+  listPublicWins,
 } from './explorers.repository';
-import { listPublicWins } from './wins.repository';
 
 type Dependencies = SigningDependencies & Pick<ServerDependencies, 'database'>;
 

@@ -2,9 +2,12 @@ import type { CheckReason, CheckResult } from '@vadrouille/domain/contributions/
 import type { Contribution, HiddenReason } from '@vadrouille/domain/contributions/contribution';
 import type { VoteTarget } from '@vadrouille/domain/votes/vote';
 
-import { ForbiddenError, NotFoundError } from '../../http/http-error';
+import { ForbiddenError, InvalidInputError, NotFoundError } from '../../http/http-error';
 import type { Database } from '../../infrastructure/database/database';
-import { findPlaceStatus } from '../places/places.service';
+import type { ServerDependencies } from '../../infrastructure/server-dependencies';
+import { checkContent, type CheckDependencies } from '../content-check/check-content';
+import { findPlaceStatus, findPublishedPlace } from '../places/places.service';
+import { listLocalityNames } from '../towns/gazetteer.service';
 import {
   listRemovalReasons,
   recordApproval,
@@ -84,4 +87,19 @@ export async function restoreContent(transaction: Database, target: VoteTarget):
   await recordApproval(transaction, target);
   await setVisibility(transaction, target, VISIBLE);
   await dismissFlags(transaction, target);
+}
+
+/** Checks a review or a reply. A rejected `text` is a 422, so that its author can correct it. */
+export async function checkText(
+  dependencies: CheckDependencies & Pick<ServerDependencies, 'database'>,
+  text: string,
+  placeId: string | undefined,
+): Promise<Visibility> {
+  const { database } = dependencies;
+  const place = placeId && (await findPublishedPlace(database, placeId));
+  const localityNames = place ? await listLocalityNames(database, place) : [];
+  const result = await checkContent(dependencies, { text, localityNames });
+  if (result.verdict !== 'reject') return getVisibilityAfterCheck(result);
+  const [reason = 'check_failed'] = result.reasons;
+  throw new InvalidInputError(`text was rejected (${reason})`, { text: reason });
 }

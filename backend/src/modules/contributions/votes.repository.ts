@@ -4,7 +4,7 @@ import { type Insertable, type Selectable, sql, type SqlBool, type Updateable } 
 import type { Database } from '../../infrastructure/database/database';
 import { executeContentWrite } from '../places/place-statistics.service';
 import { buildTargetCondition, buildVoteColumns, TARGET_TABLES } from './contributions.sql';
-import type { VotesTable, VoteTargetColumns } from './votes.tables';
+import type { VotesTable, VoteTargetColumns } from './contributions.tables';
 
 export type VoteTargetRow = Pick<
   Selectable<VoteTargetColumns>,

@@ -6,7 +6,7 @@ import { startFileBackend } from '../../../../test/backend-fixture';
 import { createContributor } from '../../../../test/contribution-client';
 import { insertPlace } from '../../../../test/factories/place-factory';
 import { deleteExpiredNotificationDataJob } from '../notifications/notifications.jobs';
-import { withdrawEndedAlertsJob } from './danger-alerts.jobs';
+import { withdrawEndedAlertsJob } from './dangers.jobs';
 
 const backend = await startFileBackend();
 const { database, clock } = backend;

@@ -6,7 +6,7 @@ import type { Database } from '../../infrastructure/database/database';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { recordApproval, recordRemoval } from '../contributions/removals.service';
 import { restoreContent } from '../contributions/visibility.service';
-import { type DecisionOutcome, StaleDecisionError } from '../decision-log/decision-outcome';
+import { type DecisionOutcome, StaleDecisionError } from '../decision-log/decision-log.service';
 import { publishDangerChange } from '../notifications/danger-alerts.service';
 import { withdrawNotifications } from '../notifications/inbox.service';
 import { deletePhotos } from '../photos/photo-deletion.service';

@@ -3,7 +3,7 @@ import type { ModeratedDanger } from '@vadrouille/domain/dangers/moderated-dange
 
 import { getPhotoUrl } from '../../infrastructure/images/photo-files';
 import {
-  createPhotoSignature,
+  createSignedQuery,
   type SigningDependencies,
 } from '../../infrastructure/images/photo-signature';
 import type { DangerRow } from './dangers.repository';
@@ -55,8 +55,7 @@ export function convertModeratedDangerRow(
     place,
     author,
     note,
-    photo:
-      photo && convertPhoto(photo, `?signature=${createPhotoSignature(dependencies, photo.id)}`),
+    photo: photo && convertPhoto(photo, createSignedQuery(dependencies, photo.id)),
     checkReasons: listCheckReasons(row),
   };
 }

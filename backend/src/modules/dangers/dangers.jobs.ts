@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { runTransaction } from '../../infrastructure/database/transaction';
 import { defineJob } from '../../infrastructure/jobs/job';
 import { deletePhotos } from '../photos/photo-deletion.service';
+import { withdrawEndedAlerts } from './danger-alerting.service';
 import { listEndedDangerPhotoIds } from './dangers.repository';
 
 /** No screen lists these photos, so their authors could not delete them. */
@@ -14,4 +15,11 @@ export const deleteEndedDangerPhotosJob = defineJob({
     const photoIds = await listEndedDangerPhotoIds(database, clock.getNow());
     await runTransaction(database, (transaction) => deletePhotos(transaction, photoIds));
   },
+});
+
+export const withdrawEndedAlertsJob = defineJob({
+  name: 'withdraw_ended_alerts',
+  payloadSchema: z.object({}),
+  cron: '* * * * *',
+  run: ({ database, clock }) => withdrawEndedAlerts(database, clock.getNow()),
 });

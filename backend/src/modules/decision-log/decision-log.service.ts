@@ -1,18 +1,18 @@
 import type { Page } from '@vadrouille/domain/http/pagination';
 import type {
   Decision,
+  DecisionInput,
   DecisionQuery,
   LoggedDecision,
 } from '@vadrouille/domain/moderation/decision';
 
-import { ForbiddenError } from '../../http/http-error';
+import { ConflictError, ForbiddenError } from '../../http/http-error';
 import { createPage, getCreationKey, getCreationRange } from '../../http/pagination';
 import type { Database } from '../../infrastructure/database/database';
 import { getPhotoUrl } from '../../infrastructure/images/photo-files';
-import { createPhotoSignature } from '../../infrastructure/images/photo-signature';
+import { createSignedQuery } from '../../infrastructure/images/photo-signature';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { type DecisionRow, insertDecision, listDecisionRows } from './decision-log.repository';
-import type { DecisionOutcome } from './decision-outcome';
 
 export type DecisionDependencies = Pick<
   ServerDependencies,
@@ -32,8 +32,7 @@ function convertDecisionRow(
   { photoId, ...row }: DecisionRow,
 ): LoggedDecision {
   const thumbnailUrl =
-    photoId &&
-    `${getPhotoUrl(photoId, 'thumbnail')}?signature=${createPhotoSignature(dependencies, photoId)}`;
+    photoId && getPhotoUrl(photoId, 'thumbnail') + createSignedQuery(dependencies, photoId);
   return { ...row, thumbnailUrl, createdAt: row.createdAt.toISOString() };
 }
 
@@ -76,4 +75,20 @@ export async function listDecisions(
   const rows = await listDecisionRows(dependencies.database, { authorId, targetId }, range);
   const convertRow = (row: DecisionRow): LoggedDecision => convertDecisionRow(dependencies, row);
   return createPage(rows, { ...query, getKey: getCreationKey, convertRow });
+}
+
+/** What the decision log records about the target of an applied decision. */
+export interface DecisionOutcome {
+  authorId: string | null;
+  placeId: string | null;
+  previousValues?: Decision['previousValues'];
+  /** True when the decision publishes or confirms the target, which its own author cannot do. */
+  isApproval?: boolean;
+}
+
+/** The target's status does not allow the action, usually because another moderator has decided. */
+export class StaleDecisionError extends ConflictError {
+  constructor({ targetType, targetId, action }: DecisionInput) {
+    super('already_decided', `The status of ${targetType} (${targetId}) does not allow ${action}`);
+  }
 }

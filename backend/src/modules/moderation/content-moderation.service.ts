@@ -9,7 +9,7 @@ import {
   restoreContent,
   type VoteTargetRow,
 } from '../contributions/visibility.service';
-import { type DecisionOutcome, StaleDecisionError } from '../decision-log/decision-outcome';
+import { type DecisionOutcome, StaleDecisionError } from '../decision-log/decision-log.service';
 import { movePhoto } from '../photos/photos.service';
 import { replaceText } from '../reviews/reviews.service';
 

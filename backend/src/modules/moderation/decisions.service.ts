@@ -12,16 +12,15 @@ import { recordChallengeResults } from '../challenges/challenge-results.service'
 import { applyDangerEdit, decideDanger } from '../dangers/danger-moderation.service';
 import {
   type DecisionDependencies,
+  type DecisionOutcome,
   logDecision,
   type NewDecision,
 } from '../decision-log/decision-log.service';
-import type { DecisionOutcome } from '../decision-log/decision-outcome';
 import { syncReplyNotification } from '../reviews/reply-notification.service';
 import { applyPhotoEdit, applyTextEdit, decideContent } from './content-moderation.service';
-import { decideReport } from './listing-reports.service';
 import { applyPlaceEdit, decidePlace } from './place-moderation.service';
+import { decideReport } from './reports.service';
 import { decideSuspension } from './suspension.service';
-import { decideUserReport } from './user-reports.service';
 
 type Edits = {
   place: PlaceEdit;
@@ -46,7 +45,7 @@ const DECISION_HANDLERS: Record<
   review: (transaction, input) => decideContent(transaction, { ...input, targetType: 'review' }),
   reply: (transaction, input) => decideContent(transaction, { ...input, targetType: 'reply' }),
   report: decideReport,
-  user_report: decideUserReport,
+  user_report: decideReport,
   user: decideSuspension,
 };
 

@@ -2,7 +2,7 @@ import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
 import { REPORTS_PER_HOUR } from '@vadrouille/domain/moderation/listing-report';
 
 import { registerRoute, type RoutePlugin } from '../../http/register-route';
-import { createListingReport } from './listing-reports.service';
+import { createListingReport } from './reports.service';
 
 export const registerListingReportRoutes: RoutePlugin = async (server, dependencies) => {
   registerRoute(server, ENDPOINTS.reportListing, {

@@ -1,9 +1,9 @@
-import { type Selectable, sql } from 'kysely';
+import { sql } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/database';
-import type { PlacesTable } from '../places/places.tables';
+import type { PlaceRow } from '../places/places.sql';
 
-export interface ModeratedPlace extends Selectable<PlacesTable> {
+export interface ModeratedPlace extends Pick<PlaceRow, 'id' | 'status' | 'source'> {
   authorId: string | null;
   /** Null for a catalogue place, and for a submission that was never published. */
   publishedAt: Date | null;
@@ -19,8 +19,7 @@ export function lockModeratedPlace(
     .selectFrom('places')
     .leftJoin('submissions', 'submissions.placeId', 'places.id')
     .leftJoin('importedPlaces', 'importedPlaces.placeId', 'places.id')
-    .selectAll('places')
-    .select(['submissions.userId as authorId', 'submissions.publishedAt'])
+    .select(['id', 'status', 'source', 'submissions.userId as authorId', 'submissions.publishedAt'])
     .select(sql<boolean>`status_before_withdrawal IS NOT NULL`.as('isWithdrawn'))
     .where('places.id', '=', id)
     .forNoKeyUpdate('places')

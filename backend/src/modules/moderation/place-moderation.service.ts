@@ -4,7 +4,7 @@ import type { PlaceEdit } from '@vadrouille/domain/moderation/edits';
 import { ConflictError, NotFoundError } from '../../http/http-error';
 import type { Database } from '../../infrastructure/database/database';
 import { recordApproval, recordRemoval } from '../contributions/removals.service';
-import { type DecisionOutcome, StaleDecisionError } from '../decision-log/decision-outcome';
+import { type DecisionOutcome, StaleDecisionError } from '../decision-log/decision-log.service';
 import { listSubmissionPhotos } from '../photos/photos.service';
 import { editPlace, replacePlaceStatus } from '../places/place-editing.service';
 import { publishSubmission } from '../submissions/submissions.service';

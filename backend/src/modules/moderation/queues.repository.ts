@@ -10,8 +10,8 @@ import { buildActiveDangerCondition } from '../contributions/contributions.sql';
 import {
   IS_PHOTO_PUBLISHED,
   PHOTO_ORDER_COLUMNS,
+  type PhotoRow,
   selectUploads,
-  type UploadRow,
 } from '../photos/photos.sql';
 import { REPLY_ORDER_COLUMNS, type ReplyRow, selectReplies } from '../reviews/replies.sql';
 import { REVIEW_ORDER_COLUMNS, type ReviewRow, selectReviews } from '../reviews/reviews.sql';
@@ -22,7 +22,7 @@ const IS_HELD = sql`hidden_reason IN ('flags', 'check')`;
 const AWAITS_DECISION = sql<boolean>`${IS_HELD} AND places.status = 'published'`;
 const PHOTO_AWAITS_DECISION = sql<boolean>`${IS_HELD} AND ${IS_PHOTO_PUBLISHED}`;
 
-export function listHiddenPhotos(database: Database, range: CreationRange): Promise<UploadRow[]> {
+export function listHiddenPhotos(database: Database, range: CreationRange): Promise<PhotoRow[]> {
   const selection = selectUploads(database).where(PHOTO_AWAITS_DECISION);
   return applyCreationRange(selection, PHOTO_ORDER_COLUMNS, range, 'asc').execute();
 }

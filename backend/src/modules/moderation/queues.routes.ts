@@ -7,11 +7,10 @@ import {
   getQueueCounts,
   listQueuedPhotos,
   listQueuedReplies,
-  listQueuedReports,
   listQueuedReviews,
   listSuspendedUsers,
 } from './queues.service';
-import { listQueuedUserReports } from './user-reports.service';
+import { listQueuedReports, listQueuedUserReports } from './reports.service';
 
 const tags = ['moderation'];
 

@@ -1,5 +1,4 @@
 import type { Page, PageQuery } from '@vadrouille/domain/http/pagination';
-import type { ListingReport } from '@vadrouille/domain/moderation/listing-report';
 import type { QueueCounts, SuspendedUser } from '@vadrouille/domain/moderation/queue';
 import type { QueuedPhoto } from '@vadrouille/domain/photos/photo';
 import type { Reply } from '@vadrouille/domain/replies/reply';
@@ -10,8 +9,6 @@ import type { ServerDependencies } from '../../infrastructure/server-dependencie
 import { createUploadPage } from '../photos/photos.service';
 import { createReplyPage } from '../reviews/replies.service';
 import { createReviewPage } from '../reviews/reviews.service';
-import { listOpenReports } from './listing-reports.repository';
-import { convertReportRow } from './listing-reports.service';
 import {
   countQueuedItems,
   listHiddenPhotos,
@@ -47,14 +44,6 @@ export async function listQueuedReplies(
   query: PageQuery,
 ): Promise<Page<Reply>> {
   return createReplyPage(await listHiddenReplies(database, getCreationRange(query)), query);
-}
-
-export async function listQueuedReports(
-  { database }: ServerDependencies,
-  query: PageQuery,
-): Promise<Page<ListingReport>> {
-  const rows = await listOpenReports(database, getCreationRange(query));
-  return createPage(rows, { ...query, getKey, convertRow: convertReportRow });
 }
 
 export async function listSuspendedUsers(

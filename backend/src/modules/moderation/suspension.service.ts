@@ -2,9 +2,9 @@ import type { DecisionInput } from '@vadrouille/domain/moderation/decision';
 
 import { ForbiddenError, NotFoundError } from '../../http/http-error';
 import type { Database } from '../../infrastructure/database/database';
-import { type DecisionOutcome, StaleDecisionError } from '../decision-log/decision-outcome';
+import { type DecisionOutcome, StaleDecisionError } from '../decision-log/decision-log.service';
 import { lockUser, saveSuspension } from '../users/users.service';
-import { closeUserReports } from './user-reports.repository';
+import { closeReports } from './reports.repository';
 
 export async function decideSuspension(
   transaction: Database,
@@ -18,6 +18,7 @@ export async function decideSuspension(
   }
   if (shouldSuspend === (user.suspensionReason !== null)) throw new StaleDecisionError(input);
   await saveSuspension(transaction, user.id, shouldSuspend ? input.reason : null);
-  if (shouldSuspend) await closeUserReports(transaction, { reportedUserId: user.id }, 'approved');
+  const filter = { reportedUserId: user.id };
+  if (shouldSuspend) await closeReports(transaction, 'userReports', filter, 'approved');
   return { authorId: user.id, placeId: null };
 }

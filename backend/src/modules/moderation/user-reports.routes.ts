@@ -2,7 +2,7 @@ import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
 import { REPORTS_PER_HOUR } from '@vadrouille/domain/moderation/listing-report';
 
 import { registerRoute, type RoutePlugin } from '../../http/register-route';
-import { createUserReport } from './user-reports.service';
+import { createUserReport } from './reports.service';
 
 export const registerUserReportRoutes: RoutePlugin = async (server, dependencies) => {
   registerRoute(server, ENDPOINTS.reportExplorer, {

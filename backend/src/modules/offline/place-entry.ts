@@ -5,8 +5,7 @@ import type { ServerDependencies } from '../../infrastructure/server-dependencie
 import { convertPhotoRow, findPublicPhoto } from '../photos/photos.service';
 import { getPlace } from '../places/places.service';
 import { getHighestPointWeather, getTrail, listTrailPlaces } from '../trails/trails.service';
-import { getPlaceClimate } from '../weather/climate.service';
-import { getPlaceWeather } from '../weather/weather.service';
+import { getPlaceClimate, getPlaceWeather } from '../weather/weather.service';
 import type { RegionPlaceRow } from './region-places.repository';
 
 /** Reads a place as a visitor gets it. `archivedPlaceIds` limits the places along its trail. */

@@ -15,7 +15,6 @@ import {
   selectPhotos,
   selectPublicPhotos,
   selectUploads,
-  type UploadRow,
 } from './photos.sql';
 import type { PhotosTable } from './photos.tables';
 
@@ -37,7 +36,7 @@ export async function isPhotoPublic(database: Database, id: string, now: Date): 
 }
 
 /** Finds a photo with or without a place. */
-export function findUpload(database: Database, id: string): Promise<UploadRow | undefined> {
+export function findUpload(database: Database, id: string): Promise<PhotoRow | undefined> {
   return selectUploads(database).where('photos.id', '=', id).executeTakeFirst();
 }
 

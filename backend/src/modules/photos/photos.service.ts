@@ -10,7 +10,7 @@ import {
   type PhotoVariant,
 } from '../../infrastructure/images/photo-files';
 import {
-  createPhotoSignature,
+  createSignedQuery,
   isPhotoSignatureValid,
   type SigningDependencies,
 } from '../../infrastructure/images/photo-signature';
@@ -23,7 +23,7 @@ import {
   listPhotosOfUser,
   updatePhotoPlace,
 } from './photos.repository';
-import type { PhotoRow, UploadRow } from './photos.sql';
+import type { PhotoRow } from './photos.sql';
 
 export { findPublicPhoto, listPhotoIds, redirectPhotos } from './photos.repository';
 export { isPictureInUse } from './picture-search.repository';
@@ -34,11 +34,11 @@ type Dependencies = SigningDependencies & Pick<ServerDependencies, 'database' | 
 /** Signs the URLs of a photo that is not public: give one only to its author or a moderator. */
 export function convertUploadRow(
   dependencies: SigningDependencies,
-  { perceptualHash, placeStatus, ...row }: UploadRow,
+  { perceptualHash, placeStatus, ...row }: PhotoRow,
 ): QueuedPhoto {
   const isPublic =
     row.status === 'visible' && (placeStatus === 'published' || row.purpose !== null);
-  const query = isPublic ? '' : `?signature=${createPhotoSignature(dependencies, row.id)}`;
+  const query = isPublic ? '' : createSignedQuery(dependencies, row.id);
   return {
     ...row,
     place: row.placeId === null ? null : row.place,
@@ -54,10 +54,10 @@ export function convertPhotoRow(dependencies: SigningDependencies, row: PhotoRow
 
 export function createUploadPage(
   dependencies: SigningDependencies,
-  rows: UploadRow[],
+  rows: PhotoRow[],
   { limit }: PageQuery,
 ): Page<QueuedPhoto> {
-  const convertRow = (row: UploadRow): QueuedPhoto => convertUploadRow(dependencies, row);
+  const convertRow = (row: PhotoRow): QueuedPhoto => convertUploadRow(dependencies, row);
   return createPage(rows, { limit, getKey: getCreationKey, convertRow });
 }
 

@@ -9,10 +9,8 @@ import {
 } from '../contributions/contributions.sql';
 import type { PhotosTable } from './photos.tables';
 
-export type PhotoRow = Selectable<PhotosTable> & ContributionColumns;
-
 /** `place` and `placeStatus` are meaningless when `placeId` is null. */
-export type UploadRow = PhotoRow;
+export type PhotoRow = Selectable<PhotosTable> & ContributionColumns;
 
 type PhotoSelection = SelectQueryBuilder<Tables, 'photos' | 'places', PhotoRow>;
 

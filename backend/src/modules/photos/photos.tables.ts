@@ -1,7 +1,7 @@
 import type { PhotoCredit, PhotoPurpose } from '@vadrouille/domain/photos/photo';
 import type { JSONColumnType } from 'kysely';
 
-import type { VoteTargetColumns } from '../contributions/votes.tables';
+import type { VoteTargetColumns } from '../contributions/contributions.tables';
 
 export interface PhotosTable extends VoteTargetColumns {
   /** An upload with neither a place nor a `purpose` is unattached: private, then deleted. */

@@ -1,14 +1,13 @@
-import type { MarketSchedule } from '@vadrouille/domain/places/market-schedule';
-import { sql } from 'kysely';
+import { type Selectable, sql } from 'kysely';
 
 import { insertRows, updateRows, upsertRows } from '../../infrastructure/database/bulk-write';
 import type { Database } from '../../infrastructure/database/database';
 import { deriveMarketSchedule } from './market-schedule';
-import type { PlaceOverrides } from './places.tables';
+import type { PlaceOverrides, PlacesTable } from './places.tables';
 import {
-  type CataloguePlace,
   computeContentHash,
   type HeldPlace,
+  type PlaceChanges,
   type PlaceWrite,
 } from './plan-place-changes';
 import { buildPlaceSearchVector } from './search-index.repository';
@@ -32,38 +31,14 @@ export function listHeldPlaces(database: Database): Promise<HeldPlace[]> {
     .execute();
 }
 
-type PlaceRow = Omit<CataloguePlace, 'sourceIds' | 'trackHash' | 'wikipediaEnUrl'> & {
-  wikipediaEnUrl: string | null;
-  id: string;
-  marketSchedule: MarketSchedule | null;
-  searchVector: string;
-};
-
-function createPlaceRow({ placeId, place }: PlaceWrite): PlaceRow {
-  return {
+function createPlaceRow({ placeId, place }: PlaceWrite): Partial<Selectable<PlacesTable>> {
+  const { sourceIds, trackHash, wikipediaEnUrl = null, ...columns } = place;
+  return Object.assign(columns, {
     id: placeId,
-    name: place.name,
-    category: place.category,
-    lat: place.lat,
-    lon: place.lon,
-    commune: place.commune,
-    departmentCode: place.departmentCode,
-    department: place.department,
-    region: place.region,
-    descriptionFr: place.descriptionFr,
-    descriptionEn: place.descriptionEn,
-    elevationM: place.elevationM,
-    isElevationEstimated: place.isElevationEstimated,
-    labels: place.labels,
-    marketWeekdays: place.marketWeekdays,
+    wikipediaEnUrl,
     marketSchedule: deriveMarketSchedule(place),
-    practicalInfo: place.practicalInfo,
-    wikipediaUrl: place.wikipediaUrl,
-    wikipediaEnUrl: place.wikipediaEnUrl ?? null,
-    credits: place.credits,
-    notability: place.notability,
     searchVector: buildPlaceSearchVector(place),
-  };
+  });
 }
 
 async function restoreStatuses(database: Database, placeIds: readonly string[]): Promise<void> {
@@ -139,4 +114,22 @@ export async function addPlaceOverrides(
     UPDATE imported_places SET overrides = coalesce(overrides, '{}') || ${JSON.stringify(overrides)}
     WHERE place_id = ${placeId}
   `.execute(database);
+}
+
+export async function deleteOtherRedirects(
+  database: Database,
+  redirects: PlaceChanges['redirects'],
+): Promise<void> {
+  await database
+    .deleteFrom('placeRedirects')
+    .where('oldPlaceId', '<>', sql<string>`ALL(${redirects.map(({ oldPlaceId }) => oldPlaceId)})`)
+    .execute();
+}
+
+/** Returns false when no redirect is new. */
+export async function saveRedirects(
+  database: Database,
+  redirects: PlaceChanges['redirects'],
+): Promise<boolean> {
+  return (await upsertRows(database, 'placeRedirects', ['oldPlaceId'], redirects)) > 0;
 }

@@ -2,13 +2,14 @@ import type { Database } from '../../infrastructure/database/database';
 import { runTransaction } from '../../infrastructure/database/transaction';
 import { splitBatches } from '../../infrastructure/split-batches';
 import {
+  deleteOtherRedirects,
   insertImportedPlaces,
   listHeldPlaces,
+  saveRedirects,
   updateImportedPlaces,
   withdrawPlaces,
 } from './imported-places.repository';
 import { BATCH_PLACE_COUNT, writePlaceBatches } from './place-batches.service';
-import { deleteOtherRedirects, saveRedirects } from './place-redirects.repository';
 import { refreshPlaceStatistics } from './place-statistics.service';
 import { refreshPlaceWeather } from './place-weather.service';
 import {
@@ -79,6 +80,5 @@ export async function publishCatalogue(
   await writePlaces(database, changes.updated, updateImportedPlaces);
   await withdrawAndRedirect(database, changes, moveMergedContent);
   await flushSearchIndexes(database);
-
   return changes;
 }

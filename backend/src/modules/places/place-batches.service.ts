@@ -1,17 +1,15 @@
 import pMap from 'p-map';
 
 import type { Database } from '../../infrastructure/database/database';
-import { runTransaction } from '../../infrastructure/database/transaction';
+import { type BatchWriter, runTransaction } from '../../infrastructure/database/transaction';
 import { splitBatches } from '../../infrastructure/split-batches';
-import { lockPlaces, markBulkChange } from './place-locks.repository';
+import { lockPlaces, markBulkChange } from './place-editing.repository';
 
 /** A transaction of this size takes about 0.1 s, which is then the longest wait of a user's write. */
 export const BATCH_PLACE_COUNT = 200;
 
 /** This process computes one batch while PostgreSQL writes the other. */
 const CONCURRENT_BATCH_COUNT = 2;
-
-type BatchWriter = (transaction: Database, placeIds: readonly string[]) => Promise<void>;
 
 /** Calls `writeBatch` in a transaction that has locked the existing places of `placeIds`. */
 export function writePlaceBatch(

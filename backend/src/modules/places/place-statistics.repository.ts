@@ -2,19 +2,11 @@ import type { CommunityActivity } from '@vadrouille/domain/reviews/community-sco
 import { sql } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/database';
-import { lockPlaces } from './place-locks.repository';
+import { lockPlaces } from './place-editing.repository';
 
-export interface PlaceActivity extends CommunityActivity {
+interface PlaceActivity extends CommunityActivity {
   id: string;
   notability: number;
-  coverPhotoId: string | null;
-}
-
-export interface PlaceStatistics {
-  id: string;
-  ratingAvg: number | null;
-  ratingCount: number;
-  communityScore: number;
   coverPhotoId: string | null;
 }
 

@@ -4,23 +4,7 @@ import type { Database } from '../../infrastructure/database/database';
 import { deferUntilCommit } from '../../infrastructure/database/transaction';
 import { writePlaceBatches } from './place-batches.service';
 import { updatePlaces } from './place-editing.repository';
-import {
-  listOutdatedCoverPlaceIds,
-  lockPlaceActivities,
-  type PlaceActivity,
-  type PlaceStatistics,
-} from './place-statistics.repository';
-
-function computeStatistics(activity: PlaceActivity): PlaceStatistics {
-  const { id, notability, coverPhotoId, ratingCount, ratingSum } = activity;
-  return {
-    id,
-    ratingAvg: ratingCount > 0 ? ratingSum / ratingCount : null,
-    ratingCount,
-    communityScore: computeCommunityScore(activity, notability),
-    coverPhotoId,
-  };
-}
+import { listOutdatedCoverPlaceIds, lockPlaceActivities } from './place-statistics.repository';
 
 /** Locks places, and recomputes their rating, popularity and cover photo. */
 export async function refreshPlaceStatistics(
@@ -28,7 +12,13 @@ export async function refreshPlaceStatistics(
   placeIds: readonly string[],
 ): Promise<void> {
   const activities = await lockPlaceActivities(transaction, placeIds);
-  await updatePlaces(transaction, activities.map(computeStatistics));
+  const rows = activities.map((activity) => {
+    const { id, notability, coverPhotoId, ratingCount, ratingSum } = activity;
+    const ratingAvg = ratingCount > 0 ? ratingSum / ratingCount : null;
+    const communityScore = computeCommunityScore(activity, notability);
+    return { id, ratingAvg, ratingCount, communityScore, coverPhotoId };
+  });
+  await updatePlaces(transaction, rows);
 }
 
 /**

@@ -46,7 +46,7 @@ export async function findPublishedPlace(
   return (await prepareStatement(selection).execute(database)).rows[0];
 }
 
-export function buildNearbyScore(distanceM: Expression<number>): RawBuilder<number> {
+function buildNearbyScore(distanceM: Expression<number>): RawBuilder<number> {
   return sql`popularity - ${NEARBY_DISTANCE_PENALTY} * ln(1 + ${distanceM} / 1000) / ln(2)`;
 }
 

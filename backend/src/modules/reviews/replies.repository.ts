@@ -11,7 +11,7 @@ import {
   type ReplyRow,
   selectReplies,
 } from './replies.sql';
-import type { RepliesTable } from './replies.tables';
+import type { RepliesTable } from './reviews.tables';
 
 export function findReply(database: Database, id: string): Promise<ReplyRow | undefined> {
   return selectReplies(database).where('replies.id', '=', id).executeTakeFirst();

@@ -9,9 +9,8 @@ import { createPage, getCreationKey, getCreationRange } from '../../http/paginat
 import { runTransaction } from '../../infrastructure/database/transaction';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { isBlocked } from '../blocks/blocks.service';
-import { checkText } from '../contributions/check-text';
 import { assertNotDeleted, recordDeletion } from '../contributions/tombstones.service';
-import { holdResentContent, lockOwnContent } from '../contributions/visibility.service';
+import { checkText, holdResentContent, lockOwnContent } from '../contributions/visibility.service';
 import { withdrawNotifications } from '../notifications/inbox.service';
 import { deleteReply, findReply, insertReply, listRepliesOfReview } from './replies.repository';
 import type { ReplyRow } from './replies.sql';

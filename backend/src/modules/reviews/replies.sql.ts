@@ -13,7 +13,7 @@ import {
   buildContributionColumns,
   type ContributionColumns,
 } from '../contributions/contributions.sql';
-import type { RepliesTable } from './replies.tables';
+import type { RepliesTable } from './reviews.tables';
 
 export type ReplyRow = Selectable<RepliesTable> & ContributionColumns;
 

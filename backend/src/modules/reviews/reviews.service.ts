@@ -17,9 +17,9 @@ import type { Database } from '../../infrastructure/database/database';
 import { runTransaction } from '../../infrastructure/database/transaction';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import type { CheckDependencies } from '../content-check/check-content';
-import { checkText } from '../contributions/check-text';
 import { assertNotDeleted, recordDeletion } from '../contributions/tombstones.service';
 import {
+  checkText,
   deleteDismissedFlags,
   holdResentContent,
   lockOwnContent,

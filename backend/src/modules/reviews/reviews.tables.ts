@@ -1,6 +1,6 @@
 import type { Generated } from 'kysely';
 
-import type { VoteTargetColumns } from '../contributions/votes.tables';
+import type { VoteTargetColumns } from '../contributions/contributions.tables';
 
 export interface ReviewsTable extends VoteTargetColumns {
   placeId: string;
@@ -12,8 +12,17 @@ export interface ReviewsTable extends VoteTargetColumns {
   editedAt: Date | null;
 }
 
+export interface RepliesTable extends VoteTargetColumns {
+  reviewId: string;
+  /** The review's place. A foreign key keeps the two equal. */
+  placeId: string;
+  userId: string;
+  text: string;
+}
+
 declare module '../../infrastructure/database/tables' {
   interface Tables {
+    replies: RepliesTable;
     reviews: ReviewsTable;
   }
 }

@@ -2,7 +2,7 @@ import type { CheckReason, CheckVerdict } from '@vadrouille/domain/contributions
 import type { Generated } from 'kysely';
 
 /** The author and the automatic check of a community place. Its status is `places.status`. */
-export interface SubmissionsTable {
+interface SubmissionsTable {
   placeId: string;
   /** Null once the author has deleted their account. */
   userId: string | null;

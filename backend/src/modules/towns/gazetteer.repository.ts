@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { GazetteerEntry } from '../../geography/geography-input';
 import { mapLazily, upsertRows } from '../../infrastructure/database/bulk-write';
 import type { Database } from '../../infrastructure/database/database';
-import type { GeoNamesEntry } from './towns.tables';
+import type { BoundariesTable, GeoNamesEntry } from './towns.tables';
 
 /** Half the side, in degrees, of the box in which localities are searched. */
 const LOCALITY_SEARCH_DEGREES = 0.4;
@@ -65,4 +65,26 @@ export async function listLocalityNames(
     .where((row) => row.between('lon', lon - MAX_LON_OFFSET_DEG, lon + MAX_LON_OFFSET_DEG))
     .execute();
   return rows.map(({ name }) => name);
+}
+
+export async function saveBoundaries(
+  database: Database,
+  boundaries: readonly BoundariesTable[],
+): Promise<void> {
+  await upsertRows(database, 'boundaries', ['kind', 'code'], boundaries);
+}
+
+/** An empty `codes` selects every boundary of `kind`. */
+export function listBoundaries(
+  database: Database,
+  kind: BoundariesTable['kind'],
+  codes: readonly string[] = [],
+): Promise<BoundariesTable[]> {
+  return database
+    .selectFrom('boundaries')
+    .selectAll()
+    .where('kind', '=', kind)
+    .$if(codes.length > 0, (query) => query.where('code', 'in', codes))
+    .orderBy('code')
+    .execute();
 }

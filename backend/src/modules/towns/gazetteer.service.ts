@@ -6,8 +6,8 @@ import {
   type Geography,
 } from '../../geography/create-geography';
 import type { Database } from '../../infrastructure/database/database';
-import { listBoundaries } from './boundaries.repository';
 import {
+  listBoundaries,
   listGazetteerEntries,
   listNearestLocalities,
   listPopulatedEntries,
@@ -15,11 +15,11 @@ import {
 import { selectTowns } from './select-towns';
 import { replaceTowns } from './towns.repository';
 
-export { saveBoundaries } from './boundaries.repository';
 export {
   hasGazetteer,
   listLocalityNames,
   listNearestLocalities,
+  saveBoundaries,
   saveGazetteerEntries,
 } from './gazetteer.repository';
 

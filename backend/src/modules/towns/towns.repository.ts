@@ -21,7 +21,7 @@ const POPULOUS_TOWN_MIN_POPULATION = 5000;
 const EXACT_NAME_FACTOR = 200;
 const NAME_START_FACTOR = 5;
 
-export type SortedTownRow = Town & { sortKey: number };
+type SortedTownRow = Town & { sortKey: number };
 export type TownKey = [sortKey: number, id: number];
 
 export async function listMatchingTowns(

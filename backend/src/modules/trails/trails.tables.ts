@@ -1,7 +1,7 @@
 import type { Track } from '@vadrouille/domain/trails/track';
 import type { TrailSummary } from '@vadrouille/domain/trails/trail-summary';
 
-export interface TrailsTable {
+interface TrailsTable {
   placeId: string;
   /** The hash of the source's track. Null for a submitted track. */
   trackHash: string | null;

@@ -1,7 +1,7 @@
 import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
 
 import { registerRoute, type RoutePlugin } from '../../http/register-route';
-import { getPlaceClimate } from './climate.service';
+import { getPlaceClimate } from './weather.service';
 
 export const registerClimateRoutes: RoutePlugin = async (server, dependencies) => {
   registerRoute(server, ENDPOINTS.getPlaceClimate, {

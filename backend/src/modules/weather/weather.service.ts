@@ -1,3 +1,5 @@
+import type { PlaceClimate } from '@vadrouille/domain/climate/climate';
+import { summarizeClimate } from '@vadrouille/domain/climate/climate-score';
 import { SCORED_DAY_COUNT } from '@vadrouille/domain/weather/favorable-weather';
 import { getParisDate, listDates } from '@vadrouille/domain/weather/paris-days';
 import {
@@ -8,6 +10,7 @@ import {
 import { createWeatherDay } from '@vadrouille/domain/weather/weather-day';
 
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
+import { getClimateNormals } from '../climate/climate-model';
 import { FORECAST_MODELS } from '../forecast/forecast-models';
 import type { RunIdentity } from '../forecast/forecast-run';
 import { listHeldRuns, loadHeldForecast } from '../forecast/forecast.service';
@@ -64,5 +67,17 @@ export async function getWeatherCoverage({
   return {
     source: coveredDateCount === SCORED_DAY_COUNT ? 'forecast' : 'climatology',
     isDemo: coveredDateCount > 0 && (await listHeldRuns(database)).some((run) => run.isDemo),
+  };
+}
+
+export async function getPlaceClimate(
+  { database }: Pick<ServerDependencies, 'database'>,
+  placeId: string,
+): Promise<PlaceClimate> {
+  const place = await getPublishedPlace(database, placeId);
+  return {
+    ...summarizeClimate(getClimateNormals(place)),
+    elevationM: place.elevationM ?? 0,
+    isElevationEstimated: place.isElevationEstimated || place.elevationM === null,
   };
 }

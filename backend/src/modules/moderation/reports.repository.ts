@@ -1,3 +1,4 @@
+import type { ListingReport } from '@vadrouille/domain/moderation/listing-report';
 import type { UserReport } from '@vadrouille/domain/moderation/user-report';
 import { type Insertable, type Selectable, type SelectQueryBuilder, sql } from 'kysely';
 
@@ -7,8 +8,53 @@ import {
 } from '../../infrastructure/database/creation-order';
 import type { Database } from '../../infrastructure/database/database';
 import type { Tables } from '../../infrastructure/database/tables';
+import { FOLLOW_REDIRECTS } from '../places/places.sql';
 import { buildAuthorColumn } from '../users/users.sql';
-import type { UserReportsTable } from './moderation.tables';
+import type { ListingReportsTable, UserReportsTable } from './moderation.tables';
+
+export type ListingReportRow = Selectable<ListingReportsTable> &
+  Pick<ListingReport, 'place' | 'author'>;
+
+function selectReports(
+  database: Database,
+): SelectQueryBuilder<Tables, 'listingReports', ListingReportRow> {
+  const place = sql<ListingReport['place']>`(
+    SELECT to_json(place)
+    FROM (SELECT id, name, category, commune, status FROM places WHERE id = place_id) AS place
+  )`;
+  return database
+    .selectFrom('listingReports')
+    .selectAll()
+    .select([place.as('place'), buildAuthorColumn('listingReports.userId')]);
+}
+
+export function findReport(database: Database, id: string): Promise<ListingReportRow | undefined> {
+  return selectReports(database).where('id', '=', id).executeTakeFirst();
+}
+
+export function listOpenReports(
+  database: Database,
+  range: CreationRange,
+): Promise<ListingReportRow[]> {
+  const selection = selectReports(database).where('status', '=', 'open');
+  return applyCreationRange(selection, ['createdAt', 'id'], range, 'asc').execute();
+}
+
+/** Does nothing when `report.id` exists. */
+export async function insertReport(
+  database: Database,
+  report: Insertable<ListingReportsTable>,
+): Promise<void> {
+  await database
+    .insertInto('listingReports')
+    .values(report)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+export async function redirectListingReports(database: Database): Promise<void> {
+  await sql`UPDATE listing_reports ${FOLLOW_REDIRECTS}`.execute(database);
+}
 
 export type UserReportRow = Selectable<UserReportsTable> &
   Pick<UserReport, 'author' | 'reportedUser' | 'isReportedUserSuspended'>;
@@ -53,13 +99,14 @@ export async function insertUserReport(
 }
 
 /** Returns false when no open report matches `filter`. */
-export async function closeUserReports(
+export async function closeReports(
   database: Database,
+  table: 'listingReports' | 'userReports',
   filter: { id: string } | { reportedUserId: string },
   status: UserReport['status'],
 ): Promise<boolean> {
   const { numUpdatedRows } = await database
-    .updateTable('userReports')
+    .updateTable(table)
     .set({ status })
     .where((builder) => builder.and(filter))
     .where('status', '=', 'open')
