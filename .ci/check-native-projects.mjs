@@ -95,7 +95,15 @@ test('iOS declares its background modes, and each permission in both languages',
 
 test('iOS backs up everything but regions and caches', () => {
   assert.equal(infoPlist.RCTAsyncStorageExcludeFromBackup, false);
-  assert.match(launchSource, /\["regions","no-backup"\].*isExcludedFromBackup = true/s);
+  const loopSource = /for directoryName in \["regions","no-backup"\] \{(.*?)\}/s.exec(launchSource)[1];
+  // In this order: the attribute can be set only on a directory that exists.
+  const statementPatterns = [
+    /var directoryURL = .*\.documentDirectory.*\s+\.appendingPathComponent\(directoryName,/,
+    /resourceValues\.isExcludedFromBackup = true/,
+    /createDirectory\(at: directoryURL,/,
+    /directoryURL\.setResourceValues\(resourceValues\)/,
+  ];
+  assert.match(loopSource, new RegExp(statementPatterns.map(({ source }) => source).join('[^]*')));
 });
 
 test('Android backs up everything but regions, caches and the token', async () => {

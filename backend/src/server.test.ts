@@ -1,4 +1,6 @@
+import { once } from 'node:events';
 import { mkdir, writeFile } from 'node:fs/promises';
+import { request as httpRequest } from 'node:http';
 import path from 'node:path';
 import { brotliDecompressSync, gunzipSync } from 'node:zlib';
 
@@ -52,8 +54,26 @@ it.each(['/health', '/unknown'])('sets the security headers on %s', async (url) 
   });
 });
 
-it('bounds the time to receive a request, so that a stalled upload is released', () => {
-  expect(server.server.requestTimeout).toBeGreaterThan(0);
+it('responds 408 to a request whose body stalls, after 1 to 6 minutes', async () => {
+  const TIME_SCALE = 200;
+  const backend = await startTestBackend();
+  const httpServer = backend.server.server;
+  for (const name of ['requestTimeout', 'headersTimeout', 'connectionsCheckingInterval']) {
+    httpServer[name] = Math.ceil(httpServer[name] / TIME_SCALE);
+  }
+  const origin = await backend.server.listen({ host: '127.0.0.1', port: 0 });
+  const request = httpRequest(`${origin}/auth/request`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json', 'content-length': 100 },
+    signal: AbortSignal.timeout(20_000),
+  });
+
+  request.write('{');
+  const [response] = await once(request, 'response');
+
+  expect(response.statusCode).toBe(408);
+  expect(httpServer.requestTimeout * TIME_SCALE).toBeGreaterThanOrEqual(60_000);
+  expect(httpServer.requestTimeout * TIME_SCALE).toBeLessThanOrEqual(360_000);
 });
 
 it('refuses a JSON body over 100 kB, whose parsing would block other requests', async () => {

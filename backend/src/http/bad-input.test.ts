@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { PassThrough } from 'node:stream';
 
+import { errorResponseSchema } from '@vadrouille/domain/http/error-response';
 import { UPLOAD_MAX_BYTES } from '@vadrouille/domain/photos/photo';
 import sharp from 'sharp';
 import { expect, it } from 'vitest';
@@ -75,7 +76,22 @@ async function createFixture(path: string) {
   return { callers: { visitor: {}, explorer, moderator }, getId };
 }
 
-it.each(routes)('$method $path gives no 500 for bad input', async (route) => {
+/** Returns why `response` is an incorrect response to `input`, or undefined when it is correct. */
+function findResponseFault(input, response) {
+  const { statusCode, body } = response;
+  if (statusCode < 400) {
+    return input.rawBody === undefined ? undefined : `${statusCode} for a malformed body`;
+  }
+  const isJson = response.headers['content-type']?.startsWith('application/json');
+  const error = errorResponseSchema.safeParse(isJson && response.json()).data?.error;
+  if (!error?.message) return `${statusCode} without the standard error body: ${body}`;
+  // The test backend has no routing graph.
+  if (statusCode < 500 || error.code === 'routing_unavailable') return undefined;
+  const logLine = backend.logLines.findLast((line) => line.includes('Request failed'));
+  return `${statusCode} ${error.code}: ${logLine && JSON.parse(logLine).err.stack}`;
+}
+
+it.each(routes)('$method $path gives a standard 4xx error, never a 5xx, for bad input', async (route) => {
   const { method, path, operation } = route;
   const routeIndex = routes.indexOf(route);
   let fixture = await createFixture(path);
@@ -95,12 +111,8 @@ it.each(routes)('$method $path gives no 500 for bad input', async (route) => {
         response = await sendRequest();
       }
       const { statusCode } = response;
-      if (statusCode === 500) {
-        const logLine = backend.logLines.findLast((line) => line.includes('Request failed'));
-        failures.push(
-          `${role} ${JSON.stringify(input).slice(0, 400)}: ${JSON.parse(logLine).err.stack}`,
-        );
-      }
+      const fault = findResponseFault(input, response);
+      if (fault) failures.push(`${role} ${JSON.stringify(input).slice(0, 400)}: ${fault}`);
       // A write can delete its target, or make the next one a conflict.
       if (statusCode === 201 || (statusCode < 300 && method === 'DELETE'))
         fixture = await createFixture(path);
