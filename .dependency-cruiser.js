@@ -23,7 +23,8 @@ const LAYERS = {
   ],
   'frontend/src/screens': [['place-detail'], ['directions']],
   'backend/src': [
-    ['geography', 'infrastructure'],
+    ['infrastructure'],
+    ['geography'],
     ['http'],
     ['modules'],
     ['importers'],

@@ -95,7 +95,9 @@ test('iOS declares its background modes, and each permission in both languages',
 
 test('iOS backs up everything but regions and caches', () => {
   assert.equal(infoPlist.RCTAsyncStorageExcludeFromBackup, false);
-  const loopSource = /for directoryName in \["regions","no-backup"\] \{(.*?)\}/s.exec(launchSource)[1];
+  const loopSource = /for directoryName in \["regions","no-backup"\] \{(.*?)\}/s.exec(
+    launchSource,
+  )[1];
   // In this order: the attribute can be set only on a directory that exists.
   const statementPatterns = [
     /var directoryURL = .*\.documentDirectory.*\s+\.appendingPathComponent\(directoryName,/,

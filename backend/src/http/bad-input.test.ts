@@ -91,37 +91,40 @@ function findResponseFault(input, response) {
   return `${statusCode} ${error.code}: ${logLine && JSON.parse(logLine).err.stack}`;
 }
 
-it.each(routes)('$method $path gives a standard 4xx error, never a 5xx, for bad input', async (route) => {
-  const { method, path, operation } = route;
-  const routeIndex = routes.indexOf(route);
-  let fixture = await createFixture(path);
-  const failures = [];
-  for (const [index, input] of generateInputs(
-    operation,
-    SEED * routes.length + routeIndex,
-    INPUT_COUNT_PER_ROUTE,
-  ).entries()) {
-    for (const role of ['moderator', 'explorer', 'visitor']) {
-      const request = createRequest(path, input, fixture.getId, image);
-      const headers = { ...request.headers, ...fixture.callers[role].headers };
-      const sendRequest = () => backend.server.inject({ ...request, method, headers });
-      let response = await sendRequest();
-      if (response.statusCode === 429) {
-        await backend.database.deleteFrom('rateLimits').execute();
-        response = await sendRequest();
+it.each(routes)(
+  '$method $path gives a standard 4xx error, never a 5xx, for bad input',
+  async (route) => {
+    const { method, path, operation } = route;
+    const routeIndex = routes.indexOf(route);
+    let fixture = await createFixture(path);
+    const failures = [];
+    for (const [index, input] of generateInputs(
+      operation,
+      SEED * routes.length + routeIndex,
+      INPUT_COUNT_PER_ROUTE,
+    ).entries()) {
+      for (const role of ['moderator', 'explorer', 'visitor']) {
+        const request = createRequest(path, input, fixture.getId, image);
+        const headers = { ...request.headers, ...fixture.callers[role].headers };
+        const sendRequest = () => backend.server.inject({ ...request, method, headers });
+        let response = await sendRequest();
+        if (response.statusCode === 429) {
+          await backend.database.deleteFrom('rateLimits').execute();
+          response = await sendRequest();
+        }
+        const { statusCode } = response;
+        const fault = findResponseFault(input, response);
+        if (fault) failures.push(`${role} ${JSON.stringify(input).slice(0, 400)}: ${fault}`);
+        // A write can delete its target, or make the next one a conflict.
+        if (statusCode === 201 || (statusCode < 300 && method === 'DELETE'))
+          fixture = await createFixture(path);
+        // A schema refuses the same input from every role.
+        if (index > 0 && statusCode === 422 && /^\w+: /.test(response.json().error.message)) break;
       }
-      const { statusCode } = response;
-      const fault = findResponseFault(input, response);
-      if (fault) failures.push(`${role} ${JSON.stringify(input).slice(0, 400)}: ${fault}`);
-      // A write can delete its target, or make the next one a conflict.
-      if (statusCode === 201 || (statusCode < 300 && method === 'DELETE'))
-        fixture = await createFixture(path);
-      // A schema refuses the same input from every role.
-      if (index > 0 && statusCode === 422 && /^\w+: /.test(response.json().error.message)) break;
     }
-  }
-  expect(failures).toEqual([]);
-});
+    expect(failures).toEqual([]);
+  },
+);
 
 it('refuses an oversized chunked upload before its end', async () => {
   const { headers } = await createSignedInUser(backend);
