@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { ACCOUNT_ENDPOINTS } from '@vadrouille/domain/api/accounts';
 
 import { useErrorText } from '@/i18n/useErrorText';
-import { fetchResponse } from '@/services/api/fetchStream';
+import { fetchResponse } from '@/services/api/fetchResponse';
 import { useApi } from '@/services/api/useApi';
 import { saveFile } from '@/services/files/saveFile';
 import { showToast } from '@/services/toasts';

@@ -1,5 +1,5 @@
 import { createRequestContext, REQUEST_TIMEOUT_MS } from '../api/requestContext';
-import { fetchResponse } from '../api/fetchStream';
+import { fetchResponse } from '../api/fetchResponse';
 import type { TransferContext } from './archiveRequests';
 import { setDownloadProgress } from './downloadProgress';
 import { assertFreeSpace } from './freeSpace';
