@@ -3,9 +3,15 @@ import {
   challengeInputSchema,
   challengeSchema,
 } from '../challenges/challenge';
-import { moderatedDangerSchema } from '../dangers/moderated-danger';
+import { dangerEditSchema, moderatedDangerSchema } from '../dangers/moderated-danger';
 import { createPageSchema, pageQuerySchema } from '../http/pagination';
 import { decisionQuerySchema, loggedDecisionSchema } from '../moderation/decision';
+import {
+  photoEditSchema,
+  placeEditSchema,
+  replyEditSchema,
+  reviewEditSchema,
+} from '../moderation/edits';
 import { listingReportSchema } from '../moderation/listing-report';
 import { suspendedUserSchema } from '../moderation/queue';
 import { userReportSchema } from '../moderation/user-report';
@@ -16,6 +22,7 @@ import { submissionSchema } from '../submissions/submission';
 import { trailSchema } from '../trails/trail';
 import { defineEndpoints } from './endpoint';
 
+/** The entries that only the lazy moderation screen uses. */
 export const MODERATION_SCREEN_ENDPOINTS = defineEndpoints({
   listDecisions: {
     route: 'GET /moderation/decisions',
@@ -27,6 +34,36 @@ export const MODERATION_SCREEN_ENDPOINTS = defineEndpoints({
     route: 'GET /moderation/places/:id/trail',
     access: 'moderator',
     reply: trailSchema,
+  },
+  moderatePlace: {
+    route: 'PATCH /moderation/places/:id',
+    access: 'moderator',
+    body: placeEditSchema,
+    reply: loggedDecisionSchema,
+  },
+  moderatePhoto: {
+    route: 'PATCH /moderation/photos/:id',
+    access: 'moderator',
+    body: photoEditSchema,
+    reply: loggedDecisionSchema,
+  },
+  moderateReview: {
+    route: 'PATCH /moderation/reviews/:id',
+    access: 'moderator',
+    body: reviewEditSchema,
+    reply: loggedDecisionSchema,
+  },
+  moderateReply: {
+    route: 'PATCH /moderation/replies/:id',
+    access: 'moderator',
+    body: replyEditSchema,
+    reply: loggedDecisionSchema,
+  },
+  moderateDanger: {
+    route: 'PATCH /moderation/dangers/:id',
+    access: 'moderator',
+    body: dangerEditSchema,
+    reply: loggedDecisionSchema,
   },
   listChallenges: {
     route: 'GET /moderation/challenges',

@@ -1,4 +1,6 @@
 import { legalSections } from './areas/legalSections';
+import { moderation } from './areas/moderation';
+import { tripScreen } from './areas/tripScreen';
 import { createFormatters } from './formatters';
 import { i18n } from './i18n';
 import { messages } from './messages';
@@ -19,7 +21,7 @@ function getPlaceholdersByKey(tree) {
   );
 }
 
-describe.each(Object.entries({ ...messages, legalSections }))(
+describe.each(Object.entries({ ...messages, legalSections, moderation, tripScreen }))(
   '%s messages',
   (_area, { en, fr }) => {
     test('have the same keys and placeholders in French and English', () => {

@@ -22,9 +22,7 @@ export const registerChallengeEditorRoutes: RoutePlugin = async (server, depende
   registerRoute(server, ENDPOINTS.createChallenge, {
     summary: 'Plan the challenge of a month',
     tags,
-    handler: ({ body }, reply) => {
-      return createChallenge(dependencies, body);
-    },
+    handler: ({ body }) => createChallenge(dependencies, body),
   });
 
   registerRoute(server, ENDPOINTS.editChallenge, {
@@ -36,9 +34,7 @@ export const registerChallengeEditorRoutes: RoutePlugin = async (server, depende
   registerRoute(server, ENDPOINTS.deleteChallenge, {
     summary: 'Delete an upcoming challenge',
     tags,
-    handler: async ({ params }, reply) => {
-      await deletePlannedChallenge(dependencies, params.id);
-    },
+    handler: ({ params }) => deletePlannedChallenge(dependencies, params.id),
   });
 
   registerRoute(server, ENDPOINTS.openChallenge, {

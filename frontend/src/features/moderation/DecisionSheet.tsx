@@ -23,7 +23,7 @@ export function DecisionSheet({
   mutation,
   onClose,
 }: DecisionSheetProps): ReactElement {
-  const { t } = useTranslation('moderation');
+  const { t } = useTranslation('decisions');
   const { describeFields } = useErrorText();
   const [reason, setReason] = useState('');
 

@@ -9,7 +9,7 @@ import { useQueueCounts } from './useQueueCounts';
 
 /** A moderator's entry on Profile. */
 export function ModerationRow(): ReactElement {
-  const { t } = useTranslation('moderation');
+  const { t } = useTranslation('decisions');
   const count = Object.values(useQueueCounts() ?? []).reduce((sum, length) => sum + length, 0);
   return (
     <ListGroup>

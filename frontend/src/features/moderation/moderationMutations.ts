@@ -10,22 +10,14 @@ import { ApiError } from '@/services/api/ApiError';
 import { useApi } from '@/services/api/useApi';
 import { showToast } from '@/services/toasts';
 
-const EDIT_ENDPOINTS = {
-  place: MODERATION_ENDPOINTS.moderatePlace,
-  danger: MODERATION_ENDPOINTS.moderateDanger,
-  photo: MODERATION_ENDPOINTS.moderatePhoto,
-  review: MODERATION_ENDPOINTS.moderateReview,
-  reply: MODERATION_ENDPOINTS.moderateReply,
-};
-
-function useModerationMutation<Input>(
+export function useModerationMutation<Input>(
   sendInput: (input: Input) => Promise<LoggedDecision>,
 ): UseMutationResult<LoggedDecision, Error, Input> {
   return useMutation({
     meta: { writeKind: 'decision' },
     mutationFn: sendInput,
     onSuccess: ({ action }) => {
-      showToast({ message: (t) => t(`outcomes.${action}`, { ns: 'moderation' }) });
+      showToast({ message: (t) => t(`outcomes.${action}`, { ns: 'decisions' }) });
     },
     onError: (error) => {
       if (!(error instanceof ApiError)) return;
@@ -44,19 +36,4 @@ export function useDecisionMutation(): UseMutationResult<LoggedDecision, Error, 
       body: decisionInputSchema.parse(input),
     }),
   );
-}
-
-/** Validates form values, then saves them. */
-export function useEditMutation(
-  targetType: keyof typeof EDIT_ENDPOINTS,
-  targetId: string,
-): UseMutationResult<LoggedDecision, Error, object> {
-  const api = useApi();
-  return useModerationMutation(async (values) => {
-    const endpoint = EDIT_ENDPOINTS[targetType];
-    return api.sendRequest(endpoint, {
-      params: { id: targetId },
-      body: endpoint.body.parse(values),
-    });
-  });
 }

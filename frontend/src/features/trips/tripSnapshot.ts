@@ -42,7 +42,7 @@ function getSnapshotPath(tripId: string): string {
   return `trips/${tripId}.json`;
 }
 
-export function getSnapshotQueryKey(tripId: string): string[] {
+function getSnapshotQueryKey(tripId: string): string[] {
   return ['tripSnapshot', tripId];
 }
 

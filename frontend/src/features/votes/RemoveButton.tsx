@@ -13,7 +13,7 @@ export function RemoveButton({
   color,
   ...target
 }: VoteTarget & { color: ColorToken }): ReactElement {
-  const { t } = useTranslation('moderation');
+  const { t } = useTranslation('decisions');
   const mutation = useDecisionMutation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const label = t(`removal.${target.targetType}`);

@@ -44,34 +44,6 @@ export const challenges = defineMessages({
       emptyTitle: 'No winner yet',
       emptyMessage: 'Winners appear here when a challenge ends. Enter this month’s, or vote.',
     },
-    editor: {
-      statuses: { upcoming: 'Upcoming', open: 'Open', closed: 'Closed' },
-      introduction: 'A month that you don’t plan gets a seasonal theme automatically.',
-      plan: 'Plan a challenge',
-      edit: 'Edit the challenge',
-      month: 'Month',
-      themeFr: 'Theme in French',
-      themeEn: 'Theme in English',
-      rulesFr: 'Extra rules in French (optional)',
-      rulesEn: 'Extra rules in English (optional)',
-      lastDate: 'Last day, until midnight in Paris',
-      saved: 'Challenge saved',
-      deletion: {
-        title: 'Delete this challenge?',
-        message: 'Its month will get a seasonal theme, unless you plan another.',
-      },
-      open: {
-        confirmLabel: 'Open now',
-        title: 'Open this challenge now?',
-        message: 'Explorers will be able to enter straight away.',
-      },
-      close: {
-        confirmLabel: 'Close now',
-        title: 'Close this challenge now?',
-        message:
-          'Voting stops, and the entry with the most votes wins. A closed challenge can’t be reopened.',
-      },
-    },
   },
   fr: {
     title: 'Défi photo',
@@ -126,34 +98,6 @@ export const challenges = defineMessages({
       emptyTitle: 'Pas encore de palmarès',
       emptyMessage:
         'Les photos gagnantes apparaissent ici à la fin de chaque défi. Participez ou votez.',
-    },
-    editor: {
-      statuses: { upcoming: 'À venir', open: 'En cours', closed: 'Terminé' },
-      introduction: 'Un mois sans défi programmé reçoit automatiquement un thème de saison.',
-      plan: 'Programmer un défi',
-      edit: 'Modifier le défi',
-      month: 'Mois',
-      themeFr: 'Thème en français',
-      themeEn: 'Thème en anglais',
-      rulesFr: 'Autres règles en français (facultatif)',
-      rulesEn: 'Autres règles en anglais (facultatif)',
-      lastDate: 'Dernier jour, jusqu’à minuit à Paris',
-      saved: 'Défi enregistré',
-      deletion: {
-        title: 'Supprimer ce défi\u00A0?',
-        message: 'Son mois recevra un thème de saison, sauf si vous en programmez un autre.',
-      },
-      open: {
-        confirmLabel: 'Ouvrir',
-        title: 'Ouvrir ce défi maintenant\u00A0?',
-        message: 'Les membres pourront participer tout de suite.',
-      },
-      close: {
-        confirmLabel: 'Clôturer',
-        title: 'Clôturer ce défi maintenant\u00A0?',
-        message:
-          'Le vote s’arrête et la photo qui a le plus de voix l’emporte. Un défi terminé ne peut pas être rouvert.',
-      },
     },
   },
 });

@@ -2,8 +2,6 @@ import { defineMessages } from '../defineMessages';
 
 export const moderation = defineMessages({
   en: {
-    title: 'Moderation',
-    waitingCount: '{{count, number}} waiting',
     sections: {
       dangers: 'Dangers',
       submissions: 'Places',
@@ -47,19 +45,6 @@ export const moderation = defineMessages({
       liftSuspension: 'Lift the suspension',
       removePlace: 'Remove the place',
     },
-    removal: { photo: 'Remove the photo', review: 'Remove the review', reply: 'Remove the reply' },
-    reason: 'Reason, shown to the author',
-    effects: {
-      danger: 'The warning will be removed and its photo deleted. You can restore it from the log.',
-      place: 'The place won’t appear in the app. You can restore it from the log.',
-      photo: 'The photo will be hidden from other explorers. You can restore it from the log.',
-      review:
-        'The review will be hidden and left out of the rating. You can restore it from the log.',
-      reply: 'The reply will be hidden from other explorers. You can restore it from the log.',
-      user_report: 'The report will be closed, and the account left as it is.',
-      report: 'The report will be closed, and the place left as it is.',
-      user: 'This explorer will no longer be able to contribute. Their published content stays.',
-    },
     edit: {
       removePhoto: 'Delete the photo',
       titles: {
@@ -85,14 +70,6 @@ export const moderation = defineMessages({
       text: 'Text',
     },
     previousValue: '{{field}}, before: {{value}}',
-    outcomes: {
-      approve: 'Approved',
-      reject: 'Rejected',
-      restore: 'Restored',
-      suspend: 'Suspended',
-      edit: 'Edited',
-      resolve: 'Resolved',
-    },
     targets: {
       danger: 'Danger',
       place: 'Place',
@@ -114,14 +91,39 @@ export const moderation = defineMessages({
       empty: 'Every decision and edit by a moderator will be listed here.',
     },
     own: {
-      title: 'Moderation decisions',
       empty:
         'If a moderator approves, edits or removes something of yours, you’ll read about it here.',
     },
+    editor: {
+      statuses: { upcoming: 'Upcoming', open: 'Open', closed: 'Closed' },
+      introduction: 'A month that you don’t plan gets a seasonal theme automatically.',
+      plan: 'Plan a challenge',
+      edit: 'Edit the challenge',
+      month: 'Month',
+      themeFr: 'Theme in French',
+      themeEn: 'Theme in English',
+      rulesFr: 'Extra rules in French (optional)',
+      rulesEn: 'Extra rules in English (optional)',
+      lastDate: 'Last day, until midnight in Paris',
+      saved: 'Challenge saved',
+      deletion: {
+        title: 'Delete this challenge?',
+        message: 'Its month will get a seasonal theme, unless you plan another.',
+      },
+      open: {
+        confirmLabel: 'Open now',
+        title: 'Open this challenge now?',
+        message: 'Explorers will be able to enter straight away.',
+      },
+      close: {
+        confirmLabel: 'Close now',
+        title: 'Close this challenge now?',
+        message:
+          'Voting stops, and the entry with the most votes wins. A closed challenge can’t be reopened.',
+      },
+    },
   },
   fr: {
-    title: 'Modération',
-    waitingCount: '{{count, number}} en attente',
     sections: {
       dangers: 'Dangers',
       submissions: 'Lieux',
@@ -165,19 +167,6 @@ export const moderation = defineMessages({
       liftSuspension: 'Lever la suspension',
       removePlace: 'Retirer le lieu',
     },
-    removal: { photo: 'Retirer la photo', review: 'Retirer l’avis', reply: 'Retirer la réponse' },
-    reason: 'Motif, communiqué à l’auteur',
-    effects: {
-      danger:
-        'L’avertissement sera retiré et sa photo supprimée. Vous pourrez le rétablir depuis le journal.',
-      place: 'Le lieu n’apparaîtra pas dans l’application. Le journal permet de le rétablir.',
-      photo: 'La photo sera masquée aux autres membres. Le journal permet de la rétablir.',
-      review: 'L’avis sera masqué et exclu de la note. Le journal permet de le rétablir.',
-      reply: 'La réponse sera masquée aux autres membres. Le journal permet de la rétablir.',
-      user_report: 'Le signalement sera clos, et le compte restera inchangé.',
-      report: 'Le signalement sera clos, et le lieu restera inchangé.',
-      user: 'Cette personne ne pourra plus contribuer. Ses contributions publiées restent en ligne.',
-    },
     edit: {
       removePhoto: 'Supprimer la photo',
       titles: {
@@ -203,14 +192,6 @@ export const moderation = defineMessages({
       text: 'Texte',
     },
     previousValue: '{{field}}, auparavant\u00A0: {{value}}',
-    outcomes: {
-      approve: 'Approuvé',
-      reject: 'Refusé',
-      restore: 'Rétabli',
-      suspend: 'Suspendu',
-      edit: 'Modifié',
-      resolve: 'Résolu',
-    },
     targets: {
       danger: 'Danger',
       place: 'Lieu',
@@ -232,9 +213,36 @@ export const moderation = defineMessages({
       empty: 'Chaque décision ou modification de la modération figurera ici.',
     },
     own: {
-      title: 'Décisions de modération',
       empty:
         'Si la modération approuve, modifie ou retire l’une de vos contributions, vous le lirez ici.',
+    },
+    editor: {
+      statuses: { upcoming: 'À venir', open: 'En cours', closed: 'Terminé' },
+      introduction: 'Un mois sans défi programmé reçoit automatiquement un thème de saison.',
+      plan: 'Programmer un défi',
+      edit: 'Modifier le défi',
+      month: 'Mois',
+      themeFr: 'Thème en français',
+      themeEn: 'Thème en anglais',
+      rulesFr: 'Autres règles en français (facultatif)',
+      rulesEn: 'Autres règles en anglais (facultatif)',
+      lastDate: 'Dernier jour, jusqu’à minuit à Paris',
+      saved: 'Défi enregistré',
+      deletion: {
+        title: 'Supprimer ce défi\u00A0?',
+        message: 'Son mois recevra un thème de saison, sauf si vous en programmez un autre.',
+      },
+      open: {
+        confirmLabel: 'Ouvrir',
+        title: 'Ouvrir ce défi maintenant\u00A0?',
+        message: 'Les membres pourront participer tout de suite.',
+      },
+      close: {
+        confirmLabel: 'Clôturer',
+        title: 'Clôturer ce défi maintenant\u00A0?',
+        message:
+          'Le vote s’arrête et la photo qui a le plus de voix l’emporte. Un défi terminé ne peut pas être rouvert.',
+      },
     },
   },
 });

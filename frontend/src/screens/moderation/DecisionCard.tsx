@@ -55,14 +55,14 @@ interface DecisionCardProps {
 }
 
 export function DecisionCard({ decision, children }: DecisionCardProps): ReactElement {
-  const { t } = useTranslation('moderation');
+  const { t } = useTranslation(['moderation', 'decisions']);
   const { formatDate } = useFormatters();
   const { action, targetType, placeName, reason, previousValues, thumbnailUrl, text, createdAt } =
     decision;
   return (
     <Card role="article" style={styles.card}>
       <View style={styles.header}>
-        <Badge {...ACTION_BADGES[action]} label={t(`outcomes.${action}`)} />
+        <Badge {...ACTION_BADGES[action]} label={t(`decisions:outcomes.${action}`)} />
         <Text variant="caption" color="textSecondary">
           {formatDate(createdAt)}
         </Text>

@@ -2,12 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccountScreen } from '@/features/auth/AccountScreen';
+import { moderation } from '@/i18n/areas/moderation';
+import { addLazyMessages } from '@/i18n/i18n';
 
 import { ModerationSections } from './ModerationSections';
 import { OwnDecisionList } from './OwnDecisionList';
 
+addLazyMessages('moderation', moderation);
+
 export function ModerationScreen(): ReactElement {
-  const { t } = useTranslation('moderation');
+  const { t } = useTranslation('decisions');
   return (
     <AccountScreen access="moderator" title={t('title')}>
       <ModerationSections />
@@ -16,9 +20,9 @@ export function ModerationScreen(): ReactElement {
 }
 
 export function OwnDecisionsScreen(): ReactElement {
-  const { t } = useTranslation('moderation');
+  const { t } = useTranslation('decisions');
   return (
-    <AccountScreen title={t('own.title')}>
+    <AccountScreen title={t('ownTitle')}>
       <OwnDecisionList />
     </AccountScreen>
   );

@@ -118,7 +118,7 @@ const SECTIONS = [
 ] as const;
 
 export function ModerationSections(): ReactElement {
-  const { t } = useTranslation('moderation');
+  const { t } = useTranslation(['moderation', 'decisions']);
   const counts = useQueueCounts();
   const params = useLocalSearchParams();
   const section = SECTIONS.find(({ name }) => name === params.section) ?? SECTIONS[0];
@@ -132,7 +132,7 @@ export function ModerationSections(): ReactElement {
         {/* The counts widen the chips, so the picker must scroll to the selection again. */}
         <ChipPicker
           key={String(counts === undefined)}
-          label={t('title')}
+          label={t('decisions:title')}
           options={options}
           value={section.name}
           onSelect={(name) => router.setParams({ section: name })}

@@ -14,7 +14,7 @@ import { spacing } from '@/theme/metrics';
 import { DecisionButton } from './DecisionButton';
 
 export function UserReportCard({ item }: { item: UserReport }): ReactElement {
-  const { t } = useTranslation(['explorers', 'moderation']);
+  const { t } = useTranslation(['explorers', 'moderation', 'decisions']);
   const { formatDate } = useFormatters();
   const { reportedUser, isReportedUserSuspended, author } = item;
   const target = { targetType: 'user_report', targetId: item.id } as const;
@@ -30,7 +30,7 @@ export function UserReportCard({ item }: { item: UserReport }): ReactElement {
       <View style={styles.row}>
         <Badge tone="warning" icon="flag" label={t(`report.problems.${item.problem}`)} />
         {isReportedUserSuspended && (
-          <Badge tone="danger" icon="block" label={t('moderation:outcomes.suspend')} />
+          <Badge tone="danger" icon="block" label={t('decisions:outcomes.suspend')} />
         )}
       </View>
       {item.note !== '' && <Text>{item.note}</Text>}

@@ -13,7 +13,7 @@ import { useUploads } from '@/features/uploads/uploadsStore';
 
 /** The lists of a signed-in user. */
 export function ContributionRows({ user }: { user: Profile }): ReactElement {
-  const { t } = useTranslation(['moderation', 'explorers', 'photos', 'reviews', 'submissions']);
+  const { t } = useTranslation(['decisions', 'explorers', 'photos', 'reviews', 'submissions']);
   const openSubmitPlace = useOpenSubmitPlace();
   const uploads = useUploads();
   return (
@@ -38,7 +38,7 @@ export function ContributionRows({ user }: { user: Profile }): ReactElement {
         label={t('photos:mine.title')}
         onPress={() => router.push('/my-photos')}
       />
-      <ListRow icon="gavel" label={t('own.title')} onPress={() => router.push('/my-decisions')} />
+      <ListRow icon="gavel" label={t('ownTitle')} onPress={() => router.push('/my-decisions')} />
     </ListGroup>
   );
 }

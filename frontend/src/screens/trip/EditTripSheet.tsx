@@ -18,7 +18,7 @@ export function EditTripSheet({
   trip: Trip;
   onClose: () => void;
 }): ReactElement {
-  const { t } = useTranslation(['trips', 'common']);
+  const { t } = useTranslation(['tripScreen', 'trips', 'common']);
   const { crashReporter } = useServices();
 
   function saveName(name: string): void {
@@ -36,7 +36,7 @@ export function EditTripSheet({
   return (
     <TextEntrySheet
       title={t('edit.title')}
-      fieldLabel={t('create.field')}
+      fieldLabel={t('trips:create.field')}
       submitLabel={t('common:actions.save')}
       maxLength={TRIP_NAME_MAX_LENGTH}
       initialText={trip.name}

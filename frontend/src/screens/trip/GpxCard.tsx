@@ -39,7 +39,7 @@ function exportGpx({ id, name, stops }: Trip, legs: TripLeg[]): Promise<void> {
 }
 
 export function GpxCard({ trip, legs }: { trip: Trip; legs: TripLeg[] }): ReactElement {
-  const { t } = useTranslation(['trips', 'trails']);
+  const { t } = useTranslation(['tripScreen', 'trails']);
   const { describeError } = useErrorText();
   const { mutate, isPending } = useMutation({
     mutationFn: () => exportGpx(trip, legs),

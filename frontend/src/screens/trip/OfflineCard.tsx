@@ -30,7 +30,7 @@ import { listRoutes, type TripLeg } from './useTripLegs';
 
 /** Names only what `snapshot` holds. It must be complete for `trip`. */
 function SavedBanner({ trip, snapshot }: { trip: Trip; snapshot: TripSnapshot }): ReactElement {
-  const { t } = useTranslation('trips');
+  const { t } = useTranslation('tripScreen');
   const time = useDateFormatter()(snapshot.savedAt, 'deviceDateTime');
   const legEnds = listLegEnds(trip);
   const count = legEnds.filter(({ key }) => !snapshot.legs[key]?.route).length;
@@ -51,7 +51,7 @@ function SavedBanner({ trip, snapshot }: { trip: Trip; snapshot: TripSnapshot })
 }
 
 export function OfflineCard({ trip, legs }: { trip: Trip; legs: TripLeg[] }): ReactElement {
-  const { t } = useTranslation('trips');
+  const { t } = useTranslation('tripScreen');
   const api = useApi();
   const queryClient = useQueryClient();
   const describeRouteError = useRouteErrorText();

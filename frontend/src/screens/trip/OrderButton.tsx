@@ -17,7 +17,7 @@ import { showToast } from '@/services/toasts';
 const ORDER_TIMEOUT_MS = 40_000;
 
 export function OrderButton({ trip }: { trip: Trip }): ReactElement {
-  const { t } = useTranslation(['trips', 'common']);
+  const { t } = useTranslation(['tripScreen', 'common']);
   const api = useApi();
   const describeRouteError = useRouteErrorText();
 

@@ -56,7 +56,7 @@ function StopWeatherRow({
 }
 
 export const StopCard = memo(function StopCard({ trip, stop, index }: StopProps): ReactElement {
-  const { t } = useTranslation(['trips', 'planning']);
+  const { t } = useTranslation(['tripScreen', 'planning']);
   const { place, date } = stop;
   const isMarketClosed = useIsMarketClosed(place, date);
   const wasRemovedAtSave = useSnapshotQuery(trip.id).data?.weather[place.id] === null;

@@ -30,7 +30,7 @@ export interface StopProps {
 }
 
 export function StopControls({ trip, stop, index }: StopProps): ReactElement {
-  const { t } = useTranslation('trips');
+  const { t } = useTranslation(['tripScreen', 'trips']);
   const formatDate = useDateFormatter();
   const [isDateSheetOpen, setIsDateSheetOpen] = useState(false);
   const { id: placeId, name } = stop.place;
@@ -38,20 +38,20 @@ export function StopControls({ trip, stop, index }: StopProps): ReactElement {
 
   function moveToIndex(newIndex: number): void {
     updateTrip(trip.id, (current) => moveStop(current, placeId, newIndex));
-    showToast({ message: t('stop.moved', { name, number: newIndex + 1 }) });
+    showToast({ message: t('trips:stop.moved', { name, number: newIndex + 1 }) });
   }
 
   function restoreStop(): void {
     const currentTrip = tripsStore.getState().trips.find(({ id }) => id === trip.id);
     if (currentTrip && isTripFull(currentTrip)) {
-      showToast({ tone: 'error', message: t('add.full', { limit: TRIP_STOP_MAX_COUNT }) });
+      showToast({ tone: 'error', message: t('trips:add.full', { limit: TRIP_STOP_MAX_COUNT }) });
     }
     updateTrip(trip.id, (current) => insertStop(current, stop, index));
   }
 
   function deleteStopWithUndo(): void {
     updateTrip(trip.id, (current) => deleteStop(current, placeId));
-    showRemovalToast(t('stop.removed', { name }), restoreStop);
+    showRemovalToast(t('trips:stop.removed', { name }), restoreStop);
   }
 
   function setDate(date: string | null): void {
@@ -71,21 +71,21 @@ export function StopControls({ trip, stop, index }: StopProps): ReactElement {
         <IconButton
           icon="arrow-upward"
           color="textSecondary"
-          label={t('stop.moveUp', { name })}
+          label={t('trips:stop.moveUp', { name })}
           disabled={index === 0}
           onPress={() => moveToIndex(index - 1)}
         />
         <IconButton
           icon="arrow-downward"
           color="textSecondary"
-          label={t('stop.moveDown', { name })}
+          label={t('trips:stop.moveDown', { name })}
           disabled={index === trip.stops.length - 1}
           onPress={() => moveToIndex(index + 1)}
         />
         <IconButton
           icon="delete-outline"
           color="textSecondary"
-          label={t('stop.remove', { name })}
+          label={t('trips:stop.remove', { name })}
           onPress={deleteStopWithUndo}
         />
       </View>

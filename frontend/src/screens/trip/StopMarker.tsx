@@ -21,7 +21,7 @@ interface StopMarkerProps {
 }
 
 export function StopMarker({ place, number, weather }: StopMarkerProps): ReactElement {
-  const { t } = useTranslation('trips');
+  const { t } = useTranslation('tripScreen');
   const styles = useStyles();
   const { markerText, condition } = weather ?? {};
   const label = [t('map.stop', { number, name: place.name }), markerText]

@@ -15,7 +15,7 @@ import { createThemedStyles } from '@/theme/createThemedStyles';
 import { spacing } from '@/theme/metrics';
 
 export function TripChecklist({ trip }: { trip: Trip }): ReactElement {
-  const { t } = useTranslation(['checklists', 'trips']);
+  const { t } = useTranslation(['checklists', 'tripScreen']);
   const styles = useStyles();
   const getItemText = useItemText();
   const checklists = checklistsStore.useStore((state) => state.checklists);
@@ -51,7 +51,7 @@ export function TripChecklist({ trip }: { trip: Trip }): ReactElement {
         })}
       </View>
       <Text variant="caption" color="textSecondary">
-        {t('trips:checklistHint')}
+        {t('tripScreen:checklistHint')}
       </Text>
     </Card>
   );

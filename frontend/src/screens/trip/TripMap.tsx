@@ -59,7 +59,7 @@ function LegLine({ route }: { route: Route }): ReactElement {
 
 export function TripMap(props: TripMapProps): ReactElement {
   const { trip, legs } = props;
-  const { t } = useTranslation('trips');
+  const { t } = useTranslation('tripScreen');
   const mapRef = useRef<MapHandle>(null);
   const [initialTarget] = useState(() => computeTarget(props));
   const [zoom, setZoom] = useState(0);

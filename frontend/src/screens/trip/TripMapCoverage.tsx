@@ -15,7 +15,7 @@ import { listRoutes, type TripLeg } from './useTripLegs';
 
 /** Reports what the device's regions cover now, so it stays true after one is deleted. */
 export function TripMapCoverage({ trip, legs }: { trip: Trip; legs: TripLeg[] }): ReactElement {
-  const { t } = useTranslation(['trips', 'offlineMaps']);
+  const { t } = useTranslation(['tripScreen', 'offlineMaps']);
   const { uncoveredPlaces, areRoutesCovered } = computeMapCoverage(
     trip,
     listRoutes(legs),

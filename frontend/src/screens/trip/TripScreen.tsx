@@ -13,6 +13,8 @@ import { MissingTripScreen } from '@/features/trips/MissingTripScreen';
 import { TRIPS_HREF } from '@/features/trips/tripNavigation';
 import { useTrip } from '@/features/trips/tripsStore';
 import { useTripSubtitle } from '@/features/trips/useTripSubtitle';
+import { tripScreen } from '@/i18n/areas/tripScreen';
+import { addLazyMessages } from '@/i18n/i18n';
 import { contentColumn, spacing } from '@/theme/metrics';
 
 import { AddStopsSheet } from './AddStopsSheet';
@@ -24,10 +26,12 @@ import { TripChecklist } from './TripChecklist';
 import { TripMap } from './TripMap';
 import { useTripLegs } from './useTripLegs';
 
+addLazyMessages('tripScreen', tripScreen);
+
 const VIEWS = ['stops', 'checklist', 'offline'] as const;
 
 function TripContent({ trip }: { trip: Trip }): ReactElement {
-  const { t } = useTranslation('trips');
+  const { t } = useTranslation(['tripScreen', 'trips']);
   const legs = useTripLegs(trip);
   const [view, setView] = useState<(typeof VIEWS)[number]>('stops');
   return (
@@ -50,7 +54,7 @@ function TripContent({ trip }: { trip: Trip }): ReactElement {
 }
 
 export function TripScreen(): ReactElement {
-  const { t } = useTranslation('trips');
+  const { t } = useTranslation(['tripScreen', 'trips']);
   const formatSubtitle = useTripSubtitle();
   const trip = useTrip(useLocalSearchParams<{ id: string }>().id);
   const [sheet, setSheet] = useState<'edit' | 'add' | null>(null);
@@ -68,7 +72,7 @@ export function TripScreen(): ReactElement {
         <IconButton
           icon="add"
           variant="primary"
-          label={t('add.title')}
+          label={t('trips:add.title')}
           onPress={() => setSheet('add')}
         />
       )}
@@ -102,7 +106,7 @@ export function TripScreen(): ReactElement {
           icon="add-location-alt"
           title={t('noStops.title')}
           message={t('noStops.message')}
-          action={{ label: t('add.title'), onPress: () => setSheet('add') }}
+          action={{ label: t('trips:add.title'), onPress: () => setSheet('add') }}
         />
       )}
     </Screen>

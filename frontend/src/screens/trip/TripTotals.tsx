@@ -12,7 +12,7 @@ import { spacing } from '@/theme/metrics';
 import { listRoutes, type TripLeg } from './useTripLegs';
 
 export function TripTotals({ legs }: { legs: TripLeg[] }): ReactElement {
-  const { t } = useTranslation(['trips', 'directions']);
+  const { t } = useTranslation(['tripScreen', 'directions']);
   const { formatDistance, formatDuration } = useFormatters();
   const routes = listRoutes(legs);
   const isLoading = legs.some(({ status }) => status === 'loading');

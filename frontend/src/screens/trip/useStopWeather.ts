@@ -23,7 +23,7 @@ interface StopWeather {
 
 /** Describes `date` at `place`: by a forecast if one covers it, or else by the month's averages. */
 export function useStopWeather(tripId: string, place: SavedPlace, date: string): StopWeather {
-  const { t } = useTranslation(['trips', 'weather']);
+  const { t } = useTranslation(['tripScreen', 'weather']);
   const { formatDegrees, formatSpeed } = useFormatters();
   const formatDate = useDateFormatter();
   const today = useParisDate();

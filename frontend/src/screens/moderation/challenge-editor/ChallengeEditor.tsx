@@ -14,7 +14,7 @@ import { ChallengeEditorCard } from './ChallengeEditorCard';
 import { ChallengeSheet } from './ChallengeSheet';
 
 export function ChallengeEditor(): ReactElement {
-  const { t } = useTranslation('challenges');
+  const { t } = useTranslation('moderation');
   const query = usePagedQuery(MODERATION_SCREEN_ENDPOINTS.listChallenges);
   const [isPlanning, setIsPlanning] = useState(false);
   return (

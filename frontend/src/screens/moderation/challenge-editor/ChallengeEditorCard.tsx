@@ -29,7 +29,7 @@ const STATUS_ICONS = {
 } as const;
 
 export function ChallengeEditorCard({ challenge }: { challenge: Challenge }): ReactElement {
-  const { t } = useTranslation(['challenges', 'moderation']);
+  const { t } = useTranslation('moderation');
   const { formatMonth } = useFormatters();
   const { theme, schedule } = useChallengeText(challenge);
   const [overlay, setOverlay] = useState<'form' | 'confirmation' | null>(null);
@@ -76,11 +76,7 @@ export function ChallengeEditorCard({ challenge }: { challenge: Challenge }): Re
       </View>
       <FormError error={mutation.error ?? deletion.error} />
       <ButtonRow>
-        <Button
-          variant="secondary"
-          label={t('moderation:actions.edit')}
-          onPress={() => setOverlay('form')}
-        />
+        <Button variant="secondary" label={t('actions.edit')} onPress={() => setOverlay('form')} />
         {(status === 'open' || (status === 'upcoming' && canOpenEarly(month, new Date()))) && (
           <Button
             variant="secondary"

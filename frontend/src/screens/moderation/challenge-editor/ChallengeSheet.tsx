@@ -40,7 +40,7 @@ export function ChallengeSheet({
   freeMonths = [],
   onClose,
 }: ChallengeSheetProps): ReactElement {
-  const { t } = useTranslation('challenges');
+  const { t } = useTranslation('moderation');
   const { formatMonth } = useFormatters();
   const { describeFields } = useErrorText();
   const [initialDraft] = useState(() =>

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { FormSheet } from '@/components/ui/FormSheet';
 import { TextField } from '@/components/ui/TextField';
-import { useEditMutation } from '@/features/moderation/moderationMutations';
 import { useErrorText } from '@/i18n/useErrorText';
+
+import { useEditMutation } from './useEditMutation';
 
 interface EditFields<Values> {
   values: Values;
