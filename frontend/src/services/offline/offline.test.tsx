@@ -23,6 +23,7 @@ import { addOfflineFallback } from './addOfflineFallback';
 import { HEALTH_CHECK_TIMEOUT_MS, MODE_DEBOUNCE_MS, useIsServerDown } from './offlineMode';
 import { findRecentRoute, saveRecentRoute } from './recentRoutes';
 import { HEALTH_CHECK_INTERVAL_MS } from './ReconnectionSync';
+import { readSavedReply } from './savedReplies';
 import { hasReadableAncestor, readSavedTile } from './savedTiles';
 
 const WEST_BBOX = [-2.78, 47.627, -2.775, 47.63];
@@ -81,6 +82,18 @@ test('overlapping regions give each place once, with paging, thumbnails and tile
   expect(await readSavedTile(findTile({ lon: 6, lat: 45 }, 16))).toBeNull();
   expect(hasReadableAncestor(findTile({ lon: 6, lat: 45 }, 16))).toBe(false);
   expect(hasReadableAncestor(findTile({ lon: 6, lat: 45 }, 8))).toBe(true);
+});
+
+test('a saved reply needs valid params, and has only the properties of its schema', async () => {
+  await storePlaces([TEST_PLACE]);
+  const readPlace = (id) => readSavedReply(PLACE_ENDPOINTS.getPlace, { params: { id } });
+
+  expect(await readPlace(TEST_PLACE.id)).toMatchObject({ name: TEST_PLACE.name });
+  expect(await readPlace(`../places/${TEST_PLACE.id}`)).toBeNull();
+
+  const page = await readSavedReply(PLACE_ENDPOINTS.searchPlaces, {});
+  expect(page.items).toHaveLength(1);
+  expect(page).toEqual({ ...PLACE_ENDPOINTS.searchPlaces.reply.parse(page), isSaved: true });
 });
 
 test('a read of unsaved data has a short timeout only while the server is down', async () => {
