@@ -117,7 +117,7 @@ it('opens the gallery at the pressed photo, with its credit', async () => {
   await screen.findByRole('button', { name: 'Photo 1 of 2, Anne · CC BY 4.0' });
 
   await pressButton(/^Photo 2 of 2/);
-  expect(screen.getByRole('link', { name: 'Bruno' })).toBeOnTheScreen();
+  expect(await screen.findByRole('link', { name: 'Bruno' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Next photo' })).toBeDisabled();
 
   await pressButton('Close');

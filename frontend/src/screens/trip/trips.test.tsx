@@ -71,6 +71,7 @@ it('creates a trip from a place, and keeps it and its ticks across a restart', a
   fireEvent.changeText(screen.getByLabelText('Name'), 'Coast');
   await pressButton('Create');
   await pressButton('Open');
+  await screen.findByRole('tab', { name: 'Checklist' });
   selectView('Checklist');
   await act(async () => fireEvent.press(screen.getByRole('checkbox', { name: 'Towel' })));
   view.unmount();
