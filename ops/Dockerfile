@@ -5,7 +5,7 @@ FROM node:22-bookworm-slim AS base
 WORKDIR /app
 
 FROM base AS manifests
-COPY package.json package-lock.json ./
+COPY .npmrc package.json package-lock.json ./
 COPY domain/package.json domain/
 COPY backend/package.json backend/link-mapnik.js backend/
 COPY frontend/package.json frontend/
@@ -18,7 +18,7 @@ ARG EXPO_PUBLIC_BUGSNAG_API_KEY
 RUN CI=true EXPO_OFFLINE=1 EXPO_NO_TELEMETRY=1 npm run build
 
 FROM manifests AS dependencies
-RUN npm ci --omit=dev --ignore-scripts --workspace backend --workspace domain \
+RUN npm ci --omit=dev --omit=peer --ignore-scripts --workspace backend --workspace domain \
   && node backend/link-mapnik.js
 
 FROM base AS production

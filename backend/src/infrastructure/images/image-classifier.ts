@@ -1,10 +1,11 @@
-import type { PredictionType } from 'nsfwjs/core';
 import type { Piscina } from 'piscina';
 
 import { openImage } from './open-image';
 
 const MODEL_INPUT_SIDE_PX = 224;
-const UNSAFE_CLASS_NAMES: readonly PredictionType['className'][] = ['Hentai', 'Porn', 'Sexy'];
+
+/** The model's classes are Drawing, Hentai, Neutral, Porn and Sexy, in that order. */
+const UNSAFE_CLASS_INDEXES = [1, 3, 4];
 
 /** Includes the wait for the worker and the loading of the model. */
 const CLASSIFICATION_TIMEOUT_MS = 30_000;
@@ -18,7 +19,7 @@ export interface ClassifierInput {
   sidePx: number;
 }
 
-type WorkerPool = Piscina<ClassifierInput, PredictionType[]>;
+type WorkerPool = Piscina<ClassifierInput, Float32Array>;
 
 let workerPool: Promise<WorkerPool> | undefined;
 
@@ -40,7 +41,6 @@ export async function computeUnsafeProbability(content: Buffer): Promise<number>
   const pixels = await image.resize(sidePx, sidePx, { fit: 'fill' }).raw().toBuffer();
   const pool = await (workerPool ??= createWorkerPool());
   const signal = AbortSignal.timeout(CLASSIFICATION_TIMEOUT_MS);
-  return (await pool.run({ pixels, sidePx }, { signal }))
-    .filter(({ className }) => UNSAFE_CLASS_NAMES.includes(className))
-    .reduce((sum, { probability }) => sum + probability, 0);
+  const probabilities = await pool.run({ pixels, sidePx }, { signal });
+  return UNSAFE_CLASS_INDEXES.reduce((sum, index) => sum + (probabilities[index] ?? NaN), 0);
 }

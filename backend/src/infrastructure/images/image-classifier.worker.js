@@ -1,25 +1,26 @@
 // JavaScript, so that a worker thread loads this file with no TypeScript loader.
 import '@tensorflow/tfjs-backend-wasm';
 
-import * as tensorflow from '@tensorflow/tfjs';
-import { load } from 'nsfwjs/core';
+import { loadGraphModel } from '@tensorflow/tfjs-converter';
+import { div, io, setBackend, tensor4d, tidy } from '@tensorflow/tfjs-core';
+// nsfwjs supplies only the model: its `load` needs all of @tensorflow/tfjs, which is not installed.
 import { MobileNetV2MidModel } from 'nsfwjs/models/mobilenet_v2_mid';
 
-// `load` prints a banner, which would corrupt the JSON log. A worker has its own `console`.
-console.info = () => {};
-
-await tensorflow.setBackend('wasm');
-const model = await load('MobileNetV2Mid', { modelDefinitions: [MobileNetV2MidModel] });
+await setBackend('wasm');
+const { default: modelJson } = await MobileNetV2MidModel.modelJson();
+const bundles = await Promise.all(MobileNetV2MidModel.weightBundles.map((load) => load()));
+const weights = Buffer.concat(bundles.map((bundle) => Buffer.from(bundle.default, 'base64')));
+const weightSpecs = io.getWeightSpecs(modelJson.weightsManifest);
+const model = await loadGraphModel(
+  io.fromMemory(io.getModelArtifactsForJSONSync(modelJson, weightSpecs, weights.buffer)),
+);
 
 /**
  * @param {import('./image-classifier').ClassifierInput} input
- * @returns {Promise<import('nsfwjs/core').PredictionType[]>}
+ * @returns {Float32Array} The probability of each class.
  */
-export default async function classifyPixels({ pixels, sidePx }) {
-  const tensor = tensorflow.tensor3d(pixels, [sidePx, sidePx, 3], 'int32');
-  try {
-    return await model.classify(tensor);
-  } finally {
-    tensor.dispose();
-  }
+export default function classifyPixels({ pixels, sidePx }) {
+  return tidy(() =>
+    model.predict(div(tensor4d(pixels, [1, sidePx, sidePx, 3], 'float32'), 255)).dataSync(),
+  );
 }
