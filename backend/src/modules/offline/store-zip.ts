@@ -1,5 +1,5 @@
-// Writes the records of PKWARE's APPNOTE, section 4.3, for uncompressed entries. yazl keeps every
-// added buffer in memory until the end, and computes checksums in JavaScript.
+// Writes the records of PKWARE's APPNOTE, section 4.3, for uncompressed entries. Another process
+// may continue the file from stored central headers, which yazl, fflate and zip.js cannot do.
 import { Readable } from 'node:stream';
 import { crc32 } from 'node:zlib';
 
