@@ -1,6 +1,5 @@
 import type { RoutePlugin } from './http/register-route';
 import { registerAccountRoutes } from './modules/accounts/accounts.routes';
-import { registerOperatorRoutes } from './modules/accounts/operator.routes';
 import { registerAdRoutes } from './modules/ads/ads.routes';
 import { registerAuthRoutes } from './modules/auth/auth.routes';
 import { registerBlockRoutes } from './modules/blocks/blocks.routes';
@@ -13,13 +12,11 @@ import { registerVoteRoutes } from './modules/contributions/votes.routes';
 import { registerDangerRoutes } from './modules/dangers/dangers.routes';
 import { registerHealthRoutes } from './modules/health/health.routes';
 import { registerDecisionRoutes } from './modules/moderation/decisions.routes';
-import { registerListingReportRoutes } from './modules/moderation/listing-reports.routes';
 import { registerQueueRoutes } from './modules/moderation/queues.routes';
-import { registerUserReportRoutes } from './modules/moderation/user-reports.routes';
+import { registerReportRoutes } from './modules/moderation/reports.routes';
 import { registerNotificationRoutes } from './modules/notifications/notifications.routes';
 import { registerOfflineRoutes } from './modules/offline/offline.routes';
 import { registerPhotoRoutes } from './modules/photos/photos.routes';
-import { registerCatalogueRoutes } from './modules/places/catalogue.routes';
 import { registerPlaceRoutes } from './modules/places/places.routes';
 import { registerPlanBRoutes } from './modules/plan-b/plan-b.routes';
 import { registerReplyRoutes } from './modules/reviews/replies.routes';
@@ -29,27 +26,23 @@ import { registerSubmissionRoutes } from './modules/submissions/submissions.rout
 import { registerTileRoutes } from './modules/tiles/tiles.routes';
 import { registerTownRoutes } from './modules/towns/towns.routes';
 import { registerTrailRoutes } from './modules/trails/trails.routes';
-import { registerClimateRoutes } from './modules/weather/climate.routes';
 import { registerWeatherRoutes } from './modules/weather/weather.routes';
 
 export const ROUTE_PLUGINS: RoutePlugin[] = [
   registerAdRoutes,
   registerAuthRoutes,
   registerBlockRoutes,
-  registerCatalogueRoutes,
   registerChallengeEditorRoutes,
   registerChallengeRoutes,
-  registerClimateRoutes,
   registerClusterRoutes,
   registerCommunityRoutes,
   registerDangerRoutes,
   registerDecisionRoutes,
   registerExplorerRoutes,
   registerHealthRoutes,
-  registerListingReportRoutes,
+  registerReportRoutes,
   registerNotificationRoutes,
   registerOfflineRoutes,
-  registerOperatorRoutes,
   registerPhotoRoutes,
   registerPlaceRoutes,
   registerQueueRoutes,
@@ -61,7 +54,6 @@ export const ROUTE_PLUGINS: RoutePlugin[] = [
   registerTileRoutes,
   registerTownRoutes,
   registerTrailRoutes,
-  registerUserReportRoutes,
   registerAccountRoutes,
   registerVoteRoutes,
   registerWeatherRoutes,

@@ -2,7 +2,7 @@ import { type Clock, systemClock } from '../infrastructure/clock';
 import type { Database } from '../infrastructure/database/database';
 import { ImportError } from '../infrastructure/import-error';
 import type { ObjectStorage } from '../infrastructure/object-storage/object-storage';
-import { countPublishedPlaces } from '../modules/places/catalogue.service';
+import { countPublishedPlaces } from '../modules/places/places.service';
 import { IMPORT_STEPS } from './import-steps';
 import { type DataFile, listDataFiles } from './pipeline/data-directory';
 import {

@@ -44,4 +44,10 @@ export const registerAccountRoutes: RoutePlugin = async (server, dependencies) =
         .send(archive);
     },
   });
+
+  registerRoute(server, ENDPOINTS.getOperator, {
+    summary: "Get the operator's details, for the terms, privacy and contact pages",
+    tags,
+    handler: () => dependencies.operator,
+  });
 };

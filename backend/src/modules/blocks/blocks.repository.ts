@@ -31,7 +31,6 @@ export async function insertBlock(
     .execute();
 }
 
-/** Succeeds when there is no such block. */
 export async function deleteBlock(database: Database, block: Block): Promise<void> {
   await database
     .deleteFrom('blocks')

@@ -2,8 +2,7 @@ import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
 import { BLOCKS_PER_HOUR } from '@vadrouille/domain/explorers/block';
 
 import { registerRoute, type RoutePlugin } from '../../http/register-route';
-import { deleteBlock } from './blocks.repository';
-import { blockUser, getCoverReplacements, listBlockedUsers } from './blocks.service';
+import { blockUser, getCoverReplacements, listBlockedUsers, unblockUser } from './blocks.service';
 
 const tags = ['explorers'];
 
@@ -32,6 +31,6 @@ export const registerBlockRoutes: RoutePlugin = async (server, dependencies) => 
     summary: 'Unblock a user',
     tags,
     handler: ({ params, user }) =>
-      deleteBlock(dependencies.database, { blockerId: user.id, blockedId: params.userId }),
+      unblockUser(dependencies, { blockerId: user.id, blockedId: params.userId }),
   });
 };

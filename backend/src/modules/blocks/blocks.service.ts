@@ -6,16 +6,26 @@ import { createPage, getCreationKey, getCreationRange } from '../../http/paginat
 import { getPhotoUrl } from '../../infrastructure/images/photo-files';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { assertOtherExplorer } from '../users/users.service';
-import { insertBlock, listBlockedCoverRows, listBlockedUserRows } from './blocks.repository';
+import {
+  deleteBlock,
+  insertBlock,
+  listBlockedCoverRows,
+  listBlockedUserRows,
+} from './blocks.repository';
 import type { Block } from './blocks.tables';
 
-export { deleteBlock, isBlocked } from './blocks.repository';
+export { isBlocked } from './blocks.repository';
 
 type Dependencies = Pick<ServerDependencies, 'database' | 'clock'>;
 
 export async function blockUser({ database, clock }: Dependencies, block: Block): Promise<void> {
   await assertOtherExplorer(database, block.blockedId, block.blockerId);
   await insertBlock(database, block, clock.getNow());
+}
+
+/** Succeeds when there is no such block. */
+export function unblockUser({ database }: Dependencies, block: Block): Promise<void> {
+  return deleteBlock(database, block);
 }
 
 export async function listBlockedUsers(

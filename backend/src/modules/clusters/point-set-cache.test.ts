@@ -8,8 +8,8 @@ import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 
 import { startFileBackend } from '../../../../test/backend-fixture';
 import { insertPlace } from '../../../../test/factories/place-factory';
-import { countPublishedPlaces } from '../places/catalogue.repository';
 import { refreshPlaceWeather } from '../places/place-weather.service';
+import { countPublishedPlaces } from '../places/places.repository';
 import { readChangeCursor, readPlaceChanges } from './place-changes.repository';
 import { PointSetCache } from './point-set-cache';
 

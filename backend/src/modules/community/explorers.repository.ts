@@ -66,7 +66,7 @@ interface WinRow {
   photoId: string;
 }
 
-export function selectPublicWins(
+function selectPublicWins(
   database: Database,
   authorId: string,
   viewerId?: string,

@@ -3,9 +3,7 @@ import type { CatalogueInfo } from '@vadrouille/domain/catalogue/catalogue-info'
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { CLIMATE_ATTRIBUTION } from '../climate/climate-model';
 import { listForecastAttributions } from '../forecast/forecast.service';
-import { countPublishedPlaces, listAttributions } from './catalogue.repository';
-
-export { countPublishedPlaces } from './catalogue.repository';
+import { countPublishedPlaces, listAttributions } from './places.repository';
 
 type Dependencies = Pick<ServerDependencies, 'database' | 'isDemoCatalogue'>;
 

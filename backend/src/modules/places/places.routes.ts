@@ -2,6 +2,7 @@ import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
 import { removeVillageAdjective } from '@vadrouille/domain/search/remove-village-adjective';
 
 import { registerRoute, type RoutePlugin } from '../../http/register-route';
+import { getCatalogueInfo } from './catalogue.service';
 import { getPlace, listNearbyPlaces, searchPlaces } from './places.service';
 
 export const registerPlaceRoutes: RoutePlugin = async (server, dependencies) => {
@@ -22,5 +23,11 @@ export const registerPlaceRoutes: RoutePlugin = async (server, dependencies) => 
     summary: 'List places worth a visit near a place',
     tags: ['places'],
     handler: ({ params, query }) => listNearbyPlaces(dependencies, params.id, query),
+  });
+
+  registerRoute(server, ENDPOINTS.getCatalogue, {
+    summary: 'Get the size and the data credits of the catalogue',
+    tags: ['places'],
+    handler: () => getCatalogueInfo(dependencies),
   });
 };

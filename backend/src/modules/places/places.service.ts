@@ -40,7 +40,7 @@ import {
   findTownQuery,
 } from './query-correction.service';
 
-export { findPlaceStatus, findPublishedPlace } from './places.repository';
+export { countPublishedPlaces, findPlaceStatus, findPublishedPlace } from './places.repository';
 
 type Dependencies = Pick<ServerDependencies, 'database' | 'clock'>;
 

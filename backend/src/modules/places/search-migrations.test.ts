@@ -6,7 +6,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { createTemporaryDatabase } from '../../../../test/temporary-database';
 import { migrateDatabase } from '../../infrastructure/database/migrate';
 import { MIGRATIONS } from '../../infrastructure/database/migrations/migration-list';
-import { countPublishedPlaces } from './catalogue.repository';
+import { countPublishedPlaces } from './places.repository';
 import { buildPlaceSearchVector } from './search-index.repository';
 
 test('migrating from 0019 derives the lexemes, the count and the copied columns', async () => {

@@ -1,7 +1,7 @@
 import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
 
 import { registerRoute, type RoutePlugin } from '../../http/register-route';
-import { getPlaceWeather, getWeatherCoverage } from './weather.service';
+import { getPlaceClimate, getPlaceWeather, getWeatherCoverage } from './weather.service';
 
 export const registerWeatherRoutes: RoutePlugin = async (server, dependencies) => {
   registerRoute(server, ENDPOINTS.getPlaceWeather, {
@@ -14,5 +14,11 @@ export const registerWeatherRoutes: RoutePlugin = async (server, dependencies) =
     summary: "Get the source of today's weather scores",
     tags: ['weather'],
     handler: () => getWeatherCoverage(dependencies),
+  });
+
+  registerRoute(server, ENDPOINTS.getPlaceClimate, {
+    summary: 'Get the monthly climate of a place, with its best months and those to avoid',
+    tags: ['climate'],
+    handler: ({ params }) => getPlaceClimate(dependencies, params.id),
   });
 };
