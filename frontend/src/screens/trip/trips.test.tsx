@@ -60,8 +60,8 @@ function listStopTitles() {
   return screen.getAllByText(/^\d\. /).map(({ props }) => props.children);
 }
 
-function selectView(name) {
-  fireEvent.press(screen.getByRole('tab', { name }));
+async function selectView(name) {
+  fireEvent.press(await screen.findByRole('tab', { name }));
 }
 
 it('creates a trip from a place, and keeps it and its ticks across a restart', async () => {
@@ -71,14 +71,13 @@ it('creates a trip from a place, and keeps it and its ticks across a restart', a
   fireEvent.changeText(screen.getByLabelText('Name'), 'Coast');
   await pressButton('Create');
   await pressButton('Open');
-  await screen.findByRole('tab', { name: 'Checklist' });
-  selectView('Checklist');
+  await selectView('Checklist');
   await act(async () => fireEvent.press(screen.getByRole('checkbox', { name: 'Towel' })));
   view.unmount();
 
   await renderApp('/plan?segment=trips');
   fireEvent.press(await screen.findByRole('link', { name: 'Coast, 1 stop, Beach' }));
-  selectView('Checklist');
+  await selectView('Checklist');
   expect(await screen.findByRole('checkbox', { name: 'Towel' })).toBeChecked();
 });
 
@@ -108,7 +107,7 @@ it('neither draws nor exports a leg with no route, and keeps the other usable', 
   expect(new Set(lines.map(({ props }) => JSON.stringify(props.coordinates))).size).toBe(1);
   expect(screen.getAllByRole('button', { name: /^Drive to/ })).toHaveLength(1);
 
-  selectView('Offline');
+  await selectView('Offline');
   await pressButton(/GPX/);
   const gpx = String(jest.mocked(saveFile).mock.lastCall[0].content);
   expect(gpx.match(/<wpt |<trkseg>/g)).toEqual(['<wpt ', '<wpt ', '<wpt ', '<trkseg>']);
@@ -160,7 +159,7 @@ it('flags a market dated on a day when it is not held', async () => {
 
 it('reopens a saved trip with no server, and deletes its file with it', async () => {
   const view = await openTrip({ dates: ['2027-10-02'] });
-  selectView('Offline');
+  await selectView('Offline');
   await pressButton('Save for offline');
   await screen.findByText(/^Directions and weather saved/);
   view.unmount();
@@ -174,7 +173,7 @@ it('reopens a saved trip with no server, and deletes its file with it', async ()
   expect(await screen.findByRole('button', { name: 'Start', disabled: false })).toBeVisible();
   await pressButton('Back');
   await pressButton('Move Island earlier');
-  selectView('Offline');
+  await selectView('Offline');
   expect(screen.getByText(/has changed since it was saved/)).toBeVisible();
 
   await pressButton('Rename or delete the trip');

@@ -29,7 +29,7 @@ type ApiQueryOptions<Entry, Data> = Partial<
 export function useApiQuery<Entry extends Endpoint, Data = Reply<Entry>>(
   endpoint: Entry,
   ...options: OptionsParameter<UrlArguments<Entry, SkipToken> & ApiQueryOptions<Entry, Data>>
-): UseQueryResult<Data>;
+): UseQueryResult<NoInfer<Data>>;
 export function useApiQuery(endpoint: Endpoint, options: object = {}): UseQueryResult {
   const { params, query, token, ...queryOptions }: UntypedRequest = options;
   const sendRequest = useApi().sendRequest as UntypedSender;
