@@ -31,7 +31,7 @@ const COLUMN = {
 const COLUMN_COUNT = 19;
 
 /** The value of `modelElevation` where the elevation model has no data. */
-const NO_DATA_ELEVATION = '-9999';
+const NO_DATA_ELEVATION = -9999;
 
 const integer = allowNumericText(z.int32());
 const entrySchema = z.compile(
@@ -44,7 +44,9 @@ const entrySchema = z.compile(
     departmentCode: z.string().nullable(),
     communeCode: z.string().nullable(),
     population: integer,
-    elevationM: integer.nullable(),
+    elevationM: integer
+      .nullable()
+      .transform((value) => (value === NO_DATA_ELEVATION ? null : value)),
   }),
 ) satisfies z.ZodType<GeoNamesEntry>;
 
@@ -78,7 +80,6 @@ function isTownOrCommune(values: readonly string[]): boolean {
 }
 
 function selectFields(values: readonly string[]): Record<keyof GeoNamesEntry, unknown> {
-  const elevation = values[COLUMN.elevation] || values[COLUMN.modelElevation] || null;
   return {
     id: values[COLUMN.id],
     name: values[COLUMN.name],
@@ -88,7 +89,7 @@ function selectFields(values: readonly string[]): Record<keyof GeoNamesEntry, un
     departmentCode: values[COLUMN.admin2Code] || null,
     communeCode: values[COLUMN.admin4Code] || null,
     population: values[COLUMN.population] || 0,
-    elevationM: elevation === NO_DATA_ELEVATION ? null : elevation,
+    elevationM: values[COLUMN.elevation] || values[COLUMN.modelElevation] || null,
   };
 }
 
