@@ -2,7 +2,7 @@ import { codeRequestSchema, codeVerificationSchema, sessionSchema } from '../acc
 import { profileSchema, userUpdateSchema } from '../accounts/user';
 import { authorSchema } from '../contributions/author';
 import { blockTargetSchema, coverReplacementsSchema } from '../explorers/block';
-import { createPageSchema, pageQuerySchema } from '../http/pagination';
+import { createPageSchema } from '../http/pagination';
 import { decisionQuerySchema, decisionSchema } from '../moderation/decision';
 import { alertPositionSchema } from '../notifications/alert-position';
 import {
@@ -11,7 +11,7 @@ import {
   unreadSummarySchema,
 } from '../notifications/notification';
 import { notificationSettingsSchema } from '../notifications/settings';
-import { defineEndpoints } from './endpoint';
+import { defineEndpoints, defineList } from './endpoint';
 
 export const ACCOUNT_ENDPOINTS = defineEndpoints({
   requestSignInCode: {
@@ -36,12 +36,7 @@ export const ACCOUNT_ENDPOINTS = defineEndpoints({
   },
   deleteAccount: { route: 'DELETE /me', access: 'account', reply: profileSchema },
   exportAccountData: { route: 'GET /me/export', access: 'account' },
-  listBlockedUsers: {
-    route: 'GET /me/blocks',
-    access: 'account',
-    query: pageQuerySchema,
-    reply: createPageSchema(authorSchema),
-  },
+  listBlockedUsers: defineList('GET /me/blocks', 'account', authorSchema),
   blockUser: { route: 'POST /me/blocks', access: 'account', body: blockTargetSchema, status: 204 },
   unblockUser: {
     route: 'DELETE /me/blocks/:userId',
@@ -60,12 +55,7 @@ export const ACCOUNT_ENDPOINTS = defineEndpoints({
     query: decisionQuerySchema,
     reply: createPageSchema(decisionSchema),
   },
-  listNotifications: {
-    route: 'GET /me/notifications',
-    access: 'account',
-    query: pageQuerySchema,
-    reply: createPageSchema(notificationSchema),
-  },
+  listNotifications: defineList('GET /me/notifications', 'account', notificationSchema),
   getUnreadSummary: {
     route: 'GET /me/notifications/unread',
     access: 'account',

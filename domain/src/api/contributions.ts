@@ -4,7 +4,7 @@ import {
   dangerInputSchema,
   dangerSchema,
 } from '../dangers/danger';
-import { createPageSchema, pageQuerySchema } from '../http/pagination';
+import { createPageSchema } from '../http/pagination';
 import { listingReportInputSchema, listingReportSchema } from '../moderation/listing-report';
 import {
   photoFieldsSchema,
@@ -27,15 +27,10 @@ import {
   submissionSchema,
 } from '../submissions/submission';
 import { voteInputSchema, voteResultSchema, voteTargetSchema } from '../votes/vote';
-import { defineEndpoints } from './endpoint';
+import { defineEndpoints, defineList } from './endpoint';
 
 export const CONTRIBUTION_ENDPOINTS = defineEndpoints({
-  listPlaceReviews: {
-    route: 'GET /places/:id/reviews',
-    access: 'visitor',
-    query: pageQuerySchema,
-    reply: createPageSchema(reviewSchema),
-  },
+  listPlaceReviews: defineList('GET /places/:id/reviews', 'visitor', reviewSchema),
   createReview: {
     route: 'POST /places/:id/reviews',
     access: 'explorer',
@@ -57,12 +52,7 @@ export const CONTRIBUTION_ENDPOINTS = defineEndpoints({
     query: ownReviewQuerySchema,
     reply: createPageSchema(reviewWithPlaceSchema),
   },
-  listReplies: {
-    route: 'GET /reviews/:id/replies',
-    access: 'visitor',
-    query: pageQuerySchema,
-    reply: createPageSchema(replySchema),
-  },
+  listReplies: defineList('GET /reviews/:id/replies', 'visitor', replySchema),
   createReply: {
     route: 'POST /reviews/:id/replies',
     access: 'explorer',
@@ -80,18 +70,8 @@ export const CONTRIBUTION_ENDPOINTS = defineEndpoints({
     reply: uploadedPhotoSchema,
   },
   deletePhoto: { route: 'DELETE /photos/:id', access: 'account', status: 204 },
-  listPlacePhotos: {
-    route: 'GET /places/:id/photos',
-    access: 'visitor',
-    query: pageQuerySchema,
-    reply: createPageSchema(photoSchema),
-  },
-  listOwnPhotos: {
-    route: 'GET /me/photos',
-    access: 'account',
-    query: pageQuerySchema,
-    reply: createPageSchema(photoWithPlaceSchema),
-  },
+  listPlacePhotos: defineList('GET /places/:id/photos', 'visitor', photoSchema),
+  listOwnPhotos: defineList('GET /me/photos', 'account', photoWithPlaceSchema),
   castVote: {
     route: 'POST /votes',
     access: 'explorer',
@@ -117,12 +97,7 @@ export const CONTRIBUTION_ENDPOINTS = defineEndpoints({
     query: duplicateQuerySchema,
     reply: createPageSchema(duplicatePlaceSchema),
   },
-  listOwnSubmissions: {
-    route: 'GET /me/submissions',
-    access: 'account',
-    query: pageQuerySchema,
-    reply: createPageSchema(submissionSchema),
-  },
+  listOwnSubmissions: defineList('GET /me/submissions', 'account', submissionSchema),
   withdrawSubmission: { route: 'DELETE /me/submissions/:id', access: 'account', status: 204 },
   createDanger: {
     route: 'POST /dangers',
@@ -137,12 +112,7 @@ export const CONTRIBUTION_ENDPOINTS = defineEndpoints({
     query: dangerAreaQuerySchema,
     reply: createPageSchema(dangerSchema),
   },
-  listPlaceDangers: {
-    route: 'GET /places/:id/dangers',
-    access: 'visitor',
-    query: pageQuerySchema,
-    reply: createPageSchema(dangerSchema),
-  },
+  listPlaceDangers: defineList('GET /places/:id/dangers', 'visitor', dangerSchema),
   resolveDanger: { route: 'POST /dangers/:id/resolve', access: 'explorer', reply: dangerSchema },
   reportListing: {
     route: 'POST /places/:id/reports',

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { createPageSchema, type Page, pageQuerySchema } from '../http/pagination';
+
 /**
  * Who may call an endpoint. Each rule narrows the one before it.
  * - `visitor`: anyone. An invalid token is ignored.
@@ -41,6 +43,15 @@ export type Parsed<Entry, Part extends 'params' | 'query' | 'body' | 'reply'> =
   Entry extends Record<Part, infer Schema> ? z.output<Schema> : undefined;
 
 export const idParamsSchema = z.object({ id: z.guid().toLowerCase() });
+
+/** Defines a cursor-paginated list that has no other query parameter. */
+export function defineList<Route extends `GET /${string}`, Access extends AccessRule, Item>(
+  route: Route,
+  access: Access,
+  itemSchema: z.ZodType<Item>,
+): { route: Route; access: Access; query: typeof pageQuerySchema; reply: z.ZodType<Page<Item>> } {
+  return { route, access, query: pageQuerySchema, reply: createPageSchema(itemSchema) };
+}
 
 type DefaultParams<Definition> = Definition extends {
   route: `${string}/:id${string}`;

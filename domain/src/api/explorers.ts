@@ -1,10 +1,9 @@
 import { newPlaceSchema } from '../community/community';
 import { publicProfileSchema, winSchema } from '../explorers/public-profile';
-import { createPageSchema, pageQuerySchema } from '../http/pagination';
 import { userReportInputSchema, userReportReceiptSchema } from '../moderation/user-report';
 import { photoWithPlaceSchema } from '../photos/photo';
 import { reviewWithPlaceSchema } from '../reviews/review';
-import { defineEndpoints } from './endpoint';
+import { defineEndpoints, defineList } from './endpoint';
 
 export const EXPLORER_ENDPOINTS = defineEndpoints({
   getExplorer: { route: 'GET /explorers/:id', access: 'visitor', reply: publicProfileSchema },
@@ -15,28 +14,8 @@ export const EXPLORER_ENDPOINTS = defineEndpoints({
     status: 201,
     reply: userReportReceiptSchema,
   },
-  listExplorerPlaces: {
-    route: 'GET /explorers/:id/places',
-    access: 'visitor',
-    query: pageQuerySchema,
-    reply: createPageSchema(newPlaceSchema),
-  },
-  listExplorerPhotos: {
-    route: 'GET /explorers/:id/photos',
-    access: 'visitor',
-    query: pageQuerySchema,
-    reply: createPageSchema(photoWithPlaceSchema),
-  },
-  listExplorerReviews: {
-    route: 'GET /explorers/:id/reviews',
-    access: 'visitor',
-    query: pageQuerySchema,
-    reply: createPageSchema(reviewWithPlaceSchema),
-  },
-  listExplorerWins: {
-    route: 'GET /explorers/:id/wins',
-    access: 'visitor',
-    query: pageQuerySchema,
-    reply: createPageSchema(winSchema),
-  },
+  listExplorerPlaces: defineList('GET /explorers/:id/places', 'visitor', newPlaceSchema),
+  listExplorerPhotos: defineList('GET /explorers/:id/photos', 'visitor', photoWithPlaceSchema),
+  listExplorerReviews: defineList('GET /explorers/:id/reviews', 'visitor', reviewWithPlaceSchema),
+  listExplorerWins: defineList('GET /explorers/:id/wins', 'visitor', winSchema),
 });

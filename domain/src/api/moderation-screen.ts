@@ -4,7 +4,7 @@ import {
   challengeSchema,
 } from '../challenges/challenge';
 import { dangerEditSchema, moderatedDangerSchema } from '../dangers/moderated-danger';
-import { createPageSchema, pageQuerySchema } from '../http/pagination';
+import { createPageSchema } from '../http/pagination';
 import { decisionQuerySchema, loggedDecisionSchema } from '../moderation/decision';
 import {
   photoEditSchema,
@@ -20,7 +20,9 @@ import { replySchema } from '../replies/reply';
 import { reviewWithPlaceSchema } from '../reviews/review';
 import { submissionSchema } from '../submissions/submission';
 import { trailSchema } from '../trails/trail';
-import { defineEndpoints } from './endpoint';
+import { defineEndpoints, defineList } from './endpoint';
+
+const EDIT = { access: 'moderator', reply: loggedDecisionSchema } as const;
 
 /** The entries that only the lazy moderation screen uses. */
 export const MODERATION_SCREEN_ENDPOINTS = defineEndpoints({
@@ -35,42 +37,12 @@ export const MODERATION_SCREEN_ENDPOINTS = defineEndpoints({
     access: 'moderator',
     reply: trailSchema,
   },
-  moderatePlace: {
-    route: 'PATCH /moderation/places/:id',
-    access: 'moderator',
-    body: placeEditSchema,
-    reply: loggedDecisionSchema,
-  },
-  moderatePhoto: {
-    route: 'PATCH /moderation/photos/:id',
-    access: 'moderator',
-    body: photoEditSchema,
-    reply: loggedDecisionSchema,
-  },
-  moderateReview: {
-    route: 'PATCH /moderation/reviews/:id',
-    access: 'moderator',
-    body: reviewEditSchema,
-    reply: loggedDecisionSchema,
-  },
-  moderateReply: {
-    route: 'PATCH /moderation/replies/:id',
-    access: 'moderator',
-    body: replyEditSchema,
-    reply: loggedDecisionSchema,
-  },
-  moderateDanger: {
-    route: 'PATCH /moderation/dangers/:id',
-    access: 'moderator',
-    body: dangerEditSchema,
-    reply: loggedDecisionSchema,
-  },
-  listChallenges: {
-    route: 'GET /moderation/challenges',
-    access: 'moderator',
-    query: pageQuerySchema,
-    reply: createPageSchema(challengeSchema),
-  },
+  moderatePlace: { route: 'PATCH /moderation/places/:id', body: placeEditSchema, ...EDIT },
+  moderatePhoto: { route: 'PATCH /moderation/photos/:id', body: photoEditSchema, ...EDIT },
+  moderateReview: { route: 'PATCH /moderation/reviews/:id', body: reviewEditSchema, ...EDIT },
+  moderateReply: { route: 'PATCH /moderation/replies/:id', body: replyEditSchema, ...EDIT },
+  moderateDanger: { route: 'PATCH /moderation/dangers/:id', body: dangerEditSchema, ...EDIT },
+  listChallenges: defineList('GET /moderation/challenges', 'moderator', challengeSchema),
   createChallenge: {
     route: 'POST /moderation/challenges',
     access: 'moderator',
@@ -95,52 +67,16 @@ export const MODERATION_SCREEN_ENDPOINTS = defineEndpoints({
     access: 'moderator',
     reply: challengeSchema,
   },
-  listQueuedSubmissions: {
-    route: 'GET /moderation/submissions',
-    access: 'moderator',
-    query: pageQuerySchema,
-    reply: createPageSchema(submissionSchema),
-  },
-  listModeratedDangers: {
-    route: 'GET /moderation/dangers',
-    access: 'moderator',
-    query: pageQuerySchema,
-    reply: createPageSchema(moderatedDangerSchema),
-  },
-  listQueuedPhotos: {
-    route: 'GET /moderation/photos',
-    access: 'moderator',
-    query: pageQuerySchema,
-    reply: createPageSchema(queuedPhotoSchema),
-  },
-  listQueuedReviews: {
-    route: 'GET /moderation/reviews',
-    access: 'moderator',
-    query: pageQuerySchema,
-    reply: createPageSchema(reviewWithPlaceSchema),
-  },
-  listQueuedReplies: {
-    route: 'GET /moderation/replies',
-    access: 'moderator',
-    query: pageQuerySchema,
-    reply: createPageSchema(replySchema),
-  },
-  listQueuedUserReports: {
-    route: 'GET /moderation/user-reports',
-    access: 'moderator',
-    query: pageQuerySchema,
-    reply: createPageSchema(userReportSchema),
-  },
-  listQueuedReports: {
-    route: 'GET /moderation/reports',
-    access: 'moderator',
-    query: pageQuerySchema,
-    reply: createPageSchema(listingReportSchema),
-  },
-  listSuspendedUsers: {
-    route: 'GET /moderation/suspended-users',
-    access: 'moderator',
-    query: pageQuerySchema,
-    reply: createPageSchema(suspendedUserSchema),
-  },
+  listQueuedSubmissions: defineList('GET /moderation/submissions', 'moderator', submissionSchema),
+  listModeratedDangers: defineList('GET /moderation/dangers', 'moderator', moderatedDangerSchema),
+  listQueuedPhotos: defineList('GET /moderation/photos', 'moderator', queuedPhotoSchema),
+  listQueuedReviews: defineList('GET /moderation/reviews', 'moderator', reviewWithPlaceSchema),
+  listQueuedReplies: defineList('GET /moderation/replies', 'moderator', replySchema),
+  listQueuedUserReports: defineList('GET /moderation/user-reports', 'moderator', userReportSchema),
+  listQueuedReports: defineList('GET /moderation/reports', 'moderator', listingReportSchema),
+  listSuspendedUsers: defineList(
+    'GET /moderation/suspended-users',
+    'moderator',
+    suspendedUserSchema,
+  ),
 });

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { sponsorListSchema } from '../ads/sponsor-banner';
 import { catalogueInfoSchema } from '../catalogue/catalogue-info';
 import { placeClimateSchema } from '../climate/climate';
-import { createPageSchema, pageQuerySchema } from '../http/pagination';
+import { createPageSchema } from '../http/pagination';
 import { clusterListSchema, clusterQuerySchema } from '../map/clusters';
 import { placeSchema, placeSummarySchema } from '../places/place';
 import { placePageSchema, placeQuerySchema } from '../places/place-query';
@@ -12,7 +12,7 @@ import { townSchema } from '../towns/town';
 import { townQuerySchema } from '../towns/town-query';
 import { trailPlaceSchema, trailSchema } from '../trails/trail';
 import { weatherCoverageSchema, weatherReportSchema } from '../weather/weather';
-import { defineEndpoints } from './endpoint';
+import { defineEndpoints, defineList } from './endpoint';
 
 export const PLACE_ENDPOINTS = defineEndpoints({
   getCatalogue: { route: 'GET /catalogue', access: 'visitor', reply: catalogueInfoSchema },
@@ -23,12 +23,7 @@ export const PLACE_ENDPOINTS = defineEndpoints({
     reply: placePageSchema,
   },
   getPlace: { route: 'GET /places/:id', access: 'visitor', reply: placeSchema },
-  listNearbyPlaces: {
-    route: 'GET /places/:id/nearby',
-    access: 'visitor',
-    query: pageQuerySchema,
-    reply: createPageSchema(placeSummarySchema),
-  },
+  listNearbyPlaces: defineList('GET /places/:id/nearby', 'visitor', placeSummarySchema),
   listClusters: {
     route: 'GET /clusters',
     access: 'visitor',

@@ -1,4 +1,4 @@
-import { MODERATION_SCREEN_ENDPOINTS } from '@vadrouille/domain/api/moderation-screen';
+import { MODERATION_SCREEN_ENDPOINTS as ENDPOINTS } from '@vadrouille/domain/api/moderation-screen';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -48,71 +48,43 @@ const SECTIONS = [
   {
     name: 'submissions',
     countName: 'submissionCount',
-    List: createQueueList(
-      'submissions',
-      MODERATION_SCREEN_ENDPOINTS.listQueuedSubmissions,
-      SubmissionQueueCard,
-    ),
+    List: createQueueList('submissions', ENDPOINTS.listQueuedSubmissions, SubmissionQueueCard),
   },
   {
     name: 'dangers',
     countName: 'dangerCount',
-    List: createQueueList(
-      'dangers',
-      MODERATION_SCREEN_ENDPOINTS.listModeratedDangers,
-      DangerQueueCard,
-    ),
+    List: createQueueList('dangers', ENDPOINTS.listModeratedDangers, DangerQueueCard),
   },
   {
     name: 'photos',
     countName: 'photoCount',
-    List: createQueueList('photos', MODERATION_SCREEN_ENDPOINTS.listQueuedPhotos, PhotoQueueCard),
+    List: createQueueList('photos', ENDPOINTS.listQueuedPhotos, PhotoQueueCard),
   },
   {
     name: 'reviews',
     countName: 'reviewCount',
-    List: createQueueList(
-      'reviews',
-      MODERATION_SCREEN_ENDPOINTS.listQueuedReviews,
-      ReviewQueueCard,
-    ),
+    List: createQueueList('reviews', ENDPOINTS.listQueuedReviews, ReviewQueueCard),
   },
   {
     name: 'replies',
     countName: 'replyCount',
-    List: createQueueList(
-      'replies',
-      MODERATION_SCREEN_ENDPOINTS.listQueuedReplies,
-      ReviewQueueCard,
-    ),
+    List: createQueueList('replies', ENDPOINTS.listQueuedReplies, ReviewQueueCard),
   },
   {
     name: 'reports',
     countName: 'reportCount',
-    List: createQueueList(
-      'reports',
-      MODERATION_SCREEN_ENDPOINTS.listQueuedReports,
-      ReportQueueCard,
-    ),
+    List: createQueueList('reports', ENDPOINTS.listQueuedReports, ReportQueueCard),
   },
   {
     name: 'users',
     countName: 'userReportCount',
-    List: createQueueList(
-      'user-reports',
-      MODERATION_SCREEN_ENDPOINTS.listQueuedUserReports,
-      UserReportCard,
-    ),
+    List: createQueueList('user-reports', ENDPOINTS.listQueuedUserReports, UserReportCard),
   },
   { name: 'challenges', countName: null, List: ChallengeEditor },
   {
     name: 'suspended',
     countName: null,
-    List: createQueueList(
-      'suspended-users',
-      MODERATION_SCREEN_ENDPOINTS.listSuspendedUsers,
-      SuspendedUserCard,
-    ),
+    List: createQueueList('suspended-users', ENDPOINTS.listSuspendedUsers, SuspendedUserCard),
   },
   { name: 'log', countName: null, List: DecisionLog },
 ] as const;
