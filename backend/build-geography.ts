@@ -27,7 +27,7 @@ const SOURCE_PACKAGES = [
 
 const NEARBY_COUNTRIES = 'AND AUT BEL CHE DEU DNK ESP GBR GGY IMN IRL ITA JEY LIE LUX MCO NLD PRT';
 
-/** The lakes are so simplified that a ring of fewer positions is a shapeless triangle or quad. */
+/** The lakes are so simplified that a ring of fewer positions is a degenerate triangle or quad. */
 const MIN_LAKE_POSITION_COUNT = 9;
 
 /** The GeoNames columns that the map's labels read, and those that the gazetteer adds in France. */

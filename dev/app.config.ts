@@ -6,7 +6,7 @@ const productionConfig = JSON.parse(
   JSON.stringify(appJson.expo).replaceAll('"./', '"../frontend/'),
 ) as ExpoConfig;
 
-// Its own identifiers let a development build sit beside the store app, with separate data.
+// Its own identifiers let a development build coexist with the store app, with separate data.
 const config: ExpoConfig = {
   ...productionConfig,
   name: `${appJson.expo.name} Dev`,

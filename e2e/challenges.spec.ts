@@ -5,7 +5,7 @@ import { getButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
 import { storeSession } from './support/sign-in';
 
-test('acceptance check 11: Enter tells a user who has already entered', async ({
+test('acceptance check 11: Enter notifies a user who has already entered', async ({
   page,
   backend,
 }) => {

@@ -43,7 +43,7 @@ async function expectCardsToMatch(page, pattern) {
 async function expectAscendingDistances(page, maxDistanceKm) {
   await expect(async () => {
     const distancesKm = (await readCardLabels(page)).map((label) => {
-      // A hike's own length is followed by its other figures, and not by a comma.
+      // A hike's own length is followed by its other statistics, and not by a comma.
       const [, value, unit] = /, ([\d.]+)\s(k?m)(,|$)/.exec(label);
       return unit === 'km' ? Number(value) : value / 1000;
     });

@@ -82,7 +82,7 @@ test.describe('with the service worker', { tag: '@offline' }, () => {
 });
 
 test(
-  'a saved hike is found, opened and followed while the server does not answer',
+  'a saved hike is found, opened and followed while the server does not respond',
   { tag: '@offline' },
   async ({ page }) => {
     const response = await page.request.get('/places?q=Sentier du puy de Pariou');
@@ -92,10 +92,10 @@ test(
       bbox: [lon - 0.01, lat - 0.007, lon + 0.01, lat + 0.007],
     });
 
-    let isServerSilent = true;
+    let isServerUnresponsive = true;
     await page.route('**/*', (route) => {
       const isApiRequest = ['xhr', 'fetch'].includes(route.request().resourceType());
-      return isServerSilent && isApiRequest ? undefined : route.continue();
+      return isServerUnresponsive && isApiRequest ? undefined : route.continue();
     });
     await page.goto('/');
     await expect(page.getByText('Showing places from your offline maps only.')).toBeVisible();
@@ -118,7 +118,7 @@ test(
     await expect(page.getByText('Showing places from your offline maps only.')).toBeVisible();
     await page.getByRole('searchbox').fill('plage');
     await expect(page.getByText('No saved place found')).toBeVisible();
-    isServerSilent = false;
+    isServerUnresponsive = false;
     await expect(page.getByTestId('place-card').first()).toContainText('Plage');
     await expect(page.getByText('Showing places from your offline maps only.')).toBeHidden();
   },

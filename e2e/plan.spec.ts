@@ -24,7 +24,7 @@ test('acceptance check 8: Add to plan on a beach creates its checklist', async (
   await expectNoAccessibilityViolations(page);
 });
 
-test('checklist edits survive a reload', async ({ page }) => {
+test('checklist edits persist across a reload', async ({ page }) => {
   const checklist = await addBeachToPlan(page);
   const itemField = page.getByRole('dialog').getByRole('textbox', { name: 'Item name' });
 
@@ -68,7 +68,7 @@ test('the keyboard opens a link, returns to it, and skips a covered tab', async 
   await expect(page.getByTestId('explore-list').locator(':focus')).toHaveCount(1);
 });
 
-test('a favourite survives a reload and opens offline', async ({ page, context }) => {
+test('a favourite persists across a reload and opens offline', async ({ page, context }) => {
   await openPlace(page, 'Plage de Conleau');
   await page.getByRole('button', { name: 'Add to favourites: Plage de Conleau' }).click();
 

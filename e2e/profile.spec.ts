@@ -7,7 +7,7 @@ async function selectPreference(page, rowName, optionName) {
   await expect(page.getByRole('radiogroup')).toBeHidden();
 }
 
-test('language, units and appearance survive a reload', async ({ page }) => {
+test('language, units and appearance persist across a reload', async ({ page }) => {
   await page.goto('/profile');
   await selectPreference(page, 'Units', 'Imperial');
   await expectNoAccessibilityViolations(page);

@@ -64,7 +64,7 @@ test('acceptance check 3: an approved place is published to a second account', a
   await expect(page.getByRole('button', { name: 'Photo 2 of 2' })).toBeVisible();
 });
 
-test('a hike is published with its GPX track, after a file without one is refused', async ({
+test('a hike is published with its GPX track, after a file without one is rejected', async ({
   page,
 }) => {
   async function submitWithGpx(content) {

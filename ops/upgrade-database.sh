@@ -4,7 +4,7 @@
 set -euo pipefail
 
 if [ -f "$PGDATA/PG_VERSION" ]; then
-  echo "PGDATA ($PGDATA) already holds a cluster, which was left unchanged." >&2
+  echo "PGDATA ($PGDATA) already contains a cluster, which was left unchanged." >&2
   exit 1
 fi
 
@@ -28,7 +28,7 @@ pg_ctl start --pgdata="$staging_directory" --log="$socket_directory/postgres.log
   --options="-c listen_addresses= -c unix_socket_directories=$socket_directory -c max_wal_size=4GB -c maintenance_work_mem=512MB"
 
 echo 'Copying the roles and the databases'
-# The excluded databases hold only the image's own extensions, and initdb has created the superuser.
+# The excluded databases have only the image's extensions, and initdb has created the superuser.
 pg_dumpall --host="$PREVIOUS_PGHOST" --exclude-database=postgres --exclude-database=template_postgis |
   sed '0,/^CREATE ROLE postgres;$/{//d}' |
   psql --host="$socket_directory" --quiet --set=ON_ERROR_STOP=1 >/dev/null

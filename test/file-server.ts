@@ -11,7 +11,7 @@ type Resource =
 /**
  * Serves `files` by URL path, with byte ranges, on a loopback port until the current test ends.
  * A function is an API: it receives the query parameters, and its result is sent as JSON.
- * Each listener pushed to `faults` answers one request in place of the file.
+ * Each listener pushed to `faults` handles one request instead of the file.
  */
 export async function startFileServer(files: Record<string, Resource> = {}) {
   const requests = [];

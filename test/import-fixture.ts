@@ -20,7 +20,7 @@ export const CASTLE = {
   lat: 49.194,
   lon: 2.486,
 };
-export const NAMESAKE = { ...CASTLE, id: 'test:namesake', lat: 47.474, lon: 0.308 };
+export const HOMONYM = { ...CASTLE, id: 'test:namesake', lat: 47.474, lon: 0.308 };
 export const LAKE = {
   id: 'test:lake',
   name: 'Lac Pavin',

@@ -58,7 +58,7 @@ it('migrates an empty database, serves it and drains its requests on repeated SI
   expect(await exitCode).toBe(0);
 });
 
-it('refuses a development database', async () => {
+it('rejects a development database', async () => {
   const { database, variables } = await createEnvironment();
   await markDevelopmentDatabase(database, 'sample');
 

@@ -12,11 +12,11 @@ import { createDatabase } from './infrastructure/database/database';
 const { server, databaseUrl, logLines, storageDirectory } = await startFileBackend();
 
 describe('GET /health', () => {
-  it('answers 200 when the database answers', async () => {
+  it('returns 200 when the database responds', async () => {
     expect((await server.inject('/health')).json()).toEqual({ status: 'ok' });
   });
 
-  it('answers 503 when the database is unreachable', async () => {
+  it('returns 503 when the database is unreachable', async () => {
     const database = createDatabase(`postgres:///none?host=${storageDirectory}`);
     const backend = await startTestBackend({ database });
 
@@ -26,7 +26,7 @@ describe('GET /health', () => {
     expect(response.json().error.code).toBe('service_unavailable');
   });
 
-  it('answers 503 when the database server refuses the session', async () => {
+  it('returns 503 when the database server rejects the session', async () => {
     const url = Object.assign(new URL(databaseUrl), { pathname: '/vadrouille_missing' });
     const backend = await startTestBackend({ database: createDatabase(url.href) });
 
@@ -39,7 +39,7 @@ describe('errors', () => {
     ['/unknown', 404, 'not_found'],
     ['/places/%E0%A4%A/photos', 422, 'invalid_input'],
     ['/places/1/photos', 422, 'invalid_input'],
-  ])('answers %s with %i in the standard body', async (url, statusCode, code) => {
+  ])('maps %s to %i with the standard body', async (url, statusCode, code) => {
     const response = await server.inject(url);
 
     expect(response.statusCode).toBe(statusCode);
@@ -76,7 +76,7 @@ it('responds 408 to a request whose body stalls, after 1 to 6 minutes', async ()
   expect(httpServer.requestTimeout * TIME_SCALE).toBeLessThanOrEqual(360_000);
 });
 
-it('refuses a JSON body over 100 kB, whose parsing would block other requests', async () => {
+it('rejects a JSON body over 100 kB, whose parsing would block other requests', async () => {
   const payload = { email: 'a'.repeat(100_000) };
 
   expect((await server.inject({ method: 'POST', url: '/auth/request', payload })).statusCode).toBe(

@@ -38,7 +38,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
   const loggerInstance: FastifyBaseLogger = dependencies.logger;
   const server = fastify({
     loggerInstance,
-    // Fastify's own request lines hold the whole URL, so `logRequest` replaces them.
+    // Fastify's own request lines contain the whole URL, so `logRequest` replaces them.
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: getProxyTrust(dependencies),
     requestTimeout: REQUEST_TIMEOUT_MS,
@@ -60,7 +60,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
   });
   await server.register(compress, { globalDecompression: false });
   registerProxyWarnings(server, dependencies);
-  // Admission needs the user, and precedes access control so that it also throttles refused requests.
+  // Admission needs the user, and precedes access control so it also throttles rejected requests.
   registerAuthentication(server, (token) => authenticateToken(dependencies, token));
   registerAdmissionControl(server);
   registerAccessControl(server, dependencies);

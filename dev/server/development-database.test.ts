@@ -15,10 +15,12 @@ it('marks an empty database and accepts it again for the same data set only', as
   await expect(markDevelopmentDatabase(database, 'open_data')).rejects.toThrow('sample data set');
 });
 
-it('refuses a database that holds other data', async () => {
+it('rejects a database that contains other data', async () => {
   const { database } = await startTestBackend();
   await insertPlace(database);
 
-  await expect(markDevelopmentDatabase(database, 'sample')).rejects.toThrow('already holds data');
+  await expect(markDevelopmentDatabase(database, 'sample')).rejects.toThrow(
+    'already contains data',
+  );
   expect(await isDevelopmentDatabase(database)).toBe(false);
 });

@@ -28,7 +28,7 @@ async function findNonEmptyTable(database: Database): Promise<string | undefined
   return undefined;
 }
 
-/** Marks `database` as a development database for `dataSetName`. Throws if it holds other data. */
+/** Marks `database` as a development database for `dataSetName`. Throws if it has other data. */
 export async function markDevelopmentDatabase(
   database: Database,
   dataSetName: DataSetName,
@@ -36,17 +36,17 @@ export async function markDevelopmentDatabase(
   const remedy = 'Set DATABASE_URL to a new or empty database, or unset it.';
   if (await isDevelopmentDatabase(database)) {
     const { rows } = await sql<{ dataSetName: string }>`TABLE ${markerTable}`.execute(database);
-    const heldDataSetName = rows[0]?.dataSetName;
-    if (heldDataSetName === dataSetName) return;
+    const storedDataSetName = rows[0]?.dataSetName;
+    if (storedDataSetName === dataSetName) return;
     throw new OperatorError(
-      `The database holds the ${heldDataSetName} data set, not ${dataSetName}. ${remedy}`,
+      `The database contains the ${storedDataSetName} data set, not ${dataSetName}. ${remedy}`,
     );
   }
 
   const tableName = await findNonEmptyTable(database);
   if (tableName) {
     throw new OperatorError(
-      `Refusing to seed a database that already holds data (table ${tableName}). ${remedy}`,
+      `Cannot seed a database that already contains data (table ${tableName}). ${remedy}`,
     );
   }
   await sql`

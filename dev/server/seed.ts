@@ -6,7 +6,7 @@ import { writeSampleDirectory } from './sample-directory';
 import { seedTestLogins } from './test-logins';
 
 interface SeedOptions {
-  /** Open data to load in place of the sample data. */
+  /** Open data to load instead of the sample data. */
   openDataDirectory?: string;
   onProgress?(message: string): void;
 }

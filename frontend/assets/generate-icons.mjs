@@ -9,7 +9,7 @@ const BACKGROUND_COLOR = '#27594A';
 
 /** `size` is in pixels; `markRatio` and `cornerRatio` are fractions of it. */
 const ICONS = [
-  // The App Store refuses an icon with an alpha channel.
+  // The App Store rejects an icon with an alpha channel.
   { fileName: 'icon.png', size: 1024, markRatio: 0.76, cornerRatio: 0, isOpaque: true },
   // Android launchers may mask everything outside the central 61%.
   { fileName: 'adaptive-icon.png', size: 1024, markRatio: 0.54, cornerRatio: 0 },

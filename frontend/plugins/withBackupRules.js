@@ -26,8 +26,8 @@ const SWIFT_SOURCE = `    for directoryName in ${JSON.stringify(EXCLUDED_DIRECTO
     }`;
 
 /**
- * Shared preferences hold only what belongs to one device: the encrypted token, the permissions
- * refused on it, and its registered tasks. An `include` rule would exclude everything else.
+ * Shared preferences contain only what belongs to one device: the encrypted token, the permissions
+ * denied on it, and its registered tasks. An `include` rule would exclude everything else.
  */
 const ANDROID_RULES = [
   '<exclude domain="sharedpref" path="."/>',
@@ -71,7 +71,7 @@ async function writeAndroidResources(modConfig) {
   return modConfig;
 }
 
-/** Puts all of the app's data in the phone's backup, except regions, caches and the token. */
+/** Includes all of the app's data in the phone's backup, except regions, caches and the token. */
 module.exports = function withBackupRules(config) {
   const swiftBlock = {
     tag: 'backup-rules',

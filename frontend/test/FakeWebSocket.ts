@@ -1,4 +1,4 @@
-/** Stays silent until a test calls its handlers. */
+/** Emits nothing until a test calls its handlers. */
 export class FakeWebSocket {
   static instances = [];
 

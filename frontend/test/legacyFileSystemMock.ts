@@ -1,6 +1,6 @@
 import { Directory } from 'expo-file-system';
 
-/** Deletes a directory of the in-memory file system, which jest-expo's own mock leaves in place. */
+/** Deletes a directory of the in-memory file system, which jest-expo's own mock keeps. */
 export const deleteAsync = jest.fn(async (uri, { idempotent = false } = {}) => {
   await Promise.resolve();
   const directory = new Directory(uri);

@@ -3,8 +3,8 @@ import { Platform } from 'react-native';
 export const { Accuracy, ActivityType } = jest.requireActual('expo-location');
 
 const IS_ANDROID = Platform.OS === 'android';
-/** Android prompts until the second refusal, and iOS once. */
-const MAX_REFUSAL_COUNT = IS_ANDROID ? 2 : 1;
+/** Android prompts until the second denial, and iOS once. */
+const MAX_DENIAL_COUNT = IS_ANDROID ? 2 : 1;
 
 /** The phone behind this replacement of expo-location. `answer` is the user's reply to a prompt. */
 export const device = {};
@@ -13,7 +13,7 @@ export function resetDevice(overrides) {
   Object.assign(device, {
     grant: 'precise',
     answer: 'precise',
-    refusalCount: 0,
+    denialCount: 0,
     hasNetwork: true,
     hasSignal: true,
     lastLocation: null,
@@ -61,11 +61,11 @@ function addWatch(watches, watch) {
 }
 
 export async function getForegroundPermissionsAsync() {
-  const { grant, refusalCount } = device;
-  const refusalStatus = refusalCount > 0 ? 'denied' : 'undetermined';
+  const { grant, denialCount } = device;
+  const deniedStatus = denialCount > 0 ? 'denied' : 'undetermined';
   return {
-    status: grant ? 'granted' : refusalStatus,
-    canAskAgain: Boolean(grant) || refusalCount < MAX_REFUSAL_COUNT,
+    status: grant ? 'granted' : deniedStatus,
+    canAskAgain: Boolean(grant) || denialCount < MAX_DENIAL_COUNT,
     ...(IS_ANDROID
       ? { android: { accuracy: { precise: 'fine', approximate: 'coarse' }[grant] ?? 'none' } }
       : { ios: { accuracy: grant === 'approximate' ? 'reduced' : 'full' } }),
@@ -74,8 +74,8 @@ export async function getForegroundPermissionsAsync() {
 
 export async function requestForegroundPermissionsAsync() {
   const isUpgradable = IS_ANDROID && device.grant === 'approximate';
-  if ((!device.grant || isUpgradable) && device.refusalCount < MAX_REFUSAL_COUNT) {
-    if (device.answer === device.grant) device.refusalCount += 1;
+  if ((!device.grant || isUpgradable) && device.denialCount < MAX_DENIAL_COUNT) {
+    if (device.answer === device.grant) device.denialCount += 1;
     device.grant = device.answer;
   }
   return getForegroundPermissionsAsync();

@@ -13,14 +13,14 @@ function startDismissal(isAnimated) {
 }
 
 function PresentedModal(props) {
-  const [isRefused, setIsRefused] = useState(false);
+  const [isRejected, setIsRejected] = useState(false);
   const [presentModal] = useState(() => () => {
-    if (pendingDismissalCount > 0) return setIsRefused(true);
+    if (pendingDismissalCount > 0) return setIsRejected(true);
     props.onShow?.();
     return () => Platform.OS === 'ios' && startDismissal(props.animationType !== 'none');
   });
   useLayoutEffect(() => presentModal(), [presentModal]);
-  return isRefused ? null : createElement('Modal', props);
+  return isRejected ? null : createElement('Modal', props);
 }
 
 /** Replaces React Native's modal. As in UIKit, one that opens during a dismissal never appears. */

@@ -13,7 +13,7 @@ function createPhoneState() {
   };
 }
 
-/** What the user hears and feels, and the Android conditions that can prevent it. */
+/** The speech and vibration output, and the Android conditions that can prevent it. */
 export const phone = createPhoneState();
 
 const taskProviders = new Map();
@@ -35,7 +35,7 @@ async function stopSpeech() {
 }
 
 export const expoSpeech = {
-  // SpeechModule.kt shuts its only engine down with the activity, and then fails in silence.
+  // SpeechModule.kt shuts its only engine down with the activity, and then fails silently.
   speak(text, options) {
     if (!(IS_ANDROID && phone.wasActivityDestroyed)) phone.utterances.push({ text, ...options });
   },

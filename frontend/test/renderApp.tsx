@@ -18,7 +18,7 @@ export const TEST_API_URL = 'https://api.test';
 /**
  * Opens `url` in the real routes, under Jest's fake timers. Stores read AsyncStorage again on each
  * call, so `unmount()` followed by another call is a restart. With `user`, a `createProfile()` result,
- * the app starts signed in, and `/me` answers with it unless `routes` says otherwise.
+ * the app starts signed in, and `/me` returns it unless `routes` overrides it.
  */
 export async function renderApp(
   url,

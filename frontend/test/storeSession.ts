@@ -4,7 +4,7 @@ import { secureItems } from './secureStoreMock';
 
 export const TEST_TOKEN = 'test-token';
 
-/** Returns an explorer's profile, as version 1 of the account store holds it. */
+/** Returns an explorer's profile, in the format of version 1 of the account store. */
 export function createProfile(overrides = {}) {
   return {
     id: '11111111-1111-4111-8111-111111111111',

@@ -8,7 +8,7 @@ class ErrorReply {
   }
 }
 
-/** A route, or a route handler's return value, that answers with the API's error format. */
+/** A route, or a route handler's return value, that responds with the API's error format. */
 export function replyWithError(status, code, fields, headers = {}) {
   return new ErrorReply(status, { error: { code, message: code, fields } }, headers);
 }
@@ -19,7 +19,7 @@ export function failWithNetworkError() {
 }
 
 /**
- * Answers the requests of every axios instance created afterwards. `routes` maps `/path` or
+ * Handles the requests of every axios instance created afterwards. `routes` maps `/path` or
  * `METHOD /path` to a JSON body or to a function of `{ method, path, params, body, headers }`, and is
  * read on each request. Other paths get 404. Returns the array that records the requests.
  */

@@ -1,7 +1,7 @@
 import { Uint8ArrayReader, ZipReader } from '@zip.js/zip.js/index-native.cjs';
 import { File } from 'expo-file-system';
 
-// Stands in for react-native-zip-archive, on expo-file-system's in-memory mock. Unlike the native
+// Mocks react-native-zip-archive, on expo-file-system's in-memory mock. Unlike the native
 // library it does not validate entry paths, so that tests exercise the app's own check.
 
 const listeners = new Set();

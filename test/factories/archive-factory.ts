@@ -39,7 +39,7 @@ export function createPlaceEntry(place: Place, overrides: Partial<PlaceEntry> = 
   });
 }
 
-/** Returns the files of an archive by path. A tile or a thumbnail holds its own path as text. */
+/** Returns the files of an archive by path. A tile or a thumbnail contains its own path as text. */
 export function createArchiveFiles({
   bbox = [-2.78, 47.627, -2.775, 47.63],
   scale = 2,

@@ -14,7 +14,7 @@ export async function writeFiles(directory: string, files: FileContents) {
   }
 }
 
-/** Creates a directory that holds `files` until the current test ends. */
+/** Creates a directory that contains `files` until the current test ends. */
 export async function createDataDirectory(files: FileContents) {
   const directory = await mkdtemp(path.join(tmpdir(), 'vadrouille-data-'));
   onTestFinished(() => rm(directory, { recursive: true, force: true }));

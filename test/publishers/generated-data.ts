@@ -84,7 +84,7 @@ function createRegionFiles() {
   };
 }
 
-/** Small invented data for `startPublisherServer`. It lacks GeoNames. */
+/** Small synthetic data for `startPublisherServer`. It lacks GeoNames. */
 export async function createPublisherData() {
   const content = await createJpeg(30, 20);
   const boundaries = formatFeatures([

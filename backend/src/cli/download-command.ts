@@ -22,7 +22,7 @@ interface DownloadFlags {
 
 function parseCount(text: string): number {
   if (!/^\d{1,6}$/.test(text))
-    throw new InvalidArgumentError('Expected an integer from 0 to 999999.');
+    throw new InvalidArgumentError(`"${text}" must be an integer from 0 to 999999.`);
   return Number(text);
 }
 
@@ -42,7 +42,7 @@ async function runDownload(directory: string, flags: DownloadFlags): Promise<voi
   if (failures.length > 0) {
     throw new OperatorError(
       [
-        'These downloads failed, and their held files are unchanged:',
+        'These downloads failed, and their stored files are unchanged:',
         ...failures.map((failure) => `  ${failure}`),
         'Run the same command again to resume.',
       ].join('\n'),

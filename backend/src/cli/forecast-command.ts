@@ -27,13 +27,13 @@ async function runForecastUpdate({ model }: { model?: ForecastModel }): Promise<
   const failures: string[] = [];
   try {
     for (const source of sources.filter((source) => !model || source.model === model)) {
-      // An outage at one publisher does not hold back the other.
+      // An outage at one publisher does not block the other.
       await tryMirrors(source.baseUrls, (baseUrl) =>
         updateForecast(dependencies, source.createSource(baseUrl)),
       ).catch((error: unknown) => {
         if (!(error instanceof OperatorError)) throw error;
         const { name } = FORECAST_MODELS[source.model];
-        failures.push(`${name} update failed: ${error.message}\nIts held run is unchanged.`);
+        failures.push(`${name} update failed: ${error.message}\nIts stored run is unchanged.`);
       });
     }
   } finally {

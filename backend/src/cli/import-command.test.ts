@@ -36,7 +36,7 @@ function runImportCommand(directory, ...commandArguments) {
   });
 }
 
-it('prints progress, faulty rows and counts, and writes every skipped row to the report', async () => {
+it('prints progress, invalid rows and counts, and writes skipped rows to the report', async () => {
   const directory = await createDataDirectory({
     'data/gazetteer/FR.txt': formatGeoNamesLine(),
     'data/places/a.csv': `${HEADER}1,Lac Pavin,lake,45.496,2.888

@@ -1,9 +1,9 @@
 import { sort, sum } from 'd3-array';
 
 import type { ImportSummary, RowProblem } from '../importers/pipeline/import-context';
-import { isRowFault } from '../importers/sources/source-row';
+import { isInvalidRowReason } from '../importers/sources/source-row';
 
-/** Faulty rows printed per file and reason. Rows filtered on purpose are only counted. */
+/** Invalid rows printed per file and reason. Rows filtered on purpose are only counted. */
 const PRINTED_ROW_COUNT = 3;
 const PRINTED_INVALID_ROW_COUNT = 20;
 /** Unrecognized files named in the summary. */
@@ -13,12 +13,12 @@ export function formatRowProblem({ file, position, reason, message }: RowProblem
   return `${file}, ${position}: ${reason}: ${message}`;
 }
 
-/** Returns a callback that prints only the first faulty rows of each file and reason. */
+/** Returns a callback that prints only the first invalid rows of each file and reason. */
 export function createProblemPrinter(print: (line: string) => void): (problem: RowProblem) => void {
   const counts = new Map<string, number>();
   return (problem) => {
     const { file, reason } = problem;
-    if (!isRowFault(reason)) return;
+    if (!isInvalidRowReason(reason)) return;
     const key = `${file} ${reason}`;
     const count = counts.get(key) ?? 0;
     counts.set(key, count + 1);

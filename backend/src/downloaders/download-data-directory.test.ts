@@ -161,15 +161,15 @@ it.each([
   expect(imageServer.requests).toHaveLength(expectedRequestCount);
 });
 
-it('keeps the held photos after a partial response', async () => {
+it('keeps the stored photos after a partial response', async () => {
   const { dataDirectory, downloadSources, files, origin } = await startPublisherServer(data);
   expect(await downloadSources(/Wiki/)).toEqual([]);
-  const heldFiles = await readDataFiles(dataDirectory);
+  const storedFiles = await readDataFiles(dataDirectory);
 
   files['/commons/api.php'] = createCommonsApi(data.photos.slice(0, 1), origin);
   const failures = await downloadSources(/Wiki/, { clock: nextWeekClock });
   expect(failures).toEqual([expect.stringContaining('1 usable photos, expected 3')]);
-  expect(await readDataFiles(dataDirectory)).toEqual(heldFiles);
+  expect(await readDataFiles(dataDirectory)).toEqual(storedFiles);
 });
 
 it.each([
@@ -180,7 +180,7 @@ it.each([
     /Mérimée/,
     '/merimee.csv',
     formatMerimeeCsv([data.monuments[0]]),
-    'held one 2',
+    'stored one 2',
   ],
   ['another encoding', /Bathing/, '/sites.csv', data.bathingCsv, 'expected windows-1252'],
   [
@@ -195,10 +195,10 @@ it.each([
   ['an API error', /Wiki/, '/commons/api.php', '{"error": {}}', 'query is missing'],
   ['an empty page', /Trails/, '/trek/', '{"count": 52, "next": "?", "results": []}', 'results'],
   ['a wrong checksum', /OpenStreetMap/, EXTRACT_PATH, 'corrupt', 'the MD5 is'],
-])('keeps the held files after %s', async (_title, sourcePattern, path, response, expected) => {
+])('keeps the stored files after %s', async (_title, sourcePattern, path, response, expected) => {
   const { dataDirectory, downloadSources, files } = await startPublisherServer(data);
   expect(await downloadSources(sourcePattern, { region: 'bretagne' })).toEqual([]);
-  const heldFiles = await readDataFiles(dataDirectory);
+  const storedFiles = await readDataFiles(dataDirectory);
 
   files[path] = response;
   const failures = await downloadSources(sourcePattern, {
@@ -206,5 +206,5 @@ it.each([
     clock: nextWeekClock,
   });
   expect(failures).toEqual([expect.stringContaining(expected)]);
-  expect(await readDataFiles(dataDirectory)).toEqual(heldFiles);
+  expect(await readDataFiles(dataDirectory)).toEqual(storedFiles);
 });

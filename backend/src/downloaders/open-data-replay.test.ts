@@ -20,7 +20,7 @@ function readPublisherData(directory) {
         Object.assign(properties, { lon: geometry?.coordinates[0], lat: geometry?.coordinates[1] }),
     );
 
-  // OpenStreetMap's rows with a Wikidata id stand in for the less notable items.
+  // OpenStreetMap's rows with a Wikidata id substitute for the less notable items.
   const items = [...readPlaces('osm-places'), ...readPlaces('wikidata-notable')].filter(
     ({ wikidata }) => /^Q\d+$/.test(wikidata),
   );

@@ -12,7 +12,7 @@ async function readWikidataPlaces(dataDirectory) {
   return JSON.parse(text).features.map(({ properties }) => properties);
 }
 
-it('retries cut JSON and an API error that come with status 200', async () => {
+it('retries truncated JSON and an API error that arrive with status 200', async () => {
   const { downloadSources, faults } = await startPublisherServer(data);
   faults.push(
     (_, response) => response.end('{"results": {"bindings": [{"item"'),
@@ -21,7 +21,7 @@ it('retries cut JSON and an API error that come with status 200', async () => {
   expect(await downloadSources(/Wikidata/, { retryCount: 2 })).toEqual([]);
 });
 
-it('uses the second query service when the first refuses', async () => {
+it('uses the second query service when the first returns an error', async () => {
   const { downloadSources, faults, dataDirectory, origin } = await startPublisherServer(data);
   faults.push((_, response) => response.writeHead(403).end('Unauthorized User-Agent'));
   const variables = { WIKIDATA_SPARQL_URL: `${origin}/next,${origin}/sparql` };

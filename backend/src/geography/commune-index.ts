@@ -15,10 +15,10 @@ export interface CommuneIndex {
   findLocalities(coordinates: Coordinates): Neighbor<GazetteerEntry>[];
 }
 
-/** Metres. A commune of the same name farther away is a namesake; Arles extends 40 km. */
+/** Metres. A commune of the same name farther away is a homonym; Arles extends 40 km. */
 const COMMUNE_MAX_DISTANCE_M = 45_000;
 
-/** Number of nearest localities that vote for the commune of a position. */
+/** Number of nearest localities that determine the commune of a position. */
 export const LOCALITY_COUNT = 6;
 
 /** The same, when all the nearest ones are in another department. */
@@ -61,7 +61,7 @@ export function createCommuneIndex(gazetteer: readonly GazetteerEntry[]): Commun
       .filter(({ distanceM }) => distanceM <= COMMUNE_MAX_DISTANCE_M);
   }
 
-  /** Each locality votes for its commune, with a weight of 1 / distance². */
+  /** Each locality adds to its commune's score a weight of 1 / distance². */
   function selectCommune(
     localities: Neighbor<GazetteerEntry>[],
     departmentCode?: string,

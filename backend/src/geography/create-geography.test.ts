@@ -52,7 +52,7 @@ describe('findAreas', () => {
     });
   });
 
-  it('returns only the region when only regions are held', () => {
+  it('returns only the region when only regions are stored', () => {
     const regions = [createBoundary('84', 5, 7)];
     expect(
       createGeography({ gazetteer: [], departments: [], regions }).findAreas({ lat: 46, lon: 6 }),

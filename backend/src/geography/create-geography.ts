@@ -14,7 +14,7 @@ export interface AdministrativeAreas {
 
 export interface Geography {
   communes: CommuneIndex;
-  /** A source's values are trusted over the position. `sourceCommune` takes the gazetteer's spelling. */
+  /** Source values override the position. `sourceCommune` takes the gazetteer's spelling. */
   findAreas(
     coordinates: Coordinates,
     sourceCommune?: string,

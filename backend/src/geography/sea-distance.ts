@@ -9,7 +9,7 @@ import type { Feature, Polygon, Position } from 'geojson';
 
 import { METROPOLITAN_BBOX } from './is-in-france';
 
-/** Splits `ring` into its stretches within the box of France. */
+/** Splits `ring` into its segments within the box of France. */
 function clipRing(ring: readonly Position[]): TrackPoint[][] {
   const stretches: TrackPoint[][] = [];
   let stretch: TrackPoint[] | undefined;

@@ -86,10 +86,10 @@ describe.each(routes)('$method $path', (route) => {
     for (const [name, caller] of Object.entries(callers)) {
       const response = await sendRequest(route, activity, caller);
       expect(response.statusCode, name).not.toBe(500);
-      const isRefused = isAuthorOnly
+      const isDenied = isAuthorOnly
         ? [401, 403, 404].includes(response.statusCode)
         : response.statusCode >= 400 && ACCESS_ERROR_CODES.includes(response.json().error.code);
-      if (!isRefused) admittedNames.push(name);
+      if (!isDenied) admittedNames.push(name);
     }
 
     const expectedNames = {

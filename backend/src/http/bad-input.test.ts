@@ -118,7 +118,7 @@ it.each(routes)(
         // A write can delete its target, or make the next one a conflict.
         if (statusCode === 201 || (statusCode < 300 && method === 'DELETE'))
           fixture = await createFixture(path);
-        // A schema refuses the same input from every role.
+        // A schema rejects the same input from every role.
         if (index > 0 && statusCode === 422 && /^\w+: /.test(response.json().error.message)) break;
       }
     }
@@ -126,7 +126,7 @@ it.each(routes)(
   },
 );
 
-it('refuses an oversized chunked upload before its end', async () => {
+it('rejects an oversized chunked upload before its end', async () => {
   const { headers } = await createSignedInUser(backend);
   const origin = await backend.server.listen({ host: '127.0.0.1', port: 0 });
   const payload = new PassThrough();

@@ -10,7 +10,7 @@ const IPV6_PREFIX_BYTE_COUNT = 8;
 /** The ranges of ipaddr.js from which no Internet client connects. */
 const PRIVATE_RANGE_NAMES = ['loopback', 'private', 'uniqueLocal', 'linkLocal'];
 
-/** Where a visitor's request comes from. */
+/** The network origin of a visitor's request. */
 export interface RequestOrigin {
   network: string;
   /** The network of the proxy that reported `network`, unless TRUST_PROXY names it. */

@@ -40,7 +40,7 @@ export function createBundleCompressor(): SendHook {
     if (!encoder || !isWholeBundle || !(payload instanceof Readable)) return payload;
 
     const [encoding, encodeContent] = encoder;
-    // The base name is the same in every spelling of a path. The ETag holds the size and the mtime.
+    // Every spelling of a path has the same base name. The ETag encodes the size and the mtime.
     const fileName = path.basename((params as { '*': string })['*']);
     const bundle = await bundles.forceFetch([encoding, fileName, reply.getHeader('etag')].join(), {
       context: async () => encodeContent(await buffer(payload)),

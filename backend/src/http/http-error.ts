@@ -30,7 +30,7 @@ export class UnauthorizedError extends HttpError {
   override readonly headers = { 'WWW-Authenticate': 'Bearer' };
 
   constructor() {
-    super(401, 'unauthorized', 'The Authorization header must hold a valid bearer token');
+    super(401, 'unauthorized', 'The Authorization header must contain a valid bearer token');
   }
 }
 

@@ -15,7 +15,7 @@ function isPageRequest({ method, headers }: FastifyRequest): boolean {
 }
 
 /**
- * Serves the web build in `webDirectory`, if any, and answers requests that match no route.
+ * Serves the web build in `webDirectory`, if any, and handles requests that match no route.
  * The app is a single page, so a browser that asks for any screen's path gets `index.html`.
  */
 export async function registerWebApp(

@@ -14,7 +14,7 @@ import {
   createPlaceFiles,
   GAZETTEER,
   LAKE,
-  NAMESAKE,
+  HOMONYM,
   startImportFixture,
 } from '../../../test/import-fixture';
 import { computePerceptualHash } from '../infrastructure/images/image-analysis';
@@ -47,10 +47,10 @@ describe('a first import', () => {
     expect((await getJson('/places?q=pavin')).items).toMatchObject([{ name: 'Lac Pavin' }]);
   });
 
-  it('keeps namesakes 250 km apart, distinguished by commune', async () => {
+  it('keeps homonyms 250 km apart, distinguished by commune', async () => {
     const town = { id: 2, name: 'Courcelles', lat: 47.48, lon: 0.31, communeCode: '37086' };
     await importFiles({
-      ...createPlaceFiles(CASTLE, NAMESAKE),
+      ...createPlaceFiles(CASTLE, HOMONYM),
       'gazetteer/more.txt': formatGeoNamesLine(town),
     });
     expect(await listPlaces()).toMatchObject([
@@ -129,7 +129,7 @@ describe('a first import', () => {
     expect(summary.unrecognizedFiles).toEqual(['places/a.xlsx']);
   });
 
-  it('refuses a missing or empty directory', async () => {
+  it('rejects a missing or empty directory', async () => {
     const directory = await createDataDirectory({});
     await expect(importDirectory(directory)).rejects.toThrow('no file to import');
     await expect(importDirectory(`${directory}/missing`)).rejects.toThrow('no such directory');
@@ -145,7 +145,7 @@ describe('a failed import', () => {
     ['gazetteer/FR.zip', 'not a zip file'],
     ['photos/credits.json', '[{"file":'],
     ['photos/b.jpg', 'not an image'],
-  ])('changes nothing when %s is bad', async (relativePath, content) => {
+  ])('changes nothing when %s is invalid', async (relativePath, content) => {
     await importFiles(createPlaceFiles(CASTLE));
     const getState = async () => [
       await listPlaces(),
@@ -174,7 +174,7 @@ describe('photos', () => {
     ]);
   });
 
-  it('makes a picture known to the reuse check, also one that was stored without a hash', async () => {
+  it('indexes a picture for the reuse check, also one that was stored without a hash', async () => {
     const files = { ...createPlaceFiles(LAKE), ...(await createPhotoFiles(LAKE.id)) };
     const directory = await createDataDirectory(files);
     const perceptualHash = await computePerceptualHash(files['photos/a.jpg']);

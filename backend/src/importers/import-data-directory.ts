@@ -20,7 +20,7 @@ export interface ImportOptions {
   /** A migrated database, not a transaction. */
   database: Database;
   objectStorage: ObjectStorage;
-  /** Where the routing graph is stored. Without it, the import leaves the graph unchanged. */
+  /** The storage of the routing graph. Without it, the import leaves the graph unchanged. */
   storageDirectory?: string;
   clock?: Clock;
   directory: string;

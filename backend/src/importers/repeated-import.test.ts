@@ -14,7 +14,7 @@ import {
   createPhotoFiles,
   createPlaceFiles,
   LAKE,
-  NAMESAKE,
+  HOMONYM,
   startImportFixture,
 } from '../../../test/import-fixture';
 import { MERGE_HANDLERS } from './publishing/move-merged-content';
@@ -47,7 +47,7 @@ describe('a later import', () => {
     expect((await getJson('/places?q=chauvet')).items).toHaveLength(1);
   });
 
-  it('merges another directory into the held places, keeping their ids', async () => {
+  it('merges another directory into the stored places, keeping their ids', async () => {
     await importFiles(createPlaceFiles({ ...CASTLE, descriptionEn: 'A castle on a lake.' }, LAKE));
     const [castle, lake] = await listPlaces();
 
@@ -76,19 +76,19 @@ describe('a later import', () => {
 
   it('keeps links and photos when two places become one, then two again', async () => {
     await importFiles(createPlaceFiles(CASTLE));
-    await importFiles({ ...createPlaceFiles(NAMESAKE), ...(await createPhotoFiles(NAMESAKE.id)) });
-    const [{ id: castleId }, { id: namesakeId, coverPhotoId }] = await listPlaces();
-    const userPhoto = { id: crypto.randomUUID(), placeId: namesakeId, width: 1, height: 1 };
+    await importFiles({ ...createPlaceFiles(HOMONYM), ...(await createPhotoFiles(HOMONYM.id)) });
+    const [{ id: castleId }, { id: homonymId, coverPhotoId }] = await listPlaces();
+    const userPhoto = { id: crypto.randomUUID(), placeId: homonymId, width: 1, height: 1 };
     await database.insertInto('photos').values(userPhoto).execute();
 
-    await importFiles(createPlaceFiles({ ...CASTLE, id: NAMESAKE.id }));
+    await importFiles(createPlaceFiles({ ...CASTLE, id: HOMONYM.id }));
     expect(await listPlaces()).toMatchObject([{ id: castleId, coverPhotoId }]);
     expect((await getJson(`/places/${castleId}/photos`)).items).toHaveLength(2);
-    expect((await getJson(`/places/${namesakeId}`)).id).toBe(castleId);
+    expect((await getJson(`/places/${homonymId}`)).id).toBe(castleId);
 
-    await importFiles(createPlaceFiles(NAMESAKE));
-    expect(await listPlaces()).toMatchObject([{ id: castleId }, { id: namesakeId, coverPhotoId }]);
-    expect((await getJson(`/places/${namesakeId}`)).id).toBe(namesakeId);
+    await importFiles(createPlaceFiles(HOMONYM));
+    expect(await listPlaces()).toMatchObject([{ id: castleId }, { id: homonymId, coverPhotoId }]);
+    expect((await getJson(`/places/${homonymId}`)).id).toBe(homonymId);
   });
 
   it('has a merge rule for every table that refers to places', async () => {
@@ -115,7 +115,7 @@ describe('a later import', () => {
     expect(await listPlaces()).toHaveLength(1);
   });
 
-  it('withdraws a place whose row is now filtered out, but not one whose row is faulty', async () => {
+  it('withdraws a place whose row is now filtered out, but not one with an invalid row', async () => {
     await importFiles(createPlaceFiles(CASTLE, LAKE));
     const memorial = { ...CASTLE, name: 'Monument aux morts', category: 'monument' };
     await importFiles(createPlaceFiles(memorial, { ...LAKE, name: '' }));
@@ -163,7 +163,7 @@ describe('a row that is removed from its file', () => {
     expect(await listPlaces()).toMatchObject(expected);
   });
 
-  it('stops the import when over a tenth vanish, until that is confirmed', async () => {
+  it('stops the import when over a tenth are missing, until that is confirmed', async () => {
     const { directory, places } = await importLakes();
     await writeFiles(directory, createPlaceFiles(CASTLE, ...LAKES.slice(2)));
 
@@ -176,14 +176,14 @@ describe('a row that is removed from its file', () => {
     });
   });
 
-  it('is distinguished from a faulty row, a moved row and a missing file', async () => {
+  it('is distinguished from an invalid row, a moved row and a missing file', async () => {
     const { directory, places } = await importLakes();
-    const faultyRows = [
+    const invalidSourceRows = [
       { ...LAKES[0], lat: 'north' },
       { ...LAKES[1], category: 'pond' },
     ];
     await writeFiles(directory, {
-      ...createPlaceFiles(...faultyRows, ...LAKES.slice(2, 6)),
+      ...createPlaceFiles(...invalidSourceRows, ...LAKES.slice(2, 6)),
       'places/south.geojson': formatPlaceGeoJson(LAKES.slice(6)),
     });
     await importDirectory(directory);

@@ -1,6 +1,6 @@
 import type { Clock } from './clock';
 
-/** An import by any process shows within this delay. */
+/** An import by any process is visible within this delay. */
 const VALUE_TTL_MS = 1000;
 
 /** Calls `readValue` at most once a second. While it fails, the reader keeps its last value. */

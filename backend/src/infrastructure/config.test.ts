@@ -10,7 +10,7 @@ it('listens on loopback and trusts no proxy by default', () => {
   });
 });
 
-it('parses a list of trusted proxies and refuses to trust every address', () => {
+it('parses a list of trusted proxies, and rejects one that trusts every address', () => {
   const config = parseConfig(listenerConfigSchema, { TRUST_PROXY: '127.0.0.1, 192.0.2.0/24' });
 
   expect(config.TRUST_PROXY).toEqual(['127.0.0.1', '192.0.2.0/24']);

@@ -7,7 +7,7 @@ import { OperatorError } from './operator-error';
 const AUTH_SECRET_MIN_LENGTH = 32;
 const MAX_PORT = 65_535;
 
-/** Replaces zod's message for a value that is set. `parseConfig` words a missing one. */
+/** Replaces zod's message for a value that is set. `parseConfig` reports a missing one. */
 function describeFormat(message: string): { error: z.core.$ZodErrorMap<z.core.$ZodIssueBase> } {
   return { error: ({ input }) => (input === undefined ? undefined : message) };
 }

@@ -1,6 +1,6 @@
 import { OperatorError } from './operator-error';
 
-/** A fault in the data directory, which cancels the whole import. */
+/** An error in the data directory, which cancels the whole import. */
 export class ImportError extends OperatorError {
   override readonly name = 'ImportError';
 }

@@ -14,7 +14,7 @@ const VALUE_QUOTING_SQL_STATE_PATTERN = /^(22|XX)/;
 function serializeError(error: Error & { code?: unknown }): SerializedError {
   const stack =
     error instanceof pg.DatabaseError && VALUE_QUOTING_SQL_STATE_PATTERN.test(error.code ?? '')
-      ? error.stack?.replace(error.message, `${error.routine} refused a value`)
+      ? error.stack?.replace(error.message, `${error.routine} rejected a value`)
       : error.stack;
   return { type: error.name, code: error.code, stack };
 }

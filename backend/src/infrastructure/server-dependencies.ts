@@ -22,15 +22,15 @@ export interface PhoneApps {
   androidFingerprints?: string[];
 }
 
-/** What photos and votes call in the `challenges` module, which imports them. */
+/** The functions that photos and votes call in the `challenges` module, which imports them. */
 export interface ChallengeSchedule {
   /** Call it before changing an entry or its votes, outside a transaction. */
   recordResults(dependencies: Pick<ServerDependencies, 'database' | 'clock'>): Promise<void>;
-  /** Tells whether a challenge is open, and keeps its result unrecorded until `transaction` ends. */
+  /** Tests whether a challenge is open, and blocks its result until `transaction` ends. */
   tryLockOpen(transaction: Database, challengeId: string, now: Date): Promise<boolean>;
 }
 
-/** What differs between production, development and tests, and what modules call upwards. */
+/** The dependencies that differ between environments, and the callbacks into higher modules. */
 export interface ServerDependencies {
   /** Whether the server renders the opening view of the map once it listens. */
   shouldWarmTiles?: boolean;

@@ -1,7 +1,7 @@
 import closeWithGrace from 'close-with-grace';
 import type { Logger } from 'pino';
 
-/** After SIGINT or SIGTERM, requests and jobs in flight get this long to finish. */
+/** After SIGINT or SIGTERM, the timeout for requests and jobs in flight to finish. */
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 
 const SHUTDOWN_SIGNALS: closeWithGrace.Signals[] = ['SIGINT', 'SIGTERM'];

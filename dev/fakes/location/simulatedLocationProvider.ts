@@ -73,7 +73,7 @@ export function createSimulatedLocationProvider(
         // A simulated navigation delivers its own fixes.
         if (position && !trip) listener.onFix(createStationaryFix(position));
       }, FIX_INTERVAL_MS);
-      // A browser would prompt for the permission that the simulation stands in for.
+      // A browser would prompt for the permission that the simulation replaces.
       const unsubscribe = getSimulatedPosition()
         ? undefined
         : deviceProvider.subscribeToPosition({

@@ -30,7 +30,7 @@ async function seedEntries(dependencies: ServerDependencies, userIds: string[]):
   }
 }
 
-/** Adds last month's challenge and this month's, unless the database already holds one. */
+/** Adds last month's challenge and this month's, unless the database already contains one. */
 export async function seedChallenges(serverDependencies: ServerDependencies): Promise<void> {
   const clock = new FakeClock();
   const dependencies = {

@@ -94,7 +94,7 @@ async function seedReviewsAndPhotos(
   }
 }
 
-/** Adds contributions by the test logins, unless the database already holds a submission. */
+/** Adds contributions by the test logins, unless the database already contains a submission. */
 export async function seedContributions(serverDependencies: ServerDependencies): Promise<void> {
   const submissionChecker = new FakeSubmissionChecker();
   const dependencies = { ...serverDependencies, submissionChecker };

@@ -25,7 +25,7 @@ function computeWave({ lat, lon }: Coordinates, epochDay: number, periodDays: nu
 }
 
 /**
- * Invents the weather of a date at sea level. In every season, each day is favourable on the
+ * Generates the weather of a date at sea level. In every season, each day is favourable on the
  * Mediterranean coast, and Brittany has rain on at least one day in three.
  */
 export function computeDemoDay(point: Coordinates, date: string): DailyValues {

@@ -111,7 +111,7 @@ function encodeRun(run: GeneratedRun): Buffer {
   return Buffer.concat(messages);
 }
 
-/** Writes `run` as a GRIB2 file and imports it. It replaces any generated run that is held. */
+/** Writes `run` as a GRIB2 file and imports it. It replaces any generated run that is stored. */
 export async function importGeneratedRun(
   dependencies: Pick<ServerDependencies, 'database' | 'clock'>,
   run: GeneratedRun,

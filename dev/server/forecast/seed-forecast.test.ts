@@ -1,5 +1,5 @@
-import { listHeldRuns } from '@vadrouille/backend/modules/forecast/forecast.repository';
-import { loadHeldForecast } from '@vadrouille/backend/modules/forecast/forecast.service';
+import { listStoredRuns } from '@vadrouille/backend/modules/forecast/forecast.repository';
+import { loadStoredForecast } from '@vadrouille/backend/modules/forecast/forecast.service';
 import { assessDay } from '@vadrouille/domain/weather/assess-day';
 import { computeWeatherScore } from '@vadrouille/domain/weather/favorable-weather';
 import { listDates } from '@vadrouille/domain/weather/paris-days';
@@ -20,13 +20,13 @@ const clock = new FakeClock();
 it('imports the demo weather from today, across a clock change, once per Paris day', async () => {
   clock.setNow('2027-10-28T12:00Z');
   await seedForecast({ database, clock });
-  const expectedRuns = await listHeldRuns(database);
+  const expectedRuns = await listStoredRuns(database);
   await seedForecast({ database, clock });
-  expect(await listHeldRuns(database)).toEqual(expectedRuns);
+  expect(await listStoredRuns(database)).toEqual(expectedRuns);
 
   clock.setNow('2027-10-28T22:30Z');
   await seedForecast({ database, clock });
-  const days = (await loadHeldForecast(database)).sampleDays({ ...BREST, elevationM: 0 });
+  const days = (await loadStoredForecast(database)).sampleDays({ ...BREST, elevationM: 0 });
 
   expect(days).toMatchObject(listDates('2027-10-29', 10).map((date) => ({ date, isDemo: true })));
   for (const day of days) {

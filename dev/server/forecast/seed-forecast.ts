@@ -1,5 +1,5 @@
 import type { ServerDependencies } from '@vadrouille/backend/infrastructure/server-dependencies';
-import { listHeldRuns } from '@vadrouille/backend/modules/forecast/forecast.repository';
+import { listStoredRuns } from '@vadrouille/backend/modules/forecast/forecast.repository';
 import { addDays, getParisDate } from '@vadrouille/domain/weather/paris-days';
 import { WEATHER_DAY_COUNT } from '@vadrouille/domain/weather/weather';
 
@@ -10,15 +10,17 @@ import { importGeneratedRun } from './generated-run';
 const EXTRA_DAY_COUNT = 3;
 const REAL_RUN_MAX_AGE_DAYS = 2;
 
-/** Imports a demo run that starts today, unless it or a recent real IFS run is already held. */
+/** Imports a demo run that starts today, unless it or a recent real IFS run is already stored. */
 export async function seedForecast(
   dependencies: Pick<ServerDependencies, 'database' | 'clock'>,
 ): Promise<void> {
   const today = getParisDate(dependencies.clock.getNow());
-  const heldRun = (await listHeldRuns(dependencies.database)).find((run) => run.model === 'ifs');
-  if (heldRun) {
-    const runDate = getParisDate(heldRun.runTime);
-    const maxAgeDays = heldRun.isDemo ? 0 : REAL_RUN_MAX_AGE_DAYS;
+  const storedRun = (await listStoredRuns(dependencies.database)).find(
+    (run) => run.model === 'ifs',
+  );
+  if (storedRun) {
+    const runDate = getParisDate(storedRun.runTime);
+    const maxAgeDays = storedRun.isDemo ? 0 : REAL_RUN_MAX_AGE_DAYS;
     if (runDate <= today && today <= addDays(runDate, maxAgeDays)) return;
   }
   await importGeneratedRun(dependencies, {

@@ -47,7 +47,7 @@ function createRoadTags({ from, to, lengthM }: Link, linkIndex: number): Record<
   return { highway: 'secondary', maxspeed: '80', name };
 }
 
-/** Encodes invented roads, footpaths and ferries that link `places` and the sizeable towns. */
+/** Encodes synthetic roads, footpaths and ferries that link `places` and the sizeable towns. */
 export function encodeDemoRoads(places: readonly ParsedRecord[]): Buffer {
   const getRandom = createSeededRandom('demo roads');
   const nodes = new Map<Coordinates, NodeInput>();

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-/** Who runs this server, for the terms, privacy and contact pages. Null when not configured. */
+/** The server's operator, for the terms, privacy and contact pages. Null when not configured. */
 export const operatorSchema = z.object({
   name: z.string().nullable(),
   postalAddress: z.string().nullable(),

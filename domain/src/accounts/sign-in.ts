@@ -13,7 +13,7 @@ export const emailSchema = z
   .regex(z.regexes.html5Email, { error: 'must be an email address', abort: true })
   .regex(/@.+\./, 'must have a top-level domain');
 
-/** A pasted code may hold spaces. */
+/** A pasted code may contain spaces. */
 const signInCodeSchema = z
   .string()
   .overwrite((code) => code.replace(/\s/g, ''))
@@ -28,8 +28,8 @@ export type CodeRequest = z.infer<typeof codeRequestSchema>;
 export const codeVerificationSchema = z.object({ email: emailSchema, code: signInCodeSchema });
 export type CodeVerification = z.infer<typeof codeVerificationSchema>;
 
-/** `fields.code` of a refused verification. After `expired_code`, only a new code can succeed. */
-export type CodeRefusal = 'wrong_code' | 'expired_code';
+/** `fields.code` of a rejected verification. After `expired_code`, only a new code can succeed. */
+export type CodeVerificationError = 'wrong_code' | 'expired_code';
 
 export const sessionSchema = z.object({ token: z.string(), user: profileSchema });
 export type Session = z.infer<typeof sessionSchema>;

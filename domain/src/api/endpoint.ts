@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { createPageSchema, type Page, pageQuerySchema } from '../http/pagination';
 
 /**
- * Who may call an endpoint. Each rule narrows the one before it.
+ * The access level of an endpoint. Each rule narrows the one before it.
  * - `visitor`: anyone. An invalid token is ignored.
  * - `account`: any valid session.
  * - `explorer`: a user with a complete profile who is not suspended.

@@ -97,7 +97,7 @@ describe('checklist', () => {
     expect(isChecklistFull(checklist)).toBe(true);
   });
 
-  it('survives a JSON round trip with both kinds of item', () => {
+  it('is unchanged by a JSON round trip with both kinds of item', () => {
     const checklist = renameItem(createBeachChecklist(), '1', '<b>"Crème"</b> 🧴');
     expect(checklistSchema.parse(JSON.parse(JSON.stringify(checklist)))).toEqual(checklist);
   });

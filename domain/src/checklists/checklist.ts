@@ -6,7 +6,7 @@ import { getChecklistTemplate, templateItemKeySchema } from './templates';
 
 const itemStateSchema = z.object({ id: z.string(), done: z.boolean() });
 
-/** A template item holds a key, which is translated when shown, until the user renames it. */
+/** A template item stores a key, which is translated when shown, until the user renames it. */
 const checklistItemSchema = z.union([
   itemStateSchema.extend({ text: z.string() }),
   itemStateSchema.extend({ templateKey: templateItemKeySchema }),

@@ -75,7 +75,7 @@ export function summarizeClimate(normals: readonly ScoredNormals[]): ClimateSumm
 }
 
 /**
- * Scores a cold place again from its stored figures, which are rounded, so within 2 points of
+ * Scores a cold place again from its stored values, which are rounded, so within 2 points of
  * `summarizeClimate`. Any other `climate` is returned as it is.
  */
 export function rescoreColdClimate<Climate extends ClimateSummary>(climate: Climate): Climate {

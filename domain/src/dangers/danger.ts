@@ -62,7 +62,7 @@ export const dangerSchema = z.object({
 });
 export type Danger = z.infer<typeof dangerSchema>;
 
-/** The reply to the author, whose `note` is present even while it is held. */
+/** The reply to the author, whose `note` is present even while it is hidden. */
 export const createdDangerSchema = dangerSchema.extend({
   userId: z.uuid(),
   checkReasons: z.array(checkReasonSchema).describe('Why the note or the photo is held.'),

@@ -5,7 +5,7 @@ import { placeReferenceSchema } from '../contributions/contribution';
 import { decisionReasonSchema } from '../moderation/decision';
 import { createdDangerSchema, dangerFieldsSchema } from './danger';
 
-/** A report as a moderator sees it, with its author and any held note or photo. */
+/** A report as a moderator sees it, with its author and any hidden note or photo. */
 export const moderatedDangerSchema = createdDangerSchema.omit({ userId: true }).extend({
   place: placeReferenceSchema,
   author: authorSchema.nullable().describe('Null once that account is deleted.'),

@@ -67,7 +67,7 @@ function groupByCell(pointSet: PointSet, bbox: BoundingBox, worldSize: number): 
   return cells.filter((cell) => cell !== undefined);
 }
 
-/** Merges each cell into the nearest fuller one that is too close. Null if too many remain. */
+/** Merges each cell into the nearest larger one that is too close. Null if too many remain. */
 function mergeCells(cells: PointGroup[], worldSize: number): PointGroup[] | null {
   const groups: { group: PointGroup; x: number; y: number }[] = [];
   for (const cell of cells.sort((left, right) => right.pointCount - left.pointCount)) {

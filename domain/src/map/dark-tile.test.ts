@@ -55,7 +55,7 @@ it.each([
   slopes.slice(1).forEach((gray, index) => expect(gray).toBeLessThan(slopes[index]));
 });
 
-it('refuses a PNG file without a palette', async () => {
+it('rejects a PNG file without a palette', async () => {
   const png = await encodePixels(['F4F0E4'], { palette: false });
   expect(() => convertToDarkTile(png)).toThrow('png has no PLTE chunk');
 });

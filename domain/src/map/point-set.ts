@@ -38,7 +38,7 @@ function drainGenerator<Result>(generator: Generator<void, Result>): Result {
   return step.value;
 }
 
-/** Yields between short steps, so that a server can answer requests during a large build. */
+/** Yields between short steps, so that a server can handle requests during a large build. */
 export function* createPointSetInSteps(source: PointSource): Generator<void, PointSet> {
   return wrapRootNode(yield* buildPointTree(source, WORLD_SQUARE));
 }

@@ -26,7 +26,7 @@ export interface PointNode extends Square {
   totals: PointGroup;
   /** The quadrants that have points. Null in a leaf. */
   children: PointNode[] | null;
-  /** The arrays that hold a leaf's points, from `start` to before `end`. Null in other nodes. */
+  /** The arrays that contain a leaf's points, from `start` to before `end`. Null in other nodes. */
   points: PointArrays | null;
   start: number;
   end: number;

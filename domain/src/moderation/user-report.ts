@@ -22,5 +22,5 @@ export const userReportSchema = listingReportSchema.omit({ place: true }).extend
 });
 export type UserReport = z.infer<typeof userReportSchema>;
 
-/** What the reporter receives. Only moderators learn of a suspension. */
+/** The response to the reporter. Only moderators learn of a suspension. */
 export const userReportReceiptSchema = userReportSchema.pick({ id: true, createdAt: true });

@@ -14,7 +14,7 @@ export type Announcement =
   | { type: 'arrival'; isAtDestination: boolean }
   | { type: 'wrong_way' | 'after_sunset' | 'gps_lost' | 'tidal_way' };
 
-/** What has been announced already. */
+/** The record of past announcements. */
 export interface AnnouncementState {
   status: 'on_route' | 'off_route' | 'wrong_way' | 'turned_back' | 'trail_end' | 'arrival' | null;
   /** The last cue: twice its maneuver's index for an alert, and one more for an instruction. */
@@ -57,7 +57,7 @@ function describeStatus(
   return { type: progress.hasTurnedBack ? 'turned_back' : 'on_route', remainingDistanceM };
 }
 
-/** Returns what `progress` makes due, in speaking order, and the state that records it. */
+/** Returns the announcements due at `progress`, in speaking order, and the new state. */
 export function selectAnnouncements(
   course: Course,
   previousState: AnnouncementState,

@@ -43,7 +43,7 @@ function computeLonScale({ lat }: Coordinates): number {
 
 export function createIndexedLine(track: Track): IndexedLine {
   const firstPoint = track[0]?.[0];
-  if (!firstPoint) throw new RangeError('track must hold at least one point');
+  if (!firstPoint) throw new RangeError('track must contain at least one point');
   const segments = measureTrack(track);
   const edges: Edge[] = [];
   const gaps: IndexedLine['gaps'] = [];

@@ -11,7 +11,7 @@ import { OFF_ROUTE_THRESHOLD_M } from './thresholds';
  */
 const JUMP_COST_M = 100;
 
-/** Cost (m) added each time a jump's length is multiplied by e, so that shorter jumps win. */
+/** Cost (m) added each time a jump's length is multiplied by e, to prefer shorter jumps. */
 const JUMP_COST_GROWTH_M = 10;
 
 /** Number of candidates kept per direction, which bounds an update where many passes overlap. */
@@ -85,7 +85,7 @@ function findCheapestCandidate(
 
 /**
  * One step of the Viterbi algorithm: ranks the projections in each direction, best first, by the
- * cheapest way to reach each from `previousCandidates`.
+ * lowest-cost transition to each from `previousCandidates`.
  */
 export function rankCandidates(
   course: Course,
@@ -123,7 +123,10 @@ export function selectMatch(
  * Walking a retraced path fits both directions, one on each pass. The small differences between the
  * recorded passes are no evidence for either, so both directions are given the same cost there.
  */
-export function levelDirections(course: Course, candidates: RankedCandidate[]): RankedCandidate[] {
+export function equalizeDirectionCosts(
+  course: Course,
+  candidates: RankedCandidate[],
+): RankedCandidate[] {
   const [best] = candidates;
   const opposite = candidates.find(({ direction }) => direction !== best?.direction);
   if (!best || !opposite) return candidates;

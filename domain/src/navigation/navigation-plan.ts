@@ -26,7 +26,7 @@ const trailPlanSchema = z.object({
 });
 export type TrailPlan = z.infer<typeof trailPlanSchema>;
 
-/** Everything that a navigation needs, so that it runs and resumes without a network. */
+/** All the input data of a navigation, so that it runs and resumes without a network. */
 export const navigationPlanSchema = z.discriminatedUnion('kind', [
   routePlanSchema,
   trailPlanSchema,

@@ -130,7 +130,7 @@ function findReachedEnd(
   return !isLoop && remainingM < line.lengthM / 2 ? 'finish' : 'start';
 }
 
-/** Derives what is shown and spoken from `state`. */
+/** Derives the displayed and spoken progress from `state`. */
 export function computeProgress(
   course: Course,
   state: NavigationState,

@@ -8,7 +8,7 @@ const FIX_COVERAGE_M = 15;
 type Coverage = Pick<Checkpoint, 'walkedRanges' | 'odometerM'>;
 type Range = Coverage['walkedRanges'][number];
 
-/** Cuts a range to the line. On a loop, what lies past one end continues from the other. */
+/** Clamps a range to the line. On a loop, the part past one end continues from the other. */
 function clipRange({ line: { lengthM }, isLoop }: Course, [startM, endM]: Range): Range[] {
   const ranges: Range[] = [[Math.max(0, startM), Math.min(lengthM, endM)]];
   if (isLoop && startM < 0) ranges.push([Math.max(0, lengthM + startM), lengthM]);
@@ -27,7 +27,7 @@ function mergeRanges(ranges: Range[]): Range[] {
 }
 
 /**
- * Adds the stretch of `shiftM` from `fromM`. Every pass in `projections` is marked too, so that the
+ * Adds the span of `shiftM` from `fromM`. Every pass in `projections` is marked too, so that the
  * result does not depend on which pass of a retraced path was matched.
  */
 export function addCoverage(

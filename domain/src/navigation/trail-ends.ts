@@ -22,7 +22,7 @@ const FULL_LAP_SHARE = 0.98;
 /** With sparse fixes, an end still counts when the first fix after it is this far (m) past. */
 const MAX_OVERSHOOT_M = 100;
 
-/** The shares of a stretch at which it is tested for a second pass. All but one must have it. */
+/** The shares of a span at which it is tested for a second pass. All but one must have it. */
 const RETRACE_SAMPLE_SHARES = [0.1, 0.25, 0.4, 0.55, 0.7, 0.85];
 
 /** It is shorter on a trail of a few hundred metres. */

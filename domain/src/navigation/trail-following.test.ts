@@ -63,7 +63,7 @@ describe('for any noise, fix rate and restart', () => {
     },
   );
 
-  it.each(['loop', 'figureOfEight'])('what is left of a %s is what was not walked', (name) => {
+  it.each(['loop', 'figureOfEight'])('the rest of a %s is the part not walked', (name) => {
     const walks = fc.integer({ min: 200, max: LENGTH_M - 200 });
     assertProperty(
       fc.property(entries, signs, walks, conditions, (entryM, sign, walkedM, condition) => {

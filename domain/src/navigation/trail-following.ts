@@ -2,7 +2,12 @@ import { computeDistanceM } from '../geo/coordinates';
 import type { Course } from './course';
 import type { Projection } from './indexed-line';
 import { computeShiftM, type Direction, wrapDistanceM } from './line-distances';
-import { levelDirections, rankCandidates, type RankedCandidate, selectMatch } from './map-matching';
+import {
+  equalizeDirectionCosts,
+  rankCandidates,
+  type RankedCandidate,
+  selectMatch,
+} from './map-matching';
 import {
   isOffRoute,
   type NavigationState,
@@ -124,7 +129,7 @@ function advanceToMatch(
   };
 }
 
-/** At an end, a trail that is mostly walked is complete. Otherwise the walker may set off again. */
+/** At an end, a trail that is mostly walked is complete. Otherwise the walker may depart again. */
 function applyEnds(
   course: Course,
   state: NavigationState,
@@ -190,7 +195,7 @@ export function followTrail(
 
   const turnCostM = (state.hasTurnedBack ? RESUME_DISTANCE_M : TURN_BACK_M) - DIRECTION_MARGIN_M;
   const step = { projections, movedM, turnCostM };
-  const candidates = levelDirections(course, rankCandidates(course, state.candidates, step));
+  const candidates = equalizeDirectionCosts(course, rankCandidates(course, state.candidates, step));
   const match = selectMatch(candidates, state.direction, DIRECTION_MARGIN_M) as RankedCandidate;
   const nextState = advanceToMatch(course, { ...state, candidates }, observation, match, movedM);
   return applyEnds(course, nextState, observation, match);

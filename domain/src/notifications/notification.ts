@@ -10,7 +10,7 @@ const placeFields = { placeId: z.uuid(), placeName: z.string() };
 
 /**
  * `subjectId` is the id of the danger, submitted place, decision, hidden content, reply or challenge.
- * A payload holds no other user's name or text, so deleting an account leaves nothing in other inboxes.
+ * A payload has no other user's name or text, so an account deletion leaves none in other inboxes.
  */
 export const notificationPayloadSchema = z.discriminatedUnion('kind', [
   z.object({

@@ -42,7 +42,7 @@ export const manifestSchema = archiveRequestSchema.extend({
 });
 export type Manifest = z.infer<typeof manifestSchema>;
 
-/** What a card, the text search and the filters need of a place. */
+/** The fields of a place that a card, the text search and the filters read. */
 const indexedPlaceSchema = storedSummarySchema.extend({
   departmentCode: z.string().nullable(),
   suitsChildren: z.boolean(),
@@ -85,7 +85,7 @@ export const placeEntrySchema = z.object({
   weatherFetchedAt: z.iso.datetime(),
   trail: trailSchema.nullable(),
   highestPointWeather: weatherReportSchema.nullable(),
-  /** The places along the trail that the same archive holds. */
+  /** The places along the trail that the same archive contains. */
   trailPlaces: z.array(trailPlaceSchema.omit({ weatherScore: true, weatherToday: true })),
 });
 export type PlaceEntry = z.infer<typeof placeEntrySchema>;

@@ -31,7 +31,7 @@ function findTypicalMonth(place: IndexedPlace, month = 0): PlaceSummary['typical
   return avgHighC === undefined ? undefined : { month, avgHighC };
 }
 
-/** Returns what all the pages of `GET /places` would, without typo correction. */
+/** Returns the rows of all the pages of `GET /places`, without typo correction. */
 export function searchIndexedPlaces(
   places: readonly IndexedPlace[],
   query: PlaceFilter & Pick<PlaceQuery, 'sort' | 'mildestMonth'>,

@@ -5,7 +5,7 @@ import { findTileRange, type TileRange } from '../tiles/tile';
 /** Up to this zoom a region is smaller than a screen, so it has one more tile on each side. */
 const MARGIN_MAX_ZOOM = 12;
 
-/** Returns the tiles of zoom `z` that the archive of `bbox` holds. */
+/** Returns the tiles of zoom `z` that the archive of `bbox` contains. */
 export function findRegionTileRange(bbox: BoundingBox, z: number): TileRange {
   const range = findTileRange(bbox, z);
   if (z > MARGIN_MAX_ZOOM) return range;

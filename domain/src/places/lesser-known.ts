@@ -4,7 +4,7 @@ import type { PlaceLabel } from './place-label';
 export const LESSER_KNOWN_LIMITS = {
   /** Exclusive. */
   maxPopularity: 450,
-  /** An average rating from this value up is a merit. */
+  /** An average rating from this value up is a qualifying criterion. */
   goodRating: 4,
   /** An average rating below this value excludes the place. */
   minRating: 3,
@@ -12,7 +12,7 @@ export const LESSER_KNOWN_LIMITS = {
   minDescriptionLength: 200,
 } as const;
 
-/** These labels imply fame, or no public access. Any other label is a merit. */
+/** These labels imply fame, or no public access. Any other label qualifies the place. */
 export const LESSER_KNOWN_EXCLUDED_LABELS: readonly PlaceLabel[] = [
   'unesco',
   'grand_site',

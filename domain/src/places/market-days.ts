@@ -27,7 +27,7 @@ function listCurrentPeriods(periods: readonly MarketPeriod[], date: string): Mar
   );
 }
 
-/** False only for a market that is not known to be held on `date`. */
+/** False only for a market that is not known to be open on `date`. */
 export function isAvailableOnDate(place: Market, date: string): boolean {
   return (
     place.category !== 'market' ||
@@ -37,7 +37,7 @@ export function isAvailableOnDate(place: Market, date: string): boolean {
   );
 }
 
-/** True only for a market that is known not to be held on `date`. */
+/** True only for a market that is known not to be open on `date`. */
 export function isClosedOnDate(place: Market, date: string): boolean {
   if (place.category !== 'market') return false;
   const { season, periods } = getMarketSchedule(place);

@@ -11,9 +11,9 @@ import {
 interface SeasonRule {
   /** Matches a normalized name. */
   pattern: RegExp;
-  /** When nearly every market of such a name is held. It is offered on these days only. */
+  /** The days when nearly every such market is open. It is offered on these days only. */
   core?: AnnualRange;
-  /** Outside it, such a market is said not to be held. */
+  /** Outside it, such a market is reported as closed. */
   extent: AnnualRange;
 }
 
@@ -48,7 +48,7 @@ export const SEASON_RULES: Record<MarketSeason, SeasonRule> = {
     extent: createMonthRange(9, 12),
   },
   seasonal: { pattern: /\bsaisonniere?s?\b/, core: HIGH_SEASON, extent: createMonthRange(4, 10) },
-  // Most night markets are held in summer only, and a few all year.
+  // Most night markets are open in summer only, and a few all year.
   night: { pattern: /\b(?:nocturnes?|de nuit)\b/, core: HIGH_SEASON, extent: WHOLE_YEAR },
 };
 

@@ -7,7 +7,7 @@ it('reads a repeated favorableDate once', () => {
   expect(filter.favorableDate).toEqual(['2027-10-11']);
 });
 
-it.each(['minDurationMin', 'maxDurationMin'])('refuses a blank %s, and accepts 0', (name) => {
+it.each(['minDurationMin', 'maxDurationMin'])('rejects a blank %s, and accepts 0', (name) => {
   expect(placeFilterSchema.safeParse({ [name]: '' }).error.issues).toMatchObject([
     { path: [name] },
   ]);

@@ -3,7 +3,7 @@ import { z } from 'zod';
 /** The weekday tokens of the `opening_hours` syntax, in ISO order. */
 export const OPENING_HOURS_WEEKDAYS: readonly string[] = ['Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa', 'Su'];
 
-/** What a visitor needs to know before going. An absent field is unknown. */
+/** The practical information of a place. An absent field is unknown. */
 export const practicalInfoSchema = z
   .object({
     openingHours: z.string().describe("In OpenStreetMap's `opening_hours` syntax, or free text."),

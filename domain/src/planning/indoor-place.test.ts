@@ -13,7 +13,7 @@ it.each([
   ['Musée de Préhistoire des gorges du Verdon', null, true],
   ['Maison du Parc national des Écrins', null, true],
   ['Aeroscopia', 'Aeroscopia est un musée de l’aviation.', true],
-])('finds a roof at the museum %s (%s): %s', (name, descriptionFr, isIndoor) => {
+])('classifies the museum %s (%s) as indoor: %s', (name, descriptionFr, isIndoor) => {
   expect(isIndoorPlace({ category: 'museum', name, descriptionFr })).toBe(isIndoor);
 });
 
@@ -40,7 +40,7 @@ it.each([
   ['Guédelon', 760, 'Un chantier médiéval.', false],
   ['Courances', 600, 'Une demeure dont le parc est ouvert au public.', false],
   ['la Motte', 200, 'Une demeure du XVIIe siècle.', false],
-])('finds rooms to visit at the castle of %s (%i, %s): %s', (name, popularity, text, isIndoor) => {
+])('classifies the castle of %s (%i, %s) as indoor: %s', (name, popularity, text, isIndoor) => {
   expect(isIndoorPlace({ category: 'castle', name, popularity, descriptionFr: text })).toBe(
     isIndoor,
   );
@@ -55,7 +55,7 @@ it.each([
   ['Château de Fougères', 770, 'Un ensemble médiéval de deux hectares.', false],
   ['Cité de Carcassonne', 839, 'Un ensemble architectural médiéval.', false],
   ['Fort Boyard', 824, 'Une fortification sur un haut-fond.', false],
-])('infers rooms from the fame of %s (%i, %s): %s', (name, popularity, text, isIndoor) => {
+])('infers rooms from the popularity of %s (%i, %s): %s', (name, popularity, text, isIndoor) => {
   expect(isIndoorPlace({ category: 'castle', name, popularity, descriptionFr: text })).toBe(
     isIndoor,
   );

@@ -1,6 +1,6 @@
 import type { Place } from '../places/place';
 
-// Each list holds patterns of whole words, which also match with a final "s".
+// Each list contains patterns of whole words, which also match with a final "s".
 
 /** Caves and gorges flood when it rains upstream. */
 // prettier-ignore
@@ -28,7 +28,7 @@ const OUTDOOR_SITE_WORDS = [
   'batterie', 'tranchée', 'village[ -]musée', 'jardin (?:des? )?sculpture', 'ferme pédagogique', 'grotte', 'gouffre', 'aven',
 ];
 const OUTDOOR_NAME = compileWords(...OUTDOOR_SITE_WORDS);
-/** These are outdoors only as the subject: a "Musée du Train" has a roof. */
+/** These are outdoors only as the subject: a "Musée du Train" is indoors. */
 // prettier-ignore
 const OUTDOOR_SUBJECT = new RegExp(`^(?:${[
   ...OUTDOOR_SITE_WORDS, 'parc', 'jardin', 'site(?! culturel| de découverte)', 'village', 'hameau',
@@ -94,7 +94,7 @@ export type DescribedPlace = Pick<Place, 'name' | 'category'> &
 
 function isIndoorMuseum({ name, descriptionFr }: DescribedPlace, hasLabel: boolean): boolean {
   if (CLOSED_MUSEUM.test(descriptionFr ?? '') && !REOPENED.test(descriptionFr ?? '')) return false;
-  // What an encyclopedia's first sentence says that the place is.
+  // The definition of the place in an encyclopedia's first sentence.
   const definition = /^[^.]*? (?:est|sont|était) ([^.]{1,60})/.exec(descriptionFr ?? '')?.[1] ?? '';
   const subjects = [name, definition];
   if (subjects.some((text) => OUTDOOR_SUBJECT.test(text.replace(LEADING_WORDS, '')))) return false;
@@ -102,7 +102,7 @@ function isIndoorMuseum({ name, descriptionFr }: DescribedPlace, hasLabel: boole
   return isMuseum || subjects.some((text) => BUILDING.test(text));
 }
 
-/** True only on evidence of rooms to visit, since no source states that a place has a roof. */
+/** True only on evidence of rooms to visit, since no source states that a place is indoors. */
 export function isIndoorPlace(place: DescribedPlace): boolean {
   const { name, category, labels = [], popularity = 0 } = place;
   const text = [name, place.descriptionFr, place.descriptionEn].join(' ');

@@ -15,6 +15,6 @@ it.each([0, 400, 690, 800, 900])(
   },
 );
 
-it('lifts a community place with ten five-star reviews to the first page of a department', () => {
+it('ranks a community place with ten five-star reviews on the first page of a department', () => {
   expect(computePopularity(0, 10, 0)).toBeGreaterThan(550);
 });

@@ -9,7 +9,7 @@ const CORRECTION_GROUP_MAX_SIZE = 100;
 /** A query with more unknown words is another text, not a misspelling. */
 const MISSPELLED_WORD_MAX_COUNT = 3;
 
-/** A query with fewer letters is within one edit of too many words to guess from. */
+/** A query with fewer letters is within one edit of too many words to correct. */
 const CORRECTABLE_QUERY_MIN_LENGTH = 3;
 
 export function isCorrectableQuery(words: readonly string[]): boolean {
@@ -44,7 +44,7 @@ function listReplacements(word: string, vocabulary: readonly string[]): string[]
 /**
  * Returns the queries that `words` may be a misspelling of, in groups of decreasing likelihood:
  * with every unknown word replaced, then with one real word replaced by another.
- * `vocabulary` must hold at least the indexed words within one edit of any of `words`.
+ * `vocabulary` must contain at least the indexed words within one edit of any of `words`.
  */
 export function listCorrectionGroups(
   words: readonly string[],

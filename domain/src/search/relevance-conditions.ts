@@ -61,7 +61,7 @@ export function buildBonusConditions<Condition>(
   const terms = stemWords(words);
   const hasOnlyCategoryTerms = terms.every(isCategoryTerm);
   const wholeWords = matchWords(words, { prefixFields: [] });
-  // "cascade" asks for the best waterfalls, not for a place that is named "La Cascade".
+  // "cascade" searches for the best waterfalls, not for a place that is named "La Cascade".
   if (hasOnlyCategoryTerms && words.length === terms.length) {
     return {
       exactName: matchAny(),

@@ -2,7 +2,7 @@
 export const TRAIL_PLACE_RADIUS_M = 150;
 export const TRAIL_PLACE_MAX_COUNT = 30;
 
-/** A longer imported line has a faulty point, such as one at 0°, 0°. */
+/** A longer imported line has an invalid point, such as one at 0°, 0°. */
 export const TRACK_MAX_LENGTH_M = 4_000_000;
 
 /** Limits of a GPX file attached to a submission. */

@@ -15,17 +15,17 @@ export interface TrackStretch {
   isTunnelOrBridge?: boolean;
 }
 
-export interface PublishedFigures {
+export interface PublishedStatistics {
   gainM?: number;
   lossM?: number;
   durationMin?: number;
   difficulty?: TrailDifficulty;
 }
 
-/** What a source states about a trail besides its track. */
+/** The attributes that a source states for a trail, besides its track. */
 export interface TrailAttributes {
   /** The source declares its lines generalised. */
   isSimplified?: boolean;
   stretches?: TrackStretch[];
-  published?: PublishedFigures;
+  published?: PublishedStatistics;
 }

@@ -132,7 +132,7 @@ describe('elevation', () => {
     });
   });
 
-  it("uses the publisher's figures only without elevation", () => {
+  it("uses the publisher's statistics only without elevation", () => {
     const published = { gainM: 150, durationMin: 90, difficulty: 'easy' };
     expect(computeForSegment(2000, () => undefined, { published })).toMatchObject({
       ...published,
@@ -229,7 +229,7 @@ it.each([{ spacingM: 110 }, { isSimplified: true }])(
   },
 );
 
-it('tells a loop from a one-way track', () => {
+it('distinguishes a loop from a one-way track', () => {
   const points = createSegment(400, () => 500);
   expect(computeTrailStatistics([points]).isLoop).toBe(false);
   expect(computeTrailStatistics([[...points, ...points.slice(3).reverse()]]).isLoop).toBe(true);

@@ -10,13 +10,13 @@ import {
   computeGainAndLoss,
   computeMaxSlopePct,
   computeSustainedSlopePct,
-} from './profile-figures';
+} from './profile-statistics';
 import { classifySurface } from './surface';
 import { getLengthM, measureTrack, type Track } from './track';
 import { levelTunnelsAndBridges } from './track-elevation';
 import { isLoopTrack, isSparseTrack } from './track-shape';
 import type {
-  PublishedFigures,
+  PublishedStatistics,
   TrailAttributes,
   TrailDifficulty,
   TrailSurface,
@@ -27,7 +27,7 @@ const APPROXIMATE_STEPS = { distanceKm: 0.5, elevationM: 10, slopePct: 1, durati
 type RoundingSteps = typeof PRECISE_STEPS;
 
 /** Null means unknown. */
-interface ElevationFigures {
+interface ElevationStatistics {
   /** The origin of `gainM`, `lossM`, `durationMin` and `difficulty`. */
   figureSource: 'track' | 'publisher' | null;
   gainM: number | null;
@@ -39,7 +39,7 @@ interface ElevationFigures {
   lowestPoint: ProfilePoint | null;
 }
 
-export interface TrailStatistics extends ElevationFigures {
+export interface TrailStatistics extends ElevationStatistics {
   distanceKm: number;
   surface: TrailSurface | null;
   difficulty: TrailDifficulty | null;
@@ -57,11 +57,11 @@ function computeAvgSlopePct(gainM: number, lossM: number, lengthM: number, step:
   return roundToStep(((gainM + lossM) / lengthM) * 100, step);
 }
 
-function computeTrackFigures(
+function computeTrackStatistics(
   profile: ElevationProfile,
   lengthM: number,
   steps: RoundingSteps,
-): ElevationFigures {
+): ElevationStatistics {
   const { gainM, lossM } = computeGainAndLoss(profile);
   const durationMin = computeDurationMin(lengthM / 1000, gainM, lossM);
   const maxSlopePct = roundToStep(computeMaxSlopePct(profile), steps.slopePct);
@@ -84,32 +84,32 @@ function computeTrackFigures(
   };
 }
 
-function convertPublishedFigures(
-  published: PublishedFigures,
+function convertPublishedStatistics(
+  published: PublishedStatistics,
   lengthM: number,
   steps: RoundingSteps,
-): ElevationFigures {
+): ElevationStatistics {
   const { gainM, lossM } = published;
-  const roundFigure = (value?: number): number | null =>
+  const roundStatistic = (value?: number): number | null =>
     value === undefined ? null : Math.round(value);
   return {
     figureSource: Object.values(published).some((value) => value !== undefined)
       ? 'publisher'
       : null,
-    gainM: roundFigure(published.gainM),
-    lossM: roundFigure(published.lossM),
+    gainM: roundStatistic(published.gainM),
+    lossM: roundStatistic(published.lossM),
     maxSlopePct: null,
     avgSlopePct:
       gainM === undefined || lossM === undefined
         ? null
         : computeAvgSlopePct(gainM, lossM, lengthM, steps.slopePct),
-    durationMin: roundFigure(published.durationMin),
+    durationMin: roundStatistic(published.durationMin),
     highestPoint: null,
     lowestPoint: null,
   };
 }
 
-/** Computes every figure of a trail, rounded as it is shown. See docs/developer/design.md. */
+/** Computes every statistic of a trail, rounded as it is shown. See docs/developer/design.md. */
 export function computeTrailStatistics(
   track: Track,
   { isSimplified = false, stretches = [], published = {} }: TrailAttributes = {},
@@ -121,16 +121,16 @@ export function computeTrailStatistics(
   const distanceKm = Math.max(steps.distanceKm, roundToStep(lengthM / 1000, steps.distanceKm));
   const profile = computeElevationProfile(segments);
   const hasProfile = profile.length > 0;
-  const figures = hasProfile
-    ? computeTrackFigures(profile, lengthM, steps)
-    : convertPublishedFigures(published, distanceKm * 1000, steps);
+  const elevationStatistics = hasProfile
+    ? computeTrackStatistics(profile, lengthM, steps)
+    : convertPublishedStatistics(published, distanceKm * 1000, steps);
   return {
     distanceKm,
-    ...figures,
+    ...elevationStatistics,
     surface: classifySurface(stretches, lengthM),
     difficulty: gradeDifficulty({
       distanceKm,
-      gainM: figures.gainM ?? undefined,
+      gainM: elevationStatistics.gainM ?? undefined,
       sustainedSlopePct: hasProfile
         ? roundToStep(computeSustainedSlopePct(profile), PRECISE_STEPS.slopePct)
         : undefined,

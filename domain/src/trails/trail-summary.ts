@@ -4,7 +4,7 @@ import { TRAIL_DIFFICULTIES } from './trail-attributes';
 
 export const trailDifficultySchema = z.enum(TRAIL_DIFFICULTIES);
 
-/** The figures of a hike that a list card shows. Null means unknown. */
+/** The statistics of a hike that a list card shows. Null means unknown. */
 export const trailSummarySchema = z.object({
   distanceKm: z.number(),
   gainM: z.int().nullable(),

@@ -7,7 +7,7 @@ export const GPX_MEDIA_TYPE = 'application/gpx+xml';
 /** One of the `<keywords>` of a file whose track is generated. */
 export const GPX_DEMO_KEYWORD = 'generated-demo';
 
-/** Control characters and lone surrogates, which XML 1.0 cannot hold even when escaped. */
+/** Control characters and lone surrogates, which XML 1.0 cannot contain even when escaped. */
 const NON_XML_CHARACTERS = /[^\t\n\r\u0020-\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu;
 
 interface GpxWaypoint extends Coordinates {

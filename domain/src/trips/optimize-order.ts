@@ -27,7 +27,7 @@ function computeTotalCost(costs: CostMatrix, order: number[]): number {
 }
 
 /**
- * Makes `order` cheaper in place, by reversing a segment that begins at `start` (2-opt) or swapping
+ * Lowers the cost of `order` in place, by reversing a segment from `start` (2-opt) or swapping
  * its two parts (3-opt). Returns false when neither helps.
  */
 function improveSegment(costs: CostMatrix, order: number[], start: number): boolean {
@@ -81,8 +81,8 @@ function perturbOrder(order: number[], generateRandom: () => number): number[] {
 }
 
 /**
- * Finds a quick open path from stop 0 through two or more stops, by iterated local search. The
- * result is deterministic, and is the given order unless a quicker one is found.
+ * Finds a low-cost open path from stop 0 through two or more stops, by iterated local search. The
+ * result is deterministic, and is the given order unless a faster one is found.
  */
 export function optimizeOrder(matrix: DurationMatrix): StopOrder {
   const generateRandom = createSeededRandom('stop-order');

@@ -75,13 +75,13 @@ describe('optimizeOrder', () => {
     expect(order.map((index) => positions[index])).toEqual([...positions.keys()]);
   });
 
-  it('keeps the given order when no other is quicker', () => {
+  it('keeps the given order when no other is faster', () => {
     expect(optimizeOrder(Array(4).fill([60, 60, 60, 60])).order).toEqual([0, 1, 2, 3]);
   });
 });
 
 describe('stops', () => {
-  it('refuses a repeated place and a 26th stop, and still reorders a full trip', () => {
+  it('rejects a repeated place and a 26th stop, and still reorders a full trip', () => {
     const trip = createTrip(Array.from({ length: TRIP_STOP_MAX_COUNT }, (_, index) => `${index}`));
     const stop = { place: createPlace('a'), date: null };
     expect(insertStop(trip, stop)).toBe(trip);

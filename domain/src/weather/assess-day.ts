@@ -23,7 +23,7 @@ function classifySky(day: DailyValues): SkyCondition {
   return day.cloudCover <= PARTLY_CLOUDY_MAX_CLOUD_COVER ? 'partly_cloudy' : 'cloudy';
 }
 
-/** Applies the rules to the rounded values, so that `isFavorable` agrees with the reported figures. */
+/** Applies the rules to the rounded values, so `isFavorable` agrees with the reported values. */
 export function assessDay(values: DailyValues): AssessedDay {
   const maxTemperatureC = roundToTenth(values.maxTemperatureC);
   const windKmh = Math.round(values.windKmh);

@@ -4,7 +4,7 @@ import type { AdSlot } from './adSlot';
 import type { CrashReporter } from './crashReporting/crashReporter';
 import type { LocationProvider } from './location/locationProvider';
 
-/** What differs between production, development and tests. An entry passes it to `startApp`. */
+/** The services of production, development or tests. An entry passes them to `startApp`. */
 export interface AppServices {
   /** Origin of the backend. */
   apiUrl: string;

@@ -28,7 +28,7 @@ export function showToast({ tone = 'neutral', ...content }: ToastContent): void 
   }));
 }
 
-/** Offers to undo a removal. One made while the offer stands joins it, and Undo restores them all. */
+/** Offers to undo a removal. One made while it is shown joins it, and Undo restores them all. */
 export function showRemovalToast(message: string, restoreItem: () => void): void {
   const earlierRestorers = useToastStore
     .getState()

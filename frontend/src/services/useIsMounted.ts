@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef } from 'react';
 
-/** Returns a function that tells whether the calling component is still mounted. */
+/** Returns a function that tests whether the calling component is still mounted. */
 export function useIsMounted(): () => boolean {
   const isMountedRef = useRef(false);
   useEffect(() => {

@@ -9,7 +9,7 @@ import { ThemeContext } from '@/theme/useTheme';
 
 import { useSystemAppearance } from './useSystemAppearance';
 
-/** Applies the language and appearance preferences, following the device where they say so. */
+/** Applies the language and appearance preferences, following the device when set to system. */
 export function PreferencesProvider({ children }: { children: ReactNode }): ReactElement {
   const { language, appearance } = usePreferences();
   const deviceLocale = useDeviceLocale();

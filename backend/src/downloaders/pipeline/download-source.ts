@@ -12,9 +12,9 @@ export interface DownloadContext {
 export interface Staging {
   /** Outlives an interrupted run, so that the next one resumes from its files. */
   directory: string;
-  /** For files that never expire. It is deleted only once the new file is in place. */
+  /** For files that never expire. It is deleted only once the new file is installed. */
   durableDirectory: string;
-  /** Where the new file is written, before it replaces the held one. */
+  /** The path of the new file, before it replaces the stored one. */
   outputPath: string;
   /** Prints at most one message every few seconds. */
   reportProgress: (message: string) => void;
@@ -27,11 +27,11 @@ export interface PlannedFile {
   /** The size of the transfer, if it is known. */
   byteCount?: number;
   isSizeEstimated?: boolean;
-  /** Identifies what is requested. A held file of another key is outdated. */
+  /** Identifies the request parameters. A stored file of another key is outdated. */
   requestKey: string;
-  /** The publisher's version. Without one, a held file expires after a day. */
+  /** The publisher's version. Without one, a stored file expires after a day. */
   validator?: string;
-  /** Writes and verifies `outputPath`. Returns the row count, if a drop in it is suspicious. */
+  /** Writes and verifies `outputPath`. Returns the row count, if a decrease indicates an error. */
   createFile: (staging: Staging) => Promise<number | void>;
 }
 

@@ -10,7 +10,7 @@ interface RemoteFileOptions {
   relativePath: string;
   /** Converts the publisher's format to one that the import reads. */
   convertFile?: (inputPath: string, outputPath: string) => Promise<void>;
-  /** Throws when the import would refuse the file. May return its row count. */
+  /** Throws when the import would reject the file. May return its row count. */
   verifyFile: (path: string) => Promise<number | void>;
 }
 
@@ -24,7 +24,7 @@ export async function planRemoteFile(
     relativePath,
     byteCount,
     validator,
-    // The key is stored, and a URL may hold credentials.
+    // The key is stored, and a URL may contain credentials.
     requestKey: hash('sha256', url),
     async createFile({ directory, outputPath, reportProgress }) {
       const downloadPath = convertFile ? join(directory, 'input') : outputPath;

@@ -51,7 +51,7 @@ export async function isUpToDate(
   return isCurrent(held, file, now) && held?.byteCount === byteCount;
 }
 
-/** Builds `file` in its staging directory, and replaces the held file only once it is verified. */
+/** Builds `file` in its staging directory, and replaces the stored file only once verified. */
 export async function updateFile(
   dataDirectory: string,
   file: PlannedFile,
@@ -79,15 +79,15 @@ export async function updateFile(
     const rowCount =
       (await file.createFile({ directory, durableDirectory, outputPath, ...reporters })) ??
       undefined;
-    const heldRowCount = (await readFileSize(path)) > 0 ? held?.rowCount : undefined;
+    const storedRowCount = (await readFileSize(path)) > 0 ? held?.rowCount : undefined;
     if (
       rowCount !== undefined &&
-      heldRowCount &&
-      isMassRemoval(heldRowCount - rowCount, heldRowCount)
+      storedRowCount &&
+      isMassRemoval(storedRowCount - rowCount, storedRowCount)
     ) {
       throw new Error(
-        `the new version has ${rowCount} rows and the held one ${heldRowCount}; ` +
-          'delete the held file to accept it',
+        `the new version has ${rowCount} rows and the stored one ${storedRowCount}; ` +
+          'delete the stored file to accept it',
       );
     }
     await mkdir(dirname(path), { recursive: true });

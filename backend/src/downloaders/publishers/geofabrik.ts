@@ -71,7 +71,7 @@ export function createOsmSource(region: Region): DownloadSource {
       const latestUrl = `${config.GEOFABRIK_BASE_URL}/${parentPath}/${fileName}`;
       const { url } = await client.fetchMetadata(latestUrl);
       const [md5] = /^[0-9a-f]{32}\b/.exec(await client.fetchText(`${url}.md5`)) ?? [];
-      if (!md5) throw new Error(`${fileName}.md5 holds no checksum`);
+      if (!md5) throw new Error(`${fileName}.md5 contains no checksum`);
       const file = await planRemoteFile(client, {
         url,
         relativePath: `osm/${fileName}`,

@@ -32,7 +32,7 @@ function getArticleTitle(articleUrl: string): string {
   return decodeURIComponent(articleUrl.replace(/^.*?\/wiki\//, '')).replaceAll('_', ' ');
 }
 
-/** Gives the records of `items` the opening sentences and page views of their articles. */
+/** Adds the opening sentences and page views of their articles to the records of `items`. */
 export async function addArticleFields(
   { wikimediaClient, config }: DownloadContext,
   staging: Staging,

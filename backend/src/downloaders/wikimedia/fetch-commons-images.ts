@@ -6,7 +6,7 @@ import { webUrl } from '../../importers/files/field-schemas';
 import type { DownloadContext } from '../pipeline/download-source';
 import { queryPages } from './query-pages';
 
-/** One of Wikimedia's standard thumbnail widths. It refuses or throttles the others. */
+/** One of Wikimedia's standard thumbnail widths. It rejects or throttles the others. */
 const IMAGE_WIDTH_PX = 1280;
 /** A longer text states conditions of use, which a credit line cannot meet. */
 const AUTHOR_MAX_LENGTH = 200;
@@ -42,7 +42,7 @@ const usableImageSchema = z.object({
   extmetadata: z.object({
     LicenseShortName: z.object({ value: z.string().regex(ACCEPTED_LICENSE) }),
     Artist: authorSchema.optional(),
-    // The credit line that the author requires, in place of `Artist`.
+    // The credit line that the author requires, instead of `Artist`.
     Attribution: authorSchema.optional(),
   }),
 });

@@ -67,7 +67,7 @@ function convertRows(id: string, category: PlaceCategory, rows: Row[]): Wikidata
     .map((text) => /^Point\((\S+) (\S+)\)$/i.exec(text))
     .flatMap((match) => (match ? { lon: Number(match[1]), lat: Number(match[2]) } : []))
     .find(isInFrance);
-  // `mul` is the default label, which stands for every language that has none of its own.
+  // `mul` is the default label, which applies to every language that has none of its own.
   const name = findValue('labelFr') ?? findValue('labelMul') ?? findValue('labelEn');
   if (!position || !name) return undefined;
 

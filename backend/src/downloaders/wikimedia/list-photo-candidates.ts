@@ -19,7 +19,7 @@ export interface PhotoCandidate {
 /** Lists the Wikidata rows that have an image, as the catalogue filters and ranks them. */
 export async function listPhotoCandidates(dataDirectory: string): Promise<PhotoCandidate[]> {
   const path = join(dataDirectory, WIKIDATA_PATH);
-  if (!existsSync(path)) throw new Error(`${WIKIDATA_PATH} is missing, and names the photos`);
+  if (!existsSync(path)) throw new Error(`${WIKIDATA_PATH} is missing: it lists the photos`);
   const { rows } = await parseSourceFile(path);
   const illustratedRows = rows.filter((row) => 'record' in row && row.record.commonsFile);
   const records = cleanSourceRows({ rows: illustratedRows }, () => undefined).map(

@@ -29,7 +29,7 @@ type CreditEntry = z.infer<typeof entrySchema>;
 
 async function readCreditEntries(path: string): Promise<CreditEntry[]> {
   if (!existsSync(path)) return [];
-  return parseOrThrow(z.array(entrySchema), await json(readText(path)), 'invalid held file');
+  return parseOrThrow(z.array(entrySchema), await json(readText(path)), 'invalid stored file');
 }
 
 /** Yields the images that may be used, from the most popular place down. */
@@ -72,15 +72,15 @@ async function downloadPhotos(
   photoCount: number,
 ): Promise<void> {
   const photoDirectory = join(context.dataDirectory, 'photos');
-  const heldEntries = await readCreditEntries(join(context.dataDirectory, CREDITS_PATH));
-  const heldUrlsByFile = new Map(heldEntries.map(({ file, sourceUrl }) => [file, sourceUrl]));
+  const storedEntries = await readCreditEntries(join(context.dataDirectory, CREDITS_PATH));
+  const storedUrlsByFile = new Map(storedEntries.map(({ file, sourceUrl }) => [file, sourceUrl]));
   const entriesByFile = new Map<string, CreditEntry>();
   const stagedPathsByFile = new Map<string, string>();
   await mkdir(staging.durableDirectory, { recursive: true });
   let consecutiveFailureCount = 0;
   for await (const { url, entry } of listUsableImages(context, staging)) {
     const { file, sourceUrl } = entry;
-    if (heldUrlsByFile.get(file) !== sourceUrl || !existsSync(join(photoDirectory, file))) {
+    if (storedUrlsByFile.get(file) !== sourceUrl || !existsSync(join(photoDirectory, file))) {
       const stagedPath = join(staging.durableDirectory, hash('sha256', `${file} ${sourceUrl}`));
       try {
         await stageImage(context.wikimediaClient, url, stagedPath);
@@ -100,8 +100,8 @@ async function downloadPhotos(
   }
   if (entriesByFile.size === 0) throw new Error('Wikimedia Commons returned no usable photo');
 
-  const ownEntries = heldEntries.filter(({ file }) => !DOWNLOADED_FILE_NAME.test(file));
-  const expectedCount = Math.min(photoCount, heldEntries.length - ownEntries.length);
+  const ownEntries = storedEntries.filter(({ file }) => !DOWNLOADED_FILE_NAME.test(file));
+  const expectedCount = Math.min(photoCount, storedEntries.length - ownEntries.length);
   if (isMassRemoval(expectedCount - entriesByFile.size, expectedCount)) {
     throw new Error(
       `Wikimedia Commons returned ${entriesByFile.size} usable photos, expected ${expectedCount}; ` +
@@ -115,7 +115,7 @@ async function downloadPhotos(
   for (const [file, stagedPath] of stagedPathsByFile) {
     await rename(stagedPath, join(photoDirectory, file));
   }
-  for (const { file } of heldEntries) {
+  for (const { file } of storedEntries) {
     const isObsolete = DOWNLOADED_FILE_NAME.test(file) && !entriesByFile.has(file);
     if (isObsolete) await rm(join(photoDirectory, file), { force: true });
   }

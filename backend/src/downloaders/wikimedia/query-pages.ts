@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { DownloadClient } from '../../infrastructure/download/download-client';
 import { fetchResponse } from '../pipeline/fetch-response';
 
-/** The most extracts that one response holds. */
+/** The most extracts that one response contains. */
 export const TITLE_BATCH_SIZE = 20;
 const MAX_REQUEST_COUNT = 2 * TITLE_BATCH_SIZE;
 
@@ -37,7 +37,7 @@ export async function queryPages<Page extends { title: string }>(
     for (const page of response.query.pages) {
       pagesByTitle.set(page.title, { ...page, ...pagesByTitle.get(page.title) });
     }
-    // `iistart` continues into the former versions of a lone file.
+    // `iistart` continues into the previous revisions of a single file.
     if (!response.continue || 'iistart' in response.continue) return pagesByTitle;
     continuation = response.continue;
   }

@@ -41,7 +41,7 @@ async function startBlockingBackend() {
   return { ...backend, origin, startedIds, responses, unblockHandlers, openRequest };
 }
 
-it("queues a client's requests, sheds those beyond its share, and serves other clients", async () => {
+it("queues a client's requests, sheds those beyond its quota, and serves other clients", async () => {
   const backend = await startBlockingBackend();
   const { server, startedIds, logLines } = backend;
   const [user] = await createContributors(backend, 1);
@@ -50,7 +50,7 @@ it("queues a client's requests, sheds those beyond its share, and serves other c
     server.inject({ url: `/blocked?id=${id}`, ...options });
 
   const responses = Array.from({ length: shareCount }, (_, index) => sendRequest(index));
-  const refusal = await sendRequest('excess');
+  const shedResponse = await sendRequest('excess');
   responses.push(
     sendRequest('visitor', { remoteAddress: '192.0.2.1' }),
     sendRequest('user', { headers: user.headers }),
@@ -58,8 +58,8 @@ it("queues a client's requests, sheds those beyond its share, and serves other c
   await waitUntil(() => startedIds.includes('user'));
 
   expect(startedIds).toEqual(['0', '1', 'visitor', 'user']);
-  expect(refusal).toMatchObject({ statusCode: 503, headers: { 'retry-after': '1' } });
-  expect(refusal.json().error.code).toBe('service_unavailable');
+  expect(shedResponse).toMatchObject({ statusCode: 503, headers: { 'retry-after': '1' } });
+  expect(shedResponse.json().error.code).toBe('service_unavailable');
   expect(logLines.join()).not.toContain('Request failed');
   expect((await server.inject('/health/live')).statusCode).toBe(200);
   backend.unblockHandlers();
@@ -101,7 +101,7 @@ it('serves an address that has many downloads, stalled bodies and live connectio
   expect((await server.inject({ method: 'POST', url: '/auth/verify' })).statusCode).toBe(422);
 });
 
-it("sheds the uploads beyond a user's share of memory before their bodies are read", async () => {
+it("sheds the uploads beyond a user's memory quota before their bodies are read", async () => {
   const backend = await startBlockingBackend();
   const [user, otherUser] = await createContributors(backend, 2);
   const headers = {
@@ -114,9 +114,9 @@ it("sheds the uploads beyond a user's share of memory before their bodies are re
   );
   for (const request of requests) request.flushHeaders();
 
-  const [refusal] = await Promise.any(requests.map((request) => once(request, 'response')));
+  const [shedResponse] = await Promise.any(requests.map((request) => once(request, 'response')));
 
-  expect(refusal.statusCode).toBe(503);
+  expect(shedResponse.statusCode).toBe(503);
   expect((await otherUser.uploadPhoto()).statusCode).toBe(201);
   for (const request of requests) request.destroy();
   await waitUntil(() => backend.responses.every(({ destroyed }) => destroyed));

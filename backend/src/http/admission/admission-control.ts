@@ -12,7 +12,7 @@ declare module 'fastify' {
      * loop and the database. A client may run many of its requests at once.
      */
     isIoBound?: boolean;
-    /** The route answers even when the process sheds load. */
+    /** The route responds even when the process sheds load. */
     isNeverShed?: boolean;
   }
 }

@@ -18,8 +18,8 @@ const IO_BOUND_COST_MS = 1;
 const MAX_COST_MS = 100;
 
 /**
- * A request is throttled for at most this multiple of its client's mean cost. That holds 20 connections
- * to `CPU_SHARE`, and adds little latency for the users of a shared address, whom no delay slows down.
+ * The throttle delay is at most this multiple of the client's mean cost. That caps 20 connections
+ * at `CPU_SHARE`, and adds little latency for a shared address, whose request rate is fixed.
  */
 export const THROTTLE_DELAY_FACTOR = 100;
 const MAX_THROTTLE_DELAY_MS = 2000;

@@ -92,7 +92,7 @@ it('starts the search of a throttled address, and that of another, at once', () 
   });
 });
 
-it('does not throttle a client that has the server to itself', () => {
+it('does not throttle the only client', () => {
   countAcceptedRequests(16, 'visitor', '/clusters');
 
   expect(simulateLoad(10)).toBe(1);

@@ -23,7 +23,7 @@ export class RequestScheduler {
 
   constructor(private readonly meter: EventLoopMeter = new EventLoopMeter()) {}
 
-  /** Calls `request.start` at its turn. Returns false, and never calls it, when it is shed. */
+  /** Calls `request.start` once scheduled. Returns false, without calling it, when it is shed. */
   addRequest(clientKey: string, request: ScheduledRequest): boolean {
     if (!this.quota.tryReserve(clientKey, 1)) return false;
     const sourceKey = `${clientKey} ${request.routeKey}`;

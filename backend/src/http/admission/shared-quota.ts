@@ -1,6 +1,6 @@
 /**
- * Divides `capacity` among clients. A client gets more only while it holds less than remains free,
- * so one client takes at most half, two take a third each, and a newcomer is the last to be refused.
+ * Divides `capacity` among clients. A client gets more only while it uses less than remains free,
+ * so one client takes at most half, two take a third each, and a new client is rejected last.
  */
 export class SharedQuota {
   private readonly amountByClient = new Map<string, number>();
@@ -10,7 +10,7 @@ export class SharedQuota {
     this.freeAmount = capacity;
   }
 
-  /** Returns false, and reserves nothing, when the client has its share. */
+  /** Returns false, and reserves nothing, when the client has reached its quota. */
   tryReserve(clientKey: string, amount: number): boolean {
     const clientAmount = (this.amountByClient.get(clientKey) ?? 0) + amount;
     if (clientAmount > this.freeAmount) return false;

@@ -4,7 +4,7 @@ import { getClientKey } from '../access';
 import { OverloadError } from '../http-error';
 import { SharedQuota } from './shared-quota';
 
-/** The declared size of all the uploads that a process receives or holds in memory. */
+/** The declared size of all the uploads that a process receives or buffers in memory. */
 export const MAX_UPLOAD_BUFFER_BYTES = 300_000_000;
 
 /** Sheds an upload before its body is read. It applies to each route that raises `bodyLimit`. */
@@ -19,7 +19,7 @@ export function registerUploadQuota(server: FastifyInstance): void {
     if (!quota.tryReserve(clientKey, byteCount)) {
       return done(new OverloadError('Too many uploads are in flight'));
     }
-    // A pipelined response has no `close` event when its connection ends before its turn.
+    // A pipelined response has no `close` event when its connection ends while it is queued.
     const emitters: NodeJS.EventEmitter[] = [reply.raw, socket];
     const releaseQuota = (): void => {
       if (emitters.length === 0) return;

@@ -10,16 +10,16 @@ interface Hit {
   maxCount: number;
 }
 
-/** Atomically records a hit. Returns false, recording nothing, when the window holds `maxCount`. */
+/** Atomically records a hit. Returns false, recording nothing, when the window has `maxCount`. */
 export async function insertHit(
   database: Database,
   { keyHash, time, windowStart, expiresAt, maxCount }: Hit,
 ): Promise<boolean> {
   const recentHitTimes = sql`
-    ARRAY(SELECT hit_time FROM unnest(held.hit_times) AS hit_time WHERE hit_time > ${windowStart})
+    ARRAY(SELECT hit_time FROM unnest(existing.hit_times) AS hit_time WHERE hit_time > ${windowStart})
   `;
   const { rows } = await sql`
-    INSERT INTO rate_limits AS held (key_hash, hit_times, expires_at)
+    INSERT INTO rate_limits AS existing (key_hash, hit_times, expires_at)
     VALUES (${keyHash}, ARRAY[${time}::timestamptz], ${expiresAt})
     ON CONFLICT (key_hash) DO UPDATE
       SET hit_times = ${recentHitTimes} || excluded.hit_times, expires_at = excluded.expires_at

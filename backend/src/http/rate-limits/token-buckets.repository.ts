@@ -25,11 +25,11 @@ export async function takeToken(
 ): Promise<boolean> {
   const refillInterval = buildInterval(refillIntervalMs);
   const { rows } = await sql`
-    INSERT INTO rate_limits AS held (key_hash, hit_times, expires_at)
+    INSERT INTO rate_limits AS existing (key_hash, hit_times, expires_at)
     VALUES (${keyHash}, '{}', ${now}::timestamptz + ${refillInterval})
     ON CONFLICT (key_hash) DO UPDATE
-      SET expires_at = greatest(held.expires_at + ${refillInterval}, excluded.expires_at)
-      WHERE held.expires_at <= ${latestFullTime}
+      SET expires_at = greatest(existing.expires_at + ${refillInterval}, excluded.expires_at)
+      WHERE existing.expires_at <= ${latestFullTime}
     RETURNING 1
   `.execute(database);
   return rows.length > 0;

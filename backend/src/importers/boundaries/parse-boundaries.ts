@@ -44,7 +44,7 @@ export async function parseBoundaries(
     }
     boundaries.push({ kind, code, name: properties.nom, geometry });
   });
-  if (boundaries.length === 0) throw new ImportError('no features');
+  if (boundaries.length === 0) throw new ImportError('features must not be empty');
 
   const firstPositions = boundaries
     .flatMap(({ geometry }) => listRings(geometry))

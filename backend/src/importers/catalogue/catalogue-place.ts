@@ -11,6 +11,6 @@ export interface CatalogueEntry {
 export interface Catalogue {
   /** In descending order of notability. */
   places: CataloguePlace[];
-  /** Holds the id of every input record that is in no place's `sourceIds`. */
+  /** Contains the id of every input record that is in no place's `sourceIds`. */
   skipReasonsById: ReadonlyMap<string, SkipReason>;
 }

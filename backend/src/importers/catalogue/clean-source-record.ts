@@ -11,7 +11,7 @@ import type { CleanRecord, SkipReason, SourceRecord } from './source-record';
 import { filterHttpUrl, getLocalId, getSource, type Source } from './sources';
 import { applyArticleCase, cleanDescription, cleanName } from './text/clean-text';
 
-/** For a category that sources assign loosely, the category that the name's noun proves. */
+/** For a category that sources assign loosely, the category that the name's noun implies. */
 const CATEGORY_CORRECTIONS: Partial<
   Record<PlaceCategory, Partial<Record<FeatureKind, PlaceCategory>>>
 > = {
@@ -29,7 +29,7 @@ const CATEGORY_CORRECTIONS: Partial<
   viewpoint: { waterfall: 'waterfall' },
 };
 
-/** Nouns that are also common in the names of summits and meadows, and so prove nothing. */
+/** Nouns that are also common in the names of summits and meadows, and so imply no category. */
 const AMBIGUOUS_NOUN = /^(?:les? )?(?:saut|plan(?! d eau))\b/;
 
 const BEACH_DEFINITION = /^[^.]{0,80} est (?:une plage|un lieu-dit.{0,200} plages? de sable)/;
@@ -48,7 +48,7 @@ function correctCategory(record: SourceRecord, { kind, normalized }: ParsedName)
   return (kind && CATEGORY_CORRECTIONS[category]?.[kind]) ?? category;
 }
 
-/** Returns the well-formed identifier held by the property, or else by the record's own id. */
+/** Returns the well-formed identifier in the property, or else in the record's own id. */
 function readIdentifier(
   record: SourceRecord,
   source: Extract<Source, 'wikidata' | 'osm'>,

@@ -3,7 +3,7 @@ import type { PlaceCategory } from '@vadrouille/domain/places/category';
 import type { PlaceLabel } from '@vadrouille/domain/places/place-label';
 import type { PracticalInfo } from '@vadrouille/domain/places/practical-info';
 
-/** The figures of a track that distinguish two trails starting at the same position. */
+/** The statistics of a track that distinguish two trails starting at the same position. */
 export interface TrackSummary {
   lengthM: number;
   /** Centre of the track's bounding box. */

@@ -35,7 +35,7 @@ export function isInventory(source: Source): boolean {
 /** Wikidata's first items were mostly created from articles that existed in several languages. */
 const EARLY_WIKIDATA_MAX_ID = 2_000_000;
 
-/** The only sign of fame that an OSM feature carries: it has no sitelinks or page views. */
+/** The only notability signal of an OSM feature: it has no sitelinks or page views. */
 export function hasEarlyWikidataId({ wikidata }: SourceRecord): boolean {
   return wikidata !== undefined && Number(wikidata.slice(1)) <= EARLY_WIKIDATA_MAX_ID;
 }

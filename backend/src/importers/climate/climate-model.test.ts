@@ -104,7 +104,7 @@ it.each([
   ['station 00000008 lacks month 12', 'cut.csv', CSV.slice(0, CSV.lastIndexOf('\n'))],
   ['row 2: rain_mm ("n/a")', 'text.csv', CSV.replace(',80,', ',n/a,')],
   ['truncated sheet', 'cut.data', SHEET.slice(0, 400)],
-])('refuses unusable input with "%s"', async (message, fileName, content) => {
+])('rejects unusable input with "%s"', async (message, fileName, content) => {
   await expect(writeClimateModel(await createDataFile(fileName, content))).rejects.toThrow(message);
 });
 

@@ -44,8 +44,8 @@ async function readStationFile(path: string): Promise<Station[]> {
 }
 
 /**
- * Reads the metropolitan stations of a file or a directory, sorted by id. When several files hold
- * one station, the last in name order wins.
+ * Reads the metropolitan stations of a file or a directory, sorted by id. If several files contain
+ * one station, the last in name order is used.
  */
 export async function readStations(path: string): Promise<Station[]> {
   const files = await listInputFiles(path);

@@ -26,7 +26,7 @@ export const normalsRowSchema = z.object({
   station_id: requiredText.overwrite((id) => id.padStart(STATION_ID_LENGTH, '0')),
   lat: latitude,
   lon: longitude,
-  // An integer, so that "1,155" is refused instead of being read as 1.155 m.
+  // An integer, so that "1,155" is rejected instead of being read as 1.155 m.
   alt_m: allowNumericText(z.int().min(FRANCE_MIN_ELEVATION_M).max(FRANCE_MAX_ELEVATION_M)),
   month: allowNumericText(z.int().min(1).max(12)),
   tmax_c: allowBlank(createNumberSchema(-50, 50)),

@@ -3,7 +3,7 @@ import type { Database } from '../../infrastructure/database/database';
 import { type PlaceSite, resolvePlaceElevations } from '../../modules/elevation/elevation.service';
 import { readTracksWithRange } from '../sources/source-records.repository';
 
-/** Replaces the sources' figure in each of `places` by the best elevation held. */
+/** Replaces the source elevation in each of `places` by the best stored elevation. */
 export async function assignElevations(
   database: Database,
   places: readonly (PlaceSite & { elevationM: number | null; trackHash?: string })[],

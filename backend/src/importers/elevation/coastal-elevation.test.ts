@@ -9,7 +9,7 @@ const { database, importFiles, listPlaces } = await startImportFixture();
 /** No cell is at sea level, as along a steep coast. */
 const COARSE_FILE = createGeoTiff({ minLon: 8, maxLat: 43.5, step: 0.03, size: 100 }, () => 500);
 
-it('puts sea beaches at sea level, and limits the estimates around them', async () => {
+it('sets sea beaches to sea level, and limits the estimates around them', async () => {
   const places = [
     ['Plage de Nonza', 'beach', 42.7914, 9.3452, 0, 0],
     ['Plage de Porto', 'beach', 42.2652, 8.6909, 0, 0],
@@ -33,7 +33,7 @@ it('puts sea beaches at sea level, and limits the estimates around them', async 
   }
 });
 
-it('gives the cliff of a fine model to a viewpoint, and not to the beach below it', async () => {
+it('gives the cliff height of a fine model to a viewpoint, not to the beach below', async () => {
   const cliff = createGeoTiff({ minLon: 9.33, maxLat: 42.8, step: 0.0005, size: 60 }, () => 160);
   await importFiles({ ...GAZETTEER, 'elevation/fine.tif': cliff });
   const findElevationM = async (category) =>

@@ -78,7 +78,7 @@ describe('sampling', () => {
     expect((await getJson('/catalogue')).attributions).toContain('Test survey, CC0');
   });
 
-  it('reads a zipped tile west of Greenwich, below sea level, and sees it replaced', async () => {
+  it('reads a zipped tile west of Greenwich, below sea level, and its replacement', async () => {
     const directory = await createDataDirectory(GAZETTEER);
     for (const elevationM of [-2, 30]) {
       const archive = await createZip(
@@ -150,7 +150,7 @@ describe('place altitudes', () => {
     return (await listPlaces()).map((place) => [place.elevationM, place.isElevationEstimated]);
   }
 
-  it('puts Lac du Bourget at 232 m when another source says 2,315 m', async () => {
+  it('sets Lac du Bourget to 232 m when another source has 2,315 m', async () => {
     expect(await importElevations([lake])).toEqual([[250, true]]);
     expect(await importElevations([lake, surveyedLake])).toEqual([[232, false]]);
   });

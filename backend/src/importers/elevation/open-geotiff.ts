@@ -38,7 +38,7 @@ function assertSupportedImage(image: GeoTIFFImage): void {
   }
 }
 
-/** The decoder reads zeros past the end of a file, which would pass for sea level. */
+/** The decoder reads zeros past the end of a file, which would be read as sea level. */
 async function assertComplete(image: GeoTIFFImage, fileSize: number): Promise<void> {
   const kind = image.isTiled ? 'Tile' : 'Strip';
   const offsets = (await image.fileDirectory.loadValue(`${kind}Offsets`)) ?? [];

@@ -52,7 +52,7 @@ export async function openZippedHgt(path: string): Promise<ElevationRaster> {
   let raster: ElevationRaster | undefined;
   for await (const entry of archive.eachEntry()) {
     if (!/(^|\/)[^./][^/]*\.hgt$/i.test(entry.fileName)) continue;
-    if (raster) throw new ImportError('the archive holds several .hgt files; unzip it first');
+    if (raster) throw new ImportError('the archive contains several .hgt files; unzip it first');
     getSideSampleCount(entry.uncompressedSize);
     const bytes = await buffer(await archive.openReadStreamPromise(entry));
     if (crc32(bytes) !== entry.crc32) {
@@ -60,6 +60,6 @@ export async function openZippedHgt(path: string): Promise<ElevationRaster> {
     }
     raster = parseHgt(entry.fileName, bytes);
   }
-  if (!raster) throw new ImportError('the archive holds no .hgt file');
+  if (!raster) throw new ImportError('the archive contains no .hgt file');
   return raster;
 }

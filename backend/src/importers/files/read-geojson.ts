@@ -21,7 +21,7 @@ function parseJson(text: string, position: string): unknown {
 }
 
 /**
- * Streams a FeatureCollection or a lone Feature, holding one feature at a time.
+ * Streams a FeatureCollection or a single Feature, buffering one feature at a time.
  * Metadata is returned at the end because JSON members may follow `features`.
  */
 export async function readGeoJson(

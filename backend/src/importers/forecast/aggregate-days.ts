@@ -10,7 +10,7 @@ import { readPeriods } from './read-periods';
 
 /**
  * Returns the Paris days that `run` covers, and a checkpoint at each time at which a later run can
- * start. `checkpoint` holds the hours of the first day that precede `run`.
+ * start. `checkpoint` contains the hours of the first day that precede `run`.
  */
 export async function aggregateDays(
   run: SourceRun,
@@ -23,7 +23,7 @@ export async function aggregateDays(
   let day = new DayAccumulator(getParisDate(runTime), cellCount, checkpoint);
   let isCovered =
     checkpoint !== undefined || runTime.getTime() - day.startMs <= maxMissingHours * HOUR_MS;
-  // The checkpoint is held again, so that importing the same run twice gives the same days.
+  // The checkpoint is stored again, so that importing the same run twice gives the same days.
   const aggregates = checkpoint ? [day.createAggregate(runTime.getTime())] : [];
 
   for await (const period of readPeriods(run, crop)) {

@@ -12,7 +12,7 @@ import {
 } from '../../../../test/factories/forecast-run-factory';
 import { GAZETTEER, startImportFixture } from '../../../../test/import-fixture';
 import { describeWithRealFiles } from '../../../../test/real-files';
-import { loadHeldForecast } from '../../modules/forecast/forecast.service';
+import { loadStoredForecast } from '../../modules/forecast/forecast.service';
 import { cropGridToFrance } from './crop-grid';
 import { importForecastFiles } from './import-forecast';
 import { listFields, readFieldValues } from './read-fields';
@@ -30,7 +30,7 @@ async function importFile(content) {
 const importRun = (options?) => importFile(createRunFile(options));
 
 async function sampleDays(point = {}) {
-  const forecast = await loadHeldForecast(database);
+  const forecast = await loadStoredForecast(database);
   return forecast.sampleDays({ lat: 45.6, lon: 6.1, elevationM: 0, ...point });
 }
 
@@ -148,9 +148,9 @@ describe('replacement', () => {
   });
 
   it.each([{ runTime, isDemo: true }, { runTime: '2072-07-14T12:00Z' }])(
-    'is not blocked by the held run %o',
-    async (heldRun) => {
-      await importRun(heldRun);
+    'is not blocked by the stored run %o',
+    async (storedRun) => {
+      await importRun(storedRun);
       await importRun();
       expect((await sampleDays())[0]).toMatchObject({ date: '2027-07-14', isDemo: false });
     },
@@ -160,13 +160,16 @@ describe('replacement', () => {
     [/message at byte \d+: truncated/, concatenateMessages(messages).subarray(0, -50)],
     [/step 60 h lacks precipitationMm/, concatenateMessages(messages.slice(0, -2))],
     [/ends at 36 h of 192 h/, createRunFile({ hours: listHours(36) })],
-    [/held run ends on 2027-07-15/, createRunFile({ runTime: '2027-07-14', hours: listHours(24) })],
+    [
+      /stored run ends on 2027-07-15/,
+      createRunFile({ runTime: '2027-07-14', hours: listHours(24) }),
+    ],
     [/no step between 6 h and 18 h/, createRunFile({ runTime, hours: [0, 6, 18, 24, 30, 36] })],
     [/temperatureK \(20\) must be from/, createRunFile({ runTime, fields: { '2t': 20 } })],
     [/does not cover France/, createRunFile({ runTime, grid: { ...ALPS_GRID, firstLon: 30 } })],
     [/not a GRIB message/, '<html>Not found</html>'],
     [/the file is empty/, ''],
-  ])('keeps the held run after the error %s', async (expectedError, content) => {
+  ])('keeps the stored run after the error %s', async (expectedError, content) => {
     await importRun();
     const expected = await sampleDays();
     const error = await importFile(content).catch((cause) => cause);
@@ -221,7 +224,7 @@ describeWithRealFiles('SAMPLE_FILES_DIR', 'runs of the publishers', (directory) 
   });
 
   it.each(['gfs-20251129-06z-west-france-384h', 'arpege-20180501-00z-SE-24h'])(
-    'refuses the model of %s',
+    'rejects the model of %s',
     (name) => expect(importFile(readRun(name))).rejects.toThrow(/the model .* is not supported/),
   );
 

@@ -20,7 +20,7 @@ export function hasInstantFields(fields: FieldSet | undefined): fields is Instan
   return INSTANT_VARIABLES.every((variable) => fields?.[variable]);
 }
 
-function findStepFault(fields: FieldSet, hour: number, previousHour: number): string | undefined {
+function findStepError(fields: FieldSet, hour: number, previousHour: number): string | undefined {
   if (hour > MAX_STEP_HOUR) return `exceeds the limit of ${MAX_STEP_HOUR} h at step ${hour} h`;
   const missingVariables = STEP_VARIABLES.filter((variable) => !fields[variable]);
   if (missingVariables.length > 0) {
@@ -42,9 +42,9 @@ export function listSteps({ identity, fieldsByHour }: SourceRun): Step[] {
     .filter(([hour]) => hour > 0)
     .sort(([left], [right]) => left - right)
     .map(([hour, fields], index, entries) => {
-      const fault = findStepFault(fields, hour, entries[index - 1]?.[0] ?? 0);
-      if (!fault) return { hour, fields } as Step;
+      const stepError = findStepError(fields, hour, entries[index - 1]?.[0] ?? 0);
+      if (!stepError) return { hour, fields } as Step;
       const relativePath = Object.values(fields)[0]?.file.relativePath;
-      throw new ImportError(`${relativePath}: ${formatRunName(identity)} ${fault}`);
+      throw new ImportError(`${relativePath}: ${formatRunName(identity)} ${stepError}`);
     });
 }

@@ -33,7 +33,7 @@ export function createElementHandler(batch: FeatureBatch, placeRows: SourceRow[]
     if (shape) batch.addFeature(type, id, createFeature(rule, tags, shape));
   }
 
-  /** Adds the symbol and the place of an element. A cut shape gives neither: its centre is unknown. */
+  /** Adds an element's symbol and place. A clipped shape gives neither: its centre is unknown. */
   function addPoints(
     type: ElementType,
     element: TaggedElement,

@@ -48,7 +48,7 @@ async function listFeatures(view) {
 }
 
 describe('map layers', () => {
-  it('hold each element with its class, attributes and position', async () => {
+  it('contain each element with its class, attributes and position', async () => {
     await importExtracts({
       vannes: {
         bbox: [-2.8, 47.6, -2.7, 47.7],
@@ -119,7 +119,7 @@ describe('map layers', () => {
 });
 
 describe('overlapping extracts', () => {
-  it('show the whole copy of an element, even when a cut one is more recent', async () => {
+  it('show the whole copy of an element, even when a clipped one is more recent', async () => {
     const content = { ways: [ROAD, FOREST], nodes: [MUSEUM] };
     await importExtracts({ whole: content });
     await importExtracts({
@@ -130,7 +130,7 @@ describe('overlapping extracts', () => {
     expect(await listPlaces()).toHaveLength(1);
   });
 
-  it('show each distinct part of a way that none holds whole, and never bridge a gap', async () => {
+  it('show each distinct part of a way that none has whole, and never bridge a gap', async () => {
     const west = { ways: [ROAD], missingPoints: '3,0 4,0' };
     await importExtracts({
       west,
@@ -169,7 +169,7 @@ describe('overlapping extracts', () => {
 describe('a new version of an extract', () => {
   const bbox = [-2.8, 47.6, -2.7, 47.7];
 
-  it('drops what it no longer holds, but spares a namesake of another area', async () => {
+  it('drops what it no longer contains, but keeps a homonym of another area', async () => {
     await importExtracts({ 'vannes-250101': { bbox, ways: [ROAD, FOREST], nodes: [MUSEUM] } });
     const newVersion = { 'vannes-latest': { bbox, ways: [FOREST] } };
     await expect(importExtracts(newVersion)).rejects.toThrow('would remove 1 of 1 rows');
@@ -200,14 +200,14 @@ describe('a new version of an extract', () => {
     expect(await listFeatures('osm_roads')).toEqual([]);
   });
 
-  it('changes nothing when it is faulty', async () => {
+  it('changes nothing when it is invalid', async () => {
     await importExtracts({ vannes: { bbox, ways: [ROAD], nodes: [MUSEUM] } });
     const getState = () =>
       Promise.all([listFeatures('osm_features'), listPlaces(), listOsmExtracts(database)]);
     const expected = await getState();
 
     const bytes = encodeGridExtract({ bbox, ways: [FOREST] });
-    const faultyFiles = {
+    const invalidFiles = {
       'truncated: the file ends inside a block': bytes.subarray(0, -5),
       'truncated: 1 untagged nodes': encodeGridExtract({
         nodes: [MUSEUM, { id: 2, lon: 0, lat: 0 }],
@@ -217,9 +217,9 @@ describe('a new version of an extract', () => {
       ),
       'not an OpenStreetMap PBF file': '<?xml version="1.0"?><osm/>',
       'not sorted by type and id: way 1 follows way 2': encodeGridExtract({ ways: [FOREST, ROAD] }),
-      'holds no map feature': encodeGridExtract({ bbox }),
+      'has no map feature': encodeGridExtract({ bbox }),
     };
-    for (const [message, content] of Object.entries(faultyFiles)) {
+    for (const [message, content] of Object.entries(invalidFiles)) {
       const files = { 'osm/a.osm.pbf': bytes, 'osm/vannes.osm.pbf': content };
       await expect(importFiles(files)).rejects.toThrow(`osm/vannes.osm.pbf: ${message}`);
     }

@@ -75,7 +75,7 @@ async function stageExtract(
   });
   await flushBatch();
   await pendingInsert;
-  if (featureCount + placeRows.length === 0) throw new Error('holds no map feature and no place');
+  if (featureCount + placeRows.length === 0) throw new Error('has no map feature and no place');
 
   const [minLon, minLat, maxLon, maxLat] = header.bbox ?? nodeBbox;
   const extract = {
@@ -94,7 +94,7 @@ async function savePlaceRows(
   context: ImportContext,
   file: DataFile,
   { extract, placeRows }: StagedExtract,
-  heldIds: readonly string[],
+  storedIds: readonly string[],
 ): Promise<void> {
   const { transaction, readSourceIds, skipRow } = context;
   const { path, relativePath } = file;
@@ -105,9 +105,9 @@ async function savePlaceRows(
   const extractTimestampMs = extract.replicatedAt?.getTime() ?? 0;
   const readIds = new Set(cleanRows.map(({ record }) => record.id));
   for (const id of readIds) readSourceIds.add(id);
-  const absentIds = heldIds.filter((id) => !readIds.has(id));
-  await removeAbsentRecords(context, { file, heldRowCount: heldIds.length, absentIds });
-  if (heldIds.length > 0) await deleteFileRecords(transaction, path, [...readIds]);
+  const absentIds = storedIds.filter((id) => !readIds.has(id));
+  await removeAbsentRecords(context, { file, storedRowCount: storedIds.length, absentIds });
+  if (storedIds.length > 0) await deleteFileRecords(transaction, path, [...readIds]);
   await insertSourceRecords(
     transaction,
     cleanRows.map(({ position, record }) => ({
@@ -130,20 +130,20 @@ async function importExtract(
       reportProgress(`Reading ${file.relativePath}: ${featureCount} map features`),
     ),
   );
-  let heldIds: string[] = [];
-  for (const held of await listOsmExtracts(transaction)) {
-    const isSibling = files.some((other) => other !== file && other.path === held.path);
-    if (isSibling || !isSameExtract(held, staged.extract)) continue;
-    await deleteExtract(transaction, held);
-    await moveFileRecords(transaction, held.path, file.path);
-    heldIds = await listFileSourceIds(transaction, file.path);
+  let storedIds: string[] = [];
+  for (const storedExtract of await listOsmExtracts(transaction)) {
+    const isSibling = files.some((other) => other !== file && other.path === storedExtract.path);
+    if (isSibling || !isSameExtract(storedExtract, staged.extract)) continue;
+    await deleteExtract(transaction, storedExtract);
+    await moveFileRecords(transaction, storedExtract.path, file.path);
+    storedIds = await listFileSourceIds(transaction, file.path);
   }
   await createPartition(transaction, await insertExtract(transaction, staged.extract));
-  await savePlaceRows(context, file, staged, heldIds);
+  await savePlaceRows(context, file, staged, storedIds);
   return { rowCount: staged.featureCount + staged.placeRows.length, attribution: OSM_ATTRIBUTION };
 }
 
-/** Reads OpenStreetMap extracts into the map layers and the held source records. */
+/** Reads OpenStreetMap extracts into the map layers and the stored source records. */
 export async function importOsmExtracts(
   context: ImportContext,
   files: readonly DataFile[],

@@ -78,7 +78,7 @@ export async function importPhotos(
   );
 }
 
-/** Links the stored photos to the published places. A photo with no place waits for one. */
+/** Links the stored photos to the published places. A photo with no place stays pending. */
 export async function attachPhotos({ database, skipRow }: PublicationContext): Promise<void> {
   await publishImportedPhotos(database);
   for (const { filePath, sourceId } of await listUnattachedPhotos(database)) {

@@ -47,14 +47,14 @@ function getVersionKey({ sourceId, filePath }: ImportedPhotosTable): string {
   return `${sourceId} ${basename(filePath)}`;
 }
 
-/** Encodes the images that are not held yet, and drops the former versions of edited ones. */
+/** Encodes the images that are not stored yet, and drops the former versions of edited ones. */
 export async function storeCreditedPhotos(
   context: ImportContext,
   inputs: readonly PhotoInput[],
 ): Promise<void> {
   const { transaction, objectStorage, afterPublication } = context;
-  const heldPhotos = await listImportedPhotos(transaction);
-  const heldPhotosById = new Map(heldPhotos.map((photo) => [photo.id, photo]));
+  const storedPhotos = await listImportedPhotos(transaction);
+  const storedPhotosById = new Map(storedPhotos.map((photo) => [photo.id, photo]));
   const inputsById = new Map<string, PhotoInput>();
   for (const input of inputs) {
     // Photo URLs are cached as immutable, so other content must have another id.
@@ -65,7 +65,7 @@ export async function storeCreditedPhotos(
   const photos = await pMap(
     inputsById,
     async ([id, { image, sourceId, credit }], sortIndex): Promise<ImportedPhotosTable> => {
-      const photo = heldPhotosById.get(id) ?? (await storeImage(context, id, image));
+      const photo = storedPhotosById.get(id) ?? (await storeImage(context, id, image));
       photo.perceptualHash ??= await computePerceptualHash(await readFile(image.path));
       return { ...photo, id, sourceId, filePath: image.path, sortIndex, credit };
     },
@@ -78,7 +78,7 @@ export async function storeCreditedPhotos(
 
   const imagePaths = new Set(inputs.map(({ image }) => image.path));
   const versionKeys = new Set(photos.map(getVersionKey));
-  for (const photo of heldPhotos) {
+  for (const photo of storedPhotos) {
     const hasNewVersion = imagePaths.has(photo.filePath) || versionKeys.has(getVersionKey(photo));
     if (!hasNewVersion || inputsById.has(photo.id)) continue;
     await deleteImportedPhoto(transaction, photo.id);

@@ -46,7 +46,7 @@ export interface ImportContext {
   summary: ImportSummary;
   /** Relative path by absolute path, for the files read so far in this run. */
   readPaths: Map<string, string>;
-  /** Ids of the source records read in this run. A file's held records may include removed rows. */
+  /** Ids of source records read in this run. A file's stored records may include removed rows. */
   readSourceIds: Set<string>;
   reportProgress: (message: string) => void;
   /** Counts and reports a row that is left out. */

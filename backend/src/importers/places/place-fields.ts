@@ -34,7 +34,7 @@ const AMBIGUOUS_COUNT = /^[1-9]\d{0,2}[.,]\d{3}$/;
 /** "447.125" can only be a decimal, since no elevation reaches 10,000 m. */
 const AMBIGUOUS_ELEVATION = /^([1-9]\d{0,2},|[1-9]\.)\d{3}$/;
 
-function refuseDigitGroups(pattern: RegExp, schema: z.ZodType<number>): z.ZodType<number> {
+function rejectDigitGroups(pattern: RegExp, schema: z.ZodType<number>): z.ZodType<number> {
   return z
     .unknown()
     .refine(
@@ -44,7 +44,7 @@ function refuseDigitGroups(pattern: RegExp, schema: z.ZodType<number>): z.ZodTyp
     .pipe(allowNumericText(schema));
 }
 
-const optionalCount = allowBlank(refuseDigitGroups(AMBIGUOUS_COUNT, z.int32().nonnegative()));
+const optionalCount = allowBlank(rejectDigitGroups(AMBIGUOUS_COUNT, z.int32().nonnegative()));
 
 /** A spreadsheet drops the leading zero of "06". */
 const departmentCode = identifier
@@ -62,7 +62,7 @@ const placeFieldsSchema = z.compile(
     departmentCode: allowBlank(departmentCode),
     descriptionFr: optionalText,
     descriptionEn: optionalText,
-    elevationM: allowBlank(refuseDigitGroups(AMBIGUOUS_ELEVATION, z.number())),
+    elevationM: allowBlank(rejectDigitGroups(AMBIGUOUS_ELEVATION, z.number())),
     wikidata: optionalText,
     osm: optionalText,
     wikipedia: optionalText,

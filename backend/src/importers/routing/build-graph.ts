@@ -90,7 +90,7 @@ function prepareNetwork(job: NetworkJob, signal: AbortSignal): Promise<void> {
   return waitForSuccess(child, bundleName);
 }
 
-/** Builds a graph in child processes. Resolves to false when `sources` hold no way. */
+/** Builds a graph in child processes. Resolves to false when `sources` contain no way. */
 export async function buildGraph(
   sources: readonly NetworkSource[],
   graphDirectory: string,

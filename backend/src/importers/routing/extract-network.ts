@@ -15,7 +15,7 @@ import { type BlobLocation, listBlobs, readBlob } from '../osm/pbf/read-blobs';
 import { decodeBlobs } from '../osm/pbf/read-osm-file';
 import { convertWayTags, isRoutingNode, isRoutingWay } from './routing-tags';
 
-/** Counts the leading blobs that hold nodes, by bisection. The last may also hold ways. */
+/** Counts the leading blobs that contain nodes, by bisection. The last may also contain ways. */
 async function countNodeBlobs(file: FileHandle, blobs: readonly BlobLocation[]): Promise<number> {
   let [low, high] = [0, blobs.length];
   while (low < high) {
@@ -74,7 +74,7 @@ async function* encodeNodes(
 
 /**
  * Writes the roads, paths, ferries and turn restrictions of a sorted extract to `networkPath`. The
- * ways are read before the nodes, so that memory holds no position, and only the ids that they use.
+ * ways are read before the nodes, so that no position is kept in memory, only the node ids in use.
  */
 export async function extractNetwork(extractPath: string, networkPath: string): Promise<void> {
   const [temporaryPath, waysPath] = [`${networkPath}.tmp`, `${networkPath}.ways.tmp`];

@@ -36,7 +36,7 @@ interface Elements {
 
 interface Cursor {
   blocks: AsyncGenerator<Elements, void>;
-  /** What remains of the current block. */
+  /** The unread elements of the current block. */
   elements: Elements;
 }
 
@@ -110,7 +110,7 @@ async function* mergeElements<Element extends { id: number }>(
   }
 }
 
-/** Takes the first whole copy, or else the longest run of held nodes: a gap is never bridged. */
+/** Takes the first whole copy, or else the longest run of present nodes: a gap is never bridged. */
 function selectWay(copies: readonly WayInput[], nodeIndex: NodeIndex): WayInput | undefined {
   let longest: WayInput | undefined;
   for (const way of copies) {
@@ -173,7 +173,7 @@ async function writeElements(
 }
 
 /**
- * Writes each element of `files` once, from the first file that holds it. Given overlapping files,
+ * Writes each element of `files` once, from the first file that has it. Given overlapping files,
  * Valhalla would double their roads and distort travel times.
  */
 export function mergeNetworks(

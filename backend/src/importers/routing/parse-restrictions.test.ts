@@ -44,7 +44,7 @@ describe('a dated closure', () => {
     [{ access: 'no', 'access:conditional': 'yes @ (Jun-Oct)' }, 'closed'],
     [{ seasonal: 'spring;summer;autumn' }, 'closed'],
     [{ route: 'ferry', opening_hours: 'Jul-Aug 09:30-12:30' }, 'closed'],
-  ])('%o bars cars in January only, and is %s on foot', (tags, walkAccess) => {
+  ])('%o forbids cars in January only, and is %s on foot', (tags, walkAccess) => {
     expect(getAccess(tags, '2027-01-15')).toBe('closed');
     expect(getAccess(tags, '2027-07-15')).toBe('open');
     expect(getAccess(tags, '2027-01-15', 'walk')).toBe(walkAccess);

@@ -17,14 +17,14 @@ const ACCESS_KEYS: Record<TravelMode, [string, ...string[]]> = {
 const PERMITTING_VALUES = new Set(['yes', 'designated', 'permissive', 'customers', 'discouraged']);
 const RESTRICTION_KEY_PATTERN = /:conditional$|^(?:opening_hours|seasonal|tidal|ford|hazard)$/;
 
-/** A condition may hold ";" only between parentheses, although mappers often omit them. */
+/** A condition may contain ";" only between parentheses, although mappers often omit them. */
 const RULE_PATTERN = /(?:^|;)\s*([a-z_]+)\s*@(.*?)(?=;\s*[a-z_]+\s*@|$)/gi;
 /** These conditions concern lorries, trailers and parking. */
 const VEHICLE_CONDITION_PATTERN = /(?:weight|length|width|height|axle|stay)\w*\s*>|hazmat|trailer/i;
 const TIDE_PATTERN = /tide|tidal|marée/i;
 /** The hours of these barriers are those of their staff. */
 const STAFFED_BARRIERS = new Set(['toll_booth', 'border_control']);
-/** Any date tells whether a condition can be evaluated. */
+/** Any date shows whether a condition can be evaluated. */
 const PROBE_DATE = '2027-01-01';
 
 function isCalendarCondition(condition: string): boolean {

@@ -11,7 +11,7 @@ export interface NetworkSource extends NetworkFile {
   extractPath: string;
 }
 
-/** `outputPath` is left absent when `sources` hold no way. */
+/** `outputPath` is left absent when `sources` contain no way. */
 export interface NetworkJob {
   sources: readonly NetworkSource[];
   outputPath: string;

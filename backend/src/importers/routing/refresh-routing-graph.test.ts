@@ -40,7 +40,7 @@ async function startRoutingBackend() {
 }
 
 describe('the routing graph', () => {
-  it('joins the extracts of all imports, and stays in place when one fails', async () => {
+  it('joins the extracts of all imports, and is kept when one fails', async () => {
     const { importFiles, getRoute, storageDirectory } = await startRoutingBackend();
     expect((await getRoute('0,0', '2000,0')).error.code).toBe('no_route');
 

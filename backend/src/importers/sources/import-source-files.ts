@@ -12,7 +12,7 @@ import {
   insertSourceRecords,
   listFileSourceIds,
 } from './source-records.repository';
-import { isRowFault } from './source-row';
+import { isInvalidRowReason } from './source-row';
 
 async function importSourceFile(
   { transaction, readSourceIds, skipRow }: ImportContext,
@@ -21,12 +21,12 @@ async function importSourceFile(
 ): Promise<FileResult & { revision: FileRevision }> {
   const { path, relativePath } = file;
   const parsedFile = await nameFileInErrors(relativePath, () => parseSourceFile(path));
-  // A row that is now filtered out loses its held version. A faulty row keeps it.
+  // A row that is now filtered out loses its stored version. An invalid row keeps it.
   const filteredIds: string[] = [];
-  const faultyIds = new Set<string | undefined>();
+  const invalidIds = new Set<string | undefined>();
   const cleanRows = cleanSourceRows(parsedFile, (position, { reason, message, sourceId }) => {
     skipRow({ file: relativePath, position, reason, message });
-    if (isRowFault(reason)) faultyIds.add(sourceId);
+    if (isInvalidRowReason(reason)) invalidIds.add(sourceId);
     else if (sourceId) filteredIds.push(sourceId);
   });
 
@@ -34,12 +34,12 @@ async function importSourceFile(
   await qualifyLocalIds(transaction, records, file);
   const readIds = new Set(records.map(({ id }) => id));
   for (const id of readIds) readSourceIds.add(id);
-  const isHeld = (await findFileHash(transaction, path)) !== undefined;
-  const heldIds = isHeld ? await listFileSourceIds(transaction, path) : [];
-  // A faulty row whose id is unreadable may be any of the held rows.
-  const absentIds = faultyIds.has(undefined)
+  const isImported = (await findFileHash(transaction, path)) !== undefined;
+  const storedIds = isImported ? await listFileSourceIds(transaction, path) : [];
+  // An invalid row whose id is unreadable may be any of the stored rows.
+  const absentIds = invalidIds.has(undefined)
     ? []
-    : heldIds.filter((id) => !readIds.has(id) && !faultyIds.has(getUnqualifiedId(id)));
+    : storedIds.filter((id) => !readIds.has(id) && !invalidIds.has(getUnqualifiedId(id)));
   await deleteSourceRecords(transaction, [...filteredIds, ...readIds], siblingPaths);
   await insertSourceRecords(
     transaction,
@@ -54,11 +54,11 @@ async function importSourceFile(
   return {
     rowCount: parsedFile.rows.length,
     attribution: [...attributions].join('\n') || undefined,
-    revision: { file, heldRowCount: heldIds.length, absentIds },
+    revision: { file, storedRowCount: storedIds.length, absentIds },
   };
 }
 
-/** Reads the files of places and trails into the held source records. */
+/** Reads the files of places and trails into the stored source records. */
 export async function importSourceFiles(
   context: ImportContext,
   files: readonly DataFile[],

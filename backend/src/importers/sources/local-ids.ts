@@ -22,7 +22,7 @@ function getIdPrefix(localId: string): string {
   return `local:${localId}:`;
 }
 
-/** Returns a held id as its file writes it. */
+/** Returns a stored id as its file writes it. */
 export function getUnqualifiedId(sourceId: string): string {
   return /^local:([^:]+):/.exec(sourceId)?.[1] ?? sourceId;
 }
@@ -34,7 +34,7 @@ export function isSameRow(left: CleanRecord, right: CleanRecord): boolean {
   return left.category === right.category && distanceM <= RENAMED_ROW_MAX_DISTANCE_M;
 }
 
-/** Returns a lookup of the held records, from any file, that have one of `localIds`. */
+/** Returns a lookup of the stored records, from any file, that have one of `localIds`. */
 export async function loadLocalRecords(
   database: Database,
   localIds: readonly string[],
@@ -46,13 +46,13 @@ export async function loadLocalRecords(
   return (localId) => recordsByPrefix.get(getIdPrefix(localId)) ?? [];
 }
 
-/** Lists the paths of the held files that have at least half of `records`. */
+/** Lists the paths of the imported files that have at least half of `records`. */
 function listMatchingPaths(
   records: readonly CleanRecord[],
-  getHeldRecords: (localId: string) => StoredRecord[],
+  getStoredRecords: (localId: string) => StoredRecord[],
 ): string[] {
   const matches = records.flatMap((record) =>
-    getHeldRecords(record.id).filter((held) => isSameRow(held.record, record)),
+    getStoredRecords(record.id).filter((storedRecord) => isSameRow(storedRecord.record, record)),
   );
   return [...groupBy(matches, ({ filePath }) => filePath)]
     .filter(([, fileMatches]) => fileMatches.length * 2 >= records.length)
@@ -61,7 +61,7 @@ function listMatchingPaths(
 
 /**
  * Makes the local ids of `records` globally unique, in place, so that row "1" of one file never
- * overwrites row "1" of an unrelated file. A row of a moved or renamed file keeps its held id.
+ * overwrites row "1" of an unrelated file. A row of a moved or renamed file keeps its stored id.
  */
 export async function qualifyLocalIds(
   database: Database,
@@ -69,21 +69,22 @@ export async function qualifyLocalIds(
   { path, relativePath }: DataFile,
 ): Promise<void> {
   const localRecords = records.filter((record) => isLocalId(record.id));
-  const getHeldRecords = await loadLocalRecords(
+  const getStoredRecords = await loadLocalRecords(
     database,
     localRecords.map(({ id }) => id),
   );
-  const formerPaths = listMatchingPaths(localRecords, getHeldRecords).filter(
-    (heldPath) => basename(heldPath) === basename(path),
+  const formerPaths = listMatchingPaths(localRecords, getStoredRecords).filter(
+    (storedPath) => basename(storedPath) === basename(path),
   );
   const pathHash = hash('sha256', relativePath).slice(0, 12);
   for (const record of localRecords) {
-    const candidates = getHeldRecords(record.id);
-    const held =
+    const candidates = getStoredRecords(record.id);
+    const storedRecord =
       candidates.find((candidate) => candidate.filePath === path) ??
       candidates.find((candidate) => isSameRow(candidate.record, record)) ??
       candidates.find((candidate) => formerPaths.includes(candidate.filePath));
-    // The count tells apart unrelated rows of the same relative path in two data directories.
-    record.id = held?.sourceId ?? `${getIdPrefix(record.id)}${pathHash}${candidates.length}`;
+    // The count distinguishes unrelated rows of the same relative path in two data directories.
+    record.id =
+      storedRecord?.sourceId ?? `${getIdPrefix(record.id)}${pathHash}${candidates.length}`;
   }
 }

@@ -214,6 +214,6 @@ it.each([
     'ambiguous',
     'id,name,category,lat,lon,monthlyPageviews\n1,Lac,lake,45,6,30.000\n',
   ],
-])('refuses %s with "%s"', async (fileName, message, content) => {
+])('rejects %s with "%s"', async (fileName, message, content) => {
   await expect(parseText(fileName, content)).rejects.toThrow(message);
 });

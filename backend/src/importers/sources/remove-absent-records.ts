@@ -5,10 +5,10 @@ import { listContributedSourceIds } from '../publishing/contributed-places.repos
 import { isMassRemoval } from './is-mass-removal';
 import { deleteFileRecords } from './source-records.repository';
 
-/** What the former version of a file held, and its new version lacks. */
+/** The records that were in the previous version of a file and are not in the new one. */
 export interface FileRevision {
   file: DataFile;
-  heldRowCount: number;
+  storedRowCount: number;
   absentIds: readonly string[];
 }
 
@@ -18,15 +18,15 @@ export interface FileRevision {
  */
 export async function removeAbsentRecords(
   { transaction, readSourceIds, allowRemovals, reportProgress }: ImportContext,
-  { file, heldRowCount, absentIds }: FileRevision,
+  { file, storedRowCount, absentIds }: FileRevision,
 ): Promise<void> {
   if (absentIds.length === 0) return;
   const contributedIds = new Set(await listContributedSourceIds(transaction));
   const movedIds = absentIds.filter((id) => readSourceIds.has(id));
   const removedIds = absentIds.filter((id) => !readSourceIds.has(id) && !contributedIds.has(id));
-  if (!allowRemovals && isMassRemoval(removedIds.length, heldRowCount)) {
+  if (!allowRemovals && isMassRemoval(removedIds.length, storedRowCount)) {
     throw new ImportError(
-      `${file.relativePath}: this version would remove ${removedIds.length} of ${heldRowCount} ` +
+      `${file.relativePath}: this version would remove ${removedIds.length} of ${storedRowCount} ` +
         'rows, which is over a tenth. If the file is complete, run again with --allow-removals.',
     );
   }

@@ -8,7 +8,7 @@ import type { SourceRecordsTable } from '../pipeline/import.tables';
 export type StoredRecord = Omit<SourceRecordsTable, 'trackHash' | 'trackData'>;
 
 /**
- * Deletes the held records of `sourceIds`. Those from `siblingPaths` stay, since two
+ * Deletes the stored records of `sourceIds`. Those from `siblingPaths` stay, since two
  * files of one directory may each describe part of one object. So do those of OSM extracts, which
  * only a new version of the extract replaces.
  */

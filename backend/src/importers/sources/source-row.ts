@@ -12,7 +12,7 @@ export type RowSkipReason =
   | 'closed_site'
   | 'photo_without_place';
 
-const FAULT_REASONS = new Set<RowSkipReason>([
+const INVALID_ROW_REASONS = new Set<RowSkipReason>([
   'invalid_row',
   'missing_position',
   'outside_france',
@@ -20,9 +20,9 @@ const FAULT_REASONS = new Set<RowSkipReason>([
   'unnamed',
 ]);
 
-/** Tests whether `reason` may be a mistake in the file, as opposed to a filter of the catalogue. */
-export function isRowFault(reason: RowSkipReason): boolean {
-  return FAULT_REASONS.has(reason);
+/** Tests whether `reason` may be an error in the file, as opposed to a filter of the catalogue. */
+export function isInvalidRowReason(reason: RowSkipReason): boolean {
+  return INVALID_ROW_REASONS.has(reason);
 }
 
 export interface RowRejection {
@@ -43,7 +43,7 @@ export type RowResult = { record: ParsedRecord } | RowRejection;
 /** `position` locates the row in its file: "row 12", "feature 3", "track 1". */
 export type SourceRow = RowResult & { position: string };
 
-/** What every parser of places or trails returns. */
+/** The result of every parser of places or trails. */
 export interface ParsedSourceFile {
   rows: SourceRow[];
   attribution?: string;
@@ -65,9 +65,9 @@ export function validateRow<Output>(
   return { reason: 'invalid_row', message: describeIssues(result.error) };
 }
 
-/** Gives a faulty row its id, if that is valid, so that it is not taken for a removed row. */
+/** Sets the id of an invalid row, if that id is valid, so that it is not counted as removed. */
 export function identifyRejection(result: RowResult, id: unknown): RowResult {
-  if ('record' in result || !isRowFault(result.reason)) return result;
+  if ('record' in result || !isInvalidRowReason(result.reason)) return result;
   return { ...result, sourceId: identifier.safeParse(id).data };
 }
 

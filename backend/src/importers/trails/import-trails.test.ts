@@ -139,7 +139,7 @@ describe('GPX', () => {
     ]);
   });
 
-  it('keeps apart the trails of one trailhead, even of one name or in one file', async () => {
+  it('does not merge the trails of one trailhead, even of one name or in one file', async () => {
     const trails = await importTrails({
       ...createPlaceFiles({ ...HIKE, monthlyPageviews: 100 }),
       'trails/a.gpx': writeGpx({ name: HIKE.name, track: [NORTH_LINE.slice(0, 61)] }),
@@ -182,7 +182,7 @@ describe('the national trail schema', () => {
       { duree: 'une journée', difficulte: 3 },
       { durationMin: null, difficulty: null },
     ],
-  ])("labels the publisher's figures, with %j", async (overrides, expected) => {
+  ])("labels the publisher's statistics, with %j", async (overrides, expected) => {
     const [trail] = await importTrails(
       createLineFile([NORTH_LINE], { ...properties, ...overrides }),
     );

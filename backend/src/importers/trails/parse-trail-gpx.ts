@@ -44,7 +44,7 @@ export async function parseTrailGpx(path: string): Promise<ParsedSourceFile> {
     return {
       position: `track ${index + 1}`,
       record: {
-        // No source prefix: two directories may hold different trails under one file name.
+        // No source prefix: two directories may contain different trails under one file name.
         id: `${encodeURIComponent(fileName)}#${index + 1}`,
         name: capitalizeCaselessName(cleanGpxName(track.name) ?? fallbackName),
         category: 'trail',

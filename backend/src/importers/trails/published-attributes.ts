@@ -7,7 +7,7 @@ import { allowBlank, allowNumericText, optionalText } from '../files/field-schem
 
 const HOURS_PER_DAY = 24;
 
-/** Each portal words its own scale. Patterns match normalized text, and the first match wins. */
+/** Each portal has its own scale. Patterns match normalized text, and the first match wins. */
 const DIFFICULTY_PATTERNS: [TrailDifficulty, RegExp][] = [
   ['expert', /^(tres difficile|expert)/],
   ['hard', /^((assez )?difficile|sportif|sportive)/],
@@ -22,18 +22,21 @@ const SURFACE_PATTERNS: [TrailSurface, RegExp][] = [
   ['rock', /\b(roch|rocaill|pierrier|eboulis)/],
 ];
 
-/** An invalid figure is unknown, and its trail is kept. */
-function createFigureSchema(min: number, max: number): z.ZodCatch<z.ZodType<number | undefined>> {
+/** An invalid value is unknown, and its trail is kept. */
+function createStatisticSchema(
+  min: number,
+  max: number,
+): z.ZodCatch<z.ZodType<number | undefined>> {
   return allowBlank(allowNumericText(z.number().min(min).max(max))).catch(undefined);
 }
 
-/** The properties of the national trail schema that hold the publisher's own figures. */
+/** The properties of the national trail schema that contain the publisher's own statistics. */
 export const publishedPropertiesSchema = z.object({
-  duree: createFigureSchema(0, 2000),
-  denivele_positif: createFigureSchema(0, 200_000),
-  denivele_negatif: createFigureSchema(-200_000, 200_000),
-  altitude_min: createFigureSchema(-100, 5000),
-  altitude_max: createFigureSchema(-100, 5000),
+  duree: createStatisticSchema(0, 2000),
+  denivele_positif: createStatisticSchema(0, 200_000),
+  denivele_negatif: createStatisticSchema(-200_000, 200_000),
+  altitude_min: createStatisticSchema(-100, 5000),
+  altitude_max: createStatisticSchema(-100, 5000),
   difficulte: optionalText.catch(undefined),
   cotation: optionalText.catch(undefined),
   type_sol: optionalText.catch(undefined),

@@ -39,7 +39,7 @@ export function createTrackFields(
 ): Coordinates & { elevationM?: number; track: TrackSummary } {
   const track = joinAdjacentSegments(source.track);
   const start = track[0]?.[0];
-  if (!start) throw new RangeError('source.track must hold at least one point');
+  if (!start) throw new RangeError('source.track must contain at least one point');
 
   const segments = measureTrack(track);
   return {

@@ -20,10 +20,10 @@ export function hasSqlState(error: unknown, sqlState: string): boolean {
   return error instanceof pg.DatabaseError && error.code === sqlState;
 }
 
-/** Tells whether `error` means that a server could not be reached, so a retry may succeed. */
+/** Tests whether `error` means that a server could not be reached, so a retry may succeed. */
 export function isConnectionError(error: NodeJS.ErrnoException): boolean {
   if (error instanceof pg.DatabaseError) {
-    // A FATAL error refuses or ends the session, as when the database is closed for maintenance.
+    // A FATAL error rejects or ends the session, as when the database is closed for maintenance.
     return error.severity === 'FATAL' || UNAVAILABLE_SQL_STATE_PATTERN.test(error.code ?? '');
   }
   return (

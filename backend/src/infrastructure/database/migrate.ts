@@ -7,7 +7,7 @@ import { hasSqlState, SQL_STATE } from './database-errors';
 import { MIGRATIONS } from './migrations/migration-list';
 import { runTransaction } from './transaction';
 
-/** Throws an `OperatorError` that says what to set when `database` accepts no connection. */
+/** Throws an `OperatorError` that names the variables when `database` accepts no connection. */
 export async function assertDatabaseReachable(database: Database): Promise<void> {
   try {
     await sql`SELECT 1`.execute(database);

@@ -4,7 +4,7 @@ import { createDatabase, type Database } from './database';
 import { assertProductionDatabase } from './development-marker';
 import { assertDatabaseReachable, migrateDatabase } from './migrate';
 
-/** Connects to `databaseUrl`, refuses a development database, and applies pending migrations. */
+/** Connects to `databaseUrl`, rejects a development database, and applies pending migrations. */
 export async function openProductionDatabase(
   databaseUrl: string,
   logger?: Logger,

@@ -14,8 +14,8 @@ const client = createDownloadClient({ retryCount: 2, maxBackoffMs: 1, idleTimeou
 const createStatusFault = (status, headers?) => (_request, response) =>
   response.writeHead(status, headers).end('fault');
 
-async function downloadText(url, options?, heldText = '') {
-  const path = await createDataFile('digits', heldText);
+async function downloadText(url, options?, existingText = '') {
+  const path = await createDataFile('digits', existingText);
   await client.downloadFile(url, path, options);
   return readFile(path, 'utf8');
 }

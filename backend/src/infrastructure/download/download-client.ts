@@ -43,25 +43,25 @@ export interface DownloadClient {
   fetchByteCount(url: string): Promise<number>;
   fetchMetadata(url: string): Promise<RemoteFile>;
   fetchText(url: string): Promise<string>;
-  /** Also retries cut JSON, and a body for which `parseBody` throws: APIs send errors with status 200. */
+  /** Also retries truncated JSON, and a body that `parseBody` rejects: APIs send errors as 200. */
   fetchJson<Result>(
     url: string,
     parseBody: (body: unknown) => Result,
     mediaType?: string,
   ): Promise<Result>;
   fetchRange(url: string, range: ByteRange): Promise<Buffer>;
-  /** Streams to `path`. With a `validator`, it resumes after the bytes that `path` holds. */
+  /** Streams to `path`. With a `validator`, it resumes after the bytes that `path` contains. */
   downloadFile(url: string, path: string, options?: TransferOptions): Promise<void>;
 }
 
 export class DownloadError extends OperatorError {
   override readonly name = 'DownloadError';
   readonly isNotFound: boolean;
-  /** Set when the server answered with an error status. */
+  /** Set when the server responded with an error status. */
   readonly statusCode?: number;
 
   constructor(url: string, cause: unknown) {
-    // A URL may hold credentials, and so may the message of an HTTPError.
+    // A URL may contain credentials, and so may the message of an HTTPError.
     const { origin, pathname } = new URL(url);
     const status = cause instanceof HTTPError ? cause.response.statusCode : undefined;
     const reason = status ? `HTTP status ${status}` : (cause as Error).message;

@@ -12,7 +12,7 @@ interface RequestPacer {
   recordResponse(hostname: string, durationMs: number): void;
 }
 
-/** A host follows the first of `paces` that matches it, or none. */
+/** A host uses the first of `paces` that matches it, or none. */
 export function createRequestPacer(paces: readonly HostPace[]): RequestPacer {
   const states = paces.map((pace) => ({ ...pace, nextStartMs: 0 }));
   const findState = (hostname: string): (typeof states)[number] | undefined =>

@@ -7,7 +7,7 @@ import { readFileSize } from '../files';
 export interface TransferOptions {
   /** The file's length, which applies when the response states none. */
   byteCount?: number;
-  /** Identifies the version whose first bytes the local file holds. */
+  /** Identifies the version whose first bytes the local file contains. */
   validator?: string;
   onProgress?: (writtenByteCount: number) => void;
 }
@@ -71,9 +71,9 @@ export async function streamToFile(
 ): Promise<void> {
   const { validator, byteCount = 0 } = options;
   for (let retryCount = 0; ; retryCount++) {
-    const heldByteCount = validator ? await readFileSize(path) : 0;
-    if (heldByteCount > 0 && heldByteCount === byteCount) return;
-    const offset = heldByteCount < byteCount ? heldByteCount : 0;
+    const existingByteCount = validator ? await readFileSize(path) : 0;
+    if (existingByteCount > 0 && existingByteCount === byteCount) return;
+    const offset = existingByteCount < byteCount ? existingByteCount : 0;
     const request = http.stream(url, {
       headers: offset > 0 ? { range: `bytes=${offset}-`, 'if-range': validator } : {},
       // A large file may take hours, so only the idle timeouts apply.

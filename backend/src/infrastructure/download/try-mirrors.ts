@@ -12,7 +12,7 @@ export async function tryMirrors<Result>(
     } catch (error) {
       if (!(error instanceof OperatorError)) throw error;
       messages.push(error.message);
-      // The last error keeps its class, which tells whether the download can resume.
+      // The last error keeps its class, which determines whether the download can resume.
       if (index === urls.length - 1) throw Object.assign(error, { message: messages.join('; ') });
     }
   }

@@ -11,7 +11,7 @@ const CONTRAST_SAMPLE_SIDE_PX = 64;
 /** Standard deviation (0 to 255) below which a colour channel counts as uniform. */
 const BLANK_MAX_DEVIATION = 4;
 
-/** Returns a 256-bit difference hash as a bit string. It survives resizing and recompression. */
+/** Returns a 256-bit difference hash as a bit string. It tolerates resizing and recompression. */
 export async function computePerceptualHash(content: Buffer): Promise<string> {
   const rowLength = HASH_SIDE_PX + 1;
   const pixels = await (

@@ -20,7 +20,7 @@ export async function withJobQueue(
   // One connection listens for new jobs. Each of the others fetches and completes them.
   const pgPool = createPool({ connectionString, max: concurrency + 1 }, logger);
   const libraryLogger = new library.Logger(() => (level, message, metadata) => {
-    // The task logs its own failure, since this message holds the unredacted error.
+    // The task logs its own failure, since this message contains the unredacted error.
     if (['error', 'warning'].includes(level) && !metadata?.failure) logger?.warn(message);
   });
   try {

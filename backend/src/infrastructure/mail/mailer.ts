@@ -9,7 +9,7 @@ export interface Mailer {
   sendMail(mail: Mail): Promise<void>;
 }
 
-/** Safe to log: it holds neither the recipient nor the mail server's reply, which may quote it. */
+/** Safe to log: it has neither the recipient nor the mail server's reply, which may quote it. */
 export class MailDeliveryError extends Error {
   override readonly name: string = 'MailDeliveryError';
 

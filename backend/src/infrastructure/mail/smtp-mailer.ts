@@ -6,7 +6,7 @@ import { type Mail, MailDeliveryError, type Mailer } from './mailer';
 const CONNECTION_TIMEOUT_MS = 5000;
 const SOCKET_TIMEOUT_MS = 10_000;
 
-/** The enhanced status codes (RFC 3463, RFC 7505) that blame the destination address. */
+/** The enhanced status codes (RFC 3463, RFC 7505) that report an invalid destination address. */
 const UNKNOWN_RECIPIENT_PATTERN = /^5\d\d[ -]5\.1\.([1236]|10)\b/;
 
 interface SmtpError {

@@ -71,13 +71,13 @@ if (isSeaweedInstalled()) {
   it.skip('S3 storage (weed is not on PATH)');
 }
 
-it('refuses a partial S3 configuration', async () => {
+it('rejects a partial S3 configuration', async () => {
   await expect(createObjectStorage(directory, { S3_BUCKET: 'photos' })).rejects.toThrow(
     /S3_ACCESS_KEY_ID: is required/,
   );
 });
 
-it('refuses a storage directory that cannot be created', async () => {
+it('rejects a storage directory that cannot be created', async () => {
   const pathBelowFile = path.join(import.meta.filename, 'storage');
 
   await expect(createObjectStorage(pathBelowFile, {})).rejects.toThrow(

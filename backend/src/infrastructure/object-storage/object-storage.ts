@@ -6,7 +6,7 @@ export interface ByteRange {
   end: number;
 }
 
-/** The store is unreachable or reports a fault of its own, so a later retry may succeed. */
+/** The store is unreachable or reports a server error, so a later retry may succeed. */
 export class StorageUnavailableError extends Error {
   override readonly name: string = 'StorageUnavailableError';
 }
@@ -16,7 +16,7 @@ export interface ObjectStorage {
   putObject(key: string, body: Buffer): Promise<void>;
   /** Resolves to null when `key` does not exist. */
   getObject(key: string): Promise<Buffer | null>;
-  /** Until this resolves, and after a failure, `key` may hold a partial object. */
+  /** Until this resolves, and after a failure, `key` may contain a partial object. */
   putObjectStream(key: string, body: Readable): Promise<void>;
   /** Resolves to null when `key` does not exist. */
   getObjectStream(key: string, range?: ByteRange): Promise<Readable | null>;

@@ -48,7 +48,7 @@ export class S3ObjectStorage implements ObjectStorage {
       endpoint,
       forcePathStyle: endpoint !== undefined,
       credentials: { accessKeyId, secretAccessKey },
-      // Many S3-compatible stores refuse the checksum headers that the SDK sends by default.
+      // Many S3-compatible stores reject the checksum headers that the SDK sends by default.
       requestChecksumCalculation: 'WHEN_REQUIRED',
       responseChecksumValidation: 'WHEN_REQUIRED',
       requestHandler: {

@@ -1,14 +1,14 @@
 import { StorageUnavailableError } from './object-storage';
 
-/** A full disk, a spent disk quota, and PostgreSQL's `disk_full`. */
+/** A full disk, an exceeded disk quota, and PostgreSQL's `disk_full`. */
 const STORAGE_FULL_CODES: unknown[] = ['ENOSPC', 'EDQUOT', '53100'];
 
-/** The object store refused a write for lack of space. */
+/** The object store rejected a write for lack of space. */
 export class BucketFullError extends StorageUnavailableError {
   override readonly name: string = 'BucketFullError';
 }
 
-/** Tells whether a file, the object store or the database could not be written for lack of space. */
+/** Tests whether a file, the object store or the database was not written for lack of space. */
 export function isStorageFullError(error: unknown): boolean {
   return (
     error instanceof BucketFullError ||

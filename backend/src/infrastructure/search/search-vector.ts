@@ -19,13 +19,13 @@ export function buildAreaLexeme(areaCode: string): string {
   return `@${areaCode}`;
 }
 
-/** Marks a word that is written as a plural, which tells "Lyons" from "Lyon". */
+/** Marks a word that is written as a plural, which distinguishes "Lyons" from "Lyon". */
 export function buildPluralLexeme(word: string): string {
   return `+${stemWord(word)}`;
 }
 
 /**
- * Returns the single lexeme that stands for a whole name, without its leading article. Equality on
+ * Returns the single lexeme that represents a whole name, without its leading article. Equality on
  * it finds an exact name, and a prefix match finds the names that start with a text.
  */
 export function buildNameLexeme(words: readonly string[]): string {

@@ -10,7 +10,7 @@ import { createSignedInUser } from '../../../../test/factories/user-factory';
 import { readZipEntries } from '../../../../test/read-zip-entries';
 import { moderatorCommand } from '../../cli/moderator-command';
 import { getPhotoKey } from '../../infrastructure/images/photo-files';
-import { USER_DATA_SECTIONS, WITHHELD_USER_COLUMNS } from './user-data.repository';
+import { USER_DATA_SECTIONS, UNEXPORTED_USER_COLUMNS } from './user-data.repository';
 
 const backend = await startFileBackend();
 const { server, database, objectStorage } = backend;
@@ -88,7 +88,7 @@ describe('PATCH /me', () => {
     ['displayName', 'Promo example.com', 'spam_link'],
     ['displayName', 'Gros connard', 'profanity'],
     ['acceptsTerms', false, 'invalid_value'],
-  ])('refuses %s %j', async (field, value, expectedCode) => {
+  ])('rejects %s %j', async (field, value, expectedCode) => {
     const response = await sendRequest(await createSignedInUser(backend), 'PATCH', '/me', {
       [field]: value,
     });
@@ -106,12 +106,12 @@ describe('GET /me/export', () => {
     `.execute(database);
 
     const coveredColumns = Object.values(USER_DATA_SECTIONS).map(({ userColumn }) => userColumn);
-    expect([...coveredColumns, ...WITHHELD_USER_COLUMNS].sort()).toEqual(
+    expect([...coveredColumns, ...UNEXPORTED_USER_COLUMNS].sort()).toEqual(
       rows.map(({ name }) => name).sort(),
     );
   });
 
-  it("holds the user's rows and photos, and nothing of other users", async () => {
+  it("contains the user's rows and photos, and nothing of other users", async () => {
     const { user, otherUser, published, pending } = await createActiveUser();
 
     const response = await sendRequest(user, 'GET', '/me/export');
@@ -132,7 +132,7 @@ describe('GET /me/export', () => {
 });
 
 describe('DELETE /me', () => {
-  it('leaves no trace of the user, keeps published places and recomputes totals', async () => {
+  it('leaves no data of the user, keeps published places and recomputes totals', async () => {
     const { user, published, pending, visited } = await createActiveUser();
     const code = backend.mailer.findSignInCode(user.email);
 

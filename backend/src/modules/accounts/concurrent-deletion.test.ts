@@ -10,7 +10,7 @@ import { refreshAllPlaceWeather } from '../places/place-weather.service';
 const backend = await startFileBackend();
 const { database } = backend;
 
-/** Starts each operation in turn, while `lockStatement` blocks it, then releases them together. */
+/** Starts each operation in order while `lockStatement` blocks it, then releases them together. */
 async function runInterleaved(lockStatement, operations) {
   const results = [];
   await database.transaction().execute(async (transaction) => {

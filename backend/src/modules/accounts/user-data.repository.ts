@@ -100,7 +100,7 @@ export const USER_DATA_SECTIONS: Record<string, UserDataSection> = {
 };
 
 /** Foreign keys to `users` that are not exported: the rows would expose a blocker or a reporter. */
-export const WITHHELD_USER_COLUMNS = ['blocks.blocked_id', 'user_reports.reported_user_id'];
+export const UNEXPORTED_USER_COLUMNS = ['blocks.blocked_id', 'user_reports.reported_user_id'];
 
 export async function readUserData(
   database: Database,

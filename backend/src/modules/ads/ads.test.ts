@@ -46,6 +46,6 @@ it.each([
   [{ imageUrl: 'https://example.org/pixel.gif' }, 'imageUrl'],
   [{ image: 'missing.png' }, 'missing.png'],
   [{ image: 'sponsors.json' }, 'cannot be decoded'],
-])('refuses a banner with %j', async (overrides, expectedMessage) => {
+])('rejects a banner with %j', async (overrides, expectedMessage) => {
   await expect(loadBanners([{ ...BANNER, ...overrides }])).rejects.toThrow(expectedMessage);
 });

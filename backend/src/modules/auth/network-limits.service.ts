@@ -43,8 +43,8 @@ export async function limitCodeRequest(
 }
 
 /**
- * A completed sign-in is neither a guess nor unwanted mail, so it returns both tokens. The users
- * of a shared address then spend its limits only with the sign-ins that they abandon.
+ * A completed sign-in is neither a guess nor unsolicited mail, so it returns both tokens. The users
+ * of a shared address then consume its limits only with the sign-ins that they abandon.
  */
 export async function limitVerification(
   dependencies: Dependencies,

@@ -68,7 +68,7 @@ describe("a carrier's address", () => {
     expect(await guessCode()).toMatchObject({ statusCode: 429, headers: { 'retry-after': '12' } });
   });
 
-  it('spends nothing during a mail outage, or on the refused requests of one user', async () => {
+  it('counts nothing in a mail outage, or for the rejected requests of one user', async () => {
     const spy = vi.spyOn(mailer, 'sendMail').mockRejectedValue(new Error('SMTP is down'));
     expect(await listDistinctStatuses(UNUSED_CODES_PER_IP, () => requestCode(CARRIER))).toEqual([
       503,

@@ -1,7 +1,7 @@
 import type { Database } from '../../infrastructure/database/database';
 import type { SignInCodesTable } from './auth.tables';
 
-/** Stores `code` in place of the address's previous one. */
+/** Stores `code`, replacing the address's previous one. */
 export async function upsertSignInCode(database: Database, code: SignInCodesTable): Promise<void> {
   await database
     .insertInto('signInCodes')

@@ -3,7 +3,7 @@ import type { Locale } from '@vadrouille/domain/i18n/locale';
 
 import type { Mail } from '../../infrastructure/mail/mailer';
 
-/** The subject holds the code, so that a phone's notification shows it. */
+/** The subject contains the code, so that a phone's notification shows it. */
 const TEMPLATES: Record<Locale, (code: string) => { subject: string; paragraphs: string[] }> = {
   fr: (code) => ({
     subject: `${code} est votre code Vadrouille`,

@@ -8,7 +8,7 @@ import {
   SIGN_IN_CODE_MAX_ATTEMPTS,
 } from '@vadrouille/domain/accounts/limits';
 import type {
-  CodeRefusal,
+  CodeVerificationError,
   CodeRequest,
   CodeVerification,
   Session,
@@ -44,8 +44,8 @@ function hashCode(authSecret: string, email: string, code: string): Buffer {
   return computeHmac(authSecret, 'code', email, code);
 }
 
-function createRefusalError(refusal: CodeRefusal): InvalidInputError {
-  return new InvalidInputError(`code was refused (${refusal})`, { code: refusal });
+function createInvalidCodeError(fieldCode: CodeVerificationError): InvalidInputError {
+  return new InvalidInputError(`code failed verification (${fieldCode})`, { code: fieldCode });
 }
 
 /** Mails a new code. When delivery fails, the previous code stays valid and nothing is counted. */
@@ -64,7 +64,7 @@ export async function requestSignInCode(
   } catch (error) {
     await refundRateLimit(dependencies, requestCounter);
     if (error instanceof MailDeliveryError && error.isRecipientUnknown) {
-      throw new InvalidInputError('email was refused by the mail server', {
+      throw new InvalidInputError('email was rejected by the mail server', {
         email: 'undeliverable',
       });
     }
@@ -82,13 +82,13 @@ export async function requestSignInCode(
 }
 
 /**
- * Runs in a transaction. A wrong code is returned, so that its counts commit. An attempt without a
- * live code throws, which rolls its count back, since it guesses nothing.
+ * Runs in a transaction. A mismatch is returned, so that its counts commit. An attempt without an
+ * active code throws, which rolls its count back, since it guesses nothing.
  */
 async function redeemCode(
   dependencies: Dependencies,
   { email, code }: CodeVerification,
-): Promise<Session | CodeRefusal> {
+): Promise<Session | CodeVerificationError> {
   const { database, clock, authSecret } = dependencies;
   const failureCounter = createCounter(`failed attempt ${email}`, FAILED_ATTEMPTS_PER_EMAIL);
   await consumeRateLimit(dependencies, failureCounter);
@@ -96,7 +96,7 @@ async function redeemCode(
   const emailHash = hashEmail(authSecret, email);
   const storedCode = await lockSignInCode(database, emailHash);
   if (!storedCode || storedCode.expiresAt <= clock.getNow()) {
-    throw createRefusalError('expired_code');
+    throw createInvalidCodeError('expired_code');
   }
 
   const isCorrect = timingSafeEqual(storedCode.codeHash, hashCode(authSecret, email, code));
@@ -127,7 +127,7 @@ export async function verifySignInCode(
   const result = await runTransaction(dependencies.database, (database) =>
     redeemCode({ ...dependencies, database }, verification),
   );
-  if (typeof result === 'string') throw createRefusalError(result);
+  if (typeof result === 'string') throw createInvalidCodeError(result);
   return result;
 }
 

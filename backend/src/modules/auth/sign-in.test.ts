@@ -27,7 +27,7 @@ const sendPostRequest = (url, payload, options = {}) =>
   server.inject({ method: 'POST', url, payload, ...options });
 const verifyCode = (code, options?) => sendPostRequest('/auth/verify', { email, code }, options);
 const createWrongCode = (code) => (code === '000000' ? '000001' : '000000');
-const getRefusal = (response) => response.json().error.fields?.code ?? response.statusCode;
+const getCodeError = (response) => response.json().error.fields?.code ?? response.statusCode;
 const createHeaders = ({ token }) => ({ authorization: `Bearer ${token}` });
 const getSessionStatus = async (session) =>
   (await server.inject({ url: '/me', headers: createHeaders(session) })).statusCode;
@@ -37,11 +37,11 @@ async function requestCode() {
   return mailer.findSignInCode(email);
 }
 
-async function guessWrongCodes(code, guessCount) {
+async function submitIncorrectCodes(code, guessCount) {
   const guesses = Array.from({ length: guessCount }, (_, index) =>
     verifyCode(createWrongCode(code), { remoteAddress: `192.0.2.${index}` }),
   );
-  return (await Promise.all(guesses)).map(getRefusal);
+  return (await Promise.all(guesses)).map(getCodeError);
 }
 
 describe('over SMTP', () => {
@@ -69,7 +69,7 @@ describe('over SMTP', () => {
     expect(await getSessionStatus(session)).toBe(200);
   });
 
-  it('answers 503 during an outage, keeping the previous code and the request budget', async () => {
+  it('returns 503 during an outage, keeping the previous code and the request quota', async () => {
     const code = await requestCode();
     await (await connectSmtpServer()).close();
 
@@ -82,9 +82,9 @@ describe('over SMTP', () => {
   it.each([
     ['5.1.1', 422],
     ['5.7.1', 503],
-  ])('answers refusal %s with %i, and logs no address', async (enhancedCode, expectedStatus) => {
-    const refusal = Object.assign(new Error(`${enhancedCode} <${email}>`), { responseCode: 550 });
-    await connectSmtpServer({ onRcptTo: (_address, _session, done) => done(refusal) });
+  ])('maps the SMTP error %s to %i, and logs no address', async (enhancedCode, expectedStatus) => {
+    const rejection = Object.assign(new Error(`${enhancedCode} <${email}>`), { responseCode: 550 });
+    await connectSmtpServer({ onRcptTo: (_address, _session, done) => done(rejection) });
 
     expect((await sendPostRequest('/auth/request', { email })).statusCode).toBe(expectedStatus);
     expect(logLines.join()).not.toContain(email);
@@ -103,7 +103,7 @@ describe('a code request', () => {
   });
 
   it.each(['', 'a@b', 'a@b.fr, c@d.fr', 'a@b.fr\r\nBcc: c@d.fr', `${'a'.repeat(255)}@b.fr`, 7])(
-    'refuses the address %#',
+    'rejects the address %#',
     async (address) => {
       expect((await sendPostRequest('/auth/request', { email: address })).statusCode).toBe(422);
     },
@@ -126,7 +126,7 @@ describe('a code request', () => {
     expect((await sendPostRequest('/auth/request', { email })).statusCode).toBe(429);
   });
 
-  it('is limited per IPv6 network, whatever an untrusted X-Forwarded-For says', async () => {
+  it('is limited per IPv6 network, ignoring an untrusted X-Forwarded-For', async () => {
     const requestFrom = async (remoteAddress) => {
       const options = { remoteAddress, headers: { 'x-forwarded-for': randomUUID() } };
       return (await sendPostRequest('/auth/request', { email: randomUUID() + email }, options))
@@ -153,7 +153,7 @@ describe('a code', () => {
   it.each([
     [9.9, 200],
     [10, 422],
-  ])('is answered after %d minutes with %i', async (ageMin, expectedStatus) => {
+  ])('used after %d minutes returns %i', async (ageMin, expectedStatus) => {
     const code = await requestCode();
     advanceMinutes(ageMin);
     expect((await verifyCode(code)).statusCode).toBe(expectedStatus);
@@ -161,24 +161,24 @@ describe('a code', () => {
 
   it('works at the fifth attempt', async () => {
     const code = await requestCode();
-    await guessWrongCodes(code, 4);
+    await submitIncorrectCodes(code, 4);
     expect((await verifyCode(code)).statusCode).toBe(200);
   });
 
   it('is compared with only 5 of 20 parallel guesses', async () => {
     const code = await requestCode();
 
-    const refusals = await guessWrongCodes(code, 20);
+    const rejections = await submitIncorrectCodes(code, 20);
 
-    // The fifth wrong guess already reports that the code is spent.
-    expect(refusals.filter((refusal) => refusal === 'wrong_code')).toHaveLength(4);
-    expect(getRefusal(await verifyCode(code))).toBe('expired_code');
+    // The fifth wrong guess already reports that the code is invalidated.
+    expect(rejections.filter((rejection) => rejection === 'wrong_code')).toHaveLength(4);
+    expect(getCodeError(await verifyCode(code))).toBe('expired_code');
     expect((await verifyCode(await requestCode())).statusCode).toBe(200);
   });
 
-  it('is refused with 429 for an hour after 10 failed attempts on its address', async () => {
-    await guessWrongCodes(await requestCode(), 5);
-    await guessWrongCodes(await requestCode(), 5);
+  it('is rejected with 429 for an hour after 10 failed attempts on its address', async () => {
+    await submitIncorrectCodes(await requestCode(), 5);
+    await submitIncorrectCodes(await requestCode(), 5);
 
     expect((await verifyCode(await requestCode())).statusCode).toBe(429);
     advanceMinutes(60);

@@ -45,7 +45,7 @@ export function findLastStartedChallenge(
     .executeTakeFirst();
 }
 
-/** Lists the challenges that share an instant with `period`, earliest first. */
+/** Lists the challenges that overlap `period`, earliest first. */
 export function listOverlappingChallenges(
   database: Database,
   period: ChallengePeriod,

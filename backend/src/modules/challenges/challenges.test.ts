@@ -91,7 +91,7 @@ describe('entries', () => {
     expect(await readChallenge()).toMatchObject({ status: 'closed', winner: { id } });
   });
 
-  it('holds a flagged entry for a moderator, then keeps it public without a place', async () => {
+  it('queues a flagged entry for moderation, then keeps it public without a place', async () => {
     submissionChecker.setVerdict('review', ['unsafe_photo']);
     const { id, url } = (await sendEntry(users[0])).json();
     expect((await server.inject(url)).statusCode).toBe(404);
@@ -281,7 +281,7 @@ describe('the editor', () => {
     });
   });
 
-  it('starts the next challenge after an extended one, and refuses an end out of range', async () => {
+  it('starts the next challenge after an extended one, and rejects an end out of range', async () => {
     const setEnd = (endsAt) => sendEdit('PATCH', `/${challenge.id}`, { endsAt });
     const endsAt = `${year}-07-05T22:00:00.000Z`;
     expect((await setEnd(`${year}-06-09T00:00:00Z`)).statusCode).toBe(422);

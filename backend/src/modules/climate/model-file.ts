@@ -3,7 +3,7 @@ import { gunzipSync, gzipSync } from 'node:zlib';
 import { CLIMATE_VARIABLES } from './climate-variables';
 import type { ClimateModel, Layer } from './evaluate-model';
 
-// The file is gzipped. It holds one line of JSON, which is the model without its values, then each
+// The file is gzipped. It has one line of JSON, which is the model without its values, then each
 // layer: the differences between successive nodes, as all their low bytes and all their high bytes.
 
 const FORMAT_VERSION = 1;

@@ -144,7 +144,7 @@ test('a text is corrected only while it matches nothing', async () => {
 });
 
 test.each(['zoom=5', 'bbox=0,45,1,46', 'bbox=1,45,0,46&zoom=5', 'bbox=0,45,1,46&zoom=99'])(
-  'refuses %s',
+  'rejects %s',
   async (query) => {
     expect((await server.inject(`/clusters?${query}`)).statusCode).toBe(422);
   },

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import { prepareStatement } from '../../infrastructure/database/prepared-statements';
 
-/** Tells which transactions a reader has seen. Valid for the 7 days that `place_changes` keeps. */
+/** The transactions that a reader has seen. Valid for the 7 days that `place_changes` keeps. */
 export interface ChangeCursor {
   /** A `pg_snapshot`. Unlike a sequence number, it allows for commits in any order. */
   snapshot: string;

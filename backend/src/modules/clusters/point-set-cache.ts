@@ -28,7 +28,7 @@ function formatCacheKey(query: PointQuery): string {
   return JSON.stringify(entries.filter(([, value]) => value || value === 0));
 }
 
-/** Holds the point sets of recent queries. Simultaneous requests share one load. */
+/** Caches the point sets of recent queries. Simultaneous requests share one load. */
 export class PointSetCache {
   private readonly states = new LRUCache<string, { current: PointState }>({
     max: MAX_ENTRY_COUNT,

@@ -38,7 +38,7 @@ export interface PointState extends PointSelection {
   isStale: boolean;
 }
 
-/** Returns how a search reads a text that matches nothing as typed. */
+/** Returns how a search rewrites a text that matches nothing as typed. */
 async function findQueryRewrite(
   dependencies: Dependencies,
   query: PointQuery,
@@ -86,7 +86,7 @@ export async function loadPointState(
   return { ...selection, pointSet, cursor, isStale: false };
 }
 
-/** Applies the writes since `state`. Returns undefined if they change how its text is read. */
+/** Applies the writes since `state`. Returns undefined if they change how its text is rewritten. */
 export async function updatePointState(
   dependencies: Dependencies,
   state: PointState,

@@ -60,7 +60,7 @@ it('shows only public fields and content, and none of it to a blocker', async ()
   expect(await countItems(viewer, listUrls)).toEqual(expectedCounts);
 });
 
-it('has no profile for an incomplete account, and refuses blocking oneself', async () => {
+it('has no profile for an incomplete account, and rejects blocking oneself', async () => {
   const user = await createContributor(backend, { termsAcceptedAt: null });
 
   expect((await backend.server.inject(`/explorers/${user.id}`)).statusCode).toBe(404);

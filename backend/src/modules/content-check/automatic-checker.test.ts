@@ -70,7 +70,7 @@ describe('submissions', () => {
     return (await user.listItems('/me/submissions'))[0];
   }
 
-  it('publishes an original photo, and holds a resized copy and a blank one', async () => {
+  it('publishes an original photo, and hides a resized copy and a blank one', async () => {
     const file = await drawLandscape('original');
     const copy = await sharp(file).resize(700).jpeg({ quality: 60 }).toBuffer();
 
@@ -82,7 +82,7 @@ describe('submissions', () => {
     });
   });
 
-  it('holds a photo that the classifier finds unsafe, or cannot classify', async () => {
+  it('hides a photo that the classifier finds unsafe, or cannot classify', async () => {
     computeUnsafeProbability.mockResolvedValueOnce(0.9).mockRejectedValueOnce(new Error('Timeout'));
 
     expect(await submitPhoto()).toMatchObject({ status: 'pending', reasons: ['unsafe_photo'] });

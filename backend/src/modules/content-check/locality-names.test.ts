@@ -38,7 +38,7 @@ it.each([
   ['Montre ta Chatte', nearPlace, 'hidden'],
   ['Nègre', nearPlace, 'hidden'],
 ])(
-  'tells the name of a nearby locality from profanity in %j',
+  'distinguishes the name of a nearby locality from profanity in %j',
   async (text, place, expectedStatus) => {
     const author = await createContributor(backend);
     expect((await author.writeReview(place.id, { text })).json().status).toBe(expectedStatus);

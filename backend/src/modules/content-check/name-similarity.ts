@@ -6,7 +6,7 @@ import {
 import { parseName } from '../../geography/names/parse-name';
 
 /**
- * Tells whether one name has every identifying word of the other. "Crique de Conleau" is similar to
+ * Tests whether one name has every identifying word of the other. "Crique de Conleau" is similar to
  * "Plage de Conleau", but "Lac Blanc supérieur" is not similar to "Lac Blanc".
  */
 export function areNamesSimilar(leftName: string, rightName: string): boolean {

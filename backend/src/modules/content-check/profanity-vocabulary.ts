@@ -14,7 +14,7 @@ export const ORDINARY_ENTRIES = joinAlternatives(`
   topless, twinkie, undressing, voyeur
 `);
 
-/** Phrases that hold a listed word and are not offensive. */
+/** Phrases that contain a listed word and are not offensive. */
 export const ORDINARY_PHRASES = joinAlternatives(`
   culs? de (?:sac|four|lampe|poule|jatte|bouteille|basse fosse)s?, culs? (?:sec|blancs?|noirs?),
   (?:une|notre|leur) chatte, tapettes? à (?:mouches?|souris), p['’]tits, (?:fromage|gruyère) rape,

@@ -16,7 +16,7 @@ import {
 const WORD_START = '(?<![\\p{L}\\d])';
 const WORD_END = '(?![\\p{L}\\d])';
 
-/** A phrase never spans punctuation. Accents count, since they tell "râpé" from "rape". */
+/** A phrase never spans punctuation. Accents count, since they distinguish "râpé" from "rape". */
 function compilePattern(source: string, flags: string = 'iu'): RegExp {
   return new RegExp(WORD_START + source.replaceAll(' ', '[\\s_-]+'), flags);
 }
@@ -38,7 +38,7 @@ const NAME_SUFFIX_PATTERN = compilePattern(`^ ${NAME_CONNECTORS} \\p{Lu}`, 'u');
 
 let profanityPattern: RegExp | undefined;
 
-/** Tells a proper name ("Cap Nègre", "Le Cul des Prés") from an insult by the adjacent words. */
+/** Separates a proper name ("Cap Nègre", "Le Cul des Prés") from an insult by adjacent words. */
 function isProperName({ 0: word, index, input }: RegExpExecArray): boolean {
   const precedingText = input.slice(0, index);
   if (!NAME_HOMOGRAPH_PATTERN.test(word) || INSULT_PREFIX_PATTERN.test(precedingText)) return false;

@@ -43,7 +43,7 @@ function isKeyboardRun(word: string): boolean {
   return false;
 }
 
-/** True when meaningless words hold most of the letters of `text`. */
+/** True when meaningless words contain most of the letters of `text`. */
 function isGibberish(text: string): boolean {
   const words = splitSearchWords(text.replace(/\d/g, ' ')).map((word) =>
     word.replace(STRETCHED_CONSONANT_PATTERN, '$1'),

@@ -13,12 +13,12 @@ export function recordRemoval(transaction: Database, target: RemovalTarget): Pro
   return insertFingerprints(transaction, target, true);
 }
 
-/** Like `recordRemoval`, except that flags on a review do not hold the same words on other places. */
+/** Like `recordRemoval`, except that flags on a review do not hide the same text elsewhere. */
 export function recordHidingByFlags(transaction: Database, target: RemovalTarget): Promise<void> {
   return insertFingerprints(transaction, target, target.targetType !== 'review');
 }
 
-/** Stops holding what a moderator has approved. An earlier, different version stays recorded. */
+/** Stops hiding content that a moderator approved. An earlier, different version stays recorded. */
 export function recordApproval(transaction: Database, target: RemovalTarget): Promise<void> {
   return deleteFingerprints(transaction, target);
 }

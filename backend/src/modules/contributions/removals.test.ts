@@ -13,7 +13,11 @@ import { up as applyMigration } from '../../infrastructure/database/migrations/0
 const backend = await startFileBackend();
 const { database } = backend;
 const moderator = await createContributor(backend, { role: 'moderator' });
-const HELD = { status: 'hidden', hiddenReason: 'check', checkReasons: ['previously_removed'] };
+const HIDDEN_BY_CHECK = {
+  status: 'hidden',
+  hiddenReason: 'check',
+  checkReasons: ['previously_removed'],
+};
 const PENDING = { status: 'pending', verdict: 'review', reasons: ['previously_removed'] };
 const TEXT = 'Le gardien est un voleur, appelez-le chez lui.';
 const OTHER_TEXT = 'Belle vue depuis le donjon, parking gratuit.';
@@ -65,12 +69,12 @@ describe('a removed place', () => {
     });
   });
 
-  it('holds its photo elsewhere, and the same place from another user', async () => {
+  it('hides its photo on other places, and the same place from another user', async () => {
     const photoIds = [(await author.uploadPhoto({ file })).json().id];
     await sendDecision('reject', 'place', await submitPlace({ photoIds }));
     const other = await createContributor(backend);
 
-    expect(await addPhoto()).toMatchObject(HELD);
+    expect(await addPhoto()).toMatchObject(HIDDEN_BY_CHECK);
     expect(await submitPlace({}, other)).toMatchObject(PENDING);
     expect(await submitPlace({ category: 'castle' }, other)).toMatchObject({ status: 'published' });
   });
@@ -83,7 +87,7 @@ describe('a deleted photo', () => {
     await author.sendRequest('DELETE', `/photos/${photo.id}`);
 
     const copy = await addPhoto({ file: await sharp(file).resize(700).toBuffer() });
-    expect(copy).toMatchObject(HELD);
+    expect(copy).toMatchObject(HIDDEN_BY_CHECK);
     expect(await addPhoto({ file: undefined })).toMatchObject({ status: 'visible' });
 
     await sendDecision('approve', 'photo', copy);
@@ -97,28 +101,28 @@ describe('a deleted photo', () => {
       await user.castVote('photo', id, 'flag');
     await author.sendRequest('DELETE', `/photos/${id}`);
 
-    expect(await addPhoto()).toMatchObject(HELD);
+    expect(await addPhoto()).toMatchObject(HIDDEN_BY_CHECK);
   });
 });
 
-it('holds the successor of a removed review, and that text on any place or in an edit', async () => {
+it('hides the successor of a removed review, and that text on any place or in an edit', async () => {
   const review = await writeReview(TEXT);
   await sendDecision('reject', 'review', review);
   await author.sendRequest('DELETE', `/reviews/${review.id}`);
 
   const successor = await writeReview('Bof.');
-  expect(successor).toMatchObject(HELD);
-  expect(await editReview(successor, OTHER_TEXT)).toMatchObject(HELD);
+  expect(successor).toMatchObject(HIDDEN_BY_CHECK);
+  expect(await editReview(successor, OTHER_TEXT)).toMatchObject(HIDDEN_BY_CHECK);
   await sendDecision('approve', 'review', successor);
   expect(await editReview(successor, 'Très bien.')).toMatchObject({ status: 'visible' });
-  expect(await editReview(successor, TEXT)).toMatchObject(HELD);
+  expect(await editReview(successor, TEXT)).toMatchObject(HIDDEN_BY_CHECK);
 
   const elsewhere = await writeReview(TEXT, (await insertPlace(database)).id);
-  expect(elsewhere).toMatchObject(HELD);
+  expect(elsewhere).toMatchObject(HIDDEN_BY_CHECK);
   expect(await editReview(elsewhere, OTHER_TEXT)).toMatchObject({ status: 'visible' });
 });
 
-it('holds a removed reply that is retouched or replaced, and notifies nobody of it', async () => {
+it('hides a removed reply that is edited or replaced, and notifies nobody of it', async () => {
   const reviewer = await createContributor(backend);
   const { id } = (await reviewer.writeReview(place.id)).json();
   const sendReply = async (text) =>
@@ -127,12 +131,12 @@ it('holds a removed reply that is retouched or replaced, and notifies nobody of 
   await sendDecision('reject', 'reply', reply);
 
   expect(await sendReply('LE GARDIEN est un vrai voleur !! Appelez le chez lui')).toMatchObject(
-    HELD,
+    HIDDEN_BY_CHECK,
   );
   expect(await reviewer.listItems('/me/notifications')).toEqual([]);
   expect(await sendReply(OTHER_TEXT)).toMatchObject({ status: 'visible' });
   await author.sendRequest('DELETE', `/replies/${reply.id}`);
-  expect(await sendReply('Un escroc.')).toMatchObject(HELD);
+  expect(await sendReply('Un escroc.')).toMatchObject(HIDDEN_BY_CHECK);
 });
 
 it('publishes a rejected danger again without its note and photo', async () => {
@@ -188,7 +192,7 @@ it('covers the removals made before the migration, which also annuls a win with 
   expect(await readChallenge()).toMatchObject({ winner: null, winningVoteCount: null });
   await author.sendRequest('DELETE', `/photos/${photo.id}`);
   await author.sendRequest('DELETE', `/reviews/${review.id}`);
-  expect(await addPhoto()).toMatchObject(HELD);
-  expect(await writeReview(TEXT)).toMatchObject(HELD);
+  expect(await addPhoto()).toMatchObject(HIDDEN_BY_CHECK);
+  expect(await writeReview(TEXT)).toMatchObject(HIDDEN_BY_CHECK);
   expect(await submitPlace()).toMatchObject(PENDING);
 });

@@ -38,7 +38,7 @@ export async function isContentPublic(database: Database, row?: VoteTargetRow): 
   return row.placeId !== null && (await findPlaceStatus(database, row.placeId)) === 'published';
 }
 
-/** Answers 403 for another user's content, or 404 when that content is not public. */
+/** Throws 403 for another user's content, or 404 when that content is not public. */
 export async function lockOwnContent(
   transaction: Database,
   target: VoteTarget,
@@ -51,8 +51,8 @@ export async function lockOwnContent(
   throw new ForbiddenError('not_author', `${targetType} (${targetId}) belongs to another user`);
 }
 
-/** Adds `reasons` to the automatic check's hold. Content hidden in another way stays as it is. */
-export async function holdContent(
+/** Adds `reasons` to content hidden by the check. Content hidden in another way stays as it is. */
+export async function hideContentByCheck(
   transaction: Database,
   target: VoteTarget,
   reasons: CheckReason[],
@@ -68,8 +68,8 @@ export async function holdContent(
 }
 
 /** Call it in the transaction that stores or edits `target`, so that no author undoes a removal. */
-export async function holdResentContent(transaction: Database, target: VoteTarget): Promise<void> {
-  await holdContent(transaction, target, await listRemovalReasons(transaction, target));
+export async function hideResentContent(transaction: Database, target: VoteTarget): Promise<void> {
+  await hideContentByCheck(transaction, target, await listRemovalReasons(transaction, target));
 }
 
 export async function hideContent(

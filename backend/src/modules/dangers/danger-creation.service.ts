@@ -20,7 +20,7 @@ import { findDanger, insertDanger, updateDanger } from './dangers.repository';
 type Dependencies = CheckDependencies &
   Pick<ServerDependencies, 'database' | 'clock' | 'objectStorage' | 'pushGateway'>;
 
-/** The check can hold the note or the photo, and never the report itself. */
+/** The check can hide the note or the photo, and never the report itself. */
 async function saveDanger(
   dependencies: Dependencies,
   userId: string,

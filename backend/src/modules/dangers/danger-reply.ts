@@ -20,7 +20,7 @@ function convertPhoto(
   return { url: url + query, thumbnailUrl: thumbnailUrl + query };
 }
 
-/** Omits the author, and a note or photo that the automatic check holds. */
+/** Omits the author, and a note or photo that the automatic check has hidden. */
 export function convertDangerRow(row: DangerRow, now: Date, viewerId?: string): Danger {
   const { id, placeId, type, lat, lon, photo } = row;
   return {

@@ -9,7 +9,7 @@ export interface DangersTable {
   userId: string | null;
   type: DangerType;
   note: string;
-  /** While it is not empty, lists give `note` only to moderators. */
+  /** While it is not empty, lists return `note` only to moderators. */
   noteCheckReasons: Generated<CheckReason[]>;
   photoId: string | null;
   lat: number;

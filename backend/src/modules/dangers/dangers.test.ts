@@ -91,7 +91,7 @@ it('shows a report on every trail within 100 m and in its box, without its autho
   ]);
 });
 
-it('accepts a position within 2 km of the track, and refuses invalid fields', async () => {
+it('accepts a position within 2 km of the track, and rejects invalid fields', async () => {
   expect((await sendReport(getPosition(1990, 5000))).statusCode).toBe(201);
   for (const [fields, fieldName] of [
     [getPosition(2010, 5000), 'lat'],
@@ -164,7 +164,7 @@ it('publishes a flagged report without its note and photo until it is confirmed'
   expect(await getStatusCode(`/photos/${photoId}/full.jpg`)).toBe(404);
 });
 
-it('logs an edit, which outdates the offline archives that hold the report', async () => {
+it('logs an edit, which invalidates the offline archives that contain the report', async () => {
   const report = await createReport();
   const editReport = (fields) =>
     moderator.sendRequest('PATCH', `/moderation/dangers/${report.id}`, fields);

@@ -77,7 +77,7 @@ export async function listDecisions(
   return createPage(rows, { ...query, getKey: getCreationKey, convertRow });
 }
 
-/** What the decision log records about the target of an applied decision. */
+/** The fields that the decision log records for the target of an applied decision. */
 export interface DecisionOutcome {
   authorId: string | null;
   placeId: string | null;

@@ -80,12 +80,12 @@ describe("a moderator's own content", () => {
       submissionChecker.setVerdict('review', ['profanity']);
       const target = await createTarget();
       await backend.runPendingJobs();
-      const refusal = { error: { code: 'self_approval' } };
+      const expectedError = { error: { code: 'self_approval' } };
 
       expect(await readCounts()).toEqual(counts);
-      expect(await sendDecision('approve', targetType, target)).toMatchObject(refusal);
+      expect(await sendDecision('approve', targetType, target)).toMatchObject(expectedError);
       expect(await sendDecision('reject', targetType, target)).toMatchObject({ action: 'reject' });
-      expect(await sendDecision('restore', targetType, target)).toMatchObject(refusal);
+      expect(await sendDecision('restore', targetType, target)).toMatchObject(expectedError);
       const other = await createContributor(backend, { role: 'moderator' });
       expect(await sendDecision('restore', targetType, target, other)).toMatchObject({
         action: 'restore',
@@ -93,7 +93,7 @@ describe("a moderator's own content", () => {
     },
   );
 
-  it('does not publish a held danger note through an edit', async () => {
+  it('does not publish a hidden danger note through an edit', async () => {
     submissionChecker.setVerdict('review', ['profanity']);
     const { id } = await reportDanger(moderator);
 
@@ -108,7 +108,7 @@ describe("a moderator's own content", () => {
 describe('resolving a danger', () => {
   const resolveDanger = (user, { id }) => user.sendRequest('POST', `/dangers/${id}/resolve`);
 
-  it('is logged once, told to its author, and reversible with its photo', async () => {
+  it('is logged once, notified to its author, and reversible with its photo', async () => {
     const danger = await reportDanger(author);
     await resolveDanger(moderator, danger);
     await resolveDanger(moderator, danger);

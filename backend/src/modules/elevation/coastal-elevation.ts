@@ -13,7 +13,7 @@ const COASTAL_ZONE_WIDTH_M = 6000;
 const ESTUARY_LENGTH_M = 1000;
 const RIVER_MAX_SLOPE = 0.05;
 
-/** Any other place is taken to be at most on a low cliff, from which the ground rises steeply. */
+/** Any other place is assumed to be at most on a low cliff, from which the ground rises steeply. */
 const SHORE_MAX_ELEVATION_M = 50;
 const SHORE_MAX_SLOPE = 0.3;
 

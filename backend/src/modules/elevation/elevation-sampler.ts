@@ -27,13 +27,13 @@ interface PointSamplingOptions extends SamplingOptions {
 
 /** Elevations in metres, interpolated bilinearly in the finest model that has no void there. */
 export interface ElevationSampler {
-  /** Returns one elevation per point, or null where none is held. */
+  /** Returns one elevation per point, or null where none is stored. */
   samplePoints(
     points: readonly Coordinates[],
     options?: PointSamplingOptions,
   ): Promise<(number | null)[]>;
   /**
-   * Returns one row per latitude and one column per longitude, with NaN where none is held. Both
+   * Returns one row per latitude and one column per longitude, with NaN where none is stored. Both
    * lists are sorted, in either direction and at any spacing. A wide spacing reads overviews.
    */
   sampleGrid(

@@ -41,7 +41,7 @@ function readTrackEvidence(
   };
 }
 
-/** Returns one elevation per site. A site's `elevationM` is the plausible figure of its sources. */
+/** Returns one elevation per site. A site's `elevationM` is the plausible value of its sources. */
 export async function resolvePlaceElevations(
   database: Database,
   sites: readonly (PlaceSite & { elevationM: number | null })[],

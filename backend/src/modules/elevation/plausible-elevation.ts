@@ -4,7 +4,7 @@ import type { GazetteerEntry } from '../../geography/geography-input';
 import { FRANCE_MAX_ELEVATION_M, FRANCE_MIN_ELEVATION_M } from '../../geography/is-in-france';
 import type { Neighbor } from '../../geography/point-index';
 
-/** Metres by which a figure may differ from a locality's at the same position. */
+/** Metres by which a value may differ from a locality's at the same position. */
 const ELEVATION_TOLERANCE_M = 250;
 
 /** Steepest plausible average slope from a locality: to any feature, and to a lake. */

@@ -2,25 +2,25 @@ import type { PlaceCategory } from '@vadrouille/domain/places/category';
 
 import { isPlausibleElevation, type LocalityElevation } from './plausible-elevation';
 
-/** A fine model's elevation is an estimate when it differs more from the source's figure. */
+/** A fine model's elevation is an estimate when it differs more from the source's value. */
 const FINE_MODEL_TOLERANCE_M = 10;
 
 /** A model averages each cell, which lowers a sharp summit or a cliff top by up to this height. */
 const SUMMIT_MAX_UNDERESTIMATE_M = 200;
 const SUMMIT_CATEGORIES = new Set<PlaceCategory>(['natural_site', 'panorama', 'viewpoint']);
 
-/** Distances within which a locality's elevation stands for any place, and for a village. */
+/** Distances within which a locality's elevation is used for any place, and for a village. */
 const LOCALITY_RADIUS_M = 500;
 const VILLAGE_RADIUS_M = 3000;
 
 /** Ground is flat when the localities around and the coarse model span at most this height. */
 const FLAT_RELIEF_M = 60;
 
-/** Distance within which an elevation stands for the start of a trail. */
+/** Distance within which an elevation is used for the start of a trail. */
 export const TRAILHEAD_RADIUS_M = 200;
 
 export interface PlaceElevation {
-  /** Null only when neither an elevation model nor a town is held around the place. */
+  /** Null only when neither an elevation model nor a town is stored around the place. */
   elevationM: number | null;
   isElevationEstimated: boolean;
 }
@@ -30,7 +30,7 @@ export const SEA_LEVEL: PlaceElevation = { elevationM: 0, isElevationEstimated: 
 export interface ElevationEvidence {
   category: PlaceCategory;
   fineModelM: number | null;
-  /** The figure of the place's sources, if plausible. */
+  /** The elevation from the place's sources, if plausible. */
   sourceM: number | null;
   /** The start of a user's track, whose receiver may be tens of metres off. */
   recordedM?: number;
@@ -40,7 +40,7 @@ export interface ElevationEvidence {
   /** Nearest first. Called only for an estimate, since it searches a spatial index. */
   listLocalities(): readonly LocalityElevation[];
   isSeaBeach: boolean;
-  /** The limit that the nearness of the sea sets. Also called only for an estimate. */
+  /** The upper bound from the distance to the sea. Also called only for an estimate. */
   computeMaxEstimateM(): number;
 }
 
@@ -94,7 +94,7 @@ export function selectPlaceElevation(evidence: ElevationEvidence): PlaceElevatio
   const { fineModelM, sourceM, isSeaBeach } = evidence;
   if (isSeaBeach) return SEA_LEVEL;
   if (fineModelM !== null && !isUnderestimatedSummit(evidence)) {
-    // Along the shore, a model holds radar noise or the depth of the sea.
+    // Along the shore, a model contains radar noise or the depth of the sea.
     const elevationM = Math.max(0, Math.round(fineModelM));
     const differenceM = Math.abs(elevationM - (sourceM ?? elevationM));
     return { elevationM, isElevationEstimated: differenceM > FINE_MODEL_TOLERANCE_M };

@@ -27,6 +27,6 @@ export interface ForecastRun extends RunIdentity {
   aggregates: DayAggregate[];
 }
 
-export interface HeldRun extends RunIdentity {
+export interface StoredRun extends RunIdentity {
   id: string;
 }

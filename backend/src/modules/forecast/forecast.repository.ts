@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import { prepareStatement } from '../../infrastructure/database/prepared-statements';
 import type { ForecastGrid } from './forecast-grid';
-import type { ForecastRun, HeldRun, RunIdentity } from './forecast-run';
+import type { ForecastRun, StoredRun, RunIdentity } from './forecast-run';
 
 function viewAsBuffer({ buffer, byteOffset, byteLength }: ArrayBufferView): Buffer {
   return Buffer.from(buffer, byteOffset, byteLength);
@@ -15,13 +15,13 @@ function copyToArrayBuffer(bytes: Buffer): ArrayBuffer {
 }
 
 /** Sorted by id. */
-export async function listHeldRuns(database: Database): Promise<HeldRun[]> {
-  const query = sql<HeldRun>`SELECT id, model, run_time, is_demo FROM forecast_runs ORDER BY id`;
+export async function listStoredRuns(database: Database): Promise<StoredRun[]> {
+  const query = sql<StoredRun>`SELECT id, model, run_time, is_demo FROM forecast_runs ORDER BY id`;
   return (await prepareStatement(query).execute(database)).rows;
 }
 
 /** Reads every run with its complete days, in one snapshot. Sorted by id. */
-export async function readHeldRuns(database: Database): Promise<(HeldRun & ForecastRun)[]> {
+export async function readStoredRuns(database: Database): Promise<(StoredRun & ForecastRun)[]> {
   const rows = await database
     .selectFrom('forecastRuns')
     .innerJoin('forecastAggregates', 'runId', 'id')
@@ -30,7 +30,7 @@ export async function readHeldRuns(database: Database): Promise<(HeldRun & Forec
     .where('isComplete', '=', true)
     .orderBy('id')
     .execute();
-  const runs: (HeldRun & ForecastRun)[] = [];
+  const runs: (StoredRun & ForecastRun)[] = [];
   for (const { date, endTime, isComplete, cellValues, terrain, ...run } of rows) {
     if (runs.at(-1)?.id !== run.id) {
       runs.push({ ...run, terrainM: new Float32Array(copyToArrayBuffer(terrain)), aggregates: [] });
@@ -41,7 +41,7 @@ export async function readHeldRuns(database: Database): Promise<(HeldRun & Forec
   return runs;
 }
 
-/** Returns the held values from Paris midnight to the start of `run`, if they fit `grid`. */
+/** Returns the stored values from Paris midnight to the start of `run`, if they fit `grid`. */
 export async function findCheckpoint(
   database: Database,
   run: RunIdentity,
@@ -60,7 +60,7 @@ export async function findCheckpoint(
   return row && new Int16Array(copyToArrayBuffer(row.cellValues));
 }
 
-/** Returns the last date that the held run `runId` covers whole. */
+/** Returns the last date that the stored run `runId` covers whole. */
 export async function findLastDate(database: Database, runId: string): Promise<string | undefined> {
   const row = await database
     .selectFrom('forecastAggregates')
@@ -73,8 +73,8 @@ export async function findLastDate(database: Database, runId: string): Promise<s
   return row?.date;
 }
 
-/** Replaces the held run of the same model. */
-export async function replaceHeldRun(
+/** Replaces the stored run of the same model. */
+export async function replaceStoredRun(
   transaction: Database,
   { aggregates, terrainM, cellTypes, ...run }: ForecastRun,
 ): Promise<void> {

@@ -1,31 +1,36 @@
 import type { Database } from '../../infrastructure/database/database';
 import { FORECAST_MODELS } from './forecast-models';
-import type { HeldRun } from './forecast-run';
-import { listHeldRuns, readHeldRuns } from './forecast.repository';
-import { createHeldForecast, type HeldForecast } from './sample-forecast';
+import type { StoredRun } from './forecast-run';
+import { listStoredRuns, readStoredRuns } from './forecast.repository';
+import { createStoredForecast, type StoredForecast } from './sample-forecast';
 
-export { findCheckpoint, findLastDate, listHeldRuns, replaceHeldRun } from './forecast.repository';
+export {
+  findCheckpoint,
+  findLastDate,
+  listStoredRuns,
+  replaceStoredRun,
+} from './forecast.repository';
 
 interface CacheEntry {
   key: string;
-  forecast: Promise<HeldForecast>;
+  forecast: Promise<StoredForecast>;
 }
 
 /** Keyed by run ids, which are random, so it is valid across databases and transactions. */
 let cacheEntry: CacheEntry | undefined;
 
-function getCacheKey(runs: readonly HeldRun[]): string {
+function getCacheKey(runs: readonly StoredRun[]): string {
   return runs.map((run) => run.id).join();
 }
 
 function createCacheEntry(database: Database, key: string): CacheEntry {
   const entry: CacheEntry = {
     key,
-    forecast: readHeldRuns(database).then(
+    forecast: readStoredRuns(database).then(
       (runs) => {
         // An import may have committed since `key` was read.
         entry.key = getCacheKey(runs);
-        return createHeldForecast(runs);
+        return createStoredForecast(runs);
       },
       (error: unknown) => {
         if (cacheEntry === entry) cacheEntry = undefined;
@@ -36,15 +41,15 @@ function createCacheEntry(database: Database, key: string): CacheEntry {
   return entry;
 }
 
-/** Returns the held runs. Each call reads their ids; the grids are read once per import. */
-export async function loadHeldForecast(database: Database): Promise<HeldForecast> {
-  const key = getCacheKey(await listHeldRuns(database));
+/** Returns the stored runs. Each call reads their ids; the grids are read once per import. */
+export async function loadStoredForecast(database: Database): Promise<StoredForecast> {
+  const key = getCacheKey(await listStoredRuns(database));
   if (cacheEntry?.key !== key) cacheEntry = createCacheEntry(database, key);
   return cacheEntry.forecast;
 }
 
 export async function listForecastAttributions(database: Database): Promise<string[]> {
-  const runs = await listHeldRuns(database);
+  const runs = await listStoredRuns(database);
   return runs
     .filter((run) => !run.isDemo)
     .map((run) => FORECAST_MODELS[run.model])

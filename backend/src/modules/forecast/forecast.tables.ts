@@ -3,7 +3,7 @@ import type { Generated } from 'kysely';
 import type { ForecastGrid } from './forecast-grid';
 import type { DayAggregate, RunIdentity } from './forecast-run';
 
-/** One run per model. Buffers hold the little-endian typed arrays of a `ForecastRun`. */
+/** One run per model. Buffers contain the little-endian typed arrays of a `ForecastRun`. */
 interface ForecastRunsTable extends RunIdentity {
   /** New at each import, so it also identifies the content. */
   id: Generated<string>;

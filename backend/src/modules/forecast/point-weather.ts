@@ -5,7 +5,7 @@ import { getMonth } from '@vadrouille/domain/weather/paris-days';
 import type { DailyValues, WeatherSource } from '@vadrouille/domain/weather/weather';
 
 import { getClimateNormals } from '../climate/climate-model';
-import type { ForecastDay, HeldForecast } from './sample-forecast';
+import type { ForecastDay, StoredForecast } from './sample-forecast';
 
 export interface WeatherPoint extends Coordinates {
   elevationM: number;
@@ -34,7 +34,7 @@ export function createWeatherPoint(
 
 /** Takes each of `dates` from the forecast, or else the climate. Reports and search both use it. */
 export function resolvePointWeather(
-  forecast: HeldForecast,
+  forecast: StoredForecast,
   point: WeatherPoint,
   dates: readonly string[],
 ): PointWeather {

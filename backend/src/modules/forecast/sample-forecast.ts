@@ -21,7 +21,7 @@ export interface ForecastDay extends Omit<DailyValues, 'cloudCover'>, RunIdentit
   cloudCover: number | null;
 }
 
-export interface HeldForecast {
+export interface StoredForecast {
   /** The dates that some run covers, ascending. Past dates are included. */
   dates: string[];
   /** Returns the days that cover `point`, by ascending date. */
@@ -68,8 +68,8 @@ function sampleRun(run: ForecastRun, point: ForecastPoint): ForecastDay[] {
   });
 }
 
-/** `runs` must hold complete days only. */
-export function createHeldForecast(runs: readonly ForecastRun[]): HeldForecast {
+/** `runs` must contain complete days only. */
+export function createStoredForecast(runs: readonly ForecastRun[]): StoredForecast {
   const dates = [...new Set(runs.flatMap((run) => run.aggregates.map(({ date }) => date)))].sort();
   const indexByDate = new Map(dates.map((date, index) => [date, index]));
   const runsByPriority = runs.toSorted(

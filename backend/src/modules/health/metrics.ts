@@ -5,7 +5,7 @@ import type { ServerConfig } from '../../infrastructure/config';
 import { OperatorError } from '../../infrastructure/operator-error';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { FORECAST_MODELS } from '../forecast/forecast-models';
-import { listHeldRuns } from '../forecast/forecast.service';
+import { listStoredRuns } from '../forecast/forecast.service';
 import { countJobs } from './health.repository';
 import { createStorageMonitor, type StorageMonitor } from './storage-monitor';
 
@@ -56,7 +56,7 @@ async function collectDatabaseMetrics({
   const registry = new Registry();
   const createGauge = (name: string, help: string, labelNames: string[] = []): Gauge =>
     new Gauge({ name, help, labelNames, registers: [registry] });
-  const statusGauge = createGauge('vadrouille_database_up', 'Whether the database answers.');
+  const statusGauge = createGauge('vadrouille_database_up', 'Whether the database responds.');
   const jobGauge = createGauge('vadrouille_jobs', 'Background jobs in the queue.', ['state']);
   const ageGauge = createGauge(
     'vadrouille_forecast_age_seconds',
@@ -64,7 +64,10 @@ async function collectDatabaseMetrics({
     ['model'],
   );
   try {
-    const [runs, jobCounts = {}] = await Promise.all([listHeldRuns(database), countJobs(database)]);
+    const [runs, jobCounts = {}] = await Promise.all([
+      listStoredRuns(database),
+      countJobs(database),
+    ]);
     for (const model of Object.keys(FORECAST_MODELS)) {
       const runTime = runs.find((run) => run.model === model)?.runTime;
       const ageMs = runTime ? clock.getNow().getTime() - runTime.getTime() : Infinity;

@@ -48,7 +48,7 @@ it.each([
   ['disk quota', () => rejectWithCode('EDQUOT')],
   ['bucket', () => Promise.reject(new BucketFullError())],
   ['database', (database) => sql`DO 'BEGIN RAISE disk_full; END'`.execute(database)],
-])('answers 503 and signals a full %s, then accepts the same upload', async (_name, failWrite) => {
+])('returns 503 and signals a full %s, then accepts the same upload', async (_name, failWrite) => {
   const backend = await startMonitoredBackend();
   const { objectStorage, database, clock, readSignals } = backend;
   const author = await createContributor(backend);

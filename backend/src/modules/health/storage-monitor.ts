@@ -14,7 +14,7 @@ declare module 'fastify' {
 
 type Dependencies = Pick<ServerDependencies, 'storageDirectory' | 'clock'>;
 
-/** A disk with less free space counts as full: it holds only a few more photos. */
+/** A disk with less free space counts as full: it fits only a few more photos. */
 const MIN_FREE_BYTES = 50_000_000;
 
 /** The free space of a bucket, a quota or the database is unknown, so a failed write counts this long. */
@@ -51,7 +51,7 @@ export function createStorageMonitor({ storageDirectory, clock }: Dependencies):
   };
 }
 
-/** Gives the errors of every route to one monitor, `server.storageMonitor`. */
+/** Passes the errors of every route to one monitor, `server.storageMonitor`. */
 export function registerStorageMonitor(server: FastifyInstance, dependencies: Dependencies): void {
   const storageMonitor = createStorageMonitor(dependencies);
   server.decorate('storageMonitor', storageMonitor);

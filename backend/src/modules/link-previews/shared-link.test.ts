@@ -51,7 +51,7 @@ async function sharePlace(platform, apiUrl) {
   return new URL(platform === 'ios' ? url : /http\S+/.exec(message)[0]);
 }
 
-/** Both systems refuse a redirect, and any other content type. */
+/** Both systems reject a redirect, and any other content type. */
 async function fetchAssociation(name, link) {
   const response = await fetch(new URL(`/.well-known/${name}`, link), { redirect: 'error' });
   expect(response.headers.get('content-type')).toMatch(/^application\/json/);
@@ -87,7 +87,7 @@ it('names no app unless one is configured', async () => {
   }
 });
 
-it('refuses an app id without its team, and a SHA-1 fingerprint', () => {
+it('rejects an app id without its team, and a SHA-1 fingerprint', () => {
   const variables = {
     IOS_APP_ID: 'app.vadrouille',
     ANDROID_CERT_FINGERPRINTS: FINGERPRINTS[0].slice(0, 59),

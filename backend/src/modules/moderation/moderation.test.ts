@@ -8,7 +8,7 @@ import { createDataDirectory } from '../../../../test/factories/data-directory-f
 import { insertPhoto } from '../../../../test/factories/photo-factory';
 import { insertPlace } from '../../../../test/factories/place-factory';
 import { createSignedInUser } from '../../../../test/factories/user-factory';
-import { CASTLE, createPlaceFiles, LAKE, NAMESAKE } from '../../../../test/import-fixture';
+import { CASTLE, createPlaceFiles, LAKE, HOMONYM } from '../../../../test/import-fixture';
 import { importDataDirectory } from '../../importers/import-data-directory';
 
 const backend = await startFileBackend();
@@ -63,8 +63,8 @@ describe('a flagged submission', () => {
 
   it('is rejected with a reason that only its author and moderators read', async () => {
     const place = await insertFlaggedPlace();
-    const refusal = await sendDecision('reject', 'place', place, { reason: ' ' });
-    expect(refusal.json().error.fields).toEqual({ reason: 'required' });
+    const errorResponse = await sendDecision('reject', 'place', place, { reason: ' ' });
+    expect(errorResponse.json().error.fields).toEqual({ reason: 'required' });
 
     await sendDecision('reject', 'place', place);
 
@@ -180,7 +180,7 @@ it("edits a review's text but not its rating, and moves a photo with its cover",
   expect((await getJson(visitor, `/places/${otherPlace.id}`)).thumbnailUrl).toContain(photo.id);
 });
 
-it('files a repeated listing report once, pages the queue and answers the reporter', async () => {
+it('stores a repeated listing report once, pages the queue and notifies the reporter', async () => {
   const url = `/places/${(await insertPlace(database)).id}/reports`;
   const report = { id: randomUUID(), problem: 'closed' };
   await Promise.all([1, 2].map(() => sendRequest(author, 'POST', url, report)));
@@ -241,13 +241,11 @@ describe('a catalogue place', () => {
   });
 
   it('stays rejected in later imports, without hiding the place that it duplicates', async () => {
-    const [duplicate] = await importPlaces(NAMESAKE);
+    const [duplicate] = await importPlaces(HOMONYM);
     await sendDecision('reject', 'place', duplicate);
 
-    const places = await importPlaces(CASTLE, { ...NAMESAKE, elevationM: 60 });
+    const places = await importPlaces(CASTLE, { ...HOMONYM, elevationM: 60 });
     expect(places).toMatchObject([{ lat: CASTLE.lat }]);
-    expect(await importPlaces({ ...CASTLE, id: NAMESAKE.id })).toMatchObject([
-      { id: places[0].id },
-    ]);
+    expect(await importPlaces({ ...CASTLE, id: HOMONYM.id })).toMatchObject([{ id: places[0].id }]);
   });
 });

@@ -16,11 +16,11 @@ import {
 import { REPLY_ORDER_COLUMNS, type ReplyRow, selectReplies } from '../reviews/replies.sql';
 import { REVIEW_ORDER_COLUMNS, type ReviewRow, selectReviews } from '../reviews/reviews.sql';
 
-const IS_HELD = sql`hidden_reason IN ('flags', 'check')`;
+const IS_PENDING_MODERATION = sql`hidden_reason IN ('flags', 'check')`;
 
 /** For reviews or replies joined with their place. */
-const AWAITS_DECISION = sql<boolean>`${IS_HELD} AND places.status = 'published'`;
-const PHOTO_AWAITS_DECISION = sql<boolean>`${IS_HELD} AND ${IS_PHOTO_PUBLISHED}`;
+const AWAITS_DECISION = sql<boolean>`${IS_PENDING_MODERATION} AND places.status = 'published'`;
+const PHOTO_AWAITS_DECISION = sql<boolean>`${IS_PENDING_MODERATION} AND ${IS_PHOTO_PUBLISHED}`;
 
 export function listHiddenPhotos(database: Database, range: CreationRange): Promise<PhotoRow[]> {
   const selection = selectUploads(database).where(PHOTO_AWAITS_DECISION);

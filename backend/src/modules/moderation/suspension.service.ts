@@ -14,7 +14,7 @@ export async function decideSuspension(
   if (!user) throw new NotFoundError('user', input.targetId);
   const shouldSuspend = input.action === 'suspend';
   if (shouldSuspend && user.role === 'moderator') {
-    throw new ForbiddenError('target_is_moderator', 'A moderator cannot be suspended');
+    throw new ForbiddenError('target_is_moderator', `user (${user.id}) is a moderator`);
   }
   if (shouldSuspend === (user.suspensionReason !== null)) throw new StaleDecisionError(input);
   await saveSuspension(transaction, user.id, shouldSuspend ? input.reason : null);

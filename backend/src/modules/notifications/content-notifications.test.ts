@@ -10,12 +10,12 @@ import { insertNotifications } from './notifications.repository';
 const backend = await startFileBackend();
 
 let reviewer;
-let asker;
+let replyAuthor;
 let place;
 let review;
 
 beforeEach(async () => {
-  [reviewer, asker] = await createContributors(backend, 2);
+  [reviewer, replyAuthor] = await createContributors(backend, 2);
   place = await insertPlace(backend.database);
   review = (await reviewer.writeReview(place.id)).json();
 });
@@ -30,11 +30,11 @@ async function hideByFlags(targetType, { id }) {
     await user.castVote(targetType, id, 'flag');
 }
 
-it('tells an author each time that flags hide their photo', async () => {
-  const photo = (await asker.uploadPhoto({ placeId: place.id })).json();
+it('notifies an author each time that flags hide their photo', async () => {
+  const photo = (await replyAuthor.uploadPhoto({ placeId: place.id })).json();
   const payload = { action: 'hide', placeName: place.name, content: { targetType: 'photo' } };
   await hideByFlags('photo', photo);
-  expect(await listPayloads(asker)).toMatchObject([payload]);
+  expect(await listPayloads(replyAuthor)).toMatchObject([payload]);
 
   const moderator = await createContributor(backend, { role: 'moderator' });
   await moderator.sendRequest('POST', '/moderation/decisions', {
@@ -44,27 +44,29 @@ it('tells an author each time that flags hide their photo', async () => {
   });
   await hideByFlags('photo', photo);
 
-  expect(await listPayloads(asker)).toMatchObject([payload, { action: 'approve' }]);
+  expect(await listPayloads(replyAuthor)).toMatchObject([payload, { action: 'approve' }]);
 });
 
-it('withdraws the notification of a reply that flags hide, and tells its author', async () => {
-  await hideByFlags('reply', await sendReply(asker, 'Nul.'));
+it('withdraws the notification of a reply that flags hide, and notifies its author', async () => {
+  await hideByFlags('reply', await sendReply(replyAuthor, 'Nul.'));
 
   expect(await listPayloads(reviewer)).toEqual([]);
-  expect(await listPayloads(asker)).toMatchObject([
+  expect(await listPayloads(replyAuthor)).toMatchObject([
     { content: { targetType: 'reply', reviewId: review.id } },
   ]);
 });
 
-it('tells the user who asked in a reply that it was answered, unless they block its author', async () => {
+it('notifies an earlier replier of a follow-up, unless they block its author', async () => {
   const other = await createContributor(backend);
-  await sendReply(asker, 'Les chiens sont-ils admis ?');
-  await asker.sendRequest('POST', '/me/blocks', { userId: other.id });
+  await sendReply(replyAuthor, 'Les chiens sont-ils admis ?');
+  await replyAuthor.sendRequest('POST', '/me/blocks', { userId: other.id });
 
   const answer = await sendReply(reviewer, 'Oui, en laisse.');
   await sendReply(other, 'Aucune idée.');
 
-  expect(await listPayloads(asker)).toMatchObject([{ subjectId: answer.id, isFollowUp: true }]);
+  expect(await listPayloads(replyAuthor)).toMatchObject([
+    { subjectId: answer.id, isFollowUp: true },
+  ]);
   expect((await listPayloads(reviewer)).map(({ isFollowUp }) => isFollowUp)).toEqual([
     undefined,
     undefined,
@@ -76,12 +78,12 @@ it.each([
   { kind: 'moderation', placeName: null, action: 'reject' },
   { kind: 'reply', reviewId: randomUUID(), placeId: randomUUID(), placeName: 'Lac Vert' },
 ])('lists a stored $kind payload that has no optional field', async (fields) => {
-  const payload = { ...fields, subjectId: (await sendReply(asker, 'Merci.')).id };
-  await insertNotifications(backend.database, [asker.id], {
+  const payload = { ...fields, subjectId: (await sendReply(replyAuthor, 'Merci.')).id };
+  await insertNotifications(backend.database, [replyAuthor.id], {
     id: randomUUID(),
     payload,
     createdAt: backend.clock.getNow(),
   });
 
-  expect(await listPayloads(asker)).toEqual([payload]);
+  expect(await listPayloads(replyAuthor)).toEqual([payload]);
 });

@@ -12,7 +12,7 @@ import { saveAlertPosition } from './alert-positions.repository';
 import { publishToUsers } from './live-events.repository';
 import { insertNotifications } from './notifications.repository';
 
-/** Delivers without a push vendor: it writes inbox rows and feeds the live connections. */
+/** Delivers without a push vendor: it writes inbox rows and publishes to the live connections. */
 export class InboxPushGateway implements PushGateway {
   constructor(
     private readonly database: Database,

@@ -29,7 +29,7 @@ async function publishEvents(database: Database, events: LiveEvent[]): Promise<v
   `.execute(database);
 }
 
-/** Reaches every connection of every process. In a transaction, it takes effect at commit. */
+/** Publishes to all connections of all processes. In a transaction, it takes effect at commit. */
 export function publishToAll(database: Database, message: LiveMessage): Promise<void> {
   return publishEvents(database, [{ message }]);
 }

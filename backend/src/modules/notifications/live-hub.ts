@@ -8,7 +8,7 @@ import type { LiveEvent } from './live-events.repository';
 export const USER_MAX_CONNECTION_COUNT = 20;
 /** A mobile carrier puts many visitors behind one address. */
 const NETWORK_MAX_CONNECTION_COUNT = 500;
-/** A client with more unsent data is dropped, and catches up when it reconnects. */
+/** A client with more unsent data is dropped, and resynchronizes when it reconnects. */
 const MAX_BUFFERED_BYTES = 65_536;
 /** Each broadcast makes every client refetch, so a burst is coalesced. */
 const BROADCAST_MIN_INTERVAL_MS = 1000;

@@ -29,7 +29,7 @@ export function createLiveService(dependencies: ServerDependencies): LiveService
   const pendingNetworks = new Map<WebSocket, string>();
   let subscription: Promise<EventSubscription | undefined> | undefined;
 
-  /** Events are lost without the subscription, so clients must reconnect and catch up. */
+  /** Events are lost without the subscription, so clients must reconnect and resynchronize. */
   function handleSubscriptionError(error: unknown): undefined {
     logger.warn({ err: error }, 'Live event subscription lost');
     subscription = undefined;

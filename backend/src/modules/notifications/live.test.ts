@@ -75,7 +75,7 @@ it.each([
   ['unknown', 'unknown', LIVE_CLOSE_CODES.unauthorized],
   ['not a string', 42, LIVE_CLOSE_CODES.policyViolation],
   ['too long', 'x'.repeat(2000), 1009],
-])('refuses a token that is %s', async (_name, token, expectedCode) => {
+])('rejects a token that is %s', async (_name, token, expectedCode) => {
   expect(await (await connectLiveClient(origin, token)).closeCode).toBe(expectedCode);
 });
 
@@ -108,11 +108,11 @@ it('sends heartbeats, drops a client that misses a pong, and closes the rest at 
   onTestFinished(() => void vi.useRealTimers());
   const server = await createServer(backend);
   const otherOrigin = await server.listen(LISTEN_OPTIONS);
-  const silentClient = await connectLiveClient(otherOrigin);
+  const unresponsiveClient = await connectLiveClient(otherOrigin);
 
   vi.advanceTimersByTime(2 * HEARTBEAT_INTERVAL_MS);
-  expect(await silentClient.closeCode).toBe(1006);
-  expect(silentClient.messages).toContainEqual({ type: 'heartbeat' });
+  expect(await unresponsiveClient.closeCode).toBe(1006);
+  expect(unresponsiveClient.messages).toContainEqual({ type: 'heartbeat' });
 
   const client = await connectLiveClient(otherOrigin);
   await server.close();

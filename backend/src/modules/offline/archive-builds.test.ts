@@ -49,7 +49,7 @@ const WAIT_TIMEOUT_MS = 30_000;
 const advanceClock = (durationMs) => clock.setNow(new Date(clock.getNow().getTime() + durationMs));
 
 /** Makes each step end after one metatile, while clients keep polling. */
-function slowDownRenders() {
+function delayRenders() {
   render.mockClear().mockImplementation(async (request) => {
     advanceClock(TILE_PART_DURATION_MS);
     await database.updateTable('offlineArchives').set({ usedAt: clock.getNow() }).execute();
@@ -75,7 +75,7 @@ describe('scheduling', () => {
     for (const index of [1, 2, 3]) visitorIds.push(await requestId(shiftBox(index, LARGE_BBOX)));
     const largeId = await requestId([3, 46, 3.4, 46.3], '192.0.2.2');
     const smallId = await requestId(BBOX, '192.0.2.3');
-    slowDownRenders();
+    delayRenders();
 
     const worker = startJobWorker(backend, [buildArchiveJob]);
     onTestFinished(worker.stop);
@@ -85,7 +85,7 @@ describe('scheduling', () => {
     for (const id of visitorIds) expect((await getArchive(id)).progress).toBeLessThan(0.5);
   });
 
-  it('builds small maps side by side, and runs other jobs meanwhile', async () => {
+  it('builds small maps concurrently, and runs other jobs meanwhile', async () => {
     for (const index of [1, 2, 3, 4, 5]) await postArchive(shiftBox(index), `192.0.2.${index}`);
     let finishRenders;
     const renderEnd = new Promise((resolve) => (finishRenders = resolve));
@@ -111,7 +111,7 @@ describe('scheduling', () => {
 describe('interruptions', () => {
   it('continues after five killed attempts, on a host without the tile cache', async () => {
     const { id } = (await postArchive()).json();
-    slowDownRenders();
+    delayRenders();
     for (let stepIndex = 0; stepIndex < 3; stepIndex++) await runBuildStep(backend, id);
     const storeObject = vi.spyOn(objectStorage, 'putObjectStream');
     for (let attemptCount = 1; attemptCount <= 5; attemptCount++) {
@@ -146,7 +146,7 @@ describe('interruptions', () => {
 
   it('pauses a build that no client polls, and resumes it on request', async () => {
     const { id } = (await postArchive()).json();
-    slowDownRenders();
+    delayRenders();
     await runBuildStep(backend, id);
     advanceClock(2 * BUILD_IDLE_TIMEOUT_MS);
 
@@ -188,7 +188,7 @@ it('serves the same tiles, and any range, however the build was divided', async 
   const { tiles } = await buildArchive();
   await resetArchives();
   await removeDirectory('tile-cache');
-  slowDownRenders();
+  delayRenders();
   const archive = await buildArchive();
   const { url, sizeBytes } = archive;
   const content = (await server.inject(url)).rawPayload;

@@ -11,7 +11,7 @@ import type { Clock } from '../../infrastructure/clock';
 import { runTransaction } from '../../infrastructure/database/transaction';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { readDangerIndex } from '../dangers/dangers.service';
-import { listHeldRuns } from '../forecast/forecast.service';
+import { listStoredRuns } from '../forecast/forecast.service';
 import { deleteDiscardedParts, deleteOrphanedParts } from './archive-files.service';
 import { updateParts } from './archive-parts.repository';
 import {
@@ -33,7 +33,7 @@ interface RegionContent {
 const CACHE_MAX_BYTES = 10_000_000_000;
 const CACHE_IDLE_TIMEOUT_MS = 24 * HOUR_MS;
 
-/** A build whose `usedAt` is before the returned time has no client left. */
+/** A build whose `usedAt` is before the returned time has no polling client. */
 export function getBuildIdleCutoff(clock: Clock): Date {
   return new Date(clock.getNow().getTime() - BUILD_IDLE_TIMEOUT_MS);
 }
@@ -54,7 +54,7 @@ export async function readDataVersion(
   mapVersion: string,
   content: RegionContent,
 ): Promise<string> {
-  const weatherVersion = [getParisDate(clock.getNow()), await listHeldRuns(database)];
+  const weatherVersion = [getParisDate(clock.getNow()), await listStoredRuns(database)];
   const inputs = [ARCHIVE_FORMAT_VERSION, mapVersion, content, weatherVersion];
   return hash('sha256', JSON.stringify(inputs), 'base64url');
 }
@@ -71,7 +71,7 @@ export async function evictArchives(dependencies: Dependencies): Promise<void> {
   await deleteDiscardedParts(dependencies);
 }
 
-/** Reduces a ready archive to its tiles if it holds content that is not public, and returns true. */
+/** Reduces a ready archive to its tiles if it contains non-public content, and returns true. */
 export async function purgeWithdrawnContent(
   dependencies: Dependencies,
   row: ArchiveRow,

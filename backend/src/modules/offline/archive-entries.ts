@@ -23,7 +23,7 @@ import { readPlaceEntry } from './place-entry';
 import type { RegionPlaceRow } from './region-places.repository';
 import type { ZipEntry } from './store-zip';
 
-/** What an archive holds besides its tiles. */
+/** The entries of an archive other than its tiles. */
 export interface ArchiveContent extends ArchiveRequest {
   places: RegionPlaceRow[];
   dangerIds: string[];
@@ -34,7 +34,7 @@ function createJsonEntry(name: string, value: unknown): ZipEntry {
   return { name, content: Buffer.from(JSON.stringify(value)) };
 }
 
-/** Yields the tiles from `startIndex` on, and asks `shouldStop` after each metatile. */
+/** Yields the tiles from `startIndex` on, and calls `shouldStop` after each metatile. */
 export async function* generateTileEntries(
   tileSource: TileSource,
   { bbox, scale }: ArchiveRequest,
@@ -68,7 +68,7 @@ export function countContentEntries({ places }: ArchiveContent): number {
   return places.length + thumbnailCount + rootEntryCount;
 }
 
-/** Holds one place at a time, besides the index. */
+/** Keeps one place in memory at a time, besides the index. */
 export async function* generateContentEntries(
   dependencies: ServerDependencies,
   { bbox, scale, places, dangerIds, createdAt }: ArchiveContent,

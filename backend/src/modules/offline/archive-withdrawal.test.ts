@@ -74,7 +74,7 @@ it.each([
   expect((await buildArchive()).id).not.toBe(id);
 });
 
-it("holds a danger of its box that is on no place's page", async () => {
+it("contains a danger of its box that is on no place's page", async () => {
   await updateRows('dangers', { isOnRoute: true })();
 
   const entries = await downloadEntries(await buildArchive());

@@ -105,7 +105,7 @@ export async function requestArchive(
   });
 }
 
-/** Records a use of the archive. One that holds content that is not public is not found. */
+/** Records a use of the archive. One that contains content that is not public is not found. */
 async function loadArchive(dependencies: ServerDependencies, id: string): Promise<ArchiveRow> {
   const { database, clock } = dependencies;
   const row = await updateArchive(database, { id }, { usedAt: clock.getNow() });

@@ -56,7 +56,7 @@ export function createBusyError(message: string): HttpError {
   return new HttpError(503, 'offline_busy', message);
 }
 
-/** Estimates take turns on one render at a time, so a live tile waits for at most one sample. */
+/** Estimates share one render slot, round-robin, so a live tile waits for at most one sample. */
 export function createArchiveEstimator(
   database: Database,
   tileSource: TileSource,

@@ -119,7 +119,7 @@ it.each([
   expect(actual.map(selectComparedFields)).toEqual(expected.map(selectComparedFields));
 });
 
-it('drops the weather score, then the weather of the day, as the saved days run out', () => {
+it('drops the weather score, then the weather of the day, as the saved days expire', () => {
   const getFirstPlace = (dayCount) =>
     searchIndexedPlaces(indexedPlaces, {}, addDays(today, dayCount))[0];
 

@@ -7,7 +7,7 @@ export interface OfflineArchivesTable {
   id: Generated<string>;
   bbox: BoundingBox;
   scale: TileScale;
-  /** A paused archive holds only tiles and has no job. An identical request takes them over. */
+  /** A paused archive contains only tiles and has no job. An identical request reuses them. */
   status: Generated<Archive['status'] | 'paused'>;
   progress: Generated<number>;
   errorCode: ArchiveErrorCode | null;
@@ -35,7 +35,7 @@ export interface OfflineArchivesTable {
 
 export type ArchiveRow = Selectable<OfflineArchivesTable>;
 
-/** The rows whose content an archive holds. */
+/** The rows whose content an archive contains. */
 export type ArchivedIds = Pick<ArchiveRow, 'placeIds' | 'photoIds' | 'dangerIds'>;
 
 /** The ZIP file is the concatenation of its parts: those with tiles, then one with the rest. */

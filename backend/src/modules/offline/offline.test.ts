@@ -43,7 +43,7 @@ const {
   resetArchives,
 } = createArchiveRequests(backend);
 
-/** One part holds the tiles, and one the rest. */
+/** One part contains the tiles, and one the rest. */
 const FILE_COUNT_PER_ARCHIVE = 2;
 
 const getJson = async (url) => (await server.inject(url)).json();
@@ -55,7 +55,7 @@ beforeEach(async () => {
 });
 
 describe('content', () => {
-  it("holds each tile, and the API's replies for the published places of the box", async () => {
+  it("contains each tile, and the API's replies for the published places of the box", async () => {
     const author = await createSignedInUser(backend);
     const { place } = await insertActivity(backend, author.id, { place: INSIDE });
     const hike = await insertPlace(database, { category: 'trail', notability: 900, ...TRAILHEAD });
@@ -120,7 +120,7 @@ describe('limits', () => {
     expect(Math.abs(sizeBytes / (await buildArchive(bbox)).sizeBytes - 1)).toBeLessThan(0.25);
   });
 
-  it('estimates a small box, and refuses a large one, when no render ends in time', async () => {
+  it('estimates a small box, and rejects a large one, when no render ends in time', async () => {
     const estimateArchive = createArchiveEstimator(database, {
       getVersion: async () => '1',
       measureTile: () => new Promise(() => undefined),
@@ -141,7 +141,7 @@ describe('limits', () => {
   it.each([
     ['too many tiles', [-5, 42, 9, 51], 0],
     ['too many bytes', [2, 48, 2.5, 48.4], 32],
-  ])('refuses a box of %s before any build', async (_name, bbox, expectedRenderCount) => {
+  ])('rejects a box of %s before any build', async (_name, bbox, expectedRenderCount) => {
     render.mockResolvedValue([Buffer.alloc(60_000)]);
 
     expect(await getEstimate(bbox)).toMatchObject({ isTooLarge: true });
@@ -150,7 +150,7 @@ describe('limits', () => {
   });
 
   it.each([[[6, 45, 5, 46]], [[100, 10, 100.01, 10.01]], [[6, 45, 7]], [null]])(
-    'refuses the box %j',
+    'rejects the box %j',
     async (bbox) => {
       expect((await postArchive(bbox)).json().error.fields).toHaveProperty('bbox');
       expect((await getEstimate(bbox)).error.fields).toHaveProperty('bbox');

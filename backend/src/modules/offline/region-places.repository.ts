@@ -19,7 +19,7 @@ export interface RegionPlaceRow extends Pick<
   contentHash: string;
 }
 
-/** What a moderator, an author or an import can edit in a place. */
+/** The columns of a place that a moderator, an author or an import can edit. */
 const PLACE_CONTENT = sql`
   places.id, name, category, lat, lon, description_fr, description_en, practical_info, labels,
   (SELECT display_name FROM submissions JOIN users ON users.id = user_id WHERE place_id = places.id)`;

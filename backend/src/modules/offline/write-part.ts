@@ -125,7 +125,7 @@ async function writeContentPart(
       clientHash: null,
       sizeBytes: startOffset + sizeBytes,
       tileBytes: startOffset,
-      // The headers hold the name, offset, size and checksum of every tile.
+      // The headers contain the name, offset, size and checksum of every tile.
       tileHash: hash('sha256', centralHeaders, 'base64url'),
       contentHash,
       dataVersion,

@@ -12,7 +12,7 @@ const SMALL_IMAGE_QUEUE = { limit: pLimit(2), maxLength: 128 };
 /** A progressive JPEG or an interlaced PNG is decoded whole, at up to 8 bytes per pixel. */
 const LARGE_IMAGE_QUEUE = { limit: pLimit(1), maxLength: 16 };
 
-/** Runs `encodeImage` at its turn, or sheds it. A small image never waits for a large one. */
+/** Runs `encodeImage` from a queue, or sheds it. A small image never waits for a large one. */
 export async function enqueueEncode<Result>(
   pixelCount: number,
   encodeImage: () => Promise<Result>,
@@ -20,7 +20,7 @@ export async function enqueueEncode<Result>(
   const { limit, maxLength } =
     pixelCount > SMALL_IMAGE_MAX_PIXEL_COUNT ? LARGE_IMAGE_QUEUE : SMALL_IMAGE_QUEUE;
   if (limit.pendingCount >= maxLength) {
-    throw new OverloadError(`${maxLength} images are already queued`);
+    throw new OverloadError(`The image queue is full: maxLength (${maxLength}) reached`);
   }
   return limit(encodeImage);
 }

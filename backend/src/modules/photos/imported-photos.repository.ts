@@ -10,7 +10,7 @@ export async function listReplacedPhotoIds(database: Database): Promise<string[]
   return rows.map(({ id }) => id);
 }
 
-/** Gives each imported photo to the place that has its source. */
+/** Assigns each imported photo to the place that has its source. */
 export async function attachImportedPhotos(database: Database): Promise<void> {
   // Galleries sort by creation time, so the offset keeps the order of credits.json. Unchanged photos
   // are left out of the selection, since ON CONFLICT would lock them.

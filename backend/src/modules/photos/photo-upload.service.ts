@@ -17,8 +17,8 @@ import { checkContent, type CheckDependencies } from '../content-check/check-con
 import { assertNotDeleted } from '../contributions/tombstones.service';
 import {
   getVisibilityAfterCheck,
-  holdContent,
-  holdResentContent,
+  hideContentByCheck,
+  hideResentContent,
   type Visibility,
 } from '../contributions/visibility.service';
 import { lockPlace } from '../places/place-editing.service';
@@ -48,7 +48,7 @@ async function saveUpload(
   const photo = await encodeUpload(file);
   const { width, height, thumbnail } = photo;
   const perceptualHash = await computePerceptualHash(thumbnail);
-  // An unattached photo is checked with the submission or the danger report that it joins.
+  // An unattached photo is checked with the submission or the danger report it is attached to.
   const isAttached = Boolean(place || challengeId);
   // An entry may repeat a picture that its own author has published.
   const detectReuse = (source: Database): Promise<boolean> =>
@@ -88,13 +88,14 @@ async function saveUpload(
       await storePhotoFiles(objectStorage, id, photo);
       if (!isAttached) return;
       const target = { targetType: 'photo', targetId: id } as const;
-      await holdResentContent(transaction, target);
+      await hideResentContent(transaction, target);
       if (isReused) return;
       // First, so that no upload waits for a place while it blocks every other upload.
       if (place) await lockPlace(transaction, place.id);
       // A concurrent upload of this picture may have committed since the first search.
       await lockPictureSearch(transaction);
-      if (await detectReuse(transaction)) await holdContent(transaction, target, ['reused_photo']);
+      if (await detectReuse(transaction))
+        await hideContentByCheck(transaction, target, ['reused_photo']);
     } catch (error) {
       await deletePhotoFiles(objectStorage, id);
       throw error;

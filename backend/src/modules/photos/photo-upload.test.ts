@@ -100,18 +100,18 @@ describe('POST /photos', () => {
       'too_many_pixels',
       async () => {
         const file = await createJpeg();
-        // The frame header holds the height and the width, here 30,000 each.
+        // The frame header contains the height and the width, here 30,000 each.
         file.writeUInt32BE(0x75307530, file.indexOf('ffc0', 0, 'hex') + 5);
         return file;
       },
     ],
-  ])('answers 422 with %s', async (code, createFile) => {
+  ])('returns 422 with %s', async (code, createFile) => {
     const response = await author.uploadPhoto({ file: await createFile() });
 
     expect([response.statusCode, response.json().error.fields]).toEqual([422, { file: code }]);
   });
 
-  it('refuses an oversized file, a malformed body and an unknown place', async () => {
+  it('rejects an oversized file, a malformed body and an unknown place', async () => {
     const postBody = (contentType, payload) =>
       server.inject({
         method: 'POST',
@@ -134,7 +134,7 @@ describe('POST /photos', () => {
     expect(responses.map(({ statusCode }) => statusCode)).toEqual([413, 413, 422, 422, 422, 404]);
   });
 
-  it('leaves nothing behind when the storage fails, so that a retry succeeds', async () => {
+  it('leaves no row or file when the storage fails, so that a retry succeeds', async () => {
     const id = randomUUID();
     vi.spyOn(backend.objectStorage, 'putObject').mockRejectedValueOnce(
       Object.assign(new Error('Storage is unreachable'), { code: 'ECONNREFUSED' }),

@@ -31,7 +31,7 @@ export { attachPhotos, listSubmissionPhotos } from './submission-photos.reposito
 
 type Dependencies = SigningDependencies & Pick<ServerDependencies, 'database' | 'objectStorage'>;
 
-/** Signs the URLs of a photo that is not public: give one only to its author or a moderator. */
+/** Signs the URLs of a photo that is not public: return one only to its author or a moderator. */
 export function convertUploadRow(
   dependencies: SigningDependencies,
   { perceptualHash, placeStatus, ...row }: PhotoRow,

@@ -41,7 +41,7 @@ describe('GET /places/:id/photos', () => {
     expect(secondPage.nextCursor).toBeNull();
   });
 
-  it('answers 404 for an unknown place and 422 for a bad cursor', async () => {
+  it('returns 404 for an unknown place and 422 for a bad cursor', async () => {
     const place = await insertPlace(database);
 
     expect((await server.inject(`/places/${randomUUID()}/photos`)).statusCode).toBe(404);
@@ -55,7 +55,7 @@ describe('GET /photos/:id/:variant.jpg', () => {
   it.each([
     ['a hidden photo', 'published', 'hidden'],
     ['a photo of a pending place', 'pending', 'visible'],
-  ])('answers 404 for %s', async (_title, placeStatus, photoStatus) => {
+  ])('returns 404 for %s', async (_title, placeStatus, photoStatus) => {
     const place = await insertPlace(database, { status: placeStatus });
     const photo = await insertPhoto(backend, { placeId: place.id, status: photoStatus });
 

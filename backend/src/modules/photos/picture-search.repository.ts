@@ -52,7 +52,7 @@ async function hasSamePicture(
   return rows.length > 0;
 }
 
-/** Tells whether the catalogue or a user other than `userId` has published this picture. */
+/** Tests whether the catalogue or a user other than `userId` has published this picture. */
 export function isPictureOfOtherUser(
   database: Database,
   perceptualHash: string | null,
@@ -62,7 +62,7 @@ export function isPictureOfOtherUser(
   return hasSamePicture(database, perceptualHash, condition);
 }
 
-/** Tells whether a published or pending place has this picture, apart from what `ignored` names. */
+/** Tests whether a published or pending place has this picture, apart from what `ignored` names. */
 export function isPictureInUse(
   database: Database,
   perceptualHash: string | null,

@@ -7,7 +7,7 @@ import type { ServerDependencies } from '../../infrastructure/server-dependencie
 import { checkContent, type CheckDependencies } from '../content-check/check-content';
 import {
   getVisibilityAfterCheck,
-  holdResentContent,
+  hideResentContent,
   type Visibility,
 } from '../contributions/visibility.service';
 import { findUpload, updateUnattachedPhoto } from './photos.repository';
@@ -47,5 +47,5 @@ export async function attachStandalonePhoto(
 ): Promise<void> {
   const isAttached = await updateUnattachedPhoto(transaction, { ...photo, purpose });
   if (!isAttached) throw createUnavailableError(photo.id);
-  await holdResentContent(transaction, { targetType: 'photo', targetId: photo.id });
+  await hideResentContent(transaction, { targetType: 'photo', targetId: photo.id });
 }

@@ -15,7 +15,7 @@ const FORECAST_BIT = 0b10;
 const CONDITION_SHIFT = 2;
 const CONDITION_MASK = 0b111;
 const LIGHT_WIND_BIT = 0b10_0000;
-/** The 10 remaining bits hold the high in tenths of °C, with its sign. */
+/** The 10 remaining bits encode the high in tenths of °C, with its sign. */
 export const HIGH_SHIFT = 6;
 const HIGH_MAX_MAGNITUDE_C = 51.1;
 

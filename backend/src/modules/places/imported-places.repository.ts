@@ -6,17 +6,17 @@ import { deriveMarketSchedule } from './market-schedule';
 import type { PlaceOverrides, PlacesTable } from './places.tables';
 import {
   computeContentHash,
-  type HeldPlace,
+  type StoredPlace,
   type PlaceChanges,
   type PlaceWrite,
 } from './plan-place-changes';
 import { buildPlaceSearchVector } from './search-index.repository';
 
 /**
- * Lists held places by their priority in a merge: current ones first, then those that a moderator
+ * Lists stored places by their priority in a merge: current ones first, then those that a moderator
  * has not rejected, then edited ones, then the oldest.
  */
-export function listHeldPlaces(database: Database): Promise<HeldPlace[]> {
+export function listStoredPlaces(database: Database): Promise<StoredPlace[]> {
   return database
     .selectFrom('importedPlaces')
     .innerJoin('places', 'places.id', 'importedPlaces.placeId')

@@ -4,7 +4,7 @@ import { splitBatches } from '../../infrastructure/split-batches';
 import {
   deleteOtherRedirects,
   insertImportedPlaces,
-  listHeldPlaces,
+  listStoredPlaces,
   saveRedirects,
   updateImportedPlaces,
   withdrawPlaces,
@@ -70,7 +70,7 @@ export async function publishCatalogue(
   places: readonly CataloguePlace[],
   { moveMergedContent, reportProgress }: PublicationOptions,
 ): Promise<PlaceChanges> {
-  const changes = planPlaceChanges(places, await listHeldPlaces(database));
+  const changes = planPlaceChanges(places, await listStoredPlaces(database));
   const writtenPlaces = [...changes.added, ...changes.updated].map((write) => write.place);
   // First, because an import that resumes after a crash does not write the same places again.
   reportProgress('Updating the search index');

@@ -28,7 +28,7 @@ export function listMarketWeekdays(place: MarketEvidence): number[] {
 
 /**
  * Takes a market's season from its opening hours, or else from its name. Returns null for a market
- * that is held every week, and for any other place.
+ * that opens every week, and for any other place.
  */
 export function deriveMarketSchedule(
   place: MarketEvidence & { name: string },

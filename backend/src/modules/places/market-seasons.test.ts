@@ -27,7 +27,7 @@ beforeEach(async () => {
   await importFiles(createPlaceFiles(...MARKETS));
 });
 
-async function listHeldNames(date) {
+async function listOpenMarketNames(date) {
   const query = database
     .selectFrom('places')
     .select('name')
@@ -40,15 +40,18 @@ async function findMarket(text) {
 }
 
 it('offers on a Thursday in January no summer or Christmas market', async () => {
-  expect(await listHeldNames('2027-01-14')).toEqual(['Marché aux truffes', 'Marché des Lices']);
-  expect(await listHeldNames('2027-07-15')).toHaveLength(3);
+  expect(await listOpenMarketNames('2027-01-14')).toEqual([
+    'Marché aux truffes',
+    'Marché des Lices',
+  ]);
+  expect(await listOpenMarketNames('2027-07-15')).toHaveLength(3);
 });
 
 it('selects in SQL the markets that isAvailableOnDate accepts, on every date', async () => {
   const { items } = await getJson('/places');
   for (const date of listDates('2027-01-01', 365)) {
     const expected = items.filter((item) => isAvailableOnDate(item, date)).map(({ name }) => name);
-    expect(await listHeldNames(date), date).toEqual(expected.sort());
+    expect(await listOpenMarketNames(date), date).toEqual(expected.sort());
   }
 });
 
@@ -64,5 +67,5 @@ it('gives the page the months of the source, before those of the name', async ()
 it('follows a change of name', async () => {
   const { id } = await findMarket('Lices');
   await editPlace(database, id, { name: 'Marché d’été des Lices' });
-  expect(await listHeldNames('2027-01-14')).toEqual(['Marché aux truffes']);
+  expect(await listOpenMarketNames('2027-01-14')).toEqual(['Marché aux truffes']);
 });

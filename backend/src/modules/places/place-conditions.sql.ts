@@ -34,7 +34,7 @@ const STRIPS_PER_DEGREE = 4;
 
 type Condition = RawBuilder<SqlBool>;
 
-/** A filter whose text is already split into words, and corrected if need be. */
+/** A filter whose text is already split into words, and corrected if necessary. */
 export type PlaceCriteria = Omit<PlaceFilter, 'q' | 'favorableWeather'> & {
   /** `createPlaceCriteria` replaces it with `topScoreDate`. */
   favorableWeather?: never;

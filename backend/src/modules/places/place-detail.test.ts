@@ -41,7 +41,7 @@ describe('GET /places/:id', () => {
     expect((await server.inject(`/places/${oldPlaceId}`)).json().id).toBe(placeId);
   });
 
-  it.each(['', '/nearby'])('answers 404 at /places/:id%s unless published', async (suffix) => {
+  it.each(['', '/nearby'])('returns 404 at /places/:id%s unless published', async (suffix) => {
     const { id } = await insertPlace(database, { status: 'pending' });
 
     expect((await server.inject(`/places/${id}${suffix}`)).statusCode).toBe(404);

@@ -30,7 +30,7 @@ export async function locatePlace(
   site: PlaceSite,
 ): Promise<AdministrativeAreas & PlaceElevation> {
   if (!isInFrance(site)) {
-    throw new InvalidInputError('lat and lon must be in metropolitan France', {
+    throw new InvalidInputError(`site (${site.lon},${site.lat}) is outside metropolitan France`, {
       lat: 'outside_france',
       lon: 'outside_france',
     });
@@ -39,7 +39,7 @@ export async function locatePlace(
   return { ...areas, ...(await findPlaceElevation(database, site)) };
 }
 
-/** Rebuilds what searches need of a place. Call it after inserting or editing one. */
+/** Rebuilds the search data of a place. Call it after inserting or editing one. */
 export async function refreshSearchData(transaction: Database, placeId: string): Promise<void> {
   await indexPlaces(transaction, [placeId]);
   await refreshMarketSchedules(transaction, [placeId]);

@@ -73,7 +73,7 @@ describe('filters and paging', () => {
     expect(items[0].distanceKm).toBeCloseTo(computeDistanceM(ORIGIN, items[0]) / 1000, 2);
   });
 
-  it('keeps as lesser-known the places that have a merit and little fame', async () => {
+  it('keeps as lesser-known the qualifying places of low popularity', async () => {
     const backend = await startTestBackend();
     const labels = ['registered_monument'];
     const expectedPlaces = [
@@ -164,7 +164,7 @@ describe('invalid input', () => {
     }
   });
 
-  it('answers 200 or 422 for any query string', async () => {
+  it('returns 200 or 422 for any query string', async () => {
     const text = fc.oneof(
       fc.string({ unit: 'binary' }),
       fc.string({

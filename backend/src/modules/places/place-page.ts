@@ -16,7 +16,7 @@ import type { PlaceSummaryRow, SortedPlaceRow } from './places.sql';
 /** Above any score or distance in metres, and within PostgreSQL's `integer`. */
 const SORT_KEY_MAX = 1e9;
 
-/** What is searched instead of a text that matches nothing. */
+/** The rewritten query for a text that matches nothing. */
 const rewriteSchema = z.object({
   words: z.array(z.string().regex(/^[a-z0-9]+$/)).max(SEARCH_TEXT_MAX_LENGTH),
   town: z
@@ -47,7 +47,7 @@ function computeChecksum(listIdentity: unknown, position: ListPosition): string 
   return hash('sha1', content, 'base64url').slice(0, 12);
 }
 
-/** `listIdentity` holds every parameter that determines the list's content and order. */
+/** `listIdentity` contains every parameter that determines the list's content and order. */
 export function decodePlaceCursor(
   cursor: string | undefined,
   listIdentity: unknown,

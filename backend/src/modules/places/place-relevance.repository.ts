@@ -34,7 +34,7 @@ export const IS_SAMPLED = sql<SqlBool>`uuid_hash(id) & 63 = 0`;
 /** A text with more matches in the sample is broad: it has too many matches to score them all. */
 const MAX_SAMPLED_MATCH_COUNT = 4;
 
-/** Returns a parameter or a column that holds one of the `RelevanceQueries`. */
+/** Returns a parameter or a column that contains one of the `RelevanceQueries`. */
 type GetQuery = (name: 'match' | RelevanceBonusName) => Expression<string>;
 
 /** With no match, or for a broad text, the only row has a null `id`. */

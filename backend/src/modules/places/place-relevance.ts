@@ -23,7 +23,7 @@ export function isPopularPlace({ popularity }: { popularity: number }): boolean 
   return popularity >= POPULAR_PLACE_MIN_POPULARITY;
 }
 
-/** The `tsquery` that selects the matches, the one that earns each bonus, and a score bound. */
+/** The `tsquery` that selects the matches, the one that selects each bonus, and a score bound. */
 export type RelevanceQueries = Record<'match' | RelevanceBonusName, string> & {
   prominentScore: number;
 };

@@ -17,7 +17,7 @@ export async function lockPlaceActivities(
 ): Promise<PlaceActivity[]> {
   // The totals need a snapshot taken after the lock, so they are a statement of their own.
   await lockPlaces(transaction, placeIds);
-  // SKIP LOCKED passes over a photo whose deletion waits for this place, which would deadlock.
+  // SKIP LOCKED omits a photo whose deletion waits for this place, which would deadlock.
   const { rows } = await sql<PlaceActivity>`
     SELECT id, notability, ratings.*,
       (SELECT count(DISTINCT user_id) FROM photos WHERE place_id = places.id AND status = 'visible')

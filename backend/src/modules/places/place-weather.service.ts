@@ -7,9 +7,9 @@ import { SCORED_DAY_COUNT } from '@vadrouille/domain/weather/favorable-weather';
 import { addDays, getEpochDay, listDates } from '@vadrouille/domain/weather/paris-days';
 
 import type { Database } from '../../infrastructure/database/database';
-import { loadHeldForecast } from '../forecast/forecast.service';
+import { loadStoredForecast } from '../forecast/forecast.service';
 import { createWeatherPoint, resolvePointWeather } from '../forecast/point-weather';
-import type { HeldForecast } from '../forecast/sample-forecast';
+import type { StoredForecast } from '../forecast/sample-forecast';
 import { encodeDay } from './day-code';
 import { writePlaceBatches } from './place-batches.service';
 import {
@@ -30,14 +30,14 @@ const LOOKAHEAD_DAY_COUNT = SCORED_DAY_COUNT - 1;
 
 const STALENESS_SAMPLE_ROW_COUNT = 500;
 
-/** The epoch days whose score depends on the forecast. `dates` also holds the last lookahead. */
+/** The epoch days whose score depends on the forecast. `dates` also contains the last lookahead. */
 interface DatedRange {
   firstDay: number;
   lastDay: number;
   dates: string[];
 }
 
-function computeDatedRange({ dates }: HeldForecast): DatedRange {
+function computeDatedRange({ dates }: StoredForecast): DatedRange {
   const [firstDate, lastDate] = [dates[0], dates.at(-1)];
   if (!firstDate || !lastDate) return { firstDay: 0, lastDay: -1, dates: [] };
   const startDate = addDays(firstDate, -LOOKAHEAD_DAY_COUNT);
@@ -47,7 +47,7 @@ function computeDatedRange({ dates }: HeldForecast): DatedRange {
 
 function buildWeatherRow(
   place: PlacePosition,
-  forecast: HeldForecast,
+  forecast: StoredForecast,
   { firstDay, lastDay, dates }: DatedRange,
 ): PlaceWeatherTable {
   const weather = resolvePointWeather(forecast, createWeatherPoint(place), dates);
@@ -80,7 +80,7 @@ export async function refreshPlaceWeather(
   placeIds: readonly string[],
 ): Promise<void> {
   await acquireRefreshLock(transaction);
-  const forecast = await loadHeldForecast(transaction);
+  const forecast = await loadStoredForecast(transaction);
   const range = computeDatedRange(forecast);
   const places = await listPlacePositions(transaction, placeIds);
   const rows = places.map((place) => buildWeatherRow(place, forecast, range));
@@ -96,7 +96,7 @@ export async function refreshAllPlaceWeather(database: Database): Promise<void> 
 
 /** Recomputes a sample of the stored rows, and returns true if any differs. */
 export async function isPlaceWeatherStale(database: Database): Promise<boolean> {
-  const forecast = await loadHeldForecast(database);
+  const forecast = await loadStoredForecast(database);
   const range = computeDatedRange(forecast);
   const rows = await samplePlaceWeather(database, STALENESS_SAMPLE_ROW_COUNT);
   const rowByPlaceId = new Map(rows.map((row) => [row.placeId, row]));

@@ -18,7 +18,7 @@ export interface WeatherCodesColumn {
   weatherCodes?: number[] | null;
 }
 
-/** Stands for `places` in a query that needs only the weather and the copied columns. */
+/** Substitutes for `places` in a query that needs only the weather and the copied columns. */
 export const WEATHER_AS_PLACES = sql`(
   SELECT *, place_id AS id, place_popularity AS popularity, place_category AS category,
     place_lat AS lat, place_lon AS lon

@@ -104,7 +104,7 @@ export async function searchPlaces(
   }
 
   const correction = await findCorrection(database, { words, ...criteria }, range);
-  // "plage lyon" asks for beaches around Lyon, not for those of Lion-sur-Mer.
+  // "plage lyon" searches for beaches around Lyon, not for those of Lion-sur-Mer.
   const townQuery =
     !(correction && findNamedPlace(correction)) && (await findTownQuery(database, words));
   if (townQuery) {

@@ -37,7 +37,7 @@ export interface PlacesTable {
   communityScore: Generated<number>;
   popularity: GeneratedAlways<number>;
   coverPhotoId: string | null;
-  /** The figures of the place's row in `trails`. */
+  /** The statistics of the place's row in `trails`. */
   trail: TrailSummary | null;
   /** A `tsvector` literal from `buildPlaceSearchVector`. */
   searchVector: string | null;
@@ -79,13 +79,13 @@ interface ImportedPlacesTable {
   overrides: PlaceOverrides | null;
 }
 
-/** Maps the id of a merged place to the place that absorbed it. Redirects never chain. */
+/** Maps the id of a merged place to the place it was merged into. Redirects never chain. */
 interface PlaceRedirectsTable {
   oldPlaceId: string;
   placeId: string;
 }
 
-/** What a search needs of a place's weather. Derived data, which `refreshPlaceWeather` writes. */
+/** The weather search columns of a place. Derived data, which `refreshPlaceWeather` writes. */
 export interface PlaceWeatherTable {
   placeId: string;
   /** Copies of columns of `places`, maintained by a trigger. */

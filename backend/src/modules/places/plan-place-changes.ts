@@ -24,7 +24,7 @@ export interface CataloguePlace extends Coordinates {
   region: string | null;
   descriptionFr: string | null;
   descriptionEn: string | null;
-  /** The plausible figure of the sources, until `assignElevations` replaces it. */
+  /** The plausible elevation of the sources, until `assignElevations` replaces it. */
   elevationM: number | null;
   isElevationEstimated: boolean;
   labels: PlaceLabel[];
@@ -39,7 +39,7 @@ export interface CataloguePlace extends Coordinates {
 const PLACE_ID_NAMESPACE = parseUuid('7b0f3c52-8f4e-4d0a-b6a1-2c9d5e7f1a34');
 
 /** A place written by an earlier import. */
-export interface HeldPlace {
+export interface StoredPlace {
   placeId: string;
   sourceIds: readonly string[];
   contentHash: string;
@@ -57,7 +57,7 @@ export interface PlaceChanges {
   /** Includes the withdrawn places that return. */
   updated: PlaceWrite[];
   withdrawnIds: string[];
-  /** Every redirect that holds after the import, old and new. */
+  /** Every redirect that applies after the import, old and new. */
   redirects: { oldPlaceId: string; placeId: string }[];
 }
 
@@ -67,13 +67,13 @@ export function computeContentHash(place: CataloguePlace): string {
 }
 
 /**
- * Compares the rebuilt catalogue with the held places. A held id follows its best source that
- * still has a place. When several ids lead to one place, the first in `heldPlaces` keeps it and the
+ * Compares the rebuilt catalogue with the stored places. A stored id follows its best source that
+ * still has a place. If several ids lead to one place, the first in `storedPlaces` keeps it and the
  * others redirect to it.
  */
 export function planPlaceChanges(
   places: readonly CataloguePlace[],
-  heldPlaces: readonly HeldPlace[],
+  storedPlaces: readonly StoredPlace[],
 ): PlaceChanges {
   const placesBySourceId = new Map<string, CataloguePlace>();
   for (const place of places) {
@@ -82,10 +82,10 @@ export function planPlaceChanges(
 
   const changes: PlaceChanges = { added: [], updated: [], withdrawnIds: [], redirects: [] };
   const idsByPlace = new Map<CataloguePlace, string>();
-  for (const { placeId, sourceIds, contentHash, isWithdrawn, overrides } of heldPlaces) {
+  for (const { placeId, sourceIds, contentHash, isWithdrawn, overrides } of storedPlaces) {
     const place = sourceIds.map((sourceId) => placesBySourceId.get(sourceId)).find(Boolean);
-    const survivorId = place && idsByPlace.get(place);
-    if (place && !survivorId) {
+    const mergeTargetId = place && idsByPlace.get(place);
+    if (place && !mergeTargetId) {
       idsByPlace.set(place, placeId);
       const write = { placeId, place: overrides ? { ...place, ...overrides } : place };
       if (isWithdrawn || computeContentHash(write.place) !== contentHash)
@@ -93,15 +93,15 @@ export function planPlaceChanges(
       continue;
     }
     if (!isWithdrawn) changes.withdrawnIds.push(placeId);
-    if (survivorId) changes.redirects.push({ oldPlaceId: placeId, placeId: survivorId });
+    if (mergeTargetId) changes.redirects.push({ oldPlaceId: placeId, placeId: mergeTargetId });
   }
 
-  const heldIds = new Set(heldPlaces.map((heldPlace) => heldPlace.placeId));
+  const storedIds = new Set(storedPlaces.map((storedPlace) => storedPlace.placeId));
   for (const place of places) {
     if (idsByPlace.has(place)) continue;
     // A derived id keeps links valid in a rebuilt database. It is taken only after a split.
     const derivedId = createNameUuid(String(place.sourceIds[0]), PLACE_ID_NAMESPACE);
-    changes.added.push({ placeId: heldIds.has(derivedId) ? randomUUID() : derivedId, place });
+    changes.added.push({ placeId: storedIds.has(derivedId) ? randomUUID() : derivedId, place });
   }
   return changes;
 }

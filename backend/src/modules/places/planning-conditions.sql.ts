@@ -25,7 +25,7 @@ export const IS_LESSER_KNOWN: Condition = sql`
   )`;
 
 /** The equivalent of `isAvailableOnDate` for a market. */
-function buildHeldCondition(date: string): Condition {
+function buildMarketOpenCondition(date: string): Condition {
   const weekday = getIsoWeekday(date);
   const day = JSON.stringify(getAnnualDay(date));
   const currentPeriodPath = `$.periods[*] ? (
@@ -36,13 +36,13 @@ function buildHeldCondition(date: string): Condition {
     AND (places.market_schedule @? ${sql.lit(currentPeriodPath)}) IS NOT FALSE)`;
 }
 
-/** Among the places where one of `dates` is favourable, drops the markets not held on such a date. */
+/** Among the places where one of `dates` is favourable, drops the markets closed on such a date. */
 export function buildMarketDayCondition(dates: readonly string[]): Condition {
   if (dates.length === 1) {
-    return sql`(places.category <> 'market' OR ${buildHeldCondition(dates[0]!)})`;
+    return sql`(places.category <> 'market' OR ${buildMarketOpenCondition(dates[0]!)})`;
   }
   const alternatives = dates.map(
-    (date) => sql`${buildHeldCondition(date)} AND ${buildFavorableDayCondition([date])}`,
+    (date) => sql`${buildMarketOpenCondition(date)} AND ${buildFavorableDayCondition([date])}`,
   );
   return sql`(places.category <> 'market' OR (
     SELECT ${sql.join(alternatives, sql` OR `)} FROM place_weather WHERE place_id = places.id

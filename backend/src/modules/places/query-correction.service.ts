@@ -20,7 +20,7 @@ import type { SortedPlaceRow } from './places.sql';
 import { type Correction, findBestCorrection, hasPopularName } from './query-correction.repository';
 import { filterIndexedPrefixes, listSimilarWords } from './search-index.repository';
 
-/** A shorter unfinished word is within one edit of the start of too many words to guess from. */
+/** A shorter unfinished word is within one edit of the start of too many words to correct. */
 const CORRECTABLE_PREFIX_MIN_LENGTH = 5;
 
 async function* generateCorrectionGroups(
@@ -45,7 +45,7 @@ async function isExcludedByFilters(
   return (await listPlacesByRelevance(database, { words }, { rowCount: 1 })).length > 0;
 }
 
-/** Finds the likeliest correction of `words`, which must match nothing under `criteria`. */
+/** Finds the most probable correction of `words`, which must match nothing under `criteria`. */
 export async function findCorrection(
   database: Database,
   { words, ...criteria }: TextCriteria,
@@ -80,7 +80,7 @@ export async function findSuggestedName(
   return place && isPopularPlace(place) ? place.name : undefined;
 }
 
-/** Reads `words` as category words and the name of a town, or its first words: "cascade annecy". */
+/** Parses `words` as category words and a town's name, or its first words: "cascade annecy". */
 export async function findTownQuery(
   database: Database,
   words: readonly string[],

@@ -25,7 +25,7 @@ export function countOverflowDays(date: string): number {
   return listDates(date, SCORED_DAY_COUNT).filter((other) => getMonth(other) !== month).length;
 }
 
-/** `days` holds consecutive dates from `firstDay`. The last ones only complete earlier scores. */
+/** `days` has consecutive dates from `firstDay`. The last ones only complete earlier scores. */
 export function listDatedKeys(firstDay: number, days: readonly DaySummary[]): number[] {
   const keys: number[] = [];
   for (let index = 0; index <= days.length - SCORED_DAY_COUNT; index += 1) {
@@ -36,7 +36,7 @@ export function listDatedKeys(firstDay: number, days: readonly DaySummary[]): nu
   return keys;
 }
 
-/** `typicalDays` holds one day per month, from January. */
+/** `typicalDays` contains one day per month, from January. */
 export function listTypicalKeys(typicalDays: readonly DaySummary[]): number[] {
   const keys: number[] = [];
   typicalDays.forEach(({ isFavorable }, index) => {

@@ -100,7 +100,7 @@ describe('matching', () => {
     expect(await getPage(server, { q })).toEqual({ items: [], nextCursor: null });
   });
 
-  it('answers a query of stop words or spaces', async () => {
+  it('accepts a query of stop words or spaces', async () => {
     expect(await searchNames('de la')).toContain("Lac d'Annecy");
     expect(await searchNames('  ')).toEqual(await getNames(server, {}));
   });
@@ -126,7 +126,7 @@ describe('relevance', () => {
     expect(await searchNames(q)).toEqual(expected);
   });
 
-  it('gives way to a chosen sort', async () => {
+  it('is overridden by an explicit sort', async () => {
     expect(await getNames(server, { q: 'annecy', sort: 'popularity' })).toEqual([
       "Lac d'Annecy",
       "Palais de l'Isle",

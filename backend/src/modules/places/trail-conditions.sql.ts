@@ -14,7 +14,7 @@ type TrailFilter = Pick<
   'difficulty' | 'minDurationMin' | 'maxDurationMin' | 'loop' | 'withChildren'
 >;
 
-// An unknown figure is NULL, so it meets no condition.
+// An unknown statistic is NULL, so it meets no condition.
 const DURATION_MIN = sql`(places.trail ->> 'durationMin')::integer`;
 
 export const SUITS_CHILDREN: Condition = sql`(

@@ -19,7 +19,7 @@ import {
 } from '../places/places.sql';
 import { buildMarketDayCondition } from '../places/planning-conditions.sql';
 
-/** Each leaves enough places once those across water, or with no roof, are dropped. */
+/** Each leaves enough places once those across water, or outdoors, are dropped. */
 const SIMILAR_CANDIDATE_COUNT = 30;
 const INDOOR_CANDIDATE_COUNT = 120;
 

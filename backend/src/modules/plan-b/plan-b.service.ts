@@ -12,7 +12,7 @@ import { getParisDate, listDates } from '@vadrouille/domain/weather/paris-days';
 import { WEATHER_DAY_COUNT } from '@vadrouille/domain/weather/weather';
 
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
-import { loadHeldForecast } from '../forecast/forecast.service';
+import { loadStoredForecast } from '../forecast/forecast.service';
 import { convertSummaryRow } from '../places/place-page';
 import { getPlace } from '../places/places.service';
 import type { RoutingService } from '../routing/routing.service';
@@ -44,7 +44,7 @@ async function listSimilarPlaces(
 ): Promise<PlanBPlace[]> {
   const today = getParisDate(dependencies.clock.getNow());
   if (!listDates(today, WEATHER_DAY_COUNT).includes(date)) return [];
-  if (!(await loadHeldForecast(dependencies.database)).dates.includes(date)) return [];
+  if (!(await loadStoredForecast(dependencies.database)).dates.includes(date)) return [];
   const rows = await listSimilarCandidates(dependencies.database, origin, date);
   const candidates = rows.map((row) => convertSummaryRow(row, origin));
   const places: PlanBPlace[] = [];

@@ -9,7 +9,7 @@ import type { RoutingService } from '../routing/routing.service';
 /** The nearest places on the origin's shore that are timed, and as many across the water. */
 const TIMED_PLACE_COUNT = 8;
 
-/** 36 km/h as the crow flies, which is the pace of country roads. */
+/** 36 km/h in a straight line, which is the speed on country roads. */
 const ESTIMATED_SPEED_M_PER_S = 10;
 
 /**

@@ -10,7 +10,7 @@ import { runTransaction } from '../../infrastructure/database/transaction';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { isBlocked } from '../blocks/blocks.service';
 import { assertNotDeleted, recordDeletion } from '../contributions/tombstones.service';
-import { checkText, holdResentContent, lockOwnContent } from '../contributions/visibility.service';
+import { checkText, hideResentContent, lockOwnContent } from '../contributions/visibility.service';
 import { withdrawNotifications } from '../notifications/inbox.service';
 import { deleteReply, findReply, insertReply, listRepliesOfReview } from './replies.repository';
 import type { ReplyRow } from './replies.sql';
@@ -46,7 +46,7 @@ export async function createReply(
     row = await runTransaction(database, async (transaction) => {
       await assertNotDeleted(transaction, { userId, id });
       await insertReply(transaction, { ...values, ...visibility });
-      await holdResentContent(transaction, { targetType: 'reply', targetId: id });
+      await hideResentContent(transaction, { targetType: 'reply', targetId: id });
       await syncReplyNotification(pushGateway, transaction, id);
       return findReply(transaction, id);
     });

@@ -51,7 +51,7 @@ it("stores a repeated reply once, and notifies the review's author of others' re
   expect((await sendReply()).statusCode).toBe(404);
 });
 
-it('refuses invalid text, and notifies of a held reply only after its approval', async () => {
+it('rejects invalid text, and notifies of a hidden reply only after its approval', async () => {
   onTestFinished(() => submissionChecker.setVerdict('approve', []));
   const { reviewer, replier, url, sendReply } = await createThread();
   const getTextError = async (text) => (await sendReply({ text })).json().error.fields.text;
@@ -72,7 +72,7 @@ it('refuses invalid text, and notifies of a held reply only after its approval',
   expect(await listReplyNotifications(reviewer)).toEqual([{ subjectId: reply.id }]);
 });
 
-it('hides a reply at the third flag, and tells its author the decision', async () => {
+it('hides a reply at the third flag, and notifies its author of the decision', async () => {
   const { reviewer, replier, url, sendReply } = await createThread();
   const reply = (await sendReply()).json();
   for (const voter of await createContributors(backend, 3)) {
@@ -93,14 +93,14 @@ it('hides a reply at the third flag, and tells its author the decision', async (
   expect(await listReplyNotifications(reviewer)).toEqual([]);
 });
 
-it("hides a blocked user's replies from the blocker, and refuses new ones", async () => {
+it("hides a blocked user's replies from the blocker, and rejects new ones", async () => {
   onTestFinished(() => submissionChecker.setVerdict('approve', []));
   const { reviewer, replier, url, sendReply } = await createThread();
   submissionChecker.setVerdict('review', ['profanity']);
-  const heldReply = (await sendReply()).json();
+  const hiddenReply = (await sendReply()).json();
 
   await reviewer.sendRequest('POST', '/me/blocks', { userId: replier.id });
-  await sendDecision('approve', 'reply', heldReply);
+  await sendDecision('approve', 'reply', hiddenReply);
 
   expect((await sendReply()).json().error.code).toBe('reply_not_allowed');
   expect(await listReplyNotifications(reviewer)).toEqual([]);

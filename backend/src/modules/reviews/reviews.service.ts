@@ -21,7 +21,7 @@ import { assertNotDeleted, recordDeletion } from '../contributions/tombstones.se
 import {
   checkText,
   deleteDismissedFlags,
-  holdResentContent,
+  hideResentContent,
   lockOwnContent,
   type Visibility,
 } from '../contributions/visibility.service';
@@ -71,7 +71,7 @@ function assertVisitMonth({ clock }: Dependencies, visitMonth?: string | null): 
   }
 }
 
-/** A new text lifts only the automatic check's own hold. Other hidden reviews need a moderator. */
+/** A new text unhides only a review that the automatic check hid. Others need a moderator. */
 function getVisibilityAfterEdit({ hiddenReason }: Visibility, checked: Visibility): Visibility {
   if (hiddenReason === 'flags') return { ...checked, status: 'hidden', hiddenReason };
   if (hiddenReason !== 'moderator') return checked;
@@ -95,7 +95,7 @@ export async function createReview(
     row = await runTransaction(database, async (transaction) => {
       await assertNotDeleted(transaction, { userId, id });
       await insertReview(transaction, { ...values, ...input, ...visibility });
-      await holdResentContent(transaction, { targetType: 'review', targetId: id });
+      await hideResentContent(transaction, { targetType: 'review', targetId: id });
       return findReview(transaction, id);
     });
   }
@@ -133,7 +133,7 @@ export async function editOwnReview(
       getVisibilityAfterEdit(review, checked ?? { status, hiddenReason, checkReasons });
     if (visibility) await deleteDismissedFlags(transaction, target);
     await updateReview(transaction, id, { ...changes, ...visibility, editedAt: clock.getNow() });
-    if (visibility) await holdResentContent(transaction, target);
+    if (visibility) await hideResentContent(transaction, target);
     return getReview(transaction, id);
   });
 }

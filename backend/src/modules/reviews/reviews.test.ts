@@ -70,7 +70,7 @@ it('sends a removed review back to the moderators when only its rating is edited
   expect(await moderator.listItems('/moderation/reviews')).toMatchObject([{ id }]);
 });
 
-it('marks the review of a removed place, and refuses to edit it', async () => {
+it('marks the review of a removed place, and rejects its edit', async () => {
   const { id: placeId } = await insertPlace(database);
   const { id } = (await author.writeReview(placeId)).json();
   await database
@@ -103,7 +103,7 @@ it.each([
   [{ rating: 6 }, { rating: 'too_big' }],
   [{ text: 'é'.repeat(1001) }, { text: 'too_big' }],
   [{ visitMonth: '2099-01' }, { visitMonth: 'in_future' }],
-])('answers 422 for invalid review %#', async (fields, expected) => {
+])('returns 422 for invalid review %#', async (fields, expected) => {
   const response = await author.writeReview((await insertPlace(database)).id, fields);
 
   expect([response.statusCode, response.json().error.fields]).toEqual([422, expected]);

@@ -28,7 +28,7 @@ function createLocations(stops: Coordinates[]): object[] {
   return stops.map((stop) => createStopLocation(stop, 'car'));
 }
 
-/** Lists the cells row by row. Valhalla refuses the whole matrix when a pair is unconnected. */
+/** Lists the cells row by row. Valhalla rejects the whole matrix when a pair is unconnected. */
 async function requestCells(
   { callValhalla, restrictions }: RoutingContext,
   { sources, targets, avoid, excludesFerries }: MatrixQuery,

@@ -17,7 +17,7 @@ const MAX_FORESHORE_M = 300;
 const MAX_WALK_RATIO = 3;
 const SHORT_WALK_M = 1500;
 
-/** What is left between the end of a route and its destination. */
+/** The remaining gap between the end of a route and its destination. */
 export interface Gap {
   lengthM: number;
   isAcrossWater: boolean;
@@ -37,7 +37,7 @@ function mergeSpans(spans: WaterSpan[], lengthM: number): WaterSpan[] {
   return mergedSpans;
 }
 
-/** A point in a lake or a river stands for that water, so the gap ends at its shore. */
+/** A point in a lake or a river represents that water, so the gap ends at its shore. */
 async function measureStraightGap(
   database: Database,
   from: Coordinates,

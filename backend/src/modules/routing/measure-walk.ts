@@ -3,7 +3,7 @@ import {
   computeElevationProfile,
   type ElevationProfile,
 } from '@vadrouille/domain/trails/elevation-profile';
-import { computeGainAndLoss } from '@vadrouille/domain/trails/profile-figures';
+import { computeGainAndLoss } from '@vadrouille/domain/trails/profile-statistics';
 import { interpolateSeries, type Series } from '@vadrouille/domain/trails/series';
 import { type MeasuredSegment, measureTrack, type Track } from '@vadrouille/domain/trails/track';
 import { levelTunnelsAndBridges } from '@vadrouille/domain/trails/track-elevation';
@@ -22,7 +22,7 @@ const MIN_LEVELED_GAIN_M = 30;
 
 const EDGE_ATTRIBUTES = ['begin_shape_index', 'end_shape_index', 'sac_scale', 'tunnel', 'bridge'];
 
-export interface WalkFigures {
+export interface WalkStatistics {
   /** One per maneuver. */
   durationsS: number[];
   gainM: number | null;
@@ -89,13 +89,13 @@ function computeRawGainM(track: Track): number {
   return computeGainAndLoss(samples).gainM;
 }
 
-/** Times a walk by the trail formula where fine elevation is held, and finds its T3 paths. */
+/** Times a walk by the trail formula where fine elevation is stored, and finds its T3 paths. */
 export async function measureWalk(
   callValhalla: CallValhalla,
   filler: ElevationFiller,
   leg: ValhallaLeg,
   line: MeasuredSegment,
-): Promise<WalkFigures> {
+): Promise<WalkStatistics> {
   const track = (await filler.sampleTrack([line.points])) ?? [];
 
   // The importer tags T3 paths as toll ways, so a walk without a toll has none.

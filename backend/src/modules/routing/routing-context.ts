@@ -3,7 +3,7 @@ import type { ElevationFiller } from '../elevation/fill-elevation';
 import type { RestrictionIndex } from './closures/restriction-index';
 import type { CallValhalla } from './engine/valhalla-api';
 
-/** What the tasks of an engine process share. */
+/** The state shared by the tasks of an engine process. */
 export interface RoutingContext {
   callValhalla: CallValhalla;
   restrictions: RestrictionIndex;

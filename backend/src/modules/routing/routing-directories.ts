@@ -1,16 +1,16 @@
 import path from 'node:path';
 
-/** Holds one directory of Valhalla tiles per graph, named by its id. */
+/** Contains one directory of Valhalla tiles per graph, named by its id. */
 export function getGraphsDirectory(storageDirectory: string): string {
   return path.resolve(storageDirectory, 'routing', 'graphs');
 }
 
-/** Holds the roads and paths of each imported extract, from which graphs are built. */
+/** Contains the roads and paths of each imported extract, from which graphs are built. */
 export function getNetworksDirectory(storageDirectory: string): string {
   return path.resolve(storageDirectory, 'routing', 'networks');
 }
 
-/** Holds the `RestrictedWay` list of a graph, as JSON. */
+/** Contains the `RestrictedWay` list of a graph, as JSON. */
 export function getRestrictedWaysPath(graphDirectory: string): string {
   return path.join(graphDirectory, 'restricted-ways.json');
 }

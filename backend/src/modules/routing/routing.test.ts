@@ -86,7 +86,7 @@ describe('POST /route/stop-order', () => {
     });
   });
 
-  it('accepts 25 stops at one position, and refuses 26', async () => {
+  it('accepts 25 stops at one position, and rejects 26', async () => {
     expect((await requestStopOrder(backend.server, Array(25).fill('100,0'))).statusCode).toBe(200);
     const response = await requestStopOrder(backend.server, Array(26).fill('100,0'));
     expect(response.json().error.fields).toHaveProperty('stops');
@@ -209,7 +209,7 @@ describe('GET /route errors', () => {
     expect(response.statusCode).toBe(422);
   });
 
-  it('refuses requests beyond the queue, and recovers', async () => {
+  it('rejects requests beyond the queue, and recovers', async () => {
     const capacity = MAX_RUNNING_TASK_COUNT + MAX_QUEUED_TASK_COUNT;
     const createVisitor = (index) => ({
       inject: (options) => backend.server.inject({ ...options, remoteAddress: `192.0.2.${index}` }),
@@ -219,9 +219,9 @@ describe('GET /route errors', () => {
         requestRoute(createVisitor(index), '0,0', '3500,10'),
       ),
     );
-    const refusal = responses.find(({ statusCode }) => statusCode === 503);
-    expect(refusal.json().error.code).toBe('routing_busy');
-    expect(refusal.headers['retry-after']).toBe('1');
+    const busyResponse = responses.find(({ statusCode }) => statusCode === 503);
+    expect(busyResponse.json().error.code).toBe('routing_busy');
+    expect(busyResponse.headers['retry-after']).toBe('1');
     expect(
       responses.slice(0, MAX_QUEUED_TASK_COUNT).every(({ statusCode }) => statusCode === 200),
     ).toBe(true);

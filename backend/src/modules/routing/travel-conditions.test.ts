@@ -96,7 +96,7 @@ describe('dated closures', () => {
     expect((await crossFork(0, { ...JANUARY, mode: 'walk' })).distanceM).toBeCloseTo(4088, -1);
   });
 
-  it('stops at a closure near the destination, and refuses one far from it', async () => {
+  it('stops at a closure near the destination, and rejects one far from it', async () => {
     expect(await getRoute('3500,0', '5000,0', JANUARY)).toMatchObject({
       distanceM: 500,
       destinationGapM: 1000,
@@ -161,7 +161,7 @@ describe('avoid', () => {
   });
 
   it.each([{ avoid: 'stairs' }, { date: '2027-02-30' }, { date: '' }])(
-    'refuses %o',
+    'rejects %o',
     async (query) => {
       expect((await crossFork(0, query)).error.code).toBe('invalid_input');
     },

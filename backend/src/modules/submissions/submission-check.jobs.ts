@@ -21,7 +21,7 @@ import {
 } from './submissions.repository';
 import { publishSubmission } from './submissions.service';
 
-/** A check that keeps killing its process is left to the moderators after this many attempts. */
+/** A check that keeps crashing its process is sent to the moderators after this many attempts. */
 const CHECK_MAX_ATTEMPT_COUNT = 3;
 
 async function loadPhotos(

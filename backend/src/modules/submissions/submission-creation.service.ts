@@ -70,7 +70,7 @@ export async function submitPlace(
     await assertNotDeleted(transaction, { userId, id });
     await assertPendingCount(transaction, userId);
     if ((await attachPhotos(transaction, { placeId: id, userId, photoIds })) < photoIds.length) {
-      throw new InvalidInputError("photoIds must be the user's own unattached uploads", {
+      throw new InvalidInputError(`photoIds (${photoIds}) must be the user's unattached uploads`, {
         photoIds: 'photo_unavailable',
       });
     }

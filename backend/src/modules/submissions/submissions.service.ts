@@ -30,7 +30,7 @@ import {
 
 type Dependencies = SigningDependencies & Pick<ServerDependencies, 'database'>;
 
-/** The result holds signed photo URLs: give it only to the author or a moderator. */
+/** The result contains signed photo URLs: return it only to the author or a moderator. */
 export async function listSubmissions(
   dependencies: Dependencies,
   filter: SubmissionFilter,
@@ -75,7 +75,7 @@ export async function findDuplicates(
 }
 
 /**
- * Deletes unpublished places with their author's photos. A place that holds other users' reviews or
+ * Deletes unpublished places with their author's photos. A place that has other users' reviews or
  * photos stays, unpublished and without an author.
  */
 async function deleteSubmissions(

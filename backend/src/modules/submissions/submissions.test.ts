@@ -151,7 +151,7 @@ it.each([
   expect((await otherUser.castVote('photo', photo.id, 'flag')).statusCode).toBe(404);
 });
 
-it('holds a submission for the moderators after three interrupted checks', async () => {
+it('queues a submission for moderation after three interrupted checks', async () => {
   const user = await createContributor(backend);
   const { id } = (await user.submitPlace()).json();
 
@@ -187,7 +187,7 @@ it('returns the first result for a repeated id, to its author only', async () =>
   expect((await otherUser.submitPlace({ id: fields.id })).json().error.code).toBe('id_in_use');
 });
 
-it('answers 422 with field codes, and stores nothing', async () => {
+it('returns 422 with field codes, and stores nothing', async () => {
   const user = await createContributor(backend);
   const foreignPhotoId = (await otherUser.uploadPhoto()).json().id;
 

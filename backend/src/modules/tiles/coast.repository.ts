@@ -23,7 +23,7 @@ const CELL_LINES = sql`
     AND NOT EXISTS (SELECT FROM unmatched_points WHERE point && box) AS is_complete
   FROM (
     SELECT ST_CollectionExtract(ST_Collect(ST_ClipByBox2D(line, ST_Expand(box, 1))), 2) AS lines
-    FROM held_coastlines WHERE line && box
+    FROM staged_coastlines WHERE line && box
   ) AS collected
   WHERE NOT ST_IsEmpty(lines)
 `;
@@ -38,18 +38,18 @@ export async function hasCoastlines(database: Database): Promise<boolean> {
 
 /**
  * Stages the coastlines, and the points of `bundledCoast` far from any. Those points reveal the
- * shores that no extract holds, which must not become sea.
+ * shores that no extract contains, which must not become sea.
  */
 export async function stageCoast(
   transaction: Database,
   bundledCoast: Coordinates[],
 ): Promise<void> {
   await sql`
-    CREATE TEMPORARY TABLE held_coastlines ON COMMIT DROP AS
+    CREATE TEMPORARY TABLE staged_coastlines ON COMMIT DROP AS
     SELECT geometry AS line FROM osm_coastlines
     -- The lines of a replaced extract stay in the view until the import is published.
     WHERE extract_id IN (SELECT id FROM osm_extracts);
-    CREATE INDEX ON held_coastlines USING gist (line);
+    CREATE INDEX ON staged_coastlines USING gist (line);
     CREATE TEMPORARY TABLE unmatched_points (point geometry) ON COMMIT DROP;
   `.execute(transaction);
   await sql`
@@ -59,7 +59,7 @@ export async function stageCoast(
         ${bundledCoast.map(({ lon }) => lon)}::float8[], ${bundledCoast.map(({ lat }) => lat)}::float8[]
       ) AS bundled (lon, lat),
       ST_Transform(ST_Point(lon, lat, 4326), 3857) AS point
-    WHERE NOT EXISTS (SELECT FROM held_coastlines WHERE ST_DWithin(line, point, ${CELL_MARGIN}))
+    WHERE NOT EXISTS (SELECT FROM staged_coastlines WHERE ST_DWithin(line, point, ${CELL_MARGIN}))
   `.execute(transaction);
   await sql`CREATE INDEX ON unmatched_points USING gist (point)`.execute(transaction);
 }
@@ -73,7 +73,7 @@ export async function insertCoastPolygons(transaction: Database): Promise<void> 
   await sql`
     WITH RECURSIVE grid AS (
       SELECT DISTINCT square.geom AS square
-      FROM held_coastlines, ST_SquareGrid(${CELL_SIZE}, line) AS square
+      FROM staged_coastlines, ST_SquareGrid(${CELL_SIZE}, line) AS square
     ),
     cells (box, lines, is_complete) AS (
       SELECT box, lines, is_complete

@@ -2,7 +2,7 @@ import { createCachedReader } from '../../infrastructure/cached-reader';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { readMapDataHash } from './tiles.repository';
 
-/** Increment it with any change to what is drawn, so that the cache is replaced. */
+/** Increment it with any change to the rendering, so that the cache is replaced. */
 export const STYLE_VERSION = 3;
 
 /** While the database is unreachable, the reader keeps its last version, so the cache still serves. */

@@ -9,7 +9,7 @@ import { writeFileAtomically } from '../../infrastructure/files';
 /** A file counts for at least this size, which bounds the number of files. */
 const MIN_FILE_BYTES = 32_768;
 
-/** An eviction frees this share of the capacity, and the next one runs when it is used up. */
+/** An eviction frees this share of the capacity, and the next one runs when it is consumed. */
 const EVICTION_RATIO = 0.1;
 
 /** One file per metatile, evicted by least recent use. A failure of the disk never fails a request. */

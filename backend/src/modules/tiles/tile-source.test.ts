@@ -60,7 +60,7 @@ test('the warm-up caches the opening view, and starts a renderer even when it is
   expect(render).toHaveBeenCalledOnce();
 });
 
-test('the disk cache survives a restart, and a truncated file is rendered again', async () => {
+test('the disk cache outlives a restart, and a truncated file is rendered again', async () => {
   const storageDirectory = await createDataDirectory({});
   async function readAfterRestart() {
     const source = await createSource(storageDirectory);
@@ -91,7 +91,7 @@ test('without the database, cached tiles are served and others give 503', async 
   await source.close();
 });
 
-test('the render queue runs its newest request first, and refuses its oldest when full', async () => {
+test('the render queue runs its newest request first, and rejects its oldest when full', async () => {
   const limits = { workerCount: 1, queueLength: 2, rejectionDelayMs: 0 };
   const pool = new RenderPool(() => ({ render }), logger, limits);
   const results = await Promise.allSettled(

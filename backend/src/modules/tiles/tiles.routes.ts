@@ -20,7 +20,7 @@ const TILE_ROUTES = [
   { endpoint: ENDPOINTS.getRetinaTile, scale: 2 },
 ] as const;
 
-/** Gives every route plugin the same cache and render processes, as `server.tileSource`. */
+/** Shares one cache and render pool among all route plugins, as `server.tileSource`. */
 export function registerTileSource(
   server: FastifyInstance,
   dependencies: ServerDependencies,

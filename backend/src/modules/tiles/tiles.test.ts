@@ -85,7 +85,7 @@ test.each(['3/0/0', '17/0/0', '4/16/0', '4/0/16', '4/-1/0', '4/1e0/0', `4/${'9'.
 test('an import replaces cached tiles, with its land cover and its coast', async () => {
   expect(await readColor(-2.757, 47.663, 14)).toBe(COLORS.land);
   const { headers } = await server.inject(getTileUrl(-2.757, 47.663, 14));
-  // An island 1 km off the shore of the Landes, which its extract does not hold.
+  // An island 1 km off the shore of the Landes, which its extract does not contain.
   const island = encodeOsmPbf({
     nodes: [
       { id: 1, lon: -1.345, lat: 44.1 },

@@ -26,7 +26,7 @@ export function listPopulatedEntries(database: Database): Promise<GeoNamesEntry[
   return database.selectFrom('gazetteerEntries').selectAll().where('population', '>', 0).execute();
 }
 
-/** Adds and updates entries, and drops the bundled ones that were held. */
+/** Adds and updates entries, and drops the bundled ones that were stored. */
 export async function saveGazetteerEntries(
   database: Database,
   entries: readonly GeoNamesEntry[],

@@ -29,7 +29,7 @@ const FIELD_CODES: Partial<Record<GpxError['reason'], string>> = {
   too_large: 'track_too_long',
 };
 
-function refuseGpx(code: string, message: string): never {
+function throwInvalidGpxError(code: string, message: string): never {
   throw new InvalidInputError(`gpx: ${message}`, { gpx: code });
 }
 
@@ -54,13 +54,17 @@ async function limitPointCount(tracks: GpxTrack[]): Promise<GpxTrack[]> {
 async function readSingleTrack(gpx: string): Promise<Track> {
   const { tracks } = await readGpx(splitIntoChunks(gpx)).catch((error: unknown) => {
     if (!(error instanceof GpxError)) throw error;
-    return refuseGpx(FIELD_CODES[error.reason] ?? 'invalid_gpx', error.message);
+    return throwInvalidGpxError(FIELD_CODES[error.reason] ?? 'invalid_gpx', error.message);
   });
   if (tracks.flatMap(({ segments }) => segments).length > SUBMITTED_TRACK_MAX_SEGMENT_COUNT) {
-    refuseGpx('track_too_long', `must have at most ${SUBMITTED_TRACK_MAX_SEGMENT_COUNT} segments`);
+    throwInvalidGpxError(
+      'track_too_long',
+      `must have at most ${SUBMITTED_TRACK_MAX_SEGMENT_COUNT} segments`,
+    );
   }
   const trails = groupGpxTracks(await limitPointCount(tracks));
-  if (trails.length > 1) refuseGpx('several_tracks', `must hold one trail, not ${trails.length}`);
+  if (trails.length > 1)
+    throwInvalidGpxError('several_tracks', `must contain one trail, not ${trails.length}`);
   return joinAdjacentSegments(trails.flatMap(({ segments }) => segments));
 }
 
@@ -70,23 +74,26 @@ export async function encodeSubmittedTrack(
   place: Coordinates & { category: PlaceCategory },
 ): Promise<Buffer> {
   if (place.category !== 'trail') {
-    refuseGpx('invalid_value', `category (${place.category}) must be trail`);
+    throwInvalidGpxError('invalid_value', `category (${place.category}) must be trail`);
   }
   const track = await readSingleTrack(gpx);
   const segments = measureTrack(track);
   const lengthM = Math.round(getLengthM(segments));
   if (lengthM < SUBMITTED_TRACK_MIN_LENGTH_M) {
-    refuseGpx('no_track', `the length (${lengthM} m) is under ${SUBMITTED_TRACK_MIN_LENGTH_M} m`);
+    throwInvalidGpxError(
+      'no_track',
+      `the length (${lengthM} m) is under ${SUBMITTED_TRACK_MIN_LENGTH_M} m`,
+    );
   }
   if (lengthM > SUBMITTED_TRACK_MAX_LENGTH_M) {
-    refuseGpx(
+    throwInvalidGpxError(
       'track_too_long',
       `the length (${lengthM} m) is over ${SUBMITTED_TRACK_MAX_LENGTH_M} m`,
     );
   }
   const offsetM = Math.round(locateOnTrack(segments, place).offsetM);
   if (offsetM > SUBMITTED_TRACK_MAX_PIN_DISTANCE_M) {
-    refuseGpx(
+    throwInvalidGpxError(
       'track_far_from_pin',
       `the distance to lat and lon (${offsetM} m) is over ${SUBMITTED_TRACK_MAX_PIN_DISTANCE_M} m`,
     );

@@ -22,7 +22,7 @@ function describeTrack(source: AttributedTrack): Pick<TrailWrite, 'summary' | 'l
   };
 }
 
-/** Fills missing elevation, and computes the figures and the indexed line. */
+/** Fills missing elevation, and computes the statistics and the indexed line. */
 export async function prepareTrail(
   input: TrailInput,
   filler: ElevationFiller,
@@ -37,7 +37,7 @@ export async function prepareTrail(
   return { ...input, ...description, trackData, latestModelId: filler.latestModelId };
 }
 
-/** Stores the tracks, and sets the figures of their places. */
+/** Stores the tracks, and sets the statistics of their places. */
 export async function saveTrails(
   transaction: Database,
   writes: readonly TrailWrite[],

@@ -60,7 +60,7 @@ export async function getTrail(
   return computeTrailReply(trackData, place.id);
 }
 
-/** Ignores the status of the place: give the result only to a moderator. */
+/** Ignores the status of the place: return the result only to a moderator. */
 export async function getTrailForModeration(
   { database }: Dependencies,
   placeId: string,

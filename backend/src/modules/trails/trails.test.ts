@@ -186,7 +186,7 @@ describe('a submitted track', () => {
     ['reject', 404],
     ['approve', 200],
   ])(
-    'is hidden while pending, and after the verdict %s answers %i',
+    'is hidden while pending, and after the verdict %s returns %i',
     async (verdict, statusCode) => {
       backend.submissionChecker.setVerdict(verdict);
       const { id } = (await submitHike()).json();
@@ -207,7 +207,7 @@ describe('a submitted track', () => {
     expect((await getJson(`/places/${id}`)).elevationM).toBe(track.coordinates[0][2]);
   });
 
-  it('is downsampled from 40,000 points, and keeps its ends and figures', async () => {
+  it('is downsampled from 40,000 points, and keeps its ends and statistics', async () => {
     const points = createClimb(20_000, 1000, 0.5);
     const { id } = (await submitHike({ gpx: writeGpx({ name: 'Track', track: [points] }) })).json();
     await backend.runPendingJobs();
@@ -240,7 +240,7 @@ describe('a submitted track', () => {
     ['track_far_from_pin', { lon: 6.01 }],
     ['too_big', { gpx: gpx.padEnd(SUBMITTED_GPX_MAX_BYTES + 1) }],
     ['invalid_value', { category: 'lake' }],
-  ])('is refused as %s', async (code, fields) => {
+  ])('is rejected as %s', async (code, fields) => {
     const response = await submitHike({ ...fields, photoIds: [crypto.randomUUID()] });
     expect([response.statusCode, response.json().error.fields]).toEqual([422, { gpx: code }]);
   });

@@ -45,7 +45,7 @@ it.each([
   expect(avoidMonths).toEqual(expect.arrayContaining([1, 2]));
 });
 
-it('answers 404 for an unpublished place', async () => {
+it('returns 404 for an unpublished place', async () => {
   expect((await requestClimate({ status: 'pending' })).statusCode).toBe(404);
 });
 

@@ -13,7 +13,7 @@ import type { ServerDependencies } from '../../infrastructure/server-dependencie
 import { getClimateNormals } from '../climate/climate-model';
 import { FORECAST_MODELS } from '../forecast/forecast-models';
 import type { RunIdentity } from '../forecast/forecast-run';
-import { listHeldRuns, loadHeldForecast } from '../forecast/forecast.service';
+import { listStoredRuns, loadStoredForecast } from '../forecast/forecast.service';
 import {
   createWeatherPoint,
   resolvePointWeather,
@@ -38,7 +38,7 @@ export async function getPointWeather(
   point: WeatherPoint,
 ): Promise<Omit<WeatherReport, 'isElevationEstimated'>> {
   const dates = listDates(getParisDate(clock.getNow()), WEATHER_DAY_COUNT);
-  const { days } = resolvePointWeather(await loadHeldForecast(database), point, dates);
+  const { days } = resolvePointWeather(await loadStoredForecast(database), point, dates);
   return {
     days: days.map((day) => createWeatherDay(point, day, day.values)),
     elevationM: Math.round(point.elevationM),
@@ -61,12 +61,12 @@ export async function getWeatherCoverage({
   database,
   clock,
 }: Dependencies): Promise<WeatherCoverage> {
-  const { dates } = await loadHeldForecast(database);
+  const { dates } = await loadStoredForecast(database);
   const scoredDates = listDates(getParisDate(clock.getNow()), SCORED_DAY_COUNT);
   const coveredDateCount = scoredDates.filter((date) => dates.includes(date)).length;
   return {
     source: coveredDateCount === SCORED_DAY_COUNT ? 'forecast' : 'climatology',
-    isDemo: coveredDateCount > 0 && (await listHeldRuns(database)).some((run) => run.isDemo),
+    isDemo: coveredDateCount > 0 && (await listStoredRuns(database)).some((run) => run.isDemo),
   };
 }
 

@@ -106,7 +106,7 @@ describe('GET /places/:id/weather', () => {
     });
   });
 
-  it('answers 404 for an unknown or unpublished place', async () => {
+  it('returns 404 for an unknown or unpublished place', async () => {
     for (const id of [randomUUID(), pendingPlace.id]) {
       expect((await server.inject(`/places/${id}/weather`)).statusCode).toBe(404);
     }
@@ -214,7 +214,7 @@ describe('search by weather', () => {
     expect([...items, ...(await getAllItems(server, { ...query, cursor }))]).toEqual(expectedItems);
   });
 
-  it('matches a market only on a favourable date on which it is held', async () => {
+  it('matches a market only on a favourable date on which it is open', async () => {
     const other = await startTestBackend();
     const [saturday, sunday] = listDates('2027-07-17', 2);
     other.clock.setNow(`${saturday}T06:00Z`);
@@ -278,7 +278,7 @@ describe('search by weather', () => {
     }
   });
 
-  it('uses climatology when no run is held, and follows a change of popularity', async () => {
+  it('uses climatology when no run is stored, and follows a change of popularity', async () => {
     const other = await startTestBackend();
     other.clock.setNow(RUN_TIME);
     const nice = { lon: 7.27, lat: 43.7, elevationM: 10 };

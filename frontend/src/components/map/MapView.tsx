@@ -26,7 +26,7 @@ interface MapViewProps {
   showsUserPosition?: boolean;
   /** Height in points that other views cover at the bottom. The credit is drawn above it. */
   bottomInset?: number;
-  /** Called after each layout, and whenever the camera comes to rest. */
+  /** Called after each layout, and whenever the camera stops moving. */
   onViewportChange?: (viewport: MapViewport) => void;
   /** Called when the user pans or zooms, possibly several times per gesture. */
   onUserGesture?: () => void;

@@ -14,7 +14,7 @@ interface PinProps {
   children?: ReactNode;
 }
 
-/** A round marker. Its padding holds the shadow, which Android's snapshot would otherwise crop. */
+/** A round marker. Its padding fits the shadow, which Android's snapshot would otherwise crop. */
 export function Pin({ color, diameter = 34, children }: PinProps): ReactElement {
   return (
     <View style={styles.touchTarget}>

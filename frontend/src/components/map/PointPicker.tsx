@@ -22,7 +22,7 @@ interface PointPickerProps {
   /** The camera moves to a value that was not picked on the map, such as the user's position. */
   value: Coordinates | null;
   onChange: (coordinates: Coordinates) => void;
-  /** What the map shows while `value` is null. */
+  /** The camera target while `value` is null. */
   initialTarget?: CameraTarget;
   pinIcon?: IconName;
   pinColor?: string;

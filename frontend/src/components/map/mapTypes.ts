@@ -70,7 +70,7 @@ export interface MapSurfaceProps {
   children?: ReactNode;
 }
 
-/** What a platform's map library provides. */
+/** The interface of a platform's map library. */
 export interface MapRenderer {
   Surface: ComponentType<MapSurfaceProps>;
   Marker: ComponentType<MapMarkerProps>;

@@ -52,7 +52,7 @@ function resolveTarget(
   return constrainCamera(offsetCamera(camera, target.insets ?? {}));
 }
 
-/** Turns camera targets into cameras, so that every platform frames a target in the same way. */
+/** Converts camera targets into cameras, so that every platform frames a target in the same way. */
 export function useMapCamera({
   ref,
   initialTarget,
@@ -62,7 +62,7 @@ export function useMapCamera({
   const [layout, setLayout] = useState<{ size: ViewSize; initialCamera: Required<Camera> }>();
   const surfaceRef = useRef<MapSurfaceHandle>(null);
   const isReadyRef = useRef(false);
-  /** The camera at rest, or the destination of the move in progress. */
+  /** The idle camera, or the destination of the move in progress. */
   const cameraRef = useRef<Required<Camera>>(undefined);
   /** A target requested before the first layout. */
   const pendingTargetRef = useRef<CameraTarget>(undefined);

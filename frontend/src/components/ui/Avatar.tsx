@@ -8,7 +8,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 interface AvatarProps {
-  /** Null shows an icon in place of initials. */
+  /** Null shows an icon instead of initials. */
   name: string | null;
   size: number;
 }

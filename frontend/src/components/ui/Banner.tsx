@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
     padding: spacing.xs,
     borderRadius: radii.lg,
   },
-  // A long action label drops under the message.
+  // A long action label wraps under the message.
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   texts: { flexGrow: 1, flexBasis: '60%', padding: spacing.sm },
 });

@@ -21,7 +21,7 @@ function isSecondTap({ nativeEvent }: GestureResponderEvent): boolean {
   );
 }
 
-/** Takes a blocked touch before any descendant can, in a modal or the tab bar too. */
+/** Captures a blocked touch before any descendant can, in a modal or the tab bar too. */
 export function DoubleTapGuard({ children }: { children: ReactNode }): ReactNode {
   return (
     <View onStartShouldSetResponderCapture={isSecondTap} style={styles.fill}>

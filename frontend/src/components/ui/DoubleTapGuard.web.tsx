@@ -6,7 +6,7 @@ import { DOUBLE_TAP_INTERVAL_MS, DOUBLE_TAP_RADIUS } from './doubleTap';
 /** Above react-native-web's modals. */
 const OVERLAY_Z_INDEX = 10_000;
 
-/** Covers the position of `event` with a transparent element, which takes a second tap or click. */
+/** Covers the position of `event` with a transparent element, to capture a second tap or click. */
 export function blockSecondTap(event?: GestureResponderEvent): void {
   const { pageX, pageY, detail }: Partial<MouseEvent> = (event?.nativeEvent ?? {}) as object;
   // A click from a keyboard has a `detail` of 0.

@@ -16,7 +16,7 @@ const MAX_MESSAGE_WIDTH = 360;
 interface EmptyStateProps {
   icon: IconName;
   title: string;
-  /** Says what to do next. */
+  /** Describes the next action. */
   message: string;
   action?: Action;
 }

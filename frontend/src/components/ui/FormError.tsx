@@ -11,7 +11,7 @@ interface FormErrorProps {
   fieldNames?: readonly string[];
 }
 
-/** Says why a form was not saved. */
+/** Shows why a form was not saved. */
 export function FormError({ error, fieldNames = [] }: FormErrorProps): ReactElement | null {
   const { describeError, describeFields } = useErrorText();
   const invalidNames = Object.keys(describeFields(error));

@@ -15,11 +15,11 @@ interface FormSheetProps {
   /** The fields whose own error is always in view. Any other error is noted above the button. */
   fieldNames?: readonly string[];
   /**
-   * Closing asks first, and is ignored while `mutation` is pending, since a failure needs the form.
-   * The caller holds the values, since `children` unmount during the question.
+   * Closing is confirmed, and is ignored while `mutation` is pending: a failure needs the form.
+   * The caller owns the values, since `children` unmount during the confirmation.
    */
   isDirty: boolean;
-  /** Replaces the question's default wording, which is about typed text. */
+  /** Replaces the confirmation's default message, which is about typed text. */
   discardText?: { title: string; message: string };
   isSubmitDisabled?: boolean;
   onSubmit: () => void;

@@ -19,7 +19,7 @@ const ICON_COLORS: Record<IconButtonVariant, ColorToken> = {
 
 interface IconButtonProps extends Omit<PressableScaleProps, 'children' | 'onPress'> {
   icon: IconName;
-  /** Read by screen readers in place of the icon. */
+  /** Read by screen readers instead of the icon. */
   label: string;
   onPress: () => void;
   variant?: IconButtonVariant;

@@ -7,7 +7,7 @@ const PRESENTATION_TIMEOUT_MS = 250;
 let lastDismissalMs = -Infinity;
 
 /**
- * A modal that is open while mounted. UIKit refuses to present a view controller while another is
+ * A modal that is open while mounted. UIKit cannot present a view controller while another is
  * being dismissed, and React Native neither reports nor repeats the attempt. A dismissal without
  * animation lasts one frame, and a modal that opens during it is mounted again.
  */

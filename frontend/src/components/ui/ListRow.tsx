@@ -95,7 +95,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   destructiveIconTile: { backgroundColor: colors.dangerContainer },
   texts: { flex: 1, paddingVertical: spacing.xs },
-  // The value drops under the label when both do not fit on one line.
+  // The value wraps under the label when both do not fit on one line.
   labelLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -50,15 +50,15 @@ export function TextEntrySheet({
 }: TextEntrySheetProps): ReactElement {
   const { t } = useTranslation();
   const [draft, setDraft] = useState(initialText);
-  const [isSubmitRefused, setIsSubmitRefused] = useState(false);
+  const [hasInvalidSubmit, setHasInvalidSubmit] = useState(false);
   const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
   const text = normalizeEntryText(draft);
   const error = findEntryError(text, maxLength);
-  const isErrorShown = error === 'tooLong' || isSubmitRefused;
+  const isErrorShown = error === 'tooLong' || hasInvalidSubmit;
   useAnnouncement(statusMessage);
 
   function submitText(): void {
-    setIsSubmitRefused(error !== undefined);
+    setHasInvalidSubmit(error !== undefined);
     if (error) return;
     setDraft(initialText);
     onSubmit(text);

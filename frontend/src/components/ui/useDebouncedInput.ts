@@ -10,7 +10,7 @@ interface DebouncedInput {
   commitText: (text: string) => void;
 }
 
-/** Holds keystrokes locally, so that typing re-renders the input and not the results. */
+/** Buffers keystrokes locally, so that typing re-renders the input and not the results. */
 export function useDebouncedInput(value: string, onCommit: (text: string) => void): DebouncedInput {
   const [pendingText, setPendingText] = useState<string | null>(null);
 
@@ -21,7 +21,7 @@ export function useDebouncedInput(value: string, onCommit: (text: string) => voi
 
   const handleTimeout = useEffectEvent((text: string): void => {
     onCommit(text);
-    // A keystroke that is queued but not yet rendered must survive.
+    // A keystroke that is queued but not yet rendered must be kept.
     setPendingText((latestText) => (latestText === text ? null : latestText));
   });
 

@@ -25,7 +25,7 @@ interface CodeStepProps {
   onChangeEmail: () => void;
 }
 
-/** Pasted text may hold spaces, or a whole sentence of the email. */
+/** Pasted text may contain spaces, or a whole sentence of the email. */
 function extractCode(text: string): string {
   return text.match(CODE_PATTERN)?.[0] ?? text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
 }

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/theme/metrics';
 
-/** A new code voids the previous one, which needs this long to arrive. */
+/** A new code invalidates the previous one, which needs this long to arrive. */
 const RESEND_DELAY_S = 30;
 
 interface ResendButtonProps {

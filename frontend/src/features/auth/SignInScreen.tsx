@@ -20,7 +20,7 @@ export function SignInScreen(): ReactElement {
     const pendingEmail = findPendingCodeEmail();
     return { email: pendingEmail ?? '', isCodeSent: pendingEmail !== undefined };
   });
-  // The code is spent: signing out of onboarding starts again from the address.
+  // The code is consumed: signing out of onboarding starts again from the address.
   if (user && isCodeSent) setProgress({ email, isCodeSent: false });
 
   useFocusEffect(

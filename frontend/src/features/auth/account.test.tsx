@@ -144,7 +144,7 @@ describe('an account deletion', () => {
   });
 });
 
-test('starts signed in while offline, survives a keychain error, and not a reinstall', async () => {
+test('starts signed in offline or after a keychain error, but not after a reinstall', async () => {
   const routes = { '/me': failWithNetworkError };
   getItemAsync.mockRejectedValueOnce(new Error('User interaction is not allowed'));
   (await renderApp('/profile', { user, routes })).unmount();
@@ -226,7 +226,7 @@ test('binds each request to the session in which it was made', async () => {
   expect(getSession()).toBeNull();
 });
 
-test('streams the data export to a file and shares it, or says why not', async () => {
+test('streams the data export to a file and shares it, or shows the error', async () => {
   const body = new ReadableStream({
     start(controller) {
       for (const chunk of ['ZIP ', 'bytes']) controller.enqueue(new TextEncoder().encode(chunk));

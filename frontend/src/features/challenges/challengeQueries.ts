@@ -11,7 +11,7 @@ import { usePagedQuery } from '@/services/api/usePagedQuery';
 const REFETCH_MIN_DELAY_MS = 30_000;
 const REFETCH_MAX_DELAY_MS = HOUR_MS;
 
-/** Aims at `endsAt`, so that a challenge closes on screen. */
+/** Refetches at `endsAt`, so that a challenge closes on screen. */
 function getRefetchDelayMs(challenge?: Challenge): number | false {
   if (challenge?.status !== 'open') return false;
   const remainingMs = Date.parse(challenge.endsAt) - Date.now();

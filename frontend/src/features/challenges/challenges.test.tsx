@@ -79,7 +79,7 @@ it('keeps the form open when the challenge has closed meanwhile', async () => {
   expect(screen.getByRole('button', { name: 'Send my entry' })).toBeEnabled();
 });
 
-it('offers no entry in a closed challenge, and says that its winning photo is deleted', async () => {
+it('offers no entry in a closed challenge, and marks its winning photo as deleted', async () => {
   const challenge = { ...CHALLENGE, status: 'closed', winningVoteCount: 3 };
   await renderApp('/community', { routes: createRoutes({ '/challenges/current': challenge }) });
 

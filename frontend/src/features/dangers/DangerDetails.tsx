@@ -14,7 +14,7 @@ export function DangerDetails({ danger }: { danger: Danger }): ReactElement {
   const { t } = useTranslation('dangers');
   const { resolveApiUrl } = useApi();
   const styles = useStyles();
-  // Offline regions hold no photo of a danger.
+  // Offline regions contain no photo of a danger.
   const [hasPhotoFailed, setHasPhotoFailed] = useState(false);
   const statusText = [useDangerAge(danger), useDangerValidity(danger)].join(' · ');
   return (

@@ -19,7 +19,7 @@ const MAX_DANGER_COUNT = 500;
 
 export interface DangerList {
   dangers: Danger[];
-  /** When the server gave this list. Absent from a reply that has just arrived. */
+  /** When the server returned this list. Absent from a reply that has just arrived. */
   savedAt?: string;
   /** True for a list of only the dangers that the device has seen. */
   isPartial?: boolean;

@@ -48,7 +48,7 @@ function listSeenDangers(): Danger[] {
   return removeDuplicates([...seenDangersStore.getState(), ...listedDangers]);
 }
 
-/** Records a reply of the server, which holds every active danger that `isCovered` accepts. */
+/** Records a reply of the server, which contains every active danger that `isCovered` accepts. */
 export function recordDangers(dangers: Danger[], isCovered: DangerPredicate): void {
   const activeIds = new Set(dangers.map(({ id }) => id));
   const endedDangers = listSeenDangers()

@@ -79,7 +79,7 @@ export function watchDangers({ api, onListChange, onWarning }: DangerWatchOption
       onListChange();
     }
 
-    // The online state is not refreshed in the background, where only a request can tell.
+    // The online state is not refreshed in the background, where only a request can detect it.
     const client = isNewPlan ? addOfflineFallback(api) : api;
     const pendingList =
       plan.kind === 'trail'

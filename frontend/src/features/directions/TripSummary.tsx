@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/i18n/useFormatters';
 
 interface TripSummaryProps {
-  /** Null when unknown, which makes the distance the main figure. */
+  /** Null when unknown, which makes the distance the main value. */
   durationS: number | null;
   distanceM: number;
   /** Follows the distance. */
@@ -14,7 +14,7 @@ interface TripSummaryProps {
 
 export function TripSummary({ durationS, distanceM, detail }: TripSummaryProps): ReactElement {
   const { formatDistance, formatDuration } = useFormatters();
-  const [mainFigure, ...otherFigures] = [
+  const [mainValue, ...otherValues] = [
     durationS !== null && formatDuration(Math.max(1, durationS / 60)),
     formatDistance(distanceM / 1000),
     detail,
@@ -22,10 +22,10 @@ export function TripSummary({ durationS, distanceM, detail }: TripSummaryProps):
   return (
     <View accessible testID="trip-summary" style={styles.summary}>
       <Text variant="statistic" color="primary">
-        {mainFigure}
+        {mainValue}
       </Text>
       <Text variant="label" color="textSecondary" style={styles.details}>
-        {otherFigures.join(' · ')}
+        {otherValues.join(' · ')}
       </Text>
     </View>
   );

@@ -14,7 +14,7 @@ export interface FoundRoute {
   junction?: RouteJunction;
 }
 
-/** Fetches and saves a route, or reuses a recent one when the server does not answer. */
+/** Fetches and saves a route, or reuses a recent one when the server does not respond. */
 export function findRoute(
   api: ApiClient,
   { date, ...ends }: RouteEnds & { date?: string },

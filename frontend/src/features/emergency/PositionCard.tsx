@@ -21,7 +21,7 @@ function createMapUrl(fix: PositionFix): string {
   return `https://www.openstreetmap.org/?mlat=${lat}&mlon=${lon}#map=16/${lat}/${lon}`;
 }
 
-/** Always metric, since the figures are read out to French rescue services. */
+/** Always metric, since the coordinates are read out to French rescue services. */
 export function PositionCard({ fix }: { fix: PositionFix }): ReactElement {
   const { t } = useTranslation('emergency');
   const { formatNumber, formatElevation, formatTime } = createFormatters(useLocale(), 'metric');

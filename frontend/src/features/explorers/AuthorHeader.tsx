@@ -38,7 +38,7 @@ export function AuthorHeader({ author, caption, trailing }: AuthorHeaderProps): 
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  // `trailing` drops under a long name.
+  // `trailing` wraps under a long name.
   nameRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   name: { flexGrow: 1, maxWidth: '100%' },
   texts: { flex: 1 },

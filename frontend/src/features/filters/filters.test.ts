@@ -139,7 +139,7 @@ describe('filters store', () => {
     expect(useFiltersStore.getState().categories).toEqual(['beach', 'lake']);
   });
 
-  test('holds either hike filters or categories without hikes', () => {
+  test('stores either hike filters or categories without hikes', () => {
     toggleCategory('beach');
     toggleDifficulty('easy');
     expect(useFiltersStore.getState()).toEqual({ ...DEFAULT_FILTERS, difficulties: ['easy'] });
@@ -147,14 +147,14 @@ describe('filters store', () => {
     expect(useFiltersStore.getState()).toEqual({ ...DEFAULT_FILTERS, categories: ['beach'] });
   });
 
-  test('holds one period at a time', () => {
+  test('stores one period at a time', () => {
     for (const period of [{ favorableWeather: true }, { day: 'weekend' }, { bestMonth: 5 }]) {
       selectPeriod(period);
       expect(useFiltersStore.getState()).toEqual({ ...DEFAULT_FILTERS, ...period });
     }
   });
 
-  test('holds either a region or a town', () => {
+  test('stores either a region or a town', () => {
     selectRegion('brittany');
     selectTown(ANNECY, 25);
     expect(useFiltersStore.getState()).toEqual({ ...DEFAULT_FILTERS, town: ANNECY, radiusKm: 25 });

@@ -15,7 +15,7 @@ export interface HikeFilterValues {
   isLoop: boolean;
 }
 
-/** What the user asked for. `resolveSearch` works out which parts can be applied. */
+/** The filters that the user selected. `resolveSearch` determines which can be applied. */
 export interface PlaceFilters extends HikeFilterValues {
   text: string;
   /** Empty for all categories. */

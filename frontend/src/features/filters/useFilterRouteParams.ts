@@ -13,7 +13,7 @@ const DEFAULT_FILTERS_KEY = serializeFilters(DEFAULT_FILTERS);
 
 /**
  * Keeps the filters and the calling screen's route parameters equal, so that a reload or a link
- * restores the search. A link without filters leaves the current ones in place.
+ * restores the search. A link without filters keeps the current ones.
  */
 export function useFilterRouteParams(): void {
   const navigation = useNavigation<{ setParams: (params: FilterParams) => void }>();

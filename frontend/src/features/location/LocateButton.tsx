@@ -15,7 +15,7 @@ interface LocateButtonProps {
   onLocate: (coordinates: Coordinates) => void;
 }
 
-/** Asks for the permission if needed, then reports a fresh position or explains its absence. */
+/** Requests the permission if needed, then reports a fresh position or explains its absence. */
 export function LocateButton({ onLocate }: LocateButtonProps): ReactElement {
   const { t } = useTranslation(['map', 'location']);
   const { status, latestCoordinates: coordinates, requestLocation } = useUserLocation();

@@ -12,7 +12,7 @@ import { radii, spacing } from '@/theme/metrics';
 
 import { useUserLocation } from './useUserLocation';
 
-/** Points at 100% text size. The actions drop under the message when they leave it less. */
+/** Points at 100% text size. The actions wrap under the message when they leave it less. */
 const MESSAGE_MIN_WIDTHS = { denied: 115, unavailable: 360 };
 
 interface LocationBannerProps {

@@ -7,7 +7,7 @@ import { Banner } from '@/components/ui/Banner';
 import { useLocationAccess } from '@/services/location/useLocationAccess';
 import { openAppSettings } from '@/services/openAppSettings';
 
-/** Android prompts for precise location until it is refused twice. iOS has only its Settings. */
+/** Android prompts for precise location until it is denied twice. iOS has only its Settings. */
 export function usePreciseLocationAction(): Action {
   const { t } = useTranslation(['location', 'common']);
   const { requestPermission } = useLocationAccess();
@@ -17,7 +17,7 @@ export function usePreciseLocationAction(): Action {
     : { label: t('common:actions.openSettings'), onPress: () => void openAppSettings() };
 }
 
-/** Says why an approximate position does not serve `purpose`, and asks for a precise one. */
+/** Shows why an approximate position is not enough for `purpose`, and requests a precise one. */
 export function PreciseLocationBanner({
   purpose,
 }: {

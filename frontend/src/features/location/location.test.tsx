@@ -145,8 +145,8 @@ test('an automatic read needs no network', async () => {
 });
 
 describe('permission', () => {
-  test('a refusal is asked again while the system allows, and then leads to Settings', async () => {
-    resetDevice({ grant: null, answer: null, refusalCount: 1 });
+  test('a denial prompts again while the system allows, and then leads to Settings', async () => {
+    resetDevice({ grant: null, answer: null, denialCount: 1 });
     await openScreen('/');
     await screen.findByText('Location is off');
     if (IS_ANDROID) await pressButton('Allow');
@@ -160,17 +160,17 @@ describe('permission', () => {
     expect(screen.queryByText('Location is off')).toBeNull();
   });
 
-  test('a refusal on the map is explained, and starts no watch', async () => {
+  test('a denied permission on the map is explained, and starts no watch', async () => {
     resetDevice({ grant: null, answer: null });
     await openScreen(`${PLACE_PATH}/map`);
     await layOutMap();
-    expect(device.refusalCount).toBe(0);
+    expect(device.denialCount).toBe(0);
     await pressButton('Show my position');
     expect(await findButton(IS_ANDROID ? 'Allow' : 'Open settings')).toBeOnTheScreen();
     expect(device.positionWatches.size).toBe(0);
   });
 
-  test('navigation with approximate location asks for precise location, and says why', async () => {
+  test('navigation with approximate location requests a precise one, and shows why', async () => {
     resetDevice({ grant: null, answer: 'approximate' });
     // prettier-ignore
     await openScreen(`${PLACE_PATH}/directions`, { '/route': createRoute([[0, 0], [0, 3000]]) });

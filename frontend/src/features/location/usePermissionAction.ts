@@ -4,7 +4,7 @@ import type { Action } from '@/components/ui/action';
 import { useLocationAccess } from '@/services/location/useLocationAccess';
 import { openAppSettings } from '@/services/openAppSettings';
 
-/** Returns the way out of a refusal: `onRequest` while the system still prompts, then Settings. */
+/** Returns the action after a denial: `onRequest` while the system still prompts, then Settings. */
 export function usePermissionAction(onRequest: () => unknown): Action {
   const { t } = useTranslation(['location', 'common']);
   const { permission, canAskAgain } = useLocationAccess();

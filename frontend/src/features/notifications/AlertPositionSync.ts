@@ -23,7 +23,7 @@ const STALE_TIME_MS = 60_000;
 const MOVE_DISTANCE_M = 1000;
 const POSITION_TIMEOUT_MS = 20_000;
 
-/** Loads the dangers around `position` at each alert, so that offline guidance knows them. */
+/** Loads the dangers around `position` at each alert, so that offline guidance has them. */
 function useAlertedDangers(position: Coordinates | null | undefined): void {
   const api = useApi();
   const alertId = useUnreadSummary()?.items.find(({ payload }) => payload.kind === 'danger')?.id;

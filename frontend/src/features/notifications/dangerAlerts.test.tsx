@@ -87,7 +87,7 @@ describe('the background task that the entry defines', () => {
     ]);
   });
 
-  test('keeps an alert for a later run while notifications are refused', async () => {
+  test('keeps an alert for a later run while notifications are denied', async () => {
     const { runTask } = await launchHeadless(createSummary(createAlert()));
     Notifications.getPermissionsAsync.mockResolvedValueOnce({ granted: false, canAskAgain: false });
 

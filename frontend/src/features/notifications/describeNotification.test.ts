@@ -17,6 +17,6 @@ it.each([
 it.each([
   [undefined, 'New reply to your review'],
   [true, 'New reply in a conversation you joined'],
-])('words a reply whose isFollowUp is %s', (isFollowUp, title) => {
+])('describes a reply whose isFollowUp is %s', (isFollowUp, title) => {
   expect(describeNotification({ kind: 'reply', isFollowUp }, 'en').title).toBe(title);
 });

@@ -25,8 +25,8 @@ function setPermission(status, granted, canAskAgain) {
 // Each row is a reply of expo-notifications' native modules.
 it.each([
   ['iOS before the prompt', ['undetermined', false, true], 'undetermined'],
-  ['Android 13 before the prompt, or after one refusal', ['denied', false, true], 'undetermined'],
-  ['a final refusal', ['denied', false, false], 'denied'],
+  ['Android 13 before the prompt, or after one denial', ['denied', false, true], 'undetermined'],
+  ['a final denial', ['denied', false, false], 'denied'],
   ['Android 13 with notifications switched off', ['denied', true, true], 'denied'],
   ['an acceptance', ['granted', true, true], 'granted'],
 ])('reads the permission for %s', async (_state, reply, expectedPermission) => {
@@ -35,7 +35,7 @@ it.each([
   expect(await getNotificationPermission()).toBe(expectedPermission);
 });
 
-it('asks again after a first refusal, and opens the settings after a final one', async () => {
+it('prompts again after a first denial, and opens the settings after a final one', async () => {
   setPermission('denied', false, true);
   await renderApp('/notification-settings', {
     user: createProfile(),

@@ -53,7 +53,7 @@ export function useSettingsMutation(): UseMutationResult<
   const userId = useSessionUser()?.id;
   const queryKey = getQueryKey(ACCOUNT_ENDPOINTS.getNotificationSettings, { userId });
   return useMutation({
-    // Mutations of one scope run in order, so the last response holds every change.
+    // Mutations of one scope run in order, so the last response contains every change.
     scope: { id: 'notificationSettings' },
     mutationFn: (changes: Partial<NotificationSettings>) =>
       api.sendRequest(ACCOUNT_ENDPOINTS.updateNotificationSettings, { body: changes, userId }),

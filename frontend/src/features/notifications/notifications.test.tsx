@@ -57,7 +57,7 @@ beforeEach(() => {
   AppState.currentState = 'active';
 });
 
-it('reconnects after missed heartbeats, catches up, and stops at the end of the session', async () => {
+it('reconnects after missed heartbeats, resynchronizes, and stops when the session ends', async () => {
   const items = [];
   await renderApp('/profile', { user: createProfile(), routes: createRoutes(items) });
   const firstSocket = getSocket();

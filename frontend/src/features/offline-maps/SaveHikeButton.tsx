@@ -46,7 +46,7 @@ export function SaveHikeButton({ place, trail }: SaveHikeButtonProps): ReactElem
     isInBoundingBox({ lon: minLon, lat: minLat }, bbox) &&
     isInBoundingBox({ lon: maxLon, lat: maxLat }, bbox);
   const region = useRegions().find(containsHike);
-  // A region that was saved before the hike was published holds only its map.
+  // A region that was saved before the hike was published contains only its map.
   const { data: isSaved, isLoading } = useQuery({
     queryKey: ['regionHasPlace', region?.directory, place.id],
     queryFn: region ? () => hasRegionFile(region, getPlaceEntryPath(place.id)) : skipToken,

@@ -9,7 +9,7 @@ export function roundBoundingBox([minLon, minLat, maxLon, maxLat]: BoundingBox):
   return [roundDegrees(minLon), roundDegrees(minLat), roundDegrees(maxLon), roundDegrees(maxLat)];
 }
 
-/** Records what the Map tab shows, which is where a new region starts. */
+/** Records the viewport of the Map tab, which is where a new region starts. */
 export function setVisibleArea(bbox: BoundingBox): void {
   visibleArea = roundBoundingBox(bbox);
 }

@@ -11,7 +11,7 @@ const WHOLE_SIZE_THRESHOLD_MB = 10;
 
 interface RegionText {
   formatSize: (sizeBytes: number) => string;
-  /** Translates a `RegionRefusal`, or the `errorCode` of a download. */
+  /** Translates a `RegionValidationError`, or the `errorCode` of a download. */
   describeRegionError: (code: string) => string;
 }
 

@@ -32,7 +32,7 @@ export function AddPhotosSheet({ place, onClose }: AddPhotosSheetProps): ReactEl
     setIsPhotoMissing(false);
   });
 
-  /** A refused photo stays in the field. */
+  /** A rejected photo stays in the field. */
   async function sendPhoto(photoId: string): Promise<'queued' | 'visible' | 'hidden'> {
     const outcome = await enqueueUpload('photo', {
       photoId,

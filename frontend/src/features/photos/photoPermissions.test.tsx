@@ -36,7 +36,7 @@ it('explains a denied camera and links to the settings', async () => {
   expect(screen.getByText('Photos · 1 of 6')).toBeVisible();
 });
 
-it('asks again for a camera permission that the system can still prompt for', async () => {
+it('prompts again for a camera permission that the system can still prompt for', async () => {
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValueOnce({
     granted: false,
     canAskAgain: true,

@@ -20,7 +20,7 @@ export function usePlacePhotos(placeId: string): PlacePhotos {
     { params: { id: placeId }, query: { limit: PAGE_LIMIT_MAX }, staleTime: STALE_TIME_MS },
   );
   const replacements = useCoverReplacements();
-  // An offline region holds the cover that a visitor gets.
+  // An offline region contains the cover that a visitor gets.
   const photos = data?.filter(({ thumbnailUrl }) => !(thumbnailUrl in replacements));
 
   function loadNextPage(): void {

@@ -44,7 +44,7 @@ export function PlaceCard({ place, isCompact = false }: PlaceCardProps): ReactEl
       .join(' · '),
   );
   const locality = place.trail ? '' : formatPlaceLocality(place);
-  // A hike's figures take the locality's line, so its footer has the locality if it has no distance.
+  // A hike's statistics use the locality's line, so the footer has it if there is no distance.
   const footerLocality =
     place.trail && place.distanceKm === undefined ? (place.commune ?? place.department) : null;
   const trailText = useTrailSummaryText(place.trail);

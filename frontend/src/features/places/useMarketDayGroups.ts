@@ -21,7 +21,7 @@ interface MarketDayGroup {
   season: string;
 }
 
-/** Describes when a market is held: one group for each set of weekdays that share a season. */
+/** Describes when a market is open: one group for each set of weekdays that share a season. */
 export function useMarketDayGroups(
   place: PlaceSummary,
   formatName: 'shortWeekday' | 'longWeekday',

@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { PlaceLink } from '@/features/places/PlaceLink';
 import { retryUpload } from '@/features/uploads/attemptsStore';
-import { RefusalBanner, UploadBadge } from '@/features/uploads/UploadStatus';
+import { UploadRejectionBanner, UploadBadge } from '@/features/uploads/UploadStatus';
 import { HiddenNotice } from '@/features/votes/HiddenNotice';
 import { VoteButtons } from '@/features/votes/VoteButtons';
 import { useSessionUser } from '@/services/session/session';
@@ -49,7 +49,7 @@ export function OwnReviewCard({
       )}
       <ReviewBody review={latestVersion} />
       {upload && <UploadBadge upload={upload} />}
-      {upload?.refusal && <RefusalBanner refusal={upload.refusal} />}
+      {upload?.refusal && <UploadRejectionBanner refusal={upload.refusal} />}
       {review && !isPlaceRemoved && <HiddenNotice content={review} />}
       {review && <VoteButtons targetType="review" content={review} />}
       <View style={styles.actions}>

@@ -2,7 +2,7 @@ import type { Review } from '@vadrouille/domain/reviews/review';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FoldedText } from '@/components/ui/FoldedText';
+import { CollapsibleText } from '@/components/ui/CollapsibleText';
 import { AuthorHeader } from '@/features/explorers/AuthorHeader';
 import { useFormatters } from '@/i18n/useFormatters';
 
@@ -26,7 +26,7 @@ export function ReviewBody({ review }: ReviewBodyProps): ReactElement {
         caption={editedAt ? `${date} · ${t('edited')}` : date}
         trailing={<RatingStars rating={rating} />}
       />
-      {text !== '' && <FoldedText text={text} />}
+      {text !== '' && <CollapsibleText text={text} />}
     </>
   );
 }

@@ -34,7 +34,7 @@ function hasErrorCode(error: unknown, code: string): boolean {
 
 interface ReviewSheetProps {
   place: PlaceReference;
-  /** The copy that a list holds, so that editing starts at once and works offline. */
+  /** The copy that a list stores, so that editing starts at once and works offline. */
   listedReview?: Review;
   onClose: () => void;
 }
@@ -72,7 +72,7 @@ export function ReviewSheet({ place, listedReview, onClose }: ReviewSheetProps):
   const isReplacing = review !== undefined && review.id !== draftId && values !== review;
 
   function submitReview(): void {
-    // A refusal removes the upload that `values` may come from.
+    // A rejection removes the upload that `values` may come from.
     setDraft({ ...values });
     setIsSubmitted(true);
     if (!validation.success) return;

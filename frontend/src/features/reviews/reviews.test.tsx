@@ -31,7 +31,7 @@ async function submitReview(text, buttonName = 'Publish') {
   await pressButton(buttonName);
 }
 
-it('pages the reviews and folds a text of many lines', async () => {
+it('pages the reviews and collapses a text of many lines', async () => {
   const reviews = [1, 2, 3].map((index) => createReview(index));
   reviews.unshift(createReview(0, { text: 'a\nb\nc\nd\ne\nf\nlast', visitMonth: '2026-05' }));
   await openPlace({
@@ -50,7 +50,7 @@ it('pages the reviews and folds a text of many lines', async () => {
   expect(screen.queryByText('Show more reviews')).toBeNull();
 });
 
-it('keeps a refused draft, and sends the last edit of a review whose response was lost', async () => {
+it('keeps a rejected draft, and sends the last review edit after a lost response', async () => {
   const { routes, listWrites } = await openPlace({
     [`POST ${REVIEWS_PATH}`]: replyWithError(422, 'invalid_input', { text: 'spam_link' }),
   });
@@ -97,7 +97,7 @@ it('asks before a draft replaces an existing review', async () => {
   expect(listWrites().at(-1)).toMatchObject({ method: 'PATCH', body: { text: 'Newer' } });
 });
 
-it('shows a queued vote at once, reverts a refused one and removes hidden content', async () => {
+it('shows a queued vote at once, reverts a rejected one and removes hidden content', async () => {
   const { routes } = await openPlace({
     [REVIEWS_PATH]: createPage([createReview(0, { helpful: 4 })]),
     'POST /votes': failWithNetworkError,

@@ -9,13 +9,13 @@ import { useApi } from '@/services/api/useApi';
 import { useSessionUser } from '@/services/session/session';
 
 export interface OwnReview {
-  /** The version that the server holds, even when it is hidden. */
+  /** The version that the server stores, even when it is hidden. */
   review?: Review;
   /** A newer version that has not been accepted yet. */
   upload?: Upload<'review'>;
 }
 
-/** `listedReview` stands in until the server answers. */
+/** `listedReview` is the placeholder until the server responds. */
 export function useOwnReview(placeId: string, listedReview?: Review): OwnReview {
   const api = useApi();
   const isSignedIn = useSessionUser() !== null;

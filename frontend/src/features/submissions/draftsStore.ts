@@ -1,7 +1,7 @@
 import { placeCategorySchema } from '@vadrouille/domain/places/category';
 import { z } from 'zod';
 
-import { refusalSchema } from '@/features/uploads/refusal';
+import { uploadRejectionSchema } from '@/features/uploads/uploadRejection';
 import { dequeueUpload, releasePhotos, type Upload } from '@/features/uploads/uploadsStore';
 import { releaseGpxFile } from '@/services/gpx/releaseGpxFile';
 import { storedGpxSchema } from '@/services/gpx/storedGpx';
@@ -14,8 +14,8 @@ const draftSchema = z.object({
   coordinates: z.object({ lon: z.number(), lat: z.number() }).nullable(),
   description: z.string(),
   gpxFile: storedGpxSchema.optional(),
-  /** The server's answer when this draft was last sent. */
-  refusal: refusalSchema.nullable(),
+  /** The server's error response when this draft was last sent. */
+  refusal: uploadRejectionSchema.nullable(),
 });
 export type Draft = z.infer<typeof draftSchema>;
 
@@ -60,7 +60,7 @@ export function discardDraft(userId: string): void {
   saveDraft(userId, EMPTY_DRAFT);
 }
 
-/** Takes a refused submission out of the queue, to replace its author's draft. */
+/** Removes a rejected submission from the queue, to replace its author's draft. */
 export function moveUploadToDraft({ id, userId, payload, refusal }: Upload<'submission'>): void {
   const { photoIds, name, category, lon, lat, description, gpxFile } = payload;
   releasePhotos(findDraft(userId)?.photoIds.filter((photoId) => !photoIds.includes(photoId)) ?? []);

@@ -187,7 +187,7 @@ describe('the form', () => {
     expect(getPhotoDirectory().list()).toHaveLength(1);
   });
 
-  it('keeps a refused draft across a restart, and discards it only after a question', async () => {
+  it('keeps a rejected draft across a restart, and discards it once confirmed', async () => {
     routes['POST /places'] = replyWithError(422, 'invalid_input', { name: 'gibberish' });
     const app = await renderForm();
     await fillForm();
@@ -204,7 +204,7 @@ describe('the form', () => {
     expect(getPhotoDirectory().list()).toEqual([]);
   });
 
-  it("restores a hike's removed GPX file, shows its refusal, and deletes its copy once sent", async () => {
+  it("restores a hike's removed GPX file, shows its error, and deletes its copy once sent", async () => {
     const pickedFile = new File(Paths.cache, 'ridge.gpx');
     pickedFile.create({ overwrite: true });
     pickedFile.write('<gpx/>');

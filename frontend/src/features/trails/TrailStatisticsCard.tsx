@@ -11,12 +11,12 @@ import { useFormatters } from '@/i18n/useFormatters';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { spacing } from '@/theme/metrics';
 
-import { formatFigure } from './trailText';
+import { formatStatistic } from './trailText';
 import { useTrailStatistics } from './useTrailStatistics';
 
 /** Window width in points, at 100% text size, from which the grid has four columns. */
 const WIDE_GRID_MIN_WIDTH = 375;
-/** The second column holds the duration, which is the longest value. */
+/** The second column contains the duration, which is the longest value. */
 const WIDE_COLUMN_WIDTHS = ['23%', '31%', '23%', '22.9%'] as const;
 
 export function TrailStatisticsCard({ trail }: { trail: Trail }): ReactElement {
@@ -26,8 +26,8 @@ export function TrailStatisticsCard({ trail }: { trail: Trail }): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const statistics = useTrailStatistics(trail);
   const isWide = width / fontScale >= WIDE_GRID_MIN_WIDTH;
-  const highest = formatFigure(trail, trail.maxElevationM, formatElevation);
-  const lowest = formatFigure(trail, trail.minElevationM, formatElevation);
+  const highest = formatStatistic(trail, trail.maxElevationM, formatElevation);
+  const lowest = formatStatistic(trail, trail.minElevationM, formatElevation);
   const notes = [
     trail.figureSource === 'publisher' && t('notes.publisher'),
     trail.figureSource === null && t('notes.noElevation'),

@@ -7,8 +7,8 @@ export function markApproximate(text: string, isApproximate: boolean): string {
   return isApproximate ? `≈\u00A0${text}` : text;
 }
 
-/** Formats a figure that depends on elevation. A publisher's does not come from the track. */
-export function formatFigure(
+/** Formats a statistic that depends on elevation. A publisher's does not come from the track. */
+export function formatStatistic(
   { isApproximate, figureSource }: TrailSummary,
   value: number | null,
   formatValue: (value: number) => string,
@@ -17,16 +17,16 @@ export function formatFigure(
   return markApproximate(formatValue(value), isApproximate && figureSource === 'track');
 }
 
-/** Returns the known figures of a hike on one line, such as "4.0 km · D+ 400 m · 1 h 48 min". */
+/** Returns the known statistics of a hike on one line, such as "4.0 km · D+ 400 m · 1 h 48 min". */
 export function useTrailSummaryText(trail: TrailSummary | undefined): string | undefined {
   const { t } = useTranslation('trails');
   const { formatDuration, formatElevation, formatTrackDistance } = useFormatters();
   if (!trail) return undefined;
-  const gain = formatFigure(trail, trail.gainM, formatElevation);
+  const gain = formatStatistic(trail, trail.gainM, formatElevation);
   return [
     markApproximate(formatTrackDistance(trail.distanceKm), trail.isApproximate),
     gain && `${t('statistics.gain')} ${gain}`,
-    formatFigure(trail, trail.durationMin, formatDuration),
+    formatStatistic(trail, trail.durationMin, formatDuration),
   ]
     .flatMap((part) => (part ? part.replaceAll(' ', '\u00A0') : []))
     .join('\u00A0· ');

@@ -96,7 +96,7 @@ describe('Trail section', () => {
     expect(ElevationChart).not.toHaveBeenCalled();
   });
 
-  it('labels approximate, published and unknown figures, and draws no chart', async () => {
+  it('labels approximate, published and unknown statistics, and draws no chart', async () => {
     const published = { gainM: 310, durationMin: 150 };
     await openTrail(createTrail(createSegment(45), { isSimplified: true, published }));
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { IconName } from '@/theme/icons';
 
-import { formatFigure, markApproximate } from './trailText';
+import { formatStatistic, markApproximate } from './trailText';
 
 interface TrailStatistic {
   icon: IconName;
@@ -28,32 +28,32 @@ export function useTrailStatistics(trail: Trail): TrailStatistic[] {
     {
       icon: 'schedule',
       label: t(isPublished ? 'statistics.publishedDuration' : 'statistics.duration'),
-      value: formatFigure(trail, trail.durationMin, formatDuration),
+      value: formatStatistic(trail, trail.durationMin, formatDuration),
     },
     {
       icon: 'north-east',
       label: t('statistics.gain'),
       accessibilityLabel: t('statisticNames.gain'),
-      value: formatFigure(trail, trail.gainM, formatElevation),
+      value: formatStatistic(trail, trail.gainM, formatElevation),
     },
     {
       icon: 'south-east',
       label: t('statistics.loss'),
       accessibilityLabel: t('statisticNames.loss'),
-      value: formatFigure(trail, trail.lossM, formatElevation),
+      value: formatStatistic(trail, trail.lossM, formatElevation),
     },
     {
       icon: 'trending-up',
       label: t('statistics.maxSlope'),
       accessibilityLabel: t('statisticNames.maxSlope'),
-      value: formatFigure(trail, trail.maxSlopePct, formatPercent),
+      value: formatStatistic(trail, trail.maxSlopePct, formatPercent),
     },
     {
       icon: 'show-chart',
       label: t('statistics.avgSlope'),
       accessibilityLabel: t('statisticNames.avgSlope'),
       // It depends on the track's length, even when the gain and the loss are the publisher's.
-      value: formatFigure({ ...trail, figureSource: 'track' }, trail.avgSlopePct, formatPercent),
+      value: formatStatistic({ ...trail, figureSource: 'track' }, trail.avgSlopePct, formatPercent),
     },
     {
       icon: 'texture',

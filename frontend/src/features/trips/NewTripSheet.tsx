@@ -8,7 +8,7 @@ import { type SheetPage, TextEntrySheet } from '@/components/ui/TextEntrySheet';
 import { createTrip, useTrips } from './tripsStore';
 
 interface NewTripSheetProps {
-  /** Shown in place of the form. */
+  /** Shown instead of the form. */
   page?: SheetPage;
   onCreated: (trip: { id: string; name: string }) => void;
   /** Also called before `onCreated`. */

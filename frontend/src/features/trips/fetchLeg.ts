@@ -17,7 +17,7 @@ const noRouteCodeSchema = z.enum([
   'route_closed',
 ]);
 
-/** Holds exactly one of `route` and `noRouteCode`. */
+/** Contains exactly one of `route` and `noRouteCode`. */
 export const legResultSchema = z.object({
   route: routeSchema.optional(),
   noRouteCode: noRouteCodeSchema.optional(),
@@ -43,12 +43,12 @@ export function listLegEnds(trip: Trip): LegEnds[] {
   });
 }
 
-/** Returns `date` if it is after today. A past or missing date stands for today. */
+/** Returns `date` if it is after today. A past or missing date means today. */
 export function getFutureDate(date: string | null): string | undefined {
   return date !== null && date > getParisToday() ? date : undefined;
 }
 
-/** Identifies what a leg's route depends on, besides its ends. */
+/** Identifies the inputs of a leg's route, besides its ends. */
 export function formatLegConditions({ date }: LegEnds): string {
   return [date, ...(getPreferences().routeAvoidances ?? [])].join();
 }

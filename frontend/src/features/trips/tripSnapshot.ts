@@ -27,7 +27,7 @@ const savedWeatherSchema = z.object({
 });
 type SavedWeather = z.infer<typeof savedWeatherSchema>;
 
-/** What a trip needs offline. It is a file, since its routes exceed an AsyncStorage entry. */
+/** The offline data of a trip. It is a file, since its routes exceed an AsyncStorage entry. */
 const tripSnapshotSchema = z.object({
   version: z.literal(1),
   savedAt: z.number(),
@@ -70,7 +70,7 @@ async function fetchSavedWeather(api: ApiClient, placeId: string): Promise<Saved
   }
 }
 
-/** Any failure leaves the previous snapshot in place. */
+/** Any failure keeps the previous snapshot. */
 export async function saveSnapshot(api: ApiClient, trip: Trip): Promise<TripSnapshot> {
   const snapshot: TripSnapshot = { version: 1, savedAt: Date.now(), legs: {}, weather: {} };
   await Promise.all([

@@ -14,7 +14,7 @@ import { DeleteButton } from './DeleteButton';
 import { StoredPhoto } from './StoredPhoto';
 import { canRetractKind, getUploadKind } from './uploadKinds';
 import { listPhotoIds, type Upload } from './uploadsStore';
-import { RefusalBanner, UploadBadge } from './UploadStatus';
+import { UploadRejectionBanner, UploadBadge } from './UploadStatus';
 
 export function UploadCard({ upload }: { upload: Upload }): ReactElement {
   const { t } = useTranslation('uploads');
@@ -41,7 +41,7 @@ export function UploadCard({ upload }: { upload: Upload }): ReactElement {
       createdAt={upload.createdAt}
       badge={<UploadBadge upload={upload} />}
     >
-      {upload.refusal && <RefusalBanner refusal={upload.refusal} />}
+      {upload.refusal && <UploadRejectionBanner refusal={upload.refusal} />}
       <View style={styles.actions}>
         {editHref !== undefined && (
           <Button

@@ -6,7 +6,7 @@ import { Banner } from '@/components/ui/Banner';
 import { useErrorText } from '@/i18n/useErrorText';
 
 import { useUploadStatus } from './attemptsStore';
-import type { Refusal } from './refusal';
+import type { UploadRejection } from './uploadRejection';
 import type { Upload } from './uploadsStore';
 
 const STATUS_BADGES = {
@@ -21,7 +21,7 @@ export function UploadBadge({ upload }: { upload: Upload }): ReactElement {
   return <Badge {...STATUS_BADGES[status]} label={t(`status.${status}`)} />;
 }
 
-export function RefusalBanner({ refusal }: { refusal: Refusal }): ReactElement {
+export function UploadRejectionBanner({ refusal }: { refusal: UploadRejection }): ReactElement {
   const { describeErrorCode, describeFieldCode } = useErrorText();
   const fieldMessages = new Set(Object.values(refusal.fields).map(describeFieldCode));
   return (

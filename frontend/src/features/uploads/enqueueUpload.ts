@@ -13,13 +13,13 @@ import { getQueueKey, releaseUploadFiles, type Upload, uploadsStore } from './up
 /** Milliseconds for which a form waits for the first attempt, which then goes on without it. */
 const OUTCOME_TIMEOUT_MS = 5000;
 
-/** What a queued upload is waiting for. */
+/** The reason why an upload is queued. */
 export type QueueCause = 'connection' | 'server' | 'session';
 export type UploadOutcome<Result> =
   { status: 'sent'; result: Result } | { status: 'queued'; cause: QueueCause };
 
 interface EnqueueOptions {
-  /** Returns false once the caller cannot take back a refused payload, which then stays queued. */
+  /** Returns false once the caller cannot take back a rejected payload, which then stays queued. */
   isFormOpen?: () => boolean;
   /** Called once the upload is on disk, from which point the caller's own copy is redundant. */
   onStored?: () => void;
@@ -59,7 +59,7 @@ function waitForOutcome(
 /**
  * Stores a contribution of the signed-in user, and resolves after its first attempt. It rejects,
  * and leaves the draft and its photo files to the caller, with a `ZodError` for an invalid `payload`,
- * or with an `ApiError` when the upload is refused or can be neither sent nor stored. A refusal
+ * or with an `ApiError` when the upload is rejected or can be neither sent nor stored. A rejection
  * after `queued` stays in the queue.
  */
 export async function enqueueUpload<Name extends UploadKindName>(

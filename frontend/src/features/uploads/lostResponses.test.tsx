@@ -36,7 +36,7 @@ function saveReview({ body }) {
   return serverReview;
 }
 
-function loseResponse(handleRequest) {
+function dropResponse(handleRequest) {
   return (request) => {
     handleRequest(request);
     failWithNetworkError();
@@ -70,7 +70,7 @@ function openQueue(url, kind) {
 const getPayload = (kind) => RELEASED_STATES.uploads.find((upload) => upload.kind === kind).payload;
 
 describe('a review', () => {
-  it('keeps its text when it is refused after its sheet was closed', async () => {
+  it('keeps its text when it is rejected after its sheet was closed', async () => {
     const refusal = replyWithError(422, 'invalid_input', { text: 'spam_link' });
     routes[REVIEW_CREATION] = () => new Promise((resolve) => setTimeout(resolve, 2000, refusal));
     await openReviewSheet();
@@ -84,7 +84,7 @@ describe('a review', () => {
   });
 
   it('is deleted from the server after a lost response, even across a restart', async () => {
-    routes[REVIEW_CREATION] = loseResponse(saveReview);
+    routes[REVIEW_CREATION] = dropResponse(saveReview);
     const app = await openReviewSheet();
     await submitReview('Public by now');
     const deletionRoute = `DELETE /reviews/${serverReview.id}`;
@@ -104,7 +104,7 @@ describe('a review', () => {
 
   it('returns to its earlier version when an edit is discarded after a lost response', async () => {
     serverReview = ownReview;
-    routes[REVIEW_EDIT] = loseResponse(saveReview);
+    routes[REVIEW_EDIT] = dropResponse(saveReview);
     await openReviewSheet();
     await submitReview('Regretted', 'Save');
     expect(serverReview.text).toBe('Regretted');

@@ -1,7 +1,7 @@
 import { isNotFoundError } from '@/services/api/ApiError';
 import { showToast } from '@/services/toasts';
 
-import { isRefusal } from './refusal';
+import { isUploadRejection } from './uploadRejection';
 import type { SendContext } from './uploadKind';
 import { getUploadKind } from './uploadKinds';
 import type { Upload } from './uploadsStore';
@@ -15,7 +15,7 @@ export async function sendRetraction(upload: Upload, context: SendContext): Prom
     if (deletion) await context.api.sendRequest(deletion.endpoint, { params: { id: deletion.id } });
     else await kind.revertPayload?.(payload, context);
   } catch (error) {
-    if (!isRefusal(error)) throw error;
+    if (!isUploadRejection(error)) throw error;
     if (isNotFoundError(error)) return;
     showToast({
       tone: 'error',

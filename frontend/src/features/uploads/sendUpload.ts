@@ -18,7 +18,7 @@ import {
 } from './attemptsStore';
 import { createSendContext } from './createSendContext';
 import { type QueueCause, reportOutcome } from './enqueueUpload';
-import { isRefusal } from './refusal';
+import { isUploadRejection } from './uploadRejection';
 import { sendRetraction } from './sendRetraction';
 import { getUploadKind } from './uploadKinds';
 import {
@@ -64,7 +64,7 @@ function isServerHealthy(api: ApiClient): Promise<boolean> {
     );
 }
 
-function handleRefusal(upload: Upload, error: ApiError): void {
+function handleErrorResponse(upload: Upload, error: ApiError): void {
   // The server may have deleted the unattached photos, so the next attempt posts them again.
   evictUploadedPhotos(upload);
   if (reportOutcome(upload.id, error)) dequeueUpload(upload.id);
@@ -106,10 +106,10 @@ export async function sendUpload(
   } catch (error) {
     if (!(error instanceof ApiError)) crashReporter.reportError(error as Error);
     const retryAfterS = error instanceof ApiError ? error.retryAfterS : undefined;
-    if (isRefusal(error)) {
+    if (isUploadRejection(error)) {
       // A conflict or a missing target means that the cached data is stale.
       void invalidateAfterWrite(queryClient, kind.writeKind);
-      handleRefusal(upload, error);
+      handleErrorResponse(upload, error);
     } else {
       recordFailure(upload.id, retryAfterS);
       reportOutcome(upload.id, { status: 'queued', cause: getQueueCause(error) });

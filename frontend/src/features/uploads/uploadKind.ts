@@ -43,7 +43,7 @@ export interface UploadKind<Payload, Result> {
   getPhotoIds?(payload: Payload): string[];
   /** Deletes the upload's files other than photos, once it is sent or discarded. */
   releaseFiles?(payload: Payload): void;
-  /** The form that corrects a refused upload. It reads the draft with `useUploads`. */
+  /** The form that corrects a rejected upload. It reads the draft with `useUploads`. */
   getEditHref?(payload: Payload, uploadId: string): Href;
 }
 

@@ -5,7 +5,7 @@ import { deletePhotoFile } from '@/services/photos/photoFiles';
 import { useSessionUser } from '@/services/session/session';
 import { createPersistedStore } from '@/services/storage/createPersistedStore';
 
-import { type Refusal, refusalSchema } from './refusal';
+import { type UploadRejection, uploadRejectionSchema } from './uploadRejection';
 import {
   getUploadKind,
   UPLOAD_KINDS,
@@ -19,8 +19,8 @@ export interface Upload<Name extends UploadKindName = UploadKindName> {
   kind: Name;
   payload: UploadPayload<Name>;
   createdAt: string;
-  /** A refused upload is not sent again until the user retries or edits it. */
-  refusal: Refusal | null;
+  /** A rejected upload is not sent again until the user retries or edits it. */
+  refusal: UploadRejection | null;
   /** The user has discarded it. It stays, unlisted, until the server has undone it too. */
   isRetracted?: boolean;
 }
@@ -33,7 +33,7 @@ const uploadSchema = z.union(
       kind: z.literal(name),
       payload: payloadSchema,
       createdAt: z.iso.datetime(),
-      refusal: refusalSchema.nullable(),
+      refusal: uploadRejectionSchema.nullable(),
       isRetracted: z.boolean().optional(),
     }),
   ),
@@ -80,7 +80,7 @@ export function releasePhotos(photoIds: readonly string[]): void {
   void Promise.allSettled(unusedPhotoIds.map(deletePhotoFile));
 }
 
-/** Keeps the upload's photo files, for a form that takes them back. */
+/** Keeps the upload's photo files, for a form that reuses them. */
 export function dequeueUpload(uploadId: string): void {
   uploadsStore.update((uploads) => uploads.filter(({ id }) => id !== uploadId));
 }

@@ -4,7 +4,7 @@ import { useIsMounted } from '@/services/useIsMounted';
 import { enqueueUpload } from './enqueueUpload';
 
 /**
- * Returns `enqueueUpload` for a form that may be closed while it sends: a later refusal then stays
+ * Returns `enqueueUpload` for a form that may be closed while it sends: a later rejection stays
  * in the queue, with its text. It also tells the user why an upload is queued.
  */
 export function useEnqueueUpload(): typeof enqueueUpload {

@@ -11,7 +11,7 @@ import { MIN_TOUCH_TARGET, radii, spacing } from '@/theme/metrics';
 interface ReactionButtonProps extends Omit<PressableScaleProps, 'children'> {
   icon: IconName;
   label: string;
-  /** Shown in place of `label`, which screen readers still read. It may be empty. */
+  /** Shown instead of `label`, which screen readers still read. It may be empty. */
   text?: string;
   color?: ColorToken;
 }

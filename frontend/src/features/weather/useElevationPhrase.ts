@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '@/i18n/useFormatters';
 
-/** Returns the elevation to which weather figures apply, with its preposition: "for about 450 m". */
+/** Returns the elevation to which weather values apply, with its preposition: "for about 450 m". */
 export function useElevationPhrase({
   elevationM,
   isElevationEstimated,

@@ -69,7 +69,7 @@ it('uses the cache for one hour across restarts, and offline while it has curren
   expect(screen.getByText('Weather unavailable offline')).toBeOnTheScreen();
 });
 
-it('retries after an error, and words climatology as typical', async () => {
+it('retries after an error, and labels climatology as typical', async () => {
   const days = report.days.map((day) => ({ ...day, source: 'climatology' }));
   const replies = [replyWithError(429, 'rate_limited'), { ...report, days, forecast: null }];
   await openPlaceAt('2027-07-14T08:00Z', { [WEATHER_PATH]: () => replies.shift() });
@@ -86,7 +86,7 @@ it('warns that the wind is understated in high mountains', async () => {
   expect(screen.getByText(/wind on summits/)).toBeOnTheScreen();
 });
 
-it('words the card, the toggle and the sort for the season when no forecast is held', async () => {
+it('labels the card, the toggle and the sort for the season without a forecast', async () => {
   const weatherToday = { condition: 'cloudy', maxTemperatureC: 8.4, source: 'climatology' };
   const routes = {
     '/weather/coverage': { source: 'climatology', isDemo: false },

@@ -7,7 +7,7 @@ import { createPersistedStore } from '@/services/storage/createPersistedStore';
 
 export const WEATHER_CACHE_TTL_MS = HOUR_MS;
 
-/** What shows an entry, by priority: the place's page, a plan or trip, or a card in a list. */
+/** The usage of an entry, by priority: the place's page, a plan or trip, or a card in a list. */
 const WEATHER_USAGES = ['page', 'plan', 'list'] as const;
 export type WeatherUsage = (typeof WEATHER_USAGES)[number];
 

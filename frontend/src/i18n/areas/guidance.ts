@@ -1,6 +1,6 @@
 import { defineMessages } from '../defineMessages';
 
-/** What navigation speaks, its Android notification and its storage errors. */
+/** The spoken messages of navigation, its Android notification and its storage errors. */
 export const guidance = defineMessages({
   en: {
     notification: 'Navigation in progress. Tap to open.',

@@ -7,7 +7,7 @@ interface MapAppLink {
   url: string;
 }
 
-/** The links hold no origin. An https link opens its app when installed, and else its website. */
+/** The links have no origin. An https link opens its app when installed, and else its website. */
 export function listMapAppLinks({ lon, lat }: Coordinates, mode: TravelMode): MapAppLink[] {
   const point = `${lat.toFixed(6)},${lon.toFixed(6)}`;
   const encodedPoint = encodeURIComponent(point);

@@ -36,12 +36,12 @@ export function useRouteRequest(destination: Coordinates): RouteRequest {
   }, [needsPosition]);
 
   // A dismissed prompt leaves the permission undetermined.
-  const isRefused = status === 'denied' || (status === 'undetermined' && hasPrompted);
+  const isDenied = status === 'denied' || (status === 'undetermined' && hasPrompted);
   const isNearby = origin && computeDistanceM(origin, destination) <= MAX_DEFAULT_WALK_M;
   return {
     origin,
     isOriginPicked: pickedOrigin !== undefined,
-    isOriginRequired: !origin && (isRefused || status === 'unavailable'),
+    isOriginRequired: !origin && (isDenied || status === 'unavailable'),
     mode: travelModeSchema.safeParse(params.mode).data ?? (isNearby ? 'walk' : 'car'),
     setMode: (mode) => router.setParams({ mode }),
     setOrigin: (point) => router.setParams({ from: point ? formatPointQuery(point) : undefined }),

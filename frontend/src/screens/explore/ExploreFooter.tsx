@@ -28,7 +28,7 @@ function SkeletonList({ cardCount }: { cardCount: number }): ReactElement {
   );
 }
 
-/** What follows the rows, or replaces them: the loading, empty and error states. */
+/** Rendered after the rows, or instead of them: the loading, empty and error states. */
 export function ExploreFooter({ results }: { results: PlaceSearch }): ReactElement | null {
   const { t } = useTranslation(['explore', 'common', 'filters']);
   const search = useResolvedSearch();

@@ -15,7 +15,7 @@ export interface SearchPage extends PlacePage {
   emptyCause?: 'weather' | 'marketDay';
 }
 
-/** Repeats an empty search without its period, to tell whether the period is the cause. */
+/** Repeats an empty search without its period, to test whether the period is the cause. */
 export async function fetchSearchPage(
   api: ApiClient,
   params: PlaceQueryParams,

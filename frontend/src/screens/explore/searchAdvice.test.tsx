@@ -86,7 +86,7 @@ test.each([
   ['fr', 'Jeu. d’octobre à février', [['10-01', '02-29']]],
   ['fr', 'Jeu. du 15 juin au 15 sept.', [['06-15', '09-15']]],
   ['en', 'Thu some weeks only', [1, 2, 3].map((month) => [`0${month}-01`, `0${month}-07`])],
-])('words the season of a market in %s as "%s"', async (language, expectedText, ranges) => {
+])('formats the season of a market in %s as "%s"', async (language, expectedText, ranges) => {
   setDeviceLanguage(language);
   const periods = ranges.map(([start, end]) => ({ weekdays: [4], start, end }));
   await renderSearch('', () => [{ ...MARKET, marketSchedule: { periods } }]);
@@ -114,14 +114,14 @@ test.each([
   expect(await screen.findByRole('radio', { name: expectedName })).toBeChecked();
 });
 
-test('says offline that Paris is outside the saved regions, on Explore', async () => {
+test('shows offline that Paris is outside the saved regions, on Explore', async () => {
   await storeRegion({ bbox: BBOX, files: createRegionFiles() });
   await renderOffline(`/?${PARIS_PARAMS}&radiusKm=25`);
 
   expect(await screen.findByText('This area isn’t in your offline maps')).toBeOnTheScreen();
 });
 
-test('says offline that Paris is outside the saved regions, on the map', async () => {
+test('shows offline that Paris is outside the saved regions, on the map', async () => {
   await storeRegion({ bbox: BBOX, files: createRegionFiles() });
   await renderOffline('/map?center=2.35,48.85&zoom=12');
   await layOutMap();

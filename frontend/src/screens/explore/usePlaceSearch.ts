@@ -18,9 +18,9 @@ import { buildExploreRows, type ExploreRow } from './exploreRows';
 import { fetchSearchPage, type SearchPage } from './fetchSearchPage';
 
 export interface PlaceSearch {
-  /** The previous search's rows stay until the current one answers. */
+  /** The previous search's rows stay until the current one resolves. */
   rows: ExploreRow[];
-  /** How the search was read, when not as it was asked. */
+  /** The server's rewrite of the query, if any. */
   interpretation: Pick<
     SearchPage,
     'correctedQuery' | 'aroundTown' | 'suggestedQuery' | 'mildestMonth'

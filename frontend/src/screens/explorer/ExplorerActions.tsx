@@ -31,7 +31,7 @@ export function ExplorerActions({ profile }: { profile: PublicProfile }): ReactE
 
   function toggleBlock(): void {
     if (isBlocked) blockMutation.mutate('unblock');
-    // The gate would refuse a suspended user, who may still block.
+    // The gate would reject a suspended user, who may still block.
     else if (user) setDialog('block');
     else runAsExplorer(() => setDialog('block'));
   }

@@ -12,7 +12,7 @@ import { PlaceCard } from '@/features/places/PlaceCard';
 import { PlaceCardSkeleton } from '@/features/places/PlaceCardSkeleton';
 import { usePagedQuery } from '@/services/api/usePagedQuery';
 
-/** About 1 cm. The API refuses a box without area. */
+/** About 1 cm. The API rejects a box without area. */
 const BBOX_MARGIN_DEGREES = 1e-7;
 
 interface ClusterSheetProps {

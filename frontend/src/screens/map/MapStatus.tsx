@@ -20,7 +20,7 @@ interface MapStatusProps {
   onShowExtent: (extent: BoundingBox) => void;
 }
 
-/** Says why the map has no places, and what to do next. */
+/** Shows why the map has no places, and what to do next. */
 export function MapStatus({ clusters, onShowExtent }: MapStatusProps): ReactElement {
   const { t } = useTranslation(['map', 'common', 'filters']);
   const styles = useStyles();

@@ -169,7 +169,7 @@ describe('MapView', () => {
     expect(lines.map(({ props }) => props.coordinates[1].longitude)).toEqual([2, 2]);
   });
 
-  test('follows a position with a bearing, and tells a gesture from an animation', async () => {
+  test('follows a position with a bearing, and separates gestures from animations', async () => {
     const mapRef = createRef();
     const onUserGesture = jest.fn();
     await renderMap(() => (
@@ -261,7 +261,7 @@ describe('Map tab', () => {
     expect(await screen.findByRole('button', { name: '1,200 places' })).toBeVisible();
   });
 
-  test('asks for the position on demand, and explains a refusal', async () => {
+  test('requests the position on demand, and explains a denied permission', async () => {
     const locationProvider = createFakeLocationProvider({ coordinates: { lon, lat } });
     await renderMapTab('/map', { services: { locationProvider } });
     expect(locationProvider.state.promptCount).toBe(0);

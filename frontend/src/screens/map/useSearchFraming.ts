@@ -12,7 +12,7 @@ interface SearchFramingOptions {
   showExtent: (extent: BoundingBox) => void;
 }
 
-/** Moves the map to the results of a new text or area. Other filters leave the camera in place. */
+/** Moves the map to the results of a new text or area. Other filters do not move the camera. */
 export function useSearchFraming({
   search: { text, regionId, town, radiusKm },
   extent,

@@ -30,7 +30,7 @@ export function PhotoPreviews({
         ))}
       </PressableScale>
       <Sheet visible={isOpen} title={title} onClose={() => setIsOpen(false)}>
-        {/* A keyboard can scroll the sheet only if it holds something focusable. */}
+        {/* A keyboard can scroll the sheet only if it contains something focusable. */}
         <View role="group" aria-label={title} tabIndex={0} style={styles.photos}>
           {photos.map(({ id, url, width, height }, index) => (
             <RemotePhoto

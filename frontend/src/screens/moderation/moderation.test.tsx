@@ -10,7 +10,7 @@ import { failWithNetworkError, replyWithError } from '../../../test/stubHttp';
 
 const TRACK_ERROR = 'The track couldn’t be loaded.';
 
-it('tells a failed track request from a hike without a track', async () => {
+it('distinguishes a failed track request from a hike without a track', async () => {
   const submission = {
     ...TEST_PLACE,
     category: 'trail',

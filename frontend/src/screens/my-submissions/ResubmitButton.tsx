@@ -19,7 +19,7 @@ interface ResubmitButtonProps {
   userId: string;
 }
 
-/** Opens the form on a copy of a rejected submission. Asks before it replaces another draft. */
+/** Opens the form on a copy of a rejected submission. Confirms before it replaces another draft. */
 export function ResubmitButton({ submission, userId }: ResubmitButtonProps): ReactElement {
   const { t } = useTranslation('submissions');
   const { resolveApiUrl } = useApi();

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { RejectionNotice } from '@/features/moderation/RejectionNotice';
 
-/** Says why a submission is not published. */
+/** Shows why a submission is not published. */
 export function SubmissionNotice({ submission }: { submission: Submission }): ReactElement {
   const { t } = useTranslation(['submissions', 'errors']);
   const { id, status, verdict, reasons } = submission;

@@ -40,7 +40,7 @@ function reverseProfile(profile: ElevationProfile): ElevationProfile {
     .reverse();
 }
 
-/** The climb left, over a profile that reads left to right in the direction of travel. */
+/** The remaining climb, over a profile that reads left to right in the direction of travel. */
 export function TrailProgress({
   trail,
   isReversed,

@@ -82,14 +82,14 @@ it('shows a late name suggestion only once the field has lost the focus', async 
 it.each([
   [{ sizeBytes: 620_000_000, isTooLarge: true }, /^Zoom in.*500 MB/],
   [{ sizeBytes: 300_000_000 }, /needs 620 MB of storage, and only 500 MB is free/],
-])('refuses the estimate %j', async (estimate, message) => {
+])('rejects the estimate %j', async (estimate, message) => {
   await openNewRegion(estimate);
 
   expect(screen.getByText(message)).toBeVisible();
   expect(screen.getByRole('button', { name: 'Download' })).toBeDisabled();
 });
 
-it('refuses an eleventh region', async () => {
+it('rejects an eleventh region', async () => {
   for (let index = 0; index < 10; index++) await storeRegion();
   await openNewRegion({ sizeBytes: 1_000_000 });
 

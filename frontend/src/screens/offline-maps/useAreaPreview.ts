@@ -16,7 +16,7 @@ import { useApi } from '@/services/api/useApi';
 import { useApiQuery } from '@/services/api/useApiQuery';
 import { fetchArchiveEstimate } from '@/services/regions/archiveRequests';
 import { computeRequiredBytes } from '@/services/regions/freeSpace';
-import { findRegionRefusal } from '@/services/regions/regionActions';
+import { findRegionValidationError } from '@/services/regions/regionActions';
 import { waitForDelay } from '@/services/waitForDelay';
 
 import { useFreeBytes } from './useFreeBytes';
@@ -47,7 +47,7 @@ export function useAreaPreview(bbox: BoundingBox | undefined): AreaPreview {
   const { describeError } = useErrorText();
   const { formatSize, describeRegionError } = useRegionText();
   const freeBytes = useFreeBytes() ?? Infinity;
-  const refusal = bbox && findRegionRefusal(bbox);
+  const validationError = bbox && findRegionValidationError(bbox);
 
   const {
     data: estimate,
@@ -57,7 +57,7 @@ export function useAreaPreview(bbox: BoundingBox | undefined): AreaPreview {
   } = useQuery({
     queryKey: [...getQueryKey(MAP_ENDPOINTS.estimateArchive), bbox],
     queryFn:
-      bbox && !refusal
+      bbox && !validationError
         ? async ({ signal }): Promise<ArchiveEstimate> => {
             await waitForDelay(DEBOUNCE_DELAY_MS, signal);
             return fetchArchiveEstimate(bbox, { api, signal });
@@ -67,18 +67,18 @@ export function useAreaPreview(bbox: BoundingBox | undefined): AreaPreview {
 
   const { data: placePage } = useApiQuery(PLACE_ENDPOINTS.searchPlaces, {
     query: { bbox: bbox?.join(), limit: NAME_SAMPLE_SIZE },
-    enabled: bbox !== undefined && !refusal,
+    enabled: bbox !== undefined && !validationError,
     placeholderData: keepPreviousData,
   });
 
   function findProblem(): AreaPreview['problem'] {
     const manageAction = { label: t('manage'), onPress: showRegionList };
-    if (refusal === 'region_too_large' || (!refusal && estimate?.isTooLarge)) {
+    if (validationError === 'region_too_large' || (!validationError && estimate?.isTooLarge)) {
       return { message: t('new.tooLarge', { maxSize: formatSize(MAX_REGION_BYTES) }) };
     }
-    if (refusal) {
-      const action = refusal === 'limit_reached' ? manageAction : undefined;
-      return { message: describeRegionError(refusal), action };
+    if (validationError) {
+      const action = validationError === 'limit_reached' ? manageAction : undefined;
+      return { message: describeRegionError(validationError), action };
     }
     if (!estimate) {
       if (!error || isFetching) return undefined;

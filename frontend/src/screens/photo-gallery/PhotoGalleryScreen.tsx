@@ -14,7 +14,7 @@ import { getPlaceHref } from '@/features/places/placeNavigation';
 import { goBackOrReplace } from '@/services/navigation';
 import { useDocumentTitle } from '@/services/useDocumentTitle';
 
-/** The route parameter `photo` holds the id of the photo in view. */
+/** The route parameter `photo` contains the id of the photo in view. */
 export function PhotoGalleryScreen(): ReactElement {
   const { t } = useTranslation('photos');
   const { id: placeId, photo: photoId } = useLocalSearchParams<{ id: string; photo?: string }>();

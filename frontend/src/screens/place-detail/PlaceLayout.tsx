@@ -15,7 +15,7 @@ interface PlaceLayoutProps {
   children: ReactNode;
 }
 
-/** Holds the scroll state, so that scrolling renders the bars again but not the sections. */
+/** Stores the scroll state, so that scrolling renders the bars again but not the sections. */
 export function PlaceLayout({ place, hero, children }: PlaceLayoutProps): ReactElement {
   const [isCompact, setIsCompact] = useState(false);
   return (

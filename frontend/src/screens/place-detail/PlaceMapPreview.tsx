@@ -19,11 +19,11 @@ interface PlaceMapPreviewProps {
   children?: ReactNode;
 }
 
-/** A still map for a scrolling page. A press opens it in full. */
+/** A static map for a scrolling page. A press opens it in full. */
 export function PlaceMapPreview({ place, style, ...mapProps }: PlaceMapPreviewProps): ReactElement {
   const { t } = useTranslation('map');
   const styles = useStyles();
-  // Places stack up without limit, while a browser allows about 16 WebGL contexts.
+  // Place screens stack without limit, while a browser allows about 16 WebGL contexts.
   const isFocused = useIsFocused();
 
   function openMap(): void {

@@ -47,7 +47,7 @@ export function PlaceSections({ place }: { place: Place }): ReactElement {
   );
 }
 
-/** The sections shown when the request for the place fails and the device holds its summary. */
+/** The sections shown when the request for the place fails and the device stores its summary. */
 export function SummarySections({ place }: { place: PlaceSummary }): ReactElement {
   return (
     <>

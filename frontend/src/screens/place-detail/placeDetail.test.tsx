@@ -92,7 +92,7 @@ it.each([
   ['fr', 'Jul 10:00-19:00; May 01,Dec 24-26 off', 'Juil. 10 h–19 h\n1er mai, 24–26 déc. fermé'],
   ['en', 'Su[1,-1] "Mo; off"', '1st, last Sun of the month Mo; off'],
   ['en', 'Mardi et Samedi matin', 'Mardi et Samedi matin'],
-])('words opening hours in %s: %s', async (locale, value, expected) => {
+])('formats opening hours in %s: %s', async (locale, value, expected) => {
   const t = await createInstance().init({
     lng: locale,
     resources: { [locale]: { translation: practicalInfo[locale] } },

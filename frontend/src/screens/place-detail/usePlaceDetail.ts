@@ -13,7 +13,7 @@ import { useSavedPlace } from './useSavedPlace';
 export interface PlaceDetail {
   /** The full place, once fetched. */
   place: Place | undefined;
-  /** `place`, or until then the copy held by a list, a favorite, a checklist or the weather cache. */
+  /** `place`, or until then the copy from a list, a favorite, a checklist or the weather cache. */
   summary: PlaceSummary | undefined;
   error: Error | null;
   retryRequests: () => void;

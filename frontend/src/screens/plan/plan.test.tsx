@@ -295,7 +295,7 @@ describe('a dated plan', () => {
     expect(texts.map(({ props }) => props.children)).toEqual(expected);
   });
 
-  it('says that its place has been removed', async () => {
+  it('shows that its place has been removed', async () => {
     await openPlan('2027-07-14', [], { [placePath]: undefined });
     expect(await screen.findByText(/^This place has been removed/)).toBeOnTheScreen();
   });

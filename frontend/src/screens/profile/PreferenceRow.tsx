@@ -11,7 +11,7 @@ interface PreferenceRowProps<Name extends keyof Preferences> {
   label: string;
   icon: IconName;
   options: readonly ListOption<Preferences[Name]>[];
-  /** Shown in place of the selected option's label. */
+  /** Shown instead of the selected option's label. */
   valueLabel?: string;
 }
 

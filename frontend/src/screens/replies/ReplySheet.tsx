@@ -16,7 +16,7 @@ interface ReplySheetProps {
   onClose: () => void;
 }
 
-/** Writes a reply, or corrects a refused one. A visitor signs in when they submit it. */
+/** Writes a reply, or corrects a rejected one. A visitor signs in when they submit it. */
 export function ReplySheet({ draft, onSent, onClose }: ReplySheetProps): ReactElement {
   const { t } = useTranslation(['replies', 'reviews']);
   const { describeFields } = useErrorText();

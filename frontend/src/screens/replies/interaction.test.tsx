@@ -32,7 +32,7 @@ async function openProfile(overrides) {
   return routes;
 }
 
-it('keeps a refused reply in the form, and queues one without a connection', async () => {
+it('keeps a rejected reply in the form, and queues one without a connection', async () => {
   const routes = await openProfile({
     [`/reviews/${review.id}`]: failWithNetworkError,
     [REPLIES_PATH]: failWithNetworkError,
@@ -70,7 +70,7 @@ it("lists an explorer's wins", async () => {
   expect(screen.queryByText(review.text)).toBeNull();
 });
 
-it('says that a deleted account has no profile', async () => {
+it('shows that a deleted account has no profile', async () => {
   await renderApp(`/explorer/${profile.id}`);
 
   expect(await screen.findByText('Profile unavailable')).toBeOnTheScreen();

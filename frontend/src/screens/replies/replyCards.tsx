@@ -6,12 +6,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { FoldedText } from '@/components/ui/FoldedText';
+import { CollapsibleText } from '@/components/ui/CollapsibleText';
 import { AuthorHeader } from '@/features/explorers/AuthorHeader';
 import { discardUpload, useUploadStatus } from '@/features/uploads/attemptsStore';
 import { DeleteButton } from '@/features/uploads/DeleteButton';
 import type { Upload } from '@/features/uploads/uploadsStore';
-import { RefusalBanner, UploadBadge } from '@/features/uploads/UploadStatus';
+import { UploadRejectionBanner, UploadBadge } from '@/features/uploads/UploadStatus';
 import { useContributionDeletion } from '@/features/uploads/useContributionDeletion';
 import { HiddenNotice } from '@/features/votes/HiddenNotice';
 import { VoteButtons } from '@/features/votes/VoteButtons';
@@ -54,7 +54,7 @@ function ReplyLayout({
           />
         )}
       </View>
-      <FoldedText text={text} />
+      <CollapsibleText text={text} />
       {children}
     </Card>
   );
@@ -99,7 +99,7 @@ export function QueuedReplyCard({ upload, onEdit }: QueuedReplyCardProps): React
       <UploadBadge upload={upload} />
       {upload.refusal && (
         <>
-          <RefusalBanner refusal={upload.refusal} />
+          <UploadRejectionBanner refusal={upload.refusal} />
           <Button variant="secondary" icon="edit" label={t('edit')} onPress={onEdit} />
         </>
       )}

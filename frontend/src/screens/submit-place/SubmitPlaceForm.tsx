@@ -45,7 +45,7 @@ export function SubmitPlaceForm({ userId }: { userId: string }): ReactElement {
   const isLimitReached =
     useOwnSubmissions().pendingCount >= PENDING_SUBMISSION_MAX_COUNT && !isSending;
 
-  function describeRefusedField(field: DraftField): string | undefined {
+  function describeInvalidField(field: DraftField): string | undefined {
     const code = findFieldCode(draft, field);
     return code && describeFieldCode(code);
   }
@@ -58,9 +58,10 @@ export function SubmitPlaceForm({ userId }: { userId: string }): ReactElement {
   }
 
   const blockingMessage = describeBlockingError();
-  const refusalMessage = draft.refusal && !isSending ? describeErrorCode(draft.refusal.code) : null;
-  const footerMessage = blockingMessage ?? refusalMessage;
-  useAnnouncement(refusalMessage);
+  const rejectionMessage =
+    draft.refusal && !isSending ? describeErrorCode(draft.refusal.code) : null;
+  const footerMessage = blockingMessage ?? rejectionMessage;
+  useAnnouncement(rejectionMessage);
 
   const footer = (
     <>
@@ -94,11 +95,11 @@ export function SubmitPlaceForm({ userId }: { userId: string }): ReactElement {
         />
       )}
       <View style={[styles.fields, isSending && styles.inert]}>
-        <PhotoField picker={picker} error={describeRefusedField('photoIds')} />
+        <PhotoField picker={picker} error={describeInvalidField('photoIds')} />
         <TextField
           label={t('fields.name')}
           value={draft.name}
-          error={describeRefusedField('name')}
+          error={describeInvalidField('name')}
           maxLength={PLACE_NAME_MAX_LENGTH}
           readOnly={isSending}
           autoComplete="off"
@@ -107,14 +108,14 @@ export function SubmitPlaceForm({ userId }: { userId: string }): ReactElement {
         />
         <CategoryField
           value={draft.category}
-          error={describeRefusedField('category')}
+          error={describeInvalidField('category')}
           onChange={(category) => updateDraft({ category })}
         />
         <View style={styles.position}>
           <PositionField
             value={draft.coordinates}
             category={draft.category}
-            error={positionError ?? describeRefusedField('coordinates')}
+            error={positionError ?? describeInvalidField('coordinates')}
             onChange={(coordinates) => updateDraft({ coordinates })}
           />
           {otherDuplicates.map((place) => (
@@ -124,7 +125,7 @@ export function SubmitPlaceForm({ userId }: { userId: string }): ReactElement {
         {draft.category === 'trail' && (
           <GpxField
             value={draft.gpxFile}
-            error={describeRefusedField('gpxFile')}
+            error={describeInvalidField('gpxFile')}
             onChange={(gpxFile) => updateDraft({ gpxFile })}
           />
         )}
@@ -133,7 +134,7 @@ export function SubmitPlaceForm({ userId }: { userId: string }): ReactElement {
           label={t('fields.description')}
           placeholder={t('fields.descriptionPlaceholder')}
           value={draft.description}
-          error={describeRefusedField('description')}
+          error={describeInvalidField('description')}
           maxLength={PLACE_DESCRIPTION_MAX_LENGTH}
           readOnly={isSending}
           onChangeText={(description) => updateDraft({ description })}

@@ -11,22 +11,22 @@ import { useSessionUser } from '@/services/session/session';
 
 import { SubmitPlaceForm } from './SubmitPlaceForm';
 
-/** The route parameter `upload` holds the id of a refused upload to correct. */
+/** The route parameter `upload` contains the id of a rejected upload to correct. */
 export function SubmitPlaceScreen(): ReactElement {
   const { t } = useTranslation('submissions');
   const user = useSessionUser();
   const { upload: uploadId } = useLocalSearchParams<{ upload?: string }>();
-  const refusedUpload = useUploads('submission').find(
+  const rejectedUpload = useUploads('submission').find(
     ({ id, refusal }) => id === uploadId && refusal,
   );
   const hasOtherDraft =
-    refusedUpload !== undefined && findDraft(refusedUpload.userId) !== undefined;
+    rejectedUpload !== undefined && findDraft(rejectedUpload.userId) !== undefined;
 
   useEffect(() => {
-    if (refusedUpload && !hasOtherDraft) moveUploadToDraft(refusedUpload);
-  }, [refusedUpload, hasOtherDraft]);
+    if (rejectedUpload && !hasOtherDraft) moveUploadToDraft(rejectedUpload);
+  }, [rejectedUpload, hasOtherDraft]);
 
-  if (user && !refusedUpload) return <SubmitPlaceForm key={user.id} userId={user.id} />;
+  if (user && !rejectedUpload) return <SubmitPlaceForm key={user.id} userId={user.id} />;
   return (
     <AccountScreen title={t('title')}>
       {hasOtherDraft && (
@@ -34,9 +34,9 @@ export function SubmitPlaceScreen(): ReactElement {
           visible
           destructive
           title={t('replace.title')}
-          message={t('replace.message', { name: refusedUpload.payload.name })}
+          message={t('replace.message', { name: rejectedUpload.payload.name })}
           confirmLabel={t('replace.confirm')}
-          onConfirm={() => moveUploadToDraft(refusedUpload)}
+          onConfirm={() => moveUploadToDraft(rejectedUpload)}
           onCancel={goBack}
         />
       )}

@@ -26,12 +26,12 @@ export function findMissingField(
   return draft.coordinates ? null : 'coordinates';
 }
 
-/** Returns the code with which the server refused `field`. */
+/** Returns the code with which the server rejected `field`. */
 export function findFieldCode({ refusal }: Draft, field: DraftField): string | undefined {
   return Object.entries(refusal?.fields ?? {}).find(([name]) => DRAFT_FIELDS[name] === field)?.[1];
 }
 
-/** Applies `changes`, and removes the refusal of each changed field. */
+/** Applies `changes`, and removes the validation error of each changed field. */
 export function applyChanges(draft: Draft, changes: Partial<Draft>): Draft {
   const fields = Object.entries(draft.refusal?.fields ?? {}).filter(
     ([name, code]) =>

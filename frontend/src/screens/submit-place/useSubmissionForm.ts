@@ -26,7 +26,7 @@ export function useSubmissionForm(userId: string): SubmissionForm {
   const navigation = useNavigation();
   const runAsExplorer = useExplorerGate();
   const [draft, setDraft] = useState(() => findDraft(userId) ?? EMPTY_DRAFT);
-  // A mutation's `isPending` renders a tick late, which would let a second press through.
+  // A mutation's `isPending` renders a tick late, which would allow a second press.
   const [isSending, setIsSending] = useState(false);
 
   const { mutate } = useMutation({
@@ -46,9 +46,9 @@ export function useSubmissionForm(userId: string): SubmissionForm {
     onError: (error) => {
       const { code, fields } =
         error instanceof ApiError ? error : { code: 'invalid_input', fields: {} };
-      const refusedDraft = { ...draft, refusal: { code, fields } };
-      saveDraft(userId, refusedDraft);
-      setDraft(refusedDraft);
+      const rejectedDraft = { ...draft, refusal: { code, fields } };
+      saveDraft(userId, rejectedDraft);
+      setDraft(rejectedDraft);
       setIsSending(false);
       if (navigation.isFocused()) return;
       showToast({

@@ -24,7 +24,7 @@ import { spacing } from '@/theme/metrics';
 
 import type { TripLeg } from './useTripLegs';
 
-/** The route becomes a recent one, which is where directions look when the server does not answer. */
+/** The route becomes a recent one, which directions reuse when the server does not respond. */
 async function openLeg(tripId: string, leg: TripLeg): Promise<void> {
   const { to, route } = leg;
   // The car is at the start of the route, which may be far from the stop.

@@ -28,7 +28,7 @@ import { TripMapCoverage } from './TripMapCoverage';
 import { saveTripRegions } from './tripRegions';
 import { listRoutes, type TripLeg } from './useTripLegs';
 
-/** Names only what `snapshot` holds. It must be complete for `trip`. */
+/** Names only what `snapshot` contains. It must be complete for `trip`. */
 function SavedBanner({ trip, snapshot }: { trip: Trip; snapshot: TripSnapshot }): ReactElement {
   const { t } = useTranslation('tripScreen');
   const time = useDateFormatter()(snapshot.savedAt, 'deviceDateTime');
@@ -59,7 +59,7 @@ export function OfflineCard({ trip, legs }: { trip: Trip; legs: TripLeg[] }): Re
   const { data: snapshot, isError: isUnreadable } = useSnapshotQuery(trip.id);
   const {
     mutate: saveTrip,
-    data: refusal,
+    data: validationError,
     error,
     isPending,
   } = useMutation({
@@ -81,7 +81,7 @@ export function OfflineCard({ trip, legs }: { trip: Trip; legs: TripLeg[] }): Re
       {isComplete && <SavedBanner trip={trip} snapshot={snapshot} />}
       {snapshot && !isComplete && <Banner tone="warning" message={t('offline.outdated')} />}
       {snapshot && <TripMapCoverage trip={trip} legs={legs} />}
-      {refusal && <Banner tone="warning" message={describeRegionError(refusal)} />}
+      {validationError && <Banner tone="warning" message={describeRegionError(validationError)} />}
       {error && (
         <Banner
           tone="danger"

@@ -70,7 +70,7 @@ it('routes each leg for the date of its stop, and for today before guidance star
   expect(listRouteParams().at(-1).date).toBeUndefined();
 });
 
-it('applies what to avoid to legs and order, and outdates the saved trip', async () => {
+it('applies what to avoid to legs and order, and invalidates the saved trip', async () => {
   const { listRouteParams, requests } = await openTrip({ dates: ['2027-12-20'] });
   await saveTrip();
   fireEvent.press(screen.getByRole('tab', { name: 'Stops' }));

@@ -11,7 +11,7 @@ import type { Trip } from '@vadrouille/domain/trips/trip';
 import { listTripAreas } from '@vadrouille/domain/trips/trip-areas';
 
 import { roundBoundingBox } from '@/features/offline-maps/regionNavigation';
-import { type RegionRefusal, saveRegion } from '@/services/regions/regionActions';
+import { type RegionValidationError, saveRegion } from '@/services/regions/regionActions';
 import { type OfflineRegion, regionsStore } from '@/services/regions/regionsStore';
 
 interface MapCoverage {
@@ -32,8 +32,8 @@ function isAreaStored([minLon, minLat, maxLon, maxLat]: BoundingBox): boolean {
   );
 }
 
-/** Queues each area of `trip` that no region contains. Returns the first refusal, if any. */
-export function saveTripRegions(trip: Trip, routes: Route[]): RegionRefusal | undefined {
+/** Queues each area of `trip` that no region contains. Returns the first error, if any. */
+export function saveTripRegions(trip: Trip, routes: Route[]): RegionValidationError | undefined {
   const places = trip.stops.map(({ place }) => place);
   return listTripAreas(trip.name, places, listRoadPoints(routes))
     .map(({ name, bbox }) => ({

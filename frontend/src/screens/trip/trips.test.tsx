@@ -114,7 +114,7 @@ it('neither draws nor exports a leg with no route, and keeps the other usable', 
   expect(gpx).toContain('2. Fort &amp; &lt;moat&gt;');
 });
 
-it('applies and undoes the quickest order, and moves a stop by its buttons', async () => {
+it('applies and undoes the fastest order, and moves a stop by its buttons', async () => {
   await openTrip({
     routes: { '/route/stop-order': { order: [0, 2, 1], legDurationsS: [60, 60] } },
   });
@@ -125,7 +125,7 @@ it('applies and undoes the quickest order, and moves a stop by its buttons', asy
   expect(listStopTitles()).toEqual(['1. Fort & <moat>', '2. Beach', '3. Island']);
 });
 
-it('words a date beyond the forecast as seasonal', async () => {
+it('labels a date beyond the forecast as seasonal', async () => {
   await openTrip({ dates: ['2027-07-14'] });
   expect(await screen.findByText(/^Sunny, 14° to 25°/)).toBeVisible();
 
@@ -149,7 +149,7 @@ it('omits the weather from markers that would cover each other', async () => {
   expect(screen.queryByLabelText(/^Stop [12]: .*°$/)).toBeNull();
 });
 
-it('flags a market dated on a day when it is not held', async () => {
+it('flags a market dated on a day when it is closed', async () => {
   await openTrip({ dates: [null, null, '2027-07-15'] });
   expect(await screen.findByText('No market that day')).toBeVisible();
   await pressButton(/15 Jul: Island/);

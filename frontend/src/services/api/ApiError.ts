@@ -5,7 +5,7 @@ interface ApiErrorDetails {
   retryAfterS?: number;
 }
 
-/** A failed API call. The message never holds a query string, which may contain a position. */
+/** A failed API call. The message omits the query string, which may contain a position. */
 export class ApiError extends Error {
   override readonly name = 'ApiError';
   /** HTTP status, or null when no response arrived. */

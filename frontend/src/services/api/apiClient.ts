@@ -95,7 +95,7 @@ export function createApiClient(apiUrl: string): ApiClient {
         params: query,
         data: body,
         signal,
-        // Outside browsers, axios would label the form as URL-encoded, which Android refuses.
+        // Outside browsers, axios would label the form as URL-encoded, which Android rejects.
         headers: {
           ...context.headers,
           ...(isMultipart && { 'Content-Type': 'multipart/form-data' }),
@@ -104,10 +104,14 @@ export function createApiClient(apiUrl: string): ApiClient {
       })
       .catch((error: unknown) => {
         if (!isAxiosError(error)) throw error;
-        const { response: refusal, code } = error;
+        const { response: errorResponse, code } = error;
         if (isCancel(error)) throw error;
-        if (!refusal) throw context.createConnectionError(code === AxiosError.ETIMEDOUT);
-        throw context.handleRefusal(refusal.status, refusal.data, refusal.headers['retry-after']);
+        if (!errorResponse) throw context.createConnectionError(code === AxiosError.ETIMEDOUT);
+        throw context.handleErrorResponse(
+          errorResponse.status,
+          errorResponse.data,
+          errorResponse.headers['retry-after'],
+        );
       });
     const result = endpoint.reply?.safeParse(response.data);
     if (!result?.error) return result?.data;

@@ -13,7 +13,9 @@ export async function fetchResponse(
   path: string,
   { headers: extraHeaders, controller = new AbortController() }: StreamOptions = {},
 ): Promise<{ status: number; body: ReadableStream<Uint8Array> }> {
-  const { headers, createConnectionError, handleRefusal } = createRequestContext(`GET ${path}`);
+  const { headers, createConnectionError, handleErrorResponse } = createRequestContext(
+    `GET ${path}`,
+  );
   const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
   const response = await fetch(resolveApiUrl(path), {
     headers: { ...headers, ...extraHeaders },
@@ -23,5 +25,5 @@ export async function fetchResponse(
     .finally(() => clearTimeout(timer));
   if (response.ok && response.body) return { status: response.status, body: response.body };
   const errorBody: unknown = await response.json().catch(() => null);
-  throw handleRefusal(response.status, errorBody, response.headers.get('Retry-After'));
+  throw handleErrorResponse(response.status, errorBody, response.headers.get('Retry-After'));
 }

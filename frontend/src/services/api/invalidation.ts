@@ -44,7 +44,7 @@ interface Invalidation {
   backgroundKeys: QueryKey[];
 }
 
-/** The queries that each kind of write outdates, whichever user or device makes it. */
+/** The queries that each kind of write invalidates, from any user or device. */
 const INVALIDATIONS = {
   review: {
     awaitedKeys: [ACCOUNT_KEY],

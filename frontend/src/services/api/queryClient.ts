@@ -28,7 +28,7 @@ export function createQueryClient(crashReporter: CrashReporter): QueryClient {
         const writeKind = context.meta?.writeKind;
         if (!writeKind) return;
         if (!error) await invalidateAfterWrite(context.client, writeKind);
-        // The write may have been applied despite the error, or refused because the data is stale.
+        // The write may have been applied despite the error, or rejected because the data is stale.
         else if (error instanceof ApiError) void invalidateAfterWrite(context.client, writeKind);
       },
     }),

@@ -17,7 +17,7 @@ interface RequestContext {
   headers: Record<string, string>;
   createConnectionError: (isTimeout: boolean) => ApiError;
   /** Converts an error response, and ends the session on a 401. */
-  handleRefusal: (status: number, body: unknown, retryAfterHeader: unknown) => ApiError;
+  handleErrorResponse: (status: number, body: unknown, retryAfterHeader: unknown) => ApiError;
 }
 
 /** Binds a request to the current session. Throws unless that session is `userId`'s, if given. */
@@ -39,7 +39,7 @@ export function createRequestContext(
     return new ApiError(`${requestLabel} received no response (${code})`, { status: null, code });
   }
 
-  function handleRefusal(status: number, body: unknown, retryAfterHeader: unknown): ApiError {
+  function handleErrorResponse(status: number, body: unknown, retryAfterHeader: unknown): ApiError {
     if (status === 401 && token) expireSession(token);
     const details = errorResponseSchema.safeParse(body).data?.error;
     const code = details?.code ?? 'invalid_response';
@@ -54,6 +54,6 @@ export function createRequestContext(
   return {
     headers: token ? { Authorization: `Bearer ${token}` } : {},
     createConnectionError,
-    handleRefusal,
+    handleErrorResponse,
   };
 }

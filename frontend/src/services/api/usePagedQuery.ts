@@ -24,7 +24,7 @@ interface PagedQueryOptions<Item> {
   getPollIntervalMs?: (items: Item[]) => number | false;
 }
 
-/** Reads a cursor-paginated list. `data` holds the items of every loaded page. */
+/** Reads a cursor-paginated list. `data` contains the items of every loaded page. */
 export function usePagedQuery<Entry extends Endpoint, Item>(
   endpoint: Entry & { reply: z.ZodType<Page<Item>> },
   ...options: OptionsParameter<UrlArguments<Entry> & PagedQueryOptions<NoInfer<Item>>>

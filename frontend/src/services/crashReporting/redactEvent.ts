@@ -4,7 +4,7 @@ function removeQueryStrings(text: string): string {
   return text.replace(/\?[\w%[\]-]+=\S*/g, '');
 }
 
-/** Removes identifiers, and query strings because they hold positions and search text. */
+/** Removes identifiers, and query strings because they contain positions and search text. */
 export function redactEvent(event: Event): void {
   // Bugsnag derives a user id from the IP address when the id is empty.
   event.setUser('[REDACTED]');

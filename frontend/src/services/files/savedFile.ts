@@ -1,5 +1,5 @@
 export interface SavedFile {
-  /** With its extension, from which iOS derives the type. It must not hold a path separator. */
+  /** With its extension, from which iOS derives the type. It must not contain a path separator. */
   name: string;
   mimeType: string;
   content: string | ReadableStream<Uint8Array>;

@@ -29,7 +29,7 @@ export function retainTimers(onError: (error: Error) => void): () => void {
     });
   }
 
-  // The task's service can be refused in the background, and stops when the app is swiped away.
+  // The task's service can be rejected in the background, and stops when the app is swiped away.
   const subscription = AppState.addEventListener('change', (status) => {
     if (status === 'active') startTask();
   });

@@ -34,7 +34,7 @@ function listWriteKinds(message: LiveMessage): WriteKind[] {
   }
 }
 
-/** Keeps the live connection open while online, and invalidates what its events outdate. */
+/** Keeps the live connection open while online, and invalidates queries on its events. */
 export function LiveSync(): null {
   const { apiUrl } = useServices();
   const queryClient = useQueryClient();

@@ -43,7 +43,7 @@ function restartWatch(): void {
   scheduleRestart();
 }
 
-/** All listeners share one watch: beside a running one, Chromium answers only at the next move. */
+/** All listeners share one watch: beside a running one, Chromium responds only at the next move. */
 export function subscribeToBrowserWatch(listener: WatchListener): () => void {
   listeners.add(listener);
   restartWatch();

@@ -61,7 +61,7 @@ export function subscribeToPosition({ onFix, onCompassHeading }: PositionListene
       const headingDeg = trueHeading >= 0 ? trueHeading : magHeading;
       onCompassHeading(accuracy >= MIN_COMPASS_ACCURACY ? headingDeg : null);
     }),
-    // Either rejects when the permission has been revoked, which leaves the position to grow old.
+    // Either rejects when the permission has been revoked, which lets the position become stale.
   ].map((subscription) => subscription.catch(() => null));
 
   return () => {

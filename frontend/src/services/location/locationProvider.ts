@@ -5,7 +5,7 @@ export type LocationPermission = 'undetermined' | 'granted' | 'denied';
 
 export interface LocationAccess {
   permission: LocationPermission;
-  /** Whether a request would show the system prompt. Android shows it again after one refusal. */
+  /** Whether a request would show the system prompt. Android shows it again after one denial. */
   canAskAgain: boolean;
   /** The user allows only a position that is a few kilometers off. */
   isApproximate: boolean;

@@ -20,14 +20,14 @@ defineTask<{ locations: Location.LocationObject[] }>(TASK_NAME, async ({ data, e
   for (const location of data.locations) fixListener?.(createPositionFix(location));
 });
 
-/** Keeps a stop from overtaking the start before it, which would leave the task running. */
+/** Keeps a stop from running before the preceding start, which would leave the task running. */
 const enqueueOperation = createSerialQueue();
 
 /** A task started in the foreground needs only the foreground permission, on both systems. */
 export function startPositionWatch({ mode, notification, onFix }: WatchOptions): Promise<void> {
   fixListener = onFix;
   return enqueueOperation(async () => {
-    // Android refuses to start a foreground service from the background, but restores its own.
+    // Android forbids starting a foreground service from the background, but restores its own.
     const isInBackground = AppState.currentState === 'background';
     if (isInBackground && (await Location.hasStartedLocationUpdatesAsync(TASK_NAME))) return;
     // Android would otherwise register a task that never delivers a fix.

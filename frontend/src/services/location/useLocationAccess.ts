@@ -5,7 +5,7 @@ import type { LocationAccess, LocationPermission } from './locationProvider';
 
 const QUERY_KEY = ['location', 'permission'];
 
-/** Some browsers have no Permissions API, which leaves the position out of reach. */
+/** Some browsers have no Permissions API, which makes the position unavailable. */
 const NO_ACCESS: LocationAccess = {
   permission: 'denied',
   canAskAgain: false,

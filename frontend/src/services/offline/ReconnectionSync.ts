@@ -14,7 +14,7 @@ import { buildRegionsKey } from './savedPlaces';
 
 export const HEALTH_CHECK_INTERVAL_MS = 5000;
 
-/** Polls a server that is down, and refetches the queries that may hold outdated saved replies. */
+/** Polls a server that is down, and refetches the queries that may have outdated saved replies. */
 export function ReconnectionSync(): null {
   const api = useApi();
   const queryClient = useQueryClient();

@@ -5,7 +5,7 @@ import { requestWithFallback } from './requestWithFallback';
 import { findSavedImageUri } from './savedImages';
 import { hasSavedCursor, readSavedReply } from './savedReplies';
 
-/** Returns a client that reads the offline regions when the server does not answer. */
+/** Returns a client that reads the offline regions when the server does not respond. */
 export function addOfflineFallback(api: ApiClient): ApiClient {
   const sendToServer = api.sendRequest as UntypedSender;
 

@@ -1,2 +1,2 @@
-/** A phone app holds its own code, so it needs no service worker. */
+/** A phone app contains its own code, so it needs no service worker. */
 export function registerServiceWorker(): void {}

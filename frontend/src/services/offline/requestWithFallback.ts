@@ -11,7 +11,7 @@ const SLOW_REQUEST_MS = 1500;
 
 interface FallbackRequest<Result> {
   sendRequest: (signal?: AbortSignal) => Promise<Result>;
-  /** Resolves with null when the device holds no result. */
+  /** Resolves with null when the device stores no result. */
   readFallback: () => Promise<Result | null>;
   signal?: AbortSignal;
 }

@@ -14,7 +14,7 @@ function readDangerIndex(region: OfflineRegion): Promise<DangerIndex | null> {
   return readRegionJson(region, DANGER_INDEX_PATH, dangerIndexSchema).catch(() => null);
 }
 
-/** Reads the newest region that holds `placeId`. */
+/** Reads the newest region that contains `placeId`. */
 export async function readSavedPlaceDangers(
   placeId: string,
 ): Promise<(Page<Danger> & { savedAt: string }) | null> {
@@ -27,7 +27,7 @@ export async function readSavedPlaceDangers(
   return null;
 }
 
-/** A newer region that holds a danger's place or position, and not the danger, shows that it has ended. */
+/** A danger has ended if a newer region contains its place or position, but not the danger. */
 export async function readSavedAreaDangers(
   bbox: BoundingBox,
 ): Promise<Page<Danger> & { savedAt?: string }> {

@@ -1,6 +1,6 @@
 import { findThumbnailUri } from './savedPlaces';
 
-/** Replies keep the server's URLs, which favorites persist. Only this map holds local URIs. */
+/** Replies keep the server's URLs, which favorites persist. Only this map contains local URIs. */
 const uriByApiUrl = new Map<string, string>();
 
 /** Makes `findSavedImageUri(url)` return the saved thumbnail of `placeId`. */

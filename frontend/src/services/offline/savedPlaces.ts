@@ -42,7 +42,7 @@ async function readPlaceIndexes(regions: OfflineRegion[]): Promise<IndexedPlace[
   return [...placeById.values()];
 }
 
-/** Lists each place once, from the newest region that holds it. */
+/** Lists each place once, from the newest region that contains it. */
 export function listSavedPlaces(): Promise<IndexedPlace[]> {
   const regions = getRegions();
   const key = buildRegionsKey(regions);

@@ -134,7 +134,7 @@ function serializeQuery(query: object = {}): object {
   return Object.fromEntries(entries.map(([name, value]) => [name, String(value)]));
 }
 
-/** Answers a request from the offline regions. Returns null when they cannot. */
+/** Serves a request from the offline regions. Returns null when they cannot. */
 export async function readSavedReply(
   endpoint: Endpoint,
   request: UntypedRequest,

@@ -8,7 +8,7 @@ async function readPhotoBlob(photoId: string): Promise<Blob | null> {
   return content ? new Blob([content], { type: 'image/jpeg' }) : null;
 }
 
-/** Stores an ArrayBuffer, because Safari's private mode refuses a Blob in IndexedDB. */
+/** Stores an ArrayBuffer, because Safari's private mode rejects a Blob in IndexedDB. */
 export async function savePhotoFile(photoId: string, blob: Blob): Promise<void> {
   await set(photoId, await blob.arrayBuffer(), photoStore);
 }

@@ -6,7 +6,7 @@ import { decodePhoto } from './decodePhoto';
 import { savePhotoFile } from './photoFiles';
 
 export type PhotoSource = 'camera' | 'library';
-/** `cameraDeclined` can be asked for again. A `Denied` permission is changed only in the settings. */
+/** `cameraDeclined` can be requested again. A `Denied` permission changes only in the settings. */
 export type PickFailure =
   | `${PhotoSource}Denied`
   | 'cameraDeclined'
@@ -34,7 +34,7 @@ async function launchPicker(
         []
       );
     }
-    // The system's picker hands over the chosen photos without access to the whole library.
+    // The system's picker returns the chosen photos without access to the whole library.
     const { assets } = await ImagePicker.launchImageLibraryAsync({
       allowsMultipleSelection: maxCount > 1,
       selectionLimit: maxCount,

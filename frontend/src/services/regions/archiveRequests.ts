@@ -11,7 +11,7 @@ import { setDownloadProgress } from './downloadProgress';
 import { RegionError } from './RegionError';
 import type { RegionDownload, RemoteArchive } from './regionsStore';
 
-/** The server renders sample tiles before it answers. */
+/** The server renders sample tiles before it responds. */
 const ESTIMATE_TIMEOUT_MS = 30_000;
 const POLL_INTERVAL_MS = 1000;
 
@@ -35,7 +35,7 @@ export function fetchArchiveEstimate(
   });
 }
 
-/** Asks the server to build an archive, and polls until it is ready. */
+/** Requests an archive build, and polls until it is ready. */
 export async function requestArchive(
   { bbox, directory }: RegionDownload,
   { api, signal }: TransferContext,

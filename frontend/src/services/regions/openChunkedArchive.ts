@@ -23,7 +23,7 @@ interface ChunkStore {
   writeFiles: (files: ExtractedFile[]) => Promise<void>;
 }
 
-/** Gives random access to an archive while holding one of its chunks in memory. */
+/** Gives random access to an archive while keeping one of its chunks in memory. */
 class ChunkReader extends Reader<ChunkStore> {
   private readonly chunkStore: ChunkStore;
   private cachedChunk?: { endOffset: number; bytes: ReturnType<ChunkStore['readChunk']> };

@@ -9,10 +9,10 @@ import { regionStorage } from './regionStorage';
 
 export const MISSING_FILES_CODE = 'missing_files';
 
-export type RegionRefusal = 'limit_reached' | 'region_too_large' | 'out_of_coverage';
+export type RegionValidationError = 'limit_reached' | 'region_too_large' | 'out_of_coverage';
 
-/** Returns why `bbox` cannot become a new region, as far as the device can tell. */
-export function findRegionRefusal(bbox: BoundingBox): RegionRefusal | undefined {
+/** Returns why `bbox` cannot become a new region, from the device's own checks. */
+export function findRegionValidationError(bbox: BoundingBox): RegionValidationError | undefined {
   const { regions, downloads } = regionsStore.getState();
   const slotCount = new Set([...regions, ...downloads].map(({ id }) => id)).size;
   if (slotCount >= MAX_REGION_COUNT) return 'limit_reached';
@@ -35,10 +35,13 @@ export function queueDownload({
 }
 
 /** Adds a region. Its download continues across screens, lost connections and restarts. */
-export function saveRegion(area: { name: string; bbox: BoundingBox }): 'queued' | RegionRefusal {
-  const refusal = findRegionRefusal(area.bbox);
-  if (!refusal) queueDownload({ ...area, id: createUuid() });
-  return refusal ?? 'queued';
+export function saveRegion(area: {
+  name: string;
+  bbox: BoundingBox;
+}): 'queued' | RegionValidationError {
+  const validationError = findRegionValidationError(area.bbox);
+  if (!validationError) queueDownload({ ...area, id: createUuid() });
+  return validationError ?? 'queued';
 }
 
 export function retryDownload({ directory }: RegionDownload): void {
@@ -98,7 +101,7 @@ export async function deleteOrphanedFiles(): Promise<void> {
 }
 
 /**
- * Turns each region without files into a download that waits for the user. A phone's backup holds
+ * Turns each region without files into a download that waits for the user. A phone's backup has
  * the list but not the files, and a browser can evict one without the other.
  */
 export async function markMissingRegions(): Promise<void> {

@@ -21,7 +21,7 @@ export async function hasRegionFile({ directory }: RegionLocation, path: string)
   return (await regionStorage.readFile(directory, path)) !== null;
 }
 
-/** Returns the bytes of a PNG file, or null when the region does not hold `tile`. */
+/** Returns the bytes of a PNG file, or null when the region does not contain `tile`. */
 export function readRegionTile(
   { directory }: RegionLocation,
   tile: Tile,

@@ -169,7 +169,7 @@ describe.each([
   it.each([
     ['ignores the range', () => createStreamResponse(server.bytes, { status: 200 }), []],
     ['has evicted the archive', () => NOT_FOUND_RESPONSE, ['bytes=0-']],
-  ])('starts over when the server %s', async (_cause, createResponse, laterRanges) => {
+  ])('restarts when the server %s', async (_cause, createResponse, laterRanges) => {
     fetch
       .mockResolvedValueOnce(createStreamResponse(Buffer.alloc(100)))
       .mockResolvedValueOnce(createResponse());
@@ -274,7 +274,7 @@ describe.each([
       () => createArchive(2, { 'manifest.json': '{"formatVersion":99}' }),
       'unsupported_version',
     ],
-  ])('refuses %s and loses nothing', async (_fault, createBytes, errorCode) => {
+  ])('rejects %s and loses nothing', async (_fault, createBytes, errorCode) => {
     const region = await queueUpdate();
     server.bytes = await createBytes();
     await runQueuedDownload();
@@ -284,7 +284,7 @@ describe.each([
     await expectRegionIntact(region);
   });
 
-  it('downloads nothing without room for the archive and its unpacked copy', async () => {
+  it('downloads nothing without free space for the archive and its unpacked copy', async () => {
     regionStorage.getFreeBytes = async () => 20_000_000 + 1.9 * server.bytes.length;
     await runQueuedDownload();
 
@@ -306,7 +306,7 @@ describe.each([
     await expectRegionIntact(region);
   });
 
-  it('waits for a busy server, and stops at a refusal', async () => {
+  it('waits for a busy server, and stops at an error response', async () => {
     server.routes['POST /offline/archives'] = jest
       .fn(() => replyWithError(422, 'region_too_large'))
       .mockReturnValueOnce(replyWithError(503, 'offline_busy'));

@@ -10,7 +10,7 @@ import type { ExtractOptions, RegionStorage } from './storageContract';
 
 const COPY_CHUNK_BYTES = 1_000_000;
 
-/** The depth of `<z>/<x>` in the tile directory. A column holds a few hundred files. */
+/** The depth of `<z>/<x>` in the tile directory. A column contains a few hundred files. */
 const TILE_COLUMN_DEPTH = 2;
 
 const enqueueDeletion = createSerialQueue();

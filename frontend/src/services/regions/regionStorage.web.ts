@@ -45,7 +45,7 @@ export const regionStorage: RegionStorage = {
 
   async appendToArchive(directory, bytes) {
     const offset = await regionStorage.getArchiveSize(directory);
-    // Asks the browser not to evict the data. Firefox prompts the user, so it is not awaited.
+    // Requests persistent storage. Firefox prompts the user, so it is not awaited.
     if (offset === 0) void navigator.storage?.persist();
     await set([directory, 'archive', offset + bytes.length], bytes, store);
   },

@@ -110,7 +110,7 @@ export async function runDownload(directory: string, context: DownloadContext): 
     if (!context.signal.aborted) await recordFailure(directory, error, context);
   }
 
-  /** Stores the result before the lock passes to another browser tab, which would start over. */
+  /** Stores the result before the lock passes to another browser tab, which would restart it. */
   async function settleDownload(): Promise<void> {
     if (context.signal.aborted) return;
     setDownloadProgress(directory, 'preparing', 0);

@@ -38,7 +38,7 @@ function createArchiveWriter(directory: string): ArchiveWriter {
   return { writeBytes, flushBuffer };
 }
 
-/** Streams the part of an archive that `directory` does not hold yet. */
+/** Streams the part of an archive that `directory` does not contain yet. */
 export async function transferArchive(
   directory: string,
   { url, sizeBytes }: RemoteArchive,

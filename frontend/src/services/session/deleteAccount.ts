@@ -4,7 +4,7 @@ import { type ApiClient, omitReply } from '../api/apiClient';
 import { ApiError, isConnectionError } from '../api/ApiError';
 import { expireSession, getSession, setDeletionPending } from './session';
 
-/** A gateway's error page, like a missing response, does not tell what the server did. */
+/** A gateway's error page, like a missing response, does not show the request's result. */
 function isResultUnknown(error: unknown): boolean {
   return (
     isConnectionError(error) || (error instanceof ApiError && error.code === 'invalid_response')

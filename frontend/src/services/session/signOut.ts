@@ -7,7 +7,7 @@ import { decodeStoredState, encodeStoredState } from '../storage/storedState';
 import { readCredential, writeCredential } from './credentialStorage';
 import { getSession, setSession } from './session';
 
-/** Holds the tokens of the sessions that have ended on the device, but not yet on the server. */
+/** Stores the tokens of the sessions that have ended on the device, but not yet on the server. */
 const STORAGE_KEY = 'vadrouille.pendingSignOuts';
 const STORED_FORMAT = { version: 1, schema: z.object({ tokens: z.array(z.string()) }) };
 

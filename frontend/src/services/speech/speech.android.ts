@@ -1,5 +1,5 @@
-// expo-speech shuts its engine down for good when Android destroys the activity, while the
-// navigation goes on in its foreground service. The app's own module outlives the activity.
+// expo-speech shuts its engine down permanently when Android destroys the activity, while the
+// navigation continues in its foreground service. The app's own module outlives the activity.
 import { LANGUAGE_TAGS, type Locale } from '@vadrouille/domain/i18n/locale';
 
 import { guidanceModule } from '../guidance/guidanceModule';

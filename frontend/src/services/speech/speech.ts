@@ -5,7 +5,7 @@ import * as Speech from 'expo-speech';
 let lastUtteranceId = 0;
 let lastCanceledUtteranceId = 0;
 
-/** Other apps' audio is lowered while the session is active. iOS refuses it during a call. */
+/** Other apps' audio is lowered while the session is active. iOS rejects it during a call. */
 async function setAudioSessionActive(isActive: boolean): Promise<void> {
   await setIsAudioActiveAsync(isActive).catch(() => undefined);
 }

@@ -174,7 +174,7 @@ describe('an entry with invalid items', () => {
   });
 });
 
-test('an invalid update is refused without blocking the other updates', async () => {
+test('an invalid update is rejected without blocking the other updates', async () => {
   const store = createStore();
 
   const isSaved = store.commit(({ notes }) => ({ notes: [...notes, 7] }));

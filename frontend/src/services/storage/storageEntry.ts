@@ -10,7 +10,7 @@ export interface StorageEntryOptions<State> extends StoredFormat<State> {
   isBackupExcluded?: boolean;
 }
 
-/** With `invalidData`, `state` holds the entry's valid items. */
+/** With `invalidData`, `state` contains the entry's valid items. */
 type ReadResult<State> =
   { status: 'valid' | 'invalidData'; state: State } | { status: 'newerVersion' | 'readFailed' };
 

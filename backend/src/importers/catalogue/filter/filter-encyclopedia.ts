@@ -26,7 +26,7 @@ const FORMER_BUILDING = /\betait situee?\b|^(?:la|l) \w+ primitive\b/;
 /** A dated destruction: "détruit en 1944". A "village détruit" is a memorial site. */
 const DATED_DESTRUCTION =
   /\b(?:detruit|demoli|disparu|rase)e?s? (?:en \d{4}|au \w+ siecle|a la revolution)/;
-const SURVIVAL = /\b(?:reconstr|rebati|restaur|remplac|parti|village)/;
+const STILL_STANDING_PATTERN = /\b(?:reconstr|rebati|restaur|remplac|parti|village)/;
 const SENTENCE_END = /\.\s+(?=\p{Lu})/u;
 
 const RESTRICTED_SITE = /\bsert de base (?:sous marine|militaire|navale)\b/;
@@ -40,7 +40,8 @@ function isDemolished(cluster: Cluster, opening: string): boolean {
   const isPastTense = COPULA.exec(opening)?.[0].startsWith('etai') ?? false;
   const [firstSentence = ''] = cluster[0].record.descriptionFr?.split(SENTENCE_END) ?? [];
   const isDestroyed =
-    DATED_DESTRUCTION.test(normalizeSearchText(firstSentence)) && !SURVIVAL.test(opening);
+    DATED_DESTRUCTION.test(normalizeSearchText(firstSentence)) &&
+    !STILL_STANDING_PATTERN.test(opening);
   return (
     (isPastTense || isDestroyed || FORMER_BUILDING.test(opening)) &&
     !REMAINS.test(opening) &&

@@ -13,7 +13,7 @@ const WAR_MEMORIAL_DESCRIPTION = /^(?:monuments? aux morts|mémorial de guerre)/
 
 const PLACEHOLDER_NAME = /^(?:sans nom|unnamed|no name|inconnu|unknown|null|fixme|n a|q\d+)$/;
 
-/** Features that an inventory files under a category although nobody travels to see them. */
+/** Features that an inventory lists under a category although nobody travels to see them. */
 const NON_DESTINATION_NAMES: Partial<Record<PlaceCategory, RegExp>> = {
   market:
     /\b(?:amap|locavor|drive|ruche|supermarche|superette|epicerie|magasin|de gros|depot|interet national)\b/,

@@ -30,7 +30,7 @@ function findMatchingCluster(
       } else if (match === 'equal') {
         return cluster;
       } else if (neighbor === cluster[0] || !neighbor.name.isGeneric) {
-        // A generic member would otherwise attract every neighbour of its kind.
+        // A generic member would otherwise match every neighbour of its kind.
         partialMatch ??= cluster;
       }
     }
@@ -40,7 +40,7 @@ function findMatchingCluster(
 
 /**
  * Partitions `candidates`, given most trusted first, into one cluster per feature. A group of
- * records joins at most one earlier cluster, and two clusters never fuse.
+ * records joins at most one earlier cluster, and two clusters never merge.
  */
 export function clusterCandidates(candidates: readonly Candidate[]): Cluster[] {
   const index = createPointIndex(candidates);

@@ -16,7 +16,7 @@ import type { Candidate, Cluster } from './candidate';
 import { selectTrackCandidate } from './match-tracks';
 import { selectElevationM } from './select-elevation';
 
-/** When sources disagree, the category that the name's noun suggests wins if one of them gives it. */
+/** When sources disagree, the category that the name's noun suggests is used if a source has it. */
 const CATEGORIES_BY_KIND: Partial<Record<FeatureKind, PlaceCategory>> = {
   castle: 'castle',
   fort: 'castle',
@@ -39,7 +39,7 @@ const CATEGORIES_BY_KIND: Partial<Record<FeatureKind, PlaceCategory>> = {
   gorge: 'natural_site',
 };
 
-/** Otherwise the most specific category wins. */
+/** Otherwise the most specific category is selected. */
 const CATEGORIES_BY_SPECIFICITY: readonly PlaceCategory[] = [
   'trail',
   'village',

@@ -13,7 +13,7 @@ type IdentifierField = (typeof IDENTIFIER_FIELDS)[number];
 /** Metres. Of two records that share an identifier but lie farther apart, one is mislabelled. */
 const IDENTIFIER_MAX_DISTANCE_M = 15_000;
 
-/** The same limit for an article, in merge radii: sources often link the article of a namesake. */
+/** The same limit for an article, in merge radii: sources often link the article of a homonym. */
 const ARTICLE_MAX_RADII = 4;
 
 function findWikidataId(cluster: Cluster): string | undefined {

@@ -29,7 +29,7 @@ const GEOCODED_RADII_M: Partial<Record<Source, number>> = { museofile: 20_000, m
 /** Metres beyond which two records must also name the same commune. */
 const ANY_COMMUNE_RADIUS_M = 6000;
 
-/** A record may lie this many merge radii from the first record of its cluster. Stops chains. */
+/** A record may lie this many merge radii from the first record of its cluster. Limits chaining. */
 const CLUSTER_MAX_RADII = 2;
 
 /** Characters at the start of a description that are searched for another name of its subject. */

@@ -23,7 +23,7 @@ const VILLAGE_MAX_POPULATION = 2500;
 /** The n-th most viewed place of a commune counts 1 / n^exponent of its page views. */
 const COMMUNE_DECAY_EXPONENT = 0.55;
 
-/** Categories for which no source gives popularity figures. */
+/** Categories for which no source gives popularity metrics. */
 const UNMEASURED_CATEGORIES: readonly PlaceCategory[] = [
   'trail',
   'viewpoint',
@@ -38,11 +38,11 @@ const LANDMARK_MIN_NOTABILITY = 400;
 /** Metres. The bonus falls linearly to half at this distance from the landmark, then to 0. */
 const LANDMARK_RADIUS_M = 2500;
 
-/** Share of the landmark's notability above the minimum: for any neighbour, and for a namesake. */
+/** Share of the landmark's notability above the minimum: for any neighbour, and for a homonym. */
 const NEIGHBOR_SHARE = 0.25;
-const NAMESAKE_SHARE = 0.5;
+const HOMONYM_SHARE = 0.5;
 
-/** Points. Less than a precise track earns, so an approximate track never outranks one. */
+/** Points. Less than a precise track scores, so an approximate track never outranks one. */
 const LANDMARK_MAX_BONUS = 170;
 
 function computeVisitorPageviews({ place, cluster }: RankingEntry, geography: Geography): number {
@@ -92,8 +92,8 @@ function findLandmarkBonus(
     .findWithin(record.track?.center ?? place, LANDMARK_RADIUS_M)
     .filter(({ point }) => point.place !== place)
     .map(({ point: { place: landmark, name: landmarkName }, distanceM }) => {
-      const isNamesake = listSharedWords(name, landmarkName).length > 0;
-      const share = isNamesake ? NAMESAKE_SHARE : NEIGHBOR_SHARE;
+      const isHomonym = listSharedWords(name, landmarkName).length > 0;
+      const share = isHomonym ? HOMONYM_SHARE : NEIGHBOR_SHARE;
       const proximity = 1 - distanceM / LANDMARK_RADIUS_M / 2;
       const points = (landmark.notability - LANDMARK_MIN_NOTABILITY) * share * proximity;
       return { place, landmark, points };

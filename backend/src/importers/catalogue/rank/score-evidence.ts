@@ -29,10 +29,10 @@ const POINTS = {
   privateProperty: -30,
 };
 
-/** The least that a named hike with a precise track earns. */
+/** The minimum score of a named hike with a precise track. */
 export const PRECISE_TRACK_POINTS = POINTS.preciseTrack + POINTS.properName;
 
-/** A place earns the points of its best label only. */
+/** A place scores the points of its best label only. */
 const LABEL_POINTS: Record<PlaceLabel, number> = {
   unesco: 80,
   grand_site: 70,
@@ -105,7 +105,7 @@ function scoreDescription({ descriptionFr, descriptionEn }: CataloguePlace): num
   return (descriptionFr ?? descriptionEn) ? POINTS.shortDescription : 0;
 }
 
-/** Sums the points of everything that sources say of a place, except its page views. */
+/** Sums the points of all source attributes of a place, except its page views. */
 export function scoreEvidence(
   place: CataloguePlace,
   cluster: Cluster,

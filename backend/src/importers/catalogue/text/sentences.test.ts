@@ -21,14 +21,14 @@ it.each([
   expect(cleanDescription(sentence)).toBe(sentence);
 });
 
-it('drops the sentence that a source cut at an abbreviation', () => {
+it('drops the sentence that a source truncated at an abbreviation', () => {
   expect(cleanDescription('Uxellodunum est un oppidum. Il est assiégé en 51 av.')).toBe(
     'Uxellodunum est un oppidum.',
   );
   expect(cleanDescription('Le lac est glaciaire. Le pic (alt.')).toBe('Le lac est glaciaire.');
 });
 
-it('does not cut a long description at an abbreviation', () => {
+it('does not truncate a long description at an abbreviation', () => {
   const opening = 'Le site se visite. '.repeat(103).trim();
   const text = `${opening} Il est assiégé en 51 av. J.-C. par les légions de César.`;
   expect(cleanDescription(text)).toBe(opening);

@@ -15,7 +15,7 @@ const SAINT_ABBREVIATION = /\bSt(e?)\b\.?[ -]/g;
 /** Share of a word's occurrences that an accented spelling needs to become its usual one. */
 const USUAL_SPELLING_MIN_SHARE = 0.6;
 
-/** Known even when the imported files hold no name in mixed case. */
+/** Known even when the imported files contain no name in mixed case. */
 const BASE_VOCABULARY =
   'à belvédère cathédrale château côte écomusée église étang étangs forêt île îles marché musée rivière';
 

@@ -12,7 +12,7 @@ import { startFileServer } from '../../../../../test/file-server';
 import { forecastCommand } from '../../../cli/forecast-command';
 import { systemClock } from '../../../infrastructure/clock';
 import { createDownloadClient } from '../../../infrastructure/download/download-client';
-import { listHeldRuns } from '../../../modules/forecast/forecast.repository';
+import { listStoredRuns } from '../../../modules/forecast/forecast.repository';
 import { importForecastFiles } from '../import-forecast';
 import { createAromeSource } from './arome-source';
 import { createIfsSource, IFS_STEP_HOURS } from './ifs-source';
@@ -82,7 +82,9 @@ it('imports the newest complete IFS run, updates places, and does not download i
   delete files[`${getIfsPath('12', 180)}.grib2`];
   await updateForecast(dependencies, createIfsSource(origin));
 
-  expect(await listHeldRuns(database)).toMatchObject([{ runTime: new Date('2027-07-14T00:00Z') }]);
+  expect(await listStoredRuns(database)).toMatchObject([
+    { runTime: new Date('2027-07-14T00:00Z') },
+  ]);
   expect(await getWeatherToday()).toMatchObject({ maxTemperatureC: 13.5, source: 'forecast' });
 
   requests.length = 0;
@@ -100,7 +102,7 @@ it("ignores step 0's extremes when its file is read after that of step 3", async
   expect(await getWeatherToday()).toMatchObject({ maxTemperatureC: 13.5, source: 'forecast' });
 });
 
-it('downloads from the mirror when the portal refuses', async () => {
+it('downloads from the mirror when the portal returns an error', async () => {
   const [portal, mirror] = [await startFileServer(), await startFileServer(IFS_FILES)];
   portal.faults.push((_, response) => response.writeHead(403).end());
   vi.stubEnv('DATABASE_URL', databaseUrl);
@@ -112,7 +114,9 @@ it('downloads from the mirror when the portal refuses', async () => {
   await forecastCommand.parseAsync(['--model=ifs'], { from: 'user' });
 
   expect(portal.requests).toHaveLength(1);
-  expect(await listHeldRuns(database)).toMatchObject([{ runTime: new Date('2027-07-14T12:00Z') }]);
+  expect(await listStoredRuns(database)).toMatchObject([
+    { runTime: new Date('2027-07-14T12:00Z') },
+  ]);
 });
 
 it('imports an AROME run with the terrain of its second package, and keeps it after a failure', async () => {
@@ -131,7 +135,7 @@ it('imports an AROME run with the terrain of its second package, and keeps it af
 it.each([
   [{}, 'no complete run of the last 48 h'],
   [{ [`${getIfsPath('12', 192)}.index`]: '<html>' }, 'line 1 of the index is not a JSON object'],
-])('names the cause when the server holds %o', async (files, expected) => {
+])('names the cause when the server contains %o', async (files, expected) => {
   const { origin } = await startFileServer(files);
   await expect(updateForecast(dependencies, createIfsSource(origin))).rejects.toThrow(expected);
 });

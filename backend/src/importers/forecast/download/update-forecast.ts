@@ -7,7 +7,7 @@ import { HOUR_MS } from '@vadrouille/domain/units/durations';
 import type { DownloadClient } from '../../../infrastructure/download/download-client';
 import { OperatorError } from '../../../infrastructure/operator-error';
 import type { ServerDependencies } from '../../../infrastructure/server-dependencies';
-import { listHeldRuns } from '../../../modules/forecast/forecast.service';
+import { listStoredRuns } from '../../../modules/forecast/forecast.service';
 import { formatRunName } from '../group-runs';
 import { importForecastFiles } from '../import-forecast';
 import { downloadRun } from './download-run';
@@ -49,15 +49,15 @@ async function importPublishedRun(
   }
 }
 
-/** Downloads and imports the newest complete run of `source`, unless it is already held. */
+/** Downloads and imports the newest complete run of `source`, unless it is already stored. */
 export async function updateForecast(dependencies: Dependencies, source: RunSource): Promise<void> {
   const now = dependencies.clock.getNow();
-  const heldRun = (await listHeldRuns(dependencies.database)).find(
+  const storedRun = (await listStoredRuns(dependencies.database)).find(
     (run) => run.model === source.model && !run.isDemo && run.runTime <= now,
   );
   for (const runTime of listRunTimes(source, now)) {
-    if (heldRun && heldRun.runTime >= runTime) {
-      return dependencies.reportProgress(`${formatRunName(heldRun)}: already held`);
+    if (storedRun && storedRun.runTime >= runTime) {
+      return dependencies.reportProgress(`${formatRunName(storedRun)}: already stored`);
     }
     if (await importPublishedRun(dependencies, source, runTime)) return;
   }

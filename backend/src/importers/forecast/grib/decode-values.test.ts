@@ -63,7 +63,7 @@ it.each([
   [5, 21, 15, 'CCSDS options (flags 15'],
   [6, 5, 254, 'bitmap indicator 254 is not supported'],
   [1, 14, 13, 'reference time (2027-13-14'],
-])('refuses section %i with byte %i set to %i', (sectionNumber, offset, value, expected) => {
+])('rejects section %i with byte %i set to %i', (sectionNumber, offset, value, expected) => {
   const message = Buffer.from(CCSDS_MESSAGE);
   findSection(message, sectionNumber, 0)[offset] = value;
 
@@ -72,14 +72,14 @@ it.each([
 
 const messageArbitrary = fc.constantFrom(CCSDS_MESSAGE, SIMPLE_MESSAGE);
 
-it('refuses every truncated message', () => {
+it('rejects every truncated message', () => {
   const property = fc.property(messageArbitrary, fc.nat(), (message, length) => {
     expect(() => decodeMessage(message.subarray(0, length % message.length))).toThrow(/truncated/);
   });
   fc.assert(property, PROPERTY_OPTIONS);
 });
 
-it('refuses truncated packed data, even when every declared length is consistent', () => {
+it('rejects truncated packed data, even when every declared length is consistent', () => {
   const property = fc.property(messageArbitrary, fc.nat(), (original, seed) => {
     const sectionLength = findSection(original, 7, 0).length;
     const removedCount = 1 + (seed % (sectionLength - 5));
@@ -134,7 +134,7 @@ describeWithRealFiles('SAMPLE_FILES_DIR', 'GRIB2 files of the publishers', (dire
     }
   });
 
-  it('refuses complex packing by its template number', () => {
+  it('rejects complex packing by its template number', () => {
     expect(() => decodeValues(readFirstMessage(unsupportedName))).toThrow('template 5.3 is not');
   });
 

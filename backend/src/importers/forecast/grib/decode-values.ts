@@ -61,7 +61,7 @@ function parsePacking(message: Buffer): Packing {
   if (bitWidth > MAX_BIT_WIDTH) {
     throw new Error(`bits per value (${bitWidth}) exceeds the limit of ${MAX_BIT_WIDTH}`);
   }
-  // As in ecCodes, a constant field holds its value with no decimal scaling.
+  // As in ecCodes, a constant field contains its value with no decimal scaling.
   const decimalScale = bitWidth === 0 ? 1 : 10 ** -readSignedInteger(section, 17, 2);
   const offset = section.readFloatBE(11) * decimalScale;
   const scale = 2 ** readSignedInteger(section, 15, 2) * decimalScale;
@@ -151,7 +151,7 @@ export function decodeValues(message: Buffer, maxPointCount = Infinity): Float32
   return bitmap ? applyBitmap(values, bitmap, pointCount) : values;
 }
 
-/** Tells from the first sections of a message whether its reference value, the minimum, is 0. */
+/** Tests from the first sections of a message whether its reference value, the minimum, is 0. */
 export function hasZeroMinimum(header: Buffer): boolean {
   return parsePacking(header).offset === 0;
 }

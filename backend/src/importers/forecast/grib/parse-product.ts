@@ -51,7 +51,7 @@ function readReferenceTime(identification: Buffer): Date {
   return time;
 }
 
-/** Returns `discipline/category/number`, which every product template holds at the same offset. */
+/** Returns `discipline/category/number`, which every product template has at the same offset. */
 export function readParameter(message: Buffer): string {
   const section = findSection(message, 4, 11);
   return `${message[6]}/${section[9]}/${section[10]}`;

@@ -1,4 +1,4 @@
-/** The widest value that one 32-bit read holds at any bit offset. */
+/** The widest value that one 32-bit read covers at any bit offset. */
 export const MAX_BIT_WIDTH = 25;
 
 /** Reads an unsigned big-endian value. `bitWidth` is from 1 to `MAX_BIT_WIDTH`. */

@@ -20,7 +20,7 @@ export function buildLine(nodeIds: readonly number[], lookup: ElementLookup): Sh
   return lines.length > 0 ? { kind: 'line', isCut: parts.length > 1, lines } : undefined;
 }
 
-/** Closes the ring over the nodes that the file holds. `ring` is absent when they are too few. */
+/** Closes the ring over the nodes present in the file. `ring` is absent when they are too few. */
 export function buildRing(
   nodeIds: readonly number[],
   lookup: ElementLookup,

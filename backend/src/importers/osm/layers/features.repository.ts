@@ -98,8 +98,8 @@ export async function dropReplacedPartitions(database: Database): Promise<void> 
 }
 
 /**
- * Leaves one visible copy of each element that several extracts hold: a whole one, from the most
- * recent data. Without a whole copy, a cut one stays unless another's bounding box contains its own.
+ * Leaves one visible copy of each element that several extracts contain: a whole one, from the most
+ * recent data. Without one, a clipped copy stays unless another's bounding box contains its own.
  */
 export async function markDuplicates(transaction: Database): Promise<void> {
   await sql`

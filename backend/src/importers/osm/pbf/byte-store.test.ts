@@ -4,7 +4,7 @@ import { ByteStore } from './byte-store';
 import { MemberWayIndex } from './member-way-index';
 import { NodeIndex } from './node-index';
 
-it('gives the indexes back what they stored in memory and in the file', () => {
+it('returns the bytes that the indexes stored in memory and in the file', () => {
   const store = new ByteStore(1000);
   onTestFinished(() => store.close());
   const ids = Float64Array.from({ length: 3000 }, (_, index) => 3 * index + 1);

@@ -3,7 +3,7 @@ import { closeSync, openSync, readSync, unlinkSync, writeFileSync } from 'node:f
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-/** Holds the indexes of a department's extract. Only the written part becomes resident. */
+/** Fits the indexes of a department's extract. Only the written part becomes resident. */
 const MEMORY_BYTE_COUNT = 2 ** 26;
 
 /**

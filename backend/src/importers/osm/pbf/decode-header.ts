@@ -14,7 +14,7 @@ function readBoundingBox(pbf: Pbf): BoundingBox | undefined {
   return left < right && bottom < top ? [left, bottom, right, top] : undefined;
 }
 
-/** Decodes a `HeaderBlock`, and refuses a file that needs an unsupported feature. */
+/** Decodes a `HeaderBlock`, and rejects a file that needs an unsupported feature. */
 export function decodeHeader(bytes: Uint8Array): OsmHeader {
   const pbf = new Pbf(bytes);
   const header: OsmHeader = {};

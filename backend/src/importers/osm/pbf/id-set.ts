@@ -5,7 +5,7 @@ const INITIAL_BUCKET_CAPACITY = 64;
 const BUCKET_GROWTH_FACTOR = 1.5;
 
 interface Bucket {
-  /** Each id less the bucket's first one. */
+  /** Each id minus the bucket's first one. */
   offsets: Uint16Array;
   count: number;
   isSorted: boolean;

@@ -12,7 +12,7 @@ export class MemberWayIndex {
   private readonly byteCounts: Uint32Array;
   private readonly writer = new Pbf();
 
-  /** `idLists` hold the ids of the ways to keep, in any order and with any repeats. */
+  /** `idLists` contain the ids of the ways to keep, in any order and with any repeats. */
   constructor(
     idLists: readonly Float64Array[],
     private readonly store: ByteStore,

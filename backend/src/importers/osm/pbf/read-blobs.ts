@@ -9,7 +9,7 @@ import Pbf from 'pbf';
 const LENGTH_PREFIX_BYTES = 4;
 const MAX_HEADER_BYTES = 64 * 1024;
 const MAX_BLOB_BYTES = 32 * 1024 * 1024;
-/** Holds a typical block, so that inflating it takes one task of the thread pool. */
+/** Fits a typical block, so that inflating it takes one task of the thread pool. */
 const INFLATE_CHUNK_BYTES = 256 * 1024;
 
 export interface BlobLocation {

@@ -173,7 +173,7 @@ async function readElements(
     untaggedNodeCount -= block.taggedNodes.length;
     await handler.flushOutput?.();
   }
-  // The format has no end marker, so this is the only sign of a cut between two blocks.
+  // The format has no end marker, so this is the only sign of truncation between two blocks.
   if (wayCount === 0 && untaggedNodeCount > 0) {
     throw new Error(`truncated: ${untaggedNodeCount} untagged nodes are followed by no way`);
   }

@@ -4,7 +4,7 @@ import type { Tags } from '../pbf/osm-elements';
 import { createTagMatcher, hasTag } from '../tag-values';
 import { listVillageLabels } from './list-labels';
 
-/** The first matching rule wins. `null` excludes features that a later rule would match. */
+/** The first matching rule applies. `null` excludes features that a later rule would match. */
 const matchCategory = createTagMatcher<PlaceCategory | null>([
   ['boundary=administrative memorial=war_memorial public_transport=platform|stop_position', null],
   ['tourism=hotel|guest_house|apartment|camp_site amenity=restaurant|bar|cafe', null],

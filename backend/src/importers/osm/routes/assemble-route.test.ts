@@ -88,8 +88,10 @@ it.each([
   ['1.0 km of distance (290 km)', ['00 10'], { tags: { distance: '290' } }],
   ['do not return to the start', ['00 10 11'], { tags: { roundtrip: 'yes' } }],
   ['fixme marks it', ['00 10'], { tags: { fixme: 'Tracé à compléter' } }],
-])('skips a relation with the fault "%s"', (fault, ways, options) => {
-  expect(assembleWays(ways, options)).toEqual({ fault: expect.stringContaining(fault) });
+])('skips a relation with the error "%s"', (errorMessage, ways, options) => {
+  expect(assembleWays(ways, options)).toEqual({
+    errorMessage: expect.stringContaining(errorMessage),
+  });
 });
 
 it('gives the surface, grade and structures of each stretch in walking order', () => {

@@ -20,7 +20,7 @@ const MIN_MAPPED_SHARE = 0.7;
 
 const INCOMPLETE_NOTE = /incompl[eè]t|[àa] (compl[ée]ter|terminer|finir|continuer)|unfinished/i;
 
-export type AssembledRoute = { track: Track; stretches: TrackStretch[] } | { fault: string };
+export type AssembledRoute = { track: Track; stretches: TrackStretch[] } | { errorMessage: string };
 
 /** Describes how the relation's own tags show that `track` is only part of the route. */
 function findTagConflict(tags: Tags, track: Track): string | undefined {
@@ -47,17 +47,17 @@ export function assembleRoute(
   const positions = new Map<number, LonLat>();
   for (const { type, id, role } of members) {
     if (type === 'node' || !MAIN_ROLES.has(role)) continue;
-    if (type === 'relation') return { fault: `relation ${id} holds one of its stages` };
+    if (type === 'relation') return { errorMessage: `relation ${id} contains one of its stages` };
     const way = lookup.findMemberWay(id);
-    if (!way) return { fault: `way ${id} is not in the file` };
+    if (!way) return { errorMessage: `way ${id} is not in the file` };
     for (const nodeId of way.nodeIds) {
       const position = lookup.findPosition(nodeId);
-      if (!position) return { fault: `node ${nodeId} is not in the file` };
+      if (!position) return { errorMessage: `node ${nodeId} is not in the file` };
       positions.set(nodeId, position);
     }
     ways.push(way);
   }
-  if (positions.size < 2) return { fault: 'it has no main way' };
+  if (positions.size < 2) return { errorMessage: 'it has no main way' };
 
   const getPosition = (nodeId: number): LonLat => positions.get(nodeId) as LonLat;
   const measureStep: MeasureStep = (fromNodeId, toNodeId) =>
@@ -66,8 +66,10 @@ export function assembleRoute(
     ways.map(({ nodeIds }) => nodeIds),
     measureStep,
   );
-  if ('fault' in order) return order;
+  if ('errorMessage' in order) return order;
   const track = [order.nodeIds.map(getPosition)];
-  const fault = findTagConflict(tags, track);
-  return fault ? { fault } : { track, stretches: listStretches(order.nodeIds, ways, measureStep) };
+  const errorMessage = findTagConflict(tags, track);
+  return errorMessage
+    ? { errorMessage }
+    : { track, stretches: listStretches(order.nodeIds, ways, measureStep) };
 }

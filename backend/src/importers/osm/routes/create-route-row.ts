@@ -24,8 +24,8 @@ export function isHikingRoute(tags: Tags): boolean {
 export function createRouteRow(relation: OsmRelation, lookup: ElementLookup): SourceRow {
   const { id, tags } = relation;
   const route = assembleRoute(relation, lookup);
-  if ('fault' in route) {
-    return { position: `relation ${id}`, reason: 'incomplete_route', message: route.fault };
+  if ('errorMessage' in route) {
+    return { position: `relation ${id}`, reason: 'incomplete_route', message: route.errorMessage };
   }
   const { lon, lat, track } = createTrackFields(route);
   const { position, record } = createPlaceRow('relation', id, tags, 'trail', [lon, lat]);

@@ -17,7 +17,7 @@ const MAIN_LINE_MIN_SHARE = 0.7;
 /** A final loop of a smaller share of the route is a roundabout or a square at its destination. */
 const FINAL_LOOP_MIN_SHARE = 0.2;
 
-export type RouteOrder = { nodeIds: number[] } | { fault: string };
+export type RouteOrder = { nodeIds: number[] } | { errorMessage: string };
 
 function measureLine(nodeIds: readonly number[], measureStep: MeasureStep): number {
   return sum(pairs(nodeIds, measureStep));
@@ -53,7 +53,7 @@ function listPathNodeIds(path: GraphPath, graph: RouteGraph): number[] {
 }
 
 /** Doubles the edges of each dead end, which is walked out and back, and returns their nodes. */
-function doubleDeadEnds(graph: RouteGraph): Set<number> {
+function duplicateDeadEndEdges(graph: RouteGraph): Set<number> {
   const edges = new Map<number, number>();
   const leafIds = listLeafIds(graph);
   for (const leafId of leafIds) {
@@ -82,7 +82,7 @@ function orderByTopology(lines: readonly number[][], measureStep: MeasureStep): 
   const graph = buildRouteGraph(lines);
   const [firstId = NaN] = graph.keys();
   const pathsFromFirst = findShortestPaths(graph, firstId, measureStep);
-  if (pathsFromFirst.size !== graph.size) return { fault: 'its ways are not connected' };
+  if (pathsFromFirst.size !== graph.size) return { errorMessage: 'its ways are not connected' };
 
   const leafIds = listLeafIds(graph);
   const listLeafPaths = (paths: Map<number, GraphPath>): GraphPath[] =>
@@ -99,10 +99,10 @@ function orderByTopology(lines: readonly number[][], measureStep: MeasureStep): 
     return { nodeIds: listPathNodeIds(mainLine, graph) };
   }
 
-  const deadEndIds = doubleDeadEnds(graph);
+  const deadEndIds = duplicateDeadEndEdges(graph);
   const hasCycle = deadEndIds.size < graph.size - 1;
   if (!hasCycle || [...graph.values()].some(({ length }) => length % 2 === 1)) {
-    return { fault: 'its ways branch, with neither a main line nor a single loop' };
+    return { errorMessage: 'its ways branch, with neither a main line nor a single loop' };
   }
   const startsOnDeadEnd = lines[0]?.some((nodeId) => deadEndIds.has(nodeId));
   const accessPath = startsOnDeadEnd ? least(listLeafPaths(pathsFromFirst), getLengthM) : undefined;

@@ -1,7 +1,7 @@
 import { type Kysely, sql } from 'kysely';
 
 export async function up(database: Kysely<unknown>): Promise<void> {
-  // `places.trail` holds the figures that lists show and filter on, so that they need no join.
+  // `places.trail` contains the statistics that lists show and filter on, so they need no join.
   await sql`
     ALTER TABLE source_records ADD COLUMN track_hash text, ADD COLUMN track_data bytea;
     CREATE INDEX source_records_track_hash_index ON source_records (track_hash)

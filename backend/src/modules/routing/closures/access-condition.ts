@@ -8,7 +8,7 @@ const MONTH = `(${MONTHS.join('|')})`;
 const LONG_MONTH_PATTERN =
   /\b(?:january|february|march|april|june|july|august|sept(?:ember)?|october|november|december)\b/gi;
 
-/** Each is as long as in the mountains, where a wrong guess costs most. */
+/** Each is as long as in the mountains, where a wrong estimate costs most. */
 const SEASONS: [pattern: RegExp, months: string][] = [
   [/\b(?:winter|hiver)\b/gi, 'Nov-Apr'],
   [/\b(?:spring|printemps)\b/gi, 'Apr-Jun'],
@@ -51,7 +51,7 @@ function normalizeDates(condition: string): string {
 }
 
 /**
- * Returns whether `condition` holds in each hour of `date`, or undefined when no calendar tells, as
+ * Returns whether `condition` is true in each hour of `date`, or undefined if it is not dated, as
  * for "snow".
  */
 export function evaluateCondition(condition: string, date: string): boolean[] | undefined {

@@ -23,7 +23,7 @@ export interface RestrictedWay {
   isTidal: boolean;
 }
 
-/** A `restricted` way is closed for some hours, or in conditions that no calendar tells. */
+/** A `restricted` way is closed for some hours, or in conditions that are not dated. */
 export type DayAccess = 'open' | 'restricted' | 'closed';
 
 /** A way is closed on a date when it is closed for most of these hours. */

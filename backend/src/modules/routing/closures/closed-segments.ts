@@ -6,7 +6,7 @@ import { groups } from 'd3-array';
 
 import type { Position, RestrictedSegment } from './restriction-index';
 
-/** Each search excludes the closures that the previous ones met. An alpine drive needs a few. */
+/** Each search excludes the closures that the previous ones found. An alpine drive needs a few. */
 export const MAX_SEARCH_COUNT = 16;
 
 const JUNCTION_TOLERANCE_M = 1;

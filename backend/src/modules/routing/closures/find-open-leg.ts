@@ -65,7 +65,7 @@ function computeClosedLengthM({ line, closedSegments }: CheckedLeg): number {
 
 /**
  * Finds a leg on the ways that are open on `query.date`. Without one, the leg may leave a closed way
- * that holds the origin, and may stop at a closure near the destination.
+ * that contains the origin, and may stop at a closure near the destination.
  */
 export async function findOpenLeg(
   context: RoutingContext,

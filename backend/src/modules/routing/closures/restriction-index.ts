@@ -51,7 +51,7 @@ function listWaySegments(way: RestrictedWay): Segment[] {
   );
 }
 
-/** Matches by geometry, which spares each route a second call to Valhalla for its way ids. */
+/** Matches by geometry, which saves each route a second call to Valhalla for its way ids. */
 function createRestrictionIndex(ways: RestrictedWay[]): RestrictionIndex {
   const segments = ways.flatMap(listWaySegments);
   if (segments.length === 0) return { isEmpty: true, listSegments: () => [] };

@@ -14,7 +14,7 @@ import { EngineProcess } from './engine-process';
 
 const ENGINE_THREAD_COUNT = 4;
 
-/** Twice the threads, so that no thread idles while a reply and the next task cross the pipe. */
+/** Twice the threads, so that no thread idles while a reply and the next task are in transit. */
 export const MAX_RUNNING_TASK_COUNT = 2 * ENGINE_THREAD_COUNT;
 export const MAX_QUEUED_TASK_COUNT = 64;
 

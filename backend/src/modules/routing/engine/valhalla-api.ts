@@ -63,7 +63,7 @@ export type CallValhalla = <Action extends ValhallaAction>(
   request: object,
 ) => Promise<ValhallaReplies[Action]>;
 
-/** A request that Valhalla refused. */
+/** A request that Valhalla rejected. */
 export class ValhallaError extends Error {
   override readonly name = 'ValhallaError';
 

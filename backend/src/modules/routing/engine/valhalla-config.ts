@@ -16,7 +16,7 @@ const HIERARCHY_LIMITS = {
   expand_within_distance: { 0: 100_000_000, 1: 20_000, 2: 5000 },
 };
 
-/** Valhalla refuses to start without these keys, although most belong to unused actions. */
+/** Valhalla fails to start without these keys, although most belong to unused actions. */
 const SERVICE_LIMITS = {
   auto: COSTING_LIMITS,
   pedestrian: {

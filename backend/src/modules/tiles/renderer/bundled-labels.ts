@@ -25,7 +25,7 @@ const REGION_LABEL_MAX_ZOOM = 7;
 const TOWN_PATTERN =
   /^\d*\t([^\t]+)\t\t\t([^\t]+)\t([^\t]+)\tP\tPPL(?:A\d?|C|G)?\t(\w+)(?:\t[^\t]*){5}\t(\d+)/gm;
 
-/** French towns get the space first: Strasbourg before Stuttgart. */
+/** French towns have label priority: Strasbourg before Stuttgart. */
 const FOREIGN_POPULATION_WEIGHT = 0.3;
 
 export interface BundledTown extends Town {

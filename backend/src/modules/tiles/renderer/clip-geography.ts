@@ -10,7 +10,7 @@ import type { Viewport } from './viewport';
 
 const INDEX_OPTIONS = { extent: 8192, tolerance: 2 };
 
-/** An index keeps every tile that it has cut, so it is rebuilt after this many. */
+/** An index keeps every tile that it has clipped, so it is rebuilt after this many. */
 const MAX_INDEX_USE_COUNT = 5000;
 const MAX_INDEX_COUNT = 64;
 

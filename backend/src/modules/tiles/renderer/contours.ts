@@ -16,7 +16,7 @@ const INTERVALS_BY_ZOOM: Record<number, [intervalM: number, indexIntervalM: numb
 
 /** d3 closes each ring along the edges of the grid and of its voids: those parts are removed. */
 function splitAtVoids(ring: Position[], { elevations, size }: TerrainGrid): Position[][] {
-  const isHeld = (x: number, y: number): boolean =>
+  const hasElevation = (x: number, y: number): boolean =>
     Math.min(x, y) >= 2 &&
     Math.max(x, y) < size - 2 &&
     !Number.isNaN(elevations[Math.floor(y) * size + Math.floor(x)]);
@@ -24,7 +24,12 @@ function splitAtVoids(ring: Position[], { elevations, size }: TerrainGrid): Posi
   let line: Position[] | undefined;
   for (const position of ring) {
     const [x, y] = position as [number, number];
-    if (isHeld(x - 1, y) && isHeld(x + 1, y) && isHeld(x, y - 1) && isHeld(x, y + 1)) {
+    if (
+      hasElevation(x - 1, y) &&
+      hasElevation(x + 1, y) &&
+      hasElevation(x, y - 1) &&
+      hasElevation(x, y + 1)
+    ) {
       if (!line) lines.push((line = []));
       line.push(position);
     } else {

@@ -36,7 +36,7 @@ function createHillshadeImage(
   return promisify(image.resize.bind(image))(size, size, options);
 }
 
-/** Shades only what `image` already holds, which is the land. */
+/** Shades only what `image` already contains, which is the land. */
 async function drawHillshade(image: mapnik.Image, hillshade: mapnik.Image): Promise<void> {
   const offset = (image.width() - hillshade.width()) / 2;
   const options = { comp_op: mapnik.compositeOp.src_atop, dx: offset, dy: offset };

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 
 import type { Database } from '../../../infrastructure/database/database';
 
-/** Something drawn as a label, an icon or both. */
+/** A feature drawn as a label, an icon or both. */
 export interface MapPoint extends Coordinates {
   kind: string;
   name: string | null;

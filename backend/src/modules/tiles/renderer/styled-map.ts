@@ -30,7 +30,7 @@ export function compileLayers(layers: readonly MapLayer[]): DrawLayers {
   const mapnikLayers = map.layers();
 
   return async (image, { viewport, scale, features }) => {
-    // A map holds copies of its layers, so replacing a datasource means adding them again.
+    // A map stores copies of its layers, so replacing a datasource means adding them again.
     map.layers().forEach(() => map.remove_layer(0));
     const datasources: Partial<Record<FeatureSource, mapnik.Datasource>> = {};
     layers.forEach(({ source }, index) => {

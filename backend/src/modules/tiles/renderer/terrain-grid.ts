@@ -8,7 +8,7 @@ import type { Viewport } from './viewport';
 /** Cells outside each edge of the viewport, so that neighbouring metatiles join without a seam. */
 export const MARGIN_CELL_COUNT = 6;
 
-/** A square of elevations at cell centres, by row from the north. NaN where none is held. */
+/** A square of elevations at cell centres, by row from the north. NaN where none is stored. */
 export interface TerrainGrid {
   elevations: Float32Array;
   size: number;
@@ -27,7 +27,7 @@ function smoothAxis(values: Float32Array, stride: number): Float32Array {
   return output;
 }
 
-/** Resolves to null when no elevation is held in `viewport`. */
+/** Resolves to null when no elevation is stored in `viewport`. */
 export async function readTerrainGrid(
   sampler: ElevationSampler,
   { range, zoom, sizePx }: Viewport,

@@ -49,7 +49,7 @@ export function createTileIndex(
           type === POLYGON_TYPE
             ? { type: 'MultiPolygon', coordinates: groupRings(lines) }
             : { type: 'MultiLineString', coordinates: lines };
-        // Clipping can leave a polygon with no area, and Mapnik refuses empty coordinates.
+        // Clipping can leave a polygon with no area, and Mapnik rejects empty coordinates.
         if (clipped.coordinates.length === 0) return [];
         return [{ type: 'Feature', properties: {}, geometry: clipped }];
       },

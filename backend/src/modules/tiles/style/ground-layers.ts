@@ -21,7 +21,7 @@ export const OSM_WATER_MIN_ZOOM = 9;
 export const BUNDLED_RIVER_MAX_ZOOM = 9;
 
 export const ON_LAND: Attributes = { 'comp-op': 'src-atop' };
-const ERASING: Attributes = { 'comp-op': 'dst-out' };
+const ERASE_ATTRIBUTES: Attributes = { 'comp-op': 'dst-out' };
 
 function createCoverRules(colors: Record<string, string>, attributes?: Attributes): Rule[] {
   return Object.entries(colors).map(([classNames, color]) => ({
@@ -54,7 +54,7 @@ export function createGroundLayers(zoom: number): MapLayer[] {
       passes: [
         [
           { filter: '[is_land]', symbolizers: [createFill(COLORS.land, { gamma: 0 })] },
-          { symbolizers: [createFill(COLORS.water, ERASING)] },
+          { symbolizers: [createFill(COLORS.water, ERASE_ATTRIBUTES)] },
         ],
       ],
     },

@@ -47,7 +47,7 @@ it.each([
   ['too_large', '250000 points', formatGpx('<trkpt lat="4" lon="6"/>'.repeat(250_001))],
   ['too_large', '10000 km', formatGpx(`${POINTS}<trkpt lat="-45" lon="170"/>`)],
   ['too_large', 'nested elements', `<gpx>${'<a>'.repeat(100)}`],
-])('refuses a file as %s: %s', async (reason, message, content) => {
+])('rejects a file as %s: %s', async (reason, message, content) => {
   await expect(readContent(content)).rejects.toMatchObject({
     reason,
     message: expect.stringContaining(message),
@@ -55,7 +55,7 @@ it.each([
 });
 
 describe('export then import', () => {
-  it('keeps markup as text, and drops the characters that XML cannot hold', async () => {
+  it('keeps markup as text, and drops the characters that XML cannot contain', async () => {
     const text = '</name><trk> ]]> &amp; "L’Œil" 🥾';
     const track = [[-1, 0, 6].map((elevationM, index) => [index / 1e7, 45, elevationM])];
     const gpx = writeGpx({ name: `${text}\0\uD800`, description: text, attribution: text, track });
@@ -86,7 +86,7 @@ describe('export then import', () => {
 });
 
 describeWithRealFiles('SAMPLE_FILES_DIR', 'real GPX files', (directory) => {
-  it('give finite statistics, or are refused with their cause', { timeout: 30_000 }, async () => {
+  it('give finite statistics, or are rejected with their cause', { timeout: 30_000 }, async () => {
     const reasons = {};
     const names = readdirSync(directory, { recursive: true }).filter((name) =>
       name.endsWith('.gpx'),
@@ -96,8 +96,8 @@ describeWithRealFiles('SAMPLE_FILES_DIR', 'real GPX files', (directory) => {
         reasons[path.basename(name)] = error.reason ?? error;
       });
       for (const { segments } of document?.tracks ?? []) {
-        const { profile, ...figures } = computeTrailStatistics(segments);
-        const values = [figures, ...profile.flat()].flatMap(Object.values);
+        const { profile, ...scalarStatistics } = computeTrailStatistics(segments);
+        const values = [scalarStatistics, ...profile.flat()].flatMap(Object.values);
         expect(values.some(Number.isNaN), name).toBe(false);
       }
     }

@@ -72,7 +72,7 @@ export function WebSurface({
 
   useImperativeHandle(ref, () => ({
     setCamera: (camera, duration): void => {
-      // Stopping the move in progress emits `moveend`, although the camera does not come to rest.
+      // Stopping the move in progress emits `moveend`, although the camera does not stop moving.
       isInterruptingRef.current = true;
       map?.stop();
       isInterruptingRef.current = false;

@@ -44,7 +44,7 @@ async function loadTile(api: ApiClient, url: string, signal: AbortSignal): Promi
   const tile = parseTileUrl(url);
   const { data } = await requestWithFallback<{ data: ArrayBuffer | null }>(api, {
     sendRequest: async (requestSignal) => ({ data: await fetchTile(url, requestSignal) }),
-    // Never null: a tile that waits for a silent server would block the saved ones in the queue.
+    // Never null: a tile pending on a stalled server would block the saved ones in the queue.
     readFallback: async () => ({ data: await readSavedTile(tile) }),
     signal,
   });

@@ -5,7 +5,7 @@ import { Banner } from '@/components/ui/Banner';
 import { usePlaceQuery } from '@/features/places/placeQueries';
 import { isNotFoundError } from '@/services/api/ApiError';
 
-/** Undefined until the server has answered. */
+/** Undefined until the server has responded. */
 export function useIsPlaceRemoved(placeId: string | undefined): boolean | undefined {
   const { error, isSuccess } = usePlaceQuery(placeId ?? '', { isEnabled: placeId !== undefined });
   if (isNotFoundError(error)) return true;

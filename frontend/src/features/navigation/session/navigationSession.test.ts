@@ -79,7 +79,7 @@ test('warns once when a new route crosses a tidal way', async () => {
   expect(listSpokenTexts().filter((text) => text.includes('high tide'))).toHaveLength(1);
 });
 
-test('keeps the route while offline, and backs off after a refusal', async () => {
+test('keeps the route while offline, and backs off after an error response', async () => {
   const session = await launchSession({ '/route': replyWithError(422, 'no_route') });
   await session.startNavigation(routePlan);
 
@@ -152,7 +152,7 @@ test('alerts off the track in the chosen language and units, and only vibrates w
   expect(session.listRouteRequests()).toHaveLength(0);
 });
 
-test('goes on guiding after a return to the start from 250 m', async () => {
+test('continues guiding after a return to the start from 250 m', async () => {
   const session = await launchSession();
   await session.startNavigation(trailPlan);
 
@@ -167,7 +167,7 @@ test('goes on guiding after a return to the start from 250 m', async () => {
   expect(mockDevice.taskOptions).not.toBeNull();
 });
 
-test('goes on guiding when the route cannot be saved', async () => {
+test('continues guiding when the route cannot be saved', async () => {
   const session = await launchSession();
   jest.spyOn(File.prototype, 'write').mockImplementationOnce(() => {
     throw new Error('No space left on device');

@@ -41,10 +41,10 @@ interface SessionState {
 /** Owns the running navigation, independently of any screen. */
 export interface NavigationSession {
   store: Omit<StoreApi<SessionState>, 'setState'>;
-  /** Asks for the location permission if needed, and replaces any running navigation. */
+  /** Requests the location permission if needed, and replaces any running navigation. */
   startNavigation: (plan: NavigationPlan) => Promise<StartResult>;
   stopNavigation: () => void;
-  /** Takes a suspended navigation back from the other browser tab. */
+  /** Resumes a suspended navigation that the other browser tab was running. */
   reclaimNavigation: () => void;
   setMuted: (isMuted: boolean) => void;
 }

@@ -30,7 +30,7 @@ describe('with the phone locked', () => {
     return session;
   }
 
-  test('announces a lost signal, and lets the phone sleep once stopped', async () => {
+  test('announces a lost signal, and releases the timers once stopped', async () => {
     const session = await startLockedWalk();
 
     await jest.advanceTimersByTimeAsync(20_000);

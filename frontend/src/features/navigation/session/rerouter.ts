@@ -30,7 +30,7 @@ export interface Rerouter {
   cancelRequest(): void;
 }
 
-/** The online state is not refreshed in the background, where only a request can tell. */
+/** The online state is not refreshed in the background, where only a request can detect it. */
 function mayBeOnline(): boolean {
   return onlineManager.isOnline() || AppState.currentState === 'background';
 }

@@ -38,7 +38,7 @@ interface ChartCursorProps {
   onMove: (coordinates: Coordinates) => void;
 }
 
-/** A slider over the plot. It holds its own position, so a move renders none of its ancestors. */
+/** A slider over the plot. It stores its own position, so a move renders none of its ancestors. */
 export function ChartCursor({ plot, onMove }: ChartCursorProps): ReactElement {
   const { t } = useTranslation('trails');
   const { formatElevation, formatPercent, formatTrackDistance } = useFormatters();

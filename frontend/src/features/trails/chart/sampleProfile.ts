@@ -1,6 +1,6 @@
 import { clampValue } from '@vadrouille/domain/math/clamp-value';
 import type { ElevationProfile, ProfilePoint } from '@vadrouille/domain/trails/elevation-profile';
-import { computeSlopePct } from '@vadrouille/domain/trails/profile-figures';
+import { computeSlopePct } from '@vadrouille/domain/trails/profile-statistics';
 
 export interface ProfileSample extends ProfilePoint {
   slopePct: number;
@@ -15,7 +15,7 @@ export function sampleProfile(profile: ElevationProfile, distanceM: number): Pro
   const nextIndex = points.findIndex((point, index) => index > 0 && point.distanceM >= distanceM);
   // An index of -1, beyond the end, selects the last two points.
   const [from, to] = [points.at(nextIndex - 1), points.at(nextIndex)];
-  if (!from || !to) throw new RangeError('profile must have segments of at least 2 points');
+  if (!from || !to) throw new RangeError(`points.length (${points.length}) must be at least 2`);
 
   const ratio = (distanceM - from.distanceM) / (to.distanceM - from.distanceM || 1);
   const interpolateField = (field: keyof ProfilePoint): number =>

@@ -4,12 +4,12 @@ import { z } from 'zod';
 
 import { omitReply } from '@/services/api/apiClient';
 
-import { isRefusal } from '../refusal';
+import { isUploadRejection } from '../uploadRejection';
 import { defineUploadKind } from '../uploadKind';
 
-/** A refused photo must not keep a warning from being published. */
-function ignoreRefusal(error: unknown): null {
-  if (!isRefusal(error)) throw error;
+/** A rejected photo must not keep a warning from being published. */
+function ignoreUploadRejection(error: unknown): null {
+  if (!isUploadRejection(error)) throw error;
   return null;
 }
 
@@ -22,7 +22,9 @@ export const dangerUpload = defineUploadKind({
     subject: placeName,
   }),
   sendPayload: async ({ report }, { api, uploadPhoto }) => {
-    const photo = report.photoId ? await uploadPhoto(report.photoId).catch(ignoreRefusal) : null;
+    const photo = report.photoId
+      ? await uploadPhoto(report.photoId).catch(ignoreUploadRejection)
+      : null;
     return api.sendRequest(CONTRIBUTION_ENDPOINTS.createDanger, {
       body: { ...report, photoId: photo?.id },
     });

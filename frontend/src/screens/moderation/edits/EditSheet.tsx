@@ -21,7 +21,7 @@ interface EditSheetProps<Values> {
   onClose: () => void;
 }
 
-/** Sends only the changed fields, so that a concurrent edit of the others survives. */
+/** Sends only the changed fields, so that a concurrent edit of the others is preserved. */
 export function EditSheet<Values extends Record<string, string | number | boolean>>({
   targetType,
   targetId,

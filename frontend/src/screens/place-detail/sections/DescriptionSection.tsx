@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { FoldedText } from '@/components/ui/FoldedText';
+import { CollapsibleText } from '@/components/ui/CollapsibleText';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/i18n/useLocale';
@@ -30,7 +30,7 @@ export function DescriptionSection({ place }: { place: Place }): ReactElement | 
           </Text>
         </View>
       )}
-      <FoldedText text={description.text} {...{ [LANGUAGE_PROP]: description.locale }} />
+      <CollapsibleText text={description.text} {...{ [LANGUAGE_PROP]: description.locale }} />
     </View>
   );
 }

@@ -91,7 +91,7 @@ function translateToken(token: string, locale: Locale, t: Translate): string {
   return token.includes('-') ? '–' : ', ';
 }
 
-/** Words an OpenStreetMap `opening_hours` value, one rule per line. Free text stays as written. */
+/** Formats an OpenStreetMap `opening_hours` value, one rule per line. Free text is unchanged. */
 export function formatOpeningHours(value: string, locale: Locale, t: Translate): string {
   return value
     .replace(RULE_END_PATTERN, '$1\n')

@@ -8,15 +8,18 @@ import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
 import { Text, type TextProps } from './Text';
 
-/** Text above either limit is folded. */
-const FOLD_THRESHOLD = { length: 320, lineCount: 6 };
-/** What folded text keeps at most. */
+/** Text above either limit is collapsed. */
+const COLLAPSE_THRESHOLD = { length: 320, lineCount: 6 };
+/** The limits of collapsed text. */
 const EXCERPT_LIMIT = { length: 220, lineCount: 4 };
 
-/** Cuts a long `text` between two words. Returns undefined when it is short enough to show whole. */
+/** Truncates a long `text` between two words. Returns undefined when it is within the limits. */
 function createExcerpt(text: string): string | undefined {
   const lines = text.split('\n');
-  if ([...text].length <= FOLD_THRESHOLD.length && lines.length <= FOLD_THRESHOLD.lineCount) {
+  if (
+    [...text].length <= COLLAPSE_THRESHOLD.length &&
+    lines.length <= COLLAPSE_THRESHOLD.lineCount
+  ) {
     return undefined;
   }
   const characters = [...lines.slice(0, EXCERPT_LIMIT.lineCount).join('\n'), ' '];
@@ -26,7 +29,10 @@ function createExcerpt(text: string): string | undefined {
     .replace(/[\s.,;:]*\s\S*$/, '')}…`;
 }
 
-export function FoldedText({ text, ...textProps }: TextProps & { text: string }): ReactElement {
+export function CollapsibleText({
+  text,
+  ...textProps
+}: TextProps & { text: string }): ReactElement {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const excerpt = createExcerpt(text);

@@ -5,7 +5,7 @@ import { findTurningPoints } from './turning-points';
 /** Smaller rises and falls count for neither D+ nor D−. */
 const MIN_ELEVATION_CHANGE_M = 5;
 
-/** Length of the stretch whose slope grades the difficulty. */
+/** Length of the span whose slope grades the difficulty. */
 const SUSTAINED_SLOPE_LENGTH_M = 300;
 
 type ElevationSample = Pick<ProfilePoint, 'distanceM' | 'elevationM'>;
