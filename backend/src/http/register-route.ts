@@ -33,7 +33,7 @@ type RouteResult<Entry> = Entry extends { reply: unknown }
 interface ServerOptions<Entry extends Endpoint>
   extends
     Pick<FastifySchema, 'description'>,
-    Pick<FastifyContextConfig, 'rateLimit' | 'isIoBound' | 'isNeverShed'>,
+    Pick<FastifyContextConfig, 'rateLimit' | 'ioBoundCostMs' | 'isNeverShed'>,
     Pick<RouteOptions, 'bodyLimit' | 'compress' | 'preValidation'> {
   summary: string;
   tags: string[];
@@ -47,7 +47,7 @@ export function registerRoute<Entry extends Endpoint>(
   { handler, ...options }: ServerOptions<NoInfer<Entry>>,
 ): void {
   const { method, path, access, params, query: querystring, body, status = 200 } = endpoint;
-  const { summary, description, tags, rateLimit, isIoBound, isNeverShed, ...rest } = options;
+  const { summary, description, tags, rateLimit, ioBoundCostMs, isNeverShed, ...rest } = options;
   const consumes = endpoint.isMultipart && ['multipart/form-data'];
   const replySchema = status === 204 ? noContentSchema : endpoint.reply;
   const response = replySchema && !endpoint.isText && { [status]: replySchema };
@@ -56,7 +56,7 @@ export function registerRoute<Entry extends Endpoint>(
     ...rest,
     method,
     url: path,
-    config: { access, rateLimit, isIoBound, isNeverShed },
+    config: { access, rateLimit, ioBoundCostMs, isNeverShed },
     // Fastify warns about a schema part that is present and undefined.
     schema: Object.fromEntries(Object.entries(schema).filter(([, value]) => value)),
     handler: async (request, reply) => {

@@ -26,7 +26,7 @@ export async function registerWebApp(
     const compressBundle = createBundleCompressor();
     server.addHook('onRoute', (route) => {
       if (route.url !== STATIC_ROUTE_URL) return;
-      route.config = { ...route.config, isIoBound: true };
+      route.config = { ...route.config, ioBoundCostMs: 3 };
       route.onSend = [compressBundle, route.onSend ?? []].flat();
     });
     await server.register(fastifyStatic, {

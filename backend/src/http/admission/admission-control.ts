@@ -9,9 +9,10 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /**
      * The route mostly waits for a file, a renderer or a mail server, and uses little of the event
-     * loop and the database. A client may run many of its requests at once.
+     * loop and the database. A client may run many of its requests at once, and is charged this event
+     * loop time for each: a measurement would charge a waiting request for the work of others.
      */
-    isIoBound?: boolean;
+    ioBoundCostMs?: number;
     /** The route responds even when the process sheds load. */
     isNeverShed?: boolean;
   }
@@ -23,7 +24,7 @@ const CLIENT_WAIT_TIMEOUT_MS = 1000;
 /** Keeps one request in the scheduler until both its handler and its response have ended. */
 class Admission implements ScheduledRequest {
   readonly routeKey: string;
-  readonly isIoBound: boolean;
+  readonly ioBoundCostMs?: number;
   private state: 'waiting' | 'running' | 'handled' | 'released' = 'waiting';
   private isClosed = false;
   private timer: NodeJS.Timeout | undefined;
@@ -35,7 +36,7 @@ class Admission implements ScheduledRequest {
   ) {
     const { url, config } = request.routeOptions;
     this.routeKey = `${request.method} ${url}`;
-    this.isIoBound = config.isIoBound ?? false;
+    this.ioBoundCostMs = config.ioBoundCostMs;
   }
 
   start(): void {

@@ -12,8 +12,6 @@ export const CPU_SHARE = 0.2;
 
 /** Parsing a request and logging its reply are outside the measurement. */
 const BASE_COST_MS = 0.2;
-/** Replaces a measurement, which would charge a waiting request for the work of others. */
-const IO_BOUND_COST_MS = 1;
 /** A measurement can include unrelated work, such as a job or the loading of a module. */
 const MAX_COST_MS = 100;
 
@@ -32,18 +30,14 @@ const UNTHROTTLED_ROUTE_COUNT = 4;
 
 export interface ScheduledRequest {
   routeKey: string;
-  /** See `FastifyContextConfig.isIoBound`. */
-  isIoBound: boolean;
+  /** See `FastifyContextConfig.ioBoundCostMs`. */
+  ioBoundCostMs?: number;
   start(): void;
 }
 
 interface RouteCounts {
   requestCount: number;
   runningCount: number;
-}
-
-function getFixedCostMs({ isIoBound }: ScheduledRequest): number {
-  return isIoBound ? IO_BOUND_COST_MS : BASE_COST_MS;
 }
 
 /** The waiting and running requests of one client. Those of one route start in order of arrival. */
@@ -82,7 +76,7 @@ export class ClientQueue {
       const measuredMs = Math.min(this.measurements.get(request)?.() ?? 0, MAX_COST_MS);
       this.measurements.delete(request);
       this.updateBudget(measuredMs);
-      const costMs = getFixedCostMs(request) + measuredMs;
+      const costMs = (request.ioBoundCostMs ?? BASE_COST_MS) + measuredMs;
       this.meanCostMs += COST_SMOOTHING_FACTOR * (costMs - this.meanCostMs);
     }
     this.startRequests();
@@ -109,7 +103,7 @@ export class ClientQueue {
     this.updateBudget(0);
     for (const [request, arrivalTimeMs] of this.arrivalTimesMs) {
       const counts = this.countsByRoute.get(request.routeKey)!;
-      const maxConcurrency = request.isIoBound ? IO_BOUND_MAX_CONCURRENCY : MAX_CONCURRENCY;
+      const maxConcurrency = request.ioBoundCostMs ? IO_BOUND_MAX_CONCURRENCY : MAX_CONCURRENCY;
       if (counts.runningCount >= maxConcurrency) continue;
       const delayMs = this.computeThrottleDelayMs(counts, arrivalTimeMs);
       if (delayMs > 0) {
@@ -118,8 +112,8 @@ export class ClientQueue {
       }
       this.arrivalTimesMs.delete(request);
       counts.runningCount++;
-      this.updateBudget(getFixedCostMs(request));
-      if (!request.isIoBound) this.measurements.set(request, this.meter.startMeasurement());
+      this.updateBudget(request.ioBoundCostMs ?? BASE_COST_MS);
+      if (!request.ioBoundCostMs) this.measurements.set(request, this.meter.startMeasurement());
       request.start();
     }
   }

@@ -26,11 +26,11 @@ beforeEach(() => {
 });
 afterEach(() => vi.useRealTimers());
 
-function addRequest(clientKey, routeKey, isIoBound = false) {
+function addRequest(clientKey, routeKey, ioBoundCostMs) {
   const request = {
     clientKey,
     routeKey,
-    isIoBound,
+    ioBoundCostMs,
     arrivalTimeMs: performance.now(),
     start: () => runningRequests.push(request),
   };
@@ -63,10 +63,10 @@ function completeOtherRequest() {
 }
 
 it.each([
-  [false, MAX_CONCURRENCY],
-  [true, IO_BOUND_MAX_CONCURRENCY],
-])('queues a burst, and with isIoBound %s runs %i at once', (isIoBound, expectedCount) => {
-  expect(countAcceptedRequests(300, 'carrier', '/a', isIoBound)).toBe(300);
+  [undefined, MAX_CONCURRENCY],
+  [1, IO_BOUND_MAX_CONCURRENCY],
+])('queues a burst, and with ioBoundCostMs %s runs %i at once', (ioBoundCostMs, expectedCount) => {
+  expect(countAcceptedRequests(300, 'carrier', '/a', ioBoundCostMs)).toBe(300);
   expect(runningRequests).toHaveLength(expectedCount);
 });
 
@@ -78,6 +78,12 @@ it.each([
   for (let index = 0; index < 16; index++) addRequest('visitor', getRouteKey(index));
 
   expect(simulateLoad(10)).toBeCloseTo(CPU_SHARE + CPU_BURST_MS / SIMULATION_MS, 1);
+});
+
+it('charges an I/O-bound request the cost that its route declares', () => {
+  completeOtherRequest();
+  countAcceptedRequests(IO_BOUND_MAX_CONCURRENCY, 'visitor', '/auth/request', CPU_BURST_MS / 10);
+  expect(runningRequests).toHaveLength(11);
 });
 
 it('starts the search of a throttled address, and that of another, at once', () => {

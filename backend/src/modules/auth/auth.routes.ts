@@ -11,7 +11,7 @@ export const registerAuthRoutes: RoutePlugin = async (server, dependencies) => {
     summary: 'Mail a sign-in code',
     description: 'The reply is the same whether or not the address has an account.',
     tags: ['accounts'],
-    isIoBound: true,
+    ioBoundCostMs: 10,
     handler: (request) =>
       limitCodeRequest(dependencies, getRequestOrigin(dependencies, request), () =>
         requestSignInCode(dependencies, request.body),

@@ -49,7 +49,7 @@ export const registerPhotoRoutes: RoutePlugin = async (server, dependencies) => 
     summary: 'Get a photo as a JPEG file',
     description: "A photo that is not public needs a valid `signature` or its author's token.",
     tags: ['photos'],
-    isIoBound: true,
+    ioBoundCostMs: 1,
     handler: async ({ params, query, user }, reply) => {
       const content = await readPhotoFile(dependencies, params, { ...query, viewerId: user?.id });
       const cacheControl = user ? 'no-store' : PHOTO_CACHE_CONTROL;

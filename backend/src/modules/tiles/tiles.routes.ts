@@ -39,7 +39,7 @@ export const registerTileRoutes: RoutePlugin = async (server) => {
     registerRoute(server, endpoint, {
       summary: `Get a map tile as a PNG file of ${TILE_SIZE_PX * scale} pixels`,
       tags: ['tiles'],
-      isIoBound: true,
+      ioBoundCostMs: 1,
       handler: async (request, reply) => {
         const isDark = request.query.scheme === 'dark';
         const paletteSuffix = isDark ? `.dark${DARK_PALETTE_VERSION}` : '';
