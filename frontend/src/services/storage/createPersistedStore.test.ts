@@ -3,10 +3,10 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { z } from 'zod';
 
 import { readTextFile } from '../files/textFiles';
-import { showToast } from '../toasts';
+import * as toasts from '../toasts';
 import { createPersistedStore } from './createPersistedStore';
 
-jest.mock('../toasts');
+const showToast = jest.spyOn(toasts, 'showToast');
 
 const STORAGE_KEY = 'vadrouille.notes';
 
