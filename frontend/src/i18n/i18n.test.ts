@@ -1,3 +1,6 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
 import { legalSections } from './areas/legalSections';
 import { moderation } from './areas/moderation';
 import { tripScreen } from './areas/tripScreen';
@@ -5,6 +8,8 @@ import { createFormatters } from './formatters';
 import { i18n } from './i18n';
 import { messages } from './messages';
 import { resolveLocale } from './resolveLocale';
+
+const LAZY_MESSAGES = { legalSections, moderation, tripScreen };
 
 /** Returns a `[key, text]` pair for each leaf of `tree`. */
 function flattenMessages(tree, prefix = '') {
@@ -21,7 +26,7 @@ function getPlaceholdersByKey(tree) {
   );
 }
 
-describe.each(Object.entries({ ...messages, legalSections, moderation, tripScreen }))(
+describe.each(Object.entries({ ...messages, ...LAZY_MESSAGES }))(
   '%s messages',
   (_area, { en, fr }) => {
     test('have the same keys and placeholders in French and English', () => {
@@ -35,6 +40,34 @@ describe.each(Object.entries({ ...messages, legalSections, moderation, tripScree
     });
   },
 );
+
+test('uses a lazy area only through the module that registers it', () => {
+  const appDirectory = path.join(__dirname, '../..');
+  const sources = ['app', 'src']
+    .flatMap((root) =>
+      readdirSync(path.join(appDirectory, root), { recursive: true }).map(
+        (name) => `${root}/${name}`,
+      ),
+    )
+    .filter((file) => /(?<!\.test)\.tsx?$/.test(file))
+    .map((file) => ({ file, text: readFileSync(path.join(appDirectory, file), 'utf8') }));
+  const registrations = sources.flatMap(({ file, text }) =>
+    [...text.matchAll(/^addLazyMessages\('(\w+)'/gm)].map(([, area]) => ({
+      area,
+      ...path.parse(file),
+    })),
+  );
+
+  expect(registrations.map(({ area }) => area).sort()).toEqual(Object.keys(LAZY_MESSAGES));
+  for (const { area, dir, name } of registrations) {
+    const areaUse = `(useTranslation\\(|getFixedT\\(|TFunction<|ns: )[^)>]*'${area}'|['\`]${area}:`;
+    const otherImport = `'${dir.replace('src', '@')}/(?!${name}')`;
+    const outsideUses = sources.filter(
+      ({ file, text }) => !file.startsWith(`${dir}/`) && text.match(`${areaUse}|${otherImport}`),
+    );
+    expect(outsideUses.map(({ file }) => file)).toEqual([]);
+  }
+});
 
 test.each([
   ['en', 0, '0 places'],

@@ -6,7 +6,6 @@ import {
 import { useEffect } from 'react';
 import { z } from 'zod';
 
-import { getQueryKey } from './api/queryKeys';
 import { useApiQuery } from './api/useApiQuery';
 import { useSessionUser } from './session/session';
 import { createPersistedStore } from './storage/createPersistedStore';
@@ -30,7 +29,7 @@ export function useCoverReplacements(): CoverReplacements {
 export function CoverReplacementSync(): null {
   const userId = useSessionUser()?.id ?? null;
   const { data } = useApiQuery(ACCOUNT_ENDPOINTS.getCoverReplacements, {
-    queryKey: getQueryKey(ACCOUNT_ENDPOINTS.getCoverReplacements, { userId }),
+    userId: userId ?? undefined,
     enabled: userId !== null,
   });
 

@@ -35,7 +35,9 @@ export function EntrySheet({ challenge, onClose }: EntrySheetProps): ReactElemen
       enqueueUpload('challengeEntry', { photoId, challengeId: challenge.id, theme }),
     onSuccess: (outcome) => {
       if (outcome.status === 'sent') {
-        showToast({ message: t(outcome.result.status === 'hidden' ? 'entry.held' : 'entry.sent') });
+        showToast({
+          message: t(outcome.result.status === 'hidden' ? 'entry.pendingReview' : 'entry.sent'),
+        });
       }
     },
   });

@@ -1,7 +1,6 @@
 import {
   useMutation,
   type UseMutationResult,
-  useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -16,11 +15,9 @@ import { useSessionUser } from '@/services/session/session';
 
 /** Undefined for a visitor, and until it has loaded. */
 export function useUnreadSummary(): UnreadSummary | undefined {
-  const api = useApi();
   const userId = useSessionUser()?.id;
-  return useQuery({
-    queryKey: getQueryKey(ACCOUNT_ENDPOINTS.getUnreadSummary, { userId }),
-    queryFn: () => api.sendRequest(ACCOUNT_ENDPOINTS.getUnreadSummary, { userId }),
+  return useApiQuery(ACCOUNT_ENDPOINTS.getUnreadSummary, {
+    userId,
     enabled: userId !== undefined,
     refetchOnWindowFocus: 'always',
   }).data;
@@ -38,7 +35,7 @@ export function useReadMutation(): UseMutationResult<unknown, Error, ReadInput> 
 export function useSettingsQuery(): UseQueryResult<NotificationSettings> {
   const userId = useSessionUser()?.id;
   return useApiQuery(ACCOUNT_ENDPOINTS.getNotificationSettings, {
-    queryKey: getQueryKey(ACCOUNT_ENDPOINTS.getNotificationSettings, { userId }),
+    userId,
     enabled: userId !== undefined,
   });
 }

@@ -51,7 +51,7 @@ export function AddPhotosSheet({ place, onClose }: AddPhotosSheetProps): ReactEl
     },
     onSuccess: (statuses) => {
       const sentMessage = statuses.includes('hidden')
-        ? t('add.held')
+        ? t('add.pendingReview')
         : t('add.sent', { count: statuses.length });
       if (!statuses.includes('queued')) showToast({ message: sentMessage });
     },

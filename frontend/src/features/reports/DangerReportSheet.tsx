@@ -67,7 +67,7 @@ export function DangerReportSheet({
     onSuccess: (outcome, { photoId }) => {
       if (outcome.status === 'queued') return undefined;
       const { checkReasons, photo } = outcome.result;
-      if (checkReasons.length > 0) return showToast({ message: t('form.held') });
+      if (checkReasons.length > 0) return showToast({ message: t('form.pendingReview') });
       return showToast({ message: t(photoId && !photo ? 'form.sentWithoutPhoto' : 'form.sent') });
     },
   });

@@ -12,7 +12,7 @@ import type { Upload } from './uploadsStore';
 const STATUS_BADGES = {
   sending: { icon: 'cloud-upload', tone: 'info' },
   waiting: { icon: 'cloud-queue', tone: 'info' },
-  refused: { icon: 'error-outline', tone: 'danger' },
+  rejected: { icon: 'error-outline', tone: 'danger' },
 } as const;
 
 export function UploadBadge({ upload }: { upload: Upload }): ReactElement {

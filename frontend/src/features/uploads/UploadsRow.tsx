@@ -8,13 +8,13 @@ import type { Upload } from './uploadsStore';
 
 export function UploadsRow({ uploads }: { uploads: Upload[] }): ReactElement {
   const { t } = useTranslation('uploads');
-  const refusedCount = uploads.filter(({ refusal }) => refusal !== null).length;
+  const rejectedCount = uploads.filter(({ refusal }) => refusal !== null).length;
   return (
     <ListRow
       icon="cloud-upload"
       label={t('title')}
       value={String(uploads.length)}
-      description={refusedCount > 0 ? t('refusedCount', { count: refusedCount }) : undefined}
+      description={rejectedCount > 0 ? t('rejectedCount', { count: rejectedCount }) : undefined}
       onPress={() => router.push('/uploads')}
     />
   );

@@ -69,10 +69,10 @@ export function discardUpload(upload: Upload): void {
   releaseUploadFiles(upload);
 }
 
-export type UploadStatus = 'sending' | 'waiting' | 'refused';
+export type UploadStatus = 'sending' | 'waiting' | 'rejected';
 
 export function useUploadStatus({ id, refusal }: Upload): UploadStatus {
   const isSending = useAttemptsStore(({ activeUploadId }) => activeUploadId === id);
-  if (refusal) return 'refused';
+  if (refusal) return 'rejected';
   return isSending ? 'sending' : 'waiting';
 }

@@ -71,7 +71,7 @@ function handleErrorResponse(upload: Upload, error: ApiError): void {
   if (!isStillQueued(upload)) return;
   updateUpload(upload.id, { refusal: { code: error.code, fields: error.fields } });
   showToast({
-    message: (t) => t('refusedNotice', { ns: 'uploads' }),
+    message: (t) => t('rejectedNotice', { ns: 'uploads' }),
     action: {
       label: (t) => t('view', { ns: 'uploads' }),
       onPress: () => router.navigate('/uploads'),

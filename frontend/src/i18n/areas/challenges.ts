@@ -25,7 +25,7 @@ export const challenges = defineMessages({
       label: 'Challenge entry',
       submit: 'Send my entry',
       sent: 'Your photo is in. Good luck!',
-      held: 'A moderator will check your photo before it appears.',
+      pendingReview: 'A moderator will check your photo before it appears.',
       discard: { title: 'Discard this photo?', message: 'It hasn’t been entered yet.' },
       own: 'Your entry',
       withdraw: 'Withdraw',
@@ -76,7 +76,7 @@ export const challenges = defineMessages({
       label: 'Participation au défi',
       submit: 'Envoyer ma photo',
       sent: 'Votre photo est en lice. Bonne chance\u00A0!',
-      held: 'Un modérateur vérifiera votre photo avant sa publication.',
+      pendingReview: 'Un modérateur vérifiera votre photo avant sa publication.',
       discard: {
         title: 'Abandonner cette photo\u00A0?',
         message: 'Elle n’a pas encore été envoyée.',

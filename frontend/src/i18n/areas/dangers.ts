@@ -54,7 +54,7 @@ export const dangers = defineMessages({
       send: 'Warn others',
       sent: 'Danger published. Thank you.',
       sentWithoutPhoto: 'Danger published, but your photo couldn’t be added.',
-      held: 'Danger published. A moderator will check your note or photo first.',
+      pendingReview: 'Danger published. A moderator will check your note or photo first.',
     },
   },
   fr: {
@@ -113,7 +113,7 @@ export const dangers = defineMessages({
       send: 'Prévenir les autres',
       sent: 'Danger publié. Merci.',
       sentWithoutPhoto: 'Danger publié, mais votre photo n’a pas pu être ajoutée.',
-      held: 'Danger publié. La modération vérifiera d’abord votre texte ou votre photo.',
+      pendingReview: 'Danger publié. La modération vérifiera d’abord votre texte ou votre photo.',
     },
   },
 });

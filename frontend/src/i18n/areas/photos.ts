@@ -41,7 +41,7 @@ export const photos = defineMessages({
       submit: 'Publish',
       sent_one: 'Thank you! Your photo is published.',
       sent_other: 'Thank you! Your photos are published.',
-      held: 'Thank you! A moderator will check before publishing.',
+      pendingReview: 'Thank you! A moderator will check before publishing.',
       discard: { title: 'Discard these photos?', message: 'They haven’t been published yet.' },
     },
     mine: {
@@ -98,7 +98,7 @@ export const photos = defineMessages({
       submit: 'Publier',
       sent_one: 'Merci\u00A0! Votre photo est publiée.',
       sent_other: 'Merci\u00A0! Vos photos sont publiées.',
-      held: 'Merci\u00A0! La modération vérifiera votre envoi avant publication.',
+      pendingReview: 'Merci\u00A0! La modération vérifiera votre envoi avant publication.',
       discard: {
         title: 'Abandonner ces photos\u00A0?',
         message: 'Elles n’ont pas encore été publiées.',

@@ -4,15 +4,15 @@ export const uploads = defineMessages({
   en: {
     title: 'Waiting to send',
     introduction: 'These are saved on this device and sent when the app is open and connected.',
-    status: { sending: 'Sending…', waiting: 'Waiting to send', refused: 'Not accepted' },
+    status: { sending: 'Sending…', waiting: 'Waiting to send', rejected: 'Not accepted' },
     queued: {
       connection: 'Saved. We’ll send it as soon as the connection allows.',
       server: 'Saved. Vadrouille can’t take it right now, so we’ll keep trying.',
       session: 'Your session has ended. Sign in again to send what’s saved on this device.',
     },
-    refusedNotice: 'One of your contributions wasn’t accepted.',
-    refusedCount_one: '{{count}} needs your attention',
-    refusedCount_other: '{{count}} need your attention',
+    rejectedNotice: 'One of your contributions wasn’t accepted.',
+    rejectedCount_one: '{{count}} needs your attention',
+    rejectedCount_other: '{{count}} need your attention',
     view: 'View',
     edit: 'Edit',
     discard: {
@@ -32,15 +32,15 @@ export const uploads = defineMessages({
     title: 'Envois en attente',
     introduction:
       'Ces contributions sont enregistrées sur cet appareil et partent dès que l’application est ouverte et connectée.',
-    status: { sending: 'Envoi en cours…', waiting: 'En attente d’envoi', refused: 'Envoi refusé' },
+    status: { sending: 'Envoi en cours…', waiting: 'En attente d’envoi', rejected: 'Envoi refusé' },
     queued: {
       connection: 'Enregistré. L’envoi se fera dès que la connexion le permettra.',
       server: 'Enregistré. Vadrouille est indisponible\u00A0: l’envoi reprendra tout seul.',
       session: 'Votre session a expiré. Reconnectez-vous pour envoyer ce qui est en attente.',
     },
-    refusedNotice: 'Une de vos contributions a été refusée.',
-    refusedCount_one: '{{count}} envoi à vérifier',
-    refusedCount_other: '{{count}} envois à vérifier',
+    rejectedNotice: 'Une de vos contributions a été refusée.',
+    rejectedCount_one: '{{count}} envoi à vérifier',
+    rejectedCount_other: '{{count}} envois à vérifier',
     view: 'Voir',
     edit: 'Modifier',
     discard: {

@@ -1,3 +1,4 @@
+import { PLACE_ENDPOINTS } from '@vadrouille/domain/api/places';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -11,13 +12,13 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useSourceCredits } from '@/i18n/useSourceCredits';
-import { useCatalogueInfo } from '@/services/api/useCatalogueInfo';
+import { useApiQuery } from '@/services/api/useApiQuery';
 import { spacing } from '@/theme/metrics';
 import { typography } from '@/theme/typography';
 
 export function CatalogueCredits(): ReactElement {
   const { t } = useTranslation(['profile', 'common']);
-  const { data: catalogue, error, refetch } = useCatalogueInfo();
+  const { data: catalogue, error, refetch } = useApiQuery(PLACE_ENDPOINTS.getCatalogue);
   const credits = useSourceCredits(
     catalogue?.attributions.map((attribution) => ({ attribution })) ?? [],
   );

@@ -1,3 +1,4 @@
+import { PLACE_ENDPOINTS } from '@vadrouille/domain/api/places';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -5,12 +6,12 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useWeatherCoverage } from '@/features/weather/useWeatherCoverage';
-import { useCatalogueInfo } from '@/services/api/useCatalogueInfo';
+import { useApiQuery } from '@/services/api/useApiQuery';
 import { spacing } from '@/theme/metrics';
 
 export function DemoNotice(): ReactElement | null {
   const { t } = useTranslation('explore');
-  const { data: catalogue } = useCatalogueInfo();
+  const { data: catalogue } = useApiQuery(PLACE_ENDPOINTS.getCatalogue);
   const coverage = useWeatherCoverage();
   if (!catalogue?.isDemo) return null;
   return (

@@ -15,7 +15,7 @@ export function SubmissionNotice({ submission }: { submission: Submission }): Re
     return verdict === null ? (
       <Banner message={t('mine.checking')} />
     ) : (
-      <Banner title={t('mine.held')} message={message} />
+      <Banner title={t('mine.pendingReview')} message={message} />
     );
   }
   if (verdict !== 'reject') {

@@ -52,7 +52,7 @@ export function useSubmissionForm(userId: string): SubmissionForm {
       setIsSending(false);
       if (navigation.isFocused()) return;
       showToast({
-        message: t('refusedNotice'),
+        message: t('rejectedNotice'),
         action: { label: t('view'), onPress: () => router.navigate('/submit-place') },
       });
     },

@@ -18,7 +18,6 @@ import { Text } from '@/components/ui/Text';
 import { favoritesStore } from '@/features/places/favoritesStore';
 import { formatPlaceLocality } from '@/features/places/placeLocality';
 import { addTripStop } from '@/features/trips/tripsStore';
-import { TRIP_STOP_SEARCH_KEY } from '@/services/api/queryKeys';
 import { useApiQuery } from '@/services/api/useApiQuery';
 import { CATEGORY_ICONS } from '@/theme/categories';
 import { radii } from '@/theme/metrics';
@@ -37,11 +36,10 @@ export function AddStopsSheet({
   const favorites = favoritesStore.useStore(({ places }) => places);
   const [favoriteCount, setFavoriteCount] = useState(PAGE_SIZE);
   const [searchText, setSearchText] = useState('');
-  const params = { q: searchText.trim(), limit: PAGE_SIZE };
+  const query = { q: searchText.trim(), limit: PAGE_SIZE };
   const search = useApiQuery(PLACE_ENDPOINTS.searchPlaces, {
-    query: params,
-    queryKey: [...TRIP_STOP_SEARCH_KEY, params],
-    enabled: params.q !== '',
+    query,
+    enabled: query.q !== '',
     placeholderData: keepPreviousData,
   });
 
@@ -103,7 +101,7 @@ export function AddStopsSheet({
             onSearch={setSearchText}
             isLoading={search.isFetching}
           />
-          {params.q === '' ? renderFavorites() : renderResults()}
+          {query.q === '' ? renderFavorites() : renderResults()}
         </>
       )}
     </Sheet>

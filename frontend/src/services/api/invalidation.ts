@@ -7,7 +7,6 @@ import {
   matchesAnyKey,
   MODERATION_KEY,
   PLACE_KEYS,
-  TRIP_STOP_SEARCH_KEY,
 } from './queryKeys';
 
 const CHALLENGE_KEYS = listEndpointKeys(
@@ -22,11 +21,7 @@ const EXPLORER_KEYS = [...listEndpointKeys('getExplorer'), ...EXPLORER_CONTENT_K
 /** The queries that show contributions of every kind. */
 const FEED_KEYS = [...listEndpointKeys('listReviewQueue'), ...EXPLORER_KEYS];
 /** The queries that show a place's name, rating or cover photo. */
-const SUMMARY_KEYS = [
-  ...PLACE_KEYS,
-  ...listEndpointKeys('listClusters', 'getPlanB'),
-  TRIP_STOP_SEARCH_KEY,
-];
+const SUMMARY_KEYS = [...PLACE_KEYS, ...listEndpointKeys('listClusters', 'getPlanB')];
 /** The queries that show a review or its reply count. */
 const REVIEW_KEYS = [...listEndpointKeys('listPlaceReviews', 'getReview'), ...FEED_KEYS];
 /** The queries that show anything that a user wrote. */

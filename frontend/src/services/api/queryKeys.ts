@@ -8,7 +8,7 @@ interface KeyOptions {
   /** Separates the data of `useInfiniteQuery` from a single reply. */
   isPaged?: true;
   /** Keeps a render from applying one user's data to the next. */
-  userId?: string | null;
+  userId?: string;
 }
 
 /** As a filter, the key matches each query of `endpoint` that has at least these `options`. */
@@ -30,7 +30,6 @@ export function matchesAnyKey({ queryKey }: Query, filterKeys: QueryKey[]): bool
 
 export const ACCOUNT_KEY = [{ access: 'account' }];
 export const MODERATION_KEY = [{ access: 'moderator' }];
-export const TRIP_STOP_SEARCH_KEY = ['tripStopSearch'];
 
 export const PLACE_KEYS = listEndpointKeys(
   'searchPlaces',

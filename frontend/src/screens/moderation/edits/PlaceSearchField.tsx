@@ -11,7 +11,6 @@ import { TextField } from '@/components/ui/TextField';
 import { useDebouncedInput } from '@/components/ui/useDebouncedInput';
 import { formatPlaceLocality } from '@/features/places/placeLocality';
 import { useErrorText } from '@/i18n/useErrorText';
-import { MODERATION_KEY } from '@/services/api/queryKeys';
 import { useApiQuery } from '@/services/api/useApiQuery';
 import { CATEGORY_ICONS } from '@/theme/categories';
 
@@ -28,12 +27,8 @@ export function PlaceSearchField({ value, error, onChange }: PlaceSearchFieldPro
   const { describeError } = useErrorText();
   const [searchText, setSearchText] = useState('');
   const { text, changeText, commitText } = useDebouncedInput(searchText, setSearchText);
-  const params = { q: searchText.trim(), limit: RESULT_COUNT };
-  const search = useApiQuery(PLACE_ENDPOINTS.searchPlaces, {
-    query: params,
-    queryKey: [...MODERATION_KEY, 'placeSearch', params],
-    enabled: params.q !== '',
-  });
+  const query = { q: searchText.trim(), limit: RESULT_COUNT };
+  const search = useApiQuery(PLACE_ENDPOINTS.searchPlaces, { query, enabled: query.q !== '' });
   const places = search.data?.items ?? [];
 
   function getFieldError(): string | undefined {
