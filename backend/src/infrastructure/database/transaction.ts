@@ -21,6 +21,13 @@ export function deferUntilCommit(
   idsByWriter.set(writeBatch, [...new Set([...(idsByWriter.get(writeBatch) ?? []), ...ids])]);
 }
 
+/** Runs the writes that `deferUntilCommit` has queued so far. */
+export async function flushDeferredWrites(transaction: Database): Promise<void> {
+  const idsByWriter = deferredWrites.get(transaction) ?? [];
+  deferredWrites.set(transaction, new Map());
+  for (const [writeBatch, ids] of idsByWriter) await writeBatch(transaction, ids);
+}
+
 /**
  * Runs `operation` in a transaction, and runs it again when a deadlock rolls it back. Its effects
  * outside the database must therefore be idempotent.
@@ -39,11 +46,10 @@ export async function runTransaction<Result>(
     try {
       // eslint-disable-next-line no-restricted-syntax
       return await database.transaction().execute(async (transaction) => {
-        const idsByWriter = new Map<BatchWriter, string[]>();
-        deferredWrites.set(transaction, idsByWriter);
+        deferredWrites.set(transaction, new Map());
         const result = await operation(transaction);
+        await flushDeferredWrites(transaction);
         deferredWrites.delete(transaction);
-        for (const [writeBatch, ids] of idsByWriter) await writeBatch(transaction, ids);
         return result;
       });
     } catch (error) {

@@ -5,7 +5,7 @@ import type { PhotoFields, UploadedPhoto } from '@vadrouille/domain/photos/photo
 import { assertOwnClientId } from '../../http/client-id';
 import { ConflictError } from '../../http/http-error';
 import type { Database } from '../../infrastructure/database/database';
-import { runTransaction } from '../../infrastructure/database/transaction';
+import { flushDeferredWrites, runTransaction } from '../../infrastructure/database/transaction';
 import { computePerceptualHash } from '../../infrastructure/images/image-analysis';
 import {
   deletePhotoFiles,
@@ -21,7 +21,6 @@ import {
   hideResentContent,
   type Visibility,
 } from '../contributions/visibility.service';
-import { lockPlace } from '../places/place-editing.service';
 import { getPublishedPlace } from '../places/places.service';
 import { encodeUpload } from './encode-upload';
 import { findUpload, insertPhoto } from './photos.repository';
@@ -89,13 +88,14 @@ async function saveUpload(
       if (!isAttached) return;
       const target = { targetType: 'photo', targetId: id } as const;
       await hideResentContent(transaction, target);
+      // Here a failed update of the place deletes the files, and a slow one blocks no other upload.
+      await flushDeferredWrites(transaction);
       if (isReused) return;
-      // First, so that no upload waits for a place while it blocks every other upload.
-      if (place) await lockPlace(transaction, place.id);
       // A concurrent upload of this picture may have committed since the first search.
       await lockPictureSearch(transaction);
-      if (await detectReuse(transaction))
-        await hideContentByCheck(transaction, target, ['reused_photo']);
+      if (!(await detectReuse(transaction))) return;
+      await hideContentByCheck(transaction, target, ['reused_photo']);
+      await flushDeferredWrites(transaction);
     } catch (error) {
       await deletePhotoFiles(objectStorage, id);
       throw error;

@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { PHOTO_MAX_BYTES, UPLOAD_MAX_BYTES } from '@vadrouille/domain/photos/photo';
+import { sql } from 'kysely';
 import sharp from 'sharp';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 
@@ -144,6 +145,17 @@ describe('POST /photos', () => {
     expect(await listPhotoFiles(backend, id)).toEqual([]);
     expect((await author.uploadPhoto({ id })).statusCode).toBe(201);
     expect(await listPhotoFiles(backend, id)).toHaveLength(2);
+  });
+
+  it("leaves no file when the update of the place's statistics fails", async () => {
+    const id = randomUUID();
+    const place = await insertPlace(database);
+    await sql`
+      ALTER TABLE places ADD CHECK (id <> ${sql.lit(place.id)} OR cover_photo_id IS NULL)
+    `.execute(database);
+
+    expect((await author.uploadPhoto({ id, placeId: place.id })).statusCode).toBe(500);
+    expect(await listPhotoFiles(backend, id)).toEqual([]);
   });
 });
 
