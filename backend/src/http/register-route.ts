@@ -1,4 +1,5 @@
 import type { Endpoint, Parsed } from '@vadrouille/domain/api/endpoint';
+import { type EndpointName, ENDPOINTS, type Endpoints } from '@vadrouille/domain/api/endpoints';
 import type {
   FastifyContextConfig,
   FastifyInstance,
@@ -11,13 +12,14 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
 import type { ServerDependencies } from '../infrastructure/server-dependencies';
+import { fileSchema } from './multipart-body';
 
 const noContentSchema = z.undefined().describe('No content');
 
 type RouteRequest<Entry extends Endpoint> = FastifyRequest<{
   Params: Parsed<Entry, 'params'>;
   Querystring: Parsed<Entry, 'query'>;
-  Body: Parsed<Entry, 'body'>;
+  Body: Parsed<Entry, 'body'> & (Entry extends { isMultipart: true } ? { file: Buffer } : unknown);
 }> &
   (Entry['access'] extends 'visitor' ? unknown : { user: NonNullable<FastifyRequest['user']> });
 
@@ -30,24 +32,30 @@ type RouteResult<Entry> = Entry extends { reply: unknown }
   : unknown;
 
 /** The options that the app has no use for, and that the endpoint table therefore omits. */
-interface ServerOptions<Entry extends Endpoint>
+export interface Route<Name extends EndpointName>
   extends
     Pick<FastifySchema, 'description'>,
     Pick<FastifyContextConfig, 'rateLimit' | 'ioBoundCostMs' | 'isNeverShed'>,
     Pick<RouteOptions, 'bodyLimit' | 'compress' | 'preValidation'> {
   summary: string;
-  tags: string[];
-  handler: (request: RouteRequest<Entry>, reply: FastifyReply) => RouteResult<Entry>;
+  handler: (
+    request: RouteRequest<Endpoints[Name]>,
+    reply: FastifyReply,
+  ) => RouteResult<Endpoints[Name]>;
 }
 
-/** Serves an entry of the endpoint table, with its schemas, access rule and success status. */
-export function registerRoute<Entry extends Endpoint>(
+function registerRoute<Name extends EndpointName>(
   server: FastifyInstance,
-  endpoint: Entry,
-  { handler, ...options }: ServerOptions<NoInfer<Entry>>,
+  name: Name,
+  tags: string[],
+  { handler, ...options }: Route<Name>,
 ): void {
-  const { method, path, access, params, query: querystring, body, status = 200 } = endpoint;
-  const { summary, description, tags, rateLimit, ioBoundCostMs, isNeverShed, ...rest } = options;
+  const endpoint: Endpoint = ENDPOINTS[name];
+  const { method, path, access, params, query: querystring, status = 200 } = endpoint;
+  const { summary, description, rateLimit, ioBoundCostMs, isNeverShed, ...rest } = options;
+  const body = endpoint.isMultipart
+    ? (endpoint.body as z.ZodObject).extend({ file: fileSchema })
+    : endpoint.body;
   const consumes = endpoint.isMultipart && ['multipart/form-data'];
   const replySchema = status === 204 ? noContentSchema : endpoint.reply;
   const response = replySchema && !endpoint.isText && { [status]: replySchema };
@@ -60,10 +68,24 @@ export function registerRoute<Entry extends Endpoint>(
     // Fastify warns about a schema part that is present and undefined.
     schema: Object.fromEntries(Object.entries(schema).filter(([, value]) => value)),
     handler: async (request, reply) => {
-      const result = await handler(request as RouteRequest<Entry>, reply.status(status));
+      const result = await handler(request as RouteRequest<Endpoints[Name]>, reply.status(status));
       return status === 204 ? reply.send() : result;
     },
   });
+}
+
+/**
+ * Serves the entries of the endpoint table that `routes` names, with their schemas, access rules and
+ * success statuses. `tag` is their group in the OpenAPI document.
+ */
+export function registerRoutes(
+  server: FastifyInstance,
+  tag: string,
+  routes: { [Name in EndpointName]?: Route<Name> },
+): void {
+  for (const [name, route] of Object.entries(routes)) {
+    registerRoute(server, name as EndpointName, [tag], route as Route<EndpointName>);
+  }
 }
 
 /** The routes of one module. */

@@ -1,8 +1,7 @@
-import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
 import { CLUSTER_MAX_COUNT } from '@vadrouille/domain/map/clusters';
 import { removeVillageAdjective } from '@vadrouille/domain/search/remove-village-adjective';
 
-import { registerRoute, type RoutePlugin } from '../../http/register-route';
+import { registerRoutes, type RoutePlugin } from '../../http/register-route';
 import { listClusters } from './clusters.service';
 import { PointSetCache } from './point-set-cache';
 
@@ -19,11 +18,12 @@ export const registerClusterRoutes: RoutePlugin = async (server, dependencies) =
     await cache.waitForLoads();
   });
 
-  registerRoute(server, ENDPOINTS.listClusters, {
-    summary: 'Group the published places of a map view',
-    description: `Each place that \`GET /places\` lists for the same filters is in exactly one of at most ${CLUSTER_MAX_COUNT} clusters.`,
-    tags: ['map'],
-    handler: ({ query }) =>
-      listClusters(dependencies.database, cache, removeVillageAdjective(query)),
+  registerRoutes(server, 'map', {
+    listClusters: {
+      summary: 'Group the published places of a map view',
+      description: `Each place that \`GET /places\` lists for the same filters is in exactly one of at most ${CLUSTER_MAX_COUNT} clusters.`,
+      handler: ({ query }) =>
+        listClusters(dependencies.database, cache, removeVillageAdjective(query)),
+    },
   });
 };

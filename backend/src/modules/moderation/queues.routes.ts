@@ -1,6 +1,4 @@
-import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
-
-import { registerRoute, type RoutePlugin } from '../../http/register-route';
+import { registerRoutes, type RoutePlugin } from '../../http/register-route';
 import { listModeratedDangers } from '../dangers/dangers.service';
 import { listSubmissions } from '../submissions/submissions.service';
 import {
@@ -12,60 +10,43 @@ import {
 } from './queues.service';
 import { listQueuedReports, listQueuedUserReports } from './reports.service';
 
-const tags = ['moderation'];
-
 export const registerQueueRoutes: RoutePlugin = async (server, dependencies) => {
-  registerRoute(server, ENDPOINTS.listQueuedSubmissions, {
-    summary: 'List flagged submissions',
-    tags,
-    handler: ({ query }) => listSubmissions(dependencies, { isFlagged: true }, query),
-  });
-
-  registerRoute(server, ENDPOINTS.listModeratedDangers, {
-    summary: 'List active dangers',
-    tags,
-    handler: ({ query }) => listModeratedDangers(dependencies, query),
-  });
-
-  registerRoute(server, ENDPOINTS.listQueuedPhotos, {
-    summary: 'List hidden photos',
-    tags,
-    handler: ({ query }) => listQueuedPhotos(dependencies, query),
-  });
-
-  registerRoute(server, ENDPOINTS.listQueuedReviews, {
-    summary: 'List hidden reviews',
-    tags,
-    handler: ({ query }) => listQueuedReviews(dependencies, query),
-  });
-
-  registerRoute(server, ENDPOINTS.listQueuedReplies, {
-    summary: 'List hidden replies',
-    tags,
-    handler: ({ query }) => listQueuedReplies(dependencies, query),
-  });
-
-  registerRoute(server, ENDPOINTS.listQueuedUserReports, {
-    summary: 'List open user reports',
-    tags,
-    handler: ({ query }) => listQueuedUserReports(dependencies, query),
-  });
-
-  registerRoute(server, ENDPOINTS.listQueuedReports, {
-    summary: 'List open listing reports',
-    tags,
-    handler: ({ query }) => listQueuedReports(dependencies, query),
-  });
-
-  registerRoute(server, ENDPOINTS.listSuspendedUsers, {
-    summary: 'List suspended users',
-    tags,
-    handler: ({ query }) => listSuspendedUsers(dependencies, query),
-  });
-
-  registerRoute(server, ENDPOINTS.getQueueCounts, {
-    summary: 'Count the items that await a decision',
-    tags,
-    handler: ({ user }) => getQueueCounts(dependencies, user.id),
+  registerRoutes(server, 'moderation', {
+    listQueuedSubmissions: {
+      summary: 'List flagged submissions',
+      handler: ({ query }) => listSubmissions(dependencies, { isFlagged: true }, query),
+    },
+    listModeratedDangers: {
+      summary: 'List active dangers',
+      handler: ({ query }) => listModeratedDangers(dependencies, query),
+    },
+    listQueuedPhotos: {
+      summary: 'List hidden photos',
+      handler: ({ query }) => listQueuedPhotos(dependencies, query),
+    },
+    listQueuedReviews: {
+      summary: 'List hidden reviews',
+      handler: ({ query }) => listQueuedReviews(dependencies, query),
+    },
+    listQueuedReplies: {
+      summary: 'List hidden replies',
+      handler: ({ query }) => listQueuedReplies(dependencies, query),
+    },
+    listQueuedUserReports: {
+      summary: 'List open user reports',
+      handler: ({ query }) => listQueuedUserReports(dependencies, query),
+    },
+    listQueuedReports: {
+      summary: 'List open listing reports',
+      handler: ({ query }) => listQueuedReports(dependencies, query),
+    },
+    listSuspendedUsers: {
+      summary: 'List suspended users',
+      handler: ({ query }) => listSuspendedUsers(dependencies, query),
+    },
+    getQueueCounts: {
+      summary: 'Count the items that await a decision',
+      handler: ({ user }) => getQueueCounts(dependencies, user.id),
+    },
   });
 };

@@ -15,7 +15,7 @@ import type { ListingReportsTable, UserReportsTable } from './moderation.tables'
 export type ListingReportRow = Selectable<ListingReportsTable> &
   Pick<ListingReport, 'place' | 'author'>;
 
-function selectReports(
+function selectListingReports(
   database: Database,
 ): SelectQueryBuilder<Tables, 'listingReports', ListingReportRow> {
   const place = sql<ListingReport['place']>`(
@@ -28,20 +28,23 @@ function selectReports(
     .select([place.as('place'), buildAuthorColumn('listingReports.userId')]);
 }
 
-export function findReport(database: Database, id: string): Promise<ListingReportRow | undefined> {
-  return selectReports(database).where('id', '=', id).executeTakeFirst();
+export function findListingReport(
+  database: Database,
+  id: string,
+): Promise<ListingReportRow | undefined> {
+  return selectListingReports(database).where('id', '=', id).executeTakeFirst();
 }
 
-export function listOpenReports(
+export function listOpenListingReports(
   database: Database,
   range: CreationRange,
 ): Promise<ListingReportRow[]> {
-  const selection = selectReports(database).where('status', '=', 'open');
+  const selection = selectListingReports(database).where('status', '=', 'open');
   return applyCreationRange(selection, ['createdAt', 'id'], range, 'asc').execute();
 }
 
 /** Does nothing when `report.id` exists. */
-export async function insertReport(
+export async function insertListingReport(
   database: Database,
   report: Insertable<ListingReportsTable>,
 ): Promise<void> {

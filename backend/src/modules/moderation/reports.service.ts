@@ -18,11 +18,11 @@ import { getPublishedPlace } from '../places/places.service';
 import { assertOtherExplorer } from '../users/users.service';
 import {
   closeReports,
-  findReport,
+  findListingReport,
   findUserReport,
-  insertReport,
+  insertListingReport,
   insertUserReport,
-  listOpenReports,
+  listOpenListingReports,
   listOpenUserReports,
 } from './reports.repository';
 
@@ -42,12 +42,12 @@ export async function createListingReport(
   placeId: string,
   { id = randomUUID(), ...input }: ListingReportInput,
 ): Promise<ListingReport> {
-  let row = await findReport(database, id);
+  let row = await findListingReport(database, id);
   if (!row) {
     const place = await getPublishedPlace(database, placeId);
     const createdAt = clock.getNow();
-    await insertReport(database, { ...input, id, userId, placeId: place.id, createdAt });
-    row = await findReport(database, id);
+    await insertListingReport(database, { ...input, id, userId, placeId: place.id, createdAt });
+    row = await findListingReport(database, id);
   }
   assertOwnClientId(row, userId, id);
   return convertReportRow(row);
@@ -82,7 +82,7 @@ export async function listQueuedReports(
   { database }: Dependencies,
   query: PageQuery,
 ): Promise<Page<ListingReport>> {
-  const rows = await listOpenReports(database, getCreationRange(query));
+  const rows = await listOpenListingReports(database, getCreationRange(query));
   return createPage(rows, { ...query, getKey: getCreationKey, convertRow: convertReportRow });
 }
 
@@ -93,10 +93,11 @@ export async function decideReport(
 ): Promise<DecisionOutcome> {
   const { targetType, targetId: id } = input;
   const table = targetType === 'report' ? 'listingReports' : 'userReports';
-  const report = await (table === 'userReports' ? findUserReport : findReport)(transaction, id);
+  const findReport = targetType === 'report' ? findListingReport : findUserReport;
+  const report = await findReport(transaction, id);
   if (!report) throw new NotFoundError(targetType, id);
   const status = input.action === 'approve' ? 'approved' : 'rejected';
-  if (!(await closeReports(transaction, table, { id }, status)))
-    throw new StaleDecisionError(input);
+  const isClosed = await closeReports(transaction, table, { id }, status);
+  if (!isClosed) throw new StaleDecisionError(input);
   return { authorId: report.userId, placeId: 'placeId' in report ? report.placeId : null };
 }

@@ -1,8 +1,6 @@
-import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
-
 import { getClientKey } from '../../http/access';
 import { sendRangedFile } from '../../http/ranged-file';
-import { registerRoute, type RoutePlugin } from '../../http/register-route';
+import { registerRoutes, type RoutePlugin } from '../../http/register-route';
 import { getArchive, getArchiveFile, requestArchive } from './archives.service';
 import { createArchiveEstimator } from './estimate.service';
 
@@ -18,40 +16,35 @@ export const registerOfflineRoutes: RoutePlugin = async (server, dependencies) =
     reply.header('Cache-Control', 'no-store');
   });
 
-  registerRoute(server, ENDPOINTS.estimateArchive, {
-    summary: 'Estimate the size of the offline archive of a box',
-    tags: ['offline'],
-    rateLimit: ESTIMATE_RATE_LIMIT,
-    handler: ({ query }) => estimateArchive(query),
-  });
-
-  registerRoute(server, ENDPOINTS.requestArchive, {
-    summary: 'Request the offline archive of a box',
-    description: 'Identical requests share one archive while its data is current.',
-    tags: ['offline'],
-    rateLimit: BUILD_RATE_LIMIT,
-    handler: (request) =>
-      requestArchive(
-        { ...dependencies, tileSource, estimateArchive },
-        request.body,
-        getClientKey(request),
-      ),
-  });
-
-  registerRoute(server, ENDPOINTS.getArchive, {
-    summary: 'Get the status of an offline archive',
-    description: 'A build pauses unless it is polled. After a 404, request it again.',
-    tags: ['offline'],
-    handler: ({ params }) => getArchive(dependencies, params.id),
-  });
-
-  registerRoute(server, ENDPOINTS.getArchiveFile, {
-    summary: 'Download an offline archive as a ZIP file',
-    description: 'Supports `Range` and `If-Range`.',
-    tags: ['offline'],
-    rateLimit: DOWNLOAD_RATE_LIMIT,
-    compress: false,
-    handler: async ({ params }, reply) =>
-      sendRangedFile(reply, await getArchiveFile(dependencies, params.id)),
+  registerRoutes(server, 'offline', {
+    estimateArchive: {
+      summary: 'Estimate the size of the offline archive of a box',
+      rateLimit: ESTIMATE_RATE_LIMIT,
+      handler: ({ query }) => estimateArchive(query),
+    },
+    requestArchive: {
+      summary: 'Request the offline archive of a box',
+      description: 'Identical requests share one archive while its data is current.',
+      rateLimit: BUILD_RATE_LIMIT,
+      handler: (request) =>
+        requestArchive(
+          { ...dependencies, tileSource, estimateArchive },
+          request.body,
+          getClientKey(request),
+        ),
+    },
+    getArchive: {
+      summary: 'Get the status of an offline archive',
+      description: 'A build pauses unless it is polled. After a 404, request it again.',
+      handler: ({ params }) => getArchive(dependencies, params.id),
+    },
+    getArchiveFile: {
+      summary: 'Download an offline archive as a ZIP file',
+      description: 'Supports `Range` and `If-Range`.',
+      rateLimit: DOWNLOAD_RATE_LIMIT,
+      compress: false,
+      handler: async ({ params }, reply) =>
+        sendRangedFile(reply, await getArchiveFile(dependencies, params.id)),
+    },
   });
 };

@@ -1,6 +1,4 @@
-import { ENDPOINTS } from '@vadrouille/domain/api/endpoints';
-
-import { registerRoute, type RoutePlugin } from '../../http/register-route';
+import { registerRoutes, type RoutePlugin } from '../../http/register-route';
 import { getRoutingService } from './routing.service';
 
 const STOP_ORDER_RATE_LIMIT = { maxCount: 60, windowS: 3600 };
@@ -8,19 +6,18 @@ const STOP_ORDER_RATE_LIMIT = { maxCount: 60, windowS: 3600 };
 export const registerRoutingRoutes: RoutePlugin = async (server, dependencies) => {
   const routingService = getRoutingService(server, dependencies);
 
-  registerRoute(server, ENDPOINTS.getRoute, {
-    summary: 'Get directions between two points, on foot or by car',
-    tags: ['routing'],
-    handler: ({ query }, reply) => {
-      reply.type('application/json; charset=utf-8');
-      return routingService.findRoute(query);
+  registerRoutes(server, 'routing', {
+    getRoute: {
+      summary: 'Get directions between two points, on foot or by car',
+      handler: ({ query }, reply) => {
+        reply.type('application/json; charset=utf-8');
+        return routingService.findRoute(query);
+      },
     },
-  });
-
-  registerRoute(server, ENDPOINTS.orderStops, {
-    summary: 'Find the quickest driving order of stops, keeping the first',
-    tags: ['routing'],
-    rateLimit: STOP_ORDER_RATE_LIMIT,
-    handler: ({ body }) => routingService.orderStops(body),
+    orderStops: {
+      summary: 'Find the quickest driving order of stops, keeping the first',
+      rateLimit: STOP_ORDER_RATE_LIMIT,
+      handler: ({ body }) => routingService.orderStops(body),
+    },
   });
 };
