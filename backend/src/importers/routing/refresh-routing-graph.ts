@@ -3,12 +3,13 @@ import { existsSync } from 'node:fs';
 import { mkdir, readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 
+import { runTransaction } from '../../infrastructure/database/transaction';
 import { OperatorError } from '../../infrastructure/operator-error';
 import {
   getGraphsDirectory,
   getNetworksDirectory,
 } from '../../modules/routing/routing-directories';
-import { findRoutingGraph, swapRoutingGraph } from '../../modules/routing/routing-graph.service';
+import { findRoutingGraph, replaceRoutingGraph } from '../../modules/routing/routing.service';
 import type { ImportContext } from '../pipeline/import-context';
 import { buildGraph, canRunValhalla } from './build-graph';
 import { listNetworkSources } from './list-network-sources';
@@ -70,7 +71,9 @@ export async function refreshRoutingGraph(context: ImportContext): Promise<void>
           { cause },
         );
       });
-      await swapRoutingGraph(database, hasWays ? graph : undefined);
+      await runTransaction(database, (swap) =>
+        replaceRoutingGraph(swap, hasWays ? graph : undefined),
+      );
       reportProgress(
         hasWays ? 'Built the routing graph' : 'No routing graph: no extract has a road',
       );

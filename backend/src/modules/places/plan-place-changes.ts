@@ -1,7 +1,5 @@
 import { hash, randomUUID } from 'node:crypto';
 
-import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
-import type { PlaceCategory } from '@vadrouille/domain/places/category';
 import type { PlaceCredit } from '@vadrouille/domain/places/place';
 import type { PlaceLabel } from '@vadrouille/domain/places/place-label';
 import type { PracticalInfo } from '@vadrouille/domain/places/practical-info';
@@ -11,22 +9,11 @@ import type { PlaceOverrides } from './places.tables';
 import { buildPlaceSearchVector } from './search-index.repository';
 
 /** One distinct place: the imported columns of the `places` table. */
-export interface CataloguePlace extends Coordinates {
+export interface CataloguePlace extends Required<PlaceOverrides> {
   /** Distinct ids of the merged records, best source first. An id belongs to one place only. */
   sourceIds: string[];
   /** The hash of the track selected for a hike. */
   trackHash: string | undefined;
-  name: string;
-  category: PlaceCategory;
-  commune: string | null;
-  departmentCode: string | null;
-  department: string | null;
-  region: string | null;
-  descriptionFr: string | null;
-  descriptionEn: string | null;
-  /** The plausible elevation of the sources, until `assignElevations` replaces it. */
-  elevationM: number | null;
-  isElevationEstimated: boolean;
   labels: PlaceLabel[];
   marketWeekdays: number[];
   practicalInfo: PracticalInfo;

@@ -10,7 +10,7 @@ import { isCorrectableWord, listEditVariants } from '@vadrouille/domain/search/t
 
 import type { Database } from '../../infrastructure/database/database';
 import { buildNameLexeme } from '../../infrastructure/search/search-vector';
-import { findBestTown } from '../towns/towns.service';
+import { listMatchingTowns } from '../towns/towns.service';
 import { hasNonTextCriterion, type PlaceCriteria, type TextCriteria } from './place-conditions.sql';
 import type { QueryRewrite } from './place-page';
 import { isPopularPlace } from './place-relevance';
@@ -88,7 +88,7 @@ export async function findTownQuery(
   const { categoryWords, otherWords } = separateCategoryWords(words);
   const terms = stemWords(otherWords);
   if (categoryWords.length === 0 || terms.length === 0) return undefined;
-  const town = await findBestTown(database, otherWords);
+  const [town] = await listMatchingTowns(database, { words: otherWords, rowCount: 1 });
   if (!town) return undefined;
   const { name, lon, lat } = town;
   const townTerms = extractSearchTerms(name);

@@ -8,6 +8,8 @@ import type { Drive, DrivesQuery } from './compute-drives';
 import { createRoutingEngine } from './engine/routing-engine';
 import { RouteError } from './route-error';
 
+export { findRoutingGraph, replaceRoutingGraph } from './routing.repository';
+
 export interface RoutingService {
   /** Resolves to a `Route` as JSON. */
   findRoute(query: RouteQuery): Promise<Buffer>;

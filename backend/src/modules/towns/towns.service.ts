@@ -5,9 +5,10 @@ import type { TownQuery } from '@vadrouille/domain/towns/town-query';
 import { z } from 'zod';
 
 import { createPage, decodeCursor } from '../../http/pagination';
-import type { Database } from '../../infrastructure/database/database';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { listMatchingTowns, type TownKey } from './towns.repository';
+
+export { listMatchingTowns };
 
 const townKeySchema = z.tuple([z.number(), z.int32()]);
 
@@ -25,11 +26,4 @@ export async function searchTowns(
     getKey: ({ sortKey, id }): TownKey => [sortKey, id],
     convertRow: ({ id, name, department, lat, lon }) => ({ id, name, department, lat, lon }),
   });
-}
-
-export async function findBestTown(
-  database: Database,
-  words: readonly string[],
-): Promise<Town | undefined> {
-  return (await listMatchingTowns(database, { words, rowCount: 1 }))[0];
 }
