@@ -50,7 +50,7 @@ export const dangerSchema = z.object({
     .default(false)
     .describe('True for a danger on the way to its place, and too far from it to show on it.'),
   type: dangerTypeSchema,
-  note: z.string().describe('Empty while the automatic check holds it.'),
+  note: z.string().describe('Empty while it is pending moderation.'),
   lat: z.number(),
   lon: z.number(),
   photo: z.object({ url: z.string(), thumbnailUrl: z.string() }).nullable(),
@@ -65,7 +65,7 @@ export type Danger = z.infer<typeof dangerSchema>;
 /** The reply to the author, whose `note` is present even while it is hidden. */
 export const createdDangerSchema = dangerSchema.extend({
   userId: z.uuid(),
-  checkReasons: z.array(checkReasonSchema).describe('Why the note or the photo is held.'),
+  checkReasons: z.array(checkReasonSchema).describe('Why the note or the photo is pending.'),
 });
 export type CreatedDanger = z.infer<typeof createdDangerSchema>;
 

@@ -112,7 +112,7 @@ export const routeSchema = z.object({
     .describe('What lies between the end of the line and `to`, when the rest is not a plain walk.'),
   avoidsClosure: z.boolean().optional().describe('A quicker way is closed on `date`.'),
   date: z.iso.date().optional().describe('The day of travel.'),
-  gainM: z.number().nullable().describe('The climb of a walk, where fine elevation is held.'),
+  gainM: z.number().nullable().describe('The climb of a walk, where fine elevation is imported.'),
   warnings: z.array(z.enum(ROUTE_WARNINGS)),
   isDemo: z.boolean().describe('The road network is generated, and its roads do not exist.'),
 });

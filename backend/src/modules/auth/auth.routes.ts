@@ -17,7 +17,7 @@ export const registerAuthRoutes: RoutePlugin = async (server, dependencies) => {
     },
     verifySignInCode: {
       summary: 'Exchange a sign-in code for a session',
-      description: 'A refusal is a 422 whose `fields.code` is `wrong_code` or `expired_code`.',
+      description: 'A failure is a 422 whose `fields.code` is `wrong_code` or `expired_code`.',
       handler: (request) =>
         limitVerification(dependencies, getRequestOrigin(dependencies, request), () =>
           verifySignInCode(dependencies, request.body),
