@@ -47,8 +47,7 @@ function formatItem(item) {
   ].join('\n');
 }
 
-/** Evaluates standard SPARQL on a graph of `items`, with no label service and no implicit prefix. */
-export function createSparqlApi(items) {
+function createStore(items) {
   const store = new Store();
   // Each category is a subclass of all its Wikidata classes.
   const classes = WIKIDATA_CLASSES.map(([id, category]) => `wd:${category} wdt:P279 wd:${id} .`);
@@ -56,6 +55,18 @@ export function createSparqlApi(items) {
     format: 'ttl',
     lenient: true,
   });
-  return (parameters) =>
-    JSON.parse(store.query(parameters.get('query'), { results_format: 'json' }));
+  return store;
+}
+
+/** Evaluates standard SPARQL on a graph of `items`, with no label service and no implicit prefix. */
+export function createSparqlApi(items) {
+  const completeStore = createStore(items);
+  return (parameters) => {
+    const query = parameters.get('query');
+    // Oxigraph scans the whole graph for each OPTIONAL, so a query by id gets a graph of its items.
+    const ids = new Set(/VALUES \?item \{(.*?)\}/.exec(query)?.[1].match(/Q\d+/g));
+    const store =
+      ids.size > 0 ? createStore(items.filter(({ wikidata }) => ids.has(wikidata))) : completeStore;
+    return JSON.parse(store.query(query, { results_format: 'json' }));
+  };
 }
