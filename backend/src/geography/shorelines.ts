@@ -8,7 +8,7 @@ let seaDistanceFunction: SeaDistanceFunction | undefined;
 let waterCrossingTest: WaterCrossingTest | undefined;
 
 /**
- * Builds both indexes, which blocks the event loop for over a second. A server calls it before it
+ * Builds both indexes, which blocks the event loop for about 0.3 s. A server calls it before it
  * listens. Any other process builds an index on its first use.
  */
 export function loadShorelines(): void {
