@@ -73,7 +73,7 @@ export async function startImportFixture() {
   beforeEach(deleteImportedData);
 
   function importDirectory(directory: string, options = {}) {
-    return importDataDirectory({ database, objectStorage, directory, ...options });
+    return importDataDirectory({ database, objectStorage, directories: [directory], ...options });
   }
 
   async function importFiles(files: FileContents, options = {}) {

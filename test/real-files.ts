@@ -1,18 +1,20 @@
-import path from 'node:path';
-
+import { directoryListSchema } from '@vadrouille/backend/infrastructure/config';
 import { describe, it } from 'vitest';
 
 type DirectoryVariable = 'OPEN_DATA_DIR' | 'SAMPLE_FILES_DIR';
 
-/** Declares a suite that reads real files, or one skipped test that names the unset variable. */
+/**
+ * Declares a suite that reads real files, or one skipped test that names the unset variable.
+ * `declareSuite` receives the variable's directories, in order.
+ */
 export function describeWithRealFiles(
   variableName: DirectoryVariable,
   title: string,
-  declareSuite: (directory: string) => void | Promise<void>,
+  declareSuite: (...directories: [string, ...string[]]) => void | Promise<void>,
 ) {
-  const directory = process.env[variableName];
-  if (directory) {
-    describe(title, () => declareSuite(path.resolve(directory)));
+  const pathList = process.env[variableName];
+  if (pathList) {
+    describe(title, () => declareSuite(...directoryListSchema.parse(pathList)));
   } else {
     console.warn(`Skipped "${title}": ${variableName} is not set.`);
     it.skip(`${title} (${variableName} is not set)`);

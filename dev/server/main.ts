@@ -3,7 +3,11 @@ import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 
 import { systemClock } from '@vadrouille/backend/infrastructure/clock';
-import { listenerConfigSchema, parseConfig } from '@vadrouille/backend/infrastructure/config';
+import {
+  directoryListSchema,
+  listenerConfigSchema,
+  parseConfig,
+} from '@vadrouille/backend/infrastructure/config';
 import { createDatabase } from '@vadrouille/backend/infrastructure/database/database';
 import { migrateDatabase } from '@vadrouille/backend/infrastructure/database/migrate';
 import { startJobWorker } from '@vadrouille/backend/infrastructure/jobs/job-worker';
@@ -42,7 +46,7 @@ const devConfigSchema = listenerConfigSchema.extend({
   HOST: z.string().default('0.0.0.0'),
   APP_PORT: listenerConfigSchema.shape.PORT.unwrap().default(8081),
   LOG_LEVEL: listenerConfigSchema.shape.LOG_LEVEL.unwrap().default('warn'),
-  OPEN_DATA_DIR: z.string().optional(),
+  OPEN_DATA_DIR: directoryListSchema.optional(),
 });
 type DevConfig = z.infer<typeof devConfigSchema>;
 
@@ -83,7 +87,7 @@ await runEntryPoint(async () => {
   const config = parseConfig(devConfigSchema);
   const dependencies = await createDependencies(config);
   await seedDatabase(dependencies, {
-    openDataDirectory: config.OPEN_DATA_DIR,
+    openDataDirectories: config.OPEN_DATA_DIR,
     onProgress: console.log,
   });
   await seedContributions(dependencies);

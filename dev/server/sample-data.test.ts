@@ -15,7 +15,12 @@ const { database, objectStorage, server, storageDirectory } = await startFileBac
   isDemoCatalogue: true,
 });
 const directory = await writeSampleDirectory(storageDirectory);
-const summary = await importDataDirectory({ database, objectStorage, storageDirectory, directory });
+const summary = await importDataDirectory({
+  database,
+  objectStorage,
+  storageDirectory,
+  directories: [directory],
+});
 const places = await database.selectFrom('places').selectAll().execute();
 
 async function countSearchResults(query) {

@@ -7,18 +7,19 @@ import { seedTestLogins } from './test-logins';
 
 interface SeedOptions {
   /** Open data to load instead of the sample data. */
-  openDataDirectory?: string;
+  openDataDirectories?: string[];
   onProgress?(message: string): void;
 }
 
 /** Loads the development data. Unchanged files are skipped, so it runs at every start. */
 export async function seedDatabase(
   dependencies: ServerDependencies,
-  { openDataDirectory, onProgress }: SeedOptions = {},
+  { openDataDirectories, onProgress }: SeedOptions = {},
 ): Promise<void> {
-  const directory =
-    openDataDirectory ?? (await writeSampleDirectory(dependencies.storageDirectory));
-  await importDataDirectory({ ...dependencies, directory, allowRemovals: true, onProgress });
+  const directories = openDataDirectories ?? [
+    await writeSampleDirectory(dependencies.storageDirectory),
+  ];
+  await importDataDirectory({ ...dependencies, directories, allowRemovals: true, onProgress });
   await seedForecast(dependencies);
   await seedTestLogins(dependencies.database);
 }

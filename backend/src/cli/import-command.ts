@@ -23,7 +23,7 @@ interface ImportFlags {
 }
 
 async function runImport(
-  directory: string,
+  directories: string[],
   { force, allowRemovals, report }: ImportFlags,
 ): Promise<void> {
   const config = parseConfig(storageConfigSchema);
@@ -38,7 +38,7 @@ async function runImport(
       database,
       objectStorage,
       storageDirectory: config.STORAGE_DIR,
-      directory: resolveArgumentPath(directory),
+      directories: directories.map(resolveArgumentPath),
       force,
       allowRemovals,
       onProgress: (message) => console.log(`[${process.uptime().toFixed(1)} s] ${message}`),
@@ -59,8 +59,8 @@ async function runImport(
 }
 
 export const importCommand = new Command('import')
-  .description('migrate the database, then add the files of a data directory to the catalogue')
-  .argument('<directory>', 'data directory, laid out as in docs/operator/data-formats.md')
+  .description('migrate the database, then add the files of data directories to the catalogue')
+  .argument('<directories...>', 'data directories, laid out as in docs/operator/data-formats.md')
   .option('--force', 'read unchanged files too')
   .option('--allow-removals', 'accept a file that has lost over a tenth of its rows')
   .option('--report <file>', 'write every skipped row to this file')

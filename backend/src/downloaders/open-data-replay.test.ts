@@ -61,7 +61,7 @@ describeWithRealFiles('OPEN_DATA_DIR', 'a replay of the open data', (directory) 
     const summary = await importDataDirectory({
       database,
       objectStorage,
-      directory: dataDirectory,
+      directories: [dataDirectory],
     });
     const covers = await database
       .selectFrom('places')

@@ -12,7 +12,7 @@ import { importDataDirectory } from './import-data-directory';
 async function startImportBackend() {
   const backend = await startTestBackend();
   const importDirectory = (directory, options?) =>
-    importDataDirectory({ ...backend, directory, ...options });
+    importDataDirectory({ ...backend, directories: [directory], ...options });
   return {
     backend,
     importDirectory,

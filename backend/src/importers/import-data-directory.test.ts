@@ -25,6 +25,22 @@ const { database, server, importDirectory, importFiles, listPlaces, getJson, lis
   await startImportFixture();
 
 describe('a first import', () => {
+  it('reads several directories, and changes nothing when one of them is bad', async () => {
+    const castleDirectory = await createDataDirectory(createPlaceFiles(CASTLE));
+    const lakeDirectory = await createDataDirectory(createPlaceFiles(LAKE));
+    const badDirectory = await createDataDirectory({ 'places/cut.geojson': '{"type":' });
+
+    await expect(
+      importDirectory(castleDirectory, { directories: [castleDirectory, badDirectory] }),
+    ).rejects.toThrow('places/cut.geojson');
+    expect(await listPlaces()).toEqual([]);
+
+    await importDirectory(castleDirectory, { directories: [castleDirectory, lakeDirectory] });
+    expect((await listPlaces()).map(({ name }) => name).sort()).toEqual(
+      [CASTLE.name, LAKE.name].sort(),
+    );
+  });
+
   it('publishes searchable places and accounts for every row', async () => {
     const problems = [];
     const duplicate = { ...CASTLE, id: 'other:1', lat: 49.1941 };

@@ -23,7 +23,8 @@ export interface ImportOptions {
   /** The storage of the routing graph. Without it, the import leaves the graph unchanged. */
   storageDirectory?: string;
   clock?: Clock;
-  directory: string;
+  /** Data directories. The result is that of importing them in turn, with a single merge. */
+  directories: readonly string[];
   /** Reads unchanged files too, which applies the rules of a newer release to them. */
   force?: boolean;
   /** Accepts a file that has lost over a tenth of its rows. */
@@ -35,12 +36,14 @@ export interface ImportOptions {
 /** Returns undefined when every imported file is already published. */
 async function readFiles(
   context: ImportContext,
-  files: readonly DataFile[],
+  filesByDirectory: readonly DataFile[][],
 ): Promise<MergedCatalogue | undefined> {
   try {
     for (const { filePattern, run } of IMPORT_STEPS) {
-      const stepFiles = files.filter((file) => filePattern?.test(file.relativePath));
-      await run(context, stepFiles);
+      const fileGroups = filesByDirectory
+        .map((files) => files.filter((file) => filePattern?.test(file.relativePath)))
+        .filter((files) => files.length > 0);
+      for (const files of fileGroups.length > 0 ? fileGroups : [[]]) await run(context, files);
     }
     if (await hasUnpublishedFiles(context.transaction)) return await mergeCatalogue(context);
   } catch (error) {
@@ -49,13 +52,16 @@ async function readFiles(
   }
 }
 
-async function runImport(context: PublicationContext, files: readonly DataFile[]): Promise<void> {
+async function runImport(
+  context: PublicationContext,
+  filesByDirectory: readonly DataFile[][],
+): Promise<void> {
   const { database, afterPublication, backgroundTasks } = context;
   try {
     // eslint-disable-next-line no-restricted-syntax -- The steps modify `context`, so cannot repeat.
     const catalogue = await database
       .transaction()
-      .execute((transaction) => readFiles({ ...context, transaction }, files));
+      .execute((transaction) => readFiles({ ...context, transaction }, filesByDirectory));
     if (catalogue) await publishImport(context, catalogue);
     for (const action of afterPublication) await action();
   } catch (error) {
@@ -65,23 +71,31 @@ async function runImport(context: PublicationContext, files: readonly DataFile[]
   for (const task of backgroundTasks) await task.finish(database);
 }
 
+function isRecognizedFile({ relativePath }: DataFile): boolean {
+  return IMPORT_STEPS.some((step) => step.filePattern?.test(relativePath));
+}
+
+async function listImportFiles(directory: string): Promise<DataFile[]> {
+  const files = await listDataFiles(directory);
+  if (files.some(isRecognizedFile)) return files;
+  throw new ImportError(
+    `${directory}: no file to import. Put the files in subdirectories such as places/ and ` +
+      'trails/, as docs/operator/data-formats.md describes.',
+  );
+}
+
 /**
- * Reads the files of `directory` in one transaction, then publishes their places.
+ * Reads the files of `directories` in one transaction, then publishes their places.
  * Throws an `ImportError`, and changes nothing, when a file cannot be read.
  */
 export async function importDataDirectory(options: ImportOptions): Promise<ImportSummary> {
-  const { database, objectStorage, directory, force = false, onProgress, onRowProblem } = options;
-  const files = await listDataFiles(directory);
+  const { database, objectStorage, directories, force = false, onProgress, onRowProblem } = options;
+  const filesByDirectory = await Promise.all(directories.map(listImportFiles));
   const summary = createEmptySummary();
-  summary.unrecognizedFiles = files
-    .map((file) => file.relativePath)
-    .filter((path) => !IMPORT_STEPS.some((step) => step.filePattern?.test(path)));
-  if (summary.unrecognizedFiles.length === files.length) {
-    throw new ImportError(
-      `${directory}: no file to import. Put the files in subdirectories such as places/ and ` +
-        'trails/, as docs/operator/data-formats.md describes.',
-    );
-  }
+  summary.unrecognizedFiles = filesByDirectory
+    .flat()
+    .filter((file) => !isRecognizedFile(file))
+    .map((file) => file.relativePath);
 
   const context: PublicationContext = {
     database,
@@ -106,7 +120,7 @@ export async function importDataDirectory(options: ImportOptions): Promise<Impor
   };
   await runWithImportLock(database, {
     onWait: () => context.reportProgress('Waiting for another import to finish'),
-    operation: () => runImport(context, files),
+    operation: () => runImport(context, filesByDirectory),
   });
   summary.placeCount = await countPublishedPlaces(database);
   return summary;

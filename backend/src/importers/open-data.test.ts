@@ -5,15 +5,15 @@ import { startTestBackend } from '../../../test/backend-fixture';
 import { describeWithRealFiles } from '../../../test/real-files';
 import { importDataDirectory } from './import-data-directory';
 
-const IMPORT_TIMEOUT_MS = 300_000;
+const IMPORT_TIMEOUT_MS = 900_000;
 
-describeWithRealFiles('OPEN_DATA_DIR', 'the open data', (directory) => {
+describeWithRealFiles('OPEN_DATA_DIR', 'the open data', (...directories) => {
   it(
     'imports to distinct places of every category, once',
     { timeout: IMPORT_TIMEOUT_MS },
     async () => {
       const { database, objectStorage } = await startTestBackend();
-      const summary = await importDataDirectory({ database, objectStorage, directory });
+      const summary = await importDataDirectory({ database, objectStorage, directories });
       const places = await database
         .selectFrom('places')
         .select(['name', 'category', 'department'])
@@ -30,7 +30,7 @@ describeWithRealFiles('OPEN_DATA_DIR', 'the open data', (directory) => {
       expect(listDepartments(/^Lac d['’]Annecy$/i)).toEqual(['Haute-Savoie']);
       expect(listDepartments(/^Château de Chantilly$/i)).toEqual(['Indre-et-Loire', 'Oise']);
 
-      expect(await importDataDirectory({ database, objectStorage, directory })).toMatchObject({
+      expect(await importDataDirectory({ database, objectStorage, directories })).toMatchObject({
         readFileCount: 0,
         placeCount: summary.placeCount,
       });

@@ -22,6 +22,17 @@ export const httpUrlSchema = z.url({
   ...describeFormat('must be a URL that starts with http:// or https://'),
 });
 
+/** Directories separated as in PATH. */
+export const directoryListSchema = z
+  .string()
+  .transform((list) =>
+    list
+      .split(path.delimiter)
+      .filter(Boolean)
+      .map((directory) => path.resolve(directory)),
+  )
+  .pipe(z.tuple([z.string({ error: 'must name a directory' })], z.string()));
+
 /** Variables that every command needs. */
 export const storageConfigSchema = z.object({
   DATABASE_URL: z

@@ -68,7 +68,7 @@ export interface PublicationContext extends Omit<ImportContext, 'transaction'> {
 export interface ImportStep {
   /** Matches the relative paths of the files that `run` receives. */
   filePattern?: RegExp;
-  /** Runs in every import, even with no file. */
+  /** Runs for each directory that has such files, or once with no file. */
   run: (context: ImportContext, files: readonly DataFile[]) => Promise<void>;
 }
 

@@ -29,7 +29,7 @@ async function startRoutingBackend() {
     /** Deletes the files afterwards. */
     async importFiles(files) {
       const directory = await createDataDirectory({ ...GAZETTEER, ...files });
-      await importDataDirectory({ ...backend, directory });
+      await importDataDirectory({ ...backend, directories: [directory] });
       await rm(directory, { recursive: true });
     },
     async getRoute(from, to) {
@@ -86,11 +86,11 @@ describe('the routing graph', () => {
   it('gives 503 while it is missing or Valhalla cannot load, and then recovers', async () => {
     const backend = await startRoutingBackend();
     const directory = await createDataDirectory({ ...GAZETTEER, ...WEST });
-    await importDataDirectory({ ...backend, directory });
+    await importDataDirectory({ ...backend, directories: [directory] });
     await rm(path.join(backend.storageDirectory, 'routing'), { recursive: true });
     expect((await backend.getRoute('0,0', '2000,0')).error.code).toBe('routing_unavailable');
 
-    await importDataDirectory({ ...backend, directory });
+    await importDataDirectory({ ...backend, directories: [directory] });
     onTestFinished(() => void vi.unstubAllEnvs());
     vi.stubEnv('NODE_OPTIONS', '--no-addons');
     expect((await backend.getRoute('0,0', '2000,0')).error.code).toBe('routing_unavailable');

@@ -219,7 +219,7 @@ it('suspends and restores an explorer, and never suspends a moderator', async ()
 describe('a catalogue place', () => {
   async function importPlaces(...places) {
     const directory = await createDataDirectory(createPlaceFiles(...places));
-    await importDataDirectory({ ...backend, directory });
+    await importDataDirectory({ ...backend, directories: [directory] });
     return listItems(visitor, '/places');
   }
 

@@ -147,7 +147,7 @@ describeWithRealFiles('OPEN_DATA_DIR', 'the real catalogue', (openDataDirectory)
     const directory = path.join(storageDirectory, 'data');
     await mkdir(directory);
     await symlink(path.join(openDataDirectory, 'places'), path.join(directory, 'places'));
-    await importDataDirectory({ database, objectStorage, directory });
+    await importDataDirectory({ database, objectStorage, directories: [directory] });
     const rows = await listRegionPlaces(database, FRANCE_BBOX);
     const departmentCodes = new Map(rows.map((row) => [row.id, row.departmentCode]));
     const places = (await getAllItems(server, { limit: '100' })).map((place) => ({

@@ -19,7 +19,7 @@ await writeFiles(directory, {
     ['2000,0 2000,-9000', 'secondary', { 'access:conditional': 'no @ (Nov-May)' }],
   ]),
 });
-await importDataDirectory({ ...backend, directory });
+await importDataDirectory({ ...backend, directories: [directory] });
 
 /** The first entry is the origin. Returns a function that lists its shelters on a date. */
 async function insertPlaces(positions) {

@@ -70,7 +70,7 @@ describeWithRealFiles('OPEN_DATA_DIR', 'routes on real extracts', (openDataDirec
       const fileName = fileNames.find((candidate) => candidate.startsWith(name));
       await symlink(path.join(openDataDirectory, 'osm', fileName), getExtractPath(name));
     }
-    await importDataDirectory({ ...backend, directory });
+    await importDataDirectory({ ...backend, directories: [directory] });
 
     const getRandom = createSeededRandom(1);
     for (const { name, lon, lat, modes } of AREAS) {

@@ -49,7 +49,7 @@ await writeFiles(directory, {
     ['101000,0 101500,0', 'residential'],
   ]),
 });
-await importDataDirectory({ ...backend, directory });
+await importDataDirectory({ ...backend, directories: [directory] });
 
 async function getRoute(from, to, query = {}) {
   return (await requestRoute(backend.server, from, to, query)).json();

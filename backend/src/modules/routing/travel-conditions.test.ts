@@ -55,7 +55,7 @@ await writeFiles(directory, {
     { nodeTags: { '2000,10000': { barrier: 'lift_gate', ...WINTER_CLOSURE } } },
   ),
 });
-await importDataDirectory({ ...backend, directory });
+await importDataDirectory({ ...backend, directories: [directory] });
 
 async function getRoute(from, to, query = {}) {
   return (await requestRoute(backend.server, from, to, query)).json();

@@ -41,7 +41,7 @@ function getRed(color: string) {
 
 async function importFiles(files) {
   const directory = await createDataDirectory({ ...GAZETTEER, ...files });
-  await importDataDirectory({ database, objectStorage, directory });
+  await importDataDirectory({ database, objectStorage, directories: [directory] });
   clock.setNow(new Date(clock.getNow().getTime() + 2000));
 }
 
