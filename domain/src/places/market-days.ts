@@ -1,11 +1,5 @@
 import { getIsoWeekday } from '../weather/paris-days';
-import {
-  getAnnualDay,
-  isInAnnualRange,
-  type MarketPeriod,
-  type MarketSchedule,
-  WHOLE_YEAR,
-} from './market-schedule';
+import { listCurrentPeriods, type MarketSchedule, WHOLE_YEAR } from './market-schedule';
 import { parseMarketSeason, SEASON_RULES } from './market-season';
 import type { PlaceSummary } from './place';
 
@@ -17,13 +11,6 @@ export function getMarketSchedule(market: Market): MarketSchedule {
   return (
     marketSchedule ??
     parseMarketSeason(name, weekdays) ?? { periods: [{ weekdays, ...WHOLE_YEAR }] }
-  );
-}
-
-function listCurrentPeriods(periods: readonly MarketPeriod[], date: string): MarketPeriod[] {
-  const annualDay = getAnnualDay(date);
-  return periods.filter(
-    (period) => isInAnnualRange(annualDay, period) && !period.closedDays?.includes(annualDay),
   );
 }
 

@@ -18,7 +18,7 @@ export const MARKET_SEASONS = [
 ] as const;
 export type MarketSeason = (typeof MARKET_SEASONS)[number];
 
-const marketPeriodSchema = z.object({
+export const marketPeriodSchema = z.object({
   weekdays: z.array(z.int()).describe('Empty when unknown.'),
   start: z.string().describe('`MM-DD`.'),
   end: z.string().describe('`MM-DD`, included. Earlier than `start` across the new year.'),
@@ -46,6 +46,17 @@ export function isInAnnualRange(annualDay: string, { start, end }: AnnualRange):
   return start <= end
     ? annualDay >= start && annualDay <= end
     : annualDay >= start || annualDay <= end;
+}
+
+/** Keeps the `periods` that contain `date`, whatever their weekdays. */
+export function listCurrentPeriods<Period extends MarketPeriod>(
+  periods: readonly Period[],
+  date: string,
+): Period[] {
+  const annualDay = getAnnualDay(date);
+  return periods.filter(
+    (period) => isInAnnualRange(annualDay, period) && !period.closedDays?.includes(annualDay),
+  );
 }
 
 /** Returns the days from the first of `firstMonth` to the last of `lastMonth`. */

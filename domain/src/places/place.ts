@@ -6,6 +6,7 @@ import { dayOutlookSchema } from '../weather/day-outlook';
 import { weatherSummarySchema } from '../weather/weather';
 import { placeCategorySchema } from './category';
 import { marketScheduleSchema } from './market-schedule';
+import { openingPeriodSchema } from './opening-periods';
 import { practicalInfoSchema } from './practical-info';
 
 export const placeStatusSchema = z.enum(['pending', 'published', 'rejected']);
@@ -71,6 +72,10 @@ export const placeSchema = storedSummarySchema.extend({
   labels: z.array(z.string()).describe('Codes of official distinctions.'),
   marketWeekdays: marketWeekdaysSchema,
   practicalInfo: practicalInfoSchema,
+  openingPeriods: z
+    .array(openingPeriodSchema)
+    .optional()
+    .describe('`practicalInfo.openingHours`, evaluated. The place is closed outside them.'),
   wikipediaUrl: z.string().nullable(),
   wikipediaEnUrl: z.string().nullish().describe('The English article.'),
   status: placeStatusSchema,
