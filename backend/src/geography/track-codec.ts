@@ -1,5 +1,6 @@
 import type { Track, TrackPoint, TrackSegment } from '@vadrouille/domain/trails/track';
 import type { TrailAttributes } from '@vadrouille/domain/trails/trail-attributes';
+import type { TrailWays } from '@vadrouille/domain/trails/trail-ways';
 import Pbf from 'pbf';
 
 /** Protocol Buffers field numbers. They are part of the stored format. */
@@ -14,6 +15,8 @@ export interface AttributedTrack extends TrailAttributes {
   track: Track;
   publishedElevationRangeM?: [min: number, max: number];
   isDemo?: boolean;
+  /** The match of `track` to the routing graph. */
+  ways?: TrailWays;
   /** True once the elevations are those of an elevation model. */
   hasModelElevation?: boolean;
 }

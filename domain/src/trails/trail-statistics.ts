@@ -21,6 +21,7 @@ import type {
   TrailDifficulty,
   TrailSurface,
 } from './trail-attributes';
+import type { TrailWays } from './trail-ways';
 
 const PRECISE_STEPS = { distanceKm: 0.01, elevationM: 1, slopePct: 0.1, durationMin: 1 };
 const APPROXIMATE_STEPS = { distanceKm: 0.5, elevationM: 10, slopePct: 1, durationMin: 15 };
@@ -112,8 +113,11 @@ function convertPublishedStatistics(
 /** Computes every statistic of a trail, rounded as it is shown. See docs/developer/design.md. */
 export function computeTrailStatistics(
   track: Track,
-  { isSimplified = false, stretches = [], published = {} }: TrailAttributes = {},
+  attributes: TrailAttributes & { ways?: TrailWays } = {},
 ): TrailStatistics {
+  const { isSimplified = false, ways, published = {} } = attributes;
+  // A source's own stretches are exact, whereas `ways` are matched by geometry.
+  const stretches = attributes.stretches ?? ways?.stretches ?? [];
   const segments = measureTrack(levelTunnelsAndBridges(track, stretches));
   const lengthM = getLengthM(segments);
   const isApproximate = isSimplified || isSparseTrack(segments);

@@ -4,6 +4,7 @@ import { placeSummarySchema } from '../places/place';
 import type { Track } from './track';
 import { TRAIL_SURFACES } from './trail-attributes';
 import { trailSummarySchema } from './trail-summary';
+import { trailWaysSchema } from './trail-ways';
 
 const lineSchema = z.array(z.tuple([z.number(), z.number(), z.number().optional()]));
 
@@ -29,6 +30,7 @@ export const trailSchema = trailSummarySchema.extend({
   maxSlopePct: z.number().nullable(),
   avgSlopePct: z.number().nullable(),
   surface: z.enum(TRAIL_SURFACES).nullable(),
+  ways: trailWaysSchema.optional().describe('Absent outside the imported path network.'),
   elevationSource: z
     .enum(['file', 'model'])
     .nullable()

@@ -44,6 +44,7 @@ export function createTrailReply(placeId: string, source: AttributedTrack): Trai
   return {
     ...statistics,
     placeId,
+    ways: source.ways,
     isDemo: source.isDemo ?? false,
     track: createGeometry(hasProfile ? track : removeElevations(track)),
     elevationSource: hasProfile ? elevationSource : null,

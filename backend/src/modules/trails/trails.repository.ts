@@ -24,7 +24,8 @@ export async function upsertTrails(
     )
     INSERT INTO trails (place_id, track_hash, track_data, latest_model_id, line)
     SELECT place_id, track_hash, track_data, latest_model_id, ST_GeomFromGeoJSON(line) FROM batch
-    ON CONFLICT (place_id) DO UPDATE SET (track_hash, track_data, latest_model_id, line) =
+    ON CONFLICT (place_id) DO UPDATE SET matched_graph_id = NULL,
+      (track_hash, track_data, latest_model_id, line) =
       (excluded.track_hash, excluded.track_data, excluded.latest_model_id, excluded.line)
   `.execute(database);
 }

@@ -11,6 +11,8 @@ interface TrailsTable {
   latestModelId: number | null;
   /** The simplified track as an indexed `geography`, for `ST_DWithin`. */
   line: string;
+  /** The routing graph that `trackData` was last matched to. Writing a track resets it. */
+  matchedGraphId: string | null;
 }
 
 declare module '../../infrastructure/database/tables' {
@@ -21,7 +23,7 @@ declare module '../../infrastructure/database/tables' {
 
 export type TrailInput = Pick<TrailsTable, 'placeId' | 'trackHash' | 'trackData'>;
 
-export interface TrailWrite extends Omit<TrailsTable, 'line'> {
+export interface TrailWrite extends Omit<TrailsTable, 'line' | 'matchedGraphId'> {
   /** Without elevations. */
   line: Track;
   summary: TrailSummary;

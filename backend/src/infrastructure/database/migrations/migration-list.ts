@@ -30,6 +30,7 @@ import * as archiveParts from './0027-archive-parts';
 import * as removals from './0028-removals';
 import * as publishedFiles from './0029-published-files';
 import * as englishArticles from './0030-english-articles';
+import * as trailWays from './0031-trail-ways';
 
 /** Migrations run in key order. A released migration is never edited: add a new one. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -63,4 +64,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0028-removals': removals,
   '0029-published-files': publishedFiles,
   '0030-english-articles': englishArticles,
+  '0031-trail-ways': trailWays,
 };
