@@ -9,6 +9,7 @@ import { OPERATOR_ENDPOINTS } from './operator';
 import { PLACE_ENDPOINTS } from './places';
 import { SERVER_ONLY_ENDPOINTS } from './server-only';
 import { TILE_ENDPOINTS } from './tiles';
+import { WEATHER_ENDPOINTS } from './weather';
 
 /**
  * Every endpoint of the API. The app imports only this file's types, and each entry from its area's
@@ -26,6 +27,7 @@ export const ENDPOINTS = {
   ...PLACE_ENDPOINTS,
   ...SERVER_ONLY_ENDPOINTS,
   ...TILE_ENDPOINTS,
+  ...WEATHER_ENDPOINTS,
 };
 export type Endpoints = typeof ENDPOINTS;
 export type EndpointName = keyof Endpoints;

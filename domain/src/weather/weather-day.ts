@@ -13,6 +13,7 @@ export function createWeatherDay(
   values: DailyValues,
 ): WeatherDay {
   const { sunrise, sunset, solarNoon } = getTimes(new Date(`${date}T12:00:00Z`), lat, lon);
+  const { stormRisk, rainShare } = values;
   return {
     date,
     source,
@@ -25,5 +26,7 @@ export function createWeatherDay(
     }),
     sunrise: sunrise?.toISOString() ?? null,
     sunset: sunset?.toISOString() ?? null,
+    ...(stormRisk && { stormRisk }),
+    ...(rainShare !== undefined && { dryChancePct: Math.round(100 * (1 - rainShare)) }),
   };
 }

@@ -19,6 +19,10 @@ export const SKY_CONDITIONS = [
 ] as const;
 export type SkyCondition = (typeof SKY_CONDITIONS)[number];
 
+/** The risk of a thunderstorm, ascending. The database stores indexes into this list. */
+export const STORM_RISKS = ['none', 'moderate', 'high'] as const;
+export type StormRisk = (typeof STORM_RISKS)[number];
+
 /** The values of one day, as a forecast or the climate model gives them. */
 export interface DailyValues {
   minTemperatureC: number;
@@ -30,6 +34,7 @@ export interface DailyValues {
   cloudCover: number;
   /** For a typical day, the share of the month's days that are wet. */
   rainShare?: number;
+  stormRisk?: StormRisk;
 }
 
 export const weatherDaySchema = z.object({
@@ -44,6 +49,8 @@ export const weatherDaySchema = z.object({
   source: weatherSourceSchema,
   sunrise: z.iso.datetime().nullable(),
   sunset: z.iso.datetime().nullable(),
+  stormRisk: z.enum(STORM_RISKS).optional().describe("The highest of the day's hours, if known."),
+  dryChancePct: z.int().optional().describe('For climatology: the share of days under 1 mm.'),
 });
 export type WeatherDay = z.infer<typeof weatherDaySchema>;
 

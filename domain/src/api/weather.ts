@@ -1,0 +1,11 @@
+import { hourlyQuerySchema, hourlyReportSchema } from '../weather/weather-hour';
+import { defineEndpoints } from './endpoint';
+
+export const WEATHER_ENDPOINTS = defineEndpoints({
+  getPlaceHours: {
+    route: 'GET /places/:id/weather/hours',
+    access: 'visitor',
+    query: hourlyQuerySchema,
+    reply: hourlyReportSchema,
+  },
+});
