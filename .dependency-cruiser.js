@@ -32,7 +32,7 @@ const LAYERS = {
     ['cli'],
   ],
   'backend/src/modules': [
-    ['ads', 'climate', 'content-check', 'towns'],
+    ['ads', 'amenities', 'climate', 'content-check', 'towns'],
     ['elevation', 'forecast', 'users'],
     ['auth', 'blocks', 'decision-log', 'health', 'places', 'routing', 'tiles'],
     ['clusters', 'link-previews', 'notifications', 'weather'],

@@ -17,6 +17,7 @@ import { registerReportRoutes } from './modules/moderation/reports.routes';
 import { registerNotificationRoutes } from './modules/notifications/notifications.routes';
 import { registerOfflineRoutes } from './modules/offline/offline.routes';
 import { registerPhotoRoutes } from './modules/photos/photos.routes';
+import { registerPlaceAmenityRoutes } from './modules/places/place-amenities.routes';
 import { registerPlaceRoutes } from './modules/places/places.routes';
 import { registerPlanBRoutes } from './modules/plan-b/plan-b.routes';
 import { registerReplyRoutes } from './modules/reviews/replies.routes';
@@ -44,6 +45,7 @@ export const ROUTE_PLUGINS: RoutePlugin[] = [
   registerNotificationRoutes,
   registerOfflineRoutes,
   registerPhotoRoutes,
+  registerPlaceAmenityRoutes,
   registerPlaceRoutes,
   registerQueueRoutes,
   registerPlanBRoutes,

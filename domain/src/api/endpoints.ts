@@ -1,4 +1,5 @@
 import { ACCOUNT_ENDPOINTS } from './accounts';
+import { AMENITY_ENDPOINTS } from './amenities';
 import { COMMUNITY_ENDPOINTS } from './community';
 import { CONTRIBUTION_ENDPOINTS } from './contributions';
 import { EXPLORER_ENDPOINTS } from './explorers';
@@ -17,6 +18,7 @@ import { WEATHER_ENDPOINTS } from './weather';
  */
 export const ENDPOINTS = {
   ...ACCOUNT_ENDPOINTS,
+  ...AMENITY_ENDPOINTS,
   ...COMMUNITY_ENDPOINTS,
   ...CONTRIBUTION_ENDPOINTS,
   ...EXPLORER_ENDPOINTS,

@@ -31,6 +31,7 @@ import * as removals from './0028-removals';
 import * as publishedFiles from './0029-published-files';
 import * as englishArticles from './0030-english-articles';
 import * as trailWays from './0031-trail-ways';
+import * as placeFacts from './0032-place-facts';
 
 /** Migrations run in key order. A released migration is never edited: add a new one. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -65,4 +66,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0029-published-files': publishedFiles,
   '0030-english-articles': englishArticles,
   '0031-trail-ways': trailWays,
+  '0032-place-facts': placeFacts,
 };
