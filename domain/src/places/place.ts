@@ -4,6 +4,7 @@ import { authorSchema } from '../contributions/author';
 import { trailSummarySchema } from '../trails/trail-summary';
 import { dayOutlookSchema } from '../weather/day-outlook';
 import { weatherSummarySchema } from '../weather/weather';
+import { placeAccessSchema } from './access';
 import { placeCategorySchema } from './category';
 import { marketScheduleSchema } from './market-schedule';
 import { openingPeriodSchema } from './opening-periods';
@@ -22,7 +23,14 @@ export const placeSummarySchema = z.object({
   lat: z.number(),
   lon: z.number(),
   commune: z.string().nullable(),
+  isCommuneApproximate: z
+    .boolean()
+    .optional()
+    .describe('True when the place is only near `commune`.'),
   department: z.string().nullable(),
+  access: placeAccessSchema.optional().describe('Absent means `unknown`.'),
+  isLandmark: z.boolean().optional().describe('True for a feature that has only a name.'),
+  parentId: z.uuid().nullish().describe('The site that this place is a part of.'),
   ratingAvg: z.number().nullable().describe('Null while the place has no review.'),
   ratingCount: z.int(),
   popularity: z.int(),
@@ -63,7 +71,10 @@ export const storedSummarySchema = placeSummarySchema.omit({
 });
 
 export const placeSchema = storedSummarySchema.extend({
+  communeCode: z.string().nullish().describe('INSEE code.'),
   region: z.string().nullable(),
+  otherNames: z.array(z.string()).optional().describe('Names in other sources, for search.'),
+  alternativeId: z.uuid().nullish().describe('The replica or visitor centre of a closed place.'),
   description: z.string().nullable().describe('`descriptionFr`, or else `descriptionEn`.'),
   descriptionFr: z.string().nullable(),
   descriptionEn: z.string().nullable(),

@@ -1,6 +1,8 @@
 import type { Geography } from '../../geography/create-geography';
+import { assignAccess } from './access/assign-access';
 import type { Catalogue, CatalogueEntry } from './catalogue-place';
 import { findClusterSkipReason } from './filter/filter-cluster';
+import { resolveHikes } from './hikes/resolve-hikes';
 import { type Cluster, createCandidates } from './merge/candidate';
 import { clusterCandidates } from './merge/cluster-candidates';
 import { combineCluster, selectCategory } from './merge/combine-cluster';
@@ -33,7 +35,14 @@ export function buildCatalogue(
       entries.push({ place: combineCluster(cluster, category, geography), cluster });
     }
   }
-  const rankingEntries = resolveHomonyms(entries, geography).map(({ place, cluster }) => ({
+  const distinctEntries = resolveHomonyms(entries, geography);
+  const skippedHikes = resolveHikes(distinctEntries);
+  for (const [{ cluster }, skipReason] of skippedHikes) {
+    for (const { record } of cluster) skipReasonsById.set(record.id, skipReason);
+  }
+  const keptEntries = distinctEntries.filter((entry) => !skippedHikes.has(entry));
+  assignAccess(keptEntries);
+  const rankingEntries = keptEntries.map(({ place, cluster }) => ({
     place,
     cluster,
     hasImportedPhoto: hasImportedPhoto(cluster),

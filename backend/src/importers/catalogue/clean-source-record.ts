@@ -94,6 +94,7 @@ export function cleanSourceRecord(record: SourceRecord): CleanRecord | SkipReaso
         : record.marketWeekdays,
     commonsFile: record.commonsFile,
     privatelyOwned: record.privatelyOwned,
+    listingClasses: record.listingClasses,
     practicalInfo: record.practicalInfo,
     track: record.track,
   };

@@ -49,6 +49,8 @@ export interface SourceRecord extends Coordinates {
   marketWeekdays?: number[];
   commonsFile?: string;
   privatelyOwned?: boolean;
+  /** The DATAtourisme classes of a tourist office's listing: `Castle`, `CaveSinkholeOrAven`. */
+  listingClasses?: string[];
   practicalInfo?: PracticalInfo;
   /** Present for a record of an OSM extract: the Unix time of its data, or 0 when unknown. */
   extractTimestampMs?: number;

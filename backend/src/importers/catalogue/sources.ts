@@ -1,7 +1,15 @@
 import type { SourceRecord } from './source-record';
 
 /** In order of trust for names and categories. `other` is any file with its own id prefix. */
-const SOURCES = ['wikidata', 'other', 'osm', 'museofile', 'merimee', 'baignade'] as const;
+const SOURCES = [
+  'wikidata',
+  'other',
+  'osm',
+  'museofile',
+  'merimee',
+  'datatourisme',
+  'baignade',
+] as const;
 
 export type Source = (typeof SOURCES)[number];
 

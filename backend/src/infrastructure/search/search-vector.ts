@@ -10,6 +10,7 @@ export const FIELD_WEIGHTS = { name: 'A', commune: 'B', category: 'C' } as const
 
 export interface SearchDocument {
   name: string;
+  otherNames?: readonly string[];
   commune?: string;
   category?: string;
   areaCodes?: readonly string[];
@@ -41,11 +42,12 @@ function formatField(words: readonly string[], position: number, field: SearchFi
 
 /** Returns a `tsvector` literal. Its lexemes need no escaping, since terms are alphanumeric. */
 export function buildSearchVector(document: SearchDocument): string {
-  const { name, commune = '', category = '', areaCodes = [] } = document;
-  const nameWords = splitSearchWords(name);
+  const { name, otherNames = [], commune = '', category = '', areaCodes = [] } = document;
+  const wordLists = [name, ...otherNames].map(splitSearchWords);
+  const nameWords = wordLists.flat();
   const communeWords = splitSearchWords(commune);
   return [
-    buildNameLexeme(nameWords),
+    ...wordLists.map(buildNameLexeme),
     ...formatField(nameWords, 1, 'name'),
     ...formatField(communeWords, 2, 'commune'),
     ...formatField(splitSearchWords(category), 3, 'category'),

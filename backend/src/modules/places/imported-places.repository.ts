@@ -32,10 +32,12 @@ export function listStoredPlaces(database: Database): Promise<StoredPlace[]> {
 }
 
 function createPlaceRow({ placeId, place }: PlaceWrite): Partial<Selectable<PlacesTable>> {
-  const { sourceIds, trackHash, wikipediaEnUrl = null, ...columns } = place;
+  const { sourceIds, trackHash, parentSourceId, alternativeSourceId, ...columns } = place;
   return Object.assign(columns, {
     id: placeId,
-    wikipediaEnUrl,
+    wikipediaEnUrl: place.wikipediaEnUrl ?? null,
+    communeCode: place.communeCode ?? null,
+    isCommuneApproximate: place.isCommuneApproximate ?? false,
     marketSchedule: deriveMarketSchedule(place),
     searchVector: buildPlaceSearchVector(place),
   });

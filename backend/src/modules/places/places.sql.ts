@@ -5,7 +5,7 @@ import type { PlacesTable } from './places.tables';
 
 export type PlaceRow = Omit<
   Selectable<PlacesTable>,
-  'departmentCode' | 'notability' | 'communityScore' | 'searchVector'
+  'departmentCode' | 'notability' | 'communityScore' | 'searchVector' | 'isImportedLandmark'
 >;
 
 export type PlaceSummaryRow = Pick<
@@ -16,7 +16,11 @@ export type PlaceSummaryRow = Pick<
   | 'lat'
   | 'lon'
   | 'commune'
+  | 'isCommuneApproximate'
   | 'department'
+  | 'access'
+  | 'isLandmark'
+  | 'parentId'
   | 'ratingAvg'
   | 'ratingCount'
   | 'popularity'
@@ -32,7 +36,8 @@ export type SortedPlaceRow = PlaceSummaryRow & { sortKey: number };
 /** The columns of `PlaceSummaryRow`. */
 export const SUMMARY_COLUMNS = sql`
   id, name, category, lat, lon, commune, department, rating_avg, rating_count, popularity,
-  cover_photo_id, trail, market_weekdays, market_schedule`;
+  cover_photo_id, trail, market_weekdays, market_schedule, is_commune_approximate, access,
+  is_landmark, parent_id`;
 
 /**
  * Selects the first places of `ranking`, a sorted selection of `id` and `sort_key`, that meet

@@ -1,3 +1,4 @@
+import type { PlaceAccess } from '@vadrouille/domain/places/access';
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
 import type { MarketSchedule } from '@vadrouille/domain/places/market-schedule';
 import type { Place, PlaceCredit, PlaceStatus } from '@vadrouille/domain/places/place';
@@ -8,10 +9,16 @@ import type { Generated, GeneratedAlways, JSONColumnType, Selectable } from 'kys
 export interface PlacesTable {
   id: string;
   name: string;
+  /** Names in other sources. They are searched, and not shown. */
+  otherNames: Generated<string[]>;
   category: PlaceCategory;
   lat: number;
   lon: number;
   commune: string | null;
+  /** INSEE code. */
+  communeCode: string | null;
+  /** True when no outline confirms that the place is in `commune`. */
+  isCommuneApproximate: Generated<boolean>;
   departmentCode: string | null;
   department: string | null;
   region: string | null;
@@ -27,6 +34,15 @@ export interface PlacesTable {
   wikipediaUrl: string | null;
   wikipediaEnUrl: string | null;
   credits: JSONColumnType<PlaceCredit[], string | undefined>;
+  access: Generated<PlaceAccess>;
+  /** True when the sources give only a name. */
+  isImportedLandmark: Generated<boolean>;
+  /** `isImportedLandmark`, while the place has no review and no photo. */
+  isLandmark: GeneratedAlways<boolean>;
+  /** The site that this place is a part of. A site is never a part itself. It may be unpublished. */
+  parentId: string | null;
+  /** The replica or visitor centre of a closed place. It may be unpublished. */
+  alternativeId: string | null;
   status: PlaceStatus;
   source: Place['source'];
   ratingAvg: number | null;

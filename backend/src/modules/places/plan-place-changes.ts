@@ -1,5 +1,6 @@
 import { hash, randomUUID } from 'node:crypto';
 
+import type { PlaceAccess } from '@vadrouille/domain/places/access';
 import type { PlaceCredit } from '@vadrouille/domain/places/place';
 import type { PlaceLabel } from '@vadrouille/domain/places/place-label';
 import type { PracticalInfo } from '@vadrouille/domain/places/practical-info';
@@ -14,6 +15,15 @@ export interface CataloguePlace extends Required<PlaceOverrides> {
   sourceIds: string[];
   /** The hash of the track selected for a hike. */
   trackHash: string | undefined;
+  otherNames: string[];
+  communeCode?: string | null;
+  isCommuneApproximate?: boolean;
+  access: PlaceAccess;
+  isImportedLandmark: boolean;
+  /** One of the `sourceIds` of the site that this place is a part of. */
+  parentSourceId?: string;
+  /** One of the `sourceIds` of the replica or visitor centre of a closed place. */
+  alternativeSourceId?: string;
   labels: PlaceLabel[];
   marketWeekdays: number[];
   practicalInfo: PracticalInfo;
@@ -36,7 +46,7 @@ export interface StoredPlace {
 
 export interface PlaceWrite {
   placeId: string;
-  place: CataloguePlace;
+  place: CataloguePlace & { parentId: string | null; alternativeId: string | null };
 }
 
 export interface PlaceChanges {
@@ -69,14 +79,14 @@ export function planPlaceChanges(
 
   const changes: PlaceChanges = { added: [], updated: [], withdrawnIds: [], redirects: [] };
   const idsByPlace = new Map<CataloguePlace, string>();
-  for (const { placeId, sourceIds, contentHash, isWithdrawn, overrides } of storedPlaces) {
+  const storedPlacesByPlace = new Map<CataloguePlace, StoredPlace>();
+  for (const storedPlace of storedPlaces) {
+    const { placeId, sourceIds, isWithdrawn } = storedPlace;
     const place = sourceIds.map((sourceId) => placesBySourceId.get(sourceId)).find(Boolean);
     const mergeTargetId = place && idsByPlace.get(place);
     if (place && !mergeTargetId) {
       idsByPlace.set(place, placeId);
-      const write = { placeId, place: overrides ? { ...place, ...overrides } : place };
-      if (isWithdrawn || computeContentHash(write.place) !== contentHash)
-        changes.updated.push(write);
+      storedPlacesByPlace.set(place, storedPlace);
       continue;
     }
     if (!isWithdrawn) changes.withdrawnIds.push(placeId);
@@ -88,7 +98,25 @@ export function planPlaceChanges(
     if (idsByPlace.has(place)) continue;
     // A derived id keeps links valid in a rebuilt database. It is taken only after a split.
     const derivedId = createNameUuid(String(place.sourceIds[0]), PLACE_ID_NAMESPACE);
-    changes.added.push({ placeId: storedIds.has(derivedId) ? randomUUID() : derivedId, place });
+    idsByPlace.set(place, storedIds.has(derivedId) ? randomUUID() : derivedId);
+  }
+
+  function findPlaceId(sourceId: string | undefined): string | null {
+    const place = sourceId === undefined ? undefined : placesBySourceId.get(sourceId);
+    return (place && idsByPlace.get(place)) ?? null;
+  }
+
+  for (const [place, placeId] of idsByPlace) {
+    const storedPlace = storedPlacesByPlace.get(place);
+    const parentId = findPlaceId(place.parentSourceId);
+    const alternativeId = findPlaceId(place.alternativeSourceId);
+    const write = {
+      placeId,
+      place: { ...place, parentId, alternativeId, ...storedPlace?.overrides },
+    };
+    if (!storedPlace) changes.added.push(write);
+    else if (storedPlace.isWithdrawn || computeContentHash(write.place) !== storedPlace.contentHash)
+      changes.updated.push(write);
   }
   return changes;
 }

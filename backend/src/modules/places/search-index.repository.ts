@@ -20,12 +20,13 @@ const BATCH_WORD_COUNT = 2000;
 type SearchablePlace = Pick<
   PlacesTable,
   'name' | 'commune' | 'category' | 'departmentCode' | 'lon' | 'lat'
->;
+> & { otherNames?: readonly string[] };
 
 function createSearchDocument(place: SearchablePlace): Required<SearchDocument> {
-  const { name, commune, category } = place;
+  const { name, otherNames = [], commune, category } = place;
   return {
     name,
+    otherNames,
     commune: commune ?? '',
     category: CATEGORY_WORDS[category],
     areaCodes: listAreaCodes(place),
@@ -48,7 +49,12 @@ export async function indexPlaceWords(
   const texts = new Set(
     places
       .map(createSearchDocument)
-      .flatMap(({ name, commune, category }) => [name, commune, category]),
+      .flatMap(({ name, otherNames, commune, category }) => [
+        name,
+        ...otherNames,
+        commune,
+        category,
+      ]),
   );
   const words = [...new Set([...texts].flatMap((text) => normalizeSearchText(text).split(' ')))]
     .filter((word) => isCorrectableWord(word) && !STOP_WORDS.has(word))
@@ -82,7 +88,7 @@ export async function flushSearchIndexes(database: Database): Promise<void> {
 export async function indexPlaces(database: Database, placeIds: readonly string[]): Promise<void> {
   const rows = await database
     .selectFrom('places')
-    .select(['id', 'name', 'commune', 'category', 'departmentCode', 'lon', 'lat'])
+    .select(['id', 'name', 'otherNames', 'commune', 'category', 'departmentCode', 'lon', 'lat'])
     .where('id', '=', sql<string>`ANY(${placeIds}::uuid[])`)
     .execute();
   const vectorRows = rows.map((row) => ({ id: row.id, searchVector: buildPlaceSearchVector(row) }));

@@ -10,9 +10,11 @@ import type { FeatureKind } from '../../../geography/names/vocabulary';
 import type { CataloguePlace } from '../../../modules/places/plan-place-changes';
 import type { CleanRecord } from '../source-record';
 import { buildSourceUrl } from '../sources';
-import { isProse, shortenName } from '../text/clean-text';
+import { shortenName } from '../text/clean-text';
 import { completeName } from '../text/complete-name';
+import { selectDescriptions } from '../text/select-descriptions';
 import type { Candidate, Cluster } from './candidate';
+import { listOtherNames } from './list-other-names';
 import { selectTrackCandidate } from './match-tracks';
 import { selectElevationM } from './select-elevation';
 
@@ -88,10 +90,6 @@ function selectPosition(cluster: Cluster, category: PlaceCategory): Candidate {
   return category === 'trail' ? cluster[0] : (surveyed ?? cluster[0]);
 }
 
-function selectDescription(descriptions: (string | undefined)[]): string | null {
-  return descriptions.find(isProse) ?? descriptions.find(Boolean) ?? null;
-}
-
 function listCredits(records: readonly CleanRecord[]): PlaceCredit[] {
   return [...groupBy(records, ({ attribution }) => attribution)]
     .filter(([attribution]) => attribution !== '')
@@ -141,25 +139,19 @@ export function combineCluster(
     records.find(({ commune }) => commune)?.commune ??
     (category === 'village' ? geography.communes.findByName(name, { lat, lon })?.name : undefined);
   const sourceDepartmentCode = records.find((record) => record.departmentCode)?.departmentCode;
-  const { commune, departmentCode, department, region } = geography.findAreas(
-    { lat, lon },
-    sourceCommune,
-    sourceDepartmentCode,
-  );
+  const areas = geography.findAreas({ lat, lon }, sourceCommune, sourceDepartmentCode);
+  const placeName = shortenName(completeName(name, parsedName, category, areas.commune));
 
   return {
     sourceIds: [...new Set(records.map(({ id }) => id))],
     trackHash: trackCandidate?.record.track?.hash,
-    name: shortenName(completeName(name, parsedName, category, commune)),
+    name: placeName,
+    otherNames: listOtherNames(cluster, placeName),
     category,
     lat,
     lon,
-    commune,
-    departmentCode,
-    department,
-    region,
-    descriptionFr: selectDescription(records.map(({ descriptionFr }) => descriptionFr)),
-    descriptionEn: selectDescription(records.map(({ descriptionEn }) => descriptionEn)),
+    ...areas,
+    ...selectDescriptions(cluster),
     elevationM: selectElevationM(cluster, { lat, lon, category }, geography),
     isElevationEstimated: false,
     labels: listLabels(records),
@@ -170,6 +162,8 @@ export function combineCluster(
     wikipediaUrl: records.find(({ wikipedia }) => wikipedia)?.wikipedia ?? null,
     wikipediaEnUrl: records.find(({ wikipediaEn }) => wikipediaEn)?.wikipediaEn,
     credits: listCredits(records),
+    access: 'unknown',
+    isImportedLandmark: false,
     notability: 0,
   };
 }

@@ -32,6 +32,7 @@ import * as publishedFiles from './0029-published-files';
 import * as englishArticles from './0030-english-articles';
 import * as trailWays from './0031-trail-ways';
 import * as placeFacts from './0032-place-facts';
+import * as destinations from './0033-destinations';
 
 /** Migrations run in key order. A released migration is never edited: add a new one. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -67,4 +68,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0030-english-articles': englishArticles,
   '0031-trail-ways': trailWays,
   '0032-place-facts': placeFacts,
+  '0033-destinations': destinations,
 };
