@@ -10,13 +10,10 @@ import { createDownloadClient } from '../infrastructure/download/download-client
 import { OperatorError } from '../infrastructure/operator-error';
 import { resolveArgumentPath } from './resolve-argument-path';
 
-const DEFAULT_PHOTO_COUNT = 500;
-const DEFAULT_ARTICLE_COUNT = 2000;
-
 interface DownloadFlags {
   region?: Region;
-  photos: number;
-  articles: number;
+  photos?: number;
+  articles?: number;
   dryRun?: boolean;
 }
 
@@ -27,7 +24,12 @@ function parseCount(text: string): number {
 }
 
 async function runDownload(directory: string, flags: DownloadFlags): Promise<void> {
-  const { region, photos: photoCount, articles: articleCount, dryRun } = flags;
+  const {
+    region,
+    photos: photoCount = Infinity,
+    articles: articleCount = Infinity,
+    dryRun,
+  } = flags;
   const config = parseConfig(downloadConfigSchema);
   const contact = config.DOWNLOAD_CONTACT;
   const failures = await downloadDataDirectory({
@@ -42,7 +44,7 @@ async function runDownload(directory: string, flags: DownloadFlags): Promise<voi
   if (failures.length > 0) {
     throw new OperatorError(
       [
-        'These downloads failed, and their stored files are unchanged:',
+        'These downloads failed, and their stored files can still be imported:',
         ...failures.map((failure) => `  ${failure}`),
         'Run the same command again to resume.',
       ].join('\n'),
@@ -57,8 +59,8 @@ export const downloadCommand = new Command('download')
   .addOption(
     new Option('--region <name>', 'add the OpenStreetMap extract and elevation').choices(REGIONS),
   )
-  .option('--photos <count>', 'places that get a photo', parseCount, DEFAULT_PHOTO_COUNT)
-  .option('--articles <count>', 'places that get Wikipedia text', parseCount, DEFAULT_ARTICLE_COUNT)
+  .option('--photos <count>', 'places that get a photo (default: all)', parseCount)
+  .option('--articles <count>', 'places that get Wikipedia text (default: all)', parseCount)
   .option('--dry-run', 'list the downloads and their sizes, then stop')
   .showHelpAfterError()
   .action(runDownload);

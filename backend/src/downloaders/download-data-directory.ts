@@ -51,7 +51,7 @@ export async function downloadDataDirectory(options: DataDownloadOptions): Promi
           reportTimeMs = performance.now();
           onProgress(`  ${message}`);
         },
-        reportWarning: (message) => onProgress(`  ${message}`),
+        reportNotice: (message) => onProgress(`  ${message}`),
       }),
     ).catch(recordFailure);
   }

@@ -15,7 +15,7 @@ export interface SourceSelection {
   region?: Region;
 }
 
-/** The sources of a download, in order. The photos need the Wikidata file. */
+/** The sources of a download, in order. The two of Wikimedia take hours, so they come last. */
 export function listSources(
   config: DownloadConfig,
   { articleCount, photoCount, region }: SourceSelection,
@@ -27,8 +27,8 @@ export function listSources(
     MERIMEE_SOURCE,
     BATHING_SITES_SOURCE,
     ...config.GEOTREK_FEEDS.map(createGeotrekSource),
+    ...(region ? [createOsmSource(region), createElevationSource(region)] : []),
     createWikidataSource(articleCount),
     ...(photoCount > 0 ? [createPhotoSource(photoCount)] : []),
-    ...(region ? [createOsmSource(region), createElevationSource(region)] : []),
   ];
 }

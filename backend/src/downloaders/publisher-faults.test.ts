@@ -2,14 +2,22 @@ import { readdir, readFile } from 'node:fs/promises';
 
 import { expect, it } from 'vitest';
 
+import { writeFiles } from '../../../test/factories/data-directory-factory';
+import { createPlaceFiles, LAKE } from '../../../test/import-fixture';
 import { createPublisherData } from '../../../test/publishers/generated-data';
 import { startPublisherServer } from '../../../test/publishers/publisher-server';
+import { createCommonsApi } from '../../../test/publishers/wikimedia-api';
 
 const data = await createPublisherData();
 
 async function readWikidataPlaces(dataDirectory) {
   const text = await readFile(`${dataDirectory}/places/wikidata.geojson`, 'utf8');
   return JSON.parse(text).features.map(({ properties }) => properties);
+}
+
+async function readCreditedFiles(dataDirectory) {
+  const text = await readFile(`${dataDirectory}/photos/credits.json`, 'utf8');
+  return JSON.parse(text).map(({ file }) => file);
 }
 
 it('retries truncated JSON and an API error that arrive with status 200', async () => {
@@ -62,6 +70,7 @@ it('does not download a photo again after a failed run, even a week later', asyn
   const content = files[lastPath];
   files[lastPath] = (_, response) => void response.writeHead(429);
   expect(await downloadSources(/Wiki/)).toEqual([expect.stringContaining('status 429')]);
+  expect(await readCreditedFiles(dataDirectory)).toEqual(['commons-Q1.jpg', 'commons-Q3.jpg']);
 
   files[lastPath] = content;
   requests.length = 0;
@@ -72,3 +81,56 @@ it('does not download a photo again after a failed run, even a week later', asyn
   ]);
   expect(await readdir(`${dataDirectory}/photos`)).toHaveLength(4);
 });
+
+it('fetches the photo that any place file names, and deletes one that Commons withdraws', async () => {
+  const photos = [...data.items, { commonsFile: 'Lac.jpg' }].map(({ commonsFile }) => ({
+    ...data.photos[0],
+    commonsFile,
+  }));
+  const { downloadSources, dataDirectory, files, origin } = await startPublisherServer({
+    ...data,
+    photos,
+  });
+  await writeFiles(dataDirectory, createPlaceFiles({ ...LAKE, commonsFile: 'Lac.jpg' }));
+  expect(await downloadSources(/Wiki/, { photoCount: Infinity })).toEqual([]);
+  expect(await readCreditedFiles(dataDirectory)).toHaveLength(photos.length);
+
+  files['/commons/api.php'] = createCommonsApi(photos.slice(0, -1), origin);
+  expect(await downloadSources(/Wiki/, { photoCount: 50 })).toEqual([]);
+  const expectedFiles = data.items.map(({ wikidata }) => `commons-${wikidata}.jpg`).sort();
+  expect((await readCreditedFiles(dataDirectory)).sort()).toEqual(expectedFiles);
+  expect(await readdir(`${dataDirectory}/photos`)).toEqual([...expectedFiles, 'credits.json']);
+});
+
+it('installs every place before it fetches the articles of the less known ones', async () => {
+  const [item] = data.items;
+  const minorItems = Array.from({ length: 2000 }, (_, index) => ({
+    ...item,
+    wikidata: `Q${1000 + index}`,
+    sitelinkCount: index === 0 ? 1 : 2,
+    fr:
+      index === 0
+        ? { url: 'https://fr.wikipedia.org/wiki/Dernier', extract: 'Une tour.' }
+        : undefined,
+    en: undefined,
+  }));
+  const items = [...data.items, ...minorItems];
+  const { downloadSources, dataDirectory, files, messages } = await startPublisherServer({
+    ...data,
+    items,
+  });
+  const frenchApi = files['/fr/api.php'];
+  files['/fr/api.php'] = (parameters) =>
+    parameters.get('titles') === 'Dernier' ? {} : frenchApi(parameters);
+  const countDescriptions = async () =>
+    (await readWikidataPlaces(dataDirectory)).filter((place) => place.descriptionFr).length;
+
+  expect(await downloadSources(/Wikidata/, { articleCount: Infinity })).toHaveLength(1);
+  expect(messages).toContainEqual(expect.stringContaining('can be imported now'));
+  expect(await readWikidataPlaces(dataDirectory)).toHaveLength(items.length);
+  expect(await countDescriptions()).toBe(data.items.length);
+
+  files['/fr/api.php'] = frenchApi;
+  expect(await downloadSources(/Wikidata/, { articleCount: Infinity })).toEqual([]);
+  expect(await countDescriptions()).toBe(data.items.length + 1);
+}, 120_000);

@@ -18,7 +18,9 @@ export interface Staging {
   outputPath: string;
   /** Prints at most one message every few seconds. */
   reportProgress: (message: string) => void;
-  reportWarning: (message: string) => void;
+  reportNotice: (message: string) => void;
+  /** Installs `outputPath` as an incomplete version, which stays outdated but can be imported. */
+  installPartialFile: () => Promise<void>;
 }
 
 export interface PlannedFile {

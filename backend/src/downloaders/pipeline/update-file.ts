@@ -56,7 +56,7 @@ export async function updateFile(
   dataDirectory: string,
   file: PlannedFile,
   now: Date,
-  reporters: Pick<Staging, 'reportProgress' | 'reportWarning'>,
+  reporters: Pick<Staging, 'reportProgress' | 'reportNotice'>,
 ): Promise<void> {
   const { relativePath, requestKey, validator } = file;
   const path = join(dataDirectory, relativePath);
@@ -68,6 +68,11 @@ export async function updateFile(
     writeFile(statePath, JSON.stringify(state));
   const clearStaging = (): Promise<void> => rm(directory, { recursive: true, force: true });
 
+  async function installOutput(): Promise<void> {
+    await mkdir(dirname(path), { recursive: true });
+    await rename(outputPath, path);
+  }
+
   const { staged, held } = await readState(statePath);
   const version = { requestKey, validator, timestampMs: now.getTime() };
   const isResumable = isCurrent(staged, file, now);
@@ -76,9 +81,8 @@ export async function updateFile(
   if (!isResumable) await writeState({ staged: version, held });
 
   try {
-    const rowCount =
-      (await file.createFile({ directory, durableDirectory, outputPath, ...reporters })) ??
-      undefined;
+    const staging = { directory, durableDirectory, outputPath, installPartialFile: installOutput };
+    const rowCount = (await file.createFile({ ...staging, ...reporters })) ?? undefined;
     const storedRowCount = (await readFileSize(path)) > 0 ? held?.rowCount : undefined;
     if (
       rowCount !== undefined &&
@@ -90,8 +94,7 @@ export async function updateFile(
           'delete the stored file to accept it',
       );
     }
-    await mkdir(dirname(path), { recursive: true });
-    await rename(outputPath, path);
+    await installOutput();
     await writeState({ held: { ...version, byteCount: await readFileSize(path), rowCount } });
   } catch (error) {
     // A failed transfer is resumed. Content that failed verification must be fetched again.

@@ -73,6 +73,6 @@ export async function addArticleFields(
       if (pageviews) record.monthlyPageviews = sum(Object.values(pageviews));
     }
   } catch (error) {
-    staging.reportWarning(`Page views are incomplete: ${getErrorMessage(error)}`);
+    staging.reportNotice(`Page views are incomplete: ${getErrorMessage(error)}`);
   }
 }

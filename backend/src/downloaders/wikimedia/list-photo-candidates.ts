@@ -6,25 +6,39 @@ import { sort } from 'd3-array';
 import { BUNDLED_TOWNS_PATH } from '../../geography/bundled-geography';
 import { createGeography } from '../../geography/create-geography';
 import { buildCatalogue } from '../../importers/catalogue/build-catalogue';
+import type { CleanRecord } from '../../importers/catalogue/source-record';
 import { parseGeoNames } from '../../importers/gazetteer/parse-geonames';
+import { listDataFiles } from '../../importers/pipeline/data-directory';
 import { cleanSourceRows } from '../../importers/sources/clean-source-rows';
 import { parseSourceFile } from '../../importers/sources/parse-source-file';
+import { nameFileInErrors } from '../../infrastructure/import-error';
 import { WIKIDATA_PATH } from './wikidata-source';
+
+const PLACE_FILE_PATTERN = /^places\/.+\.(geo)?json(\.gz)?$/i;
 
 export interface PhotoCandidate {
   id: string;
   commonsFile: string;
 }
 
-/** Lists the Wikidata rows that have an image, as the catalogue filters and ranks them. */
+async function readIllustratedRecords(dataDirectory: string): Promise<CleanRecord[]> {
+  const recordsByFile: CleanRecord[][] = [];
+  for (const { path, relativePath } of await listDataFiles(dataDirectory)) {
+    if (!PLACE_FILE_PATTERN.test(relativePath)) continue;
+    const { rows } = await nameFileInErrors(relativePath, () => parseSourceFile(path));
+    const illustratedRows = rows.filter((row) => 'record' in row && row.record.commonsFile);
+    const cleanRows = cleanSourceRows({ rows: illustratedRows }, () => undefined);
+    recordsByFile.push(cleanRows.map(({ record }) => record));
+  }
+  return recordsByFile.flat();
+}
+
+/** Lists one image for each place that names one, as the catalogue filters and ranks the places. */
 export async function listPhotoCandidates(dataDirectory: string): Promise<PhotoCandidate[]> {
-  const path = join(dataDirectory, WIKIDATA_PATH);
-  if (!existsSync(path)) throw new Error(`${WIKIDATA_PATH} is missing: it lists the photos`);
-  const { rows } = await parseSourceFile(path);
-  const illustratedRows = rows.filter((row) => 'record' in row && row.record.commonsFile);
-  const records = cleanSourceRows({ rows: illustratedRows }, () => undefined).map(
-    ({ record }) => record,
-  );
+  if (!existsSync(join(dataDirectory, WIKIDATA_PATH))) {
+    throw new Error(`${WIKIDATA_PATH} is missing: it lists the photos`);
+  }
+  const records = await readIllustratedRecords(dataDirectory);
   const gazetteer = await parseGeoNames(BUNDLED_TOWNS_PATH, () => undefined);
   const geography = createGeography({ gazetteer, departments: [], regions: [] });
   const { places } = buildCatalogue(records, geography, new Set());

@@ -1,49 +1,49 @@
 import { hash } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, rename } from 'node:fs/promises';
 import { join } from 'node:path';
-import { json } from 'node:stream/consumers';
 
-import { z } from 'zod';
-
-import { getLocalId } from '../../importers/catalogue/sources';
-import { parseOrThrow } from '../../importers/files/field-schemas';
-import { readText } from '../../importers/files/read-text';
 import { isMassRemoval } from '../../importers/sources/is-mass-removal';
 import { type DownloadClient, DownloadError } from '../../infrastructure/download/download-client';
+import { readFileSize } from '../../infrastructure/files';
 import { splitBatches } from '../../infrastructure/split-batches';
 import type { DownloadContext, DownloadSource, Staging } from '../pipeline/download-source';
+import { formatByteCount } from '../pipeline/format-size';
 import { fetchCommonsImages } from './fetch-commons-images';
-import { listPhotoCandidates } from './list-photo-candidates';
+import { listPhotoCandidates, type PhotoCandidate } from './list-photo-candidates';
+import {
+  type CreditEntry,
+  CREDITS_PATH,
+  getPhotoFileName,
+  PhotoDirectory,
+} from './photo-directory';
 import { TITLE_BATCH_SIZE } from './query-pages';
 
-const CREDITS_PATH = 'photos/credits.json';
+const ESTIMATED_PHOTO_COUNT = 17_000;
 const ESTIMATED_PHOTO_BYTE_COUNT = 350_000;
+/** The number of new photos after which they are installed, so that an import can use them. */
+const INSTALL_BATCH_SIZE = 100;
 const THROTTLING_STATUS_CODES = [429, 503];
 const MAX_CONSECUTIVE_FAILURE_COUNT = 5;
-/** Other entries of credits.json are the operator's own, and are kept. */
-const DOWNLOADED_FILE_NAME = /^commons-Q\d+\.jpg$/;
 
-const entrySchema = z.looseObject({ file: z.string() });
-type CreditEntry = z.infer<typeof entrySchema>;
-
-async function readCreditEntries(path: string): Promise<CreditEntry[]> {
-  if (!existsSync(path)) return [];
-  return parseOrThrow(z.array(entrySchema), await json(readText(path)), 'invalid stored file');
+interface PhotoDownload {
+  context: DownloadContext;
+  staging: Staging;
+  photos: PhotoDirectory;
+  photoCount: number;
 }
 
-/** Yields the images that may be used, from the most popular place down. */
+/** Yields the images that may be used, in the order of `candidates`. */
 async function* listUsableImages(
-  context: DownloadContext,
-  staging: Staging,
+  { context, staging }: PhotoDownload,
+  candidates: readonly PhotoCandidate[],
 ): AsyncGenerator<{ url: string; entry: CreditEntry }> {
-  const candidates = await listPhotoCandidates(context.dataDirectory);
   for (const batch of splitBatches(candidates, TITLE_BATCH_SIZE)) {
     const fileNames = batch.map(({ commonsFile }) => commonsFile);
     const imagesByFileName = await fetchCommonsImages(context, fileNames, staging.directory);
     for (const { id, commonsFile } of batch) {
       const image = imagesByFileName.get(commonsFile);
-      const file = `commons-${getLocalId({ id })}.jpg`;
+      const file = getPhotoFileName(id);
       if (image) yield { url: image.url, entry: { file, placeSourceId: id, ...image.credit } };
     }
   }
@@ -66,22 +66,27 @@ function isHostFailure(error: unknown): boolean {
   return error.statusCode === undefined || THROTTLING_STATUS_CODES.includes(error.statusCode);
 }
 
-async function downloadPhotos(
-  context: DownloadContext,
-  staging: Staging,
-  photoCount: number,
-): Promise<void> {
-  const photoDirectory = join(context.dataDirectory, 'photos');
-  const storedEntries = await readCreditEntries(join(context.dataDirectory, CREDITS_PATH));
-  const storedUrlsByFile = new Map(storedEntries.map(({ file, sourceUrl }) => [file, sourceUrl]));
-  const entriesByFile = new Map<string, CreditEntry>();
-  const stagedPathsByFile = new Map<string, string>();
+async function installStagedPhotos({ photos, staging }: PhotoDownload): Promise<void> {
+  if (photos.stagedCount === 0) return;
+  await photos.writeFiles(staging.outputPath);
+  await staging.installPartialFile();
+}
+
+async function fetchImages(download: PhotoDownload): Promise<void> {
+  const { context, staging, photos, photoCount } = download;
+  const candidates = await listPhotoCandidates(context.dataDirectory);
+  const maxCount = Math.min(photoCount, candidates.length);
+  staging.reportNotice('The directory can be imported at any time, with the photos so far.');
   await mkdir(staging.durableDirectory, { recursive: true });
   let consecutiveFailureCount = 0;
-  for await (const { url, entry } of listUsableImages(context, staging)) {
-    const { file, sourceUrl } = entry;
-    if (storedUrlsByFile.get(file) !== sourceUrl || !existsSync(join(photoDirectory, file))) {
-      const stagedPath = join(staging.durableDirectory, hash('sha256', `${file} ${sourceUrl}`));
+  let byteCount = 0;
+  for await (const { url, entry } of listUsableImages(download, candidates)) {
+    let stagedPath: string | undefined;
+    if (!photos.hasImage(entry)) {
+      stagedPath = join(
+        staging.durableDirectory,
+        hash('sha256', `${entry.file} ${entry.sourceUrl}`),
+      );
       try {
         await stageImage(context.wikimediaClient, url, stagedPath);
       } catch (error) {
@@ -92,46 +97,56 @@ async function downloadPhotos(
         continue;
       }
       consecutiveFailureCount = 0;
-      stagedPathsByFile.set(file, stagedPath);
+      byteCount += await readFileSize(stagedPath);
     }
-    entriesByFile.set(file, entry);
-    staging.reportProgress(`${entriesByFile.size} of ${photoCount} photos`);
-    if (entriesByFile.size === photoCount) break;
-  }
-  if (entriesByFile.size === 0) throw new Error('Wikimedia Commons returned no usable photo');
-
-  const ownEntries = storedEntries.filter(({ file }) => !DOWNLOADED_FILE_NAME.test(file));
-  const expectedCount = Math.min(photoCount, storedEntries.length - ownEntries.length);
-  if (isMassRemoval(expectedCount - entriesByFile.size, expectedCount)) {
-    throw new Error(
-      `Wikimedia Commons returned ${entriesByFile.size} usable photos, expected ${expectedCount}; ` +
-        'lower --photos to accept them',
+    photos.addEntry(entry, stagedPath);
+    staging.reportProgress(
+      `${photos.currentCount} of at most ${maxCount} photos, ${formatByteCount(byteCount)} downloaded`,
     );
-  }
-  const entries = [...ownEntries, ...entriesByFile.values()];
-  await writeFile(staging.outputPath, JSON.stringify(entries, null, 2));
-  // Images move last, so that a failed run leaves none without its credit.
-  await mkdir(photoDirectory, { recursive: true });
-  for (const [file, stagedPath] of stagedPathsByFile) {
-    await rename(stagedPath, join(photoDirectory, file));
-  }
-  for (const { file } of storedEntries) {
-    const isObsolete = DOWNLOADED_FILE_NAME.test(file) && !entriesByFile.has(file);
-    if (isObsolete) await rm(join(photoDirectory, file), { force: true });
+    if (photos.currentCount === photoCount) break;
+    if (photos.stagedCount >= INSTALL_BATCH_SIZE) await installStagedPhotos(download);
   }
 }
 
+async function downloadPhotos(download: PhotoDownload): Promise<void> {
+  const { staging, photos, photoCount } = download;
+  try {
+    await fetchImages(download);
+    if (photos.currentCount === 0) throw new Error('Wikimedia Commons returned no usable photo');
+    const expectedCount = Math.min(photoCount, photos.storedCount);
+    if (isMassRemoval(expectedCount - photos.currentCount, expectedCount)) {
+      throw new Error(
+        `Wikimedia Commons returned ${photos.currentCount} usable photos, expected ${expectedCount}; ` +
+          `pass --photos ${photos.currentCount} to accept them`,
+      );
+    }
+  } catch (error) {
+    await installStagedPhotos(download);
+    throw error;
+  }
+  await photos.deleteWithdrawnPhotos();
+  await photos.writeFiles(staging.outputPath);
+}
+
+/** Gives a photo to the `photoCount` most popular places that name one. */
 export function createPhotoSource(photoCount: number): DownloadSource {
   return {
     name: 'Wikimedia Commons',
-    planFiles: async (context) => [
-      {
-        relativePath: CREDITS_PATH,
-        byteCount: photoCount * ESTIMATED_PHOTO_BYTE_COUNT,
-        isSizeEstimated: true,
-        requestKey: `photoCount=${photoCount}`,
-        createFile: (staging) => downloadPhotos(context, staging, photoCount),
-      },
-    ],
+    async planFiles(context) {
+      const { storedCount } = await PhotoDirectory.open(context.dataDirectory);
+      const missingCount = Math.max(0, Math.min(photoCount, ESTIMATED_PHOTO_COUNT) - storedCount);
+      return [
+        {
+          relativePath: CREDITS_PATH,
+          byteCount: missingCount * ESTIMATED_PHOTO_BYTE_COUNT,
+          isSizeEstimated: true,
+          requestKey: `photoCount=${photoCount}`,
+          async createFile(staging): Promise<void> {
+            const photos = await PhotoDirectory.open(context.dataDirectory);
+            await downloadPhotos({ context, staging, photos, photoCount });
+          },
+        },
+      ];
+    },
   };
 }

@@ -29,14 +29,17 @@ async function importCredits(
   images: readonly DataFile[],
 ): Promise<FileResult> {
   const { transaction, skipRow, summary } = context;
-  const skipEntry = (position: string, message: string): void =>
+  const photoDirectory = dirname(creditsPath);
+  const invalidPaths = new Set<string>();
+  function skipEntry(position: string, message: string, file?: string): void {
     skipRow({ file: CREDITS_PATH, position, reason: 'invalid_row', message });
+    if (file) invalidPaths.add(join(photoDirectory, file).normalize());
+  }
   const entries = await nameFileInErrors(CREDITS_PATH, () =>
     parsePhotoCredits(creditsPath, skipEntry),
   );
   const localIds = entries.map((entry) => entry.placeSourceId).filter(isLocalId);
   const getLocalRecords = await loadLocalRecords(transaction, localIds);
-  const photoDirectory = dirname(creditsPath);
   const dataDirectory = join(photoDirectory, '..', sep);
   // macOS stores file names in decomposed form.
   const imagesByPath = new Map(images.map((image) => [image.path.normalize(), image]));
@@ -46,7 +49,7 @@ async function importCredits(
   for (const { position, file, placeSourceId, credit } of entries) {
     const image = imagesByPath.get(join(photoDirectory, file).normalize());
     if (!image) {
-      skipEntry(position, `file ("${file}") is not an image in photos/`);
+      skipEntry(position, `file ("${file}") is not an image in photos/`, file);
       continue;
     }
     const localRecord = getLocalRecords(placeSourceId).find(({ filePath }) =>
@@ -56,7 +59,7 @@ async function importCredits(
     uncreditedImages.delete(image);
   }
   for (const image of uncreditedImages) summary.unrecognizedFiles.push(image.relativePath);
-  await storeCreditedPhotos(context, inputs);
+  await storeCreditedPhotos(context, { photoDirectory, inputs, invalidPaths });
   return { rowCount: entries.length };
 }
 

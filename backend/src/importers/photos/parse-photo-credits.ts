@@ -13,8 +13,8 @@ import {
 } from '../files/field-schemas';
 import { readText } from '../files/read-text';
 
-const entrySchema = z.object({
-  file: requiredText,
+const fileSchema = z.object({ file: requiredText });
+const entrySchema = fileSchema.extend({
   placeSourceId: identifier,
   author: requiredText,
   license: requiredText,
@@ -31,14 +31,14 @@ export interface CreditedPhoto {
 
 export async function parsePhotoCredits(
   path: string,
-  onInvalidRow: (position: string, message: string) => void,
+  onInvalidRow: (position: string, message: string, file?: string) => void,
 ): Promise<CreditedPhoto[]> {
   const entries = parseOrThrow(z.array(z.unknown()), await json(readText(path)), 'not a list');
   return entries.flatMap((entry, index) => {
     const position = `entry ${index + 1}`;
     const result = entrySchema.safeParse(entry, { reportInput: true });
     if (!result.success) {
-      onInvalidRow(position, describeIssues(result.error));
+      onInvalidRow(position, describeIssues(result.error), fileSchema.safeParse(entry).data?.file);
       return [];
     }
     const { file, placeSourceId, author, license, sourceUrl = null } = result.data;

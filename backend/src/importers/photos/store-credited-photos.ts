@@ -1,5 +1,6 @@
+import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
-import { basename } from 'node:path';
+import { basename, dirname, sep } from 'node:path';
 
 import pMap from 'p-map';
 import { v5 as createNameUuid } from 'uuid';
@@ -22,13 +23,21 @@ const PHOTO_ID_NAMESPACE = '0c1d5f0e-6c0b-4b53-9a43-5f3f4c8f6e21';
 
 /** The size of libuv's thread pool, on which sharp runs. */
 const ENCODING_CONCURRENCY = 4;
+const PROGRESS_INTERVAL_COUNT = 500;
 
 export interface PhotoInput extends Pick<ImportedPhotosTable, 'sourceId' | 'credit'> {
   image: DataFile;
 }
 
+interface CreditedDirectory {
+  photoDirectory: string;
+  inputs: readonly PhotoInput[];
+  /** The images of invalid entries, which keep their stored version. */
+  invalidPaths: ReadonlySet<string>;
+}
+
 async function storeImage(
-  { objectStorage, beforeRollback, summary }: ImportContext,
+  { objectStorage, beforeRollback, summary, reportProgress }: ImportContext,
   photoId: string,
   { path, relativePath }: DataFile,
 ): Promise<Pick<ImportedPhotosTable, 'width' | 'height' | 'perceptualHash'>> {
@@ -37,7 +46,9 @@ async function storeImage(
   await nameFileInErrors(`${relativePath} cannot be stored`, () =>
     storePhotoFiles(objectStorage, photoId, photo),
   );
-  summary.addedPhotoCount++;
+  if (++summary.addedPhotoCount % PROGRESS_INTERVAL_COUNT === 0) {
+    reportProgress(`Stored ${summary.addedPhotoCount} photos`);
+  }
   const { width, height, thumbnail } = photo;
   return { width, height, perceptualHash: await computePerceptualHash(thumbnail) };
 }
@@ -47,10 +58,10 @@ function getVersionKey({ sourceId, filePath }: ImportedPhotosTable): string {
   return `${sourceId} ${basename(filePath)}`;
 }
 
-/** Encodes the images that are not stored yet, and drops the former versions of edited ones. */
+/** Encodes the images that are not stored yet, and drops the edited and withdrawn ones. */
 export async function storeCreditedPhotos(
   context: ImportContext,
-  inputs: readonly PhotoInput[],
+  { photoDirectory, inputs, invalidPaths }: CreditedDirectory,
 ): Promise<void> {
   const { transaction, objectStorage, afterPublication } = context;
   const storedPhotos = await listImportedPhotos(transaction);
@@ -76,11 +87,19 @@ export async function storeCreditedPhotos(
   });
   await saveImportedPhotos(transaction, photos);
 
-  const imagePaths = new Set(inputs.map(({ image }) => image.path));
   const versionKeys = new Set(photos.map(getVersionKey));
+  const formerDirectories = new Set(
+    storedPhotos.filter(({ id }) => inputsById.has(id)).map(({ filePath }) => dirname(filePath)),
+  );
+  // A directory that no longer exists, and whose photos are in this one, has moved here.
+  const directories = [
+    photoDirectory,
+    ...[...formerDirectories].filter((path) => !existsSync(path)),
+  ];
   for (const photo of storedPhotos) {
-    const hasNewVersion = imagePaths.has(photo.filePath) || versionKeys.has(getVersionKey(photo));
-    if (!hasNewVersion || inputsById.has(photo.id)) continue;
+    if (inputsById.has(photo.id) || invalidPaths.has(photo.filePath.normalize())) continue;
+    const isFromDirectory = directories.some((path) => photo.filePath.startsWith(path + sep));
+    if (!isFromDirectory && !versionKeys.has(getVersionKey(photo))) continue;
     await deleteImportedPhoto(transaction, photo.id);
     afterPublication.push(() => deletePhotoFiles(objectStorage, photo.id));
   }
