@@ -13,7 +13,6 @@ const UNITS_PER_METER = 100;
 /** A track with everything else that its statistics depend on. */
 export interface AttributedTrack extends TrailAttributes {
   track: Track;
-  publishedElevationRangeM?: [min: number, max: number];
   isDemo?: boolean;
   /** The match of `track` to the routing graph. */
   ways?: TrailWays;
@@ -62,6 +61,11 @@ export function encodeTrack({ track, ...attributes }: AttributedTrack): Buffer {
   writer.writeStringField(ATTRIBUTES_FIELD, JSON.stringify(attributes));
   for (const points of track) writer.writePackedSVarint(SEGMENT_FIELD, encodeSegment(points));
   return Buffer.from(writer.finish());
+}
+
+/** Returns `data` with more attributes, without decoding it: a later field overrides an earlier one. */
+export function appendTrackAttributes(data: Buffer, attributes: TrailAttributes): Buffer {
+  return Buffer.concat([data, encodeTrack({ track: [], ...attributes })]);
 }
 
 export function decodeTrack(data: Buffer): AttributedTrack {

@@ -1,4 +1,5 @@
 import { computeDistanceM, type Coordinates } from '../geo/coordinates';
+import { findIndexAtDistance } from './series';
 
 export type TrackPoint = [lon: number, lat: number, elevationM?: number];
 
@@ -36,4 +37,28 @@ export function measureTrack(track: Track): MeasuredSegment[] {
 
 export function getLengthM(segments: readonly MeasuredSegment[]): number {
   return segments.at(-1)?.distancesM.at(-1) ?? 0;
+}
+
+/** Returns the middles of `sampleCount` parts of equal length, in the order of the track. */
+export function sampleTrackPositions(
+  segments: readonly MeasuredSegment[],
+  sampleCount: number,
+): Coordinates[] {
+  const spacingM = getLengthM(segments) / sampleCount;
+  const positions: Coordinates[] = [];
+  for (const { points, distancesM } of segments) {
+    while (positions.length < sampleCount) {
+      const distanceM = (positions.length + 0.5) * spacingM;
+      const index = findIndexAtDistance(distancesM, distanceM);
+      const [from, to] = [points[index], points[index + 1]];
+      if (!from || !to) break;
+      const startM = distancesM[index] ?? 0;
+      const ratio = (distanceM - startM) / ((distancesM[index + 1] ?? 0) - startM);
+      positions.push({
+        lon: from[0] + ratio * (to[0] - from[0]),
+        lat: from[1] + ratio * (to[1] - from[1]),
+      });
+    }
+  }
+  return positions;
 }

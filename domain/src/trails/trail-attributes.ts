@@ -5,6 +5,9 @@ export type TrailSurface = (typeof TRAIL_SURFACES)[number];
 export const TRAIL_DIFFICULTIES = ['easy', 'moderate', 'hard', 'expert'] as const;
 export type TrailDifficulty = (typeof TRAIL_DIFFICULTIES)[number];
 
+export const TRAIL_SHAPES = ['loop', 'out_and_back', 'one_way'] as const;
+export type TrailShape = (typeof TRAIL_SHAPES)[number];
+
 /** A part of a track, between two distances from its start. Stretches do not overlap. */
 export interface TrackStretch {
   startM: number;
@@ -18,6 +21,7 @@ export interface TrackStretch {
 export interface PublishedStatistics {
   gainM?: number;
   lossM?: number;
+  maxSlopePct?: number;
   durationMin?: number;
   difficulty?: TrailDifficulty;
 }
@@ -26,6 +30,11 @@ export interface PublishedStatistics {
 export interface TrailAttributes {
   /** The source declares its lines generalised. */
   isSimplified?: boolean;
+  /** The source declares that its lines stay within this distance of the surveyed ones. */
+  toleranceM?: number;
+  /** The line covers only a part of the walk that the source describes. */
+  isPartial?: boolean;
   stretches?: TrackStretch[];
   published?: PublishedStatistics;
+  publishedElevationRangeM?: [min: number, max: number];
 }

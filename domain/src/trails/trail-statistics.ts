@@ -14,11 +14,12 @@ import {
 import { classifySurface } from './surface';
 import { getLengthM, measureTrack, type Track } from './track';
 import { levelTunnelsAndBridges } from './track-elevation';
-import { isLoopTrack, isSparseTrack } from './track-shape';
+import { classifyTrackShape, isApproximateTrack } from './track-shape';
 import type {
   PublishedStatistics,
   TrailAttributes,
   TrailDifficulty,
+  TrailShape,
   TrailSurface,
 } from './trail-attributes';
 import type { TrailWays } from './trail-ways';
@@ -26,6 +27,9 @@ import type { TrailWays } from './trail-ways';
 const PRECISE_STEPS = { distanceKm: 0.01, elevationM: 1, slopePct: 0.1, durationMin: 1 };
 const APPROXIMATE_STEPS = { distanceKm: 0.5, elevationM: 10, slopePct: 1, durationMin: 15 };
 type RoundingSteps = typeof PRECISE_STEPS;
+
+/** The slope of the steepest 300 m, as a share of a publisher's maximum: the median on real walks. */
+const SUSTAINED_SLOPE_SHARE = 0.7;
 
 /** Null means unknown. */
 interface ElevationStatistics {
@@ -36,6 +40,9 @@ interface ElevationStatistics {
   maxSlopePct: number | null;
   avgSlopePct: number | null;
   durationMin: number | null;
+  isDurationPublished: boolean;
+  maxElevationM: number | null;
+  minElevationM: number | null;
   highestPoint: ProfilePoint | null;
   lowestPoint: ProfilePoint | null;
 }
@@ -44,7 +51,10 @@ export interface TrailStatistics extends ElevationStatistics {
   distanceKm: number;
   surface: TrailSurface | null;
   difficulty: TrailDifficulty | null;
+  publishedGainM: number | null;
+  shape: TrailShape;
   isLoop: boolean;
+  isDistanceMinimum: boolean;
   isApproximate: boolean;
   /** Not rounded. Empty without elevation. */
   profile: ElevationProfile;
@@ -58,13 +68,20 @@ function computeAvgSlopePct(gainM: number, lossM: number, lengthM: number, step:
   return roundToStep(((gainM + lossM) / lengthM) * 100, step);
 }
 
+function computeRoundedDurationMin(
+  lengthM: number,
+  { gainM, lossM }: { gainM: number; lossM: number },
+  step: number,
+): number {
+  return Math.max(step, roundToStep(computeDurationMin(lengthM / 1000, gainM, lossM), step));
+}
+
 function computeTrackStatistics(
   profile: ElevationProfile,
   lengthM: number,
   steps: RoundingSteps,
 ): ElevationStatistics {
   const { gainM, lossM } = computeGainAndLoss(profile);
-  const durationMin = computeDurationMin(lengthM / 1000, gainM, lossM);
   const maxSlopePct = roundToStep(computeMaxSlopePct(profile), steps.slopePct);
   const points = profile.flat();
   const findExtremum = (sign: number): ProfilePoint => {
@@ -73,41 +90,60 @@ function computeTrackStatistics(
     );
     return { ...point, elevationM: roundToStep(point.elevationM, steps.elevationM) };
   };
+  const [highestPoint, lowestPoint] = [findExtremum(1), findExtremum(-1)];
   return {
     figureSource: 'track',
     gainM: roundToStep(gainM, steps.elevationM),
     lossM: roundToStep(lossM, steps.elevationM),
     maxSlopePct: maxSlopePct > PATH_MAX_SLOPE_PCT ? null : maxSlopePct,
     avgSlopePct: computeAvgSlopePct(gainM, lossM, lengthM, steps.slopePct),
-    durationMin: Math.max(steps.durationMin, roundToStep(durationMin, steps.durationMin)),
-    highestPoint: findExtremum(1),
-    lowestPoint: findExtremum(-1),
+    durationMin: computeRoundedDurationMin(lengthM, { gainM, lossM }, steps.durationMin),
+    isDurationPublished: false,
+    maxElevationM: highestPoint.elevationM,
+    minElevationM: lowestPoint.elevationM,
+    highestPoint,
+    lowestPoint,
   };
 }
 
+function roundStatistic(value?: number): number | null {
+  return value === undefined ? null : Math.round(value);
+}
+
 function convertPublishedStatistics(
-  published: PublishedStatistics,
+  { published = {}, publishedElevationRangeM }: TrailAttributes,
   lengthM: number,
   steps: RoundingSteps,
 ): ElevationStatistics {
-  const { gainM, lossM } = published;
-  const roundStatistic = (value?: number): number | null =>
-    value === undefined ? null : Math.round(value);
+  const { gainM, lossM, maxSlopePct = Infinity, durationMin } = published;
+  const changes = gainM === undefined || lossM === undefined ? null : { gainM, lossM };
   return {
     figureSource: Object.values(published).some((value) => value !== undefined)
       ? 'publisher'
       : null,
-    gainM: roundStatistic(published.gainM),
-    lossM: roundStatistic(published.lossM),
-    maxSlopePct: null,
+    gainM: roundStatistic(gainM),
+    lossM: roundStatistic(lossM),
+    maxSlopePct: maxSlopePct > PATH_MAX_SLOPE_PCT ? null : maxSlopePct,
     avgSlopePct:
-      gainM === undefined || lossM === undefined
-        ? null
-        : computeAvgSlopePct(gainM, lossM, lengthM, steps.slopePct),
-    durationMin: roundStatistic(published.durationMin),
+      changes && computeAvgSlopePct(changes.gainM, changes.lossM, lengthM, steps.slopePct),
+    durationMin:
+      roundStatistic(durationMin) ??
+      (changes && computeRoundedDurationMin(lengthM, changes, steps.durationMin)),
+    isDurationPublished: durationMin !== undefined,
+    maxElevationM: publishedElevationRangeM?.[1] ?? null,
+    minElevationM: publishedElevationRangeM?.[0] ?? null,
     highestPoint: null,
     lowestPoint: null,
   };
+}
+
+/** Returns undefined without a published maximum slope. The average slope is a lower bound. */
+function estimateSustainedSlopePct(
+  { maxSlopePct }: PublishedStatistics,
+  avgSlopePct: number | null,
+): number | undefined {
+  if (maxSlopePct === undefined || avgSlopePct === null) return undefined;
+  return Math.max(avgSlopePct, SUSTAINED_SLOPE_SHARE * maxSlopePct);
 }
 
 /** Computes every statistic of a trail, rounded as it is shown. See docs/developer/design.md. */
@@ -115,19 +151,20 @@ export function computeTrailStatistics(
   track: Track,
   attributes: TrailAttributes & { ways?: TrailWays } = {},
 ): TrailStatistics {
-  const { isSimplified = false, ways, published = {} } = attributes;
+  const { isPartial = false, ways, published = {} } = attributes;
   // A source's own stretches are exact, whereas `ways` are matched by geometry.
   const stretches = attributes.stretches ?? ways?.stretches ?? [];
   const segments = measureTrack(levelTunnelsAndBridges(track, stretches));
   const lengthM = getLengthM(segments);
-  const isApproximate = isSimplified || isSparseTrack(segments);
+  const isApproximate = isApproximateTrack(segments, attributes);
+  const shape = classifyTrackShape(segments);
   const steps = isApproximate ? APPROXIMATE_STEPS : PRECISE_STEPS;
   const distanceKm = Math.max(steps.distanceKm, roundToStep(lengthM / 1000, steps.distanceKm));
   const profile = computeElevationProfile(segments);
   const hasProfile = profile.length > 0;
   const elevationStatistics = hasProfile
     ? computeTrackStatistics(profile, lengthM, steps)
-    : convertPublishedStatistics(published, distanceKm * 1000, steps);
+    : convertPublishedStatistics(attributes, distanceKm * 1000, steps);
   return {
     distanceKm,
     ...elevationStatistics,
@@ -137,11 +174,14 @@ export function computeTrailStatistics(
       gainM: elevationStatistics.gainM ?? undefined,
       sustainedSlopePct: hasProfile
         ? roundToStep(computeSustainedSlopePct(profile), PRECISE_STEPS.slopePct)
-        : undefined,
+        : estimateSustainedSlopePct(published, elevationStatistics.avgSlopePct),
       sacScale: stretches.reduce((highest, { sacScale = 0 }) => Math.max(highest, sacScale), 0),
       publishedDifficulty: published.difficulty,
     }),
-    isLoop: isLoopTrack(segments),
+    publishedGainM: roundStatistic(published.gainM),
+    shape,
+    isLoop: shape !== 'one_way',
+    isDistanceMinimum: isApproximate || isPartial,
     isApproximate,
     profile,
   };

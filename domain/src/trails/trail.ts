@@ -21,12 +21,30 @@ const profilePointSchema = z.object({
   elevationM: z.number(),
 });
 
+const stageLinkSchema = z.object({
+  placeId: z.uuid(),
+  name: z.string(),
+  stageNumber: z.string().nullable().describe('As the publisher numbers it: "3", "7b".'),
+  distanceKm: z.number(),
+});
+
+const longRouteSchema = z.object({
+  name: z.string(),
+  placeId: z.uuid().nullable().describe('The hike that covers the whole route, if there is one.'),
+  stages: z.array(stageLinkSchema).describe('In walking order. The sources may lack some.'),
+  previous: stageLinkSchema.nullable(),
+  next: stageLinkSchema.nullable(),
+});
+export type LongRoute = z.infer<typeof longRouteSchema>;
+
 export const trailSchema = trailSummarySchema.extend({
   placeId: z.uuid(),
   track: trackGeometrySchema.describe(
     'GeoJSON, with elevation where known. A track with gaps is a MultiLineString.',
   ),
   lossM: z.int().nullable(),
+  publishedGainM: z.int().nullish().describe("The publisher's D+, also when `gainM` is ours."),
+  longRoute: longRouteSchema.optional().describe('Present for a stage and for its whole route.'),
   maxSlopePct: z.number().nullable(),
   avgSlopePct: z.number().nullable(),
   surface: z.enum(TRAIL_SURFACES).nullable(),

@@ -9,6 +9,7 @@ const metadataSchema = z.object({
   type: z.enum(['FeatureCollection', 'Feature']),
   attribution: optionalText,
   isSimplified: z.boolean().nullish(),
+  toleranceM: z.number().nonnegative().nullish(),
 });
 export type GeoJsonMetadata = z.infer<typeof metadataSchema>;
 

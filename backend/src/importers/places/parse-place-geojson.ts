@@ -17,11 +17,12 @@ import {
   findNationalTrailId,
   isNationalTrail,
 } from '../trails/national-trail-schema';
+import { readPublishedFigures } from '../trails/published-attributes';
 import {
+  applyDeclaredPrecision,
   computeBoundingBoxCenter,
   convertLineGeometry,
   createTrackFields,
-  markTrackSimplified,
 } from '../trails/track';
 import { parsePlaceFields } from './place-fields';
 
@@ -55,6 +56,7 @@ function convertFeature(feature: z.infer<typeof featureSchema>): RowResult {
     case 'MultiLineString': {
       const { lon, lat, elevationM, track } = createTrackFields({
         track: convertLineGeometry(geometry),
+        ...readPublishedFigures(properties),
       });
       if (elevationM !== undefined) properties.elevationM ??= elevationM;
       return parsePlaceFields(Object.assign(properties, { lon, lat }), track);
@@ -73,15 +75,19 @@ function findFeatureId(feature: unknown): unknown {
 /** Reads Place GeoJSON, or GeoJSON in the national trail schema. */
 export async function parsePlaceGeoJson(path: string): Promise<ParsedSourceFile> {
   const rows: SourceRow[] = [];
-  const { attribution, isSimplified } = await readGeoJson(path, (feature, position) => {
+  const { attribution, isSimplified, toleranceM } = await readGeoJson(path, (feature, position) => {
     const result = validateRow(featureSchema, feature, convertFeature);
     if ('record' in result) rows.push({ position, ...result });
     else rows.push({ position, ...identifyRejection(result, findFeatureId(feature)) });
   });
-  if (isSimplified) {
+  if (isSimplified || typeof toleranceM === 'number') {
+    const precision = {
+      isSimplified: isSimplified ?? undefined,
+      toleranceM: toleranceM ?? undefined,
+    };
     for (const row of rows) {
       if ('record' in row && row.record.track) {
-        row.record.track = markTrackSimplified(row.record.track);
+        row.record.track = applyDeclaredPrecision(row.record.track, precision);
       }
     }
   }

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/database';
 import { FINE_RESOLUTION_M } from '../../modules/elevation/elevation-sampler';
-import type { TrailInput } from '../../modules/trails/trails.tables';
+import { TRAIL_RULES_VERSION, type TrailInput } from '../../modules/trails/trails.tables';
 
 /** Lists the trails of imported places whose sources no longer have a track. */
 export async function listOrphanedTrailIds(database: Database): Promise<string[]> {
@@ -23,7 +23,8 @@ export async function listOutdatedTrailIds(
       SELECT place_id FROM imported_places LEFT JOIN trails USING (place_id)
       WHERE imported_places.track_hash IS DISTINCT FROM trails.track_hash
       UNION
-      SELECT place_id FROM trails WHERE ${includeUnchanged} OR EXISTS (
+      SELECT place_id FROM trails
+      WHERE ${includeUnchanged} OR rules_version < ${TRAIL_RULES_VERSION} OR EXISTS (
         SELECT FROM elevation_models
         WHERE id > latest_model_id AND resolution_m <= ${FINE_RESOLUTION_M}
           AND line::geometry && ST_MakeEnvelope(bbox[1], bbox[2], bbox[3], bbox[4], 4326)

@@ -30,17 +30,44 @@ function createStatisticSchema(
   return allowBlank(allowNumericText(z.number().min(min).max(max))).catch(undefined);
 }
 
+const gainSchema = createStatisticSchema(0, 200_000);
+const elevationSchema = createStatisticSchema(-100, 5000);
+
 /** The properties of the national trail schema that contain the publisher's own statistics. */
 export const publishedPropertiesSchema = z.object({
   duree: createStatisticSchema(0, 2000),
-  denivele_positif: createStatisticSchema(0, 200_000),
+  denivele_positif: gainSchema,
   denivele_negatif: createStatisticSchema(-200_000, 200_000),
-  altitude_min: createStatisticSchema(-100, 5000),
-  altitude_max: createStatisticSchema(-100, 5000),
+  altitude_min: elevationSchema,
+  altitude_max: elevationSchema,
   difficulte: optionalText.catch(undefined),
   cotation: optionalText.catch(undefined),
   type_sol: optionalText.catch(undefined),
 });
+
+/** The properties of a line of Place GeoJSON that contain the publisher's own statistics. */
+const publishedFiguresSchema = z.object({
+  gainM: gainSchema,
+  lossM: gainSchema,
+  minElevationM: elevationSchema,
+  maxElevationM: elevationSchema,
+  maxSlopePct: createStatisticSchema(0, 1000),
+});
+
+function createElevationRange(minM?: number, maxM?: number): [number, number] | undefined {
+  if (!maxM || minM === undefined || minM > maxM) return undefined;
+  return [Math.round(minM), Math.round(maxM)];
+}
+
+export function readPublishedFigures(properties: unknown): Omit<AttributedTrack, 'track'> {
+  const { minElevationM, maxElevationM, ...published } = publishedFiguresSchema.parse(properties);
+  return {
+    published: Object.values(published).some((value) => value !== undefined)
+      ? published
+      : undefined,
+    publishedElevationRangeM: createElevationRange(minElevationM, maxElevationM),
+  };
+}
 
 function listMatches<Value>(patterns: [Value, RegExp][], text = ''): Value[] {
   const normalizedText = normalizeSearchText(text);
@@ -62,10 +89,7 @@ export function convertPublishedProperties(
       durationMin: durationH && durationH % HOURS_PER_DAY !== 0 ? durationH * 60 : undefined,
       difficulty: listMatches(DIFFICULTY_PATTERNS, properties.difficulte)[0],
     },
-    publishedElevationRangeM:
-      maxElevationM && minElevationM !== undefined
-        ? [Math.round(minElevationM), Math.round(maxElevationM)]
-        : undefined,
+    publishedElevationRangeM: createElevationRange(minElevationM, maxElevationM),
     stretches: [
       { startM: 0, endM: lengthM, sacScale, surface: surfaces.length > 1 ? 'mixed' : surfaces[0] },
     ],

@@ -9,9 +9,18 @@ import {
   type TrackPoint,
 } from '@vadrouille/domain/trails/track';
 import { findTrailheadElevationM } from '@vadrouille/domain/trails/track-elevation';
-import { isLoopTrack, isSparseTrack } from '@vadrouille/domain/trails/track-shape';
+import {
+  isApproximateTrack,
+  isLoopTrack,
+  isPreciseTolerance,
+} from '@vadrouille/domain/trails/track-shape';
+import type { TrailAttributes } from '@vadrouille/domain/trails/trail-attributes';
 
-import { type AttributedTrack, decodeTrack, encodeTrack } from '../../geography/track-codec';
+import {
+  appendTrackAttributes,
+  type AttributedTrack,
+  encodeTrack,
+} from '../../geography/track-codec';
 import { joinAdjacentSegments } from '../../modules/trails/gpx/merge-lines';
 import type { TrackSummary } from '../catalogue/source-record';
 import type { LineGeometry } from '../files/geometry-schemas';
@@ -28,8 +37,7 @@ export function computeBoundingBoxCenter(points: readonly TrackPoint[]): Coordin
   return { lon: (minLon + maxLon) / 2, lat: (minLat + maxLat) / 2 };
 }
 
-function encodeWithHash(source: AttributedTrack): Pick<TrackSummary, 'data' | 'hash'> {
-  const data = encodeTrack(source);
+function addHash(data: Buffer): Pick<TrackSummary, 'data' | 'hash'> {
   return { data, hash: hash('sha1', data, 'base64url') };
 }
 
@@ -49,14 +57,21 @@ export function createTrackFields(
       lengthM: Math.round(getLengthM(segments)),
       center: computeBoundingBoxCenter(track.flat()),
       isLoop: isLoopTrack(segments),
-      isApproximate: source.isSimplified === true || isSparseTrack(segments),
-      ...encodeWithHash({ ...source, track }),
+      isApproximate: isApproximateTrack(segments, source),
+      ...addHash(encodeTrack({ ...source, track })),
     },
   };
 }
 
-/** Sets `isSimplified` on a track that is already encoded. */
-export function markTrackSimplified(summary: TrackSummary): TrackSummary {
-  const source = summary.data && { ...decodeTrack(summary.data), isSimplified: true };
-  return { ...summary, isApproximate: true, ...(source && encodeWithHash(source)) };
+/** Adds the precision that a collection declares to a track that is already encoded. */
+export function applyDeclaredPrecision(
+  summary: TrackSummary,
+  precision: Pick<TrailAttributes, 'isSimplified' | 'toleranceM'>,
+): TrackSummary {
+  const { isSimplified = false, toleranceM } = precision;
+  return {
+    ...summary,
+    isApproximate: isSimplified || (summary.isApproximate && !isPreciseTolerance(toleranceM)),
+    ...(summary.data && addHash(appendTrackAttributes(summary.data, precision))),
+  };
 }

@@ -10,7 +10,7 @@ import {
   hasUsableElevation,
   levelTunnelsAndBridges,
 } from '@vadrouille/domain/trails/track-elevation';
-import { isSparseTrack } from '@vadrouille/domain/trails/track-shape';
+import { isApproximateTrack } from '@vadrouille/domain/trails/track-shape';
 
 import type { AttributedTrack } from '../../geography/track-codec';
 import type { Database } from '../../infrastructure/database/database';
@@ -75,7 +75,7 @@ export async function createElevationFiller(
         ...source,
         track: levelTunnelsAndBridges(sampledTrack, source.stretches ?? []),
         // The inserted points would otherwise make a sparse track look precise.
-        isSimplified: source.isSimplified === true || isSparseTrack(measureTrack(source.track)),
+        isSimplified: isApproximateTrack(measureTrack(source.track), source),
         hasModelElevation: true,
       };
     },

@@ -6,6 +6,16 @@ import type { PracticalInfo } from '@vadrouille/domain/places/practical-info';
 import type { TrailSummary } from '@vadrouille/domain/trails/trail-summary';
 import type { Generated, GeneratedAlways, JSONColumnType, Selectable } from 'kysely';
 
+/** The position of a hike in a long route. */
+export interface TrailStage {
+  /** Shared by the hikes of one route. */
+  routeKey: string;
+  routeName: string;
+  /** From 0. Null for the hike that covers the whole route. */
+  stageIndex: number | null;
+  stageNumber: string | null;
+}
+
 export interface PlacesTable {
   id: string;
   name: string;
@@ -55,6 +65,7 @@ export interface PlacesTable {
   coverPhotoId: string | null;
   /** The statistics of the place's row in `trails`. */
   trail: TrailSummary | null;
+  trailStage: TrailStage | null;
   /** A `tsvector` literal from `buildPlaceSearchVector`. */
   searchVector: string | null;
   createdAt: Generated<Date>;

@@ -40,7 +40,6 @@ export function createTrailReply(placeId: string, source: AttributedTrack): Trai
   const track = simplifyTrack(source.track, simplificationFactor);
   const hasProfile = profile.length > 0;
   const elevationSource = source.hasModelElevation ? 'model' : 'file';
-  const [publishedMinM = null, publishedMaxM = null] = source.publishedElevationRangeM ?? [];
   return {
     ...statistics,
     placeId,
@@ -48,8 +47,6 @@ export function createTrailReply(placeId: string, source: AttributedTrack): Trai
     isDemo: source.isDemo ?? false,
     track: createGeometry(hasProfile ? track : removeElevations(track)),
     elevationSource: hasProfile ? elevationSource : null,
-    maxElevationM: highestPoint?.elevationM ?? publishedMaxM,
-    minElevationM: lowestPoint?.elevationM ?? publishedMinM,
     highestPoint: highestPoint && roundProfilePoint(highestPoint),
     lowestPoint: lowestPoint && roundProfilePoint(lowestPoint),
     profile: profile.map((points) =>

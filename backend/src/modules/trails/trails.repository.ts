@@ -5,7 +5,7 @@ import type { Database } from '../../infrastructure/database/database';
 import { buildPlaceCondition } from '../places/place-conditions.sql';
 import { selectWithWeather } from '../places/place-weather.sql';
 import { type PlaceSummaryRow, SUMMARY_COLUMNS } from '../places/places.sql';
-import type { TrailWrite } from './trails.tables';
+import { TRAIL_RULES_VERSION, type TrailWrite } from './trails.tables';
 
 export async function upsertTrails(
   database: Database,
@@ -22,9 +22,12 @@ export async function upsertTrails(
         ${lines}::text[]
       )
     )
-    INSERT INTO trails (place_id, track_hash, track_data, latest_model_id, line)
-    SELECT place_id, track_hash, track_data, latest_model_id, ST_GeomFromGeoJSON(line) FROM batch
+    INSERT INTO trails (rules_version, place_id, track_hash, track_data, latest_model_id, line)
+    SELECT ${TRAIL_RULES_VERSION}, place_id, track_hash, track_data, latest_model_id,
+      ST_GeomFromGeoJSON(line)
+    FROM batch
     ON CONFLICT (place_id) DO UPDATE SET matched_graph_id = NULL,
+      rules_version = excluded.rules_version,
       (track_hash, track_data, latest_model_id, line) =
       (excluded.track_hash, excluded.track_data, excluded.latest_model_id, excluded.line)
   `.execute(database);

@@ -15,6 +15,7 @@ import { convertSummaryRow } from '../places/place-page';
 import { findPublishedPlace } from '../places/places.service';
 import type { PlaceRow } from '../places/places.sql';
 import { getPointWeather } from '../weather/weather.service';
+import { findLongRoute } from './long-routes.service';
 import { memoizeByTrack } from './track-cache';
 import { createTrailReply, removeElevations } from './trail-reply';
 import { findTrackData, listPlacesNearTrack } from './trails.repository';
@@ -57,7 +58,8 @@ export async function getTrail(
   placeId: string,
 ): Promise<Trail> {
   const { place, trackData } = await loadPublishedTrail(dependencies, placeId);
-  return computeTrailReply(trackData, place.id);
+  const longRoute = await findLongRoute(dependencies.database, place.id);
+  return { ...computeTrailReply(trackData, place.id), longRoute };
 }
 
 /** Ignores the status of the place: return the result only to a moderator. */

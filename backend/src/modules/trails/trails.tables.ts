@@ -1,6 +1,9 @@
 import type { Track } from '@vadrouille/domain/trails/track';
 import type { TrailSummary } from '@vadrouille/domain/trails/trail-summary';
 
+/** Increment it when `places.trail` or `trails.line` change: the next import recomputes them. */
+export const TRAIL_RULES_VERSION = 1;
+
 interface TrailsTable {
   placeId: string;
   /** The hash of the source's track. Null for a submitted track. */
@@ -9,6 +12,8 @@ interface TrailsTable {
   trackData: Buffer;
   /** The newest fine elevation model when the track was filled, or 0. Null if it needs none. */
   latestModelId: number | null;
+  /** The `TRAIL_RULES_VERSION` of its statistics. */
+  rulesVersion: number;
   /** The simplified track as an indexed `geography`, for `ST_DWithin`. */
   line: string;
   /** The routing graph that `trackData` was last matched to. Writing a track resets it. */
@@ -23,7 +28,7 @@ declare module '../../infrastructure/database/tables' {
 
 export type TrailInput = Pick<TrailsTable, 'placeId' | 'trackHash' | 'trackData'>;
 
-export interface TrailWrite extends Omit<TrailsTable, 'line' | 'matchedGraphId'> {
+export interface TrailWrite extends Omit<TrailsTable, 'line' | 'matchedGraphId' | 'rulesVersion'> {
   /** Without elevations. */
   line: Track;
   summary: TrailSummary;

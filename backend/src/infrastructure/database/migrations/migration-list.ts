@@ -33,6 +33,7 @@ import * as englishArticles from './0030-english-articles';
 import * as trailWays from './0031-trail-ways';
 import * as placeFacts from './0032-place-facts';
 import * as destinations from './0033-destinations';
+import * as longRoutes from './0034-long-routes';
 
 /** Migrations run in key order. A released migration is never edited: add a new one. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -69,4 +70,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0031-trail-ways': trailWays,
   '0032-place-facts': placeFacts,
   '0033-destinations': destinations,
+  '0034-long-routes': longRoutes,
 };
