@@ -47,7 +47,7 @@ export interface PlacesTable {
   access: Generated<PlaceAccess>;
   /** True when the sources give only a name. */
   isImportedLandmark: Generated<boolean>;
-  /** `isImportedLandmark`, while the place has no review and no photo. */
+  /** `isImportedLandmark`, while the place has no review and no photo by a user. */
   isLandmark: GeneratedAlways<boolean>;
   /** The site that this place is a part of. A site is never a part itself. It may be unpublished. */
   parentId: string | null;

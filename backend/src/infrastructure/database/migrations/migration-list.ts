@@ -34,6 +34,7 @@ import * as trailWays from './0031-trail-ways';
 import * as placeFacts from './0032-place-facts';
 import * as destinations from './0033-destinations';
 import * as longRoutes from './0034-long-routes';
+import * as corrections from './0035-corrections';
 
 /** Migrations run in key order. A released migration is never edited: add a new one. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -71,4 +72,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0032-place-facts': placeFacts,
   '0033-destinations': destinations,
   '0034-long-routes': longRoutes,
+  '0035-corrections': corrections,
 };
