@@ -1,4 +1,7 @@
-import { updateCommunityElevations } from '../modules/places/derived-columns.service';
+import {
+  refreshAllStationProximities,
+  updateCommunityElevations,
+} from '../modules/places/derived-columns.service';
 import { publishCatalogue } from '../modules/places/imported-places.service';
 import { refreshAllPlaceWeather } from '../modules/places/place-weather.service';
 import { dropReplacedPartitions } from './osm/layers/features.repository';
@@ -26,6 +29,7 @@ export async function publishImport(
   summary.addedPlaceCount = changes.added.length;
   summary.updatedPlaceCount = changes.updated.length;
   summary.withdrawnPlaceCount = changes.withdrawnIds.length;
+  await refreshAllStationProximities(database);
   await refreshTrails(context);
   await attachPhotos(context);
   await markFilesPublished(database);

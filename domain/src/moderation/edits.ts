@@ -1,12 +1,14 @@
 import { z } from 'zod';
 
 import { idSchema } from '../contributions/contribution';
+import { placeAccessSchema } from '../places/access';
 import { replyInputSchema } from '../replies/reply';
 import { reviewChangesSchema } from '../reviews/review';
 import { placeFieldsSchema } from '../submissions/submission';
 import { decisionReasonSchema } from './decision';
 
 export const placeEditSchema = placeFieldsSchema.partial().extend({
+  access: placeAccessSchema.optional(),
   descriptionEn: placeFieldsSchema.shape.description.describe(
     'For a place described in both languages, whose `description` is the French text.',
   ),

@@ -47,6 +47,10 @@ const indexedPlaceSchema = storedSummarySchema.extend({
   departmentCode: z.string().nullable(),
   suitsChildren: z.boolean(),
   isLesserKnown: z.boolean().optional(),
+  isOpenAir: z.boolean().optional(),
+  visitFeatures: z.array(z.string()).optional(),
+  openingPeriods: placeSchema.shape.openingPeriods,
+  otherNames: placeSchema.shape.otherNames,
   bestMonths: placeClimateSchema.shape.bestMonths,
   /** An archive may lack these two, which `createMonthFields` then derives from its entries. */
   suitableMonths: z.array(z.int()).optional(),
@@ -103,11 +107,14 @@ export function createMonthFields({
 
 export function createIndexedPlace(
   entry: PlaceEntry,
-  filterFields: Pick<IndexedPlace, 'departmentCode' | 'suitsChildren' | 'isLesserKnown'>,
+  filterFields: Pick<
+    IndexedPlace,
+    'departmentCode' | 'suitsChildren' | 'isLesserKnown' | 'isOpenAir' | 'visitFeatures'
+  >,
 ): IndexedPlace {
   return indexedPlaceSchema.parse({
-    ...entry.place,
     ...filterFields,
+    ...entry.place,
     ...createMonthFields(entry),
     weatherDays: entry.weather.days,
   });

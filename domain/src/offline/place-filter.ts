@@ -1,5 +1,8 @@
 import { computeDistanceM, isInBoundingBox } from '../geo/coordinates';
+import { isVisitable } from '../places/access';
+import { isRecommendation } from '../places/listing';
 import { isAvailableOnDate } from '../places/market-days';
+import { getDayOpening } from '../places/opening-periods';
 import type { PlaceFilter } from '../places/place-query';
 import { isInTravelRegion } from '../places/travel-regions';
 import { createDayOutlook, type DayOutlook } from '../weather/day-outlook';
@@ -56,7 +59,21 @@ function matchesWeather(place: IndexedPlace, filter: PlaceFilter, today: string)
   );
 }
 
-/** Tests every field of `filter` but `q`. */
+function isOpenOnDate(place: IndexedPlace, date: string): boolean {
+  if (place.category === 'market') return isAvailableOnDate(place, date);
+  return place.isOpenAir === true || getDayOpening(place, date).status === 'open';
+}
+
+function matchesVisit(place: IndexedPlace, filter: PlaceFilter): boolean {
+  const { visit = [], openDate } = filter;
+  return (
+    (isVisitable(place) || !isRecommendation(filter)) &&
+    visit.every((feature) => place.visitFeatures?.includes(feature)) &&
+    (!openDate || openDate.some((date) => isOpenOnDate(place, date)))
+  );
+}
+
+/** Tests every field of `filter` but `q` and `includeUnlisted`. */
 export function matchesFilter(place: IndexedPlace, filter: PlaceFilter, today: string): boolean {
   return (
     (!filter.category?.length || filter.category.includes(place.category)) &&
@@ -64,6 +81,7 @@ export function matchesFilter(place: IndexedPlace, filter: PlaceFilter, today: s
     (!filter.lesserKnown || place.isLesserKnown === true) &&
     matchesArea(place, filter) &&
     matchesHike(place, filter) &&
+    matchesVisit(place, filter) &&
     matchesWeather(place, filter, today)
   );
 }

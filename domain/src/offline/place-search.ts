@@ -3,13 +3,15 @@ import { computeDistanceM, type Coordinates } from '../geo/coordinates';
 import { clusterPoints } from '../map/cluster-points';
 import type { ClusterList, ClusterQuery } from '../map/clusters';
 import { createPointSet } from '../map/point-set';
+import { isVisitable } from '../places/access';
+import { includesUnlistedPlaces, isListed } from '../places/listing';
 import type { PlaceSummary } from '../places/place';
 import type { PlaceFilter, PlaceQuery, PlaceSort } from '../places/place-query';
 import { NEARBY_DISTANCE_PENALTY, NEARBY_RADIUS_KM } from '../places/ranking';
 import { removeVillageAdjective } from '../search/remove-village-adjective';
 import type { IndexedPlace } from './archive-format';
 import { listFavorableDays, matchesFilter, summarizeWeather } from './place-filter';
-import { createTextMatcher } from './place-text-match';
+import { createNameMatcher, createTextMatcher } from './place-text-match';
 
 /** The highest keys come first. */
 const SORT_KEYS: Record<
@@ -43,8 +45,10 @@ export function searchIndexedPlaces(
   // The server lists equal distances in ascending order of id, and other ties in descending order.
   const idDirection = order === 'distance' ? -1 : 1;
   const matchText = filter.q?.trim() ? createTextMatcher(filter.q) : undefined;
+  const isNamed = createNameMatcher(filter.q ?? '');
   return places
-    .filter((place) => matchesFilter(place, filter, today))
+    .filter((place) => filter.includeUnlisted || isListed(place) || isNamed(place))
+    .filter((place) => matchesFilter(place, filter, today) && (!mildestMonth || isVisitable(place)))
     .flatMap((place) => {
       const relevanceBonus = matchText ? matchText(place) : 0;
       if (relevanceBonus === null) return [];
@@ -82,7 +86,8 @@ export function clusterIndexedPlaces(
   { bbox, zoom, includeWeather, ...filter }: ClusterQuery,
   today: string,
 ): ClusterList {
-  const matches = searchIndexedPlaces(places, filter, today);
+  const includeUnlisted = includesUnlistedPlaces({ zoom, includeWeather });
+  const matches = searchIndexedPlaces(places, { ...filter, includeUnlisted }, today);
   const points = createPointSet(
     matches.length,
     (index) => matches[index]!,

@@ -1,3 +1,4 @@
+import { buildNamedCondition } from '../places/listing';
 import { RELEVANCE_BONUSES, type RelevanceBonusName } from '../places/ranking';
 import { listAreaCodes } from '../search/area-names';
 import { CATEGORY_WORDS } from '../search/category-words';
@@ -14,7 +15,7 @@ import type { IndexedPlace } from './archive-format';
 
 /** The content of a place's search vector on the server. */
 interface SearchDocument extends Record<SearchField, string[]> {
-  nameKey: string;
+  nameKeys: string[];
   pluralTerms: string[];
   areaCodes: string[];
 }
@@ -29,13 +30,14 @@ const documentCache = new WeakMap<IndexedPlace, SearchDocument>();
 function getSearchDocument(place: IndexedPlace): SearchDocument {
   let document = documentCache.get(place);
   if (!document) {
-    const nameWords = splitSearchWords(place.name);
+    const wordLists = [place.name, ...(place.otherNames ?? [])].map(splitSearchWords);
+    const nameWords = wordLists.flat();
     const communeWords = splitSearchWords(place.commune ?? '');
     document = {
       name: stemWords(nameWords),
       commune: stemWords(communeWords),
       category: extractSearchTerms(CATEGORY_WORDS[place.category]),
-      nameKey: buildNameKey(nameWords),
+      nameKeys: wordLists.map(buildNameKey),
       pluralTerms: [...nameWords, ...communeWords].filter(isPluralWord).map(stemWord),
       areaCodes: listAreaCodes(place),
     };
@@ -58,11 +60,11 @@ const PREDICATE_BUILDER: ConditionBuilder<(document: SearchDocument) => boolean>
   },
   matchExactName(words) {
     const queryKey = buildNameKey(words);
-    return ({ nameKey }) => nameKey === queryKey;
+    return ({ nameKeys }) => nameKeys.includes(queryKey);
   },
   matchNameStart(words) {
     const queryKey = buildNameKey(words);
-    return ({ nameKey }) => nameKey.startsWith(queryKey);
+    return ({ nameKeys }) => nameKeys.some((nameKey) => nameKey.startsWith(queryKey));
   },
   matchGrammaticalNumber: (word) => (document) =>
     document.pluralTerms.includes(stemWord(word)) === isPluralWord(word),
@@ -76,6 +78,12 @@ const PREDICATE_BUILDER: ConditionBuilder<(document: SearchDocument) => boolean>
     (document) =>
       predicates.some((isMatch) => isMatch(document)),
 };
+
+export function createNameMatcher(text: string): (place: IndexedPlace) => boolean {
+  const words = splitSearchWords(text);
+  const isNamed = buildNamedCondition(words, PREDICATE_BUILDER);
+  return (place) => words.length > 0 && isNamed(getSearchDocument(place));
+}
 
 /** Evaluates in memory the conditions that the server evaluates as `tsquery` values. */
 export function createTextMatcher(text: string): TextMatcher {

@@ -8,6 +8,7 @@ import { placeCategorySchema } from './category';
 import { SEARCH_RADIUS_MAX_KM, SEARCH_TEXT_MAX_LENGTH } from './limits';
 import { placeSummarySchema } from './place';
 import { travelRegionIdSchema } from './travel-regions';
+import { VISIT_FEATURES } from './visit-features';
 
 export const placeSortSchema = z.enum(['relevance', 'popularity', 'distance', 'weather']);
 export type PlaceSort = z.infer<typeof placeSortSchema>;
@@ -18,6 +19,10 @@ const commaListSchema = z
 /** Coercion alone would read a blank parameter as 0. */
 const durationQuerySchema = z
   .preprocess((value) => Number(String(value).trim() || NaN), z.int32().nonnegative())
+  .optional();
+
+const dateListSchema = commaListSchema
+  .pipe(z.array(z.iso.date()).min(1).max(WEATHER_DAY_COUNT))
   .optional();
 
 const monthQuerySchema = z.coerce.number().int().min(1).max(12).optional();
@@ -47,15 +52,25 @@ export const placeFilterSchema = z
       .stringbool()
       .optional()
       .describe('`true` keeps the places whose `weatherScore` is 3.'),
-    favorableDate: commaListSchema
-      .pipe(z.array(z.iso.date()).min(1).max(WEATHER_DAY_COUNT))
-      .optional()
-      .describe(
-        'Keeps the places where one of these comma-separated dates is favourable. A market must be held on it.',
-      ),
+    favorableDate: dateListSchema.describe(
+      'Keeps the places where one of these comma-separated dates is favourable. A market must be held on it.',
+    ),
     bestMonth: monthQuerySchema.describe(
       'Keeps the places where this month is one of `bestMonths` or scores 60 or more. A beach also needs an average high of 20 °C.',
     ),
+    openDate: dateListSchema.describe(
+      'Keeps the places known to open on one of these comma-separated dates, and open-air places.',
+    ),
+    visit: commaListSchema
+      .pipe(z.array(z.enum(VISIT_FEATURES)))
+      .optional()
+      .describe('Keeps the places that have all these comma-separated features.'),
+    includeUnlisted: z
+      .stringbool()
+      .optional()
+      .describe(
+        '`true` adds landmarks, parts of sites and closed places, which otherwise need their name in `q`.',
+      ),
     lesserKnown: z
       .stringbool()
       .optional()

@@ -70,6 +70,14 @@ export const storedSummarySchema = placeSummarySchema.omit({
   typicalMonth: true,
 });
 
+const relatedPlaceSchema = placeSummarySchema.pick({
+  id: true,
+  name: true,
+  category: true,
+  access: true,
+});
+export type RelatedPlace = z.infer<typeof relatedPlaceSchema>;
+
 export const placeSchema = storedSummarySchema.extend({
   communeCode: z.string().nullish().describe('INSEE code.'),
   region: z.string().nullable(),
@@ -87,6 +95,11 @@ export const placeSchema = storedSummarySchema.extend({
     .array(openingPeriodSchema)
     .optional()
     .describe('`practicalInfo.openingHours`, evaluated. The place is closed outside them.'),
+  site: relatedPlaceSchema.optional().describe('The place of `parentId`, while it is published.'),
+  parts: z.array(relatedPlaceSchema).optional().describe('The parts of a site.'),
+  alternative: relatedPlaceSchema
+    .optional()
+    .describe('The place of `alternativeId`, while it can be visited and this one cannot.'),
   wikipediaUrl: z.string().nullable(),
   wikipediaEnUrl: z.string().nullish().describe('The English article.'),
   status: placeStatusSchema,

@@ -11,6 +11,7 @@ export const practicalInfoSchema = z
     websiteUrl: z.string().describe('An HTTP or HTTPS URL.'),
     wheelchairAccess: z.enum(['yes', 'limited', 'no']),
     dogAccess: z.enum(['yes', 'leashed', 'outside', 'conditional', 'no']),
+    lifeguard: z.enum(['yes', 'no']).describe('`yes` applies to the bathing season.'),
   })
   .partial();
 export type PracticalInfo = z.infer<typeof practicalInfoSchema>;

@@ -6,7 +6,11 @@ import { type RawBuilder, sql, type SqlBool } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/database';
 import { prepareStatement } from '../../infrastructure/database/prepared-statements';
-import { buildPlaceCondition, type PlaceCriteria } from '../places/place-conditions.sql';
+import {
+  ALL_PLACES,
+  buildPlaceCondition,
+  type PlaceCriteria,
+} from '../places/place-conditions.sql';
 import { buildStoredScore } from '../places/place-weather.sql';
 import { decodePoints } from './decode-points';
 
@@ -48,6 +52,6 @@ export async function listPins(database: Database, placeIds: string[]): Promise<
   if (placeIds.length === 0) return [];
   const selection = sql<PinRow>`
     SELECT id, name, category FROM places
-    WHERE id = ANY(${placeIds}) AND ${buildPlaceCondition({})}`;
+    WHERE id = ANY(${placeIds}) AND ${buildPlaceCondition(ALL_PLACES)}`;
   return (await prepareStatement(selection).execute(database)).rows;
 }

@@ -1,5 +1,6 @@
 import { clusterPoints } from '@vadrouille/domain/map/cluster-points';
 import type { Cluster, ClusterList, ClusterQuery } from '@vadrouille/domain/map/clusters';
+import { includesUnlistedPlaces } from '@vadrouille/domain/places/listing';
 
 import type { Database } from '../../infrastructure/database/database';
 import { listPins } from './clusters.repository';
@@ -19,7 +20,8 @@ export async function listClusters(
   cache: PointSetCache,
   { bbox, zoom, ...query }: ClusterQuery,
 ): Promise<ClusterList> {
-  const pointSet = await cache.getPointSet(query);
+  const includeUnlisted = includesUnlistedPlaces({ ...query, zoom });
+  const pointSet = await cache.getPointSet({ ...query, includeUnlisted });
   const items = await addPinPlaces(database, clusterPoints(pointSet, bbox, zoom));
   return { items, extent: pointSet.extent };
 }

@@ -20,7 +20,7 @@ const LARGE_SET_MIN_POINT_COUNT = 20_000;
 const MAX_RELOAD_COUNT = 2;
 
 /** The queries of a map without filters. */
-const DEFAULT_QUERIES: PointQuery[] = [{}, { includeWeather: true }];
+const DEFAULT_QUERIES: PointQuery[] = [{}, { includeWeather: true }, { includeUnlisted: true }];
 
 /** Leaves out the parameters that select nothing, so that equivalent queries share an entry. */
 function formatCacheKey(query: PointQuery): string {

@@ -76,9 +76,9 @@ export async function* generateContentEntries(
   const placeIds = new Set(places.map(({ id }) => id));
   const index: PlaceIndex = { places: [] };
   for (const row of places) {
-    const { id, departmentCode, suitsChildren, isLesserKnown } = row;
+    const { id } = row;
     const { entry, thumbnail } = await readPlaceEntry(dependencies, row, placeIds);
-    index.places.push(createIndexedPlace(entry, { departmentCode, suitsChildren, isLesserKnown }));
+    index.places.push(createIndexedPlace(entry, row));
     yield createJsonEntry(getPlaceEntryPath(id), entry);
     if (thumbnail) yield { name: getThumbnailEntryPath(id), content: thumbnail };
   }

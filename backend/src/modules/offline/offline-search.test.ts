@@ -60,8 +60,7 @@ for (const [name, vertices] of Object.entries(HIKES)) {
 const indexedPlaces = await Promise.all(
   (await listRegionPlaces(backend.database, FRANCE_BBOX)).map(async (row) => {
     const { entry } = await readPlaceEntry(backend, row, new Set());
-    const { departmentCode, suitsChildren, isLesserKnown } = row;
-    return createIndexedPlace(entry, { departmentCode, suitsChildren, isLesserKnown });
+    return createIndexedPlace(entry, row);
   }),
 );
 

@@ -6,26 +6,45 @@ import { findCoastalCorrection, resolvePlaceElevations } from '../elevation/elev
 import {
   listCoastDependentSites,
   listCommunityPlaceIds,
-  listMarketRows,
   listPlaceSites,
+  listScheduleRows,
+  listStationChanges,
 } from './derived-columns.repository';
 import { deriveMarketSchedule, listMarketWeekdays } from './market-schedule';
+import { deriveOpeningSchedule } from './opening-schedule';
 import { writePlaceBatches } from './place-batches.service';
 import { updatePlace, updatePlaces } from './place-editing.repository';
 
-/** Recomputes the market days of `placeIds`, or of every place. Call it after a change of name. */
-export async function refreshMarketSchedules(
+/** Recomputes the schedules of `placeIds`, or of every place. Call it after a change of name. */
+export async function refreshSchedules(
   database: Database,
   placeIds?: readonly string[],
 ): Promise<void> {
-  for (const row of await listMarketRows(database, placeIds)) {
+  for (const row of await listScheduleRows(database, placeIds)) {
     const columns = {
       marketWeekdays: listMarketWeekdays(row),
       marketSchedule: deriveMarketSchedule(row),
+      openingSchedule: deriveOpeningSchedule(row),
     };
     if (isDeepStrictEqual(row, { ...row, ...columns })) continue;
     await updatePlace(database, row.id, columns);
   }
+}
+
+/** Call it after inserting or moving the place. */
+export async function refreshStationProximity(
+  transaction: Database,
+  placeId: string,
+): Promise<void> {
+  await updatePlaces(transaction, await listStationChanges(transaction, [placeId]));
+}
+
+/** Applies imported stations and positions to every place. */
+export async function refreshAllStationProximities(database: Database): Promise<void> {
+  const placeIds = (await listStationChanges(database)).map(({ id }) => id);
+  await writePlaceBatches(database, placeIds, async (transaction, batchIds) => {
+    await updatePlaces(transaction, await listStationChanges(transaction, batchIds));
+  });
 }
 
 /** Corrects the stored elevations that the coastline contradicts. */

@@ -3,6 +3,7 @@ import { type Selectable, sql } from 'kysely';
 import { insertRows, updateRows, upsertRows } from '../../infrastructure/database/bulk-write';
 import type { Database } from '../../infrastructure/database/database';
 import { deriveMarketSchedule } from './market-schedule';
+import { deriveOpeningSchedule } from './opening-schedule';
 import type { PlaceOverrides, PlacesTable } from './places.tables';
 import {
   computeContentHash,
@@ -39,6 +40,7 @@ function createPlaceRow({ placeId, place }: PlaceWrite): Partial<Selectable<Plac
     communeCode: place.communeCode ?? null,
     isCommuneApproximate: place.isCommuneApproximate ?? false,
     marketSchedule: deriveMarketSchedule(place),
+    openingSchedule: deriveOpeningSchedule(place),
     searchVector: buildPlaceSearchVector(place),
   });
 }

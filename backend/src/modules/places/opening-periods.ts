@@ -31,7 +31,7 @@ type DayRun = [first: number, last: number];
 const periodCache = new LRUCache<string, MarketPeriod[]>({ max: 10_000 });
 
 /** The library works in the local time of the process. */
-function createLocalTime(date: string, time: string): Date {
+export function createLocalTime(date: string, time: string): Date {
   return new Date(`${date}T${time}`);
 }
 
@@ -68,7 +68,7 @@ function listRuns(openDays: ReadonlySet<string>): DayRun[] {
 }
 
 /** Takes each day of the year from the first of `dates` that has it. */
-function listWeekdayPeriods(
+export function listWeekdayPeriods(
   weekday: number,
   dates: readonly string[],
   openDates: ReadonlySet<string>,
@@ -87,9 +87,19 @@ function listWeekdayPeriods(
   });
 }
 
+/** Lists the dates that determine every day of `hours`, from `firstYear` on. */
+export function listEvaluationDates(hours: OpeningHours, firstYear: number): string[] {
+  return listDates(`${firstYear}-01-01`, hours.isWeekStable() ? WEEKDAYS.length : CYCLE_DAY_COUNT);
+}
+
+/** Throws for a value outside the library's syntax. */
+export function parseOpeningHours(openingHours: string): OpeningHours {
+  return new OpeningHours(openingHours, FRANCE);
+}
+
 function evaluatePeriods(hours: OpeningHours, firstYear: number): MarketPeriod[] {
   const isWeekly = hours.isWeekStable();
-  const dates = listDates(`${firstYear}-01-01`, isWeekly ? WEEKDAYS.length : CYCLE_DAY_COUNT);
+  const dates = listEvaluationDates(hours, firstYear);
   const openDates = new Set(filterOpenDates(hours, dates));
   if (openDates.size === 0) return [];
   if (isWeekly) return [{ weekdays: [...openDates].map(getIsoWeekday).sort(), ...WHOLE_YEAR }];
@@ -133,10 +143,7 @@ export function listOpeningPeriods(
   const cacheKey = `${firstYear} ${openingHours}`;
   let periods = periodCache.get(cacheKey);
   try {
-    periods ??= evaluatePeriods(
-      new OpeningHours(removeHolidayRules(openingHours), FRANCE),
-      firstYear,
-    );
+    periods ??= evaluatePeriods(parseOpeningHours(removeHolidayRules(openingHours)), firstYear);
   } catch {
     // The library throws for a value outside its syntax.
     periods = [];

@@ -6,6 +6,7 @@ import {
   RADIANS_PER_DEGREE,
 } from '@vadrouille/domain/geo/coordinates';
 import { PLACE_CATEGORIES, type PlaceCategory } from '@vadrouille/domain/places/category';
+import { isRecommendation } from '@vadrouille/domain/places/listing';
 import type { PlaceFilter } from '@vadrouille/domain/places/place-query';
 import {
   TRAVEL_REGION_EXTENTS,
@@ -14,9 +15,15 @@ import {
 import { buildTextCondition } from '@vadrouille/domain/search/relevance-conditions';
 import { SCORED_DAY_COUNT } from '@vadrouille/domain/weather/favorable-weather';
 import { range } from 'd3-array';
-import { type RawBuilder, sql, type SqlBool } from 'kysely';
+import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
 
 import { TSQUERY_BUILDER } from '../../infrastructure/search/text-query';
+import {
+  buildListedOrNamedCondition,
+  buildNamedQuery,
+  IS_LISTED,
+  IS_VISITABLE,
+} from './listing-conditions.sql';
 import {
   buildBestMonthCondition,
   buildFavorableDayCondition,
@@ -25,6 +32,7 @@ import {
 } from './place-weather.sql';
 import { buildMarketDayCondition, IS_LESSER_KNOWN } from './planning-conditions.sql';
 import { listTrailConditions } from './trail-conditions.sql';
+import { listVisitConditions } from './visit-conditions.sql';
 
 /** Places within this distance (km) are around a town. */
 const TOWN_RADIUS_KM = 25;
@@ -45,6 +53,9 @@ export type PlaceCriteria = Omit<PlaceFilter, 'q' | 'favorableWeather'> & {
   town?: Coordinates;
 };
 export type TextCriteria = PlaceCriteria & { words: readonly string[] };
+
+/** Selects every published place. */
+export const ALL_PLACES: PlaceCriteria = { includeUnlisted: true };
 
 export function createPlaceCriteria(
   { favorableWeather, ...filter }: Omit<PlaceFilter, 'q'>,
@@ -142,7 +153,7 @@ function listFilterConditions(criteria: PlaceCriteria): Condition[] {
   if (town) conditions.push(buildRadiusCondition(town, TOWN_RADIUS_KM));
   if (favorableDate) conditions.push(buildMarketDayCondition(favorableDate));
   if (lesserKnown) conditions.push(IS_LESSER_KNOWN);
-  conditions.push(...listTrailConditions(criteria));
+  conditions.push(...listTrailConditions(criteria), ...listVisitConditions(criteria));
   return [...conditions, ...listWeatherConditions(criteria).map(buildWeatherSemiJoin)];
 }
 
@@ -151,12 +162,34 @@ export function hasNonTextCriterion(criteria: PlaceCriteria): boolean {
 }
 
 export function hasOnlyCategories(criteria: PlaceCriteria): boolean {
-  return !criteria.words && !hasNonTextCriterion({ ...criteria, category: [] });
+  const { words, includeUnlisted } = criteria;
+  return !words && !includeUnlisted && !hasNonTextCriterion({ ...criteria, category: [] });
 }
 
-/** The condition on `places` that selects the published places meeting every criterion. */
-export function buildPlaceCondition(criteria: PlaceCriteria): Condition {
-  const conditions = [sql`places.status = 'published'`, ...listFilterConditions(criteria)];
+function listScopeConditions(
+  criteria: PlaceCriteria,
+  namedQuery?: Expression<string>,
+): Condition[] {
+  const { words, includeUnlisted, topScoreDate } = criteria;
+  const conditions = topScoreDate || isRecommendation(criteria) ? [IS_VISITABLE] : [];
+  if (includeUnlisted) return conditions;
+  const query = namedQuery ?? (words && sql.val(buildNamedQuery(words)));
+  return query ? [...conditions, buildListedOrNamedCondition(query)] : [IS_LISTED];
+}
+
+/**
+ * The condition on `places` that selects the published places meeting every criterion. An unlisted
+ * place must be named by `criteria.words`, or by `namedQuery` when the caller matches the text.
+ */
+export function buildPlaceCondition(
+  criteria: PlaceCriteria,
+  namedQuery?: Expression<string>,
+): Condition {
+  const conditions = [
+    sql`places.status = 'published'`,
+    ...listScopeConditions(criteria, namedQuery),
+    ...listFilterConditions(criteria),
+  ];
   if (criteria.words) {
     const query = buildTextCondition(criteria.words, TSQUERY_BUILDER);
     conditions.push(sql`places.search_vector @@ ${query}::tsquery`);

@@ -9,7 +9,7 @@ import { findPlaceElevation, type PlaceSite } from '../elevation/elevation.servi
 import type { PlaceElevation } from '../elevation/select-place-elevation';
 import { findAdministrativeAreas } from '../towns/gazetteer.service';
 import { listPlaceSites } from './derived-columns.repository';
-import { refreshMarketSchedules } from './derived-columns.service';
+import { refreshSchedules, refreshStationProximity } from './derived-columns.service';
 import { addPlaceOverrides } from './imported-places.repository';
 import { lockPlace, updatePlace } from './place-editing.repository';
 import { refreshPlaceWeather } from './place-weather.service';
@@ -42,7 +42,8 @@ export async function locatePlace(
 /** Rebuilds the search data of a place. Call it after inserting or editing one. */
 export async function refreshSearchData(transaction: Database, placeId: string): Promise<void> {
   await indexPlaces(transaction, [placeId]);
-  await refreshMarketSchedules(transaction, [placeId]);
+  await refreshSchedules(transaction, [placeId]);
+  await refreshStationProximity(transaction, placeId);
   await refreshPlaceWeather(transaction, [placeId]);
 }
 
@@ -59,6 +60,7 @@ export async function editPlace(
   if (!place) throw new NotFoundError('place', placeId);
   const {
     name,
+    access,
     description,
     descriptionEn,
     category = place.category,
@@ -73,6 +75,7 @@ export async function editPlace(
     place.descriptionEn && !place.descriptionFr ? 'descriptionEn' : 'descriptionFr';
   await updatePlace(transaction, placeId, {
     name,
+    access,
     ...site,
     ...(hasMoved && (await locatePlace(transaction, { ...site, trackData }))),
     ...(description !== undefined && { [descriptionColumn]: description || null }),

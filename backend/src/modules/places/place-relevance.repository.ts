@@ -10,6 +10,7 @@ import {
   type TopRowOptions,
 } from '../../infrastructure/search/ranked-matches.repository';
 import {
+  ALL_PLACES,
   buildPlaceCondition,
   hasNonTextCriterion,
   type PlaceCriteria,
@@ -35,7 +36,7 @@ export const IS_SAMPLED = sql<SqlBool>`uuid_hash(id) & 63 = 0`;
 const MAX_SAMPLED_MATCH_COUNT = 4;
 
 /** Returns a parameter or a column that contains one of the `RelevanceQueries`. */
-type GetQuery = (name: 'match' | RelevanceBonusName) => Expression<string>;
+type GetQuery = (name: 'match' | 'named' | RelevanceBonusName) => Expression<string>;
 
 /** With no match, or for a broad text, the only row has a null `id`. */
 export type MatchRow = SortedPlaceRow & { isBroad: boolean };
@@ -51,9 +52,9 @@ export function buildRelevanceScore(getQuery: GetQuery): RawBuilder<number> {
 export function buildMatchCondition(
   query: Expression<string>,
   condition: Expression<SqlBool>,
-  criteria: PlaceCriteria = {},
+  filter = buildPlaceCondition(ALL_PLACES),
 ): RawBuilder<SqlBool> {
-  return sql`${buildPlaceCondition(criteria)} AND ${buildGenericTextCondition(query)} AND ${condition}`;
+  return sql`${filter} AND ${buildGenericTextCondition(query)} AND ${condition}`;
 }
 
 function createRankingOptions(getQuery: GetQuery, range: PlaceRange): TopRowOptions {
@@ -71,7 +72,8 @@ export function selectUnlessBroad(
   getQuery: GetQuery,
   range: PlaceRange,
 ): RawBuilder<MatchRow> {
-  const condition = buildMatchCondition(getQuery('match'), sql`NOT is_broad`, criteria);
+  const filter = buildPlaceCondition(criteria, getQuery('named'));
+  const condition = buildMatchCondition(getQuery('match'), sql`NOT is_broad`, filter);
   return sql`
     SELECT * FROM (
       SELECT count(*) > 0 AS is_broad FROM (
@@ -93,6 +95,7 @@ export function extractMatches(rows: MatchRow[]): SortedPlaceRow[] | undefined {
  */
 async function listMatchesByBand(
   database: Database,
+  criteria: PlaceCriteria,
   queries: RelevanceQueries,
   range: PlaceRange,
 ): Promise<SortedPlaceRow[]> {
@@ -108,7 +111,11 @@ async function listMatchesByBand(
       AND ${endPopularity ? sql`popularity < ${sql.lit(endPopularity)}` : sql`TRUE`}`;
     const selection = selectTopRows<SortedPlaceRow>(
       createRankingOptions((name) => sql.val(queries[name]), range),
-      buildMatchCondition(sql.val(query), isInBand),
+      buildMatchCondition(
+        sql.val(query),
+        isInBand,
+        buildPlaceCondition(criteria, sql.val(queries.named)),
+      ),
       sql`sort_key >= ${minScore}::float8`,
     );
     const bandRows = await executeSelection(database, selection, { ...range, isPrepared: true });
@@ -129,7 +136,7 @@ export async function listPlacesByRelevance(
   if (hasNonTextCriterion(criteria)) {
     const selection = selectRankedMatches<SortedPlaceRow>({
       ...createRankingOptions(getQuery, range),
-      filter: buildPlaceCondition(criteria),
+      filter: buildPlaceCondition(criteria, getQuery('named')),
       hasGenericPlan: false,
       isProminent: IS_PROMINENT,
       matchQuery: getQuery('match'),
@@ -138,10 +145,12 @@ export async function listPlacesByRelevance(
     });
     return executeSelection(database, selection, { ...range, isPrepared: false });
   }
-  const selection = selectUnlessBroad({}, getQuery, range);
+  const selection = selectUnlessBroad(criteria, getQuery, range);
   return (
     extractMatches(await executeSelection(database, selection, { ...range, isPrepared: true })) ??
     // In one snapshot, a place whose popularity changes is in exactly one band.
-    readSnapshot(database, (transaction) => listMatchesByBand(transaction, queries, range))
+    readSnapshot(database, (transaction) =>
+      listMatchesByBand(transaction, criteria, queries, range),
+    )
   );
 }

@@ -5,6 +5,7 @@ import {
 } from '@vadrouille/domain/search/relevance-conditions';
 
 import { NO_MATCH_QUERY, TSQUERY_BUILDER } from '../../infrastructure/search/text-query';
+import { buildNamedQuery } from './listing-conditions.sql';
 
 /** Popularity from which a place is in the small location index. Must equal its predicate. */
 export const POPULAR_PLACE_MIN_POPULARITY = 400;
@@ -23,8 +24,8 @@ export function isPopularPlace({ popularity }: { popularity: number }): boolean 
   return popularity >= POPULAR_PLACE_MIN_POPULARITY;
 }
 
-/** The `tsquery` that selects the matches, the one that selects each bonus, and a score bound. */
-export type RelevanceQueries = Record<'match' | RelevanceBonusName, string> & {
+/** The `tsquery` values that select the matches, the named places and each bonus; a score bound. */
+export type RelevanceQueries = Record<'match' | 'named' | RelevanceBonusName, string> & {
   prominentScore: number;
 };
 
@@ -33,7 +34,8 @@ export function buildRelevanceQueries(words: readonly string[]): RelevanceQuerie
   const prominentScore = (['phrase', 'subject', 'wholeWords'] as const)
     .filter((name) => bonusQueries[name] !== NO_MATCH_QUERY)
     .reduce((sum, name) => sum + RELEVANCE_BONUSES[name], PROMINENT_PLACE_MIN_POPULARITY);
-  return { match: buildTextCondition(words, TSQUERY_BUILDER), prominentScore, ...bonusQueries };
+  const match = buildTextCondition(words, TSQUERY_BUILDER);
+  return { match, named: buildNamedQuery(words), prominentScore, ...bonusQueries };
 }
 
 /** Returns a `tsquery` for matches that include all those with at least `minBonus` bonus points. */

@@ -6,6 +6,7 @@ import { type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/database';
 import { selectTopRows } from '../../infrastructure/search/ranked-matches.repository';
+import { IS_VISITABLE } from './listing-conditions.sql';
 import {
   buildCategoryCondition,
   buildPlaceCondition,
@@ -55,7 +56,10 @@ export function listVicinityByWeather(
   const { category, near, radiusKm, topScoreDate, favorableDate, ...otherCriteria } = criteria;
   const { after, rowCount, today } = range;
   const conditions = [buildVicinityCondition({ category, near, radiusKm })];
-  const placeConditions = [buildPlaceCondition(otherCriteria)];
+  const placeConditions = [
+    buildPlaceCondition(otherCriteria),
+    ...((topScoreDate ?? favorableDate) ? [IS_VISITABLE] : []),
+  ];
   if (topScoreDate) conditions.push(sql`${buildStoredScore(topScoreDate)} = ${SCORED_DAY_COUNT}`);
   if (favorableDate) {
     conditions.push(buildFavorableCodeCondition(favorableDate));
@@ -116,7 +120,7 @@ function selectFromWeatherTable(
   return sql`(
     SELECT place.* FROM ${WEATHER_AS_PLACES}, LATERAL (
       SELECT ${buildColumns(range)} FROM places
-      WHERE id = place_id AND status = 'published'
+      WHERE id = place_id AND ${buildPlaceCondition({})}
         AND ${favorableDate ? buildMarketDayCondition(favorableDate) : sql`TRUE`}
       OFFSET 0
     ) AS place
@@ -129,7 +133,7 @@ function selectFromWeatherTable(
 function selectScoreGroup(
   criteria: PlaceCriteria,
   score: number,
-  range: PlaceRange & { today: string },
+  range: PlaceRange & { today: string; isFiltered: boolean },
 ): RawBuilder<SortedPlaceRow> {
   const hasScore = buildScoreCondition(range.today, score);
   const groupRange = { ...range, baseKey: score * SCORE_WEIGHT };
@@ -138,6 +142,7 @@ function selectScoreGroup(
   return sql`(
     SELECT ${buildColumns(groupRange)} FROM places
     WHERE ${buildPlaceCondition(criteria)} AND ${buildWeatherSemiJoin(hasScore)}
+      AND ${range.isFiltered ? IS_VISITABLE : sql`TRUE`}
     ${buildRangeClauses(groupRange, popularity)}
   )`;
 }
@@ -161,7 +166,9 @@ export async function listPlacesByWeather(
   }
   const groups = (topScoreDate ? [SCORED_DAY_COUNT] : WEATHER_SCORES)
     .filter((score) => !after || score <= Math.round(after[0] / SCORE_WEIGHT))
-    .map((score) => selectScoreGroup(criteria, score, range));
+    .map((score) =>
+      selectScoreGroup(criteria, score, { ...range, isFiltered: Boolean(topScoreDate) }),
+    );
   if (groups.length === 0) return [];
   const selection = sql<SortedPlaceRow>`${sql.join(groups, sql` UNION ALL `)}`;
   const isPrepared = hasStablePlan(criteria) && hasDefaultPageSize(range);
@@ -183,7 +190,7 @@ export function listPlacesByMildness(
   const sortKey = sql`popularity - ${sql.lit(SCORE_WEIGHT)} * ${buildComfortGapC(month)}`;
   const ranking = sql`
     SELECT id, ${sortKey} AS sort_key FROM places JOIN place_weather ON place_id = id
-    WHERE ${buildPlaceCondition(criteria)}
+    WHERE ${buildPlaceCondition(criteria)} AND ${IS_VISITABLE}
       AND ${after ? sql`(${sortKey}, id) < (${after[0]}::float8, ${after[1]})` : sql`TRUE`}
     ORDER BY sort_key DESC, id DESC LIMIT ${rowCount}`;
   const selection = selectRankedPlaces(ranking, rowCount);

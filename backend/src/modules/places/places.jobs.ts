@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { defineJob } from '../../infrastructure/jobs/job';
-import { refreshCoastalElevations, refreshMarketSchedules } from './derived-columns.service';
+import { refreshCoastalElevations, refreshSchedules } from './derived-columns.service';
 import { isPlaceWeatherStale, refreshAllPlaceWeather } from './place-weather.service';
 
 /** A migration queues it when a release changes the rules of a stored column. */
@@ -9,7 +9,7 @@ export const refreshDerivedColumnsJob = defineJob({
   name: 'refresh_derived_columns',
   payloadSchema: z.unknown(),
   async run({ database }): Promise<void> {
-    await refreshMarketSchedules(database);
+    await refreshSchedules(database);
     await refreshCoastalElevations(database);
     await refreshAllPlaceWeather(database);
   },

@@ -1,4 +1,5 @@
 import type { Page, PageQuery } from '@vadrouille/domain/http/pagination';
+import { isVisitable } from '@vadrouille/domain/places/access';
 import type { Place, PlaceSummary } from '@vadrouille/domain/places/place';
 import type { PlacePage, PlaceQuery, PlaceSort } from '@vadrouille/domain/places/place-query';
 import { splitSearchWords } from '@vadrouille/domain/search/normalize-search-text';
@@ -39,6 +40,7 @@ import {
   findSuggestedName,
   findTownQuery,
 } from './query-correction.service';
+import { listRelatedPlaces } from './related-places.repository';
 
 export { countPublishedPlaces, findPlaceStatus, findPublishedPlace } from './places.repository';
 
@@ -138,12 +140,21 @@ export async function getPlace(
   const row = await getPublishedPlace(database, placeId);
   const submission = row.source === 'community' ? await findSubmitter(database, row.id) : undefined;
   const summary = convertSummaryRow(row);
+  const relatedPlaces = await listRelatedPlaces(database, row);
+  const parts = relatedPlaces.filter(({ parentId }) => parentId === row.id);
   return {
     ...row,
     ...summary,
     trail: summary.trail,
     marketWeekdays: row.marketWeekdays,
     marketSchedule: summary.marketSchedule,
+    access: row.access,
+    openingPeriods: row.openingSchedule?.periods,
+    site: relatedPlaces.find(({ id }) => id === row.parentId),
+    parts: parts.length > 0 ? parts : undefined,
+    alternative: relatedPlaces.find(
+      (place) => place.id === row.alternativeId && isVisitable(place) && !isVisitable(row),
+    ),
     description: row.descriptionFr ?? row.descriptionEn,
     submittedBy: submission?.userId,
     author: submission?.author,

@@ -5,7 +5,13 @@ import type { PlacesTable } from './places.tables';
 
 export type PlaceRow = Omit<
   Selectable<PlacesTable>,
-  'departmentCode' | 'notability' | 'communityScore' | 'searchVector' | 'isImportedLandmark'
+  | 'departmentCode'
+  | 'notability'
+  | 'communityScore'
+  | 'searchVector'
+  | 'isImportedLandmark'
+  | 'isListed'
+  | 'isNearStation'
 >;
 
 export type PlaceSummaryRow = Pick<

@@ -1,6 +1,7 @@
 import type { PlaceAccess } from '@vadrouille/domain/places/access';
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
 import type { MarketSchedule } from '@vadrouille/domain/places/market-schedule';
+import type { OpeningPeriod } from '@vadrouille/domain/places/opening-periods';
 import type { Place, PlaceCredit, PlaceStatus } from '@vadrouille/domain/places/place';
 import type { PracticalInfo } from '@vadrouille/domain/places/practical-info';
 import type { TrailSummary } from '@vadrouille/domain/trails/trail-summary';
@@ -40,6 +41,8 @@ export interface PlacesTable {
   marketWeekdays: Generated<number[]>;
   /** The result of `deriveMarketSchedule`. */
   marketSchedule: MarketSchedule | null;
+  /** The result of `deriveOpeningSchedule`. */
+  openingSchedule: { periods: OpeningPeriod[] } | null;
   practicalInfo: JSONColumnType<PracticalInfo, string | undefined>;
   wikipediaUrl: string | null;
   wikipediaEnUrl: string | null;
@@ -49,6 +52,10 @@ export interface PlacesTable {
   isImportedLandmark: Generated<boolean>;
   /** `isImportedLandmark`, while the place has no review and no photo by a user. */
   isLandmark: GeneratedAlways<boolean>;
+  /** False for a landmark, a part of a site, and a place that cannot be visited. */
+  isListed: GeneratedAlways<boolean>;
+  /** Written by `refreshStationProximity`. */
+  isNearStation: Generated<boolean>;
   /** The site that this place is a part of. A site is never a part itself. It may be unpublished. */
   parentId: string | null;
   /** The replica or visitor centre of a closed place. It may be unpublished. */
@@ -75,6 +82,7 @@ export interface PlacesTable {
 export const OVERRIDE_COLUMN_GROUPS = [
   ['name'],
   ['category'],
+  ['access'],
   ['descriptionFr'],
   ['descriptionEn'],
   [

@@ -1,6 +1,5 @@
 import { hash, randomUUID } from 'node:crypto';
 
-import type { PlaceAccess } from '@vadrouille/domain/places/access';
 import type { PlaceCredit } from '@vadrouille/domain/places/place';
 import type { PlaceLabel } from '@vadrouille/domain/places/place-label';
 import type { PracticalInfo } from '@vadrouille/domain/places/practical-info';
@@ -18,7 +17,6 @@ export interface CataloguePlace extends Required<PlaceOverrides> {
   otherNames: string[];
   communeCode?: string | null;
   isCommuneApproximate?: boolean;
-  access: PlaceAccess;
   isImportedLandmark: boolean;
   /** One of the `sourceIds` of the site that this place is a part of. */
   parentSourceId?: string;

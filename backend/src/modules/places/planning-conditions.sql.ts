@@ -24,16 +24,19 @@ export const IS_LESSER_KNOWN: Condition = sql`
       >= ${sql.lit(LESSER_KNOWN_LIMITS.minDescriptionLength)}
   )`;
 
-/** The equivalent of `isAvailableOnDate` for a market. */
-function buildMarketOpenCondition(date: string): Condition {
-  const weekday = getIsoWeekday(date);
+/** Returns the JSON path of the periods of a schedule that open on `date`. */
+export function buildPeriodPath(date: string): string {
   const day = JSON.stringify(getAnnualDay(date));
-  const currentPeriodPath = `$.periods[*] ? (
-    @.weekdays[*] == ${weekday} && !(@.closedDays[*] == ${day}) && (
+  return `$.periods[*] ? (
+    @.weekdays[*] == ${getIsoWeekday(date)} && !(@.closedDays[*] == ${day}) && (
       @.start <= ${day} && @.end >= ${day}
       || @.start > @.end && (@.start <= ${day} || @.end >= ${day})))`;
-  return sql`(${sql.lit(weekday)} = ANY(places.market_weekdays)
-    AND (places.market_schedule @? ${sql.lit(currentPeriodPath)}) IS NOT FALSE)`;
+}
+
+/** The equivalent of `isAvailableOnDate` for a market. */
+export function buildMarketOpenCondition(date: string): Condition {
+  return sql`(${sql.lit(getIsoWeekday(date))} = ANY(places.market_weekdays)
+    AND (places.market_schedule @? ${sql.lit(buildPeriodPath(date))}) IS NOT FALSE)`;
 }
 
 /** Among the places where one of `dates` is favourable, drops the markets closed on such a date. */

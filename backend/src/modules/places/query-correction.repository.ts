@@ -55,7 +55,7 @@ function selectBestIndex(criteria: PlaceCriteria): RawBuilder<unknown> {
   ): RawBuilder<unknown> => sql`(
     SELECT index FROM candidate, LATERAL (
       SELECT max(${buildRelevanceScore(getCandidateQuery)}) AS score FROM places
-      WHERE ${buildPlaceCondition(criteria)} AND (${condition})
+      WHERE ${buildPlaceCondition(criteria, getCandidateQuery('named'))} AND (${condition})
     ) AS best_match
     WHERE score >= ${minScore}::float8 ORDER BY score DESC, index LIMIT 1
   )`;
@@ -80,7 +80,7 @@ export async function findBestCorrection(
     WITH candidate AS (
       SELECT * FROM json_to_recordset(${JSON.stringify(records)}) AS candidate (
         index integer, match tsquery, "exactName" tsquery, phrase tsquery, subject tsquery,
-        "wholeWords" tsquery
+        "wholeWords" tsquery, named tsquery
       )
     )
     SELECT index, best_matches.*

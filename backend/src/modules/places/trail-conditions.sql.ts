@@ -24,13 +24,15 @@ export const SUITS_CHILDREN: Condition = sql`(
     AND (places.trail ->> 'distanceKm')::real <= ${sql.lit(CHILD_HIKE_MAX_DISTANCE_KM)}
     AND (places.trail ->> 'gainM')::integer <= ${sql.lit(CHILD_HIKE_MAX_GAIN_M)}
   OR places.category = ANY(${CHILD_CATEGORIES})
+  OR places.category = 'cave' AND places.access = 'open'
   OR places.category = ANY(${CHILD_LOWLAND_CATEGORIES})
     AND places.elevation_m < ${sql.lit(CHILD_LOWLAND_MAX_ELEVATION_M)}
   OR places.category <> 'trail' AND (
     places.practical_info ->> 'wheelchairAccess' = 'yes'
     OR places.practical_info ->> 'fee' = 'paid' AND places.practical_info ? 'openingHours'
   )
-) AND 'private_property' <> ALL(places.labels)`;
+) AND places.access IN ('open', 'unknown')
+  AND (places.access = 'open' OR 'private_property' <> ALL(places.labels))`;
 
 function listHikeConditions(filter: TrailFilter): Condition[] {
   const { difficulty, minDurationMin, maxDurationMin, loop } = filter;

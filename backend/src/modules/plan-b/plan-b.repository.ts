@@ -18,6 +18,7 @@ import {
   type SortedPlaceRow,
 } from '../places/places.sql';
 import { buildMarketDayCondition } from '../places/planning-conditions.sql';
+import { buildOpeningCondition } from '../places/visit-conditions.sql';
 
 /** Each leaves enough places once those across water, or outdoors, are dropped. */
 const SIMILAR_CANDIDATE_COUNT = 30;
@@ -43,7 +44,8 @@ function selectNearestPlaces(
       SELECT id, ${buildUnindexedDistanceM(origin)} AS sort_key FROM ${WEATHER_AS_PLACES}
       WHERE ${sql.join(bounds, sql` AND `)} ORDER BY sort_key, id`,
     rowCount,
-    sql`id <> ${origin.id} AND 'private_property' <> ALL(labels) AND ${condition}`,
+    sql`id <> ${origin.id} AND (access = 'open' OR 'private_property' <> ALL(labels))
+      AND ${condition}`,
   );
 }
 
@@ -70,11 +72,13 @@ type DescribedRow = PlaceSummaryRow & Pick<PlaceRow, 'labels' | 'descriptionFr' 
 export async function listIndoorCandidates(
   database: Database,
   origin: PlaceSummary,
+  date: string,
 ): Promise<DescribedRow[]> {
   const nearestPlaces = selectNearestPlaces(origin, {
     category: ['museum', 'castle'],
     radiusKm: PLAN_B_LIMITS.indoorRadiusKm,
-    condition: buildPlaceCondition({}),
+    condition: sql`${buildPlaceCondition({})} AND access <> 'exterior_only'
+      AND ${buildOpeningCondition(date)} IS NOT FALSE`,
     rowCount: INDOOR_CANDIDATE_COUNT,
   });
   const { rows } = await sql<DescribedRow>`

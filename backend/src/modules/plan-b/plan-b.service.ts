@@ -62,7 +62,7 @@ async function listIndoorPlaces(
   origin: PlaceSummary,
   date: string,
 ): Promise<PlanBPlace[]> {
-  const candidates = (await listIndoorCandidates(database, origin))
+  const candidates = (await listIndoorCandidates(database, origin, date))
     .filter(isIndoorPlace)
     .map((row) => convertSummaryRow(row, origin));
   return (await rankByTravel(routing, origin, candidates, date)).slice(0, PLAN_B_LIMITS.placeCount);

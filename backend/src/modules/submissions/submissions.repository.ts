@@ -138,7 +138,14 @@ export function listPossibleDuplicates(
   return database
     .selectFrom('places')
     .select(['id', 'name', sql<number>`round(${buildUnindexedDistanceM(near)})`.as('distanceM')])
-    .where(buildPlaceCondition({ category: [category], near, radiusKm: DUPLICATE_RADIUS_M / 1000 }))
+    .where(
+      buildPlaceCondition({
+        includeUnlisted: true,
+        category: [category],
+        near,
+        radiusKm: DUPLICATE_RADIUS_M / 1000,
+      }),
+    )
     .orderBy('distanceM')
     .orderBy('id')
     .execute();

@@ -55,7 +55,7 @@ export async function listPlacesNearTrack(
   const selection = sql<PlaceSummaryRow>`
     SELECT ${SUMMARY_COLUMNS} FROM trails
     JOIN places ON ST_DWithin(location, line, ${sql.lit(TRAIL_PLACE_RADIUS_M)}, false)
-    WHERE place_id = ${placeId} AND ${buildPlaceCondition({})} AND category <> 'trail'
+    WHERE place_id = ${placeId} AND ${buildPlaceCondition({ includeUnlisted: true })} AND category <> 'trail'
     ORDER BY popularity + 0 DESC, id LIMIT ${sql.lit(TRAIL_PLACE_MAX_COUNT)}`;
   return (await selectWithWeather(selection, today).execute(database)).rows;
 }

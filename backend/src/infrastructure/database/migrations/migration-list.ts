@@ -35,6 +35,7 @@ import * as placeFacts from './0032-place-facts';
 import * as destinations from './0033-destinations';
 import * as longRoutes from './0034-long-routes';
 import * as corrections from './0035-corrections';
+import * as listing from './0036-listing';
 
 /** Migrations run in key order. A released migration is never edited: add a new one. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -73,4 +74,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0033-destinations': destinations,
   '0034-long-routes': longRoutes,
   '0035-corrections': corrections,
+  '0036-listing': listing,
 };
