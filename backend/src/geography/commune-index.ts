@@ -27,7 +27,7 @@ const BORDER_LOCALITY_COUNT = 60;
 const COMMUNE_FEATURE_CODE = 'ADM4';
 
 /** Drops the article, which registers move or omit, and the district of Paris, Lyon, Marseille. */
-function computeNameKey(name: string): string {
+export function computeNameKey(name: string): string {
   return normalizeSearchText(name).replace(/^(?:les?|la|l) | (?:les?|la|l)$| \d.*$/g, '');
 }
 

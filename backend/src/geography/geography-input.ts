@@ -21,9 +21,31 @@ export interface Boundary {
   geometry: Polygon | MultiPolygon;
 }
 
+/** A commune as it is today. */
+export interface Commune {
+  /** The INSEE code: `74010`. */
+  code: string;
+  name: string;
+  departmentCode: string;
+  /** Its earlier name, and those of the communes that merged into it. */
+  formerNames: string[];
+}
+
+/** The area of a commune, or of a former commune that is now a part of it. */
+export interface CommuneOutline {
+  commune: Commune;
+  minLon: number;
+  minLat: number;
+  maxLon: number;
+  maxLat: number;
+  /** The result of `encodeRings`. */
+  rings: Buffer;
+}
+
 /** Any of the lists may be empty. */
 export interface GeographyInput {
   gazetteer: readonly GazetteerEntry[];
   departments: readonly Boundary[];
   regions: readonly Boundary[];
+  communeOutlines?: readonly CommuneOutline[];
 }

@@ -1,5 +1,8 @@
 import { startCoastRefresh } from '../modules/tiles/refresh-coast';
+import { importAmenityFiles, refreshAmenities } from './amenities/import-amenities';
+import { BATHING_FILE_PATTERN, importBathingFiles } from './bathing/import-bathing';
 import { importBoundaries } from './boundaries/import-boundaries';
+import { importCommunes } from './boundaries/import-communes';
 import { importElevation } from './elevation/import-elevation';
 import { importForecast } from './forecast/import-forecast';
 import { importGazetteer } from './gazetteer/import-gazetteer';
@@ -8,6 +11,11 @@ import { importPhotos } from './photos/import-photos';
 import type { ImportContext, ImportStep } from './pipeline/import-context';
 import { refreshRoutingGraph } from './routing/refresh-routing-graph';
 import { importSourceFiles } from './sources/import-source-files';
+
+const SOURCE_FILE_PATTERN = new RegExp(
+  String.raw`^(?!${BATHING_FILE_PATTERN.source})(places|trails)/.+\.((geo)?json|[ct]sv|gpx)(\.gz)?$`,
+  'i',
+);
 
 async function refreshCoast(context: ImportContext): Promise<void> {
   const { transaction, readPaths, reportProgress, duringMerge } = context;
@@ -18,7 +26,8 @@ async function refreshCoast(context: ImportContext): Promise<void> {
 
 /** The steps that read the files, in order. They share one transaction and lock no row of a user. */
 export const IMPORT_STEPS: readonly ImportStep[] = [
-  { filePattern: /^(places|trails)\/.+\.((geo)?json|[ct]sv|gpx)(\.gz)?$/i, run: importSourceFiles },
+  { filePattern: SOURCE_FILE_PATTERN, run: importSourceFiles },
+  { filePattern: BATHING_FILE_PATTERN, run: importBathingFiles },
   {
     filePattern: /^boundaries\/(regions|departements|metropole)[^/]*\.(geo)?json(\.gz)?$/i,
     run: importBoundaries,
@@ -26,6 +35,9 @@ export const IMPORT_STEPS: readonly ImportStep[] = [
   { filePattern: /^osm\/.+\.pbf$/i, run: importOsmExtracts },
   // Early, so that the builder's memory is released before the catalogue's merge needs its own.
   { run: refreshRoutingGraph },
+  { filePattern: /^boundaries\/communes[^/]*\.(geo)?json(\.gz)?$/i, run: importCommunes },
+  { filePattern: /^amenities\/.+\.((geo)?json|[ct]sv)(\.gz)?$/i, run: importAmenityFiles },
+  { run: refreshAmenities },
   { filePattern: /^gazetteer\/.+\.(zip|txt|txt\.gz)$/i, run: importGazetteer },
   {
     filePattern: /^elevation(\/.+\.(tiff?|hgt|hgt\.zip)|(\/.+)?\/attribution\.txt)$/i,

@@ -3,6 +3,7 @@ import {
   updateCommunityElevations,
 } from '../modules/places/derived-columns.service';
 import { publishCatalogue } from '../modules/places/imported-places.service';
+import { updatePinnedAreas } from '../modules/places/place-areas.service';
 import { refreshAllPlaceWeather } from '../modules/places/place-weather.service';
 import { dropReplacedPartitions } from './osm/layers/features.repository';
 import { attachPhotos } from './photos/import-photos';
@@ -22,6 +23,7 @@ export async function publishImport(
 ): Promise<void> {
   const { database, summary, reportProgress } = context;
   await dropReplacedPartitions(database);
+  await updatePinnedAreas(database, geography);
   await updateCommunityElevations(database, geography);
   reportProgress('Updating the weather of each place');
   await refreshAllPlaceWeather(database);

@@ -5,6 +5,7 @@ import { trailSummarySchema } from '../trails/trail-summary';
 import { dayOutlookSchema } from '../weather/day-outlook';
 import { weatherSummarySchema } from '../weather/weather';
 import { placeAccessSchema } from './access';
+import { bathingQualitySchema, bathingSeasonSchema } from './bathing';
 import { placeCategorySchema } from './category';
 import { marketScheduleSchema } from './market-schedule';
 import { openingPeriodSchema } from './opening-periods';
@@ -100,6 +101,8 @@ export const placeSchema = storedSummarySchema.extend({
   alternative: relatedPlaceSchema
     .optional()
     .describe('The place of `alternativeId`, while it can be visited and this one cannot.'),
+  bathingQuality: bathingQualitySchema.optional(),
+  bathingSeason: bathingSeasonSchema.optional(),
   wikipediaUrl: z.string().nullable(),
   wikipediaEnUrl: z.string().nullish().describe('The English article.'),
   status: placeStatusSchema,

@@ -5,7 +5,7 @@ import { importChangedFiles } from '../pipeline/import-changed-files';
 import type { ImportContext } from '../pipeline/import-context';
 import { parseBoundaries } from './parse-boundaries';
 
-const DEFAULT_ATTRIBUTION = 'IGN, Admin Express, Licence Ouverte 2.0';
+export const BOUNDARIES_ATTRIBUTION = 'IGN, Admin Express, Licence Ouverte 2.0';
 
 export function importBoundaries(
   context: ImportContext,
@@ -13,7 +13,7 @@ export function importBoundaries(
 ): Promise<void> {
   return importChangedFiles(context, files, async ({ path, relativePath }) => {
     const parsed = await nameFileInErrors(relativePath, () => parseBoundaries(path));
-    const { boundaries, attribution = DEFAULT_ATTRIBUTION } = parsed;
+    const { boundaries, attribution = BOUNDARIES_ATTRIBUTION } = parsed;
     await saveBoundaries(context.transaction, boundaries);
     return { rowCount: boundaries.length, attribution };
   });

@@ -11,7 +11,7 @@ import { type AreaGeometry, areaGeometrySchema } from '../files/geometry-schemas
 import { readGeoJson } from '../files/read-geojson';
 
 const landSchema = z.compile(z.object({ geometry: areaGeometrySchema }));
-const divisionSchema = z.compile(
+export const divisionSchema = z.compile(
   z.object({
     geometry: areaGeometrySchema,
     properties: z.object({ code: identifier, nom: requiredText }),

@@ -20,6 +20,8 @@ export interface CsvHeader<Layout extends CsvLayout> {
   layout: Layout;
   delimiter: string;
   lineNumber: number;
+  /** Defaults to UTF-8. */
+  encoding?: string;
 }
 
 /** Cells by normalized column name. */
@@ -45,8 +47,9 @@ export function normalizeColumnName(name: string): string {
 export async function findCsvHeader<Layout extends CsvLayout>(
   path: string,
   layouts: readonly Layout[],
+  encoding?: string,
 ): Promise<CsvHeader<Layout>> {
-  const chunks = readText(path);
+  const chunks = readText(path, encoding);
   const firstChunk = await chunks.next();
   await chunks.return(undefined);
   if (firstChunk.done) throw new ImportError('the file is empty');
@@ -58,7 +61,7 @@ export async function findCsvHeader<Layout extends CsvLayout>(
       const columns = line.split(delimiter).map(normalizeColumnName);
       for (const layout of layouts) {
         const missing = layout.requiredColumns.filter((column) => !columns.includes(column));
-        if (missing.length === 0) return { layout, delimiter, lineNumber: lineIndex + 1 };
+        if (missing.length === 0) return { layout, delimiter, lineNumber: lineIndex + 1, encoding };
         const matchCount = layout.requiredColumns.length - missing.length;
         if (matchCount > closest.matchCount) {
           const description = `line ${lineIndex + 1} lacks ${missing.join(', ')} (${layout.name})`;
@@ -80,7 +83,7 @@ function parseColumns(values: readonly string[]): string[] {
 /** Streams the rows below the header, leaving out blank ones. */
 export async function readCsvRows(
   path: string,
-  { delimiter, lineNumber }: CsvHeader<CsvLayout>,
+  { delimiter, lineNumber, encoding }: CsvHeader<CsvLayout>,
   onRow: (row: CsvRow) => void,
 ): Promise<void> {
   const parser = parse({
@@ -116,7 +119,7 @@ export async function readCsvRows(
   }
 
   try {
-    await pipeline(readText(path), parser, consumeRecords);
+    await pipeline(readText(path, encoding), parser, consumeRecords);
   } catch (cause) {
     if (!(cause instanceof CsvError)) throw cause;
     throw new ImportError(`truncated or invalid CSV: ${cause.message}`, { cause });

@@ -7,9 +7,12 @@ import { getErrorMessage, ImportError } from '../../infrastructure/import-error'
 /** Each chunk is a round trip to the thread pool, and the default is 16 kB. */
 const GUNZIP_OPTIONS = { chunkSize: 256 * 1024 };
 
-/** Decodes UTF-8 chunk by chunk and drops a byte order mark. */
-export async function* decodeText(bytes: AsyncIterable<Uint8Array>): AsyncGenerator<string> {
-  const decoder = new TextDecoder('utf-8', { fatal: true });
+/** Decodes text chunk by chunk, and drops the byte order mark of UTF-8. */
+export async function* decodeText(
+  bytes: AsyncIterable<Uint8Array>,
+  encoding = 'utf-8',
+): AsyncGenerator<string> {
+  const decoder = new TextDecoder(encoding, { fatal: true });
   try {
     for await (const chunk of bytes) yield decoder.decode(chunk, { stream: true });
     decoder.decode();
@@ -26,11 +29,12 @@ export async function* decodeText(bytes: AsyncIterable<Uint8Array>): AsyncGenera
 }
 
 /** Streams a text file, decompressing it when its name ends in `.gz`. */
-export function readText(path: string): AsyncGenerator<string> {
+export function readText(path: string, encoding?: string): AsyncGenerator<string> {
   const bytes = createReadStream(path);
   // pipeline() destroys the last stream with any error, so the iterator receives it.
   return decodeText(
     /\.gz$/i.test(path) ? pipeline(bytes, createGunzip(GUNZIP_OPTIONS), () => {}) : bytes,
+    encoding,
   );
 }
 

@@ -1,3 +1,6 @@
+import type { Amenity } from '@vadrouille/domain/amenities/amenity';
+
+import { convertOsmAmenity, findAmenityKind } from '../amenities/convert-osm-amenity';
 import type { SourceRow } from '../sources/source-row';
 import { buildMultipolygon } from './geometry/build-multipolygon';
 import { buildArea, buildLine, isRing } from './geometry/build-way-shape';
@@ -22,8 +25,12 @@ interface TaggedElement {
   tags: Tags;
 }
 
-/** Returns a handler that adds each element's map features to `batch`, and its place to `placeRows`. */
-export function createElementHandler(batch: FeatureBatch, placeRows: SourceRow[]): OsmHandler {
+/** Returns a handler that collects each element's map features, place and amenity. */
+export function createElementHandler(
+  batch: FeatureBatch,
+  placeRows: SourceRow[],
+  amenities: Amenity[],
+): OsmHandler {
   function addFeature(
     type: ElementType,
     { id, tags }: TaggedElement,
@@ -33,7 +40,7 @@ export function createElementHandler(batch: FeatureBatch, placeRows: SourceRow[]
     if (shape) batch.addFeature(type, id, createFeature(rule, tags, shape));
   }
 
-  /** Adds an element's symbol and place. A clipped shape gives neither: its centre is unknown. */
+  /** Adds an element's symbol, place and amenity. A clipped shape gives none: its centre is unknown. */
   function addPoints(
     type: ElementType,
     element: TaggedElement,
@@ -41,7 +48,8 @@ export function createElementHandler(batch: FeatureBatch, placeRows: SourceRow[]
   ): void {
     const rule = findPointRule(element.tags);
     const category = findPlaceCategory(element.tags);
-    const shape = (rule ?? category) && buildShape();
+    const amenityKind = findAmenityKind(element.tags);
+    const shape = (rule ?? category ?? amenityKind) && buildShape();
     if (!shape || shape.isCut) return;
     const position = findRepresentativePosition(shape);
     // A settlement's outline repeats the name of its node.
@@ -51,13 +59,20 @@ export function createElementHandler(batch: FeatureBatch, placeRows: SourceRow[]
       addFeature(type, element, rule, { kind: 'point', isCut: false, position });
     if (category)
       placeRows.push(createPlaceRow(type, element.id, element.tags, category, position));
+    const amenity = amenityKind && convertOsmAmenity({ type, ...element }, amenityKind, position);
+    if (amenity) amenities.push(amenity);
   }
 
   return {
     selectRelation: ({ tags }) =>
       isHikingRoute(tags) ||
       ((tags.get('type') === 'multipolygon' || tags.get('type') === 'boundary') &&
-        Boolean(findAreaRule(tags) ?? findPointRule(tags) ?? findPlaceCategory(tags))),
+        Boolean(
+          findAreaRule(tags) ??
+          findPointRule(tags) ??
+          findPlaceCategory(tags) ??
+          findAmenityKind(tags),
+        )),
 
     onNode(node): void {
       addPoints('node', node, () => ({ kind: 'point', isCut: false, position: node.position }));

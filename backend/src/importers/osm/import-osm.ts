@@ -1,7 +1,10 @@
 import { setImmediate } from 'node:timers/promises';
 
+import type { Amenity } from '@vadrouille/domain/amenities/amenity';
+
 import type { Database } from '../../infrastructure/database/database';
 import { nameFileInErrors } from '../../infrastructure/import-error';
+import { replaceFileAmenities } from '../../modules/amenities/amenities.service';
 import type { DataFile } from '../pipeline/data-directory';
 import { type FileResult, importChangedFiles } from '../pipeline/import-changed-files';
 import type { ImportContext } from '../pipeline/import-context';
@@ -39,6 +42,7 @@ interface StagedExtract {
   extract: NewOsmExtract;
   featureCount: number;
   placeRows: SourceRow[];
+  amenities: Amenity[];
 }
 
 /** Streams a file into the staging table. The server inserts one batch while the next is built. */
@@ -49,6 +53,7 @@ async function stageExtract(
 ): Promise<StagedExtract> {
   const batch = new FeatureBatch();
   const placeRows: SourceRow[] = [];
+  const amenities: Amenity[] = [];
   let featureCount = 0;
   let reportedFeatureCount = 0;
   let pendingInsert = Promise.resolve();
@@ -66,7 +71,7 @@ async function stageExtract(
 
   await createStagingTable(transaction);
   const { header, nodeBbox } = await readOsmFile(path, {
-    ...createElementHandler(batch, placeRows),
+    ...createElementHandler(batch, placeRows, amenities),
     async flushOutput() {
       // A statement exceeds the socket's buffer, so sending it takes several event loop turns.
       await setImmediate();
@@ -75,7 +80,8 @@ async function stageExtract(
   });
   await flushBatch();
   await pendingInsert;
-  if (featureCount + placeRows.length === 0) throw new Error('has no map feature and no place');
+  if (featureCount + placeRows.length + amenities.length === 0)
+    throw new Error('has no map feature and no place');
 
   const [minLon, minLat, maxLon, maxLat] = header.bbox ?? nodeBbox;
   const extract = {
@@ -87,7 +93,7 @@ async function stageExtract(
     hasHeaderBox: header.bbox !== undefined,
     replicatedAt: header.replicatedAt ?? null,
   };
-  return { extract, featureCount, placeRows };
+  return { extract, featureCount, placeRows, amenities };
 }
 
 async function savePlaceRows(
@@ -135,15 +141,17 @@ async function importExtract(
     const isSibling = files.some((other) => other !== file && other.path === storedExtract.path);
     if (isSibling || !isSameExtract(storedExtract, staged.extract)) continue;
     await deleteExtract(transaction, storedExtract);
+    await replaceFileAmenities(transaction, storedExtract.path, []);
     await moveFileRecords(transaction, storedExtract.path, file.path);
     storedIds = await listFileSourceIds(transaction, file.path);
   }
   await createPartition(transaction, await insertExtract(transaction, staged.extract));
   await savePlaceRows(context, file, staged, storedIds);
+  await replaceFileAmenities(transaction, file.path, staged.amenities);
   return { rowCount: staged.featureCount + staged.placeRows.length, attribution: OSM_ATTRIBUTION };
 }
 
-/** Reads OpenStreetMap extracts into the map layers and the stored source records. */
+/** Reads OpenStreetMap extracts into the map layers, the amenities and the stored source records. */
 export async function importOsmExtracts(
   context: ImportContext,
   files: readonly DataFile[],

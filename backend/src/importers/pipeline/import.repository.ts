@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 
 const LOCK_KEY = sql`hashtext('data import')`;
-const SEARCHED_TABLES = ['places', 'placeWeather', 'trails', 'towns', 'searchWords'];
+const SEARCHED_TABLES = ['places', 'amenities', 'placeWeather', 'trails', 'towns', 'searchWords'];
 
 /** Runs `operation` under a session-level lock, calling `onWait` if another import has it. */
 export function runWithImportLock(

@@ -11,7 +11,8 @@ const COLUMNS_BY_FIELD = PLACE_FIELD_NAMES.map(
   (field) => [field, normalizeColumnName(field)] as const,
 );
 
-const BATHING_SITE_ID_COLUMN = 'codeuniquedidentificationdusitedebaignade';
+export const BATHING_ATTRIBUTION = 'Ministère de la Santé, sites de baignade, Licence Ouverte 2.0';
+export const BATHING_SITE_ID_COLUMN = 'codeuniquedidentificationdusitedebaignade';
 
 function prefixId(prefix: string, id: string | undefined): string | undefined {
   return id?.trim() ? `${prefix}:${id.trim()}` : undefined;
@@ -71,7 +72,7 @@ export const PLACE_CSV_LAYOUTS: readonly PlaceCsvLayout[] = [
   { ...MUSEOFILE, requiredColumns: ['identifiant', 'nomofficiel', 'coordonnees'] },
   {
     name: 'bathing sites',
-    attribution: 'Ministère de la Santé, sites de baignade, Licence Ouverte 2.0',
+    attribution: BATHING_ATTRIBUTION,
     requiredColumns: [
       BATHING_SITE_ID_COLUMN,
       'nomdusitedebaignade',

@@ -3,6 +3,8 @@ import { setImmediate } from 'node:timers/promises';
 import type { Geography } from '../../geography/create-geography';
 import type { CataloguePlace } from '../../modules/places/plan-place-changes';
 import { loadGeography } from '../../modules/towns/gazetteer.service';
+import { assignBathingFacts } from '../bathing/assign-bathing-facts';
+import { readBathingSites } from '../bathing/bathing-sites.repository';
 import { buildCatalogue } from '../catalogue/build-catalogue';
 import { assignElevations } from '../elevation/assign-elevations';
 import { listImportedPhotos } from '../photos/imported-photos.repository';
@@ -31,5 +33,6 @@ export async function mergeCatalogue(context: ImportContext): Promise<MergedCata
   ]);
   countReadRows(context, storedRecords, catalogue);
   await assignElevations(transaction, catalogue.places, geography);
+  assignBathingFacts(catalogue.places, await readBathingSites(transaction));
   return { places: catalogue.places, geography };
 }

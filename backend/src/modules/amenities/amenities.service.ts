@@ -9,6 +9,12 @@ import type { Database } from '../../infrastructure/database/database';
 import { listAmenitiesAround } from './amenities.repository';
 
 export { listAmenitiesInBox } from './amenities.repository';
+export {
+  countFileAmenities,
+  listAmenityRecords,
+  replaceAmenities,
+  replaceFileAmenities,
+} from './amenity-storage.repository';
 
 const offsetSchema = z.int().min(0);
 

@@ -37,8 +37,8 @@ function createPlaceRow({ placeId, place }: PlaceWrite): Partial<Selectable<Plac
   return Object.assign(columns, {
     id: placeId,
     wikipediaEnUrl: place.wikipediaEnUrl ?? null,
-    communeCode: place.communeCode ?? null,
-    isCommuneApproximate: place.isCommuneApproximate ?? false,
+    bathingQuality: place.bathingQuality ?? null,
+    bathingSeason: place.bathingSeason ?? null,
     marketSchedule: deriveMarketSchedule(place),
     openingSchedule: deriveOpeningSchedule(place),
     searchVector: buildPlaceSearchVector(place),

@@ -39,7 +39,8 @@ export async function findPublishedPlace(
   const selection = sql<PlaceRow>`
     SELECT ${SUMMARY_COLUMNS}, region, description_fr, description_en, elevation_m, labels,
       is_elevation_estimated, practical_info, wikipedia_url, wikipedia_en_url, status, source, credits,
-      created_at, commune_code, other_names, alternative_id, opening_schedule
+      created_at, commune_code, other_names, alternative_id, opening_schedule, bathing_quality,
+      bathing_season
     FROM places
     WHERE status = 'published'
       AND id = coalesce((SELECT place_id FROM place_redirects WHERE old_place_id = ${id}), ${id})`;

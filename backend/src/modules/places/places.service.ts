@@ -149,6 +149,8 @@ export async function getPlace(
     marketWeekdays: row.marketWeekdays,
     marketSchedule: summary.marketSchedule,
     access: row.access,
+    bathingQuality: row.bathingQuality ?? undefined,
+    bathingSeason: row.bathingSeason ?? undefined,
     openingPeriods: row.openingSchedule?.periods,
     site: relatedPlaces.find(({ id }) => id === row.parentId),
     parts: parts.length > 0 ? parts : undefined,

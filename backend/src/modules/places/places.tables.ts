@@ -1,4 +1,5 @@
 import type { PlaceAccess } from '@vadrouille/domain/places/access';
+import type { BathingQuality, BathingSeason } from '@vadrouille/domain/places/bathing';
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
 import type { MarketSchedule } from '@vadrouille/domain/places/market-schedule';
 import type { OpeningPeriod } from '@vadrouille/domain/places/opening-periods';
@@ -44,6 +45,8 @@ export interface PlacesTable {
   /** The result of `deriveOpeningSchedule`. */
   openingSchedule: { periods: OpeningPeriod[] } | null;
   practicalInfo: JSONColumnType<PracticalInfo, string | undefined>;
+  bathingQuality: BathingQuality | null;
+  bathingSeason: BathingSeason | null;
   wikipediaUrl: string | null;
   wikipediaEnUrl: string | null;
   credits: JSONColumnType<PlaceCredit[], string | undefined>;
@@ -89,6 +92,8 @@ export const OVERRIDE_COLUMN_GROUPS = [
     'lat',
     'lon',
     'commune',
+    'communeCode',
+    'isCommuneApproximate',
     'departmentCode',
     'department',
     'region',

@@ -1,5 +1,6 @@
 import { hash, randomUUID } from 'node:crypto';
 
+import type { BathingQuality, BathingSeason } from '@vadrouille/domain/places/bathing';
 import type { PlaceCredit } from '@vadrouille/domain/places/place';
 import type { PlaceLabel } from '@vadrouille/domain/places/place-label';
 import type { PracticalInfo } from '@vadrouille/domain/places/practical-info';
@@ -15,8 +16,6 @@ export interface CataloguePlace extends Required<PlaceOverrides> {
   /** The hash of the track selected for a hike. */
   trackHash: string | undefined;
   otherNames: string[];
-  communeCode?: string | null;
-  isCommuneApproximate?: boolean;
   isImportedLandmark: boolean;
   /** One of the `sourceIds` of the site that this place is a part of. */
   parentSourceId?: string;
@@ -25,6 +24,8 @@ export interface CataloguePlace extends Required<PlaceOverrides> {
   labels: PlaceLabel[];
   marketWeekdays: number[];
   practicalInfo: PracticalInfo;
+  bathingQuality?: BathingQuality;
+  bathingSeason?: BathingSeason;
   wikipediaUrl: string | null;
   wikipediaEnUrl?: string;
   credits: PlaceCredit[];

@@ -1,3 +1,4 @@
+import { computeCircleBoundingBox } from '@vadrouille/domain/geo/circle';
 import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
 
 import {
@@ -5,7 +6,10 @@ import {
   createGeography,
   type Geography,
 } from '../../geography/create-geography';
+import { OFFSHORE_MAX_DISTANCE_M } from '../../geography/find-outlined-commune';
+import { METROPOLITAN_BBOX } from '../../geography/is-in-france';
 import type { Database } from '../../infrastructure/database/database';
+import { listCommuneOutlines } from './communes.repository';
 import {
   listBoundaries,
   listGazetteerEntries,
@@ -15,6 +19,7 @@ import {
 import { selectTowns } from './select-towns';
 import { replaceTowns } from './towns.repository';
 
+export { saveCommunes } from './communes.repository';
 export {
   hasGazetteer,
   listLocalityNames,
@@ -32,6 +37,7 @@ export async function loadGeography(database: Database): Promise<Geography> {
     gazetteer: await listGazetteerEntries(database),
     departments: await listBoundaries(database, 'department'),
     regions: await listBoundaries(database, 'region'),
+    communeOutlines: await listCommuneOutlines(database, METROPOLITAN_BBOX),
   });
 }
 
@@ -42,7 +48,11 @@ export async function findAdministrativeAreas(
   const gazetteer = await listNearestLocalities(database, position, LOCAL_GAZETTEER_SIZE);
   const departmentCodes = new Set(gazetteer.flatMap(({ departmentCode }) => departmentCode ?? []));
   const departments = await listBoundaries(database, 'department', [...departmentCodes]);
-  return createGeography({ gazetteer, departments, regions: [] }).findAreas(position);
+  const bbox = computeCircleBoundingBox(position, OFFSHORE_MAX_DISTANCE_M);
+  const communeOutlines = await listCommuneOutlines(database, bbox);
+  return createGeography({ gazetteer, departments, regions: [], communeOutlines }).findAreas(
+    position,
+  );
 }
 
 /** Derives the searchable towns from the gazetteer. */

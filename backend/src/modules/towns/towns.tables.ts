@@ -1,4 +1,9 @@
-import type { Boundary, GazetteerEntry } from '../../geography/geography-input';
+import type {
+  Boundary,
+  Commune,
+  CommuneOutline,
+  GazetteerEntry,
+} from '../../geography/geography-input';
 
 export interface TownsTable {
   /** The GeoNames id. */
@@ -22,6 +27,18 @@ export interface BoundariesTable extends Boundary {
   kind: 'region' | 'department' | 'land';
 }
 
+/** The communes that have an outline. */
+export interface CommunesTable extends Commune {
+  population: number | null;
+  postcodes: string[];
+}
+
+export interface CommuneOutlinesTable extends Omit<CommuneOutline, 'commune'> {
+  /** The INSEE code in the imported file, which may be that of a former commune. */
+  code: string;
+  communeCode: string;
+}
+
 export interface GeoNamesEntry extends GazetteerEntry {
   id: number;
 }
@@ -29,6 +46,8 @@ export interface GeoNamesEntry extends GazetteerEntry {
 declare module '../../infrastructure/database/tables' {
   interface Tables {
     boundaries: BoundariesTable;
+    communeOutlines: CommuneOutlinesTable;
+    communes: CommunesTable;
     gazetteerEntries: GazetteerEntriesTable;
     towns: TownsTable;
   }

@@ -140,7 +140,7 @@ export function combineCluster(
     (category === 'village' ? geography.communes.findByName(name, { lat, lon })?.name : undefined);
   const sourceDepartmentCode = records.find((record) => record.departmentCode)?.departmentCode;
   const areas = geography.findAreas({ lat, lon }, sourceCommune, sourceDepartmentCode);
-  const placeName = shortenName(completeName(name, parsedName, category, areas.commune));
+  const placeName = shortenName(completeName(name, parsedName, category, areas));
 
   return {
     sourceIds: [...new Set(records.map(({ id }) => id))],

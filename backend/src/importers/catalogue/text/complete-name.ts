@@ -2,6 +2,7 @@ import { capitalizeText } from '@vadrouille/domain/i18n/capitalize-text';
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
 import { normalizeSearchText } from '@vadrouille/domain/search/normalize-search-text';
 
+import type { AdministrativeAreas } from '../../../geography/create-geography';
 import type { ParsedName } from '../../../geography/names/parse-name';
 import { appendComplement } from './french-grammar';
 
@@ -37,22 +38,23 @@ export function formatBathingSiteName(label: string, commune = ''): string {
   return /^(?:Les?|Du|Des?) /.test(name) ? appendComplement('Plage', name) : `Plage ${name}`;
 }
 
-/** Adds the commune to a generic name: "Château" gives "Château d'Ancy". */
+/** Adds the commune to a generic name: "Château" gives "Château d'Ancy", or "Château près d'Ancy". */
 export function completeName(
   name: string,
   { normalized, kind, isGeneric }: ParsedName,
   category: PlaceCategory,
-  commune: string | null,
+  { commune, isCommuneApproximate }: AdministrativeAreas,
 ): string {
   if (commune === null || PROPER_NAME_CATEGORIES.has(category)) return name;
+  const appendCommune = (noun: string): string =>
+    appendComplement(isCommuneApproximate && name !== commune ? `${noun} près` : noun, commune);
 
   // Mappers often give a market the name of its square or district.
   if (category === 'market' && (kind === 'square' || !MARKET_NOUN.test(normalized))) {
-    const marketName = appendComplement('Marché', commune);
+    const marketName = appendCommune('Marché');
     return isGeneric || name === commune ? marketName : `${marketName} (${name})`;
   }
-  if (category === 'viewpoint' && name === commune)
-    return appendComplement('Point de vue', commune);
+  if (category === 'viewpoint' && name === commune) return appendCommune('Point de vue');
   if (!isGeneric || ` ${normalized} `.includes(` ${normalizeSearchText(commune)} `)) return name;
-  return appendComplement(capitalizeText(name.replace(/^(?:Les? |La |L')/, '')), commune);
+  return appendCommune(capitalizeText(name.replace(/^(?:Les? |La |L')/, '')));
 }

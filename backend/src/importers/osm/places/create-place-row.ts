@@ -14,7 +14,7 @@ function parseWikipediaUrl(value = ''): string | undefined {
   return `https://${language}.wikipedia.org/wiki/${path}`;
 }
 
-function roundCoordinate(degrees: number): number {
+export function roundCoordinate(degrees: number): number {
   return Math.round(degrees * UNITS_PER_DEGREE) / UNITS_PER_DEGREE;
 }
 
