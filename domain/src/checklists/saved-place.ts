@@ -16,6 +16,7 @@ export const savedPlaceSchema = z.object({
   commune: z.string().nullable(),
   department: z.string().nullable(),
   thumbnailUrl: z.string().nullable(),
+  elevationM: z.number().nullish(),
 });
 export type SavedPlace = z.infer<typeof savedPlaceSchema>;
 

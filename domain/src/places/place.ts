@@ -32,6 +32,7 @@ export const placeSummarySchema = z.object({
   access: placeAccessSchema.optional().describe('Absent means `unknown`.'),
   isLandmark: z.boolean().optional().describe('True for a feature that has only a name.'),
   parentId: z.uuid().nullish().describe('The site that this place is a part of.'),
+  elevationM: z.int().nullish(),
   ratingAvg: z.number().nullable().describe('Null while the place has no review.'),
   ratingCount: z.int(),
   popularity: z.int(),

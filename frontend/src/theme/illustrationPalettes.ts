@@ -120,7 +120,35 @@ const autumn: IllustrationPalette = {
   tile: '#A34A32',
 };
 
-export const scenePalettes = { noon, mist, golden, dusk, autumn } as const;
+const dawn: IllustrationPalette = {
+  ...noon,
+  skyTop: '#E7A9B0',
+  skyBottom: '#FCE6D2',
+  highlight: '#FFF6F0',
+  far: '#D5BCC4',
+  mountain: '#A39BB6',
+  meadow: '#B4C588',
+  hill: '#6F9C78',
+  water: '#6C9BB8',
+  shallows: '#C3D3DA',
+  rock: '#BFA096',
+};
+
+const azure: IllustrationPalette = {
+  ...noon,
+  skyTop: '#3F86C9',
+  skyBottom: '#A9D3EE',
+  far: '#8FB2D2',
+  mountain: '#5F86AE',
+  meadow: '#B9C862',
+  hill: '#58993F',
+  forest: '#2B6A3A',
+  water: '#1C76B4',
+  shallows: '#52C3D2',
+  rock: '#CDBB9A',
+};
+
+export const scenePalettes = { noon, mist, golden, dusk, autumn, dawn, azure } as const;
 
 /** Darker than the scene palettes, because white text is drawn over the hero. */
 export const heroPalettes = {

@@ -72,6 +72,7 @@ export function convertSummaryRow(row: PlaceSummaryRow, origin?: Coordinates): P
     access: row.access === 'unknown' ? undefined : row.access,
     isLandmark: row.isLandmark || undefined,
     parentId: row.parentId ?? undefined,
+    elevationM: row.elevationM,
     ratingAvg: row.ratingAvg,
     ratingCount: row.ratingCount,
     popularity: row.popularity,

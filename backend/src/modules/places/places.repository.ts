@@ -37,7 +37,7 @@ export async function findPublishedPlace(
   id: string,
 ): Promise<PlaceRow | undefined> {
   const selection = sql<PlaceRow>`
-    SELECT ${SUMMARY_COLUMNS}, region, description_fr, description_en, elevation_m, labels,
+    SELECT ${SUMMARY_COLUMNS}, region, description_fr, description_en, labels,
       is_elevation_estimated, practical_info, wikipedia_url, wikipedia_en_url, status, source, credits,
       created_at, commune_code, other_names, alternative_id, opening_schedule, bathing_quality,
       bathing_season

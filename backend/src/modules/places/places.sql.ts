@@ -24,6 +24,7 @@ export type PlaceSummaryRow = Pick<
   | 'commune'
   | 'isCommuneApproximate'
   | 'department'
+  | 'elevationM'
   | 'access'
   | 'isLandmark'
   | 'parentId'
@@ -41,7 +42,7 @@ export type SortedPlaceRow = PlaceSummaryRow & { sortKey: number };
 
 /** The columns of `PlaceSummaryRow`. */
 export const SUMMARY_COLUMNS = sql`
-  id, name, category, lat, lon, commune, department, rating_avg, rating_count, popularity,
+  id, name, category, lat, lon, commune, department, elevation_m, rating_avg, rating_count, popularity,
   cover_photo_id, trail, market_weekdays, market_schedule, is_commune_approximate, access,
   is_landmark, parent_id`;
 

@@ -2,10 +2,11 @@ import type { PlaceCategory } from '@vadrouille/domain/places/category';
 import { memo, type ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { scenePalettes } from '@/theme/illustrationPalettes';
+import type { IllustrationPalette } from '@/theme/illustrationPalettes';
 
 import { createSampler, mirrorLayers } from './scene';
 import { SceneCanvas } from './SceneCanvas';
+import { selectPalette } from './selectPalettes';
 import { selectScene } from './selectScene';
 
 interface CategoryIllustrationProps {
@@ -14,6 +15,9 @@ interface CategoryIllustrationProps {
   placeName: string;
   /** The place id. It selects the palette, layout and silhouettes. */
   seed: string;
+  elevationM?: number;
+  /** Replaces the palette of `seed`. */
+  palette?: IllustrationPalette;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -22,11 +26,12 @@ export const CategoryIllustration = memo(function CategoryIllustration({
   category,
   placeName,
   seed,
+  elevationM,
+  palette = selectPalette(seed),
   style,
 }: CategoryIllustrationProps): ReactElement {
   const sampler = createSampler(seed);
-  const palette = sampler.sampleItem(Object.values(scenePalettes));
-  const layers = selectScene(category, placeName)({ ...sampler, palette });
+  const layers = selectScene(category, placeName)({ ...sampler, palette, elevationM });
   return (
     <SceneCanvas
       palette={palette}

@@ -7,6 +7,7 @@ import { Path } from 'react-native-svg';
 import { CategoryIllustration } from './CategoryIllustration';
 import { HeroIllustration } from './HeroIllustration';
 import { RegionIllustration } from './RegionIllustration';
+import { selectListPalettes } from './selectPalettes';
 
 const SEEDS = ['a', 'b', 'c', 'd'];
 
@@ -67,7 +68,13 @@ test.each([
       'Gorges du Fier',
       'Dune du Pilat',
       'Îles Chausey',
+      'Pointe du Raz',
       'Mont Aiguille',
+      'Col du Galibier',
+      'Les jardins de Marqueyssac',
+      'Marais poitevin',
+      'Chêne de Venon',
+      'Rocher des Doms',
     ],
   ],
 ] as const)('the name of a %s selects its subject', (category, placeNames) => {
@@ -77,6 +84,33 @@ test.each([
 
   scenes.forEach(expectValidPaths);
   expect(new Set(scenes.map(String)).size).toBe(placeNames.length);
+});
+
+test.each([
+  ['natural_site', 'Chamechaude', [5, 400, 2082, 4000]],
+  ['natural_site', 'Pointe Percée', [30, 2750]],
+  ['beach', 'Plage municipale', [0, 450]],
+  ['lake', 'Lac Vert', [100, 900, 2000]],
+] as const)(
+  'the altitude of the %s %s selects its landscape',
+  (category, placeName, elevations) => {
+    const scenes = elevations.map((elevationM) =>
+      renderPaths(<CategoryIllustration {...{ category, placeName, elevationM }} seed="a" />),
+    );
+
+    scenes.forEach(expectValidPaths);
+    expect(new Set(scenes.map(String)).size).toBe(elevations.length);
+  },
+);
+
+test('four consecutive cards have four palettes, which a further page does not change', () => {
+  const places = Array.from({ length: 60 }, (_, index) => ({ id: `place ${index}` }));
+  const palettes = selectListPalettes(places);
+
+  for (let index = 4; index <= places.length; index++) {
+    expect(new Set(palettes.slice(index - 4, index)).size).toBe(4);
+  }
+  expect(selectListPalettes(places.slice(0, 20))).toEqual(palettes.slice(0, 20));
 });
 
 test.each(TRAVEL_REGION_IDS)('the %s region scene is valid', (regionId) => {

@@ -29,6 +29,8 @@ export interface Sampler {
 
 export interface SceneContext extends Sampler {
   palette: IllustrationPalette;
+  /** The altitude of the place, which selects the relief around the subject. */
+  elevationM?: number;
 }
 
 /** Returns layers from back to front. `draw…` functions return layers, `trace…` ones path data. */

@@ -12,6 +12,7 @@ import { useTrailSummaryText } from '@/features/trails/trailText';
 import { TodayWeather } from '@/features/weather/TodayWeather';
 import { useTodayWeatherText } from '@/features/weather/useTodayWeatherText';
 import { WeatherIcon } from '@/features/weather/WeatherIcon';
+import type { IllustrationPalette } from '@/theme/illustrationPalettes';
 
 import { CategoryBadge } from './CategoryBadge';
 import { FavoriteButton } from './FavoriteButton';
@@ -28,9 +29,10 @@ interface PlaceCardProps {
   place: PlaceSummary;
   /** For a row of cards: shortens the texts and fills the parent's height. */
   isCompact?: boolean;
+  palette?: IllustrationPalette;
 }
 
-export function PlaceCard({ place, isCompact = false }: PlaceCardProps): ReactElement {
+export function PlaceCard({ place, isCompact = false, palette }: PlaceCardProps): ReactElement {
   const { t } = useTranslation(['common', 'places', 'trails']);
   const styles = usePlaceCardStyles();
   const facts = usePlaceFacts(place);
@@ -86,7 +88,7 @@ export function PlaceCard({ place, isCompact = false }: PlaceCardProps): ReactEl
         onPress={() => openPlace(place.id)}
         style={[styles.card, isCompact && styles.fullHeight]}
       >
-        <PlaceImage place={place} style={styles.image} />
+        <PlaceImage place={place} palette={palette} style={styles.image} />
         <View style={styles.body}>
           <View style={styles.heading}>
             <Text variant="subtitle" numberOfLines={isCompact ? 1 : 3}>

@@ -7,11 +7,14 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { CategoryIllustration } from '@/components/illustrations/CategoryIllustration';
 import { useApi } from '@/services/api/useApi';
 import { useCoverReplacements } from '@/services/coverReplacements';
+import type { IllustrationPalette } from '@/theme/illustrationPalettes';
 
 const FADE_DURATION_MS = 150;
 
 interface PlaceImageProps {
-  place: Pick<PlaceSummary, 'id' | 'name' | 'category' | 'thumbnailUrl'>;
+  place: Pick<PlaceSummary, 'id' | 'name' | 'category' | 'thumbnailUrl' | 'elevationM' | 'trail'>;
+  /** In a list, the illustration's palette from `selectListPalettes`. */
+  palette?: IllustrationPalette;
   /** A photo to show instead of the thumbnail, relative to the API origin. */
   url?: string | null;
   style?: StyleProp<ViewStyle>;
@@ -21,6 +24,7 @@ interface PlaceImageProps {
 export function PlaceImage({
   place,
   url: requestedUrl = place.thumbnailUrl,
+  palette,
   style,
 }: PlaceImageProps): ReactElement {
   const { resolveApiUrl } = useApi();
@@ -28,7 +32,13 @@ export function PlaceImage({
   const url = requestedUrl && replaceCoverUrl(replacements, requestedUrl);
   return (
     <View aria-hidden style={[styles.container, style]}>
-      <CategoryIllustration category={place.category} placeName={place.name} seed={place.id} />
+      <CategoryIllustration
+        category={place.category}
+        placeName={place.name}
+        seed={place.id}
+        elevationM={place.trail?.maxElevationM ?? place.elevationM ?? undefined}
+        palette={palette}
+      />
       {url !== null && (
         <Image
           accessibilityLabel=""

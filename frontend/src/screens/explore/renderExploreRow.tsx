@@ -5,6 +5,7 @@ import { type ListRenderItemInfo, StyleSheet, View } from 'react-native';
 import { PlaceCard } from '@/features/places/PlaceCard';
 import type { AdSlotProps } from '@/services/adSlot';
 import { useServices } from '@/services/ServicesContext';
+import type { IllustrationPalette } from '@/theme/illustrationPalettes';
 import { spacing } from '@/theme/metrics';
 
 import type { ExploreRow } from './exploreRows';
@@ -12,13 +13,18 @@ import type { ExploreRow } from './exploreRows';
 interface PlaceRowProps {
   place: PlaceSummary;
   distanceKm: number | undefined;
+  palette?: IllustrationPalette;
 }
 
 /** `place` is the cached object, so appending a page does not re-render the mounted cards. */
-const PlaceRow = memo(function PlaceRow({ place, distanceKm }: PlaceRowProps): ReactElement {
+const PlaceRow = memo(function PlaceRow({
+  place,
+  distanceKm,
+  palette,
+}: PlaceRowProps): ReactElement {
   return (
     <View style={styles.row}>
-      <PlaceCard place={{ ...place, distanceKm }} />
+      <PlaceCard place={{ ...place, distanceKm }} palette={palette} />
     </View>
   );
 });
@@ -34,7 +40,7 @@ const AdRow = memo(function AdRow({ slotIndex }: AdSlotProps): ReactElement {
 
 export function renderExploreRow({ item }: ListRenderItemInfo<ExploreRow>): ReactElement {
   if (item.type === 'ad') return <AdRow slotIndex={item.slotIndex} />;
-  return <PlaceRow place={item.place} distanceKm={item.distanceKm} />;
+  return <PlaceRow place={item.place} distanceKm={item.distanceKm} palette={item.palette} />;
 }
 
 const styles = StyleSheet.create({

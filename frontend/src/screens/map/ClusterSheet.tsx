@@ -8,7 +8,7 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { Sheet } from '@/components/ui/Sheet';
 import { buildPlaceQueryParams } from '@/features/filters/placeQueryParams';
 import { useResolvedSearch } from '@/features/filters/useResolvedSearch';
-import { PlaceCard } from '@/features/places/PlaceCard';
+import { PlaceCardList } from '@/features/places/PlaceCardList';
 import { PlaceCardSkeleton } from '@/features/places/PlaceCardSkeleton';
 import { usePagedQuery } from '@/services/api/usePagedQuery';
 
@@ -35,9 +35,7 @@ export function ClusterSheet({ cluster, visible, onClose }: ClusterSheetProps): 
   return (
     <Sheet visible={visible} title={t('samePosition.title')} onClose={onClose}>
       {query.isPending && <PlaceCardSkeleton />}
-      {query.data?.map((place) => (
-        <PlaceCard key={place.id} place={place} />
-      ))}
+      <PlaceCardList places={query.data ?? []} />
       {query.error && <ErrorState error={query.error} onRetry={() => void query.refetch()} />}
       {query.hasNextPage && !query.error && (
         <Button

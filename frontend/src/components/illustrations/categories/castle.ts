@@ -2,7 +2,7 @@ import { motifColors } from '@/theme/illustrationPalettes';
 
 import { type Building, drawBuildings, type RoofShape } from '../parts/buildings';
 import { drawForeground, drawHill } from '../parts/hills';
-import { drawMountains } from '../parts/mountains';
+import { drawRelief } from '../parts/mountains';
 import { traceArch, traceRectangle } from '../parts/shapes';
 import { drawSky } from '../parts/sky';
 import { traceBroadleaf, traceBush, traceConifer, traceCypress } from '../parts/trees';
@@ -27,9 +27,7 @@ export function drawCastle(context: SceneContext): Layer[] {
   });
   return [
     ...drawSky(context),
-    ...(sampleBoolean()
-      ? drawMountains(context, { baseY: 66, height: 26, color: palette.mountain })
-      : [drawHill(context, { y: 56, depth: 14, color: palette.mountain })]),
+    ...drawRelief(context, { baseY: 66, height: 26, color: palette.mountain }),
     drawHill(context, {
       y: 78,
       color: palette.forest,

@@ -1,6 +1,7 @@
 import { drawForeground } from '../parts/hills';
+import { formatPath, traceEllipse, traceSeries } from '../parts/shapes';
 import { drawSky } from '../parts/sky';
-import { traceBush } from '../parts/trees';
+import { traceBush, traceStonePine } from '../parts/trees';
 import { drawSailboat, drawWater } from '../parts/water';
 import { fillPath, type Layer, type SceneContext, strokePath, transformLayers } from '../scene';
 
@@ -25,5 +26,27 @@ export function drawCoast(context: SceneContext): Layer[] {
       strokePath('M-170 104L-17 91M1 88H15M19 88H37', palette.highlight, 1.6),
     ]),
     drawForeground(context, traceBush, 14),
+  ];
+}
+
+/** A low island with its beach. */
+export function drawIsland(context: SceneContext): Layer[] {
+  const { palette, sampleItem, sampleRange } = context;
+  const height = sampleRange(10, 30);
+  const traceTree = sampleItem([traceStonePine, traceBush]);
+  const trees = traceSeries(-22, 22, 11, (x) =>
+    traceTree(x + sampleRange(-3, 3), 82 - height * (0.72 - Math.abs(x) / 130), sampleRange(9, 16)),
+  );
+  return [
+    ...drawSky(context),
+    ...drawWater(context, 60),
+    ...transformLayers({ x: sampleRange(-10, 10), y: 0 }, [
+      fillPath(traceEllipse(0, 82, 58, 8), palette.shallows),
+      fillPath(traceEllipse(0, 81, 47, 4), palette.sand),
+      fillPath(trees, palette.forest),
+      fillPath(formatPath`M-42 80C-24 ${80 - height} 24 ${80 - height} 40 80Z`, palette.hill),
+      fillPath('M32 82l4 -8l6 1l5 7ZM-54 84l3 -4l5 4Z', palette.rock),
+    ]),
+    ...drawSailboat(context, { x: sampleRange(-40, 40), y: 108 }),
   ];
 }

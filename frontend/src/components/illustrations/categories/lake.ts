@@ -1,7 +1,7 @@
 import { motifColors } from '@/theme/illustrationPalettes';
 
 import { drawForeground } from '../parts/hills';
-import { drawMountains } from '../parts/mountains';
+import { drawRelief } from '../parts/mountains';
 import { formatPath, traceSeries } from '../parts/shapes';
 import { drawSky } from '../parts/sky';
 import { traceConifer } from '../parts/trees';
@@ -15,11 +15,10 @@ export function drawLake(context: SceneContext): Layer[] {
   const drawBoat = sampleItem([drawSailboat, drawCanoe]);
   return [
     ...drawSky(context),
-    ...drawMountains(context, {
+    ...drawRelief(context, {
       baseY: 58,
       height: sampleRange(18, 36),
       color: palette.mountain,
-      hasSnow: sampleBoolean(),
     }),
     ...drawWater(context, 68),
     fillPath(

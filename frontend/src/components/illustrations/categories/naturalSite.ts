@@ -1,6 +1,6 @@
-import { drawStag } from '../parts/figures';
+import { drawHiker, drawStag } from '../parts/figures';
 import { drawForeground, drawHill } from '../parts/hills';
-import { drawMountains } from '../parts/mountains';
+import { drawRelief } from '../parts/mountains';
 import { formatPath, traceSeries } from '../parts/shapes';
 import { drawSky } from '../parts/sky';
 import { traceBroadleaf, traceBush, traceConifer } from '../parts/trees';
@@ -67,15 +67,13 @@ function drawRiver(context: SceneContext, drawRocks: Scene): Layer[] {
   ];
 }
 
-export function drawNaturalSite(context: SceneContext): Layer[] {
-  const { palette, sampleBoolean, sampleItem, sampleRange } = context;
+export function drawForest(context: SceneContext): Layer[] {
+  const { palette, sampleItem, sampleRange } = context;
   const x = sampleRange(-12, 12);
   const traceTree = sampleItem([traceConifer, traceBroadleaf]);
   return [
     ...drawSky(context),
-    ...(sampleBoolean()
-      ? drawMountains(context, { baseY: 60, height: sampleRange(18, 32), color: palette.mountain })
-      : [drawHill(context, { y: 46, depth: 14, color: palette.mountain })]),
+    ...drawRelief(context, { baseY: 60, height: sampleRange(18, 32), color: palette.mountain }),
     drawHill(context, {
       y: 68,
       depth: 5,
@@ -90,7 +88,10 @@ export function drawNaturalSite(context: SceneContext): Layer[] {
       color: palette.forest,
       trees: { traceTree, height: 42, spacing: 20, clearance: 42 },
     }),
-    ...drawStag({ x, y: 98.5, scale: 1.15 }),
+    ...sampleItem([
+      drawStag({ x, y: 98.5, scale: 1.15 }),
+      drawHiker(context, { x, y: 98.5, scale: 1.3 }),
+    ]),
     drawForeground(context, traceBush, 14),
   ];
 }

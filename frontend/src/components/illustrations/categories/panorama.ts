@@ -1,12 +1,14 @@
 import { drawBalloon, drawParaglider } from '../parts/figures';
 import { drawForeground, drawHill } from '../parts/hills';
-import { drawMountains } from '../parts/mountains';
+import { drawMountains, drawRelief, isInMountains } from '../parts/mountains';
 import { traceEllipse, traceRectangle, traceSeries } from '../parts/shapes';
 import { drawClouds, drawSun } from '../parts/sky';
 import { traceConifer } from '../parts/trees';
 import { fillPath, type Layer, type SceneContext } from '../scene';
+import { drawHilltop } from './summit';
 
 export function drawPanorama(context: SceneContext): Layer[] {
+  if (!isInMountains(context)) return drawHilltop(context);
   const { palette, sampleItem, sampleRange } = context;
   const drawAircraft = sampleItem([drawParaglider, drawParaglider, drawBalloon]);
   const cloudBank = traceSeries(-160, 160, 16, (x) =>
@@ -16,11 +18,10 @@ export function drawPanorama(context: SceneContext): Layer[] {
     ...drawSun(context, sampleRange(-44, -26), sampleRange(20, 36)),
     drawClouds(context),
     ...drawMountains(context, { baseY: 58, height: 20, color: palette.far }),
-    ...drawMountains(context, {
+    ...drawRelief(context, {
       baseY: 70,
       height: sampleRange(34, 46),
       color: palette.mountain,
-      hasSnow: true,
     }),
     fillPath(cloudBank + traceRectangle(0, 120, 320, 36), palette.highlight, 0.85),
     ...drawMountains(context, { baseY: 97, height: 18, color: palette.hill }),

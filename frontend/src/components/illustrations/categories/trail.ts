@@ -2,22 +2,21 @@ import { motifColors } from '@/theme/illustrationPalettes';
 
 import { drawHiker } from '../parts/figures';
 import { drawForeground, drawHill } from '../parts/hills';
-import { drawMountains } from '../parts/mountains';
+import { drawRelief } from '../parts/mountains';
 import { drawSky } from '../parts/sky';
 import { traceBroadleaf, traceConifer } from '../parts/trees';
 import { fillPath, type Layer, type SceneContext, strokePath, transformLayers } from '../scene';
 
 export function drawTrail(context: SceneContext): Layer[] {
-  const { palette, sampleBoolean, sampleItem, sampleRange } = context;
+  const { palette, sampleItem, sampleRange } = context;
   const x = sampleRange(-10, 10);
   const traceTree = sampleItem([traceConifer, traceConifer, traceBroadleaf]);
   return [
     ...drawSky(context),
-    ...drawMountains(context, {
+    ...drawRelief(context, {
       baseY: 60,
       height: sampleRange(22, 38),
       color: palette.mountain,
-      hasSnow: sampleBoolean(),
     }),
     drawHill(context, {
       y: 66,

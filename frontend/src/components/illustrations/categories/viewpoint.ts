@@ -2,7 +2,7 @@ import { motifColors } from '@/theme/illustrationPalettes';
 
 import { drawHiker } from '../parts/figures';
 import { drawForeground, drawHill } from '../parts/hills';
-import { drawMountains } from '../parts/mountains';
+import { drawRelief } from '../parts/mountains';
 import { traceSeries } from '../parts/shapes';
 import { drawBirds, drawClouds, drawSun } from '../parts/sky';
 import { traceBush, traceConifer } from '../parts/trees';
@@ -26,7 +26,7 @@ export function drawViewpoint(context: SceneContext): Layer[] {
     ...drawSun(context, sampleRange(20, 40), sampleRange(28, 46)),
     drawClouds(context),
     drawBirds(context, sampleRange(-36, 10), 22),
-    ...drawMountains(context, { baseY: 64, height: sampleRange(12, 20), color: palette.far }),
+    ...drawRelief(context, { baseY: 64, height: sampleRange(12, 20), color: palette.far }),
     drawHill(context, { y: 68, color: palette.mountain }),
     drawHill(context, { y: 79, depth: 5, crestX: 36, color: palette.meadow }),
     fillPath(

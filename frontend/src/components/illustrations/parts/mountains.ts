@@ -6,7 +6,11 @@ import {
   type Sampler,
   type SceneContext,
 } from '../scene';
+import { drawHill } from './hills';
 import { type Point, tracePolygon } from './shapes';
+
+const MOUNTAIN_MIN_ELEVATION_M = 700;
+const SNOW_MIN_ELEVATION_M = 1500;
 
 interface MountainOptions {
   /** Mean y of the passes between peaks. */
@@ -93,4 +97,21 @@ export function drawMountains(
     ...(hasSnow ? [fillPath(peaks.map((peak) => peak.snow).join(''), palette.highlight)] : []),
     fillPath(peaks.map((peak) => peak.shade).join(''), palette.shadow, hasSnow ? 0.17 : 0.09),
   ];
+}
+
+export function isInMountains({ elevationM = 0 }: Pick<SceneContext, 'elevationM'>): boolean {
+  return elevationM >= MOUNTAIN_MIN_ELEVATION_M;
+}
+
+/** The skyline at the altitude of the place: hills, mountains, or mountains with snow. */
+export function drawRelief(
+  context: SceneContext,
+  options: Omit<MountainOptions, 'hasSnow'>,
+): Layer[] {
+  const { baseY, height, color } = options;
+  if (!isInMountains(context)) {
+    return [drawHill(context, { y: baseY - height / 3, depth: height / 3, color })];
+  }
+  const hasSnow = (context.elevationM ?? 0) >= SNOW_MIN_ELEVATION_M;
+  return drawMountains(context, { ...options, hasSnow });
 }

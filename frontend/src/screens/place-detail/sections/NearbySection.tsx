@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { RetryBanner } from '@/components/ui/RetryBanner';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { PlaceCard } from '@/features/places/PlaceCard';
+import { PlaceCardList } from '@/features/places/PlaceCardList';
 import { PlaceCardSkeleton } from '@/features/places/PlaceCardSkeleton';
 import { useNearbyQuery } from '@/features/places/placeQueries';
 
@@ -32,9 +32,7 @@ export function NearbySection({ place }: { place: Place }): ReactElement | null 
   );
   return (
     <Section title={t('nearby.title')}>
-      {nearestFirst.map((nearbyPlace) => (
-        <PlaceCard key={nearbyPlace.id} place={nearbyPlace} />
-      ))}
+      <PlaceCardList places={nearestFirst} />
       <Text variant="caption" color="textSecondary">
         {t('nearby.subtitle')}
       </Text>
