@@ -32,12 +32,18 @@ export const TEST_PLACE: Place = {
 };
 
 /** Returns the `routes` of `renderApp` that Place detail requests. */
-export function createPlaceRoutes({ place = TEST_PLACE, photos = [], nearbyPlaces = [] } = {}) {
+export function createPlaceRoutes({
+  place = TEST_PLACE,
+  photos = [],
+  nearbyPlaces = [],
+  amenities = [],
+} = {}) {
   return {
     [`/places/${place.id}`]: place,
     [`/places/${place.id}/photos`]: { items: photos, nextCursor: null },
     [`/places/${place.id}/reviews`]: { items: [], nextCursor: null },
     [`/places/${place.id}/dangers`]: { items: [], nextCursor: null },
+    [`/places/${place.id}/amenities`]: { items: amenities, nextCursor: null },
     [`/places/${place.id}/weather`]: weatherReport,
     [`/places/${place.id}/climate`]: climate,
     [`/places/${place.id}/nearby`]: { items: nearbyPlaces, nextCursor: null },

@@ -23,6 +23,11 @@ export function getParisDate(instant: Date): string {
   return formatUtcDate(instant.getTime() + getUtcOffsetMs(instant));
 }
 
+/** Returns the minutes since midnight on a clock in Paris. */
+export function getParisMinute(instant: Date): number {
+  return Math.floor(((instant.getTime() + getUtcOffsetMs(instant)) % DAY_MS) / 60_000);
+}
+
 /** Returns the instant of Paris midnight. A day lasts 23, 24 or 25 hours. */
 export function getParisDayStart(date: string): Date {
   // The offset changes at 01:00 UTC, so it is the same at Paris midnight and at UTC midnight.

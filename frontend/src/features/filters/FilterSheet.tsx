@@ -18,6 +18,7 @@ import { RADIUS_OPTIONS } from './radiusOptions';
 import { SwitchFilter } from './SwitchFilter';
 import { TownSearch } from './TownSearch';
 import type { FilterSheetState } from './useFilterSheet';
+import { VisitFilters } from './VisitFilters';
 
 /** Each choice applies at once, so closing the sheet never discards one. */
 export function FilterSheet({ state }: { state: FilterSheetState }): ReactElement {
@@ -65,6 +66,7 @@ export function FilterSheet({ state }: { state: FilterSheetState }): ReactElemen
         label={t('lesserKnown.label')}
         hint={t('lesserKnown.hint')}
       />
+      <VisitFilters />
       <AreaFilters onChooseTown={state.openTownSearch} />
       <HikeFilters />
       <MonthFilter />

@@ -5,9 +5,10 @@ import { Chip } from '@/components/ui/Chip';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { IconName } from '@/theme/icons';
 
-import { clearTown, toggleDifficulty, updateFilters } from './filtersStore';
+import { clearTown, toggleDifficulty, toggleVisitFeature, updateFilters } from './filtersStore';
 import { usePeriodLabels } from './usePeriodLabels';
 import { useResolvedSearch } from './useResolvedSearch';
+import { VISIT_FEATURE_ICONS } from './VisitFilters';
 
 interface RemovableChipProps {
   icon: IconName;
@@ -80,6 +81,21 @@ export function SheetFilterChips(): ReactElement {
           onRemove={() => updateFilters({ withChildren: false })}
         />
       )}
+      {search.openDay !== null && (
+        <RemovableChip
+          icon="schedule"
+          label={t('visit.openChip', { day: formatDayOption(search.openDay) })}
+          onRemove={() => updateFilters({ openDay: null })}
+        />
+      )}
+      {search.visitFeatures.map((feature) => (
+        <RemovableChip
+          key={feature}
+          icon={VISIT_FEATURE_ICONS[feature]}
+          label={t(`visit.${feature}`)}
+          onRemove={() => toggleVisitFeature(feature)}
+        />
+      ))}
       {search.lesserKnown && (
         <RemovableChip
           icon="diamond"

@@ -3,6 +3,7 @@ import { PLACE_CATEGORIES } from '@vadrouille/domain/places/category';
 import { SEARCH_RADIUS_MAX_KM, SEARCH_TEXT_MAX_LENGTH } from '@vadrouille/domain/places/limits';
 import { placeSortSchema } from '@vadrouille/domain/places/place-query';
 import { travelRegionIdSchema } from '@vadrouille/domain/places/travel-regions';
+import { VISIT_FEATURES } from '@vadrouille/domain/places/visit-features';
 import { TRAIL_DIFFICULTIES } from '@vadrouille/domain/trails/trail-attributes';
 import { WEEKEND_OPTION } from '@vadrouille/domain/weather/day-options';
 import { z } from 'zod';
@@ -11,6 +12,7 @@ import { durationIdSchema } from './durationOptions';
 import type { PlaceFilters } from './placeFilters';
 
 const searchTextSchema = z.string().max(SEARCH_TEXT_MAX_LENGTH);
+const dayOptionSchema = z.iso.date().or(z.literal(WEEKEND_OPTION)).nullable().catch(null);
 
 // A URL can be edited or outdated: an invalid parameter is dropped and the others still apply.
 const filterParamsSchema = z.object({
@@ -21,7 +23,9 @@ const filterParamsSchema = z.object({
   near: pointQuerySchema.nullable().catch(null),
   radiusKm: z.coerce.number().positive().max(SEARCH_RADIUS_MAX_KM).nullable().catch(null),
   favorableWeather: z.stringbool().catch(false),
-  day: z.iso.date().or(z.literal(WEEKEND_OPTION)).nullable().catch(null),
+  day: dayOptionSchema,
+  openDay: dayOptionSchema,
+  visit: z.string().catch(''),
   bestMonth: z.coerce.number().int().min(1).max(12).nullable().catch(null),
   lesserKnown: z.stringbool().catch(false),
   withChildren: z.stringbool().catch(false),
@@ -35,7 +39,7 @@ const filterParamsSchema = z.object({
 export type FilterParams = Record<keyof typeof filterParamsSchema.shape, string | undefined>;
 
 export function parseFilterParams(params: Record<string, unknown>): PlaceFilters {
-  const { q, category, region, town, near, difficulty, duration, loop, ...otherFilters } =
+  const { q, category, region, town, near, difficulty, duration, loop, visit, ...otherFilters } =
     filterParamsSchema.parse(params);
   const categoryNames = category.split(',');
   const difficultyNames = difficulty.split(',');
@@ -44,6 +48,7 @@ export function parseFilterParams(params: Record<string, unknown>): PlaceFilters
     text: q,
     categories: PLACE_CATEGORIES.filter((name) => categoryNames.includes(name)),
     regionId: region,
+    visitFeatures: VISIT_FEATURES.filter((name) => visit.split(',').includes(name)),
     town: town && near ? { name: town, ...near } : null,
     difficulties: TRAIL_DIFFICULTIES.filter((name) => difficultyNames.includes(name)),
     durationId: duration,
@@ -63,6 +68,8 @@ export function formatFilterParams(filters: PlaceFilters): FilterParams {
     radiusKm: radiusKm?.toString(),
     favorableWeather: filters.favorableWeather ? 'true' : undefined,
     day: filters.day ?? undefined,
+    openDay: filters.openDay ?? undefined,
+    visit: filters.visitFeatures.join(',') || undefined,
     bestMonth: filters.bestMonth?.toString(),
     lesserKnown: filters.lesserKnown ? 'true' : undefined,
     withChildren: filters.withChildren ? 'true' : undefined,

@@ -1,5 +1,6 @@
 import { PLACE_CATEGORIES, type PlaceCategory } from '@vadrouille/domain/places/category';
 import type { TravelRegionId } from '@vadrouille/domain/places/travel-regions';
+import { VISIT_FEATURES, type VisitFeature } from '@vadrouille/domain/places/visit-features';
 import {
   TRAIL_DIFFICULTIES,
   type TrailDifficulty,
@@ -85,6 +86,12 @@ export function selectRadius(radiusKm: number): void {
   updateFilters({ radiusKm, regionId: null });
 }
 
+export function toggleVisitFeature(feature: VisitFeature): void {
+  useFiltersStore.setState(({ visitFeatures }) => ({
+    visitFeatures: toggleOption(VISIT_FEATURES, visitFeatures, feature),
+  }));
+}
+
 type PeriodFilters = Pick<PlaceFilters, 'day' | 'bestMonth' | 'favorableWeather'>;
 
 /** A day, a month and the next three days replace one another. */
@@ -99,6 +106,8 @@ export function clearSheetFilters(): void {
     bestMonth: null,
     lesserKnown: false,
     withChildren: false,
+    visitFeatures: [],
+    openDay: null,
     regionId: null,
     town: null,
     radiusKm: null,

@@ -1,6 +1,7 @@
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
 import type { PlaceSort } from '@vadrouille/domain/places/place-query';
 import type { TravelRegionId } from '@vadrouille/domain/places/travel-regions';
+import type { VisitFeature } from '@vadrouille/domain/places/visit-features';
 import type { Town } from '@vadrouille/domain/towns/town';
 import type { TrailDifficulty } from '@vadrouille/domain/trails/trail-attributes';
 
@@ -31,6 +32,9 @@ export interface PlaceFilters extends HikeFilterValues {
   bestMonth: number | null;
   lesserKnown: boolean;
   withChildren: boolean;
+  visitFeatures: readonly VisitFeature[];
+  /** A value of `listDayOptions`. */
+  openDay: string | null;
   /** Null until the user chooses an order. */
   sort: PlaceSort | null;
 }
@@ -53,5 +57,7 @@ export const DEFAULT_FILTERS: PlaceFilters = {
   bestMonth: null,
   lesserKnown: false,
   withChildren: false,
+  visitFeatures: [],
+  openDay: null,
   sort: null,
 };

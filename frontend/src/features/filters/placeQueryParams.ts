@@ -20,6 +20,8 @@ export function buildPlaceQueryParams(search: ResolvedSearch): PlaceQueryParams 
     radiusKm: radiusKm ?? undefined,
     favorableWeather: search.favorableWeather ? 'true' : undefined,
     favorableDate: search.dates.join(',') || undefined,
+    openDate: search.openDates.join(',') || undefined,
+    visit: search.visitFeatures.join(',') || undefined,
     bestMonth: search.bestMonth ?? undefined,
     lesserKnown: search.lesserKnown ? 'true' : undefined,
     withChildren: search.withChildren ? 'true' : undefined,

@@ -11,6 +11,8 @@ export interface ResolvedSearch extends PlaceFilters {
   sort: PlaceSort;
   /** The dates of `day`. A `day` outside the next seven days is dropped. */
   dates: string[];
+  /** The dates of `openDay`, likewise. */
+  openDates: string[];
   /** The chosen town, or else the user's position. */
   origin: Coordinates | null;
   /** True while the filters need the user's position and it is still being read. */
@@ -27,6 +29,7 @@ export function resolveSearch(
   const text = filters.text.trim();
   const origin = filters.town ?? coordinates;
   const dates = filters.day === null ? [] : resolveDayOption(filters.day, today);
+  const openDates = filters.openDay === null ? [] : resolveDayOption(filters.openDay, today);
   const needsOrigin = filters.sort === 'distance' || filters.radiusKm !== null;
 
   let sort: PlaceSort = text ? 'relevance' : 'popularity';
@@ -40,6 +43,8 @@ export function resolveSearch(
     origin,
     dates,
     day: dates.length > 0 ? filters.day : null,
+    openDates,
+    openDay: openDates.length > 0 ? filters.openDay : null,
     radiusKm: origin ? filters.radiusKm : null,
     isAwaitingPosition: needsOrigin && !origin && (status === 'checking' || status === 'locating'),
     canUseDistance: origin !== null || (status !== 'denied' && status !== 'unavailable'),
@@ -50,7 +55,14 @@ export function resolveSearch(
 export function countSheetFilters(search: ResolvedSearch): number {
   const { regionId, town, radiusKm, withChildren, difficulties, durationId, isLoop } = search;
   const values = [regionId, town ?? radiusKm, withChildren, ...difficulties, durationId, isLoop];
-  return [...values, search.day, search.bestMonth, search.lesserKnown].filter(Boolean).length;
+  return [
+    ...values,
+    search.day,
+    search.bestMonth,
+    search.lesserKnown,
+    search.openDay,
+    ...search.visitFeatures,
+  ].filter(Boolean).length;
 }
 
 export function hasActiveFilters(search: ResolvedSearch): boolean {

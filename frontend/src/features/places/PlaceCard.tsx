@@ -1,9 +1,11 @@
 import { capitalizeText } from '@vadrouille/domain/i18n/capitalize-text';
+import { isVisitable } from '@vadrouille/domain/places/access';
 import type { PlaceSummary } from '@vadrouille/domain/places/place';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
@@ -14,6 +16,7 @@ import { useTodayWeatherText } from '@/features/weather/useTodayWeatherText';
 import { WeatherIcon } from '@/features/weather/WeatherIcon';
 import type { IllustrationPalette } from '@/theme/illustrationPalettes';
 
+import { getAccessRestriction } from './accessRestriction';
 import { CategoryBadge } from './CategoryBadge';
 import { FavoriteButton } from './FavoriteButton';
 import { PlaceImage } from './PlaceImage';
@@ -38,7 +41,12 @@ export function PlaceCard({ place, isCompact = false, palette }: PlaceCardProps)
   const facts = usePlaceFacts(place);
   const dayLines = useFavorableDayLines(place);
   const typicalHighText = useTypicalHighText(place);
-  const weatherToday = dayLines.length === 0 && !typicalHighText ? place.weatherToday : undefined;
+  const restriction = getAccessRestriction(place);
+  const accessText = restriction && t(`places:access.${restriction.access}`);
+  const weatherToday =
+    dayLines.length === 0 && !typicalHighText && isVisitable(place)
+      ? place.weatherToday
+      : undefined;
   const weatherText = useTodayWeatherText(weatherToday);
   const marketDaysText = capitalizeText(
     useMarketDayGroups(place, 'shortWeekday')
@@ -57,6 +65,7 @@ export function PlaceCard({ place, isCompact = false, palette }: PlaceCardProps)
   const labelParts = [
     place.name,
     t(`category.${place.category}`),
+    accessText,
     difficulty && t(`trails:difficulty.${difficulty}`),
     locality,
     trailText,
@@ -96,6 +105,9 @@ export function PlaceCard({ place, isCompact = false, palette }: PlaceCardProps)
             </Text>
             <View style={styles.badgeRow}>
               <CategoryBadge category={place.category} />
+              {accessText && (
+                <Badge label={accessText} icon={restriction.icon} tone={restriction.tone} />
+              )}
               {difficulty && <DifficultyBadge difficulty={difficulty} />}
               {renderFacts('badges')}
             </View>

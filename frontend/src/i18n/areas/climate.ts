@@ -4,6 +4,7 @@ import { defineMessages } from '../defineMessages';
 export const climate = defineMessages({
   en: {
     title: 'When to go',
+    neutralTitle: 'Climate',
     loading: 'Loading the climate',
     loadFailed: 'The climate couldn’t be loaded.',
     unavailableOffline: 'Climate unavailable offline',
@@ -41,6 +42,7 @@ export const climate = defineMessages({
   },
   fr: {
     title: 'Quand y aller',
+    neutralTitle: 'Climat',
     loading: 'Chargement du climat',
     loadFailed: 'Impossible de charger le climat.',
     unavailableOffline: 'Climat indisponible hors ligne',

@@ -8,6 +8,10 @@ export const directions = defineMessages({
     start: 'Start',
     leaveToday: 'Leave today',
     otherDay: 'Route for {{day}}. Road closures may differ on another day.',
+    parking: {
+      option: 'Drive to the car park, {{distance}} from the destination',
+      destination: '{{name}} (car park)',
+    },
     detour: 'Takes a detour: the direct way is closed on this date.',
     options: {
       title: 'Route options',
@@ -118,6 +122,10 @@ export const directions = defineMessages({
     start: 'Démarrer',
     leaveToday: 'Partir aujourd’hui',
     otherDay: 'Itinéraire du {{day}}. Les routes fermées peuvent changer un autre jour.',
+    parking: {
+      option: 'Aller au parking, à {{distance}} de l’arrivée',
+      destination: '{{name}} (parking)',
+    },
     detour: 'Fait un détour\u00A0: le passage direct est fermé à cette date.',
     options: {
       title: 'Options d’itinéraire',

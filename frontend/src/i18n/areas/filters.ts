@@ -53,9 +53,25 @@ export const filters = defineMessages({
       label: 'Lesser-known places',
       hint: 'Off the beaten track, yet listed, well rated, well documented or shared by the community.',
     },
+    visit: {
+      title: 'Your visit',
+      free: 'Free',
+      wheelchair: 'Wheelchair',
+      dogs: 'Dogs allowed',
+      train: 'By train',
+      open: 'Open on…',
+      openChip: 'Open · {{day}}',
+      hints: {
+        open: 'Open-air places, and those known to open that day.',
+        free: 'Free entry, markets, and open-air places with no known fee.',
+        wheelchair: 'Only places known to be accessible.',
+        dogs: 'Only places known to allow dogs.',
+        train: 'The place, or the start of the hike, is within {{distance}} of a station.',
+      },
+    },
     children: {
       label: 'With children',
-      hint: 'Easy hikes up to {{distance}}, beaches, museums, villages, markets, and lowland lakes and castles.',
+      hint: 'Easy hikes up to {{distance}}, beaches, museums, villages, markets, show caves, and lowland lakes and castles.',
     },
     hikes: {
       difficulty: 'Hike difficulty',
@@ -131,9 +147,25 @@ export const filters = defineMessages({
       label: 'Lieux méconnus',
       hint: 'Hors des sentiers battus, mais classés, bien notés, bien documentés ou proposés par la communauté.',
     },
+    visit: {
+      title: 'Votre visite',
+      free: 'Gratuit',
+      wheelchair: 'En fauteuil',
+      dogs: 'Chiens admis',
+      train: 'En train',
+      open: 'Ouvert le…',
+      openChip: 'Ouvert · {{day}}',
+      hints: {
+        open: 'Lieux en plein air, et ceux que l’on sait ouverts ce jour-là.',
+        free: 'Entrée gratuite, marchés et lieux en plein air sans tarif connu.',
+        wheelchair: 'Seulement les lieux que l’on sait accessibles.',
+        dogs: 'Seulement les lieux connus pour accepter les chiens.',
+        train: 'Le lieu, ou le départ de la randonnée, est à moins de {{distance}} d’une gare.',
+      },
+    },
     children: {
       label: 'Avec des enfants',
-      hint: 'Randonnées faciles jusqu’à {{distance}}, plages, musées, villages, marchés, lacs et châteaux de basse altitude.',
+      hint: 'Randonnées faciles jusqu’à {{distance}}, plages, musées, villages, marchés, grottes aménagées, lacs et châteaux de basse altitude.',
     },
     hikes: {
       difficulty: 'Niveau de la randonnée',

@@ -59,7 +59,15 @@ export const moderation = defineMessages({
       searchPlace: 'Search for another place',
       noPlace: 'No place matches. Try another name.',
     },
+    access: {
+      open: 'Open',
+      exterior_only: 'Exterior only',
+      closed: 'Closed',
+      specialists: 'Specialists',
+      unknown: 'Unknown',
+    },
     fields: {
+      access: 'Access',
       dangerType: 'Type of danger',
       name: 'Name',
       category: 'Category',
@@ -181,7 +189,15 @@ export const moderation = defineMessages({
       searchPlace: 'Chercher un autre lieu',
       noPlace: 'Aucun lieu ne correspond. Essayez un autre nom.',
     },
+    access: {
+      open: 'Ouvert',
+      exterior_only: 'Extérieur uniquement',
+      closed: 'Fermé',
+      specialists: 'Spécialistes',
+      unknown: 'Inconnu',
+    },
     fields: {
+      access: 'Accès',
       dangerType: 'Type de danger',
       name: 'Nom',
       category: 'Catégorie',

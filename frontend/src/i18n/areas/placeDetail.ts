@@ -29,6 +29,13 @@ export const placeDetail = defineMessages({
       exceptional_forest: 'Exceptional Forest',
       private_property: 'Private property',
     },
+    access: {
+      closed: 'As far as we know, this place can’t be visited.',
+      specialists: 'It takes caving, diving or mountaineering skills and equipment.',
+      exterior_only: 'You can see it from outside, but the interior isn’t usually open.',
+    },
+    alternative: 'Visit this instead',
+    parts: { title: 'On this site', site: 'Part of this site', showAll: 'Show all {{partCount}}' },
     marketDays: 'Market days',
     marketDatesUnknown: 'We don’t have its exact dates. Check them before you go.',
     location: {
@@ -85,6 +92,18 @@ export const placeDetail = defineMessages({
       remarkable_garden: 'Jardin remarquable',
       exceptional_forest: 'Forêt d’Exception',
       private_property: 'Propriété privée',
+    },
+    access: {
+      closed: 'À notre connaissance, ce lieu ne se visite pas.',
+      specialists:
+        'Il faut l’expérience et le matériel de la spéléologie, de la plongée ou de l’alpinisme.',
+      exterior_only: 'Ce lieu se voit du dehors, mais l’intérieur ne se visite pas d’ordinaire.',
+    },
+    alternative: 'À visiter à la place',
+    parts: {
+      title: 'Sur ce site',
+      site: 'Fait partie de ce site',
+      showAll: 'Tout afficher ({{partCount}})',
     },
     marketDays: 'Jours de marché',
     marketDatesUnknown: 'Nous n’avons pas ses dates exactes. Vérifiez-les avant de vous déplacer.',

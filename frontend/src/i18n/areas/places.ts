@@ -3,6 +3,11 @@ import { defineMessages } from '../defineMessages';
 export const places = defineMessages({
   en: {
     distance: '{{distance}}\u00A0away',
+    access: {
+      closed: 'Closed to the public',
+      specialists: 'Specialists only',
+      exterior_only: 'Exterior only',
+    },
     everyDay: 'Every day',
     typicalHigh: '{{high}} in {{month}}',
     typicalHighDescription: 'average high',
@@ -30,6 +35,11 @@ export const places = defineMessages({
   },
   fr: {
     distance: 'à\u00A0{{distance}}',
+    access: {
+      closed: 'Fermé au public',
+      specialists: 'Réservé aux spécialistes',
+      exterior_only: 'Extérieur uniquement',
+    },
     everyDay: 'Tous les jours',
     typicalHigh: '{{high}} en {{month}}',
     typicalHighDescription: 'maximale moyenne',

@@ -9,6 +9,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import { Checkbox } from '@/components/ui/Checkbox';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
@@ -34,6 +35,7 @@ import { RouteDetails } from './RouteDetails';
 import { RouteMap } from './RouteMap';
 import { useRouteQuery } from './routeQueries';
 import { StraightLineNotice } from './StraightLineNotice';
+import { useParkingOption } from './useParkingOption';
 import { useRouteRequest } from './useRouteRequest';
 
 interface RoutePreviewProps {
@@ -46,7 +48,7 @@ interface RoutePreviewProps {
 }
 
 export function RoutePreview({
-  destination,
+  destination: place,
   header,
   originPlace,
   plannedDate,
@@ -54,7 +56,8 @@ export function RoutePreview({
   const { t } = useTranslation(['directions', 'common']);
   const describeRouteError = useRouteErrorText();
   const { origin, isOriginPicked, isOriginRequired, mode, setMode, setOrigin } =
-    useRouteRequest(destination);
+    useRouteRequest(place);
+  const { destination, checkbox: parkingCheckbox } = useParkingOption(place, mode);
   const formatDate = useDateFormatter();
   const today = useParisDate();
   const [isLeavingToday, setIsLeavingToday] = useState(false);
@@ -175,6 +178,7 @@ export function RoutePreview({
           </View>
           <RouteOptionsButton />
         </View>
+        {parkingCheckbox && <Checkbox {...parkingCheckbox} style={styles.parking} />}
         {renderResult()}
         {!route && notices}
       </ScrollView>
@@ -189,5 +193,6 @@ const styles = StyleSheet.create({
   content: { ...contentColumn, gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
   modeRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   modeControl: { flex: 1 },
+  parking: { marginVertical: -spacing.sm },
   action: { paddingHorizontal: spacing.sm },
 });

@@ -17,15 +17,23 @@ const BBOX_MARGIN_DEGREES = 1e-7;
 
 interface ClusterSheetProps {
   cluster: Cluster;
+  /** True when the map that shows `cluster` includes unlisted places. */
+  includeUnlisted: boolean;
   visible: boolean;
   onClose: () => void;
 }
 
 /** Lists the places of a cluster that no zoom separates. */
-export function ClusterSheet({ cluster, visible, onClose }: ClusterSheetProps): ReactElement {
+export function ClusterSheet({
+  cluster,
+  includeUnlisted,
+  visible,
+  onClose,
+}: ClusterSheetProps): ReactElement {
   const { t } = useTranslation('map');
   const params = {
     ...buildPlaceQueryParams(useResolvedSearch()),
+    includeUnlisted: includeUnlisted || undefined,
     bbox: cluster.bbox
       .map((degrees, index) => degrees + (index < 2 ? -BBOX_MARGIN_DEGREES : BBOX_MARGIN_DEGREES))
       .join(),

@@ -1,6 +1,7 @@
 import type { BoundingBox } from '@vadrouille/domain/geo/coordinates';
 import { MAX_CAMERA_ZOOM } from '@vadrouille/domain/map/camera';
 import type { Cluster } from '@vadrouille/domain/map/clusters';
+import { includesUnlistedPlaces } from '@vadrouille/domain/places/listing';
 import type { PlaceSummary } from '@vadrouille/domain/places/place';
 import { useIsFocused } from 'expo-router';
 import { type ReactElement, useCallback, useMemo, useRef, useState } from 'react';
@@ -138,6 +139,7 @@ export function MapScreen(): ReactElement {
       {listedCluster && (
         <ClusterSheet
           cluster={listedCluster}
+          includeUnlisted={includesUnlistedPlaces({ zoom, includeWeather })}
           visible={isFocused}
           onClose={() => setListedCluster(undefined)}
         />

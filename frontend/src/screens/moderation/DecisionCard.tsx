@@ -1,5 +1,6 @@
 import { dangerTypeSchema } from '@vadrouille/domain/dangers/danger';
 import type { Decision } from '@vadrouille/domain/moderation/decision';
+import { placeAccessSchema } from '@vadrouille/domain/places/access';
 import { placeCategorySchema } from '@vadrouille/domain/places/category';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,6 +26,7 @@ const ACTION_BADGES = {
 const LOGGED_FIELDS = [
   'name',
   'category',
+  'access',
   'dangerType',
   'position',
   'descriptionFr',
@@ -37,6 +39,8 @@ function PreviousValues({ values }: { values: Decision['previousValues'] }): Rea
   const texts = { ...values };
   const category = placeCategorySchema.safeParse(values.category).data;
   if (category) texts.category = t(`common:category.${category}`);
+  const access = placeAccessSchema.safeParse(values.access).data;
+  if (access) texts.access = t(`access.${access}`);
   const dangerType = dangerTypeSchema.safeParse(values.dangerType).data;
   if (dangerType) texts.dangerType = t(`dangers:types.${dangerType}`);
   if (typeof values.lat === 'number' && typeof values.lon === 'number') {

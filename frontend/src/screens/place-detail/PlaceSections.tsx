@@ -1,3 +1,4 @@
+import { isVisitable } from '@vadrouille/domain/places/access';
 import type { Place, PlaceSummary } from '@vadrouille/domain/places/place';
 import type { ReactElement } from 'react';
 
@@ -10,13 +11,14 @@ import { AddToTripRow } from '@/features/trips/AddToTripRow';
 import { ClimatePanel } from '@/features/weather/climate/ClimatePanel';
 import { WeatherPanel } from '@/features/weather/WeatherPanel';
 
+import { AccessNotice } from './sections/AccessNotice';
 import { DescriptionSection } from './sections/DescriptionSection';
+import { GoodToKnowSection } from './sections/GoodToKnowSection';
 import { LabelsSection } from './sections/LabelsSection';
 import { LocationSection } from './sections/LocationSection';
-import { MarketDaysSection } from './sections/MarketDaysSection';
 import { NearbySection } from './sections/NearbySection';
+import { PartsSection } from './sections/PartsSection';
 import { PhotosSection } from './sections/PhotosSection';
-import { PracticalInfoSection } from './sections/PracticalInfoSection';
 import { SourcesSection } from './sections/SourcesSection';
 import { TrailPlacesSection } from './sections/TrailPlacesSection';
 import { TrailSection } from './sections/TrailSection';
@@ -26,18 +28,23 @@ export function PlaceSections({ place }: { place: Place }): ReactElement {
   const filteredMonth = useFiltersStore(({ bestMonth }) => bestMonth);
   return (
     <>
+      <AccessNotice place={place} />
       <DangersSection place={place} />
       {place.trail && <TrailSection place={place} />}
       {place.category === 'trail' && <EmergencyRow />}
       <DescriptionSection place={place} />
       <LabelsSection place={place} />
-      <MarketDaysSection place={place} />
-      <PracticalInfoSection place={place} />
+      <GoodToKnowSection place={place} />
+      <PartsSection place={place} />
       {place.trail && <TrailPlacesSection placeId={place.id} />}
       <AddToTripRow place={place} />
       <WeatherPanel place={place} />
       {place.trail && <HighestPointWeather place={place} />}
-      <ClimatePanel placeId={place.id} initialMonth={filteredMonth} />
+      <ClimatePanel
+        placeId={place.id}
+        initialMonth={filteredMonth}
+        hasAdvice={isVisitable(place)}
+      />
       <PhotosSection place={place} />
       <ReviewsSection place={place} />
       <LocationSection place={place} />
@@ -51,6 +58,7 @@ export function PlaceSections({ place }: { place: Place }): ReactElement {
 export function SummarySections({ place }: { place: PlaceSummary }): ReactElement {
   return (
     <>
+      <AccessNotice place={place} />
       <DangersSection place={place} />
       {place.trail && <TrailSection place={place} />}
       {place.category === 'trail' && <EmergencyRow />}

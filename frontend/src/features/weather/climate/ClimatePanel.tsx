@@ -27,11 +27,13 @@ interface ClimatePanelProps {
   placeId: string;
   /** The month that is selected at first. Null selects the current one. */
   initialMonth: number | null;
+  /** False for a place that is not recommended: no month is then called best. */
+  hasAdvice?: boolean;
 }
 
-type ClimateContentProps = Pick<ClimatePanelProps, 'initialMonth'> & { climate: PlaceClimate };
+type ClimateContentProps = Omit<ClimatePanelProps, 'placeId'> & { climate: PlaceClimate };
 
-function ClimateContent({ climate, initialMonth }: ClimateContentProps): ReactElement {
+function ClimateContent({ climate, initialMonth, hasAdvice }: ClimateContentProps): ReactElement {
   const { t } = useTranslation('climate');
   const { summary } = useClimateText(climate);
   const elevation = useElevationPhrase(climate);
@@ -39,7 +41,7 @@ function ClimateContent({ climate, initialMonth }: ClimateContentProps): ReactEl
   const selectionProps = { climate, selectedMonth, onSelectMonth };
   return (
     <>
-      <Text color="textSecondary">{summary}</Text>
+      {hasAdvice && <Text color="textSecondary">{summary}</Text>}
       <ClimateChart {...selectionProps} />
       <MonthDetails {...selectionProps} />
       {climate.elevationM > EXTRAPOLATION_ELEVATION_M && (
@@ -54,13 +56,20 @@ function ClimateContent({ climate, initialMonth }: ClimateContentProps): ReactEl
   );
 }
 
-export function ClimatePanel({ placeId, initialMonth }: ClimatePanelProps): ReactElement {
+export function ClimatePanel({
+  placeId,
+  initialMonth,
+  hasAdvice = true,
+}: ClimatePanelProps): ReactElement {
   const { t } = useTranslation('climate');
   const isOffline = useIsOfflineMode();
   const query = useClimateQuery(placeId);
 
   function renderContent(): ReactElement {
-    if (query.data) return <ClimateContent climate={query.data} initialMonth={initialMonth} />;
+    if (query.data) {
+      const climate = hasAdvice ? query.data : { ...query.data, bestMonths: [] };
+      return <ClimateContent climate={climate} initialMonth={initialMonth} hasAdvice={hasAdvice} />;
+    }
     if (query.isError) {
       const message = t(isOffline ? 'unavailableOffline' : 'loadFailed');
       return <RetryBanner message={message} onRetry={() => void query.refetch()} />;
@@ -74,7 +83,7 @@ export function ClimatePanel({ placeId, initialMonth }: ClimatePanelProps): Reac
 
   return (
     <Card testID="climate-panel" style={styles.card}>
-      <Heading level={2}>{t('title')}</Heading>
+      <Heading level={2}>{t(hasAdvice ? 'title' : 'neutralTitle')}</Heading>
       {renderContent()}
     </Card>
   );

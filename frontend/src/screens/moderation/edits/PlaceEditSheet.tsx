@@ -1,3 +1,4 @@
+import { placeAccessSchema } from '@vadrouille/domain/places/access';
 import type { Place } from '@vadrouille/domain/places/place';
 import type { Submission } from '@vadrouille/domain/submissions/submission';
 import type { ReactElement } from 'react';
@@ -5,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { PointPicker } from '@/components/map/PointPicker';
+import { ChipPicker } from '@/components/ui/ChipPicker';
 import { Field } from '@/components/ui/Field';
 import { TextField } from '@/components/ui/TextField';
 import { CategoryField } from '@/features/submissions/CategoryField';
@@ -30,6 +32,7 @@ export function PlaceEditSheet({ place, onClose }: PlaceEditSheetProps): ReactEl
       initialValues={{
         name: place.name,
         category: place.category,
+        access: ('access' in place && place.access) || 'unknown',
         lat: place.lat,
         lon: place.lon,
         description: place.description ?? '',
@@ -48,6 +51,17 @@ export function PlaceEditSheet({ place, onClose }: PlaceEditSheetProps): ReactEl
             value={values.category}
             onChange={(category) => changeValues({ category })}
           />
+          <Field label={t('fields.access')}>
+            <ChipPicker
+              label={t('fields.access')}
+              options={placeAccessSchema.options.map((value) => ({
+                value,
+                label: t(`access.${value}`),
+              }))}
+              value={values.access}
+              onSelect={(access) => changeValues({ access })}
+            />
+          </Field>
           <Field label={t('fields.position')} error={errors.lat}>
             <PointPicker
               label={t('fields.position')}

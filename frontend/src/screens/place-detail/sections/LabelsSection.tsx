@@ -22,7 +22,7 @@ export function LabelsSection({ place }: { place: Place }): ReactElement | null 
           tone="warning"
         />
       )}
-      {knownLabels.includes('private_property') && (
+      {knownLabels.includes('private_property') && place.access !== 'open' && (
         <BadgeRow labels={[t('labels.private_property')]} icon="lock-outline" tone="danger" />
       )}
     </>

@@ -62,6 +62,11 @@ function formatTime(token: string, locale: Locale): string {
   return `${Number(hours)}\u00a0h${minutes === '00' ? '' : `\u00a0${minutes}`}`;
 }
 
+export function formatMinuteOfDay(minute: number, locale: Locale): string {
+  const parts = [Math.floor(minute / 60) % 24, minute % 60];
+  return formatTime(parts.map((part) => String(part).padStart(2, '0')).join(':'), locale);
+}
+
 function translateToken(token: string, locale: Locale, t: Translate): string {
   const keyword = KEYWORDS.find(([text]) => text === token);
   if (keyword) return t(`hours.${keyword[1]}`);
