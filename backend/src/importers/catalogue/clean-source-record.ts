@@ -92,6 +92,7 @@ export function cleanSourceRecord(record: SourceRecord): CleanRecord | SkipReaso
       record.category === 'market' && record.practicalInfo
         ? listMarketWeekdays(record)
         : record.marketWeekdays,
+    beachType: record.beachType,
     commonsFile: record.commonsFile,
     privatelyOwned: record.privatelyOwned,
     listingClasses: record.listingClasses,

@@ -17,6 +17,9 @@ export interface TrackSummary {
   data?: Buffer;
 }
 
+/** What a beach is made of or, failing that, the water that it lies on. */
+export type BeachType = 'sand' | 'pebbles' | 'sea' | 'lake' | 'river';
+
 /** One row of a source file, as every parser yields it: typed, but not cleaned. */
 export interface SourceRecord extends Coordinates {
   /** Stable and prefixed by its source: `osm:node/1`, `merimee:PA00090770`, `museofile:M0001`. */
@@ -47,6 +50,7 @@ export interface SourceRecord extends Coordinates {
   labels?: string[];
   /** ISO weekdays: 1 is Monday. */
   marketWeekdays?: number[];
+  beachType?: BeachType;
   commonsFile?: string;
   privatelyOwned?: boolean;
   /** The DATAtourisme classes of a tourist office's listing: `Castle`, `CaveSinkholeOrAven`. */

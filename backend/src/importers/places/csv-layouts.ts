@@ -1,3 +1,4 @@
+import type { BeachType } from '../catalogue/source-record';
 import { type CsvCells, type CsvLayout, normalizeColumnName } from '../files/read-csv';
 import type { RowResult } from '../sources/source-row';
 import { parsePlaceFields, PLACE_FIELD_NAMES } from './place-fields';
@@ -13,6 +14,12 @@ const COLUMNS_BY_FIELD = PLACE_FIELD_NAMES.map(
 
 export const BATHING_ATTRIBUTION = 'Ministère de la Santé, sites de baignade, Licence Ouverte 2.0';
 export const BATHING_SITE_ID_COLUMN = 'codeuniquedidentificationdusitedebaignade';
+
+const BEACH_TYPES_BY_WATER: Record<string, BeachType> = {
+  eaucotiere: 'sea',
+  lac: 'lake',
+  riviere: 'river',
+};
 
 function prefixId(prefix: string, id: string | undefined): string | undefined {
   return id?.trim() ? `${prefix}:${id.trim()}` : undefined;
@@ -53,6 +60,7 @@ function convertBathingSiteRow(cells: CsvCells): RowResult {
     lat: cells.latitudeetrs89,
     lon: cells.longitudeetrs89,
     commune: cells.nomdelacommune,
+    beachType: BEACH_TYPES_BY_WATER[normalizeColumnName(cells.typedeau ?? '')],
   });
 }
 

@@ -72,6 +72,7 @@ const placeFieldsSchema = z.compile(
     labels: allowBlank(allowListText(requiredText)),
     marketWeekdays: allowBlank(allowListText(allowNumericText(z.int().min(1).max(7)))),
     openingHours: optionalText,
+    beachType: allowBlank(z.enum(['sand', 'pebbles', 'sea', 'lake', 'river'])),
     commonsFile: optionalText,
     privatelyOwned: allowBlank(
       z.union([

@@ -1,11 +1,14 @@
 import { setImmediate } from 'node:timers/promises';
 
 import type { Geography } from '../../geography/create-geography';
+import { METROPOLITAN_BBOX } from '../../geography/is-in-france';
+import { listAmenitiesInBox } from '../../modules/amenities/amenities.service';
 import type { CataloguePlace } from '../../modules/places/plan-place-changes';
 import { loadGeography } from '../../modules/towns/gazetteer.service';
 import { assignBathingFacts } from '../bathing/assign-bathing-facts';
 import { readBathingSites } from '../bathing/bathing-sites.repository';
 import { buildCatalogue } from '../catalogue/build-catalogue';
+import { finishDescriptions } from '../catalogue/text/finish-descriptions';
 import { assignElevations } from '../elevation/assign-elevations';
 import { listImportedPhotos } from '../photos/imported-photos.repository';
 import type { ImportContext } from '../pipeline/import-context';
@@ -34,5 +37,7 @@ export async function mergeCatalogue(context: ImportContext): Promise<MergedCata
   countReadRows(context, storedRecords, catalogue);
   await assignElevations(transaction, catalogue.places, geography);
   assignBathingFacts(catalogue.places, await readBathingSites(transaction));
+  const amenities = await listAmenitiesInBox(transaction, METROPOLITAN_BBOX);
+  finishDescriptions(catalogue.places, { records, amenities, geography });
   return { places: catalogue.places, geography };
 }

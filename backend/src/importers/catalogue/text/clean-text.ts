@@ -8,6 +8,7 @@ import {
 } from '@vadrouille/domain/places/limits';
 import { compile } from 'html-to-text';
 
+import { removeContacts } from './remove-contacts';
 import { removeUnfinishedSentence, SENTENCE_BOUNDARY } from './sentences';
 
 const HTML_MARKUP =
@@ -40,9 +41,23 @@ const NOUN_CORRECTIONS: [pattern: RegExp, replacement: string][] = [
   [/\b([Cc]h)ateau\b/g, '$1âteau'],
 ];
 
-/** Pronunciations, footnote marks, and the empty brackets that remain in Wikipedia extracts. */
-const DESCRIPTION_NOTE =
-  / ?(?:\((?:prononc[^()]*|\/[^()]*|[ ,;]*)\)|\[(?:\d*|note \d+|réf\.[^\]]*)\])/g;
+/** What remains in Wikipedia extracts, besides the text. */
+const EDITORIAL_NOTE = new RegExp(
+  [
+    // Pronunciations, and empty brackets.
+    String.raw`\((?:prononc|\/|French(?: pronunciation)?: ?\[)[^()]*\)|\([ ,;]*\)`,
+    String.raw`\[[^\][]*[\u0250-\u02FF\u0300-\u036F][^\][]*\]|\/[^/\s]*[\u0250-\u02FF][^/]{0,40}\/`,
+    // Footnote marks, and requests such as "[Quand ?]" and "[réf. nécessaire]".
+    String.raw`\[(?:\d*|[a-z]|(?:[Nn]ote|N) ?\d+|(?:réf\.|source |citation |pas clair|non neutre|passage |style |précision )[^\]]*|[^\][]{1,30}\?)\]`,
+  ]
+    .map((pattern) => ` ?(?:${pattern})`)
+    .join('|'),
+  'g',
+);
+
+export function removeEditorialNotes(text: string): string {
+  return text.replace(EDITORIAL_NOTE, '').replace(/ (?=[,)]|\.(?:\s|$))/g, '');
+}
 
 /**
  * Removes HTML markup, ANSI escape sequences and control characters, composes accents, and
@@ -112,9 +127,7 @@ export function shortenName(name: string): string {
 /** Returns plain text within the length limit, cut after a sentence, or undefined for no text. */
 export function cleanDescription(rawText: string | undefined): string | undefined {
   if (!rawText) return undefined;
-  const plainText = convertToPlainText(rawText)
-    .replace(DESCRIPTION_NOTE, '')
-    .replace(/ (?=[,)]|\.(?:\s|$))/g, '')
+  const plainText = removeEditorialNotes(removeContacts(convertToPlainText(rawText)))
     .replace(/ ?\n\s*/g, '\n\n')
     .trim();
   const text = removeUnfinishedSentence(plainText);

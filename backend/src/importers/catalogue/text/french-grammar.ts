@@ -14,3 +14,8 @@ export function appendComplement(noun: string, properName: string): string {
   ];
   return `${noun} ${properName.replace(pattern, replacement)}`;
 }
+
+/** Prefixes "à", contracted: "à Ancy", "au Mans", "aux Sables-d'Olonne". */
+export function formatLocation(commune: string): string {
+  return `à ${commune}`.replace(/^à Le /, 'au ').replace(/^à Les /, 'aux ');
+}

@@ -26,7 +26,7 @@ const UNFINISHED_ENDING = new RegExp(
   'u',
 );
 
-function listSentenceEnds(text: string): number[] {
+export function listSentenceEnds(text: string): number[] {
   return [...text.matchAll(SENTENCE_BOUNDARY)].map(({ index }) => index);
 }
 

@@ -1,10 +1,16 @@
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
 
+import type { BeachType } from '../../catalogue/source-record';
 import type { ParsedRecord } from '../../sources/source-row';
 import { type ElementType, type LonLat, type Tags, UNITS_PER_DEGREE } from '../pbf/osm-elements';
-import { isPrivate, parseElevationM } from '../tag-values';
+import { createTagMatcher, isPrivate, parseElevationM } from '../tag-values';
 import { listHeritageLabels, listVillageLabels } from './list-labels';
 import { parsePracticalInfo } from './parse-practical-info';
+
+const matchBeachType = createTagMatcher<BeachType>([
+  ['surface=sand', 'sand'],
+  ['surface=pebblestone|pebbles|shingle', 'pebbles'],
+]);
 
 /** Converts "fr:Lac Pavin". A link to a section or a list is not an article about the place. */
 function parseWikipediaUrl(value = ''): string | undefined {
@@ -40,6 +46,7 @@ export function createPlaceRow(
       wikidata: tags.get('wikidata'),
       wikipedia: parseWikipediaUrl(tags.get('wikipedia')),
       labels: category === 'village' ? listVillageLabels(tags) : listHeritageLabels(tags),
+      beachType: category === 'beach' ? matchBeachType(tags) : undefined,
       commonsFile: /^File:(.+)/.exec(tags.get('wikimedia_commons') ?? '')?.[1],
       privatelyOwned: isPrivate(tags) || undefined,
       practicalInfo: parsePracticalInfo(tags),
