@@ -8,6 +8,6 @@ export type TrailHighlight = (typeof TRAIL_HIGHLIGHTS)[number];
 export const TRAIL_LAKE_RADIUS_M = 300;
 
 /** Returns the distance from a track within which a place is along the way. */
-export function getTrailPlaceRadiusM(category: PlaceCategory): number {
-  return category === 'lake' ? TRAIL_LAKE_RADIUS_M : TRAIL_PLACE_RADIUS_M;
+export function getTrailPlaceRadiusM(kind: PlaceCategory | TrailHighlight): number {
+  return kind === 'lake' ? TRAIL_LAKE_RADIUS_M : TRAIL_PLACE_RADIUS_M;
 }

@@ -18,7 +18,7 @@ export type TrailLineQuery = z.infer<typeof trailLineQuerySchema>;
 
 const trailLineSchema = placeSummarySchema.extend({
   line: z
-    .array(z.array(z.tuple([z.number(), z.number()])))
+    .array(z.array(z.tuple([z.number(), z.number(), z.number().optional()])))
     .describe('The parts of the track that cross `bbox`, simplified for its size.'),
 });
 export type TrailLine = z.infer<typeof trailLineSchema>;

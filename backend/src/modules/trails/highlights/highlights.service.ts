@@ -1,0 +1,96 @@
+import { locateOnTrack } from '@vadrouille/domain/trails/locate-on-track';
+import { createTrailSketch } from '@vadrouille/domain/trails/create-trail-sketch';
+import { simplifyTrack } from '@vadrouille/domain/trails/simplify-track';
+import { measureTrack, type MeasuredSegment, type Track } from '@vadrouille/domain/trails/track';
+import { listTrackBoxes } from '@vadrouille/domain/trails/track-boxes';
+import {
+  getTrailPlaceRadiusM,
+  TRAIL_HIGHLIGHTS,
+  TRAIL_LAKE_RADIUS_M,
+  type TrailHighlight,
+} from '@vadrouille/domain/trails/trail-highlights';
+import { computeTrailStatistics } from '@vadrouille/domain/trails/trail-statistics';
+import type { TrailSummary } from '@vadrouille/domain/trails/trail-summary';
+
+import { decodeTrack } from '../../../geography/track-codec';
+import type { Database } from '../../../infrastructure/database/database';
+import { writePlaceBatches } from '../../places/place-batches.service';
+import { saveTrailSummaries } from '../../places/place-editing.service';
+import { classifySite } from './classify-site';
+import {
+  listSiteCandidates,
+  listSitesInBoxes,
+  listStaleTrailIds,
+  replaceSites,
+  takeStaleTrails,
+} from './highlights.repository';
+import { reachesLargeLake, reachesSea } from './shores';
+
+interface SummarizedTrail {
+  placeId: string;
+  line: Track;
+  summary: TrailSummary;
+}
+
+/** Sets the `highlights` of each summary, with one query for all. */
+export async function addHighlights(
+  database: Database,
+  trails: readonly SummarizedTrail[],
+): Promise<SummarizedTrail[]> {
+  const searches = trails.map((trail) => ({
+    trail,
+    highlights: new Set<TrailHighlight>(),
+    segments: undefined as MeasuredSegment[] | undefined,
+  }));
+  const boxes = searches.flatMap((search) =>
+    listTrackBoxes(search.trail.line, TRAIL_LAKE_RADIUS_M).map((bbox) => ({ bbox, search })),
+  );
+  const sites = await listSitesInBoxes(
+    database,
+    boxes.map(({ bbox }) => bbox),
+  );
+  for (const site of sites) {
+    const { search } = boxes[site.boxIndex]!;
+    if (search.highlights.has(site.highlight)) continue;
+    search.segments ??= measureTrack(search.trail.line);
+    const { offsetM } = locateOnTrack(search.segments, site);
+    if (offsetM <= getTrailPlaceRadiusM(site.highlight)) search.highlights.add(site.highlight);
+  }
+  return searches.map(({ trail, highlights }) => {
+    if (reachesSea(trail.line)) highlights.add('sea');
+    if (reachesLargeLake(trail.line)) highlights.add('lake');
+    const orderedHighlights = TRAIL_HIGHLIGHTS.filter((highlight) => highlights.has(highlight));
+    return { ...trail, summary: { ...trail.summary, highlights: orderedHighlights } };
+  });
+}
+
+/** Records the current state of `placeIds`, or of every place, and marks the trails that it affects. */
+export async function syncHighlightSites(
+  database: Database,
+  placeIds?: readonly string[],
+): Promise<void> {
+  const sites = (await listSiteCandidates(database, placeIds)).flatMap((place) => {
+    const highlight = classifySite(place);
+    return highlight ? [{ placeId: place.id, highlight, lon: place.lon, lat: place.lat }] : [];
+  });
+  await replaceSites(database, sites, placeIds);
+}
+
+async function refreshTrailBatch(transaction: Database, placeIds: readonly string[]): Promise<void> {
+  const trails = (await takeStaleTrails(transaction, placeIds)).map(
+    ({ placeId, trackData, summary }) => {
+      const source = decodeTrack(trackData);
+      const line = simplifyTrack(source.track);
+      if (summary.outline) return { placeId, line, summary };
+      // The summary is from a release without sketches.
+      const sketch = createTrailSketch(line, computeTrailStatistics(source.track, source).profile);
+      return { placeId, line, summary: { ...summary, ...sketch } };
+    },
+  );
+  await saveTrailSummaries(transaction, await addHighlights(transaction, trails));
+}
+
+/** Recomputes the trails that `syncHighlightSites` has marked. `database` is not a transaction. */
+export async function refreshStaleHighlights(database: Database): Promise<void> {
+  await writePlaceBatches(database, await listStaleTrailIds(database), refreshTrailBatch);
+}

@@ -1,0 +1,15 @@
+import type { TrailHighlight } from '@vadrouille/domain/trails/trail-highlights';
+
+/** A place as the highlights of the trails last saw it. A difference tells which are stale. */
+export interface HighlightSite {
+  placeId: string;
+  highlight: TrailHighlight;
+  lon: number;
+  lat: number;
+}
+
+declare module '../../../infrastructure/database/tables' {
+  interface Tables {
+    highlightSites: HighlightSite;
+  }
+}
