@@ -13,6 +13,7 @@ import {
 } from './modules/photos/photo-deletion.service';
 import { refreshDerivedColumnsJob, refreshStaleWeatherJob } from './modules/places/places.jobs';
 import { checkSubmissionJob } from './modules/submissions/submission-check.jobs';
+import { refreshHighlightsJob } from './modules/trails/highlights/highlights.jobs';
 
 export const JOBS: Job[] = [
   announceResultJob,
@@ -28,6 +29,7 @@ export const JOBS: Job[] = [
   deleteExpiredNotificationDataJob,
   recordDeletionJob,
   refreshDerivedColumnsJob,
+  refreshHighlightsJob,
   refreshStaleWeatherJob,
   unlockOrphanedJobsJob,
 ];

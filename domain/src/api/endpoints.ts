@@ -10,6 +10,7 @@ import { OPERATOR_ENDPOINTS } from './operator';
 import { PLACE_ENDPOINTS } from './places';
 import { SERVER_ONLY_ENDPOINTS } from './server-only';
 import { TILE_ENDPOINTS } from './tiles';
+import { TRAIL_ENDPOINTS } from './trails';
 import { WEATHER_ENDPOINTS } from './weather';
 
 /**
@@ -29,6 +30,7 @@ export const ENDPOINTS = {
   ...PLACE_ENDPOINTS,
   ...SERVER_ONLY_ENDPOINTS,
   ...TILE_ENDPOINTS,
+  ...TRAIL_ENDPOINTS,
   ...WEATHER_ENDPOINTS,
 };
 export type Endpoints = typeof ENDPOINTS;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { TRAIL_DIFFICULTIES, TRAIL_SHAPES } from './trail-attributes';
+import { TRAIL_HIGHLIGHTS } from './trail-highlights';
 
 export const trailDifficultySchema = z.enum(TRAIL_DIFFICULTIES);
 
@@ -24,5 +25,14 @@ export const trailSummarySchema = z.object({
   isLoop: z.boolean().describe('True when the track ends at its start, even by the same way.'),
   isApproximate: z.boolean().describe('True for a track too coarse to follow.'),
   isDemo: z.boolean().describe('True for a generated track.'),
+  highlights: z.array(z.enum(TRAIL_HIGHLIGHTS)).optional().describe('What is on the way.'),
+  outline: z
+    .string()
+    .optional()
+    .describe('The track in a square: a base64url digit each for x and y. A dot ends a segment.'),
+  profileOutline: z
+    .string()
+    .optional()
+    .describe('Evenly spaced relative heights, as one base64url digit each.'),
 });
 export type TrailSummary = z.infer<typeof trailSummarySchema>;

@@ -6,16 +6,11 @@ import {
   CHILD_LOWLAND_MAX_ELEVATION_M,
 } from '@vadrouille/domain/places/child-suitability';
 import type { PlaceFilter } from '@vadrouille/domain/places/place-query';
+import { HIKE_RANGE_PARAMS } from '@vadrouille/domain/trails/hike-filter';
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
 
 type Condition = RawBuilder<SqlBool>;
-type TrailFilter = Pick<
-  PlaceFilter,
-  'difficulty' | 'minDurationMin' | 'maxDurationMin' | 'loop' | 'withChildren'
->;
-
-// An unknown statistic is NULL, so it meets no condition.
-const DURATION_MIN = sql`(places.trail ->> 'durationMin')::integer`;
+type TrailFilter = Omit<PlaceFilter, 'q' | 'favorableWeather'>;
 
 export const SUITS_CHILDREN: Condition = sql`(
   places.category = 'trail'
@@ -34,12 +29,23 @@ export const SUITS_CHILDREN: Condition = sql`(
 ) AND places.access IN ('open', 'unknown')
   AND (places.access = 'open' OR 'private_property' <> ALL(places.labels))`;
 
+/** Each expression must equal one of `places_hike_index`. An unknown statistic meets no condition. */
 function listHikeConditions(filter: TrailFilter): Condition[] {
-  const { difficulty, minDurationMin, maxDurationMin, loop } = filter;
+  const { difficulty, shape, highlight = [], loop, maxDistanceKm } = filter;
   const conditions: Condition[] = [];
-  if (difficulty?.length) conditions.push(sql`places.trail ->> 'difficulty' = ANY(${difficulty})`);
-  if (minDurationMin !== undefined) conditions.push(sql`${DURATION_MIN} >= ${minDurationMin}`);
-  if (maxDurationMin !== undefined) conditions.push(sql`${DURATION_MIN} <= ${maxDurationMin}`);
+  for (const { statistic, minName, maxName } of HIKE_RANGE_PARAMS) {
+    const value = sql`(places.trail ->> ${sql.lit(statistic)})::float8`;
+    if (filter[minName] !== undefined) conditions.push(sql`${value} >= ${filter[minName]}`);
+    if (filter[maxName] !== undefined) conditions.push(sql`${value} <= ${filter[maxName]}`);
+  }
+  if (maxDistanceKm !== undefined) {
+    conditions.push(sql`(places.trail -> 'isDistanceMinimum' = 'true') IS NOT TRUE`);
+  }
+  if (difficulty?.length) {
+    conditions.push(sql`places.trail ->> 'difficulty' IN (${sql.join(difficulty)})`);
+  }
+  if (shape?.length) conditions.push(sql`places.trail ->> 'shape' IN (${sql.join(shape)})`);
+  for (const name of highlight) conditions.push(sql`places.trail -> 'highlights' ? ${sql.lit(name)}`);
   if (loop) conditions.push(sql`places.trail ->> 'isLoop' = 'true'`);
   return conditions.length > 0 ? [sql`places.category = 'trail'`, ...conditions] : [];
 }

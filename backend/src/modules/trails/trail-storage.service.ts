@@ -1,8 +1,4 @@
-import { simplifyTrack } from '@vadrouille/domain/trails/simplify-track';
-import { computeTrailStatistics } from '@vadrouille/domain/trails/trail-statistics';
-import { trailSummarySchema } from '@vadrouille/domain/trails/trail-summary';
-
-import { type AttributedTrack, decodeTrack, encodeTrack } from '../../geography/track-codec';
+import { decodeTrack, encodeTrack } from '../../geography/track-codec';
 import type { Database } from '../../infrastructure/database/database';
 import {
   createElevationFiller,
@@ -10,17 +6,10 @@ import {
   needsElevationModel,
 } from '../elevation/fill-elevation';
 import { saveTrailSummaries } from '../places/place-editing.service';
-import { removeElevations } from './trail-reply';
+import { describeTrack } from './describe-track';
+import { addHighlights } from './highlights/highlights.service';
 import { deleteTrailRows, upsertTrails } from './trails.repository';
 import type { TrailInput, TrailWrite } from './trails.tables';
-
-function describeTrack(source: AttributedTrack): Pick<TrailWrite, 'summary' | 'line'> {
-  const statistics = computeTrailStatistics(source.track, source);
-  return {
-    summary: trailSummarySchema.parse({ ...statistics, isDemo: source.isDemo ?? false }),
-    line: removeElevations(simplifyTrack(source.track)),
-  };
-}
 
 /** Fills missing elevation, and computes the statistics and the indexed line. */
 export async function prepareTrail(
@@ -43,7 +32,7 @@ export async function saveTrails(
   writes: readonly TrailWrite[],
 ): Promise<void> {
   await upsertTrails(transaction, writes);
-  await saveTrailSummaries(transaction, writes);
+  await saveTrailSummaries(transaction, await addHighlights(transaction, writes));
 }
 
 export async function deleteTrails(

@@ -1,10 +1,13 @@
+import { removeVillageAdjective } from '@vadrouille/domain/search/remove-village-adjective';
 import { GPX_MEDIA_TYPE } from '@vadrouille/domain/trails/write-gpx';
 
 import { registerRoutes, type RoutePlugin } from '../../http/register-route';
+import { listPlaceHikes, listTrailLines } from './trail-discovery.service';
 import {
   exportTrailGpx,
   getHighestPointWeather,
   getTrail,
+  getTrailAmenities,
   getTrailForModeration,
   listTrailPlaces,
 } from './trails.service';
@@ -24,6 +27,18 @@ export const registerTrailRoutes: RoutePlugin = async (server, dependencies) => 
     listTrailPlaces: {
       summary: 'List the places along a hike, in the order of its track',
       handler: ({ params }) => listTrailPlaces(dependencies, params.id),
+    },
+    getTrailAmenities: {
+      summary: 'Get the water, toilets and huts along a hike, and the parking and station at its start',
+      handler: ({ params }) => getTrailAmenities(dependencies, params.id),
+    },
+    listPlaceHikes: {
+      summary: 'List the best hikes that reach a place',
+      handler: ({ params }) => listPlaceHikes(dependencies, params.id),
+    },
+    listTrailLines: {
+      summary: 'List the most popular hikes in a box, with their lines',
+      handler: ({ query }) => listTrailLines(dependencies, removeVillageAdjective(query)),
     },
     exportTrailGpx: {
       summary: 'Export every point of a hike as GPX 1.1',

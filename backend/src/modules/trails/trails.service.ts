@@ -4,11 +4,13 @@ import { locateOnTrack } from '@vadrouille/domain/trails/locate-on-track';
 import { measureTrack } from '@vadrouille/domain/trails/track';
 import { hasUsableElevation } from '@vadrouille/domain/trails/track-elevation';
 import type { Trail, TrailPlace } from '@vadrouille/domain/trails/trail';
+import type { TrailAmenities } from '@vadrouille/domain/trails/trail-amenities';
 import { computeTrailStatistics } from '@vadrouille/domain/trails/trail-statistics';
 import { type GpxExport, writeGpx } from '@vadrouille/domain/trails/write-gpx';
 import { getParisDate } from '@vadrouille/domain/weather/paris-days';
 import type { WeatherReport } from '@vadrouille/domain/weather/weather';
 
+import { decodeTrack } from '../../geography/track-codec';
 import { NotFoundError } from '../../http/http-error';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { convertSummaryRow } from '../places/place-page';
@@ -17,6 +19,7 @@ import type { PlaceRow } from '../places/places.sql';
 import { getPointWeather } from '../weather/weather.service';
 import { findLongRoute } from './long-routes.service';
 import { memoizeByTrack } from './track-cache';
+import { findTrackAmenities } from './trail-discovery.service';
 import { createTrailReply, removeElevations } from './trail-reply';
 import { findTrackData, listPlacesNearTrack } from './trails.repository';
 
@@ -100,6 +103,14 @@ export async function listTrailPlaces(
   }));
   items.sort((left, right) => left.trackDistanceKm - right.trackDistanceKm);
   return { items, nextCursor: null };
+}
+
+export async function getTrailAmenities(
+  dependencies: Dependencies,
+  placeId: string,
+): Promise<TrailAmenities> {
+  const { trackData } = await loadPublishedTrail(dependencies, placeId);
+  return findTrackAmenities(dependencies.database, decodeTrack(trackData).track);
 }
 
 export async function exportTrailGpx(dependencies: Dependencies, placeId: string): Promise<Buffer> {

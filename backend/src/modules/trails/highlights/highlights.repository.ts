@@ -1,6 +1,5 @@
 import type { BoundingBox, Coordinates } from '@vadrouille/domain/geo/coordinates';
 import type { TrailHighlight } from '@vadrouille/domain/trails/trail-highlights';
-import type { TrailSummary } from '@vadrouille/domain/trails/trail-summary';
 import { sql } from 'kysely';
 
 import type { Database } from '../../../infrastructure/database/database';
@@ -80,21 +79,15 @@ export async function listStaleTrailIds(database: Database): Promise<string[]> {
   return rows.map(({ placeId }) => placeId);
 }
 
-interface StaleTrail {
-  placeId: string;
-  trackData: Buffer;
-  summary: TrailSummary;
-}
-
 /** Clears the mark of the trails, and returns those that had it. */
 export async function takeStaleTrails(
   transaction: Database,
   placeIds: readonly string[],
-): Promise<StaleTrail[]> {
-  const { rows } = await sql<StaleTrail>`
-    UPDATE trails SET has_stale_highlights = FALSE FROM places
-    WHERE place_id = ANY(${placeIds}) AND has_stale_highlights AND places.id = place_id
-    RETURNING place_id, track_data, places.trail AS summary
+): Promise<{ placeId: string; trackData: Buffer }[]> {
+  const { rows } = await sql<{ placeId: string; trackData: Buffer }>`
+    UPDATE trails SET has_stale_highlights = FALSE
+    WHERE place_id = ANY(${placeIds}) AND has_stale_highlights
+    RETURNING place_id, track_data
   `.execute(transaction);
-  return rows.filter(({ summary }) => summary);
+  return rows;
 }

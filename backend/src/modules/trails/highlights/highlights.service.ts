@@ -1,6 +1,4 @@
 import { locateOnTrack } from '@vadrouille/domain/trails/locate-on-track';
-import { createTrailSketch } from '@vadrouille/domain/trails/create-trail-sketch';
-import { simplifyTrack } from '@vadrouille/domain/trails/simplify-track';
 import { measureTrack, type MeasuredSegment, type Track } from '@vadrouille/domain/trails/track';
 import { listTrackBoxes } from '@vadrouille/domain/trails/track-boxes';
 import {
@@ -9,13 +7,13 @@ import {
   TRAIL_LAKE_RADIUS_M,
   type TrailHighlight,
 } from '@vadrouille/domain/trails/trail-highlights';
-import { computeTrailStatistics } from '@vadrouille/domain/trails/trail-statistics';
 import type { TrailSummary } from '@vadrouille/domain/trails/trail-summary';
 
 import { decodeTrack } from '../../../geography/track-codec';
 import type { Database } from '../../../infrastructure/database/database';
 import { writePlaceBatches } from '../../places/place-batches.service';
 import { saveTrailSummaries } from '../../places/place-editing.service';
+import { describeTrack } from '../describe-track';
 import { classifySite } from './classify-site';
 import {
   listSiteCandidates,
@@ -77,20 +75,14 @@ export async function syncHighlightSites(
 }
 
 async function refreshTrailBatch(transaction: Database, placeIds: readonly string[]): Promise<void> {
-  const trails = (await takeStaleTrails(transaction, placeIds)).map(
-    ({ placeId, trackData, summary }) => {
-      const source = decodeTrack(trackData);
-      const line = simplifyTrack(source.track);
-      if (summary.outline) return { placeId, line, summary };
-      // The summary is from a release without sketches.
-      const sketch = createTrailSketch(line, computeTrailStatistics(source.track, source).profile);
-      return { placeId, line, summary: { ...summary, ...sketch } };
-    },
-  );
+  const trails = (await takeStaleTrails(transaction, placeIds)).map(({ placeId, trackData }) => ({
+    placeId,
+    ...describeTrack(decodeTrack(trackData)),
+  }));
   await saveTrailSummaries(transaction, await addHighlights(transaction, trails));
 }
 
-/** Recomputes the trails that `syncHighlightSites` has marked. `database` is not a transaction. */
+/** Recomputes the summaries that `syncHighlightSites` has marked. `database` is not a transaction. */
 export async function refreshStaleHighlights(database: Database): Promise<void> {
   await writePlaceBatches(database, await listStaleTrailIds(database), refreshTrailBatch);
 }
