@@ -1,67 +1,37 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { ListGroup } from '@/components/ui/ListGroup';
-import { ListRow } from '@/components/ui/ListRow';
 import { RetryBanner } from '@/components/ui/RetryBanner';
 import { Section } from '@/components/ui/Section';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { openPlace } from '@/features/places/placeNavigation';
-import { useTrailPlacesQuery } from '@/features/trails/trailQueries';
-import { useFormatters } from '@/i18n/useFormatters';
-import { CATEGORY_ICONS } from '@/theme/categories';
+import { useWaypoints } from '@/features/trail-guide/useWaypoints';
+import { WaypointList } from '@/features/trail-guide/WaypointList';
+import { useTrailAmenitiesQuery, useTrailPlacesQuery } from '@/features/trails/trailQueries';
+import { useIsOnline } from '@/services/connectivity';
 import { radii } from '@/theme/metrics';
 
-const COLLAPSED_PLACE_COUNT = 5;
-const START_RADIUS_KM = 0.1;
-
 export function TrailPlacesSection({ placeId }: { placeId: string }): ReactElement | null {
-  const { t } = useTranslation(['trails', 'common']);
-  const { formatTrackDistance } = useFormatters();
-  const { data: page, isError, refetch } = useTrailPlacesQuery(placeId);
-  const [isExpanded, setIsExpanded] = useState(false);
+  const { t } = useTranslation('trails');
+  const isOnline = useIsOnline();
+  const places = useTrailPlacesQuery(placeId);
+  const amenities = useTrailAmenitiesQuery(placeId);
+  const waypoints = useWaypoints(places.data?.items, amenities.data?.items);
+  const isLoading = places.isPending || amenities.isPending;
+  // A region that an older release saved has no amenities.
+  const hasFailed =
+    (places.isError && !places.data) || (amenities.isError && !amenities.data && isOnline);
 
-  if (!page) {
-    return (
-      <Section title={t('places.title')}>
-        {isError ? (
-          <RetryBanner message={t('places.loadFailed')} onRetry={() => void refetch()} />
-        ) : (
-          <Skeleton height={66} radius={radii.lg} />
-        )}
-      </Section>
-    );
-  }
-  if (page.items.length === 0) return null;
-
-  const places = isExpanded ? page.items : page.items.slice(0, COLLAPSED_PLACE_COUNT);
+  if (!isLoading && !hasFailed && waypoints.length === 0) return null;
   return (
     <Section title={t('places.title')}>
-      <ListGroup>
-        {places.map(({ id, name, category, trackDistanceKm }) => (
-          <ListRow
-            key={id}
-            icon={CATEGORY_ICONS[category]}
-            label={name}
-            description={t(
-              trackDistanceKm < START_RADIUS_KM ? 'places.atStart' : 'places.position',
-              {
-                category: t(`common:category.${category}`),
-                distance: formatTrackDistance(trackDistanceKm),
-              },
-            )}
-            onPress={() => openPlace(id)}
-          />
-        ))}
-        {places.length < page.items.length && (
-          <Button
-            variant="text"
-            label={t('places.showAll', { placeCount: page.items.length })}
-            onPress={() => setIsExpanded(true)}
-          />
-        )}
-      </ListGroup>
+      {waypoints.length > 0 && <WaypointList waypoints={waypoints} />}
+      {waypoints.length === 0 && !hasFailed && <Skeleton height={66} radius={radii.lg} />}
+      {hasFailed && (
+        <RetryBanner
+          message={t('places.loadFailed')}
+          onRetry={() => void Promise.all([places.refetch(), amenities.refetch()])}
+        />
+      )}
     </Section>
   );
 }

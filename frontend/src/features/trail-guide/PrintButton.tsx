@@ -1,0 +1,71 @@
+import { useMutation } from '@tanstack/react-query';
+import type { Trail, TrailPlace } from '@vadrouille/domain/trails/trail';
+import type { TrailAmenities } from '@vadrouille/domain/trails/trail-amenities';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { useTrailNotes } from '@/features/trails/useTrailNotes';
+import { useTrailBadges, useTrailStatistics } from '@/features/trails/useTrailStatistics';
+import { useFormatters } from '@/i18n/useFormatters';
+import { useLocale } from '@/i18n/useLocale';
+import { useApi } from '@/services/api/useApi';
+import { usePreferences } from '@/services/preferences';
+import { showToast } from '@/services/toasts';
+
+import { useStepTexts } from './useStepTexts';
+import { useTrailheadText } from './useTrailheadText';
+import { useWaypoints } from './useWaypoints';
+
+interface PrintButtonProps {
+  name: string;
+  locality?: string;
+  trail: Trail;
+  places: readonly TrailPlace[] | undefined;
+  amenities: TrailAmenities | undefined;
+  credits?: readonly string[];
+  /** True while `places` or `amenities` are still to come. */
+  isLoading?: boolean;
+}
+
+/** Opens the system's print dialog on a one-page sheet. */
+export function PrintButton({
+  name,
+  locality,
+  trail,
+  places,
+  amenities,
+  credits = [],
+  isLoading = false,
+}: PrintButtonProps): ReactElement {
+  const { t } = useTranslation('trails');
+  const { resolveApiUrl } = useApi();
+  const content = {
+    name,
+    trail,
+    credits,
+    resolveApiUrl,
+    subtitles: [locality, ...useTrailBadges(trail).map(({ label }) => label)],
+    statistics: useTrailStatistics(trail),
+    notes: useTrailNotes(trail),
+    trailheadText: useTrailheadText(amenities),
+    waypoints: useWaypoints(places, amenities?.items),
+    steps: useStepTexts(trail.ways),
+    formatters: useFormatters(),
+    locale: useLocale(),
+    units: usePreferences().units,
+  };
+  const { mutate: printSheet, isPending } = useMutation({
+    mutationFn: async () => (await import('./print/printTrailSheet')).printTrailSheet(content),
+    onError: () => showToast({ tone: 'error', message: t('print.failed') }),
+  });
+  return (
+    <Button
+      variant="secondary"
+      icon="print"
+      label={t('print.action')}
+      loading={isPending || isLoading}
+      onPress={printSheet}
+    />
+  );
+}
