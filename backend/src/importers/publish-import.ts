@@ -5,6 +5,10 @@ import {
 import { publishCatalogue } from '../modules/places/imported-places.service';
 import { updatePinnedAreas } from '../modules/places/place-areas.service';
 import { refreshAllPlaceWeather } from '../modules/places/place-weather.service';
+import {
+  refreshStaleHighlights,
+  syncHighlightSites,
+} from '../modules/trails/highlights/highlights.service';
 import { dropReplacedPartitions } from './osm/layers/features.repository';
 import { attachPhotos } from './photos/import-photos';
 import type { PublicationContext } from './pipeline/import-context';
@@ -32,7 +36,9 @@ export async function publishImport(
   summary.updatedPlaceCount = changes.updated.length;
   summary.withdrawnPlaceCount = changes.withdrawnIds.length;
   await refreshAllStationProximities(database);
+  await syncHighlightSites(database);
   await refreshTrails(context);
+  await refreshStaleHighlights(database);
   await attachPhotos(context);
   await markFilesPublished(database);
   await vacuumSearchedTables(database);

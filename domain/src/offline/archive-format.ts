@@ -7,6 +7,7 @@ import { photoSchema } from '../photos/photo';
 import { placeSchema, storedSummarySchema } from '../places/place';
 import type { Tile } from '../tiles/tile';
 import { trailPlaceSchema, trailSchema } from '../trails/trail';
+import { trailAmenitiesSchema } from '../trails/trail-amenities';
 import { weatherDaySchema, weatherReportSchema } from '../weather/weather';
 import { archiveRequestSchema } from './archive';
 
@@ -91,6 +92,9 @@ export const placeEntrySchema = z.object({
   highestPointWeather: weatherReportSchema.nullable(),
   /** The places along the trail that the same archive contains. */
   trailPlaces: z.array(trailPlaceSchema.omit({ weatherScore: true, weatherToday: true })),
+  trailAmenities: trailAmenitiesSchema.optional(),
+  /** The hikes that reach the place and that the same archive contains. */
+  hikeIds: z.array(z.string()).optional(),
 });
 export type PlaceEntry = z.infer<typeof placeEntrySchema>;
 

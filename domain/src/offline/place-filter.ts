@@ -5,6 +5,7 @@ import { isAvailableOnDate } from '../places/market-days';
 import { getDayOpening } from '../places/opening-periods';
 import type { PlaceFilter } from '../places/place-query';
 import { isInTravelRegion } from '../places/travel-regions';
+import { matchesHikeFilter } from '../trails/hike-filter';
 import { createDayOutlook, type DayOutlook } from '../weather/day-outlook';
 import { computeWeatherScore, SCORED_DAY_COUNT } from '../weather/favorable-weather';
 import type { WeatherSummary } from '../weather/weather';
@@ -38,18 +39,6 @@ function matchesArea(place: IndexedPlace, { bbox, near, radiusKm, region }: Plac
   );
 }
 
-function matchesHike({ trail }: IndexedPlace, filter: PlaceFilter): boolean {
-  const { difficulty, minDurationMin, maxDurationMin, loop } = filter;
-  // NaN fails both comparisons.
-  const durationMin = trail?.durationMin ?? NaN;
-  return (
-    (!difficulty?.length || difficulty.some((grade) => grade === trail?.difficulty)) &&
-    (minDurationMin === undefined || durationMin >= minDurationMin) &&
-    (maxDurationMin === undefined || durationMin <= maxDurationMin) &&
-    (!loop || trail?.isLoop === true)
-  );
-}
-
 function matchesWeather(place: IndexedPlace, filter: PlaceFilter, today: string): boolean {
   const { favorableWeather, favorableDate, bestMonth } = filter;
   return (
@@ -80,7 +69,7 @@ export function matchesFilter(place: IndexedPlace, filter: PlaceFilter, today: s
     (!filter.withChildren || place.suitsChildren) &&
     (!filter.lesserKnown || place.isLesserKnown === true) &&
     matchesArea(place, filter) &&
-    matchesHike(place, filter) &&
+    matchesHikeFilter(place.trail, filter) &&
     matchesVisit(place, filter) &&
     matchesWeather(place, filter, today)
   );

@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import { boundingBoxQuerySchema, pointQuerySchema } from '../geo/geo-query';
 import { pageQuerySchema } from '../http/pagination';
+import { TRAIL_SHAPES } from '../trails/trail-attributes';
+import { TRAIL_HIGHLIGHTS } from '../trails/trail-highlights';
 import { trailDifficultySchema } from '../trails/trail-summary';
 import { WEATHER_DAY_COUNT } from '../weather/weather';
 import { placeCategorySchema } from './category';
@@ -17,9 +19,9 @@ const commaListSchema = z
   .string()
   .transform((text) => [...new Set(text.split(','))].filter(Boolean));
 /** Coercion alone would read a blank parameter as 0. */
-const durationQuerySchema = z
-  .preprocess((value) => Number(String(value).trim() || NaN), z.int32().nonnegative())
-  .optional();
+const parseNumber = (value: unknown): number => Number(String(value).trim() || NaN);
+const limitQuerySchema = z.preprocess(parseNumber, z.int32().nonnegative()).optional();
+const lengthQuerySchema = z.preprocess(parseNumber, z.number().nonnegative()).optional();
 
 const dateListSchema = commaListSchema
   .pipe(z.array(z.iso.date()).min(1).max(WEATHER_DAY_COUNT))
@@ -79,8 +81,22 @@ export const placeFilterSchema = z
       .pipe(z.array(trailDifficultySchema))
       .optional()
       .describe('Keeps the hikes of these comma-separated difficulties.'),
-    minDurationMin: durationQuerySchema.describe('Keeps the hikes that take at least this long.'),
-    maxDurationMin: durationQuerySchema.describe('Keeps the hikes that take at most this long.'),
+    minDurationMin: limitQuerySchema.describe('Keeps the hikes that take at least this long.'),
+    maxDurationMin: limitQuerySchema.describe('Keeps the hikes that take at most this long.'),
+    minDistanceKm: lengthQuerySchema.describe('Bounds the length of a hike.'),
+    maxDistanceKm: lengthQuerySchema,
+    minGainM: limitQuerySchema.describe('Bounds the D+ of a hike.'),
+    maxGainM: limitQuerySchema,
+    minHighestPointM: limitQuerySchema.describe('Bounds the highest altitude of a hike.'),
+    maxHighestPointM: limitQuerySchema,
+    shape: commaListSchema
+      .pipe(z.array(z.enum(TRAIL_SHAPES)))
+      .optional()
+      .describe('Keeps the hikes of these comma-separated shapes.'),
+    highlight: commaListSchema
+      .pipe(z.array(z.enum(TRAIL_HIGHLIGHTS)))
+      .optional()
+      .describe('Keeps the hikes that have all these on their way.'),
     loop: z.stringbool().optional().describe('`true` keeps the hikes that end at their start.'),
     withChildren: z
       .stringbool()

@@ -11,7 +11,10 @@ export const HIKE_RANGE_PARAMS = [
 ] as const;
 
 /** A summary that an older release saved has no `shape`. */
-export function getTrailShape({ shape, isLoop }: Pick<TrailSummary, 'shape' | 'isLoop'>): TrailShape {
+export function getTrailShape({
+  shape,
+  isLoop,
+}: Pick<TrailSummary, 'shape' | 'isLoop'>): TrailShape {
   return shape ?? (isLoop ? 'loop' : 'one_way');
 }
 

@@ -14,7 +14,9 @@ export function listTrackBoxes(track: Track, marginM: number): BoundingBox[] {
       const start = points[startIndex] ?? point;
       const spanDeg = Math.max(Math.abs(point[0] - start[0]), Math.abs(point[1] - start[1]));
       if (spanDeg < BOX_MAX_SPAN_DEG && index < points.length - 1) return;
-      boxes.push(expandBoundingBox(computeBoundingBox(points.slice(startIndex, index + 1)), marginM));
+      boxes.push(
+        expandBoundingBox(computeBoundingBox(points.slice(startIndex, index + 1)), marginM),
+      );
       startIndex = index;
     });
   }

@@ -4,9 +4,9 @@ import {
   type Amenity,
   type AmenityKind,
   amenitySchema,
-  isDrinkingWater,
   nearbyAmenitySchema,
 } from '../amenities/amenity';
+import { AMENITY_RADII_M, isDrinkingWater } from '../amenities/nearby-amenities';
 import { computeDistanceM } from '../geo/coordinates';
 import { createIndexedLine, listProjections } from '../navigation/indexed-line';
 import { getCoordinates, type Track } from './track';
@@ -20,7 +20,7 @@ export const TRAIL_AMENITY_RADII_M: Partial<Record<AmenityKind, number>> = {
 };
 
 /** The distance from the start within which an amenity serves it. */
-export const TRAILHEAD_RADII_M = { parking: 500, station: 2000 } as const;
+export const TRAILHEAD_RADII_M = { parking: AMENITY_RADII_M.parking, station: 2000 };
 
 /** Two passes, or two amenities of one kind, count as one within this length of track. */
 const MIN_SPACING_M = 500;

@@ -22,6 +22,8 @@ export function decodeOutline(outline: string): OutlinePoint[][] {
     .split(SEGMENT_SEPARATOR)
     .map(decodeLevels)
     .map((values) =>
-      values.flatMap((x, index): OutlinePoint[] => (index % 2 ? [] : [[x, values[index + 1] ?? 0]])),
+      values.flatMap((x, index): OutlinePoint[] =>
+        index % 2 ? [] : [[x, values[index + 1] ?? 0]],
+      ),
     );
 }

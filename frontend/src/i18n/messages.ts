@@ -35,6 +35,7 @@ import { reports } from './areas/reports';
 import { reviews } from './areas/reviews';
 import { submissions } from './areas/submissions';
 import { trails } from './areas/trails';
+import { trailSheet } from './areas/trailSheet';
 import { trips } from './areas/trips';
 import type { tripScreen } from './areas/tripScreen';
 import { uploads } from './areas/uploads';
@@ -85,6 +86,7 @@ export const messages = {
   reviews,
   submissions,
   trails,
+  trailSheet,
   trips,
   uploads,
   votes,

@@ -3,11 +3,13 @@ import type { PlaceEdit } from '@vadrouille/domain/moderation/edits';
 
 import { ConflictError, NotFoundError } from '../../http/http-error';
 import type { Database } from '../../infrastructure/database/database';
+import { enqueueJob } from '../../infrastructure/jobs/jobs.repository';
 import { recordApproval, recordRemoval } from '../contributions/removals.service';
 import { type DecisionOutcome, StaleDecisionError } from '../decision-log/decision-log.service';
 import { listSubmissionPhotos } from '../photos/photos.service';
 import { editPlace, replacePlaceStatus } from '../places/place-editing.service';
 import { publishSubmission } from '../submissions/submissions.service';
+import { refreshHighlightsJob } from '../trails/highlights/highlights.jobs';
 import { lockModeratedPlace, type ModeratedPlace } from './place-moderation.repository';
 
 async function lockExistingPlace(transaction: Database, id: string): Promise<ModeratedPlace> {
@@ -41,6 +43,7 @@ export async function decidePlace(
     await publishSubmission(transaction, id, now, status);
   } else if (input.action === 'reject' && status !== 'rejected') {
     await replacePlaceStatus(transaction, id, status, 'rejected');
+    await enqueueJob(transaction, refreshHighlightsJob, { placeIds: [id] });
   } else {
     throw new StaleDecisionError(input);
   }
@@ -56,5 +59,6 @@ export async function applyPlaceEdit(
   fields: Omit<PlaceEdit, 'reason'>,
 ): Promise<DecisionOutcome> {
   const { authorId } = await lockExistingPlace(transaction, placeId);
+  await enqueueJob(transaction, refreshHighlightsJob, { placeIds: [placeId] });
   return { authorId, placeId, previousValues: await editPlace(transaction, placeId, fields) };
 }

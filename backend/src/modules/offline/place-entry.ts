@@ -4,7 +4,13 @@ import { getPhotoKey } from '../../infrastructure/images/photo-files';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { convertPhotoRow, findPublicPhoto } from '../photos/photos.service';
 import { getPlace } from '../places/places.service';
-import { getHighestPointWeather, getTrail, listTrailPlaces } from '../trails/trails.service';
+import { listPlaceHikes } from '../trails/trail-discovery.service';
+import {
+  getHighestPointWeather,
+  getTrail,
+  getTrailAmenities,
+  listTrailPlaces,
+} from '../trails/trails.service';
 import { getPlaceClimate, getPlaceWeather } from '../weather/weather.service';
 import type { RegionPlaceRow } from './region-places.repository';
 
@@ -23,6 +29,7 @@ export async function readPlaceEntry(
   const coverPhoto = photoRow && thumbnail ? convertPhotoRow(dependencies, photoRow) : null;
   const trail = place.trail ? await getTrail(dependencies, id) : null;
   const trailPlaces = trail ? (await listTrailPlaces(dependencies, id)).items : [];
+  const hikes = trail ? [] : (await listPlaceHikes(dependencies, id)).items;
 
   // As in a reply, parsing drops the columns that the schemas omit.
   const entry = placeEntrySchema.parse({
@@ -36,6 +43,8 @@ export async function readPlaceEntry(
       ? await getHighestPointWeather(dependencies, id)
       : null,
     trailPlaces: trailPlaces.filter((trailPlace) => archivedPlaceIds.has(trailPlace.id)),
+    trailAmenities: trail ? await getTrailAmenities(dependencies, id) : undefined,
+    hikeIds: hikes.map((hike) => hike.id).filter((hikeId) => archivedPlaceIds.has(hikeId)),
   } satisfies PlaceEntry);
   return { entry, thumbnail };
 }

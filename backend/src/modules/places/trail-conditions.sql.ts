@@ -45,7 +45,8 @@ function listHikeConditions(filter: TrailFilter): Condition[] {
     conditions.push(sql`places.trail ->> 'difficulty' IN (${sql.join(difficulty)})`);
   }
   if (shape?.length) conditions.push(sql`places.trail ->> 'shape' IN (${sql.join(shape)})`);
-  for (const name of highlight) conditions.push(sql`places.trail -> 'highlights' ? ${sql.lit(name)}`);
+  for (const name of highlight)
+    conditions.push(sql`places.trail -> 'highlights' ? ${sql.lit(name)}`);
   if (loop) conditions.push(sql`places.trail ->> 'isLoop' = 'true'`);
   return conditions.length > 0 ? [sql`places.category = 'trail'`, ...conditions] : [];
 }

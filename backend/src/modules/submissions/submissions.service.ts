@@ -12,11 +12,13 @@ import { createPage, getCreationKey, getCreationRange } from '../../http/paginat
 import type { Database } from '../../infrastructure/database/database';
 import { runTransaction } from '../../infrastructure/database/transaction';
 import type { SigningDependencies } from '../../infrastructure/images/photo-signature';
+import { enqueueJob } from '../../infrastructure/jobs/jobs.repository';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { recordDeletion } from '../contributions/tombstones.service';
 import { deletePhotos } from '../photos/photo-deletion.service';
 import { convertPhotoRow, listSubmissionPhotos } from '../photos/photos.service';
 import { deletePlaces, replacePlaceStatus } from '../places/place-editing.service';
+import { refreshHighlightsJob } from '../trails/highlights/highlights.jobs';
 import {
   anonymizeSharedSubmissions,
   findSubmissionRow,
@@ -120,6 +122,7 @@ export async function publishSubmission(
 ): Promise<void> {
   if (await replacePlaceStatus(transaction, placeId, currentStatus, 'published')) {
     await savePublicationTime(transaction, placeId, publishedAt);
+    await enqueueJob(transaction, refreshHighlightsJob, { placeIds: [placeId] });
   }
 }
 

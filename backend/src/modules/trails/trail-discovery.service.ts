@@ -31,9 +31,15 @@ import { listAmenitiesInBoxes, listHikesInBox, listHikesNear } from './trail-dis
 
 type Dependencies = Pick<ServerDependencies, 'database' | 'clock'>;
 
-export async function findTrackAmenities(database: Database, track: Track): Promise<TrailAmenities> {
+export async function findTrackAmenities(
+  database: Database,
+  track: Track,
+): Promise<TrailAmenities> {
   const [lon, lat] = track[0]![0]!;
-  const listAround = (radiiM: object, listBoxes: (radiusM: number) => BoundingBox[]): Promise<Amenity[]> =>
+  const listAround = (
+    radiiM: object,
+    listBoxes: (radiusM: number) => BoundingBox[],
+  ): Promise<Amenity[]> =>
     listAmenitiesInBoxes(
       database,
       Object.keys(radiiM) as AmenityKind[],

@@ -1,4 +1,5 @@
 import { TRAIL_PLACE_MAX_COUNT, TRAIL_PLACE_RADIUS_M } from '@vadrouille/domain/trails/limits';
+import { TRAIL_LAKE_RADIUS_M } from '@vadrouille/domain/trails/trail-highlights';
 import { sql } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/database';
@@ -54,7 +55,8 @@ export async function listPlacesNearTrack(
 ): Promise<PlaceSummaryRow[]> {
   const selection = sql<PlaceSummaryRow>`
     SELECT ${SUMMARY_COLUMNS} FROM trails
-    JOIN places ON ST_DWithin(location, line, ${sql.lit(TRAIL_PLACE_RADIUS_M)}, false)
+    JOIN places ON ST_DWithin(location, line, ${sql.lit(TRAIL_LAKE_RADIUS_M)}, false)
+      AND (category = 'lake' OR ST_DWithin(location, line, ${sql.lit(TRAIL_PLACE_RADIUS_M)}, false))
     WHERE place_id = ${placeId} AND ${buildPlaceCondition({ includeUnlisted: true })} AND category <> 'trail'
     ORDER BY popularity + 0 DESC, id LIMIT ${sql.lit(TRAIL_PLACE_MAX_COUNT)}`;
   return (await selectWithWeather(selection, today).execute(database)).rows;

@@ -29,7 +29,8 @@ export const registerTrailRoutes: RoutePlugin = async (server, dependencies) => 
       handler: ({ params }) => listTrailPlaces(dependencies, params.id),
     },
     getTrailAmenities: {
-      summary: 'Get the water, toilets and huts along a hike, and the parking and station at its start',
+      summary:
+        'Get the water, toilets and huts along a hike, and the parking and station at its start',
       handler: ({ params }) => getTrailAmenities(dependencies, params.id),
     },
     listPlaceHikes: {

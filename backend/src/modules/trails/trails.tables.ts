@@ -18,6 +18,8 @@ interface TrailsTable {
   line: string;
   /** The routing graph that `trackData` was last matched to. Writing a track resets it. */
   matchedGraphId: string | null;
+  /** True from a change of a nearby place until the summary is recomputed. */
+  hasStaleHighlights: boolean;
 }
 
 declare module '../../infrastructure/database/tables' {
@@ -28,7 +30,10 @@ declare module '../../infrastructure/database/tables' {
 
 export type TrailInput = Pick<TrailsTable, 'placeId' | 'trackHash' | 'trackData'>;
 
-export interface TrailWrite extends Omit<TrailsTable, 'line' | 'matchedGraphId' | 'rulesVersion'> {
+export interface TrailWrite extends Omit<
+  TrailsTable,
+  'line' | 'matchedGraphId' | 'rulesVersion' | 'hasStaleHighlights'
+> {
   /** Without elevations. */
   line: Track;
   summary: TrailSummary;

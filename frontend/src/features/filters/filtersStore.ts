@@ -35,7 +35,7 @@ function toggleOption<Option>(
   return options.filter((option) => selection.includes(option) !== (option === toggledOption));
 }
 
-function includesHikes(categories: readonly PlaceCategory[]): boolean {
+export function includesHikes(categories: readonly PlaceCategory[]): boolean {
   return categories.length === 0 || categories.includes('trail');
 }
 

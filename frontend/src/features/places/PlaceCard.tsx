@@ -19,7 +19,7 @@ import type { IllustrationPalette } from '@/theme/illustrationPalettes';
 import { getAccessRestriction } from './accessRestriction';
 import { CategoryBadge } from './CategoryBadge';
 import { FavoriteButton } from './FavoriteButton';
-import { PlaceImage } from './PlaceImage';
+import { PlaceCardImage } from './PlaceCardImage';
 import { formatPlaceLocality } from './placeLocality';
 import { openPlace } from './placeNavigation';
 import { useFavorableDayLines } from './useFavorableDayLines';
@@ -97,7 +97,7 @@ export function PlaceCard({ place, isCompact = false, palette }: PlaceCardProps)
         onPress={() => openPlace(place.id)}
         style={[styles.card, isCompact && styles.fullHeight]}
       >
-        <PlaceImage place={place} palette={palette} style={styles.image} />
+        <PlaceCardImage place={place} palette={palette} style={styles.image} />
         <View style={styles.body}>
           <View style={styles.heading}>
             <Text variant="subtitle" numberOfLines={isCompact ? 1 : 3}>

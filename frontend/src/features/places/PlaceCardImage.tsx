@@ -1,24 +1,24 @@
 import type { PlaceSummary } from '@vadrouille/domain/places/place';
-import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { TrailSketch } from '@/features/trails/TrailSketch';
 
 import { PlaceImage } from './PlaceImage';
 
-interface PlaceCardImageProps {
-  place: PlaceSummary;
-  style: StyleProp<ViewStyle>;
-}
+type PlaceCardImageProps = ComponentProps<typeof PlaceImage> & { place: PlaceSummary };
 
 /** A hike shows its own outline and profile, over its photo if it has one. */
-export function PlaceCardImage({ place, style }: PlaceCardImageProps): ReactElement {
-  if (!place.trail?.outline) return <PlaceImage place={place} style={style} />;
+export function PlaceCardImage(props: PlaceCardImageProps): ReactElement {
+  const { place, style } = props;
+  if (!place.trail?.outline) return <PlaceImage {...props} />;
   return (
     <TrailSketch
       outline={place.trail.outline}
       profileOutline={place.trail.profileOutline}
-      backdrop={place.thumbnailUrl ? <PlaceImage place={place} style={StyleSheet.absoluteFill} /> : undefined}
+      backdrop={
+        place.thumbnailUrl ? <PlaceImage {...props} style={StyleSheet.absoluteFill} /> : undefined
+      }
       style={style}
     />
   );

@@ -1,6 +1,8 @@
 import type { PlaceSummary } from '@vadrouille/domain/places/place';
+import { getTrailShape } from '@vadrouille/domain/trails/hike-filter';
 import { useTranslation } from 'react-i18next';
 
+import { SHAPE_ICONS } from '@/features/trails/trailIcons';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { ColorToken } from '@/theme/colors';
 import type { IconName } from '@/theme/icons';
@@ -36,7 +38,10 @@ export function usePlaceFacts({
     facts.push(createTextFact('figures', 'info-outline', t('trails:card.publisher')));
   }
   if (trail?.isDemo) facts.push(createTextFact('figures', 'science', t('trails:card.demo')));
-  if (trail?.isLoop) facts.push(createTextFact('badges', 'loop', t('trails:loop')));
+  if (trail) {
+    const shape = getTrailShape(trail);
+    facts.push(createTextFact('badges', SHAPE_ICONS[shape], t(`trails:shapes.${shape}`)));
+  }
   if (distanceKm !== undefined) {
     const distance = formatDistance(distanceKm);
     facts.push({

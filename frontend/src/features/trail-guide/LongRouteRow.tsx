@@ -68,7 +68,11 @@ export function LongRouteRow({ longRoute, placeId }: LongRouteRowProps): ReactEl
       <Sheet visible={isOpen} title={name} onClose={() => setIsOpen(false)}>
         <View>
           {routePlaceId !== null && routePlaceId !== placeId && (
-            <ListRow icon="route" label={t('stages.whole')} onPress={() => openHike(routePlaceId)} />
+            <ListRow
+              icon="route"
+              label={t('stages.whole')}
+              onPress={() => openHike(routePlaceId)}
+            />
           )}
           {stages.map((stage) => (
             <ListRow
@@ -88,4 +92,6 @@ export function LongRouteRow({ longRoute, placeId }: LongRouteRowProps): ReactEl
   );
 }
 
-const styles = StyleSheet.create({ neighbors: { marginTop: -spacing.xs, columnGap: 0, rowGap: 0 } });
+const styles = StyleSheet.create({
+  neighbors: { marginTop: -spacing.xs, columnGap: 0, rowGap: 0 },
+});

@@ -11,8 +11,10 @@ import { useFormatters } from '@/i18n/useFormatters';
 import { useLocale } from '@/i18n/useLocale';
 import { useApi } from '@/services/api/useApi';
 import { usePreferences } from '@/services/preferences';
+import { printHtml } from '@/services/print/printHtml';
 import { showToast } from '@/services/toasts';
 
+import { renderTrailSheet } from './print/renderTrailSheet';
 import { useStepTexts } from './useStepTexts';
 import { useTrailheadText } from './useTrailheadText';
 import { useWaypoints } from './useWaypoints';
@@ -56,7 +58,7 @@ export function PrintButton({
     units: usePreferences().units,
   };
   const { mutate: printSheet, isPending } = useMutation({
-    mutationFn: async () => (await import('./print/printTrailSheet')).printTrailSheet(content),
+    mutationFn: () => printHtml(renderTrailSheet(content)),
     onError: () => showToast({ tone: 'error', message: t('print.failed') }),
   });
   return (

@@ -7,19 +7,18 @@ import { ListRow } from '@/components/ui/ListRow';
 import { useTrailheadText } from './useTrailheadText';
 
 interface TrailheadRowProps {
-  amenities: TrailAmenities | undefined;
-  commune?: string | null;
+  parking: TrailAmenities['parking'] | undefined;
   onDrive: () => void;
 }
 
-export function TrailheadRow({ amenities, commune, onDrive }: TrailheadRowProps): ReactElement {
+export function TrailheadRow({ parking, onDrive }: TrailheadRowProps): ReactElement {
   const { t } = useTranslation('trails');
-  const trailheadText = useTrailheadText(amenities);
+  const trailheadText = useTrailheadText({ parking });
   return (
     <ListRow
       icon="directions-car"
       label={t('start.drive')}
-      description={[commune, trailheadText].filter(Boolean).join(' · ') || undefined}
+      description={trailheadText}
       onPress={onDrive}
     />
   );

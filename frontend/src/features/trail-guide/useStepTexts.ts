@@ -33,17 +33,20 @@ export function useStepTexts(ways: TrailWays | undefined): StepText[] {
       const parts = [
         `${way.name ?? t(`steps.pathTypes.${way.pathType}`)} ${t('steps.length', { distance })}`,
         way.waymark && describeWaymark(way.waymark),
-        way.sacScale !== undefined && way.sacScale > 1 && t('steps.sacScale', { grade: way.sacScale }),
+        way.sacScale !== undefined &&
+          way.sacScale > 1 &&
+          t('steps.sacScale', { grade: way.sacScale }),
       ];
       return parts.filter(Boolean).join(' · ');
     }
 
     return (ways ? listTrailSteps(ways) : []).map((step) => {
       const { type } = step;
-      const isTurn = type !== 'depart' && type !== 'arrive' && type !== 'unmapped' && type !== 'straight';
+      const isTurn =
+        type !== 'depart' && type !== 'arrive' && type !== 'unmapped' && type !== 'straight';
       return {
         icon: type === 'unmapped' ? 'route' : MANEUVER_ICONS[type],
-        instruction: isTurn ? t(`guidance:turns.${type}`) : t(`steps.${type}`),
+        instruction: isTurn ? type : t(`steps.${type}`),
         description: describeStep(step),
         trackDistanceKm: step.distanceM / 1000,
       };

@@ -7,12 +7,17 @@ import { useFormatters } from '@/i18n/useFormatters';
 const ADJACENT_MAX_DISTANCE_M = 30;
 
 /** Describes the parking and the station of a start. What is unknown is left out. */
-export function useTrailheadText(amenities: TrailAmenities | undefined): string | undefined {
+export function useTrailheadText({ parking, station }: Partial<TrailAmenities> = {}):
+  string | undefined {
   const { t } = useTranslation('trails');
   const { formatDistance } = useFormatters();
-  const { parking, station } = amenities ?? {};
   const parkingName =
-    parking && t(parking.hasFee === undefined ? 'start.parking' : `start.${parking.hasFee ? 'paid' : 'free'}Parking`);
+    parking &&
+    t(
+      parking.hasFee === undefined
+        ? 'start.parking'
+        : `start.${parking.hasFee ? 'paid' : 'free'}Parking`,
+    );
   const describe = (name: string, distanceM: number): string =>
     t(distanceM < ADJACENT_MAX_DISTANCE_M ? 'start.adjacent' : 'start.distant', {
       name,

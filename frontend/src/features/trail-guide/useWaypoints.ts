@@ -32,16 +32,14 @@ export function useWaypoints(
   amenities: readonly TrailAmenity[] = [],
 ): Waypoint[] {
   const { t } = useTranslation(['trails', 'common']);
-  const sights = places.map(
-    ({ id, name, category, trackDistanceKm }): Waypoint => ({
-      type: 'sight',
-      icon: CATEGORY_ICONS[category],
-      label: name,
-      description: t(`common:category.${category}`),
-      trackDistanceKm,
-      placeId: id,
-    }),
-  );
+  const sights = places.map(({ id, name, category, trackDistanceKm }): Waypoint => ({
+    type: 'sight',
+    icon: CATEGORY_ICONS[category],
+    label: name,
+    description: t(`common:category.${category}`),
+    trackDistanceKm,
+    placeId: id,
+  }));
   const facilities = amenities.map((amenity): Waypoint => {
     const type = isDrinkingWater(amenity) ? 'drinkingWater' : (amenity.kind as AmenityType);
     const typeLabel = t(`amenities.${type}`);

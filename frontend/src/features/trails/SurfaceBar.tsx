@@ -49,7 +49,12 @@ export function SurfaceBar({ ways }: { ways: TrailWays }): ReactElement | null {
 const styles = StyleSheet.create({
   container: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   bar: { flexDirection: 'row', gap: 2, height: 8, borderRadius: radii.pill, overflow: 'hidden' },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: spacing.md },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.md,
+  },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   swatch: { width: 8, height: 8, borderRadius: radii.pill },
   label: { fontWeight: '400' },

@@ -71,7 +71,12 @@ export const TrailSketch = memo(function TrailSketch({
       </View>
       {profileOutline !== undefined && (
         <View style={styles.profile}>
-          <Svg width="100%" height="100%" viewBox={`0 0 ${SIDE} ${SIDE}`} preserveAspectRatio="none">
+          <Svg
+            width="100%"
+            height="100%"
+            viewBox={`0 0 ${SIDE} ${SIDE}`}
+            preserveAspectRatio="none"
+          >
             <Path d={buildProfilePath(profileOutline)} fill={accentColor} fillOpacity={0.45} />
           </Svg>
         </View>

@@ -7,12 +7,12 @@ import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useFormatters } from '@/i18n/useFormatters';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { spacing } from '@/theme/metrics';
 
-import { formatStatistic } from './trailText';
-import { useTrailStatistics } from './useTrailStatistics';
+import { SurfaceBar } from './SurfaceBar';
+import { useTrailNotes } from './useTrailNotes';
+import { useTrailBadges, useTrailStatistics } from './useTrailStatistics';
 
 /** Window width in points, at 100% text size, from which the grid has four columns. */
 const WIDE_GRID_MIN_WIDTH = 375;
@@ -22,17 +22,11 @@ const WIDE_COLUMN_WIDTHS = ['23%', '31%', '23%', '22.9%'] as const;
 export function TrailStatisticsCard({ trail }: { trail: Trail }): ReactElement {
   const { t } = useTranslation('trails');
   const styles = useStyles();
-  const { formatElevation } = useFormatters();
   const { width, fontScale } = useWindowDimensions();
   const statistics = useTrailStatistics(trail);
   const isWide = width / fontScale >= WIDE_GRID_MIN_WIDTH;
-  const highest = formatStatistic(trail, trail.maxElevationM, formatElevation);
-  const lowest = formatStatistic(trail, trail.minElevationM, formatElevation);
-  const notes = [
-    trail.figureSource === 'publisher' && t('notes.publisher'),
-    trail.figureSource === null && t('notes.noElevation'),
-    trail.elevationSource === 'model' && t('notes.model'),
-  ].filter(Boolean);
+  const badges = useTrailBadges(trail);
+  const notes = useTrailNotes(trail);
 
   return (
     <Card padded={false} testID="trail-statistics">
@@ -58,14 +52,12 @@ export function TrailStatisticsCard({ trail }: { trail: Trail }): ReactElement {
           </View>
         ))}
       </View>
+      {trail.ways && <SurfaceBar ways={trail.ways} />}
       <View style={styles.footer}>
         <View style={styles.badges}>
-          <Badge
-            icon={trail.isLoop ? 'loop' : 'trending-flat'}
-            label={t(trail.isLoop ? 'loop' : 'oneWay')}
-          />
-          {highest && <Badge icon="terrain" label={t('highest', { elevation: highest })} />}
-          {lowest && <Badge label={t('lowest', { elevation: lowest })} />}
+          {badges.map((badge) => (
+            <Badge key={badge.label} {...badge} />
+          ))}
         </View>
         {notes.length > 0 && (
           <Text variant="caption" color="textSecondary" align="center">

@@ -1,7 +1,9 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { PLACE_ENDPOINTS } from '@vadrouille/domain/api/places';
+import { TRAIL_ENDPOINTS } from '@vadrouille/domain/api/trails';
 import type { Page } from '@vadrouille/domain/http/pagination';
 import type { Trail, TrailPlace } from '@vadrouille/domain/trails/trail';
+import type { TrailAmenities } from '@vadrouille/domain/trails/trail-amenities';
 
 import {
   computeStaleTimeMs,
@@ -26,6 +28,16 @@ export function useHighestPointWeatherQuery(
     queryFn: ({ signal }) =>
       fetchWeather(api, PLACE_ENDPOINTS.getHighestPointWeather, placeId, signal),
     staleTime: computeStaleTimeMs,
+    enabled: isEnabled,
+  });
+}
+
+export function useTrailAmenitiesQuery(
+  placeId: string,
+  { isEnabled = true } = {},
+): UseQueryResult<TrailAmenities> {
+  return useApiQuery(TRAIL_ENDPOINTS.getTrailAmenities, {
+    params: { id: placeId },
     enabled: isEnabled,
   });
 }

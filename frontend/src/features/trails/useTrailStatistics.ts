@@ -1,10 +1,17 @@
+import { getTrailShape } from '@vadrouille/domain/trails/hike-filter';
 import type { Trail } from '@vadrouille/domain/trails/trail';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '@/i18n/useFormatters';
 import type { IconName } from '@/theme/icons';
 
-import { formatStatistic, markApproximate } from './trailText';
+import { SHAPE_ICONS } from './trailIcons';
+import {
+  formatStatistic,
+  formatTrailDistance,
+  formatTrailDuration,
+  hasPublishedDuration,
+} from './trailText';
 
 interface TrailStatistic {
   icon: IconName;
@@ -17,28 +24,31 @@ interface TrailStatistic {
 
 export function useTrailStatistics(trail: Trail): TrailStatistic[] {
   const { t } = useTranslation('trails');
-  const { formatDuration, formatElevation, formatPercent, formatTrackDistance } = useFormatters();
+  const formatters = useFormatters();
+  const { formatElevation, formatPercent } = formatters;
   const isPublished = trail.figureSource === 'publisher';
   return [
     {
       icon: 'straighten',
       label: t('statistics.distance'),
-      value: markApproximate(formatTrackDistance(trail.distanceKm), trail.isApproximate),
+      value: formatTrailDistance(trail, formatters),
     },
     {
       icon: 'schedule',
-      label: t(isPublished ? 'statistics.publishedDuration' : 'statistics.duration'),
-      value: formatStatistic(trail, trail.durationMin, formatDuration),
+      label: t(
+        hasPublishedDuration(trail) ? 'statistics.publishedDuration' : 'statistics.duration',
+      ),
+      value: formatTrailDuration(trail, formatters),
     },
     {
       icon: 'north-east',
-      label: t('statistics.gain'),
+      label: t(isPublished ? 'statistics.publishedGain' : 'statistics.gain'),
       accessibilityLabel: t('statisticNames.gain'),
       value: formatStatistic(trail, trail.gainM, formatElevation),
     },
     {
       icon: 'south-east',
-      label: t('statistics.loss'),
+      label: t(isPublished ? 'statistics.publishedLoss' : 'statistics.loss'),
       accessibilityLabel: t('statisticNames.loss'),
       value: formatStatistic(trail, trail.lossM, formatElevation),
     },
@@ -65,5 +75,19 @@ export function useTrailStatistics(trail: Trail): TrailStatistic[] {
       label: t('statistics.difficulty'),
       value: trail.difficulty && t(`difficulty.${trail.difficulty}`),
     },
+  ];
+}
+
+/** Returns the shape of a hike, then its known altitudes. */
+export function useTrailBadges(trail: Trail): { icon?: IconName; label: string }[] {
+  const { t } = useTranslation('trails');
+  const { formatElevation } = useFormatters();
+  const shape = getTrailShape(trail);
+  const highest = formatStatistic(trail, trail.maxElevationM, formatElevation);
+  const lowest = formatStatistic(trail, trail.minElevationM, formatElevation);
+  return [
+    { icon: SHAPE_ICONS[shape], label: t(`shapes.${shape}`) },
+    ...(highest ? [{ icon: 'terrain' as const, label: t('highest', { elevation: highest }) }] : []),
+    ...(lowest ? [{ label: t('lowest', { elevation: lowest }) }] : []),
   ];
 }

@@ -31,6 +31,7 @@ import { MapStatus } from './MapStatus';
 import { PlaceStrip } from './PlaceStrip';
 import { useMapRouteParams } from './useMapRouteParams';
 import { useSearchFraming } from './useSearchFraming';
+import { useTrailLayer } from './useTrailLayer';
 
 /** Shows the surroundings of the user, or of a single result. */
 const NEIGHBORHOOD_ZOOM = 13;
@@ -56,6 +57,10 @@ export function MapScreen(): ReactElement {
   const includeWeather = route.hasWeatherLayer;
   const clusters = useClusters(search, viewport, { isEnabled, includeWeather });
   const bestPlaces = useBestPlaces(search, viewport, { isEnabled });
+  const trailLayer = useTrailLayer(search, viewport, {
+    focusedPlaceId: focusedPlace?.id,
+    isEnabled,
+  });
   const items = clusters.data?.items;
   const highlightedCluster = items && focusedPlace && findEnclosingCluster(items, focusedPlace);
 
@@ -105,13 +110,13 @@ export function MapScreen(): ReactElement {
         style={styles.footer}
         onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
       >
-        {clusters.isError || items?.length === 0
+        {!trailLayer.pressedHikes && (clusters.isError || items?.length === 0)
           ? !clusters.isPlaceholderData && (
               <MapStatus clusters={clusters} onShowExtent={showExtent} />
             )
           : !bestPlaces.isError && (
               <PlaceStrip
-                places={bestPlaces.data}
+                places={trailLayer.pressedHikes ?? bestPlaces.data}
                 origin={search.origin}
                 onPlaceFocus={setFocusedPlace}
               />
@@ -123,8 +128,10 @@ export function MapScreen(): ReactElement {
         initialTarget={route.initialCamera ?? { ...FRANCE_TARGET, insets: OVERVIEW_INSETS }}
         bottomInset={footerHeight}
         onViewportChange={handleViewportChange}
+        onPress={trailLayer.handlePress}
         style={StyleSheet.absoluteFill}
       >
+        {trailLayer.lines}
         {items?.map((cluster) => (
           <ClusterMarker
             key={cluster.id}

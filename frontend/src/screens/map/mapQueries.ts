@@ -20,7 +20,7 @@ const GRID_ZOOM_OFFSET = 3;
 const ZOOM_TOLERANCE = 0.01;
 
 /** Snaps a viewport to half zooms and to a grid, so that a small move keeps the same clusters. */
-function buildViewportParams({ camera, bbox }: MapViewport): { bbox: string; zoom: number } {
+export function buildViewportParams({ camera, bbox }: MapViewport): { bbox: string; zoom: number } {
   const zoom = Math.floor((camera.zoom + ZOOM_TOLERANCE) * 2) / 2;
   const gridRange = findTileRange(bbox, Math.ceil(zoom) + GRID_ZOOM_OFFSET);
   return { bbox: getTileRangeBoundingBox(gridRange).join(), zoom };

@@ -1,6 +1,10 @@
 import { keepPreviousData, skipToken } from '@tanstack/react-query';
 import { TRAIL_ENDPOINTS } from '@vadrouille/domain/api/trails';
-import { type Coordinates, METERS_PER_DEGREE, RADIANS_PER_DEGREE } from '@vadrouille/domain/geo/coordinates';
+import {
+  type Coordinates,
+  METERS_PER_DEGREE,
+  RADIANS_PER_DEGREE,
+} from '@vadrouille/domain/geo/coordinates';
 import { computeWorldSize } from '@vadrouille/domain/map/mercator';
 import { locateOnTrack } from '@vadrouille/domain/trails/locate-on-track';
 import { getCoordinates, measureTrack } from '@vadrouille/domain/trails/track';
@@ -38,7 +42,8 @@ interface TrailLayer {
 /** Neither map library gives a thin line a thumb's target, so the press is matched here. */
 function listPressedHikes(hikes: TrailLine[], position: Coordinates, zoom: number): TrailLine[] {
   const metersPerPoint =
-    (360 * METERS_PER_DEGREE * Math.cos(position.lat * RADIANS_PER_DEGREE)) / computeWorldSize(zoom);
+    (360 * METERS_PER_DEGREE * Math.cos(position.lat * RADIANS_PER_DEGREE)) /
+    computeWorldSize(zoom);
   const offsets = hikes.map(
     ({ line }) => locateOnTrack(measureTrack(line), position).offsetM / metersPerPoint,
   );
@@ -58,7 +63,8 @@ export function useTrailLayer(
 ): TrailLayer {
   const { sort, ...filterParams } = buildPlaceQueryParams(search);
   const view = viewport && buildViewportParams(viewport);
-  const isVisible = view !== undefined && view.zoom >= MIN_LINE_ZOOM && includesHikes(search.categories);
+  const isVisible =
+    view !== undefined && view.zoom >= MIN_LINE_ZOOM && includesHikes(search.categories);
   const { data } = useApiQuery(TRAIL_ENDPOINTS.listTrailLines, {
     query: isVisible ? { ...filterParams, bbox: view.bbox } : skipToken,
     enabled: isEnabled,
@@ -67,7 +73,10 @@ export function useTrailLayer(
   const hikes = (isVisible && data?.items) || NO_HIKES;
   const [pressedIds, setPressedIds] = useState<string[]>([]);
 
-  const pressedHikes = useMemo(() => hikes.filter(({ id }) => pressedIds.includes(id)), [hikes, pressedIds]);
+  const pressedHikes = useMemo(
+    () => hikes.filter(({ id }) => pressedIds.includes(id)),
+    [hikes, pressedIds],
+  );
   const [preciseSegments, approximateSegments] = useMemo(
     () => [
       listSegments(hikes.filter(({ trail }) => !trail?.isApproximate)),
@@ -90,6 +99,8 @@ export function useTrailLayer(
     ),
     pressedHikes: pressedHikes.length > 0 ? pressedHikes : undefined,
     handlePress: (position) =>
-      setPressedIds(listPressedHikes(hikes, position, viewport?.camera.zoom ?? 0).map(({ id }) => id)),
+      setPressedIds(
+        listPressedHikes(hikes, position, viewport?.camera.zoom ?? 0).map(({ id }) => id),
+      ),
   };
 }

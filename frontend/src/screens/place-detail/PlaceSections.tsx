@@ -19,6 +19,7 @@ import { LocationSection } from './sections/LocationSection';
 import { NearbySection } from './sections/NearbySection';
 import { PartsSection } from './sections/PartsSection';
 import { PhotosSection } from './sections/PhotosSection';
+import { PlaceHikesSection } from './sections/PlaceHikesSection';
 import { SourcesSection } from './sections/SourcesSection';
 import { TrailPlacesSection } from './sections/TrailPlacesSection';
 import { TrailSection } from './sections/TrailSection';
@@ -47,6 +48,7 @@ export function PlaceSections({ place }: { place: Place }): ReactElement {
       />
       <PhotosSection place={place} />
       <ReviewsSection place={place} />
+      {place.category !== 'trail' && <PlaceHikesSection placeId={place.id} />}
       <LocationSection place={place} />
       <NearbySection place={place} />
       <SourcesSection place={place} />

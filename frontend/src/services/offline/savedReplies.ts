@@ -24,6 +24,7 @@ import {
   readPlaceEntry,
   readSavedClimate,
 } from './savedPlaces';
+import { readSavedTrailLines } from './savedTrails';
 
 /** A reply that may come from the offline regions. */
 export type Savable<Body> = Body & {
@@ -118,6 +119,17 @@ const SAVED_READERS: { [Name in EndpointName]?: SavedReader<Endpoints[Name]> } =
       highestPointWeather && { ...highestPointWeather, savedAt: weatherFetchedAt },
   ),
   listTrailPlaces: createPlaceReader(({ trailPlaces }) => createPage(trailPlaces, null)),
+  getTrailAmenities: createPlaceReader(({ trailAmenities }) => trailAmenities ?? null),
+  listPlaceHikes: createPlaceReader(async ({ hikeIds = [] }) => {
+    const places = await listSavedPlaces();
+    const hikes = hikeIds.flatMap((hikeId) => places.find(({ id }) => id === hikeId) ?? []);
+    return createPage(hikes, null);
+  }),
+  listTrailLines: async ({ query: { bbox, ...filter } }) => {
+    const query = { ...filter, sort: 'popularity' } as const;
+    const places = searchIndexedPlaces(await listSearchedPlaces(query), query, getParisToday());
+    return createPage(await readSavedTrailLines(places, bbox), null);
+  },
   listNearbyPlaces: createPlaceReader(async ({ place }, query) =>
     selectPage(listNearbyIndexedPlaces(await listSavedPlaces(), place, getParisToday()), query),
   ),

@@ -30,7 +30,10 @@ async function readSavedTrack(placeId: string): Promise<Track> {
 
 function canReachBox({ lon, lat, trail }: PlaceSummary, bbox: BoundingBox): boolean {
   if (!trail) return false;
-  const nearest = { lon: clampValue(lon, bbox[0], bbox[2]), lat: clampValue(lat, bbox[1], bbox[3]) };
+  const nearest = {
+    lon: clampValue(lon, bbox[0], bbox[2]),
+    lat: clampValue(lat, bbox[1], bbox[3]),
+  };
   return computeDistanceM({ lon, lat }, nearest) <= trail.distanceKm * (trail.isLoop ? 500 : 1000);
 }
 
@@ -42,7 +45,8 @@ export async function readSavedTrailLines(
   const lines: TrailLine[] = [];
   for (const place of places.filter((candidate) => canReachBox(candidate, bbox))) {
     const line = clipTrack(await readSavedTrack(place.id), bbox);
-    if (line.length > 0) lines.push({ ...place, line: simplifyTrack(line, computeLineToleranceM(bbox)) });
+    if (line.length > 0)
+      lines.push({ ...place, line: simplifyTrack(line, computeLineToleranceM(bbox)) });
     if (lines.length === TRAIL_LINE_MAX_COUNT) break;
   }
   return lines;

@@ -36,6 +36,7 @@ import * as destinations from './0033-destinations';
 import * as longRoutes from './0034-long-routes';
 import * as corrections from './0035-corrections';
 import * as listing from './0036-listing';
+import * as hikeFilters from './0037-hike-filters';
 
 /** Migrations run in key order. A released migration is never edited: add a new one. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -75,4 +76,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0034-long-routes': longRoutes,
   '0035-corrections': corrections,
   '0036-listing': listing,
+  '0037-hike-filters': hikeFilters,
 };

@@ -1,6 +1,6 @@
 import type { TrailHighlight } from '@vadrouille/domain/trails/trail-highlights';
 
-import { parseName } from '../../../geography/names/parse-name';
+import { isSummit } from '../../../geography/names/is-summit';
 import type { PlaceRow } from '../../places/places.sql';
 
 export type SiteCandidate = Pick<
@@ -8,43 +8,9 @@ export type SiteCandidate = Pick<
   'id' | 'name' | 'category' | 'lon' | 'lat' | 'elevationM' | 'isElevationEstimated'
 >;
 
-/** A lower "Mont" or "Puy" is a knoll. */
-const NAMED_SUMMIT_MIN_ELEVATION_M = 200;
-
-/** Sources give an altitude to few natural sites other than summits and passes. */
-const SURVEYED_SUMMIT_MIN_ELEVATION_M = 500;
-
-/** Regional words for a pass, and for other high places that are not summits. */
-const OTHER_LANDFORM_WORD =
-  /\b(?:cols?|colle|collado|collada|coll|baisse|hourquette|port|portella|porteille|passage|passo|selle|fenetre|lepoa|foce|vallee|vallon|val|combe|plateau|plaine|parc|jardin|source|sources|glacier|tourbieres?|site|ens|arboretum|bois|chaos|cascades?|lacs?|arche|trou|sentier|espace)\b/;
-
-/** The catalogue has no category for summits, so they are told by name and altitude. */
-function isSummit({ name, category, elevationM, isElevationEstimated }: SiteCandidate): boolean {
-  const { kind, normalized } = parseName(name);
-  if (kind === 'summit') return (elevationM ?? 0) >= NAMED_SUMMIT_MIN_ELEVATION_M;
-  // In the mountains, "Pointe", "Cap" and "Tour" name peaks.
-  const mayBeSummit = kind === undefined || kind === 'headland' || kind === 'tower';
-  return (
-    mayBeSummit &&
-    category !== 'viewpoint' &&
-    !isElevationEstimated &&
-    (elevationM ?? 0) >= SURVEYED_SUMMIT_MIN_ELEVATION_M &&
-    !OTHER_LANDFORM_WORD.test(normalized)
-  );
-}
-
 /** Returns what a hike that passes `place` has on its way. */
 export function classifySite(place: SiteCandidate): TrailHighlight | undefined {
-  switch (place.category) {
-    case 'lake':
-    case 'waterfall':
-    case 'castle':
-      return place.category;
-    case 'natural_site':
-    case 'panorama':
-    case 'viewpoint':
-      return isSummit(place) ? 'summit' : undefined;
-    default:
-      return undefined;
-  }
+  const { category } = place;
+  if (category === 'lake' || category === 'waterfall' || category === 'castle') return category;
+  return isSummit(place) ? 'summit' : undefined;
 }

@@ -74,7 +74,10 @@ export async function syncHighlightSites(
   await replaceSites(database, sites, placeIds);
 }
 
-async function refreshTrailBatch(transaction: Database, placeIds: readonly string[]): Promise<void> {
+async function refreshTrailBatch(
+  transaction: Database,
+  placeIds: readonly string[],
+): Promise<void> {
   const trails = (await takeStaleTrails(transaction, placeIds)).map(({ placeId, trackData }) => ({
     placeId,
     ...describeTrack(decodeTrack(trackData)),

@@ -13,8 +13,7 @@ export const SHORE_RADIUS_M = 300;
 type DistanceFunction = (position: Coordinates) => number;
 
 let largeLakes:
-  | { index: PolygonIndex<Feature<Polygon>>; computeShoreDistanceM: DistanceFunction }
-  | undefined;
+  { index: PolygonIndex<Feature<Polygon>>; computeShoreDistanceM: DistanceFunction } | undefined;
 
 function getLargeLakes(): NonNullable<typeof largeLakes> {
   if (largeLakes) return largeLakes;
@@ -31,7 +30,10 @@ function reachesShore(track: Track, computeShoreDistanceM: DistanceFunction): bo
   for (const points of track) {
     for (const point of points) {
       const position = getCoordinates(point);
-      if (measurement && computeDistanceM(measurement.position, position) < measurement.clearanceM) {
+      if (
+        measurement &&
+        computeDistanceM(measurement.position, position) < measurement.clearanceM
+      ) {
         continue;
       }
       measurement = { position, clearanceM: computeShoreDistanceM(position) - SHORE_RADIUS_M };

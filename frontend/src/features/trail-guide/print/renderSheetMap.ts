@@ -26,7 +26,10 @@ const MARK_INTERVALS = [1, 2, 5, 10, 20, 50, 100, 200, 500];
 const MARK_MAX_COUNT = 14;
 
 /** Draws the track and its distance marks over the server's tiles. A tile that fails stays blank. */
-export function renderSheetMap({ trail, units, resolveApiUrl }: SheetContent, size: ViewSize): Markup {
+export function renderSheetMap(
+  { trail, units, resolveApiUrl }: SheetContent,
+  size: ViewSize,
+): Markup {
   const track = getTrackSegments(trail.track);
   const camera = fitBoundingBox(computeBoundingBox(track.flat()), size, { insets: INSETS });
   const worldSize = computeWorldSize(camera.zoom);
@@ -45,7 +48,9 @@ export function renderSheetMap({ trail, units, resolveApiUrl }: SheetContent, si
   for (let x = minX; x <= maxX; x++) {
     for (let y = minY; y <= maxY; y++) {
       const path = getTilePathTemplate(2).replace('{z}/{x}/{y}', `${z}/${x}/${y}`);
-      tiles.push(markup`<img alt="" src="${resolveApiUrl(path)}" style="left:${x * tileSize - left}px;top:${y * tileSize - top}px;width:${tileSize + 0.5}px;height:${tileSize + 0.5}px">`);
+      tiles.push(
+        markup`<img alt="" src="${resolveApiUrl(path)}" style="left:${x * tileSize - left}px;top:${y * tileSize - top}px;width:${tileSize + 0.5}px;height:${tileSize + 0.5}px">`,
+      );
     }
   }
 
@@ -55,12 +60,19 @@ export function renderSheetMap({ trail, units, resolveApiUrl }: SheetContent, si
   const interval = MARK_INTERVALS.find((step) => length / step <= MARK_MAX_COUNT) ?? length;
   const renderMark = (distance: number): Markup => {
     const { x, y } = projectPosition(getPoseAtDistance(line, distance * unitM).point);
-    const [fill, textFill] = distance === 0 ? [MAP_COLORS.trackStart, MAP_COLORS.outline] : [MAP_COLORS.outline, MAP_COLORS.trackCursor];
+    const [fill, textFill] =
+      distance === 0
+        ? [MAP_COLORS.trackStart, MAP_COLORS.outline]
+        : [MAP_COLORS.outline, MAP_COLORS.trackCursor];
     return markup`<circle cx="${x}" cy="${y}" r="8.5" fill="${fill}" stroke="${MAP_COLORS.trackStart}"/><text x="${x}" y="${y + 3}" fill="${textFill}">${distance}</text>`;
   };
   // In reverse, so that the start covers the end of a loop and the way out covers the way back.
-  const marks = Array.from({ length: Math.ceil(length / interval) }, (_, index) => renderMark(index * interval)).reverse();
-  const pathData = track.map((points) => formatPolyline(points.map(getCoordinates).map(projectPosition))).join('');
+  const marks = Array.from({ length: Math.ceil(length / interval) }, (_, index) =>
+    renderMark(index * interval),
+  ).reverse();
+  const pathData = track
+    .map((points) => formatPolyline(points.map(getCoordinates).map(projectPosition)))
+    .join('');
 
   return markup`<div class="map" style="height:${size.height}px">${tiles}
     <svg width="${size.width}" height="${size.height}">

@@ -60,7 +60,8 @@ function renderProfile({ trail: { profile }, units, formatters }: SheetContent):
     <text x="0" y="19">${formatters.formatElevation(maxM)}</text>
     <text x="0" y="${baseY}">${formatters.formatElevation(minM)}</text>
     ${[0.25, 0.5, 0.75, 1].map(
-      (share) => markup`<text x="${AXIS_WIDTH + share * width}" y="${baseY + 13}" text-anchor="${share < 1 ? 'middle' : 'end'}">${formatters.formatTrackDistance((share * lengthM) / 1000)}</text>`,
+      (share) =>
+        markup`<text x="${AXIS_WIDTH + share * width}" y="${baseY + 13}" text-anchor="${share < 1 ? 'middle' : 'end'}">${formatters.formatTrackDistance((share * lengthM) / 1000)}</text>`,
     )}
   </svg>`;
 }

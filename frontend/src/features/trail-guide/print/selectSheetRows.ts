@@ -33,16 +33,24 @@ interface SheetRows {
 /** Keeps `count` items at most, spread evenly. */
 function sampleItems<Item>(items: readonly Item[], count: number): readonly Item[] {
   if (items.length <= count) return items;
-  return Array.from({ length: count }, (_, index) => items[Math.floor(((index + 0.5) * items.length) / count)]!);
+  return Array.from(
+    { length: count },
+    (_, index) => items[Math.floor(((index + 0.5) * items.length) / count)]!,
+  );
 }
 
 /** Prints every step or none, since a list that skips a turn would mislead. */
-export function selectSheetRows({ steps, waypoints }: Pick<SheetContent, 'steps' | 'waypoints'>): SheetRows {
+export function selectSheetRows({
+  steps,
+  waypoints,
+}: Pick<SheetContent, 'steps' | 'waypoints'>): SheetRows {
   const reservedCount = Math.min(waypoints.length, WAYPOINT_MIN_ROW_COUNT);
   const areStepsOmitted = steps.length + reservedCount > SHEET_MAX_ROW_COUNT;
-  const stepRows = (areStepsOmitted ? [] : steps).map(
-    (step): SheetRow => ({ ...step, label: step.instruction, isWaypoint: false }),
-  );
+  const stepRows = (areStepsOmitted ? [] : steps).map((step): SheetRow => ({
+    ...step,
+    label: step.instruction,
+    isWaypoint: false,
+  }));
   const keptWaypoints: Waypoint[] = [];
   for (const type of WAYPOINT_PRIORITY) {
     const freeCount = SHEET_MAX_ROW_COUNT - stepRows.length - keptWaypoints.length;
@@ -51,7 +59,10 @@ export function selectSheetRows({ steps, waypoints }: Pick<SheetContent, 'steps'
   }
   // The arrival stays last, although a waypoint's distance is rounded.
   const arrivalRows = stepRows.splice(-1);
-  const rows = [...stepRows, ...keptWaypoints.map((waypoint) => ({ ...waypoint, isWaypoint: true }))];
+  const rows = [
+    ...stepRows,
+    ...keptWaypoints.map((waypoint) => ({ ...waypoint, isWaypoint: true })),
+  ];
   rows.sort((left, right) => left.trackDistanceKm - right.trackDistanceKm);
   return {
     rows: [...rows, ...arrivalRows],

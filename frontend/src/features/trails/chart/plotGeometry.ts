@@ -58,7 +58,7 @@ function classifySteepness(points: ProfilePoint[]): number {
   return SLOPE_THRESHOLDS_PCT.filter((thresholdPct) => slopePct >= thresholdPct).length;
 }
 
-function formatPolyline(vertices: { x: number; y: number }[]): string {
+export function formatPolyline(vertices: { x: number; y: number }[]): string {
   return `M${vertices.map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`).join('L')}`;
 }
 

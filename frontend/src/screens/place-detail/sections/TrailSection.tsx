@@ -9,13 +9,13 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
 import { Text } from '@/components/ui/Text';
 import { SaveHikeButton } from '@/features/offline-maps/SaveHikeButton';
-import { GpxExportButton } from '@/features/trails/GpxExportButton';
 import { useTrailQuery } from '@/features/trails/trailQueries';
 import { TrailStatisticsCard } from '@/features/trails/TrailStatisticsCard';
 import { useTrailSummaryText } from '@/features/trails/trailText';
 import { useIsOnline } from '@/services/connectivity';
 import { radii, spacing } from '@/theme/metrics';
 
+import { TrailExports, TrailRows } from './TrailActions';
 import { TrailOverview } from './TrailOverview';
 
 export function TrailSection({ place }: { place: PlaceSummary }): ReactElement {
@@ -31,8 +31,9 @@ export function TrailSection({ place }: { place: PlaceSummary }): ReactElement {
         {trail.isDemo && <Banner tone="warning" icon="science" message={t('notes.demo')} />}
         {trail.isApproximate && <Banner tone="warning" message={t('notes.approximate')} />}
         <TrailStatisticsCard trail={trail} />
+        <TrailRows place={place} trail={trail} />
         <SaveHikeButton place={place} trail={trail} />
-        <GpxExportButton place={place} />
+        <TrailExports place={place} trail={trail} />
       </View>
     );
   }

@@ -31,7 +31,9 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     (trail -> 'highlights' ? 'summit'), (trail -> 'highlights' ? 'castle'),
     (trail -> 'highlights' ? 'sea')`;
   await sql`
-    CREATE INDEX places_hike_index ON places (popularity, id, lat, lon, ${expressions}, ${highlights})
+    CREATE INDEX places_hike_index ON places (
+      popularity, id, lat, lon, is_near_station, ${expressions}, ${highlights}
+    )
       WHERE status = 'published' AND category = 'trail';
     DROP STATISTICS places_trail_statistics;
     CREATE STATISTICS places_trail_statistics (mcv) ON category, ${expressions} FROM places;

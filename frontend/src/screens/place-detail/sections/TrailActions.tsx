@@ -1,0 +1,53 @@
+import type { Place, PlaceSummary } from '@vadrouille/domain/places/place';
+import type { Trail } from '@vadrouille/domain/trails/trail';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { formatPlaceLocality } from '@/features/places/placeLocality';
+import { LongRouteRow } from '@/features/trail-guide/LongRouteRow';
+import { PrintButton } from '@/features/trail-guide/PrintButton';
+import { StepsRow } from '@/features/trail-guide/StepsRow';
+import { TrailheadRow } from '@/features/trail-guide/TrailheadRow';
+import { GpxExportButton } from '@/features/trails/GpxExportButton';
+import { useTrailAmenitiesQuery, useTrailPlacesQuery } from '@/features/trails/trailQueries';
+
+interface TrailActionsProps {
+  place: PlaceSummary & Partial<Pick<Place, 'credits'>>;
+  trail: Trail;
+}
+
+export function TrailRows({ place, trail }: TrailActionsProps): ReactElement {
+  const { data: amenities } = useTrailAmenitiesQuery(place.id);
+  const params = { id: place.id, mode: 'car', parking: 'true' };
+  return (
+    <ListGroup>
+      {trail.longRoute && <LongRouteRow longRoute={trail.longRoute} placeId={place.id} />}
+      <TrailheadRow
+        parking={amenities?.parking}
+        onDrive={() => router.push({ pathname: '/place/[id]/directions', params })}
+      />
+      {trail.ways && <StepsRow ways={trail.ways} />}
+    </ListGroup>
+  );
+}
+
+export function TrailExports({ place, trail }: TrailActionsProps): ReactElement {
+  const places = useTrailPlacesQuery(place.id);
+  const amenities = useTrailAmenitiesQuery(place.id);
+  return (
+    <ButtonRow>
+      <GpxExportButton place={place} />
+      <PrintButton
+        name={place.name}
+        locality={formatPlaceLocality(place)}
+        trail={trail}
+        places={places.data?.items}
+        amenities={amenities.data}
+        credits={place.credits?.map(({ attribution }) => attribution)}
+        isLoading={places.isLoading || amenities.isLoading}
+      />
+    </ButtonRow>
+  );
+}
