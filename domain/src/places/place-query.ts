@@ -20,7 +20,7 @@ const commaListSchema = z
   .transform((text) => [...new Set(text.split(','))].filter(Boolean));
 /** Coercion alone would read a blank parameter as 0. */
 const parseNumber = (value: unknown): number => Number(String(value).trim() || NaN);
-const limitQuerySchema = z.preprocess(parseNumber, z.int32().nonnegative()).optional();
+const durationQuerySchema = z.preprocess(parseNumber, z.int32().nonnegative()).optional();
 const lengthQuerySchema = z.preprocess(parseNumber, z.number().nonnegative()).optional();
 
 const dateListSchema = commaListSchema
@@ -81,14 +81,14 @@ export const placeFilterSchema = z
       .pipe(z.array(trailDifficultySchema))
       .optional()
       .describe('Keeps the hikes of these comma-separated difficulties.'),
-    minDurationMin: limitQuerySchema.describe('Keeps the hikes that take at least this long.'),
-    maxDurationMin: limitQuerySchema.describe('Keeps the hikes that take at most this long.'),
+    minDurationMin: durationQuerySchema.describe('Keeps the hikes that take at least this long.'),
+    maxDurationMin: durationQuerySchema.describe('Keeps the hikes that take at most this long.'),
     minDistanceKm: lengthQuerySchema.describe('Bounds the length of a hike.'),
     maxDistanceKm: lengthQuerySchema,
-    minGainM: limitQuerySchema.describe('Bounds the D+ of a hike.'),
-    maxGainM: limitQuerySchema,
-    minHighestPointM: limitQuerySchema.describe('Bounds the highest altitude of a hike.'),
-    maxHighestPointM: limitQuerySchema,
+    minGainM: lengthQuerySchema.describe('Bounds the D+ of a hike.'),
+    maxGainM: lengthQuerySchema,
+    minHighestPointM: lengthQuerySchema.describe('Bounds the highest altitude of a hike.'),
+    maxHighestPointM: lengthQuerySchema,
     shape: commaListSchema
       .pipe(z.array(z.enum(TRAIL_SHAPES)))
       .optional()

@@ -2,13 +2,25 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/ui/Chip';
+import { HIGHLIGHT_ICONS, SHAPE_ICONS } from '@/features/trails/trailIcons';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { IconName } from '@/theme/icons';
 
-import { clearTown, toggleDifficulty, toggleVisitFeature, updateFilters } from './filtersStore';
+import {
+  clearTown,
+  toggleDifficulty,
+  toggleHighlight,
+  toggleShape,
+  toggleVisitFeature,
+  updateFilters,
+} from './filtersStore';
+import { HIKE_RANGE_NAMES } from './hikeRanges';
 import { usePeriodLabels } from './usePeriodLabels';
+import { useRangeLabel } from './useRangeLabel';
 import { useResolvedSearch } from './useResolvedSearch';
 import { VISIT_FEATURE_ICONS } from './VisitFilters';
+
+const RANGE_ICONS = { length: 'straighten', gain: 'north-east', height: 'terrain' } as const;
 
 interface RemovableChipProps {
   icon: IconName;
@@ -35,7 +47,8 @@ export function SheetFilterChips(): ReactElement {
   const { formatDistance } = useFormatters();
   const { formatDayOption, formatMonthName } = usePeriodLabels();
   const search = useResolvedSearch();
-  const { regionId, town, radiusKm, withChildren, difficulties, durationId, isLoop } = search;
+  const { regionId, town, radiusKm, withChildren, difficulties, durationId } = search;
+  const formatRange = useRangeLabel();
   const distance = radiusKm === null ? null : formatDistance(radiusKm);
   return (
     <>
@@ -118,13 +131,35 @@ export function SheetFilterChips(): ReactElement {
           onRemove={() => updateFilters({ durationId: null })}
         />
       )}
-      {isLoop && (
+      {search.shapes.map((shape) => (
         <RemovableChip
-          icon="loop"
-          label={t('hikes.loop')}
-          onRemove={() => updateFilters({ isLoop: false })}
+          key={shape}
+          icon={SHAPE_ICONS[shape]}
+          label={t(`trails:shapes.${shape}`)}
+          onRemove={() => toggleShape(shape)}
         />
-      )}
+      ))}
+      {search.highlights.map((highlight) => (
+        <RemovableChip
+          key={highlight}
+          icon={HIGHLIGHT_ICONS[highlight]}
+          label={t(`hikes.highlightChips.${highlight}`)}
+          onRemove={() => toggleHighlight(highlight)}
+        />
+      ))}
+      {HIKE_RANGE_NAMES.map((name) => {
+        const range = search[name];
+        return (
+          range !== null && (
+            <RemovableChip
+              key={name}
+              icon={RANGE_ICONS[name]}
+              label={t(`hikes.rangeChips.${name}`, { range: formatRange(name, range) })}
+              onRemove={() => updateFilters({ [name]: null })}
+            />
+          )
+        );
+      })}
     </>
   );
 }

@@ -4,11 +4,13 @@ import { SEARCH_RADIUS_MAX_KM, SEARCH_TEXT_MAX_LENGTH } from '@vadrouille/domain
 import { placeSortSchema } from '@vadrouille/domain/places/place-query';
 import { travelRegionIdSchema } from '@vadrouille/domain/places/travel-regions';
 import { VISIT_FEATURES } from '@vadrouille/domain/places/visit-features';
-import { TRAIL_DIFFICULTIES } from '@vadrouille/domain/trails/trail-attributes';
+import { TRAIL_DIFFICULTIES, TRAIL_SHAPES } from '@vadrouille/domain/trails/trail-attributes';
+import { TRAIL_HIGHLIGHTS } from '@vadrouille/domain/trails/trail-highlights';
 import { WEEKEND_OPTION } from '@vadrouille/domain/weather/day-options';
 import { z } from 'zod';
 
 import { durationIdSchema } from './durationOptions';
+import { hikeRangeSchema } from './hikeRanges';
 import type { PlaceFilters } from './placeFilters';
 
 const searchTextSchema = z.string().max(SEARCH_TEXT_MAX_LENGTH);
@@ -31,7 +33,13 @@ const filterParamsSchema = z.object({
   withChildren: z.stringbool().catch(false),
   difficulty: z.string().catch(''),
   duration: durationIdSchema.nullable().catch(null),
+  shape: z.string().catch(''),
+  /** Links of earlier releases have it in place of `shape`. */
   loop: z.stringbool().catch(false),
+  highlight: z.string().catch(''),
+  length: hikeRangeSchema.nullable().catch(null),
+  gain: hikeRangeSchema.nullable().catch(null),
+  height: hikeRangeSchema.nullable().catch(null),
   sort: placeSortSchema.nullable().catch(null),
 });
 
@@ -39,8 +47,20 @@ const filterParamsSchema = z.object({
 export type FilterParams = Record<keyof typeof filterParamsSchema.shape, string | undefined>;
 
 export function parseFilterParams(params: Record<string, unknown>): PlaceFilters {
-  const { q, category, region, town, near, difficulty, duration, loop, visit, ...otherFilters } =
-    filterParamsSchema.parse(params);
+  const {
+    q,
+    category,
+    region,
+    town,
+    near,
+    difficulty,
+    duration,
+    shape,
+    loop,
+    highlight,
+    visit,
+    ...otherFilters
+  } = filterParamsSchema.parse(params);
   const categoryNames = category.split(',');
   const difficultyNames = difficulty.split(',');
   return {
@@ -52,7 +72,8 @@ export function parseFilterParams(params: Record<string, unknown>): PlaceFilters
     town: town && near ? { name: town, ...near } : null,
     difficulties: TRAIL_DIFFICULTIES.filter((name) => difficultyNames.includes(name)),
     durationId: duration,
-    isLoop: loop,
+    shapes: loop ? ['loop'] : TRAIL_SHAPES.filter((name) => shape.split(',').includes(name)),
+    highlights: TRAIL_HIGHLIGHTS.filter((name) => highlight.split(',').includes(name)),
   };
 }
 
@@ -75,7 +96,12 @@ export function formatFilterParams(filters: PlaceFilters): FilterParams {
     withChildren: filters.withChildren ? 'true' : undefined,
     difficulty: filters.difficulties.join(',') || undefined,
     duration: filters.durationId ?? undefined,
-    loop: filters.isLoop ? 'true' : undefined,
+    shape: filters.shapes.join(',') || undefined,
+    loop: undefined,
+    highlight: filters.highlights.join(',') || undefined,
+    length: filters.length ?? undefined,
+    gain: filters.gain ?? undefined,
+    height: filters.height ?? undefined,
     sort: sort ?? undefined,
   };
 }

@@ -3,8 +3,11 @@ import type { TravelRegionId } from '@vadrouille/domain/places/travel-regions';
 import { VISIT_FEATURES, type VisitFeature } from '@vadrouille/domain/places/visit-features';
 import {
   TRAIL_DIFFICULTIES,
+  TRAIL_SHAPES,
   type TrailDifficulty,
+  type TrailShape,
 } from '@vadrouille/domain/trails/trail-attributes';
+import { TRAIL_HIGHLIGHTS, type TrailHighlight } from '@vadrouille/domain/trails/trail-highlights';
 import { create } from 'zustand';
 
 import {
@@ -60,6 +63,17 @@ export function updateHikeFilters(changes: Partial<HikeFilterValues>): void {
 export function toggleDifficulty(difficulty: TrailDifficulty): void {
   const { difficulties } = useFiltersStore.getState();
   updateHikeFilters({ difficulties: toggleOption(TRAIL_DIFFICULTIES, difficulties, difficulty) });
+}
+
+export function toggleShape(shape: TrailShape): void {
+  updateHikeFilters({
+    shapes: toggleOption(TRAIL_SHAPES, useFiltersStore.getState().shapes, shape),
+  });
+}
+
+export function toggleHighlight(highlight: TrailHighlight): void {
+  const { highlights } = useFiltersStore.getState();
+  updateHikeFilters({ highlights: toggleOption(TRAIL_HIGHLIGHTS, highlights, highlight) });
 }
 
 /** A region replaces the town and radius: the two areas would rarely intersect. */

@@ -3,7 +3,8 @@ import type { PlaceSort } from '@vadrouille/domain/places/place-query';
 import type { TravelRegionId } from '@vadrouille/domain/places/travel-regions';
 import type { VisitFeature } from '@vadrouille/domain/places/visit-features';
 import type { Town } from '@vadrouille/domain/towns/town';
-import type { TrailDifficulty } from '@vadrouille/domain/trails/trail-attributes';
+import type { TrailDifficulty, TrailShape } from '@vadrouille/domain/trails/trail-attributes';
+import type { TrailHighlight } from '@vadrouille/domain/trails/trail-highlights';
 
 import type { DurationId } from './durationOptions';
 
@@ -13,7 +14,12 @@ export type SearchTown = Pick<Town, 'name' | 'lon' | 'lat'>;
 export interface HikeFilterValues {
   difficulties: readonly TrailDifficulty[];
   durationId: DurationId | null;
-  isLoop: boolean;
+  shapes: readonly TrailShape[];
+  highlights: readonly TrailHighlight[];
+  /** These three are values of `hikeRangeSchema`. */
+  length: string | null;
+  gain: string | null;
+  height: string | null;
 }
 
 /** The filters that the user selected. `resolveSearch` determines which can be applied. */
@@ -42,7 +48,11 @@ export interface PlaceFilters extends HikeFilterValues {
 export const DEFAULT_HIKE_FILTERS: HikeFilterValues = {
   difficulties: [],
   durationId: null,
-  isLoop: false,
+  shapes: [],
+  highlights: [],
+  length: null,
+  gain: null,
+  height: null,
 };
 
 export const DEFAULT_FILTERS: PlaceFilters = {

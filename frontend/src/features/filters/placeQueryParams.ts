@@ -4,6 +4,7 @@ import { formatPointQuery } from '@vadrouille/domain/geo/geo-query';
 import type { RequestQuery } from '@/services/api/apiClient';
 
 import { DURATION_PARAMS } from './durationOptions';
+import { parseRange } from './hikeRanges';
 import type { ResolvedSearch } from './resolveSearch';
 
 export type PlaceQueryParams = RequestQuery<Endpoints['searchPlaces']>;
@@ -12,6 +13,7 @@ export type PlaceQueryParams = RequestQuery<Endpoints['searchPlaces']>;
 export function buildPlaceQueryParams(search: ResolvedSearch): PlaceQueryParams {
   const { text, categories, regionId, origin, radiusKm, sort } = search;
   const needsOrigin = sort === 'distance' || radiusKm !== null;
+  const [length, gain, height] = [search.length, search.gain, search.height].map(parseRange);
   return {
     q: text || undefined,
     category: categories.join(',') || undefined,
@@ -27,7 +29,14 @@ export function buildPlaceQueryParams(search: ResolvedSearch): PlaceQueryParams 
     withChildren: search.withChildren ? 'true' : undefined,
     difficulty: search.difficulties.join(',') || undefined,
     ...(search.durationId && DURATION_PARAMS[search.durationId]),
-    loop: search.isLoop ? 'true' : undefined,
+    shape: search.shapes.join(',') || undefined,
+    highlight: search.highlights.join(',') || undefined,
+    minDistanceKm: length?.min,
+    maxDistanceKm: length?.max,
+    minGainM: gain?.min,
+    maxGainM: gain?.max,
+    minHighestPointM: height?.min,
+    maxHighestPointM: height?.max,
     sort,
   };
 }

@@ -10,7 +10,7 @@ interface RadiusOptions {
 }
 
 /** Rounds to 100 m, which keeps the URL short. */
-function convertRadiusToKm(radiusMiles: number): number {
+export function convertRadiusToKm(radiusMiles: number): number {
   return Number(convertMilesToKm(radiusMiles).toFixed(1));
 }
 

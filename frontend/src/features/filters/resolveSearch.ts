@@ -4,6 +4,7 @@ import { resolveDayOption } from '@vadrouille/domain/weather/day-options';
 
 import type { UserLocation } from '@/features/location/useUserLocation';
 
+import { HIKE_RANGE_NAMES } from './hikeRanges';
 import type { PlaceFilters } from './placeFilters';
 
 /** The filters as they apply: without an origin, there is no radius and no order by distance. */
@@ -53,10 +54,13 @@ export function resolveSearch(
 
 /** Counts the filters that are chosen in the filter sheet. A town and its radius are one. */
 export function countSheetFilters(search: ResolvedSearch): number {
-  const { regionId, town, radiusKm, withChildren, difficulties, durationId, isLoop } = search;
-  const values = [regionId, town ?? radiusKm, withChildren, ...difficulties, durationId, isLoop];
+  const { regionId, town, radiusKm, withChildren, difficulties, durationId } = search;
+  const values = [regionId, town ?? radiusKm, withChildren, ...difficulties, durationId];
   return [
     ...values,
+    ...search.shapes,
+    ...search.highlights,
+    ...HIKE_RANGE_NAMES.map((name) => search[name]),
     search.day,
     search.bestMonth,
     search.lesserKnown,
