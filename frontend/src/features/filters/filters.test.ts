@@ -104,6 +104,8 @@ describe('route parameters', () => {
       bestMonth: 5,
       lesserKnown: true,
       withChildren: true,
+      visitFeatures: ['free', 'train'],
+      openDay: 'weekend',
       difficulties: ['easy', 'hard'],
       durationId: 'half_day',
       isLoop: true,

@@ -1,8 +1,23 @@
 import type { CatalogueEntry } from '../catalogue-place';
+import { linkAlternatives } from './link-alternatives';
+import { indexListings } from './listing-context';
+import { readStatedFacts } from './read-stated-facts';
+import { resolveAccess } from './resolve-access';
 
-/** Sets `access` and `alternativeSourceId` of each entry's place from the evidence in its cluster. */
+/** Completes the `practicalInfo` of each place from its texts, and sets its access and alternative. */
 export function assignAccess(entries: readonly CatalogueEntry[]): void {
-  for (const { place } of entries) {
-    place.access = place.practicalInfo.openingHours ? 'open' : 'unknown';
+  const findListingContext = indexListings(entries);
+  for (const entry of entries) {
+    const { place, cluster } = entry;
+    // A register or an encyclopedia describes the past as much as the present.
+    const descriptions = cluster
+      .filter(({ source }) => source === 'datatourisme' || source === 'osm' || source === 'other')
+      .flatMap(({ record }) => record.descriptionFr ?? []);
+    place.practicalInfo = {
+      ...readStatedFacts(descriptions, place.category),
+      ...place.practicalInfo,
+    };
+    place.access = resolveAccess(entry, () => findListingContext(place));
   }
+  linkAlternatives(entries);
 }
