@@ -3,7 +3,6 @@ import { writeFileSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
 
 import { type Station, stations as worldStations } from '@neaps/tide-database';
-import { constituents as constituentModels } from '@neaps/tide-predictor';
 import type { Constituents } from '@vadrouille/domain/tides/tide';
 
 import { readRegionalLand } from './src/geography/bundled-geography';
@@ -11,8 +10,6 @@ import { TIDE_STATIONS_PATH, type TideStationsFile } from './src/geography/tide-
 import { assignStations } from './src/importers/tides/assign-stations';
 
 const MIN_AMPLITUDE_M = 0.002;
-/** Degrees per hour. */
-const SEMIDIURNAL_SPEEDS = [26, 32] as const;
 
 /** The tide of these gauges differs from that of the open coast, so they apply within a range (km). */
 const SHELTERED_RANGES_KM: Record<string, number> = {
@@ -67,7 +64,7 @@ function isUsable({ country_code, license, latitude, longitude, name }: Station)
 
 function listConstituents(station: Station): Constituents {
   return station.harmonic_constituents
-    .filter(({ name, amplitude }) => amplitude >= MIN_AMPLITUDE_M && name in constituentModels)
+    .filter(({ amplitude }) => amplitude >= MIN_AMPLITUDE_M)
     .map(({ name, amplitude, phase }) => [name, +amplitude.toFixed(3), +phase.toFixed(1)]);
 }
 
@@ -81,10 +78,8 @@ const file: TideStationsFile = {
     constituents: listConstituents(station),
   })),
   referenceConstituents: listConstituents(stations.find(({ name }) => name === 'Brest')!).filter(
-    ([name]) => {
-      const { speed } = constituentModels[name]!;
-      return speed > SEMIDIURNAL_SPEEDS[0] && speed < SEMIDIURNAL_SPEEDS[1];
-    },
+    // A name ends with the number of cycles per day.
+    ([name]) => name.endsWith('2'),
   ),
   points: assignStations(
     readRegionalLand(),

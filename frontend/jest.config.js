@@ -1,5 +1,5 @@
 /** Packages published only as ES modules, which Babel must transform too. */
-const ES_MODULE_PACKAGES = ['flatbush', 'uuid'];
+const ES_MODULE_PACKAGES = ['@neaps', 'flatbush', 'uuid'];
 /** React Native's renderer is 700 kB of compiled CommonJS. */
 const PRECOMPILED_PATH = '/react-native/Libraries/Renderer/implementations/';
 

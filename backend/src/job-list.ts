@@ -2,6 +2,7 @@ import type { Job } from './infrastructure/jobs/job';
 import { unlockOrphanedJobsJob } from './infrastructure/jobs/recovery.jobs';
 import { recordDeletionJob } from './modules/accounts/deletion-journal';
 import { deleteExpiredCredentialsJob } from './modules/auth/auth.jobs';
+import { refreshPlaceAlertsJob } from './modules/bulletins/bulletins.jobs';
 import { announceResultJob } from './modules/challenges/challenge-results.service';
 import { recordResultsJob } from './modules/challenges/challenge-schedule.service';
 import { deleteEndedDangerPhotosJob, withdrawEndedAlertsJob } from './modules/dangers/dangers.jobs';
@@ -30,6 +31,7 @@ export const JOBS: Job[] = [
   recordDeletionJob,
   refreshDerivedColumnsJob,
   refreshHighlightsJob,
+  refreshPlaceAlertsJob,
   refreshStaleWeatherJob,
   unlockOrphanedJobsJob,
 ];

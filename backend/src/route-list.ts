@@ -8,6 +8,7 @@ import { registerChallengeRoutes } from './modules/challenges/challenges.routes'
 import { registerClusterRoutes } from './modules/clusters/clusters.routes';
 import { registerCommunityRoutes } from './modules/community/community.routes';
 import { registerExplorerRoutes } from './modules/community/explorers.routes';
+import { registerConditionRoutes } from './modules/conditions/conditions.routes';
 import { registerVoteRoutes } from './modules/contributions/votes.routes';
 import { registerDangerRoutes } from './modules/dangers/dangers.routes';
 import { registerHealthRoutes } from './modules/health/health.routes';
@@ -37,6 +38,7 @@ export const ROUTE_PLUGINS: RoutePlugin[] = [
   registerChallengeRoutes,
   registerClusterRoutes,
   registerCommunityRoutes,
+  registerConditionRoutes,
   registerDangerRoutes,
   registerDecisionRoutes,
   registerExplorerRoutes,

@@ -3,6 +3,7 @@ import cors from '@fastify/cors';
 import { fastify, type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
 
 import { loadShorelines } from './geography/shorelines';
+import { loadTideIndex } from './geography/tide-stations';
 import { registerAccessControl, registerAuthentication } from './http/access';
 import { registerAdmissionControl } from './http/admission/admission-control';
 import { registerUploadQuota } from './http/admission/upload-quota';
@@ -85,6 +86,7 @@ export async function startListening(
 ): Promise<void> {
   await server.ready();
   loadShorelines();
+  loadTideIndex();
   try {
     await server.listen({ host: HOST, port: PORT });
   } catch (error) {

@@ -1,5 +1,6 @@
 import { Command, Option } from 'commander';
 
+import { updateBulletins } from '../importers/bulletins/update-bulletins';
 import { createAromeSource } from '../importers/forecast/download/arome-source';
 import { createIfsSource } from '../importers/forecast/download/ifs-source';
 import { updateForecast } from '../importers/forecast/download/update-forecast';
@@ -26,6 +27,8 @@ async function runForecastUpdate({ model }: { model?: ForecastModel }): Promise<
   };
   const failures: string[] = [];
   try {
+    // First, since a warning must not wait for a long download.
+    if (!model) failures.push(...(await updateBulletins(dependencies, config)));
     for (const source of sources.filter((source) => !model || source.model === model)) {
       // An outage at one publisher does not block the other.
       await tryMirrors(source.baseUrls, (baseUrl) =>
@@ -44,7 +47,7 @@ async function runForecastUpdate({ model }: { model?: ForecastModel }): Promise<
 }
 
 export const forecastCommand = new Command('forecast')
-  .description('download and import the newest complete run of each forecast model')
+  .description('download and import the bulletins, and the newest complete run of each model')
   .addOption(
     new Option('--model <name>', 'update this model only').choices(Object.keys(FORECAST_MODELS)),
   )

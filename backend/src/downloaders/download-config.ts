@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { baseUrlSchema, mirrorUrlsSchema } from '../infrastructure/config';
+import { baseUrlSchema, bulletinConfigSchema, mirrorUrlsSchema } from '../infrastructure/config';
 
 const geotrekFeedSchema = z.object({
   id: z.string().regex(/^[a-z0-9-]+$/, 'id must have only lowercase letters, digits and hyphens'),
@@ -69,6 +69,7 @@ export const downloadConfigSchema = z.object({
   ),
   GEOFABRIK_BASE_URL: baseUrlSchema.default('https://download.geofabrik.de'),
   TERRAIN_BASE_URL: baseUrlSchema.default('https://s3.amazonaws.com/elevation-tiles-prod/skadi'),
+  ...bulletinConfigSchema.shape,
   GEOTREK_FEEDS: jsonTextSchema
     .pipe(z.array(geotrekFeedSchema))
     .refine((feeds) => new Set(feeds.map(({ id }) => id)).size === feeds.length, 'ids must differ')

@@ -1,6 +1,7 @@
 import type { DownloadConfig } from './download-config';
 import type { DownloadSource } from './pipeline/download-source';
 import { BATHING_SITES_SOURCE } from './publishers/bathing-sites';
+import { BULLETIN_SOURCES } from './publishers/bulletins';
 import { createOsmSource, type Region } from './publishers/geofabrik';
 import { createGeotrekSource } from './publishers/geotrek';
 import { MERIMEE_SOURCE } from './publishers/merimee';
@@ -27,6 +28,7 @@ export function listSources(
     MERIMEE_SOURCE,
     BATHING_SITES_SOURCE,
     ...config.GEOTREK_FEEDS.map(createGeotrekSource),
+    ...BULLETIN_SOURCES,
     ...(region ? [createOsmSource(region), createElevationSource(region)] : []),
     createWikidataSource(articleCount),
     ...(photoCount > 0 ? [createPhotoSource(photoCount)] : []),

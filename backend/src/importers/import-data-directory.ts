@@ -63,7 +63,7 @@ async function runImport(
       .transaction()
       .execute((transaction) => readFiles({ ...context, transaction }, filesByDirectory));
     if (catalogue) await publishImport(context, catalogue);
-    for (const action of afterPublication) await action();
+    for (const action of afterPublication) await action(database);
   } catch (error) {
     await Promise.allSettled(backgroundTasks.map((task) => task.cancel()));
     throw error;

@@ -3,6 +3,7 @@ import { importAmenityFiles, refreshAmenities } from './amenities/import-ameniti
 import { BATHING_FILE_PATTERN, importBathingFiles } from './bathing/import-bathing';
 import { importBoundaries } from './boundaries/import-boundaries';
 import { importCommunes } from './boundaries/import-communes';
+import { BULLETIN_FILE_PATTERN, importBulletins } from './bulletins/import-bulletins';
 import { importElevation } from './elevation/import-elevation';
 import { importForecast } from './forecast/import-forecast';
 import { importGazetteer } from './gazetteer/import-gazetteer';
@@ -46,4 +47,5 @@ export const IMPORT_STEPS: readonly ImportStep[] = [
   { run: refreshCoast },
   { filePattern: /^photos\/(credits\.json|.+\.(jpe?g|png|webp))$/i, run: importPhotos },
   { filePattern: /^forecast\/.+\.gri?b2?$/i, run: importForecast },
+  { filePattern: BULLETIN_FILE_PATTERN, run: importBulletins },
 ];

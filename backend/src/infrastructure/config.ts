@@ -52,8 +52,18 @@ export const mirrorUrlsSchema = z
   .transform((list) => list.split(/, *(?=https?:)/))
   .pipe(z.array(baseUrlSchema));
 
+/** Variables of the bulletins' download. */
+export const bulletinConfigSchema = z.object({
+  METEO_FRANCE_FILES_URL: baseUrlSchema.default('https://files.data.gouv.fr/meteofrance/data'),
+  FIRE_DANGER_BASE_URL: baseUrlSchema.default(
+    'https://meteofrance.s3.sbg.io.cloud.ovh.net/data/BULLETIN/MDF',
+  ),
+});
+export type BulletinConfig = z.infer<typeof bulletinConfigSchema>;
+
 /** Variables of the forecast download. */
 export const forecastConfigSchema = storageConfigSchema.extend({
+  ...bulletinConfigSchema.shape,
   IFS_BASE_URL: mirrorUrlsSchema.default([
     'https://data.ecmwf.int/forecasts',
     'https://storage.googleapis.com/ecmwf-open-data',

@@ -1,6 +1,7 @@
 import { ACCOUNT_ENDPOINTS } from './accounts';
 import { AMENITY_ENDPOINTS } from './amenities';
 import { COMMUNITY_ENDPOINTS } from './community';
+import { CONDITION_ENDPOINTS } from './conditions';
 import { CONTRIBUTION_ENDPOINTS } from './contributions';
 import { EXPLORER_ENDPOINTS } from './explorers';
 import { MAP_ENDPOINTS } from './maps';
@@ -21,6 +22,7 @@ export const ENDPOINTS = {
   ...ACCOUNT_ENDPOINTS,
   ...AMENITY_ENDPOINTS,
   ...COMMUNITY_ENDPOINTS,
+  ...CONDITION_ENDPOINTS,
   ...CONTRIBUTION_ENDPOINTS,
   ...EXPLORER_ENDPOINTS,
   ...MAP_ENDPOINTS,

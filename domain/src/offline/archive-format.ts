@@ -1,10 +1,12 @@
 import { z } from 'zod';
 
+import { bulletinReportSchema } from '../bulletins/bulletin';
 import { placeClimateSchema } from '../climate/climate';
 import { listSuitableMonths } from '../climate/month-filter';
 import { dangerSchema } from '../dangers/danger';
 import { photoSchema } from '../photos/photo';
 import { placeSchema, storedSummarySchema } from '../places/place';
+import { tideModelSchema } from '../tides/tide';
 import type { Tile } from '../tiles/tile';
 import { trailPlaceSchema, trailSchema } from '../trails/trail';
 import { trailAmenitiesSchema } from '../trails/trail-amenities';
@@ -90,6 +92,9 @@ export const placeEntrySchema = z.object({
   weatherFetchedAt: z.iso.datetime(),
   trail: trailSchema.nullable(),
   highestPointWeather: weatherReportSchema.nullable(),
+  /** As old as `weatherFetchedAt`. */
+  bulletinReport: bulletinReportSchema.optional(),
+  tideModel: tideModelSchema.nullish(),
   /** The places along the trail that the same archive contains. */
   trailPlaces: z.array(trailPlaceSchema.omit({ weatherScore: true, weatherToday: true })),
   trailAmenities: trailAmenitiesSchema.optional(),

@@ -1,3 +1,4 @@
+import { hasAlertOn } from '../bulletins/bulletin';
 import { computeDistanceM, isInBoundingBox } from '../geo/coordinates';
 import { isVisitable } from '../places/access';
 import { isRecommendation } from '../places/listing';
@@ -8,6 +9,7 @@ import { isInTravelRegion } from '../places/travel-regions';
 import { matchesHikeFilter } from '../trails/hike-filter';
 import { createDayOutlook, type DayOutlook } from '../weather/day-outlook';
 import { computeWeatherScore, SCORED_DAY_COUNT } from '../weather/favorable-weather';
+import { listDates } from '../weather/paris-days';
 import type { WeatherSummary } from '../weather/weather';
 import type { IndexedPlace } from './archive-format';
 
@@ -26,7 +28,7 @@ export function listFavorableDays(place: IndexedPlace, dates: readonly string[])
   return place.weatherDays
     .filter(
       ({ date, isFavorable }) =>
-        isFavorable && dates.includes(date) && isAvailableOnDate(place, date),
+        isFavorable && dates.includes(date) && isAvailableOnDate(place, date) && !hasAlertOn(place, [date]),
     )
     .map(createDayOutlook);
 }
@@ -42,7 +44,7 @@ function matchesArea(place: IndexedPlace, { bbox, near, radiusKm, region }: Plac
 function matchesWeather(place: IndexedPlace, filter: PlaceFilter, today: string): boolean {
   const { favorableWeather, favorableDate, bestMonth } = filter;
   return (
-    (!favorableWeather || summarizeWeather(place, today).weatherScore === SCORED_DAY_COUNT) &&
+    (!favorableWeather || (summarizeWeather(place, today).weatherScore === SCORED_DAY_COUNT && !hasAlertOn(place, listDates(today, SCORED_DAY_COUNT)))) &&
     (!favorableDate || listFavorableDays(place, favorableDate).length > 0) &&
     (!bestMonth || place.suitableMonths?.includes(bestMonth) === true)
   );

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { placeAlertSchema } from '../bulletins/bulletin';
 import { authorSchema } from '../contributions/author';
 import { trailSummarySchema } from '../trails/trail-summary';
 import { dayOutlookSchema } from '../weather/day-outlook';
@@ -43,6 +44,7 @@ export const placeSummarySchema = z.object({
   marketSchedule: marketScheduleSchema
     .optional()
     .describe('Present for a market that is not held every week of the year.'),
+  alerts: z.array(placeAlertSchema).optional().describe('The dates of an orange or red bulletin.'),
   typicalMonth: z
     .object({ month: z.int(), avgHighC: z.number() })
     .optional()

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { pointQuerySchema } from '../geo/geo-query';
 import { localeSchema } from '../i18n/locale';
+import { stationReferenceSchema } from '../tides/tide';
 import { UNIT_SYSTEMS } from '../units/unit-system';
 
 export const TRAVEL_MODES = ['walk', 'car'] as const;
@@ -114,6 +115,10 @@ export const routeSchema = z.object({
   date: z.iso.date().optional().describe('The day of travel.'),
   gainM: z.number().nullable().describe('The climb of a walk, where fine elevation is imported.'),
   warnings: z.array(z.enum(ROUTE_WARNINGS)),
+  tidalPassage: z
+    .object({ station: stationReferenceSchema, lowWaters: z.array(z.iso.datetime()) })
+    .optional()
+    .describe('With the `tidal` warning: the low waters of `date` and of the next two days.'),
   isDemo: z.boolean().describe('The road network is generated, and its roads do not exist.'),
 });
 export type Route = z.infer<typeof routeSchema>;

@@ -20,7 +20,7 @@ const tideExtremeSchema = z.object({
 });
 export type TideExtreme = z.infer<typeof tideExtremeSchema>;
 
-const stationReferenceSchema = z.object({
+export const stationReferenceSchema = z.object({
   name: z.string(),
   distanceKm: z.number().describe('By sea.'),
   isAcrossInlet: z

@@ -1,3 +1,4 @@
+import type { Clock } from '../../infrastructure/clock';
 import type { DownloadClient } from '../../infrastructure/download/download-client';
 import type { DownloadConfig } from '../download-config';
 
@@ -7,6 +8,7 @@ export interface DownloadContext {
   /** Applies the rate limits of Wikidata, Wikipedia and Commons. */
   wikimediaClient: DownloadClient;
   dataDirectory: string;
+  clock?: Clock;
 }
 
 export interface Staging {

@@ -1,12 +1,13 @@
 import { addDays, getParisDate } from '@vadrouille/domain/weather/paris-days';
 import { z } from 'zod';
 
+import type { BulletinConfig } from '../../infrastructure/config';
 import { type DownloadClient, DownloadError } from '../../infrastructure/download/download-client';
 import { OperatorError } from '../../infrastructure/operator-error';
 
 export interface FeedContext {
   client: DownloadClient;
-  config: { METEO_FRANCE_FILES_URL: string; FIRE_DANGER_BASE_URL: string };
+  config: BulletinConfig;
   now: Date;
 }
 

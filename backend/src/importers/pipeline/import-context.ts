@@ -53,8 +53,8 @@ export interface ImportContext {
   skipRow: (problem: RowProblem) => void;
   /** Long statements that the catalogue does not depend on. PostgreSQL runs them during the merge. */
   duringMerge: (() => Promise<void>)[];
-  /** Deletions outside the database, which wait until no published row needs the files. */
-  afterPublication: (() => Promise<void>)[];
+  /** Work that needs the places published, such as deleting the files that no row uses any more. */
+  afterPublication: ((database: Database) => Promise<void>)[];
   backgroundTasks: BackgroundTask[];
   /** Actions that undo writes outside the database when a step fails. */
   beforeRollback: (() => Promise<void>)[];

@@ -2,6 +2,7 @@ import { type PlaceEntry, placeEntrySchema } from '@vadrouille/domain/offline/ar
 
 import { getPhotoKey } from '../../infrastructure/images/photo-files';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
+import { getBulletinReport } from '../bulletins/bulletins.service';
 import { convertPhotoRow, findPublicPhoto } from '../photos/photos.service';
 import { getPlace } from '../places/places.service';
 import { listPlaceHikes } from '../trails/trail-discovery.service';
@@ -11,6 +12,8 @@ import {
   getTrailAmenities,
   listTrailPlaces,
 } from '../trails/trails.service';
+import { findPlaceTideModel } from '../tides/tides.service';
+import { getHighestPointWeather, getTrail, listTrailPlaces } from '../trails/trails.service';
 import { getPlaceClimate, getPlaceWeather } from '../weather/weather.service';
 import type { RegionPlaceRow } from './region-places.repository';
 
@@ -38,6 +41,8 @@ export async function readPlaceEntry(
     climate: await getPlaceClimate(dependencies, id),
     weather: await getPlaceWeather(dependencies, id),
     weatherFetchedAt: clock.getNow().toISOString(),
+    bulletinReport: await getBulletinReport(dependencies, id),
+    tideModel: await findPlaceTideModel(dependencies, place),
     trail,
     highestPointWeather: trail?.highestPoint
       ? await getHighestPointWeather(dependencies, id)

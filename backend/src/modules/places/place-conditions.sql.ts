@@ -24,6 +24,7 @@ import {
   IS_LISTED,
   IS_VISITABLE,
 } from './listing-conditions.sql';
+import { listAlertConditions } from './place-alerts.sql';
 import {
   buildBestMonthCondition,
   buildFavorableDayCondition,
@@ -189,6 +190,7 @@ export function buildPlaceCondition(
     sql`places.status = 'published'`,
     ...listScopeConditions(criteria, namedQuery),
     ...listFilterConditions(criteria),
+    ...listAlertConditions(criteria),
   ];
   if (criteria.words) {
     const query = buildTextCondition(criteria.words, TSQUERY_BUILDER);

@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 
+import { hasAlertOn } from '@vadrouille/domain/bulletins/bulletin';
 import { computeDistanceM, type Coordinates } from '@vadrouille/domain/geo/coordinates';
 import type { Page } from '@vadrouille/domain/http/pagination';
 import { SEARCH_TEXT_MAX_LENGTH } from '@vadrouille/domain/places/limits';
@@ -82,6 +83,7 @@ export function convertSummaryRow(row: PlaceSummaryRow, origin?: Coordinates): P
     trail: (row.category === 'trail' && row.trail) || undefined,
     marketWeekdays: row.category === 'market' ? row.marketWeekdays : undefined,
     marketSchedule: row.marketSchedule ?? undefined,
+    alerts: row.alerts ?? undefined,
     ...decodeWeatherSummary(row.weatherCodes ?? []),
   };
 }
@@ -123,7 +125,7 @@ export function createPlacePage(
       summary.favorableDays =
         outlookDates &&
         decodeFavorableDays(codes, outlookDates).filter(({ date }) =>
-          isAvailableOnDate(summary, date),
+          isAvailableOnDate(summary, date) && !hasAlertOn(summary, [date]),
         );
       return summary;
     },

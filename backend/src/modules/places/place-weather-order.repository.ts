@@ -7,6 +7,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import { selectTopRows } from '../../infrastructure/search/ranked-matches.repository';
 import { IS_VISITABLE } from './listing-conditions.sql';
+import { listAlertConditions } from './place-alerts.sql';
 import {
   buildCategoryCondition,
   buildPlaceCondition,
@@ -59,6 +60,7 @@ export function listVicinityByWeather(
   const placeConditions = [
     buildPlaceCondition(otherCriteria),
     ...((topScoreDate ?? favorableDate) ? [IS_VISITABLE] : []),
+    ...listAlertConditions(criteria),
   ];
   if (topScoreDate) conditions.push(sql`${buildStoredScore(topScoreDate)} = ${SCORED_DAY_COUNT}`);
   if (favorableDate) {
@@ -112,15 +114,16 @@ function buildRangeClauses(
 }
 
 function selectFromWeatherTable(
-  { category, favorableDate }: PlaceCriteria,
+  { category, favorableDate, topScoreDate }: PlaceCriteria,
   weatherCondition: RawBuilder<unknown>,
   range: PopularityRange,
 ): RawBuilder<SortedPlaceRow> {
+  const conditions = [buildPlaceCondition({}), ...listAlertConditions({ favorableDate, topScoreDate })];
   // OFFSET 0 makes the narrow table filter and sort, so `places` is read only for the page's rows.
   return sql`(
     SELECT place.* FROM ${WEATHER_AS_PLACES}, LATERAL (
       SELECT ${buildColumns(range)} FROM places
-      WHERE id = place_id AND ${buildPlaceCondition({})}
+      WHERE id = place_id AND ${sql.join(conditions, sql` AND `)}
         AND ${favorableDate ? buildMarketDayCondition(favorableDate) : sql`TRUE`}
       OFFSET 0
     ) AS place
@@ -137,12 +140,14 @@ function selectScoreGroup(
 ): RawBuilder<SortedPlaceRow> {
   const hasScore = buildScoreCondition(range.today, score);
   const groupRange = { ...range, baseKey: score * SCORE_WEIGHT };
-  if (hasOnlyCategories(criteria)) return selectFromWeatherTable(criteria, hasScore, groupRange);
+  const topScoreDate = range.isFiltered ? range.today : undefined;
+  if (hasOnlyCategories(criteria)) return selectFromWeatherTable({ ...criteria, topScoreDate }, hasScore, groupRange);
+  const filters = topScoreDate ? [IS_VISITABLE, ...listAlertConditions({ topScoreDate })] : [sql`TRUE`];
   const popularity = hasCorrelatedCriteria(criteria) ? 'popularity + 0' : 'popularity';
   return sql`(
     SELECT ${buildColumns(groupRange)} FROM places
     WHERE ${buildPlaceCondition(criteria)} AND ${buildWeatherSemiJoin(hasScore)}
-      AND ${range.isFiltered ? IS_VISITABLE : sql`TRUE`}
+      AND ${sql.join(filters, sql` AND `)}
     ${buildRangeClauses(groupRange, popularity)}
   )`;
 }

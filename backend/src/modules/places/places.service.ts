@@ -148,6 +148,7 @@ export async function getPlace(
     trail: summary.trail,
     marketWeekdays: row.marketWeekdays,
     marketSchedule: summary.marketSchedule,
+    alerts: summary.alerts,
     access: row.access,
     bathingQuality: row.bathingQuality ?? undefined,
     bathingSeason: row.bathingSeason ?? undefined,

@@ -35,6 +35,7 @@ export type PlaceSummaryRow = Pick<
   | 'trail'
   | 'marketWeekdays'
   | 'marketSchedule'
+  | 'alerts'
 > &
   WeatherCodesColumn;
 
@@ -44,7 +45,7 @@ export type SortedPlaceRow = PlaceSummaryRow & { sortKey: number };
 export const SUMMARY_COLUMNS = sql`
   id, name, category, lat, lon, commune, department, elevation_m, rating_avg, rating_count, popularity,
   cover_photo_id, trail, market_weekdays, market_schedule, is_commune_approximate, access,
-  is_landmark, parent_id`;
+  is_landmark, parent_id, alerts`;
 
 /**
  * Selects the first places of `ranking`, a sorted selection of `id` and `sort_key`, that meet

@@ -1,3 +1,4 @@
+import type { PlaceAlert } from '@vadrouille/domain/bulletins/bulletin';
 import type { PlaceAccess } from '@vadrouille/domain/places/access';
 import type { BathingQuality, BathingSeason } from '@vadrouille/domain/places/bathing';
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
@@ -76,6 +77,8 @@ export interface PlacesTable {
   /** The statistics of the place's row in `trails`. */
   trail: TrailSummary | null;
   trailStage: TrailStage | null;
+  /** Null without an orange or red bulletin. */
+  alerts: PlaceAlert[] | null;
   /** A `tsvector` literal from `buildPlaceSearchVector`. */
   searchVector: string | null;
   createdAt: Generated<Date>;

@@ -4,6 +4,7 @@ import { createSimilarityFilter, PLAN_B_LIMITS } from '@vadrouille/domain/planni
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/database';
+import { buildNoAlertCondition } from '../places/place-alerts.sql';
 import {
   buildPlaceCondition,
   buildUnindexedDistanceM,
@@ -60,6 +61,7 @@ export async function listSimilarCandidates(
     category: category ?? [origin.category],
     radiusKm: PLAN_B_LIMITS.similarRadiusKm,
     condition: sql`${buildPlaceCondition(hikeFilter)} AND ${buildMarketDayCondition([date])}
+      AND ${buildNoAlertCondition([date])}
       AND ${FULL_TEXT} !~* ${createWordPattern(FLOOD_PRONE_WORDS)}`,
     rowCount: SIMILAR_CANDIDATE_COUNT,
   });
@@ -78,7 +80,7 @@ export async function listIndoorCandidates(
     category: ['museum', 'castle'],
     radiusKm: PLAN_B_LIMITS.indoorRadiusKm,
     condition: sql`${buildPlaceCondition({})} AND access <> 'exterior_only'
-      AND ${buildOpeningCondition(date)} IS NOT FALSE`,
+      AND ${buildOpeningCondition(date)} IS NOT FALSE AND ${buildNoAlertCondition([date])}`,
     rowCount: INDOOR_CANDIDATE_COUNT,
   });
   const { rows } = await sql<DescribedRow>`

@@ -11,6 +11,7 @@ import { convertManeuver } from './convert-maneuver';
 import { measureGap } from './measure-gap';
 import { measureWalk } from './measure-walk';
 import type { RoutingContext } from './routing-context';
+import { findTidalPassage } from './tidal-passage';
 import type { DatedRouteQuery } from './valhalla-request';
 
 export async function computeRoute(
@@ -30,8 +31,9 @@ export async function computeRoute(
     const endM = line.distancesM[maneuver.end_shape_index] ?? 0;
     return convertManeuver(maneuver, endM - startM, walk?.durationsS[index] ?? maneuver.time);
   });
+  const tidalPosition = segments.find(({ way }) => way.isTidal)?.midpoint ?? (gap.isTidal ? query.to : undefined);
   const hasWarning: Record<RouteWarning, boolean> = {
-    tidal: gap.isTidal || segments.some(({ way }) => way.isTidal),
+    tidal: tidalPosition !== undefined,
     closed_origin: closure.closedSegments.length > 0,
     demanding_path: walk?.hasDemandingPath ?? false,
     restricted: segments.some(({ access }) => access === 'restricted'),
@@ -53,6 +55,7 @@ export async function computeRoute(
     date,
     gainM: walk?.gainM ?? null,
     warnings: ROUTE_WARNINGS.filter((warning) => hasWarning[warning]),
+    tidalPassage: tidalPosition && findTidalPassage(tidalPosition, date),
     isDemo: query.isDemo,
   };
 }

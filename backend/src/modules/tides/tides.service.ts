@@ -21,7 +21,6 @@ const SHORE_RADIUS_M = 1000;
 /** The coastline omits narrow estuaries, and a village is located at its centre. */
 const WIDER_RADII_M: Partial<Record<PlaceCategory, number>> = { beach: 2500, village: 2000 };
 const PASSAGE_RADIUS_M = 5000;
-const TRACK_RADIUS_M = 400;
 const TRACK_SAMPLE_COUNT = 200;
 
 /** Lakes and pools lie just behind the dunes. */
@@ -31,7 +30,7 @@ function findTrackModel(track: Track): ReturnType<typeof findTideModel> {
   const points = track.flat();
   const step = Math.ceil(points.length / TRACK_SAMPLE_COUNT);
   for (let index = 0; index < points.length; index += step) {
-    const model = findTideModel(getCoordinates(points[index]!), TRACK_RADIUS_M);
+    const model = findTideModel(getCoordinates(points[index]!), SHORE_RADIUS_M);
     if (model) return model;
   }
   return undefined;

@@ -23,6 +23,8 @@ import { findTrackAmenities } from './trail-discovery.service';
 import { createTrailReply, removeElevations } from './trail-reply';
 import { findTrackData, listPlacesNearTrack } from './trails.repository';
 
+export { findTrackData } from './trails.repository';
+
 type Dependencies = Pick<ServerDependencies, 'database' | 'clock'>;
 
 const computeTrailReply = memoizeByTrack((source, placeId: string) =>
