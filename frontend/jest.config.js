@@ -10,7 +10,11 @@ function createProject(platform) {
     preset,
     testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      // Its `exports` field has no entry for `require`.
+      '^@neaps/tide-predictor$': '<rootDir>/../node_modules/@neaps/tide-predictor/dist/index.js',
+    },
     transformIgnorePatterns: [
       PRECOMPILED_PATH,
       ...transformIgnorePatterns.map((pattern) =>

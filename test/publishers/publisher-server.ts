@@ -3,6 +3,7 @@ import { downloadDataDirectory } from '@vadrouille/backend/downloaders/download-
 import { listSources } from '@vadrouille/backend/downloaders/list-sources';
 import { createDownloadClient } from '@vadrouille/backend/infrastructure/download/download-client';
 
+import { createBulletinFiles } from '../factories/bulletin-factory';
 import { createDataDirectory } from '../factories/data-directory-factory';
 import { startFileServer } from '../file-server';
 import { createSparqlApi } from './sparql-api';
@@ -99,7 +100,7 @@ export async function startPublisherServer({
 }) {
   const server = await startFileServer();
   const { origin } = server;
-  Object.assign(server.files, files, createGeotrekApi(trails), {
+  Object.assign(server.files, createBulletinFiles('2027-01-05'), files, createGeotrekApi(trails), {
     ...Object.fromEntries(photos.map(({ content }, index) => [`/thumb/${index}.jpg`, content])),
     '/sparql': createSparqlApi(items),
     '/fr/api.php': createWikipediaApi(items.flatMap((item) => item.fr ?? [])),

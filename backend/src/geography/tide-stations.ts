@@ -34,6 +34,8 @@ interface TideIndex extends Omit<TideStationsFile, 'points'> {
 }
 
 const VALUES_PER_POINT = 5;
+/** Tidal water this far from the coastline is a ria or an estuary that the outline omits. */
+const OMITTED_INLET_MIN_DISTANCE_M = 1500;
 
 let tideIndex: TideIndex | undefined;
 
@@ -63,6 +65,7 @@ export function findTideModel(
   if (!nearest || nearest.gapM > radiusM) return undefined;
   const [, , stationIndex, distanceKm, isAcrossInlet] = nearest.point;
   const { name, meanLevelM, constituents } = stations[stationIndex]!;
-  const station = { name, distanceKm, isAcrossInlet: isAcrossInlet === 1 };
+  const isInland = nearest.gapM > OMITTED_INLET_MIN_DISTANCE_M;
+  const station = { name, distanceKm, isAcrossInlet: isAcrossInlet === 1 || isInland };
   return { station, meanLevelM, constituents, referenceConstituents };
 }
