@@ -21,7 +21,11 @@ export function formatVigilanceMap(date: string, days, issuedAt = `${date}T04:00
         timelaps_items: id === 4 ? [] : [{ begin_time, end_time, color_id: level }],
       })),
     }));
-    return { begin_validity_time: start, end_validity_time: end, timelaps: { domain_ids: domains } };
+    return {
+      begin_validity_time: start,
+      end_validity_time: end,
+      timelaps: { domain_ids: domains },
+    };
   });
   return JSON.stringify({ product: { update_time: issuedAt, periods } });
 }
@@ -54,6 +58,10 @@ export function createBulletinFiles(date: string) {
     [avalanchePath]: ['171500', '160000']
       .map((time) => `<a href="/elsewhere${avalanchePath}${formatName(time)}">Aravis</a>`)
       .join('\n'),
-    [avalanchePath + formatName('171500')]: formatAvalancheBulletin(date, 'RISQUE1="4"', '17:15:00'),
+    [avalanchePath + formatName('171500')]: formatAvalancheBulletin(
+      date,
+      'RISQUE1="4"',
+      '17:15:00',
+    ),
   };
 }

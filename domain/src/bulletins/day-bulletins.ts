@@ -37,7 +37,9 @@ export function selectDayBulletins(
     .map((bulletin) => ({
       ...bulletin,
       ratings: bulletin.ratings
-        .filter(({ startsAt, endsAt }) => Date.parse(startsAt) < untilMs && Date.parse(endsAt) > fromMs)
+        .filter(
+          ({ startsAt, endsAt }) => Date.parse(startsAt) < untilMs && Date.parse(endsAt) > fromMs,
+        )
         .sort((left, right) => right.level - left.level),
     }))
     .filter(({ ratings }) => ratings.length > 0)

@@ -28,7 +28,10 @@ export function listFavorableDays(place: IndexedPlace, dates: readonly string[])
   return place.weatherDays
     .filter(
       ({ date, isFavorable }) =>
-        isFavorable && dates.includes(date) && isAvailableOnDate(place, date) && !hasAlertOn(place, [date]),
+        isFavorable &&
+        dates.includes(date) &&
+        isAvailableOnDate(place, date) &&
+        !hasAlertOn(place, [date]),
     )
     .map(createDayOutlook);
 }
@@ -44,7 +47,9 @@ function matchesArea(place: IndexedPlace, { bbox, near, radiusKm, region }: Plac
 function matchesWeather(place: IndexedPlace, filter: PlaceFilter, today: string): boolean {
   const { favorableWeather, favorableDate, bestMonth } = filter;
   return (
-    (!favorableWeather || (summarizeWeather(place, today).weatherScore === SCORED_DAY_COUNT && !hasAlertOn(place, listDates(today, SCORED_DAY_COUNT)))) &&
+    (!favorableWeather ||
+      (summarizeWeather(place, today).weatherScore === SCORED_DAY_COUNT &&
+        !hasAlertOn(place, listDates(today, SCORED_DAY_COUNT)))) &&
     (!favorableDate || listFavorableDays(place, favorableDate).length > 0) &&
     (!bestMonth || place.suitableMonths?.includes(bestMonth) === true)
   );

@@ -73,14 +73,12 @@ export function predictTides(model: TideModel, firstDate: string, dayCount: numb
       time: new Date(Math.round(+extreme.time / MINUTE_MS) * MINUTE_MS),
     }))
     .filter(({ time }) => time >= start && time < end)
-    .map(
-      ({ time, high, level }): TideExtreme => ({
-        time: time.toISOString(),
-        kind: high ? 'high' : 'low',
-        heightM: roundToCentimeter(level),
-        coefficient: high ? readCoefficient(time) : undefined,
-      }),
-    );
+    .map(({ time, high, level }): TideExtreme => ({
+      time: time.toISOString(),
+      kind: high ? 'high' : 'low',
+      heightM: roundToCentimeter(level),
+      coefficient: high ? readCoefficient(time) : undefined,
+    }));
   const timeline = predictor.getTimelinePrediction({
     start,
     end,

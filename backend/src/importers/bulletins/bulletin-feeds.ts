@@ -50,7 +50,10 @@ async function listVigilanceFiles({ client, config }: FeedContext): Promise<Remo
       ),
     ),
   );
-  const newest = directories.filter((path) => /^[\d/]+$/.test(path)).sort().at(-1);
+  const newest = directories
+    .filter((path) => /^[\d/]+$/.test(path))
+    .sort()
+    .at(-1);
   if (!newest) throw new OperatorError(`the list of vigilance files has no ${VIGILANCE_MAP_NAME}`);
   const url = `${baseUrl}/metropole/${newest}/${VIGILANCE_MAP_NAME}`;
   return [{ url, relativePath: 'bulletins/vigilance.json' }];

@@ -25,7 +25,8 @@ export async function parseBulletinFile(
   name: string,
 ): Promise<{ bulletins?: BulletinsTable[]; massifs?: Boundary[] }> {
   if (/\.csv(\.gz)?$/i.test(name)) return { bulletins: await parseFireDanger(path) };
-  if (/(\.geojson|massifs[^/]*\.json)(\.gz)?$/i.test(name)) return { massifs: await parseMassifs(path) };
+  if (/(\.geojson|massifs[^/]*\.json)(\.gz)?$/i.test(name))
+    return { massifs: await parseMassifs(path) };
   const text = await joinText(readText(path));
   const isXml = /\.xml(\.gz)?$/i.test(name);
   return { bulletins: isXml ? [parseAvalancheBulletin(text)] : parseVigilance(text) };

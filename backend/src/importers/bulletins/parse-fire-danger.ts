@@ -66,5 +66,7 @@ export async function parseFireDanger(path: string): Promise<BulletinsTable[]> {
     rows.push(parseOrThrow(rowSchema, cells, position));
   });
   const newestMs = max(rows, ({ date }) => date.getTime()) ?? 0;
-  return rows.filter(({ date }) => newestMs - date.getTime() < MAX_ISSUE_AGE_MS).flatMap(convertRow);
+  return rows
+    .filter(({ date }) => newestMs - date.getTime() < MAX_ISSUE_AGE_MS)
+    .flatMap(convertRow);
 }

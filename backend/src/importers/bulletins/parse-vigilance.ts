@@ -50,7 +50,8 @@ function listWarnings(
     .flatMap(({ phenomenon_id, phenomenon_max_color_id, timelaps_items }): Rating[] => {
       const phenomenon = PHENOMENA[phenomenon_id - 1];
       // A flood has a level but no chronology.
-      if (!timelaps_items?.length) return [{ ...period, phenomenon, level: phenomenon_max_color_id }];
+      if (!timelaps_items?.length)
+        return [{ ...period, phenomenon, level: phenomenon_max_color_id }];
       return timelaps_items.map(({ begin_time, end_time, color_id }) => ({
         startsAt: begin_time.toISOString(),
         endsAt: end_time.toISOString(),

@@ -96,7 +96,10 @@ export async function copyDepartmentZones(database: Database): Promise<void> {
 }
 
 export async function hasMassifs(database: Database): Promise<boolean> {
-  const selection = database.selectFrom('bulletinZones').select('code').where('kind', '=', 'massif');
+  const selection = database
+    .selectFrom('bulletinZones')
+    .select('code')
+    .where('kind', '=', 'massif');
   return (await selection.limit(1).executeTakeFirst()) !== undefined;
 }
 
@@ -119,7 +122,10 @@ export async function listZoneCrossings(
   return rows;
 }
 
-export async function listSites(database: Database, placeIds: readonly string[]): Promise<SiteRow[]> {
+export async function listSites(
+  database: Database,
+  placeIds: readonly string[],
+): Promise<SiteRow[]> {
   const { rows } = await sql<SiteRow>`
     SELECT id, name, category, lat, lon, department_code, elevation_m, track_data
     FROM places LEFT JOIN trails ON place_id = id AND category = 'trail'

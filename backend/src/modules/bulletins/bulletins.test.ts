@@ -46,7 +46,10 @@ async function startBackend(now = `${TODAY}T17:30Z`) {
     readJson,
     addPlace: (fields) => insertPlace(backend.database, { ...ARAVIS, ...fields }),
     async importFiles(files) {
-      const entries = Object.entries(files).map(([name, content]) => [`bulletins/${name}`, content]);
+      const entries = Object.entries(files).map(([name, content]) => [
+        `bulletins/${name}`,
+        content,
+      ]);
       const directory = await createDataDirectory(Object.fromEntries(entries));
       await importDataDirectory({ ...backend, directories: [directory] });
     },
@@ -238,7 +241,8 @@ describe('files', () => {
 
   it.runIf(process.env.SAMPLE_FILES_DIR)("reads the publisher's own files", async () => {
     const { addPlace, importFiles, listLevels, clock } = await startBackend('2026-02-11T08:00Z');
-    const readSample = (path) => readFileSync(join(process.env.SAMPLE_FILES_DIR, 'bulletins', path));
+    const readSample = (path) =>
+      readFileSync(join(process.env.SAMPLE_FILES_DIR, 'bulletins', path));
     const site = { category: 'natural_site', elevationM: 2400 };
     const oisans = await addPlace({ ...site, lon: 6.25, lat: 44.95, departmentCode: '38' });
     const canigou = await addPlace({ ...site, lon: 2.45, lat: 42.52, departmentCode: '66' });

@@ -100,6 +100,11 @@ describe('content', () => {
       climate: await getJson(`/places/${place.id}/climate`),
       weather: await getJson(`/places/${place.id}/weather`),
       weatherFetchedAt: expect.any(String),
+      bulletinReport: {
+        bulletins: [],
+        coverage: (await getJson(`/places/${place.id}/conditions`)).coverage,
+      },
+      tideModel: null,
       trail: null,
       highestPointWeather: null,
       trailPlaces: [],

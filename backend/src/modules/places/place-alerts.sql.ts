@@ -21,7 +21,8 @@ export function listAlertConditions({
   favorableDate?: readonly string[];
 }): Condition[] {
   const conditions: Condition[] = [];
-  if (topScoreDate) conditions.push(buildNoAlertCondition(listDates(topScoreDate, SCORED_DAY_COUNT)));
+  if (topScoreDate)
+    conditions.push(buildNoAlertCondition(listDates(topScoreDate, SCORED_DAY_COUNT)));
   if (favorableDate) {
     const alternatives = favorableDate.map(
       (date) => sql`${buildNoAlertCondition([date])} AND ${buildFavorableDayCondition([date])}`,

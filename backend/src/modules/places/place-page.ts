@@ -124,8 +124,8 @@ export function createPlacePage(
       }
       summary.favorableDays =
         outlookDates &&
-        decodeFavorableDays(codes, outlookDates).filter(({ date }) =>
-          isAvailableOnDate(summary, date) && !hasAlertOn(summary, [date]),
+        decodeFavorableDays(codes, outlookDates).filter(
+          ({ date }) => isAvailableOnDate(summary, date) && !hasAlertOn(summary, [date]),
         );
       return summary;
     },

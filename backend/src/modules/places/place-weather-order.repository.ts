@@ -118,7 +118,10 @@ function selectFromWeatherTable(
   weatherCondition: RawBuilder<unknown>,
   range: PopularityRange,
 ): RawBuilder<SortedPlaceRow> {
-  const conditions = [buildPlaceCondition({}), ...listAlertConditions({ favorableDate, topScoreDate })];
+  const conditions = [
+    buildPlaceCondition({}),
+    ...listAlertConditions({ favorableDate, topScoreDate }),
+  ];
   // OFFSET 0 makes the narrow table filter and sort, so `places` is read only for the page's rows.
   return sql`(
     SELECT place.* FROM ${WEATHER_AS_PLACES}, LATERAL (
@@ -141,8 +144,11 @@ function selectScoreGroup(
   const hasScore = buildScoreCondition(range.today, score);
   const groupRange = { ...range, baseKey: score * SCORE_WEIGHT };
   const topScoreDate = range.isFiltered ? range.today : undefined;
-  if (hasOnlyCategories(criteria)) return selectFromWeatherTable({ ...criteria, topScoreDate }, hasScore, groupRange);
-  const filters = topScoreDate ? [IS_VISITABLE, ...listAlertConditions({ topScoreDate })] : [sql`TRUE`];
+  if (hasOnlyCategories(criteria))
+    return selectFromWeatherTable({ ...criteria, topScoreDate }, hasScore, groupRange);
+  const filters = topScoreDate
+    ? [IS_VISITABLE, ...listAlertConditions({ topScoreDate })]
+    : [sql`TRUE`];
   const popularity = hasCorrelatedCriteria(criteria) ? 'popularity + 0' : 'popularity';
   return sql`(
     SELECT ${buildColumns(groupRange)} FROM places

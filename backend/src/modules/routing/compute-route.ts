@@ -31,7 +31,8 @@ export async function computeRoute(
     const endM = line.distancesM[maneuver.end_shape_index] ?? 0;
     return convertManeuver(maneuver, endM - startM, walk?.durationsS[index] ?? maneuver.time);
   });
-  const tidalPosition = segments.find(({ way }) => way.isTidal)?.midpoint ?? (gap.isTidal ? query.to : undefined);
+  const tidalPosition =
+    segments.find(({ way }) => way.isTidal)?.midpoint ?? (gap.isTidal ? query.to : undefined);
   const hasWarning: Record<RouteWarning, boolean> = {
     tidal: tidalPosition !== undefined,
     closed_origin: closure.closedSegments.length > 0,

@@ -14,7 +14,9 @@ type Line = RestrictedWay['positions'];
 const tidalWayCache = new LRUCache<string, Line[]>({
   max: 2,
   async fetchMethod(filePath): Promise<Line[]> {
-    const ways = JSON.parse((await readOptionalFile(filePath))?.toString() ?? '[]') as RestrictedWay[];
+    const ways = JSON.parse(
+      (await readOptionalFile(filePath))?.toString() ?? '[]',
+    ) as RestrictedWay[];
     return ways.filter(({ isTidal }) => isTidal).map(({ positions }) => positions);
   },
 });

@@ -39,7 +39,8 @@ function findTrackModel(track: Track): ReturnType<typeof findTideModel> {
 /** Returns null for a place away from a tidal coast. */
 export async function findPlaceTideModel(
   dependencies: Dependencies,
-  place: Coordinates & Pick<PlaceRow, 'id' | 'name' | 'category' | 'descriptionFr' | 'descriptionEn'>,
+  place: Coordinates &
+    Pick<PlaceRow, 'id' | 'name' | 'category' | 'descriptionFr' | 'descriptionEn'>,
 ): Promise<TideModel | null> {
   const isHike = place.category === 'trail';
   if (place.category === 'lake' || (!isHike && INLAND_WATER_NAME.test(place.name))) return null;

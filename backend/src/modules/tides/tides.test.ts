@@ -65,9 +65,12 @@ describe('GET /places/:id/tides', () => {
     expect((await requestTides(fields)).statusCode).toBe(404);
   });
 
-  it.each(['days=0', 'days=32', 'from=2027-02-30', 'from=9999-12-31'])('refuses %s', async (query) => {
-    expect((await requestTides(SAINT_MALO, query)).statusCode).toBe(422);
-  });
+  it.each(['days=0', 'days=32', 'from=2027-02-30', 'from=9999-12-31'])(
+    'refuses %s',
+    async (query) => {
+      expect((await requestTides(SAINT_MALO, query)).statusCode).toBe(422);
+    },
+  );
 
   it('serves a hike that starts inland and reaches the shore', async () => {
     const { id } = await insertPlace(database, { category: 'trail', lon: -1.95, lat: 48.62 });
@@ -92,7 +95,9 @@ describe('locateTidalPassage', () => {
     ['Reliée par une chaussée submersible et, depuis 1971, par un pont.', false],
     ['Un fort sur un banc qui se découvre à marée basse.', false],
   ])('reads the description "%s"', (descriptionFr, isExpected) => {
-    expect(locateTidalPassage({ ...site, descriptionFr }, undefined, []) !== undefined).toBe(isExpected);
+    expect(locateTidalPassage({ ...site, descriptionFr }, undefined, []) !== undefined).toBe(
+      isExpected,
+    );
   });
 
   it('finds a place on a tidal way, and a hike that follows one but not one that passes by', () => {
