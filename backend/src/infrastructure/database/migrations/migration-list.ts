@@ -37,7 +37,7 @@ import * as longRoutes from './0034-long-routes';
 import * as corrections from './0035-corrections';
 import * as listing from './0036-listing';
 import * as hikeFilters from './0037-hike-filters';
-import * as bulletins from './0037-bulletins';
+import * as bulletins from './0038-bulletins';
 
 /** Migrations run in key order. A released migration is never edited: add a new one. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -78,5 +78,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0035-corrections': corrections,
   '0036-listing': listing,
   '0037-hike-filters': hikeFilters,
-  '0037-bulletins': bulletins,
+  '0038-bulletins': bulletins,
 };
