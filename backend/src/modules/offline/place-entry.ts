@@ -5,6 +5,7 @@ import type { ServerDependencies } from '../../infrastructure/server-dependencie
 import { getBulletinReport } from '../bulletins/bulletins.service';
 import { convertPhotoRow, findPublicPhoto } from '../photos/photos.service';
 import { getPlace } from '../places/places.service';
+import { findPlaceTideModel } from '../tides/tides.service';
 import { listPlaceHikes } from '../trails/trail-discovery.service';
 import {
   getHighestPointWeather,
@@ -12,8 +13,6 @@ import {
   getTrailAmenities,
   listTrailPlaces,
 } from '../trails/trails.service';
-import { findPlaceTideModel } from '../tides/tides.service';
-import { getHighestPointWeather, getTrail, listTrailPlaces } from '../trails/trails.service';
 import { getPlaceClimate, getPlaceWeather } from '../weather/weather.service';
 import type { RegionPlaceRow } from './region-places.repository';
 
