@@ -1,7 +1,73 @@
 import type { CatalogueEntry } from '../catalogue-place';
-import type { SkipReason } from '../source-record';
+import type { Candidate, Cluster } from '../merge/candidate';
+import { listWholeCandidates, selectTrackCandidate } from '../merge/match-tracks';
+import type { SkipReason, TrackSummary } from '../source-record';
+import { parseHikeName } from './parse-hike-name';
+import { parseStageName } from './parse-stage-name';
 
-/** Names the hikes among `entries`, and returns the entries to leave out with their reason. */
-export function resolveHikes(_entries: readonly CatalogueEntry[]): Map<CatalogueEntry, SkipReason> {
-  return new Map();
+// These patterns are matched against the normalized name.
+
+const CONNECTOR_NAME =
+  /^(?:\d+\w? |sentiers? (?:de |d )?|chemin (?:de |d )?)?(?:liaison|acces|jonction|raccourci|raccord|raccordement|bretelle|deviation|diverticule|connexion|continuite|retour)s?\b|\b(?:variantes?|variant|poteau \w\w \d+)\b/;
+
+/** A loop may be named after a place called "La Jonction". */
+const OPEN_CONNECTOR_NAME =
+  /\b(?:liaison|jonction|raccourci|bretelle|deviation|extension \d|retour \d)\b|\bacces$/;
+
+const NOT_ON_FOOT_NAME =
+  /^(?:(?:boucle|circuit|parcours|piste|sentier|itineraire) )?(?:pedibus|vtt|equestre|cyclable|raquettes?|via ferrata)\b/;
+
+/** Shows that a short line was published as a walk, and not as a section of a path network. */
+const WALK_NAME =
+  /\b(?:sentier|parcours|balade|promenade|randonnee|decouverte|cascades?|lacs?|belvedere|grottes?|gorges|sommet|pic|mont|chateau|tour|dolmen|menhir)\b/;
+
+/** Matched against the raw name. A path network names each section by its two signposts. */
+const SECTION_NAME = /^(?!.*(?:sentier|circuit|boucle|balade|chemin|parcours)).+(?: [-–/] ?|- )/i;
+
+/** Lengths below which an open line is a fragment: any line, most lines, and a section. */
+const WALK_MIN_LENGTH_M = 500;
+const UNNAMED_WALK_MIN_LENGTH_M = 1500;
+const SECTION_MIN_LENGTH_M = 2500;
+
+function isDocumented(cluster: Cluster): boolean {
+  return cluster.some(({ record }) => record.descriptionFr ?? record.wikipedia);
+}
+
+function isFragment({ record, name }: Candidate, { lengthM, isLoop }: TrackSummary): boolean {
+  if (isLoop || lengthM >= SECTION_MIN_LENGTH_M) return false;
+  if (lengthM < WALK_MIN_LENGTH_M) return true;
+  if (parseStageName(record.name).isExplicit) return false;
+  if (SECTION_NAME.test(record.name) || parseHikeName(record.name).kind === 'code') return true;
+  return lengthM < UNNAMED_WALK_MIN_LENGTH_M && !WALK_NAME.test(name.normalized);
+}
+
+export function isConnectorName({ name: { normalized }, record }: Candidate): boolean {
+  return (
+    CONNECTOR_NAME.test(normalized) ||
+    (!record.track?.isLoop && OPEN_CONNECTOR_NAME.test(normalized))
+  );
+}
+
+function findHikeSkipReason(cluster: Cluster): SkipReason | undefined {
+  const track = selectTrackCandidate(cluster)?.record.track;
+  if (!track) return undefined;
+  const walks = listWholeCandidates(cluster).filter(
+    (candidate) => !isConnectorName(candidate) && !NOT_ON_FOOT_NAME.test(candidate.name.normalized),
+  );
+  if (walks.length === 0) return 'not_a_destination';
+  if (isDocumented(cluster)) return undefined;
+  if (walks.every((candidate) => isFragment(candidate, track))) return 'not_a_destination';
+  const isUnnamed =
+    track.isApproximate && walks.every(({ record }) => parseHikeName(record.name).kind === 'code');
+  return isUnnamed ? 'unnamed' : undefined;
+}
+
+/** Returns the connectors, variants and fragments among `entries`, with the reason to skip each. */
+export function resolveHikes(entries: readonly CatalogueEntry[]): Map<CatalogueEntry, SkipReason> {
+  const skipReasons = new Map<CatalogueEntry, SkipReason>();
+  for (const entry of entries) {
+    const skipReason = entry.place.trackHash && findHikeSkipReason(entry.cluster);
+    if (skipReason) skipReasons.set(entry, skipReason);
+  }
+  return skipReasons;
 }

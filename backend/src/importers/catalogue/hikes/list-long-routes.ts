@@ -1,0 +1,147 @@
+import { groupBy } from '@vadrouille/domain/collections/group-by';
+import { computeDistanceM, type Coordinates } from '@vadrouille/domain/geo/coordinates';
+import { normalizeSearchText } from '@vadrouille/domain/search/normalize-search-text';
+import { greatest, least, max, median, pairs, sum } from 'd3-array';
+
+import type { Hike } from './describe-hikes';
+import { parseHikeName } from './parse-hike-name';
+import { parseStageName, type StageName } from './parse-stage-name';
+
+/** Two stages are consecutive when their ends are this close. */
+const JUNCTION_MAX_GAP_M = 1500;
+
+/** Stages are of one route within this distance of each other: with its name, and without. */
+const NAMED_ROUTE_MAX_GAP_M = 150_000;
+const UNNAMED_ROUTE_MAX_GAP_M = 20_000;
+
+/** Shorter lines that are not called stages are the sections of a local path network. */
+const STAGE_MIN_LENGTH_M = 6000;
+
+export interface Stage extends StageName {
+  hike: Hike;
+}
+
+export interface LongRoute {
+  /** Empty when the sources give none. */
+  name: string;
+  /** In walking order. */
+  stages: Stage[];
+  /** The hike that covers every stage. */
+  wholeHike?: Hike;
+}
+
+function getRouteKey(routeName: string): string {
+  return normalizeSearchText(routeName).replace(/^(?:les?|la|l) /, '');
+}
+
+function measureGapM({ hike: left }: Stage, { hike: right }: Stage): number {
+  return Math.min(
+    ...[left.place, left.end].flatMap((from) =>
+      [right.place, right.end].map((to) => computeDistanceM(from, to)),
+    ),
+  );
+}
+
+/** Returns the connected components of `stages`, where an edge is a gap of at most `maxGapM`. */
+function splitByGap(stages: readonly Stage[], maxGapM: number): Stage[][] {
+  const remaining = new Set(stages);
+  return stages.flatMap((first) => {
+    if (!remaining.delete(first)) return [];
+    const component = [first];
+    for (const member of component) {
+      for (const other of remaining) {
+        if (measureGapM(member, other) <= maxGapM && remaining.delete(other)) component.push(other);
+      }
+    }
+    return [component];
+  });
+}
+
+function sortByNumber(stages: readonly Stage[]): Stage[] {
+  return stages.toSorted(({ stageNumber: left = '' }, { stageNumber: right = '' }) =>
+    left.localeCompare(right, 'en', { numeric: true }),
+  );
+}
+
+/** Numbered walks of one valley share a trailhead, whereas each stage starts where one ends. */
+function isSequence(stages: readonly Stage[]): boolean {
+  const linkCount = sum(pairs(stages), ([{ hike: previous }, { hike: next }]) =>
+    Number(computeDistanceM(previous.end, next.place) <= JUNCTION_MAX_GAP_M),
+  );
+  const medianLengthM = median(stages, ({ hike }) => hike.track.lengthM) ?? 0;
+  return linkCount >= Math.max(2, stages.length / 3) && medianLengthM >= STAGE_MIN_LENGTH_M;
+}
+
+/** Follows the lines from `first`, end to end, in either direction. */
+function followChain(first: Stage, stages: readonly Stage[]): Stage[] {
+  const remaining = new Set(stages);
+  const chain: Stage[] = [];
+  let entry: Coordinates = first.hike.place;
+  for (let stage: Stage | undefined = first; stage; ) {
+    remaining.delete(stage);
+    chain.push(stage);
+    const { place: start, end }: Hike = stage.hike;
+    const exit: Coordinates =
+      computeDistanceM(entry, start) <= computeDistanceM(entry, end) ? end : start;
+    const measureEntryGapM = ({ hike }: Stage): number =>
+      Math.min(computeDistanceM(exit, hike.place), computeDistanceM(exit, hike.end));
+    stage = least(remaining, measureEntryGapM);
+    if (stage && measureEntryGapM(stage) > JUNCTION_MAX_GAP_M) break;
+    entry = exit;
+  }
+  return chain;
+}
+
+/** Orders the stages that have no number by their geometry. Branches are left out. */
+function listChains(stages: readonly Stage[]): Stage[][] {
+  const longStages = stages.filter(({ hike }) => hike.track.lengthM >= STAGE_MIN_LENGTH_M);
+  return splitByGap(longStages, JUNCTION_MAX_GAP_M).map(
+    (component) =>
+      greatest(
+        component.map((first) => followChain(first, component)),
+        (chain) => chain.length,
+      ) ?? [],
+  );
+}
+
+function listSequences(stages: readonly Stage[], routeName: string): Stage[][] {
+  const maxGapM = routeName ? NAMED_ROUTE_MAX_GAP_M : UNNAMED_ROUTE_MAX_GAP_M;
+  const numberedStages = stages.filter(({ stageNumber }) => stageNumber);
+  const sequences = splitByGap(numberedStages, maxGapM)
+    .map(sortByNumber)
+    .filter((sequence) => sequence.some(({ isExplicit }) => isExplicit) || isSequence(sequence));
+  if (sequences.length > 0 || parseHikeName(routeName).kind !== 'proper') return sequences;
+  return listChains(stages.filter(({ stageNumber }) => !stageNumber));
+}
+
+function findWholeHike(stages: readonly Stage[], homonyms: readonly Hike[]): Hike | undefined {
+  const stageHikes = stages.map(({ hike }) => hike);
+  const totalLengthM = sum(stageHikes, ({ track }) => track.lengthM);
+  const minLengthM = Math.max(0.8 * totalLengthM, max(stageHikes, ({ track }) => track.lengthM)!);
+  return homonyms.find(
+    (hike) =>
+      hike.track.lengthM > minLengthM &&
+      stageHikes.some(({ place }) => computeDistanceM(place, hike.place) < hike.track.lengthM / 2),
+  );
+}
+
+/** Groups the stages among `hikes` by route. A route has a single stage when the others are absent. */
+export function listLongRoutes(hikes: readonly Hike[]): LongRoute[] {
+  const hikesByKey = groupBy(hikes, ({ name }) => getRouteKey(name.text));
+  const possibleStages = hikes
+    .map((hike): Stage => ({ hike, ...parseStageName(hike.sourceName) }))
+    .filter(({ hike, isExplicit }) => isExplicit || !hike.track.isLoop);
+  return [...groupBy(possibleStages, ({ routeName }) => getRouteKey(routeName))].flatMap(
+    ([routeKey, candidates]) => {
+      const [{ routeName, isExplicit }] = candidates;
+      if (candidates.length === 1 && !isExplicit) return [];
+      return listSequences(candidates, routeName)
+        .filter((stages) => stages.length > 1 || stages[0]?.isExplicit)
+        .map((stages) => ({
+          name: routeName,
+          stages,
+          wholeHike: findWholeHike(stages, hikesByKey.get(routeKey) ?? []),
+        }));
+    },
+  );
+}
