@@ -21,9 +21,9 @@ export function locateOnTrack(
   let nearest: TrackLocation = { distanceM: 0, offsetM: Infinity };
   let isSamePass = true;
   for (const { points, distancesM } of segments) {
-    points.forEach((point, index) => {
-      const next = points[index + 1];
-      if (!next) return;
+    for (let index = 0; index < points.length - 1; index++) {
+      const point = points[index]!;
+      const next = points[index + 1]!;
       const x = (position.lon - point[0]) * metersPerLon;
       const y = (position.lat - point[1]) * METERS_PER_DEGREE;
       const stepX = (next[0] - point[0]) * metersPerLon;
@@ -38,7 +38,7 @@ export function locateOnTrack(
       }
       const nextOffsetM = Math.sqrt((x - stepX) ** 2 + (y - stepY) ** 2);
       if (nextOffsetM > nearest.offsetM + PASS_TOLERANCE_M) isSamePass = false;
-    });
+    }
   }
   return nearest;
 }

@@ -32,8 +32,8 @@ export interface TrailAttributes {
   isSimplified?: boolean;
   /** The source declares that its lines stay within this distance of the surveyed ones. */
   toleranceM?: number;
-  /** The line covers only a part of the walk that the source describes. */
-  isPartial?: boolean;
+  /** The source calls the walk a loop, so a line that does not close is only a part of it. */
+  isDeclaredLoop?: boolean;
   stretches?: TrackStretch[];
   published?: PublishedStatistics;
   publishedElevationRangeM?: [min: number, max: number];

@@ -151,7 +151,7 @@ export function computeTrailStatistics(
   track: Track,
   attributes: TrailAttributes & { ways?: TrailWays } = {},
 ): TrailStatistics {
-  const { isPartial = false, ways, published = {} } = attributes;
+  const { isDeclaredLoop = false, ways, published = {} } = attributes;
   // A source's own stretches are exact, whereas `ways` are matched by geometry.
   const stretches = attributes.stretches ?? ways?.stretches ?? [];
   const segments = measureTrack(levelTunnelsAndBridges(track, stretches));
@@ -181,7 +181,7 @@ export function computeTrailStatistics(
     publishedGainM: roundStatistic(published.gainM),
     shape,
     isLoop: shape !== 'one_way',
-    isDistanceMinimum: isApproximate || isPartial,
+    isDistanceMinimum: isApproximate || (isDeclaredLoop && shape === 'one_way'),
     isApproximate,
     profile,
   };

@@ -2,12 +2,16 @@ import type { Geography } from '../../geography/create-geography';
 import { assignAccess } from './access/assign-access';
 import type { Catalogue, CatalogueEntry } from './catalogue-place';
 import { findClusterSkipReason } from './filter/filter-cluster';
+import { describeHikes } from './hikes/describe-hikes';
+import { mergeSameWalks } from './hikes/merge-same-walks';
+import { nameHikes } from './hikes/name-hikes';
 import { resolveHikes } from './hikes/resolve-hikes';
 import { type Cluster, createCandidates } from './merge/candidate';
 import { clusterCandidates } from './merge/cluster-candidates';
 import { combineCluster, selectCategory } from './merge/combine-cluster';
 import { resolveHomonyms } from './merge/resolve-homonyms';
-import { rankPlaces } from './rank/rank-places';
+import { rankHikes } from './rank/rank-hikes';
+import { rankPlaces, sortByNotability } from './rank/rank-places';
 import type { CleanRecord, SkipReason } from './source-record';
 
 /**
@@ -26,7 +30,7 @@ export function buildCatalogue(
     return cluster.some(({ record }) => photographedSourceIds.has(record.id));
   }
 
-  for (const cluster of clusterCandidates(createCandidates(records, geography))) {
+  for (const cluster of mergeSameWalks(clusterCandidates(createCandidates(records, geography)))) {
     const category = selectCategory(cluster);
     const skipReason = findClusterSkipReason(cluster, category, geography);
     if (skipReason && !hasImportedPhoto(cluster)) {
@@ -47,5 +51,9 @@ export function buildCatalogue(
     cluster,
     hasImportedPhoto: hasImportedPhoto(cluster),
   }));
-  return { places: rankPlaces(rankingEntries, geography), skipReasonsById };
+  rankPlaces(rankingEntries, geography);
+  const hikes = describeHikes(keptEntries);
+  nameHikes(hikes, geography);
+  rankHikes(hikes);
+  return { places: sortByNotability(keptEntries), skipReasonsById };
 }

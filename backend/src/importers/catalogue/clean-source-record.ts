@@ -5,7 +5,7 @@ import { isInFrance } from '../../geography/is-in-france';
 import { type ParsedName, parseName } from '../../geography/names/parse-name';
 import type { FeatureKind } from '../../geography/names/vocabulary';
 import { listMarketWeekdays } from '../../modules/places/market-schedule';
-import { findRecordSkipReason, isNamedByRouteCode } from './filter/filter-record';
+import { findRecordSkipReason } from './filter/filter-record';
 import { mapLabels } from './labels';
 import type { CleanRecord, SkipReason, SourceRecord } from './source-record';
 import { filterHttpUrl, getLocalId, getSource, type Source } from './sources';
@@ -64,7 +64,6 @@ export function cleanSourceRecord(record: SourceRecord): CleanRecord | SkipReaso
 
   const name = cleanName(record.name ?? '') || (record.category === 'market' ? 'Marché' : '');
   if ([...name].length < PLACE_NAME_MIN_LENGTH || !/\p{L}/u.test(name)) return 'unnamed';
-  if (isNamedByRouteCode(record)) return 'unnamed';
 
   const parsedName = parseName(name);
   const cleanRecord: CleanRecord = {

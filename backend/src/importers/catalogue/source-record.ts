@@ -11,9 +11,10 @@ export interface TrackSummary {
   /** True when the source is simplified or its points are a median of over 100 m apart. */
   isApproximate: boolean;
   isLoop: boolean;
+  hasPublishedGain?: boolean;
   /** The hash of `data`. */
   hash: string;
-  /** The result of `encodeTrack`. It is stored apart from the record, so a merge never loads it. */
+  /** The result of `encodeTrack`. It is stored apart from the record. */
   data?: Buffer;
 }
 

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { listRings } from '../../geography/list-rings';
 import { type AreaGeometry, geometrySchema } from '../files/geometry-schemas';
 import { readGeoJson } from '../files/read-geojson';
+import { isLoopName } from '../catalogue/hikes/parse-stage-name';
 import {
   identifyRejection,
   MISSING_POSITION,
@@ -56,6 +57,7 @@ function convertFeature(feature: z.infer<typeof featureSchema>): RowResult {
     case 'MultiLineString': {
       const { lon, lat, elevationM, track } = createTrackFields({
         track: convertLineGeometry(geometry),
+        isDeclaredLoop: isLoopName(properties.name) || undefined,
         ...readPublishedFigures(properties),
       });
       if (elevationM !== undefined) properties.elevationM ??= elevationM;

@@ -79,11 +79,15 @@ export async function insertSourceRecords(
   await insertRows(database, 'sourceRecords', mapLazily(records, createRow));
 }
 
-export function listSourceRecords(database: Database): Promise<StoredRecord[]> {
-  return database
+export async function listSourceRecords(database: Database): Promise<StoredRecord[]> {
+  const rows = await database
     .selectFrom('sourceRecords')
-    .select(['sourceId', 'filePath', 'position', 'record'])
+    .select(['sourceId', 'filePath', 'position', 'record', 'trackData'])
     .execute();
+  for (const { record, trackData } of rows) {
+    if (record.track && trackData) record.track.data = trackData;
+  }
+  return rows;
 }
 
 /** Lists the records whose id is one of `prefixes` followed by hexadecimal digits. */

@@ -57,6 +57,7 @@ export function createTrackFields(
       lengthM: Math.round(getLengthM(segments)),
       center: computeBoundingBoxCenter(track.flat()),
       isLoop: isLoopTrack(segments),
+      hasPublishedGain: source.published?.gainM !== undefined,
       isApproximate: isApproximateTrack(segments, source),
       ...addHash(encodeTrack({ ...source, track })),
     },

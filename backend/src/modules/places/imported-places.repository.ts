@@ -36,6 +36,7 @@ function createPlaceRow({ placeId, place }: PlaceWrite): Partial<Selectable<Plac
   const { sourceIds, trackHash, parentSourceId, alternativeSourceId, ...columns } = place;
   return Object.assign(columns, {
     id: placeId,
+    trailStage: place.trailStage ?? null,
     wikipediaEnUrl: place.wikipediaEnUrl ?? null,
     bathingQuality: place.bathingQuality ?? null,
     bathingSeason: place.bathingSeason ?? null,

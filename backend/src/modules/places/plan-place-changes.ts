@@ -6,7 +6,7 @@ import type { PlaceLabel } from '@vadrouille/domain/places/place-label';
 import type { PracticalInfo } from '@vadrouille/domain/places/practical-info';
 import { parse as parseUuid, v5 as createNameUuid } from 'uuid';
 
-import type { PlaceOverrides } from './places.tables';
+import type { PlaceOverrides, TrailStage } from './places.tables';
 import { buildPlaceSearchVector } from './search-index.repository';
 
 /** One distinct place: the imported columns of the `places` table. */
@@ -15,6 +15,7 @@ export interface CataloguePlace extends Required<PlaceOverrides> {
   sourceIds: string[];
   /** The hash of the track selected for a hike. */
   trackHash: string | undefined;
+  trailStage?: TrailStage;
   otherNames: string[];
   isImportedLandmark: boolean;
   /** One of the `sourceIds` of the site that this place is a part of. */

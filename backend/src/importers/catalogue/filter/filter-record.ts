@@ -1,7 +1,7 @@
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
 
 import type { ParsedName } from '../../../geography/names/parse-name';
-import type { CleanRecord, SkipReason, SourceRecord } from '../source-record';
+import type { CleanRecord, SkipReason } from '../source-record';
 import { getSource, isInventory } from '../sources';
 
 // Name patterns are matched against the normalized name.
@@ -25,27 +25,13 @@ const NON_DESTINATION_NAMES: Partial<Record<PlaceCategory, RegExp>> = {
   cave: /\b(?:bunker|blockhaus|tunnel|de lourdes)\b/,
 };
 
-/** Connectors, variants and routes known only by their waymark. */
-const PARTIAL_ROUTE_NAME =
-  /^(?:liaison|variante|acces|raccourci|jonction|deviation|diverticule)\b|^(?:yellow|blue|red|green|white|orange)\b|^(?:anneau|disque|losange|triangle|rectangle|croix|chevalet|cercle|rond) (?:jaune|bleue?|rouge|verte?)\b/;
-
-/** Matched against the raw name: "CTL_2", "Pdipr:1224", "Le Fein - ?". */
-const ROUTE_CODE = /_|:\d|\?\d|- \?|^\?/;
-
-export function isNamedByRouteCode({ name = '', track }: SourceRecord): boolean {
-  return Boolean(track?.isApproximate) && ROUTE_CODE.test(name);
-}
-
 /** Returns the reason to skip `record`, based on its own fields only. */
 export function findRecordSkipReason(
   record: CleanRecord,
   { normalized }: ParsedName,
 ): SkipReason | undefined {
   if (PLACEHOLDER_NAME.test(normalized)) return 'unnamed';
-  if (record.category === 'trail') {
-    const isPartialRoute = record.track?.isApproximate && PARTIAL_ROUTE_NAME.test(normalized);
-    return isPartialRoute ? 'not_a_destination' : undefined;
-  }
+  if (record.category === 'trail') return undefined;
   if (
     WAR_MEMORIAL_NAME.test(normalized) ||
     WAR_MEMORIAL_DESCRIPTION.test(record.descriptionFr ?? '')

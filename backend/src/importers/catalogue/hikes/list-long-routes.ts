@@ -17,6 +17,13 @@ const UNNAMED_ROUTE_MAX_GAP_M = 20_000;
 /** Shorter lines that are not called stages are the sections of a local path network. */
 const STAGE_MIN_LENGTH_M = 6000;
 
+/** Lines without a number form a route from this total length. */
+const CHAIN_MIN_LENGTH_M = 30_000;
+
+/** Only a long route has such a name, so its lines form one route across gaps of this length. */
+const LONG_ROUTE_NAME = /^(?:GRP? ?\d|via |voie |(?:de|du|des) .+ (?:à|aux?) |grande? t|traversée )/i;
+const LONG_ROUTE_MAX_GAP_M = 40_000;
+
 export interface Stage extends StageName {
   hike: Hike;
 }
@@ -65,15 +72,17 @@ function sortByNumber(stages: readonly Stage[]): Stage[] {
 
 /** Numbered walks of one valley share a trailhead, whereas each stage starts where one ends. */
 function isSequence(stages: readonly Stage[]): boolean {
-  const linkCount = sum(pairs(stages), ([{ hike: previous }, { hike: next }]) =>
-    Number(computeDistanceM(previous.end, next.place) <= JUNCTION_MAX_GAP_M),
-  );
+  const areLinked = (left?: Stage, right?: Stage): boolean =>
+    !!left && !!right && measureGapM(left, right) <= JUNCTION_MAX_GAP_M;
+  const linkCount = stages.filter(
+    (stage, index) => areLinked(stage, stages[index + 1]) && !areLinked(stage, stages[index + 2]),
+  ).length;
   const medianLengthM = median(stages, ({ hike }) => hike.track.lengthM) ?? 0;
   return linkCount >= Math.max(2, stages.length / 3) && medianLengthM >= STAGE_MIN_LENGTH_M;
 }
 
 /** Follows the lines from `first`, end to end, in either direction. */
-function followChain(first: Stage, stages: readonly Stage[]): Stage[] {
+function followChain(first: Stage, stages: readonly Stage[], maxGapM: number): Stage[] {
   const remaining = new Set(stages);
   const chain: Stage[] = [];
   let entry: Coordinates = first.hike.place;
@@ -86,32 +95,41 @@ function followChain(first: Stage, stages: readonly Stage[]): Stage[] {
     const measureEntryGapM = ({ hike }: Stage): number =>
       Math.min(computeDistanceM(exit, hike.place), computeDistanceM(exit, hike.end));
     stage = least(remaining, measureEntryGapM);
-    if (stage && measureEntryGapM(stage) > JUNCTION_MAX_GAP_M) break;
+    if (stage && measureEntryGapM(stage) > maxGapM) break;
     entry = exit;
   }
   return chain;
 }
 
 /** Orders the stages that have no number by their geometry. Branches are left out. */
-function listChains(stages: readonly Stage[]): Stage[][] {
+function listChains(stages: readonly Stage[], routeName: string): Stage[][] {
+  const maxGapM = LONG_ROUTE_NAME.test(routeName) ? LONG_ROUTE_MAX_GAP_M : JUNCTION_MAX_GAP_M;
   const longStages = stages.filter(({ hike }) => hike.track.lengthM >= STAGE_MIN_LENGTH_M);
-  return splitByGap(longStages, JUNCTION_MAX_GAP_M).map(
-    (component) =>
-      greatest(
-        component.map((first) => followChain(first, component)),
-        (chain) => chain.length,
-      ) ?? [],
-  );
+  return splitByGap(longStages, maxGapM)
+    .map((component) => {
+      const chains = component.map((first) => followChain(first, component, maxGapM));
+      // The longest chain, and among equals that with the smallest gaps.
+      const scoreChain = (chain: Stage[]): number =>
+        sum(pairs(chain, measureGapM), (gapM) => 2 * maxGapM - gapM);
+      return greatest(chains, scoreChain) ?? [];
+    })
+    .filter((chain) => sum(chain, ({ hike }) => hike.track.lengthM) >= CHAIN_MIN_LENGTH_M);
 }
 
 function listSequences(stages: readonly Stage[], routeName: string): Stage[][] {
+  const { kind } = parseHikeName(routeName);
   const maxGapM = routeName ? NAMED_ROUTE_MAX_GAP_M : UNNAMED_ROUTE_MAX_GAP_M;
-  const numberedStages = stages.filter(({ stageNumber }) => stageNumber);
+  const numberedStages = stages.filter(
+    ({ stageNumber, isExplicit }) => isExplicit || (stageNumber && kind !== 'code'),
+  );
   const sequences = splitByGap(numberedStages, maxGapM)
     .map(sortByNumber)
     .filter((sequence) => sequence.some(({ isExplicit }) => isExplicit) || isSequence(sequence));
-  if (sequences.length > 0 || parseHikeName(routeName).kind !== 'proper') return sequences;
-  return listChains(stages.filter(({ stageNumber }) => !stageNumber));
+  if (sequences.length > 0 || kind !== 'proper') return sequences;
+  return listChains(
+    stages.filter(({ stageNumber }) => !stageNumber),
+    routeName,
+  );
 }
 
 function findWholeHike(stages: readonly Stage[], homonyms: readonly Hike[]): Hike | undefined {

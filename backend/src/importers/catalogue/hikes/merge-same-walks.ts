@@ -60,6 +60,19 @@ function acceptsProbes({ probes }: Walk, isAccepted: (probe: Coordinates) => boo
   return probes.every((probe) => isAccepted(probe) || ++missedCount <= MAX_MISSED_PROBE_COUNT);
 }
 
+function isInBoxOf(walk: Walk, { bbox }: Walk): boolean {
+  return acceptsProbes(walk, (probe) => isInBoundingBox(probe, bbox));
+}
+
+/** Excludes, without decoding a line, the pairs that can be neither one walk nor a piece of it. */
+function isComparable(walk: Walk, carrier: Walk): boolean {
+  const lengthRatio = walk.track.lengthM / carrier.track.lengthM;
+  if (lengthRatio > RETURN_MAX_LENGTH_RATIO || !isInBoxOf(walk, carrier)) return false;
+  if (isPiece(walk, carrier)) return true;
+  const hasSamePrecision = walk.track.isApproximate === carrier.track.isApproximate;
+  return lengthRatio >= 1 / RETURN_MAX_LENGTH_RATIO && (!hasSamePrecision || isInBoxOf(carrier, walk));
+}
+
 function addCarriers(walks: readonly Walk[]): void {
   const index = new Flatbush(walks.length);
   for (const { bbox } of walks) index.add(...bbox);
@@ -69,12 +82,7 @@ function addCarriers(walks: readonly Walk[]): void {
     const nearbyWalks = index
       .search(...bbox)
       .map((walkIndex) => walks[walkIndex]!)
-      .filter(
-        (walk) =>
-          walk !== carrier &&
-          walk.track.lengthM <= track.lengthM * RETURN_MAX_LENGTH_RATIO &&
-          acceptsProbes(walk, (probe) => isInBoundingBox(probe, bbox)),
-      );
+      .filter((walk) => walk !== carrier && isComparable(walk, carrier));
     const segments = nearbyWalks.length > 0 && decodeHikeLine(track)?.segments;
     if (!segments) continue;
     const maxOffsetM = track.isApproximate ? APPROXIMATE_MAX_OFFSET_M : PRECISE_MAX_OFFSET_M;

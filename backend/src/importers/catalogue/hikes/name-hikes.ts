@@ -18,6 +18,9 @@ const COMMON_NAME_MIN_COUNT = 3;
 /** A hamlet farther from a point of the track is not on the way. */
 const LOCALITY_MAX_DISTANCE_M = 800;
 
+/** A one-way line of this length is known by both of its ends. */
+const SECTION_MIN_LENGTH_M = 15_000;
+
 const SIGHT_NAME_MAX_LENGTH = 40;
 
 /** The names that take "de" and not "depuis": "Parcours sportif de Gap". */
@@ -71,24 +74,31 @@ function createName(hike: Hike, startName: string, geography: Geography): string
 }
 
 /** Completes a name that many walks could have. */
-function qualifyName(hike: Hike, startName: string): string {
+function qualifyName(hike: Hike, startName: string, geography: Geography): string {
   const { text } = hike.name;
   const noun = BARE_SIGHT_NOUN.exec(text)?.[0].toLowerCase();
   const sightName = listSightNames(hike, startName).find((name) =>
     name.toLowerCase().startsWith(`${noun} `),
   );
   if (noun && sightName) return text.slice(0, -noun.length) + noun + sightName.slice(noun.length);
-  if (includesName(text, startName)) return text;
+  if (includesName(text, startName) || text.includes('depuis ')) return text;
+  const { isLoop, isApproximate, lengthM } = hike.track;
+  const isSection = !isLoop && (isApproximate || lengthM >= SECTION_MIN_LENGTH_M);
+  const ends = isSection && formatEnds(hike, geography);
+  if (ends) return `${text.replace(/, .* - .*/, '')} : ${ends}`;
   return THEMED_NAME.test(text) ? appendComplement(text, startName) : `${text} depuis ${startName}`;
 }
 
 function formatStageName(stage: Stage, routeName: string, geography: Geography): string {
   const { hike, stageNumber, label } = stage;
   const title = [routeName, stageNumber && `étape ${stageNumber}`].filter(Boolean).join(', ');
-  const ends = ENDS_LABEL.test(label)
+  // A coarse line may be only a piece of the stage that its label describes.
+  const ends = ENDS_LABEL.test(label) && !hike.track.isApproximate
     ? label.replace(/ (?:[-/]|->) /g, ' – ')
     : formatEnds(hike, geography);
-  const name = capitalizeText(ends ? `${title} : ${ends}` : title);
+  const name = capitalizeText(
+    ends ? `${title} : ${ends}` : [title, hike.place.commune].filter(Boolean).join(' depuis '),
+  );
   return name.length > PLACE_NAME_MAX_LENGTH && stageNumber ? capitalizeText(title) : name;
 }
 
@@ -132,9 +142,10 @@ export function nameHikes(hikes: readonly Hike[], geography: Geography): void {
     for (const hike of homonyms) {
       const { place, name, sourceName } = hike;
       const isCommon = name.kind === 'generic' || homonyms.length >= COMMON_NAME_MIN_COUNT;
+      const isCode = name.kind === 'code' || name.text === place.commune;
       if (!place.commune) place.name = name.kind === 'proper' ? name.text : sourceName;
-      else if (name.kind === 'code') place.name = createName(hike, place.commune, geography);
-      else place.name = isCommon ? qualifyName(hike, place.commune) : name.text;
+      else if (isCode) place.name = createName(hike, place.commune, geography);
+      else place.name = isCommon ? qualifyName(hike, place.commune, geography) : name.text;
     }
   }
   for (const route of listLongRoutes(hikes)) applyLongRoute(route, geography);

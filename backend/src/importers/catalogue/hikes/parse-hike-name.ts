@@ -6,7 +6,7 @@ import { FUNCTION_WORDS } from '../../../geography/names/vocabulary';
 
 /** Normalized words that say that a line is a walk, or describe its waymark or its length. */
 const WALK_WORD =
-  /^(?:circuit|cicruit|circulaire|boucle|sentier|parcours|chemin|bal{1,2}ade|promenade|rando|randonnee|itineraire|trail|tour|piste|trace|ligne|lineaire|route|pedestre|balisee?|balisage|autre|grande?|petite?|moyen(?:ne)?|courte?|long(?:ue)?|locale?|niveau|numero|no?|bis|km|pr|pdipr|ctl|ctr|etape|jour)s?$|^(?:jaune|bleue?|rouge|verte?|orange|violet(?:te)?|noire?|blanc(?:he)?|marron|rose|yellow|blue|red|green|white|black|anneau|disque|losange|triangle|rectangle|croix|chevalet|cercle|rond|point|dot|ring|cross|diamond|square|circle|bar|stripe|x)$|\d|^.$/;
+  /^(?:circuit|cicruit|circulaire|boucle|sentier|parcours|chemin|bal{1,2}ade|promenade|rando|randonnee|itineraire|trail|tour|piste|trace|ligne|lineaire|route|pedestre|balisee?|balisage|autre|grande?|petite?|moyen(?:ne)?|courte?|long(?:ue)?|locale?|niveau|numero|no?|bis|km|pr|pdipr|ctl|ctr|etape|jour)s?$|^(?:jaune|bleue?|rouge|verte?|orange|violet(?:te)?|noire?|blanc(?:he)?|marron|rose|yellow|blue|red|green|white|black|anneau|disque|losange|triangle|rectangle|croix|chevalet|cercle|rond|point|dot|ring|cross|diamond|square|circle|bar|stripe|x)$|\d(?!\d*(?:er?|eme)$)|^.$/;
 
 /** Themes that hundreds of walks share. */
 const THEME_WORD =
@@ -14,18 +14,20 @@ const THEME_WORD =
 
 const LENGTH = String.raw`\d+(?:[.,]\d+)? ?kms?\b`;
 const NUMBER = String.raw`(?:n[°o]? ?|numéro )?\d{1,3}(?: ?bis|[a-d])?`;
+const WALK_NOUN = '(?:circuit|boucle|parcours|promenade|balade|itinéraire|trail|sentier|pr)';
 const SEPARATOR = String.raw`(?: ?[-–:.,/•] | ?: ?)`;
 
 /** Numbers, waymark codes and lengths around a name: "[8] ", "S08 - ", " - Circuit N°37". */
 const CODE_PATTERNS = [
   /^\[[^\]]{1,8}\] ?/,
   new RegExp(String.raw`^n° ?\d+[a-d]?(?: ${LENGTH})?(?:${SEPARATOR}| )`, 'i'),
-  new RegExp(`^(?:circuit |boucle |parcours |promenade |balade |pr ?)?${NUMBER}${SEPARATOR}`, 'i'),
+  new RegExp(`^(?:${WALK_NOUN} ?(?:pédestre )?)?${NUMBER}${SEPARATOR}`, 'i'),
+  /^(?:(?:Circuit|Boucle|Parcours) )?\d{1,2} (?=\p{Lu}\p{Ll}+[^s\P{Ll}](?:[ -]|$))(?!Km)/u,
   new RegExp(String.raw`^(?!GR)[A-Z]{1,3}\d{1,3}[a-d]?(?:${SEPARATOR}|-)`),
   /^\d{1,2}[a-d]? (?=(?:sentier|circuit|boucle|chemin|corniche|le|la|les) )/i,
   /^pdipr[ -]+/i,
   new RegExp(String.raw` ?\(${LENGTH}[^)]*\)$|(?:${SEPARATOR}| )(?:version |de )?${LENGTH}$`, 'i'),
-  new RegExp(`${SEPARATOR}(?:(?:circuit|boucle|itinéraire|trail|parcours) )?${NUMBER}$`, 'i'),
+  new RegExp(`${SEPARATOR}(?:${WALK_NOUN} )?${NUMBER}$`, 'i'),
   /(?: (?:circuit|boucle))? n[°o] ?\d+$| (?:circuit|boucle) \d+$| [a-z]{3}\d+$| \(\d+\)$/i,
 ];
 
@@ -53,9 +55,11 @@ function listIdentifyingWords(text: string): string[] {
 }
 
 export function parseHikeName(name: string): HikeName {
-  const baseName = name.replace(COMMUNE_SUFFIX, '');
+  const baseName = name.replace(COMMUNE_SUFFIX, '').replace(/(?<=[ (])Depuis /, 'depuis ');
   const text = capitalizeText(
-    CODE_PATTERNS.reduce((rest, pattern) => rest.replace(pattern, ''), baseName).trim(),
+    CODE_PATTERNS.reduce((rest, pattern) => rest.replace(pattern, ''), baseName)
+      .trim()
+      .replace(/^"([^"]*)"$/, '$1'),
   );
   if (/^GRP? ?\d/.test(text)) return { text, kind: 'proper' };
   const words = listIdentifyingWords(text);

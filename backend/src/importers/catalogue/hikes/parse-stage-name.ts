@@ -8,7 +8,7 @@ export interface StageName {
   isExplicit: boolean;
 }
 
-const STAGE_WORD = '(?:[ée]tape|stage|jour|part|partie|section|tronçon)';
+const STAGE_WORD = '(?:[ée]tapp?e|stage|jour|part|partie|section|tronçon)';
 const STAGE_NUMBER = String.raw`(?:n° ?)?0*(?<stageNumber>\d{1,3}(?:[./]\d|[a-z]\b)?)(?!\d)`;
 const LABEL = String.raw`\)?[ ,:.–-]*(?<label>.*)$`;
 
@@ -37,8 +37,16 @@ export function parseStageName(name: string): StageName {
   const match = explicitMatch ?? matchStageName(baseName, IMPLICIT_PATTERNS);
   return {
     routeName: match ? (match.routeName ?? '') : baseName,
-    stageNumber: match?.stageNumber,
+    stageNumber: match?.stageNumber?.replace('/', '.'),
     label: match?.label ?? '',
     isExplicit: explicitMatch !== undefined,
   };
+}
+
+const LOOP_NAME =
+  /^(?:les? |la )?(?:grande? |petite? )?(?:circuit|boucle|circulaire|tour d[ue]s? (?:lacs?|l'étang|étangs))\b|\b(?:en boucle|aller[ /-]retour)\b/i;
+
+/** Tests whether `name` is that of a walk that returns to its start, and not of one of its stages. */
+export function isLoopName(name: unknown): boolean {
+  return typeof name === 'string' && LOOP_NAME.test(name) && !parseStageName(name).isExplicit;
 }

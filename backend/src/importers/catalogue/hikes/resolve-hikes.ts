@@ -8,11 +8,11 @@ import { parseStageName } from './parse-stage-name';
 // These patterns are matched against the normalized name.
 
 const CONNECTOR_NAME =
-  /^(?:\d+\w? |sentiers? (?:de |d )?|chemin (?:de |d )?)?(?:liaison|acces|jonction|raccourci|raccord|raccordement|bretelle|deviation|diverticule|connexion|continuite|retour)s?\b|\b(?:variantes?|variant|poteau \w\w \d+)\b/;
+  /^(?:\d+\w? |sentiers? (?:de |d )?|chemin (?:de |d )?)?(?:liaison|acces|jonction|raccourci|raccord|raccordement|bretelle|deviation|diverticule|connexion|continuite|retour)s?\b|\b(?:variantes?|variant|alternative|poteau \w\w \d+)\b/;
 
 /** A loop may be named after a place called "La Jonction". */
 const OPEN_CONNECTOR_NAME =
-  /\b(?:liaison|jonction|raccourci|bretelle|deviation|extension \d|retour \d)\b|\bacces$/;
+  /\b(?:liaison|jonction|raccourci|bretelle|deviation|extension \d|retour \d|acces)\b/;
 
 const NOT_ON_FOOT_NAME =
   /^(?:(?:boucle|circuit|parcours|piste|sentier|itineraire) )?(?:pedibus|vtt|equestre|cyclable|raquettes?|via ferrata)\b/;

@@ -10,7 +10,6 @@ import { VIEW_WORD } from '../../../geography/names/vocabulary';
 import { createPointIndex, type PointIndex } from '../../../geography/point-index';
 import type { CataloguePlace } from '../../../modules/places/plan-place-changes';
 import type { CatalogueEntry } from '../catalogue-place';
-import { rankHikes } from './rank-hikes';
 import { estimatePageviews, scoreEvidence, scorePageviews } from './score-evidence';
 
 interface RankingEntry extends CatalogueEntry {
@@ -25,7 +24,6 @@ const COMMUNE_DECAY_EXPONENT = 0.55;
 
 /** Categories for which no source gives popularity metrics. */
 const UNMEASURED_CATEGORIES: readonly PlaceCategory[] = [
-  'trail',
   'viewpoint',
   'panorama',
   'market',
@@ -42,7 +40,6 @@ const LANDMARK_RADIUS_M = 2500;
 const NEIGHBOR_SHARE = 0.25;
 const HOMONYM_SHARE = 0.5;
 
-/** Points. Less than a precise track scores, so an approximate track never outranks one. */
 const LANDMARK_MAX_BONUS = 170;
 
 function computeVisitorPageviews({ place, cluster }: RankingEntry, geography: Geography): number {
@@ -85,11 +82,11 @@ interface LandmarkBonus {
 }
 
 function findLandmarkBonus(
-  { place, cluster: [{ record, name }] }: RankingEntry,
+  { place, cluster: [{ name }] }: RankingEntry,
   landmarks: PointIndex<Landmark>,
 ): LandmarkBonus | undefined {
   const bonuses = landmarks
-    .findWithin(record.track?.center ?? place, LANDMARK_RADIUS_M)
+    .findWithin(place, LANDMARK_RADIUS_M)
     .filter(({ point }) => point.place !== place)
     .map(({ point: { place: landmark, name: landmarkName }, distanceM }) => {
       const isHomonym = listSharedWords(name, landmarkName).length > 0;
@@ -128,18 +125,20 @@ function addLandmarkPoints(entries: readonly RankingEntry[]): void {
   }
 }
 
-/** Sets the notability of each entry's place, and returns the places, most notable first. */
+/** Sets the notability of each entry's place. `rankHikes` then replaces that of most hikes. */
 export function rankPlaces(
   entries: readonly RankingEntry[],
   geography: Geography,
-): CataloguePlace[] {
+): void {
   for (const { place, cluster, hasImportedPhoto } of entries) {
     place.notability = scoreEvidence(place, cluster, hasImportedPhoto);
   }
   addPageviewPoints(entries, geography);
   addLandmarkPoints(entries);
-  rankHikes(entries);
   for (const { place } of entries) place.notability = Math.round(place.notability);
+}
+
+export function sortByNotability(entries: readonly CatalogueEntry[]): CataloguePlace[] {
   return entries
     .map(({ place }) => place)
     .sort((left, right) => right.notability - left.notability || ascending(left.name, right.name));

@@ -29,9 +29,6 @@ const POINTS = {
   privateProperty: -30,
 };
 
-/** The minimum score of a named hike with a precise track. */
-export const PRECISE_TRACK_POINTS = POINTS.preciseTrack + POINTS.properName;
-
 /** A place scores the points of its best label only. */
 const LABEL_POINTS: Record<PlaceLabel, number> = {
   unesco: 80,
