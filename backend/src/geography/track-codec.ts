@@ -16,8 +16,6 @@ export interface AttributedTrack extends TrailAttributes {
   isDemo?: boolean;
   /** The match of `track` to the routing graph. */
   ways?: TrailWays;
-  /** True once the elevations are those of an elevation model. */
-  hasModelElevation?: boolean;
 }
 
 /** Gives three deltas per point. That of the elevation is odd, or 0 when the point has none. */

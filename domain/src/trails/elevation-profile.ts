@@ -3,12 +3,16 @@ import { PATH_MAX_SLOPE_PCT } from './limits';
 import { averageSeries, findIndexAtDistance, interpolateSeries, type Series } from './series';
 import type { MeasuredSegment } from './track';
 import { listCleanElevations } from './track-elevation';
+import type { TrailAttributes } from './trail-attributes';
 import { findTurningPoints } from './turning-points';
 
 const PROFILE_SPACING_M = 50;
 
 /** Linear weights over this radius equal a 100 m moving average applied twice. */
 const AVERAGING_RADIUS_M = 100;
+
+/** An elevation model is already an average of the terrain, and has no receiver's noise. */
+const MODEL_AVERAGING_RADIUS_M = 50;
 
 /** A summit or valley whose two flanks are this high and long is terrain, and is not averaged. */
 const FLANK_MIN_HEIGHT_M = 20;
@@ -76,13 +80,13 @@ function locateExtremum(
 }
 
 /** Resamples and averages. The radius shrinks to 0 at both ends and at each summit and valley. */
-function smoothElevations(elevations: Series): Series {
+function smoothElevations(elevations: Series, averagingRadiusM: number): Series {
   const startM = elevations.distancesM[0] ?? 0;
   const endM = elevations.distancesM.at(-1) ?? 0;
   const stepCount = Math.max(1, Math.round((endM - startM) / PROFILE_SPACING_M));
   const stepM = (endM - startM) / stepCount;
   const computeAverageM = (distanceM: number, maxRadiusM = Infinity): number => {
-    const radiusM = Math.min(AVERAGING_RADIUS_M, maxRadiusM, distanceM - startM, endM - distanceM);
+    const radiusM = Math.min(averagingRadiusM, maxRadiusM, distanceM - startM, endM - distanceM);
     return averageSeries(elevations, distanceM, radiusM);
   };
   const distancesM = Array.from({ length: stepCount + 1 }, (_, index) => startM + index * stepM);
@@ -110,11 +114,15 @@ function smoothElevations(elevations: Series): Series {
 }
 
 /** Returns the smoothed profile, which is empty without usable elevation. */
-export function computeElevationProfile(segments: readonly MeasuredSegment[]): ElevationProfile {
+export function computeElevationProfile(
+  segments: readonly MeasuredSegment[],
+  { hasModelElevation }: Pick<TrailAttributes, 'hasModelElevation'> = {},
+): ElevationProfile {
+  const averagingRadiusM = hasModelElevation ? MODEL_AVERAGING_RADIUS_M : AVERAGING_RADIUS_M;
   return listCleanElevations(segments).map(({ segment: { points, distancesM }, elevations }) => {
     const lons = { distancesM, values: points.map((point) => point[0]) };
     const lats = { distancesM, values: points.map((point) => point[1]) };
-    const smoothed = smoothElevations(elevations);
+    const smoothed = smoothElevations(elevations, averagingRadiusM);
     return smoothed.distancesM.map((distanceM, index) => ({
       lon: interpolateSeries(lons, distanceM),
       lat: interpolateSeries(lats, distanceM),

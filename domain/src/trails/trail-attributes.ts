@@ -34,6 +34,8 @@ export interface TrailAttributes {
   toleranceM?: number;
   /** The source calls the walk a loop, so a line that does not close is only a part of it. */
   isDeclaredLoop?: boolean;
+  /** True once the elevations are those of an elevation model. */
+  hasModelElevation?: boolean;
   stretches?: TrackStretch[];
   published?: PublishedStatistics;
   publishedElevationRangeM?: [min: number, max: number];

@@ -29,7 +29,7 @@ const APPROXIMATE_STEPS = { distanceKm: 0.5, elevationM: 10, slopePct: 1, durati
 type RoundingSteps = typeof PRECISE_STEPS;
 
 /** The slope of the steepest 300 m, as a share of a publisher's maximum: the median on real walks. */
-const SUSTAINED_SLOPE_SHARE = 0.7;
+const SUSTAINED_SLOPE_SHARE = 0.6;
 
 /** Null means unknown. */
 interface ElevationStatistics {
@@ -160,7 +160,7 @@ export function computeTrailStatistics(
   const shape = classifyTrackShape(segments);
   const steps = isApproximate ? APPROXIMATE_STEPS : PRECISE_STEPS;
   const distanceKm = Math.max(steps.distanceKm, roundToStep(lengthM / 1000, steps.distanceKm));
-  const profile = computeElevationProfile(segments);
+  const profile = computeElevationProfile(segments, attributes);
   const hasProfile = profile.length > 0;
   const elevationStatistics = hasProfile
     ? computeTrackStatistics(profile, lengthM, steps)

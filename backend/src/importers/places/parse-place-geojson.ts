@@ -13,6 +13,7 @@ import {
   type SourceRow,
   validateRow,
 } from '../sources/source-row';
+import { closeLollipop } from '../trails/close-lollipop';
 import {
   convertNationalTrail,
   findNationalTrailId,
@@ -55,11 +56,13 @@ function convertFeature(feature: z.infer<typeof featureSchema>): RowResult {
     }
     case 'LineString':
     case 'MultiLineString': {
-      const { lon, lat, elevationM, track } = createTrackFields({
-        track: convertLineGeometry(geometry),
-        isDeclaredLoop: isLoopName(properties.name) || undefined,
-        ...readPublishedFigures(properties),
-      });
+      const { lon, lat, elevationM, track } = createTrackFields(
+        closeLollipop({
+          track: convertLineGeometry(geometry),
+          isDeclaredLoop: isLoopName(properties.name) || undefined,
+          ...readPublishedFigures(properties),
+        }),
+      );
       if (elevationM !== undefined) properties.elevationM ??= elevationM;
       return parsePlaceFields(Object.assign(properties, { lon, lat }), track);
     }

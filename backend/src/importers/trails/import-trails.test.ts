@@ -180,7 +180,7 @@ describe('the national trail schema', () => {
     ],
     [
       { duree: 'une journée', difficulte: 3 },
-      { durationMin: null, difficulty: null },
+      { durationMin: 42, isDurationPublished: false, difficulty: null },
     ],
   ])("labels the publisher's statistics, with %j", async (overrides, expected) => {
     const [trail] = await importTrails(

@@ -1,4 +1,4 @@
-import { isInBoundingBox } from '@vadrouille/domain/geo/coordinates';
+import { computeBoundingBox, isInBoundingBox } from '@vadrouille/domain/geo/coordinates';
 import {
   getCoordinates,
   measureTrack,
@@ -41,13 +41,18 @@ export async function createElevationFiller(
   database: Database,
   sampler = createElevationSampler(database),
 ): Promise<ElevationFiller> {
-  const models = await listElevationModels(database, WORLD_BBOX, FINE_RESOLUTION_M);
-  const isCovered = (point: TrackPoint): boolean =>
-    models.some(({ bbox }) => isInBoundingBox(getCoordinates(point), bbox));
+  const allModels = await listElevationModels(database, WORLD_BBOX, FINE_RESOLUTION_M);
 
   async function sampleTrack(track: Track): Promise<Track | undefined> {
     // Sampling is skipped for a long trail that only crosses the corner of a model.
     const sourcePoints = listPoints(track);
+    const [minLon, minLat, maxLon, maxLat] = computeBoundingBox(sourcePoints);
+    const models = allModels.filter(
+      ({ bbox }) =>
+        bbox[0] <= maxLon && bbox[1] <= maxLat && bbox[2] >= minLon && bbox[3] >= minLat,
+    );
+    const isCovered = (point: TrackPoint): boolean =>
+      models.some(({ bbox }) => isInBoundingBox(getCoordinates(point), bbox));
     if (sourcePoints.filter(isCovered).length < sourcePoints.length / 2) return undefined;
     const denseTrack = densifyTrack(track, SAMPLE_SPACING_M);
     const positions = listPoints(denseTrack).map(getCoordinates);
@@ -66,7 +71,7 @@ export async function createElevationFiller(
   }
 
   return {
-    latestModelId: models.reduce((latestId, { id }) => Math.max(latestId, id), 0),
+    latestModelId: allModels.reduce((latestId, { id }) => Math.max(latestId, id), 0),
     sampleTrack,
     async fillElevation(source): Promise<AttributedTrack> {
       const sampledTrack = await sampleTrack(source.track);

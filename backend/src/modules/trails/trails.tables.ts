@@ -2,7 +2,7 @@ import type { Track } from '@vadrouille/domain/trails/track';
 import type { TrailSummary } from '@vadrouille/domain/trails/trail-summary';
 
 /** Increment it when `places.trail` or `trails.line` change: the next import recomputes them. */
-export const TRAIL_RULES_VERSION = 1;
+export const TRAIL_RULES_VERSION = 2;
 
 interface TrailsTable {
   placeId: string;

@@ -21,7 +21,8 @@ const STAGE_MIN_LENGTH_M = 6000;
 const CHAIN_MIN_LENGTH_M = 30_000;
 
 /** Only a long route has such a name, so its lines form one route across gaps of this length. */
-const LONG_ROUTE_NAME = /^(?:GRP? ?\d|via |voie |(?:de|du|des) .+ (?:à|aux?) |grande? t|traversée )/i;
+const LONG_ROUTE_NAME =
+  /^(?:GRP? ?\d|via |voie |(?:de|du|des) .+ (?:à|aux?) |grande? t|traversée )/i;
 const LONG_ROUTE_MAX_GAP_M = 40_000;
 
 export interface Stage extends StageName {
@@ -64,6 +65,24 @@ function splitByGap(stages: readonly Stage[], maxGapM: number): Stage[][] {
   });
 }
 
+/** The branches of one network may each number their stages from 1. */
+function splitSeries(stages: Stage[]): Stage[][] {
+  const numberCount = new Set(stages.map(({ stageNumber }) => stageNumber)).size;
+  const isRepeated = stages.length >= 1.5 * numberCount;
+  if (!isRepeated || stages.some(({ hike }) => hike.track.isApproximate)) return [stages];
+  const series: Stage[][] = [];
+  for (const stage of sortByNumber(stages)) {
+    const previousStages = series.find(
+      (others) =>
+        others.at(-1)!.stageNumber !== stage.stageNumber &&
+        measureGapM(others.at(-1)!, stage) <= JUNCTION_MAX_GAP_M,
+    );
+    if (previousStages) previousStages.push(stage);
+    else series.push([stage]);
+  }
+  return series;
+}
+
 function sortByNumber(stages: readonly Stage[]): Stage[] {
   return stages.toSorted(({ stageNumber: left = '' }, { stageNumber: right = '' }) =>
     left.localeCompare(right, 'en', { numeric: true }),
@@ -86,7 +105,7 @@ function followChain(first: Stage, stages: readonly Stage[], maxGapM: number): S
   const remaining = new Set(stages);
   const chain: Stage[] = [];
   let entry: Coordinates = first.hike.place;
-  for (let stage: Stage | undefined = first; stage; ) {
+  for (let stage: Stage | undefined = first; stage;) {
     remaining.delete(stage);
     chain.push(stage);
     const { place: start, end }: Hike = stage.hike;
@@ -123,8 +142,14 @@ function listSequences(stages: readonly Stage[], routeName: string): Stage[][] {
     ({ stageNumber, isExplicit }) => isExplicit || (stageNumber && kind !== 'code'),
   );
   const sequences = splitByGap(numberedStages, maxGapM)
+    .flatMap(splitSeries)
     .map(sortByNumber)
-    .filter((sequence) => sequence.some(({ isExplicit }) => isExplicit) || isSequence(sequence));
+    .filter(
+      (sequence) =>
+        sequence.some(({ isExplicit }) => isExplicit) ||
+        LONG_ROUTE_NAME.test(routeName) ||
+        isSequence(sequence),
+    );
   if (sequences.length > 0 || kind !== 'proper') return sequences;
   return listChains(
     stages.filter(({ stageNumber }) => !stageNumber),
@@ -135,7 +160,10 @@ function listSequences(stages: readonly Stage[], routeName: string): Stage[][] {
 function findWholeHike(stages: readonly Stage[], homonyms: readonly Hike[]): Hike | undefined {
   const stageHikes = stages.map(({ hike }) => hike);
   const totalLengthM = sum(stageHikes, ({ track }) => track.lengthM);
-  const minLengthM = Math.max(0.8 * totalLengthM, max(stageHikes, ({ track }) => track.lengthM)!);
+  const minLengthM = Math.max(
+    0.8 * totalLengthM,
+    max(stageHikes, ({ track }) => track.lengthM)!,
+  );
   return homonyms.find(
     (hike) =>
       hike.track.lengthM > minLengthM &&

@@ -70,7 +70,9 @@ function isComparable(walk: Walk, carrier: Walk): boolean {
   if (lengthRatio > RETURN_MAX_LENGTH_RATIO || !isInBoxOf(walk, carrier)) return false;
   if (isPiece(walk, carrier)) return true;
   const hasSamePrecision = walk.track.isApproximate === carrier.track.isApproximate;
-  return lengthRatio >= 1 / RETURN_MAX_LENGTH_RATIO && (!hasSamePrecision || isInBoxOf(carrier, walk));
+  return (
+    lengthRatio >= 1 / RETURN_MAX_LENGTH_RATIO && (!hasSamePrecision || isInBoxOf(carrier, walk))
+  );
 }
 
 function addCarriers(walks: readonly Walk[]): void {

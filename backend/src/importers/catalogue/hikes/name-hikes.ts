@@ -24,10 +24,12 @@ const SECTION_MIN_LENGTH_M = 15_000;
 const SIGHT_NAME_MAX_LENGTH = 40;
 
 /** The names that take "de" and not "depuis": "Parcours sportif de Gap". */
-const THEMED_NAME = /^(?:parcours|sentier|circuit) (?:de |d'|du )?(?:sportif|santé|botanique|découverte|interprétation|patrimoine|pédagogique)$/i;
+const THEMED_NAME =
+  /^(?:parcours|sentier|circuit) (?:de |d'|du )?(?:sportif|santé|botanique|découverte|interprétation|patrimoine|pédagogique)$/i;
 
 /** A name that ends with the bare noun of its sight: "Tour du lac". */
-const BARE_SIGHT_NOUN = /(?<=(?:du|de la|[Ll]e|[Ll]a) |[Ll]')(?:lac|étang|château|cascade|grotte)$/i;
+const BARE_SIGHT_NOUN =
+  /(?<=(?:du|de la|[Ll]e|[Ll]a) |[Ll]')(?:lac|étang|château|cascade|grotte)$/i;
 
 const ENDS_LABEL = /^(.+?) (?:[-–/à]|->) (.+)$/;
 
@@ -93,13 +95,15 @@ function formatStageName(stage: Stage, routeName: string, geography: Geography):
   const { hike, stageNumber, label } = stage;
   const title = [routeName, stageNumber && `étape ${stageNumber}`].filter(Boolean).join(', ');
   // A coarse line may be only a piece of the stage that its label describes.
-  const ends = ENDS_LABEL.test(label) && !hike.track.isApproximate
-    ? label.replace(/ (?:[-/]|->) /g, ' – ')
-    : formatEnds(hike, geography);
-  const name = capitalizeText(
-    ends ? `${title} : ${ends}` : [title, hike.place.commune].filter(Boolean).join(' depuis '),
+  const ends =
+    ENDS_LABEL.test(label) && !hike.track.isApproximate
+      ? label.replace(/ (?:[-/]|->) /g, ' – ')
+      : formatEnds(hike, geography);
+  const { commune } = hike.place;
+  const names = [ends && `${title} : ${ends}`, commune && `${title} depuis ${commune}`];
+  return capitalizeText(
+    names.find((name) => name && name.length <= PLACE_NAME_MAX_LENGTH) ?? title,
   );
-  return name.length > PLACE_NAME_MAX_LENGTH && stageNumber ? capitalizeText(title) : name;
 }
 
 function applyLongRoute({ name, stages, wholeHike }: LongRoute, geography: Geography): void {

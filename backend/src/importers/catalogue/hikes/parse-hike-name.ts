@@ -26,7 +26,10 @@ const CODE_PATTERNS = [
   new RegExp(String.raw`^(?!GR)[A-Z]{1,3}\d{1,3}[a-d]?(?:${SEPARATOR}|-)`),
   /^\d{1,2}[a-d]? (?=(?:sentier|circuit|boucle|chemin|corniche|le|la|les) )/i,
   /^pdipr[ -]+/i,
-  new RegExp(String.raw` ?\(${LENGTH}[^)]*\)$|(?:${SEPARATOR}| )(?:version |de )?${LENGTH}$`, 'i'),
+  new RegExp(
+    String.raw` ?\(${LENGTH}[^)]*\)$|(?:${SEPARATOR}| )(?:version |de |circuit )?${LENGTH}$`,
+    'i',
+  ),
   new RegExp(`${SEPARATOR}(?:${WALK_NOUN} )?${NUMBER}$`, 'i'),
   /(?: (?:circuit|boucle))? n[°o] ?\d+$| (?:circuit|boucle) \d+$| [a-z]{3}\d+$| \(\d+\)$/i,
 ];

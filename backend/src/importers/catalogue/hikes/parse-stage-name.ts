@@ -9,7 +9,7 @@ export interface StageName {
 }
 
 const STAGE_WORD = '(?:[ée]tapp?e|stage|jour|part|partie|section|tronçon)';
-const STAGE_NUMBER = String.raw`(?:n° ?)?0*(?<stageNumber>\d{1,3}(?:[./]\d|[a-z]\b)?)(?!\d)`;
+const STAGE_NUMBER = String.raw`(?:n° ?)?0*(?<stageNumber>\d{1,3}(?:[./]\d|[a-z]\d?\b)?)(?!\d)`;
 const LABEL = String.raw`\)?[ ,:.–-]*(?<label>.*)$`;
 
 /** "Étape 6 • Chemin d'Amadour", then "Via Cluny Etape 21" or "Tour du lac (jour 2) : A - B". */
@@ -21,7 +21,7 @@ const EXPLICIT_PATTERNS = [
 /** "VA 20 : Vers - Cahors" or "Via Alpina Red R144", then "Voie du Piémont, A - B" or "GR 532". */
 const IMPLICIT_PATTERNS = [
   /^(?<routeName>GRP? ?\d+[A-Z]?)\b[ ,:-]*(?<label>.*)$/,
-  new RegExp(`^(?<routeName>\\D{2,}?)(?:[ -]+[A-Z]?)?${STAGE_NUMBER}${LABEL}`, 'i'),
+  new RegExp(`^(?<routeName>\\D{2,}?)(?:[ -]+(?!V)[A-Z]?)?${STAGE_NUMBER}${LABEL}`, 'i'),
   /^(?<routeName>.+?)(?:, | : )(?<label>.+)$/,
   /^(?<routeName>(?:chemin|voie|via|sentier|tour|traversée) .+?) - (?<label>.+)$/i,
 ];
@@ -37,7 +37,7 @@ export function parseStageName(name: string): StageName {
   const match = explicitMatch ?? matchStageName(baseName, IMPLICIT_PATTERNS);
   return {
     routeName: match ? (match.routeName ?? '') : baseName,
-    stageNumber: match?.stageNumber?.replace('/', '.'),
+    stageNumber: match?.stageNumber?.replace(/\/\d$/, ''),
     label: match?.label ?? '',
     isExplicit: explicitMatch !== undefined,
   };

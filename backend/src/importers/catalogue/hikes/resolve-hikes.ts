@@ -24,6 +24,9 @@ const WALK_NAME =
 /** Matched against the raw name. A path network names each section by its two signposts. */
 const SECTION_NAME = /^(?!.*(?:sentier|circuit|boucle|balade|chemin|parcours)).+(?: [-–/] ?|- )/i;
 
+/** These sources list every signposted line. Other publishers choose their walks, however short. */
+const NETWORK_SOURCE_ID = /^(?:osm|ign):/;
+
 /** Lengths below which an open line is a fragment: any line, most lines, and a section. */
 const WALK_MIN_LENGTH_M = 500;
 const UNNAMED_WALK_MIN_LENGTH_M = 1500;
@@ -33,7 +36,9 @@ function isDocumented(cluster: Cluster): boolean {
   return cluster.some(({ record }) => record.descriptionFr ?? record.wikipedia);
 }
 
-function isFragment({ record, name }: Candidate, { lengthM, isLoop }: TrackSummary): boolean {
+function isFragment({ record, name }: Candidate, track: TrackSummary): boolean {
+  const { lengthM, isLoop, isApproximate } = track;
+  if (!NETWORK_SOURCE_ID.test(record.id) && !isApproximate) return false;
   if (isLoop || lengthM >= SECTION_MIN_LENGTH_M) return false;
   if (lengthM < WALK_MIN_LENGTH_M) return true;
   if (parseStageName(record.name).isExplicit) return false;

@@ -39,7 +39,9 @@ export function haveDistinctTracks(left: Candidate, right: Candidate): boolean {
 
 function filterByLength(candidates: readonly Candidate[], minRatio: number): Candidate[] {
   const maxLengthM = max(candidates, ({ record }) => record.track?.lengthM) ?? 0;
-  return candidates.filter(({ record: { track } }) => track && track.lengthM >= maxLengthM * minRatio);
+  return candidates.filter(
+    ({ record: { track } }) => track && track.lengthM >= maxLengthM * minRatio,
+  );
 }
 
 /** Lists the records whose track is the whole trail, and not a piece of it. */

@@ -44,7 +44,10 @@ const DEPARTMENT_DECAY_EXPONENT = 0.05;
 
 function computeLengthShare(lengthM: number): number {
   const [minM, fullMinM, fullMaxM, maxM] = DAY_HIKE_LENGTHS_M;
-  const share = Math.min((lengthM - minM) / (fullMinM - minM), (maxM - lengthM) / (maxM - fullMaxM));
+  const share = Math.min(
+    (lengthM - minM) / (fullMinM - minM),
+    (maxM - lengthM) / (maxM - fullMaxM),
+  );
   return clampValue(share, 0, 1);
 }
 

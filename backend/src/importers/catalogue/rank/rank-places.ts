@@ -126,10 +126,7 @@ function addLandmarkPoints(entries: readonly RankingEntry[]): void {
 }
 
 /** Sets the notability of each entry's place. `rankHikes` then replaces that of most hikes. */
-export function rankPlaces(
-  entries: readonly RankingEntry[],
-  geography: Geography,
-): void {
+export function rankPlaces(entries: readonly RankingEntry[], geography: Geography): void {
   for (const { place, cluster, hasImportedPhoto } of entries) {
     place.notability = scoreEvidence(place, cluster, hasImportedPhoto);
   }
