@@ -91,11 +91,11 @@ test('hike filters narrow Explore, survive a reload and apply to the Map tab', a
   await page.goto('/');
   await page.getByRole('button', { name: 'Filters' }).click();
   const sheet = page.getByRole('dialog');
-  for (const label of ['With children', 'Easy', 'Up to 2 h', 'Loop hikes']) {
+  for (const label of ['With children', 'Easy', 'Up to 2 h', 'More hike filters', 'Loop']) {
     await sheet.getByText(label, { exact: true }).click();
   }
   await sheet.getByRole('button', { name: 'Show places' }).click();
-  await expect(page).toHaveURL(/loop=true/);
+  await expect(page).toHaveURL(/shape=loop/);
   await page.reload();
 
   const cards = page.getByTestId('place-card');

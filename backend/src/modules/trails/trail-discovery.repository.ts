@@ -14,7 +14,9 @@ import { selectWithWeather } from '../places/place-weather.sql';
 import { type PlaceSummaryRow, SUMMARY_COLUMNS } from '../places/places.sql';
 import { selectBoxes } from './box-list.sql';
 
-const PLACE_HIKE_MAX_COUNT = 20;
+const CANDIDATE_MAX_COUNT = 50;
+
+type NearbyHikeRow = PlaceSummaryRow & { offsetM: number };
 
 export async function listAmenitiesInBoxes(
   database: Database,
@@ -35,15 +37,16 @@ export async function listHikesNear(
   geometry: Geometry,
   radiusM: number,
   today: string,
-): Promise<PlaceSummaryRow[]> {
-  const selection = sql<PlaceSummaryRow>`
-    SELECT hike.* FROM trails, LATERAL (
+): Promise<NearbyHikeRow[]> {
+  const target = sql`ST_GeomFromGeoJSON(${JSON.stringify(geometry)}::text)::geography`;
+  const selection = sql<NearbyHikeRow>`
+    SELECT hike.*, ST_Distance(line, ${target}, false) AS offset_m FROM trails, LATERAL (
       SELECT ${SUMMARY_COLUMNS} FROM places
       WHERE id = place_id AND ${buildPlaceCondition({ category: ['trail'] })} OFFSET 0
     ) AS hike
-    WHERE ST_DWithin(line, ST_GeomFromGeoJSON(${JSON.stringify(geometry)}::text)::geography, ${radiusM}, false)
+    WHERE ST_DWithin(line, ${target}, ${radiusM}, false)
     ORDER BY trail ->> 'isApproximate', popularity DESC, id DESC
-    LIMIT ${sql.lit(PLACE_HIKE_MAX_COUNT)}`;
+    LIMIT ${sql.lit(CANDIDATE_MAX_COUNT)}`;
   return (await selectWithWeather(selection, today).execute(database)).rows;
 }
 

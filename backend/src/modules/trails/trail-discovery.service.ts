@@ -26,10 +26,16 @@ import type { ServerDependencies } from '../../infrastructure/server-dependencie
 import { createPlaceCriteria } from '../places/place-conditions.sql';
 import { convertSummaryRow } from '../places/place-page';
 import { getPublishedPlace } from '../places/places.service';
+import { isNamedAfterLake } from './highlights/hike-name';
 import { findLargeLake, SHORE_RADIUS_M } from './highlights/shores';
 import { listAmenitiesInBoxes, listHikesInBox, listHikesNear } from './trail-discovery.repository';
 
 type Dependencies = Pick<ServerDependencies, 'database' | 'clock'>;
+
+const PLACE_HIKE_MAX_COUNT = 20;
+
+/** A hike that is named after a lake reaches it, although the lake's centre is this far. */
+const NAMED_LAKE_RADIUS_M = 1000;
 
 export async function findTrackAmenities(
   database: Database,
@@ -59,21 +65,29 @@ export async function listPlaceHikes(
 ): Promise<{ items: PlaceSummary[] }> {
   const place = await getPublishedPlace(database, placeId);
   if (place.category === 'trail') return { items: [] };
-  const lake = place.category === 'lake' ? findLargeLake(place) : undefined;
+  const isLake = place.category === 'lake';
+  const shore = isLake ? findLargeLake(place) : undefined;
+  const radiusM = shore ? SHORE_RADIUS_M : getTrailPlaceRadiusM(place.category);
   const rows = await listHikesNear(
     database,
-    lake ?? { type: 'Point', coordinates: [place.lon, place.lat] },
-    lake ? SHORE_RADIUS_M : getTrailPlaceRadiusM(place.category),
+    shore ?? { type: 'Point', coordinates: [place.lon, place.lat] },
+    isLake ? NAMED_LAKE_RADIUS_M : radiusM,
     getParisDate(clock.getNow()),
   );
-  return { items: rows.map((row) => convertSummaryRow(row)) };
+  const items = rows
+    .filter(({ name, offsetM }) => offsetM <= radiusM || isNamedAfterLake(name, place.name))
+    .slice(0, PLACE_HIKE_MAX_COUNT)
+    .map((row) => convertSummaryRow(row));
+  return { items };
 }
 
 /** PostGIS rejects a geography whose edges span half the globe. */
 function clipToFrance(bbox: BoundingBox): BoundingBox | undefined {
-  const [minLon, minLat] = [0, 1].map((index) => Math.max(bbox[index]!, METROPOLITAN_BBOX[index]!));
-  const [maxLon, maxLat] = [2, 3].map((index) => Math.min(bbox[index]!, METROPOLITAN_BBOX[index]!));
-  return minLon! < maxLon! && minLat! < maxLat! ? [minLon!, minLat!, maxLon!, maxLat!] : undefined;
+  const minLon = Math.max(bbox[0], METROPOLITAN_BBOX[0]);
+  const minLat = Math.max(bbox[1], METROPOLITAN_BBOX[1]);
+  const maxLon = Math.min(bbox[2], METROPOLITAN_BBOX[2]);
+  const maxLat = Math.min(bbox[3], METROPOLITAN_BBOX[3]);
+  return minLon < maxLon && minLat < maxLat ? [minLon, minLat, maxLon, maxLat] : undefined;
 }
 
 export async function listTrailLines(

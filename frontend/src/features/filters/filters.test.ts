@@ -41,13 +41,18 @@ describe('request parameters', () => {
     ],
     [
       'convert the hike filters',
-      { difficulties: ['easy', 'hard'], durationId: 'half_day', isLoop: true },
+      { difficulties: ['easy', 'hard'], durationId: 'half_day', shapes: ['loop'], highlights: ['lake', 'sea'], length: '5-10', gain: '-200', height: '2000-' },
       DENIED,
       {
         difficulty: 'easy,hard',
         minDurationMin: 120,
         maxDurationMin: 240,
-        loop: 'true',
+        shape: 'loop',
+        highlight: 'lake,sea',
+        minDistanceKm: 5,
+        maxDistanceKm: 10,
+        maxGainM: 200,
+        minHighestPointM: 2000,
         sort: 'popularity',
       },
     ],
@@ -108,11 +113,22 @@ describe('route parameters', () => {
       openDay: 'weekend',
       difficulties: ['easy', 'hard'],
       durationId: 'half_day',
-      isLoop: true,
+      shapes: ['loop', 'one_way'],
+      highlights: ['summit'],
+      length: '4.8-9.7',
+      gain: '-200',
+      height: '2000-',
       sort: 'distance',
     };
     expect(parseFilterParams(formatFilterParams(filters))).toEqual(filters);
     expect(parseFilterParams({})).toEqual(DEFAULT_FILTERS);
+  });
+
+  test('read the loop filter of an older link, and drop a malformed range', () => {
+    expect(parseFilterParams({ loop: 'true', length: '-', gain: '1e9-' })).toEqual({
+      ...DEFAULT_FILTERS,
+      shapes: ['loop'],
+    });
   });
 
   test('drop invalid values and keep valid ones', () => {

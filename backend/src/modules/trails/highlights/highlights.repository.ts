@@ -18,7 +18,7 @@ export async function listSiteCandidates(
   const { rows } = await sql<SiteCandidate>`
     SELECT id, name, category, lon, lat, elevation_m, is_elevation_estimated FROM places
     WHERE status = 'published' AND ${placeIds ? sql`id = ANY(${placeIds})` : sql`TRUE`}
-      AND category IN ('lake', 'waterfall', 'castle', 'natural_site', 'panorama', 'viewpoint')
+      AND category IN ('lake', 'waterfall', 'castle', 'natural_site', 'panorama', 'viewpoint', 'trail')
   `.execute(database);
   return rows;
 }
@@ -67,10 +67,20 @@ export async function listSitesInBoxes(
 ): Promise<(Coordinates & { highlight: TrailHighlight; boxIndex: number })[]> {
   const { rows } = await sql<Coordinates & { highlight: TrailHighlight; boxIndex: number }>`
     SELECT site.*, box_number::integer - 1 AS box_index FROM ${selectBoxes(boxes)}, LATERAL (
-      SELECT highlight, lon, lat FROM highlight_sites WHERE point(lon, lat) <@ area OFFSET 0
+      SELECT highlight, lon, lat FROM highlight_sites
+      WHERE point(lon, lat) <@ area AND highlight NOT LIKE 'name:%' OFFSET 0
     ) AS site
   `.execute(database);
   return rows;
+}
+
+export async function readPlaceNames(
+  database: Database,
+  placeIds: readonly string[],
+): Promise<Map<string, string>> {
+  const { rows } = await sql<{ id: string; name: string }>`
+    SELECT id, name FROM places WHERE id = ANY(${placeIds})`.execute(database);
+  return new Map(rows.map(({ id, name }) => [id, name]));
 }
 
 export async function listStaleTrailIds(database: Database): Promise<string[]> {

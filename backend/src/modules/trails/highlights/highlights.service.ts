@@ -5,7 +5,6 @@ import {
   getTrailPlaceRadiusM,
   TRAIL_HIGHLIGHTS,
   TRAIL_LAKE_RADIUS_M,
-  type TrailHighlight,
 } from '@vadrouille/domain/trails/trail-highlights';
 import type { TrailSummary } from '@vadrouille/domain/trails/trail-summary';
 
@@ -19,9 +18,11 @@ import {
   listSiteCandidates,
   listSitesInBoxes,
   listStaleTrailIds,
+  readPlaceNames,
   replaceSites,
   takeStaleTrails,
 } from './highlights.repository';
+import { listNamedHighlights } from './hike-name';
 import { reachesLargeLake, reachesSea } from './shores';
 
 interface SummarizedTrail {
@@ -30,14 +31,15 @@ interface SummarizedTrail {
   summary: TrailSummary;
 }
 
-/** Sets the `highlights` of each summary, with one query for all. */
+/** Sets the `highlights` of each summary, with two queries for all. */
 export async function addHighlights(
   database: Database,
   trails: readonly SummarizedTrail[],
 ): Promise<SummarizedTrail[]> {
+  const namesById = await readPlaceNames(database, trails.map(({ placeId }) => placeId));
   const searches = trails.map((trail) => ({
     trail,
-    highlights: new Set<TrailHighlight>(),
+    highlights: new Set(listNamedHighlights(namesById.get(trail.placeId) ?? '')),
     segments: undefined as MeasuredSegment[] | undefined,
   }));
   const boxes = searches.flatMap((search) =>
