@@ -46,6 +46,8 @@ export function createPlaceRoutes({
     [`/places/${place.id}/amenities`]: { items: amenities, nextCursor: null },
     [`/places/${place.id}/weather`]: weatherReport,
     [`/places/${place.id}/climate`]: climate,
+    [`/places/${place.id}/hikes`]: { items: [] },
+    [`/places/${place.id}/trail/amenities`]: { items: [], parking: null, station: null },
     [`/places/${place.id}/nearby`]: { items: nearbyPlaces, nextCursor: null },
   };
 }

@@ -41,7 +41,15 @@ describe('request parameters', () => {
     ],
     [
       'convert the hike filters',
-      { difficulties: ['easy', 'hard'], durationId: 'half_day', shapes: ['loop'], highlights: ['lake', 'sea'], length: '5-10', gain: '-200', height: '2000-' },
+      {
+        difficulties: ['easy', 'hard'],
+        durationId: 'half_day',
+        shapes: ['loop'],
+        highlights: ['lake', 'sea'],
+        length: '5-10',
+        gain: '-200',
+        height: '2000-',
+      },
       DENIED,
       {
         difficulty: 'easy,hard',

@@ -36,7 +36,10 @@ export async function addHighlights(
   database: Database,
   trails: readonly SummarizedTrail[],
 ): Promise<SummarizedTrail[]> {
-  const namesById = await readPlaceNames(database, trails.map(({ placeId }) => placeId));
+  const namesById = await readPlaceNames(
+    database,
+    trails.map(({ placeId }) => placeId),
+  );
   const searches = trails.map((trail) => ({
     trail,
     highlights: new Set(listNamedHighlights(namesById.get(trail.placeId) ?? '')),

@@ -10,7 +10,8 @@ const HIGHLIGHT_WORDS: [TrailHighlight, RegExp][] = [
 ];
 
 /** "Les balcons du lac" only looks at it. */
-const DISTANT_VIEW_WORD = /\b(?:vues?|balcons?|belv[eé]d[eè]res?|panoramas?|dessus|hauts|hauteurs)\b/i;
+const DISTANT_VIEW_WORD =
+  /\b(?:vues?|balcons?|belv[eé]d[eè]res?|panoramas?|dessus|hauts|hauteurs)\b/i;
 
 /** The catalogue lacks most ponds and small waterfalls, which the name of a hike may attest. */
 export function listNamedHighlights(hikeName: string): TrailHighlight[] {
