@@ -3,10 +3,16 @@ import { Command } from 'commander';
 import { writeClimateModel } from '../importers/climate/write-climate-model';
 import { resolveArgumentPath } from './resolve-argument-path';
 
-async function runClimateFit(input: string, { output }: { output?: string }): Promise<void> {
+async function runClimateFit(
+  inputs: string[],
+  { relief, output }: { relief?: string; output?: string },
+): Promise<void> {
   const { path, stationCount, byteCount } = await writeClimateModel(
-    resolveArgumentPath(input),
-    output === undefined ? undefined : resolveArgumentPath(output),
+    inputs.map((input) => resolveArgumentPath(input)),
+    {
+      reliefPath: relief && resolveArgumentPath(relief),
+      outputPath: output && resolveArgumentPath(output),
+    },
   );
   console.log(
     `Fitted ${stationCount} stations. Wrote ${Math.round(byteCount / 1000)} kB to ${path}`,
@@ -15,7 +21,8 @@ async function runClimateFit(input: string, { output }: { output?: string }): Pr
 
 export const climateCommand = new Command('climate')
   .description('fit the climate model to station normals, and replace the bundled model')
-  .argument('<path>', 'CSV file of normals, or directory of such files or of station sheets')
+  .argument('<paths...>', 'station sheets, CSV files of normals or of daily wind, or directories')
+  .option('--relief <file>', 'GeoTIFF of all France (default: the relief of the bundled model)')
   .option('--output <file>', 'write the model to this file instead')
   .showHelpAfterError()
   .action(runClimateFit);

@@ -9,6 +9,9 @@ const DEPRESSION = { lat: 48.4, lon: -3.8, radiusKm: 260 };
 /** The distance over which the influence of a system fades, beyond its radius. */
 const FADE_DISTANCE_KM = 200;
 
+/** Afternoon storms over the northern Alps, after a dry morning. */
+const STORM = { lat: 45.6, lon: 6.3, radiusKm: 110, intervalDays: 3, precipitationMm: 9 };
+
 const DAYS_PER_YEAR = 365.25;
 const WARMEST_DAY_OF_YEAR = 205;
 
@@ -39,11 +42,13 @@ export function computeDemoDay(point: Coordinates, date: string): DailyValues {
   const normalHighC = 18.5 + 0.5 * (46 - point.lat) + anticyclone + (7 - 2 * anticyclone) * season;
   const maxTemperatureC =
     normalHighC + 4 * (computeWave(point, epochDay, 8.6) - 0.5) - 3 * disturbance;
+  const hasStorm = epochDay % STORM.intervalDays === 0 && computeDistanceM(point, STORM) / 1000 < STORM.radiusKm;
   return {
+    ...(hasStorm && { stormRisk: 'high' }),
     minTemperatureC: maxTemperatureC - 7 - 3 * computeWave(point, epochDay, 4.4) + 3 * disturbance,
     maxTemperatureC,
     windKmh: 7 + 14 * computeWave(point, epochDay, 3.7) + 26 * disturbance,
-    precipitationMm: 14 * disturbance ** 2,
+    precipitationMm: hasStorm ? STORM.precipitationMm : 14 * disturbance ** 2,
     cloudCover: Math.min(1, 0.9 * computeWave(point, epochDay, 3.2) ** 3 + 1.5 * disturbance),
   };
 }

@@ -24,6 +24,15 @@ const PRODUCT_BY_NAME = {
   h: { parameter: '0/3/6' },
   sp: { parameter: '0/3/0' },
   msl: { parameter: '0/3/0', surfaceType: 101 },
+  '10fg': { parameter: '0/2/22', surfaceType: 103, level: 10, statistic: 2 },
+  '2d': { parameter: '0/0/6', surfaceType: 103, level: 2 },
+  mucape: { parameter: '0/7/6', surfaceType: 17 },
+  sd: { parameter: '0/1/60' },
+  rsn: { parameter: '0/1/61' },
+  // On a pressure level, which `level` gives in pascals.
+  t: { parameter: '0/0/0', surfaceType: 100 },
+  u: { parameter: '0/2/2', surfaceType: 100 },
+  v: { parameter: '0/2/3', surfaceType: 100 },
 } satisfies Record<string, Partial<GribProduct>>;
 
 export type FieldName = keyof typeof PRODUCT_BY_NAME;
@@ -46,7 +55,7 @@ export function listGridPoints(grid: GribGrid): Coordinates[] {
 /** Returns a function that encodes one field of a run as a GRIB2 message. */
 export function createFieldEncoder(run: RunIdentity, grid: GribGrid): FieldEncoder {
   return (name, hour, values, overrides) => {
-    const isExtreme = name === 'mx2t3' || name === 'mn2t3';
+    const isExtreme = name === 'mx2t3' || name === 'mn2t3' || name === '10fg';
     // As ECMWF does, step 0 gives its extremes the interval of step 3.
     const endHour = isExtreme ? Math.max(3, hour) : hour;
     const product = {

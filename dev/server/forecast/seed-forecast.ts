@@ -27,5 +27,6 @@ export async function seedForecast(
     firstDate: today,
     dayCount: WEATHER_DAY_COUNT + EXTRA_DAY_COUNT,
     getDay: computeDemoDay,
+    hasMountains: true,
   });
 }

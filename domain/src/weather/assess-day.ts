@@ -5,7 +5,7 @@ import type { DailyValues, SkyCondition, WeatherDay } from './weather';
 const WET_DAY_MIN_PRECIPITATION_MM = 0.5;
 /** A typical day's precipitation is a mean, so it is shown as wet only when most days are. */
 const WET_MONTH_MIN_RAIN_SHARE = 0.5;
-const SNOW_MAX_MEAN_TEMPERATURE_C = 1;
+export const SNOW_MAX_TEMPERATURE_C = 1;
 const CLEAR_MAX_CLOUD_COVER = 0.35;
 const PARTLY_CLOUDY_MAX_CLOUD_COVER = 0.7;
 
@@ -16,7 +16,7 @@ function classifySky(day: DailyValues): SkyCondition {
   const isUsuallyDry = day.rainShare !== undefined && day.rainShare < WET_MONTH_MIN_RAIN_SHARE;
   if (precipitationMm >= WET_DAY_MIN_PRECIPITATION_MM && !isUsuallyDry) {
     const meanTemperatureC = (day.minTemperatureC + day.maxTemperatureC) / 2;
-    if (meanTemperatureC <= SNOW_MAX_MEAN_TEMPERATURE_C) return 'snow';
+    if (meanTemperatureC <= SNOW_MAX_TEMPERATURE_C) return 'snow';
     return precipitationMm < FAVORABLE_LIMITS.precipitationMm ? 'light_rain' : 'rain';
   }
   if (day.cloudCover <= CLEAR_MAX_CLOUD_COVER) return 'clear';

@@ -11,8 +11,8 @@ const CLOUD_FACTORS = [
 const OVERCAST_FACTOR = 0.31;
 
 interface UvInput {
-  /** The angle of the sun above the horizon at solar noon. */
-  noonAltitudeDeg: number;
+  /** The angle of the sun above the horizon. */
+  sunAltitudeDeg: number;
   month: number;
   cloudCover: number;
   elevationM: number;
@@ -23,9 +23,9 @@ function estimateOzoneDu(month: number): number {
   return 325 + 35 * Math.cos(((month - 4) * Math.PI) / 6);
 }
 
-/** Estimates the day's highest UV index from the clear-sky formula of Madronich (2007). */
+/** Estimates the UV index from the clear-sky formula of Madronich (2007). */
 export function estimateUvIndex(input: UvInput): number {
-  const cosZenith = Math.max(0, Math.sin(input.noonAltitudeDeg * RADIANS_PER_DEGREE));
+  const cosZenith = Math.max(0, Math.sin(input.sunAltitudeDeg * RADIANS_PER_DEGREE));
   const clearSkyIndex = 12.5 * cosZenith ** 2.42 * (estimateOzoneDu(input.month) / 300) ** -1.23;
   const cloudFactor =
     CLOUD_FACTORS.find(({ maxCloudCover }) => input.cloudCover <= maxCloudCover)?.factor ??

@@ -19,7 +19,7 @@ export function createWeatherDay(
     source,
     ...assessDay(values),
     uvIndex: estimateUvIndex({
-      noonAltitudeDeg: getPosition(solarNoon, lat, lon).altitude,
+      sunAltitudeDeg: getPosition(solarNoon, lat, lon).altitude,
       month: getMonth(date),
       cloudCover: values.cloudCover,
       elevationM,

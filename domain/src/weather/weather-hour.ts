@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { STORM_RISKS, weatherReportSchema } from './weather';
+import { STORM_RISKS, WEATHER_DAY_COUNT, weatherReportSchema } from './weather';
 
 export const weatherHourSchema = z.object({
   time: z.iso.datetime().describe('The start of the hour.'),
@@ -21,7 +21,9 @@ export type WeatherHour = z.infer<typeof weatherHourSchema>;
 
 export const hourlyQuerySchema = z.object({
   date: z.iso.date().optional().describe('A calendar day in Europe/Paris. Today by default.'),
+  days: z.coerce.number().int().min(1).max(WEATHER_DAY_COUNT).default(1).describe('From `date`.'),
 });
+export type HourlyQuery = z.infer<typeof hourlyQuerySchema>;
 
 export const hourlyReportSchema = weatherReportSchema
   .pick({ elevationM: true, isElevationEstimated: true, forecast: true })
@@ -29,7 +31,7 @@ export const hourlyReportSchema = weatherReportSchema
     date: z.iso.date(),
     hours: z
       .array(weatherHourSchema)
-      .describe('23 to 25 hours, less any that precede the first run. Empty without a forecast.'),
+      .describe('23 to 25 a day, less any that precede the first run. Empty without a forecast.'),
     snowElevationM: z.int().nullable().describe("The model's terrain, where snow depth applies."),
   });
 export type HourlyReport = z.infer<typeof hourlyReportSchema>;

@@ -70,7 +70,7 @@ it(
   { timeout: FIT_TIMEOUT_MS },
   async () => {
     const inputPath = await createDataFile('normals.csv', CSV);
-    const { path } = await writeClimateModel(inputPath, `${inputPath}.model`);
+    const { path } = await writeClimateModel([inputPath], { outputPath: `${inputPath}.model` });
     const site = { lat: 45.33, lon: 1.07, elevationM: 1400 };
     const [january, february] = evaluateModel(decodeClimateModel(await readFile(path)), site);
 
@@ -105,7 +105,7 @@ it.each([
   ['row 2: rain_mm ("n/a")', 'text.csv', CSV.replace(',80,', ',n/a,')],
   ['truncated sheet', 'cut.data', SHEET.slice(0, 400)],
 ])('rejects unusable input with "%s"', async (message, fileName, content) => {
-  await expect(writeClimateModel(await createDataFile(fileName, content))).rejects.toThrow(message);
+  await expect(writeClimateModel([await createDataFile(fileName, content)])).rejects.toThrow(message);
 });
 
 it('bundles a model of at most 2 MB', async () => {

@@ -1,26 +1,27 @@
 import { EXTRAPOLATION_ELEVATION_M, MONTHS } from '@vadrouille/domain/climate/climate';
-import type { BoundingBox, Coordinates } from '@vadrouille/domain/geo/coordinates';
+import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
 
 import { createPointIndex } from '../../geography/point-index';
-import { type GridAxis, listAxisCoordinates, type RasterGrid } from '../../geography/raster-grid';
 import { ImportError } from '../../infrastructure/import-error';
 import {
   type ClimateVariable,
-  mapVariables,
+  TERRAIN_FEATURES,
+  type TerrainVariable,
   TRANSFORMS,
+  type TrendVariable,
 } from '../../modules/climate/climate-variables';
 import {
   type ClimateModel,
-  type ClimateSite,
   evaluateTrend,
-  type Layer,
-  type VariableModel,
+  type TerrainModel,
+  type TrendModel,
 } from '../../modules/climate/evaluate-model';
+import { computeExposure, type Relief } from '../../modules/climate/exposure';
+import type { ClimateSite, Layer } from '../../modules/climate/layer';
+import { fitTerrainModel, type TerrainObservation } from './kriging';
+import { createGrid, createLayer, listNodes } from './model-grid';
 import { fitRidgeRegression, type RegressionSample } from './regression';
 import type { Station } from './station';
-
-/** Metropolitan France with Corsica. A point outside takes the values of the nearest edge. */
-export const MODEL_BBOX: BoundingBox = [-5.25, 41.25, 9.75, 51.25];
 
 const MIN_STATION_COUNT = 8;
 
@@ -37,31 +38,13 @@ interface Observation extends ClimateSite {
   values: number[];
 }
 
-function createGrid(step: number): RasterGrid {
-  const [minLon, minLat, maxLon, maxLat] = MODEL_BBOX;
-  function createAxis(start: number, end: number): GridAxis {
-    return { start, step, count: Math.round((end - start) / step) + 1 };
-  }
-  return { lon: createAxis(minLon, maxLon), lat: createAxis(minLat, maxLat) };
-}
-
-function listNodes(grid: RasterGrid): Coordinates[] {
-  const lons = listAxisCoordinates(grid.lon);
-  return listAxisCoordinates(grid.lat).flatMap((lat) => lons.map((lon) => ({ lon, lat })));
-}
-
-function createLayer(grid: RasterGrid, nodeValues: readonly number[][]): Layer {
-  const values = Int16Array.from(nodeValues.flat(), Math.round);
-  return { grid, channelCount: values.length / nodeValues.length, values };
-}
-
 function createSample(point: Observation, origin: Coordinates, weight: number): RegressionSample {
   const features = [1, point.elevationM / 1000, point.lat - origin.lat, point.lon - origin.lon];
   return { features, targets: point.values, weight };
 }
 
 /** Regresses on elevation and position around each node, with the national fit as the prior. */
-function fitTrend(observations: readonly Observation[]): Omit<VariableModel, 'residual'> {
+function fitTrend(observations: readonly Observation[]): Omit<TrendModel, 'residual'> {
   const nationalSamples = observations.map((point) => createSample(point, { lat: 0, lon: 0 }, 1));
   const nationalFit = fitRidgeRegression(nationalSamples, TREND.ridge);
   const index = createPointIndex(observations);
@@ -106,10 +89,7 @@ function interpolateResiduals(residuals: readonly Observation[]): Layer {
   return createLayer(grid, nodeValues);
 }
 
-export function fitVariable(
-  stations: readonly Station[],
-  variable: ClimateVariable,
-): VariableModel {
+function listObservations(stations: readonly Station[], variable: ClimateVariable): Observation[] {
   const observations = stations.flatMap(({ lat, lon, elevationM, normals }) => {
     const values = normals[variable]?.map(TRANSFORMS[variable].apply);
     return values ? { lat, lon, elevationM, values } : [];
@@ -120,6 +100,22 @@ export function fitVariable(
         `expected at least ${MIN_STATION_COUNT}`,
     );
   }
+  return observations;
+}
+
+export function listTerrainObservations(
+  stations: readonly Station[],
+  variable: TerrainVariable,
+  relief: Relief,
+): TerrainObservation[] {
+  return listObservations(stations, variable).map((observation) => ({
+    ...observation,
+    features: TERRAIN_FEATURES[variable](computeExposure(relief, observation)),
+  }));
+}
+
+export function fitTrendModel(stations: readonly Station[], variable: TrendVariable): TrendModel {
+  const observations = listObservations(stations, variable);
   const trend = fitTrend(observations);
   const residuals = observations.map((point) => {
     const trendValues = evaluateTrend(variable, trend, point);
@@ -129,7 +125,16 @@ export function fitVariable(
   return { ...trend, residual: interpolateResiduals(residuals) };
 }
 
-export function fitClimateModel(stations: readonly Station[]): ClimateModel {
-  const variables = mapVariables((variable) => fitVariable(stations, variable));
-  return { stationCount: stations.length, variables };
+export function fitClimateModel(stations: readonly Station[], relief: Relief): ClimateModel {
+  const fitTerrain = (variable: TerrainVariable): TerrainModel =>
+    fitTerrainModel(variable, listTerrainObservations(stations, variable, relief));
+  const variables = {
+    avgHighC: fitTrendModel(stations, 'avgHighC'),
+    avgLowC: fitTrendModel(stations, 'avgLowC'),
+    sunshineShare: fitTrendModel(stations, 'sunshineShare'),
+    rainMm: fitTerrain('rainMm'),
+    rainShare: fitTerrain('rainShare'),
+    meanWindKmh: fitTerrain('meanWindKmh'),
+  };
+  return { stationCount: stations.length, relief, variables };
 }

@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 import { FRANCE_MAX_ELEVATION_M, FRANCE_MIN_ELEVATION_M } from '../../geography/is-in-france';
 import type { ClimateVariable } from '../../modules/climate/climate-variables';
-import type { ClimateSite } from '../../modules/climate/evaluate-model';
+import type { ClimateSite } from '../../modules/climate/layer';
 import {
   allowBlank,
   allowNumericText,

@@ -1,19 +1,22 @@
 import { clampValue } from '@vadrouille/domain/math/clamp-value';
+import { interpolateLinearly } from '@vadrouille/domain/math/interpolate-linearly';
 import { ZERO_CELSIUS_K } from '@vadrouille/domain/units/conversions';
 import { HOUR_MS } from '@vadrouille/domain/units/durations';
 import { addDays, getParisDayStart } from '@vadrouille/domain/weather/paris-days';
 
 import {
+  countCellValues,
   dequantizeValue,
   quantizeValues,
+  UNKNOWN_STORM_LEVEL,
   VALUE_OFFSET,
-  VALUES_PER_CELL,
 } from '../../modules/forecast/forecast-grid';
 import type { DayAggregate } from '../../modules/forecast/forecast-run';
+import { PRESSURE_LEVELS_HPA } from '../../modules/forecast/pressure-levels';
 import type { Period } from './read-periods';
 
 /** Cloud cover is averaged over these UTC hours, which surround solar noon in France. */
-export const DAYTIME_UTC_HOURS = { start: 8, end: 16 };
+const DAYTIME_UTC_HOURS = { start: 8, end: 16 };
 
 /** Fractions of a period's duration. */
 type Overlap = [from: number, to: number];
@@ -24,41 +27,42 @@ function computeOverlap(period: Period, startMs: number, endMs: number): Overlap
   return [computeFraction(startMs), computeFraction(endMs)];
 }
 
-function interpolateLinearly(start: number, end: number, fraction: number): number {
-  return start + (end - start) * fraction;
-}
-
 /** Aggregates the periods that overlap one Paris day. A masked cell ends as NaN. */
 export class DayAccumulator {
   readonly startMs: number;
   readonly endMs: number;
+  private readonly valueCount: number;
   private readonly values: Float32Array;
 
   constructor(
     readonly date: string,
     private readonly cellCount: number,
-    checkpoint?: Int16Array,
+    { checkpoint, hasLevelWinds }: { checkpoint?: Int16Array; hasLevelWinds?: boolean } = {},
   ) {
     this.startMs = getParisDayStart(date).getTime();
     this.endMs = getParisDayStart(addDays(date, 1)).getTime();
-    if (checkpoint) {
-      this.values = new Float32Array(checkpoint).map(dequantizeValue);
-      return;
-    }
-    this.values = new Float32Array(cellCount * VALUES_PER_CELL);
-    for (let offset = 0; offset < this.values.length; offset += VALUES_PER_CELL) {
+    this.valueCount = VALUE_OFFSET.levelWindsKmh + (hasLevelWinds ? PRESSURE_LEVELS_HPA.length : 0);
+    this.values = new Float32Array(cellCount * this.valueCount);
+    for (let offset = 0; offset < this.values.length; offset += this.valueCount) {
       this.values[offset + VALUE_OFFSET.minTemperatureC] = Infinity;
       this.values[offset + VALUE_OFFSET.maxTemperatureC] = -Infinity;
+      this.values[offset + VALUE_OFFSET.stormLevel] = UNKNOWN_STORM_LEVEL;
     }
+    if (checkpoint) this.restoreCheckpoint(checkpoint);
   }
 
   /** Adds the part of `period` that is within the day. Values at midnight are interpolated. */
   addPeriod(period: Period): void {
-    const { atStart, atEnd } = period;
+    const { atStart, atEnd, stormLevel } = period;
     const overlap = computeOverlap(period, this.startMs, this.endMs);
     const share = overlap[1] - overlap[0];
     this.addTemperatures(atStart.temperatureK, atEnd.temperatureK, overlap);
-    this.addWind(atStart.windKmh, atEnd.windKmh, overlap);
+    this.addMaximum(VALUE_OFFSET.windKmh, atStart.windKmh, atEnd.windKmh, overlap);
+    atEnd.levelWindsKmh?.forEach((endKmh, index) => {
+      const startKmh = atStart.levelWindsKmh?.[index] ?? endKmh;
+      this.addMaximum(VALUE_OFFSET.levelWindsKmh + index, startKmh, endKmh, overlap);
+    });
+    if (stormLevel) this.addMaximum(VALUE_OFFSET.stormLevel, stormLevel, stormLevel, overlap);
     this.addWeightedValues(VALUE_OFFSET.precipitationMm, period.precipitationMm, share);
     this.addCloudCover(period);
 
@@ -76,26 +80,39 @@ export class DayAccumulator {
     };
   }
 
+  /** The records of `checkpoint` may have another length. */
+  private restoreCheckpoint(checkpoint: Int16Array): void {
+    const storedCount = countCellValues(checkpoint, this.cellCount);
+    const sharedCount = Math.min(storedCount, this.valueCount);
+    for (let cell = 0; cell < this.cellCount; cell++) {
+      for (let offset = 0; offset < sharedCount; offset++) {
+        const value = dequantizeValue(checkpoint[cell * storedCount + offset]!);
+        this.values[cell * this.valueCount + offset] = value;
+      }
+    }
+  }
+
   private addTemperatures(startK: Float32Array, endK: Float32Array, [from, to]: Overlap): void {
     const { values } = this;
     for (let cell = 0; cell < this.cellCount; cell++) {
       const firstC = interpolateLinearly(startK[cell]!, endK[cell]!, from) - ZERO_CELSIUS_K;
       const lastC = interpolateLinearly(startK[cell]!, endK[cell]!, to) - ZERO_CELSIUS_K;
-      const minIndex = cell * VALUES_PER_CELL + VALUE_OFFSET.minTemperatureC;
-      const maxIndex = cell * VALUES_PER_CELL + VALUE_OFFSET.maxTemperatureC;
+      const minIndex = cell * this.valueCount + VALUE_OFFSET.minTemperatureC;
+      const maxIndex = cell * this.valueCount + VALUE_OFFSET.maxTemperatureC;
       values[minIndex] = Math.min(values[minIndex]!, firstC, lastC);
       values[maxIndex] = Math.max(values[maxIndex]!, firstC, lastC);
     }
   }
 
-  private addWind(startKmh: Float32Array, endKmh: Float32Array, [from, to]: Overlap): void {
+  private addMaximum(valueOffset: number, start: Float32Array, end: Float32Array, [from, to]: Overlap): void {
+    if (valueOffset >= this.valueCount) return;
     const { values } = this;
     for (let cell = 0; cell < this.cellCount; cell++) {
-      const index = cell * VALUES_PER_CELL + VALUE_OFFSET.windKmh;
+      const index = cell * this.valueCount + valueOffset;
       values[index] = Math.max(
         values[index]!,
-        interpolateLinearly(startKmh[cell]!, endKmh[cell]!, from),
-        interpolateLinearly(startKmh[cell]!, endKmh[cell]!, to),
+        interpolateLinearly(start[cell]!, end[cell]!, from),
+        interpolateLinearly(start[cell]!, end[cell]!, to),
       );
     }
   }
@@ -118,7 +135,7 @@ export class DayAccumulator {
   private addWeightedValues(valueOffset: number, addends: Float32Array, weight: number): void {
     const { values } = this;
     for (let cell = 0; cell < this.cellCount; cell++) {
-      values[cell * VALUES_PER_CELL + valueOffset]! += addends[cell]! * weight;
+      values[cell * this.valueCount + valueOffset]! += addends[cell]! * weight;
     }
   }
 }

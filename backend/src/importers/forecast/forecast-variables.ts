@@ -1,4 +1,28 @@
+import { KMH_PER_MPS } from '@vadrouille/domain/units/conversions';
+
+import { PRESSURE_LEVELS_HPA, type PressureLevel } from '../../modules/forecast/pressure-levels';
 import { type GribProduct, parseProduct, readParameter } from './grib/parse-product';
+
+type Range = readonly [min: number, max: number];
+type LevelVariable =
+  | `temperature${PressureLevel}K`
+  | `${'eastward' | 'northward'}Wind${PressureLevel}Mps`;
+
+/** These refine the hours. A step that has nothing else is ignored. */
+export const DETAIL_VARIABLE_RANGES = {
+  gustKmh: [-1, 600],
+  dewPointK: [150, 340],
+  capeJkg: [-100, 30_000],
+  snowWaterMm: [-10, 50_000],
+  snowDensityKgm3: [-1, 1100],
+  ...(Object.fromEntries(
+    PRESSURE_LEVELS_HPA.flatMap((level): [LevelVariable, Range][] => [
+      [`temperature${level}K`, [190, 340]],
+      [`eastwardWind${level}Mps`, [-150, 150]],
+      [`northwardWind${level}Mps`, [-150, 150]],
+    ]),
+  ) as Record<LevelVariable, Range>),
+} as const;
 
 /** The valid range of each variable. GRIB has no checksum, so this is what reveals damaged data. */
 export const VARIABLE_RANGES = {
@@ -13,12 +37,13 @@ export const VARIABLE_RANGES = {
   terrainM: [-500, 5000],
   surfacePressurePa: [45_000, 115_000],
   seaLevelPressurePa: [85_000, 115_000],
+  ...DETAIL_VARIABLE_RANGES,
 } as const;
 export type Variable = keyof typeof VARIABLE_RANGES;
 
 export const ECMWF_CENTER = 98;
 
-const SURFACE = { ground: 1, meanSeaLevel: 101, heightAboveGround: 103 };
+const SURFACE = { ground: 1, isobaric: 100, meanSeaLevel: 101, heightAboveGround: 103 };
 const STATISTIC = { accumulation: 1, maximum: 2, minimum: 3 };
 
 const AT_2_M = { surfaceType: SURFACE.heightAboveGround, level: 2 };
@@ -43,6 +68,20 @@ const FIELD_DEFINITIONS: readonly FieldDefinition[] = [
   ['surfacePressurePa', { parameter: '0/3/0', surfaceType: SURFACE.ground }],
   ['seaLevelPressurePa', { parameter: '0/3/0', surfaceType: SURFACE.meanSeaLevel }],
   ['seaLevelPressurePa', { parameter: '0/3/1' }],
+  ['gustKmh', { parameter: '0/2/22' }, KMH_PER_MPS],
+  ['dewPointK', { parameter: '0/0/6', ...AT_2_M }],
+  ['capeJkg', { parameter: '0/7/6' }],
+  ['snowWaterMm', { parameter: '0/1/60' }],
+  ['snowWaterMm', { parameter: '0/1/254', center: ECMWF_CENTER }, 1000],
+  ['snowDensityKgm3', { parameter: '0/1/61' }],
+  ...PRESSURE_LEVELS_HPA.flatMap((level): FieldDefinition[] => {
+    const surface = { surfaceType: SURFACE.isobaric, level: level * 100 };
+    return [
+      [`temperature${level}K`, { parameter: '0/0/0', ...surface }],
+      [`eastwardWind${level}Mps`, { parameter: '0/2/2', ...surface }],
+      [`northwardWind${level}Mps`, { parameter: '0/2/3', ...surface }],
+    ];
+  }),
 ];
 
 export interface FieldIdentity {

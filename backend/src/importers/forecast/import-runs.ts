@@ -15,7 +15,9 @@ import { aggregateDays } from './aggregate-days';
 import { cropGridToFrance } from './crop-grid';
 import { formatRunName, groupRuns, type SourceRun } from './group-runs';
 import type { Field } from './read-fields';
+import { readPeriods } from './read-periods';
 import { readSurface } from './read-surface';
+import { StepCollector } from './step-collector';
 
 type Context = Pick<ImportContext, 'transaction' | 'clock' | 'reportProgress'>;
 
@@ -58,7 +60,9 @@ async function importRun({ transaction, clock }: Context, run: SourceRun): Promi
 
   const crop = await nameFileInErrors(relativePath, async () => cropGridToFrance(run.grid));
   const checkpoint = await findCheckpoint(transaction, identity, crop.grid);
-  const aggregates = await aggregateDays(run, crop, checkpoint);
+  const steps = new StepCollector(crop.grid);
+  const periods = steps.collectPeriods(readPeriods(run, crop));
+  const aggregates = await aggregateDays(run, crop, periods, checkpoint?.cellValues);
   const days = aggregates.filter((aggregate) => aggregate.isComplete);
   const lastDate = days.at(-1)?.date;
   if (!lastDate) return 'skipped, covers no whole day in Europe/Paris';
@@ -68,7 +72,12 @@ async function importRun({ transaction, clock }: Context, run: SourceRun): Promi
   if (surface.cellTypes.every((cellType) => cellType === CELL_TYPE.masked)) {
     throw new ImportError(`${relativePath}: ${formatRunName(identity)} has no value over France`);
   }
-  await replaceStoredRun(transaction, { ...identity, ...surface, grid: crop.grid, aggregates });
+  if (checkpoint?.stepLayout) {
+    await steps.addEarlierSteps(transaction, checkpoint.id, checkpoint.stepLayout, identity.runTime);
+  }
+  const stepLayout = steps.createLayout(days[0]!.date);
+  const forecastRun = { ...identity, ...surface, grid: crop.grid, aggregates, stepLayout };
+  await steps.storeBlocks(transaction, await replaceStoredRun(transaction, forecastRun), stepLayout);
   return `imported ${days[0]?.date} to ${lastDate}`;
 }
 

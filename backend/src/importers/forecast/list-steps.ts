@@ -1,4 +1,5 @@
 import { ImportError } from '../../infrastructure/import-error';
+import { DETAIL_VARIABLE_RANGES } from './forecast-variables';
 import { type FieldSet, formatRunName, type SourceRun } from './group-runs';
 import type { Field } from './read-fields';
 
@@ -20,6 +21,10 @@ export function hasInstantFields(fields: FieldSet | undefined): fields is Instan
   return INSTANT_VARIABLES.every((variable) => fields?.[variable]);
 }
 
+function hasOnlyDetails(fields: FieldSet): boolean {
+  return Object.keys(fields).every((variable) => variable in DETAIL_VARIABLE_RANGES);
+}
+
 function findStepError(fields: FieldSet, hour: number, previousHour: number): string | undefined {
   if (hour > MAX_STEP_HOUR) return `exceeds the limit of ${MAX_STEP_HOUR} h at step ${hour} h`;
   const missingVariables = STEP_VARIABLES.filter((variable) => !fields[variable]);
@@ -39,7 +44,7 @@ function findStepError(fields: FieldSet, hour: number, previousHour: number): st
 /** Returns the steps after hour 0, ascending. Throws an `ImportError` for an incomplete run. */
 export function listSteps({ identity, fieldsByHour }: SourceRun): Step[] {
   return [...fieldsByHour]
-    .filter(([hour]) => hour > 0)
+    .filter(([hour, fields]) => hour > 0 && !hasOnlyDetails(fields))
     .sort(([left], [right]) => left - right)
     .map(([hour, fields], index, entries) => {
       const stepError = findStepError(fields, hour, entries[index - 1]?.[0] ?? 0);

@@ -26,9 +26,9 @@ async function readFileRange(path: string, { offset, length }: ByteRange): Promi
   }
 }
 
-/** Step 0 of an IFS run has temperature extremes of 0 K, labelled with the interval of step 3. */
+/** Step 0 of an IFS run has extremes and gusts of 0, labelled with the interval of a later step. */
 function isPlaceholder({ variable, product }: FieldIdentity, header: Buffer): boolean {
-  const isExtreme = variable === 'minTemperatureK' || variable === 'maxTemperatureK';
+  const isExtreme = ['minTemperatureK', 'maxTemperatureK', 'gustKmh'].includes(variable);
   return isExtreme && product.startHour === 0 && hasZeroMinimum(header);
 }
 

@@ -1,16 +1,24 @@
 import { KMH_PER_MPS } from '@vadrouille/domain/units/conversions';
 import { HOUR_MS } from '@vadrouille/domain/units/durations';
 
+import { PRESSURE_LEVELS_HPA } from '../../modules/forecast/pressure-levels';
 import type { GridCrop } from './crop-grid';
-import type { SourceRun } from './group-runs';
+import { computeFreezingLevelsKm, computeSnowDepthsCm, computeStormLevels } from './derive-fields';
+import type { FieldSet, SourceRun } from './group-runs';
 import { hasInstantFields, type InstantFields, listSteps } from './list-steps';
 import { type Field, readFieldValues } from './read-fields';
 
 /** Each array has one value per cell. */
-interface InstantValues {
+export interface InstantValues {
   temperatureK: Float32Array;
   windKmh: Float32Array;
   cloudCover?: Float32Array;
+  dewPointK?: Float32Array;
+  capeJkg?: Float32Array;
+  snowDepthCm?: Float32Array;
+  freezingLevelKm?: Float32Array;
+  /** One array per pressure level. */
+  levelWindsKmh?: Float32Array[];
 }
 
 /** The interval between two consecutive steps of a run. */
@@ -22,19 +30,62 @@ export interface Period {
   precipitationMm: Float32Array;
   minTemperatureK?: Float32Array;
   maxTemperatureK?: Float32Array;
+  gustKmh?: Float32Array;
+  stormLevel?: Float32Array;
+}
+
+async function readSpeedsKmh(
+  eastwardField: Field,
+  northwardField: Field,
+  crop: GridCrop,
+): Promise<Float32Array> {
+  const speeds = await readFieldValues(eastwardField, crop);
+  const northward = await readFieldValues(northwardField, crop);
+  for (let cell = 0; cell < speeds.length; cell++) {
+    speeds[cell] = Math.sqrt(speeds[cell]! ** 2 + northward[cell]! ** 2) * KMH_PER_MPS;
+  }
+  return speeds;
+}
+
+export function hasLevelWinds(fields: FieldSet): boolean {
+  return PRESSURE_LEVELS_HPA.every(
+    (level) => fields[`eastwardWind${level}Mps`] && fields[`northwardWind${level}Mps`],
+  );
+}
+
+async function readLevelWinds(fields: FieldSet, crop: GridCrop): Promise<Float32Array[]> {
+  return Promise.all(
+    PRESSURE_LEVELS_HPA.map((level) =>
+      readSpeedsKmh(fields[`eastwardWind${level}Mps`]!, fields[`northwardWind${level}Mps`]!, crop),
+    ),
+  );
+}
+
+async function readFreezingLevels(
+  fields: FieldSet,
+  crop: GridCrop,
+): Promise<Float32Array | undefined> {
+  const levelFields = PRESSURE_LEVELS_HPA.map((level) => fields[`temperature${level}K`]);
+  if (!levelFields.every((field) => field !== undefined)) return undefined;
+  return computeFreezingLevelsKm(
+    await Promise.all(levelFields.map((field) => readFieldValues(field, crop))),
+  );
 }
 
 async function readInstantValues(fields: InstantFields, crop: GridCrop): Promise<InstantValues> {
-  const eastward = await readFieldValues(fields.eastwardWindMps, crop);
-  const northward = await readFieldValues(fields.northwardWindMps, crop);
-  const windKmh = new Float32Array(eastward.length);
-  for (let cell = 0; cell < windKmh.length; cell++) {
-    windKmh[cell] = Math.sqrt(eastward[cell]! ** 2 + northward[cell]! ** 2) * KMH_PER_MPS;
-  }
+  const readOptional = async (field?: Field): Promise<Float32Array | undefined> =>
+    field && readFieldValues(field, crop);
+  const snowWaterMm = await readOptional(fields.snowWaterMm);
   return {
+    windKmh: await readSpeedsKmh(fields.eastwardWindMps, fields.northwardWindMps, crop),
     temperatureK: await readFieldValues(fields.temperatureK, crop),
-    windKmh,
-    cloudCover: fields.cloudCover && (await readFieldValues(fields.cloudCover, crop)),
+    cloudCover: await readOptional(fields.cloudCover),
+    dewPointK: await readOptional(fields.dewPointK),
+    capeJkg: await readOptional(fields.capeJkg),
+    snowDepthCm:
+      snowWaterMm && computeSnowDepthsCm(snowWaterMm, await readOptional(fields.snowDensityKgm3)),
+    freezingLevelKm: await readFreezingLevels(fields, crop),
+    levelWindsKmh: hasLevelWinds(fields) ? await readLevelWinds(fields, crop) : undefined,
   };
 }
 
@@ -69,12 +120,18 @@ export async function* readPeriods(run: SourceRun, crop: GridCrop): AsyncGenerat
 
   for (const { hour, fields } of steps) {
     const atEnd = await readInstantValues(fields, crop);
+    const precipitationMm = await readPrecipitation(fields.precipitationMm, crop, totalsMm);
+    const startCapeJkg = atStart?.capeJkg ?? atEnd.capeJkg;
     yield {
       startMs: runTimeMs + startHour * HOUR_MS,
       endMs: runTimeMs + hour * HOUR_MS,
       atStart: atStart ?? atEnd,
       atEnd,
-      precipitationMm: await readPrecipitation(fields.precipitationMm, crop, totalsMm),
+      precipitationMm,
+      gustKmh: fields.gustKmh && (await readFieldValues(fields.gustKmh, crop)),
+      stormLevel:
+        atEnd.capeJkg &&
+        computeStormLevels(startCapeJkg!, atEnd.capeJkg, precipitationMm, hour - startHour),
       minTemperatureK: await readExtreme(fields.minTemperatureK),
       maxTemperatureK: await readExtreme(fields.maxTemperatureK),
     };

@@ -1,11 +1,12 @@
-import { LAPSE_RATE_C_PER_M } from '../../modules/climate/evaluate-model';
+import { LAPSE_RATE_C_PER_M } from '@vadrouille/domain/weather/lapse-rate';
+
 import type { ElevationSampler } from '../../modules/elevation/elevation-sampler';
 import {
   CELL_TYPE,
+  countCellValues,
   dequantizeValue,
   type ForecastGrid,
   VALUE_OFFSET,
-  VALUES_PER_CELL,
 } from '../../modules/forecast/forecast-grid';
 import type { DayAggregate, ForecastRun } from '../../modules/forecast/forecast-run';
 import type { GridCrop } from './crop-grid';
@@ -48,9 +49,10 @@ async function sampleTerrain(sampler: ElevationSampler, grid: ForecastGrid): Pro
 }
 
 function maskMissingCells(cellTypes: Uint8Array, { cellValues }: DayAggregate): void {
+  const valueCount = countCellValues(cellValues, cellTypes.length);
   for (const offset of REQUIRED_VALUE_OFFSETS) {
     for (let cell = 0; cell < cellTypes.length; cell++) {
-      const value = dequantizeValue(cellValues[cell * VALUES_PER_CELL + offset]!);
+      const value = dequantizeValue(cellValues[cell * valueCount + offset]!);
       if (Number.isNaN(value)) cellTypes[cell] = CELL_TYPE.masked;
     }
   }

@@ -5,13 +5,23 @@ import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
 
 import { getAssetPath } from '../../infrastructure/assets';
 import { type ClimateModel, evaluateModel } from './evaluate-model';
+import { computeExposure, type Exposure } from './exposure';
+import type { ClimateSite } from './layer';
 import { decodeClimateModel } from './model-file';
 
-export const CLIMATE_ATTRIBUTION = 'Météo-France, normales 1991–2020, Licence Ouverte 2.0';
+export const CLIMATE_ATTRIBUTION = 'Météo-France, normales 1991–2020 et données quotidiennes, Licence Ouverte 2.0 · Mapzen Terrain Tiles';
 
 export const BUNDLED_MODEL_PATH = getAssetPath('climate-model.bin.gz');
 
 let bundledModel: ClimateModel | undefined;
+
+export function getBundledModel(): ClimateModel {
+  return (bundledModel ??= decodeClimateModel(readFileSync(BUNDLED_MODEL_PATH)));
+}
+
+export function getExposure(site: ClimateSite): Exposure {
+  return computeExposure(getBundledModel().relief, site);
+}
 
 /** Returns twelve months from the bundled model. An unknown `elevationM` counts as sea level. */
 export function getClimateNormals({
@@ -19,6 +29,5 @@ export function getClimateNormals({
   lon,
   elevationM,
 }: Coordinates & { elevationM: number | null }): MonthlyNormals[] {
-  bundledModel ??= decodeClimateModel(readFileSync(BUNDLED_MODEL_PATH));
-  return evaluateModel(bundledModel, { lat, lon, elevationM: elevationM ?? 0 });
+  return evaluateModel(getBundledModel(), { lat, lon, elevationM: elevationM ?? 0 });
 }

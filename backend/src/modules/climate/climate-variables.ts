@@ -1,6 +1,8 @@
 import type { MonthlyNormals } from '@vadrouille/domain/climate/climate';
 import { clampValue } from '@vadrouille/domain/math/clamp-value';
 
+import { type Exposure, listRainFeatures, listWindFeatures } from './exposure';
+
 export type ClimateVariable = Exclude<keyof MonthlyNormals, 'month'>;
 
 /** Maps a variable to the units in which it is fitted, and stored as integers. */
@@ -24,7 +26,7 @@ const SHARE: Transform = {
   invert: (units) => clampValue(units / 500, 0, 1),
 };
 
-/** Part of the model's file format, in this order. */
+/** Part of the model's file format. */
 export const TRANSFORMS: Record<ClimateVariable, Transform> = {
   avgHighC: TEMPERATURE,
   avgLowC: TEMPERATURE,
@@ -34,11 +36,13 @@ export const TRANSFORMS: Record<ClimateVariable, Transform> = {
   meanWindKmh: AMOUNT,
 };
 
-export const CLIMATE_VARIABLES = Object.keys(TRANSFORMS) as ClimateVariable[];
+/** These depend on altitude and position alone. */
+export type TrendVariable = 'avgHighC' | 'avgLowC' | 'sunshineShare';
 
-export function mapVariables<Value>(
-  getValue: (variable: ClimateVariable) => Value,
-): Record<ClimateVariable, Value> {
-  const entries = CLIMATE_VARIABLES.map((variable) => [variable, getValue(variable)]);
-  return Object.fromEntries(entries) as Record<ClimateVariable, Value>;
-}
+/** These also depend on the terrain around a site. */
+export type TerrainVariable = Exclude<ClimateVariable, TrendVariable>;
+export const TERRAIN_FEATURES: Record<TerrainVariable, (exposure: Exposure) => number[]> = {
+  rainMm: listRainFeatures,
+  rainShare: listRainFeatures,
+  meanWindKmh: listWindFeatures,
+};

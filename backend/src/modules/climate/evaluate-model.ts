@@ -1,60 +1,43 @@
 import { type MonthlyNormals, MONTHS } from '@vadrouille/domain/climate/climate';
-import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
+import { LAPSE_RATE_C_PER_M } from '@vadrouille/domain/weather/lapse-rate';
 
-import { locateOnAxis, type RasterGrid } from '../../geography/raster-grid';
-import { type ClimateVariable, TRANSFORMS } from './climate-variables';
-
-export const LAPSE_RATE_C_PER_M = 0.0065;
+import {
+  TERRAIN_FEATURES,
+  type TerrainVariable,
+  TRANSFORMS,
+  type TrendVariable,
+} from './climate-variables';
+import { computeExposure, type Exposure, type Relief } from './exposure';
+import { addLayer, type ClimateSite, type Layer } from './layer';
 
 /** The high and the low are fitted separately, and converge on summits. */
 const MIN_DAILY_RANGE_C = 3;
 
-/** `channelCount` values for each node of `grid`, in row-major order. */
-export interface Layer {
-  grid: RasterGrid;
-  channelCount: number;
-  values: Int16Array;
-}
-
 /** A transformed value is intercept + slope × elevation in km + residual, with a channel per month. */
-export interface VariableModel {
+export interface TrendModel {
   intercept: Layer;
   slope: Layer;
   residual: Layer;
-  /** Above it, temperatures follow the standard lapse rate and other variables are constant. */
+  /** Above it, temperatures follow the standard lapse rate and sunshine is constant. */
   maxElevationM: Layer;
+}
+
+/** A transformed value is intercept + Σ coefficient × terrain feature, with a channel per month. */
+export interface TerrainModel {
+  intercept: Layer;
+  coefficients: Layer[];
 }
 
 export interface ClimateModel {
   stationCount: number;
-  variables: Record<ClimateVariable, VariableModel>;
-}
-
-export interface ClimateSite extends Coordinates {
-  elevationM: number;
-}
-
-/** Adds the bilinear interpolation of `layer`, multiplied by `factor`, to one sum per channel. */
-function addLayer(sums: number[], layer: Layer, point: Coordinates, factor: number): void {
-  const { grid, values } = layer;
-  const x = locateOnAxis(grid.lon, point.lon);
-  const y = locateOnAxis(grid.lat, point.lat);
-  for (let row = 0; row < 2; row++) {
-    for (let column = 0; column < 2; column++) {
-      const weight = (row ? y.fraction : 1 - y.fraction) * (column ? x.fraction : 1 - x.fraction);
-      const offset = ((y.index + row) * grid.lon.count + x.index + column) * sums.length;
-      for (let index = 0; index < sums.length; index++) {
-        sums[index] =
-          (sums[index] as number) + factor * weight * (values[offset + index] as number);
-      }
-    }
-  }
+  relief: Relief;
+  variables: Record<TrendVariable, TrendModel> & Record<TerrainVariable, TerrainModel>;
 }
 
 /** Returns twelve transformed values, without the residual. */
 export function evaluateTrend(
-  variable: ClimateVariable,
-  model: Omit<VariableModel, 'residual'>,
+  variable: TrendVariable,
+  model: Omit<TrendModel, 'residual'>,
   site: ClimateSite,
 ): number[] {
   const maxElevationM: [number] = [0];
@@ -69,9 +52,9 @@ export function evaluateTrend(
 }
 
 /** Returns twelve values, January first. */
-export function evaluateVariable(
-  variable: ClimateVariable,
-  model: VariableModel,
+export function evaluateTrendModel(
+  variable: TrendVariable,
+  model: TrendModel,
   site: ClimateSite,
 ): number[] {
   const sums = evaluateTrend(variable, model, site);
@@ -79,15 +62,32 @@ export function evaluateVariable(
   return sums.map(TRANSFORMS[variable].invert);
 }
 
-export function evaluateModel({ variables }: ClimateModel, site: ClimateSite): MonthlyNormals[] {
-  const listValues = (variable: ClimateVariable): number[] =>
-    evaluateVariable(variable, variables[variable], site);
-  const highsC = listValues('avgHighC');
-  const lowsC = listValues('avgLowC');
-  const rainsMm = listValues('rainMm');
-  const rainShares = listValues('rainShare');
-  const sunshineShares = listValues('sunshineShare');
-  const windsKmh = listValues('meanWindKmh');
+export function evaluateTerrainModel(
+  variable: TerrainVariable,
+  { intercept, coefficients }: TerrainModel,
+  site: ClimateSite,
+  exposure: Exposure,
+): number[] {
+  const sums = MONTHS.map((): number => 0);
+  addLayer(sums, intercept, site, 1);
+  TERRAIN_FEATURES[variable](exposure).forEach((feature, index) => {
+    if (feature !== 0) addLayer(sums, coefficients[index]!, site, feature);
+  });
+  return sums.map(TRANSFORMS[variable].invert);
+}
+
+export function evaluateModel(model: ClimateModel, site: ClimateSite): MonthlyNormals[] {
+  const exposure = computeExposure(model.relief, site);
+  const listTrendValues = (variable: TrendVariable): number[] =>
+    evaluateTrendModel(variable, model.variables[variable], site);
+  const listTerrainValues = (variable: TerrainVariable): number[] =>
+    evaluateTerrainModel(variable, model.variables[variable], site, exposure);
+  const highsC = listTrendValues('avgHighC');
+  const lowsC = listTrendValues('avgLowC');
+  const sunshineShares = listTrendValues('sunshineShare');
+  const rainsMm = listTerrainValues('rainMm');
+  const rainShares = listTerrainValues('rainShare');
+  const windsKmh = listTerrainValues('meanWindKmh');
   return highsC.map((avgHighC, index) => ({
     month: index + 1,
     avgHighC,

@@ -1,21 +1,19 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
 
-import { CLIMATE_VARIABLES } from './climate-variables';
-import type { ClimateModel, Layer } from './evaluate-model';
+import type { ClimateModel } from './evaluate-model';
+import type { Layer } from './layer';
 
 // The file is gzipped. It has one line of JSON, which is the model without its values, then each
 // layer: the differences between successive nodes, as all their low bytes and all their high bytes.
 
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 
 /** Added to each difference, so that a small one of either sign has a high byte of 0. */
 const DIFFERENCE_BIAS = 128;
 
-function listLayers({ variables }: ClimateModel): Layer[] {
-  return CLIMATE_VARIABLES.flatMap((variable) => {
-    const { intercept, slope, residual, maxElevationM } = variables[variable];
-    return [intercept, slope, residual, maxElevationM];
-  });
+/** In the order of the header. */
+function listLayers({ relief, variables }: ClimateModel): Layer[] {
+  return [relief, ...Object.values(variables)].flatMap((group) => Object.values(group).flat());
 }
 
 function encodeValues({ values, channelCount }: Layer): Uint8Array {
@@ -54,7 +52,7 @@ export function decodeClimateModel(file: Uint8Array): ClimateModel {
   if (version !== FORMAT_VERSION) {
     throw new Error(
       `The climate model's format version (${version}) must be ${FORMAT_VERSION}. ` +
-        'Run "npm run data:climate" again.',
+        'Run "npm run data:climate" again, with --relief.',
     );
   }
   for (const layer of listLayers(model)) {

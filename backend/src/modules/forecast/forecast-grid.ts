@@ -18,12 +18,22 @@ export const VALUE_OFFSET = {
   windKmh: 2,
   precipitationMm: 3,
   cloudCover: 4,
+  /** An index into `STORM_RISKS`, or `UNKNOWN_STORM_LEVEL`. */
+  stormLevel: 5,
+  /** The first of one highest speed per pressure level. */
+  levelWindsKmh: 6,
 } as const;
-export const VALUES_PER_CELL = 5;
+
+export const UNKNOWN_STORM_LEVEL = -1;
+
+/** Returns the length of a cell's record, which ends before the values that its run lacks. */
+export function countCellValues(cellValues: Int16Array, cellCount: number): number {
+  return cellValues.length / cellCount;
+}
 
 /** A stored value is an int16 that counts fiftieths of its unit. */
 const QUANTIZATION_FACTOR = 50;
-const MISSING_VALUE = -32_768;
+export const MISSING_VALUE = -32_768;
 const MAX_VALUE = 32_767;
 
 export function quantizeValues(values: Float32Array): Int16Array {

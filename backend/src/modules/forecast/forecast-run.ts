@@ -1,5 +1,6 @@
 import type { ForecastGrid } from './forecast-grid';
 import type { ForecastModel } from './forecast-models';
+import type { StepLayout } from './step-blocks';
 
 export interface RunIdentity {
   model: ForecastModel;
@@ -14,7 +15,7 @@ export interface DayAggregate {
   endTime: Date;
   /** False for a checkpoint, from which a run that starts at `endTime` continues the day. */
   isComplete: boolean;
-  /** `VALUES_PER_CELL` quantized values per cell. */
+  /** A record of quantized values per cell: see `VALUE_OFFSET`. */
   cellValues: Int16Array;
 }
 
@@ -25,6 +26,8 @@ export interface ForecastRun extends RunIdentity {
   /** A `CELL_TYPE` per cell. */
   cellTypes: Uint8Array;
   aggregates: DayAggregate[];
+  /** Null for a run that was stored with its days only. */
+  stepLayout: StepLayout | null;
 }
 
 export interface StoredRun extends RunIdentity {

@@ -41,23 +41,23 @@ export async function readStoredRuns(database: Database): Promise<(StoredRun & F
   return runs;
 }
 
-/** Returns the stored values from Paris midnight to the start of `run`, if they fit `grid`. */
+/** Returns the stored run with its values from Paris midnight to the start of `run`, on `grid`. */
 export async function findCheckpoint(
   database: Database,
   run: RunIdentity,
   grid: ForecastGrid,
-): Promise<Int16Array | undefined> {
+): Promise<(Pick<ForecastRun, 'stepLayout'> & { id: string; cellValues: Int16Array }) | undefined> {
   const row = await database
     .selectFrom('forecastRuns')
     .innerJoin('forecastAggregates', 'runId', 'id')
-    .select('cellValues')
+    .select(['id', 'stepLayout', 'cellValues'])
     .where('model', '=', run.model)
     .where('isDemo', '=', run.isDemo)
     .where('grid', '=', sql<ForecastGrid>`${JSON.stringify(grid)}::jsonb`)
     .where('endTime', '=', run.runTime)
     .where('isComplete', '=', false)
     .executeTakeFirst();
-  return row && new Int16Array(copyToArrayBuffer(row.cellValues));
+  return row && { ...row, cellValues: new Int16Array(copyToArrayBuffer(row.cellValues)) };
 }
 
 /** Returns the last date that the stored run `runId` covers whole. */
@@ -73,11 +73,11 @@ export async function findLastDate(database: Database, runId: string): Promise<s
   return row?.date;
 }
 
-/** Replaces the stored run of the same model. */
+/** Replaces the stored run of the same model, and returns the new id. */
 export async function replaceStoredRun(
   transaction: Database,
   { aggregates, terrainM, cellTypes, ...run }: ForecastRun,
-): Promise<void> {
+): Promise<string> {
   await transaction.deleteFrom('forecastRuns').where('model', '=', run.model).execute();
   const { id: runId } = await transaction
     .insertInto('forecastRuns')
@@ -90,4 +90,5 @@ export async function replaceStoredRun(
       .values({ ...aggregate, runId, cellValues: viewAsBuffer(aggregate.cellValues) })
       .execute();
   }
+  return runId;
 }

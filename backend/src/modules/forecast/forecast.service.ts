@@ -10,6 +10,7 @@ export {
   listStoredRuns,
   replaceStoredRun,
 } from './forecast.repository';
+export { insertStepBlocks, selectStepBlocks } from './step-blocks.repository';
 
 interface CacheEntry {
   key: string;

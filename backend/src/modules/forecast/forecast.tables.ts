@@ -2,6 +2,7 @@ import type { Generated } from 'kysely';
 
 import type { ForecastGrid } from './forecast-grid';
 import type { DayAggregate, RunIdentity } from './forecast-run';
+import type { StepBlock, StepLayout } from './step-blocks';
 
 /** One run per model. Buffers contain the little-endian typed arrays of a `ForecastRun`. */
 interface ForecastRunsTable extends RunIdentity {
@@ -10,6 +11,7 @@ interface ForecastRunsTable extends RunIdentity {
   grid: ForecastGrid;
   terrain: Buffer;
   cellTypes: Buffer;
+  stepLayout: StepLayout | null;
 }
 
 interface ForecastAggregatesTable extends Omit<DayAggregate, 'cellValues'> {
@@ -21,5 +23,6 @@ declare module '../../infrastructure/database/tables' {
   interface Tables {
     forecastRuns: ForecastRunsTable;
     forecastAggregates: ForecastAggregatesTable;
+    forecastStepBlocks: StepBlock & { runId: string };
   }
 }

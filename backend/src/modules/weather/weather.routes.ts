@@ -1,11 +1,15 @@
 import { registerRoutes, type RoutePlugin } from '../../http/register-route';
-import { getPlaceClimate, getPlaceWeather, getWeatherCoverage } from './weather.service';
+import { getPlaceClimate, getPlaceHours, getPlaceWeather, getWeatherCoverage } from './weather.service';
 
 export const registerWeatherRoutes: RoutePlugin = async (server, dependencies) => {
   registerRoutes(server, 'weather', {
     getPlaceWeather: {
       summary: 'Get seven days of weather at the position and altitude of a place',
       handler: ({ params }) => getPlaceWeather(dependencies, params.id),
+    },
+    getPlaceHours: {
+      summary: 'Get the hourly forecast at the position and altitude of a place',
+      handler: ({ params, query }) => getPlaceHours(dependencies, params.id, query),
     },
     getWeatherCoverage: {
       summary: "Get the source of today's weather scores",

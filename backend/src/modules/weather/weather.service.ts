@@ -8,9 +8,11 @@ import {
   type WeatherReport,
 } from '@vadrouille/domain/weather/weather';
 import { createWeatherDay } from '@vadrouille/domain/weather/weather-day';
+import type { HourlyQuery, HourlyReport } from '@vadrouille/domain/weather/weather-hour';
 
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { getClimateNormals } from '../climate/climate-model';
+import { loadPointHours } from '../forecast/forecast-hours.service';
 import { FORECAST_MODELS } from '../forecast/forecast-models';
 import type { RunIdentity } from '../forecast/forecast-run';
 import { listStoredRuns, loadStoredForecast } from '../forecast/forecast.service';
@@ -20,8 +22,13 @@ import {
   type WeatherPoint,
 } from '../forecast/point-weather';
 import { getPublishedPlace } from '../places/places.service';
+import type { PlaceRow } from '../places/places.sql';
 
 type Dependencies = Pick<ServerDependencies, 'database' | 'clock'>;
+
+function isEstimated(place: PlaceRow): boolean {
+  return place.isElevationEstimated || place.elevationM === null;
+}
 
 function describeRuns(runs: readonly RunIdentity[]): WeatherReport['forecast'] {
   if (runs.length === 0) return null;
@@ -53,7 +60,29 @@ export async function getPlaceWeather(
   const place = await getPublishedPlace(dependencies.database, placeId);
   return {
     ...(await getPointWeather(dependencies, createWeatherPoint(place))),
-    isElevationEstimated: place.isElevationEstimated || place.elevationM === null,
+    isElevationEstimated: isEstimated(place),
+  };
+}
+
+/** Returns the hours of `days` days from `date`, for any position and altitude. */
+export async function getPointHours(
+  { database, clock }: Dependencies,
+  point: WeatherPoint,
+  { date = getParisDate(clock.getNow()), days }: HourlyQuery,
+): Promise<Omit<HourlyReport, 'isElevationEstimated'>> {
+  const { runs, ...report } = await loadPointHours(database, point, date, days);
+  return { ...report, date, elevationM: Math.round(point.elevationM), forecast: describeRuns(runs) };
+}
+
+export async function getPlaceHours(
+  dependencies: Dependencies,
+  placeId: string,
+  query: HourlyQuery,
+): Promise<HourlyReport> {
+  const place = await getPublishedPlace(dependencies.database, placeId);
+  return {
+    ...(await getPointHours(dependencies, createWeatherPoint(place), query)),
+    isElevationEstimated: isEstimated(place),
   };
 }
 
@@ -78,6 +107,6 @@ export async function getPlaceClimate(
   return {
     ...summarizeClimate(getClimateNormals(place)),
     elevationM: place.elevationM ?? 0,
-    isElevationEstimated: place.isElevationEstimated || place.elevationM === null,
+    isElevationEstimated: isEstimated(place),
   };
 }

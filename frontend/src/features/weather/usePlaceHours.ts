@@ -10,11 +10,11 @@ import { WEATHER_CACHE_TTL_MS } from './weatherCache';
 export function usePlaceHours(
   placeId: string,
   date: string,
-  { isEnabled = true } = {},
+  { isEnabled = true, dayCount = 1 } = {},
 ): UseQueryResult<Savable<HourlyReport>> {
   return useApiQuery(WEATHER_ENDPOINTS.getPlaceHours, {
     params: { id: placeId },
-    query: { date },
+    query: { date, days: dayCount },
     staleTime: WEATHER_CACHE_TTL_MS,
     enabled: isEnabled,
   });

@@ -7,8 +7,8 @@ import type { RunSource } from './run-source';
 
 const HOUR_RANGES = '49H51H 43H48H 37H42H 31H36H 25H30H 19H24H 13H18H 07H12H 00H06H'.split(' ');
 
-const SP1_VARIABLES: readonly Variable[] = [...STEP_VARIABLES, 'cloudCover'];
-const SP2_VARIABLES: readonly Variable[] = ['terrainM'];
+const SP1_VARIABLES: readonly Variable[] = [...STEP_VARIABLES, 'cloudCover', 'gustKmh'];
+const SP2_VARIABLES: readonly Variable[] = ['terrainM', 'capeJkg'];
 
 /** Météo-France's packages have no index, so each message's header is read by byte range. */
 export function createAromeSource(baseUrl: string): RunSource {
@@ -20,7 +20,7 @@ export function createAromeSource(baseUrl: string): RunSource {
       const run = runTime.toISOString().replace('.000', '');
       const formatUrl = (name: string, hours: string): string =>
         `${baseUrl}/${run}/arome/0025/${name}/arome__0025__${name}__${hours}__${run}.grib2`;
-      return [...HOUR_RANGES.map((hours) => formatUrl('SP1', hours)), formatUrl('SP2', '00H06H')];
+      return HOUR_RANGES.flatMap((hours) => [formatUrl('SP1', hours), formatUrl('SP2', hours)]);
     },
 
     async listRanges(client, url): Promise<ByteRange[]> {

@@ -2,19 +2,25 @@ import { range } from 'd3-array';
 import { z } from 'zod';
 
 import type { ByteRange } from '../../../infrastructure/download/download-client';
+import { PRESSURE_LEVELS_HPA } from '../../../modules/forecast/pressure-levels';
 import { MAX_MESSAGE_LENGTH } from '../grib/sections';
 import type { RunSource } from './run-source';
 
 /** Every 3 h to 144 h, then every 6 h. 192 h covers seven days until the next run is out. */
 export const IFS_STEP_HOURS = [...range(0, 144, 3), ...range(144, 193, 6)];
 
-const STEP_PARAMETERS = ['2t', 'mx2t3', 'mn2t3', 'mx2t6', 'mn2t6', '10u', '10v', 'tp', 'tcc'];
+const STEP_PARAMETERS = [
+  ...['2t', 'mx2t3', 'mn2t3', 'mx2t6', 'mn2t6', '10u', '10v', 'tp', 'tcc'],
+  ...['10fg', '10fg3', '10fg6', '2d', 'mucape', 'sd', 'rsn'],
+  ...PRESSURE_LEVELS_HPA.flatMap((level) => [`t@${level}`, `u@${level}`, `v@${level}`]),
+];
 /** These give the land mask and the terrain, so one step is enough. */
 const SURFACE_PARAMETERS = ['lsm', 'sp', 'msl'];
 const SURFACE_STEP_HOUR = 6;
 
 const indexEntrySchema = z.object({
   param: z.string(),
+  levelist: z.coerce.string().optional(),
   _offset: z.int().nonnegative(),
   _length: z.int().positive().max(MAX_MESSAGE_LENGTH),
 });
@@ -55,7 +61,7 @@ export function createIfsSource(baseUrl: string): RunSource {
         ? [...STEP_PARAMETERS, ...SURFACE_PARAMETERS]
         : STEP_PARAMETERS;
       return parseIndex(await client.fetchText(indexUrl))
-        .filter(({ param }) => parameters.includes(param))
+        .filter(({ param, levelist }) => parameters.includes(levelist ? `${param}@${levelist}` : param))
         .map((entry) => ({ offset: entry._offset, length: entry._length }));
     },
   };

@@ -1,0 +1,3 @@
+export function interpolateLinearly(start: number, end: number, fraction: number): number {
+  return start + (end - start) * fraction;
+}
