@@ -8,7 +8,6 @@ import {
   TERRAIN_FEATURES,
   type TerrainVariable,
   TRANSFORMS,
-  type TrendVariable,
 } from '../../modules/climate/climate-variables';
 import {
   type ClimateModel,
@@ -114,7 +113,7 @@ export function listTerrainObservations(
   }));
 }
 
-export function fitTrendModel(stations: readonly Station[], variable: TrendVariable): TrendModel {
+export function fitTrendModel(stations: readonly Station[], variable: ClimateVariable): TrendModel {
   const observations = listObservations(stations, variable);
   const trend = fitTrend(observations);
   const residuals = observations.map((point) => {

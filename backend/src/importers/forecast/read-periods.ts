@@ -34,7 +34,7 @@ export interface Period {
   stormLevel?: Float32Array;
 }
 
-async function readSpeedsKmh(
+export async function readSpeedsKmh(
   eastwardField: Field,
   northwardField: Field,
   crop: GridCrop,

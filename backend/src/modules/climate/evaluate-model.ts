@@ -2,6 +2,7 @@ import { type MonthlyNormals, MONTHS } from '@vadrouille/domain/climate/climate'
 import { LAPSE_RATE_C_PER_M } from '@vadrouille/domain/weather/lapse-rate';
 
 import {
+  type ClimateVariable,
   TERRAIN_FEATURES,
   type TerrainVariable,
   TRANSFORMS,
@@ -36,7 +37,7 @@ export interface ClimateModel {
 
 /** Returns twelve transformed values, without the residual. */
 export function evaluateTrend(
-  variable: TrendVariable,
+  variable: ClimateVariable,
   model: Omit<TrendModel, 'residual'>,
   site: ClimateSite,
 ): number[] {
@@ -53,7 +54,7 @@ export function evaluateTrend(
 
 /** Returns twelve values, January first. */
 export function evaluateTrendModel(
-  variable: TrendVariable,
+  variable: ClimateVariable,
   model: TrendModel,
   site: ClimateSite,
 ): number[] {

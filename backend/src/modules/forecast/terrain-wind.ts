@@ -4,18 +4,24 @@ import type { Exposure } from '../climate/exposure';
 import type { ForecastModel } from './forecast-models';
 import { interpolateLevels } from './pressure-levels';
 
-/** The logarithm of the speed-up per unit of each term. A finer model resolves more of it. */
-const SPEED_UP_WEIGHTS: Record<ForecastModel, SpeedUpTerms> = {
-  ifs: { height: 0.4, sea: 0.4 },
-  arome: { height: 0.2, sea: 0.2 },
+/** The logarithm of the speed-up per unit of each term. The `wind-accuracy` benchmark fits them. */
+const SPEED_UP_WEIGHTS: Record<ForecastModel, SpeedUpWeights> = {
+  ifs: { height: 0.4, cape: 0.4 },
+  arome: { height: 0.2, cape: 0.2 },
 };
 
-/** The share of the free air's speed grows with a point's height above its surroundings. */
-const FREE_AIR = { minHeightM: 50, fullHeightM: 500, maxShare: 0.85 };
+/** A smaller height above the surroundings is within the error of the relief. */
+const MIN_HEIGHT_M = 50;
+const HEIGHT_SCALE_M = 150;
+/** A coast counts as a cape in proportion to its altitude, up to this one. */
+const FULL_CAPE_ELEVATION_M = 20;
 
-export interface SpeedUpTerms {
+/** The share of the free air's speed grows with a point's height above its surroundings. */
+const FREE_AIR = { fullHeightM: 500, maxShare: 0.85 };
+
+export interface SpeedUpWeights {
   height: number;
-  sea: number;
+  cape: number;
 }
 
 /** How a model's wind becomes that of one point. */
@@ -27,17 +33,18 @@ export interface WindAdjustment {
 
 export const NO_WIND_ADJUSTMENT: WindAdjustment = { speedUp: 1, freeAirShare: 0, elevationM: 0 };
 
-/** Both are 0 in a plain or a valley, which keeps the model's wind. */
-export function computeSpeedUpTerms({ localHeightM, coastShare }: Exposure): SpeedUpTerms {
-  return { height: Math.asinh(Math.max(0, localHeightM) / 150), sea: Math.sqrt(coastShare) };
+/** Returns 1 in a plain, in a valley and on a beach, which keep the model's wind. */
+export function computeSpeedUp(weights: SpeedUpWeights, exposure: Exposure): number {
+  const height = Math.asinh(Math.max(0, exposure.localHeightM - MIN_HEIGHT_M) / HEIGHT_SCALE_M);
+  const cape = Math.sqrt(exposure.coastShare) * clampValue(exposure.elevationM / FULL_CAPE_ELEVATION_M, 0, 1);
+  return Math.exp(weights.height * height + weights.cape * cape);
 }
 
 export function createWindAdjustment(model: ForecastModel, exposure: Exposure): WindAdjustment {
-  const [weights, terms] = [SPEED_UP_WEIGHTS[model], computeSpeedUpTerms(exposure)];
-  const { minHeightM, fullHeightM, maxShare } = FREE_AIR;
-  const heightFraction = (exposure.localHeightM - minHeightM) / (fullHeightM - minHeightM);
+  const { fullHeightM, maxShare } = FREE_AIR;
+  const heightFraction = (exposure.localHeightM - MIN_HEIGHT_M) / (fullHeightM - MIN_HEIGHT_M);
   return {
-    speedUp: Math.exp(weights.height * terms.height + weights.sea * terms.sea),
+    speedUp: computeSpeedUp(SPEED_UP_WEIGHTS[model], exposure),
     freeAirShare: maxShare * clampValue(heightFraction, 0, 1),
     elevationM: exposure.elevationM,
   };
