@@ -23,6 +23,9 @@ export function createAromeSource(baseUrl: string): RunSource {
       return HOUR_RANGES.flatMap((hours) => [formatUrl('SP1', hours), formatUrl('SP2', hours)]);
     },
 
+    // The first file of SP2 has the terrain.
+    isOptional: (url) => url.includes('__SP2__') && !url.includes('__00H06H__'),
+
     async listRanges(client, url): Promise<ByteRange[]> {
       const variables = url.includes('__SP1__') ? SP1_VARIABLES : SP2_VARIABLES;
       const byteCount = await client.fetchByteCount(url);

@@ -19,6 +19,10 @@ interface Download {
   outputDirectory: string;
 }
 
+function isNotFound(error: unknown): boolean {
+  return error instanceof DownloadError && error.isNotFound;
+}
+
 async function downloadFile(
   { client, source, outputDirectory }: Download,
   url: string,
@@ -46,7 +50,7 @@ async function downloadFiles(download: Download, urls: readonly string[]): Promi
       try {
         if (errors.length === 0) files.push(await downloadFile(download, url));
       } catch (error) {
-        errors.push(error);
+        if (!(isNotFound(error) && download.source.isOptional?.(url))) errors.push(error);
       }
     },
     { concurrency: CONCURRENT_FILE_COUNT },
@@ -66,7 +70,7 @@ export async function downloadRun(
     const lastFiles = await downloadFiles(download, urls.slice(0, 1));
     return [...(await downloadFiles(download, urls.slice(1))), ...lastFiles];
   } catch (error) {
-    if (error instanceof DownloadError && error.isNotFound) return undefined;
+    if (isNotFound(error)) return undefined;
     throw error;
   }
 }

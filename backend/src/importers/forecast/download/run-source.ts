@@ -8,6 +8,8 @@ export interface RunSource {
   runIntervalHours: number;
   /** The file that is published last comes first. */
   listUrls(runTime: Date): string[];
+  /** True for a file that only refines the hours, so that a run is imported without it. */
+  isOptional?(url: string): boolean;
   /** Finds the messages of a file that the forecast uses. */
   listRanges(client: DownloadClient, url: string): Promise<ByteRange[]>;
 }
