@@ -42,7 +42,8 @@ export function computeDemoDay(point: Coordinates, date: string): DailyValues {
   const normalHighC = 18.5 + 0.5 * (46 - point.lat) + anticyclone + (7 - 2 * anticyclone) * season;
   const maxTemperatureC =
     normalHighC + 4 * (computeWave(point, epochDay, 8.6) - 0.5) - 3 * disturbance;
-  const hasStorm = epochDay % STORM.intervalDays === 0 && computeDistanceM(point, STORM) / 1000 < STORM.radiusKm;
+  const hasStorm =
+    epochDay % STORM.intervalDays === 0 && computeDistanceM(point, STORM) / 1000 < STORM.radiusKm;
   return {
     ...(hasStorm && { stormRisk: 'high' }),
     minTemperatureC: maxTemperatureC - 7 - 3 * computeWave(point, epochDay, 4.4) + 3 * disturbance,

@@ -6,7 +6,10 @@ import type { GribGrid } from '@vadrouille/backend/importers/forecast/grib/parse
 import { importForecastFiles } from '@vadrouille/backend/importers/forecast/import-forecast';
 import type { ServerDependencies } from '@vadrouille/backend/infrastructure/server-dependencies';
 import { getExposure } from '@vadrouille/backend/modules/climate/climate-model';
-import { LEVEL_ALTITUDES_M, PRESSURE_LEVELS_HPA } from '@vadrouille/backend/modules/forecast/pressure-levels';
+import {
+  LEVEL_ALTITUDES_M,
+  PRESSURE_LEVELS_HPA,
+} from '@vadrouille/backend/modules/forecast/pressure-levels';
 import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
 import { interpolateLinearly } from '@vadrouille/domain/math/interpolate-linearly';
 import { KMH_PER_MPS, ZERO_CELSIUS_K } from '@vadrouille/domain/units/conversions';
@@ -119,7 +122,14 @@ function encodeRun(run: GeneratedRun): Buffer {
   const terrainM = points.map((point) =>
     run.hasMountains ? getExposure({ ...point, elevationM: 0 }).regionalElevationM : 0,
   );
-  const messages = [encodeField('h', 0, terrainM), encodeField('lsm', 0, points.map(() => 1))];
+  const messages = [
+    encodeField('h', 0, terrainM),
+    encodeField(
+      'lsm',
+      0,
+      points.map(() => 1),
+    ),
+  ];
   const totalsMm = points.map(() => 0);
   for (const [timeMs, values] of listSteps(run, points)) {
     const addField = (
@@ -130,7 +140,11 @@ function encodeRun(run: GeneratedRun): Buffer {
       const hour = (timeMs - runTime.getTime()) / HOUR_MS;
       messages.push(encodeField(name, hour, values.map(getValue), overrides));
     };
-    addField('2t', ({ temperatureC }, index) => temperatureC - LAPSE_RATE_C_PER_M * terrainM[index]! + ZERO_CELSIUS_K);
+    addField(
+      '2t',
+      ({ temperatureC }, index) =>
+        temperatureC - LAPSE_RATE_C_PER_M * terrainM[index]! + ZERO_CELSIUS_K,
+    );
     addField('10u', ({ windKmh }) => windKmh / KMH_PER_MPS);
     addField('10v', () => 0);
     addField('tcc', ({ day }) => day.cloudCover * 100);

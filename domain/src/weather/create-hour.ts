@@ -12,7 +12,10 @@ import type { WeatherHour } from './weather-hour';
 const DEFAULT_DEW_POINT_DEPRESSION_C = 5.5;
 
 /** Unrounded values at one point. */
-interface HourlyValues extends Omit<WeatherHour, 'time' | 'feltTemperatureC' | 'isSnow' | 'uvIndex'> {
+interface HourlyValues extends Omit<
+  WeatherHour,
+  'time' | 'feltTemperatureC' | 'isSnow' | 'uvIndex'
+> {
   timeMs: number;
   /** The temperature minus the dew point. */
   dewPointDepressionC: number | null;

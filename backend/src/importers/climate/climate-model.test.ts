@@ -105,7 +105,9 @@ it.each([
   ['row 2: rain_mm ("n/a")', 'text.csv', CSV.replace(',80,', ',n/a,')],
   ['truncated sheet', 'cut.data', SHEET.slice(0, 400)],
 ])('rejects unusable input with "%s"', async (message, fileName, content) => {
-  await expect(writeClimateModel([await createDataFile(fileName, content)])).rejects.toThrow(message);
+  await expect(writeClimateModel([await createDataFile(fileName, content)])).rejects.toThrow(
+    message,
+  );
 });
 
 it('bundles a model of at most 2 MB', async () => {

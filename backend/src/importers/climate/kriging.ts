@@ -118,7 +118,10 @@ export function fitTerrainModel(
     const nodeValues = listNodes(grid).map((node) => {
       const sums = MONTHS.map((): number => 0);
       observations.forEach((observation, index) => {
-        const factor = computeCoefficientCovariance(covariance, computeDistanceM(node, observation));
+        const factor = computeCoefficientCovariance(
+          covariance,
+          computeDistanceM(node, observation),
+        );
         addWeights(sums, weights[index]!, factor * observation.features[featureIndex]!);
       });
       return sums;

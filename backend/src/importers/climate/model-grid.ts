@@ -23,4 +23,3 @@ export function createLayer(grid: RasterGrid, nodeValues: readonly number[][]): 
   const values = Int16Array.from(nodeValues.flat(), Math.round);
   return { grid, channelCount: values.length / nodeValues.length, values };
 }
-

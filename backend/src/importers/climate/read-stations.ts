@@ -19,7 +19,9 @@ const SHEET_PATTERN = /\.data$/i;
 async function listInputFiles(path: string): Promise<DataFile[]> {
   const stats = await nameFileInErrors(path, () => stat(path));
   const files = stats.isDirectory() ? await listDataFiles(path) : [{ path, relativePath: path }];
-  const inputFiles = files.filter((file) => CSV_PATTERN.test(file.path) || SHEET_PATTERN.test(file.path));
+  const inputFiles = files.filter(
+    (file) => CSV_PATTERN.test(file.path) || SHEET_PATTERN.test(file.path),
+  );
   if (inputFiles.length === 0) throw new ImportError(`${path}: no .csv or .data file`);
   return inputFiles;
 }
@@ -47,7 +49,10 @@ async function readStationFile(path: string): Promise<Station[]> {
 
 function mergeStations(earlier: Station | undefined, later: Station): Station {
   const laterNormals = Object.entries(later.normals).filter(([, values]) => values);
-  return { ...later, normals: { ...(earlier ?? later).normals, ...Object.fromEntries(laterNormals) } };
+  return {
+    ...later,
+    normals: { ...(earlier ?? later).normals, ...Object.fromEntries(laterNormals) },
+  };
 }
 
 /**

@@ -104,7 +104,12 @@ export class DayAccumulator {
     }
   }
 
-  private addMaximum(valueOffset: number, start: Float32Array, end: Float32Array, [from, to]: Overlap): void {
+  private addMaximum(
+    valueOffset: number,
+    start: Float32Array,
+    end: Float32Array,
+    [from, to]: Overlap,
+  ): void {
     if (valueOffset >= this.valueCount) return;
     const { values } = this;
     for (let cell = 0; cell < this.cellCount; cell++) {

@@ -5,8 +5,7 @@ import { type GribProduct, parseProduct, readParameter } from './grib/parse-prod
 
 type Range = readonly [min: number, max: number];
 type LevelVariable =
-  | `temperature${PressureLevel}K`
-  | `${'eastward' | 'northward'}Wind${PressureLevel}Mps`;
+  `temperature${PressureLevel}K` | `${'eastward' | 'northward'}Wind${PressureLevel}Mps`;
 
 /** These refine the hours. A step that has nothing else is ignored. */
 export const DETAIL_VARIABLE_RANGES = {

@@ -73,11 +73,20 @@ async function importRun({ transaction, clock }: Context, run: SourceRun): Promi
     throw new ImportError(`${relativePath}: ${formatRunName(identity)} has no value over France`);
   }
   if (checkpoint?.stepLayout) {
-    await steps.addEarlierSteps(transaction, checkpoint.id, checkpoint.stepLayout, identity.runTime);
+    await steps.addEarlierSteps(
+      transaction,
+      checkpoint.id,
+      checkpoint.stepLayout,
+      identity.runTime,
+    );
   }
   const stepLayout = steps.createLayout(days[0]!.date);
   const forecastRun = { ...identity, ...surface, grid: crop.grid, aggregates, stepLayout };
-  await steps.storeBlocks(transaction, await replaceStoredRun(transaction, forecastRun), stepLayout);
+  await steps.storeBlocks(
+    transaction,
+    await replaceStoredRun(transaction, forecastRun),
+    stepLayout,
+  );
   return `imported ${days[0]?.date} to ${lastDate}`;
 }
 

@@ -43,7 +43,10 @@ function listInstantFields(values: InstantValues): StepFields<Float32Array> {
 /** Returns the index of the last step at or before the start of `date`, or 0 when all are later. */
 function findMidnightStep(timesMs: readonly number[], date: string): number {
   const midnightMs = getParisDayStart(date).getTime();
-  return Math.max(0, timesMs.findLastIndex((stepMs) => stepMs <= midnightMs));
+  return Math.max(
+    0,
+    timesMs.findLastIndex((stepMs) => stepMs <= midnightMs),
+  );
 }
 
 /** Gathers the steps of a run, quantized, then stores them by block of cells. */
@@ -150,4 +153,3 @@ export class StepCollector {
     }
   }
 }
-

@@ -9,7 +9,8 @@ import { computeExposure, type Exposure } from './exposure';
 import type { ClimateSite } from './layer';
 import { decodeClimateModel } from './model-file';
 
-export const CLIMATE_ATTRIBUTION = 'Météo-France, normales 1991–2020 et données quotidiennes, Licence Ouverte 2.0 · Mapzen Terrain Tiles';
+export const CLIMATE_ATTRIBUTION =
+  'Météo-France, normales 1991–2020 et données quotidiennes, Licence Ouverte 2.0 · Mapzen Terrain Tiles';
 
 export const BUNDLED_MODEL_PATH = getAssetPath('climate-model.bin.gz');
 

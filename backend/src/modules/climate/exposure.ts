@@ -6,6 +6,8 @@ import { addLayer, type ClimateSite, type Layer } from './layer';
 /** Relief layers store a share as this many units. */
 export const SHARE_UNITS = 100;
 
+/** A site that stands higher above its surroundings has a wrong altitude, which is lowered. */
+const MAX_HEIGHT = { flatM: 300, perRoughness: 2 };
 const MAX_CLIFF_HEIGHT_M = 300;
 
 /** The terrain around each node, averaged with Gaussian weights. */
@@ -39,9 +41,11 @@ export function computeExposure(relief: Relief, site: ClimateSite): Exposure {
   const regional: [number, number, number, number, number] = [0, 0, 0, 0, 0];
   addLayer(local, relief.local, site, 1);
   addLayer(regional, relief.regional, site, 1);
+  const maxHeightM = MAX_HEIGHT.flatM + MAX_HEIGHT.perRoughness * regional[1];
+  const elevationM = Math.min(site.elevationM, local[0] + maxHeightM);
   return {
-    elevationM: site.elevationM,
-    localHeightM: site.elevationM - local[0],
+    elevationM,
+    localHeightM: elevationM - local[0],
     nearElevationM: local[1],
     coastShare: local[2] / SHARE_UNITS,
     regionalElevationM: regional[0],

@@ -67,10 +67,8 @@ export async function loadPointHours(
     throw new Error(`step blocks are missing at ${point.lat}° N, ${point.lon}° E`);
   }
   const seriesList = samples.map((sample) =>
-    createPointSeries(
-      sample,
-      sample.run.stepLayout!,
-      (blockIndex) => blocks.get(formatKey({ runId: sample.run.id, blockIndex }))!,
+    createPointSeries(sample, sample.run.stepLayout!, (blockIndex) =>
+      blocks.get(formatKey({ runId: sample.run.id, blockIndex }))!,
     ),
   );
   return sampleHours(point, seriesList, dates);

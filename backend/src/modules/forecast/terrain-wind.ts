@@ -36,7 +36,8 @@ export const NO_WIND_ADJUSTMENT: WindAdjustment = { speedUp: 1, freeAirShare: 0,
 /** Returns 1 in a plain, in a valley and on a beach, which keep the model's wind. */
 export function computeSpeedUp(weights: SpeedUpWeights, exposure: Exposure): number {
   const height = Math.asinh(Math.max(0, exposure.localHeightM - MIN_HEIGHT_M) / HEIGHT_SCALE_M);
-  const cape = Math.sqrt(exposure.coastShare) * clampValue(exposure.elevationM / FULL_CAPE_ELEVATION_M, 0, 1);
+  const cape =
+    Math.sqrt(exposure.coastShare) * clampValue(exposure.elevationM / FULL_CAPE_ELEVATION_M, 0, 1);
   return Math.exp(weights.height * height + weights.cape * cape);
 }
 

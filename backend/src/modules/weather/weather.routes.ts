@@ -1,5 +1,10 @@
 import { registerRoutes, type RoutePlugin } from '../../http/register-route';
-import { getPlaceClimate, getPlaceHours, getPlaceWeather, getWeatherCoverage } from './weather.service';
+import {
+  getPlaceClimate,
+  getPlaceHours,
+  getPlaceWeather,
+  getWeatherCoverage,
+} from './weather.service';
 
 export const registerWeatherRoutes: RoutePlugin = async (server, dependencies) => {
   registerRoutes(server, 'weather', {

@@ -71,7 +71,12 @@ export async function getPointHours(
   { date = getParisDate(clock.getNow()), days }: HourlyQuery,
 ): Promise<Omit<HourlyReport, 'isElevationEstimated'>> {
   const { runs, ...report } = await loadPointHours(database, point, date, days);
-  return { ...report, date, elevationM: Math.round(point.elevationM), forecast: describeRuns(runs) };
+  return {
+    ...report,
+    date,
+    elevationM: Math.round(point.elevationM),
+    forecast: describeRuns(runs),
+  };
 }
 
 export async function getPlaceHours(

@@ -61,7 +61,9 @@ export function createIfsSource(baseUrl: string): RunSource {
         ? [...STEP_PARAMETERS, ...SURFACE_PARAMETERS]
         : STEP_PARAMETERS;
       return parseIndex(await client.fetchText(indexUrl))
-        .filter(({ param, levelist }) => parameters.includes(levelist ? `${param}@${levelist}` : param))
+        .filter(({ param, levelist }) =>
+          parameters.includes(levelist ? `${param}@${levelist}` : param),
+        )
         .map((entry) => ({ offset: entry._offset, length: entry._length }));
     },
   };

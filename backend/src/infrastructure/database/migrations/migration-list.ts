@@ -38,6 +38,7 @@ import * as corrections from './0035-corrections';
 import * as listing from './0036-listing';
 import * as hikeFilters from './0037-hike-filters';
 import * as bulletins from './0038-bulletins';
+import * as forecastSteps from './0039-forecast-steps';
 
 /** Migrations run in key order. A released migration is never edited: add a new one. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -79,4 +80,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0036-listing': listing,
   '0037-hike-filters': hikeFilters,
   '0038-bulletins': bulletins,
+  '0039-forecast-steps': forecastSteps,
 };
