@@ -9,6 +9,8 @@ test('the JavaScript that shows Explore is within its budget', async ({ page }) 
   page.on('response', (response) => {
     if (response.request().resourceType() === 'script') scriptBodies.push(response.body());
   });
+  // The app prefetches the other screens after its first requests. Explore must not need them.
+  await page.route('**/lazyScreens-*.js', (route) => route.abort());
 
   await page.goto('/');
   await expect(page.getByTestId('place-card').first()).toBeVisible();

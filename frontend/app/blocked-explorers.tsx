@@ -1,6 +1,3 @@
 import { createLazyScreen } from '@/shell/createLazyScreen';
 
-export default createLazyScreen(
-  'BlockedExplorersScreen',
-  () => import('@/screens/blocked-explorers/BlockedExplorersScreen'),
-);
+export default createLazyScreen('BlockedExplorersScreen');

@@ -1,3 +1,3 @@
 import { createLazyScreen } from '@/shell/createLazyScreen';
 
-export default createLazyScreen('CreditsScreen', () => import('@/screens/credits/CreditsScreen'));
+export default createLazyScreen('CreditsScreen');

@@ -1,6 +1,3 @@
 import { createLazyScreen } from '@/shell/createLazyScreen';
 
-export default createLazyScreen(
-  'DeleteAccountScreen',
-  () => import('@/screens/delete-account/DeleteAccountScreen'),
-);
+export default createLazyScreen('DeleteAccountScreen');

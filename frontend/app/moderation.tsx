@@ -1,6 +1,3 @@
 import { createLazyScreen } from '@/shell/createLazyScreen';
 
-export default createLazyScreen(
-  'ModerationScreen',
-  () => import('@/screens/moderation/ModerationScreens'),
-);
+export default createLazyScreen('ModerationScreen');

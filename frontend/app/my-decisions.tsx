@@ -1,6 +1,3 @@
 import { createLazyScreen } from '@/shell/createLazyScreen';
 
-export default createLazyScreen(
-  'OwnDecisionsScreen',
-  () => import('@/screens/moderation/ModerationScreens'),
-);
+export default createLazyScreen('OwnDecisionsScreen');

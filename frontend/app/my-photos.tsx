@@ -1,6 +1,3 @@
 import { createLazyScreen } from '@/shell/createLazyScreen';
 
-export default createLazyScreen(
-  'MyPhotosScreen',
-  () => import('@/screens/my-photos/MyPhotosScreen'),
-);
+export default createLazyScreen('MyPhotosScreen');

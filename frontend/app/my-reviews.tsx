@@ -1,6 +1,3 @@
 import { createLazyScreen } from '@/shell/createLazyScreen';
 
-export default createLazyScreen(
-  'MyReviewsScreen',
-  () => import('@/screens/my-reviews/MyReviewsScreen'),
-);
+export default createLazyScreen('MyReviewsScreen');

@@ -1,1 +1,3 @@
-export { MySubmissionsScreen as default } from '@/screens/my-submissions/MySubmissionsScreen';
+import { createLazyScreen } from '@/shell/createLazyScreen';
+
+export default createLazyScreen('MySubmissionsScreen');

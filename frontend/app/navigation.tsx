@@ -1,1 +1,3 @@
-export { NavigationScreen as default } from '@/screens/navigation/NavigationScreen';
+import { createLazyScreen } from '@/shell/createLazyScreen';
+
+export default createLazyScreen('NavigationScreen');

@@ -1,6 +1,3 @@
 import { createLazyScreen } from '@/shell/createLazyScreen';
 
-export default createLazyScreen(
-  'NotificationSettingsScreen',
-  () => import('@/screens/notifications/NotificationScreens'),
-);
+export default createLazyScreen('NotificationSettingsScreen');

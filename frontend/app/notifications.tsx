@@ -1,6 +1,3 @@
 import { createLazyScreen } from '@/shell/createLazyScreen';
 
-export default createLazyScreen(
-  'InboxScreen',
-  () => import('@/screens/notifications/NotificationScreens'),
-);
+export default createLazyScreen('InboxScreen');

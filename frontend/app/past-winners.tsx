@@ -1,6 +1,3 @@
 import { createLazyScreen } from '@/shell/createLazyScreen';
 
-export default createLazyScreen(
-  'PastWinnersScreen',
-  () => import('@/screens/community/communityScreens'),
-);
+export default createLazyScreen('PastWinnersScreen');

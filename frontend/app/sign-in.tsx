@@ -1,3 +1,3 @@
 import { createLazyScreen } from '@/shell/createLazyScreen';
 
-export default createLazyScreen('SignInScreen', () => import('@/features/auth/SignInScreen'));
+export default createLazyScreen('SignInScreen');

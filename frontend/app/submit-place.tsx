@@ -1,1 +1,3 @@
-export { SubmitPlaceScreen as default } from '@/screens/submit-place/SubmitPlaceScreen';
+import { createLazyScreen } from '@/shell/createLazyScreen';
+
+export default createLazyScreen('SubmitPlaceScreen');

@@ -1,3 +1,3 @@
 import { createLazyScreen } from '@/shell/createLazyScreen';
 
-export default createLazyScreen('TermsScreen', () => import('@/features/legal/LegalScreens'));
+export default createLazyScreen('TermsScreen');

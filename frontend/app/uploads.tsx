@@ -1,1 +1,3 @@
-export { UploadsScreen as default } from '@/screens/uploads/UploadsScreen';
+import { createLazyScreen } from '@/shell/createLazyScreen';
+
+export default createLazyScreen('UploadsScreen');

@@ -41,6 +41,8 @@ export async function renderApp(
     initialUrl: url,
     wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
   });
+  // The stores load, which mounts the route, whose screen then loads.
   await advanceTime(0);
+  await advanceTime(1);
   return Object.assign(view, { requests, services });
 }

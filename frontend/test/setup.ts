@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { Directory, Paths } from 'expo-file-system';
 
+import { addMessages } from '@/i18n/i18n';
+import { lazyMessages } from '@/i18n/lazyMessages';
 import { useIsServerDown } from '@/services/offline/offlineMode';
 import { dismissAllToasts } from '@/services/toasts';
 
@@ -61,6 +63,9 @@ jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   impactAsync: jest.fn(async () => undefined),
 }));
+
+// For the tests that render a component without its route.
+addMessages(lazyMessages);
 
 beforeEach(async () => {
   await AsyncStorage.clear();

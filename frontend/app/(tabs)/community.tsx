@@ -1,6 +1,3 @@
 import { createLazyScreen } from '@/shell/createLazyScreen';
 
-export default createLazyScreen(
-  'CommunityScreen',
-  () => import('@/screens/community/communityScreens'),
-);
+export default createLazyScreen('CommunityScreen');

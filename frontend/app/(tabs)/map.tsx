@@ -1,3 +1,3 @@
 import { createLazyScreen } from '@/shell/createLazyScreen';
 
-export default createLazyScreen('MapScreen', () => import('@/screens/map/MapScreen'));
+export default createLazyScreen('MapScreen');

@@ -1,1 +1,3 @@
-export { PlanScreen as default } from '@/screens/plan/PlanScreen';
+import { createLazyScreen } from '@/shell/createLazyScreen';
+
+export default createLazyScreen('PlanScreen');

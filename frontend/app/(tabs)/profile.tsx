@@ -1,1 +1,3 @@
-export { ProfileScreen as default } from '@/screens/profile/ProfileScreen';
+import { createLazyScreen } from '@/shell/createLazyScreen';
+
+export default createLazyScreen('ProfileScreen');

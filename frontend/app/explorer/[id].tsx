@@ -1,6 +1,3 @@
 import { createLazyScreen } from '@/shell/createLazyScreen';
 
-export default createLazyScreen(
-  'ExplorerScreen',
-  () => import('@/screens/explorer/ExplorerScreen'),
-);
+export default createLazyScreen('ExplorerScreen');

@@ -1,6 +1,3 @@
 import { createLazyScreen } from '@/shell/createLazyScreen';
 
-export default createLazyScreen(
-  'OfflineMapsScreen',
-  () => import('@/screens/offline-maps/OfflineMapsScreen'),
-);
+export default createLazyScreen('OfflineMapsScreen');

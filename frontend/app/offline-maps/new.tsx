@@ -1,6 +1,3 @@
 import { createLazyScreen } from '@/shell/createLazyScreen';
 
-export default createLazyScreen(
-  'NewRegionScreen',
-  () => import('@/screens/offline-maps/NewRegionScreen'),
-);
+export default createLazyScreen('NewRegionScreen');

@@ -1,3 +1,3 @@
 import { createLazyScreen } from '@/shell/createLazyScreen';
 
-export default createLazyScreen('RepliesScreen', () => import('@/screens/replies/RepliesScreen'));
+export default createLazyScreen('RepliesScreen');

@@ -1,13 +1,14 @@
 import './polyfills';
 
-import { type Locale, LOCALES } from '@vadrouille/domain/i18n/locale';
-import { createInstance, type ResourceLanguage } from 'i18next';
+import { LOCALES } from '@vadrouille/domain/i18n/locale';
+import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import { type LazyMessages, messages } from './messages';
+import type { lazyMessages } from './lazyMessages';
+import { messages } from './messages';
 import { FALLBACK_LOCALE } from './resolveLocale';
 
-type Areas = typeof messages & LazyMessages;
+type Areas = typeof messages & typeof lazyMessages;
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -16,16 +17,10 @@ declare module 'i18next' {
   }
 }
 
-function collectResources(locale: Locale): ResourceLanguage {
-  return Object.fromEntries(
-    Object.entries(messages).map(([area, translations]) => [area, translations[locale]]),
-  );
-}
-
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
-  resources: Object.fromEntries(LOCALES.map((locale) => [locale, collectResources(locale)])),
+  resources: {},
   lng: FALLBACK_LOCALE,
   fallbackLng: FALLBACK_LOCALE,
   defaultNS: 'common',
@@ -34,10 +29,10 @@ void i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
-/** Registers an area that is bundled with a lazy screen. Call it when that screen's module loads. */
-export function addLazyMessages<Area extends keyof LazyMessages>(
-  area: Area,
-  translations: LazyMessages[Area],
-): void {
-  for (const locale of LOCALES) i18n.addResourceBundle(locale, area, translations[locale]);
+export function addMessages(areas: Partial<Areas>): void {
+  for (const [area, translations] of Object.entries(areas)) {
+    for (const locale of LOCALES) i18n.addResourceBundle(locale, area, translations[locale]);
+  }
 }
+
+addMessages(messages);

@@ -23,6 +23,7 @@ import { useTheme } from '@/theme/useTheme';
 
 import { BelowBannerArea } from './BelowBannerArea';
 import { discardUnsentContributions } from './discardUnsentContributions';
+import { usePrefetchLazyScreens } from './lazyScreensQuery';
 import { OfflineBanner } from './OfflineBanner';
 import { renderScreenLayout } from './renderScreenLayout';
 import { SessionSync } from './SessionSync';
@@ -48,6 +49,7 @@ export function RootLayout(): ReactElement | null {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const isReady = useIsAppReady();
+  usePrefetchLazyScreens();
 
   useEffect(() => {
     if (isReady) hideSplashScreen();

@@ -8,23 +8,14 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useTheme } from '@/theme/useTheme';
 
-/**
- * Returns a route component whose code the web downloads on first use. It uses a query because
- * `React.lazy` caches a rejection, so a download that failed offline could never be retried.
- */
-export function createLazyScreen<ExportName extends string>(
-  exportName: ExportName,
-  importModule: () => Promise<Record<NoInfer<ExportName>, ComponentType>>,
-): ComponentType {
+import { LAZY_SCREENS_QUERY, type LazyScreens } from './lazyScreensQuery';
+
+/** Returns a route component for an export of `lazyScreens`. */
+export function createLazyScreen(exportName: keyof LazyScreens): ComponentType {
   return function LazyScreen(): ReactElement {
     const { t } = useTranslation();
     const { colors } = useTheme();
-    const { data, error, refetch } = useQuery({
-      queryKey: ['screenModule', exportName],
-      queryFn: importModule,
-      staleTime: Infinity,
-      gcTime: Infinity,
-    });
+    const { data, error, refetch } = useQuery(LAZY_SCREENS_QUERY);
 
     const LoadedScreen: ComponentType | undefined = data?.[exportName];
     if (LoadedScreen) return <LoadedScreen />;

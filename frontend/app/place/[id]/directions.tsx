@@ -1,1 +1,3 @@
-export { DirectionsScreen as default } from '@/screens/directions/DirectionsScreen';
+import { createLazyScreen } from '@/shell/createLazyScreen';
+
+export default createLazyScreen('DirectionsScreen');

@@ -1,1 +1,3 @@
-export { PlaceDetailScreen as default } from '@/screens/place-detail/PlaceDetailScreen';
+import { createLazyScreen } from '@/shell/createLazyScreen';
+
+export default createLazyScreen('PlaceDetailScreen');

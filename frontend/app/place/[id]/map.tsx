@@ -1,1 +1,3 @@
-export { PlaceMapScreen as default } from '@/screens/place-map/PlaceMapScreen';
+import { createLazyScreen } from '@/shell/createLazyScreen';
+
+export default createLazyScreen('PlaceMapScreen');

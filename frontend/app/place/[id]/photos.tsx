@@ -1,6 +1,3 @@
 import { createLazyScreen } from '@/shell/createLazyScreen';
 
-export default createLazyScreen(
-  'PhotoGalleryScreen',
-  () => import('@/screens/photo-gallery/PhotoGalleryScreen'),
-);
+export default createLazyScreen('PhotoGalleryScreen');

@@ -1,3 +1,3 @@
 import { createLazyScreen } from '@/shell/createLazyScreen';
 
-export default createLazyScreen('TripScreen', () => import('@/screens/trip/TripScreen'));
+export default createLazyScreen('TripScreen');

@@ -1,1 +1,3 @@
-export { LegScreen as default } from '@/screens/trip-leg/LegScreen';
+import { createLazyScreen } from '@/shell/createLazyScreen';
+
+export default createLazyScreen('LegScreen');

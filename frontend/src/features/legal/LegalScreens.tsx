@@ -12,13 +12,9 @@ import { Heading } from '@/components/ui/Heading';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
-import { legalSections } from '@/i18n/areas/legalSections';
-import { addLazyMessages } from '@/i18n/i18n';
 import { spacing } from '@/theme/metrics';
 
 import { OperatorDetails } from './OperatorDetails';
-
-addLazyMessages('legalSections', legalSections);
 
 const LIMITS = {
   codeLifetimeMin: SIGN_IN_CODE_LIFETIME_MIN,

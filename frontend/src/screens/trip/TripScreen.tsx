@@ -13,8 +13,6 @@ import { MissingTripScreen } from '@/features/trips/MissingTripScreen';
 import { TRIPS_HREF } from '@/features/trips/tripNavigation';
 import { useTrip } from '@/features/trips/tripsStore';
 import { useTripSubtitle } from '@/features/trips/useTripSubtitle';
-import { tripScreen } from '@/i18n/areas/tripScreen';
-import { addLazyMessages } from '@/i18n/i18n';
 import { contentColumn, spacing } from '@/theme/metrics';
 
 import { AddStopsSheet } from './AddStopsSheet';
@@ -25,8 +23,6 @@ import { StopList } from './StopList';
 import { TripChecklist } from './TripChecklist';
 import { TripMap } from './TripMap';
 import { useTripLegs } from './useTripLegs';
-
-addLazyMessages('tripScreen', tripScreen);
 
 const VIEWS = ['stops', 'checklist', 'offline'] as const;
 

@@ -1,0 +1,34 @@
+import { checklists } from './areas/checklists';
+import { climate } from './areas/climate';
+import { decisions } from './areas/decisions';
+import { emergency } from './areas/emergency';
+import { explorers } from './areas/explorers';
+import { legal } from './areas/legal';
+import { legalSections } from './areas/legalSections';
+import { map } from './areas/map';
+import { moderation } from './areas/moderation';
+import { placeDetail } from './areas/placeDetail';
+import { planning } from './areas/planning';
+import { practicalInfo } from './areas/practicalInfo';
+import { trailSheet } from './areas/trailSheet';
+import { tripScreen } from './areas/tripScreen';
+import { trips } from './areas/trips';
+
+/** The areas that load with `lazyScreens`. */
+export const lazyMessages = {
+  checklists,
+  climate,
+  decisions,
+  emergency,
+  explorers,
+  legal,
+  legalSections,
+  map,
+  moderation,
+  placeDetail,
+  planning,
+  practicalInfo,
+  trailSheet,
+  tripScreen,
+  trips,
+};
