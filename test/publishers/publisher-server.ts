@@ -6,6 +6,7 @@ import { createDownloadClient } from '@vadrouille/backend/infrastructure/downloa
 import { createBulletinFiles } from '../factories/bulletin-factory';
 import { createDataDirectory } from '../factories/data-directory-factory';
 import { startFileServer } from '../file-server';
+import { FACT_PUBLISHER_FILES } from './fact-publishers';
 import { createSparqlApi } from './sparql-api';
 import { createCommonsApi, createWikipediaApi } from './wikimedia-api';
 
@@ -100,28 +101,43 @@ export async function startPublisherServer({
 }) {
   const server = await startFileServer();
   const { origin } = server;
-  Object.assign(server.files, createBulletinFiles('2027-01-05'), files, createGeotrekApi(trails), {
-    ...Object.fromEntries(photos.map(({ content }, index) => [`/thumb/${index}.jpg`, content])),
-    '/sparql': createSparqlApi(items),
-    '/fr/api.php': createWikipediaApi(items.flatMap((item) => item.fr ?? [])),
-    '/en/api.php': createWikipediaApi(items.flatMap((item) => item.en ?? [])),
-    '/commons/api.php': createCommonsApi(photos, origin),
-    '/merimee.csv': formatMerimeeCsv(monuments),
-    '/sites.csv': Buffer.from(bathingCsv, 'latin1'),
-    '/datasets/57fce28ac751df0e4079df72/': () => ({
-      resources: [
-        {
-          title: 'saison-balneaire-2023-liste-des-sites-de-baignade.csv',
-          url: `${origin}/old.csv`,
-        },
-        {
-          title: 'liste des sites de baignade saison 2024 opendata.csv',
-          url: `${origin}/sites.csv`,
-        },
-        { title: 'saison-balneaire-2025-resultats-danalyses.csv', url: `${origin}/analyses.csv` },
-      ],
-    }),
-  });
+  Object.assign(
+    server.files,
+    FACT_PUBLISHER_FILES,
+    createBulletinFiles('2027-01-05'),
+    files,
+    createGeotrekApi(trails),
+    {
+      ...Object.fromEntries(photos.map(({ content }, index) => [`/thumb/${index}.jpg`, content])),
+      '/sparql': createSparqlApi(items),
+      '/fr/api.php': createWikipediaApi(items.flatMap((item) => item.fr ?? [])),
+      '/en/api.php': createWikipediaApi(items.flatMap((item) => item.en ?? [])),
+      '/commons/api.php': createCommonsApi(photos, origin),
+      '/merimee.csv': formatMerimeeCsv(monuments),
+      '/sites.csv': Buffer.from(bathingCsv, 'latin1'),
+      '/datasets/57fce28ac751df0e4079df72/': () => ({
+        resources: [
+          {
+            title: 'saison-balneaire-2023-liste-des-sites-de-baignade.csv',
+            url: `${origin}/old.csv`,
+          },
+          {
+            title: 'liste des sites de baignade saison 2024 opendata.csv',
+            url: `${origin}/sites.csv`,
+          },
+          {
+            title: 'saison-balneaire-2024-caracteristiques-des-sites-de-baignade.csv',
+            url: `${origin}/classes.csv`,
+          },
+          {
+            title: 'saison-balneaire-2024-informations-sur-la-saison.csv',
+            url: `${origin}/seasons.csv`,
+          },
+          { title: 'saison-balneaire-2025-resultats-danalyses.csv', url: `${origin}/analyses.csv` },
+        ],
+      }),
+    },
+  );
   const environment = createEnvironment(origin);
   const dataDirectory = await createDataDirectory({});
   const messages = [];

@@ -14,6 +14,7 @@ export const savedPlaceSchema = z.object({
   lat: z.number(),
   lon: z.number(),
   commune: z.string().nullable(),
+  isCommuneApproximate: z.boolean().optional(),
   department: z.string().nullable(),
   thumbnailUrl: z.string().nullable(),
   elevationM: z.number().nullish(),

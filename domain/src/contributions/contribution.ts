@@ -20,6 +20,7 @@ export const placeReferenceSchema = placeSummarySchema.pick({
   name: true,
   category: true,
   commune: true,
+  isCommuneApproximate: true,
 });
 export type PlaceReference = z.infer<typeof placeReferenceSchema>;
 

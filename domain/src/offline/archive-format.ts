@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { nearbyAmenitySchema } from '../amenities/amenity';
 import { bulletinReportSchema } from '../bulletins/bulletin';
 import { placeClimateSchema } from '../climate/climate';
 import { listSuitableMonths } from '../climate/month-filter';
@@ -95,6 +96,7 @@ export const placeEntrySchema = z.object({
   /** As old as `weatherFetchedAt`. */
   bulletinReport: bulletinReportSchema.optional(),
   tideModel: tideModelSchema.nullish(),
+  amenities: z.array(nearbyAmenitySchema).optional(),
   /** The places along the trail that the same archive contains. */
   trailPlaces: z.array(trailPlaceSchema.omit({ weatherScore: true, weatherToday: true })),
   trailAmenities: trailAmenitiesSchema.optional(),

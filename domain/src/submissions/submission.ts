@@ -56,6 +56,7 @@ export const submissionSchema = placeSchema
     lat: true,
     lon: true,
     commune: true,
+    isCommuneApproximate: true,
     department: true,
     description: true,
     status: true,

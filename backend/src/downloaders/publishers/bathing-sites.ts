@@ -5,6 +5,10 @@ import { greatest } from 'd3-array';
 import iconv from 'iconv-lite';
 import { z } from 'zod';
 
+import {
+  BATHING_FILE_ENCODING,
+  parseBathingFile,
+} from '../../importers/bathing/parse-bathing-file';
 import type { DownloadContext, DownloadSource } from '../pipeline/download-source';
 import { fetchResponse } from '../pipeline/fetch-response';
 import { planRemoteFile } from '../pipeline/plan-remote-file';
@@ -12,7 +16,6 @@ import { verifySourceFile } from '../pipeline/verify-source-file';
 
 /** "Données de rapportage de la saison balnéaire", which gains several files each season. */
 const DATASET_ID = '57fce28ac751df0e4079df72';
-const ENCODING = 'windows-1252';
 
 const datasetSchema = z.object({
   resources: z.array(
@@ -20,24 +23,28 @@ const datasetSchema = z.object({
   ),
 });
 
-async function findNewestListUrl({ client, config }: DownloadContext): Promise<string> {
+/** `titleText` is normalized. */
+async function findNewestUrl(
+  { client, config }: DownloadContext,
+  titleText: string,
+): Promise<string> {
   const { resources } = await fetchResponse(client, {
     url: `${config.DATA_GOUV_API_URL}/datasets/${DATASET_ID}/`,
     schema: datasetSchema,
   });
   const lists = resources.filter(
-    ({ title, url }) => title.includes('liste des sites de baignade') && url.endsWith('.csv'),
+    ({ title, url }) => title.includes(titleText) && url.endsWith('.csv'),
   );
   const newestList = greatest(lists, ({ title }) => Number(/\b20\d\d\b/.exec(title)?.[0]));
-  if (!newestList) throw new Error(`dataset ${DATASET_ID} has no CSV list of bathing sites`);
+  if (!newestList) throw new Error(`dataset ${DATASET_ID} has no CSV file titled "${titleText}"`);
   return newestList.url;
 }
 
 async function convertToUtf8(inputPath: string, outputPath: string): Promise<void> {
   // The TextDecoder of Node 20 reads this encoding as Latin-1, which lacks "œ" and "’".
-  const text = iconv.decode(await readFile(inputPath), ENCODING);
+  const text = iconv.decode(await readFile(inputPath), BATHING_FILE_ENCODING);
   if (!text.includes('Saison balnéaire')) {
-    throw new Error(`expected ${ENCODING} text with the column "Saison balnéaire"`);
+    throw new Error(`expected ${BATHING_FILE_ENCODING} text with the column "Saison balnéaire"`);
   }
   await writeFile(outputPath, text);
 }
@@ -46,10 +53,29 @@ export const BATHING_SITES_SOURCE: DownloadSource = {
   name: 'Bathing sites',
   planFiles: async (context) => [
     await planRemoteFile(context.client, {
-      url: await findNewestListUrl(context),
+      url: await findNewestUrl(context, 'liste des sites de baignade'),
       relativePath: 'places/bathing-sites.csv',
       convertFile: convertToUtf8,
       verifyFile: verifySourceFile,
     }),
   ],
+};
+
+const RESULT_FILES = [
+  { titleText: 'caracteristiques des sites de baignade', relativePath: 'bathing/classes.csv' },
+  { titleText: 'informations sur la saison', relativePath: 'bathing/seasons.csv' },
+];
+
+export const BATHING_RESULTS_SOURCE: DownloadSource = {
+  name: 'Water classes and seasons',
+  planFiles: (context) =>
+    Promise.all(
+      RESULT_FILES.map(async ({ titleText, relativePath }) =>
+        planRemoteFile(context.client, {
+          url: await findNewestUrl(context, titleText),
+          relativePath,
+          verifyFile: async (path) => (await parseBathingFile(path)).length,
+        }),
+      ),
+    ),
 };

@@ -1,4 +1,5 @@
 import { parseBoundaries } from '../../importers/boundaries/parse-boundaries';
+import { parseCommuneOutlines } from '../../importers/boundaries/parse-commune-outlines';
 import { parseGeoNames } from '../../importers/gazetteer/parse-geonames';
 import type { DownloadSource } from '../pipeline/download-source';
 import { planRemoteFile } from '../pipeline/plan-remote-file';
@@ -18,6 +19,17 @@ export const BOUNDARIES_SOURCE: DownloadSource = {
         }),
       ),
     ),
+};
+
+export const COMMUNES_SOURCE: DownloadSource = {
+  name: 'Commune outlines',
+  planFiles: async ({ client, config }) => [
+    await planRemoteFile(client, {
+      url: `${config.BOUNDARIES_BASE_URL}/communes.geojson`,
+      relativePath: 'boundaries/communes.geojson',
+      verifyFile: async (path) => (await parseCommuneOutlines(path)).outlines.length,
+    }),
+  ],
 };
 
 export const GEONAMES_SOURCE: DownloadSource = {

@@ -34,7 +34,7 @@ import {
 } from './layers/features.repository';
 import { readOsmFile } from './pbf/read-osm-file';
 
-const OSM_ATTRIBUTION = '© OpenStreetMap contributors, ODbL 1.0';
+export const OSM_ATTRIBUTION = '© OpenStreetMap contributors, ODbL 1.0';
 const BATCH_MIN_FEATURE_COUNT = 2000;
 const PROGRESS_INTERVAL_FEATURE_COUNT = 2_000_000;
 

@@ -55,7 +55,8 @@ export function buildContributionColumns(
     ...buildVoteColumns(isTarget, viewerId),
     buildAuthorColumn(`${table}.userId`),
     sql<PlaceReference>`json_build_object(
-      'id', places.id, 'name', places.name, 'category', places.category, 'commune', places.commune
+      'id', places.id, 'name', places.name, 'category', places.category, 'commune', places.commune,
+      'isCommuneApproximate', places.is_commune_approximate
     )`.as('place'),
     sql<PlaceStatus>`places.status`.as('placeStatus'),
   ];

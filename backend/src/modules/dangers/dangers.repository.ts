@@ -38,7 +38,8 @@ export interface DangerFilter {
 type DangerSelection = SelectQueryBuilder<Tables, 'dangers' | 'places', DangerRow>;
 
 const PLACE_COLUMN = sql<DangerRow['place']>`
-  json_build_object('id', places.id, 'name', name, 'category', category, 'commune', commune)`;
+  json_build_object('id', places.id, 'name', name, 'category', category, 'commune', commune,
+    'isCommuneApproximate', is_commune_approximate)`;
 
 const PHOTO_COLUMN = sql<DangerRow['photo']>`(
   SELECT json_build_object(

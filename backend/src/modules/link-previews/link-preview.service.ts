@@ -28,7 +28,8 @@ export async function findPlacePreview(
   if (!place) return undefined;
   const { descriptionFr, descriptionEn, coverPhotoId } = place;
   const description = (prefersEnglish && descriptionEn) || descriptionFr || descriptionEn;
-  const location = [place.commune, place.region, 'France'].filter(Boolean).join(', ');
+  const commune = place.isCommuneApproximate ? null : place.commune;
+  const location = [commune, place.region, 'France'].filter(Boolean).join(', ');
   const imagePath = coverPhotoId ? getPhotoUrl(coverPhotoId, 'full') : DEFAULT_IMAGE_PATH;
   return {
     title: place.name,

@@ -20,7 +20,10 @@ function selectListingReports(
 ): SelectQueryBuilder<Tables, 'listingReports', ListingReportRow> {
   const place = sql<ListingReport['place']>`(
     SELECT to_json(place)
-    FROM (SELECT id, name, category, commune, status FROM places WHERE id = place_id) AS place
+    FROM (
+      SELECT id, name, category, commune, is_commune_approximate AS "isCommuneApproximate", status
+      FROM places WHERE id = place_id
+    ) AS place
   )`;
   return database
     .selectFrom('listingReports')

@@ -1,7 +1,9 @@
+import { PAGE_LIMIT_MAX } from '@vadrouille/domain/http/pagination';
 import { type PlaceEntry, placeEntrySchema } from '@vadrouille/domain/offline/archive-format';
 
 import { getPhotoKey } from '../../infrastructure/images/photo-files';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
+import { listNearbyAmenities } from '../amenities/amenities.service';
 import { getBulletinReport } from '../bulletins/bulletins.service';
 import { convertPhotoRow, findPublicPhoto } from '../photos/photos.service';
 import { getPlace } from '../places/places.service';
@@ -47,6 +49,7 @@ export async function readPlaceEntry(
       ? await getHighestPointWeather(dependencies, id)
       : null,
     trailPlaces: trailPlaces.filter((trailPlace) => archivedPlaceIds.has(trailPlace.id)),
+    amenities: (await listNearbyAmenities(database, place, { limit: PAGE_LIMIT_MAX })).items,
     trailAmenities: trail ? await getTrailAmenities(dependencies, id) : undefined,
     hikeIds: hikes.map((hike) => hike.id).filter((hikeId) => archivedPlaceIds.has(hikeId)),
   } satisfies PlaceEntry);

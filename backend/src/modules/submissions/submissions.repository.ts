@@ -39,7 +39,7 @@ export function listSubmissionRows(
     .selectFrom('submissions')
     .innerJoin('places', 'places.id', 'submissions.placeId')
     .select(['id', 'name', 'category', 'lat', 'lon', 'commune', 'department', 'status', 'source'])
-    .select(['createdAt', 'userId', 'verdict', 'reasons', 'checkedAt'])
+    .select(['isCommuneApproximate', 'createdAt', 'userId', 'verdict', 'reasons', 'checkedAt'])
     .select(({ fn }) => fn.coalesce('descriptionFr', 'descriptionEn').as('description'))
     .select(buildAuthorColumn('submissions.userId'));
   if (id) query = query.where('id', '=', id);

@@ -5,6 +5,7 @@ import type {
   NotificationPayload,
 } from '@vadrouille/domain/notifications/notification';
 
+import { formatNearCommune } from '@/i18n/formatNearCommune';
 import { i18n } from '@/i18n/i18n';
 import type { SystemNotification } from '@/services/notifications/systemNotificationTypes';
 
@@ -26,9 +27,12 @@ export function describeNotification(payload: NotificationPayload, locale: Local
   switch (payload.kind) {
     case 'danger': {
       const typeLabel = i18n.getFixedT(locale, 'dangers')(`types.${payload.dangerType}`);
+      const { placeName, routePosition } = payload;
+      const location =
+        routePosition && placeName ? formatNearCommune(placeName, locale) : placeName;
       return {
         title: t('danger'),
-        body: [typeLabel, payload.placeName].filter(Boolean).join(' · '),
+        body: [typeLabel, location].filter(Boolean).join(' · '),
         href: payload.routePosition
           ? `/map?center=${formatPointQuery(payload.routePosition)}&zoom=${DANGER_MAP_ZOOM}`
           : `/place/${payload.placeId}`,

@@ -20,7 +20,7 @@ import { getAccessRestriction } from './accessRestriction';
 import { CategoryBadge } from './CategoryBadge';
 import { FavoriteButton } from './FavoriteButton';
 import { PlaceCardImage } from './PlaceCardImage';
-import { formatPlaceLocality } from './placeLocality';
+import { formatCommune, formatPlaceLocality } from './placeLocality';
 import { openPlace } from './placeNavigation';
 import { useFavorableDayLines } from './useFavorableDayLines';
 import { useMarketDayGroups } from './useMarketDayGroups';
@@ -56,7 +56,9 @@ export function PlaceCard({ place, isCompact = false, palette }: PlaceCardProps)
   const locality = place.trail ? '' : formatPlaceLocality(place);
   // A hike's statistics use the locality's line, so the footer has it if there is no distance.
   const footerLocality =
-    place.trail && place.distanceKm === undefined ? (place.commune ?? place.department) : null;
+    place.trail && place.distanceKm === undefined
+      ? (formatCommune(place) ?? place.department)
+      : null;
   const trailText = useTrailSummaryText(place.trail);
   const difficulty = place.trail?.difficulty;
   const listFactLabels = (row: PlaceFact['row']): string[] =>

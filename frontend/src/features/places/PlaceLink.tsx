@@ -10,6 +10,7 @@ import { createThemedStyles } from '@/theme/createThemedStyles';
 import { MIN_TOUCH_TARGET, spacing } from '@/theme/metrics';
 
 import { openPlace } from './placeNavigation';
+import { formatCommune } from './placeLocality';
 
 /** Heads the card of a contribution that is listed away from its place. */
 export function PlaceLink({ place }: { place: PlaceReference }): ReactElement {
@@ -22,7 +23,7 @@ export function PlaceLink({ place }: { place: PlaceReference }): ReactElement {
           {place.name}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {[t(`category.${place.category}`), place.commune].filter(Boolean).join(' · ')}
+          {[t(`category.${place.category}`), formatCommune(place)].filter(Boolean).join(' · ')}
         </Text>
       </View>
       <Icon name="chevron-right" color="textSecondary" />

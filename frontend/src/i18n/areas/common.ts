@@ -3,6 +3,7 @@ import { defineMessages } from '../defineMessages';
 export const common = defineMessages({
   en: {
     appName: 'Vadrouille',
+    near: 'Near',
     actions: {
       back: 'Back',
       cancel: 'Cancel',
@@ -100,6 +101,7 @@ export const common = defineMessages({
   },
   fr: {
     appName: 'Vadrouille',
+    near: 'Près',
     actions: {
       back: 'Retour',
       cancel: 'Annuler',

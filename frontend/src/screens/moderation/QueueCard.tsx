@@ -13,6 +13,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { AuthorLink } from '@/features/explorers/AuthorLink';
 import { CategoryBadge } from '@/features/places/CategoryBadge';
+import { formatCommune } from '@/features/places/placeLocality';
 import { openPlace } from '@/features/places/placeNavigation';
 import { useFormatters } from '@/i18n/useFormatters';
 import { useSessionUser } from '@/services/session/session';
@@ -65,7 +66,7 @@ export function QueueCard({
           </Heading>
           <AuthorLink author={author} style={author && styles.byline}>
             <Text variant="caption" color="textSecondary">
-              {[place?.commune, author?.displayName, formatDate(createdAt)]
+              {[place && formatCommune(place), author?.displayName, formatDate(createdAt)]
                 .filter(Boolean)
                 .join(' · ')}
             </Text>

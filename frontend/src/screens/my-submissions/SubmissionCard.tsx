@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/Badge';
 import { PlaceImage } from '@/features/places/PlaceImage';
+import { formatCommune } from '@/features/places/placeLocality';
 import { openPlace } from '@/features/places/placeNavigation';
 import { ContributionCard, thumbnailStyle } from '@/features/uploads/ContributionCard';
 import { DeleteButton } from '@/features/uploads/DeleteButton';
@@ -21,7 +22,7 @@ const STATUS_BADGES = {
 
 export function SubmissionCard({ submission }: { submission: Submission }): ReactElement {
   const { t } = useTranslation(['submissions', 'common']);
-  const { id, name, category, commune, status, photos, createdAt, submittedBy } = submission;
+  const { id, name, category, status, photos, createdAt, submittedBy } = submission;
   const deletion = useContributionDeletion('submission', {
     endpoint: CONTRIBUTION_ENDPOINTS.withdrawSubmission,
     id,
@@ -33,7 +34,9 @@ export function SubmissionCard({ submission }: { submission: Submission }): Reac
     <ContributionCard
       thumbnail={<PlaceImage place={{ id, name, category, thumbnailUrl }} style={thumbnailStyle} />}
       title={name}
-      caption={[t(`common:category.${category}`), commune].filter(Boolean).join(' · ')}
+      caption={[t(`common:category.${category}`), formatCommune(submission)]
+        .filter(Boolean)
+        .join(' · ')}
       createdAt={createdAt}
       badge={<Badge {...STATUS_BADGES[status]} label={t(`mine.status.${status}`)} />}
       onPress={isPublished ? () => openPlace(id) : undefined}

@@ -12,6 +12,7 @@ import { openGallery } from '@/features/photos/openGallery';
 import { usePlacePhotos } from '@/features/photos/usePlacePhotos';
 import { CategoryBadge } from '@/features/places/CategoryBadge';
 import { PlaceImage } from '@/features/places/PlaceImage';
+import { formatCommune } from '@/features/places/placeLocality';
 import { usePlaceFacts } from '@/features/places/usePlaceFacts';
 import { useFormatters } from '@/i18n/useFormatters';
 import { photoScrim } from '@/theme/gradients';
@@ -41,7 +42,9 @@ export function PlaceHero({
   const cardFacts = usePlaceFacts({ ...place, distanceKm: useDistanceKm(place) });
   const facts = [
     // A village has the name of its commune.
-    [place.commune, place.department].find((areaName) => areaName && areaName !== place.name),
+    [formatCommune(place), place.department].find(
+      (areaName) => areaName && areaName !== place.name,
+    ),
     elevationM !== null &&
       Math.round(elevationM) !== 0 &&
       t(isElevationEstimated ? 'estimatedElevation' : 'elevation', {

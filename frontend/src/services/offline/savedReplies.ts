@@ -108,6 +108,9 @@ const SAVED_READERS: { [Name in EndpointName]?: SavedReader<Endpoints[Name]> } =
   getWeatherCoverage: readWeatherCoverage,
   getPlace: createPlaceReader(({ place }) => place),
   listPlaceDangers: createPlaceReader(({ place }) => readSavedPlaceDangers(place.id)),
+  listPlaceAmenities: createPlaceReader(({ amenities = [] }, { limit, cursor }) =>
+    cursor ? null : { items: amenities.slice(0, limit), nextCursor: null },
+  ),
   getPlaceClimate: createPlaceReader(readSavedClimate),
   getPlaceWeather: createPlaceReader(({ weather, weatherFetchedAt }) => ({
     ...weather,

@@ -4,7 +4,7 @@ import { normalizeSearchText } from '@vadrouille/domain/search/normalize-search-
 
 import type { AdministrativeAreas } from '../../../geography/create-geography';
 import type { ParsedName } from '../../../geography/names/parse-name';
-import { appendComplement } from './french-grammar';
+import { appendComplement } from '@vadrouille/domain/i18n/french-grammar';
 
 const BATHING_NOUN =
   /\b(?:plages?|plagette|baignade|calanque|crique|anse|base|bains?|piscine|baie)\b/;

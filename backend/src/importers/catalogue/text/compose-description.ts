@@ -6,7 +6,7 @@ import type { PlaceLabel } from '@vadrouille/domain/places/place-label';
 
 import { deriveMarketSchedule } from '../../../modules/places/market-schedule';
 import type { CataloguePlace } from '../../../modules/places/plan-place-changes';
-import { appendComplement, formatLocation } from './french-grammar';
+import { appendComplement, formatLocation } from '@vadrouille/domain/i18n/french-grammar';
 import type { Phrase } from './select-subject';
 
 /** What surrounds a place, in order of importance. */

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
+import { formatCommune } from '@/features/places/placeLocality';
 import { PlaceThumbnail } from '@/features/places/PlaceThumbnail';
 import { usePlaceFacts } from '@/features/places/usePlaceFacts';
 import { useTrailSummaryText } from '@/features/trails/trailText';
@@ -17,13 +18,13 @@ export function PlanBFacts({ place }: { place: PlanBPlace }): ReactElement {
   const { t } = useTranslation(['planning', 'common']);
   const { formatDuration } = useFormatters();
   const formatOutlook = useDayOutlookFormatter();
-  const { category, commune, department, driveDurationS } = place;
+  const { category, department, driveDurationS } = place;
   const drive =
     driveDurationS !== undefined &&
     t('planB.drive', { duration: formatDuration(Math.max(1, driveDurationS / 60)) });
   const facts = usePlaceFacts(drive ? { ...place, distanceKm: undefined } : place);
   const lines = [
-    [t(`common:category.${category}`), commune ?? department],
+    [t(`common:category.${category}`), formatCommune(place) ?? department],
     [drive, ...facts.map(({ inlineText }) => inlineText)],
     [useTrailSummaryText(place.trail)],
   ].map((parts) => parts.filter(Boolean).join(' · '));

@@ -9,7 +9,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { TextField } from '@/components/ui/TextField';
 import { useDebouncedInput } from '@/components/ui/useDebouncedInput';
-import { formatPlaceLocality } from '@/features/places/placeLocality';
+import { formatCommune, formatPlaceLocality } from '@/features/places/placeLocality';
 import { useErrorText } from '@/i18n/useErrorText';
 import { useApiQuery } from '@/services/api/useApiQuery';
 import { CATEGORY_ICONS } from '@/theme/categories';
@@ -41,7 +41,7 @@ export function PlaceSearchField({ value, error, onChange }: PlaceSearchFieldPro
       <Banner
         icon="place"
         title={t('edit.selectedPlace')}
-        message={[value.name, value.commune].filter(Boolean).join(' · ')}
+        message={[value.name, formatCommune(value)].filter(Boolean).join(' · ')}
       />
       <TextField
         label={t('edit.searchPlace')}

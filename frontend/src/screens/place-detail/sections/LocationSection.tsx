@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { formatCommune } from '@/features/places/placeLocality';
 import { copyText } from '@/services/share/copyText';
 import { showToast } from '@/services/toasts';
 import { MIN_TOUCH_TARGET, spacing } from '@/theme/metrics';
@@ -46,7 +47,7 @@ export function LocationSection({ place }: LocationSectionProps): ReactElement {
               {t(`location.${field}`)}
             </Text>
             <Text variant="label" align="right" selectable style={styles.value}>
-              {place[field]}
+              {field === 'commune' ? formatCommune(place) : place[field]}
             </Text>
           </View>
         ))}
