@@ -9,6 +9,9 @@ import { getCoordinates, getLengthM, measureTrack, type Track } from '../trails/
 /** The index ranks edges by bounding box, so this many are compared to find the nearest. */
 const NEAREST_EDGE_COUNT = 8;
 
+/** Within one pass, such as both sides of a corner, the closer projection wins. */
+const PASS_OFFSET_WEIGHT = 3;
+
 interface Edge {
   start: Coordinates;
   end: Coordinates;
@@ -125,6 +128,20 @@ export function listProjections(
     if (projection.offsetM <= radiusM) projections.push(projection);
   }
   return projections;
+}
+
+/** Of the passes within `radiusM` of `position`, returns the nearest along the line to `distanceM`. */
+export function findNearestPass(
+  line: IndexedLine,
+  position: Coordinates,
+  radiusM: number,
+  distanceM: number,
+): Projection | undefined {
+  const getCostM = (pass: Projection): number =>
+    Math.abs(pass.distanceM - distanceM) + PASS_OFFSET_WEIGHT * pass.offsetM;
+  return listProjections(line, position, radiusM).sort(
+    (left, right) => getCostM(left) - getCostM(right),
+  )[0];
 }
 
 export function findNearestPoint(line: IndexedLine, position: Coordinates): Coordinates {

@@ -10,7 +10,6 @@ import { ROUTING_BBOX } from '@vadrouille/domain/routing/limits';
 import { forkEntryPoint } from '../../infrastructure/child-processes';
 import { ImportError } from '../../infrastructure/import-error';
 import { createValhallaConfig } from '../../modules/routing/engine/valhalla-config';
-import { getRestrictedWaysPath } from '../../modules/routing/routing-directories';
 import { encodeOsmPbf } from '../osm/pbf/encode-osm-pbf';
 import type { NetworkJob, NetworkSource } from './prepare-network.main';
 
@@ -108,9 +107,8 @@ export async function buildGraph(
   await writeFile(configPath, JSON.stringify({ ...config, logging: { type: 'std_err' } }));
   await writeFile(countryPath, encodeCountry());
 
-  const restrictedWaysPath = getRestrictedWaysPath(graphDirectory);
   const results = await Promise.allSettled([
-    prepareNetwork({ sources, outputPath: networkPath, restrictedWaysPath }, signal),
+    prepareNetwork({ sources, outputPath: networkPath, graphDirectory }, signal),
     runProgram('valhalla_build_admins', ['--config', configPath, countryPath], signal),
   ]);
   for (const result of results) if (result.status === 'rejected') throw result.reason;

@@ -13,6 +13,7 @@ import { IdSet } from '../osm/pbf/id-set';
 import { UNITS_PER_DEGREE } from '../osm/pbf/osm-elements';
 import { type BlobLocation, listBlobs, readBlob } from '../osm/pbf/read-blobs';
 import { decodeBlobs } from '../osm/pbf/read-osm-file';
+import { isWalkingRoute } from '../ways/waymarks';
 import { convertWayTags, isRoutingNode, isRoutingWay } from './routing-tags';
 
 /** Counts the leading blobs that contain nodes, by bisection. The last may also contain ways. */
@@ -41,7 +42,7 @@ async function* encodeWaysAndRelations(
       for (const id of way.nodeIds) nodeIds.add(id);
     }
     const relations = block.relations
-      .filter(({ tags }) => tags.get('type')?.startsWith('restriction'))
+      .filter(({ tags }) => tags.get('type')?.startsWith('restriction') || isWalkingRoute(tags))
       .map((relation) => ({ ...relation, tags: Object.fromEntries(relation.tags) }));
     if (ways.length >= BLOCK_ELEMENT_COUNT / 2 || relations.length > 0) {
       yield encodeOsmElements({ ways: ways.splice(0), relations });
@@ -73,8 +74,8 @@ async function* encodeNodes(
 }
 
 /**
- * Writes the roads, paths, ferries and turn restrictions of a sorted extract to `networkPath`. The
- * ways are read before the nodes, so that no position is kept in memory, only the node ids in use.
+ * Writes the roads, paths, ferries, turn restrictions and walking routes of a sorted extract to
+ * `networkPath`. The ways are read before the nodes, so that memory holds only the node ids in use.
  */
 export async function extractNetwork(extractPath: string, networkPath: string): Promise<void> {
   const [temporaryPath, waysPath] = [`${networkPath}.tmp`, `${networkPath}.ways.tmp`];

@@ -43,12 +43,13 @@ export async function listNetworkSources(
   const extracts = await listHashedExtracts(transaction);
   const sources: NetworkSource[] = [];
   for (const extract of extracts) {
-    const networkPath = path.join(networksDirectory, `${extract.sha256}.osm.pbf`);
-    if (
-      existsSync(networkPath) ||
-      readPaths.has(extract.path) ||
-      (await isFileUnchanged(extract))
-    ) {
+    const currentPath = path.join(networksDirectory, `${extract.sha256}.2.osm.pbf`);
+    // The first format lacks the walking routes. It serves when the extract has been deleted.
+    const legacyPath = path.join(networksDirectory, `${extract.sha256}.osm.pbf`);
+    const isAvailable =
+      existsSync(currentPath) || readPaths.has(extract.path) || (await isFileUnchanged(extract));
+    if (isAvailable || existsSync(legacyPath)) {
+      const networkPath = isAvailable ? currentPath : legacyPath;
       const idOffset = findAreaIndex(extract, extracts) * AREA_ID_RANGE;
       sources.push({ extractPath: extract.path, networkPath, idOffset });
     } else {

@@ -2,6 +2,7 @@ import { appendFile, open, writeFile } from 'node:fs/promises';
 
 import { ImportError } from '../../infrastructure/import-error';
 import type { RestrictedWay } from '../../modules/routing/closures/access-rules';
+import { createWayTableWriter } from '../../modules/routing/ways/way-table';
 import { ByteStore } from '../osm/pbf/byte-store';
 import { decodeBlock } from '../osm/pbf/decode-block';
 import {
@@ -15,6 +16,8 @@ import { NodeIndex } from '../osm/pbf/node-index';
 import { UNITS_PER_DEGREE } from '../osm/pbf/osm-elements';
 import { listBlobs } from '../osm/pbf/read-blobs';
 import { decodeBlobs } from '../osm/pbf/read-osm-file';
+import { parseWayTags } from '../ways/parse-way-tags';
+import { WaymarkCollector } from '../ways/waymarks';
 import { parseRestrictions } from './parse-restrictions';
 
 export interface NetworkFile {
@@ -130,6 +133,7 @@ function selectWay(copies: readonly WayInput[], nodeIndex: NodeIndex): WayInput 
 async function writeElements(
   files: readonly NetworkFile[],
   outputPath: string,
+  graphDirectory: string,
   nodeIndex: NodeIndex,
 ): Promise<MergedNetwork> {
   const cursors = files.map((file): Cursor => ({
@@ -159,27 +163,45 @@ async function writeElements(
     nodes.forEach(collectRestrictions);
     await appendFile(outputPath, encodeOsmElements({ nodes }));
   }
+  const attributeTable = createWayTableWriter(graphDirectory, 'way-attributes');
   for await (const batch of mergeElements(cursors, ({ ways }) => ways)) {
     const ways = batch.flatMap((copies) => selectWay(copies, nodeIndex) ?? []);
     wayCount += ways.length;
+    await attributeTable.appendEntries(
+      ways.flatMap(({ id, tags = {} }) => {
+        const attributes = parseWayTags(new Map(Object.entries(tags)));
+        return attributes ? [[id, attributes] as const] : [];
+      }),
+    );
     ways.forEach(collectRestrictions);
     await appendFile(outputPath, encodeOsmElements({ ways }));
   }
+  await attributeTable.close();
+
+  const waymarks = new WaymarkCollector();
   for await (const batch of mergeElements(cursors, ({ relations }) => relations)) {
-    const relations = batch.map(([relation]) => relation);
+    const relations: RelationInput[] = [];
+    for (const [relation] of batch) {
+      if (relation.tags?.type === 'route') waymarks.addRoute(relation);
+      else relations.push(relation);
+    }
     await appendFile(outputPath, encodeOsmElements({ relations }));
   }
+  const waymarkTable = createWayTableWriter(graphDirectory, 'waymarks');
+  await waymarkTable.appendEntries(waymarks.listWaymarks());
+  await waymarkTable.close();
   return { wayCount, restrictedWays };
 }
 
 /**
  * Writes each element of `files` once, from the first file that has it. Given overlapping files,
- * Valhalla would double their roads and distort travel times.
+ * Valhalla would double their roads and distort travel times. The way tables go to `graphDirectory`.
  */
 export function mergeNetworks(
   files: readonly NetworkFile[],
   outputPath: string,
+  graphDirectory: string,
 ): Promise<MergedNetwork> {
   const store = new ByteStore();
-  return writeElements(files, outputPath, new NodeIndex(store)).finally(() => store.close());
+  return writeElements(files, outputPath, graphDirectory, new NodeIndex(store)).finally(() => store.close());
 }

@@ -15,7 +15,7 @@ import { buildGraph, canRunValhalla } from './build-graph';
 import { listNetworkSources } from './list-network-sources';
 
 /** Increment it with Valhalla's version or the builder's settings: the next import then rebuilds. */
-const GRAPH_VERSION = 2;
+const GRAPH_VERSION = 3;
 
 async function deleteOtherEntries(
   directory: string,

@@ -1,4 +1,6 @@
 import type { RouteQuery } from '@vadrouille/domain/routing/route';
+import type { Track } from '@vadrouille/domain/trails/track';
+import type { TrailWays } from '@vadrouille/domain/trails/trail-ways';
 import type { StopOrder, StopOrderRequest } from '@vadrouille/domain/trips/stop-order';
 import { getParisDate } from '@vadrouille/domain/weather/paris-days';
 import type { FastifyInstance } from 'fastify';
@@ -16,15 +18,26 @@ export interface RoutingService {
   orderStops(request: StopOrderRequest): Promise<StopOrder>;
   /** Every drive is `unknown` while the engine has no graph, is busy or is down. */
   listDrives(query: DrivesQuery): Promise<Drive[]>;
+  /** Resolves to null when no part of `track` is on the path network. It stores nothing. */
+  matchTrack(track: Track): Promise<TrailWays | null>;
   close(): Promise<void>;
 }
 
-function createRoutingService(dependencies: ServerDependencies): RoutingService {
+export type RoutingDependencies = Pick<
+  ServerDependencies,
+  'database' | 'clock' | 'storageDirectory'
+>;
+
+/** Has an engine process of its own, until it is closed. A route uses `getRoutingService`. */
+export function createRoutingService(
+  dependencies: RoutingDependencies & { isDemoCatalogue?: boolean },
+): RoutingService {
+  const { isDemoCatalogue: isDemo = false } = dependencies;
   const engine = createRoutingEngine(dependencies);
   const getToday = (): string => getParisDate(dependencies.clock.getNow());
   return {
     findRoute: ({ date = getToday(), ...query }) =>
-      engine.runTask('computeRoute', { ...query, date, isDemo: dependencies.isDemoCatalogue }),
+      engine.runTask('computeRoute', { ...query, date, isDemo }),
     orderStops: ({ date = getToday(), ...request }) =>
       engine.runTask('orderStops', { ...request, date }),
     listDrives: (query) =>
@@ -32,6 +45,7 @@ function createRoutingService(dependencies: ServerDependencies): RoutingService 
         if (!(error instanceof RouteError)) throw error;
         return query.targets.map((): Drive => 'unknown');
       }),
+    matchTrack: (track) => engine.runTask('matchTrack', track),
     close: () => engine.close(),
   };
 }

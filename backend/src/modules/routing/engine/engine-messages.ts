@@ -1,4 +1,6 @@
 import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
+import type { Track } from '@vadrouille/domain/trails/track';
+import type { TrailWays } from '@vadrouille/domain/trails/trail-ways';
 import type { StopOrder } from '@vadrouille/domain/trips/stop-order';
 
 import type { Drive, DrivesQuery } from '../compute-drives';
@@ -13,6 +15,7 @@ interface EngineTasks {
   computeRoute: { input: DatedRouteQuery & { isDemo: boolean }; result: Buffer };
   orderStops: { input: TravelConditions & { stops: Coordinates[] }; result: StopOrder };
   computeDrives: { input: DrivesQuery; result: Drive[] };
+  matchTrack: { input: Track; result: TrailWays | null };
 }
 export type TaskName = keyof EngineTasks;
 export type TaskInput<Name extends TaskName> = EngineTasks[Name]['input'];

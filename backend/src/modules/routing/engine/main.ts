@@ -12,6 +12,8 @@ import { computeDrives } from '../compute-drives';
 import { computeDurationMatrix } from '../compute-duration-matrix';
 import { computeRoute } from '../compute-route';
 import { RouteError } from '../route-error';
+import { matchTrack } from '../ways/match-track';
+import { openWayTables } from '../ways/way-table';
 import type {
   EngineEnvironment,
   TaskInput,
@@ -50,6 +52,7 @@ async function callValhalla<Action extends ValhallaAction>(
 const context = {
   callValhalla,
   restrictions: readRestrictionIndex(GRAPH_DIR),
+  findWay: openWayTables(GRAPH_DIR),
   database,
   readFiller,
 };
@@ -58,6 +61,7 @@ const TASKS: { [Name in TaskName]: (input: TaskInput<Name>) => Promise<TaskResul
   computeRoute: async (query) => Buffer.from(JSON.stringify(await computeRoute(context, query))),
   orderStops: async (query) => optimizeOrder(await computeDurationMatrix(context, query)),
   computeDrives: (query) => computeDrives(context, query),
+  matchTrack: (track) => matchTrack(context, track),
 };
 
 function serializeFailure(error: Error): Omit<TaskReply, 'id'> {

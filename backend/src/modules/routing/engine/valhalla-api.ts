@@ -47,6 +47,21 @@ export interface ValhallaEdge {
   sac_scale?: number;
   tunnel?: boolean;
   bridge?: boolean;
+  way_id?: number;
+  names?: string[];
+  begin_heading?: number;
+  end_heading?: number;
+  end_node?: {
+    /** Without the edges of the path itself. `walkability` is absent when it is closed on foot. */
+    intersecting_edges?: { begin_heading: number; walkability?: string; use: string }[];
+  };
+}
+
+/** Both fields are absent for a point that is not matched. */
+interface MatchedPoint {
+  edge_index?: number;
+  /** Metres. */
+  distance_from_trace_point?: number;
 }
 
 /** The reply of each method of Valhalla's `Actor`. Another method needs only an entry here. */
@@ -54,7 +69,7 @@ export interface ValhallaReplies {
   route: { trip: { legs: [ValhallaLeg] } };
   locate: { edges: { correlated_lon: number; correlated_lat: number }[] | null }[];
   matrix: { sources_to_targets: MatrixCell[][] };
-  traceAttributes: { edges: ValhallaEdge[] };
+  traceAttributes: { edges: ValhallaEdge[]; shape?: string; matched_points?: MatchedPoint[] };
 }
 export type ValhallaAction = keyof ValhallaReplies;
 

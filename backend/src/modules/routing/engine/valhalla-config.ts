@@ -94,7 +94,7 @@ export function createValhallaConfig(
     },
     meili: {
       mode: 'auto',
-      customizable: [],
+      customizable: ['search_radius', 'interpolation_distance'],
       default: {
         sigma_z: 4.07,
         gps_accuracy: 5,
