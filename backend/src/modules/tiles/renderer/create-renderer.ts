@@ -19,6 +19,7 @@ import { selectMapPoints } from './map-points';
 import { compileLayers, type DrawLayers, type Scene } from './styled-map';
 import { readTerrainGrid, type TerrainGrid } from './terrain-grid';
 import { createViewport } from './viewport';
+import { selectWalkLines } from './walk-lines';
 
 const PNG_FORMAT = 'png8:m=h:t=0';
 
@@ -58,9 +59,10 @@ export function createRenderer(database: Database, baseMap: BaseMap): RenderTile
       drawOverlay: compileLayers(createOverlayLayers(range.z)),
     });
     const viewport = createViewport(range);
-    const [grid, points] = await Promise.all([
+    const [grid, points, walks] = await Promise.all([
       readTerrainGrid(sampler, viewport),
       selectMapPoints(database, baseMap, viewport),
+      selectWalkLines(database, viewport),
     ]);
     const features: Scene['features'] = {
       land: clipGeography(baseMap, 'land', viewport),
@@ -69,6 +71,7 @@ export function createRenderer(database: Database, baseMap: BaseMap): RenderTile
       rivers: range.z <= BUNDLED_RIVER_MAX_ZOOM ? clipGeography(baseMap, 'rivers', viewport) : [],
       contours: [],
       points,
+      walks,
     };
     const scene = { viewport, scale, features };
 

@@ -1,7 +1,9 @@
 import type { BoundingBox, Coordinates } from '@vadrouille/domain/geo/coordinates';
-import { sql } from 'kysely';
+import type { PlaceCategory } from '@vadrouille/domain/places/category';
+import { type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../../../infrastructure/database/database';
+import { DRAWN_LANDFORMS } from '../drawn-catalogue.sql';
 
 /** A feature drawn as a label, an icon or both. */
 export interface MapPoint extends Coordinates {
@@ -37,18 +39,46 @@ export async function listOsmPoints(
 
 export function listTowns(
   database: Database,
-  [minLon, minLat, maxLon, maxLat]: BoundingBox,
+  bbox: BoundingBox,
   minPopulation: number,
 ): Promise<Town[]> {
   return database
     .selectFrom('towns')
     .select(['name', 'lat', 'lon', 'population'])
-    .where((eb) => eb.between('lat', minLat, maxLat))
-    .where((eb) => eb.between('lon', minLon, maxLon))
+    .where(buildBoxCondition(bbox))
     .where('population', '>=', minPopulation)
     .execute();
 }
 
 export async function hasTowns(database: Database): Promise<boolean> {
   return (await database.selectFrom('towns').select('id').limit(1).execute()).length > 0;
+}
+
+export interface Landform extends Coordinates {
+  name: string;
+  category: PlaceCategory;
+  elevationM: number | null;
+  isElevationEstimated: boolean;
+}
+
+function buildBoxCondition([minLon, minLat, maxLon, maxLat]: BoundingBox): RawBuilder<boolean> {
+  return sql`lat BETWEEN ${minLat} AND ${maxLat} AND lon BETWEEN ${minLon} AND ${maxLon}`;
+}
+
+export async function listLandforms(database: Database, bbox: BoundingBox): Promise<Landform[]> {
+  const { rows } = await sql<Landform>`
+    SELECT name, category, lon, lat, elevation_m, is_elevation_estimated
+    FROM ${DRAWN_LANDFORMS} AND ${buildBoxCondition(bbox)}
+  `.execute(database);
+  return rows;
+}
+
+/** Lists the gazetteer's inhabited localities that have no population, and so are no towns. */
+export async function listHamlets(database: Database, bbox: BoundingBox): Promise<MapPoint[]> {
+  const { rows } = await sql<MapPoint>`
+    SELECT 'hamlet' AS kind, name, NULL AS population, NULL AS elevation_m, lon, lat
+    FROM gazetteer_entries
+    WHERE population = 0 AND feature_code IN ('PPL', 'PPLL', 'PPLF') AND ${buildBoxCondition(bbox)}
+  `.execute(database);
+  return rows;
 }

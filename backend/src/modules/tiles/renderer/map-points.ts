@@ -7,6 +7,7 @@ import { POINT_KINDS } from '../style/point-layers';
 import { interpolateByZoom } from '../style/style-builder';
 import type { BaseMap } from './base-map';
 import { listRegionLabels } from './bundled-labels';
+import { listFallbackPoints } from './fallback-points';
 import { hasTowns, listOsmPoints, listTowns, type MapPoint } from './map-points.repository';
 import { getPaddedBoundingBox, projectToMercator, type Viewport } from './viewport';
 
@@ -72,7 +73,8 @@ async function listCandidates(
       ),
     )
     .map((town) => ({ ...town, kind: getTownKind(town.population), elevationM: null }));
-  return [...listRegionLabels(zoom), ...osmPoints, ...towns].filter((point) =>
+  const fallbackPoints = await listFallbackPoints(database, bbox, zoom, [...osmPoints, ...towns]);
+  return [...listRegionLabels(zoom), ...osmPoints, ...towns, ...fallbackPoints].filter((point) =>
     isInBoundingBox(point, bbox),
   );
 }

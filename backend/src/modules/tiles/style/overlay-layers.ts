@@ -11,7 +11,7 @@ import {
   type MapLayer,
   matchClasses,
 } from './style-builder';
-import { createPathLayer, createRailwayLayer, createRoadLayer } from './transport-layers';
+import { createPathLayer, createRailwayLayer, createRoadLayer, createWalkLayer } from './transport-layers';
 
 const WATERWAY_WIDTHS = {
   'river canal': { 8: 0.6, 12: 1.6, 16: 4 },
@@ -118,6 +118,7 @@ export function createOverlayLayers(zoom: number): MapLayer[] {
     createUniformLayer(DRAWN_BOX, createFill(COLORS.water, { 'comp-op': 'dst-over' })),
     zoom >= 13 && createLandformLayer(zoom),
     zoom >= 14 && createBuildingLayer(zoom),
+    createWalkLayer(zoom),
     createRoadLayer(zoom),
     zoom >= 9 && createRailwayLayer(zoom),
     zoom >= 12 && createPathLayer(zoom),

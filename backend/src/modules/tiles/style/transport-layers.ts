@@ -2,6 +2,7 @@ import { selectFeatures } from './layers.repository';
 import { COLORS } from './palette';
 import {
   createStroke,
+  createUniformLayer,
   interpolateByZoom,
   type MapLayer,
   matchClasses,
@@ -34,6 +35,8 @@ const ROADS: [classNames: string, fill: string, casing: string, widths: ZoomStop
 const MIN_CASED_WIDTH = 1.5;
 const LINK_WIDTH_RATIO = 0.65;
 
+const PATH_DASHES = [5, 1.5];
+
 /** Each difficulty has its own dash pattern, so that colour is not the only signal. */
 const PATHS: [filter: string, color: string, widthRatio: number, dashes: number[]][] = [
   ['[is_private] or [is_tunnel]', COLORS.minorRoadCasing, 0.7, [2, 2]],
@@ -41,11 +44,16 @@ const PATHS: [filter: string, color: string, widthRatio: number, dashes: number[
   ['[sac_scale] >= 4', COLORS.alpinePath, 1.15, [1.1, 1.5]],
   ['[sac_scale] >= 2', COLORS.path, 1.05, [2.2, 1.5]],
   [matchClasses('track'), COLORS.track, 0.9, [7, 1.6]],
-  [`${matchClasses('path bridleway')} or [sac_scale] = 1`, COLORS.path, 1, [5, 1.5]],
+  [`${matchClasses('path bridleway')} or [sac_scale] = 1`, COLORS.path, 1, PATH_DASHES],
   [matchClasses('steps'), COLORS.footway, 2, [0.7, 0.7]],
   [matchClasses('cycleway'), COLORS.cycleway, 0.7, [4, 1.5]],
   [matchClasses('footway'), COLORS.footway, 0.7, [2.5, 1.2]],
 ];
+
+/** The catalogue's walks appear one zoom before the paths of an extract, since no road surrounds them. */
+export const WALK_MIN_ZOOM = 11;
+
+const PATH_WIDTHS = { 11: 0.6, 12: 0.75, 14: 1.35, 16: 1.8 };
 
 interface RoadStyle {
   fill: string;
@@ -90,21 +98,32 @@ export function createRoadLayer(zoom: number): MapLayer {
   return { source: selectFeatures('osm_roads', zoom), passes };
 }
 
+function createPathCasing(width: number): Symbolizer {
+  return createStroke(COLORS.halo, width * 2.2, { 'stroke-opacity': 0.5, 'stroke-linecap': 'butt' });
+}
+
+function createDashes(color: string, width: number, widthRatio: number, dashes: number[]): Symbolizer {
+  return createStroke(color, width * widthRatio, {
+    'stroke-dasharray': dashes.map((length) => length * width).join(),
+  });
+}
+
+/** Draws the catalogue's walks like a path of unknown difficulty. */
+export function createWalkLayer(zoom: number): MapLayer {
+  const width = interpolateByZoom(zoom, PATH_WIDTHS);
+  const dashes = createDashes(COLORS.path, width, 1, PATH_DASHES);
+  return createUniformLayer('walks', createPathCasing(width), dashes);
+}
+
 export function createPathLayer(zoom: number): MapLayer {
-  const width = interpolateByZoom(zoom, { 12: 0.75, 14: 1.35, 16: 1.8 });
+  const width = interpolateByZoom(zoom, PATH_WIDTHS);
   const casingRule = {
     filter: `[is_private] = false and [is_tunnel] = false and ${matchClasses('path bridleway track')}`,
-    symbolizers: [
-      createStroke(COLORS.halo, width * 2.2, { 'stroke-opacity': 0.5, 'stroke-linecap': 'butt' }),
-    ],
+    symbolizers: [createPathCasing(width)],
   };
   const rules = PATHS.map(([filter, color, widthRatio, dashes]) => ({
     filter,
-    symbolizers: [
-      createStroke(color, width * widthRatio, {
-        'stroke-dasharray': dashes.map((length) => length * width).join(),
-      }),
-    ],
+    symbolizers: [createDashes(color, width, widthRatio, dashes)],
   }));
   return { source: selectFeatures('osm_paths', zoom), passes: [[casingRule], rules] };
 }
