@@ -113,7 +113,7 @@ describe('mergeNetworks', () => {
       networkPath: path.join(directory, name),
       idOffset: 0,
     }));
-    await mergeNetworks(files, outputPath);
+    await mergeNetworks(files, outputPath, directory);
     const nodeCounts = [];
     await readOsmFile(outputPath, { onWay: ({ nodeIds }) => nodeCounts.push(nodeIds.length) });
     expect(nodeCounts).toEqual([nodeCount]);

@@ -23,7 +23,7 @@ const findDefaultSurface = createTagMatcher<TrailSurface>([
 
 type WayAttributes = Omit<TrackStretch, 'startM' | 'endM'>;
 
-function parseWayAttributes(tags: Tags): WayAttributes {
+export function parseWayAttributes(tags: Tags): WayAttributes {
   return {
     surface:
       findTaggedSurface(tags) ?? (tags.has('surface') ? undefined : findDefaultSurface(tags)),
