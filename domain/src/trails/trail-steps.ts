@@ -6,6 +6,9 @@ const MIN_UNMAPPED_LENGTH_M = 150;
 /** A step is described by the way that it mostly follows over this first length. */
 const DESCRIBED_LENGTH_M = 100;
 
+/** A turn this close to an end is no step. Only a walker who joins a loop elsewhere takes it. */
+export const STEP_END_MARGIN_M = 20;
+
 export interface TrailStep {
   /** With `unmapped`, the track leaves the known ways. With `straight`, it rejoins them. */
   type: TurnType | 'depart' | 'unmapped' | 'straight' | 'arrive';
@@ -47,7 +50,7 @@ function listUnmappedSteps({ stretches, lengthM }: TrailWays): StepStart[] {
 export function listTrailSteps(ways: TrailWays): TrailStep[] {
   const starts = [
     ...listUnmappedSteps(ways),
-    ...ways.turns.flatMap(({ type, distanceM }) => (type ? [{ type, distanceM }] : [])),
+    ...ways.turns.flatMap(({ type, distanceM }) => (type && distanceM < ways.lengthM - STEP_END_MARGIN_M ? [{ type, distanceM }] : [])),
   ].sort((left, right) => left.distanceM - right.distanceM);
   if (starts[0]?.distanceM !== 0) starts.unshift({ type: 'depart', distanceM: 0 });
   starts.push({ type: 'arrive', distanceM: ways.lengthM });

@@ -16,17 +16,26 @@ const findTaggedSurface = createTagMatcher<TrailSurface>([
   ['tracktype=grade4|grade5', 'dirt'],
 ]);
 
-/** By OpenStreetMap's convention, a road without a `surface` tag is paved. */
-const findDefaultSurface = createTagMatcher<TrailSurface>([
+/**
+ * By OpenStreetMap's convention, a road without a `surface` tag is paved, and a path or track is
+ * natural ground. Nothing is presumed of a footway, a bridge, a cycle path or a scramble.
+ */
+const findDefaultSurface = createTagMatcher<TrailSurface | undefined>([
   ['highway=primary|secondary|tertiary|unclassified|residential|living_street|pedestrian', 'paved'],
+  ['highway=service|cycleway footway=sidewalk|crossing', 'paved'],
+  ['bridge=yes|boardwalk bicycle=designated sac_scale=demanding_mountain_hiking', undefined],
+  ['sac_scale=alpine_hiking|demanding_alpine_hiking|difficult_alpine_hiking', undefined],
+  ['highway=path|track|bridleway', 'dirt'],
 ]);
 
 type WayAttributes = Omit<TrackStretch, 'startM' | 'endM'>;
 
 export function parseWayAttributes(tags: Tags): WayAttributes {
+  const defaultSurface = findDefaultSurface(tags);
+  const fitsDefault =
+    !tags.has('surface') || (tags.get('surface') === 'unpaved' && defaultSurface === 'dirt');
   return {
-    surface:
-      findTaggedSurface(tags) ?? (tags.has('surface') ? undefined : findDefaultSurface(tags)),
+    surface: findTaggedSurface(tags) ?? (fitsDefault ? defaultSurface : undefined),
     sacScale: parseSacScale(tags),
     isTunnelOrBridge: hasTag(tags, 'tunnel') || hasTag(tags, 'bridge') || undefined,
   };
