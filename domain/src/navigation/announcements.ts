@@ -2,11 +2,13 @@ import type { DangerType } from '../dangers/danger';
 import type { Maneuver } from '../routing/route';
 import type { Course } from './course';
 import type { NavigationProgress, NextManeuver, OffRoute } from './navigation-progress';
-import { CUE_THRESHOLDS } from './thresholds';
+import { CUE_THRESHOLDS, TURN_WARNING_M } from './thresholds';
+import type { NextTurn } from './trail-cues';
 
 export type Announcement =
   | { type: 'maneuver_alert'; maneuver: Maneuver; distanceM: number }
   | { type: 'maneuver_instruction'; maneuver: Maneuver }
+  | { type: 'turn'; turn: NextTurn }
   | { type: 'danger'; dangerType: DangerType; distanceM: number }
   | { type: 'off_route'; offRoute: OffRoute }
   | { type: 'on_route' | 'turned_back'; remainingDistanceM: number }
@@ -19,14 +21,19 @@ export interface AnnouncementState {
   status: 'on_route' | 'off_route' | 'wrong_way' | 'turned_back' | 'trail_end' | 'arrival' | null;
   /** The last cue: twice its maneuver's index for an alert, and one more for an instruction. */
   cueIndex: number;
+  /** The last turns warned of, since noise can bring back one that was just passed. */
+  turnKeys: number[];
   isSunsetAnnounced: boolean;
 }
 
 export const INITIAL_ANNOUNCEMENT_STATE: AnnouncementState = {
   status: null,
   cueIndex: 0,
+  turnKeys: [],
   isSunsetAnnounced: false,
 };
+
+const REMEMBERED_TURN_COUNT = 3;
 
 function findDueCue(
   { maneuvers, mode }: Course,
@@ -70,6 +77,7 @@ export function selectAnnouncements(
   if (status && status.type !== state.status) {
     state.status = status.type;
     state.cueIndex = 0;
+    state.turnKeys = [];
     const [maneuver] = course.maneuvers;
     const isAtStart = progress.progressM <= CUE_THRESHOLDS.instruction.minDistanceM[course.mode];
     const isDeparture = maneuver && isAtStart && status.type === 'on_route';
@@ -81,6 +89,13 @@ export function selectAnnouncements(
   if (cue && cue.cueIndex > state.cueIndex && !progress.hasArrived) {
     state.cueIndex = cue.cueIndex;
     announcements.push(cue.announcement);
+  }
+
+  const { nextTurn: turn } = progress;
+  const isTurnDue = turn && snappedPosition && turn.distanceM <= TURN_WARNING_M;
+  if (isTurnDue && !state.turnKeys.includes(turn.key)) {
+    state.turnKeys = [turn.key, ...state.turnKeys].slice(0, REMEMBERED_TURN_COUNT);
+    announcements.push({ type: 'turn', turn });
   }
 
   if (progress.isAfterSunset && !state.isSunsetAnnounced && !progress.hasArrived) {

@@ -1,6 +1,8 @@
 import type { Coordinates } from '../geo/coordinates';
 import type { Maneuver, TravelMode } from '../routing/route';
 import type { Series } from '../trails/series';
+import type { TrailAmenity } from '../trails/trail-amenities';
+import type { TurnType } from '../trails/trail-ways';
 import type { IndexedLine } from './indexed-line';
 import type { NavigationPlan } from './navigation-plan';
 
@@ -8,6 +10,19 @@ import type { NavigationPlan } from './navigation-plan';
 export interface Effort {
   durationsS: Series | null;
   gainsM: Series | null;
+}
+
+interface TurnExit {
+  type: TurnType;
+  wayName?: string;
+}
+
+export interface CourseTurn {
+  /** The distance along the course's line. */
+  lineM: number;
+  /** Along the line and against it. Null when the way on is obvious. */
+  forward: TurnExit | null;
+  backward: TurnExit | null;
 }
 
 /** A plan prepared once for updates. Each series is a function of the distance along `line`. */
@@ -24,6 +39,9 @@ export interface Course {
   /** Empty for a trail. */
   maneuvers: Maneuver[];
   maneuverDistancesM: number[];
+  /** Empty for a route, as are `amenities`, which are water and huts. */
+  turns: CourseTurn[];
+  amenities: { amenity: TrailAmenity; lineM: number }[];
   effort: Effort;
   /** The effort of walking the same parts against the line. Null for a route. */
   reverseEffort: Effort | null;

@@ -21,6 +21,8 @@ function createRouteCourse({ route, destination }: RoutePlan): Course {
     destination,
     maneuvers,
     maneuverDistancesM,
+    turns: [],
+    amenities: [],
     effort: {
       durationsS: {
         distancesM: [...maneuverDistancesM, line.lengthM],

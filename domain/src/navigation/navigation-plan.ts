@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { routeSchema } from '../routing/route';
 import { trailSchema } from '../trails/trail';
+import { trailAmenitiesSchema } from '../trails/trail-amenities';
 
 const destinationSchema = z.object({
   placeId: z.string(),
@@ -23,6 +24,7 @@ const trailPlanSchema = z.object({
   destination: destinationSchema,
   trail: trailSchema,
   isReversed: z.boolean(),
+  amenities: trailAmenitiesSchema.shape.items.optional(),
 });
 export type TrailPlan = z.infer<typeof trailPlanSchema>;
 

@@ -15,6 +15,7 @@ import {
   TRACK_GAP_MARGIN_M,
 } from './thresholds';
 import { computeWalkedM } from './trail-coverage';
+import { findNextTurn, listNextAmenities, type NextAmenity, type NextTurn } from './trail-cues';
 import { computeRemainingM } from './trail-ends';
 import { isAtDestination } from './update-navigation-state';
 
@@ -39,6 +40,10 @@ export interface NavigationProgress {
   headingDeg: number | null;
   /** Null on a trail, off route and going the wrong way. */
   nextManeuver: NextManeuver | null;
+  /** Null on a route, while the walker is not following the trail, and far from any turn. */
+  nextTurn: NextTurn | null;
+  /** The next water and the next hut of a trail. */
+  nextAmenities: NextAmenity[];
   /** The distance along the course's line. */
   progressM: number;
   direction: Direction;
@@ -151,10 +156,15 @@ export function computeProgress(
   const remainingDurationS = sumSeries(course, effort.durationsS, progressM, endM);
   const etaMs = remainingDurationS === null ? null : nowMs + remainingDurationS * 1000;
   const sunsetMs = findSunsetMs(point, nowMs, etaMs ?? nowMs);
+  const reachedEnd = findReachedEnd(course, state, remainingLineM);
+  const isFollowing =
+    fix !== null && state.joinedAtM !== null && !offRoute && !isWrongWay && !hasArrived;
   return {
     snappedPosition: isOnLine ? point : null,
     headingDeg: (fix && getMovingHeadingDeg(fix)) ?? (isOnLine && !isWrongWay ? bearingDeg : null),
     nextManeuver: offRoute || isWrongWay ? null : findNextManeuver(course, progressM),
+    nextTurn: isFollowing && !reachedEnd ? findNextTurn(course, state, remainingLineM) : null,
+    nextAmenities: hasArrived ? [] : listNextAmenities(course, state, remainingLineM),
     progressM,
     direction,
     remainingLineM,
@@ -169,7 +179,7 @@ export function computeProgress(
     offRoute,
     isWrongWay,
     hasTurnedBack: state.hasTurnedBack,
-    reachedEnd: findReachedEnd(course, state, remainingLineM),
+    reachedEnd,
     hasArrived,
     isAtDestination: hasArrived && fix !== null && isAtDestination(course, fix),
   };

@@ -75,6 +75,24 @@ export const CUE_THRESHOLDS = {
   instruction: { leadTimeS: 8, minDistanceM: { walk: 25, car: 60 } },
 } as const;
 
+/** A trail's next turn is shown from this distance (m). A farther one may follow unmapped ones. */
+export const TURN_VISIBLE_M = 500;
+
+/** It is spoken once, from this distance (m). */
+export const TURN_WARNING_M = 60;
+
+/** A second turn within this distance (m) of the first is spoken with it. */
+export const TURN_SEQUENCE_M = 40;
+
+/** A turn this close (m) to where a walk starts or ends is not part of it. */
+export const TURN_END_MARGIN_M = 20;
+
+/** Distance (m) from the point of departure that shows which way the first turn is approached. */
+export const PROVISIONAL_DIRECTION_M = 30;
+
+/** Water or a hut stays the next one until it is this far (m) behind. */
+export const AMENITY_PASSED_M = 30;
+
 /** Minimum time (ms) between two reroute requests. It doubles after each failure. */
 export const REROUTE_INTERVAL_MS = 5000;
 

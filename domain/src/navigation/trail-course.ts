@@ -3,12 +3,22 @@ import { interpolateSeries, type Series } from '../trails/series';
 import { simplifyTrack } from '../trails/simplify-track';
 import { getLengthM, measureTrack, type Track, type TrackPoint } from '../trails/track';
 import { getTrackSegments, type Trail } from '../trails/trail';
-import type { Course, Effort } from './course';
-import { createIndexedLine } from './indexed-line';
+import { findMainStretch } from '../trails/trail-steps';
+import type { Course, CourseTurn, Effort } from './course';
+import { createIndexedLine, findNearestPass, type IndexedLine } from './indexed-line';
 import type { TrailPlan } from './navigation-plan';
 
 /** Simplification tolerance (m). It removes the recording's jitter, which no walker retraces. */
 const TRACK_TOLERANCE_M = 5;
+
+/** A turn lies on the track, which the followed line leaves by its two simplifications at most. */
+const TURN_MAX_OFFSET_M = 20;
+
+/** A turn is named after the way that is mostly followed over this length (m). */
+const EXIT_LENGTH_M = 40;
+
+/** Converts a distance on the trail's profile to one on the followed line. */
+type LocateOnLine = (profileDistanceM: number) => number;
 
 /** Returns the line to follow, whose third coordinate is the distance on the trail's profile. */
 function createFollowedTrack({ trail, isReversed }: TrailPlan): Track {
@@ -39,9 +49,9 @@ function accumulateChanges(profile: Trail['profile'], sign: number, totalM: numb
 
 function createEffortSeries(
   { trail, isReversed }: TrailPlan,
-  profileDistancesM: Series,
+  { lengthM }: IndexedLine,
+  locateOnLine: LocateOnLine,
 ): Pick<Course, 'effort' | 'reverseEffort'> {
-  const lengthM = profileDistancesM.distancesM.at(-1) ?? 0;
   const { durationMin, gainM, lossM } = trail;
   if (trail.profile.length === 0 || gainM === null || lossM === null) {
     const durationsS =
@@ -50,16 +60,8 @@ function createEffortSeries(
     return { effort, reverseEffort: effort };
   }
 
-  // A series' distances must ascend, so a reversed trail negates those of the profile.
-  const direction = isReversed ? -1 : 1;
-  const lineDistancesM = {
-    distancesM: profileDistancesM.values.map((distanceM) => direction * distanceM),
-    values: profileDistancesM.distancesM,
-  };
   const profile = isReversed ? reverseSegments(trail.profile) : trail.profile;
-  const distancesM = profile
-    .flat()
-    .map(({ distanceM }) => interpolateSeries(lineDistancesM, direction * distanceM));
+  const distancesM = profile.flat().map(({ distanceM }) => locateOnLine(distanceM));
   const gainsM = accumulateChanges(profile, 1, isReversed ? lossM : gainM);
   const lossesM = accumulateChanges(profile, -1, isReversed ? gainM : lossM);
 
@@ -76,22 +78,58 @@ function createEffortSeries(
   return { effort: createEffort(gainsM, lossesM), reverseEffort: createEffort(lossesM, gainsM) };
 }
 
+function createLocator({ isReversed }: TrailPlan, profileDistancesM: Series): LocateOnLine {
+  // A series' distances must ascend, so a reversed trail negates those of the profile.
+  const direction = isReversed ? -1 : 1;
+  const lineDistancesM = {
+    distancesM: profileDistancesM.values.map((distanceM) => direction * distanceM),
+    values: profileDistancesM.distancesM,
+  };
+  return (distanceM) => interpolateSeries(lineDistancesM, direction * distanceM);
+}
+
+function listCourseTurns(
+  { trail: { ways }, isReversed }: TrailPlan,
+  line: IndexedLine,
+  locateOnLine: LocateOnLine,
+): CourseTurn[] {
+  return (ways?.turns ?? []).map((turn) => {
+    const [usual = null, opposite = null] = [turn.type, turn.reverseType].map((type, index) => {
+      const exitM = turn.distanceM + (index === 0 ? EXIT_LENGTH_M : -EXIT_LENGTH_M);
+      const way = type !== 'u_turn' && ways ? findMainStretch(ways, turn.distanceM, exitM) : null;
+      return type && { type, wayName: way?.name };
+    });
+    const estimateM = locateOnLine(turn.distanceM);
+    return {
+      lineM: findNearestPass(line, turn, TURN_MAX_OFFSET_M, estimateM)?.distanceM ?? estimateM,
+      forward: isReversed ? opposite : usual,
+      backward: isReversed ? usual : opposite,
+    };
+  });
+}
+
 export function createTrailCourse(plan: TrailPlan): Course {
   const track = createFollowedTrack(plan);
   const profileDistancesM = {
     distancesM: measureTrack(track).flatMap(({ distancesM }) => distancesM),
     values: track.flatMap((points) => points.map((point) => point[2] ?? 0)),
   };
+  const line = createIndexedLine(track);
+  const locateOnLine = createLocator(plan, profileDistancesM);
   return {
     kind: 'trail',
     mode: 'walk',
-    line: createIndexedLine(track),
+    line,
     totalDistanceM: plan.trail.distanceKm * 1000,
     isLoop: plan.trail.isLoop,
     destination: null,
     maneuvers: [],
     maneuverDistancesM: [],
+    turns: listCourseTurns(plan, line, locateOnLine),
+    amenities: (plan.amenities ?? [])
+      .filter(({ kind }) => kind === 'water' || kind === 'hut')
+      .map((amenity) => ({ amenity, lineM: locateOnLine(amenity.trackDistanceKm * 1000) })),
     profileDistancesM,
-    ...createEffortSeries(plan, profileDistancesM),
+    ...createEffortSeries(plan, line, locateOnLine),
   };
 }

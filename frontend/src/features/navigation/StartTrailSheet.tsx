@@ -9,7 +9,7 @@ import { RetryBanner } from '@/components/ui/RetryBanner';
 import { Sheet } from '@/components/ui/Sheet';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { createDestination } from '@/features/directions/createDestination';
-import { useTrailQuery } from '@/features/trails/trailQueries';
+import { useTrailAmenitiesQuery, useTrailQuery } from '@/features/trails/trailQueries';
 import { useIsOnline } from '@/services/connectivity';
 
 import { StartNotice } from './StartNotice';
@@ -25,6 +25,8 @@ export function StartTrailSheet({ place, onClose }: StartTrailSheetProps): React
   const { t } = useTranslation(['navigation', 'directions', 'trails']);
   const isOnline = useIsOnline();
   const { data: trail, isPending, isLoadingError, refetch } = useTrailQuery(place.id);
+  // The walk can start without them, once a first request has failed.
+  const { data: amenities, isLoading, failureCount } = useTrailAmenitiesQuery(place.id);
   const [isReversed, setIsReversed] = useState(false);
   const { startNavigation, isStarting, failure } = useNavigationStart(() => {
     onClose();
@@ -38,9 +40,9 @@ export function StartTrailSheet({ place, onClose }: StartTrailSheetProps): React
       <Button
         icon="navigation"
         label={t('directions:start')}
-        disabled={!trail}
+        disabled={!trail || (isLoading && failureCount === 0)}
         loading={isStarting}
-        onPress={() => trail && startNavigation({ kind: 'trail', destination, trail, isReversed })}
+        onPress={() => trail && startNavigation({ kind: 'trail', destination, trail, isReversed, amenities: amenities?.items })}
       />
     </>
   );

@@ -6,6 +6,7 @@ import { getCompassPoint } from '@/features/location/compassPoint';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { IconName } from '@/theme/icons';
 
+import { formatTurn } from './session/announcementText';
 import type { Guidance } from './session/guidance';
 
 interface Instruction {
@@ -18,8 +19,9 @@ interface Instruction {
 
 export function useInstruction(guidance: Guidance): Instruction {
   const { t } = useTranslation(['navigation', 'directions']);
+  const { t: translateGuidance } = useTranslation('guidance');
   const { formatDistance } = useFormatters();
-  const { plan, offRoute, nextManeuver } = guidance;
+  const { plan, offRoute, nextManeuver, nextTurn } = guidance;
   const { name } = plan.destination;
 
   if (guidance.hasArrived) {
@@ -64,6 +66,14 @@ export function useInstruction(guidance: Guidance): Instruction {
       icon: 'flag',
       title: t(`trail.reached.${guidance.reachedEnd}`),
       detail: t('trail.walked', { walked, total: formatDistance(plan.trail.distanceKm) }),
+    };
+  }
+  if (nextTurn) {
+    return {
+      kind: 'maneuver',
+      icon: MANEUVER_ICONS[nextTurn.type],
+      title: formatDistance(nextTurn.distanceM / 1000),
+      detail: formatTurn(translateGuidance, nextTurn),
     };
   }
   if (guidance.hasTurnedBack) {

@@ -13,6 +13,7 @@ import { createThemedStyles } from '@/theme/createThemedStyles';
 import { contentColumn, radii, spacing } from '@/theme/metrics';
 
 import { ModeSwitch } from './ModeSwitch';
+import { NextAmenities } from './NextAmenities';
 import { TrailProgress } from './TrailProgress';
 
 /** From this remaining duration, a time of day would be ambiguous. */
@@ -65,6 +66,7 @@ export function ProgressPanel({
       {plan.kind === 'route' && position && !guidance.isAtDestination && (
         <ModeSwitch plan={plan} position={position} hasArrived={hasArrived} />
       )}
+      {guidance.nextAmenities.length > 0 && <NextAmenities items={guidance.nextAmenities} />}
       {plan.kind === 'trail' &&
         !hasArrived &&
         plan.trail.profile.length > 0 &&

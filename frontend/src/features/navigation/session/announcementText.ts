@@ -3,10 +3,15 @@ import { LANGUAGE_TAGS, type Locale } from '@vadrouille/domain/i18n/locale';
 import type { Announcement } from '@vadrouille/domain/navigation/announcements';
 import type { NavigationPlan } from '@vadrouille/domain/navigation/navigation-plan';
 import { OFF_ROUTE_THRESHOLD_M } from '@vadrouille/domain/navigation/thresholds';
+import type { NextTurn } from '@vadrouille/domain/navigation/trail-cues';
 import { convertKmToMiles, convertMetersToFeet } from '@vadrouille/domain/units/conversions';
 import type { UnitSystem } from '@vadrouille/domain/units/unit-system';
+import type { TFunction } from 'i18next';
 
 import { i18n } from '@/i18n/i18n';
+
+/** A nearer turn (m) is spoken without its distance. */
+const IMMEDIATE_TURN_M = 20;
 
 type SpokenUnit = 'meter' | 'kilometer' | 'foot' | 'mile';
 
@@ -19,6 +24,20 @@ function roundDistance(distanceM: number, units: UnitSystem): [count: number, un
   if (shortCount < 1000) return [shortCount, isMetric ? 'meter' : 'foot'];
   const longDistance = isMetric ? distanceM / 1000 : convertKmToMiles(distanceM / 1000);
   return [Number(longDistance.toFixed(longDistance < 10 ? 1 : 0)), isMetric ? 'kilometer' : 'mile'];
+}
+
+function lowercaseInitial(text: string): string {
+  return text.charAt(0).toLowerCase() + text.slice(1);
+}
+
+/** Words a turn of a trail, without its distance or a full stop. */
+export function formatTurn(t: TFunction<'guidance'>, turn: NextTurn): string {
+  const { type, wayName, followingType } = turn;
+  const action = t(`turns.${type}`);
+  if (followingType) {
+    return t('turnSequence', { action, next: lowercaseInitial(t(`turns.${followingType}`)) });
+  }
+  return wayName ? t('turnOnto', { action, wayName }) : action;
 }
 
 export function formatAnnouncement(
@@ -42,6 +61,13 @@ export function formatAnnouncement(
       });
     case 'maneuver_instruction':
       return announcement.maneuver.spokenInstruction;
+    case 'turn': {
+      const { turn } = announcement;
+      const instruction = formatTurn(t, turn);
+      if (turn.distanceM < IMMEDIATE_TURN_M) return `${instruction}.`;
+      const distance = formatDistance(turn.distanceM);
+      return t('maneuverAlert', { distance, instruction: `${lowercaseInitial(instruction)}.` });
+    }
     case 'on_route':
       return t(`${plan.kind}.onRoute`, {
         distance: formatDistance(announcement.remainingDistanceM),

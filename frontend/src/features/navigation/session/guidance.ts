@@ -4,7 +4,7 @@ import type { PositionFix } from '@vadrouille/domain/navigation/position-fix';
 
 import type { NavigationDangers } from '@/features/dangers/watchDangers';
 
-/** The session's state after each fix. `nextManeuver` is also null while `isGpsLost`. */
+/** The session's state after each fix. While `isGpsLost`, it has no next maneuver or turn. */
 export interface NavigationSnapshot extends NavigationProgress, NavigationDangers {
   /** A reroute replaces it. */
   plan: NavigationPlan;

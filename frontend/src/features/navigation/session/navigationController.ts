@@ -116,9 +116,10 @@ export function createNavigationController(options: ControllerOptions): Navigati
     saveCheckpointIfDue(nowMs);
     if (plan.kind === 'route' && !isGpsLost) rerouter.handleState(plan, state);
     const nextManeuver = isGpsLost ? null : progress.nextManeuver;
+    const nextTurn = isGpsLost ? null : progress.nextTurn;
     const dangers = dangerWatch.handleUpdate({ plan, course, progress, position: state.fix });
     const status = { ...progress, ...dangers, ...rerouter.getStatus() };
-    onSnapshot({ ...status, nextManeuver, plan, position, isGpsLost });
+    onSnapshot({ ...status, nextManeuver, nextTurn, plan, position, isGpsLost });
   }
 
   function handleGpsLoss(): void {

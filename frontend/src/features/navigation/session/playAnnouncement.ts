@@ -27,7 +27,8 @@ export async function playAnnouncement(
   record: PlanRecord,
 ): Promise<void> {
   await Promise.all([
-    isAlert(announcement) && playAlertVibration(),
+    isAlert(announcement) && playAlertVibration(3),
+    announcement.type === 'turn' && playAlertVibration(1),
     !getIsMuted() && speakAnnouncement(announcement, record),
   ]);
 }
