@@ -1,6 +1,7 @@
 import {
   encodeOsmPbf,
   type NodeInput,
+  type RelationInput,
   type WayInput,
 } from '@vadrouille/backend/importers/osm/pbf/encode-osm-pbf';
 import type { ParsedRecord } from '@vadrouille/backend/importers/sources/source-row';
@@ -8,6 +9,8 @@ import { computeDistanceM, type Coordinates } from '@vadrouille/domain/geo/coord
 import { createSeededRandom } from '@vadrouille/domain/random/seeded-random';
 import { least, pairs } from 'd3-array';
 
+import { DEMO_HIKES } from '../trails/demo-hikes';
+import { DEMO_WAYMARK_TAGS, type DemoPath, listHikePaths } from './hike-paths';
 import { interpolatePosition, listJunctions } from './junctions';
 import { createLakePredicate } from './lake-crossing';
 import { type Link, listLinks } from './links';
@@ -47,7 +50,7 @@ function createRoadTags({ from, to, lengthM }: Link, linkIndex: number): Record<
   return { highway: 'secondary', maxspeed: '80', name };
 }
 
-/** Encodes synthetic roads, footpaths and ferries that link `places` and the sizeable towns. */
+/** Encodes synthetic roads, footpaths and ferries that link `places` and towns, and the hikes' paths. */
 export function encodeDemoRoads(places: readonly ParsedRecord[]): Buffer {
   const getRandom = createSeededRandom('demo roads');
   const nodes = new Map<Coordinates, NodeInput>();
@@ -116,5 +119,17 @@ export function encodeDemoRoads(places: readonly ParsedRecord[]): Buffer {
     (town) => least(junctions, (junction) => computeDistanceM(junction, town)) ?? [],
   );
   for (const [from, to] of pairs(interchanges)) addWay(from, to, MOTORWAY_TAGS);
-  return encodeOsmPbf({ nodes: [...nodes.values()], ways });
+
+  const addPath = ({ positions, tags }: DemoPath): number =>
+    ways.push({ id: ways.length + 1, tags, nodeIds: positions.map(getNodeId) });
+  const relations = DEMO_HIKES.map((hike, index): RelationInput => {
+    const { legs, branches } = listHikePaths(hike);
+    const trailhead = legs[0]!.positions[0]!;
+    const roadEnd = least(junctions, (junction) => computeDistanceM(junction, trailhead))!;
+    addPath({ positions: [roadEnd, trailhead], tags: { highway: 'footway' } });
+    branches.forEach(addPath);
+    const members = legs.map((leg) => ({ type: 'way' as const, id: addPath(leg), role: '' }));
+    return { id: index + 1, tags: DEMO_WAYMARK_TAGS, members };
+  });
+  return encodeOsmPbf({ nodes: [...nodes.values()], ways, relations });
 }

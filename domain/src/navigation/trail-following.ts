@@ -41,20 +41,26 @@ interface Observation {
   projections: Projection[];
 }
 
+function selectNearest(projections: Projection[]): Projection[] {
+  const minOffsetM = Math.min(...projections.map(({ offsetM }) => offsetM));
+  return projections.filter(({ offsetM }) => offsetM <= minOffsetM + DEPARTURE_MARGIN_M);
+}
+
 /** Leaves the pass and the direction open, as on joining the trail or at one of its ends. */
 function awaitDeparture(
   course: Course,
   state: NavigationState,
   { fix, projections: allProjections }: Observation,
 ): NavigationState {
+  // A loop ends where it was joined, so a pass that is only in range must not become that point.
+  const isJoiningLoop = course.isLoop && state.joinedAtM === null;
+  const possibleProjections = isJoiningLoop ? selectNearest(allProjections) : allProjections;
   // A walker at the trailhead is on no later pass that comes by it.
-  const trailheadProjections = allProjections.filter(({ distanceM }) =>
+  const trailheadProjections = possibleProjections.filter(({ distanceM }) =>
     isAtTrailhead(course, distanceM),
   );
-  const projections = trailheadProjections.length > 0 ? trailheadProjections : allProjections;
-  const minOffsetM = Math.min(...projections.map(({ offsetM }) => offsetM));
-  const nearest = projections.filter(({ offsetM }) => offsetM <= minOffsetM + DEPARTURE_MARGIN_M);
-  const progressM = Math.min(...nearest.map(({ distanceM }) => distanceM));
+  const projections = trailheadProjections.length > 0 ? trailheadProjections : possibleProjections;
+  const progressM = Math.min(...selectNearest(projections).map(({ distanceM }) => distanceM));
   const joinedAtM = state.joinedAtM ?? progressM;
   const { lengthM } = course.line;
   const startsAtFinish =
