@@ -18,6 +18,7 @@ const LAYERS = {
     ['trails', 'votes'],
     ['places'],
     ['dangers', 'directions', 'photos'],
+    ['trail-guide'],
     ['navigation'],
     ['emergency'],
   ],

@@ -15,6 +15,7 @@ import {
 import { refreshDerivedColumnsJob, refreshStaleWeatherJob } from './modules/places/places.jobs';
 import { checkSubmissionJob } from './modules/submissions/submission-check.jobs';
 import { refreshHighlightsJob } from './modules/trails/highlights/highlights.jobs';
+import { matchTrailJob } from './modules/trails/trail-ways.jobs';
 
 export const JOBS: Job[] = [
   announceResultJob,
@@ -28,6 +29,7 @@ export const JOBS: Job[] = [
   expireUnattachedPhotosJob,
   deleteExpiredCredentialsJob,
   deleteExpiredNotificationDataJob,
+  matchTrailJob,
   recordDeletionJob,
   refreshDerivedColumnsJob,
   refreshHighlightsJob,

@@ -12,6 +12,7 @@ import { importPhotos } from './photos/import-photos';
 import type { ImportContext, ImportStep } from './pipeline/import-context';
 import { refreshRoutingGraph } from './routing/refresh-routing-graph';
 import { importSourceFiles } from './sources/import-source-files';
+import { scheduleWayMatching } from './ways/schedule-way-matching';
 
 const SOURCE_FILE_PATTERN = new RegExp(
   String.raw`^(?!${BATHING_FILE_PATTERN.source})(places|trails)/.+\.((geo)?json|[ct]sv|gpx)(\.gz)?$`,
@@ -36,6 +37,7 @@ export const IMPORT_STEPS: readonly ImportStep[] = [
   { filePattern: /^osm\/.+\.pbf$/i, run: importOsmExtracts },
   // Early, so that the builder's memory is released before the catalogue's merge needs its own.
   { run: refreshRoutingGraph },
+  { run: scheduleWayMatching },
   { filePattern: /^boundaries\/communes[^/]*\.(geo)?json(\.gz)?$/i, run: importCommunes },
   { filePattern: /^amenities\/.+\.((geo)?json|[ct]sv)(\.gz)?$/i, run: importAmenityFiles },
   { run: refreshAmenities },

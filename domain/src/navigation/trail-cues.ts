@@ -59,7 +59,8 @@ export function findNextTurn(
   const direction = course.turns.length > 0 ? findDirection(course, state) : undefined;
   if (!direction) return null;
   const maxAheadM = course.isLoop ? remainingLineM - TURN_END_MARGIN_M : Infinity;
-  const turnsAhead: (Pick<NextTurn, 'key' | 'distanceM'> & NonNullable<CourseTurn['forward']>)[] = [];
+  const turnsAhead: (Pick<NextTurn, 'key' | 'distanceM'> & NonNullable<CourseTurn['forward']>)[] =
+    [];
   course.turns.forEach((turn, index) => {
     const exit = direction === 1 ? turn.forward : turn.backward;
     // The junction at which the walker sets off has no approach.
@@ -95,7 +96,9 @@ export function listNextAmenities(
       amenity,
       aheadM: computeAheadM(course, progressM, direction, lineM, AMENITY_PASSED_M),
     }))
-    .filter(({ aheadM }) => aheadM >= -AMENITY_PASSED_M && aheadM <= remainingLineM + AMENITY_PASSED_M)
+    .filter(
+      ({ aheadM }) => aheadM >= -AMENITY_PASSED_M && aheadM <= remainingLineM + AMENITY_PASSED_M,
+    )
     .sort((left, right) => left.aheadM - right.aheadM)
     .filter(
       ({ amenity }, index, items) =>

@@ -175,7 +175,10 @@ export function computeTrailStatistics(
       sustainedSlopePct: hasProfile
         ? roundToStep(computeSustainedSlopePct(profile), PRECISE_STEPS.slopePct)
         : estimateSustainedSlopePct(published, elevationStatistics.avgSlopePct),
-      sacScale: stretches.reduce((highest, { sacScale = 0 }) => Math.max(highest, sacScale), 0),
+      sacScale: [...stretches, ...(ways?.stretches ?? [])].reduce(
+        (highest, { sacScale = 0 }) => Math.max(highest, sacScale),
+        0,
+      ),
       publishedDifficulty: published.difficulty,
     }),
     publishedGainM: roundStatistic(published.gainM),

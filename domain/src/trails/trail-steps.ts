@@ -50,7 +50,9 @@ function listUnmappedSteps({ stretches, lengthM }: TrailWays): StepStart[] {
 export function listTrailSteps(ways: TrailWays): TrailStep[] {
   const starts = [
     ...listUnmappedSteps(ways),
-    ...ways.turns.flatMap(({ type, distanceM }) => (type && distanceM < ways.lengthM - STEP_END_MARGIN_M ? [{ type, distanceM }] : [])),
+    ...ways.turns.flatMap(({ type, distanceM }) =>
+      type && distanceM < ways.lengthM - STEP_END_MARGIN_M ? [{ type, distanceM }] : [],
+    ),
   ].sort((left, right) => left.distanceM - right.distanceM);
   if (starts[0]?.distanceM !== 0) starts.unshift({ type: 'depart', distanceM: 0 });
   starts.push({ type: 'arrive', distanceM: ways.lengthM });

@@ -203,5 +203,7 @@ export function mergeNetworks(
   graphDirectory: string,
 ): Promise<MergedNetwork> {
   const store = new ByteStore();
-  return writeElements(files, outputPath, graphDirectory, new NodeIndex(store)).finally(() => store.close());
+  return writeElements(files, outputPath, graphDirectory, new NodeIndex(store)).finally(() =>
+    store.close(),
+  );
 }

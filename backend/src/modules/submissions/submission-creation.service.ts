@@ -18,6 +18,7 @@ import {
 } from '../places/place-editing.service';
 import { encodeSubmittedTrack } from '../trails/submitted-track';
 import { saveTrail } from '../trails/trail-storage.service';
+import { matchTrailJob } from '../trails/trail-ways.jobs';
 import { lockUser } from '../users/users.service';
 import type { UserRow } from '../users/users.tables';
 import { detectLocale } from './detect-locale';
@@ -76,6 +77,7 @@ export async function submitPlace(
     }
     if (trackData) await saveTrail(transaction, id, trackData);
     await enqueueJob(transaction, checkSubmissionJob, { placeId: id });
+    if (trackData) await enqueueJob(transaction, matchTrailJob, { placeId: id });
     await refreshSearchData(transaction, id);
   });
   return getSubmission(dependencies, { id });

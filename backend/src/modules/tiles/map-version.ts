@@ -2,7 +2,7 @@ import { createCachedReader } from '../../infrastructure/cached-reader';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { readMapDataHash } from './tiles.repository';
 
-export { refreshCatalogueHash } from "./tiles.repository";
+export { refreshCatalogueHash } from './tiles.repository';
 
 /** Increment it with any change to the rendering, so that the cache is replaced. */
 export const STYLE_VERSION = 4;

@@ -16,8 +16,9 @@ import {
   type RoutingDependencies,
   type RoutingService,
 } from '../routing/routing.service';
+import { describeTrack } from './describe-track';
+import { addHighlights } from './highlights/highlights.service';
 import { removeElevations } from './trail-reply';
-import { describeTrack } from './trail-storage.service';
 import {
   listMatchInputs,
   listUnmatchedTrailIds,
@@ -40,7 +41,7 @@ interface MatchOptions {
   reportProgress?: (message: string) => void;
 }
 
-type DescribedWrite = MatchWrite & Pick<ReturnType<typeof describeTrack>, 'summary'>;
+type DescribedWrite = MatchWrite & ReturnType<typeof describeTrack>;
 
 function extractUnmatchedLine(track: Track, { stretches }: TrailWays): Track {
   const parts: Track = [];
@@ -66,7 +67,7 @@ async function matchTrail(routing: RoutingService, input: MatchInput): Promise<D
     previousTrackData: input.trackData,
     trackData: encodeTrack({ ...source, ways }),
     unmatchedLine: ways ? extractUnmatchedLine(line, ways) : null,
-    summary: describeTrack({ ...source, ways }).summary,
+    ...describeTrack({ ...source, ways }),
   };
 }
 
@@ -75,7 +76,7 @@ function saveMatches(database: Database, graphId: string, writes: DescribedWrite
   return writePlaceBatch(database, placeIds, async (transaction) => {
     const savedIds = await updateMatchedTrails(transaction, graphId, writes);
     const savedWrites = writes.filter(({ placeId }) => savedIds.includes(placeId));
-    await saveTrailSummaries(transaction, savedWrites);
+    await saveTrailSummaries(transaction, await addHighlights(transaction, savedWrites));
   });
 }
 

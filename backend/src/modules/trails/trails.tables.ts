@@ -18,6 +18,8 @@ interface TrailsTable {
   line: string;
   /** The routing graph that `trackData` was last matched to. Writing a track resets it. */
   matchedGraphId: string | null;
+  /** The parts of `line` that the last match left off the network. Null if it matched none. */
+  unmatchedLine: string | null;
   /** True from a change of a nearby place until the summary is recomputed. */
   hasStaleHighlights: boolean;
 }
@@ -32,7 +34,7 @@ export type TrailInput = Pick<TrailsTable, 'placeId' | 'trackHash' | 'trackData'
 
 export interface TrailWrite extends Omit<
   TrailsTable,
-  'line' | 'matchedGraphId' | 'rulesVersion' | 'hasStaleHighlights'
+  'line' | 'matchedGraphId' | 'unmatchedLine' | 'rulesVersion' | 'hasStaleHighlights'
 > {
   /** Without elevations. */
   line: Track;

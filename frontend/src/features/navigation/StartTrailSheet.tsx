@@ -42,7 +42,16 @@ export function StartTrailSheet({ place, onClose }: StartTrailSheetProps): React
         label={t('directions:start')}
         disabled={!trail || (isLoading && failureCount === 0)}
         loading={isStarting}
-        onPress={() => trail && startNavigation({ kind: 'trail', destination, trail, isReversed, amenities: amenities?.items })}
+        onPress={() =>
+          trail &&
+          startNavigation({
+            kind: 'trail',
+            destination,
+            trail,
+            isReversed,
+            amenities: amenities?.items,
+          })
+        }
       />
     </>
   );

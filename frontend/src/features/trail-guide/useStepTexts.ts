@@ -46,7 +46,7 @@ export function useStepTexts(ways: TrailWays | undefined): StepText[] {
         type !== 'depart' && type !== 'arrive' && type !== 'unmapped' && type !== 'straight';
       return {
         icon: type === 'unmapped' ? 'route' : MANEUVER_ICONS[type],
-        instruction: isTurn ? type : t(`steps.${type}`),
+        instruction: isTurn ? t(`guidance:turns.${type}`) : t(`steps.${type}`),
         description: describeStep(step),
         trackDistanceKm: step.distanceM / 1000,
       };

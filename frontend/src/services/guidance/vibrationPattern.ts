@@ -6,7 +6,9 @@ export type PulseCount = 1 | 3;
 
 /** Alternates pulses and pauses, from a pulse. */
 export function createPatternMs(pulseCount: PulseCount): number[] {
-  return Array.from({ length: 2 * pulseCount - 1 }, (_, index) => (index % 2 ? PAUSE_MS : PULSE_MS));
+  return Array.from({ length: 2 * pulseCount - 1 }, (_, index) =>
+    index % 2 ? PAUSE_MS : PULSE_MS,
+  );
 }
 
 /** A pulse has a fixed length on iOS, whose pattern lists only the delay before each. */

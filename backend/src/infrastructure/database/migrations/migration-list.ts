@@ -39,6 +39,7 @@ import * as listing from './0036-listing';
 import * as hikeFilters from './0037-hike-filters';
 import * as bulletins from './0038-bulletins';
 import * as forecastSteps from './0039-forecast-steps';
+import * as drawnWalks from './0040-drawn-walks';
 
 /** Migrations run in key order. A released migration is never edited: add a new one. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -81,4 +82,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0037-hike-filters': hikeFilters,
   '0038-bulletins': bulletins,
   '0039-forecast-steps': forecastSteps,
+  '0040-drawn-walks': drawnWalks,
 };

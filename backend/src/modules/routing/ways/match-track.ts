@@ -1,7 +1,14 @@
 import { createIndexedLine } from '@vadrouille/domain/navigation/indexed-line';
 import { SUBMITTED_TRACK_MAX_LENGTH_M } from '@vadrouille/domain/trails/limits';
 import { findIndexAtDistance } from '@vadrouille/domain/trails/series';
-import { computePointDistanceM, getLengthM, type MeasuredSegment, measureTrack, type Track, type TrackSegment } from '@vadrouille/domain/trails/track';
+import {
+  computePointDistanceM,
+  getLengthM,
+  type MeasuredSegment,
+  measureTrack,
+  type Track,
+  type TrackSegment,
+} from '@vadrouille/domain/trails/track';
 import { STEP_END_MARGIN_M } from '@vadrouille/domain/trails/trail-steps';
 import type { TrailWays } from '@vadrouille/domain/trails/trail-ways';
 

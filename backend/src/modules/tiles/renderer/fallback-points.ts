@@ -8,12 +8,7 @@ import { createPointIndex } from '../../../geography/point-index';
 import type { Database } from '../../../infrastructure/database/database';
 import { listAmenitiesInBox } from '../../amenities/amenities.service';
 import { getPeakMinZoom, POINT_MIN_ZOOMS } from '../point-zooms';
-import {
-  type Landform,
-  listHamlets,
-  listLandforms,
-  type MapPoint,
-} from './map-points.repository';
+import { type Landform, listHamlets, listLandforms, type MapPoint } from './map-points.repository';
 
 /** For each kind, the kinds of an extract or of the towns that are the same feature when this near. */
 const DUPLICATE_RULES: Record<string, [kinds: string, distanceM: number]> = {

@@ -94,7 +94,8 @@ export function removeOverlaps(
   { walkRadiusM, wayRadiusM }: { walkRadiusM: number; wayRadiusM: number },
 ): Position[][] {
   const [walkGrid, wayGrid] = [new SampleGrid(walkRadiusM), new SampleGrid(wayRadiusM)];
-  for (const way of ways) for (const sample of sampleLine(way, wayRadiusM)) wayGrid.addSample(sample);
+  for (const way of ways)
+    for (const sample of sampleLine(way, wayRadiusM)) wayGrid.addSample(sample);
 
   return walks.flatMap((walk) => {
     const samples = sampleLine(walk, walkRadiusM);

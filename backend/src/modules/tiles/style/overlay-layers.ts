@@ -11,7 +11,12 @@ import {
   type MapLayer,
   matchClasses,
 } from './style-builder';
-import { createPathLayer, createRailwayLayer, createRoadLayer, createWalkLayer } from './transport-layers';
+import {
+  createPathLayer,
+  createRailwayLayer,
+  createRoadLayer,
+  createWalkLayer,
+} from './transport-layers';
 
 const WATERWAY_WIDTHS = {
   'river canal': { 8: 0.6, 12: 1.6, 16: 4 },

@@ -4,7 +4,8 @@ import { FONTS } from './assets';
 import { COLORS } from './palette';
 
 /** Features that the renderer computes for each metatile. */
-export type FeatureSource = 'land' | 'countries' | 'lakes' | 'rivers' | 'contours' | 'points' | 'walks';
+export type FeatureSource =
+  'land' | 'countries' | 'lakes' | 'rivers' | 'contours' | 'points' | 'walks';
 
 /** A query with a `geometry` column, in which Mapnik replaces `!bbox!` by the drawn box. */
 export interface SqlSource {

@@ -99,10 +99,18 @@ export function createRoadLayer(zoom: number): MapLayer {
 }
 
 function createPathCasing(width: number): Symbolizer {
-  return createStroke(COLORS.halo, width * 2.2, { 'stroke-opacity': 0.5, 'stroke-linecap': 'butt' });
+  return createStroke(COLORS.halo, width * 2.2, {
+    'stroke-opacity': 0.5,
+    'stroke-linecap': 'butt',
+  });
 }
 
-function createDashes(color: string, width: number, widthRatio: number, dashes: number[]): Symbolizer {
+function createDashes(
+  color: string,
+  width: number,
+  widthRatio: number,
+  dashes: number[],
+): Symbolizer {
   return createStroke(color, width * widthRatio, {
     'stroke-dasharray': dashes.map((length) => length * width).join(),
   });
