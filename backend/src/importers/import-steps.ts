@@ -4,6 +4,7 @@ import { BATHING_FILE_PATTERN, importBathingFiles } from './bathing/import-bathi
 import { importBoundaries } from './boundaries/import-boundaries';
 import { importCommunes } from './boundaries/import-communes';
 import { BULLETIN_FILE_PATTERN, importBulletins } from './bulletins/import-bulletins';
+import { importCorrections } from './corrections/import-corrections';
 import { importElevation } from './elevation/import-elevation';
 import { importForecast } from './forecast/import-forecast';
 import { importGazetteer } from './gazetteer/import-gazetteer';
@@ -34,6 +35,7 @@ export const IMPORT_STEPS: readonly ImportStep[] = [
     filePattern: /^boundaries\/(regions|departements|metropole)[^/]*\.(geo)?json(\.gz)?$/i,
     run: importBoundaries,
   },
+  { filePattern: /^corrections\/.+\.[ct]sv$/i, run: importCorrections },
   { filePattern: /^osm\/.+\.pbf$/i, run: importOsmExtracts },
   // Early, so that the builder's memory is released before the catalogue's merge needs its own.
   { run: refreshRoutingGraph },

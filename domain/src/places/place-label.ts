@@ -8,6 +8,7 @@ export const PLACE_LABELS = [
   'town_of_character',
   'classified_monument',
   'registered_monument',
+  'historic_monument',
   'classified_site',
   'registered_site',
   'museum_of_france',

@@ -41,7 +41,7 @@ export async function listPhotoCandidates(dataDirectory: string): Promise<PhotoC
   const records = await readIllustratedRecords(dataDirectory);
   const gazetteer = await parseGeoNames(BUNDLED_TOWNS_PATH, () => undefined);
   const geography = createGeography({ gazetteer, departments: [], regions: [] });
-  const { places } = buildCatalogue(records, geography, new Set());
+  const { places } = buildCatalogue(records, geography);
 
   const fileNamesById = new Map(records.map(({ id, commonsFile }) => [id, commonsFile]));
   return sort(places, ({ notability }) => -notability).flatMap(({ sourceIds: [id = ''] }) => {

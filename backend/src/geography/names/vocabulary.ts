@@ -27,6 +27,7 @@ const NOUNS_BY_KIND = {
   square: 'place square esplanade parvis rue avenue boulevard parking',
   museum: 'musee musees museum ecomusee',
   market: 'marche marches halle halles foire brocante criee',
+  garden: 'jardin jardins parc arboretum roseraie',
   lake: 'lac lacs etang etangs estany laquet plan reservoir retenue lagune',
   beach: 'plage plages calanque calanques crique anse baignade',
   waterfall: 'cascade cascades chute chutes saut',

@@ -26,7 +26,7 @@ function buildFromRows(rows: Row[], photographedIds: string[] = []) {
     if (typeof result === 'string') throw new Error(`Fixture ${row.name} was skipped: ${result}`);
     return result;
   });
-  return buildCatalogue(records, geography, new Set(photographedIds));
+  return buildCatalogue(records, geography, { photographedSourceIds: new Set(photographedIds) });
 }
 
 function listNames(...rows: Row[]) {

@@ -1,51 +1,108 @@
 import type { Geography } from '../../geography/create-geography';
 import { assignAccess } from './access/assign-access';
 import type { Catalogue, CatalogueEntry } from './catalogue-place';
+import { isLandmark } from './classify/is-landmark';
+import { correctClusters, correctEntries, findCorrection } from './corrections/apply-corrections';
+import type { Correction, CorrectionsById } from './corrections/correction';
 import { findClusterSkipReason } from './filter/filter-cluster';
 import { describeHikes } from './hikes/describe-hikes';
 import { mergeSameWalks } from './hikes/merge-same-walks';
 import { nameHikes } from './hikes/name-hikes';
 import { resolveHikes } from './hikes/resolve-hikes';
-import { type Cluster, createCandidates } from './merge/candidate';
+import { type Candidate, type Cluster, createCandidates } from './merge/candidate';
 import { clusterCandidates } from './merge/cluster-candidates';
 import { combineCluster, selectCategory } from './merge/combine-cluster';
+import { mergeDuplicates } from './merge/merge-duplicates';
 import { resolveHomonyms } from './merge/resolve-homonyms';
 import { rankHikes } from './rank/rank-hikes';
 import { rankPlaces, sortByNotability } from './rank/rank-places';
+import { linkBathingZones } from './sites/link-bathing-zones';
+import { flattenParts, linkParts } from './sites/link-parts';
 import type { CleanRecord, SkipReason } from './source-record';
+import { addVillages } from './villages/add-villages';
 
-/**
- * Merges, filters, locates and ranks `records`. The result does not depend on their order.
- * `photographedSourceIds` are the ids of the records that have an imported photo.
- */
+interface BuildOptions {
+  /** The ids of the records that have an imported photo. */
+  photographedSourceIds?: ReadonlySet<string>;
+  /** The ids of the records whose place has a review, a user's photo or an edit. No filter removes it. */
+  contributedSourceIds?: ReadonlySet<string>;
+  corrections?: CorrectionsById;
+}
+
+/** Merges, filters, locates and ranks `records`. The result does not depend on their order. */
 export function buildCatalogue(
   records: readonly CleanRecord[],
   geography: Geography,
-  photographedSourceIds: ReadonlySet<string> = new Set(),
+  { photographedSourceIds, contributedSourceIds, corrections = new Map() }: BuildOptions = {},
 ): Catalogue {
   const skipReasonsById = new Map<string, SkipReason>();
-  const entries: CatalogueEntry[] = [];
 
-  function hasImportedPhoto(cluster: Cluster): boolean {
-    return cluster.some(({ record }) => photographedSourceIds.has(record.id));
-  }
-
-  for (const cluster of mergeSameWalks(clusterCandidates(createCandidates(records, geography)))) {
-    const category = selectCategory(cluster);
-    const skipReason = findClusterSkipReason(cluster, category, geography);
-    if (skipReason && !hasImportedPhoto(cluster)) {
-      for (const { record } of cluster) skipReasonsById.set(record.id, skipReason);
-    } else {
-      entries.push({ place: combineCluster(cluster, category, geography), cluster });
-    }
-  }
-  const distinctEntries = resolveHomonyms(entries, geography);
-  const skippedHikes = resolveHikes(distinctEntries);
-  for (const [{ cluster }, skipReason] of skippedHikes) {
+  function skipCluster(cluster: Cluster, skipReason: SkipReason): void {
     for (const { record } of cluster) skipReasonsById.set(record.id, skipReason);
   }
+
+  function getCorrection(cluster: Cluster): Partial<Correction> {
+    return findCorrection(
+      cluster.map(({ record }) => record.id),
+      corrections,
+    );
+  }
+
+  function hasImportedPhoto(cluster: Cluster): boolean {
+    return cluster.some(({ record }) => photographedSourceIds?.has(record.id));
+  }
+
+  /** The download fetches the photo of every record that names one, so such a photo is no evidence. */
+  function hasOperatorPhoto(cluster: Cluster): boolean {
+    return cluster.some(
+      ({ record }) => !record.commonsFile && photographedSourceIds?.has(record.id),
+    );
+  }
+
+  function isRetained(cluster: Cluster): boolean {
+    const { role } = getCorrection(cluster);
+    if (role) return role !== 'excluded';
+    return (
+      hasOperatorPhoto(cluster) ||
+      cluster.some(({ record }) => contributedSourceIds?.has(record.id))
+    );
+  }
+
+  const entries: CatalogueEntry[] = [];
+  const villageListings: Candidate[] = [];
+  const clusters = mergeSameWalks(clusterCandidates(createCandidates(records, geography)));
+  for (const cluster of correctClusters(clusters, corrections)) {
+    const { role, category = selectCategory(cluster) } = getCorrection(cluster);
+    if (category === 'village' && !role && cluster[0].source === 'datatourisme') {
+      villageListings.push(...cluster);
+      skipCluster(cluster, 'not_a_destination');
+      continue;
+    }
+    const skipReason =
+      role === 'excluded'
+        ? 'not_a_destination'
+        : findClusterSkipReason(cluster, category, geography);
+    if (skipReason && !isRetained(cluster)) skipCluster(cluster, skipReason);
+    else entries.push({ place: combineCluster(cluster, category, geography), cluster });
+  }
+
+  const distinctEntries = resolveHomonyms(mergeDuplicates(entries, geography), geography);
+  const skippedHikes = resolveHikes(distinctEntries);
+  for (const [{ cluster }, skipReason] of skippedHikes) skipCluster(cluster, skipReason);
   const keptEntries = distinctEntries.filter((entry) => !skippedHikes.has(entry));
+
+  for (const { place, cluster } of keptEntries) {
+    const { role } = getCorrection(cluster);
+    place.isImportedLandmark = role
+      ? role === 'landmark'
+      : !hasOperatorPhoto(cluster) && isLandmark(cluster, place.category);
+  }
+  linkParts(keptEntries);
+  linkBathingZones(keptEntries);
+  addVillages(keptEntries, villageListings, { geography, corrections, isRetained });
   assignAccess(keptEntries);
+  correctEntries(keptEntries, corrections);
+
   const rankingEntries = keptEntries.map(({ place, cluster }) => ({
     place,
     cluster,
@@ -54,6 +111,13 @@ export function buildCatalogue(
   rankPlaces(rankingEntries, geography);
   const hikes = describeHikes(keptEntries);
   nameHikes(hikes, geography);
+  // A correction also overrides the derived name of a hike.
+  correctEntries(keptEntries, corrections);
   rankHikes(hikes);
-  return { places: sortByNotability(keptEntries), skipReasonsById };
+  const places = sortByNotability(keptEntries);
+  flattenParts(places);
+  for (const { category, sourceIds } of places) {
+    if (category === 'village') for (const sourceId of sourceIds) skipReasonsById.delete(sourceId);
+  }
+  return { places, skipReasonsById };
 }

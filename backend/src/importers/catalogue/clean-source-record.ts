@@ -2,6 +2,7 @@ import type { PlaceCategory } from '@vadrouille/domain/places/category';
 import { PLACE_NAME_MIN_LENGTH } from '@vadrouille/domain/places/limits';
 
 import { isInFrance } from '../../geography/is-in-france';
+import { isContrastWord } from '../../geography/names/compare-words';
 import { type ParsedName, parseName } from '../../geography/names/parse-name';
 import type { FeatureKind } from '../../geography/names/vocabulary';
 import { listMarketWeekdays } from '../../modules/places/market-schedule';
@@ -58,6 +59,12 @@ function readIdentifier(
   return pattern.test(identifier) ? identifier : undefined;
 }
 
+/** A compilation gives a replica, such as "Lascaux IV", the article and text of its original. */
+function hasArticleOfOriginal(record: SourceRecord, { words }: ParsedName): boolean {
+  if (record.category !== 'museum' || record.wikidata || !record.wikipedia) return false;
+  return /\/Grottes?_/.test(record.wikipedia) && words.some(isContrastWord);
+}
+
 /** Applies the rules that need no other record. Returns the clean record, or why it is skipped. */
 export function cleanSourceRecord(record: SourceRecord): CleanRecord | SkipReason {
   if (!isInFrance(record)) return 'outside_france';
@@ -66,9 +73,13 @@ export function cleanSourceRecord(record: SourceRecord): CleanRecord | SkipReaso
   if ([...name].length < PLACE_NAME_MIN_LENGTH || !/\p{L}/u.test(name)) return 'unnamed';
 
   const parsedName = parseName(name);
+  if (hasArticleOfOriginal(record, parsedName)) {
+    return cleanSourceRecord({ ...record, wikipedia: undefined, descriptionFr: undefined });
+  }
   const cleanRecord: CleanRecord = {
     id: record.id,
     attribution: record.attribution,
+    credit: record.credit,
     url: filterHttpUrl(record.url),
     name: applyArticleCase(name, record.wikipedia),
     category: correctCategory(record, parsedName),

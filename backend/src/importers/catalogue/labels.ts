@@ -11,6 +11,7 @@ const LABEL_PATTERNS: Record<PlaceLabel, RegExp> = {
   town_of_character: /cites? de caractere/,
   classified_monument: /monument historique classe/,
   registered_monument: /monument historique inscrit/,
+  historic_monument: /^monument historique$/,
   classified_site: /site classe/,
   registered_site: /site inscrit/,
   museum_of_france: /musees? de france/,
@@ -19,6 +20,12 @@ const LABEL_PATTERNS: Record<PlaceLabel, RegExp> = {
   exceptional_forest: /forets? d exception/,
   private_property: /propriete privee/,
 };
+
+export const VILLAGE_LABELS: readonly PlaceLabel[] = [
+  'most_beautiful_village',
+  'most_beautiful_detour',
+  'town_of_character',
+];
 
 /** Maps labels as sources spell them, or label codes, to distinct codes. Drops unknown labels. */
 export function mapLabels(sourceLabels: readonly string[]): PlaceLabel[] {

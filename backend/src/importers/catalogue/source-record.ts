@@ -27,6 +27,8 @@ export interface SourceRecord extends Coordinates {
   id: string;
   /** Publisher and licence of the file. */
   attribution: string;
+  /** The author and date of this row, credited on its place only. */
+  credit?: string;
   /** The publisher's page for this row. Derived from `id` for OSM, Wikidata, Mérimée, Muséofile. */
   url?: string;
   name?: string;

@@ -7,6 +7,7 @@ const SOURCES = [
   'osm',
   'museofile',
   'merimee',
+  'geonames',
   'datatourisme',
   'baignade',
 ] as const;
@@ -50,6 +51,17 @@ export function hasEarlyWikidataId({ wikidata }: SourceRecord): boolean {
 
 export function filterHttpUrl(url: string | undefined): string | undefined {
   return url && /^https?:\/\//i.test(url) && URL.canParse(url) ? url : undefined;
+}
+
+const BARE_HOST = /^[\p{L}\d-]+(?:\.[\p{L}\d-]+)*\.\p{L}{2,}(?:\/|$)/u;
+
+/** Takes the first of a list, and completes "www.example.org". Drops any other scheme than HTTP(S). */
+export function parseWebsiteUrl(value = ''): string | undefined {
+  const [address = ''] = value.trim().split(/\s|;(?=\s|https?:|www\.|$)/);
+  const text = filterHttpUrl(BARE_HOST.test(address) ? `http://${address}` : address);
+  if (!text) return undefined;
+  const { href, hostname, username, password } = new URL(text);
+  return username || password || hostname.endsWith('.wikipedia.org') ? undefined : href;
 }
 
 /** Returns the publisher's page for the record. */

@@ -1,6 +1,7 @@
 import type { PhotoCredit } from '@vadrouille/domain/photos/photo';
 import type { Generated } from 'kysely';
 
+import type { Correction } from '../catalogue/corrections/correction';
 import type { CleanRecord } from '../catalogue/source-record';
 
 interface ImportedFilesTable {
@@ -36,10 +37,17 @@ export interface ImportedPhotosTable {
   credit: PhotoCredit;
 }
 
+/** The rows of each corrections file of a data directory. */
+interface PlaceCorrectionsTable {
+  filePath: string;
+  corrections: Correction[];
+}
+
 declare module '../../infrastructure/database/tables' {
   interface Tables {
     importedFiles: ImportedFilesTable;
     importedPhotos: ImportedPhotosTable;
+    placeCorrections: PlaceCorrectionsTable;
     sourceRecords: SourceRecordsTable;
   }
 }

@@ -1,6 +1,7 @@
 import type { BeachType } from '../catalogue/source-record';
 import { type CsvCells, type CsvLayout, normalizeColumnName } from '../files/read-csv';
 import type { RowResult } from '../sources/source-row';
+import { LISTING_COLUMNS, parseListing } from './datatourisme/parse-listing';
 import { parsePlaceFields, PLACE_FIELD_NAMES } from './place-fields';
 
 export interface PlaceCsvLayout extends CsvLayout {
@@ -70,12 +71,20 @@ const MUSEOFILE = {
   convertRow: convertMuseumRow,
 };
 
+export const DATATOURISME_LAYOUT: PlaceCsvLayout = {
+  name: 'DATAtourisme',
+  attribution: 'DATAtourisme, Licence Ouverte 2.0',
+  requiredColumns: LISTING_COLUMNS,
+  convertRow: parseListing,
+};
+
 export const PLACE_CSV_LAYOUTS: readonly PlaceCsvLayout[] = [
   {
     name: 'Place CSV',
     requiredColumns: ['id', 'name', 'category', 'lat', 'lon'],
     convertRow: convertPlaceRow,
   },
+  DATATOURISME_LAYOUT,
   { ...MUSEOFILE, requiredColumns: ['identifiant', 'nomofficiel', 'latitude', 'longitude'] },
   { ...MUSEOFILE, requiredColumns: ['identifiant', 'nomofficiel', 'coordonnees'] },
   {

@@ -1,4 +1,5 @@
 import type { Catalogue } from '../catalogue/catalogue-place';
+import { getSource } from '../catalogue/sources';
 import type { ImportContext } from '../pipeline/import-context';
 import type { StoredRecord } from '../sources/source-records.repository';
 import { describeRecord } from '../sources/source-row';
@@ -9,7 +10,10 @@ export function countReadRows(
   storedRecords: readonly StoredRecord[],
   { places, skipReasonsById }: Catalogue,
 ): void {
-  const uncountedBestIds = new Set(places.map((place) => place.sourceIds[0]));
+  // The first id of a village chosen by fame is that of no row.
+  const uncountedBestIds = new Set(
+    places.map(({ sourceIds }) => sourceIds.find((id) => getSource({ id }) !== 'geonames')),
+  );
   for (const { filePath, position, record } of storedRecords) {
     const file = readPaths.get(filePath);
     if (!file || !readSourceIds.has(record.id)) continue;

@@ -66,7 +66,7 @@ export function computeContentHash(place: CataloguePlace): string {
 /**
  * Compares the rebuilt catalogue with the stored places. A stored id follows its best source that
  * still has a place. If several ids lead to one place, the first in `storedPlaces` keeps it and the
- * others redirect to it.
+ * others redirect to it. It inherits their moderators' edits of the fields that it has no edit of.
  */
 export function planPlaceChanges(
   places: readonly CataloguePlace[],
@@ -90,7 +90,11 @@ export function planPlaceChanges(
       continue;
     }
     if (!isWithdrawn) changes.withdrawnIds.push(placeId);
-    if (mergeTargetId) changes.redirects.push({ oldPlaceId: placeId, placeId: mergeTargetId });
+    if (!mergeTargetId) continue;
+    changes.redirects.push({ oldPlaceId: placeId, placeId: mergeTargetId });
+    const successor = storedPlacesByPlace.get(place)!;
+    const overrides = { ...storedPlace.overrides, ...successor.overrides };
+    storedPlacesByPlace.set(place, { ...successor, overrides });
   }
 
   const storedIds = new Set(storedPlaces.map((storedPlace) => storedPlace.placeId));

@@ -6,6 +6,7 @@ import type { Candidate, Cluster } from '../merge/candidate';
 import type { SkipReason } from '../source-record';
 import { hasEarlyWikidataId, isInventory } from '../sources';
 import { findEncyclopediaSkipReason } from './filter-encyclopedia';
+import { isListedSight } from './filter-listing';
 
 /** Metres. A lower summit, pass or pond of which nothing is known is a hill or a farm pond. */
 const MOUNTAIN_MIN_ELEVATION_M = 1000;
@@ -22,7 +23,7 @@ const DWELLING_DESCRIPTION = /^(?:maison (?!forte)|immeuble|villa |hôtel partic
 const RUIN = /\b(?:ruines?|vestiges|restes)\b/i;
 
 /** Monuments of these kinds are kept even when only their name is known. */
-const LANDMARK_KINDS: ReadonlySet<FeatureKind | undefined> = new Set<FeatureKind>([
+const ANCIENT_OR_COASTAL_KINDS: ReadonlySet<FeatureKind | undefined> = new Set<FeatureKind>([
   'megalith',
   'antiquity',
   'lighthouse',
@@ -60,7 +61,8 @@ function isDestinationByKind({ record, name }: Candidate, category: PlaceCategor
       return /^(?:citadelle|forteresse|chateau fort) /.test(name.normalized);
     case 'monument':
       return (
-        LANDMARK_KINDS.has(name.kind) || /^(?:abbaye|cathedrale|basilique) /.test(name.normalized)
+        ANCIENT_OR_COASTAL_KINDS.has(name.kind) ||
+        /^(?:abbaye|cathedrale|basilique) /.test(name.normalized)
       );
     case 'natural_site':
       return isInMountains || SCENIC_KINDS.has(name.kind);
@@ -130,9 +132,11 @@ export function findClusterSkipReason(
   category: PlaceCategory,
   geography: Geography,
 ): SkipReason | undefined {
-  if (cluster[0].source === 'wikidata') return findEncyclopediaSkipReason(cluster);
-  if (cluster.every(({ source }) => isInventory(source))) {
-    return findInventorySkipReason(cluster, category, geography);
-  }
-  return undefined;
+  const [first, ...others] = cluster.filter(({ source }) => source !== 'datatourisme');
+  if (first?.source === 'wikidata') return findEncyclopediaSkipReason([first, ...others]);
+  if (first && ![first, ...others].every(({ source }) => isInventory(source))) return undefined;
+  if (isListedSight(cluster, category)) return undefined;
+  return first
+    ? findInventorySkipReason([first, ...others], category, geography)
+    : 'not_a_destination';
 }

@@ -15,6 +15,20 @@ const LARGE_AREA_PREDICATE =
   /^(?:(?:petite?|vaste|grande?|ancien) )?(?:chaine|massif(?! (?:forestier|dunaire))|region|sous ensemble|subdivision|province|pays)\b/;
 const LARGE_AREA_NAME = /^(?:massif|chaine|alpes|prealpes|pyrenees|peninsule|monts)\b/;
 
+/** A whole mountain range or a province has no position to drive to, however famous it is. */
+const MAJOR_RANGE_NAME =
+  /^(?:(?:massif|chaine) (?:des |du )?)?(?:(?:pre)?alpes|pyrenees|central|armoricain|jura|vosges|ardennes?)\b|^vallee\b/;
+
+/** Monthly page views from which a smaller area, such as the Camargue, is a destination. */
+const FAMOUS_AREA_MIN_PAGEVIEWS = 1800;
+
+const WINE_ESTATE_PREDICATE =
+  /^(?:(?:ancien|ancienne|petite?|grande?|celebre) )?(?:(?:domaine|propriete|exploitation|chateau) (?:viticole|vinicole|vitivinicole)|vignoble|(?:premier |grand )?cru|vin|maison de (?:champagne|cognac))\b/;
+
+/** Features of the sea floor, and episodes of a war. */
+const INACCESSIBLE_PREDICATE =
+  /^(?:\w+ )?(?:(?:canyon|mont|volcan|source|plateau|vallee|fosse) sous marine?s?|haut fond|ecueil|zone de (?:resistance|repli))\b/;
+
 const NON_DESTINATION_PREDICATE =
   /^(?:(?:ancien|ancienne|petite?|grande?) )?(?:petrolier|navire|paquebot|cargo|sous marin|cuirasse|epave|gare|station de metro|stade|bataille|riviere|fleuve|cours d eau|ruisseau|circuit|parcours de montagnes|montagnes russes|attraction|parc (?:d attractions?|de loisirs|a themes?|aquatique)|complexe touristique|magasin|centre commercial|entreprise|societe|autoroute|aeroport|centrale|lycee|universite)\b/;
 
@@ -52,7 +66,7 @@ function isDemolished(cluster: Cluster, opening: string): boolean {
 /** Evaluates a Wikidata item from the opening definition of its Wikipedia extract. */
 export function findEncyclopediaSkipReason(cluster: Cluster): SkipReason | undefined {
   const [{ record, name }] = cluster;
-  const { category, descriptionFr = '', labels = [] } = record;
+  const { category, descriptionFr = '', labels = [], monthlyPageviews = 0 } = record;
   const opening = normalizeSearchText(descriptionFr.slice(0, DEFINITION_MAX_LENGTH));
   const [, predicate = ''] = DEFINITION.exec(opening) ?? [];
 
@@ -61,7 +75,12 @@ export function findEncyclopediaSkipReason(cluster: Cluster): SkipReason | undef
       LARGE_AREA_NAME.test(name.normalized) ||
       LARGE_AREA_PREDICATE.test(predicate) ||
       (name.kind === undefined && predicate.startsWith('peninsule'));
-    if (isLargeArea) return 'large_area';
+    const isFamous = labels.includes('grand_site') || monthlyPageviews >= FAMOUS_AREA_MIN_PAGEVIEWS;
+    if (isLargeArea)
+      return isFamous && !MAJOR_RANGE_NAME.test(name.normalized) ? undefined : 'large_area';
+  }
+  if (WINE_ESTATE_PREDICATE.test(predicate) || INACCESSIBLE_PREDICATE.test(predicate)) {
+    return 'not_a_destination';
   }
   const isBuilding = category === 'monument' || category === 'castle' || category === 'museum';
   if (isBuilding && predicate.startsWith('commune ')) return 'not_a_destination';

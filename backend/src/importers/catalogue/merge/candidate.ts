@@ -1,5 +1,5 @@
 import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
-import { ascending } from 'd3-array';
+import { ascending, max } from 'd3-array';
 
 import type { Geography } from '../../../geography/create-geography';
 import { type ParsedName, parseName } from '../../../geography/names/parse-name';
@@ -23,6 +23,13 @@ export interface Candidate extends Coordinates {
 
 /** The records of one feature, most trusted first. */
 export type Cluster = [Candidate, ...Candidate[]];
+
+export function findMaximum(
+  cluster: Cluster,
+  field: 'monthlyPageviews' | 'sitelinkCount' | 'elevationM',
+): number {
+  return max(cluster, ({ record }) => record[field]) ?? 0;
+}
 
 /** A file of places is curated, so it precedes the OSM extracts, of which the newest comes first. */
 function getRecency({ extractTimestampMs }: CleanRecord): number {

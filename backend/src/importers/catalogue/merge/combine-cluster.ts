@@ -39,6 +39,7 @@ const CATEGORIES_BY_KIND: Partial<Record<FeatureKind, PlaceCategory>> = {
   island: 'natural_site',
   headland: 'natural_site',
   gorge: 'natural_site',
+  garden: 'natural_site',
 };
 
 /** Otherwise the most specific category is selected. */
@@ -90,18 +91,33 @@ function selectPosition(cluster: Cluster, category: PlaceCategory): Candidate {
   return category === 'trail' ? cluster[0] : (surveyed ?? cluster[0]);
 }
 
+/** A listing may name something at the place: "Promenade de la Grande Plage". */
+function isProperName({ name, source }: Candidate, [primary]: Cluster): boolean {
+  return (
+    !name.isGeneric &&
+    (source !== 'datatourisme' || name.normalized.startsWith(primary.name.noun ?? ''))
+  );
+}
+
 function listCredits(records: readonly CleanRecord[]): PlaceCredit[] {
-  return [...groupBy(records, ({ attribution }) => attribution)]
+  return [
+    ...groupBy(records, ({ credit, attribution }) =>
+      credit ? `${credit}, ${attribution}` : attribution,
+    ),
+  ]
     .filter(([attribution]) => attribution !== '')
     .map(([attribution, [record]]) => ({ attribution, url: buildSourceUrl(record) }));
 }
 
 function listLabels(records: readonly CleanRecord[]): PlaceLabel[] {
   const labels = new Set(records.flatMap((record) => record.labels ?? []));
-  // A private estate with an encyclopedia article, such as Chenonceau, usually receives visitors.
-  const hasArticle = records.some(({ wikipedia }) => wikipedia);
-  if (!hasArticle && records.some(({ privatelyOwned }) => privatelyOwned)) {
+  // A private estate with an article or a listing, such as Chenonceau, usually receives visitors.
+  const isKnown = records.some(({ wikipedia, listingClasses }) => wikipedia ?? listingClasses);
+  if (!isKnown && records.some(({ privatelyOwned }) => privatelyOwned)) {
     labels.add('private_property');
+  }
+  if (labels.has('classified_monument') || labels.has('registered_monument')) {
+    labels.delete('historic_monument');
   }
   return PLACE_LABELS.filter((label) => labels.has(label));
 }
@@ -133,7 +149,7 @@ export function combineCluster(
     name: parsedName,
     record: { name },
   } =
-    cluster.find((candidate) => !candidate.name.isGeneric || candidate.record.wikipedia) ??
+    cluster.find((candidate) => candidate.record.wikipedia ?? isProperName(candidate, cluster)) ??
     cluster[0];
   const sourceCommune =
     records.find(({ commune }) => commune)?.commune ??

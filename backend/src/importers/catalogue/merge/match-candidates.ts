@@ -1,6 +1,7 @@
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
 import { normalizeSearchText } from '@vadrouille/domain/search/normalize-search-text';
 
+import { DEDICATION_WORDS } from '../../../geography/names/vocabulary';
 import type { Source } from '../sources';
 import type { Candidate } from './candidate';
 import { compareNames, type NameMatch } from './compare-names';
@@ -24,7 +25,11 @@ const MERGE_RADII_M: Record<PlaceCategory, number> = {
 };
 
 /** Metres. These sources geocode an address, often only to the centre of its commune. */
-const GEOCODED_RADII_M: Partial<Record<Source, number>> = { museofile: 20_000, merimee: 2000 };
+const GEOCODED_RADII_M: Partial<Record<Source, number>> = {
+  museofile: 20_000,
+  merimee: 2000,
+  datatourisme: 2500,
+};
 
 /** Metres beyond which two records must also name the same commune. */
 const ANY_COMMUNE_RADIUS_M = 6000;
@@ -50,6 +55,9 @@ const CATEGORY_FAMILIES: readonly (readonly PlaceCategory[])[] = [
   ['natural_site', 'lake', 'waterfall', 'cave'],
 ];
 
+/** Categories that no source confuses with another. */
+const EXCLUSIVE_CATEGORIES: readonly PlaceCategory[] = ['trail', 'village', 'market'];
+
 /** Categories of the sights after which a viewpoint may be named. */
 const SIGHT_CATEGORIES: readonly PlaceCategory[] = [
   'natural_site',
@@ -61,7 +69,7 @@ const SIGHT_CATEGORIES: readonly PlaceCategory[] = [
 ];
 
 export function getMergeRadiusM({ record, source }: Candidate): number {
-  return GEOCODED_RADII_M[source] ?? MERGE_RADII_M[record.category];
+  return Math.max(GEOCODED_RADII_M[source] ?? 0, MERGE_RADII_M[record.category]);
 }
 
 export function getClusterRadiusM(candidate: Candidate): number {
@@ -82,6 +90,14 @@ function isViewpointOnSight(viewpoint: Candidate, sight: Candidate): boolean {
     !viewpoint.name.isGeneric &&
     viewpoint.name.normalized === sight.name.normalized
   );
+}
+
+/** Sources file a garden, a cove or an unusual site under various categories. */
+function isCategoryUncertain(left: Candidate, right: Candidate): boolean {
+  if ([left, right].some(({ record }) => EXCLUSIVE_CATEGORIES.includes(record.category)))
+    return false;
+  if (left.name.kind !== right.name.kind || left.name.isGeneric) return false;
+  return left.name.kind === 'garden' || left.name.normalized === right.name.normalized;
 }
 
 function areTracksSimilar(left: Candidate, right: Candidate, distanceM: number): boolean {
@@ -106,6 +122,16 @@ function isMuseumAlias({ record, name }: Candidate, { record: other }: Candidate
 function isWithinNameRadius(left: Candidate, right: Candidate, distanceM: number): boolean {
   const { commune } = left.record;
   if (left.source === 'museofile' && commune && commune === right.record.commune) return true;
+  // Neighbouring communes each have an "Église Saint-Martin".
+  const isDistantListing =
+    left.source === 'datatourisme' && distanceM > MERGE_RADII_M[left.record.category];
+  if (
+    isDistantListing &&
+    left.name.words.some((word) => DEDICATION_WORDS.has(word)) &&
+    left.name.kind !== 'abbey'
+  ) {
+    return false;
+  }
   const areGeneric = left.name.isGeneric && right.name.isGeneric;
   return distanceM <= (areGeneric ? GENERIC_MATCH_RADIUS_M : ANY_COMMUNE_RADIUS_M);
 }
@@ -116,7 +142,10 @@ export function matchCandidates(
   right: Candidate,
   distanceM: number,
 ): NameMatch | undefined {
-  if (!areCategoriesCompatible(left.record.category, right.record.category)) {
+  if (
+    !areCategoriesCompatible(left.record.category, right.record.category) &&
+    !isCategoryUncertain(left, right)
+  ) {
     if (distanceM > MERGE_RADII_M.viewpoint) return undefined;
     return isViewpointOnSight(left, right) || isViewpointOnSight(right, left) ? 'equal' : undefined;
   }

@@ -31,16 +31,16 @@ const UNMEASURED_CATEGORIES: readonly PlaceCategory[] = [
 ];
 
 /** Notability from which a place raises its neighbours of an unmeasured category. */
-const LANDMARK_MIN_NOTABILITY = 400;
+const MAJOR_SIGHT_MIN_NOTABILITY = 400;
 
-/** Metres. The bonus falls linearly to half at this distance from the landmark, then to 0. */
-const LANDMARK_RADIUS_M = 2500;
+/** Metres. The bonus falls linearly to half at this distance from the major sight, then to 0. */
+const MAJOR_SIGHT_RADIUS_M = 2500;
 
-/** Share of the landmark's notability above the minimum: for any neighbour, and for a homonym. */
+/** Share of the major sight's notability above the minimum: for any neighbour, and for a homonym. */
 const NEIGHBOR_SHARE = 0.25;
 const HOMONYM_SHARE = 0.5;
 
-const LANDMARK_MAX_BONUS = 170;
+const MAJOR_SIGHT_MAX_BONUS = 170;
 
 function computeVisitorPageviews({ place, cluster }: RankingEntry, geography: Geography): number {
   const pageviews = estimatePageviews(place, cluster);
@@ -65,44 +65,44 @@ function addPageviewPoints(entries: readonly RankingEntry[], geography: Geograph
   }
 }
 
-function canReceiveLandmarkBonus({ place, cluster }: CatalogueEntry): boolean {
+function canReceiveMajorSightBonus({ place, cluster }: CatalogueEntry): boolean {
   if (place.category === 'viewpoint' && !VIEW_WORD.test(cluster[0].name.normalized)) return false;
   return UNMEASURED_CATEGORIES.includes(place.category) && estimatePageviews(place, cluster) === 0;
 }
 
-interface Landmark extends Coordinates {
+interface MajorSight extends Coordinates {
   place: CataloguePlace;
   name: ParsedName;
 }
 
-interface LandmarkBonus {
+interface MajorSightBonus {
   place: CataloguePlace;
-  landmark: CataloguePlace;
+  sight: CataloguePlace;
   points: number;
 }
 
-function findLandmarkBonus(
+function findMajorSightBonus(
   { place, cluster: [{ name }] }: RankingEntry,
-  landmarks: PointIndex<Landmark>,
-): LandmarkBonus | undefined {
-  const bonuses = landmarks
-    .findWithin(place, LANDMARK_RADIUS_M)
+  sights: PointIndex<MajorSight>,
+): MajorSightBonus | undefined {
+  const bonuses = sights
+    .findWithin(place, MAJOR_SIGHT_RADIUS_M)
     .filter(({ point }) => point.place !== place)
-    .map(({ point: { place: landmark, name: landmarkName }, distanceM }) => {
-      const isHomonym = listSharedWords(name, landmarkName).length > 0;
+    .map(({ point: { place: sight, name: sightName }, distanceM }) => {
+      const isHomonym = listSharedWords(name, sightName).length > 0;
       const share = isHomonym ? HOMONYM_SHARE : NEIGHBOR_SHARE;
-      const proximity = 1 - distanceM / LANDMARK_RADIUS_M / 2;
-      const points = (landmark.notability - LANDMARK_MIN_NOTABILITY) * share * proximity;
-      return { place, landmark, points };
+      const proximity = 1 - distanceM / MAJOR_SIGHT_RADIUS_M / 2;
+      const points = (sight.notability - MAJOR_SIGHT_MIN_NOTABILITY) * share * proximity;
+      return { place, sight, points };
     });
   return greatest(bonuses, ({ points }) => points);
 }
 
-/** The n-th place of one category beside a landmark gets 1 / n of its bonus. */
-function addLandmarkPoints(entries: readonly RankingEntry[]): void {
-  const landmarks = createPointIndex(
+/** The n-th place of one category beside a major sight gets 1 / n of its bonus. */
+function addMajorSightPoints(entries: readonly RankingEntry[]): void {
+  const sights = createPointIndex(
     entries
-      .filter(({ place }) => place.notability > LANDMARK_MIN_NOTABILITY)
+      .filter(({ place }) => place.notability > MAJOR_SIGHT_MIN_NOTABILITY)
       .map(({ place, cluster }) => ({
         lat: place.lat,
         lon: place.lon,
@@ -111,16 +111,27 @@ function addLandmarkPoints(entries: readonly RankingEntry[]): void {
       })),
   );
   const bonuses = entries
-    .filter(canReceiveLandmarkBonus)
-    .flatMap((entry) => findLandmarkBonus(entry, landmarks) ?? [])
+    .filter(canReceiveMajorSightBonus)
+    .flatMap((entry) => findMajorSightBonus(entry, sights) ?? [])
     .sort((left, right) => right.points - left.points);
-  const groups = groupBy(
-    bonuses,
-    ({ place, landmark }) => `${place.category} ${landmark.sourceIds[0]}`,
-  );
+  const groups = groupBy(bonuses, ({ place, sight }) => `${place.category} ${sight.sourceIds[0]}`);
   for (const group of groups.values()) {
     for (const [index, { place, points }] of group.entries()) {
-      place.notability += Math.min(points, LANDMARK_MAX_BONUS) / (index + 1);
+      place.notability += Math.min(points, MAJOR_SIGHT_MAX_BONUS) / (index + 1);
+    }
+  }
+}
+
+/** Visitors read about a closed original, and go to its replica. */
+function raiseAlternatives(entries: readonly RankingEntry[]): void {
+  const originalsById = groupBy(
+    entries.filter(({ place }) => place.alternativeSourceId),
+    ({ place }) => place.alternativeSourceId,
+  );
+  for (const { place } of entries) {
+    for (const original of place.sourceIds.flatMap((id) => originalsById.get(id) ?? [])) {
+      place.notability = Math.max(place.notability, original.place.notability - 1);
+      place.isImportedLandmark = false;
     }
   }
 }
@@ -131,7 +142,8 @@ export function rankPlaces(entries: readonly RankingEntry[], geography: Geograph
     place.notability = scoreEvidence(place, cluster, hasImportedPhoto);
   }
   addPageviewPoints(entries, geography);
-  addLandmarkPoints(entries);
+  addMajorSightPoints(entries);
+  raiseAlternatives(entries);
   for (const { place } of entries) place.notability = Math.round(place.notability);
 }
 

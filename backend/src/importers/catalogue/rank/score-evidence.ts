@@ -1,9 +1,10 @@
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
 import type { PlaceLabel } from '@vadrouille/domain/places/place-label';
-import { max, sum } from 'd3-array';
+import { sum } from 'd3-array';
 
 import type { CataloguePlace } from '../../../modules/places/plan-place-changes';
-import type { Cluster } from '../merge/candidate';
+import { isListedSight } from '../filter/filter-listing';
+import { type Cluster, findMaximum } from '../merge/candidate';
 import { selectTrackCandidate } from '../merge/match-tracks';
 import type { TrackSummary } from '../source-record';
 import { hasEarlyWikidataId } from '../sources';
@@ -20,6 +21,8 @@ const POINTS = {
   shortDescription: 10,
   commonsPhoto: 30,
   importedPhoto: 80,
+  listedSight: 60,
+  famousVillage: 120,
   extraSource: 10,
   marketWeekday: 12,
   marketHall: 40,
@@ -39,6 +42,7 @@ const LABEL_POINTS: Record<PlaceLabel, number> = {
   town_of_character: 40,
   classified_monument: 40,
   registered_monument: 20,
+  historic_monument: 20,
   classified_site: 40,
   registered_site: 20,
   museum_of_france: 50,
@@ -74,15 +78,13 @@ export function scorePageviews(monthlyPageviews: number): number {
   return POINTS.pageviewDecade * Math.log10(1 + monthlyPageviews);
 }
 
-function findMaximum(cluster: Cluster, field: 'monthlyPageviews' | 'sitelinkCount'): number {
-  return max(cluster, ({ record }) => record[field]) ?? 0;
-}
-
 /** Returns the measured monthly page views, or an estimate for a famous place that lacks them. */
 export function estimatePageviews({ labels }: CataloguePlace, cluster: Cluster): number {
   const pageviews = findMaximum(cluster, 'monthlyPageviews');
   if (pageviews > 0) return pageviews;
-  if (labels.includes('unesco') || labels.includes('grand_site')) return MAJOR_SITE_PAGEVIEWS;
+  // Tourist offices give the label of a large site to each of its components.
+  const isMajorSite = labels.includes('unesco') || labels.includes('grand_site');
+  if (isMajorSite && cluster[0].record.wikidata) return MAJOR_SITE_PAGEVIEWS;
   const sitelinkCount = findMaximum(cluster, 'sitelinkCount');
   // Without a known noun, the item may be a shipwreck or an event.
   return cluster[0].name.kind && sitelinkCount >= ESTIMATE_MIN_SITELINK_COUNT
@@ -117,6 +119,9 @@ export function scoreEvidence(
     [cluster.some(({ record }) => record.commonsFile), POINTS.commonsPhoto],
     [cluster[0].source === 'osm' && hasEarlyWikidataId(cluster[0].record), POINTS.earlyWikidataId],
     [hasImportedPhoto, POINTS.importedPhoto],
+    [isListedSight(cluster, place.category), POINTS.listedSight],
+    // It stands for the article, sitelinks and photo that the other villages score.
+    [cluster[0].source === 'geonames', POINTS.famousVillage],
     [place.labels.includes('private_property'), POINTS.privateProperty],
     [place.category === 'market' && /\b(?:halles?|couvert)\b/i.test(place.name), POINTS.marketHall],
   ];

@@ -45,7 +45,7 @@ export function completeName(
   category: PlaceCategory,
   { commune, isCommuneApproximate }: AdministrativeAreas,
 ): string {
-  if (commune === null || PROPER_NAME_CATEGORIES.has(category)) return name;
+  if (commune === null || (PROPER_NAME_CATEGORIES.has(category) && kind !== 'garden')) return name;
   const appendCommune = (noun: string): string =>
     appendComplement(isCommuneApproximate && name !== commune ? `${noun} près` : noun, commune);
 

@@ -1,6 +1,6 @@
 import type { PracticalInfo } from '@vadrouille/domain/places/practical-info';
 
-import { filterHttpUrl } from '../../catalogue/sources';
+import { parseWebsiteUrl } from '../../catalogue/sources';
 import type { Tags } from '../pbf/osm-elements';
 import { createTagMatcher } from '../tag-values';
 
@@ -22,17 +22,6 @@ const matchDogAccess = createTagMatcher<PracticalInfo['dogAccess']>([
   ['dog=outside', 'outside'],
   ['dog=no', 'no'],
 ]);
-
-const BARE_HOST = /^[\p{L}\d-]+(?:\.[\p{L}\d-]+)*\.\p{L}{2,}(?:\/|$)/u;
-
-/** Takes the first of a list, and completes "www.example.org". Drops any other scheme than HTTP(S). */
-function parseWebsiteUrl(value = ''): string | undefined {
-  const [address = ''] = value.trim().split(/\s|;(?=\s|https?:|www\.|$)/);
-  const text = filterHttpUrl(BARE_HOST.test(address) ? `http://${address}` : address);
-  if (!text) return undefined;
-  const { href, hostname, username, password } = new URL(text);
-  return username || password || hostname.endsWith('.wikipedia.org') ? undefined : href;
-}
 
 export function parsePracticalInfo(tags: Tags): PracticalInfo {
   return {
