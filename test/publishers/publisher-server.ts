@@ -14,6 +14,11 @@ const MERIMEE_HEADER =
   'Reference|Titre_editorial_de_la_notice|Denomination_de_l_edifice|Commune_forme_editoriale|' +
   'Historique|Statut_juridique_de_l_edifice|coordonnees_au_format_WGS84';
 
+const IGN_WALK = {
+  geometry: { type: 'LineString', coordinates: [[2.6, 45.1], [2.65, 45.1]] },
+  properties: { cleabs: 'ITI_AUT_1', nature: 'Itinéraire de randonnée pédestre', toponyme: 'Les Burons' },
+};
+
 export function formatMerimeeCsv(monuments) {
   const lines = monuments.map(({ id, name, commune, descriptionFr, privatelyOwned, lat, lon }) => {
     const owner = privatelyOwned ? 'propriété privée' : 'propriété de la commune';
@@ -86,6 +91,7 @@ function createEnvironment(origin) {
     WIKIPEDIA_FR_API_URL: `${origin}/fr/api.php`,
     WIKIPEDIA_EN_API_URL: `${origin}/en/api.php`,
     COMMONS_API_URL: `${origin}/commons/api.php`,
+    IGN_WFS_URL: `${origin}/wfs`,
     GEOTREK_FEEDS: JSON.stringify([feed]),
   };
 }
@@ -113,7 +119,9 @@ export async function startPublisherServer({
       '/fr/api.php': createWikipediaApi(items.flatMap((item) => item.fr ?? [])),
       '/en/api.php': createWikipediaApi(items.flatMap((item) => item.en ?? [])),
       '/commons/api.php': createCommonsApi(photos, origin),
-      '/merimee.csv': formatMerimeeCsv(monuments),
+      '/wfs': () => ({ features: [IGN_WALK], numberMatched: 1 }),
+    '/datasets/': () => ({ data: [] }),
+    '/merimee.csv': formatMerimeeCsv(monuments),
       '/sites.csv': Buffer.from(bathingCsv, 'latin1'),
       '/datasets/57fce28ac751df0e4079df72/': () => ({
         resources: [
@@ -145,12 +153,13 @@ export async function startPublisherServer({
   /** Downloads the sources whose name matches `sourcePattern`. */
   function downloadSources(
     sourcePattern = /./,
-    { clock, retryCount = 0, variables, ...selection } = {},
+    { clock, dryRun, retryCount = 0, variables, ...selection } = {},
   ) {
     const config = downloadConfigSchema.parse({ ...environment, ...variables });
     const client = createDownloadClient({ retryCount, maxBackoffMs: 1 });
     const sources = listSources(config, {
       articleCount: 100,
+      elevationArea: 'region',
       photoCount: photos.length,
       ...selection,
     });
@@ -160,6 +169,7 @@ export async function startPublisherServer({
       wikimediaClient: client,
       dataDirectory,
       clock,
+      dryRun,
       sources: sources.filter(({ name }) => sourcePattern.test(name)),
       onProgress: (message) => messages.push(message),
     });

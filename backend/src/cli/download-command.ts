@@ -4,6 +4,7 @@ import { downloadConfigSchema } from '../downloaders/download-config';
 import { downloadDataDirectory } from '../downloaders/download-data-directory';
 import { listSources } from '../downloaders/list-sources';
 import { type Region, REGIONS } from '../downloaders/publishers/geofabrik';
+import { ELEVATION_AREAS, type ElevationArea } from '../downloaders/publishers/terrain-tiles';
 import { WIKIMEDIA_CLIENT_OPTIONS } from '../downloaders/wikimedia/client-options';
 import { parseConfig } from '../infrastructure/config';
 import { createDownloadClient } from '../infrastructure/download/download-client';
@@ -12,6 +13,7 @@ import { resolveArgumentPath } from './resolve-argument-path';
 
 interface DownloadFlags {
   region?: Region;
+  elevation: ElevationArea;
   photos?: number;
   articles?: number;
   dryRun?: boolean;
@@ -26,10 +28,14 @@ function parseCount(text: string): number {
 async function runDownload(directory: string, flags: DownloadFlags): Promise<void> {
   const {
     region,
+    elevation: elevationArea,
     photos: photoCount = Infinity,
     articles: articleCount = Infinity,
     dryRun,
   } = flags;
+  if (elevationArea === 'region' && !region) {
+    throw new OperatorError('--elevation region requires --region');
+  }
   const config = parseConfig(downloadConfigSchema);
   const contact = config.DOWNLOAD_CONTACT;
   const failures = await downloadDataDirectory({
@@ -37,7 +43,7 @@ async function runDownload(directory: string, flags: DownloadFlags): Promise<voi
     client: createDownloadClient({ contact }),
     wikimediaClient: createDownloadClient({ contact, ...WIKIMEDIA_CLIENT_OPTIONS }),
     dataDirectory: resolveArgumentPath(directory),
-    sources: listSources(config, { region, photoCount, articleCount }),
+    sources: listSources(config, { region, elevationArea, photoCount, articleCount }),
     dryRun,
     onProgress: console.log,
   });
@@ -57,7 +63,12 @@ export const downloadCommand = new Command('download')
   .description('fill a data directory from the publishers of open data')
   .argument('<directory>', 'data directory, created if it is missing')
   .addOption(
-    new Option('--region <name>', 'add the OpenStreetMap extract and elevation').choices(REGIONS),
+    new Option('--region <name>', 'add the OpenStreetMap extract').choices(REGIONS),
+  )
+  .addOption(
+    new Option('--elevation <area>', 'area of the 30 m elevation tiles')
+      .choices(ELEVATION_AREAS)
+      .default('all'),
   )
   .option('--photos <count>', 'places that get a photo (default: all)', parseCount)
   .option('--articles <count>', 'places that get Wikipedia text (default: all)', parseCount)

@@ -68,6 +68,7 @@ export const downloadConfigSchema = z.object({
     'https://raw.githubusercontent.com/gregoiredavid/france-geojson/master',
   ),
   GEOFABRIK_BASE_URL: baseUrlSchema.default('https://download.geofabrik.de'),
+  IGN_WFS_URL: baseUrlSchema.default('https://data.geopf.fr/wfs/ows'),
   TERRAIN_BASE_URL: baseUrlSchema.default('https://s3.amazonaws.com/elevation-tiles-prod/skadi'),
   ...bulletinConfigSchema.shape,
   GEOTREK_FEEDS: jsonTextSchema

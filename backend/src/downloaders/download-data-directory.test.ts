@@ -35,7 +35,7 @@ it('writes files that import with their credits, although one source fails', asy
   expect(summary.unrecognizedFiles).toEqual([]);
   expect(summary.skippedRowCounts).toEqual({ private_house: 1 });
   const places = await listPlaces();
-  expect(places.filter(({ category }) => category === 'trail')).toHaveLength(52);
+  expect(places.filter(({ category }) => category === 'trail')).toHaveLength(53);
   expect(Object.fromEntries(places.map((place) => [place.name, place]))).toMatchObject({
     'Château de Val': {
       descriptionFr: "Château de Val se visite toute l'année.",

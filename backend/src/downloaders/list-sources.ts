@@ -4,8 +4,10 @@ import { BATHING_SITES_SOURCE } from './publishers/bathing-sites';
 import { BULLETIN_SOURCES } from './publishers/bulletins';
 import { createOsmSource, type Region } from './publishers/geofabrik';
 import { createGeotrekSource } from './publishers/geotrek';
+import { IGN_WALKS_SOURCE } from './publishers/ign-walks';
 import { MERIMEE_SOURCE } from './publishers/merimee';
-import { createElevationSource } from './publishers/terrain-tiles';
+import { type ElevationArea, listElevationSources } from './publishers/terrain-tiles';
+import { TRAIL_EXPORTS_SOURCE } from './publishers/trail-exports';
 import { BOUNDARIES_SOURCE, GEONAMES_SOURCE, MUSEOFILE_SOURCE } from './publishers/verbatim-files';
 import { createPhotoSource } from './wikimedia/photo-source';
 import { createWikidataSource } from './wikimedia/wikidata-source';
@@ -14,12 +16,13 @@ export interface SourceSelection {
   articleCount: number;
   photoCount: number;
   region?: Region;
+  elevationArea?: ElevationArea;
 }
 
 /** The sources of a download, in order. The two of Wikimedia take hours, so they come last. */
 export function listSources(
   config: DownloadConfig,
-  { articleCount, photoCount, region }: SourceSelection,
+  { articleCount, photoCount, region, elevationArea = 'all' }: SourceSelection,
 ): DownloadSource[] {
   return [
     BOUNDARIES_SOURCE,
@@ -27,9 +30,12 @@ export function listSources(
     MUSEOFILE_SOURCE,
     MERIMEE_SOURCE,
     BATHING_SITES_SOURCE,
+    IGN_WALKS_SOURCE,
+    TRAIL_EXPORTS_SOURCE,
     ...config.GEOTREK_FEEDS.map(createGeotrekSource),
     ...BULLETIN_SOURCES,
-    ...(region ? [createOsmSource(region), createElevationSource(region)] : []),
+    ...(region ? [createOsmSource(region)] : []),
+    ...listElevationSources(elevationArea, region),
     createWikidataSource(articleCount),
     ...(photoCount > 0 ? [createPhotoSource(photoCount)] : []),
   ];

@@ -1,6 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 
-interface Feature {
+export interface Feature {
   geometry: unknown;
   properties: object;
 }
@@ -18,10 +18,12 @@ export async function writeFeatureCollection(
   path: string,
   attribution: string,
   features: readonly Feature[],
+  precision: { toleranceM?: number } = {},
 ): Promise<void> {
   const collection = {
     type: 'FeatureCollection',
     attribution,
+    ...precision,
     features: features.map((feature) => ({ type: 'Feature', ...feature })),
   };
   await writeFile(path, JSON.stringify(collection));

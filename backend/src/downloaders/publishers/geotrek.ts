@@ -11,6 +11,9 @@ import { writeFeatureCollection } from '../pipeline/write-geojson';
 const PAGE_SIZE = 50;
 const ESTIMATED_BYTE_COUNT = 15e6;
 
+/** Geotrek publishes the surveyed lines, whose points are far apart only on straight ways. */
+export const GEOTREK_PRECISION = { toleranceM: 5 };
+
 /** Each publisher names its own activities. Matches normalized text. */
 const WALKING_PRACTICE = /\b(?:pieds?|pedestres?)\b|^sentiers? |^(?:trail|rando|randonnees?)$/;
 
@@ -90,7 +93,7 @@ async function writeTrails(client: DownloadClient, feed: GeotrekFeed, path: stri
         difficulte: difficulties.get(trek.difficulty)?.label,
       },
     }));
-  await writeFeatureCollection(path, feed.license, features);
+  await writeFeatureCollection(path, feed.license, features, GEOTREK_PRECISION);
 }
 
 export function createGeotrekSource(feed: GeotrekFeed): DownloadSource {

@@ -10,14 +10,19 @@ import { cross, pairs, range } from 'd3-array';
 import pMap from 'p-map';
 import { ZipFile } from 'yazl';
 
+import { readFranceOutline } from '../../geography/bundled-geography';
 import { METROPOLITAN_BBOX } from '../../geography/is-in-france';
 import { listRings } from '../../geography/list-rings';
 import { createPolygonIndex } from '../../geography/polygon-index';
 import { openZippedHgt } from '../../importers/elevation/open-hgt';
-import { type AreaGeometry } from '../../importers/files/geometry-schemas';
+import { type AreaGeometry, areaGeometrySchema } from '../../importers/files/geometry-schemas';
 import type { DownloadSource, PlannedFile } from '../pipeline/download-source';
 import { planRemoteFile } from '../pipeline/plan-remote-file';
 import { fetchRegionOutline, type Region } from './geofabrik';
+
+/** `all` is the whole of France, since hikes are everywhere. */
+export const ELEVATION_AREAS = ['all', 'region', 'none'] as const;
+export type ElevationArea = (typeof ELEVATION_AREAS)[number];
 
 const DIRECTORY = 'elevation/terrain-tiles';
 const PLAN_CONCURRENCY = 4;
@@ -70,14 +75,18 @@ async function verifyTile(path: string): Promise<void> {
   await openZippedHgt(path);
 }
 
+function readCountryOutline(): AreaGeometry {
+  const coordinates = readFranceOutline().flatMap(({ geometry }) => geometry.coordinates);
+  return areaGeometrySchema.parse({ type: 'MultiPolygon', coordinates });
+}
+
 /** The Skadi tiles of Mapzen: HGT files of 1 arc second, in WGS 84 degrees. */
-export function createElevationSource(region: Region): DownloadSource {
+function createElevationSource(region?: Region): DownloadSource {
   return {
     name: 'Elevation',
     async planFiles(context) {
-      const tileNames = listTileCorners(await fetchRegionOutline(context, region)).map(
-        formatTileName,
-      );
+      const outline = region ? await fetchRegionOutline(context, region) : readCountryOutline();
+      const tileNames = listTileCorners(outline).map(formatTileName);
       const planTile = (name: string): Promise<PlannedFile> =>
         planRemoteFile(context.client, {
           url: `${context.config.TERRAIN_BASE_URL}/${name.slice(0, 3)}/${name}.hgt.gz`,
@@ -89,4 +98,9 @@ export function createElevationSource(region: Region): DownloadSource {
       return [ATTRIBUTION_FILE, ...tiles];
     },
   };
+}
+
+export function listElevationSources(area: ElevationArea, region?: Region): DownloadSource[] {
+  if (area === 'all') return [createElevationSource()];
+  return area === 'region' && region ? [createElevationSource(region)] : [];
 }

@@ -9,7 +9,7 @@ import { convertPublishedProperties, publishedPropertiesSchema } from './publish
 import { convertLineGeometry, createTrackFields } from './track';
 
 /** Matches the values of `pratique` that mean walking or running. */
-const ON_FOOT_ACTIVITY = /p[ée]destre|^trail$/i;
+const ON_FOOT_ACTIVITY = /p[ée]destre|\bpied$|^trail$/i;
 
 /** The schema has no licence field. Publisher and licence, by the host name of a trail's `url`. */
 const PORTAL_ATTRIBUTIONS = new Map([
