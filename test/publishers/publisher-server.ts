@@ -15,8 +15,18 @@ const MERIMEE_HEADER =
   'Historique|Statut_juridique_de_l_edifice|coordonnees_au_format_WGS84';
 
 const IGN_WALK = {
-  geometry: { type: 'LineString', coordinates: [[2.6, 45.1], [2.65, 45.1]] },
-  properties: { cleabs: 'ITI_AUT_1', nature: 'Itinéraire de randonnée pédestre', toponyme: 'Les Burons' },
+  geometry: {
+    type: 'LineString',
+    coordinates: [
+      [2.6, 45.1],
+      [2.65, 45.1],
+    ],
+  },
+  properties: {
+    cleabs: 'ITI_AUT_1',
+    nature: 'Itinéraire de randonnée pédestre',
+    toponyme: 'Les Burons',
+  },
 };
 
 export function formatMerimeeCsv(monuments) {
@@ -120,8 +130,8 @@ export async function startPublisherServer({
       '/en/api.php': createWikipediaApi(items.flatMap((item) => item.en ?? [])),
       '/commons/api.php': createCommonsApi(photos, origin),
       '/wfs': () => ({ features: [IGN_WALK], numberMatched: 1 }),
-    '/datasets/': () => ({ data: [] }),
-    '/merimee.csv': formatMerimeeCsv(monuments),
+      '/datasets/': () => ({ data: [] }),
+      '/merimee.csv': formatMerimeeCsv(monuments),
       '/sites.csv': Buffer.from(bathingCsv, 'latin1'),
       '/datasets/57fce28ac751df0e4079df72/': () => ({
         resources: [

@@ -12,7 +12,13 @@ it('prints the plan with sizes, names a failed source, and writes nothing in a d
   );
   for (const [name, value] of Object.entries(environment)) vi.stubEnv(name, value);
   const logSpy = vi.spyOn(console, 'log').mockImplementation(() => undefined);
-  const commandArguments = [dataDirectory, '--dry-run', '--region=bretagne', '--elevation=region', '--photos=100'];
+  const commandArguments = [
+    dataDirectory,
+    '--dry-run',
+    '--region=bretagne',
+    '--elevation=region',
+    '--photos=100',
+  ];
 
   await expect(downloadCommand.parseAsync(commandArguments, { from: 'user' })).rejects.toThrow(
     /GeoNames: .*FR.zip: HTTP status 404/,

@@ -62,9 +62,7 @@ async function runDownload(directory: string, flags: DownloadFlags): Promise<voi
 export const downloadCommand = new Command('download')
   .description('fill a data directory from the publishers of open data')
   .argument('<directory>', 'data directory, created if it is missing')
-  .addOption(
-    new Option('--region <name>', 'add the OpenStreetMap extract').choices(REGIONS),
-  )
+  .addOption(new Option('--region <name>', 'add the OpenStreetMap extract').choices(REGIONS))
   .addOption(
     new Option('--elevation <area>', 'area of the 30 m elevation tiles')
       .choices(ELEVATION_AREAS)

@@ -12,7 +12,10 @@ const data = await createPublisherData();
 const { importDirectory, listPlaces } = await startImportFixture();
 
 const createEastLine = (northM, fromM = 0, toM = 4000) =>
-  createLine([[fromM, northM], [toM, northM]]);
+  createLine([
+    [fromM, northM],
+    [toM, northM],
+  ]);
 
 function createIgnRoute(index, properties = {}, lines = [createEastLine(1000 * index)]) {
   return {
@@ -90,7 +93,11 @@ it('downloads the newest export of each openly licensed dataset, despite a dead 
   const datasets = [
     { id: 'dead', license: 'lov2', resources: [createResource('absent')] },
     { id: 'closed', license: 'notspecified', resources: [createResource('park')] },
-    { id: 'park', license: 'odc-odbl', resources: [createResource('old', '2021'), createResource('park')] },
+    {
+      id: 'park',
+      license: 'odc-odbl',
+      resources: [createResource('old', '2021'), createResource('park')],
+    },
   ];
   files['/datasets/'] = (parameters) => {
     const page = Number(parameters.get('page'));
@@ -98,8 +105,22 @@ it('downloads the newest export of each openly licensed dataset, despite a dead 
   };
   files['/park.json'] = formatFeatures([
     {
-      geometry: { type: 'LineString', coordinates: createLine([[0, 0], [3000, 0]], 500) },
-      properties: { id_local: 7, producteur: 'Parc', nom_itineraire: 'Les Izards', pratique: 'à pied' },
+      geometry: {
+        type: 'LineString',
+        coordinates: createLine(
+          [
+            [0, 0],
+            [3000, 0],
+          ],
+          500,
+        ),
+      },
+      properties: {
+        id_local: 7,
+        producteur: 'Parc',
+        nom_itineraire: 'Les Izards',
+        pratique: 'à pied',
+      },
     },
   ]);
   expect(await downloadSources(/Geotrek exports/)).toEqual([
@@ -107,7 +128,11 @@ it('downloads the newest export of each openly licensed dataset, despite a dead 
   ]);
   expect(await readdir(`${dataDirectory}/trails`)).toEqual(['export-park.geojson']);
   expect(await importHikes(dataDirectory)).toMatchObject([
-    { name: 'Les Izards', trail: { isApproximate: false }, credits: [{ attribution: 'Parc, ODbL 1.0' }] },
+    {
+      name: 'Les Izards',
+      trail: { isApproximate: false },
+      credits: [{ attribution: 'Parc, ODbL 1.0' }],
+    },
   ]);
 });
 

@@ -56,7 +56,7 @@ function convertRoute({ geometry, properties }: z.infer<typeof routeSchema>): Fe
 
 async function writeWalks({ client, config }: DownloadContext, staging: Staging): Promise<void> {
   const walks: Feature[] = [];
-  for (let routeCount = 0; ; ) {
+  for (let routeCount = 0; ;) {
     const { features, numberMatched } = await fetchResponse(client, {
       url: config.IGN_WFS_URL,
       parameters: {

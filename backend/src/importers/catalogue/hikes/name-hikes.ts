@@ -1,6 +1,7 @@
 import { groupBy } from '@vadrouille/domain/collections/group-by';
 import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
 import { capitalizeText } from '@vadrouille/domain/i18n/capitalize-text';
+import { appendComplement } from '@vadrouille/domain/i18n/french-grammar';
 import { PLACE_NAME_MAX_LENGTH } from '@vadrouille/domain/places/limits';
 import { normalizeSearchText } from '@vadrouille/domain/search/normalize-search-text';
 
@@ -8,7 +9,6 @@ import type { Geography } from '../../../geography/create-geography';
 import { parseName } from '../../../geography/names/parse-name';
 import { listWholeCandidates } from '../merge/match-tracks';
 import { shortenName } from '../text/clean-text';
-import { appendComplement } from '../text/french-grammar';
 import type { Hike } from './describe-hikes';
 import { listLongRoutes, type LongRoute, type Stage } from './list-long-routes';
 
