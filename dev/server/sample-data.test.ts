@@ -2,6 +2,8 @@ import { importDataDirectory } from '@vadrouille/backend/importers/import-data-d
 import { isInBoundingBox } from '@vadrouille/domain/geo/coordinates';
 import { PLACE_CATEGORIES } from '@vadrouille/domain/places/category';
 import { TRAVEL_REGION_IDS } from '@vadrouille/domain/places/travel-regions';
+import { TRAIL_SHAPES } from '@vadrouille/domain/trails/trail-attributes';
+import { TRAIL_HIGHLIGHTS } from '@vadrouille/domain/trails/trail-highlights';
 import { describe, expect, it } from 'vitest';
 
 import { startFileBackend } from '../../test/backend-fixture';
@@ -48,6 +50,21 @@ describe('sample data', () => {
       const { id } = places.find((place) => place.name === name);
       expect((await server.inject(`/places/${id}/trail`)).json().surface, name).toBe(surface);
     }
+  });
+
+  it('has a hike for each filter, with stages and published figures among them', async () => {
+    const queries = [
+      ...TRAIL_HIGHLIGHTS.map((highlight) => ({ highlight })),
+      ...TRAIL_SHAPES.map((shape) => ({ shape })),
+      { category: 'trail', visit: 'train' },
+    ];
+    for (const query of queries) {
+      expect(await countSearchResults(query), JSON.stringify(query)).toBeGreaterThan(0);
+    }
+    expect(places.some(({ trail }) => trail?.figureSource === 'publisher')).toBe(true);
+    const { id } = places.find(({ name }) => /Sancy.+étape 2/i.test(name));
+    const { longRoute } = (await server.inject(`/places/${id}/trail`)).json();
+    expect(longRoute).toMatchObject({ previous: { stageNumber: '1' }, next: { stageNumber: '3' } });
   });
 
   it('computes 1 h 48 min for the hike of 4 km with 400 m up and down', async () => {

@@ -3,13 +3,10 @@ import { join } from 'node:path';
 
 import { parseSourceFile } from '@vadrouille/backend/importers/sources/parse-source-file';
 import type { ParsedRecord } from '@vadrouille/backend/importers/sources/source-row';
-import { normalizeSearchText } from '@vadrouille/domain/search/normalize-search-text';
-import { writeGpx } from '@vadrouille/domain/trails/write-gpx';
 
 import { encodeDemoLake } from './roads/demo-lake';
 import { encodeDemoRoads } from './roads/encode-demo-roads';
-import { DEMO_HIKES } from './trails/demo-hikes';
-import { generateTrack } from './trails/generate-track';
+import { writeDemoHikes } from './trails/write-demo-hikes';
 
 async function readPlaces(directory: string): Promise<ParsedRecord[]> {
   const fileNames = (await readdir(directory)).sort();
@@ -22,20 +19,7 @@ export async function writeSampleDirectory(parentDirectory: string): Promise<str
   const directory = join(parentDirectory, 'sample-data');
   await rm(directory, { recursive: true, force: true });
   await cp(new URL('../sample-data', import.meta.url), directory, { recursive: true });
-  await mkdir(join(directory, 'trails'));
-  for (const hike of DEMO_HIKES) {
-    const { name, surface } = hike;
-    await writeFile(
-      join(directory, 'trails', `${normalizeSearchText(name).replaceAll(' ', '-')}.gpx`),
-      writeGpx({
-        name,
-        surface,
-        attribution: 'Vadrouille',
-        track: [generateTrack(hike)],
-        isDemo: true,
-      }),
-    );
-  }
+  await writeDemoHikes(directory);
   const places = await readPlaces(join(directory, 'places'));
   await mkdir(join(directory, 'osm'));
   await writeFile(join(directory, 'osm', 'demo-roads.osm.pbf'), encodeDemoRoads(places));

@@ -8,6 +8,12 @@ export interface DemoHike {
   distanceKm: number;
   surface: TrailSurface;
   waypoints: Waypoint[];
+  /** The track returns from the last waypoint by the same way, which `distanceKm` includes. */
+  isOutAndBack?: boolean;
+  /** They replace the altitudes of the track. */
+  publishedFigures?: Record<'gainM' | 'lossM' | 'minElevationM' | 'maxElevationM', number>;
+  /** The station at the start. */
+  stationName?: string;
 }
 
 /** Model-written sketches of the routes. They must not be used on the ground. */
@@ -59,8 +65,27 @@ export const DEMO_HIKES: readonly DemoHike[] = [
     [5.2955, 43.9005, 320], [5.2985, 43.901, 300], [5.301, 43.8995, 288], [5.298, 43.898, 305],
     [5.2955, 43.9005, 320],
   ] },
-  { name: 'Chemin de Nietzsche', distanceKm: 1.7, surface: 'rock', waypoints: [
+  { name: 'Chemin de Nietzsche', distanceKm: 1.7, surface: 'rock', stationName: 'Èze', waypoints: [
     [7.3565, 43.7225, 15], [7.3545, 43.7255, 130], [7.3572, 43.7295, 240], [7.3605, 43.7305, 330],
     [7.3617, 43.7282, 400],
+  ] },
+  { name: 'Montée à Montségur', distanceKm: 2.4, surface: 'rock', isOutAndBack: true, waypoints: [
+    [1.833, 42.87, 900], [1.8275, 42.873, 1050], [1.8322, 42.8755, 1200],
+  ] },
+  { name: 'Traversée du Sancy, étape 1', distanceKm: 11.5, surface: 'rock', waypoints: [
+    [2.809, 45.575, 1050], [2.799, 45.561, 1400], [2.798, 45.543, 1700], [2.8142, 45.5283, 1885],
+    [2.834, 45.524, 1750], [2.852, 45.51, 1350],
+  ] },
+  { name: 'Traversée du Sancy, étape 2', distanceKm: 8.6, surface: 'dirt', waypoints: [
+    [2.852, 45.51, 1350], [2.872, 45.499, 1260], [2.888, 45.5005, 1210], [2.911, 45.503, 1130],
+    [2.933, 45.5125, 1020],
+  ] },
+  { name: 'Traversée du Sancy, étape 3', distanceKm: 8.2, surface: 'gravel', waypoints: [
+    [2.933, 45.5125, 1020], [2.927, 45.533, 1130], [2.935, 45.555, 1010], [2.943, 45.574, 840],
+  ] },
+  { name: 'Boucle de la forêt de Tronçais', distanceKm: 6.5, surface: 'dirt',
+    publishedFigures: { gainM: 70, lossM: 70, minElevationM: 225, maxElevationM: 275 }, waypoints: [
+    [2.71, 46.652, 230], [2.728, 46.654, 260], [2.734, 46.642, 275], [2.716, 46.639, 245],
+    [2.71, 46.652, 230],
   ] },
 ];

@@ -42,7 +42,7 @@ function generateLeg(from: Waypoint, to: Waypoint, bendRatio: number): TrackSegm
 }
 
 /** Returns a winding line through the waypoints, whose bends give it the length `distanceKm`. */
-export function generateTrack({ waypoints, distanceKm }: DemoHike): TrackSegment {
+export function generateTrack({ waypoints, distanceKm, isOutAndBack }: DemoHike): TrackSegment {
   let [minBendRatio, maxBendRatio] = [0, 0.5];
   let points: TrackSegment = [];
   for (let step = 0; step < BISECTION_STEP_COUNT; step++) {
@@ -51,6 +51,7 @@ export function generateTrack({ waypoints, distanceKm }: DemoHike): TrackSegment
       const next = waypoints[index + 1];
       return next ? generateLeg(waypoint, next, bendRatio) : [waypoint];
     });
+    if (isOutAndBack) points = [...points, ...points.toReversed().slice(1)];
     if (getLengthM(measureTrack([points])) < distanceKm * 1000) minBendRatio = bendRatio;
     else maxBendRatio = bendRatio;
   }

@@ -60,6 +60,7 @@ function convertFeature(feature: z.infer<typeof featureSchema>): RowResult {
         closeLollipop({
           track: convertLineGeometry(geometry),
           isDeclaredLoop: isLoopName(properties.name) || undefined,
+          isDemo: properties.isDemo === true || undefined,
           ...readPublishedFigures(properties),
         }),
       );
