@@ -40,14 +40,14 @@ describe('sample data', () => {
 
   it('gives each demo hike a precise track that is marked as a demo', () => {
     for (const { name, distanceKm } of DEMO_HIKES) {
-      const { trail } = places.find((place) => place.name === name);
+      const { trail } = places.find((place) => place.name.startsWith(name));
       expect(trail, name).toMatchObject({ distanceKm, isDemo: true, isApproximate: false });
     }
   });
 
   it('gives each demo hike its surface', async () => {
     for (const { name, surface } of DEMO_HIKES) {
-      const { id } = places.find((place) => place.name === name);
+      const { id } = places.find((place) => place.name.startsWith(name));
       expect((await server.inject(`/places/${id}/trail`)).json().surface, name).toBe(surface);
     }
   });

@@ -28,7 +28,8 @@ function createPublishedFeature(hike: DemoHike, slug: string): Feature {
 
 /** Writes the demo tracks and their amenities into a data directory. */
 export async function writeDemoHikes(directory: string): Promise<void> {
-  for (const name of ['trails', 'amenities']) await mkdir(join(directory, name), { recursive: true });
+  for (const name of ['trails', 'amenities'])
+    await mkdir(join(directory, name), { recursive: true });
   for (const hike of DEMO_HIKES) {
     const { name, surface } = hike;
     const slug = normalizeSearchText(name).replaceAll(' ', '-');
@@ -37,7 +38,10 @@ export async function writeDemoHikes(directory: string): Promise<void> {
       await writeFile(`${path}.geojson`, formatCollection([createPublishedFeature(hike, slug)]));
     } else {
       const track = [generateTrack(hike)];
-      await writeFile(`${path}.gpx`, writeGpx({ name, surface, attribution: ATTRIBUTION, track, isDemo: true }));
+      await writeFile(
+        `${path}.gpx`,
+        writeGpx({ name, surface, attribution: ATTRIBUTION, track, isDemo: true }),
+      );
     }
   }
   const amenities = formatCollection(DEMO_HIKES.flatMap(generateHikeAmenities));

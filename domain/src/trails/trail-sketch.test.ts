@@ -12,7 +12,9 @@ describe('a sketch', () => {
   it('keeps the proportions of the track, with north up', () => {
     // prettier-ignore
     const { outline, profileOutline } = sketchTrack([createLine([[0, 0], [0, 2000], [1000, 2000]])]);
-    const points = decodeOutline(outline)[0].map((point) => point.map((value) => +value.toFixed(2)));
+    const points = decodeOutline(outline)[0].map((point) =>
+      point.map((value) => +value.toFixed(2)),
+    );
     // prettier-ignore
     expect(points).toEqual([[0.25, 1], [0.25, 0], [0.75, 0]]);
     expect(profileOutline).toBeUndefined();
@@ -20,10 +22,13 @@ describe('a sketch', () => {
 
   it('stays small for a winding track in many pieces', () => {
     const track = Array.from({ length: 200 }, (_, index) =>
-      createLine([
-        [index * 50, (index % 2) * 5000],
-        [index * 50, 2500],
-      ], 500),
+      createLine(
+        [
+          [index * 50, (index % 2) * 5000],
+          [index * 50, 2500],
+        ],
+        500,
+      ),
     );
     expect(sketchTrack(track).outline.length).toBeLessThanOrEqual(120);
   });

@@ -120,7 +120,13 @@ describe('highlights', () => {
 
   it('are recomputed only for the trails near a change', async () => {
     const nearId = await insertHike('Montée');
-    await insertHike('Ailleurs', createLine([[20_000, 0], [20_000, 3000]]));
+    await insertHike(
+      'Ailleurs',
+      createLine([
+        [20_000, 0],
+        [20_000, 3000],
+      ]),
+    );
     await insertPlace(database, { category: 'castle', ...getPosition(50, 1000) });
     await syncHighlightSites(database);
     expect(await listStaleTrailIds(database)).toEqual([nearId]);
@@ -137,7 +143,10 @@ describe('highlights', () => {
       UPDATE trails SET has_stale_highlights = TRUE`.execute(database);
     await refreshStaleHighlights(database);
     expect((await getJson(`/places/${id}`)).trail).toEqual(trail);
-    expect(trail).toMatchObject({ shape: 'out_and_back', profileOutline: expect.stringMatching(/^A.+_.+A$/) });
+    expect(trail).toMatchObject({
+      shape: 'out_and_back',
+      profileOutline: expect.stringMatching(/^A.+_.+A$/),
+    });
   });
 });
 
