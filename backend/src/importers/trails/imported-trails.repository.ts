@@ -13,7 +13,7 @@ export async function listOrphanedTrailIds(database: Database): Promise<string[]
   return rows.map(({ placeId }) => placeId);
 }
 
-/** Neighbouring trails are consecutive, so that they share cached elevation blocks. */
+/** Withdrawn places are left out. Neighbouring trails are consecutive, so that they share cached elevation blocks. */
 export async function listOutdatedTrailIds(
   database: Database,
   { includeUnchanged }: { includeUnchanged: boolean },
@@ -29,7 +29,8 @@ export async function listOutdatedTrailIds(
         WHERE id > latest_model_id AND resolution_m <= ${FINE_RESOLUTION_M}
           AND line::geometry && ST_MakeEnvelope(bbox[1], bbox[2], bbox[3], bbox[4], 4326)
       )
-    ) AS outdated
+    ) AS outdated LEFT JOIN imported_places USING (place_id)
+    WHERE status_before_withdrawal IS NULL
     ORDER BY (SELECT ST_GeoHash(location) FROM places WHERE id = place_id)
   `.execute(database);
   return rows.map(({ placeId }) => placeId);

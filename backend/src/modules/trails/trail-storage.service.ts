@@ -20,10 +20,13 @@ export async function prepareTrail(
   if (!needsElevationModel(source)) {
     return { ...input, ...describeTrack(source), latestModelId: null };
   }
-  const trackData = encodeTrack(await filler.fillElevation(source));
+  const { latestModelId } = filler;
+  const filledSource = await filler.fillElevation(source);
+  if (filledSource === source) return { ...input, ...describeTrack(source), latestModelId };
+  const trackData = encodeTrack(filledSource);
   // A reply is computed from the stored track, so the summary uses the same rounded points.
   const description = describeTrack(decodeTrack(trackData));
-  return { ...input, ...description, trackData, latestModelId: filler.latestModelId };
+  return { ...input, ...description, trackData, latestModelId };
 }
 
 /** Stores the tracks, and sets the statistics of their places. */

@@ -90,14 +90,16 @@ function measureClimbM({ attributes, segments }: HikeLine): number {
   return Math.max(0, maxM - minM);
 }
 
-/** Prefers a name that identifies the walk, then that of the selected track. */
+/** Prefers the name in a curated list of places, then one that identifies the walk, then that of the selected track. */
 function selectName({ cluster }: CatalogueEntry): Pick<Hike, 'sourceName' | 'name'> {
   const names = [selectTrackCandidate(cluster) ?? cluster[0], ...listWholeCandidates(cluster)]
     .filter((candidate) => !isConnectorName(candidate))
     .map(({ record }) => ({ sourceName: record.name, name: parseHikeName(record.name) }));
   const { name: sourceName } = cluster[0].record;
-  const articleName = cluster.find(({ record }) => record.wikipedia && !record.track)?.record.name;
-  if (articleName) return { sourceName: articleName, name: { text: articleName, kind: 'proper' } };
+  const listedName = cluster.find(
+    ({ record, source }) => !record.track && (record.wikipedia ?? source === 'other'),
+  )?.record.name;
+  if (listedName) return { sourceName: listedName, name: { text: listedName, kind: 'proper' } };
   return (
     names.find(({ name }) => name.kind === 'proper') ??
     names.find(({ name }) => name.kind === 'generic') ??
