@@ -65,6 +65,11 @@ export async function startImportFixture() {
       'sourceRecords',
       'gazetteerEntries',
       'boundaries',
+      'communeOutlines',
+      'communes',
+      'amenities',
+      'amenityBatches',
+      'bathingSites',
       'elevationModels',
     ] as const) {
       await database.deleteFrom(table).execute();

@@ -73,6 +73,19 @@ describe('sample data', () => {
     expect(trail).toMatchObject({ distanceKm: 4, gainM: 400, lossM: 400, durationMin: 108 });
   });
 
+  it('gives a beach without a text a water class, amenities and a composed line', async () => {
+    const beach = places.find(({ name }) => name === 'Plage de Kersiguénou');
+    expect(beach.descriptionEn).toMatch(/^Sandy beach, \w+ water in 2024, parking \d+ m away/);
+    expect((await server.inject(`/places/${beach.id}/amenities`)).json().items).not.toEqual([]);
+  });
+
+  it('has a parking at the start of each demo hike', async () => {
+    for (const { id, name } of places.filter(({ trail }) => trail)) {
+      const { items } = (await server.inject(`/places/${id}/amenities`)).json();
+      expect(items.find(({ kind }) => kind === 'parking')?.distanceM, name).toBeLessThan(100);
+    }
+  });
+
   it('covers the 13 regions of metropolitan France', () => {
     expect(new Set(places.map((place) => place.region)).size).toBe(13);
   });

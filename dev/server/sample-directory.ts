@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { parseSourceFile } from '@vadrouille/backend/importers/sources/parse-source-file';
 import type { ParsedRecord } from '@vadrouille/backend/importers/sources/source-row';
 
+import { writeDemoFacts, writeUndescribedPlaces } from './demo-facts';
 import { encodeDemoLake } from './roads/demo-lake';
 import { encodeDemoRoads } from './roads/encode-demo-roads';
 import { writeDemoHikes } from './trails/write-demo-hikes';
@@ -20,7 +21,9 @@ export async function writeSampleDirectory(parentDirectory: string): Promise<str
   await rm(directory, { recursive: true, force: true });
   await cp(new URL('../sample-data', import.meta.url), directory, { recursive: true });
   await writeDemoHikes(directory);
+  await writeUndescribedPlaces(directory);
   const places = await readPlaces(join(directory, 'places'));
+  await writeDemoFacts(directory, places);
   await mkdir(join(directory, 'osm'));
   await writeFile(join(directory, 'osm', 'demo-roads.osm.pbf'), encodeDemoRoads(places));
   await writeFile(join(directory, 'osm', 'demo-lake.osm.pbf'), encodeDemoLake());

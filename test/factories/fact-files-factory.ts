@@ -14,8 +14,8 @@ export function encodeBathingClasses(rows) {
 /** Each row is a site's code, a type of event and its two dates. */
 export function encodeBathingSeasons(rows) {
   return encodeMinistryCsv([
-    [SITE_COLUMN, "Type d'événement", 'Date de début', 'Date de fin'],
-    ...rows,
+    ['Région', SITE_COLUMN, "Type d'événement", 'Date de début', 'Date de fin'],
+    ...rows.map((row) => ['Bretagne', ...row]),
   ]);
 }
 

@@ -67,6 +67,9 @@ export const downloadConfigSchema = z.object({
   BOUNDARIES_BASE_URL: baseUrlSchema.default(
     'https://raw.githubusercontent.com/gregoiredavid/france-geojson/master',
   ),
+  SNCF_API_URL: baseUrlSchema.default('https://ressources.data.sncf.com/api/explore/v2.1'),
+  REFUGES_INFO_API_URL: baseUrlSchema.default('https://www.refuges.info/api'),
+  OVERPASS_API_URL: baseUrlSchema.default('https://overpass-api.de/api'),
   GEOFABRIK_BASE_URL: baseUrlSchema.default('https://download.geofabrik.de'),
   IGN_WFS_URL: baseUrlSchema.default('https://data.geopf.fr/wfs/ows'),
   TERRAIN_BASE_URL: baseUrlSchema.default('https://s3.amazonaws.com/elevation-tiles-prod/skadi'),

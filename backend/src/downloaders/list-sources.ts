@@ -1,6 +1,7 @@
 import type { DownloadConfig } from './download-config';
 import type { DownloadSource } from './pipeline/download-source';
-import { BATHING_SITES_SOURCE } from './publishers/bathing-sites';
+import { REFUGES_SOURCE, STATIONS_SOURCE, WATER_AND_TOILETS_SOURCE } from './publishers/amenities';
+import { BATHING_RESULTS_SOURCE, BATHING_SITES_SOURCE } from './publishers/bathing-sites';
 import { BULLETIN_SOURCES } from './publishers/bulletins';
 import { createOsmSource, type Region } from './publishers/geofabrik';
 import { createGeotrekSource } from './publishers/geotrek';
@@ -8,7 +9,12 @@ import { IGN_WALKS_SOURCE } from './publishers/ign-walks';
 import { MERIMEE_SOURCE } from './publishers/merimee';
 import { type ElevationArea, listElevationSources } from './publishers/terrain-tiles';
 import { TRAIL_EXPORTS_SOURCE } from './publishers/trail-exports';
-import { BOUNDARIES_SOURCE, GEONAMES_SOURCE, MUSEOFILE_SOURCE } from './publishers/verbatim-files';
+import {
+  BOUNDARIES_SOURCE,
+  COMMUNES_SOURCE,
+  GEONAMES_SOURCE,
+  MUSEOFILE_SOURCE,
+} from './publishers/verbatim-files';
 import { createPhotoSource } from './wikimedia/photo-source';
 import { createWikidataSource } from './wikimedia/wikidata-source';
 
@@ -26,12 +32,17 @@ export function listSources(
 ): DownloadSource[] {
   return [
     BOUNDARIES_SOURCE,
+    COMMUNES_SOURCE,
     GEONAMES_SOURCE,
     MUSEOFILE_SOURCE,
     MERIMEE_SOURCE,
     BATHING_SITES_SOURCE,
     IGN_WALKS_SOURCE,
     TRAIL_EXPORTS_SOURCE,
+    BATHING_RESULTS_SOURCE,
+    STATIONS_SOURCE,
+    REFUGES_SOURCE,
+    WATER_AND_TOILETS_SOURCE,
     ...config.GEOTREK_FEEDS.map(createGeotrekSource),
     ...BULLETIN_SOURCES,
     ...(region ? [createOsmSource(region)] : []),

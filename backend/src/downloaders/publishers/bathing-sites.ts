@@ -74,7 +74,7 @@ export const BATHING_RESULTS_SOURCE: DownloadSource = {
         planRemoteFile(context.client, {
           url: await findNewestUrl(context, titleText),
           relativePath,
-          verifyFile: async (path) => (await parseBathingFile(path)).length,
+          verifyFile: async (path) => (await parseBathingFile(path)).rows.length,
         }),
       ),
     ),

@@ -2,7 +2,6 @@ import { nameFileInErrors } from '../../infrastructure/import-error';
 import type { DataFile } from '../pipeline/data-directory';
 import { importChangedFiles } from '../pipeline/import-changed-files';
 import type { ImportContext } from '../pipeline/import-context';
-import { BATHING_ATTRIBUTION } from '../places/csv-layouts';
 import { readBathingSites, saveBathingSites } from './bathing-sites.repository';
 import { parseBathingFile } from './parse-bathing-file';
 
@@ -17,7 +16,7 @@ export function importBathingFiles(
 ): Promise<void> {
   const { transaction, skipRow } = context;
   return importChangedFiles(context, files, async ({ path, relativePath }) => {
-    const rows = await nameFileInErrors(relativePath, () =>
+    const { rows, attribution } = await nameFileInErrors(relativePath, () =>
       parseBathingFile(path, (position, message) =>
         skipRow({ file: relativePath, position, reason: 'invalid_row', message }),
       ),
@@ -31,6 +30,6 @@ export function importBathingFiles(
       sites.set(sourceId, site);
     }
     await saveBathingSites(transaction, sites.values());
-    return { rowCount: rows.length, attribution: BATHING_ATTRIBUTION };
+    return { rowCount: rows.length, attribution };
   });
 }

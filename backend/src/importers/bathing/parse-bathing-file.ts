@@ -2,22 +2,25 @@ import { BATHING_GRADES } from '@vadrouille/domain/places/bathing';
 import { z } from 'zod';
 
 import { ImportError } from '../../infrastructure/import-error';
-import { allowNumericText, describeIssues, identifier } from '../files/field-schemas';
+import { allowNumericText, describeIssues, identifier, optionalText } from '../files/field-schemas';
 import { type CsvCells, type CsvLayout, findCsvHeader, readCsvRows } from '../files/read-csv';
-import { BATHING_SITE_ID_COLUMN } from '../places/csv-layouts';
+import { BATHING_ATTRIBUTION, BATHING_SITE_ID_COLUMN } from '../places/csv-layouts';
 import type { BathingSitesTable } from './bathing.tables';
 
 export const BATHING_FILE_ENCODING = 'windows-1252';
 
 /** A row has the class or the season of a site. */
-export type BathingRow = Partial<BathingSitesTable> & Pick<BathingSitesTable, 'sourceId'>;
+type BathingRow = Partial<BathingSitesTable> & Pick<BathingSitesTable, 'sourceId'>;
 
 interface BathingLayout extends CsvLayout {
   /** Returns undefined for a row about something else. */
   convertRow: (cells: CsvCells) => z.ZodSafeParseResult<BathingRow> | undefined;
 }
 
-const sourceIdSchema = identifier.transform((code) => `baignade:${code}`);
+/** A code with its own prefix is the id of a place in another file. */
+const sourceIdSchema = identifier.transform((code) =>
+  code.includes(':') ? code : `baignade:${code}`,
+);
 
 const classSchema = z
   .object({
@@ -87,18 +90,20 @@ const LAYOUTS: readonly BathingLayout[] = [
 export async function parseBathingFile(
   path: string,
   onInvalidRow: (position: string, message: string) => void = () => undefined,
-): Promise<BathingRow[]> {
+): Promise<{ rows: BathingRow[]; attribution: string }> {
   const header = await findCsvHeader(path, LAYOUTS, BATHING_FILE_ENCODING);
   const rows: BathingRow[] = [];
+  let attribution = BATHING_ATTRIBUTION;
   let firstProblem: string | undefined;
   await readCsvRows(path, header, ({ position, cells, error }) => {
     const result = error ? undefined : header.layout.convertRow(cells);
+    attribution = optionalText.safeParse(cells.attribution).data ?? attribution;
     if (result?.success) rows.push(result.data);
     const message = error ?? (result?.error && describeIssues(result.error));
     if (!message) return;
     firstProblem ??= `${position}: ${message}`;
     onInvalidRow(position, message);
   });
-  if (rows.length > 0) return rows;
+  if (rows.length > 0) return { rows, attribution };
   throw new ImportError(firstProblem ? `no valid row; ${firstProblem}` : 'no class and no season');
 }
