@@ -11,9 +11,6 @@ import type { Amenity, AmenityKind } from '@vadrouille/domain/amenities/amenity'
 import { offsetCoordinates } from '@vadrouille/domain/geo/coordinates';
 import { createSeededRandom } from '@vadrouille/domain/random/seeded-random';
 
-import { DEMO_HIKES, type DemoHike } from './trails/demo-hikes';
-import { generateTrack } from './trails/generate-track';
-
 const ATTRIBUTION = 'Vadrouille';
 const BATHING_YEAR = 2024;
 
@@ -34,15 +31,6 @@ const AMENITY_RULES: { kind: AmenityKind; share: number; maxDistanceM: number }[
   { kind: 'station', share: 0.35, maxDistanceM: 1800 },
 ];
 
-/** The position of each amenity along a hike, as a share of its points. */
-const HIKE_AMENITIES: [share: number, facts: Pick<Amenity, 'kind' | 'name' | 'isDrinkable'>][] = [
-  [0.05, { kind: 'toilets' }],
-  [0.3, { kind: 'water', isDrinkable: true }],
-  [0.45, { kind: 'picnic' }],
-  [0.6, { kind: 'shelter', name: 'Abri de démonstration' }],
-  [0.8, { kind: 'water', name: 'Source de démonstration' }],
-];
-
 const STATION_NAME = 'Gare de démonstration';
 
 function generatePlaceAmenities(place: ParsedRecord): Amenity[] {
@@ -59,21 +47,6 @@ function generatePlaceAmenities(place: ParsedRecord): Amenity[] {
       isDrinkable: kind === 'water' || undefined,
     };
   });
-}
-
-function generateHikeAmenities(hike: DemoHike, hikeIndex: number): Amenity[] {
-  const points = generateTrack(hike);
-  const locatePoint = (share: number, eastM: number): { lon: number; lat: number } => {
-    const [lon = 0, lat = 0] = points[Math.floor(share * points.length)] ?? [];
-    return offsetCoordinates({ lon, lat }, eastM, 0);
-  };
-  return [
-    { kind: 'parking' as const, ...locatePoint(0, 40) },
-    ...(hikeIndex % 2 === 0
-      ? [{ kind: 'station' as const, name: STATION_NAME, ...locatePoint(0, 700) }]
-      : []),
-    ...HIKE_AMENITIES.map(([share, facts]) => ({ ...facts, ...locatePoint(share, 15) })),
-  ].map((amenity, index) => ({ id: `demo:hike-${hikeIndex}/${index}`, ...amenity }));
 }
 
 async function createFilePath(directory: string, relativePath: string): Promise<string> {
@@ -93,15 +66,12 @@ export async function writeUndescribedPlaces(directory: string): Promise<void> {
   await writeFeatureCollection(path, ATTRIBUTION, UNDESCRIBED_PLACES.map(createPointFeature));
 }
 
-/** Writes invented amenities around `places` and along the demo hikes, and the beaches' water classes. */
+/** Writes invented amenities around `places`, and the beaches' water classes. */
 export async function writeDemoFacts(
   directory: string,
   places: readonly ParsedRecord[],
 ): Promise<void> {
-  const amenities = [
-    ...places.filter(({ category }) => category !== 'trail').flatMap(generatePlaceAmenities),
-    ...DEMO_HIKES.flatMap(generateHikeAmenities),
-  ];
+  const amenities = places.filter(({ category }) => category !== 'trail').flatMap(generatePlaceAmenities);
   await writeFeatureCollection(
     await createFilePath(directory, 'amenities/demo.geojson'),
     ATTRIBUTION,

@@ -23,14 +23,20 @@ const matchWaterSource = createTagMatcher([
   ['amenity=fountain natural=spring man_made=water_well', true],
 ]);
 
-/** Garages, and railways other than the public train network. */
-const matchExcludedType = createTagMatcher([
-  ['parking=garage_boxes|garages|carports|sheds motorcar=no', true],
-  ['station=subway|light_rail|tram|funicular|miniature|monorail usage=tourism train=no', true],
-  ['subway=yes railway:preserved=yes', true],
+const matchGarage = createTagMatcher([['parking=garage_boxes|garages|carports|sheds motorcar=no', true]]);
+
+const matchOtherRailway = createTagMatcher([
+  ['station=subway|light_rail|tram|funicular|miniature|monorail', true],
+  ['usage=tourism railway:preserved=yes train=no', true],
 ]);
 
 const PUBLIC_ACCESS_VALUES = ['yes', 'public', 'permissive', 'designated', 'unknown'];
+
+/** A metro station often has no other tag than `railway=station`, so trains need evidence. */
+function isTrainStation(tags: Tags): boolean {
+  const hasTrains = tags.get('train') === 'yes' || tags.has('uic_ref') || /SNCF/.test(tags.get('operator') ?? '');
+  return hasTrains && !matchOtherRailway(tags);
+}
 
 export function findAmenityKind(tags: Tags): AmenityKind | undefined {
   const kind =
@@ -38,8 +44,7 @@ export function findAmenityKind(tags: Tags): AmenityKind | undefined {
     (tags.get('drinking_water') === 'yes' && matchWaterSource(tags) ? 'water' : undefined);
   if (!kind || hasTag(tags, 'disused') || hasTag(tags, 'abandoned')) return undefined;
   const isPublic = PUBLIC_ACCESS_VALUES.includes(tags.get('access') ?? 'yes');
-  const isTrainStation = kind === 'station' && tags.get('train') === 'yes' && !tags.has('usage');
-  return isPublic && (isTrainStation || !matchExcludedType(tags)) ? kind : undefined;
+  return isPublic && (kind === 'station' ? isTrainStation(tags) : !matchGarage(tags)) ? kind : undefined;
 }
 
 function parseDrinkability(tags: Tags): boolean | undefined {

@@ -95,6 +95,7 @@ it('reads the public amenities of an OSM extract, without those that another fil
     [450, { amenity: 'drinking_water' }],
     [500, { tourism: 'picnic_site' }],
     [600, { railway: 'station', station: 'subway' }],
+    [650, { railway: 'station', name: 'République' }],
     [700, { tourism: 'alpine_hut', name: 'Refuge du Lac' }],
   ].map(([distanceM, tags], index) => ({ id: index + 1, ...locateNorth(distanceM), tags }));
   const amenities = [createAmenity('a:1', 'toilets', 305, { hasFee: false })];

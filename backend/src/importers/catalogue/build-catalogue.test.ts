@@ -4,6 +4,7 @@ import {
   createGazetteerEntry,
   createSourceRecord,
 } from '../../../../test/factories/source-record-factory';
+import { encodeRings } from '../../geography/commune-outlines';
 import { createGeography } from '../../geography/create-geography';
 import { buildCatalogue } from './build-catalogue';
 import { cleanSourceRecord } from './clean-source-record';
@@ -18,6 +19,13 @@ const geography = createGeography({
   ],
   departments: [],
   regions: [],
+  communeOutlines: [
+    {
+      commune: { code: '74010', name: 'Annecy', departmentCode: '74', formerNames: [] },
+      minLon: 6.1, minLat: 45.88, maxLon: 6.14, maxLat: 45.93,
+      rings: encodeRings([[[6.1, 45.88], [6.14, 45.88], [6.14, 45.93], [6.1, 45.93]]]),
+    },
+  ],
 });
 
 function buildFromRows(rows: Row[], photographedIds: string[] = []) {
