@@ -71,7 +71,9 @@ export async function writeDemoFacts(
   directory: string,
   places: readonly ParsedRecord[],
 ): Promise<void> {
-  const amenities = places.filter(({ category }) => category !== 'trail').flatMap(generatePlaceAmenities);
+  const amenities = places
+    .filter(({ category }) => category !== 'trail')
+    .flatMap(generatePlaceAmenities);
   await writeFeatureCollection(
     await createFilePath(directory, 'amenities/demo.geojson'),
     ATTRIBUTION,

@@ -23,7 +23,9 @@ const matchWaterSource = createTagMatcher([
   ['amenity=fountain natural=spring man_made=water_well', true],
 ]);
 
-const matchGarage = createTagMatcher([['parking=garage_boxes|garages|carports|sheds motorcar=no', true]]);
+const matchGarage = createTagMatcher([
+  ['parking=garage_boxes|garages|carports|sheds motorcar=no', true],
+]);
 
 const matchOtherRailway = createTagMatcher([
   ['station=subway|light_rail|tram|funicular|miniature|monorail', true],
@@ -34,7 +36,8 @@ const PUBLIC_ACCESS_VALUES = ['yes', 'public', 'permissive', 'designated', 'unkn
 
 /** A metro station often has no other tag than `railway=station`, so trains need evidence. */
 function isTrainStation(tags: Tags): boolean {
-  const hasTrains = tags.get('train') === 'yes' || tags.has('uic_ref') || /SNCF/.test(tags.get('operator') ?? '');
+  const hasTrains =
+    tags.get('train') === 'yes' || tags.has('uic_ref') || /SNCF/.test(tags.get('operator') ?? '');
   return hasTrains && !matchOtherRailway(tags);
 }
 
@@ -44,7 +47,9 @@ export function findAmenityKind(tags: Tags): AmenityKind | undefined {
     (tags.get('drinking_water') === 'yes' && matchWaterSource(tags) ? 'water' : undefined);
   if (!kind || hasTag(tags, 'disused') || hasTag(tags, 'abandoned')) return undefined;
   const isPublic = PUBLIC_ACCESS_VALUES.includes(tags.get('access') ?? 'yes');
-  return isPublic && (kind === 'station' ? isTrainStation(tags) : !matchGarage(tags)) ? kind : undefined;
+  return isPublic && (kind === 'station' ? isTrainStation(tags) : !matchGarage(tags))
+    ? kind
+    : undefined;
 }
 
 function parseDrinkability(tags: Tags): boolean | undefined {

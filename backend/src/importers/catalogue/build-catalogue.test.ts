@@ -22,8 +22,18 @@ const geography = createGeography({
   communeOutlines: [
     {
       commune: { code: '74010', name: 'Annecy', departmentCode: '74', formerNames: [] },
-      minLon: 6.1, minLat: 45.88, maxLon: 6.14, maxLat: 45.93,
-      rings: encodeRings([[[6.1, 45.88], [6.14, 45.88], [6.14, 45.93], [6.1, 45.93]]]),
+      minLon: 6.1,
+      minLat: 45.88,
+      maxLon: 6.14,
+      maxLat: 45.93,
+      rings: encodeRings([
+        [
+          [6.1, 45.88],
+          [6.14, 45.88],
+          [6.14, 45.93],
+          [6.1, 45.93],
+        ],
+      ]),
     },
   ],
 });

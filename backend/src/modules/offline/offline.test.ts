@@ -100,6 +100,7 @@ describe('content', () => {
       climate: await getJson(`/places/${place.id}/climate`),
       weather: await getJson(`/places/${place.id}/weather`),
       weatherFetchedAt: expect.any(String),
+      amenities: (await getJson(`/places/${place.id}/amenities`)).items,
       bulletinReport: {
         bulletins: [],
         coverage: (await getJson(`/places/${place.id}/conditions`)).coverage,
