@@ -10,7 +10,9 @@ export function formatListings(listings, { hasPeriods = true } = {}) {
   const lines = listings.map((listing, index) =>
     [
       listing.name,
-      ['PlaceOfInterest', ...(listing.classes ?? ['CulturalSite'])].map((name) => ONTOLOGY + name).join('|'),
+      ['PlaceOfInterest', ...(listing.classes ?? ['CulturalSite'])]
+        .map((name) => ONTOLOGY + name)
+        .join('|'),
       listing.lat ?? 45.9,
       listing.lon ?? 6.12,
       '1 rue du Lac',
@@ -26,5 +28,7 @@ export function formatListings(listings, { hasPeriods = true } = {}) {
       .map((value) => `"${String(value).replaceAll('"', '""')}"`)
       .join(','),
   );
-  return [hasPeriods ? HEADER : HEADER.replace('Periodes_regroupees,', ''), ...lines, ''].join('\n');
+  return [hasPeriods ? HEADER : HEADER.replace('Periodes_regroupees,', ''), ...lines, ''].join(
+    '\n',
+  );
 }

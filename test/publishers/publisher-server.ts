@@ -5,6 +5,7 @@ import { createDownloadClient } from '@vadrouille/backend/infrastructure/downloa
 
 import { createBulletinFiles } from '../factories/bulletin-factory';
 import { createDataDirectory } from '../factories/data-directory-factory';
+import { formatListings } from '../factories/listing-factory';
 import { startFileServer } from '../file-server';
 import { FACT_PUBLISHER_FILES } from './fact-publishers';
 import { createSparqlApi } from './sparql-api';
@@ -13,6 +14,15 @@ import { createCommonsApi, createWikipediaApi } from './wikimedia-api';
 const MERIMEE_HEADER =
   'Reference|Titre_editorial_de_la_notice|Denomination_de_l_edifice|Commune_forme_editoriale|' +
   'Historique|Statut_juridique_de_l_edifice|coordonnees_au_format_WGS84';
+
+const LISTED_MUSEUM = { id: 'museum', name: 'Musée des Cloches', description: 'Cent cloches.' };
+const LISTED_MARKET = {
+  id: 'market',
+  name: 'Marché du samedi',
+  classes: ['EntertainmentAndEvent', 'Market'],
+  periods: '2026-01-01<->2026-12-31',
+};
+const LISTED_CONCERT = { id: 'concert', name: 'Concert', classes: ['EntertainmentAndEvent'] };
 
 const IGN_WALK = {
   geometry: {
@@ -133,6 +143,14 @@ export async function startPublisherServer({
       '/datasets/': () => ({ data: [] }),
       '/merimee.csv': formatMerimeeCsv(monuments),
       '/sites.csv': Buffer.from(bathingCsv, 'latin1'),
+      '/listings.csv': formatListings([LISTED_MUSEUM], { hasPeriods: false }),
+      '/events.csv': formatListings([LISTED_MARKET, LISTED_CONCERT]),
+      '/datasets/5b598be088ee387c0c353714/': () => ({
+        resources: [
+          { title: 'datatourisme-fma.csv', url: `${origin}/events.csv` },
+          { title: 'datatourisme-place.csv', url: `${origin}/listings.csv` },
+        ],
+      }),
       '/datasets/57fce28ac751df0e4079df72/': () => ({
         resources: [
           {

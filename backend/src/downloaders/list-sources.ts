@@ -3,6 +3,7 @@ import type { DownloadSource } from './pipeline/download-source';
 import { REFUGES_SOURCE, STATIONS_SOURCE, WATER_AND_TOILETS_SOURCE } from './publishers/amenities';
 import { BATHING_RESULTS_SOURCE, BATHING_SITES_SOURCE } from './publishers/bathing-sites';
 import { BULLETIN_SOURCES } from './publishers/bulletins';
+import { DATATOURISME_SOURCE } from './publishers/datatourisme';
 import { createOsmSource, type Region } from './publishers/geofabrik';
 import { createGeotrekSource } from './publishers/geotrek';
 import { IGN_WALKS_SOURCE } from './publishers/ign-walks';
@@ -36,6 +37,7 @@ export function listSources(
     GEONAMES_SOURCE,
     MUSEOFILE_SOURCE,
     MERIMEE_SOURCE,
+    DATATOURISME_SOURCE,
     BATHING_SITES_SOURCE,
     IGN_WALKS_SOURCE,
     TRAIL_EXPORTS_SOURCE,

@@ -1,37 +1,23 @@
 import { readFile, writeFile } from 'node:fs/promises';
 
-import { normalizeSearchText } from '@vadrouille/domain/search/normalize-search-text';
 import { greatest } from 'd3-array';
 import iconv from 'iconv-lite';
-import { z } from 'zod';
 
 import {
   BATHING_FILE_ENCODING,
   parseBathingFile,
 } from '../../importers/bathing/parse-bathing-file';
 import type { DownloadContext, DownloadSource } from '../pipeline/download-source';
-import { fetchResponse } from '../pipeline/fetch-response';
 import { planRemoteFile } from '../pipeline/plan-remote-file';
 import { verifySourceFile } from '../pipeline/verify-source-file';
+import { listDatasetResources } from './data-gouv';
 
 /** "Données de rapportage de la saison balnéaire", which gains several files each season. */
 const DATASET_ID = '57fce28ac751df0e4079df72';
 
-const datasetSchema = z.object({
-  resources: z.array(
-    z.object({ title: z.string().transform(normalizeSearchText), url: z.string() }),
-  ),
-});
-
 /** `titleText` is normalized. */
-async function findNewestUrl(
-  { client, config }: DownloadContext,
-  titleText: string,
-): Promise<string> {
-  const { resources } = await fetchResponse(client, {
-    url: `${config.DATA_GOUV_API_URL}/datasets/${DATASET_ID}/`,
-    schema: datasetSchema,
-  });
+async function findNewestUrl(context: DownloadContext, titleText: string): Promise<string> {
+  const resources = await listDatasetResources(context, DATASET_ID);
   const lists = resources.filter(
     ({ title, url }) => title.includes(titleText) && url.endsWith('.csv'),
   );

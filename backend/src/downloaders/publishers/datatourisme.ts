@@ -12,7 +12,10 @@ import {
   readCsvRows,
 } from '../../importers/files/read-csv';
 import { DATATOURISME_LAYOUT } from '../../importers/places/csv-layouts';
-import { findListingWebsite, parseListing } from '../../importers/places/datatourisme/parse-listing';
+import {
+  findListingWebsite,
+  parseListing,
+} from '../../importers/places/datatourisme/parse-listing';
 import type { DownloadContext, DownloadSource, PlannedFile } from '../pipeline/download-source';
 import { planRemoteFile } from '../pipeline/plan-remote-file';
 import { verifySourceFile } from '../pipeline/verify-source-file';
@@ -56,10 +59,14 @@ function formatRow(cells: CsvCells): string {
 async function convertFiles(inputPaths: readonly string[], outputPath: string): Promise<void> {
   const linesByUri = new Map<string | undefined, string>();
   for (const path of inputPaths) {
-    await readCsvRows(path, await findCsvHeader(path, [DATATOURISME_LAYOUT]), ({ cells, error }) => {
-      if (error || linesByUri.has(cells.uriiddupoi) || !('record' in parseListing(cells))) return;
-      linesByUri.set(cells.uriiddupoi, `${formatRow(cells)}\n`);
-    });
+    await readCsvRows(
+      path,
+      await findCsvHeader(path, [DATATOURISME_LAYOUT]),
+      ({ cells, error }) => {
+        if (error || linesByUri.has(cells.uriiddupoi) || !('record' in parseListing(cells))) return;
+        linesByUri.set(cells.uriiddupoi, `${formatRow(cells)}\n`);
+      },
+    );
   }
   await writeFile(outputPath, [`${COLUMNS.join(',')}\n`, ...linesByUri.values()].join(''));
 }
@@ -86,8 +93,10 @@ async function planListingFile(context: DownloadContext): Promise<PlannedFile> {
       ? inputs.map(({ validator }) => validator).join()
       : undefined,
     async createFile(staging) {
-      const getInputPath = ({ relativePath }: PlannedFile): string => join(staging.directory, relativePath);
-      for (const input of inputs) await input.createFile({ ...staging, outputPath: getInputPath(input) });
+      const getInputPath = ({ relativePath }: PlannedFile): string =>
+        join(staging.directory, relativePath);
+      for (const input of inputs)
+        await input.createFile({ ...staging, outputPath: getInputPath(input) });
       await convertFiles(inputs.map(getInputPath), staging.outputPath);
       return verifySourceFile(staging.outputPath);
     },

@@ -111,13 +111,12 @@ export function buildCatalogue(
   rankPlaces(rankingEntries, geography);
   const hikes = describeHikes(keptEntries);
   nameHikes(hikes, geography);
-  // A correction also overrides the derived name of a hike.
-  correctEntries(keptEntries, corrections);
   rankHikes(hikes);
+  // The ranking reads the corrected links, and then replaces ranks and the names of hikes.
+  correctEntries(keptEntries, corrections);
   const places = sortByNotability(keptEntries);
   flattenParts(places);
-  for (const { category, sourceIds } of places) {
-    if (category === 'village') for (const sourceId of sourceIds) skipReasonsById.delete(sourceId);
-  }
+  for (const sourceId of places.flatMap(({ sourceIds }) => sourceIds))
+    skipReasonsById.delete(sourceId);
   return { places, skipReasonsById };
 }

@@ -33,6 +33,8 @@ const CATEGORY_CORRECTIONS: Partial<
 /** Nouns that are also common in the names of summits and meadows, and so imply no category. */
 const AMBIGUOUS_NOUN = /^(?:les? )?(?:saut|plan(?! d eau))\b/;
 
+const RANGE_OF_COVES = /^(?:les )?calanques\b/;
+
 const BEACH_DEFINITION = /^[^.]{0,80} est (?:une plage|un lieu-dit.{0,200} plages? de sable)/;
 
 function correctCategory(record: SourceRecord, { kind, normalized }: ParsedName): PlaceCategory {
@@ -41,6 +43,8 @@ function correctCategory(record: SourceRecord, { kind, normalized }: ParsedName)
   if (category === 'monument' && /^(?:ruines du |ancien )?chateau\b(?! d eau)/.test(normalized)) {
     return 'castle';
   }
+  if (RANGE_OF_COVES.test(normalized) && getSource(record) !== 'baignade') return 'natural_site';
+  if (category === 'lake' && normalized.startsWith('marais ')) return 'natural_site';
   if (category === 'natural_site' && !kind) {
     const isBeach =
       normalized.endsWith(' beach') || BEACH_DEFINITION.test(record.descriptionFr ?? '');

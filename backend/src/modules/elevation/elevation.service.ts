@@ -5,6 +5,7 @@ import { findTrailheadElevationM } from '@vadrouille/domain/trails/track-elevati
 
 import { LOCALITY_COUNT } from '../../geography/commune-index';
 import type { GazetteerEntry } from '../../geography/geography-input';
+import type { Landform } from '../../geography/names/find-landform';
 import type { Neighbor } from '../../geography/point-index';
 import { decodeTrack } from '../../geography/track-codec';
 import type { Database } from '../../infrastructure/database/database';
@@ -22,6 +23,7 @@ import {
 
 export interface PlaceSite extends Coordinates {
   category: PlaceCategory;
+  landform?: Landform;
   /** The encoded track of a hike, which improves an estimate. */
   trackData?: Buffer | null;
 }
@@ -53,6 +55,7 @@ export async function resolvePlaceElevations(
   return sites.map((site, index) =>
     selectPlaceElevation({
       category: site.category,
+      landform: site.landform,
       fineModelM: fineElevationsM[index] ?? null,
       sourceM: site.elevationM,
       ...readTrackEvidence(site),

@@ -1,5 +1,6 @@
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
 
+import type { Landform } from '../../geography/names/find-landform';
 import { isPlausibleElevation, type LocalityElevation } from './plausible-elevation';
 
 /** A fine model's elevation is an estimate when it differs more from the source's value. */
@@ -12,6 +13,9 @@ const SUMMIT_CATEGORIES = new Set<PlaceCategory>(['natural_site', 'panorama', 'v
 /** Distances within which a locality's elevation is used for any place, and for a village. */
 const LOCALITY_RADIUS_M = 500;
 const VILLAGE_RADIUS_M = 3000;
+
+/** A bridge or a gorge is estimated at the lowest of this many nearest localities. */
+const VALLEY_LOCALITY_COUNT = 4;
 
 /** Ground is flat when the localities around and the coarse model span at most this height. */
 const FLAT_RELIEF_M = 60;
@@ -29,6 +33,7 @@ export const SEA_LEVEL: PlaceElevation = { elevationM: 0, isElevationEstimated: 
 
 export interface ElevationEvidence {
   category: PlaceCategory;
+  landform?: Landform;
   fineModelM: number | null;
   /** The elevation from the place's sources, if plausible. */
   sourceM: number | null;
@@ -73,6 +78,13 @@ function estimateElevationM(evidence: ElevationEvidence): number | null {
   if (recordedM !== undefined && isPlausibleElevation(recordedM, category, localities)) {
     return recordedM;
   }
+  if (evidence.landform === 'valley_floor' && nearest) {
+    const nearestLocalities = localities.slice(0, VALLEY_LOCALITY_COUNT);
+    return Math.min(
+      coarseModelM ?? Infinity,
+      ...nearestLocalities.map(({ elevationM }) => elevationM),
+    );
+  }
   const localityRadiusM = category === 'village' ? VILLAGE_RADIUS_M : LOCALITY_RADIUS_M;
   const isInLocality = nearest && nearest.distanceM <= localityRadiusM;
   // A town can stand on a cliff, but its beach cannot.
@@ -81,9 +93,17 @@ function estimateElevationM(evidence: ElevationEvidence): number | null {
   return estimateM === null ? null : Math.min(estimateM, evidence.computeMaxEstimateM());
 }
 
-function isUnderestimatedSummit({ category, fineModelM, sourceM }: ElevationEvidence): boolean {
+function isUnderestimatedSummit({
+  category,
+  landform,
+  fineModelM,
+  sourceM,
+}: ElevationEvidence): boolean {
   if (fineModelM === null || sourceM === null || !SUMMIT_CATEGORIES.has(category)) return false;
-  return sourceM > fineModelM && sourceM - fineModelM <= SUMMIT_MAX_UNDERESTIMATE_M;
+  return (
+    sourceM > fineModelM &&
+    (landform === 'sea_cliff' || sourceM - fineModelM <= SUMMIT_MAX_UNDERESTIMATE_M)
+  );
 }
 
 /**

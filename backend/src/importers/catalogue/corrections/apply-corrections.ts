@@ -42,21 +42,26 @@ export function correctClusters(
   return clusters.filter((cluster) => !mergedClusters.has(cluster));
 }
 
-/** Overrides the names, roles, access values and links that the rules gave. */
+/** Overrides the names, ranks, access values and links that the rules gave. */
 export function correctEntries(
   entries: readonly CatalogueEntry[],
   corrections: CorrectionsById,
 ): void {
   for (const { place } of entries) {
-    const { name, role, access, alternative, partOf } = findCorrection(
-      place.sourceIds,
-      corrections,
-    );
+    const {
+      name,
+      role,
+      access,
+      alternative,
+      partOf,
+      minPopularity = 0,
+    } = findCorrection(place.sourceIds, corrections);
     if (name && name !== place.name) {
       place.otherNames = [place.name, ...place.otherNames.filter((other) => other !== name)];
       place.name = name;
     }
     if (role === 'destination') place.parentSourceId = undefined;
+    place.notability = Math.max(place.notability, minPopularity);
     place.access = access ?? place.access;
     place.alternativeSourceId = alternative ?? place.alternativeSourceId;
     place.parentSourceId = partOf ?? place.parentSourceId;

@@ -17,6 +17,9 @@ import {
   requiredText,
 } from '../../files/field-schemas';
 
+/** About that of the most famous place. */
+const NOTABILITY_MAX = 1000;
+
 const keyword = z.string().trim().toLowerCase();
 
 /** The columns of a corrections file. Every id is that of a source record. */
@@ -29,6 +32,7 @@ export const correctionFieldsSchema = z.object({
   elevationM: allowBlank(
     allowNumericText(z.int().min(FRANCE_MIN_ELEVATION_M).max(FRANCE_MAX_ELEVATION_M)),
   ),
+  minPopularity: allowBlank(allowNumericText(z.int().min(0).max(NOTABILITY_MAX))),
   role: allowBlank(keyword.pipe(z.enum(['destination', 'landmark', 'excluded']))),
   access: allowBlank(keyword.pipe(placeAccessSchema)),
   alternative: allowBlank(identifier),

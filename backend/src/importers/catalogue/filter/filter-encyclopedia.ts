@@ -25,9 +25,9 @@ const FAMOUS_AREA_MIN_PAGEVIEWS = 1800;
 const WINE_ESTATE_PREDICATE =
   /^(?:(?:ancien|ancienne|petite?|grande?|celebre) )?(?:(?:domaine|propriete|exploitation|chateau) (?:viticole|vinicole|vitivinicole)|vignoble|(?:premier |grand )?cru|vin|maison de (?:champagne|cognac))\b/;
 
-/** Features of the sea floor, and episodes of a war. */
+/** Features of the sea floor, episodes of a war, and paintings of a place. */
 const INACCESSIBLE_PREDICATE =
-  /^(?:\w+ )?(?:(?:canyon|mont|volcan|source|plateau|vallee|fosse) sous marine?s?|haut fond|ecueil|zone de (?:resistance|repli))\b/;
+  /^(?:\w+ )?(?:(?:canyon|mont|volcan|source|plateau|vallee|fosse) sous marine?s?|haut fond|ecueil|zone de (?:resistance|repli)|tableau|peinture)\b/;
 
 const NON_DESTINATION_PREDICATE =
   /^(?:(?:ancien|ancienne|petite?|grande?) )?(?:petrolier|navire|paquebot|cargo|sous marin|cuirasse|epave|gare|station de metro|stade|bataille|riviere|fleuve|cours d eau|ruisseau|circuit|parcours de montagnes|montagnes russes|attraction|parc (?:d attractions?|de loisirs|a themes?|aquatique)|complexe touristique|magasin|centre commercial|entreprise|societe|autoroute|aeroport|centrale|lycee|universite)\b/;

@@ -12,7 +12,7 @@ const SIGHT_NAME =
 
 /** Features that are sights when the office has something to say about them. */
 const DESCRIBED_SIGHT_NAME =
-  /^(?:ancien(?:ne)? |grande? |vieux )?(?:chateau|fort|ouvrage|donjon|ruines|remparts|prieure|chartreuse|collegiale|abbatiale|cloitre|commanderie|beffroi|dolmens?|oppidum|villa gallo|theatre (?:antique|gallo)|jardins|roseraie|marais|tourbieres?|dunes?|falaises?|chaos|pic|puy|mont|sommet|pointe|cap|baie|ile|presqu|saut|crique|lacs|orgues|salins?|mines?|troglodytes?|maison natale|centre d interpretation)\b/;
+  /^(?:ancien(?:ne)? |grande? |vieux |eglise )?(?:chateau|fort|ouvrage|donjon|ruines|remparts|prieure|chartreuse|collegiale|abbatiale|cloitre|commanderie|beffroi|dolmens?|oppidum|villa gallo|theatre (?:antique|gallo)|jardins|roseraie|marais|tourbieres?|dunes?|falaises?|chaos|pic|puy|mont|sommet|pointe|cap|baie|ile|presqu|saut|crique|lacs|orgues|salins?|mines?|troglodytes?|maison natale|centre d interpretation)\b/;
 
 /** Features that need a protection label or a distinction in their text. */
 const COMMON_FEATURE_NAME =
@@ -62,7 +62,7 @@ function isSight(
   const isPromoted = text.length >= PROMOTED_MIN_LENGTH;
   const isProtected = labels.includes('historic_monument');
   const hasWebsite = Boolean(practicalInfo?.websiteUrl);
-  if (SIGHT_NAME.test(normalized))
+  if (SIGHT_NAME.test(normalized) || / et ses jardins$/.test(normalized))
     return text !== '' || hasWebsite || isProtected || hasOtherSource;
   if (category === 'museum' && listingClasses.includes('Museum')) {
     return (

@@ -17,8 +17,8 @@ const EQUAL_WORDS_RADIUS_M = 1500;
 const CONTAINED_WORDS_RADIUS_M = 450;
 const SAME_POSITION_RADIUS_M = 45;
 
-/** Metres. A listing often places a lake, a reserve or a bay at its visitor centre. */
-const AREA_RADIUS_M = 8000;
+/** Metres. A listing is often placed at the centre of its commune, or at the visitor centre of an area. */
+const LISTING_RADIUS_M = 8000;
 
 /** Letters that two forms of a word share: "archéologie", "archéologique". */
 const STEM_LENGTH = 7;
@@ -86,6 +86,9 @@ function areDuplicates(left: Item, right: Item, distanceM: number): boolean {
   if (!areScenic && !areCategoriesCompatible(leftCategory, rightCategory)) return false;
   const isSameKind = left.name.kind === right.name.kind;
   if (!isSameKind && (leftCategory !== 'museum' || !isSameCategory)) return false;
+  // Across kinds, a near spelling is a coincidence.
+  const hasExactWord = left.stems.some((stem) => right.stems.includes(stem));
+  if (!isSameKind && !hasExactWord && isIdentifying(left) && isIdentifying(right)) return false;
   if (haveDistinctArticles(left.entry, right.entry)) return false;
 
   const leftExtras = subtractWords(left.stems, right.stems);
@@ -104,7 +107,15 @@ function areDuplicates(left: Item, right: Item, distanceM: number): boolean {
       (leftCategory === 'lake' || leftCategory === 'natural_site') &&
       left.name.kind !== 'garden';
     const isSameCommune = left.entry.place.commune === right.entry.place.commune;
-    return isArea || distanceM <= (isSameCommune ? EQUAL_WORDS_RADIUS_M : CONTAINED_WORDS_RADIUS_M);
+    return (
+      isArea ||
+      (hasListing &&
+        isSameCommune &&
+        isSameCategory &&
+        !isFromOnePublisher &&
+        leftCategory !== 'market') ||
+      distanceM <= (isSameCommune ? EQUAL_WORDS_RADIUS_M : CONTAINED_WORDS_RADIUS_M)
+    );
   }
   if (leftExtras.length === 0 || rightExtras.length === 0) {
     const shorter = leftExtras.length === 0 ? left : right;
@@ -132,13 +143,10 @@ export function mergeDuplicates(
   const index = createPointIndex(items);
   const mergedEntries = new Set<CatalogueEntry>();
   for (const item of items) {
-    const { place } = item.entry;
-    const isArea =
-      isListingOnly(item.entry) && (place.category === 'lake' || place.category === 'natural_site');
     const original = index
       .findWithin(
         item,
-        isArea ? AREA_RADIUS_M : EQUAL_WORDS_RADIUS_M,
+        isListingOnly(item.entry) ? LISTING_RADIUS_M : EQUAL_WORDS_RADIUS_M,
         (other) =>
           other.rank < item.rank &&
           !mergedEntries.has(other.entry) &&

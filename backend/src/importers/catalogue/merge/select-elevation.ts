@@ -2,12 +2,24 @@ import { computeDistanceM, type Coordinates } from '@vadrouille/domain/geo/coord
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
 
 import type { Geography } from '../../../geography/create-geography';
+import { findLandform } from '../../../geography/names/find-landform';
 import {
   isPlausibleElevation,
   listLocalityElevations,
 } from '../../../modules/elevation/plausible-elevation';
 import { TRAILHEAD_RADIUS_M } from '../../../modules/elevation/select-place-elevation';
 import type { Cluster } from './candidate';
+import { readStatedElevationM } from './read-stated-elevation';
+
+/** The text about an island or a range gives its highest point, which is not at its position. */
+function listStatedElevationsM(cluster: Cluster, position: Coordinates): number[] {
+  const [{ name }] = cluster;
+  if (name.kind !== 'summit' && name.kind !== 'headland' && name.kind !== 'wilderness') return [];
+  const descriptions = cluster.flatMap(({ record }) => record.descriptionFr ?? []);
+  const isSeaCliff = descriptions.length > 0 && findLandform(name, position) === 'sea_cliff';
+  if (name.kind === 'wilderness' && !isSeaCliff) return [];
+  return descriptions.flatMap((description) => readStatedElevationM(description, isSeaCliff) ?? []);
+}
 
 /** Returns the best elevation that a source gives, if plausible for the surrounding terrain. */
 export function selectElevationM(
@@ -15,8 +27,6 @@ export function selectElevationM(
   place: Coordinates & { category: PlaceCategory },
   geography: Geography,
 ): number | null {
-  if (cluster.every(({ record }) => record.elevationM === undefined)) return null;
-
   // Wikidata gives a village the highest point of its commune, and is often wrong elsewhere.
   const elevationsM = [
     ...cluster.filter(({ source }) => source !== 'wikidata'),
@@ -28,6 +38,8 @@ export function selectElevationM(
         place.category !== 'trail' || computeDistanceM(candidate, place) <= TRAILHEAD_RADIUS_M,
     )
     .flatMap(({ record }) => record.elevationM ?? []);
+  if (place.category === 'natural_site') elevationsM.push(...listStatedElevationsM(cluster, place));
+  if (elevationsM.length === 0) return null;
 
   const localities = listLocalityElevations(geography.communes.findLocalities(place));
   const plausibleM = elevationsM.find((elevationM) =>

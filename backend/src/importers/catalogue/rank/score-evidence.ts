@@ -84,7 +84,8 @@ export function estimatePageviews({ labels }: CataloguePlace, cluster: Cluster):
   if (pageviews > 0) return pageviews;
   // Tourist offices give the label of a large site to each of its components.
   const isMajorSite = labels.includes('unesco') || labels.includes('grand_site');
-  if (isMajorSite && cluster[0].record.wikidata) return MAJOR_SITE_PAGEVIEWS;
+  if (isMajorSite && (cluster[0].record.wikidata || cluster[0].source === 'other'))
+    return MAJOR_SITE_PAGEVIEWS;
   const sitelinkCount = findMaximum(cluster, 'sitelinkCount');
   // Without a known noun, the item may be a shipwreck or an event.
   return cluster[0].name.kind && sitelinkCount >= ESTIMATE_MIN_SITELINK_COUNT
@@ -121,7 +122,7 @@ export function scoreEvidence(
     [hasImportedPhoto, POINTS.importedPhoto],
     [isListedSight(cluster, place.category), POINTS.listedSight],
     // It stands for the article, sitelinks and photo that the other villages score.
-    [cluster[0].source === 'geonames', POINTS.famousVillage],
+    [cluster.some(({ source }) => source === 'geonames'), POINTS.famousVillage],
     [place.labels.includes('private_property'), POINTS.privateProperty],
     [place.category === 'market' && /\b(?:halles?|couvert)\b/i.test(place.name), POINTS.marketHall],
   ];

@@ -1,13 +1,16 @@
+import { computeDistanceM } from '@vadrouille/domain/geo/coordinates';
+import { sort } from 'd3-array';
+
 import type { Geography } from '../../../geography/create-geography';
 import { createPointIndex } from '../../../geography/point-index';
 import type { CatalogueEntry } from '../catalogue-place';
 import { findCorrection } from '../corrections/apply-corrections';
 import type { CorrectionsById } from '../corrections/correction';
-import type { Candidate, Cluster } from '../merge/candidate';
+import { type Candidate, type Cluster, findMaximum } from '../merge/candidate';
 import { combineCluster } from '../merge/combine-cluster';
 import { listVillages } from './list-villages';
 
-/** Metres within which two villages are one: with any names, and when one name starts the other. */
+/** Metres within which a locality is an existing place: any village, and one whose name starts its own. */
 const ANY_NAME_RADIUS_M = 500;
 const SAME_NAME_RADIUS_M = 5000;
 
@@ -18,6 +21,19 @@ interface VillageOptions {
   isRetained: (cluster: Cluster) => boolean;
 }
 
+/** An island has the name of its commune. */
+function getNameKey({ name }: Candidate): string {
+  return `${name.normalized.replace(/^(?:l[ae]? |les |ile (?:de |d )?)+/, '')} `;
+}
+
+function isSamePlace(locality: Candidate, { place, cluster: [primary] }: CatalogueEntry): boolean {
+  const distanceM = computeDistanceM(locality, place);
+  if (distanceM > SAME_NAME_RADIUS_M) return false;
+  const [shorter = '', longer = ''] = [primary, locality].map(getNameKey).sort();
+  if (place.category !== 'village') return shorter === longer;
+  return distanceM <= ANY_NAME_RADIUS_M || longer.startsWith(shorter);
+}
+
 /** Appends to `entries` the famous villages that they lack. */
 export function addVillages(
   entries: CatalogueEntry[],
@@ -26,27 +42,42 @@ export function addVillages(
 ): void {
   const index = createPointIndex(
     entries
-      .filter(({ place }) => place.category === 'village')
+      .filter(
+        ({ place }) =>
+          place.category === 'village' ||
+          (place.category === 'natural_site' && place.wikipediaUrl && !place.isImportedLandmark),
+      )
       .map((entry) => ({ lat: entry.place.lat, lon: entry.place.lon, entry })),
   );
-  for (const { cluster, isFamous } of listVillages(entries, villageListings, geography)) {
+  const addedEntries: CatalogueEntry[] = [];
+  // The shorter name comes first: "Kaysersberg" before its commune, "Kaysersberg Vignoble".
+  const villages = sort(
+    listVillages(entries, villageListings, geography),
+    ({ cluster }) => cluster[0].name.normalized,
+    ({ cluster }) => cluster[0].record.id,
+  );
+  for (const { cluster, isFamous } of villages) {
     const [locality] = cluster;
     const sourceIds = [...new Set(cluster.map(({ record }) => record.id))];
-    const sameVillage = index
-      .findWithin(locality, SAME_NAME_RADIUS_M)
-      .find(({ point, distanceM }) => {
-        const [shorter = '', longer = ''] = [point.entry.cluster[0], locality]
-          .map(({ name }) => `${name.normalized} `)
-          .sort();
-        return distanceM <= ANY_NAME_RADIUS_M || longer.startsWith(shorter);
-      });
-    // The ids are kept, so that a village that gains a label remains the same place.
-    if (sameVillage) sameVillage.point.entry.place.sourceIds.push(...sourceIds);
-    else if (
+    const isPublished =
       findCorrection(sourceIds, corrections).role !== 'excluded' &&
-      (isFamous || isRetained(cluster))
-    ) {
-      entries.push({ place: combineCluster(cluster, 'village', geography), cluster });
-    }
+      (isFamous || isRetained(cluster));
+    const neighbors = index
+      .findWithin(locality, SAME_NAME_RADIUS_M)
+      .map(({ point }) => point.entry);
+    const samePlace = [...neighbors, ...(isPublished ? addedEntries : [])].find((entry) =>
+      isSamePlace(locality, entry),
+    );
+    // The ids are kept, so that a village that gains a label remains the same place.
+    if (samePlace) {
+      samePlace.place.sourceIds.push(...sourceIds);
+      // Its estimate ranks a labelled village that has no page views.
+      const isUnmeasured =
+        samePlace.place.category === 'village' &&
+        findMaximum(samePlace.cluster, 'monthlyPageviews') === 0;
+      if (isUnmeasured) samePlace.cluster.push(locality);
+    } else if (isPublished)
+      addedEntries.push({ place: combineCluster(cluster, 'village', geography), cluster });
   }
+  entries.push(...addedEntries);
 }

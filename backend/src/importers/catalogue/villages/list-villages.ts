@@ -32,7 +32,7 @@ const TERM_POINTS = 9;
 
 /** A larger town has more sights without being more famous. */
 const POINTS_PER_THOUSAND_INHABITANTS = -2.5;
-const MIN_FAME = 35;
+const MIN_FAME = 31;
 
 /** Converts fame to monthly page views, on the scale of the labelled villages. For ranking only. */
 const PAGEVIEWS_PER_SQUARED_FAME = 0.25;
