@@ -86,6 +86,20 @@ describe('sample data', () => {
     }
   });
 
+  it('leaves only the closed caves, the landmark and the parts of a site out of lists', () => {
+    expect(places.filter(({ isListed }) => !isListed).map(({ name }) => name).toSorted()).toEqual([
+      'Chapelle royale de Versailles',
+      'Galerie des Glaces',
+      'Gouffre Berger',
+      'Grotte de Lascaux',
+      'Taillefer de Duingt',
+    ]);
+  });
+
+  it.each(['free', 'wheelchair', 'dogs', 'train'])('has places for the filter %s', async (visit) => {
+    expect(await countSearchResults({ visit })).toBeGreaterThanOrEqual(3);
+  });
+
   it('covers the 13 regions of metropolitan France', () => {
     expect(new Set(places.map((place) => place.region)).size).toBe(13);
   });

@@ -103,7 +103,7 @@ export const placeSchema = storedSummarySchema.extend({
   parts: z.array(relatedPlaceSchema).optional().describe('The parts of a site.'),
   alternative: relatedPlaceSchema
     .optional()
-    .describe('The place of `alternativeId`, while it can be visited and this one cannot.'),
+    .describe('The place of `alternativeId`, while it can be visited and this one is not open.'),
   bathingQuality: bathingQualitySchema.optional(),
   bathingSeason: bathingSeasonSchema.optional(),
   wikipediaUrl: z.string().nullable(),

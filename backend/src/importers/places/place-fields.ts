@@ -1,8 +1,10 @@
 import { placeCategorySchema } from '@vadrouille/domain/places/category';
 import { findDepartment } from '@vadrouille/domain/places/departments';
+import { practicalInfoSchema } from '@vadrouille/domain/places/practical-info';
 import { z } from 'zod';
 
 import type { TrackSummary } from '../catalogue/source-record';
+import { parseWebsiteUrl } from '../catalogue/sources';
 import {
   allowBlank,
   allowNumericText,
@@ -51,6 +53,8 @@ const departmentCode = identifier
   .transform((code) => code.toUpperCase().padStart(2, '0'))
   .refine((code) => findDepartment(code), 'must be the code of a metropolitan department');
 
+const PRACTICAL_FIELDS = practicalInfoSchema.shape;
+
 const placeFieldsSchema = z.compile(
   z.object({
     id: identifier,
@@ -72,6 +76,11 @@ const placeFieldsSchema = z.compile(
     labels: allowBlank(allowListText(requiredText)),
     marketWeekdays: allowBlank(allowListText(allowNumericText(z.int().min(1).max(7)))),
     openingHours: optionalText,
+    fee: allowBlank(PRACTICAL_FIELDS.fee),
+    websiteUrl: optionalText,
+    wheelchairAccess: allowBlank(PRACTICAL_FIELDS.wheelchairAccess),
+    dogAccess: allowBlank(PRACTICAL_FIELDS.dogAccess),
+    lifeguard: allowBlank(PRACTICAL_FIELDS.lifeguard),
     beachType: allowBlank(z.enum(['sand', 'pebbles', 'sea', 'lake', 'river'])),
     commonsFile: optionalText,
     privatelyOwned: allowBlank(
@@ -96,12 +105,11 @@ export const PLACE_FIELD_NAMES = Object.keys(placeFieldsSchema.shape);
 /** Validates the fields that Place GeoJSON and every CSV layout share. */
 export function parsePlaceFields(fields: PlaceFields, track?: TrackSummary): RowResult {
   if (!fields.lat && !fields.lon) return identifyRejection(MISSING_POSITION, fields.id);
-  const result = validateRow(placeFieldsSchema, fields, ({ openingHours, ...record }) => ({
-    record: {
-      ...record,
-      ...(openingHours && { practicalInfo: { openingHours } }),
-      ...(track && { track }),
-    },
-  }));
+  const result = validateRow(placeFieldsSchema, fields, (values) => {
+    const { openingHours, fee, websiteUrl, wheelchairAccess, dogAccess, lifeguard, ...record } = values;
+    const practicalInfo = { openingHours, fee, websiteUrl: parseWebsiteUrl(websiteUrl), wheelchairAccess, dogAccess, lifeguard };
+    const hasPracticalInfo = Object.values(practicalInfo).some(Boolean);
+    return { record: { ...record, ...(hasPracticalInfo && { practicalInfo }), ...(track && { track }) } };
+  });
   return identifyRejection(result, fields.id);
 }

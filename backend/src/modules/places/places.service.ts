@@ -156,7 +156,7 @@ export async function getPlace(
     site: relatedPlaces.find(({ id }) => id === row.parentId),
     parts: parts.length > 0 ? parts : undefined,
     alternative: relatedPlaces.find(
-      (place) => place.id === row.alternativeId && isVisitable(place) && !isVisitable(row),
+      (place) => place.id === row.alternativeId && isVisitable(place) && row.access !== 'open',
     ),
     description: row.descriptionFr ?? row.descriptionEn,
     submittedBy: submission?.userId,

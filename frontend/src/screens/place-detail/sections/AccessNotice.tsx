@@ -18,7 +18,8 @@ interface AccessNoticeProps {
 export function AccessNotice({ place }: AccessNoticeProps): ReactElement | null {
   const { t } = useTranslation(['placeDetail', 'places']);
   const restriction = getAccessRestriction(place);
-  const { alternative, site } = place;
+  const { site } = place;
+  const alternative = restriction && place.alternative;
   if (!restriction && !site) return null;
   return (
     <View style={styles.notice}>
