@@ -80,6 +80,22 @@ it('keeps an edit that is made after the import has planned its changes', async 
   expect((await getJson('/places?q=bleu')).items).toHaveLength(1);
 });
 
+it("keeps a moderator's access value through the next import", async () => {
+  const { backend, importPlaces, getJson } = await startImportBackend();
+  await importPlaces([CASTLE]);
+  const [place] = (await getJson('/places')).items;
+  const moderator = await createContributor(backend, { role: 'moderator' });
+
+  await moderator.sendRequest('PATCH', `/moderation/places/${place.id}`, { access: 'closed' });
+  await importPlaces([{ ...CASTLE, fee: 'paid' }]);
+
+  expect(await getJson(`/places/${place.id}`)).toMatchObject({
+    access: 'closed',
+    practicalInfo: { fee: 'paid' },
+  });
+  expect((await getJson('/places')).items).toEqual([]);
+});
+
 it('publishes at the next run the files of an interrupted import', async () => {
   const { importDirectory, getJson } = await startImportBackend();
   const directory = await createDataDirectory(createPlaceFiles(CASTLE, LAKE));
