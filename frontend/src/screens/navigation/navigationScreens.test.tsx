@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { GPS_TIMEOUT_MS } from '@vadrouille/domain/navigation/thresholds';
 import { router } from 'expo-router';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { Linking, Platform, Share } from 'react-native';
 
 import {
@@ -111,6 +111,19 @@ test('a drive warns of the tide, and does not continue on foot across water', as
   await moveThrough([0, 300], [-100, 300], [-200, 300]);
   expect(screen.getByTestId('instruction')).toHaveTextContent(/with water in between/);
   expect(screen.queryByText(/on foot/)).toBeNull();
+});
+
+test('a drive ends at the car park once it is chosen', async () => {
+  const parking = { id: 'osm:way/1', kind: 'parking', lon: -2.775, lat: 47.63, distanceM: 230 };
+  const { getRouteParams } = await openScreen(`${PLACE_PATH}/directions?mode=car`, {
+    '/route': DRIVE,
+    [`/places/${TEST_PLACE.id}/amenities`]: { items: [parking], nextCursor: null },
+  });
+  await screen.findByText('Instruction 1.');
+  expect(getRouteParams().to).toMatch(/^-2\.7774/);
+
+  fireEvent.press(await screen.findByRole('checkbox', { name: /^Drive to the car park, 230\sm/ }));
+  await waitFor(() => expect(getRouteParams().to).toMatch(/^-2\.775/));
 });
 
 test('hides the offline banner on the navigation screen only', async () => {
