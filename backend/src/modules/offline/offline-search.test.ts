@@ -149,8 +149,12 @@ describeWithRealFiles('OPEN_DATA_DIR', 'the real catalogue', (openDataDirectory)
     await importDataDirectory({ database, objectStorage, directories: [directory] });
     const rows = await listRegionPlaces(database, FRANCE_BBOX);
     const departmentCodes = new Map(rows.map((row) => [row.id, row.departmentCode]));
-    const places = (await getAllItems(server, { limit: '100' })).map((place) => ({
+    const nameRows = await database.selectFrom('places').select(['id', 'otherNames']).execute();
+    const otherNames = new Map(nameRows.map((row) => [row.id, row.otherNames]));
+    const summaries = await getAllItems(server, { limit: '100', includeUnlisted: 'true' });
+    const places = summaries.map((place) => ({
       ...place,
+      otherNames: otherNames.get(place.id),
       departmentCode: departmentCodes.get(place.id),
       weatherDays: [],
     }));

@@ -38,6 +38,7 @@ const UNDERWATER =
 
 const CAVING = /\bspeleo\w*|\bsiphons?\b|\bdeveloppement\b|\breseau (?:karstique|souterrain)/;
 const CAVE_SYSTEM = /^(?:reseau|systeme|trou souffleur)\b/;
+const DEEP_CAVE = /\bentrees? du reseau\b|\bplus profonde?s? (?:cavite|gouffre)|\b(?:cavite|gouffre)s? les? plus profond/;
 const PREHISTORIC_CAVE =
   /\b(?:grottes?|cavite|abris?(?: sous roche)?) (?:\w+ )?(?:ornee?s?|sepulcrale|prehistorique)|\b(?:site|gisement)s? (?:\w+ )?(?:prehistorique|archeologique|paleolithique|paleontologique)|\bparietal\w*/;
 
@@ -79,7 +80,7 @@ function resolveCaveAccess(
 ): PlaceAccess {
   if (SURFACE_FEATURE.test(`${name.normalized} ${text}`)) return 'unknown';
   if (isListed || listings.hasListedNamesake) return 'open';
-  if (CAVE_SYSTEM.test(name.normalized)) return 'specialists';
+  if (CAVE_SYSTEM.test(name.normalized) || DEEP_CAVE.test(text)) return 'specialists';
   if (hasArticle && !listings.isAreaCovered) return 'unknown';
   if (PREHISTORIC_CAVE.test(text)) return 'closed';
   return name.kind === 'pit' || CAVING.test(text) ? 'specialists' : 'unknown';
