@@ -87,7 +87,12 @@ describe('sample data', () => {
   });
 
   it('leaves only the closed caves, the landmark and the parts of a site out of lists', () => {
-    expect(places.filter(({ isListed }) => !isListed).map(({ name }) => name).toSorted()).toEqual([
+    expect(
+      places
+        .filter(({ isListed }) => !isListed)
+        .map(({ name }) => name)
+        .toSorted(),
+    ).toEqual([
       'Chapelle royale de Versailles',
       'Galerie des Glaces',
       'Gouffre Berger',
@@ -96,9 +101,12 @@ describe('sample data', () => {
     ]);
   });
 
-  it.each(['free', 'wheelchair', 'dogs', 'train'])('has places for the filter %s', async (visit) => {
-    expect(await countSearchResults({ visit })).toBeGreaterThanOrEqual(3);
-  });
+  it.each(['free', 'wheelchair', 'dogs', 'train'])(
+    'has places for the filter %s',
+    async (visit) => {
+      expect(await countSearchResults({ visit })).toBeGreaterThanOrEqual(3);
+    },
+  );
 
   it('covers the 13 regions of metropolitan France', () => {
     expect(new Set(places.map((place) => place.region)).size).toBe(13);

@@ -106,10 +106,20 @@ export const PLACE_FIELD_NAMES = Object.keys(placeFieldsSchema.shape);
 export function parsePlaceFields(fields: PlaceFields, track?: TrackSummary): RowResult {
   if (!fields.lat && !fields.lon) return identifyRejection(MISSING_POSITION, fields.id);
   const result = validateRow(placeFieldsSchema, fields, (values) => {
-    const { openingHours, fee, websiteUrl, wheelchairAccess, dogAccess, lifeguard, ...record } = values;
-    const practicalInfo = { openingHours, fee, websiteUrl: parseWebsiteUrl(websiteUrl), wheelchairAccess, dogAccess, lifeguard };
+    const { openingHours, fee, websiteUrl, wheelchairAccess, dogAccess, lifeguard, ...record } =
+      values;
+    const practicalInfo = {
+      openingHours,
+      fee,
+      websiteUrl: parseWebsiteUrl(websiteUrl),
+      wheelchairAccess,
+      dogAccess,
+      lifeguard,
+    };
     const hasPracticalInfo = Object.values(practicalInfo).some(Boolean);
-    return { record: { ...record, ...(hasPracticalInfo && { practicalInfo }), ...(track && { track }) } };
+    return {
+      record: { ...record, ...(hasPracticalInfo && { practicalInfo }), ...(track && { track }) },
+    };
   });
   return identifyRejection(result, fields.id);
 }

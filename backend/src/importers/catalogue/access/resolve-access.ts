@@ -38,7 +38,8 @@ const UNDERWATER =
 
 const CAVING = /\bspeleo\w*|\bsiphons?\b|\bdeveloppement\b|\breseau (?:karstique|souterrain)/;
 const CAVE_SYSTEM = /^(?:reseau|systeme|trou souffleur)\b/;
-const DEEP_CAVE = /\bentrees? du reseau\b|\bplus profonde?s? (?:cavite|gouffre)|\b(?:cavite|gouffre)s? les? plus profond/;
+const DEEP_CAVE =
+  /\bentrees? du reseau\b|\bplus profonde?s? (?:cavite|gouffre)|\b(?:cavite|gouffre)s? les? plus profond/;
 const PREHISTORIC_CAVE =
   /\b(?:grottes?|cavite|abris?(?: sous roche)?) (?:\w+ )?(?:ornee?s?|sepulcrale|prehistorique)|\b(?:site|gisement)s? (?:\w+ )?(?:prehistorique|archeologique|paleolithique|paleontologique)|\bparietal\w*/;
 
