@@ -86,11 +86,10 @@ services:
     command: [node, backend/dist/worker.js]
     healthcheck: { disable: true }
 
-  # Opt-in. A failed import is logged, and tried again after the interval of three hours.
+  # Imports new bulletins and runs every hour. A failure is logged, and tried again an hour later.
   forecast:
     <<: *application
-    profiles: [forecast]
-    command: [sh, -c, 'while true; do node backend/dist/cli.js forecast; sleep 3h; done']
+    command: [sh, -c, 'while true; do node backend/dist/cli.js forecast; sleep 1h; done']
     healthcheck: { disable: true }
 
   # docker compose run --rm cli --help

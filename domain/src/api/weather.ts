@@ -1,3 +1,4 @@
+import { trailHoursSchema } from '../departure/trail-hours';
 import { hourlyQuerySchema, hourlyReportSchema } from '../weather/weather-hour';
 import { defineEndpoints } from './endpoint';
 
@@ -7,5 +8,11 @@ export const WEATHER_ENDPOINTS = defineEndpoints({
     access: 'visitor',
     query: hourlyQuerySchema,
     reply: hourlyReportSchema,
+  },
+  getTrailHours: {
+    route: 'GET /places/:id/trail/weather/hours',
+    access: 'visitor',
+    query: hourlyQuerySchema,
+    reply: trailHoursSchema,
   },
 });

@@ -11,6 +11,11 @@ const PARTLY_CLOUDY_MAX_CLOUD_COVER = 0.7;
 
 export type AssessedDay = Omit<WeatherDay, 'date' | 'source' | 'uvIndex' | 'sunrise' | 'sunset'>;
 
+export function classifyClouds(cloudCover: number): SkyCondition {
+  if (cloudCover <= CLEAR_MAX_CLOUD_COVER) return 'clear';
+  return cloudCover <= PARTLY_CLOUDY_MAX_CLOUD_COVER ? 'partly_cloudy' : 'cloudy';
+}
+
 function classifySky(day: DailyValues): SkyCondition {
   const precipitationMm = roundToTenth(day.precipitationMm);
   const isUsuallyDry = day.rainShare !== undefined && day.rainShare < WET_MONTH_MIN_RAIN_SHARE;
@@ -19,8 +24,7 @@ function classifySky(day: DailyValues): SkyCondition {
     if (meanTemperatureC <= SNOW_MAX_TEMPERATURE_C) return 'snow';
     return precipitationMm < FAVORABLE_LIMITS.precipitationMm ? 'light_rain' : 'rain';
   }
-  if (day.cloudCover <= CLEAR_MAX_CLOUD_COVER) return 'clear';
-  return day.cloudCover <= PARTLY_CLOUDY_MAX_CLOUD_COVER ? 'partly_cloudy' : 'cloudy';
+  return classifyClouds(day.cloudCover);
 }
 
 /** Applies the rules to the rounded values, so `isFavorable` agrees with the reported values. */

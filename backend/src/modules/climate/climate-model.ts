@@ -24,6 +24,11 @@ export function getExposure(site: ClimateSite): Exposure {
   return computeExposure(getBundledModel().relief, site);
 }
 
+/** Returns the mean altitude within about 1.5 km of `position`. */
+export function estimateTerrainM(position: Coordinates): number {
+  return -getExposure({ ...position, elevationM: 0 }).localHeightM;
+}
+
 /** Returns twelve months from the bundled model. An unknown `elevationM` counts as sea level. */
 export function getClimateNormals({
   lat,

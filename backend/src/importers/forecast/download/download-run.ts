@@ -59,6 +59,21 @@ async function downloadFiles(download: Download, urls: readonly string[]): Promi
   return files;
 }
 
+/** Tells whether the file that is published last exists. An earlier one may still be missing. */
+export async function isRunPublished(
+  client: DownloadClient,
+  source: RunSource,
+  runTime: Date,
+): Promise<boolean> {
+  try {
+    await client.fetchByteCount(source.listUrls(runTime)[0]!);
+    return true;
+  } catch (error) {
+    if (isNotFound(error)) return false;
+    throw error;
+  }
+}
+
 /** Downloads the used messages of a run. Returns undefined when one of its files is not published. */
 export async function downloadRun(
   download: Download,

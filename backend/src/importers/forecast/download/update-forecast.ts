@@ -21,12 +21,18 @@ interface Dependencies extends Pick<ServerDependencies, 'database' | 'clock'> {
 }
 
 /** The newest run time is first. */
-function listRunTimes({ runIntervalHours }: RunSource, now: Date): Date[] {
+export function listRunTimes({ runIntervalHours }: RunSource, now: Date): Date[] {
   const intervalMs = runIntervalHours * HOUR_MS;
   const newestMs = now.getTime() - (now.getTime() % intervalMs);
   return Array.from(
     { length: MAX_RUN_AGE_HOURS / runIntervalHours },
     (_, index) => new Date(newestMs - index * intervalMs),
+  );
+}
+
+export function createNoRunError(): OperatorError {
+  return new OperatorError(
+    `no complete run of the last ${MAX_RUN_AGE_HOURS} h was found: check the base URL`,
   );
 }
 
@@ -61,7 +67,5 @@ export async function updateForecast(dependencies: Dependencies, source: RunSour
     }
     if (await importPublishedRun(dependencies, source, runTime)) return;
   }
-  throw new OperatorError(
-    `no complete run of the last ${MAX_RUN_AGE_HOURS} h was found: check the base URL`,
-  );
+  throw createNoRunError();
 }
