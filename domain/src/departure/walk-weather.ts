@@ -13,7 +13,7 @@ import type { TrailWeatherPoint } from './trail-hours';
 /** Evenly spaced waypoints. On a ten-hour walk, one is reached every quarter of an hour. */
 const INTERVAL_COUNT = 40;
 
-export type TimedTrail = Pick<Trail, 'profile' | 'distanceKm'> & { durationMin: number };
+export type TimedTrail = Pick<Trail, 'profile' | 'distanceKm' | 'isDurationPublished'> & { durationMin: number };
 
 export interface Waypoint {
   distanceM: number;
@@ -24,7 +24,7 @@ export interface Waypoint {
 
 export type PassageWeather = Omit<
   WeatherHour,
-  'time' | 'uvIndex' | 'freezingLevelM' | 'snowDepthCm'
+  'time' | 'isInterpolated' | 'uvIndex' | 'freezingLevelM' | 'snowDepthCm'
 >;
 
 /** A trail with its forecast, prepared for any start time. */

@@ -26,6 +26,7 @@ const FACTORS: Record<keyof WeatherHour, number> = {
   freezingLevelM: 0.01,
   snowDepthCm: 1,
   stepHours: 1,
+  isInterpolated: 1,
 };
 const FIELDS = Object.keys(FACTORS) as (keyof WeatherHour)[];
 
@@ -99,6 +100,7 @@ export function unpackHours(
       >),
       time: new Date(timeMs).toISOString(),
       isSnow: getCode('isSnow') === 1,
+      isInterpolated: getCode('isInterpolated') === 1,
       cloudCover: getNullable('cloudCover'),
       stormRisk: STORM_RISKS[getCode('stormRisk')] ?? null,
       snowDepthCm: getNullable('snowDepthCm'),

@@ -60,5 +60,6 @@ export function createWeatherHour(
     freezingLevelM: Math.max(0, Math.round(values.freezingLevelM / 100) * 100),
     snowDepthCm: snowDepthCm === null ? null : Math.round(snowDepthCm),
     stepHours: values.stepHours,
+    isInterpolated: values.isInterpolated,
   };
 }

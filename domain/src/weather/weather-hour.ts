@@ -15,7 +15,8 @@ export const weatherHourSchema = z.object({
   stormRisk: z.enum(STORM_RISKS).nullable().describe('Null when no run has an instability field.'),
   freezingLevelM: z.number().describe('The altitude of the 0 °C isotherm, to 100 m.'),
   snowDepthCm: z.number().nullable().describe('On the ground at `snowElevationM`, if known.'),
-  stepHours: z.int().describe('The length of the model step. Above 1, values are interpolated.'),
+  stepHours: z.int().describe('The length of the model step, over which precipitation is spread.'),
+  isInterpolated: z.boolean().describe('True when `time` is between two steps of the model.'),
 });
 export type WeatherHour = z.infer<typeof weatherHourSchema>;
 

@@ -113,6 +113,7 @@ function createHour(point: WeatherPoint, timeMs: number, positions: StepPosition
         : freezingLevelKm * 1000,
     snowDepthCm: findInstantValue(positions, 'snowDepthCm'),
     stepHours: main.stepHours,
+    isInterpolated: main.fraction > 0,
   });
 }
 

@@ -6,12 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
+import { PressableScale } from '@/components/ui/PressableScale';
 import { Text, type TextProps } from '@/components/ui/Text';
 import { useDateFormatter } from '@/i18n/useDateFormatter';
 import { useFormatters } from '@/i18n/useFormatters';
 import { createThemedStyles } from '@/theme/createThemedStyles';
-import { radii, spacing } from '@/theme/metrics';
+import { MIN_TOUCH_TARGET, radii, spacing } from '@/theme/metrics';
 
+import { hasStormRisk } from './hours/hourGroups';
 import { TemperatureBar, type TemperatureRange } from './TemperatureBar';
 import { useWeatherDayLabel } from './useWeatherDayLabel';
 import { WeatherIcon } from './WeatherIcon';
@@ -26,6 +28,7 @@ interface WeatherDayRowProps {
   day: WeatherDay;
   week: TemperatureRange;
   isToday: boolean;
+  onPress: () => void;
 }
 
 /** A column of `minWidth` points at 100% text size. */
@@ -48,7 +51,7 @@ function countHighFractionDigits(day: WeatherDay): number {
   return isFavorableDay(roundedDay) === day.isFavorable ? 0 : 1;
 }
 
-export function WeatherDayRow({ day, week, isToday }: WeatherDayRowProps): ReactElement {
+export function WeatherDayRow({ day, week, isToday, onPress }: WeatherDayRowProps): ReactElement {
   const { t } = useTranslation('weather');
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
@@ -57,13 +60,13 @@ export function WeatherDayRow({ day, week, isToday }: WeatherDayRowProps): React
   const label = useWeatherDayLabel(day, isToday);
 
   return (
-    <View accessible role="img" aria-label={label} testID="weather-day" style={styles.row}>
+    <PressableScale aria-label={label} testID="weather-day" style={styles.row} onPress={() => onPress()}>
       <View style={[styles.temperatures, { flexBasis: TEMPERATURES_MIN_WIDTH * fontScale }]}>
         <Cell minWidth={54} variant="label" color="text" align="left">
           {isToday ? t('todayShort') : capitalizeText(formatDate(day.date, 'shortDay'))}
         </Cell>
         <View>
-          <WeatherIcon condition={day.condition} size={20} />
+          {hasStormRisk(day) ? <Icon name="thunderstorm" color="danger" size={20} /> : <WeatherIcon condition={day.condition} size={20} />}
           {day.isFavorable && (
             <View style={styles.mark}>
               <Icon name="check-circle" color="success" size={MARK_SIZE} />
@@ -87,7 +90,7 @@ export function WeatherDayRow({ day, week, isToday }: WeatherDayRowProps): React
           {t('uv', { index: day.uvIndex })}
         </Cell>
       </View>
-    </View>
+    </PressableScale>
   );
 }
 
@@ -95,6 +98,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
+    minHeight: MIN_TOUCH_TARGET,
     paddingVertical: spacing.sm + spacing.xxs,
     borderBottomWidth: 1,
     borderColor: colors.border,

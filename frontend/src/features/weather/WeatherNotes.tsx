@@ -19,7 +19,7 @@ interface WeatherNotesProps {
   day: WeatherDay;
 }
 
-function Note({
+export function Note({
   text,
   ...iconProps
 }: ComponentProps<typeof Icon> & { text: string }): ReactElement {
@@ -34,7 +34,7 @@ function Note({
 }
 
 interface SourceNotesProps {
-  report: WeatherReport;
+  report: Omit<WeatherReport, 'days'>;
   /** A sentence that follows the source. */
   suffix?: string;
 }
@@ -45,7 +45,7 @@ export function SourceNotes({ report, suffix }: SourceNotesProps): ReactElement 
   const elevation = useElevationPhrase(report);
   const formatDate = useDateFormatter();
 
-  function describeSource({ forecast }: WeatherReport): string {
+  function describeSource({ forecast }: SourceNotesProps['report']): string {
     if (!forecast) return t('source.climatology', { elevation });
     if (forecast.isDemo) return t('source.demo', { elevation });
     return t('source.forecast', {

@@ -88,7 +88,7 @@ function HydratedPanel({ place }: { place: SavedPlace }): ReactElement {
           action={retryAction}
         />
       )}
-      <WeatherDays days={days} today={today} />
+      <WeatherDays placeId={place.id} days={days} today={today} />
       <WeatherNotes report={{ ...entry.report, days }} day={days[0]} />
     </PanelCard>
   );

@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { useDateFormatter } from '@/i18n/useDateFormatter';
 import { useFormatters } from '@/i18n/useFormatters';
 
+import { hasStormRisk } from './hours/hourGroups';
+
 /** Returns the text that screen readers announce for `day`. */
 export function useWeatherDayLabel(day: WeatherDay, isToday: boolean): string {
   const { t } = useTranslation('weather');
-  const { formatTemperature, formatSpeed, formatPrecipitation } = useFormatters();
+  const { formatTemperature, formatSpeed, formatPrecipitation, formatPercent } = useFormatters();
   const formatDate = useDateFormatter();
   const labelParts = [
     t('dayLabel', {
@@ -19,6 +21,8 @@ export function useWeatherDayLabel(day: WeatherDay, isToday: boolean): string {
       precipitation: formatPrecipitation(day.precipitationMm),
       uvIndex: day.uvIndex,
     }),
+    hasStormRisk(day) && t('stormRisk'),
+    day.dryChancePct !== undefined && t('dryChance', { chance: formatPercent(day.dryChancePct) }),
     day.isFavorable && t('favorable'),
     day.source === 'climatology' && t('typical'),
   ];

@@ -30,6 +30,8 @@ export const weather = defineMessages({
     favorableRule:
       'Good day: a high of {{minHigh}} to {{maxHigh}}, under {{precipitation}} of rain, wind under {{wind}}',
     highMountain: 'High mountain: wind on summits and ridges can be much stronger than shown',
+    stormRisk: 'Risk of storms',
+    dryChance: '{{chance}} chance of a dry day',
     refresh: 'Refresh',
     forecast: 'Forecast',
     typical: 'Typical for the season, not a forecast',
@@ -94,6 +96,8 @@ export const weather = defineMessages({
       'Belle journée\u00A0: maximale de {{minHigh}} à {{maxHigh}}, moins de {{precipitation}} de pluie, vent sous {{wind}}',
     highMountain:
       'Haute montagne\u00A0: sur les sommets et les crêtes, le vent peut être bien plus fort qu’indiqué',
+    stormRisk: 'Risque d’orage',
+    dryChance: '{{chance}} de chances d’avoir un jour sec',
     refresh: 'Actualiser',
     forecast: 'Prévision',
     typical: 'Valeurs de saison, pas une prévision',

@@ -1,0 +1,123 @@
+import {
+  findDaylight,
+  listDaylightStarts,
+  START_STEP_MS,
+} from '@vadrouille/domain/departure/plan-departure';
+import type { TimedTrail } from '@vadrouille/domain/departure/walk-weather';
+import { capitalizeText } from '@vadrouille/domain/i18n/capitalize-text';
+import type { PlaceSummary } from '@vadrouille/domain/places/place';
+import type { Trail } from '@vadrouille/domain/trails/trail';
+import { HOUR_MS, MINUTE_MS } from '@vadrouille/domain/units/durations';
+import { addDays, listDates } from '@vadrouille/domain/weather/paris-days';
+import { WEATHER_DAY_COUNT } from '@vadrouille/domain/weather/weather';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { HorizontalRow } from '@/components/ui/HorizontalRow';
+import { ListRow } from '@/components/ui/ListRow';
+import { RetryBanner } from '@/components/ui/RetryBanner';
+import { Sheet } from '@/components/ui/Sheet';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
+import { useParisDate } from '@/features/weather/useParisDate';
+import { useDateFormatter } from '@/i18n/useDateFormatter';
+import { useIsOfflineMode } from '@/services/offline/offlineMode';
+import { spacing } from '@/theme/metrics';
+
+import { DepartureDetails } from './DepartureDetails';
+import { useAdviceText } from './useAdviceText';
+import { type DeparturePlan, useDeparturePlan } from './useDeparturePlan';
+
+/** A longer walk takes several days, so no start time describes it. */
+const MAX_DURATION_MS = 14 * HOUR_MS;
+
+interface DayHikeProps {
+  place: PlaceSummary;
+  trail: TimedTrail;
+}
+
+/** Returns the current time, refreshed often enough that a start that has passed is not offered. */
+function useCoarseTimeMs(): number {
+  const [nowMs, setNowMs] = useState(Date.now);
+  useEffect(() => {
+    const timer = setInterval(() => setNowMs(Date.now()), START_STEP_MS / 6);
+    return (): void => clearInterval(timer);
+  }, []);
+  return nowMs;
+}
+
+function DepartureSheet({
+  place,
+  trail,
+  initialDate,
+  nowMs,
+  onClose,
+}: DayHikeProps & { initialDate: string; nowMs: number; onClose: () => void }): ReactElement {
+  const { t } = useTranslation(['departure', 'weather', 'hours']);
+  const formatDate = useDateFormatter();
+  const isOnline = !useIsOfflineMode();
+  const today = useParisDate();
+  const [date, setDate] = useState(initialDate);
+  const { plan, isFetching, refetch } = useDeparturePlan(place.id, trail, date, nowMs);
+  return (
+    <Sheet visible isFullHeight title={t('title')} onClose={onClose}>
+      <View style={styles.days}>
+        <HorizontalRow label={t('days')}>
+          {listDates(today, WEATHER_DAY_COUNT).map((option) => (
+            <Chip
+              key={option}
+              role="radio"
+              label={option === today ? t('weather:today') : capitalizeText(formatDate(option, 'shortDay'))}
+              selected={option === date}
+              onPress={() => setDate(option)}
+            />
+          ))}
+        </HorizontalRow>
+      </View>
+      {plan && <DepartureDetails key={date} plan={plan} />}
+      {!plan && isFetching && (
+        <SkeletonGroup aria-label={t('weather:loading')}>
+          <Skeleton height={420} />
+        </SkeletonGroup>
+      )}
+      {!plan && !isFetching && (
+        <RetryBanner message={t(isOnline ? 'weather:loadFailed' : 'hours:unavailableOffline')} onRetry={refetch} />
+      )}
+    </Sheet>
+  );
+}
+
+function AdviceRow({ plan, ...rowProps }: { plan: DeparturePlan; label: string; onPress: () => void }): ReactElement {
+  return <ListRow {...rowProps} icon="schedule" description={useAdviceText(plan.advice, plan.hasForecast)} />;
+}
+
+export function DepartureRow({ place, trail }: DayHikeProps): ReactElement {
+  const { t } = useTranslation('departure');
+  const formatDate = useDateFormatter();
+  const today = useParisDate();
+  const nowMs = useCoarseTimeMs();
+  const [isOpen, setIsOpen] = useState(false);
+  const daylight = findDaylight(place, today);
+  const fitsToday = daylight && listDaylightStarts(trail.durationMin * MINUTE_MS, daylight, nowMs).length > 0;
+  const date = fitsToday ? today : addDays(today, 1);
+  const { plan } = useDeparturePlan(place.id, trail, date, nowMs);
+  const onPress = (): void => setIsOpen(true);
+  const label = date === today ? t('rowTitle.today') : t('rowTitle.other', { day: formatDate(date, 'longWeekday') });
+  return (
+    <>
+      {plan ? <AdviceRow plan={plan} label={label} onPress={onPress} /> : <ListRow icon="schedule" label={t('title')} onPress={onPress} />}
+      {isOpen && (
+        <DepartureSheet place={place} trail={trail} initialDate={date} nowMs={nowMs} onClose={() => setIsOpen(false)} />
+      )}
+    </>
+  );
+}
+
+/** True when the duration is known, and fits in one day. */
+export function isDayHike(trail: Trail): trail is Trail & TimedTrail {
+  return trail.durationMin !== null && trail.durationMin * MINUTE_MS <= MAX_DURATION_MS;
+}
+
+const styles = StyleSheet.create({ days: { marginHorizontal: -spacing.lg } });

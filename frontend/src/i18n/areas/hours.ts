@@ -1,0 +1,78 @@
+import { defineMessages } from '../defineMessages';
+
+export const hours = defineMessages({
+  en: {
+    hint: 'Tap a day to see it hour by hour',
+    previousHour: 'Previous hour',
+    nextHour: 'Next hour',
+    clearSky: 'Clear sky',
+    temperature: 'Temperature {{value}}',
+    felt: 'Feels like {{value}}',
+    rain: 'Rain {{amount}} in {{hourCount}}\u00A0h',
+    snow: 'Snow: {{amount}} of water in {{hourCount}}\u00A0h',
+    perHour: '{{amount}}/h',
+    wind: 'Wind {{value}}',
+    gusts: 'Gusts {{value}}',
+    cloud: 'Cloud {{value}}',
+    uv: 'UV index {{value}}',
+    plot: {
+      temperature: 'Temperature by the hour, from {{low}} to {{high}}',
+      precipitation: 'Precipitation by the hour, {{total}} in all',
+      wind: 'Wind by the hour, up to {{wind}}, with gusts of up to {{gusts}}',
+      cloud: 'Cloud by the hour, up to {{value}}',
+      uv: 'UV index by the hour, up to {{value}}',
+    },
+    range: 'from {{start}} to {{end}}',
+    storm: {
+      high: 'Storms likely {{ranges}}',
+      moderate: 'Storms possible {{ranges}}',
+      unknown: 'This forecast doesn’t include storm risk',
+    },
+    freezingLevel: 'Freezing level around {{elevation}}',
+    freezingAtSeaLevel: 'Freezing down to sea level',
+    snowDepth: 'Snow on the ground: about {{depth}} at around {{elevation}}',
+    steps:
+      'This forecast has one value every {{stepHours}}\u00A0hours, shown by the dots. The hours between them are estimated',
+    noHours: 'The hour-by-hour forecast isn’t available for this day yet.',
+    unavailableOffline: 'Hours unavailable offline. A saved offline map includes them.',
+    typical:
+      'No forecast covers this day yet, so it has no hours. The figures are this month’s averages here, and a dry day is one with almost no rain or snow.',
+  },
+  fr: {
+    hint: 'Touchez un jour pour le voir heure par heure',
+    previousHour: 'Heure précédente',
+    nextHour: 'Heure suivante',
+    clearSky: 'Ciel dégagé',
+    temperature: 'Température {{value}}',
+    felt: 'Ressenti {{value}}',
+    rain: 'Pluie {{amount}} en {{hourCount}}\u00A0h',
+    snow: 'Neige\u00A0: {{amount}} d’eau en {{hourCount}}\u00A0h',
+    perHour: '{{amount}}/h',
+    wind: 'Vent {{value}}',
+    gusts: 'Rafales {{value}}',
+    cloud: 'Nuages {{value}}',
+    uv: 'Indice UV {{value}}',
+    plot: {
+      temperature: 'Température heure par heure, de {{low}} à {{high}}',
+      precipitation: 'Précipitations heure par heure, {{total}} au total',
+      wind: 'Vent heure par heure, jusqu’à {{wind}}, avec des rafales jusqu’à {{gusts}}',
+      cloud: 'Nuages heure par heure, jusqu’à {{value}}',
+      uv: 'Indice UV heure par heure, jusqu’à {{value}}',
+    },
+    range: 'de {{start}} à {{end}}',
+    storm: {
+      high: 'Orages probables {{ranges}}',
+      moderate: 'Orages possibles {{ranges}}',
+      unknown: 'Cette prévision n’indique pas le risque d’orage',
+    },
+    freezingLevel: 'Isotherme 0\u00A0°C vers {{elevation}}',
+    freezingAtSeaLevel: 'Gel jusqu’en plaine',
+    snowDepth: 'Neige au sol\u00A0: environ {{depth}} vers {{elevation}}',
+    steps:
+      'Cette prévision donne une valeur toutes les {{stepHours}}\u00A0heures, marquée d’un point. Les heures intermédiaires sont estimées',
+    noHours: 'La prévision heure par heure n’est pas encore disponible pour ce jour.',
+    unavailableOffline: 'Détail horaire indisponible hors ligne. Une carte hors ligne l’inclut.',
+    typical:
+      'Aucune prévision ne couvre encore ce jour, qui n’a donc pas de détail horaire. Les valeurs sont les moyennes du mois à cet endroit, et un jour sec est un jour presque sans pluie ni neige.',
+  },
+});
