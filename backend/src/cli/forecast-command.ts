@@ -1,8 +1,7 @@
 import { Command, Option } from 'commander';
 
 import { updateBulletins } from '../importers/bulletins/update-bulletins';
-import { createAromeSource } from '../importers/forecast/download/arome-source';
-import { createIfsSource } from '../importers/forecast/download/ifs-source';
+import { listModelSources } from '../importers/forecast/download/list-model-sources';
 import { updateForecast } from '../importers/forecast/download/update-forecast';
 import { systemClock } from '../infrastructure/clock';
 import { forecastConfigSchema, parseConfig } from '../infrastructure/config';
@@ -15,10 +14,7 @@ import { formatResourceUsage } from './import-report';
 
 async function runForecastUpdate({ model }: { model?: ForecastModel }): Promise<void> {
   const config = parseConfig(forecastConfigSchema);
-  const sources = [
-    { model: 'ifs', baseUrls: config.IFS_BASE_URL, createSource: createIfsSource },
-    { model: 'arome', baseUrls: [config.AROME_BASE_URL], createSource: createAromeSource },
-  ] as const;
+  const sources = listModelSources(config);
   const dependencies = {
     database: await openProductionDatabase(config.DATABASE_URL),
     clock: systemClock,

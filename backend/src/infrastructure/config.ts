@@ -61,14 +61,20 @@ export const bulletinConfigSchema = z.object({
 });
 export type BulletinConfig = z.infer<typeof bulletinConfigSchema>;
 
-/** Variables of the forecast download. */
-export const forecastConfigSchema = storageConfigSchema.extend({
-  ...bulletinConfigSchema.shape,
+/** Variables of the model runs' download. */
+export const modelConfigSchema = z.object({
   IFS_BASE_URL: mirrorUrlsSchema.default([
     'https://data.ecmwf.int/forecasts',
     'https://storage.googleapis.com/ecmwf-open-data',
   ]),
   AROME_BASE_URL: baseUrlSchema.default('https://meteofrance-pnt.s3.rbx.io.cloud.ovh.net/pnt'),
+});
+export type ModelConfig = z.infer<typeof modelConfigSchema>;
+
+/** Variables of the forecast command. */
+export const forecastConfigSchema = storageConfigSchema.extend({
+  ...bulletinConfigSchema.shape,
+  ...modelConfigSchema.shape,
 });
 
 /** Variables of the HTTP listener. */

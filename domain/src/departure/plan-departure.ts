@@ -127,7 +127,10 @@ function listEncounters(walk: Walk, startMs: number, marginMs: number): Encounte
 }
 
 function sumCosts({ encounters }: Candidate, hazard?: Hazard): number {
-  return encounters.reduce((sum, item) => sum + ((hazard ?? item.hazard) === item.hazard ? item.cost : 0), 0);
+  return encounters.reduce(
+    (sum, item) => sum + ((hazard ?? item.hazard) === item.hazard ? item.cost : 0),
+    0,
+  );
 }
 
 /** Returns the first and last index of the longest run of best candidates. */
@@ -151,7 +154,9 @@ function explainRejection(
   const hazard =
     rejected && HAZARDS.find((item) => sumCosts(rejected, item) > sumCosts(accepted, item));
   if (!hazard) return undefined;
-  const timesMs = rejected.encounters.flatMap((item) => (item.hazard === hazard ? item.timeMs : []));
+  const timesMs = rejected.encounters.flatMap((item) =>
+    item.hazard === hazard ? item.timeMs : [],
+  );
   const isEarlier = rejected.startMs < accepted.startMs;
   return { hazard, timeMs: isEarlier ? Math.max(...timesMs) + HOUR_MS : Math.min(...timesMs) };
 }

@@ -13,7 +13,9 @@ import type { TrailWeatherPoint } from './trail-hours';
 /** Evenly spaced waypoints. On a ten-hour walk, one is reached every quarter of an hour. */
 const INTERVAL_COUNT = 40;
 
-export type TimedTrail = Pick<Trail, 'profile' | 'distanceKm' | 'isDurationPublished'> & { durationMin: number };
+export type TimedTrail = Pick<Trail, 'profile' | 'distanceKm' | 'isDurationPublished'> & {
+  durationMin: number;
+};
 
 export interface Waypoint {
   distanceM: number;
@@ -56,7 +58,8 @@ function listWaypoints(trail: TimedTrail, points: readonly TrailWeatherPoint[]):
   return [...new Set([...evenDistancesM, ...points.map(({ distanceM }) => distanceM)])]
     .sort((left, right) => left - right)
     .map((distanceM) => {
-      const share = interpolateSeries({ distancesM, values: elapsedMin }, distanceM) / totalMin || 0;
+      const share =
+        interpolateSeries({ distancesM, values: elapsedMin }, distanceM) / totalMin || 0;
       return {
         distanceM,
         elevationM: interpolateSeries(elevations, distanceM),

@@ -23,7 +23,9 @@ interface Terrain {
 }
 
 function findHighestPoint(points: readonly ProfilePoint[]): ProfilePoint {
-  return points.reduce((highest, point) => (point.elevationM > highest.elevationM ? point : highest));
+  return points.reduce((highest, point) =>
+    point.elevationM > highest.elevationM ? point : highest,
+  );
 }
 
 /** Fits one climb and one descent to the publisher's highest point and ascent. */
@@ -50,7 +52,9 @@ function estimateProfile(trail: PublishedTrail, terrain: Terrain): ProfilePoint[
   const highestM =
     trail.maxElevationM ?? givenStartM + clampValue(summit.elevationM - start.elevationM, 0, gainM);
   const startM = summit === start ? highestM : clampValue(givenStartM, highestM - gainM, highestM);
-  const endM = trail.isLoop ? startM : Math.min(summit === end ? Infinity : end.elevationM, highestM);
+  const endM = trail.isLoop
+    ? startM
+    : Math.min(summit === end ? Infinity : end.elevationM, highestM);
   return points.map((point) => {
     const [edge, edgeM] = point.distanceM < summit.distanceM ? [start, startM] : [end, endM];
     const share = (point.distanceM - summit.distanceM) / (edge.distanceM - summit.distanceM) || 0;

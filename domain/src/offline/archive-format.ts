@@ -13,6 +13,7 @@ import { trailPlaceSchema, trailSchema } from '../trails/trail';
 import { trailAmenitiesSchema } from '../trails/trail-amenities';
 import { weatherDaySchema, weatherReportSchema } from '../weather/weather';
 import { archiveRequestSchema } from './archive';
+import { savedHoursSchema } from './saved-hours';
 
 /** Increment it only when an older app cannot read the archive. New fields must be optional. */
 export const ARCHIVE_FORMAT_VERSION = 1;
@@ -91,6 +92,7 @@ export const placeEntrySchema = z.object({
   climate: placeClimateSchema,
   weather: weatherReportSchema,
   weatherFetchedAt: z.iso.datetime(),
+  savedHours: savedHoursSchema.optional(),
   trail: trailSchema.nullable(),
   highestPointWeather: weatherReportSchema.nullable(),
   /** As old as `weatherFetchedAt`. */

@@ -53,7 +53,10 @@ export function readSavedTrailHours(
   { forecast }: WeatherReport,
   query: Required<HourlyQuery>,
 ): TrailHours | null {
-  const points = trailPoints?.map((point) => ({ ...point, hours: unpackHours(point.hours, query) }));
+  const points = trailPoints?.map((point) => ({
+    ...point,
+    hours: unpackHours(point.hours, query),
+  }));
   if (!points) return null;
   return { date: query.date, points, forecast: points[0]?.hours[0] ? forecast : null };
 }

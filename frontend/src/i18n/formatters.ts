@@ -21,6 +21,7 @@ export interface Formatters {
   formatElevation: (elevationM: number) => string;
   formatSpeed: (speedKmh: number) => string;
   formatPrecipitation: (depthMm: number) => string;
+  formatSnowDepth: (depthCm: number) => string;
   /** A temperature without the letter of its scale. */
   formatDegrees: (temperatureC: number, fractionDigits?: number) => string;
   formatTemperature: (temperatureC: number) => string;
@@ -126,6 +127,12 @@ export function createFormatters(locale: Locale, units: UnitSystem): Formatters 
     return formatQuantity(depthMm, 'mm', hasDecimal ? 1 : 0);
   }
 
+  function formatSnowDepth(depthCm: number): string {
+    return isMetric
+      ? formatQuantity(depthCm, 'cm')
+      : formatQuantity(convertMmToInches(depthCm * 10), 'in');
+  }
+
   function formatDegrees(temperatureC: number, fractionDigits: number = 0): string {
     const degrees = isMetric ? temperatureC : convertCelsiusToFahrenheit(temperatureC);
     return `${formatNumber(degrees, fractionDigits)}°`;
@@ -168,6 +175,7 @@ export function createFormatters(locale: Locale, units: UnitSystem): Formatters 
     formatElevation,
     formatSpeed,
     formatPrecipitation,
+    formatSnowDepth,
     formatDegrees,
     formatTemperature,
   };

@@ -1,8 +1,10 @@
 import { checklists } from './areas/checklists';
 import { climate } from './areas/climate';
 import { decisions } from './areas/decisions';
+import { departure } from './areas/departure';
 import { emergency } from './areas/emergency';
 import { explorers } from './areas/explorers';
+import { hours } from './areas/hours';
 import { legal } from './areas/legal';
 import { legalSections } from './areas/legalSections';
 import { map } from './areas/map';
@@ -19,8 +21,10 @@ export const lazyMessages = {
   checklists,
   climate,
   decisions,
+  departure,
   emergency,
   explorers,
+  hours,
   legal,
   legalSections,
   map,

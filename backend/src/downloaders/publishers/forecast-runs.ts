@@ -12,10 +12,10 @@ import { listSteps } from '../../importers/forecast/list-steps';
 import { listFields } from '../../importers/forecast/read-fields';
 import type { DataFile } from '../../importers/pipeline/data-directory';
 import { systemClock } from '../../infrastructure/clock';
+import type { ModelConfig } from '../../infrastructure/config';
 import type { DownloadClient } from '../../infrastructure/download/download-client';
 import { tryMirrors } from '../../infrastructure/download/try-mirrors';
 import { FORECAST_MODELS, type ForecastModel } from '../../modules/forecast/forecast-models';
-import type { DownloadConfig } from '../download-config';
 import type { DownloadSource, PlannedFile, Staging } from '../pipeline/download-source';
 
 const ESTIMATED_BYTE_COUNTS: Record<ForecastModel, number> = { ifs: 600e6, arome: 250e6 };
@@ -62,7 +62,7 @@ async function writeNewestRun(
 }
 
 /** One file per model, with the used messages of its newest complete run. */
-export function listForecastSources(config: DownloadConfig): DownloadSource[] {
+export function listForecastSources(config: ModelConfig): DownloadSource[] {
   return listModelSources(config).map(({ model, baseUrls, createSource }) => ({
     name: `Forecast, ${FORECAST_MODELS[model].name}`,
     async planFiles({ client, clock = systemClock }): Promise<PlannedFile[]> {

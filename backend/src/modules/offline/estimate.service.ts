@@ -29,9 +29,9 @@ const MAX_PENDING_ESTIMATE_COUNT = 8;
 
 /** Means on real data. The size of a tile applies only where samples are missing. */
 const TYPICAL_TILE_BYTES: Record<TileScale, number> = { 1: 13_000, 2: 32_000 };
-const PLACE_BYTES = 6000;
+const PLACE_BYTES = 8000;
 const THUMBNAIL_BYTES = 35_000;
-const TRAIL_BYTES_PER_KM = 2500;
+const TRAIL_BYTES_PER_KM = 3000;
 const ZIP_ENTRY_HEADER_BYTES = 116;
 
 /** The base of the R2 low-discrepancy sequence. */

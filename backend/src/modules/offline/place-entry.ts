@@ -1,5 +1,7 @@
 import { PAGE_LIMIT_MAX } from '@vadrouille/domain/http/pagination';
 import { type PlaceEntry, placeEntrySchema } from '@vadrouille/domain/offline/archive-format';
+import { createSavedHours } from '@vadrouille/domain/offline/saved-hours';
+import { WEATHER_DAY_COUNT } from '@vadrouille/domain/weather/weather';
 
 import { getPhotoKey } from '../../infrastructure/images/photo-files';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
@@ -9,14 +11,17 @@ import { convertPhotoRow, findPublicPhoto } from '../photos/photos.service';
 import { getPlace } from '../places/places.service';
 import { findPlaceTideModel } from '../tides/tides.service';
 import { listPlaceHikes } from '../trails/trail-discovery.service';
+import { getTrailHours } from '../trails/trail-hours.service';
 import {
   getHighestPointWeather,
   getTrail,
   getTrailAmenities,
   listTrailPlaces,
 } from '../trails/trails.service';
-import { getPlaceClimate, getPlaceWeather } from '../weather/weather.service';
+import { getPlaceClimate, getPlaceHours, getPlaceWeather } from '../weather/weather.service';
 import type { RegionPlaceRow } from './region-places.repository';
+
+const WEEK_QUERY = { days: WEATHER_DAY_COUNT };
 
 /** Reads a place as a visitor gets it. `archivedPlaceIds` limits the places along its trail. */
 export async function readPlaceEntry(
@@ -42,6 +47,10 @@ export async function readPlaceEntry(
     climate: await getPlaceClimate(dependencies, id),
     weather: await getPlaceWeather(dependencies, id),
     weatherFetchedAt: clock.getNow().toISOString(),
+    savedHours: createSavedHours(
+      await getPlaceHours(dependencies, id, WEEK_QUERY),
+      trail ? await getTrailHours(dependencies, id, WEEK_QUERY) : undefined,
+    ),
     bulletinReport: await getBulletinReport(dependencies, id),
     tideModel: await findPlaceTideModel(dependencies, place),
     trail,

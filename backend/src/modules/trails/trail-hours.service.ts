@@ -21,7 +21,9 @@ export async function getTrailHours(
     startElevationM: place.elevationM,
     estimateElevationM: estimateTerrainM,
   });
-  const reports = await Promise.all(points.map((point) => getPointHours(dependencies, point, query)));
+  const reports = await Promise.all(
+    points.map((point) => getPointHours(dependencies, point, query)),
+  );
   return {
     date: reports[0]!.date,
     forecast: reports[0]!.forecast,

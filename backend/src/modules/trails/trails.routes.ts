@@ -3,6 +3,7 @@ import { GPX_MEDIA_TYPE } from '@vadrouille/domain/trails/write-gpx';
 
 import { registerRoutes, type RoutePlugin } from '../../http/register-route';
 import { listPlaceHikes, listTrailLines } from './trail-discovery.service';
+import { getTrailHours } from './trail-hours.service';
 import {
   exportTrailGpx,
   getHighestPointWeather,
@@ -23,6 +24,10 @@ export const registerTrailRoutes: RoutePlugin = async (server, dependencies) => 
       summary: 'Get seven days of weather at the highest point of a hike',
       description: 'A hike without a `highestPoint` gives 404.',
       handler: ({ params }) => getHighestPointWeather(dependencies, params.id),
+    },
+    getTrailHours: {
+      summary: 'Get the hourly forecast at a few points along a hike',
+      handler: ({ params, query }) => getTrailHours(dependencies, params.id, query),
     },
     listTrailPlaces: {
       summary: 'List the places along a hike, in the order of its track',

@@ -29,7 +29,9 @@ function Outcome({ passages }: { passages: readonly Passage[] }): ReactElement |
   const { t } = useTranslation('departure');
   const { formatTrackDistance } = useFormatters();
   const formatDate = useDateFormatter();
-  const [worst] = HAZARDS.flatMap((hazard) => passages.find((item) => item.hazard === hazard) ?? []);
+  const [worst] = HAZARDS.flatMap(
+    (hazard) => passages.find((item) => item.hazard === hazard) ?? [],
+  );
   if (worst?.hazard) {
     const message = t(worst.distanceM > 0 ? 'outcome.hazard' : 'outcome.hazardAtStart', {
       hazard: t(`hazard.${worst.hazard}`),

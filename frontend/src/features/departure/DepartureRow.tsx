@@ -69,7 +69,11 @@ function DepartureSheet({
             <Chip
               key={option}
               role="radio"
-              label={option === today ? t('weather:today') : capitalizeText(formatDate(option, 'shortDay'))}
+              label={
+                option === today
+                  ? t('weather:today')
+                  : capitalizeText(formatDate(option, 'shortDay'))
+              }
               selected={option === date}
               onPress={() => setDate(option)}
             />
@@ -83,14 +87,30 @@ function DepartureSheet({
         </SkeletonGroup>
       )}
       {!plan && !isFetching && (
-        <RetryBanner message={t(isOnline ? 'weather:loadFailed' : 'hours:unavailableOffline')} onRetry={refetch} />
+        <RetryBanner
+          message={t(isOnline ? 'weather:loadFailed' : 'hours:unavailableOffline')}
+          onRetry={refetch}
+        />
       )}
     </Sheet>
   );
 }
 
-function AdviceRow({ plan, ...rowProps }: { plan: DeparturePlan; label: string; onPress: () => void }): ReactElement {
-  return <ListRow {...rowProps} icon="schedule" description={useAdviceText(plan.advice, plan.hasForecast)} />;
+function AdviceRow({
+  plan,
+  ...rowProps
+}: {
+  plan: DeparturePlan;
+  label: string;
+  onPress: () => void;
+}): ReactElement {
+  return (
+    <ListRow
+      {...rowProps}
+      icon="schedule"
+      description={useAdviceText(plan.advice, plan.hasForecast)}
+    />
+  );
 }
 
 export function DepartureRow({ place, trail }: DayHikeProps): ReactElement {
@@ -100,16 +120,30 @@ export function DepartureRow({ place, trail }: DayHikeProps): ReactElement {
   const nowMs = useCoarseTimeMs();
   const [isOpen, setIsOpen] = useState(false);
   const daylight = findDaylight(place, today);
-  const fitsToday = daylight && listDaylightStarts(trail.durationMin * MINUTE_MS, daylight, nowMs).length > 0;
+  const fitsToday =
+    daylight && listDaylightStarts(trail.durationMin * MINUTE_MS, daylight, nowMs).length > 0;
   const date = fitsToday ? today : addDays(today, 1);
   const { plan } = useDeparturePlan(place.id, trail, date, nowMs);
   const onPress = (): void => setIsOpen(true);
-  const label = date === today ? t('rowTitle.today') : t('rowTitle.other', { day: formatDate(date, 'longWeekday') });
+  const label =
+    date === today
+      ? t('rowTitle.today')
+      : t('rowTitle.other', { day: formatDate(date, 'longWeekday') });
   return (
     <>
-      {plan ? <AdviceRow plan={plan} label={label} onPress={onPress} /> : <ListRow icon="schedule" label={t('title')} onPress={onPress} />}
+      {plan ? (
+        <AdviceRow plan={plan} label={label} onPress={onPress} />
+      ) : (
+        <ListRow icon="schedule" label={t('title')} onPress={onPress} />
+      )}
       {isOpen && (
-        <DepartureSheet place={place} trail={trail} initialDate={date} nowMs={nowMs} onClose={() => setIsOpen(false)} />
+        <DepartureSheet
+          place={place}
+          trail={trail}
+          initialDate={date}
+          nowMs={nowMs}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );

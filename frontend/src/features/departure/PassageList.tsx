@@ -27,10 +27,17 @@ export interface ShownPassage extends Passage {
 /** Keeps five passages. The highest point replaces the nearest of the three in the middle. */
 export function selectShownPassages(passages: readonly Passage[]): ShownPassage[] {
   const [start, finish] = [passages[0]!, passages.at(-1)!];
-  const highest = passages.reduce((left, right) => (right.elevationM > left.elevationM ? right : left));
-  const hasSummit = highest.elevationM - Math.max(start.elevationM, finish.elevationM) >= MIN_SUMMIT_HEIGHT_M;
+  const highest = passages.reduce((left, right) =>
+    right.elevationM > left.elevationM ? right : left,
+  );
+  const hasSummit =
+    highest.elevationM - Math.max(start.elevationM, finish.elevationM) >= MIN_SUMMIT_HEIGHT_M;
   const lastIndex = SHOWN_SHARES.length - 1;
-  const summitIndex = clampValue(Math.round((highest.distanceM / finish.distanceM) * lastIndex), 1, lastIndex - 1);
+  const summitIndex = clampValue(
+    Math.round((highest.distanceM / finish.distanceM) * lastIndex),
+    1,
+    lastIndex - 1,
+  );
   return SHOWN_SHARES.map((share, index): ShownPassage => {
     if (index === 0) return { ...start, role: 'start' };
     if (index === lastIndex) return { ...finish, role: 'finish' };

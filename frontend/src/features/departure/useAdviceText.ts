@@ -12,13 +12,17 @@ export function useAdviceText(advice: DepartureAdvice, hasForecast: boolean): st
   const sunset = formatTime(advice.sunsetMs);
 
   if (status === 'too_late') return t('advice.too_late', { time: sunset });
-  if (status === 'too_long') return t('advice.too_long', { sunrise: formatTime(advice.sunriseMs), sunset });
+  if (status === 'too_long')
+    return t('advice.too_long', { sunrise: formatTime(advice.sunriseMs), sunset });
   if (unavoidable === 'storm') return t('advice.storm');
 
   const limits = (['before', 'after'] as const).map((side) => {
     const limit = advice[side];
     if (!limit || limit.hazard === unavoidable) return undefined;
-    return t(`advice.${side}`, { hazard: t(`hazard.${limit.hazard}`), time: formatTime(limit.timeMs) });
+    return t(`advice.${side}`, {
+      hazard: t(`hazard.${limit.hazard}`),
+      time: formatTime(limit.timeMs),
+    });
   });
   const reasons = [
     unavoidable && t('advice.unavoidable', { hazard: t(`hazard.${unavoidable}`) }),
@@ -28,7 +32,10 @@ export function useAdviceText(advice: DepartureAdvice, hasForecast: boolean): st
   ];
   const startKind = earliestMs === latestMs ? 'at' : before ? 'between' : 'by';
   return t('advice.sentence', {
-    start: t(`advice.${startKind}`, { earliest: formatTime(earliestMs), latest: formatTime(latestMs) }),
+    start: t(`advice.${startKind}`, {
+      earliest: formatTime(earliestMs),
+      latest: formatTime(latestMs),
+    }),
     reasons: reasons.filter(Boolean).join(', '),
   });
 }

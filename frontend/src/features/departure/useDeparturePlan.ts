@@ -26,13 +26,23 @@ interface DeparturePlanQuery {
   refetch: () => void;
 }
 
-function createPlan(trail: TimedTrail, trailHours: TrailHours, nowMs: number): DeparturePlan | undefined {
+function createPlan(
+  trail: TimedTrail,
+  trailHours: TrailHours,
+  nowMs: number,
+): DeparturePlan | undefined {
   const { date, points } = trailHours;
   const daylight = points[0] && findDaylight(points[0], date);
   if (!daylight) return undefined;
   const walk = createWalk(trail, points);
   const advice = planDeparture(walk, { ...daylight, date, nowMs });
-  return { trail, trailHours, walk, advice, hasForecast: points.every(({ hours }) => hours.length > 0) };
+  return {
+    trail,
+    trailHours,
+    walk,
+    advice,
+    hasForecast: points.every(({ hours }) => hours.length > 0),
+  };
 }
 
 export function useDeparturePlan(

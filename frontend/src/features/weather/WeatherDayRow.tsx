@@ -60,13 +60,22 @@ export function WeatherDayRow({ day, week, isToday, onPress }: WeatherDayRowProp
   const label = useWeatherDayLabel(day, isToday);
 
   return (
-    <PressableScale aria-label={label} testID="weather-day" style={styles.row} onPress={() => onPress()}>
+    <PressableScale
+      aria-label={label}
+      testID="weather-day"
+      style={styles.row}
+      onPress={() => onPress()}
+    >
       <View style={[styles.temperatures, { flexBasis: TEMPERATURES_MIN_WIDTH * fontScale }]}>
         <Cell minWidth={54} variant="label" color="text" align="left">
           {isToday ? t('todayShort') : capitalizeText(formatDate(day.date, 'shortDay'))}
         </Cell>
         <View>
-          {hasStormRisk(day) ? <Icon name="thunderstorm" color="danger" size={20} /> : <WeatherIcon condition={day.condition} size={20} />}
+          {hasStormRisk(day) ? (
+            <Icon name="thunderstorm" color="danger" size={20} />
+          ) : (
+            <WeatherIcon condition={day.condition} size={20} />
+          )}
           {day.isFavorable && (
             <View style={styles.mark}>
               <Icon name="check-circle" color="success" size={MARK_SIZE} />

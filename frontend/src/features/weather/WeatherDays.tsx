@@ -53,16 +53,25 @@ export function WeatherDays({ placeId, days, today }: WeatherDaysProps): ReactEl
   return (
     <View>
       {days.some(({ source }) => source === 'forecast') && (
-        <Text variant="caption" color="textSecondary">{t('hint')}</Text>
+        <Text variant="caption" color="textSecondary">
+          {t('hint')}
+        </Text>
       )}
       {days.map((day, index) => (
         <Fragment key={day.date}>
           <SourceCaption days={days} index={index} />
           <DryChanceCaption days={days} index={index} />
-          <WeatherDayRow day={day} week={week} isToday={day.date === today} onPress={() => setOpenDate(day.date)} />
+          <WeatherDayRow
+            day={day}
+            week={week}
+            isToday={day.date === today}
+            onPress={() => setOpenDate(day.date)}
+          />
         </Fragment>
       ))}
-      {openDay && <HoursSheet placeId={placeId} day={openDay} onClose={() => setOpenDate(undefined)} />}
+      {openDay && (
+        <HoursSheet placeId={placeId} day={openDay} onClose={() => setOpenDate(undefined)} />
+      )}
     </View>
   );
 }

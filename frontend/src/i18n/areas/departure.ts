@@ -90,7 +90,8 @@ export const departure = defineMessages({
       noProfile:
         'Cette randonnée n’a pas de profil d’altitude\u00A0: la position du point culminant et les horaires sont estimés',
       steps: 'La prévision donne une valeur toutes les {{stepHours}}\u00A0heures',
-      noForecast: 'Aucune prévision horaire ne couvre ce jour\u00A0: seule la lumière du jour compte',
+      noForecast:
+        'Aucune prévision horaire ne couvre ce jour\u00A0: seule la lumière du jour compte',
     },
   },
 });

@@ -7,11 +7,13 @@ import {
   listNearbyIndexedPlaces,
   searchIndexedPlaces,
 } from '@vadrouille/domain/offline/place-search';
+import { readSavedHours, readSavedTrailHours } from '@vadrouille/domain/offline/saved-hours';
 import type { PlaceSummary } from '@vadrouille/domain/places/place';
 import type { PlaceQuery } from '@vadrouille/domain/places/place-query';
 import { SCORED_DAY_COUNT } from '@vadrouille/domain/weather/favorable-weather';
 import { addDays } from '@vadrouille/domain/weather/paris-days';
 import type { WeatherCoverage } from '@vadrouille/domain/weather/weather';
+import type { HourlyQuery } from '@vadrouille/domain/weather/weather-hour';
 
 import { getParisToday } from '@/services/getParisToday';
 
@@ -95,6 +97,17 @@ function createPlaceReader<Query, Body>(
   };
 }
 
+/** Creates the reader of an hourly endpoint. An older archive has no hours. */
+function createHoursReader<Body>(
+  readReply: (...inputs: Parameters<typeof readSavedHours>) => Body | null,
+): (request: { params: { id: string }; query: HourlyQuery }) => Promise<Savable<Body> | null> {
+  return createPlaceReader(({ savedHours, weather, weatherFetchedAt }, query: HourlyQuery) => {
+    const date = query.date ?? getParisToday();
+    const reply = savedHours && readReply(savedHours, weather, { ...query, date });
+    return reply ? { ...reply, savedAt: weatherFetchedAt } : null;
+  });
+}
+
 const SAVED_READERS: { [Name in EndpointName]?: SavedReader<Endpoints[Name]> } = {
   searchPlaces: async ({ query }) => {
     const places = await listSearchedPlaces(query);
@@ -116,6 +129,8 @@ const SAVED_READERS: { [Name in EndpointName]?: SavedReader<Endpoints[Name]> } =
     ...weather,
     savedAt: weatherFetchedAt,
   })),
+  getPlaceHours: createHoursReader(readSavedHours),
+  getTrailHours: createHoursReader(readSavedTrailHours),
   getTrail: createPlaceReader(({ trail }) => trail),
   getHighestPointWeather: createPlaceReader(
     ({ highestPointWeather, weatherFetchedAt }) =>

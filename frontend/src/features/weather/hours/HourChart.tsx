@@ -54,7 +54,8 @@ export function HourChart({ hours, ...selection }: HourChartProps): ReactElement
   const [width, setWidth] = useState(INITIAL_WIDTH);
   const columnWidth = (width - SCALE_WIDTH - PLOT_INSET) / hours.length;
   const createFrame = (height: number): Frame => ({ hours, columnWidth, height });
-  const findMax = (getValue: (hour: WeatherHour) => number): number => Math.max(...hours.map(getValue));
+  const findMax = (getValue: (hour: WeatherHour) => number): number =>
+    Math.max(...hours.map(getValue));
   const { selectedIndex } = selection;
   const hour = hours[selectedIndex]!;
 
@@ -64,7 +65,12 @@ export function HourChart({ hours, ...selection }: HourChartProps): ReactElement
   const temperature = { frame: createFrame(HEIGHTS.temperature), scale: { min: minC, max: maxC } };
 
   const rainFrame = createFrame(HEIGHTS.precipitation);
-  const maxMm = Math.ceil(Math.max(MIN_SPAN.precipitationMm, findMax((item) => item.precipitationMm)));
+  const maxMm = Math.ceil(
+    Math.max(
+      MIN_SPAN.precipitationMm,
+      findMax((item) => item.precipitationMm),
+    ),
+  );
   const step = listModelSteps(hours).find(({ endIndex }) => endIndex > selectedIndex)!;
   const stepHours = hours.slice(step.startIndex, step.endIndex);
   const amount = formatPrecipitation(sumPrecipitationMm(stepHours));
@@ -75,7 +81,10 @@ export function HourChart({ hours, ...selection }: HourChartProps): ReactElement
 
   const cloud = { frame: createFrame(HEIGHTS.cloud), scale: { min: 0, max: 1 } };
   const maxUvIndex = findMax((item) => item.uvIndex);
-  const uv = { frame: createFrame(HEIGHTS.uv), scale: { min: 0, max: Math.max(MIN_SPAN.uvIndex, maxUvIndex) } };
+  const uv = {
+    frame: createFrame(HEIGHTS.uv),
+    scale: { min: 0, max: Math.max(MIN_SPAN.uvIndex, maxUvIndex) },
+  };
 
   return (
     <View
@@ -88,8 +97,14 @@ export function HourChart({ hours, ...selection }: HourChartProps): ReactElement
         {...selection}
         frame={temperature.frame}
         readings={[
-          { text: t('temperature', { value: formatTemperature(hour.temperatureC) }), line: { color: 'rating' } },
-          { text: t('felt', { value: formatTemperature(hour.feltTemperatureC) }), line: { color: 'textSecondary', isDashed: true } },
+          {
+            text: t('temperature', { value: formatTemperature(hour.temperatureC) }),
+            line: { color: 'rating' },
+          },
+          {
+            text: t('felt', { value: formatTemperature(hour.feltTemperatureC) }),
+            line: { color: 'textSecondary', isDashed: true },
+          },
         ]}
         scaleLabels={[formatDegrees(maxC), formatDegrees(minC)]}
         description={t('plot.temperature', {
@@ -97,15 +112,24 @@ export function HourChart({ hours, ...selection }: HourChartProps): ReactElement
           high: formatTemperature(findMax((item) => item.temperatureC)),
         })}
       >
-        <HourLine isDashed {...temperature} color="textSecondary" getValue={(item) => item.feltTemperatureC} />
+        <HourLine
+          isDashed
+          {...temperature}
+          color="textSecondary"
+          getValue={(item) => item.feltTemperatureC}
+        />
         <HourLine {...temperature} color="rating" getValue={(item) => item.temperatureC} />
       </HourPanel>
       <HourPanel
         {...selection}
         frame={rainFrame}
-        readings={[{ text: t(hour.isSnow ? 'snow' : 'rain', { amount, hourCount: stepHours.length }) }]}
+        readings={[
+          { text: t(hour.isSnow ? 'snow' : 'rain', { amount, hourCount: stepHours.length }) },
+        ]}
         scaleLabels={[t('perHour', { amount: formatPrecipitation(maxMm) })]}
-        description={t('plot.precipitation', { total: formatPrecipitation(sumPrecipitationMm(hours)) })}
+        description={t('plot.precipitation', {
+          total: formatPrecipitation(sumPrecipitationMm(hours)),
+        })}
       >
         <PrecipitationBars frame={rainFrame} max={maxMm} />
       </HourPanel>
@@ -114,7 +138,10 @@ export function HourChart({ hours, ...selection }: HourChartProps): ReactElement
         frame={wind.frame}
         readings={[
           { text: t('wind', { value: formatSpeed(hour.windKmh) }), line: { color: 'primary' } },
-          { text: t('gusts', { value: formatSpeed(hour.gustKmh) }), line: { color: 'primary', isDashed: true } },
+          {
+            text: t('gusts', { value: formatSpeed(hour.gustKmh) }),
+            line: { color: 'primary', isDashed: true },
+          },
         ]}
         scaleLabels={[formatSpeed(maxKmh)]}
         description={t('plot.wind', {
@@ -131,7 +158,9 @@ export function HourChart({ hours, ...selection }: HourChartProps): ReactElement
           frame={cloud.frame}
           readings={[{ text: t('cloud', { value: formatPercent(hour.cloudCover * 100) }) }]}
           scaleLabels={[formatPercent(100)]}
-          description={t('plot.cloud', { value: formatPercent(findMax((item) => item.cloudCover ?? 0) * 100) })}
+          description={t('plot.cloud', {
+            value: formatPercent(findMax((item) => item.cloudCover ?? 0) * 100),
+          })}
         >
           <HourBars {...cloud} color="cloud" getValue={(item) => item.cloudCover ?? 0} />
         </HourPanel>

@@ -103,7 +103,15 @@ export function HourPanel(props: HourPanelProps): ReactElement {
         </View>
         <View aria-hidden style={styles.scale}>
           {scaleLabels.map((label, index) => (
-            <Text key={index} variant="micro" color="textSecondary" align="right" numberOfLines={1} maxFontSizeMultiplier={1} style={styles.label}>
+            <Text
+              key={index}
+              variant="micro"
+              color="textSecondary"
+              align="right"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1}
+              style={styles.label}
+            >
               {label}
             </Text>
           ))}

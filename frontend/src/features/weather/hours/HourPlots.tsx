@@ -61,7 +61,8 @@ export function HourLine({
         strokeDasharray={isDashed ? DASH_PATTERN : undefined}
       />
       {points.map(
-        ({ x, y, hasDot }) => hasDot && <Circle key={x} cx={x} cy={y} r={DOT_RADIUS} fill={stroke} />,
+        ({ x, y, hasDot }) =>
+          hasDot && <Circle key={x} cx={x} cy={y} r={DOT_RADIUS} fill={stroke} />,
       )}
     </G>
   );
@@ -75,7 +76,10 @@ export function PrecipitationBars({ frame, max }: { frame: Frame; max: number })
       {listModelSteps(frame.hours).map(({ startIndex, endIndex }) => {
         const hour = frame.hours[startIndex]!;
         if (hour.precipitationMm === 0 && !hasStormRisk(hour)) return null;
-        const height = Math.max(MIN_BAR_HEIGHT, (hour.precipitationMm / max) * (frame.height - PADDING));
+        const height = Math.max(
+          MIN_BAR_HEIGHT,
+          (hour.precipitationMm / max) * (frame.height - PADDING),
+        );
         const color = hasStormRisk(hour) ? colors.danger : colors.info;
         return (
           <Rect

@@ -83,17 +83,21 @@ function HourDetails({ report, day }: { report: HourlyReport; day: WeatherDay })
               : t('freezingAtSeaLevel')
           }
         />
-        {hour.snowDepthCm !== null && snowElevationM !== null && hours.some((item) => item.snowDepthCm) && (
-          <Note
-            name="ac-unit"
-            color="info"
-            text={t('snowDepth', {
-              depth: formatSnowDepth(hour.snowDepthCm),
-              elevation: formatElevation(Math.round(snowElevationM / 100) * 100),
-            })}
-          />
+        {hour.snowDepthCm !== null &&
+          snowElevationM !== null &&
+          hours.some((item) => item.snowDepthCm) && (
+            <Note
+              name="ac-unit"
+              color="info"
+              text={t('snowDepth', {
+                depth: formatSnowDepth(hour.snowDepthCm),
+                elevation: formatElevation(Math.round(snowElevationM / 100) * 100),
+              })}
+            />
+          )}
+        {hour.stormRisk === null && (
+          <Note name="thunderstorm" color="cloud" text={t('storm.unknown')} />
         )}
-        {hour.stormRisk === null && <Note name="thunderstorm" color="cloud" text={t('storm.unknown')} />}
         {stepHours > 1 && <Note name="schedule" color="cloud" text={t('steps', { stepHours })} />}
         <SourceNotes report={report} suffix={t('weather:source.uv')} />
       </View>
@@ -131,7 +135,9 @@ function TypicalDay({ dryChancePct }: WeatherDay): ReactElement {
   return (
     <>
       {dryChancePct !== undefined && (
-        <Text variant="subtitle">{t('weather:dryChance', { chance: formatPercent(dryChancePct) })}</Text>
+        <Text variant="subtitle">
+          {t('weather:dryChance', { chance: formatPercent(dryChancePct) })}
+        </Text>
       )}
       <Text color="textSecondary">{t('typical')}</Text>
     </>
@@ -139,11 +145,19 @@ function TypicalDay({ dryChancePct }: WeatherDay): ReactElement {
 }
 
 /** Mount it only while it is open, so that it requests no hours before. */
-export function HoursSheet({ placeId, day, onClose }: DayProps & { onClose: () => void }): ReactElement {
+export function HoursSheet({
+  placeId,
+  day,
+  onClose,
+}: DayProps & { onClose: () => void }): ReactElement {
   const formatDate = useDateFormatter();
   return (
     <Sheet visible title={capitalizeText(formatDate(day.date, 'longDay'))} onClose={onClose}>
-      {day.source === 'forecast' ? <ForecastHours placeId={placeId} day={day} /> : <TypicalDay {...day} />}
+      {day.source === 'forecast' ? (
+        <ForecastHours placeId={placeId} day={day} />
+      ) : (
+        <TypicalDay {...day} />
+      )}
     </Sheet>
   );
 }

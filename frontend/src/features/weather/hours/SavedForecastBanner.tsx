@@ -9,5 +9,10 @@ export function SavedForecastBanner({ savedAt }: { savedAt?: string }): ReactEle
   const { t } = useTranslation('weather');
   const formatDate = useDateFormatter();
   if (!savedAt) return null;
-  return <Banner icon="history" message={t('lastUpdated', { time: formatDate(savedAt, 'deviceDateTime') })} />;
+  return (
+    <Banner
+      icon="history"
+      message={t('lastUpdated', { time: formatDate(savedAt, 'deviceDateTime') })}
+    />
+  );
 }

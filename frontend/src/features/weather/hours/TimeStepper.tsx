@@ -18,7 +18,13 @@ interface TimeStepperProps {
   onStep: (direction: 1 | -1) => void;
 }
 
-export function TimeStepper({ title, caption, earlier, later, onStep }: TimeStepperProps): ReactElement {
+export function TimeStepper({
+  title,
+  caption,
+  earlier,
+  later,
+  onStep,
+}: TimeStepperProps): ReactElement {
   return (
     <View style={styles.stepper}>
       <IconButton

@@ -11,7 +11,9 @@ function splitHours(
   hours: readonly WeatherHour[],
   startsRange: (hour: WeatherHour, index: number) => boolean,
 ): HourRange[] {
-  const starts = hours.flatMap((hour, index) => (index === 0 || startsRange(hour, index) ? index : []));
+  const starts = hours.flatMap((hour, index) =>
+    index === 0 || startsRange(hour, index) ? index : [],
+  );
   return starts.map((startIndex, index) => ({
     startIndex,
     endIndex: starts[index + 1] ?? hours.length,

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ListGroup } from '@/components/ui/ListGroup';
+import { DepartureRow, isDayHike } from '@/features/departure/DepartureRow';
 import { formatPlaceLocality } from '@/features/places/placeLocality';
 import { LongRouteRow } from '@/features/trail-guide/LongRouteRow';
 import { PrintButton } from '@/features/trail-guide/PrintButton';
@@ -23,6 +24,7 @@ export function TrailRows({ place, trail }: TrailActionsProps): ReactElement {
   const params = { id: place.id, mode: 'car', parking: 'true' };
   return (
     <ListGroup>
+      {isDayHike(trail) && <DepartureRow place={place} trail={trail} />}
       {trail.longRoute && <LongRouteRow longRoute={trail.longRoute} placeId={place.id} />}
       <TrailheadRow
         parking={amenities?.parking}
