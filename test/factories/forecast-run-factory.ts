@@ -16,7 +16,7 @@ export function listHours(lastHour: number, intervalHours = 3) {
 
 /**
  * Encodes a run. A value of `fields` or `constants` is a number, a function of the hour and the
- * point, or undefined to leave the field out.
+ * point, or undefined to leave the field out. A name such as `u@850` has a pressure level in hPa.
  */
 export function createRunMessages({
   model = 'ifs',
@@ -36,7 +36,9 @@ export function createRunMessages({
         const values = points.map((point) =>
           typeof value === 'function' ? value(hour, point) : value,
         );
-        return { name, hour, bytes: encodeField(name, hour, values) };
+        const [shortName, levelHpa] = name.split('@');
+        const overrides = levelHpa && { level: levelHpa * 100 };
+        return { name, hour, bytes: encodeField(shortName, hour, values, overrides) };
       });
   const stepFields = { '2t': 293.15, '10u': 3, '10v': -4, tp: 0, tcc: 50, ...fields };
   return [

@@ -1,7 +1,7 @@
 import { beforeEach, expect, it, vi } from 'vitest';
 
 import { startFileBackend } from '../../../../../test/backend-fixture';
-import { createDataFile } from '../../../../../test/factories/data-directory-factory';
+import { createDataDirectory, createDataFile } from '../../../../../test/factories/data-directory-factory';
 import {
   concatenateMessages,
   createRunMessages,
@@ -10,6 +10,8 @@ import {
 import { insertPlace } from '../../../../../test/factories/place-factory';
 import { startFileServer } from '../../../../../test/file-server';
 import { forecastCommand } from '../../../cli/forecast-command';
+import { downloadDataDirectory } from '../../../downloaders/download-data-directory';
+import { listForecastSources } from '../../../downloaders/publishers/forecast-runs';
 import { systemClock } from '../../../infrastructure/clock';
 import { createDownloadClient } from '../../../infrastructure/download/download-client';
 import { listStoredRuns } from '../../../modules/forecast/forecast.repository';
@@ -22,11 +24,13 @@ const { database, databaseUrl, clock, server } = await startFileBackend();
 const client = createDownloadClient({ retryCount: 0 });
 const dependencies = { database, clock, client, reportProgress: () => {} };
 clock.setNow('2027-07-14T15:30Z');
-await insertPlace(database, { elevationM: 1000 });
+const place = await insertPlace(database, { elevationM: 1000 });
 beforeEach(() => database.deleteFrom('forecastRuns').execute());
 
 const getIfsPath = (runHour, hour) =>
   `/20270714/${runHour}z/ifs/0p25/oper/20270714${runHour}0000-${hour}h-oper-fc`;
+
+const LEVEL_FIELDS = { 't@925': 280, 't@850': 276.15, 't@700': 270.15, 't@600': 260 };
 
 const UNUSED_BYTES = Buffer.from('unused');
 
@@ -40,12 +44,13 @@ function createIfsFiles(runHour) {
       runTime: `2027-07-14T${runHour}:00Z`,
       hours: [hour],
       constants: { h: undefined },
-      fields: { sp: 101_000, msl: 101_000, mx2t3: extremeK, mn2t3: extremeK },
+      fields: { sp: 101_000, msl: 101_000, mx2t3: extremeK, mn2t3: extremeK, '10fg': hour && 12, ...LEVEL_FIELDS },
     });
-    messages.unshift({ name: 'skt', bytes: UNUSED_BYTES });
+    messages.unshift({ name: 't@500', bytes: UNUSED_BYTES });
     const entries = messages.map(({ name, bytes }, index) => {
       const offset = concatenateMessages(messages.slice(0, index)).length;
-      return `${JSON.stringify({ param: name, _offset: offset, _length: bytes.length })}\n`;
+      const [param, levelist] = name.split('@');
+      return `${JSON.stringify({ param, levelist, _offset: offset, _length: bytes.length })}\n`;
     });
     files[`${getIfsPath(runHour, hour)}.grib2`] = concatenateMessages(messages);
     files[`${getIfsPath(runHour, hour)}.index`] = entries.join('');
@@ -86,6 +91,8 @@ it('imports the newest complete IFS run, updates places, and does not download i
     { runTime: new Date('2027-07-14T00:00Z') },
   ]);
   expect(await getWeatherToday()).toMatchObject({ maxTemperatureC: 13.5, source: 'forecast' });
+  const { hours } = (await server.inject(`/places/${place.id}/weather/hours`)).json();
+  expect(hours[0]).toMatchObject({ freezingLevelM: 2200, gustKmh: hours[0].windKmh + 25 });
 
   requests.length = 0;
   await updateForecast(dependencies, createIfsSource(origin));
@@ -130,6 +137,32 @@ it('imports an AROME run with the terrain of its second package, and keeps it af
     /25H30H.*truncated/,
   );
   expect(await getWeatherToday()).toMatchObject({ maxTemperatureC: 20, source: 'forecast' });
+});
+
+it('writes the newest complete run of each model into a data directory, once', async () => {
+  const { origin, files } = await startFileServer({ ...IFS_FILES, ...createAromeFiles('2027-07-13T21:00:00Z') });
+  delete files[`${getIfsPath('12', 180)}.grib2`];
+  const dataDirectory = await createDataDirectory({});
+  const messages = [];
+  const options = {
+    client,
+    clock,
+    dataDirectory,
+    sources: listForecastSources({ IFS_BASE_URL: [origin], AROME_BASE_URL: origin }),
+    onProgress: (message) => messages.push(message),
+  };
+  expect(await downloadDataDirectory(options)).toEqual([]);
+  const relativePaths = ['forecast/ifs.grib2', 'forecast/arome.grib2'];
+  await importForecastFiles(
+    dependencies,
+    relativePaths.map((relativePath) => ({ relativePath, path: `${dataDirectory}/${relativePath}` })),
+  );
+  const runTimes = (await listStoredRuns(database)).map(({ runTime }) => runTime.toISOString());
+  expect(runTimes.sort()).toEqual(['2027-07-13T21:00:00.000Z', '2027-07-14T00:00:00.000Z']);
+
+  messages.length = 0;
+  await downloadDataDirectory(options);
+  expect(messages.join()).not.toContain('arome.grib2');
 });
 
 it.each([
