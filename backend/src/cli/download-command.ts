@@ -16,6 +16,7 @@ interface DownloadFlags {
   elevation: ElevationArea;
   photos?: number;
   articles?: number;
+  forecast: boolean;
   dryRun?: boolean;
 }
 
@@ -43,7 +44,13 @@ async function runDownload(directory: string, flags: DownloadFlags): Promise<voi
     client: createDownloadClient({ contact }),
     wikimediaClient: createDownloadClient({ contact, ...WIKIMEDIA_CLIENT_OPTIONS }),
     dataDirectory: resolveArgumentPath(directory),
-    sources: listSources(config, { region, elevationArea, photoCount, articleCount }),
+    sources: listSources(config, {
+      region,
+      elevationArea,
+      photoCount,
+      articleCount,
+      hasForecast: flags.forecast,
+    }),
     dryRun,
     onProgress: console.log,
   });
@@ -70,6 +77,7 @@ export const downloadCommand = new Command('download')
   )
   .option('--photos <count>', 'places that get a photo (default: all)', parseCount)
   .option('--articles <count>', 'places that get Wikipedia text (default: all)', parseCount)
+  .option('--no-forecast', 'leave out the newest forecast runs')
   .option('--dry-run', 'list the downloads and their sizes, then stop')
   .showHelpAfterError()
   .action(runDownload);

@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
-import { baseUrlSchema, bulletinConfigSchema, mirrorUrlsSchema } from '../infrastructure/config';
+import {
+  baseUrlSchema,
+  bulletinConfigSchema,
+  mirrorUrlsSchema,
+  modelConfigSchema,
+} from '../infrastructure/config';
 
 const geotrekFeedSchema = z.object({
   id: z.string().regex(/^[a-z0-9-]+$/, 'id must have only lowercase letters, digits and hyphens'),
@@ -74,6 +79,7 @@ export const downloadConfigSchema = z.object({
   IGN_WFS_URL: baseUrlSchema.default('https://data.geopf.fr/wfs/ows'),
   TERRAIN_BASE_URL: baseUrlSchema.default('https://s3.amazonaws.com/elevation-tiles-prod/skadi'),
   ...bulletinConfigSchema.shape,
+  ...modelConfigSchema.shape,
   GEOTREK_FEEDS: jsonTextSchema
     .pipe(z.array(geotrekFeedSchema))
     .refine((feeds) => new Set(feeds.map(({ id }) => id)).size === feeds.length, 'ids must differ')

@@ -4,6 +4,7 @@ import { REFUGES_SOURCE, STATIONS_SOURCE, WATER_AND_TOILETS_SOURCE } from './pub
 import { BATHING_RESULTS_SOURCE, BATHING_SITES_SOURCE } from './publishers/bathing-sites';
 import { BULLETIN_SOURCES } from './publishers/bulletins';
 import { DATATOURISME_SOURCE } from './publishers/datatourisme';
+import { listForecastSources } from './publishers/forecast-runs';
 import { createOsmSource, type Region } from './publishers/geofabrik';
 import { createGeotrekSource } from './publishers/geotrek';
 import { IGN_WALKS_SOURCE } from './publishers/ign-walks';
@@ -23,13 +24,14 @@ export interface SourceSelection {
   articleCount: number;
   photoCount: number;
   region?: Region;
+  hasForecast?: boolean;
   elevationArea?: ElevationArea;
 }
 
 /** The sources of a download, in order. The two of Wikimedia take hours, so they come last. */
 export function listSources(
   config: DownloadConfig,
-  { articleCount, photoCount, region, elevationArea = 'all' }: SourceSelection,
+  { articleCount, photoCount, region, elevationArea = 'all', hasForecast }: SourceSelection,
 ): DownloadSource[] {
   return [
     BOUNDARIES_SOURCE,
@@ -47,6 +49,7 @@ export function listSources(
     WATER_AND_TOILETS_SOURCE,
     ...config.GEOTREK_FEEDS.map(createGeotrekSource),
     ...BULLETIN_SOURCES,
+    ...(hasForecast ? listForecastSources(config) : []),
     ...(region ? [createOsmSource(region)] : []),
     ...listElevationSources(elevationArea, region),
     createWikidataSource(articleCount),

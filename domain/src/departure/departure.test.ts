@@ -60,7 +60,9 @@ describe('planDeparture', () => {
   });
 
   it('prefers a whole walk in the rain to any of it in a storm', () => {
-    const advice = planTestWalk((hour) => (hour < 14 ? { precipitationMm: 3 } : hour % 3 === 2 && { stormRisk: 'moderate' }));
+    const advice = planTestWalk((hour) =>
+      hour < 14 ? { precipitationMm: 3 } : hour % 3 === 2 && { stormRisk: 'moderate' },
+    );
     expect(advice).toMatchObject({ unavoidable: 'rain', after: { hazard: 'storm' } });
   });
 
@@ -68,7 +70,9 @@ describe('planDeparture', () => {
     const getStorm = (hour) => hour >= 14 && { stormRisk: 'high' };
     expect(planTestWalk(getStorm, { now: '12:00' }).unavoidable).toBe('storm');
     expect(planTestWalk(() => ({}), { now: '18:00' }).status).toBe('too_late');
-    expect(planTestWalk(() => ({}), { trail: { ...TRAIL, durationMin: 840 } }).status).toBe('too_long');
+    expect(planTestWalk(() => ({}), { trail: { ...TRAIL, durationMin: 840 } }).status).toBe(
+      'too_long',
+    );
   });
 
   it('goes by daylight alone without hours', () => {
@@ -92,13 +96,24 @@ it.each([[[PROFILE]], [[]]])('takes the weather of each point when it is reached
     { timeMs: getTimeMs('10:20'), weather: { temperatureC: 1 } },
     { timeMs: getTimeMs('12:00'), weather: { temperatureC: 7 } },
   ]);
-  expect(listPassages(walk, getTimeMs('21:00'), DAYLIGHT).at(-1)).toMatchObject({ isDark: true, weather: null });
+  expect(listPassages(walk, getTimeMs('21:00'), DAYLIGHT).at(-1)).toMatchObject({
+    isDark: true,
+    weather: null,
+  });
 });
 
 describe('selectWeatherPoints without a profile', () => {
-  const coordinates = [[6, 45], [6, 45.04], [6.01, 45.04], [6, 45]];
+  const coordinates = [
+    [6, 45],
+    [6, 45.04],
+    [6.01, 45.04],
+    [6, 45],
+  ];
   const loop = { track: { type: 'LineString', coordinates }, profile: [], isLoop: true };
-  const terrain = { startElevationM: 1000, estimateElevationM: ({ lat }) => 1200 + (lat - 45) * 5000 };
+  const terrain = {
+    startElevationM: 1000,
+    estimateElevationM: ({ lat }) => 1200 + (lat - 45) * 5000,
+  };
 
   it("puts the publisher's highest point where the terrain is highest", () => {
     const points = selectWeatherPoints({ ...loop, gainM: 900, maxElevationM: 1850 }, terrain);

@@ -11,8 +11,7 @@ export const START_STEP_MS = 30 * MINUTE_MS;
 
 /** A path is visible this long before sunrise and after sunset. */
 const TWILIGHT_MS = 30 * MINUTE_MS;
-/** Time kept for breaks, before the sunset and before a storm. */
-const MARGIN = { minMs: 30 * MINUTE_MS, durationShare: 0.15 };
+const BREAK_FACTOR = 1.25;
 const USUAL_START_HOUR = 9;
 const HAZARD_LIMITS = { gustKmh: 70, feltTemperatureC: 32 };
 /** Starts whose cost is within this factor of the lowest are equally good. */
@@ -95,8 +94,9 @@ export function listPassages(walk: Walk, startMs: number, daylight: Daylight): P
   });
 }
 
+/** Returns the time kept for breaks, before the sunset and before a storm. */
 function computeMarginMs(durationMs: number): number {
-  return Math.max(MARGIN.minMs, MARGIN.durationShare * durationMs);
+  return (BREAK_FACTOR - 1) * durationMs;
 }
 
 function roundUpToStep(timeMs: number): number {

@@ -102,10 +102,16 @@ it('reads a station sheet, where a dot is zero and a dash is missing', async () 
 it('reads monthly wind from daily observations, for a station that has every month', async () => {
   const listRows = (id, months) =>
     months.flatMap((month) =>
-      Array.from({ length: 20 }, (_, day) => `${id};45.1;5.9;1730;${20250001 + month * 100 + day};${day % 2 ? 4 : 6}`),
+      Array.from(
+        { length: 20 },
+        (_, day) => `${id};45.1;5.9;1730;${20250001 + month * 100 + day};${day % 2 ? 4 : 6}`,
+      ),
     );
   const rows = [...listRows('1', MONTHS), ...listRows('2', [1, 2]), '1;45.1;5.9;1730;20250130;'];
-  const path = await createDataFile('Q_38.csv', ['NUM_POSTE;LAT;LON;ALTI;AAAAMMJJ;FFM', ...rows, ''].join('\n'));
+  const path = await createDataFile(
+    'Q_38.csv',
+    ['NUM_POSTE;LAT;LON;ALTI;AAAAMMJJ;FFM', ...rows, ''].join('\n'),
+  );
   expect(await readStations(path)).toMatchObject([
     { id: '00000001', normals: { meanWindKmh: Array(12).fill(18), rainMm: undefined } },
   ]);

@@ -5,10 +5,11 @@ import type { ForecastModel } from './forecast-models';
 import { interpolateLevels } from './pressure-levels';
 
 /** The logarithm of the speed-up per unit of each term. The `wind-accuracy` benchmark fits them. */
-const SPEED_UP_WEIGHTS: Record<ForecastModel, SpeedUpWeights> = {
-  ifs: { height: 0.4, cape: 0.4 },
-  arome: { height: 0.2, cape: 0.2 },
-};
+const SPEED_UP_WEIGHTS: SpeedUpWeights = { height: 0.8, cape: 0.05 };
+/** The share of the speed-up that a model misses. AROME's terrain has most ridges and capes. */
+const UNRESOLVED_SHARES: Record<ForecastModel, number> = { ifs: 1, arome: 0.3 };
+/** No station is as prominent as a high summit, so the fit is not extrapolated further. */
+const MAX_SPEED_UP = 3;
 
 /** A smaller height above the surroundings is within the error of the relief. */
 const MIN_HEIGHT_M = 50;
@@ -17,7 +18,7 @@ const HEIGHT_SCALE_M = 150;
 const FULL_CAPE_ELEVATION_M = 20;
 
 /** The share of the free air's speed grows with a point's height above its surroundings. */
-const FREE_AIR = { fullHeightM: 500, maxShare: 0.85 };
+const FREE_AIR = { fullHeightM: 500, maxShare: 0.85, maxRatio: 1.2 };
 
 export interface SpeedUpWeights {
   height: number;
@@ -34,18 +35,23 @@ export interface WindAdjustment {
 export const NO_WIND_ADJUSTMENT: WindAdjustment = { speedUp: 1, freeAirShare: 0, elevationM: 0 };
 
 /** Returns 1 in a plain, in a valley and on a beach, which keep the model's wind. */
-export function computeSpeedUp(weights: SpeedUpWeights, exposure: Exposure): number {
+export function computeSpeedUp(
+  model: ForecastModel,
+  exposure: Exposure,
+  weights = SPEED_UP_WEIGHTS,
+): number {
   const height = Math.asinh(Math.max(0, exposure.localHeightM - MIN_HEIGHT_M) / HEIGHT_SCALE_M);
   const cape =
     Math.sqrt(exposure.coastShare) * clampValue(exposure.elevationM / FULL_CAPE_ELEVATION_M, 0, 1);
-  return Math.exp(weights.height * height + weights.cape * cape);
+  const speedUp = Math.exp(weights.height * height + weights.cape * cape);
+  return Math.min(speedUp, MAX_SPEED_UP) ** UNRESOLVED_SHARES[model];
 }
 
 export function createWindAdjustment(model: ForecastModel, exposure: Exposure): WindAdjustment {
   const { fullHeightM, maxShare } = FREE_AIR;
   const heightFraction = (exposure.localHeightM - MIN_HEIGHT_M) / (fullHeightM - MIN_HEIGHT_M);
   return {
-    speedUp: computeSpeedUp(SPEED_UP_WEIGHTS[model], exposure),
+    speedUp: computeSpeedUp(model, exposure),
     freeAirShare: maxShare * clampValue(heightFraction, 0, 1),
     elevationM: exposure.elevationM,
   };
@@ -58,5 +64,7 @@ export function adjustWind(
   listLevelWindsKmh: () => number[],
 ): number {
   const freeAirKmh = freeAirShare > 0 ? interpolateLevels(listLevelWindsKmh(), elevationM) : 0;
-  return Math.max(surfaceWindKmh * speedUp, freeAirKmh * freeAirShare);
+  // Terrain exposes a point to the free air, and cannot make its wind much faster than that.
+  const exposedKmh = Math.min(surfaceWindKmh * speedUp, freeAirKmh * FREE_AIR.maxRatio || Infinity);
+  return Math.max(surfaceWindKmh, exposedKmh, freeAirKmh * freeAirShare);
 }

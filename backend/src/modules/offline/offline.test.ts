@@ -3,6 +3,7 @@ import {
   manifestSchema,
   placeIndexSchema,
 } from '@vadrouille/domain/offline/archive-format';
+import { createSavedHours } from '@vadrouille/domain/offline/saved-hours';
 import { listRegionTileRanges } from '@vadrouille/domain/offline/region-tiles';
 import { listTiles } from '@vadrouille/domain/tiles/tile';
 import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
@@ -100,6 +101,7 @@ describe('content', () => {
       climate: await getJson(`/places/${place.id}/climate`),
       weather: await getJson(`/places/${place.id}/weather`),
       weatherFetchedAt: expect.any(String),
+      savedHours: createSavedHours(await getJson(`/places/${place.id}/weather/hours?days=7`)),
       amenities: (await getJson(`/places/${place.id}/amenities`)).items,
       bulletinReport: {
         bulletins: [],

@@ -89,6 +89,11 @@ describe('a trail', () => {
     expect(summit.days[0].maxTemperatureC).toBeLessThan(start.days[0].maxTemperatureC);
   });
 
+  it('gives the hours at its start, its highest point and its end', async () => {
+    const { points } = await getJson(`${await insertHike([OUT_AND_BACK])}/trail/weather/hours`);
+    expect(points.map(({ elevationM }) => elevationM)).toEqual([1000, 1400, 1000]);
+  });
+
   it('lists the published places along it, at their first pass', async () => {
     const url = await insertHike([OUT_AND_BACK]);
     for (const [name, vertex, status] of [

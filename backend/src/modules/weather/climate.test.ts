@@ -46,8 +46,16 @@ it.each([
 });
 
 it.each([
-  ['Mont Ventoux', { lat: 44.174, lon: 5.278, elevationM: 1910 }, { lat: 44.12, lon: 5.18, elevationM: 300 }],
-  ['Pic du Midi', { lat: 42.937, lon: 0.141, elevationM: 2877 }, { lat: 42.873, lon: -0.003, elevationM: 710 }],
+  [
+    'Mont Ventoux',
+    { lat: 44.174, lon: 5.278, elevationM: 1910 },
+    { lat: 44.12, lon: 5.18, elevationM: 300 },
+  ],
+  [
+    'Pic du Midi',
+    { lat: 42.937, lon: 0.141, elevationM: 2877 },
+    { lat: 42.873, lon: -0.003, elevationM: 710 },
+  ],
 ])('gives %s twice the January wind of its valley', (_name, summit, valley) => {
   const getWindKmh = (site) => computeTypicalDay(getClimateNormals(site)[0]).windKmh;
   expect(getWindKmh(summit)).toBeGreaterThan(Math.max(40, 2 * getWindKmh(valley)));

@@ -1,7 +1,10 @@
 import { beforeEach, expect, it, vi } from 'vitest';
 
 import { startFileBackend } from '../../../../../test/backend-fixture';
-import { createDataDirectory, createDataFile } from '../../../../../test/factories/data-directory-factory';
+import {
+  createDataDirectory,
+  createDataFile,
+} from '../../../../../test/factories/data-directory-factory';
 import {
   concatenateMessages,
   createRunMessages,
@@ -44,7 +47,14 @@ function createIfsFiles(runHour) {
       runTime: `2027-07-14T${runHour}:00Z`,
       hours: [hour],
       constants: { h: undefined },
-      fields: { sp: 101_000, msl: 101_000, mx2t3: extremeK, mn2t3: extremeK, '10fg': hour && 12, ...LEVEL_FIELDS },
+      fields: {
+        sp: 101_000,
+        msl: 101_000,
+        mx2t3: extremeK,
+        mn2t3: extremeK,
+        '10fg': hour && 12,
+        ...LEVEL_FIELDS,
+      },
     });
     messages.unshift({ name: 't@500', bytes: UNUSED_BYTES });
     const entries = messages.map(({ name, bytes }, index) => {
@@ -140,7 +150,10 @@ it('imports an AROME run with the terrain of its second package, and keeps it af
 });
 
 it('writes the newest complete run of each model into a data directory, once', async () => {
-  const { origin, files } = await startFileServer({ ...IFS_FILES, ...createAromeFiles('2027-07-13T21:00:00Z') });
+  const { origin, files } = await startFileServer({
+    ...IFS_FILES,
+    ...createAromeFiles('2027-07-13T21:00:00Z'),
+  });
   delete files[`${getIfsPath('12', 180)}.grib2`];
   const dataDirectory = await createDataDirectory({});
   const messages = [];
@@ -155,7 +168,10 @@ it('writes the newest complete run of each model into a data directory, once', a
   const relativePaths = ['forecast/ifs.grib2', 'forecast/arome.grib2'];
   await importForecastFiles(
     dependencies,
-    relativePaths.map((relativePath) => ({ relativePath, path: `${dataDirectory}/${relativePath}` })),
+    relativePaths.map((relativePath) => ({
+      relativePath,
+      path: `${dataDirectory}/${relativePath}`,
+    })),
   );
   const runTimes = (await listStoredRuns(database)).map(({ runTime }) => runTime.toISOString());
   expect(runTimes.sort()).toEqual(['2027-07-13T21:00:00.000Z', '2027-07-14T00:00:00.000Z']);

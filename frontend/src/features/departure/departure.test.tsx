@@ -1,0 +1,91 @@
+import { screen } from 'expo-router/testing-library';
+
+import { createHours } from '../../../../test/factories/hour-factory';
+import { createPlaceRoutes, TEST_PLACE } from '../../../test/createPlaceRoutes';
+import { pressButton } from '../../../test/pressButton';
+import { renderApp } from '../../../test/renderApp';
+
+const START = { lon: TEST_PLACE.lon, lat: TEST_PLACE.lat };
+const POINTS = [
+  { ...START, distanceM: 0, elevationM: 1000 },
+  { ...START, distanceM: 5000, elevationM: 1800 },
+  { ...START, distanceM: 10_000, elevationM: 1000 },
+];
+const TRAIL = {
+  placeId: TEST_PLACE.id,
+  track: {
+    type: 'LineString',
+    coordinates: [
+      [START.lon, START.lat],
+      [START.lon, START.lat + 0.09],
+    ],
+  },
+  profile: [],
+  distanceKm: 10,
+  gainM: 800,
+  lossM: 800,
+  durationMin: 240,
+  maxElevationM: 1800,
+  difficulty: 'hard',
+  figureSource: 'publisher',
+  isLoop: true,
+  isApproximate: false,
+  isDemo: false,
+  ...Object.fromEntries(
+    [
+      'maxSlopePct',
+      'avgSlopePct',
+      'surface',
+      'elevationSource',
+      'minElevationM',
+      'highestPoint',
+      'lowestPoint',
+    ].map((name) => [name, null]),
+  ),
+};
+
+/** Only 14 July has hours, with a storm from 14:00. */
+function replyWithHours({ params: { date } }) {
+  const hours =
+    date === '2027-07-14'
+      ? createHours(undefined, (hour) => hour >= 14 && { stormRisk: 'high' })
+      : [];
+  return { date, forecast: null, points: POINTS.map((point) => ({ ...point, hours })) };
+}
+
+function openHikeAt(time) {
+  jest.useFakeTimers({ now: new Date(time) });
+  const place = { ...TEST_PLACE, category: 'trail', trail: TRAIL };
+  const trailPath = `/places/${place.id}/trail`;
+  return renderApp(`/place/${place.id}`, {
+    routes: {
+      ...createPlaceRoutes({ place }),
+      [trailPath]: TRAIL,
+      [`${trailPath}/weather/hours`]: replyWithHours,
+    },
+  });
+}
+
+it('recommends a start, and shows what a later one would meet', async () => {
+  await openHikeAt('2027-07-14T05:00Z');
+  await pressButton(/^When to set off today, Leave by 09:00: storms from 14:00, sunset at 22:0\d$/);
+
+  expect(await screen.findByText('Finish around 13:00, without breaks')).toBeOnTheScreen();
+  expect(screen.getAllByTestId('passage')[2]).toHaveTextContent(/11:20.*Highest point/);
+  expect(screen.getByText(/no rain or strong wind/)).toBeOnTheScreen();
+
+  for (let pressCount = 0; pressCount < 4; pressCount++)
+    await pressButton('Start 30 minutes later');
+  expect(screen.getByText(/^With this start: storms from about 14:00, 7\.0 km/)).toBeOnTheScreen();
+});
+
+it('advises against a start that cannot avoid the storm', async () => {
+  await openHikeAt('2027-07-14T10:00Z');
+  expect(await screen.findByText(/^Not advised: a risk of storms/)).toBeOnTheScreen();
+});
+
+it('moves to tomorrow in the evening, and says when only daylight counts', async () => {
+  await openHikeAt('2027-07-14T17:00Z');
+  expect(await screen.findByText('When to set off on Thursday')).toBeOnTheScreen();
+  expect(screen.getByText(/^Leave by 17:00: sunset at .*, no hourly forecast$/)).toBeOnTheScreen();
+});
