@@ -62,6 +62,8 @@ test('acceptance check 3: an approved place is published to a second account', a
   await page.getByText(PLACE_NAME).click();
   await expect(page.getByRole('heading', { name: PLACE_NAME })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Photo 2 of 2' })).toBeVisible();
+  // The sample data has no commune outlines.
+  await expect(page.getByText(/^CommuneNear \S/)).toBeVisible();
 });
 
 test('a hike is published with its GPX track, after a file without one is rejected', async ({

@@ -105,5 +105,9 @@ export async function parseBathingFile(
     onInvalidRow(position, message);
   });
   if (rows.length > 0) return { rows, attribution };
-  throw new ImportError(firstProblem ? `no valid row; ${firstProblem}` : 'no class and no season');
+  throw new ImportError(
+    firstProblem
+      ? `no valid row; ${firstProblem}`
+      : 'no row has a class, or the event "Saison balnéaire"',
+  );
 }

@@ -80,7 +80,7 @@ describe('the background task that the entry defines', () => {
       {
         identifier: alert.id,
         content: {
-          body: 'Rockfall · Talloires',
+          body: 'Rockfall · Near Talloires',
           data: { href: expect.stringMatching(/^\/map\?center=6\.130*,45\.90*&zoom=/) },
         },
       },

@@ -1,4 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
+import { AMENITY_ENDPOINTS } from '@vadrouille/domain/api/amenities';
 import { CONTRIBUTION_ENDPOINTS } from '@vadrouille/domain/api/contributions';
 import { PLACE_ENDPOINTS } from '@vadrouille/domain/api/places';
 import { findTile } from '@vadrouille/domain/tiles/tile';
@@ -82,6 +83,17 @@ test('overlapping regions give each place once, with paging, thumbnails and tile
   expect(await readSavedTile(findTile({ lon: 6, lat: 45 }, 16))).toBeNull();
   expect(hasReadableAncestor(findTile({ lon: 6, lat: 45 }, 16))).toBe(false);
   expect(hasReadableAncestor(findTile({ lon: 6, lat: 45 }, 8))).toBe(true);
+});
+
+test('a region gives the amenities of a place, and an older entry gives none', async () => {
+  const amenities = [{ id: 'a:1', kind: 'toilets', lon: -2.777, lat: 47.63, distanceM: 110 }];
+  const entries = [createPlaceEntry(TEST_PLACE, { amenities }), createPlaceEntry(CASTLE)];
+  await storeRegion({ bbox: WEST_BBOX, files: createArchiveFiles({ bbox: WEST_BBOX, entries }) });
+  const readAmenities = ({ id }) =>
+    readSavedReply(AMENITY_ENDPOINTS.listPlaceAmenities, { params: { id } });
+
+  expect(await readAmenities(TEST_PLACE)).toEqual({ items: amenities, nextCursor: null });
+  expect(await readAmenities(CASTLE)).toEqual({ items: [], nextCursor: null });
 });
 
 test('a saved reply needs valid params, and has only the properties of its schema', async () => {
