@@ -9,15 +9,23 @@ import {
   COMPLETION_SHARE,
   DEPARTURE_DISTANCE_M,
   LOOP_ARRIVAL_THRESHOLD_M,
+  OFF_ROUTE_THRESHOLD_M,
   REJOIN_THRESHOLD_M,
 } from './thresholds';
-import { computeWalkedM } from './trail-coverage';
+import { computeWalkedM, isWalked } from './trail-coverage';
 
 /** A lap that passes its entry point within this last share of its length ends at that pass. */
 const MAX_SKIPPED_SHARE = 0.15;
 
 /** After this share of its length, a loop ends at its entry point, whichever pass is matched. */
 const FULL_LAP_SHARE = 0.98;
+
+/**
+ * Where passes meet, a loop may be joined on another one than the matched pass. After this share of
+ * its length, it ends near its entry point once the line is already walked at these distances ahead.
+ */
+const RETRACED_LAP_SHARE = 0.9;
+const WALKED_AHEAD_PROBES_M = [80, 120, 160];
 
 /** With sparse fixes, an end still counts when the first fix after it is this far (m) past. */
 const MAX_OVERSHOOT_M = 100;
@@ -104,6 +112,12 @@ export function isAtEnd(course: Course, state: NavigationState, match: RankedCan
   return isNearEnd(course, state, match, thresholdM);
 }
 
+function isWalkedAhead(course: Course, state: NavigationState, match: RankedCandidate): boolean {
+  return WALKED_AHEAD_PROBES_M.every((aheadM) =>
+    isWalked(state, wrapDistanceM(course, match.distanceM + match.direction * aheadM)),
+  );
+}
+
 /** A trail is complete when most of it has been walked, and the walker is at an end. */
 export function isComplete(
   course: Course,
@@ -119,6 +133,10 @@ export function isComplete(
   if (isNearEnd(course, state, match, thresholdM, Math.min(match.advanceM, MAX_OVERSHOOT_M)))
     return true;
   const { fix, joinedAtM, odometerM } = state;
-  if (!isLoop || !fix || odometerM + thresholdM < FULL_LAP_SHARE * line.lengthM) return false;
-  return computeDistanceM(fix, getPoseAtDistance(line, joinedAtM ?? 0).point) <= thresholdM;
+  if (!isLoop || !fix) return false;
+  const entryDistanceM = computeDistanceM(fix, getPoseAtDistance(line, joinedAtM ?? 0).point);
+  if (entryDistanceM > OFF_ROUTE_THRESHOLD_M) return false;
+  const lapShare = (odometerM + thresholdM) / line.lengthM;
+  if (lapShare >= FULL_LAP_SHARE && entryDistanceM <= thresholdM) return true;
+  return lapShare >= RETRACED_LAP_SHARE && isWalkedAhead(course, state, match);
 }

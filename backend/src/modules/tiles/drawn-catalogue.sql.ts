@@ -7,6 +7,6 @@ const IS_IMPORTED = sql`status = 'published' AND source = 'catalogue'`;
 export const DRAWN_WALKS = sql`trails JOIN places ON places.id = place_id
   WHERE ${IS_IMPORTED} AND trail -> 'isApproximate' = 'false'`;
 
-/** The same for the places among which tiles find summits and passes. */
+/** The same for the places among which tiles find summits, passes, lakes and waterfalls. */
 export const DRAWN_LANDFORMS = sql`places
-  WHERE ${IS_IMPORTED} AND category IN ('natural_site', 'panorama')`;
+  WHERE ${IS_IMPORTED} AND category IN ('natural_site', 'panorama', 'lake', 'waterfall')`;

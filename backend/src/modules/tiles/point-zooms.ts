@@ -1,6 +1,8 @@
 /** The zoom from which each kind of point is drawn where no extract has it. */
 export const POINT_MIN_ZOOMS = {
   hut: 12,
+  lake: 13,
+  waterfall: 13,
   hamlet: 13,
   saddle: 13,
   shelter: 14,

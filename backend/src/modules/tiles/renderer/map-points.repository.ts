@@ -65,10 +65,18 @@ function buildBoxCondition([minLon, minLat, maxLon, maxLat]: BoundingBox): RawBu
   return sql`lat BETWEEN ${minLat} AND ${maxLat} AND lon BETWEEN ${minLon} AND ${maxLon}`;
 }
 
+/** In Mercator metres: an extract's water this near to a lake is that lake, and has its label. */
+const LAKE_MARGIN_M = 200;
+
 export async function listLandforms(database: Database, bbox: BoundingBox): Promise<Landform[]> {
   const { rows } = await sql<Landform>`
     SELECT name, category, lon, lat, elevation_m, is_elevation_estimated
     FROM ${DRAWN_LANDFORMS} AND ${buildBoxCondition(bbox)}
+      AND (category <> 'lake' OR NOT EXISTS (
+        SELECT FROM osm_water_areas
+        WHERE geometry && ST_Expand(ST_Transform(location::geometry, 3857), ${LAKE_MARGIN_M})
+      ))
+    ORDER BY id
   `.execute(database);
   return rows;
 }
@@ -79,6 +87,7 @@ export async function listHamlets(database: Database, bbox: BoundingBox): Promis
     SELECT 'hamlet' AS kind, name, NULL AS population, NULL AS elevation_m, lon, lat
     FROM gazetteer_entries
     WHERE population = 0 AND feature_code IN ('PPL', 'PPLL', 'PPLF') AND ${buildBoxCondition(bbox)}
+    ORDER BY id
   `.execute(database);
   return rows;
 }

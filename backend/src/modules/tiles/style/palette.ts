@@ -30,6 +30,9 @@ export const COLORS = {
   text: '#1D211E',
   secondaryText: '#57544C',
   natureText: '#27594A',
+  // The dark palette takes the pale edges of grey or green text for hillshade, so these are warm.
+  hamletText: '#603A30',
+  hutText: '#6B2A55',
   summitText: '#5E3D17',
   halo: '#FAF7F1',
 } as const;

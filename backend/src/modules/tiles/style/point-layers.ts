@@ -22,7 +22,7 @@ interface PointStyle {
   text?: Attributes;
 }
 
-const { text, secondaryText, natureText, summitText, waterText } = COLORS;
+const { text, secondaryText, natureText, hamletText, hutText, summitText, waterText } = COLORS;
 const CAPITALS = { 'text-transform': 'uppercase', 'character-spacing': 1.5 };
 
 /** From the most important: of two points that are too close, the later one is hidden. */
@@ -57,23 +57,24 @@ const POINT_STYLES: Record<string, PointStyle> = {
   island: { color: natureText, font: FONTS.italic, sizes: { 11: 11, 15: 14 } },
   peak: { color: summitText, font: FONTS.semibold, icon: ['triangle', 9], showsElevation: true },
   hut: {
-    color: natureText,
+    color: hutText,
     font: FONTS.semibold,
     icon: ['home', 12],
     textMinZoom: 13,
     showsElevation: true,
   },
+  lake: { color: waterText, font: FONTS.italic },
   suburb: { color: secondaryText, sizes: { 12: 11, 16: 14 } },
   saddle: { color: summitText, font: FONTS.italic, icon: ['cross', 7], showsElevation: true },
   lighthouse: { color: secondaryText, icon: ['lighthouse', 10], textMinZoom: 15 },
   waterfall: { color: waterText, icon: ['waterfall', 12], textMinZoom: 14 },
   station: { color: secondaryText, icon: ['rail', 10], textMinZoom: 15 },
   castle: { color: summitText, icon: ['castle', 12], textMinZoom: 15 },
-  hamlet: { color: secondaryText, sizes: { 13: 10.5, 16: 13 } },
+  hamlet: { color: hamletText, sizes: { 13: 10.5, 16: 13 } },
   viewpoint: { color: natureText, icon: ['viewpoint', 12], textMinZoom: 15 },
   campsite: { color: natureText, icon: ['campsite', 12], textMinZoom: 16 },
   trailhead: { color: natureText, icon: ['information', 11], textMinZoom: 15 },
-  shelter: { color: natureText, icon: ['shelter', 11], textMinZoom: 15 },
+  shelter: { color: hutText, icon: ['shelter', 11], textMinZoom: 15 },
   cave: { color: summitText, icon: ['tunnel', 10], textMinZoom: 15 },
   ruins: { color: summitText, icon: ['historic', 10], textMinZoom: 15 },
   spring: { color: waterText, font: FONTS.italic, icon: ['water', 6], textMinZoom: 16 },
