@@ -52,6 +52,16 @@ describe('sample data', () => {
     }
   });
 
+  it('matches the demo hikes to waymarked paths, with turns at their junctions', async () => {
+    const { id } = places.find(({ name }) => name === 'Sentier du puy de Pariou');
+    const { ways } = (await server.inject(`/places/${id}/trail`)).json();
+    expect(ways.stretches).toMatchObject([
+      { startM: 0, pathType: 'track', surface: 'gravel', waymark: { colors: ['yellow'] } },
+      { endM: 4000, pathType: 'path', surface: 'dirt' },
+    ]);
+    expect(ways.turns.length).toBeGreaterThanOrEqual(3);
+  });
+
   it('has a hike for each filter, with stages and published figures among them', async () => {
     const queries = [
       ...TRAIL_HIGHLIGHTS.map((highlight) => ({ highlight })),

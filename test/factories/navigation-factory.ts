@@ -4,6 +4,7 @@ import type { Maneuver, Route, TravelMode } from '@vadrouille/domain/routing/rou
 import { simplifyTrack } from '@vadrouille/domain/trails/simplify-track';
 import { getCoordinates, type Track } from '@vadrouille/domain/trails/track';
 import { computeTrailStatistics } from '@vadrouille/domain/trails/trail-statistics';
+import type { TrailTurn } from '@vadrouille/domain/trails/trail-ways';
 
 import { createTrackPoint, TRAILHEAD } from './trail-factory';
 
@@ -81,4 +82,13 @@ export function createTrailPlan(track: Track, isReversed = false): TrailPlan {
       minElevationM: null,
     },
   };
+}
+
+export function createTurn(
+  offset: Offset,
+  distanceM: number,
+  type: TrailTurn['type'],
+  reverseType: TrailTurn['type'],
+): TrailTurn {
+  return { ...getCoordinates(createTrackPoint(offset)), distanceM, type, reverseType };
 }

@@ -1,4 +1,4 @@
-import { encodeOsmPbf } from '@vadrouille/backend/importers/osm/pbf/encode-osm-pbf';
+import { encodeOsmPbf, type RelationInput } from '@vadrouille/backend/importers/osm/pbf/encode-osm-pbf';
 import { offsetCoordinates } from '@vadrouille/domain/geo/coordinates';
 import { formatPointQuery } from '@vadrouille/domain/geo/geo-query';
 import type { FastifyInstance } from 'fastify';
@@ -19,11 +19,12 @@ type Road = [points: string, highway: string, tags?: Record<string, string>];
  */
 export function encodeRoads(
   roads: Road[],
-  { firstWayId = 1, missingPoint = '', nodeTags = {} as Record<string, Road[2]> } = {},
+  { firstWayId = 1, missingPoint = '', nodeTags = {} as Record<string, Road[2]>, relations = [] as RelationInput[] } = {},
 ) {
   const points = new Set(roads.flatMap(([wayPoints]) => wayPoints.split(' ')));
   points.delete(missingPoint);
   return encodeOsmPbf({
+    relations,
     nodes: [...points]
       .map((point) => ({ ...createNode(point), tags: nodeTags[point] }))
       .sort((left, right) => left.id - right.id),
@@ -33,6 +34,11 @@ export function encodeRoads(
       nodeIds: wayPoints.split(' ').map((point) => createNode(point).id),
     })),
   });
+}
+
+/** Converts "x,y x,y" to the positions of a line on the plane of `encodeRoads`. */
+export function createRoadLine(points: string): [lon: number, lat: number][] {
+  return points.split(' ').map(createNode).map(({ lon, lat }) => [lon, lat]);
 }
 
 export function requestRoute(server: FastifyInstance, from: string, to: string, query = {}) {

@@ -7,7 +7,7 @@ import { expect, test } from 'vitest';
 
 import { encodeOsmPbf } from '../../importers/osm/pbf/encode-osm-pbf';
 import { startFileBackend } from '../../../../test/backend-fixture';
-import { createDataDirectory } from '../../../../test/factories/data-directory-factory';
+import { createDataDirectory, formatFeatures, formatGeoNamesLine, formatPlaceGeoJson } from '../../../../test/factories/data-directory-factory';
 import { createGeoTiff } from '../../../../test/factories/elevation-factory';
 import { createGridWay, encodeGridExtract } from '../../../../test/factories/osm-factory';
 import { GAZETTEER } from '../../../../test/import-fixture';
@@ -148,6 +148,34 @@ test('a name beside the edge of a metatile is drawn whole on its own side', asyn
   expect(expectedWidth).toBeGreaterThan(60);
   expect(Math.abs((await measureTextWidth(lon)) - expectedWidth)).toBeLessThan(2);
   expect(await measureTextWidth(lon - 0.01)).toBe(0);
+});
+
+test('outside an extract, an import draws walks, summits, huts and hamlets', async () => {
+  // Each is at the centre of a tile of its own.
+  const [walk, summit, hut, hamlet] = [0, 2, 4, 6].map((index) =>
+    getTileOrigin({ z: 14, x: 8350.5 + index, y: 5900.5 }),
+  );
+  async function countInkPixels({ lon, lat }) {
+    return (await readTileColors(lon, lat, 14)).filter((color) => color !== COLORS.land).length;
+  }
+  const line = [-0.008, 0.008].map((shift) => [walk.lon + shift, walk.lat]);
+  expect(await countInkPixels(walk)).toBe(0);
+
+  await importFiles({
+    'trails/walks.geojson': formatFeatures(
+      [{ properties: { id: 'test:walk', name: 'Sentier des Crêtes', category: 'trail' }, geometry: { type: 'LineString', coordinates: line } }],
+      { attribution: 'Test, CC0', toleranceM: 5 },
+    ),
+    'places/summits.geojson': formatPlaceGeoJson([
+      { id: 'test:summit', name: 'Mont Chauve', category: 'natural_site', elevationM: 1200, ...summit },
+    ]),
+    'amenities/huts.geojson': formatPlaceGeoJson([{ id: 'test:hut', kind: 'hut', ...hut }]),
+    'gazetteer/FR.txt': formatGeoNamesLine() + formatGeoNamesLine({ id: 2, name: 'Les Granges', population: 0, ...hamlet }),
+  });
+
+  for (const position of [walk, summit, hut, hamlet]) {
+    expect(await countInkPixels(position)).toBeGreaterThan(50);
+  }
 });
 
 test('rendering recovers after its database connection is dropped', async () => {

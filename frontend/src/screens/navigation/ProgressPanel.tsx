@@ -13,7 +13,7 @@ import { createThemedStyles } from '@/theme/createThemedStyles';
 import { contentColumn, radii, spacing } from '@/theme/metrics';
 
 import { ModeSwitch } from './ModeSwitch';
-import { NextAmenities } from './NextAmenities';
+import { TrailOutlook } from './TrailOutlook';
 import { TrailProgress } from './TrailProgress';
 
 /** From this remaining duration, a time of day would be ambiguous. */
@@ -38,6 +38,7 @@ export function ProgressPanel({
   const { formatTime } = useFormatters();
   const [isConfirming, setIsConfirming] = useState(false);
   const { plan, position, hasArrived, remainingDurationS, remainingGainM, etaMs } = guidance;
+  const isReversed = plan.kind === 'trail' && plan.isReversed !== (guidance.direction === -1);
   const hasEta = etaMs !== null && (remainingDurationS ?? 0) < MAX_ETA_DURATION_S;
 
   return (
@@ -66,14 +67,14 @@ export function ProgressPanel({
       {plan.kind === 'route' && position && !guidance.isAtDestination && (
         <ModeSwitch plan={plan} position={position} hasArrived={hasArrived} />
       )}
-      {guidance.nextAmenities.length > 0 && <NextAmenities items={guidance.nextAmenities} />}
+      {plan.kind === 'trail' && !hasArrived && <TrailOutlook trail={plan.trail} isReversed={isReversed} amenities={guidance.nextAmenities} />}
       {plan.kind === 'trail' &&
         !hasArrived &&
         plan.trail.profile.length > 0 &&
         remainingGainM !== null && (
           <TrailProgress
             trail={plan.trail}
-            isReversed={plan.isReversed !== (guidance.direction === -1)}
+            isReversed={isReversed}
             profileDistanceM={guidance.profileDistanceM}
             remainingGainM={remainingGainM}
             dangers={guidance.dangers}

@@ -1,7 +1,7 @@
 import type { Feature, Position } from 'geojson';
 
 import type { Database } from '../../../infrastructure/database/database';
-import { WALK_MIN_ZOOM } from '../style/transport-layers';
+import { PATH_MIN_ZOOM } from '../style/transport-layers';
 import { removeOverlaps } from './remove-overlaps';
 import { getPaddedBoundingBox, type Viewport } from './viewport';
 import { listWalkLines } from './walk-lines.repository';
@@ -13,7 +13,7 @@ const SAME_PATH_MIN_DISTANCE_PX = 2;
 /** A walk this close to a way of an extract follows it, whatever the error of either. */
 const SAME_WAY_DISTANCE_M = 70;
 
-const TOLERANCE_PX = 0.4;
+const TOLERANCE_PX = 0.5;
 
 /** Neighbouring metatiles must see the same overlaps along their common edge. */
 const MARGIN_PX = 160;
@@ -21,7 +21,7 @@ const MARGIN_PX = 160;
 /** Returns the catalogue's walks as a network in Web Mercator, with each path drawn once. */
 export async function selectWalkLines(database: Database, viewport: Viewport): Promise<Feature[]> {
   const { zoom, metersPerPixel } = viewport;
-  if (zoom < WALK_MIN_ZOOM) return [];
+  if (zoom < PATH_MIN_ZOOM) return [];
   const walkRadiusM = Math.max(SAME_PATH_DISTANCE_M, SAME_PATH_MIN_DISTANCE_PX * metersPerPixel);
   const wayRadiusM = Math.max(SAME_WAY_DISTANCE_M, walkRadiusM);
   const marginPx = Math.min(MARGIN_PX, (8 * wayRadiusM) / metersPerPixel);

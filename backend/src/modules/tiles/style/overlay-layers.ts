@@ -16,6 +16,7 @@ import {
   createRailwayLayer,
   createRoadLayer,
   createWalkLayer,
+  PATH_MIN_ZOOM,
 } from './transport-layers';
 
 const WATERWAY_WIDTHS = {
@@ -126,7 +127,7 @@ export function createOverlayLayers(zoom: number): MapLayer[] {
     createWalkLayer(zoom),
     createRoadLayer(zoom),
     zoom >= 9 && createRailwayLayer(zoom),
-    zoom >= 12 && createPathLayer(zoom),
+    zoom >= PATH_MIN_ZOOM && createPathLayer(zoom),
     createPointLayer(zoom),
     ...createLabelLayers(zoom),
   ].filter((layer) => layer !== false);

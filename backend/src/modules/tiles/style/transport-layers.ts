@@ -50,10 +50,13 @@ const PATHS: [filter: string, color: string, widthRatio: number, dashes: number[
   [matchClasses('footway'), COLORS.footway, 0.7, [2.5, 1.2]],
 ];
 
-/** The catalogue's walks appear one zoom before the paths of an extract, since no road surrounds them. */
-export const WALK_MIN_ZOOM = 11;
+/** Of an extract's paths, and of the catalogue's walks. */
+export const PATH_MIN_ZOOM = 12;
 
-const PATH_WIDTHS = { 11: 0.6, 12: 0.75, 14: 1.35, 16: 1.8 };
+/** Below it, a walk's casing would cost more to draw than it shows. */
+const WALK_CASING_MIN_ZOOM = 14;
+
+const PATH_WIDTHS = { 12: 0.75, 14: 1.35, 16: 1.8 };
 
 interface RoadStyle {
   fill: string;
@@ -120,7 +123,8 @@ function createDashes(
 export function createWalkLayer(zoom: number): MapLayer {
   const width = interpolateByZoom(zoom, PATH_WIDTHS);
   const dashes = createDashes(COLORS.path, width, 1, PATH_DASHES);
-  return createUniformLayer('walks', createPathCasing(width), dashes);
+  const casings = zoom >= WALK_CASING_MIN_ZOOM ? [createPathCasing(width)] : [];
+  return createUniformLayer('walks', ...casings, dashes);
 }
 
 export function createPathLayer(zoom: number): MapLayer {
