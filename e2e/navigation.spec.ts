@@ -93,6 +93,32 @@ test.describe('with location', () => {
     await expect(page.getByRole('button', { name: /resume navigation$/ })).toBeHidden();
   });
 
+  test('a trail warns of a turn at a junction, also offline and after a reload', async ({
+    page,
+    context,
+  }) => {
+    const place = await openPlace(page, 'Sentier du puy de Pariou');
+    const trail = await (await page.request.get(`/places/${place.id}/trail`)).json();
+    const { line, turns } = createCourse({ kind: 'trail', trail, isReversed: false });
+    const { lineM } = turns.find(
+      ({ forward }) => forward?.type.endsWith('left') && forward.type !== 'keep_left',
+    );
+    await moveAlong(page, line, lineM - 400, lineM - 400);
+    await pressButton(page, 'Start trail');
+    await pressButton(page, 'Start');
+    const instruction = page.getByTestId('instruction');
+    await expect(instruction).toContainText('Follow the trail');
+
+    await moveAlong(page, line, lineM - 300, lineM - 200);
+    await expect(instruction).toContainText(/200\smTurn (sharp )?left/);
+    await page.reload();
+    await expect(instruction).toContainText(/Turn (sharp )?left/);
+    await context.setOffline(true);
+    await moveAlong(page, line, lineM - 150, lineM - 50);
+    await expect(instruction).toContainText(/50\smTurn (sharp )?left/);
+    await expectNoAccessibilityViolations(page);
+  });
+
   test('a trail is followed in reverse without a network, and resumes in one tab at a time', async ({
     page,
     context,

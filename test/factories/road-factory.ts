@@ -1,4 +1,7 @@
-import { encodeOsmPbf, type RelationInput } from '@vadrouille/backend/importers/osm/pbf/encode-osm-pbf';
+import {
+  encodeOsmPbf,
+  type RelationInput,
+} from '@vadrouille/backend/importers/osm/pbf/encode-osm-pbf';
 import { offsetCoordinates } from '@vadrouille/domain/geo/coordinates';
 import { formatPointQuery } from '@vadrouille/domain/geo/geo-query';
 import type { FastifyInstance } from 'fastify';
@@ -19,7 +22,12 @@ type Road = [points: string, highway: string, tags?: Record<string, string>];
  */
 export function encodeRoads(
   roads: Road[],
-  { firstWayId = 1, missingPoint = '', nodeTags = {} as Record<string, Road[2]>, relations = [] as RelationInput[] } = {},
+  {
+    firstWayId = 1,
+    missingPoint = '',
+    nodeTags = {} as Record<string, Road[2]>,
+    relations = [] as RelationInput[],
+  } = {},
 ) {
   const points = new Set(roads.flatMap(([wayPoints]) => wayPoints.split(' ')));
   points.delete(missingPoint);
@@ -38,7 +46,10 @@ export function encodeRoads(
 
 /** Converts "x,y x,y" to the positions of a line on the plane of `encodeRoads`. */
 export function createRoadLine(points: string): [lon: number, lat: number][] {
-  return points.split(' ').map(createNode).map(({ lon, lat }) => [lon, lat]);
+  return points
+    .split(' ')
+    .map(createNode)
+    .map(({ lon, lat }) => [lon, lat]);
 }
 
 export function requestRoute(server: FastifyInstance, from: string, to: string, query = {}) {

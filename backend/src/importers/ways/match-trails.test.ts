@@ -87,7 +87,10 @@ await importFiles({
 describe('an imported track', () => {
   it('gets the attributes of its ways, and none that they lack', async () => {
     const { ways } = await getTrail('Tour du Moulin');
-    const span = (startM) => ({ startM: matchDistance(startM), endM: matchDistance(startM + 1000) });
+    const span = (startM) => ({
+      startM: matchDistance(startM),
+      endM: matchDistance(startM + 1000),
+    });
     const waymark = { label: 'GR 70', colors: ['white', 'red'] };
     expect(ways.stretches).toEqual([
       { ...span(0), pathType: 'street', surface: 'paved', name: 'Rue du Moulin' },
@@ -166,7 +169,10 @@ it('matches a submitted track in a job', async () => {
 
 it('matches again only after the graph has changed', async () => {
   const listRowVersions = () =>
-    backend.database.selectFrom('trails').select(sql`xmin`.as('version')).execute();
+    backend.database
+      .selectFrom('trails')
+      .select(sql`xmin`.as('version'))
+      .execute();
   const versions = await listRowVersions();
   expect(await importFiles({})).toEqual([]);
   expect(await listRowVersions()).toEqual(versions);
@@ -193,7 +199,9 @@ describe('WaymarkCollector', () => {
   });
 
   it('prefers a route whose mark is known, and ignores one that has no name or mark', () => {
-    expect(collectWaymark({ name: 'E4', network: 'iwn' }, GR_TAGS, { name: 'PR' }).label).toBe('GR 70');
+    expect(collectWaymark({ name: 'E4', network: 'iwn' }, GR_TAGS, { name: 'PR' }).label).toBe(
+      'GR 70',
+    );
     expect(collectWaymark({ network: 'lwn' })).toBeUndefined();
   });
 });

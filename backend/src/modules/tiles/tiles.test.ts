@@ -7,7 +7,12 @@ import { expect, test } from 'vitest';
 
 import { encodeOsmPbf } from '../../importers/osm/pbf/encode-osm-pbf';
 import { startFileBackend } from '../../../../test/backend-fixture';
-import { createDataDirectory, formatFeatures, formatGeoNamesLine, formatPlaceGeoJson } from '../../../../test/factories/data-directory-factory';
+import {
+  createDataDirectory,
+  formatFeatures,
+  formatGeoNamesLine,
+  formatPlaceGeoJson,
+} from '../../../../test/factories/data-directory-factory';
 import { createGeoTiff } from '../../../../test/factories/elevation-factory';
 import { createGridWay, encodeGridExtract } from '../../../../test/factories/osm-factory';
 import { GAZETTEER } from '../../../../test/import-fixture';
@@ -163,14 +168,27 @@ test('outside an extract, an import draws walks, summits, huts and hamlets', asy
 
   await importFiles({
     'trails/walks.geojson': formatFeatures(
-      [{ properties: { id: 'test:walk', name: 'Sentier des Crêtes', category: 'trail' }, geometry: { type: 'LineString', coordinates: line } }],
+      [
+        {
+          properties: { id: 'test:walk', name: 'Sentier des Crêtes', category: 'trail' },
+          geometry: { type: 'LineString', coordinates: line },
+        },
+      ],
       { attribution: 'Test, CC0', toleranceM: 5 },
     ),
     'places/summits.geojson': formatPlaceGeoJson([
-      { id: 'test:summit', name: 'Mont Chauve', category: 'natural_site', elevationM: 1200, ...summit },
+      {
+        id: 'test:summit',
+        name: 'Mont Chauve',
+        category: 'natural_site',
+        elevationM: 1200,
+        ...summit,
+      },
     ]),
     'amenities/huts.geojson': formatPlaceGeoJson([{ id: 'test:hut', kind: 'hut', ...hut }]),
-    'gazetteer/FR.txt': formatGeoNamesLine() + formatGeoNamesLine({ id: 2, name: 'Les Granges', population: 0, ...hamlet }),
+    'gazetteer/FR.txt':
+      formatGeoNamesLine() +
+      formatGeoNamesLine({ id: 2, name: 'Les Granges', population: 0, ...hamlet }),
   });
 
   for (const position of [walk, summit, hut, hamlet]) {

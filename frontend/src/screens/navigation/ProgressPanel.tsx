@@ -67,7 +67,13 @@ export function ProgressPanel({
       {plan.kind === 'route' && position && !guidance.isAtDestination && (
         <ModeSwitch plan={plan} position={position} hasArrived={hasArrived} />
       )}
-      {plan.kind === 'trail' && !hasArrived && <TrailOutlook trail={plan.trail} isReversed={isReversed} amenities={guidance.nextAmenities} />}
+      {plan.kind === 'trail' && !hasArrived && (
+        <TrailOutlook
+          trail={plan.trail}
+          isReversed={isReversed}
+          amenities={guidance.nextAmenities}
+        />
+      )}
       {plan.kind === 'trail' &&
         !hasArrived &&
         plan.trail.profile.length > 0 &&

@@ -39,7 +39,11 @@ interface TrailOutlookProps {
 }
 
 /** The next water and hut. Without a profile the climb left is unknown, so it adds the total. */
-export function TrailOutlook({ trail, isReversed, amenities }: TrailOutlookProps): ReactElement | null {
+export function TrailOutlook({
+  trail,
+  isReversed,
+  amenities,
+}: TrailOutlookProps): ReactElement | null {
   const { t } = useTranslation('navigation');
   const { formatElevation } = useFormatters();
   const directedGainM = isReversed && !trail.isLoop ? trail.lossM : trail.gainM;
@@ -51,7 +55,10 @@ export function TrailOutlook({ trail, isReversed, amenities }: TrailOutlookProps
         <AmenityItem key={item.amenity.kind} {...item} />
       ))}
       {totalGainM !== null && (
-        <OutlookItem icon="north-east" text={t('trail.totalGain', { elevation: formatElevation(totalGainM) })} />
+        <OutlookItem
+          icon="north-east"
+          text={t('trail.totalGain', { elevation: formatElevation(totalGainM) })}
+        />
       )}
     </View>
   );

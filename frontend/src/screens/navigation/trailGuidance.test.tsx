@@ -1,6 +1,10 @@
 import { act, screen } from 'expo-router/testing-library';
 
-import { createFix, createTrailPlan, createTurn } from '../../../../test/factories/navigation-factory';
+import {
+  createFix,
+  createTrailPlan,
+  createTurn,
+} from '../../../../test/factories/navigation-factory';
 import { TRAILHEAD } from '../../../../test/factories/trail-factory';
 import { createTrack } from '../../../../test/navigation-trip';
 import { advanceTime } from '../../../test/advanceTime';
@@ -42,7 +46,9 @@ async function startTrail(amenitiesReply) {
   return async (...eastsM) => {
     for (const eastM of eastsM) {
       await advanceTime(1000);
-      await act(async () => locationProvider.emitFix(createFix([eastM, 0], { timestampMs: Date.now() })));
+      await act(async () =>
+        locationProvider.emitFix(createFix([eastM, 0], { timestampMs: Date.now() })),
+      );
     }
   };
 }

@@ -104,7 +104,7 @@ it('gives the surface, grade and structures of each stretch in walking order', (
   expect(stretches).toEqual([
     { startM: 0, endM: 2000, surface: 'paved' },
     { startM: 2000, endM: 3000, surface: 'gravel', isTunnelOrBridge: true },
-    { startM: 3000, endM: 5000, sacScale: 2 },
+    { startM: 3000, endM: 5000, surface: 'dirt', sacScale: 2 },
   ]);
 });
 

@@ -94,7 +94,9 @@ export async function listFallbackPoints(
     ...amenities.flatMap((amenity) => convertAmenity(amenity, zoom)),
     ...hamlets,
   ];
-  const index = createPointIndex([...knownPoints, ...candidates].map((point, rank) => ({ ...point, rank })));
+  const index = createPointIndex(
+    [...knownPoints, ...candidates].map((point, rank) => ({ ...point, rank })),
+  );
   return candidates.filter((point, candidateIndex) => {
     const [kinds = '', distanceM = 0] = DUPLICATE_RULES[point.kind] ?? [];
     const sameKinds = kinds.split(' ');
@@ -104,9 +106,10 @@ export async function listFallbackPoints(
       SAME_NAME_DISTANCE_M,
       ({ kind, rank }) => rank < knownPoints.length + candidateIndex && sameKinds.includes(kind),
     );
-    return !neighbors.some(({ point: other, distanceM: separationM }) =>
-      (other.rank < knownPoints.length && separationM <= distanceM) ||
-      (nameKey !== undefined && getNameKey(other) === nameKey),
+    return !neighbors.some(
+      ({ point: other, distanceM: separationM }) =>
+        (other.rank < knownPoints.length && separationM <= distanceM) ||
+        (nameKey !== undefined && getNameKey(other) === nameKey),
     );
   });
 }

@@ -73,7 +73,10 @@ async function listCandidates(
       ),
     )
     .map((town) => ({ ...town, kind: getTownKind(town.population), elevationM: null }));
-  const fallbackPoints = await listFallbackPoints(database, bbox, viewport, [...osmPoints, ...towns]);
+  const fallbackPoints = await listFallbackPoints(database, bbox, viewport, [
+    ...osmPoints,
+    ...towns,
+  ]);
   return [...listRegionLabels(zoom), ...osmPoints, ...towns, ...fallbackPoints].filter((point) =>
     isInBoundingBox(point, bbox),
   );

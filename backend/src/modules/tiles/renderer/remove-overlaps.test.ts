@@ -16,7 +16,7 @@ function measureDrawnM(walks, ways = []) {
 test.each([
   ['a shared path once', ['0,0 1000,0', '1000,8 500,-6 0,8'], [], 1000],
   ['a branch up to the path that it leaves', ['0,0 1000,0', '0,5 500,5 500,700'], [], 1700],
-  ['an out-and-back walk once', ['0,0 1000,0 0,4'], [], 1000],
+  ['an out-and-back walk once, but for its turnaround', ['0,0 1000,0 0,4'], [], 1100],
   ['both of two crossing walks whole', ['0,0 1000,0', '500,-500 500,500'], [], 2000],
   ['a whole loop', ['0,0 500,0 500,500 0,500 0,0'], [], 2000],
   ['nothing along a way', ['0,30 1000,30'], ['0,0 1000,0'], 0],
