@@ -29,7 +29,7 @@ export const SUITS_CHILDREN: Condition = sql`(
 ) AND places.access IN ('open', 'unknown')
   AND (places.access = 'open' OR 'private_property' <> ALL(places.labels))`;
 
-/** Each expression must equal one of `places_hike_index`. An unknown statistic meets no condition. */
+/** Each expression must equal one of the two hike indexes. An unknown statistic meets no condition. */
 function listHikeConditions(filter: TrailFilter): Condition[] {
   const { difficulty, shape, highlight = [], loop, maxDistanceKm } = filter;
   const conditions: Condition[] = [];

@@ -3,6 +3,7 @@ import { TRAIL_LAKE_RADIUS_M } from '@vadrouille/domain/trails/trail-highlights'
 import { sql } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/database';
+import { prepareStatement } from '../../infrastructure/database/prepared-statements';
 import { buildPlaceCondition } from '../places/place-conditions.sql';
 import { selectWithWeather } from '../places/place-weather.sql';
 import { type PlaceSummaryRow, SUMMARY_COLUMNS } from '../places/places.sql';
@@ -59,7 +60,7 @@ export async function listPlacesNearTrack(
       AND (category = 'lake' OR ST_DWithin(location, line, ${sql.lit(TRAIL_PLACE_RADIUS_M)}, false))
     WHERE place_id = ${placeId} AND ${buildPlaceCondition({ includeUnlisted: true })} AND category <> 'trail'
     ORDER BY popularity + 0 DESC, id LIMIT ${sql.lit(TRAIL_PLACE_MAX_COUNT)}`;
-  return (await selectWithWeather(selection, today).execute(database)).rows;
+  return (await prepareStatement(selectWithWeather(selection, today)).execute(database)).rows;
 }
 
 export async function deleteTrailRows(

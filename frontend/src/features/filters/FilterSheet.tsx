@@ -11,7 +11,7 @@ import { usePreferences } from '@/services/preferences';
 
 import { AreaFilters } from './AreaFilters';
 import { DayFilter } from './DayFilter';
-import { clearSheetFilters, selectTown } from './filtersStore';
+import { clearSheetFilters, selectTown, useFiltersStore } from './filtersStore';
 import { HikeFilters } from './HikeFilters';
 import { MonthFilter } from './MonthFilter';
 import { RADIUS_OPTIONS } from './radiusOptions';
@@ -25,6 +25,7 @@ export function FilterSheet({ state }: { state: FilterSheetState }): ReactElemen
   const { t } = useTranslation(['filters', 'location']);
   const { formatDistance } = useFormatters();
   const { townRadiusKm } = RADIUS_OPTIONS[usePreferences().units];
+  const hasOnlyHikes = useFiltersStore(({ categories }) => categories.join() === 'trail');
 
   function handleTownSelect(town: Town): void {
     selectTown(town, townRadiusKm);
@@ -55,6 +56,7 @@ export function FilterSheet({ state }: { state: FilterSheetState }): ReactElemen
         </ButtonRow>
       }
     >
+      {hasOnlyHikes && <HikeFilters />}
       <DayFilter />
       <SwitchFilter
         filterName="withChildren"
@@ -68,7 +70,7 @@ export function FilterSheet({ state }: { state: FilterSheetState }): ReactElemen
       />
       <VisitFilters />
       <AreaFilters onChooseTown={state.openTownSearch} />
-      <HikeFilters />
+      {!hasOnlyHikes && <HikeFilters />}
       <MonthFilter />
     </Sheet>
   );

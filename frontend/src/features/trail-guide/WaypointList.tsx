@@ -12,7 +12,7 @@ import type { Waypoint } from './useWaypoints';
 const COLLAPSED_ROW_COUNT = 4;
 /** A long route has hundreds of rows, which would block the screen if they mounted at once. */
 const EXPANSION_ROW_COUNT = 60;
-const START_RADIUS_KM = 0.1;
+export const START_RADIUS_KM = 0.1;
 
 export function WaypointList({ waypoints }: { waypoints: readonly Waypoint[] }): ReactElement {
   const { t } = useTranslation('trails');

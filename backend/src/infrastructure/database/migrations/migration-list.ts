@@ -40,6 +40,7 @@ import * as hikeFilters from './0037-hike-filters';
 import * as bulletins from './0038-bulletins';
 import * as forecastSteps from './0039-forecast-steps';
 import * as drawnWalks from './0040-drawn-walks';
+import * as hikePositions from './0041-hike-positions';
 
 /** Migrations run in key order. A released migration is never edited: add a new one. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -83,4 +84,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0038-bulletins': bulletins,
   '0039-forecast-steps': forecastSteps,
   '0040-drawn-walks': drawnWalks,
+  '0041-hike-positions': hikePositions,
 };

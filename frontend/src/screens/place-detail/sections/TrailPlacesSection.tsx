@@ -5,7 +5,7 @@ import { RetryBanner } from '@/components/ui/RetryBanner';
 import { Section } from '@/components/ui/Section';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useWaypoints } from '@/features/trail-guide/useWaypoints';
-import { WaypointList } from '@/features/trail-guide/WaypointList';
+import { START_RADIUS_KM, WaypointList } from '@/features/trail-guide/WaypointList';
 import { useTrailAmenitiesQuery, useTrailPlacesQuery } from '@/features/trails/trailQueries';
 import { useIsOnline } from '@/services/connectivity';
 import { radii } from '@/theme/metrics';
@@ -15,7 +15,11 @@ export function TrailPlacesSection({ placeId }: { placeId: string }): ReactEleme
   const isOnline = useIsOnline();
   const places = useTrailPlacesQuery(placeId);
   const amenities = useTrailAmenitiesQuery(placeId);
-  const waypoints = useWaypoints(places.data?.items, amenities.data?.items);
+  // Good to know lists the amenities of the start.
+  const waypoints = useWaypoints(
+    places.data?.items,
+    amenities.data?.items.filter(({ trackDistanceKm }) => trackDistanceKm >= START_RADIUS_KM),
+  );
   const isLoading = places.isPending || amenities.isPending;
   // A region that an older release saved has no amenities.
   const hasFailed =
