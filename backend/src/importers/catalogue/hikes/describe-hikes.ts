@@ -3,6 +3,7 @@ import type { PlaceCategory } from '@vadrouille/domain/places/category';
 import { TRAIL_PLACE_RADIUS_M } from '@vadrouille/domain/trails/limits';
 import { locateOnTrack } from '@vadrouille/domain/trails/locate-on-track';
 import { sampleTrackPositions } from '@vadrouille/domain/trails/track';
+import { listTrackBoxes } from '@vadrouille/domain/trails/track-boxes';
 import { ascending } from 'd3-array';
 import Flatbush from 'flatbush';
 
@@ -10,7 +11,7 @@ import type { CataloguePlace } from '../../../modules/places/plan-place-changes'
 import type { CatalogueEntry } from '../catalogue-place';
 import { listWholeCandidates, selectTrackCandidate } from '../merge/match-tracks';
 import type { TrackSummary } from '../source-record';
-import { decodeHikeLine, type HikeLine, padBoundingBox } from './hike-line';
+import { decodeHikeLine, type HikeLine } from './hike-line';
 import { type HikeName, parseHikeName } from './parse-hike-name';
 import { isConnectorName } from './resolve-hikes';
 
@@ -63,9 +64,10 @@ function createSightFinder(entries: readonly CatalogueEntry[]): (line: HikeLine)
   const index = new Flatbush(sights.length);
   for (const { place } of sights) index.add(place.lon, place.lat);
   index.finish();
-  return ({ bbox, segments }) =>
-    index
-      .search(...padBoundingBox(bbox, AREA_SIGHT_RADIUS_M))
+  return ({ segments }) => {
+    const track = segments.map(({ points }) => points);
+    const boxes = listTrackBoxes(track, AREA_SIGHT_RADIUS_M);
+    return [...new Set(boxes.flatMap((bbox) => index.search(...bbox)))]
       .map((sightIndex) => sights[sightIndex]!)
       .filter(({ place }) => {
         const isArea = place.category === 'lake' || place.category === 'village';
@@ -76,6 +78,7 @@ function createSightFinder(entries: readonly CatalogueEntry[]): (line: HikeLine)
         (left, right) =>
           right.interest - left.interest || ascending(left.place.name, right.place.name),
       );
+  };
 }
 
 function measureClimbM({ attributes, segments }: HikeLine): number {

@@ -2,8 +2,6 @@ import {
   type BoundingBox,
   computeBoundingBox,
   type Coordinates,
-  METERS_PER_DEGREE,
-  RADIANS_PER_DEGREE,
 } from '@vadrouille/domain/geo/coordinates';
 import {
   getCoordinates,
@@ -31,10 +29,4 @@ export function decodeHikeLine({ data }: TrackSummary): HikeLine | undefined {
   if (!end) return undefined;
   const bbox = computeBoundingBox(points);
   return { segments: measureTrack(track), attributes, bbox, end: getCoordinates(end) };
-}
-
-export function padBoundingBox(bbox: BoundingBox, marginM: number): BoundingBox {
-  const latMargin = marginM / METERS_PER_DEGREE;
-  const lonMargin = latMargin / Math.cos(bbox[3] * RADIANS_PER_DEGREE);
-  return [bbox[0] - lonMargin, bbox[1] - latMargin, bbox[2] + lonMargin, bbox[3] + latMargin];
 }

@@ -4,6 +4,7 @@ import {
   type Coordinates,
   isInBoundingBox,
 } from '@vadrouille/domain/geo/coordinates';
+import { expandBoundingBox } from '@vadrouille/domain/geo/expand-bounding-box';
 import { locateOnTrack } from '@vadrouille/domain/trails/locate-on-track';
 import { getCoordinates, sampleTrackPositions } from '@vadrouille/domain/trails/track';
 import { greatest } from 'd3-array';
@@ -12,7 +13,7 @@ import Flatbush from 'flatbush';
 import { type Cluster, compareCandidates } from '../merge/candidate';
 import { selectTrackCandidate } from '../merge/match-tracks';
 import type { TrackSummary } from '../source-record';
-import { decodeHikeLine, type HikeLine, padBoundingBox } from './hike-line';
+import { decodeHikeLine, type HikeLine } from './hike-line';
 
 /** A line lies on another when at most 3 of its 20 probes are farther from it than the offset. */
 const PROBE_COUNT = 20;
@@ -51,7 +52,7 @@ function createWalk(cluster: Cluster): Walk | undefined {
   const track = candidate && candidate.record.track;
   const line = track && decodeHikeLine(track);
   if (!line) return undefined;
-  const bbox = padBoundingBox(line.bbox, APPROXIMATE_MAX_OFFSET_M);
+  const bbox = expandBoundingBox(line.bbox, APPROXIMATE_MAX_OFFSET_M);
   return { cluster, track, bbox, probes: listProbes(line, track), carriers: [] };
 }
 
