@@ -1,6 +1,7 @@
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
 import { normalizeSearchText } from '@vadrouille/domain/search/normalize-search-text';
 
+import type { FeatureKind } from '../../../geography/names/vocabulary';
 import { isListedSight } from '../filter/filter-listing';
 import { type Cluster, findMaximum } from '../merge/candidate';
 import { hasEarlyWikidataId } from '../sources';
@@ -13,11 +14,16 @@ const MIN_PAGEVIEWS: Partial<Record<PlaceCategory, number>> = {
   natural_site: 30,
 };
 
+/** The same for a medieval fortress, which is seldom a private house, and for a listed castle. */
+const STRONGHOLD_MIN_PAGEVIEWS = 200;
+
 // Every pattern is matched against normalized text.
 
 const OPEN_TO_VISITORS =
   /\b(?:ouverte?s? (?:au public|a la visite|aux visit)|(?<!ne )se visite|visites guidees|visiteurs|(?:abrite|accueille|heberge) (?:\w+ ){0,3}musee|centre des monuments nationaux)/;
 const RUIN = /\b(?:ruines?|ruine?e|chateau cathare|forteresse|citadelle)\b/;
+
+const STRONGHOLD = /\b(?:chateau fort|forteresse|ruines?|donjon|tour genoise)\b/;
 
 const MAJOR_MONUMENT_NAME =
   /^(?:ancienne |grande? )?(?:abbaye|abbatiale|cathedrale|basilique|collegiale|phare|beffroi|remparts|arenes|amphitheatre|theatre (?:antique|romain|gallo)|alignements?|cairn|cloitre|citadelle)\b/;
@@ -28,6 +34,8 @@ const MARKET_HALL_NAME = /\b(?:halles?|couvert)\b/;
 
 const MUSEUM_NAME =
   /\b(?:\w*muse\w*|maison (?:d[eu]s?|natale)|memorial|historial|fondation|cite|interpretation|conservatoire|chateau|moulin|aquarium|planetarium|collections?|tresor|mines?|site)\b/;
+
+const SCENIC_KINDS: ReadonlySet<FeatureKind | undefined> = new Set<FeatureKind>(['wilderness', 'gorge', 'garden']);
 
 /** Metres. A lower summit or pond needs an article or a listing. */
 const MOUNTAIN_MIN_ELEVATION_M = 1000;
@@ -75,6 +83,7 @@ export function isLandmark(cluster: Cluster, category: PlaceCategory): boolean {
     return false;
 
   const hasPhoto = records.some(({ commonsFile }) => commonsFile);
+  const isInMountains = findMaximum(cluster, 'elevationM') >= MOUNTAIN_MIN_ELEVATION_M;
   const isPrivate = records.some(({ privatelyOwned }) => privatelyOwned);
   const readText = (): string =>
     normalizeSearchText(records.map(({ descriptionFr }) => descriptionFr ?? '').join(' '));
@@ -82,6 +91,9 @@ export function isLandmark(cluster: Cluster, category: PlaceCategory): boolean {
     case 'castle': {
       const text = readText();
       if (OPEN_TO_VISITORS.test(text)) return false;
+      const isRead = findMaximum(cluster, 'monthlyPageviews') >= STRONGHOLD_MIN_PAGEVIEWS;
+      const isListed = cluster.some(({ source }) => source === 'datatourisme');
+      if (isRead && (isListed || STRONGHOLD.test(text))) return false;
       return isPrivate || !hasPhoto || !(hasName(FORTRESS_NAME) || (hasArticle && RUIN.test(text)));
     }
     case 'monument':
@@ -106,19 +118,12 @@ export function isLandmark(cluster: Cluster, category: PlaceCategory): boolean {
     case 'lake':
       return (
         !hasPhoto ||
-        !(hasName(/^lacs?\b/) || findMaximum(cluster, 'elevationM') >= MOUNTAIN_MIN_ELEVATION_M)
+        !(hasName(/^lacs?\b/) || isInMountains)
       );
-    case 'natural_site':
-      return (
-        labels.length === 0 &&
-        !(
-          hasPhoto &&
-          records.some(({ wikidata }) => wikidata) &&
-          (cluster[0].name.kind === 'wilderness' ||
-            cluster[0].name.kind === 'gorge' ||
-            cluster[0].name.kind === 'garden' ||
-            (cluster[0].name.kind !== 'summit' && records.some(hasEarlyWikidataId)))
-        )
-      );
+    case 'natural_site': {
+      const isScenic = SCENIC_KINDS.has(cluster[0].name.kind);
+      const isKnown = records.some(hasEarlyWikidataId) && (cluster[0].name.kind !== 'summit' || isInMountains);
+      return labels.length === 0 && !(hasPhoto && (isScenic || isKnown));
+    }
   }
 }

@@ -21,6 +21,9 @@ const COMMON_FEATURE_NAME =
 const DISTINCTION =
   /\b(?:incontournable|exceptionnel\w*|joyau|chef d oeuvre|spectaculaire|grandiose|unique en|(?:les|des|la|le) plus (?:belles?|beaux?|remarquables?)|site classe|peintures murales|fresques|troglodyt\w+|monolithe|vue (?:imprenable|panoramique))\b/;
 
+/** From 30 hectares. */
+const LARGE_PARK = /\b(?:[3-9]\d|\d{3}) (?:ha|hectares)\b|\bplus grands? (?:parc|jardin)/;
+
 const VISIT_OFFER =
   /\b(?:visite[sz]?|visiteurs?|visiter|expose\w*|collections?|museo\w+|scenograph\w+|interpretation)\b/;
 const ART_SHOP =
@@ -73,8 +76,9 @@ function isSight(
     const isRuin = /\b(?:ruines?|vestiges|forteresse|donjon)\b/.test(`${normalized} ${text}`);
     return isRuin || VISIT_OFFER.test(text) || (hasWebsite && (isProtected || hasOtherSource));
   }
-  if (DESCRIBED_SIGHT_NAME.test(normalized)) return isPromoted || isProtected || hasOtherSource;
+  if (DESCRIBED_SIGHT_NAME.test(normalized)) return isPromoted || isProtected || hasOtherSource || (hasWebsite && category === 'monument');
   if (!isKnownFeature) return hasOtherSource && isPromoted && category !== 'monument';
+  if (name.kind === 'garden' && LARGE_PARK.test(text)) return true;
   if (/^jardin\b/.test(normalized) && hasWebsite && VISIT_OFFER.test(text)) return true;
   return (
     DISTINCTION.test(`${normalized} ${text}`) ||
