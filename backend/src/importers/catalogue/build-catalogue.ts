@@ -92,10 +92,10 @@ export function buildCatalogue(
   const keptEntries = distinctEntries.filter((entry) => !skippedHikes.has(entry));
 
   for (const { place, cluster } of keptEntries) {
-    const { role } = getCorrection(cluster);
+    const { role, access } = getCorrection(cluster);
     place.isImportedLandmark = role
       ? role === 'landmark'
-      : !hasOperatorPhoto(cluster) && isLandmark(cluster, place.category);
+      : access !== 'open' && !hasOperatorPhoto(cluster) && isLandmark(cluster, place.category);
   }
   linkParts(keptEntries);
   linkBathingZones(keptEntries);

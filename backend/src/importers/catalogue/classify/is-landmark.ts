@@ -17,7 +17,11 @@ const MIN_PAGEVIEWS: Partial<Record<PlaceCategory, number>> = {
 /** The same for a medieval fortress, which is seldom a private house, and for a listed castle. */
 const STRONGHOLD_MIN_PAGEVIEWS = 200;
 
-// Every pattern is matched against normalized text.
+/** The same for an island. No ferry serves most of the smaller ones. */
+const ISLET_MIN_PAGEVIEWS = 700;
+const ISLET = /^.{0,160}(?:est|sont) (?:une?|des|l')\s?(?:\S+ )?[îi]l(?:e|ot)s?\b/;
+
+// Every other pattern is matched against normalized text.
 
 const OPEN_TO_VISITORS =
   /\b(?:ouverte?s? (?:au public|a la visite|aux visit)|(?<!ne )se visite|visites guidees|visiteurs|(?:abrite|accueille|heberge) (?:\w+ ){0,3}musee|centre des monuments nationaux)/;
@@ -35,10 +39,20 @@ const MARKET_HALL_NAME = /\b(?:halles?|couvert)\b/;
 const MUSEUM_NAME =
   /\b(?:\w*muse\w*|maison (?:d[eu]s?|natale)|memorial|historial|fondation|cite|interpretation|conservatoire|chateau|moulin|aquarium|planetarium|collections?|tresor|mines?|site)\b/;
 
-const SCENIC_KINDS: ReadonlySet<FeatureKind | undefined> = new Set<FeatureKind>(['wilderness', 'gorge', 'garden']);
+const SCENIC_KINDS: ReadonlySet<FeatureKind | undefined> = new Set<FeatureKind>([
+  'wilderness',
+  'gorge',
+  'garden',
+]);
 
 /** Metres. A lower summit or pond needs an article or a listing. */
 const MOUNTAIN_MIN_ELEVATION_M = 1000;
+
+function isMinorIslet(cluster: Cluster): boolean {
+  const [{ name, record }] = cluster;
+  if (findMaximum(cluster, 'monthlyPageviews') >= ISLET_MIN_PAGEVIEWS) return false;
+  return name.noun === 'ilot' || ISLET.test(record.descriptionFr ?? '');
+}
 
 /**
  * Tests whether nothing in `cluster` shows that the place is worth an outing. Such a place is kept
@@ -68,7 +82,7 @@ export function isLandmark(cluster: Cluster, category: PlaceCategory): boolean {
   if (labels.some((label) => !label.endsWith('_monument') && !label.endsWith('_site')))
     return false;
 
-  if (cluster[0].name.noun === 'ilot' && labels.length === 0) return true;
+  if (category === 'natural_site' && isMinorIslet(cluster)) return true;
   const hasArticle = records.some(({ wikipedia }) => wikipedia);
   if (hasArticle && findMaximum(cluster, 'monthlyPageviews') >= (MIN_PAGEVIEWS[category] ?? 0)) {
     return false;
@@ -116,13 +130,11 @@ export function isLandmark(cluster: Cluster, category: PlaceCategory): boolean {
     case 'viewpoint':
       return !hasPhoto && !hasName(VIEWPOINT_NAME);
     case 'lake':
-      return (
-        !hasPhoto ||
-        !(hasName(/^lacs?\b/) || isInMountains)
-      );
+      return !hasPhoto || !(hasName(/^lacs?\b/) || isInMountains);
     case 'natural_site': {
       const isScenic = SCENIC_KINDS.has(cluster[0].name.kind);
-      const isKnown = records.some(hasEarlyWikidataId) && (cluster[0].name.kind !== 'summit' || isInMountains);
+      const isKnown =
+        records.some(hasEarlyWikidataId) && (cluster[0].name.kind !== 'summit' || isInMountains);
       return labels.length === 0 && !(hasPhoto && (isScenic || isKnown));
     }
   }

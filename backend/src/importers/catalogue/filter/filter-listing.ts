@@ -76,7 +76,8 @@ function isSight(
     const isRuin = /\b(?:ruines?|vestiges|forteresse|donjon)\b/.test(`${normalized} ${text}`);
     return isRuin || VISIT_OFFER.test(text) || (hasWebsite && (isProtected || hasOtherSource));
   }
-  if (DESCRIBED_SIGHT_NAME.test(normalized)) return isPromoted || isProtected || hasOtherSource || (hasWebsite && category === 'monument');
+  if (DESCRIBED_SIGHT_NAME.test(normalized))
+    return isPromoted || isProtected || hasOtherSource || (hasWebsite && category === 'monument');
   if (!isKnownFeature) return hasOtherSource && isPromoted && category !== 'monument';
   if (name.kind === 'garden' && LARGE_PARK.test(text)) return true;
   if (/^jardin\b/.test(normalized) && hasWebsite && VISIT_OFFER.test(text)) return true;

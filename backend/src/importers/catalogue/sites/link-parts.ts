@@ -35,6 +35,9 @@ const CITING_PART_RADIUS_M = 1500;
 const NAMELESS_SITE_RADIUS_M = 200;
 const TOWER_RADIUS_M = 70;
 
+/** Metres. A listing can be placed at the centre of its commune. */
+const LISTED_GARDEN_RADIUS_M = 5000;
+
 /** Monthly page views from which a part is a sight of its own, unless it is a room. */
 const INDEPENDENT_MIN_PAGEVIEWS = 3000;
 
@@ -106,7 +109,13 @@ export function linkParts(entries: readonly CatalogueEntry[]): void {
   );
   for (const part of sites) {
     const parents = index
-      .findWithin(part, CITING_PART_RADIUS_M, (site) => site !== part)
+      .findWithin(
+        part,
+        part.entry.cluster[0].source === 'datatourisme' && part.name.kind === 'garden'
+          ? LISTED_GARDEN_RADIUS_M
+          : CITING_PART_RADIUS_M,
+        (site) => site !== part,
+      )
       .filter(({ point, distanceM }) => isPartOf(part, point, distanceM));
     const parent = greatest(parents, ({ point }) => point.pageviews)?.point.entry.place;
     if (parent) part.entry.place.parentSourceId = parent.sourceIds[0];
