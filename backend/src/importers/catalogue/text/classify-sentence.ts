@@ -95,6 +95,9 @@ const DEFINITION_MAX_WORD_COUNT = 2;
 /** A definition with one of these words tells the state of the place. */
 const STATE_WORD = /^(?:ancien|ruin|priv|disparu|detruit|former)/;
 
+/** A sentence in the tone of an advertisement is kept when it names this many sights. */
+const ADVERTISING_MIN_SIGHT_COUNT = 3;
+
 /** Counts the distinct things to see, styles and periods that a sentence names. */
 export function countSights(sentence: string): number {
   return new Set(normalizeSearchText(sentence).match(SIGHT)).size;
@@ -144,7 +147,7 @@ export function classifySentence(sentence: string): SentenceClass {
   if (PRICE_OR_ADDRESS.test(sentence) || hasMatch(TRANSACTION)) return 'irrelevant';
   if (hasMatch(ADMINISTRATION)) return 'irrelevant';
   if (hasMatch(ACCESS)) return 'informative';
-  if (hasMatch(ADVERTISING) && countSights(sentence) < 2) return 'irrelevant';
+  if (hasMatch(ADVERTISING) && countSights(sentence) < ADVERTISING_MIN_SIGHT_COUNT) return 'irrelevant';
   if (hasMatch(LISTING) && countSights(sentence) < 2) return 'context';
   const predicate = DEFINITION.exec(sentence)?.[1];
   return predicate && isBareDefinition(predicate) ? 'context' : 'informative';

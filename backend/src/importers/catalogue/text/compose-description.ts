@@ -157,11 +157,12 @@ export function composeDescription(
 ): Phrase {
   const facts = listFacts(place, surroundings);
   const { sightNames } = surroundings;
-  const isBare = facts.length === 0 && sightNames.length === 0;
+  // A beach's line is long enough without its commune, and a village has the name of its own.
+  const needsLocation = facts.length === 0 || !['beach', 'village'].includes(place.category);
   const complement =
     describeMarketDays(place) ??
     describeElevation(place) ??
-    (isBare || place.category === 'trail' ? describeLocation(place) : undefined);
+    (needsLocation ? describeLocation(place) : undefined);
 
   function composeLine(locale: Locale): string {
     const opening = complement ? `${subject[locale]} ${complement[locale]}` : subject[locale];

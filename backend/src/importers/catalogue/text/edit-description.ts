@@ -64,6 +64,8 @@ function isHeading(paragraph: string, nextParagraph: string | undefined): boolea
 }
 
 function rewriteSentence(sentence: string): string {
+  const sightList = /^Venez [^:]*: (.+,.+,.+)/.exec(sentence)?.[1];
+  if (sightList) return `À voir\u00A0: ${sightList}`;
   if (INVITATION.test(sentence))
     return sentence.replace(INVITATION, 'À voir\u00A0: ').replace(/ ?!$/, '.');
   return sentence.includes('département') ? sentence.replace(ADMINISTRATIVE_CLAUSE, '') : sentence;

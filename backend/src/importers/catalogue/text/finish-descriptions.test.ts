@@ -44,8 +44,8 @@ it.each([
   ],
   [
     { name: 'Manoir du Clos', category: 'castle', labels: ['registered_monument'] },
-    'Manoir, monument historique inscrit.',
-    'Manor house, a listed historic monument.',
+    'Manoir au Mans, monument historique inscrit.',
+    'Manor house in Le Mans, a listed historic monument.',
   ],
   [
     { name: 'Marché des Jacobins', category: 'market', marketWeekdays: [3, 7] },
@@ -73,7 +73,7 @@ it.each([
 
 it('mentions no amenity for a place that cannot be visited', () => {
   const cave = { name: 'Grotte Bleue', category: 'cave' };
-  expect(describeFirstPlace([cave], [PARKING])[1]).toBe('Cave, parking 110 m away.');
+  expect(describeFirstPlace([cave], [PARKING])[1]).toBe('Cave in Le Mans, parking 110 m away.');
   expect(describeFirstPlace([{ ...cave, access: 'closed' }], [PARKING])[1]).toBe(
     'Cave in Le Mans.',
   );

@@ -69,6 +69,11 @@ function listAmenities(
   }).slice(0, MAX_AMENITY_COUNT);
 }
 
+/** The text of an operator's own file gets no addition. */
+function hasCustomSource({ sourceIds }: CataloguePlace): boolean {
+  return sourceIds.some((id) => getSource({ id }) === 'other');
+}
+
 function isSight(place: CataloguePlace): boolean {
   return (
     !['village', 'trail', 'market'].includes(place.category) &&
@@ -117,7 +122,7 @@ export function finishDescriptions(
         amenities: isVisitable(place) ? listAmenities(place, amenityIndex) : [],
         sightNames,
       }));
-    } else if (sightNames.length > 0 && fr !== place.descriptionFr && countSights(fr ?? '') < 2) {
+    } else if (sightNames.length > 0 && !hasCustomSource(place) && countSights(fr ?? '') < 2) {
       // Little remains of a village's article once its administration is removed.
       fr &&= `${fr}\n\n${formatSights(sightNames, 'fr')}`;
       en &&= `${en}\n\n${formatSights(sightNames, 'en')}`;

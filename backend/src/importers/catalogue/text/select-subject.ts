@@ -22,7 +22,7 @@ const CATEGORY_SUBJECTS: Record<PlaceCategory, Phrase> = {
   panorama: { fr: 'Panorama', en: 'Panoramic view' },
   viewpoint: { fr: 'Point de vue', en: 'Viewpoint' },
   market: { fr: 'Marché', en: 'Market' },
-  monument: { fr: 'Monument', en: 'Monument' },
+  monument: { fr: 'Site patrimonial', en: 'Heritage site' },
   natural_site: { fr: 'Site naturel', en: 'Natural site' },
 };
 
@@ -44,7 +44,7 @@ const FORTIFICATION_NOUNS: Noun[] = [
   [/^chateau\b(?! d eau)/, 'Château', 'Château'],
   [/^manoir\b/, 'Manoir', 'Manor house'],
   [/^(?:fort|forteresse|citadelle|redoute|batterie|remparts?)\b/, 'Fortification', 'Fortification'],
-  [/^(?:tour|donjon)\b/, 'Tour', 'Tower'],
+  [/^(?:tour|donjon|beffroi)\b/, 'Tour', 'Tower'],
 ];
 
 /** Only nouns that leave no doubt within their category: a "pointe" is a summit or a headland. */
@@ -53,7 +53,7 @@ const NOUNS: Partial<Record<PlaceCategory, Noun[]>> = {
   museum: [[/\b(?:eco)?muse(?:e|um)\b/, 'Musée', 'Museum'], ...GARDEN_NOUNS],
   cave: [
     [/^grottes?\b/, 'Grotte', 'Cave'],
-    [/^(?:aven|gouffre|igue|scialet)\b/, 'Gouffre', 'Pothole'],
+    [/^(?:aven|gouffre|igue|scialet)\b/, 'Gouffre', 'Cave'],
   ],
   lake: [
     [/^lacs?\b/, 'Lac', 'Lake'],
@@ -75,15 +75,17 @@ const NOUNS: Partial<Record<PlaceCategory, Noun[]>> = {
     [/^chapelle\b/, 'Chapelle', 'Chapel'],
     [/^abbaye\b/, 'Abbaye', 'Abbey'],
     [/^prieure\b/, 'Prieuré', 'Priory'],
+[/^couvent\b/, 'Couvent', 'Convent'],
+[/^site archeologique\b/, 'Site archéologique', 'Archaeological site'],
     [/^(?:pont|viaduc)\b/, 'Pont', 'Bridge'],
     [/^aqueduc\b/, 'Aqueduc', 'Aqueduct'],
     [/^phare\b/, 'Phare', 'Lighthouse'],
     [/^moulin\b/, 'Moulin', 'Mill'],
-    [/^(?:dolmens?|menhirs?|allee couverte|cromlech)\b/, 'Mégalithe', 'Megalith'],
+    [/^(?:dolmens?|menhirs?|allee couverte|cromlechs?)\b/, 'Mégalithe', 'Megalith'],
   ],
   natural_site: [
     ...GARDEN_NOUNS,
-    [/^(?:sommet|pic|cime)\b/, 'Sommet', 'Summit'],
+    [/^(?:sommet|pic|cime|mont|montagne|puy)\b/, 'Sommet', 'Summit'],
     [/^col\b/, 'Col', 'Pass'],
     [/^(?:ile|ilot)\b/, 'Île', 'Island'],
     [/^gorges?\b/, 'Gorges', 'Gorge'],
@@ -112,7 +114,7 @@ export function selectSubject(
     return { fr: 'Ville', en: 'Town' };
   const label = descriptionFr?.includes('.')
     ? ''
-    : (descriptionFr ?? '').replace(/^Montagne\b/, 'Sommet');
+    : (descriptionFr ?? '');
   for (const text of [name, label]) {
     const subject = normalizeSearchText(text).replace(NAME_PREFIX, '');
     const noun = NOUNS[category]?.find(([pattern]) => pattern.test(subject));
