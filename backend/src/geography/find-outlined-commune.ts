@@ -10,6 +10,9 @@ const BORDER_TOLERANCE_M = 100;
 /** The outlines stop at the high-water mark, so beaches, piers and rocks lie outside them. */
 const SHORE_WIDTH_M = 1000;
 
+/** A rock near one shore of a bay may belong to the commune on the other. */
+const BAY_WIDTH_M = 2000;
+
 /** The width of the territorial sea, whose islets and lighthouses belong to a commune. */
 export const OFFSHORE_MAX_DISTANCE_M = 23_000;
 
@@ -34,10 +37,8 @@ export function findOutlinedCommune(
     const namedCommune = matches.length > 1 ? findNamedCommune(matches, sourceCommune) : undefined;
     return namedCommune ?? matches[0].outline.commune;
   }
-  const shoreMatches = searchOutlines(position, SHORE_WIDTH_M);
-  const candidates =
-    shoreMatches.length > 0 || !sourceCommune
-      ? shoreMatches
-      : searchOutlines(position, OFFSHORE_MAX_DISTANCE_M);
-  return findNamedCommune(candidates, sourceCommune) ?? shoreMatches[0]?.outline.commune;
+  const [shoreMatch] = searchOutlines(position, SHORE_WIDTH_M);
+  const radiusM = shoreMatch ? BAY_WIDTH_M : OFFSHORE_MAX_DISTANCE_M;
+  const candidates = sourceCommune ? searchOutlines(position, radiusM) : [];
+  return findNamedCommune(candidates, sourceCommune) ?? shoreMatch?.outline.commune;
 }

@@ -75,6 +75,21 @@ it.each([
   expect(await listPlaces()).toMatchObject([{ commune, department, isCommuneApproximate: false }]);
 });
 
+it('follows the majority of the sources on a border', async () => {
+  const rows = ['Le Mont-Saint-Michel', 'Roz-sur-Couesnon', 'ROZ SUR COUESNON'].map(
+    (commune, index) => ({
+      id: `source${index}:1`,
+      name: 'Tour Gabriel',
+      category: 'monument',
+      lon: -1.5395,
+      lat: 48.62,
+      commune,
+    }),
+  );
+  await importFiles({ ...OUTLINES, ...GAZETTEER, 'places/a.geojson': formatPlaceGeoJson(rows) });
+  expect(await listPlaces()).toMatchObject([{ commune: 'Roz-sur-Couesnon' }]);
+});
+
 it('stores former names and postcodes', async () => {
   await importFiles({ ...OUTLINES, ...GAZETTEER });
   const annecy = await database

@@ -17,6 +17,7 @@ import type { Candidate, Cluster } from './candidate';
 import { listOtherNames } from './list-other-names';
 import { selectTrackCandidate } from './match-tracks';
 import { selectElevationM } from './select-elevation';
+import { selectSourceCommune } from './select-source-commune';
 
 /** When sources disagree, the category that the name's noun suggests is used if a source has it. */
 const CATEGORIES_BY_KIND: Partial<Record<FeatureKind, PlaceCategory>> = {
@@ -152,7 +153,7 @@ export function combineCluster(
     cluster.find((candidate) => candidate.record.wikipedia ?? isProperName(candidate, cluster)) ??
     cluster[0];
   const sourceCommune =
-    records.find(({ commune }) => commune)?.commune ??
+    selectSourceCommune(records) ??
     (category === 'village' ? geography.communes.findByName(name, { lat, lon })?.name : undefined);
   const sourceDepartmentCode = records.find((record) => record.departmentCode)?.departmentCode;
   const areas = geography.findAreas({ lat, lon }, sourceCommune, sourceDepartmentCode);

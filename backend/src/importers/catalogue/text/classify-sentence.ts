@@ -147,7 +147,8 @@ export function classifySentence(sentence: string): SentenceClass {
   if (PRICE_OR_ADDRESS.test(sentence) || hasMatch(TRANSACTION)) return 'irrelevant';
   if (hasMatch(ADMINISTRATION)) return 'irrelevant';
   if (hasMatch(ACCESS)) return 'informative';
-  if (hasMatch(ADVERTISING) && countSights(sentence) < ADVERTISING_MIN_SIGHT_COUNT) return 'irrelevant';
+  if (hasMatch(ADVERTISING) && countSights(sentence) < ADVERTISING_MIN_SIGHT_COUNT)
+    return 'irrelevant';
   if (hasMatch(LISTING) && countSights(sentence) < 2) return 'context';
   const predicate = DEFINITION.exec(sentence)?.[1];
   return predicate && isBareDefinition(predicate) ? 'context' : 'informative';

@@ -75,8 +75,8 @@ const NOUNS: Partial<Record<PlaceCategory, Noun[]>> = {
     [/^chapelle\b/, 'Chapelle', 'Chapel'],
     [/^abbaye\b/, 'Abbaye', 'Abbey'],
     [/^prieure\b/, 'Prieuré', 'Priory'],
-[/^couvent\b/, 'Couvent', 'Convent'],
-[/^site archeologique\b/, 'Site archéologique', 'Archaeological site'],
+    [/^couvent\b/, 'Couvent', 'Convent'],
+    [/^site archeologique\b/, 'Site archéologique', 'Archaeological site'],
     [/^(?:pont|viaduc)\b/, 'Pont', 'Bridge'],
     [/^aqueduc\b/, 'Aqueduc', 'Aqueduct'],
     [/^phare\b/, 'Phare', 'Lighthouse'],
@@ -112,9 +112,7 @@ export function selectSubject(
   if (category === 'beach' && beachType) return BEACH_SUBJECTS[beachType];
   if (category === 'village' && population >= TOWN_MIN_POPULATION)
     return { fr: 'Ville', en: 'Town' };
-  const label = descriptionFr?.includes('.')
-    ? ''
-    : (descriptionFr ?? '');
+  const label = descriptionFr?.includes('.') ? '' : (descriptionFr ?? '');
   for (const text of [name, label]) {
     const subject = normalizeSearchText(text).replace(NAME_PREFIX, '');
     const noun = NOUNS[category]?.find(([pattern]) => pattern.test(subject));
