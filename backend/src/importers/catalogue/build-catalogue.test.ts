@@ -165,8 +165,8 @@ describe('department', () => {
   it.each([
     ['1', 'Ain'],
     ['999', 'Haute-Savoie'],
-  ])('for the source code %s is %s', (departmentCode, department) => {
-    expect(buildFromRows([{ departmentCode }]).places).toMatchObject([{ department }]);
+  ])('outside any outline, for the source code %s is %s', (departmentCode, department) => {
+    expect(buildFromRows([{ departmentCode, lon: 6.2 }]).places).toMatchObject([{ department }]);
   });
 });
 
