@@ -63,6 +63,7 @@ export async function startImportFixture() {
       'importedFiles',
       'importedPhotos',
       'sourceRecords',
+      'placeCorrections',
       'gazetteerEntries',
       'boundaries',
       'communeOutlines',
