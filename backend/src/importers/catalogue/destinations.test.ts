@@ -15,11 +15,18 @@ const geography = createGeography({
 });
 
 const LISTING = { id: 'datatourisme:1', listingClasses: ['CulturalSite'], commune: 'Valcroze' };
-const LONG_TEXT = 'Édifiée au XIIe siècle et remaniée plus tard, elle se compose d’une nef, d’un chœur et d’un clocher carré.';
+const LONG_TEXT =
+  'Édifiée au XIIe siècle et remaniée plus tard, elle se compose d’une nef, d’un chœur et d’un clocher carré.';
 
 function createArticle(number, name, fields = {}) {
   const id = `wikidata:Q${9_000_000 + number}`;
-  return { id, name, wikipedia: `https://fr.wikipedia.org/wiki/${number}`, monthlyPageviews: 2000, ...fields };
+  return {
+    id,
+    name,
+    wikipedia: `https://fr.wikipedia.org/wiki/${number}`,
+    monthlyPageviews: 2000,
+    ...fields,
+  };
 }
 
 function buildPlaces(...rows) {
@@ -41,24 +48,64 @@ describe('roles', () => {
   it.each([
     ['landmark', 'a summit with only a name', summit],
     ['landmark', 'a wild cave', { id: 'osm:node/1', name: 'Grotte du Loup', category: 'cave' }],
-    ['landmark', 'a house with a little-read article', createArticle(1, 'Château Vert', { monthlyPageviews: 40 })],
+    [
+      'landmark',
+      'a house with a little-read article',
+      createArticle(1, 'Château Vert', { monthlyPageviews: 40 }),
+    ],
     ['landmark', 'a market without days', { id: 'osm:node/1', name: 'Marché', category: 'market' }],
     ['destination', "an operator's row", { ...summit, id: 'guide:1' }],
-    ['destination', 'a listed cave', { ...LISTING, name: 'Grotte du Loup', category: 'cave', descriptionFr: 'Un lac souterrain.' }],
-    ['destination', 'a church with frescoes', { ...church, descriptionFr: 'Ses fresques sont célèbres.' }],
+    [
+      'destination',
+      'a listed cave',
+      { ...LISTING, name: 'Grotte du Loup', category: 'cave', descriptionFr: 'Un lac souterrain.' },
+    ],
+    [
+      'destination',
+      'a church with frescoes',
+      { ...church, descriptionFr: 'Ses fresques sont célèbres.' },
+    ],
     ['destination', 'a famous natural area', createArticle(1, 'Salanque', area)],
-    ['absent', 'a little-known natural area', createArticle(1, 'Salanque', { ...area, monthlyPageviews: 200 })],
+    [
+      'absent',
+      'a little-known natural area',
+      createArticle(1, 'Salanque', { ...area, monthlyPageviews: 200 }),
+    ],
     ['absent', 'a whole mountain range', createArticle(1, 'Massif central', area)],
     ['absent', 'a parish church', { ...church, descriptionFr: LONG_TEXT }],
-    ['absent', 'a beach club', { ...LISTING, name: 'Plage du Golf', category: 'beach', descriptionFr: 'Paillote et cocktails.' }],
-    ['absent', 'a wine estate', createArticle(1, 'Château Vert', { descriptionFr: 'Le château Vert est un domaine viticole.' })],
-    ['absent', 'a submarine canyon', createArticle(1, 'Gouf Noir', { category: 'natural_site', descriptionFr: 'Le gouf Noir est un canyon sous-marin.' })],
+    [
+      'absent',
+      'a beach club',
+      {
+        ...LISTING,
+        name: 'Plage du Golf',
+        category: 'beach',
+        descriptionFr: 'Paillote et cocktails.',
+      },
+    ],
+    [
+      'absent',
+      'a wine estate',
+      createArticle(1, 'Château Vert', {
+        descriptionFr: 'Le château Vert est un domaine viticole.',
+      }),
+    ],
+    [
+      'absent',
+      'a submarine canyon',
+      createArticle(1, 'Gouf Noir', {
+        category: 'natural_site',
+        descriptionFr: 'Le gouf Noir est un canyon sous-marin.',
+      }),
+    ],
   ])('gives %s for %s', (expected, _title, row) => {
     expect(findRole(row)).toBe(expected);
   });
 
   it('makes a destination of a landmark that a tourist office describes', () => {
-    expect(findRole(summit, { ...summit, ...LISTING, descriptionFr: LONG_TEXT })).toBe('destination');
+    expect(findRole(summit, { ...summit, ...LISTING, descriptionFr: LONG_TEXT })).toBe(
+      'destination',
+    );
   });
 });
 
@@ -89,7 +136,9 @@ describe('duplicates', () => {
   });
 
   it('keeps two museums of one building apart', () => {
-    expect(buildPlaces(museum, { ...museum, id: 'osm:node/1', name: 'Musée Bugatti' })).toHaveLength(2);
+    expect(
+      buildPlaces(museum, { ...museum, id: 'osm:node/1', name: 'Musée Bugatti' }),
+    ).toHaveLength(2);
   });
 
   it('ranks a replica with its closed original, although a source links their article', () => {
@@ -97,7 +146,11 @@ describe('duplicates', () => {
       category: 'cave',
       wikipedia: 'https://fr.wikipedia.org/wiki/Grotte_de_Valcaux',
     });
-    const [original, replica] = buildPlaces(cave, { ...museum, name: 'Valcaux IV', wikipedia: cave.wikipedia });
+    const [original, replica] = buildPlaces(cave, {
+      ...museum,
+      name: 'Valcaux IV',
+      wikipedia: cave.wikipedia,
+    });
     expect(original).toMatchObject({ access: 'closed', alternativeSourceId: 'guide:1' });
     expect(replica).toMatchObject({ wikipediaUrl: null, notability: original.notability - 1 });
   });
@@ -105,10 +158,16 @@ describe('duplicates', () => {
 
 describe('parts', () => {
   const castle = createArticle(1, 'Château de Montrottier');
-  const garden = { id: 'guide:1', name: 'Jardins du château de Montrottier', category: 'natural_site', lat: 45.902 };
+  const garden = {
+    id: 'guide:1',
+    name: 'Jardins du château de Montrottier',
+    category: 'natural_site',
+    lat: 45.902,
+  };
 
   function findParentId(row, site = castle) {
-    return buildPlaces(site, row).find(({ sourceIds }) => sourceIds.includes(row.id)).parentSourceId;
+    return buildPlaces(site, row).find(({ sourceIds }) => sourceIds.includes(row.id))
+      .parentSourceId;
   }
 
   it.each([
@@ -123,14 +182,25 @@ describe('parts', () => {
   });
 
   it('leaves a neighbour, and the gardens of a closed castle, on their own', () => {
-    const neighbor = { ...garden, name: 'Jardin des Iris', descriptionFr: 'Il est près du château de Montrottier.' };
+    const neighbor = {
+      ...garden,
+      name: 'Jardin des Iris',
+      descriptionFr: 'Il est près du château de Montrottier.',
+    };
     expect(findParentId(neighbor)).toBeUndefined();
-    expect(findParentId(garden, { ...castle, descriptionFr: 'Le château ne se visite pas.' })).toBeUndefined();
+    expect(
+      findParentId(garden, { ...castle, descriptionFr: 'Le château ne se visite pas.' }),
+    ).toBeUndefined();
   });
 
   it('names a beach after its zones, and lists the others under it', () => {
     const zone = { id: 'baignade:1', name: 'Plage des Sablettes Est', category: 'beach' };
-    const places = buildPlaces(zone, { ...zone, id: 'baignade:2', name: 'Plage des Sablettes Ouest', lon: 6.125 });
+    const places = buildPlaces(zone, {
+      ...zone,
+      id: 'baignade:2',
+      name: 'Plage des Sablettes Ouest',
+      lon: 6.125,
+    });
     expect(places.map(({ name, parentSourceId }) => [name, parentSourceId])).toEqual([
       ['Plage des Sablettes', undefined],
       ['Plage des Sablettes Ouest', 'baignade:1'],
@@ -140,7 +210,10 @@ describe('parts', () => {
 
 describe('villages', () => {
   const listing = { ...LISTING, name: 'Valcroze', category: 'village' };
-  const sights = [createArticle(1, 'Château de Montrottier'), createArticle(2, 'Abbaye de Tamié', { category: 'monument' })];
+  const sights = [
+    createArticle(1, 'Château de Montrottier'),
+    createArticle(2, 'Abbaye de Tamié', { category: 'monument' }),
+  ];
 
   function listVillages(...rows) {
     return buildPlaces(...rows).filter(({ category }) => category === 'village');
@@ -158,18 +231,33 @@ describe('villages', () => {
 
   it('leaves out a village with one sight, or with a plain listing', () => {
     expect(listVillages(sights[0])).toEqual([]);
-    expect(listVillages({ ...listing, descriptionFr: 'La commune compte 900 habitants.' })).toEqual([]);
+    expect(listVillages({ ...listing, descriptionFr: 'La commune compte 900 habitants.' })).toEqual(
+      [],
+    );
   });
 
   it('keeps the id of a village that gains a label', () => {
-    const [village, ...others] = listVillages(...sights, createArticle(3, 'Valcroze', { category: 'village' }));
+    const [village, ...others] = listVillages(
+      ...sights,
+      createArticle(3, 'Valcroze', { category: 'village' }),
+    );
     expect(village.sourceIds).toContain('geonames:74010/valcroze');
     expect(others).toEqual([]);
   });
 });
 
 it('reads the height of a sea cliff and of a summit from their text', () => {
-  const cliff = { name: 'Pointe du Van', category: 'natural_site', lat: 48.0617, lon: -4.7095, descriptionFr: "Cet éperon a une hauteur de 65 mètres." };
-  const summit = { name: 'Mont Rond', category: 'natural_site', descriptionFr: 'Il culmine à 612 m.' };
+  const cliff = {
+    name: 'Pointe du Van',
+    category: 'natural_site',
+    lat: 48.0617,
+    lon: -4.7095,
+    descriptionFr: 'Cet éperon a une hauteur de 65 mètres.',
+  };
+  const summit = {
+    name: 'Mont Rond',
+    category: 'natural_site',
+    descriptionFr: 'Il culmine à 612 m.',
+  };
   expect([cliff, summit].map((row) => buildPlaces(row)[0].elevationM)).toEqual([65, 612]);
 });

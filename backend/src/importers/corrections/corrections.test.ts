@@ -2,7 +2,12 @@ import { expect, it } from 'vitest';
 
 import { createDataDirectory } from '../../../../test/factories/data-directory-factory';
 import { insertUser } from '../../../../test/factories/user-factory';
-import { CASTLE, createPlaceFiles, LAKE, startImportFixture } from '../../../../test/import-fixture';
+import {
+  CASTLE,
+  createPlaceFiles,
+  LAKE,
+  startImportFixture,
+} from '../../../../test/import-fixture';
 import { getAssetPath } from '../../infrastructure/assets';
 import { runTransaction } from '../../infrastructure/database/transaction';
 import { editPlace } from '../../modules/places/place-editing.service';
@@ -11,8 +16,21 @@ import { readCorrections } from './read-corrections';
 
 const { database, importFiles, importDirectory, listPlaces, getJson } = await startImportFixture();
 
-const STABLES = { ...CASTLE, id: 'test:stables', name: 'Grandes Écuries', category: 'monument', lat: 49.19 };
-const SUMMIT = { id: 'osm:node/1', name: 'Pic Rond', category: 'natural_site', elevationM: 1500, lat: 45.5, lon: 2.8 };
+const STABLES = {
+  ...CASTLE,
+  id: 'test:stables',
+  name: 'Grandes Écuries',
+  category: 'monument',
+  lat: 49.19,
+};
+const SUMMIT = {
+  id: 'osm:node/1',
+  name: 'Pic Rond',
+  category: 'natural_site',
+  elevationM: 1500,
+  lat: 45.5,
+  lon: 2.8,
+};
 
 function createCorrectionFiles(...lines) {
   return { 'corrections/local.csv': `${lines.join('\n')}\n` };
@@ -20,7 +38,10 @@ function createCorrectionFiles(...lines) {
 
 async function addReview(placeId) {
   const user = await insertUser(database);
-  await database.insertInto('reviews').values({ id: crypto.randomUUID(), placeId, userId: user.id, rating: 1, status: 'visible' }).execute();
+  await database
+    .insertInto('reviews')
+    .values({ id: crypto.randomUUID(), placeId, userId: user.id, rating: 1, status: 'visible' })
+    .execute();
   await runTransaction(database, (transaction) => refreshPlaceStatistics(transaction, [placeId]));
 }
 
@@ -39,12 +60,20 @@ it('applies a corrections file that is imported after the places, and keeps thei
   expect(await listPlaces()).toMatchObject([
     { id: castle.id, parentId: null },
     { id: stables.id, parentId: castle.id },
-    { id: lake.id, name: 'Gour Pavin', category: 'natural_site', elevationM: 1197, popularity: 700, access: 'closed', alternativeId: castle.id },
+    {
+      id: lake.id,
+      name: 'Gour Pavin',
+      category: 'natural_site',
+      elevationM: 1197,
+      popularity: 700,
+      access: 'closed',
+      alternativeId: castle.id,
+    },
   ]);
   expect((await getJson('/places?q=lac+pavin')).items).toMatchObject([{ id: lake.id }]);
 });
 
-it("keeps the link, review and edits of a place that is merged into another", async () => {
+it('keeps the link, review and edits of a place that is merged into another', async () => {
   await importFiles(createPlaceFiles(CASTLE, STABLES));
   const [castle, stables] = await listPlaces();
   await addReview(stables.id);
@@ -57,8 +86,13 @@ it("keeps the link, review and edits of a place that is merged into another", as
 
   const [place, ...others] = await listPlaces();
   expect(others).toEqual([]);
-  expect(place).toMatchObject({ name: 'Domaine de Chantilly', descriptionFr: 'Texte du modérateur.', ratingCount: 1 });
-  for (const { id } of [castle, stables]) expect((await getJson(`/places/${id}`)).id).toBe(place.id);
+  expect(place).toMatchObject({
+    name: 'Domaine de Chantilly',
+    descriptionFr: 'Texte du modérateur.',
+    ratingCount: 1,
+  });
+  for (const { id } of [castle, stables])
+    expect((await getJson(`/places/${id}`)).id).toBe(place.id);
 });
 
 it('makes a destination of a landmark with its first review', async () => {
@@ -73,7 +107,10 @@ it('makes a destination of a landmark with its first review', async () => {
 
 it('reports an id that no row has', async () => {
   const messages = [];
-  const files = { ...createPlaceFiles(LAKE), ...createCorrectionFiles('id,role,note', 'test:lac,excluded,') };
+  const files = {
+    ...createPlaceFiles(LAKE),
+    ...createCorrectionFiles('id,role,note', 'test:lac,excluded,'),
+  };
   await importFiles(files, { onProgress: (message) => messages.push(message) });
   expect(messages).toContain('Corrections name ids that no imported row has: test:lac');
 });
@@ -83,7 +120,10 @@ it.each([
   [/row 2: .*lat and lon must both be set/, 'id,lat,note', 'test:lake,45.5,'],
   [/unknown column "altitude"/, 'id,altitude,note', 'test:lake,1197,'],
 ])('rejects the whole file with %s', async (message, ...lines) => {
-  const directory = await createDataDirectory({ ...createPlaceFiles(LAKE), ...createCorrectionFiles(...lines) });
+  const directory = await createDataDirectory({
+    ...createPlaceFiles(LAKE),
+    ...createCorrectionFiles(...lines),
+  });
   await expect(importDirectory(directory)).rejects.toThrow(message);
   expect(await listPlaces()).toEqual([]);
 });

@@ -10,15 +10,20 @@ const MARKET = { name: 'Marché du Bourg', classes: ['EntertainmentAndEvent', 'M
 async function parseListing(listing, options) {
   const directory = await createDataDirectory({ 'a.csv': formatListings([listing], options) });
   let reason;
-  const [row] = cleanSourceRows(await parseSourceFile(`${directory}/a.csv`), (_position, rejection) => {
-    reason = rejection.reason;
-  });
+  const [row] = cleanSourceRows(
+    await parseSourceFile(`${directory}/a.csv`),
+    (_position, rejection) => {
+      reason = rejection.reason;
+    },
+  );
   return row?.record ?? reason;
 }
 
 function listWeeklyDates(firstDate, weekCount) {
   return Array.from({ length: weekCount }, (_value, index) => {
-    const date = new Date(Date.parse(firstDate) + index * 7 * 86_400_000).toISOString().slice(0, 10);
+    const date = new Date(Date.parse(firstDate) + index * 7 * 86_400_000)
+      .toISOString()
+      .slice(0, 10);
     return `${date}<->${date}`;
   }).join('|');
 }
@@ -76,7 +81,11 @@ describe('markets', () => {
 
   it.each([
     [[3], undefined, { periods: allYear, name: 'Marché du Bourg - Mercredi' }],
-    [[2, 3, 5, 6], undefined, { periods: allYear, description: 'Du mardi au samedi, sauf le jeudi.' }],
+    [
+      [2, 3, 5, 6],
+      undefined,
+      { periods: allYear, description: 'Du mardi au samedi, sauf le jeudi.' },
+    ],
     [[7], 'Apr 05-Oct 25: Su', { periods: '2026-04-05<->2026-10-25', description: 'Le dimanche.' }],
     [[4], 'Jul 02-Aug 27: Th', { periods: listWeeklyDates('2026-07-02', 9) }],
     [[1], undefined, { periods: listWeeklyDates('2026-10-05', 12) }],

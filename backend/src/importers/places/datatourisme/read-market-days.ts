@@ -49,12 +49,14 @@ function findWeekdayIndex(word: string): number {
 }
 
 function listStatedWeekdays(text: string): number[] {
-  const words = normalizeSearchText(text)
-    .replace(WEEKDAY_EXCEPTION, '')
-    .replace(WEEKDAY_RANGE, (_range, first: string, last: string) =>
-      WEEKDAY_NAMES.slice(findWeekdayIndex(first), findWeekdayIndex(last) + 1).join(' '),
-    );
-  return WEEKDAY_NAMES.flatMap((name, index) => (words.includes(name) ? index + 1 : []));
+  const normalizedText = normalizeSearchText(text);
+  const exceptions = normalizedText.match(WEEKDAY_EXCEPTION)?.join(' ') ?? '';
+  const words = normalizedText.replace(WEEKDAY_RANGE, (_range, first: string, last: string) =>
+    WEEKDAY_NAMES.slice(findWeekdayIndex(first), findWeekdayIndex(last) + 1).join(' '),
+  );
+  return WEEKDAY_NAMES.flatMap((name, index) =>
+    words.includes(name) && !exceptions.includes(name) ? index + 1 : [],
+  );
 }
 
 function createMarketDays(marketWeekdays: number[], season?: Period): MarketDays {
