@@ -15,7 +15,7 @@ export type PackedHours = z.infer<typeof packedHoursSchema>;
 const FACTORS: Record<keyof WeatherHour, number> = {
   time: 1,
   temperatureC: 10,
-  feltTemperatureC: 1,
+  feltTemperatureC: 10,
   windKmh: 1,
   gustKmh: 1,
   precipitationMm: 100,

@@ -43,7 +43,7 @@ export function createWeatherHour(
   return {
     time: new Date(timeMs).toISOString(),
     temperatureC,
-    feltTemperatureC: Math.round(computeFeltTemperatureC(values)),
+    feltTemperatureC: roundToTenth(computeFeltTemperatureC(values)),
     windKmh: Math.round(values.windKmh),
     gustKmh: Math.round(values.gustKmh),
     // Hundredths keep the sum of the hours equal to the day's total in light rain.

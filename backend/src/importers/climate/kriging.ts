@@ -32,7 +32,7 @@ const COVARIANCES: Record<TerrainVariable, Covariance> = {
   meanWindKmh: {
     regional: { amplitude: 0.1, rangeM: 150_000 },
     local: { amplitude: 0.05, rangeM: 10_000 },
-    coefficient: { amplitude: 0.2, rangeM: 400_000 },
+    coefficient: { amplitude: 0.12, rangeM: 400_000 },
     noise: 0.12,
     interceptStepDegrees: 0.1,
   },

@@ -7,8 +7,8 @@ import { addLayer, type ClimateSite, type Layer } from './layer';
 export const SHARE_UNITS = 100;
 
 /** A site that stands higher above its surroundings has a wrong altitude, which is lowered. */
-const MAX_HEIGHT = { flatM: 300, perRoughness: 2 };
-const MAX_CLIFF_HEIGHT_M = 300;
+const MAX_HEIGHT = { flatM: 300, perRoughness: 4 };
+const MAX_CLIFF_HEIGHT_M = 60;
 
 /** The terrain around each node, averaged with Gaussian weights. */
 export interface Relief {
@@ -75,7 +75,8 @@ export function listRainFeatures(exposure: Exposure): number[] {
 export function listWindFeatures(exposure: Exposure): number[] {
   const { elevationM, localHeightM, regionalElevationM, roughnessM, coastShare } = exposure;
   return [
-    Math.asinh(localHeightM / 150) / 2,
+    // The sea's share of a cliff's height counts in the features of the coast.
+    (Math.asinh(localHeightM / 150) * (1 - Math.sqrt(coastShare))) / 2,
     Math.asinh((elevationM - regionalElevationM) / 200) / 5,
     Math.asinh(roughnessM / 100) / 5,
     Math.sqrt(coastShare),

@@ -4,6 +4,7 @@ import {
   type Passage,
   START_STEP_MS,
 } from '@vadrouille/domain/departure/plan-departure';
+import { MINUTE_MS } from '@vadrouille/domain/units/durations';
 import { addDays, getParisDayStart } from '@vadrouille/domain/weather/paris-days';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +14,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Text } from '@/components/ui/Text';
 import { ChartMarker } from '@/features/trails/chart/ChartMarker';
 import { ElevationChart } from '@/features/trails/chart/ElevationChart';
+import { findMaxSnowDepthCm } from '@/features/weather/hours/hourGroups';
 import { SavedForecastBanner } from '@/features/weather/hours/SavedForecastBanner';
 import { TimeStepper } from '@/features/weather/hours/TimeStepper';
 import { useDateFormatter } from '@/i18n/useDateFormatter';
@@ -23,6 +25,9 @@ import { radii, spacing } from '@/theme/metrics';
 import { PassageIcon, PassageList, selectShownPassages } from './PassageList';
 import { useAdviceText } from './useAdviceText';
 import type { DeparturePlan } from './useDeparturePlan';
+
+const OUTCOME_PRECISION_MS = 10 * MINUTE_MS;
+const MIN_NOTED_SNOW_DEPTH_CM = 5;
 
 /** Says what the chosen start meets: its worst hazard, else darkness. */
 function Outcome({ passages }: { passages: readonly Passage[] }): ReactElement | null {
@@ -35,7 +40,7 @@ function Outcome({ passages }: { passages: readonly Passage[] }): ReactElement |
   if (worst?.hazard) {
     const message = t(worst.distanceM > 0 ? 'outcome.hazard' : 'outcome.hazardAtStart', {
       hazard: t(`hazard.${worst.hazard}`),
-      time: formatDate(worst.timeMs, 'parisTime'),
+      time: formatDate(worst.timeMs - (worst.timeMs % OUTCOME_PRECISION_MS), 'parisTime'),
       distance: formatTrackDistance(worst.distanceM / 1000),
     });
     return <Banner tone={worst.hazard === 'storm' ? 'danger' : 'warning'} message={message} />;
@@ -44,7 +49,7 @@ function Outcome({ passages }: { passages: readonly Passage[] }): ReactElement |
     return <Banner tone="warning" icon="bedtime" message={t('outcome.dark')} />;
   }
   if (passages.some(({ weather }) => !weather)) return null;
-  return <Banner tone="success" message={t('outcome.calm')} />;
+  return <Banner message={t('outcome.calm')} />;
 }
 
 function useNotes({ trail, trailHours, hasForecast }: DeparturePlan): string {
@@ -114,6 +119,9 @@ export function DepartureDetails({ plan }: { plan: DeparturePlan }): ReactElemen
       )}
       <PassageList passages={shownPassages} hasProfile={hasProfile} />
       <Outcome passages={passages} />
+      {trailHours.points.some(({ hours }) => findMaxSnowDepthCm(hours) >= MIN_NOTED_SNOW_DEPTH_CM) && (
+        <Banner icon="ac-unit" message={t('snowOnGround')} />
+      )}
       <Text variant="caption" color="textSecondary">
         {useNotes(plan)}
       </Text>

@@ -149,8 +149,9 @@ export function DepartureRow({ place, trail }: DayHikeProps): ReactElement {
   );
 }
 
-/** True when the duration is known, and fits in one day. */
+/** True when the duration fits in one day. That of a partial line is too short to advise on. */
 export function isDayHike(trail: Trail): trail is Trail & TimedTrail {
+  if (trail.isDistanceMinimum && !trail.isDurationPublished) return false;
   return trail.durationMin !== null && trail.durationMin * MINUTE_MS <= MAX_DURATION_MS;
 }
 

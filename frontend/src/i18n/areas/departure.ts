@@ -32,6 +32,7 @@ export const departure = defineMessages({
       calm: 'With this start, no rain or strong wind is forecast on the way.',
     },
     passage: { start: 'Start', highest: 'Highest point', finish: 'Finish' },
+    snowOnGround: 'The forecast has snow on the ground in this area, which the times leave out.',
     gusts: 'gusts {{speed}}',
     dark: 'dark',
     notes: {
@@ -81,6 +82,7 @@ export const departure = defineMessages({
       calm: 'Avec ce départ, ni pluie ni vent fort ne sont prévus en chemin.',
     },
     passage: { start: 'Départ', highest: 'Point culminant', finish: 'Arrivée' },
+    snowOnGround: 'De la neige au sol est prévue dans le secteur. Les horaires n’en tiennent pas compte.',
     gusts: 'rafales {{speed}}',
     dark: 'nuit',
     notes: {

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useDateFormatter } from '@/i18n/useDateFormatter';
 import { useFormatters } from '@/i18n/useFormatters';
 import { spacing } from '@/theme/metrics';
+import { useTheme } from '@/theme/useTheme';
 
 import { listModelSteps, sumPrecipitationMm } from './hourGroups';
 import { HourPanel, PLOT_INSET, SCALE_WIDTH } from './HourPanel';
@@ -29,6 +30,7 @@ interface HourChartProps {
 }
 
 function TimeAxis({ hours, columnWidth }: Omit<Frame, 'height'>): ReactElement {
+  const { colors } = useTheme();
   const formatDate = useDateFormatter();
   return (
     <View aria-hidden style={styles.axis}>
@@ -36,7 +38,7 @@ function TimeAxis({ hours, columnWidth }: Omit<Frame, 'height'>): ReactElement {
         const label = formatDate(time, 'parisTime');
         if (Number.parseInt(label, 10) % AXIS_INTERVAL_HOURS !== 0) return null;
         return (
-          <View key={time} style={[styles.tick, { left: PLOT_INSET + index * columnWidth }]}>
+          <View key={time} style={[styles.tick, { borderColor: colors.borderStrong, left: PLOT_INSET + index * columnWidth }]}>
             <Text variant="micro" color="textSecondary" maxFontSizeMultiplier={1.2}>
               {label}
             </Text>
@@ -92,7 +94,6 @@ export function HourChart({ hours, ...selection }: HourChartProps): ReactElement
       style={styles.chart}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
     >
-      <TimeAxis hours={hours} columnWidth={columnWidth} />
       <HourPanel
         {...selection}
         frame={temperature.frame}
@@ -120,6 +121,7 @@ export function HourChart({ hours, ...selection }: HourChartProps): ReactElement
         />
         <HourLine {...temperature} color="rating" getValue={(item) => item.temperatureC} />
       </HourPanel>
+      <TimeAxis hours={hours} columnWidth={columnWidth} />
       <HourPanel
         {...selection}
         frame={rainFrame}
@@ -174,12 +176,13 @@ export function HourChart({ hours, ...selection }: HourChartProps): ReactElement
       >
         <HourBars {...uv} color="accent" getValue={(item) => item.uvIndex} />
       </HourPanel>
+      <TimeAxis hours={hours} columnWidth={columnWidth} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   chart: { gap: spacing.sm },
-  axis: { height: spacing.lg },
-  tick: { position: 'absolute' },
+  axis: { height: spacing.lg, marginTop: -spacing.sm },
+  tick: { position: 'absolute', paddingLeft: spacing.xxs, borderLeftWidth: 1 },
 });

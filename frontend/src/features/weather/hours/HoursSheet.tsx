@@ -21,7 +21,7 @@ import { spacing } from '@/theme/metrics';
 import { usePlaceHours } from '../usePlaceHours';
 import { Note, SourceNotes } from '../WeatherNotes';
 import { HourChart } from './HourChart';
-import { hasStormRisk, listStormRanges } from './hourGroups';
+import { findMaxSnowDepthCm, hasStormRisk, listStormRanges } from './hourGroups';
 import { SavedForecastBanner } from './SavedForecastBanner';
 import { TimeStepper } from './TimeStepper';
 
@@ -61,6 +61,7 @@ function HourDetails({ report, day }: { report: HourlyReport; day: WeatherDay })
   const hour = hours[index]!;
   const condition = classifyHour(hour);
   const stepHours = Math.max(...hours.map((item) => item.stepHours));
+  const snowDepthCm = findMaxSnowDepthCm(hours);
   const sky = condition && t(condition === 'clear' ? 'clearSky' : `weather:condition.${condition}`);
   return (
     <>
@@ -83,14 +84,12 @@ function HourDetails({ report, day }: { report: HourlyReport; day: WeatherDay })
               : t('freezingAtSeaLevel')
           }
         />
-        {hour.snowDepthCm !== null &&
-          snowElevationM !== null &&
-          hours.some((item) => item.snowDepthCm) && (
+        {snowDepthCm > 0 && snowElevationM !== null && (
             <Note
               name="ac-unit"
               color="info"
               text={t('snowDepth', {
-                depth: formatSnowDepth(hour.snowDepthCm),
+                depth: formatSnowDepth(snowDepthCm),
                 elevation: formatElevation(Math.round(snowElevationM / 100) * 100),
               })}
             />

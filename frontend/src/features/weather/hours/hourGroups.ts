@@ -39,3 +39,7 @@ export function listStormRanges(hours: readonly WeatherHour[]): HourRange[] {
 export function sumPrecipitationMm(hours: readonly WeatherHour[]): number {
   return hours.reduce((sum, hour) => sum + hour.precipitationMm, 0);
 }
+
+export function findMaxSnowDepthCm(hours: readonly WeatherHour[]): number {
+  return Math.max(0, ...hours.map((hour) => hour.snowDepthCm ?? 0));
+}
