@@ -10,7 +10,14 @@ const DEPRESSION = { lat: 48.4, lon: -3.8, radiusKm: 260 };
 const FADE_DISTANCE_KM = 200;
 
 /** Afternoon storms over the northern Alps, after a dry morning. */
-const STORM = { lat: 45.6, lon: 6.3, radiusKm: 110, intervalDays: 3, precipitationMm: 9, cloudCover: 0.65 };
+const STORM = {
+  lat: 45.6,
+  lon: 6.3,
+  radiusKm: 110,
+  intervalDays: 3,
+  precipitationMm: 9,
+  cloudCover: 0.65,
+};
 
 const DAYS_PER_YEAR = 365.25;
 const WARMEST_DAY_OF_YEAR = 205;
@@ -50,6 +57,8 @@ export function computeDemoDay(point: Coordinates, date: string): DailyValues {
     maxTemperatureC,
     windKmh: 7 + 14 * computeWave(point, epochDay, 3.7) + 26 * disturbance,
     precipitationMm: hasStorm ? STORM.precipitationMm : 14 * disturbance ** 2,
-    cloudCover: hasStorm ? STORM.cloudCover : Math.min(1, 0.9 * computeWave(point, epochDay, 3.2) ** 3 + 1.5 * disturbance),
+    cloudCover: hasStorm
+      ? STORM.cloudCover
+      : Math.min(1, 0.9 * computeWave(point, epochDay, 3.2) ** 3 + 1.5 * disturbance),
   };
 }

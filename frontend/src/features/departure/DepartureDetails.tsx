@@ -119,9 +119,9 @@ export function DepartureDetails({ plan }: { plan: DeparturePlan }): ReactElemen
       )}
       <PassageList passages={shownPassages} hasProfile={hasProfile} />
       <Outcome passages={passages} />
-      {trailHours.points.some(({ hours }) => findMaxSnowDepthCm(hours) >= MIN_NOTED_SNOW_DEPTH_CM) && (
-        <Banner icon="ac-unit" message={t('snowOnGround')} />
-      )}
+      {trailHours.points.some(
+        ({ hours }) => findMaxSnowDepthCm(hours) >= MIN_NOTED_SNOW_DEPTH_CM,
+      ) && <Banner icon="ac-unit" message={t('snowOnGround')} />}
       <Text variant="caption" color="textSecondary">
         {useNotes(plan)}
       </Text>

@@ -82,7 +82,8 @@ export const departure = defineMessages({
       calm: 'Avec ce départ, ni pluie ni vent fort ne sont prévus en chemin.',
     },
     passage: { start: 'Départ', highest: 'Point culminant', finish: 'Arrivée' },
-    snowOnGround: 'De la neige au sol est prévue dans le secteur. Les horaires n’en tiennent pas compte.',
+    snowOnGround:
+      'De la neige au sol est prévue dans le secteur. Les horaires n’en tiennent pas compte.',
     gusts: 'rafales {{speed}}',
     dark: 'nuit',
     notes: {

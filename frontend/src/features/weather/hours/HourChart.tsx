@@ -38,7 +38,13 @@ function TimeAxis({ hours, columnWidth }: Omit<Frame, 'height'>): ReactElement {
         const label = formatDate(time, 'parisTime');
         if (Number.parseInt(label, 10) % AXIS_INTERVAL_HOURS !== 0) return null;
         return (
-          <View key={time} style={[styles.tick, { borderColor: colors.borderStrong, left: PLOT_INSET + index * columnWidth }]}>
+          <View
+            key={time}
+            style={[
+              styles.tick,
+              { borderColor: colors.borderStrong, left: PLOT_INSET + index * columnWidth },
+            ]}
+          >
             <Text variant="micro" color="textSecondary" maxFontSizeMultiplier={1.2}>
               {label}
             </Text>

@@ -85,15 +85,15 @@ function HourDetails({ report, day }: { report: HourlyReport; day: WeatherDay })
           }
         />
         {snowDepthCm > 0 && snowElevationM !== null && (
-            <Note
-              name="ac-unit"
-              color="info"
-              text={t('snowDepth', {
-                depth: formatSnowDepth(snowDepthCm),
-                elevation: formatElevation(Math.round(snowElevationM / 100) * 100),
-              })}
-            />
-          )}
+          <Note
+            name="ac-unit"
+            color="info"
+            text={t('snowDepth', {
+              depth: formatSnowDepth(snowDepthCm),
+              elevation: formatElevation(Math.round(snowElevationM / 100) * 100),
+            })}
+          />
+        )}
         {hour.stormRisk === null && (
           <Note name="thunderstorm" color="cloud" text={t('storm.unknown')} />
         )}
