@@ -128,11 +128,16 @@ describe('names', () => {
     ['Parcours sportif · Aubel', [], "Parcours sportif d'Aubel"],
     ['N°12 07km Route des Grandes Bergeries Basses', [], 'Route des Grandes Bergeries Basses'],
     ['Les 3 Becs de Saou - 8,2 km', [lake], 'Les 3 Becs de Saou'],
+    ['UTAN_For_1', [], "Boucle d'Aubel"],
+    ['Chemin des 3 Croix', [], 'Chemin des 3 Croix'],
+    ['Circuit N°4 les Étangs', [], 'Les Étangs depuis Aubel'],
     ['La Jonction des Glaciers', [], 'La Jonction des Glaciers'],
   ])('turns %j into a usable name, and keeps it searchable', (name, sights, expected) => {
     const [hike] = listHikes(createWalk(name, createSquare()), ...sights);
     expect(hike.name).toBe(expected);
-    expect([hike.name, ...hike.otherNames].join().toLowerCase()).toContain(name.toLowerCase());
+    expect([hike.name, ...hike.otherNames].join().toLowerCase()).toContain(
+      name.replaceAll('_', ' ').toLowerCase(),
+    );
   });
 
   it('tells two loops of one village apart', () => {

@@ -20,7 +20,10 @@ const SEPARATOR = String.raw`(?: ?[-–:.,/•] | ?: ?)`;
 /** Numbers, waymark codes and lengths around a name: "[8] ", "S08 - ", " - Circuit N°37". */
 const CODE_PATTERNS = [
   /^\[[^\]]{1,8}\] ?/,
-  new RegExp(String.raw`^n° ?\d+[a-d]?(?: ${LENGTH})?(?:${SEPARATOR}| )`, 'i'),
+  new RegExp(
+    String.raw`^(?:${WALK_NOUN} )?n° ?\d+[a-d]?(?: ${LENGTH})?(?:${SEPARATOR}| (?!d[eu']))`,
+    'i',
+  ),
   new RegExp(`^(?:${WALK_NOUN} ?(?:pédestre )?)?${NUMBER}${SEPARATOR}`, 'i'),
   /^(?:(?:Circuit|Boucle|Parcours) )?\d{1,2} (?=\p{Lu}\p{Ll}+[^s\P{Ll}](?:[ -]|$))(?!Km)/u,
   new RegExp(String.raw`^(?!GR)[A-Z]{1,3}\d{1,3}[a-d]?(?:${SEPARATOR}|-)`),
@@ -36,6 +39,9 @@ const CODE_PATTERNS = [
 
 /** Compilers append the commune to a name that identifies nothing: "Lu14 · Gavarnie-Gèdre". */
 const COMMUNE_SUFFIX = / · .*$/;
+
+/** "UTAN For 1". */
+const ACRONYM_CODE = /^[A-Z]{3,4}(?: \w{1,3})* \d+$/;
 
 export interface HikeName {
   /** Without its codes. */
@@ -53,7 +59,8 @@ function listIdentifyingWords(text: string): string[] {
     (word, index) =>
       !FUNCTION_WORDS.has(word) &&
       (!WALK_WORD.test(word) ||
-        (/^(?:croix|tours|roses?)$/.test(word) && FUNCTION_WORDS.has(words[index - 1] ?? ''))),
+        (/^(?:croix|tours|roses?)$/.test(word) &&
+          words.slice(0, index).some((other) => FUNCTION_WORDS.has(other)))),
   );
 }
 
@@ -66,7 +73,7 @@ export function parseHikeName(name: string): HikeName {
   );
   if (/^GRP? ?\d/.test(text)) return { text, kind: 'proper' };
   const words = listIdentifyingWords(text);
-  if (words.length === 0) return { text, kind: 'code' };
+  if (words.length === 0 || ACRONYM_CODE.test(text)) return { text, kind: 'code' };
   const isGeneric =
     words.every((word) => [word, word.replace(/s$/, '')].some(isCommonWord)) ||
     (text !== baseName && words.length === 1);

@@ -8,11 +8,10 @@ import { parseStageName } from './parse-stage-name';
 // These patterns are matched against the normalized name.
 
 const CONNECTOR_NAME =
-  /^(?:\d+\w? |sentiers? (?:de |d )?|chemin (?:de |d )?)?(?:liaison|acces|jonction|raccourci|raccord|raccordement|bretelle|deviation|diverticule|connexion|continuite|retour)s?\b|\b(?:variantes?|variant|alternative|poteau \w\w \d+)\b/;
+  /^(?:\d+\w? |sentiers? (?:de |d )?|chemin (?:de |d )?)?(?:liaison|acces|jonction|raccourci|raccord|raccordement|bretelle|deviation|diverticule|connexion|continuite|retour)s?\b|\b(?:variantes?|variant|alternative|extension \d|poteau \w\w \d+)\b/;
 
 /** A loop may be named after a place called "La Jonction". */
-const OPEN_CONNECTOR_NAME =
-  /\b(?:liaison|jonction|raccourci|bretelle|deviation|extension \d|retour \d|acces)\b/;
+const OPEN_CONNECTOR_NAME = /\b(?:liaison|jonction|raccourci|bretelle|deviation|retour \d|acces)\b/;
 
 const NOT_ON_FOOT_NAME =
   /^(?:(?:boucle|circuit|parcours|piste|sentier|itineraire) )?(?:pedibus|vtt|equestre|cyclable|raquettes?|via ferrata)\b/;
@@ -28,7 +27,7 @@ const SECTION_NAME = /^(?!.*(?:sentier|circuit|boucle|balade|chemin|parcours)).+
 const NETWORK_SOURCE_ID = /^(?:osm|ign):/;
 
 /** Lengths below which an open line is a fragment: any line, most lines, and a section. */
-const WALK_MIN_LENGTH_M = 500;
+const WALK_MIN_LENGTH_M = 250;
 const UNNAMED_WALK_MIN_LENGTH_M = 1500;
 const SECTION_MIN_LENGTH_M = 2500;
 
