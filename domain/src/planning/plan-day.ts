@@ -14,8 +14,8 @@ export interface PlanDay extends WeatherDay {
 }
 
 export interface WeatherProblem {
-  kind: 'rain' | 'snow' | 'wind' | 'heat' | 'cold';
-  /** In mm, km/h or °C, according to `kind`. */
+  kind: 'storm' | 'storm_risk' | 'rain' | 'snow' | 'wind' | 'heat' | 'cold';
+  /** In mm, km/h or °C, according to `kind`. A storm has none. */
   value: number;
   isAtHighestPoint: boolean;
 }
@@ -37,11 +37,16 @@ export function listDayPoints(day: PlanDay): WeatherDay[] {
   return day.highestPoint ? [day, day.highestPoint] : [day];
 }
 
-function findPointProblem(day: WeatherDay, isAtHighestPoint: boolean): WeatherProblem | undefined {
-  const { precipitationMm, windKmh } = day;
+function findPointProblem(
+  day: WeatherDay,
+  isAtHighestPoint: boolean,
+  maxHighC: number,
+): WeatherProblem | undefined {
+  const { precipitationMm, windKmh, stormRisk } = day;
   // A high that is displayed as the limit must not be reported as beyond it.
   const highC = Math.round(day.maxTemperatureC);
   const minHighC = isAtHighestPoint ? FREEZING_HIGH_C : FAVORABLE_LIMITS.minHighC;
+  if (stormRisk === 'high') return { kind: 'storm', value: 0, isAtHighestPoint };
   if (precipitationMm >= FAVORABLE_LIMITS.precipitationMm) {
     const kind = day.condition === 'snow' ? 'snow' : 'rain';
     return { kind, value: precipitationMm, isAtHighestPoint };
@@ -49,53 +54,41 @@ function findPointProblem(day: WeatherDay, isAtHighestPoint: boolean): WeatherPr
   if (windKmh >= FAVORABLE_LIMITS.windKmh) {
     return { kind: 'wind', value: windKmh, isAtHighestPoint };
   }
-  if (highC > FAVORABLE_LIMITS.maxHighC) return { kind: 'heat', value: highC, isAtHighestPoint };
+  if (highC > maxHighC) return { kind: 'heat', value: highC, isAtHighestPoint };
+  if (stormRisk === 'moderate') return { kind: 'storm_risk', value: 0, isAtHighestPoint };
   return highC < minHighC ? { kind: 'cold', value: highC, isAtHighestPoint } : undefined;
 }
 
-/** Returns 0 without a problem, 1 for a dry, calm day that is cold but not freezing, else 2. */
+export function findSummitProblem(day: WeatherDay): WeatherProblem | undefined {
+  return findPointProblem(day, true, Infinity);
+}
+
+/** True for a mere risk of a storm, and for a dry, calm day that is cold but not freezing. */
+export function isMildProblem({ kind, value }: WeatherProblem): boolean {
+  return kind === 'storm_risk' || (kind === 'cold' && value >= FREEZING_HIGH_C);
+}
+
 function getSeverity(problem: WeatherProblem | undefined): number {
   if (!problem) return 0;
-  return problem.kind === 'cold' && problem.value >= FREEZING_HIGH_C ? 1 : 2;
+  return isMildProblem(problem) ? 1 : 2;
 }
 
 /** Returns the most severe problem of a forecast day. Climatology has none. */
-export function findWeatherProblem(day: PlanDay): WeatherProblem | undefined {
+export function findWeatherProblem(
+  day: PlanDay,
+  maxHighC: number = FAVORABLE_LIMITS.maxHighC,
+): WeatherProblem | undefined {
   if (day.source !== 'forecast') return undefined;
-  const placeProblem = findPointProblem(day, false);
-  const summitProblem = day.highestPoint && findPointProblem(day.highestPoint, true);
+  const placeProblem = findPointProblem(day, false, maxHighC);
+  const summitProblem = day.highestPoint && findSummitProblem(day.highestPoint);
   return getSeverity(summitProblem) > getSeverity(placeProblem) ? summitProblem : placeProblem;
 }
 
-function getDaySeverity(day: PlanDay): number {
-  return getSeverity(findWeatherProblem(day));
-}
-
-function computePenalty(day: PlanDay): number {
+export function computeWeatherPenalty(day: PlanDay): number {
   const points = listDayPoints(day);
   return (
     PENALTY_WEIGHTS.precipitationMm * Math.max(...points.map((point) => point.precipitationMm)) +
     PENALTY_WEIGHTS.windKmh * Math.max(...points.map((point) => point.windKmh)) +
     PENALTY_WEIGHTS.temperatureC * Math.abs(day.maxTemperatureC - IDEAL_HIGH_C)
   );
-}
-
-/** Ranks the forecast days with no severe problem. A tie goes to `plannedDate`, then the earliest. */
-export function findBestDay(
-  days: readonly PlanDay[],
-  plannedDate: string | null,
-): PlanDay | undefined {
-  return days
-    .filter((day) => day.source === 'forecast' && getDaySeverity(day) < 2)
-    .sort(
-      (left, right) =>
-        getDaySeverity(left) - getDaySeverity(right) ||
-        computePenalty(left) - computePenalty(right) ||
-        Number(right.date === plannedDate) - Number(left.date === plannedDate),
-    )[0];
-}
-
-/** True when `candidate` removes the problem of `plannedDay`, or has a less severe one. */
-export function isBetterDay(candidate: PlanDay, plannedDay: PlanDay): boolean {
-  return getDaySeverity(candidate) < getDaySeverity(plannedDay);
 }
