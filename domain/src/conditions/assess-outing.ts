@@ -59,14 +59,15 @@ function listDangerReasons({ dangers }: Outing, { startMs }: Period): Reason[] {
 /** A tidal passage always calls for care, since no prediction makes one safe. */
 function listTideReasons({ tides, date, nowMs }: Outing): Reason[] {
   if (!tides) return [];
+  const { station } = tides;
   const dayStartMs = getClockTimeMs(date, 0);
   const upcoming = tides.extremes.filter(({ time }) => Date.parse(time) >= Math.max(nowMs, dayStartMs));
   const extremes = upcoming.filter(({ time }) => Date.parse(time) < dayStartMs + DAY_MS);
-  if (!tides.hasTidalPassage) return extremes.length > 0 ? [{ kind: 'tide', extremes, severity: 'info' }] : [];
+  if (!tides.hasTidalPassage) return extremes.length > 0 ? [{ kind: 'tide', extremes, station, severity: 'info' }] : [];
   const lows = upcoming.filter(({ kind }) => kind === 'low');
   const dayLows = lows.filter((low) => extremes.includes(low));
   const nextLows = dayLows.length > 0 ? dayLows : lows.slice(0, 1);
-  return [{ kind: 'tidal_passage', extremes: nextLows, severity: 'caution' }];
+  return [{ kind: 'tidal_passage', extremes: nextLows, station, severity: 'caution' }];
 }
 
 /** Answers "Can I go that day?". It is pure, and takes some tens of microseconds. */

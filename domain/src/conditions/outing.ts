@@ -4,7 +4,7 @@ import type { PlaceAccess } from '../places/access';
 import type { TimeRange } from '../places/opening-periods';
 import type { Place, PlaceSummary } from '../places/place';
 import type { PlanDay, WeatherProblem } from '../planning/plan-day';
-import type { TideExtreme, TideReport } from '../tides/tide';
+import type { StationReference, TideExtreme, TideReport } from '../tides/tide';
 import type { WeatherHour } from '../weather/weather-hour';
 
 /** Converts a hike's duration without breaks to one with breaks. */
@@ -23,12 +23,12 @@ export interface Outing {
   date: string;
   nowMs: number;
   day?: PlanDay;
-  /** The hours of `date`. Without them, the day counts as a whole. */
+  /** They may cover other dates too. Without them, the day counts as a whole. */
   hours?: readonly WeatherHour[];
   bulletinReport?: BulletinReport;
   dangers?: readonly Pick<Danger, 'type' | 'status' | 'expiresAt'>[];
   /** It may cover other dates too. Null away from a tidal coast. */
-  tides?: Pick<TideReport, 'extremes' | 'hasTidalPassage'> | null;
+  tides?: Omit<TideReport, 'curve'> | null;
 }
 
 export interface Period {
@@ -51,7 +51,7 @@ export type Reason = { severity: Severity } & (
   | { kind: 'weather'; problem: WeatherProblem }
   /** The longest period without `problem`. A bound is null where the visit's day ends anyway. */
   | { kind: 'window'; problem: WeatherProblem; startMs: number | null; endMs: number | null }
-  | { kind: 'tidal_passage' | 'tide'; extremes: TideExtreme[] }
+  | { kind: 'tidal_passage' | 'tide'; extremes: TideExtreme[]; station: StationReference }
   | { kind: 'sunset' | 'dark' | 'too_late' | 'too_long'; sunsetMs: number }
   | { kind: 'weather_unknown' | 'summit_unknown' | 'conditions_unknown' | 'dangers_unknown' }
 );

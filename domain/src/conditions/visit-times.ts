@@ -1,5 +1,6 @@
 import { getTimes } from 'suncalc';
 
+import type { Coordinates } from '../geo/coordinates';
 import { isAvailableOnDate, isClosedOnDate } from '../places/market-days';
 import { getDayOpening, type TimeRange } from '../places/opening-periods';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../units/durations';
@@ -16,7 +17,7 @@ export interface VisitTimes {
   reasons: Reason[];
 }
 
-export function getDaylight({ place, date }: Pick<Outing, 'place' | 'date'>): Period {
+export function getDaylight({ place, date }: { place: Coordinates; date: string }): Period {
   const noonMs = Date.parse(date) + DAY_MS / 2;
   const { sunrise, sunset } = getTimes(new Date(noonMs), place.lat, place.lon);
   return { startMs: sunrise?.getTime() ?? noonMs, endMs: sunset?.getTime() ?? noonMs };

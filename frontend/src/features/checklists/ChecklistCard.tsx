@@ -13,8 +13,8 @@ import { ChecklistHeading } from './ChecklistHeading';
 import { ChecklistItemRow } from './ChecklistItemRow';
 import { EditChecklistSheet } from './EditChecklistSheet';
 import { useUpcomingPlan } from './planning/datedPlan';
+import { PlanAnswer } from './planning/PlanAnswer';
 import { PlanDateButton } from './planning/PlanDateButton';
-import { PlanWeather } from './planning/PlanWeather';
 import { RemovedPlaceNotice, useIsPlaceRemoved } from './planning/RemovedPlaceNotice';
 import { SuggestedItems } from './planning/SuggestedItems';
 import { ResetChecklistButton } from './ResetChecklistButton';
@@ -68,7 +68,7 @@ export const ChecklistCard = memo(function ChecklistCard({
           <EditChecklistSheet checklist={checklist} onClose={() => setIsEditing(false)} />
         )}
       </Card>
-      {isPlaceRemoved ? <RemovedPlaceNotice /> : plan && <PlanWeather plan={plan} />}
+      {isPlaceRemoved ? <RemovedPlaceNotice /> : plan && <PlanAnswer plan={plan} />}
     </View>
   );
 });

@@ -1,15 +1,16 @@
 import type { SavedPlace } from '@vadrouille/domain/checklists/saved-place';
-import { findWeatherProblem } from '@vadrouille/domain/planning/plan-day';
 import { listDates } from '@vadrouille/domain/weather/paris-days';
 import { WEATHER_DAY_COUNT } from '@vadrouille/domain/weather/weather';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type ListOption, OptionList } from '@/components/ui/OptionList';
+import { HEADLINE_STYLES, selectHeadline } from '@/features/conditions/answerStyle';
+import { useAnswerText } from '@/features/conditions/useAnswerText';
 import { useParisDate } from '@/features/weather/useParisDate';
 import { WeatherIcon } from '@/features/weather/WeatherIcon';
 
-import { usePlanDays } from './usePlanDays';
+import { usePlanAssessments } from './usePlanAssessments';
 import { usePlanText } from './usePlanText';
 
 interface DayOptionsProps {
@@ -38,18 +39,28 @@ export function PlaceDayOptions({
   ...listProps
 }: DayOptionsProps & { place: SavedPlace }): ReactElement {
   const { t } = useTranslation('planning');
-  const { describeDay, describeHighestPoint } = usePlanText();
-  const { days, bestDay, isLoading, isClosedOn } = usePlanDays(place, listProps.value);
+  const { describeReason, describeHighestPoint } = useAnswerText(place);
+  const { outings, week, bestDay } = usePlanAssessments(place, listProps.value);
 
   function annotateDate(date: string): DayAnnotation {
-    if (isClosedOn(date)) return { icon: 'event-busy', description: t('date.noMarket') };
-    const day = days.find((candidate) => candidate.date === date);
-    if (!day) return {};
-    const highestPoint = findWeatherProblem(day)?.isAtHighestPoint ? day.highestPoint : undefined;
+    const assessment = week.find((candidate) => candidate.date === date);
+    if (!assessment) return {};
+    const { reasons } = assessment;
+    const isBest = !outings.isLoading && !outings.outing.isIndoor && date === bestDay?.date;
+    const badge = isBest ? t('date.best') : undefined;
+    const [reason] = reasons;
+    if (reason && (reason.kind === 'window' || (reason.severity === 'avoid' && reason.kind !== 'weather'))) {
+      const { icon } = HEADLINE_STYLES[selectHeadline(assessment)];
+      return { icon, badge, description: describeReason(reason, date) };
+    }
+    const outlook = reasons.find((other) => other.kind === 'outlook');
+    if (!outlook) return {};
+    const { day } = outlook;
+    const highestPoint = reason?.kind === 'weather' && reason.problem.isAtHighestPoint ? day.highestPoint : undefined;
     return {
       icon: <WeatherIcon condition={(highestPoint ?? day).condition} size={22} />,
-      badge: !isLoading && date === bestDay?.date ? t('date.best') : undefined,
-      description: highestPoint ? describeHighestPoint(highestPoint) : describeDay(day),
+      badge,
+      description: highestPoint ? describeHighestPoint(highestPoint) : describeReason(outlook, date),
     };
   }
 

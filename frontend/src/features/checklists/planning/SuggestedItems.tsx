@@ -1,13 +1,14 @@
 import { insertItem, isChecklistFull } from '@vadrouille/domain/checklists/checklist';
 import type { TemplateItemKey } from '@vadrouille/domain/checklists/templates';
-import { suggestItems } from '@vadrouille/domain/planning/suggested-items';
-import { useFocusEffect } from 'expo-router';
-import { type ReactElement, useCallback, useState } from 'react';
+import { assessOuting } from '@vadrouille/domain/conditions/assess-outing';
+import { suggestItems } from '@vadrouille/domain/conditions/suggested-items';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
+import { useOutings } from '@/features/conditions/useOutings';
 import { createUuid } from '@/services/createUuid';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { spacing } from '@/theme/metrics';
@@ -15,16 +16,12 @@ import { spacing } from '@/theme/metrics';
 import { updateChecklist } from '../checklistsStore';
 import { useItemText } from '../useItemText';
 import type { DatedPlan } from './datedPlan';
-import { usePlanDays } from './usePlanDays';
 
 export function SuggestedItems({ plan }: { plan: DatedPlan }): ReactElement | null {
   const { t } = useTranslation('planning');
   const styles = useStyles();
   const getItemText = useItemText();
-  const { place, date } = plan;
-  const { plannedDay: day, trail, isIndoor } = usePlanDays(place, date);
-  const [nowMs, setNowMs] = useState(Date.now);
-  useFocusEffect(useCallback(() => setNowMs(Date.now()), []));
+  const { outing } = useOutings(plan.place, plan.date);
 
   function isListed(templateKey: TemplateItemKey): boolean {
     const text = getItemText({ templateKey }).toLowerCase();
@@ -36,13 +33,12 @@ export function SuggestedItems({ plan }: { plan: DatedPlan }): ReactElement | nu
     updateChecklist(plan.id, (checklist) => insertItem(checklist, item));
   }
 
-  const outing = { place, date, day, durationMin: trail?.durationMin };
-  const keys = suggestItems(outing, nowMs).filter((key) => !isListed(key));
-  if (keys.length === 0 || isIndoor || isChecklistFull(plan)) return null;
+  const keys = suggestItems(outing, assessOuting(outing)).filter((key) => !isListed(key));
+  if (keys.length === 0 || isChecklistFull(plan)) return null;
   return (
     <View style={styles.section}>
       <Text variant="caption" color="textSecondary">
-        {t(day?.source === 'forecast' ? 'suggestions.forecast' : 'suggestions.trail')}
+        {t(outing.day?.source === 'forecast' ? 'suggestions.forecast' : 'suggestions.trail')}
       </Text>
       <View style={styles.chips}>
         {keys.map((templateKey) => (

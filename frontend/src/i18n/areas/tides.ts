@@ -1,0 +1,58 @@
+import { defineMessages } from '../defineMessages';
+
+export const tides = defineMessages({
+  en: {
+    title: 'Tides',
+    kinds: { high: 'High water', low: 'Low water' },
+    extreme: { high: 'high water {{time}}', low: 'low water {{time}}' },
+    tomorrow: '{{time}} tomorrow',
+    coefficient: 'coefficient {{value}}',
+    shortCoefficient: 'Coef. {{value}}',
+    passage: 'The sea covers the way',
+    passageWithTimes: 'The sea covers the way: low water {{times}}',
+    and: ' and ',
+    then: ', then ',
+    noGuarantee: 'Low water does not guarantee a safe crossing.',
+    nextLowWater: 'Next low water: {{time}}',
+    passageNote:
+      'Wind, swell and weak tides can keep the way under water. Follow the local signs.',
+    station: 'Predicted for {{name}}, {{distance}} away by sea.',
+    localStation: 'Predicted for {{name}}.',
+    farNote: 'Here, times can differ by half an hour or more.',
+    inletNote: 'In this inlet, the tide can be two hours later.',
+    disclaimer: 'Paris time, heights above chart datum. Not for navigation.',
+    chart: 'Tide curve: {{extremes}}',
+    previousDay: 'Previous day',
+    nextDay: 'Next day',
+    otherDay: 'Another day',
+    credit: 'Tidal constants by Hart-Davis, Dettmering and Seitz (2025), adapted by Neaps, CC BY 4.0',
+  },
+  fr: {
+    title: 'Marées',
+    kinds: { high: 'Pleine mer', low: 'Basse mer' },
+    extreme: { high: 'pleine mer {{time}}', low: 'basse mer {{time}}' },
+    tomorrow: 'demain {{time}}',
+    coefficient: 'coefficient {{value}}',
+    shortCoefficient: 'Coef. {{value}}',
+    passage: 'Passage submersible',
+    passageWithTimes: 'Passage submersible\u00A0: basse mer {{times}}',
+    and: ' et ',
+    then: ', puis ',
+    noGuarantee: 'La basse mer ne garantit pas le passage.',
+    nextLowWater: 'Prochaine basse mer\u00A0: {{time}}',
+    passageNote:
+      'Le vent, la houle ou un petit coefficient peuvent le laisser sous l’eau. Suivez la signalisation sur place.',
+    station: 'Prédictions pour {{name}}, à {{distance}} par la mer.',
+    localStation: 'Prédictions pour {{name}}.',
+    farNote: 'Ici, l’écart peut dépasser une demi-heure.',
+    inletNote: 'Dans ce bras de mer, la marée peut avoir deux heures de retard.',
+    disclaimer:
+      'Heure de Paris, hauteurs au-dessus du zéro des cartes. Ne pas utiliser pour la navigation.',
+    chart: 'Courbe de marée\u00A0: {{extremes}}',
+    previousDay: 'Jour précédent',
+    nextDay: 'Jour suivant',
+    otherDay: 'Un autre jour',
+    credit:
+      'Constantes de marée de Hart-Davis, Dettmering et Seitz (2025), adaptées par Neaps, CC BY 4.0',
+  },
+});
