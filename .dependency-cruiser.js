@@ -15,10 +15,10 @@ const LAYERS = {
   ],
   'frontend/src/features': [
     ['auth', 'explorers', 'location', 'moderation', 'uploads', 'weather'],
-    ['trails', 'votes'],
+    ['bulletins', 'tides', 'trails', 'votes'],
     ['places'],
     ['dangers', 'directions', 'photos'],
-    ['trail-guide'],
+    ['conditions', 'trail-guide'],
     ['navigation'],
     ['emergency'],
   ],

@@ -1,6 +1,7 @@
 import { importDataDirectory } from '@vadrouille/backend/importers/import-data-directory';
 import type { ServerDependencies } from '@vadrouille/backend/infrastructure/server-dependencies';
 
+import { seedBulletins } from './bulletins/seed-bulletins';
 import { seedForecast } from './forecast/seed-forecast';
 import { writeSampleDirectory } from './sample-directory';
 import { seedTestLogins } from './test-logins';
@@ -21,5 +22,6 @@ export async function seedDatabase(
   ];
   await importDataDirectory({ ...dependencies, directories, allowRemovals: true, onProgress });
   await seedForecast(dependencies);
+  await seedBulletins(dependencies);
   await seedTestLogins(dependencies.database);
 }

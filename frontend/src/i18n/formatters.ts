@@ -18,7 +18,7 @@ export interface Formatters {
   /** Such as "45 min", "1 h 48 min" or "32 h". */
   formatDuration: (durationMin: number) => string;
   formatPercent: (valuePct: number) => string;
-  formatElevation: (elevationM: number) => string;
+  formatElevation: (elevationM: number, fractionDigits?: number) => string;
   formatSpeed: (speedKmh: number) => string;
   formatPrecipitation: (depthMm: number) => string;
   formatSnowDepth: (depthCm: number) => string;
@@ -109,10 +109,10 @@ export function createFormatters(locale: Locale, units: UnitSystem): Formatters 
     return locale === 'fr' ? formatQuantity(valuePct, '%') : `${formatNumber(valuePct)}%`;
   }
 
-  function formatElevation(elevationM: number): string {
+  function formatElevation(elevationM: number, fractionDigits: number = 0): string {
     return isMetric
-      ? formatQuantity(elevationM, 'm')
-      : formatQuantity(convertMetersToFeet(elevationM), 'ft');
+      ? formatQuantity(elevationM, 'm', fractionDigits)
+      : formatQuantity(convertMetersToFeet(elevationM), 'ft', fractionDigits);
   }
 
   function formatSpeed(speedKmh: number): string {

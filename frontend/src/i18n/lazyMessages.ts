@@ -1,5 +1,7 @@
+import { bulletins } from './areas/bulletins';
 import { checklists } from './areas/checklists';
 import { climate } from './areas/climate';
+import { conditions } from './areas/conditions';
 import { decisions } from './areas/decisions';
 import { departure } from './areas/departure';
 import { emergency } from './areas/emergency';
@@ -12,14 +14,17 @@ import { moderation } from './areas/moderation';
 import { placeDetail } from './areas/placeDetail';
 import { planning } from './areas/planning';
 import { practicalInfo } from './areas/practicalInfo';
+import { tides } from './areas/tides';
 import { trailSheet } from './areas/trailSheet';
 import { tripScreen } from './areas/tripScreen';
 import { trips } from './areas/trips';
 
 /** The areas that load with `lazyScreens`. */
 export const lazyMessages = {
+  bulletins,
   checklists,
   climate,
+  conditions,
   decisions,
   departure,
   emergency,
@@ -32,6 +37,7 @@ export const lazyMessages = {
   placeDetail,
   planning,
   practicalInfo,
+  tides,
   trailSheet,
   tripScreen,
   trips,

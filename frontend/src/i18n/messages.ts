@@ -1,4 +1,5 @@
 import { ads } from './areas/ads';
+import { alerts } from './areas/alerts';
 import { auth } from './areas/auth';
 import { challenges } from './areas/challenges';
 import { common } from './areas/common';
@@ -30,6 +31,7 @@ import { weather } from './areas/weather';
 /** The areas that Explore and the shell use. Each key is an i18next namespace. */
 export const messages = {
   ads,
+  alerts,
   auth,
   challenges,
   common,

@@ -14,7 +14,7 @@ export function useLevelFormatter(): (kind: BulletinKind, level: number) => stri
   return (kind, level) =>
     kind === 'avalanche'
       ? t('avalanche', { level })
-      : t(`${kind}.${Math.min(level, BULLETIN_LEVELS.red) as 1 | 2 | 3 | 4}`);
+      : t(`${kind}.level${Math.min(level, BULLETIN_LEVELS.red) as 1 | 2 | 3 | 4}`);
 }
 
 /** Words the highest of `alerts` that has not expired, and the earliest of equals. */

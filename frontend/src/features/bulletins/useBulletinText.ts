@@ -27,7 +27,7 @@ export function useBulletinText(): BulletinText {
   function describeLevel({ kind }: Bulletin, { level, phenomenon, aboveM, belowM }: Rating): string {
     const detail =
       kind === 'avalanche'
-        ? t(`avalancheLevels.${level as 1 | 2 | 3 | 4 | 5}`)
+        ? t(`avalancheLevels.level${level as 1 | 2 | 3 | 4 | 5}`)
         : phenomenon && t(`phenomena.${phenomenon}`);
     const levelText = formatLevel(kind, level);
     const text = detail ? t('withDetail', { level: levelText, detail }) : levelText;

@@ -26,22 +26,28 @@ interface AnswerProps {
   outings: Outings;
   /** Lets the user choose the day. Without it, the caller shows the day and the headline omits it. */
   onSelectDate?: (date: string) => void;
+  /** Leaves out what a row of weather figures above it already says. */
+  isBelowWeather?: boolean;
 }
 
 /** The answer to "Can I go that day?" in one line, which opens its reasons. */
-export function Answer({ placeId, outings, onSelectDate }: AnswerProps): ReactElement {
+export function Answer({ placeId, outings, onSelectDate, isBelowWeather }: AnswerProps): ReactElement | null {
   const text = useAnswerText(outings.outing.place, { isDated: !onSelectDate });
   const isOffline = useIsOfflineMode();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const assessment = assessOuting(outings.outing);
   if (outings.isLoading && !isOffline && !isSheetOpen) return <AnswerSkeleton />;
-  const reasons = text.describeKeyReasons(assessment);
+  const reasons = assessment.reasons.filter(
+    ({ kind }) => !isBelowWeather || (kind !== 'outlook' && kind !== 'weather_unknown'),
+  );
+  const lines = text.describeKeyReasons({ ...assessment, reasons });
+  if (assessment.verdict === 'unknown' && lines.length === 0) return null;
   return (
     <>
       <AnswerCard
         assessment={assessment}
         headline={(onSelectDate ? text.describeDatedHeadline : text.describeHeadline)(assessment)}
-        lines={reasons}
+        lines={lines}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (

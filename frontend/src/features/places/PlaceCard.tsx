@@ -9,6 +9,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
+import { useAlertText } from '@/features/bulletins/useAlertText';
 import { DifficultyBadge } from '@/features/trails/DifficultyBadge';
 import { useTrailSummaryText } from '@/features/trails/trailText';
 import { TodayWeather } from '@/features/weather/TodayWeather';
@@ -39,6 +40,7 @@ export function PlaceCard({ place, isCompact = false, palette }: PlaceCardProps)
   const { t } = useTranslation(['common', 'places', 'trails']);
   const styles = usePlaceCardStyles();
   const facts = usePlaceFacts(place);
+  const alertText = useAlertText(place.alerts);
   const dayLines = useFavorableDayLines(place);
   const typicalHighText = useTypicalHighText(place);
   const restriction = getAccessRestriction(place);
@@ -69,6 +71,7 @@ export function PlaceCard({ place, isCompact = false, palette }: PlaceCardProps)
     t(`category.${place.category}`),
     accessText,
     difficulty && t(`trails:difficulty.${difficulty}`),
+    alertText,
     locality,
     trailText,
     marketDaysText,
@@ -111,6 +114,7 @@ export function PlaceCard({ place, isCompact = false, palette }: PlaceCardProps)
                 <Badge label={accessText} icon={restriction.icon} tone={restriction.tone} />
               )}
               {difficulty && <DifficultyBadge difficulty={difficulty} />}
+              {alertText !== undefined && <Badge label={alertText} icon="warning" tone="danger" />}
               {renderFacts('badges')}
             </View>
           </View>

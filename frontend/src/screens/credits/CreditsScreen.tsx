@@ -9,7 +9,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { CatalogueCredits } from './CatalogueCredits';
 
 export function CreditsScreen(): ReactElement {
-  const { t } = useTranslation('profile');
+  const { t } = useTranslation(['profile', 'conditions', 'bulletins', 'tides']);
   return (
     <Screen
       scrollable
@@ -18,6 +18,10 @@ export function CreditsScreen(): ReactElement {
       header={<ScreenHeader hasBackButton parentHref="/profile" title={t('credits.title')} />}
     >
       <CatalogueCredits />
+      <ListGroup title={t('conditions:credits')}>
+        <ListRow icon="waves" label="TICON-4" description={t('tides:credit')} />
+        <ListRow icon="warning" label="Météo-France" description={t('bulletins:credit')} />
+      </ListGroup>
       <ListGroup title={t('credits.design')}>
         <ListRow
           icon="text-fields"

@@ -10,6 +10,7 @@ import { MANEUVER_ICONS } from '@/features/directions/maneuverIcons';
 import { GAP_ICONS, getGapKind } from '@/features/directions/routeGaps';
 import { WARNING_STYLES } from '@/features/directions/routeWarnings';
 import { TripSummary } from '@/features/directions/TripSummary';
+import { TidalPassageBanner } from '@/features/tides/TidalPassageBanner';
 import { useFormatters } from '@/i18n/useFormatters';
 
 interface RouteDetailsProps {
@@ -31,7 +32,7 @@ export function RouteDetails({ route, notices }: RouteDetailsProps): ReactElemen
         detail={gainM ? t('gain', { elevation: formatElevation(gainM) }) : undefined}
       />
       {route.warnings.map((warning) => (
-        <Banner key={warning} {...WARNING_STYLES[warning]} message={t(`warnings.${warning}`)} />
+        warning === 'tidal' ? <TidalPassageBanner key={warning} route={route} /> : <Banner key={warning} {...WARNING_STYLES[warning]} message={t(`warnings.${warning}`)} />
       ))}
       {route.avoidsClosure && <Banner icon="alt-route" message={t('detour')} />}
       {route.isDemo && <Banner tone="warning" icon="science" message={t('demo')} />}

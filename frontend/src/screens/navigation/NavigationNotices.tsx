@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useGuidanceNotices } from '@/features/conditions/useGuidanceNotices';
 import { DangerNotice } from '@/features/dangers/DangerNotice';
 import { WARNING_STYLES } from '@/features/directions/routeWarnings';
 import type { Guidance } from '@/features/navigation/session/guidance';
@@ -35,6 +36,12 @@ export function NavigationNotices({
   const { isDemo } = plan.kind === 'route' ? plan.route : plan.trail;
   // A recalculation can add a warning that the preview did not have.
   const warnings = plan.kind === 'route' ? plan.route.warnings : [];
+  const conditionNotices = useGuidanceNotices(plan);
+  // Such a notice also gives the time of low water.
+  const hasTidalNotice = conditionNotices.some(({ icon }) => icon === 'waves');
+  const roadWarnings = ROAD_WARNINGS.filter(
+    (warning) => warnings.includes(warning) && !(warning === 'tidal' && hasTidalNotice),
+  );
   const [nearestWarning] = guidance.dangerWarnings;
   const hasRerouteFailed = rerouteErrorCode !== null && !isOffline && !isRerouting;
 
@@ -55,7 +62,10 @@ export function NavigationNotices({
         {isAfterSunset && sunsetMs !== null && !guidance.hasArrived && (
           <SunsetNotice sunsetMs={sunsetMs} />
         )}
-        {ROAD_WARNINGS.filter((warning) => warnings.includes(warning)).map((warning) => (
+        {conditionNotices.map((notice) => (
+          <NoticePill key={notice.text} {...notice} isWarning isDismissible />
+        ))}
+        {roadWarnings.map((warning) => (
           <NoticePill
             key={warning}
             icon={WARNING_STYLES[warning].icon}

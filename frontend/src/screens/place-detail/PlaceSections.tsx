@@ -12,6 +12,7 @@ import { ClimatePanel } from '@/features/weather/climate/ClimatePanel';
 import { WeatherPanel } from '@/features/weather/WeatherPanel';
 
 import { AccessNotice } from './sections/AccessNotice';
+import { AnswerSection, TideSection } from './sections/ConditionSections';
 import { DescriptionSection } from './sections/DescriptionSection';
 import { GoodToKnowSection } from './sections/GoodToKnowSection';
 import { LabelsSection } from './sections/LabelsSection';
@@ -30,6 +31,7 @@ export function PlaceSections({ place }: { place: Place }): ReactElement {
   return (
     <>
       <AccessNotice place={place} />
+      <AnswerSection place={place} />
       <DangersSection place={place} />
       {place.trail && <TrailSection place={place} />}
       {place.category === 'trail' && <EmergencyRow />}
@@ -39,6 +41,7 @@ export function PlaceSections({ place }: { place: Place }): ReactElement {
       <PartsSection place={place} />
       {place.trail && <TrailPlacesSection placeId={place.id} />}
       <AddToTripRow place={place} />
+      <TideSection place={place} />
       <WeatherPanel place={place} />
       {place.trail && <HighestPointWeather place={place} />}
       <ClimatePanel
@@ -61,10 +64,12 @@ export function SummarySections({ place }: { place: PlaceSummary }): ReactElemen
   return (
     <>
       <AccessNotice place={place} />
+      <AnswerSection place={place} />
       <DangersSection place={place} />
       {place.trail && <TrailSection place={place} />}
       {place.category === 'trail' && <EmergencyRow />}
       <AddToTripRow place={place} />
+      <TideSection place={place} />
       <WeatherPanel place={place} />
       <ReviewsSection isOwnReviewOnly place={place} />
       <LocationSection place={place} />

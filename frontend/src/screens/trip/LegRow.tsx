@@ -13,6 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { getGapKind } from '@/features/directions/routeGaps';
 import { WARNING_STYLES } from '@/features/directions/routeWarnings';
 import { useRouteErrorText } from '@/features/directions/useRouteErrorText';
+import { TidalPassageBanner } from '@/features/tides/TidalPassageBanner';
 import { getFutureDate } from '@/features/trips/fetchLeg';
 import { useParisDate } from '@/features/weather/useParisDate';
 import { useDateFormatter } from '@/i18n/useDateFormatter';
@@ -120,7 +121,7 @@ export function LegRow({ tripId, leg }: { tripId: string; leg: TripLeg }): React
       {row}
       {leg.route?.warnings.filter(isDanger).map((warning) => (
         <View key={warning} style={styles.danger}>
-          <Banner {...WARNING_STYLES[warning]} message={t(`directions:warnings.${warning}`)} />
+          {warning === 'tidal' && leg.route ? <TidalPassageBanner route={leg.route} /> : <Banner {...WARNING_STYLES[warning]} message={t(`directions:warnings.${warning}`)} />}
         </View>
       ))}
     </>

@@ -13,11 +13,14 @@ import {
   RemovedPlaceNotice,
   useIsPlaceRemoved,
 } from '@/features/checklists/planning/RemovedPlaceNotice';
-import { useIsMarketClosed } from '@/features/checklists/planning/useIsMarketClosed';
+import { Answer } from '@/features/conditions/Answer';
+import { useOutings } from '@/features/conditions/useOutings';
 import { formatPlaceLocality } from '@/features/places/placeLocality';
 import { openPlace } from '@/features/places/placeNavigation';
 import { PlaceThumbnail, THUMBNAIL_STYLE } from '@/features/places/PlaceThumbnail';
 import { useSnapshotQuery } from '@/features/trips/tripSnapshot';
+import { useParisDate } from '@/features/weather/useParisDate';
+import { weatherCache } from '@/features/weather/weatherCache';
 import { WeatherIcon } from '@/features/weather/WeatherIcon';
 import { radii, spacing } from '@/theme/metrics';
 
@@ -55,10 +58,15 @@ function StopWeatherRow({
   );
 }
 
+function StopAnswer({ place, date }: { place: SavedPlace; date: string }): ReactElement {
+  return <Answer isBelowWeather placeId={place.id} outings={useOutings(place, date)} />;
+}
+
 export const StopCard = memo(function StopCard({ trip, stop, index }: StopProps): ReactElement {
-  const { t } = useTranslation(['tripScreen', 'planning']);
+  const { t } = useTranslation('tripScreen');
   const { place, date } = stop;
-  const isMarketClosed = useIsMarketClosed(place, date);
+  const today = useParisDate();
+  const isCacheHydrated = weatherCache.useIsHydrated();
   const wasRemovedAtSave = useSnapshotQuery(trip.id).data?.weather[place.id] === null;
   const isRemoved = useIsPlaceRemoved(place.id) ?? wasRemovedAtSave;
   return (
@@ -79,9 +87,7 @@ export const StopCard = memo(function StopCard({ trip, stop, index }: StopProps)
       </PressableScale>
       {isRemoved && <RemovedPlaceNotice />}
       {date !== null && !isRemoved && <StopWeatherRow tripId={trip.id} place={place} date={date} />}
-      {isMarketClosed && (
-        <Banner tone="warning" icon="event-busy" message={t('planning:date.noMarket')} />
-      )}
+      {date !== null && date >= today && !isRemoved && isCacheHydrated && <StopAnswer place={place} date={date} />}
       {isDateOutOfOrder(trip, index) && <Banner tone="warning" message={t('date.outOfOrder')} />}
       <StopControls trip={trip} stop={stop} index={index} />
     </Card>

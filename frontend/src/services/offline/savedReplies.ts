@@ -18,6 +18,7 @@ import type { HourlyQuery } from '@vadrouille/domain/weather/weather-hour';
 import { getParisToday } from '@/services/getParisToday';
 
 import type { Reply, UntypedRequest } from '../api/apiClient';
+import { readSavedConditions, readSavedTides } from './savedConditions';
 import { readSavedAreaDangers, readSavedPlaceDangers } from './savedDangers';
 import { registerSavedImage } from './savedImages';
 import {
@@ -124,6 +125,8 @@ const SAVED_READERS: { [Name in EndpointName]?: SavedReader<Endpoints[Name]> } =
   listPlaceAmenities: createPlaceReader(({ amenities = [] }, { limit, cursor }) =>
     cursor ? null : { items: amenities.slice(0, limit), nextCursor: null },
   ),
+  getPlaceConditions: createPlaceReader(readSavedConditions),
+  getPlaceTides: createPlaceReader(readSavedTides),
   getPlaceClimate: createPlaceReader(readSavedClimate),
   getPlaceWeather: createPlaceReader(({ weather, weatherFetchedAt }) => ({
     ...weather,
