@@ -175,7 +175,10 @@ describe('demo roads', () => {
     expect((await driveTo('Col du Galibier', { date: '2027-01-15' })).error.code).toBe(
       'route_closed',
     );
-    expect((await driveTo('Passage du Gois')).warnings).toEqual(['tidal']);
+    expect(await driveTo('Passage du Gois')).toMatchObject({
+      warnings: ['tidal'],
+      tidalPassage: { station: { name: 'L’Herbaudière' }, lowWaters: expect.any(Array) },
+    });
     expect((await driveTo("Château d'Annecy")).warnings).toEqual(['toll']);
     expect((await driveTo("Château d'Annecy", { avoid: 'motorway' })).warnings).toEqual([]);
   });

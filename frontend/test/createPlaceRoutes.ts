@@ -45,6 +45,7 @@ export function createPlaceRoutes({
     [`/places/${place.id}/dangers`]: { items: [], nextCursor: null },
     [`/places/${place.id}/amenities`]: { items: amenities, nextCursor: null },
     [`/places/${place.id}/weather`]: weatherReport,
+    [`/places/${place.id}/conditions`]: { bulletins: [], coverage: [], hasTides: false },
     [`/places/${place.id}/climate`]: climate,
     [`/places/${place.id}/hikes`]: { items: [] },
     [`/places/${place.id}/trail/amenities`]: { items: [], parking: null, station: null },

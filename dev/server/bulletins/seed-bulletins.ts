@@ -8,7 +8,12 @@ import {
 import type { BulletinsTable } from '@vadrouille/backend/modules/bulletins/bulletins.tables';
 import { BULLETIN_LEVELS, type Rating } from '@vadrouille/domain/bulletins/bulletin';
 import { type Department, listDepartments } from '@vadrouille/domain/places/departments';
-import { addDays, getParisDate, getParisDayStart, listDates } from '@vadrouille/domain/weather/paris-days';
+import {
+  addDays,
+  getParisDate,
+  getParisDayStart,
+  listDates,
+} from '@vadrouille/domain/weather/paris-days';
 
 /** The Lozère has few sample places, so that its orange level empties no list. */
 const WARNINGS: Record<string, Pick<Rating, 'level' | 'phenomenon'>> = {
@@ -16,7 +21,11 @@ const WARNINGS: Record<string, Pick<Rating, 'level' | 'phenomenon'>> = {
   '30': { level: BULLETIN_LEVELS.yellow, phenomenon: 'flood' },
 };
 
-function createDemoBulletin({ code, name }: Department, date: string, issuedAt: Date): BulletinsTable {
+function createDemoBulletin(
+  { code, name }: Department,
+  date: string,
+  issuedAt: Date,
+): BulletinsTable {
   const [startsAt, endsAt] = [getParisDayStart(date), getParisDayStart(addDays(date, 1))];
   const period = { startsAt: startsAt.toISOString(), endsAt: endsAt.toISOString() };
   return {

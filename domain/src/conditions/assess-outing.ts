@@ -15,7 +15,12 @@ import {
 import { assessVisitTimes, getClockTimeMs } from './visit-times';
 import { assessVisitWeather } from './visit-weather';
 
-const VERDICT_RANKS: Record<Assessment['verdict'], number> = { go: 0, caution: 1, unknown: 2, avoid: 3 };
+const VERDICT_RANKS: Record<Assessment['verdict'], number> = {
+  go: 0,
+  caution: 1,
+  unknown: 2,
+  avoid: 3,
+};
 
 function listAccessReasons({ place }: Outing): Reason[] {
   const { access = 'unknown' } = place;
@@ -61,9 +66,12 @@ function listTideReasons({ tides, date, nowMs }: Outing): Reason[] {
   if (!tides) return [];
   const { station } = tides;
   const dayStartMs = getClockTimeMs(date, 0);
-  const upcoming = tides.extremes.filter(({ time }) => Date.parse(time) >= Math.max(nowMs, dayStartMs));
+  const upcoming = tides.extremes.filter(
+    ({ time }) => Date.parse(time) >= Math.max(nowMs, dayStartMs),
+  );
   const extremes = upcoming.filter(({ time }) => Date.parse(time) < dayStartMs + DAY_MS);
-  if (!tides.hasTidalPassage) return extremes.length > 0 ? [{ kind: 'tide', extremes, station, severity: 'info' }] : [];
+  if (!tides.hasTidalPassage)
+    return extremes.length > 0 ? [{ kind: 'tide', extremes, station, severity: 'info' }] : [];
   const lows = upcoming.filter(({ kind }) => kind === 'low');
   const dayLows = lows.filter((low) => extremes.includes(low));
   const nextLows = dayLows.length > 0 ? dayLows : lows.slice(0, 1);

@@ -48,7 +48,10 @@ describe('assessOuting', () => {
   it('is sure only of a fine forecast with nothing missing', () => {
     expect(assess()).toMatchObject({ verdict: 'go', isTentative: false });
     for (const field of ['bulletinReport', 'dangers', 'tides']) {
-      expect(assess({ [field]: undefined }), field).toMatchObject({ verdict: 'go', isTentative: true });
+      expect(assess({ [field]: undefined }), field).toMatchObject({
+        verdict: 'go',
+        isTentative: true,
+      });
     }
     for (const day of [undefined, createDay({}, DATE, 'climatology')]) {
       expect(assess({ day })).toMatchObject({ verdict: 'unknown', isTentative: true });
@@ -99,14 +102,23 @@ describe('assessOuting', () => {
 
   it.each([
     [{ place: { ...site, access: 'closed' } }, 'avoid access'],
-    [{ place: { ...site, category: 'museum' }, isIndoor: true, day: stormyDay }, 'go hours_unknown'],
-    [{ place: { ...site, category: 'beach' }, day: createDay({ maxTemperatureC: 33 }) }, 'go bulletin'],
+    [
+      { place: { ...site, category: 'museum' }, isIndoor: true, day: stormyDay },
+      'go hours_unknown',
+    ],
+    [
+      { place: { ...site, category: 'beach' }, day: createDay({ maxTemperatureC: 33 }) },
+      'go bulletin',
+    ],
     [{ day: createDay({ maxTemperatureC: 33 }) }, 'avoid weather'],
     [{ bulletinReport: createReport(3), isIndoor: true }, 'avoid bulletin'],
     [{ bulletinReport: createReport(2) }, 'caution bulletin'],
     [{ bulletinReport: createReport(2, { endHour: 4 }) }, 'go bulletin'],
     [{ bulletinReport: createReport(2, { kind: 'fire' }) }, 'go bulletin'],
-    [{ bulletinReport: createReport(4, { endHour: 9 }), nowMs: getTimeMs(10) }, 'go bulletin_missing'],
+    [
+      { bulletinReport: createReport(4, { endHour: 9 }), nowMs: getTimeMs(10) },
+      'go bulletin_missing',
+    ],
     [{ dangers: [{ type: 'rockfall', status: 'active', expiresAt: null }] }, 'caution danger'],
     [{ dangers: [{ type: 'other', status: 'active', expiresAt: formatTime(-9) }] }, 'go bulletin'],
     [{ place: createHike(240), nowMs: getTimeMs(18) }, 'avoid too_late'],

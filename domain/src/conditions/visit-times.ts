@@ -41,7 +41,8 @@ function assessOpening({ place, date, isIndoor }: Outing): Reason | undefined {
   if (opening.status === 'closed') {
     return { kind: isMarket ? 'no_market' : 'closed', severity: 'avoid' };
   }
-  if (isMarket && isAvailableOnDate(place, date)) return { kind: 'open', times: [], severity: 'info' };
+  if (isMarket && isAvailableOnDate(place, date))
+    return { kind: 'open', times: [], severity: 'info' };
   const hasGate = isIndoor || ['market', 'museum', 'castle', 'cave'].includes(place.category);
   return hasGate && place.access !== 'exterior_only'
     ? { kind: 'hours_unknown', severity: 'gap' }
@@ -52,10 +53,15 @@ function assessDaylight(outing: Outing, { startMs, endMs: sunsetMs }: Period): R
   const hikeMs = getHikeDurationMs(outing);
   const leftMs = sunsetMs - Math.max(startMs, outing.nowMs);
   if (leftMs <= 0) {
-    return { kind: 'dark', sunsetMs, severity: outing.place.category === 'trail' ? 'avoid' : 'caution' };
+    return {
+      kind: 'dark',
+      sunsetMs,
+      severity: outing.place.category === 'trail' ? 'avoid' : 'caution',
+    };
   }
   // A long route is walked in parts, so its length does not rule the day out.
-  if (hikeMs && hikeMs > sunsetMs - startMs) return { kind: 'too_long', sunsetMs, severity: 'caution' };
+  if (hikeMs && hikeMs > sunsetMs - startMs)
+    return { kind: 'too_long', sunsetMs, severity: 'caution' };
   if (hikeMs && hikeMs > leftMs) return { kind: 'too_late', sunsetMs, severity: 'avoid' };
   return { kind: 'sunset', sunsetMs, severity: 'info' };
 }
@@ -74,12 +80,17 @@ export function assessVisitTimes(outing: Outing): VisitTimes {
   const reasons = opening ? [opening] : [];
   const times = opening?.kind === 'open' ? opening.times : [];
   // A place that is open day and night has no useful opening times.
-  const hasTimes = times.length > 0 && !times.some(([start, end]) => (end - start) * MINUTE_MS >= DAY_MS);
+  const hasTimes =
+    times.length > 0 && !times.some(([start, end]) => (end - start) * MINUTE_MS >= DAY_MS);
   const bounds = hasTimes ? getOpeningPeriod(date, times) : getDaylight(outing);
-  if (hasTimes && bounds.endMs <= nowMs) reasons.push({ kind: 'already_closed', severity: 'avoid' });
+  if (hasTimes && bounds.endMs <= nowMs)
+    reasons.push({ kind: 'already_closed', severity: 'avoid' });
   if (!hasTimes && !isIndoor) reasons.push(assessDaylight(outing, bounds));
 
   const startMs = Math.min(bounds.endMs, Math.max(bounds.startMs, nowMs));
-  const durationMs = Math.min(getHikeDurationMs(outing) ?? VISIT_DURATION_MS, bounds.endMs - startMs);
+  const durationMs = Math.min(
+    getHikeDurationMs(outing) ?? VISIT_DURATION_MS,
+    bounds.endMs - startMs,
+  );
   return { period: { startMs, endMs: bounds.endMs }, durationMs, reasons };
 }

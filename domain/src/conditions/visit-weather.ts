@@ -32,7 +32,9 @@ export function needsHours(day: PlanDay): boolean {
 }
 
 function getMaxHighC({ place }: Outing): number {
-  return BATHING_CATEGORIES.includes(place.category) ? BATHING_MAX_HIGH_C : FAVORABLE_LIMITS.maxHighC;
+  return BATHING_CATEGORIES.includes(place.category)
+    ? BATHING_MAX_HIGH_C
+    : FAVORABLE_LIMITS.maxHighC;
 }
 
 function createWeatherReason(problem: WeatherProblem): Reason {
@@ -46,7 +48,8 @@ function listHourProblems(
   hours: readonly WeatherHour[],
   totalMm: number,
 ): (WeatherProblem | undefined)[] {
-  const isWet = day.precipitationMm >= FAVORABLE_LIMITS.precipitationMm && totalMm >= WET_PERIOD_MIN_MM;
+  const isWet =
+    day.precipitationMm >= FAVORABLE_LIMITS.precipitationMm && totalMm >= WET_PERIOD_MIN_MM;
   return hours.map(({ stormRisk, precipitationMm, isSnow, windKmh, temperatureC }) => {
     const createProblem = (kind: WeatherProblem['kind'], value: number): WeatherProblem => ({
       kind,
@@ -82,7 +85,14 @@ function findLongestGoodPeriod(
   return longest;
 }
 
-const PROBLEM_ORDER: WeatherProblem['kind'][] = ['storm', 'snow', 'rain', 'wind', 'heat', 'storm_risk'];
+const PROBLEM_ORDER: WeatherProblem['kind'][] = [
+  'storm',
+  'snow',
+  'rain',
+  'wind',
+  'heat',
+  'storm_risk',
+];
 
 function assessHours(
   outing: Outing,
@@ -92,7 +102,9 @@ function assessHours(
 ): VisitWeather {
   const totalMm = hours.reduce((sum, hour) => sum + hour.precipitationMm, 0);
   const problems = listHourProblems(outing, day, hours, totalMm);
-  const [problem] = PROBLEM_ORDER.flatMap((kind) => problems.find((other) => other?.kind === kind) ?? []);
+  const [problem] = PROBLEM_ORDER.flatMap(
+    (kind) => problems.find((other) => other?.kind === kind) ?? [],
+  );
   const reasons: Reason[] = [];
   let period = bounds;
   if (problem) {
@@ -112,12 +124,17 @@ function assessHours(
   const hasRainBelow = day.precipitationMm >= FAVORABLE_LIMITS.precipitationMm;
   const summit = day.highestPoint && { ...day.highestPoint, ...(hasRainBelow && calm) };
   const otherProblem =
-    (summit && findSummitProblem({ ...summit, ...(day.stormRisk !== 'none' && { stormRisk: undefined }) })) ??
+    (summit &&
+      findSummitProblem({
+        ...summit,
+        ...(day.stormRisk !== 'none' && { stormRisk: undefined }),
+      })) ??
     findWeatherProblem({ ...day, ...calm, windKmh: 0, highestPoint: undefined }, Infinity);
   if (otherProblem) reasons.push(createWeatherReason(otherProblem));
 
   const isDry = totalMm < WET_HOUR_MIN_MM && day.precipitationMm > 0;
-  const condition = isDry && !['clear', 'partly_cloudy'].includes(day.condition) ? 'cloudy' : day.condition;
+  const condition =
+    isDry && !['clear', 'partly_cloudy'].includes(day.condition) ? 'cloudy' : day.condition;
   const windKmh = Math.max(...hours.map((hour) => hour.windKmh));
   reasons.push({ kind: 'outlook', day: { ...day, condition, windKmh }, severity: 'info' });
   return { reasons, period };

@@ -1,4 +1,8 @@
-import { type Bulletin, BULLETIN_KINDS, BULLETIN_LEVELS } from '@vadrouille/domain/bulletins/bulletin';
+import {
+  type Bulletin,
+  BULLETIN_KINDS,
+  BULLETIN_LEVELS,
+} from '@vadrouille/domain/bulletins/bulletin';
 import { type DayBulletins, getTopRating } from '@vadrouille/domain/bulletins/day-bulletins';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

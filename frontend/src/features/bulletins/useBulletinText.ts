@@ -24,7 +24,10 @@ export function useBulletinText(): BulletinText {
   const formatDate = useDateFormatter();
   const formatLevel = useLevelFormatter();
 
-  function describeLevel({ kind }: Bulletin, { level, phenomenon, aboveM, belowM }: Rating): string {
+  function describeLevel(
+    { kind }: Bulletin,
+    { level, phenomenon, aboveM, belowM }: Rating,
+  ): string {
     const detail =
       kind === 'avalanche'
         ? t(`avalancheLevels.level${level as 1 | 2 | 3 | 4 | 5}`)
@@ -58,7 +61,11 @@ export function useBulletinText(): BulletinText {
       const { startsAt, endsAt } = rating;
       const text = describeLevel(bulletin, rating);
       if (startsAt === bulletin.startsAt && endsAt === bulletin.endsAt) return text;
-      return t('period', { text, start: formatDate(startsAt, 'parisTime'), end: formatEndTime(endsAt) });
+      return t('period', {
+        text,
+        start: formatDate(startsAt, 'parisTime'),
+        end: formatEndTime(endsAt),
+      });
     },
     describeEnd(bulletin, date) {
       const { endsAt } = getTopRating(bulletin);

@@ -31,7 +31,12 @@ interface AnswerProps {
 }
 
 /** The answer to "Can I go that day?" in one line, which opens its reasons. */
-export function Answer({ placeId, outings, onSelectDate, isBelowWeather }: AnswerProps): ReactElement | null {
+export function Answer({
+  placeId,
+  outings,
+  onSelectDate,
+  isBelowWeather,
+}: AnswerProps): ReactElement | null {
   const text = useAnswerText(outings.outing.place, { isDated: !onSelectDate });
   const isOffline = useIsOfflineMode();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -51,7 +56,10 @@ export function Answer({ placeId, outings, onSelectDate, isBelowWeather }: Answe
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <AnswerSheet {...{ placeId, outings, onSelectDate }} onClose={() => setIsSheetOpen(false)} />
+        <AnswerSheet
+          {...{ placeId, outings, onSelectDate }}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </>
   );

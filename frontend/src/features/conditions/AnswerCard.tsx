@@ -22,10 +22,18 @@ interface AnswerCardProps {
   onPress?: () => void;
 }
 
-export function AnswerCard({ assessment, headline, lines, onPress }: AnswerCardProps): ReactElement {
+export function AnswerCard({
+  assessment,
+  headline,
+  lines,
+  onPress,
+}: AnswerCardProps): ReactElement {
   const { t } = useTranslation('conditions');
   const { icon, tone } = HEADLINE_STYLES[selectHeadline(assessment)];
-  const style = [styles.card, { backgroundColor: getTonalColors(useTheme().colors, tone).container }];
+  const style = [
+    styles.card,
+    { backgroundColor: getTonalColors(useTheme().colors, tone).container },
+  ];
   const content = (
     <>
       <Icon name={icon} color={tone} size={26} />
@@ -61,6 +69,12 @@ export function AnswerCard({ assessment, headline, lines, onPress }: AnswerCardP
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md, borderRadius: radii.lg },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.lg,
+  },
   texts: { flex: 1 },
 });

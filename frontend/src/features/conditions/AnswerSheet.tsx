@@ -30,7 +30,10 @@ interface AnswerSheetProps {
   onClose: () => void;
 }
 
-function WeekPicker({ outings, onSelectDate }: Required<Pick<AnswerSheetProps, 'outings' | 'onSelectDate'>>): ReactElement {
+function WeekPicker({
+  outings,
+  onSelectDate,
+}: Required<Pick<AnswerSheetProps, 'outings' | 'onSelectDate'>>): ReactElement {
   const { t } = useTranslation('conditions');
   const styles = useStyles();
   const formatDate = useDateFormatter();
@@ -40,7 +43,10 @@ function WeekPicker({ outings, onSelectDate }: Required<Pick<AnswerSheetProps, '
     const { date } = assessment;
     const { icon, tone } = HEADLINE_STYLES[selectHeadline(assessment)];
     const isSelected = date === outings.outing.date;
-    const labels = [formatDate(date, 'shortWeekday').replace('.', ''), String(Number(date.slice(8)))];
+    const labels = [
+      formatDate(date, 'shortWeekday').replace('.', ''),
+      String(Number(date.slice(8))),
+    ];
     return (
       <PressableScale
         key={date}
@@ -66,7 +72,12 @@ function WeekPicker({ outings, onSelectDate }: Required<Pick<AnswerSheetProps, '
   );
 }
 
-export function AnswerSheet({ placeId, outings, onSelectDate, onClose }: AnswerSheetProps): ReactElement {
+export function AnswerSheet({
+  placeId,
+  outings,
+  onSelectDate,
+  onClose,
+}: AnswerSheetProps): ReactElement {
   const { t } = useTranslation(['conditions', 'weather']);
   const { outing, weatherQuery } = outings;
   const { describeDatedHeadline } = useAnswerText(outing.place);
@@ -80,12 +91,14 @@ export function AnswerSheet({ placeId, outings, onSelectDate, onClose }: AnswerS
 
   function selectDate(date: string | null): void {
     setDraft(date);
-    if (date && date >= today && tideQuerySchema.safeParse({ from: date }).success) onSelectDate?.(date);
+    if (date && date >= today && tideQuerySchema.safeParse({ from: date }).success)
+      onSelectDate?.(date);
   }
 
   const notes = [
     weather?.report.forecast?.isDemo && t('demoWeather'),
-    weather && (isOffline || weatherQuery.isStale) &&
+    weather &&
+      (isOffline || weatherQuery.isStale) &&
       `${t('weather:lastUpdated', { time: formatDate(weather.fetchedAt, 'deviceDateTime') })}.`,
     t('disclaimer'),
   ];
@@ -98,7 +111,9 @@ export function AnswerSheet({ placeId, outings, onSelectDate, onClose }: AnswerS
       <Text variant="caption" color="textSecondary">
         {notes.filter(Boolean).join(' ')}
       </Text>
-      {onSelectDate && <DateField label={t('otherDay')} value={draft} minDate={today} onChange={selectDate} />}
+      {onSelectDate && (
+        <DateField label={t('otherDay')} value={draft} minDate={today} onChange={selectDate} />
+      )}
     </Sheet>
   );
 }

@@ -65,12 +65,20 @@ export function ReasonList({ placeId, outing, assessment }: ReasonListProps): Re
 
   const rows = assessment.reasons
     .filter(({ kind }) => kind !== 'bulletin' && kind !== 'bulletin_missing')
-    .map((reason) => ({ reason, text: describeReason(reason, date), detail: describeDetail(reason) }));
+    .map((reason) => ({
+      reason,
+      text: describeReason(reason, date),
+      detail: describeDetail(reason),
+    }));
   return (
     <>
       {rows.map(({ reason, text, detail }) => (
         <View key={text} accessible style={styles.row}>
-          <Icon name={REASON_ICONS[reason.kind] ?? 'help-outline'} color={SEVERITY_COLORS[reason.severity]} size={20} />
+          <Icon
+            name={REASON_ICONS[reason.kind] ?? 'help-outline'}
+            color={SEVERITY_COLORS[reason.severity]}
+            size={20}
+          />
           <View style={styles.texts}>
             <Text variant="label">{text}</Text>
             {detail !== undefined && (

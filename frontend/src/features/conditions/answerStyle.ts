@@ -34,7 +34,8 @@ export function selectHeadline({ verdict, isTentative, reasons }: Assessment): H
 
 /** Ranks the reasons of a day with no problem, lowest first. An absent kind is for the sheet only. */
 function getKeyRank(reason: Reason, category: PlaceCategory): number | undefined {
-  if (reason.kind === 'bulletin_missing') return reason.coverage.kind === 'avalanche' ? 1 : undefined;
+  if (reason.kind === 'bulletin_missing')
+    return reason.coverage.kind === 'avalanche' ? 1 : undefined;
   if (reason.kind === 'tide') return category === 'beach' ? 2 : undefined;
   const ranks: Partial<Record<Reason['kind'], number>> = {
     outlook: 0,
@@ -54,8 +55,12 @@ export function listKeyReasons(assessment: Assessment, category: PlaceCategory):
   const adverse = reasons.filter(({ severity }) => severity === 'avoid' || severity === 'caution');
   const hasWeatherProblem = adverse.some(({ kind }) => kind === 'weather' || kind === 'window');
   const others = reasons
-    .filter((reason) => !adverse.includes(reason) && !(hasWeatherProblem && reason.kind === 'outlook'))
-    .filter((reason) => assessment.verdict !== 'avoid' && getKeyRank(reason, category) !== undefined)
+    .filter(
+      (reason) => !adverse.includes(reason) && !(hasWeatherProblem && reason.kind === 'outlook'),
+    )
+    .filter(
+      (reason) => assessment.verdict !== 'avoid' && getKeyRank(reason, category) !== undefined,
+    )
     .sort((left, right) => getKeyRank(left, category)! - getKeyRank(right, category)!);
   return [...adverse, ...others].filter(
     ({ kind }, index) => index < MAX_KEY_REASON_COUNT || kind === 'tidal_passage',

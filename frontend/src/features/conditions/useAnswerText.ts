@@ -52,11 +52,18 @@ export function useAnswerText(
     return capitalizeText(formatDate(date, isWithinWeek ? 'longWeekday' : 'dayAndMonth'));
   }
 
-  function describeProblem({ kind, value, isAtHighestPoint }: WeatherProblem, date: string): string {
-    const formatValue = { rain: formatPrecipitation, wind: formatSpeed }[kind as string] ?? formatTemperature;
+  function describeProblem(
+    { kind, value, isAtHighestPoint }: WeatherProblem,
+    date: string,
+  ): string {
+    const formatValue =
+      { rain: formatPrecipitation, wind: formatSpeed }[kind as string] ?? formatTemperature;
     const weekday = formatDate(date, 'longWeekday');
     const when = date === today ? t('problem.today') : t('problem.onDay', { weekday });
-    const problem = t(`problem.${kind}`, { value: formatValue(value), when: isDated ? when : '' }).trim();
+    const problem = t(`problem.${kind}`, {
+      value: formatValue(value),
+      when: isDated ? when : '',
+    }).trim();
     return isAtHighestPoint ? t('problem.atHighestPoint', { problem }) : problem;
   }
 
@@ -106,7 +113,8 @@ export function useAnswerText(
     }
   }
 
-  const getHeadline = (assessment: Assessment): string => t(`headlines.${selectHeadline(assessment)}`);
+  const getHeadline = (assessment: Assessment): string =>
+    t(`headlines.${selectHeadline(assessment)}`);
   return {
     formatDay,
     describeReason,
@@ -115,7 +123,11 @@ export function useAnswerText(
       t('dated', { day: formatDay(assessment.date), headline: getHeadline(assessment) }),
     // The departments of a hike can have the same bulletin.
     describeKeyReasons: (assessment) => [
-      ...new Set(listKeyReasons(assessment, category).map((reason) => describeReason(reason, assessment.date))),
+      ...new Set(
+        listKeyReasons(assessment, category).map((reason) =>
+          describeReason(reason, assessment.date),
+        ),
+      ),
     ],
     describeHighestPoint: (day) =>
       t('highestPoint', { outlook: formatOutlook(createDayOutlook(day)).toLowerCase() }),

@@ -45,10 +45,14 @@ export function useGuidanceNotices(plan: NavigationPlan): GuidanceNotice[] {
   const topBulletins = bulletins.filter(
     (bulletin) =>
       bulletin === bulletins.find(({ kind }) => kind === bulletin.kind) &&
-      getTopRating(bulletin).level >= BULLETIN_LEVELS[bulletin.kind === 'fire' ? 'orange' : 'yellow'],
+      getTopRating(bulletin).level >=
+        BULLETIN_LEVELS[bulletin.kind === 'fire' ? 'orange' : 'yellow'],
   );
   for (const bulletin of topBulletins) {
-    notices.push({ icon: 'warning', text: `${describeBulletin(bulletin)}, ${describeEnd(bulletin, today)}` });
+    notices.push({
+      icon: 'warning',
+      text: `${describeBulletin(bulletin)}, ${describeEnd(bulletin, today)}`,
+    });
   }
   if (plan.kind === 'trail' && unavailable.some(({ kind }) => kind === 'avalanche')) {
     notices.push({ icon: 'help-outline', text: t('missing.avalanche') });

@@ -76,7 +76,15 @@ export function useOutings(savedPlace: SavedPlace, date: string, usage?: Weather
     };
   }
 
-  const queries = [weatherQuery, placeQuery, highestPointQuery, hoursQuery, conditionsQuery, tidesQuery, dangerList];
+  const queries = [
+    weatherQuery,
+    placeQuery,
+    highestPointQuery,
+    hoursQuery,
+    conditionsQuery,
+    tidesQuery,
+    dangerList,
+  ];
   return {
     outing: createOuting(date),
     week: listDates(today, WEATHER_DAY_COUNT).map(createOuting),

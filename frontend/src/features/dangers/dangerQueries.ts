@@ -20,14 +20,21 @@ function useActiveDangers(list: DangerList | undefined, loadedAtMs: number): Dan
   return dangers.filter((danger) => isDangerActive(danger, nowMs));
 }
 
-export function usePlaceDangers(placeId: string): DangerList & { isError: boolean; isLoading: boolean } {
+export function usePlaceDangers(
+  placeId: string,
+): DangerList & { isError: boolean; isLoading: boolean } {
   const api = useApi();
   const { data, dataUpdatedAt, isError, isLoading } = useQuery({
     queryKey: getQueryKey(CONTRIBUTION_ENDPOINTS.listPlaceDangers, { params: { id: placeId } }),
     queryFn: ({ signal }) => fetchPlaceDangers(api, placeId, signal),
     staleTime: STALE_TIME_MS,
   });
-  return { dangers: useActiveDangers(data, dataUpdatedAt), savedAt: data?.savedAt, isError, isLoading };
+  return {
+    dangers: useActiveDangers(data, dataUpdatedAt),
+    savedAt: data?.savedAt,
+    isError,
+    isLoading,
+  };
 }
 
 /** Snaps `viewport` to whole tiles, so that a small move sends no request. */

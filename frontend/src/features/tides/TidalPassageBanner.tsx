@@ -23,13 +23,16 @@ export function TidalPassageBanner({ route }: { route: Route }): ReactElement {
   }
   const firstDate = getParisDate(new Date(first));
   const times = [formatTideTime(first, today)];
-  if (second && getParisDate(new Date(second)) === firstDate) times.push(formatTideTime(second, firstDate));
+  if (second && getParisDate(new Date(second)) === firstDate)
+    times.push(formatTideTime(second, firstDate));
   return (
     <Banner
       tone="danger"
       icon="waves"
       title={t('nextLowWater', { time: times.join(t('then')) })}
-      message={[t('directions:warnings.tidal'), t('noGuarantee'), describeStation(station)].join(' ')}
+      message={[t('directions:warnings.tidal'), t('noGuarantee'), describeStation(station)].join(
+        ' ',
+      )}
     />
   );
 }

@@ -54,11 +54,21 @@ export function TideChart({ position, date, curve, extremes }: TideChartProps): 
   const daylight = getDaylight({ place: position, date });
   const ticksMs = TICK_HOURS.map((hour) => getClockTimeMs(date, hour * 60));
   const renderRule = (timeMs: number, stroke: string, strokeWidth: number): ReactElement => (
-    <Line key={timeMs} x1={getX(timeMs)} x2={getX(timeMs)} y2={HEIGHT} {...{ stroke, strokeWidth }} />
+    <Line
+      key={timeMs}
+      x1={getX(timeMs)}
+      x2={getX(timeMs)}
+      y2={HEIGHT}
+      {...{ stroke, strokeWidth }}
+    />
   );
 
   return (
-    <View accessible role="img" aria-label={t('chart', { extremes: describeExtremes(extremes, date) })}>
+    <View
+      accessible
+      role="img"
+      aria-label={t('chart', { extremes: describeExtremes(extremes, date) })}
+    >
       <View
         style={[styles.plot, { borderColor: colors.border }]}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
@@ -66,8 +76,19 @@ export function TideChart({ position, date, curve, extremes }: TideChartProps): 
         {width > 0 && line !== '' && (
           <Svg width={width} height={HEIGHT}>
             <Path d={`M${line}V${HEIGHT}H0Z`} fill={colors.info} fillOpacity={0.2} />
-            <Rect width={getX(daylight.startMs)} height={HEIGHT} fill={colors.backdrop} opacity={0.2} />
-            <Rect x={getX(daylight.endMs)} width={width} height={HEIGHT} fill={colors.backdrop} opacity={0.2} />
+            <Rect
+              width={getX(daylight.startMs)}
+              height={HEIGHT}
+              fill={colors.backdrop}
+              opacity={0.2}
+            />
+            <Rect
+              x={getX(daylight.endMs)}
+              width={width}
+              height={HEIGHT}
+              fill={colors.backdrop}
+              opacity={0.2}
+            />
             {ticksMs.map((timeMs) => renderRule(timeMs, colors.border, 1))}
             <Path d={`M${line}`} fill="none" stroke={colors.info} strokeWidth={2.5} />
             {nowMs > startMs && nowMs < endMs && renderRule(nowMs, colors.accentText, 2)}
@@ -97,7 +118,12 @@ export function TideChart({ position, date, curve, extremes }: TideChartProps): 
 }
 
 const styles = StyleSheet.create({
-  plot: { height: HEIGHT, overflow: 'hidden', borderRadius: radii.md, borderWidth: StyleSheet.hairlineWidth },
+  plot: {
+    height: HEIGHT,
+    overflow: 'hidden',
+    borderRadius: radii.md,
+    borderWidth: StyleSheet.hairlineWidth,
+  },
   axis: { flexDirection: 'row', paddingHorizontal: '12.5%', paddingTop: spacing.xs },
   tick: { flex: 1, textAlign: 'center' },
 });

@@ -57,7 +57,12 @@ function TideDay({ place, date, report }: TideDayProps): ReactElement {
         ))}
       </View>
       {report.hasTidalPassage && (
-        <Banner tone="warning" icon="waves" title={t('passage')} message={`${t('noGuarantee')} ${t('passageNote')}`} />
+        <Banner
+          tone="warning"
+          icon="waves"
+          title={t('passage')}
+          message={`${t('noGuarantee')} ${t('passageNote')}`}
+        />
       )}
       <Text variant="caption" color="textSecondary">
         {`${describeStation(report.station)} ${t('disclaimer')}`}
@@ -66,7 +71,13 @@ function TideDay({ place, date, report }: TideDayProps): ReactElement {
   );
 }
 
-export function TideSheet({ place, onClose }: { place: SavedPlace; onClose: () => void }): ReactElement {
+export function TideSheet({
+  place,
+  onClose,
+}: {
+  place: SavedPlace;
+  onClose: () => void;
+}): ReactElement {
   const { t } = useTranslation('tides');
   const formatDate = useDateFormatter();
   const today = useParisDate();
@@ -80,8 +91,17 @@ export function TideSheet({ place, onClose }: { place: SavedPlace; onClose: () =
     if (newDate && tideQuerySchema.safeParse({ from: newDate }).success) setDate(newDate);
   }
 
-  const renderStep = (icon: 'chevron-left' | 'chevron-right', label: string, step: number): ReactElement => (
-    <IconButton isRepeatable icon={icon} label={label} onPress={() => selectDate(addDays(date, step))} />
+  const renderStep = (
+    icon: 'chevron-left' | 'chevron-right',
+    label: string,
+    step: number,
+  ): ReactElement => (
+    <IconButton
+      isRepeatable
+      icon={icon}
+      label={label}
+      onPress={() => selectDate(addDays(date, step))}
+    />
   );
   const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
   return (

@@ -15,8 +15,12 @@ interface TideText {
   /** Names the day when it is not `date`. */
   formatTideTime: (time: string, date: string) => string;
   describeExtremes: (extremes: readonly TideExtreme[], date: string) => string;
-  
-  describePassage: (lowWaters: readonly string[], date: string, station?: StationReference) => string;
+
+  describePassage: (
+    lowWaters: readonly string[],
+    date: string,
+    station?: StationReference,
+  ) => string;
   describeStation: (station: StationReference) => string;
 }
 
@@ -47,13 +51,17 @@ export function useTideText(): TideText {
       const times = lowWaters.map((time) => formatTideTime(time, date)).join(t('and'));
       const text = t('passageWithTimes', { times });
       // The hour is the station's, which can be far from that of the passage.
-      return station && station.distanceKm > LOCAL_STATION_MAX_KM ? `${text} (${station.name})` : text;
+      return station && station.distanceKm > LOCAL_STATION_MAX_KM
+        ? `${text} (${station.name})`
+        : text;
     },
     describeStation({ name, distanceKm, isAcrossInlet }) {
       const key = distanceKm > LOCAL_STATION_MAX_KM ? 'station' : 'localStation';
       const isFar = distanceKm >= FAR_STATION_MIN_KM;
       const note = isAcrossInlet ? t('inletNote') : isFar && t('farNote');
-      return [t(key, { name, distance: formatDistance(distanceKm) }), note].filter(Boolean).join(' ');
+      return [t(key, { name, distance: formatDistance(distanceKm) }), note]
+        .filter(Boolean)
+        .join(' ');
     },
   };
 }

@@ -14,8 +14,7 @@ export const tides = defineMessages({
     then: ', then ',
     noGuarantee: 'Low water does not guarantee a safe crossing.',
     nextLowWater: 'Next low water: {{time}}',
-    passageNote:
-      'Wind, swell and weak tides can keep the way under water. Follow the local signs.',
+    passageNote: 'Wind, swell and weak tides can keep the way under water. Follow the local signs.',
     station: 'Predicted for {{name}}, {{distance}} away by sea.',
     localStation: 'Predicted for {{name}}.',
     farNote: 'Here, times can differ by half an hour or more.',
@@ -25,7 +24,8 @@ export const tides = defineMessages({
     previousDay: 'Previous day',
     nextDay: 'Next day',
     otherDay: 'Another day',
-    credit: 'Tidal constants by Hart-Davis, Dettmering and Seitz (2025), adapted by Neaps, CC BY 4.0',
+    credit:
+      'Tidal constants by Hart-Davis, Dettmering and Seitz (2025), adapted by Neaps, CC BY 4.0',
   },
   fr: {
     title: 'Marées',

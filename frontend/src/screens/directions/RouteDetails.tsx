@@ -31,9 +31,13 @@ export function RouteDetails({ route, notices }: RouteDetailsProps): ReactElemen
         distanceM={route.distanceM}
         detail={gainM ? t('gain', { elevation: formatElevation(gainM) }) : undefined}
       />
-      {route.warnings.map((warning) => (
-        warning === 'tidal' ? <TidalPassageBanner key={warning} route={route} /> : <Banner key={warning} {...WARNING_STYLES[warning]} message={t(`warnings.${warning}`)} />
-      ))}
+      {route.warnings.map((warning) =>
+        warning === 'tidal' ? (
+          <TidalPassageBanner key={warning} route={route} />
+        ) : (
+          <Banner key={warning} {...WARNING_STYLES[warning]} message={t(`warnings.${warning}`)} />
+        ),
+      )}
       {route.avoidsClosure && <Banner icon="alt-route" message={t('detour')} />}
       {route.isDemo && <Banner tone="warning" icon="science" message={t('demo')} />}
       {originGapM >= MIN_REPORTED_GAP_M && (

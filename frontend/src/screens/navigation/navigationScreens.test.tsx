@@ -113,6 +113,33 @@ test('a drive warns of the tide, and does not continue on foot across water', as
   expect(screen.queryByText(/on foot/)).toBeNull();
 });
 
+test('a drive shows the next low water, and the bulletin of its destination', async () => {
+  const formatTime = (offsetH) => new Date(Date.now() + offsetH * 3_600_000).toISOString();
+  const station = { name: 'L’Herbaudière', distanceKm: 19, isAcrossInlet: false };
+  const period = { startsAt: formatTime(-1), endsAt: formatTime(5) };
+  const zone = { kind: 'vigilance', zoneName: 'Vendée', url: '', isDemo: false };
+  const ratings = [{ ...period, level: 3, phenomenon: 'waves' }];
+  const { moveThrough } = await openScreen(`${PLACE_PATH}/directions?mode=car`, {
+    '/route': {
+      ...DRIVE,
+      warnings: ['tidal'],
+      tidalPassage: { station, lowWaters: [-9, 3].map(formatTime) },
+    },
+    [`/places/${TEST_PLACE.id}/conditions`]: {
+      bulletins: [{ ...zone, ...period, issuedAt: period.startsAt, ratings }],
+      coverage: [zone],
+      hasTides: false,
+    },
+  });
+  expect(await screen.findByText(/^Next low water: .*\d\d:\d\d/)).toBeVisible();
+  await pressButton('Start');
+  await moveThrough([0, 0], [0, 150]);
+  expect(screen.getByText(/^The sea covers the way: low water .*\(L’Herbaudière\)$/)).toBeVisible();
+  expect(
+    await screen.findByText(/^Orange warning: waves and coastal flooding, until/),
+  ).toBeVisible();
+});
+
 test('a drive ends at the car park once it is chosen', async () => {
   const parking = { id: 'osm:way/1', kind: 'parking', lon: -2.775, lat: 47.63, distanceM: 230 };
   const { getRouteParams } = await openScreen(`${PLACE_PATH}/directions?mode=car`, {

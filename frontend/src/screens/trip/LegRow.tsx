@@ -121,7 +121,11 @@ export function LegRow({ tripId, leg }: { tripId: string; leg: TripLeg }): React
       {row}
       {leg.route?.warnings.filter(isDanger).map((warning) => (
         <View key={warning} style={styles.danger}>
-          {warning === 'tidal' && leg.route ? <TidalPassageBanner route={leg.route} /> : <Banner {...WARNING_STYLES[warning]} message={t(`directions:warnings.${warning}`)} />}
+          {warning === 'tidal' && leg.route ? (
+            <TidalPassageBanner route={leg.route} />
+          ) : (
+            <Banner {...WARNING_STYLES[warning]} message={t(`directions:warnings.${warning}`)} />
+          )}
         </View>
       ))}
     </>

@@ -87,7 +87,9 @@ export const StopCard = memo(function StopCard({ trip, stop, index }: StopProps)
       </PressableScale>
       {isRemoved && <RemovedPlaceNotice />}
       {date !== null && !isRemoved && <StopWeatherRow tripId={trip.id} place={place} date={date} />}
-      {date !== null && date >= today && !isRemoved && isCacheHydrated && <StopAnswer place={place} date={date} />}
+      {date !== null && date >= today && !isRemoved && isCacheHydrated && (
+        <StopAnswer place={place} date={date} />
+      )}
       {isDateOutOfOrder(trip, index) && <Banner tone="warning" message={t('date.outOfOrder')} />}
       <StopControls trip={trip} stop={stop} index={index} />
     </Card>

@@ -49,18 +49,24 @@ export function PlaceDayOptions({
     const isBest = !outings.isLoading && !outings.outing.isIndoor && date === bestDay?.date;
     const badge = isBest ? t('date.best') : undefined;
     const [reason] = reasons;
-    if (reason && (reason.kind === 'window' || (reason.severity === 'avoid' && reason.kind !== 'weather'))) {
+    if (
+      reason &&
+      (reason.kind === 'window' || (reason.severity === 'avoid' && reason.kind !== 'weather'))
+    ) {
       const { icon } = HEADLINE_STYLES[selectHeadline(assessment)];
       return { icon, badge, description: describeReason(reason, date) };
     }
     const outlook = reasons.find((other) => other.kind === 'outlook');
     if (!outlook) return {};
     const { day } = outlook;
-    const highestPoint = reason?.kind === 'weather' && reason.problem.isAtHighestPoint ? day.highestPoint : undefined;
+    const highestPoint =
+      reason?.kind === 'weather' && reason.problem.isAtHighestPoint ? day.highestPoint : undefined;
     return {
       icon: <WeatherIcon condition={(highestPoint ?? day).condition} size={22} />,
       badge,
-      description: highestPoint ? describeHighestPoint(highestPoint) : describeReason(outlook, date),
+      description: highestPoint
+        ? describeHighestPoint(highestPoint)
+        : describeReason(outlook, date),
     };
   }
 

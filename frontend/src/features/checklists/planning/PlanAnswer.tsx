@@ -54,9 +54,12 @@ export function PlanAnswer({ plan }: { plan: DatedPlan }): ReactElement {
 
   const lines = [
     day?.source === 'forecast' && day.highestPoint && describeHighestPoint(day.highestPoint),
-    assessment.reasons.some(({ kind }) => kind === 'summit_unknown') && t('conditions:plain.summit_unknown'),
+    assessment.reasons.some(({ kind }) => kind === 'summit_unknown') &&
+      t('conditions:plain.summit_unknown'),
     isCompared && describeBestDay(),
-    day && entry && (isOffline || isStale) &&
+    day &&
+      entry &&
+      (isOffline || isStale) &&
       t('weather:lastUpdated', { time: formatDate(entry.fetchedAt, 'deviceDateTime') }),
   ].filter((line) => typeof line === 'string');
 

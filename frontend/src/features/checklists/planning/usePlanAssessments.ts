@@ -24,5 +24,10 @@ export function usePlanAssessments(place: SavedPlace, plannedDate: string | null
   const candidates = outings.outing.isIndoor
     ? availableDays.map((assessment) => ({ ...assessment, penalty: 0 }))
     : availableDays;
-  return { outings, week, bestDay: findBestDay(candidates, plannedDate), hasAvailableDay: availableDays.length > 0 };
+  return {
+    outings,
+    week,
+    bestDay: findBestDay(candidates, plannedDate),
+    hasAvailableDay: availableDays.length > 0,
+  };
 }
