@@ -31,12 +31,9 @@ export interface PlaceRange {
 /** The bound is a literal, since a partial index cannot match a parameter. */
 export const IS_POPULAR = sql<SqlBool>`popularity >= ${sql.lit(POPULAR_PLACE_MIN_POPULARITY)}`;
 
-/** Finds the published place with `id`, or the one that an import merged it into. */
-export async function findPublishedPlace(
-  database: Database,
-  id: string,
-): Promise<PlaceRow | undefined> {
-  const selection = sql<PlaceRow>`
+/** Selects the published place with `id`, or the one that an import merged it into. */
+export function selectPublishedPlace(id: string): RawBuilder<PlaceRow> {
+  return sql`
     SELECT ${SUMMARY_COLUMNS}, region, description_fr, description_en, labels,
       is_elevation_estimated, practical_info, wikipedia_url, wikipedia_en_url, status, source, credits,
       created_at, commune_code, other_names, alternative_id, opening_schedule, bathing_quality,
@@ -44,7 +41,10 @@ export async function findPublishedPlace(
     FROM places
     WHERE status = 'published'
       AND id = coalesce((SELECT place_id FROM place_redirects WHERE old_place_id = ${id}), ${id})`;
-  return (await prepareStatement(selection).execute(database)).rows[0];
+}
+
+export async function findPublishedPlace(database: Database, id: string): Promise<PlaceRow | undefined> {
+  return (await prepareStatement(selectPublishedPlace(id)).execute(database)).rows[0];
 }
 
 function buildNearbyScore(distanceM: Expression<number>): RawBuilder<number> {

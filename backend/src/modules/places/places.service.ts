@@ -9,6 +9,7 @@ import { NotFoundError } from '../../http/http-error';
 import type { Database } from '../../infrastructure/database/database';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { createPlaceCriteria, type PlaceCriteria } from './place-conditions.sql';
+import { findPlaceDetail } from './place-detail.repository';
 import {
   convertSummaryRow,
   createPlacePage,
@@ -40,7 +41,6 @@ import {
   findSuggestedName,
   findTownQuery,
 } from './query-correction.service';
-import { listRelatedPlaces } from './related-places.repository';
 
 export { countPublishedPlaces, findPlaceStatus, findPublishedPlace } from './places.repository';
 
@@ -137,10 +137,11 @@ export async function getPlace(
   { database }: Pick<Dependencies, 'database'>,
   placeId: string,
 ): Promise<Place> {
-  const row = await getPublishedPlace(database, placeId);
+  const detail = await findPlaceDetail(database, placeId);
+  if (!detail) throw new NotFoundError('place', placeId);
+  const { relatedPlaces, ...row } = detail;
   const submission = row.source === 'community' ? await findSubmitter(database, row.id) : undefined;
   const summary = convertSummaryRow(row);
-  const relatedPlaces = await listRelatedPlaces(database, row);
   const parts = relatedPlaces.filter(({ parentId }) => parentId === row.id);
   return {
     ...row,

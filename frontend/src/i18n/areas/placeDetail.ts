@@ -36,7 +36,7 @@ export const placeDetail = defineMessages({
       exterior_only: 'You can see it from outside, but the interior isn’t usually open.',
     },
     alternative: 'Visit this instead',
-    parts: { title: 'On this site', site: 'Part of this site', showAll: 'Show all {{partCount}}' },
+    parts: { title: 'On this site', site: 'This place is part of it', showAll: 'Show all {{partCount}}' },
     marketDays: 'Market days',
     marketDatesUnknown: 'We don’t have its exact dates. Check them before you go.',
     location: {
@@ -104,7 +104,7 @@ export const placeDetail = defineMessages({
     alternative: 'À visiter à la place',
     parts: {
       title: 'Sur ce site',
-      site: 'Fait partie de ce site',
+      site: 'Ce lieu en fait partie',
       showAll: 'Tout afficher ({{partCount}})',
     },
     marketDays: 'Jours de marché',

@@ -132,7 +132,7 @@ export const practicalInfo = defineMessages({
       open_all_day: 'Ouvert 24\u00a0h sur 24',
       today: 'Aujourd’hui\u00a0: {{times}}',
     },
-    lifeguard: { yes: 'Baignade surveillée en saison', no: 'Baignade non surveillée' },
+    lifeguard: { yes: 'Surveillée en saison', no: 'Baignade non surveillée' },
     water: {
       excellent: 'Eau d’excellente qualité',
       good: 'Eau de bonne qualité',

@@ -70,7 +70,8 @@ export function useAmenityFacts(place: Place): VisitFact[] {
   const amenities = useAmenitiesQuery(place.id).data?.filter(isUsable) ?? [];
   return AMENITY_ICONS.flatMap(([kind, icon]) => {
     const amenity = amenities.find((candidate) => candidate.kind === kind);
-    if (!amenity) return [];
+    // The trail section of a hike already names its parking.
+    if (!amenity || (kind === 'parking' && place.trail)) return [];
     const distance = formatDistance(Math.max(amenity.distanceM, MIN_SHOWN_DISTANCE_M) / 1000);
     const details = [
       t(place.category === 'trail' ? 'amenities.fromStart' : 'amenities.distance', { distance }),
