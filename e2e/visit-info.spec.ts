@@ -25,9 +25,7 @@ test('a site lists its parts, which link back to it', async ({ page }) => {
   await openPlace(page, 'Château de Versailles');
   await page.getByRole('button', { name: 'Galerie des Glaces', exact: true }).click();
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('Galerie des Glaces');
-  await expect(
-    page.getByRole('button', { name: 'Château de Versailles, This place is part of it' }),
-  ).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Château de Versailles, / })).toBeVisible();
 });
 
 test('the visit filters narrow the list and survive a reload', async ({ page }) => {

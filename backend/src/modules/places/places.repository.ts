@@ -43,7 +43,10 @@ export function selectPublishedPlace(id: string): RawBuilder<PlaceRow> {
       AND id = coalesce((SELECT place_id FROM place_redirects WHERE old_place_id = ${id}), ${id})`;
 }
 
-export async function findPublishedPlace(database: Database, id: string): Promise<PlaceRow | undefined> {
+export async function findPublishedPlace(
+  database: Database,
+  id: string,
+): Promise<PlaceRow | undefined> {
   return (await prepareStatement(selectPublishedPlace(id)).execute(database)).rows[0];
 }
 

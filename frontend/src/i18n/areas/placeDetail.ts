@@ -36,7 +36,11 @@ export const placeDetail = defineMessages({
       exterior_only: 'You can see it from outside, but the interior isn’t usually open.',
     },
     alternative: 'Visit this instead',
-    parts: { title: 'On this site', site: 'This place is part of it', showAll: 'Show all {{partCount}}' },
+    parts: {
+      title: 'On this site',
+      site: 'This place is part of it',
+      showAll: 'Show all {{partCount}}',
+    },
     marketDays: 'Market days',
     marketDatesUnknown: 'We don’t have its exact dates. Check them before you go.',
     location: {
