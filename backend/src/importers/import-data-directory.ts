@@ -13,7 +13,7 @@ import {
   type RowProblem,
 } from './pipeline/import-context';
 import { hasUnpublishedFiles, runWithImportLock } from './pipeline/import.repository';
-import { publishImport } from './publish-import';
+import { completePublication, publishPlaces } from './publish-import';
 import { mergeCatalogue, type MergedCatalogue } from './publishing/merge-catalogue';
 
 export interface ImportOptions {
@@ -52,17 +52,26 @@ async function readFiles(
   }
 }
 
+/** Returns false when there is nothing to publish. The catalogue's memory is released on return. */
+async function importPlaces(
+  context: PublicationContext,
+  filesByDirectory: readonly DataFile[][],
+): Promise<boolean> {
+  // eslint-disable-next-line no-restricted-syntax -- The steps modify `context`, so cannot repeat.
+  const catalogue = await context.database
+    .transaction()
+    .execute((transaction) => readFiles({ ...context, transaction }, filesByDirectory));
+  if (catalogue) await publishPlaces(context, catalogue);
+  return catalogue !== undefined;
+}
+
 async function runImport(
   context: PublicationContext,
   filesByDirectory: readonly DataFile[][],
 ): Promise<void> {
   const { database, afterPublication, backgroundTasks } = context;
   try {
-    // eslint-disable-next-line no-restricted-syntax -- The steps modify `context`, so cannot repeat.
-    const catalogue = await database
-      .transaction()
-      .execute((transaction) => readFiles({ ...context, transaction }, filesByDirectory));
-    if (catalogue) await publishImport(context, catalogue);
+    if (await importPlaces(context, filesByDirectory)) await completePublication(context);
     for (const action of afterPublication) await action(database);
   } catch (error) {
     await Promise.allSettled(backgroundTasks.map((task) => task.cancel()));

@@ -21,7 +21,7 @@ import { refreshTrails } from './trails/refresh-trails';
  * Derives the rows that users also write from the committed files, in short transactions. Each step
  * compares with what is stored, so the next import completes an interrupted publication.
  */
-export async function publishImport(
+export async function publishPlaces(
   context: PublicationContext,
   { places, geography }: MergedCatalogue,
 ): Promise<void> {
@@ -35,6 +35,11 @@ export async function publishImport(
   summary.addedPlaceCount = changes.added.length;
   summary.updatedPlaceCount = changes.updated.length;
   summary.withdrawnPlaceCount = changes.withdrawnIds.length;
+}
+
+/** Derives the rows that depend on the published places. It needs no catalogue in memory. */
+export async function completePublication(context: PublicationContext): Promise<void> {
+  const { database } = context;
   await refreshAllStationProximities(database);
   await syncHighlightSites(database);
   await refreshTrails(context);

@@ -68,10 +68,14 @@ export async function withdrawPlaces(
   `.execute(database);
 }
 
-async function saveImportStates(database: Database, writes: readonly PlaceWrite[]): Promise<void> {
-  const rows = writes.map(({ placeId, place }) => ({
+async function saveImportStates(
+  database: Database,
+  writes: readonly PlaceWrite[],
+  placeRows: readonly Partial<Selectable<PlacesTable>>[],
+): Promise<void> {
+  const rows = writes.map(({ placeId, place }, index) => ({
     placeId,
-    contentHash: computeContentHash(place),
+    contentHash: computeContentHash(place, placeRows[index]?.searchVector ?? undefined),
     sourceIds: place.sourceIds,
     trackHash: place.trackHash ?? null,
     statusBeforeWithdrawal: null,
@@ -86,7 +90,7 @@ export async function insertImportedPlaces(
   const defaults = { status: 'published', source: 'catalogue' } as const;
   const rows = writes.map((write) => Object.assign(createPlaceRow(write), defaults));
   await insertRows(transaction, 'places', rows);
-  await saveImportStates(transaction, writes);
+  await saveImportStates(transaction, writes, rows);
 }
 
 /** The places must be locked. Overrides are read again, since a moderator can edit during an import. */
@@ -105,9 +109,10 @@ export async function updateImportedPlaces(
     placeId,
     place: { ...place, ...overridesById.get(placeId) },
   }));
-  await updateRows(transaction, 'places', 'id', writes.map(createPlaceRow));
+  const rows = writes.map(createPlaceRow);
+  await updateRows(transaction, 'places', 'id', rows);
   await restoreStatuses(transaction, placeIds);
-  await saveImportStates(transaction, writes);
+  await saveImportStates(transaction, writes, rows);
 }
 
 export async function addPlaceOverrides(

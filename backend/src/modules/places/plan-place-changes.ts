@@ -58,9 +58,12 @@ export interface PlaceChanges {
   redirects: { oldPlaceId: string; placeId: string }[];
 }
 
-export function computeContentHash(place: CataloguePlace): string {
+export function computeContentHash(
+  place: CataloguePlace,
+  searchVector = buildPlaceSearchVector(place),
+): string {
   // The vector is hashed too, so that a release with other search rules rewrites the place.
-  return hash('sha1', JSON.stringify(place) + buildPlaceSearchVector(place), 'base64url');
+  return hash('sha1', JSON.stringify(place) + searchVector, 'base64url');
 }
 
 /**

@@ -8,7 +8,7 @@ import type { Candidate, Cluster } from '../merge/candidate';
 
 /** Features that are sights by their nature. */
 const SIGHT_NAME =
-  /^(?:ancienne |grande? )?(?:musees?|museum|ecomusee|historial|abbaye|cathedrale|basilique|citadelle|forteresse|grottes?|gouffre|aven|cascades?|gorges|cirque|phare|calanques?|lac|reserve naturelle|belvedere|point de vue|panorama|table d orientation|site archeologique|plage|arboretum|jardins? (?:botanique|exotique|remarquable)|bambouseraie)\b/;
+  /^(?:ancienne |grande? )?(?:musees?|museum|ecomusee|historial|abbaye|cathedrale|basilique|citadelle|forteresse|grottes?|gouffre|aven|cascades?|gorges|cirque (?=d|glaciaire)\w*|phare|calanques?|lac|reserve naturelle|belvedere|point de vue|panorama|table d orientation|site archeologique|plage|arboretum|jardins? (?:botanique|exotique|remarquable)|bambouseraie)\b/;
 
 /** Features that are sights when the office has something to say about them. */
 const DESCRIBED_SIGHT_NAME =

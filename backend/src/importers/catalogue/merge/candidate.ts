@@ -19,6 +19,8 @@ export interface Candidate extends Coordinates {
   record: CleanRecord;
   source: Source;
   name: ParsedName;
+  /** Computed on first use. */
+  communeWords?: string[];
 }
 
 /** The records of one feature, most trusted first. */
@@ -85,7 +87,14 @@ export function createCandidates(
     .map((cleanRecord) => {
       const record = restoreCase(cleanRecord, geography, dictionary);
       const { lat, lon } = record;
-      return { lat, lon, record, source: getSource(record), name: parseName(record.name) };
+      return {
+        lat,
+        lon,
+        record,
+        source: getSource(record),
+        name: parseName(record.name),
+        communeWords: undefined,
+      };
     })
     .sort(compareCandidates);
 }

@@ -3,7 +3,7 @@ import { computeDistanceM } from '@vadrouille/domain/geo/coordinates';
 import { createPointIndex, type PointIndex } from '../../../geography/point-index';
 import { type Candidate, type Cluster, compareCandidates } from './candidate';
 import { areDistinctWikidataItems, groupByIdentifier } from './group-by-identifier';
-import { getClusterRadiusM, getMergeRadiusM, matchCandidates } from './match-candidates';
+import { canMatch, getClusterRadiusM, getMergeRadiusM, matchCandidates } from './match-candidates';
 import { areDistinctTrails } from './match-tracks';
 
 /** Returns the nearest cluster with an equal name, or else the nearest with a partial match. */
@@ -14,8 +14,10 @@ function findMatchingCluster(
 ): Cluster | undefined {
   let partialMatch: Cluster | undefined;
   for (const member of group) {
-    const neighbors = index.findWithin(member, getMergeRadiusM(member), (other) =>
-      clustersByMember.has(other),
+    const neighbors = index.findWithin(
+      member,
+      getMergeRadiusM(member),
+      (other) => canMatch(member, other) && clustersByMember.has(other),
     );
     for (const { point: neighbor, distanceM } of neighbors) {
       const cluster = clustersByMember.get(neighbor);

@@ -10,13 +10,16 @@ import type { Candidate } from './candidate';
 /** `equal`: the same identifying words. `partial`: one name contains the other, or half of it. */
 export type NameMatch = 'equal' | 'partial';
 
-function listCommuneWords(commune: string | undefined): string[] {
-  return commune ? normalizeSearchText(commune).split(' ') : [];
+/** Returns the words of the commune of `candidate`, or else of `other`. */
+function listCommuneWords(candidate: Candidate, other: Candidate): string[] {
+  const source = candidate.record.commune ? candidate : other;
+  const { commune } = source.record;
+  return (source.communeWords ??= commune ? normalizeSearchText(commune).split(' ') : []);
 }
 
 /** Returns the words of `candidate` that neither the name nor the commune of `other` explains. */
 function listExtraWords(candidate: Candidate, other: Candidate): string[] {
-  const communeWords = listCommuneWords(other.record.commune ?? candidate.record.commune);
+  const communeWords = listCommuneWords(other, candidate);
   return subtractWords(candidate.name.words, [...other.name.words, ...communeWords]);
 }
 
@@ -53,7 +56,7 @@ export function compareNames(left: Candidate, right: Candidate): NameMatch | und
   }
   const sharedCount = subtractWords(
     listSharedWords(left.name, right.name),
-    listCommuneWords(left.record.commune ?? right.record.commune),
+    listCommuneWords(left, right),
   ).length;
   if (sharedCount === 0 || sharedCount < unsharedCount) return undefined;
   return extras.length === 0 ? 'equal' : 'partial';

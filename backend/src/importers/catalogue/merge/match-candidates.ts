@@ -100,6 +100,17 @@ function isCategoryUncertain(left: Candidate, right: Candidate): boolean {
   return left.name.kind === 'garden' || left.name.normalized === right.name.normalized;
 }
 
+/** A fast necessary condition of `matchCandidates`. Different kinds match only within a category. */
+export function canMatch(left: Candidate, right: Candidate): boolean {
+  const { category } = left.record;
+  if (left.name.normalized === right.name.normalized) return true;
+  if (category === right.record.category) return category !== 'trail';
+  return (
+    category === 'museum' ||
+    (left.name.kind === right.name.kind && right.record.category !== 'trail')
+  );
+}
+
 function areTracksSimilar(left: Candidate, right: Candidate, distanceM: number): boolean {
   if (!left.record.track || !right.record.track) return distanceM <= GENERIC_MATCH_RADIUS_M;
   return !haveDistinctTracks(left, right);

@@ -96,6 +96,11 @@ function scoreSights(center: Coordinates, communeEntries: readonly CatalogueEntr
   );
 }
 
+/** A file of an operator's own places adds no village. */
+function isKnownSight({ place, cluster }: CatalogueEntry): boolean {
+  return !place.isImportedLandmark && cluster.some(({ source }) => source !== 'other');
+}
+
 function getCommuneKey({ departmentCode, commune }: AdministrativeAreas): string {
   return `${departmentCode} ${commune}`;
 }
@@ -138,7 +143,7 @@ export function listVillages(
     return value.listings;
   }
   for (const communeEntries of entriesByCommune.values()) {
-    const place = communeEntries.find((entry) => !entry.place.isImportedLandmark)?.place;
+    const place = communeEntries.find(isKnownSight)?.place;
     const locality = place?.commune && findLocality(place.commune, place, geography);
     if (locality) addLocality(locality);
   }

@@ -26,7 +26,7 @@ const MAIN_SIGHT_CLASSES = ['Museum', 'Castle', 'Abbey', 'ParkAndGarden', 'CaveS
 const NON_SIGHT_NOUN =
   /^(?:les? |la |l )?(?:galeries?|ateliers?|expo\w*|micro folies?|salles?|mediatheque|bibliotheque|artotheque|studio|boutique|librairie|cinema|office|association|comite|club|gaec|earl|brasserie|restaurant|camping|gite|spectacle|festival|concert|stage|visites?|visitez|decouv\w+|balade|rando\w*|circuit|parcours|route|itineraire|livret|jeu|escape|halte|cale|embarcadere|aire|poste|base nautique|station|peche|parking|location|fresques?|blason|plaque|stele|tombe|borne|ecole|mairie|gare)\b/;
 const NON_SIGHT_WORDS =
-  /\b(?:galerie d art|micro folie|art gallery|ferme pedagogique|plage privee|beach|restaurant|chambres? d hotes?|site nordique|parc (?:eolien|aventure|aquatique|animalier|de loisirs|d attractions?|des expositions|des sports|zoologique)|jardins? (?:partages?|familiaux|d enfants)|chateau d eau|escape game|scolaires?|groupes|pepinieres?|accrobranche|mini golf|aire de (?:jeux|pique))\b/;
+  /\b(?:galerie d art|cirque theatre|lac de peche|micro folie|art gallery|ferme pedagogique|plage privee|beach|restaurant|chambres? d hotes?|site nordique|parc (?:eolien|aventure|aquatique|animalier|de loisirs|d attractions?|des expositions|des sports|zoologique)|jardins? (?:partages?|familiaux|d enfants)|chateau d eau|escape game|scolaires?|groupes|pepinieres?|accrobranche|mini golf|aire de (?:jeux|pique))\b/;
 
 const MARKET_NAME = /^(?:les? |la )?(?:(?:grand|petit)e?s? )?(?:marches?|halles?)\b/;
 const OCCASIONAL_MARKET_WORDS =
@@ -72,6 +72,11 @@ const CATEGORIES_BY_CLASS: [listingClass: string, category: PlaceCategory][] = [
   ['ParkAndGarden', 'natural_site'],
   ['NaturalHeritage', 'natural_site'],
 ];
+
+/** Rejects most rows of an export before their name is parsed. */
+export function hasSightOrMarketClass(classes: readonly string[]): boolean {
+  return classes.some((name) => SIGHT_CLASSES.includes(name) || name.endsWith('Market'));
+}
 
 export function isMarketListing(classes: readonly string[], { normalized }: ParsedName): boolean {
   if (!MARKET_NAME.test(normalized) || OCCASIONAL_MARKET_WORDS.test(normalized)) return false;

@@ -7,7 +7,12 @@ import { cleanName } from '../../catalogue/text/clean-text';
 import type { CsvCells } from '../../files/read-csv';
 import type { RowResult } from '../../sources/source-row';
 import { parsePlaceFields } from '../place-fields';
-import { isMarketListing, isSightListing, selectListingCategory } from './classify-listing';
+import {
+  hasSightOrMarketClass,
+  isMarketListing,
+  isSightListing,
+  selectListingCategory,
+} from './classify-listing';
 import { cleanListingName, findVillageName } from './clean-listing-name';
 import { readMarketDays, removeWeekdays } from './read-market-days';
 
@@ -60,15 +65,15 @@ export function parseListing(cells: CsvCells): RowResult {
   const classes = [...(cells.categoriesdepoi ?? '').matchAll(CLASS_URI)].map(
     ([, name = '']) => name,
   );
+  const rejection = { reason: 'not_a_destination', message: id ?? '', sourceId: id } as const;
+  if (!hasSightOrMarketClass(classes)) return rejection;
   const commune = cells.codepostaletcommune?.split('#').at(-1) ?? '';
   const name = cleanListingName(rawName, commune);
   const parsedName = parseName(name);
   const marketDays = isMarketListing(classes, parsedName)
     ? readMarketDays(cells.periodesregroupees ?? '', rawName, description)
     : undefined;
-  if (!marketDays && !isSightListing(classes, parsedName)) {
-    return { reason: 'not_a_destination', message: id ?? '', sourceId: id };
-  }
+  if (!marketDays && !isSightListing(classes, parsedName)) return rejection;
 
   const villageName = marketDays ? undefined : findVillageName(name, commune);
   const result = parsePlaceFields({
