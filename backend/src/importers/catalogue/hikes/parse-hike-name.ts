@@ -41,7 +41,7 @@ const CODE_PATTERNS = [
 const COMMUNE_SUFFIX = / · .*$/;
 
 /** "UTAN For 1". */
-const ACRONYM_CODE = /^[A-Z]{3,4}(?: \w{1,3})* \d+$/;
+const ACRONYM_CODE = /^[A-Z][A-Za-z][A-Z]{1,2}(?: \w{1,3})* [A-Z]?\d+$/;
 
 export interface HikeName {
   /** Without its codes. */
