@@ -34,7 +34,8 @@ export function useOutings(savedPlace: SavedPlace, date: string, usage?: Weather
   const today = useParisDate();
   const tickMs = useNowMs();
   const weatherQuery = usePlaceWeather(savedPlace, usage);
-  const placeQuery = usePlaceQuery(id);
+  // A place's page owns this query: a retry from here would unmount the page's sections in a loop.
+  const placeQuery = usePlaceQuery(id, { isEnabled: usage !== 'page' });
   const place = placeQuery.data ?? savedPlace;
   const isIndoor = isIndoorPlace(place);
   const highestPointQuery = useHighestPointWeatherQuery(id, {
