@@ -6,7 +6,7 @@ import { normalizeSearchText } from '@vadrouille/domain/search/normalize-search-
  * - `context`: only names, locates or lists it. It is kept beside an informative sentence.
  * - `irrelevant`: administration, prices, contacts and advertising.
  */
-export type SentenceClass = 'informative' | 'context' | 'irrelevant';
+type SentenceClass = 'informative' | 'context' | 'irrelevant';
 
 /** The patterns match the result of `normalizeSearchText`, as whole words. */
 function compileWords(...patterns: string[]): RegExp {
