@@ -128,6 +128,13 @@ describe('assessOuting', () => {
     expect(summarize(assess(fields))).toBe(expectedSummary);
   });
 
+  it('advises no hours at a tidal passage, since they may be those of high water', () => {
+    const tides = { extremes: [], hasTidalPassage: true };
+    const { reasons } = assess({ tides, day: stormyDay, hours: createHours(14, 19, storm) });
+
+    expect(reasons.slice(0, 2).map(({ kind }) => kind)).toEqual(['tidal_passage', 'weather']);
+  });
+
   it('never says yes to a tidal passage, and gives the next low water', () => {
     const extremes = [3, 15.5, 28].map((hour) => ({ kind: 'low', time: formatTime(hour) }));
     const tides = { extremes, hasTidalPassage: true };

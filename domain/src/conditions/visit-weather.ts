@@ -109,7 +109,11 @@ function assessHours(
   let period = bounds;
   if (problem) {
     const goodPeriod = findLongestGoodPeriod(hours, problems, bounds);
-    if (goodPeriod.endMs - goodPeriod.startMs >= durationMs) {
+    const isLongEnough = goodPeriod.endMs - goodPeriod.startMs >= durationMs;
+    if (isLongEnough && outing.tides?.hasTidalPassage) {
+      // The good hours may be those of high water, so they are never advised.
+      reasons.push({ kind: 'weather', problem, severity: 'caution' });
+    } else if (isLongEnough) {
       period = goodPeriod;
       const startMs = period.startMs > bounds.startMs ? period.startMs : null;
       const endMs = period.endMs < bounds.endMs ? period.endMs : null;

@@ -18,7 +18,8 @@ export interface Formatters {
   /** Such as "45 min", "1 h 48 min" or "32 h". */
   formatDuration: (durationMin: number) => string;
   formatPercent: (valuePct: number) => string;
-  formatElevation: (elevationM: number, fractionDigits?: number) => string;
+  formatElevation: (elevationM: number) => string;
+  formatTideHeight: (heightM: number) => string;
   formatSpeed: (speedKmh: number) => string;
   formatPrecipitation: (depthMm: number) => string;
   formatSnowDepth: (depthCm: number) => string;
@@ -109,10 +110,16 @@ export function createFormatters(locale: Locale, units: UnitSystem): Formatters 
     return locale === 'fr' ? formatQuantity(valuePct, '%') : `${formatNumber(valuePct)}%`;
   }
 
-  function formatElevation(elevationM: number, fractionDigits: number = 0): string {
+  function formatElevation(elevationM: number): string {
     return isMetric
-      ? formatQuantity(elevationM, 'm', fractionDigits)
-      : formatQuantity(convertMetersToFeet(elevationM), 'ft', fractionDigits);
+      ? formatQuantity(elevationM, 'm')
+      : formatQuantity(convertMetersToFeet(elevationM), 'ft');
+  }
+
+  function formatTideHeight(heightM: number): string {
+    return isMetric
+      ? formatQuantity(heightM, 'm', 2)
+      : formatQuantity(convertMetersToFeet(heightM), 'ft', 1);
   }
 
   function formatSpeed(speedKmh: number): string {
@@ -173,6 +180,7 @@ export function createFormatters(locale: Locale, units: UnitSystem): Formatters 
     formatDuration,
     formatPercent,
     formatElevation,
+    formatTideHeight,
     formatSpeed,
     formatPrecipitation,
     formatSnowDepth,

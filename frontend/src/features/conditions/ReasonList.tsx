@@ -1,5 +1,6 @@
 import { selectDayBulletins } from '@vadrouille/domain/bulletins/day-bulletins';
 import type { Assessment, Outing, Reason, Severity } from '@vadrouille/domain/conditions/outing';
+import type { WeatherProblem } from '@vadrouille/domain/planning/plan-day';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -31,7 +32,6 @@ const REASON_ICONS: Partial<Record<Reason['kind'], IconName>> = {
   already_closed: 'schedule',
   danger: 'warning',
   outlook: 'thermostat',
-  weather: 'cloud',
   window: 'timelapse',
   tide: 'waves',
   tidal_passage: 'waves',
@@ -40,6 +40,21 @@ const REASON_ICONS: Partial<Record<Reason['kind'], IconName>> = {
   too_late: 'wb-twilight',
   too_long: 'wb-twilight',
 };
+
+const PROBLEM_ICONS: Record<WeatherProblem['kind'], IconName> = {
+  storm: 'thunderstorm',
+  storm_risk: 'thunderstorm',
+  rain: 'water-drop',
+  snow: 'ac-unit',
+  wind: 'air',
+  heat: 'wb-sunny',
+  cold: 'ac-unit',
+};
+
+function selectIcon(reason: Reason): IconName {
+  if (reason.kind === 'weather') return PROBLEM_ICONS[reason.problem.kind];
+  return REASON_ICONS[reason.kind] ?? 'help-outline';
+}
 
 interface ReasonListProps {
   placeId: string;
@@ -70,15 +85,17 @@ export function ReasonList({ placeId, outing, assessment }: ReasonListProps): Re
       text: describeReason(reason, date),
       detail: describeDetail(reason),
     }));
+  const bulletinList = bulletinReport && (
+    <BulletinList {...selectDayBulletins(bulletinReport, date, nowMs)} savedAt={savedAt} />
+  );
+  const [topReason] = assessment.reasons;
+  const isBulletinFirst = topReason?.kind === 'bulletin' && topReason.severity !== 'info';
   return (
     <>
+      {isBulletinFirst && bulletinList}
       {rows.map(({ reason, text, detail }) => (
         <View key={text} accessible style={styles.row}>
-          <Icon
-            name={REASON_ICONS[reason.kind] ?? 'help-outline'}
-            color={SEVERITY_COLORS[reason.severity]}
-            size={20}
-          />
+          <Icon name={selectIcon(reason)} color={SEVERITY_COLORS[reason.severity]} size={20} />
           <View style={styles.texts}>
             <Text variant="label">{text}</Text>
             {detail !== undefined && (
@@ -89,9 +106,7 @@ export function ReasonList({ placeId, outing, assessment }: ReasonListProps): Re
           </View>
         </View>
       ))}
-      {bulletinReport && (
-        <BulletinList {...selectDayBulletins(bulletinReport, date, nowMs)} savedAt={savedAt} />
-      )}
+      {!isBulletinFirst && bulletinList}
     </>
   );
 }

@@ -9,7 +9,7 @@ export const HEADLINE_STYLES = {
   probably: { icon: 'check-circle-outline', tone: 'success' },
   but: { icon: 'info', tone: 'info' },
   care: { icon: 'warning-amber', tone: 'warning' },
-  badDay: { icon: 'cloud', tone: 'warning' },
+  badDay: { icon: 'thumb-down-off-alt', tone: 'warning' },
   notAdvised: { icon: 'warning', tone: 'danger' },
   no: { icon: 'event-busy', tone: 'danger' },
   unknown: { icon: 'help-outline', tone: 'info' },

@@ -35,7 +35,7 @@ interface TideDayProps {
 
 function TideDay({ place, date, report }: TideDayProps): ReactElement {
   const { t } = useTranslation('tides');
-  const { formatElevation } = useFormatters();
+  const { formatTideHeight } = useFormatters();
   const { formatTideTime, describeStation } = useTideText();
   const extremes = report.extremes.filter(({ time }) => getParisDate(new Date(time)) === date);
   return (
@@ -49,7 +49,7 @@ function TideDay({ place, date, report }: TideDayProps): ReactElement {
             <Text variant="bodyStrong" style={styles.cell}>
               {formatTideTime(time, date)}
             </Text>
-            <Text style={styles.cell}>{formatElevation(heightM, 1)}</Text>
+            <Text style={styles.cell}>{formatTideHeight(heightM)}</Text>
             <Text variant="caption" color="textSecondary" style={styles.cell}>
               {coefficient !== undefined && t('shortCoefficient', { value: coefficient })}
             </Text>

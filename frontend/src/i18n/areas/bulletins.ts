@@ -66,7 +66,7 @@ export const bulletins = defineMessages({
     period: '{{text}}, de {{start}} à {{end}}',
     midnight: 'minuit',
     until: 'jusqu’à {{end}}',
-    validity: '{{zone}} · valable jusqu’à {{end}} · émis {{issued}}',
+    validity: '{{zone}} · valable jusqu’au {{end}} · émis le {{issued}}',
     fireNote:
       'Ce n’est pas un arrêté de fermeture\u00A0: vérifiez l’accès auprès de la préfecture.',
     demoNote: 'Bulletin de démonstration, non émis par Météo-France.',
