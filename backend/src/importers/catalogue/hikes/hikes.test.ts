@@ -133,19 +133,22 @@ describe('names', () => {
     ['Circuit N°4 les Étangs', [], 'Les Étangs depuis Aubel'],
     ['La Jonction des Glaciers', [], 'La Jonction des Glaciers'],
   ])('turns %j into a usable name, and keeps it searchable', (name, sights, expected) => {
-    const [hike] = listHikes(createWalk(name, createSquare()), ...sights);
+    const [hike] = listHikes({ ...createWalk(name, createSquare()), commune: 'Aubel' }, ...sights);
     expect(hike.name).toBe(expected);
     expect([hike.name, ...hike.otherNames].join().toLowerCase()).toContain(
       name.replaceAll('_', ' ').toLowerCase(),
     );
   });
 
-  it('tells two loops of one village apart', () => {
+  it('tells two loops apart, near a commune that no source or outline confirms', () => {
     const rows = [
       createWalk('Circuit 1', createSquare()),
       createWalk('Circuit 2', createSquare(1000)),
     ];
-    expect(listNames(...rows)).toEqual(["Boucle d'Aubel (8 km)", "Boucle d'Aubel (4 km)"]);
+    expect(listNames(...rows)).toEqual([
+      "Boucle près d'Aubel (8 km)",
+      "Boucle près d'Aubel (4 km)",
+    ]);
   });
 });
 

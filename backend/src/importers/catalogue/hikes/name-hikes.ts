@@ -37,6 +37,15 @@ function includesName(text: string, name: string): boolean {
   return ` ${normalizeSearchText(text)} `.includes(` ${normalizeSearchText(name)} `);
 }
 
+/** Adds the commune of the start. One that is inferred without outlines is only near it. */
+function appendStart(text: string, { place }: Hike, preposition: 'de' | 'depuis'): string {
+  if (!place.commune) return text;
+  if (place.isCommuneApproximate) return appendComplement(`${text} près`, place.commune);
+  return preposition === 'de'
+    ? appendComplement(text, place.commune)
+    : `${text} depuis ${place.commune}`;
+}
+
 function findLocalityName(position: Coordinates, { communes }: Geography): string | undefined {
   const [nearest] = communes.findLocalities(position);
   return nearest && nearest.distanceM <= LOCALITY_MAX_DISTANCE_M ? nearest.point.name : undefined;
@@ -65,12 +74,12 @@ function createName(hike: Hike, startName: string, geography: Geography): string
   const { isLoop } = hike.track;
   const [sightName] = listSightNames(hike, startName);
   if (sightName) {
-    if (!includesName(sightName, startName)) return `${sightName} depuis ${startName}`;
+    if (!includesName(sightName, startName)) return appendStart(sightName, hike, 'depuis');
     return `${sightName} ${isLoop ? 'en boucle' : 'à pied'}`;
   }
   const ends = !isLoop && formatEnds(hike, geography);
   if (ends) return ends;
-  const name = appendComplement(isLoop ? 'Boucle' : 'Sentier', startName);
+  const name = appendStart(isLoop ? 'Boucle' : 'Sentier', hike, 'de');
   const localityName = findLocalityName(hike.midpoint, geography);
   return localityName && localityName !== startName ? `${name} par ${localityName}` : name;
 }
@@ -88,7 +97,7 @@ function qualifyName(hike: Hike, startName: string, geography: Geography): strin
   const isSection = !isLoop && (isApproximate || lengthM >= SECTION_MIN_LENGTH_M);
   const ends = isSection && formatEnds(hike, geography);
   if (ends) return `${text.replace(/, .* - .*/, '')} : ${ends}`;
-  return THEMED_NAME.test(text) ? appendComplement(text, startName) : `${text} depuis ${startName}`;
+  return appendStart(text, hike, THEMED_NAME.test(text) ? 'de' : 'depuis');
 }
 
 function formatStageName(stage: Stage, routeName: string, geography: Geography): string {
@@ -99,8 +108,7 @@ function formatStageName(stage: Stage, routeName: string, geography: Geography):
     ENDS_LABEL.test(label) && !hike.track.isApproximate
       ? label.replace(/ (?:[-/]|->) /g, ' – ')
       : formatEnds(hike, geography);
-  const { commune } = hike.place;
-  const names = [ends && `${title} : ${ends}`, commune && `${title} depuis ${commune}`];
+  const names = [ends && `${title} : ${ends}`, appendStart(title, hike, 'depuis')];
   return capitalizeText(
     names.find((name) => name && name.length <= PLACE_NAME_MAX_LENGTH) ?? title,
   );
