@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import type { PlaceCredit } from '@vadrouille/domain/places/place';
 import type { Trail, TrailPlace } from '@vadrouille/domain/trails/trail';
 import type { TrailAmenities } from '@vadrouille/domain/trails/trail-amenities';
 import type { ReactElement } from 'react';
@@ -9,6 +10,7 @@ import { useTrailNotes } from '@/features/trails/useTrailNotes';
 import { useTrailBadges, useTrailStatistics } from '@/features/trails/useTrailStatistics';
 import { useFormatters } from '@/i18n/useFormatters';
 import { useLocale } from '@/i18n/useLocale';
+import { useSourceCredits } from '@/i18n/useSourceCredits';
 import { useApi } from '@/services/api/useApi';
 import { usePreferences } from '@/services/preferences';
 import { printHtml } from '@/services/print/printHtml';
@@ -25,7 +27,7 @@ interface PrintButtonProps {
   trail: Trail;
   places: readonly TrailPlace[] | undefined;
   amenities: TrailAmenities | undefined;
-  credits?: readonly string[];
+  credits?: readonly PlaceCredit[];
   /** True while `places` or `amenities` are still to come. */
   isLoading?: boolean;
 }
@@ -45,7 +47,9 @@ export function PrintButton({
   const content = {
     name,
     trail,
-    credits,
+    credits: useSourceCredits(credits).map(({ publisher, details }) =>
+      [publisher, ...details].join(', '),
+    ),
     resolveApiUrl,
     subtitles: [locality, ...useTrailBadges(trail).map(({ label }) => label)],
     statistics: useTrailStatistics(trail),

@@ -114,7 +114,7 @@ export function MapScreen(): ReactElement {
           ? !clusters.isPlaceholderData && (
               <MapStatus clusters={clusters} onShowExtent={showExtent} />
             )
-          : !bestPlaces.isError && (
+          : (trailLayer.pressedHikes || !bestPlaces.isError) && (
               <PlaceStrip
                 places={trailLayer.pressedHikes ?? bestPlaces.data}
                 origin={search.origin}

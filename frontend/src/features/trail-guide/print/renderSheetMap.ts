@@ -64,7 +64,7 @@ export function renderSheetMap(
       distance === 0
         ? [MAP_COLORS.trackStart, MAP_COLORS.outline]
         : [MAP_COLORS.outline, MAP_COLORS.trackCursor];
-    return markup`<circle cx="${x}" cy="${y}" r="8.5" fill="${fill}" stroke="${MAP_COLORS.trackStart}"/><text x="${x}" y="${y + 3}" fill="${textFill}">${distance}</text>`;
+    return markup`<circle cx="${x}" cy="${y}" r="${distance < 100 ? 8.5 : 11}" fill="${fill}" stroke="${MAP_COLORS.trackStart}"/><text x="${x}" y="${y + 3}" fill="${textFill}">${distance}</text>`;
   };
   // In reverse, so that the start covers the end of a loop and the way out covers the way back.
   const marks = Array.from({ length: Math.ceil(length / interval) }, (_, index) =>

@@ -41,7 +41,7 @@ const STYLE_SHEET = new Markup(`
   ol { display: grid; grid-auto-flow: column; grid-template-columns: repeat(2, minmax(0, 1fr));
     column-gap: 12px; margin: ${HEIGHTS.gap}px 0; list-style: none }
   li { height: ${HEIGHTS.row}px; font-size: 10px }
-  li i { display: inline-block; width: 50px; padding-right: 6px; font-style: normal; text-align: right }
+  li i { display: inline-block; width: 56px; padding-right: 6px; font-style: normal; text-align: right }
   footer { height: ${HEIGHTS.footer}px; overflow: hidden; font-size: 9px; line-height: 12px }
   footer b { color: ${text} }`);
 

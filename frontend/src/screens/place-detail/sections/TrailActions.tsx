@@ -47,7 +47,7 @@ export function TrailExports({ place, trail }: TrailActionsProps): ReactElement 
         trail={trail}
         places={places.data?.items}
         amenities={amenities.data}
-        credits={place.credits?.map(({ attribution }) => attribution)}
+        credits={place.credits}
         isLoading={places.isLoading || amenities.isLoading}
       />
     </ButtonRow>
