@@ -15,8 +15,7 @@ import { getParisDate } from '@vadrouille/domain/weather/paris-days';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { createPlaceCriteria, listWeatherConditions } from '../places/place-conditions.sql';
 import type { QueryRewrite } from '../places/place-page';
-import { searchPlaces } from '../places/places.service';
-import { findTownQuery } from '../places/query-correction.service';
+import { findQueryRewrite } from '../places/query-rewrite.service';
 import { readPoints } from './clusters.repository';
 import { type ChangeCursor, readChangeCursor, readPlaceChanges } from './place-changes.repository';
 
@@ -36,19 +35,6 @@ export interface PointState extends PointSelection {
   cursor: ChangeCursor;
   /** True after a change that only a new load applies: a bulk write, or a new date of the scores. */
   isStale: boolean;
-}
-
-/** Returns how a search rewrites a text that matches nothing as typed. */
-async function findQueryRewrite(
-  dependencies: Dependencies,
-  query: PointQuery,
-): Promise<QueryRewrite | undefined> {
-  if (!query.q?.trim()) return undefined;
-  const { correctedQuery, aroundTown } = await searchPlaces(dependencies, { ...query, limit: 1 });
-  if (aroundTown) {
-    return (await findTownQuery(dependencies.database, splitSearchWords(query.q)))?.rewrite;
-  }
-  return correctedQuery ? { words: correctedQuery.split(' ') } : undefined;
 }
 
 function readSelectedPoints(

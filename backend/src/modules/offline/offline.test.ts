@@ -93,6 +93,7 @@ describe('content', () => {
       trail: await getJson(`/places/${hike.id}/trail`),
       highestPointWeather: await getJson(`/places/${hike.id}/trail/weather`),
       trailPlaces: [{ id: place.id }],
+      trailAmenities: await getJson(`/places/${hike.id}/trail/amenities`),
     });
     const placeEntry = JSON.parse(entries[`places/${place.id}.json`]);
     expect(placeEntry).toEqual({
@@ -111,6 +112,7 @@ describe('content', () => {
       trail: null,
       highestPointWeather: null,
       trailPlaces: [],
+      hikeIds: [hike.id],
     });
     const thumbnail = (await server.inject(placeEntry.place.thumbnailUrl)).rawPayload;
     expect(entries[`thumbnails/${place.id}.jpg`]).toEqual(thumbnail);

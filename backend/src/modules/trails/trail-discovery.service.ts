@@ -26,6 +26,7 @@ import type { ServerDependencies } from '../../infrastructure/server-dependencie
 import { createPlaceCriteria } from '../places/place-conditions.sql';
 import { convertSummaryRow } from '../places/place-page';
 import { getPublishedPlace } from '../places/places.service';
+import { findQueryRewrite } from '../places/query-rewrite.service';
 import { isNamedAfterLake } from './highlights/hike-name';
 import { findLargeLake, SHORE_RADIUS_M } from './highlights/shores';
 import { listAmenitiesInBoxes, listHikesInBox, listHikesNear } from './trail-discovery.repository';
@@ -98,9 +99,10 @@ export async function listTrailLines(
   if (!bbox) return { items: [] };
   const today = getParisDate(clock.getNow());
   const words = q?.trim() ? splitSearchWords(q) : undefined;
+  const rewrite = await findQueryRewrite({ database, clock }, { q, ...filter });
   const rows = await listHikesInBox(
     database,
-    { words, ...createPlaceCriteria(filter, today) },
+    { words, ...createPlaceCriteria(filter, today), ...rewrite },
     { bbox, toleranceM: computeLineToleranceM(bbox), today },
   );
   return {

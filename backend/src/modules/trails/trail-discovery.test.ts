@@ -176,6 +176,7 @@ it('lists the lines that enter a box, even when the start is outside it', async 
   const innerBox = formatBox(getPosition(1000, 1000), getPosition(2000, 2000));
   expect(await listNames(`/trails?bbox=${innerBox}`)).toEqual([]);
   expect(await listNames('/trails?bbox=-180,-85,180,85&shape=one_way')).toEqual(['Montée']);
+  expect(await listNames(`/trails?bbox=${eastBox}&q=montee`)).toEqual([]);
 });
 
 it('lists water and huts at each pass, and the parking of the start', async () => {
