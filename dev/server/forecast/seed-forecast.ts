@@ -1,5 +1,4 @@
 import type { ServerDependencies } from '@vadrouille/backend/infrastructure/server-dependencies';
-import { listStoredRuns } from '@vadrouille/backend/modules/forecast/forecast.repository';
 import { addDays, getParisDate } from '@vadrouille/domain/weather/paris-days';
 import { WEATHER_DAY_COUNT } from '@vadrouille/domain/weather/weather';
 
@@ -15,10 +14,13 @@ export async function seedForecast(
   dependencies: Pick<ServerDependencies, 'database' | 'clock'>,
 ): Promise<void> {
   const today = getParisDate(dependencies.clock.getNow());
-  const storedRun = (await listStoredRuns(dependencies.database)).find(
-    (run) => run.model === 'ifs',
-  );
-  if (storedRun) {
+  const storedRun = await dependencies.database
+    .selectFrom('forecastRuns')
+    .select(['runTime', 'isDemo', 'stepLayout'])
+    .where('model', '=', 'ifs')
+    .executeTakeFirst();
+  // A demo run without hours is replaced.
+  if (storedRun && (storedRun.stepLayout || !storedRun.isDemo)) {
     const runDate = getParisDate(storedRun.runTime);
     const maxAgeDays = storedRun.isDemo ? 0 : REAL_RUN_MAX_AGE_DAYS;
     if (runDate <= today && today <= addDays(runDate, maxAgeDays)) return;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { STORM_RISKS, WEATHER_DAY_COUNT, weatherReportSchema } from './weather';
 
-export const weatherHourSchema = z.object({
+const weatherHourSchema = z.object({
   time: z.iso.datetime().describe('The start of the hour.'),
   temperatureC: z.number().describe('At `time`, like wind and cloud.'),
   feltTemperatureC: z.number().describe('In the shade, with wind and humidity.'),

@@ -104,13 +104,13 @@ it('reads monthly wind from daily observations, for a station that has every mon
     months.flatMap((month) =>
       Array.from(
         { length: 20 },
-        (_, day) => `${id};45.1;5.9;1730;${20250001 + month * 100 + day};${day % 2 ? 4 : 6}`,
+        (_, day) => `${id};45.1;5.9;1730;${20250001 + month * 100 + day};${day % 2 ? 4 : 6};9`,
       ),
     );
-  const rows = [...listRows('1', MONTHS), ...listRows('2', [1, 2]), '1;45.1;5.9;1730;20250130;'];
+  const rows = [...listRows('1', MONTHS), ...listRows('2', [1, 2]), '1;45.1;5.9;1730;20250130;;', ...listRows('3', MONTHS).map((row) => row.slice(0, -1))];
   const path = await createDataFile(
     'Q_38.csv',
-    ['NUM_POSTE;LAT;LON;ALTI;AAAAMMJJ;FFM', ...rows, ''].join('\n'),
+    ['NUM_POSTE;LAT;LON;ALTI;AAAAMMJJ;FFM;FXY', ...rows, ''].join('\n'),
   );
   expect(await readStations(path)).toMatchObject([
     { id: '00000001', normals: { meanWindKmh: Array(12).fill(18), rainMm: undefined } },

@@ -11,7 +11,7 @@ import { type NormalsRow, normalsRowSchema } from './station';
 /** Météo-France's daily observations (`Q_<department>_…_RR-T-Vent.csv.gz`). */
 export const DAILY_LAYOUT: CsvLayout = {
   name: 'daily observations',
-  requiredColumns: ['numposte', 'lat', 'lon', 'alti', 'aaaammjj', 'ffm'],
+  requiredColumns: ['numposte', 'lat', 'lon', 'alti', 'aaaammjj', 'ffm', 'fxy'],
 };
 
 const MIN_DAY_COUNT_PER_MONTH = 15;
@@ -37,7 +37,8 @@ export async function parseDailyCsv(
   const days: z.infer<typeof dailyRowSchema>[] = [];
   await readCsvRows(path, header, ({ position, cells, error }) => {
     if (error) throw new ImportError(`${position}: ${error}`);
-    if (cells.ffm?.trim()) days.push(parseOrThrow(dailyRowSchema, cells, position));
+    // Snow stations give no daily maximum (FXY). Their short masts in hollows miss most of the wind.
+    if (cells.ffm?.trim() && cells.fxy?.trim()) days.push(parseOrThrow(dailyRowSchema, cells, position));
   });
   return [...groupBy(days, (day) => day.numposte).values()].flatMap((stationDays) => {
     const [{ numposte, lat, lon, alti }] = stationDays;

@@ -10,7 +10,7 @@ import type { ClimateSite } from './layer';
 import { decodeClimateModel } from './model-file';
 
 export const CLIMATE_ATTRIBUTION =
-  'Météo-France, normales 1991–2020 et données quotidiennes, Licence Ouverte 2.0 · Mapzen Terrain Tiles';
+  'Météo-France, normales 1991–2020, Licence Ouverte 2.0; Mapzen Terrain Tiles (USGS, NOAA, Copernicus)';
 
 export const BUNDLED_MODEL_PATH = getAssetPath('climate-model.bin.gz');
 

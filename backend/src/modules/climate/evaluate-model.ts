@@ -63,7 +63,7 @@ export function evaluateTrendModel(
   return sums.map(TRANSFORMS[variable].invert);
 }
 
-export function evaluateTerrainModel(
+function evaluateTerrainModel(
   variable: TerrainVariable,
   { intercept, coefficients }: TerrainModel,
   site: ClimateSite,

@@ -23,18 +23,22 @@ function isNotFound(error: unknown): boolean {
   return error instanceof DownloadError && error.isNotFound;
 }
 
+/** Returns no file for an optional one that is missing, or that has no used message. */
 async function downloadFile(
   { client, source, outputDirectory }: Download,
   url: string,
-): Promise<DataFile> {
+): Promise<DataFile[]> {
   const relativePath = basename(url);
   const path = join(outputDirectory, encodeURIComponent(relativePath));
+  const isOptional = source.isOptional?.(url);
   try {
     const ranges = await source.listRanges(client, url);
+    if (ranges.length === 0 && isOptional) return [];
     if (ranges.length === 0) throw new Error('no forecast field found');
     for (const range of ranges) await appendFile(path, await client.fetchRange(url, range));
-    return { path, relativePath };
+    return [{ path, relativePath }];
   } catch (cause) {
+    if (isOptional && isNotFound(cause)) return [];
     if (cause instanceof DownloadError) throw cause;
     throw new ImportError(`${relativePath}: ${getErrorMessage(cause)}`, { cause });
   }
@@ -48,9 +52,9 @@ async function downloadFiles(download: Download, urls: readonly string[]): Promi
     urls,
     async (url) => {
       try {
-        if (errors.length === 0) files.push(await downloadFile(download, url));
+        if (errors.length === 0) files.push(...(await downloadFile(download, url)));
       } catch (error) {
-        if (!(isNotFound(error) && download.source.isOptional?.(url))) errors.push(error);
+        errors.push(error);
       }
     },
     { concurrency: CONCURRENT_FILE_COUNT },
