@@ -1,5 +1,6 @@
 import { getTimes } from 'suncalc';
 
+import { BREAK_FACTOR } from '../conditions/outing';
 import type { Coordinates } from '../geo/coordinates';
 import { clampValue } from '../math/clamp-value';
 import { HOUR_MS, MINUTE_MS } from '../units/durations';
@@ -11,7 +12,6 @@ export const START_STEP_MS = 30 * MINUTE_MS;
 
 /** A path is visible this long before sunrise and after sunset. */
 const TWILIGHT_MS = 30 * MINUTE_MS;
-const BREAK_FACTOR = 1.25;
 const USUAL_START_HOUR = 9;
 const HAZARD_LIMITS = { gustKmh: 70, feltTemperatureC: 32 };
 /** Starts whose cost is within this factor of the lowest are equally good. */

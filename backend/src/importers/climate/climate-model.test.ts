@@ -107,7 +107,12 @@ it('reads monthly wind from daily observations, for a station that has every mon
         (_, day) => `${id};45.1;5.9;1730;${20250001 + month * 100 + day};${day % 2 ? 4 : 6};9`,
       ),
     );
-  const rows = [...listRows('1', MONTHS), ...listRows('2', [1, 2]), '1;45.1;5.9;1730;20250130;;', ...listRows('3', MONTHS).map((row) => row.slice(0, -1))];
+  const rows = [
+    ...listRows('1', MONTHS),
+    ...listRows('2', [1, 2]),
+    '1;45.1;5.9;1730;20250130;;',
+    ...listRows('3', MONTHS).map((row) => row.slice(0, -1)),
+  ];
   const path = await createDataFile(
     'Q_38.csv',
     ['NUM_POSTE;LAT;LON;ALTI;AAAAMMJJ;FFM;FXY', ...rows, ''].join('\n'),

@@ -38,7 +38,8 @@ export async function parseDailyCsv(
   await readCsvRows(path, header, ({ position, cells, error }) => {
     if (error) throw new ImportError(`${position}: ${error}`);
     // Snow stations give no daily maximum (FXY). Their short masts in hollows miss most of the wind.
-    if (cells.ffm?.trim() && cells.fxy?.trim()) days.push(parseOrThrow(dailyRowSchema, cells, position));
+    if (cells.ffm?.trim() && cells.fxy?.trim())
+      days.push(parseOrThrow(dailyRowSchema, cells, position));
   });
   return [...groupBy(days, (day) => day.numposte).values()].flatMap((stationDays) => {
     const [{ numposte, lat, lon, alti }] = stationDays;
