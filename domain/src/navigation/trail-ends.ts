@@ -27,6 +27,9 @@ const FULL_LAP_SHARE = 0.98;
 const RETRACED_LAP_SHARE = 0.9;
 const WALKED_AHEAD_PROBES_M = [80, 120, 160];
 
+/** The last metres to an end count as walked, up to this share of a short trail. */
+const MAX_ALLOWANCE_SHARE = 0.005;
+
 /** With sparse fixes, an end still counts when the first fix after it is this far (m) past. */
 const MAX_OVERSHOOT_M = 100;
 
@@ -129,7 +132,8 @@ export function isComplete(
     isLoop ? LOOP_ARRIVAL_THRESHOLD_M : ARRIVAL_THRESHOLD_M.walk,
     getDepartureDistanceM(course),
   );
-  if (computeWalkedM(state) + thresholdM < COMPLETION_SHARE * line.lengthM) return false;
+  const allowanceM = Math.min(thresholdM, MAX_ALLOWANCE_SHARE * line.lengthM);
+  if (computeWalkedM(state) + allowanceM < COMPLETION_SHARE * line.lengthM) return false;
   if (isNearEnd(course, state, match, thresholdM, Math.min(match.advanceM, MAX_OVERSHOOT_M)))
     return true;
   const { fix, joinedAtM, odometerM } = state;
