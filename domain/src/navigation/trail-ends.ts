@@ -21,10 +21,10 @@ const MAX_SKIPPED_SHARE = 0.15;
 const FULL_LAP_SHARE = 0.98;
 
 /**
- * Where passes meet, a loop may be joined on another one than the matched pass. After this share of
- * its length, it ends near its entry point once the line is already walked at these distances ahead.
+ * Where passes meet, a loop may be joined on another one than the matched pass. Within this distance
+ * (m) of a full lap, it ends near its entry point if the line is already walked at each probe ahead.
  */
-const RETRACED_LAP_SHARE = 0.9;
+const MAX_LAP_SHORTFALL_M = 150;
 const WALKED_AHEAD_PROBES_M = [80, 120, 160];
 
 /** The last metres to an end count as walked, up to this share of a short trail. */
@@ -140,7 +140,7 @@ export function isComplete(
   if (!isLoop || !fix) return false;
   const entryDistanceM = computeDistanceM(fix, getPoseAtDistance(line, joinedAtM ?? 0).point);
   if (entryDistanceM > OFF_ROUTE_THRESHOLD_M) return false;
-  const lapShare = (odometerM + thresholdM) / line.lengthM;
-  if (lapShare >= FULL_LAP_SHARE && entryDistanceM <= thresholdM) return true;
-  return lapShare >= RETRACED_LAP_SHARE && isWalkedAhead(course, state, match);
+  const isFullLap = odometerM + thresholdM >= FULL_LAP_SHARE * line.lengthM;
+  if (isFullLap && entryDistanceM <= thresholdM) return true;
+  return line.lengthM - odometerM <= MAX_LAP_SHORTFALL_M && isWalkedAhead(course, state, match);
 }

@@ -52,7 +52,7 @@ export interface Junction extends Coordinates {
   branchesDeg: number[];
 }
 
-export interface Trace {
+interface Trace {
   /** The way under each of the line's equal parts, or undefined where there is none. */
   ways: (SampledWay | undefined)[];
   junctions: Junction[];

@@ -23,7 +23,7 @@ type TableName = keyof WayTables;
 const ID_BYTES = 8;
 const RECORD_BYTES = 12;
 
-export interface WayTableWriter<Value> {
+interface WayTableWriter<Value> {
   /** Ids must ascend, within and across calls. */
   appendEntries(entries: readonly (readonly [wayId: number, value: Value])[]): Promise<void>;
   close(): Promise<void>;

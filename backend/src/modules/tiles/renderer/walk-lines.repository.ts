@@ -6,7 +6,7 @@ import type { Database } from '../../../infrastructure/database/database';
 import { DRAWN_WALKS } from '../drawn-catalogue.sql';
 
 /** Lines in Web Mercator. */
-export interface WalkLines {
+interface WalkLines {
   /** In the same order for any box, so that neighbouring metatiles keep the same ones. */
   walks: Position[][];
   /** The roads and paths of the extracts that may lie within `wayMarginM` of a walk. */
