@@ -13,6 +13,7 @@ export interface SiteRow extends Coordinates {
   departmentCode: string | null;
   elevationM: number | null;
   trackData: Buffer | null;
+  distanceKm: number | null;
 }
 
 export interface SitePoint extends Coordinates {
@@ -107,16 +108,22 @@ export async function listZoneCrossings(
   database: Database,
   points: readonly SitePoint[],
 ): Promise<ZoneCrossing[]> {
+  // PostGIS indexes an outline only across consecutive rows, hence the sort that OFFSET 0 keeps.
   const { rows } = await sql<ZoneCrossing>`
     SELECT site_index, kind, code, name,
       min(elevation_m) AS min_elevation_m, max(elevation_m) AS max_elevation_m
-    FROM unnest(
-      ${points.map(({ siteIndex }) => siteIndex)}::integer[],
-      ${points.map(({ lon }) => lon)}::float8[],
-      ${points.map(({ lat }) => lat)}::float8[],
-      ${points.map(({ elevationM }) => elevationM)}::float8[]
-    ) AS points (site_index, lon, lat, elevation_m)
-    JOIN bulletin_zones ON ST_Intersects(area, ST_SetSRID(ST_MakePoint(lon, lat), 4326))
+    FROM (
+      SELECT * FROM unnest(
+        ${points.map(({ siteIndex }) => siteIndex)}::integer[],
+        ${points.map(({ lon }) => lon)}::float8[],
+        ${points.map(({ lat }) => lat)}::float8[],
+        ${points.map(({ elevationM }) => elevationM)}::float8[]
+      ) AS points (site_index, lon, lat, elevation_m),
+        ST_SetSRID(ST_MakePoint(lon, lat), 4326) AS point
+      JOIN LATERAL (SELECT * FROM bulletin_zones WHERE area && point OFFSET 0) AS zones ON TRUE
+      ORDER BY kind, code OFFSET 0
+    ) AS candidates
+    WHERE ST_Intersects(area, point)
     GROUP BY site_index, kind, code, name ORDER BY kind, code
   `.execute(database);
   return rows;
@@ -127,7 +134,8 @@ export async function listSites(
   placeIds: readonly string[],
 ): Promise<SiteRow[]> {
   const { rows } = await sql<SiteRow>`
-    SELECT id, name, category, lat, lon, department_code, elevation_m, track_data
+    SELECT id, name, category, lat, lon, department_code, elevation_m, track_data,
+      (trail ->> 'distanceKm')::float8 AS distance_km
     FROM places LEFT JOIN trails ON place_id = id AND category = 'trail'
     WHERE id = ANY(${placeIds}::uuid[])
   `.execute(database);

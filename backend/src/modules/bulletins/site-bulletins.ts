@@ -1,4 +1,5 @@
 import type { Bulletin, BulletinKind, BulletinReport } from '@vadrouille/domain/bulletins/bulletin';
+import { clampValue } from '@vadrouille/domain/math/clamp-value';
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
 import { findDepartment } from '@vadrouille/domain/places/departments';
 import { greatest, least } from 'd3-array';
@@ -33,7 +34,8 @@ const WOODLAND_CATEGORIES: readonly PlaceCategory[] = [
 /** Such a beach is reached through scrub or forest. */
 const WILD_BEACH_NAME = /calanque|crique/i;
 
-const MAX_STRETCH_COUNT = 100;
+const STRETCH_LENGTH_KM = 1;
+const STRETCH_COUNT_RANGE = [4, 200] as const;
 
 /** A zone whose bulletins of one kind concern a site. */
 export interface SiteZone extends Partial<Pick<ZoneCrossing, 'minElevationM' | 'maxElevationM'>> {
@@ -47,7 +49,8 @@ export interface SiteZone extends Partial<Pick<ZoneCrossing, 'minElevationM' | '
 export function listSitePoints(site: SiteRow, siteIndex: number): SitePoint[] {
   if (!site.trackData) return [{ ...site, siteIndex }];
   const points = decodeTrack(site.trackData).track.flat();
-  return splitBatches(points, Math.ceil(points.length / MAX_STRETCH_COUNT))
+  const stretchCount = clampValue((site.distanceKm ?? 0) / STRETCH_LENGTH_KM, ...STRETCH_COUNT_RANGE);
+  return splitBatches(points, Math.ceil(points.length / stretchCount))
     .flatMap((stretch) =>
       [least, greatest].map((select) => select(stretch, (point) => point[2] ?? -Infinity)!),
     )

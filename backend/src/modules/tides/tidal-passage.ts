@@ -19,6 +19,9 @@ import { pairs, sum } from 'd3-array';
 const MIN_PASSAGE_LENGTH_M = 80;
 const TRACK_TOLERANCE_M = 30;
 const PLACE_TOLERANCE_M = 200;
+/** An island is located at its centre, and its tidal way ends at its shore. */
+const ISLAND_TOLERANCE_M = 1000;
+const ISLAND_NAME = /^(?:l['’])?[iî]l(?:e|ot)s? /i;
 /** About 1 km. */
 const SEARCH_MARGIN_DEGREES = 0.015;
 
@@ -27,7 +30,7 @@ const MAINLAND_CATEGORIES: readonly PlaceCategory[] = ['beach', 'village', 'mark
 
 const LOW_WATER = '(?:marées? basses?|basses? mers?|low (?:tide|water))';
 const CROSSING =
-  '(?:accessible|acc[eèé]d|accès|rejoin|relié|presqu.île|travers|à pied|reach|on foot|cross|walk)';
+  '(?:accessible|acc[eèé]d|accès|rejoin|relié|presqu.île|travers|(?<!pêche\\w* )à pied|reach|(?<!fishing )on foot|\\bcross)';
 const PASSAGE_TEXT = new RegExp(
   [
     `${CROSSING}[^.]{0,80}${LOW_WATER}`,
@@ -41,7 +44,7 @@ const PASSAGE_TEXT = new RegExp(
 /** A place that also has one of these stays within reach at high water. */
 const PERMANENT_LINK = /(?:par|by) (?:un|une|le|la|a) (?:pont|passerelle|bridge)/i;
 
-type Site = Pick<Place, 'category' | 'lat' | 'lon' | 'descriptionFr' | 'descriptionEn'>;
+type Site = Pick<Place, 'name' | 'category' | 'lat' | 'lon' | 'descriptionFr' | 'descriptionEn'>;
 
 function listWaysNear(track: Track, ways: readonly TrackSegment[]): TrackSegment[] {
   const [minLon, minLat, maxLon, maxLat] = computeBoundingBox(track.flat());
@@ -77,7 +80,7 @@ function isAtPassage(site: Site, ways: readonly TrackSegment[]): boolean {
   );
   if (longWays.length === 0 || MAINLAND_CATEGORIES.includes(site.category)) return false;
   const nearest = findNearestPoint(createIndexedLine(longWays), site);
-  return computeDistanceM(site, nearest) <= PLACE_TOLERANCE_M;
+  return computeDistanceM(site, nearest) <= (ISLAND_NAME.test(site.name) ? ISLAND_TOLERANCE_M : PLACE_TOLERANCE_M);
 }
 
 /**

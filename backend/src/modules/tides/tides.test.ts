@@ -85,7 +85,7 @@ describe('GET /places/:id/tides', () => {
 });
 
 describe('locateTidalPassage', () => {
-  const site = { category: 'natural_site', lon: -2.12, lat: 46.93 };
+  const site = { name: 'Balise', category: 'natural_site', lon: -2.12, lat: 46.93 };
   const causeway = [-2.13, -2.12, -2.11].map((lon) => [lon, 46.93]);
 
   it.each([
@@ -93,6 +93,7 @@ describe('locateTidalPassage', () => {
     ['À marée basse, on le rejoint depuis la pointe.', true],
     ['Une chaussée submersible la relie au continent.', true],
     ['Reliée par une chaussée submersible et, depuis 1971, par un pont.', false],
+    ['Une plage appréciée pour la pêche à pied à marée basse.', false],
     ['Un fort sur un banc qui se découvre à marée basse.', false],
   ])('reads the description "%s"', (descriptionFr, isExpected) => {
     expect(locateTidalPassage({ ...site, descriptionFr }, undefined, []) !== undefined).toBe(
