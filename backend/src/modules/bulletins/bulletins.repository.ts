@@ -73,6 +73,16 @@ export function listCurrentBulletins(
     .execute();
 }
 
+/** The result changes with each new issue. */
+export function listIssueTimes(database: Database): Promise<{ issuedAt: Date }[]> {
+  return database
+    .selectFrom('bulletins')
+    .select('issuedAt')
+    .distinct()
+    .orderBy('issuedAt')
+    .execute();
+}
+
 export async function upsertMassifs(
   database: Database,
   massifs: readonly Boundary[],

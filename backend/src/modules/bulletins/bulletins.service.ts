@@ -26,6 +26,7 @@ import {
 export {
   deleteDemoBulletins,
   listCurrentBulletins,
+  listIssueTimes,
   upsertBulletins,
   upsertMassifs,
 } from './bulletins.repository';

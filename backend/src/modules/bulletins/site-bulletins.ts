@@ -49,7 +49,10 @@ export interface SiteZone extends Partial<Pick<ZoneCrossing, 'minElevationM' | '
 export function listSitePoints(site: SiteRow, siteIndex: number): SitePoint[] {
   if (!site.trackData) return [{ ...site, siteIndex }];
   const points = decodeTrack(site.trackData).track.flat();
-  const stretchCount = clampValue((site.distanceKm ?? 0) / STRETCH_LENGTH_KM, ...STRETCH_COUNT_RANGE);
+  const stretchCount = clampValue(
+    (site.distanceKm ?? 0) / STRETCH_LENGTH_KM,
+    ...STRETCH_COUNT_RANGE,
+  );
   return splitBatches(points, Math.ceil(points.length / stretchCount))
     .flatMap((stretch) =>
       [least, greatest].map((select) => select(stretch, (point) => point[2] ?? -Infinity)!),

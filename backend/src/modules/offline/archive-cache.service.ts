@@ -10,6 +10,7 @@ import { getParisDate } from '@vadrouille/domain/weather/paris-days';
 import type { Clock } from '../../infrastructure/clock';
 import { runTransaction } from '../../infrastructure/database/transaction';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
+import { listIssueTimes } from '../bulletins/bulletins.service';
 import { readDangerIndex } from '../dangers/dangers.service';
 import { listStoredRuns } from '../forecast/forecast.service';
 import { deleteDiscardedParts, deleteOrphanedParts } from './archive-files.service';
@@ -48,14 +49,15 @@ export async function readRegionContent(
   return { places, dangers };
 }
 
-/** Returns a hash of the inputs of a build: the map, the region's content and the weather. */
+/** Returns a hash of the inputs of a build: the map, the region's content, weather and bulletins. */
 export async function readDataVersion(
   { database, clock }: Dependencies,
   mapVersion: string,
   content: RegionContent,
 ): Promise<string> {
   const weatherVersion = [getParisDate(clock.getNow()), await listStoredRuns(database)];
-  const inputs = [ARCHIVE_FORMAT_VERSION, mapVersion, content, weatherVersion];
+  const bulletinVersion = await listIssueTimes(database);
+  const inputs = [ARCHIVE_FORMAT_VERSION, mapVersion, content, weatherVersion, bulletinVersion];
   return hash('sha256', JSON.stringify(inputs), 'base64url');
 }
 

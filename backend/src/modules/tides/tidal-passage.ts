@@ -80,7 +80,10 @@ function isAtPassage(site: Site, ways: readonly TrackSegment[]): boolean {
   );
   if (longWays.length === 0 || MAINLAND_CATEGORIES.includes(site.category)) return false;
   const nearest = findNearestPoint(createIndexedLine(longWays), site);
-  return computeDistanceM(site, nearest) <= (ISLAND_NAME.test(site.name) ? ISLAND_TOLERANCE_M : PLACE_TOLERANCE_M);
+  return (
+    computeDistanceM(site, nearest) <=
+    (ISLAND_NAME.test(site.name) ? ISLAND_TOLERANCE_M : PLACE_TOLERANCE_M)
+  );
 }
 
 /**
