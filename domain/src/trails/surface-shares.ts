@@ -1,7 +1,7 @@
 import { TRAIL_SURFACES, type TrailSurface } from './trail-attributes';
 import type { TrailWays } from './trail-ways';
 
-export interface SurfaceShare {
+interface SurfaceShare {
   /** Null for the part of unknown surface. */
   surface: TrailSurface | null;
   sharePct: number;

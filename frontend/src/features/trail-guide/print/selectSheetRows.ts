@@ -17,7 +17,7 @@ const WAYPOINT_PRIORITY: Waypoint['type'][] = [
   'toilets',
 ];
 
-export interface SheetRow {
+interface SheetRow {
   trackDistanceKm: number;
   label: string;
   description?: string;
