@@ -71,7 +71,8 @@ export const GENERIC_WORDS = createWordSet(`
   traditions populaires patrimoine local locale locaux couvert couvertes hebdomadaire hebdo
   alimentaire dominical producteurs producteur bio biologique paysan provencal plein air vent
   nocturne estival forain traditionnel poissons fleurs puces grains matin soir
-  lundi mardi mercredi jeudi vendredi samedi dimanche base loisirs nord sud est ouest`);
+  lundi mardi mercredi jeudi vendredi samedi dimanche base loisirs nautique botanique plantes public
+  nord sud est ouest`);
 
 /** Words that distinguish two neighbouring features of otherwise equal name. */
 export const CONTRAST_WORDS = createWordSet(`

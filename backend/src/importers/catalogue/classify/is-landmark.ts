@@ -25,14 +25,14 @@ const ISLET = /^.{0,160}(?:est|sont) (?:une?|des|l')\s?(?:\S+ )?[îi]l(?:e|ot)s?
 
 const OPEN_TO_VISITORS =
   /\b(?:ouverte?s? (?:au public|a la visite|aux visit)|(?<!ne )se visite|visites guidees|visiteurs|(?:abrite|accueille|heberge) (?:\w+ ){0,3}musee|centre des monuments nationaux)/;
-const RUIN = /\b(?:ruines?|ruine?e|chateau cathare|forteresse|citadelle)\b/;
+const RUIN = /\b(?:ruines?|ruine?e|chateau cathare|forteresse|citadelle|vauban)\b/;
 
 const STRONGHOLD = /\b(?:chateau fort|forteresse|ruines?|donjon|tour genoise)\b/;
 
 const MAJOR_MONUMENT_NAME =
   /^(?:ancienne |grande? )?(?:abbaye|abbatiale|cathedrale|basilique|collegiale|phare|beffroi|remparts|arenes|amphitheatre|theatre (?:antique|romain|gallo)|alignements?|cairn|cloitre|citadelle)\b/;
 const MEGALITH_NAME = /^(?:grand )?(?:dolmens?|menhirs?|allee couverte|tumulus|cromlech)\b/;
-const FORTRESS_NAME = /^(?:citadelle|forteresse|chateau fort|fort|donjon|ruines)\b/;
+const FORTRESS_NAME = /^(?:citadelle|forteresse|chateau fort|ruines)\b/;
 const VIEWPOINT_NAME = /\b(?:belvedere|panoram\w+|orientation|point sublime)\b/;
 const MARKET_HALL_NAME = /\b(?:halles?|couvert)\b/;
 

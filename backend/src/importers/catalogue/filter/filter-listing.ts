@@ -73,7 +73,7 @@ function isSight(
     );
   }
   if (category === 'castle') {
-    const isRuin = /\b(?:ruines?|vestiges|forteresse|donjon)\b/.test(`${normalized} ${text}`);
+    const isRuin = /\b(?:ruines?|vestiges|forteresse)\b/.test(`${normalized} ${text}`);
     return isRuin || VISIT_OFFER.test(text) || (hasWebsite && (isProtected || hasOtherSource));
   }
   if (DESCRIBED_SIGHT_NAME.test(normalized))
