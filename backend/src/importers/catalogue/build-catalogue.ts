@@ -2,6 +2,7 @@ import type { Geography } from '../../geography/create-geography';
 import { assignAccess } from './access/assign-access';
 import type { Catalogue, CatalogueEntry } from './catalogue-place';
 import { isLandmark } from './classify/is-landmark';
+import { promoteHikeGoals } from './classify/promote-hike-goals';
 import { correctClusters, correctEntries, findCorrection } from './corrections/apply-corrections';
 import type { Correction, CorrectionsById } from './corrections/correction';
 import { findClusterSkipReason } from './filter/filter-cluster';
@@ -92,10 +93,12 @@ export function buildCatalogue(
   const keptEntries = distinctEntries.filter((entry) => !skippedHikes.has(entry));
 
   for (const { place, cluster } of keptEntries) {
+    place.isImportedLandmark = !hasOperatorPhoto(cluster) && isLandmark(cluster, place.category);
+  }
+  promoteHikeGoals(keptEntries);
+  for (const { place, cluster } of keptEntries) {
     const { role, access } = getCorrection(cluster);
-    place.isImportedLandmark = role
-      ? role === 'landmark'
-      : access !== 'open' && !hasOperatorPhoto(cluster) && isLandmark(cluster, place.category);
+    if (role || access === 'open') place.isImportedLandmark = role === 'landmark';
   }
   linkParts(keptEntries);
   linkBathingZones(keptEntries);

@@ -102,6 +102,18 @@ describe('roles', () => {
     expect(findRole(row)).toBe(expected);
   });
 
+  it('makes a destination of a summit that a nearby hike is named after', () => {
+    const track = {
+      hash: 'a',
+      lengthM: 9000,
+      isApproximate: false,
+      center: { lat: 45.91, lon: 6.12 },
+    };
+    const hike = { id: 'guide:1', name: 'Le pic Rond par la forêt', category: 'trail', track };
+    expect(findRole(summit, hike)).toBe('destination');
+    expect(findRole(summit, { ...hike, name: 'Tour de la forêt' })).toBe('landmark');
+  });
+
   it('makes a destination of a landmark that a tourist office describes', () => {
     expect(findRole(summit, { ...summit, ...LISTING, descriptionFr: LONG_TEXT })).toBe(
       'destination',

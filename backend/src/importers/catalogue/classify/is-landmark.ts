@@ -1,4 +1,5 @@
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
+import type { PlaceLabel } from '@vadrouille/domain/places/place-label';
 import { normalizeSearchText } from '@vadrouille/domain/search/normalize-search-text';
 
 import type { FeatureKind } from '../../../geography/names/vocabulary';
@@ -6,18 +7,14 @@ import { isListedSight } from '../filter/filter-listing';
 import { type Cluster, findMaximum } from '../merge/candidate';
 import { hasEarlyWikidataId } from '../sources';
 
-/** Monthly page views from which an article alone makes a destination. Private houses have articles too. */
-const MIN_PAGEVIEWS: Partial<Record<PlaceCategory, number>> = {
-  castle: 400,
-  monument: 120,
-  cave: 120,
-  natural_site: 30,
-};
-
-/** The same for a medieval fortress, which is seldom a private house, and for a listed castle. */
+/** Monthly page views from which an article makes a destination. Private houses have articles too. */
+const HOUSE_MIN_PAGEVIEWS = 400;
 const STRONGHOLD_MIN_PAGEVIEWS = 200;
+const MONUMENT_MIN_PAGEVIEWS = 120;
+const MEGALITH_MIN_PAGEVIEWS = 35;
+const NATURAL_SITE_MIN_PAGEVIEWS = 30;
 
-/** The same for an island. No ferry serves most of the smaller ones. */
+/** No ferry serves most of the smaller islands. */
 const ISLET_MIN_PAGEVIEWS = 700;
 const ISLET = /^.{0,160}(?:est|sont) (?:une?|des|l')\s?(?:\S+ )?[îi]l(?:e|ot)s?\b/;
 
@@ -27,11 +24,13 @@ const OPEN_TO_VISITORS =
   /\b(?:ouverte?s? (?:au public|a la visite|aux visit)|(?<!ne )se visite|visites guidees|visiteurs|(?:abrite|accueille|heberge) (?:\w+ ){0,3}musee|centre des monuments nationaux)/;
 const RUIN = /\b(?:ruines?|ruine?e|chateau cathare|forteresse|citadelle|vauban)\b/;
 
+const ABBEY_REMAINS = /\b(?:abbatiale|cloitre|ruines|communaute|eglise paroissiale)\b/;
 const STRONGHOLD = /\b(?:chateau fort|forteresse|ruines?|donjon|tour genoise)\b/;
 
 const MAJOR_MONUMENT_NAME =
-  /^(?:ancienne |grande? )?(?:abbaye|abbatiale|cathedrale|basilique|collegiale|phare|beffroi|remparts|arenes|amphitheatre|theatre (?:antique|romain|gallo)|alignements?|cairn|cloitre|citadelle)\b/;
-const MEGALITH_NAME = /^(?:grand )?(?:dolmens?|menhirs?|allee couverte|tumulus|cromlech)\b/;
+  /^(?:ancienne |grande? )?(?:abbatiale|cathedrale|basilique|collegiale|phare|beffroi|remparts|arenes|amphitheatre|theatre (?:antique|romain|gallo)|citadelle)\b/;
+const CIVIC_BUILDING_NAME = /^(?:hotel de ville|mairie|theatre municipal)\b/;
+const BAT_RESERVE_NAME = /^reserve .*\b(?:grottes?|gouffre|cavites?|mines?)\b/;
 const FORTRESS_NAME = /^(?:citadelle|forteresse|chateau fort|ruines)\b/;
 const VIEWPOINT_NAME = /\b(?:belvedere|panoram\w+|orientation|point sublime)\b/;
 const MARKET_HALL_NAME = /\b(?:halles?|couvert)\b/;
@@ -48,94 +47,128 @@ const SCENIC_KINDS: ReadonlySet<FeatureKind | undefined> = new Set<FeatureKind>(
 /** Metres. A lower summit or pond needs an article or a listing. */
 const MOUNTAIN_MIN_ELEVATION_M = 1000;
 
-function isMinorIslet(cluster: Cluster): boolean {
-  const [{ name, record }] = cluster;
-  if (findMaximum(cluster, 'monthlyPageviews') >= ISLET_MIN_PAGEVIEWS) return false;
-  return name.noun === 'ilot' || ISLET.test(record.descriptionFr ?? '');
+/** What the records of one place say about it, apart from its listings. */
+interface Evidence {
+  cluster: Cluster;
+  labels: PlaceLabel[];
+  pageviews: number;
+  hasArticle: boolean;
+  hasPhoto: boolean;
+  isPrivate: boolean;
+  isInMountains: boolean;
+  hasName(pattern: RegExp): boolean;
+  hasText(pattern: RegExp): boolean;
 }
+
+function collectEvidence(cluster: Cluster): Evidence {
+  const records = cluster.map(({ record }) => record);
+  let text: string | undefined;
+  return {
+    cluster,
+    labels: records.flatMap((record) => record.labels ?? []),
+    pageviews: findMaximum(cluster, 'monthlyPageviews'),
+    hasArticle: records.some(({ wikipedia }) => wikipedia),
+    hasPhoto: records.some(({ commonsFile }) => commonsFile),
+    isPrivate: records.some(({ privatelyOwned }) => privatelyOwned),
+    isInMountains: findMaximum(cluster, 'elevationM') >= MOUNTAIN_MIN_ELEVATION_M,
+    hasName: (pattern) => cluster.some(({ name }) => pattern.test(name.normalized)),
+    hasText(pattern) {
+      text ??= normalizeSearchText(
+        records.map(({ descriptionFr }) => descriptionFr ?? '').join(' '),
+      );
+      return pattern.test(text);
+    },
+  };
+}
+
+/** Compilations of OSM data call any exhibit a museum. An operator's own row credits another source. */
+function isMuseumDestination({ cluster, labels, hasArticle, hasName }: Evidence): boolean {
+  return (
+    labels.length > 0 ||
+    hasArticle ||
+    hasName(MUSEUM_NAME) ||
+    cluster.some(
+      ({ record }) => record.wikidata ?? !/OpenStreetMap|DATAtourisme/.test(record.attribution),
+    )
+  );
+}
+
+function isCastleDestination(evidence: Evidence): boolean {
+  const { cluster, pageviews, hasArticle, hasPhoto, isPrivate, hasName, hasText } = evidence;
+  if (pageviews >= HOUSE_MIN_PAGEVIEWS || hasText(OPEN_TO_VISITORS)) return true;
+  const isListed = cluster.some(({ source }) => source === 'datatourisme');
+  if (hasArticle && isListed) return true;
+  if (pageviews >= STRONGHOLD_MIN_PAGEVIEWS && hasText(STRONGHOLD)) return true;
+  return hasPhoto && !isPrivate && (hasName(FORTRESS_NAME) || (hasArticle && hasText(RUIN)));
+}
+
+function isMonumentDestination(evidence: Evidence): boolean {
+  const { cluster, labels, pageviews, hasPhoto, isPrivate, hasName, hasText } = evidence;
+  const [{ source, record, name }] = cluster;
+  if (hasText(OPEN_TO_VISITORS)) return true;
+  const isClassified = labels.includes('classified_monument');
+  // Most former abbeys have vanished, or are farms and houses.
+  if (name.kind === 'abbey') {
+    const isStanding = hasPhoto && !isPrivate && (isClassified || hasText(ABBEY_REMAINS));
+    return pageviews >= (isStanding ? MONUMENT_MIN_PAGEVIEWS / 2 : HOUSE_MIN_PAGEVIEWS);
+  }
+  if (name.kind === 'megalith') return pageviews >= MEGALITH_MIN_PAGEVIEWS;
+  if (pageviews >= MONUMENT_MIN_PAGEVIEWS) return true;
+  if (source === 'osm' && hasEarlyWikidataId(record) && !hasName(CIVIC_BUILDING_NAME)) return true;
+  return hasPhoto && !isPrivate && (isClassified || hasName(MAJOR_MONUMENT_NAME));
+}
+
+function isNaturalDestination(evidence: Evidence): boolean {
+  const { cluster, labels, pageviews, hasPhoto, isInMountains, hasName } = evidence;
+  const [{ name, record }] = cluster;
+  const isIslet = name.noun === 'ilot' || ISLET.test(record.descriptionFr ?? '');
+  if (isIslet) return pageviews >= ISLET_MIN_PAGEVIEWS;
+  if (hasName(BAT_RESERVE_NAME)) return false;
+  if (pageviews >= NATURAL_SITE_MIN_PAGEVIEWS || labels.length > 0) return true;
+  const isKnown = hasEarlyWikidataId(record) && (name.kind !== 'summit' || isInMountains);
+  return hasPhoto && (SCENIC_KINDS.has(name.kind) || isKnown);
+}
+
+function isViewpointDestination({ hasArticle, hasPhoto, hasName }: Evidence): boolean {
+  return hasArticle || hasPhoto || hasName(VIEWPOINT_NAME);
+}
+
+/** A category without a rule has destinations only. */
+const DESTINATION_RULES: Partial<Record<PlaceCategory, (evidence: Evidence) => boolean>> = {
+  museum: isMuseumDestination,
+  castle: isCastleDestination,
+  monument: isMonumentDestination,
+  natural_site: isNaturalDestination,
+  panorama: isViewpointDestination,
+  viewpoint: isViewpointDestination,
+  cave: ({ pageviews, hasText }) =>
+    pageviews >= MONUMENT_MIN_PAGEVIEWS || hasText(OPEN_TO_VISITORS),
+  lake: ({ hasArticle, hasPhoto, isInMountains, hasName }) =>
+    hasArticle || (hasPhoto && (isInMountains || hasName(/^lacs?\b/))),
+  market: ({ cluster, hasArticle, hasName }) =>
+    hasArticle ||
+    hasName(MARKET_HALL_NAME) ||
+    cluster.some(({ record }) => record.marketWeekdays?.length),
+  waterfall: ({ cluster, hasPhoto }) => hasPhoto || cluster.some(({ name }) => !name.isGeneric),
+};
 
 /**
  * Tests whether nothing in `cluster` shows that the place is worth an outing. Such a place is kept
  * for the map and for a search by name.
  */
 export function isLandmark(cluster: Cluster, category: PlaceCategory): boolean {
-  if (category === 'trail' || category === 'village' || category === 'beach') return false;
-  const records = cluster.map(({ record }) => record);
-  const hasName = (pattern: RegExp): boolean =>
-    cluster.some(({ name }) => pattern.test(name.normalized));
-  if (records.some(({ practicalInfo }) => practicalInfo?.openingHours ?? practicalInfo?.fee))
-    return false;
-  if (isListedSight(cluster, category)) return false;
-
-  const labels = records.flatMap((record) => record.labels ?? []);
-  if (category === 'museum') {
-    if (labels.length > 0 || records.some(({ wikidata, wikipedia }) => wikidata ?? wikipedia))
-      return false;
-    // Compilations of OSM data call any exhibit a museum. An operator's own row has no attribution to OSM.
-    const isMapped = records.every(({ attribution }) =>
-      /OpenStreetMap|DATAtourisme/.test(attribution),
-    );
-    return isMapped && !hasName(MUSEUM_NAME);
-  }
+  const isDestination = DESTINATION_RULES[category];
+  if (!isDestination) return false;
+  const hasGate = cluster.some(
+    ({ record }) => record.practicalInfo?.openingHours ?? record.practicalInfo?.fee,
+  );
   // A row of an operator's own file is curated.
-  if (cluster.some(({ source }) => source === 'other')) return false;
-  if (labels.some((label) => !label.endsWith('_monument') && !label.endsWith('_site')))
-    return false;
-
-  if (category === 'natural_site' && isMinorIslet(cluster)) return true;
-  const hasArticle = records.some(({ wikipedia }) => wikipedia);
-  if (hasArticle && findMaximum(cluster, 'monthlyPageviews') >= (MIN_PAGEVIEWS[category] ?? 0)) {
-    return false;
-  }
-  if (
-    cluster[0].source === 'osm' &&
-    category !== 'castle' &&
-    category !== 'natural_site' &&
-    hasEarlyWikidataId(cluster[0].record) &&
-    !hasName(/^(?:hotel de ville|mairie)\b/)
-  )
-    return false;
-
-  const hasPhoto = records.some(({ commonsFile }) => commonsFile);
-  const isInMountains = findMaximum(cluster, 'elevationM') >= MOUNTAIN_MIN_ELEVATION_M;
-  const isPrivate = records.some(({ privatelyOwned }) => privatelyOwned);
-  const readText = (): string =>
-    normalizeSearchText(records.map(({ descriptionFr }) => descriptionFr ?? '').join(' '));
-  switch (category) {
-    case 'castle': {
-      const text = readText();
-      if (OPEN_TO_VISITORS.test(text)) return false;
-      const isRead = findMaximum(cluster, 'monthlyPageviews') >= STRONGHOLD_MIN_PAGEVIEWS;
-      const isListed = cluster.some(({ source }) => source === 'datatourisme');
-      if (isRead && (isListed || STRONGHOLD.test(text))) return false;
-      return isPrivate || !hasPhoto || !(hasName(FORTRESS_NAME) || (hasArticle && RUIN.test(text)));
-    }
-    case 'monument':
-      if (OPEN_TO_VISITORS.test(readText())) return false;
-      if (hasName(MEGALITH_NAME)) return !(hasArticle && hasPhoto);
-      return (
-        isPrivate ||
-        !hasPhoto ||
-        !(hasName(MAJOR_MONUMENT_NAME) || labels.includes('classified_monument'))
-      );
-    case 'cave':
-      return !OPEN_TO_VISITORS.test(readText());
-    case 'market':
-      return (
-        !records.some(({ marketWeekdays }) => marketWeekdays?.length) && !hasName(MARKET_HALL_NAME)
-      );
-    case 'waterfall':
-      return cluster.every(({ name }) => name.isGeneric) && !hasPhoto;
-    case 'panorama':
-    case 'viewpoint':
-      return !hasPhoto && !hasName(VIEWPOINT_NAME);
-    case 'lake':
-      return !hasPhoto || !(hasName(/^lacs?\b/) || isInMountains);
-    case 'natural_site': {
-      const isScenic = SCENIC_KINDS.has(cluster[0].name.kind);
-      const isKnown =
-        records.some(hasEarlyWikidataId) && (cluster[0].name.kind !== 'summit' || isInMountains);
-      return labels.length === 0 && !(hasPhoto && (isScenic || isKnown));
-    }
-  }
+  const isCurated = category !== 'museum' && cluster.some(({ source }) => source === 'other');
+  if (hasGate || isCurated || isListedSight(cluster, category)) return false;
+  const evidence = collectEvidence(cluster);
+  // A protection label says nothing about visits, unlike the others.
+  const hasVisitorLabel = evidence.labels.some(
+    (label) => !/_(?:monument|site)$/.test(label) || label === 'grand_site',
+  );
+  return !hasVisitorLabel && !isDestination(evidence);
 }

@@ -35,7 +35,7 @@ const BEACH_CLUB =
 const WINE_TRADE =
   /\b(?:domaine viticole|propriete viticole|degust\w+|cuvees?|vignerons?|chais?|cepages?|crus?|nos vins|aoc|aop)\b/;
 const OTHER_USE =
-  /\b(?:propriete privee|(?:site|chateau|domaine|demeure) privee?|ne se visite pas|non visitable|chambres? d hotes?|seminaires?|mariages?|(?:abrite|accueille|devenu) (?:aujourd hui |desormais )?(?:l hotel de ville|la mairie))\b/;
+  /\b(?:propriete privee|(?:site|chateau|domaine|demeure) privee?|ne se visite pas|non visitable|chambres? d hotes?|seminaires?|mariages?|actuelle mairie|(?:abrite|accueille|devenu) (?:aujourd hui |desormais )?(?:l hotel de ville|la mairie))\b/;
 
 /** Characters of description that show that an office promotes a place. */
 const PROMOTED_MIN_LENGTH = 100;
@@ -60,7 +60,10 @@ function isSight(
     return true;
   }
   if (category === 'beach' && BEACH_CLUB.test(text)) return false;
-  if (category === 'castle' && (WINE_TRADE.test(text) || OTHER_USE.test(text))) return false;
+  if (category === 'castle' && WINE_TRADE.test(text)) return false;
+  const isResidence = category === 'castle' || name.kind === 'abbey';
+  if (isResidence && OTHER_USE.test(text) && !VISIT_OFFER.test(text.replace(OTHER_USE, '')))
+    return false;
 
   const isPromoted = text.length >= PROMOTED_MIN_LENGTH;
   const isProtected = labels.includes('historic_monument');
@@ -73,8 +76,10 @@ function isSight(
     );
   }
   if (category === 'castle') {
-    const isRuin = /\b(?:ruines?|vestiges|forteresse)\b/.test(`${normalized} ${text}`);
-    return isRuin || VISIT_OFFER.test(text) || (hasWebsite && (isProtected || hasOtherSource));
+    const isRuin = /\b(?:ruines?|forteresse|chateau (?:fort|medieval|feodal))\b/.test(
+      `${normalized} ${text}`,
+    );
+    return isRuin || VISIT_OFFER.test(text) || (hasWebsite && isProtected);
   }
   if (DESCRIBED_SIGHT_NAME.test(normalized))
     return isPromoted || isProtected || hasOtherSource || (hasWebsite && category === 'monument');
