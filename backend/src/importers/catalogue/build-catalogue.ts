@@ -89,7 +89,10 @@ export function buildCatalogue(
 
   const distinctEntries = resolveHomonyms(mergeDuplicates(entries, geography), geography);
   const skippedHikes = resolveHikes(distinctEntries);
-  for (const [{ cluster }, skipReason] of skippedHikes) skipCluster(cluster, skipReason);
+  for (const [entry, skipReason] of skippedHikes) {
+    if (isRetained(entry.cluster)) skippedHikes.delete(entry);
+    else skipCluster(entry.cluster, skipReason);
+  }
   const keptEntries = distinctEntries.filter((entry) => !skippedHikes.has(entry));
 
   for (const { place, cluster } of keptEntries) {

@@ -121,6 +121,18 @@ describe('roles', () => {
   });
 });
 
+it('keeps a place with contributions that a filter would remove', () => {
+  const track = { hash: 'a', lengthM: 300, isApproximate: true, center: { lat: 45.9, lon: 6.12 } };
+  const records = [
+    createArticle(1, 'Château Vert', { descriptionFr: 'Le château Vert est un domaine viticole.' }),
+    { id: 'osm:relation/1', name: 'Liaison du Bourg', category: 'trail', track },
+  ].map((row) => cleanSourceRecord(createSourceRecord(row)));
+  const contributedSourceIds = new Set(records.map(({ id }) => id));
+
+  expect(buildCatalogue(records, geography).places).toEqual([]);
+  expect(buildCatalogue(records, geography, { contributedSourceIds }).places).toHaveLength(2);
+});
+
 describe('duplicates', () => {
   const museum = { id: 'guide:1', name: 'Musée Asiatica', category: 'museum' };
 
