@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { TRAIL_SURFACES } from './trail-attributes';
 
 /** `track` is a farm or forest track, `street` a quiet road, and `road` one with through traffic. */
-export const PATH_TYPES = ['path', 'track', 'steps', 'via_ferrata', 'street', 'road'] as const;
+const PATH_TYPES = ['path', 'track', 'steps', 'via_ferrata', 'street', 'road'] as const;
 export type PathType = (typeof PATH_TYPES)[number];
 
 export const WAYMARK_COLORS = [

@@ -59,33 +59,38 @@ export function createRenderer(database: Database, baseMap: BaseMap): RenderTile
       drawOverlay: compileLayers(createOverlayLayers(range.z)),
     });
     const viewport = createViewport(range);
-    const [grid, points, walks] = await Promise.all([
-      readTerrainGrid(sampler, viewport),
-      selectMapPoints(database, baseMap, viewport),
-      selectWalkLines(database, viewport),
-    ]);
     const features: Scene['features'] = {
       land: clipGeography(baseMap, 'land', viewport),
       countries: clipGeography(baseMap, 'countries', viewport),
       lakes: clipGeography(baseMap, 'lakes', viewport),
       rivers: range.z <= BUNDLED_RIVER_MAX_ZOOM ? clipGeography(baseMap, 'rivers', viewport) : [],
       contours: [],
-      points,
-      walks,
+      points: [],
+      walks: [],
     };
     const scene = { viewport, scale, features };
 
     const image = new mapnik.Image(viewport.sizePx * scale, viewport.sizePx * scale);
-    // These run in the thread pool while this thread computes the contours.
-    const nativeTasks = Promise.all([
-      grid && createHillshadeImage(grid, scene),
-      drawGround(image, scene),
-    ]);
-    if (grid) features.contours = computeContours(grid, viewport);
-    const [hillshade] = await nativeTasks;
-    // A render expects premultiplied pixels, and leaves them demultiplied.
-    image.premultiplySync();
-    if (hillshade) await drawHillshade(image, hillshade);
+    async function drawTerrain(): Promise<void> {
+      const grid = await readTerrainGrid(sampler, viewport);
+      // These run in the thread pool while this thread computes the contours.
+      const nativeTasks = Promise.all([
+        grid && createHillshadeImage(grid, scene),
+        drawGround(image, scene),
+      ]);
+      if (grid) features.contours = computeContours(grid, viewport);
+      const [hillshade] = await nativeTasks;
+      // A render expects premultiplied pixels, and leaves them demultiplied.
+      image.premultiplySync();
+      if (hillshade) await drawHillshade(image, hillshade);
+    }
+    const terrainTask = drawTerrain();
+    [features.points, features.walks] = await Promise.all([
+      selectMapPoints(database, baseMap, viewport),
+      selectWalkLines(database, viewport),
+      terrainTask,
+      // After a failed query, the next request must not find the ground's map still rendering.
+    ]).finally(() => terrainTask);
     await drawOverlay(image, scene);
 
     // `encodeSync` would encode the whole image, not the view.

@@ -8,7 +8,7 @@ import { listWalkLines } from './walk-lines.repository';
 
 /** In Mercator metres, of about 0.7 m in France: two lines this close are one path. */
 const SAME_PATH_DISTANCE_M = 28;
-const SAME_PATH_MIN_DISTANCE_PX = 2;
+const SAME_PATH_MIN_DISTANCE_PX = 3;
 
 /** A walk this close to a way of an extract follows it, whatever the error of either. */
 const SAME_WAY_DISTANCE_M = 70;
