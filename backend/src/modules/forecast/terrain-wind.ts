@@ -4,8 +4,8 @@ import type { Exposure } from '../climate/exposure';
 import type { ForecastModel } from './forecast-models';
 import { interpolateLevels } from './pressure-levels';
 
-/** The logarithm of the speed-up per unit of each term. The `wind-accuracy` benchmark fits them. */
-const SPEED_UP_WEIGHTS: SpeedUpWeights = { height: 0.8, cape: 0.05 };
+/** The logarithm of the speed-up per unit of each term, rounded from the climate model's wind. */
+const SPEED_UP_WEIGHTS = { height: 0.45, cape: 0.1 };
 /** The share of the speed-up that a model misses. AROME's terrain has most ridges and capes. */
 const UNRESOLVED_SHARES: Record<ForecastModel, number> = { ifs: 1, arome: 0.3 };
 /** No station is as prominent as a high summit, so the fit is not extrapolated further. */
@@ -20,11 +20,6 @@ const FULL_CAPE_ELEVATION_M = 20;
 /** The share of the free air's speed grows with a point's height above its surroundings. */
 const FREE_AIR = { fullHeightM: 500, maxShare: 0.85, maxRatio: 1.2 };
 
-export interface SpeedUpWeights {
-  height: number;
-  cape: number;
-}
-
 /** How a model's wind becomes that of one point. */
 export interface WindAdjustment {
   speedUp: number;
@@ -35,15 +30,11 @@ export interface WindAdjustment {
 export const NO_WIND_ADJUSTMENT: WindAdjustment = { speedUp: 1, freeAirShare: 0, elevationM: 0 };
 
 /** Returns 1 in a plain, in a valley and on a beach, which keep the model's wind. */
-export function computeSpeedUp(
-  model: ForecastModel,
-  exposure: Exposure,
-  weights = SPEED_UP_WEIGHTS,
-): number {
+export function computeSpeedUp(model: ForecastModel, exposure: Exposure): number {
   const height = Math.asinh(Math.max(0, exposure.localHeightM - MIN_HEIGHT_M) / HEIGHT_SCALE_M);
   const cape =
     Math.sqrt(exposure.coastShare) * clampValue(exposure.elevationM / FULL_CAPE_ELEVATION_M, 0, 1);
-  const speedUp = Math.exp(weights.height * height + weights.cape * cape);
+  const speedUp = Math.exp(SPEED_UP_WEIGHTS.height * height + SPEED_UP_WEIGHTS.cape * cape);
   return Math.min(speedUp, MAX_SPEED_UP) ** UNRESOLVED_SHARES[model];
 }
 
