@@ -104,7 +104,7 @@ function roundUpToStep(timeMs: number): number {
 }
 
 /** Lists the starts from first light, or from `nowMs`, that end before the sunset with a margin. */
-export function listDaylightStarts(durationMs: number, daylight: Daylight, nowMs = 0): number[] {
+function listDaylightStarts(durationMs: number, daylight: Daylight, nowMs = 0): number[] {
   const firstMs = roundUpToStep(Math.max(daylight.sunriseMs - TWILIGHT_MS, nowMs));
   const lastMs = daylight.sunsetMs - durationMs - computeMarginMs(durationMs);
   const length = Math.max(0, Math.floor((lastMs - firstMs) / START_STEP_MS) + 1);

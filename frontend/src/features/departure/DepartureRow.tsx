@@ -1,14 +1,9 @@
-import {
-  findDaylight,
-  listDaylightStarts,
-  START_STEP_MS,
-} from '@vadrouille/domain/departure/plan-departure';
+import { START_STEP_MS } from '@vadrouille/domain/departure/plan-departure';
 import type { TimedTrail } from '@vadrouille/domain/departure/walk-weather';
 import { capitalizeText } from '@vadrouille/domain/i18n/capitalize-text';
-import type { PlaceSummary } from '@vadrouille/domain/places/place';
 import type { Trail } from '@vadrouille/domain/trails/trail';
 import { HOUR_MS, MINUTE_MS } from '@vadrouille/domain/units/durations';
-import { addDays, listDates } from '@vadrouille/domain/weather/paris-days';
+import { listDates } from '@vadrouille/domain/weather/paris-days';
 import { WEATHER_DAY_COUNT } from '@vadrouille/domain/weather/weather';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -34,8 +29,10 @@ import { type DeparturePlan, useDeparturePlan } from './useDeparturePlan';
 const MAX_DURATION_MS = 14 * HOUR_MS;
 
 interface DayHikeProps {
-  place: PlaceSummary;
+  placeId: string;
   trail: TimedTrail;
+  date: string;
+  onSelectDate: (date: string) => void;
 }
 
 /** Returns the current time, refreshed often enough that a start that has passed is not offered. */
@@ -49,18 +46,18 @@ function useCoarseTimeMs(): number {
 }
 
 function DepartureSheet({
-  place,
+  placeId,
   trail,
-  initialDate,
+  date,
+  onSelectDate,
   nowMs,
   onClose,
-}: DayHikeProps & { initialDate: string; nowMs: number; onClose: () => void }): ReactElement {
+}: DayHikeProps & { nowMs: number; onClose: () => void }): ReactElement {
   const { t } = useTranslation(['departure', 'weather', 'hours']);
   const formatDate = useDateFormatter();
   const isOnline = !useIsOfflineMode();
   const today = useParisDate();
-  const [date, setDate] = useState(initialDate);
-  const { plan, isFetching, refetch } = useDeparturePlan(place.id, trail, date, nowMs);
+  const { plan, isFetching, refetch } = useDeparturePlan(placeId, trail, date, nowMs);
   return (
     <Sheet visible isFullHeight title={t('title')} onClose={onClose}>
       <View style={styles.days}>
@@ -75,7 +72,7 @@ function DepartureSheet({
                   : capitalizeText(formatDate(option, 'shortDay'))
               }
               selected={option === date}
-              onPress={() => setDate(option)}
+              onPress={() => onSelectDate(option)}
             />
           ))}
         </HorizontalRow>
@@ -113,17 +110,14 @@ function AdviceRow({
   );
 }
 
-export function DepartureRow({ place, trail }: DayHikeProps): ReactElement {
+export function DepartureRow(props: DayHikeProps): ReactElement {
+  const { placeId, trail, date } = props;
   const { t } = useTranslation('departure');
   const formatDate = useDateFormatter();
   const today = useParisDate();
   const nowMs = useCoarseTimeMs();
   const [isOpen, setIsOpen] = useState(false);
-  const daylight = findDaylight(place, today);
-  const fitsToday =
-    daylight && listDaylightStarts(trail.durationMin * MINUTE_MS, daylight, nowMs).length > 0;
-  const date = fitsToday ? today : addDays(today, 1);
-  const { plan } = useDeparturePlan(place.id, trail, date, nowMs);
+  const { plan } = useDeparturePlan(placeId, trail, date, nowMs);
   const onPress = (): void => setIsOpen(true);
   const label =
     date === today
@@ -136,15 +130,7 @@ export function DepartureRow({ place, trail }: DayHikeProps): ReactElement {
       ) : (
         <ListRow icon="schedule" label={t('title')} onPress={onPress} />
       )}
-      {isOpen && (
-        <DepartureSheet
-          place={place}
-          trail={trail}
-          initialDate={date}
-          nowMs={nowMs}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
+      {isOpen && <DepartureSheet {...props} nowMs={nowMs} onClose={() => setIsOpen(false)} />}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { createHours } from '../../../../test/factories/hour-factory';
 import { createPlaceRoutes, TEST_PLACE } from '../../../test/createPlaceRoutes';
@@ -77,6 +77,15 @@ it('recommends a start, and shows what a later one would meet', async () => {
   for (let pressCount = 0; pressCount < 4; pressCount++)
     await pressButton('Start 30 minutes later');
   expect(screen.getByText(/^With this start: storms from about 14:00, 7\.0 km/)).toBeOnTheScreen();
+});
+
+it('shares its day with the rest of the page', async () => {
+  await openHikeAt('2027-07-14T05:00Z');
+  await pressButton(/^When to set off today/);
+  fireEvent.press(await screen.findByRole('radio', { name: /^Fri/ }));
+  await pressButton('Close');
+
+  expect(await screen.findByText('When to set off on Friday')).toBeOnTheScreen();
 });
 
 it('advises against a start that cannot avoid the storm', async () => {

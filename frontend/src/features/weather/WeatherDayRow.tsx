@@ -60,44 +60,41 @@ export function WeatherDayRow({ day, week, isToday, onPress }: WeatherDayRowProp
   const label = useWeatherDayLabel(day, isToday);
 
   return (
-    <PressableScale
-      aria-label={label}
-      testID="weather-day"
-      style={styles.row}
-      onPress={() => onPress()}
-    >
-      <View style={[styles.temperatures, { flexBasis: TEMPERATURES_MIN_WIDTH * fontScale }]}>
-        <Cell minWidth={54} variant="label" color="text" align="left">
-          {isToday ? t('todayShort') : capitalizeText(formatDate(day.date, 'shortDay'))}
-        </Cell>
-        <View>
-          {hasStormRisk(day) ? (
-            <Icon name="thunderstorm" color="danger" size={20} />
-          ) : (
-            <WeatherIcon condition={day.condition} size={20} />
-          )}
-          {day.isFavorable && (
-            <View style={styles.mark}>
-              <Icon name="check-circle" color="success" size={MARK_SIZE} />
-            </View>
-          )}
+    <PressableScale testID="weather-day" onPress={() => onPress()}>
+      <View role="img" aria-label={label} style={styles.row}>
+        <View style={[styles.temperatures, { flexBasis: TEMPERATURES_MIN_WIDTH * fontScale }]}>
+          <Cell minWidth={54} variant="label" color="text" align="left">
+            {isToday ? t('todayShort') : capitalizeText(formatDate(day.date, 'shortDay'))}
+          </Cell>
+          <View>
+            {hasStormRisk(day) ? (
+              <Icon name="thunderstorm" color="danger" size={20} />
+            ) : (
+              <WeatherIcon condition={day.condition} size={20} />
+            )}
+            {day.isFavorable && (
+              <View style={styles.mark}>
+                <Icon name="check-circle" color="success" size={MARK_SIZE} />
+              </View>
+            )}
+          </View>
+          <Cell minWidth={22}>{formatDegrees(day.minTemperatureC)}</Cell>
+          <TemperatureBar day={day} week={week} />
+          <Cell minWidth={33} variant="label" color="text" align="center">
+            {formatDegrees(day.maxTemperatureC, countHighFractionDigits(day))}
+          </Cell>
         </View>
-        <Cell minWidth={22}>{formatDegrees(day.minTemperatureC)}</Cell>
-        <TemperatureBar day={day} week={week} />
-        <Cell minWidth={33} variant="label" color="text" align="center">
-          {formatDegrees(day.maxTemperatureC, countHighFractionDigits(day))}
-        </Cell>
-      </View>
-      <View style={[styles.details, { flexBasis: DETAILS_MIN_WIDTH * fontScale }]}>
-        <Cell minWidth={52} {...DETAIL_PROPS}>
-          {formatSpeed(day.windKmh)}
-        </Cell>
-        <Cell minWidth={46} {...DETAIL_PROPS}>
-          {formatPrecipitation(day.precipitationMm)}
-        </Cell>
-        <Cell minWidth={36} {...DETAIL_PROPS}>
-          {t('uv', { index: day.uvIndex })}
-        </Cell>
+        <View style={[styles.details, { flexBasis: DETAILS_MIN_WIDTH * fontScale }]}>
+          <Cell minWidth={52} {...DETAIL_PROPS}>
+            {formatSpeed(day.windKmh)}
+          </Cell>
+          <Cell minWidth={46} {...DETAIL_PROPS}>
+            {formatPrecipitation(day.precipitationMm)}
+          </Cell>
+          <Cell minWidth={36} {...DETAIL_PROPS}>
+            {t('uv', { index: day.uvIndex })}
+          </Cell>
+        </View>
       </View>
     </PressableScale>
   );

@@ -14,6 +14,8 @@ import { TrailheadRow } from '@/features/trail-guide/TrailheadRow';
 import { GpxExportButton } from '@/features/trails/GpxExportButton';
 import { useTrailAmenitiesQuery, useTrailPlacesQuery } from '@/features/trails/trailQueries';
 
+import { useOutingDate } from './useOutingDate';
+
 interface TrailActionsProps {
   place: PlaceSummary & Partial<Pick<Place, 'credits'>>;
   trail: Trail;
@@ -21,10 +23,13 @@ interface TrailActionsProps {
 
 export function TrailRows({ place, trail }: TrailActionsProps): ReactElement {
   const { data: amenities } = useTrailAmenitiesQuery(place.id);
+  const [date, setDate] = useOutingDate(place);
   const params = { id: place.id, mode: 'car', parking: 'true' };
   return (
     <ListGroup>
-      {isDayHike(trail) && <DepartureRow place={place} trail={trail} />}
+      {isDayHike(trail) && (
+        <DepartureRow placeId={place.id} trail={trail} date={date} onSelectDate={setDate} />
+      )}
       {trail.longRoute && <LongRouteRow longRoute={trail.longRoute} placeId={place.id} />}
       <TrailheadRow
         parking={amenities?.parking}
