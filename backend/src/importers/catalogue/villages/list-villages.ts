@@ -43,7 +43,7 @@ const CHARACTER_TERMS =
 
 const ATTRIBUTION = 'GeoNames, CC BY 4.0';
 
-export interface Village {
+interface Village {
   /** Its first record stands for the gazetteer's locality, so that its id outlasts any listing. */
   cluster: Cluster;
   isFamous: boolean;

@@ -30,7 +30,7 @@ const CLASS_URI = /datatourisme[^|#]*#(?!P(?:lace|oint)OfInterest)(\w+)/g;
 
 const WHEELCHAIR_LABEL = /Tourisme (?:&|et) Handicap moteur/i;
 
-export function getListingId(cells: CsvCells): string | undefined {
+function getListingId(cells: CsvCells): string | undefined {
   const localId = cells.uriiddupoi?.trim().split('/').at(-1);
   return localId ? `datatourisme:${localId}` : undefined;
 }
