@@ -25,7 +25,7 @@ const levelSchema = z
 const rowSchema = z.object({
   date: z
     .string()
-    .trim()
+    .transform((text) => text.trim().replace(' ', 'T'))
     .pipe(z.iso.datetime({ offset: true }))
     .transform((text) => new Date(text)),
   // A spreadsheet drops the leading zero.
