@@ -9,6 +9,8 @@ import { REGION_TIMEOUT_MS, saveRegion } from './support/save-region';
 const WEDNESDAY = '2027-07-14';
 const SATURDAY = '2027-07-17';
 
+test.use({ serviceWorkers: 'allow' });
+
 test.describe('the answer, tides and bulletins', { tag: '@conditions' }, () => {
   test.beforeEach(async ({ page, backend }) => {
     backend.clock.setNow(`${WEDNESDAY}T06:00Z`);
@@ -60,7 +62,7 @@ test.describe('the answer, tides and bulletins', { tag: '@conditions' }, () => {
     await saveRegion(page, { name: 'Gois', bbox: [-2.13, 46.928, -2.124, 46.932] });
     await openPlace(page, 'Passage du Gois');
     await expect(page.getByTestId('answer')).toContainText(/take care.*low water \d\d:\d\d/);
-    await page.evaluate(() => navigator.serviceWorker.ready);
+    await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
     await disconnectAndReload(page);
 
     await page.getByRole('button', { name: /^Tides, coefficient/ }).click();

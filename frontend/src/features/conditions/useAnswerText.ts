@@ -97,6 +97,8 @@ export function useAnswerText(
         const { startMs, endMs, problem } = reason;
         const key = startMs === null ? 'before' : endMs === null ? 'after' : 'between';
         const [start, end] = [formatTime(startMs ?? 0), formatTime(endMs ?? 0)];
+        // The amount of rain tells a shower from a soaked path.
+        if (problem.kind === 'rain') return t(`rainWindow.${key}`, { start, end, rain: describeProblem(problem, date) });
         return t(`window.${key}`, { start, end, hazard: t(`hazards.${problem.kind}`) });
       }
       case 'tide':

@@ -62,7 +62,6 @@ export const conditions = defineMessages({
     hazards: {
       storm: 'thunderstorms',
       storm_risk: 'risk of thunderstorms',
-      rain: 'rain',
       snow: 'snow',
       wind: 'strong wind',
       heat: 'heat',
@@ -72,6 +71,11 @@ export const conditions = defineMessages({
       before: 'Go before {{end}}: {{hazard}} later',
       after: 'Go after {{start}}: {{hazard}} earlier',
       between: 'Go between {{start}} and {{end}}: {{hazard}} at other times',
+    },
+    rainWindow: {
+      before: '{{rain}}, dry until {{end}}',
+      after: '{{rain}}, dry from {{start}}',
+      between: '{{rain}}, dry from {{start}} to {{end}}',
     },
     highestPoint: 'Highest point: {{outlook}}',
     demoWeather: 'The forecast is demo data.',
@@ -139,7 +143,6 @@ export const conditions = defineMessages({
     hazards: {
       storm: 'orages',
       storm_risk: 'risque d’orage',
-      rain: 'pluie',
       snow: 'neige',
       wind: 'vent fort',
       heat: 'forte chaleur',
@@ -149,6 +152,11 @@ export const conditions = defineMessages({
       before: 'Allez-y avant {{end}}\u00A0: {{hazard}} ensuite',
       after: 'Allez-y après {{start}}\u00A0: {{hazard}} plus tôt',
       between: 'Allez-y entre {{start}} et {{end}}\u00A0: {{hazard}} le reste du temps',
+    },
+    rainWindow: {
+      before: '{{rain}}, sec jusqu’à {{end}}',
+      after: '{{rain}}, sec à partir de {{start}}',
+      between: '{{rain}}, sec de {{start}} à {{end}}',
     },
     highestPoint: 'Point culminant\u00A0: {{outlook}}',
     demoWeather: 'La prévision est une donnée de démonstration.',

@@ -49,10 +49,7 @@ export function PlaceDayOptions({
     const isBest = !outings.isLoading && !outings.outing.isIndoor && date === bestDay?.date;
     const badge = isBest ? t('date.best') : undefined;
     const [reason] = reasons;
-    if (
-      reason &&
-      (reason.kind === 'window' || (reason.severity === 'avoid' && reason.kind !== 'weather'))
-    ) {
+    if (reason?.severity === 'avoid' && reason.kind !== 'weather') {
       const { icon } = HEADLINE_STYLES[selectHeadline(assessment)];
       return { icon, badge, description: describeReason(reason, date) };
     }
@@ -61,12 +58,14 @@ export function PlaceDayOptions({
     const { day } = outlook;
     const highestPoint =
       reason?.kind === 'weather' && reason.problem.isAtHighestPoint ? day.highestPoint : undefined;
+    const texts = [
+      highestPoint ? describeHighestPoint(highestPoint) : describeReason(outlook, date),
+      reason?.kind === 'window' && describeReason(reason, date),
+    ];
     return {
       icon: <WeatherIcon condition={(highestPoint ?? day).condition} size={22} />,
       badge,
-      description: highestPoint
-        ? describeHighestPoint(highestPoint)
-        : describeReason(outlook, date),
+      description: texts.filter(Boolean).join('\n'),
     };
   }
 
