@@ -36,7 +36,7 @@ test.describe('the answer, tides and bulletins', { tag: '@conditions' }, () => {
     await page.getByRole('button', { name: 'Close' }).click();
 
     await expect(page.getByTestId('answer')).toContainText(
-      /Saturday: take care.*Go before 1\d:00: thunderstorms later/,
+      /Saturday: take care.*Be back by 1\d:00: thunderstorms later/,
     );
   });
 

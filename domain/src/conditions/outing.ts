@@ -37,7 +37,7 @@ export interface Period {
 }
 
 /** From the least serious. `gap` is missing data. */
-export const SEVERITIES = ['info', 'gap', 'caution', 'avoid'] as const;
+const SEVERITIES = ['info', 'gap', 'caution', 'avoid'] as const;
 export type Severity = (typeof SEVERITIES)[number];
 
 export type Reason = { severity: Severity } & (

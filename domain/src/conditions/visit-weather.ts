@@ -20,7 +20,7 @@ const WET_PERIOD_MIN_MM = 1;
 const BATHING_CATEGORIES: readonly PlaceCategory[] = ['beach', 'lake', 'waterfall', 'cave'];
 const BATHING_MAX_HIGH_C = 35;
 
-export interface VisitWeather {
+interface VisitWeather {
   reasons: Reason[];
   period: Period;
 }

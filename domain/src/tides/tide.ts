@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const TIDE_MAX_DAY_COUNT = 31;
+const TIDE_MAX_DAY_COUNT = 31;
 
 export const tideQuerySchema = z.object({
   from: z.iso

@@ -17,7 +17,7 @@ interface RemoteBulletin {
   relativePath: string;
 }
 
-export interface BulletinFeed {
+interface BulletinFeed {
   name: string;
   /** Returns no file out of season. */
   listFiles: (context: FeedContext) => Promise<RemoteBulletin[]>;

@@ -32,7 +32,7 @@ const INLET_MIN_DEPTH_M = 4000;
 const OFFSHORE_SPACING_CELLS = 6;
 const OFFSHORE_RANGE_M = [1000, 12_000] as const;
 
-export interface StationSite extends Coordinates {
+interface StationSite extends Coordinates {
   /** The distance by sea within which a sheltered station applies. It then outranks any other. */
   rangeM?: number;
 }

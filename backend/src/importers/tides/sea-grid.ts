@@ -65,7 +65,7 @@ export function rasterizeLand(lands: readonly Feature<Polygon>[]): Uint8Array {
   return isLand;
 }
 
-export interface Propagation {
+interface Propagation {
   /** In units of `COST_UNIT_M`, or `UNREACHED`. */
   costs: Uint16Array;
   /** The index of the nearest source. */

@@ -98,8 +98,11 @@ export function useAnswerText(
         const key = startMs === null ? 'before' : endMs === null ? 'after' : 'between';
         const [start, end] = [formatTime(startMs ?? 0), formatTime(endMs ?? 0)];
         // The amount of rain tells a shower from a soaked path.
-        if (problem.kind === 'rain') return t(`rainWindow.${key}`, { start, end, rain: describeProblem(problem, date) });
-        return t(`window.${key}`, { start, end, hazard: t(`hazards.${problem.kind}`) });
+        if (problem.kind === 'rain')
+          return t(`rainWindow.${key}`, { start, end, rain: describeProblem(problem, date) });
+        // A hike must end by that time, not start by it.
+        const windowKey = key === 'before' && category === 'trail' ? 'back' : key;
+        return t(`window.${windowKey}`, { start, end, hazard: t(`hazards.${problem.kind}`) });
       }
       case 'tide':
         return describeExtremes(reason.extremes, date);

@@ -69,6 +69,7 @@ export const conditions = defineMessages({
     },
     window: {
       before: 'Go before {{end}}: {{hazard}} later',
+      back: 'Be back by {{end}}: {{hazard}} later',
       after: 'Go after {{start}}: {{hazard}} earlier',
       between: 'Go between {{start}} and {{end}}: {{hazard}} at other times',
     },
@@ -150,6 +151,7 @@ export const conditions = defineMessages({
     },
     window: {
       before: 'Allez-y avant {{end}}\u00A0: {{hazard}} ensuite',
+      back: 'Rentrez avant {{end}}\u00A0: {{hazard}} ensuite',
       after: 'Allez-y après {{start}}\u00A0: {{hazard}} plus tôt',
       between: 'Allez-y entre {{start}} et {{end}}\u00A0: {{hazard}} le reste du temps',
     },
