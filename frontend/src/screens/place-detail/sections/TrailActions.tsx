@@ -5,8 +5,10 @@ import type { ReactElement } from 'react';
 
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ListGroup } from '@/components/ui/ListGroup';
+import { useConditionsQuery } from '@/features/conditions/useConditionsQuery';
 import { DepartureRow, isDayHike } from '@/features/departure/DepartureRow';
 import { formatPlaceLocality } from '@/features/places/placeLocality';
+import { useTidesQuery } from '@/features/tides/useTidesQuery';
 import { LongRouteRow } from '@/features/trail-guide/LongRouteRow';
 import { PrintButton } from '@/features/trail-guide/PrintButton';
 import { StepsRow } from '@/features/trail-guide/StepsRow';
@@ -24,10 +26,14 @@ interface TrailActionsProps {
 export function TrailRows({ place, trail }: TrailActionsProps): ReactElement {
   const { data: amenities } = useTrailAmenitiesQuery(place.id);
   const [date, setDate] = useOutingDate(place);
+  const hasTides = useConditionsQuery(place.id).data?.hasTides === true;
+  // A start time that is chosen for the weather could lead onto a tidal way at high water.
+  const hasTidalPassage = useTidesQuery(place.id, date, { isEnabled: hasTides }).data
+    ?.hasTidalPassage;
   const params = { id: place.id, mode: 'car', parking: 'true' };
   return (
     <ListGroup>
-      {isDayHike(trail) && (
+      {isDayHike(trail) && !hasTidalPassage && (
         <DepartureRow placeId={place.id} trail={trail} date={date} onSelectDate={setDate} />
       )}
       {trail.longRoute && <LongRouteRow longRoute={trail.longRoute} placeId={place.id} />}
