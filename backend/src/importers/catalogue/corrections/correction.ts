@@ -16,6 +16,7 @@ import {
   longitude,
   requiredText,
 } from '../../files/field-schemas';
+import { cleanName } from '../text/clean-text';
 
 /** About that of the most famous place. */
 const NOTABILITY_MAX = 1000;
@@ -25,7 +26,9 @@ const keyword = z.string().trim().toLowerCase();
 /** The columns of a corrections file. Every id is that of a source record. */
 export const correctionFieldsSchema = z.object({
   id: identifier,
-  name: allowBlank(requiredText.min(PLACE_NAME_MIN_LENGTH).max(PLACE_NAME_MAX_LENGTH)),
+  name: allowBlank(
+    requiredText.overwrite(cleanName).min(PLACE_NAME_MIN_LENGTH).max(PLACE_NAME_MAX_LENGTH),
+  ),
   category: allowBlank(keyword.pipe(placeCategorySchema)),
   lat: allowBlank(latitude),
   lon: allowBlank(longitude),

@@ -4,6 +4,7 @@ import { parseName } from '../../../geography/names/parse-name';
 import { mapLabels, VILLAGE_LABELS } from '../../catalogue/labels';
 import { parseWebsiteUrl } from '../../catalogue/sources';
 import { cleanName } from '../../catalogue/text/clean-text';
+import { removeContacts } from '../../catalogue/text/remove-contacts';
 import type { CsvCells } from '../../files/read-csv';
 import type { RowResult } from '../../sources/source-row';
 import { parsePlaceFields } from '../place-fields';
@@ -53,7 +54,7 @@ function listLabels(cells: CsvCells, isVillage: boolean): PlaceLabel[] {
 }
 
 function formatCredit({ createurdeladonnee, datedemiseajour }: CsvCells): string | undefined {
-  const creator = createurdeladonnee?.includes('@') ? '' : cleanName(createurdeladonnee ?? '');
+  const creator = cleanName(removeContacts(createurdeladonnee ?? ''));
   const date = /^\d{4}-\d\d-\d\d/.exec(datedemiseajour ?? '')?.[0];
   return [creator, date].filter(Boolean).join(', ') || undefined;
 }
@@ -68,7 +69,7 @@ export function parseListing(cells: CsvCells): RowResult {
   const rejection = { reason: 'not_a_destination', message: id ?? '', sourceId: id } as const;
   if (!hasSightOrMarketClass(classes)) return rejection;
   const commune = cells.codepostaletcommune?.split('#').at(-1) ?? '';
-  const name = cleanListingName(rawName, commune);
+  const name = cleanListingName(removeContacts(rawName), commune);
   const parsedName = parseName(name);
   const marketDays = isMarketListing(classes, parsedName)
     ? readMarketDays(cells.periodesregroupees ?? '', rawName, description)
