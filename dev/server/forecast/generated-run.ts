@@ -36,13 +36,13 @@ const STEP_HOURS = 3;
  * `wind` is a share of the day's highest, and `rain` and `stormRain` are shares of its total.
  */
 const DAY_STEPS = [
-  { warmth: 0.1, wind: 0.5, rain: 0.05, stormRain: 0 },
-  { warmth: 0, wind: 0.5, rain: 0.15, stormRain: 0 },
-  { warmth: 0.3, wind: 0.7, rain: 0.35, stormRain: 0 },
-  { warmth: 0.8, wind: 0.9, rain: 0.3, stormRain: 0 },
-  { warmth: 1, wind: 1, rain: 0.15, stormRain: 0 },
-  { warmth: 0.7, wind: 0.85, rain: 0, stormRain: 0.8 },
-  { warmth: 0.4, wind: 0.6, rain: 0, stormRain: 0.2 },
+  { warmth: 0.1, wind: 0.5, rain: 0.1, stormRain: 0 },
+  { warmth: 0, wind: 0.5, rain: 0.1, stormRain: 0 },
+  { warmth: 0.3, wind: 0.7, rain: 0.15, stormRain: 0 },
+  { warmth: 0.8, wind: 0.9, rain: 0.2, stormRain: 0 },
+  { warmth: 1, wind: 1, rain: 0.2, stormRain: 0 },
+  { warmth: 0.7, wind: 0.85, rain: 0.15, stormRain: 0.8 },
+  { warmth: 0.4, wind: 0.6, rain: 0.1, stormRain: 0.2 },
 ];
 const MIDNIGHT_WIND_SHARE = 0.5;
 const STORM_CAPE_JKG = 1200;
