@@ -40,13 +40,19 @@ const CODE_PATTERNS = [
 /** Compilers append the commune to a name that identifies nothing: "Lu14 · Gavarnie-Gèdre". */
 const COMMUNE_SUFFIX = / · .*$/;
 
-/** "UTAN For 1". */
-const ACRONYM_CODE = /^[A-Z][A-Za-z][A-Z]{1,2}(?: \w{1,3})* [A-Z]?\d+$/;
+/** "UTAN For 1", "SPHC", "SG 1". */
+const ACRONYM_CODE = /^[A-Z][A-Za-z][A-Z]{1,2}(?: \w{1,3})* [A-Z]?\d+$|^[A-Z]{2,4}(?: \d+)?$/;
+
+/** "Denecourt 16". Walkers follow the number on the ground, so it stays in the name. */
+const SERIES_NUMBER = /(?<!\b(?:du|de|des))\s\d{1,2}$/;
 
 export interface HikeName {
   /** Without its codes. */
   text: string;
-  /** `code`: only a number or a waymark. `generic`: common nouns, or a short name after a code. */
+  /**
+   * `code`: only a number, an acronym or a waymark. `generic`: common nouns, a numbered series, or
+   * a short name after a code.
+   */
   kind: 'proper' | 'generic' | 'code';
 }
 
@@ -76,7 +82,8 @@ export function parseHikeName(name: string): HikeName {
   if (words.length === 0 || ACRONYM_CODE.test(text)) return { text, kind: 'code' };
   const isGeneric =
     words.every((word) => [word, word.replace(/s$/, '')].some(isCommonWord)) ||
-    (text !== baseName && words.length === 1);
+    (text !== baseName && words.length === 1) ||
+    SERIES_NUMBER.test(text);
   return { text, kind: isGeneric ? 'generic' : 'proper' };
 }
 
