@@ -2,7 +2,7 @@ import { defineMessages } from '../defineMessages';
 
 export const map = defineMessages({
   en: {
-    credit: '© OpenStreetMap',
+    credit: '© OpenStreetMap, IGN, refuges.info, GeoNames',
     loadingTiles: 'Loading the map',
     userPosition: 'Your position',
     zoomIn: 'Zoom in',
@@ -50,7 +50,7 @@ export const map = defineMessages({
     },
   },
   fr: {
-    credit: '© OpenStreetMap',
+    credit: '© OpenStreetMap, IGN, refuges.info, GeoNames',
     loadingTiles: 'Chargement de la carte',
     userPosition: 'Votre position',
     zoomIn: 'Zoomer',

@@ -101,7 +101,7 @@ describe('MapView', () => {
       shouldReplaceMapContent: true,
     });
     expect(tileProps.tileCachePath).toBeUndefined();
-    expect(screen.getByText('© OpenStreetMap')).toBeVisible();
+    expect(screen.getByText('© OpenStreetMap, IGN, refuges.info, GeoNames')).toBeVisible();
   });
 
   test('limits the zoom by level on Android, and by altitude on iOS', async () => {
