@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CREDIT_HEIGHT } from '@/components/map/MapCredit';
 import { Chip } from '@/components/ui/Chip';
 import { Screen } from '@/components/ui/Screen';
 import { PreciseLocationBanner } from '@/features/location/PreciseLocationBanner';
@@ -113,5 +114,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
-  recenterButton: { position: 'absolute', bottom: spacing.xs, left: spacing.md },
+  recenterButton: { position: 'absolute', bottom: CREDIT_HEIGHT + spacing.xs, left: spacing.md },
 });
