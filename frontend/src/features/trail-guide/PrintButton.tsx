@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { useTrailNotes } from '@/features/trails/useTrailNotes';
+import { useReturnNote, useTrailNotes } from '@/features/trails/useTrailNotes';
 import { useTrailBadges, useTrailStatistics } from '@/features/trails/useTrailStatistics';
 import { useFormatters } from '@/i18n/useFormatters';
 import { useLocale } from '@/i18n/useLocale';
@@ -53,7 +53,7 @@ export function PrintButton({
     resolveApiUrl,
     subtitles: [locality, ...useTrailBadges(trail).map(({ label }) => label)],
     statistics: useTrailStatistics(trail),
-    notes: useTrailNotes(trail),
+    notes: [useReturnNote(trail) ?? [], useTrailNotes(trail)].flat(),
     trailheadText: useTrailheadText(amenities),
     waypoints: useWaypoints(places, amenities?.items),
     steps: useStepTexts(trail.ways),

@@ -11,7 +11,7 @@ import { createThemedStyles } from '@/theme/createThemedStyles';
 import { spacing } from '@/theme/metrics';
 
 import { SurfaceBar } from './SurfaceBar';
-import { useTrailNotes } from './useTrailNotes';
+import { useReturnNote, useTrailNotes } from './useTrailNotes';
 import { useTrailBadges, useTrailStatistics } from './useTrailStatistics';
 
 /** Window width in points, at 100% text size, from which the grid has four columns. */
@@ -26,6 +26,7 @@ export function TrailStatisticsCard({ trail }: { trail: Trail }): ReactElement {
   const statistics = useTrailStatistics(trail);
   const isWide = width / fontScale >= WIDE_GRID_MIN_WIDTH;
   const badges = useTrailBadges(trail);
+  const returnNote = useReturnNote(trail);
   const notes = useTrailNotes(trail);
 
   return (
@@ -59,6 +60,11 @@ export function TrailStatisticsCard({ trail }: { trail: Trail }): ReactElement {
             <Badge key={badge.label} {...badge} />
           ))}
         </View>
+        {returnNote !== undefined && (
+          <Text variant="label" align="center">
+            {returnNote}
+          </Text>
+        )}
         {notes.length > 0 && (
           <Text variant="caption" color="textSecondary" align="center">
             {notes.join(' ')}

@@ -1,3 +1,4 @@
+import { getTrailShape } from '@vadrouille/domain/trails/hike-filter';
 import type { TrailSummary } from '@vadrouille/domain/trails/trail-summary';
 import { useTranslation } from 'react-i18next';
 
@@ -47,10 +48,12 @@ export function useTrailSummaryText(trail: TrailSummary | undefined): string | u
   const formatters = useFormatters();
   if (!trail) return undefined;
   const gain = formatStatistic(trail, trail.gainM, formatters.formatElevation);
+  const duration = formatTrailDuration(trail, formatters);
+  const isOneWay = getTrailShape(trail) === 'one_way' && !hasPublishedDuration(trail);
   return [
     formatTrailDistance(trail, formatters),
     gain && `${t('statistics.gain')} ${gain}`,
-    formatTrailDuration(trail, formatters),
+    duration && isOneWay ? t('card.oneWayDuration', { duration }) : duration,
   ]
     .flatMap((part) => (part ? part.replaceAll(' ', '\u00A0') : []))
     .join('\u00A0· ');

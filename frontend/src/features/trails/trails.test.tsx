@@ -96,6 +96,12 @@ describe('Trail section', () => {
     expect(ElevationChart).not.toHaveBeenCalled();
   });
 
+  it('states the round trip of a one-way climb', async () => {
+    await openTrail(CLIMB);
+    const note = 'These figures are one way. Out and back: 4.0 km, 400 m of ascent, 1 h 48 min.';
+    expect(await screen.findByText(note)).toBeOnTheScreen();
+  });
+
   it('labels approximate, published and unknown statistics, and draws no chart', async () => {
     const published = { gainM: 310, durationMin: 150 };
     await openTrail(createTrail(createSegment(45), { isSimplified: true, published }));
@@ -118,7 +124,7 @@ describe('Trail section', () => {
       [TRAIL_PATH]: replyWithError(429, 'rate_limited'),
       [`${TRAIL_PATH}/gpx`]: '<gpx/>',
     });
-    await screen.findByText('2.0 km · D+ 400 m · 1 h 4 min');
+    await screen.findByText('2.0 km · D+ 400 m · 1 h 4 min one way');
     routes[TRAIL_PATH] = CLIMB;
     await pressButton('Try again');
     await screen.findByText('After 1.2 km · Beach');

@@ -42,10 +42,18 @@ export const trails = defineMessages({
       publishedGain:
         'Climb and altitudes are the publisher’s. The duration is worked out from them.',
       otherGain: 'The publisher gives {{gain}} of ascent.',
+      oneWay: 'These figures leave out the way back.',
+      roundTrip:
+        'These figures are one way. Out and back: {{distance}}, {{gain}} of ascent, {{duration}}.',
+      surface: 'The surface is estimated from the type of path where the map gives none.',
       minimum: 'The walk is longer than its track shows.',
       model: 'Altitudes are estimated from a terrain model.',
     },
-    card: { demo: 'Demo', publisher: 'Publisher’s figures' },
+    card: {
+      demo: 'Demo',
+      publisher: 'Publisher’s figures',
+      oneWayDuration: '{{duration}} one way',
+    },
     map: {
       start: 'Start',
       end: 'Finish',
@@ -177,10 +185,18 @@ export const trails = defineMessages({
       publishedGain:
         'Le dénivelé et les altitudes sont ceux de l’éditeur. La durée en est déduite.',
       otherGain: 'L’éditeur annonce {{gain}} de dénivelé positif.',
+      oneWay: 'Ces chiffres ne comptent pas le retour.',
+      roundTrip:
+        'Chiffres de l’aller seul. En aller-retour\u00A0: {{distance}}, {{gain}} de D+, {{duration}}.',
+      surface: 'Le terrain est estimé d’après le type de chemin là où la carte ne le précise pas.',
       minimum: 'Le parcours réel est plus long que son tracé.',
       model: 'Les altitudes sont estimées d’après un modèle de terrain.',
     },
-    card: { demo: 'Démo', publisher: 'Chiffres de l’éditeur' },
+    card: {
+      demo: 'Démo',
+      publisher: 'Chiffres de l’éditeur',
+      oneWayDuration: '{{duration}} l’aller',
+    },
     map: {
       start: 'Départ',
       end: 'Arrivée',
