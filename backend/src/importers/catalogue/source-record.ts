@@ -3,6 +3,7 @@ import type { PlaceCategory } from '@vadrouille/domain/places/category';
 import type { PlaceLabel } from '@vadrouille/domain/places/place-label';
 import type { PracticalInfo } from '@vadrouille/domain/places/practical-info';
 
+import type { BeachType } from '../../modules/places/descriptions/select-subject';
 /** The statistics of a track that distinguish two trails starting at the same position. */
 export interface TrackSummary {
   lengthM: number;
@@ -17,9 +18,6 @@ export interface TrackSummary {
   /** The result of `encodeTrack`. It is stored apart from the record. */
   data?: Buffer;
 }
-
-/** What a beach is made of or, failing that, the water that it lies on. */
-export type BeachType = 'sand' | 'pebbles' | 'sea' | 'lake' | 'river';
 
 /** One row of a source file, as every parser yields it: typed, but not cleaned. */
 export interface SourceRecord extends Coordinates {

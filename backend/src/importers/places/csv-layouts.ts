@@ -1,4 +1,4 @@
-import type { BeachType } from '../catalogue/source-record';
+import type { BeachType } from '../../modules/places/descriptions/select-subject';
 import { type CsvCells, type CsvLayout, normalizeColumnName } from '../files/read-csv';
 import type { RowResult } from '../sources/source-row';
 import { LISTING_COLUMNS, parseListing } from './datatourisme/parse-listing';

@@ -3,6 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 import type { Geography } from '../../geography/create-geography';
 import { METROPOLITAN_BBOX } from '../../geography/is-in-france';
 import { listAmenitiesInBox } from '../../modules/amenities/amenities.service';
+import { indexOverridesBySourceId } from '../../modules/places/imported-places.service';
 import type { CataloguePlace } from '../../modules/places/plan-place-changes';
 import { loadGeography } from '../../modules/towns/gazetteer.service';
 import { assignBathingFacts } from '../bathing/assign-bathing-facts';
@@ -46,6 +47,7 @@ export async function mergeCatalogue(context: ImportContext): Promise<MergedCata
   correctElevations(catalogue.places, options.corrections);
   assignBathingFacts(catalogue.places, await readBathingSites(transaction));
   const amenities = await listAmenitiesInBox(transaction, METROPOLITAN_BBOX);
-  finishDescriptions(catalogue.places, { records, amenities, geography });
+  const overridesBySourceId = await indexOverridesBySourceId(transaction);
+  finishDescriptions(catalogue.places, { records, amenities, geography, overridesBySourceId });
   return { places: catalogue.places, geography };
 }

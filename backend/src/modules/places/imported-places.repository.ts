@@ -2,6 +2,7 @@ import { type Selectable, sql } from 'kysely';
 
 import { insertRows, updateRows, upsertRows } from '../../infrastructure/database/bulk-write';
 import type { Database } from '../../infrastructure/database/database';
+import type { DescriptionParts } from './descriptions/description-parts';
 import { deriveMarketSchedule } from './market-schedule';
 import { deriveOpeningSchedule } from './opening-schedule';
 import type { PlaceOverrides, PlacesTable } from './places.tables';
@@ -33,7 +34,14 @@ export function listStoredPlaces(database: Database): Promise<StoredPlace[]> {
 }
 
 function createPlaceRow({ placeId, place }: PlaceWrite): Partial<Selectable<PlacesTable>> {
-  const { sourceIds, trackHash, parentSourceId, alternativeSourceId, ...columns } = place;
+  const {
+    sourceIds,
+    trackHash,
+    parentSourceId,
+    alternativeSourceId,
+    descriptionParts,
+    ...columns
+  } = place;
   return Object.assign(columns, {
     id: placeId,
     trailStage: place.trailStage ?? null,
@@ -78,6 +86,7 @@ async function saveImportStates(
     contentHash: computeContentHash(place, placeRows[index]?.searchVector ?? undefined),
     sourceIds: place.sourceIds,
     trackHash: place.trackHash ?? null,
+    descriptionParts: place.descriptionParts ?? null,
     statusBeforeWithdrawal: null,
   }));
   await upsertRows(database, 'importedPlaces', ['placeId'], rows);
@@ -124,6 +133,49 @@ export async function addPlaceOverrides(
     UPDATE imported_places SET overrides = coalesce(overrides, '{}') || ${JSON.stringify(overrides)}
     WHERE place_id = ${placeId}
   `.execute(database);
+}
+
+/** Maps each source id of an edited place to its overrides. */
+export async function indexOverridesBySourceId(
+  database: Database,
+): Promise<Map<string, PlaceOverrides>> {
+  const rows = await database
+    .selectFrom('importedPlaces')
+    .select(['sourceIds', 'overrides'])
+    .where('overrides', 'is not', null)
+    // The row of a current place comes last, and so replaces that of a place merged into it.
+    .orderBy(sql`status_before_withdrawal IS NULL`)
+    .execute();
+  return new Map(
+    rows.flatMap(({ sourceIds, overrides }) =>
+      sourceIds.map((id) => [id, overrides ?? {}] as const),
+    ),
+  );
+}
+
+export function findDescriptionState(
+  database: Database,
+  placeId: string,
+): Promise<
+  { descriptionParts: DescriptionParts | null; overrides: PlaceOverrides | null } | undefined
+> {
+  return database
+    .selectFrom('importedPlaces')
+    .select(['descriptionParts', 'overrides'])
+    .where('placeId', '=', placeId)
+    .executeTakeFirst();
+}
+
+export async function saveDescriptionParts(
+  database: Database,
+  placeId: string,
+  descriptionParts: DescriptionParts,
+): Promise<void> {
+  await database
+    .updateTable('importedPlaces')
+    .set({ descriptionParts })
+    .where('placeId', '=', placeId)
+    .execute();
 }
 
 export async function deleteOtherRedirects(

@@ -20,6 +20,8 @@ import {
 } from './plan-place-changes';
 import { flushSearchIndexes, indexPlaceWords } from './search-index.repository';
 
+export { indexOverridesBySourceId } from './imported-places.repository';
+
 interface PublicationOptions {
   /** Moves the rows of other modules that reference a merged place. */
   moveMergedContent: (transaction: Database) => Promise<void>;

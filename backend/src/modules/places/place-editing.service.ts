@@ -10,6 +10,7 @@ import type { PlaceElevation } from '../elevation/select-place-elevation';
 import { findAdministrativeAreas } from '../towns/gazetteer.service';
 import { listPlaceSites } from './derived-columns.repository';
 import { refreshSchedules, refreshStationProximity } from './derived-columns.service';
+import { recomposeDescription } from './descriptions/recompose-description';
 import { addPlaceOverrides } from './imported-places.repository';
 import { lockPlace, updatePlace } from './place-editing.repository';
 import { refreshPlaceWeather } from './place-weather.service';
@@ -81,7 +82,6 @@ export async function editPlace(
     ...(description !== undefined && { [descriptionColumn]: description || null }),
     ...(descriptionEn !== undefined && { descriptionEn: descriptionEn || null }),
   });
-  await refreshSearchData(transaction, placeId);
 
   const editedPlace = (await lockPlace(transaction, placeId))!;
   const changedColumns = OVERRIDE_COLUMN_GROUPS.filter((group) =>
@@ -90,5 +90,7 @@ export async function editPlace(
   const pickChangedColumns = (row: typeof place): Decision['previousValues'] =>
     Object.fromEntries(changedColumns.map((column) => [column, row[column]]));
   await addPlaceOverrides(transaction, placeId, pickChangedColumns(editedPlace));
+  await recomposeDescription(transaction, editedPlace, place);
+  await refreshSearchData(transaction, placeId);
   return pickChangedColumns(place);
 }

@@ -9,6 +9,8 @@ import type { PracticalInfo } from '@vadrouille/domain/places/practical-info';
 import type { TrailSummary } from '@vadrouille/domain/trails/trail-summary';
 import type { Generated, GeneratedAlways, JSONColumnType, Selectable } from 'kysely';
 
+import type { DescriptionParts } from './descriptions/description-parts';
+
 /** The position of a hike in a long route. */
 export interface TrailStage {
   /** Shared by the hikes of one route. */
@@ -120,6 +122,8 @@ interface ImportedPlacesTable {
   statusBeforeWithdrawal: PlaceStatus | null;
   /** Values set by moderators, which replace the imported ones. */
   overrides: PlaceOverrides | null;
+  /** Set when the description is composed. */
+  descriptionParts: DescriptionParts | null;
 }
 
 /** Maps the id of a merged place to the place it was merged into. Redirects never chain. */

@@ -6,6 +6,7 @@ import type { PlaceLabel } from '@vadrouille/domain/places/place-label';
 import type { PracticalInfo } from '@vadrouille/domain/places/practical-info';
 import { parse as parseUuid, v5 as createNameUuid } from 'uuid';
 
+import type { DescriptionParts } from './descriptions/description-parts';
 import type { PlaceOverrides, TrailStage } from './places.tables';
 import { buildPlaceSearchVector } from './search-index.repository';
 
@@ -17,6 +18,8 @@ export interface CataloguePlace extends Required<PlaceOverrides> {
   trackHash: string | undefined;
   trailStage?: TrailStage;
   otherNames: string[];
+  /** Set when the description is composed. */
+  descriptionParts?: DescriptionParts;
   isImportedLandmark: boolean;
   /** One of the `sourceIds` of the site that this place is a part of. */
   parentSourceId?: string;

@@ -53,9 +53,10 @@ function findLocalityName(position: Coordinates, { communes }: Geography): strin
 
 /** Returns undefined when both ends have the same name, or one has none. */
 function formatEnds({ place, end }: Hike, geography: Geography): string | undefined {
-  const endCommune = geography.findAreas(end).commune;
+  const { commune: endCommune, isCommuneApproximate } = geography.findAreas(end);
+  // A hamlet beside an end is a fact, while a commune that no outline confirms is a guess.
   const [startName, endName] =
-    endCommune === place.commune
+    endCommune === place.commune || isCommuneApproximate || place.isCommuneApproximate
       ? [place, end].map((position) => findLocalityName(position, geography))
       : [place.commune, endCommune];
   return startName && endName && startName !== endName ? `${startName} – ${endName}` : undefined;

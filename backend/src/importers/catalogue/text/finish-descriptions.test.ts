@@ -33,6 +33,11 @@ function describeFirstPlace(placeFields, amenities = []) {
 
 it.each([
   [
+    { name: 'Halles', category: 'market', marketWeekdays: [2, 3, 4, 5, 6, 7] },
+    'Halle de marché du mardi au dimanche.',
+    'Market hall from Tuesday to Sunday.',
+  ],
+  [
     { name: 'Col du Vent', category: 'natural_site', elevationM: 1230 },
     "Col à 1 230 m d'altitude.",
     'Pass at an altitude of 1,230 m.',

@@ -1,31 +1,23 @@
-import type { Amenity, AmenityKind } from '@vadrouille/domain/amenities/amenity';
-import { isDrinkingWater } from '@vadrouille/domain/amenities/nearby-amenities';
+import type { Amenity } from '@vadrouille/domain/amenities/amenity';
 import { isVisitable } from '@vadrouille/domain/places/access';
 
 import type { Geography } from '../../../geography/create-geography';
 import { parseName } from '../../../geography/names/parse-name';
-import { createPointIndex, type PointIndex } from '../../../geography/point-index';
+import { createPointIndex } from '../../../geography/point-index';
+import {
+  composeDescription,
+  formatSights,
+} from '../../../modules/places/descriptions/compose-description';
+import { createAmenityIndex } from '../../../modules/places/descriptions/mentioned-amenities';
+import { selectSubject } from '../../../modules/places/descriptions/select-subject';
+import type { PlaceOverrides } from '../../../modules/places/places.tables';
 import type { CataloguePlace } from '../../../modules/places/plan-place-changes';
 import type { SourceRecord } from '../source-record';
 import { getSource } from '../sources';
 import { countSights } from './classify-sentence';
 import { isProse } from './clean-text';
-import { composeDescription, formatSights, type Surroundings } from './compose-description';
 import { editDescription } from './edit-description';
 import { removeCutEnding } from './remove-cut-ending';
-import { selectSubject } from './select-subject';
-
-/** The amenities that a line mentions, in this order, and how near each must be. */
-const MENTION_RADII_M: [AmenityKind, number][] = [
-  ['parking', 400],
-  ['toilets', 300],
-  ['station', 1500],
-  ['water', 200],
-  ['hut', 500],
-  ['picnic', 200],
-];
-const MAX_MENTION_RADIUS_M = Math.max(...MENTION_RADII_M.map(([, radiusM]) => radiusM));
-const MAX_AMENITY_COUNT = 2;
 
 const VILLAGE_RADIUS_M = 800;
 const MAX_SIGHT_COUNT = 3;
@@ -37,6 +29,8 @@ interface DescriptionEvidence {
   records: readonly SourceRecord[];
   amenities: readonly Amenity[];
   geography: Geography;
+  /** Moderators' edits, which a composed line follows. */
+  overridesBySourceId?: ReadonlyMap<string, PlaceOverrides>;
 }
 
 function editSourceText(place: CataloguePlace, text: string | null): string | null {
@@ -54,19 +48,6 @@ function editSourceText(place: CataloguePlace, text: string | null): string | nu
     isVillageArticle: place.category === 'village' && COMMUNE_DEFINITION.test(text),
   });
   return editedText ?? null;
-}
-
-function listAmenities(
-  place: CataloguePlace,
-  index: PointIndex<Amenity>,
-): Surroundings['amenities'] {
-  const neighbors = index.findWithin(place, MAX_MENTION_RADIUS_M);
-  return MENTION_RADII_M.flatMap(([kind, radiusM]) => {
-    // A village has no entrance to measure a short distance from.
-    if (place.category === 'village' && kind !== 'station') return [];
-    const distanceM = neighbors.find(({ point }) => point.kind === kind)?.distanceM ?? Infinity;
-    return distanceM <= radiusM ? { kind, distanceM } : [];
-  }).slice(0, MAX_AMENITY_COUNT);
 }
 
 /** The text of an operator's own file gets no addition. */
@@ -87,11 +68,9 @@ function isSight(place: CataloguePlace): boolean {
 /** Edits the text of each place, and composes a line in both languages where none remains. */
 export function finishDescriptions(
   places: readonly CataloguePlace[],
-  { records, amenities, geography }: DescriptionEvidence,
+  { records, amenities, geography, overridesBySourceId }: DescriptionEvidence,
 ): void {
-  const amenityIndex = createPointIndex(
-    amenities.filter((amenity) => amenity.kind !== 'water' || isDrinkingWater(amenity)),
-  );
+  const amenityIndex = createAmenityIndex(amenities);
   const sightIndex = createPointIndex(places.filter(isSight));
   const beachTypes = new Map(
     records.flatMap(({ id, beachType }) => (beachType ? [[id, beachType] as const] : [])),
@@ -109,19 +88,22 @@ export function finishDescriptions(
   for (const place of places) {
     let fr = editSourceText(place, place.descriptionFr);
     let en = editSourceText(place, place.descriptionEn);
-    const isVillage = place.category === 'village';
-    const sightNames = isVillage ? listSightNames(place) : [];
+    const overrides = place.sourceIds.flatMap((id) => overridesBySourceId?.get(id) ?? []);
+    const editedPlace = overrides.reduceRight<CataloguePlace>(
+      (result, values) => ({ ...result, ...values }),
+      place,
+    );
+    const isVillage = editedPlace.category === 'village';
+    const sightNames = isVillage ? listSightNames(editedPlace) : [];
     if (!fr && !en) {
-      const subject = selectSubject(place, {
+      const subject = selectSubject(editedPlace, {
         beachType: place.sourceIds.map((id) => beachTypes.get(id)).find(Boolean),
         population: isVillage
           ? geography.communes.findByName(place.name, place)?.population
           : undefined,
       });
-      ({ fr, en } = composeDescription(place, subject, {
-        amenities: isVisitable(place) ? listAmenities(place, amenityIndex) : [],
-        sightNames,
-      }));
+      place.descriptionParts = { subject, sightNames };
+      ({ fr, en } = composeDescription(editedPlace, place.descriptionParts, amenityIndex));
     } else if (sightNames.length > 0 && !hasCustomSource(place) && countSights(fr ?? '') < 2) {
       // Little remains of a village's article once its administration is removed.
       fr &&= `${fr}\n\n${formatSights(sightNames, 'fr')}`;

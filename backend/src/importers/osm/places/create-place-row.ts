@@ -1,6 +1,6 @@
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
 
-import type { BeachType } from '../../catalogue/source-record';
+import type { BeachType } from '../../../modules/places/descriptions/select-subject';
 import type { ParsedRecord } from '../../sources/source-row';
 import { type ElementType, type LonLat, type Tags, UNITS_PER_DEGREE } from '../pbf/osm-elements';
 import { createTagMatcher, isPrivate, parseElevationM } from '../tag-values';

@@ -41,6 +41,7 @@ import * as bulletins from './0038-bulletins';
 import * as forecastSteps from './0039-forecast-steps';
 import * as drawnWalks from './0040-drawn-walks';
 import * as hikePositions from './0041-hike-positions';
+import * as descriptionParts from './0042-description-parts';
 
 /** Migrations run in key order. A released migration is never edited: add a new one. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -85,4 +86,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0039-forecast-steps': forecastSteps,
   '0040-drawn-walks': drawnWalks,
   '0041-hike-positions': hikePositions,
+  '0042-description-parts': descriptionParts,
 };

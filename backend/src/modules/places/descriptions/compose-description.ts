@@ -1,19 +1,23 @@
-import type { AmenityKind } from '@vadrouille/domain/amenities/amenity';
+import type { Amenity, AmenityKind } from '@vadrouille/domain/amenities/amenity';
+import { appendComplement, formatLocation } from '@vadrouille/domain/i18n/french-grammar';
 import type { Locale } from '@vadrouille/domain/i18n/locale';
 import type { BathingQuality } from '@vadrouille/domain/places/bathing';
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
 import type { PlaceLabel } from '@vadrouille/domain/places/place-label';
 
-import { deriveMarketSchedule } from '../../../modules/places/market-schedule';
-import type { CataloguePlace } from '../../../modules/places/plan-place-changes';
-import { appendComplement, formatLocation } from '@vadrouille/domain/i18n/french-grammar';
-import type { Phrase } from './select-subject';
+import type { PointIndex } from '../../../geography/point-index';
+import { deriveMarketSchedule } from '../market-schedule';
+import type { PlaceOverrides } from '../places.tables';
+import type { CataloguePlace } from '../plan-place-changes';
+import type { DescriptionParts, Phrase } from './description-parts';
+import { listMentionedAmenities } from './mentioned-amenities';
 
-/** What surrounds a place, in order of importance. */
-export interface Surroundings {
-  amenities: { kind: AmenityKind; distanceM: number }[];
-  sightNames: string[];
-}
+/** The fields that a place has both during an import and in the `places` table. */
+type DescribedPlace = Required<PlaceOverrides> &
+  Pick<CataloguePlace, 'marketWeekdays' | 'practicalInfo'> & {
+    labels: readonly string[];
+    bathingQuality?: BathingQuality | null;
+  };
 
 const MAX_FACT_COUNT = 3;
 
@@ -57,17 +61,12 @@ const AMENITY_PHRASES: Record<AmenityKind, Phrase> = {
 };
 
 const WEEKDAY_NAMES: Record<Locale, string[]> = {
-  fr: [
-    'le lundi',
-    'le mardi',
-    'le mercredi',
-    'le jeudi',
-    'le vendredi',
-    'le samedi',
-    'le dimanche',
-  ],
-  en: ['Mondays', 'Tuesdays', 'Wednesdays', 'Thursdays', 'Fridays', 'Saturdays', 'Sundays'],
+  fr: ['lundi', 'mardi', 'mercredi', 'jeudi', 'vendredi', 'samedi', 'dimanche'],
+  en: ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'],
 };
+
+/** This many consecutive days are written as a range. */
+const DAY_RANGE_MIN_LENGTH = 4;
 
 /** The altitude is worth stating for these categories, from `NOTABLE_MIN_ELEVATION_M` up. */
 const RELIEF_CATEGORIES: readonly PlaceCategory[] = [
@@ -90,20 +89,25 @@ function formatDistance(distanceM: number, locale: Locale): string {
 }
 
 /** The days of a seasonal market would mislead without their months. */
-function describeMarketDays(place: CataloguePlace): Phrase | undefined {
+function describeMarketDays(place: DescribedPlace): Phrase | undefined {
   const { marketWeekdays, category } = place;
   if (category !== 'market' || marketWeekdays.length === 0) return undefined;
   if (deriveMarketSchedule(place)) return undefined;
   if (marketWeekdays.length === WEEKDAY_NAMES.fr.length)
     return { fr: 'tous les jours', en: 'every day' };
-  const formatDays = (locale: Locale): string =>
-    LIST_FORMATS[locale].format(
-      marketWeekdays.flatMap((day) => WEEKDAY_NAMES[locale][day - 1] ?? []),
-    );
-  return { fr: formatDays('fr'), en: `on ${formatDays('en')}` };
+  const listNames = (locale: Locale): string[] =>
+    WEEKDAY_NAMES[locale].filter((_name, index) => marketWeekdays.includes(index + 1));
+  const [fr, en] = [listNames('fr'), listNames('en')];
+  const isConsecutive = Math.max(...marketWeekdays) - Math.min(...marketWeekdays) + 1 === fr.length;
+  if (isConsecutive && fr.length >= DAY_RANGE_MIN_LENGTH)
+    return { fr: `du ${fr[0]} au ${fr.at(-1)}`, en: `from ${en[0]} to ${en.at(-1)}` };
+  return {
+    fr: LIST_FORMATS.fr.format(fr.map((name) => `le ${name}`)),
+    en: `on ${LIST_FORMATS.en.format(en.map((name) => `${name}s`))}`,
+  };
 }
 
-function describeElevation(place: CataloguePlace): Phrase | undefined {
+function describeElevation(place: DescribedPlace): Phrase | undefined {
   const { elevationM, isElevationEstimated, category } = place;
   if (!elevationM || elevationM < NOTABLE_MIN_ELEVATION_M) return undefined;
   if (isElevationEstimated || !RELIEF_CATEGORIES.includes(category)) return undefined;
@@ -115,7 +119,7 @@ function describeElevation(place: CataloguePlace): Phrase | undefined {
   };
 }
 
-function describeLocation(place: CataloguePlace): Phrase | undefined {
+function describeLocation(place: DescribedPlace): Phrase | undefined {
   const { commune, isCommuneApproximate, category, department } = place;
   if (category === 'village')
     return department ? { fr: `(${department})`, en: `(${department})` } : undefined;
@@ -126,18 +130,18 @@ function describeLocation(place: CataloguePlace): Phrase | undefined {
     : { fr: formatLocation(commune), en: `in ${commune}` };
 }
 
-function listFacts(place: CataloguePlace, { amenities }: Surroundings): Phrase[] {
+function listFacts(place: DescribedPlace, amenityIndex: PointIndex<Amenity>): Phrase[] {
   const { labels, bathingQuality, practicalInfo } = place;
   const grade = bathingQuality && GRADE_PHRASES[bathingQuality.grade];
   const facts = [
-    labels.map((label) => LABEL_PHRASES[label]).find(Boolean),
+    labels.map((label) => LABEL_PHRASES[label as PlaceLabel]).find(Boolean),
     grade && {
       fr: `${grade.fr} en ${bathingQuality.year}`,
       en: `${grade.en} in ${bathingQuality.year}`,
     },
     practicalInfo.fee === 'free' &&
       place.access === 'open' && { fr: 'accès gratuit', en: 'free entry' },
-    ...amenities.map(({ kind, distanceM }) => ({
+    ...listMentionedAmenities(place, amenityIndex).map(({ kind, distanceM }) => ({
       fr: `${AMENITY_PHRASES[kind].fr} à ${formatDistance(distanceM, 'fr')}`,
       en: `${AMENITY_PHRASES[kind].en} ${formatDistance(distanceM, 'en')} away`,
     })),
@@ -151,12 +155,11 @@ export function formatSights(sightNames: readonly string[], locale: Locale): str
 
 /** Composes a line from imported facts only: "Sandy beach, excellent water in 2024, toilets 80 m away." */
 export function composeDescription(
-  place: CataloguePlace,
-  subject: Phrase,
-  surroundings: Surroundings,
+  place: DescribedPlace,
+  { subject, sightNames }: DescriptionParts,
+  amenityIndex: PointIndex<Amenity>,
 ): Phrase {
-  const facts = listFacts(place, surroundings);
-  const { sightNames } = surroundings;
+  const facts = listFacts(place, amenityIndex);
   // A beach's line is long enough without its commune, and a village has the name of its own.
   const needsLocation = facts.length === 0 || !['beach', 'village'].includes(place.category);
   const complement =

@@ -1,11 +1,11 @@
-import type { Locale } from '@vadrouille/domain/i18n/locale';
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
 import { normalizeSearchText } from '@vadrouille/domain/search/normalize-search-text';
 
-import type { CataloguePlace } from '../../../modules/places/plan-place-changes';
-import type { BeachType } from '../source-record';
+import type { CataloguePlace } from '../plan-place-changes';
+import type { Phrase } from './description-parts';
 
-export type Phrase = Record<Locale, string>;
+/** What a beach is made of or, failing that, the water that it lies on. */
+export type BeachType = 'sand' | 'pebbles' | 'sea' | 'lake' | 'river';
 
 type Noun = [pattern: RegExp, fr: string, en: string];
 
@@ -106,7 +106,7 @@ interface SubjectEvidence {
 
 /** Says what the place is, from its name, its source's label ("Sommet français") or its category. */
 export function selectSubject(
-  { name, category, descriptionFr }: CataloguePlace,
+  { name, category, descriptionFr }: Pick<CataloguePlace, 'name' | 'category' | 'descriptionFr'>,
   { beachType, population = 0 }: SubjectEvidence,
 ): Phrase {
   if (category === 'beach' && beachType) return BEACH_SUBJECTS[beachType];
