@@ -78,6 +78,12 @@ function listTideReasons({ tides, date, nowMs }: Outing): Reason[] {
   return [{ kind: 'tidal_passage', extremes: nextLows, station, severity: 'caution' }];
 }
 
+/** A day that is ruled out has no hours to advise: only the problem of a window remains. */
+function removeWindow(reason: Reason): Reason {
+  if (reason.kind !== 'window') return reason;
+  return { kind: 'weather', problem: reason.problem, severity: reason.severity };
+}
+
 /** Answers "Can I go that day?". It is pure, and takes some tens of microseconds. */
 export function assessOuting(outing: Outing): Assessment {
   const { date, day, isIndoor, place } = outing;
@@ -87,7 +93,7 @@ export function assessOuting(outing: Outing): Assessment {
   const isSummitUnknown = isForecast && place.category === 'trail' && !day.highestPoint;
   const closures = times.reasons.filter(({ severity }) => severity === 'avoid');
   // Among reasons of one severity, this order stands.
-  const reasons: Reason[] = [
+  const allReasons: Reason[] = [
     ...listAccessReasons(outing),
     ...closures,
     ...listTideReasons(outing),
@@ -97,6 +103,8 @@ export function assessOuting(outing: Outing): Assessment {
     ...(isSummitUnknown ? [{ kind: 'summit_unknown', severity: 'gap' } as const] : []),
     ...times.reasons.filter((reason) => !closures.includes(reason)),
   ].sort(compareSeverities);
+  const isRuledOut = allReasons[0]?.severity === 'avoid';
+  const reasons = isRuledOut ? allReasons.map(removeWindow) : allReasons;
 
   const severity = reasons[0]?.severity;
   const hasBasis = isForecast || (isIndoor && reasons.some(({ kind }) => kind === 'open'));
@@ -106,7 +114,7 @@ export function assessOuting(outing: Outing): Assessment {
     verdict: isAdverse ? severity : hasBasis ? 'go' : 'unknown',
     isTentative: reasons.some((reason) => reason.severity === 'gap'),
     reasons,
-    period: weather.period,
+    period: isRuledOut ? times.period : weather.period,
     penalty: isForecast ? computeWeatherPenalty(day) : null,
   };
 }

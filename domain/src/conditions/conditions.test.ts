@@ -75,6 +75,30 @@ describe('assessOuting', () => {
     expect(summarize(assess({ day: stormyDay }))).toBe('avoid weather');
   });
 
+  it.each([
+    ['a gale at the summit', { day: { ...stormyDay, highestPoint: createDay({ windKmh: 51 }) } }],
+    ['an orange bulletin', { bulletinReport: createReport(3) }],
+  ])('offers no window on a day that %s rules out', (_, fields) => {
+    const outing = { place: createHike(240), day: stormyDay, hours: createHours(14, 19, storm) };
+    const { verdict, reasons } = assess({ ...outing, ...fields });
+
+    expect(verdict).toBe('avoid');
+    expect(reasons.map(({ kind }) => kind)).not.toContain('window');
+  });
+
+  it('counts a storm at the summit above night rain or a lower risk', () => {
+    const hours = createHours(0, 4, { precipitationMm: 3 });
+    for (const stormRisk of ['none', 'moderate']) {
+      const day = { ...createDay({ precipitationMm: 12, stormRisk }), highestPoint: stormyDay };
+      expect(summarize(assess({ day, hours })), stormRisk).toBe('avoid weather');
+    }
+  });
+
+  it('does not let a risk of storms hide a frost', () => {
+    const day = createDay({ maxTemperatureC: -8, minTemperatureC: -15, stormRisk: 'moderate' });
+    expect(assess({ day }).verdict).toBe('avoid');
+  });
+
   it('offers no window that has passed', () => {
     const outing = { day: stormyDay, hours: createHours(14, 22, storm), nowMs: getTimeMs(13) };
     expect(summarize(assess(outing))).toBe('avoid weather');

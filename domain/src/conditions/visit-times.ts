@@ -1,5 +1,4 @@
-import { getTimes } from 'suncalc';
-
+import { findDaylight, getDaylightStatus } from '../departure/plan-departure';
 import type { Coordinates } from '../geo/coordinates';
 import { isAvailableOnDate, isClosedOnDate } from '../places/market-days';
 import { getDayOpening, type TimeRange } from '../places/opening-periods';
@@ -19,8 +18,8 @@ export interface VisitTimes {
 
 export function getDaylight({ place, date }: { place: Coordinates; date: string }): Period {
   const noonMs = Date.parse(date) + DAY_MS / 2;
-  const { sunrise, sunset } = getTimes(new Date(noonMs), place.lat, place.lon);
-  return { startMs: sunrise?.getTime() ?? noonMs, endMs: sunset?.getTime() ?? noonMs };
+  const { sunriseMs = noonMs, sunsetMs = noonMs } = findDaylight(place, date) ?? {};
+  return { startMs: sunriseMs, endMs: sunsetMs };
 }
 
 /** Counts back from the next midnight, since the UTC offset changes before any visit. */
@@ -50,20 +49,20 @@ function assessOpening({ place, date, isIndoor }: Outing): Reason | undefined {
 }
 
 function assessDaylight(outing: Outing, { startMs, endMs: sunsetMs }: Period): Reason {
-  const hikeMs = getHikeDurationMs(outing);
-  const leftMs = sunsetMs - Math.max(startMs, outing.nowMs);
-  if (leftMs <= 0) {
+  if (sunsetMs <= Math.max(startMs, outing.nowMs)) {
     return {
       kind: 'dark',
       sunsetMs,
       severity: outing.place.category === 'trail' ? 'avoid' : 'caution',
     };
   }
+  const durationMin = outing.place.trail?.durationMin;
+  const status = durationMin
+    ? getDaylightStatus(durationMin * MINUTE_MS, { sunriseMs: startMs, sunsetMs }, outing.nowMs)
+    : 'possible';
+  if (status === 'possible') return { kind: 'sunset', sunsetMs, severity: 'info' };
   // A long route is walked in parts, so its length does not rule the day out.
-  if (hikeMs && hikeMs > sunsetMs - startMs)
-    return { kind: 'too_long', sunsetMs, severity: 'caution' };
-  if (hikeMs && hikeMs > leftMs) return { kind: 'too_late', sunsetMs, severity: 'avoid' };
-  return { kind: 'sunset', sunsetMs, severity: 'info' };
+  return { kind: status, sunsetMs, severity: status === 'too_long' ? 'caution' : 'avoid' };
 }
 
 function getOpeningPeriod(date: string, times: readonly TimeRange[]): Period {

@@ -126,12 +126,17 @@ function assessHours(
   // The hours account for all but the cold, and for the rain and storms of the highest point.
   const calm = { precipitationMm: 0, stormRisk: undefined };
   const hasRainBelow = day.precipitationMm >= FAVORABLE_LIMITS.precipitationMm;
-  const summit = day.highestPoint && { ...day.highestPoint, ...(hasRainBelow && calm) };
+  const summit = day.highestPoint && {
+    ...day.highestPoint,
+    ...(hasRainBelow && { precipitationMm: 0 }),
+  };
+  const isStormRiskBelow =
+    day.stormRisk === 'high' || day.stormRisk === day.highestPoint?.stormRisk;
   const otherProblem =
     (summit &&
       findSummitProblem({
         ...summit,
-        ...(day.stormRisk !== 'none' && { stormRisk: undefined }),
+        ...(isStormRiskBelow && { stormRisk: undefined }),
       })) ??
     findWeatherProblem({ ...day, ...calm, windKmh: 0, highestPoint: undefined }, Infinity);
   if (otherProblem) reasons.push(createWeatherReason(otherProblem));

@@ -26,9 +26,9 @@ function createTestWalk(getOverrides, trail = TRAIL) {
   return createWalk(trail, points);
 }
 
-function planTestWalk(getOverrides, { trail = TRAIL, now = '00:00' } = {}) {
+function planTestWalk(getOverrides, { trail = TRAIL, now = '00:00', reasons } = {}) {
   const walk = createTestWalk(getOverrides, trail);
-  return planDeparture(walk, { ...DAYLIGHT, date: DATE, nowMs: getTimeMs(now) });
+  return planDeparture(walk, { ...DAYLIGHT, date: DATE, nowMs: getTimeMs(now), reasons });
 }
 
 describe('planDeparture', () => {
@@ -57,6 +57,18 @@ describe('planDeparture', () => {
       (hour, { elevationM }) => hour >= 12 && elevationM === 1800 && { gustKmh: 80 },
     );
     expect(advice).toMatchObject({ latestMs: getTimeMs('09:00'), after: { hazard: 'wind' } });
+  });
+
+  it("stays within the answer's weather window", () => {
+    const [startMs, endMs] = ['08:00', '15:00'].map(getTimeMs);
+    const reasons = [{ kind: 'window', problem: { kind: 'wind' }, startMs, endMs }];
+
+    expect(planTestWalk(() => ({}), { reasons })).toMatchObject({
+      earliestMs: startMs,
+      latestMs: getTimeMs('10:00'),
+      before: { hazard: 'wind', timeMs: startMs },
+      after: { hazard: 'wind', timeMs: endMs },
+    });
   });
 
   it('prefers a whole walk in the rain to any of it in a storm', () => {

@@ -1,6 +1,6 @@
 import { getTimes } from 'suncalc';
 
-import { BREAK_FACTOR } from '../conditions/outing';
+import { BREAK_FACTOR, type Reason } from '../conditions/outing';
 import type { Coordinates } from '../geo/coordinates';
 import { clampValue } from '../math/clamp-value';
 import { HOUR_MS, MINUTE_MS } from '../units/durations';
@@ -52,6 +52,15 @@ export interface DepartureAdvice extends Daylight {
   after?: TimedHazard;
   /** What even the best starts meet. */
   unavoidable?: Hazard;
+}
+
+type WeatherWindow = Extract<Reason, { kind: 'window' }>;
+
+interface DepartureOptions extends Daylight {
+  date: string;
+  nowMs: number;
+  /** Those of `assessOuting` for `date`. No start is advised outside their weather window. */
+  reasons?: readonly Reason[];
 }
 
 /** One hazard at one waypoint, in the hour that starts at `timeMs`. */
@@ -111,6 +120,37 @@ function listDaylightStarts(durationMs: number, daylight: Daylight, nowMs = 0): 
   return Array.from({ length }, (_, index) => firstMs + index * START_STEP_MS);
 }
 
+/** `durationMs` excludes breaks. */
+export function getDaylightStatus(
+  durationMs: number,
+  daylight: Daylight,
+  nowMs: number,
+): DepartureAdvice['status'] {
+  if (listDaylightStarts(durationMs, daylight, nowMs).length > 0) return 'possible';
+  return listDaylightStarts(durationMs, daylight).length > 0 ? 'too_late' : 'too_long';
+}
+
+/** Keeps the starts that stay within `window`, or its first one when rounding leaves none. */
+function selectWindowStarts(
+  startsMs: readonly number[],
+  durationMs: number,
+  { startMs, endMs }: WeatherWindow,
+): number[] {
+  const lastMs = (endMs ?? Infinity) - durationMs - computeMarginMs(durationMs);
+  return startsMs
+    .filter((timeMs) => timeMs >= (startMs ?? -Infinity))
+    .filter((timeMs, index) => index === 0 || timeMs <= lastMs);
+}
+
+function explainWindowBound(
+  window: WeatherWindow | undefined,
+  bound: 'startMs' | 'endMs',
+): TimedHazard | undefined {
+  const timeMs = window?.[bound];
+  const hazard = HAZARDS.find((item) => window?.problem.kind.startsWith(item));
+  return timeMs && hazard ? { hazard, timeMs } : undefined;
+}
+
 function listEncounters(walk: Walk, startMs: number, marginMs: number): Encounter[] {
   return walk.waypoints.flatMap((waypoint) => {
     const listAt = (timeMs: number): Encounter[] =>
@@ -164,12 +204,12 @@ function explainRejection(
 /** Recommends when to start `walk` on `date`. Without a forecast, only daylight counts. */
 export function planDeparture(
   walk: Walk,
-  { date, nowMs, ...daylight }: Daylight & { date: string; nowMs: number },
+  { date, nowMs, reasons = [], ...daylight }: DepartureOptions,
 ): DepartureAdvice {
   const durationMs = walk.waypoints.at(-1)!.elapsedMs;
-  const startsMs = listDaylightStarts(durationMs, daylight, nowMs);
-  const fitsInDay = listDaylightStarts(durationMs, daylight).length > 0;
-  const status = startsMs.length > 0 ? 'possible' : fitsInDay ? 'too_late' : 'too_long';
+  const window = reasons.find((reason) => reason.kind === 'window');
+  const dayStartsMs = listDaylightStarts(durationMs, daylight, nowMs);
+  const startsMs = window ? selectWindowStarts(dayStartsMs, durationMs, window) : dayStartsMs;
   const fallbackMs = roundUpToStep(Math.max(daylight.sunriseMs - TWILIGHT_MS, nowMs));
   const candidates = (startsMs.length > 0 ? startsMs : [fallbackMs]).map((startMs) => ({
     startMs,
@@ -182,12 +222,13 @@ export function planDeparture(
   const suggested = candidates.find(({ startMs }) => startMs === suggestedMs)!;
   return {
     ...daylight,
-    status,
+    status: getDaylightStatus(durationMs, daylight, nowMs),
     earliestMs: first.startMs,
     latestMs: last.startMs,
     suggestedMs,
-    before: explainRejection(candidates[firstIndex - 1], first),
-    after: explainRejection(candidates[lastIndex + 1], last),
+    before:
+      explainRejection(candidates[firstIndex - 1], first) ?? explainWindowBound(window, 'startMs'),
+    after: explainRejection(candidates[lastIndex + 1], last) ?? explainWindowBound(window, 'endMs'),
     unavoidable: HAZARDS.find((hazard) => sumCosts(suggested, hazard) > 0),
   };
 }

@@ -55,7 +55,9 @@ function findPointProblem(
     return { kind: 'wind', value: windKmh, isAtHighestPoint };
   }
   if (highC > maxHighC) return { kind: 'heat', value: highC, isAtHighestPoint };
-  if (stormRisk === 'moderate') return { kind: 'storm_risk', value: 0, isAtHighestPoint };
+  if (stormRisk === 'moderate' && highC >= FREEZING_HIGH_C) {
+    return { kind: 'storm_risk', value: 0, isAtHighestPoint };
+  }
   return highC < minHighC ? { kind: 'cold', value: highC, isAtHighestPoint } : undefined;
 }
 

@@ -30,7 +30,13 @@ const OUTCOME_PRECISION_MS = 10 * MINUTE_MS;
 const MIN_NOTED_SNOW_DEPTH_CM = 5;
 
 /** Says what the chosen start meets: its worst hazard, else darkness. */
-function Outcome({ passages }: { passages: readonly Passage[] }): ReactElement | null {
+function Outcome({
+  passages,
+  isRuledOut,
+}: {
+  passages: readonly Passage[];
+  isRuledOut: boolean;
+}): ReactElement | null {
   const { t } = useTranslation('departure');
   const { formatTrackDistance } = useFormatters();
   const formatDate = useDateFormatter();
@@ -48,7 +54,7 @@ function Outcome({ passages }: { passages: readonly Passage[] }): ReactElement |
   if (passages.some(({ isDark }) => isDark)) {
     return <Banner tone="warning" icon="bedtime" message={t('outcome.dark')} />;
   }
-  if (passages.some(({ weather }) => !weather)) return null;
+  if (isRuledOut || passages.some(({ weather }) => !weather)) return null;
   return <Banner message={t('outcome.calm')} />;
 }
 
@@ -76,7 +82,7 @@ export function DepartureDetails({ plan }: { plan: DeparturePlan }): ReactElemen
   const { t } = useTranslation('departure');
   const formatDate = useDateFormatter();
   const styles = useStyles();
-  const { trail, trailHours, walk, advice, hasForecast } = plan;
+  const { trail, trailHours, walk, advice, assessment } = plan;
   const [chosenStartMs, setStartMs] = useState<number>();
   const startMs = chosenStartMs ?? advice.suggestedMs;
   const passages = listPassages(walk, startMs, advice);
@@ -88,7 +94,7 @@ export function DepartureDetails({ plan }: { plan: DeparturePlan }): ReactElemen
   return (
     <>
       <SavedForecastBanner savedAt={trailHours.savedAt} />
-      <Text variant="bodyStrong">{useAdviceText(advice, hasForecast)}</Text>
+      <Text variant="bodyStrong">{useAdviceText(plan)}</Text>
       <TimeStepper
         title={t('start', { time: formatDate(startMs, 'parisTime') })}
         caption={t(trail.isDurationPublished ? 'finish' : 'finishWithoutBreaks', {
@@ -118,7 +124,7 @@ export function DepartureDetails({ plan }: { plan: DeparturePlan }): ReactElemen
         </View>
       )}
       <PassageList passages={shownPassages} hasProfile={hasProfile} />
-      <Outcome passages={passages} />
+      <Outcome passages={passages} isRuledOut={assessment.verdict === 'avoid'} />
       {trailHours.points.some(
         ({ hours }) => findMaxSnowDepthCm(hours) >= MIN_NOTED_SNOW_DEPTH_CM,
       ) && <Banner icon="ac-unit" message={t('snowOnGround')} />}

@@ -1,11 +1,11 @@
-import { START_STEP_MS } from '@vadrouille/domain/departure/plan-departure';
 import type { TimedTrail } from '@vadrouille/domain/departure/walk-weather';
 import { capitalizeText } from '@vadrouille/domain/i18n/capitalize-text';
+import type { PlaceSummary } from '@vadrouille/domain/places/place';
 import type { Trail } from '@vadrouille/domain/trails/trail';
 import { HOUR_MS, MINUTE_MS } from '@vadrouille/domain/units/durations';
 import { listDates } from '@vadrouille/domain/weather/paris-days';
 import { WEATHER_DAY_COUNT } from '@vadrouille/domain/weather/weather';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,6 +16,7 @@ import { RetryBanner } from '@/components/ui/RetryBanner';
 import { Sheet } from '@/components/ui/Sheet';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
+import { useOutings } from '@/features/conditions/useOutings';
 import { useParisDate } from '@/features/weather/useParisDate';
 import { useDateFormatter } from '@/i18n/useDateFormatter';
 import { useIsOfflineMode } from '@/services/offline/offlineMode';
@@ -23,41 +24,31 @@ import { spacing } from '@/theme/metrics';
 
 import { DepartureDetails } from './DepartureDetails';
 import { useAdviceText } from './useAdviceText';
-import { type DeparturePlan, useDeparturePlan } from './useDeparturePlan';
+import { type DeparturePlan, type DeparturePlanQuery, useDeparturePlan } from './useDeparturePlan';
 
 /** A longer walk takes several days, so no start time describes it. */
 const MAX_DURATION_MS = 14 * HOUR_MS;
 
 interface DayHikeProps {
-  placeId: string;
+  place: PlaceSummary;
   trail: TimedTrail;
   date: string;
   onSelectDate: (date: string) => void;
 }
 
-/** Returns the current time, refreshed often enough that a start that has passed is not offered. */
-function useCoarseTimeMs(): number {
-  const [nowMs, setNowMs] = useState(Date.now);
-  useEffect(() => {
-    const timer = setInterval(() => setNowMs(Date.now()), START_STEP_MS / 6);
-    return (): void => clearInterval(timer);
-  }, []);
-  return nowMs;
-}
-
 function DepartureSheet({
-  placeId,
-  trail,
   date,
   onSelectDate,
-  nowMs,
+  query: { plan, isFetching, refetch },
   onClose,
-}: DayHikeProps & { nowMs: number; onClose: () => void }): ReactElement {
+}: Pick<DayHikeProps, 'date' | 'onSelectDate'> & {
+  query: DeparturePlanQuery;
+  onClose: () => void;
+}): ReactElement {
   const { t } = useTranslation(['departure', 'weather', 'hours']);
   const formatDate = useDateFormatter();
   const isOnline = !useIsOfflineMode();
   const today = useParisDate();
-  const { plan, isFetching, refetch } = useDeparturePlan(placeId, trail, date, nowMs);
   return (
     <Sheet visible isFullHeight title={t('title')} onClose={onClose}>
       <View style={styles.days}>
@@ -101,23 +92,17 @@ function AdviceRow({
   label: string;
   onPress: () => void;
 }): ReactElement {
-  return (
-    <ListRow
-      {...rowProps}
-      icon="schedule"
-      description={useAdviceText(plan.advice, plan.hasForecast)}
-    />
-  );
+  return <ListRow {...rowProps} icon="schedule" description={useAdviceText(plan)} />;
 }
 
-export function DepartureRow(props: DayHikeProps): ReactElement {
-  const { placeId, trail, date } = props;
+/** `weatherCache` must be hydrated. */
+export function DepartureRow({ place, trail, date, onSelectDate }: DayHikeProps): ReactElement {
   const { t } = useTranslation('departure');
   const formatDate = useDateFormatter();
   const today = useParisDate();
-  const nowMs = useCoarseTimeMs();
   const [isOpen, setIsOpen] = useState(false);
-  const { plan } = useDeparturePlan(placeId, trail, date, nowMs);
+  const query = useDeparturePlan(place.id, trail, useOutings(place, date, 'page'));
+  const { plan } = query;
   const onPress = (): void => setIsOpen(true);
   const label =
     date === today
@@ -130,7 +115,9 @@ export function DepartureRow(props: DayHikeProps): ReactElement {
       ) : (
         <ListRow icon="schedule" label={t('title')} onPress={onPress} />
       )}
-      {isOpen && <DepartureSheet {...props} nowMs={nowMs} onClose={() => setIsOpen(false)} />}
+      {isOpen && (
+        <DepartureSheet {...{ date, onSelectDate, query }} onClose={() => setIsOpen(false)} />
+      )}
     </>
   );
 }

@@ -53,7 +53,7 @@ function replyWithHours({ params: { date } }) {
   return { date, forecast: null, points: POINTS.map((point) => ({ ...point, hours })) };
 }
 
-function openHikeAt(time) {
+function openHikeAt(time, routes = {}) {
   jest.useFakeTimers({ now: new Date(time) });
   const place = { ...TEST_PLACE, category: 'trail', trail: TRAIL };
   const trailPath = `/places/${place.id}/trail`;
@@ -62,6 +62,7 @@ function openHikeAt(time) {
       ...createPlaceRoutes({ place }),
       [trailPath]: TRAIL,
       [`${trailPath}/weather/hours`]: replyWithHours,
+      ...routes,
     },
   });
 }
@@ -90,7 +91,21 @@ it('shares its day with the rest of the page', async () => {
 
 it('advises against a start that cannot avoid the storm', async () => {
   await openHikeAt('2027-07-14T10:00Z');
-  expect(await screen.findByText(/^Not advised: a risk of storms/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^A risk of storms on the way/)).toBeOnTheScreen();
+});
+
+it('recommends no start on a day that the answer rules out', async () => {
+  const period = { startsAt: '2027-07-14T04:00:00.000Z', endsAt: '2027-07-14T22:00:00.000Z' };
+  const zone = { kind: 'avalanche', zoneName: 'Chartreuse', url: '' };
+  const bulletin = { ...zone, ...period, issuedAt: period.startsAt, isDemo: false };
+  const bulletins = [{ ...bulletin, ratings: [{ ...period, level: 4 }] }];
+  await openHikeAt('2027-07-14T05:00Z', {
+    [`/places/${TEST_PLACE.id}/conditions`]: { bulletins, coverage: [zone], hasTides: false },
+  });
+  await pressButton('When to set off today, Not advised: no start time to recommend');
+
+  expect(await screen.findByText('Finish around 13:00, without breaks')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Leave|no rain or strong wind/)).toBeNull();
 });
 
 it('moves to tomorrow in the evening, and says when only daylight counts', async () => {

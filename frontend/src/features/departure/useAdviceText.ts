@@ -1,17 +1,23 @@
-import type { DepartureAdvice } from '@vadrouille/domain/departure/plan-departure';
 import { useTranslation } from 'react-i18next';
 
+import { useAnswerText } from '@/features/conditions/useAnswerText';
 import { useDateFormatter } from '@/i18n/useDateFormatter';
 
+import type { DeparturePlan } from './useDeparturePlan';
+
 /** Returns a sentence such as "Leave by 08:30: storms from 14:00, sunset at 17:12". */
-export function useAdviceText(advice: DepartureAdvice, hasForecast: boolean): string {
+export function useAdviceText({ assessment, advice, hasForecast }: DeparturePlan): string {
   const { t } = useTranslation('departure');
+  const { describeHeadline } = useAnswerText({ category: 'trail' });
   const formatDate = useDateFormatter();
   const formatTime = (timeMs: number): string => formatDate(timeMs, 'parisTime');
   const { status, earliestMs, latestMs, before, unavoidable } = advice;
   const sunset = formatTime(advice.sunsetMs);
 
   if (status === 'too_late') return t('advice.too_late', { time: sunset });
+  if (assessment.verdict === 'avoid') {
+    return t('advice.sentence', { start: describeHeadline(assessment), reasons: t('advice.none') });
+  }
   if (status === 'too_long')
     return t('advice.too_long', { sunrise: formatTime(advice.sunriseMs), sunset });
   if (unavoidable === 'storm') return t('advice.storm');

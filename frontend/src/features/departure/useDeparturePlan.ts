@@ -1,4 +1,6 @@
 import { WEATHER_ENDPOINTS } from '@vadrouille/domain/api/weather';
+import { assessOuting } from '@vadrouille/domain/conditions/assess-outing';
+import type { Assessment, Outing } from '@vadrouille/domain/conditions/outing';
 import {
   type DepartureAdvice,
   findDaylight,
@@ -6,21 +8,24 @@ import {
 } from '@vadrouille/domain/departure/plan-departure';
 import type { TrailHours } from '@vadrouille/domain/departure/trail-hours';
 import { createWalk, type TimedTrail, type Walk } from '@vadrouille/domain/departure/walk-weather';
-import { useMemo } from 'react';
 
+import type { Outings } from '@/features/conditions/useOutings';
 import { WEATHER_CACHE_TTL_MS } from '@/features/weather/weatherCache';
 import { useApiQuery } from '@/services/api/useApiQuery';
+import { useIsOfflineMode } from '@/services/offline/offlineMode';
 import type { Savable } from '@/services/offline/savedReplies';
 
 export interface DeparturePlan {
   trail: TimedTrail;
   trailHours: Savable<TrailHours>;
   walk: Walk;
+  /** The answer of the same day, which outranks `advice`. */
+  assessment: Assessment;
   advice: DepartureAdvice;
   hasForecast: boolean;
 }
 
-interface DeparturePlanQuery {
+export interface DeparturePlanQuery {
   plan: DeparturePlan | undefined;
   isFetching: boolean;
   refetch: () => void;
@@ -29,17 +34,20 @@ interface DeparturePlanQuery {
 function createPlan(
   trail: TimedTrail,
   trailHours: TrailHours,
-  nowMs: number,
+  outing: Outing,
 ): DeparturePlan | undefined {
   const { date, points } = trailHours;
-  const daylight = points[0] && findDaylight(points[0], date);
+  const daylight = points[0] && findDaylight(outing.place, date);
   if (!daylight) return undefined;
   const walk = createWalk(trail, points);
-  const advice = planDeparture(walk, { ...daylight, date, nowMs });
+  const assessment = assessOuting(outing);
+  const { reasons } = assessment;
+  const advice = planDeparture(walk, { ...daylight, date, nowMs: outing.nowMs, reasons });
   return {
     trail,
     trailHours,
     walk,
+    assessment,
     advice,
     hasForecast: points.every(({ hours }) => hours.length > 0),
   };
@@ -48,14 +56,15 @@ function createPlan(
 export function useDeparturePlan(
   placeId: string,
   trail: TimedTrail,
-  date: string,
-  nowMs: number,
+  { outing, isLoading }: Outings,
 ): DeparturePlanQuery {
+  const isOffline = useIsOfflineMode();
+  const isAnswerPending = isLoading && !isOffline;
   const { data, isFetching, refetch } = useApiQuery(WEATHER_ENDPOINTS.getTrailHours, {
     params: { id: placeId },
-    query: { date },
+    query: { date: outing.date },
     staleTime: WEATHER_CACHE_TTL_MS,
   });
-  const plan = useMemo(() => data && createPlan(trail, data, nowMs), [trail, data, nowMs]);
-  return { plan, isFetching, refetch: () => void refetch() };
+  const plan = data && !isAnswerPending ? createPlan(trail, data, outing) : undefined;
+  return { plan, isFetching: isFetching || isAnswerPending, refetch: () => void refetch() };
 }

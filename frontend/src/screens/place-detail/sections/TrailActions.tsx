@@ -15,6 +15,7 @@ import { StepsRow } from '@/features/trail-guide/StepsRow';
 import { TrailheadRow } from '@/features/trail-guide/TrailheadRow';
 import { GpxExportButton } from '@/features/trails/GpxExportButton';
 import { useTrailAmenitiesQuery, useTrailPlacesQuery } from '@/features/trails/trailQueries';
+import { weatherCache } from '@/features/weather/weatherCache';
 
 import { useOutingDate } from './useOutingDate';
 
@@ -30,11 +31,12 @@ export function TrailRows({ place, trail }: TrailActionsProps): ReactElement {
   // A start time that is chosen for the weather could lead onto a tidal way at high water.
   const hasTidalPassage = useTidesQuery(place.id, date, { isEnabled: hasTides }).data
     ?.hasTidalPassage;
+  const isHydrated = weatherCache.useIsHydrated();
   const params = { id: place.id, mode: 'car', parking: 'true' };
   return (
     <ListGroup>
-      {isDayHike(trail) && !hasTidalPassage && (
-        <DepartureRow placeId={place.id} trail={trail} date={date} onSelectDate={setDate} />
+      {isHydrated && isDayHike(trail) && !hasTidalPassage && (
+        <DepartureRow place={place} trail={trail} date={date} onSelectDate={setDate} />
       )}
       {trail.longRoute && <LongRouteRow longRoute={trail.longRoute} placeId={place.id} />}
       <TrailheadRow
