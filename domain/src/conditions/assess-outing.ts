@@ -7,6 +7,7 @@ import { DAY_MS } from '../units/durations';
 import {
   type Assessment,
   compareSeverities,
+  dependsOnTide,
   type Outing,
   type Period,
   type Reason,
@@ -61,7 +62,7 @@ function listDangerReasons({ dangers }: Outing, { startMs }: Period): Reason[] {
   return [...new Set(types)].map((type) => ({ kind: 'danger', type, severity: 'caution' }));
 }
 
-/** A tidal passage always calls for care, since no prediction makes one safe. */
+/** A tidal passage or an islet always calls for care, since no prediction makes one safe. */
 function listTideReasons({ tides, date, nowMs }: Outing): Reason[] {
   if (!tides) return [];
   const { station } = tides;
@@ -70,12 +71,13 @@ function listTideReasons({ tides, date, nowMs }: Outing): Reason[] {
     ({ time }) => Date.parse(time) >= Math.max(nowMs, dayStartMs),
   );
   const extremes = upcoming.filter(({ time }) => Date.parse(time) < dayStartMs + DAY_MS);
-  if (!tides.hasTidalPassage)
+  if (!dependsOnTide({ tides }))
     return extremes.length > 0 ? [{ kind: 'tide', extremes, station, severity: 'info' }] : [];
   const lows = upcoming.filter(({ kind }) => kind === 'low');
   const dayLows = lows.filter((low) => extremes.includes(low));
   const nextLows = dayLows.length > 0 ? dayLows : lows.slice(0, 1);
-  return [{ kind: 'tidal_passage', extremes: nextLows, station, severity: 'caution' }];
+  const kind = tides.hasTidalPassage ? 'tidal_passage' : 'islet';
+  return [{ kind, extremes: nextLows, station, severity: 'caution' }];
 }
 
 /** A day that is ruled out has no hours to advise: only the problem of a window remains. */

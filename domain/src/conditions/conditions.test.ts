@@ -146,6 +146,7 @@ describe('assessOuting', () => {
     [{ dangers: [{ type: 'rockfall', status: 'active', expiresAt: null }] }, 'caution danger'],
     [{ dangers: [{ type: 'other', status: 'active', expiresAt: formatTime(-9) }] }, 'go bulletin'],
     [{ place: createHike(240), nowMs: getTimeMs(18) }, 'avoid too_late'],
+    [{ tides: { extremes: [], hasTidalPassage: false, isOnIslet: true } }, 'caution islet'],
     [{ place: createHike(3000) }, 'caution too_long'],
     [{ nowMs: getTimeMs(23) }, 'caution dark'],
   ])('assesses case %#', (fields, expectedSummary) => {

@@ -51,7 +51,7 @@ export type Reason = { severity: Severity } & (
   | { kind: 'weather'; problem: WeatherProblem }
   /** The longest period without `problem`. A bound is null where the visit's day ends anyway. */
   | { kind: 'window'; problem: WeatherProblem; startMs: number | null; endMs: number | null }
-  | { kind: 'tidal_passage' | 'tide'; extremes: TideExtreme[]; station: StationReference }
+  | { kind: 'tidal_passage' | 'islet' | 'tide'; extremes: TideExtreme[]; station: StationReference }
   | { kind: 'sunset' | 'dark' | 'too_late' | 'too_long'; sunsetMs: number }
   | { kind: 'weather_unknown' | 'summit_unknown' | 'conditions_unknown' | 'dangers_unknown' }
 );
@@ -68,6 +68,10 @@ export interface Assessment {
   period: Period;
   /** Ranks the days of one verdict, lowest first. Null without a forecast. */
   penalty: number | null;
+}
+
+export function dependsOnTide({ tides }: Pick<Outing, 'tides'>): boolean {
+  return Boolean(tides?.hasTidalPassage || tides?.isOnIslet);
 }
 
 export function compareSeverities(left: Reason, right: Reason): number {

@@ -9,7 +9,7 @@ import {
 import { HOUR_MS } from '../units/durations';
 import { FAVORABLE_LIMITS } from '../weather/favorable-weather';
 import type { WeatherHour } from '../weather/weather-hour';
-import type { Outing, Period, Reason } from './outing';
+import { dependsOnTide, type Outing, type Period, type Reason } from './outing';
 import type { VisitTimes } from './visit-times';
 
 const WET_HOUR_MIN_MM = 0.1;
@@ -110,7 +110,7 @@ function assessHours(
   if (problem) {
     const goodPeriod = findLongestGoodPeriod(hours, problems, bounds);
     const isLongEnough = goodPeriod.endMs - goodPeriod.startMs >= durationMs;
-    if (isLongEnough && outing.tides?.hasTidalPassage) {
+    if (isLongEnough && dependsOnTide(outing)) {
       // The good hours may be those of high water, so they are never advised.
       reasons.push({ kind: 'weather', problem, severity: 'caution' });
     } else if (isLongEnough) {

@@ -93,5 +93,6 @@ export function predictTides(model: TideModel, firstDate: string, dayCount: numb
     },
     station: model.station,
     hasTidalPassage: model.hasTidalPassage,
+    isOnIslet: model.isOnIslet,
   };
 }

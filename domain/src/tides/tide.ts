@@ -40,6 +40,10 @@ export const tideReportSchema = z.object({
   hasTidalPassage: z
     .boolean()
     .describe('True when the sea covers the way to the place, or a part of the hike.'),
+  isOnIslet: z
+    .boolean()
+    .optional()
+    .describe('True on a small island with no known bridge, whose access may depend on the tide.'),
 });
 export type TideReport = z.infer<typeof tideReportSchema>;
 
@@ -49,7 +53,7 @@ export type Constituents = z.infer<typeof constituentsSchema>;
 
 /** All that `predictTides` needs, so that a device can compute any date offline. */
 export const tideModelSchema = tideReportSchema
-  .pick({ station: true, hasTidalPassage: true })
+  .pick({ station: true, hasTidalPassage: true, isOnIslet: true })
   .extend({
     /** Above chart datum. */
     meanLevelM: z.number(),

@@ -15,6 +15,8 @@ import {
 } from '@vadrouille/domain/trails/track';
 import { pairs, sum } from 'd3-array';
 
+import { findIslandExtentM } from '../../geography/shorelines';
+
 /** A shorter tidal way is a slipway or a flight of steps. */
 const MIN_PASSAGE_LENGTH_M = 80;
 const TRACK_TOLERANCE_M = 30;
@@ -22,6 +24,12 @@ const PLACE_TOLERANCE_M = 200;
 /** An island is located at its centre, and its tidal way ends at its shore. */
 const ISLAND_TOLERANCE_M = 1000;
 const ISLAND_NAME = /^(?:l['’])?[iî]l(?:e|ot)s? /i;
+const ISLAND_TEXT =
+  /^(?:l['’][iî]l(?:e|ot)|[^.]*(?:est une? (?:\S+ )?|sur (?:une? (?:\S+ )?|l['’]))[iî]l(?:e|ot))\b/i;
+/** A larger island has a bridge or a ferry. */
+const ISLET_MAX_EXTENT_M = 2400;
+/** Up to this extent, the box of an island contains little else, so it needs no text as evidence. */
+const UNNAMED_ISLET_MAX_EXTENT_M = 1050;
 /** About 1 km. */
 const SEARCH_MARGIN_DEGREES = 0.015;
 
@@ -86,6 +94,22 @@ function isAtPassage(site: Site, ways: readonly TrackSegment[]): boolean {
   );
 }
 
+function joinDescriptions({ descriptionFr, descriptionEn }: Site): string {
+  return `${descriptionFr ?? ''}. ${descriptionEn ?? ''}`;
+}
+
+/** True for a place on a small island with no known bridge. `site` is on a tidal coast. */
+export function isOnIslet(site: Site): boolean {
+  const text = joinDescriptions(site);
+  if (site.category === 'trail' || PERMANENT_LINK.test(text)) return false;
+  const extentM = findIslandExtentM(site);
+  const isDescribed =
+    !MAINLAND_CATEGORIES.includes(site.category) &&
+    (ISLAND_NAME.test(site.name) || ISLAND_TEXT.test(text));
+  if (extentM === undefined) return isDescribed;
+  return extentM <= (isDescribed ? ISLET_MAX_EXTENT_M : UNNAMED_ISLET_MAX_EXTENT_M);
+}
+
 /**
  * Locates the tidal way that a hike follows or that leads to a place. Outside the imported roads,
  * the only evidence is the description.
@@ -97,7 +121,7 @@ export function locateTidalPassage(
 ): Coordinates | undefined {
   const position = track && findPassageOnTrack(track, tidalWays);
   if (position) return position;
-  const text = `${site.descriptionFr ?? ''}. ${site.descriptionEn ?? ''}`;
+  const text = joinDescriptions(site);
   const isDescribed = PASSAGE_TEXT.test(text) && !PERMANENT_LINK.test(text);
   return isDescribed || (!track && isAtPassage(site, tidalWays)) ? site : undefined;
 }

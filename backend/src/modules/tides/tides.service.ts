@@ -13,7 +13,7 @@ import { getPublishedPlace } from '../places/places.service';
 import type { PlaceRow } from '../places/places.sql';
 import { listTidalWays } from '../routing/tidal-ways.service';
 import { findTrackData } from '../trails/trails.service';
-import { locateTidalPassage } from './tidal-passage';
+import { isOnIslet, locateTidalPassage } from './tidal-passage';
 
 type Dependencies = Pick<ServerDependencies, 'database' | 'storageDirectory'>;
 
@@ -25,6 +25,8 @@ const TRACK_SAMPLE_COUNT = 200;
 
 /** Lakes and pools lie just behind the dunes. */
 const INLAND_WATER_NAME = /(?:^|[^a-zà-ÿ])(?:lac|[ée]tang|plan d.eau|base de loisirs)(?![a-zà-ÿ])/i;
+/** The catalogue's description of a bathing site that its register lists as a lake. */
+const LAKE_BATHING_TEXT = /^Baignade en plan d.eau/;
 
 function findTrackModel(track: Track): ReturnType<typeof findTideModel> {
   const points = track.flat();
@@ -44,6 +46,7 @@ export async function findPlaceTideModel(
 ): Promise<TideModel | null> {
   const isHike = place.category === 'trail';
   if (place.category === 'lake' || (!isHike && INLAND_WATER_NAME.test(place.name))) return null;
+  if (LAKE_BATHING_TEXT.test(place.descriptionFr ?? '')) return null;
   const trackData = isHike ? await findTrackData(dependencies.database, place.id) : undefined;
   const track = trackData && decodeTrack(trackData).track;
   const shoreModel =
@@ -52,7 +55,8 @@ export async function findPlaceTideModel(
   if (!shoreModel && !findTideModel(place, PASSAGE_RADIUS_M)) return null;
   const passage = locateTidalPassage(place, track, await listTidalWays(dependencies));
   const model = (passage && findTideModel(passage, PASSAGE_RADIUS_M)) ?? shoreModel;
-  return model ? { ...model, hasTidalPassage: passage !== undefined } : null;
+  if (!model) return null;
+  return { ...model, hasTidalPassage: passage !== undefined, isOnIslet: isOnIslet(place) };
 }
 
 export async function getPlaceTides(

@@ -61,6 +61,7 @@ describe('GET /places/:id/tides', () => {
     ['an inland beach', { lon: 6.14, lat: 45.9 }],
     ['a lake behind the dunes', { lon: -1.43, lat: 43.68, category: 'lake' }],
     ['the beach of that lake', { lon: -1.43, lat: 43.68, name: 'Plage du Lac' }],
+    ['a pool near the sea', { lon: -1.686, lat: 43.373, descriptionFr: "Baignade en plan d'eau." }],
   ])('has no tide for %s', async (_, fields) => {
     expect((await requestTides(fields)).statusCode).toBe(404);
   });
@@ -71,6 +72,19 @@ describe('GET /places/:id/tides', () => {
       expect((await requestTides(SAINT_MALO, query)).statusCode).toBe(422);
     },
   );
+
+  it.each([
+    ['Île Callot', -3.925, 48.689, '', true],
+    ['Île Madame', -1.114, 45.957, '', true],
+    ['Fort du Petit Bé', -2.038, 48.6525, 'Un fort construit sur un îlot.', true],
+    ['Tatihou', -1.2433, 49.5889, '', true],
+    ['Île Callot', -3.925, 48.689, 'Elle est reliée à la côte par un pont.', false],
+    ['Vieux château', -2.352, 46.699, "Un château sur l'île d'Yeu.", false],
+    ['Remparts', -2.02, 48.653, '', false],
+  ])('tells whether %s is on an islet', async (name, lon, lat, descriptionFr, isOnIslet) => {
+    const reply = await requestTides({ name, lon, lat, descriptionFr, category: 'monument' });
+    expect(reply.json()).toMatchObject({ isOnIslet, hasTidalPassage: false });
+  });
 
   it('serves a hike that starts inland and reaches the shore', async () => {
     const { id } = await insertPlace(database, { category: 'trail', lon: -1.95, lat: 48.62 });

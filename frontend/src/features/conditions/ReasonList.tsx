@@ -35,6 +35,7 @@ const REASON_ICONS: Partial<Record<Reason['kind'], IconName>> = {
   window: 'timelapse',
   tide: 'waves',
   tidal_passage: 'waves',
+  islet: 'waves',
   sunset: 'wb-twilight',
   dark: 'bedtime',
   too_late: 'wb-twilight',
@@ -73,6 +74,9 @@ export function ReasonList({ placeId, outing, assessment }: ReasonListProps): Re
     if (reason.kind === 'tide') return describeStation(reason.station);
     if (reason.kind === 'tidal_passage') {
       return [t('noGuarantee'), t('passageNote'), describeStation(reason.station)].join(' ');
+    }
+    if (reason.kind === 'islet') {
+      return [t('isletNote'), t('noGuarantee'), describeStation(reason.station)].join(' ');
     }
     const highestPoint = reason.kind === 'outlook' ? reason.day.highestPoint : undefined;
     return highestPoint && describeHighestPoint(highestPoint);

@@ -18,6 +18,12 @@ type Headline = keyof typeof HEADLINE_STYLES;
 
 const MAX_KEY_REASON_COUNT = 2;
 
+function isMinorCaution(reason: Reason): boolean {
+  if (reason.kind !== 'weather' && reason.kind !== 'window')
+    return reason.kind === 'dark' || reason.kind === 'islet';
+  return !reason.problem.kind.startsWith('storm');
+}
+
 export function selectHeadline({ verdict, isTentative, reasons }: Assessment): Headline {
   if (verdict === 'unknown') return 'unknown';
   if (verdict === 'go') return isTentative ? 'probably' : 'yes';
@@ -25,8 +31,8 @@ export function selectHeadline({ verdict, isTentative, reasons }: Assessment): H
   const isWeather = reason.kind === 'weather' || reason.kind === 'window';
   const isStorm = isWeather && reason.problem.kind.startsWith('storm');
   if (verdict === 'caution') {
-    const isMinor = (isWeather && !isStorm) || reason.kind === 'dark';
-    return isMinor ? 'but' : 'care';
+    const cautions = reasons.filter(({ severity }) => severity === 'caution');
+    return cautions.every(isMinorCaution) ? 'but' : 'care';
   }
   if (isWeather && !isStorm) return 'badDay';
   return isStorm || reason.kind === 'bulletin' || reason.kind === 'too_late' ? 'notAdvised' : 'no';
@@ -48,7 +54,7 @@ function getKeyRank(reason: Reason, category: PlaceCategory): number | undefined
   return ranks[reason.kind];
 }
 
-/** Selects the few reasons that stand beside the headline. A tidal passage is always among them. */
+/** Selects the few reasons that stand beside the headline. A tidal access is always among them. */
 export function listKeyReasons(assessment: Assessment, category: PlaceCategory): Reason[] {
   const { reasons } = assessment;
   if (selectHeadline(assessment) === 'no') return reasons.slice(0, 1);
@@ -63,6 +69,7 @@ export function listKeyReasons(assessment: Assessment, category: PlaceCategory):
     )
     .sort((left, right) => getKeyRank(left, category)! - getKeyRank(right, category)!);
   return [...adverse, ...others].filter(
-    ({ kind }, index) => index < MAX_KEY_REASON_COUNT || kind === 'tidal_passage',
+    ({ kind }, index) =>
+      index < MAX_KEY_REASON_COUNT || kind === 'tidal_passage' || kind === 'islet',
   );
 }

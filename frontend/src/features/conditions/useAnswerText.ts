@@ -106,6 +106,8 @@ export function useAnswerText(
       }
       case 'tide':
         return describeExtremes(reason.extremes, date);
+      case 'islet':
+        return t('islet', { tides: describeExtremes(reason.extremes, date) }).trim();
       case 'tidal_passage':
         return describePassage(listLowWaters(reason.extremes), date, reason.station);
       case 'sunset':

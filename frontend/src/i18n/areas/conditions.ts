@@ -40,6 +40,7 @@ export const conditions = defineMessages({
       conditions_unknown: 'Bulletins and tides could not be checked',
       dangers_unknown: 'Danger reports could not be checked',
     },
+    islet: 'Island: access may depend on the tide. {{tides}}',
     danger: 'Reported: {{type}}',
     daylight: {
       sunset: 'Sunset at {{time}}',
@@ -122,6 +123,7 @@ export const conditions = defineMessages({
       conditions_unknown: 'Bulletins et marées non vérifiés',
       dangers_unknown: 'Signalements de danger non vérifiés',
     },
+    islet: 'Île\u00A0: l’accès peut dépendre de la marée. {{tides}}',
     danger: 'Signalement\u00A0: {{type}}',
     daylight: {
       sunset: 'Coucher du soleil à {{time}}',

@@ -15,6 +15,7 @@ export const tides = defineMessages({
     noGuarantee: 'Low water does not guarantee a safe crossing.',
     nextLowWater: 'Next low water: {{time}}',
     passageNote: 'Wind, swell and weak tides can keep the way under water. Follow the local signs.',
+    isletNote: 'Check how to get there and back, by boat or on foot.',
     station: 'Predicted for {{name}}, {{distance}} away by sea.',
     localStation: 'Predicted for {{name}}.',
     farNote: 'Here, times can differ by half an hour or more.',
@@ -42,6 +43,7 @@ export const tides = defineMessages({
     nextLowWater: 'Prochaine basse mer\u00A0: {{time}}',
     passageNote:
       'Le vent, la houle ou un petit coefficient peuvent le laisser sous l’eau. Suivez la signalisation sur place.',
+    isletNote: 'Renseignez-vous sur l’aller et le retour, en bateau ou à pied.',
     station: 'Prédictions pour {{name}}, à {{distance}} par la mer.',
     localStation: 'Prédictions pour {{name}}.',
     farNote: 'Ici, l’écart peut dépasser une demi-heure.',

@@ -21,7 +21,7 @@ import { usePlanAssessments } from './usePlanAssessments';
 import { usePlanText } from './usePlanText';
 
 /** These apply on every day, so that no other day helps. */
-const PERMANENT_REASON_KINDS = ['tidal_passage', 'too_long'];
+const PERMANENT_REASON_KINDS = ['tidal_passage', 'islet', 'too_long'];
 
 export function PlanAnswer({ plan }: { plan: DatedPlan }): ReactElement {
   const { t } = useTranslation(['planning', 'weather', 'conditions']);
