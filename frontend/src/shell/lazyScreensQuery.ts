@@ -1,4 +1,4 @@
-import { queryOptions, useQueryClient } from '@tanstack/react-query';
+import { QueryObserver, queryOptions, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import type * as lazyScreens from './lazyScreens';
@@ -14,16 +14,23 @@ export const LAZY_SCREENS_QUERY = queryOptions({
   structuralSharing: false,
 });
 
-/** Loads the other screens once the first screen's requests have ended, so that they open offline. */
+/**
+ * Loads the other screens once the first screen's requests have ended, so that they open offline.
+ * The observer retries a failed download on reconnection, and keeps the result across sign-ins.
+ */
 export function usePrefetchLazyScreens(): void {
   const queryClient = useQueryClient();
   useEffect(() => {
+    const observer = new QueryObserver(queryClient, LAZY_SCREENS_QUERY);
     const unsubscribe = queryClient.getQueryCache().subscribe(({ type, query }) => {
       if (type !== 'updated' || query.state.status === 'pending') return;
       if (queryClient.isFetching() > 0) return;
       unsubscribe();
-      void queryClient.prefetchQuery(LAZY_SCREENS_QUERY);
+      observer.subscribe(() => undefined);
     });
-    return unsubscribe;
+    return () => {
+      unsubscribe();
+      observer.destroy();
+    };
   }, [queryClient]);
 }
