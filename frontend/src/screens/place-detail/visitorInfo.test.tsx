@@ -1,8 +1,11 @@
 import { screen, waitFor } from 'expo-router/testing-library';
 
+import { createFormatters } from '@/i18n/formatters';
+
 import { createPlaceRoutes, TEST_PLACE } from '../../../test/createPlaceRoutes';
 import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
+import { convertQuantities } from './sections/convertQuantities';
 
 function createRelatedPlace(index, name) {
   return { id: `00000000-0000-4000-8000-00000000010${index}`, name, category: 'castle' };
@@ -63,4 +66,21 @@ it('opens all the hours from the state of the day', async () => {
   await screen.findByText('Open 24 hours');
   await pressButton('Open 24 hours');
   expect(await screen.findByText('Open at all times')).toBeOnTheScreen();
+});
+
+it.each([
+  [
+    'en',
+    'Lake at an altitude of 1,250 m, toilets 80 m away, station 1.2 km away.',
+    'Lake at an altitude of 4,101 ft, toilets 260 ft away, station 0.7 mi away.',
+  ],
+  [
+    'fr',
+    "Lac à 1\u202F250 m d'altitude, aire de pique-nique à 80 m, gare à 1,2 km.",
+    "Lac à 4 101 ft d'altitude, aire de pique-nique à 260 ft, gare à 0,7 mi.",
+  ],
+  ['en', 'Plage des 300 m, a 12 m tower.', 'Plage des 300 m, a 12 m tower.'],
+])('converts the quantities of a composed line to imperial units: %s, %s', (locale, text, expected) => {
+  const converted = convertQuantities({ text, locale }, createFormatters(locale, 'imperial'));
+  expect(converted.replace(/\s/g, ' ')).toBe(expected);
 });

@@ -6,9 +6,12 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { CollapsibleText } from '@/components/ui/CollapsibleText';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useFormatters } from '@/i18n/useFormatters';
 import { useLocale } from '@/i18n/useLocale';
+import { usePreferences } from '@/services/preferences';
 import { spacing } from '@/theme/metrics';
 
+import { convertQuantities } from './convertQuantities';
 import { selectDescription } from './descriptionText';
 
 /** The prop from which a screen reader chooses its voice. */
@@ -17,8 +20,14 @@ const LANGUAGE_PROP = Platform.OS === 'web' ? 'lang' : 'accessibilityLanguage';
 export function DescriptionSection({ place }: { place: Place }): ReactElement | null {
   const { t } = useTranslation('placeDetail');
   const locale = useLocale();
+  const formatters = useFormatters();
+  const { units } = usePreferences();
   const description = selectDescription(place, locale);
   if (!description) return null;
+  // A composed line exists in both languages.
+  const mayBeComposed = Boolean(place.descriptionFr && place.descriptionEn);
+  const text =
+    units === 'imperial' && mayBeComposed ? convertQuantities(description, formatters) : description.text;
 
   return (
     <View>
@@ -30,7 +39,7 @@ export function DescriptionSection({ place }: { place: Place }): ReactElement | 
           </Text>
         </View>
       )}
-      <CollapsibleText text={description.text} {...{ [LANGUAGE_PROP]: description.locale }} />
+      <CollapsibleText text={text} {...{ [LANGUAGE_PROP]: description.locale }} />
     </View>
   );
 }

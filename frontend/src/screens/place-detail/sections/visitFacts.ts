@@ -22,8 +22,8 @@ const AMENITY_ICONS = [
   ['station', 'train'],
 ] as const;
 
-/** `formatDistance` rounds to 10 m. */
-const MIN_SHOWN_DISTANCE_M = 10;
+/** A composed description rounds likewise, so that both give the same distance in feet. */
+const DISTANCE_STEP_M = 10;
 
 /** Returns the known facts about the place itself. */
 export function useVisitFacts({
@@ -72,7 +72,8 @@ export function useAmenityFacts(place: Place): VisitFact[] {
     const amenity = amenities.find((candidate) => candidate.kind === kind);
     // The trail section of a hike already names its parking.
     if (!amenity || (kind === 'parking' && place.trail)) return [];
-    const distance = formatDistance(Math.max(amenity.distanceM, MIN_SHOWN_DISTANCE_M) / 1000);
+    const stepCount = Math.max(1, Math.round(amenity.distanceM / DISTANCE_STEP_M));
+    const distance = formatDistance((stepCount * DISTANCE_STEP_M) / 1000);
     const details = [
       t(place.category === 'trail' ? 'amenities.fromStart' : 'amenities.distance', { distance }),
       kind === 'station' && amenity.name,
