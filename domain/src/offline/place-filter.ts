@@ -55,6 +55,12 @@ function matchesWeather(place: IndexedPlace, filter: PlaceFilter, today: string)
   );
 }
 
+/** True for a place that admits visitors on unknown days. */
+export function hasUnknownHours(place: IndexedPlace): boolean {
+  const { access, category, openingPeriods, isOpenAir } = place;
+  return access === 'open' && category !== 'market' && !openingPeriods && !isOpenAir;
+}
+
 function isOpenOnDate(place: IndexedPlace, date: string): boolean {
   if (place.category === 'market') return isAvailableOnDate(place, date);
   return place.isOpenAir === true || getDayOpening(place, date).status === 'open';
@@ -65,7 +71,7 @@ function matchesVisit(place: IndexedPlace, filter: PlaceFilter): boolean {
   return (
     (isVisitable(place) || !isRecommendation(filter)) &&
     visit.every((feature) => place.visitFeatures?.includes(feature)) &&
-    (!openDate || openDate.some((date) => isOpenOnDate(place, date)))
+    (!openDate || hasUnknownHours(place) || openDate.some((date) => isOpenOnDate(place, date)))
   );
 }
 

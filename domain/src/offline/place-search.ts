@@ -10,7 +10,12 @@ import type { PlaceFilter, PlaceQuery, PlaceSort } from '../places/place-query';
 import { NEARBY_DISTANCE_PENALTY, NEARBY_RADIUS_KM } from '../places/ranking';
 import { removeVillageAdjective } from '../search/remove-village-adjective';
 import type { IndexedPlace } from './archive-format';
-import { listFavorableDays, matchesFilter, summarizeWeather } from './place-filter';
+import {
+  hasUnknownHours,
+  listFavorableDays,
+  matchesFilter,
+  summarizeWeather,
+} from './place-filter';
 import { createNameMatcher, createTextMatcher } from './place-text-match';
 
 /** The highest keys come first. */
@@ -56,7 +61,8 @@ export function searchIndexedPlaces(
       const favorableDays = filter.favorableDate && listFavorableDays(place, filter.favorableDate);
       const typicalMonth = findTypicalMonth(place, mildestMonth ?? filter.bestMonth);
       const weather = { ...summarizeWeather(place, today), favorableDays, typicalMonth };
-      const summary = { ...place, ...weather, distanceKm };
+      const hours = filter.openDate && hasUnknownHours(place) && { hasUnknownHours: true };
+      const summary = { ...place, ...weather, ...hours, distanceKm };
       const [primaryKey, secondaryKey = 0] = getSortKeys(summary, relevanceBonus);
       return { summary, primaryKey, secondaryKey };
     })

@@ -61,7 +61,7 @@ export const placeFilterSchema = z
       'Keeps the places where this month is one of `bestMonths` or scores 60 or more. A beach also needs an average high of 20 °C.',
     ),
     openDate: dateListSchema.describe(
-      'Keeps the places known to open on one of these comma-separated dates, and open-air places.',
+      'Keeps the places known to open on one of these comma-separated dates, open-air places, and those with `hasUnknownHours`.',
     ),
     visit: commaListSchema
       .pipe(z.array(z.enum(VISIT_FEATURES)))

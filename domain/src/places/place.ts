@@ -53,6 +53,12 @@ export const placeSummarySchema = z.object({
     .array(dayOutlookSchema)
     .optional()
     .describe('The dates of `favorableDate` that the place matches.'),
+  hasUnknownHours: z
+    .boolean()
+    .optional()
+    .describe(
+      'True when the request has `openDate` and the opening days of the place are unknown.',
+    ),
   // Present in search results and nearby lists.
   ...weatherSummarySchema.partial().shape,
 });
@@ -72,6 +78,7 @@ export const storedSummarySchema = placeSummarySchema.omit({
   weatherToday: true,
   favorableDays: true,
   typicalMonth: true,
+  hasUnknownHours: true,
 });
 
 const relatedPlaceSchema = placeSummarySchema.pick({

@@ -9,10 +9,14 @@ it('retries a failed download of the screens on reconnection', async () => {
     .spyOn(LAZY_SCREENS_QUERY, 'queryFn')
     .mockRejectedValueOnce(new Error('Network error'))
     .mockResolvedValue(screens);
-  const client = new QueryClient({ defaultOptions: { queries: { retry: false, gcTime: Infinity } } });
+  const client = new QueryClient({
+    defaultOptions: { queries: { retry: false, gcTime: Infinity } },
+  });
   const getState = () => client.getQueryState(LAZY_SCREENS_QUERY.queryKey);
   await renderHook(usePrefetchLazyScreens, {
-    wrapper: ({ children }) => <QueryClientProvider client={client}>{children}</QueryClientProvider>,
+    wrapper: ({ children }) => (
+      <QueryClientProvider client={client}>{children}</QueryClientProvider>
+    ),
   });
 
   await client.fetchQuery({ queryKey: ['places'], queryFn: () => [] });

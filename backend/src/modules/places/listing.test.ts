@@ -46,6 +46,7 @@ const original = await addPlace('Grotte de Lascaux', 'cave', {
 await addPlace('Gouffre Berger', 'cave', { access: 'specialists' });
 await addPlace('Puy Pelé', 'natural_site', { isImportedLandmark: true });
 const site = await addPlace('Château de Losse', 'castle', {
+  access: 'open',
   practicalInfo: { dogAccess: 'leashed' },
 });
 const part = await addPlace('Tour du Guet', 'castle', { parentId: site.id });
@@ -114,13 +115,24 @@ it.each([
   [{ visit: 'train' }, ['Lascaux IV']],
   [{ visit: 'wheelchair,train' }, ['Lascaux IV']],
   [{ visit: 'wheelchair,dogs' }, []],
-  [{ openDate: '2027-07-19' }, ['Étang Neuf', 'Marché du Lundi']],
-  [{ openDate: '2027-07-17,2027-07-18' }, ['Lascaux IV', 'Étang Neuf']],
+  [{ openDate: '2027-07-19' }, ['Château de Losse', 'Étang Neuf', 'Marché du Lundi']],
+  [{ openDate: '2027-07-17,2027-07-18' }, ['Lascaux IV', 'Château de Losse', 'Étang Neuf']],
 ])('selects the same places online and offline for %j', async (query, expected) => {
   const offlinePlaces = searchIndexedPlaces(indexedPlaces, placeQuerySchema.parse(query), TODAY);
 
   expect(listSortedNames(await getAllItems(server, query))).toEqual(expected.toSorted());
   expect(listSortedNames(offlinePlaces)).toEqual(expected.toSorted());
+});
+
+it.each([
+  [{ openDate: '2027-07-17' }, ['Château de Losse']],
+  [{}, []],
+])('marks the same unknown hours online and offline for %j', async (query, expected) => {
+  const offlinePlaces = searchIndexedPlaces(indexedPlaces, placeQuerySchema.parse(query), TODAY);
+
+  for (const places of [await getAllItems(server, query), offlinePlaces]) {
+    expect(listSortedNames(places.filter((place) => place.hasUnknownHours))).toEqual(expected);
+  }
 });
 
 it('corrects a typo in the name of an unlisted place', async () => {
@@ -156,7 +168,7 @@ describe('GET /places/:id', () => {
 
   it('links a site and its part to each other', async () => {
     expect(await getReply(`/places/${site.id}`)).toMatchObject({
-      access: 'unknown',
+      access: 'open',
       parts: [{ id: part.id, name: 'Tour du Guet' }],
     });
     expect((await getReply(`/places/${part.id}`)).site.id).toBe(site.id);

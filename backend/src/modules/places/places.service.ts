@@ -41,6 +41,7 @@ import {
   findSuggestedName,
   findTownQuery,
 } from './query-correction.service';
+import { filterIdsWithUnknownHours } from './unknown-hours.repository';
 
 export { countPublishedPlaces, findPlaceStatus, findPublishedPlace } from './places.repository';
 
@@ -74,7 +75,7 @@ function selectListDate(currentDate: string, cursorDate: string | undefined): st
   return cursorDate && cursorDate === addDays(currentDate, -1) ? cursorDate : currentDate;
 }
 
-export async function searchPlaces(
+async function readSearchPage(
   { database, clock }: Dependencies,
   { q, sort = 'relevance', mildestMonth, limit, cursor, ...filter }: PlaceQuery,
 ): Promise<PlacePage> {
@@ -120,6 +121,20 @@ export async function searchPlaces(
     sort === 'relevance' ? correction.rows : await listRows(rewrite),
     rewrite,
   );
+}
+
+export async function searchPlaces(
+  dependencies: Dependencies,
+  query: PlaceQuery,
+): Promise<PlacePage> {
+  const page = await readSearchPage(dependencies, query);
+  if (!query.openDate) return page;
+  const placeIds = page.items.map(({ id }) => id);
+  const markedIds = await filterIdsWithUnknownHours(dependencies.database, placeIds);
+  const items = page.items.map((place) =>
+    markedIds.has(place.id) ? { ...place, hasUnknownHours: true } : place,
+  );
+  return { ...page, items };
 }
 
 /** Follows the redirect of a merged place. */

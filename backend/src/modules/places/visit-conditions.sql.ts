@@ -19,7 +19,7 @@ const OPEN_AIR_CATEGORIES: readonly PlaceCategory[] = [
 ];
 
 /** These nouns name an enclosure or a building, which often has a gate or a ticket office. */
-const ENCLOSED_SITE_PATTERN = String.raw`\m(jardins?|parcs?|domaine|arboretum|bambouseraie|roseraie|zoo|ferme|maison|centre|base|tour|terrasse|phare|observatoire|t[ée]l[ée](ph[ée]rique|cabine))\M`;
+const ENCLOSED_SITE_PATTERN = String.raw`\m(jardins?|parcs?|domaine|arboretum|bambouseraie|roseraie|zoo|ferme|maison|centre|base|tour|toit|donjon|beffroi|clocher|terrasse|phare|observatoire|t[ée]l[ée](ph[ée]rique|cabine))\M`;
 
 /** True for a place that is assumed to be free and always open, because nothing suggests a gate. */
 export const IS_OPEN_AIR: Condition = sql`(
@@ -27,6 +27,12 @@ export const IS_OPEN_AIR: Condition = sql`(
   AND coalesce(places.practical_info ->> 'fee', 'free') = 'free'
   AND NOT places.practical_info ? 'openingHours'
   AND (places.category IN ('trail', 'village', 'beach') OR places.name !~* ${sql.lit(ENCLOSED_SITE_PATTERN)})
+)`;
+
+/** True for a place that admits visitors on unknown days. The equivalent of `hasUnknownHours`. */
+export const HAS_UNKNOWN_HOURS: Condition = sql`(
+  places.access = 'open' AND places.category <> 'market'
+  AND places.opening_schedule IS NULL AND NOT ${IS_OPEN_AIR}
 )`;
 
 /** Must equal the predicate of `places_facilities_index`. */
@@ -57,7 +63,7 @@ function buildOpenDateCondition(dates: readonly string[]): Condition {
     (date) => sql`CASE WHEN places.category = 'market' THEN ${buildMarketOpenCondition(date)}
       ELSE ${buildOpeningCondition(date)} END`,
   );
-  return sql`(${IS_OPEN_AIR} OR ${sql.join(alternatives, sql` OR `)})`;
+  return sql`(${IS_OPEN_AIR} OR ${HAS_UNKNOWN_HOURS} OR ${sql.join(alternatives, sql` OR `)})`;
 }
 
 export function listVisitConditions({

@@ -45,6 +45,7 @@ export function PlaceCard({ place, isCompact = false, palette }: PlaceCardProps)
   const typicalHighText = useTypicalHighText(place);
   const restriction = getAccessRestriction(place);
   const accessText = restriction && t(`places:access.${restriction.access}`);
+  const hoursText = place.hasUnknownHours && t('places:unknownHours');
   const weatherToday =
     dayLines.length === 0 && !typicalHighText && isVisitable(place)
       ? place.weatherToday
@@ -70,6 +71,7 @@ export function PlaceCard({ place, isCompact = false, palette }: PlaceCardProps)
     place.name,
     t(`category.${place.category}`),
     accessText,
+    hoursText,
     difficulty && t(`trails:difficulty.${difficulty}`),
     alertText,
     locality,
@@ -113,6 +115,7 @@ export function PlaceCard({ place, isCompact = false, palette }: PlaceCardProps)
               {accessText && (
                 <Badge label={accessText} icon={restriction.icon} tone={restriction.tone} />
               )}
+              {hoursText && <Badge label={hoursText} icon="schedule" tone="warning" />}
               {difficulty && <DifficultyBadge difficulty={difficulty} />}
               {alertText !== undefined && <Badge label={alertText} icon="warning" tone="danger" />}
               {renderFacts('badges')}

@@ -62,7 +62,7 @@ export const filters = defineMessages({
       open: 'Open on…',
       openChip: 'Open · {{day}}',
       hints: {
-        open: 'Open-air places, and those known to open that day.',
+        open: 'Open-air places, and those open that day. Sights with unknown hours stay, marked “Check opening hours”.',
         free: 'Free entry, markets, and open-air places with no known fee.',
         wheelchair: 'Only places known to be accessible.',
         dogs: 'Only places known to allow dogs.',
@@ -181,7 +181,7 @@ export const filters = defineMessages({
       open: 'Ouvert le…',
       openChip: 'Ouvert · {{day}}',
       hints: {
-        open: 'Lieux en plein air, et ceux que l’on sait ouverts ce jour-là.',
+        open: 'Lieux en plein air ou ouverts ce jour-là. Ceux dont on ignore les horaires portent la mention «\u00A0Horaires à vérifier\u00A0».',
         free: 'Entrée gratuite, marchés et lieux en plein air sans tarif connu.',
         wheelchair: 'Seulement les lieux que l’on sait accessibles.',
         dogs: 'Seulement les lieux connus pour accepter les chiens.',

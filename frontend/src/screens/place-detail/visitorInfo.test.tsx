@@ -80,7 +80,10 @@ it.each([
     "Lac à 4 101 ft d'altitude, aire de pique-nique à 260 ft, gare à 0,7 mi.",
   ],
   ['en', 'Plage des 300 m, a 12 m tower.', 'Plage des 300 m, a 12 m tower.'],
-])('converts the quantities of a composed line to imperial units: %s, %s', (locale, text, expected) => {
-  const converted = convertQuantities({ text, locale }, createFormatters(locale, 'imperial'));
-  expect(converted.replace(/\s/g, ' ')).toBe(expected);
-});
+])(
+  'converts the quantities of a composed line to imperial units: %s, %s',
+  (locale, text, expected) => {
+    const converted = convertQuantities({ text, locale }, createFormatters(locale, 'imperial'));
+    expect(converted.replace(/\s/g, ' ')).toBe(expected);
+  },
+);

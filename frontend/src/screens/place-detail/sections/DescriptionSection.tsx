@@ -27,7 +27,9 @@ export function DescriptionSection({ place }: { place: Place }): ReactElement | 
   // A composed line exists in both languages.
   const mayBeComposed = Boolean(place.descriptionFr && place.descriptionEn);
   const text =
-    units === 'imperial' && mayBeComposed ? convertQuantities(description, formatters) : description.text;
+    units === 'imperial' && mayBeComposed
+      ? convertQuantities(description, formatters)
+      : description.text;
 
   return (
     <View>

@@ -35,6 +35,9 @@ export function convertQuantities(
       return Number.isNaN(meters) ? match : prefix + formatMeters(meters);
     };
   return text
-    .replace(PATTERNS[locale].distance, createReplacer((meters) => formatDistance(meters / 1000)))
+    .replace(
+      PATTERNS[locale].distance,
+      createReplacer((meters) => formatDistance(meters / 1000)),
+    )
     .replace(PATTERNS[locale].elevation, createReplacer(formatElevation));
 }
