@@ -6,6 +6,7 @@ import { isAvailableOnDate } from '../places/market-days';
 import { getDayOpening } from '../places/opening-periods';
 import type { PlaceFilter } from '../places/place-query';
 import { isInTravelRegion } from '../places/travel-regions';
+import { UNENCLOSED_CATEGORIES } from '../places/visit-features';
 import { matchesHikeFilter } from '../trails/hike-filter';
 import { createDayOutlook, type DayOutlook } from '../weather/day-outlook';
 import { computeWeatherScore, SCORED_DAY_COUNT } from '../weather/favorable-weather';
@@ -55,22 +56,34 @@ function matchesWeather(place: IndexedPlace, filter: PlaceFilter, today: string)
   );
 }
 
+/** An older archive lacks `isOpenAir`, which the category then approximates. */
+function isOpenAirPlace({ isOpenAir, category }: IndexedPlace): boolean {
+  return isOpenAir ?? UNENCLOSED_CATEGORIES.includes(category);
+}
+
+/** An older archive lacks `visitFeatures`, of which only `free` follows from the category. */
+function listVisitFeatures(place: IndexedPlace): readonly string[] {
+  return (
+    place.visitFeatures ?? (place.category === 'market' || isOpenAirPlace(place) ? ['free'] : [])
+  );
+}
+
 /** True for a place that admits visitors on unknown days. */
 export function hasUnknownHours(place: IndexedPlace): boolean {
-  const { access, category, openingPeriods, isOpenAir } = place;
-  return access === 'open' && category !== 'market' && !openingPeriods && !isOpenAir;
+  const { access, category, openingPeriods } = place;
+  return access === 'open' && category !== 'market' && !openingPeriods && !isOpenAirPlace(place);
 }
 
 function isOpenOnDate(place: IndexedPlace, date: string): boolean {
   if (place.category === 'market') return isAvailableOnDate(place, date);
-  return place.isOpenAir === true || getDayOpening(place, date).status === 'open';
+  return isOpenAirPlace(place) || getDayOpening(place, date).status === 'open';
 }
 
 function matchesVisit(place: IndexedPlace, filter: PlaceFilter): boolean {
   const { visit = [], openDate } = filter;
   return (
     (isVisitable(place) || !isRecommendation(filter)) &&
-    visit.every((feature) => place.visitFeatures?.includes(feature)) &&
+    visit.every((feature) => listVisitFeatures(place).includes(feature)) &&
     (!openDate || hasUnknownHours(place) || openDate.some((date) => isOpenOnDate(place, date)))
   );
 }

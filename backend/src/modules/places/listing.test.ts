@@ -135,6 +135,23 @@ it.each([
   }
 });
 
+it.each([{ visit: 'free' }, { openDate: '2027-07-19' }])(
+  'applies %j to an archive without visit fields',
+  (query) => {
+    const market = indexedPlaces.find(({ category }) => category === 'market');
+    const places = ['market', 'beach', 'museum'].map((category) => ({
+      ...market,
+      name: category,
+      category,
+      isOpenAir: undefined,
+      visitFeatures: undefined,
+    }));
+
+    const matches = searchIndexedPlaces(places, placeQuerySchema.parse(query), TODAY);
+    expect(listSortedNames(matches)).toEqual(['beach', 'market']);
+  },
+);
+
 it('corrects a typo in the name of an unlisted place', async () => {
   expect(listSortedNames((await getReply('/places?q=gouffre+bergre')).items)).toEqual([
     'Gouffre Berger',

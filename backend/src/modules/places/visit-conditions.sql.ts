@@ -1,6 +1,10 @@
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
 import type { PlaceFilter } from '@vadrouille/domain/places/place-query';
-import { VISIT_FEATURES, type VisitFeature } from '@vadrouille/domain/places/visit-features';
+import {
+  UNENCLOSED_CATEGORIES,
+  VISIT_FEATURES,
+  type VisitFeature,
+} from '@vadrouille/domain/places/visit-features';
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
 
 import { buildMarketOpenCondition, buildPeriodPath } from './planning-conditions.sql';
@@ -26,7 +30,8 @@ export const IS_OPEN_AIR: Condition = sql`(
   places.category = ANY(${sql.lit(`{${OPEN_AIR_CATEGORIES.join()}}`)})
   AND coalesce(places.practical_info ->> 'fee', 'free') = 'free'
   AND NOT places.practical_info ? 'openingHours'
-  AND (places.category IN ('trail', 'village', 'beach') OR places.name !~* ${sql.lit(ENCLOSED_SITE_PATTERN)})
+  AND (places.category = ANY(${sql.lit(`{${UNENCLOSED_CATEGORIES.join()}}`)})
+    OR places.name !~* ${sql.lit(ENCLOSED_SITE_PATTERN)})
 )`;
 
 /** True for a place that admits visitors on unknown days. The equivalent of `hasUnknownHours`. */
