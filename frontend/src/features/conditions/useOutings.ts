@@ -3,13 +3,14 @@ import type { Outing } from '@vadrouille/domain/conditions/outing';
 import { needsHours } from '@vadrouille/domain/conditions/visit-weather';
 import { isIndoorPlace } from '@vadrouille/domain/planning/indoor-place';
 import { createPlanDays } from '@vadrouille/domain/planning/plan-day';
+import { computeRoundTrip } from '@vadrouille/domain/trails/round-trip';
 import { listDates } from '@vadrouille/domain/weather/paris-days';
 import { WEATHER_DAY_COUNT } from '@vadrouille/domain/weather/weather';
 
 import { usePlaceDangers } from '@/features/dangers/dangerQueries';
 import { usePlaceQuery } from '@/features/places/placeQueries';
 import { useTidesQuery } from '@/features/tides/useTidesQuery';
-import { useHighestPointWeatherQuery } from '@/features/trails/trailQueries';
+import { useHighestPointWeatherQuery, useTrailQuery } from '@/features/trails/trailQueries';
 import { useParisDate } from '@/features/weather/useParisDate';
 import { usePlaceHours } from '@/features/weather/usePlaceHours';
 import { usePlaceWeather } from '@/features/weather/usePlaceWeather';
@@ -41,6 +42,8 @@ export function useOutings(savedPlace: SavedPlace, date: string, usage?: Weather
   const highestPointQuery = useHighestPointWeatherQuery(id, {
     isEnabled: placeQuery.data?.trail?.figureSource === 'track',
   });
+  const trailQuery = useTrailQuery(id, { isEnabled: placeQuery.data?.trail?.shape === 'one_way' });
+  const roundTrip = trailQuery.data && computeRoundTrip(trailQuery.data);
   const days = createPlanDays(
     weatherQuery.data?.report.days.filter((day) => day.date >= today) ?? [],
     highestPointQuery.data?.report.days,
@@ -65,7 +68,7 @@ export function useOutings(savedPlace: SavedPlace, date: string, usage?: Weather
     const day = days.find((candidate) => candidate.date === outingDate);
     const tides = (outingDate === date ? tidesQuery : weekTidesQuery).data;
     return {
-      place,
+      place: roundTrip?.isExpected ? { ...place, trail: roundTrip } : place,
       isIndoor,
       date: outingDate,
       nowMs,
@@ -81,6 +84,7 @@ export function useOutings(savedPlace: SavedPlace, date: string, usage?: Weather
     weatherQuery,
     placeQuery,
     highestPointQuery,
+    trailQuery,
     hoursQuery,
     conditionsQuery,
     tidesQuery,

@@ -1,8 +1,8 @@
 import type { TimedTrail } from '@vadrouille/domain/departure/walk-weather';
 import { capitalizeText } from '@vadrouille/domain/i18n/capitalize-text';
 import type { PlaceSummary } from '@vadrouille/domain/places/place';
+import { DAY_HIKE_MAX_DURATION_MIN } from '@vadrouille/domain/trails/round-trip';
 import type { Trail } from '@vadrouille/domain/trails/trail';
-import { HOUR_MS, MINUTE_MS } from '@vadrouille/domain/units/durations';
 import { listDates } from '@vadrouille/domain/weather/paris-days';
 import { WEATHER_DAY_COUNT } from '@vadrouille/domain/weather/weather';
 import { type ReactElement, useState } from 'react';
@@ -26,12 +26,9 @@ import { DepartureDetails } from './DepartureDetails';
 import { useAdviceText } from './useAdviceText';
 import { type DeparturePlan, type DeparturePlanQuery, useDeparturePlan } from './useDeparturePlan';
 
-/** A longer walk takes several days, so no start time describes it. */
-const MAX_DURATION_MS = 14 * HOUR_MS;
-
 interface DayHikeProps {
   place: PlaceSummary;
-  trail: TimedTrail;
+  trail: Trail & TimedTrail;
   date: string;
   onSelectDate: (date: string) => void;
 }
@@ -125,7 +122,7 @@ export function DepartureRow({ place, trail, date, onSelectDate }: DayHikeProps)
 /** True when the duration fits in one day. That of a partial line is too short to advise on. */
 export function isDayHike(trail: Trail): trail is Trail & TimedTrail {
   if (trail.isDistanceMinimum && !trail.isDurationPublished) return false;
-  return trail.durationMin !== null && trail.durationMin * MINUTE_MS <= MAX_DURATION_MS;
+  return trail.durationMin !== null && trail.durationMin <= DAY_HIKE_MAX_DURATION_MIN;
 }
 
 const styles = StyleSheet.create({ days: { marginHorizontal: -spacing.lg } });

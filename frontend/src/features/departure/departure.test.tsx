@@ -53,14 +53,14 @@ function replyWithHours({ params: { date } }) {
   return { date, forecast: null, points: POINTS.map((point) => ({ ...point, hours })) };
 }
 
-function openHikeAt(time, routes = {}) {
+function openHikeAt(time, routes = {}, trail = TRAIL) {
   jest.useFakeTimers({ now: new Date(time) });
-  const place = { ...TEST_PLACE, category: 'trail', trail: TRAIL };
+  const place = { ...TEST_PLACE, category: 'trail', trail };
   const trailPath = `/places/${place.id}/trail`;
   return renderApp(`/place/${place.id}`, {
     routes: {
       ...createPlaceRoutes({ place }),
-      [trailPath]: TRAIL,
+      [trailPath]: trail,
       [`${trailPath}/weather/hours`]: replyWithHours,
       ...routes,
     },
@@ -112,4 +112,20 @@ it('moves to tomorrow in the evening, and says when only daylight counts', async
   await openHikeAt('2027-07-14T17:00Z');
   expect(await screen.findByText('When to set off on Thursday')).toBeOnTheScreen();
   expect(screen.getByText(/^Leave by 17:00: sunset at .*, no hourly forecast$/)).toBeOnTheScreen();
+});
+
+describe('a one-way hike', () => {
+  const traverse = { ...TRAIL, shape: 'one_way', isLoop: false, isDurationPublished: false };
+
+  it('says that a traverse is timed one way', async () => {
+    await openHikeAt('2027-07-14T17:00Z', {}, traverse);
+    expect(await screen.findByText(/^Leave by 17:00: .* \(one way only\)$/)).toBeOnTheScreen();
+  });
+
+  it('counts the descent of a climb, for which it is too late at 16:00', async () => {
+    await openHikeAt('2027-07-15T14:00Z', {}, { ...traverse, lossM: 0 });
+    expect(await screen.findByText(/ \(way back included\)$/)).toHaveTextContent(
+      /^(Leave by 13:30|Too late to finish)/,
+    );
+  });
 });

@@ -6,7 +6,7 @@ import { useDateFormatter } from '@/i18n/useDateFormatter';
 import type { DeparturePlan } from './useDeparturePlan';
 
 /** Returns a sentence such as "Leave by 08:30: storms from 14:00, sunset at 17:12". */
-export function useAdviceText({ assessment, advice, hasForecast }: DeparturePlan): string {
+function useAdviceSentence({ assessment, advice, hasForecast }: DeparturePlan): string {
   const { t } = useTranslation('departure');
   const { describeHeadline } = useAnswerText({ category: 'trail' });
   const formatDate = useDateFormatter();
@@ -44,4 +44,10 @@ export function useAdviceText({ assessment, advice, hasForecast }: DeparturePlan
     }),
     reasons: reasons.filter(Boolean).join(', '),
   });
+}
+
+export function useAdviceText(plan: DeparturePlan): string {
+  const { t } = useTranslation('departure');
+  const sentence = useAdviceSentence(plan);
+  return plan.returnLeg ? t(`returnLeg.${plan.returnLeg}`, { sentence }) : sentence;
 }

@@ -1,6 +1,7 @@
 import { WEATHER_ENDPOINTS } from '@vadrouille/domain/api/weather';
 import { assessOuting } from '@vadrouille/domain/conditions/assess-outing';
 import type { Assessment, Outing } from '@vadrouille/domain/conditions/outing';
+import { appendReturn } from '@vadrouille/domain/departure/append-return';
 import {
   type DepartureAdvice,
   findDaylight,
@@ -8,6 +9,8 @@ import {
 } from '@vadrouille/domain/departure/plan-departure';
 import type { TrailHours } from '@vadrouille/domain/departure/trail-hours';
 import { createWalk, type TimedTrail, type Walk } from '@vadrouille/domain/departure/walk-weather';
+import { computeRoundTrip, lacksReturn } from '@vadrouille/domain/trails/round-trip';
+import type { Trail } from '@vadrouille/domain/trails/trail';
 
 import type { Outings } from '@/features/conditions/useOutings';
 import { WEATHER_CACHE_TTL_MS } from '@/features/weather/weatherCache';
@@ -23,6 +26,8 @@ export interface DeparturePlan {
   assessment: Assessment;
   advice: DepartureAdvice;
   hasForecast: boolean;
+  /** Whether the times count the way back of a one-way hike. */
+  returnLeg: 'included' | 'excluded' | undefined;
 }
 
 export interface DeparturePlanQuery {
@@ -32,11 +37,16 @@ export interface DeparturePlanQuery {
 }
 
 function createPlan(
-  trail: TimedTrail,
+  hike: Trail & TimedTrail,
   trailHours: TrailHours,
   outing: Outing,
 ): DeparturePlan | undefined {
-  const { date, points } = trailHours;
+  const { date } = trailHours;
+  const roundTrip = computeRoundTrip(hike);
+  const { trail, points } = roundTrip?.isExpected
+    ? appendReturn(hike, trailHours.points, roundTrip)
+    : { trail: hike, points: trailHours.points };
+  const returnLeg = roundTrip?.isExpected ? 'included' : 'excluded';
   const daylight = points[0] && findDaylight(outing.place, date);
   if (!daylight) return undefined;
   const walk = createWalk(trail, points);
@@ -50,12 +60,13 @@ function createPlan(
     assessment,
     advice,
     hasForecast: points.every(({ hours }) => hours.length > 0),
+    returnLeg: lacksReturn(hike) ? returnLeg : undefined,
   };
 }
 
 export function useDeparturePlan(
   placeId: string,
-  trail: TimedTrail,
+  trail: Trail & TimedTrail,
   { outing, isLoading }: Outings,
 ): DeparturePlanQuery {
   const isOffline = useIsOfflineMode();

@@ -20,6 +20,10 @@ export const departure = defineMessages({
       sunset: 'sunset at {{time}}',
       noForecast: 'no hourly forecast',
     },
+    returnLeg: {
+      included: '{{sentence}} (way back included)',
+      excluded: '{{sentence}} (one way only)',
+    },
     hazard: { storm: 'storms', wind: 'strong gusts', heat: 'heat', snow: 'snow', rain: 'rain' },
     start: 'Start at {{time}}',
     finish: 'Finish around {{time}}',
@@ -65,6 +69,7 @@ export const departure = defineMessages({
       sunset: 'coucher du soleil à {{time}}',
       noForecast: 'pas de prévision horaire',
     },
+    returnLeg: { included: '{{sentence}} (retour compris)', excluded: '{{sentence}} (aller seul)' },
     hazard: {
       storm: 'orages',
       wind: 'fortes rafales',
