@@ -1,6 +1,7 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { PLACE_ENDPOINTS } from '@vadrouille/domain/api/places';
 import type { SavedPlace } from '@vadrouille/domain/checklists/saved-place';
+import type { PlaceSummary } from '@vadrouille/domain/places/place';
 import { TRIP_STOP_MAX_COUNT } from '@vadrouille/domain/trips/limits';
 import { findStop, isTripFull, type Trip } from '@vadrouille/domain/trips/trip';
 import { type ReactElement, useState } from 'react';
@@ -15,6 +16,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import { getAccessRestriction } from '@/features/places/accessRestriction';
 import { favoritesStore } from '@/features/places/favoritesStore';
 import { formatPlaceLocality } from '@/features/places/placeLocality';
 import { addTripStop } from '@/features/trips/tripsStore';
@@ -32,7 +34,7 @@ export function AddStopsSheet({
   trip: Trip;
   onClose: () => void;
 }): ReactElement {
-  const { t } = useTranslation('trips');
+  const { t } = useTranslation(['trips', 'places']);
   const favorites = favoritesStore.useStore(({ places }) => places);
   const [favoriteCount, setFavoriteCount] = useState(PAGE_SIZE);
   const [searchText, setSearchText] = useState('');
@@ -43,14 +45,19 @@ export function AddStopsSheet({
     placeholderData: keepPreviousData,
   });
 
-  function renderPlace(place: SavedPlace): ReactElement {
+  function renderPlace(place: SavedPlace & Pick<PlaceSummary, 'access'>): ReactElement {
     const isIncluded = findStop(trip, place.id) !== undefined;
+    const restriction = getAccessRestriction(place);
+    const details = [
+      restriction && t(`places:access.${restriction.access}`),
+      formatPlaceLocality(place),
+    ];
     return (
       <ListRow
         key={place.id}
         icon={isIncluded ? 'check' : CATEGORY_ICONS[place.category]}
         label={place.name}
-        description={isIncluded ? t('add.included') : formatPlaceLocality(place)}
+        description={isIncluded ? t('add.included') : details.filter(Boolean).join(' · ')}
         actionIcon="add-circle-outline"
         onPress={isIncluded ? undefined : (): void => addTripStop(trip.id, place)}
       />

@@ -15,8 +15,10 @@ import {
 } from '@/features/checklists/planning/RemovedPlaceNotice';
 import { Answer } from '@/features/conditions/Answer';
 import { useOutings } from '@/features/conditions/useOutings';
+import { getAccessRestriction } from '@/features/places/accessRestriction';
 import { formatPlaceLocality } from '@/features/places/placeLocality';
 import { openPlace } from '@/features/places/placeNavigation';
+import { usePlaceQuery } from '@/features/places/placeQueries';
 import { PlaceThumbnail, THUMBNAIL_STYLE } from '@/features/places/PlaceThumbnail';
 import { useSnapshotQuery } from '@/features/trips/tripSnapshot';
 import { useParisDate } from '@/features/weather/useParisDate';
@@ -62,6 +64,15 @@ function StopAnswer({ place, date }: { place: SavedPlace; date: string }): React
   return <Answer isBelowWeather placeId={place.id} outings={useOutings(place, date)} />;
 }
 
+/** For a stop without a date, which has no `StopAnswer` to state its access. */
+function StopAccessBanner({ placeId }: { placeId: string }): ReactElement | null {
+  const { t } = useTranslation('places');
+  const restriction = getAccessRestriction(usePlaceQuery(placeId).data ?? {});
+  if (!restriction) return null;
+  const { access, icon, tone } = restriction;
+  return <Banner tone={tone} icon={icon} message={t(`access.${access}`)} />;
+}
+
 export const StopCard = memo(function StopCard({ trip, stop, index }: StopProps): ReactElement {
   const { t } = useTranslation('tripScreen');
   const { place, date } = stop;
@@ -86,6 +97,7 @@ export const StopCard = memo(function StopCard({ trip, stop, index }: StopProps)
         </View>
       </PressableScale>
       {isRemoved && <RemovedPlaceNotice />}
+      {date === null && !isRemoved && <StopAccessBanner placeId={place.id} />}
       {date !== null && !isRemoved && <StopWeatherRow tripId={trip.id} place={place} date={date} />}
       {date !== null && date >= today && !isRemoved && isCacheHydrated && (
         <StopAnswer place={place} date={date} />
