@@ -1,3 +1,4 @@
+import { hasAlertOn } from '../bulletins/bulletin';
 import { computeComfortGapC } from '../climate/month-filter';
 import { computeDistanceM, type Coordinates } from '../geo/coordinates';
 import { clusterPoints } from '../map/cluster-points';
@@ -83,7 +84,7 @@ export function listNearbyIndexedPlaces(
   const computeScore = ({ popularity, distanceKm = 0 }: PlaceSummary): number =>
     popularity - NEARBY_DISTANCE_PENALTY * Math.log2(1 + distanceKm);
   return searchIndexedPlaces(places, { near: origin, radiusKm: NEARBY_RADIUS_KM }, today)
-    .filter(({ id }) => id !== origin.id)
+    .filter((place) => place.id !== origin.id && !hasAlertOn(place, [today]))
     .sort((left, right) => computeScore(right) - computeScore(left));
 }
 

@@ -121,10 +121,12 @@ describe('vigilance', () => {
     }
     expect(await listNames(`favorableDate=${TODAY},${TOMORROW}`)).toHaveLength(2);
     expect(await readPlanB(TODAY)).toEqual({ similar: [], indoor: [] });
+    expect((await readJson(`/places/${origin.id}/nearby`)).items).toEqual([]);
     expect((await readPlanB(TOMORROW)).indoor).toHaveLength(1);
 
     clock.setNow(`${TODAY}T23:01Z`);
     await refreshPlaceAlerts(backend);
+    expect((await readJson(`/places/${origin.id}/nearby`)).items).toHaveLength(1);
     expect((await readJson('/places')).items.filter(({ alerts }) => alerts)).toEqual([]);
   });
 });

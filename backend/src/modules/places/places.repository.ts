@@ -7,6 +7,7 @@ import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
 import type { Database } from '../../infrastructure/database/database';
 import { prepareStatement } from '../../infrastructure/database/prepared-statements';
 import { buildAuthorColumn } from '../users/users.sql';
+import { buildNoAlertCondition } from './place-alerts.sql';
 import { buildDistanceM, buildPlaceCondition } from './place-conditions.sql';
 import { POPULAR_PLACE_MIN_POPULARITY } from './place-relevance';
 import { selectWithWeather } from './place-weather.sql';
@@ -68,8 +69,8 @@ export async function listPlacesAround(
   const selection = sql<SortedPlaceRow>`
     SELECT * FROM (
       SELECT ${SUMMARY_COLUMNS}, ${buildNearbyScore(sql`distance_m`)} AS sort_key
-      FROM (${selectNearest(sql`TRUE`)} UNION ${selectNearest(IS_POPULAR)}) AS candidates
-      WHERE distance_m <= ${sql.lit(NEARBY_RADIUS_KM * 1000)}
+      FROM (${selectNearest(sql`TRUE`)} UNION ${selectNearest(IS_POPULAR)}) AS places
+      WHERE distance_m <= ${sql.lit(NEARBY_RADIUS_KM * 1000)} AND ${buildNoAlertCondition([today])}
     ) AS scored
     WHERE ${after ? sql`(sort_key, id) < (${after[0]}, ${after[1]})` : sql`TRUE`}
     ORDER BY sort_key DESC, id DESC LIMIT ${rowCount}`;
