@@ -94,6 +94,15 @@ describe('assessOuting', () => {
     }
   });
 
+  it('calls for care on a hike that climbs to the snow on the ground', () => {
+    const outing = { hours: createHours(0, 24, { snowDepthCm: 40 }), snowElevationM: 1800 };
+    const assessHike = (maxElevationM) =>
+      assess({ ...outing, place: { ...createHike(), trail: { durationMin: 240, maxElevationM } } });
+
+    expect(summarize(assessHike(2350))).toBe('caution snow_cover');
+    expect(assessHike(1100).verdict).toBe('go');
+  });
+
   it('does not let a risk of storms hide a frost', () => {
     const day = createDay({ maxTemperatureC: -8, minTemperatureC: -15, stormRisk: 'moderate' });
     expect(assess({ day }).verdict).toBe('avoid');

@@ -12,7 +12,7 @@ export const BREAK_FACTOR = 1.25;
 
 export type OutingPlace = Pick<PlaceSummary, 'name' | 'category' | 'lon' | 'lat'> &
   Partial<Pick<Place, 'access' | 'openingPeriods' | 'marketWeekdays' | 'marketSchedule'>> & {
-    trail?: { durationMin: number | null };
+    trail?: { durationMin: number | null; maxElevationM?: number | null };
   };
 
 /** What is known of one day at one place. An absent field is unknown, which the answer says. */
@@ -25,6 +25,8 @@ export interface Outing {
   day?: PlanDay;
   /** They may cover other dates too. Without them, the day counts as a whole. */
   hours?: readonly WeatherHour[];
+  /** The altitude of the snow depth of `hours`. */
+  snowElevationM?: number | null;
   bulletinReport?: BulletinReport;
   dangers?: readonly Pick<Danger, 'type' | 'status' | 'expiresAt'>[];
   /** It may cover other dates too. Null away from a tidal coast. */
@@ -53,6 +55,7 @@ export type Reason = { severity: Severity } & (
   | { kind: 'window'; problem: WeatherProblem; startMs: number | null; endMs: number | null }
   | { kind: 'tidal_passage' | 'islet' | 'tide'; extremes: TideExtreme[]; station: StationReference }
   | { kind: 'sunset' | 'dark' | 'too_late' | 'too_long'; sunsetMs: number }
+  | { kind: 'snow_cover' }
   | { kind: 'weather_unknown' | 'summit_unknown' | 'conditions_unknown' | 'dangers_unknown' }
 );
 

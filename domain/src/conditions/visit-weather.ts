@@ -3,18 +3,24 @@ import {
   findSummitProblem,
   findWeatherProblem,
   isMildProblem,
+  listDayPoints,
   type PlanDay,
   type WeatherProblem,
 } from '../planning/plan-day';
 import { HOUR_MS } from '../units/durations';
 import { FAVORABLE_LIMITS } from '../weather/favorable-weather';
 import type { WeatherHour } from '../weather/weather-hour';
-import { dependsOnTide, type Outing, type Period, type Reason } from './outing';
+import { dependsOnTide, type Outing, type OutingPlace, type Period, type Reason } from './outing';
 import type { VisitTimes } from './visit-times';
 
 const WET_HOUR_MIN_MM = 0.1;
 /** Less than this during the visit's hours is a passing shower, whatever fell at night. */
 const WET_PERIOD_MIN_MM = 1;
+
+/** From this depth, snow hides a path and its markers. */
+const SNOW_COVER_MIN_CM = 5;
+/** Snow can lie on the ground of a day whose low is under this. */
+const SNOW_COVER_MAX_LOW_C = 8;
 
 /** People go to these places for the heat, up to `BATHING_MAX_HIGH_C`. */
 const BATHING_CATEGORIES: readonly PlaceCategory[] = ['beach', 'lake', 'waterfall', 'cave'];
@@ -26,8 +32,10 @@ interface VisitWeather {
 }
 
 /** True when the hours of `day` can change its assessment, so that they are worth a request. */
-export function needsHours(day: PlanDay): boolean {
+export function needsHours(day: PlanDay, { trail }: OutingPlace): boolean {
   const problem = findWeatherProblem(day);
+  const isCool = listDayPoints(day).some((point) => point.minTemperatureC < SNOW_COVER_MAX_LOW_C);
+  if (day.source === 'forecast' && trail?.maxElevationM && isCool) return true;
   return problem !== undefined && (problem.kind !== 'cold' || day.precipitationMm > 0);
 }
 
@@ -94,6 +102,14 @@ const PROBLEM_ORDER: WeatherProblem['kind'][] = [
   'storm_risk',
 ];
 
+/** The depth is that of the model's terrain, so it says nothing of a hike that stays below it. */
+function hasSnowCover({ place, snowElevationM }: Outing, hours: readonly WeatherHour[]): boolean {
+  return (
+    (place.trail?.maxElevationM ?? -Infinity) >= (snowElevationM ?? Infinity) &&
+    hours.some(({ snowDepthCm }) => (snowDepthCm ?? 0) >= SNOW_COVER_MIN_CM)
+  );
+}
+
 function assessHours(
   outing: Outing,
   day: PlanDay,
@@ -122,6 +138,8 @@ function assessHours(
       reasons.push(createWeatherReason(problem));
     }
   }
+
+  if (hasSnowCover(outing, hours)) reasons.push({ kind: 'snow_cover', severity: 'caution' });
 
   // The hours account for all but the cold, and for the rain and storms of the highest point.
   const calm = { precipitationMm: 0, stormRisk: undefined };

@@ -36,6 +36,7 @@ const REASON_ICONS: Partial<Record<Reason['kind'], IconName>> = {
   tide: 'waves',
   tidal_passage: 'waves',
   islet: 'waves',
+  snow_cover: 'ac-unit',
   sunset: 'wb-twilight',
   dark: 'bedtime',
   too_late: 'wb-twilight',

@@ -50,7 +50,7 @@ export function useOutings(savedPlace: SavedPlace, date: string, usage?: Weather
   );
   const hoursQuery = usePlaceHours(id, today, {
     dayCount: WEATHER_DAY_COUNT,
-    isEnabled: !isIndoor && days.some(needsHours),
+    isEnabled: !isIndoor && days.some((day) => needsHours(day, place)),
   });
   const conditionsQuery = useConditionsQuery(id);
   const conditions = conditionsQuery.data;
@@ -73,7 +73,8 @@ export function useOutings(savedPlace: SavedPlace, date: string, usage?: Weather
       date: outingDate,
       nowMs,
       day,
-      hours: day && needsHours(day) ? hoursQuery.data?.hours : undefined,
+      hours: day && needsHours(day, place) ? hoursQuery.data?.hours : undefined,
+      snowElevationM: hoursQuery.data?.snowElevationM,
       bulletinReport: conditions,
       dangers: hasDangers ? dangerList.dangers : undefined,
       tides: conditions?.hasTides === false ? null : tides,
