@@ -13,6 +13,7 @@ describe('cleanSourceRecord', () => {
     ['  musée   d’Orsay\n', "Musée d'Orsay"],
     ['Cha\u0302teau de Thuriès (restes du)', 'Château de Thuriès'],
     ['Bastie (La)', 'La Bastie'],
+    ['Atelier du Potier 0639981234', 'Atelier du Potier'],
     ["Eglise De l'Ile", "Église de l'Île"],
     ["Presque'île_de_Rhuys", "Presqu'île de Rhuys"],
     ['"Tour Magne"', 'Tour Magne'],
@@ -64,6 +65,16 @@ describe('cleanSourceRecord', () => {
     const museum = { name: 'Musée Fabre', category: 'monument' } as const;
     expect(cleanRecord({ ...museum, id: 'osm:node/1' })).toMatchObject({ category: 'museum' });
     expect(cleanRecord(museum)).toMatchObject({ category: 'monument' });
+  });
+
+  it.each([
+    ['Ingénieur français', undefined],
+    ['Commune française du département du Jura', undefined],
+    ["Sculpture d'Auguste Bartholdi", 'Q1'],
+  ])('gives a monument labelled "%s" the Wikidata item %s', (descriptionFr, expected) => {
+    const record = { id: 'osm:node/1', name: 'Le Lion', category: 'monument' } as const;
+    const { wikidata } = cleanRecord({ ...record, wikidata: 'Q1', descriptionFr });
+    expect(wikidata).toBe(expected);
   });
 
   it.each<[string, Partial<SourceRecord>]>([

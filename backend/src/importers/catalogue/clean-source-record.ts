@@ -10,7 +10,8 @@ import { findRecordSkipReason } from './filter/filter-record';
 import { mapLabels } from './labels';
 import type { CleanRecord, SkipReason, SourceRecord } from './source-record';
 import { filterHttpUrl, getLocalId, getSource, type Source } from './sources';
-import { applyArticleCase, cleanDescription, cleanName } from './text/clean-text';
+import { applyArticleCase, cleanDescription, cleanName, isProse } from './text/clean-text';
+import { removeNameContacts } from './text/remove-contacts';
 
 /** For a category that sources assign loosely, the category that the name's noun implies. */
 const CATEGORY_CORRECTIONS: Partial<
@@ -69,16 +70,42 @@ function hasArticleOfOriginal(record: SourceRecord, { words }: ParsedName): bool
   return /\/Grottes?_/.test(record.wikipedia) && words.some(isContrastWord);
 }
 
+/** The Wikidata label of a person, an event, a vehicle, a symbol or a town. */
+const SUBJECT_LABEL =
+  /^(?:(?:ancienne )?commune fran|ville du |page d'homonymie|accident |raid |campagne militaire|avion |frégate |concept |symbole |ordre honorifique|aéroport |référence de |mère de |stèle sculptée|(?:auteur|écrivain|poète|peintre|sculpteur|ingénieur|industriel|avocat|aviateur|économiste|prêtre|résistant|homme d|femme d|personnalité|militaire|général)\S* )/i;
+
+/** Mappers give a memorial the Wikidata item of what it commemorates. */
+function hasItemOfSubject({ category, wikidata, descriptionFr, ...record }: SourceRecord): boolean {
+  if (category !== 'monument' || getSource(record) !== 'osm' || !wikidata) return false;
+  return !isProse(descriptionFr) && SUBJECT_LABEL.test(descriptionFr ?? '');
+}
+
 /** Applies the rules that need no other record. Returns the clean record, or why it is skipped. */
 export function cleanSourceRecord(record: SourceRecord): CleanRecord | SkipReason {
   if (!isInFrance(record)) return 'outside_france';
 
-  const name = cleanName(record.name ?? '') || (record.category === 'market' ? 'Marché' : '');
+  const name =
+    cleanName(removeNameContacts(record.name ?? '')) ||
+    (record.category === 'market' ? 'Marché' : '');
   if ([...name].length < PLACE_NAME_MIN_LENGTH || !/\p{L}/u.test(name)) return 'unnamed';
 
   const parsedName = parseName(name);
   if (hasArticleOfOriginal(record, parsedName)) {
     return cleanSourceRecord({ ...record, wikipedia: undefined, descriptionFr: undefined });
+  }
+  if (hasItemOfSubject(record)) {
+    const { id, attribution, category, lat, lon, osm, elevationM, practicalInfo } = record;
+    return cleanSourceRecord({
+      id,
+      attribution,
+      name,
+      category,
+      lat,
+      lon,
+      osm,
+      elevationM,
+      practicalInfo,
+    });
   }
   const cleanRecord: CleanRecord = {
     id: record.id,

@@ -65,6 +65,16 @@ describe('roles', () => {
       'a church with frescoes',
       { ...church, descriptionFr: 'Ses fresques sont célèbres.' },
     ],
+    [
+      'destination',
+      'a listed headland without a description',
+      {
+        ...LISTING,
+        name: 'Pointe du Guet',
+        category: 'natural_site',
+        listingClasses: ['NaturalHeritage'],
+      },
+    ],
     ['destination', 'a famous natural area', createArticle(1, 'Salanque', area)],
     [
       'absent',
@@ -205,6 +215,16 @@ describe('parts', () => {
     expect(findParentId(row)).toBe(castle.id);
   });
 
+  it.each([
+    ['Église abbatiale Saint-Pierre', 'Abbaye de Tamié'],
+    ['Cloître de la Psalette', 'Cathédrale Saint-Gatien'],
+  ])('lists %s under %s', (name, siteName) => {
+    const site = createArticle(1, siteName, { category: 'monument' });
+    expect(findParentId({ id: 'guide:1', name, category: 'monument', lat: 45.9005 }, site)).toBe(
+      site.id,
+    );
+  });
+
   it('leaves a neighbour, and the gardens of a closed castle, on their own', () => {
     const neighbor = {
       ...garden,
@@ -258,6 +278,20 @@ describe('villages', () => {
     expect(listVillages({ ...listing, descriptionFr: 'La commune compte 900 habitants.' })).toEqual(
       [],
     );
+  });
+
+  it.each([
+    'Ses ruelles mènent aux remparts et à une église romane.',
+    'Ceinturé par une large boucle de la vallée, le village domine un écrin de coteaux.',
+    'Valcroze, incontournable cité médiévale, aligne ses colombages.',
+  ])('prefers "%s" to an article about administration, and credits it', (descriptionFr) => {
+    const article = createArticle(3, 'Valcroze', {
+      category: 'village',
+      descriptionFr: 'Valcroze est une commune française située dans le département du Lot.',
+    });
+    const [village] = listVillages(article, { ...listing, descriptionFr, attribution: 'Office' });
+    expect(village.descriptionFr).toBe(descriptionFr);
+    expect(village.credits.map(({ attribution }) => attribution)).toContain('Office');
   });
 
   it('keeps the id of a village that gains a label', () => {

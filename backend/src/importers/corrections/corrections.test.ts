@@ -51,9 +51,9 @@ it('applies a corrections file that is imported after the places, and keeps thei
 
   await importFiles(
     createCorrectionFiles(
-      'id;name;category;elevationM;minPopularity;access;alternative;partOf;note',
-      'test:lake;Gour Pavin;natural_site;1197;700;Closed;test:castle;;Landslide',
-      'test:stables;;;;;;;test:castle;',
+      'id;name;category;elevationM;minPopularity;access;alternative;partOf;note;descriptionEn',
+      'test:lake;Gour Pavin;natural_site;1197;700;Closed;test:castle;;Landslide;Its crater holds 92 m of water.',
+      'test:stables;;;;;;;test:castle;;',
     ),
   );
 
@@ -64,6 +64,7 @@ it('applies a corrections file that is imported after the places, and keeps thei
       id: lake.id,
       name: 'Gour Pavin',
       category: 'natural_site',
+      descriptionEn: 'Its crater holds 92 m of water.',
       elevationM: 1197,
       popularity: 700,
       access: 'closed',

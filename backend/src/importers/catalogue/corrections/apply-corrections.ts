@@ -42,7 +42,7 @@ export function correctClusters(
   return clusters.filter((cluster) => !mergedClusters.has(cluster));
 }
 
-/** Overrides the names, ranks, access values and links that the rules gave. */
+/** Overrides the names, texts, ranks, access values and links that the rules gave. */
 export function correctEntries(
   entries: readonly CatalogueEntry[],
   corrections: CorrectionsById,
@@ -50,6 +50,8 @@ export function correctEntries(
   for (const { place } of entries) {
     const {
       name,
+      descriptionFr,
+      descriptionEn,
       role,
       access,
       alternative,
@@ -62,6 +64,8 @@ export function correctEntries(
     }
     if (role === 'destination') place.parentSourceId = undefined;
     place.notability = Math.max(place.notability, minPopularity);
+    place.descriptionFr = descriptionFr ?? place.descriptionFr;
+    place.descriptionEn = descriptionEn ?? place.descriptionEn;
     place.access = access ?? place.access;
     place.alternativeSourceId = alternative ?? place.alternativeSourceId;
     place.parentSourceId = partOf ?? place.parentSourceId;

@@ -16,7 +16,7 @@ import {
   longitude,
   requiredText,
 } from '../../files/field-schemas';
-import { cleanName } from '../text/clean-text';
+import { cleanDescription, cleanName } from '../text/clean-text';
 
 /** About that of the most famous place. */
 const NOTABILITY_MAX = 1000;
@@ -30,6 +30,8 @@ export const correctionFieldsSchema = z.object({
     requiredText.overwrite(cleanName).min(PLACE_NAME_MIN_LENGTH).max(PLACE_NAME_MAX_LENGTH),
   ),
   category: allowBlank(keyword.pipe(placeCategorySchema)),
+  descriptionFr: allowBlank(requiredText.transform(cleanDescription)),
+  descriptionEn: allowBlank(requiredText.transform(cleanDescription)),
   lat: allowBlank(latitude),
   lon: allowBlank(longitude),
   elevationM: allowBlank(

@@ -14,12 +14,16 @@ const SIGHT_NAME =
 const DESCRIBED_SIGHT_NAME =
   /^(?:ancien(?:ne)? |grande? |vieux |eglise )?(?:chateau|fort|ouvrage|donjon|ruines|remparts|prieure|chartreuse|collegiale|abbatiale|cloitre|commanderie|beffroi|dolmens?|oppidum|villa gallo|theatre (?:antique|gallo)|jardins|roseraie|marais|tourbieres?|dunes?|falaises?|chaos|pic|puy|mont|sommet|pointe|cap|baie|ile|presqu|saut|crique|lacs|orgues|salins?|mines?|troglodytes?|maison natale|centre d interpretation)\b/;
 
+/** Landforms that an office's listing suffices for, since some regions publish no description. */
+const LANDFORM_NAME =
+  /^(?:pointe|cap|baie|golfe|archipel|dunes|presqu ile|gorges|chaos|orgues|falaises) d(?:u|es?)? /;
+
 /** Features that need a protection label or a distinction in their text. */
 const COMMON_FEATURE_NAME =
   /^(?:ancien(?:ne)? |grande? |vieux |vieille )?(?:eglise|chapelle|sanctuaire|ermitage|monastere|couvent|synagogue|crypte|tour|pont|viaduc|aqueduc|moulin|menhirs?|allee couverte|palais|manoir|hotel dieu|halles?|memorial|jardin|parc|domaine|foret|etangs?|plan d eau|vallee|vallon|plateau|massif|rochers?|roches?|roc|col|sources?|site|barrage|terrils?|cite|quartier|port|espace naturel)\b/;
 
 const DISTINCTION =
-  /\b(?:incontournable|exceptionnel\w*|joyau|chef d oeuvre|spectaculaire|grandiose|unique en|(?:les|des|la|le) plus (?:belles?|beaux?|remarquables?)|site classe|peintures murales|fresques|troglodyt\w+|monolithe|vue (?:imprenable|panoramique))\b/;
+  /\b(?:incontournable|exceptionnel\w*|joyau|chef d oeuvre|spectaculaire|grandiose|unique en|(?:les|des|la|le) plus (?:belles?|beaux?|remarquables?)|site classe|patrimoine mondial|peintures murales|fresques|troglodyt\w+|monolithe|vue (?:imprenable|panoramique))\b/;
 
 /** From 30 hectares. */
 const LARGE_PARK = /\b(?:[3-9]\d|\d{3}) (?:ha|hectares)\b|\bplus grands? (?:parc|jardin)/;
@@ -64,6 +68,8 @@ function isSight(
   const isResidence = category === 'castle' || name.kind === 'abbey';
   if (isResidence && OTHER_USE.test(text) && !VISIT_OFFER.test(text.replace(OTHER_USE, '')))
     return false;
+
+  if (listingClasses.includes('NaturalHeritage') && LANDFORM_NAME.test(normalized)) return true;
 
   const isPromoted = text.length >= PROMOTED_MIN_LENGTH;
   const isProtected = labels.includes('historic_monument');

@@ -144,6 +144,11 @@ describe('names', () => {
     );
   });
 
+  it('names no end after a commune that no outline confirms', () => {
+    const [name] = listNames(createWalk('Circuit 1', createEastLine(2000, 10_000)));
+    expect(name).toBe("Sentier près d'Aubel");
+  });
+
   it('tells two loops apart, near a commune that no source or outline confirms', () => {
     const rows = [
       createWalk('Circuit 1', createSquare()),

@@ -100,7 +100,7 @@ function isProperName({ name, source }: Candidate, [primary]: Cluster): boolean 
   );
 }
 
-function listCredits(records: readonly CleanRecord[]): PlaceCredit[] {
+export function listCredits(records: readonly CleanRecord[]): PlaceCredit[] {
   return [
     ...groupBy(records, ({ credit, attribution }) =>
       credit ? `${credit}, ${attribution}` : attribution,

@@ -50,6 +50,9 @@ const OUTBUILDING_NAME =
 const TOWER_NAME =
   /^(?:grande? |grosse )?(?:tours?|donjon|portes?|poterne|bastion|barbacane|logis|cloitre)\b/;
 
+const ABBEY_CHURCH_NAME = /^(?:ancienne )?(?:eglise )?abbatiale\b/;
+const CHURCH_ANNEX_NAME = /^(?:cloitre|crypte|necropole|tresor)\b/;
+
 /** The words before a site's name that state membership, as opposed to proximity. */
 const MEMBERSHIP =
   /(?<!\b(?:pres|proximite|face|pied|cote|loin|nord|sud|est|ouest|emplacement|abords)) (?:du|de la|de l|des|dans (?:le|la|l))$/;
@@ -65,6 +68,16 @@ function isPartOf(part: Site, site: Site, distanceM: number): boolean {
   if (part.pageviews >= INDEPENDENT_MIN_PAGEVIEWS && !isRoom) return false;
   if (part.pageviews > site.pageviews) return false;
   if (citesSite(normalized, site.name.normalized)) return true;
+  if (site.name.kind === 'abbey' && distanceM <= NAMELESS_SITE_RADIUS_M) {
+    if (ABBEY_CHURCH_NAME.test(normalized) && !ABBEY_CHURCH_NAME.test(site.name.normalized))
+      return true;
+  }
+  if (
+    site.name.kind === 'church' &&
+    distanceM <= TOWER_RADIUS_M &&
+    CHURCH_ANNEX_NAME.test(normalized)
+  )
+    return true;
   const isOutbuilding = isRoom || OUTBUILDING_NAME.test(normalized);
   if (!isOutbuilding && part.name.kind !== 'museum') return false;
 

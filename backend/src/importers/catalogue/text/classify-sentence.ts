@@ -44,7 +44,7 @@ const ADVERTISING = compileWords(
   'vous (?:\\w+ )?(?:seduira|ravira|enchantera|charmera|surprendra|emerveillera)',
   'vous (?:serez|allez etre) (?:seduit|charme|conquis|emerveille|surpris)e?s?', 'ravir(?:a|ont)', 'seduir(?:a|ont)',
   'inoubliables?', 'petits et (?:les )?grands', '(?:experience|moment|aventure)s? (?:\\w+ )?(?:uniques?|fascinante|magiques?|privilegies?|insolite|immersive)',
-  'a ne (?:surtout )?pas (?:manquer|rater)', 'incontournable', 'pour le (?:plus grand )?(?:plaisir|bonheur) de',
+  'a ne (?:surtout )?pas (?:manquer|rater)', 'pour le (?:plus grand )?(?:plaisir|bonheur) de',
   'nous vous', 'plongez', 'deconnectez', 'amusez vous', 'notre equipe', 'nos equipes', 'a (?:tres )?bientot', 'bonne visite', 'envie d', 'envie de', 'dont vous',
   'unforgettable', 'must see', 'come and', 'welcome to',
 );
@@ -111,6 +111,14 @@ export function isAboutVillageSights(sentence: string): boolean {
   return countSights(commonWords) > 0 || normalizeSearchText(sentence).search(VILLAGE_APPEAL) >= 0;
 }
 
+const COMMUNE_DEFINITION =
+  /\b(?:est|is) (?:une?|an?) [^.]{0,40}\b(?:commune|ville|village|town)\b[^.]*\b(?:département|department|française?|France)/;
+
+/** Tests for an encyclopedia's article about a commune, as opposed to a tourist office's text. */
+export function isCommuneArticle(text: string): boolean {
+  return COMMUNE_DEFINITION.test(text);
+}
+
 export function isAboutAccess(sentence: string): boolean {
   return normalizeSearchText(sentence).search(ACCESS) >= 0;
 }
@@ -149,6 +157,7 @@ export function classifySentence(sentence: string): SentenceClass {
   if (hasMatch(ACCESS)) return 'informative';
   if (hasMatch(ADVERTISING) && countSights(sentence) < ADVERTISING_MIN_SIGHT_COUNT)
     return 'irrelevant';
+  if (text.includes('incontournable') && countSights(sentence) === 0) return 'irrelevant';
   if (hasMatch(LISTING) && countSights(sentence) < 2) return 'context';
   const predicate = DEFINITION.exec(sentence)?.[1];
   return predicate && isBareDefinition(predicate) ? 'context' : 'informative';

@@ -14,16 +14,13 @@ import type { PlaceOverrides } from '../../../modules/places/places.tables';
 import type { CataloguePlace } from '../../../modules/places/plan-place-changes';
 import type { SourceRecord } from '../source-record';
 import { getSource } from '../sources';
-import { countSights } from './classify-sentence';
+import { countSights, isCommuneArticle } from './classify-sentence';
 import { isProse } from './clean-text';
 import { editDescription } from './edit-description';
 import { removeCutEnding } from './remove-cut-ending';
 
 const VILLAGE_RADIUS_M = 800;
 const MAX_SIGHT_COUNT = 3;
-
-const COMMUNE_DEFINITION =
-  /\b(?:est|is) (?:une?|an?) [^.]{0,40}\b(?:commune|ville|village|town)\b[^.]*\b(?:département|department|française?|France)/;
 
 interface DescriptionEvidence {
   records: readonly SourceRecord[];
@@ -45,7 +42,7 @@ function editSourceText(place: CataloguePlace, text: string | null): string | nu
   const editedText = editDescription(text, {
     name: place.name,
     isNotice: sources.includes('merimee') || sources.includes('museofile'),
-    isVillageArticle: place.category === 'village' && COMMUNE_DEFINITION.test(text),
+    isVillageArticle: place.category === 'village' && isCommuneArticle(text),
   });
   return editedText ?? null;
 }

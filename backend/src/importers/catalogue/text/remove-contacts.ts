@@ -14,6 +14,11 @@ function hasContact(text: string): boolean {
   return text.search(PHONE_NUMBER) >= 0 || text.search(EMAIL_ADDRESS) >= 0;
 }
 
+/** Removes each telephone number and email address, and keeps the rest of `name`. */
+export function removeNameContacts(name: string): string {
+  return name.replace(PHONE_NUMBER, '').replace(EMAIL_ADDRESS, '');
+}
+
 /** Removes each sentence or line that has a telephone number or an email address. */
 export function removeContacts(text: string): string {
   if (!hasContact(text)) return text;

@@ -3,7 +3,7 @@ import { greatest } from 'd3-array';
 import type { CataloguePlace } from '../../../modules/places/plan-place-changes';
 import type { Cluster } from '../merge/candidate';
 import type { CleanRecord } from '../source-record';
-import { countSights } from './classify-sentence';
+import { countSights, isCommuneArticle } from './classify-sentence';
 import { isProse } from './clean-text';
 import { editDescription } from './edit-description';
 
@@ -13,7 +13,8 @@ type DescriptionField = 'descriptionFr' | 'descriptionEn';
 const SUFFICIENT_SIGHT_COUNT = 3;
 
 function scoreDescription(description: string, { name, category }: CleanRecord): number {
-  const text = editDescription(description, { name, isVillageArticle: category === 'village' });
+  const isVillageArticle = category === 'village' && isCommuneArticle(description);
+  const text = editDescription(description, { name, isVillageArticle });
   if (!text) return isProse(description) ? 1 : 0;
   return (isProse(text) ? 3 : 2) + Math.min(countSights(text), SUFFICIENT_SIGHT_COUNT);
 }

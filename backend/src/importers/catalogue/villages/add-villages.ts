@@ -7,7 +7,8 @@ import type { CatalogueEntry } from '../catalogue-place';
 import { findCorrection } from '../corrections/apply-corrections';
 import type { CorrectionsById } from '../corrections/correction';
 import { type Candidate, type Cluster, findMaximum } from '../merge/candidate';
-import { combineCluster } from '../merge/combine-cluster';
+import { combineCluster, listCredits } from '../merge/combine-cluster';
+import { selectDescriptions } from '../text/select-descriptions';
 import { listVillages } from './list-villages';
 
 /** Metres within which a locality is an existing place: any village, and one whose name starts its own. */
@@ -34,6 +35,18 @@ function isSamePlace(locality: Candidate, { place, cluster: [primary] }: Catalog
   return distanceM <= ANY_NAME_RADIUS_M || longer.startsWith(shorter);
 }
 
+/** An article about a village is mostly administration, so a tourist office's text can replace it. */
+function adoptListingText(
+  { place, cluster }: CatalogueEntry,
+  listings: readonly Candidate[],
+): void {
+  const { descriptionFr } = selectDescriptions([...cluster, ...listings]);
+  const author = listings.find(({ record }) => record.descriptionFr === descriptionFr);
+  if (!author || descriptionFr === place.descriptionFr) return;
+  place.descriptionFr = descriptionFr;
+  place.credits = listCredits([...cluster, author].map(({ record }) => record));
+}
+
 /** Appends to `entries` the famous villages that they lack. */
 export function addVillages(
   entries: CatalogueEntry[],
@@ -57,7 +70,7 @@ export function addVillages(
     ({ cluster }) => cluster[0].record.id,
   );
   for (const { cluster, isFamous } of villages) {
-    const [locality] = cluster;
+    const [locality, ...listings] = cluster;
     const sourceIds = [...new Set(cluster.map(({ record }) => record.id))];
     const isPublished =
       findCorrection(sourceIds, corrections).role !== 'excluded' &&
@@ -71,6 +84,7 @@ export function addVillages(
     // The ids are kept, so that a village that gains a label remains the same place.
     if (samePlace) {
       samePlace.place.sourceIds.push(...sourceIds);
+      if (samePlace.place.category === 'village') adoptListingText(samePlace, listings);
       // Its estimate ranks a labelled village that has no page views.
       const isUnmeasured =
         samePlace.place.category === 'village' &&
