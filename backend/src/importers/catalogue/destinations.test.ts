@@ -319,3 +319,11 @@ it('reads the height of a sea cliff and of a summit from their text', () => {
   };
   expect([cliff, summit].map((row) => buildPlaces(row)[0].elevationM)).toEqual([65, 612]);
 });
+
+it('ranks a house within a UNESCO site below a castle that has the label itself', () => {
+  const house = { id: 'osm:way/1', name: 'Château Vert', wikidata: 'Q22000001' };
+  const [component] = buildPlaces(house, { ...LISTING, name: house.name, labels: ['unesco'] });
+  const [site] = buildPlaces({ ...house, labels: ['unesco'] }, { ...LISTING, name: house.name });
+  expect(component.labels).toEqual(['unesco']);
+  expect(component.notability).toBeLessThan(site.notability - 100);
+});

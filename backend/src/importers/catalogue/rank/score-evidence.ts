@@ -71,6 +71,7 @@ const DAY_HIKE_MAX_LENGTH_M = 25_000;
 
 /** Conservative estimates of monthly page views, used for ranking only. */
 const MAJOR_SITE_PAGEVIEWS = 2000;
+const SITE_COMPONENT_PAGEVIEWS = 100;
 const PAGEVIEWS_PER_SITELINK = 30;
 const ESTIMATE_MIN_SITELINK_COUNT = 8;
 
@@ -78,14 +79,22 @@ export function scorePageviews(monthlyPageviews: number): number {
   return POINTS.pageviewDecade * Math.log10(1 + monthlyPageviews);
 }
 
+function isMajorLabel(label: string): boolean {
+  return label === 'unesco' || label === 'grand_site';
+}
+
 /** Returns the measured monthly page views, or an estimate for a famous place that lacks them. */
 export function estimatePageviews({ labels }: CataloguePlace, cluster: Cluster): number {
   const pageviews = findMaximum(cluster, 'monthlyPageviews');
   if (pageviews > 0) return pageviews;
-  // Tourist offices give the label of a large site to each of its components.
-  const isMajorSite = labels.includes('unesco') || labels.includes('grand_site');
-  if (isMajorSite && (cluster[0].record.wikidata || cluster[0].source === 'other'))
-    return MAJOR_SITE_PAGEVIEWS;
+  const isMajorSite = labels.some(isMajorLabel);
+  if (isMajorSite && (cluster[0].record.wikidata || cluster[0].source === 'other')) {
+    // Tourist offices give the label of a large site to everything within it.
+    const hasOwnLabel = cluster.some(
+      ({ source, record }) => source !== 'datatourisme' && record.labels?.some(isMajorLabel),
+    );
+    return hasOwnLabel ? MAJOR_SITE_PAGEVIEWS : SITE_COMPONENT_PAGEVIEWS;
+  }
   const sitelinkCount = findMaximum(cluster, 'sitelinkCount');
   // Without a known noun, the item may be a shipwreck or an event.
   return cluster[0].name.kind && sitelinkCount >= ESTIMATE_MIN_SITELINK_COUNT
