@@ -1,3 +1,4 @@
+import { importGeneratedRun } from '../dev/server/forecast/generated-run';
 import { expectNoAccessibilityViolations } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { openPlace } from './support/open-place';
@@ -27,7 +28,14 @@ test(
   },
 );
 
-test('a hike recommends a start, which can be moved', TAG, async ({ page }) => {
+test('a hike recommends a start, which can be moved', TAG, async ({ page, backend }) => {
+  // The demo forecast varies with the date, and a day that it rules out has no start.
+  const firstDate = '2027-07-14';
+  backend.clock.setNow(`${firstDate}T06:00Z`);
+  await page.clock.install({ time: `${firstDate}T06:00Z` });
+  const day = { minTemperatureC: 16, maxTemperatureC: 24, windKmh: 8, precipitationMm: 0 };
+  const getDay = () => ({ ...day, cloudCover: 0.1 });
+  await importGeneratedRun(backend, { firstDate, dayCount: 5, getDay });
   await openPlace(page, 'Sentier du puy de Pariou');
   // The generated weather rules out some dates.
   const name = /^When to set off.*(Leave .*sunset at|no start time to recommend)/;
