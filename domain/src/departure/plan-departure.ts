@@ -19,7 +19,7 @@ const COST_TOLERANCE = 1.15;
 
 /** The most serious is first. */
 export const HAZARDS = ['storm', 'wind', 'heat', 'snow', 'rain'] as const;
-export type Hazard = (typeof HAZARDS)[number];
+type Hazard = (typeof HAZARDS)[number];
 
 export interface Daylight {
   sunriseMs: number;

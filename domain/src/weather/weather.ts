@@ -21,7 +21,7 @@ export type SkyCondition = (typeof SKY_CONDITIONS)[number];
 
 /** The risk of a thunderstorm, ascending. The database stores indexes into this list. */
 export const STORM_RISKS = ['none', 'moderate', 'high'] as const;
-export type StormRisk = (typeof STORM_RISKS)[number];
+type StormRisk = (typeof STORM_RISKS)[number];
 
 /** The values of one day, as a forecast or the climate model gives them. */
 export interface DailyValues {

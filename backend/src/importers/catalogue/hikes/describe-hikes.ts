@@ -35,7 +35,7 @@ const SIGHT_BASE_INTEREST = 100;
 /** The position of a lake or a village is its centre, which a path only goes around. */
 const AREA_SIGHT_RADIUS_M = 400;
 
-export interface Sight {
+interface Sight {
   place: CataloguePlace;
   interest: number;
 }

@@ -18,7 +18,7 @@ const SWATCH = { width: 14, height: 8 };
 export const SCALE_WIDTH = 54;
 export const PLOT_INSET = 4;
 
-export interface Reading {
+interface Reading {
   text: string;
   /** Makes the reading the legend of a line. */
   line?: { color: ColorToken; isDashed?: boolean };
