@@ -12,7 +12,7 @@ export const START_STEP_MS = 30 * MINUTE_MS;
 
 /** A path is visible this long before sunrise and after sunset. */
 const TWILIGHT_MS = 30 * MINUTE_MS;
-const USUAL_START_HOUR = 9;
+export const USUAL_START_HOUR = 9;
 const HAZARD_LIMITS = { gustKmh: 70, feltTemperatureC: 32 };
 /** Starts whose cost is within this factor of the lowest are equally good. */
 const COST_TOLERANCE = 1.15;
@@ -108,7 +108,7 @@ function computeMarginMs(durationMs: number): number {
   return (BREAK_FACTOR - 1) * durationMs;
 }
 
-function roundUpToStep(timeMs: number): number {
+export function roundUpToStep(timeMs: number): number {
   return Math.ceil(timeMs / START_STEP_MS) * START_STEP_MS;
 }
 
