@@ -14,6 +14,7 @@ import { moderation } from './areas/moderation';
 import { placeDetail } from './areas/placeDetail';
 import { planning } from './areas/planning';
 import { practicalInfo } from './areas/practicalInfo';
+import { tellSomeone } from './areas/tellSomeone';
 import { tides } from './areas/tides';
 import { trailSheet } from './areas/trailSheet';
 import { tripScreen } from './areas/tripScreen';
@@ -37,6 +38,7 @@ export const lazyMessages = {
   placeDetail,
   planning,
   practicalInfo,
+  tellSomeone,
   tides,
   trailSheet,
   tripScreen,

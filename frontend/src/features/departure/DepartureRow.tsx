@@ -1,26 +1,20 @@
 import type { TimedTrail } from '@vadrouille/domain/departure/walk-weather';
-import { capitalizeText } from '@vadrouille/domain/i18n/capitalize-text';
 import type { PlaceSummary } from '@vadrouille/domain/places/place';
 import { DAY_HIKE_MAX_DURATION_MIN } from '@vadrouille/domain/trails/round-trip';
 import type { Trail } from '@vadrouille/domain/trails/trail';
-import { listDates } from '@vadrouille/domain/weather/paris-days';
-import { WEATHER_DAY_COUNT } from '@vadrouille/domain/weather/weather';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Chip } from '@/components/ui/Chip';
-import { HorizontalRow } from '@/components/ui/HorizontalRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { RetryBanner } from '@/components/ui/RetryBanner';
 import { Sheet } from '@/components/ui/Sheet';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
 import { useOutings } from '@/features/conditions/useOutings';
+import { DayChips } from '@/features/weather/DayChips';
 import { useParisDate } from '@/features/weather/useParisDate';
 import { useDateFormatter } from '@/i18n/useDateFormatter';
 import { useIsOfflineMode } from '@/services/offline/offlineMode';
-import { spacing } from '@/theme/metrics';
 
 import { DepartureDetails } from './DepartureDetails';
 import { useAdviceText } from './useAdviceText';
@@ -43,28 +37,10 @@ function DepartureSheet({
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation(['departure', 'weather', 'hours']);
-  const formatDate = useDateFormatter();
   const isOnline = !useIsOfflineMode();
-  const today = useParisDate();
   return (
     <Sheet visible isFullHeight title={t('title')} onClose={onClose}>
-      <View style={styles.days}>
-        <HorizontalRow label={t('days')}>
-          {listDates(today, WEATHER_DAY_COUNT).map((option) => (
-            <Chip
-              key={option}
-              role="radio"
-              label={
-                option === today
-                  ? t('weather:today')
-                  : capitalizeText(formatDate(option, 'shortDay'))
-              }
-              selected={option === date}
-              onPress={() => onSelectDate(option)}
-            />
-          ))}
-        </HorizontalRow>
-      </View>
+      <DayChips date={date} onSelectDate={onSelectDate} />
       {plan && <DepartureDetails key={date} plan={plan} />}
       {!plan && isFetching && (
         <SkeletonGroup aria-label={t('weather:loading')}>
@@ -124,5 +100,3 @@ export function isDayHike(trail: Trail): trail is Trail & TimedTrail {
   if (trail.isDistanceMinimum && !trail.isDurationPublished) return false;
   return trail.durationMin !== null && trail.durationMin <= DAY_HIKE_MAX_DURATION_MIN;
 }
-
-const styles = StyleSheet.create({ days: { marginHorizontal: -spacing.lg } });

@@ -10,16 +10,9 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { createFormatters } from '@/i18n/formatters';
 import { useLocale } from '@/i18n/useLocale';
+import { createMapUrl, DEGREE_FRACTION_DIGITS } from '@/services/share/createMapUrl';
 import { shareText } from '@/services/share/shareText';
 import { spacing } from '@/theme/metrics';
-
-/** Five decimals of a degree are about 1 m. */
-const DEGREE_FRACTION_DIGITS = 5;
-
-function createMapUrl(fix: PositionFix): string {
-  const [lat, lon] = [fix.lat, fix.lon].map((degrees) => degrees.toFixed(DEGREE_FRACTION_DIGITS));
-  return `https://www.openstreetmap.org/?mlat=${lat}&mlon=${lon}#map=16/${lat}/${lon}`;
-}
 
 /** Always metric, since the coordinates are read out to French rescue services. */
 export function PositionCard({ fix }: { fix: PositionFix }): ReactElement {

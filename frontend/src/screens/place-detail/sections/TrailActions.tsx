@@ -8,6 +8,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { useConditionsQuery } from '@/features/conditions/useConditionsQuery';
 import { DepartureRow, isDayHike } from '@/features/departure/DepartureRow';
 import { formatPlaceLocality } from '@/features/places/placeLocality';
+import { TellSomeoneRow } from '@/features/tell-someone/TellSomeoneRow';
 import { useTidesQuery } from '@/features/tides/useTidesQuery';
 import { LongRouteRow } from '@/features/trail-guide/LongRouteRow';
 import { PrintButton } from '@/features/trail-guide/PrintButton';
@@ -44,6 +45,13 @@ export function TrailRows({ place, trail }: TrailActionsProps): ReactElement {
         onDrive={() => router.push({ pathname: '/place/[id]/directions', params })}
       />
       {trail.ways && <StepsRow ways={trail.ways} />}
+      <TellSomeoneRow
+        name={place.name}
+        locality={formatPlaceLocality(place)}
+        placeId={place.id}
+        trail={trail}
+        date={date}
+      />
     </ListGroup>
   );
 }
