@@ -19,6 +19,7 @@ import { tides } from './areas/tides';
 import { trailSheet } from './areas/trailSheet';
 import { tripScreen } from './areas/tripScreen';
 import { trips } from './areas/trips';
+import { walks } from './areas/walks';
 
 /** The areas that load with `lazyScreens`. */
 export const lazyMessages = {
@@ -43,4 +44,5 @@ export const lazyMessages = {
   trailSheet,
   tripScreen,
   trips,
+  walks,
 };

@@ -35,5 +35,6 @@ export { SubmitPlaceScreen } from '@/screens/submit-place/SubmitPlaceScreen';
 export { LegScreen } from '@/screens/trip-leg/LegScreen';
 export { TripScreen } from '@/screens/trip/TripScreen';
 export { UploadsScreen } from '@/screens/uploads/UploadsScreen';
+export { WalkScreen } from '@/screens/walk/WalkScreen';
 
 addMessages(lazyMessages);

@@ -15,3 +15,4 @@ import '@/services/offline/recentRoutes';
 import '@/services/preferences';
 import '@/services/regions/regionsStore';
 import '@/services/session/session';
+import '@/services/walks/walksStore';

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { lineGeometrySchema } from '../../importers/files/geometry-schemas';
 import { convertLineGeometry } from '../../importers/trails/track';
 import { mergeUnorderedLines } from '../../modules/trails/gpx/merge-lines';
-import { removeElevations } from '../../modules/trails/trail-reply';
+import { removeElevations } from '@vadrouille/domain/trails/create-trail-reply';
 import type { DownloadContext, DownloadSource, Staging } from '../pipeline/download-source';
 import { fetchResponse } from '../pipeline/fetch-response';
 import { verifySourceFile } from '../pipeline/verify-source-file';

@@ -4,7 +4,7 @@ import { computeTrailStatistics } from '@vadrouille/domain/trails/trail-statisti
 import { trailSummarySchema } from '@vadrouille/domain/trails/trail-summary';
 
 import type { AttributedTrack } from '../../geography/track-codec';
-import { removeElevations } from './trail-reply';
+import { removeElevations } from '@vadrouille/domain/trails/create-trail-reply';
 import type { TrailWrite } from './trails.tables';
 
 /** The summary lacks `highlights`, which depend on other places. */

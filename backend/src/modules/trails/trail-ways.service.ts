@@ -18,7 +18,7 @@ import {
 } from '../routing/routing.service';
 import { describeTrack } from './describe-track';
 import { addHighlights } from './highlights/highlights.service';
-import { removeElevations } from './trail-reply';
+import { removeElevations } from '@vadrouille/domain/trails/create-trail-reply';
 import {
   listMatchInputs,
   listUnmatchedTrailIds,

@@ -20,7 +20,7 @@ import { getPointWeather } from '../weather/weather.service';
 import { findLongRoute } from './long-routes.service';
 import { memoizeByTrack } from './track-cache';
 import { findTrackAmenities } from './trail-discovery.service';
-import { createTrailReply, removeElevations } from './trail-reply';
+import { createTrailReply, removeElevations } from '@vadrouille/domain/trails/create-trail-reply';
 import { findTrackData, listPlacesNearTrack } from './trails.repository';
 
 export { findTrackData } from './trails.repository';

@@ -14,8 +14,9 @@ import { contentColumn, spacing } from '@/theme/metrics';
 import { ChecklistsSegment } from './ChecklistsSegment';
 import { FavoritesSegment } from './FavoritesSegment';
 import { TripsSegment } from './TripsSegment';
+import { WalksSegment } from './WalksSegment';
 
-const SEGMENTS = ['checklists', 'favorites', 'trips'] as const;
+const SEGMENTS = ['checklists', 'favorites', 'trips', 'walks'] as const;
 const segmentParamSchema = z.enum(SEGMENTS).catch('checklists');
 
 function showChecklist(checklistId: string): void {
@@ -39,7 +40,7 @@ export function PlanScreen(): ReactElement {
             segment === 'trips' ? (
               <NewTripButton />
             ) : (
-              <NewChecklistButton onCreated={showChecklist} />
+              segment !== 'walks' && <NewChecklistButton onCreated={showChecklist} />
             )
           }
         />
@@ -56,6 +57,7 @@ export function PlanScreen(): ReactElement {
       {segment === 'checklists' && <ChecklistsSegment />}
       {segment === 'favorites' && <FavoritesSegment />}
       {segment === 'trips' && <TripsSegment />}
+      {segment === 'walks' && <WalksSegment />}
     </Screen>
   );
 }

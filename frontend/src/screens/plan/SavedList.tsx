@@ -13,6 +13,8 @@ interface SavedListProps<Item> {
   isHydrated: boolean;
   renderItem: ListRenderItem<Item>;
   emptyState: { icon: IconName; title: string; message: string };
+  /** Holds the segment's own main action, which replaces that of the empty state. */
+  header?: ReactElement;
   ref?: Ref<FlatList<Item>>;
 }
 
@@ -22,6 +24,7 @@ export function SavedList<Item extends { id: string }>({
   isHydrated,
   renderItem,
   emptyState,
+  header,
   ref,
 }: SavedListProps<Item>): ReactElement {
   const { t } = useTranslation('plan');
@@ -39,9 +42,10 @@ export function SavedList<Item extends { id: string }>({
       showsVerticalScrollIndicator={Platform.OS !== 'web'}
       // A sheet is a React child of its row: by default the list would consume its first tap.
       keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={header}
       ListEmptyComponent={
         isHydrated ? (
-          <EmptyState {...emptyState} action={exploreAction} />
+          <EmptyState {...emptyState} action={header ? undefined : exploreAction} />
         ) : (
           <Skeleton height={120} radius={radii.lg} />
         )

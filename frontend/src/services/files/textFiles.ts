@@ -34,12 +34,15 @@ export async function readTextFile(path: string): Promise<string | null> {
 }
 
 /** A failed or interrupted write leaves the previous content. */
-export async function writeTextFile(path: string, text: string): Promise<void> {
-  const file = await resolveFile(path);
+export async function replaceFileText(file: File, text: string): Promise<void> {
   const temporaryFile = new File(`${file.uri}.tmp`);
   temporaryFile.create({ intermediates: true, overwrite: true });
   temporaryFile.write(text);
   await temporaryFile.move(file, { overwrite: true });
+}
+
+export async function writeTextFile(path: string, text: string): Promise<void> {
+  await replaceFileText(await resolveFile(path), text);
 }
 
 export async function deleteTextFile(path: string): Promise<void> {

@@ -1,10 +1,12 @@
-import type { ProfilePoint } from '@vadrouille/domain/trails/elevation-profile';
-import { simplifyTrack } from '@vadrouille/domain/trails/simplify-track';
-import type { Track, TrackPoint } from '@vadrouille/domain/trails/track';
-import type { TrackGeometry, Trail } from '@vadrouille/domain/trails/trail';
-import { computeTrailStatistics } from '@vadrouille/domain/trails/trail-statistics';
+import type { ProfilePoint } from './elevation-profile';
+import { simplifyTrack } from './simplify-track';
+import type { Track, TrackPoint } from './track';
+import type { TrackGeometry, Trail } from './trail';
+import type { TrailAttributes } from './trail-attributes';
+import { computeTrailStatistics } from './trail-statistics';
+import type { TrailWays } from './trail-ways';
 
-import type { AttributedTrack } from '../../geography/track-codec';
+type TrailSource = TrailAttributes & { track: Track; ways?: TrailWays; isDemo?: boolean };
 
 /** A longer trail gets a proportionally coarser line and profile, which bounds the reply's size. */
 const FULL_DETAIL_MAX_DISTANCE_KM = 200;
@@ -33,7 +35,7 @@ function createGeometry(track: Track): TrackGeometry {
     : { type: 'MultiLineString', coordinates: track };
 }
 
-export function createTrailReply(placeId: string, source: AttributedTrack): Trail {
+export function createTrailReply(placeId: string, source: TrailSource): Trail {
   const statistics = computeTrailStatistics(source.track, source);
   const { distanceKm, profile, highestPoint, lowestPoint } = statistics;
   const simplificationFactor = Math.ceil(distanceKm / FULL_DETAIL_MAX_DISTANCE_KM);
