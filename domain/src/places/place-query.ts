@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { boundingBoxQuerySchema, pointQuerySchema } from '../geo/geo-query';
 import { pageQuerySchema } from '../http/pagination';
+import { queryReadingSchema } from '../search/query-reading';
 import { TRAIL_SHAPES } from '../trails/trail-attributes';
 import { TRAIL_HIGHLIGHTS } from '../trails/trail-highlights';
 import { trailDifficultySchema } from '../trails/trail-summary';
@@ -128,6 +129,9 @@ export type PlaceQuery = z.infer<typeof placeQuerySchema>;
 export const placePageSchema = z.object({
   items: z.array(placeSummarySchema),
   nextCursor: z.string().nullable(),
+  reading: queryReadingSchema
+    .optional()
+    .describe('How `q` was read as a question. Absent when it was searched as a name.'),
   correctedQuery: z
     .string()
     .optional()
