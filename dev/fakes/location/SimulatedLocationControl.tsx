@@ -21,7 +21,7 @@ const MESSAGES = {
   en: {
     title: 'Simulated location',
     hint: 'Choose a town to replace the real position.',
-    movement: 'During navigation',
+    movement: 'During navigation or recording',
     speed: 'Speed',
     pause: 'Pause',
     follow: 'Follow',
@@ -32,7 +32,7 @@ const MESSAGES = {
   fr: {
     title: 'Position simulée',
     hint: 'Choisissez une ville pour remplacer la position réelle.',
-    movement: 'Pendant le guidage',
+    movement: 'Pendant le guidage ou l’enregistrement',
     speed: 'Vitesse',
     pause: 'Pause',
     follow: 'Suivre',

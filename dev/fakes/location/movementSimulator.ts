@@ -20,6 +20,8 @@ const STRAY_SPEED_MPS = 20;
 /** Distance (m) from the line at which straying stops. */
 const STRAY_DISTANCE_M = 150;
 
+const CIRCLE_LENGTH_M = 3000;
+
 /** Returns the position one second later. */
 export type MovementSimulator = (position: Coordinates, simulation: Simulation) => Coordinates;
 
@@ -33,6 +35,17 @@ function moveToward(position: Coordinates, target: Coordinates): Coordinates {
   const distanceM = computeDistanceM(position, target);
   if (distanceM <= STRAY_SPEED_MPS || distanceM > 2 * STRAY_DISTANCE_M) return target;
   return moveOnBearing(position, computeBearingDeg(position, target), STRAY_SPEED_MPS);
+}
+
+/** Walks a circle from the current position, for a recording without guidance. */
+export function createCircleSimulator(): MovementSimulator {
+  let bearingDeg = 0;
+  return (position, { movement, speedFactor }) => {
+    if (movement === 'pause') return position;
+    const stepM = SPEEDS_MPS.walk * Number(speedFactor);
+    bearingDeg += (360 * stepM) / CIRCLE_LENGTH_M;
+    return moveOnBearing(position, bearingDeg, stepM);
+  };
 }
 
 export function createMovementSimulator(plan: NavigationPlan, startM: number): MovementSimulator {

@@ -6,7 +6,11 @@ import type { PositionFix } from '@vadrouille/domain/navigation/position-fix';
 import type { NavigationSnapshot } from '@/features/navigation/session/guidance';
 import type { LocationProvider, WatchOptions } from '@/services/location/locationProvider';
 
-import { createMovementSimulator, type MovementSimulator } from './movementSimulator';
+import {
+  createCircleSimulator,
+  createMovementSimulator,
+  type MovementSimulator,
+} from './movementSimulator';
 import { simulationStore, updateSimulation } from './simulationStore';
 
 const FIX_INTERVAL_MS = 1000;
@@ -28,7 +32,7 @@ export function createSimulatedLocationProvider(
   getSnapshot: () => NavigationSnapshot | null,
 ): LocationProvider {
   let fixTimer: ReturnType<typeof setInterval> | undefined;
-  let trip: { plan: NavigationPlan; simulateMovement: MovementSimulator } | undefined;
+  let trip: { plan?: NavigationPlan; simulateMovement: MovementSimulator } | undefined;
 
   function getSimulatedPosition(): Coordinates | null {
     return simulationStore.getState().position;
@@ -37,10 +41,13 @@ export function createSimulatedLocationProvider(
   function emitSimulatedFix(onFix: WatchOptions['onFix']): void {
     const previousPosition = getSimulatedPosition();
     const snapshot = getSnapshot();
-    if (!previousPosition || !snapshot) return;
-    const { plan, progressM } = snapshot;
-    if (trip?.plan !== plan) {
-      trip = { plan, simulateMovement: createMovementSimulator(plan, progressM) };
+    if (!previousPosition) return;
+    const { plan, progressM = 0 } = snapshot ?? {};
+    if (!trip || trip.plan !== plan) {
+      const simulateMovement = plan
+        ? createMovementSimulator(plan, progressM)
+        : createCircleSimulator();
+      trip = { plan, simulateMovement };
       if (simulationStore.getState().movement === 'stray') updateSimulation({ movement: 'follow' });
     }
     const position = trip.simulateMovement(previousPosition, simulationStore.getState());

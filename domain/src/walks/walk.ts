@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { outingSchema } from '../recording/outing';
 import { trailSummarySchema } from '../trails/trail-summary';
 
 export const lonSchema = z.number().min(-180).max(180);
@@ -17,5 +18,6 @@ export const walkSummarySchema = z.object({
   trail: trailSummarySchema.optional().describe('Absent for a walk that has only waypoints.'),
   waypointCount: z.int(),
   sourcePlaceId: z.uuid().optional().describe('The catalogue hike that the walk followed.'),
+  outing: outingSchema.optional().describe('Present for a recorded walk.'),
 });
 export type WalkSummary = z.infer<typeof walkSummarySchema>;

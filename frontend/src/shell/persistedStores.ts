@@ -6,6 +6,7 @@ import '@/features/dangers/seenDangers';
 import '@/features/navigation/session/navigationStorage';
 import '@/features/notifications/presentNotifications';
 import '@/features/places/favoritesStore';
+import '@/features/recording/recordingStore';
 import '@/features/submissions/draftsStore';
 import '@/features/trips/tripsStore';
 import '@/features/uploads/uploadsStore';

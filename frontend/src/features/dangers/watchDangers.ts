@@ -19,6 +19,7 @@ import { computeTrackBounds } from '@/features/trails/trackBounds';
 import type { ApiClient } from '@/services/api/apiClient';
 import { subscribeToDangerChanges } from '@/services/live/liveMessages';
 import { addOfflineFallback } from '@/services/offline/addOfflineFallback';
+import { findWalk } from '@/services/walks/walksStore';
 
 import { type DangerList, fetchAreaDangers, fetchPlaceDangers } from './fetchDangers';
 import { addSeenDangers } from './seenDangers';
@@ -82,7 +83,7 @@ export function watchDangers({ api, onListChange, onWarning }: DangerWatchOption
     // The online state is not refreshed in the background, where only a request can detect it.
     const client = isNewPlan ? addOfflineFallback(api) : api;
     const pendingList =
-      plan.kind === 'trail'
+      plan.kind === 'trail' && !findWalk(plan.destination.placeId)
         ? fetchPlaceDangers(client, plan.destination.placeId, signal)
         : fetchAreaDangers(client, bbox, signal);
     void pendingList.catch(() => null).then(applyList);

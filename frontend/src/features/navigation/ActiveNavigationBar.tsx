@@ -1,4 +1,4 @@
-import { router, usePathname } from 'expo-router';
+import { type Href, router, usePathname } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,21 +9,73 @@ import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { type RecordingStatus, useRecordingStatus } from '@/features/recording/useRecording';
 import { useIsOnline } from '@/services/connectivity';
 import { createThemedStyles } from '@/theme/createThemedStyles';
+import type { IconName } from '@/theme/icons';
 import { contentColumn, MIN_TOUCH_TARGET, spacing } from '@/theme/metrics';
 
 import type { Guidance } from './session/guidance';
 import { useGuidance } from './session/useNavigationSession';
 import { useInstruction } from './useInstruction';
 
-/** Names the destination, after the state of the navigation when that needs attention. */
-function GuidanceBar({ guidance }: { guidance: Guidance }): ReactElement {
-  const { t } = useTranslation('navigation');
+interface ActivityBarProps {
+  title: string;
+  icon: IconName;
+  text: string;
+  /** Read by screen readers in place of `text` and `actionLabel`. */
+  label: string;
+  actionLabel: string;
+  isAlert?: boolean;
+  href: Href;
+}
+
+function ActivityBar({
+  title,
+  icon,
+  text,
+  label,
+  actionLabel,
+  isAlert,
+  href,
+}: ActivityBarProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   // While offline, `OfflineBanner` covers the top inset.
   const paddingTop = useIsOnline() ? insets.top : 0;
+  return (
+    <View
+      role="region"
+      aria-label={title}
+      style={[styles.bar, isAlert && styles.alert, { paddingTop }]}
+    >
+      <StatusBar style="light" />
+      <PressableScale
+        aria-label={label}
+        onPress={() => router.navigate(href)}
+        style={styles.button}
+      >
+        <Icon name={icon} size={18} color="onScrim" />
+        <Text
+          aria-live="polite"
+          variant="label"
+          color="onScrim"
+          numberOfLines={1}
+          style={styles.name}
+        >
+          {text}
+        </Text>
+        <Text variant="label" color={isAlert ? 'onScrim' : 'accent'}>
+          {actionLabel}
+        </Text>
+      </PressableScale>
+    </View>
+  );
+}
+
+/** Names the destination, after the state of the navigation when that needs attention. */
+function GuidanceBar({ guidance }: { guidance: Guidance }): ReactElement {
+  const { t } = useTranslation('navigation');
   const { kind, icon, title } = useInstruction(guidance);
   const isAlert = kind === 'alert';
   const { plan, hasArrived, offRoute, reachedEnd } = guidance;
@@ -32,40 +84,44 @@ function GuidanceBar({ guidance }: { guidance: Guidance }): ReactElement {
 
   const name = [status, plan.destination.name].filter(Boolean).join(' · ');
   return (
-    <View
-      role="region"
-      aria-label={t('title')}
-      style={[styles.bar, isAlert && styles.alert, { paddingTop }]}
-    >
-      <StatusBar style="light" />
-      <PressableScale
-        aria-label={t('resume.label', { name })}
-        onPress={() => router.navigate('/navigation')}
-        style={styles.button}
-      >
-        <Icon name={status ? icon : 'navigation'} size={18} color="onScrim" />
-        <Text
-          aria-live="polite"
-          variant="label"
-          color="onScrim"
-          numberOfLines={1}
-          style={styles.name}
-        >
-          {name}
-        </Text>
-        <Text variant="label" color={isAlert ? 'onScrim' : 'accent'}>
-          {t(status ? 'resume.view' : 'resume.action')}
-        </Text>
-      </PressableScale>
-    </View>
+    <ActivityBar
+      title={t('title')}
+      icon={status ? icon : 'navigation'}
+      text={name}
+      label={t('resume.label', { name })}
+      actionLabel={t(status ? 'resume.view' : 'resume.action')}
+      isAlert={isAlert}
+      href="/navigation"
+    />
   );
 }
 
-/** Links every other screen to the active navigation. */
+function RecordingBar({ status }: { status: Exclude<RecordingStatus, 'idle'> }): ReactElement {
+  const { t } = useTranslation('guidance');
+  const text = t(`recording.${status}`);
+  const actionLabel = t(status === 'recording' ? 'recording.view' : 'recording.continue');
+  return (
+    <ActivityBar
+      title={text}
+      icon={status === 'recording' ? 'radio-button-checked' : 'pause'}
+      text={text}
+      label={`${text}, ${actionLabel}`}
+      actionLabel={actionLabel}
+      isAlert={status === 'interrupted'}
+      href="/record"
+    />
+  );
+}
+
+/** Links every other screen to the active navigation, or else to the unsaved recording. */
 export function ActiveNavigationBar(): ReactElement | null {
   const guidance = useGuidance();
+  const status = useRecordingStatus();
   const pathname = usePathname();
-  return guidance && pathname !== '/navigation' ? <GuidanceBar guidance={guidance} /> : null;
+  if (pathname === '/navigation') return null;
+  if (guidance && status !== 'interrupted') return <GuidanceBar guidance={guidance} />;
+  if (status !== 'idle' && pathname !== '/record') return <RecordingBar status={status} />;
+  return guidance && <GuidanceBar guidance={guidance} />;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

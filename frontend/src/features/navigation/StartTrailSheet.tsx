@@ -12,6 +12,7 @@ import { createDestination } from '@/features/directions/createDestination';
 import { useTrailAmenitiesQuery, useTrailQuery } from '@/features/trails/trailQueries';
 import { useIsOnline } from '@/services/connectivity';
 
+import { RecordGuidanceSwitch } from './RecordGuidanceSwitch';
 import { StartNotice } from './StartNotice';
 import { TrailDirectionList } from './TrailDirectionList';
 import { useNavigationStart } from './useNavigationStart';
@@ -60,6 +61,7 @@ export function StartTrailSheet({ place, onClose }: StartTrailSheetProps): React
       {trail && (
         <TrailDirectionList trail={trail} isReversed={isReversed} onChange={setIsReversed} />
       )}
+      {trail && <RecordGuidanceSwitch />}
       {trail?.isDemo && <Banner tone="warning" icon="science" message={t('trails:notes.demo')} />}
       {isPending && <Skeleton height={120} />}
       {isLoadingError && (

@@ -1,6 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import type { NavigationPlan } from '@vadrouille/domain/navigation/navigation-plan';
 
+import { useRecordingSession } from '@/features/recording/useRecording';
+
+import { startTrailRecording } from './session/trailRecording';
 import { useNavigationSession } from './session/useNavigationSession';
 
 export type StartFailure = 'denied' | 'unavailable';
@@ -14,8 +17,13 @@ interface NavigationStart {
 /** `onStarted` is not called once the calling component has unmounted. */
 export function useNavigationStart(onStarted: () => void): NavigationStart {
   const session = useNavigationSession();
+  const recordingSession = useRecordingSession();
   const { mutate, data, isError, isPending } = useMutation({
-    mutationFn: (plan: NavigationPlan) => session.startNavigation(plan),
+    mutationFn: async (plan: NavigationPlan) => {
+      const result = await session.startNavigation(plan);
+      if (result === 'started') await startTrailRecording(recordingSession, plan);
+      return result;
+    },
   });
   const outcome = isError ? 'unavailable' : data;
   return {

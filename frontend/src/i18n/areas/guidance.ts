@@ -1,12 +1,22 @@
 import { defineMessages } from '../defineMessages';
 
-/** The spoken messages of navigation, its Android notification and its storage errors. */
+/** The spoken messages of navigation, and the status, notifications and errors shown with it. */
 export const guidance = defineMessages({
   en: {
     notification: 'Navigation in progress. Tap to open.',
     saveFailed:
       'We couldn’t save this route on your device. Navigation won’t resume if you close the app.',
     resumeFailed: 'We couldn’t resume your navigation. Start it again from the place’s page.',
+    recording: {
+      recording: 'Recording your walk',
+      paused: 'Recording paused',
+      interrupted: 'Recording interrupted',
+      view: 'View',
+      continue: 'Continue',
+      notification: 'Your track stays on this device. Tap to open.',
+      saveFailed:
+        'We couldn’t save your track on your device. Free up some space before you close the app.',
+    },
     maneuverAlert: 'In {{distance}}, {{instruction}}',
     turns: {
       left: 'Turn left',
@@ -58,6 +68,16 @@ export const guidance = defineMessages({
     saveFailed:
       'Impossible d’enregistrer cet itinéraire sur votre appareil. Le guidage ne reprendra pas si vous fermez l’application.',
     resumeFailed: 'Impossible de reprendre le guidage. Relancez-le depuis la fiche du lieu.',
+    recording: {
+      recording: 'Enregistrement en cours',
+      paused: 'Enregistrement en pause',
+      interrupted: 'Enregistrement interrompu',
+      view: 'Voir',
+      continue: 'Continuer',
+      notification: 'Votre trace reste sur cet appareil. Touchez pour l’ouvrir.',
+      saveFailed:
+        'Impossible d’enregistrer votre trace sur votre appareil. Libérez de l’espace avant de fermer l’application.',
+    },
     maneuverAlert: 'Dans {{distance}}, {{instruction}}',
     turns: {
       left: 'Tournez à gauche',

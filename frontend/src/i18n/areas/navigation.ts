@@ -57,6 +57,7 @@ export const navigation = defineMessages({
       demo: 'Demo route',
     },
     trail: {
+      record: 'Record my walk on this device',
       start: 'Start trail',
       direction: 'Which way?',
       forward: 'Usual direction',
@@ -146,6 +147,7 @@ export const navigation = defineMessages({
       demo: 'Itinéraire fictif',
     },
     trail: {
+      record: 'Enregistrer ma sortie sur cet appareil',
       start: 'Démarrer',
       direction: 'Dans quel sens\u00A0?',
       forward: 'Sens habituel',

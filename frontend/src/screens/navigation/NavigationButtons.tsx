@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { EmergencySheet } from '@/features/emergency/EmergencySheet';
 import { useNavigationSession } from '@/features/navigation/session/useNavigationSession';
 import { ReportDangerButton } from '@/features/reports/ReportDangerButton';
+import { findWalk } from '@/services/walks/walksStore';
 import { spacing } from '@/theme/metrics';
 
 interface NavigationButtonsProps {
@@ -33,7 +34,8 @@ export function NavigationButtons({ plan, isMuted }: NavigationButtonsProps): Re
         label={t('emergency:title')}
         onPress={() => setIsEmergencyOpen(true)}
       />
-      <ReportDangerButton plan={plan} />
+      {/* A report belongs to a place of the catalogue. */}
+      {!findWalk(plan.destination.placeId) && <ReportDangerButton plan={plan} />}
       {isEmergencyOpen && <EmergencySheet onClose={() => setIsEmergencyOpen(false)} />}
     </View>
   );

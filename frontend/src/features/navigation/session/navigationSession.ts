@@ -3,11 +3,12 @@ import type { NavigationPlan } from '@vadrouille/domain/navigation/navigation-pl
 import { AppState } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
 
+import { getRecordingSession, type StartResult } from '@/features/recording/recordingSession';
 import { getLocale } from '@/i18n/getLocale';
 import { i18n } from '@/i18n/i18n';
 import { createApiClient } from '@/services/api/apiClient';
 import { createUuid } from '@/services/createUuid';
-import { getPositionSource } from '@/services/location/positionSource';
+import { getSharedWatch } from '@/services/location/sharedWatch';
 import type { AppServices } from '@/services/ServicesContext';
 import { prepareSpeech, stopSpeech } from '@/services/speech/speech';
 import { hydratePersistedStores } from '@/services/storage/createPersistedStore';
@@ -22,12 +23,10 @@ import {
   savePlan,
 } from './navigationStorage';
 import { acquireTabLock } from './tabLock';
+import { completeTrailRecording } from './trailRecording';
 
 /** Delay (ms) before another attempt to start the position watch of a running navigation. */
 const WATCH_RETRY_DELAY_MS = 5000;
-
-/** `unavailable` means that the position watch did not start, usually because location is off. */
-type StartResult = 'started' | 'denied' | 'unavailable';
 
 interface SessionState {
   /** False until the navigation of the previous run, if any, has been resumed. */
@@ -51,6 +50,8 @@ export interface NavigationSession {
 
 function createNavigationSession(services: AppServices): NavigationSession {
   const { locationProvider, crashReporter } = services;
+  const watch = getSharedWatch(services);
+  const recordingSession = getRecordingSession(services);
   const store = createStore<SessionState>(() => ({
     isRestored: false,
     isSuspended: false,
@@ -67,7 +68,7 @@ function createNavigationSession(services: AppServices): NavigationSession {
     controller?.dispose();
     controller = null;
     clearTimeout(watchRetryTimer);
-    locationProvider.stopPositionWatch().catch(reportError);
+    watch.detachClient('navigation').catch(reportError);
   }
 
   function stopGuidance(): void {
@@ -83,6 +84,7 @@ function createNavigationSession(services: AppServices): NavigationSession {
 
   function handleSnapshot(snapshot: NavigationSnapshot): void {
     if (snapshot.hasArrived) {
+      completeTrailRecording(recordingSession, snapshot.plan);
       releaseResources();
       deleteSavedNavigation().catch(reportError);
     }
@@ -103,13 +105,10 @@ function createNavigationSession(services: AppServices): NavigationSession {
 
   function startWatch(plan: NavigationPlan): Promise<void> {
     const t = i18n.getFixedT(getLocale(), 'guidance');
-    return locationProvider.startPositionWatch({
+    return watch.attachClient('navigation', {
       mode: plan.kind === 'route' ? plan.route.mode : 'walk',
       notification: { title: plan.destination.name, body: t('notification') },
-      onFix: (fix) => {
-        getPositionSource(services).recordFix(fix);
-        controller?.handleFix(fix);
-      },
+      onFix: (fix) => controller?.handleFix(fix),
     });
   }
 
@@ -130,8 +129,9 @@ function createNavigationSession(services: AppServices): NavigationSession {
 
   async function restoreNavigation(): Promise<void> {
     await hydratePersistedStores();
+    await recordingSession.restoration;
     const saved = await loadSavedNavigation();
-    if (!saved) return locationProvider.stopPositionWatch();
+    if (!saved) return watch.detachClient('navigation');
     if (!acquireTabLock(suspendNavigation)) return store.setState({ isSuspended: true });
     prepareSpeech().catch(reportError);
     startController(saved.record, saved.checkpoint);

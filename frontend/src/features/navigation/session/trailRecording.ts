@@ -1,0 +1,39 @@
+import type { NavigationPlan } from '@vadrouille/domain/navigation/navigation-plan';
+
+import type { RecordingSession } from '@/features/recording/recordingSession';
+import {
+  type RecordingSource,
+  recordingStore,
+  updateRecording,
+} from '@/features/recording/recordingStore';
+
+/** Returns undefined for a route. */
+export function createRecordingSource(plan: NavigationPlan): RecordingSource | undefined {
+  if (plan.kind !== 'trail') return undefined;
+  const { placeId: id, name } = plan.destination;
+  const { distanceKm, gainM, lossM, durationMin, isLoop } = plan.trail;
+  const estimate = { distanceKm, gainM: plan.isReversed && !isLoop ? lossM : gainM, durationMin };
+  return { id, name, estimate, isCompleted: false };
+}
+
+/** Records a trail's guidance if the user wants it. An unsaved recording keeps its own status. */
+export async function startTrailRecording(
+  session: RecordingSession,
+  plan: NavigationPlan,
+): Promise<void> {
+  const source = createRecordingSource(plan);
+  const { recording, recordsGuidance } = recordingStore.getState();
+  if (!source) return;
+  if (!recording && recordsGuidance) await session.startRecording(source);
+  else if (recording?.runId === session.runId && !recording.isPaused && !recording.source) {
+    updateRecording({ source });
+  }
+}
+
+/** Pauses the recording of `plan` on arrival, so that the way home is not part of the walk. */
+export function completeTrailRecording(session: RecordingSession, plan: NavigationPlan): void {
+  const source = recordingStore.getState().recording?.source;
+  if (plan.kind !== 'trail' || source?.id !== plan.destination.placeId) return;
+  updateRecording({ source: { ...source, isCompleted: true } });
+  session.pauseRecording();
+}
