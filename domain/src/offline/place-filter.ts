@@ -1,3 +1,5 @@
+import { isInArea } from '../areas/area';
+import { findArea } from '../areas/area-table';
 import { hasAlertOn } from '../bulletins/bulletin';
 import { computeDistanceM, isInBoundingBox } from '../geo/coordinates';
 import { isVisitable } from '../places/access';
@@ -37,8 +39,11 @@ export function listFavorableDays(place: IndexedPlace, dates: readonly string[])
     .map(createDayOutlook);
 }
 
-function matchesArea(place: IndexedPlace, { bbox, near, radiusKm, region }: PlaceFilter): boolean {
+function matchesArea(place: IndexedPlace, filter: PlaceFilter): boolean {
+  const { bbox, near, radiusKm, region } = filter;
+  const area = filter.area && findArea(filter.area);
   return (
+    (!filter.area || (!!area && isInArea(place, area))) &&
     (!bbox || isInBoundingBox(place, bbox)) &&
     (!near || !radiusKm || computeDistanceM(near, place) <= radiusKm * 1000) &&
     (!region || isInTravelRegion(place, region))

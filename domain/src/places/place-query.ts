@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { areaIdSchema } from '../areas/area-id';
 import { boundingBoxQuerySchema, pointQuerySchema } from '../geo/geo-query';
 import { pageQuerySchema } from '../http/pagination';
 import { queryReadingSchema } from '../search/query-reading';
@@ -51,6 +52,9 @@ export const placeFilterSchema = z
       .optional()
       .describe('Requires `near`.'),
     region: travelRegionIdSchema.optional(),
+    area: areaIdSchema
+      .optional()
+      .describe('The id of a region, department or tourist area, such as `chartreuse`.'),
     favorableWeather: z
       .stringbool()
       .optional()

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
-import type { Coordinates } from '../geo/coordinates';
-import { isInPolygon, type Polygon } from '../geo/polygon';
+import { type AreaExtent, type AreaSite, isInArea } from '../areas/area';
 
 export const TRAVEL_REGION_IDS = [
   'pyrenees',
@@ -21,8 +20,6 @@ export const TRAVEL_REGION_IDS = [
 /** A region as travellers name it, which need not be an administrative region. */
 export const travelRegionIdSchema = z.enum(TRAVEL_REGION_IDS);
 export type TravelRegionId = z.infer<typeof travelRegionIdSchema>;
-
-export type TravelRegionExtent = { departmentCodes: readonly string[] } | { polygon: Polygon };
 
 /**
  * Historical regions follow their departments. Mountains, valleys and coasts are outlined to about
@@ -71,13 +68,10 @@ export const TRAVEL_REGION_EXTENTS = {
       [7.6, 43.85], [7.6, 43.6], [6.6, 42.9],
     ],
   },
-} satisfies Record<TravelRegionId, TravelRegionExtent>;
+} satisfies Record<TravelRegionId, AreaExtent>;
 
-export type RegionSite = Coordinates & { departmentCode: string | null };
+export type RegionSite = AreaSite;
 
-export function isInTravelRegion(site: RegionSite, regionId: TravelRegionId): boolean {
-  const extent = TRAVEL_REGION_EXTENTS[regionId];
-  return 'polygon' in extent
-    ? isInPolygon(site, extent.polygon)
-    : extent.departmentCodes.some((code) => code === site.departmentCode);
+export function isInTravelRegion(site: AreaSite, regionId: TravelRegionId): boolean {
+  return isInArea(site, TRAVEL_REGION_EXTENTS[regionId]);
 }

@@ -1,6 +1,9 @@
+import type { AreaExtent } from '@vadrouille/domain/areas/area';
+import { findArea } from '@vadrouille/domain/areas/area-table';
 import { computeCircleBoundingBox } from '@vadrouille/domain/geo/circle';
 import {
   type BoundingBox,
+  computeBoundingBox,
   type Coordinates,
   EARTH_RADIUS_M,
   RADIANS_PER_DEGREE,
@@ -8,15 +11,13 @@ import {
 import { PLACE_CATEGORIES, type PlaceCategory } from '@vadrouille/domain/places/category';
 import { isRecommendation } from '@vadrouille/domain/places/listing';
 import type { PlaceFilter } from '@vadrouille/domain/places/place-query';
-import {
-  TRAVEL_REGION_EXTENTS,
-  type TravelRegionId,
-} from '@vadrouille/domain/places/travel-regions';
+import { TRAVEL_REGION_EXTENTS } from '@vadrouille/domain/places/travel-regions';
 import { buildTextCondition } from '@vadrouille/domain/search/relevance-conditions';
 import { SCORED_DAY_COUNT } from '@vadrouille/domain/weather/favorable-weather';
 import { range } from 'd3-array';
 import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
 
+import { InvalidInputError } from '../../http/http-error';
 import { TSQUERY_BUILDER } from '../../infrastructure/search/text-query';
 import {
   buildListedOrNamedCondition,
@@ -115,22 +116,23 @@ export function buildVicinityCondition({ category, near, radiusKm }: Vicinity): 
     AND ${buildRadiusCondition(near, radiusKm)}`;
 }
 
-function buildRegionCondition(regionId: TravelRegionId): Condition {
-  const extent = TRAVEL_REGION_EXTENTS[regionId];
-  if ('departmentCodes' in extent) {
-    return sql`places.department_code = ANY(${extent.departmentCodes})`;
+function buildExtentCondition({ departmentCodes, polygon }: AreaExtent): Condition {
+  const conditions: Condition[] = [];
+  if (departmentCodes) conditions.push(sql`places.department_code = ANY(${departmentCodes})`);
+  if (polygon) {
+    // The box gives the planner an index and a row estimate, which the polygon alone does not.
+    conditions.push(
+      buildBoundingBoxCondition(computeBoundingBox(polygon)),
+      sql`(point(places.lon, places.lat) <@ ${polygon.join(',')}::polygon)::integer <> 0`,
+    );
   }
-  const lons = extent.polygon.map(([lon]) => lon);
-  const lats = extent.polygon.map(([, lat]) => lat);
-  const bbox = [
-    Math.min(...lons),
-    Math.min(...lats),
-    Math.max(...lons),
-    Math.max(...lats),
-  ] as const;
-  // The box gives the planner an index and a row estimate, which the polygon alone does not.
-  return sql`${buildBoundingBoxCondition(bbox)}
-    AND (point(places.lon, places.lat) <@ ${extent.polygon.join(',')}::polygon)::integer <> 0`;
+  return sql`${sql.join(conditions, sql` AND `)}`;
+}
+
+function buildAreaCondition(areaId: string): Condition {
+  const area = findArea(areaId);
+  if (!area) throw new InvalidInputError(`area (${areaId}) does not exist`, { area: 'invalid' });
+  return buildExtentCondition(area);
 }
 
 /** Lists the conditions on `place_weather`. */
@@ -150,7 +152,8 @@ function listFilterConditions(criteria: PlaceCriteria): Condition[] {
   if (category?.length) conditions.push(buildCategoryCondition(category));
   if (bbox) conditions.push(buildBoundingBoxCondition(bbox));
   if (near && radiusKm) conditions.push(buildRadiusCondition(near, radiusKm));
-  if (region) conditions.push(buildRegionCondition(region));
+  if (region) conditions.push(buildExtentCondition(TRAVEL_REGION_EXTENTS[region]));
+  if (criteria.area) conditions.push(buildAreaCondition(criteria.area));
   if (town) conditions.push(buildRadiusCondition(town, TOWN_RADIUS_KM));
   if (favorableDate) conditions.push(buildMarketDayCondition(favorableDate));
   if (lesserKnown) conditions.push(IS_LESSER_KNOWN);
