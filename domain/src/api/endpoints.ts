@@ -4,6 +4,7 @@ import { COMMUNITY_ENDPOINTS } from './community';
 import { CONDITION_ENDPOINTS } from './conditions';
 import { CONTRIBUTION_ENDPOINTS } from './contributions';
 import { EXPLORER_ENDPOINTS } from './explorers';
+import { LOOP_ENDPOINTS } from './loops';
 import { MAP_ENDPOINTS } from './maps';
 import { MODERATION_ENDPOINTS } from './moderation';
 import { MODERATION_SCREEN_ENDPOINTS } from './moderation-screen';
@@ -25,6 +26,7 @@ export const ENDPOINTS = {
   ...CONDITION_ENDPOINTS,
   ...CONTRIBUTION_ENDPOINTS,
   ...EXPLORER_ENDPOINTS,
+  ...LOOP_ENDPOINTS,
   ...MAP_ENDPOINTS,
   ...MODERATION_ENDPOINTS,
   ...MODERATION_SCREEN_ENDPOINTS,

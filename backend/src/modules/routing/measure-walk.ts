@@ -14,6 +14,7 @@ import {
   type ValhallaEdge,
   ValhallaError,
   type ValhallaLeg,
+  type ValhallaManeuver,
 } from './engine/valhalla-api';
 import { createCosting, MAX_SAC_SCALE } from './valhalla-request';
 
@@ -21,6 +22,12 @@ import { createCosting, MAX_SAC_SCALE } from './valhalla-request';
 const MIN_LEVELED_GAIN_M = 30;
 
 const EDGE_ATTRIBUTES = ['begin_shape_index', 'end_shape_index', 'sac_scale', 'tunnel', 'bridge'];
+
+interface WalkLeg {
+  shape: ValhallaLeg['shape'];
+  maneuvers: Pick<ValhallaManeuver, 'time' | 'begin_shape_index' | 'end_shape_index' | 'ferry'>[];
+  summary: Pick<ValhallaLeg['summary'], 'has_toll'>;
+}
 
 export interface WalkStatistics {
   /** One per maneuver. */
@@ -32,7 +39,7 @@ export interface WalkStatistics {
 /** Resolves to undefined when Valhalla cannot match the line, as when it has no length. */
 async function listEdges(
   callValhalla: CallValhalla,
-  { shape }: ValhallaLeg,
+  { shape }: WalkLeg,
 ): Promise<ValhallaEdge[] | undefined> {
   try {
     const { edges } = await callValhalla('traceAttributes', {
@@ -65,7 +72,7 @@ function accumulateClimbTimes(profile: ElevationProfile): Series {
 }
 
 function listDurations(
-  { maneuvers }: ValhallaLeg,
+  { maneuvers }: WalkLeg,
   { distancesM }: MeasuredSegment,
   profile: ElevationProfile,
 ): number[] {
@@ -93,7 +100,7 @@ function computeRawGainM(track: Track): number {
 export async function measureWalk(
   callValhalla: CallValhalla,
   filler: ElevationFiller,
-  leg: ValhallaLeg,
+  leg: WalkLeg,
   line: MeasuredSegment,
 ): Promise<WalkStatistics> {
   const track = (await filler.sampleTrack([line.points])) ?? [];

@@ -2,6 +2,7 @@ import { registerRoutes, type RoutePlugin } from '../../http/register-route';
 import { getRoutingService } from './routing.service';
 
 const STOP_ORDER_RATE_LIMIT = { maxCount: 60, windowS: 3600 };
+const LOOP_RATE_LIMIT = { maxCount: 30, windowS: 60 };
 
 export const registerRoutingRoutes: RoutePlugin = async (server, dependencies) => {
   const routingService = getRoutingService(server, dependencies);
@@ -13,6 +14,11 @@ export const registerRoutingRoutes: RoutePlugin = async (server, dependencies) =
         reply.type('application/json; charset=utf-8');
         return routingService.findRoute(query);
       },
+    },
+    listLoops: {
+      summary: 'List up to three walks of a given length or duration that end where they start',
+      rateLimit: LOOP_RATE_LIMIT,
+      handler: ({ query }) => routingService.listLoops(query),
     },
     orderStops: {
       summary: 'Find the quickest driving order of stops, keeping the first',

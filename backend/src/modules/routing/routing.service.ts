@@ -1,9 +1,11 @@
+import type { LoopList, LoopQuery } from '@vadrouille/domain/routing/loop';
 import type { RouteQuery } from '@vadrouille/domain/routing/route';
 import type { Track } from '@vadrouille/domain/trails/track';
 import type { TrailWays } from '@vadrouille/domain/trails/trail-ways';
 import type { StopOrder, StopOrderRequest } from '@vadrouille/domain/trips/stop-order';
 import { getParisDate } from '@vadrouille/domain/weather/paris-days';
 import type { FastifyInstance } from 'fastify';
+import pLimit from 'p-limit';
 
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import type { Drive, DrivesQuery } from './compute-drives';
@@ -12,9 +14,14 @@ import { RouteError } from './route-error';
 
 export { findRoutingGraph, replaceRoutingGraph } from './routing.repository';
 
+/** A search for loops costs as much as many routes, so it leaves most of the engine to them. */
+const MAX_RUNNING_LOOP_COUNT = 2;
+const MAX_QUEUED_LOOP_COUNT = 16;
+
 export interface RoutingService {
   /** Resolves to a `Route` as JSON. */
   findRoute(query: RouteQuery): Promise<Buffer>;
+  listLoops(query: LoopQuery): Promise<LoopList>;
   orderStops(request: StopOrderRequest): Promise<StopOrder>;
   /** Every drive is `unknown` while the engine has no graph, is busy or is down. */
   listDrives(query: DrivesQuery): Promise<Drive[]>;
@@ -35,9 +42,17 @@ export function createRoutingService(
   const { isDemoCatalogue: isDemo = false } = dependencies;
   const engine = createRoutingEngine(dependencies);
   const getToday = (): string => getParisDate(dependencies.clock.getNow());
+  const limitLoops = pLimit(MAX_RUNNING_LOOP_COUNT);
   return {
     findRoute: ({ date = getToday(), ...query }) =>
       engine.runTask('computeRoute', { ...query, date, isDemo }),
+    async listLoops({ date = getToday(), ...query }) {
+      if (limitLoops.pendingCount >= MAX_QUEUED_LOOP_COUNT) {
+        throw new RouteError('routing_busy', `${MAX_QUEUED_LOOP_COUNT} loops are already queued`);
+      }
+      const items = await limitLoops(() => engine.runTask('computeLoops', { ...query, date }));
+      return { items, isDemo };
+    },
     orderStops: ({ date = getToday(), ...request }) =>
       engine.runTask('orderStops', { ...request, date }),
     listDrives: (query) =>

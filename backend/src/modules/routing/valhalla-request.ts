@@ -33,12 +33,13 @@ export function createCosting(
   mode: TravelMode,
   excluded: readonly RouteAvoidance[] = [],
   penalized: readonly RouteAvoidance[] = [],
+  extraOptions: object = {},
 ): object {
   const { name, options } = COSTINGS[mode];
   const allOptions = [
     ...excluded.map((kind) => AVOIDANCE_OPTIONS[kind].exclusion),
     ...penalized.map((kind) => AVOIDANCE_OPTIONS[kind].penalty),
-  ].reduce((merged, option) => ({ ...merged, ...option }), options);
+  ].reduce((merged, option) => ({ ...merged, ...option }), { ...options, ...extraOptions });
   return { costing: name, costing_options: { [name]: allOptions } };
 }
 
@@ -76,6 +77,10 @@ const STOP_FILTERS: Record<TravelMode, object> = {
   walk: SURFACE_FILTER,
 };
 
+export function createOriginLocation(position: Coordinates): object {
+  return { ...position, search_cutoff: MAX_ORIGIN_GAP_M, search_filter: SURFACE_FILTER };
+}
+
 export function createStopLocation(position: Coordinates, mode: TravelMode): object {
   return {
     ...position,
@@ -87,9 +92,7 @@ export function createStopLocation(position: Coordinates, mode: TravelMode): obj
 export function createRouteRequest(query: RouteQuery): object {
   const { from, to, mode, locale, units, fromStop, heading } = query;
   const origin = {
-    ...from,
-    search_cutoff: MAX_ORIGIN_GAP_M,
-    search_filter: SURFACE_FILTER,
+    ...createOriginLocation(from),
     heading: mode === 'car' && heading !== undefined ? Math.round(heading) : undefined,
   };
   return {

@@ -1,9 +1,11 @@
 import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
+import type { Loop } from '@vadrouille/domain/routing/loop';
 import type { Track } from '@vadrouille/domain/trails/track';
 import type { TrailWays } from '@vadrouille/domain/trails/trail-ways';
 import type { StopOrder } from '@vadrouille/domain/trips/stop-order';
 
 import type { Drive, DrivesQuery } from '../compute-drives';
+import type { DatedLoopQuery } from '../loops/compute-loops';
 import type { RouteError } from '../route-error';
 import type { DatedRouteQuery, TravelConditions } from '../valhalla-request';
 
@@ -15,6 +17,7 @@ interface EngineTasks {
   computeRoute: { input: DatedRouteQuery & { isDemo: boolean }; result: Buffer };
   orderStops: { input: TravelConditions & { stops: Coordinates[] }; result: StopOrder };
   computeDrives: { input: DrivesQuery; result: Drive[] };
+  computeLoops: { input: DatedLoopQuery; result: Loop[] };
   matchTrack: { input: Track; result: TrailWays | null };
 }
 export type TaskName = keyof EngineTasks;

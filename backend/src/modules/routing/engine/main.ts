@@ -11,6 +11,7 @@ import { readRestrictionIndex } from '../closures/restriction-index';
 import { computeDrives } from '../compute-drives';
 import { computeDurationMatrix } from '../compute-duration-matrix';
 import { computeRoute } from '../compute-route';
+import { computeLoops } from '../loops/compute-loops';
 import { RouteError } from '../route-error';
 import { matchTrack } from '../ways/match-track';
 import { openWayTables } from '../ways/way-table';
@@ -61,6 +62,7 @@ const TASKS: { [Name in TaskName]: (input: TaskInput<Name>) => Promise<TaskResul
   computeRoute: async (query) => Buffer.from(JSON.stringify(await computeRoute(context, query))),
   orderStops: async (query) => optimizeOrder(await computeDurationMatrix(context, query)),
   computeDrives: (query) => computeDrives(context, query),
+  computeLoops: (query) => computeLoops(context, query),
   matchTrack: (track) => matchTrack(context, track),
 };
 

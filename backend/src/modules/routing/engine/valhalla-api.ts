@@ -41,6 +41,10 @@ export function decodeShape(shape: string): [lon: number, lat: number][] {
   return polyline.decode(shape, SHAPE_DECIMAL_COUNT).map(([lat, lon]) => [lon, lat]);
 }
 
+export function encodeShape(line: readonly [lon: number, lat: number][]): string {
+  return polyline.encode(line.map(([lon, lat]) => [lat, lon]), SHAPE_DECIMAL_COUNT);
+}
+
 export interface ValhallaEdge {
   begin_shape_index: number;
   end_shape_index: number;
@@ -67,7 +71,11 @@ interface MatchedPoint {
 /** The reply of each method of Valhalla's `Actor`. Another method needs only an entry here. */
 export interface ValhallaReplies {
   route: { trip: { legs: [ValhallaLeg] } };
-  locate: { edges: { correlated_lon: number; correlated_lat: number }[] | null }[];
+  locate: { edges: { correlated_lon: number; correlated_lat: number }[] | null;
+ /** Their fields need `verbose`. */
+ nodes?: { access?: { pedestrian: boolean }; private_access?: boolean }[] | null }[];
+  expansion: {
+ features: { geometry: { coordinates: [lon: number, lat: number][] }; properties: { cost: number } }[] };
   matrix: { sources_to_targets: MatrixCell[][] };
   traceAttributes: { edges: ValhallaEdge[]; shape?: string; matched_points?: MatchedPoint[] };
 }

@@ -73,7 +73,7 @@ export function createValhallaConfig(
       ...builderOptions,
     },
     loki: {
-      actions: ['locate', 'route', 'sources_to_targets', 'trace_attributes'],
+      actions: ['expansion', 'locate', 'route', 'sources_to_targets', 'trace_attributes'],
       use_connectivity: true,
       service_defaults: {
         radius: 0,
