@@ -42,7 +42,10 @@ export function decodeShape(shape: string): [lon: number, lat: number][] {
 }
 
 export function encodeShape(line: readonly [lon: number, lat: number][]): string {
-  return polyline.encode(line.map(([lon, lat]) => [lat, lon]), SHAPE_DECIMAL_COUNT);
+  return polyline.encode(
+    line.map(([lon, lat]) => [lat, lon]),
+    SHAPE_DECIMAL_COUNT,
+  );
 }
 
 export interface ValhallaEdge {
@@ -71,11 +74,17 @@ interface MatchedPoint {
 /** The reply of each method of Valhalla's `Actor`. Another method needs only an entry here. */
 export interface ValhallaReplies {
   route: { trip: { legs: [ValhallaLeg] } };
-  locate: { edges: { correlated_lon: number; correlated_lat: number }[] | null;
- /** Their fields need `verbose`. */
- nodes?: { access?: { pedestrian: boolean }; private_access?: boolean }[] | null }[];
+  locate: {
+    edges: { correlated_lon: number; correlated_lat: number }[] | null;
+    /** Their fields need `verbose`. */
+    nodes?: { access?: { pedestrian: boolean }; private_access?: boolean }[] | null;
+  }[];
   expansion: {
- features: { geometry: { coordinates: [lon: number, lat: number][] }; properties: { cost: number } }[] };
+    features: {
+      geometry: { coordinates: [lon: number, lat: number][] };
+      properties: { cost: number };
+    }[];
+  };
   matrix: { sources_to_targets: MatrixCell[][] };
   traceAttributes: { edges: ValhallaEdge[]; shape?: string; matched_points?: MatchedPoint[] };
 }

@@ -82,7 +82,9 @@ async function measureLoop(
     repeatedShare: roundShare(repeatedM),
     pathShare: computeShare((edge) => edge.isPath),
     waymarkedShare: computeShare((edge) => edge.isWaymarked),
-    places: places.filter((place) => listProjections(indexedLine, place, LOOP_PLACE_RADIUS_M).length > 0),
+    places: places.filter(
+      (place) => listProjections(indexedLine, place, LOOP_PLACE_RADIUS_M).length > 0,
+    ),
   };
 }
 
@@ -141,11 +143,19 @@ async function listLoops(search: LoopSearch): Promise<Loop[]> {
 }
 
 /** Lists up to `MAX_LOOP_COUNT` walks that end where they start. Throws outside the network. */
-export async function computeLoops(context: RoutingContext, query: DatedLoopQuery): Promise<Loop[]> {
+export async function computeLoops(
+  context: RoutingContext,
+  query: DatedLoopQuery,
+): Promise<Loop[]> {
   const start: Coordinates = await findStart(context.callValhalla, query.from);
   let [loops, edgeCount]: [Loop[], number] = [[], 0];
   for (const radiusShare of RADIUS_SHARES) {
-    const area = await readLoopArea(context, start, radiusShare * getFlatLengthM(query), query.date);
+    const area = await readLoopArea(
+      context,
+      start,
+      radiusShare * getFlatLengthM(query),
+      query.date,
+    );
     if (area.network.edges.length === edgeCount) break;
     edgeCount = area.network.edges.length;
     const areaLoops = await listLoops({ context, query, area });

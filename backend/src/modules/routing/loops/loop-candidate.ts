@@ -33,7 +33,9 @@ export function scoreTotals({ lengthM, cost, repeatedM }: LoopTotals, targetM: n
 
 /** Returns 1 for a circle, and about 0 for a loop that returns on the other side of its street. */
 function computeRoundness(network: WalkNetwork, edgeIndexes: number[], lengthM: number): number {
-  const positions = listPathNodes(network, edgeIndexes).map((node) => network.nodes[node]!.position);
+  const positions = listPathNodes(network, edgeIndexes).map(
+    (node) => network.nodes[node]!.position,
+  );
   const lat = positions[0]![1];
   const areaDeg2 = sum(positions, (to, index) => {
     const from = positions[index - 1] ?? to;

@@ -6,12 +6,7 @@ import { MAX_LOOP_COUNT, MAX_LOOP_ERROR } from '@vadrouille/domain/routing/loop'
 import { getCoordinates } from '@vadrouille/domain/trails/track';
 import { sum } from 'd3-array';
 
-import {
-  createCandidate,
-  isDistinctLoop,
-  type LoopCandidate,
-  scoreTotals,
-} from './loop-candidate';
+import { createCandidate, isDistinctLoop, type LoopCandidate, scoreTotals } from './loop-candidate';
 import { computePathTree, listEdgesToRoot, type PathTree } from './path-tree';
 import { listPathNodes, START_NODE, type WalkNetwork } from './walk-network';
 
@@ -116,7 +111,10 @@ function createOpenPath({ network, targetM }: Search, edgeIndexes: number[]): Op
  * Each node closes `path` into a loop: there from the path's end, then back to the start. Two trees
  * therefore give the totals of thousands of loops.
  */
-function listClosedLoops(search: Search, { edgeIndexes, lengthM, tree }: OpenPath): LoopCandidate[] {
+function listClosedLoops(
+  search: Search,
+  { edgeIndexes, lengthM, tree }: OpenPath,
+): LoopCandidate[] {
   const { network, targetM } = search;
   const returnTree = computePathTree(network, START_NODE, targetM - lengthM / 2, edgeIndexes);
   const cost = sum(edgeIndexes, (index) => network.edges[index]!.cost);
