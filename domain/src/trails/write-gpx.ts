@@ -11,7 +11,9 @@ export const GPX_DEMO_KEYWORD = 'generated-demo';
 const NON_XML_CHARACTERS = /[^\t\n\r\u0020-\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu;
 
 interface GpxWaypoint extends Coordinates {
-  name: string;
+  name?: string;
+  description?: string;
+  elevationM?: number | null;
 }
 
 export interface GpxExport {
@@ -20,6 +22,8 @@ export interface GpxExport {
   /** Publisher and licence, written as the copyright holder. */
   attribution?: string | null;
   track: Track;
+  /** Since the epoch, for each point of each segment of `track`. */
+  timesMs?: number[][];
   waypoints?: GpxWaypoint[];
   isDemo?: boolean;
   surface?: TrailSurface;
@@ -44,13 +48,26 @@ function formatDecimal(value: number, fractionDigits: number): string {
   return value.toFixed(fractionDigits).replace(/\.?0+$/, '');
 }
 
-function writePoint([lon, lat, elevationM]: TrackPoint): string {
-  const elevation = elevationM === undefined ? '' : `<ele>${formatDecimal(elevationM, 2)}</ele>`;
-  return `<trkpt lat="${formatDecimal(lat, 7)}" lon="${formatDecimal(lon, 7)}">${elevation}</trkpt>`;
+function writeText(tag: string, text: string | null | undefined): string {
+  return text ? `<${tag}>${escapeXml(text)}</${tag}>` : '';
 }
 
-function writeWaypoint({ lon, lat, name }: GpxWaypoint): string {
-  return `<wpt lat="${formatDecimal(lat, 7)}" lon="${formatDecimal(lon, 7)}"><name>${escapeXml(name)}</name></wpt>`;
+function writePoint(tag: string, [lon, lat, elevationM]: TrackPoint, children: string): string {
+  const elevation = elevationM === undefined ? '' : `<ele>${formatDecimal(elevationM, 2)}</ele>`;
+  return `<${tag} lat="${formatDecimal(lat, 7)}" lon="${formatDecimal(lon, 7)}">${elevation}${children}</${tag}>`;
+}
+
+function writeSegment(points: TrackPoint[], timesMs: number[] = []): string {
+  // `toJSON` returns null for a missing or invalid time.
+  const lines = points.map((point, index) =>
+    writePoint('trkpt', point, writeText('time', new Date(timesMs[index] ?? NaN).toJSON())),
+  );
+  return `<trkseg>\n${lines.join('\n')}\n</trkseg>`;
+}
+
+function writeWaypoint({ lon, lat, elevationM, name, description }: GpxWaypoint): string {
+  const texts = writeText('name', name) + writeText('desc', description);
+  return writePoint('wpt', [lon, lat, elevationM ?? undefined], texts);
 }
 
 /** Returns a GPX 1.1 document of one track and its waypoints. */
@@ -59,6 +76,7 @@ export function writeGpx({
   description,
   attribution,
   track,
+  timesMs,
   waypoints = [],
   isDemo,
   surface,
@@ -69,14 +87,17 @@ export function writeGpx({
     .filter(Boolean)
     .join(', ');
   const keywords = keywordList && `<keywords>${keywordList}</keywords>`;
+  const trackLines = [
+    `<trk>${nameElement}${writeText('desc', description)}`,
+    ...track.map((points, index) => writeSegment(points, timesMs?.[index])),
+    '</trk>',
+  ];
   return [
     '<?xml version="1.0" encoding="UTF-8"?>',
     '<gpx version="1.1" creator="Vadrouille" xmlns="http://www.topografix.com/GPX/1/1">',
     `<metadata>${nameElement}${copyright}${keywords}</metadata>`,
     ...waypoints.map(writeWaypoint),
-    `<trk>${nameElement}${description ? `<desc>${escapeXml(description)}</desc>` : ''}`,
-    ...track.map((points) => `<trkseg>\n${points.map(writePoint).join('\n')}\n</trkseg>`),
-    '</trk>',
+    ...(track.length > 0 ? trackLines : []),
     '</gpx>\n',
   ].join('\n');
 }

@@ -1,3 +1,4 @@
+import { backup } from './areas/backup';
 import { bulletins } from './areas/bulletins';
 import { checklists } from './areas/checklists';
 import { climate } from './areas/climate';
@@ -23,6 +24,7 @@ import { walks } from './areas/walks';
 
 /** The areas that load with `lazyScreens`. */
 export const lazyMessages = {
+  backup,
   bulletins,
   checklists,
   climate,

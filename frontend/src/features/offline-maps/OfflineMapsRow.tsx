@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { useTotalRegionBytes } from '@/services/regions/regionsStore';
 
@@ -13,13 +12,11 @@ export function OfflineMapsRow(): ReactElement {
   const { formatSize } = useRegionText();
   const usedBytes = useTotalRegionBytes();
   return (
-    <ListGroup>
-      <ListRow
-        icon="download-for-offline"
-        label={t('title')}
-        value={usedBytes > 0 ? formatSize(usedBytes) : undefined}
-        onPress={() => router.push('/offline-maps')}
-      />
-    </ListGroup>
+    <ListRow
+      icon="download-for-offline"
+      label={t('title')}
+      value={usedBytes > 0 ? formatSize(usedBytes) : undefined}
+      onPress={() => router.push('/offline-maps')}
+    />
   );
 }

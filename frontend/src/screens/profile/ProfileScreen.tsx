@@ -8,6 +8,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { BackupRow } from '@/features/backup/BackupRow';
 import { ModerationRow } from '@/features/moderation/ModerationRow';
 import { InboxButton } from '@/features/notifications/InboxButton';
 import { NotificationSettingsRow } from '@/features/notifications/NotificationSettingsRow';
@@ -52,7 +53,10 @@ export function ProfileScreen(): ReactElement {
       )}
       {user?.role === 'moderator' && user.isProfileComplete && <ModerationRow />}
       {user && <ContributionRows user={user} />}
-      <OfflineMapsRow />
+      <ListGroup>
+        <OfflineMapsRow />
+        <BackupRow />
+      </ListGroup>
       <ListGroup title={t('preferences')}>
         <PreferenceRow
           name="language"

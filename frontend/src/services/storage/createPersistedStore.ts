@@ -3,6 +3,7 @@ import { create } from 'zustand';
 
 import { showToast } from '../toasts';
 import { createStorageEntry, type StorageEntryOptions } from './storageEntry';
+import type { StoredFormat } from './storedState';
 
 const STORAGE_KEY_PREFIX = 'vadrouille.';
 
@@ -15,6 +16,7 @@ export interface PersistedStoreOptions<State> extends StorageEntryOptions<State>
 }
 
 export interface PersistedStore<State> {
+  format: StoredFormat<State>;
   useStore: <Selection>(selector: (state: State) => Selection) => Selection;
   useIsHydrated: () => boolean;
   getState: () => State;
@@ -26,6 +28,8 @@ export interface PersistedStore<State> {
   hydrate: () => Promise<void>;
   /** False while the state may differ from the stored one, as after a failed read or write. */
   isSynced: () => boolean;
+  /** False after a failed read, and for the state of a newer release. */
+  isReadable: () => boolean;
 }
 
 interface Snapshot<State> {
@@ -163,5 +167,15 @@ export function createPersistedStore<State>({
   hydratorsByKey.set(key, scheduleSync);
   void scheduleSync();
 
-  return { useStore, useIsHydrated, getState, update, commit, hydrate: scheduleSync, isSynced };
+  return {
+    format: options,
+    isReadable: () => isReadable,
+    useStore,
+    useIsHydrated,
+    getState,
+    update,
+    commit,
+    hydrate: scheduleSync,
+    isSynced,
+  };
 }

@@ -19,13 +19,12 @@ export function encodeStoredState<State>(state: State, format: StoredFormat<Stat
 }
 
 /** `parseState` receives the migrated state, and throws when it is invalid. */
-export function decodeStoredState<State>(
-  storedText: string,
+export function migrateStoredState<State>(
+  envelope: z.infer<typeof envelopeSchema>,
   format: StoredFormat<State>,
   parseState: (state: unknown) => State = (state) => format.schema.parse(state),
 ): DecodeResult<State> {
   try {
-    const envelope = envelopeSchema.parse(JSON.parse(storedText));
     if (envelope.version > format.version) return { status: 'newerVersion' };
     let { state } = envelope;
     for (let version = envelope.version; version < format.version; version += 1) {
@@ -34,6 +33,18 @@ export function decodeStoredState<State>(
       state = migrateState(state);
     }
     return { status: 'valid', state: parseState(state) };
+  } catch {
+    return { status: 'invalid' };
+  }
+}
+
+export function decodeStoredState<State>(
+  storedText: string,
+  format: StoredFormat<State>,
+  parseState?: (state: unknown) => State,
+): DecodeResult<State> {
+  try {
+    return migrateStoredState(envelopeSchema.parse(JSON.parse(storedText)), format, parseState);
   } catch {
     return { status: 'invalid' };
   }

@@ -28,9 +28,11 @@ export function getWalkReportPath(walkId: string): string {
   return `walk-reports/${walkId}.json`;
 }
 
-function addToIndex(summary: WalkSummary): Promise<boolean> {
+/** Replaces the entries that have the same ids. Their files must have been written. */
+export function addToIndex(...summaries: WalkSummary[]): Promise<boolean> {
+  const ids = new Set(summaries.map(({ id }) => id));
   return walksStore.commit(({ walks }) => ({
-    walks: [summary, ...walks.filter(({ id }) => id !== summary.id)].sort(
+    walks: [...summaries, ...walks.filter(({ id }) => !ids.has(id))].sort(
       (left, right) => right.createdAt - left.createdAt,
     ),
   }));
@@ -38,6 +40,11 @@ function addToIndex(summary: WalkSummary): Promise<boolean> {
 
 function removeFromIndex(walkId: string): Promise<boolean> {
   return walksStore.commit(({ walks }) => ({ walks: walks.filter(({ id }) => id !== walkId) }));
+}
+
+export async function writeWalkGeometry(walkId: string, geometry: WalkGeometry): Promise<void> {
+  await writeWalkFile(getGeometryPath(walkId), encodeStoredState(geometry, WALK_GEOMETRY_FORMAT));
+  await deleteTextFile(getWalkReportPath(walkId));
 }
 
 /** Creates a walk, or replaces the one of `input.id`. Rejects when it is not stored. */
@@ -53,8 +60,7 @@ export async function saveWalk(input: WalkInput): Promise<WalkSummary> {
     createdAt: input.createdAt ?? previous?.createdAt ?? Date.now(),
     updatedAt: input.updatedAt ?? Date.now(),
   });
-  await writeWalkFile(getGeometryPath(id), encodeStoredState(geometry, WALK_GEOMETRY_FORMAT));
-  await deleteTextFile(getWalkReportPath(id));
+  await writeWalkGeometry(id, geometry);
   const isStored = await addToIndex(summary);
   if (isStored) return summary;
   // The caller retries with a new id, so the pending index entry would become a duplicate.
@@ -62,16 +68,20 @@ export async function saveWalk(input: WalkInput): Promise<WalkSummary> {
   throw new Error(`The index entry of walk ${id} was not stored`);
 }
 
-/** Returns null for an id that is not in the index. Rejects when the walk's file is unreadable. */
-export async function readWalk(walkId: string): Promise<Walk | null> {
-  const summary = findWalk(walkId);
-  if (!summary) return null;
+/** Rejects when the walk's file is missing or unreadable. */
+export async function readWalkGeometry(walkId: string): Promise<WalkGeometry> {
   const text = await readWalkFile(getGeometryPath(walkId));
   const result = decodeStoredState(text ?? '', WALK_GEOMETRY_FORMAT);
   if (result.status !== 'valid') {
     throw new Error(`The file of walk ${walkId} cannot be read (${result.status})`);
   }
-  return { ...summary, ...result.state };
+  return result.state;
+}
+
+/** Returns null for an id that is not in the index. */
+export async function readWalk(walkId: string): Promise<Walk | null> {
+  const summary = findWalk(walkId);
+  return summary ? { ...summary, ...(await readWalkGeometry(walkId)) } : null;
 }
 
 /** Resolves with a function that restores the walk. */

@@ -7,15 +7,12 @@ import {
   type BackupRecord,
   backupRecordSchema,
   backupTrailerSchema,
-} from './backup-format';
+} from '@vadrouille/domain/backup/backup-format';
+
+import type { PickedFile } from '@/services/files/pickedFile';
 
 const LINE_FEED = 0x0a;
 const HEADER_MAX_BYTES = 1000;
-
-export interface BackupSource {
-  sizeBytes: number;
-  readChunks: (handleChunk: (bytes: Uint8Array) => Promise<void>) => Promise<void>;
-}
 
 /** Returns undefined for a blank line, and null for one that is not JSON in UTF-8. */
 function parseLine(parts: readonly Uint8Array[]): unknown {
@@ -42,7 +39,7 @@ function checkHeader(value: unknown): void {
  * memory. It throws a `BackupError` at the first fault, which can follow valid records.
  */
 export async function readBackup(
-  { sizeBytes, readChunks }: BackupSource,
+  { sizeBytes, readChunks }: PickedFile,
   handleRecord: (record: BackupRecord, progress: number) => Promise<void>,
 ): Promise<void> {
   if (sizeBytes > BACKUP_MAX_BYTES) {

@@ -1,4 +1,8 @@
-import { BACKUP_FORMAT_NAME, BACKUP_VERSION, type BackupRecord } from './backup-format';
+import {
+  BACKUP_FORMAT_NAME,
+  BACKUP_VERSION,
+  type BackupRecord,
+} from '@vadrouille/domain/backup/backup-format';
 
 /** Returns null for a record that is left out. */
 export type RecordLoader = () => Promise<BackupRecord | null>;
