@@ -6,6 +6,7 @@ import type { ClusterList, ClusterQuery } from '../map/clusters';
 import { createPointSet } from '../map/point-set';
 import { isVisitable } from '../places/access';
 import { includesUnlistedPlaces, isListed } from '../places/listing';
+import { orderByMix } from '../places/nearby-mix';
 import type { PlaceSummary } from '../places/place';
 import type { PlaceFilter, PlaceQuery, PlaceSort } from '../places/place-query';
 import { NEARBY_DISTANCE_PENALTY, NEARBY_RADIUS_KM } from '../places/ranking';
@@ -46,13 +47,14 @@ export function searchIndexedPlaces(
   today: string,
 ): PlaceSummary[] {
   const { sort = 'relevance', mildestMonth, ...filter } = removeVillageAdjective(query);
-  const order = mildestMonth ? 'mildness' : sort;
+  const isMixed = sort === 'relevance' && !mildestMonth && filter.near && !filter.q?.trim();
+  const order = mildestMonth ? 'mildness' : isMixed ? 'distance' : sort;
   const getSortKeys = SORT_KEYS[order];
   // The server lists equal distances in ascending order of id, and other ties in descending order.
   const idDirection = order === 'distance' ? -1 : 1;
   const matchText = filter.q?.trim() ? createTextMatcher(filter.q) : undefined;
   const isNamed = createNameMatcher(filter.q ?? '');
-  return places
+  const matches = places
     .filter((place) => filter.includeUnlisted || isListed(place) || isNamed(place))
     .filter((place) => matchesFilter(place, filter, today) && (!mildestMonth || isVisitable(place)))
     .flatMap((place) => {
@@ -74,6 +76,7 @@ export function searchIndexedPlaces(
         (left.summary.id < right.summary.id ? idDirection : -idDirection),
     )
     .map(({ summary }) => summary);
+  return isMixed ? orderByMix(matches, { origin: filter.near, today }) : matches;
 }
 
 export function listNearbyIndexedPlaces(
@@ -83,7 +86,8 @@ export function listNearbyIndexedPlaces(
 ): PlaceSummary[] {
   const computeScore = ({ popularity, distanceKm = 0 }: PlaceSummary): number =>
     popularity - NEARBY_DISTANCE_PENALTY * Math.log2(1 + distanceKm);
-  return searchIndexedPlaces(places, { near: origin, radiusKm: NEARBY_RADIUS_KM }, today)
+  const query = { near: origin, radiusKm: NEARBY_RADIUS_KM, sort: 'popularity' } as const;
+  return searchIndexedPlaces(places, query, today)
     .filter((place) => place.id !== origin.id && !hasAlertOn(place, [today]))
     .sort((left, right) => computeScore(right) - computeScore(left));
 }
@@ -94,7 +98,11 @@ export function clusterIndexedPlaces(
   today: string,
 ): ClusterList {
   const includeUnlisted = includesUnlistedPlaces({ zoom, includeWeather });
-  const matches = searchIndexedPlaces(places, { ...filter, includeUnlisted }, today);
+  const matches = searchIndexedPlaces(
+    places,
+    { ...filter, includeUnlisted, sort: 'popularity' },
+    today,
+  );
   const points = createPointSet(
     matches.length,
     (index) => matches[index]!,

@@ -4,7 +4,8 @@ import { PLACE_CATEGORIES, type PlaceCategory } from './category';
 import type { PlaceSummary } from './place';
 import { computeSeasonScore, type SeasonalPlace } from './season-score';
 
-export type MixCandidate = SeasonalPlace & Pick<PlaceSummary, 'id' | 'lat' | 'lon' | 'popularity'>;
+export type MixCandidate = SeasonalPlace &
+  Pick<PlaceSummary, 'id' | 'lat' | 'lon' | 'popularity' | 'alerts'>;
 
 export interface MixContext {
   /** Without it, distance does not count. */
@@ -93,7 +94,7 @@ function selectBest<Place extends MixCandidate>(
 }
 
 /** Selects the candidates of `mixPlaces` among all the matches. The server does so in SQL. */
-export function selectMixCandidates<Place extends MixCandidate & Pick<PlaceSummary, 'alerts'>>(
+function selectMixCandidates<Place extends MixCandidate>(
   matches: readonly Place[],
   { origin, today }: MixContext,
 ): Place[] {
@@ -171,4 +172,12 @@ export function mixPlaces<Place extends MixCandidate>(
     mix.push(best.place);
   }
   return mix;
+}
+
+/** Moves the mixed places of `matches` to the front. The others keep their order. */
+export function orderByMix<Place extends MixCandidate>(
+  matches: readonly Place[],
+  context: MixContext,
+): Place[] {
+  return [...new Set([...mixPlaces(selectMixCandidates(matches, context), context), ...matches])];
 }

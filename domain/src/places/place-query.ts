@@ -118,7 +118,9 @@ export const placeQuerySchema = placeFilterSchema
   .safeExtend({
     sort: placeSortSchema
       .optional()
-      .describe('Defaults to `relevance`, which is `popularity` without `q`.'),
+      .describe(
+        'Defaults to `relevance`. Without `q`, it mixes the categories by fame, season and distance from `near`, and is `popularity` without `near`.',
+      ),
     mildestMonth: monthQuerySchema.describe(
       'Replaces `sort`: the places whose average high in this month is nearest 20–26 °C come first.',
     ),

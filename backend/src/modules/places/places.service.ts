@@ -8,6 +8,7 @@ import { addDays, getParisDate } from '@vadrouille/domain/weather/paris-days';
 import { NotFoundError } from '../../http/http-error';
 import type { Database } from '../../infrastructure/database/database';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
+import { listMixedPlaces } from './nearby-mix.service';
 import { createPlaceCriteria, type PlaceCriteria } from './place-conditions.sql';
 import { findPlaceDetail } from './place-detail.repository';
 import {
@@ -53,10 +54,11 @@ function listSortedPlaces(
   sort: PlaceSort,
   range: PlaceRange & { today: string },
 ): Promise<SortedPlaceRow[]> {
+  const { words, near } = criteria;
+  if (sort === 'relevance' && near && !words) return listMixedPlaces(database, criteria, range);
   if (isVicinityWeatherQuery(criteria, sort)) {
     return listVicinityByWeather(database, criteria, sort, range);
   }
-  const { words, near } = criteria;
   if (sort === 'distance' && near) {
     return listPlacesByDistance(database, { ...criteria, near }, range);
   }
@@ -83,7 +85,8 @@ async function readSearchPage(
   const listIdentity = [words, mildestMonth ?? sort, filter];
   const position = decodePlaceCursor(cursor, listIdentity);
   const today = selectListDate(getParisDate(clock.getNow()), position?.weatherDate);
-  const weatherDate = sort === 'weather' || filter.favorableWeather ? today : undefined;
+  const usesDate = sort === 'weather' || (sort === 'relevance' && filter.near);
+  const weatherDate = usesDate || filter.favorableWeather ? today : undefined;
   const criteria = createPlaceCriteria(filter, today);
   const { favorableDate: outlookDates, near: origin } = criteria;
   const outlook = { outlookDates, typicalMonth: mildestMonth ?? filter.bestMonth };
