@@ -44,6 +44,11 @@ export function findTileRange([minLon, minLat, maxLon, maxLat]: BoundingBox, z: 
   return { z, minX: northWest.x, minY: northWest.y, maxX: southEast.x, maxY: southEast.y };
 }
 
+/** Enlarges `bbox` to the edges of the tiles of zoom `z` that cover it. */
+export function snapToTiles(bbox: BoundingBox, z: number): BoundingBox {
+  return getTileRangeBoundingBox(findTileRange(bbox, z));
+}
+
 /** Lists the tiles of a range, row by row from the north-west. */
 export function listTiles({ z, minX, minY, maxX, maxY }: TileRange): Tile[] {
   const tiles: Tile[] = [];

@@ -16,27 +16,26 @@ const PROFILE_SAMPLE_COUNT = 24;
 /** A profile with a smaller range is not stretched, so a flat walk looks flat. */
 const PROFILE_MIN_RANGE_M = 250;
 
-/** Centres the track in a square, north up and without distortion. */
-function createOutline(track: Track): string {
+/** Centres the track in a square, north up and without distortion. `detail` is 1 for a card. */
+export function createOutlinePoints(track: Track, detail: number = 1): OutlinePoint[][] {
+  const maxPointCount = OUTLINE_MAX_POINT_COUNT * detail;
   const [minLon, minLat, maxLon, maxLat] = computeBoundingBox(track.flat());
   const [centerLon, centerLat] = [(minLon + maxLon) / 2, (minLat + maxLat) / 2];
   const lonScale = Math.cos(centerLat * RADIANS_PER_DEGREE);
   const sideDeg = Math.max((maxLon - minLon) * lonScale, maxLat - minLat, 1 / METERS_PER_DEGREE);
   // The pieces of a fragmented track are joined, since each would take two points at least.
-  let segments = track.length > OUTLINE_MAX_POINT_COUNT / 4 ? [track.flat()] : track;
-  let toleranceM = sideDeg * METERS_PER_DEGREE * OUTLINE_TOLERANCE;
+  let segments = track.length > maxPointCount / 4 ? [track.flat()] : track;
+  let toleranceM = (sideDeg * METERS_PER_DEGREE * OUTLINE_TOLERANCE) / detail;
   do {
     segments = simplifyTrack(segments, toleranceM);
     toleranceM *= 1.5;
-  } while (segments.flat().length > OUTLINE_MAX_POINT_COUNT);
+  } while (segments.flat().length > maxPointCount);
   const scaleOffset = (offsetDeg: number): number => clampValue(0.5 + offsetDeg / sideDeg, 0, 1);
-  return encodeOutline(
-    segments.map((points) =>
-      points.map(([lon, lat]): OutlinePoint => [
-        scaleOffset((lon - centerLon) * lonScale),
-        scaleOffset(centerLat - lat),
-      ]),
-    ),
+  return segments.map((points) =>
+    points.map(([lon, lat]): OutlinePoint => [
+      scaleOffset((lon - centerLon) * lonScale),
+      scaleOffset(centerLat - lat),
+    ]),
   );
 }
 
@@ -61,5 +60,8 @@ export function createTrailSketch(
   track: Track,
   profile: ElevationProfile,
 ): Pick<TrailSummary, 'outline' | 'profileOutline'> {
-  return { outline: createOutline(track), profileOutline: createProfileOutline(profile) };
+  return {
+    outline: encodeOutline(createOutlinePoints(track)),
+    profileOutline: createProfileOutline(profile),
+  };
 }

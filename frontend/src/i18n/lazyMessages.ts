@@ -20,6 +20,7 @@ import { tides } from './areas/tides';
 import { trailSheet } from './areas/trailSheet';
 import { tripScreen } from './areas/tripScreen';
 import { trips } from './areas/trips';
+import { walkImage } from './areas/walkImage';
 import { walks } from './areas/walks';
 
 /** The areas that load with `lazyScreens`. */
@@ -46,5 +47,6 @@ export const lazyMessages = {
   trailSheet,
   tripScreen,
   trips,
+  walkImage,
   walks,
 };

@@ -1,7 +1,7 @@
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { CONTRIBUTION_ENDPOINTS } from '@vadrouille/domain/api/contributions';
 import { type Danger, isDangerActive } from '@vadrouille/domain/dangers/danger';
-import { findTileRange, getTileRangeBoundingBox } from '@vadrouille/domain/tiles/tile';
+import { snapToTiles } from '@vadrouille/domain/tiles/tile';
 
 import type { MapViewport } from '@/components/map/mapTypes';
 import { getQueryKey } from '@/services/api/queryKeys';
@@ -43,9 +43,7 @@ export function useViewportDangers(
   { isEnabled }: { isEnabled: boolean },
 ): Danger[] {
   const api = useApi();
-  const bbox =
-    viewport &&
-    getTileRangeBoundingBox(findTileRange(viewport.bbox, Math.floor(viewport.camera.zoom)));
+  const bbox = viewport && snapToTiles(viewport.bbox, Math.floor(viewport.camera.zoom));
   const { data, dataUpdatedAt } = useQuery({
     queryKey: getQueryKey(CONTRIBUTION_ENDPOINTS.listDangers, {
       query: bbox && { bbox: bbox.join() },

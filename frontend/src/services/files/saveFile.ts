@@ -10,7 +10,7 @@ export async function saveFile({ name, mimeType, content }: SavedFile): Promise<
   if (directory.exists) directory.delete();
   const file = new File(directory, name);
   file.create({ intermediates: true });
-  if (typeof content === 'string') file.write(content);
+  if (typeof content === 'string' || content instanceof Uint8Array) file.write(content);
   else await content.pipeTo(file.writableStream());
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }
