@@ -21,7 +21,7 @@ export function usePreciseLocationAction(): Action {
 export function PreciseLocationBanner({
   purpose,
 }: {
-  purpose: 'guidance' | 'emergency' | 'pin';
+  purpose: 'guidance' | 'recording' | 'emergency' | 'pin';
 }): ReactElement {
   const { t } = useTranslation('location');
   return (

@@ -16,7 +16,7 @@ import { PhotoField } from './PhotoField';
 import { usePhotoPicker } from './usePhotoPicker';
 
 interface AddPhotosSheetProps {
-  place: PlaceSummary;
+  place: Pick<PlaceSummary, 'id' | 'name'>;
   onClose: () => void;
 }
 

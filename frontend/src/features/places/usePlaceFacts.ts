@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SHAPE_ICONS } from '@/features/trails/trailIcons';
 import { useFormatters } from '@/i18n/useFormatters';
+import { walksStore } from '@/services/walks/walksStore';
 import type { ColorToken } from '@/theme/colors';
 import type { IconName } from '@/theme/icons';
 
@@ -25,6 +26,7 @@ function createTextFact(row: PlaceFact['row'], icon: IconName, text: string): Pl
 
 /** Returns the facts of a card, leaving out those that the place does not have. */
 export function usePlaceFacts({
+  id,
   distanceKm,
   ratingAvg,
   ratingCount,
@@ -32,6 +34,9 @@ export function usePlaceFacts({
 }: PlaceSummary): PlaceFact[] {
   const { t } = useTranslation(['places', 'trails']);
   const { formatDistance, formatNumber } = useFormatters();
+  const isDone = walksStore.useStore(({ walks }) =>
+    walks.some(({ outing }) => outing?.donePlaceIds.includes(id)),
+  );
   const facts: PlaceFact[] = [];
 
   if (trail?.figureSource === 'publisher') {
@@ -63,6 +68,10 @@ export function usePlaceFacts({
       inlineText: `★\u00A0${text}`,
       description: t('rating', { rating, count: ratingCount }),
     });
+  }
+  if (isDone) {
+    const fact = createTextFact('footer', 'check-circle', t('done'));
+    facts.push({ ...fact, iconColor: 'primary', inlineText: `✓\u00A0${fact.text}` });
   }
   return facts;
 }

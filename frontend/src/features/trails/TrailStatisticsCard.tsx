@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { spacing } from '@/theme/metrics';
 
+import { OwnPaceLine } from './OwnPaceLine';
 import { SurfaceBar } from './SurfaceBar';
 import { useReturnNote, useTrailNotes } from './useTrailNotes';
 import { useTrailBadges, useTrailStatistics } from './useTrailStatistics';
@@ -60,6 +61,7 @@ export function TrailStatisticsCard({ trail }: { trail: Trail }): ReactElement {
             <Badge key={badge.label} {...badge} />
           ))}
         </View>
+        <OwnPaceLine trail={trail} />
         {returnNote !== undefined && (
           <Text variant="label" align="center">
             {returnNote}

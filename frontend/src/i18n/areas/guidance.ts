@@ -13,7 +13,7 @@ export const guidance = defineMessages({
       interrupted: 'Recording interrupted',
       view: 'View',
       continue: 'Continue',
-      notification: 'Your track stays on this device. Tap to open.',
+      notification: 'Your track is saved on this device. Tap to open.',
       saveFailed:
         'We couldn’t save your track on your device. Free up some space before you close the app.',
     },
@@ -74,7 +74,7 @@ export const guidance = defineMessages({
       interrupted: 'Enregistrement interrompu',
       view: 'Voir',
       continue: 'Continuer',
-      notification: 'Votre trace reste sur cet appareil. Touchez pour l’ouvrir.',
+      notification: 'Votre trace est conservée sur cet appareil. Touchez pour l’ouvrir.',
       saveFailed:
         'Impossible d’enregistrer votre trace sur votre appareil. Libérez de l’espace avant de fermer l’application.',
     },

@@ -14,6 +14,8 @@ export const location = defineMessages({
       title: 'Precise location is off',
       guidance:
         'Your phone only shares a rough area. Turn on precise location so we can guide you.',
+      recording:
+        'Your phone only shares a rough area. Turn on precise location to record your track.',
       emergency:
         'This position may be far from where you are. Turn on precise location so rescuers can find you.',
       pin: 'Your phone only shares a rough area. Turn on precise location, or pick the spot on the map.',
@@ -33,6 +35,8 @@ export const location = defineMessages({
       title: 'Position exacte désactivée',
       guidance:
         'Votre téléphone ne donne qu’une zone approximative. Activez la position exacte pour suivre le guidage.',
+      recording:
+        'Votre téléphone ne donne qu’une zone approximative. Activez la position exacte pour enregistrer votre trace.',
       emergency:
         'Cette position peut être loin de vous. Activez la position exacte pour que les secours vous trouvent.',
       pin: 'Votre téléphone ne donne qu’une zone approximative. Activez la position exacte, ou placez le point sur la carte.',

@@ -2,6 +2,7 @@ import { defineMessages } from '../defineMessages';
 
 export const places = defineMessages({
   en: {
+    done: 'Done',
     distance: '{{distance}}\u00A0away',
     access: {
       closed: 'Closed to the public',
@@ -35,6 +36,7 @@ export const places = defineMessages({
     rating_other: '{{rating}} out of 5 in {{count, number}} reviews',
   },
   fr: {
+    done: 'Déjà fait',
     distance: 'à\u00A0{{distance}}',
     access: {
       closed: 'Fermé au public',

@@ -10,6 +10,8 @@ import { ReportDangerButton } from '@/features/reports/ReportDangerButton';
 import { findWalk } from '@/services/walks/walksStore';
 import { spacing } from '@/theme/metrics';
 
+import { RecordButton } from './RecordingControls';
+
 interface NavigationButtonsProps {
   plan: NavigationPlan;
   isMuted: boolean;
@@ -36,6 +38,7 @@ export function NavigationButtons({ plan, isMuted }: NavigationButtonsProps): Re
       />
       {/* A report belongs to a place of the catalogue. */}
       {!findWalk(plan.destination.placeId) && <ReportDangerButton plan={plan} />}
+      <RecordButton plan={plan} />
       {isEmergencyOpen && <EmergencySheet onClose={() => setIsEmergencyOpen(false)} />}
     </View>
   );

@@ -13,6 +13,8 @@ import {
   useNavigationSession,
 } from '@/features/navigation/session/useNavigationSession';
 import { getPlaceHref } from '@/features/places/placeNavigation';
+import { recordingStore } from '@/features/recording/recordingStore';
+import { useRecordingActions } from '@/features/recording/useRecordingActions';
 import { KeepAwake } from '@/services/KeepAwake';
 import { useLocationAccess } from '@/services/location/useLocationAccess';
 import { goBackOrReplace } from '@/services/navigation';
@@ -29,6 +31,7 @@ export function NavigationScreen(): ReactElement {
   const { t } = useTranslation('navigation');
   const insets = useSafeAreaInsets();
   const session = useNavigationSession();
+  const { finishRecording } = useRecordingActions();
   // The session prompts for the permission by itself.
   const { isApproximate } = useLocationAccess({ refetchOnMount: true });
   // Keeps the ended navigation on screen during the closing transition.
@@ -50,7 +53,9 @@ export function NavigationScreen(): ReactElement {
   function endNavigation(): void {
     setFinalGuidance(guidance);
     session.stopNavigation();
-    closeScreen();
+    const isRecorded = recordingStore.getState().recording?.source?.id === placeId;
+    if (isRecorded && guidance?.plan.kind === 'trail') finishRecording(closeScreen);
+    else closeScreen();
   }
 
   return (

@@ -13,6 +13,7 @@ import { createThemedStyles } from '@/theme/createThemedStyles';
 import { contentColumn, radii, spacing } from '@/theme/metrics';
 
 import { ModeSwitch } from './ModeSwitch';
+import { StoppedRecordingBanner } from './RecordingControls';
 import { TrailOutlook } from './TrailOutlook';
 import { TrailProgress } from './TrailProgress';
 
@@ -46,6 +47,7 @@ export function ProgressPanel({
       onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
       style={[styles.panel, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}
     >
+      {!hasArrived && plan.kind === 'trail' && <StoppedRecordingBanner />}
       {hasArrived ? (
         <Button icon="check" label={t('done')} onPress={onEnd} />
       ) : (

@@ -18,12 +18,17 @@ function openFileDialog(): Promise<File | undefined> {
   }).finally(() => input.remove());
 }
 
+export async function storeGpxFile(text: string): Promise<string> {
+  const id = createUuid();
+  await set(id, text, gpxStore);
+  return id;
+}
+
 export async function pickGpxFile(): Promise<GpxPickResult> {
   const pickedFile = await openFileDialog();
   if (!pickedFile) return 'canceled';
   if (pickedFile.size > SUBMITTED_GPX_MAX_BYTES) return 'too_large';
-  const id = createUuid();
-  await set(id, await pickedFile.text(), gpxStore);
+  const id = await storeGpxFile(await pickedFile.text());
   return { id, name: pickedFile.name };
 }
 

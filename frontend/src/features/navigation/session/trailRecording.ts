@@ -1,4 +1,5 @@
 import type { NavigationPlan } from '@vadrouille/domain/navigation/navigation-plan';
+import { computeDurationMin } from '@vadrouille/domain/trails/duration';
 
 import type { RecordingSession } from '@/features/recording/recordingSession';
 import {
@@ -12,11 +13,14 @@ export function createRecordingSource(plan: NavigationPlan): RecordingSource | u
   if (plan.kind !== 'trail') return undefined;
   const { placeId: id, name } = plan.destination;
   const { distanceKm, gainM, lossM, durationMin, isLoop } = plan.trail;
-  const estimate = { distanceKm, gainM: plan.isReversed && !isLoop ? lossM : gainM, durationMin };
+  const isInverted = plan.isReversed && !isLoop && gainM !== null && lossM !== null;
+  const estimate = isInverted
+    ? { distanceKm, gainM: lossM, durationMin: computeDurationMin(distanceKm, lossM, gainM) }
+    : { distanceKm, gainM, durationMin };
   return { id, name, estimate, isCompleted: false };
 }
 
-/** Records a trail's guidance if the user wants it. An unsaved recording keeps its own status. */
+/** Records a trail's guidance if `recordsGuidance` is set. An unsaved recording keeps its own status. */
 export async function startTrailRecording(
   session: RecordingSession,
   plan: NavigationPlan,
