@@ -15,6 +15,7 @@ import { moderation } from './areas/moderation';
 import { placeDetail } from './areas/placeDetail';
 import { planning } from './areas/planning';
 import { practicalInfo } from './areas/practicalInfo';
+import { recording } from './areas/recording';
 import { tellSomeone } from './areas/tellSomeone';
 import { tides } from './areas/tides';
 import { trailSheet } from './areas/trailSheet';
@@ -42,6 +43,7 @@ export const lazyMessages = {
   placeDetail,
   planning,
   practicalInfo,
+  recording,
   tellSomeone,
   tides,
   trailSheet,

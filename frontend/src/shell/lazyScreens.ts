@@ -30,11 +30,14 @@ export { PlaceDetailScreen } from '@/screens/place-detail/PlaceDetailScreen';
 export { PlaceMapScreen } from '@/screens/place-map/PlaceMapScreen';
 export { PlanScreen } from '@/screens/plan/PlanScreen';
 export { ProfileScreen } from '@/screens/profile/ProfileScreen';
+export { RecordScreen } from '@/screens/recording/RecordScreen';
 export { RepliesScreen } from '@/screens/replies/RepliesScreen';
 export { SubmitPlaceScreen } from '@/screens/submit-place/SubmitPlaceScreen';
 export { LegScreen } from '@/screens/trip-leg/LegScreen';
 export { TripScreen } from '@/screens/trip/TripScreen';
 export { UploadsScreen } from '@/screens/uploads/UploadsScreen';
 export { WalkScreen } from '@/screens/walk/WalkScreen';
+export { WalkHistoryScreen } from '@/screens/walk-history/WalkHistoryScreen';
+export { WalkSummaryScreen } from '@/screens/walk-summary/WalkSummaryScreen';
 
 addMessages(lazyMessages);

@@ -1,4 +1,4 @@
-import { TRAIL_ENDPOINTS } from '@vadrouille/domain/api/trails';
+import { PLACE_ENDPOINTS } from '@vadrouille/domain/api/places';
 import type { RecordedWalk } from '@vadrouille/domain/recording/yearly-totals';
 import type { TrailPlace } from '@vadrouille/domain/trails/trail';
 import { useEffect } from 'react';
@@ -11,7 +11,7 @@ export function useDonePlaces(
   { id, outing }: RecordedWalk,
   { isEnabled = true } = {},
 ): TrailPlace[] {
-  const { data: places } = useApiQuery(TRAIL_ENDPOINTS.listTrailPlaces, {
+  const { data: places } = useApiQuery(PLACE_ENDPOINTS.listTrailPlaces, {
     params: { id },
     enabled: isEnabled,
     // Passing a hike's start does not complete it.

@@ -46,7 +46,13 @@ function WalkRow({ walk }: { walk: RecordedWalk }): ReactElement {
   );
 }
 
-function YearSection({ totals, isLatest }: { totals: YearTotals; isLatest: boolean }): ReactElement {
+function YearSection({
+  totals,
+  isLatest,
+}: {
+  totals: YearTotals;
+  isLatest: boolean;
+}): ReactElement {
   const { t } = useTranslation('recording');
   const [isExpanded, setIsExpanded] = useState(isLatest);
   const { year, walks, ...figures } = totals;

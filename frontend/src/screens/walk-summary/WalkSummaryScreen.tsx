@@ -40,7 +40,9 @@ function WalkSummaryPage({ summary }: { summary: RecordedWalk }): ReactElement {
   const hike = usePlaceQuery(sourcePlaceId ?? '', { isEnabled: sourcePlaceId !== undefined }).data;
   const places: PlaceReference[] = [
     // Offline, the walk still has the name of its hike.
-    ...(sourcePlaceId ? [hike ?? { id: sourcePlaceId, name, category: 'trail' as const, commune: null }] : []),
+    ...(sourcePlaceId
+      ? [hike ?? { id: sourcePlaceId, name, category: 'trail' as const, commune: null }]
+      : []),
     ...useDonePlaces(summary),
   ];
   const donePlaces = places.filter((place) => outing.donePlaceIds.includes(place.id));
