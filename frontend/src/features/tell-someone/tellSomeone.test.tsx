@@ -38,7 +38,9 @@ it('sends the hike, its start, the adjusted return and what to do after it', asy
 
   const message = await sendMessage();
   expect(message).toContain('Lacs & cols (10.0 km, there and back)');
-  expect(message).toMatch(/Leaving .*14 July at 08:00 from Vannes · Morbihan \(45.00000, 6.00000\)/);
+  expect(message).toMatch(
+    /Leaving .*14 July at 08:00 from Vannes · Morbihan \(45.00000, 6.00000\)/,
+  );
   expect(message).toMatch(/Expected back: .*14 July at 14:30 \(French time\)/);
   expect(message).toMatch(/heard from me by .* at 15:30, call me.*112/);
   expect(message).toContain(`https://api.test/place/${TEST_PLACE.id}`);

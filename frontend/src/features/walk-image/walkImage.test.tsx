@@ -26,7 +26,10 @@ const WALK = {
 
 it.each([
   ['Tour des lacs', ['Tour des lacs']],
-  ['Tour des lacs d’Ayous par le col de Peyreget', ['Tour des lacs d’Ayous', 'par le col de Peyreget']],
+  [
+    'Tour des lacs d’Ayous par le col de Peyreget',
+    ['Tour des lacs d’Ayous', 'par le col de Peyreget'],
+  ],
   ['x'.repeat(80), ['x'.repeat(24), `${'x'.repeat(24)}…`]],
 ])('wraps the title %s', (title, expected) => {
   expect(wrapTitle(title)).toEqual(expected);
@@ -34,7 +37,6 @@ it.each([
 
 it('shares a PNG with the known figures', async () => {
   jest.useFakeTimers();
-  jest.spyOn(Svg.prototype, 'toDataURL').mockImplementation((callback) => callback('iVBORw=='));
   let action;
   function Overlay() {
     action = useShareWalkImage(WALK);
@@ -50,6 +52,8 @@ it('shares a PNG with the known figures', async () => {
   act(() => action.onPress());
   expect(screen.getByRole('img', { name: /Distance, 1.1\skm, Moving time, 15\smin/ })).toBeTruthy();
 
+  const svg = screen.UNSAFE_getAllByType(Svg).at(-1).instance;
+  jest.spyOn(svg, 'toDataURL').mockImplementation((callback) => callback('iVBORw=='));
   await pressButton('Share the image');
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
   const file = new File(shareAsync.mock.lastCall[0]);
