@@ -18,23 +18,23 @@ export interface MixContext {
  * measure the fame of a castle, and hardly that of a beach, so each category has its own scale.
  */
 export const FAME_SCALES: Record<PlaceCategory, readonly [local: number, national: number]> = {
-  beach: [130, 620],
-  waterfall: [150, 680],
+  beach: [150, 620],
+  waterfall: [220, 680],
   castle: [480, 860],
   museum: [380, 820],
-  trail: [230, 520],
+  trail: [240, 560],
   village: [520, 860],
   cave: [300, 780],
   lake: [400, 830],
-  panorama: [150, 520],
-  viewpoint: [140, 520],
-  market: [130, 520],
+  panorama: [160, 520],
+  viewpoint: [160, 520],
+  market: [150, 520],
   monument: [480, 870],
   natural_site: [420, 840],
 };
 
 /** A place loses `weight × ln(1 + (distance / scaleKm)²)`: little within `scaleKm`, then steadily. */
-export const DISTANCE_PENALTY = { weight: 0.33, scaleKm: 12 } as const;
+export const DISTANCE_PENALTY = { weight: 0.28, scaleKm: 12 } as const;
 
 /** Candidates are the best by fame and distance: `overall` of them, and `perCategory` of each kind. */
 export const CANDIDATE_COUNTS = { overall: 80, perCategory: 12 } as const;
@@ -51,8 +51,11 @@ export const MIX_LENGTH = 80;
 /** Score lost for each place of the same category higher in the list, and for following one. */
 const REPEAT_PENALTIES = { category: 0.16, adjacent: 0.2 };
 
-/** The first `length` places have `categoryCount` kinds, with a hike, and a beach if one is near. */
+/** The first `length` places have `categoryCount` kinds, with a hike, and a beach near the sea. */
 const FIRST_PAGE = { length: 20, categoryCount: 6, beachRadiusKm: 25 };
+
+/** A higher beach (m) is on a lake or a river. */
+const SEA_BEACH_MAX_ELEVATION_M = 10;
 
 interface ScoredPlace<Place> {
   place: Place;
@@ -124,7 +127,9 @@ function findMissingCategories(
   const required = absent.filter(
     (place) =>
       place.category === 'trail' ||
-      (place.category === 'beach' && computeDistanceKm(place, origin) <= FIRST_PAGE.beachRadiusKm),
+      (place.category === 'beach' &&
+        (place.elevationM ?? 0) <= SEA_BEACH_MAX_ELEVATION_M &&
+        computeDistanceKm(place, origin) <= FIRST_PAGE.beachRadiusKm),
   );
   const requiredCategories = [...new Set(required.map(({ category }) => category))];
   return {

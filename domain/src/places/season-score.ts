@@ -6,7 +6,7 @@ import type { PlaceSummary } from './place';
 
 export interface SeasonalPlace extends Pick<
   PlaceSummary,
-  'name' | 'category' | 'elevationM' | 'marketWeekdays' | 'marketSchedule'
+  'name' | 'category' | 'access' | 'elevationM' | 'marketWeekdays' | 'marketSchedule'
 > {
   trail?: { maxElevationM?: number | null };
   openingPeriods?: readonly OpeningPeriod[];
@@ -23,7 +23,7 @@ const CATEGORY_SCORES: Partial<Record<PlaceCategory, readonly [winter: number, s
 };
 
 /** The altitude (m) above which snow usually lies, from January. */
-const SNOW_LINES_M = [1100, 1100, 1300, 1600, 2000, 2500, 3200, 3200, 3000, 2300, 1600, 1200];
+const SNOW_LINES_M = [1100, 1100, 1300, 1600, 2000, 2500, 4000, 4000, 3500, 2300, 1600, 1200];
 
 /** A place loses `max` at `rampM` above the snow line, and proportionally less below. */
 const SNOW_PENALTY = { max: 0.8, rampM: 600 };
@@ -39,7 +39,9 @@ function computeSnowPenalty(place: SeasonalPlace, month: number): number {
   if (WINTER_CATEGORIES.includes(place.category) || place.openingPeriods) return 0;
   const elevationM = place.trail?.maxElevationM ?? place.elevationM ?? 0;
   const share = (elevationM - SNOW_LINES_M[month - 1]!) / SNOW_PENALTY.rampM;
-  return SNOW_PENALTY.max * Math.min(1, Math.max(0, share));
+  // A sight that admits visitors at that altitude usually has a lift or a road.
+  const factor = place.access === 'open' && place.category === 'natural_site' ? 0.5 : 1;
+  return factor * SNOW_PENALTY.max * Math.min(1, Math.max(0, share));
 }
 
 function computeOpeningScore(place: SeasonalPlace, today: string): number {

@@ -1,3 +1,5 @@
+import { hasAlertOn } from '@vadrouille/domain/bulletins/bulletin';
+import { computeCircleBoundingBox } from '@vadrouille/domain/geo/circle';
 import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
 import { PLACE_CATEGORIES } from '@vadrouille/domain/places/category';
 import {
@@ -6,25 +8,30 @@ import {
   FAME_SCALES,
   type MixCandidate,
 } from '@vadrouille/domain/places/nearby-mix';
-import { type RawBuilder, sql } from 'kysely';
+import { type RawBuilder, sql, type SqlBool } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/database';
+import { prepareStatement } from '../../infrastructure/database/prepared-statements';
 import { buildNoAlertCondition } from './place-alerts.sql';
 import {
   buildPlaceCondition,
-  buildRadiusCondition,
   buildUnindexedDistanceM,
+  hasNonTextCriterion,
   type PlaceCriteria,
 } from './place-conditions.sql';
 import { selectWithWeather } from './place-weather.sql';
 import type { PlaceRange } from './places.repository';
 import { type PlaceSummaryRow, SUMMARY_COLUMNS } from './places.sql';
 
+interface CandidateRow {
+  candidates: MixCandidate[];
+}
+
 /** The fields of `MixCandidate`. A null is absent, as in an offline archive. */
 const CANDIDATE_OBJECT = sql`json_strip_nulls(json_build_object(
   'id', id, 'name', name, 'category', category, 'lat', lat, 'lon', lon, 'popularity', popularity,
   'elevationM', elevation_m, 'marketWeekdays', market_weekdays, 'marketSchedule', market_schedule,
-  'openingPeriods', opening_schedule -> 'periods',
+  'openingPeriods', opening_schedule -> 'periods', 'access', access, 'alerts', alerts,
   'trail', CASE WHEN category = 'trail' THEN json_build_object('maxElevationM', trail -> 'maxElevationM') END
 ))`;
 
@@ -39,12 +46,19 @@ const FAME_SCORE = sql.raw(
 
 async function readCandidates(
   database: Database,
-  idSelection: RawBuilder<unknown>,
+  selectIds: (condition: RawBuilder<SqlBool>) => RawBuilder<unknown>,
+  { today, isPrepared }: { today: string; isPrepared: boolean },
 ): Promise<MixCandidate[]> {
-  const { rows } = await sql<{ candidate: MixCandidate }>`
-    SELECT ${CANDIDATE_OBJECT} AS candidate FROM places
-    WHERE id = ANY(ARRAY(${idSelection}))`.execute(database);
-  return rows.map(({ candidate }) => candidate);
+  const selectCandidates = (condition: RawBuilder<SqlBool>): RawBuilder<CandidateRow> => sql`
+    SELECT coalesce(json_agg(${CANDIDATE_OBJECT}), '[]') AS candidates FROM places
+    WHERE id = ANY(ARRAY(${selectIds(condition)}))`;
+  // No index has `alerts`, so its condition is added only when it changes the result.
+  const query = selectCandidates(sql`TRUE`);
+  const { candidates } = (await (isPrepared ? prepareStatement(query) : query).execute(database))
+    .rows[0]!;
+  if (!candidates.some((place) => hasAlertOn(place, [today]))) return candidates;
+  return (await selectCandidates(buildNoAlertCondition([today])).execute(database)).rows[0]!
+    .candidates;
 }
 
 /** Lists the best matches by fame and distance within `radiusKm`, as `selectMixCandidates` does. */
@@ -54,24 +68,30 @@ export function listNearCandidates(
   { origin, radiusKm, today }: { origin: Coordinates; radiusKm: number; today: string },
 ): Promise<MixCandidate[]> {
   const { weight, scaleKm } = DISTANCE_PENALTY;
-  const relativeDistance = sql`${buildUnindexedDistanceM(origin)} / ${sql.lit(scaleKm * 1000)}`;
-  return readCandidates(
-    database,
-    sql`
-      SELECT id FROM (
-        SELECT id, row_number() OVER (ORDER BY score DESC, id DESC) AS overall_rank,
-          row_number() OVER (PARTITION BY category ORDER BY score DESC, id DESC) AS category_rank
+  const radiusM = radiusKm * 1000;
+  const boxCondition = buildPlaceCondition({
+    bbox: computeCircleBoundingBox(origin, radiusM),
+    includeUnlisted: true,
+  });
+  // OFFSET 0 computes each distance once.
+  const selectIds = (condition: RawBuilder<SqlBool>): RawBuilder<unknown> => sql`
+    SELECT id FROM (
+      SELECT id, row_number() OVER (ORDER BY score DESC, id DESC) AS overall_rank,
+        row_number() OVER (PARTITION BY category ORDER BY score DESC, id DESC) AS category_rank
+      FROM (
+        SELECT id, category COLLATE "C", ${FAME_SCORE}
+          - ${sql.lit(weight)} * ln(1 + (distance_m / ${sql.lit(scaleKm * 1000)}) ^ 2) AS score
         FROM (
-          SELECT id, category COLLATE "C",
-            ${FAME_SCORE} - ${sql.lit(weight)} * ln(1 + (${relativeDistance}) ^ 2) AS score
-          FROM places
-          WHERE ${buildPlaceCondition(criteria)} AND ${buildRadiusCondition(origin, radiusKm)}
-            AND ${buildNoAlertCondition([today])}
-        ) AS scored
-      ) AS ranked
-      WHERE overall_rank <= ${sql.lit(CANDIDATE_COUNTS.overall)}
-        OR category_rank <= ${sql.lit(CANDIDATE_COUNTS.perCategory)}`,
-  );
+          SELECT id, category, popularity, ${buildUnindexedDistanceM(origin)} AS distance_m
+          FROM places WHERE ${buildPlaceCondition(criteria)} AND ${boxCondition} AND ${condition}
+          OFFSET 0
+        ) AS matches
+        WHERE distance_m <= ${sql.lit(radiusM)}
+      ) AS scored
+    ) AS ranked
+    WHERE overall_rank <= ${sql.lit(CANDIDATE_COUNTS.overall)}
+      OR category_rank <= ${sql.lit(CANDIDATE_COUNTS.perCategory)}`;
+  return readCandidates(database, selectIds, { today, isPrepared: !hasNonTextCriterion(criteria) });
 }
 
 /** Lists the most popular matches of each category. */
@@ -83,13 +103,14 @@ export function listPopularCandidates(
   const categories = criteria.category?.length ? criteria.category : PLACE_CATEGORIES;
   return readCandidates(
     database,
-    sql`
+    (condition) => sql`
       SELECT best.id FROM unnest(${categories}::text[]) AS kinds (kind), LATERAL (
         SELECT id FROM places
         WHERE category = kind AND ${buildPlaceCondition({ ...criteria, category: undefined })}
-          AND ${buildNoAlertCondition([today])}
+          AND ${condition}
         ORDER BY popularity DESC, id DESC LIMIT ${sql.lit(CANDIDATE_COUNTS.perCategory)}
       ) AS best`,
+    { today, isPrepared: false },
   );
 }
 
@@ -101,5 +122,5 @@ export async function listSummaryRows(
 ): Promise<PlaceSummaryRow[]> {
   const selection = sql<PlaceSummaryRow>`SELECT ${SUMMARY_COLUMNS} FROM places WHERE id = ANY(${ids})`;
   const query = selectWithWeather(selection, today, outlookDates, typicalMonth);
-  return (await query.execute(database)).rows;
+  return (await prepareStatement(query).execute(database)).rows;
 }
