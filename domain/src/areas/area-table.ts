@@ -1,6 +1,13 @@
 import { TRAVEL_REGION_EXTENTS } from '../places/travel-regions';
 import { ADMINISTRATIVE_AREAS } from './administrative-areas';
 import type { Area, AreaDefinitionsById } from './area';
+import { ALPS_AREAS } from './outlines/alps';
+import { CENTRAL_MASSIF_AREAS } from './outlines/central-massif';
+import { EAST_AREAS } from './outlines/east';
+import { NORTH_AREAS } from './outlines/north';
+import { PROVENCE_AREAS } from './outlines/provence';
+import { SOUTHWEST_AREAS } from './outlines/southwest';
+import { WEST_AREAS } from './outlines/west';
 
 // prettier-ignore
 const OUTLINED_TRAVEL_REGIONS: AreaDefinitionsById = {
@@ -11,9 +18,17 @@ const OUTLINED_TRAVEL_REGIONS: AreaDefinitionsById = {
   'cote-d-azur': { kind: 'coast', fr: 'Côte d’Azur', en: 'French Riviera', aliases: ['Riviera'], ...TRAVEL_REGION_EXTENTS.riviera },
 };
 
+/** Outlines are accurate to a few kilometres, and loose at sea and across a border. */
 const AREAS: readonly Area[] = Object.entries({
   ...ADMINISTRATIVE_AREAS,
   ...OUTLINED_TRAVEL_REGIONS,
+  ...ALPS_AREAS,
+  ...CENTRAL_MASSIF_AREAS,
+  ...EAST_AREAS,
+  ...NORTH_AREAS,
+  ...PROVENCE_AREAS,
+  ...SOUTHWEST_AREAS,
+  ...WEST_AREAS,
 }).map(([id, { fr, en = fr, aliases = [], ...definition }]) => ({
   id,
   name: { fr, en },
