@@ -161,6 +161,33 @@ test('with location granted, filters by distance and keeps the position out of t
   expect(searchParams).toEqual({ sort: 'distance', radiusKm: '25' });
 });
 
+test('with a position, opens on a mix of near places and ideas, with two cards in view', async ({
+  page,
+  context,
+}) => {
+  await page.setViewportSize({ width: 390, height: 844 });
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation(ANNECY);
+  const origins = new Set();
+  page.on('request', (request) => {
+    const { pathname, searchParams } = new URL(request.url());
+    if (pathname === '/places') origins.add(searchParams.get('near'));
+  });
+  await page.goto('/');
+
+  const ideas = page.getByRole('group', { name: 'Ideas nearby' });
+  await expect(ideas).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Sort by: Suggested' })).toBeVisible();
+  await expect(page.getByTestId('place-card').first()).toContainText('Haute-Savoie');
+  await expect(page.getByTestId('place-card').nth(1)).toBeInViewport({ ratio: 1 });
+  expect([...origins]).toEqual(['6.13,45.9']);
+  await expectNoAccessibilityViolations(page);
+
+  await ideas.getByRole('button', { name: 'Out with the children' }).click();
+  await expect(page).toHaveURL(/withChildren=true/);
+  await expect(page.getByTestId('place-card').first()).toBeVisible();
+});
+
 test('a long scroll shows an ad every 10 cards and keeps the mounted row count flat', async ({
   page,
 }) => {

@@ -1,4 +1,4 @@
-import { roundAlertPosition } from '@vadrouille/domain/notifications/alert-position';
+import { roundPosition } from '@vadrouille/domain/geo/round-position';
 
 import type { Database } from '../../infrastructure/database/database';
 import { runTransaction } from '../../infrastructure/database/transaction';
@@ -58,7 +58,7 @@ export async function updateAlertPosition(
 ): Promise<void> {
   await pushGateway.register(device);
   if (!(await getSettings(database, userId)).danger) return;
-  const position = roundAlertPosition(device.position);
+  const position = roundPosition(device.position);
   const rows = await listNearbyDangers(database, position, clock.getNow());
   if (rows.length === 0) return;
   const alertedIds = new Set(await listAlertedDangerIds(database, userId));

@@ -1,4 +1,4 @@
-import { roundAlertPosition } from '@vadrouille/domain/notifications/alert-position';
+import { roundPosition } from '@vadrouille/domain/geo/round-position';
 import {
   type NotificationPayload,
   notificationPayloadSchema,
@@ -22,7 +22,7 @@ export class InboxPushGateway implements PushGateway {
   register({ sessionId, position }: DeviceRegistration): Promise<void> {
     return saveAlertPosition(this.database, {
       sessionId,
-      ...roundAlertPosition(position),
+      ...roundPosition(position),
       updatedAt: this.clock.getNow(),
     });
   }

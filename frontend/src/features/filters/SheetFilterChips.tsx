@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip } from '@/components/ui/Chip';
 import { HIGHLIGHT_ICONS, SHAPE_ICONS } from '@/features/trails/trailIcons';
 import { useFormatters } from '@/i18n/useFormatters';
-import type { IconName } from '@/theme/icons';
 
 import {
   clearTown,
@@ -15,31 +13,13 @@ import {
   updateFilters,
 } from './filtersStore';
 import { HIKE_RANGE_NAMES } from './hikeRanges';
+import { RemovableChip } from './RemovableChip';
 import { usePeriodLabels } from './usePeriodLabels';
 import { useRangeLabel } from './useRangeLabel';
 import { useResolvedSearch } from './useResolvedSearch';
 import { VISIT_FEATURE_ICONS } from './VisitFilters';
 
 const RANGE_ICONS = { length: 'straighten', gain: 'north-east', height: 'terrain' } as const;
-
-interface RemovableChipProps {
-  icon: IconName;
-  label: string;
-  onRemove: () => void;
-}
-
-function RemovableChip({ icon, label, onRemove }: RemovableChipProps): ReactElement {
-  const { t } = useTranslation('filters');
-  return (
-    <Chip
-      icon={icon}
-      label={label}
-      trailingIcon="close"
-      aria-label={t('remove', { label })}
-      onPress={onRemove}
-    />
-  );
-}
 
 /** Removable chips for the filter sheet's choices that apply. A town's chip includes its radius. */
 export function SheetFilterChips(): ReactElement {

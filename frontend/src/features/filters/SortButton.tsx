@@ -29,7 +29,8 @@ export function SortButton(): ReactElement {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const isSeasonal = useWeatherCoverage()?.source === 'climatology';
 
-  function getMessageKey(value: PlaceSort): PlaceSort | 'seasonalWeather' {
+  function getMessageKey(value: PlaceSort): PlaceSort | 'seasonalWeather' | 'mix' {
+    if (value === 'relevance' && text === '') return 'mix';
     return value === 'weather' && isSeasonal ? 'seasonalWeather' : value;
   }
 
@@ -44,15 +45,15 @@ export function SortButton(): ReactElement {
     if (value === 'distance' && !origin) void requestLocation();
   }
 
-  const options = SORT_OPTIONS.filter(({ value }) => value !== 'relevance' || text !== '').map(
-    ({ value, icon }) => ({
-      value,
-      icon,
-      label: t(`sort.${getMessageKey(value)}.label`),
-      description: getDescription(value),
-      disabled: value === 'distance' && !canUseDistance,
-    }),
-  );
+  const options = SORT_OPTIONS.filter(
+    ({ value }) => value !== 'relevance' || text !== '' || origin,
+  ).map(({ value, icon }) => ({
+    value,
+    icon: getMessageKey(value) === 'mix' ? 'explore' : icon,
+    label: t(`sort.${getMessageKey(value)}.label`),
+    description: getDescription(value),
+    disabled: value === 'distance' && !canUseDistance,
+  }));
   const label = t(`sort.${getMessageKey(sort)}.label`);
 
   return (

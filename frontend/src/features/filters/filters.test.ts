@@ -31,7 +31,12 @@ test('counts a town and its radius as one filter, like their chip', () => {
 describe('request parameters', () => {
   test.each([
     ['omit a position that no filter uses', {}, LOCATED, { sort: 'popularity' }],
-    ['sort a text by relevance', { text: ' lac ' }, LOCATED, { q: 'lac', sort: 'relevance' }],
+    [
+      'sort a text by relevance',
+      { text: ' lac ' },
+      LOCATED,
+      { q: 'lac', near: '2.35,48.85', sort: 'relevance' },
+    ],
     ['ignore relevance without a text', { sort: 'relevance' }, LOCATED, { sort: 'popularity' }],
     [
       'include the position for a radius',
@@ -92,6 +97,20 @@ describe('request parameters', () => {
 
     expect(buildPlaceQueryParams(search).favorableDate).toBe(expectedDates);
     expect(search.day).toBe(expectedDates ? day : null);
+  });
+
+  test.each([
+    [{}, '1.22,44.89'],
+    [{ text: 'lac', sort: 'popularity' }, '1.22,44.89'],
+    [{ radiusKm: 25 }, '1.22,44.89'],
+    [{ radiusKm: 5 }, '1.2167,44.8891'],
+    [{ sort: 'distance' }, '1.2167,44.8891'],
+    [{ sort: 'popularity' }, undefined],
+  ])('of Explore with %j have near=%s', (filters, expectedNear) => {
+    const location = { status: 'located', coordinates: { lon: 1.2167, lat: 44.8891 } };
+    const params = buildPlaceQueryParams(resolveFilters(filters, location), { canMix: true });
+
+    expect(params.near).toBe(expectedNear);
   });
 
   test('wait for a pending position only when a filter uses it', () => {

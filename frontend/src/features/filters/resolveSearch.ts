@@ -9,6 +9,7 @@ import type { PlaceFilters } from './placeFilters';
 
 /** The filters as they apply: without an origin, there is no radius and no order by distance. */
 export interface ResolvedSearch extends PlaceFilters {
+  /** Without a text, `relevance` is the mix of categories around `origin`. */
   sort: PlaceSort;
   /** The dates of `day`. A `day` outside the next seven days is dropped. */
   dates: string[];
@@ -31,9 +32,12 @@ export function resolveSearch(
   const origin = filters.town ?? coordinates;
   const dates = filters.day === null ? [] : resolveDayOption(filters.day, today);
   const openDates = filters.openDay === null ? [] : resolveDayOption(filters.openDay, today);
-  const needsOrigin = filters.sort === 'distance' || filters.radiusKm !== null;
+  const needsOrigin =
+    filters.sort === 'distance' ||
+    (filters.sort === 'relevance' && !text) ||
+    filters.radiusKm !== null;
 
-  let sort: PlaceSort = text ? 'relevance' : 'popularity';
+  let sort: PlaceSort = text || origin ? 'relevance' : 'popularity';
   if (filters.sort === 'popularity' || filters.sort === 'weather') sort = filters.sort;
   if (filters.sort === 'distance' && origin) sort = filters.sort;
 

@@ -2,10 +2,8 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { ACCOUNT_ENDPOINTS } from '@vadrouille/domain/api/accounts';
 import { computeDistanceM, type Coordinates } from '@vadrouille/domain/geo/coordinates';
 import { expandBoundingBox } from '@vadrouille/domain/geo/expand-bounding-box';
-import {
-  ALERT_RADIUS_M,
-  roundAlertPosition,
-} from '@vadrouille/domain/notifications/alert-position';
+import { ALERT_RADIUS_M } from '@vadrouille/domain/notifications/alert-position';
+import { roundPosition } from '@vadrouille/domain/geo/round-position';
 import { useEffect } from 'react';
 
 import { fetchAreaDangers } from '@/features/dangers/fetchDangers';
@@ -58,7 +56,7 @@ export function AlertPositionSync(): null {
   } = useQuery({
     queryKey: ['alertPosition', userId],
     queryFn: async ({ signal }): Promise<Coordinates | null> => {
-      const position = await readPosition().then(roundAlertPosition, () => null);
+      const position = await readPosition().then(roundPosition, () => null);
       if (position) {
         await api.sendRequest(ACCOUNT_ENDPOINTS.updateAlertPosition, {
           body: position,

@@ -10,6 +10,8 @@ import { FilterButton } from '@/features/filters/FilterButton';
 import { FilterSheet } from '@/features/filters/FilterSheet';
 import { updateFilters, useFiltersStore } from '@/features/filters/filtersStore';
 import { NearMeChip } from '@/features/filters/NearMeChip';
+import { ReadingChips } from '@/features/filters/ReadingChips';
+import { ReadingNotice } from '@/features/filters/ReadingNotice';
 import { countSheetFilters } from '@/features/filters/resolveSearch';
 import { SheetFilterChips } from '@/features/filters/SheetFilterChips';
 import { SortButton } from '@/features/filters/SortButton';
@@ -23,6 +25,7 @@ import { spacing } from '@/theme/metrics';
 
 import { DemoNotice } from './DemoNotice';
 import { ExploreHero, HERO_OVERLAP } from './ExploreHero';
+import { IdeaCards } from './IdeaCards';
 import { QueryNotice } from './QueryNotice';
 import { RecentPlaces } from './RecentPlaces';
 import { RegionCards } from './RegionCards';
@@ -41,9 +44,12 @@ export function ExploreHeader({ results }: { results: PlaceSearch }): ReactEleme
   const filterSheet = useFilterSheet();
   const isOffline = useIsOfflineMode();
   const isErrorShown = results.error !== null && results.rows.length === 0;
-  // Region cards suggest where to start. The results of a search, or its error, take priority.
+  // Ideas or regions suggest where to start. The results of a search, or its error, take priority.
   const isBrowsing = search.text === '' && countSheetFilters(search) === 0;
-  const hasRegionCards = isBrowsing && !isErrorShown && !isOffline;
+  const hasTiles = isBrowsing && !isErrorShown && !isOffline;
+  const { position, interpretation } = results;
+  const hasIdeas = position.isPending || position.coordinates !== null;
+  const readingParts = (search.text !== '' && interpretation.reading?.parts) || [];
   const hasRecentPlaces = isErrorShown || (isOffline && isBrowsing);
 
   return (
@@ -69,6 +75,7 @@ export function ExploreHeader({ results }: { results: PlaceSearch }): ReactEleme
           </View>
         </View>
         <View style={styles.controlRow}>
+          <ReadingChips text={interpretation.text ?? ''} parts={readingParts} />
           <NearMeChip />
           <SheetFilterChips />
         </View>
@@ -76,13 +83,14 @@ export function ExploreHeader({ results }: { results: PlaceSearch }): ReactEleme
       {!search.town && (
         <LocationBanner onChooseTown={filterSheet.openTownSearch} style={styles.inset} />
       )}
-      {hasRegionCards && <RegionCards />}
+      {hasTiles && (hasIdeas ? <IdeaCards coordinates={position.coordinates} /> : <RegionCards />)}
       {hasRecentPlaces && <RecentPlaces />}
       <DemoNotice />
       {results.isSaved && results.rows.length > 0 && (
         <Banner icon="offline-pin" message={t('saved.notice')} style={styles.inset} />
       )}
-      <QueryNotice interpretation={results.interpretation} style={styles.inset} />
+      {results.rows.length > 0 && <ReadingNotice parts={readingParts} style={styles.inset} />}
+      <QueryNotice interpretation={interpretation} style={styles.inset} />
       {results.isRefreshError && results.rows.length > 0 && (
         <View style={styles.inset}>
           <RetryBanner message={t('refreshFailed')} onRetry={() => void results.refreshResults()} />

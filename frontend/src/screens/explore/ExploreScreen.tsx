@@ -26,6 +26,8 @@ const RENDER_WINDOW_SIZE = 5;
 const INITIAL_ROW_COUNT = 5;
 /** Scroll offset in points from which the hero's text would run under the status bar. */
 const STATUS_BAR_BACKDROP_OFFSET = HERO_HEIGHT / 3;
+/** Scroll offset in points from which the controls are out of view, and the rows are being read. */
+const ROWS_OFFSET = HERO_HEIGHT * 2;
 
 export function ExploreScreen(): ReactElement {
   const { t } = useTranslation('common');
@@ -35,7 +37,8 @@ export function ExploreScreen(): ReactElement {
   const isFocused = useIsFocused();
   const listRef = useRef<FlatList<ExploreRow>>(null);
   const [isScrolled, setIsScrolled] = useState(false);
-  const results = usePlaceSearch();
+  const [isInRows, setIsInRows] = useState(false);
+  const results = usePlaceSearch({ isScrolled: isInRows });
   useFilterRouteParams();
   useScrollToTop(listRef);
 
@@ -59,9 +62,10 @@ export function ExploreScreen(): ReactElement {
         // On the web, on-drag blurs the field on any scroll, including one caused by new results.
         keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
         keyboardShouldPersistTaps="handled"
-        onScroll={({ nativeEvent }) =>
-          setIsScrolled(nativeEvent.contentOffset.y > STATUS_BAR_BACKDROP_OFFSET)
-        }
+        onScroll={({ nativeEvent }) => {
+          setIsScrolled(nativeEvent.contentOffset.y > STATUS_BAR_BACKDROP_OFFSET);
+          setIsInRows(nativeEvent.contentOffset.y > ROWS_OFFSET);
+        }}
         refreshControl={
           <RefreshControl
             refreshing={results.isRefreshing}

@@ -17,10 +17,8 @@ interface QueryNoticeProps {
 export function QueryNotice({ interpretation, style }: QueryNoticeProps): ReactElement | null {
   const { t } = useTranslation('explore');
   const { formatMonthName } = usePeriodLabels();
-  const { correctedQuery, aroundTown, suggestedQuery, mildestMonth } = interpretation;
-  const message = aroundTown
-    ? t('search.aroundTown', { town: aroundTown })
-    : correctedQuery && t('search.corrected', { query: correctedQuery });
+  const { correctedQuery, suggestedQuery, mildestMonth } = interpretation;
+  const message = correctedQuery && t('search.corrected', { query: correctedQuery });
   if (mildestMonth) {
     const notice = t('mildest', { month: formatMonthName(mildestMonth) });
     return (

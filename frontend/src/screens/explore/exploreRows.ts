@@ -19,7 +19,7 @@ export type ExploreRow =
 
 /**
  * Inserts an ad row after every `CARDS_PER_AD_SLOT` places. Distances from `origin` are computed
- * here, so the position stays on the device unless a filter needs it.
+ * here, so they are exact even when the request has a rounded position or none.
  */
 export function buildExploreRows(
   places: readonly PlaceSummary[],

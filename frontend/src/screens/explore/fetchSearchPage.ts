@@ -7,6 +7,8 @@ import type { ApiClient } from '@/services/api/apiClient';
 const MILDEST_PLACE_COUNT = 30;
 
 export interface SearchPage extends PlacePage {
+  /** The `q` of the request, to which the ranges of `reading` refer. */
+  text?: string;
   /** True when the page comes from the offline regions. */
   isSaved?: boolean;
   /** The month that suits no place of the search, when the page lists its mildest places instead. */
@@ -21,8 +23,10 @@ export async function fetchSearchPage(
   params: PlaceQueryParams,
   signal: AbortSignal,
 ): Promise<SearchPage> {
-  const fetchPage = (query: PlaceQueryParams): Promise<SearchPage> =>
-    api.sendRequest(PLACE_ENDPOINTS.searchPlaces, { query, signal });
+  const fetchPage = async (query: PlaceQueryParams): Promise<SearchPage> => ({
+    ...(await api.sendRequest(PLACE_ENDPOINTS.searchPlaces, { query, signal })),
+    text: query.q ?? undefined,
+  });
   const page = await fetchPage(params);
   if (page.items.length > 0 || params.cursor) return page;
 

@@ -16,15 +16,17 @@ import { useApi } from '@/services/api/useApi';
 
 import { buildExploreRows, type ExploreRow } from './exploreRows';
 import { fetchSearchPage, type SearchPage } from './fetchSearchPage';
+import { type ListPosition, useListPosition } from './useListPosition';
 
 export interface PlaceSearch {
   /** The previous search's rows stay until the current one resolves. */
   rows: ExploreRow[];
-  /** The server's rewrite of the query, if any. */
+  /** The server's reading or rewrite of the query, if any. */
   interpretation: Pick<
     SearchPage,
-    'correctedQuery' | 'aroundTown' | 'suggestedQuery' | 'mildestMonth'
+    'text' | 'reading' | 'correctedQuery' | 'suggestedQuery' | 'mildestMonth'
   >;
+  position: ListPosition;
   emptyCause: SearchPage['emptyCause'];
   /** True when the rows come from the offline regions. */
   isSaved: boolean;
@@ -40,13 +42,18 @@ export interface PlaceSearch {
   refreshResults: () => Promise<void>;
 }
 
-export function usePlaceSearch(): PlaceSearch {
+export function usePlaceSearch({ isScrolled }: { isScrolled: boolean }): PlaceSearch {
   const api = useApi();
   const queryClient = useQueryClient();
   const search = useResolvedSearch();
   const location = useUserLocation();
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const params = buildPlaceQueryParams(search);
+  const position = useListPosition(isScrolled);
+  // A chosen town, radius or sort by distance has its own origin, which `search` follows.
+  const usesListPosition = !search.town && search.radiusKm === null && search.sort !== 'distance';
+  const origin = usesListPosition ? position.coordinates : search.origin;
+  const params = buildPlaceQueryParams({ ...search, origin }, { canMix: true });
+  const isAwaitingPosition = search.isAwaitingPosition || (usesListPosition && position.isPending);
   useMidnightInvalidation();
 
   const options = infiniteQueryOptions({
@@ -58,7 +65,7 @@ export function usePlaceSearch(): PlaceSearch {
   });
   const query = useInfiniteQuery({
     ...options,
-    enabled: !search.isAwaitingPosition,
+    enabled: !isAwaitingPosition,
     placeholderData: keepPreviousData,
     // A refetch requests every loaded page again, and could reorder the list being read.
     refetchOnWindowFocus: false,
@@ -69,7 +76,7 @@ export function usePlaceSearch(): PlaceSearch {
     () => buildExploreRows(pages?.flatMap((page) => page.items) ?? [], search.origin),
     [pages, search.origin],
   );
-  const isSearching = query.isPending || query.isPlaceholderData || search.isAwaitingPosition;
+  const isSearching = query.isPending || query.isPlaceholderData || isAwaitingPosition;
 
   function loadNextPage(): void {
     if (query.hasNextPage && !isSearching && !query.isFetchingNextPage) void query.fetchNextPage();
@@ -86,6 +93,7 @@ export function usePlaceSearch(): PlaceSearch {
   return {
     rows,
     interpretation: pages?.[0] ?? {},
+    position,
     emptyCause: pages?.[0]?.emptyCause,
     isSaved: pages?.[0]?.isSaved ?? false,
     isSearching,

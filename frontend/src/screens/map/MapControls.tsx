@@ -12,6 +12,9 @@ import { CategoryChips } from '@/features/filters/CategoryChips';
 import { FilterButton } from '@/features/filters/FilterButton';
 import { FilterSheet } from '@/features/filters/FilterSheet';
 import { selectPeriod, updateFilters } from '@/features/filters/filtersStore';
+import { ReadingChips } from '@/features/filters/ReadingChips';
+import { ReadingNotice } from '@/features/filters/ReadingNotice';
+import { RemovableChip } from '@/features/filters/RemovableChip';
 import { SheetFilterChips } from '@/features/filters/SheetFilterChips';
 import { useFilterSheet } from '@/features/filters/useFilterSheet';
 import { useResolvedSearch } from '@/features/filters/useResolvedSearch';
@@ -20,6 +23,7 @@ import { useWeatherCoverage } from '@/features/weather/useWeatherCoverage';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { MAX_CONTENT_WIDTH, radii, spacing } from '@/theme/metrics';
 
+import { useReadingParts } from './useReadingParts';
 import { WeatherLegend } from './WeatherLegend';
 
 interface MapControlsProps {
@@ -36,11 +40,13 @@ export function MapControls({
   onToggleWeatherLayer,
   onLocate,
 }: MapControlsProps): ReactElement {
-  const { t } = useTranslation(['map', 'filters', 'weather']);
+  const { t } = useTranslation(['map', 'weather']);
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const isWideWindow = useWindowDimensions().width > MAX_CONTENT_WIDTH;
-  const { text, favorableWeather } = useResolvedSearch();
+  const search = useResolvedSearch();
+  const { text, favorableWeather } = search;
+  const readingParts = useReadingParts(search);
   const weatherSource = useWeatherCoverage()?.source ?? 'unknown';
   const filterSheet = useFilterSheet();
 
@@ -55,13 +61,12 @@ export function MapControls({
             style={styles.activeFilters}
             contentContainerStyle={styles.chips}
           >
-            {text !== '' && (
-              <Chip
+            <ReadingChips text={text} parts={readingParts} />
+            {text !== '' && readingParts.every(({ isDropped }) => isDropped) && (
+              <RemovableChip
                 icon="search"
                 label={text}
-                trailingIcon="close"
-                aria-label={t('filters:remove', { label: text })}
-                onPress={() => updateFilters({ text: '' })}
+                onRemove={() => updateFilters({ text: '' })}
               />
             )}
             <SheetFilterChips />
@@ -74,6 +79,7 @@ export function MapControls({
               />
             )}
           </ScrollView>
+          <ReadingNotice parts={readingParts} />
           {hasWeatherLayer && <WeatherLegend />}
         </View>
         <View style={styles.buttons}>
