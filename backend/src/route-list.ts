@@ -27,6 +27,7 @@ import { registerRoutingRoutes } from './modules/routing/routing.routes';
 import { registerSubmissionRoutes } from './modules/submissions/submissions.routes';
 import { registerTileRoutes } from './modules/tiles/tiles.routes';
 import { registerTownRoutes } from './modules/towns/towns.routes';
+import { registerTrackReportRoutes } from './modules/track-reports/track-reports.routes';
 import { registerTrailRoutes } from './modules/trails/trails.routes';
 import { registerWeatherRoutes } from './modules/weather/weather.routes';
 
@@ -57,6 +58,7 @@ export const ROUTE_PLUGINS: RoutePlugin[] = [
   registerSubmissionRoutes,
   registerTileRoutes,
   registerTownRoutes,
+  registerTrackReportRoutes,
   registerTrailRoutes,
   registerAccountRoutes,
   registerVoteRoutes,

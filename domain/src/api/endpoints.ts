@@ -13,6 +13,7 @@ import { PLACE_ENDPOINTS } from './places';
 import { SERVER_ONLY_ENDPOINTS } from './server-only';
 import { TILE_ENDPOINTS } from './tiles';
 import { TRAIL_ENDPOINTS } from './trails';
+import { WALK_ENDPOINTS } from './walks';
 import { WEATHER_ENDPOINTS } from './weather';
 
 /**
@@ -35,6 +36,7 @@ export const ENDPOINTS = {
   ...SERVER_ONLY_ENDPOINTS,
   ...TILE_ENDPOINTS,
   ...TRAIL_ENDPOINTS,
+  ...WALK_ENDPOINTS,
   ...WEATHER_ENDPOINTS,
 };
 export type Endpoints = typeof ENDPOINTS;

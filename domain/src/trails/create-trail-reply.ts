@@ -1,3 +1,4 @@
+import { downsampleItems } from '../collections/downsample-items';
 import type { ProfilePoint } from './elevation-profile';
 import { simplifyTrack } from './simplify-track';
 import type { Track, TrackPoint } from './track';
@@ -18,11 +19,6 @@ function roundProfilePoint({ lon, lat, distanceM, elevationM }: ProfilePoint): P
     distanceM: Number(distanceM.toFixed(1)),
     elevationM: Number(elevationM.toFixed(1)),
   };
-}
-
-/** Keeps every `stride`-th point, and the last. */
-function downsampleProfile(points: readonly ProfilePoint[], stride: number): ProfilePoint[] {
-  return points.filter((_, index) => index % stride === 0 || index === points.length - 1);
 }
 
 export function removeElevations(track: Track): Track {
@@ -52,7 +48,7 @@ export function createTrailReply(placeId: string, source: TrailSource): Trail {
     highestPoint: highestPoint && roundProfilePoint(highestPoint),
     lowestPoint: lowestPoint && roundProfilePoint(lowestPoint),
     profile: profile.map((points) =>
-      downsampleProfile(points, simplificationFactor).map(roundProfilePoint),
+      downsampleItems(points, simplificationFactor).map(roundProfilePoint),
     ),
   };
 }

@@ -6,8 +6,7 @@ import type { Boundary } from '../../geography/geography-input';
 import type { Database } from '../../infrastructure/database/database';
 import type { BulletinsTable, BulletinZonesTable } from './bulletins.tables';
 
-export interface SiteRow extends Coordinates {
-  id: string;
+export interface BulletinSite extends Coordinates {
   name: string;
   category: PlaceCategory;
   departmentCode: string | null;
@@ -15,6 +14,8 @@ export interface SiteRow extends Coordinates {
   trackData: Buffer | null;
   distanceKm: number | null;
 }
+
+type SiteRow = BulletinSite & { id: string };
 
 export interface SitePoint extends Coordinates {
   siteIndex: number;

@@ -8,6 +8,7 @@ import { splitBatches } from '../../infrastructure/split-batches';
 import { savePlaceAlerts } from '../places/place-alerts.service';
 import { BATCH_PLACE_COUNT } from '../places/place-batches.service';
 import {
+  type BulletinSite,
   copyDepartmentZones,
   hasMassifs,
   listAlertCandidateIds,
@@ -33,11 +34,10 @@ export {
 
 type Dependencies = Pick<ServerDependencies, 'database' | 'clock'>;
 
-async function locateSites(
+async function locateSites<Site extends BulletinSite>(
   database: Database,
-  placeIds: readonly string[],
-): Promise<{ id: string; points: SitePoint[]; zones: SiteZone[] }[]> {
-  const sites = await listSites(database, placeIds);
+  sites: readonly Site[],
+): Promise<{ site: Site; points: SitePoint[]; zones: SiteZone[] }[]> {
   const pointsBySite = sites.map(listSitePoints);
   const crossings = await listZoneCrossings(database, pointsBySite.flat());
   const crossingsBySite = group(crossings, ({ siteIndex }) => siteIndex);
@@ -45,16 +45,24 @@ async function locateSites(
   return sites.map((site, index) => {
     const points = pointsBySite[index]!;
     const zones = listSiteZones(site, points, crossingsBySite.get(index) ?? [], areMassifsKnown);
-    return { id: site.id, points, zones };
+    return { site, points, zones };
   });
 }
 
 /** It does not test whether the place is published. */
 export async function getBulletinReport(
-  { database, clock }: Dependencies,
+  dependencies: Dependencies,
   placeId: string,
 ): Promise<BulletinReport> {
-  const [{ zones = [], points = [] } = {}] = await locateSites(database, [placeId]);
+  const [site] = await listSites(dependencies.database, [placeId]);
+  return site ? getSiteBulletinReport(dependencies, site) : { bulletins: [], coverage: [] };
+}
+
+export async function getSiteBulletinReport(
+  { database, clock }: Dependencies,
+  site: BulletinSite,
+): Promise<BulletinReport> {
+  const { zones, points } = (await locateSites(database, [site]))[0]!;
   const zoneCodes = zones.flatMap(({ code }) => code ?? []);
   const rows = await listCurrentBulletins(database, clock.getNow(), zoneCodes);
   return createBulletinReport(rows, zones, points);
@@ -74,8 +82,9 @@ export async function refreshPlaceAlerts({ database, clock }: Dependencies): Pro
     rows.filter(({ kind }) => (kind === 'avalanche') === isMassif).map(({ zoneCode }) => zoneCode);
   const placeIds = await listAlertCandidateIds(database, listCodes(false), listCodes(true));
   for (const batchIds of splitBatches(placeIds, BATCH_PLACE_COUNT)) {
-    const updates = (await locateSites(database, batchIds)).map(({ id, zones, points }) => ({
-      id,
+    const sites = await locateSites(database, await listSites(database, batchIds));
+    const updates = sites.map(({ site, zones, points }) => ({
+      id: site.id,
       alerts: listAlerts(createBulletinReport(rows, zones, points).bulletins, now.getTime()),
     }));
     await savePlaceAlerts(database, updates);

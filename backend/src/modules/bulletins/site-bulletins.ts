@@ -7,7 +7,7 @@ import { greatest, least } from 'd3-array';
 import { computeSeaDistanceM } from '../../geography/shorelines';
 import { decodeTrack } from '../../geography/track-codec';
 import { splitBatches } from '../../infrastructure/split-batches';
-import type { SitePoint, SiteRow, ZoneCrossing } from './bulletins.repository';
+import type { SitePoint, BulletinSite, ZoneCrossing } from './bulletins.repository';
 import type { BulletinsTable } from './bulletins.tables';
 
 const PUBLISHER_URLS: Record<BulletinKind, string> = {
@@ -46,7 +46,7 @@ export interface SiteZone extends Partial<Pick<ZoneCrossing, 'minElevationM' | '
 }
 
 /** Samples a hike at the lowest and the highest point of each stretch. */
-export function listSitePoints(site: SiteRow, siteIndex: number): SitePoint[] {
+export function listSitePoints(site: BulletinSite, siteIndex: number): SitePoint[] {
   if (!site.trackData) return [{ ...site, siteIndex }];
   const points = decodeTrack(site.trackData).track.flat();
   const stretchCount = clampValue(
@@ -61,7 +61,7 @@ export function listSitePoints(site: SiteRow, siteIndex: number): SitePoint[] {
 }
 
 function listAvalancheZones(
-  site: SiteRow,
+  site: BulletinSite,
   points: readonly SitePoint[],
   crossings: readonly ZoneCrossing[],
   hasMassifs: boolean,
@@ -81,7 +81,7 @@ function listAvalancheZones(
 
 /** `points` and `crossings` are those of `site`. */
 export function listSiteZones(
-  site: SiteRow,
+  site: BulletinSite,
   points: readonly SitePoint[],
   crossings: readonly ZoneCrossing[],
   hasMassifs: boolean,

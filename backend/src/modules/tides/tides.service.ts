@@ -48,7 +48,15 @@ export async function findPlaceTideModel(
   if (place.category === 'lake' || (!isHike && INLAND_WATER_NAME.test(place.name))) return null;
   if (LAKE_BATHING_TEXT.test(place.descriptionFr ?? '')) return null;
   const trackData = isHike ? await findTrackData(dependencies.database, place.id) : undefined;
-  const track = trackData && decodeTrack(trackData).track;
+  return findSiteTideModel(dependencies, place, trackData && decodeTrack(trackData).track);
+}
+
+/** Returns null when neither `place` nor `track` is on a tidal coast. */
+export async function findSiteTideModel(
+  dependencies: Dependencies,
+  place: Coordinates & Pick<PlaceRow, 'name' | 'category' | 'descriptionFr' | 'descriptionEn'>,
+  track: Track | undefined,
+): Promise<TideModel | null> {
   const shoreModel =
     findTideModel(place, WIDER_RADII_M[place.category] ?? SHORE_RADIUS_M) ??
     (track && findTrackModel(track));

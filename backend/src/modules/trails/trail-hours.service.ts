@@ -1,5 +1,6 @@
 import type { TrailHours } from '@vadrouille/domain/departure/trail-hours';
 import { selectWeatherPoints } from '@vadrouille/domain/departure/weather-points';
+import type { Trail } from '@vadrouille/domain/trails/trail';
 import type { HourlyQuery } from '@vadrouille/domain/weather/weather-hour';
 
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
@@ -17,8 +18,17 @@ export async function getTrailHours(
     getPublishedPlace(dependencies.database, placeId),
     getTrail(dependencies, placeId),
   ]);
+  return computeTrailHours(dependencies, trail, place.elevationM, query);
+}
+
+export async function computeTrailHours(
+  dependencies: Pick<ServerDependencies, 'database' | 'clock'>,
+  trail: Trail,
+  startElevationM: number | null,
+  query: HourlyQuery,
+): Promise<TrailHours> {
   const points = selectWeatherPoints(trail, {
-    startElevationM: place.elevationM,
+    startElevationM,
     estimateElevationM: estimateTerrainM,
   });
   const reports = await Promise.all(

@@ -1,4 +1,5 @@
 import { TRAIL_PLACE_MAX_COUNT, TRAIL_PLACE_RADIUS_M } from '@vadrouille/domain/trails/limits';
+import type { Track } from '@vadrouille/domain/trails/track';
 import { TRAIL_LAKE_RADIUS_M } from '@vadrouille/domain/trails/trail-highlights';
 import { sql } from 'kysely';
 
@@ -48,17 +49,22 @@ export async function findTrackData(
   return row?.trackData;
 }
 
-/** Lists the most popular places, other than hikes, that are close to the track of `placeId`. */
+/** Lists the most popular places, other than hikes, that are close to a hike or to a track. */
 export async function listPlacesNearTrack(
   database: Database,
-  placeId: string,
+  source: { placeId: string } | { track: Track },
   today: string,
 ): Promise<PlaceSummaryRow[]> {
+  const lineSelection =
+    'placeId' in source
+      ? sql`SELECT line FROM trails WHERE place_id = ${source.placeId}`
+      : // OFFSET 0 keeps the planner from parsing the line again for each place.
+        sql`SELECT ST_GeomFromGeoJSON(${{ type: 'MultiLineString', coordinates: source.track }}::text)::geography AS line OFFSET 0`;
   const selection = sql<PlaceSummaryRow>`
-    SELECT ${SUMMARY_COLUMNS} FROM trails
+    SELECT ${SUMMARY_COLUMNS} FROM (${lineSelection}) AS track
     JOIN places ON ST_DWithin(location, line, ${sql.lit(TRAIL_LAKE_RADIUS_M)}, false)
       AND (category = 'lake' OR ST_DWithin(location, line, ${sql.lit(TRAIL_PLACE_RADIUS_M)}, false))
-    WHERE place_id = ${placeId} AND ${buildPlaceCondition({ includeUnlisted: true })} AND category <> 'trail'
+    WHERE ${buildPlaceCondition({ includeUnlisted: true })} AND category <> 'trail'
     ORDER BY popularity + 0 DESC, id LIMIT ${sql.lit(TRAIL_PLACE_MAX_COUNT)}`;
   return (await prepareStatement(selectWithWeather(selection, today)).execute(database)).rows;
 }

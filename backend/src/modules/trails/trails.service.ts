@@ -1,7 +1,7 @@
 import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
 import type { Page } from '@vadrouille/domain/http/pagination';
 import { locateOnTrack } from '@vadrouille/domain/trails/locate-on-track';
-import { measureTrack } from '@vadrouille/domain/trails/track';
+import { measureTrack, type Track } from '@vadrouille/domain/trails/track';
 import { hasUsableElevation } from '@vadrouille/domain/trails/track-elevation';
 import type { Trail, TrailPlace } from '@vadrouille/domain/trails/trail';
 import type { TrailAmenities } from '@vadrouille/domain/trails/trail-amenities';
@@ -15,7 +15,7 @@ import { NotFoundError } from '../../http/http-error';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { convertSummaryRow } from '../places/place-page';
 import { findPublishedPlace } from '../places/places.service';
-import type { PlaceRow } from '../places/places.sql';
+import type { PlaceRow, PlaceSummaryRow } from '../places/places.sql';
 import { getPointWeather } from '../weather/weather.service';
 import { findLongRoute } from './long-routes.service';
 import { memoizeByTrack } from './track-cache';
@@ -36,12 +36,22 @@ const findHighestPoint = memoizeByTrack((source, _input: void) => {
   return { highestPoint, isApproximate };
 });
 
-const computeTrackDistancesKm = memoizeByTrack(({ track }, positions: Coordinates[]) => {
+function computeDistancesKm(track: Track, positions: readonly Coordinates[]): number[] {
   const segments = measureTrack(track);
   return positions.map(
     (position) => Math.round(locateOnTrack(segments, position).distanceM / 10) / 100,
   );
-});
+}
+
+const computeTrackDistancesKm = memoizeByTrack(({ track }, positions: Coordinates[]) =>
+  computeDistancesKm(track, positions),
+);
+
+function sortAlongTrack(rows: readonly PlaceSummaryRow[], distancesKm: number[]): TrailPlace[] {
+  return rows
+    .map((row, index) => ({ ...convertSummaryRow(row), trackDistanceKm: distancesKm[index]! }))
+    .sort((left, right) => left.trackDistanceKm - right.trackDistanceKm);
+}
 
 const createGpxFile = memoizeByTrack(({ track, isDemo }, metadata: Omit<GpxExport, 'track'>) => {
   const exportedTrack = hasUsableElevation(track) ? track : removeElevations(track);
@@ -94,17 +104,22 @@ export async function listTrailPlaces(
 ): Promise<Page<TrailPlace>> {
   const { database, clock } = dependencies;
   const { place, trackData } = await loadPublishedTrail(dependencies, placeId);
-  const rows = await listPlacesNearTrack(database, place.id, getParisDate(clock.getNow()));
+  const rows = await listPlacesNearTrack(database, { placeId: place.id }, getParisDate(clock.getNow()));
   const distancesKm = computeTrackDistancesKm(
     trackData,
     rows.map(({ lon, lat }) => ({ lon, lat })),
   );
-  const items = rows.map((row, index) => ({
-    ...convertSummaryRow(row),
-    trackDistanceKm: distancesKm[index]!,
-  }));
-  items.sort((left, right) => left.trackDistanceKm - right.trackDistanceKm);
-  return { items, nextCursor: null };
+  return { items: sortAlongTrack(rows, distancesKm), nextCursor: null };
+}
+
+/** Like `listTrailPlaces`, for a track that is not stored. */
+export async function listTrackPlaces(
+  { database, clock }: Dependencies,
+  track: Track,
+): Promise<TrailPlace[]> {
+  const source = { track: removeElevations(track) };
+  const rows = await listPlacesNearTrack(database, source, getParisDate(clock.getNow()));
+  return sortAlongTrack(rows, computeDistancesKm(track, rows));
 }
 
 export async function getTrailAmenities(

@@ -1,0 +1,11 @@
+import { trackReportRequestSchema, trackReportSchema } from '../walks/track-report';
+import { defineEndpoints } from './endpoint';
+
+export const WALK_ENDPOINTS = defineEndpoints({
+  computeTrackReport: {
+    route: 'POST /tracks/report',
+    access: 'visitor',
+    body: trackReportRequestSchema,
+    reply: trackReportSchema,
+  },
+});
