@@ -8,6 +8,7 @@ import { ApiContext } from '@/services/api/useApi';
 import { addOfflineFallback } from '@/services/offline/addOfflineFallback';
 import { type AppServices, ServicesContext } from '@/services/ServicesContext';
 
+import { addWalkReplies } from './addWalkReplies';
 import { PreferencesProvider } from './PreferencesProvider';
 
 interface AppProvidersProps {
@@ -17,7 +18,7 @@ interface AppProvidersProps {
 
 /** Wraps the router, so that the error boundary has the theme, language and services too. */
 export function AppProviders({ services, children }: AppProvidersProps): ReactElement {
-  const [apiClient] = useState(() => addOfflineFallback(createApiClient(services.apiUrl)));
+  const [apiClient] = useState(() => addWalkReplies(addOfflineFallback(createApiClient(services.apiUrl))));
   const [queryClient] = useState(() => createQueryClient(services.crashReporter));
   return (
     <ServicesContext value={services}>

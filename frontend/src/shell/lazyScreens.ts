@@ -39,5 +39,6 @@ export { UploadsScreen } from '@/screens/uploads/UploadsScreen';
 export { WalkScreen } from '@/screens/walk/WalkScreen';
 export { WalkHistoryScreen } from '@/screens/walk-history/WalkHistoryScreen';
 export { WalkSummaryScreen } from '@/screens/walk-summary/WalkSummaryScreen';
+export { readWalkReply } from '@/services/walks/walkReplies';
 
 addMessages(lazyMessages);

@@ -1,5 +1,7 @@
+import { computeBoundingBox } from '@vadrouille/domain/geo/coordinates';
 import type { PlaceSummary } from '@vadrouille/domain/places/place';
 import type { Trail } from '@vadrouille/domain/trails/trail';
+import type { WalkWaypoint } from '@vadrouille/domain/walks/walk-geometry';
 import { type ReactElement, type ReactNode, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,12 +9,15 @@ import { StyleSheet, View } from 'react-native';
 import { MapMarker } from '@/components/map/MapMarker';
 import type { MapHandle } from '@/components/map/mapTypes';
 import { MapView } from '@/components/map/MapView';
-import { CategoryPin } from '@/components/map/Pin';
+import { CategoryPin, Pin } from '@/components/map/Pin';
 import { ZoomButtons } from '@/components/map/ZoomButtons';
+import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { LocateButton } from '@/features/location/LocateButton';
 import { computeTrackBounds } from '@/features/trails/trackBounds';
 import { TrackLayer } from '@/features/trails/TrackLayer';
+import { showToast } from '@/services/toasts';
+import { MAP_COLORS } from '@/theme/mapColors';
 import { spacing } from '@/theme/metrics';
 
 const PLACE_ZOOM = 12;
@@ -22,6 +27,8 @@ const TRACK_FIT = { insets: { top: 24, right: 72, bottom: 44, left: 40 }, maxZoo
 interface PlaceMapProps {
   place: Pick<PlaceSummary, 'name' | 'category' | 'lat' | 'lon'>;
   trail?: Trail;
+  /** Those of a private walk. */
+  waypoints?: readonly WalkWaypoint[];
   isInteractive: boolean;
   bottomInset?: number;
   /** Additional markers. */
@@ -29,9 +36,12 @@ interface PlaceMapProps {
 }
 
 /** Fills its parent with a map centered on `place`, or fitted to its `trail`. */
-export function PlaceMap({ place, trail, children, ...mapProps }: PlaceMapProps): ReactElement {
+export function PlaceMap({ place, trail, waypoints, children, ...mapProps }: PlaceMapProps): ReactElement {
   const { t } = useTranslation(['map', 'common']);
-  const bbox = useMemo(() => trail && computeTrackBounds(trail.track), [trail]);
+  const bbox = useMemo(() => {
+    if (trail) return computeTrackBounds(trail.track);
+    return waypoints && computeBoundingBox(waypoints.map(({ lon, lat }) => [lon, lat]));
+  }, [trail, waypoints]);
   const mapRef = useRef<MapHandle>(null);
   const target = bbox ? { bbox, ...TRACK_FIT } : { center: place, zoom: PLACE_ZOOM };
   return (
@@ -56,9 +66,20 @@ export function PlaceMap({ place, trail, children, ...mapProps }: PlaceMapProps)
         initialTarget={target}
         style={StyleSheet.absoluteFill}
       >
-        {trail ? (
-          <TrackLayer trail={trail} />
-        ) : (
+        {trail && <TrackLayer trail={trail} />}
+        {waypoints?.map(({ name, ...coordinates }, index) => (
+          <MapMarker
+            key={index}
+            coordinates={coordinates}
+            label={name}
+            onPress={name ? (): void => showToast({ message: name }) : undefined}
+          >
+            <Pin color={MAP_COLORS.track} diameter={24}>
+              <Icon name="flag" size={14} tint={MAP_COLORS.outline} />
+            </Pin>
+          </MapMarker>
+        ))}
+        {!bbox && (
           <MapMarker coordinates={place} label={t(`common:category.${place.category}`)}>
             <CategoryPin category={place.category} />
           </MapMarker>

@@ -14,13 +14,24 @@ const COLLAPSED_ROW_COUNT = 4;
 const EXPANSION_ROW_COUNT = 60;
 export const START_RADIUS_KM = 0.1;
 
-export function WaypointList({ waypoints }: { waypoints: readonly Waypoint[] }): ReactElement {
+/** A row that is not on the track has no `trackDistanceKm`. */
+export type WaypointRow = Omit<Waypoint, 'type' | 'trackDistanceKm'> & { trackDistanceKm?: number };
+
+export function WaypointList({ waypoints }: { waypoints: readonly WaypointRow[] }): ReactElement {
   const { t } = useTranslation('trails');
   const { formatTrackDistance } = useFormatters();
   const [rowCount, setRowCount] = useState(COLLAPSED_ROW_COUNT);
   // The button would take the room of the one row that it hides.
   const rows = waypoints.length === rowCount + 1 ? waypoints : waypoints.slice(0, rowCount);
   const hiddenCount = waypoints.length - rows.length;
+
+  function formatPosition(trackDistanceKm: number | undefined): string | undefined {
+    if (trackDistanceKm === undefined) return undefined;
+    return trackDistanceKm < START_RADIUS_KM
+      ? t('places.atStart')
+      : t('places.position', { distance: formatTrackDistance(trackDistanceKm) });
+  }
+
   return (
     <ListGroup>
       {rows.map(({ icon, label, description, trackDistanceKm, placeId }, index) => (
@@ -28,14 +39,9 @@ export function WaypointList({ waypoints }: { waypoints: readonly Waypoint[] }):
           key={index}
           icon={icon}
           label={label}
-          description={[
-            trackDistanceKm < START_RADIUS_KM
-              ? t('places.atStart')
-              : t('places.position', { distance: formatTrackDistance(trackDistanceKm) }),
-            description,
-          ]
-            .filter(Boolean)
-            .join(' · ')}
+          description={
+            [formatPosition(trackDistanceKm), description].filter(Boolean).join(' · ') || undefined
+          }
           onPress={placeId ? (): void => openPlace(placeId) : undefined}
         />
       ))}

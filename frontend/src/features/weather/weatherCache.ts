@@ -69,6 +69,12 @@ export function recordPlaceView(entry: WeatherEntry): void {
   });
 }
 
+export function deleteWeatherEntry(placeId: string): void {
+  weatherCache.update(({ entries }) => ({
+    entries: entries.filter(({ place }) => place.id !== placeId),
+  }));
+}
+
 /** Lists the places whose page was opened, the latest first. */
 export function useViewedPlaces(): SavedPlace[] {
   return weatherCache

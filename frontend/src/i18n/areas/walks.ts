@@ -30,7 +30,10 @@ export const walks = defineMessages({
     deleted: '“{{name}}” deleted',
     storageFailed: 'The change could not be saved on this device. Free some space, then try again.',
     unreadable: 'This walk’s track could not be read on this device.',
-    outsideFrance: 'This walk is outside France, so the map and the weather do not cover it.',
+    coverage: {
+      outside_france: 'This walk is outside France, so the map and the weather do not cover it.',
+      too_long: 'This track is too long for one forecast. Open its stages to get their weather.',
+    },
     straightLines: 'Some parts are straight lines that follow no known path.',
     missing: {
       title: 'Walk not found',
@@ -75,8 +78,10 @@ export const walks = defineMessages({
     storageFailed:
       'La modification n’a pas pu être enregistrée sur cet appareil. Libérez de l’espace, puis réessayez.',
     unreadable: 'La trace de cette balade n’a pas pu être lue sur cet appareil.',
-    outsideFrance:
-      'Cette balade est hors de France\u00A0: la carte et la météo ne la couvrent pas.',
+    coverage: {
+      outside_france: 'Cette balade est hors de France\u00A0: la carte et la météo ne la couvrent pas.',
+      too_long: 'Cette trace est trop longue pour une seule prévision. Ouvrez ses étapes pour avoir leur météo.',
+    },
     straightLines: 'Certaines portions sont des lignes droites, hors de tout chemin connu.',
     missing: {
       title: 'Balade introuvable',

@@ -7,16 +7,18 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
+import type { PlaceAction } from '@/features/places/placeAction';
 import { contentColumn, MIN_TOUCH_TARGET, radii, spacing } from '@/theme/metrics';
 
 import { usePlaceActions } from './usePlaceActions';
 
 /** Secondary actions wrap to their own row, above the primary ones, when the bar is too narrow. */
-export function PlaceActionBar({ place }: { place: PlaceSummary }): ReactElement {
-  const { primary, secondary } = usePlaceActions(place);
-
+export function ActionButtons({
+  primary,
+  secondary,
+}: Record<'primary' | 'secondary', PlaceAction[]>): ReactElement {
   return (
-    <ActionBar>
+    <>
       <View style={styles.actions}>
         <View style={styles.primaryActions}>
           {primary.map(({ id, label, icon, onPress }, index) => (
@@ -49,18 +51,23 @@ export function PlaceActionBar({ place }: { place: PlaceSummary }): ReactElement
       {[...primary, ...secondary].map(({ id, overlay }) => (
         <Fragment key={id}>{overlay}</Fragment>
       ))}
+    </>
+  );
+}
+
+export function PlaceActionBar({ place }: { place: PlaceSummary }): ReactElement {
+  return (
+    <ActionBar>
+      <View style={styles.column}>
+        <ActionButtons {...usePlaceActions(place)} />
+      </View>
     </ActionBar>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: {
-    ...contentColumn,
-    flexDirection: 'row',
-    flexWrap: 'wrap-reverse',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-  },
+  column: { ...contentColumn, paddingHorizontal: spacing.lg },
+  actions: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.sm },
   primaryActions: {
     flexGrow: 1,
     flexShrink: 1,

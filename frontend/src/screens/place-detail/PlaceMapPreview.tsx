@@ -8,6 +8,7 @@ import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'rea
 import { blockSecondTap } from '@/components/ui/DoubleTapGuard';
 import { IconButton } from '@/components/ui/IconButton';
 import { PlaceMap } from '@/features/places/PlaceMap';
+import { useWalkWaypoints } from '@/features/walks/useWalkQuery';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { radii, spacing } from '@/theme/metrics';
 
@@ -25,6 +26,7 @@ export function PlaceMapPreview({ place, style, ...mapProps }: PlaceMapPreviewPr
   const styles = useStyles();
   // Place screens stack without limit, while a browser allows about 16 WebGL contexts.
   const isFocused = useIsFocused();
+  const waypoints = useWalkWaypoints(place.id);
 
   function openMap(): void {
     router.push({ pathname: '/place/[id]/map', params: { id: place.id } });
@@ -41,7 +43,7 @@ export function PlaceMapPreview({ place, style, ...mapProps }: PlaceMapPreviewPr
         }}
         style={StyleSheet.absoluteFill}
       >
-        {isFocused && <PlaceMap {...mapProps} place={place} isInteractive={false} />}
+        {isFocused && <PlaceMap {...mapProps} place={place} waypoints={waypoints} isInteractive={false} />}
       </Pressable>
       <IconButton
         variant="surface"

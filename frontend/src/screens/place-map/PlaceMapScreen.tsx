@@ -14,6 +14,7 @@ import { PlaceMap } from '@/features/places/PlaceMap';
 import { getPlaceHref } from '@/features/places/placeNavigation';
 import { useTrailQuery } from '@/features/trails/trailQueries';
 import { useTrailSummaryText } from '@/features/trails/trailText';
+import { useWalkWaypoints } from '@/features/walks/useWalkQuery';
 import { usePlaceDetail } from '@/screens/place-detail/usePlaceDetail';
 import { spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
@@ -27,6 +28,7 @@ export function PlaceMapScreen(): ReactElement {
   const trailQuery = useTrailQuery(summary?.id ?? id, { isEnabled: summary?.trail !== undefined });
   const dangerLayer = useDangerLayer(usePlaceDangers(id).dangers, { trail: trailQuery.data });
   const trailSummaryText = useTrailSummaryText(summary?.trail);
+  const waypoints = useWalkWaypoints(id);
   const title = summary?.name ?? t('tabs.map');
 
   return (
@@ -48,7 +50,7 @@ export function PlaceMapScreen(): ReactElement {
         </View>
       )}
       {summary && (
-        <PlaceMap place={summary} trail={trailQuery.data} isInteractive bottomInset={bottom}>
+        <PlaceMap place={summary} trail={trailQuery.data} waypoints={waypoints} isInteractive bottomInset={bottom}>
           {dangerLayer.markers}
         </PlaceMap>
       )}

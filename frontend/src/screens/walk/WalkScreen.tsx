@@ -15,6 +15,7 @@ import { useWalkSummary } from '@/services/walks/walksStore';
 import { radii } from '@/theme/metrics';
 
 import { EditWalkButton } from './EditWalkButton';
+import { WalkActions } from './WalkActions';
 import { WalkSections } from './WalkSections';
 
 function WalkPage({ summary }: { summary: WalkSummary }): ReactElement {
@@ -24,6 +25,7 @@ function WalkPage({ summary }: { summary: WalkSummary }): ReactElement {
     <Screen
       scrollable
       title={summary.name}
+      footer={walk && <WalkActions walk={summary} />}
       header={
         <ScreenHeader
           hasBackButton
@@ -34,7 +36,7 @@ function WalkPage({ summary }: { summary: WalkSummary }): ReactElement {
         />
       }
     >
-      {walk && <WalkSections walk={walk} />}
+      {walk && <WalkSections walk={{ ...walk, ...summary }} />}
       {!walk && !isError && <Skeleton height={450} radius={radii.lg} />}
       {isError && <RetryBanner message={t('unreadable')} onRetry={() => void refetch()} />}
     </Screen>

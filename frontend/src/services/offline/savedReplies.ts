@@ -43,6 +43,7 @@ type MaybePromise<Value> = Value | Promise<Value>;
 type SavedReader<Entry> = (request: {
   params: Parsed<Entry, 'params'>;
   query: Parsed<Entry, 'query'>;
+  entry?: PlaceEntry;
 }) => MaybePromise<Savable<Reply<Entry>> | null>;
 
 const CURSOR_PREFIX = 'saved:';
@@ -89,9 +90,9 @@ function listSearchedPlaces({
 /** Creates the reader of an endpoint whose `params.id` is a place. */
 function createPlaceReader<Query, Body>(
   readReply: (entry: PlaceEntry, query: Query) => MaybePromise<Body>,
-): (request: { params: { id: string }; query: Query }) => Promise<Body | null> {
-  return async ({ params: { id }, query }) => {
-    const entry = await readPlaceEntry(id);
+): (request: { params: { id: string }; query: Query; entry?: PlaceEntry }) => Promise<Body | null> {
+  return async ({ params: { id }, query, entry: givenEntry }) => {
+    const entry = givenEntry ?? (await readPlaceEntry(id));
     if (!entry) return null;
     await registerSavedImage(id, entry.place.thumbnailUrl);
     return readReply(entry, query);
@@ -167,10 +168,11 @@ function serializeQuery(query: object = {}): object {
   return Object.fromEntries(entries.map(([name, value]) => [name, String(value)]));
 }
 
-/** Serves a request from the offline regions. Returns null when they cannot. */
+/** Serves a request from the offline regions, or from `entry`. Returns null when they cannot. */
 export async function readSavedReply(
   endpoint: Endpoint,
   request: UntypedRequest,
+  entry?: PlaceEntry,
 ): Promise<object | null> {
   const readReply = SAVED_READERS[endpoint.name as EndpointName];
   if (!readReply) return null;
@@ -181,6 +183,7 @@ export async function readSavedReply(
   const reply = (await readReply({
     params: params?.data,
     query,
+    entry,
   } as never)) as Savable<object> | null;
   if (!reply) return null;
   const { isSaved, savedAt } = reply;

@@ -86,7 +86,7 @@ export async function readWalkReply(
   walk: WalkSummary,
   endpoint: Endpoint,
   request: UntypedRequest,
-): Promise<object> {
+): Promise<unknown> {
   const name = endpoint.name as EndpointName;
   const reply = REPORT_ENDPOINT_NAMES.includes(name)
     ? await readReportReply(api, walk, endpoint, request)

@@ -81,7 +81,7 @@ async function requestReport(
   return savedReport;
 }
 
-/** Returns a recent report, or the last one received when the server does not respond. */
+/** Returns a recent report, or the last one received when the request fails. */
 export async function loadWalkReport(api: ApiClient, walkId: string): Promise<SavedReport> {
   const savedReport = await readSavedReport(walkId);
   if (savedReport && isReportFresh(savedReport)) return savedReport;
@@ -89,5 +89,5 @@ export async function loadWalkReport(api: ApiClient, walkId: string): Promise<Sa
     sendRequest: () =>
       sharePending(pendingRequests, walkId, () => requestReport(api, walkId, savedReport?.report)),
     readFallback: async () => savedReport,
-  });
+  }).catch((error: unknown) => savedReport ?? Promise.reject(error));
 }

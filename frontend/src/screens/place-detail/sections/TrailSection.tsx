@@ -18,7 +18,13 @@ import { radii, spacing } from '@/theme/metrics';
 import { TrailExports, TrailRows } from './TrailActions';
 import { TrailOverview } from './TrailOverview';
 
-export function TrailSection({ place }: { place: PlaceSummary }): ReactElement {
+interface TrailSectionProps {
+  place: PlaceSummary;
+  /** False for a private walk for which the server has no weather and no map. */
+  isCovered?: boolean;
+}
+
+export function TrailSection({ place, isCovered = true }: TrailSectionProps): ReactElement {
   const { t } = useTranslation('trails');
   const isOnline = useIsOnline();
   const summaryText = useTrailSummaryText(place.trail);
@@ -31,8 +37,8 @@ export function TrailSection({ place }: { place: PlaceSummary }): ReactElement {
         {trail.isDemo && <Banner tone="warning" icon="science" message={t('notes.demo')} />}
         {trail.isApproximate && <Banner tone="warning" message={t('notes.approximate')} />}
         <TrailStatisticsCard trail={trail} />
-        <TrailRows place={place} trail={trail} />
-        <SaveHikeButton place={place} trail={trail} />
+        {isCovered && <TrailRows place={place} trail={trail} />}
+        {isCovered && <SaveHikeButton place={place} trail={trail} />}
         <TrailExports place={place} trail={trail} />
       </View>
     );
