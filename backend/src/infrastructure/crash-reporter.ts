@@ -30,7 +30,11 @@ const MAX_FINGERPRINT_COUNT = 200;
 const STACK_FRAME_PATTERN = /^ {4}at .+:\d+:\d+\)?$/gm;
 
 /** Replaces the message by the code, since a message can quote an address, a position or a text. */
-export function createRedactedError({ type = 'Error', code, stack }: Required<LogRecord>['err']): Error {
+export function createRedactedError({
+  type = 'Error',
+  code,
+  stack,
+}: Required<LogRecord>['err']): Error {
   const message = String(code ?? '');
   const frames = stack?.match(STACK_FRAME_PATTERN) ?? [];
   return Object.assign(new Error(message), {

@@ -18,7 +18,9 @@ interface AppProvidersProps {
 
 /** Wraps the router, so that the error boundary has the theme, language and services too. */
 export function AppProviders({ services, children }: AppProvidersProps): ReactElement {
-  const [apiClient] = useState(() => addWalkReplies(addOfflineFallback(createApiClient(services.apiUrl))));
+  const [apiClient] = useState(() =>
+    addWalkReplies(addOfflineFallback(createApiClient(services.apiUrl))),
+  );
   const [queryClient] = useState(() => createQueryClient(services.crashReporter));
   return (
     <ServicesContext value={services}>

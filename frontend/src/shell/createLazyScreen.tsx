@@ -11,7 +11,9 @@ import { useTheme } from '@/theme/useTheme';
 import { LAZY_SCREENS_QUERY, type LazyScreens } from './lazyScreensQuery';
 
 /** Returns a route component for an export of `lazyScreens`. */
-export function createLazyScreen(exportName: Extract<keyof LazyScreens, `${string}Screen`>): ComponentType {
+export function createLazyScreen(
+  exportName: Extract<keyof LazyScreens, `${string}Screen`>,
+): ComponentType {
   return function LazyScreen(): ReactElement {
     const { t } = useTranslation();
     const { colors } = useTheme();

@@ -110,6 +110,10 @@ export async function computeTrackReport(
       await computeTrailHours(dependencies, trail, elevationM, WEEK_QUERY),
     ),
     bulletinReport: await getSiteBulletinReport(dependencies, site),
-    tideModel: await findSiteTideModel(dependencies, { ...start, descriptionFr: null, descriptionEn: null }, line),
+    tideModel: await findSiteTideModel(
+      dependencies,
+      { ...start, descriptionFr: null, descriptionEn: null },
+      line,
+    ),
   };
 }

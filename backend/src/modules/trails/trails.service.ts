@@ -104,7 +104,11 @@ export async function listTrailPlaces(
 ): Promise<Page<TrailPlace>> {
   const { database, clock } = dependencies;
   const { place, trackData } = await loadPublishedTrail(dependencies, placeId);
-  const rows = await listPlacesNearTrack(database, { placeId: place.id }, getParisDate(clock.getNow()));
+  const rows = await listPlacesNearTrack(
+    database,
+    { placeId: place.id },
+    getParisDate(clock.getNow()),
+  );
   const distancesKm = computeTrackDistancesKm(
     trackData,
     rows.map(({ lon, lat }) => ({ lon, lat })),

@@ -36,7 +36,13 @@ interface PlaceMapProps {
 }
 
 /** Fills its parent with a map centered on `place`, or fitted to its `trail`. */
-export function PlaceMap({ place, trail, waypoints, children, ...mapProps }: PlaceMapProps): ReactElement {
+export function PlaceMap({
+  place,
+  trail,
+  waypoints,
+  children,
+  ...mapProps
+}: PlaceMapProps): ReactElement {
   const { t } = useTranslation(['map', 'common']);
   const bbox = useMemo(() => {
     if (trail) return computeTrackBounds(trail.track);

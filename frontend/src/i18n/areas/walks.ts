@@ -79,8 +79,10 @@ export const walks = defineMessages({
       'La modification n’a pas pu être enregistrée sur cet appareil. Libérez de l’espace, puis réessayez.',
     unreadable: 'La trace de cette balade n’a pas pu être lue sur cet appareil.',
     coverage: {
-      outside_france: 'Cette balade est hors de France\u00A0: la carte et la météo ne la couvrent pas.',
-      too_long: 'Cette trace est trop longue pour une seule prévision. Ouvrez ses étapes pour avoir leur météo.',
+      outside_france:
+        'Cette balade est hors de France\u00A0: la carte et la météo ne la couvrent pas.',
+      too_long:
+        'Cette trace est trop longue pour une seule prévision. Ouvrez ses étapes pour avoir leur météo.',
     },
     straightLines: 'Certaines portions sont des lignes droites, hors de tout chemin connu.',
     missing: {

@@ -43,7 +43,9 @@ export function PlaceMapPreview({ place, style, ...mapProps }: PlaceMapPreviewPr
         }}
         style={StyleSheet.absoluteFill}
       >
-        {isFocused && <PlaceMap {...mapProps} place={place} waypoints={waypoints} isInteractive={false} />}
+        {isFocused && (
+          <PlaceMap {...mapProps} place={place} waypoints={waypoints} isInteractive={false} />
+        )}
       </Pressable>
       <IconButton
         variant="surface"

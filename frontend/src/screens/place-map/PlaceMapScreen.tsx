@@ -50,7 +50,13 @@ export function PlaceMapScreen(): ReactElement {
         </View>
       )}
       {summary && (
-        <PlaceMap place={summary} trail={trailQuery.data} waypoints={waypoints} isInteractive bottomInset={bottom}>
+        <PlaceMap
+          place={summary}
+          trail={trailQuery.data}
+          waypoints={waypoints}
+          isInteractive
+          bottomInset={bottom}
+        >
           {dangerLayer.markers}
         </PlaceMap>
       )}

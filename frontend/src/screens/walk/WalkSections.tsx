@@ -4,7 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
+import { DangersSection } from '@/features/dangers/DangersSection';
 import { EmergencyRow } from '@/features/emergency/EmergencyRow';
+import { GpxExportButton } from '@/features/trails/GpxExportButton';
 import { HighestPointWeather } from '@/features/trails/HighestPointWeather';
 import { ClimatePanel } from '@/features/weather/climate/ClimatePanel';
 import { WeatherPanel } from '@/features/weather/WeatherPanel';
@@ -26,11 +28,17 @@ export function WalkSections({ walk }: { walk: Walk }): ReactElement {
     <>
       {coverage !== 'covered' && <Banner message={t(`coverage.${coverage}`)} />}
       {isCovered && <AnswerSection place={place} />}
-      {Boolean(walk.straightLines?.length) && <Banner tone="warning" message={t('straightLines')} />}
+      {isCovered && <DangersSection place={place} />}
+      {Boolean(walk.straightLines?.length) && (
+        <Banner tone="warning" message={t('straightLines')} />
+      )}
       {walk.trail ? (
         <TrailSection place={place} isCovered={isCovered} />
       ) : (
-        <PlaceMapPreview place={place} />
+        <>
+          <PlaceMapPreview place={place} />
+          <GpxExportButton place={place} />
+        </>
       )}
       {walk.waypoints.length > 0 && (
         <WaypointsSection track={walk.track} waypoints={walk.waypoints} />
