@@ -32,6 +32,8 @@ export interface MapMarkerProps {
   heading?: number;
   zIndex?: number;
   onPress?: () => void;
+  /** Makes the marker draggable: at once on the web, and after a long press on a phone. */
+  onDragEnd?: (coordinates: Coordinates) => void;
   children: ReactElement;
 }
 

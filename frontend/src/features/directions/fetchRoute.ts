@@ -1,7 +1,7 @@
 import { MAP_ENDPOINTS } from '@vadrouille/domain/api/maps';
 import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
 import { formatPointQuery } from '@vadrouille/domain/geo/geo-query';
-import type { Route, TravelMode } from '@vadrouille/domain/routing/route';
+import type { Route, RouteAvoidance, TravelMode } from '@vadrouille/domain/routing/route';
 
 import { getLocale } from '@/i18n/getLocale';
 import type { ApiClient } from '@/services/api/apiClient';
@@ -15,12 +15,14 @@ interface RouteRequest {
   heading?: number | null;
   /** The server's default is today. */
   date?: string;
+  /** Replaces the user's choice. */
+  avoid?: RouteAvoidance[];
 }
 
 /** Requests a route in the user's language and units, that avoids what they chose to. */
 export function fetchRoute(
   api: ApiClient,
-  { from, to, ...options }: RouteRequest,
+  { from, to, avoid, ...options }: RouteRequest,
   signal?: AbortSignal,
 ): Promise<Route> {
   const { units, routeAvoidances } = getPreferences();
@@ -30,7 +32,7 @@ export function fetchRoute(
     to: formatPointQuery(to),
     locale: getLocale(),
     units,
-    avoid: routeAvoidances?.join() || undefined,
+    avoid: (avoid ?? routeAvoidances)?.join() || undefined,
   };
   return api.sendRequest(MAP_ENDPOINTS.getRoute, { query, signal });
 }

@@ -3,7 +3,7 @@ import { Platform, View } from 'react-native';
 import { type MapMarker, Marker } from 'react-native-maps';
 
 import type { MapMarkerProps } from '../mapTypes';
-import { BearingContext, convertToLatLng } from './nativeCamera';
+import { BearingContext, convertFromLatLng, convertToLatLng } from './nativeCamera';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 /** Delays (ms) of Android's snapshots of a changed view. The second allows for a late icon font. */
@@ -16,6 +16,7 @@ export function NativeMarker({
   heading,
   zIndex = 1,
   onPress,
+  onDragEnd,
   children,
 }: MapMarkerProps): ReactElement {
   const bearing = useContext(BearingContext);
@@ -43,6 +44,8 @@ export function NativeMarker({
       accessibilityLabel={label}
       stopPropagation={onPress !== undefined}
       onPress={onPress && (() => onPress())}
+      draggable={onDragEnd !== undefined}
+      onDragEnd={({ nativeEvent }) => onDragEnd?.(convertFromLatLng(nativeEvent.coordinate))}
     >
       <View
         accessible={label !== undefined}

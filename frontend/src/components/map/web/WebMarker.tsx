@@ -1,5 +1,5 @@
 import { Marker } from 'maplibre-gl';
-import { type ReactElement, useLayoutEffect, useState } from 'react';
+import { type ReactElement, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { View } from 'react-native';
 
@@ -15,6 +15,7 @@ export function WebMarker({
   heading,
   zIndex = 1,
   onPress,
+  onDragEnd,
   children,
 }: MapMarkerProps): ReactElement {
   const map = useMapLibre();
@@ -39,6 +40,22 @@ export function WebMarker({
     element.removeAttribute('aria-label');
     return () => void marker.remove();
   }, [map, marker]);
+
+  const isDraggable = onDragEnd !== undefined;
+  const handleDragEnd = useEffectEvent(() => {
+    const target = marker.getLngLat();
+    // `coordinates` decides where the marker is, also when the parent rejects the move.
+    marker.setLngLat([lon, lat]);
+    onDragEnd?.({ lon: target.lng, lat: target.lat });
+  });
+  useLayoutEffect(() => {
+    if (!isDraggable) return undefined;
+    const subscription = marker.setDraggable(true).on('dragend', () => handleDragEnd());
+    return (): void => {
+      subscription.unsubscribe();
+      marker.setDraggable(false);
+    };
+  }, [marker, isDraggable]);
 
   return createPortal(
     onPress ? (
