@@ -11,6 +11,7 @@ import { registerExplorerRoutes } from './modules/community/explorers.routes';
 import { registerConditionRoutes } from './modules/conditions/conditions.routes';
 import { registerVoteRoutes } from './modules/contributions/votes.routes';
 import { registerDangerRoutes } from './modules/dangers/dangers.routes';
+import { registerElevationRoutes } from './modules/elevation/elevation.routes';
 import { registerHealthRoutes } from './modules/health/health.routes';
 import { registerDecisionRoutes } from './modules/moderation/decisions.routes';
 import { registerQueueRoutes } from './modules/moderation/queues.routes';
@@ -42,6 +43,7 @@ export const ROUTE_PLUGINS: RoutePlugin[] = [
   registerConditionRoutes,
   registerDangerRoutes,
   registerDecisionRoutes,
+  registerElevationRoutes,
   registerExplorerRoutes,
   registerHealthRoutes,
   registerReportRoutes,

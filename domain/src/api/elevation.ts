@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { trackReportRequestSchema } from '../walks/track-report';
+import { WALK_MAX_SEGMENT_COUNT } from '../walks/limits';
 import { walkTrackSchema } from '../walks/walk-geometry';
 import { defineEndpoints } from './endpoint';
 
@@ -8,7 +8,7 @@ export const ELEVATION_ENDPOINTS = defineEndpoints({
   sampleTrackElevation: {
     route: 'POST /tracks/elevation',
     access: 'visitor',
-    body: trackReportRequestSchema.pick({ track: true }),
+    body: z.object({ track: walkTrackSchema.min(1).max(WALK_MAX_SEGMENT_COUNT) }),
     reply: z.object({
       track: walkTrackSchema
         .nullable()

@@ -3,6 +3,7 @@ import { AMENITY_ENDPOINTS } from './amenities';
 import { COMMUNITY_ENDPOINTS } from './community';
 import { CONDITION_ENDPOINTS } from './conditions';
 import { CONTRIBUTION_ENDPOINTS } from './contributions';
+import { ELEVATION_ENDPOINTS } from './elevation';
 import { EXPLORER_ENDPOINTS } from './explorers';
 import { LOOP_ENDPOINTS } from './loops';
 import { MAP_ENDPOINTS } from './maps';
@@ -26,6 +27,7 @@ export const ENDPOINTS = {
   ...COMMUNITY_ENDPOINTS,
   ...CONDITION_ENDPOINTS,
   ...CONTRIBUTION_ENDPOINTS,
+  ...ELEVATION_ENDPOINTS,
   ...EXPLORER_ENDPOINTS,
   ...LOOP_ENDPOINTS,
   ...MAP_ENDPOINTS,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { drawingSchema } from './drawing';
 import { latSchema, lonSchema, type WalkSummary } from './walk';
 
 export const walkTrackSchema = z.array(
@@ -29,6 +30,7 @@ export const walkGeometrySchema = z.object({
     .describe('Set for a routed line, which is precise however far apart its points are.'),
   hasModelElevation: z.boolean().optional(),
   straightLines: walkTrackSchema.optional().describe('The parts of `track` that follow no path.'),
+  drawing: drawingSchema.optional().describe('Present for a drawn walk.'),
 });
 export type WalkGeometry = z.infer<typeof walkGeometrySchema>;
 

@@ -22,6 +22,7 @@ import { trailSheet } from './areas/trailSheet';
 import { tripScreen } from './areas/tripScreen';
 import { trips } from './areas/trips';
 import { walkImage } from './areas/walkImage';
+import { walkPlanning } from './areas/walkPlanning';
 import { walks } from './areas/walks';
 
 /** The areas that load with `lazyScreens`. */
@@ -50,5 +51,6 @@ export const lazyMessages = {
   tripScreen,
   trips,
   walkImage,
+  walkPlanning,
   walks,
 };

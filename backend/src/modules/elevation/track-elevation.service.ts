@@ -16,7 +16,10 @@ function roundPoint([lon, lat, elevationM]: TrackPoint): TrackPoint {
 }
 
 /** Resolves to null outside the fine models, and for a track longer than a walking route's span. */
-export async function sampleTrackElevation(database: Database, track: Track): Promise<Track | null> {
+export async function sampleTrackElevation(
+  database: Database,
+  track: Track,
+): Promise<Track | null> {
   if (getLengthM(measureTrack(track)) > MAX_ROUTE_SPAN_M.walk) return null;
   const sampledTrack = await (await createElevationFiller(database)).sampleTrack(track);
   return sampledTrack?.map((points) => points.map(roundPoint)) ?? null;

@@ -17,7 +17,10 @@ export function usePlannedFigures(): (figures: PlannedFigures) => string {
     const climbTexts =
       gainM === null || durationMin === null
         ? [t('unknownGain'), `≥\u00A0${formatDuration(computeDurationMin(distanceKm, 0, 0))}`]
-        : [t('directions:gain', { elevation: formatElevation(gainM) }), formatDuration(durationMin)];
+        : [
+            t('directions:gain', { elevation: formatElevation(gainM) }),
+            formatDuration(durationMin),
+          ];
     return [formatTrackDistance(distanceKm), ...climbTexts].join('\u00A0· ');
   };
 }

@@ -103,7 +103,11 @@ export function DrawingEditor({ initialDraft }: { initialDraft: Draft }): ReactE
             label={t('draw.deletePoint')}
             onPress={() => applyEdit((current) => deletePoint(current, selectedPoint))}
           />
-          <Button variant="secondary" label={t('draw.done')} onPress={() => setSelection(undefined)} />
+          <Button
+            variant="secondary"
+            label={t('draw.done')}
+            onPress={() => setSelection(undefined)}
+          />
         </ButtonRow>
       ) : (
         <ButtonRow>
@@ -135,11 +139,7 @@ export function DrawingEditor({ initialDraft }: { initialDraft: Draft }): ReactE
       <PlanningMap
         mapRef={mapRef}
         label={t('draw.mapLabel')}
-        initialTarget={
-          line.track.length > 0
-            ? createTrackTarget(line.track)
-            : centerTarget
-        }
+        initialTarget={line.track.length > 0 ? createTrackTarget(line.track) : centerTarget}
         onPick={handlePick}
         onUserGesture={() => (isCameraSetRef.current = true)}
         style={styles.map}
@@ -150,7 +150,9 @@ export function DrawingEditor({ initialDraft }: { initialDraft: Draft }): ReactE
           selectedPoint={selectedPoint}
           onSelect={handleSelect}
           onMove={(point, target) => applyEdit((current) => movePoint(current, point, target))}
-          onInsert={(ends, point) => applyEdit((current) => insertPoint(current, ends, point), point)}
+          onInsert={(ends, point) =>
+            applyEdit((current) => insertPoint(current, ends, point), point)
+          }
         />
       </PlanningMap>
       <View style={styles.tools}>

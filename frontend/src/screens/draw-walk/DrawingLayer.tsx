@@ -66,7 +66,11 @@ export function DrawingLayer({
   const straightColor = isDark ? MAP_COLORS.dottedTrackOnDark : MAP_COLORS.track;
   return (
     <>
-      <MapLine segments={useSegments(line.pendingLines)} color={MAP_COLORS.stalePosition} isDashed />
+      <MapLine
+        segments={useSegments(line.pendingLines)}
+        color={MAP_COLORS.stalePosition}
+        isDashed
+      />
       <MapLine segments={useSegments(line.routedLines)} color={MAP_COLORS.track} />
       <MapLine segments={useSegments(line.straightLines)} color={straightColor} isDashed />
       {points.map((point, index) => {

@@ -28,7 +28,9 @@ export function createDraft(walkId?: string, drawing: Drawing = { points: [], le
 /** Keeps the legs that any of `pointLists` uses, in either direction. */
 export function selectLegs(legs: Drawing['legs'], pointLists: Coordinates[][]): Drawing['legs'] {
   const usedKeys = new Set(
-    pointLists.flatMap(listLegEnds).flatMap(({ from, to }) => [getLegKey(from, to), getLegKey(to, from)]),
+    pointLists
+      .flatMap(listLegEnds)
+      .flatMap(({ from, to }) => [getLegKey(from, to), getLegKey(to, from)]),
   );
   return Object.fromEntries(Object.entries(legs).filter(([key]) => usedKeys.has(key)));
 }
@@ -68,7 +70,9 @@ export function undoEdit(initialDraft: Draft): void {
 /** A leg is stored by its ends, so the order in which replies arrive is irrelevant. */
 export function storeLeg(initialDraft: Draft, key: string, leg: DrawnLeg): void {
   updateDraft(initialDraft, (draft) =>
-    leg.isProvisional && draft.legs[key] ? draft : { ...draft, legs: { ...draft.legs, [key]: leg } },
+    leg.isProvisional && draft.legs[key]
+      ? draft
+      : { ...draft, legs: { ...draft.legs, [key]: leg } },
   );
 }
 

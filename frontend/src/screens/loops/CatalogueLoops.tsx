@@ -18,7 +18,7 @@ import type { LoopTarget } from './loopTarget';
 const RADIUS_KM = 2;
 const MAX_HIKE_COUNT = 2;
 
-function HikeRow({ id, name, trail, distanceKm = 0 }: PlaceSummary): ReactElement {
+function HikeRow({ id, name, trail, distanceKm }: PlaceSummary): ReactElement {
   const { t } = useTranslation('walkPlanning');
   const distance = useFormatters().formatDistance(distanceKm ?? 0);
   return (
@@ -39,7 +39,7 @@ interface CatalogueLoopsProps {
 /** Of the catalogue's loops that start nearby, lists those nearest to `target`. */
 export function CatalogueLoops({ start, target }: CatalogueLoopsProps): ReactElement | null {
   const { t } = useTranslation('walkPlanning');
-  const { data } = useApiQuery(PLACE_ENDPOINTS.listPlaces, {
+  const { data } = useApiQuery(PLACE_ENDPOINTS.searchPlaces, {
     query: {
       category: 'trail',
       shape: 'loop',

@@ -35,7 +35,8 @@ export function LoopResults({ query, selectedIndex, onSelect }: LoopResultsProps
     const names = places.slice(0, MAX_NAMED_PLACE_COUNT).map(({ name }) => name);
     const shares = [
       t('loops.pathShare', { share: formatPercent(100 * pathShare) }),
-      waymarkedShare > 0 && t('loops.waymarkedShare', { share: formatPercent(100 * waymarkedShare) }),
+      waymarkedShare > 0 &&
+        t('loops.waymarkedShare', { share: formatPercent(100 * waymarkedShare) }),
     ];
     const passedPlaces = names.length > 0 && t('loops.passes', { names: names.join(', ') });
     return [shares.filter(Boolean).join('\u00A0· '), passedPlaces].filter(Boolean).join('\n');
@@ -45,7 +46,9 @@ export function LoopResults({ query, selectedIndex, onSelect }: LoopResultsProps
     return <Banner icon="wrong-location" message={t('loops.noNetwork')} />;
   }
   if (!data && error) {
-    return <RetryBanner message={describeRouteError(error, 'walk')} onRetry={() => void refetch()} />;
+    return (
+      <RetryBanner message={describeRouteError(error, 'walk')} onRetry={() => void refetch()} />
+    );
   }
   if (!data) {
     return (
@@ -61,9 +64,9 @@ export function LoopResults({ query, selectedIndex, onSelect }: LoopResultsProps
     <>
       {data.isDemo && <Banner tone="warning" message={t('directions:demo')} />}
       <OptionList
-        label={t('loops.generated')}
+        title={t('loops.generated')}
         options={data.items.map((loop, index) => ({
-          value: String(index),
+          value: index,
           label: formatFigures({
             distanceKm: loop.distanceM / 1000,
             gainM: loop.gainM,
@@ -71,8 +74,8 @@ export function LoopResults({ query, selectedIndex, onSelect }: LoopResultsProps
           }),
           description: describeLoop(loop),
         }))}
-        value={String(selectedIndex)}
-        onChange={(value) => onSelect(Number(value))}
+        value={selectedIndex}
+        onSelect={onSelect}
       />
       {warnings.map((name) => (
         <Banner key={name} {...WARNING_STYLES[name]} message={t(`directions:warnings.${name}`)} />

@@ -11,7 +11,7 @@ import type { IconName } from '@/theme/icons';
 const ACTIONS = [
   { name: 'file', icon: 'folder-open', href: '/open-track' },
   { name: 'draw', icon: 'gesture', href: '/draw-walk' },
-  { name: 'loop', icon: 'loop', href: '/loops' },
+  { name: 'loop', icon: 'loop', href: '/find-loop' },
   { name: 'record', icon: 'radio-button-checked', href: '/record' },
 ] as const satisfies { name: string; icon: IconName; href: Href }[];
 
