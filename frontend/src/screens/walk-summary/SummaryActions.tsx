@@ -14,6 +14,7 @@ import { useExplorerGate } from '@/features/auth/useExplorerGate';
 import { AddPhotosSheet } from '@/features/photos/AddPhotosSheet';
 import type { PlaceAction } from '@/features/places/placeAction';
 import { ReviewSheet } from '@/features/reviews/ReviewSheet';
+import { useShareWalkImage } from '@/features/walk-image/useShareWalkImage';
 import { useSessionUser } from '@/services/session/session';
 import { getWalkHref } from '@/services/walks/walkNavigation';
 import { contentColumn, spacing } from '@/theme/metrics';
@@ -37,6 +38,7 @@ export function SummaryActions({ walk, places }: SummaryActionsProps): ReactElem
   const user = useSessionUser();
   const runAsExplorer = useExplorerGate();
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const imageAction = useShareWalkImage(walk);
   const onlyPlace = places.length === 1 ? places[0] : undefined;
 
   function closeSheet(): void {
@@ -67,9 +69,10 @@ export function SummaryActions({ walk, places }: SummaryActionsProps): ReactElem
     icon: 'show-chart',
     onPress: () => router.navigate(getWalkHref(walk.id)),
   };
-  const mainAction = walk.sourcePlaceId ? reviewAction : detailsAction;
+  const mainAction = walk.sourcePlaceId ? reviewAction : imageAction;
   const otherActions = [
     ...(places.length > 0 ? [reviewAction, photoAction] : []),
+    imageAction,
     publishAction,
     detailsAction,
   ].filter((action) => action !== mainAction);
@@ -134,6 +137,7 @@ export function SummaryActions({ walk, places }: SummaryActionsProps): ReactElem
         />
       </View>
       {renderSheet()}
+      {imageAction.overlay}
     </ActionBar>
   );
 }
