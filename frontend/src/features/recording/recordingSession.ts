@@ -141,6 +141,7 @@ function createRecordingSession(services: AppServices): RecordingSession {
     const { recording } = recordingStore.getState();
     watch.detachClient('recording').catch(reportError);
     const isStored = await recordingStore.commit((state) => ({ ...state, recording: null }));
+    replayEntries([]);
     if (recording && isStored) await openLog(recording.id).deleteLog().catch(reportError);
   }
 
