@@ -90,10 +90,6 @@ describe('the log', () => {
       encodeLogEntry(second).slice(0, -4) +
       encodeLogEntry('break') +
       encodeLogEntry({ ...third, lon: -1.5, altitudeM: null });
-    expect(decodeLog(text)).toEqual([
-      first,
-      'break',
-      { ...third, lon: -1.5, altitudeM: null },
-    ]);
+    expect(decodeLog(text)).toEqual([first, 'break', { ...third, lon: -1.5, altitudeM: null }]);
   });
 });

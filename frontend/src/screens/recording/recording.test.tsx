@@ -124,7 +124,9 @@ test('pausing the recording keeps the guidance, and a hike given up is not done'
 
 test('after three walks, a hike shows the own pace beside the formula', async () => {
   await launchTrail(undefined, { distanceKm: 4, gainM: 400, lossM: 400, durationMin: 108 });
-  const track = createTrack('0,0 1000,0').map((points) => points.map(([lon, lat]) => [lon, lat, 500]));
+  const track = createTrack('0,0 1000,0').map((points) =>
+    points.map(([lon, lat]) => [lon, lat, 500]),
+  );
   const outing = { startedAt: '2027-06-21T07:00:00.000Z', movingTimeS: 900 };
   for (let count = 0; count < 3; count++) {
     expect(screen.queryByText(/^At your pace/)).toBeNull();
@@ -139,4 +141,30 @@ test('after three walks, a hike shows the own pace beside the formula', async ()
   }
   expect(screen.getByText(/^At your pace: 2\sh\s15\smin$/)).toBeVisible();
   expect(screen.getByText(/^1\sh\s48\smin$/)).toBeVisible();
+});
+
+test('guidance on a private walk resumes after a kill, and never sends its id or name', async () => {
+  const firstRun = await launchApp('/plan');
+  const { id } = await act(() =>
+    saveWalk({ name: 'Secret', origin: 'drawn', track: createTrack('0,0 1000,0'), toleranceM: 1 }),
+  );
+  firstRun.unmount();
+  const secondRun = await launchApp(`/walk/${id}`);
+  await advanceTime(1000);
+  await pressButtons('Start trail', 'Start');
+  await secondRun.walkEast(0, 400);
+  secondRun.unmount();
+
+  const thirdRun = await launchApp('/navigation', {}, { permission: 'granted' });
+  await advanceTime(1000);
+  expect(screen.getByText('Recording interrupted')).toBeVisible();
+  await pressButtons('Continue');
+  await thirdRun.walkEast(400, 1000);
+  await pressButtons('Done');
+
+  expect(screen.getByLabelText(/^Distance, 1.0\skm, Estimate: 1.0\skm/)).toBeVisible();
+  expect(listWalks().map(({ sourcePlaceId }) => sourcePlaceId)).toEqual([undefined, undefined]);
+  const sentText = JSON.stringify([secondRun.requests, thirdRun.requests]);
+  expect(sentText).toContain('/dangers');
+  expect(sentText).not.toMatch(new RegExp(`${id}|Secret`));
 });

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { DangersSection } from '@/features/dangers/DangersSection';
 import { EmergencyRow } from '@/features/emergency/EmergencyRow';
+import { WalkSummaryRow } from '@/features/recording/WalkSummaryRow';
 import { GpxExportButton } from '@/features/trails/GpxExportButton';
 import { HighestPointWeather } from '@/features/trails/HighestPointWeather';
 import { ClimatePanel } from '@/features/weather/climate/ClimatePanel';
@@ -26,6 +27,7 @@ export function WalkSections({ walk }: { walk: Walk }): ReactElement {
   const isCovered = walk.trail !== undefined && coverage === 'covered';
   return (
     <>
+      {walk.outing && <WalkSummaryRow walkId={walk.id} />}
       {coverage !== 'covered' && <Banner message={t(`coverage.${coverage}`)} />}
       {isCovered && <AnswerSection place={place} />}
       {isCovered && <DangersSection place={place} />}
