@@ -11,6 +11,7 @@ import {
 import { createLine } from '../../../../test/factories/trail-factory';
 import { advanceTime } from '../../../test/advanceTime';
 import { createFakeLocationProvider } from '../../../test/createFakeLocationProvider';
+import { createDanger } from '../../../test/createDanger';
 import { createPlaceRoutes, TEST_PLACE } from '../../../test/createPlaceRoutes';
 import { phone } from '../../../test/phoneMock';
 import { pressButton } from '../../../test/pressButton';
@@ -30,25 +31,6 @@ const API_URL = 'https://api.test';
 const DANGERS_PATH = `/places/${TEST_PLACE.id}/dangers`;
 
 const getTime = (offsetMs) => new Date(Date.now() + offsetMs).toISOString();
-
-function createDanger(overrides = {}) {
-  return {
-    id: '00000000-0000-4000-8000-0000000000d1',
-    placeId: TEST_PLACE.id,
-    placeName: TEST_PLACE.name,
-    type: 'rockfall',
-    note: '',
-    lat: TEST_PLACE.lat,
-    lon: TEST_PLACE.lon,
-    photo: null,
-    status: 'active',
-    isOwn: false,
-    observedAt: getTime(0),
-    createdAt: getTime(0),
-    expiresAt: null,
-    ...overrides,
-  };
-}
 
 function storeRegionWithDangers(dangers) {
   const placeIds = [TEST_PLACE.id];

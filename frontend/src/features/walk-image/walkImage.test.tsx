@@ -2,7 +2,7 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import Svg from 'react-native-svg';
 
 import { pressButton } from '../../../test/pressButton';
@@ -44,9 +44,9 @@ it('shares a PNG with the known figures', async () => {
   }
   render(
     <QueryClientProvider client={new QueryClient()}>
-      <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
+      <SafeAreaProvider initialMetrics={{ insets: { top: 0, right: 0, bottom: 0, left: 0 }, frame: { x: 0, y: 0, width: 390, height: 844 } }}>
         <Overlay />
-      </SafeAreaInsetsContext>
+      </SafeAreaProvider>
     </QueryClientProvider>,
   );
   act(() => action.onPress());
