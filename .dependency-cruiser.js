@@ -20,7 +20,8 @@ const LAYERS = {
     ['dangers', 'directions', 'photos'],
     ['conditions', 'trail-guide'],
     ['navigation'],
-    ['emergency'],
+    ['checklists', 'emergency'],
+    ['trips'],
   ],
   'frontend/src/screens': [['place-detail'], ['directions']],
   'backend/src': [

@@ -1,3 +1,4 @@
+import { planBSchema, walkPlanBQuerySchema } from '../planning/plan-b';
 import { trackReportRequestSchema, trackReportSchema } from '../walks/track-report';
 import { defineEndpoints } from './endpoint';
 
@@ -7,5 +8,11 @@ export const WALK_ENDPOINTS = defineEndpoints({
     access: 'visitor',
     body: trackReportRequestSchema,
     reply: trackReportSchema,
+  },
+  getWalkPlanB: {
+    route: 'GET /tracks/plan-b',
+    access: 'visitor',
+    query: walkPlanBQuerySchema,
+    reply: planBSchema,
   },
 });

@@ -1,7 +1,7 @@
 import type { PlaceCategory } from '../places/category';
-import type { PlaceSummary } from '../places/place';
 import type { PlaceFilter } from '../places/place-query';
 import { TRAIL_DIFFICULTIES } from '../trails/trail-attributes';
+import type { PlanBOrigin } from './plan-b';
 
 export const PLAN_B_LIMITS = {
   /** Places in each of the two lists. */
@@ -28,7 +28,7 @@ const SHORT_HIKE_DURATION_MIN = 180;
 export function createSimilarityFilter({
   category,
   trail,
-}: Pick<PlaceSummary, 'category' | 'trail'>): Pick<
+}: Pick<PlanBOrigin, 'category' | 'trail'>): Pick<
   PlaceFilter,
   'category' | 'difficulty' | 'maxDurationMin'
 > {

@@ -78,3 +78,12 @@ it.each([
   const listShelters = await insertPlaces(positions);
   expect(getNames(await listShelters())).toEqual(['Same bank, 380 m', 'Same bank, far']);
 });
+
+it('lists alternatives to a private walk from its start', async () => {
+  const start = { lon: 2.9, lat: 47.1 };
+  await insertPlaces({ Beach: start, 'Near the walk': offsetCoordinates(start, 500, 0) });
+  const response = await backend.server.inject(
+    '/tracks/plan-b?near=2.9,47.1&date=2027-07-14&difficulty=easy&durationMin=120',
+  );
+  expect(response.json().indoor).toMatchObject([{ name: 'Near the walk', distanceKm: 0.5 }]);
+});

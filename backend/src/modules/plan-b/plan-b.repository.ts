@@ -1,5 +1,5 @@
-import type { PlaceSummary } from '@vadrouille/domain/places/place';
 import { createWordPattern, FLOOD_PRONE_WORDS } from '@vadrouille/domain/planning/indoor-place';
+import type { PlanBOrigin } from '@vadrouille/domain/planning/plan-b';
 import { createSimilarityFilter, PLAN_B_LIMITS } from '@vadrouille/domain/planning/plan-b-rules';
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
 
@@ -35,7 +35,7 @@ interface CandidateQuery extends Omit<Vicinity, 'near'> {
 }
 
 function selectNearestPlaces(
-  origin: PlaceSummary,
+  origin: PlanBOrigin,
   { favorableDate, condition, category, radiusKm, rowCount }: CandidateQuery,
 ): RawBuilder<SortedPlaceRow> {
   const bounds = [buildVicinityCondition({ category, near: origin, radiusKm })];
@@ -45,14 +45,14 @@ function selectNearestPlaces(
       SELECT id, ${buildUnindexedDistanceM(origin)} AS sort_key FROM ${WEATHER_AS_PLACES}
       WHERE ${sql.join(bounds, sql` AND `)} ORDER BY sort_key, id`,
     rowCount,
-    sql`id <> ${origin.id} AND (access = 'open' OR 'private_property' <> ALL(labels))
+    sql`id IS DISTINCT FROM ${origin.id ?? null} AND (access = 'open' OR 'private_property' <> ALL(labels))
       AND ${condition}`,
   );
 }
 
 export async function listSimilarCandidates(
   database: Database,
-  origin: PlaceSummary,
+  origin: PlanBOrigin,
   date: string,
 ): Promise<PlaceSummaryRow[]> {
   const { category, ...hikeFilter } = createSimilarityFilter(origin);
@@ -73,7 +73,7 @@ type DescribedRow = PlaceSummaryRow & Pick<PlaceRow, 'labels' | 'descriptionFr' 
 /** Lists the nearest museums and castles, with the columns that `isIndoorPlace` reads. */
 export async function listIndoorCandidates(
   database: Database,
-  origin: PlaceSummary,
+  origin: PlanBOrigin,
   date: string,
 ): Promise<DescribedRow[]> {
   const nearestPlaces = selectNearestPlaces(origin, {

@@ -1,6 +1,6 @@
 import type { PlaceSummary } from '@vadrouille/domain/places/place';
 import { isIndoorPlace } from '@vadrouille/domain/planning/indoor-place';
-import type { PlanB, PlanBPlace } from '@vadrouille/domain/planning/plan-b';
+import type { PlanB, PlanBOrigin, PlanBPlace } from '@vadrouille/domain/planning/plan-b';
 import { PLAN_B_LIMITS } from '@vadrouille/domain/planning/plan-b-rules';
 import {
   createPlanDays,
@@ -39,7 +39,7 @@ async function findForecastDay(
 
 async function listSimilarPlaces(
   dependencies: Dependencies,
-  origin: PlaceSummary,
+  origin: PlanBOrigin,
   date: string,
 ): Promise<PlanBPlace[]> {
   const today = getParisDate(dependencies.clock.getNow());
@@ -59,7 +59,7 @@ async function listSimilarPlaces(
 
 async function listIndoorPlaces(
   { database, routing }: Dependencies,
-  origin: PlaceSummary,
+  origin: PlanBOrigin,
   date: string,
 ): Promise<PlanBPlace[]> {
   const candidates = (await listIndoorCandidates(database, origin, date))
@@ -68,15 +68,22 @@ async function listIndoorPlaces(
   return (await rankByTravel(routing, origin, candidates, date)).slice(0, PLAN_B_LIMITS.placeCount);
 }
 
-export async function getPlanB(
+export async function findPlanB(
   dependencies: Dependencies,
-  placeId: string,
+  origin: PlanBOrigin,
   date: string,
 ): Promise<PlanB> {
-  const origin = await getPlace(dependencies, placeId);
   const [similar, indoor] = await Promise.all([
     listSimilarPlaces(dependencies, origin, date),
     listIndoorPlaces(dependencies, origin, date),
   ]);
   return { similar, indoor };
+}
+
+export async function getPlanB(
+  dependencies: Dependencies,
+  placeId: string,
+  date: string,
+): Promise<PlanB> {
+  return findPlanB(dependencies, await getPlace(dependencies, placeId), date);
 }

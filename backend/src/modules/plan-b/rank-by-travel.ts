@@ -1,5 +1,5 @@
 import type { PlaceSummary } from '@vadrouille/domain/places/place';
-import type { PlanBPlace } from '@vadrouille/domain/planning/plan-b';
+import type { PlanBOrigin, PlanBPlace } from '@vadrouille/domain/planning/plan-b';
 import { PLAN_B_LIMITS } from '@vadrouille/domain/planning/plan-b-rules';
 import { sort } from 'd3-array';
 
@@ -18,7 +18,7 @@ const ESTIMATED_SPEED_M_PER_S = 10;
  */
 export async function rankByTravel(
   routing: Pick<RoutingService, 'listDrives'>,
-  origin: PlaceSummary,
+  origin: PlanBOrigin,
   places: PlaceSummary[],
   date: string,
 ): Promise<PlanBPlace[]> {

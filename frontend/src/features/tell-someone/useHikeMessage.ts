@@ -4,6 +4,7 @@ import {
   type Coordinates,
   isInBoundingBox,
 } from '@vadrouille/domain/geo/coordinates';
+import type { PlaceSummary } from '@vadrouille/domain/places/place';
 import { MAP_BBOX } from '@vadrouille/domain/tiles/limits';
 import { getTrailShape } from '@vadrouille/domain/trails/hike-filter';
 import { getCoordinates } from '@vadrouille/domain/trails/track';
@@ -12,18 +13,16 @@ import { getParisDate } from '@vadrouille/domain/weather/paris-days';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { formatPlaceLocality } from '@/features/places/placeLocality';
 import { useDateFormatter } from '@/i18n/useDateFormatter';
 import { useFormatters } from '@/i18n/useFormatters';
 import { useServices } from '@/services/ServicesContext';
 import { createMapUrl, DEGREE_FRACTION_DIGITS } from '@/services/share/createMapUrl';
+import { findWalk } from '@/services/walks/walksStore';
 
 export interface SharedHike {
-  name: string;
+  place: PlaceSummary;
   trail: Trail;
-  /** The start's commune. */
-  locality?: string | null;
-  /** Absent for a private walk, which has no public page. */
-  placeId?: string;
 }
 
 interface Schedule {
@@ -53,7 +52,7 @@ function formatPosition({ lat, lon }: Coordinates): string {
 
 /** Times are French for a hike on the app's map, and the device's elsewhere. */
 export function useHikeMessage(
-  { name, trail, locality, placeId }: SharedHike,
+  { place, trail }: SharedHike,
   { startMs, endMs, hasReturn }: Schedule,
 ): HikeMessage {
   const { t } = useTranslation('tellSomeone');
@@ -78,13 +77,14 @@ export function useHikeMessage(
     return t('message.dayAndTime', { day: formatDay(timeMs), time: formatClock(timeMs) });
   }
 
+  const locality = formatPlaceLocality(place);
   const shape = hasReturn ? 'out_and_back' : getTrailShape(trail);
   const distance = formatters.formatTrackDistance(trail.distanceKm * (hasReturn ? 2 : 1));
   const startText = locality ? `${locality} (${formatPosition(start)})` : formatPosition(start);
   const endText = formatInstant(endMs);
   const paragraphs = [
     [
-      t('message.hike', { name, distance, shape: t(`message.${shape}`) }),
+      t('message.hike', { name: place.name, distance, shape: t(`message.${shape}`) }),
       t('message.end', { time: isFrenchTime ? t('message.timeZone', { time: endText }) : endText }),
     ],
     [t('message.overdue', { time: formatInstant(endMs + OVERDUE_DELAY_MS) })],
@@ -94,7 +94,8 @@ export function useHikeMessage(
       shape === 'one_way'
         ? t('message.finish', { position: formatPosition(finish) })
         : t('message.farthest', { position: formatPosition(farthest) }),
-      placeId && t('message.link', { url: new URL(`/place/${placeId}`, apiUrl).href }),
+      // A private walk has no public page.
+      !findWalk(place.id) && t('message.link', { url: new URL(`/place/${place.id}`, apiUrl).href }),
     ],
   ];
   const message = paragraphs.map((lines) => lines.filter(Boolean).join('\n')).join('\n\n');

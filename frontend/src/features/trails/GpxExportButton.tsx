@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { PLACE_ENDPOINTS } from '@vadrouille/domain/api/places';
 import type { PlaceSummary } from '@vadrouille/domain/places/place';
-import { splitSearchWords } from '@vadrouille/domain/search/normalize-search-text';
 import { GPX_MEDIA_TYPE } from '@vadrouille/domain/trails/write-gpx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { useErrorText } from '@/i18n/useErrorText';
 import { useApi } from '@/services/api/useApi';
+import { createFileName } from '@/services/files/createFileName';
 import { saveFile } from '@/services/files/saveFile';
 import { showToast } from '@/services/toasts';
 
@@ -19,7 +19,7 @@ export function GpxExportButton({ place }: { place: PlaceSummary }): ReactElemen
   const { mutate: exportGpx, isPending } = useMutation({
     mutationFn: async () =>
       saveFile({
-        name: `${splitSearchWords(place.name).join('-') || place.id}.gpx`,
+        name: createFileName(place, 'gpx'),
         mimeType: GPX_MEDIA_TYPE,
         content: await api.sendRequest(PLACE_ENDPOINTS.exportTrailGpx, {
           params: { id: place.id },

@@ -44,7 +44,12 @@ it('shares a PNG with the known figures', async () => {
   }
   render(
     <QueryClientProvider client={new QueryClient()}>
-      <SafeAreaProvider initialMetrics={{ insets: { top: 0, right: 0, bottom: 0, left: 0 }, frame: { x: 0, y: 0, width: 390, height: 844 } }}>
+      <SafeAreaProvider
+        initialMetrics={{
+          insets: { top: 0, right: 0, bottom: 0, left: 0 },
+          frame: { x: 0, y: 0, width: 390, height: 844 },
+        }}
+      >
         <Overlay />
       </SafeAreaProvider>
     </QueryClientProvider>,

@@ -1,7 +1,11 @@
 import type { Endpoint } from '@vadrouille/domain/api/endpoint';
 import type { EndpointName, Endpoints } from '@vadrouille/domain/api/endpoints';
+import { WALK_ENDPOINTS } from '@vadrouille/domain/api/walks';
+import { formatPointQuery } from '@vadrouille/domain/geo/geo-query';
 import type { Place } from '@vadrouille/domain/places/place';
+import { planBQuerySchema } from '@vadrouille/domain/planning/plan-b';
 import type { Trail } from '@vadrouille/domain/trails/trail';
+import { writeGpx } from '@vadrouille/domain/trails/write-gpx';
 import { createWalkPlace, createWalkTrail } from '@vadrouille/domain/walks/summarize-walk';
 import type { WalkSummary } from '@vadrouille/domain/walks/walk';
 
@@ -11,7 +15,11 @@ import { readSavedReply, type Savable } from '../offline/savedReplies';
 import { isReportFresh, loadWalkReport, readSavedReport } from './walkReports';
 import { readWalk } from './walkStorage';
 
-type WalkReader<Entry> = (api: ApiClient, walk: WalkSummary) => Promise<Reply<Entry> | null>;
+type WalkReader<Entry> = (
+  api: ApiClient,
+  walk: WalkSummary,
+  request: UntypedRequest,
+) => Promise<Reply<Entry> | null>;
 
 /** The endpoints that read a report as they read a hike of an offline region. */
 const REPORT_ENDPOINT_NAMES: readonly EndpointName[] = [
@@ -56,6 +64,20 @@ async function readTrail(walkId: string): Promise<Trail | null> {
 const WALK_READERS: { [Name in EndpointName]?: WalkReader<Endpoints[Name]> } = {
   getPlace: async (_api, walk) => createPlace(walk),
   getTrail: (_api, { id }) => readTrail(id),
+  exportTrailGpx: async (_api, { id }) => {
+    const walk = await readWalk(id);
+    return walk && writeGpx(walk);
+  },
+  getPlanB: (api, walk, { query, signal }) =>
+    api.sendRequest(WALK_ENDPOINTS.getWalkPlanB, {
+      query: {
+        ...planBQuerySchema.parse(query),
+        near: formatPointQuery(walk),
+        difficulty: walk.trail?.difficulty ?? undefined,
+        durationMin: walk.trail?.durationMin ?? undefined,
+      },
+      signal,
+    }),
   getPlaceClimate: async (api, { id }) => {
     const { report } = await loadWalkReport(api, id);
     return report.status === 'covered' ? report.climate : null;
@@ -90,7 +112,7 @@ export async function readWalkReply(
   const name = endpoint.name as EndpointName;
   const reply = REPORT_ENDPOINT_NAMES.includes(name)
     ? await readReportReply(api, walk, endpoint, request)
-    : await WALK_READERS[name]?.(api, walk);
+    : await WALK_READERS[name]?.(api, walk, request);
   if (reply) return reply;
   throw new ApiError(`${endpoint.route} has no reply for a private walk`, {
     status: 404,

@@ -45,13 +45,7 @@ export function TrailRows({ place, trail }: TrailActionsProps): ReactElement {
         onDrive={() => router.push({ pathname: '/place/[id]/directions', params })}
       />
       {trail.ways && <StepsRow ways={trail.ways} />}
-      <TellSomeoneRow
-        name={place.name}
-        locality={formatPlaceLocality(place)}
-        placeId={place.id}
-        trail={trail}
-        date={date}
-      />
+      <TellSomeoneRow place={place} trail={trail} date={date} />
     </ListGroup>
   );
 }

@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
+import { ListGroup } from '@/components/ui/ListGroup';
 import { RetryBanner } from '@/components/ui/RetryBanner';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
 import { Text } from '@/components/ui/Text';
 import { SaveHikeButton } from '@/features/offline-maps/SaveHikeButton';
+import { TellSomeoneRow } from '@/features/tell-someone/TellSomeoneRow';
 import { useTrailQuery } from '@/features/trails/trailQueries';
 import { TrailStatisticsCard } from '@/features/trails/TrailStatisticsCard';
 import { useTrailSummaryText } from '@/features/trails/trailText';
@@ -37,7 +39,13 @@ export function TrailSection({ place, isCovered = true }: TrailSectionProps): Re
         {trail.isDemo && <Banner tone="warning" icon="science" message={t('notes.demo')} />}
         {trail.isApproximate && <Banner tone="warning" message={t('notes.approximate')} />}
         <TrailStatisticsCard trail={trail} />
-        {isCovered && <TrailRows place={place} trail={trail} />}
+        {isCovered ? (
+          <TrailRows place={place} trail={trail} />
+        ) : (
+          <ListGroup>
+            <TellSomeoneRow place={place} trail={trail} />
+          </ListGroup>
+        )}
         {isCovered && <SaveHikeButton place={place} trail={trail} />}
         <TrailExports place={place} trail={trail} />
       </View>
