@@ -40,6 +40,7 @@ function withAppLinks(config: ExpoConfig): ExpoConfig {
 /** Extends app.json. Mods run when a native project is generated, not for `expo export`. */
 export default function createConfig({ config }: ConfigContext): ExpoConfig {
   const releaseConfig = withPlugins(withAppLinks(config as ExpoConfig), [
+    './plugins/withTrackFileTypes',
     ['./plugins/withNativeCrashReports', { apiKey: process.env.EXPO_PUBLIC_BUGSNAG_API_KEY }],
   ]);
   const androidConfig = withAndroidManifest(releaseConfig, (modConfig) =>

@@ -12,6 +12,7 @@ import { legal } from './areas/legal';
 import { legalSections } from './areas/legalSections';
 import { map } from './areas/map';
 import { moderation } from './areas/moderation';
+import { openTrack } from './areas/openTrack';
 import { placeDetail } from './areas/placeDetail';
 import { planning } from './areas/planning';
 import { practicalInfo } from './areas/practicalInfo';
@@ -41,6 +42,7 @@ export const lazyMessages = {
   legalSections,
   map,
   moderation,
+  openTrack,
   placeDetail,
   planning,
   practicalInfo,

@@ -18,6 +18,7 @@ import { CoverReplacementSync } from '@/services/coverReplacements';
 import { LiveSync } from '@/services/live/LiveSync';
 import { ReconnectionSync } from '@/services/offline/ReconnectionSync';
 import { subscribeToSessionEnd } from '@/services/session/session';
+import { subscribeToFileDrop } from '@/services/track-files/subscribeToFileDrop';
 import type { Theme } from '@/theme/themes';
 import { useTheme } from '@/theme/useTheme';
 
@@ -56,6 +57,8 @@ export function RootLayout(): ReactElement | null {
   }, [isReady]);
 
   useEffect(() => subscribeToSessionEnd(discardUnsentContributions), []);
+
+  useEffect(() => (isReady ? subscribeToFileDrop() : undefined), [isReady]);
 
   if (!isReady) return null;
   return (

@@ -27,6 +27,7 @@ export {
 } from '@/screens/notifications/NotificationScreens';
 export { NewRegionScreen } from '@/screens/offline-maps/NewRegionScreen';
 export { OfflineMapsScreen } from '@/screens/offline-maps/OfflineMapsScreen';
+export { OpenTrackScreen } from '@/screens/open-track/OpenTrackScreen';
 export { PhotoGalleryScreen } from '@/screens/photo-gallery/PhotoGalleryScreen';
 export { PlaceDetailScreen } from '@/screens/place-detail/PlaceDetailScreen';
 export { PlaceMapScreen } from '@/screens/place-map/PlaceMapScreen';

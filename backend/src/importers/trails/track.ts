@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 
+import { joinAdjacentSegments } from '@vadrouille/domain/trails/join-segments';
 import { computeBoundingBox, type Coordinates } from '@vadrouille/domain/geo/coordinates';
 import {
   getCoordinates,
@@ -21,7 +22,6 @@ import {
   type AttributedTrack,
   encodeTrack,
 } from '../../geography/track-codec';
-import { joinAdjacentSegments } from '../../modules/trails/gpx/merge-lines';
 import type { TrackSummary } from '../catalogue/source-record';
 import type { LineGeometry } from '../files/geometry-schemas';
 

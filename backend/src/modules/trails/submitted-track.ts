@@ -1,5 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
+import { joinAdjacentSegments } from '@vadrouille/domain/trails/join-segments';
 import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
 import type { PlaceCategory } from '@vadrouille/domain/places/category';
 import {
@@ -17,7 +18,6 @@ import { encodeTrack } from '../../geography/track-codec';
 import { InvalidInputError } from '../../http/http-error';
 import { GpxError } from './gpx/gpx-error';
 import { groupGpxTracks } from './gpx/group-gpx-tracks';
-import { joinAdjacentSegments } from './gpx/merge-lines';
 import { type GpxTrack, readGpx } from './gpx/read-gpx';
 import { computeLengthM, downsampleTrack } from './gpx/sample-track';
 

@@ -6,10 +6,12 @@ import { Button } from '@/components/ui/Button';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
+import { pickTrackFile } from '@/features/walks/pickTrackFile';
+import { OPEN_TRACK_PATH } from '@/services/track-files/pendingTrackFile';
 import type { IconName } from '@/theme/icons';
 
 const ACTIONS = [
-  { name: 'file', icon: 'folder-open', href: '/open-track' },
+  { name: 'file', icon: 'folder-open', href: OPEN_TRACK_PATH },
   { name: 'draw', icon: 'gesture', href: '/draw-walk' },
   { name: 'loop', icon: 'loop', href: '/find-loop' },
   { name: 'record', icon: 'radio-button-checked', href: '/record' },
@@ -19,7 +21,9 @@ export function NewWalkButton(): ReactElement {
   const { t } = useTranslation('walks');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  function openScreen(href: Href): void {
+  async function openScreen(href: Href): Promise<void> {
+    // iOS presents no picker while the sheet is closing.
+    if (href === OPEN_TRACK_PATH && !(await pickTrackFile())) return;
     setIsSheetOpen(false);
     router.push(href);
   }
@@ -35,7 +39,7 @@ export function NewWalkButton(): ReactElement {
               icon={icon}
               label={t(`create.${name}.label`)}
               description={t(`create.${name}.description`)}
-              onPress={() => openScreen(href)}
+              onPress={() => void openScreen(href)}
             />
           ))}
         </ListGroup>

@@ -1,4 +1,5 @@
-import { FILE_CHUNK_BYTES, type PickedFile } from './pickedFile';
+import type { PickedFile } from './pickedFile';
+import { wrapBrowserFile } from './wrapBrowserFile';
 
 /** Resolves with null when the user cancels. It must be called during a user's gesture. */
 export async function pickFile(): Promise<PickedFile | null> {
@@ -12,15 +13,5 @@ export async function pickFile(): Promise<PickedFile | null> {
   });
   input.remove();
   const file = input.files?.[0];
-  if (!file) return null;
-  return {
-    name: file.name,
-    sizeBytes: file.size,
-    async readChunks(handleChunk): Promise<void> {
-      for (let offset = 0; offset < file.size; offset += FILE_CHUNK_BYTES) {
-        const chunk = file.slice(offset, offset + FILE_CHUNK_BYTES);
-        await handleChunk(new Uint8Array(await chunk.arrayBuffer()));
-      }
-    },
-  };
+  return file ? wrapBrowserFile(file) : null;
 }

@@ -1,4 +1,7 @@
-import type { TrackPoint, TrackSegment } from '@vadrouille/domain/trails/track';
+import { createGpxVisitor, isGpxLinePoint } from '@vadrouille/domain/track-files/gpx-visitor';
+import { createTrackDocument, filterUsableTracks, InvalidPositionError } from '@vadrouille/domain/track-files/track-document';
+import { attachVisitor } from '@vadrouille/domain/track-files/xml-visitor';
+import type { TrackSegment } from '@vadrouille/domain/trails/track';
 import { SaxesParser } from 'saxes';
 
 import { GpxError } from './gpx-error';
@@ -29,46 +32,13 @@ export interface GpxDocument {
 }
 
 /** Keyed by `parent/element`. GPX 1.0 has these under <gpx>, and 1.1 under <metadata>. */
-const METADATA_FIELDS = new Map<string, 'name' | 'author' | 'license' | 'keywords'>([
-  ['gpx/name', 'name'],
+const METADATA_FIELDS = new Map<string, 'author' | 'license' | 'keywords'>([
   ['gpx/author', 'author'],
   ['gpx/keywords', 'keywords'],
-  ['metadata/name', 'name'],
   ['metadata/keywords', 'keywords'],
   ['author/name', 'author'],
   ['copyright/license', 'license'],
 ]);
-
-function parseDecimal(text: string | undefined): number {
-  return Number(text) || (text?.trim() ? Number(text.replace(',', '.')) : NaN);
-}
-
-function parsePoint(attributes: Record<string, string>, lineNumber: number): TrackPoint {
-  const lat = parseDecimal(attributes.lat);
-  const lon = parseDecimal(attributes.lon);
-  if (Math.abs(lat) <= 90 && Math.abs(lon) <= 180) return [lon, lat];
-  throw new GpxError(
-    'invalid_position',
-    `line ${lineNumber}: lat (${attributes.lat}) and lon (${attributes.lon}) must be WGS 84 degrees`,
-  );
-}
-
-function filterUsableSegments(segments: readonly TrackSegment[]): TrackSegment[] {
-  return (
-    segments
-      // A receiver without a fix writes 0, 0.
-      .map((points) => points.filter((point) => point[0] !== 0 || point[1] !== 0))
-      .filter((points) =>
-        points.some(([lon, lat]) => lon !== points[0]?.[0] || lat !== points[0][1]),
-      )
-  );
-}
-
-function filterUsableTracks(tracks: readonly GpxTrack[]): GpxTrack[] {
-  return tracks
-    .map((track) => ({ ...track, segments: filterUsableSegments(track.segments) }))
-    .filter(({ segments }) => segments.length > 0);
-}
 
 function assertWithinLimit(value: number, limit: number, unit: string): void {
   if (value > limit) throw new GpxError('too_large', `the file has more than ${limit} ${unit}`);
@@ -92,59 +62,35 @@ export async function readGpx(
   chunks: AsyncIterable<string> | Iterable<string>,
 ): Promise<GpxDocument> {
   const metadata: Omit<GpxDocument, 'tracks'> = {};
-  const tracks: GpxTrack[] = [];
-  const routes: GpxTrack[] = [];
-  const openElements: string[] = [];
-  let track: GpxTrack = { segments: [] };
-  let segment: TrackSegment = [];
-  let text = '';
+  const document = createTrackDocument();
+  const gpxVisitor = createGpxVisitor(document);
   let pointCount = 0;
-
   const parser = createXmlParser();
-  parser.on('text', (value) => (text += value));
-  parser.on('cdata', (value) => (text += value));
-  parser.on('opentag', ({ name, attributes }) => {
-    const element = name.slice(name.indexOf(':') + 1);
-    const parent = openElements.at(-1);
-    assertWithinLimit(openElements.push(element), MAX_ELEMENT_DEPTH, 'nested elements');
-    text = '';
-    if ((element === 'trkpt' && parent === 'trkseg') || (element === 'rtept' && parent === 'rte')) {
-      assertWithinLimit(++pointCount, MAX_POINT_COUNT, 'points');
-      segment.push(parsePoint(attributes, parser.line));
-    } else if (element === 'trkseg' && parent === 'trk') {
-      segment = [];
-      track.segments.push(segment);
-    } else if ((element === 'trk' || element === 'rte') && parent === 'gpx') {
-      segment = [];
-      track = { segments: [segment] };
-      (element === 'trk' ? tracks : routes).push(track);
-    } else if (element === 'copyright' && parent === 'metadata') {
-      metadata.author = attributes.author || metadata.author;
-    } else if (!parent && element !== 'gpx') {
-      throw new GpxError('not_gpx', `not GPX: the root element is <${name}>`);
-    }
-  });
-  parser.on('closetag', () => {
-    const element = openElements.pop();
-    const parent = openElements.at(-1);
-    if (parent === 'trkseg') return;
-    if (parent === 'trkpt' || parent === 'rtept') {
-      const point = segment.at(-1);
-      const elevationM = element === 'ele' ? parseDecimal(text) : NaN;
-      if (point && Number.isFinite(elevationM)) {
-        segment[segment.length - 1] = [point[0], point[1], elevationM];
+
+  const openElements = attachVisitor(parser, {
+    openElement(element, parent, attributes): void {
+      assertWithinLimit(openElements.length, MAX_ELEMENT_DEPTH, 'nested elements');
+      if (isGpxLinePoint(element, parent)) {
+        assertWithinLimit(++pointCount, MAX_POINT_COUNT, 'points');
+      } else if (element === 'copyright' && parent === 'metadata') {
+        metadata.author = attributes.author || metadata.author;
+      } else if (!parent && element !== 'gpx') {
+        throw new GpxError('not_gpx', `not GPX: the root element is <${element}>`);
       }
-      return;
-    }
-    const value = text.trim();
-    if (!value) return;
-    if (parent === 'trk' || parent === 'rte') {
-      if (element === 'name') track.name = value;
-      if (element === 'desc') track.description = value;
-      return;
-    }
-    const field = METADATA_FIELDS.get(`${parent}/${element}`);
-    if (field) metadata[field] = value;
+      try {
+        gpxVisitor.openElement(element, parent, attributes);
+      } catch (error) {
+        if (!(error instanceof InvalidPositionError)) throw error;
+        throw new GpxError('invalid_position', `line ${parser.line}: ${error.message}`);
+      }
+    },
+    closeElement(element, parent, text): void {
+      // The server keeps neither waypoints nor times.
+      if (element === 'wpt' || element === 'time') return;
+      gpxVisitor.closeElement(element, parent, text);
+      const field = openElements.length < 4 && METADATA_FIELDS.get(`${parent}/${element}`);
+      if (field && text.trim()) metadata[field] = text.trim();
+    },
   });
 
   let byteCount = 0;
@@ -158,9 +104,15 @@ export async function readGpx(
   if (byteCount === 0) throw new GpxError('not_gpx', 'the file is empty');
   parser.close();
 
-  const usableTracks = [tracks, routes].map(filterUsableTracks).find(({ length }) => length > 0);
-  if (!usableTracks) throw new GpxError('no_track', 'no track or route has two distinct points');
+  const lines = filterUsableTracks(document.tracks);
+  const hasOnlyRoutes = lines.every(({ isRoute }) => isRoute);
+  const usableTracks = lines.flatMap(({ isRoute, ...track }) =>
+    hasOnlyRoutes || !isRoute ? track : [],
+  );
+  if (lines.length === 0) {
+    throw new GpxError('no_track', 'no track or route has two distinct points');
+  }
   const lengthM = await computeLengthM(usableTracks.flatMap(({ segments }) => segments));
   assertWithinLimit(lengthM / 1000, MAX_DISTANCE_KM, 'km of tracks');
-  return { ...metadata, tracks: usableTracks };
+  return { ...metadata, name: document.name, tracks: usableTracks };
 }

@@ -1,0 +1,1 @@
+export { redirectFileUrl as redirectSystemPath } from '@/services/track-files/redirectFileUrl';
