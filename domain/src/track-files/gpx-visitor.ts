@@ -35,7 +35,8 @@ export function createGpxVisitor(document: TrackDocument): XmlVisitor {
         track.segments.push(segment);
       } else if ((element === 'trk' || element === 'rte') && parent === 'gpx') {
         segment = [];
-        track = element === 'rte' ? { segments: [segment], isRoute: true } : { segments: [segment] };
+        track =
+          element === 'rte' ? { segments: [segment], isRoute: true } : { segments: [segment] };
         texts = track;
         document.tracks.push(track);
       }
@@ -51,7 +52,8 @@ export function createGpxVisitor(document: TrackDocument): XmlVisitor {
       } else if (element === 'time' && isInPoint) {
         timeMs = Date.parse(text.trim());
       } else if (element === 'wpt' && parent === 'gpx') {
-        if (isValidPosition(point[0], point[1])) document.waypoints.push(createWaypoint(point, texts));
+        if (isValidPosition(point[0], point[1]))
+          document.waypoints.push(createWaypoint(point, texts));
         else document.invalidWaypointCount++;
       } else if (text.trim() === '') {
         return;

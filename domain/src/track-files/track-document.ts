@@ -44,7 +44,9 @@ export function isValidPosition(lon: number, lat: number): boolean {
 export function parsePoint(lonValue: Decimal, latValue: Decimal, elevation?: Decimal): TrackPoint {
   const [lon, lat] = [parseDecimal(lonValue), parseDecimal(latValue)];
   if (!isValidPosition(lon, lat)) {
-    throw new InvalidPositionError(`lat (${latValue}) and lon (${lonValue}) must be WGS 84 degrees`);
+    throw new InvalidPositionError(
+      `lat (${latValue}) and lon (${lonValue}) must be WGS 84 degrees`,
+    );
   }
   const elevationM = parseDecimal(elevation);
   return Number.isFinite(elevationM) ? [lon, lat, elevationM] : [lon, lat];

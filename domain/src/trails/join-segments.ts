@@ -21,4 +21,3 @@ export function joinAdjacentSegments(track: Track): Track {
   }
   return lines;
 }
-

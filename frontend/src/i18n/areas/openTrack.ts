@@ -63,9 +63,11 @@ export const openTrack = defineMessages({
         'Le fichier est endommagé à la ligne {{line}}. Téléchargez-le ou exportez-le à nouveau.',
       noTrack: 'Il ne contient ni trace ni point de repère.',
       tooLarge: 'Son contenu dépasse la limite de {{sizeMb}}\u00A0Mo.',
-      tooManyParts: 'Il contient plus de {{partCount, number}} traces, segments ou points de repère.',
+      tooManyParts:
+        'Il contient plus de {{partCount, number}} traces, segments ou points de repère.',
       truncated: 'Le fichier est incomplet. Téléchargez-le ou exportez-le à nouveau.',
-      unreadable: 'Le fichier n’a pas pu être lu. Vérifiez votre connexion, puis choisissez-le à nouveau.',
+      unreadable:
+        'Le fichier n’a pas pu être lu. Vérifiez votre connexion, puis choisissez-le à nouveau.',
       unsupported:
         'Ce n’est pas le fichier d’une trace. Choisissez un fichier GPX, KML, KMZ, TCX, FIT ou GeoJSON.',
     },

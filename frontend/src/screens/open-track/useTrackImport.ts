@@ -32,13 +32,16 @@ export function useTrackImport(): TrackImport {
   });
 
   function selectTracks(file: OpenedFile, tracks: FileTrack[]): void {
-    saving.mutate({ file, tracks }, {
- onSuccess: ({ id }) => {
- const count = file.invalidWaypointCount;
- if (count > 0) showToast({ message: t('invalidWaypoints', { count }) });
- router.replace(getWalkHref(id));
- },
- });
+    saving.mutate(
+      { file, tracks },
+      {
+        onSuccess: ({ id }) => {
+          const count = file.invalidWaypointCount;
+          if (count > 0) showToast({ message: t('invalidWaypoints', { count }) });
+          router.replace(getWalkHref(id));
+        },
+      },
+    );
   }
 
   useEffect(() => {

@@ -12,11 +12,11 @@ function findDocumentEntry(archive: Uint8Array): UnzipFileInfo {
   const entries: UnzipFileInfo[] = [];
   try {
     unzipSync(archive, {
- filter(entry): boolean {
- entries.push(entry);
- return false;
- },
- });
+      filter(entry): boolean {
+        entries.push(entry);
+        return false;
+      },
+    });
   } catch {
     throw new TrackFileError('truncated');
   }

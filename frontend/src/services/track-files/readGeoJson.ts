@@ -77,7 +77,8 @@ export async function readGeoJson(chunks: Iterable<string>): Promise<TrackDocume
       feature.type === 'Feature' ? feature.geometry : feature,
     );
     document.tracks.push({ name, segments });
-    for (const point of points) document.waypoints.push(createWaypoint(point, { name, description }));
+    for (const point of points)
+      document.waypoints.push(createWaypoint(point, { name, description }));
   }
   return document;
 }

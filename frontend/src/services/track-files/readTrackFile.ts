@@ -64,8 +64,8 @@ export async function readTrackFile(file: PickedFile): Promise<TrackDocument> {
   });
   const tracks = filterUsableTracks(document.tracks);
   if (tracks.length + document.waypoints.length === 0) {
- throw new TrackFileError(document.invalidWaypointCount > 0 ? 'invalidPosition' : 'noTrack');
-}
+    throw new TrackFileError(document.invalidWaypointCount > 0 ? 'invalidPosition' : 'noTrack');
+  }
   if (Math.max(tracks.length, document.waypoints.length) > WALK_MAX_WAYPOINT_COUNT) {
     throw new TrackFileError('tooManyParts');
   }

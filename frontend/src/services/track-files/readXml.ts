@@ -56,13 +56,13 @@ export async function readXml(chunks: Iterable<string>): Promise<TrackDocument> 
 
   const yieldIfDue = createTimeSlicer();
   let remainder: string | undefined;
-    for (const chunk of chunks) {
-      // Some exporters write a blank line before the XML declaration.
-      const xml = remainder === undefined ? chunk.trimStart() : remainder + chunk;
-      remainder = OPEN_ENTITY.exec(xml.slice(-12))?.[0] ?? '';
-      parser.write(repairXml(xml.slice(0, xml.length - remainder.length)));
-      await yieldIfDue();
-    }
+  for (const chunk of chunks) {
+    // Some exporters write a blank line before the XML declaration.
+    const xml = remainder === undefined ? chunk.trimStart() : remainder + chunk;
+    remainder = OPEN_ENTITY.exec(xml.slice(-12))?.[0] ?? '';
+    parser.write(repairXml(xml.slice(0, xml.length - remainder.length)));
+    await yieldIfDue();
+  }
   isEnded = true;
   parser.close();
   return document;

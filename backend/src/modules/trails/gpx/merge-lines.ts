@@ -1,9 +1,5 @@
 import { appendPoints, JOIN_TOLERANCE_M } from '@vadrouille/domain/trails/join-segments';
-import {
-  getCoordinates,
-  type Track,
-  type TrackSegment,
-} from '@vadrouille/domain/trails/track';
+import { getCoordinates, type Track, type TrackSegment } from '@vadrouille/domain/trails/track';
 
 import { createPointIndex } from '../../../geography/point-index';
 

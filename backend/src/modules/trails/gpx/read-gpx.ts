@@ -1,5 +1,9 @@
 import { createGpxVisitor, isGpxLinePoint } from '@vadrouille/domain/track-files/gpx-visitor';
-import { createTrackDocument, filterUsableTracks, InvalidPositionError } from '@vadrouille/domain/track-files/track-document';
+import {
+  createTrackDocument,
+  filterUsableTracks,
+  InvalidPositionError,
+} from '@vadrouille/domain/track-files/track-document';
 import { attachVisitor } from '@vadrouille/domain/track-files/xml-visitor';
 import type { TrackSegment } from '@vadrouille/domain/trails/track';
 import { SaxesParser } from 'saxes';
