@@ -11,9 +11,6 @@ export interface TopRowOptions {
 }
 
 interface RankedMatchOptions extends TopRowOptions {
-  /** Selects rows by anything but text. */
-  filter: Expression<SqlBool>;
-  hasGenericPlan: boolean;
   /** The predicate of the table's small partial GIN index. */
   isProminent: Expression<SqlBool>;
   matchQuery: Expression<string>;
@@ -52,21 +49,17 @@ export function selectTopRows<Row>(
  * The result is exact, since each row of the first branch outranks each row of the second.
  */
 export function selectRankedMatches<Row>(options: RankedMatchOptions): RawBuilder<Row> {
-  const { filter, isProminent, prominentScore } = options;
-  const buildTextCondition = (query: Expression<string>): RawBuilder<SqlBool> =>
-    options.hasGenericPlan
-      ? buildGenericTextCondition(query)
-      : sql`search_vector @@ ${query}::tsquery`;
-  const isMatch = buildTextCondition(options.matchQuery);
-  const hasExactName = buildTextCondition(options.exactNameQuery);
+  const { isProminent, prominentScore } = options;
+  const isMatch = buildGenericTextCondition(options.matchQuery);
+  const hasExactName = buildGenericTextCondition(options.exactNameQuery);
   const prominentRows = selectTopRows(
     options,
-    sql`${filter} AND (${isProminent} AND ${isMatch} OR ${hasExactName})`,
+    sql`${isProminent} AND ${isMatch} OR ${hasExactName}`,
     sql`sort_key >= ${prominentScore}`,
   );
   const otherRows = selectTopRows(
     options,
-    sql`${filter} AND ${isMatch}`,
+    isMatch,
     sql`sort_key < ${prominentScore}`,
   );
   return sql`${prominentRows} UNION ALL ${otherRows} LIMIT (SELECT ${options.rowCount}::integer)`;

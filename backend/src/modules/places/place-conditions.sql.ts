@@ -50,6 +50,7 @@ export type PlaceCriteria = Omit<PlaceFilter, 'q' | 'favorableWeather'> & {
   favorableWeather?: never;
   /** The date on which the weather score must be the highest possible. */
   topScoreDate?: string;
+  weatherScore?: { date: string; score: number };
   words?: readonly string[];
   /** The town that the text names, when places around it are searched instead of its name. */
   town?: Coordinates;
@@ -80,8 +81,8 @@ export function buildUnindexedDistanceM({ lon, lat }: Coordinates): RawBuilder<n
   ) / 2))))`;
 }
 
-export function buildCategoryCondition(categories: readonly PlaceCategory[]): Condition {
-  // The indexes of one category need `=` and a literal.
+function buildCategoryCondition(categories: readonly PlaceCategory[]): Condition {
+  // A scan in index order needs `=`, and the hike indexes need a literal.
   return categories.length === 1
     ? sql`places.category = ${sql.lit(categories[0])}`
     : sql`places.category = ANY(${categories})`;
@@ -137,8 +138,9 @@ function buildAreaCondition(areaId: string): Condition {
 
 /** Lists the conditions on `place_weather`. */
 export function listWeatherConditions(criteria: PlaceCriteria): Condition[] {
-  const { topScoreDate, favorableDate, bestMonth } = criteria;
+  const { topScoreDate, weatherScore, favorableDate, bestMonth } = criteria;
   const conditions: Condition[] = [];
+  if (weatherScore) conditions.push(buildScoreCondition(weatherScore.date, weatherScore.score));
   if (topScoreDate) conditions.push(buildScoreCondition(topScoreDate, SCORED_DAY_COUNT));
   if (favorableDate) conditions.push(buildFavorableDayCondition(favorableDate));
   if (bestMonth) conditions.push(buildBestMonthCondition(bestMonth));
@@ -163,11 +165,6 @@ function listFilterConditions(criteria: PlaceCriteria): Condition[] {
 
 export function hasNonTextCriterion(criteria: PlaceCriteria): boolean {
   return listFilterConditions(criteria).length > 0;
-}
-
-export function hasOnlyCategories(criteria: PlaceCriteria): boolean {
-  const { words, includeUnlisted } = criteria;
-  return !words && !includeUnlisted && !hasNonTextCriterion({ ...criteria, category: [] });
 }
 
 function listScopeConditions(

@@ -9,7 +9,6 @@ import {
   buildRadiusCondition,
   buildUnindexedDistanceM,
   hasNonTextCriterion,
-  hasOnlyCategories,
   type PlaceCriteria,
 } from './place-conditions.sql';
 import { selectWithWeather } from './place-weather.sql';
@@ -18,8 +17,6 @@ import { selectRankedPlaces, type SortedPlaceRow, SUMMARY_COLUMNS } from './plac
 
 /** A shorter prefix matches places of every category and area. */
 const CORRELATED_TEXT_MIN_LENGTH = 3;
-
-type PlaceSelection = RawBuilder<SortedPlaceRow>;
 
 export async function executeSelection<Row extends SortedPlaceRow>(
   database: Database,
@@ -31,7 +28,7 @@ export async function executeSelection<Row extends SortedPlaceRow>(
 }
 
 /** A criterion other than `category` and `lesserKnown` may select ten places or all, by its value. */
-export function hasStablePlan(criteria: PlaceCriteria): boolean {
+function hasStablePlan(criteria: PlaceCriteria): boolean {
   return !criteria.words && !hasNonTextCriterion({ ...criteria, category: [], lesserKnown: false });
 }
 
@@ -44,16 +41,13 @@ function buildRowLimit(criteria: PlaceCriteria, rowCount: number): RawBuilder<nu
  * The planner assumes that a text and a filter are independent. For "château" among beaches, it
  * would read a whole index in sort order to fill the page, so such a list is filtered, then sorted.
  */
-export function hasCorrelatedCriteria(criteria: PlaceCriteria): boolean {
+function hasCorrelatedCriteria(criteria: PlaceCriteria): boolean {
   const letterCount = criteria.words?.join('').length ?? 0;
-  return letterCount >= CORRELATED_TEXT_MIN_LENGTH && hasNonTextCriterion(criteria);
+  const otherCriteria = { ...criteria, topScoreDate: undefined, weatherScore: undefined };
+  return letterCount >= CORRELATED_TEXT_MIN_LENGTH && hasNonTextCriterion(otherCriteria);
 }
 
-/** True if `criteria` has an area, and no other criterion than categories. Indexes cover these. */
-function hasOnlyArea({ bbox, radiusKm, region, ...criteria }: PlaceCriteria): boolean {
-  return Boolean(bbox ?? radiusKm ?? region) && hasOnlyCategories(criteria);
-}
-
+/** Ranks ids, which most filters allow from an index alone, and reads only the page's rows. */
 export function listPlacesByPopularity(
   database: Database,
   criteria: PlaceCriteria,
@@ -61,15 +55,13 @@ export function listPlacesByPopularity(
 ): Promise<SortedPlaceRow[]> {
   const { after, rowCount } = range;
   const sortKey = hasCorrelatedCriteria(criteria) ? sql`popularity + 0` : sql`popularity`;
-  const selectColumns = (columns: RawBuilder<unknown>): PlaceSelection => sql`
-    SELECT ${columns}, ${sortKey} AS sort_key FROM places
+  const ranking = sql`
+    SELECT id, ${sortKey} AS sort_key FROM places
     WHERE ${buildPlaceCondition(criteria)}
       AND ${after ? sql`(popularity, id) < (${after[0]}::float8::integer, ${after[1]})` : sql`TRUE`}
     ORDER BY sort_key DESC, id DESC LIMIT ${buildRowLimit(criteria, rowCount)}`;
-  const selection = hasOnlyArea(criteria)
-    ? selectRankedPlaces(selectColumns(sql`id`), rowCount)
-    : selectColumns(SUMMARY_COLUMNS);
-  return executeSelection(database, selection, { ...range, isPrepared: hasStablePlan(criteria) });
+  const isPrepared = hasStablePlan(criteria);
+  return executeSelection(database, selectRankedPlaces(ranking), { ...range, isPrepared });
 }
 
 export function listPlacesByDistance(
@@ -78,18 +70,18 @@ export function listPlacesByDistance(
   range: PlaceRange,
 ): Promise<SortedPlaceRow[]> {
   const { after, rowCount } = range;
-  const { near, radiusKm, bbox, region } = criteria;
+  const { near, radiusKm, bbox, region, area } = criteria;
   // A radius only ends the list, so it applies afterwards if that leaves a stable plan.
   const isPrepared = hasStablePlan({ ...criteria, radiusKm: undefined });
   const scanCriteria = isPrepared ? { ...criteria, radiusKm: undefined } : criteria;
   // To reach a remote area, a nearest-neighbour scan would read every place that is nearer.
-  const mayBeRemote = region !== undefined || (bbox !== undefined && !isInBoundingBox(near, bbox));
+  const mayBeRemote = Boolean(region ?? area) || (bbox !== undefined && !isInBoundingBox(near, bbox));
   const distanceM =
     mayBeRemote || hasCorrelatedCriteria(criteria)
       ? buildUnindexedDistanceM(near)
       : buildDistanceM(near);
   // A nearest-neighbour scan cannot break ties, so it returns them all for the outer sort.
-  const selection: PlaceSelection = sql`
+  const selection = sql<SortedPlaceRow>`
     SELECT * FROM (
       SELECT ${SUMMARY_COLUMNS}, ${distanceM} AS sort_key FROM places
       WHERE ${buildPlaceCondition(scanCriteria)}

@@ -74,7 +74,7 @@ export async function savePlaceWeather(
   await flushPendingList(database, 'place_weather_keys_index');
 }
 
-/** The planner chooses between the popularity index and the key index by the frequency of a key. */
+/** The planner chooses between the primary key and the key index by the frequency of a key. */
 export async function analyzePlaceWeather(database: Database): Promise<void> {
   await sql`ANALYZE place_weather`.execute(database);
 }

@@ -26,12 +26,12 @@ export const WEATHER_AS_PLACES = sql`(
 ) AS places`;
 
 /** Every weather score, highest first. */
-export const WEATHER_SCORES = Array.from(
+const WEATHER_SCORES = Array.from(
   { length: SCORED_DAY_COUNT + 1 },
   (_, index) => SCORED_DAY_COUNT - index,
 );
 
-/** Values are literals, so that a prepared statement is planned with the frequency of its keys. */
+/** Values are literals, so that the planner sees the frequency of the keys. */
 function buildKeyCondition(date: string, overflowCount: number, tags: number[]): Condition {
   const epochDay = getEpochDay(date);
   const formatKeys = (dayIndex: number): string =>

@@ -8,7 +8,7 @@ import type { Database } from '../../infrastructure/database/database';
 import { prepareStatement } from '../../infrastructure/database/prepared-statements';
 import { buildAuthorColumn } from '../users/users.sql';
 import { buildNoAlertCondition } from './place-alerts.sql';
-import { buildDistanceM, buildPlaceCondition } from './place-conditions.sql';
+import { buildDistanceM, buildPlaceCondition, buildRadiusCondition, buildUnindexedDistanceM } from './place-conditions.sql';
 import { POPULAR_PLACE_MIN_POPULARITY } from './place-relevance';
 import { selectWithWeather } from './place-weather.sql';
 import { type PlaceRow, type SortedPlaceRow, SUMMARY_COLUMNS } from './places.sql';
@@ -29,7 +29,6 @@ export interface PlaceRange {
   typicalMonth?: number;
 }
 
-/** The bound is a literal, since a partial index cannot match a parameter. */
 export const IS_POPULAR = sql<SqlBool>`popularity >= ${sql.lit(POPULAR_PLACE_MIN_POPULARITY)}`;
 
 /** Selects the published place with `id`, or the one that an import merged it into. */
@@ -61,16 +60,19 @@ export async function listPlacesAround(
   origin: Coordinates & { id: string },
   { after, rowCount, today }: PlaceRange & { today: string },
 ): Promise<SortedPlaceRow[]> {
-  const selectNearest = (condition: Expression<SqlBool>): RawBuilder<unknown> => sql`(
-    SELECT ${SUMMARY_COLUMNS}, ${buildDistanceM(origin)} AS distance_m FROM places
-    WHERE ${buildPlaceCondition({})} AND id <> ${origin.id} AND ${condition}
-    ORDER BY distance_m FETCH FIRST ${sql.lit(NEARBY_CANDIDATE_COUNT)} ROWS WITH TIES
+  const selectNearest = (condition: Expression<SqlBool>, distanceM: Expression<number>): RawBuilder<unknown> => sql`(
+    SELECT id FROM places WHERE ${buildPlaceCondition({})} AND id <> ${origin.id} AND ${condition}
+    ORDER BY ${distanceM} FETCH FIRST ${sql.lit(NEARBY_CANDIDATE_COUNT)} ROWS WITH TIES
   )`;
+  const isWithinRadius = buildRadiusCondition(origin, NEARBY_RADIUS_KM);
+  const distanceM = buildDistanceM(origin);
+  const nearestIds = selectNearest(sql`TRUE`, distanceM);
+  const popularIds = selectNearest(sql`${IS_POPULAR} AND ${isWithinRadius}`, buildUnindexedDistanceM(origin));
   const selection = sql<SortedPlaceRow>`
     SELECT * FROM (
-      SELECT ${SUMMARY_COLUMNS}, ${buildNearbyScore(sql`distance_m`)} AS sort_key
-      FROM (${selectNearest(sql`TRUE`)} UNION ${selectNearest(IS_POPULAR)}) AS places
-      WHERE distance_m <= ${sql.lit(NEARBY_RADIUS_KM * 1000)} AND ${buildNoAlertCondition([today])}
+      SELECT ${SUMMARY_COLUMNS}, ${buildNearbyScore(distanceM)} AS sort_key FROM places
+      WHERE id = ANY(ARRAY(${nearestIds} UNION ${popularIds}))
+        AND ${distanceM} <= ${sql.lit(NEARBY_RADIUS_KM * 1000)} AND ${buildNoAlertCondition([today])}
     ) AS scored
     WHERE ${after ? sql`(sort_key, id) < (${after[0]}, ${after[1]})` : sql`TRUE`}
     ORDER BY sort_key DESC, id DESC LIMIT ${rowCount}`;

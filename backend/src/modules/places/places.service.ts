@@ -21,9 +21,7 @@ import { isPopularPlace } from './place-relevance';
 import { listPlacesByRelevance } from './place-relevance.repository';
 import { listPlacesByDistance, listPlacesByPopularity } from './place-search.repository';
 import {
-  hasOnlyDayOrMonth,
   isVicinityWeatherQuery,
-  listPlacesByDayOrMonth,
   listPlacesByMildness,
   listPlacesByWeather,
   listVicinityByWeather,
@@ -66,9 +64,9 @@ function listSortedPlaces(
     return listPlacesByRelevance(database, { ...criteria, words }, range);
   }
   // Places with the same score are in order of popularity.
-  if (sort === 'weather' || criteria.topScoreDate)
+  if (sort === 'weather' && !criteria.topScoreDate) {
     return listPlacesByWeather(database, criteria, range);
-  if (hasOnlyDayOrMonth(criteria)) return listPlacesByDayOrMonth(database, criteria, range);
+  }
   return listPlacesByPopularity(database, criteria, range);
 }
 

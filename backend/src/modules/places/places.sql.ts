@@ -53,7 +53,7 @@ export const SUMMARY_COLUMNS = sql`
  */
 export function selectRankedPlaces(
   ranking: Expression<unknown>,
-  rowCount: number,
+  rowCount?: number,
   condition: Expression<SqlBool> = sql`TRUE`,
 ): RawBuilder<SortedPlaceRow> {
   // OFFSET 0 forces a nested loop, which keeps the order.
@@ -61,7 +61,7 @@ export function selectRankedPlaces(
     SELECT place.*, sort_key FROM (${ranking}) AS ranking, LATERAL (
       SELECT ${SUMMARY_COLUMNS} FROM places WHERE id = ranking.id AND ${condition} OFFSET 0
     ) AS place
-    LIMIT ${rowCount}`;
+    LIMIT ${rowCount ?? sql`ALL`}`;
 }
 
 /** Completes `UPDATE <table>`: moves the rows of each merged place to its successor. */

@@ -11,7 +11,6 @@ import { prepareStatement } from '../../infrastructure/database/prepared-stateme
 import { buildSearchVector, type SearchDocument } from '../../infrastructure/search/search-vector';
 import { flushPendingList } from '../../infrastructure/search/search-vectors.repository';
 import { splitBatches } from '../../infrastructure/split-batches';
-import { BAND_MIN_POPULARITIES } from './place-relevance';
 import type { PlacesTable } from './places.tables';
 
 /** A submission waits for an uncommitted insertion of one of its words, so each is kept short. */
@@ -75,10 +74,6 @@ export async function indexPlaceWords(
 export async function flushSearchIndexes(database: Database): Promise<void> {
   await flushPendingList(database, 'search_words_deletion_keys_index');
   await flushPendingList(database, 'places_search_index');
-  await flushPendingList(database, 'places_prominent_search_index');
-  for (const minPopularity of BAND_MIN_POPULARITIES) {
-    await flushPendingList(database, `places_band_${minPopularity}_search_index`);
-  }
 }
 
 /**

@@ -32,8 +32,6 @@ export async function listMatchingTowns(
   const selection = selectRankedMatches<SortedTownRow>({
     table: 'towns',
     columns: sql`id, name, department, lat, lon`,
-    filter: sql`TRUE`,
-    hasGenericPlan: true,
     isProminent: sql`population >= ${sql.lit(POPULOUS_TOWN_MIN_POPULATION)}`,
     matchQuery: sql.val(buildMatchQuery(words)),
     exactNameQuery,

@@ -42,6 +42,7 @@ import * as forecastSteps from './0039-forecast-steps';
 import * as drawnWalks from './0040-drawn-walks';
 import * as hikePositions from './0041-hike-positions';
 import * as descriptionParts from './0042-description-parts';
+import * as fewerIndexes from './0043-fewer-indexes';
 
 /** Migrations run in key order. A released migration is never edited: add a new one. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -87,4 +88,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0040-drawn-walks': drawnWalks,
   '0041-hike-positions': hikePositions,
   '0042-description-parts': descriptionParts,
+  '0043-fewer-indexes': fewerIndexes,
 };
