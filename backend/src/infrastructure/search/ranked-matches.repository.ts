@@ -57,10 +57,6 @@ export function selectRankedMatches<Row>(options: RankedMatchOptions): RawBuilde
     sql`${isProminent} AND ${isMatch} OR ${hasExactName}`,
     sql`sort_key >= ${prominentScore}`,
   );
-  const otherRows = selectTopRows(
-    options,
-    isMatch,
-    sql`sort_key < ${prominentScore}`,
-  );
+  const otherRows = selectTopRows(options, isMatch, sql`sort_key < ${prominentScore}`);
   return sql`${prominentRows} UNION ALL ${otherRows} LIMIT (SELECT ${options.rowCount}::integer)`;
 }

@@ -76,7 +76,10 @@ export function selectUnlessBroad(
     LEFT JOIN LATERAL ${selectTopMatches(getQuery, sql`${isMatch} AND NOT is_broad`, range)} AS matches ON TRUE`;
 }
 
-function buildPopularityCondition(minPopularity?: number, endPopularity?: number): RawBuilder<SqlBool> {
+function buildPopularityCondition(
+  minPopularity?: number,
+  endPopularity?: number,
+): RawBuilder<SqlBool> {
   return sql`${minPopularity ? sql`popularity >= ${minPopularity}` : sql`TRUE`}
     AND ${endPopularity ? sql`popularity < ${endPopularity}` : sql`TRUE`}`;
 }

@@ -71,7 +71,7 @@ it.each(['m', 'mou', 'moulin', 'moulins', 'moulin n', 'chateau', 'st', 'vannes',
     for (const filter of [{}, { bbox: [0, 40, 10, 50] }]) {
       const criteria = { ...filter, words: text.split(' ') };
       const ids = [];
-      for (let after; ids.length < expectedIds.length; ) {
+      for (let after; ids.length < expectedIds.length;) {
         const rows = await listPlacesByRelevance(database, criteria, { after, rowCount: 7 });
         ids.push(...getIds(rows));
         after = [rows.at(-1).sortKey, rows.at(-1).id];

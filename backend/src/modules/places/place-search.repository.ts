@@ -75,7 +75,8 @@ export function listPlacesByDistance(
   const isPrepared = hasStablePlan({ ...criteria, radiusKm: undefined });
   const scanCriteria = isPrepared ? { ...criteria, radiusKm: undefined } : criteria;
   // To reach a remote area, a nearest-neighbour scan would read every place that is nearer.
-  const mayBeRemote = Boolean(region ?? area) || (bbox !== undefined && !isInBoundingBox(near, bbox));
+  const mayBeRemote =
+    Boolean(region ?? area) || (bbox !== undefined && !isInBoundingBox(near, bbox));
   const distanceM =
     mayBeRemote || hasCorrelatedCriteria(criteria)
       ? buildUnindexedDistanceM(near)

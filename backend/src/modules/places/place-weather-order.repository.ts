@@ -84,7 +84,10 @@ export function listPlacesByWeather(
   range: PlaceRange & { today: string },
 ): Promise<SortedPlaceRow[]> {
   const { after, today } = range;
-  const firstScore = Math.min(Math.round((after?.[0] ?? Infinity) / SCORE_WEIGHT), SCORED_DAY_COUNT);
+  const firstScore = Math.min(
+    Math.round((after?.[0] ?? Infinity) / SCORE_WEIGHT),
+    SCORED_DAY_COUNT,
+  );
   // In one snapshot, a place whose weather changes has exactly one score.
   return readSnapshot(database, async (transaction) => {
     const rows: SortedPlaceRow[] = [];

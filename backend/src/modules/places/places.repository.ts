@@ -8,7 +8,12 @@ import type { Database } from '../../infrastructure/database/database';
 import { prepareStatement } from '../../infrastructure/database/prepared-statements';
 import { buildAuthorColumn } from '../users/users.sql';
 import { buildNoAlertCondition } from './place-alerts.sql';
-import { buildDistanceM, buildPlaceCondition, buildRadiusCondition, buildUnindexedDistanceM } from './place-conditions.sql';
+import {
+  buildDistanceM,
+  buildPlaceCondition,
+  buildRadiusCondition,
+  buildUnindexedDistanceM,
+} from './place-conditions.sql';
 import { POPULAR_PLACE_MIN_POPULARITY } from './place-relevance';
 import { selectWithWeather } from './place-weather.sql';
 import { type PlaceRow, type SortedPlaceRow, SUMMARY_COLUMNS } from './places.sql';
@@ -60,14 +65,20 @@ export async function listPlacesAround(
   origin: Coordinates & { id: string },
   { after, rowCount, today }: PlaceRange & { today: string },
 ): Promise<SortedPlaceRow[]> {
-  const selectNearest = (condition: Expression<SqlBool>, distanceM: Expression<number>): RawBuilder<unknown> => sql`(
+  const selectNearest = (
+    condition: Expression<SqlBool>,
+    distanceM: Expression<number>,
+  ): RawBuilder<unknown> => sql`(
     SELECT id FROM places WHERE ${buildPlaceCondition({})} AND id <> ${origin.id} AND ${condition}
     ORDER BY ${distanceM} FETCH FIRST ${sql.lit(NEARBY_CANDIDATE_COUNT)} ROWS WITH TIES
   )`;
   const isWithinRadius = buildRadiusCondition(origin, NEARBY_RADIUS_KM);
   const distanceM = buildDistanceM(origin);
   const nearestIds = selectNearest(sql`TRUE`, distanceM);
-  const popularIds = selectNearest(sql`${IS_POPULAR} AND ${isWithinRadius}`, buildUnindexedDistanceM(origin));
+  const popularIds = selectNearest(
+    sql`${IS_POPULAR} AND ${isWithinRadius}`,
+    buildUnindexedDistanceM(origin),
+  );
   const selection = sql<SortedPlaceRow>`
     SELECT * FROM (
       SELECT ${SUMMARY_COLUMNS}, ${buildNearbyScore(distanceM)} AS sort_key FROM places

@@ -56,7 +56,9 @@ async function explainStatements(listRows) {
   querySpy.mockRestore();
   return Promise.all(
     statements.map(async ([text, parameters]) => {
-      const { rows } = await database.executeQuery(CompiledQuery.raw(`EXPLAIN ${text}`, parameters));
+      const { rows } = await database.executeQuery(
+        CompiledQuery.raw(`EXPLAIN ${text}`, parameters),
+      );
       const plan = rows.flatMap(Object.values).join('\n');
       expect(plan).not.toMatch(/Seq Scan/);
       return plan;
@@ -65,7 +67,9 @@ async function explainStatements(listRows) {
 }
 
 it(`has at most ${INDEX_MAX_COUNT} indexes on places`, async () => {
-  const { rows } = await sql`SELECT indexname FROM pg_indexes WHERE tablename = 'places'`.execute(database);
+  const { rows } = await sql`SELECT indexname FROM pg_indexes WHERE tablename = 'places'`.execute(
+    database,
+  );
   expect(rows.length).toBeLessThanOrEqual(INDEX_MAX_COUNT);
 });
 
@@ -112,7 +116,9 @@ it.each([
   ],
 ])('scores every match of %s in one statement', async (_, listRows) => {
   const plans = await explainStatements(listRows);
-  expect(plans).toEqual([expect.stringMatching(/places_sample_search_index.*places_search_index/s)]);
+  expect(plans).toEqual([
+    expect.stringMatching(/places_sample_search_index.*places_search_index/s),
+  ]);
 });
 
 it('reads a broad text from the text index by band, and stops early', async () => {
