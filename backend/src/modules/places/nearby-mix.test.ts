@@ -38,7 +38,7 @@ const alertedPlace = await insertPlace(database, {
   lon: 1.2,
   lat: 44.9,
   notability: 900,
-  alerts: JSON.stringify([{ date: TODAY, level: 'orange', hazard: 'wind' }]),
+  alerts: JSON.stringify([{ kind: 'vigilance', date: TODAY, level: 3, endsAt: '2027-07-14T22:00:00.000Z', isDemo: false }]),
 });
 
 const indexedPlaces = await Promise.all(
