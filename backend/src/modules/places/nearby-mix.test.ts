@@ -21,7 +21,7 @@ for (let index = 0; index < PLACE_COUNT; index += 1) {
   await insertPlace(database, {
     name: `Lieu ${index}`,
     category: index % 2 ? 'castle' : PLACE_CATEGORIES[index % PLACE_CATEGORIES.length],
-    lon: 1 + ((index * 37) % 101) / 250,
+    lon: 1.0013 + ((index * 37) % 101) / 257,
     lat: 44.7 + ((index * 53) % 127) / 250,
     elevationM: 100,
     notability: 100 + ((index * 71) % 600),
@@ -38,7 +38,9 @@ const alertedPlace = await insertPlace(database, {
   lon: 1.2,
   lat: 44.9,
   notability: 900,
-  alerts: JSON.stringify([{ kind: 'vigilance', date: TODAY, level: 3, endsAt: '2027-07-14T22:00:00.000Z', isDemo: false }]),
+  alerts: JSON.stringify([
+    { kind: 'vigilance', date: TODAY, level: 3, endsAt: '2027-07-14T22:00:00.000Z', isDemo: false },
+  ]),
 });
 
 const indexedPlaces = await Promise.all(
