@@ -97,7 +97,7 @@ services:
     <<: *application
     profiles: [cli]
     restart: 'no'
-    entrypoint: [node, backend/dist/cli.js]
+    entrypoint: [node, --heap-growing-percent=50, backend/dist/cli.js]
     healthcheck: { disable: true }
     volumes: ['storage:/storage', 'data:/data']
 
