@@ -18,7 +18,7 @@ async function countMarkedPlaces(page) {
   return labels.reduce((sum, label) => sum + Number(/^(\d+) places/.exec(label)?.[1] ?? 1), 0);
 }
 
-test('draws every place on our tiles, and keeps its camera and filters', async ({
+test('draws every listed place on our tiles, and keeps its camera and filters', async ({
   page,
   backend,
 }) => {
@@ -26,6 +26,7 @@ test('draws every place on our tiles, and keeps its camera and filters', async (
     .selectFrom('places')
     .select('category')
     .where('status', '=', 'published')
+    .where('isListed', '=', true)
     .execute();
   await page.goto('/map');
   await expect.poll(() => countMarkedPlaces(page)).toBe(places.length);

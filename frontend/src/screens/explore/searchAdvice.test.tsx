@@ -98,7 +98,7 @@ test('limits the days of a Christmas market to its season', async () => {
   const place = { ...MARKET, name: 'Marché de Noël', marketWeekdays: [1, 2, 3, 4, 5, 6, 7] };
   await renderApp(`/place/${place.id}`, { routes: createPlaceRoutes({ place }) });
 
-  expect(await screen.findByText('Before Christmas')).toBeOnTheScreen();
+  expect(await screen.findByText('Every day before Christmas')).toBeOnTheScreen();
   expect(screen.getByText(/don’t have its exact dates/)).toBeOnTheScreen();
 });
 
