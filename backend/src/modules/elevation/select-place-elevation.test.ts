@@ -19,3 +19,21 @@ it.each([
   });
   expect(elevation).toEqual({ elevationM: expectedM, isElevationEstimated: true });
 });
+
+it.each([
+  ['a hamlet on its plateau', 45, 1200, 45],
+  ['a hamlet far above the sea', 300, 1200, 60],
+  ['no hamlet', 300, 9000, 1],
+])('estimates a headland that has %s', (_title, elevationM, distanceM, expectedM) => {
+  const elevation = selectPlaceElevation({
+    category: 'natural_site',
+    landform: 'sea_cliff',
+    fineModelM: null,
+    sourceM: null,
+    coarseModelM: 1,
+    listLocalities: () => [{ elevationM, distanceM }],
+    isSeaBeach: false,
+    computeMaxEstimateM: () => 60,
+  });
+  expect(elevation).toEqual({ elevationM: expectedM, isElevationEstimated: true });
+});

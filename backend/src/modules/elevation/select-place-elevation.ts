@@ -10,8 +10,9 @@ const FINE_MODEL_TOLERANCE_M = 10;
 const SUMMIT_MAX_UNDERESTIMATE_M = 200;
 const SUMMIT_CATEGORIES = new Set<PlaceCategory>(['natural_site', 'panorama', 'viewpoint']);
 
-/** Distances within which a locality's elevation is used for any place, and for a village. */
+/** Distances within which a locality's elevation is used for any place, a headland and a village. */
 const LOCALITY_RADIUS_M = 500;
+const HEADLAND_RADIUS_M = 2000;
 const VILLAGE_RADIUS_M = 3000;
 
 /** A bridge or a gorge is estimated at the lowest of this many nearest localities. */
@@ -83,6 +84,13 @@ function estimateElevationM(evidence: ElevationEvidence): number | null {
     return Math.min(
       coarseModelM ?? Infinity,
       ...nearestLocalities.map(({ elevationM }) => elevationM),
+    );
+  }
+  // A coarse cell of a headland is mostly sea, whereas the nearest hamlet stands on its plateau.
+  if (evidence.landform === 'sea_cliff' && nearest && nearest.distanceM <= HEADLAND_RADIUS_M) {
+    return Math.min(
+      Math.max(nearest.elevationM, coarseModelM ?? 0),
+      evidence.computeMaxEstimateM(),
     );
   }
   const localityRadiusM = category === 'village' ? VILLAGE_RADIUS_M : LOCALITY_RADIUS_M;
