@@ -10,6 +10,9 @@ import { radii, spacing } from '@/theme/metrics';
 /** In points, at 100% text size. */
 export const TILE_HEIGHT = 84;
 
+/** The scrim starts higher under a label that may wrap. */
+const TWO_LINE_SCRIM_LOCATIONS = [0.05, 0.45, 1] as const;
+
 interface ExploreTileProps {
   label: string;
   /** The label sets the width by default. */
@@ -23,7 +26,11 @@ export function ExploreTile({ label, width, onPress, children }: ExploreTileProp
   return (
     <PressableScale aria-label={label} onPress={onPress} style={[styles.tile, { width }]}>
       {children}
-      <LinearGradient {...photoScrim} style={StyleSheet.absoluteFill} />
+      <LinearGradient
+        {...photoScrim}
+        locations={width ? TWO_LINE_SCRIM_LOCATIONS : photoScrim.locations}
+        style={StyleSheet.absoluteFill}
+      />
       <Text variant="label" color="onScrim">
         {label}
       </Text>
