@@ -1,0 +1,34 @@
+import { z } from 'zod';
+
+import { placeCategorySchema } from '../places/category';
+import { placeSummarySchema } from '../places/place';
+import { townSchema } from '../towns/town';
+import { areaReferenceSchema } from './area-reference';
+
+/** The page of a town covers the places within this distance (km). */
+export const TOWN_GUIDE_RADIUS_KM = 15;
+
+export const areaGuideSchema = z.object({
+  area: areaReferenceSchema,
+  town: townSchema.optional(),
+  bbox: z
+    .tuple([z.number(), z.number(), z.number(), z.number()])
+    .readonly()
+    .nullable()
+    .describe('Contains every place, with a margin. Null without a place.'),
+  categories: z
+    .array(
+      z.object({
+        category: placeCategorySchema,
+        placeCount: z.int(),
+        essentials: z.array(placeSummarySchema).describe('The best places, best first.'),
+      }),
+    )
+    .describe('The category of the best place comes first.'),
+  highlightIds: z.array(z.uuid()).describe('The best of the essentials, of varied categories.'),
+  weatherPlace: placeSummarySchema
+    .nullable()
+    .describe('A central place at a typical altitude, whose weather and climate are shown.'),
+  relatedAreas: z.array(areaReferenceSchema),
+});
+export type AreaGuide = z.infer<typeof areaGuideSchema>;
