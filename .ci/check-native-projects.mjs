@@ -143,13 +143,13 @@ test('Android declares only the permissions in use', () => {
   ]);
 });
 
-test('Android opens the links to places', () => {
+test('Android opens the links to places, areas and towns', () => {
   const filter = application.activity[0]['intent-filter'].find(
     ({ $ }) => $?.['android:autoVerify'],
   );
   assert.deepEqual(
-    { ...filter.data[0].$ },
-    { 'android:scheme': 'https', 'android:host': HOST, 'android:pathPrefix': '/place/' },
+    filter.data.map(({ $ }) => ({ ...$ })),
+    ['/place/', '/area/', '/town/'].map((pathPrefix) => ({ 'android:scheme': 'https', 'android:host': HOST, 'android:pathPrefix': pathPrefix })),
   );
 });
 

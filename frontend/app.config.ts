@@ -19,7 +19,7 @@ function assertAndroidMapKey<ModConfig>(modConfig: ModConfig): ModConfig {
   return modConfig;
 }
 
-/** Opens the server's links to places in the app. The server confirms it under `/.well-known`. */
+/** Opens the server's links to places, areas and towns in the app. The server confirms it under `/.well-known`. */
 function withAppLinks(config: ExpoConfig): ExpoConfig {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL;
   if (!apiUrl?.startsWith('https://')) return config;
@@ -28,7 +28,7 @@ function withAppLinks(config: ExpoConfig): ExpoConfig {
     action: 'VIEW',
     autoVerify: true,
     category: ['BROWSABLE', 'DEFAULT'],
-    data: [{ scheme: 'https', host, pathPrefix: '/place/' }],
+    data: ['/place/', '/area/', '/town/'].map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
   };
   return {
     ...config,

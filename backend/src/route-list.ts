@@ -1,6 +1,7 @@
 import type { RoutePlugin } from './http/register-route';
 import { registerAccountRoutes } from './modules/accounts/accounts.routes';
 import { registerAdRoutes } from './modules/ads/ads.routes';
+import { registerAreaRoutes } from './modules/areas/areas.routes';
 import { registerAuthRoutes } from './modules/auth/auth.routes';
 import { registerBlockRoutes } from './modules/blocks/blocks.routes';
 import { registerChallengeEditorRoutes } from './modules/challenges/challenge-editor.routes';
@@ -34,6 +35,7 @@ import { registerWeatherRoutes } from './modules/weather/weather.routes';
 
 export const ROUTE_PLUGINS: RoutePlugin[] = [
   registerAdRoutes,
+  registerAreaRoutes,
   registerAuthRoutes,
   registerBlockRoutes,
   registerChallengeEditorRoutes,

@@ -1,5 +1,7 @@
 import { ACCOUNT_ENDPOINTS } from './accounts';
 import { AMENITY_ENDPOINTS } from './amenities';
+import { AREA_SEARCH_ENDPOINTS } from './area-search';
+import { AREA_ENDPOINTS } from './areas';
 import { COMMUNITY_ENDPOINTS } from './community';
 import { CONDITION_ENDPOINTS } from './conditions';
 import { CONTRIBUTION_ENDPOINTS } from './contributions';
@@ -24,6 +26,8 @@ import { WEATHER_ENDPOINTS } from './weather';
 export const ENDPOINTS = {
   ...ACCOUNT_ENDPOINTS,
   ...AMENITY_ENDPOINTS,
+  ...AREA_ENDPOINTS,
+  ...AREA_SEARCH_ENDPOINTS,
   ...COMMUNITY_ENDPOINTS,
   ...CONDITION_ENDPOINTS,
   ...CONTRIBUTION_ENDPOINTS,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { placeCategorySchema } from '../places/category';
-import { placeSummarySchema } from '../places/place';
+import { type PlaceSummary, placeSummarySchema } from '../places/place';
 import { townSchema } from '../towns/town';
 import { areaReferenceSchema } from './area-reference';
 
@@ -32,3 +32,12 @@ export const areaGuideSchema = z.object({
   relatedAreas: z.array(areaReferenceSchema),
 });
 export type AreaGuide = z.infer<typeof areaGuideSchema>;
+
+export function listEssentials({ categories }: AreaGuide): PlaceSummary[] {
+  return categories.flatMap(({ essentials }) => essentials);
+}
+
+export function listHighlights(guide: AreaGuide): PlaceSummary[] {
+  const essentials = listEssentials(guide);
+  return guide.highlightIds.flatMap((id) => essentials.find((place) => place.id === id) ?? []);
+}

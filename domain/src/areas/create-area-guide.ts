@@ -60,11 +60,10 @@ function selectWeatherPlace(
     (place) => -computeDistanceM(center, place),
   ).slice(0, Math.max(MIN_CENTRAL_COUNT, town ? 0 : sites.length * CENTRAL_SHARE));
   // Summits outnumber the settlements of a massif, but the trailheads show where people stay.
-  const trailheads = town ? [] : candidates.filter(({ category }) => category === 'trail');
+  const trailheads = candidates.filter(({ category }) => category === 'trail');
+  const areaSample = trailheads.length >= MIN_CENTRAL_COUNT ? trailheads : centralPlaces;
   const typicalElevationM = computeMedian(
-    (trailheads.length >= MIN_CENTRAL_COUNT ? trailheads : centralPlaces).flatMap(
-      ({ elevationM }) => elevationM ?? [],
-    ),
+    (town ? centralPlaces.slice(0, 1) : areaSample).flatMap(({ elevationM }) => elevationM ?? []),
   );
   return sortByScore(
     centralPlaces,

@@ -1,7 +1,10 @@
 import { computeBoundingBox, type Coordinates, isInBoundingBox } from '../geo/coordinates';
 import { listDepartments } from '../places/departments';
+import type { PlaceSummary } from '../places/place';
+import { normalizeSearchText } from '../search/normalize-search-text';
+import type { Town } from '../towns/town';
 import { type Area, type AreaKind, type AreaSite, isInArea } from './area';
-import { type AreaReference, createAreaReference } from './area-reference';
+import { type AreaReference, createAreaReference, createTownReference } from './area-reference';
 import { listAreas } from './area-table';
 
 const MAX_OVERLAPPING_AREA_COUNT = 12;
@@ -39,6 +42,24 @@ export function listContainingAreas(
     listAreas().filter((area) => area.kind === kind && isInArea(areaSite, area)),
   );
   return [...listOutlinedAreas(areaSite), ...administrativeAreas].map(createAreaReference);
+}
+
+/** The gazetteer and the register of communes often differ by an article. */
+function normalizeTownName(name: string): string {
+  return normalizeSearchText(name).replace(/^(l|la|le|les) /, '');
+}
+
+/** Lists the commune of `place` if it is among `towns`, then the areas that contain `place`. */
+export function listPlaceAreaReferences(
+  place: Pick<PlaceSummary, 'lat' | 'lon' | 'commune' | 'department'>,
+  towns: readonly Town[],
+): AreaReference[] {
+  const communeName = normalizeTownName(place.commune ?? '');
+  const town = towns.find(
+    ({ name, department }) =>
+      department === place.department && normalizeTownName(name) === communeName,
+  );
+  return [...(town ? [createTownReference(town)] : []), ...listContainingAreas(place)];
 }
 
 /** Lists the other outlined areas that contain the most of `sites`, which are those of `area`. */

@@ -15,7 +15,7 @@ export function registerAppLinkRoutes(
     );
   if (iosAppId) {
     serveFile('apple-app-site-association', {
-      applinks: { details: [{ appIDs: [iosAppId], components: [{ '/': '/place/*' }] }] },
+      applinks: { details: [{ appIDs: [iosAppId], components: [{ '/': '/place/*' }, { '/': '/area/*' }, { '/': '/town/*' }] }] },
     });
   }
   if (androidFingerprints) {

@@ -1,3 +1,5 @@
+import { type AreaGuide, listHighlights } from '@vadrouille/domain/areas/area-guide';
+import { getAreaPath } from '@vadrouille/domain/areas/area-reference';
 import escapeHtml from 'escape-html';
 
 import { getPhotoUrl } from '../../infrastructure/images/photo-files';
@@ -5,7 +7,7 @@ import type { ServerDependencies } from '../../infrastructure/server-dependencie
 import { findPublishedPlace } from '../places/places.service';
 
 /** The keys are Open Graph properties, whose URLs must be absolute. */
-type LinkPreview = { title: string; description: string; url?: string; image?: string };
+export type LinkPreview = { title: string; description: string; url?: string; image?: string };
 
 const SITE_NAME = 'Vadrouille';
 const MAX_DESCRIPTION_LENGTH = 200;
@@ -37,6 +39,25 @@ export async function findPlacePreview(
     ...(publicUrl && {
       url: new URL(`/place/${place.id}`, publicUrl).href,
       image: new URL(imagePath, publicUrl).href,
+    }),
+  };
+}
+
+export function createAreaPreview(
+  { publicUrl }: Pick<ServerDependencies, 'publicUrl'>,
+  guide: AreaGuide,
+  { prefersEnglish }: { prefersEnglish: boolean },
+): LinkPreview {
+  const highlights = listHighlights(guide);
+  const names = highlights.map(({ name }) => name).join(', ');
+  const description = prefersEnglish ? `Things to see: ${names}` : `À voir : ${names}`;
+  const imagePath = highlights.find(({ thumbnailUrl }) => thumbnailUrl)?.thumbnailUrl;
+  return {
+    title: guide.area.name[prefersEnglish ? 'en' : 'fr'],
+    description: names ? truncateDescription(description) : 'France',
+    ...(publicUrl && {
+      url: new URL(getAreaPath(guide.area), publicUrl).href,
+      image: new URL(imagePath ?? DEFAULT_IMAGE_PATH, publicUrl).href,
     }),
   };
 }
