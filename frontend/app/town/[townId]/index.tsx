@@ -1,0 +1,3 @@
+import { createLazyScreen } from '@/shell/createLazyScreen';
+
+export default createLazyScreen('AreaScreen');

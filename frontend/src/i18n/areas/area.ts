@@ -1,0 +1,72 @@
+import { defineMessages } from '../defineMessages';
+
+export const area = defineMessages({
+  en: {
+    placeCount_one: '{{count, number}} place',
+    placeCount_other: '{{count, number}} places',
+    within: '{{places}} within {{distance}}',
+    essentials: 'Highlights',
+    categories: 'Kinds of place',
+    allCategories: 'All',
+    mapLabel: 'Map of the highlights: {{name}}',
+    seeAll: 'See all ({{count, number}})',
+    weatherTitle: 'When to go',
+    weatherPlace: 'Weather and climate for: {{name}}',
+    relatedTitle: 'Explore further',
+    containingTitle: 'Areas around this place',
+    savedNotice: 'Only the places of your offline maps are shown.',
+    empty: { title: 'No places here yet', message: 'Know one? Share it.', action: 'Share a place' },
+    missing: {
+      title: 'This page doesn’t exist',
+      message: 'The link may be incomplete. Search for the town or area by name.',
+    },
+    offline: {
+      action: 'Save for offline',
+      saved: 'Available offline',
+      includes: 'The map, places and hikes will open even with no signal.',
+      tooLarge:
+        'This area is too large for one offline map ({{maxSize}} at most). Choose the parts you’re going to.',
+      sector: 'Around {{name}}',
+      sectorSaved: 'Saved',
+      sectorDownloading: 'Downloading',
+      otherSector: 'Choose another part',
+      drawSector: 'Choose on the map',
+    },
+  },
+  fr: {
+    placeCount_one: '{{count, number}} lieu',
+    placeCount_other: '{{count, number}} lieux',
+    within: '{{places}} à moins de {{distance}}',
+    essentials: 'Les incontournables',
+    categories: 'Types de lieux',
+    allCategories: 'Tout',
+    mapLabel: 'Carte des incontournables\u00A0: {{name}}',
+    seeAll: 'Tout voir ({{count, number}})',
+    weatherTitle: 'Quand y aller',
+    weatherPlace: 'Météo et climat pour\u00A0: {{name}}',
+    relatedTitle: 'À découvrir aussi',
+    containingTitle: 'Territoires autour de ce lieu',
+    savedNotice: 'Seuls les lieux de vos cartes hors ligne sont affichés.',
+    empty: {
+      title: 'Pas encore de lieu ici',
+      message: 'Vous en connaissez un\u00A0? Partagez-le.',
+      action: 'Partager un lieu',
+    },
+    missing: {
+      title: 'Cette page n’existe pas',
+      message: 'Le lien est peut-être incomplet. Cherchez la commune ou la région par son nom.',
+    },
+    offline: {
+      action: 'Enregistrer hors ligne',
+      saved: 'Disponible hors ligne',
+      includes: 'La carte, les lieux et les randonnées s’ouvriront même sans réseau.',
+      tooLarge:
+        'Ce territoire est trop grand pour une seule carte hors ligne ({{maxSize}} au plus). Choisissez les secteurs où vous allez.',
+      sector: 'Secteur {{name}}',
+      sectorSaved: 'Enregistré',
+      sectorDownloading: 'En cours',
+      otherSector: 'Choisir un autre secteur',
+      drawSector: 'Choisir sur la carte',
+    },
+  },
+});
