@@ -14,7 +14,7 @@ const LAYERS = {
     ['shell'],
   ],
   'frontend/src/features': [
-    ['auth', 'explorers', 'location', 'moderation', 'recording', 'uploads', 'weather'],
+    ['areas', 'auth', 'explorers', 'location', 'moderation', 'recording', 'uploads', 'weather'],
     ['bulletins', 'tides', 'trails', 'votes'],
     ['places'],
     ['dangers', 'directions', 'photos'],

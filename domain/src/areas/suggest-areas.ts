@@ -47,12 +47,13 @@ function isSameAsTown({ name }: Area, towns: readonly Town[]): boolean {
 export function suggestAreas(
   text: string,
   towns: readonly (Town & { sortKey: number })[],
+  isAvailable: (area: Area) => boolean = () => true,
 ): AreaReference[] {
   const normalizedText = normalizeSearchText(text);
   const areaMatches = NAMED_AREAS.map(({ area, names }) => ({
     area,
     score: Math.max(...names.map((name) => scoreName(name, text, normalizedText))),
-  })).filter(({ area, score }) => score > 0 && !isSameAsTown(area, towns));
+  })).filter(({ area, score }) => score > 0 && !isSameAsTown(area, towns) && isAvailable(area));
   return [
     // Of two areas, the shorter name is the nearer to the text.
     ...areaMatches.map(({ area, score }) => ({

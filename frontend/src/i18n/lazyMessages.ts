@@ -1,3 +1,4 @@
+import { area } from './areas/area';
 import { backup } from './areas/backup';
 import { bulletins } from './areas/bulletins';
 import { checklists } from './areas/checklists';
@@ -28,6 +29,7 @@ import { walks } from './areas/walks';
 
 /** The areas that load with `lazyScreens`. */
 export const lazyMessages = {
+  area,
   backup,
   bulletins,
   checklists,

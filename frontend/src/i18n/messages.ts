@@ -22,6 +22,7 @@ import { profile } from './areas/profile';
 import { replies } from './areas/replies';
 import { reports } from './areas/reports';
 import { reviews } from './areas/reviews';
+import { search } from './areas/search';
 import { submissions } from './areas/submissions';
 import { trails } from './areas/trails';
 import { uploads } from './areas/uploads';
@@ -54,6 +55,7 @@ export const messages = {
   replies,
   reports,
   reviews,
+  search,
   submissions,
   trails,
   uploads,

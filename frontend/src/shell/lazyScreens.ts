@@ -3,6 +3,9 @@
 import { addMessages } from '@/i18n/i18n';
 import { lazyMessages } from '@/i18n/lazyMessages';
 
+export { AreaMapScreen } from '@/screens/area/AreaMapScreen';
+export { AreaPlacesScreen } from '@/screens/area/AreaPlacesScreen';
+export { AreaScreen } from '@/screens/area/AreaScreen';
 export { SignInScreen } from '@/features/auth/SignInScreen';
 export { ContactScreen, PrivacyScreen, TermsScreen } from '@/features/legal/LegalScreens';
 export { BlockedExplorersScreen } from '@/screens/blocked-explorers/BlockedExplorersScreen';

@@ -18,6 +18,9 @@ interface SearchFieldProps {
   value: string;
   /** Called when typing pauses, and at once on submit or clear. */
   onSearch: (text: string) => void;
+  /** Called after `onSearch` when the search key is pressed. */
+  onSubmit?: (text: string) => void;
+  onFocus?: () => void;
   isLoading: boolean;
   autoFocus?: boolean;
   trailing?: ReactNode;
@@ -29,6 +32,8 @@ export function SearchField({
   placeholder,
   value,
   onSearch,
+  onSubmit,
+  onFocus,
   isLoading,
   autoFocus,
   trailing,
@@ -63,8 +68,14 @@ export function SearchField({
         placeholderTextColor={colors.textSecondary}
         value={text}
         onChangeText={changeText}
-        onSubmitEditing={() => commitText(text)}
-        onFocus={() => setIsFocused(true)}
+        onSubmitEditing={() => {
+ commitText(text);
+ onSubmit?.(text);
+ }}
+        onFocus={() => {
+ setIsFocused(true);
+ onFocus?.();
+ }}
         onBlur={() => setIsFocused(false)}
         maxLength={SEARCH_TEXT_MAX_LENGTH}
         // Android otherwise wraps a long placeholder.

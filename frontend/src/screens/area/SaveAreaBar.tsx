@@ -1,7 +1,7 @@
 import type { AreaGuide } from '@vadrouille/domain/areas/area-guide';
 import { containsBoundingBox } from '@vadrouille/domain/geo/contains-bounding-box';
 import type { BoundingBox } from '@vadrouille/domain/geo/coordinates';
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,7 +12,7 @@ import { Button } from '@/components/ui/Button';
 import { DownloadStatus } from '@/features/offline-maps/DownloadStatus';
 import { roundBoundingBox } from '@/features/offline-maps/regionNavigation';
 import { useRegionDownloads, useRegions } from '@/services/regions/regionsStore';
-import { spacing } from '@/theme/metrics';
+import { contentColumn, spacing } from '@/theme/metrics';
 
 import { SaveAreaSheet } from './SaveAreaSheet';
 
@@ -25,6 +25,7 @@ interface SaveAreaBarProps {
 export function SaveAreaBar({ guide, name, bbox }: SaveAreaBarProps): ReactElement {
   const { t } = useTranslation(['area', 'offlineMaps']);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isFocused = useIsFocused();
   const areaBbox = roundBoundingBox(bbox);
   const containsArea = (region: { bbox: BoundingBox }): boolean =>
     containsBoundingBox(region.bbox, areaBbox);
@@ -52,7 +53,7 @@ export function SaveAreaBar({ guide, name, bbox }: SaveAreaBarProps): ReactEleme
   return (
     <ActionBar>
       <View style={styles.content}>{renderContent()}</View>
-      {isSheetOpen && (
+      {isSheetOpen && isFocused && (
         <SaveAreaSheet
           guide={guide}
           wholeArea={{ name, bbox: areaBbox }}
@@ -63,4 +64,4 @@ export function SaveAreaBar({ guide, name, bbox }: SaveAreaBarProps): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({ content: { width: '100%', gap: spacing.sm } });
+const styles = StyleSheet.create({ content: { ...contentColumn, gap: spacing.sm, paddingHorizontal: spacing.lg } });

@@ -4,7 +4,6 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { RetryBanner } from '@/components/ui/RetryBanner';
-import { SearchField } from '@/components/ui/SearchField';
 import { CategoryChips } from '@/features/filters/CategoryChips';
 import { FilterButton } from '@/features/filters/FilterButton';
 import { FilterSheet } from '@/features/filters/FilterSheet';
@@ -19,6 +18,7 @@ import { useFilterSheet } from '@/features/filters/useFilterSheet';
 import { useResolvedSearch } from '@/features/filters/useResolvedSearch';
 import { WeatherToggle } from '@/features/filters/WeatherToggle';
 import { LocationBanner } from '@/features/location/LocationBanner';
+import { SuggestingSearchField } from '@/features/search/SuggestingSearchField';
 import { useIsOfflineMode } from '@/services/offline/offlineMode';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { spacing } from '@/theme/metrics';
@@ -56,7 +56,9 @@ export function ExploreHeader({ results }: { results: PlaceSearch }): ReactEleme
     <View style={styles.header}>
       <View>
         <ExploreHero />
-        <SearchField
+        <SuggestingSearchField
+          places={results.rows.flatMap((row) => (row.type === 'place' ? row.place : []))}
+          readingParts={readingParts}
           label={t('search.label')}
           placeholder={t(isNarrow ? 'search.label' : 'search.placeholder')}
           value={text}

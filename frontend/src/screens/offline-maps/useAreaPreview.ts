@@ -29,6 +29,7 @@ const NAME_SAMPLE_SIZE = 20;
 interface AreaPreview {
   estimate?: ArchiveEstimate;
   suggestedName: string;
+  isTooLarge: boolean;
   /** Why the area cannot be downloaded. */
   problem?: { message: string; action?: Action };
 }
@@ -71,9 +72,11 @@ export function useAreaPreview(bbox: BoundingBox | undefined): AreaPreview {
     placeholderData: keepPreviousData,
   });
 
+  const isTooLarge = validationError ? validationError === 'region_too_large' : estimate?.isTooLarge === true;
+
   function findProblem(): AreaPreview['problem'] {
     const manageAction = { label: t('manage'), onPress: showRegionList };
-    if (validationError === 'region_too_large' || (!validationError && estimate?.isTooLarge)) {
+    if (isTooLarge) {
       return { message: t('new.tooLarge', { maxSize: formatSize(MAX_REGION_BYTES) }) };
     }
     if (validationError) {
@@ -93,6 +96,7 @@ export function useAreaPreview(bbox: BoundingBox | undefined): AreaPreview {
 
   return {
     estimate,
+    isTooLarge,
     suggestedName: findMostFrequentCommune(placePage?.items ?? []) ?? t('new.defaultName'),
     problem: findProblem(),
   };

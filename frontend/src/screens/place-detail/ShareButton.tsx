@@ -1,4 +1,3 @@
-import type { PlaceSummary } from '@vadrouille/domain/places/place';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,17 +7,18 @@ import { shareLink } from '@/services/share/shareLink';
 import { showToast } from '@/services/toasts';
 
 interface ShareButtonProps {
-  place: PlaceSummary;
+  title: string;
+  path: string;
   variant: 'plain' | 'scrim';
 }
 
-export function ShareButton({ place, variant }: ShareButtonProps): ReactElement {
+export function ShareButton({ title, path, variant }: ShareButtonProps): ReactElement {
   const { t } = useTranslation('placeDetail');
   const { apiUrl } = useServices();
 
-  async function sharePlace(): Promise<void> {
+  async function sharePage(): Promise<void> {
     try {
-      const outcome = await shareLink({ title: place.name, path: `/place/${place.id}`, apiUrl });
+      const outcome = await shareLink({ title, path, apiUrl });
       if (outcome === 'copied') showToast({ message: t('share.copied') });
     } catch {
       showToast({ tone: 'error', message: t('share.failed') });
@@ -30,7 +30,7 @@ export function ShareButton({ place, variant }: ShareButtonProps): ReactElement 
       icon="share"
       label={t('share.action')}
       variant={variant}
-      onPress={() => void sharePlace()}
+      onPress={() => void sharePage()}
     />
   );
 }

@@ -34,6 +34,8 @@ export const MODERATION_KEY = [{ access: 'moderator' }];
 export const PLACE_KEYS = listEndpointKeys(
   'searchPlaces',
   'getPlace',
+  'getAreaGuide',
+  'getTownGuide',
   'listNearbyPlaces',
   'listTrailPlaces',
   'listDuplicatePlaces',

@@ -18,7 +18,9 @@ import type { HourlyQuery } from '@vadrouille/domain/weather/weather-hour';
 import { getParisToday } from '@/services/getParisToday';
 
 import type { Reply, UntypedRequest } from '../api/apiClient';
+import { readSavedAreaGuide, readSavedPlaceAreas, readSavedSuggestions, readSavedTownGuide } from './savedAreas';
 import { readSavedConditions, readSavedTides } from './savedConditions';
+import { CURSOR_PREFIX, hasSavedCursor } from './savedCursor';
 import { readSavedAreaDangers, readSavedPlaceDangers } from './savedDangers';
 import { registerSavedImage } from './savedImages';
 import {
@@ -45,12 +47,6 @@ type SavedReader<Entry> = (request: {
   query: Parsed<Entry, 'query'>;
   entry?: PlaceEntry;
 }) => MaybePromise<Savable<Reply<Entry>> | null>;
-
-const CURSOR_PREFIX = 'saved:';
-
-export function hasSavedCursor({ cursor }: { cursor?: string | null } = {}): boolean {
-  return cursor?.startsWith(CURSOR_PREFIX) ?? false;
-}
 
 async function createPage<Item extends PlaceSummary>(
   items: Item[],
@@ -120,6 +116,10 @@ const SAVED_READERS: { [Name in EndpointName]?: SavedReader<Endpoints[Name]> } =
     return { ...clusterIndexedPlaces(places, query, getParisToday()), isSaved: true };
   },
   listDangers: ({ query }) => readSavedAreaDangers(query.bbox),
+  suggestAreas: ({ query }) => readSavedSuggestions(query.q),
+  getAreaGuide: ({ params }) => readSavedAreaGuide(params.id),
+  getTownGuide: ({ params }) => readSavedTownGuide(params.id),
+  listPlaceAreas: createPlaceReader(readSavedPlaceAreas),
   getWeatherCoverage: readWeatherCoverage,
   getPlace: createPlaceReader(({ place }) => place),
   listPlaceDangers: createPlaceReader(({ place }) => readSavedPlaceDangers(place.id)),

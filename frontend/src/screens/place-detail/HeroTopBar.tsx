@@ -1,29 +1,27 @@
-import type { PlaceSummary } from '@vadrouille/domain/places/place';
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { FavoriteButton } from '@/features/places/FavoriteButton';
 import { goBack } from '@/services/navigation';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { contentColumn, spacing } from '@/theme/metrics';
 
 import { TOP_BAR_HEIGHT } from './layout';
-import { ShareButton } from './ShareButton';
 
-interface PlaceTopBarProps {
+export interface HeroTopBarProps {
   /** Undefined while loading, when the bar has only its back button. */
-  place: PlaceSummary | undefined;
+  title: string | undefined;
+  renderActions: (variant: 'plain' | 'scrim') => ReactNode;
   /** True for an opaque bar with the name, false for translucent buttons over the picture. */
   isCompact: boolean;
 }
 
-export function PlaceTopBar({ place, isCompact }: PlaceTopBarProps): ReactElement {
+export function HeroTopBar({ title, renderActions, isCompact }: HeroTopBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -38,7 +36,7 @@ export function PlaceTopBar({ place, isCompact }: PlaceTopBarProps): ReactElemen
         { height: TOP_BAR_HEIGHT + insets.top, paddingTop: insets.top },
       ]}
     >
-      {place && isFocused && !isCompact && (
+      {title !== undefined && isFocused && !isCompact && (
         <>
           <StatusBar style="light" />
           <View style={[styles.statusBarScrim, { height: insets.top }]} />
@@ -46,10 +44,9 @@ export function PlaceTopBar({ place, isCompact }: PlaceTopBarProps): ReactElemen
       )}
       <IconButton icon="arrow-back" label={t('actions.back')} variant={variant} onPress={goBack} />
       <Text variant="heading" numberOfLines={1} aria-hidden style={styles.title}>
-        {isCompact && place?.name}
+        {isCompact && title}
       </Text>
-      {place && <ShareButton place={place} variant={variant} />}
-      {place && <FavoriteButton place={place} variant={variant} />}
+      {renderActions(variant)}
     </View>
   );
 }
