@@ -149,7 +149,11 @@ test('Android opens the links to places, areas and towns', () => {
   );
   assert.deepEqual(
     filter.data.map(({ $ }) => ({ ...$ })),
-    ['/place/', '/area/', '/town/'].map((pathPrefix) => ({ 'android:scheme': 'https', 'android:host': HOST, 'android:pathPrefix': pathPrefix })),
+    ['/place/', '/area/', '/town/'].map((pathPrefix) => ({
+      'android:scheme': 'https',
+      'android:host': HOST,
+      'android:pathPrefix': pathPrefix,
+    })),
   );
 });
 

@@ -28,7 +28,11 @@ function withAppLinks(config: ExpoConfig): ExpoConfig {
     action: 'VIEW',
     autoVerify: true,
     category: ['BROWSABLE', 'DEFAULT'],
-    data: ['/place/', '/area/', '/town/'].map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
+    data: ['/place/', '/area/', '/town/'].map((pathPrefix) => ({
+      scheme: 'https',
+      host,
+      pathPrefix,
+    })),
   };
   return {
     ...config,

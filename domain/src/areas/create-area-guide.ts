@@ -4,8 +4,9 @@ import { expandBoundingBox } from '../geo/expand-bounding-box';
 import { computeBaseScore } from '../places/nearby-mix';
 import type { PlaceSummary } from '../places/place';
 import type { PlaceFilter } from '../places/place-query';
+import { normalizeSearchText } from '../search/normalize-search-text';
 import type { Town } from '../towns/town';
-import type { Area, AreaSite } from './area';
+import { type Area, type AreaSite, listAreaNames } from './area';
 import { type AreaGuide, TOWN_GUIDE_RADIUS_KM } from './area-guide';
 import { createAreaReference, createTownReference } from './area-reference';
 import { listContainingAreas, listOverlappingAreas } from './related-areas';
@@ -17,10 +18,10 @@ const REPEAT_PENALTY = 0.2;
 const BBOX_MARGIN_M = 1000;
 
 /** The weather place is among this share of the places, nearest to the centre. */
-const CENTRAL_SHARE = 0.2;
+const CENTRAL_SHARE = 0.4;
 const MIN_CENTRAL_COUNT = 8;
 /** Popularity points. Visitors stay in villages. A metre from the typical altitude costs one. */
-const VILLAGE_BONUS = 200;
+const VILLAGE_BONUS = 400;
 
 export type GuideCandidate = AreaSite &
   Pick<PlaceSummary, 'id' | 'category' | 'popularity' | 'elevationM'>;
@@ -89,6 +90,10 @@ export async function createAreaGuide(
   const weatherPlaceId = selectWeatherPlace(candidates, town)?.id;
   const placeIds = [...rankedEssentials.map(({ id }) => id), weatherPlaceId ?? []].flat();
   const summaryById = new Map((await readSummaries(placeIds)).map((place) => [place.id, place]));
+  // The catalogue has a place for many an island or massif, which is no highlight of itself.
+  const areaNames = area ? listAreaNames(area).map(normalizeSearchText) : [];
+  const isWholeArea = ({ id }: GuideCandidate): boolean =>
+    candidates.length > 1 && areaNames.includes(normalizeSearchText(summaryById.get(id)?.name ?? ''));
   const positions = candidates.map(({ lon, lat }) => [lon, lat] as const);
   return {
     area: area ? createAreaReference(area) : createTownReference(town),
@@ -103,7 +108,7 @@ export async function createAreaGuide(
         .flatMap(({ id }) => summaryById.get(id) ?? []),
     })),
     highlightIds: sortByScore(
-      rankedEssentials,
+      rankedEssentials.filter((place) => !isWholeArea(place)),
       (place) => computeScore(place) - REPEAT_PENALTY * place.index,
     )
       .slice(0, HIGHLIGHT_COUNT)

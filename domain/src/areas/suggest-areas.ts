@@ -8,7 +8,14 @@ import { listAreas } from './area-table';
 export const AREA_SUGGESTION_COUNT = 4;
 
 /** An area ranks as a town with this `sortKey`: its population, multiplied by how it matches. */
-const AREA_SCORES = { exactName: 50_000_000, nameStart: 300_000, laterWord: 100_000, alias: 20_000 };
+const AREA_SCORES = {
+  exactName: 50_000_000,
+  nameStart: 300_000,
+  laterWord: 100_000,
+  alias: 20_000,
+};
+
+const MIN_ALIAS_TEXT_LENGTH = 5;
 
 /** The words before the distinctive part of a name: "Massif des" Maures. */
 const GENERIC_START_PATTERN =
@@ -33,6 +40,8 @@ function scoreName(
   if (fullName === normalizedText) return AREA_SCORES.exactName;
   const wordIndex = findNameMatch(fullName, text);
   if (wordIndex < 0) return 0;
+  // The suggestion shows the main name, whose link with the start of an alias is not evident.
+  if (isAlias && normalizedText.length < MIN_ALIAS_TEXT_LENGTH) return 0;
   if (findNameMatch(shortName, text) === 0) return AREA_SCORES.nameStart;
   if (isAlias) return AREA_SCORES.alias;
   return wordIndex === 0 ? AREA_SCORES.nameStart : AREA_SCORES.laterWord;
@@ -60,7 +69,8 @@ export function suggestAreas(
       reference: createAreaReference(area),
       score: score - area.name.fr.length,
     })),
-    ...towns.map((town) => ({ reference: createTownReference(town), score: town.sortKey })),
+    // The districts of a city, such as "Paris 15 Vaugirard", need their number.
+    ...towns.filter(({ name }) => /\d/.test(text) || !/\d/.test(name)).map((town) => ({ reference: createTownReference(town), score: town.sortKey })),
   ]
     .sort((left, right) => right.score - left.score)
     .slice(0, AREA_SUGGESTION_COUNT)

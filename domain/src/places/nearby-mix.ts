@@ -67,7 +67,10 @@ function computeDistanceKm(place: Coordinates, origin?: Coordinates): number {
 }
 
 /** Scores the fame of `place` within its category, less its distance from `origin`. */
-export function computeBaseScore(place: Pick<MixCandidate, 'category' | 'popularity' | 'lat' | 'lon'>, origin?: Coordinates): number {
+export function computeBaseScore(
+  place: Pick<MixCandidate, 'category' | 'popularity' | 'lat' | 'lon'>,
+  origin?: Coordinates,
+): number {
   const [local, national] = FAME_SCALES[place.category];
   const { weight, scaleKm } = DISTANCE_PENALTY;
   const penalty = weight * Math.log(1 + (computeDistanceKm(place, origin) / scaleKm) ** 2);

@@ -15,7 +15,14 @@ export function registerAppLinkRoutes(
     );
   if (iosAppId) {
     serveFile('apple-app-site-association', {
-      applinks: { details: [{ appIDs: [iosAppId], components: [{ '/': '/place/*' }, { '/': '/area/*' }, { '/': '/town/*' }] }] },
+      applinks: {
+        details: [
+          {
+            appIDs: [iosAppId],
+            components: [{ '/': '/place/*' }, { '/': '/area/*' }, { '/': '/town/*' }],
+          },
+        ],
+      },
     });
   }
   if (androidFingerprints) {

@@ -69,13 +69,13 @@ export function SearchField({
         value={text}
         onChangeText={changeText}
         onSubmitEditing={() => {
- commitText(text);
- onSubmit?.(text);
- }}
+          commitText(text);
+          onSubmit?.(text);
+        }}
         onFocus={() => {
- setIsFocused(true);
- onFocus?.();
- }}
+          setIsFocused(true);
+          onFocus?.();
+        }}
         onBlur={() => setIsFocused(false)}
         maxLength={SEARCH_TEXT_MAX_LENGTH}
         // Android otherwise wraps a long placeholder.

@@ -85,5 +85,10 @@ export function useSuggestions(
       icon: CATEGORY_ICONS[category],
     }));
   // The best area and the best place are both visible without scrolling.
-  return [firstArea ?? [], placeSuggestions.slice(0, 1), otherAreas, placeSuggestions.slice(1)].flat();
+  return [
+    firstArea ?? [],
+    placeSuggestions.slice(0, 1),
+    otherAreas,
+    placeSuggestions.slice(1),
+  ].flat();
 }

@@ -42,7 +42,12 @@ export function AreaHero({ guide }: { guide: AreaGuide }): ReactElement {
       {coverPlace ? (
         <CoverImage place={coverPlace} />
       ) : (
-        <CategoryIllustration category="panorama" placeName={name} seed={id} style={StyleSheet.absoluteFill} />
+        <CategoryIllustration
+          category="panorama"
+          placeName={name}
+          seed={id}
+          style={StyleSheet.absoluteFill}
+        />
       )}
     </HeroFrame>
   );

@@ -29,7 +29,12 @@ function LoadedMapScreen({ guide }: { guide: AreaGuide }): ReactElement {
       title={name}
       edges={['top', 'bottom']}
       header={
-        <ScreenHeader hasBackButton title={name} subtitle={t('essentials')} parentHref={parentHref} />
+        <ScreenHeader
+          hasBackButton
+          title={name}
+          subtitle={t('essentials')}
+          parentHref={parentHref}
+        />
       }
     >
       <View style={[contentColumn, styles.chips]}>

@@ -37,7 +37,12 @@ function LoadedPlacesScreen({ guide }: { guide: AreaGuide }): ReactElement {
       title={name}
       edges={['top', 'bottom']}
       header={
-        <ScreenHeader hasBackButton title={name} subtitle={subtitle} parentHref={getAreaHref(area)} />
+        <ScreenHeader
+          hasBackButton
+          title={name}
+          subtitle={subtitle}
+          parentHref={getAreaHref(area)}
+        />
       }
     >
       <View style={styles.chips}>

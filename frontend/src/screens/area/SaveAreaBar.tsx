@@ -39,7 +39,9 @@ export function SaveAreaBar({ guide, name, bbox }: SaveAreaBarProps): ReactEleme
         label: t('offlineMaps:manage'),
         onPress: (): void => router.push('/offline-maps'),
       };
-      return <Banner tone="success" icon="offline-pin" message={t('offline.saved')} action={action} />;
+      return (
+        <Banner tone="success" icon="offline-pin" message={t('offline.saved')} action={action} />
+      );
     }
     return (
       <Button
@@ -64,4 +66,6 @@ export function SaveAreaBar({ guide, name, bbox }: SaveAreaBarProps): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({ content: { ...contentColumn, gap: spacing.sm, paddingHorizontal: spacing.lg } });
+const styles = StyleSheet.create({
+  content: { ...contentColumn, gap: spacing.sm, paddingHorizontal: spacing.lg },
+});

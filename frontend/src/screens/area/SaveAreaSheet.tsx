@@ -97,7 +97,12 @@ export function SaveAreaSheet({ guide, wholeArea, onClose }: SaveAreaSheetProps)
   const sheetProps = { visible: true, title: t('offline.action'), onClose };
   if (isTooLarge) {
     const footer = (
-      <Button variant="secondary" icon="crop" label={t('offline.drawSector')} onPress={openAreaFrame} />
+      <Button
+        variant="secondary"
+        icon="crop"
+        label={t('offline.drawSector')}
+        onPress={openAreaFrame}
+      />
     );
     return (
       <Sheet {...sheetProps} footer={footer}>

@@ -72,7 +72,9 @@ export function useAreaPreview(bbox: BoundingBox | undefined): AreaPreview {
     placeholderData: keepPreviousData,
   });
 
-  const isTooLarge = validationError ? validationError === 'region_too_large' : estimate?.isTooLarge === true;
+  const isTooLarge = validationError
+    ? validationError === 'region_too_large'
+    : estimate?.isTooLarge === true;
 
   function findProblem(): AreaPreview['problem'] {
     const manageAction = { label: t('manage'), onPress: showRegionList };

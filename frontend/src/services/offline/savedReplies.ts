@@ -18,7 +18,12 @@ import type { HourlyQuery } from '@vadrouille/domain/weather/weather-hour';
 import { getParisToday } from '@/services/getParisToday';
 
 import type { Reply, UntypedRequest } from '../api/apiClient';
-import { readSavedAreaGuide, readSavedPlaceAreas, readSavedSuggestions, readSavedTownGuide } from './savedAreas';
+import {
+  readSavedAreaGuide,
+  readSavedPlaceAreas,
+  readSavedSuggestions,
+  readSavedTownGuide,
+} from './savedAreas';
 import { readSavedConditions, readSavedTides } from './savedConditions';
 import { CURSOR_PREFIX, hasSavedCursor } from './savedCursor';
 import { readSavedAreaDangers, readSavedPlaceDangers } from './savedDangers';

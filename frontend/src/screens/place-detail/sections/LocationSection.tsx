@@ -33,7 +33,9 @@ export function LocationSection({ place }: LocationSectionProps): ReactElement {
   const { t } = useTranslation(['placeDetail', 'area']);
   const { data } = useApiQuery(AREA_ENDPOINTS.listPlaceAreas, { params: { id: place.id } });
   const areas = data?.items ?? [];
-  const touristAreas = areas.filter(({ kind }) => !Object.values(AREA_KINDS_BY_FIELD).includes(kind));
+  const touristAreas = areas.filter(
+    ({ kind }) => !Object.values(AREA_KINDS_BY_FIELD).includes(kind),
+  );
   // Map apps and GPS units expect latitude first and a decimal point, in every language.
   const coordinatesText = [place.lat, place.lon]
     .map((degrees) => degrees.toFixed(COORDINATE_DECIMAL_COUNT))
@@ -92,7 +94,9 @@ export function LocationSection({ place }: LocationSectionProps): ReactElement {
           />
         </View>
       </ListGroup>
-      {touristAreas.length > 0 && <AreaChips label={t('area:containingTitle')} areas={touristAreas} />}
+      {touristAreas.length > 0 && (
+        <AreaChips label={t('area:containingTitle')} areas={touristAreas} />
+      )}
     </Section>
   );
 }
