@@ -93,7 +93,8 @@ export async function createAreaGuide(
   // The catalogue has a place for many an island or massif, which is no highlight of itself.
   const areaNames = area ? listAreaNames(area).map(normalizeSearchText) : [];
   const isWholeArea = ({ id }: GuideCandidate): boolean =>
-    candidates.length > 1 && areaNames.includes(normalizeSearchText(summaryById.get(id)?.name ?? ''));
+    candidates.length > 1 &&
+    areaNames.includes(normalizeSearchText(summaryById.get(id)?.name ?? ''));
   const positions = candidates.map(({ lon, lat }) => [lon, lat] as const);
   return {
     area: area ? createAreaReference(area) : createTownReference(town),

@@ -70,7 +70,9 @@ export function suggestAreas(
       score: score - area.name.fr.length,
     })),
     // The districts of a city, such as "Paris 15 Vaugirard", need their number.
-    ...towns.filter(({ name }) => /\d/.test(text) || !/\d/.test(name)).map((town) => ({ reference: createTownReference(town), score: town.sortKey })),
+    ...towns
+      .filter(({ name }) => /\d/.test(text) || !/\d/.test(name))
+      .map((town) => ({ reference: createTownReference(town), score: town.sortKey })),
   ]
     .sort((left, right) => right.score - left.score)
     .slice(0, AREA_SUGGESTION_COUNT)

@@ -12,6 +12,7 @@ const readingPartSchema = z.object({
   end: z.int(),
   category: placeCategorySchema.optional(),
   areaId: z.string().optional(),
+  townId: z.int().optional(),
   radiusKm: z.number().optional().describe('The distance searched around a town or a position.'),
   isWidened: z.boolean().optional().describe('`radiusKm` was increased to find a place.'),
   isDropped: z.boolean().optional().describe('The part was ignored to find a place.'),
