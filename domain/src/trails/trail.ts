@@ -42,6 +42,10 @@ export const trailSchema = trailSummarySchema.extend({
   track: trackGeometrySchema.describe(
     'GeoJSON, with elevation where known. A track with gaps is a MultiLineString.',
   ),
+  straightLines: z
+    .array(lineSchema)
+    .optional()
+    .describe('The parts of a drawn walk that follow no path.'),
   lossM: z.int().nullable(),
   publishedGainM: z.int().nullish().describe("The publisher's D+, also when `gainM` is ours."),
   longRoute: longRouteSchema.optional().describe('Present for a stage and for its whole route.'),

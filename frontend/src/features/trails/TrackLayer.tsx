@@ -21,7 +21,7 @@ const PIN_DIAMETER = 26;
 const OVERVIEW_ARROW_COUNT = 8;
 
 interface TrackLayerProps {
-  trail: Pick<Trail, 'track' | 'isLoop' | 'isApproximate'>;
+  trail: Pick<Trail, 'track' | 'isLoop' | 'isApproximate' | 'straightLines'>;
   /** By default, a few are spread over the whole track. */
   arrows?: DirectionArrow[];
 }
@@ -38,12 +38,16 @@ function listOverviewArrows(track: Trail['track'], isApproximate: boolean): Dire
 /** Draws a track with its start, end and direction in the parent `MapView`. */
 export function TrackLayer({ trail, arrows }: TrackLayerProps): ReactElement {
   const { t } = useTranslation('trails');
-  const { track, isLoop, isApproximate } = trail;
+  const { track, isLoop, isApproximate, straightLines } = trail;
   const isDark = useTheme().scheme === 'dark';
   const color = isApproximate && isDark ? MAP_COLORS.dottedTrackOnDark : MAP_COLORS.track;
   const segments = useMemo(
     () => getTrackSegments(track).map((points) => points.map(getCoordinates)),
     [track],
+  );
+  const straightSegments = useMemo(
+    () => straightLines?.map((points) => points.map(getCoordinates)),
+    [straightLines],
   );
   const drawnArrows = useMemo(
     () => arrows ?? listOverviewArrows(track, isApproximate),
@@ -54,6 +58,9 @@ export function TrackLayer({ trail, arrows }: TrackLayerProps): ReactElement {
   return (
     <>
       <MapLine segments={segments} color={color} isDashed={isApproximate} />
+      {straightSegments && (
+        <MapLine segments={straightSegments} color={MAP_COLORS.outline} width={5} isDashed />
+      )}
       <DirectionArrows arrows={drawnArrows} />
       {end && !isLoop && (
         <MapMarker coordinates={end} label={t('map.end')}>

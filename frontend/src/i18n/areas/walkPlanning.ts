@@ -89,7 +89,7 @@ export const walkPlanning = defineMessages({
       startsAway: 'Départ à {{distance}}',
       generated: 'Tracées pour vous',
       pathShare: '{{share}} de chemins',
-      waymarkedShare: '{{share}} sur des randonnées connues',
+      waymarkedShare: '{{share}} de randonnées connues',
       passes: 'Via {{names}}',
       originGap: 'La boucle part du chemin le plus proche, à {{distance}} de votre point.',
       thinNetwork:

@@ -91,7 +91,7 @@ export function DrawingEditor({ initialDraft }: { initialDraft: Draft }): ReactE
   const canReturn = canReturnToStart(points);
   const footer = (
     <>
-      {line.track.length > 0 && <DrawingSummary line={line} onRetry={retryLegs} />}
+      <DrawingSummary line={line} onRetry={retryLegs} />
       <Text variant="caption" color="textSecondary">
         {t(`draw.hints.${selectedPoint ? 'selected' : hint}`)}
       </Text>

@@ -20,7 +20,7 @@ interface DrawingSummaryProps {
   onRetry: () => void;
 }
 
-/** The figures of a drawing with at least one leg, and what its walker should know. */
+/** The figures of a drawing, and what its walker should know. */
 export function DrawingSummary({ line, onRetry }: DrawingSummaryProps): ReactElement {
   const { t } = useTranslation(['walkPlanning', 'directions', 'common']);
   const { colors } = useTheme();
@@ -31,7 +31,9 @@ export function DrawingSummary({ line, onRetry }: DrawingSummaryProps): ReactEle
   const statistics = useMemo(() => {
     const lines = line.legLines.flatMap(({ leg, line: points }) => (leg ? [points] : []));
     const track = line.pendingLines.length > 0 && lines.length > 0 ? lines : line.track;
-    return computeTrailStatistics(track, ROUTED_WALK_ATTRIBUTES);
+    return track.length > 0
+ ? computeTrailStatistics(track, ROUTED_WALK_ATTRIBUTES)
+ : { distanceKm: 0, gainM: 0, durationMin: 0 };
   }, [line]);
   const straightKm = getLengthM(measureTrack(line.straightLines)) / 1000;
   const warning = ROUTE_WARNINGS.find((name) => legs.some((leg) => leg.warnings.includes(name)));

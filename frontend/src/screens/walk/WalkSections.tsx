@@ -16,6 +16,7 @@ import { AnswerSection, TideSection } from '@/screens/place-detail/sections/Cond
 import { TrailPlacesSection } from '@/screens/place-detail/sections/TrailPlacesSection';
 import { TrailSection } from '@/screens/place-detail/sections/TrailSection';
 
+import { EditDrawingButton } from './EditDrawingButton';
 import { useWalkCoverage } from './useWalkCoverage';
 import { WaypointsSection } from './WaypointsSection';
 
@@ -31,6 +32,7 @@ export function WalkSections({ walk }: { walk: Walk }): ReactElement {
       {coverage !== 'covered' && <Banner message={t(`coverage.${coverage}`)} />}
       {isCovered && <AnswerSection place={place} />}
       {isCovered && <DangersSection place={place} />}
+      {walk.drawing && <EditDrawingButton walkId={walk.id} />}
       {Boolean(walk.straightLines?.length) && (
         <Banner tone="warning" message={t('straightLines')} />
       )}

@@ -56,9 +56,9 @@ function createPlace(walk: WalkSummary): Place {
 /** Never waits for the server: `useWalkCoverage` invalidates it once a report adds the ways. */
 async function readTrail(walkId: string): Promise<Trail | null> {
   const report = (await readSavedReport(walkId))?.report;
-  if (report?.status === 'covered') return { ...report.trail, placeId: walkId };
   const walk = await readWalk(walkId);
-  return (walk && createWalkTrail(walkId, walk)) ?? null;
+  const trail = report?.status === 'covered' ? report.trail : walk && createWalkTrail(walkId, walk);
+  return trail ? { ...trail, placeId: walkId, straightLines: walk?.straightLines } : null;
 }
 
 const WALK_READERS: { [Name in EndpointName]?: WalkReader<Endpoints[Name]> } = {

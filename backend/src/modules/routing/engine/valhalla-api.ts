@@ -75,8 +75,8 @@ interface MatchedPoint {
 export interface ValhallaReplies {
   route: { trip: { legs: [ValhallaLeg] } };
   locate: {
-    edges: { correlated_lon: number; correlated_lat: number }[] | null;
-    /** Their fields need `verbose`. */
+    edges: { correlated_lon: number; correlated_lat: number; outbound_reach?: number }[] | null;
+    /** Their fields need `verbose`, as does `outbound_reach`. */
     nodes?: { access?: { pedestrian: boolean }; private_access?: boolean }[] | null;
   }[];
   expansion: {

@@ -6,6 +6,7 @@ import {
   type LoopQuery,
   MAX_LOOP_COUNT,
   MAX_LOOP_ERROR,
+  MAX_REPEATED_SHARE,
 } from '@vadrouille/domain/routing/loop';
 import { computeDurationMin } from '@vadrouille/domain/trails/duration';
 import {
@@ -22,6 +23,7 @@ import { isDistinctLoop, type LoopCandidate } from './loop-candidate';
 import { findStart, listBarrierNodes, type LoopArea, readLoopArea } from './read-network';
 import { searchLoops } from './search-loops';
 import { createPathLine, listPathNodes, type NetworkEdge } from './walk-network';
+import { weighClimbs } from './weigh-climbs';
 
 /** The radii of the network to try, as shares of the length. Only a sparse one needs the second. */
 const RADIUS_SHARES = [0.36, 0.6];
@@ -48,10 +50,12 @@ interface MeasuredLoop {
 
 async function measureLoop(
   { context, query, area: { network, places } }: LoopSearch,
-  { edgeIndexes, lengthM, repeatedM }: LoopCandidate,
+  { edgeIndexes }: LoopCandidate,
 ): Promise<Loop> {
   const coordinates = createPathLine(network, edgeIndexes);
   const edges = edgeIndexes.map((index) => network.edges[index]!);
+  const lengthM = sum(edges, (edge) => edge.distanceM);
+  const repeatedM = 2 * (lengthM - sum(new Set(edges), (edge) => edge.distanceM));
   const flatDurationS = computeDurationMin(lengthM / 1000, 0, 0) * 60;
   const leg = {
     shape: encodeShape(coordinates),
@@ -68,7 +72,7 @@ async function measureLoop(
   const indexedLine = createIndexedLine([coordinates]);
   const roundShare = (partM: number): number => Math.floor((100 * partM) / lengthM + 1e-6) / 100;
   const computeShare = (matches: (edge: NetworkEdge) => boolean): number =>
-    roundShare(sum(edges.filter(matches), (edge) => edge.lengthM));
+    roundShare(sum(edges.filter(matches), (edge) => edge.distanceM));
   return {
     distanceM: Math.round(lengthM),
     durationS: Math.round(sum(walk.durationsS)),
@@ -133,11 +137,10 @@ async function listLoops(search: LoopSearch): Promise<Loop[]> {
     );
     if (durationMin === undefined) return results.map(({ loop }) => loop);
     const getRatio = ({ loop }: MeasuredLoop): number => loop.durationS / (60 * durationMin);
-    const rejected = results.filter((result) => Math.abs(getRatio(result) - 1) >= MAX_LOOP_ERROR);
+    const rejected = results.filter((result) => Math.abs(getRatio(result) - 1) >= MAX_LOOP_ERROR || result.loop.repeatedShare >= MAX_REPEATED_SHARE);
     accepted.push(...results.filter((result) => !rejected.includes(result)));
-    if (results.length > 0 && rejected.length === 0) break;
-    // With no loop of the flat length, a shorter one that climbs may still last long enough.
-    targetM = mean(rejected, (result) => result.loop.distanceM / getRatio(result)) ?? 0.7 * targetM;
+    if (rejected.length === 0) break;
+    targetM = mean(rejected, (result) => result.candidate.lengthM / getRatio(result))!;
   }
   return accepted.map(({ loop }) => loop);
 }
@@ -158,6 +161,7 @@ export async function computeLoops(
     );
     if (area.network.edges.length === edgeCount) break;
     edgeCount = area.network.edges.length;
+    if (query.durationMin) await weighClimbs(await context.readFiller(), area.network);
     const areaLoops = await listLoops({ context, query, area });
     if (areaLoops.length >= loops.length) loops = areaLoops;
     if (loops.length >= (edgeCount > MAX_SPARSE_EDGE_COUNT ? 1 : MAX_LOOP_COUNT)) break;

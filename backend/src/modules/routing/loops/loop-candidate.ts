@@ -8,6 +8,9 @@ import { listPathNodes, type WalkNetwork } from './walk-network';
 const WEIGHTS = { error: 2.5, repeatedShare: 2.5, roundness: 0.9, place: 0.08 };
 const MAX_SCORED_PLACE_COUNT = 5;
 
+/** Leaves a margin for the parallel ways that a walker takes for the same. */
+const MAX_EDGE_REPEATED_SHARE = 0.9 * MAX_REPEATED_SHARE;
+
 /** Two loops differ when each has at most this share of its length on the other's edges. */
 const MAX_SHARED_SHARE = 0.65;
 
@@ -27,7 +30,7 @@ export interface LoopCandidate extends LoopTotals {
 /** Returns Infinity for a loop that misses a limit. */
 export function scoreTotals({ lengthM, cost, repeatedM }: LoopTotals, targetM: number): number {
   const [error, repeatedShare] = [Math.abs(lengthM / targetM - 1), repeatedM / lengthM];
-  if (error >= MAX_LOOP_ERROR || repeatedShare >= MAX_REPEATED_SHARE) return Infinity;
+  if (error >= MAX_LOOP_ERROR || repeatedShare >= MAX_EDGE_REPEATED_SHARE) return Infinity;
   return cost / lengthM + WEIGHTS.error * error + WEIGHTS.repeatedShare * repeatedShare;
 }
 

@@ -14,12 +14,17 @@ import { listLineGroups, listLoopPlaces } from './surroundings.repository';
 import { createWalkNetwork, START_NODE, type WalkNetwork } from './walk-network';
 import { createWayClassifier } from './way-raster';
 
-/** Valhalla's largest penalty. It marks the ways that are reached only through private land. */
-const PRIVATE_PENALTY_S = 43_200;
+// The expansion reports no access tags, so these penalties mark the ways beyond a private gate, and
+// those on or beyond a way that is private or only for residents' vehicles.
+const PRIVATE_GATE_PENALTY_S = 43_200;
+const DESTINATION_ONLY_PENALTY_S = 5000;
+
+/** Valhalla's default. A way that leads to fewer nodes is cut off from the network. */
+const MIN_REACHED_NODE_COUNT = 50;
 
 const COSTING = createCosting('walk', ['ferry'], [], {
-  destination_only_penalty: PRIVATE_PENALTY_S,
-  private_access_penalty: PRIVATE_PENALTY_S,
+  destination_only_penalty: DESTINATION_ONLY_PENALTY_S,
+  private_access_penalty: PRIVATE_GATE_PENALTY_S,
 });
 
 /** Bounds the memory and time of a long loop in a city, from the density within `PROBE_RADIUS_M`. */
@@ -41,19 +46,24 @@ export async function findStart(
   from: Coordinates,
 ): Promise<Coordinates> {
   const [location] = isInBoundingBox(from, ROUTING_BBOX)
-    ? await callValhalla('locate', { ...COSTING, locations: [createOriginLocation(from)] })
+    ? await callValhalla('locate', { ...COSTING, verbose: true, locations: [createOriginLocation(from)] })
     : [];
-  const start = findEdgeWithin(location, from, MAX_ORIGIN_GAP_M);
+  const connectedEdges = (location?.edges ?? []).filter(
+    (edge) => (edge.outbound_reach ?? 0) >= MIN_REACHED_NODE_COUNT,
+  );
+  const start =
+    findEdgeWithin({ edges: connectedEdges }, from, MAX_ORIGIN_GAP_M) ??
+    findEdgeWithin(location, from, MAX_ORIGIN_GAP_M);
   if (!start) throw createCoverageError(['from']);
   return start;
 }
 
-/** Lists the public ways within a walk of `radiusM`, in the direction away from `start`. */
+/** Lists the ways within a walk of `radiusM`, in the direction away from `start`. */
 async function listWays(
   callValhalla: CallValhalla,
   start: Coordinates,
   radiusM: number,
-): Promise<Position[][]> {
+): Promise<{ line: Position[]; cost: number }[]> {
   const { features } = await callValhalla('expansion', {
     ...COSTING,
     action: 'isochrone',
@@ -63,8 +73,8 @@ async function listWays(
     expansion_properties: ['cost'],
   });
   return features
-    .filter(({ properties }) => properties.cost < PRIVATE_PENALTY_S)
-    .map(({ geometry }) => geometry.coordinates);
+    .filter(({ properties }) => properties.cost < PRIVATE_GATE_PENALTY_S)
+    .map(({ geometry, properties }) => ({ line: geometry.coordinates, cost: properties.cost }));
 }
 
 async function limitRadiusM(
@@ -77,7 +87,7 @@ async function limitRadiusM(
   return Math.min(radiusM, PROBE_RADIUS_M * Math.sqrt(MAX_EDGE_COUNT / edgeCount));
 }
 
-/** Reads the ways around `start` that are open on `date` and never under the sea. */
+/** Reads the ways around `start` that are public, open on `date` and never under the sea. */
 export async function readLoopArea(
   { callValhalla, restrictions, database }: RoutingContext,
   start: Coordinates,
@@ -96,9 +106,12 @@ export async function readLoopArea(
     restrictions
       .listSegments([line[0]!, ...line, line.at(-1)!], 'walk', date)
       .every(({ access, way }) => access !== 'closed' && !way.isTidal);
-  const openWays = ways[0] && isOpen(ways[0]) ? ways.filter(isOpen) : [];
   const classifyWay = createWayClassifier(start, radiusM, lineGroups, places);
-  return { network: createWalkNetwork(start, openWays, classifyWay), places };
+  const lines = ways
+    .filter(({ line, cost }) => cost < DESTINATION_ONLY_PENALTY_S || !classifyWay(line).mayBePrivate)
+    .map(({ line }) => line);
+  const openLines = lines[0] && isOpen(lines[0]) ? lines.filter(isOpen) : [];
+  return { network: createWalkNetwork(start, openLines, classifyWay), places };
 }
 
 /**

@@ -9,7 +9,7 @@ import { MAX_SAC_SCALE } from '../valhalla-request';
 const MAX_PLACE_COUNT = 500;
 
 /** `demanding` is a T3 path, `road` has through traffic, and `waymarked` is a catalogue hike. */
-export type LineKind = 'path' | 'demanding' | 'road' | 'waymarked';
+export type LineKind = 'path' | 'demanding' | 'road' | 'private' | 'waymarked';
 
 export interface LineGroup {
   kind: LineKind;
@@ -26,6 +26,11 @@ export async function listLineGroups(database: Database, bbox: BoundingBox): Pro
       SELECT 'road', geometry FROM osm_roads
       WHERE geometry && ST_Transform(${envelope}, 3857)
         AND class IN ('trunk', 'primary', 'secondary', 'tertiary')
+      UNION ALL
+      SELECT 'private', geometry FROM (
+        SELECT geometry, is_private FROM osm_paths UNION ALL SELECT geometry, is_private FROM osm_roads
+      ) AS all_ways
+      WHERE geometry && ST_Transform(${envelope}, 3857) AND is_private
     ), groups AS (
       SELECT kind, ST_Transform(ST_Simplify(ST_Collect(geometry), 2), 4326) AS geometry
       FROM ways GROUP BY kind

@@ -11,12 +11,17 @@ const COST_FACTORS = { street: 1.7, busyRoad: 3.5, waymarked: 0.65, nearPlace: 0
 /** Valhalla rounds positions to a millionth of a degree. */
 const UNITS_PER_DEGREE = 1e6;
 
+/** A longer way is split, since the search can steer a loop only through nodes. */
+const MAX_EDGE_LENGTH_M = 400;
+
 export const START_NODE = 0;
 
 export interface NetworkEdge extends WayProperties {
   from: number;
   to: number;
   line: Position[];
+  distanceM: number;
+  /** What the search adds up: `distanceM`, unless `weighClimbs` has increased it. */
   lengthM: number;
   cost: number;
 }
@@ -60,6 +65,14 @@ function splitLine(line: Position[], start: Position): Position[][] {
   ]);
 }
 
+function measureLineM(line: Position[]): number {
+  let lengthM = 0;
+  for (let index = 1; index < line.length; index++) {
+    lengthM += computePointDistanceM(line[index - 1]!, line[index]!);
+  }
+  return lengthM;
+}
+
 /** The first of `lines` must contain `start`, which becomes `START_NODE`. */
 export function createWalkNetwork(
   start: Coordinates,
@@ -79,21 +92,24 @@ export function createWalkNetwork(
     return node;
   }
 
-  const startPosition: Position = [start.lon, start.lat];
-  getNode(startPosition);
-  for (const line of firstLine ? [...splitLine(firstLine, startPosition), ...otherLines] : []) {
-    const [from, to] = [getNode(line[0]!), getNode(line.at(-1)!)];
-    if (from === to) continue;
-    let lengthM = 0;
-    for (let index = 1; index < line.length; index++) {
-      lengthM += computePointDistanceM(line[index - 1]!, line[index]!);
+  function addLine(line: Position[]): void {
+    const lengthM = measureLineM(line);
+    if (lengthM > MAX_EDGE_LENGTH_M && line.length > 2) {
+      const middle = Math.floor(line.length / 2);
+      return [line.slice(0, middle + 1), line.slice(middle)].forEach(addLine);
     }
+    const [from, to] = [getNode(line[0]!), getNode(line.at(-1)!)];
+    if (from === to) return;
     const way = classifyWay(line);
-    const edge = { from, to, line, lengthM, cost: lengthM * computeCostFactor(way), ...way };
+    const edge = { from, to, line, distanceM: lengthM, lengthM, cost: lengthM * computeCostFactor(way), ...way };
     const edgeIndex = network.edges.push(edge) - 1;
     network.nodes[from]!.edgeIndexes.push(edgeIndex);
     network.nodes[to]!.edgeIndexes.push(edgeIndex);
   }
+
+  const startPosition: Position = [start.lon, start.lat];
+  getNode(startPosition);
+  if (firstLine) [...splitLine(firstLine, startPosition), ...otherLines].forEach(addLine);
   return network;
 }
 

@@ -13,7 +13,9 @@ const MAX_COLUMN_COUNT = 2000;
 /** A way is of a kind when this share of its samples is. A crossing line marks fewer. */
 const MIN_MATCHED_SHARE = 0.6;
 
-const KIND_BITS: Record<LineKind, number> = { path: 1, demanding: 2, road: 4, waymarked: 8 };
+const MIN_PRIVATE_SHARE = 0.3;
+
+const KIND_BITS: Record<LineKind, number> = { path: 1, demanding: 2, road: 4, waymarked: 8, private: 16 };
 
 type Line = readonly (readonly number[])[];
 
@@ -22,6 +24,7 @@ export interface WayProperties {
   isBusyRoad: boolean;
   isWaymarked: boolean;
   mayBeDemanding: boolean;
+  mayBePrivate: boolean;
   /** The index of the most popular place that the way passes, or -1. */
   placeIndex: number;
 }
@@ -84,7 +87,7 @@ export function createWayClassifier(
   });
 
   return (line) => {
-    const counts = { all: 0, path: 0, demanding: 0, road: 0, waymarked: 0 };
+    const counts = { all: 0, path: 0, demanding: 0, road: 0, waymarked: 0, private: 0 };
     let placeNumber = 0;
     visitCells(line, 1.5, (cell) => {
       const bits = kindBits[cell]!;
@@ -93,6 +96,7 @@ export function createWayClassifier(
       if (bits & KIND_BITS.demanding) counts.demanding++;
       if (bits & KIND_BITS.road) counts.road++;
       if (bits & KIND_BITS.waymarked) counts.waymarked++;
+      if (bits & KIND_BITS.private) counts.private++;
       const cellNumber = placeNumbers[cell]!;
       if (cellNumber > 0 && (placeNumber === 0 || cellNumber < placeNumber)) {
         placeNumber = cellNumber;
@@ -105,6 +109,7 @@ export function createWayClassifier(
       isBusyRoad,
       isWaymarked: counts.waymarked >= minCount,
       mayBeDemanding: counts.demanding > 0,
+      mayBePrivate: counts.private >= MIN_PRIVATE_SHARE * counts.all,
       placeIndex: placeNumber - 1,
     };
   };
