@@ -60,7 +60,11 @@ describe('createRoutedLeg', () => {
 
 describe('assembleDrawing', () => {
   const legs = {
-    [getLegKey(A, B)]: createRoutedLeg(A, B, createRoute([A, createPoint(0, 50), createPoint(1000, 50)])),
+    [getLegKey(A, B)]: createRoutedLeg(
+      A,
+      B,
+      createRoute([A, createPoint(0, 50), createPoint(1000, 50)]),
+    ),
     [getLegKey(B, C)]: createStraightLeg(B, C),
   };
 

@@ -32,8 +32,8 @@ export function DrawingSummary({ line, onRetry }: DrawingSummaryProps): ReactEle
     const lines = line.legLines.flatMap(({ leg, line: points }) => (leg ? [points] : []));
     const track = line.pendingLines.length > 0 && lines.length > 0 ? lines : line.track;
     return track.length > 0
- ? computeTrailStatistics(track, ROUTED_WALK_ATTRIBUTES)
- : { distanceKm: 0, gainM: 0, durationMin: 0 };
+      ? computeTrailStatistics(track, ROUTED_WALK_ATTRIBUTES)
+      : { distanceKm: 0, gainM: 0, durationMin: 0 };
   }, [line]);
   const straightKm = getLengthM(measureTrack(line.straightLines)) / 1000;
   const warning = ROUTE_WARNINGS.find((name) => legs.some((leg) => leg.warnings.includes(name)));

@@ -137,7 +137,11 @@ async function listLoops(search: LoopSearch): Promise<Loop[]> {
     );
     if (durationMin === undefined) return results.map(({ loop }) => loop);
     const getRatio = ({ loop }: MeasuredLoop): number => loop.durationS / (60 * durationMin);
-    const rejected = results.filter((result) => Math.abs(getRatio(result) - 1) >= MAX_LOOP_ERROR || result.loop.repeatedShare >= MAX_REPEATED_SHARE);
+    const rejected = results.filter(
+      (result) =>
+        Math.abs(getRatio(result) - 1) >= MAX_LOOP_ERROR ||
+        result.loop.repeatedShare >= MAX_REPEATED_SHARE,
+    );
     accepted.push(...results.filter((result) => !rejected.includes(result)));
     if (rejected.length === 0) break;
     targetM = mean(rejected, (result) => result.candidate.lengthM / getRatio(result))!;

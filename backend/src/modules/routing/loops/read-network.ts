@@ -46,7 +46,11 @@ export async function findStart(
   from: Coordinates,
 ): Promise<Coordinates> {
   const [location] = isInBoundingBox(from, ROUTING_BBOX)
-    ? await callValhalla('locate', { ...COSTING, verbose: true, locations: [createOriginLocation(from)] })
+    ? await callValhalla('locate', {
+        ...COSTING,
+        verbose: true,
+        locations: [createOriginLocation(from)],
+      })
     : [];
   const connectedEdges = (location?.edges ?? []).filter(
     (edge) => (edge.outbound_reach ?? 0) >= MIN_REACHED_NODE_COUNT,
@@ -108,7 +112,9 @@ export async function readLoopArea(
       .every(({ access, way }) => access !== 'closed' && !way.isTidal);
   const classifyWay = createWayClassifier(start, radiusM, lineGroups, places);
   const lines = ways
-    .filter(({ line, cost }) => cost < DESTINATION_ONLY_PENALTY_S || !classifyWay(line).mayBePrivate)
+    .filter(
+      ({ line, cost }) => cost < DESTINATION_ONLY_PENALTY_S || !classifyWay(line).mayBePrivate,
+    )
     .map(({ line }) => line);
   const openLines = lines[0] && isOpen(lines[0]) ? lines.filter(isOpen) : [];
   return { network: createWalkNetwork(start, openLines, classifyWay), places };

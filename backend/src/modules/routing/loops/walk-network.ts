@@ -101,7 +101,15 @@ export function createWalkNetwork(
     const [from, to] = [getNode(line[0]!), getNode(line.at(-1)!)];
     if (from === to) return;
     const way = classifyWay(line);
-    const edge = { from, to, line, distanceM: lengthM, lengthM, cost: lengthM * computeCostFactor(way), ...way };
+    const edge = {
+      from,
+      to,
+      line,
+      distanceM: lengthM,
+      lengthM,
+      cost: lengthM * computeCostFactor(way),
+      ...way,
+    };
     const edgeIndex = network.edges.push(edge) - 1;
     network.nodes[from]!.edgeIndexes.push(edgeIndex);
     network.nodes[to]!.edgeIndexes.push(edgeIndex);

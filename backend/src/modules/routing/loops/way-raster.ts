@@ -10,12 +10,22 @@ import type { LineGroup, LineKind } from './surroundings.repository';
 const MIN_CELL_SIZE_M = 8;
 const MAX_COLUMN_COUNT = 2000;
 
+/** An imported way is simplified and rounded, and a recorded hike runs beside its way. */
+const WAY_MARGIN_M = 1.5;
+const HIKE_MARGIN_M = 8;
+
 /** A way is of a kind when this share of its samples is. A crossing line marks fewer. */
 const MIN_MATCHED_SHARE = 0.6;
 
 const MIN_PRIVATE_SHARE = 0.3;
 
-const KIND_BITS: Record<LineKind, number> = { path: 1, demanding: 2, road: 4, waymarked: 8, private: 16 };
+const KIND_BITS: Record<LineKind, number> = {
+  path: 1,
+  demanding: 2,
+  road: 4,
+  waymarked: 8,
+  private: 16,
+};
 
 type Line = readonly (readonly number[])[];
 
@@ -51,15 +61,14 @@ export function createWayClassifier(
       ? -1
       : Math.floor(y) * columnCount + Math.floor(x);
 
-  function visitCells(line: Line, step: number, visit: (cell: number) => void): void {
+  function visitSamples(line: Line, step: number, visit: (x: number, y: number) => void): void {
     for (let index = 1; index < line.length; index++) {
       const [x, y] = [getX(line[index - 1]![0]!), getY(line[index - 1]![1]!)];
       const [deltaX, deltaY] = [getX(line[index]![0]!) - x, getY(line[index]![1]!) - y];
       const sampleCount = Math.ceil(Math.sqrt(deltaX * deltaX + deltaY * deltaY) / step);
       for (let sample = 0.5; sample < sampleCount; sample++) {
         const ratio = sample / sampleCount;
-        const cell = getCell(x + ratio * deltaX, y + ratio * deltaY);
-        if (cell >= 0) visit(cell);
+        visit(x + ratio * deltaX, y + ratio * deltaY);
       }
     }
   }
@@ -67,12 +76,16 @@ export function createWayClassifier(
   const kindBits = new Uint8Array(columnCount ** 2);
   for (const { kind, lines } of groups) {
     const bit = KIND_BITS[kind];
-    // A recorded hike runs some metres beside its way, so it also marks the adjacent cells.
-    const offsets = kind === 'waymarked' ? [0, -1, 1, -columnCount, columnCount] : [0];
-    const markCell = (cell: number): void => {
-      for (const offset of offsets) kindBits[cell + offset]! |= bit;
+    const margin = (kind === 'waymarked' ? HIKE_MARGIN_M : WAY_MARGIN_M) / cellSizeM;
+    const markCells = (x: number, y: number): void => {
+      for (let row = Math.floor(y - margin); row <= y + margin; row++) {
+        for (let column = Math.floor(x - margin); column <= x + margin; column++) {
+          const cell = getCell(column, row);
+          if (cell >= 0) kindBits[cell]! |= bit;
+        }
+      }
     };
-    for (const line of lines.coordinates) visitCells(line, 0.5, markCell);
+    for (const line of lines.coordinates) visitSamples(line, 0.75, markCells);
   }
 
   const placeNumbers = new Uint16Array(columnCount ** 2);
@@ -89,7 +102,9 @@ export function createWayClassifier(
   return (line) => {
     const counts = { all: 0, path: 0, demanding: 0, road: 0, waymarked: 0, private: 0 };
     let placeNumber = 0;
-    visitCells(line, 1.5, (cell) => {
+    visitSamples(line, 1.5, (x, y) => {
+      const cell = getCell(x, y);
+      if (cell < 0) return;
       const bits = kindBits[cell]!;
       counts.all++;
       if (bits & (KIND_BITS.path | KIND_BITS.demanding)) counts.path++;
@@ -109,7 +124,7 @@ export function createWayClassifier(
       isBusyRoad,
       isWaymarked: counts.waymarked >= minCount,
       mayBeDemanding: counts.demanding > 0,
-      mayBePrivate: counts.private >= MIN_PRIVATE_SHARE * counts.all,
+      mayBePrivate: counts.private > MIN_PRIVATE_SHARE * counts.all,
       placeIndex: placeNumber - 1,
     };
   };
