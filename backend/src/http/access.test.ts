@@ -21,6 +21,8 @@ const VISITOR_WRITE_PATHS = [
   '/auth/verify',
   '/offline/archives',
   '/route/stop-order',
+  '/tracks/elevation',
+  '/tracks/report',
 ];
 
 /** Values of required query parameters that select the places of `insertActivity`. */

@@ -50,6 +50,8 @@ export function PlaceMap({
   }, [trail, waypoints]);
   const mapRef = useRef<MapHandle>(null);
   const target = bbox ? { bbox, ...TRACK_FIT } : { center: place, zoom: PLACE_ZOOM };
+  // Larger pins would hide the track of a preview.
+  const hasSmallPins = trail !== undefined && !mapProps.isInteractive;
   return (
     <View style={styles.container}>
       {mapProps.isInteractive && (
@@ -80,8 +82,8 @@ export function PlaceMap({
             label={name}
             onPress={name ? (): void => showToast({ message: name }) : undefined}
           >
-            <Pin color={MAP_COLORS.track} diameter={24}>
-              <Icon name="flag" size={14} tint={MAP_COLORS.outline} />
+            <Pin color={MAP_COLORS.route} diameter={hasSmallPins ? 12 : 24}>
+              {!hasSmallPins && <Icon name="flag" size={14} tint={MAP_COLORS.outline} />}
             </Pin>
           </MapMarker>
         ))}

@@ -41,7 +41,7 @@ export const legalSections = defineMessages({
     privacy: {
       visitor: {
         title: 'Without an account',
-        text: 'Your walks, checklists, favourites, road trips and settings stay on your device, and in its backup if you use one. When you download an offline map, our server keeps its area for a day after its last use. The area is linked to a coded form of your account or IP address only while the map is prepared. We keep no history of your searches, and use no advertising or analytics trackers. Ads receive neither your position nor any identifier.',
+        text: 'Your walks, checklists, favourites, road trips and settings stay on your device, and in its backup if you use one. To give a walk its elevation and weather, the app sends its line to our server, which neither stores nor logs it. When you download an offline map, our server keeps its area for a day after its last use. The area is linked to a coded form of your account or IP address only while the map is prepared. We keep no history of your searches, and use no advertising or analytics trackers. Ads receive neither your position nor any identifier.',
       },
       walks: {
         title: 'Your walks',
@@ -113,7 +113,7 @@ export const legalSections = defineMessages({
     privacy: {
       visitor: {
         title: 'Sans compte',
-        text: 'Vos balades, listes, favoris, road trips et réglages restent sur votre appareil, et dans sa sauvegarde si vous l’avez activée. Quand vous téléchargez une carte hors ligne, notre serveur garde sa zone un jour après sa dernière utilisation. Elle n’est liée à une forme codée de votre compte ou de votre adresse IP que pendant la préparation de la carte. Nous ne gardons aucun historique de vos recherches et n’utilisons aucun traceur publicitaire ou de mesure d’audience. Les publicités ne reçoivent ni votre position ni aucun identifiant.',
+        text: 'Vos balades, listes, favoris, road trips et réglages restent sur votre appareil, et dans sa sauvegarde si vous l’avez activée. Pour calculer l’altitude et la météo d’une balade, l’application envoie son tracé à notre serveur, qui ne le conserve pas et ne le journalise pas. Quand vous téléchargez une carte hors ligne, notre serveur garde sa zone un jour après sa dernière utilisation. Elle n’est liée à une forme codée de votre compte ou de votre adresse IP que pendant la préparation de la carte. Nous ne gardons aucun historique de vos recherches et n’utilisons aucun traceur publicitaire ou de mesure d’audience. Les publicités ne reçoivent ni votre position ni aucun identifiant.',
       },
       walks: {
         title: 'Vos balades',

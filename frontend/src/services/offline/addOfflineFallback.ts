@@ -7,7 +7,7 @@ import { findSavedImageUri } from './savedImages';
 import type * as savedReplies from './savedReplies';
 
 /** The readers include the table of areas and the query parser, which most sessions never need. */
-function loadReaders(): Promise<typeof savedReplies> {
+export function loadReaders(): Promise<typeof savedReplies> {
   return import('./savedReplies');
 }
 

@@ -119,7 +119,7 @@ it.each([
   [TRACK_FILE_MAX_BYTES + 1, 'tooLarge'],
   [1000, 'invalidFile'],
 ])('refuses a ZIP bomb that declares %d bytes', async (declaredBytes, reason) => {
-  const archive = Buffer.from(createKmz(`<kml>${' '.repeat(1_000_000)}</kml>`));
+  const archive = Buffer.from(createKmz(`<kml>${Array.from(Array(100_000).keys())}</kml>`));
   const entryOffset = archive.lastIndexOf('PK\u0001\u0002');
   archive.writeUInt32LE(declaredBytes, entryOffset + 24);
   await expect(readContent(archive)).rejects.toMatchObject({ reason });

@@ -11,7 +11,8 @@ import type { WalkSummary } from '@vadrouille/domain/walks/walk';
 
 import type { ApiClient, Reply, UntypedRequest } from '../api/apiClient';
 import { ApiError } from '../api/ApiError';
-import { readSavedReply, type Savable } from '../offline/savedReplies';
+import { loadReaders } from '../offline/addOfflineFallback';
+import type { Savable } from '../offline/savedReplies';
 import { isReportFresh, loadWalkReport, readSavedReport } from './walkReports';
 import { readWalk } from './walkStorage';
 
@@ -95,6 +96,7 @@ async function readReportReply(
   if (report.status !== 'covered') return null;
   const trail = { ...report.trail, placeId: walk.id };
   const entry = { ...report, place: createPlace(walk), trail, coverPhoto: null };
+  const { readSavedReply } = await loadReaders();
   const reply: Savable<object> | null = await readSavedReply(endpoint, request, entry);
   return reply && isReportFresh(savedReport) ? { ...reply, savedAt: undefined } : reply;
 }

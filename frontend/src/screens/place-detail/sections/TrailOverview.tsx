@@ -17,6 +17,7 @@ import { READOUT_HEIGHT } from '@/features/trails/chart/CursorReadout';
 import { ElevationChart } from '@/features/trails/chart/ElevationChart';
 import type { Plot } from '@/features/trails/chart/plotGeometry';
 import { SlopeLegend } from '@/features/trails/chart/SlopeLegend';
+import { TrailSketch } from '@/features/trails/TrailSketch';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { MAP_COLORS } from '@/theme/mapColors';
 import { radii, spacing } from '@/theme/metrics';
@@ -26,10 +27,12 @@ import { PlaceMapPreview } from '../PlaceMapPreview';
 interface TrailOverviewProps {
   place: PlaceSummary;
   trail: Trail;
+  /** Without it the track is an outline, since the map cannot move far outside France. */
+  hasMap: boolean;
 }
 
 /** The map above the elevation chart, whose cursor moves a marker along the track. */
-export function TrailOverview({ place, trail }: TrailOverviewProps): ReactElement {
+export function TrailOverview({ place, trail, hasMap }: TrailOverviewProps): ReactElement {
   const { t } = useTranslation('trails');
   const styles = useStyles();
   const { dangers } = usePlaceDangers(place.id);
@@ -67,12 +70,15 @@ export function TrailOverview({ place, trail }: TrailOverviewProps): ReactElemen
 
   return (
     <Card padded={false} style={styles.card}>
-      <PlaceMapPreview place={place} trail={trail} style={styles.map}>
-        <DangerMarkers dangers={dangers} />
-        <MovingMarker ref={attachMarker} label={t('map.cursor')} zIndex={5}>
-          <Pin color={MAP_COLORS.trackCursor} diameter={18} />
-        </MovingMarker>
-      </PlaceMapPreview>
+      {!hasMap && <TrailSketch outline={place.trail?.outline ?? ''} style={styles.map} />}
+      {hasMap && (
+        <PlaceMapPreview place={place} trail={trail} style={styles.map}>
+          <DangerMarkers dangers={dangers} />
+          <MovingMarker ref={attachMarker} label={t('map.cursor')} zIndex={5}>
+            <Pin color={MAP_COLORS.trackCursor} diameter={18} />
+          </MovingMarker>
+        </PlaceMapPreview>
+      )}
       {trail.profile.length > 0 && (
         <View style={styles.chart}>
           <ElevationChart profile={trail.profile} renderOverlay={renderOverlay} />

@@ -35,7 +35,7 @@ export function TrailSection({ place, isCovered = true }: TrailSectionProps): Re
   if (trail) {
     return (
       <View role="region" aria-label={t('title')} style={styles.section}>
-        <TrailOverview place={place} trail={trail} />
+        <TrailOverview place={place} trail={trail} hasMap={isCovered} />
         {trail.isDemo && <Banner tone="warning" icon="science" message={t('notes.demo')} />}
         {trail.isApproximate && <Banner tone="warning" message={t('notes.approximate')} />}
         <TrailStatisticsCard trail={trail} />
