@@ -37,3 +37,9 @@ it('starts at the next half hour today, and at 09:00 on a later day', () => {
   expect(getDefaultStartMs('2027-07-14', nowMs)).toBe(Date.parse('2027-07-14T10:30+02:00'));
   expect(getDefaultStartMs('2027-07-16', nowMs)).toBe(Date.parse('2027-07-16T09:00+02:00'));
 });
+
+it('starts in the morning when planned just after midnight', () => {
+  expect(getDefaultStartMs('2027-07-14', Date.parse('2027-07-14T00:30+02:00'))).toBe(
+    Date.parse('2027-07-14T09:00+02:00'),
+  );
+});

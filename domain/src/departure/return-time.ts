@@ -3,11 +3,14 @@ import { computeDurationMin } from '../trails/duration';
 import { computeRoundTrip, DAY_HIKE_MAX_DURATION_MIN, lacksReturn } from '../trails/round-trip';
 import type { Trail } from '../trails/trail';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../units/durations';
-import { getParisDate, getParisDayStart } from '../weather/paris-days';
+import { getParisDayStart } from '../weather/paris-days';
 import { roundUpToStep, USUAL_START_HOUR } from './plan-departure';
 
 /** The contact is asked to act this long after the expected return. */
 export const OVERDUE_DELAY_MS = HOUR_MS;
+
+/** Before this hour, the user is taken to be planning the morning. */
+const EARLIEST_START_HOUR = 4;
 
 /** Walking time and breaks in each day of a hike of several days. */
 const STAGE_DURATION_MS = 8 * HOUR_MS;
@@ -39,9 +42,10 @@ export function estimateAbsenceMs(trail: Trail, { hasReturn }: { hasReturn: bool
   return roundUpToStep(durationMs + nightCount * (DAY_MS - STAGE_DURATION_MS));
 }
 
-/** Returns the next step after `nowMs` when `date` is today, and else the usual hour of `date`. */
+/** Returns the next step after `nowMs` once `date` is under way, and else its usual hour. */
 export function getDefaultStartMs(date: string, nowMs: number): number {
-  return date <= getParisDate(new Date(nowMs))
+  const dayStartMs = getParisDayStart(date).getTime();
+  return nowMs >= dayStartMs + EARLIEST_START_HOUR * HOUR_MS
     ? roundUpToStep(nowMs)
-    : getParisDayStart(date).getTime() + USUAL_START_HOUR * HOUR_MS;
+    : dayStartMs + USUAL_START_HOUR * HOUR_MS;
 }
