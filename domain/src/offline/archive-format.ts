@@ -56,6 +56,7 @@ const indexedPlaceSchema = storedSummarySchema.extend({
   visitFeatures: z.array(z.string()).optional(),
   openingPeriods: placeSchema.shape.openingPeriods,
   otherNames: placeSchema.shape.otherNames,
+  labels: placeSchema.shape.labels.optional(),
   bestMonths: placeClimateSchema.shape.bestMonths,
   /** An archive may lack these two, which `createMonthFields` then derives from its entries. */
   suitableMonths: z.array(z.int()).optional(),

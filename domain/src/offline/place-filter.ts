@@ -9,6 +9,7 @@ import { getDayOpening } from '../places/opening-periods';
 import type { PlaceFilter } from '../places/place-query';
 import { isInTravelRegion } from '../places/travel-regions';
 import { UNENCLOSED_CATEGORIES } from '../places/visit-features';
+import type { QueryCriteria } from '../search/query-criteria';
 import { matchesHikeFilter } from '../trails/hike-filter';
 import { createDayOutlook, type DayOutlook } from '../weather/day-outlook';
 import { computeWeatherScore, SCORED_DAY_COUNT } from '../weather/favorable-weather';
@@ -39,11 +40,13 @@ export function listFavorableDays(place: IndexedPlace, dates: readonly string[])
     .map(createDayOutlook);
 }
 
-function matchesArea(place: IndexedPlace, filter: PlaceFilter): boolean {
-  const { bbox, near, radiusKm, region } = filter;
-  const area = filter.area && findArea(filter.area);
+function matchesArea(place: IndexedPlace, filter: PlaceFilter & QueryCriteria): boolean {
+  const { bbox, near, radiusKm, region, circle, departmentCodes, areaIds = [] } = filter;
+  const areas = [...areaIds, ...(filter.area ? [filter.area] : [])].map(findArea);
   return (
-    (!filter.area || (!!area && isInArea(place, area))) &&
+    areas.every((area) => area && isInArea(place, area)) &&
+ isInArea(place, { departmentCodes }) &&
+ (!circle || computeDistanceM(circle, place) <= circle.radiusKm * 1000) &&
     (!bbox || isInBoundingBox(place, bbox)) &&
     (!near || !radiusKm || computeDistanceM(near, place) <= radiusKm * 1000) &&
     (!region || isInTravelRegion(place, region))
@@ -93,10 +96,11 @@ function matchesVisit(place: IndexedPlace, filter: PlaceFilter): boolean {
   );
 }
 
-/** Tests every field of `filter` but `q` and `includeUnlisted`. */
-export function matchesFilter(place: IndexedPlace, filter: PlaceFilter, today: string): boolean {
+/** Tests every field of `filter` but `q`, `words`, `subjects` and `includeUnlisted`. */
+export function matchesFilter(place: IndexedPlace, filter: PlaceFilter & QueryCriteria, today: string): boolean {
   return (
     (!filter.category?.length || filter.category.includes(place.category)) &&
+    (!filter.labels || filter.labels.some((label) => place.labels?.includes(label))) &&
     (!filter.withChildren || place.suitsChildren) &&
     (!filter.lesserKnown || place.isLesserKnown === true) &&
     matchesArea(place, filter) &&

@@ -9,8 +9,9 @@ import { includesUnlistedPlaces, isListed } from '../places/listing';
 import { orderByMix } from '../places/nearby-mix';
 import type { PlaceSummary } from '../places/place';
 import type { PlaceFilter, PlaceQuery, PlaceSort } from '../places/place-query';
-import { NEARBY_DISTANCE_PENALTY, NEARBY_RADIUS_KM } from '../places/ranking';
-import { removeVillageAdjective } from '../search/remove-village-adjective';
+import { NAMED_PLACE_BONUS, NEARBY_DISTANCE_PENALTY, NEARBY_RADIUS_KM } from '../places/ranking';
+import { mergeCriteria, type QueryCriteria } from '../search/query-criteria';
+import { selectRelevanceOrder } from '../search/relevance-order';
 import type { IndexedPlace } from './archive-format';
 import {
   hasUnknownHours,
@@ -18,7 +19,7 @@ import {
   matchesFilter,
   summarizeWeather,
 } from './place-filter';
-import { createNameMatcher, createTextMatcher } from './place-text-match';
+import { createNameMatcher, createSubjectMatcher, createTextMatcher } from './place-text-match';
 
 /** The highest keys come first. */
 const SORT_KEYS: Record<
@@ -40,25 +41,40 @@ function findTypicalMonth(place: IndexedPlace, month = 0): PlaceSummary['typical
   return avgHighC === undefined ? undefined : { month, avgHighC };
 }
 
-/** Returns the rows of all the pages of `GET /places`, without typo correction. */
+function computeDistancePenalty(distanceKm: number): number {
+  return NEARBY_DISTANCE_PENALTY * Math.log2(1 + distanceKm);
+}
+
+function computeCircleBonus(place: IndexedPlace, circle: QueryCriteria['circle']): number {
+  if (!circle) return 0;
+  const namedBonus = place.id === circle.namedPlaceId ? NAMED_PLACE_BONUS : 0;
+  return namedBonus - computeDistancePenalty(computeDistanceM(circle, place) / 1000);
+}
+
+/** Returns the rows of all the pages of `GET /places`. `criteria` is the reading of its `q`. */
 export function searchIndexedPlaces(
   places: readonly IndexedPlace[],
-  query: PlaceFilter & Pick<PlaceQuery, 'sort' | 'mildestMonth'>,
+  query: Omit<PlaceFilter, 'q'> & Pick<PlaceQuery, 'sort' | 'mildestMonth'>,
   today: string,
+  criteria: QueryCriteria = {},
 ): PlaceSummary[] {
-  const { sort = 'relevance', mildestMonth, ...filter } = removeVillageAdjective(query);
-  const isMixed = sort === 'relevance' && !mildestMonth && filter.near && !filter.q?.trim();
-  const order = mildestMonth ? 'mildness' : isMixed ? 'distance' : sort;
+  const { sort = 'relevance', mildestMonth, ...filter } = mergeCriteria(query, criteria);
+  const { words, circle } = filter;
+  const relevanceOrder = sort === 'relevance' && !mildestMonth && selectRelevanceOrder(filter);
+  const isMixed = relevanceOrder === 'mix';
+  const order = mildestMonth ? 'mildness' : isMixed && !circle ? 'distance' : sort;
   const getSortKeys = SORT_KEYS[order];
   // The server lists equal distances in ascending order of id, and other ties in descending order.
   const idDirection = order === 'distance' ? -1 : 1;
-  const matchText = filter.q?.trim() ? createTextMatcher(filter.q) : undefined;
-  const isNamed = createNameMatcher(filter.q ?? '');
+  const matchText = words && createTextMatcher(words);
+  const isNamed = createNameMatcher(words ?? []);
+  const subjectMatchers = filter.subjects?.map(createSubjectMatcher);
   const matches = places
     .filter((place) => filter.includeUnlisted || isListed(place) || isNamed(place))
     .filter((place) => matchesFilter(place, filter, today) && (!mildestMonth || isVisitable(place)))
+    .filter((place) => subjectMatchers?.some((isSubject) => isSubject(place)) ?? true)
     .flatMap((place) => {
-      const relevanceBonus = matchText ? matchText(place) : 0;
+      const relevanceBonus = matchText ? matchText(place) : computeCircleBonus(place, isMixed ? undefined : circle);
       if (relevanceBonus === null) return [];
       const distanceKm = filter.near && Math.round(computeDistanceM(filter.near, place)) / 1000;
       const favorableDays = filter.favorableDate && listFavorableDays(place, filter.favorableDate);
@@ -76,7 +92,7 @@ export function searchIndexedPlaces(
         (left.summary.id < right.summary.id ? idDirection : -idDirection),
     )
     .map(({ summary }) => summary);
-  return isMixed ? orderByMix(matches, { origin: filter.near, today }) : matches;
+  return isMixed ? orderByMix(matches, { origin: circle ?? filter.near, today }) : matches;
 }
 
 export function listNearbyIndexedPlaces(
@@ -85,7 +101,7 @@ export function listNearbyIndexedPlaces(
   today: string,
 ): PlaceSummary[] {
   const computeScore = ({ popularity, distanceKm = 0 }: PlaceSummary): number =>
-    popularity - NEARBY_DISTANCE_PENALTY * Math.log2(1 + distanceKm);
+    popularity - computeDistancePenalty(distanceKm);
   const query = { near: origin, radiusKm: NEARBY_RADIUS_KM, sort: 'popularity' } as const;
   return searchIndexedPlaces(places, query, today)
     .filter((place) => place.id !== origin.id && !hasAlertOn(place, [today]))
@@ -96,12 +112,14 @@ export function clusterIndexedPlaces(
   places: readonly IndexedPlace[],
   { bbox, zoom, includeWeather, ...filter }: ClusterQuery,
   today: string,
+  criteria?: QueryCriteria,
 ): ClusterList {
   const includeUnlisted = includesUnlistedPlaces({ zoom, includeWeather });
   const matches = searchIndexedPlaces(
     places,
     { ...filter, includeUnlisted, sort: 'popularity' },
     today,
+ criteria,
   );
   const points = createPointSet(
     matches.length,

@@ -1,11 +1,12 @@
 import { buildNamedCondition } from '../places/listing';
 import { RELEVANCE_BONUSES, type RelevanceBonusName } from '../places/ranking';
-import { listAreaCodes } from '../search/area-names';
 import { CATEGORY_WORDS } from '../search/category-words';
 import { splitSearchWords } from '../search/normalize-search-text';
+import type { Subject } from '../search/query-criteria';
 import { buildNameKey, listQueryOperands } from '../search/query-operands';
 import {
   buildBonusConditions,
+  buildNameWordCondition,
   buildTextCondition,
   type ConditionBuilder,
   type SearchField,
@@ -17,7 +18,6 @@ import type { IndexedPlace } from './archive-format';
 interface SearchDocument extends Record<SearchField, string[]> {
   nameKeys: string[];
   pluralTerms: string[];
-  areaCodes: string[];
 }
 
 /** Returns a place's relevance bonus, or null when the text does not match it. */
@@ -39,7 +39,6 @@ function getSearchDocument(place: IndexedPlace): SearchDocument {
       category: extractSearchTerms(CATEGORY_WORDS[place.category]),
       nameKeys: wordLists.map(buildNameKey),
       pluralTerms: [...nameWords, ...communeWords].filter(isPluralWord).map(stemWord),
-      areaCodes: listAreaCodes(place),
     };
     documentCache.set(place, document);
   }
@@ -68,7 +67,6 @@ const PREDICATE_BUILDER: ConditionBuilder<(document: SearchDocument) => boolean>
   },
   matchGrammaticalNumber: (word) => (document) =>
     document.pluralTerms.includes(stemWord(word)) === isPluralWord(word),
-  matchAreaCodes: (codes) => (document) => document.areaCodes.some((code) => codes.includes(code)),
   matchAll:
     (...predicates) =>
     (document) =>
@@ -79,15 +77,13 @@ const PREDICATE_BUILDER: ConditionBuilder<(document: SearchDocument) => boolean>
       predicates.some((isMatch) => isMatch(document)),
 };
 
-export function createNameMatcher(text: string): (place: IndexedPlace) => boolean {
-  const words = splitSearchWords(text);
+export function createNameMatcher(words: readonly string[]): (place: IndexedPlace) => boolean {
   const isNamed = buildNamedCondition(words, PREDICATE_BUILDER);
   return (place) => words.length > 0 && isNamed(getSearchDocument(place));
 }
 
 /** Evaluates in memory the conditions that the server evaluates as `tsquery` values. */
-export function createTextMatcher(text: string): TextMatcher {
-  const words = splitSearchWords(text);
+export function createTextMatcher(words: readonly string[]): TextMatcher {
   const isMatch = buildTextCondition(words, PREDICATE_BUILDER);
   const bonusConditions = Object.entries(buildBonusConditions(words, PREDICATE_BUILDER));
   return (place) => {
@@ -97,4 +93,9 @@ export function createTextMatcher(text: string): TextMatcher {
       .filter(([, hasBonus]) => hasBonus(document))
       .reduce((sum, [name]) => sum + RELEVANCE_BONUSES[name as RelevanceBonusName], 0);
   };
+}
+
+export function createSubjectMatcher({ categories, nameWords }: Subject): (place: IndexedPlace) => boolean {
+  const hasNameWord = nameWords && buildNameWordCondition(nameWords, PREDICATE_BUILDER);
+  return (place) => categories.includes(place.category) && (hasNameWord?.(getSearchDocument(place)) ?? true);
 }

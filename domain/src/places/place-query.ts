@@ -38,7 +38,7 @@ export const placeFilterSchema = z
       .string()
       .max(SEARCH_TEXT_MAX_LENGTH)
       .optional()
-      .describe('Words of the name, commune or category. The last one is a prefix.'),
+      .describe('A name, whose last word is a prefix, or a question in French or English: see `reading`.'),
     category: commaListSchema
       .pipe(z.array(placeCategorySchema))
       .optional()
@@ -145,7 +145,7 @@ export const placePageSchema = z.object({
   aroundTown: z
     .string()
     .optional()
-    .describe('The town around which the category in `q` was searched, when `q` matched nothing.'),
+    .describe('The town or sight that `q` names, when places were searched around it.'),
   suggestedQuery: z
     .string()
     .optional()

@@ -23,8 +23,7 @@ export type TravelRegionId = z.infer<typeof travelRegionIdSchema>;
 
 /**
  * Historical regions follow their departments. Mountains, valleys and coasts are outlined to about
- * 10 km, and loosely across a border or the sea, where the catalogue has no place. A change of
- * outline needs a migration of the stored search vectors.
+ * 10 km, and loosely across a border or the sea, where the catalogue has no place.
  */
 // prettier-ignore
 export const TRAVEL_REGION_EXTENTS = {
@@ -69,8 +68,6 @@ export const TRAVEL_REGION_EXTENTS = {
     ],
   },
 } satisfies Record<TravelRegionId, AreaExtent>;
-
-export type RegionSite = AreaSite;
 
 export function isInTravelRegion(site: AreaSite, regionId: TravelRegionId): boolean {
   return isInArea(site, TRAVEL_REGION_EXTENTS[regionId]);

@@ -1,4 +1,7 @@
-/** French terms that an English term also matches: "eiffel tower" finds "Tour Eiffel". */
+/**
+ * The terms of the catalogue that an English term or another spelling also matches: "eiffel tower"
+ * finds "Tour Eiffel".
+ */
 const FRENCH_TERMS = new Map(
   Object.entries({
     abbey: ['abbaye'],
@@ -20,6 +23,41 @@ const FRENCH_TERMS = new Map(
     tower: ['tour'],
     valley: ['vallee'],
     viaduct: ['viaduc'],
+    amphitheater: ['arene', 'amphitheatre'],
+    amphitheatre: ['arene'],
+    aqueduct: ['aqueduc'],
+    arch: ['arc', 'arche'],
+    arena: ['arene'],
+    botanical: ['botanique'],
+    canyon: ['gorge'],
+    cape: ['cap'],
+    cemetery: ['cimetiere'],
+    citadel: ['citadelle', 'cite'],
+    fortress: ['forteresse'],
+    fountain: ['fontaine'],
+    house: ['maison'],
+    monastery: ['monastere'],
+    mountain: ['mont', 'montagne'],
+    papal: ['pape'],
+    peninsula: ['presqu'],
+    point: ['pointe'],
+    pope: ['pape'],
+    priory: ['prieure'],
+    rampart: ['rempart'],
+    rock: ['roche', 'rocher'],
+    roman: ['romain', 'antique'],
+    square: ['place'],
+    stone: ['pierre', 'menhir', 'alignement'],
+    tapestry: ['tapisserie'],
+    theater: ['theatre'],
+    triumph: ['triomphe'],
+    wine: ['vin'],
+    // Exonyms and variant spellings.
+    dunkirk: ['dunkerque'],
+    geneva: ['geneve', 'leman'],
+    geneve: ['leman'],
+    pyla: ['pilat'],
+    rheim: ['reim'],
   }),
 );
 

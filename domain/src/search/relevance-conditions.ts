@@ -1,5 +1,4 @@
 import type { RelevanceBonusName } from '../places/ranking';
-import { parseAreaQuery } from './area-names';
 import { isCategoryTerm } from './category-words';
 import { stemWords, STOP_WORDS } from './search-terms';
 
@@ -23,7 +22,6 @@ export interface ConditionBuilder<Condition> {
   matchNameStart(words: readonly string[]): Condition;
   /** True when the name or commune has the plural of `word` if and only if `word` is a plural. */
   matchGrammaticalNumber(word: string): Condition;
-  matchAreaCodes(areaCodes: readonly string[]): Condition;
   matchAll(...conditions: Condition[]): Condition;
   /** False for no `conditions`. */
   matchAny(...conditions: Condition[]): Condition;
@@ -32,16 +30,12 @@ export interface ConditionBuilder<Condition> {
 const NAME_WORDS: MatchOptions = { fields: ['name'], prefixFields: [] };
 const CATEGORY_WORDS: MatchOptions = { fields: ['category'], prefixFields: [] };
 
-/** Returns one condition if `words` name a department or region, and otherwise none. */
-function listAreaConditions<Condition>(
+/** Returns the condition that a name has one of `words`. */
+export function buildNameWordCondition<Condition>(
   words: readonly string[],
-  { matchAll, matchAreaCodes, matchWords }: ConditionBuilder<Condition>,
-): Condition[] {
-  const area = parseAreaQuery(words);
-  if (!area) return [];
-  const isInArea = matchAreaCodes(area.areaCodes);
-  if (area.categoryWords.length === 0) return [isInArea];
-  return [matchAll(isInArea, matchWords(area.categoryWords, CATEGORY_WORDS))];
+  { matchAny, matchWords }: ConditionBuilder<Condition>,
+): Condition {
+  return matchAny(...words.map((word) => matchWords([word], NAME_WORDS)));
 }
 
 /** Returns the condition that selects the places found by `words`. */
@@ -49,7 +43,7 @@ export function buildTextCondition<Condition>(
   words: readonly string[],
   builder: ConditionBuilder<Condition>,
 ): Condition {
-  return builder.matchAny(builder.matchWords(words), ...listAreaConditions(words, builder));
+  return builder.matchWords(words);
 }
 
 /** Returns the condition under which a match of `words` earns each of `RELEVANCE_BONUSES`. */
@@ -70,7 +64,6 @@ export function buildBonusConditions<Condition>(
       wholeWords,
     };
   }
-  const areaConditions = listAreaConditions(words, builder);
   const nameStart = builder.matchNameStart(words);
   const subject = matchWords(words, { fields: ['name', 'category'], prefixFields: ['name'] });
   const lastWord = words.at(-1) ?? '';
@@ -84,12 +77,11 @@ export function buildBonusConditions<Condition>(
         : matchAny(
             nameStart,
             matchAll(matchWords(words, NAME_WORDS), ...sameNumber),
-            ...areaConditions,
           ),
     // A match ignores a final stop word, but it may be a prefix: "cathédrale de la" starts "Laon".
     subject: STOP_WORDS.has(lastWord)
       ? matchAll(subject, matchAny(nameStart, matchWords([lastWord], { prefixFields: ['name'] })))
-      : matchAny(subject, ...areaConditions),
-    wholeWords: matchAny(matchAll(wholeWords, ...sameNumber), ...areaConditions),
+      : subject,
+    wholeWords: matchAll(wholeWords, ...sameNumber),
   };
 }

@@ -13,11 +13,6 @@ export interface SearchDocument {
   otherNames?: readonly string[];
   commune?: string;
   category?: string;
-  areaCodes?: readonly string[];
-}
-
-export function buildAreaLexeme(areaCode: string): string {
-  return `@${areaCode}`;
 }
 
 /** Marks a word that is written as a plural, which distinguishes "Lyons" from "Lyon". */
@@ -42,7 +37,7 @@ function formatField(words: readonly string[], position: number, field: SearchFi
 
 /** Returns a `tsvector` literal. Its lexemes need no escaping, since terms are alphanumeric. */
 export function buildSearchVector(document: SearchDocument): string {
-  const { name, otherNames = [], commune = '', category = '', areaCodes = [] } = document;
+  const { name, otherNames = [], commune = '', category = '' } = document;
   const wordLists = [name, ...otherNames].map(splitSearchWords);
   const nameWords = wordLists.flat();
   const communeWords = splitSearchWords(commune);
@@ -52,6 +47,5 @@ export function buildSearchVector(document: SearchDocument): string {
     ...formatField(communeWords, 2, 'commune'),
     ...formatField(splitSearchWords(category), 3, 'category'),
     ...[...nameWords, ...communeWords].filter(isPluralWord).map(buildPluralLexeme),
-    ...areaCodes.map(buildAreaLexeme),
   ].join(' ');
 }

@@ -8,7 +8,6 @@ import { isPluralWord, STOP_WORDS } from '@vadrouille/domain/search/search-terms
 
 import { listPrefixOperands } from './prefix-lexemes';
 import {
-  buildAreaLexeme,
   buildNameLexeme,
   buildPluralLexeme,
   FIELD_WEIGHTS,
@@ -49,12 +48,19 @@ export function buildNameStartQuery(words: readonly string[]): string {
   return `${buildNameLexeme(words)}:*`;
 }
 
+/** Returns a `tsquery` literal for the names that equal, or start with the words of, a name key. */
+export function buildNameKeysQuery(nameKeys: readonly string[]): string {
+  return nameKeys
+    .map((nameKey) => buildNameLexeme(nameKey.split('_')))
+    .map((lexeme) => `${lexeme} | ${lexeme}_:*`)
+    .join(' | ');
+}
+
 export const TSQUERY_BUILDER: ConditionBuilder<string> = {
   matchWords: buildMatchQuery,
   matchExactName: buildExactNameQuery,
   matchNameStart: buildNameStartQuery,
   matchGrammaticalNumber: (word) => (isPluralWord(word) ? '' : '!') + buildPluralLexeme(word),
-  matchAreaCodes: (areaCodes) => areaCodes.map(buildAreaLexeme).join(' | '),
   matchAll: (...queries) => queries.map((query) => `(${query})`).join(' & '),
   matchAny: (...queries) => queries.join(' | ') || NO_MATCH_QUERY,
 };

@@ -1,5 +1,4 @@
 import { CLUSTER_MAX_COUNT } from '@vadrouille/domain/map/clusters';
-import { removeVillageAdjective } from '@vadrouille/domain/search/remove-village-adjective';
 
 import { registerRoutes, type RoutePlugin } from '../../http/register-route';
 import { listClusters } from './clusters.service';
@@ -23,7 +22,7 @@ export const registerClusterRoutes: RoutePlugin = async (server, dependencies) =
       summary: 'Group the published places of a map view',
       description: `Each place that \`GET /places\` lists for the same filters is in exactly one of at most ${CLUSTER_MAX_COUNT} clusters.`,
       handler: ({ query }) =>
-        listClusters(dependencies.database, cache, removeVillageAdjective(query)),
+        listClusters(dependencies.database, cache, query),
     },
   });
 };

@@ -9,13 +9,12 @@ import {
   replacePoints,
 } from '@vadrouille/domain/map/point-set';
 import type { PointSource } from '@vadrouille/domain/map/point-tree';
-import { splitSearchWords } from '@vadrouille/domain/search/normalize-search-text';
+import { mergeCriteria, type QueryCriteria } from '@vadrouille/domain/search/query-criteria';
 import { getParisDate } from '@vadrouille/domain/weather/paris-days';
 
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { createPlaceCriteria, listWeatherConditions } from '../places/place-conditions.sql';
-import type { QueryRewrite } from '../places/place-page';
-import { findQueryRewrite } from '../places/query-rewrite.service';
+import { readQuery } from '../places/query-reading.service';
 import { readPoints } from './clusters.repository';
 import { type ChangeCursor, readChangeCursor, readPlaceChanges } from './place-changes.repository';
 
@@ -26,7 +25,8 @@ export type PointQuery = Omit<ClusterQuery, 'bbox' | 'zoom'>;
 interface PointSelection {
   query: PointQuery;
   today: string;
-  rewrite?: QueryRewrite;
+  /** The reading of `query.q`. */
+  criteria: QueryCriteria;
 }
 
 /** The places that match `query`, with every write up to `cursor` unless `isStale`. */
@@ -39,13 +39,12 @@ export interface PointState extends PointSelection {
 
 function readSelectedPoints(
   { database }: Dependencies,
-  { query: { q, includeWeather, ...filter }, today, rewrite }: PointSelection,
+  { query: { includeWeather, ...filter }, today, criteria }: PointSelection,
   positions?: Coordinates[],
 ): Promise<PointSource> {
-  const words = q?.trim() ? splitSearchWords(q) : undefined;
   return readPoints(
     database,
-    { words, ...createPlaceCriteria(filter, today), ...rewrite },
+    createPlaceCriteria(mergeCriteria(filter, criteria), today),
     { weatherDate: includeWeather ? today : undefined, positions },
   );
 }
@@ -67,21 +66,22 @@ export async function loadPointState(
   // Read first: a write during the load is then applied again, which is harmless.
   const cursor = await readChangeCursor(dependencies.database);
   const today = getParisDate(dependencies.clock.getNow());
-  const selection = { query, today, rewrite: await findQueryRewrite(dependencies, query) };
+  const { criteria } = await readQuery(dependencies.database, query, today);
+ const selection = { query, today, criteria };
   const pointSet = await buildPointSet(await readSelectedPoints(dependencies, selection));
   return { ...selection, pointSet, cursor, isStale: false };
 }
 
-/** Applies the writes since `state`. Returns undefined if they change how its text is rewritten. */
+/** Applies the writes since `state`. Returns undefined if they change how its text is read. */
 export async function updatePointState(
   dependencies: Dependencies,
   state: PointState,
 ): Promise<PointState | undefined> {
-  const { query, rewrite, pointSet } = state;
+  const { query, criteria, pointSet } = state;
   const today = getParisDate(dependencies.clock.getNow());
   const usesScores = Boolean(query.includeWeather || query.favorableWeather);
   const includesWeather =
-    usesScores || listWeatherConditions(createPlaceCriteria(query, today)).length > 0;
+    usesScores || listWeatherConditions(createPlaceCriteria(mergeCriteria(query, criteria), today)).length > 0;
   const { positions, isComplete, cursor } = await readPlaceChanges(
     dependencies.database,
     state.cursor,
@@ -89,8 +89,10 @@ export async function updatePointState(
   );
   const isStale = state.isStale || !isComplete || (usesScores && today !== state.today);
   const nextState = { ...state, today, cursor, isStale };
+  if (positions.length === 0 && today === state.today) return nextState;
+  const reading = await readQuery(dependencies.database, query, today);
+  if (!isDeepStrictEqual(reading.criteria, criteria)) return undefined;
   if (positions.length === 0) return nextState;
-  if (!isDeepStrictEqual(await findQueryRewrite(dependencies, query), rewrite)) return undefined;
   const source = await readSelectedPoints(dependencies, nextState, positions);
   return { ...nextState, pointSet: replacePoints(pointSet, positions, source) };
 }

@@ -1,5 +1,6 @@
 import { createIndexedPlace } from '@vadrouille/domain/offline/archive-format';
 import { clusterIndexedPlaces, searchIndexedPlaces } from '@vadrouille/domain/offline/place-search';
+import { resolveSavedQuery } from '@vadrouille/domain/offline/saved-query';
 import { placeQuerySchema } from '@vadrouille/domain/places/place-query';
 import { describe, expect, it } from 'vitest';
 

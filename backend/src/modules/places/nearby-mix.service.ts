@@ -28,7 +28,7 @@ async function listCandidates(
   for (const radiusKm of CANDIDATE_RADII_KM) {
     if (!origin) break;
     candidates = await listNearCandidates(database, criteria, { origin, radiusKm, today });
-    const hasAllMatches = origin === criteria.near && (criteria.radiusKm ?? Infinity) <= radiusKm;
+    const hasAllMatches = ((criteria.circle ?? criteria).radiusKm ?? Infinity) <= radiusKm;
     if (hasAllMatches || candidates.length >= MIN_CANDIDATE_COUNT) return candidates;
   }
   candidates.push(...(await listPopularCandidates(database, criteria, today)));
@@ -45,7 +45,7 @@ function findStartIndex(mixedIds: readonly string[], after: PlaceRange['after'])
 }
 
 /**
- * Lists the places of `mixPlaces` around `criteria.town` or `criteria.near`, then every other
+ * Lists the places of `mixPlaces` around `criteria.circle` or `criteria.near`, then every other
  * match: by distance if the origin is `criteria.near`, or else by popularity.
  */
 export async function listMixedPlaces(
@@ -53,9 +53,9 @@ export async function listMixedPlaces(
   criteria: PlaceCriteria,
   range: PlaceRange & { today: string },
 ): Promise<SortedPlaceRow[]> {
-  const { near, town } = criteria;
+  const { near, circle } = criteria;
   const { after, rowCount, today } = range;
-  const context = { origin: town ?? near, today };
+  const context = { origin: circle ?? near, today };
   const candidates = await listCandidates(database, criteria, context);
   const mixedIds = mixPlaces(candidates, context).map(({ id }) => id);
 
@@ -71,7 +71,7 @@ export async function listMixedPlaces(
     after: after && after[0] >= 0 ? after : undefined,
     rowCount: rowCount + mixedIds.length,
   };
-  const otherRows = await (near && !town
+  const otherRows = await (near && !circle
     ? listPlacesByDistance(database, { ...criteria, near }, otherRange)
     : listPlacesByPopularity(database, criteria, otherRange));
   return [...rows, ...otherRows.filter(({ id }) => !mixedIds.includes(id))].slice(0, rowCount);

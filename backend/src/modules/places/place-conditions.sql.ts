@@ -12,7 +12,8 @@ import { PLACE_CATEGORIES, type PlaceCategory } from '@vadrouille/domain/places/
 import { isRecommendation } from '@vadrouille/domain/places/listing';
 import type { PlaceFilter } from '@vadrouille/domain/places/place-query';
 import { TRAVEL_REGION_EXTENTS } from '@vadrouille/domain/places/travel-regions';
-import { buildTextCondition } from '@vadrouille/domain/search/relevance-conditions';
+import type { QueryCriteria, Subject } from '@vadrouille/domain/search/query-criteria';
+import { buildNameWordCondition, buildTextCondition } from '@vadrouille/domain/search/relevance-conditions';
 import { SCORED_DAY_COUNT } from '@vadrouille/domain/weather/favorable-weather';
 import { range } from 'd3-array';
 import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
@@ -36,15 +37,12 @@ import { buildMarketDayCondition, IS_LESSER_KNOWN } from './planning-conditions.
 import { listTrailConditions } from './trail-conditions.sql';
 import { listVisitConditions } from './visit-conditions.sql';
 
-/** Places within this distance (km) are around a town. */
-const TOWN_RADIUS_KM = 25;
-
 /** Must equal the factor of the latitude in `place_weather_position_index`. */
 const STRIPS_PER_DEGREE = 4;
 
 type Condition = RawBuilder<SqlBool>;
 
-/** A filter whose text is already split into words, and corrected if necessary. */
+/** A filter whose text is already read. */
 export type PlaceCriteria = Omit<PlaceFilter, 'q' | 'favorableWeather'> & {
   /** `createPlaceCriteria` replaces it with `topScoreDate`. */
   favorableWeather?: never;
@@ -52,16 +50,14 @@ export type PlaceCriteria = Omit<PlaceFilter, 'q' | 'favorableWeather'> & {
   topScoreDate?: string;
   weatherScore?: { date: string; score: number };
   words?: readonly string[];
-  /** The town that the text names, when places around it are searched instead of its name. */
-  town?: Coordinates;
-};
+} & Omit<QueryCriteria, 'words'>;
 export type TextCriteria = PlaceCriteria & { words: readonly string[] };
 
 /** Selects every published place. */
 export const ALL_PLACES: PlaceCriteria = { includeUnlisted: true };
 
 export function createPlaceCriteria(
-  { favorableWeather, ...filter }: Omit<PlaceFilter, 'q'>,
+  { favorableWeather, ...filter }: Omit<PlaceFilter, 'q'> & QueryCriteria,
   today: string,
 ): PlaceCriteria {
   return { ...filter, topScoreDate: favorableWeather ? today : undefined };
@@ -136,6 +132,24 @@ function buildAreaCondition(areaId: string): Condition {
   return buildExtentCondition(area);
 }
 
+function buildSubjectCondition({ categories, nameWords }: Subject): Condition {
+  const isInCategory = buildCategoryCondition(categories);
+  if (!nameWords) return isInCategory;
+  const query = buildNameWordCondition(nameWords, TSQUERY_BUILDER);
+  return sql`${isInCategory} AND places.search_vector @@ ${query}::tsquery`;
+}
+
+/** Lists the conditions that only the reading of a text sets. */
+function listQuestionConditions(criteria: PlaceCriteria): Condition[] {
+  const { circle, areaIds = [], departmentCodes, labels, subjects } = criteria;
+  const conditions = areaIds.map(buildAreaCondition);
+  if (circle) conditions.push(buildRadiusCondition(circle, circle.radiusKm));
+  if (departmentCodes) conditions.push(buildExtentCondition({ departmentCodes }));
+  if (labels) conditions.push(sql`places.labels && ${labels}`);
+  if (subjects) conditions.push(sql`(${sql.join(subjects.map(buildSubjectCondition), sql` OR `)})`);
+  return conditions;
+}
+
 /** Lists the conditions on `place_weather`. */
 export function listWeatherConditions(criteria: PlaceCriteria): Condition[] {
   const { topScoreDate, weatherScore, favorableDate, bestMonth } = criteria;
@@ -149,14 +163,14 @@ export function listWeatherConditions(criteria: PlaceCriteria): Condition[] {
 
 /** Lists one condition for each criterion other than the text. */
 function listFilterConditions(criteria: PlaceCriteria): Condition[] {
-  const { category, bbox, near, radiusKm, region, town, favorableDate, lesserKnown } = criteria;
+  const { category, bbox, near, radiusKm, region, favorableDate, lesserKnown } = criteria;
   const conditions: Condition[] = [];
   if (category?.length) conditions.push(buildCategoryCondition(category));
   if (bbox) conditions.push(buildBoundingBoxCondition(bbox));
   if (near && radiusKm) conditions.push(buildRadiusCondition(near, radiusKm));
   if (region) conditions.push(buildExtentCondition(TRAVEL_REGION_EXTENTS[region]));
   if (criteria.area) conditions.push(buildAreaCondition(criteria.area));
-  if (town) conditions.push(buildRadiusCondition(town, TOWN_RADIUS_KM));
+  conditions.push(...listQuestionConditions(criteria));
   if (favorableDate) conditions.push(buildMarketDayCondition(favorableDate));
   if (lesserKnown) conditions.push(IS_LESSER_KNOWN);
   conditions.push(...listTrailConditions(criteria), ...listVisitConditions(criteria));

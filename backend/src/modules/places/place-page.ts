@@ -3,9 +3,9 @@ import { hash } from 'node:crypto';
 import { hasAlertOn } from '@vadrouille/domain/bulletins/bulletin';
 import { computeDistanceM, type Coordinates } from '@vadrouille/domain/geo/coordinates';
 import type { Page } from '@vadrouille/domain/http/pagination';
-import { SEARCH_TEXT_MAX_LENGTH } from '@vadrouille/domain/places/limits';
 import { isAvailableOnDate } from '@vadrouille/domain/places/market-days';
 import type { PlaceSummary } from '@vadrouille/domain/places/place';
+import { type QueryCriteria, queryCriteriaSchema } from '@vadrouille/domain/search/query-criteria';
 import { z } from 'zod';
 
 import { createPage, decodeCursor } from '../../http/pagination';
@@ -17,19 +17,13 @@ import type { PlaceSummaryRow, SortedPlaceRow } from './places.sql';
 /** Above any score or distance in metres, and within PostgreSQL's `integer`. */
 const SORT_KEY_MAX = 1e9;
 
-/** The rewritten query for a text that matches nothing. */
-const rewriteSchema = z.object({
-  words: z.array(z.string().regex(/^[a-z0-9]+$/)).max(SEARCH_TEXT_MAX_LENGTH),
-  town: z
-    .object({ lon: z.number().min(-180).max(180), lat: z.number().min(-90).max(90) })
-    .optional(),
-});
-export type QueryRewrite = z.infer<typeof rewriteSchema>;
+/** Longer criteria would exceed the length of a cursor, so each page reads their text again. */
+const CURSOR_CRITERIA_MAX_LENGTH = 550;
 
 const positionSchema = z.object({
   after: z.tuple([z.number().min(-SORT_KEY_MAX).max(SORT_KEY_MAX), z.guid()]),
-  /** Later pages keep the rewrite of the first, whatever has been published since. */
-  rewrite: rewriteSchema.optional(),
+  /** Later pages keep the reading of the first, whatever has been published since. */
+  criteria: queryCriteriaSchema.optional(),
   /** Later pages of a list sorted or filtered by weather keep the date of the first. */
   weatherDate: z.iso.date().optional(),
 });
@@ -42,7 +36,7 @@ function computeChecksum(listIdentity: unknown, position: ListPosition): string 
   const content = JSON.stringify([
     listIdentity,
     position.after,
-    position.rewrite,
+    position.criteria,
     position.weatherDate,
   ]);
   return hash('sha1', content, 'base64url').slice(0, 12);
@@ -92,7 +86,7 @@ interface PlacePageOptions extends Pick<PlaceRange, 'outlookDates' | 'typicalMon
   limit: number;
   listIdentity: unknown;
   origin?: Coordinates;
-  rewrite?: QueryRewrite;
+  criteria?: QueryCriteria;
   weatherDate?: string;
 }
 
@@ -102,16 +96,20 @@ export function createPlacePage(
     limit,
     listIdentity,
     origin,
-    rewrite,
+    criteria,
     weatherDate,
     outlookDates,
     typicalMonth,
   }: PlacePageOptions,
 ): Page<PlaceSummary> {
+  const isCriteriaShort = JSON.stringify(criteria ?? {}).length <= CURSOR_CRITERIA_MAX_LENGTH;
+  // Parsing gives the keys the order in which the checksum of the decoded cursor reads them.
+  const getCursorCriteria = (): QueryCriteria | undefined =>
+ criteria && isCriteriaShort ? queryCriteriaSchema.parse(criteria) : undefined;
   return createPage(rows, {
     limit,
     getKey: ({ sortKey, id }) => {
-      const position: ListPosition = { after: [sortKey, id], rewrite, weatherDate };
+      const position: ListPosition = { after: [sortKey, id], criteria: getCursorCriteria(), weatherDate };
       return [position, computeChecksum(listIdentity, position)];
     },
     convertRow: (row) => {

@@ -7,19 +7,8 @@ import {
 import { TSQUERY_BUILDER } from '../../infrastructure/search/text-query';
 import { buildNamedQuery } from './listing-conditions.sql';
 
-/** Popularity from which a place is well known. */
-export const POPULAR_PLACE_MIN_POPULARITY = 400;
-
 /** Band `n` has the popularities below the bound at index `n`. Must equal `places_search_index`. */
 export const POPULARITY_BAND_BOUNDS = [75, 150, 250, 450, 600, 700, 800];
-
-/** The most bonus points that a match can have without the exact name. */
-const MAX_INEXACT_BONUS =
-  RELEVANCE_BONUSES.phrase + RELEVANCE_BONUSES.subject + RELEVANCE_BONUSES.wholeWords;
-
-export function isPopularPlace({ popularity }: { popularity: number }): boolean {
-  return popularity >= POPULAR_PLACE_MIN_POPULARITY;
-}
 
 /** The `tsquery` values that select the matches, the named places and each bonus. */
 export type RelevanceQueries = Record<'match' | 'named' | RelevanceBonusName, string>;

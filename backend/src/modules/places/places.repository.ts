@@ -1,7 +1,7 @@
 import type { Author } from '@vadrouille/domain/contributions/author';
 import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
 import type { PlaceStatus } from '@vadrouille/domain/places/place';
-import { NEARBY_DISTANCE_PENALTY, NEARBY_RADIUS_KM } from '@vadrouille/domain/places/ranking';
+import { NEARBY_DISTANCE_PENALTY, NEARBY_RADIUS_KM, POPULAR_PLACE_MIN_POPULARITY } from '@vadrouille/domain/places/ranking';
 import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/database';
@@ -14,7 +14,6 @@ import {
   buildRadiusCondition,
   buildUnindexedDistanceM,
 } from './place-conditions.sql';
-import { POPULAR_PLACE_MIN_POPULARITY } from './place-relevance';
 import { selectWithWeather } from './place-weather.sql';
 import { type PlaceRow, type SortedPlaceRow, SUMMARY_COLUMNS } from './places.sql';
 
@@ -55,7 +54,7 @@ export async function findPublishedPlace(
   return (await prepareStatement(selectPublishedPlace(id)).execute(database)).rows[0];
 }
 
-function buildNearbyScore(distanceM: Expression<number>): RawBuilder<number> {
+export function buildNearbyScore(distanceM: Expression<number>): RawBuilder<number> {
   return sql`popularity - ${NEARBY_DISTANCE_PENALTY} * ln(1 + ${distanceM} / 1000) / ln(2)`;
 }
 

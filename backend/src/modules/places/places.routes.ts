@@ -1,5 +1,3 @@
-import { removeVillageAdjective } from '@vadrouille/domain/search/remove-village-adjective';
-
 import { registerRoutes, type RoutePlugin } from '../../http/register-route';
 import { getCatalogueInfo } from './catalogue.service';
 import { getPlace, listNearbyPlaces, searchPlaces } from './places.service';
@@ -8,7 +6,7 @@ export const registerPlaceRoutes: RoutePlugin = async (server, dependencies) => 
   registerRoutes(server, 'places', {
     searchPlaces: {
       summary: 'Search the published places',
-      handler: ({ query }) => searchPlaces(dependencies, removeVillageAdjective(query)),
+      handler: ({ query }) => searchPlaces(dependencies, query),
     },
     getPlace: {
       summary: 'Get a place',

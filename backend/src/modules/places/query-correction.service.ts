@@ -1,20 +1,15 @@
-import { separateCategoryWords } from '@vadrouille/domain/search/category-words';
+import { isPopularPlace } from '@vadrouille/domain/places/ranking';
 import {
   combineAlternatives,
   isCorrectableQuery,
   listCorrectionGroups,
 } from '@vadrouille/domain/search/corrections';
 import { splitSearchWords } from '@vadrouille/domain/search/normalize-search-text';
-import { extractSearchTerms, stemWords } from '@vadrouille/domain/search/search-terms';
 import { isCorrectableWord, listEditVariants } from '@vadrouille/domain/search/typos';
 
 import type { Database } from '../../infrastructure/database/database';
 import { buildNameLexeme } from '../../infrastructure/search/search-vector';
-import { listMatchingTowns } from '../towns/towns.service';
-import { hasNonTextCriterion, type PlaceCriteria, type TextCriteria } from './place-conditions.sql';
-import type { QueryRewrite } from './place-page';
-import { isPopularPlace } from './place-relevance';
-import { listPlacesByRelevance } from './place-relevance.repository';
+import type { TextCriteria } from './place-conditions.sql';
 import type { PlaceRange } from './places.repository';
 import type { SortedPlaceRow } from './places.sql';
 import { type Correction, findBestCorrection, hasPopularName } from './query-correction.repository';
@@ -35,25 +30,13 @@ async function* generateCorrectionGroups(
   yield combineAlternatives([...words.slice(0, -1).map((word) => [word]), prefixes]);
 }
 
-/** A text that matches outside the filters is not a typo: "lyon" among beaches is not "lion". */
-async function isExcludedByFilters(
-  database: Database,
-  criteria: PlaceCriteria,
-  words: readonly string[],
-): Promise<boolean> {
-  if (!hasNonTextCriterion(criteria)) return false;
-  return (await listPlacesByRelevance(database, { words }, { rowCount: 1 })).length > 0;
-}
-
-/** Finds the most probable correction of `words`, which must match nothing under `criteria`. */
+/** Finds the most probable correction of `words`, which must match no place. */
 export async function findCorrection(
   database: Database,
   { words, ...criteria }: TextCriteria,
   range: PlaceRange,
 ): Promise<Correction | undefined> {
-  if (!isCorrectableQuery(words) || (await isExcludedByFilters(database, criteria, words))) {
-    return undefined;
-  }
+  if (!isCorrectableQuery(words)) return undefined;
   for await (const candidates of generateCorrectionGroups(database, words)) {
     const correction = await findBestCorrection(database, criteria, { candidates, ...range });
     if (correction) return correction;
@@ -62,7 +45,7 @@ export async function findCorrection(
 }
 
 /** Returns the best match of a correction if the correction is its whole name. */
-export function findNamedPlace({ words, rows: [place] }: Correction): SortedPlaceRow | undefined {
+function findNamedPlace({ words, rows: [place] }: Correction): SortedPlaceRow | undefined {
   const nameWords = splitSearchWords(place?.name ?? '');
   return buildNameLexeme(nameWords) === buildNameLexeme(words) ? place : undefined;
 }
@@ -78,20 +61,4 @@ export async function findSuggestedName(
   const correction = await findBestCorrection(database, criteria, { candidates, rowCount: 1 });
   const place = correction && findNamedPlace(correction);
   return place && isPopularPlace(place) ? place.name : undefined;
-}
-
-/** Parses `words` as category words and a town's name, or its first words: "cascade annecy". */
-export async function findTownQuery(
-  database: Database,
-  words: readonly string[],
-): Promise<{ townName: string; rewrite: QueryRewrite } | undefined> {
-  const { categoryWords, otherWords } = separateCategoryWords(words);
-  const terms = stemWords(otherWords);
-  if (categoryWords.length === 0 || terms.length === 0) return undefined;
-  const [town] = await listMatchingTowns(database, { words: otherWords, rowCount: 1 });
-  if (!town) return undefined;
-  const { name, lon, lat } = town;
-  const townTerms = extractSearchTerms(name);
-  if (terms.some((term, index) => term !== townTerms[index])) return undefined;
-  return { townName: name, rewrite: { words: categoryWords, town: { lon, lat } } };
 }

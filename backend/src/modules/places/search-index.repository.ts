@@ -1,4 +1,3 @@
-import { listAreaCodes } from '@vadrouille/domain/search/area-names';
 import { CATEGORY_WORDS } from '@vadrouille/domain/search/category-words';
 import { normalizeSearchText } from '@vadrouille/domain/search/normalize-search-text';
 import { STOP_WORDS } from '@vadrouille/domain/search/search-terms';
@@ -18,7 +17,7 @@ const BATCH_WORD_COUNT = 2000;
 
 type SearchablePlace = Pick<
   PlacesTable,
-  'name' | 'commune' | 'category' | 'departmentCode' | 'lon' | 'lat'
+  'name' | 'commune' | 'category'
 > & { otherNames?: readonly string[] };
 
 function createSearchDocument(place: SearchablePlace): Required<SearchDocument> {
@@ -28,7 +27,6 @@ function createSearchDocument(place: SearchablePlace): Required<SearchDocument> 
     otherNames,
     commune: commune ?? '',
     category: CATEGORY_WORDS[category],
-    areaCodes: listAreaCodes(place),
   };
 }
 
@@ -77,13 +75,13 @@ export async function flushSearchIndexes(database: Database): Promise<void> {
 }
 
 /**
- * Makes places searchable by their current name, commune, category, department and position. Call it
+ * Makes places searchable by their current name, commune and category. Call it
  * in the transaction that inserts a place or changes one of those. A change of status needs no call.
  */
 export async function indexPlaces(database: Database, placeIds: readonly string[]): Promise<void> {
   const rows = await database
     .selectFrom('places')
-    .select(['id', 'name', 'otherNames', 'commune', 'category', 'departmentCode', 'lon', 'lat'])
+    .select(['id', 'name', 'otherNames', 'commune', 'category'])
     .where('id', '=', sql<string>`ANY(${placeIds}::uuid[])`)
     .execute();
   const vectorRows = rows.map((row) => ({ id: row.id, searchVector: buildPlaceSearchVector(row) }));

@@ -19,6 +19,10 @@ export async function saveCommunes(
     .execute();
 }
 
+export function listCommunes(database: Database): Promise<CommunesTable[]> {
+  return database.selectFrom('communes').selectAll().execute();
+}
+
 /** Lists the outlines whose box intersects `bbox`. */
 export async function listCommuneOutlines(
   database: Database,

@@ -9,7 +9,7 @@ import {
 import { OFFSHORE_MAX_DISTANCE_M } from '../../geography/find-outlined-commune';
 import { METROPOLITAN_BBOX } from '../../geography/is-in-france';
 import type { Database } from '../../infrastructure/database/database';
-import { listCommuneOutlines } from './communes.repository';
+import { listCommuneOutlines, listCommunes } from './communes.repository';
 import {
   listBoundaries,
   listGazetteerEntries,
@@ -55,7 +55,8 @@ export async function findAdministrativeAreas(
   );
 }
 
-/** Derives the searchable towns from the gazetteer. */
+/** Derives the searchable towns from the gazetteer and the communes. */
 export async function refreshTowns(database: Database): Promise<void> {
-  await replaceTowns(database, selectTowns(await listPopulatedEntries(database)));
+  const towns = selectTowns(await listPopulatedEntries(database), await listCommunes(database));
+ await replaceTowns(database, towns);
 }

@@ -1,15 +1,18 @@
+import { listDepartments } from '@vadrouille/domain/places/departments';
+import type { Location } from '@vadrouille/domain/search/query-part';
 import type { Town } from '@vadrouille/domain/towns/town';
 import { sql } from 'kysely';
 
 import { mapLazily, upsertRows } from '../../infrastructure/database/bulk-write';
 import type { Database } from '../../infrastructure/database/database';
 import { prepareStatement } from '../../infrastructure/database/prepared-statements';
-import { selectRankedMatches } from '../../infrastructure/search/ranked-matches.repository';
+import { buildGenericTextCondition, selectRankedMatches } from '../../infrastructure/search/ranked-matches.repository';
 import { buildSearchVector } from '../../infrastructure/search/search-vector';
 import { flushPendingList } from '../../infrastructure/search/search-vectors.repository';
 import {
   buildExactNameQuery,
   buildMatchQuery,
+  buildNameKeysQuery,
   buildNameStartQuery,
 } from '../../infrastructure/search/text-query';
 import type { TownsTable } from './towns.tables';
@@ -20,6 +23,10 @@ const POPULOUS_TOWN_MIN_POPULATION = 5000;
 /** A town ranks as if its population were this many times larger, by how its name matches. */
 const EXACT_NAME_FACTOR = 200;
 const NAME_START_FACTOR = 5;
+
+const NAMED_TOWN_MAX_COUNT = 60;
+
+const DEPARTMENT_CODES_BY_NAME = new Map(listDepartments().map(({ name, code }) => [name, code]));
 
 type SortedTownRow = Town & { sortKey: number };
 export type TownKey = [sortKey: number, id: number];
@@ -46,6 +53,20 @@ export async function listMatchingTowns(
   return (await prepareStatement(selection).execute(database)).rows;
 }
 
+/** Lists the towns with a name or alias that is, or starts with the words of, one of `nameKeys`. */
+export async function listNamedTowns(database: Database, nameKeys: readonly string[]): Promise<Location[]> {
+  const selection = sql<Required<TownsTable>>`
+    SELECT id, name, department, lon, lat, population, aliases FROM towns
+    WHERE ${buildGenericTextCondition(sql.val(buildNameKeysQuery(nameKeys)))}
+    ORDER BY population DESC, id LIMIT ${sql.lit(NAMED_TOWN_MAX_COUNT)}`;
+  const { rows } = await prepareStatement(selection).execute(database);
+  return rows.map(({ id, department, ...town }) => ({
+    ...town,
+    townId: id,
+    departmentCode: DEPARTMENT_CODES_BY_NAME.get(department ?? '') ?? null,
+  }));
+}
+
 export async function replaceTowns(
   database: Database,
   towns: readonly TownsTable[],
@@ -55,7 +76,7 @@ export async function replaceTowns(
     .where('id', '<>', sql<number>`ALL(${towns.map((town) => town.id)})`)
     .execute();
   const rows = mapLazily(towns, (town) =>
-    Object.assign({ searchVector: buildSearchVector(town) }, town),
+    Object.assign({ aliases: [], searchVector: buildSearchVector({ name: town.name, otherNames: town.aliases }) }, town),
   );
   await upsertRows(database, 'towns', ['id'], rows);
   await flushPendingList(database, 'towns_search_index');

@@ -14,6 +14,8 @@ export interface TownsTable {
   lon: number;
   population: number;
   elevationM: number | null;
+  /** The postcodes of its commune, and the names of merged communes that are not towns. */
+  aliases?: string[];
 }
 
 interface GazetteerEntriesTable extends GazetteerEntry {

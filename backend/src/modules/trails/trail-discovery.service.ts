@@ -2,7 +2,7 @@ import type { Amenity, AmenityKind } from '@vadrouille/domain/amenities/amenity'
 import type { BoundingBox } from '@vadrouille/domain/geo/coordinates';
 import { expandBoundingBox } from '@vadrouille/domain/geo/expand-bounding-box';
 import type { PlaceSummary } from '@vadrouille/domain/places/place';
-import { splitSearchWords } from '@vadrouille/domain/search/normalize-search-text';
+import { mergeCriteria } from '@vadrouille/domain/search/query-criteria';
 import { clipTrack } from '@vadrouille/domain/trails/clip-track';
 import type { Track } from '@vadrouille/domain/trails/track';
 import { listTrackBoxes } from '@vadrouille/domain/trails/track-boxes';
@@ -26,7 +26,7 @@ import type { ServerDependencies } from '../../infrastructure/server-dependencie
 import { createPlaceCriteria } from '../places/place-conditions.sql';
 import { convertSummaryRow } from '../places/place-page';
 import { getPublishedPlace } from '../places/places.service';
-import { findQueryRewrite } from '../places/query-rewrite.service';
+import { readQuery } from '../places/query-reading.service';
 import { isNamedAfterLake } from './highlights/hike-name';
 import { findLargeLake, SHORE_RADIUS_M } from './highlights/shores';
 import { listAmenitiesInBoxes, listHikesInBox, listHikesNear } from './trail-discovery.repository';
@@ -98,11 +98,10 @@ export async function listTrailLines(
   const bbox = clipToFrance(requestedBbox);
   if (!bbox) return { items: [] };
   const today = getParisDate(clock.getNow());
-  const words = q?.trim() ? splitSearchWords(q) : undefined;
-  const rewrite = await findQueryRewrite({ database, clock }, { q, ...filter });
+  const { criteria } = await readQuery(database, { q, ...filter }, today);
   const rows = await listHikesInBox(
     database,
-    { words, ...createPlaceCriteria(filter, today), ...rewrite },
+    createPlaceCriteria(mergeCriteria(filter, criteria), today),
     { bbox, toleranceM: computeLineToleranceM(bbox), today },
   );
   return {

@@ -1,4 +1,3 @@
-import { removeVillageAdjective } from '@vadrouille/domain/search/remove-village-adjective';
 import { GPX_MEDIA_TYPE } from '@vadrouille/domain/trails/write-gpx';
 
 import { registerRoutes, type RoutePlugin } from '../../http/register-route';
@@ -44,7 +43,7 @@ export const registerTrailRoutes: RoutePlugin = async (server, dependencies) => 
     },
     listTrailLines: {
       summary: 'List the most popular hikes in a box, with their lines',
-      handler: ({ query }) => listTrailLines(dependencies, removeVillageAdjective(query)),
+      handler: ({ query }) => listTrailLines(dependencies, query),
     },
     exportTrailGpx: {
       summary: 'Export every point of a hike as GPX 1.1',

@@ -8,8 +8,10 @@ import {
   searchIndexedPlaces,
 } from '@vadrouille/domain/offline/place-search';
 import { readSavedHours, readSavedTrailHours } from '@vadrouille/domain/offline/saved-hours';
+import { resolveSavedQuery } from '@vadrouille/domain/offline/saved-query';
 import type { PlaceSummary } from '@vadrouille/domain/places/place';
-import type { PlaceQuery } from '@vadrouille/domain/places/place-query';
+import type { PlaceFilter, PlaceQuery } from '@vadrouille/domain/places/place-query';
+import type { ResolvedQuery } from '@vadrouille/domain/search/resolve-query';
 import { SCORED_DAY_COUNT } from '@vadrouille/domain/weather/favorable-weather';
 import { addDays } from '@vadrouille/domain/weather/paris-days';
 import type { WeatherCoverage } from '@vadrouille/domain/weather/weather';
@@ -81,11 +83,13 @@ async function readWeatherCoverage(): Promise<WeatherCoverage | null> {
   return day ? { source: day.source, isDemo: weather?.forecast?.isDemo ?? false } : null;
 }
 
-function listSearchedPlaces({
-  bestMonth,
-  mildestMonth,
-}: Partial<PlaceQuery>): Promise<IndexedPlace[]> {
-  return bestMonth || mildestMonth ? listSavedPlacesWithMonths() : listSavedPlaces();
+async function readSavedQuery(
+  query: PlaceFilter & Pick<PlaceQuery, 'mildestMonth'>,
+): Promise<ResolvedQuery & { places: IndexedPlace[]; today: string }> {
+  const usesMonths = query.bestMonth ?? query.mildestMonth;
+  const places = await (usesMonths ? listSavedPlacesWithMonths() : listSavedPlaces());
+  const today = getParisToday();
+  return { places, today, ...(await resolveSavedQuery(places, query, today)) };
 }
 
 /** Creates the reader of an endpoint whose `params.id` is a place. */
@@ -113,12 +117,13 @@ function createHoursReader<Body>(
 
 const SAVED_READERS: { [Name in EndpointName]?: SavedReader<Endpoints[Name]> } = {
   searchPlaces: async ({ query }) => {
-    const places = await listSearchedPlaces(query);
-    return selectPage(searchIndexedPlaces(places, query, getParisToday()), query);
+    const { places, today, criteria, ...notices } = await readSavedQuery(query);
+    const page = await selectPage(searchIndexedPlaces(places, query, today, criteria), query);
+    return page && { ...page, ...notices };
   },
   listClusters: async ({ query }) => {
-    const places = await listSearchedPlaces(query);
-    return { ...clusterIndexedPlaces(places, query, getParisToday()), isSaved: true };
+    const { places, today, criteria } = await readSavedQuery(query);
+    return { ...clusterIndexedPlaces(places, query, today, criteria), isSaved: true };
   },
   listDangers: ({ query }) => readSavedAreaDangers(query.bbox),
   suggestAreas: ({ query }) => readSavedSuggestions(query.q),
@@ -154,7 +159,8 @@ const SAVED_READERS: { [Name in EndpointName]?: SavedReader<Endpoints[Name]> } =
   }),
   listTrailLines: async ({ query: { bbox, ...filter } }) => {
     const query = { ...filter, sort: 'popularity' } as const;
-    const places = searchIndexedPlaces(await listSearchedPlaces(query), query, getParisToday());
+    const { places: savedPlaces, today, criteria } = await readSavedQuery(query);
+ const places = searchIndexedPlaces(savedPlaces, query, today, criteria);
     return createPage(await readSavedTrailLines(places, bbox), null);
   },
   listNearbyPlaces: createPlaceReader(async ({ place }, query) =>

@@ -43,6 +43,7 @@ import * as drawnWalks from './0040-drawn-walks';
 import * as hikePositions from './0041-hike-positions';
 import * as descriptionParts from './0042-description-parts';
 import * as fewerIndexes from './0043-fewer-indexes';
+import * as townAliases from './0044-town-aliases';
 
 /** Migrations run in key order. A released migration is never edited: add a new one. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -89,4 +90,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0041-hike-positions': hikePositions,
   '0042-description-parts': descriptionParts,
   '0043-fewer-indexes': fewerIndexes,
+  '0044-town-aliases': townAliases,
 };
