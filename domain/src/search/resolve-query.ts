@@ -166,7 +166,8 @@ async function resolveTokens(context: Context, tokens: Token[], canCorrect: bool
   if (isSubjectOnly && !resolved.criteria.subjects) return resolved;
   if (!isPlainText && (await hasAnswer(context, question))) return resolved;
   const hasUnknownWords = listUnknownParts(question.parts).length > 0;
-  if (first && hasUnknownWords) return asName;
+  const isNamedAfterArea = first && !question.locationPart && categories.includes(first.category);
+  if ((first && hasUnknownWords) || isNamedAfterArea) return asName;
 
   if (canCorrect && hasUnknownWords) {
     const correctors = [() => source.correctName?.(words), () => correctQuestion(context, question)];

@@ -63,7 +63,7 @@ async function listExpectedIds(text) {
   return getIds(rows);
 }
 
-it.each(['m', 'mou', 'moulin', 'moulins', 'moulin n', 'chateau', 'st', 'vannes', 'castle jura'])(
+it.each(['m', 'mou', 'moulin', 'moulins', 'moulin n', 'chateau', 'st', 'vannes', 'castle vannes'])(
   'ranks %j by band as a sort of every match does, with or without a filter',
   async (text) => {
     const expectedIds = await listExpectedIds(text);

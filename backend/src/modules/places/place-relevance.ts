@@ -1,4 +1,4 @@
-import { RELEVANCE_BONUSES, type RelevanceBonusName } from '@vadrouille/domain/places/ranking';
+import { MAX_INEXACT_BONUS, RELEVANCE_BONUSES, type RelevanceBonusName } from '@vadrouille/domain/places/ranking';
 import {
   buildBonusConditions,
   buildTextCondition,
