@@ -45,8 +45,8 @@ function matchesArea(place: IndexedPlace, filter: PlaceFilter & QueryCriteria): 
   const areas = [...areaIds, ...(filter.area ? [filter.area] : [])].map(findArea);
   return (
     areas.every((area) => area && isInArea(place, area)) &&
- isInArea(place, { departmentCodes }) &&
- (!circle || computeDistanceM(circle, place) <= circle.radiusKm * 1000) &&
+    isInArea(place, { departmentCodes }) &&
+    (!circle || computeDistanceM(circle, place) <= circle.radiusKm * 1000) &&
     (!bbox || isInBoundingBox(place, bbox)) &&
     (!near || !radiusKm || computeDistanceM(near, place) <= radiusKm * 1000) &&
     (!region || isInTravelRegion(place, region))
@@ -97,7 +97,11 @@ function matchesVisit(place: IndexedPlace, filter: PlaceFilter): boolean {
 }
 
 /** Tests every field of `filter` but `q`, `words`, `subjects` and `includeUnlisted`. */
-export function matchesFilter(place: IndexedPlace, filter: PlaceFilter & QueryCriteria, today: string): boolean {
+export function matchesFilter(
+  place: IndexedPlace,
+  filter: PlaceFilter & QueryCriteria,
+  today: string,
+): boolean {
   return (
     (!filter.category?.length || filter.category.includes(place.category)) &&
     (!filter.labels || filter.labels.some((label) => place.labels?.includes(label))) &&

@@ -74,7 +74,9 @@ export function searchIndexedPlaces(
     .filter((place) => matchesFilter(place, filter, today) && (!mildestMonth || isVisitable(place)))
     .filter((place) => subjectMatchers?.some((isSubject) => isSubject(place)) ?? true)
     .flatMap((place) => {
-      const relevanceBonus = matchText ? matchText(place) : computeCircleBonus(place, isMixed ? undefined : circle);
+      const relevanceBonus = matchText
+        ? matchText(place)
+        : computeCircleBonus(place, isMixed ? undefined : circle);
       if (relevanceBonus === null) return [];
       const distanceKm = filter.near && Math.round(computeDistanceM(filter.near, place)) / 1000;
       const favorableDays = filter.favorableDate && listFavorableDays(place, filter.favorableDate);
@@ -119,7 +121,7 @@ export function clusterIndexedPlaces(
     places,
     { ...filter, includeUnlisted, sort: 'popularity' },
     today,
- criteria,
+    criteria,
   );
   const points = createPointSet(
     matches.length,

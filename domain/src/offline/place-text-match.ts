@@ -95,7 +95,11 @@ export function createTextMatcher(words: readonly string[]): TextMatcher {
   };
 }
 
-export function createSubjectMatcher({ categories, nameWords }: Subject): (place: IndexedPlace) => boolean {
+export function createSubjectMatcher({
+  categories,
+  nameWords,
+}: Subject): (place: IndexedPlace) => boolean {
   const hasNameWord = nameWords && buildNameWordCondition(nameWords, PREDICATE_BUILDER);
-  return (place) => categories.includes(place.category) && (hasNameWord?.(getSearchDocument(place)) ?? true);
+  return (place) =>
+    categories.includes(place.category) && (hasNameWord?.(getSearchDocument(place)) ?? true);
 }

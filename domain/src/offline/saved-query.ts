@@ -53,7 +53,11 @@ function getGazetteer(places: readonly IndexedPlace[]): Gazetteer {
         nameKey: buildNameKey(splitSearchWords(location.name)),
         location,
       })),
-      words: [...new Set(places.flatMap(({ name, commune }) => splitSearchWords(`${name} ${commune ?? ''}`)))].sort(),
+      words: [
+        ...new Set(
+          places.flatMap(({ name, commune }) => splitSearchWords(`${name} ${commune ?? ''}`)),
+        ),
+      ].sort(),
     };
     gazetteerCache.set(places, gazetteer);
   }
@@ -84,10 +88,14 @@ export async function resolveSavedQuery(
       },
       listLocations: async (nameKeys) =>
         getGazetteer(places)
-          .locations.filter(({ nameKey }) => nameKeys.some((key) => `_${nameKey}_`.includes(`_${key}_`)))
+          .locations.filter(({ nameKey }) =>
+            nameKeys.some((key) => `_${nameKey}_`.includes(`_${key}_`)),
+          )
           .map(({ location }) => location),
       listSimilarWords: async (words) =>
-        getGazetteer(places).words.filter((known) => words.some((word) => isWithinOneEdit(word, known))),
+        getGazetteer(places).words.filter((known) =>
+          words.some((word) => isWithinOneEdit(word, known)),
+        ),
     },
   });
 }

@@ -38,7 +38,9 @@ export const placeFilterSchema = z
       .string()
       .max(SEARCH_TEXT_MAX_LENGTH)
       .optional()
-      .describe('A name, whose last word is a prefix, or a question in French or English: see `reading`.'),
+      .describe(
+        'A name, whose last word is a prefix, or a question in French or English: see `reading`.',
+      ),
     category: commaListSchema
       .pipe(z.array(placeCategorySchema))
       .optional()

@@ -35,26 +35,39 @@ function getNameKey({ name }: PlaceMatch): string {
 /** True when `words` are the name but for its articles: "château annecy". */
 export function hasSameTerms(place: PlaceMatch, words: readonly string[]): boolean {
   const nameWords = splitSearchWords(place.name);
-  return stemWords(nameWords).sort().join() === stemWords(words).sort().join() &&
-    (!words.some(isPluralWord) || nameWords.some(isPluralWord));
+  return (
+    stemWords(nameWords).sort().join() === stemWords(words).sort().join() &&
+    (!words.some(isPluralWord) || nameWords.some(isPluralWord))
+  );
 }
 
 /** True when `words` are a name whatever towns exist. `matches` are their first results as a name. */
-export function isEvidentName(words: readonly string[], parts: readonly QueryPart[], matches: readonly PlaceMatch[]): boolean {
+export function isEvidentName(
+  words: readonly string[],
+  parts: readonly QueryPart[],
+  matches: readonly PlaceMatch[],
+): boolean {
   const [first] = matches;
   if (!first || words.some((word) => POSTCODE_PATTERN.test(word))) return false;
   const exactMatches = matches.filter(({ isExactName }) => isExactName);
   if (exactMatches.some(isPopularPlace)) return true;
   if (parts.every(({ kind }) => kind === 'words')) {
-    return matches.length >= MATCH_SAMPLE_SIZE || matches.some(isPopularPlace) || exactMatches.length > 0;
+    return (
+      matches.length >= MATCH_SAMPLE_SIZE || matches.some(isPopularPlace) || exactMatches.length > 0
+    );
   }
-  if (parts.every(({ kind }) => kind === 'filler' || kind === 'locative')) return words.length === 1 || exactMatches.length > 0;
-  const isDescriptive = !hasKind(parts, 'words') && (parts.length === 1 || hasKind(parts, 'how', 'when', 'locative'));
+  if (parts.every(({ kind }) => kind === 'filler' || kind === 'locative'))
+    return words.length === 1 || exactMatches.length > 0;
+  const isDescriptive =
+    !hasKind(parts, 'words') && (parts.length === 1 || hasKind(parts, 'how', 'when', 'locative'));
   if (exactMatches.length > 0 && !isDescriptive) return true;
   // The last word of "château de cha" is unfinished.
   const key = buildNameKey(words);
-  const isUnfinished = getNameKey(first).startsWith(key) && !`${getNameKey(first)}_`.startsWith(`${key}_`);
-  return isUnfinished && parts.at(-1)?.kind === 'words' && words.some((word) => STOP_WORDS.has(word));
+  const isUnfinished =
+    getNameKey(first).startsWith(key) && !`${getNameKey(first)}_`.startsWith(`${key}_`);
+  return (
+    isUnfinished && parts.at(-1)?.kind === 'words' && words.some((word) => STOP_WORDS.has(word))
+  );
 }
 
 /** True when `first`, the best match of `words` as a name, is likelier than their reading as `parts`. */
@@ -78,5 +91,8 @@ export function isLikelierName(
   if (locationPart.isCertain) return hasSameTerms(first, words) && isPopularPlace(first);
   // "cascade hérisson" is the waterfall of that name, not those around the village of Hérisson.
   const nameTerms = extractSearchTerms(first.name);
-  return isNameStart || stemWords(words).every((term) => nameTerms.includes(term) || isCategoryTerm(term));
+  return (
+    isNameStart ||
+    stemWords(words).every((term) => nameTerms.includes(term) || isCategoryTerm(term))
+  );
 }

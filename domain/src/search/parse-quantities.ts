@@ -16,9 +16,17 @@ const QUANTITY_PATTERN = new RegExp(
     String.raw`(?:(kms?|kilom\S+)|(miles?)|(min(?:ute)?s?|mn)|(m?\s*(?:de\s+)?(?:d\+|d\S{1,2}nivel\S+))|(?:heures?|hours?|hrs?|h)(?:\s?([0-5]\d)(?:min)?(?!\s*km))?)(?![a-zà-ÿ0-9])`,
   'gi',
 );
-const NUMBER_WORDS: Record<string, number> = { une: 1, one: 1, deux: 2, two: 2, trois: 3, three: 3 };
+const NUMBER_WORDS: Record<string, number> = {
+  une: 1,
+  one: 1,
+  deux: 2,
+  two: 2,
+  trois: 3,
+  three: 3,
+};
 
-const MAXIMUM_PREFIX = /\b(moins d|moins de|max|maxi|maximum|jusqu a|under|less than|up to|within|rayon de)$/;
+const MAXIMUM_PREFIX =
+  /\b(moins d|moins de|max|maxi|maximum|jusqu a|under|less than|up to|within|rayon de)$/;
 const MINIMUM_PREFIX = /\b(plus d|plus de|au moins|minimum|over|more than|at least)$/;
 const MAXIMUM_SUFFIX = /^(max|maxi|maximum|or less)\b/;
 /** The words around a distance from a location: "à 30 km de", "within 30 km", "30 km autour". */
@@ -37,7 +45,8 @@ function countWords(match: RegExpExecArray | null): number {
 /** Finds the durations, lengths, climbs and radii of `text`. */
 export function parseQuantities(text: string, tokens: readonly Token[]): QueryPart[] {
   return [...text.matchAll(QUANTITY_PATTERN)].map((match): QueryPart => {
-    const [matchText, lowerText, valueText = '', km, miles, minutes, gain, extraMinutes = 0] = match;
+    const [matchText, lowerText, valueText = '', km, miles, minutes, gain, extraMinutes = 0] =
+      match;
     const startIndex = tokens.findIndex(({ end }) => end > match.index);
     const endIndex = tokens.filter(({ start }) => start < match.index + matchText.length).length;
     const prefix = listWords(tokens, { startIndex: 0, endIndex: startIndex }).join(' ');
@@ -51,19 +60,27 @@ export function parseQuantities(text: string, tokens: readonly Token[]): QueryPa
     const maximumSuffix = MAXIMUM_SUFFIX.exec(suffix);
     const range = {
       startIndex: startIndex - countWords(maximumPrefix ?? minimumPrefix),
-      endIndex: endIndex + countWords(maximumSuffix ?? /^(de route|de marche|drive)\b/.exec(suffix)),
+      endIndex:
+        endIndex + countWords(maximumSuffix ?? /^(de route|de marche|drive)\b/.exec(suffix)),
     };
     const reachKm = isLength ? value : (value / 60) * DRIVE_KM_PER_HOUR;
-    const radiusKm = gain ? undefined : Math.min(Math.max(Math.round(reachKm), 1), SEARCH_RADIUS_MAX_KM);
+    const radiusKm = gain
+      ? undefined
+      : Math.min(Math.max(Math.round(reachKm), 1), SEARCH_RADIUS_MAX_KM);
     const isRadius =
       (RADIUS_PREFIX.test(prefix) && (ORIGIN_SUFFIX.test(suffix) || prefix.endsWith('rayon de'))) ||
       // "rando 10 km autour de Lyon" is a length.
       (RADIUS_SUFFIX.test(suffix) && RADIUS_PREFIX.test(prefix)) ||
       /^(from|de route|drive)\b/.test(suffix);
-    if (isRadius && radiusKm && !suffix.startsWith('de marche')) return { kind: 'how', ...range, radiusKm };
+    if (isRadius && radiusKm && !suffix.startsWith('de marche'))
+      return { kind: 'how', ...range, radiusKm };
 
-    let [min, max]: (number | undefined)[] = [value * (1 - TOLERANCE_RATIO), value * (1 + TOLERANCE_RATIO)];
-    if (lowerText && parseNumber(lowerText) * factor < value) [min, max] = [parseNumber(lowerText) * factor, value];
+    let [min, max]: (number | undefined)[] = [
+      value * (1 - TOLERANCE_RATIO),
+      value * (1 + TOLERANCE_RATIO),
+    ];
+    if (lowerText && parseNumber(lowerText) * factor < value)
+      [min, max] = [parseNumber(lowerText) * factor, value];
     else if (maximumPrefix ?? maximumSuffix) [min, max] = [undefined, value];
     else if (minimumPrefix) [min, max] = [value, undefined];
     const criteria: QueryCriteria = isLength
@@ -72,6 +89,12 @@ export function parseQuantities(text: string, tokens: readonly Token[]): QueryPa
         ? { minGainM: min, maxGainM: max }
         : { minDurationMin: min, maxDurationMin: max };
     // Beside another subject than hikes, a length is a radius: "plage 20 km Nantes".
-    return { kind: 'how', ...range, criteria, isHikeOnly: true, radiusKm: isLength ? radiusKm : undefined };
+    return {
+      kind: 'how',
+      ...range,
+      criteria,
+      isHikeOnly: true,
+      radiusKm: isLength ? radiusKm : undefined,
+    };
   });
 }

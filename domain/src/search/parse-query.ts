@@ -2,7 +2,15 @@ import { listAreaNames } from '../areas/area';
 import { listAreas } from '../areas/area-table';
 import { expandAbbreviation, splitSearchWords } from './normalize-search-text';
 import { parseQuantities } from './parse-quantities';
-import { countTokens, isOverlapping, listRanges, listWords, type Meaning, type QueryPart, type Token } from './query-part';
+import {
+  countTokens,
+  isOverlapping,
+  listRanges,
+  listWords,
+  type Meaning,
+  type QueryPart,
+  type Token,
+} from './query-part';
 import { findMeaning, SELECTIVE_WORDS } from './query-vocabulary';
 import { STOP_WORDS } from './search-terms';
 import { isWithinOneEdit } from './typos';
@@ -14,7 +22,10 @@ const CORRECTABLE_WORD_MIN_LENGTH = 5;
 
 /** Not stemmed, since "Lac de l'Alpe" is not in "Alpes". */
 function buildAreaKey(words: readonly string[]): string {
-  return words.filter((word) => !STOP_WORDS.has(word)).map(expandAbbreviation).join(' ');
+  return words
+    .filter((word) => !STOP_WORDS.has(word))
+    .map(expandAbbreviation)
+    .join(' ');
 }
 
 const AREA_MEANINGS_BY_KEY = new Map(
@@ -28,26 +39,38 @@ const AREA_MEANINGS_BY_KEY = new Map(
 );
 
 const KNOWN_WORDS = [
-  ...new Set([...SELECTIVE_WORDS, ...[...AREA_MEANINGS_BY_KEY.keys()].flatMap((key) => key.split(' '))]),
+  ...new Set([
+    ...SELECTIVE_WORDS,
+    ...[...AREA_MEANINGS_BY_KEY.keys()].flatMap((key) => key.split(' ')),
+  ]),
 ];
 
 /** Lists the words of the vocabulary and of the areas' names that `word` may misspell. */
 export function listVocabularyCorrections(word: string): string[] {
   if (word.length < CORRECTABLE_WORD_MIN_LENGTH) return [];
   return KNOWN_WORDS.filter(
-    (known) => known !== word && known.length >= CORRECTABLE_WORD_MIN_LENGTH && isWithinOneEdit(word, known),
+    (known) =>
+      known !== word && known.length >= CORRECTABLE_WORD_MIN_LENGTH && isWithinOneEdit(word, known),
   );
 }
 
-function findRangeMeaning(words: readonly string[], previousWord = '', nextWord = ''): Meaning | undefined {
+function findRangeMeaning(
+  words: readonly string[],
+  previousWord = '',
+  nextWord = '',
+): Meaning | undefined {
   const [firstWord = ''] = words;
   if (words.length === 1 && /^\d+$/.test(firstWord)) {
     if (/^grp?$/.test(previousWord)) return undefined;
-    const isCount = previousWord === 'top' || /^(plus|meilleure?s|best|most|jours?|days?)$/.test(nextWord);
+    const isCount =
+      previousWord === 'top' || /^(plus|meilleure?s|best|most|jours?|days?)$/.test(nextWord);
     if (isCount) return { kind: 'filler' };
   }
   const hasStopWordEdge = STOP_WORDS.has(firstWord) || STOP_WORDS.has(words.at(-1) ?? '');
-  return (hasStopWordEdge ? undefined : AREA_MEANINGS_BY_KEY.get(buildAreaKey(words))) ?? findMeaning(words);
+  return (
+    (hasStopWordEdge ? undefined : AREA_MEANINGS_BY_KEY.get(buildAreaKey(words))) ??
+    findMeaning(words)
+  );
 }
 
 /**
@@ -62,13 +85,18 @@ export function parseQuery(
   const phraseParts = listRanges(tokens.length, PHRASE_MAX_LENGTH)
     .flatMap((range): QueryPart[] => {
       const words = listWords(tokens, range);
-      const meaning = findRangeMeaning(words, tokens[range.startIndex - 1]?.word, tokens[range.endIndex]?.word);
+      const meaning = findRangeMeaning(
+        words,
+        tokens[range.startIndex - 1]?.word,
+        tokens[range.endIndex]?.word,
+      );
       if (meaning) return [{ ...meaning, ...range }];
       return words.length === 1 && !STOP_WORDS.has(words[0]!) ? [{ kind: 'words', ...range }] : [];
     })
     .sort(
       (left, right) =>
-        countTokens(right) - countTokens(left) || Number(right.kind === 'area') - Number(left.kind === 'area'),
+        countTokens(right) - countTokens(left) ||
+        Number(right.kind === 'area') - Number(left.kind === 'area'),
     );
   const parts: QueryPart[] = [];
   for (const part of [...fixedParts, ...parseQuantities(text, tokens), ...phraseParts]) {

@@ -25,18 +25,46 @@ const FILLERS = `que, qu, quoi, quel, quelle, ou, où aller, faire, voir, visite
   best, good, great, most, beautiful, pretty, prettiest, lovely, scenic, charming, famous, popular, quiet, wild, romantic, little, small, old, historic, medieval, hilltop,
   friendly, allowed, open, morning, afternoon, evening, next, summer, winter, autumn, spring, french, town, city, old town, area`;
 
-const WEEKDAYS = ['lundi, monday', 'mardi, tuesday', 'mercredi, wednesday', 'jeudi, thursday', 'vendredi, friday', 'samedi, saturday', 'dimanche, sunday'];
+const WEEKDAYS = [
+  'lundi, monday',
+  'mardi, tuesday',
+  'mercredi, wednesday',
+  'jeudi, thursday',
+  'vendredi, friday',
+  'samedi, saturday',
+  'dimanche, sunday',
+];
 
 /** "mars" and "may" start names, so they need their preposition. */
-const MONTHS = ['janvier, january', 'février, february', 'en mars, in march', 'avril, april', 'en mai, in may', 'juin, june', 'juillet, july', 'août, august', 'septembre, september', 'octobre, october', 'novembre, november', 'décembre, december'];
+const MONTHS = [
+  'janvier, january',
+  'février, february',
+  'en mars, in march',
+  'avril, april',
+  'en mai, in may',
+  'juin, june',
+  'juillet, july',
+  'août, august',
+  'septembre, september',
+  'octobre, october',
+  'novembre, november',
+  'décembre, december',
+];
 
 const defineHow = (criteria: QueryCriteria): Meaning => ({ kind: 'how', criteria });
-const defineHikeHow = (criteria: QueryCriteria): Meaning => ({ ...defineHow(criteria), isHikeOnly: true });
+const defineHikeHow = (criteria: QueryCriteria): Meaning => ({
+  ...defineHow(criteria),
+  isHikeOnly: true,
+});
 const defineDay = (getOffset: (today: string) => number): Meaning => ({
   kind: 'when',
   listDates: (today) => [addDays(today, getOffset(today))],
 });
-const defineHike = (criteria: QueryCriteria): Meaning => ({ kind: 'what', subject: { categories: ['trail'] }, criteria });
+const defineHike = (criteria: QueryCriteria): Meaning => ({
+  kind: 'what',
+  subject: { categories: ['trail'] },
+  criteria,
+});
 
 // prettier-ignore
 const VOCABULARY: VocabularyEntry[] = [
@@ -81,10 +109,14 @@ function buildPhraseKey(words: readonly string[]): string {
 const PHRASES = VOCABULARY.flatMap(([phrases, meaning]) =>
   phrases.split(',').map((phrase) => ({ words: splitSearchWords(phrase), meaning })),
 );
-const MEANINGS_BY_KEY = new Map(PHRASES.map(({ words, meaning }) => [buildPhraseKey(words), meaning]));
+const MEANINGS_BY_KEY = new Map(
+  PHRASES.map(({ words, meaning }) => [buildPhraseKey(words), meaning]),
+);
 
 /** The words that select places, which a misspelled word may be corrected to. */
-export const SELECTIVE_WORDS = PHRASES.filter(({ meaning }) => meaning.kind !== 'filler').flatMap(({ words }) => words);
+export const SELECTIVE_WORDS = PHRASES.filter(({ meaning }) => meaning.kind !== 'filler').flatMap(
+  ({ words }) => words,
+);
 
 export function findMeaning(words: readonly string[]): Meaning | undefined {
   return MEANINGS_BY_KEY.get(buildPhraseKey(words));

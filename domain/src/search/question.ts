@@ -48,8 +48,13 @@ export function combineParts(tokens: readonly Token[], parts: readonly QueryPart
     if (part.kind === 'area' && hasTown) return { kind: 'filler', ...range };
     if (subject && hasHike && isAboutHikes && !isHike(part)) {
       if (highlight) return { kind: 'how', ...range, criteria: { highlight: [highlight] } };
-      const nameWords = subject.nameWords ?? splitSearchWords(CATEGORY_WORDS[subject.categories[0]!]);
-      return { kind: 'how', ...range, criteria: { subjects: [{ categories: ['trail'], nameWords }] } };
+      const nameWords =
+        subject.nameWords ?? splitSearchWords(CATEGORY_WORDS[subject.categories[0]!]);
+      return {
+        kind: 'how',
+        ...range,
+        criteria: { subjects: [{ categories: ['trail'], nameWords }] },
+      };
     }
     if (isHikeOnly && isAboutHikes) return { ...part, radiusKm: undefined };
     if (radiusKm && hasTown) return { kind: 'how', ...range, radiusKm };
@@ -78,7 +83,8 @@ export function buildCriteria(question: Question): QueryCriteria {
     for (const [name, value] of Object.entries(added)) {
       const current = criteria[name];
       if (Array.isArray(value)) {
-        if (value.length > 0) criteria[name] = [...new Set([...((current ?? []) as unknown[]), ...value])];
+        if (value.length > 0)
+          criteria[name] = [...new Set([...((current ?? []) as unknown[]), ...value])];
       } else if (value !== undefined) criteria[name] = value;
     }
   };
@@ -105,8 +111,12 @@ export function buildCriteria(question: Question): QueryCriteria {
 }
 
 export function dropParts(question: Question, droppedParts: readonly QueryPart[]): Question {
-  const isDropped = (part: QueryPart): boolean => droppedParts.some(({ startIndex }) => startIndex === part.startIndex);
-  return { ...question, parts: question.parts.map((part) => (isDropped(part) ? { ...part, isDropped: true } : part)) };
+  const isDropped = (part: QueryPart): boolean =>
+    droppedParts.some(({ startIndex }) => startIndex === part.startIndex);
+  return {
+    ...question,
+    parts: question.parts.map((part) => (isDropped(part) ? { ...part, isDropped: true } : part)),
+  };
 }
 
 /** Lists ever looser forms of `question`: a wider radius, then one condition fewer, the last typed first. */
@@ -114,18 +124,28 @@ export function listRelaxations(question: Question): Question[] {
   const { parts } = question;
   const widen = (base: Question, radiiKm: number[]): Question[] =>
     question.areaCentre || parts.some(({ location }) => location)
-      ? radiiKm.filter((radiusKm) => radiusKm > getRadiusKm(question)).map((widenedRadiusKm) => ({ ...base, widenedRadiusKm }))
+      ? radiiKm
+          .filter((radiusKm) => radiusKm > getRadiusKm(question))
+          .map((widenedRadiusKm) => ({ ...base, widenedRadiusKm }))
       : [];
   const hasSubject = parts.some(({ subject }) => subject);
   const conditions = [
-    ...parts.filter(({ kind, radiusKm }) => (kind === 'how' || kind === 'when') && !radiusKm).reverse(),
+    ...parts
+      .filter(({ kind, radiusKm }) => (kind === 'how' || kind === 'when') && !radiusKm)
+      .reverse(),
     ...parts.filter(({ kind, criteria }) => kind === 'what' && criteria && hasSubject),
   ];
-  const relaxations = widen(question, conditions.length > 0 ? WIDER_RADII_KM.slice(0, 1) : WIDER_RADII_KM);
+  const relaxations = widen(
+    question,
+    conditions.length > 0 ? WIDER_RADII_KM.slice(0, 1) : WIDER_RADII_KM,
+  );
   let loosest = question;
   for (const condition of conditions) {
     loosest = dropParts(loosest, [condition]);
-    relaxations.push(loosest, ...widen(loosest, condition === conditions.at(-1) ? WIDER_RADII_KM : []));
+    relaxations.push(
+      loosest,
+      ...widen(loosest, condition === conditions.at(-1) ? WIDER_RADII_KM : []),
+    );
   }
   relaxations.push(...widen(loosest, [WIDEST_RADIUS_KM]));
   return relaxations;
@@ -145,9 +165,17 @@ export function buildReading(question: Question): QueryReading {
     if (kind === 'filler') continue;
     const end = tokens[part.endIndex - 1]!.end;
     const previous = readingParts.at(-1);
-    const isAdjacent = previous?.end === tokens[leadIndex - 1]?.end &&
-      listWords(tokens, { startIndex: leadIndex, endIndex: part.startIndex }).every((word) => STOP_WORDS.has(word));
-    if (kind === 'words' && previous?.kind === 'words' && previous.isDropped === isDropped && isAdjacent) {
+    const isAdjacent =
+      previous?.end === tokens[leadIndex - 1]?.end &&
+      listWords(tokens, { startIndex: leadIndex, endIndex: part.startIndex }).every((word) =>
+        STOP_WORDS.has(word),
+      );
+    if (
+      kind === 'words' &&
+      previous?.kind === 'words' &&
+      previous.isDropped === isDropped &&
+      isAdjacent
+    ) {
       Object.assign(previous, { label: previous.label + text.slice(previous.end, end), end });
       continue;
     }

@@ -74,10 +74,7 @@ export function buildBonusConditions<Condition>(
     phrase:
       words.length > 1
         ? nameStart
-        : matchAny(
-            nameStart,
-            matchAll(matchWords(words, NAME_WORDS), ...sameNumber),
-          ),
+        : matchAny(nameStart, matchAll(matchWords(words, NAME_WORDS), ...sameNumber)),
     // A match ignores a final stop word, but it may be a prefix: "cathédrale de la" starts "Laon".
     subject: STOP_WORDS.has(lastWord)
       ? matchAll(subject, matchAny(nameStart, matchWords([lastWord], { prefixFields: ['name'] })))

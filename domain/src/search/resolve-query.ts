@@ -7,7 +7,15 @@ import type { QueryCriteria } from './query-criteria';
 import { buildNameKey } from './query-operands';
 import { listWords, type Location, type QueryPart, type Token, tokenizeQuery } from './query-part';
 import type { QueryReading } from './query-reading';
-import { buildCriteria, buildReading, combineParts, dropParts, listRelaxations, listSubjectCategories, type Question } from './question';
+import {
+  buildCriteria,
+  buildReading,
+  combineParts,
+  dropParts,
+  listRelaxations,
+  listSubjectCategories,
+  type Question,
+} from './question';
 import { listLocationRanges, type LocationPart, selectLocation } from './select-location';
 import { isCorrectableWord, isWithinOneEdit } from './typos';
 
@@ -49,9 +57,14 @@ function listUnknownParts(parts: readonly QueryPart[]): QueryPart[] {
   return parts.filter(({ kind }) => kind === 'words');
 }
 
-async function listLocations({ text, source }: Context, spellings: readonly Token[][]): Promise<Location[]> {
+async function listLocations(
+  { text, source }: Context,
+  spellings: readonly Token[][],
+): Promise<Location[]> {
   const nameKeys = spellings.flatMap((tokens) =>
-    listLocationRanges(tokens, parseQuery(text, tokens)).map((range) => buildNameKey(listWords(tokens, range))),
+    listLocationRanges(tokens, parseQuery(text, tokens)).map((range) =>
+      buildNameKey(listWords(tokens, range)),
+    ),
   );
   return nameKeys.length > 0 ? source.listLocations([...new Set(nameKeys)]) : [];
 }
@@ -77,29 +90,46 @@ function replaceWords(tokens: readonly Token[], words: readonly string[]): Token
 }
 
 /** Corrects unknown words to words of the vocabulary, of an area or of a town. */
-async function correctQuestion(context: Context, question: Question): Promise<string[] | undefined> {
+async function correctQuestion(
+  context: Context,
+  question: Question,
+): Promise<string[] | undefined> {
   const { tokens } = question;
-  const unknownWords = listUnknownParts(question.parts).flatMap((part) => listWords(tokens, part)).filter(isCorrectableWord);
+  const unknownWords = listUnknownParts(question.parts)
+    .flatMap((part) => listWords(tokens, part))
+    .filter(isCorrectableWord);
   if (unknownWords.length === 0 || unknownWords.length > UNKNOWN_WORD_MAX_COUNT) return undefined;
   const similarWords = await context.source.listSimilarWords(unknownWords);
   const alternatives = listWords(tokens).map((word) => {
     // A word that some name contains is not a typo.
     if (!unknownWords.includes(word) || similarWords.includes(word)) return [word];
-    const townWords = word.length > 3 ? similarWords.filter((other) => isWithinOneEdit(word, other)) : [];
+    const townWords =
+      word.length > 3 ? similarWords.filter((other) => isWithinOneEdit(word, other)) : [];
     return [...new Set([...listVocabularyCorrections(word), ...townWords, word])];
   });
-  const spellings = combineAlternatives(alternatives).slice(0, -1).slice(0, RESPELLING_MAX_COUNT).map((words) => replaceWords(tokens, words));
+  const spellings = combineAlternatives(alternatives)
+    .slice(0, -1)
+    .slice(0, RESPELLING_MAX_COUNT)
+    .map((words) => replaceWords(tokens, words));
   const locations = await listLocations(context, spellings);
   const countUnknown = ({ parts }: Question): number => listUnknownParts(parts).length;
-  const getSize = (part?: LocationPart): number => (part ? (part.location.population ?? 0) : Number.MAX_SAFE_INTEGER);
+  const getSize = (part?: LocationPart): number =>
+    part ? (part.location.population ?? 0) : Number.MAX_SAFE_INTEGER;
   const [best] = spellings
     .map((spelling) => readQuestion(context, spelling, locations))
-    .sort((left, right) => countUnknown(left) - countUnknown(right) || getSize(right.locationPart) - getSize(left.locationPart));
+    .sort(
+      (left, right) =>
+        countUnknown(left) - countUnknown(right) ||
+        getSize(right.locationPart) - getSize(left.locationPart),
+    );
   return best && countUnknown(best) < countUnknown(question) ? listWords(best.tokens) : undefined;
 }
 
 /** Drops the word without which the best place is the most popular, or else all unknown words. */
-async function dropUnknownWords({ source }: Context, question: Question): Promise<Question | undefined> {
+async function dropUnknownWords(
+  { source }: Context,
+  question: Question,
+): Promise<Question | undefined> {
   const { tokens, parts } = question;
   const unknownParts = listUnknownParts(parts);
   // "GR 10" is not "GR 20".
@@ -109,11 +139,14 @@ async function dropUnknownWords({ source }: Context, question: Question): Promis
     for (const part of unknownParts) {
       const shortened = dropParts(question, [part]);
       const [first] = await source.listMatches(buildCriteria(shortened));
-      if (first && first.popularity > (best?.popularity ?? -1)) best = { question: shortened, popularity: first.popularity };
+      if (first && first.popularity > (best?.popularity ?? -1))
+        best = { question: shortened, popularity: first.popularity };
     }
     if (best) return best.question;
   }
-  const isSelective = parts.some(({ kind }) => kind === 'what' || kind === 'town' || kind === 'area');
+  const isSelective = parts.some(
+    ({ kind }) => kind === 'what' || kind === 'town' || kind === 'area',
+  );
   return isSelective ? dropParts(question, unknownParts) : undefined;
 }
 
@@ -122,26 +155,41 @@ async function hasAnswer({ source }: Context, question: Question): Promise<boole
 }
 
 /** A department has no outline, so the centre of an area is that of its best places. */
-async function findAreaCentre({ source }: Context, { parts }: Question): Promise<Coordinates | undefined> {
+async function findAreaCentre(
+  { source }: Context,
+  { parts }: Question,
+): Promise<Coordinates | undefined> {
   const areaId = parts.find((part) => part.areaId)?.areaId;
   const places = areaId ? await source.listMatches({ areaIds: [areaId] }) : [];
   if (places.length === 0) return undefined;
-  const [minLon, minLat, maxLon, maxLat] = computeBoundingBox(places.map(({ lon, lat }) => [lon, lat] as const));
+  const [minLon, minLat, maxLon, maxLat] = computeBoundingBox(
+    places.map(({ lon, lat }) => [lon, lat] as const),
+  );
   return { lon: (minLon + maxLon) / 2, lat: (minLat + maxLat) / 2 };
 }
 
-async function relaxQuestion(context: Context, question: Question): Promise<ResolvedQuery | undefined> {
+async function relaxQuestion(
+  context: Context,
+  question: Question,
+): Promise<ResolvedQuery | undefined> {
   const hasUnknownWords = listUnknownParts(question.parts).length > 0;
   const base = hasUnknownWords ? await dropUnknownWords(context, question) : question;
   if (!base) return undefined;
   if (hasUnknownWords && (await hasAnswer(context, base))) return describeQuestion(base);
-  for (const relaxed of listRelaxations({ ...base, areaCentre: await findAreaCentre(context, base) })) {
+  for (const relaxed of listRelaxations({
+    ...base,
+    areaCentre: await findAreaCentre(context, base),
+  })) {
     if (await hasAnswer(context, relaxed)) return describeQuestion(relaxed);
   }
   return undefined;
 }
 
-async function resolveTokens(context: Context, tokens: Token[], canCorrect: boolean): Promise<ResolvedQuery> {
+async function resolveTokens(
+  context: Context,
+  tokens: Token[],
+  canCorrect: boolean,
+): Promise<ResolvedQuery> {
   const { text, category, source } = context;
   const words = listWords(tokens);
   const asName = { criteria: { words } };
@@ -158,7 +206,12 @@ async function resolveTokens(context: Context, tokens: Token[], canCorrect: bool
   if (first && isLikelierName(words, question.parts, first, question.locationPart)) return asName;
   // Among beaches, "château" is a word of the name.
   const categories = listSubjectCategories(question.parts);
-  if (category?.length && categories.length > 0 && !categories.some((name) => category.includes(name))) return asName;
+  if (
+    category?.length &&
+    categories.length > 0 &&
+    !categories.some((name) => category.includes(name))
+  )
+    return asName;
 
   question.namedPlaceId = matches.find((match) => hasSameTerms(match, words))?.id;
   const resolved = describeQuestion(question);
@@ -170,7 +223,10 @@ async function resolveTokens(context: Context, tokens: Token[], canCorrect: bool
   if ((first && hasUnknownWords) || isNamedAfterArea) return asName;
 
   if (canCorrect && hasUnknownWords) {
-    const correctors = [() => source.correctName?.(words), () => correctQuestion(context, question)];
+    const correctors = [
+      () => source.correctName?.(words),
+      () => correctQuestion(context, question),
+    ];
     const isWordedAsQuestion = parts.some(({ kind }) => kind !== 'words' && kind !== 'what');
     for (const correctWords of isWordedAsQuestion ? correctors.reverse() : correctors) {
       const correctedWords = await correctWords();

@@ -4,7 +4,17 @@ import { computeDistanceM } from '../geo/coordinates';
 import { POPULAR_PLACE_MIN_POPULARITY } from '../places/ranking';
 import { splitSearchWords } from './normalize-search-text';
 import { buildNameKey } from './query-operands';
-import { countTokens, isContaining, isOverlapping, listRanges, listWords, type Location, type QueryPart, type Token, type TokenRange } from './query-part';
+import {
+  countTokens,
+  isContaining,
+  isOverlapping,
+  listRanges,
+  listWords,
+  type Location,
+  type QueryPart,
+  type Token,
+  type TokenRange,
+} from './query-part';
 import { STOP_WORDS } from './search-terms';
 
 const NAME_MAX_LENGTH = 7;
@@ -25,7 +35,8 @@ const EARLIER_NAME_FACTOR = 10;
 export const POSTCODE_PATTERN = /^\d{5}$/;
 
 /** The first words of too many towns to mean one of them. */
-const GENERIC_START_PATTERN = /^(saints?|saintes?|mont|pont|port|val|notre|notre_dame|fort|bois|roche|tour)$/;
+const GENERIC_START_PATTERN =
+  /^(saints?|saintes?|mont|pont|port|val|notre|notre_dame|fort|bois|roche|tour)$/;
 
 export interface LocationPart extends QueryPart {
   location: Location;
@@ -39,14 +50,26 @@ interface Candidate extends LocationPart {
   isPostcode: boolean;
 }
 
-function isAnnounced(tokens: readonly Token[], parts: readonly QueryPart[], range: TokenRange): boolean {
+function isAnnounced(
+  tokens: readonly Token[],
+  parts: readonly QueryPart[],
+  range: TokenRange,
+): boolean {
   const previous = parts.filter(({ endIndex }) => endIndex <= range.startIndex).at(-1);
-  const stopWords = listWords(tokens, { startIndex: previous?.endIndex ?? 0, endIndex: range.startIndex });
-  return previous?.kind === 'locative' || stopWords.some((word) => ['a', 'in', 'at'].includes(word));
+  const stopWords = listWords(tokens, {
+    startIndex: previous?.endIndex ?? 0,
+    endIndex: range.startIndex,
+  });
+  return (
+    previous?.kind === 'locative' || stopWords.some((word) => ['a', 'in', 'at'].includes(word))
+  );
 }
 
 /** Lists the ranges that may name a location. Each has an unknown word or an area, and cuts no area. */
-export function listLocationRanges(tokens: readonly Token[], parts: readonly QueryPart[]): TokenRange[] {
+export function listLocationRanges(
+  tokens: readonly Token[],
+  parts: readonly QueryPart[],
+): TokenRange[] {
   return listRanges(tokens.length, NAME_MAX_LENGTH).filter((range) => {
     const words = listWords(tokens, range);
     const overlaps = parts.filter((part) => isOverlapping(range, part));
@@ -62,7 +85,11 @@ export function listLocationRanges(tokens: readonly Token[], parts: readonly Que
   });
 }
 
-function weighTown(town: Location, key: string, locations: readonly Location[]): number | undefined {
+function weighTown(
+  town: Location,
+  key: string,
+  locations: readonly Location[],
+): number | undefined {
   const nameKey = buildNameKey(splitSearchWords(town.name));
   const population = (town.population ?? 0) + 1;
   const isFamous = locations.some(
@@ -72,7 +99,11 @@ function weighTown(town: Location, key: string, locations: readonly Location[]):
       computeDistanceM(place, town) <= SAME_TOWN_MAX_DISTANCE_M,
   );
   const weight = population + (isFamous ? FAMOUS_TOWN_BONUS : 0);
-  if (nameKey === key || town.aliases?.some((alias) => buildNameKey(splitSearchWords(alias)) === key)) return weight * WHOLE_NAME_FACTOR;
+  if (
+    nameKey === key ||
+    town.aliases?.some((alias) => buildNameKey(splitSearchWords(alias)) === key)
+  )
+    return weight * WHOLE_NAME_FACTOR;
   if (!nameKey.startsWith(`${key}_`)) return undefined;
   // "Sarlat" is Sarlat-la-Canéda and "Chamonix" is Chamonix-Mont-Blanc.
   const nextWord = nameKey.slice(key.length + 1).split('_')[0]!;
@@ -80,24 +111,39 @@ function weighTown(town: Location, key: string, locations: readonly Location[]):
 }
 
 /** A place is a location only for something else: "rando lac de Gaube", "près du Louvre". */
-function weighPlace(place: Location, key: string, range: TokenRange, parts: readonly QueryPart[]): number | undefined {
+function weighPlace(
+  place: Location,
+  key: string,
+  range: TokenRange,
+  parts: readonly QueryPart[],
+): number | undefined {
   const otherParts = parts.filter((part) => !isOverlapping(part, range));
   const isPopular = (place.popularity ?? 0) >= POPULAR_PLACE_MIN_POPULARITY;
   const isOrigin =
     otherParts.some(({ kind }) => kind === 'locative') ||
     (otherParts.some(({ subject }) => subject) && (isPopular || countTokens(range) > 1));
-  return isOrigin && buildNameKey(splitSearchWords(place.name)) === key ? (place.popularity ?? 0) / 1000 : undefined;
+  return isOrigin && buildNameKey(splitSearchWords(place.name)) === key
+    ? (place.popularity ?? 0) / 1000
+    : undefined;
 }
 
-function isCompatibleWithAreas(candidate: Candidate, tokens: readonly Token[], parts: readonly QueryPart[]): boolean {
+function isCompatibleWithAreas(
+  candidate: Candidate,
+  tokens: readonly Token[],
+  parts: readonly QueryPart[],
+): boolean {
   const isCity = (candidate.location.population ?? 0) >= CITY_MIN_POPULATION && candidate.isCertain;
   return parts.every((part) => {
     const area = part.areaId && findArea(part.areaId);
     if (!area) return true;
     // "à Vienne" is the town, and "dans la Vienne" the department.
     if (isContaining(part, candidate)) {
-      return area.kind === 'department' && isCity && tokens[part.startIndex - 1]?.word !== 'la' &&
-        candidate.location.name === area.name.fr;
+      return (
+        area.kind === 'department' &&
+        isCity &&
+        tokens[part.startIndex - 1]?.word !== 'la' &&
+        candidate.location.name === area.name.fr
+      );
     }
     return isContaining(candidate, part) || isCity || isInArea(candidate.location, area);
   });
@@ -119,19 +165,40 @@ export function selectLocation(
   parts: readonly QueryPart[],
   locations: readonly Location[],
 ): LocationPart | undefined {
-  const candidates = listLocationRanges(tokens, parts).flatMap((range) => {
-    const key = buildNameKey(listWords(tokens, range));
-    const isRangeAnnounced = isAnnounced(tokens, parts, range);
-    return locations.flatMap((location): Candidate[] => {
-      const isTown = location.popularity === undefined;
-      const weight = isTown ? weighTown(location, key, locations) : weighPlace(location, key, range, parts);
-      if (weight === undefined) return [];
-      const isPostcode = POSTCODE_PATTERN.test(key);
- const isCertain = isRangeAnnounced || isPostcode || weight >= MAJOR_TOWN_MIN_POPULATION * WHOLE_NAME_FACTOR;
-      return [{ kind: 'town', ...range, location, label: location.name, weight, isCertain, isAnnounced: isRangeAnnounced, isPostcode }];
-    });
-  }).filter((candidate) => isCompatibleWithAreas(candidate, tokens, parts));
+  const candidates = listLocationRanges(tokens, parts)
+    .flatMap((range) => {
+      const key = buildNameKey(listWords(tokens, range));
+      const isRangeAnnounced = isAnnounced(tokens, parts, range);
+      return locations.flatMap((location): Candidate[] => {
+        const isTown = location.popularity === undefined;
+        const weight = isTown
+          ? weighTown(location, key, locations)
+          : weighPlace(location, key, range, parts);
+        if (weight === undefined) return [];
+        const isPostcode = POSTCODE_PATTERN.test(key);
+        const isCertain =
+          isRangeAnnounced || isPostcode || weight >= MAJOR_TOWN_MIN_POPULATION * WHOLE_NAME_FACTOR;
+        return [
+          {
+            kind: 'town',
+            ...range,
+            location,
+            label: location.name,
+            weight,
+            isCertain,
+            isAnnounced: isRangeAnnounced,
+            isPostcode,
+          },
+        ];
+      });
+    })
+    .filter((candidate) => isCompatibleWithAreas(candidate, tokens, parts));
   return candidates
-    .filter((inner) => !candidates.some((outer) => isContaining(outer, inner) && countTokens(outer) > countTokens(inner)))
+    .filter(
+      (inner) =>
+        !candidates.some(
+          (outer) => isContaining(outer, inner) && countTokens(outer) > countTokens(inner),
+        ),
+    )
     .sort(compareCandidates)[0];
 }

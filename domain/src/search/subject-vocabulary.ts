@@ -12,7 +12,11 @@ function defineCategory(categories: PlaceCategory[], highlight?: TrailHighlight)
 }
 
 /** A kind of place that is only part of a category, and that its name identifies. */
-function defineKind(categories: PlaceCategory[], nameWords: string, highlight?: TrailHighlight): Meaning {
+function defineKind(
+  categories: PlaceCategory[],
+  nameWords: string,
+  highlight?: TrailHighlight,
+): Meaning {
   return { kind: 'what', subject: { categories, nameWords: nameWords.split(' ') }, highlight };
 }
 

@@ -33,7 +33,9 @@ export async function importGazetteer(
   const { transaction, readPaths } = context;
   const files = dumps.length > 0 || (await hasGazetteer(transaction)) ? dumps : [BUNDLED_GAZETTEER];
   await importChangedFiles(context, files, (file) => importGeoNamesFile(context, file));
-  const hasNewCommunes = [...readPaths.values()].some((path) => /^boundaries\/communes/i.test(path));
+  const hasNewCommunes = [...readPaths.values()].some((path) =>
+    /^boundaries\/communes/i.test(path),
+  );
   if (!hasNewCommunes && !files.some((file) => readPaths.has(file.path))) return;
 
   await refreshTowns(transaction);

@@ -7,11 +7,7 @@ import type {
 import { isPluralWord, STOP_WORDS } from '@vadrouille/domain/search/search-terms';
 
 import { listPrefixOperands } from './prefix-lexemes';
-import {
-  buildNameLexeme,
-  buildPluralLexeme,
-  FIELD_WEIGHTS,
-} from './search-vector';
+import { buildNameLexeme, buildPluralLexeme, FIELD_WEIGHTS } from './search-vector';
 
 /** A `tsquery` that matches no search vector. */
 export const NO_MATCH_QUERY = '_';

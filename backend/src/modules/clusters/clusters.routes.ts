@@ -21,8 +21,7 @@ export const registerClusterRoutes: RoutePlugin = async (server, dependencies) =
     listClusters: {
       summary: 'Group the published places of a map view',
       description: `Each place that \`GET /places\` lists for the same filters is in exactly one of at most ${CLUSTER_MAX_COUNT} clusters.`,
-      handler: ({ query }) =>
-        listClusters(dependencies.database, cache, query),
+      handler: ({ query }) => listClusters(dependencies.database, cache, query),
     },
   });
 };

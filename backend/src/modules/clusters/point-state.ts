@@ -42,11 +42,10 @@ function readSelectedPoints(
   { query: { includeWeather, ...filter }, today, criteria }: PointSelection,
   positions?: Coordinates[],
 ): Promise<PointSource> {
-  return readPoints(
-    database,
-    createPlaceCriteria(mergeCriteria(filter, criteria), today),
-    { weatherDate: includeWeather ? today : undefined, positions },
-  );
+  return readPoints(database, createPlaceCriteria(mergeCriteria(filter, criteria), today), {
+    weatherDate: includeWeather ? today : undefined,
+    positions,
+  });
 }
 
 async function buildPointSet(source: PointSource): Promise<PointSet> {
@@ -67,7 +66,7 @@ export async function loadPointState(
   const cursor = await readChangeCursor(dependencies.database);
   const today = getParisDate(dependencies.clock.getNow());
   const { criteria } = await readQuery(dependencies.database, query, today);
- const selection = { query, today, criteria };
+  const selection = { query, today, criteria };
   const pointSet = await buildPointSet(await readSelectedPoints(dependencies, selection));
   return { ...selection, pointSet, cursor, isStale: false };
 }
@@ -81,7 +80,8 @@ export async function updatePointState(
   const today = getParisDate(dependencies.clock.getNow());
   const usesScores = Boolean(query.includeWeather || query.favorableWeather);
   const includesWeather =
-    usesScores || listWeatherConditions(createPlaceCriteria(mergeCriteria(query, criteria), today)).length > 0;
+    usesScores ||
+    listWeatherConditions(createPlaceCriteria(mergeCriteria(query, criteria), today)).length > 0;
   const { positions, isComplete, cursor } = await readPlaceChanges(
     dependencies.database,
     state.cursor,

@@ -15,6 +15,7 @@ import { getAllItems, getPage } from '../../../../test/list-requests';
 import { describeWithRealFiles } from '../../../../test/real-files';
 import { importDataDirectory } from '../../importers/import-data-directory';
 import { encodeTrack } from '../../geography/track-codec';
+import { replaceTowns } from '../towns/towns.repository';
 import { saveTrail } from '../trails/trail-storage.service';
 import { readPlaceEntry } from './place-entry';
 import { listRegionPlaces } from './region-places.repository';
@@ -49,6 +50,21 @@ for (const [index, [name, category, town]] of PLACES.entries()) {
   const lat = town.lat + index / 100;
   await insertPlace(backend.database, { ...town, name, category, lat, notability: index * 17 });
 }
+// Each town is where the offline search puts it: at the median of its places.
+await replaceTowns(
+  backend.database,
+  [
+    [VANNES, 0.02],
+    [ANNECY, 0.07],
+    [LYON, 0.13],
+  ].map(([{ commune, lon, lat }, offset], id) => ({
+    id,
+    name: commune,
+    lon,
+    lat: lat + offset,
+    population: 50_000,
+  })),
+);
 const START = [0, 0, 1000];
 const HIKES = {
   'Boucle du Pré': [START, [500, 0, 1000], [500, 500, 1000], START],
@@ -87,12 +103,15 @@ const TEXTS = [
   'cathédrales du Rhône',
   'rando facile en boucle',
   'marché samedi 56',
+  'châteaux près d’Annecy',
+  'que faire à Vannes',
+  'cascade autour de lyonn',
 ];
 
 async function searchOffline(places, params) {
- const query = placeQuerySchema.parse(params);
- const { criteria } = await resolveSavedQuery(places, query, today);
- return searchIndexedPlaces(places, query, today, criteria);
+  const query = placeQuerySchema.parse(params);
+  const { criteria } = await resolveSavedQuery(places, query, today);
+  return searchIndexedPlaces(places, query, today, criteria);
 }
 
 function selectComparedFields({ name, distanceKm, weatherScore, favorableDays, typicalMonth }) {

@@ -120,8 +120,8 @@ it.each([
   [{ openDate: '2027-07-17,2027-07-18' }, ['Lascaux IV', 'Château de Losse', 'Étang Neuf']],
 ])('selects the same places online and offline for %j', async (query, expected) => {
   const parsedQuery = placeQuerySchema.parse(query);
- const { criteria } = await resolveSavedQuery(indexedPlaces, parsedQuery, TODAY);
- const offlinePlaces = searchIndexedPlaces(indexedPlaces, parsedQuery, TODAY, criteria);
+  const { criteria } = await resolveSavedQuery(indexedPlaces, parsedQuery, TODAY);
+  const offlinePlaces = searchIndexedPlaces(indexedPlaces, parsedQuery, TODAY, criteria);
 
   expect(listSortedNames(await getAllItems(server, query))).toEqual(expected.toSorted());
   expect(listSortedNames(offlinePlaces)).toEqual(expected.toSorted());

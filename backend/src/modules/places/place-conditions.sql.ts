@@ -13,7 +13,10 @@ import { isRecommendation } from '@vadrouille/domain/places/listing';
 import type { PlaceFilter } from '@vadrouille/domain/places/place-query';
 import { TRAVEL_REGION_EXTENTS } from '@vadrouille/domain/places/travel-regions';
 import type { QueryCriteria, Subject } from '@vadrouille/domain/search/query-criteria';
-import { buildNameWordCondition, buildTextCondition } from '@vadrouille/domain/search/relevance-conditions';
+import {
+  buildNameWordCondition,
+  buildTextCondition,
+} from '@vadrouille/domain/search/relevance-conditions';
 import { SCORED_DAY_COUNT } from '@vadrouille/domain/weather/favorable-weather';
 import { range } from 'd3-array';
 import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';

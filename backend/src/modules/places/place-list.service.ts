@@ -42,4 +42,3 @@ export function listSortedPlaces(
   }
   return listPlacesByPopularity(database, criteria, range);
 }
-

@@ -105,11 +105,15 @@ export function createPlacePage(
   const isCriteriaShort = JSON.stringify(criteria ?? {}).length <= CURSOR_CRITERIA_MAX_LENGTH;
   // Parsing gives the keys the order in which the checksum of the decoded cursor reads them.
   const getCursorCriteria = (): QueryCriteria | undefined =>
- criteria && isCriteriaShort ? queryCriteriaSchema.parse(criteria) : undefined;
+    criteria && isCriteriaShort ? queryCriteriaSchema.parse(criteria) : undefined;
   return createPage(rows, {
     limit,
     getKey: ({ sortKey, id }) => {
-      const position: ListPosition = { after: [sortKey, id], criteria: getCursorCriteria(), weatherDate };
+      const position: ListPosition = {
+        after: [sortKey, id],
+        criteria: getCursorCriteria(),
+        weatherDate,
+      };
       return [position, computeChecksum(listIdentity, position)];
     },
     convertRow: (row) => {

@@ -1,4 +1,8 @@
-import { MAX_INEXACT_BONUS, RELEVANCE_BONUSES, type RelevanceBonusName } from '@vadrouille/domain/places/ranking';
+import {
+  MAX_INEXACT_BONUS,
+  RELEVANCE_BONUSES,
+  type RelevanceBonusName,
+} from '@vadrouille/domain/places/ranking';
 import {
   buildBonusConditions,
   buildTextCondition,

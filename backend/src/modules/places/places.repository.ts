@@ -1,7 +1,11 @@
 import type { Author } from '@vadrouille/domain/contributions/author';
 import type { Coordinates } from '@vadrouille/domain/geo/coordinates';
 import type { PlaceStatus } from '@vadrouille/domain/places/place';
-import { NEARBY_DISTANCE_PENALTY, NEARBY_RADIUS_KM, POPULAR_PLACE_MIN_POPULARITY } from '@vadrouille/domain/places/ranking';
+import {
+  NEARBY_DISTANCE_PENALTY,
+  NEARBY_RADIUS_KM,
+  POPULAR_PLACE_MIN_POPULARITY,
+} from '@vadrouille/domain/places/ranking';
 import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/database';

@@ -16,7 +16,12 @@ import { findPlaceDetail } from './place-detail.repository';
 import { listSortedPlaces } from './place-list.service';
 import { convertSummaryRow, createPlacePage, decodePlaceCursor } from './place-page';
 import { listPlacesByMildness } from './place-weather-order.repository';
-import { findPlaceStatus, findPublishedPlace, findSubmitter, listPlacesAround } from './places.repository';
+import {
+  findPlaceStatus,
+  findPublishedPlace,
+  findSubmitter,
+  listPlacesAround,
+} from './places.repository';
 import type { PlaceRow } from './places.sql';
 import { findSuggestedName } from './query-correction.service';
 import { hasFilter, readQuery, type ServerQuery } from './query-reading.service';
@@ -31,10 +36,15 @@ function selectListDate(currentDate: string, cursorDate: string | undefined): st
   return cursorDate && cursorDate === addDays(currentDate, -1) ? cursorDate : currentDate;
 }
 
-async function markUnknownHours(database: Database, places: PlaceSummary[]): Promise<PlaceSummary[]> {
+async function markUnknownHours(
+  database: Database,
+  places: PlaceSummary[],
+): Promise<PlaceSummary[]> {
   const placeIds = places.map(({ id }) => id);
   const markedIds = await filterIdsWithUnknownHours(database, placeIds);
-  return places.map((place) => (markedIds.has(place.id) ? { ...place, hasUnknownHours: true } : place));
+  return places.map((place) =>
+    markedIds.has(place.id) ? { ...place, hasUnknownHours: true } : place,
+  );
 }
 
 export async function searchPlaces(
@@ -46,16 +56,26 @@ export async function searchPlaces(
   const position = decodePlaceCursor(cursor, listIdentity);
   const today = selectListDate(getParisDate(clock.getNow()), position?.weatherDate);
   const rowCount = limit + 1;
-  const { criteria: queryCriteria, unfilteredRows, ...notices }: ServerQuery = position?.criteria
+  const {
+    criteria: queryCriteria,
+    unfilteredRows,
+    ...notices
+  }: ServerQuery = position?.criteria
     ? { criteria: position.criteria }
     : await readQuery(database, { q, ...filter }, today, rowCount);
 
   const criteria = createPlaceCriteria(mergeCriteria(filter, queryCriteria), today);
   const relevanceOrder = sort === 'relevance' && !mildestMonth && selectRelevanceOrder(criteria);
   const usesDate = sort === 'weather' || relevanceOrder === 'mix' || filter.favorableWeather;
-  const outlook = { outlookDates: criteria.favorableDate, typicalMonth: mildestMonth ?? criteria.bestMonth };
+  const outlook = {
+    outlookDates: criteria.favorableDate,
+    typicalMonth: mildestMonth ?? criteria.bestMonth,
+  };
   const range = { after: position?.after, rowCount, today, ...outlook };
-  const isListed = !position && relevanceOrder === selectRelevanceOrder(queryCriteria) && !hasFilter(filter, today);
+  const isListed =
+    !position &&
+    relevanceOrder === selectRelevanceOrder(queryCriteria) &&
+    !hasFilter(filter, today);
   const rows =
     (isListed ? unfilteredRows : undefined) ??
     (await (mildestMonth

@@ -5,9 +5,17 @@ import { sql } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/database';
 import { prepareStatement } from '../../infrastructure/database/prepared-statements';
-import { buildGenericTextCondition, selectTopRows } from '../../infrastructure/search/ranked-matches.repository';
+import {
+  buildGenericTextCondition,
+  selectTopRows,
+} from '../../infrastructure/search/ranked-matches.repository';
 import { buildExactNameQuery, buildMatchQuery } from '../../infrastructure/search/text-query';
-import { ALL_PLACES, buildPlaceCondition, buildUnindexedDistanceM, type PlaceCriteria } from './place-conditions.sql';
+import {
+  ALL_PLACES,
+  buildPlaceCondition,
+  buildUnindexedDistanceM,
+  type PlaceCriteria,
+} from './place-conditions.sql';
 import { executeSelection } from './place-search.repository';
 import { buildNearbyScore, type PlaceRange } from './places.repository';
 import { selectRankedPlaces, type SortedPlaceRow } from './places.sql';
@@ -22,7 +30,11 @@ export async function listNamedSights(
 ): Promise<Location[]> {
   const queries = nameKeys
     .map((nameKey) => nameKey.split('_'))
-    .map((words) => (includesPartialNames ? buildMatchQuery(words, { fields: ['name'], prefixFields: [] }) : buildExactNameQuery(words)));
+    .map((words) =>
+      includesPartialNames
+        ? buildMatchQuery(words, { fields: ['name'], prefixFields: [] })
+        : buildExactNameQuery(words),
+    );
   // `+ 0` keeps the planner from reading the places in order of popularity.
   const selection = sql<Location>`
     SELECT name, lon, lat, department_code, popularity FROM places
@@ -45,5 +57,8 @@ export function listPlacesInCircle(
     { table: 'places', columns: sql`id`, score, ...range },
     buildPlaceCondition(criteria),
   );
-  return executeSelection(database, selectRankedPlaces(topRows, range.rowCount), { ...range, isPrepared: false });
+  return executeSelection(database, selectRankedPlaces(topRows, range.rowCount), {
+    ...range,
+    isPrepared: false,
+  });
 }

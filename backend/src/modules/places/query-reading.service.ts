@@ -37,12 +37,21 @@ export async function readQuery(
       listMatches: async (criteria: QueryCriteria) => {
         const key = JSON.stringify(criteria);
         const outlook = { outlookDates: criteria.favorableDate, typicalMonth: criteria.bestMonth };
-        const rows = rowsByCriteria.get(key) ?? (await listSortedPlaces(database, criteria, 'relevance', { ...range, ...outlook }));
+        const rows =
+          rowsByCriteria.get(key) ??
+          (await listSortedPlaces(database, criteria, 'relevance', { ...range, ...outlook }));
         rowsByCriteria.set(key, rows);
-        return rows.slice(0, MATCH_SAMPLE_SIZE).map(({ id, name, category, popularity, lon, lat, sortKey }) => ({
-id, name, category, popularity, lon, lat,
-          isExactName: sortKey - popularity > MAX_INEXACT_BONUS,
-        }));
+        return rows
+          .slice(0, MATCH_SAMPLE_SIZE)
+          .map(({ id, name, category, popularity, lon, lat, sortKey }) => ({
+            id,
+            name,
+            category,
+            popularity,
+            lon,
+            lat,
+            isExactName: sortKey - popularity > MAX_INEXACT_BONUS,
+          }));
       },
       listLocations: async (nameKeys) => {
         const towns = await listNamedTowns(database, nameKeys);

@@ -91,7 +91,9 @@ it.each([
   const { items, reading } = await getPage(server, { q });
 
   expect(items[0].name).toBe(expectedName);
-  expect(reading.parts.filter((part) => part.isWidened ?? part.isDropped)).toMatchObject([expectedPart]);
+  expect(reading.parts.filter((part) => part.isWidened ?? part.isDropped)).toMatchObject([
+    expectedPart,
+  ]);
 });
 
 it('does not loosen a question that only a filter leaves empty', async () => {
@@ -102,7 +104,9 @@ it('does not loosen a question that only a filter leaves empty', async () => {
 });
 
 it('reads a category word as a name when the filter has another category', async () => {
-  expect(await getNames(server, { q: 'cascade', category: 'museum' })).toEqual(['Musée des Cascades']);
+  expect(await getNames(server, { q: 'cascade', category: 'museum' })).toEqual([
+    'Musée des Cascades',
+  ]);
 });
 
 it.each([

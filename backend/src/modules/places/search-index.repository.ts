@@ -15,10 +15,9 @@ import type { PlacesTable } from './places.tables';
 /** A submission waits for an uncommitted insertion of one of its words, so each is kept short. */
 const BATCH_WORD_COUNT = 2000;
 
-type SearchablePlace = Pick<
-  PlacesTable,
-  'name' | 'commune' | 'category'
-> & { otherNames?: readonly string[] };
+type SearchablePlace = Pick<PlacesTable, 'name' | 'commune' | 'category'> & {
+  otherNames?: readonly string[];
+};
 
 function createSearchDocument(place: SearchablePlace): Required<SearchDocument> {
   const { name, otherNames = [], commune, category } = place;

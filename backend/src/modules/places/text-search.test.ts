@@ -75,14 +75,16 @@ describe('matching', () => {
     }
 
     expect(await searchNames('Marché Pyrénées')).toEqual(['Marché Pyrénées']);
- expect(await searchNames('marchés des Pyrénées')).toEqual(['Halle de Luchon']);
+    expect(await searchNames('marchés des Pyrénées')).toEqual(['Halle de Luchon']);
     expect(await searchNames('markets in the Loire Valley')).toEqual(['Halles de Tours']);
   });
 
   it('treats only the last word as a prefix', async () => {
     expect(await searchNames('chambord cha')).toEqual(['Château de Chambord']);
     expect((await getPage(server, { q: 'cha chambord' })).reading.parts[0]).toMatchObject({
- label: 'cha', isDropped: true });
+      label: 'cha',
+      isDropped: true,
+    });
   });
 
   it('matches a department or region by its whole name only', async () => {

@@ -58,5 +58,5 @@ export async function findAdministrativeAreas(
 /** Derives the searchable towns from the gazetteer and the communes. */
 export async function refreshTowns(database: Database): Promise<void> {
   const towns = selectTowns(await listPopulatedEntries(database), await listCommunes(database));
- await replaceTowns(database, towns);
+  await replaceTowns(database, towns);
 }

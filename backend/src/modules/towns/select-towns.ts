@@ -21,7 +21,10 @@ function buildTownKey(departmentCode: string | null, name: string): string {
 }
 
 /** Selects what the town search offers among populated entries: each commune and town, once. */
-export function selectTowns(entries: readonly GeoNamesEntry[], communes: readonly CommunesTable[]): TownsTable[] {
+export function selectTowns(
+  entries: readonly GeoNamesEntry[],
+  communes: readonly CommunesTable[],
+): TownsTable[] {
   const townsByKey = new Map<string, TownsTable>();
   const candidates = entries
     .filter(({ featureCode }) => !FORMER_TOWN_CODES.has(featureCode))
@@ -33,9 +36,11 @@ export function selectTowns(entries: readonly GeoNamesEntry[], communes: readonl
     townsByKey.set(key, { id, name, department, lat, lon, population, elevationM });
   }
   for (const { name, departmentCode, postcodes, formerNames } of communes) {
-    const findTown = (townName: string): TownsTable | undefined => townsByKey.get(buildTownKey(departmentCode, townName));
+    const findTown = (townName: string): TownsTable | undefined =>
+      townsByKey.get(buildTownKey(departmentCode, townName));
     const town = [name, ...formerNames].map(findTown).find(Boolean);
-    if (town) town.aliases = [...postcodes, ...[name, ...formerNames].filter((other) => !findTown(other))];
+    if (town)
+      town.aliases = [...postcodes, ...[name, ...formerNames].filter((other) => !findTown(other))];
   }
   return [...townsByKey.values()];
 }

@@ -6,7 +6,10 @@ import { sql } from 'kysely';
 import { mapLazily, upsertRows } from '../../infrastructure/database/bulk-write';
 import type { Database } from '../../infrastructure/database/database';
 import { prepareStatement } from '../../infrastructure/database/prepared-statements';
-import { buildGenericTextCondition, selectRankedMatches } from '../../infrastructure/search/ranked-matches.repository';
+import {
+  buildGenericTextCondition,
+  selectRankedMatches,
+} from '../../infrastructure/search/ranked-matches.repository';
 import { buildSearchVector } from '../../infrastructure/search/search-vector';
 import { flushPendingList } from '../../infrastructure/search/search-vectors.repository';
 import {
@@ -54,7 +57,10 @@ export async function listMatchingTowns(
 }
 
 /** Lists the towns with a name or alias that is, or starts with the words of, one of `nameKeys`. */
-export async function listNamedTowns(database: Database, nameKeys: readonly string[]): Promise<Location[]> {
+export async function listNamedTowns(
+  database: Database,
+  nameKeys: readonly string[],
+): Promise<Location[]> {
   const selection = sql<Required<TownsTable>>`
     SELECT id, name, department, lon, lat, population, aliases FROM towns
     WHERE ${buildGenericTextCondition(sql.val(buildNameKeysQuery(nameKeys)))}
@@ -76,7 +82,13 @@ export async function replaceTowns(
     .where('id', '<>', sql<number>`ALL(${towns.map((town) => town.id)})`)
     .execute();
   const rows = mapLazily(towns, (town) =>
-    Object.assign({ aliases: [], searchVector: buildSearchVector({ name: town.name, otherNames: town.aliases }) }, town),
+    Object.assign(
+      {
+        aliases: [],
+        searchVector: buildSearchVector({ name: town.name, otherNames: town.aliases }),
+      },
+      town,
+    ),
   );
   await upsertRows(database, 'towns', ['id'], rows);
   await flushPendingList(database, 'towns_search_index');

@@ -8,7 +8,7 @@ import { createPage, decodeCursor } from '../../http/pagination';
 import type { ServerDependencies } from '../../infrastructure/server-dependencies';
 import { listMatchingTowns, type TownKey } from './towns.repository';
 
-export { listNamedTowns } from './towns.repository';
+export { listMatchingTowns, listNamedTowns } from './towns.repository';
 
 const townKeySchema = z.tuple([z.number(), z.int32()]);
 

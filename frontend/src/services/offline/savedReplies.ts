@@ -160,7 +160,7 @@ const SAVED_READERS: { [Name in EndpointName]?: SavedReader<Endpoints[Name]> } =
   listTrailLines: async ({ query: { bbox, ...filter } }) => {
     const query = { ...filter, sort: 'popularity' } as const;
     const { places: savedPlaces, today, criteria } = await readSavedQuery(query);
- const places = searchIndexedPlaces(savedPlaces, query, today, criteria);
+    const places = searchIndexedPlaces(savedPlaces, query, today, criteria);
     return createPage(await readSavedTrailLines(places, bbox), null);
   },
   listNearbyPlaces: createPlaceReader(async ({ place }, query) =>
