@@ -10,6 +10,7 @@ import { startFileBackend } from '../../test/backend-fixture';
 import { DEMO_LAKE_BBOX } from './roads/demo-lake';
 import { MIN_TOWN_POPULATION } from './roads/junctions';
 import { createLakePredicate } from './roads/lake-crossing';
+import { MESH_TOWNS } from './roads/path-meshes';
 import { writeSampleDirectory } from './sample-directory';
 import { DEMO_HIKES } from './trails/demo-hikes';
 
@@ -181,6 +182,11 @@ describe('demo roads', () => {
     });
     expect((await driveTo("Château d'Annecy")).warnings).toEqual(['toll']);
     expect((await driveTo("Château d'Annecy", { avoid: 'motorway' })).warnings).toEqual([]);
+  });
+
+  it.each(MESH_TOWNS)('have three loops from $name', async ({ lon, lat }) => {
+    const reply = (await server.inject(`/loops?from=${lon},${lat}&distanceKm=5`)).json();
+    expect(reply).toMatchObject({ isDemo: true, items: { length: 3 } });
   });
 
   it('start in every sizeable town', async () => {

@@ -14,6 +14,7 @@ import { DEMO_WAYMARK_TAGS, type DemoPath, listHikePaths } from './hike-paths';
 import { interpolatePosition, listJunctions } from './junctions';
 import { createLakePredicate } from './lake-crossing';
 import { type Link, listLinks } from './links';
+import { listMeshLinks, MESH_TOWNS } from './path-meshes';
 import { findRestrictionTags, MOTORWAY_TAGS, MOTORWAY_TOWNS } from './special-roads';
 
 const MAX_STREET_LENGTH_M = 2000;
@@ -50,7 +51,7 @@ function createRoadTags({ from, to, lengthM }: Link, linkIndex: number): Record<
   return { highway: 'secondary', maxspeed: '80', name };
 }
 
-/** Encodes synthetic roads, footpaths and ferries that link `places` and towns, and the hikes' paths. */
+/** Encodes synthetic roads, footpaths and ferries that link `places` and towns, the hikes' paths and `MESH_TOWNS`' paths. */
 export function encodeDemoRoads(places: readonly ParsedRecord[]): Buffer {
   const getRandom = createSeededRandom('demo roads');
   const nodes = new Map<Coordinates, NodeInput>();
@@ -131,5 +132,9 @@ export function encodeDemoRoads(places: readonly ParsedRecord[]): Buffer {
     const members = legs.map((leg) => ({ type: 'way' as const, id: addPath(leg), role: '' }));
     return { id: index + 1, tags: DEMO_WAYMARK_TAGS, members };
   });
+  for (const town of MESH_TOWNS) {
+    const center = least(junctions, (junction) => computeDistanceM(junction, town))!;
+    for (const [from, to] of listMeshLinks(center, getRandom)) addWay(from, to, { highway: 'path' });
+  }
   return encodeOsmPbf({ nodes: [...nodes.values()], ways, relations });
 }
