@@ -134,7 +134,8 @@ export function encodeDemoRoads(places: readonly ParsedRecord[]): Buffer {
   });
   for (const town of MESH_TOWNS) {
     const center = least(junctions, (junction) => computeDistanceM(junction, town))!;
-    for (const [from, to] of listMeshLinks(center, getRandom)) addWay(from, to, { highway: 'path' });
+    for (const [from, to] of listMeshLinks(center, getRandom))
+      addWay(from, to, { highway: 'path' });
   }
   return encodeOsmPbf({ nodes: [...nodes.values()], ways, relations });
 }
