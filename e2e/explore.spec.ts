@@ -188,6 +188,20 @@ test('with a position, opens on a mix of near places and ideas, with two cards i
   await expect(page.getByTestId('place-card').first()).toBeVisible();
 });
 
+test('a question shows its reading as chips, and removing one deletes its words', async ({
+  page,
+}) => {
+  await page.goto('/');
+  await page.getByRole('searchbox').fill('castle near Annecy');
+  await page.getByRole('searchbox').press('Enter');
+  await expect(page.getByRole('button', { name: 'Remove filter: Castle' })).toBeVisible();
+
+  await page.getByRole('button', { name: /^Remove filter.*Annecy/ }).click();
+
+  await expect(page.getByRole('searchbox')).toHaveValue('castle');
+  await expect(page.getByRole('button', { name: /^Remove filter.*Annecy/ })).toBeHidden();
+});
+
 test('a long scroll shows an ad every 10 cards and keeps the mounted row count flat', async ({
   page,
 }) => {
