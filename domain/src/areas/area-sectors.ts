@@ -12,7 +12,7 @@ export interface AreaSector {
   places: [PlaceSummary, ...PlaceSummary[]];
 }
 
-/** Covers the best of `places`, which is sorted best first, with boxes that can be saved offline. */
+/** Covers `places`, sorted best first, with boxes that can be saved offline: the fullest first. */
 export function listAreaSectors(places: readonly PlaceSummary[]): AreaSector[] {
   const sectors: AreaSector[] = [];
   for (const place of places) {
@@ -20,5 +20,5 @@ export function listAreaSectors(places: readonly PlaceSummary[]): AreaSector[] {
     if (sector) sector.places.push(place);
     else sectors.push({ bbox: computeCircleBoundingBox(place, SECTOR_RADIUS_M), places: [place] });
   }
-  return sectors.slice(0, MAX_SECTOR_COUNT);
+  return sectors.sort((left, right) => right.places.length - left.places.length).slice(0, MAX_SECTOR_COUNT);
 }

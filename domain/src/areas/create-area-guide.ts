@@ -1,6 +1,7 @@
 import { groupBy } from '../collections/group-by';
 import { computeBoundingBox, computeDistanceM, type Coordinates } from '../geo/coordinates';
 import { expandBoundingBox } from '../geo/expand-bounding-box';
+import type { PlaceCategory } from '../places/category';
 import { computeBaseScore } from '../places/nearby-mix';
 import type { PlaceSummary } from '../places/place';
 import type { PlaceFilter } from '../places/place-query';
@@ -22,6 +23,8 @@ const CENTRAL_SHARE = 0.4;
 const MIN_CENTRAL_COUNT = 8;
 /** Popularity points. Visitors stay in villages. A metre from the typical altitude costs one. */
 const VILLAGE_BONUS = 400;
+
+const UNLOCATED_CATEGORIES: readonly PlaceCategory[] = ['trail', 'viewpoint', 'panorama'];
 
 export type GuideCandidate = AreaSite &
   Pick<PlaceSummary, 'id' | 'category' | 'popularity' | 'elevationM'>;
@@ -54,8 +57,8 @@ function selectWeatherPlace(
     lon: computeMedian(candidates.map(({ lon }) => lon)),
     lat: computeMedian(candidates.map(({ lat }) => lat)),
   };
-  // The name of a hike does not tell where its weather applies.
-  const sites = candidates.filter(({ category }) => category !== 'trail');
+  // The name of a hike or a viewpoint does not tell where its weather applies.
+  const sites = candidates.filter(({ category }) => !UNLOCATED_CATEGORIES.includes(category));
   const centralPlaces = sortByScore(
     sites.length > 0 ? sites : candidates,
     (place) => -computeDistanceM(center, place),

@@ -16,7 +16,7 @@ export const EAST_AREAS: AreaDefinitionsById = {
   },
   'route-des-vins-d-alsace': {
     kind: 'countryside', fr: 'Route des vins d’Alsace', en: 'Alsace Wine Route', aliases: ['Vignoble alsacien'],
-    polygon: [[7.55, 48.46], [7.26, 47.9], [7.16, 47.78], [7.07, 47.77], [7.05, 47.83], [7.23, 48.09], [7.25, 48.21], [7.36, 48.34], [7.41, 48.47], [7.43, 48.63], [7.5, 48.67], [7.56, 48.62]],
+    polygon: [[7.55, 48.46], [7.49, 48.31], [7.39, 48.18], [7.39, 48.07], [7.16, 47.78], [7.07, 47.77], [7.05, 47.83], [7.25, 48.09], [7.25, 48.21], [7.36, 48.34], [7.41, 48.47], [7.43, 48.63], [7.5, 48.67], [7.56, 48.62]],
   },
   'vallee-de-munster': {
     kind: 'valley', fr: 'Vallée de Munster', en: 'Munster Valley',

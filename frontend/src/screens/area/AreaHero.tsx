@@ -3,6 +3,7 @@ import {
   listHighlights,
   TOWN_GUIDE_RADIUS_KM,
 } from '@vadrouille/domain/areas/area-guide';
+import type { PlaceCategory } from '@vadrouille/domain/places/category';
 import type { PlaceSummary } from '@vadrouille/domain/places/place';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +18,14 @@ import { HeroFrame } from '@/screens/place-detail/HeroFrame';
 
 import { countGuidePlaces } from './guidePlaces';
 
+/** The illustration of an area whose highlights have no photo. Other kinds show a panorama. */
+const LANDSCAPE_CATEGORIES: Partial<Record<AreaGuide['area']['kind'], PlaceCategory>> = {
+  town: 'village',
+  countryside: 'village',
+  coast: 'beach',
+  island: 'beach',
+};
+
 function CoverImage({ place }: { place: PlaceSummary }): ReactElement {
   const url = usePlacePhotos(place.id).photos?.[0]?.url;
   return <PlaceImage place={place} url={url} style={StyleSheet.absoluteFill} />;
@@ -27,8 +36,7 @@ export function AreaHero({ guide }: { guide: AreaGuide }): ReactElement {
   const { formatDistance } = useFormatters();
   const name = guide.area.name[useLocale()];
   const { id, kind, department } = guide.area;
-  const highlights = listHighlights(guide);
-  const coverPlace = highlights.find(({ thumbnailUrl }) => thumbnailUrl) ?? highlights[0];
+  const coverPlace = listHighlights(guide).find(({ thumbnailUrl }) => thumbnailUrl);
   const places = t('placeCount', { count: countGuidePlaces(guide) });
   const distance = formatDistance(TOWN_GUIDE_RADIUS_KM);
   return (
@@ -43,7 +51,7 @@ export function AreaHero({ guide }: { guide: AreaGuide }): ReactElement {
         <CoverImage place={coverPlace} />
       ) : (
         <CategoryIllustration
-          category="panorama"
+          category={LANDSCAPE_CATEGORIES[kind] ?? 'panorama'} elevationM={guide.weatherPlace?.elevationM ?? undefined}
           placeName={name}
           seed={id}
           style={StyleSheet.absoluteFill}
