@@ -44,6 +44,7 @@ export function createPlaceRoutes({
     [`/places/${place.id}/reviews`]: { items: [], nextCursor: null },
     [`/places/${place.id}/dangers`]: { items: [], nextCursor: null },
     [`/places/${place.id}/amenities`]: { items: amenities, nextCursor: null },
+    [`/places/${place.id}/areas`]: { items: [] },
     [`/places/${place.id}/weather`]: weatherReport,
     [`/places/${place.id}/conditions`]: { bulletins: [], coverage: [], hasTides: false },
     [`/places/${place.id}/climate`]: climate,

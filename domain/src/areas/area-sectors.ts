@@ -20,5 +20,7 @@ export function listAreaSectors(places: readonly PlaceSummary[]): AreaSector[] {
     if (sector) sector.places.push(place);
     else sectors.push({ bbox: computeCircleBoundingBox(place, SECTOR_RADIUS_M), places: [place] });
   }
-  return sectors.sort((left, right) => right.places.length - left.places.length).slice(0, MAX_SECTOR_COUNT);
+  return sectors
+    .sort((left, right) => right.places.length - left.places.length)
+    .slice(0, MAX_SECTOR_COUNT);
 }

@@ -51,7 +51,8 @@ export function AreaHero({ guide }: { guide: AreaGuide }): ReactElement {
         <CoverImage place={coverPlace} />
       ) : (
         <CategoryIllustration
-          category={LANDSCAPE_CATEGORIES[kind] ?? 'panorama'} elevationM={guide.weatherPlace?.elevationM ?? undefined}
+          category={LANDSCAPE_CATEGORIES[kind] ?? 'panorama'}
+          elevationM={guide.weatherPlace?.elevationM ?? undefined}
           placeName={name}
           seed={id}
           style={StyleSheet.absoluteFill}
