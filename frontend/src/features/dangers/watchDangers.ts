@@ -82,6 +82,7 @@ export function watchDangers({ api, onListChange, onWarning }: DangerWatchOption
 
     // The online state is not refreshed in the background, where only a request can detect it.
     const client = isNewPlan ? addOfflineFallback(api) : api;
+    // `api` does not answer for a private walk, whose id must stay on the device.
     const pendingList =
       plan.kind === 'trail' && !findWalk(plan.destination.placeId)
         ? fetchPlaceDangers(client, plan.destination.placeId, signal)

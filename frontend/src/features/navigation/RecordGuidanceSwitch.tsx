@@ -5,13 +5,13 @@ import { Switch } from '@/components/ui/Switch';
 import { recordingStore } from '@/features/recording/recordingStore';
 import { useRecordingStatus } from '@/features/recording/useRecording';
 
-/** Hidden while an unsaved recording exists, since there is one at a time. */
+/** Hidden while a recording runs, since guidance then joins it. */
 export function RecordGuidanceSwitch(): ReactElement | null {
   const { t } = useTranslation('navigation');
   const recordsGuidance = recordingStore.useStore((state) => state.recordsGuidance);
   // Read once, since the recording being started exists before this switch unmounts.
-  const [hasRecording] = useState(useRecordingStatus() !== 'idle');
-  if (hasRecording) return null;
+  const [isRecording] = useState(useRecordingStatus() === 'recording');
+  if (isRecording) return null;
   return (
     <Switch
       label={t('trail.record')}

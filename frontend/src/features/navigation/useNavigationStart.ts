@@ -1,10 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import type { NavigationPlan } from '@vadrouille/domain/navigation/navigation-plan';
 
-import { useRecordingSession } from '@/features/recording/useRecording';
-
-import { startTrailRecording } from './session/trailRecording';
 import { useNavigationSession } from './session/useNavigationSession';
+import { useTrailRecordingStart } from './useTrailRecordingStart';
 
 export type StartFailure = 'denied' | 'unavailable';
 
@@ -17,11 +15,11 @@ interface NavigationStart {
 /** `onStarted` is not called once the calling component has unmounted. */
 export function useNavigationStart(onStarted: () => void): NavigationStart {
   const session = useNavigationSession();
-  const recordingSession = useRecordingSession();
+  const startTrailRecording = useTrailRecordingStart();
   const { mutate, data, isError, isPending } = useMutation({
     mutationFn: async (plan: NavigationPlan) => {
       const result = await session.startNavigation(plan);
-      if (result === 'started') await startTrailRecording(recordingSession, plan);
+      if (result === 'started') await startTrailRecording(plan);
       return result;
     },
   });

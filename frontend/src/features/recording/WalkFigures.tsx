@@ -12,6 +12,8 @@ interface WalkFiguresProps {
   movingTimeS: number;
   gainM: number | null;
   estimate?: Estimate;
+  /** For a year's totals, which are longer. */
+  isCompact?: boolean;
 }
 
 /** The distance, moving time and climb of a recording, a walk or a year. */
@@ -20,6 +22,7 @@ export function WalkFigures({
   movingTimeS,
   gainM,
   estimate,
+  isCompact = false,
 }: WalkFiguresProps): ReactElement {
   const { t } = useTranslation('recording');
   const { formatTrackDistance, formatDuration, formatElevation } = useFormatters();
@@ -46,7 +49,7 @@ export function WalkFigures({
               .join(', ')}
             style={styles.cell}
           >
-            <Text variant="statistic">{text ?? '–'}</Text>
+            <Text variant={isCompact ? 'subtitle' : 'statistic'}>{text ?? '–'}</Text>
             <Text variant="caption" color="textSecondary">
               {label}
             </Text>

@@ -122,6 +122,20 @@ test('pausing the recording keeps the guidance, and a hike given up is not done'
   expect(listWalks()).toMatchObject([{ trail: { distanceKm: 0.3 }, outing: { donePlaceIds: [] } }]);
 });
 
+test('starting a trail first saves a recording that was left from another day', async () => {
+  const firstRun = await launchApp('/record');
+  await pressButtons('Start recording');
+  await firstRun.walkEast(0, 400);
+  firstRun.unmount();
+
+  const { walkEast } = await launchTrail();
+  jest.setSystemTime(Date.UTC(2027, 5, 22, 7));
+  await pressButtons('Start trail', 'Start');
+  await walkEast(0, 1000);
+  await pressButtons('Done');
+  expect(listWalks().map((walk) => walk.trail.distanceKm)).toEqual([1, 0.4]);
+});
+
 test('after three walks, a hike shows the own pace beside the formula', async () => {
   await launchTrail(undefined, { distanceKm: 4, gainM: 400, lossM: 400, durationMin: 108 });
   const track = createTrack('0,0 1000,0').map((points) =>

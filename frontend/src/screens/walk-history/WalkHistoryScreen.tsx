@@ -72,7 +72,7 @@ function YearSection({
             onPress={() => setIsExpanded(!isExpanded)}
           />
         </View>
-        <WalkFigures {...figures} />
+        <WalkFigures {...figures} isCompact />
       </Card>
       {isExpanded && (
         <ListGroup>

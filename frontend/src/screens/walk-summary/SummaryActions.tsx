@@ -5,7 +5,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
@@ -17,7 +16,7 @@ import { ReviewSheet } from '@/features/reviews/ReviewSheet';
 import { useShareWalkImage } from '@/features/walk-image/useShareWalkImage';
 import { useSessionUser } from '@/services/session/session';
 import { getWalkHref } from '@/services/walks/walkNavigation';
-import { contentColumn, spacing } from '@/theme/metrics';
+import { spacing } from '@/theme/metrics';
 
 import { PublishWalkSheet } from './PublishWalkSheet';
 
@@ -121,7 +120,7 @@ export function SummaryActions({ walk, places }: SummaryActionsProps): ReactElem
   }
 
   return (
-    <ActionBar>
+    <>
       <View style={styles.row}>
         <Button
           icon={mainAction.icon}
@@ -138,11 +137,11 @@ export function SummaryActions({ walk, places }: SummaryActionsProps): ReactElem
       </View>
       {renderSheet()}
       {imageAction.overlay}
-    </ActionBar>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { ...contentColumn, flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg },
+  row: { flexDirection: 'row', gap: spacing.sm },
   mainButton: { flex: 1 },
 });

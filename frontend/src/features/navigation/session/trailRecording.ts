@@ -20,20 +20,6 @@ export function createRecordingSource(plan: NavigationPlan): RecordingSource | u
   return { id, name, estimate, isCompleted: false };
 }
 
-/** Records a trail's guidance if `recordsGuidance` is set. An unsaved recording keeps its own status. */
-export async function startTrailRecording(
-  session: RecordingSession,
-  plan: NavigationPlan,
-): Promise<void> {
-  const source = createRecordingSource(plan);
-  const { recording, recordsGuidance } = recordingStore.getState();
-  if (!source) return;
-  if (!recording && recordsGuidance) await session.startRecording(source);
-  else if (recording?.runId === session.runId && !recording.isPaused && !recording.source) {
-    updateRecording({ source });
-  }
-}
-
 /** Pauses the recording of `plan` on arrival, so that the way home is not part of the walk. */
 export function completeTrailRecording(session: RecordingSession, plan: NavigationPlan): void {
   const source = recordingStore.getState().recording?.source;
