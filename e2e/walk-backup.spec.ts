@@ -5,6 +5,7 @@ import { writeGpx } from '@vadrouille/domain/trails/write-gpx';
 
 import { createContributor } from '../test/contribution-client';
 import { expectNoAccessibilityViolations } from './support/accessibility';
+import { pressButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
 import { openPlace } from './support/open-place';
 import { REGION_TIMEOUT_MS } from './support/save-region';
@@ -13,13 +14,13 @@ const WALK_NAME = 'Lacs & <cols>';
 
 async function chooseFile(page, buttonName, buffer) {
   const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: buttonName }).click();
+  await pressButton(page, buttonName);
   await (await chooser).setFiles({ name: 'file.gpx', mimeType: 'text/plain', buffer });
 }
 
 async function downloadFile(page, buttonName) {
   const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: buttonName }).click();
+  await pressButton(page, buttonName);
   return readFile(await (await download).path());
 }
 
@@ -30,7 +31,7 @@ async function importWalk(page) {
   const points = getTrackSegments(trail.track)[0].slice(0, 20);
   const gpx = writeGpx({ name: WALK_NAME, track: [points] });
   await page.goto('/plan?segment=walks');
-  await page.getByRole('button', { name: 'New walk' }).first().click();
+  await pressButton(page, 'New walk');
   await chooseFile(page, /^Open a file/, Buffer.from(gpx));
   await expect(page.getByRole('heading', { name: WALK_NAME })).toBeVisible();
   return { place, points };
@@ -39,12 +40,12 @@ async function importWalk(page) {
 test('@walks a hike is sent to someone without a network', async ({ page, context }) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await openPlace(page, "Tour des lacs d'Ayous");
-  await page.getByRole('button', { name: /^Tell someone/ }).click();
+  await pressButton(page, /^Tell someone/);
   await context.setOffline(true);
-  await page.getByRole('button', { name: 'Be back 30 minutes later' }).click();
+  await pressButton(page, 'Be back 30 minutes later');
   const [time] = (await page.getByText(/^Back by/).textContent()).match(/\d+:\d+/);
   await expectNoAccessibilityViolations(page);
-  await page.getByRole('button', { name: 'Send the message' }).click();
+  await pressButton(page, 'Send the message');
   await expect(page.getByText('Message copied')).toBeVisible();
 
   const message = await page.evaluate(() => navigator.clipboard.readText());
@@ -57,7 +58,7 @@ test('@walks a private walk has its dangers and its offline map', async ({ page,
   const [lon, lat] = points[10];
   const author = await createContributor(backend);
   await author.sendRequest('POST', '/dangers', { placeId: place.id, lon, lat, type: 'rockfall' });
-  await page.getByRole('button', { name: /offline/ }).click();
+  await pressButton(page, /offline/);
   await expect(page.getByRole('button', { name: 'Manage' })).toBeVisible({
     timeout: REGION_TIMEOUT_MS,
   });
@@ -72,15 +73,15 @@ test('@walks a backup moves a walk and its checklist to another browser', async 
   baseURL,
 }) => {
   await importWalk(page);
-  await page.getByRole('button', { name: 'Add to plan' }).click();
+  await pressButton(page, 'Add to plan');
   const expectedGpx = await downloadFile(page, /GPX/);
   await page.goto('/profile');
-  await page.getByRole('button', { name: 'Backup' }).click();
+  await pressButton(page, 'Backup');
   const backup = await downloadFile(page, 'Create a backup');
 
   const newPage = await browser.newPage({ baseURL });
   await newPage.goto('/profile');
-  await newPage.getByRole('button', { name: 'Backup' }).click();
+  await pressButton(newPage, 'Backup');
   for (const [buffer, expectedText] of [
     [backup.subarray(0, -100), 'This backup is incomplete'],
     [backup, 'Restored: 1 walk, 1 checklist.'],
