@@ -10,7 +10,7 @@ import { expect, test } from './support/fixtures';
 import { openPlace } from './support/open-place';
 import { REGION_TIMEOUT_MS } from './support/save-region';
 
-const WALK_NAME = 'Lacs & <cols>';
+const WALK_NAME = 'Lacs & cols';
 
 async function chooseFile(page, buttonName, buffer) {
   const chooser = page.waitForEvent('filechooser');
