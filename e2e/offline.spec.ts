@@ -119,7 +119,7 @@ test(
     await page.getByRole('searchbox').fill('plage');
     await expect(page.getByText('No saved place found')).toBeVisible();
     isServerUnresponsive = false;
-    await expect(page.getByTestId('place-card').first()).toContainText('Plage');
+    await expect(page.getByTestId('place-card').first()).toContainText('Beach');
     await expect(page.getByText('Showing places from your offline maps only.')).toBeHidden();
   },
 );
