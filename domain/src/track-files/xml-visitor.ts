@@ -7,6 +7,8 @@ export interface XmlVisitor {
   ) => void;
   /** `text` is that of an element without children. */
   closeElement: (element: string, parent: string | undefined, text: string) => void;
+  /** Completes the document after its last element, and awaits `yieldIfDue` between steps. */
+  finishDocument?: (yieldIfDue: () => Promise<void>) => Promise<void>;
 }
 
 /** The events of a SAX parser, such as saxes, that a visitor needs. */

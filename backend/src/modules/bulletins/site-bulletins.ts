@@ -73,8 +73,11 @@ function listAvalancheZones(
       .filter(({ maxElevationM }) => (maxElevationM ?? Infinity) >= AVALANCHE_MIN_ELEVATION_M)
       .map((crossing) => ({ ...crossing, kind: 'avalanche' }));
   }
+  // A private track has no department of its own.
+  const departmentCode =
+    site.departmentCode ?? crossings.find(({ kind }) => kind === 'department')?.code;
   const isMountain =
-    MASSIF_DEPARTMENT_CODES.includes(site.departmentCode ?? '') &&
+    MASSIF_DEPARTMENT_CODES.includes(departmentCode ?? '') &&
     [site, ...points].some(({ elevationM }) => (elevationM ?? 0) >= AVALANCHE_MIN_ELEVATION_M);
   return isMountain ? [{ kind: 'avalanche', code: null, name: null }] : [];
 }

@@ -51,7 +51,7 @@ describe('POST /tracks/report', () => {
     expect(report.weather.days).toEqual((await getJson('/weather')).days);
     expect(report.highestPointWeather.elevationM).toBe(1400);
     expect(report.climate.months).toEqual((await getJson('/climate')).months);
-    expect(report.bulletinReport.coverage.map(({ kind }) => kind)).toContain('vigilance');
+    expect(report.bulletinReport.coverage.map(({ kind }) => kind)).toEqual(['vigilance', 'fire', 'avalanche']);
   });
 
   it('leaves the figures unknown without any elevation', async () => {

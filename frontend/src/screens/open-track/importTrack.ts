@@ -1,9 +1,11 @@
+import { truncateText } from '@vadrouille/domain/i18n/truncate-text';
 import type { FileTrack, TrackDocument } from '@vadrouille/domain/track-files/track-document';
 import { joinAdjacentSegments } from '@vadrouille/domain/trails/join-segments';
 import { limitPointCount } from '@vadrouille/domain/walks/limit-point-count';
 import { WALK_MAX_SEGMENT_COUNT, WALK_NAME_MAX_LENGTH } from '@vadrouille/domain/walks/limits';
 import type { WalkSummary } from '@vadrouille/domain/walks/walk';
 
+import { createTimeSlicer } from '@/services/createTimeSlicer';
 import type { FileSource } from '@/services/track-files/pendingTrackFile';
 import { TrackFileError } from '@/services/track-files/TrackFileError';
 import { saveWalk } from '@/services/walks/walkStorage';
@@ -24,6 +26,7 @@ export async function importTracks(
   tracks: readonly FileTrack[],
   defaultName: string,
 ): Promise<WalkSummary> {
+  const yieldIfDue = createTimeSlicer();
   const segments = joinAdjacentSegments(tracks.flatMap((track) => track.segments));
   if (segments.length > WALK_MAX_SEGMENT_COUNT) throw new TrackFileError('tooManyParts');
   const track = limitPointCount(segments);
@@ -31,8 +34,9 @@ export async function importTracks(
   const trackName = tracks.length === 1 ? tracks[0]?.name : undefined;
   const name = trackName ?? file.name ?? file.fileName ?? defaultName;
   const hasTimes = track.length > 0 && timesMs.every((times) => times.every(Number.isFinite));
+  await yieldIfDue();
   return saveWalk({
-    name: name.slice(0, WALK_NAME_MAX_LENGTH).trim(),
+    name: truncateText(name, WALK_NAME_MAX_LENGTH),
     origin: 'file',
     track,
     timesMs: hasTimes ? timesMs : undefined,

@@ -7,13 +7,16 @@ import {
 import type { XmlVisitor } from '@vadrouille/domain/track-files/xml-visitor';
 import type { TrackPoint, TrackSegment } from '@vadrouille/domain/trails/track';
 
-function parseCoordinates(text: string): TrackSegment {
-  // Google Earth tolerates spaces around the commas of a tuple.
-  const tuples = text.replace(/ ?, +| ,/g, ',').match(/\S+/g) ?? [];
-  return tuples.map((tuple) => {
+const STEP_POINT_COUNT = 1000;
+
+/** Google Earth tolerates spaces around the commas of a tuple. */
+const TUPLE = /[^\s,]+(?: ?, *[^\s,]+){0,2}/g;
+
+function* parseCoordinates(text: string): Generator<TrackPoint> {
+  for (const [tuple] of text.matchAll(TUPLE)) {
     const [lon, lat, elevation] = tuple.split(',');
-    return parsePoint(lon, lat, elevation);
-  });
+    yield parsePoint(lon, lat, elevation);
+  }
 }
 
 /** A placemark's lines make one track, and each of its points a waypoint. Polygons are ignored. */
@@ -22,8 +25,17 @@ export function createKmlVisitor(document: TrackDocument): XmlVisitor {
   let points: TrackPoint[] = [];
   let timedPoints: TrackSegment = [];
   let timesMs: number[] = [];
+  // One element holds all the points of a line, so its text is parsed in steps.
+  const lineTexts = new Map<TrackSegment, string>();
 
   return {
+    async finishDocument(yieldIfDue): Promise<void> {
+      for (const [segment, text] of lineTexts) {
+        for (const point of parseCoordinates(text)) {
+          if (segment.push(point) % STEP_POINT_COUNT === 1) await yieldIfDue();
+        }
+      }
+    },
     openElement(element): void {
       if (element === 'Placemark') [placemark, points] = [{ segments: [] }, []];
       if (element === 'Track') [timedPoints, timesMs] = [[], []];
@@ -39,11 +51,14 @@ export function createKmlVisitor(document: TrackDocument): XmlVisitor {
           timedPoints.push(parsePoint(lon, lat, elevation));
           break;
         }
-        case 'LineString/coordinates':
-          placemark.segments.push(parseCoordinates(text));
+        case 'LineString/coordinates': {
+          const segment: TrackSegment = [];
+          placemark.segments.push(segment);
+          lineTexts.set(segment, text);
           break;
+        }
         case 'Point/coordinates':
-          points.push(...parseCoordinates(text).slice(0, 1));
+          points.push(...[...parseCoordinates(text)].slice(0, 1));
           break;
         case 'Placemark/name':
           placemark.name = text;

@@ -6,7 +6,7 @@ import {
 } from '@vadrouille/domain/track-files/track-document';
 import { computePointDistanceM, type Track } from '@vadrouille/domain/trails/track';
 
-import { createTimeSlicer } from './createTimeSlicer';
+import { createTimeSlicer } from '../createTimeSlicer';
 import { splitFitFile } from './splitFitFile';
 import { TrackFileError } from './TrackFileError';
 

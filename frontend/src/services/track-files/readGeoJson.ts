@@ -6,7 +6,7 @@ import {
 } from '@vadrouille/domain/track-files/track-document';
 import type { Track, TrackPoint } from '@vadrouille/domain/trails/track';
 
-import { createTimeSlicer } from './createTimeSlicer';
+import { createTimeSlicer } from '../createTimeSlicer';
 import { TrackFileError } from './TrackFileError';
 
 /** Any GeoJSON object. Each field is checked where it is read. */

@@ -35,6 +35,7 @@ it.each([
   ['GPX', formatGpx(TRACK), NAME, true],
   ['GPX after a byte order mark and a blank line', `\uFEFF\n${formatGpx(TRACK)}`, NAME, true],
   ['KML', formatKml(NAME, LINE), NAME, false],
+  ['KML with spaces in its tuples', formatKml(NAME, LINE).replaceAll(',', ', '), NAME, false],
   ['KMZ', createKmz(formatKml(NAME, LINE)), NAME, false],
   ['TCX', formatTcx(NAME, LINE), NAME, true],
   ['GeoJSON', formatGeoJson(NAME, LINE), NAME, false],

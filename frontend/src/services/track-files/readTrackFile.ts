@@ -1,3 +1,4 @@
+import { truncateText } from '@vadrouille/domain/i18n/truncate-text';
 import {
   filterUsableTracks,
   InvalidPositionError,
@@ -7,7 +8,7 @@ import { TRACK_FILE_MAX_BYTES, WALK_MAX_WAYPOINT_COUNT } from '@vadrouille/domai
 import { decodeHTML } from 'entities/decode';
 
 import type { PickedFile } from '../files/pickedFile';
-import { createTimeSlicer } from './createTimeSlicer';
+import { createTimeSlicer } from '../createTimeSlicer';
 import { decodeChunks, readHeader } from './decodeChunks';
 import { inflateKmz } from './inflateKmz';
 import { readFit } from './readFit';
@@ -54,7 +55,7 @@ function convertToPlainText(html: string | undefined): string | undefined {
   const text = html?.slice(0, 10 * TEXT_MAX_LENGTH).replace(/<\/?[a-z][^<>]*>/gi, ' ') ?? '';
   // `repairXml` also escapes the ampersands of a CDATA section.
   const plainText = decodeHTML(text.replaceAll('&amp;', '&')).replace(/\s+/g, ' ').trim();
-  return plainText.slice(0, TEXT_MAX_LENGTH).normalize() || undefined;
+  return truncateText(plainText.normalize(), TEXT_MAX_LENGTH) || undefined;
 }
 
 /** Resolves with at least one track or waypoint. Rejects with a `TrackFileError` for a bad file. */

@@ -6,7 +6,7 @@ import {
 import { attachVisitor, type XmlVisitor } from '@vadrouille/domain/track-files/xml-visitor';
 import { SaxesParser } from 'saxes';
 
-import { createTimeSlicer } from './createTimeSlicer';
+import { createTimeSlicer } from '../createTimeSlicer';
 import { createKmlVisitor } from './kmlVisitor';
 import { createTcxVisitor } from './tcxVisitor';
 import { TrackFileError } from './TrackFileError';
@@ -65,5 +65,6 @@ export async function readXml(chunks: Iterable<string>): Promise<TrackDocument> 
   }
   isEnded = true;
   parser.close();
+  await visitor?.finishDocument?.(yieldIfDue);
   return document;
 }

@@ -6,6 +6,7 @@ import {
   walkGeometrySchema,
 } from '@vadrouille/domain/walks/walk-geometry';
 
+import { createTimeSlicer } from '../createTimeSlicer';
 import { createUuid } from '../createUuid';
 import { deleteTextFile } from '../files/textFiles';
 import { decodeStoredState, encodeStoredState, type StoredFormat } from '../storage/storedState';
@@ -52,6 +53,7 @@ export async function saveWalk(input: WalkInput): Promise<WalkSummary> {
   const { id = createUuid(), waypoints = [] } = input;
   const geometry = { ...input, waypoints };
   const previous = findWalk(id);
+  const yieldIfDue = createTimeSlicer();
   const summary = walkSummarySchema.parse({
     ...previous,
     ...input,
@@ -60,6 +62,7 @@ export async function saveWalk(input: WalkInput): Promise<WalkSummary> {
     createdAt: input.createdAt ?? previous?.createdAt ?? Date.now(),
     updatedAt: input.updatedAt ?? Date.now(),
   });
+  await yieldIfDue();
   await writeWalkGeometry(id, geometry);
   const isStored = await addToIndex(summary);
   if (isStored) return summary;
