@@ -39,6 +39,10 @@ describe('POST /tracks/report', () => {
       category: 'waterfall',
       ...offsetCoordinates(TRAILHEAD, 50, 1000),
     });
+    await sql`INSERT INTO bulletin_zones
+      VALUES ('department', '38', 'Isère', ST_Multi(ST_MakeEnvelope(5, 44, 7, 46, 4326)))`.execute(
+      database,
+    );
     const getJson = async (path) => (await server.inject(`/places/${id}${path}`)).json();
 
     const response = await postTrack({ track: [LINE] });
@@ -51,7 +55,11 @@ describe('POST /tracks/report', () => {
     expect(report.weather.days).toEqual((await getJson('/weather')).days);
     expect(report.highestPointWeather.elevationM).toBe(1400);
     expect(report.climate.months).toEqual((await getJson('/climate')).months);
-    expect(report.bulletinReport.coverage.map(({ kind }) => kind)).toEqual(['vigilance', 'fire', 'avalanche']);
+    expect(report.bulletinReport.coverage.map(({ kind }) => kind)).toEqual([
+      'vigilance',
+      'fire',
+      'avalanche',
+    ]);
   });
 
   it('leaves the figures unknown without any elevation', async () => {
