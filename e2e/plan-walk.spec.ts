@@ -24,7 +24,7 @@ test('a loop from here is chosen and saved', { tag: '@walks' }, async ({ page })
   await expectColorShare(page.getByTestId('map-view'), TRACK_COLOR, 0.002);
   await expectNoAccessibilityViolations(page);
 
-  await pressButton(page, 'Save this loop');
+  await pressButton(page, /^Save the .+ loop$/);
   await expect(page.getByRole('heading', { name: /^[45]\.\d\skm loop/ })).toBeVisible();
 });
 

@@ -5,8 +5,8 @@ import { placeCategorySchema } from '../places/category';
 import { routeSchema, travelDateSchema } from './route';
 
 export const MAX_LOOP_COUNT = 3;
-export const LOOP_DISTANCE_RANGE_KM = { min: 1, max: 40 };
-export const LOOP_DURATION_RANGE_MIN = { min: 15, max: 480 };
+const LOOP_DISTANCE_RANGE_KM = { min: 1, max: 40 };
+const LOOP_DURATION_RANGE_MIN = { min: 15, max: 480 };
 
 /** The largest relative difference between a loop and the requested length or duration. */
 export const MAX_LOOP_ERROR = 0.15;

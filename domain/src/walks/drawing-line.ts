@@ -48,11 +48,7 @@ export function createRoutedLeg(
 }
 
 /** Returns the stored leg between two points. One stored for the other direction is reversed. */
-export function findLeg(
-  legs: Drawing['legs'],
-  from: Coordinates,
-  to: Coordinates,
-): DrawnLeg | undefined {
+function findLeg(legs: Drawing['legs'], from: Coordinates, to: Coordinates): DrawnLeg | undefined {
   const [leg, oppositeLeg] = [legs[getLegKey(from, to)], legs[getLegKey(to, from)]];
   if (leg || !oppositeLeg) return leg;
   const parts = oppositeLeg.parts.map((part) => ({ ...part, line: [...part.line].reverse() }));

@@ -9,7 +9,7 @@ export const ROUTED_WALK_ATTRIBUTES = { toleranceM: 1, hasModelElevation: true }
 /** Paths are legible from this zoom. */
 const PLANNING_ZOOM = 15;
 
-const TRACK_FIT = { insets: { top: 32, right: 64, bottom: 40, left: 32 }, maxZoom: 16 };
+const TRACK_FIT = { insets: { top: 32, right: 64, bottom: 48, left: 32 }, maxZoom: 16 };
 
 export function createPointTarget(center: Coordinates): CameraTarget {
   return { center, zoom: PLANNING_ZOOM };

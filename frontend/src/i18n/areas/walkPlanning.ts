@@ -46,7 +46,8 @@ export const walkPlanning = defineMessages({
       thinNetwork:
         'There are too few paths here for a loop of this size. Try another length, duration or start.',
       noNetwork: 'We have no paths for this area. Try another start, or draw your walk.',
-      save: 'Save this loop',
+      save: 'Save the loop',
+      saveSelected: 'Save the {{distance}} loop',
       defaultName: '{{distance}} loop',
     },
   },
@@ -96,7 +97,8 @@ export const walkPlanning = defineMessages({
         'Il y a trop peu de chemins ici pour une telle boucle. Essayez une autre distance, une autre durée ou un autre départ.',
       noNetwork:
         'Nous n’avons pas les chemins de ce secteur. Essayez un autre départ, ou dessinez votre balade.',
-      save: 'Enregistrer cette boucle',
+      save: 'Enregistrer la boucle',
+      saveSelected: 'Enregistrer la boucle de {{distance}}',
       defaultName: 'Boucle de {{distance}}',
     },
   },

@@ -55,7 +55,7 @@ export function LoopTargetPicker({ kind, value }: LoopTarget): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  kinds: { flexGrow: 1, flexBasis: 170 },
+  kinds: { flexGrow: 1, flexBasis: 144 },
   stepper: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
-  value: { flexGrow: 1, minWidth: 88, textAlign: 'center' },
+  value: { flexGrow: 1, minWidth: 84, textAlign: 'center' },
 });

@@ -60,7 +60,7 @@ export function LoopsScreen(): ReactElement {
       fullWidth
       title={title}
       header={<ScreenHeader hasBackButton title={title} parentHref={WALKS_HREF} />}
-      footer={selectedLoop && <SaveLoopButton loop={selectedLoop} />}
+      footer={<SaveLoopButton loop={selectedLoop} />}
     >
       <PlanningMap
         mapRef={mapRef}

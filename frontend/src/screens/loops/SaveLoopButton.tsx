@@ -14,14 +14,15 @@ import { useIsMounted } from '@/services/useIsMounted';
 import { getWalkHref } from '@/services/walks/walkNavigation';
 import { saveWalk } from '@/services/walks/walkStorage';
 
-export function SaveLoopButton({ loop }: { loop: Loop }): ReactElement {
+/** Shown without a loop too, so that the map keeps its size when the loops arrive. */
+export function SaveLoopButton({ loop: selectedLoop }: { loop?: Loop }): ReactElement {
   const { t } = useTranslation(['walkPlanning', 'walks']);
   const { formatTrackDistance } = useFormatters();
   const api = useApi();
   const isMounted = useIsMounted();
   const [isSaving, setIsSaving] = useState(false);
 
-  async function saveLoop(): Promise<void> {
+  async function saveLoop(loop: Loop): Promise<void> {
     setIsSaving(true);
     const title = t('loops.defaultName', { distance: formatTrackDistance(loop.distanceM / 1000) });
     const fullName = [title, ...loop.places.slice(0, 1).map(({ name }) => name)].join(' · ');
@@ -38,5 +39,18 @@ export function SaveLoopButton({ loop }: { loop: Loop }): ReactElement {
     }
   }
 
-  return <Button label={t('loops.save')} loading={isSaving} onPress={() => void saveLoop()} />;
+  return (
+    <Button
+      label={
+        selectedLoop
+          ? t('loops.saveSelected', {
+              distance: formatTrackDistance(selectedLoop.distanceM / 1000),
+            })
+          : t('loops.save')
+      }
+      disabled={!selectedLoop}
+      loading={isSaving}
+      onPress={() => selectedLoop && void saveLoop(selectedLoop)}
+    />
+  );
 }

@@ -3,6 +3,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { listWalks } from '@/services/walks/walksStore';
 
 import { advanceTime } from '../../../test/advanceTime';
+import { TEST_PLACE } from '../../../test/createPlaceRoutes';
 import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 import { replyWithError } from '../../../test/stubHttp';
@@ -37,8 +38,8 @@ function createLoop(distanceM, overrides) {
   };
 }
 
-async function openLoops(reply) {
-  const routes = { '/loops': reply, '/places': { items: [], nextCursor: null } };
+async function openLoops(reply, hikes = []) {
+  const routes = { '/loops': reply, '/places': { items: hikes, nextCursor: null } };
   const { requests } = await renderApp('/find-loop?from=6,45', { routes });
   await advanceTime(100);
   return () => requests.findLast(({ path }) => path === '/loops').params;
@@ -52,9 +53,33 @@ it('saves the chosen loop as a walk, after its warning', async () => {
   expect(screen.getByText(/\(T3\)/)).toBeVisible();
 
   await advanceTime(500);
-  await pressButton('Save this loop');
+  await pressButton(/^Save the 5\.2\skm loop/);
   await advanceTime(100);
   expect(listWalks()).toMatchObject([{ origin: 'loop', name: '5.2\u00A0km loop · Tour du Guet' }]);
+});
+
+it('lists the catalogue loops nearest to the chosen length first', async () => {
+  const hikes = [20, 6, 5].map((distanceKm, index) => ({
+    ...TEST_PLACE,
+    id: CASTLE.id.replace(/.$/, index),
+    name: `Circuit ${distanceKm}`,
+    category: 'trail',
+    distanceKm: 0.4,
+    weatherScore: 3,
+    trail: {
+      distanceKm,
+      gainM: 100,
+      durationMin: 90,
+      difficulty: 'easy',
+      isLoop: true,
+      isDemo: false,
+      isApproximate: false,
+      figureSource: 'track',
+    },
+  }));
+  await openLoops({ items: [createLoop(4900)], isDemo: false }, hikes);
+  const texts = screen.getAllByText(/^Circuit|^Made for you/).map(({ props }) => props.children);
+  expect(texts).toEqual(['Circuit 5', 'Circuit 6', 'Made for you']);
 });
 
 it('requests the chosen length or duration', async () => {
@@ -73,5 +98,5 @@ it.each([
 ])('explains why there is no loop (%#)', async (reply, expectedText) => {
   await openLoops(reply);
   expect(screen.getByText(expectedText)).toBeVisible();
-  expect(screen.queryByRole('button', { name: 'Save this loop' })).toBeNull();
+  expect(screen.getByRole('button', { name: 'Save the loop' })).toBeDisabled();
 });

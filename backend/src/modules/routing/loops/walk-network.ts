@@ -26,7 +26,7 @@ export interface NetworkEdge extends WayProperties {
   cost: number;
 }
 
-export interface NetworkNode {
+interface NetworkNode {
   position: Position;
   edgeIndexes: number[];
 }
