@@ -12,6 +12,7 @@ import '@/features/submissions/draftsStore';
 import '@/features/trips/tripsStore';
 import '@/features/uploads/uploadsStore';
 import '@/features/weather/weatherCache';
+import '@/screens/draw-walk/drawingDrafts';
 import '@/services/coverReplacements';
 import '@/services/offline/recentRoutes';
 import '@/services/offline/viewedTowns';

@@ -10,7 +10,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { useWalkQuery } from '@/features/walks/useWalkQuery';
 import { WALKS_HREF } from '@/services/walks/walkNavigation';
 
-import { createDraft, draftsStore } from './drawingDrafts';
+import { createDraft } from './drawingDrafts';
 import { DrawingEditor } from './DrawingEditor';
 
 /** Draws a new walk, or edits the drawn walk of the parameter `id`. */
@@ -18,10 +18,9 @@ export function DrawWalkScreen(): ReactElement {
   const { t } = useTranslation('walks');
   const { id } = useLocalSearchParams<{ id?: string }>();
   const { data: walk, isError, refetch } = useWalkQuery(id ?? '');
-  const isHydrated = draftsStore.useIsHydrated();
   const drawing = walk?.drawing;
   const initialDraft = useMemo(() => createDraft(id || undefined, drawing), [id, drawing]);
-  if (isHydrated && (!id || drawing)) return <DrawingEditor key={id} initialDraft={initialDraft} />;
+  if (!id || drawing) return <DrawingEditor key={id} initialDraft={initialDraft} />;
 
   const title = t('create.draw.label');
   const isMissing = Boolean(id) && walk !== undefined && !drawing;

@@ -13,7 +13,6 @@ const draftSchema = drawingSchema.extend({
 });
 export type Draft = z.infer<typeof draftSchema>;
 
-/** Loaded with its screen, which waits for `useIsHydrated`. */
 export const draftsStore = createPersistedStore({
   name: 'drawingDrafts',
   version: 1,
