@@ -173,7 +173,7 @@ test.describe('with location', () => {
     await pressButton(page, 'Close');
     await pressButton(page, 'End');
     await pressButton(page, 'End navigation');
-    await expect(page.getByRole('tab', { name: 'Explore' })).toBeVisible();
+    await expect(page).toHaveURL(/walk-summary/);
     await expect(page.getByRole('button', { name: /resume navigation$/ })).toBeHidden();
   });
 });

@@ -119,9 +119,8 @@ export function ActiveNavigationBar(): ReactElement | null {
   const status = useRecordingStatus();
   const pathname = usePathname();
   if (pathname === '/navigation') return null;
-  if (guidance && status !== 'interrupted') return <GuidanceBar guidance={guidance} />;
-  if (status !== 'idle' && pathname !== '/record') return <RecordingBar status={status} />;
-  return guidance && <GuidanceBar guidance={guidance} />;
+  if (guidance) return <GuidanceBar guidance={guidance} />;
+  return status !== 'idle' && pathname !== '/record' ? <RecordingBar status={status} /> : null;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
