@@ -64,21 +64,25 @@ export function listPlacesByPopularity(
   return executeSelection(database, selectRankedPlaces(ranking), { ...range, isPrepared });
 }
 
+/** To reach a remote area, a nearest-neighbour scan would read every place that is nearer. */
+function mayBeRemote(criteria: PlaceCriteria & { near: Coordinates }): boolean {
+  const { near, bbox, region, area, areaIds, departmentCodes, circle } = criteria;
+  const hasExtent = Boolean(region ?? area ?? areaIds?.[0] ?? departmentCodes ?? circle);
+  return hasExtent || (bbox !== undefined && !isInBoundingBox(near, bbox));
+}
+
 export function listPlacesByDistance(
   database: Database,
   criteria: PlaceCriteria & { near: Coordinates },
   range: PlaceRange,
 ): Promise<SortedPlaceRow[]> {
   const { after, rowCount } = range;
-  const { near, radiusKm, bbox, region, area } = criteria;
+  const { near, radiusKm } = criteria;
   // A radius only ends the list, so it applies afterwards if that leaves a stable plan.
   const isPrepared = hasStablePlan({ ...criteria, radiusKm: undefined });
   const scanCriteria = isPrepared ? { ...criteria, radiusKm: undefined } : criteria;
-  // To reach a remote area, a nearest-neighbour scan would read every place that is nearer.
-  const mayBeRemote =
-    Boolean(region ?? area) || (bbox !== undefined && !isInBoundingBox(near, bbox));
   const distanceM =
-    mayBeRemote || hasCorrelatedCriteria(criteria)
+    mayBeRemote(criteria) || hasCorrelatedCriteria(criteria)
       ? buildUnindexedDistanceM(near)
       : buildDistanceM(near);
   // A nearest-neighbour scan cannot break ties, so it returns them all for the outer sort.

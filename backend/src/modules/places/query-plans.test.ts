@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { PLACE_CATEGORIES } from '@vadrouille/domain/places/category';
 import { CompiledQuery, sql } from 'kysely';
 import { expect, it, vi } from 'vitest';
@@ -5,10 +7,13 @@ import { expect, it, vi } from 'vitest';
 import { startFileBackend } from '../../../../test/backend-fixture';
 import { PreparingClient } from '../../infrastructure/database/prepared-statements';
 import { FAVORABLE_BIT } from './day-code';
+import { listNearCandidates } from './nearby-mix.repository';
 import { listPlacesByRelevance } from './place-relevance.repository';
 import { listPlacesByDistance, listPlacesByPopularity } from './place-search.repository';
 import { listPlacesByWeather, listVicinityByWeather } from './place-weather-order.repository';
+import { listPlacesAround } from './places.repository';
 import { findBestCorrection } from './query-correction.repository';
+import { listPlacesInCircle } from './query-reading.repository';
 import { buildPlaceSearchVector, flushSearchIndexes } from './search-index.repository';
 import { listTypicalKeys } from './search-keys';
 
@@ -97,6 +102,8 @@ it.each([
 });
 
 it.each([
+  [listPlacesByDistance, { departmentCodes: ['56'] }, 'places_department_index'],
+  [listPlacesByDistance, { circle: { lon: 6, lat: 44, radiusKm: 50 } }, 'places_lat_lon_index'],
   [listPlacesByDistance, { region: 'brittany' }, 'places_department_index'],
   [listPlacesByDistance, { words: ['aqueduc'], category: ['trail'] }, 'places_search_index'],
   [listPlacesByPopularity, { words: ['aqueduc'], category: ['trail'] }, 'places_search_index'],
@@ -127,6 +134,20 @@ it('reads a broad text from the text index by band, and stops early', async () =
   );
   expect(bandPlans[0]).toMatch(/Index Cond: .*search_vector @@.*width_bucket/);
   expect(bandPlans.length).toBeLessThanOrEqual(3);
+});
+
+it('ranks the circle of a question from an index alone', async () => {
+  const criteria = { circle: { ...NEAR, radiusKm: 25 } };
+  const [plan] = await explainStatements(() => listPlacesInCircle(database, criteria, NEAR, RANGE));
+  expect(plan).toContain('Index Only Scan using places_lat_lon_index');
+});
+
+it.each([
+  ['the mix', () => listNearCandidates(database, {}, { origin: NEAR, radiusKm: 40, ...RANGE })],
+  ['nearby places', () => listPlacesAround(database, { id: randomUUID(), ...NEAR }, RANGE)],
+])('selects the candidates of %s from an index alone', async (_, listRows) => {
+  const [plan] = await explainStatements(listRows);
+  expect(plan).toContain('Index Only Scan using places_lat_lon_index');
 });
 
 it('reads only the highest weather score when it fills the page', async () => {
