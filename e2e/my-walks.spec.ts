@@ -19,6 +19,8 @@ async function pickFile(page, name, content) {
   await (await chooserPromise).setFiles({ name, mimeType: 'application/octet-stream', buffer });
 }
 
+test.use({ serviceWorkers: 'allow' });
+
 test.describe('my walks', { tag: '@walks' }, () => {
   test('a chosen track has what a hike has, also offline', async ({ page }) => {
     const { lon, lat } = offsetCoordinates(TRAILHEAD, 0, 1000);
@@ -42,6 +44,7 @@ test.describe('my walks', { tag: '@walks' }, () => {
     const walkId = page.url().split('/').at(-1);
     expect(urls.filter((url) => url.includes(`/places/${walkId}`))).toEqual([]);
 
+    await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
     await disconnectAndReload(page);
     await expectHikeSections();
     await pressButton(page, 'Start trail');

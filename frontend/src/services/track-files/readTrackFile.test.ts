@@ -17,7 +17,7 @@ const NAME = 'Crête de l’Étang';
 // prettier-ignore
 const LINE = createLine([[0, 0, 1000], [0, 5000, 1400]], 10);
 const TRACK = formatGpxTrack(NAME, LINE);
-const WAYPOINT = '<wpt lat="45" lon="6"><name>Source</name></wpt>';
+const WAYPOINT = '<wpt lat="45" lon="6"><name>Source</name><desc>&lt;b>Potable&lt;/b></desc></wpt>';
 
 function readContent(content, sizeBytes?) {
   const bytes = new Uint8Array(Buffer.from(content));
@@ -53,7 +53,8 @@ it.each([
 it.each([
   ['Lacs & cols', 'Lacs & cols'],
   ['Lacs &amp; cols', 'Lacs & cols'],
-  ['<![CDATA[<b>Lacs</b> & cols]]>', 'Lacs & cols'],
+  ['<![CDATA[Lacs & <cols>]]>', 'Lacs & <cols>'],
+  ['Monts&notre vallée', 'Monts&notre vallée'],
   ['Lacs&nbsp;d&eacute;gelés', 'Lacs dégelés'],
   ['Lacs\u0001gelés', 'Lacs gelés'],
 ])('reads the name %j', async (xml, name) => {
@@ -70,7 +71,7 @@ it('reads a route as a track, and a file of waypoints alone', async () => {
   expect((await readContent(formatGpx(route))).tracks[0].segments[0]).toHaveLength(2);
   expect(await readContent(formatGpx(WAYPOINT))).toMatchObject({
     tracks: [],
-    waypoints: [{ name: 'Source', lat: 45, lon: 6 }],
+    waypoints: [{ name: 'Source', description: 'Potable', lat: 45, lon: 6 }],
   });
 });
 

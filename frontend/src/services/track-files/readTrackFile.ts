@@ -5,7 +5,7 @@ import {
   type TrackDocument,
 } from '@vadrouille/domain/track-files/track-document';
 import { TRACK_FILE_MAX_BYTES, WALK_MAX_WAYPOINT_COUNT } from '@vadrouille/domain/walks/limits';
-import { decodeHTML } from 'entities/decode';
+import { decodeHTMLStrict } from 'entities/decode';
 
 import type { PickedFile } from '../files/pickedFile';
 import { createTimeSlicer } from '../createTimeSlicer';
@@ -50,11 +50,15 @@ function readDocument(bytes: Uint8Array): Promise<TrackDocument> {
   return (firstCharacter === '<' ? readXml : readGeoJson)(decodeChunks([bytes]));
 }
 
-/** Names and descriptions often contain HTML. The result is shown as text, never as markup. */
-function convertToPlainText(html: string | undefined): string | undefined {
-  const text = html?.slice(0, 10 * TEXT_MAX_LENGTH).replace(/<\/?[a-z][^<>]*>/gi, ' ') ?? '';
+/** A description is HTML in KML, and often in GPX. A name is text. */
+function removeTags(html: string | undefined): string | undefined {
+  return html?.replace(/<\/?[a-z][^<>]*>/gi, ' ');
+}
+
+function convertToPlainText(source: string | undefined): string | undefined {
+  const text = source?.slice(0, 10 * TEXT_MAX_LENGTH) ?? '';
   // `repairXml` also escapes the ampersands of a CDATA section.
-  const plainText = decodeHTML(text.replaceAll('&amp;', '&')).replace(/\s+/g, ' ').trim();
+  const plainText = decodeHTMLStrict(text.replaceAll('&amp;', '&')).replace(/\s+/g, ' ').trim();
   return truncateText(plainText.normalize(), TEXT_MAX_LENGTH) || undefined;
 }
 
@@ -77,7 +81,7 @@ export async function readTrackFile(file: PickedFile): Promise<TrackDocument> {
     waypoints: document.waypoints.map((waypoint) => ({
       ...waypoint,
       name: convertToPlainText(waypoint.name),
-      description: convertToPlainText(waypoint.description),
+      description: convertToPlainText(removeTags(waypoint.description)),
     })),
   };
 }
