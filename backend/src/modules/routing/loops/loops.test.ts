@@ -38,10 +38,14 @@ function createRing(y, tags = {}, highway = 'path') {
 
 /** From 0,`y`, a side of 1 km and two ways back of equal length, by the west and by the east. */
 function createTwinRings(y, westHighway, eastHighway) {
+  const createWay = (x) =>
+    [`1000,${y}`, ...range(y, y + 1001, 50).map((step) => `${x},${step}`), `1000,${y + 1000}`].join(
+      ' ',
+    );
   return [
     [`1000,${y} 1000,${y + 1000}`, 'path'],
-    [`1000,${y} 0,${y} 0,${y + 1000} 1000,${y + 1000}`, westHighway],
-    [`1000,${y} 2000,${y} 2000,${y + 1000} 1000,${y + 1000}`, eastHighway],
+    [createWay(0), westHighway],
+    [createWay(2000), eastHighway],
   ];
 }
 
@@ -65,6 +69,8 @@ await writeFiles(directory, {
   ),
   'osm/roads.osm.pbf': encodeRoads(
     [
+      ...createTwinRings(80_000, 'path', 'path'),
+      ...createTwinRings(85_000, 'path', 'path'),
       ...createGrid(),
       ...createRing(10_000, { 'access:conditional': 'no @ (Nov-May)' }),
       ...FORBIDDEN_RINGS.flatMap(([, ...ring]) => createRing(...ring)),
@@ -78,6 +84,12 @@ await writeFiles(directory, {
       ['0,70000 2000,70000 4000,70000', 'path'],
     ],
     {
+      // The west of the first twin rings, and the east of the second.
+      relations: [2, 6].map((id) => ({
+        id,
+        tags: { type: 'route', route: 'hiking', network: 'lwn', name: `Sentier des Crêtes ${id}` },
+        members: [{ type: 'way', id, role: '' }],
+      })),
       nodeTags: {
         '1000,36000': { barrier: 'gate', access: 'no' },
         '1000,41000': { barrier: 'gate', access: 'private' },
@@ -175,6 +187,15 @@ describe('GET /loops', () => {
       ['Tour du Guet'],
       [],
     ]);
+  });
+
+  it.each([
+    [80_000, 0],
+    [85_000, 2000],
+  ])('prefers a waymarked route at y = %i', async (y, expectedX) => {
+    const [best] = await listLoops(`1000,${y}`);
+    expect(passesPoint(best, `${expectedX},${y + 500}`)).toBe(true);
+    expect(best.waymarkedShare).toBeCloseTo(0.75, 1);
   });
 
   it('lists nothing where the only walk goes out and back', async () => {
