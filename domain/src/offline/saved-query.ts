@@ -6,6 +6,7 @@ import { buildNameKey } from '../search/query-operands';
 import type { Location } from '../search/query-part';
 import { type ResolvedQuery, resolveQuery } from '../search/resolve-query';
 import { isWithinOneEdit } from '../search/typos';
+import { getFilterCategories } from '../trails/hike-filter';
 import type { IndexedPlace } from './archive-format';
 import { searchIndexedPlaces } from './place-search';
 import { createTextMatcher } from './place-text-match';
@@ -67,7 +68,7 @@ function getGazetteer(places: readonly IndexedPlace[]): Gazetteer {
 /** Reads `q` as the server does, with the communes of `places` as its towns. */
 export async function resolveSavedQuery(
   places: readonly IndexedPlace[],
-  { q, category }: PlaceFilter,
+  { q, ...filter }: PlaceFilter,
   today: string,
 ): Promise<ResolvedQuery> {
   if (!q?.trim()) return { criteria: {} };
@@ -75,7 +76,7 @@ export async function resolveSavedQuery(
   return resolveQuery({
     text: q,
     today,
-    category,
+    category: getFilterCategories(filter),
     source: {
       listMatches: async (criteria) => {
         const getBonus = criteria.words && createTextMatcher(criteria.words);

@@ -34,3 +34,8 @@ export function matchesHikeFilter(trail: TrailSummary | undefined, filter: Place
     (!loop || trail?.isLoop === true)
   );
 }
+
+/** Returns the categories that `filter` allows, if it limits them. A hike criterion implies hikes. */
+export function getFilterCategories(filter: PlaceFilter): PlaceFilter['category'] {
+  return matchesHikeFilter(undefined, filter) ? filter.category : ['trail'];
+}

@@ -4,6 +4,7 @@ import { MATCH_SAMPLE_SIZE } from '@vadrouille/domain/search/name-precedence';
 import type { QueryCriteria } from '@vadrouille/domain/search/query-criteria';
 import { type ResolvedQuery, resolveQuery } from '@vadrouille/domain/search/resolve-query';
 import { CITY_MIN_POPULATION } from '@vadrouille/domain/search/select-location';
+import { getFilterCategories } from '@vadrouille/domain/trails/hike-filter';
 
 import type { Database } from '../../infrastructure/database/database';
 import { listNamedTowns } from '../towns/towns.service';
@@ -32,7 +33,7 @@ export async function readQuery(
   const resolved = await resolveQuery({
     text: q,
     today,
-    category: filter.category,
+    category: getFilterCategories(filter),
     source: {
       listMatches: async (criteria: QueryCriteria) => {
         const key = JSON.stringify(criteria);
