@@ -10,7 +10,7 @@ import { listPrefixOperands } from './prefix-lexemes';
 import { buildNameLexeme, buildPluralLexeme, FIELD_WEIGHTS } from './search-vector';
 
 /** A `tsquery` that matches no search vector. */
-export const NO_MATCH_QUERY = '_';
+const NO_MATCH_QUERY = '_';
 
 function formatWeights(fields: readonly SearchField[]): string {
   return fields.map((field) => FIELD_WEIGHTS[field]).join('');
