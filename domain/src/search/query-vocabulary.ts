@@ -16,7 +16,7 @@ const FILLERS = `que, qu, quoi, quel, quelle, ou, où aller, faire, voir, visite
   meilleur, meilleure, top, beau, bel, belle, joli, jolie, sympa, magnifique, superbe, agréable, charmant, charme, pittoresque, typique,
   célèbre, connu, incontournable, immanquable, à ne pas manquer, à ne pas rater, idée, sortie, activité, excursion, escapade, séjour, vacances,
   tourisme, touristique, lieu, endroit, coin, site, spot, chose, curiosité, itinéraire, parcours, liste, horaire, tarif,
-  petit, petite, grand, grande, vieux, vieille, ancien, ancienne, médiéval, médiévale, roman, romane, gothique, historique, sauvage, calme, tranquille,
+  petit, petite, grand, grande, vieux, vieille, ancien, ancienne, médiéval, médiévale, roman, romane, gothique, renaissance, historique, sauvage, calme, tranquille,
   romantique, en amoureux, en couple, entre amis, ombragé, à l ombre, local, locaux, naturel, naturelle, pas cher, à pied, pédestre, en voiture, pique nique,
   accessible, autorisé, autorisée, accepté, admis, ouvert, ouverte, matin, midi, après midi, soir, prochain, semaine, jour, été, hiver, automne, printemps,
   france, ville, centre ville, vieille ville, région, département, massif, côté, route des vins,
@@ -66,11 +66,44 @@ const defineHike = (criteria: QueryCriteria): Meaning => ({
   criteria,
 });
 
+/** The adjectives of an area, by its id: "plages normandes". */
+export const AREA_ADJECTIVES = {
+  alpes: 'alpin, alpine',
+  alsace: 'alsacien, alsacienne, alsatian',
+  ardeche: 'ardéchois, ardéchoise',
+  auvergne: 'auvergnat, auvergnate',
+  bourgogne: 'bourguignon, bourguignonne',
+  bretagne: 'breton, bretonne',
+  corse: 'corse, corsican',
+  dordogne: 'périgourdin, périgourdine',
+  jura: 'jurassien, jurassienne',
+  landes: 'landais, landaise',
+  normandie: 'normand, normande, norman',
+  'pays-basque': 'basque',
+  'pays-de-savoie': 'savoyard, savoyarde',
+  provence: 'provençal, provençale, provençaux',
+  pyrenees: 'pyrénéen, pyrénéenne, pyrenean',
+  var: 'varois, varoise',
+  vendee: 'vendéen, vendéenne',
+  vosges: 'vosgien, vosgienne',
+};
+
+const defineDepartments = (codes: string): Meaning => ({
+  kind: 'area',
+  criteria: { departmentCodes: codes.split(' ') },
+});
+
 // prettier-ignore
 const VOCABULARY: VocabularyEntry[] = [
   [FILLERS, { kind: 'filler' }],
   [LOCATIVES, { kind: 'locative' }],
   ...SUBJECT_VOCABULARY,
+  ...Object.entries(AREA_ADJECTIVES).map(([areaId, phrases]): VocabularyEntry => [phrases, { kind: 'area', areaId }]),
+  ['sud de la france, dans le sud, sud est, south of france, southern france', defineDepartments('04 06 11 13 30 34 66 83 84')],
+  ['méditerranée, côte méditerranéenne, mediterranean', defineDepartments('06 11 13 2A 2B 30 34 66 83')],
+  ['sud ouest, south west, southwest', defineDepartments('09 12 24 31 32 33 40 46 47 64 65 81 82')],
+  ['atlantique, côte atlantique, atlantic, atlantic coast', defineDepartments('17 29 33 40 44 56 64 85')],
+  ['nord de la france, north of france, northern france', defineDepartments('02 59 60 62 80')],
   ['petite balade, petite rando, petite randonnée, petite promenade', defineHike({ maxDurationMin: 120 })],
   ['sentier côtier, sentier du littoral, sentier littoral, chemin côtier, rando côtière, randonnée côtière, balade côtière, coastal walk, coastal path, coastal hike, coastal trail, coast path', defineHike({ highlight: ['sea'] })],
   ['day hike, day walk', defineHike({ minDurationMin: 180, maxDurationMin: 480 })],

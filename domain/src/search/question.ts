@@ -3,7 +3,7 @@ import type { PlaceCategory } from '../places/category';
 import { CATEGORY_WORDS } from './category-words';
 import { splitSearchWords } from './normalize-search-text';
 import type { QueryCriteria, Subject } from './query-criteria';
-import { listWords, type QueryPart, type Token } from './query-part';
+import { countTokens, listWords, type QueryPart, type Token } from './query-part';
 import type { QueryReading, ReadingPart } from './query-reading';
 import { STOP_WORDS } from './search-terms';
 
@@ -14,6 +14,7 @@ const WIDER_RADII_KM = [50, 100];
 const WIDEST_RADIUS_KM = 250;
 
 const CONJUNCTIONS = ['et', 'ou', 'and', 'or'];
+const COMPLEMENT_LINKS = ['d', 'de', 'du', 'sur'];
 
 /** A text that is read as filters. */
 export interface Question {
@@ -35,10 +36,11 @@ function isHike({ subject }: QueryPart): boolean {
 export function combineParts(tokens: readonly Token[], parts: readonly QueryPart[]): QueryPart[] {
   const hasTown = parts.some(({ location }) => location);
   const subjectParts = parts.filter(({ subject }) => subject);
-  const isEnumeration = listWords(tokens, {
+  const linkWords = listWords(tokens, {
     startIndex: subjectParts[0]?.endIndex ?? 0,
     endIndex: subjectParts[1]?.startIndex ?? 0,
-  }).some((word) => CONJUNCTIONS.includes(word));
+  });
+  const isEnumeration = linkWords.some((word) => CONJUNCTIONS.includes(word));
   const hasHike = subjectParts.some(isHike);
   const isAboutHikes = !isEnumeration && (hasHike || subjectParts.length === 0);
   return parts.map((part): QueryPart => {
@@ -56,6 +58,9 @@ export function combineParts(tokens: readonly Token[], parts: readonly QueryPart
         criteria: { subjects: [{ categories: ['trail'], nameWords }] },
       };
     }
+    // The second subject of "plage du lac" describes the first.
+    const isComplement = !isEnumeration && part === subjectParts[1] && linkWords.some((word) => COMPLEMENT_LINKS.includes(word));
+    if (isComplement && !isHike(part) && countTokens(part) === 1) return { kind: 'words', ...range };
     if (isHikeOnly && isAboutHikes) return { ...part, radiusKm: undefined };
     if (radiusKm && hasTown) return { kind: 'how', ...range, radiusKm };
     return isHikeOnly || radiusKm ? { kind: 'filler', ...range } : part;

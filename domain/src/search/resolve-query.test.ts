@@ -1,5 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
+import { findArea } from '../areas/area-table';
+import { AREA_ADJECTIVES } from './query-vocabulary';
 import { queryCriteriaSchema } from './query-criteria';
 import { removeReadingPart } from './query-reading';
 import { resolveQuery } from './resolve-query';
@@ -38,6 +40,9 @@ describe('criteria', () => {
     ['que faire à LYON ?', AROUND_LYON],
     ['plage 56', { category: ['beach'], areaIds: ['morbihan'] }],
     ['top 10 plages 2A', { category: ['beach'], areaIds: ['corse-du-sud'] }],
+    ['plages normandes', { category: ['beach'], areaIds: ['normandie'] }],
+    ['randonnées corses', { category: ['trail'], areaIds: ['corse'] }],
+    ['lac de montagne', { category: ['lake'] }],
     ['villages médiévaux', { category: ['village'] }],
     ['lacs et cascades', { category: ['lake', 'waterfall'] }],
     ['rando lac', { category: ['trail'], highlight: ['lake'] }],
@@ -85,6 +90,10 @@ describe('criteria', () => {
   ])('gives %j criteria that a cursor can carry', async (text) => {
     expect(queryCriteriaSchema.safeParse((await readText(text)).criteria).success).toBe(true);
   });
+});
+
+it.each(Object.keys(AREA_ADJECTIVES))('has the area %s for its adjectives', (areaId) => {
+ expect(findArea(areaId)).toBeDefined();
 });
 
 describe('reading', () => {

@@ -57,24 +57,23 @@ function listUnknownParts(parts: readonly QueryPart[]): QueryPart[] {
   return parts.filter(({ kind }) => kind === 'words');
 }
 
-async function listLocations(
-  { text, source }: Context,
-  spellings: readonly Token[][],
-): Promise<Location[]> {
-  const nameKeys = spellings.flatMap((tokens) =>
-    listLocationRanges(tokens, parseQuery(text, tokens)).map((range) =>
-      buildNameKey(listWords(tokens, range)),
-    ),
+interface Spelling {
+  tokens: readonly Token[];
+  parts: readonly QueryPart[];
+}
+
+async function listLocations({ source }: Context, spellings: readonly Spelling[]): Promise<Location[]> {
+  const nameKeys = spellings.flatMap(({ tokens, parts }) =>
+    listLocationRanges(tokens, parts).map((range) => buildNameKey(listWords(tokens, range))),
   );
   return nameKeys.length > 0 ? source.listLocations([...new Set(nameKeys)]) : [];
 }
 
 function readQuestion(
   { text, today }: Context,
-  tokens: readonly Token[],
+  { tokens, parts }: Spelling,
   locations: readonly Location[],
 ): Question & { locationPart?: LocationPart } {
-  const parts = parseQuery(text, tokens);
   const locationPart = selectLocation(tokens, parts, locations);
   const locatedParts = locationPart ? parseQuery(text, tokens, [locationPart]) : parts;
   return { text, today, tokens, locationPart, parts: combineParts(tokens, locatedParts) };
@@ -110,7 +109,8 @@ async function correctQuestion(
   const spellings = combineAlternatives(alternatives)
     .slice(0, -1)
     .slice(0, RESPELLING_MAX_COUNT)
-    .map((words) => replaceWords(tokens, words));
+    .map((words) => replaceWords(tokens, words))
+.map((respelled) => ({ tokens: respelled, parts: parseQuery(context.text, respelled) }));
   const locations = await listLocations(context, spellings);
   const countUnknown = ({ parts }: Question): number => listUnknownParts(parts).length;
   const getSize = (part?: LocationPart): number =>
@@ -198,10 +198,16 @@ async function resolveTokens(
 
   // "cascade" searches for the best waterfalls, not for a place that is named "La Cascade".
   const isSubjectOnly = parts.length === 1 && parts[0]?.kind === 'what';
-  const matches = isSubjectOnly ? [] : await source.listMatches(asName.criteria);
+  const isWordedAsQuestion = parts.some(({ kind }) => kind !== 'words' && kind !== 'what');
+  const spelling = { tokens, parts };
+  // A probable question needs both lookups, and a probable name only the first.
+  const [matches, earlyLocations] = await Promise.all([
+    isSubjectOnly ? [] : source.listMatches(asName.criteria),
+    isWordedAsQuestion ? listLocations(context, [spelling]) : undefined,
+  ]);
   if (isEvidentName(words, parts, matches)) return asName;
 
-  const question = readQuestion(context, tokens, await listLocations(context, [tokens]));
+  const question = readQuestion(context, spelling, earlyLocations ?? (await listLocations(context, [spelling])));
   const [first] = matches;
   if (first && isLikelierName(words, question.parts, first, question.locationPart)) return asName;
   // Among beaches, "château" is a word of the name.
@@ -216,7 +222,7 @@ async function resolveTokens(
   question.namedPlaceId = matches.find((match) => hasSameTerms(match, words))?.id;
   const resolved = describeQuestion(question);
   const isPlainText = question.parts.every(({ kind }) => kind === 'words');
-  if (isSubjectOnly && !resolved.criteria.subjects) return resolved;
+  if (isSubjectOnly && !resolved.criteria.subjects && !parts[0]?.criteria) return resolved;
   if (!isPlainText && (await hasAnswer(context, question))) return resolved;
   const hasUnknownWords = listUnknownParts(question.parts).length > 0;
   const isNamedAfterArea = first && !question.locationPart && categories.includes(first.category);
@@ -227,7 +233,6 @@ async function resolveTokens(
       () => source.correctName?.(words),
       () => correctQuestion(context, question),
     ];
-    const isWordedAsQuestion = parts.some(({ kind }) => kind !== 'words' && kind !== 'what');
     for (const correctWords of isWordedAsQuestion ? correctors.reverse() : correctors) {
       const correctedWords = await correctWords();
       if (!correctedWords) continue;

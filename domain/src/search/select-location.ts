@@ -24,9 +24,10 @@ const MAJOR_TOWN_MIN_POPULATION = 5000;
 /** From this population, a town prevails over the department of the same name. */
 export const CITY_MIN_POPULATION = 20_000;
 
-/** Among towns of one name, each counts as its population, changed by these. */
-const WHOLE_NAME_FACTOR = 5;
+/** Among towns of one name, each counts as its population, raised for its whole name and its sights. */
+const WHOLE_NAME_FACTOR = 2;
 const FAMOUS_TOWN_BONUS = 30_000;
+const SIGHT_BONUS_FACTOR = 20;
 const SAME_TOWN_MAX_DISTANCE_M = 8000;
 
 /** Of two names of equal length, the later is the location, unless the earlier weighs this much more. */
@@ -36,7 +37,7 @@ export const POSTCODE_PATTERN = /^\d{5}$/;
 
 /** The first words of too many towns to mean one of them. */
 const GENERIC_START_PATTERN =
-  /^(saints?|saintes?|mont|pont|port|val|notre|notre_dame|fort|bois|roche|tour)$/;
+  /^(saints?|saintes?|mont|pont|port|val|notre|notre_dame|fort|bois|roche|tour|haute?s?|basses?|bas|ville)$/;
 
 export interface LocationPart extends QueryPart {
   location: Location;
@@ -92,22 +93,22 @@ function weighTown(
 ): number | undefined {
   const nameKey = buildNameKey(splitSearchWords(town.name));
   const population = (town.population ?? 0) + 1;
-  const isFamous = locations.some(
+  const namedSights = locations.filter(
     (place) =>
-      (place.popularity ?? 0) >= POPULAR_PLACE_MIN_POPULARITY &&
-      `_${buildNameKey(splitSearchWords(place.name))}_`.includes(`_${key}_`) &&
-      computeDistanceM(place, town) <= SAME_TOWN_MAX_DISTANCE_M,
+      place.popularity !== undefined &&
+      computeDistanceM(place, town) <= SAME_TOWN_MAX_DISTANCE_M &&
+      `_${buildNameKey(splitSearchWords(place.name))}_`.includes(`_${key}_`),
   );
-  const weight = population + (isFamous ? FAMOUS_TOWN_BONUS : 0);
-  if (
-    nameKey === key ||
-    town.aliases?.some((alias) => buildNameKey(splitSearchWords(alias)) === key)
-  )
-    return weight * WHOLE_NAME_FACTOR;
+  const fame = Math.max(0, ...namedSights.map(({ popularity = 0 }) => popularity));
+  const bonus = fame >= POPULAR_PLACE_MIN_POPULARITY ? FAMOUS_TOWN_BONUS + fame : fame * SIGHT_BONUS_FACTOR;
+  const weight = population + bonus;
+  const names = [town.name, ...(town.aliases ?? [])];
+  if (names.some((name) => buildNameKey(splitSearchWords(name)) === key)) return population * WHOLE_NAME_FACTOR + bonus;
   if (!nameKey.startsWith(`${key}_`)) return undefined;
   // "Sarlat" is Sarlat-la-Canéda and "Chamonix" is Chamonix-Mont-Blanc.
   const nextWord = nameKey.slice(key.length + 1).split('_')[0]!;
-  return STOP_WORDS.has(nextWord) || weight >= MAJOR_TOWN_MIN_POPULATION ? weight : undefined;
+  const isDistinctive = STOP_WORDS.has(nextWord) || nextWord.startsWith('saint') || key.includes('_');
+  return isDistinctive || weight >= MAJOR_TOWN_MIN_POPULATION ? weight : undefined;
 }
 
 /** A place is a location only for something else: "rando lac de Gaube", "près du Louvre". */

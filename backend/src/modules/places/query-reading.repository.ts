@@ -14,6 +14,7 @@ import {
   ALL_PLACES,
   buildPlaceCondition,
   buildUnindexedDistanceM,
+  hasNonTextCriterion,
   type PlaceCriteria,
 } from './place-conditions.sql';
 import { executeSelection } from './place-search.repository';
@@ -57,8 +58,7 @@ export function listPlacesInCircle(
     { table: 'places', columns: sql`id`, score, ...range },
     buildPlaceCondition(criteria),
   );
-  return executeSelection(database, selectRankedPlaces(topRows, range.rowCount), {
-    ...range,
-    isPrepared: false,
-  });
+  // The index of positions serves any circle, whereas a filter may have a better one.
+  const isPrepared = !hasNonTextCriterion({ ...criteria, category: [], circle: undefined });
+  return executeSelection(database, selectRankedPlaces(topRows), { ...range, isPrepared });
 }
