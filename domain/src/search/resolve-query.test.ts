@@ -10,6 +10,7 @@ const WEDNESDAY = '2027-07-14';
 const LYON = { name: 'Lyon', lon: 4.83, lat: 45.75, population: 520_000, departmentCode: '69' };
 const LOCATIONS = [
   LYON,
+  { name: 'Moulins', lon: 3.33, lat: 46.56, population: 19_000, departmentCode: '03' },
   { name: 'Vienne', lon: 4.87, lat: 45.52, population: 30_000, departmentCode: '38' },
   { name: 'Sarlat-la-Canéda', lon: 1.21, lat: 44.89, population: 9000, departmentCode: '24' },
   { name: 'Château-Thierry', lon: 3.4, lat: 49.04, population: 15_000, departmentCode: '02' },
@@ -70,6 +71,7 @@ describe('criteria', () => {
     ['château à 30 km de Lyon', { lon: LYON.lon, radiusKm: 30 }],
     ['rando à 1h de Lyon', { lon: LYON.lon, radiusKm: 60 }],
     ['rando 10 km autour de Lyon', { lon: LYON.lon, radiusKm: 25 }],
+    ['que faire à Moulins', { lon: 3.33 }],
     ['musée à Vienne', { lon: 4.87 }],
     ['marché sarlat', { lon: 1.21 }],
     ['marché près de sarla', { lon: 1.21 }],

@@ -197,7 +197,7 @@ async function resolveTokens(
   if (parts.length === 0) return asName;
 
   // "cascade" searches for the best waterfalls, not for a place that is named "La Cascade".
-  const isSubjectOnly = parts.length === 1 && parts[0]?.kind === 'what';
+  const isSubjectOnly = parts.length === 1 && parts[0]?.kind === 'what' && !(words.length === 1 && parts[0].subject?.nameWords);
   const isWordedAsQuestion = parts.some(({ kind }) => kind !== 'words' && kind !== 'what');
   const spelling = { tokens, parts };
   // A probable question needs both lookups, and a probable name only the first.

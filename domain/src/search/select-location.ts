@@ -66,7 +66,11 @@ function isAnnounced(
   );
 }
 
-/** Lists the ranges that may name a location. Each has an unknown word or an area, and cuts no area. */
+function hasProperNoun(range: TokenRange, parts: readonly QueryPart[]): boolean {
+  return parts.some((part) => (part.kind === 'words' || part.kind === 'area') && isOverlapping(range, part));
+}
+
+/** Lists the ranges that may name a location. None cuts the name of an area. */
 export function listLocationRanges(
   tokens: readonly Token[],
   parts: readonly QueryPart[],
@@ -80,10 +84,14 @@ export function listLocationRanges(
       (POSTCODE_PATTERN.test(words.join(' ')) || !/\d/.test(words.join(''))) &&
       !GENERIC_START_PATTERN.test(buildNameKey(words)) &&
       overlaps.every(({ kind }) => kind !== 'locative') &&
-      overlaps.some(({ kind }) => kind === 'words' || kind === 'area') &&
+      (hasProperNoun(range, parts) || isAnnounced(tokens, parts, range)) &&
       overlaps.every((part) => part.kind !== 'area' || isContaining(range, part))
     );
   });
+}
+
+function hasWholeName({ name, aliases = [] }: Location, key: string): boolean {
+  return [name, ...aliases].some((text) => buildNameKey(splitSearchWords(text)) === key);
 }
 
 function weighTown(
@@ -102,8 +110,7 @@ function weighTown(
   const fame = Math.max(0, ...namedSights.map(({ popularity = 0 }) => popularity));
   const bonus = fame >= POPULAR_PLACE_MIN_POPULARITY ? FAMOUS_TOWN_BONUS + fame : fame * SIGHT_BONUS_FACTOR;
   const weight = population + bonus;
-  const names = [town.name, ...(town.aliases ?? [])];
-  if (names.some((name) => buildNameKey(splitSearchWords(name)) === key)) return population * WHOLE_NAME_FACTOR + bonus;
+  if (hasWholeName(town, key)) return population * WHOLE_NAME_FACTOR + bonus;
   if (!nameKey.startsWith(`${key}_`)) return undefined;
   // "Sarlat" is Sarlat-la-Canéda and "Chamonix" is Chamonix-Mont-Blanc.
   const nextWord = nameKey.slice(key.length + 1).split('_')[0]!;
@@ -123,7 +130,7 @@ function weighPlace(
   const isOrigin =
     otherParts.some(({ kind }) => kind === 'locative') ||
     (otherParts.some(({ subject }) => subject) && (isPopular || countTokens(range) > 1));
-  return isOrigin && buildNameKey(splitSearchWords(place.name)) === key
+  return isOrigin && hasWholeName(place, key)
     ? (place.popularity ?? 0) / 1000
     : undefined;
 }
@@ -176,9 +183,12 @@ export function selectLocation(
           ? weighTown(location, key, locations)
           : weighPlace(location, key, range, parts);
         if (weight === undefined) return [];
+        // "près de Moulins" names a town, and "près du lac" does not.
+        const isMajorTown = hasWholeName(location, key) && (location.population ?? 0) >= MAJOR_TOWN_MIN_POPULATION;
+        if (!isMajorTown && !hasProperNoun(range, parts)) return [];
         const isPostcode = POSTCODE_PATTERN.test(key);
         const isCertain =
-          isRangeAnnounced || isPostcode || weight >= MAJOR_TOWN_MIN_POPULATION * WHOLE_NAME_FACTOR;
+          isRangeAnnounced || isPostcode || (hasWholeName(location, key) && weight >= MAJOR_TOWN_MIN_POPULATION * WHOLE_NAME_FACTOR);
         return [
           {
             kind: 'town',

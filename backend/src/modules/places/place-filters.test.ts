@@ -32,7 +32,7 @@ const places = await Promise.all(
 );
 
 const FILTERS = [
-  [{ q: 'moulin' }, (place) => /Moulin/.test(place.name + place.commune)],
+  [{ q: 'mouli' }, (place) => /Moulin/.test(place.name + place.commune)],
   [{ category: 'beach,lake' }, (place) => place.category !== 'castle'],
   [{ bbox: BBOX.join() }, (place) => isInBoundingBox(place, BBOX)],
   [{ radiusKm: '40' }, (place) => computeDistanceM(ORIGIN, place) <= 40_000],

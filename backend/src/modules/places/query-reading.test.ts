@@ -25,6 +25,7 @@ for (const [name, category, notability, fields] of [
   ['Dolmen de Reignier', 'monument', 200, { ...TALLOIRES, labels: ['unesco'] }],
   ['Cascades du Hérisson', 'waterfall', 750, JURA],
   ['Grotte des Planches', 'cave', 300, JURA],
+  ['Abbaye du Mont-Saint-Michel', 'monument', 900, ORBEY],
   ['Lac Blanc', 'lake', 300, ORBEY],
   ['Léman', 'lake', 880, { ...ANNECY, commune: 'Publier', lat: 46.42 }],
 ]) {
@@ -33,6 +34,7 @@ for (const [name, category, notability, fields] of [
 const TOWNS = [
   ['Annecy', 50_000, ANNECY],
   ['Seynod', 18_000, { ...ANNECY, lon: 6.09 }],
+  ['Saint-Michel-sur-Orge', 20_000, { departmentCode: '91', lon: 2.31, lat: 48.63 }],
   ['Le Blanc', 6000, { departmentCode: '36', lon: 1.06, lat: 46.63 }],
   ['Hérisson', 600, { departmentCode: '03', lon: 2.71, lat: 46.51 }],
 ].map(([name, population, site], id) => ({ id, name, population, elevationM: null, ...site }));
@@ -57,6 +59,7 @@ it.each([
   ['château annecy', ['Château d’Annecy', 'Château de Menthon']],
   ['Lac Blanc', ['Lac Blanc']],
   ['cascade hérisson', ['Cascades du Hérisson']],
+  ['abbaye saint michel', ['Abbaye du Mont-Saint-Michel']],
   ['lake geneva', ['Léman']],
 ])('answers %j', async (q, expected) => {
   expect(await getNames(server, { q })).toEqual(expected);
