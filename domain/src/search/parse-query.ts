@@ -33,7 +33,15 @@ const AREA_MEANINGS_BY_KEY = new Map(
     const codes = area.kind === 'department' ? (area.departmentCodes ?? []) : [];
     return [...listAreaNames(area), ...codes].map((name): [string, Meaning] => [
       buildAreaKey(splitSearchWords(name)),
-      { kind: 'area', areaId: area.id, label: name === area.name.en && splitSearchWords(name).join() !== splitSearchWords(area.name.fr).join() ? name : area.name.fr },
+      {
+        kind: 'area',
+        areaId: area.id,
+        label:
+          name === area.name.en &&
+          splitSearchWords(name).join() !== splitSearchWords(area.name.fr).join()
+            ? name
+            : area.name.fr,
+      },
     ]);
   }),
 );

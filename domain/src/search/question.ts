@@ -59,8 +59,12 @@ export function combineParts(tokens: readonly Token[], parts: readonly QueryPart
       };
     }
     // The second subject of "plage du lac" describes the first.
-    const isComplement = !isEnumeration && part === subjectParts[1] && linkWords.some((word) => COMPLEMENT_LINKS.includes(word));
-    if (isComplement && !isHike(part) && countTokens(part) === 1) return { kind: 'words', ...range };
+    const isComplement =
+      !isEnumeration &&
+      part === subjectParts[1] &&
+      linkWords.some((word) => COMPLEMENT_LINKS.includes(word));
+    if (isComplement && !isHike(part) && countTokens(part) === 1)
+      return { kind: 'words', ...range };
     if (isHikeOnly && isAboutHikes) return { ...part, radiusKm: undefined };
     if (radiusKm && hasTown) return { kind: 'how', ...range, radiusKm };
     return isHikeOnly || radiusKm ? { kind: 'filler', ...range } : part;

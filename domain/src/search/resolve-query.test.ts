@@ -95,7 +95,7 @@ describe('criteria', () => {
 });
 
 it.each(Object.keys(AREA_ADJECTIVES))('has the area %s for its adjectives', (areaId) => {
- expect(findArea(areaId)).toBeDefined();
+  expect(findArea(areaId)).toBeDefined();
 });
 
 describe('reading', () => {

@@ -24,7 +24,7 @@ const UNKNOWN_WORD_MAX_COUNT = 4;
 const RESPELLING_MAX_COUNT = 20;
 
 /** The catalogue that a text is read against: the database, or the offline regions. */
-export interface SearchSource {
+interface SearchSource {
   /** Lists the first `MATCH_SAMPLE_SIZE` or more places by relevance, ignoring the request's filters. */
   listMatches(criteria: QueryCriteria): Promise<PlaceMatch[]>;
   /**
@@ -62,7 +62,10 @@ interface Spelling {
   parts: readonly QueryPart[];
 }
 
-async function listLocations({ source }: Context, spellings: readonly Spelling[]): Promise<Location[]> {
+async function listLocations(
+  { source }: Context,
+  spellings: readonly Spelling[],
+): Promise<Location[]> {
   const nameKeys = spellings.flatMap(({ tokens, parts }) =>
     listLocationRanges(tokens, parts).map((range) => buildNameKey(listWords(tokens, range))),
   );
@@ -110,7 +113,7 @@ async function correctQuestion(
     .slice(0, -1)
     .slice(0, RESPELLING_MAX_COUNT)
     .map((words) => replaceWords(tokens, words))
-.map((respelled) => ({ tokens: respelled, parts: parseQuery(context.text, respelled) }));
+    .map((respelled) => ({ tokens: respelled, parts: parseQuery(context.text, respelled) }));
   const locations = await listLocations(context, spellings);
   const countUnknown = ({ parts }: Question): number => listUnknownParts(parts).length;
   const getSize = (part?: LocationPart): number =>
@@ -197,7 +200,10 @@ async function resolveTokens(
   if (parts.length === 0) return asName;
 
   // "cascade" searches for the best waterfalls, not for a place that is named "La Cascade".
-  const isSubjectOnly = parts.length === 1 && parts[0]?.kind === 'what' && !(words.length === 1 && parts[0].subject?.nameWords);
+  const isSubjectOnly =
+    parts.length === 1 &&
+    parts[0]?.kind === 'what' &&
+    !(words.length === 1 && parts[0].subject?.nameWords);
   const isWordedAsQuestion = parts.some(({ kind }) => kind !== 'words' && kind !== 'what');
   const spelling = { tokens, parts };
   // A probable question needs both lookups, and a probable name only the first.
@@ -207,7 +213,11 @@ async function resolveTokens(
   ]);
   if (isEvidentName(words, parts, matches)) return asName;
 
-  const question = readQuestion(context, spelling, earlyLocations ?? (await listLocations(context, [spelling])));
+  const question = readQuestion(
+    context,
+    spelling,
+    earlyLocations ?? (await listLocations(context, [spelling])),
+  );
   const [first] = matches;
   if (first && isLikelierName(words, question.parts, first, question.locationPart)) return asName;
   // Among beaches, "château" is a word of the name.

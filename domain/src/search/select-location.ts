@@ -67,7 +67,9 @@ function isAnnounced(
 }
 
 function hasProperNoun(range: TokenRange, parts: readonly QueryPart[]): boolean {
-  return parts.some((part) => (part.kind === 'words' || part.kind === 'area') && isOverlapping(range, part));
+  return parts.some(
+    (part) => (part.kind === 'words' || part.kind === 'area') && isOverlapping(range, part),
+  );
 }
 
 /** Lists the ranges that may name a location. None cuts the name of an area. */
@@ -108,13 +110,15 @@ function weighTown(
       `_${buildNameKey(splitSearchWords(place.name))}_`.includes(`_${key}_`),
   );
   const fame = Math.max(0, ...namedSights.map(({ popularity = 0 }) => popularity));
-  const bonus = fame >= POPULAR_PLACE_MIN_POPULARITY ? FAMOUS_TOWN_BONUS + fame : fame * SIGHT_BONUS_FACTOR;
+  const bonus =
+    fame >= POPULAR_PLACE_MIN_POPULARITY ? FAMOUS_TOWN_BONUS + fame : fame * SIGHT_BONUS_FACTOR;
   const weight = population + bonus;
   if (hasWholeName(town, key)) return population * WHOLE_NAME_FACTOR + bonus;
   if (!nameKey.startsWith(`${key}_`)) return undefined;
   // "Sarlat" is Sarlat-la-Canéda and "Chamonix" is Chamonix-Mont-Blanc.
   const nextWord = nameKey.slice(key.length + 1).split('_')[0]!;
-  const isDistinctive = STOP_WORDS.has(nextWord) || nextWord.startsWith('saint') || key.includes('_');
+  const isDistinctive =
+    STOP_WORDS.has(nextWord) || nextWord.startsWith('saint') || key.includes('_');
   return isDistinctive || weight >= MAJOR_TOWN_MIN_POPULATION ? weight : undefined;
 }
 
@@ -130,9 +134,7 @@ function weighPlace(
   const isOrigin =
     otherParts.some(({ kind }) => kind === 'locative') ||
     (otherParts.some(({ subject }) => subject) && (isPopular || countTokens(range) > 1));
-  return isOrigin && hasWholeName(place, key)
-    ? (place.popularity ?? 0) / 1000
-    : undefined;
+  return isOrigin && hasWholeName(place, key) ? (place.popularity ?? 0) / 1000 : undefined;
 }
 
 function isCompatibleWithAreas(
@@ -184,11 +186,14 @@ export function selectLocation(
           : weighPlace(location, key, range, parts);
         if (weight === undefined) return [];
         // "près de Moulins" names a town, and "près du lac" does not.
-        const isMajorTown = hasWholeName(location, key) && (location.population ?? 0) >= MAJOR_TOWN_MIN_POPULATION;
+        const isMajorTown =
+          hasWholeName(location, key) && (location.population ?? 0) >= MAJOR_TOWN_MIN_POPULATION;
         if (!isMajorTown && !hasProperNoun(range, parts)) return [];
         const isPostcode = POSTCODE_PATTERN.test(key);
         const isCertain =
-          isRangeAnnounced || isPostcode || (hasWholeName(location, key) && weight >= MAJOR_TOWN_MIN_POPULATION * WHOLE_NAME_FACTOR);
+          isRangeAnnounced ||
+          isPostcode ||
+          (hasWholeName(location, key) && weight >= MAJOR_TOWN_MIN_POPULATION * WHOLE_NAME_FACTOR);
         return [
           {
             kind: 'town',
