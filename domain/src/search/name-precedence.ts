@@ -63,11 +63,11 @@ export function isEvidentName(
   if (exactMatches.length > 0 && !isDescriptive) return true;
   // The last word of "château de cha" is unfinished.
   const key = buildNameKey(words);
+  const lastParts = parts.filter(({ endIndex }) => endIndex === words.length);
+  const endsWithCondition = hasKind(lastParts, 'what', 'area', 'how', 'when');
   const isUnfinished =
     getNameKey(first).startsWith(key) && !`${getNameKey(first)}_`.startsWith(`${key}_`);
-  return (
-    isUnfinished && parts.at(-1)?.kind === 'words' && words.some((word) => STOP_WORDS.has(word))
-  );
+  return isUnfinished && !endsWithCondition && words.some((word) => STOP_WORDS.has(word));
 }
 
 /** True when `first`, the best match of `words` as a name, is likelier than their reading as `parts`. */

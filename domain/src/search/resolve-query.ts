@@ -1,5 +1,6 @@
 import { computeBoundingBox, type Coordinates } from '../geo/coordinates';
 import type { PlaceCategory } from '../places/category';
+import { isPopularPlace } from '../places/ranking';
 import { combineAlternatives } from './corrections';
 import { hasSameTerms, isEvidentName, isLikelierName, type PlaceMatch } from './name-precedence';
 import { listVocabularyCorrections, parseQuery } from './parse-query';
@@ -16,7 +17,12 @@ import {
   listSubjectCategories,
   type Question,
 } from './question';
-import { listLocationRanges, type LocationPart, selectLocation } from './select-location';
+import {
+  listLocationRanges,
+  type LocationPart,
+  MAJOR_TOWN_MIN_POPULATION,
+  selectLocation,
+} from './select-location';
 import { isCorrectableWord, isWithinOneEdit } from './typos';
 
 /** With more unknown words, a text is neither corrected nor shortened one word at a time. */
@@ -85,6 +91,12 @@ function readQuestion(
 function describeQuestion(question: Question): ResolvedQuery {
   const aroundTown = question.parts.find(({ location }) => location)?.label;
   return { criteria: buildCriteria(question), reading: buildReading(question), aroundTown };
+}
+
+function isMinorTown(part?: LocationPart): boolean {
+  return (
+    part?.isCertain === false && (part.location.population ?? Infinity) < MAJOR_TOWN_MIN_POPULATION
+  );
 }
 
 function replaceWords(tokens: readonly Token[], words: readonly string[]): Token[] {
@@ -203,6 +215,7 @@ async function resolveTokens(
   const isSubjectOnly =
     parts.length === 1 &&
     parts[0]?.kind === 'what' &&
+    parts[0].endIndex === words.length &&
     !(words.length === 1 && parts[0].subject?.nameWords);
   const isWordedAsQuestion = parts.some(({ kind }) => kind !== 'words' && kind !== 'what');
   const spelling = { tokens, parts };
@@ -233,16 +246,23 @@ async function resolveTokens(
   const resolved = describeQuestion(question);
   const isPlainText = question.parts.every(({ kind }) => kind === 'words');
   if (isSubjectOnly && !resolved.criteria.subjects && !parts[0]?.criteria) return resolved;
-  if (!isPlainText && (await hasAnswer(context, question))) return resolved;
   const hasUnknownWords = listUnknownParts(question.parts).length > 0;
+  // A typo in a famous name may spell a village, or match an obscure place: "bois de bologne".
+  const mayBeTypo = canCorrect && !first && (hasUnknownWords || isMinorTown(question.locationPart));
+  const correctedName = mayBeTypo ? await source.correctName?.(words) : undefined;
+  if (correctedName) {
+    const criteria = { words: correctedName };
+    const isFamous = (await source.listMatches(criteria)).some(
+      (match) => match.isExactName && isPopularPlace(match),
+    );
+    if (isFamous) return { criteria, correctedQuery: correctedName.join(' ') };
+  }
+  if (!isPlainText && (await hasAnswer(context, question))) return resolved;
   const isNamedAfterArea = first && !question.locationPart && categories.includes(first.category);
   if ((first && hasUnknownWords) || isNamedAfterArea) return asName;
 
   if (canCorrect && hasUnknownWords) {
-    const correctors = [
-      () => source.correctName?.(words),
-      () => correctQuestion(context, question),
-    ];
+    const correctors = [() => correctedName, () => correctQuestion(context, question)];
     for (const correctWords of isWordedAsQuestion ? correctors.reverse() : correctors) {
       const correctedWords = await correctWords();
       if (!correctedWords) continue;

@@ -20,7 +20,7 @@ import { STOP_WORDS } from './search-terms';
 const NAME_MAX_LENGTH = 7;
 
 /** From this population, a town's name means the town rather than a word of another name. */
-const MAJOR_TOWN_MIN_POPULATION = 5000;
+export const MAJOR_TOWN_MIN_POPULATION = 5000;
 /** From this population, a town prevails over the department of the same name. */
 export const CITY_MIN_POPULATION = 20_000;
 

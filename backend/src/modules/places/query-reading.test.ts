@@ -60,6 +60,7 @@ it.each([
   ['Lac Blanc', ['Lac Blanc']],
   ['cascade hérisson', ['Cascades du Hérisson']],
   ['abbaye saint michel', ['Abbaye du Mont-Saint-Michel']],
+  ['cascades du he', ['Cascades du Hérisson']],
   ['lake geneva', ['Léman']],
 ])('answers %j', async (q, expected) => {
   expect(await getNames(server, { q })).toEqual(expected);
@@ -75,6 +76,10 @@ it.each([
   expect(aroundTown).toBe(townName);
   expect(new Set(items.map(({ name }) => name))).toContain('Lac d’Annecy');
   expect(items).toHaveLength(9);
+});
+
+it('reads a last stop word as the start of a name', async () => {
+  expect((await getNames(server, { q: 'lac d’a' }))[0]).toBe('Lac d’Annecy');
 });
 
 it('lists only lakes for "lac", whatever the sort', async () => {
