@@ -69,8 +69,10 @@ addMessages(lazyMessages);
 
 beforeEach(async () => {
   await AsyncStorage.clear();
-  const storeDirectory = new Directory(Paths.document, 'no-backup/stores');
-  if (storeDirectory.exists) storeDirectory.delete();
+  for (const path of ['no-backup/stores', 'walks']) {
+    const directory = new Directory(Paths.document, path);
+    if (directory.exists) directory.delete();
+  }
   globalThis.WebSocket = FakeWebSocket;
   FakeWebSocket.instances = [];
   resetPhone();

@@ -34,15 +34,11 @@ const WALK = {
   waypoints: [{ lon: 6, lat: 45, name: 'Source' }],
 };
 
-function deleteWalkFiles() {
-  const directory = new Directory(Paths.document, 'walks');
-  if (directory.exists) directory.delete();
-}
-
 async function resetDevice() {
   await hydratePersistedStores();
   await AsyncStorage.clear();
-  deleteWalkFiles();
+  const directory = new Directory(Paths.document, 'walks');
+  if (directory.exists) directory.delete();
   await hydratePersistedStores();
 }
 
@@ -107,7 +103,7 @@ it('keeps the newer version of a walk', async () => {
 
 it('names a walk whose file is lost, and repairs it from an earlier backup', async () => {
   const text = await exportText();
-  deleteWalkFiles();
+  new File(Paths.document, `walks/${listWalks()[0].id}.json`).delete();
   expect(await exportBackup(jest.fn())).toMatchObject([{ name: WALK.name }]);
   await restoreText(text);
   expect(await readWalk(listWalks()[0].id)).toMatchObject(WALK);

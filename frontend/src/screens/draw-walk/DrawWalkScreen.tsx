@@ -8,9 +8,9 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useWalkQuery } from '@/features/walks/useWalkQuery';
+import { createDraft } from '@/services/walks/drawingDrafts';
 import { WALKS_HREF } from '@/services/walks/walkNavigation';
 
-import { createDraft } from './drawingDrafts';
 import { DrawingEditor } from './DrawingEditor';
 
 /** Draws a new walk, or edits the drawn walk of the parameter `id`. */

@@ -27,10 +27,10 @@ import { useUserLocation } from '@/features/location/useUserLocation';
 import { createPointTarget, createTrackTarget } from '@/features/walks/plannedWalk';
 import { PlanningMap } from '@/features/walks/PlanningMap';
 import { showToast } from '@/services/toasts';
+import { type Draft, draftsStore, editPoints, undoEdit } from '@/services/walks/drawingDrafts';
 import { WALKS_HREF } from '@/services/walks/walkNavigation';
 import { spacing } from '@/theme/metrics';
 
-import { type Draft, draftsStore, editPoints, undoEdit } from './drawingDrafts';
 import { DrawingLayer } from './DrawingLayer';
 import { DrawingSummary } from './DrawingSummary';
 import { SaveDrawingButton } from './SaveDrawingButton';

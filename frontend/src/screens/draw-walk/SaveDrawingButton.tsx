@@ -11,11 +11,10 @@ import { ROUTED_WALK_ATTRIBUTES } from '@/features/walks/plannedWalk';
 import { useFormatters } from '@/i18n/useFormatters';
 import { goBackOrReplace } from '@/services/navigation';
 import { showToast } from '@/services/toasts';
+import { deleteDraft, type Draft, selectLegs } from '@/services/walks/drawingDrafts';
 import { getWalkHref } from '@/services/walks/walkNavigation';
 import { useWalkSummary } from '@/services/walks/walksStore';
 import { saveWalk } from '@/services/walks/walkStorage';
-
-import { deleteDraft, type Draft, selectLegs } from './drawingDrafts';
 
 interface SaveDrawingButtonProps {
   draft: Draft;

@@ -4,8 +4,8 @@ import { getLegKey, listLegEnds } from '@vadrouille/domain/walks/edit-drawing';
 
 import { useApi } from '@/services/api/useApi';
 import { useIsOnline } from '@/services/connectivity';
+import { type Draft, storeLeg } from '@/services/walks/drawingDrafts';
 
-import { type Draft, storeLeg } from './drawingDrafts';
 import { fetchLeg } from './fetchLeg';
 
 type LegEnds = Record<'from' | 'to', Coordinates>;

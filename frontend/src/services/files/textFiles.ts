@@ -6,6 +6,8 @@ export const BACKUP_EXCLUDED_DIRECTORY_NAME = 'no-backup';
 /** Version 0.2 wrote these directories at the root of the documents. */
 const LEGACY_DIRECTORY_NAMES = ['navigation', 'routes', 'trips'];
 
+export const TEMPORARY_FILE_SUFFIX = '.tmp';
+
 let pendingMigration: Promise<void> | undefined;
 
 async function moveLegacyFiles(root: Directory): Promise<void> {
@@ -35,7 +37,7 @@ export async function readTextFile(path: string): Promise<string | null> {
 
 /** A failed or interrupted write leaves the previous content. */
 export async function replaceFileText(file: File, text: string): Promise<void> {
-  const temporaryFile = new File(`${file.uri}.tmp`);
+  const temporaryFile = new File(file.uri + TEMPORARY_FILE_SUFFIX);
   temporaryFile.create({ intermediates: true, overwrite: true });
   temporaryFile.write(text);
   await temporaryFile.move(file, { overwrite: true });

@@ -3,11 +3,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { backupExcludedStorage } from './backupExcludedStorage';
 import { mergeStates, removeInvalidItems } from './stateRepair';
 import { decodeStoredState, encodeStoredState, type StoredFormat } from './storedState';
+import type { TextStorage } from './textStorage';
 
 export interface StorageEntryOptions<State> extends StoredFormat<State> {
   initialState: NoInfer<State>;
   /** Keeps a cache, or an index of files that are not backed up, out of the phone's backup. */
   isBackupExcluded?: boolean;
+  /** Overrides the storage that `isBackupExcluded` selects. */
+  storage?: TextStorage;
 }
 
 /** With `invalidData`, `state` contains the entry's valid items. */
@@ -22,9 +25,13 @@ export interface StorageEntry<State> {
 /** One versioned value. Invalid data is copied to `<key>.damaged.<timestamp>`, then repaired. */
 export function createStorageEntry<State>(
   key: string,
-  { initialState, isBackupExcluded = false, ...format }: StorageEntryOptions<State>,
+  {
+    initialState,
+    isBackupExcluded = false,
+    storage = isBackupExcluded ? backupExcludedStorage : AsyncStorage,
+    ...format
+  }: StorageEntryOptions<State>,
 ): StorageEntry<State> {
-  const storage = isBackupExcluded ? backupExcludedStorage : AsyncStorage;
   // Skips decoding, and keeps object identities, while the stored text is unchanged.
   let cached: { storedText: string; state: State } | undefined;
   let areLegacyCopiesMerged = false;
@@ -37,7 +44,7 @@ export function createStorageEntry<State>(
   }
 
   async function saveDamagedCopy(storedText: string, timestamp: string): Promise<void> {
-    if (!isBackupExcluded) await AsyncStorage.setItem(`${key}.damaged.${timestamp}`, storedText);
+    if (!isBackupExcluded) await storage.setItem(`${key}.damaged.${timestamp}`, storedText);
   }
 
   async function writeState(state: State): Promise<void> {

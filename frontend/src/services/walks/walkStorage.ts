@@ -10,6 +10,7 @@ import { createTimeSlicer } from '../createTimeSlicer';
 import { createUuid } from '../createUuid';
 import { deleteTextFile } from '../files/textFiles';
 import { decodeStoredState, encodeStoredState, type StoredFormat } from '../storage/storedState';
+import { deleteDraft } from './drawingDrafts';
 import { deleteWalkFile, readWalkFile, writeWalkFile } from './walkFiles';
 import { findWalk, walksStore } from './walksStore';
 
@@ -91,12 +92,14 @@ export async function readWalk(walkId: string): Promise<Walk | null> {
 export async function deleteWalk(summary: WalkSummary): Promise<() => Promise<void>> {
   const path = getGeometryPath(summary.id);
   const text = await readWalkFile(path);
+  const restoreDraft = deleteDraft(summary.id);
   // A file that the stored index still lists must remain.
   if (await removeFromIndex(summary.id)) {
     await Promise.all([deleteWalkFile(path), deleteTextFile(getWalkReportPath(summary.id))]);
   }
   return async () => {
     if (text !== null) await writeWalkFile(path, text);
+    restoreDraft();
     await addToIndex(summary);
   };
 }

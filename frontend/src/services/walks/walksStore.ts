@@ -2,10 +2,12 @@ import { type WalkSummary, walkSummarySchema } from '@vadrouille/domain/walks/wa
 import { z } from 'zod';
 
 import { createPersistedStore } from '../storage/createPersistedStore';
+import { walkIndexStorage } from './walkIndexStorage';
 
 /** The index of the walks, from the most recently created. Each track is in its own file. */
 export const walksStore = createPersistedStore({
   name: 'walks',
+  storage: walkIndexStorage,
   version: 1,
   schema: z.object({ walks: z.array(walkSummarySchema) }),
   initialState: { walks: [] },

@@ -3,7 +3,7 @@ import { type Drawing, drawingSchema, type DrawnLeg } from '@vadrouille/domain/w
 import { getLegKey, isSamePoint, listLegEnds } from '@vadrouille/domain/walks/edit-drawing';
 import { z } from 'zod';
 
-import { createPersistedStore } from '@/services/storage/createPersistedStore';
+import { createPersistedStore } from '../storage/createPersistedStore';
 
 const MAX_UNDO_COUNT = 50;
 
@@ -75,8 +75,11 @@ export function storeLeg(initialDraft: Draft, key: string, leg: DrawnLeg): void 
   );
 }
 
-export function deleteDraft(walkId: string | undefined): void {
+/** Returns a function that restores the draft. */
+export function deleteDraft(walkId: string | undefined): () => void {
+  const deletedDraft = draftsStore.getState().drafts.find((draft) => draft.walkId === walkId);
   draftsStore.update(({ drafts }) => ({
     drafts: drafts.filter((draft) => draft.walkId !== walkId),
   }));
+  return () => deletedDraft && updateDraft(deletedDraft, (draft) => draft);
 }
