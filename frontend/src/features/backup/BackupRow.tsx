@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { BackupError } from '@vadrouille/domain/backup/backup-format';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,8 +9,10 @@ import { ListRow } from '@/components/ui/ListRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { invalidateWalkQueries } from '@/features/walks/invalidateWalkQueries';
 import type { PickedFile } from '@/services/files/pickedFile';
 import { pickFile } from '@/services/files/pickFile';
+import { findWalk, listWalks } from '@/services/walks/walksStore';
 
 import { exportBackup } from './exportBackup';
 import { restoreBackup } from './restoreBackup';
@@ -18,6 +20,7 @@ import { RestoreSummary } from './RestoreSummary';
 
 export function BackupRow(): ReactElement {
   const { t } = useTranslation('backup');
+  const queryClient = useQueryClient();
   const [isOpen, setIsOpen] = useState(false);
   const [progressPct, setProgressPct] = useState(0);
   const updateProgress = (progress: number): void => setProgressPct(Math.floor(100 * progress));
@@ -29,7 +32,14 @@ export function BackupRow(): ReactElement {
   });
   const restoreMutation = useMutation({
     ...callbacks,
-    mutationFn: (file: PickedFile) => restoreBackup(file, updateProgress),
+    mutationFn: (file: PickedFile) => {
+      const previousWalks = listWalks();
+      return restoreBackup(file, updateProgress).finally(() => {
+        for (const { id, updatedAt } of previousWalks) {
+          if (findWalk(id)?.updatedAt !== updatedAt) void invalidateWalkQueries(queryClient, id);
+        }
+      });
+    },
   });
   const isPending = exportMutation.isPending || restoreMutation.isPending;
   const { data: omittedWalks } = exportMutation;

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { getLengthM, measureTrack } from '@vadrouille/domain/trails/track';
 import type { DrawingLine } from '@vadrouille/domain/walks/drawing-line';
 import { WALK_NAME_MAX_LENGTH } from '@vadrouille/domain/walks/limits';
@@ -7,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { TextEntrySheet } from '@/components/ui/TextEntrySheet';
+import { invalidateWalkQueries } from '@/features/walks/invalidateWalkQueries';
 import { ROUTED_WALK_ATTRIBUTES } from '@/features/walks/plannedWalk';
 import { useFormatters } from '@/i18n/useFormatters';
 import { goBackOrReplace } from '@/services/navigation';
@@ -25,6 +27,7 @@ interface SaveDrawingButtonProps {
 export function SaveDrawingButton({ draft, line }: SaveDrawingButtonProps): ReactElement {
   const { t } = useTranslation(['walkPlanning', 'walks']);
   const { formatTrackDistance } = useFormatters();
+  const queryClient = useQueryClient();
   const { walkId, points, legs } = draft;
   const { track, straightLines, pendingLines } = line;
   const savedName = useWalkSummary(walkId ?? '')?.name;
@@ -44,8 +47,10 @@ export function SaveDrawingButton({ draft, line }: SaveDrawingButtonProps): Reac
         straightLines: straightLines.length > 0 ? straightLines : undefined,
         drawing: { points, legs: selectLegs(legs, [points]) },
       });
-      if (walkId) goBackOrReplace(getWalkHref(id));
-      else router.replace(getWalkHref(id));
+      if (walkId) {
+        void invalidateWalkQueries(queryClient, id);
+        goBackOrReplace(getWalkHref(id));
+      } else router.replace(getWalkHref(id));
       deleteDraft(walkId);
     } catch {
       isSavingRef.current = false;

@@ -4,6 +4,7 @@ import { listWalks } from '@/services/walks/walksStore';
 import { readWalk } from '@/services/walks/walkStorage';
 
 import { advanceTime } from '../../../test/advanceTime';
+import { createTrackReport } from '../../../test/createTrackReport';
 import { layOutMap } from '../../../test/layOutMap';
 import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
@@ -158,4 +159,33 @@ it('keeps an unsaved drawing, saves its straight leg as such, and edits it again
   await pressAndWait('Close the loop');
   await pressAndWait('Save the walk');
   expect(listWalks()).toMatchObject([{ id, name, origin: 'drawn', trail: { isLoop: true } }]);
+});
+
+it.each([
+  ['without a network', false],
+  ['when the report of the old line arrives late', true],
+])('shows the edited line on the page of the walk, %s', async (_name, isOnline) => {
+  const pendingReplies = [];
+  const delayReport = ({ body }) =>
+    new Promise((resolve) => {
+      const report = createTrackReport(body);
+      pendingReplies.push(() => resolve(report));
+    });
+  const { routes } = await openEditor();
+  routes['POST /tracks/report'] = isOnline ? delayReport : failWithNetworkError;
+  routes['/dangers'] = { items: [] };
+  await tapMap(A, B);
+  await pressAndWait('Save the walk');
+  await pressAndWait('Save');
+  expect(await screen.findByLabelText(/^Distance, 1\.9/)).toBeVisible();
+
+  await pressAndWait('Edit the route');
+  await pressAndWait('Out and back');
+  await pressAndWait('Save the walk');
+  while (pendingReplies.length > 0) {
+    pendingReplies.shift()();
+    await advanceTime(500);
+  }
+  expect(await screen.findByLabelText(/^Distance, 3\.8/)).toBeVisible();
+  expect(listWalks()[0].trail.distanceKm).toBeCloseTo(3.8, 1);
 });

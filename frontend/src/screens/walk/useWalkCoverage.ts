@@ -3,6 +3,7 @@ import { PLACE_ENDPOINTS } from '@vadrouille/domain/api/places';
 import type { TrackReport } from '@vadrouille/domain/walks/track-report';
 import type { WalkSummary } from '@vadrouille/domain/walks/walk';
 
+import { getWalkCoverageKey } from '@/features/walks/invalidateWalkQueries';
 import { getQueryKey } from '@/services/api/queryKeys';
 import { useApi } from '@/services/api/useApi';
 import { loadWalkReport } from '@/services/walks/walkReports';
@@ -13,7 +14,7 @@ export function useWalkCoverage(walk: WalkSummary): TrackReport['status'] | unde
   const queryClient = useQueryClient();
   const params = { id: walk.id };
   return useQuery({
-    queryKey: ['walkCoverage', walk.id],
+    queryKey: getWalkCoverageKey(walk.id),
     queryFn: async () => {
       const { report } = await loadWalkReport(api, walk.id);
       for (const endpoint of [PLACE_ENDPOINTS.getPlace, PLACE_ENDPOINTS.getTrail]) {

@@ -1,5 +1,4 @@
 import { onlineManager } from '@tanstack/react-query';
-import { createTrailReply } from '@vadrouille/domain/trails/create-trail-reply';
 import { WALK_MAX_POINT_COUNT } from '@vadrouille/domain/walks/limits';
 import { File, Paths } from 'expo-file-system';
 import { screen } from 'expo-router/testing-library';
@@ -9,10 +8,9 @@ import { readWalk } from '@/services/walks/walkStorage';
 
 import { formatGpx, formatGpxTrack } from '../../../../test/factories/track-file-factory';
 import { createLine } from '../../../../test/factories/trail-factory';
-import climate from '../../../../test/fixtures/place-climate.json';
-import weather from '../../../../test/fixtures/weather-report.json';
 import { redirectSystemPath } from '../../../app/+native-intent';
 import { advanceTime } from '../../../test/advanceTime';
+import { createTrackReport } from '../../../test/createTrackReport';
 import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 import { failWithNetworkError } from '../../../test/stubHttp';
@@ -24,21 +22,7 @@ const WAYPOINTS = [1, 2, 3, 4, 5]
   .map((number) => `<wpt lat="45.00${number}" lon="6"><name>Cairn ${number}</name></wpt>`)
   .join('');
 
-const createReport = () => ({
-  status: 'covered',
-  trail: createTrailReply('', { track: [LINE], hasModelElevation: true }),
-  climate,
-  weather,
-  weatherFetchedAt: new Date().toISOString(),
-  highestPointWeather: weather,
-  bulletinReport: { bulletins: [], coverage: [] },
-  trailPlaces: [],
-  trailAmenities: {
-    items: [{ id: 'n1', kind: 'hut', name: 'Refuge du Col', lon: 6, lat: 45, trackDistanceKm: 2 }],
-    parking: null,
-    station: null,
-  },
-});
+const createReport = () => createTrackReport({ track: [LINE] });
 
 function writeFile(path, text) {
   const file = new File(Paths.cache, path);

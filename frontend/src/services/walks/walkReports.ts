@@ -71,6 +71,8 @@ async function requestReport(
   const savedReport = { receivedAt: Date.now(), report };
   const summary = findWalk(walkId);
   if (!summary) return savedReport;
+  // The track can have been edited during the request.
+  if (summary.updatedAt !== walk.updatedAt) return requestReport(api, walkId, undefined);
   if (report.status === 'covered') {
     const trail = summarizeTrail({ ...report.trail, placeId: walkId });
     updateWalk(walkId, { trail, updatedAt: summary.updatedAt });
