@@ -1,7 +1,13 @@
 import { computeDurationMin } from '../trails/duration';
 import { interpolateSeries, type Series } from '../trails/series';
 import { simplifyTrack } from '../trails/simplify-track';
-import { getLengthM, measureTrack, type Track, type TrackPoint } from '../trails/track';
+import {
+  getLengthM,
+  measureTrack,
+  reverseSegments,
+  type Track,
+  type TrackPoint,
+} from '../trails/track';
 import { getTrackSegments, type Trail } from '../trails/trail';
 import { findMainStretch } from '../trails/trail-steps';
 import type { Course, CourseTurn, Effort } from './course';
@@ -29,10 +35,6 @@ function createFollowedTrack({ trail, isReversed }: TrailPlan): Track {
   );
   const track = simplifyTrack(measuredTrack, TRACK_TOLERANCE_M);
   return isReversed ? reverseSegments(track) : track;
-}
-
-function reverseSegments<Point>(segments: Point[][]): Point[][] {
-  return segments.map((points) => [...points].reverse()).reverse();
 }
 
 /** Sums the rises (`sign` 1) or falls (−1), scaled to `totalM`, which omits the smallest ones. */

@@ -1,8 +1,39 @@
 import { interpolateLinearly } from '../math/interpolate-linearly';
-import { getLengthM, measureTrack, type Track, type TrackPoint } from '../trails/track';
+import {
+  computePointDistanceM,
+  getLengthM,
+  measureTrack,
+  reverseSegments,
+  type Track,
+  type TrackPoint,
+} from '../trails/track';
 
 /** Length (m) that can be removed from each end of a published walk, which may be a home. */
 export const PRIVATE_END_LENGTH_M = 200;
+
+/** A walker who comes back within this radius (m) of an end, as for a forgotten key, reveals it. */
+const PRIVATE_RADIUS_M = 50;
+/** Such a return is searched for over this length (m), and at most a third of the track. */
+const RETURN_SEARCH_LENGTH_M = 1000;
+
+/** Returns the length to remove from the start of `track`, counted from the last return to it. */
+function computeTrimLengthM(track: Track): number {
+  const start = track[0]?.[0];
+  const segments = measureTrack(track);
+  const searchLengthM = Math.min(RETURN_SEARCH_LENGTH_M, getLengthM(segments) / 3);
+  let trimLengthM = PRIVATE_END_LENGTH_M;
+  for (const { points, distancesM } of segments) {
+    for (const [index, point] of points.entries()) {
+      const distanceM = distancesM[index] ?? 0;
+      if (!start || distanceM > searchLengthM) return trimLengthM;
+      const offsetM = computePointDistanceM(start, point);
+      if (offsetM < PRIVATE_RADIUS_M && distanceM > 2 * PRIVATE_RADIUS_M) {
+        trimLengthM = Math.max(trimLengthM, distanceM - offsetM + PRIVATE_END_LENGTH_M);
+      }
+    }
+  }
+  return trimLengthM;
+}
 
 function interpolatePoint(from: TrackPoint, to: TrackPoint, fraction: number): TrackPoint {
   const lon = interpolateLinearly(from[0], to[0], fraction);
@@ -12,10 +43,11 @@ function interpolatePoint(from: TrackPoint, to: TrackPoint, fraction: number): T
     : [lon, lat, interpolateLinearly(from[2], to[2], fraction)];
 }
 
-/** Removes `PRIVATE_END_LENGTH_M` from both ends. A track that is too short becomes empty. */
+/** Removes at least `PRIVATE_END_LENGTH_M` from both ends. A short track becomes empty. */
 export function trimTrackEnds(track: Track): Track {
   const segments = measureTrack(track);
-  const [minM, maxM] = [PRIVATE_END_LENGTH_M, getLengthM(segments) - PRIVATE_END_LENGTH_M];
+  const minM = computeTrimLengthM(track);
+  const maxM = getLengthM(segments) - computeTrimLengthM(reverseSegments(track));
   return segments.flatMap(({ points, distancesM }) => {
     const keptPoints: TrackPoint[] = [];
     points.forEach((to, index) => {

@@ -62,6 +62,16 @@ describe('trimTrackEnds', () => {
     expect(track[0][0][2]).toBeCloseTo(210, 1);
   });
 
+  it('counts from the last return to each end', () => {
+    const [points] = trimTrackEnds([createSegment(0, 100, 0, 1500, 3000, 2800, 3000)]);
+    const [startM, endM] = [points[0], points.at(-1)].map((point) =>
+      computeDistanceM(origin, getCoordinates(point)),
+    );
+    expect(startM).toBeCloseTo(200, 0);
+    expect(endM).toBeCloseTo(2800, 0);
+    expect(getLengthM(measureTrack([points]))).toBeCloseTo(2600, 0);
+  });
+
   it('leaves nothing of a track under 400 m', () => {
     expect(trimTrackEnds([createSegment(0, 200, 390)])).toEqual([]);
   });

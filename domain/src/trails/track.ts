@@ -62,3 +62,7 @@ export function sampleTrackPositions(
   }
   return positions;
 }
+
+export function reverseSegments<Point>(segments: Point[][]): Point[][] {
+  return segments.map((points) => [...points].reverse()).reverse();
+}
