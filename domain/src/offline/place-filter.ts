@@ -47,6 +47,7 @@ function matchesArea(place: IndexedPlace, filter: PlaceFilter & QueryCriteria): 
     areas.every((area) => area && isInArea(place, area)) &&
     isInArea(place, { departmentCodes }) &&
     (!circle || computeDistanceM(circle, place) <= circle.radiusKm * 1000) &&
+    (!circle?.minRadiusKm || computeDistanceM(circle, place) >= circle.minRadiusKm * 1000) &&
     (!bbox || isInBoundingBox(place, bbox)) &&
     (!near || !radiusKm || computeDistanceM(near, place) <= radiusKm * 1000) &&
     (!region || isInTravelRegion(place, region))

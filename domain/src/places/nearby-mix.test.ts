@@ -23,6 +23,15 @@ it('measures fame within the category, against the distance', () => {
   expect(listNames(places)).toEqual(['Hike', 'Manor', 'Versailles']);
 });
 
+it('puts a national sight 32 km away before a regional one nearby, after the first cards', () => {
+  const places = [createPlace('Regional', 'village', 725, 8), createPlace('National', 'village', 853, 32)];
+
+  const museums = Array.from({ length: 5 }, (_, index) => createPlace(`Museum ${index}`, 'museum', 1400));
+
+  expect(listNames(places)).toEqual(['Regional', 'National']);
+  expect(listNames([...museums, ...places]).slice(5)).toEqual(['National', 'Regional']);
+});
+
 it('has six categories, a hike and a sea beach in the first 20 of a city of famous sights', () => {
   const sights = Array.from({ length: 200 }, (_, index) =>
     createPlace(`Sight ${index}`, index % 2 ? 'museum' : 'monument', 1000),

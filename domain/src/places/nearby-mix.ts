@@ -36,6 +36,12 @@ export const FAME_SCALES: Record<PlaceCategory, readonly [local: number, nationa
 /** A place loses `weight × ln(1 + (distance / scaleKm)²)`: little within `scaleKm`, then steadily. */
 export const DISTANCE_PENALTY = { weight: 0.28, scaleKm: 12 } as const;
 
+/**
+ * A national sight is worth a trip: over `popularityRange`, up to `share` of that loss is waived,
+ * from the row at `startIndex` so that the first cards stay close.
+ */
+const DAY_TRIP_WAIVER = { popularityRange: [790, 850], share: 0.45, maxDistanceKm: 40, startIndex: 5 } as const;
+
 /** Candidates are the best by fame and distance: `overall` of them, and `perCategory` of each kind. */
 export const CANDIDATE_COUNTS = { overall: 80, perCategory: 12 } as const;
 
@@ -66,15 +72,27 @@ function computeDistanceKm(place: Coordinates, origin?: Coordinates): number {
   return origin ? computeDistanceM(origin, place) / 1000 : 0;
 }
 
+function computeDistanceLoss(distanceKm: number): number {
+  const { weight, scaleKm } = DISTANCE_PENALTY;
+  return weight * Math.log(1 + (distanceKm / scaleKm) ** 2);
+}
+
+function computeDayTripBonus(place: MixCandidate, origin?: Coordinates): number {
+  const { popularityRange, share, maxDistanceKm } = DAY_TRIP_WAIVER;
+  const [min, max] = popularityRange;
+  const fameRatio = Math.min(Math.max((place.popularity - min) / (max - min), 0), 1);
+  const distanceKm = Math.min(computeDistanceKm(place, origin), maxDistanceKm);
+  return share * fameRatio * computeDistanceLoss(distanceKm);
+}
+
 /** Scores the fame of `place` within its category, less its distance from `origin`. */
 export function computeBaseScore(
   place: Pick<MixCandidate, 'category' | 'popularity' | 'lat' | 'lon'>,
   origin?: Coordinates,
 ): number {
   const [local, national] = FAME_SCALES[place.category];
-  const { weight, scaleKm } = DISTANCE_PENALTY;
-  const penalty = weight * Math.log(1 + (computeDistanceKm(place, origin) / scaleKm) ** 2);
-  return (place.popularity - local) / (national - local) - penalty;
+  const fame = (place.popularity - local) / (national - local);
+  return fame - computeDistanceLoss(computeDistanceKm(place, origin));
 }
 
 function sortByScore<Place extends MixCandidate>(
@@ -167,9 +185,11 @@ export function mixPlaces<Place extends MixCandidate>(
       : remaining;
   }
 
-  function computeMixScore({ place: { category }, score }: ScoredPlace<Place>): number {
+  function computeMixScore({ place, score }: ScoredPlace<Place>): number {
+    const { category } = place;
+    const bonus = mix.length >= DAY_TRIP_WAIVER.startIndex ? computeDayTripBonus(place, origin) : 0;
     const adjacentPenalty = category === mix.at(-1)?.category ? REPEAT_PENALTIES.adjacent : 0;
-    return score - REPEAT_PENALTIES.category * (counts.get(category) ?? 0) - adjacentPenalty;
+    return score + bonus - REPEAT_PENALTIES.category * (counts.get(category) ?? 0) - adjacentPenalty;
   }
 
   while (remaining.length > 0 && mix.length < MIX_LENGTH) {

@@ -38,6 +38,7 @@ export const queryCriteriaSchema = z
       lon: z.number().min(-180).max(180),
       lat: z.number().min(-90).max(90),
       radiusKm: z.number().positive().max(SEARCH_RADIUS_MAX_KM),
+      minRadiusKm: limitSchema.optional(),
       /** The place that the text also names, which ranks first. */
       namedPlaceId: z.guid().optional(),
     }),

@@ -46,6 +46,8 @@ export interface Meaning {
   location?: Location;
   /** The distance from the location that the words ask for. */
   radiusKm?: number;
+  /** The least distance from a city that the words ask for: "day trips from Paris". */
+  minRadiusKm?: number;
   label?: string;
 }
 

@@ -106,6 +106,7 @@ const VOCABULARY: VocabularyEntry[] = [
   ['nord de la france, north of france, northern france', defineDepartments('02 59 60 62 80')],
   ['petite balade, petite rando, petite randonnée, petite promenade', defineHike({ maxDurationMin: 120 })],
   ['sentier côtier, sentier du littoral, sentier littoral, chemin côtier, rando côtière, randonnée côtière, balade côtière, coastal walk, coastal path, coastal hike, coastal trail, coast path', defineHike({ highlight: ['sea'] })],
+  ['day trip from, day trip near, day trip around, excursion depuis, excursion autour, excursion au départ, escapade depuis, escapade autour, escapade près, week end autour, week end près', { kind: 'how', radiusKm: 80, minRadiusKm: 12 }],
   ['day hike, day walk', defineHike({ minDurationMin: 180, maxDurationMin: 480 })],
   ['facile, débutant, tranquillou, pas difficile, pas trop difficile, pas trop dur, easy, beginner, gentle', defineHikeHow({ difficulty: ['easy'] })],
   ['moyen, moyenne, modéré, modérée, intermédiaire, niveau moyen, moderate, intermediate', defineHikeHow({ difficulty: ['moderate'] })],

@@ -5,7 +5,9 @@ import { splitSearchWords } from './normalize-search-text';
 import type { QueryCriteria, Subject } from './query-criteria';
 import { countTokens, listWords, type QueryPart, type Token } from './query-part';
 import type { QueryReading, ReadingPart } from './query-reading';
+import { findMeaning } from './query-vocabulary';
 import { STOP_WORDS } from './search-terms';
+import { CITY_MIN_POPULATION } from './select-location';
 
 /** Places within this distance (km) are around a town. */
 const TOWN_RADIUS_KM = 25;
@@ -44,10 +46,13 @@ export function combineParts(tokens: readonly Token[], parts: readonly QueryPart
   const hasHike = subjectParts.some(isHike);
   const isAboutHikes = !isEnumeration && (hasHike || subjectParts.length === 0);
   return parts.map((part): QueryPart => {
-    const { startIndex, endIndex, subject, highlight, isHikeOnly, radiusKm } = part;
+    const { startIndex, endIndex, subject, highlight, isHikeOnly, radiusKm, minRadiusKm } = part;
     const range = { startIndex, endIndex };
-    // The town was chosen within the area, or despite it.
-    if (part.kind === 'area' && hasTown) return { kind: 'filler', ...range };
+    // The town was chosen within the area, or despite it. "Calanques" is also a kind of place.
+    if (part.kind === 'area' && hasTown) {
+      const meaning = subjectParts.length === 0 ? findMeaning(listWords(tokens, range)) : undefined;
+      return { ...(meaning?.subject ? meaning : { kind: 'filler' }), ...range };
+    }
     if (subject && hasHike && isAboutHikes && !isHike(part)) {
       if (highlight) return { kind: 'how', ...range, criteria: { highlight: [highlight] } };
       const nameWords =
@@ -66,7 +71,9 @@ export function combineParts(tokens: readonly Token[], parts: readonly QueryPart
     if (isComplement && !isHike(part) && countTokens(part) === 1)
       return { kind: 'words', ...range };
     if (isHikeOnly && isAboutHikes) return { ...part, radiusKm: undefined };
-    if (radiusKm && hasTown) return { kind: 'how', ...range, radiusKm };
+    if (radiusKm && hasTown) return { kind: 'how', ...range, radiusKm, minRadiusKm };
+    // Only hikes have a difficulty, so the reading of "sommet facile" reports it as dropped.
+    if (isHikeOnly && part.criteria?.difficulty) return { ...part, isDropped: true };
     return isHikeOnly || radiusKm ? { kind: 'filler', ...range } : part;
   });
 }
@@ -116,7 +123,19 @@ export function buildCriteria(question: Question): QueryCriteria {
   const centre = circlePart && (circlePart.location ?? question.areaCentre);
   if (!centre) return criteria;
   const { lon, lat } = centre;
-  return { ...criteria, circle: { lon, lat, radiusKm: getRadiusKm(question), namedPlaceId } };
+  const isCity = (circlePart.location?.population ?? 0) >= CITY_MIN_POPULATION;
+  const minRadiusKm = isCity ? parts.find((part) => part.minRadiusKm)?.minRadiusKm : undefined;
+  const radiusKm = getRadiusKm(question);
+  return { ...criteria, circle: { lon, lat, radiusKm, minRadiusKm, namedPlaceId } };
+}
+
+/** Returns `question` with the first wider radius, unless it sets a radius or may name one place. */
+export function widenDefaultRadius(question: Question): Question | undefined {
+  const { parts, namedPlaceId } = question;
+  const isExplicit = parts.some(({ kind, radiusKm }) => kind === 'words' || radiusKm);
+  return parts.some(({ location }) => location) && !isExplicit && !namedPlaceId
+    ? { ...question, widenedRadiusKm: WIDER_RADII_KM[0] }
+    : undefined;
 }
 
 export function dropParts(question: Question, droppedParts: readonly QueryPart[]): Question {

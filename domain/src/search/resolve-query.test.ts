@@ -62,6 +62,8 @@ describe('criteria', () => {
     ['marché dimanche', { category: ['market'], openDate: ['2027-07-18'] }],
     ['wednesday markets', { category: ['market'], openDate: [WEDNESDAY] }],
     ['plage demain beau temps', { category: ['beach'], favorableDate: ['2027-07-15'] }],
+    ['day trips from Lyon', { circle: { ...AROUND_LYON.circle, radiusKm: 80, minRadiusKm: 12 } }],
+    ['day trip to Lyon', AROUND_LYON],
     ['lac en mars', { category: ['lake'], bestMonth: 3 }],
   ])('reads %j', async (text, expected) => {
     expect((await readText(text)).criteria).toEqual(expected);
@@ -84,6 +86,15 @@ describe('criteria', () => {
   });
 
   it.each([
+    ['calanques près de Lyon', 'calanque'],
+    ['lac pour se baigner près de Lyon', 'lac'],
+    ['marché couvert Lyon', 'halle'],
+    ['brocante dimanche Lyon', 'puce'],
+  ])('selects the kind of place of %j by its name', async (text, nameWord) => {
+    expect((await readText(text)).criteria.subjects[0].nameWords).toContain(nameWord);
+  });
+
+  it.each([
     'rando 0 km',
     'plage à 9999 km de Lyon',
     'rando 9999h 0,5 km',
@@ -99,6 +110,19 @@ it.each(Object.keys(AREA_ADJECTIVES))('has the area %s for its adjectives', (are
 });
 
 describe('reading', () => {
+  it('keeps the accents and punctuation of a corrected question', async () => {
+    const { correctedQuery } = await readText('Marché près de sarlta, l’été');
+
+    expect(correctedQuery).toBe('Marché près de sarlat, l’été');
+  });
+
+  it('reports a difficulty as dropped when the places are not hikes', async () => {
+    const { criteria, reading } = await readText('cascade facile');
+
+    expect(criteria).toEqual({ category: ['waterfall'] });
+    expect(reading.parts[1]).toMatchObject({ label: 'facile', isDropped: true });
+  });
+
   it.each(['NFC', 'NFD'])('removes each part with its prepositions from %s text', async (form) => {
     const text = 'Randonnée en famille près de Lyon'.normalize(form);
 

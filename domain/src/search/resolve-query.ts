@@ -16,6 +16,7 @@ import {
   listRelaxations,
   listSubjectCategories,
   type Question,
+  widenDefaultRadius,
 } from './question';
 import {
   listLocationRanges,
@@ -28,6 +29,9 @@ import { isCorrectableWord, isWithinOneEdit } from './typos';
 /** With more unknown words, a text is neither corrected nor shortened one word at a time. */
 const UNKNOWN_WORD_MAX_COUNT = 4;
 const RESPELLING_MAX_COUNT = 20;
+
+/** With fewer matches around a town, a wider radius is used if it adds any. */
+const MATCH_MIN_COUNT = 3;
 
 /** The catalogue that a text is read against: the database, or the offline regions. */
 interface SearchSource {
@@ -103,6 +107,17 @@ function replaceWords(tokens: readonly Token[], words: readonly string[]): Token
   return tokens.map((token, index) => ({ ...token, word: words[index] ?? token.word }));
 }
 
+/** Replaces the tokens of `text` that differ from `words`, and keeps the rest as typed. */
+function respellText(text: string, tokens: readonly Token[], words: readonly string[]): string {
+  const hasSharedRange = new Set(tokens.map(({ start }) => start)).size < tokens.length;
+  if (hasSharedRange || words.length !== tokens.length) return words.join(' ');
+  return tokens.reduceRight(
+    (result, { word, start, end }, index) =>
+      word === words[index] ? result : result.slice(0, start) + words[index]! + result.slice(end),
+    text.trimEnd(),
+  );
+}
+
 /** Corrects unknown words to words of the vocabulary, of an area or of a town. */
 async function correctQuestion(
   context: Context,
@@ -165,8 +180,21 @@ async function dropUnknownWords(
   return isSelective ? dropParts(question, unknownParts) : undefined;
 }
 
-async function hasAnswer({ source }: Context, question: Question): Promise<boolean> {
-  return (await source.listMatches(buildCriteria(question))).length > 0;
+async function countMatches({ source }: Context, question: Question): Promise<number> {
+  return (await source.listMatches(buildCriteria(question))).length;
+}
+
+async function hasAnswer(context: Context, question: Question): Promise<boolean> {
+  return (await countMatches(context, question)) > 0;
+}
+
+async function widenSparseQuestion(
+  context: Context,
+  question: Question,
+  matchCount: number,
+): Promise<Question> {
+  const widened = matchCount < MATCH_MIN_COUNT ? widenDefaultRadius(question) : undefined;
+  return widened && (await countMatches(context, widened)) > matchCount ? widened : question;
 }
 
 /** A department has no outline, so the centre of an area is that of its best places. */
@@ -257,7 +285,10 @@ async function resolveTokens(
     );
     if (isFamous) return { criteria, correctedQuery: correctedName.join(' ') };
   }
-  if (!isPlainText && (await hasAnswer(context, question))) return resolved;
+  const answers = isPlainText ? [] : await source.listMatches(resolved.criteria);
+  // "cathédrale reims" names its answer, so other cathedrals add nothing.
+  if (answers.some(({ id }) => id === first?.id)) return resolved;
+  if (answers.length > 0) return describeQuestion(await widenSparseQuestion(context, question, answers.length));
   const isNamedAfterArea = first && !question.locationPart && categories.includes(first.category);
   if ((first && hasUnknownWords) || isNamedAfterArea) return asName;
 
@@ -267,7 +298,8 @@ async function resolveTokens(
       const correctedWords = await correctWords();
       if (!correctedWords) continue;
       const corrected = await resolveTokens(context, replaceWords(tokens, correctedWords), false);
-      return { ...corrected, correctedQuery: correctedWords.join(' ') };
+      const correctedQuery = corrected.reading ? respellText(text, tokens, correctedWords) : correctedWords.join(' ');
+      return { ...corrected, correctedQuery };
     }
   }
   return (await relaxQuestion(context, question)) ?? (isPlainText ? asName : resolved);

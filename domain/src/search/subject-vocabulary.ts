@@ -49,6 +49,11 @@ export const SUBJECT_VOCABULARY: VocabularyEntry[] = [
   ['pleut, pluie, jour de pluie, mauvais temps, intérieur, rain, raining, rainy, rainy day, indoor', defineCategory(['museum', 'cave', 'castle'])],
   ['piscine naturelle, vasque, natural pool, swimming hole', defineCategory(['waterfall'], 'waterfall')],
 
+  ['lac baignade, baignade lac, baignade en lac, lac de baignade, lac avec baignade, lac avec plage, lac pour se baigner, lac où se baigner, baigner dans un lac, swimming lake, lake swimming, lake to swim, lake for swimming', defineKind(['beach'], 'lac etang plan loisir baignade', 'lake')],
+  ['rivière baignade, baignade rivière, baignade en rivière, baigner en rivière, rivière pour se baigner, rivière où se baigner, river swimming, river beach', defineKind(['beach'], 'riviere baignade pont moulin gorge')],
+  ['marché couvert, covered market, indoor market, market hall', defineKind(['market'], 'halle couvert')],
+  ['brocante, marché aux puces, flea market', defineKind(['market'], 'puce brocante antiquite')],
+  ['observer les oiseaux, observation des oiseaux, voir des oiseaux, ornithologie, birdwatching, bird watching', defineKind(['natural_site', 'museum'], 'ornithologique oiseau reserve marais')],
   ['dolmen, allée couverte', defineKind(BUILDINGS, 'dolmen cairn tumulus couverte')],
   ['menhir, standing stone', defineKind(BUILDINGS, 'menhir alignement cromlech')],
   ['mégalithe, site mégalithique, megalith', defineKind(BUILDINGS, 'dolmen menhir alignement cairn tumulus cromlech megalithe megalithique')],

@@ -147,6 +147,9 @@ function listQuestionConditions(criteria: PlaceCriteria): Condition[] {
   const { circle, areaIds = [], departmentCodes, labels, subjects } = criteria;
   const conditions = areaIds.map(buildAreaCondition);
   if (circle) conditions.push(buildRadiusCondition(circle, circle.radiusKm));
+  if (circle?.minRadiusKm) {
+    conditions.push(sql`${buildUnindexedDistanceM(circle)} >= ${circle.minRadiusKm * 1000}`);
+  }
   if (departmentCodes) conditions.push(buildExtentCondition({ departmentCodes }));
   if (labels) conditions.push(sql`places.labels && ${labels}`);
   if (subjects) conditions.push(sql`(${sql.join(subjects.map(buildSubjectCondition), sql` OR `)})`);

@@ -27,6 +27,8 @@ for (const [name, category, notability, fields] of [
   ['Grotte des Planches', 'cave', 300, JURA],
   ['Abbaye du Mont-Saint-Michel', 'monument', 900, ORBEY],
   ['Lac Blanc', 'lake', 300, ORBEY],
+  ['Fontgombault', 'village', 500, { ...ORBEY, commune: 'Fontgombault', lon: 1.06, lat: 46.7 }],
+  ['Preuilly', 'village', 500, { ...ORBEY, commune: 'Preuilly', lon: 1.06, lat: 46.95 }],
   ['Léman', 'lake', 880, { ...ANNECY, commune: 'Publier', lat: 46.42 }],
 ]) {
   await insertPlace(database, { name, category, notability, ...fields });
@@ -61,6 +63,8 @@ it.each([
   ['cascade hérisson', ['Cascades du Hérisson']],
   ['abbaye saint michel', ['Abbaye du Mont-Saint-Michel']],
   ['cascades du he', ['Cascades du Hérisson']],
+  ['village à 20 km du Blanc', ['Fontgombault']],
+  ['day trips from annecy', ['Léman']],
   ['lake geneva', ['Léman']],
 ])('answers %j', async (q, expected) => {
   expect(await getNames(server, { q })).toEqual(expected);
@@ -93,6 +97,7 @@ it('lists only lakes for "lac", whatever the sort', async () => {
 it.each([
   ['grotte annecy', 'Grotte des Planches', { label: 'Annecy', isWidened: true, radiusKm: 100 }],
   ['grotte 74', 'Grotte des Planches', { label: 'Haute-Savoie', isWidened: true }],
+  ['village près du Blanc', 'Fontgombault', { label: 'Le Blanc', isWidened: true, radiusKm: 50 }],
   ['cascade xylophone annecy', 'Cascade d’Angon', { label: 'xylophone', isDropped: true }],
   ['marché lundi annecy', 'Marché de la Vieille Ville', { label: 'lundi', isDropped: true }],
 ])('loosens %j, and says how', async (q, expectedName, expectedPart) => {

@@ -200,7 +200,7 @@ it('searches a category around a town that has no such place', async () => {
   for (const [name, lat, notability] of [
     ['Cuves de Sassenage', 45.21, 300],
     ['Gouffre Berger', 45.22, 200],
-    ['Choranche', 44.9, 350],
+    ['Choranche', 44.6, 350],
   ]) {
     await insertPlace(database, { name, category: 'cave', lon: 5.65, lat, notability });
   }

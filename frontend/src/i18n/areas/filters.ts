@@ -11,7 +11,7 @@ export const filters = defineMessages({
     nearMe: 'Near me',
     reading: {
       dropped: 'Nothing matched everything, so we left out “{{words}}”.',
-      widened: 'Nothing closer, so we widened the search to {{distance}}.',
+      widened: 'Too few places nearby, so we widened the search to {{distance}}.',
     },
     needsOrigin: 'Needs your location or a town',
     categories: { title: 'Categories', all: 'All' },
@@ -135,7 +135,7 @@ export const filters = defineMessages({
     nearMe: 'Autour de moi',
     reading: {
       dropped: 'Faute de résultat, nous avons cherché sans «\u00A0{{words}}\u00A0».',
-      widened: 'Rien de plus proche\u00A0: recherche élargie à {{distance}}.',
+      widened: 'Trop peu de lieux à proximité\u00A0: recherche élargie à {{distance}}.',
     },
     needsOrigin: 'Nécessite votre position ou une ville',
     categories: { title: 'Catégories', all: 'Tout' },
