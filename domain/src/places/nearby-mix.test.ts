@@ -24,9 +24,14 @@ it('measures fame within the category, against the distance', () => {
 });
 
 it('puts a national sight 32 km away before a regional one nearby, after the first cards', () => {
-  const places = [createPlace('Regional', 'village', 725, 8), createPlace('National', 'village', 853, 32)];
+  const places = [
+    createPlace('Regional', 'village', 725, 8),
+    createPlace('National', 'village', 853, 32),
+  ];
 
-  const museums = Array.from({ length: 5 }, (_, index) => createPlace(`Museum ${index}`, 'museum', 1400));
+  const museums = Array.from({ length: 5 }, (_, index) =>
+    createPlace(`Museum ${index}`, 'museum', 1400),
+  );
 
   expect(listNames(places)).toEqual(['Regional', 'National']);
   expect(listNames([...museums, ...places]).slice(5)).toEqual(['National', 'Regional']);

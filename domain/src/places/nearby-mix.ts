@@ -40,7 +40,12 @@ export const DISTANCE_PENALTY = { weight: 0.28, scaleKm: 12 } as const;
  * A national sight is worth a trip: over `popularityRange`, up to `share` of that loss is waived,
  * from the row at `startIndex` so that the first cards stay close.
  */
-const DAY_TRIP_WAIVER = { popularityRange: [790, 850], share: 0.45, maxDistanceKm: 40, startIndex: 5 } as const;
+const DAY_TRIP_WAIVER = {
+  popularityRange: [790, 850],
+  share: 0.45,
+  maxDistanceKm: 40,
+  startIndex: 5,
+} as const;
 
 /** Candidates are the best by fame and distance: `overall` of them, and `perCategory` of each kind. */
 export const CANDIDATE_COUNTS = { overall: 80, perCategory: 12 } as const;
@@ -189,7 +194,9 @@ export function mixPlaces<Place extends MixCandidate>(
     const { category } = place;
     const bonus = mix.length >= DAY_TRIP_WAIVER.startIndex ? computeDayTripBonus(place, origin) : 0;
     const adjacentPenalty = category === mix.at(-1)?.category ? REPEAT_PENALTIES.adjacent : 0;
-    return score + bonus - REPEAT_PENALTIES.category * (counts.get(category) ?? 0) - adjacentPenalty;
+    return (
+      score + bonus - REPEAT_PENALTIES.category * (counts.get(category) ?? 0) - adjacentPenalty
+    );
   }
 
   while (remaining.length > 0 && mix.length < MIX_LENGTH) {

@@ -288,7 +288,8 @@ async function resolveTokens(
   const answers = isPlainText ? [] : await source.listMatches(resolved.criteria);
   // "cathédrale reims" names its answer, so other cathedrals add nothing.
   if (answers.some(({ id }) => id === first?.id)) return resolved;
-  if (answers.length > 0) return describeQuestion(await widenSparseQuestion(context, question, answers.length));
+  if (answers.length > 0)
+    return describeQuestion(await widenSparseQuestion(context, question, answers.length));
   const isNamedAfterArea = first && !question.locationPart && categories.includes(first.category);
   if ((first && hasUnknownWords) || isNamedAfterArea) return asName;
 
@@ -298,7 +299,9 @@ async function resolveTokens(
       const correctedWords = await correctWords();
       if (!correctedWords) continue;
       const corrected = await resolveTokens(context, replaceWords(tokens, correctedWords), false);
-      const correctedQuery = corrected.reading ? respellText(text, tokens, correctedWords) : correctedWords.join(' ');
+      const correctedQuery = corrected.reading
+        ? respellText(text, tokens, correctedWords)
+        : correctedWords.join(' ');
       return { ...corrected, correctedQuery };
     }
   }

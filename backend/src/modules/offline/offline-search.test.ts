@@ -198,8 +198,11 @@ describeWithRealFiles('OPEN_DATA_DIR', 'the real catalogue', (openDataDirectory)
       });
       // Offline, towns are derived from the places, and fewer typos are corrected.
       if (correctedQuery ?? aroundTown) continue;
+      const offlineQuery = await resolveSavedQuery(places, query, today);
+      // This database has no towns, so the server cannot search around a commune without a match.
+      if (items.length === 0 && offlineQuery.aroundTown) continue;
       const expected = items;
-      const actual = (await searchOffline(places, query)).slice(0, 50);
+      const actual = searchIndexedPlaces(places, query, today, offlineQuery.criteria).slice(0, 50);
       expect.soft(actual.map(formatPlace), query.q).toEqual(expected.map(formatPlace));
       if (expected.length > 1) comparedQueryCount += 1;
     }
