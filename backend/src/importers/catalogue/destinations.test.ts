@@ -54,6 +54,16 @@ describe('roles', () => {
       createArticle(1, 'Château Vert', { monthlyPageviews: 40 }),
     ],
     ['landmark', 'a market without days', { id: 'osm:node/1', name: 'Marché', category: 'market' }],
+    [
+      'destination',
+      "a town's botanical garden",
+      {
+        ...LISTING,
+        name: 'Jardin des Plantes',
+        category: 'natural_site',
+        descriptionFr: 'Il a des serres.',
+      },
+    ],
     ['destination', "an operator's row", { ...summit, id: 'guide:1' }],
     [
       'destination',

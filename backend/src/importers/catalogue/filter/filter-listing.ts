@@ -8,7 +8,7 @@ import type { Candidate, Cluster } from '../merge/candidate';
 
 /** Features that are sights by their nature. */
 const SIGHT_NAME =
-  /^(?:ancienne |grande? )?(?:musees?|museum|ecomusee|historial|abbaye|cathedrale|basilique|citadelle|forteresse|grottes?|gouffre|aven|cascades?|gorges|cirque (?=d|glaciaire)\w*|phare|calanques?|lac|reserve naturelle|belvedere|point de vue|panorama|table d orientation|site archeologique|plage|arboretum|jardins? (?:botanique|exotique|remarquable)|bambouseraie)\b/;
+  /^(?:ancienne |grande? )?(?:musees?|museum|ecomusee|historial|abbaye|cathedrale|basilique|citadelle|forteresse|grottes?|gouffre|aven|cascades?|gorges|cirque (?=d|glaciaire)\w*|phare|calanques?|lac|reserve naturelle|belvedere|point de vue|panorama|table d orientation|site archeologique|plage|arboretum|jardins? (?:botanique|exotique|remarquable|des plantes$)|bambouseraie)\b/;
 
 /** Features that are sights when the office has something to say about them. */
 const DESCRIBED_SIGHT_NAME =
@@ -23,7 +23,7 @@ const COMMON_FEATURE_NAME =
   /^(?:ancien(?:ne)? |grande? |vieux |vieille )?(?:eglise|chapelle|sanctuaire|ermitage|monastere|couvent|synagogue|crypte|tour|pont|viaduc|aqueduc|moulin|menhirs?|allee couverte|palais|manoir|hotel dieu|halles?|memorial|jardin|parc|domaine|foret|etangs?|plan d eau|vallee|vallon|plateau|massif|rochers?|roches?|roc|col|sources?|site|barrage|terrils?|cite|quartier|port|espace naturel)\b/;
 
 const DISTINCTION =
-  /\b(?:incontournable|exceptionnel\w*|joyau|chef d oeuvre|spectaculaire|grandiose|unique en|(?:les|des|la|le) plus (?:belles?|beaux?|remarquables?)|site classe|patrimoine mondial|peintures murales|fresques|troglodyt\w+|monolithe|vue (?:imprenable|panoramique))\b/;
+  /\b(?:incontournable|mondialement|exceptionnel\w*|joyau|chef d oeuvre|spectaculaire|grandiose|unique en|(?:les|des|la|le) plus (?:belles?|beaux?|remarquables?)|site classe|patrimoine mondial|peintures murales|fresques|troglodyt\w+|monolithe|vue (?:imprenable|panoramique))\b/;
 
 /** From 30 hectares. */
 const LARGE_PARK = /\b(?:[3-9]\d|\d{3}) (?:ha|hectares)\b|\bplus grands? (?:parc|jardin)/;
