@@ -21,7 +21,7 @@ const LAYERS = {
     ['conditions', 'trail-guide'],
     ['navigation'],
     ['checklists', 'emergency'],
-    ['trips'],
+    ['trips', 'walks'],
   ],
   'frontend/src/screens': [['place-detail'], ['directions', 'offline-maps']],
   'backend/src': [
