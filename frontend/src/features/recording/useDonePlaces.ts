@@ -1,4 +1,5 @@
 import { PLACE_ENDPOINTS } from '@vadrouille/domain/api/places';
+import { listVisitedPlaces } from '@vadrouille/domain/recording/visited-places';
 import type { RecordedWalk } from '@vadrouille/domain/recording/yearly-totals';
 import type { TrailPlace } from '@vadrouille/domain/trails/trail';
 import { useEffect } from 'react';
@@ -14,8 +15,7 @@ export function useDonePlaces(
   const { data: places } = useApiQuery(PLACE_ENDPOINTS.listTrailPlaces, {
     params: { id },
     enabled: isEnabled,
-    // Passing a hike's start does not complete it.
-    select: ({ items }) => items.filter(({ category }) => category !== 'trail'),
+    select: ({ items }) => listVisitedPlaces(items),
   });
 
   useEffect(() => {
