@@ -59,7 +59,7 @@ test('acceptance check 3: an approved place is published to a second account', a
 
   await storeSession(page, await createContributor(backend));
   await page.goto('/?q=moreac');
-  await page.getByText(PLACE_NAME).click();
+  await page.getByTestId('place-card').getByText(PLACE_NAME).click();
   await expect(page.getByRole('heading', { name: PLACE_NAME })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Photo 2 of 2' })).toBeVisible();
   // The sample data has no commune outlines.
