@@ -1,6 +1,7 @@
 import { groupBy } from '../collections/group-by';
 import { computeBoundingBox, computeDistanceM, type Coordinates } from '../geo/coordinates';
 import { expandBoundingBox } from '../geo/expand-bounding-box';
+import { computeMedian } from '../math/compute-median';
 import type { PlaceCategory } from '../places/category';
 import { computeBaseScore } from '../places/nearby-mix';
 import type { PlaceSummary } from '../places/place';
@@ -33,10 +34,6 @@ export type GuideSubject = { area: Area; town?: never } | { town: Town; area?: n
 
 export function createGuideFilter({ area, town }: GuideSubject): PlaceFilter {
   return area ? { area: area.id } : { near: town, radiusKm: TOWN_GUIDE_RADIUS_KM };
-}
-
-function computeMedian(values: readonly number[]): number {
-  return [...values].sort((left, right) => left - right)[Math.floor(values.length / 2)] ?? 0;
 }
 
 function sortByScore<Item extends { id: string }>(

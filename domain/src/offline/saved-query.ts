@@ -1,3 +1,4 @@
+import { computeMedian } from '../math/compute-median';
 import type { PlaceFilter } from '../places/place-query';
 import { LOCATION_MIN_POPULARITY, MAX_INEXACT_BONUS } from '../places/ranking';
 import { MATCH_SAMPLE_SIZE } from '../search/name-precedence';
@@ -20,10 +21,6 @@ interface Gazetteer {
 }
 
 const gazetteerCache = new WeakMap<readonly IndexedPlace[], Gazetteer>();
-
-function computeMedian(values: number[]): number {
-  return values.sort((left, right) => left - right)[Math.floor(values.length / 2)]!;
-}
 
 /** A commune is at the median position of its places. */
 function listCommunes(places: readonly IndexedPlace[]): Location[] {

@@ -9,7 +9,7 @@ const DEFAULT_TOLERANCE_M = 1;
 const RANGE_MAX_POINT_COUNT = 500;
 
 /** Rounds the position and the elevation to about 0.1 m. */
-function roundPoint([lon, lat, elevationM]: TrackPoint): TrackPoint {
+export function roundPoint([lon, lat, elevationM]: TrackPoint): TrackPoint {
   const point: TrackPoint = [Math.round(lon * 1e6) / 1e6, Math.round(lat * 1e6) / 1e6];
   if (elevationM !== undefined) point.push(Math.round(elevationM * 10) / 10);
   return point;
